@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { defineRoute } from './api';
+import { crewSchema } from './crews';
+import { dropsBootstrapSchema } from './drops';
+import { chatBootstrapSchema } from './messages';
+import { recordsBootstrapSchema } from './records';
+import { trainingBootstrapSchema } from './training';
+import { accountBootstrapSchema } from './users';
+import { weeksBootstrapSchema } from './weeks';
+
+export const bootstrapSchema = z.object({
+  account: accountBootstrapSchema,
+  training: trainingBootstrapSchema,
+  records: recordsBootstrapSchema,
+  crews: z.array(crewSchema),
+  chat: chatBootstrapSchema,
+  weeks: weeksBootstrapSchema,
+  drops: dropsBootstrapSchema,
+});
+export type Bootstrap = z.infer<typeof bootstrapSchema>;
+
+export const bootstrapRoutes = {
+  getBootstrap: defineRoute({
+    method: 'GET',
+    path: '/v1/bootstrap',
+    summary: 'Get the working set that a device keeps for offline use',
+    response: bootstrapSchema,
+  }),
+};

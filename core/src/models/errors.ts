@@ -1,0 +1,60 @@
+import { z } from 'zod';
+
+/** Every error code of the API, with its HTTP status. */
+export const ERROR_STATUS_BY_CODE = {
+  invalid_input: 400,
+  timestamp_in_future: 400,
+  unauthorized: 401,
+  forbidden: 403,
+  not_found: 404,
+  conflict: 409,
+  limit_exceeded: 409,
+  payload_too_large: 413,
+  rate_limited: 429,
+  internal_error: 500,
+  service_unavailable: 503,
+
+  wrong_code: 400,
+  expired_code: 400,
+  wrong_credentials: 400,
+  account_suspended: 403,
+  account_not_found: 404,
+  mail_unavailable: 503,
+
+  exercise_not_found: 400,
+
+  crew_code_not_found: 404,
+  already_member: 409,
+  crew_full: 409,
+  crew_limit_reached: 409,
+  thread_read_only: 403,
+  user_blocked: 403,
+
+  invalid_image: 400,
+  image_too_large: 413,
+
+  item_not_owned: 403,
+  challenge_limit_reached: 409,
+  challenge_closed: 409,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUS_BY_CODE;
+
+export const errorBodySchema = z.object({
+  code: z.enum(Object.keys(ERROR_STATUS_BY_CODE) as ErrorCode[]),
+  message: z.string(),
+});
+export type ErrorBody = z.infer<typeof errorBodySchema>;
+
+/** A refusal by the server. `message` is technical; the app maps `code` to the user's text. */
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+  readonly code: ErrorCode;
+  readonly status: number;
+
+  constructor(code: ErrorCode, message: string) {
+    super(message);
+    this.code = code;
+    this.status = ERROR_STATUS_BY_CODE[code];
+  }
+}

@@ -1,0 +1,77 @@
+import { z } from 'zod';
+import { MAX_REST_SEC } from './limits';
+import {
+  createIntegerSchema,
+  createNumberSchema,
+  idSchema,
+  nameSchema,
+  revisionSchema,
+  timestampSchema,
+} from './primitives';
+
+/** A catalogue slug such as `bench-press`, or the UUID of a custom exercise. */
+export const exerciseIdSchema = z
+  .string()
+  .regex(/^[a-z0-9-]{1,64}$/, 'must be a catalogue id or a UUID');
+
+export const mainLiftSchema = z.enum(['squat', 'bench', 'deadlift', 'overheadPress']);
+export type MainLift = z.infer<typeof mainLiftSchema>;
+
+export const barTypeSchema = z.enum(['barbell', 'dumbbell', 'machine', 'body']);
+export type BarType = z.infer<typeof barTypeSchema>;
+
+export const trackingTypeSchema = z.enum(['weighted', 'bodyweight', 'assisted', 'timed']);
+export type TrackingType = z.infer<typeof trackingTypeSchema>;
+
+export const muscleGroupSchema = z.enum([
+  'chest',
+  'back',
+  'shoulders',
+  'biceps',
+  'triceps',
+  'forearms',
+  'core',
+  'quads',
+  'hamstrings',
+  'glutes',
+  'calves',
+  'fullBody',
+  'cardio',
+  'other',
+]);
+export type MuscleGroup = z.infer<typeof muscleGroupSchema>;
+
+/** The fields that catalogue and custom exercises share. */
+export const exerciseSchema = z.object({
+  id: exerciseIdSchema,
+  name: nameSchema,
+  isMain: z.boolean(),
+  barType: barTypeSchema,
+  trackingType: trackingTypeSchema,
+  muscleGroup: muscleGroupSchema,
+});
+export type Exercise = z.infer<typeof exerciseSchema>;
+
+/** Resolves an id that a stored workout or split refers to. */
+export type ExerciseLookup = (exerciseId: string) => Exercise;
+
+/** Workouts keep referring to a custom exercise, so it is archived instead of deleted. */
+export const customExerciseSchema = exerciseSchema.extend({
+  id: idSchema,
+  isMain: z.literal(false),
+  isArchived: z.boolean(),
+  updatedAt: timestampSchema,
+  revision: revisionSchema,
+});
+export type CustomExercise = z.infer<typeof customExerciseSchema>;
+
+/** One user's settings for the exercise `id`; `null` selects the default. */
+export const exercisePreferenceSchema = z.object({
+  id: exerciseIdSchema,
+  restSec: createIntegerSchema(0, MAX_REST_SEC).nullable(),
+  weightStepKg: createNumberSchema(0.01, 100).nullable(),
+  barWeightKg: createNumberSchema(0, 100).nullable(),
+  updatedAt: timestampSchema,
+  revision: revisionSchema,
+});
+export type ExercisePreference = z.infer<typeof exercisePreferenceSchema>;

@@ -1,0 +1,48 @@
+/** Input limits, shared by the app's forms and the server. Lengths count Unicode code points. */
+
+export const MIN_DISPLAY_NAME_LENGTH = 2;
+export const MAX_DISPLAY_NAME_LENGTH = 24;
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_LENGTH = 128;
+export const MIN_BODYWEIGHT_KG = 20;
+export const MAX_BODYWEIGHT_KG = 400;
+
+/** Exercise, split, day and workout names. */
+export const MAX_NAME_LENGTH = 100;
+export const MAX_NOTE_LENGTH = 2000;
+export const MAX_WEIGHT_KG = 1000;
+export const MAX_REPS = 100;
+export const MAX_SET_DURATION_SEC = 86_400;
+export const MAX_REST_SEC = 3600;
+export const MAX_BLOCKS_PER_WORKOUT = 100;
+export const MAX_SETS_PER_WORKOUT = 500;
+export const MAX_TOMBSTONES_PER_WORKOUT = 5000;
+export const MAX_SPLITS_PER_USER = 50;
+export const MAX_DAYS_PER_SPLIT = 31;
+export const MAX_ITEMS_PER_SPLIT_DAY = 50;
+export const MAX_SETS_PER_SPLIT_ITEM = 50;
+export const MAX_CUSTOM_EXERCISES = 2000;
+
+export const MAX_CREW_NAME_LENGTH = 30;
+export const MAX_CREW_MEMBERS = 30;
+export const MAX_CREWS_PER_USER = 5;
+export const MIN_WEEKLY_GOAL = 1;
+export const MAX_WEEKLY_GOAL = 14;
+export const MAX_MESSAGE_LENGTH = 2000;
+export const MAX_ACTIVE_CHALLENGES = 3;
+export const MAX_CHALLENGE_DAYS = 28;
+export const MAX_DROPS_PER_WEEK = 5;
+
+export const MAX_CAPTION_LENGTH = 280;
+export const MAX_SONG_TEXT_LENGTH = 100;
+export const MAX_STICKERS_PER_CARD = 20;
+
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+export const MAX_JSON_BODY_BYTES = BYTES_PER_MEGABYTE;
+export const MAX_IMAGE_BYTES = 10 * BYTES_PER_MEGABYTE;
+export const MAX_IMAGE_PIXELS = 25_000_000;
+export const MAX_HISTORY_FILE_BYTES = 25 * BYTES_PER_MEGABYTE;
+
+export const MAX_CLIENT_CLOCK_SKEW_HOURS = 24;
+export const MAX_MESSAGES_PER_MINUTE = 60;
+export const MAX_REQUESTS_PER_MINUTE = 600;

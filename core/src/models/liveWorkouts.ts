@@ -1,0 +1,5 @@
+// PLACEHOLDER(workout)
+export interface LiveWorkoutEvents {
+  'live:update': unknown;
+  'live:end': unknown;
+}

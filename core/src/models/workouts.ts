@@ -1,0 +1,92 @@
+import { z } from 'zod';
+import { exerciseIdSchema } from './exercises';
+import {
+  MAX_BLOCKS_PER_WORKOUT,
+  MAX_REPS,
+  MAX_SET_DURATION_SEC,
+  MAX_SETS_PER_WORKOUT,
+  MAX_TOMBSTONES_PER_WORKOUT,
+  MAX_WEIGHT_KG,
+} from './limits';
+import {
+  createIntegerSchema,
+  createNumberSchema,
+  idSchema,
+  nameSchema,
+  noteSchema,
+  revisionSchema,
+  timestampSchema,
+  timeZoneSchema,
+} from './primitives';
+
+export const weightKgSchema = createNumberSchema(0, MAX_WEIGHT_KG);
+export const repsSchema = createIntegerSchema(0, MAX_REPS);
+export const setDurationSchema = createIntegerSchema(0, MAX_SET_DURATION_SEC);
+/** Blocks with the same number form a superset. */
+export const supersetGroupSchema = createIntegerSchema(0, 10_000);
+/** The sort key among siblings; ties go by id. */
+const orderSchema = createIntegerSchema(0, 1_000_000);
+
+export const setTypeSchema = z.enum(['normal', 'warmup', 'dropSet', 'failure']);
+export type SetType = z.infer<typeof setTypeSchema>;
+
+/** What was lifted in one set. */
+export const setValuesSchema = z.object({
+  /** Per hand for dumbbells, the added load for bodyweight, the assistance for assisted exercises. */
+  weightKg: weightKgSchema,
+  reps: repsSchema,
+  durationSec: setDurationSchema.nullable(),
+});
+export type SetValues = z.infer<typeof setValuesSchema>;
+
+export const setEntrySchema = setValuesSchema.extend({
+  id: idSchema,
+  order: orderSchema,
+  type: setTypeSchema,
+  rpe: createNumberSchema(1, 10).nullable(),
+  done: z.boolean(),
+  completedAt: timestampSchema.nullable(),
+  updatedAt: timestampSchema,
+});
+export type SetEntry = z.infer<typeof setEntrySchema>;
+
+export const workoutBlockSchema = z.object({
+  id: idSchema,
+  order: orderSchema,
+  exerciseId: exerciseIdSchema,
+  note: noteSchema,
+  supersetGroup: supersetGroupSchema.nullable(),
+  /** Covers the block's own fields; each set has its own. */
+  updatedAt: timestampSchema,
+  sets: z.array(setEntrySchema).max(MAX_SETS_PER_WORKOUT),
+});
+export type WorkoutBlock = z.infer<typeof workoutBlockSchema>;
+
+export const workoutStatusSchema = z.enum(['active', 'finished', 'discarded']);
+export type WorkoutStatus = z.infer<typeof workoutStatusSchema>;
+
+/** `blocks` and their `sets` are sorted by `order`. Duration and volume are derived. */
+export const workoutSchema = z.object({
+  id: idSchema,
+  name: nameSchema,
+  note: noteSchema,
+  status: workoutStatusSchema,
+  startedAt: timestampSchema,
+  endedAt: timestampSchema.nullable(),
+  /** The time of the latest change made while the workout was active. */
+  lastActivityAt: timestampSchema,
+  timeZone: timeZoneSchema,
+  splitDayId: idSchema.nullable(),
+  sourceCardId: idSchema.nullable(),
+  /** The first workout of the group that this one joined. */
+  joinedWorkoutId: idSchema.nullable(),
+  /** Set by the server only. */
+  importId: idSchema.nullable(),
+  /** Covers the workout's own fields; each block and set has its own. */
+  updatedAt: timestampSchema,
+  blocks: z.array(workoutBlockSchema).max(MAX_BLOCKS_PER_WORKOUT),
+  /** Tombstones of blocks and sets. Undo restores an entry under a new id. */
+  deletedIds: z.array(idSchema).max(MAX_TOMBSTONES_PER_WORKOUT),
+  revision: revisionSchema,
+});
+export type Workout = z.infer<typeof workoutSchema>;

@@ -1,0 +1,97 @@
+/** Calendar arithmetic on `YYYY-MM-DD` strings. No function depends on the process's time zone. */
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+const TIME_ZONE_NAME = /^[A-Za-z][\w+/-]{0,63}$/;
+const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+function getFormatter(timeZone: string): Intl.DateTimeFormat {
+  // Zone names are case-insensitive; one key per zone bounds the cache.
+  const cacheKey = timeZone.toLowerCase();
+  let formatter = formattersByTimeZone.get(cacheKey);
+  if (!formatter) {
+    formatter = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hourCycle: 'h23',
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+      second: 'numeric',
+    });
+    formattersByTimeZone.set(cacheKey, formatter);
+  }
+  return formatter;
+}
+
+export function isValidTimeZone(timeZone: string): boolean {
+  if (!TIME_ZONE_NAME.test(timeZone)) return false;
+  try {
+    getFormatter(timeZone);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** Returns the local date and time of `timestamp` in `timeZone`, encoded as if it were UTC. */
+export function convertToLocalTime(timestamp: number, timeZone: string): number {
+  const [month = 1, day, year = 0, hour, minute, second] = getFormatter(timeZone)
+    .format(timestamp)
+    .split(/\D+/)
+    .map(Number);
+  return Date.UTC(year, month - 1, day, hour, minute, second);
+}
+
+/**
+ * The inverse of `convertToLocalTime`. A time that a DST change repeats gives its first
+ * occurrence, and a time that it skips moves forward by the length of the gap.
+ */
+export function convertFromLocalTime(localTime: number, timeZone: string): number {
+  const wholeSecondTime = Math.floor(localTime / SECOND_MS) * SECOND_MS;
+  const getOffsetMs = (timestamp: number): number =>
+    convertToLocalTime(timestamp, timeZone) - timestamp;
+  const offsetBeforeMs = getOffsetMs(wholeSecondTime - DAY_MS);
+  if (getOffsetMs(wholeSecondTime - offsetBeforeMs) === offsetBeforeMs) {
+    return localTime - offsetBeforeMs;
+  }
+  const offsetAfterMs = getOffsetMs(wholeSecondTime + DAY_MS);
+  const isSkipped = getOffsetMs(wholeSecondTime - offsetAfterMs) !== offsetAfterMs;
+  return localTime - (isSkipped ? offsetBeforeMs : offsetAfterMs);
+}
+
+function formatUtcDate(timestamp: number): string {
+  return new Date(timestamp).toISOString().slice(0, 10);
+}
+
+export function getLocalDate(timestamp: number, timeZone: string): string {
+  return formatUtcDate(convertToLocalTime(timestamp, timeZone));
+}
+
+/** Returns the timestamp at which `date` begins in `timeZone`. */
+export function getStartOfDay(date: string, timeZone: string): number {
+  return convertFromLocalTime(Date.parse(date), timeZone);
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return formatUtcDate(Date.parse(date) + dayCount * DAY_MS);
+}
+
+export function countDaysBetween(fromDate: string, toDate: string): number {
+  return (Date.parse(toDate) - Date.parse(fromDate)) / DAY_MS;
+}
+
+/** Returns 0 for Monday to 6 for Sunday. */
+export function getWeekdayIndex(date: string): number {
+  return (new Date(date).getUTCDay() + 6) % 7;
+}
+
+/** Returns the Monday of the week that contains `instant` in `timeZone`. */
+export function getWeekStart(instant: Date | number, timeZone: string): string {
+  const date = getLocalDate(Number(instant), timeZone);
+  return addDays(date, -getWeekdayIndex(date));
+}
