@@ -1,0 +1,38 @@
+import type { FastifyInstance } from 'fastify';
+import { registerHealthRoutes } from './infrastructure/http/healthRoutes';
+import { createHttpServer } from './infrastructure/http/httpServer';
+import { createRouter, type Router } from './infrastructure/http/router';
+import type { Infrastructure } from './infrastructure/infrastructure';
+import { createMinuteQuota } from './infrastructure/quotas';
+import { registerPageRoutes } from './modules/accounts/pageRoutes';
+import { registerApiRoutes } from './routes';
+import { createServices, type Services } from './services';
+
+export interface App {
+  /** Closing it also closes the sockets and the database pool. */
+  http: FastifyInstance;
+  router: Router;
+  services: Services;
+}
+
+export async function buildApp(infrastructure: Infrastructure): Promise<App> {
+  const { config, database, logger, pool, realtime } = infrastructure;
+  const services = createServices(infrastructure);
+  const { authenticateToken } = services.auth;
+  const consumeRequestQuota = createMinuteQuota(config.maxRequestsPerMinute, 'requests');
+
+  const http = await createHttpServer(config, logger);
+  const router = createRouter(http, authenticateToken, consumeRequestQuota);
+  registerHealthRoutes(http, database);
+  registerPageRoutes(http, services);
+  registerApiRoutes(router, services);
+  realtime.attachServer(http.server, authenticateToken, consumeRequestQuota);
+
+  // Fastify waits for open connections, so the sockets close first.
+  http.addHook('preClose', (done) => {
+    realtime.closeConnections();
+    done();
+  });
+  http.addHook('onClose', () => pool.end());
+  return { http, router, services };
+}

@@ -1,0 +1,37 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from '../logger';
+import type { DB } from './schema';
+
+/** A pool or an open transaction. */
+export type Database = Kysely<DB>;
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export function createPool(databaseUrl: string, poolSize: number, logger: Logger): pg.Pool {
+  const types = new pg.TypeOverrides();
+  // By default a date becomes process-local midnight, and bigint and numeric become strings.
+  types.setTypeParser(pg.types.builtins.DATE, String);
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    types,
+  });
+  // Without both listeners, a terminated connection exits the process.
+  const logConnectionError = (error: Error): void =>
+    logger.warn({ err: error }, 'database connection failed');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  return new Kysely<DB>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}

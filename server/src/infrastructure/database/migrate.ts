@@ -1,0 +1,47 @@
+import { sql } from 'kysely';
+import { Migrator, type Migration } from 'kysely/migration';
+import type { Database } from './database';
+import users from './migrations/0001_users';
+import training from './migrations/0002_training';
+import crews from './migrations/0003_crews';
+import messages from './migrations/0004_messages';
+import cards from './migrations/0005_cards';
+import records from './migrations/0006_records';
+import weeks from './migrations/0007_weeks';
+import drops from './migrations/0008_drops';
+import challenges from './migrations/0009_challenges';
+import imports from './migrations/0010_imports';
+import abuseReports from './migrations/0011_abuse_reports';
+
+/** A released migration never changes; a schema change adds the next number. */
+const STATEMENTS_BY_MIGRATION_NAME: Record<string, string> = {
+  '0001_users': users,
+  '0002_training': training,
+  '0003_crews': crews,
+  '0004_messages': messages,
+  '0005_cards': cards,
+  '0006_records': records,
+  '0007_weeks': weeks,
+  '0008_drops': drops,
+  '0009_challenges': challenges,
+  '0010_imports': imports,
+  '0011_abuse_reports': abuseReports,
+};
+
+const migrations = Object.fromEntries(
+  Object.entries(STATEMENTS_BY_MIGRATION_NAME).map(([name, statements]): [string, Migration] => [
+    name,
+    {
+      async up(database) {
+        await sql.raw(statements).execute(database);
+      },
+    },
+  ]),
+);
+
+/** Applies pending migrations in one transaction, under a lock that concurrent nodes wait for. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const provider = { getMigrations: () => Promise.resolve(migrations) };
+  const { error } = await new Migrator({ db: database, provider }).migrateToLatest();
+  if (error) throw new Error('Database migration failed', { cause: error });
+}

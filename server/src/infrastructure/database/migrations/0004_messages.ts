@@ -1,0 +1,2 @@
+// PLACEHOLDER(chat)
+export default /* sql */ `SELECT 1`;

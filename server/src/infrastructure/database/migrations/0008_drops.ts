@@ -1,0 +1,2 @@
+// PLACEHOLDER(weekly)
+export default /* sql */ `SELECT 1`;

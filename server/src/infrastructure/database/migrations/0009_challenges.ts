@@ -1,0 +1,2 @@
+// PLACEHOLDER(cards)
+export default /* sql */ `SELECT 1`;

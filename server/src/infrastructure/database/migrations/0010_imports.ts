@@ -1,0 +1,2 @@
+// PLACEHOLDER(records)
+export default /* sql */ `SELECT 1`;

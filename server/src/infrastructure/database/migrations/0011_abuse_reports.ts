@@ -1,0 +1,2 @@
+// PLACEHOLDER(accounts)
+export default /* sql */ `SELECT 1`;

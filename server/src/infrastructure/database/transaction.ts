@@ -1,0 +1,58 @@
+import pg from 'pg';
+import type { Logger } from '../logger';
+import type { EmitEvent } from '../realtime/realtime';
+import type { Database } from './database';
+
+const DEADLOCK_DETECTED = '40P01';
+const MAX_ATTEMPT_COUNT = 3;
+
+type CommitCallback = () => void | Promise<void>;
+
+export interface Transaction {
+  /** Use this for every query of the transaction; a second pool connection can exhaust the pool. */
+  database: Database;
+  /** Emits after commit, and not at all after a rollback. */
+  emitEvent: EmitEvent;
+  /** The callback's failure is logged and does not fail the request. */
+  runAfterCommit: (callback: CommitCallback) => void;
+}
+
+/** `work` runs again after a deadlock, so it must have no effect outside `transaction`. */
+export type RunTransaction = <Result>(
+  work: (transaction: Transaction) => Promise<Result>,
+) => Promise<Result>;
+
+export function createTransactionRunner(
+  pool: Database,
+  emitEvent: EmitEvent,
+  logger: Logger,
+): RunTransaction {
+  async function runCommitCallbacks(callbacks: CommitCallback[]): Promise<void> {
+    // All callbacks start synchronously, so that the events of two transactions never interleave.
+    const results = await Promise.allSettled(callbacks.map(async (callback) => callback()));
+    for (const result of results) {
+      if (result.status === 'rejected')
+        logger.error({ err: result.reason }, 'commit callback failed');
+    }
+  }
+
+  return async (work) => {
+    for (let attemptCount = 1; ; attemptCount += 1) {
+      const callbacks: CommitCallback[] = [];
+      try {
+        const result = await pool.transaction().execute((database) =>
+          work({
+            database,
+            emitEvent: (...event) => callbacks.push(() => emitEvent(...event)),
+            runAfterCommit: (callback) => callbacks.push(callback),
+          }),
+        );
+        await runCommitCallbacks(callbacks);
+        return result;
+      } catch (error) {
+        const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED;
+        if (!isDeadlock || attemptCount === MAX_ATTEMPT_COUNT) throw error;
+      }
+    }
+  };
+}

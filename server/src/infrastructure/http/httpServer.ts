@@ -1,0 +1,76 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import { ApiError } from '@rackmates/core/models/errors';
+import { MAX_IMAGE_BYTES, MAX_JSON_BODY_BYTES } from '@rackmates/core/models/limits';
+import {
+  fastify,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import type { Config } from '../config';
+import { convertToApiError } from './errors';
+import { createInputParser } from './validation';
+
+const REQUEST_TIMEOUT_MS = 120_000;
+const PREFLIGHT_MAX_AGE_SEC = 7200;
+
+function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  const { status, code, message } = convertToApiError(error, request.log);
+  void reply.status(status).type('application/json').send({ code, message });
+}
+
+function setZodCompilers(app: FastifyInstance): void {
+  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart = 'input' }) => {
+    const parseInput = createInputParser(schema, httpPart);
+    return (input) => ({ value: parseInput(input) });
+  });
+  // Parsing a response drops the fields that its schema does not declare, so that none can leak.
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    const compiledSchema = z.compile(schema);
+    return (response) => JSON.stringify(compiledSchema.parse(response));
+  });
+}
+
+/** Creates a Fastify instance with validation, error handling and OpenAPI, and no API route. */
+export async function createHttpServer(
+  { corsOrigins, trustedProxies }: Pick<Config, 'corsOrigins' | 'trustedProxies'>,
+  logger: FastifyBaseLogger,
+): Promise<FastifyInstance> {
+  const app = fastify({
+    loggerInstance: logger,
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    exposeHeadRoutes: false,
+    frameworkErrors: sendError,
+  });
+  setZodCompilers(app);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request) => {
+    throw new ApiError('not_found', `No ${request.method} route matches the path`);
+  });
+
+  await app.register(helmet);
+  await app.register(cors, {
+    origin: corsOrigins,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    maxAge: PREFLIGHT_MAX_AGE_SEC,
+  });
+  await app.register(multipart, { limits: { fileSize: MAX_IMAGE_BYTES, files: 1, fields: 0 } });
+  await app.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Rackmates API', version: '1' },
+      components: { securitySchemes: { sessionToken: { type: 'http', scheme: 'bearer' } } },
+    },
+  });
+  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+  return app;
+}

@@ -1,0 +1,27 @@
+import { createTransport } from 'nodemailer';
+
+const SMTP_TIMEOUT_MS = 8000;
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  sendMail: (mail: Mail) => Promise<void>;
+}
+
+export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
+  const transport = createTransport({
+    url: smtpUrl,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  return {
+    async sendMail(mail) {
+      await transport.sendMail({ ...mail, from });
+    },
+  };
+}

@@ -1,0 +1,130 @@
+import type { Server as HttpServer } from 'node:http';
+import type {
+  Acknowledgement,
+  ClientEventDefinition,
+  ClientEventPayload,
+  ClientEventResponse,
+} from '@rackmates/core/models/api';
+import { ApiError } from '@rackmates/core/models/errors';
+import { MAX_JSON_BODY_BYTES } from '@rackmates/core/models/limits';
+import type { ServerEventName, ServerEvents } from '@rackmates/core/models/serverEvents';
+import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
+import { convertToApiError } from '../http/errors';
+import type { AuthenticateToken, Session } from '../http/session';
+import { createInputParser } from '../http/validation';
+import type { Logger } from '../logger';
+import type { ConsumeQuota } from '../quotas';
+
+export type EmitEvent = <Name extends ServerEventName>(
+  userIds: readonly string[],
+  name: Name,
+  payload: ServerEvents[Name],
+) => void;
+
+export interface Realtime {
+  /** Emits at once. Inside a transaction, use the transaction's `emitEvent`. */
+  emitEvent: EmitEvent;
+  addClientEvent: <Event extends ClientEventDefinition>(
+    event: Event,
+    handleEvent: (
+      payload: ClientEventPayload<Event>,
+      session: Session,
+    ) => Promise<ClientEventResponse<Event>>,
+  ) => void;
+  /** Every client event added so far. */
+  clientEvents: readonly ClientEventDefinition[];
+  disconnectSessions: (sessionIds: readonly string[]) => void;
+  attachServer: (
+    httpServer: HttpServer,
+    authenticateToken: AuthenticateToken,
+    consumeRequestQuota: ConsumeQuota,
+  ) => void;
+  closeConnections: () => void;
+}
+
+type SessionSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Session>;
+type EventHandler = (payload: unknown, session: Session) => Promise<unknown>;
+
+const getUserRoom = (userId: string): string => `user:${userId}`;
+const getSessionRoom = (sessionId: string): string => `session:${sessionId}`;
+
+function getToken(socket: SessionSocket): string {
+  const token: unknown = socket.handshake.auth.token;
+  return typeof token === 'string' ? token : '';
+}
+
+export function createRealtime(logger: Logger): Realtime {
+  const io = new Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Session>({
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: MAX_JSON_BODY_BYTES,
+  });
+  const clientEvents: ClientEventDefinition[] = [];
+  const handlersByName = new Map<unknown, EventHandler>();
+
+  async function dispatchEvent(
+    session: Session,
+    name: unknown,
+    payload: unknown,
+    consumeRequestQuota: ConsumeQuota,
+  ): Promise<Acknowledgement<unknown>> {
+    try {
+      await consumeRequestQuota(session.userId);
+      const handleEvent = handlersByName.get(name);
+      if (!handleEvent) throw new ApiError('not_found', 'No client event has that name');
+      return { data: await handleEvent(payload, session) };
+    } catch (error) {
+      const { code, message } = convertToApiError(error, logger);
+      return { error: { code, message } };
+    }
+  }
+
+  return {
+    clientEvents,
+
+    // An empty room list addresses every socket, hence the two length checks below.
+    emitEvent(userIds, name, payload) {
+      if (userIds.length > 0) io.to(userIds.map(getUserRoom)).emit<string>(name, payload);
+    },
+
+    disconnectSessions(sessionIds) {
+      if (sessionIds.length > 0) io.in(sessionIds.map(getSessionRoom)).disconnectSockets(true);
+    },
+
+    addClientEvent(event, handleEvent) {
+      const parsePayload = createInputParser<(typeof event)['payload']>(event.payload, 'payload');
+      clientEvents.push(event);
+      handlersByName.set(event.name, (payload, session) =>
+        handleEvent(parsePayload(payload), session),
+      );
+    },
+
+    attachServer(httpServer, authenticateToken, consumeRequestQuota) {
+      io.attach(httpServer);
+      io.use((socket, next) => {
+        authenticateToken(getToken(socket)).then(
+          (session) => {
+            socket.data = session;
+            next();
+          },
+          // The client reads the error code from the message of `connect_error`.
+          (error: unknown) => next(new Error(convertToApiError(error, logger).code)),
+        );
+      });
+      io.on('connection', (socket) => {
+        void socket.join([getUserRoom(socket.data.userId), getSessionRoom(socket.data.sessionId)]);
+        // A revocation between the first check and the join above found no socket to disconnect.
+        authenticateToken(getToken(socket)).catch(() => socket.conn.close());
+        socket.onAny((name: unknown, payload: unknown, acknowledge: unknown) => {
+          if (typeof acknowledge !== 'function') return;
+          void dispatchEvent(socket.data, name, payload, consumeRequestQuota).then(
+            acknowledge as (acknowledgement: unknown) => void,
+          );
+        });
+      });
+    },
+
+    // Closing the transport, unlike disconnecting the socket, lets clients reconnect by themselves.
+    closeConnections: () => void io.engine.close(),
+  };
+}

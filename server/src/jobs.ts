@@ -1,0 +1,14 @@
+import type { ScheduledJob } from './infrastructure/jobs';
+import type { Services } from './services';
+
+const EVERY_MINUTE = '* * * * *';
+const EVERY_HOUR = '17 * * * *';
+
+export function listScheduledJobs({ auth, challenges, media, weeks }: Services): ScheduledJob[] {
+  return [
+    { name: 'close-weeks', cron: EVERY_MINUTE, run: weeks.closeDueWeeks },
+    { name: 'advance-challenges', cron: EVERY_MINUTE, run: challenges.advanceDueChallenges },
+    { name: 'delete-unreferenced-media', cron: EVERY_HOUR, run: media.deleteUnreferencedMedia },
+    { name: 'delete-expired-codes', cron: EVERY_HOUR, run: auth.deleteExpiredCodes },
+  ];
+}

@@ -1,0 +1,6 @@
+export type AbuseReportsService = object;
+
+// PLACEHOLDER(accounts)
+export function createAbuseReportsService(_dependencies: object): AbuseReportsService {
+  return {};
+}

@@ -1,0 +1,6 @@
+export type AccountsService = object;
+
+// PLACEHOLDER(accounts)
+export function createAccountsService(_dependencies: object): AccountsService {
+  return {};
+}

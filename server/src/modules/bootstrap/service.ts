@@ -1,0 +1,48 @@
+import type { Bootstrap } from '@rackmates/core/models/bootstrap';
+import type { Infrastructure } from '../../infrastructure/infrastructure';
+import type { CrewsService } from '../crews/service';
+import type { DropsService } from '../drops/service';
+import type { MessagesService } from '../messages/service';
+import type { PersonalRecordsService } from '../personal-records/service';
+import type { UsersService } from '../users/service';
+import type { WeeksService } from '../weeks/service';
+import type { WorkoutsService } from '../workouts/service';
+
+export interface BootstrapService {
+  getBootstrap: (userId: string) => Promise<Bootstrap>;
+}
+
+interface BootstrapDependencies extends Pick<Infrastructure, 'database'> {
+  crews: CrewsService;
+  drops: DropsService;
+  messages: MessagesService;
+  personalRecords: PersonalRecordsService;
+  users: UsersService;
+  weeks: WeeksService;
+  workouts: WorkoutsService;
+}
+
+export function createBootstrapService(dependencies: BootstrapDependencies): BootstrapService {
+  const { database, crews, drops, messages, personalRecords, users, weeks, workouts } =
+    dependencies;
+  return {
+    // One snapshot, so that the sections agree with each other.
+    getBootstrap: (userId) =>
+      database
+        .transaction()
+        .setIsolationLevel('repeatable read')
+        .setAccessMode('read only')
+        .execute(async (snapshot) => {
+          const user = await users.getUser(snapshot, userId);
+          return {
+            account: await users.getBootstrap(snapshot, user),
+            training: await workouts.getBootstrap(snapshot, user),
+            records: await personalRecords.getBootstrap(snapshot, user),
+            crews: await crews.getBootstrap(snapshot, user),
+            chat: await messages.getBootstrap(snapshot, user),
+            weeks: await weeks.getBootstrap(snapshot, user),
+            drops: await drops.getBootstrap(snapshot, user),
+          };
+        }),
+  };
+}

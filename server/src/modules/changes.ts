@@ -1,0 +1,34 @@
+import type { ExerciseLookup } from '@rackmates/core/models/exercises';
+import type { User } from '@rackmates/core/models/users';
+import type { Workout } from '@rackmates/core/models/workouts';
+
+/** The acting user and their crews, all locked by the current transaction. */
+export interface LockedUser {
+  user: User;
+  crewIds: string[];
+}
+
+/** A workout that was finished, edited or deleted. Its row and exercise performances are written. */
+export interface WorkoutChange extends LockedUser {
+  workoutId: string;
+  /** The finished workout before the change; `null` on Finish. */
+  previous: Workout | null;
+  /** The finished workout after the change; `null` on deletion. */
+  current: Workout | null;
+  /** Resolves the exercises of `previous` and `current`. */
+  getExercise: ExerciseLookup;
+  /** The server finished the workout after inactivity, so no Card Editor follows. */
+  isAutoFinished: boolean;
+}
+
+/** Imported workouts with these exercises were inserted or removed. */
+export interface HistoryChange extends LockedUser {
+  exerciseIds: string[];
+}
+
+/** A membership row was inserted or deleted. The crew still exists and is locked. */
+export interface MembershipChange {
+  type: 'joined' | 'left';
+  crewId: string;
+  userId: string;
+}

@@ -1,0 +1,6 @@
+export type ImportsService = object;
+
+// PLACEHOLDER(records)
+export function createImportsService(_dependencies: object): ImportsService {
+  return {};
+}

@@ -1,0 +1,56 @@
+import type { Database } from '../../infrastructure/database/database';
+
+function selectCrewMates(database: Database, userId: string) {
+  return database
+    .selectFrom('memberships as own')
+    .innerJoin('memberships as mate', 'mate.crewId', 'own.crewId')
+    .select('mate.userId')
+    .distinct()
+    .where('own.userId', '=', userId)
+    .where('mate.userId', '<>', userId);
+}
+
+export async function lockCrews(database: Database, crewIds: readonly string[]): Promise<void> {
+  await database
+    .selectFrom('crews')
+    .select('id')
+    .where((builder) => builder('id', '=', builder.fn.any(builder.val(crewIds))))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
+export async function listCrewIds(database: Database, userId: string): Promise<string[]> {
+  const rows = await database
+    .selectFrom('memberships')
+    .select('crewId')
+    .where('userId', '=', userId)
+    .orderBy('crewId')
+    .execute();
+  return rows.map((row) => row.crewId);
+}
+
+export async function listMemberIds(database: Database, crewId: string): Promise<string[]> {
+  const rows = await database
+    .selectFrom('memberships')
+    .select('userId')
+    .where('crewId', '=', crewId)
+    .execute();
+  return rows.map((row) => row.userId);
+}
+
+export async function listCrewMateIds(database: Database, userId: string): Promise<string[]> {
+  const rows = await selectCrewMates(database, userId).execute();
+  return rows.map((row) => row.userId);
+}
+
+export async function isCrewMate(
+  database: Database,
+  userId: string,
+  otherUserId: string,
+): Promise<boolean> {
+  const row = await selectCrewMates(database, userId)
+    .where('mate.userId', '=', otherUserId)
+    .executeTakeFirst();
+  return row !== undefined;
+}

@@ -1,0 +1,49 @@
+import { ApiError } from '@rackmates/core/models/errors';
+import type { Database } from '../../infrastructure/database/database';
+import type { Transaction } from '../../infrastructure/database/transaction';
+import * as repository from './repository';
+
+export interface MembershipsService {
+  /** Locks the crews in id order. Lock the acting user first. */
+  lockCrews: (transaction: Transaction, crewIds: readonly string[]) => Promise<void>;
+  /** Locks every crew of a user who is already locked, and returns their ids. */
+  lockUserCrews: (transaction: Transaction, userId: string) => Promise<string[]>;
+  listCrewIds: (database: Database, userId: string) => Promise<string[]>;
+  listMemberIds: (database: Database, crewId: string) => Promise<string[]>;
+  /** Returns everyone who shares a crew with the user, without the user. */
+  listCrewMateIds: (database: Database, userId: string) => Promise<string[]>;
+  /** Rejects with `not_found`, so that a stranger cannot tell whether the crew exists. */
+  assertCrewMember: (database: Database, crewId: string, userId: string) => Promise<void>;
+  /** Rejects with `not_found` unless `userId` is the viewer or a current crew-mate. */
+  assertSelfOrCrewMate: (database: Database, viewerId: string, userId: string) => Promise<void>;
+}
+
+export function createMembershipsService(): MembershipsService {
+  return {
+    lockCrews: ({ database }, crewIds) => repository.lockCrews(database, crewIds),
+
+    async lockUserCrews({ database }, userId) {
+      const crewIds = await repository.listCrewIds(database, userId);
+      if (crewIds.length === 0) return crewIds;
+      await repository.lockCrews(database, crewIds);
+      // An owner may have removed the user while this transaction waited for the lock.
+      return repository.listCrewIds(database, userId);
+    },
+
+    listCrewIds: repository.listCrewIds,
+    listMemberIds: repository.listMemberIds,
+    listCrewMateIds: repository.listCrewMateIds,
+
+    async assertCrewMember(database, crewId, userId) {
+      if (!(await repository.listCrewIds(database, userId)).includes(crewId)) {
+        throw new ApiError('not_found', `crewId ${crewId} is not one of the user's crews`);
+      }
+    },
+
+    async assertSelfOrCrewMate(database, viewerId, userId) {
+      if (viewerId !== userId && !(await repository.isCrewMate(database, viewerId, userId))) {
+        throw new ApiError('not_found', 'The owner of the resource is not a crew-mate');
+      }
+    },
+  };
+}

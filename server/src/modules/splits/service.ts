@@ -1,0 +1,6 @@
+export type SplitsService = object;
+
+// PLACEHOLDER(sync)
+export function createSplitsService(_dependencies: object): SplitsService {
+  return {};
+}

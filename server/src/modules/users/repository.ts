@@ -1,0 +1,91 @@
+import type { Equipped, PublicUser, User } from '@rackmates/core/models/users';
+import type { Insertable, Selectable, Updateable } from 'kysely';
+import type { Database } from '../../infrastructure/database/database';
+import type { Users } from '../../infrastructure/database/schema';
+
+function mapUserRow(row: Selectable<Users>): User {
+  return {
+    id: row.id,
+    displayName: row.displayName,
+    equipped: row.equipped as Equipped,
+    badgeTier: row.badgeTier,
+    email: row.email,
+    unit: row.unit,
+    bodyweightKg: row.bodyweightKg,
+    restDefaultSec: row.restDefaultSec,
+    timeZone: row.timeZone,
+    healthSync: row.healthSync,
+    hasPassword: row.passwordHash !== null,
+    createdAt: row.createdAt.getTime(),
+    revision: row.revision,
+  };
+}
+
+function selectPublicUsers(database: Database) {
+  return database
+    .selectFrom('users')
+    .select(['id', 'displayName', 'equipped', 'badgeTier'])
+    .$castTo<PublicUser>();
+}
+
+export async function insertUser(database: Database, values: Insertable<Users>): Promise<User> {
+  return mapUserRow(
+    await database.insertInto('users').values(values).returningAll().executeTakeFirstOrThrow(),
+  );
+}
+
+export async function updateUser(
+  database: Database,
+  userId: string,
+  values: Updateable<Users>,
+): Promise<User> {
+  const row = await database
+    .updateTable('users')
+    .set((builder) => ({ ...values, revision: builder('revision', '+', 1) }))
+    .where('id', '=', userId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return mapUserRow(row);
+}
+
+export async function findUser(
+  database: Database,
+  userId: string,
+  { shouldLock }: { shouldLock: boolean },
+): Promise<User | undefined> {
+  const query = database.selectFrom('users').selectAll().where('id', '=', userId);
+  const row = await (shouldLock ? query.forNoKeyUpdate() : query).executeTakeFirst();
+  return row && mapUserRow(row);
+}
+
+export function listPublicUsers(
+  database: Database,
+  userIds: readonly string[],
+): Promise<PublicUser[]> {
+  return selectPublicUsers(database)
+    .where((builder) => builder('id', '=', builder.fn.any(builder.val(userIds))))
+    .execute();
+}
+
+export function listBlockedUsers(database: Database, blockerId: string): Promise<PublicUser[]> {
+  return selectPublicUsers(database)
+    .innerJoin('userBlocks', 'userBlocks.blockedId', 'users.id')
+    .where('userBlocks.blockerId', '=', blockerId)
+    .orderBy('displayName')
+    .execute();
+}
+
+export async function hasBlockBetween(
+  database: Database,
+  userId: string,
+  otherUserId: string,
+): Promise<boolean> {
+  const userIds = [userId, otherUserId];
+  const block = await database
+    .selectFrom('userBlocks')
+    .select('blockerId')
+    .where('blockerId', 'in', userIds)
+    .where('blockedId', 'in', userIds)
+    .executeTakeFirst();
+  return block !== undefined;
+}

@@ -1,0 +1,68 @@
+import { ApiError } from '@rackmates/core/models/errors';
+import {
+  DEFAULT_EQUIPPED,
+  DEFAULT_REST_SEC,
+  type AccountBootstrap,
+  type PublicUser,
+  type User,
+} from '@rackmates/core/models/users';
+import type { Database } from '../../infrastructure/database/database';
+import type { Transaction } from '../../infrastructure/database/transaction';
+import type { Infrastructure } from '../../infrastructure/infrastructure';
+import * as repository from './repository';
+
+export type NewUser = Pick<User, 'email' | 'displayName' | 'unit' | 'bodyweightKg' | 'timeZone'>;
+export type UserChanges = Partial<
+  Omit<User, 'id' | 'email' | 'hasPassword' | 'createdAt' | 'revision'>
+>;
+
+export interface UsersService {
+  createUser: (database: Database, user: NewUser, passwordHash: string | null) => Promise<User>;
+  /** Returns the acting user; rejects with `unauthorized` when the account was deleted. */
+  getUser: (database: Database, userId: string) => Promise<User>;
+  /** As `getUser`, and locks the row. This is the first lock of a transaction. */
+  lockUser: (transaction: Transaction, userId: string) => Promise<User>;
+  updateUser: (transaction: Transaction, userId: string, changes: UserChanges) => Promise<User>;
+  listPublicUsers: (database: Database, userIds: readonly string[]) => Promise<PublicUser[]>;
+  /** Rejects with `user_blocked` when either user blocks the other. */
+  assertNotBlocked: (database: Database, userId: string, otherUserId: string) => Promise<void>;
+  getBootstrap: (database: Database, user: User) => Promise<AccountBootstrap>;
+}
+
+function requireUser(user: User | undefined): User {
+  if (!user) throw new ApiError('unauthorized', 'The account no longer exists');
+  return user;
+}
+
+export function createUsersService({ clock }: Pick<Infrastructure, 'clock'>): UsersService {
+  return {
+    createUser: (database, user, passwordHash) =>
+      repository.insertUser(database, {
+        ...user,
+        passwordHash,
+        restDefaultSec: DEFAULT_REST_SEC,
+        equipped: DEFAULT_EQUIPPED,
+        createdAt: new Date(clock.now()),
+      }),
+
+    getUser: (database, userId) =>
+      repository.findUser(database, userId, { shouldLock: false }).then(requireUser),
+
+    lockUser: ({ database }, userId) =>
+      repository.findUser(database, userId, { shouldLock: true }).then(requireUser),
+
+    updateUser: ({ database }, userId, changes) => repository.updateUser(database, userId, changes),
+
+    listPublicUsers: repository.listPublicUsers,
+
+    async assertNotBlocked(database, userId, otherUserId) {
+      if (await repository.hasBlockBetween(database, userId, otherUserId)) {
+        throw new ApiError('user_blocked', `A block exists with userId ${otherUserId}`);
+      }
+    },
+
+    async getBootstrap(database, user) {
+      return { user, blockedUsers: await repository.listBlockedUsers(database, user.id) };
+    },
+  };
+}
