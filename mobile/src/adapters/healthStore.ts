@@ -1,0 +1,4 @@
+import type { HealthStore } from '../services/device/healthStore';
+
+// PLACEHOLDER(lead)
+export const healthStore: HealthStore = {};

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+
+// PLACEHOLDER(chat)
+export function MessageBannerHost(): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { PressHandler } from '../../hooks/usePressGuard';
+import { colors, radii, spacing } from '../../theme';
+import { Touchable } from './Touchable';
+
+interface CardProps extends Omit<ViewProps, 'hitSlop'> {
+  /** Makes the whole card one button, so it must then contain no other control. */
+  onPress?: PressHandler;
+  isHighlighted?: boolean;
+}
+
+export function Card({ onPress, isHighlighted, style, ...props }: CardProps): ReactElement {
+  const cardStyle = [styles.card, isHighlighted && styles.highlighted, style];
+  return onPress ? (
+    <Touchable {...props} onPress={onPress} style={cardStyle} />
+  ) : (
+    <View {...props} style={cardStyle} />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.raised,
+    backgroundColor: colors.card,
+  },
+  highlighted: { borderColor: colors.accent },
+});

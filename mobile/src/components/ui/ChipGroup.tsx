@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors, sizes, spacing } from '../../theme';
+import { Row } from './Flex';
+import { Pill } from './Pill';
+import { Touchable } from './Touchable';
+
+export interface ChipOption<Value> {
+  value: Value;
+  label: string;
+}
+
+interface ChipGroupProps<Value> {
+  /** Read by screen readers. */
+  label: string;
+  options: readonly ChipOption<Value>[];
+  value: Value;
+  onChange: (value: Value) => unknown;
+}
+
+/** A single choice: section switches, filters and short option lists. */
+export function ChipGroup<Value extends string | number | null>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChipGroupProps<Value>): ReactElement {
+  return (
+    <Row role="radiogroup" aria-label={label} wrap style={styles.group}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isSelected}
+            isRepeatable
+            onPress={() => onChange(option.value)}
+            style={styles.chip}
+          >
+            <Pill
+              label={option.label}
+              tone={isSelected ? 'accent' : undefined}
+              style={[styles.pill, isSelected && styles.selected]}
+            />
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { columnGap: spacing.sm },
+  chip: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  pill: { minWidth: sizes.touchTarget, justifyContent: 'center' },
+  selected: { borderColor: colors.accent },
+});

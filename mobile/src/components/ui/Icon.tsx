@@ -1,0 +1,16 @@
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import type { ComponentProps, ReactElement } from 'react';
+import { colors, sizes, type ColorName } from '../../theme';
+
+export type IconName = ComponentProps<typeof MaterialIcons>['name'];
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the enclosing control carries the label. */
+export function Icon({ name, size = sizes.icon, color = 'text' }: IconProps): ReactElement {
+  return <MaterialIcons aria-hidden name={name} size={size} color={colors[color]} />;
+}

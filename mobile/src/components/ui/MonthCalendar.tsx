@@ -1,0 +1,125 @@
+import { addDays, getWeekdayIndex } from '@rackmates/core/rules/calendar';
+import dayjs from 'dayjs';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, layoutStyles, radii, sizes } from '../../theme';
+import { Row } from './Flex';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'] as const;
+
+/** Dates are `YYYY-MM-DD` and months `YYYY-MM`. */
+interface MonthCalendarProps {
+  month: string;
+  onChangeMonth: (month: string) => void;
+  onSelectDate: (date: string) => void;
+  selectedDate?: string;
+  /** The days with a workout. */
+  markedDates?: ReadonlySet<string>;
+  minDate?: string;
+  maxDate?: string;
+}
+
+/** Weeks start on Monday in every locale, as the crew's week does. */
+export function MonthCalendar({
+  month,
+  onChangeMonth,
+  onSelectDate,
+  selectedDate,
+  markedDates,
+  minDate = '1970-01-02',
+  maxDate = '8999-12-31',
+}: MonthCalendarProps): ReactElement {
+  const firstDate = `${month}-01`;
+  const dates = Array.from({ length: dayjs(firstDate).daysInMonth() }, (_, index) =>
+    addDays(firstDate, index),
+  );
+  const previousDate = addDays(firstDate, -1);
+  const nextDate = addDays(firstDate, dates.length);
+  return (
+    <View>
+      <Row>
+        <IconButton
+          icon="chevron-left"
+          label="Previous month"
+          isRepeatable
+          disabled={previousDate < minDate}
+          onPress={() => onChangeMonth(previousDate.slice(0, 7))}
+        />
+        <Text variant="bodyBold" align="center" style={layoutStyles.fill}>
+          {dayjs(firstDate).format('MMMM YYYY')}
+        </Text>
+        <IconButton
+          icon="chevron-right"
+          label="Next month"
+          isRepeatable
+          disabled={nextDate > maxDate}
+          onPress={() => onChangeMonth(nextDate.slice(0, 7))}
+        />
+      </Row>
+      <Row aria-hidden>
+        {WEEKDAY_INITIALS.map((initial, index) => (
+          <Text
+            key={index}
+            variant="smallBold"
+            color="textSecondary"
+            align="center"
+            style={layoutStyles.fill}
+          >
+            {initial}
+          </Text>
+        ))}
+      </Row>
+      <Row wrap>
+        {Array.from({ length: getWeekdayIndex(firstDate) }, (_, index) => (
+          <View key={index} style={styles.cell} />
+        ))}
+        {dates.map((date, index) => {
+          const isSelected = date === selectedDate;
+          const isMarked = markedDates?.has(date) ?? false;
+          return (
+            <Touchable
+              key={date}
+              aria-label={[
+                dayjs(date).format('dddd D MMMM'),
+                isMarked && 'trained',
+                isSelected && 'selected',
+              ]
+                .filter(Boolean)
+                .join(', ')}
+              disabled={date < minDate || date > maxDate}
+              onPress={() => onSelectDate(date)}
+              style={[layoutStyles.centered, styles.cell]}
+            >
+              <View
+                style={[
+                  layoutStyles.centered,
+                  styles.day,
+                  isMarked && styles.marked,
+                  isSelected && styles.selected,
+                ]}
+              >
+                <Text
+                  variant={isMarked || isSelected ? 'captionBold' : 'caption'}
+                  color={isSelected ? 'onAccent' : 'text'}
+                >
+                  {index + 1}
+                </Text>
+              </View>
+            </Touchable>
+          );
+        })}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Slightly under a seventh, so that rounding never wraps the last column.
+  cell: { width: '14.28%', height: sizes.touchTarget },
+  day: { width: sizes.avatar, height: sizes.avatar, borderRadius: radii.pill },
+  marked: { borderWidth: 1, borderColor: colors.accent, backgroundColor: colors.accentTint },
+  selected: { backgroundColor: colors.accent },
+});

@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useDialogStore } from '../../stores/dialogStore';
+import { useSheetStore } from '../../stores/sheetStore';
+import { layoutStyles } from '../../theme';
+import { DialogHost } from './DialogHost';
+import { ErrorBoundary } from './ErrorBoundary';
+import { ToastHost } from './ToastHost';
+
+function SheetHost(): ReactNode {
+  return Object.entries(useSheetStore()).map(([id, { content }]) => (
+    <ErrorBoundary key={id}>{content}</ErrorBoundary>
+  ));
+}
+
+/** Draws sheets, the dialog and the toast above `children`, which a modal one hides from screen readers. */
+export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
+  const hasModalSheet = useSheetStore((sheets) =>
+    Object.values(sheets).some(({ isModal }) => isModal),
+  );
+  const hasDialog = useDialogStore(({ dialog }) => dialog !== null);
+  return (
+    <>
+      <View aria-hidden={hasModalSheet || hasDialog} collapsable={false} style={layoutStyles.fill}>
+        {children}
+      </View>
+      <SheetHost />
+      <DialogHost />
+      <ToastHost />
+    </>
+  );
+}

@@ -1,0 +1,124 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View, type ViewProps } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { removeSheet, setSheet } from '../../stores/sheetStore';
+import { colors, layoutStyles, radii, sizes, spacing } from '../../theme';
+import { Text } from './Text';
+
+const ANIMATION = { duration: 200 };
+
+interface SheetProps {
+  title: string;
+  /** Keeps the title for screen readers only. */
+  isTitleHidden?: boolean;
+  /** The caller stops rendering the sheet. */
+  onClose: () => void;
+  /** Reports the layout of the content, for a screen that keeps a row visible above the sheet. */
+  onLayout?: ViewProps['onLayout'];
+  /** `false` leaves the screen behind the sheet visible and usable. */
+  isModal?: boolean;
+  children: ReactNode;
+}
+
+function SheetHandle(): ReactElement {
+  return <View style={styles.handle} />;
+}
+
+function SheetBackground(): ReactElement {
+  return <View style={[StyleSheet.absoluteFill, styles.background]} />;
+}
+
+function SheetFrame({
+  title,
+  isTitleHidden,
+  onClose,
+  onLayout,
+  isModal,
+  children,
+}: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  useAndroidBack(onClose);
+  return (
+    <GestureHandlerRootView
+      role="dialog"
+      aria-label={title}
+      aria-modal={isModal}
+      onAccessibilityEscape={onClose}
+      style={[StyleSheet.absoluteFill, styles.passThrough]}
+    >
+      {isModal && (
+        <Pressable
+          role="button"
+          aria-label="Dismiss"
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, styles.backdrop]}
+        />
+      )}
+      <KeyboardAvoidingView behavior="padding" style={[layoutStyles.fill, styles.passThrough]}>
+        <View style={[layoutStyles.fill, styles.passThrough]}>
+          <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            animationConfigs={ANIMATION}
+            topInset={insets.top + spacing.xl}
+            enablePanDownToClose
+            enableContentPanningGesture={false}
+            handleComponent={SheetHandle}
+            backgroundComponent={SheetBackground}
+            onClose={onClose}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View
+                onLayout={onLayout}
+                style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+              >
+                {!isTitleHidden && (
+                  <Text role="heading" variant="heading">
+                    {title}
+                  </Text>
+                )}
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </View>
+      </KeyboardAvoidingView>
+    </GestureHandlerRootView>
+  );
+}
+
+/** Open while it is rendered. Its children render in `OverlayHost`, outside the screen's contexts. */
+export function Sheet({ isModal = true, ...props }: SheetProps): null {
+  const id = useId();
+  // A layout effect updates the host before the event ends; any later, a controlled input drops characters.
+  useLayoutEffect(() =>
+    setSheet(id, { isModal, content: <SheetFrame {...props} isModal={isModal} /> }),
+  );
+  useLayoutEffect(() => () => removeSheet(id), [id]);
+  return null;
+}
+
+const styles = StyleSheet.create({
+  passThrough: { pointerEvents: 'box-none' },
+  backdrop: { backgroundColor: colors.scrim },
+  background: {
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+    borderTopWidth: 1,
+    borderColor: colors.raised,
+    backgroundColor: colors.card,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: sizes.touchTarget,
+    height: spacing.xs,
+    marginVertical: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.outline,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { usePressGuard, type PressHandler } from '../../hooks/usePressGuard';
+
+export interface TouchableProps extends Omit<PressableProps, 'children' | 'onPress' | 'style'> {
+  onPress?: PressHandler;
+  /** Every tap acts, as on a keypad or stepper. */
+  isRepeatable?: boolean;
+  style?: StyleProp<ViewStyle>;
+  /** A function receives whether the promise of `onPress` is pending. */
+  children?: ReactNode | ((isPending: boolean) => ReactNode);
+}
+
+/** The base of every control: a role, pressed feedback and the double-tap guard. */
+export function Touchable({
+  onPress,
+  isRepeatable,
+  style,
+  children,
+  ...props
+}: TouchableProps): ReactElement {
+  const { handlePress, isPending } = usePressGuard(onPress, isRepeatable);
+  return (
+    <Pressable
+      role="button"
+      aria-busy={isPending || undefined}
+      {...props}
+      onPress={handlePress}
+      style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+    >
+      {typeof children === 'function' ? children(isPending) : children}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.7 }, disabled: { opacity: 0.45 } });

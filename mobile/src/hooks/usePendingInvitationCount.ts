@@ -1,0 +1,4 @@
+// PLACEHOLDER(cards)
+export function usePendingInvitationCount(): number {
+  return 0;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER(chat)
+export function useUnreadCount(): number {
+  return 0;
+}

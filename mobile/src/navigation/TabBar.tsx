@@ -1,0 +1,66 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CountBadge, Icon, Row, Text, Touchable } from '../components/ui';
+import { ActiveWorkoutBar } from '../components/workout/ActiveWorkoutBar';
+import { usePendingInvitationCount } from '../hooks/usePendingInvitationCount';
+import { useUnreadCount } from '../hooks/useUnreadCount';
+import { colors, layoutStyles, sizes, spacing } from '../theme';
+import type { TabName } from './screenDefinition';
+import { TABS } from './tabs';
+
+const DIVIDER_COLORS = [colors.accent, colors.accentTint, colors.accent] as const;
+const MAX_LABEL_FONT_SCALE = 1.2;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const badgeCounts: Partial<Record<TabName, number>> = {
+    CrewsTab: useUnreadCount(),
+    ChallengesTab: usePendingInvitationCount(),
+  };
+  return (
+    <View style={[styles.container, { paddingBottom: insets.bottom }]}>
+      <ActiveWorkoutBar />
+      <LinearGradient colors={DIVIDER_COLORS} start={[0, 0]} end={[1, 0]} style={styles.divider} />
+      <Row role="tablist">
+        {TABS.map(({ name, firstScreen, icon }, index) => {
+          const isSelected = state.index === index;
+          const color = isSelected ? 'accent' : 'textSecondary';
+          const badgeCount = badgeCounts[name] ?? 0;
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-label={badgeCount > 0 ? `${firstScreen}, ${badgeCount} new` : firstScreen}
+              aria-selected={isSelected}
+              isRepeatable
+              onPress={() => {
+                // The selected tab's stack returns to its first screen on this event.
+                navigation.emit({
+                  type: 'tabPress',
+                  target: state.routes[index]?.key,
+                  canPreventDefault: true,
+                });
+                if (!isSelected) navigation.navigate(name);
+              }}
+              style={[layoutStyles.fill, layoutStyles.centered, styles.tab]}
+            >
+              <Icon name={icon} color={color} />
+              <Text variant="smallBold" color={color} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+                {firstScreen}
+              </Text>
+              <CountBadge count={badgeCount} style={styles.badge} />
+            </Touchable>
+          );
+        })}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { backgroundColor: colors.screen },
+  divider: { height: 2 },
+  tab: { minHeight: sizes.header, gap: spacing.xs },
+  badge: { position: 'absolute', top: spacing.xs, left: '56%' },
+});

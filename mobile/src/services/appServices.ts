@@ -1,0 +1,45 @@
+import type { Clock } from './device/clock';
+import type { FileStore } from './device/fileStore';
+import type { HealthStore } from './device/healthStore';
+import type { KeyValueStorage } from './device/keyValueStorage';
+import type { LocalNotificationGateway } from './device/localNotificationGateway';
+import type { NetworkMonitor } from './device/networkMonitor';
+import type { PushGateway } from './device/pushGateway';
+import type { ShareGateway } from './device/shareGateway';
+import type { TextRecognizer } from './device/textRecognizer';
+import type { TokenStore } from './device/tokenStore';
+import type { WatchGateway } from './device/watchGateway';
+import type { ServerConnection } from './serverConnection';
+
+/** What an entry point hands to `App`. */
+export interface AppServices extends ServerConnection {
+  clock: Clock;
+  /** Returns a random lower-case UUID. */
+  generateId: () => string;
+  keyValueStorage: KeyValueStorage;
+  tokenStore: TokenStore;
+  networkMonitor: NetworkMonitor;
+  fileStore: FileStore;
+  shareGateway: ShareGateway;
+  textRecognizer: TextRecognizer;
+  healthStore: HealthStore;
+  watchGateway: WatchGateway;
+  localNotifications: LocalNotificationGateway;
+  pushGateway: PushGateway;
+}
+
+let installedServices: AppServices | undefined;
+
+export function installServices(services: AppServices): void {
+  installedServices = services;
+}
+
+export function getServices(): AppServices {
+  if (!installedServices) throw new Error('getServices was called before installServices');
+  return installedServices;
+}
+
+/** The current time in milliseconds since the Unix epoch. Use it instead of `Date.now`. */
+export function getNow(): number {
+  return getServices().clock.now();
+}

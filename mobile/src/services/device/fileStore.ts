@@ -1,0 +1,16 @@
+/** Files that survive a restart, addressed by name because the app's directory moves on an update. */
+export interface FileStore {
+  /** Copies a temporary file in. Start `fileName` with the user id; account deletion removes by that prefix. */
+  saveFile: (fileName: string, sourceUri: string) => Promise<void>;
+  /** Returns a URI that an image view can show. */
+  getFileUri: (fileName: string) => Promise<string>;
+  /** Returns a value for `FormData.append`, or `null` when the file does not exist. */
+  getFileBlob: (fileName: string) => Promise<Blob | null>;
+  /** Succeeds when the file does not exist. */
+  deleteFile: (fileName: string) => Promise<void>;
+  listFileNames: () => Promise<string[]>;
+  /** Reads a picked document as UTF-8. */
+  readText: (uri: string) => Promise<string>;
+  /** Writes a file for `ShareGateway.shareFile`, and returns its URI. */
+  writeTemporaryText: (fileName: string, text: string) => Promise<string>;
+}

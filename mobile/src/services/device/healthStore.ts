@@ -1,0 +1,2 @@
+// PLACEHOLDER(lead)
+export type HealthStore = object;

@@ -1,0 +1,29 @@
+import type { Subscribe } from '../../utils/emitter';
+
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+export type NotificationChannel = 'messages' | 'rest' | 'reminders';
+
+export interface LocalNotification {
+  /** A notification replaces an earlier one with the same id. */
+  id: string;
+  channel: NotificationChannel;
+  title: string;
+  body: string;
+  /** The deep-link path that a tap opens, such as `workout`. */
+  path: string;
+  /** `null` shows it at once. */
+  triggerAt: number | null;
+}
+
+/** System notifications raised by the app itself. They are shown only while it is in the background. */
+export interface LocalNotificationGateway {
+  getPermission: () => Promise<NotificationPermission>;
+  requestPermission: () => Promise<NotificationPermission>;
+  scheduleNotification: (notification: LocalNotification) => Promise<void>;
+  /** Cancels the notification if it is scheduled, and dismisses it if it is shown. */
+  cancelNotification: (id: string) => Promise<void>;
+  /** Reports the `path` of a tapped notification. */
+  onNotificationOpened: Subscribe<string>;
+  /** Present where the system delays alarms until the user allows exact ones. */
+  openExactAlarmSettings?: () => Promise<void>;
+}

@@ -1,0 +1,2 @@
+// PLACEHOLDER(chat)
+export type PushGateway = object;

@@ -1,0 +1,2 @@
+// PLACEHOLDER(plans)
+export type TextRecognizer = object;

@@ -1,0 +1,2 @@
+// PLACEHOLDER(lead)
+export type WatchGateway = object;

@@ -1,0 +1,46 @@
+import { ApiError, type ErrorCode } from '@rackmates/core/models/errors';
+import {
+  MAX_ACTIVE_CHALLENGES,
+  MAX_CREW_MEMBERS,
+  MAX_CREWS_PER_USER,
+} from '@rackmates/core/models/limits';
+import { NetworkError } from './networkError';
+
+export const USER_MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string> = {
+  invalid_input: "Something you entered isn't allowed. Check it and try again.",
+  timestamp_in_future: "That time is in the future. Check your phone's date and time.",
+  unauthorized: 'Sign in again to continue.',
+  forbidden: "You don't have permission to do that.",
+  not_found: "This isn't available any more.",
+  conflict: 'This changed in the meantime. Take another look and try again.',
+  limit_exceeded: "You've reached the limit for this. Remove one and try again.",
+  payload_too_large: "That's too much to send at once.",
+  rate_limited: 'Too many tries. Wait a few minutes and try again.',
+  internal_error: 'Something went wrong. Try again.',
+  service_unavailable: 'Rackmates is down for a moment. Try again soon.',
+  wrong_code: 'Wrong code. Check it and try again.',
+  expired_code: 'That code has expired. Ask for a new one.',
+  wrong_credentials: 'Wrong e-mail or password.',
+  account_suspended: 'This account has been suspended.',
+  account_not_found: 'No account for this e-mail',
+  mail_unavailable: "We couldn't send the e-mail. Try again in a moment.",
+  exercise_not_found: "One of the exercises isn't in your account.",
+  crew_code_not_found: 'Code not found',
+  already_member: "You're already in this crew.",
+  crew_full: `This crew is full. A crew holds up to ${MAX_CREW_MEMBERS} people.`,
+  crew_limit_reached: `You can be in up to ${MAX_CREWS_PER_USER} crews. Leave one first.`,
+  thread_read_only: 'You no longer share a crew, so this chat is read-only.',
+  user_blocked: "You can't contact this person.",
+  invalid_image: "That file isn't a photo we can use. Choose another.",
+  image_too_large: 'That photo is too large. The limit is 10 MB and 25 megapixels.',
+  item_not_owned: "You haven't unlocked this yet.",
+  challenge_limit_reached: `A crew can run ${MAX_ACTIVE_CHALLENGES} challenges at a time. Wait for one to finish.`,
+  challenge_closed: 'This challenge can no longer be changed.',
+};
+
+/** Returns the text that the user sees for a failure; never the technical message. */
+export function getErrorMessage(error: unknown): string {
+  if (error instanceof NetworkError)
+    return "Can't reach Rackmates. Check your connection and try again.";
+  return USER_MESSAGE_BY_ERROR_CODE[error instanceof ApiError ? error.code : 'internal_error'];
+}

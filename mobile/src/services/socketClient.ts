@@ -1,0 +1,114 @@
+import type {
+  Acknowledgement,
+  ClientEventDefinition,
+  ClientEventPayload,
+  ClientEventResponse,
+} from '@rackmates/core/models/api';
+import { ApiError } from '@rackmates/core/models/errors';
+import type { ServerEventName, ServerEvents } from '@rackmates/core/models/serverEvents';
+import { io, type Socket } from 'socket.io-client';
+import { createEmitter, type Subscribe, type Unsubscribe } from '../utils/emitter';
+import { computeRetryDelayMs } from './backoff';
+import type { Credentials } from './credentials';
+import { NetworkError } from './networkError';
+
+export interface SocketClient {
+  /** Connects now, and reconnects with backoff until `disconnect`. */
+  connect: () => void;
+  disconnect: () => void;
+  isConnected: () => boolean;
+  /** Also reports `false` after each failed attempt. */
+  onConnectionChange: Subscribe<boolean>;
+  onServerEvent: <Name extends ServerEventName>(
+    name: Name,
+    listener: (payload: ServerEvents[Name]) => void,
+  ) => Unsubscribe;
+  /** Rejects like `ApiClient.request`. Nothing is buffered while disconnected. */
+  sendEvent: <Event extends ClientEventDefinition>(
+    event: Event,
+    payload: ClientEventPayload<Event>,
+  ) => Promise<ClientEventResponse<Event>>;
+}
+
+interface SocketTiming {
+  timeoutMs: number;
+  getRetryDelayMs: (failureCount: number) => number;
+}
+
+const DEFAULT_TIMING: SocketTiming = { timeoutMs: 10_000, getRetryDelayMs: computeRetryDelayMs };
+
+export function createSocketClient(
+  baseUrl: string,
+  credentials: Credentials,
+  { timeoutMs, getRetryDelayMs }: SocketTiming = DEFAULT_TIMING,
+): SocketClient {
+  const connectionChanges = createEmitter<boolean>();
+  const serverEvents = createEmitter<{ name: string; payload: unknown }>();
+  let socket: Socket | null = null;
+  let failureCount = 0;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function closeSocket(): void {
+    clearTimeout(retryTimer);
+    socket?.off().offAny().disconnect();
+    socket = null;
+  }
+
+  function scheduleReconnect(): void {
+    closeSocket();
+    failureCount += 1;
+    retryTimer = setTimeout(openSocket, getRetryDelayMs(failureCount));
+    connectionChanges.emit(false);
+  }
+
+  // Each attempt has its own socket, so that no packet is carried over to a later connection.
+  function openSocket(): void {
+    closeSocket();
+    const token = credentials.getToken();
+    socket = io(baseUrl, {
+      auth: { token },
+      transports: ['websocket'],
+      forceNew: true,
+      reconnection: false,
+      timeout: timeoutMs,
+    })
+      .on('connect', () => {
+        failureCount = 0;
+        connectionChanges.emit(true);
+      })
+      .on('connect_error', (error) => {
+        scheduleReconnect();
+        if (error.message === 'unauthorized') credentials.reportRejectedToken(token);
+      })
+      .on('disconnect', scheduleReconnect)
+      .onAny((name: string, payload: unknown) => serverEvents.emit({ name, payload }));
+  }
+
+  return {
+    connect() {
+      if (!socket) openSocket();
+    },
+    disconnect() {
+      closeSocket();
+      failureCount = 0;
+      connectionChanges.emit(false);
+    },
+    isConnected: () => socket?.connected ?? false,
+    onConnectionChange: connectionChanges.subscribe,
+    onServerEvent: (name, listener) =>
+      serverEvents.subscribe((event) => {
+        if (event.name === name) listener(event.payload as ServerEvents[typeof name]);
+      }),
+    async sendEvent(event, payload) {
+      if (!socket?.connected) throw new NetworkError(`${event.name} needs a connected socket`);
+      const acknowledgement = (await socket
+        .timeout(timeoutMs)
+        .emitWithAck(event.name, payload)
+        .catch((cause: unknown) => {
+          throw new NetworkError(`${event.name} was not acknowledged`, { cause });
+        })) as Acknowledgement<ClientEventResponse<typeof event>>;
+      if ('data' in acknowledgement) return acknowledgement.data;
+      throw new ApiError(acknowledgement.error.code, acknowledgement.error.message);
+    },
+  };
+}

@@ -1,0 +1,77 @@
+import { userSchema, type User } from '@rackmates/core/models/users';
+import { openAccountStorage, type AccountStorage } from '../services/accountStorage';
+import { getServices } from '../services/appServices';
+import { queryClient } from '../services/queryClient';
+import { createAccountSession } from './accountSession';
+import { resetAccountStores } from './accountStore';
+import { applyUser, useAuthStore } from './authStore';
+import { startFeatures } from './features';
+
+const SIGNED_IN_USER_ID_KEY = 'signedInUserId';
+const USER_KEY = 'user';
+
+/** Sign-out and an expired session keep the items that have not synced; deletion keeps nothing. */
+export type CloseReason = 'signOut' | 'sessionExpired' | 'accountDeleted';
+
+let openedAccount: { storage: AccountStorage; stopSession: () => void } | null = null;
+
+function startAccount(user: User, storage: AccountStorage): void {
+  const { session, stopSession } = createAccountSession(user.id, storage);
+  openedAccount = { storage, stopSession };
+  useAuthStore.setState({ user });
+  resetAccountStores(storage);
+  session.onStop(
+    getServices().credentials.onTokenRejected(() => void closeAccount('sessionExpired')),
+  );
+  session.onStop(
+    useAuthStore.subscribe((state, previous) => {
+      if (state.user !== previous.user) void storage.writeValue(USER_KEY, state.user);
+    }),
+  );
+  session.onBootstrap(({ account }) => applyUser(account.user));
+  startFeatures(session);
+  useAuthStore.setState({ status: 'signedIn', isSessionExpired: false });
+}
+
+/** Signs in from device storage alone, so that the app starts without a network. */
+export async function restoreAccount(): Promise<void> {
+  const { credentials, keyValueStorage, tokenStore } = getServices();
+  // The keychain outlives a reinstall, so a token counts only together with the stored user.
+  const userId = await keyValueStorage.getItem(SIGNED_IN_USER_ID_KEY);
+  const token = userId && (await tokenStore.readToken());
+  const storage = userId && token ? await openAccountStorage(keyValueStorage, userId) : null;
+  const user = storage?.readValue(USER_KEY, userSchema);
+  if (!storage || !user) return useAuthStore.setState({ status: 'signedOut' });
+  credentials.setToken(token);
+  startAccount(user, storage);
+}
+
+/** Completes a sign-in with the server's response. */
+export async function openAccount({ token, user }: { token: string; user: User }): Promise<void> {
+  const { credentials, keyValueStorage, tokenStore } = getServices();
+  const storage = await openAccountStorage(keyValueStorage, user.id);
+  await storage.writeValue(USER_KEY, user);
+  // An interruption must never pair one user's token with another user's data.
+  await keyValueStorage.removeItem(SIGNED_IN_USER_ID_KEY);
+  await tokenStore.writeToken(token);
+  await keyValueStorage.setItem(SIGNED_IN_USER_ID_KEY, user.id);
+  credentials.setToken(token);
+  startAccount(user, storage);
+}
+
+/** Ends the session on this device and resets all per-account state. */
+export async function closeAccount(reason: CloseReason): Promise<void> {
+  if (!openedAccount) return;
+  const { credentials, keyValueStorage, tokenStore } = getServices();
+  const { storage, stopSession } = openedAccount;
+  openedAccount = null;
+  stopSession();
+  credentials.setToken(null);
+  useAuthStore.setState({ status: 'signedOut', isSessionExpired: reason === 'sessionExpired' });
+  resetAccountStores(null);
+  queryClient.clear();
+  await keyValueStorage.removeItem(SIGNED_IN_USER_ID_KEY);
+  await tokenStore.deleteToken();
+  // PLACEHOLDER(sync): keep pending items unless the account was deleted; delete the user's files.
+  await Promise.all(storage.listKeys('').map(storage.removeValue));
+}

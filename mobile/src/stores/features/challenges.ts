@@ -1,0 +1,4 @@
+import type { AccountSession } from '../accountSession';
+
+// PLACEHOLDER(cards)
+export function startChallenges(_session: AccountSession): void {}

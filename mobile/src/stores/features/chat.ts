@@ -1,0 +1,4 @@
+import type { AccountSession } from '../accountSession';
+
+// PLACEHOLDER(chat)
+export function startChat(_session: AccountSession): void {}

@@ -1,0 +1,4 @@
+import type { AccountSession } from '../accountSession';
+
+// PLACEHOLDER(lead)
+export function startDevices(_session: AccountSession): void {}

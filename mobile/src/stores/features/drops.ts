@@ -1,0 +1,4 @@
+import type { AccountSession } from '../accountSession';
+
+// PLACEHOLDER(weekly)
+export function startDrops(_session: AccountSession): void {}

@@ -1,0 +1,4 @@
+import type { AccountSession } from '../accountSession';
+
+// PLACEHOLDER(workout)
+export function startLiveWorkouts(_session: AccountSession): void {}

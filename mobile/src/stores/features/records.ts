@@ -1,0 +1,4 @@
+import type { AccountSession } from '../accountSession';
+
+// PLACEHOLDER(records)
+export function startRecords(_session: AccountSession): void {}

@@ -1,0 +1,4 @@
+import type { AccountSession } from '../accountSession';
+
+// PLACEHOLDER(weekly)
+export function startWeeks(_session: AccountSession): void {}

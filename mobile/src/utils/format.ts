@@ -1,0 +1,80 @@
+import type { TrackingType } from '@rackmates/core/models/exercises';
+import type { Unit } from '@rackmates/core/models/primitives';
+import type { SetValues } from '@rackmates/core/models/workouts';
+import { getDisplayWeight } from '@rackmates/core/rules/units';
+import dayjs from 'dayjs';
+
+/** "6,420" */
+export function formatInteger(value: number): string {
+  return String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
+/** "1 set", "3 sets" */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** "82.5 kg" */
+export function formatWeight(weightKg: number, unit: Unit): string {
+  return `${getDisplayWeight(weightKg, unit)} ${unit}`;
+}
+
+/** "93.3 kg" */
+export function formatOneRepMax(e1rmKg: number, unit: Unit): string {
+  return `${getDisplayWeight(e1rmKg, unit, 1)} ${unit}`;
+}
+
+/** "6,420 kg" */
+export function formatVolume(volumeKg: number, unit: Unit): string {
+  return `${formatInteger(getDisplayWeight(volumeKg, unit, 0))} ${unit}`;
+}
+
+/** "1:12", "1:04:10" */
+export function formatTimer(totalSec: number): string {
+  const padDigits = (value: number): string => String(value).padStart(2, '0');
+  const hours = Math.floor(totalSec / 3600);
+  const minutes = Math.floor(totalSec / 60) % 60;
+  const seconds = padDigits(Math.floor(totalSec) % 60);
+  return hours > 0 ? `${hours}:${padDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`;
+}
+
+/** "45 s", "58 min", "1 h 4 min" */
+export function formatDuration(totalSec: number): string {
+  if (totalSec < 60) return `${Math.floor(totalSec)} s`;
+  const hours = Math.floor(totalSec / 3600);
+  const minutes = Math.floor(totalSec / 60) % 60;
+  return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ');
+}
+
+/** "60×8", "+10×6" for added load, "−30×8" for assistance, "12 reps", "0:45" */
+export function formatSet(
+  { weightKg, reps, durationSec }: SetValues,
+  trackingType: TrackingType,
+  unit: Unit,
+): string {
+  if (trackingType === 'timed') return formatTimer(durationSec ?? 0);
+  if (weightKg === 0) return formatCount(reps, 'rep');
+  const sign = { weighted: '', bodyweight: '+', assisted: '−' }[trackingType];
+  return `${sign}${getDisplayWeight(weightKg, unit)}×${reps}`;
+}
+
+/** "07:42" */
+export function formatTime(timestamp: number): string {
+  return dayjs(timestamp).format('HH:mm');
+}
+
+/** "7 Jan", with the year unless it is that of `now`. Takes a timestamp or `YYYY-MM-DD`. */
+export function formatShortDate(date: number | string, now: number): string {
+  return dayjs(date).format(dayjs(date).isSame(now, 'year') ? 'D MMM' : 'D MMM YYYY');
+}
+
+/** "Thu 7 Jan" */
+export function formatDate(date: number | string, now: number): string {
+  return `${dayjs(date).format('ddd')} ${formatShortDate(date, now)}`;
+}
+
+/** "Today", "Yesterday", "Tue 5 Jan" */
+export function formatRelativeDate(date: number | string, now: number): string {
+  if (dayjs(now).isSame(date, 'day')) return 'Today';
+  return dayjs(now).subtract(1, 'day').isSame(date, 'day') ? 'Yesterday' : formatDate(date, now);
+}
