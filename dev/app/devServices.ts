@@ -1,0 +1,34 @@
+import type { AppServices } from '@rackmates/mobile/src/services/appServices';
+import { createServerConnection } from '@rackmates/mobile/src/services/serverConnection';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { SERVER_URL } from './devServerClient';
+import { browserNetworkMonitor } from './standIns/browserNetworkMonitor';
+import { browserTokenStore } from './standIns/browserTokenStore';
+import { downloadShareGateway } from './standIns/downloadShareGateway';
+import { fakeLocalNotifications } from './standIns/fakeLocalNotifications';
+import { createFakePushGateway } from './standIns/fakePushGateway';
+import { indexedDbFileStore } from './standIns/indexedDbFileStore';
+import { offsetClock } from './standIns/offsetClock';
+import { onScreenWatchGateway } from './standIns/onScreenWatchGateway';
+import { recordingHealthStore } from './standIns/recordingHealthStore';
+import { tesseractTextRecognizer } from './standIns/tesseractTextRecognizer';
+
+const connection = createServerConnection(SERVER_URL);
+
+/** The app's services for a browser: the real server, and a stand-in for each phone feature. */
+export const devServices: AppServices = {
+  ...connection,
+  clock: offsetClock,
+  generateId: randomUUID,
+  keyValueStorage: AsyncStorage,
+  tokenStore: browserTokenStore,
+  networkMonitor: browserNetworkMonitor,
+  fileStore: indexedDbFileStore,
+  shareGateway: downloadShareGateway,
+  textRecognizer: tesseractTextRecognizer,
+  healthStore: recordingHealthStore,
+  watchGateway: onScreenWatchGateway,
+  localNotifications: fakeLocalNotifications,
+  pushGateway: createFakePushGateway(connection.socketClient),
+};

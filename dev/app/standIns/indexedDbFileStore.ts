@@ -1,0 +1,12 @@
+import type { FileStore } from '@rackmates/mobile/src/services/device/fileStore';
+import { del, get, keys, set } from 'idb-keyval';
+
+export const indexedDbFileStore: FileStore = {
+  saveFile: async (fileName, sourceUri) => set(fileName, await (await fetch(sourceUri)).blob()),
+  getFileUri: async (fileName) => URL.createObjectURL((await get<Blob>(fileName)) ?? new Blob()),
+  getFileBlob: async (fileName) => (await get<Blob>(fileName)) ?? null,
+  deleteFile: (fileName) => del(fileName),
+  listFileNames: () => keys<string>(),
+  readText: async (uri) => (await fetch(uri)).text(),
+  writeTemporaryText: (_, text) => Promise.resolve(URL.createObjectURL(new Blob([text]))),
+};

@@ -1,0 +1,4 @@
+import type { WatchGateway } from '@rackmates/mobile/src/services/device/watchGateway';
+
+// PLACEHOLDER(lead)
+export const onScreenWatchGateway: WatchGateway = {};

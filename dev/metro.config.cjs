@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('@rackmates/mobile/createMetroConfig');
+
+module.exports = createMetroConfig(__dirname);

@@ -1,0 +1,25 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export const PHONE_CONTEXT_OPTIONS: BrowserContextOptions = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  locale: 'en-US',
+  timezoneId: 'UTC',
+  permissions: ['clipboard-read', 'clipboard-write'],
+};
+
+export function getLaunchOptions(): LaunchOptions {
+  const executablePath =
+    process.env.CHROMIUM_PATH ||
+    (process.env.PATH ?? '')
+      .split(delimiter)
+      .flatMap((directory) => EXECUTABLE_NAMES.map((name) => join(directory, name)))
+      .find(existsSync);
+  if (!executablePath)
+    throw new Error('Chromium is not on PATH; set CHROMIUM_PATH to its executable');
+  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+}

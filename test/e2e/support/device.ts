@@ -1,0 +1,43 @@
+import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
+import { userSchema } from '@rackmates/core/models/users';
+import { CLOCK_OFFSET_KEY, TOKEN_KEY } from '../../../dev/app/storageKeys';
+import type { TestUser } from '../../support/testUser';
+import { PHONE_CONTEXT_OPTIONS } from './browser';
+import { loadWebExportFromDisk } from './webExport';
+
+interface DeviceServer {
+  url: string;
+  clock: { getOffsetMs: () => number };
+}
+
+/** Returns a blank page in a new browser context, whose storage is as after `user` signed in. */
+export async function createDevice(
+  browser: Browser,
+  server: DeviceServer,
+  user?: TestUser,
+  contextOptions?: BrowserContextOptions,
+): Promise<Page> {
+  const storedValues = {
+    [CLOCK_OFFSET_KEY]: String(server.clock.getOffsetMs()),
+    ...(user && {
+      [TOKEN_KEY]: user.token,
+      signedInUserId: user.id,
+      [`${user.id}:user`]: JSON.stringify({ schemaVersion: 1, value: userSchema.parse(user) }),
+    }),
+  };
+  const localStorage = Object.entries(storedValues).map(([name, value]) => ({ name, value }));
+  const context = await browser.newContext({
+    ...PHONE_CONTEXT_OPTIONS,
+    ...(user && { timezoneId: user.timeZone }),
+    baseURL: server.url,
+    storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
+    ...contextOptions,
+  });
+  return context.newPage();
+}
+
+/** Cuts or restores the device's network. The app can be reloaded while offline. */
+export async function setOffline(page: Page, isOffline: boolean): Promise<void> {
+  if (isOffline) await loadWebExportFromDisk(page.context());
+  await page.context().setOffline(isOffline);
+}

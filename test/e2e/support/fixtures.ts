@@ -1,0 +1,72 @@
+import { test as baseTest, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import { CLOCK_OFFSET_KEY } from '../../../dev/app/storageKeys';
+import { startTestServer, type TestServer } from '../../support/testServer';
+import type { TestUser } from '../../support/testUser';
+import { createDevice } from './device';
+import { serveWebExport } from './webExport';
+
+/** Chromium logs every refused or failed request; the app handles those. */
+const NETWORK_LOG = /^(Failed to load resource|WebSocket connection to)/;
+
+interface Fixtures {
+  server: TestServer;
+  /** Opens the app on a new device, signed in as `user` when given. */
+  openApp: (
+    user?: TestUser,
+    path?: string,
+    contextOptions?: BrowserContextOptions,
+  ) => Promise<Page>;
+  /** Moves the clock of the server and of every open device. */
+  advanceTime: (durationMs: number) => Promise<void>;
+  pages: Page[];
+}
+
+function collectProblems(page: Page, serverUrl: string, problems: string[]): void {
+  page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
+  page.on('console', (message) => {
+    if (message.type() === 'error' && !NETWORK_LOG.test(message.text()))
+      problems.push(message.text());
+  });
+  page.on('request', (request) => {
+    const url = request.url();
+    if (url.startsWith('http') && !url.startsWith(serverUrl)) problems.push(`Request to ${url}`);
+  });
+}
+
+/** Each test has its own server and database, and fails on a console error or a request to another host. */
+export const test = baseTest.extend<Fixtures>({
+  server: async ({}, provide) => {
+    const server = await startTestServer({ extendApp: serveWebExport });
+    await provide(server);
+    await server.close();
+  },
+
+  pages: ({}, provide) => provide([]),
+
+  openApp: async ({ browser, server, pages }, provide) => {
+    const problems: string[] = [];
+    await provide(async (user, path = '/', contextOptions) => {
+      const page = await createDevice(browser, server, user, {
+        reducedMotion: 'reduce',
+        ...contextOptions,
+      });
+      pages.push(page);
+      collectProblems(page, server.url, problems);
+      await page.goto(path);
+      return page;
+    });
+    await Promise.all(pages.map((page) => page.context().close()));
+    expect(problems, 'console errors and requests to other hosts').toEqual([]);
+  },
+
+  advanceTime: ({ server, pages }, provide) =>
+    provide(async (durationMs) => {
+      server.clock.advanceTime(durationMs);
+      const entry = [CLOCK_OFFSET_KEY, String(server.clock.getOffsetMs())] as const;
+      for (const page of pages.filter((openPage) => !openPage.isClosed())) {
+        await page.evaluate(([key, value]) => localStorage.setItem(key, value), entry);
+      }
+    }),
+});
+
+export { expect };
