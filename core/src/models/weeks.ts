@@ -1,11 +1,118 @@
 import { z } from 'zod';
+import { defineRoute } from './api';
+import { weeklyGoalSchema } from './crews';
+import { idSchema, localDateSchema, revisionSchema, timestampSchema } from './primitives';
 
-// PLACEHOLDER(weekly)
-export const streakPostSchema = z.object({ kind: z.literal('streak') });
+const countSchema = z.number().int();
 
-export const weeksBootstrapSchema = z.object({});
+/** A goal edit that has not been applied yet. */
+const goalChangeSchema = z.object({
+  effectiveWeekStart: localDateSchema,
+  weeklyGoal: weeklyGoalSchema,
+});
+export type GoalChange = z.infer<typeof goalChangeSchema>;
+
+const goalScheduleSchema = z.object({
+  /** The goal of the open week. */
+  weeklyGoal: weeklyGoalSchema,
+  /** In week order. There are two when a member has begun the week of the first. */
+  goalChanges: z.array(goalChangeSchema),
+});
+export type GoalSchedule = z.infer<typeof goalScheduleSchema>;
+
+const weekMemberSchema = z.object({
+  userId: idSchema,
+  firstRequiredWeekStart: localDateSchema,
+  /** The weeks with a counted workout, among those that have not ended in every time zone. */
+  progress: z.array(z.object({ weekStart: localDateSchema, workoutCount: countSchema })),
+});
+export type WeekMember = z.infer<typeof weekMemberSchema>;
+
+/** The same for every member: each device selects the week of its own local date. */
+export const weekStatusSchema = goalScheduleSchema.extend({
+  crewId: idSchema,
+  streakWeeks: countSchema,
+  /** The earliest week that has not closed. */
+  openWeekStart: localDateSchema,
+  /** When the open week has ended in every member's time zone. */
+  closesAt: timestampSchema,
+  members: z.array(weekMemberSchema),
+  revision: revisionSchema,
+});
+export type WeekStatus = z.infer<typeof weekStatusSchema>;
+
+/** `waiting` is a week with fewer than two members, which leaves the streak unchanged. */
+const weekOutcomeSchema = z.enum(['met', 'missed', 'waiting']);
+export type WeekOutcome = z.infer<typeof weekOutcomeSchema>;
+
+/** A required member's result in a closed week. */
+const weekProgressSchema = z.object({
+  /** `null` after the account was deleted. */
+  userId: idSchema.nullable(),
+  workoutCount: countSchema,
+  isMet: z.boolean(),
+});
+export type WeekProgress = z.infer<typeof weekProgressSchema>;
+
+const closedWeekSchema = z.object({
+  weekStart: localDateSchema,
+  weeklyGoal: weeklyGoalSchema,
+  outcome: weekOutcomeSchema,
+  /** The streak after this week. */
+  streakWeeks: countSchema,
+  progress: z.array(weekProgressSchema),
+});
+export type ClosedWeek = z.infer<typeof closedWeekSchema>;
+
+const closedWeekPageSchema = z.object({
+  weeks: z.array(closedWeekSchema),
+  /** The `before` of the next page; `null` on the last. */
+  nextCursor: localDateSchema.nullable(),
+});
+export type ClosedWeekPage = z.infer<typeof closedWeekPageSchema>;
+
+export const streakPostSchema = z.object({
+  kind: z.literal('streak'),
+  weekStart: localDateSchema,
+  /** `restored` is a missed week that a late workout turned into a met one. */
+  outcome: z.enum(['met', 'missed', 'restored']),
+  previousStreakWeeks: countSchema,
+  streakWeeks: countSchema,
+});
+export type StreakPost = z.infer<typeof streakPostSchema>;
+
+export const weeksBootstrapSchema = z.object({ statuses: z.array(weekStatusSchema) });
 export type WeeksBootstrap = z.infer<typeof weeksBootstrapSchema>;
 
+const crewParamsSchema = z.object({ crewId: idSchema });
+
+export const weekRoutes = {
+  getWeekStatus: defineRoute({
+    method: 'GET',
+    path: '/v1/crews/:crewId/week-status',
+    summary: "Get a crew's goal, streak and current workout counts",
+    params: crewParamsSchema,
+    response: weekStatusSchema,
+  }),
+  listClosedWeeks: defineRoute({
+    method: 'GET',
+    path: '/v1/crews/:crewId/weeks',
+    summary: "List a crew's closed weeks, newest first",
+    params: crewParamsSchema,
+    query: z.object({ before: localDateSchema.optional() }),
+    response: closedWeekPageSchema,
+  }),
+  updateWeeklyGoal: defineRoute({
+    method: 'PUT',
+    path: '/v1/crews/:crewId/goal',
+    summary: 'Change the weekly goal from the first week that no member has begun (owner only)',
+    params: crewParamsSchema,
+    body: z.object({ weeklyGoal: weeklyGoalSchema }),
+    response: weekStatusSchema,
+  }),
+};
+
 export interface WeekEvents {
-  'week:update': { crewId: string };
+  /** Sent to the crew's members. */
+  'week:update': WeekStatus;
 }

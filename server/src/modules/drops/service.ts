@@ -9,6 +9,7 @@ export interface DropsService {
 // PLACEHOLDER(weekly)
 export function createDropsService(_dependencies: object): DropsService {
   return {
-    getBootstrap: () => Promise.resolve({}),
+    getBootstrap: () =>
+      Promise.resolve({ inventory: { drops: [], ownedItemIds: [], revision: 0 } }),
   };
 }

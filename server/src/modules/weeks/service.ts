@@ -27,6 +27,6 @@ export function createWeeksService(_dependencies: object): WeeksService {
     applyMembershipChange: () => Promise.resolve(),
     applyTimeZoneChange: () => Promise.resolve(),
     closeDueWeeks: () => Promise.resolve(),
-    getBootstrap: () => Promise.resolve({}),
+    getBootstrap: () => Promise.resolve({ statuses: [] }),
   };
 }

@@ -1,0 +1,91 @@
+import type { GoalChange, GoalSchedule, WeekMember } from '../models/weeks';
+import type { Workout } from '../models/workouts';
+import { addDays, getStartOfDay, getWeekdayIndex, getWeekStart } from './calendar';
+import { isCountedWorkout } from './workoutStats';
+
+export const DAYS_PER_WEEK = 7;
+/** A smaller crew is waiting for a second member. */
+export const MIN_CREW_MEMBERS = 2;
+/** UTC−12; the sign of an `Etc` zone is inverted. */
+const WESTERNMOST_TIME_ZONE = 'Etc/GMT+12';
+
+type MembershipStart = Pick<WeekMember, 'firstRequiredWeekStart'>;
+
+export function addWeeks(weekStart: string, weekCount: number): string {
+  return addDays(weekStart, weekCount * DAYS_PER_WEEK);
+}
+
+/** Returns the first week that starts after `joinedAt` in the member's `timeZone`. */
+export function getFirstRequiredWeekStart(joinedAt: number, timeZone: string): string {
+  return addWeeks(getWeekStart(joinedAt, timeZone), 1);
+}
+
+/** Returns the earliest week that any time zone is still in. */
+export function getEarliestCurrentWeekStart(now: number): string {
+  return getWeekStart(now, WESTERNMOST_TIME_ZONE);
+}
+
+/** Returns the time at which the week's Sunday has ended in all of `timeZones` (at least one). */
+export function getWeekCloseTime(weekStart: string, timeZones: readonly string[]): number {
+  const nextWeekStart = addWeeks(weekStart, 1);
+  return Math.max(...Array.from(new Set(timeZones), (zone) => getStartOfDay(nextWeekStart, zone)));
+}
+
+/** Returns the first week that has begun in none of `timeZones` (at least one). */
+export function getEffectiveWeekStart(now: number, timeZones: readonly string[]): string {
+  const latestWeekStart = timeZones
+    .map((timeZone) => getWeekStart(now, timeZone))
+    .reduce((latest, weekStart) => (weekStart > latest ? weekStart : latest));
+  return addWeeks(latestWeekStart, 1);
+}
+
+/** Includes `localDate` itself: 7 on Monday and 1 on Sunday. */
+export function countDaysLeft(localDate: string): number {
+  return DAYS_PER_WEEK - getWeekdayIndex(localDate);
+}
+
+/** Returns the schedule as of `weekStart`: that week's goal, and the changes after it. */
+export function advanceGoalSchedule(schedule: GoalSchedule, weekStart: string): GoalSchedule {
+  const isPending = (change: GoalChange): boolean => change.effectiveWeekStart > weekStart;
+  const appliedChange = schedule.goalChanges.filter((change) => !isPending(change)).at(-1);
+  return {
+    weeklyGoal: (appliedChange ?? schedule).weeklyGoal,
+    goalChanges: schedule.goalChanges.filter(isPending),
+  };
+}
+
+/** Replaces the changes from `change.effectiveWeekStart` on. Restoring the preceding goal cancels them. */
+export function scheduleGoalChange(schedule: GoalSchedule, change: GoalChange): GoalSchedule {
+  const earlierChanges = schedule.goalChanges.filter(
+    ({ effectiveWeekStart }) => effectiveWeekStart < change.effectiveWeekStart,
+  );
+  const precedingGoal = (earlierChanges.at(-1) ?? schedule).weeklyGoal;
+  return {
+    weeklyGoal: schedule.weeklyGoal,
+    goalChanges: change.weeklyGoal === precedingGoal ? earlierChanges : [...earlierChanges, change],
+  };
+}
+
+/** Whether the member joined before the week ended in their own time zone. */
+export function hasJoinedByWeekEnd(member: MembershipStart, weekStart: string): boolean {
+  return member.firstRequiredWeekStart <= addWeeks(weekStart, 1);
+}
+
+/**
+ * Returns the members who must meet the goal; none while the crew waits for a second member.
+ * Members who joined after the week are ignored, so a delayed close gives the same result.
+ */
+export function selectRequiredMembers<Member extends MembershipStart>(
+  currentMembers: readonly Member[],
+  weekStart: string,
+): Member[] {
+  const members = currentMembers.filter((member) => hasJoinedByWeekEnd(member, weekStart));
+  if (members.length < MIN_CREW_MEMBERS) return [];
+  const fullWeekMembers = members.filter((member) => member.firstRequiredWeekStart <= weekStart);
+  return fullWeekMembers.length > 0 ? fullWeekMembers : members;
+}
+
+/** Returns the week that `workout` counts toward, or `null` when it does not count. */
+export function getCountedWeekStart(workout: Workout): string | null {
+  return isCountedWorkout(workout) ? getWeekStart(workout.startedAt, workout.timeZone) : null;
+}
