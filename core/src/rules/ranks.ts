@@ -1,0 +1,83 @@
+import { findMainLift, MAIN_LIFTS } from '../catalog/mainLifts';
+import type { MainLift } from '../models/exercises';
+import type { PersonalRecord, Rank } from '../models/records';
+import { WEIGHT_TOLERANCE_KG } from './workoutStats';
+
+/** Stands in for a missing bodyweight, which turns the ratios into absolute thresholds. */
+export const REFERENCE_BODYWEIGHT_KG = 80;
+
+/** The ratio of e1rm to bodyweight at which each of the tiers 1 to 7 starts. */
+const TIER_RATIOS_BY_LIFT: Record<MainLift, readonly number[]> = {
+  squat: [0.75, 1.1, 1.4, 1.75, 2.1, 2.4, 2.75],
+  bench: [0.5, 0.75, 1, 1.25, 1.5, 1.75, 2],
+  deadlift: [1, 1.35, 1.65, 2, 2.4, 2.85, 3.25],
+  overheadPress: [0.35, 0.5, 0.65, 0.8, 1, 1.15, 1.35],
+};
+
+export interface RankInput {
+  lift: MainLift;
+  e1rmKg: number;
+  bodyweightKg: number | null;
+}
+
+/** Reveals the bodyweight, so it is computed on the owner's device and never transmitted. */
+export interface RankProgress {
+  nextTier: number;
+  remainingKg: number;
+  /** The position between the thresholds of the current and the next tier, from 0 to 1. */
+  fraction: number;
+}
+
+type RecordValue = Pick<PersonalRecord, 'exerciseId' | 'type' | 'value'>;
+
+/** Returns the e1rm at which each of the tiers 1 to 7 starts. */
+export function getTierThresholdsKg(lift: MainLift, bodyweightKg: number | null): number[] {
+  return TIER_RATIOS_BY_LIFT[lift].map(
+    (ratio) => ratio * (bodyweightKg ?? REFERENCE_BODYWEIGHT_KG),
+  );
+}
+
+/** Returns a tier from 0 (unranked) to 7. */
+export function getRankTier({ lift, e1rmKg, bodyweightKg }: RankInput): number {
+  return getTierThresholdsKg(lift, bodyweightKg).filter(
+    (thresholdKg) => e1rmKg >= thresholdKg - WEIGHT_TOLERANCE_KG,
+  ).length;
+}
+
+/** Returns `null` at the highest tier. */
+export function getRankProgress(input: RankInput): RankProgress | null {
+  const tier = getRankTier(input);
+  const thresholdsKg = getTierThresholdsKg(input.lift, input.bodyweightKg);
+  const lowerKg = thresholdsKg[tier - 1] ?? 0;
+  const upperKg = thresholdsKg[tier];
+  if (upperKg === undefined) return null;
+  return {
+    nextTier: tier + 1,
+    remainingKg: upperKg - input.e1rmKg,
+    fraction: Math.max(0, (input.e1rmKg - lowerKg) / (upperKg - lowerKg)),
+  };
+}
+
+/** Returns the best e1rm among the exercises that count toward `lift`, or 0 without one. */
+export function getLiftE1rmKg(records: readonly RecordValue[], lift: MainLift): number {
+  return records
+    .filter(({ type, exerciseId }) => type === 'e1rm' && findMainLift(exerciseId) === lift)
+    .reduce((bestKg, { value }) => Math.max(bestKg, value), 0);
+}
+
+/** Returns a rank for each main lift that has an e1rm record. */
+export function computeRanks(records: readonly RecordValue[], bodyweightKg: number | null): Rank[] {
+  return MAIN_LIFTS.flatMap((lift) => {
+    const e1rmKg = getLiftE1rmKg(records, lift);
+    return e1rmKg > 0 ? { lift, e1rmKg, tier: getRankTier({ lift, e1rmKg, bodyweightKg }) } : [];
+  });
+}
+
+export function getLiftTier(ranks: readonly Rank[], lift: MainLift): number {
+  return ranks.find((rank) => rank.lift === lift)?.tier ?? 0;
+}
+
+/** Returns the members of `ranks` whose tier is higher than in `previousRanks`. */
+export function listRankUps(previousRanks: readonly Rank[], ranks: readonly Rank[]): Rank[] {
+  return ranks.filter(({ lift, tier }) => tier > getLiftTier(previousRanks, lift));
+}

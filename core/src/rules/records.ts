@@ -1,0 +1,105 @@
+import type { ExerciseLookup } from '../models/exercises';
+import type { PersonalRecord } from '../models/records';
+import type { Workout } from '../models/workouts';
+import { getRecordValues, RECORD_TYPES, type RecordType } from './recordValues';
+import { groupDoneSetsByExercise, WEIGHT_TOLERANCE_KG } from './workoutStats';
+
+type ProgressionFields = Pick<PersonalRecord, 'previousValue' | 'supersededAt'>;
+
+/** A workout's best set for one exercise and record type. */
+export type RecordCandidate = Omit<PersonalRecord, keyof ProgressionFields>;
+
+/** A candidate without its set, which is all that a progression depends on. */
+export type CandidateValue = Omit<RecordCandidate, 'setId' | 'weightKg' | 'reps'>;
+
+/** The order in which record types represent an exercise in a post or a summary. */
+const HEADLINE_TYPES: readonly RecordType[] = ['weight', 'e1rm', 'reps'];
+
+/** Among sets of equal value the one with more reps wins, and then the earlier one. */
+export function listRecordCandidates(
+  workout: Pick<Workout, 'id' | 'startedAt' | 'blocks'>,
+  getExercise: ExerciseLookup,
+): RecordCandidate[] {
+  return [...groupDoneSetsByExercise(workout)].flatMap(([exerciseId, sets]) => {
+    const { trackingType } = getExercise(exerciseId);
+    const source = { exerciseId, workoutId: workout.id, achievedAt: workout.startedAt };
+    return RECORD_TYPES.flatMap((type) => {
+      let best: RecordCandidate | undefined;
+      for (const set of sets) {
+        const value = getRecordValues(set, trackingType)[type];
+        if (value !== null && (!best || (value - best.value || set.reps - best.reps) > 0)) {
+          best = { ...source, type, value, setId: set.id, weightKg: set.weightKg, reps: set.reps };
+        }
+      }
+      return best ?? [];
+    });
+  });
+}
+
+/** Workouts with the same start go by id, so that the result is independent of arrival order. */
+function compareChronologically(left: CandidateValue, right: CandidateValue): number {
+  return (
+    left.achievedAt - right.achievedAt ||
+    Number(left.workoutId > right.workoutId) - Number(left.workoutId < right.workoutId)
+  );
+}
+
+/**
+ * Returns, in chronological order, the candidates that set a record. To continue a progression,
+ * include the records that stood before the first new candidate.
+ */
+export function computeRecordProgression<Candidate extends CandidateValue>(
+  candidates: readonly Candidate[],
+): (Candidate & ProgressionFields)[] {
+  type Entry = Candidate & ProgressionFields;
+  const progression: Entry[] = [];
+  const standingByExerciseId = new Map<string, Partial<Record<RecordType, Entry>>>();
+  for (const candidate of [...candidates].sort(compareChronologically)) {
+    const standing = standingByExerciseId.get(candidate.exerciseId) ?? {};
+    const previous = standing[candidate.type];
+    if (previous && candidate.value <= previous.value + WEIGHT_TOLERANCE_KG) continue;
+    // The first added load beats the zero load of an earlier workout.
+    const isFirstLoad =
+      candidate.type === 'weight' &&
+      standing.reps !== undefined &&
+      (standing.reps.workoutId !== candidate.workoutId || isPr(standing.reps));
+    const previousValue = previous?.value ?? (isFirstLoad ? 0 : null);
+    const record: Entry = { ...candidate, previousValue, supersededAt: null };
+    if (previous) previous.supersededAt = candidate.achievedAt;
+    standingByExerciseId.set(candidate.exerciseId, { ...standing, [candidate.type]: record });
+    progression.push(record);
+  }
+  return progression;
+}
+
+/** A first record beats nothing, so it is neither marked nor posted. */
+export function isPr({ previousValue }: ProgressionFields): boolean {
+  return previousValue !== null;
+}
+
+export function isStandingRecord({ supersededAt }: ProgressionFields): boolean {
+  return supersededAt === null;
+}
+
+export interface RecordGroup {
+  /** The record whose set represents the group. */
+  headline: PersonalRecord;
+  records: PersonalRecord[];
+}
+
+/** Groups by `getKey`, in order of first appearance. */
+export function groupRecords(
+  records: readonly PersonalRecord[],
+  getKey: (record: PersonalRecord) => string,
+): Map<string, RecordGroup> {
+  const groupsByKey = new Map<string, RecordGroup>();
+  for (const record of records) {
+    const group = groupsByKey.get(getKey(record)) ?? { headline: record, records: [] };
+    if (HEADLINE_TYPES.indexOf(record.type) < HEADLINE_TYPES.indexOf(group.headline.type)) {
+      group.headline = record;
+    }
+    group.records.push(record);
+    groupsByKey.set(getKey(record), group);
+  }
+  return groupsByKey;
+}
