@@ -22,6 +22,6 @@ export function createPersonalRecordsService(_dependencies: object): PersonalRec
     applyHistoryChange: () => Promise.resolve([]),
     applyBodyweightChange: () => Promise.resolve(),
     listRecordExerciseIds: () => Promise.resolve([]),
-    getBootstrap: () => Promise.resolve({}),
+    getBootstrap: () => Promise.resolve({ revision: 0, workoutCount: 0, records: [] }),
   };
 }
