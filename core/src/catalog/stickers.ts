@@ -1,0 +1,33 @@
+/** Stored cards refer to these ids, so an id is never removed or renamed. */
+export const STICKER_IDS = [
+  'flame',
+  'flexed-arm',
+  'dumbbell',
+  'barbell',
+  'kettlebell',
+  'plate',
+  'trophy',
+  'medal',
+  'crown',
+  'bolt',
+  'heart',
+  'star',
+  'skull',
+  'sweat',
+  'shaker',
+  'stopwatch',
+  'rocket',
+  'sunglasses',
+  'headphones',
+  'drumstick',
+  'new-pr',
+  'leg-day',
+  'beast-mode',
+  'one-more-rep',
+  'light-weight',
+  'early-shift',
+  'no-excuses',
+  'crew-love',
+] as const;
+
+export type StickerId = (typeof STICKER_IDS)[number];
