@@ -1,4 +1,15 @@
+import { liveWorkoutRoutes } from '@rackmates/core/models/liveWorkouts';
 import type { Router } from '../../infrastructure/http/router';
+import type { LiveWorkoutsService } from './service';
 
-// PLACEHOLDER(workout)
-export function registerLiveWorkoutsRoutes(_router: Router, _dependencies: object): void {}
+export function registerLiveWorkoutsRoutes(
+  { addRoute }: Router,
+  { liveWorkouts }: { liveWorkouts: LiveWorkoutsService },
+): void {
+  addRoute(liveWorkoutRoutes.listLiveWorkouts, async ({ userId }) => ({
+    liveWorkouts: await liveWorkouts.listLiveWorkouts(userId),
+  }));
+  addRoute(liveWorkoutRoutes.getLiveWorkoutTemplate, ({ userId, params }) =>
+    liveWorkouts.getJoinTemplate(userId, params.workoutId),
+  );
+}

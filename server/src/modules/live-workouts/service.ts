@@ -1,6 +1,89 @@
-export type LiveWorkoutsService = object;
+import { findCatalogExercise } from '@rackmates/core/catalog/exercises';
+import { ApiError } from '@rackmates/core/models/errors';
+import type { ExerciseLookup } from '@rackmates/core/models/exercises';
+import type { LiveWorkout } from '@rackmates/core/models/liveWorkouts';
+import type { Workout } from '@rackmates/core/models/workouts';
+import type { WorkoutTemplate } from '@rackmates/core/models/workoutTemplates';
+import {
+  createJoinTemplate,
+  createLiveWorkout,
+  isWorkoutLive,
+} from '@rackmates/core/rules/liveWorkouts';
+import type { Transaction } from '../../infrastructure/database/transaction';
+import type { Infrastructure } from '../../infrastructure/infrastructure';
+import type { MembershipsService } from '../memberships/service';
+import * as repository from './repository';
 
-// PLACEHOLDER(workout)
-export function createLiveWorkoutsService(_dependencies: object): LiveWorkoutsService {
-  return {};
+interface SavedWorkout {
+  userId: string;
+  workout: Workout;
+  getExercise: ExerciseLookup;
+}
+
+export interface LiveWorkoutsService {
+  /** Tells crew-mates about a write to a workout that is or was active. One query, and no lock. */
+  publishWorkout: (transaction: Transaction, savedWorkout: SavedWorkout) => Promise<void>;
+  listLiveWorkouts: (viewerId: string) => Promise<LiveWorkout[]>;
+  /** Rejects with `not_found` unless `workoutId` is the live workout of a crew-mate. */
+  getJoinTemplate: (viewerId: string, workoutId: string) => Promise<WorkoutTemplate>;
+}
+
+interface LiveWorkoutsDependencies extends Pick<Infrastructure, 'clock' | 'database'> {
+  memberships: Pick<MembershipsService, 'listCrewMateIds'>;
+}
+
+export function createLiveWorkoutsService({
+  clock,
+  database,
+  memberships,
+}: LiveWorkoutsDependencies): LiveWorkoutsService {
+  async function listVisibleWorkouts(viewerId: string): Promise<repository.LiveWorkoutRow[]> {
+    const crewMateIds = await memberships.listCrewMateIds(database, viewerId);
+    return repository.listLiveWorkouts(database, crewMateIds, clock.now());
+  }
+
+  /** Resolves the exercises of several owners with one query. */
+  async function loadExerciseLookup(
+    workouts: readonly repository.LiveWorkoutRow[],
+  ): Promise<ExerciseLookup> {
+    const customExerciseIds = workouts
+      .flatMap(({ blocks }) => blocks.map((block) => block.exerciseId))
+      .filter((exerciseId) => !findCatalogExercise(exerciseId));
+    const customExercises = await repository.listCustomExercises(database, customExerciseIds);
+    return (exerciseId) => {
+      const exercise =
+        findCatalogExercise(exerciseId) ?? customExercises.find(({ id }) => id === exerciseId);
+      if (!exercise) throw new ApiError('not_found', `exerciseId ${exerciseId} no longer exists`);
+      return exercise;
+    };
+  }
+
+  return {
+    async publishWorkout(transaction, { userId, workout, getExercise }) {
+      const isActive = workout.status === 'active';
+      if (isActive && !isWorkoutLive(workout, clock.now())) return;
+      const crewMateIds = await memberships.listCrewMateIds(transaction.database, userId);
+      if (crewMateIds.length === 0) return;
+      if (isActive) {
+        const liveWorkout = createLiveWorkout(userId, workout, getExercise);
+        transaction.emitEvent(crewMateIds, 'live:update', liveWorkout);
+      } else {
+        transaction.emitEvent(crewMateIds, 'live:end', { workoutId: workout.id, userId });
+      }
+    },
+
+    async listLiveWorkouts(viewerId) {
+      const workouts = await listVisibleWorkouts(viewerId);
+      const getExercise = await loadExerciseLookup(workouts);
+      return workouts.map((workout) => createLiveWorkout(workout.userId, workout, getExercise));
+    },
+
+    async getJoinTemplate(viewerId, workoutId) {
+      const workout = (await listVisibleWorkouts(viewerId)).find(({ id }) => id === workoutId);
+      if (!workout) {
+        throw new ApiError('not_found', `workoutId ${workoutId} is not a crew-mate's live workout`);
+      }
+      return createJoinTemplate(workout, await loadExerciseLookup([workout]));
+    },
+  };
 }
