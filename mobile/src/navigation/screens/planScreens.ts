@@ -3,6 +3,7 @@ import type { ScreenDefinitions } from '../screenDefinition';
 export interface PlanScreenParams {
   Home: undefined;
   Splits: undefined;
+  ExercisePicker: undefined;
 }
 
 export const planScreens: ScreenDefinitions<PlanScreenParams> = {
@@ -15,5 +16,10 @@ export const planScreens: ScreenDefinitions<PlanScreenParams> = {
     path: 'splits',
     placement: 'HomeTab',
     loadModule: (): unknown => require('../../screens/SplitsScreen'),
+  },
+  ExercisePicker: {
+    path: 'exercises',
+    placement: 'modal',
+    loadModule: (): unknown => require('../../screens/ExercisePickerScreen'),
   },
 };

@@ -1,0 +1,112 @@
+import type { Exercise } from '../models/exercises';
+import { findCatalogExercise } from './exercises';
+import { splitNameWords, tokenizeName } from './nameTokens';
+
+const MIN_TYPO_WORD_LENGTH = 4;
+
+/** Lower sorts first. */
+const RANKS = { exact: 0, name: 1, alias: 2, category: 3 } as const;
+
+interface NameTerms {
+  tokens: string[];
+  /** The canonical tokens and the words as written, which a partly typed word may begin. */
+  terms: string[];
+}
+
+interface SearchDocument {
+  /** The display name, then the aliases. */
+  names: NameTerms[];
+  categoryTerms: string[];
+}
+
+type TermMatcher = (term: string, queryWord: string) => boolean;
+
+const documentsByExercise = new WeakMap<Exercise, SearchDocument>();
+
+function getSearchDocument(exercise: Exercise): SearchDocument {
+  let document = documentsByExercise.get(exercise);
+  if (!document) {
+    const { aliases = [], equipment = exercise.barType } = findCatalogExercise(exercise.id) ?? {};
+    document = {
+      names: [exercise.name, ...aliases].map((name) => {
+        const tokens = tokenizeName(name);
+        return { tokens, terms: [...tokens, ...splitNameWords(name)] };
+      }),
+      categoryTerms: [equipment.toLowerCase(), ...tokenizeName(exercise.muscleGroup)],
+    };
+    documentsByExercise.set(exercise, document);
+  }
+  return document;
+}
+
+const matchesPrefix: TermMatcher = (term, queryWord) => term.startsWith(queryWord);
+
+/** Allows one wrong, extra, missing or transposed character in `queryWord`. */
+const matchesWithTypo: TermMatcher = (term, queryWord) => {
+  if (term.startsWith(queryWord)) return true;
+  if (queryWord.length < MIN_TYPO_WORD_LENGTH) return false;
+  let index = 0;
+  while (term[index] === queryWord[index]) index += 1;
+  const termSuffix = term.slice(index);
+  const querySuffix = queryWord.slice(index);
+  return (
+    termSuffix.startsWith(querySuffix.slice(1), 1) ||
+    termSuffix.startsWith(querySuffix.slice(1)) ||
+    termSuffix.startsWith(querySuffix, 1) ||
+    termSuffix.startsWith(querySuffix.charAt(1) + querySuffix.charAt(0) + querySuffix.slice(2))
+  );
+};
+
+function createRanker(query: string, matchesTerm: TermMatcher) {
+  const queryTokens = tokenizeName(query);
+  // A partly typed word can look like an abbreviation or a stop word, so both readings are tried.
+  const queryReadings = [queryTokens, splitNameWords(query)].filter((words) => words.length > 0);
+  const matchesTerms = (terms: readonly string[]): boolean =>
+    queryReadings.some((words) =>
+      words.every((word) => terms.some((term) => matchesTerm(term, word))),
+    );
+  const isExactMatch = ({ tokens }: NameTerms): boolean =>
+    tokens.length === queryTokens.length && tokens.every((token) => queryTokens.includes(token));
+
+  return (exercise: Exercise): number | undefined => {
+    if (queryReadings.length === 0) return exercise.name.includes(query) ? RANKS.name : undefined;
+    const { names, categoryTerms } = getSearchDocument(exercise);
+    const nameIndex = names.findIndex(({ terms }) => matchesTerms(terms));
+    if (nameIndex >= 0) {
+      if (names.some(isExactMatch)) return RANKS.exact;
+      return nameIndex === 0 ? RANKS.name : RANKS.alias;
+    }
+    const matchesCategory = names.some(({ terms }) => matchesTerms([...terms, ...categoryTerms]));
+    return matchesCategory ? RANKS.category : undefined;
+  };
+}
+
+/**
+ * Returns the `exercises` in which every word of `query` begins a word of a name, an alias, the
+ * equipment or the muscle group, best first. Typos are tolerated only when nothing else matches.
+ */
+export function searchExercises<Item extends Exercise>(
+  exercises: readonly Item[],
+  query: string,
+  recentIds: readonly string[] = [],
+): Item[] {
+  const findMatches = (matchesTerm: TermMatcher): Item[] => {
+    const getRank = createRanker(query.trim(), matchesTerm);
+    return exercises
+      .flatMap((exercise) => {
+        const rank = getRank(exercise);
+        if (rank === undefined) return [];
+        const recency = Number(recentIds.includes(exercise.id));
+        return [{ exercise, rank, recency, wordCount: exercise.name.split(' ').length }];
+      })
+      .sort(
+        (left, right) =>
+          left.rank - right.rank ||
+          right.recency - left.recency ||
+          left.wordCount - right.wordCount,
+      )
+      .map(({ exercise }) => exercise);
+  };
+  const prefixMatches = findMatches(matchesPrefix);
+  return prefixMatches.length > 0 ? prefixMatches : findMatches(matchesWithTypo);
+}

@@ -1,0 +1,70 @@
+import type { CustomExercise, Exercise } from '@rackmates/core/models/exercises';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme';
+import { Button, EmptyState, Text } from '../ui';
+import { ExerciseRow } from './ExerciseRow';
+import { buildPickerRows, type ExerciseFilter, type PickerRow } from './pickerRows';
+
+/** By default the list keeps a surviving row in view, which would hide better matches above it. */
+const SCROLL_ANCHORING = { disabled: true };
+
+interface ExerciseListProps {
+  filter: ExerciseFilter;
+  /** `undefined` when a tap acts at once instead of selecting. */
+  selectedIds: readonly string[] | undefined;
+  onPressExercise: (exercise: Exercise) => void;
+  onEditExercise: (exercise: CustomExercise) => void;
+  onCreateExercise: () => void;
+}
+
+export const ExerciseList = memo(function ExerciseList({
+  filter,
+  selectedIds,
+  onPressExercise,
+  onEditExercise,
+  onCreateExercise,
+}: ExerciseListProps): ReactElement {
+  const rows = useMemo(() => buildPickerRows(filter, [], []), [filter]);
+  const listRef = useRef<FlashListRef<PickerRow>>(null);
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [filter]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={rows}
+      keyExtractor={({ key }) => key}
+      getItemType={({ kind }) => kind}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      renderItem={({ item: row }) =>
+        row.kind === 'heading' ? (
+          <Text role="heading" variant="overline" color="accent" style={styles.heading}>
+            {row.title}
+          </Text>
+        ) : (
+          <ExerciseRow
+            exercise={row.exercise}
+            isSelected={selectedIds?.includes(row.exercise.id)}
+            onPress={onPressExercise}
+            onEdit={onEditExercise}
+          />
+        )
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="search-off"
+          title="No exercises found"
+          message="Try other words or filters, or add it as your own."
+        >
+          <Button label="Create exercise" icon="add" variant="tonal" onPress={onCreateExercise} />
+        </EmptyState>
+      }
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.xs },
+});

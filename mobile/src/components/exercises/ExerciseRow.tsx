@@ -1,0 +1,71 @@
+import type { CustomExercise, Exercise } from '@rackmates/core/models/exercises';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, layoutStyles, radii, sizes, spacing } from '../../theme';
+import { Icon, IconButton, ListRow, Row, Touchable } from '../ui';
+import { describeExercise } from './exerciseLabels';
+
+interface ExerciseRowProps {
+  exercise: Exercise | CustomExercise;
+  /** `undefined` when a tap acts at once instead of selecting. */
+  isSelected: boolean | undefined;
+  onPress: (exercise: Exercise) => void;
+  onEdit: (exercise: CustomExercise) => void;
+}
+
+export const ExerciseRow = memo(function ExerciseRow({
+  exercise,
+  isSelected,
+  onPress,
+  onEdit,
+}: ExerciseRowProps): ReactElement {
+  const isSelectable = isSelected !== undefined;
+  return (
+    <Row style={isSelected && styles.selectedRow}>
+      <Touchable
+        role={isSelectable ? 'checkbox' : 'button'}
+        aria-label={exercise.name}
+        aria-checked={isSelected}
+        // The list recycles this row for other exercises, whose first tap must not count as a second.
+        isRepeatable={isSelectable}
+        onPress={() => onPress(exercise)}
+        style={[layoutStyles.fill, styles.content]}
+      >
+        <ListRow
+          title={exercise.name}
+          subtitle={describeExercise(exercise)}
+          leading={
+            isSelectable && (
+              <View style={[layoutStyles.centered, styles.checkbox, isSelected && styles.checked]}>
+                {isSelected && <Icon name="check" size={sizes.iconSmall} color="onAccent" />}
+              </View>
+            )
+          }
+        />
+      </Touchable>
+      {'isArchived' in exercise && (
+        <IconButton
+          icon="edit"
+          label={`Edit ${exercise.name}`}
+          color="textSecondary"
+          onPress={() => onEdit(exercise)}
+          style={styles.editButton}
+        />
+      )}
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  selectedRow: { backgroundColor: colors.card },
+  content: { paddingHorizontal: spacing.lg },
+  checkbox: {
+    width: sizes.icon,
+    height: sizes.icon,
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.outline,
+  },
+  checked: { borderColor: colors.accent, backgroundColor: colors.accent },
+  editButton: { marginRight: spacing.sm },
+});

@@ -1,0 +1,57 @@
+import type { Equipment } from '@rackmates/core/catalog/equipment';
+import { findCatalogExercise } from '@rackmates/core/catalog/exercises';
+import type { BarType, Exercise, MuscleGroup } from '@rackmates/core/models/exercises';
+import type { ChipOption } from '../ui';
+
+export const MUSCLE_GROUP_LABELS: Record<MuscleGroup, string> = {
+  chest: 'Chest',
+  back: 'Back',
+  shoulders: 'Shoulders',
+  biceps: 'Biceps',
+  triceps: 'Triceps',
+  forearms: 'Forearms',
+  quads: 'Quads',
+  hamstrings: 'Hamstrings',
+  glutes: 'Glutes',
+  calves: 'Calves',
+  core: 'Core',
+  fullBody: 'Full body',
+  cardio: 'Cardio',
+  other: 'Other',
+};
+
+export const BAR_TYPE_LABELS: Record<BarType, string> = {
+  barbell: 'Barbell',
+  dumbbell: 'Dumbbell',
+  machine: 'Machine or cable',
+  body: 'Bodyweight',
+};
+
+const EQUIPMENT_LABELS: Record<Equipment, string> = {
+  barbell: 'Barbell',
+  ezBar: 'EZ bar',
+  trapBar: 'Trap bar',
+  dumbbell: 'Dumbbell',
+  kettlebell: 'Kettlebell',
+  cable: 'Cable',
+  machine: 'Machine',
+  smithMachine: 'Smith machine',
+  landmine: 'Landmine',
+  plate: 'Plate',
+  other: 'Other kit',
+  band: 'Band',
+  bodyweight: 'Bodyweight',
+};
+
+export function createOptions<Value extends string>(
+  labels: Record<Value, string>,
+): ChipOption<Value>[] {
+  return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
+}
+
+/** "Chest · Barbell" */
+export function describeExercise({ id, muscleGroup, barType }: Exercise): string {
+  const equipment = findCatalogExercise(id)?.equipment;
+  const equipmentLabel = equipment ? EQUIPMENT_LABELS[equipment] : BAR_TYPE_LABELS[barType];
+  return `${MUSCLE_GROUP_LABELS[muscleGroup]} · ${equipmentLabel}`;
+}

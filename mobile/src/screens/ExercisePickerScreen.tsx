@@ -1,0 +1,66 @@
+import type { CustomExercise } from '@rackmates/core/models/exercises';
+import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
+import { ExerciseFilterBar } from '../components/exercises/ExerciseFilterBar';
+import { ExerciseList } from '../components/exercises/ExerciseList';
+import type { ExerciseFilter } from '../components/exercises/pickerRows';
+import { Button, Notice, Screen, ScreenHeader } from '../components/ui';
+import { useExerciseSelection } from '../hooks/useExerciseSelection';
+import { formatCount } from '../utils/format';
+
+export default function ExercisePickerScreen(): ReactElement {
+  const { options, selectedIds, selectExercise, confirmSelection } = useExerciseSelection();
+  const [filter, setFilter] = useState<ExerciseFilter>({
+    query: options?.initialQuery ?? '',
+    muscleGroup: null,
+    barType: null,
+  });
+  const deferredFilter = useDeferredValue(filter);
+  const [, setEditedExercise] = useState<CustomExercise | 'new' | null>(null);
+  const openNewExercise = useCallback(() => setEditedExercise('new'), []);
+  const selectedCount = selectedIds?.length ?? 0;
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <ScreenHeader
+          title={options ? (options.title ?? 'Add exercises') : 'Exercises'}
+          backButton="close"
+        >
+          <Button
+            label="New"
+            aria-label="New exercise"
+            icon="add"
+            variant="tonal"
+            size="pill"
+            onPress={openNewExercise}
+          />
+        </ScreenHeader>
+      }
+      footer={
+        selectedCount > 0 && (
+          <>
+            {selectedCount === options?.maxCount && (
+              <Notice
+                message={`There's only room for ${formatCount(selectedCount, 'more exercise')}.`}
+              />
+            )}
+            <Button
+              label={`Add ${formatCount(selectedCount, 'exercise')}`}
+              onPress={confirmSelection}
+            />
+          </>
+        )
+      }
+    >
+      <ExerciseFilterBar filter={filter} onChange={setFilter} />
+      <ExerciseList
+        filter={deferredFilter}
+        selectedIds={selectedIds}
+        onPressExercise={selectExercise}
+        onEditExercise={setEditedExercise}
+        onCreateExercise={openNewExercise}
+      />
+    </Screen>
+  );
+}
