@@ -1,4 +1,6 @@
 import type { AccountSession } from '../accountSession';
+import { applyBlockedUsers } from '../blockedUsersStore';
 
-// PLACEHOLDER(accounts)
-export function startAccount(_session: AccountSession): void {}
+export function startAccount(session: AccountSession): void {
+  session.onBootstrap(({ account }) => applyBlockedUsers(account));
+}

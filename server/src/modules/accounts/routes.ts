@@ -1,4 +1,25 @@
+import { accountRoutes } from '@rackmates/core/models/accounts';
 import type { Router } from '../../infrastructure/http/router';
+import type { AccountsService } from './service';
 
-// PLACEHOLDER(accounts)
-export function registerAccountsRoutes(_router: Router, _dependencies: object): void {}
+export function registerAccountsRoutes(
+  { addRoute }: Router,
+  { accounts }: { accounts: AccountsService },
+): void {
+  addRoute(accountRoutes.getAccount, ({ userId }) => accounts.getAccount(userId));
+
+  addRoute(accountRoutes.updateProfile, ({ userId, body }) => accounts.updateProfile(userId, body));
+
+  addRoute(accountRoutes.blockUser, ({ userId, params }) =>
+    accounts.blockUser(userId, params.userId),
+  );
+
+  addRoute(accountRoutes.unblockUser, ({ userId, params }) =>
+    accounts.unblockUser(userId, params.userId),
+  );
+
+  addRoute(accountRoutes.deleteAccount, async ({ userId }) => {
+    await accounts.deleteAccount(userId);
+    return {};
+  });
+}

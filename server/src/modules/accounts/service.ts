@@ -1,6 +1,122 @@
-export type AccountsService = object;
+import type { ProfileChanges } from '@rackmates/core/models/accounts';
+import type { CodeCredentials } from '@rackmates/core/models/auth';
+import { publicUserSchema, type AccountBootstrap, type User } from '@rackmates/core/models/users';
+import type { Transaction } from '../../infrastructure/database/transaction';
+import type { Infrastructure } from '../../infrastructure/infrastructure';
+import type { AuthService } from '../auth/service';
+import type { ChallengesService } from '../challenges/service';
+import type { CrewsService } from '../crews/service';
+import type { MediaService } from '../media/service';
+import type { MembershipsService } from '../memberships/service';
+import type { MessagesService } from '../messages/service';
+import type { PersonalRecordsService } from '../personal-records/service';
+import type { UsersService } from '../users/service';
+import type { WeeksService } from '../weeks/service';
 
-// PLACEHOLDER(accounts)
-export function createAccountsService(_dependencies: object): AccountsService {
-  return {};
+export interface AccountsService {
+  getAccount: (userId: string) => Promise<AccountBootstrap>;
+  updateProfile: (userId: string, changes: ProfileChanges) => Promise<User>;
+  blockUser: (userId: string, blockedId: string) => Promise<AccountBootstrap>;
+  unblockUser: (userId: string, blockedId: string) => Promise<AccountBootstrap>;
+  deleteAccount: (userId: string) => Promise<void>;
+  /** Returns whether the verified address had an account. */
+  deleteAccountWithCode: (credentials: CodeCredentials) => Promise<boolean>;
+}
+
+interface AccountsDependencies extends Pick<Infrastructure, 'database' | 'runTransaction'> {
+  auth: AuthService;
+  challenges: ChallengesService;
+  crews: CrewsService;
+  media: MediaService;
+  memberships: MembershipsService;
+  messages: MessagesService;
+  personalRecords: PersonalRecordsService;
+  users: UsersService;
+  weeks: WeeksService;
+}
+
+export function createAccountsService(dependencies: AccountsDependencies): AccountsService {
+  const { database: pool, runTransaction, auth, challenges, crews, media } = dependencies;
+  const { memberships, messages, personalRecords, users, weeks } = dependencies;
+
+  /** Crew-mates are told only of a new name, so that they cannot observe a private change. */
+  async function saveUser(
+    transaction: Transaction,
+    previous: User,
+    changes: ProfileChanges,
+  ): Promise<User> {
+    const user = await users.updateUser(transaction, previous.id, changes);
+    const crewMateIds =
+      user.displayName === previous.displayName
+        ? []
+        : await memberships.listCrewMateIds(transaction.database, user.id);
+    transaction.emitEvent([user.id, ...crewMateIds], 'user:update', publicUserSchema.parse(user));
+    return user;
+  }
+
+  /** The user's revision also orders the versions of their list of blocked users. */
+  function changeBlocks(
+    userId: string,
+    applyChange: (transaction: Transaction) => Promise<void>,
+  ): Promise<AccountBootstrap> {
+    return runTransaction(async (transaction) => {
+      const user = await users.lockUser(transaction, userId);
+      await applyChange(transaction);
+      return users.getBootstrap(transaction.database, await saveUser(transaction, user, {}));
+    });
+  }
+
+  async function deleteLockedUser(transaction: Transaction, user: User): Promise<void> {
+    const crewIds = await memberships.lockUserCrews(transaction, user.id);
+    await auth.revokeCredentials(transaction, user);
+    await messages.anonymizeUser(transaction, user.id);
+    await crews.leaveAllCrews(transaction, { user, crewIds });
+    await media.deleteUserMedia(transaction, user.id);
+    await users.deleteUser(transaction.database, user.id);
+  }
+
+  return {
+    getAccount: async (userId) => users.getBootstrap(pool, await users.getUser(pool, userId)),
+
+    updateProfile: (userId, changes) =>
+      runTransaction(async (transaction) => {
+        const previous = await users.lockUser(transaction, userId);
+        const crewIds = await memberships.lockUserCrews(transaction, userId);
+        const user = await saveUser(transaction, previous, changes);
+        if (user.bodyweightKg !== previous.bodyweightKg) {
+          await personalRecords.applyBodyweightChange(transaction, { user, crewIds });
+        }
+        if (user.timeZone !== previous.timeZone) {
+          await weeks.applyTimeZoneChange(transaction, { user, crewIds });
+        }
+        return user;
+      }),
+
+    blockUser: (userId, blockedId) =>
+      changeBlocks(userId, async (transaction) => {
+        await memberships.assertSelfOrCrewMate(transaction.database, userId, blockedId);
+        await memberships.lockUserCrews(transaction, userId);
+        await users.insertBlock(transaction.database, { blockerId: userId, blockedId });
+        await challenges.applyUserBlock(transaction, userId, blockedId);
+      }),
+
+    unblockUser: (userId, blockedId) =>
+      changeBlocks(userId, ({ database }) =>
+        users.deleteBlock(database, { blockerId: userId, blockedId }),
+      ),
+
+    deleteAccount: (userId) =>
+      runTransaction(async (transaction) =>
+        deleteLockedUser(transaction, await users.lockUser(transaction, userId)),
+      ),
+
+    async deleteAccountWithCode({ email, code }) {
+      await auth.consumeCode({ email, code });
+      return runTransaction(async (transaction) => {
+        const account = await users.lockAccount(transaction, { email });
+        if (account) await deleteLockedUser(transaction, account.user);
+        return account !== undefined;
+      });
+    },
+  };
 }

@@ -17,3 +17,26 @@ export function findSession(database: Database, tokenHash: string): Promise<Sess
     .where('tokenHash', '=', tokenHash)
     .executeTakeFirst();
 }
+
+export async function deleteSession(database: Database, sessionId: string): Promise<boolean> {
+  const { numDeletedRows } = await database
+    .deleteFrom('sessions')
+    .where('id', '=', sessionId)
+    .executeTakeFirst();
+  return numDeletedRows > 0;
+}
+
+/** Returns the ids of the deleted sessions. */
+export async function deleteUserSessions(
+  database: Database,
+  userId: string,
+  keptSessionId: string | null,
+): Promise<string[]> {
+  const rows = await database
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('id', 'is distinct from', keptSessionId)
+    .returning('id')
+    .execute();
+  return rows.map((row) => row.id);
+}

@@ -1,7 +1,16 @@
 import type { Equipped, PublicUser, User } from '@rackmates/core/models/users';
 import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
-import type { Users } from '../../infrastructure/database/schema';
+import type { UserBlocks, Users } from '../../infrastructure/database/schema';
+
+/** A user with the columns that decide whether they can sign in. */
+export interface UserAccount {
+  user: User;
+  passwordHash: string | null;
+  isSuspended: boolean;
+}
+
+export type UserKey = { id: string } | { email: string };
 
 function mapUserRow(row: Selectable<Users>): User {
   return {
@@ -48,14 +57,27 @@ export async function updateUser(
   return mapUserRow(row);
 }
 
-export async function findUser(
+export async function findAccount(
   database: Database,
-  userId: string,
+  key: UserKey,
   { shouldLock }: { shouldLock: boolean },
-): Promise<User | undefined> {
-  const query = database.selectFrom('users').selectAll().where('id', '=', userId);
+): Promise<UserAccount | undefined> {
+  const query = database
+    .selectFrom('users')
+    .selectAll()
+    .where((builder) => builder.and(key));
   const row = await (shouldLock ? query.forNoKeyUpdate() : query).executeTakeFirst();
-  return row && mapUserRow(row);
+  return (
+    row && {
+      user: mapUserRow(row),
+      passwordHash: row.passwordHash,
+      isSuspended: row.suspendedAt !== null,
+    }
+  );
+}
+
+export async function deleteUser(database: Database, userId: string): Promise<void> {
+  await database.deleteFrom('users').where('id', '=', userId).execute();
 }
 
 export function listPublicUsers(
@@ -88,4 +110,19 @@ export async function hasBlockBetween(
     .where('blockedId', 'in', userIds)
     .executeTakeFirst();
   return block !== undefined;
+}
+
+export async function insertBlock(database: Database, block: UserBlocks): Promise<void> {
+  await database
+    .insertInto('userBlocks')
+    .values(block)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export async function deleteBlock(database: Database, block: UserBlocks): Promise<void> {
+  await database
+    .deleteFrom('userBlocks')
+    .where((builder) => builder.and(block))
+    .execute();
 }

@@ -7,13 +7,19 @@ import {
   type User,
 } from '@rackmates/core/models/users';
 import type { Database } from '../../infrastructure/database/database';
+import type { UserBlocks } from '../../infrastructure/database/schema';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import * as repository from './repository';
 
+export type UserAccount = repository.UserAccount;
+export type UserKey = repository.UserKey;
 export type NewUser = Pick<User, 'email' | 'displayName' | 'unit' | 'bodyweightKg' | 'timeZone'>;
 export type UserChanges = Partial<
-  Omit<User, 'id' | 'email' | 'hasPassword' | 'createdAt' | 'revision'>
+  Omit<User, 'id' | 'email' | 'hasPassword' | 'createdAt' | 'revision'> & {
+    passwordHash: string;
+    suspendedAt: Date | null;
+  }
 >;
 
 export interface UsersService {
@@ -22,16 +28,24 @@ export interface UsersService {
   getUser: (database: Database, userId: string) => Promise<User>;
   /** As `getUser`, and locks the row. This is the first lock of a transaction. */
   lockUser: (transaction: Transaction, userId: string) => Promise<User>;
+  findAccount: (database: Database, key: UserKey) => Promise<UserAccount | undefined>;
+  /** As `findAccount`, and takes the lock of `lockUser`. */
+  lockAccount: (transaction: Transaction, key: UserKey) => Promise<UserAccount | undefined>;
+  /** Increments the revision, also when `changes` is empty. */
   updateUser: (transaction: Transaction, userId: string, changes: UserChanges) => Promise<User>;
+  /** Foreign keys delete or anonymize the user's rows in other tables. */
+  deleteUser: (database: Database, userId: string) => Promise<void>;
+  insertBlock: (database: Database, block: UserBlocks) => Promise<void>;
+  deleteBlock: (database: Database, block: UserBlocks) => Promise<void>;
   listPublicUsers: (database: Database, userIds: readonly string[]) => Promise<PublicUser[]>;
   /** Rejects with `user_blocked` when either user blocks the other. */
   assertNotBlocked: (database: Database, userId: string, otherUserId: string) => Promise<void>;
   getBootstrap: (database: Database, user: User) => Promise<AccountBootstrap>;
 }
 
-function requireUser(user: User | undefined): User {
-  if (!user) throw new ApiError('unauthorized', 'The account no longer exists');
-  return user;
+function requireUser(account: UserAccount | undefined): User {
+  if (!account) throw new ApiError('unauthorized', 'The account no longer exists');
+  return account.user;
 }
 
 export function createUsersService({ clock }: Pick<Infrastructure, 'clock'>): UsersService {
@@ -46,13 +60,20 @@ export function createUsersService({ clock }: Pick<Infrastructure, 'clock'>): Us
       }),
 
     getUser: (database, userId) =>
-      repository.findUser(database, userId, { shouldLock: false }).then(requireUser),
+      repository.findAccount(database, { id: userId }, { shouldLock: false }).then(requireUser),
 
     lockUser: ({ database }, userId) =>
-      repository.findUser(database, userId, { shouldLock: true }).then(requireUser),
+      repository.findAccount(database, { id: userId }, { shouldLock: true }).then(requireUser),
+
+    findAccount: (database, key) => repository.findAccount(database, key, { shouldLock: false }),
+
+    lockAccount: ({ database }, key) => repository.findAccount(database, key, { shouldLock: true }),
 
     updateUser: ({ database }, userId, changes) => repository.updateUser(database, userId, changes),
 
+    deleteUser: repository.deleteUser,
+    insertBlock: repository.insertBlock,
+    deleteBlock: repository.deleteBlock,
     listPublicUsers: repository.listPublicUsers,
 
     async assertNotBlocked(database, userId, otherUserId) {

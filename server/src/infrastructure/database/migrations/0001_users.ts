@@ -27,12 +27,26 @@ CREATE TABLE user_blocks (
 CREATE INDEX ON user_blocks (blocked_id);
 
 CREATE TABLE sessions (
-  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  id uuid PRIMARY KEY,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   token_hash text NOT NULL UNIQUE,
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON sessions (user_id);
+
+-- An address is stored only as a hash until it has an account.
+CREATE TABLE email_codes (
+  email_hash text PRIMARY KEY,
+  code_hash text NOT NULL,
+  attempt_count integer NOT NULL,
+  expires_at timestamptz NOT NULL
+);
+
+CREATE TABLE sign_up_tokens (
+  email_hash text PRIMARY KEY,
+  token_hash text NOT NULL,
+  expires_at timestamptz NOT NULL
+);
 
 -- The layout that rate-limiter-flexible requires.
 CREATE TABLE rate_limits (

@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { defineRoute, emptyResponseSchema } from './api';
+import { idSchema } from './primitives';
+import { accountBootstrapSchema, userSchema } from './users';
+
+export const DELETE_CONFIRMATION = 'DELETE';
+
+/** Pages that the server renders for a browser. */
+export const PAGE_PATHS = {
+  terms: '/terms',
+  privacy: '/privacy',
+  contact: '/contact',
+  deleteAccount: '/delete-account',
+} as const;
+
+export const profileChangesSchema = userSchema
+  .pick({
+    displayName: true,
+    unit: true,
+    bodyweightKg: true,
+    restDefaultSec: true,
+    timeZone: true,
+    healthSync: true,
+  })
+  .partial();
+export type ProfileChanges = z.infer<typeof profileChangesSchema>;
+
+const blockParamsSchema = z.object({ userId: idSchema });
+
+export const accountRoutes = {
+  getAccount: defineRoute({
+    method: 'GET',
+    path: '/v1/account',
+    summary: 'Get the profile and the blocked users',
+    response: accountBootstrapSchema,
+  }),
+  updateProfile: defineRoute({
+    method: 'PATCH',
+    path: '/v1/account',
+    summary: 'Change the given fields of the profile',
+    body: profileChangesSchema,
+    response: userSchema,
+  }),
+  deleteAccount: defineRoute({
+    method: 'DELETE',
+    path: '/v1/account',
+    summary: 'Delete the account and all of its content',
+    query: z.object({ confirmation: z.literal(DELETE_CONFIRMATION) }),
+    response: emptyResponseSchema,
+  }),
+  blockUser: defineRoute({
+    method: 'PUT',
+    path: '/v1/account/blocks/:userId',
+    summary: 'Block a crew-mate, or a user who wrote in one of the threads',
+    params: blockParamsSchema,
+    response: accountBootstrapSchema,
+  }),
+  unblockUser: defineRoute({
+    method: 'DELETE',
+    path: '/v1/account/blocks/:userId',
+    summary: 'Unblock a user',
+    params: blockParamsSchema,
+    response: accountBootstrapSchema,
+  }),
+};

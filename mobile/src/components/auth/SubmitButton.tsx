@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import type { FormSubmit } from '../../hooks/useFormSubmit';
+import { Button, Notice } from '../ui';
+import type { ButtonProps } from '../ui/Button';
+
+interface SubmitButtonProps extends Pick<ButtonProps, 'label' | 'variant' | 'disabled'> {
+  submit: FormSubmit;
+}
+
+/** A form's main button, below the failure of its last submission. */
+export function SubmitButton({ submit, ...props }: SubmitButtonProps): ReactElement {
+  const { submitForm, isSubmitting, errorMessage } = submit;
+  return (
+    <>
+      {errorMessage !== undefined && <Notice tone="error" message={errorMessage} />}
+      <Button {...props} isRepeatable isLoading={isSubmitting} onPress={submitForm} />
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  abuseReportRoutes,
+  abuseReportSchema,
+  MAX_REPORT_DETAILS_LENGTH,
+  type AbuseReport,
+  type ReportTarget,
+} from '@rackmates/core/models/abuseReports';
+import { useState, type ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { getServices } from '../../services/appServices';
+import { showToast } from '../../stores/toastStore';
+import { formatInteger } from '../../utils/format';
+import { SubmitButton } from '../auth/SubmitButton';
+import { ChipGroup, FormTextField, Sheet, Text, type ChipOption } from '../ui';
+
+const TITLES: Record<ReportTarget['type'], string> = {
+  message: 'Report message',
+  card: 'Report card',
+  user: 'Report person',
+};
+
+const REASON_OPTIONS: ChipOption<AbuseReport['reason']>[] = [
+  { value: 'harassment', label: 'Harassment' },
+  { value: 'hate', label: 'Hate speech' },
+  { value: 'spam', label: 'Spam' },
+  { value: 'sexual', label: 'Sexual content' },
+  { value: 'violence', label: 'Violence or self-harm' },
+  { value: 'other', label: 'Something else' },
+];
+
+interface ReportSheetProps {
+  target: ReportTarget;
+  onClose: () => void;
+}
+
+export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement {
+  // One id for every attempt, so that a retry files no second report.
+  const [reportId] = useState(() => getServices().generateId());
+  const form = useForm({
+    resolver: zodResolver(abuseReportSchema),
+    defaultValues: { target, details: '' },
+  });
+  const { field: reason, fieldState } = useController({ control: form.control, name: 'reason' });
+  const submit = useFormSubmit(form, async (body) => {
+    const { apiClient } = getServices();
+    await apiClient.request(abuseReportRoutes.createReport, { params: { reportId }, body });
+    onClose();
+    showToast({ message: "Report sent. We'll take a look." });
+  });
+
+  return (
+    <Sheet title={TITLES[target.type]} onClose={onClose}>
+      <Text color="textSecondary">
+        What is wrong? Only the people who run Rackmates see your report.
+      </Text>
+      <ChipGroup
+        label="Reason"
+        options={REASON_OPTIONS}
+        value={reason.value}
+        onChange={reason.onChange}
+      />
+      {fieldState.invalid && (
+        <Text role="alert" variant="caption" color="error">
+          Choose a reason.
+        </Text>
+      )}
+      <FormTextField
+        control={form.control}
+        name="details"
+        label="Details (optional)"
+        multiline
+        characterLimit={MAX_REPORT_DETAILS_LENGTH}
+        invalidMessage={`Use up to ${formatInteger(MAX_REPORT_DETAILS_LENGTH)} characters.`}
+      />
+      <SubmitButton label="Send report" submit={submit} />
+    </Sheet>
+  );
+}

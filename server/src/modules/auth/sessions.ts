@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+import { buildSessionToken } from '@rackmates/core/models/auth';
+import { ApiError } from '@rackmates/core/models/errors';
+import type { Database } from '../../infrastructure/database/database';
+import type { Transaction } from '../../infrastructure/database/transaction';
+import { hashSecret } from '../../infrastructure/hash';
+import type { AuthenticateToken } from '../../infrastructure/http/session';
+import type { Infrastructure } from '../../infrastructure/infrastructure';
+import { generateSecret } from './secrets';
+import * as repository from './sessionRepository';
+
+/** Revoking a session also closes its sockets. */
+export interface Sessions {
+  authenticateToken: AuthenticateToken;
+  /** Returns the new session's token, which is stored only as a hash. */
+  createSession: (database: Database, userId: string) => Promise<string>;
+  revokeSession: (sessionId: string) => Promise<void>;
+  revokeUserSessions: (
+    transaction: Transaction,
+    userId: string,
+    keptSessionId: string | null,
+  ) => Promise<void>;
+}
+
+export type SessionDependencies = Pick<Infrastructure, 'clock' | 'database' | 'realtime'>;
+
+export function createSessions({ clock, database: pool, realtime }: SessionDependencies): Sessions {
+  return {
+    async authenticateToken(token) {
+      const session = token && (await repository.findSession(pool, hashSecret(token)));
+      if (!session) throw new ApiError('unauthorized', 'The session token is missing or revoked');
+      return session;
+    },
+
+    async createSession(database, userId) {
+      const id = randomUUID();
+      const token = buildSessionToken(id, generateSecret());
+      await repository.insertSession(database, {
+        id,
+        userId,
+        tokenHash: hashSecret(token),
+        createdAt: new Date(clock.now()),
+      });
+      return token;
+    },
+
+    async revokeSession(sessionId) {
+      if (await repository.deleteSession(pool, sessionId)) realtime.disconnectSessions([sessionId]);
+    },
+
+    async revokeUserSessions({ database, runAfterCommit }, userId, keptSessionId) {
+      const sessionIds = await repository.deleteUserSessions(database, userId, keptSessionId);
+      runAfterCommit(() => realtime.disconnectSessions(sessionIds));
+    },
+  };
+}
