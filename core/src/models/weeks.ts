@@ -23,7 +23,7 @@ export type GoalSchedule = z.infer<typeof goalScheduleSchema>;
 const weekMemberSchema = z.object({
   userId: idSchema,
   firstRequiredWeekStart: localDateSchema,
-  /** The weeks with a counted workout, among those that have not ended in every time zone. */
+  /** The weeks with a counted workout, among those that are open or current in any time zone. */
   progress: z.array(z.object({ weekStart: localDateSchema, workoutCount: countSchema })),
 });
 export type WeekMember = z.infer<typeof weekMemberSchema>;

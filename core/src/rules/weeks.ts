@@ -85,6 +85,10 @@ export function selectRequiredMembers<Member extends MembershipStart>(
   return fullWeekMembers.length > 0 ? fullWeekMembers : members;
 }
 
+export function getWorkoutCount({ progress }: WeekMember, weekStart: string): number {
+  return progress.find((week) => week.weekStart === weekStart)?.workoutCount ?? 0;
+}
+
 /** Returns the week that `workout` counts toward, or `null` when it does not count. */
 export function getCountedWeekStart(workout: Workout): string | null {
   return isCountedWorkout(workout) ? getWeekStart(workout.startedAt, workout.timeZone) : null;

@@ -1,4 +1,7 @@
 import type { AccountSession } from '../accountSession';
+import { applyInventory } from '../dropsStore';
 
-// PLACEHOLDER(weekly)
-export function startDrops(_session: AccountSession): void {}
+export function startDrops(session: AccountSession): void {
+  session.onBootstrap(({ drops }) => applyInventory(drops.inventory));
+  session.onServerEvent('drop:update', applyInventory);
+}

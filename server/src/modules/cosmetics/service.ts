@@ -1,18 +1,46 @@
+import {
+  findCosmeticItem,
+  STARTER_ITEM_IDS,
+  type CosmeticKind,
+} from '@rackmates/core/catalog/cosmetics';
+import { ApiError } from '@rackmates/core/models/errors';
 import type { Database } from '../../infrastructure/database/database';
+import type { Transaction } from '../../infrastructure/database/transaction';
+import * as repository from './repository';
 
 export interface CosmeticsService {
+  /** Includes the starter items. */
+  listOwnedItemIds: (database: Database, userId: string) => Promise<string[]>;
+  /** `itemId` must not be owned yet. */
+  grantItem: (transaction: Transaction, userId: string, itemId: string) => Promise<void>;
   /** Rejects with `item_not_owned`. */
   assertOwnsItem: (
     database: Database,
     userId: string,
-    kind: 'color' | 'border' | 'badge' | 'reaction',
+    kind: CosmeticKind,
     itemId: string,
   ) => Promise<void>;
 }
 
-// PLACEHOLDER(weekly)
-export function createCosmeticsService(_dependencies: object): CosmeticsService {
+async function isItemOwned(database: Database, userId: string, itemId: string): Promise<boolean> {
+  return (
+    STARTER_ITEM_IDS.includes(itemId) ||
+    (await repository.listItemIds(database, userId)).includes(itemId)
+  );
+}
+
+export function createCosmeticsService(_dependencies?: object): CosmeticsService {
   return {
-    assertOwnsItem: () => Promise.resolve(),
+    async listOwnedItemIds(database, userId) {
+      return [...STARTER_ITEM_IDS, ...(await repository.listItemIds(database, userId))];
+    },
+
+    grantItem: ({ database }, userId, itemId) => repository.insertItem(database, userId, itemId),
+
+    async assertOwnsItem(database, userId, kind, itemId) {
+      if (!findCosmeticItem(itemId, kind) || !(await isItemOwned(database, userId, itemId))) {
+        throw new ApiError('item_not_owned', `The user owns no ${kind} with itemId ${itemId}`);
+      }
+    },
   };
 }

@@ -1,8 +1,25 @@
-import type { Transaction } from '../../infrastructure/database/transaction';
-import type { Database } from '../../infrastructure/database/database';
-import type { WorkoutChange, MembershipChange, LockedUser } from '../changes';
+import { ApiError } from '@rackmates/core/models/errors';
 import type { User } from '@rackmates/core/models/users';
-import type { WeeksBootstrap } from '@rackmates/core/models/weeks';
+import type { ClosedWeekPage, WeeksBootstrap, WeekStatus } from '@rackmates/core/models/weeks';
+import { getWeekStart } from '@rackmates/core/rules/calendar';
+import { getWeekOutcome } from '@rackmates/core/rules/streaks';
+import {
+  getCountedWeekStart,
+  getEffectiveWeekStart,
+  getWeekCloseTime,
+  scheduleGoalChange,
+} from '@rackmates/core/rules/weeks';
+import type { Database } from '../../infrastructure/database/database';
+import type { Transaction } from '../../infrastructure/database/transaction';
+import type { LockedUser, MembershipChange, WorkoutChange } from '../changes';
+import type { UsersService } from '../users/service';
+import { listWeeksBefore } from './closedWeekRepository';
+import { getOwnerTimeZone, listCrewGoals, upsertCrewGoals, type CrewGoal } from './goalRepository';
+import { evaluateMemberWeek, type MemberWeekDependencies } from './memberWeek';
+import { closeDueWeeks, type WeekCloseDependencies } from './weekClose';
+import { convertToWeekStatus, listTimeZones, publishCrewGoals } from './weekStatus';
+
+const CLOSED_WEEKS_PAGE_SIZE = 20;
 
 export interface WeeksService {
   /** Call after the owner's membership is inserted, and before `applyMembershipChange`. */
@@ -10,23 +27,111 @@ export interface WeeksService {
   applyWorkoutChange: (transaction: Transaction, change: WorkoutChange) => Promise<void>;
   applyMembershipChange: (transaction: Transaction, change: MembershipChange) => Promise<void>;
   applyTimeZoneChange: (transaction: Transaction, lockedUser: LockedUser) => Promise<void>;
+  updateWeeklyGoal: (userId: string, crewId: string, weeklyGoal: number) => Promise<WeekStatus>;
   closeDueWeeks: () => Promise<void>;
+  getWeekStatus: (userId: string, crewId: string) => Promise<WeekStatus>;
+  listClosedWeeks: (userId: string, crewId: string, before?: string) => Promise<ClosedWeekPage>;
   getBootstrap: (database: Database, user: User) => Promise<WeeksBootstrap>;
 }
 
-// PLACEHOLDER(weekly)
-export function createWeeksService(_dependencies: object): WeeksService {
+interface WeeksDependencies extends MemberWeekDependencies, WeekCloseDependencies {
+  users: UsersService;
+}
+
+export function createWeeksService(dependencies: WeeksDependencies): WeeksService {
+  const { clock, memberships, runTransaction, users } = dependencies;
+
+  async function getCrewGoal(database: Database, crewId: string): Promise<CrewGoal> {
+    const [goal] = await listCrewGoals(database, [crewId], clock.now());
+    if (!goal) throw new ApiError('not_found', `crewId ${crewId} does not exist`);
+    return goal;
+  }
+
   return {
-    createCrewGoal: (transaction, crewId, weeklyGoal) =>
-      transaction.database
-        .insertInto('crewGoals')
-        .values({ crewId, weeklyGoal })
-        .execute()
-        .then(() => undefined),
-    applyWorkoutChange: () => Promise.resolve(),
-    applyMembershipChange: () => Promise.resolve(),
-    applyTimeZoneChange: () => Promise.resolve(),
-    closeDueWeeks: () => Promise.resolve(),
-    getBootstrap: () => Promise.resolve({ statuses: [] }),
+    async createCrewGoal({ database }, crewId, weeklyGoal) {
+      const timeZone = await getOwnerTimeZone(database, crewId);
+      const openWeekStart = getWeekStart(clock.now(), timeZone);
+      const closesAt = getWeekCloseTime(openWeekStart, [timeZone]);
+      await upsertCrewGoals(database, [
+        {
+          crewId,
+          weeklyGoal,
+          goalChanges: [],
+          streakWeeks: 0,
+          openWeekStart,
+          closesAt,
+          revision: 1,
+        },
+      ]);
+    },
+
+    async applyWorkoutChange(transaction, { user, crewIds, previous, current }) {
+      const weekStart = current && getCountedWeekStart(current);
+      const previousWeekStart = previous && getCountedWeekStart(previous);
+      if (crewIds.length === 0 || weekStart === previousWeekStart) return;
+      let goals = await listCrewGoals(transaction.database, crewIds, clock.now());
+      if (weekStart) {
+        const memberWeek = { userId: user.id, weekStart };
+        goals = await evaluateMemberWeek(dependencies, transaction, goals, memberWeek);
+      }
+      await publishCrewGoals(transaction, goals);
+    },
+
+    async applyMembershipChange(transaction, { crewId, userId }) {
+      let goals = await listCrewGoals(transaction.database, [crewId], clock.now());
+      const joinedMember = goals[0]?.members.find((member) => member.userId === userId);
+      if (joinedMember) {
+        const weekStart = getWeekStart(clock.now(), joinedMember.timeZone);
+        goals = await evaluateMemberWeek(dependencies, transaction, goals, { userId, weekStart });
+      }
+      await publishCrewGoals(transaction, goals);
+    },
+
+    async applyTimeZoneChange(transaction, { crewIds }) {
+      const goals = await listCrewGoals(transaction.database, crewIds, clock.now());
+      await publishCrewGoals(transaction, goals);
+    },
+
+    updateWeeklyGoal: (userId, crewId, weeklyGoal) =>
+      runTransaction(async (transaction) => {
+        await users.lockUser(transaction, userId);
+        await memberships.lockCrews(transaction, [crewId]);
+        await memberships.assertCrewMember(transaction.database, crewId, userId);
+        const goal = await getCrewGoal(transaction.database, crewId);
+        if (!goal.members.some((member) => member.userId === userId && member.isOwner)) {
+          throw new ApiError(
+            'forbidden',
+            `Only the owner of crewId ${crewId} may change weeklyGoal`,
+          );
+        }
+        const effectiveWeekStart = getEffectiveWeekStart(clock.now(), listTimeZones(goal));
+        const schedule = scheduleGoalChange(goal, { effectiveWeekStart, weeklyGoal });
+        await publishCrewGoals(transaction, [{ ...goal, ...schedule }]);
+        return convertToWeekStatus(await getCrewGoal(transaction.database, crewId));
+      }),
+
+    closeDueWeeks: () => closeDueWeeks(dependencies),
+
+    async getWeekStatus(userId, crewId) {
+      await memberships.assertCrewMember(dependencies.database, crewId, userId);
+      return convertToWeekStatus(await getCrewGoal(dependencies.database, crewId));
+    },
+
+    async listClosedWeeks(userId, crewId, before) {
+      await memberships.assertCrewMember(dependencies.database, crewId, userId);
+      const limit = CLOSED_WEEKS_PAGE_SIZE + 1;
+      const storedWeeks = await listWeeksBefore(dependencies.database, { crewId, before, limit });
+      const weeks = storedWeeks
+        .slice(0, CLOSED_WEEKS_PAGE_SIZE)
+        .map((week) => ({ ...week, outcome: getWeekOutcome(week.progress) }));
+      const cursorWeek = storedWeeks.length === limit ? weeks.at(-1) : undefined;
+      return { weeks, nextCursor: cursorWeek?.weekStart ?? null };
+    },
+
+    async getBootstrap(database, user) {
+      const crewIds = await memberships.listCrewIds(database, user.id);
+      const goals = await listCrewGoals(database, crewIds, clock.now());
+      return { statuses: goals.map(convertToWeekStatus) };
+    },
   };
 }

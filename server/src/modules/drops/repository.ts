@@ -1,0 +1,90 @@
+import type { Drop } from '@rackmates/core/models/drops';
+import { sql } from 'kysely';
+import type { Database } from '../../infrastructure/database/database';
+
+/** Older ready drops are listed as newer ones are opened. */
+const MAX_LISTED_READY_DROPS = 99;
+
+export type DropReward = Pick<Drop, 'itemId' | 'badgeTier'>;
+
+function selectDrops(database: Database, userId: string) {
+  return database
+    .selectFrom('drops')
+    .select(['id', 'crewId', 'weekStart', 'itemId', 'badgeTier'])
+    .select(
+      sql<Drop['status']>`CASE WHEN opened_at IS NULL THEN 'ready' ELSE 'opened' END`.as('status'),
+    )
+    .where('userId', '=', userId);
+}
+
+function selectRevision(userId: string) {
+  return sql<number>`(SELECT coalesce(max(revision), 0) FROM drops WHERE user_id = ${userId})`;
+}
+
+export async function getRevision(database: Database, userId: string): Promise<number> {
+  const row = await database
+    .selectNoFrom(selectRevision(userId).as('revision'))
+    .executeTakeFirstOrThrow();
+  return row.revision;
+}
+
+export function findDrop(
+  database: Database,
+  userId: string,
+  dropId: string,
+): Promise<Drop | undefined> {
+  return selectDrops(database, userId).where('id', '=', dropId).executeTakeFirst();
+}
+
+export function listWeekDrops(
+  database: Database,
+  userId: string,
+  weekStart: string,
+): Promise<Drop[]> {
+  return selectDrops(database, userId).where('weekStart', '=', weekStart).execute();
+}
+
+/** Returns the ready drops of any week and the opened drops from `fromWeekStart` on. */
+export function listCurrentDrops(
+  database: Database,
+  userId: string,
+  fromWeekStart: string,
+): Promise<Drop[]> {
+  const readyDrops = selectDrops(database, userId)
+    .where('openedAt', 'is', null)
+    .orderBy('weekStart', 'desc')
+    .limit(MAX_LISTED_READY_DROPS);
+  return selectDrops(database, userId)
+    .where('openedAt', 'is not', null)
+    .where('weekStart', '>=', fromWeekStart)
+    .unionAll((builder) => builder.parens(readyDrops))
+    .orderBy('weekStart', 'desc')
+    .orderBy('id')
+    .execute();
+}
+
+export async function insertDrops(
+  database: Database,
+  userId: string,
+  weekStart: string,
+  crewIds: readonly string[],
+): Promise<void> {
+  const revision = sql<number>`${selectRevision(userId)} + 1`;
+  await database
+    .insertInto('drops')
+    .values(crewIds.map((crewId) => ({ userId, weekStart, crewId, revision })))
+    .execute();
+}
+
+export async function markDropOpened(
+  database: Database,
+  userId: string,
+  dropId: string,
+  values: DropReward & { openedAt: Date },
+): Promise<void> {
+  await database
+    .updateTable('drops')
+    .set({ ...values, revision: sql`${selectRevision(userId)} + 1` })
+    .where('id', '=', dropId)
+    .execute();
+}

@@ -1,0 +1,149 @@
+import type { WeekMember, WeekStatus } from '@rackmates/core/models/weeks';
+import { getEarliestCurrentWeekStart } from '@rackmates/core/rules/weeks';
+import { sql } from 'kysely';
+import type { Database } from '../../infrastructure/database/database';
+
+interface GoalMember extends WeekMember {
+  timeZone: string;
+  isOwner: boolean;
+}
+
+/** A crew's stored goal state, with its current members and their counts from the open week on. */
+export interface CrewGoal extends Omit<WeekStatus, 'closesAt' | 'members'> {
+  members: GoalMember[];
+}
+
+export interface DueCrew {
+  crewId: string;
+  closesAt: Date;
+}
+
+function selectMembers(now: number) {
+  return sql<GoalMember[]>`(
+    SELECT coalesce(json_agg(json_build_object(
+      'userId', memberships.user_id,
+      'firstRequiredWeekStart', first_required_week_start,
+      'timeZone', users.time_zone,
+      'isOwner', role = 'owner',
+      'progress', ARRAY(
+        SELECT json_build_object('weekStart', week_start, 'workoutCount', count(*))
+        FROM workouts
+        WHERE workouts.user_id = memberships.user_id AND is_counted
+          AND week_start >= least(open_week_start, ${getEarliestCurrentWeekStart(now)}::date)
+        GROUP BY week_start ORDER BY week_start
+      )
+    ) ORDER BY joined_at, memberships.user_id), '[]')
+    FROM memberships JOIN users ON users.id = memberships.user_id
+    WHERE memberships.crew_id = crew_goals.crew_id
+  )`;
+}
+
+export function listCrewGoals(
+  database: Database,
+  crewIds: readonly string[],
+  now: number,
+): Promise<CrewGoal[]> {
+  return database
+    .selectFrom('crewGoals')
+    .select(['crewId', 'weeklyGoal', 'goalChanges', 'streakWeeks', 'openWeekStart', 'revision'])
+    .select(selectMembers(now).as('members'))
+    .where((builder) => builder('crewId', '=', builder.fn.any(builder.val(crewIds))))
+    .orderBy('crewId')
+    .$castTo<CrewGoal>()
+    .execute();
+}
+
+export async function upsertCrewGoals(
+  database: Database,
+  statuses: readonly Omit<WeekStatus, 'members'>[],
+): Promise<void> {
+  await database
+    .insertInto('crewGoals')
+    .values(
+      statuses.map((status) => ({
+        crewId: status.crewId,
+        weeklyGoal: status.weeklyGoal,
+        goalChanges: JSON.stringify(status.goalChanges),
+        streakWeeks: status.streakWeeks,
+        openWeekStart: status.openWeekStart,
+        closesAt: new Date(status.closesAt),
+        revision: status.revision,
+      })),
+    )
+    .onConflict((conflict) =>
+      conflict.column('crewId').doUpdateSet((builder) => ({
+        weeklyGoal: builder.ref('excluded.weeklyGoal'),
+        goalChanges: builder.ref('excluded.goalChanges'),
+        streakWeeks: builder.ref('excluded.streakWeeks'),
+        openWeekStart: builder.ref('excluded.openWeekStart'),
+        closesAt: builder.ref('excluded.closesAt'),
+        revision: builder.ref('excluded.revision'),
+      })),
+    )
+    .execute();
+}
+
+export async function getOwnerTimeZone(database: Database, crewId: string): Promise<string> {
+  const row = await database
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select('users.timeZone')
+    .where('crewId', '=', crewId)
+    .where('role', '=', 'owner')
+    .executeTakeFirstOrThrow();
+  return row.timeZone;
+}
+
+/** Returns the crews whose open week has ended by `now`, in keyset order after `cursor`. */
+export function listDueCrews(
+  database: Database,
+  { now, cursor, limit }: { now: Date; cursor: DueCrew | undefined; limit: number },
+): Promise<DueCrew[]> {
+  const query = database
+    .selectFrom('crewGoals')
+    .select(['crewId', 'closesAt'])
+    .where('closesAt', '<=', now)
+    .orderBy('closesAt')
+    .orderBy('crewId')
+    .limit(limit);
+  return (
+    cursor
+      ? query.where(sql<boolean>`(closes_at, crew_id) > (${cursor.closesAt}, ${cursor.crewId})`)
+      : query
+  ).execute();
+}
+
+/** Returns the crews with a member whose workout of the open week had activity from `liveSince` on. */
+export async function listCrewIdsWithLiveWorkout(
+  database: Database,
+  crewIds: readonly string[],
+  liveSince: Date,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('crewGoals')
+    .innerJoin('memberships', 'memberships.crewId', 'crewGoals.crewId')
+    .innerJoin('workouts', 'workouts.userId', 'memberships.userId')
+    .select('crewGoals.crewId')
+    .distinct()
+    .where((builder) => builder('crewGoals.crewId', '=', builder.fn.any(builder.val(crewIds))))
+    .where('workouts.status', '=', 'active')
+    .where('workouts.lastActivityAt', '>=', liveSince)
+    .whereRef('workouts.weekStart', '=', 'crewGoals.openWeekStart')
+    .execute();
+  return rows.map((row) => row.crewId);
+}
+
+export async function countWeekWorkouts(
+  database: Database,
+  userId: string,
+  weekStart: string,
+): Promise<number> {
+  const row = await database
+    .selectFrom('workouts')
+    .select((builder) => builder.fn.countAll<number>().as('workoutCount'))
+    .where('userId', '=', userId)
+    .where('weekStart', '=', weekStart)
+    .where('isCounted', '=', true)
+    .executeTakeFirstOrThrow();
+  return row.workoutCount;
+}
