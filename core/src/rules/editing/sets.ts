@@ -1,0 +1,113 @@
+import { MAX_TOMBSTONES_PER_WORKOUT } from '../../models/limits';
+import type { SetEntry, SetValues, Workout, WorkoutBlock } from '../../models/workouts';
+import { findLastTimeSet, pickSetValues, type TypedSetValues } from '../prefill';
+import { isWarmupSet } from '../workoutProgress';
+import { applyChanges, getInitialOrder, insertEntry, mapEntries } from './entries';
+
+export interface EditContext {
+  now: number;
+  generateId: () => string;
+}
+
+export type SetChanges = Partial<Omit<SetEntry, 'id' | 'order' | 'updatedAt'>>;
+
+/** A set that is added to a finished workout is done from the start. */
+export function createSet(
+  values: TypedSetValues,
+  index: number,
+  { status, endedAt }: Pick<Workout, 'status' | 'endedAt'>,
+  { now, generateId }: EditContext,
+): SetEntry {
+  return {
+    ...pickSetValues(values),
+    id: generateId(),
+    order: getInitialOrder(index),
+    type: values.type,
+    rpe: null,
+    done: status === 'finished',
+    completedAt: endedAt,
+    updatedAt: now,
+  };
+}
+
+/** Keeps the identity of each block whose sets are unchanged. A block's `updatedAt` does not cover its sets. */
+export function mapBlockSets(
+  workout: Workout,
+  getSets: (block: WorkoutBlock) => SetEntry[],
+): Workout {
+  const blocks = mapEntries(workout.blocks, (block) => {
+    const sets = getSets(block);
+    return sets === block.sets ? block : { ...block, sets };
+  });
+  return blocks === workout.blocks ? workout : { ...workout, blocks };
+}
+
+export function addTombstones(workout: Workout, ids: readonly string[]): Workout {
+  return {
+    ...workout,
+    deletedIds: [...workout.deletedIds, ...ids].slice(-MAX_TOMBSTONES_PER_WORKOUT),
+  };
+}
+
+export function updateSets(
+  workout: Workout,
+  setIds: readonly string[],
+  changes: SetChanges,
+  now: number,
+): Workout {
+  return mapBlockSets(workout, ({ sets }) =>
+    mapEntries(sets, (set) => (setIds.includes(set.id) ? applyChanges(set, changes, now) : set)),
+  );
+}
+
+function insertSet(
+  workout: Workout,
+  blockId: string,
+  index: number,
+  set: SetEntry,
+  now: number,
+): Workout {
+  return mapBlockSets(workout, ({ id, sets }) =>
+    id === blockId ? insertEntry(sets, Math.min(index, sets.length), set, now) : sets,
+  );
+}
+
+interface NewSet {
+  block: WorkoutBlock;
+  isWarmup: boolean;
+  lastTimeSets: readonly TypedSetValues[];
+  targetValues: SetValues;
+}
+
+/** A working set repeats the previous one. A warm-up follows last time's ramp, before the working sets. */
+export function addSet(
+  workout: Workout,
+  { block, isWarmup, lastTimeSets, targetValues }: NewSet,
+  context: EditContext,
+): Workout {
+  const siblings = block.sets.filter((set) => isWarmupSet(set) === isWarmup);
+  const lastTimeSet = findLastTimeSet(lastTimeSets, { isWarmup, setNumber: siblings.length + 1 });
+  const values = isWarmup ? (lastTimeSet ?? siblings.at(-1)) : (siblings.at(-1) ?? lastTimeSet);
+  const firstWorkingIndex = block.sets.findIndex((set) => !isWarmupSet(set));
+  const index = isWarmup && firstWorkingIndex >= 0 ? firstWorkingIndex : block.sets.length;
+  const type = isWarmup ? 'warmup' : 'normal';
+  const set = createSet({ ...(values ?? targetValues), type }, index, workout, context);
+  return insertSet(workout, block.id, index, set, context.now);
+}
+
+export function deleteSets(workout: Workout, setIds: readonly string[]): Workout {
+  const nextWorkout = mapBlockSets(workout, ({ sets }) => {
+    const remainingSets = sets.filter(({ id }) => !setIds.includes(id));
+    return remainingSets.length === sets.length ? sets : remainingSets;
+  });
+  return nextWorkout === workout ? workout : addTombstones(nextWorkout, setIds);
+}
+
+/** `block` is as it was before the deletion. The set gets a new id, since a tombstone is permanent. */
+export function restoreSet(
+  workout: Workout,
+  { block, set }: { block: WorkoutBlock; set: SetEntry },
+  { now, generateId }: EditContext,
+): Workout {
+  return insertSet(workout, block.id, block.sets.indexOf(set), { ...set, id: generateId() }, now);
+}
