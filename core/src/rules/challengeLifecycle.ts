@@ -5,8 +5,6 @@ import { isCrewGoalReached } from './challengeScores';
 export const INVITATION_TIMEOUT_HOURS = 48;
 /** After the end, a workout that started in the window revises the result for this long. */
 export const REVISION_PERIOD_MS = 24 * HOUR_MS;
-/** A challenge holds a slot until it ends, so its start cannot lie further ahead. */
-export const MAX_START_DELAY_DAYS = 90;
 
 export function getChallengeWindow(
   { startDate, endDate }: Pick<ChallengeTerms, 'startDate' | 'endDate'>,
@@ -38,10 +36,6 @@ export function isChallengeRevisable(
   return (
     (closeReason === null || closeReason === 'window_ended') && now < endsAt + REVISION_PERIOD_MS
   );
-}
-
-export function isChallengeCancellable({ closeReason, hasStarted }: ChallengeState): boolean {
-  return closeReason === null && !hasStarted;
 }
 
 export function closeChallenge(

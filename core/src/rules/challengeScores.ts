@@ -14,6 +14,10 @@ function computeScore({ baseline, current }: ChallengeEntry): number {
   return isHigherScore(current, baseline) ? current - baseline : 0;
 }
 
+export function isParticipant({ entries }: ChallengeState, userId: string): boolean {
+  return entries.some(({ user }) => user?.id === userId);
+}
+
 export function countEntriesAtTarget({ entries, target }: ChallengeState): number {
   return entries.filter(({ current }) => target !== null && current >= target).length;
 }

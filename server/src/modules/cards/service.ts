@@ -1,7 +1,25 @@
+import type { Card, CardInput, CardState, StoryImageInput } from '@rackmates/core/models/cards';
+import { HOUR_MS } from '@rackmates/core/rules/calendar';
+import { assertClientTimestamp } from '@rackmates/core/rules/timestamps';
 import type { Transaction } from '../../infrastructure/database/transaction';
+import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { WorkoutChange } from '../changes';
+import type { UsersService } from '../users/service';
+import { createCardNotFoundError, readCard } from './cardReader';
+import { createCardWriter, type CardWriterDependencies } from './cardWriter';
+import * as repository from './repository';
+
+/** A lifter may lock the phone with the editor open; the stats are then posted after this time. */
+const DRAFT_TIMEOUT_MS = HOUR_MS;
 
 export interface CardsService {
+  getCard: (viewerId: string, cardId: string) => Promise<Card>;
+  postCard: (userId: string, cardId: string, input: CardInput) => Promise<CardState>;
+  deleteCard: (userId: string, cardId: string) => Promise<CardState>;
+  saveStoryImage: (userId: string, cardId: string, input: StoryImageInput) => Promise<void>;
+  /** Deletes any user's card, for the operator. */
+  removeCard: (transaction: Transaction, cardId: string) => Promise<void>;
+  postExpiredDrafts: () => Promise<void>;
   applyWorkoutChange: (transaction: Transaction, change: WorkoutChange) => Promise<void>;
   /** Recomputes the cards of workouts whose PRs changed. */
   refreshCards: (
@@ -11,10 +29,94 @@ export interface CardsService {
   ) => Promise<void>;
 }
 
-// PLACEHOLDER(cards)
-export function createCardsService(_dependencies: object): CardsService {
+interface CardsDependencies
+  extends CardWriterDependencies, Pick<Infrastructure, 'clock' | 'logger' | 'runTransaction'> {
+  users: UsersService;
+}
+
+export function createCardsService(dependencies: CardsDependencies): CardsService {
+  const { clock, database, logger, memberships, runTransaction, users } = dependencies;
+  const writer = createCardWriter(dependencies);
+
+  async function lockOwnCard(
+    transaction: Transaction,
+    userId: string,
+    cardId: string,
+  ): Promise<repository.StoredCard> {
+    await users.lockUser(transaction, userId);
+    const [card] = await repository.listCards(transaction.database, [cardId]);
+    if (card?.userId !== userId) throw createCardNotFoundError(cardId);
+    await memberships.lockUserCrews(transaction, userId);
+    return card;
+  }
+
+  function postCard(userId: string, cardId: string, input?: CardInput): Promise<CardState> {
+    return runTransaction(async (transaction) => {
+      const card = await lockOwnCard(transaction, userId, cardId);
+      if (input) assertClientTimestamp('updatedAt', input.updatedAt, clock.now());
+      return writer.publishCard(transaction, card, input);
+    });
+  }
+
   return {
-    applyWorkoutChange: () => Promise.resolve(),
-    refreshCards: () => Promise.resolve(),
+    getCard: (viewerId, cardId) => readCard(dependencies, viewerId, cardId),
+
+    postCard,
+
+    deleteCard: (userId, cardId) =>
+      runTransaction(async (transaction) =>
+        writer.eraseCard(transaction, await lockOwnCard(transaction, userId, cardId)),
+      ),
+
+    saveStoryImage: (userId, cardId, { mediaId, cardUpdatedAt }) =>
+      runTransaction(async (transaction) => {
+        const card = await lockOwnCard(transaction, userId, cardId);
+        if (card.status !== 'posted' || card.updatedAt !== cardUpdatedAt) return;
+        await writer.saveCard(transaction, card, { storyMediaId: mediaId });
+      }),
+
+    async removeCard(transaction, cardId) {
+      const [card] = await repository.listCards(transaction.database, [cardId]);
+      if (!card) throw createCardNotFoundError(cardId);
+      await writer.eraseCard(transaction, await lockOwnCard(transaction, card.userId, cardId));
+    },
+
+    async postExpiredDrafts() {
+      const createdBefore = new Date(clock.now() - DRAFT_TIMEOUT_MS);
+      for (const { id, userId } of await repository.listDraftsCreatedBefore(
+        database,
+        createdBefore,
+      )) {
+        await postCard(userId, id).catch((error: unknown) =>
+          logger.error({ err: error, cardId: id }, 'posting an expired draft failed'),
+        );
+      }
+    },
+
+    async applyWorkoutChange(transaction, { user, workoutId, previous, current, isAutoFinished }) {
+      if (previous) {
+        const [card] = await repository.listCards(transaction.database, [workoutId]);
+        if (!card) return;
+        await (current
+          ? writer.refreshPosts(transaction, [card])
+          : writer.eraseCard(transaction, card));
+      } else if (current?.importId === null) {
+        const draft = await repository.insertDraft(transaction.database, {
+          id: workoutId,
+          userId: user.id,
+          createdAt: new Date(clock.now()),
+        });
+        if (isAutoFinished) await writer.publishCard(transaction, draft);
+      }
+    },
+
+    async refreshCards(transaction, userId, workoutIds) {
+      if (workoutIds.length === 0) return;
+      const cards = await repository.listCards(transaction.database, workoutIds);
+      await writer.refreshPosts(
+        transaction,
+        cards.filter((card) => card.userId === userId),
+      );
+    },
   };
 }

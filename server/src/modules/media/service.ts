@@ -1,14 +1,135 @@
+import { ApiError } from '@rackmates/core/models/errors';
+import {
+  mediaRoutes,
+  mediaSizeSchema,
+  type Media,
+  type MediaSize,
+} from '@rackmates/core/models/media';
+import { idSchema } from '@rackmates/core/models/primitives';
+import { DAY_MS } from '@rackmates/core/rules/calendar';
 import type { Transaction } from '../../infrastructure/database/transaction';
+import type { Infrastructure } from '../../infrastructure/infrastructure';
+import type { MembershipsService } from '../memberships/service';
+import type { UsersService } from '../users/service';
+import { encodeImageSizes } from './imageEncoding';
+import * as repository from './repository';
+
+/** How long an upload waits for the card that refers to it. */
+const UNATTACHED_MEDIA_TTL_MS = DAY_MS;
+const CLEANUP_BATCH_SIZE = 5000;
 
 export interface MediaService {
+  /** The content of an id never changes: a repeated upload keeps the first image. */
+  uploadMedia: (userId: string, mediaId: string, content: Buffer) => Promise<Media>;
+  /** Crew-mates can read an image only while a card refers to it. */
+  readMedia: (viewerId: string, mediaId: string, size: MediaSize) => Promise<Buffer>;
+  /** Attaches the upload `nextId` to a card and deletes the image `previousId` that it replaces. */
+  replaceMedia: (
+    transaction: Transaction,
+    userId: string,
+    previousId: string | null,
+    nextId: string | null,
+  ) => Promise<void>;
   deleteUserMedia: (transaction: Transaction, userId: string) => Promise<void>;
   deleteUnreferencedMedia: () => Promise<void>;
 }
 
-// PLACEHOLDER(cards)
-export function createMediaService(_dependencies: object): MediaService {
+interface MediaDependencies extends Pick<
+  Infrastructure,
+  'clock' | 'database' | 'mediaStorage' | 'runTransaction'
+> {
+  memberships: MembershipsService;
+  users: UsersService;
+}
+
+const getFileName = (mediaId: string, size: MediaSize): string => `${mediaId}.${size}.jpg`;
+const getMediaId = (fileName: string): string => fileName.slice(0, fileName.indexOf('.'));
+const isMediaFile = (fileName: string): boolean => idSchema.safeParse(getMediaId(fileName)).success;
+
+function createNotFoundError(mediaId: string): ApiError {
+  return new ApiError('not_found', `mediaId ${mediaId} is not an available image`);
+}
+
+function describeMedia(id: string): Media {
+  const url = mediaRoutes.getMedia.path.replace(':mediaId', id);
+  return { id, url, thumbnailUrl: `${url}?size=thumbnail` };
+}
+
+export function createMediaService(dependencies: MediaDependencies): MediaService {
+  const { clock, database, mediaStorage, memberships, runTransaction, users } = dependencies;
+
+  async function deleteFiles(mediaIds: readonly string[]): Promise<void> {
+    const fileNames = mediaIds.flatMap((mediaId) =>
+      mediaSizeSchema.options.map((size) => getFileName(mediaId, size)),
+    );
+    await Promise.all(fileNames.map(mediaStorage.deleteFile));
+  }
+
+  async function storeFiles(mediaId: string, images: Record<MediaSize, Buffer>): Promise<void> {
+    await Promise.all(
+      mediaSizeSchema.options.map((size) =>
+        mediaStorage.writeFile(getFileName(mediaId, size), images[size]),
+      ),
+    );
+    // The account may have been deleted while the files were written.
+    if (!(await repository.markMediaStored(database, mediaId))) await deleteFiles([mediaId]);
+  }
+
+  async function deleteOrphanFiles(fileNames: readonly string[]): Promise<void> {
+    const existingIds = new Set(
+      await repository.listExistingIds(database, fileNames.map(getMediaId)),
+    );
+    const orphanFileNames = fileNames.filter((fileName) => !existingIds.has(getMediaId(fileName)));
+    await Promise.all(orphanFileNames.map(mediaStorage.deleteFile));
+  }
+
   return {
-    deleteUserMedia: () => Promise.resolve(),
-    deleteUnreferencedMedia: () => Promise.resolve(),
+    async uploadMedia(userId, mediaId, content) {
+      const images = await encodeImageSizes(content);
+      const media = await runTransaction(async (transaction) => {
+        await users.lockUser(transaction, userId);
+        const uploadedAt = new Date(clock.now());
+        return repository.upsertMedia(transaction.database, { id: mediaId, userId, uploadedAt });
+      });
+      if (!media) throw createNotFoundError(mediaId);
+      if (!media.isStored) await storeFiles(mediaId, images);
+      return describeMedia(mediaId);
+    },
+
+    async readMedia(viewerId, mediaId, size) {
+      const media = await repository.findMedia(database, mediaId);
+      if (!media?.isStored || (!media.isAttached && media.userId !== viewerId)) {
+        throw createNotFoundError(mediaId);
+      }
+      await memberships.assertSelfOrCrewMate(database, viewerId, media.userId);
+      return mediaStorage.readFile(getFileName(mediaId, size));
+    },
+
+    async replaceMedia(transaction, userId, previousId, nextId) {
+      if (previousId === nextId) return;
+      if (nextId && !(await repository.markMediaAttached(transaction.database, userId, nextId))) {
+        throw createNotFoundError(nextId);
+      }
+      if (!previousId) return;
+      await repository.deleteMedia(transaction.database, previousId);
+      transaction.runAfterCommit(() => deleteFiles([previousId]));
+    },
+
+    async deleteUserMedia(transaction, userId) {
+      const mediaIds = await repository.deleteUserMedia(transaction.database, userId);
+      transaction.runAfterCommit(() => deleteFiles(mediaIds));
+    },
+
+    // Sweeping the directory also removes the files that a crash after a commit left behind.
+    async deleteUnreferencedMedia() {
+      await repository.deleteUnattachedMedia(
+        database,
+        new Date(clock.now() - UNATTACHED_MEDIA_TTL_MS),
+      );
+      const fileNames = (await mediaStorage.listFileNames()).filter(isMediaFile);
+      for (let offset = 0; offset < fileNames.length; offset += CLEANUP_BATCH_SIZE) {
+        await deleteOrphanFiles(fileNames.slice(offset, offset + CLEANUP_BATCH_SIZE));
+      }
+    },
   };
 }

@@ -36,7 +36,7 @@ CREATE TABLE challenges (
 CREATE INDEX ON challenges (crew_id, closed_at DESC, id DESC);
 CREATE INDEX ON challenges (next_transition_at) WHERE next_transition_at IS NOT NULL;
 CREATE INDEX ON challenges (creator_id);
-CREATE INDEX ON challenges (opponent_id);
+CREATE INDEX ON challenges (opponent_id, status);
 
 -- Entries exist from creation and follow every workout and membership change, so no job computes a score.
 CREATE TABLE challenge_entries (

@@ -1,0 +1,108 @@
+import type { ChallengeInput, ChallengeState, Participant } from '../models/challenges';
+import { ApiError } from '../models/errors';
+import { MAX_ACTIVE_CHALLENGES } from '../models/limits';
+import type { User } from '../models/users';
+import { addDays, getLocalDate } from './calendar';
+import { advanceChallenge, closeChallenge } from './challengeLifecycle';
+
+/** A challenge holds a slot until it ends, so its start cannot lie further ahead. */
+export const MAX_START_DELAY_DAYS = 90;
+const MAX_PENDING_INVITATIONS = 30;
+
+export interface ChallengeActionContext {
+  /** The acting user. */
+  user: Pick<User, 'id' | 'timeZone'>;
+  /** The crew's open challenges, advanced to `now`; closed ones are ignored. */
+  crewChallenges: readonly ChallengeState[];
+  now: number;
+}
+
+/** Returns the challenge after the action, unchanged if the action already happened. Throws a refusal. */
+export type ChallengeAction = (
+  challenge: ChallengeState,
+  context: ChallengeActionContext,
+) => ChallengeState;
+
+function assertFreeSlot({ crewChallenges }: ChallengeActionContext): void {
+  if (crewChallenges.filter(({ status }) => status === 'active').length >= MAX_ACTIVE_CHALLENGES) {
+    throw new ApiError(
+      'challenge_limit_reached',
+      `A crew can have at most ${MAX_ACTIVE_CHALLENGES} active challenges`,
+    );
+  }
+}
+
+function assertInvitationAllowed(
+  opponentId: string,
+  { user, crewChallenges }: ChallengeActionContext,
+): void {
+  if (opponentId === user.id)
+    throw new ApiError('invalid_input', 'opponentId must be another user');
+  const sentInvitations = crewChallenges.filter(
+    ({ status, creator }) => status === 'pending' && creator?.id === user.id,
+  );
+  if (sentInvitations.length >= MAX_PENDING_INVITATIONS) {
+    throw new ApiError(
+      'limit_exceeded',
+      `A user can have at most ${MAX_PENDING_INVITATIONS} pending invitations per crew`,
+    );
+  }
+}
+
+function assertActor(
+  role: 'creator' | 'opponent',
+  actor: Participant,
+  { user }: ChallengeActionContext,
+): void {
+  if (actor?.id !== user.id)
+    throw new ApiError('forbidden', `The user must be the challenge's ${role}`);
+}
+
+function createClosedError({ status, hasStarted }: ChallengeState): ApiError {
+  return new ApiError(
+    'challenge_closed',
+    `The action does not apply to status ${status} with hasStarted ${hasStarted}`,
+  );
+}
+
+export function assertChallengeAllowed(
+  { startDate, opponentId }: ChallengeInput,
+  context: ChallengeActionContext,
+): void {
+  const minDate = getLocalDate(context.now, context.user.timeZone);
+  const maxDate = addDays(minDate, MAX_START_DELAY_DAYS);
+  if (startDate < minDate || startDate > maxDate) {
+    throw new ApiError(
+      'invalid_input',
+      `startDate must be from ${minDate} to ${maxDate}, received ${startDate}`,
+    );
+  }
+  if (opponentId !== null) assertInvitationAllowed(opponentId, context);
+  assertFreeSlot(context);
+}
+
+export function isChallengeCancellable({ closeReason, hasStarted }: ChallengeState): boolean {
+  return closeReason === null && !hasStarted;
+}
+
+export const acceptInvitation: ChallengeAction = (challenge, context) => {
+  assertActor('opponent', challenge.opponent, context);
+  if (challenge.status === 'active') return challenge;
+  if (challenge.status !== 'pending') throw createClosedError(challenge);
+  assertFreeSlot(context);
+  return advanceChallenge({ ...challenge, status: 'active' }, context.now);
+};
+
+export const declineInvitation: ChallengeAction = (challenge, context) => {
+  assertActor('opponent', challenge.opponent, context);
+  if (challenge.status === 'declined') return challenge;
+  if (challenge.status !== 'pending') throw createClosedError(challenge);
+  return closeChallenge(challenge, 'declined', context.now);
+};
+
+export const cancelChallenge: ChallengeAction = (challenge, context) => {
+  assertActor('creator', challenge.creator, context);
+  if (challenge.status === 'declined') return challenge;
+  if (!isChallengeCancellable(challenge)) throw createClosedError(challenge);
+  return closeChallenge(challenge, 'cancelled', context.now);
+};

@@ -1,0 +1,68 @@
+import { EMPTY_DECORATION, type Card, type CardState } from '@rackmates/core/models/cards';
+import { ApiError } from '@rackmates/core/models/errors';
+import { computeCardStats, listCardBlocks } from '@rackmates/core/rules/cardStats';
+import type { Database } from '../../infrastructure/database/database';
+import type { Infrastructure } from '../../infrastructure/infrastructure';
+import type { ExercisesService } from '../exercises/service';
+import type { MembershipsService } from '../memberships/service';
+import type { PersonalRecordsService } from '../personal-records/service';
+import * as repository from './repository';
+
+export interface CardReaderDependencies extends Pick<Infrastructure, 'database'> {
+  exercises: ExercisesService;
+  memberships: MembershipsService;
+  personalRecords: PersonalRecordsService;
+}
+
+/** An imported workout has no stored card, but its owner views it as one. */
+const IMPORTED_CARD_STATE: Omit<CardState, 'id'> = {
+  status: 'imported',
+  decoration: EMPTY_DECORATION,
+  updatedAt: 0,
+  revision: 0,
+};
+
+export function createCardNotFoundError(cardId: string): ApiError {
+  return new ApiError('not_found', `cardId ${cardId} is not an available card`);
+}
+
+export async function loadCardContent(
+  { exercises, personalRecords }: CardReaderDependencies,
+  database: Database,
+  workout: repository.FinishedWorkout,
+): Promise<Pick<Card, 'stats' | 'blocks'>> {
+  const exerciseIds = workout.blocks.map(({ exerciseId }) => exerciseId);
+  const getExercise = await exercises.loadExerciseLookup(database, workout.userId, exerciseIds);
+  const recordExerciseIds = await personalRecords.listRecordExerciseIds(database, workout.id);
+  return {
+    stats: computeCardStats(workout, getExercise, recordExerciseIds),
+    blocks: listCardBlocks(workout, getExercise),
+  };
+}
+
+function removeNotes(card: Card): Card {
+  return { ...card, note: '', blocks: card.blocks.map((block) => ({ ...block, note: '' })) };
+}
+
+export async function readCard(
+  dependencies: CardReaderDependencies,
+  viewerId: string,
+  cardId: string,
+): Promise<Card> {
+  const { database, memberships } = dependencies;
+  const [[workout], [state = IMPORTED_CARD_STATE]] = await Promise.all([
+    repository.listFinishedWorkouts(database, [cardId]),
+    repository.listCards(database, [cardId]),
+  ]);
+  const isAuthor = workout?.userId === viewerId;
+  if (!workout || (!isAuthor && state.status !== 'posted')) throw createCardNotFoundError(cardId);
+  await memberships.assertSelfOrCrewMate(database, viewerId, workout.userId);
+  const card: Card = {
+    ...state,
+    ...(await loadCardContent(dependencies, database, workout)),
+    id: cardId,
+    author: { id: workout.userId, displayName: workout.displayName },
+    note: workout.note,
+  };
+  return isAuthor ? card : removeNotes(card);
+}

@@ -1,0 +1,111 @@
+import { EMPTY_DECORATION, type CardInput } from '@rackmates/core/models/cards';
+import type { Transaction } from '../../infrastructure/database/transaction';
+import type { MediaService } from '../media/service';
+import type { MessagesService, PostDraft } from '../messages/service';
+import { loadCardContent, type CardReaderDependencies } from './cardReader';
+import * as repository from './repository';
+
+type StoredCard = repository.StoredCard;
+
+export interface CardWriterDependencies extends CardReaderDependencies {
+  media: MediaService;
+  messages: MessagesService;
+}
+
+/** Changes a card together with its media and posts. The author and their crews must be locked. */
+interface CardWriter {
+  saveCard: (
+    transaction: Transaction,
+    card: StoredCard,
+    changes: Partial<StoredCard>,
+  ) => Promise<StoredCard>;
+  /** Without `input`, posts the stats alone. */
+  publishCard: (
+    transaction: Transaction,
+    card: StoredCard,
+    input?: CardInput,
+  ) => Promise<StoredCard>;
+  refreshPosts: (transaction: Transaction, cards: readonly StoredCard[]) => Promise<void>;
+  eraseCard: (transaction: Transaction, card: StoredCard) => Promise<StoredCard>;
+}
+
+export function createCardWriter(dependencies: CardWriterDependencies): CardWriter {
+  const { media, memberships, messages } = dependencies;
+
+  async function buildPosts(
+    { database }: Transaction,
+    cards: readonly StoredCard[],
+  ): Promise<PostDraft[]> {
+    const decorationsById = new Map(cards.map(({ id, decoration }) => [id, decoration]));
+    const posts: PostDraft[] = [];
+    for (const workout of await repository.listFinishedWorkouts(database, [
+      ...decorationsById.keys(),
+    ])) {
+      const { stats } = await loadCardContent(dependencies, database, workout);
+      const decoration = decorationsById.get(workout.id) ?? EMPTY_DECORATION;
+      posts.push({
+        refId: workout.id,
+        refKey: '',
+        senderId: workout.userId,
+        post: { kind: 'card', stats, decoration },
+      });
+    }
+    return posts;
+  }
+
+  const saveCard: CardWriter['saveCard'] = async (transaction, card, changes) => {
+    const { userId, decoration, storyMediaId } = card;
+    const next = { ...card, ...changes };
+    await media.replaceMedia(
+      transaction,
+      userId,
+      decoration.selfieMediaId,
+      next.decoration.selfieMediaId,
+    );
+    await media.replaceMedia(transaction, userId, storyMediaId, next.storyMediaId);
+    return repository.updateCard(transaction.database, next);
+  };
+
+  const refreshPosts: CardWriter['refreshPosts'] = async (transaction, cards) => {
+    const postedCards = cards.filter(({ status }) => status === 'posted');
+    if (postedCards.length === 0) return;
+    await messages.updatePosts(transaction, await buildPosts(transaction, postedCards));
+  };
+
+  return {
+    saveCard,
+    refreshPosts,
+
+    async publishCard(transaction, card, input) {
+      // A story image shows the old decoration, which the author may have removed on purpose.
+      const edit =
+        input?.decoration && input.updatedAt > card.updatedAt
+          ? { decoration: input.decoration, updatedAt: input.updatedAt, storyMediaId: null }
+          : null;
+      if (card.status === 'deleted' || (card.status === 'posted' && !edit)) return card;
+      const postedCard = await saveCard(transaction, card, { ...edit, status: 'posted' });
+      if (card.status === 'draft') {
+        const crewIds = await memberships.listCrewIds(transaction.database, card.userId);
+        await messages.upsertPosts(
+          transaction,
+          crewIds,
+          await buildPosts(transaction, [postedCard]),
+        );
+      } else {
+        // An edit does not send an old card to a crew that the author joined since.
+        await refreshPosts(transaction, [postedCard]);
+      }
+      return postedCard;
+    },
+
+    async eraseCard(transaction, card) {
+      if (card.status === 'deleted') return card;
+      await messages.deletePosts(transaction, [{ kind: 'card', refId: card.id, refKey: '' }]);
+      return saveCard(transaction, card, {
+        status: 'deleted',
+        decoration: EMPTY_DECORATION,
+        storyMediaId: null,
+      });
+    },
+  };
+}

@@ -1,0 +1,126 @@
+import type { CardState, PlacedSticker } from '@rackmates/core/models/cards';
+import type { WorkoutBlock } from '@rackmates/core/models/workouts';
+import type { CardWorkout } from '@rackmates/core/rules/cardStats';
+import type { Selectable } from 'kysely';
+import type { Database } from '../../infrastructure/database/database';
+import type { Cards, CardStatus } from '../../infrastructure/database/schema';
+
+export interface StoredCard extends CardState {
+  userId: string;
+  status: CardStatus;
+  storyMediaId: string | null;
+}
+
+export interface FinishedWorkout extends CardWorkout {
+  id: string;
+  userId: string;
+  displayName: string;
+  note: string;
+}
+
+function mapCardRow(row: Selectable<Cards>): StoredCard {
+  const {
+    id,
+    userId,
+    status,
+    storyMediaId,
+    revision,
+    selfieMediaId,
+    caption,
+    songTitle,
+    songArtist,
+  } = row;
+  const stickers = row.stickers as PlacedSticker[];
+  return {
+    id,
+    userId,
+    status,
+    storyMediaId,
+    revision,
+    updatedAt: row.updatedAt.getTime(),
+    decoration: { selfieMediaId, stickers, caption, songTitle, songArtist },
+  };
+}
+
+export async function listCards(
+  database: Database,
+  cardIds: readonly string[],
+): Promise<StoredCard[]> {
+  const rows = await database
+    .selectFrom('cards')
+    .selectAll()
+    .where((builder) => builder('id', '=', builder.fn.any(builder.val(cardIds))))
+    .execute();
+  return rows.map(mapCardRow);
+}
+
+export function listDraftsCreatedBefore(
+  database: Database,
+  createdBefore: Date,
+): Promise<Pick<StoredCard, 'id' | 'userId'>[]> {
+  return database
+    .selectFrom('cards')
+    .select(['id', 'userId'])
+    .where('status', '=', 'draft')
+    .where('createdAt', '<=', createdBefore)
+    .orderBy('createdAt')
+    .execute();
+}
+
+export async function insertDraft(
+  database: Database,
+  values: { id: string; userId: string; createdAt: Date },
+): Promise<StoredCard> {
+  return mapCardRow(
+    await database.insertInto('cards').values(values).returningAll().executeTakeFirstOrThrow(),
+  );
+}
+
+export async function updateCard(
+  database: Database,
+  { id, status, decoration, storyMediaId, updatedAt }: StoredCard,
+): Promise<StoredCard> {
+  const row = await database
+    .updateTable('cards')
+    .set((builder) => ({
+      ...decoration,
+      stickers: JSON.stringify(decoration.stickers),
+      status,
+      storyMediaId,
+      updatedAt: new Date(updatedAt),
+      revision: builder('revision', '+', 1),
+    }))
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return mapCardRow(row);
+}
+
+export async function listFinishedWorkouts(
+  database: Database,
+  workoutIds: readonly string[],
+): Promise<FinishedWorkout[]> {
+  const rows = await database
+    .selectFrom('workouts')
+    .innerJoin('users', 'users.id', 'workouts.userId')
+    .select([
+      'workouts.id',
+      'userId',
+      'displayName',
+      'name',
+      'note',
+      'startedAt',
+      'endedAt',
+      'workouts.timeZone',
+      'blocks',
+    ])
+    .where((builder) => builder('workouts.id', '=', builder.fn.any(builder.val(workoutIds))))
+    .where('status', '=', 'finished')
+    .execute();
+  return rows.map((row) => ({
+    ...row,
+    startedAt: row.startedAt.getTime(),
+    endedAt: row.endedAt?.getTime() ?? null,
+    blocks: row.blocks as WorkoutBlock[],
+  }));
+}

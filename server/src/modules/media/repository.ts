@@ -1,0 +1,86 @@
+import type { Selectable } from 'kysely';
+import type { Database } from '../../infrastructure/database/database';
+import type { Media } from '../../infrastructure/database/schema';
+
+type MediaRow = Selectable<Media>;
+
+const getIds = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
+
+export function findMedia(database: Database, mediaId: string): Promise<MediaRow | undefined> {
+  return database.selectFrom('media').selectAll().where('id', '=', mediaId).executeTakeFirst();
+}
+
+/** Inserts the row or renews its upload time. Returns nothing when the id is another user's. */
+export function upsertMedia(
+  database: Database,
+  { id, userId, uploadedAt }: Pick<MediaRow, 'id' | 'userId' | 'uploadedAt'>,
+): Promise<MediaRow | undefined> {
+  return database
+    .insertInto('media')
+    .values({ id, userId, uploadedAt })
+    .onConflict((conflict) =>
+      conflict.column('id').doUpdateSet({ uploadedAt }).where('media.userId', '=', userId),
+    )
+    .returningAll()
+    .executeTakeFirst();
+}
+
+/** Returns whether the row still exists. */
+export async function markMediaStored(database: Database, mediaId: string): Promise<boolean> {
+  const { numUpdatedRows } = await database
+    .updateTable('media')
+    .set({ isStored: true })
+    .where('id', '=', mediaId)
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
+}
+
+/** Returns whether the user has such an upload that no card refers to yet. */
+export async function markMediaAttached(
+  database: Database,
+  userId: string,
+  mediaId: string,
+): Promise<boolean> {
+  const { numUpdatedRows } = await database
+    .updateTable('media')
+    .set({ isAttached: true })
+    .where((builder) => builder.and({ id: mediaId, userId, isStored: true, isAttached: false }))
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
+}
+
+export function listExistingIds(
+  database: Database,
+  mediaIds: readonly string[],
+): Promise<string[]> {
+  return database
+    .selectFrom('media')
+    .select('id')
+    .where((builder) => builder('id', '=', builder.fn.any(builder.val(mediaIds))))
+    .execute()
+    .then(getIds);
+}
+
+export async function deleteMedia(database: Database, mediaId: string): Promise<void> {
+  await database.deleteFrom('media').where('id', '=', mediaId).execute();
+}
+
+export function deleteUserMedia(database: Database, userId: string): Promise<string[]> {
+  return database
+    .deleteFrom('media')
+    .where('userId', '=', userId)
+    .returning('id')
+    .execute()
+    .then(getIds);
+}
+
+export async function deleteUnattachedMedia(
+  database: Database,
+  uploadedBefore: Date,
+): Promise<void> {
+  await database
+    .deleteFrom('media')
+    .where((builder) => builder.not(builder.ref('isAttached')))
+    .where('uploadedAt', '<', uploadedBefore)
+    .execute();
+}
