@@ -9,20 +9,21 @@ import {
   createLiveWorkout,
   isWorkoutLive,
 } from '@rackmates/core/rules/liveWorkouts';
-import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
+import type { EmitEvent } from '../../infrastructure/realtime/realtime';
 import type { MembershipsService } from '../memberships/service';
 import * as repository from './repository';
 
 interface SavedWorkout {
   userId: string;
+  crewMateIds: readonly string[];
   workout: Workout;
   getExercise: ExerciseLookup;
 }
 
 export interface LiveWorkoutsService {
-  /** Tells crew-mates about a write to a workout that is or was active. One query, and no lock. */
-  publishWorkout: (transaction: Transaction, savedWorkout: SavedWorkout) => Promise<void>;
+  /** Tells crew-mates about a write to a workout that is or was active. It runs no query. */
+  publishWorkout: (emitEvent: EmitEvent, savedWorkout: SavedWorkout) => void;
   listLiveWorkouts: (viewerId: string) => Promise<LiveWorkout[]>;
   /** Rejects with `not_found` unless `workoutId` is the live workout of a crew-mate. */
   getJoinTemplate: (viewerId: string, workoutId: string) => Promise<WorkoutTemplate>;
@@ -59,16 +60,12 @@ export function createLiveWorkoutsService({
   }
 
   return {
-    async publishWorkout(transaction, { userId, workout, getExercise }) {
-      const isActive = workout.status === 'active';
-      if (isActive && !isWorkoutLive(workout, clock.now())) return;
-      const crewMateIds = await memberships.listCrewMateIds(transaction.database, userId);
+    publishWorkout(emitEvent, { userId, crewMateIds, workout, getExercise }) {
       if (crewMateIds.length === 0) return;
-      if (isActive) {
-        const liveWorkout = createLiveWorkout(userId, workout, getExercise);
-        transaction.emitEvent(crewMateIds, 'live:update', liveWorkout);
-      } else {
-        transaction.emitEvent(crewMateIds, 'live:end', { workoutId: workout.id, userId });
+      if (workout.status !== 'active') {
+        emitEvent(crewMateIds, 'live:end', { workoutId: workout.id, userId });
+      } else if (isWorkoutLive(workout, clock.now())) {
+        emitEvent(crewMateIds, 'live:update', createLiveWorkout(userId, workout, getExercise));
       }
     },
 
