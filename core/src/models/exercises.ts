@@ -65,6 +65,12 @@ export const customExerciseSchema = exerciseSchema.extend({
 });
 export type CustomExercise = z.infer<typeof customExerciseSchema>;
 
+/** The fields of a custom exercise that its owner chooses. */
+export type CustomExerciseDraft = Pick<
+  Exercise,
+  'name' | 'barType' | 'trackingType' | 'muscleGroup'
+>;
+
 /** One user's settings for the exercise `id`; `null` selects the default. */
 export const exercisePreferenceSchema = z.object({
   id: exerciseIdSchema,

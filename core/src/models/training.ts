@@ -1,10 +1,161 @@
 import { z } from 'zod';
+import { defineRoute } from './api';
+import {
+  customExerciseSchema,
+  exerciseIdSchema,
+  exercisePreferenceSchema,
+  type CustomExercise,
+  type ExercisePreference,
+} from './exercises';
+import { idSchema, revisionSchema, timestampSchema } from './primitives';
+import { splitSchema, type Split } from './splits';
+import { setTypeSchema, setValuesSchema, workoutSchema } from './workouts';
 
-// PLACEHOLDER(sync): splits, custom exercises, preferences, active and recent workouts, last-time numbers.
-export const trainingBootstrapSchema = z.object({});
+/** What remains of a deleted split or workout, so that a late retry revives nothing. */
+export const tombstoneSchema = z.object({
+  id: idSchema,
+  isDeleted: z.literal(true),
+  revision: revisionSchema,
+});
+export type Tombstone = z.infer<typeof tombstoneSchema>;
+
+export function createTombstone({ id, revision }: { id: string; revision: number }): Tombstone {
+  return { id, isDeleted: true, revision };
+}
+
+export function isTombstone(entity: object): entity is Tombstone {
+  return 'isDeleted' in entity;
+}
+
+const performedSetSchema = setValuesSchema.extend({ type: setTypeSchema });
+export type PerformedSet = z.infer<typeof performedSetSchema>;
+
+/** The done sets of one exercise in one finished workout. */
+export const exercisePerformanceSchema = z.object({
+  exerciseId: exerciseIdSchema,
+  workoutId: idSchema,
+  splitDayId: idSchema.nullable(),
+  startedAt: timestampSchema,
+  /** One list for each block of the exercise that has a done set. */
+  blocks: z.array(z.array(performedSetSchema)),
+});
+export type ExercisePerformance = z.infer<typeof exercisePerformanceSchema>;
+
+/**
+ * A device drops a synced entity that a snapshot lacks, unless the entity's revision is above the
+ * snapshot's, which means that it was written later.
+ */
+const snapshotSchema = z.object({ revision: revisionSchema });
+
+const splitsSnapshotSchema = snapshotSchema.extend({ splits: z.array(splitSchema) });
+export type SplitsSnapshot = z.infer<typeof splitsSnapshotSchema>;
+
+const historySnapshotSchema = snapshotSchema.extend({
+  /** The active and the recent workouts, and the latest one of each split. */
+  workouts: z.array(workoutSchema),
+  /** The latest two per exercise, and per exercise and split day; the second replaces a deleted first. */
+  performances: z.array(exercisePerformanceSchema),
+});
+export type HistorySnapshot = z.infer<typeof historySnapshotSchema>;
+
+export const trainingBootstrapSchema = z.object({
+  customExercises: z.array(customExerciseSchema),
+  exercisePreferences: z.array(exercisePreferenceSchema),
+  splits: splitsSnapshotSchema,
+  history: historySnapshotSchema,
+});
 export type TrainingBootstrap = z.infer<typeof trainingBootstrapSchema>;
 
-// PLACEHOLDER(sync)
+const workoutParamsSchema = z.object({ workoutId: idSchema });
+const splitParamsSchema = z.object({ splitId: idSchema });
+const workoutBodySchema = workoutSchema.omit({ id: true });
+
+export const trainingRoutes = {
+  getHistorySnapshot: defineRoute({
+    method: 'GET',
+    path: '/v1/workouts/snapshot',
+    summary: 'Get the recent workouts and last-time numbers',
+    response: historySnapshotSchema,
+  }),
+  getWorkout: defineRoute({
+    method: 'GET',
+    path: '/v1/workouts/:workoutId',
+    summary: "Get one of the user's workouts",
+    params: workoutParamsSchema,
+    response: workoutSchema,
+  }),
+  saveWorkout: defineRoute({
+    method: 'PUT',
+    path: '/v1/workouts/:workoutId',
+    summary: 'Merge a copy of a workout into the stored one and return the result',
+    params: workoutParamsSchema,
+    body: workoutBodySchema,
+    response: workoutSchema,
+  }),
+  saveWorkoutDelta: defineRoute({
+    method: 'PUT',
+    path: '/v1/workouts/:workoutId/delta',
+    summary: 'Merge the blocks and sets of an active workout that changed since `revision`',
+    params: workoutParamsSchema,
+    body: workoutBodySchema,
+    /** `null` when the delta does not apply, so that the client has to send the whole workout. */
+    response: z.object({ revision: revisionSchema.nullable() }),
+  }),
+  autoFinishWorkout: defineRoute({
+    method: 'PUT',
+    path: '/v1/workouts/:workoutId/auto-finish',
+    summary: 'Merge a copy of a workout, then finish or discard the result if it is idle',
+    params: workoutParamsSchema,
+    body: workoutBodySchema,
+    response: workoutSchema,
+  }),
+  deleteWorkout: defineRoute({
+    method: 'DELETE',
+    path: '/v1/workouts/:workoutId',
+    summary: 'Delete a workout and everything derived from it',
+    params: workoutParamsSchema,
+    response: tombstoneSchema,
+  }),
+  saveSplit: defineRoute({
+    method: 'PUT',
+    path: '/v1/splits/:splitId',
+    summary: 'Store a split unless the stored one is newer or deleted',
+    params: splitParamsSchema,
+    body: splitSchema.omit({ id: true }),
+    response: z.union([tombstoneSchema, splitSchema]),
+  }),
+  deleteSplit: defineRoute({
+    method: 'DELETE',
+    path: '/v1/splits/:splitId',
+    summary: 'Delete a split',
+    params: splitParamsSchema,
+    response: tombstoneSchema,
+  }),
+  saveCustomExercise: defineRoute({
+    method: 'PUT',
+    path: '/v1/exercises/:exerciseId',
+    summary: 'Store a custom exercise unless the stored one is newer',
+    params: z.object({ exerciseId: idSchema }),
+    body: customExerciseSchema.omit({ id: true }),
+    response: customExerciseSchema,
+  }),
+  saveExercisePreference: defineRoute({
+    method: 'PUT',
+    path: '/v1/exercises/:exerciseId/preference',
+    summary: "Store the user's settings for an exercise unless the stored ones are newer",
+    params: z.object({ exerciseId: exerciseIdSchema }),
+    body: exercisePreferenceSchema.omit({ id: true }),
+    response: exercisePreferenceSchema,
+  }),
+};
+
+/** Sent to the owner's devices only. */
 export interface TrainingEvents {
-  'workout:update': { workoutId: string; revision: number };
+  'workout:update': { id: string; revision: number };
+  'workout:delete': Tombstone;
+  /** The finished workouts changed, so snapshots below `revision` are out of date. */
+  'history:update': { revision: number };
+  'split:update': Split | Tombstone;
+  'exercises:update': CustomExercise[];
+  'exercise-preference:update': ExercisePreference;
 }

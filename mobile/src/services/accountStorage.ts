@@ -1,45 +1,109 @@
-import type { z } from 'zod';
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { computeRetryDelayMs } from './backoff';
 import type { KeyValueStorage } from './device/keyValueStorage';
+import type { GetRetryDelayMs } from './retryingTask';
+import { decodeStoredValue, encodeStoredValue } from './storageFormat';
+import { createStorageWriter, type StorageWriter } from './storageWriter';
 
-const SCHEMA_VERSION = 1;
+export interface StorageStatus {
+  hasFailedWrites: boolean;
+  unreadableCount: number;
+}
 
-/** One user's stored values. They are loaded once, and each is validated when it is first read. */
-export interface AccountStorage {
+/** One user's stored values. They are loaded once, and each is validated when it is read. */
+export interface AccountStorage extends Omit<StorageWriter, 'writeText'> {
+  /** An unreadable value reads as `undefined`. It is reported, and kept until the user discards it. */
   readValue: <Value>(key: string, schema: z.ZodType<Value>) => Value | undefined;
+  /** Never rejects: a failed write is reported and retried. */
   writeValue: (key: string, value: unknown) => Promise<void>;
   removeValue: (key: string) => Promise<void>;
   listKeys: (keyPrefix: string) => string[];
+  discardUnreadableValues: () => Promise<void>;
+  statusStore: StoreApi<StorageStatus>;
 }
 
-// PLACEHOLDER(sync): keep and report unreadable values; report and retry failed writes.
+interface StoredEntry {
+  /** The key in device storage. Each `~` at its end steps past an unreadable value. */
+  deviceKey: string;
+  /** `null` when the device failed to read it. */
+  text: string | null;
+  isVerified: boolean;
+}
+
+async function loadEntries(storage: KeyValueStorage, keyPrefix: string): Promise<StoredEntry[]> {
+  const deviceKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+  const readPair = async (key: string) =>
+    [key, await storage.getItem(key).catch(() => null)] as const;
+  // On Android one oversized value fails the whole batch.
+  const pairs = await storage
+    .multiGet(deviceKeys)
+    .catch(() => Promise.all(deviceKeys.map(readPair)));
+  return pairs
+    .map(([deviceKey, text]) => ({ deviceKey, text, isVerified: false }))
+    .sort((left, right) => left.deviceKey.length - right.deviceKey.length);
+}
+
 export async function openAccountStorage(
   storage: KeyValueStorage,
   userId: string,
+  getRetryDelayMs: GetRetryDelayMs = computeRetryDelayMs,
 ): Promise<AccountStorage> {
   const accountPrefix = `${userId}:`;
-  const storedKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(accountPrefix));
-  const textsByKey = new Map(
-    (await storage.multiGet(storedKeys)).map(([key, text]) => [
-      key.slice(accountPrefix.length),
-      text,
-    ]),
+  const entriesByKey = new Map<string, StoredEntry>();
+  const nextDeviceKeys = new Map<string, string>();
+  const unreadableDeviceKeys: string[] = [];
+  const statusStore = createStore<StorageStatus>(() => ({
+    hasFailedWrites: false,
+    unreadableCount: 0,
+  }));
+  const { writeText, ...writerControls } = createStorageWriter(
+    storage,
+    (hasFailedWrites) => statusStore.setState({ hasFailedWrites }),
+    getRetryDelayMs,
   );
+
+  function markUnreadable(key: string): void {
+    const entry = entriesByKey.get(key);
+    if (!entry) return;
+    entriesByKey.delete(key);
+    nextDeviceKeys.set(key, `${entry.deviceKey}~`);
+    statusStore.setState({ unreadableCount: unreadableDeviceKeys.push(entry.deviceKey) });
+  }
+
+  function readValue<Value>(key: string, schema: z.ZodType<Value>): Value | undefined {
+    const text = entriesByKey.get(key)?.text;
+    const value = text ? decodeStoredValue(key, text, schema) : undefined;
+    if (value === undefined) markUnreadable(key);
+    return value;
+  }
+
+  function replaceText(key: string, text: string | null): Promise<void> {
+    if (!entriesByKey.get(key)?.isVerified) readValue(key, z.unknown());
+    const deviceKey =
+      entriesByKey.get(key)?.deviceKey ?? nextDeviceKeys.get(key) ?? accountPrefix + key;
+    if (text === null) entriesByKey.delete(key);
+    else entriesByKey.set(key, { deviceKey, text, isVerified: true });
+    return writeText(deviceKey, text);
+  }
+
+  for (const entry of await loadEntries(storage, accountPrefix)) {
+    const key = entry.deviceKey.slice(accountPrefix.length).replace(/~+$/, '');
+    markUnreadable(key);
+    entriesByKey.set(key, entry);
+  }
+
   return {
-    readValue(key, schema) {
-      const text = textsByKey.get(key);
-      return text
-        ? schema.safeParse((JSON.parse(text) as { value: unknown }).value).data
-        : undefined;
+    ...writerControls,
+    statusStore,
+    readValue,
+    writeValue: (key, value) => replaceText(key, encodeStoredValue(value)),
+    removeValue: (key) => replaceText(key, null),
+    listKeys: (keyPrefix) => [...entriesByKey.keys()].filter((key) => key.startsWith(keyPrefix)),
+    async discardUnreadableValues() {
+      const removals = unreadableDeviceKeys.splice(0).map((key) => writeText(key, null));
+      statusStore.setState({ unreadableCount: 0 });
+      await Promise.all(removals);
     },
-    writeValue(key, value) {
-      const text = JSON.stringify({ schemaVersion: SCHEMA_VERSION, value });
-      textsByKey.set(key, text);
-      return storage.setItem(accountPrefix + key, text);
-    },
-    removeValue(key) {
-      textsByKey.delete(key);
-      return storage.removeItem(accountPrefix + key);
-    },
-    listKeys: (keyPrefix) => [...textsByKey.keys()].filter((key) => key.startsWith(keyPrefix)),
   };
 }

@@ -1,4 +1,5 @@
 import { userSchema, type User } from '@rackmates/core/models/users';
+import { removeAllData, removeSyncedData } from '../services/accountCleanup';
 import { openAccountStorage, type AccountStorage } from '../services/accountStorage';
 import { getServices } from '../services/appServices';
 import { queryClient } from '../services/queryClient';
@@ -6,6 +7,7 @@ import { createAccountSession } from './accountSession';
 import { resetAccountStores } from './accountStore';
 import { applyUser, useAuthStore } from './authStore';
 import { startFeatures } from './features';
+import { getOutbox } from './syncServices';
 
 const SIGNED_IN_USER_ID_KEY = 'signedInUserId';
 const USER_KEY = 'user';
@@ -13,11 +15,12 @@ const USER_KEY = 'user';
 /** Sign-out and an expired session keep the items that have not synced; deletion keeps nothing. */
 export type CloseReason = 'signOut' | 'sessionExpired' | 'accountDeleted';
 
-let openedAccount: { storage: AccountStorage; stopSession: () => void } | null = null;
+let openedAccount: { userId: string; storage: AccountStorage; stopSession: () => void } | null =
+  null;
 
 function startAccount(user: User, storage: AccountStorage): void {
   const { session, stopSession } = createAccountSession(user.id, storage);
-  openedAccount = { storage, stopSession };
+  openedAccount = { userId: user.id, storage, stopSession };
   useAuthStore.setState({ user });
   resetAccountStores(storage);
   session.onStop(
@@ -62,8 +65,9 @@ export async function openAccount({ token, user }: { token: string; user: User }
 /** Ends the session on this device and resets all per-account state. */
 export async function closeAccount(reason: CloseReason): Promise<void> {
   if (!openedAccount) return;
-  const { credentials, keyValueStorage, tokenStore } = getServices();
-  const { storage, stopSession } = openedAccount;
+  const { credentials, fileStore, keyValueStorage, tokenStore } = getServices();
+  const { userId, storage, stopSession } = openedAccount;
+  const account = { userId, storage, fileStore, outbox: getOutbox() };
   openedAccount = null;
   stopSession();
   credentials.setToken(null);
@@ -72,6 +76,5 @@ export async function closeAccount(reason: CloseReason): Promise<void> {
   queryClient.clear();
   await keyValueStorage.removeItem(SIGNED_IN_USER_ID_KEY);
   await tokenStore.deleteToken();
-  // PLACEHOLDER(sync): keep pending items unless the account was deleted; delete the user's files.
-  await Promise.all(storage.listKeys('').map(storage.removeValue));
+  await (reason === 'accountDeleted' ? removeAllData(account) : removeSyncedData(account));
 }

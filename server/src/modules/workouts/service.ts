@@ -9,6 +9,12 @@ export interface WorkoutsService {
 // PLACEHOLDER(sync)
 export function createWorkoutsService(_dependencies: object): WorkoutsService {
   return {
-    getBootstrap: () => Promise.resolve({}),
+    getBootstrap: () =>
+      Promise.resolve({
+        customExercises: [],
+        exercisePreferences: [],
+        splits: { revision: 0, splits: [] },
+        history: { revision: 0, workouts: [], performances: [] },
+      }),
   };
 }

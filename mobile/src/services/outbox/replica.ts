@@ -1,0 +1,102 @@
+import type { Outbox } from './outbox';
+import type { EntityCollection, EntityKind, Identified } from './types';
+
+interface Revisioned extends Identified {
+  revision: number;
+}
+
+export interface ReplicaKind<Entity extends Revisioned> extends Pick<
+  EntityKind<Entity>,
+  'name' | 'queue' | 'schema' | 'describeEntity' | 'listDependencies' | 'onDiscarded'
+> {
+  /** Resolves the server's copy. `serverCopy` is the latest one seen since the app started. */
+  sendEntity: (entity: Entity, serverCopy: Entity | undefined) => Promise<Entity>;
+  /** Returns a value equal to `serverCopy` that reuses the unchanged parts of `entity`. */
+  shareStructure?: (entity: Entity, serverCopy: Entity) => Entity;
+}
+
+/** A collection whose entities stay on the device after they synced, and follow the server. */
+export interface Replica<Entity> extends Pick<
+  EntityCollection<Entity>,
+  'getRecords' | 'observeRecords' | 'saveEntity'
+> {
+  /** Applies each copy with a higher revision. An unsynced entity takes it once it has synced. */
+  applyServerCopies: (serverCopies: readonly Entity[]) => void;
+  /** As `applyServerCopies`, and evicts the other entities that were written up to `revision`. */
+  applySnapshot: (serverCopies: readonly Entity[], revision: number) => void;
+}
+
+export function createReplica<Entity extends Revisioned>(
+  outbox: Outbox,
+  { shareStructure = (_, serverCopy) => serverCopy, ...kind }: ReplicaKind<Entity>,
+): Replica<Entity> {
+  /** The latest known server copy of each unsynced entity. */
+  const shadowCopies = new Map<string, Entity>();
+  let snapshot = { ids: new Set<string>(), revision: -1 };
+
+  const isEvicted = ({ id, revision }: Entity): boolean =>
+    revision <= snapshot.revision && !snapshot.ids.has(id);
+
+  function updateShadowCopy(serverCopy: Entity): void {
+    const { revision = -1 } = shadowCopies.get(serverCopy.id) ?? {};
+    if (serverCopy.revision > revision) shadowCopies.set(serverCopy.id, serverCopy);
+  }
+
+  function takeShadowCopy(id: string): Entity | null {
+    const serverCopy = shadowCopies.get(id);
+    shadowCopies.delete(id);
+    return serverCopy && !isEvicted(serverCopy) ? serverCopy : null;
+  }
+
+  const collection = outbox.registerKind<Entity, Entity>({
+    ...kind,
+    async sendEntity(entity) {
+      const baseCopy = shadowCopies.get(entity.id);
+      const response = await kind.sendEntity(entity, baseCopy);
+      // The response is later than `baseCopy` even if a restored backup gave it a lower revision.
+      if (shadowCopies.get(entity.id) === baseCopy) shadowCopies.delete(entity.id);
+      return response;
+    },
+    onAcknowledged: updateShadowCopy,
+    getSyncedEntity(entity) {
+      const serverCopy = takeShadowCopy(entity.id);
+      return serverCopy && shareStructure(entity, serverCopy);
+    },
+    onDiscarded(entity) {
+      const serverCopy = takeShadowCopy(entity.id);
+      if (serverCopy) collection.storeSyncedEntities([serverCopy]);
+      kind.onDiscarded?.(entity);
+    },
+  });
+
+  /** Returns what to store for `serverCopy`: one entity, or none. */
+  function resolveServerCopy(serverCopy: Entity): Entity[] {
+    const record = collection.getRecords()[serverCopy.id];
+    if (!record) return isEvicted(serverCopy) ? [] : [serverCopy];
+    if (record.sync.status !== 'synced') {
+      updateShadowCopy(serverCopy);
+      return [];
+    }
+    const isNewer = serverCopy.revision > record.entity.revision;
+    return isNewer ? [shareStructure(record.entity, serverCopy)] : [];
+  }
+
+  return {
+    getRecords: collection.getRecords,
+    observeRecords: collection.observeRecords,
+    saveEntity(entity) {
+      const record = collection.getRecords()[entity.id];
+      if (record?.sync.status === 'synced') updateShadowCopy(record.entity);
+      collection.saveEntity(entity);
+    },
+    applyServerCopies: (serverCopies) =>
+      collection.storeSyncedEntities(serverCopies.flatMap(resolveServerCopy)),
+    applySnapshot(serverCopies, revision) {
+      snapshot = { ids: new Set(serverCopies.map(({ id }) => id)), revision };
+      const evictedIds = Object.values(collection.getRecords())
+        .filter(({ entity, sync }) => sync.status === 'synced' && isEvicted(entity))
+        .map(({ entity }) => entity.id);
+      collection.storeSyncedEntities(serverCopies.flatMap(resolveServerCopy), evictedIds);
+    },
+  };
+}

@@ -1,0 +1,64 @@
+import {
+  customExerciseSchema,
+  exercisePreferenceSchema,
+  type CustomExercise,
+  type ExercisePreference,
+} from '@rackmates/core/models/exercises';
+import { splitSchema, type Split } from '@rackmates/core/models/splits';
+import {
+  isTombstone,
+  tombstoneSchema,
+  trainingRoutes,
+  type Tombstone,
+} from '@rackmates/core/models/training';
+import { z } from 'zod';
+import type { ApiClient } from '../apiClient';
+import type { ReplicaKind } from '../outbox/replica';
+import type { EntityReference } from '../outbox/types';
+
+const CUSTOM_EXERCISE_KIND = 'customExercise';
+
+/** A catalogue id matches no entity, so it never holds a dependent back. */
+export function getExerciseReference({ exerciseId }: { exerciseId: string }): EntityReference {
+  return { kind: CUSTOM_EXERCISE_KIND, id: exerciseId };
+}
+
+export function createCustomExerciseKind({ request }: ApiClient): ReplicaKind<CustomExercise> {
+  return {
+    name: CUSTOM_EXERCISE_KIND,
+    queue: 'training',
+    schema: customExerciseSchema,
+    describeEntity: ({ name }) => `Exercise: ${name}`,
+    sendEntity: ({ id, ...body }) =>
+      request(trainingRoutes.saveCustomExercise, { params: { exerciseId: id }, body }),
+  };
+}
+
+export function createPreferenceKind({ request }: ApiClient): ReplicaKind<ExercisePreference> {
+  return {
+    name: 'exercisePreference',
+    queue: 'training',
+    schema: exercisePreferenceSchema,
+    describeEntity: () => 'Exercise settings',
+    listDependencies: ({ id }) => [getExerciseReference({ exerciseId: id })],
+    sendEntity: ({ id, ...body }) =>
+      request(trainingRoutes.saveExercisePreference, { params: { exerciseId: id }, body }),
+  };
+}
+
+export function createSplitKind({ request }: ApiClient): ReplicaKind<Split | Tombstone> {
+  return {
+    name: 'split',
+    queue: 'training',
+    schema: z.union([splitSchema, tombstoneSchema]),
+    describeEntity: (split) => (isTombstone(split) ? 'Deleted split' : `Split: ${split.name}`),
+    listDependencies: (split) =>
+      isTombstone(split) ? [] : split.days.flatMap(({ items }) => items.map(getExerciseReference)),
+    sendEntity(split) {
+      const params = { splitId: split.id };
+      return isTombstone(split)
+        ? request(trainingRoutes.deleteSplit, { params })
+        : request(trainingRoutes.saveSplit, { params, body: split });
+    },
+  };
+}

@@ -1,0 +1,89 @@
+import { ApiError } from '@rackmates/core/models/errors';
+import {
+  createTombstone,
+  trainingRoutes,
+  type HistorySnapshot,
+  type TrainingEvents,
+} from '@rackmates/core/models/training';
+import type { ApiClient } from '../apiClient';
+import type { Replica } from '../outbox/replica';
+import { createRetryingTask, type GetRetryDelayMs } from '../retryingTask';
+import type { WorkoutEntity } from './workoutKind';
+
+export interface WorkoutDownloaderOptions {
+  apiClient: ApiClient;
+  /** Stores last-time numbers. It runs before the workouts that they cover are evicted. */
+  storePerformances: (performances: HistorySnapshot['performances']) => void;
+  getRetryDelayMs: GetRetryDelayMs;
+}
+
+/** Fetches the workout changes that the server announces and the device does not hold yet. */
+export interface WorkoutDownloader {
+  applyHistorySnapshot: (snapshot: HistorySnapshot) => void;
+  handleWorkoutUpdate: (update: TrainingEvents['workout:update']) => void;
+  handleHistoryUpdate: (update: TrainingEvents['history:update']) => void;
+  stopDownloads: () => void;
+}
+
+export function createWorkoutDownloader(
+  workouts: Replica<WorkoutEntity>,
+  { apiClient, storePerformances, getRetryDelayMs }: WorkoutDownloaderOptions,
+): WorkoutDownloader {
+  const announcedRevisionsById = new Map<string, number>();
+  let announcedHistoryRevision = 0;
+  let historyRevision = -1;
+  let isStopped = false;
+
+  function applyHistorySnapshot(snapshot: HistorySnapshot): void {
+    if (isStopped || snapshot.revision < historyRevision) return;
+    historyRevision = snapshot.revision;
+    storePerformances(snapshot.performances);
+    workouts.applySnapshot(snapshot.workouts, snapshot.revision);
+  }
+
+  async function fetchWorkout(id: string, revision: number): Promise<WorkoutEntity> {
+    try {
+      return await apiClient.request(trainingRoutes.getWorkout, { params: { workoutId: id } });
+    } catch (error) {
+      if (!(error instanceof ApiError && error.code === 'not_found')) throw error;
+      return createTombstone({ id, revision });
+    }
+  }
+
+  async function downloadWorkout(id: string, revision: number): Promise<void> {
+    const record = workouts.getRecords()[id];
+    // The announcement of this device's own write can precede the response, so wait for that.
+    if (isStopped || (record && record.sync.status !== 'synced')) return;
+    if (revision > (record?.entity.revision ?? 0)) {
+      workouts.applyServerCopies([await fetchWorkout(id, revision)]);
+    }
+    if (announcedRevisionsById.get(id) === revision) announcedRevisionsById.delete(id);
+  }
+
+  const task = createRetryingTask(async () => {
+    for (const [id, revision] of announcedRevisionsById) await downloadWorkout(id, revision);
+    if (announcedHistoryRevision > Math.max(0, historyRevision) && !isStopped) {
+      applyHistorySnapshot(await apiClient.request(trainingRoutes.getHistorySnapshot));
+    }
+  }, getRetryDelayMs);
+
+  workouts.observeRecords(() => {
+    if (announcedRevisionsById.size > 0) task.requestRun();
+  });
+
+  return {
+    applyHistorySnapshot,
+    handleWorkoutUpdate({ id, revision }) {
+      announcedRevisionsById.set(id, Math.max(revision, announcedRevisionsById.get(id) ?? 0));
+      void task.runNow();
+    },
+    handleHistoryUpdate({ revision }) {
+      announcedHistoryRevision = Math.max(revision, announcedHistoryRevision);
+      void task.runNow();
+    },
+    stopDownloads() {
+      isStopped = true;
+      task.stopRuns();
+    },
+  };
+}
