@@ -1,4 +1,21 @@
+import type { Crew } from '@rackmates/core/models/crews';
+import type { PublicUser } from '@rackmates/core/models/users';
 import type { AccountSession } from '../accountSession';
+import { applyBootstrapCrews, refreshCrews, updateCrews } from '../crewActions';
 
-// PLACEHOLDER(chat)
-export function startCrews(_session: AccountSession): void {}
+function replaceMember(crew: Crew, user: PublicUser): Crew {
+  return {
+    ...crew,
+    members: crew.members.map((member) =>
+      member.id === user.id ? { ...member, ...user } : member,
+    ),
+  };
+}
+
+export function startCrews(session: AccountSession): void {
+  session.onBootstrap(({ crews }) => applyBootstrapCrews(crews));
+  session.onServerEvent('crew:update', refreshCrews);
+  session.onServerEvent('user:update', (user) =>
+    updateCrews((crews) => crews.map((crew) => replaceMember(crew, user))),
+  );
+}

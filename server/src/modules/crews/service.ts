@@ -1,18 +1,143 @@
-import type { Transaction } from '../../infrastructure/database/transaction';
-import type { Database } from '../../infrastructure/database/database';
-import type { LockedUser } from '../changes';
+import type { Crew, NewCrew } from '@rackmates/core/models/crews';
+import { ApiError } from '@rackmates/core/models/errors';
 import type { User } from '@rackmates/core/models/users';
-import type { Crew } from '@rackmates/core/models/crews';
+import { generateCrewCode, normalizeCrewCode } from '@rackmates/core/rules/crewCodes';
+import type { Database } from '../../infrastructure/database/database';
+import type { Transaction } from '../../infrastructure/database/transaction';
+import type { Infrastructure } from '../../infrastructure/infrastructure';
+import type { LockedUser } from '../changes';
+import type { UsersService } from '../users/service';
+import { createMembershipOperations, type MembershipDependencies } from './membershipChanges';
+import * as repository from './repository';
 
 export interface CrewsService {
+  listCrews: (userId: string) => Promise<Crew[]>;
+  /** A repeated `crewId` resolves the owner's existing crew. */
+  createCrew: (userId: string, crewId: string, crew: NewCrew) => Promise<Crew>;
+  joinCrew: (userId: string, typedCode: string) => Promise<Crew>;
+  renameCrew: (ownerId: string, crewId: string, name: string) => Promise<Crew>;
+  regenerateCode: (ownerId: string, crewId: string) => Promise<Crew>;
+  /** Also regenerates the code, so that the removed member cannot rejoin with it. */
+  removeMember: (ownerId: string, crewId: string, memberId: string) => Promise<Crew>;
+  leaveCrew: (userId: string, crewId: string) => Promise<void>;
   leaveAllCrews: (transaction: Transaction, lockedUser: LockedUser) => Promise<void>;
   getBootstrap: (database: Database, user: User) => Promise<Crew[]>;
 }
 
-// PLACEHOLDER(chat)
-export function createCrewsService(_dependencies: object): CrewsService {
+interface CrewsDependencies
+  extends MembershipDependencies, Pick<Infrastructure, 'database' | 'random' | 'runTransaction'> {
+  users: UsersService;
+}
+
+async function getCrew(database: Database, crewId: string, userId: string): Promise<Crew> {
+  const crew = (await repository.listCrews(database, userId)).find(({ id }) => id === crewId);
+  if (!crew) throw new ApiError('not_found', `crewId ${crewId} is not one of the user's crews`);
+  return crew;
+}
+
+async function assertCrewOwner(database: Database, crewId: string, userId: string): Promise<void> {
+  if ((await getCrew(database, crewId, userId)).ownerId !== userId) {
+    throw new ApiError('forbidden', `The user is not the owner of crewId ${crewId}`);
+  }
+}
+
+export function createCrewsService(dependencies: CrewsDependencies): CrewsService {
+  const { memberships, random, runTransaction, users } = dependencies;
+  const { addMember, addOwner, endMembership } = createMembershipOperations(dependencies);
+
+  async function generateUnusedCode(database: Database): Promise<string> {
+    const code = generateCrewCode(random.nextInt);
+    return (await repository.findCrewIdByCode(database, code))
+      ? generateUnusedCode(database)
+      : code;
+  }
+
+  async function replaceCode({ database }: Transaction, crewId: string): Promise<void> {
+    await repository.updateCrew(database, crewId, { code: await generateUnusedCode(database) });
+  }
+
+  async function lockCrewByCode(transaction: Transaction, code: string): Promise<string> {
+    const crewId = await repository.findCrewIdByCode(transaction.database, code);
+    if (crewId) await memberships.lockCrews(transaction, [crewId]);
+    // The code may have been replaced, or the crew deleted, before the lock was granted.
+    if (!crewId || crewId !== (await repository.findCrewIdByCode(transaction.database, code))) {
+      throw new ApiError('crew_code_not_found', 'No crew has this code');
+    }
+    return crewId;
+  }
+
+  function runAsOwner(
+    ownerId: string,
+    crewId: string,
+    changeCrew: (transaction: Transaction) => Promise<void>,
+  ): Promise<Crew> {
+    return runTransaction(async (transaction) => {
+      await users.lockUser(transaction, ownerId);
+      await memberships.lockCrews(transaction, [crewId]);
+      await assertCrewOwner(transaction.database, crewId, ownerId);
+      await changeCrew(transaction);
+      const crew = await getCrew(transaction.database, crewId, ownerId);
+      const memberIds = crew.members.map(({ id }) => id);
+      transaction.emitEvent(memberIds, 'crew:update', { crewId });
+      return crew;
+    });
+  }
+
   return {
-    leaveAllCrews: () => Promise.resolve(),
-    getBootstrap: () => Promise.resolve([]),
+    listCrews: (userId) => repository.listCrews(dependencies.database, userId),
+
+    createCrew: (userId, crewId, { name, weeklyGoal }) =>
+      runTransaction(async (transaction) => {
+        const { database } = transaction;
+        const user = await users.lockUser(transaction, userId);
+        const code = await generateUnusedCode(database);
+        const createdAt = new Date(dependencies.clock.now());
+        if (await repository.insertCrew(database, { id: crewId, name, code, createdAt })) {
+          await addOwner(transaction, crewId, user, weeklyGoal);
+        }
+        const crew = await getCrew(database, crewId, userId);
+        if (crew.ownerId !== userId) {
+          throw new ApiError('not_found', `crewId ${crewId} belongs to another user`);
+        }
+        return crew;
+      }),
+
+    joinCrew: (userId, typedCode) =>
+      runTransaction(async (transaction) => {
+        const user = await users.lockUser(transaction, userId);
+        const crewId = await lockCrewByCode(transaction, normalizeCrewCode(typedCode));
+        await addMember(transaction, crewId, user);
+        return getCrew(transaction.database, crewId, userId);
+      }),
+
+    renameCrew: (ownerId, crewId, name) =>
+      runAsOwner(ownerId, crewId, ({ database }) =>
+        repository.updateCrew(database, crewId, { name }),
+      ),
+
+    regenerateCode: (ownerId, crewId) =>
+      runAsOwner(ownerId, crewId, (transaction) => replaceCode(transaction, crewId)),
+
+    removeMember: (ownerId, crewId, memberId) =>
+      runAsOwner(ownerId, crewId, async (transaction) => {
+        if (memberId === ownerId) {
+          throw new ApiError('invalid_input', 'userId must differ from the id of the owner');
+        }
+        await endMembership(transaction, crewId, memberId);
+        await replaceCode(transaction, crewId);
+      }),
+
+    leaveCrew: (userId, crewId) =>
+      runTransaction(async (transaction) => {
+        await users.lockUser(transaction, userId);
+        await memberships.lockCrews(transaction, [crewId]);
+        await endMembership(transaction, crewId, userId);
+      }),
+
+    async leaveAllCrews(transaction, { user, crewIds }) {
+      for (const crewId of crewIds) await endMembership(transaction, crewId, user.id);
+    },
+
+    getBootstrap: (database, user) => repository.listCrews(database, user.id),
   };
 }

@@ -18,4 +18,13 @@ CREATE TABLE memberships (
 );
 CREATE INDEX ON memberships (user_id);
 CREATE UNIQUE INDEX ON memberships (crew_id) WHERE role = 'owner';
+
+-- Lets the crew's history keep naming those who left.
+CREATE TABLE former_memberships (
+  crew_id uuid NOT NULL REFERENCES crews ON DELETE CASCADE,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  left_at timestamptz NOT NULL,
+  PRIMARY KEY (crew_id, user_id)
+);
+CREATE INDEX ON former_memberships (user_id);
 `;

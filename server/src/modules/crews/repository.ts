@@ -1,0 +1,129 @@
+import type { Crew, CrewMember } from '@rackmates/core/models/crews';
+import type { PublicUser } from '@rackmates/core/models/users';
+import { sql, type Insertable } from 'kysely';
+import type { Database } from '../../infrastructure/database/database';
+import type { Crews, Memberships } from '../../infrastructure/database/schema';
+
+const MAX_FORMER_MEMBERS = 200;
+
+const publicUserFields = sql`
+  'id', users.id, 'displayName', display_name, 'equipped', equipped, 'badgeTier', badge_tier`;
+
+/** The members of the current `crews` row, longest-standing first. */
+const membersJson = sql<CrewMember[]>`(
+  SELECT json_agg(json_build_object(
+    ${publicUserFields}, 'role', role, 'joinedAt', (extract(epoch FROM joined_at) * 1000)::bigint
+  ) ORDER BY joined_at, user_id)
+  FROM memberships JOIN users ON users.id = memberships.user_id
+  WHERE crew_id = crews.id
+)`;
+
+const formerMembersJson = sql<PublicUser[]>`to_json(ARRAY(
+  SELECT json_build_object(${publicUserFields})
+  FROM former_memberships JOIN users ON users.id = former_memberships.user_id
+  WHERE crew_id = crews.id
+  ORDER BY left_at DESC LIMIT ${sql.lit(MAX_FORMER_MEMBERS)}
+))`;
+
+/** Returns the user's crews in the order in which they were joined. */
+export async function listCrews(database: Database, userId: string): Promise<Crew[]> {
+  const rows = await database
+    .selectFrom('memberships as viewer')
+    .innerJoin('crews', 'crews.id', 'viewer.crewId')
+    .innerJoin('crewGoals', 'crewGoals.crewId', 'crews.id')
+    .innerJoin('memberships as owner', (join) =>
+      join.onRef('owner.crewId', '=', 'crews.id').on('owner.role', '=', 'owner'),
+    )
+    .select(['crews.id', 'name', 'code', 'crews.createdAt', 'owner.userId as ownerId'])
+    .select(['weeklyGoal', 'pendingGoal', 'streakWeeks'])
+    .select([membersJson.as('members'), formerMembersJson.as('formerMembers')])
+    .where('viewer.userId', '=', userId)
+    .orderBy('viewer.joinedAt')
+    .orderBy('crews.id')
+    .execute();
+  return rows.map((row) => ({ ...row, createdAt: row.createdAt.getTime() }));
+}
+
+export async function findCrewIdByCode(
+  database: Database,
+  code: string,
+): Promise<string | undefined> {
+  const crew = await database
+    .selectFrom('crews')
+    .select('id')
+    .where('code', '=', code)
+    .executeTakeFirst();
+  return crew?.id;
+}
+
+/** Resolves `false` when the id exists. */
+export async function insertCrew(database: Database, crew: Insertable<Crews>): Promise<boolean> {
+  const insertedCrew = await database
+    .insertInto('crews')
+    .values(crew)
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return insertedCrew !== undefined;
+}
+
+export async function updateCrew(
+  database: Database,
+  crewId: string,
+  changes: { name: string } | { code: string },
+): Promise<void> {
+  await database.updateTable('crews').set(changes).where('id', '=', crewId).execute();
+}
+
+export async function deleteCrew(database: Database, crewId: string): Promise<void> {
+  await database.deleteFrom('crews').where('id', '=', crewId).execute();
+}
+
+export async function insertMembership(
+  database: Database,
+  membership: Insertable<Memberships>,
+): Promise<void> {
+  await database.insertInto('memberships').values(membership).execute();
+  await database
+    .deleteFrom('formerMemberships')
+    .where('crewId', '=', membership.crewId)
+    .where('userId', '=', membership.userId)
+    .execute();
+}
+
+/** Resolves the role that the user had, or `undefined` when they were not a member. */
+export async function deleteMembership(
+  database: Database,
+  crewId: string,
+  userId: string,
+  leftAt: Date,
+): Promise<CrewMember['role'] | undefined> {
+  const membership = await database
+    .deleteFrom('memberships')
+    .where('crewId', '=', crewId)
+    .where('userId', '=', userId)
+    .returning('role')
+    .executeTakeFirst();
+  if (!membership) return undefined;
+  await database.insertInto('formerMemberships').values({ crewId, userId, leftAt }).execute();
+  return membership.role;
+}
+
+export async function promoteLongestStandingMember(
+  database: Database,
+  crewId: string,
+): Promise<void> {
+  const successorId = database
+    .selectFrom('memberships')
+    .select('userId')
+    .where('crewId', '=', crewId)
+    .orderBy('joinedAt')
+    .orderBy('userId')
+    .limit(1);
+  await database
+    .updateTable('memberships')
+    .set({ role: 'owner' })
+    .where('crewId', '=', crewId)
+    .where('userId', '=', successorId)
+    .execute();
+}

@@ -1,0 +1,230 @@
+import { randomUUID } from 'node:crypto';
+import {
+  MAX_CATCH_UP_CHANGES,
+  MAX_UNREAD_COUNT,
+  messageRoutes,
+} from '@rackmates/core/models/messages';
+import { afterAll, describe, expect, test } from 'vitest';
+import {
+  createCrew,
+  findCrew,
+  joinCrew,
+  leaveCrew,
+  removeMember,
+} from '../../../../../test/support/crews';
+import {
+  listMessages,
+  recordMessageEvents,
+  sendMessage,
+  sendNumberedMessages,
+} from '../../../../../test/support/messages';
+import { startTestServer } from '../../../../../test/support/testServer';
+
+const server = await startTestServer();
+afterAll(server.close);
+
+async function createChat() {
+  const owner = await server.createUser({ displayName: 'Alex' });
+  const maya = await server.createUser({ displayName: 'Maya' });
+  const sam = await server.createUser({ displayName: 'Sam' });
+  const crew = await createCrew(owner, [maya, sam]);
+  return { owner, maya, sam, crew, threadId: crew.id, params: { threadId: crew.id } };
+}
+
+describe('sendMessage', () => {
+  test('delivers the acknowledged message to the members and stores it', async () => {
+    const { owner, maya, threadId } = await createChat();
+    const events = await recordMessageEvents(maya);
+    const message = await sendMessage(owner, threadId, ' <b>7 am</b> 💪 ');
+    expect(message).toMatchObject({ sequence: 1, senderId: owner.id, body: '<b>7 am</b> 💪' });
+    await expect.poll(() => events).toEqual([{ name: 'message:new', message }]);
+    expect(await listMessages(maya, threadId)).toEqual([message]);
+  });
+
+  test('stores one message for concurrent retries, and revives no deleted one', async () => {
+    const { owner, maya, threadId } = await createChat();
+    const messageId = randomUUID();
+    const sendAgain = () => sendMessage(owner, threadId, 'Once', messageId);
+    await Promise.all([sendAgain(), sendAgain(), sendAgain()]);
+    await owner.request(messageRoutes.deleteMessage, { params: { messageId } });
+    expect(await sendAgain()).toMatchObject({ status: 'deleted', body: null });
+    expect(await listMessages(maya, threadId)).toHaveLength(1);
+    await expect(sendMessage(maya, threadId, 'Mine', messageId)).rejects.toMatchObject({
+      code: 'not_found',
+    });
+  });
+
+  test('numbers concurrent messages without a gap', async () => {
+    const { owner, maya, sam, threadId } = await createChat();
+    const senders = Array.from({ length: 10 }, () => [owner, maya, sam]).flat();
+    await Promise.all(senders.map((sender) => sendMessage(sender, threadId, 'Go')));
+    expect((await listMessages(owner, threadId)).map(({ sequence }) => sequence)).toEqual(
+      senders.map((_, index) => index + 1),
+    );
+  });
+
+  test('does not reach a member whose removal commits while the send waits', async () => {
+    const { owner, maya, threadId } = await createChat();
+    const { messages, pool, runTransaction } = server.services;
+    const events = await recordMessageEvents(maya);
+    const { pendingSend } = await runTransaction(async (transaction) => {
+      const change = { type: 'left', crewId: threadId, userId: maya.id } as const;
+      await messages.applyMembershipChange(transaction, change);
+      const pendingSend = sendMessage(owner, threadId, 'Secret');
+      const lockWaitQuery = `SELECT FROM pg_stat_activity
+        WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+      await expect.poll(async () => (await pool.query(lockWaitQuery)).rowCount).toBe(1);
+      return { pendingSend };
+    });
+    await pendingSend;
+    await sendMessage(maya, (await createCrew(maya)).id, 'Later');
+    expect(events.map(({ message }) => message.body)).toEqual(['Later']);
+  });
+
+  test('accepts 2,000 code points and refuses more, or none', async () => {
+    const { owner, threadId } = await createChat();
+    expect((await sendMessage(owner, threadId, '💪'.repeat(2000))).body).toHaveLength(4000);
+    for (const body of ['a'.repeat(2001), ' \n', 'a\0']) {
+      await expect(sendMessage(owner, threadId, body)).rejects.toMatchObject({
+        code: 'invalid_input',
+      });
+    }
+  });
+
+  test('refuses the 61st message of a minute', async () => {
+    const { owner, threadId } = await createChat();
+    const results = await Promise.allSettled(
+      Array.from({ length: 61 }, () => sendMessage(owner, threadId, 'Go')),
+    );
+    expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([
+      { reason: { code: 'rate_limited' } },
+    ]);
+  });
+});
+
+describe('history', () => {
+  test('pages by keyset, and a new member reads all of it with none unread', async () => {
+    const { owner, crew, params, threadId } = await createChat();
+    const bodies = await sendNumberedMessages(server, owner.id, threadId, 60);
+    const newMember = await server.createUser();
+    await joinCrew(newMember, crew);
+    expect(await newMember.request(messageRoutes.getThread, { params })).toMatchObject({
+      olderCursor: 31,
+      unreadSequences: [],
+    });
+    expect((await listMessages(newMember, threadId)).map(({ body }) => body)).toEqual(bodies);
+  });
+
+  test('keeps the names of those who left until they rejoin', async () => {
+    const { owner, maya, sam, crew } = await createChat();
+    await leaveCrew(maya, crew.id);
+    await joinCrew(maya, await removeMember(owner, crew.id, sam.id));
+    expect((await findCrew(owner, crew.id))?.formerMembers).toMatchObject([{ displayName: 'Sam' }]);
+  });
+
+  test('listChanges returns new, deleted and reacted messages once each', async () => {
+    const { owner, maya, params, threadId } = await createChat();
+    const first = await sendMessage(owner, threadId, 'First');
+    const second = await sendMessage(owner, threadId, 'Second');
+    await sendMessage(owner, threadId, 'Unchanged');
+    await owner.request(messageRoutes.deleteMessage, { params: { messageId: second.id } });
+    for (const reactionId of ['reaction-flex', 'reaction-clap']) {
+      await maya.request(messageRoutes.addReaction, {
+        params: { messageId: first.id, reactionId },
+      });
+    }
+    await sendMessage(owner, threadId, 'New');
+    expect(
+      await maya.request(messageRoutes.listChanges, { params, query: { after: 3 } }),
+    ).toMatchObject({
+      lastSequence: 7,
+      messages: [
+        { id: second.id, status: 'deleted' },
+        {
+          id: first.id,
+          reactions: [{ reactionId: 'reaction-flex' }, { reactionId: 'reaction-clap' }],
+        },
+        { body: 'New' },
+      ],
+    });
+  });
+
+  test('a long gap reloads the newest page, with a bounded unread count', async () => {
+    const { owner, maya, params, threadId } = await createChat();
+    await sendNumberedMessages(server, owner.id, threadId, MAX_CATCH_UP_CHANGES + 1);
+    expect(
+      await maya.request(messageRoutes.listChanges, { params, query: { after: 0 } }),
+    ).toMatchObject({
+      type: 'reload',
+      thread: { messages: { length: 30 }, unreadSequences: { length: MAX_UNREAD_COUNT } },
+    });
+  });
+});
+
+test('unread messages exclude own and deleted ones, and the read marker only advances', async () => {
+  const { owner, maya, params, threadId } = await createChat();
+  await sendNumberedMessages(server, owner.id, threadId, 3);
+  await sendMessage(maya, threadId, 'Mine');
+  const { id: messageId } = await sendMessage(owner, threadId, 'Deleted');
+  await owner.request(messageRoutes.deleteMessage, { params: { messageId } });
+  const updateSettings = (body: { lastReadSequence?: number; isMuted?: boolean }) =>
+    maya.request(messageRoutes.updateThreadSettings, { params, body });
+
+  await updateSettings({ lastReadSequence: 1 });
+  await updateSettings({ lastReadSequence: 0, isMuted: true });
+
+  expect((await maya.request(messageRoutes.getThread, { params })).unreadSequences).toEqual([2, 3]);
+  expect(await updateSettings({ lastReadSequence: 999 })).toEqual({
+    lastReadSequence: 6,
+    isMuted: true,
+  });
+});
+
+test('a reaction is idempotent, removable, and refused unless owned', async () => {
+  const { owner, maya, threadId } = await createChat();
+  const { id: messageId } = await sendMessage(owner, threadId, 'PR day');
+  const params = { messageId, reactionId: 'reaction-fire' };
+  await maya.request(messageRoutes.addReaction, { params });
+  expect(await maya.request(messageRoutes.addReaction, { params })).toMatchObject({
+    revision: 2,
+    reactions: [{ userId: maya.id, reactionId: 'reaction-fire' }],
+  });
+  expect((await owner.request(messageRoutes.removeReaction, { params })).reactions).toHaveLength(1);
+  expect((await maya.request(messageRoutes.removeReaction, { params })).reactions).toEqual([]);
+  await expect(
+    maya.request(messageRoutes.addReaction, { params: { messageId, reactionId: 'reaction-goat' } }),
+  ).rejects.toMatchObject({ code: 'item_not_owned' });
+});
+
+test("the owner deletes any message with its reactions, and a member not another's", async () => {
+  const { owner, maya, sam, threadId } = await createChat();
+  const params = { messageId: (await sendMessage(maya, threadId, 'Spam')).id };
+  await sam.request(messageRoutes.addReaction, {
+    params: { ...params, reactionId: 'reaction-fire' },
+  });
+  await expect(sam.request(messageRoutes.deleteMessage, { params })).rejects.toMatchObject({
+    code: 'forbidden',
+  });
+  await owner.request(messageRoutes.deleteMessage, { params });
+  expect(await listMessages(sam, threadId)).toMatchObject([
+    { status: 'deleted', body: null, reactions: [] },
+  ]);
+});
+
+test("anonymizeUser empties the user's messages and removes their reactions", async () => {
+  const { owner, maya, params, threadId } = await createChat();
+  const { id: messageId } = await sendMessage(owner, threadId, 'Stays');
+  await sendMessage(maya, threadId, 'Goes');
+  await maya.request(messageRoutes.addReaction, {
+    params: { messageId, reactionId: 'reaction-fire' },
+  });
+  const { messages, runTransaction } = server.services;
+  await runTransaction((transaction) => messages.anonymizeUser(transaction, maya.id));
+  expect(
+    await owner.request(messageRoutes.listChanges, { params, query: { after: 3 } }),
+  ).toMatchObject({ lastSequence: 5, messages: { length: 2 } });
+  expect(await listMessages(owner, threadId)).toMatchObject([
+    { body: 'Stays', reactions: [] },
+    { status: 'anonymized', senderId: null, body: null },
+  ]);
+});

@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import { messageRoutes } from '@rackmates/core/models/messages';
+import { afterAll, expect, test } from 'vitest';
+import { buildStreakPost } from '../../../../../test/factories/messages';
+import { createCrew } from '../../../../../test/support/crews';
+import {
+  listCrewPosts,
+  listMessages,
+  recordMessageEvents,
+} from '../../../../../test/support/messages';
+import { startTestServer } from '../../../../../test/support/testServer';
+
+const server = await startTestServer();
+afterAll(server.close);
+const { messages, runTransaction } = server.services;
+
+async function createPostFixture() {
+  const user = await server.createUser();
+  const crewIds = [(await createCrew(user)).id, (await createCrew(user)).id] as const;
+  const key = { kind: 'streak', refId: randomUUID(), refKey: '2027-01-04' } as const;
+  const buildDrafts = (streakWeeks: number) => [
+    { ...key, senderId: user.id, post: buildStreakPost({ streakWeeks }) },
+  ];
+  return {
+    user,
+    crewIds,
+    events: await recordMessageEvents(user),
+    upsertPost: (streakWeeks: number) =>
+      runTransaction((transaction) =>
+        messages.upsertPosts(transaction, crewIds, buildDrafts(streakWeeks)),
+      ),
+    updatePost: (streakWeeks: number) =>
+      runTransaction((transaction) => messages.updatePosts(transaction, buildDrafts(streakWeeks))),
+    deletePost: () => runTransaction((transaction) => messages.deletePosts(transaction, [key])),
+    listStreaksByCrew: () =>
+      Promise.all(
+        crewIds.map(async (crewId) =>
+          (await listCrewPosts(user, crewId, 'streak')).map(({ post }) => post.streakWeeks),
+        ),
+      ),
+  };
+}
+
+test('upsertPosts posts once per crew, and emits only when the content changes', async () => {
+  const { user, crewIds, events, upsertPost, listStreaksByCrew } = await createPostFixture();
+  await Promise.all([upsertPost(1), upsertPost(1)]);
+  await upsertPost(2);
+  expect(await listStreaksByCrew()).toEqual([[2], [2]]);
+  await expect
+    .poll(() => events.map(({ name }) => name))
+    .toEqual(['message:new', 'message:new', 'message:update', 'message:update']);
+  const [storedMessage] = await listMessages(user, crewIds[0]);
+  expect(events.map(({ message }) => message)).toContainEqual(storedMessage);
+});
+
+test('updatePosts changes existing posts and creates none', async () => {
+  const { upsertPost, updatePost, listStreaksByCrew } = await createPostFixture();
+  await updatePost(1);
+  expect(await listStreaksByCrew()).toEqual([[], []]);
+  await upsertPost(1);
+  await updatePost(3);
+  expect(await listStreaksByCrew()).toEqual([[3], [3]]);
+});
+
+test('deletePosts leaves no placeholder, and the key can be posted again', async () => {
+  const { user, crewIds, upsertPost, deletePost, listStreaksByCrew } = await createPostFixture();
+  await upsertPost(1);
+  await deletePost();
+  expect(await listMessages(user, crewIds[0])).toEqual([]);
+  await upsertPost(2);
+  expect(await listStreaksByCrew()).toEqual([[2], [2]]);
+});
+
+test('a post that a user deleted stays deleted in that crew', async () => {
+  const { user, crewIds, upsertPost, deletePost, listStreaksByCrew } = await createPostFixture();
+  await upsertPost(1);
+  const [post] = await listCrewPosts(user, crewIds[0]);
+  await user.request(messageRoutes.deleteMessage, { params: { messageId: post!.id } });
+  await deletePost();
+  await upsertPost(2);
+  expect(await listStreaksByCrew()).toEqual([[], [2]]);
+});

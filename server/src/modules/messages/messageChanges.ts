@@ -1,0 +1,41 @@
+import type { Message, MessageChangeEvent } from '@rackmates/core/models/messages';
+import type { Transaction } from '../../infrastructure/database/transaction';
+import type { LockedThread } from './threadRepository';
+import { deleteAllReactions, upsertMessages } from './writeRepository';
+
+export interface MessageChange {
+  event: MessageChangeEvent;
+  /** The message after the change. A new one has no `sequence` yet. */
+  message: Omit<Message, 'sequence' | 'revision'> & { sequence?: number };
+}
+
+/** A `deleted` post keeps its key, which stops it from being posted again; a `retracted` one frees it. */
+export function createRemoval(message: Message, status: 'deleted' | 'retracted'): MessageChange {
+  const key = status === 'retracted' && { refId: null, refKey: null };
+  return {
+    event: 'message:delete',
+    message: { ...message, ...key, status, body: null, post: null, reactions: [] },
+  };
+}
+
+/** Gives each change the next sequence number of its thread, stores it, and emits it after commit. */
+export async function saveChanges(
+  { database, emitEvent }: Transaction,
+  threads: readonly LockedThread[],
+  changes: readonly MessageChange[],
+): Promise<Message[]> {
+  const savedMessages = threads.flatMap(({ id, lastSequence, memberIds }) =>
+    changes
+      .filter(({ message }) => message.threadId === id)
+      .map(({ event, message }, index) => {
+        const revision = lastSequence + index + 1;
+        const savedMessage = { ...message, sequence: message.sequence ?? revision, revision };
+        emitEvent(memberIds, event, savedMessage);
+        return savedMessage;
+      }),
+  );
+  const removedIds = savedMessages.filter(({ status }) => status !== 'visible').map(({ id }) => id);
+  if (savedMessages.length > 0) await upsertMessages(database, savedMessages);
+  if (removedIds.length > 0) await deleteAllReactions(database, removedIds);
+  return savedMessages;
+}

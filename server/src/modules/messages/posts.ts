@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import { postSchema, type Message, type Post } from '@rackmates/core/models/messages';
+import type { Transaction } from '../../infrastructure/database/transaction';
+import type { Infrastructure } from '../../infrastructure/infrastructure';
+import { createRemoval, saveChanges, type MessageChange } from './messageChanges';
+import { listPosts, type PostKey } from './readRepository';
+import { lockThreads } from './threadRepository';
+
+export interface PostDraft extends Omit<PostKey, 'kind'> {
+  /** `null` for a post about the whole crew. */
+  senderId: string | null;
+  post: Post;
+}
+
+export interface PostOperations {
+  /** Posts to each crew. An existing post gets the new content, and one that a user deleted stays deleted. */
+  upsertPosts: (
+    transaction: Transaction,
+    crewIds: readonly string[],
+    posts: readonly PostDraft[],
+  ) => Promise<void>;
+  /** Replaces the content of existing posts, in whichever threads they are. */
+  updatePosts: (transaction: Transaction, posts: readonly PostDraft[]) => Promise<void>;
+  /** Removes the posts from every thread. */
+  deletePosts: (transaction: Transaction, keys: readonly PostKey[]) => Promise<void>;
+}
+
+type KeyedDraft = PostDraft & PostKey;
+
+function formatKey({ kind, refId, refKey }: Pick<Message, keyof PostKey>): string {
+  return `${kind}:${refId}:${refKey}`;
+}
+
+/** Parsing strips undeclared fields, which a socket event would otherwise carry to the crew. */
+function indexDrafts(drafts: readonly PostDraft[]): Map<string, KeyedDraft> {
+  return new Map(
+    drafts.map(({ refId, refKey, senderId, post }) => {
+      const draft = { kind: post.kind, refId, refKey, senderId, post: postSchema.parse(post) };
+      return [formatKey(draft), draft];
+    }),
+  );
+}
+
+function createInsertion(threadId: string, draft: KeyedDraft, createdAt: number): MessageChange {
+  const id = randomUUID();
+  return {
+    event: 'message:new',
+    message: { ...draft, id, threadId, status: 'visible', body: null, reactions: [], createdAt },
+  };
+}
+
+function listContentChanges(message: Message, post: Post | undefined): MessageChange[] {
+  const isChanged = post && message.status === 'visible' && !isDeepStrictEqual(message.post, post);
+  return isChanged ? [{ event: 'message:update', message: { ...message, post } }] : [];
+}
+
+async function changeExistingPosts(
+  transaction: Transaction,
+  keys: readonly PostKey[],
+  listChanges: (message: Message) => MessageChange[],
+): Promise<void> {
+  if (keys.length === 0) return;
+  const { database } = transaction;
+  const threadIds = (await listPosts(database, keys)).map(({ threadId }) => threadId);
+  if (threadIds.length === 0) return;
+  const threads = await lockThreads(database, threadIds);
+  // A reaction or a deletion may have committed before the lock was granted.
+  const messages = await listPosts(database, keys);
+  await saveChanges(transaction, threads, messages.flatMap(listChanges));
+}
+
+export function createPostOperations({ clock }: Pick<Infrastructure, 'clock'>): PostOperations {
+  return {
+    async upsertPosts(transaction, crewIds, posts) {
+      if (crewIds.length === 0 || posts.length === 0) return;
+      const drafts = [...indexDrafts(posts).values()];
+      const threads = await lockThreads(transaction.database, crewIds);
+      const messages = await listPosts(transaction.database, drafts);
+      const messagesByKey = new Map(
+        messages.map((message) => [message.threadId + formatKey(message), message]),
+      );
+      const changes = threads.flatMap(({ id: threadId }) =>
+        drafts.flatMap((draft) => {
+          const message = messagesByKey.get(threadId + formatKey(draft));
+          return message
+            ? listContentChanges(message, draft.post)
+            : createInsertion(threadId, draft, clock.now());
+        }),
+      );
+      await saveChanges(transaction, threads, changes);
+    },
+
+    updatePosts(transaction, posts) {
+      const draftsByKey = indexDrafts(posts);
+      return changeExistingPosts(transaction, [...draftsByKey.values()], (message) =>
+        listContentChanges(message, draftsByKey.get(formatKey(message))?.post),
+      );
+    },
+
+    deletePosts: (transaction, keys) =>
+      changeExistingPosts(transaction, keys, (message) =>
+        message.status === 'visible' ? [createRemoval(message, 'retracted')] : [],
+      ),
+  };
+}

@@ -1,0 +1,178 @@
+import {
+  MAX_UNREAD_COUNT,
+  MESSAGE_PAGE_SIZE,
+  type Message,
+  type MessagePage,
+  type Post,
+  type Thread,
+} from '@rackmates/core/models/messages';
+import type { PublicUser } from '@rackmates/core/models/users';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../../infrastructure/database/database';
+
+/** Identifies a post within a thread. */
+export interface PostKey {
+  kind: Post['kind'];
+  /** The workout, challenge or crew that the post is about. */
+  refId: string;
+  /** Tells apart posts with one `refId`: an exercise id, a lift, a week start or a phase; else empty. */
+  refKey: string;
+}
+
+/** The current `messages` row as a `Message`. */
+const messageJson = sql<Message>`json_build_object(
+  'id', messages.id, 'threadId', messages.thread_id, 'sequence', messages.sequence,
+  'revision', messages.revision, 'senderId', messages.sender_id, 'kind', messages.kind,
+  'status', messages.status, 'body', messages.body, 'post', messages.post,
+  'refId', messages.ref_id, 'refKey', messages.ref_key,
+  'createdAt', (extract(epoch FROM messages.created_at) * 1000)::bigint,
+  'reactions', ARRAY(
+    SELECT json_build_object('userId', user_id, 'reactionId', reaction_id)
+    FROM message_reactions WHERE message_id = messages.id ORDER BY message_revision
+  )
+)`;
+
+const peerJson = sql<PublicUser | null>`(
+  SELECT json_build_object(
+    'id', users.id, 'displayName', display_name, 'equipped', equipped, 'badgeTier', badge_tier
+  )
+  FROM users
+  WHERE threads.crew_id IS NULL
+    AND users.id = (array_remove(threads.member_ids, thread_members.user_id))[1]
+)`;
+
+/** Bounds the scan when most messages after the read marker do not count as unread. */
+const MAX_UNREAD_SCAN_COUNT = 5 * MAX_UNREAD_COUNT;
+
+const unreadSequences = sql<number[]>`ARRAY(
+  SELECT sequence FROM (
+    SELECT sequence, status, sender_id FROM messages
+    WHERE thread_id = threads.id AND sequence > thread_members.last_read_sequence
+    ORDER BY sequence DESC LIMIT ${sql.lit(MAX_UNREAD_SCAN_COUNT)}
+  ) AS candidates
+  WHERE status = 'visible' AND sender_id IS DISTINCT FROM thread_members.user_id
+    AND (sender_id IS NULL OR sender_id NOT IN (
+      SELECT blocked_id FROM user_blocks WHERE blocker_id = thread_members.user_id
+    ))
+  ORDER BY sequence DESC LIMIT ${sql.lit(MAX_UNREAD_COUNT)}
+)`;
+
+/** One page of the current `threads` row, newest first, and one more message if any precedes it. */
+function selectPageMessages(before?: number): RawBuilder<Message[]> {
+  return sql`to_json(ARRAY(
+    SELECT ${messageJson} FROM (
+      SELECT * FROM messages
+      WHERE thread_id = threads.id AND status <> 'retracted'
+        ${before === undefined ? sql`` : sql`AND sequence < ${before}`}
+      ORDER BY sequence DESC LIMIT ${sql.lit(MESSAGE_PAGE_SIZE + 1)}
+    ) AS messages ORDER BY sequence DESC
+  ))`;
+}
+
+function mapPageRow(row: Pick<MessagePage, 'messages' | 'lastSequence'>): MessagePage {
+  const messages = row.messages.slice(0, MESSAGE_PAGE_SIZE).reverse();
+  const olderCursor = row.messages.length > messages.length ? messages[0]?.sequence : undefined;
+  return { messages, olderCursor: olderCursor ?? null, lastSequence: row.lastSequence };
+}
+
+function mapThreadRow(row: Omit<Thread, 'olderCursor'>): Thread {
+  return { ...row, ...mapPageRow(row), unreadSequences: row.unreadSequences.reverse() };
+}
+
+function selectMemberThreads(database: Database, userId: string) {
+  return database
+    .selectFrom('threadMembers')
+    .innerJoin('threads', 'threads.id', 'threadMembers.threadId')
+    .where('threadMembers.userId', '=', userId);
+}
+
+function selectThreads(database: Database, userId: string) {
+  return selectMemberThreads(database, userId).select([
+    'id',
+    'lastSequence',
+    'lastReadSequence',
+    'isMuted',
+    peerJson.as('peer'),
+    unreadSequences.as('unreadSequences'),
+    selectPageMessages().as('messages'),
+  ]);
+}
+
+export async function findThread(
+  database: Database,
+  userId: string,
+  threadId: string,
+): Promise<Thread | undefined> {
+  const row = await selectThreads(database, userId).where('id', '=', threadId).executeTakeFirst();
+  return row && mapThreadRow(row);
+}
+
+/** Returns the crew threads, then the direct threads with the latest messages. */
+export async function listThreads(
+  database: Database,
+  userId: string,
+  maxCount: number,
+): Promise<Thread[]> {
+  const lastMessageTime = sql`(
+    SELECT created_at FROM messages WHERE thread_id = threads.id ORDER BY sequence DESC LIMIT 1
+  )`;
+  const rows = await selectThreads(database, userId)
+    .orderBy('crewId')
+    .orderBy(lastMessageTime, 'desc')
+    .limit(maxCount)
+    .execute();
+  return rows.map(mapThreadRow);
+}
+
+export async function findMessagePage(
+  database: Database,
+  userId: string,
+  threadId: string,
+  before: number | undefined,
+): Promise<MessagePage | undefined> {
+  const row = await selectMemberThreads(database, userId)
+    .select(['lastSequence', selectPageMessages(before).as('messages')])
+    .where('id', '=', threadId)
+    .executeTakeFirst();
+  return row && mapPageRow(row);
+}
+
+function selectMessages(database: Database) {
+  return database.selectFrom('messages').select(messageJson.as('message'));
+}
+
+export async function findMessage(
+  database: Database,
+  messageId: string,
+): Promise<Message | undefined> {
+  const row = await selectMessages(database).where('id', '=', messageId).executeTakeFirst();
+  return row?.message;
+}
+
+export async function listMessagesChangedAfter(
+  database: Database,
+  threadId: string,
+  sequence: number,
+): Promise<Message[]> {
+  const rows = await selectMessages(database)
+    .where('threadId', '=', threadId)
+    .where('revision', '>', sequence)
+    .orderBy('revision')
+    .execute();
+  return rows.map((row) => row.message);
+}
+
+/** Returns the posts with one of `keys`, in every thread. */
+export async function listPosts(database: Database, keys: readonly PostKey[]): Promise<Message[]> {
+  const rows = await selectMessages(database)
+    .where(
+      sql<boolean>`(ref_id, kind, ref_key) IN (SELECT * FROM unnest(
+        ${keys.map((key) => key.refId)}::uuid[],
+        ${keys.map((key) => key.kind)}::message_kind[],
+        ${keys.map((key) => key.refKey)}::text[]
+      ))`,
+    )
+    .orderBy('sequence')
+    .execute();
+  return rows.map((row) => row.message);
+}

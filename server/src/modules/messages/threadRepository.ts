@@ -1,0 +1,126 @@
+import type { ThreadSettings } from '@rackmates/core/models/messages';
+import { sql } from 'kysely';
+import type { Database } from '../../infrastructure/database/database';
+
+export interface LockedThread {
+  id: string;
+  memberIds: string[];
+  lastSequence: number;
+}
+
+/** Locks in id order. Threads are the last locks of a transaction, after the user and the crews. */
+export function lockThreads(
+  database: Database,
+  threadIds: readonly string[],
+): Promise<LockedThread[]> {
+  return database
+    .selectFrom('threads')
+    .select(['id', 'memberIds', 'lastSequence'])
+    .where((builder) => builder('id', '=', builder.fn.any(builder.val(threadIds))))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
+/** Resolves `undefined` unless the user is a member of the thread. */
+export async function findLastSequence(
+  database: Database,
+  threadId: string,
+  userId: string,
+): Promise<number | undefined> {
+  const thread = await database
+    .selectFrom('threads')
+    .select('lastSequence')
+    .where('id', '=', threadId)
+    .where((builder) => builder(builder.val(userId), '=', builder.fn.any('memberIds')))
+    .executeTakeFirst();
+  return thread?.lastSequence;
+}
+
+/** Creates the thread if it is missing. Earlier messages count as read for the new members. */
+export async function addThreadMembers(
+  database: Database,
+  thread: { id: string; crewId: string | null },
+  userIds: readonly string[],
+): Promise<void> {
+  const { lastSequence } = await database
+    .insertInto('threads')
+    .values({ ...thread, memberIds: [...userIds] })
+    .onConflict((conflict) =>
+      conflict.column('id').doUpdateSet({
+        memberIds: sql`ARRAY(SELECT DISTINCT unnest(threads.member_ids || excluded.member_ids))`,
+      }),
+    )
+    .returning('lastSequence')
+    .executeTakeFirstOrThrow();
+  await database
+    .insertInto('threadMembers')
+    .values(
+      userIds.map((userId) => ({ threadId: thread.id, userId, lastReadSequence: lastSequence })),
+    )
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export async function removeThreadMember(
+  database: Database,
+  threadId: string,
+  userId: string,
+): Promise<void> {
+  await database
+    .updateTable('threads')
+    .set({ memberIds: sql`array_remove(member_ids, ${userId})` })
+    .where('id', '=', threadId)
+    .execute();
+  await database
+    .deleteFrom('threadMembers')
+    .where('threadId', '=', threadId)
+    .where('userId', '=', userId)
+    .execute();
+}
+
+export function deleteDirectThreads(database: Database, userId: string): Promise<LockedThread[]> {
+  return database
+    .deleteFrom('threads')
+    .using('threadMembers')
+    .whereRef('threadMembers.threadId', '=', 'threads.id')
+    .where('threadMembers.userId', '=', userId)
+    .where('crewId', 'is', null)
+    .returning(['id', 'memberIds', 'lastSequence'])
+    .execute();
+}
+
+/** The read marker only advances, and never past the end of the thread. */
+export function updateThreadSettings(
+  database: Database,
+  threadId: string,
+  userId: string,
+  { lastReadSequence = 0, isMuted }: Partial<ThreadSettings>,
+): Promise<ThreadSettings | undefined> {
+  return database
+    .updateTable('threadMembers')
+    .from('threads')
+    .set({
+      isMuted,
+      lastReadSequence: sql`greatest(last_read_sequence, least(${lastReadSequence}, last_sequence))`,
+    })
+    .whereRef('threads.id', '=', 'threadMembers.threadId')
+    .where('threadId', '=', threadId)
+    .where('userId', '=', userId)
+    .returning(['lastReadSequence', 'isMuted'])
+    .executeTakeFirst();
+}
+
+export async function isCrewOwner(
+  database: Database,
+  crewId: string,
+  userId: string,
+): Promise<boolean> {
+  const membership = await database
+    .selectFrom('memberships')
+    .select('role')
+    .where('crewId', '=', crewId)
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return membership?.role === 'owner';
+}

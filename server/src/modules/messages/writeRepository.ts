@@ -1,0 +1,157 @@
+import type { Message, NewMessage, Reaction } from '@rackmates/core/models/messages';
+import { sql } from 'kysely';
+import type { Pool } from 'pg';
+import type { Database } from '../../infrastructure/database/database';
+
+const INSERT_TEXT_MESSAGE = /* sql */ `
+  WITH thread AS (
+    UPDATE threads SET last_sequence = last_sequence + 1
+    WHERE id = $2 AND $3 = ANY (member_ids) AND NOT EXISTS (SELECT FROM messages WHERE id = $1)
+    RETURNING last_sequence, member_ids
+  )
+  INSERT INTO messages (id, thread_id, sequence, revision, sender_id, kind, body, created_at)
+  SELECT $1, $2, last_sequence, last_sequence, $3, 'text', $4, $5 FROM thread
+  ON CONFLICT (id) DO NOTHING
+  RETURNING sequence, (SELECT to_json(member_ids) FROM thread) AS "memberIds"`;
+
+/** Completes a statement whose `saved` expression returns the changed messages. */
+const advanceThreads = sql`
+  UPDATE threads SET last_sequence = latest.revision
+  FROM (SELECT thread_id, max(revision) AS revision FROM saved GROUP BY thread_id) AS latest
+  WHERE threads.id = latest.thread_id`;
+
+interface InsertedMessage {
+  sequence: number;
+  memberIds: string[];
+}
+
+/**
+ * Authorizes, numbers and inserts a message and reads its recipients, in one prepared statement.
+ * Resolves `undefined` when the id exists or the sender is not a member of the thread.
+ */
+export async function insertTextMessage(
+  pool: Pool,
+  { id, threadId, body }: NewMessage,
+  senderId: string,
+  createdAt: Date,
+): Promise<InsertedMessage | undefined> {
+  const { rows } = await pool.query<InsertedMessage>({
+    name: 'insertTextMessage',
+    text: INSERT_TEXT_MESSAGE,
+    values: [id, threadId, senderId, body, createdAt],
+  });
+  return rows[0];
+}
+
+/** Writes messages of locked threads, and advances each thread to its highest `revision`. */
+export async function upsertMessages(
+  database: Database,
+  messages: readonly Message[],
+): Promise<void> {
+  await sql`
+    WITH saved AS (
+      INSERT INTO messages (
+        id, thread_id, sequence, revision, sender_id, kind, status, body, post, ref_id, ref_key,
+        created_at
+      )
+      SELECT id, "threadId", sequence, revision, "senderId", kind, status, body, post, "refId",
+        "refKey", to_timestamp("createdAt" / 1000)
+      FROM jsonb_to_recordset(${JSON.stringify(messages)}) AS message (
+        id uuid, "threadId" uuid, sequence integer, revision integer, "senderId" uuid,
+        kind message_kind, status message_status, body text, post jsonb, "refId" uuid,
+        "refKey" text, "createdAt" numeric
+      )
+      ON CONFLICT (id) DO UPDATE SET
+        revision = excluded.revision, status = excluded.status, body = excluded.body,
+        post = excluded.post, ref_id = excluded.ref_id, ref_key = excluded.ref_key
+      RETURNING thread_id, revision
+    )
+    ${advanceThreads}`.execute(database);
+}
+
+export async function insertReaction(
+  database: Database,
+  message: Message,
+  reaction: Reaction,
+): Promise<void> {
+  await database
+    .insertInto('messageReactions')
+    .values({ ...reaction, messageId: message.id, messageRevision: message.revision })
+    .execute();
+}
+
+export async function deleteReaction(
+  database: Database,
+  message: Message,
+  { userId, reactionId }: Reaction,
+): Promise<void> {
+  await database
+    .deleteFrom('messageReactions')
+    .where('messageId', '=', message.id)
+    .where('userId', '=', userId)
+    .where('reactionId', '=', reactionId)
+    .execute();
+}
+
+export async function deleteAllReactions(
+  database: Database,
+  messageIds: readonly string[],
+): Promise<void> {
+  await database
+    .deleteFrom('messageReactions')
+    .where((builder) => builder('messageId', '=', builder.fn.any(builder.val(messageIds))))
+    .execute();
+}
+
+/** The messages that a user sent or reacted to. */
+function selectMessagesInvolving(database: Database, userId: string) {
+  return database
+    .selectFrom('messages')
+    .select(['id', 'threadId'])
+    .where('senderId', '=', userId)
+    .union(
+      database
+        .selectFrom('messageReactions')
+        .innerJoin('messages', 'messages.id', 'messageReactions.messageId')
+        .select(['id', 'threadId'])
+        .where('userId', '=', userId),
+    );
+}
+
+export async function listThreadIdsInvolving(
+  database: Database,
+  userId: string,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom(selectMessagesInvolving(database, userId).as('involved'))
+    .select('threadId')
+    .distinct()
+    .execute();
+  return rows.map((row) => row.threadId);
+}
+
+/** Empties a user's messages and removes their reactions. The threads involved must be locked. */
+export async function anonymizeMessages(database: Database, userId: string): Promise<void> {
+  await sql`
+    WITH saved AS (
+      UPDATE messages SET revision = numbered.revision
+      FROM (
+        SELECT involved.id, last_sequence + row_number() OVER (PARTITION BY thread_id) AS revision
+        FROM ${selectMessagesInvolving(database, userId)} AS involved
+        JOIN threads ON threads.id = involved.thread_id
+      ) AS numbered
+      WHERE messages.id = numbered.id
+      RETURNING thread_id, messages.revision
+    )
+    ${advanceThreads}`.execute(database);
+  await database.deleteFrom('messageReactions').where('userId', '=', userId).execute();
+  await sql`
+    WITH emptied AS (
+      UPDATE messages SET
+        status = CASE status WHEN 'retracted' THEN status ELSE 'anonymized' END,
+        sender_id = NULL, body = NULL, post = NULL, ref_id = NULL, ref_key = NULL
+      WHERE sender_id = ${userId}
+      RETURNING id
+    )
+    DELETE FROM message_reactions USING emptied WHERE message_id = emptied.id`.execute(database);
+}

@@ -1,0 +1,33 @@
+import { randomUUID } from 'node:crypto';
+import { crewRoutes, type Crew, type NewCrew } from '@rackmates/core/models/crews';
+import type { TestUser } from './testUser';
+
+export function joinCrew(user: TestUser, { code }: Pick<Crew, 'code'>): Promise<Crew> {
+  return user.request(crewRoutes.joinCrew, { body: { code } });
+}
+
+/** Creates a crew that `members` then join, in order. */
+export async function createCrew(
+  owner: TestUser,
+  members: readonly TestUser[] = [],
+  { name = 'Dawn Patrol', weeklyGoal = 3 }: Partial<NewCrew> = {},
+): Promise<Crew> {
+  let crew = await owner.request(crewRoutes.createCrew, {
+    params: { crewId: randomUUID() },
+    body: { name, weeklyGoal },
+  });
+  for (const member of members) crew = await joinCrew(member, crew);
+  return crew;
+}
+
+export async function leaveCrew(user: TestUser, crewId: string): Promise<void> {
+  await user.request(crewRoutes.leaveCrew, { params: { crewId } });
+}
+
+export function removeMember(owner: TestUser, crewId: string, userId: string): Promise<Crew> {
+  return owner.request(crewRoutes.removeMember, { params: { crewId, userId } });
+}
+
+export async function findCrew(user: TestUser, crewId: string): Promise<Crew | undefined> {
+  return (await user.request(crewRoutes.listCrews)).find(({ id }) => id === crewId);
+}

@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import {
+  MESSAGE_CHANGE_EVENTS,
+  messageRoutes,
+  sendMessageEvent,
+  type Message,
+  type MessageChangeEvent,
+  type Post,
+} from '@rackmates/core/models/messages';
+import type { TestServer } from './testServer';
+import type { TestUser } from './testUser';
+
+export type PostMessage<Kind extends Post['kind']> = Message & {
+  post: Extract<Post, { kind: Kind }>;
+};
+
+/** `threadId` is a crew's id or the result of `getDirectThreadId`. */
+export async function sendMessage(
+  sender: TestUser,
+  threadId: string,
+  body: string,
+  id: string = randomUUID(),
+): Promise<Message> {
+  const socketClient = await sender.connectSocket();
+  return socketClient.sendEvent(sendMessageEvent, { id, threadId, body });
+}
+
+/** Returns the whole thread, oldest first, placeholders of deleted messages included. */
+export async function listMessages(
+  user: TestUser,
+  threadId: string,
+  before?: number,
+): Promise<Message[]> {
+  const { messages, olderCursor } = await user.request(messageRoutes.listMessages, {
+    params: { threadId },
+    query: { before },
+  });
+  if (olderCursor === null) return messages;
+  return [...(await listMessages(user, threadId, olderCursor)), ...messages];
+}
+
+/** Returns the crew's visible posts, oldest first; with `kind`, only those of that kind. */
+export async function listCrewPosts<Kind extends Post['kind']>(
+  member: TestUser,
+  crewId: string,
+  kind?: Kind,
+): Promise<PostMessage<Kind>[]> {
+  return (await listMessages(member, crewId)).filter(
+    (message): message is PostMessage<Kind> =>
+      message.post !== null && (kind === undefined || message.kind === kind),
+  );
+}
+
+export interface RecordedMessageEvent {
+  name: MessageChangeEvent;
+  message: Message;
+}
+
+/** Connects the user, and resolves an array to which each message event is appended. */
+export async function recordMessageEvents(user: TestUser): Promise<RecordedMessageEvent[]> {
+  const socketClient = await user.connectSocket();
+  const events: RecordedMessageEvent[] = [];
+  for (const name of MESSAGE_CHANGE_EVENTS) {
+    socketClient.onServerEvent(name, (message) => events.push({ name, message }));
+  }
+  return events;
+}
+
+/** Sends "Message 1" to "Message N" through the service, which has no rate limit, and returns them. */
+export async function sendNumberedMessages(
+  { services }: Pick<TestServer, 'services'>,
+  senderId: string,
+  threadId: string,
+  messageCount: number,
+): Promise<string[]> {
+  const bodies = Array.from({ length: messageCount }, (_, index) => `Message ${index + 1}`);
+  for (const body of bodies) {
+    await services.messages.sendMessage(senderId, { id: randomUUID(), threadId, body });
+  }
+  return bodies;
+}
