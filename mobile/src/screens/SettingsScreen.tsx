@@ -1,7 +1,40 @@
 import type { ReactElement } from 'react';
-import { Screen, ScreenHeader } from '../components/ui';
+import { DataSection } from '../components/settings/DataSection';
+import { ProfileSection } from '../components/settings/ProfileSection';
+import { SecuritySection } from '../components/settings/SecuritySection';
+import { SignOutRow } from '../components/settings/SignOutRow';
+import { TrainingRows } from '../components/settings/TrainingRows';
+import { ListRow, ListSection, Screen, ScreenHeader } from '../components/ui';
+import { openScreen } from '../navigation/actions';
+import { openServerPage } from '../navigation/openServerPage';
 
-// PLACEHOLDER(accounts)
 export default function SettingsScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Settings" />}>{null}</Screen>;
+  return (
+    <Screen header={<ScreenHeader title="Settings" />}>
+      <ProfileSection />
+      <ListSection title="Training">
+        <TrainingRows />
+      </ListSection>
+      <DataSection />
+      <SecuritySection />
+      <ListSection title="About">
+        <ListRow icon="description" title="Terms" onPress={() => openServerPage('terms')} />
+        <ListRow
+          icon="privacy-tip"
+          title="Privacy policy"
+          onPress={() => openServerPage('privacy')}
+        />
+        <ListRow icon="mail" title="Contact us" onPress={() => openServerPage('contact')} />
+      </ListSection>
+      <ListSection title="Account">
+        <SignOutRow />
+        <ListRow
+          icon="delete-forever"
+          title="Delete account"
+          isDestructive
+          onPress={() => openScreen('DeleteAccount')}
+        />
+      </ListSection>
+    </Screen>
+  );
 }

@@ -1,6 +1,30 @@
+import { accountRoutes } from '@rackmates/core/models/accounts';
+import { getServices } from '../../services/appServices';
+import { computeRetryDelayMs } from '../../services/backoff';
+import { createRetryingTask } from '../../services/retryingTask';
+import { flushSessionRevocations } from '../../services/sessionRevocation';
 import type { AccountSession } from '../accountSession';
+import { applyUser } from '../authStore';
 import { applyBlockedUsers } from '../blockedUsersStore';
+import { startProfileSync, syncTimeZone } from '../profileActions';
+
+async function refreshAccount(): Promise<void> {
+  const account = await getServices().apiClient.request(accountRoutes.getAccount);
+  applyUser(account.user);
+  applyBlockedUsers(account);
+}
 
 export function startAccount(session: AccountSession): void {
-  session.onBootstrap(({ account }) => applyBlockedUsers(account));
+  const refreshTask = createRetryingTask(refreshAccount, computeRetryDelayMs);
+  session.onStop(refreshTask.stopRuns);
+  startProfileSync(session, refreshTask.requestRun);
+
+  session.onServerEvent('user:update', ({ id }) => {
+    if (id === session.userId) refreshTask.requestRun();
+  });
+  session.onBootstrap(({ account }) => {
+    applyBlockedUsers(account);
+    // A bootstrap follows every opening of the app and every reconnect, which retries a failure.
+    void Promise.allSettled([syncTimeZone(), flushSessionRevocations(getServices())]);
+  });
 }

@@ -71,6 +71,7 @@ export function createAccountsService(dependencies: AccountsDependencies): Accou
     await auth.revokeCredentials(transaction, user);
     await messages.anonymizeUser(transaction, user.id);
     await crews.leaveAllCrews(transaction, { user, crewIds });
+    await challenges.anonymizeUser(transaction, user.id);
     await media.deleteUserMedia(transaction, user.id);
     await users.deleteUser(transaction.database, user.id);
   }

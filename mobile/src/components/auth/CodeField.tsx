@@ -1,0 +1,102 @@
+import { EMAIL_CODE_LENGTH } from '@rackmates/core/models/auth';
+import { useState, type ReactElement } from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { colors, layoutStyles, radii, sizes } from '../../theme';
+import { Column, Row, Text } from '../ui';
+
+const LABEL = 'Code';
+
+interface CodeFieldProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+  /** Called when the last digit is entered. */
+  onComplete: () => void;
+}
+
+/** One input drawn as a cell per digit, so that paste and autofill work as in any field. */
+export function CodeField<Values extends FieldValues, Output>({
+  control,
+  name,
+  onComplete,
+}: CodeFieldProps<Values, Output>): ReactElement {
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
+  const [isFocused, setIsFocused] = useState(false);
+  const code: string = value;
+  const focusedIndex = isFocused ? Math.min(code.length, EMAIL_CODE_LENGTH - 1) : null;
+
+  function changeCode(text: string): void {
+    const digits = text.replace(/\D/g, '').slice(0, EMAIL_CODE_LENGTH);
+    if (digits === code) return;
+    onChange(digits);
+    if (digits.length === EMAIL_CODE_LENGTH) onComplete();
+  }
+
+  return (
+    <Column gap="xs">
+      <Text aria-hidden variant="captionBold" color="textSecondary">
+        {LABEL}
+      </Text>
+      <View>
+        <Row aria-hidden gap="sm">
+          {Array.from({ length: EMAIL_CODE_LENGTH }, (_, index) => (
+            <View
+              key={index}
+              style={[
+                layoutStyles.centered,
+                styles.cell,
+                index === focusedIndex && styles.focused,
+                error && styles.invalid,
+              ]}
+            >
+              <Text variant="title">{code[index]}</Text>
+            </View>
+          ))}
+        </Row>
+        <TextInput
+          ref={ref}
+          aria-label={LABEL}
+          value={code}
+          onChangeText={changeCode}
+          onSubmitEditing={onComplete}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          keyboardAppearance="dark"
+          autoFocus
+          caretHidden
+          style={[StyleSheet.absoluteFill, styles.input]}
+        />
+      </View>
+      {error && (
+        <Text role="alert" variant="caption" color="error">
+          {error.type === 'server' ? error.message : `Enter the ${EMAIL_CODE_LENGTH}-digit code.`}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    flex: 1,
+    minHeight: sizes.header,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.raised,
+    backgroundColor: colors.raised,
+  },
+  focused: { borderColor: colors.accent },
+  invalid: { borderColor: colors.error },
+  // iOS sends no touches to a view whose opacity is below 0.01.
+  input: { color: 'transparent', opacity: 0.02 },
+});

@@ -1,0 +1,50 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
+import { useSignInStore } from '../../stores/signInStore';
+import { TextField } from '../ui';
+
+interface EmailFieldProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+  onSubmitEditing: () => void;
+}
+
+/** Shares its text with the e-mail fields of the other sign-in screens. */
+export function EmailField<Values extends FieldValues, Output>({
+  control,
+  name,
+  onSubmitEditing,
+}: EmailFieldProps<Values, Output>): ReactElement {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  useFocusEffect(
+    useCallback(() => void onChange(useSignInStore.getState().typedEmail), [onChange]),
+  );
+  return (
+    <TextField
+      ref={ref}
+      label="E-mail"
+      placeholder="you@example.com"
+      value={value}
+      onChangeText={(typedEmail) => {
+        useSignInStore.setState({ typedEmail });
+        onChange(typedEmail);
+      }}
+      onSubmitEditing={onSubmitEditing}
+      error={fieldState.invalid ? 'Enter an e-mail address, like you@example.com.' : undefined}
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      autoFocus
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { SignUp } from '@rackmates/core/models/auth';
+import { MIN_PASSWORD_LENGTH } from '@rackmates/core/models/limits';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { signUp } from '../../stores/signInStore';
+import { BodyweightField, DisplayNameField, UnitChips } from '../settings/ProfileFields';
+import { parseBodyweightKg, profileSetupFormSchema } from '../settings/profileFormSchemas';
+import { Column, Notice, Text } from '../ui';
+import { AuthScreen } from './AuthScreen';
+import { PasswordField } from './PasswordField';
+import { SubmitButton } from './SubmitButton';
+import { TermsCheckbox } from './TermsCheckbox';
+
+export function ProfileSetupForm(
+  verification: Pick<SignUp, 'email' | 'signUpToken'>,
+): ReactElement {
+  const form = useForm({
+    resolver: zodResolver(profileSetupFormSchema),
+    defaultValues: {
+      displayName: '',
+      unit: 'kg' as const,
+      bodyweight: '',
+      password: '',
+      hasAcceptedTerms: false,
+    },
+  });
+  const { control, setFocus } = form;
+  const { field: unit } = useController({ control, name: 'unit' });
+  const { field: terms, fieldState: termsState } = useController({
+    control,
+    name: 'hasAcceptedTerms',
+  });
+  const submit = useFormSubmit(form, (values) =>
+    signUp({
+      ...verification,
+      displayName: values.displayName,
+      unit: values.unit,
+      bodyweightKg: parseBodyweightKg(values),
+      password: values.password || null,
+      hasAcceptedTerms: true,
+    }),
+  );
+  const footer = (
+    <>
+      {termsState.invalid && (
+        <Notice tone="error" message="Accept the terms and privacy policy to continue." />
+      )}
+      <SubmitButton label="Create account" submit={submit} />
+    </>
+  );
+  return (
+    <AuthScreen
+      title="Set up your profile"
+      message="You can change all of this in Settings."
+      footer={footer}
+    >
+      <DisplayNameField
+        control={control}
+        name="displayName"
+        autoFocus
+        onSubmitEditing={() => setFocus('bodyweight')}
+      />
+      <Column>
+        <Text aria-hidden variant="captionBold" color="textSecondary">
+          I lift in
+        </Text>
+        <UnitChips value={unit.value} onChange={unit.onChange} />
+      </Column>
+      <BodyweightField
+        control={control}
+        name="bodyweight"
+        unit={unit.value}
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <PasswordField
+        control={control}
+        name="password"
+        label="Password (optional)"
+        isNew
+        hint={`At least ${MIN_PASSWORD_LENGTH} characters. Without one, you sign in with an e-mailed code.`}
+        onSubmitEditing={submit.submitForm}
+      />
+      <TermsCheckbox
+        isChecked={terms.value}
+        isInvalid={termsState.invalid}
+        onChange={terms.onChange}
+      />
+    </AuthScreen>
+  );
+}

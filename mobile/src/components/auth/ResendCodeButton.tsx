@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { requestCode } from '../../stores/signInStore';
+import { showToast } from '../../stores/toastStore';
+import { Button } from '../ui';
+
+interface ResendCodeButtonProps {
+  email: string;
+  label?: string;
+  onSent: () => void;
+}
+
+export function ResendCodeButton({
+  email,
+  label = 'Send a new code',
+  onSent,
+}: ResendCodeButtonProps): ReactElement {
+  async function resendCode(): Promise<void> {
+    await requestCode(email);
+    onSent();
+    showToast({ message: `Code sent to ${email}` });
+  }
+  return <Button label={label} variant="link" size="medium" onPress={resendCode} />;
+}

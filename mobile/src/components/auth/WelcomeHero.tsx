@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
+import { colors, layoutStyles } from '../../theme';
+import { Logo, Pill } from '../ui';
+
+const MAX_SIZE = 340;
+const WINDOW_HEIGHT_SHARE = 0.37;
+const LOGO_SHARE = 0.34;
+const RING_RADIUS = 33;
+const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
+const ARC_DASHES = [RING_LENGTH * 0.21, RING_LENGTH];
+const ARC_COLORS = [colors.accent, colors.info, colors.reward, colors.success];
+
+/** The logo on a weight plate, whose rim is a goal ring that four lifters close together. */
+export function WelcomeHero(): ReactElement {
+  const size = Math.min(MAX_SIZE, useWindowDimensions().height * WINDOW_HEIGHT_SHARE);
+  return (
+    <View aria-hidden style={[layoutStyles.centered, styles.hero]}>
+      <Svg width={size} height={size} viewBox="-50 -50 100 100">
+        <Defs>
+          <RadialGradient id="welcomeGlow">
+            <Stop offset={0.6} stopColor={colors.accent} stopOpacity={0.3} />
+            <Stop offset={1} stopColor={colors.accent} stopOpacity={0} />
+          </RadialGradient>
+        </Defs>
+        <Circle r={50} fill="url(#welcomeGlow)" />
+        <Circle r={39} fill={colors.card} stroke={colors.raised} strokeWidth={0.6} />
+        {ARC_COLORS.map((color, index) => (
+          <Circle
+            key={color}
+            r={RING_RADIUS}
+            fill="none"
+            stroke={color}
+            strokeWidth={4}
+            strokeLinecap="round"
+            strokeDasharray={ARC_DASHES}
+            transform={`rotate(${index * 90 - 83})`}
+          />
+        ))}
+        <Circle r={26} fill={colors.screen} stroke={colors.raised} strokeWidth={1.2} />
+      </Svg>
+      <View style={[StyleSheet.absoluteFill, layoutStyles.centered]}>
+        <Logo size={size * LOGO_SHARE} />
+      </View>
+      <Pill label="100×5" icon="check" tone="success" style={[styles.pill, styles.setPill]} />
+      <Pill
+        label="New PR"
+        icon="emoji-events"
+        tone="accent"
+        style={[styles.pill, styles.recordPill]}
+      />
+      <Pill label="Goal met" icon="redeem" tone="reward" style={[styles.pill, styles.goalPill]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { alignSelf: 'center', width: '100%', maxWidth: MAX_SIZE },
+  pill: { position: 'absolute' },
+  setPill: { top: '12%', left: '2%', transform: [{ rotate: '-6deg' }] },
+  recordPill: { top: '22%', right: 0, transform: [{ rotate: '5deg' }] },
+  goalPill: { bottom: '10%', left: '3%', transform: [{ rotate: '4deg' }] },
+});

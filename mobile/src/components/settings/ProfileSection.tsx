@@ -1,0 +1,44 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useCurrentUser } from '../../stores/authStore';
+import { colors, spacing } from '../../theme';
+import { formatWeight } from '../../utils/format';
+import { Avatar, Column, ListRow, ListSection, Row, Text } from '../ui';
+import { BodyweightSheet, DisplayNameSheet } from './ProfileSheets';
+
+export function ProfileSection(): ReactElement {
+  const user = useCurrentUser();
+  const [editedField, setEditedField] = useState<'displayName' | 'bodyweight' | null>(null);
+  const closeSheet = (): void => setEditedField(null);
+  return (
+    <ListSection>
+      <Row gap="md" style={styles.identity}>
+        <Avatar user={user} size="large" />
+        <Column fill>
+          <Text variant="heading">{user.displayName}</Text>
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {user.email}
+          </Text>
+        </Column>
+      </Row>
+      <ListRow
+        icon="badge"
+        title="Name"
+        value={user.displayName}
+        onPress={() => setEditedField('displayName')}
+      />
+      <ListRow
+        icon="monitor-weight"
+        title="Bodyweight"
+        value={user.bodyweightKg === null ? 'Not set' : formatWeight(user.bodyweightKg, user.unit)}
+        onPress={() => setEditedField('bodyweight')}
+      />
+      {editedField === 'displayName' && <DisplayNameSheet onClose={closeSheet} />}
+      {editedField === 'bodyweight' && <BodyweightSheet onClose={closeSheet} />}
+    </ListSection>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { paddingVertical: spacing.md, borderBottomWidth: 1, borderColor: colors.raised },
+});

@@ -1,0 +1,67 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { getDisplayWeight } from '@rackmates/core/rules/units';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useCurrentUser } from '../../stores/authStore';
+import { updateProfile } from '../../stores/profileActions';
+import { Button, Sheet } from '../ui';
+import { BodyweightField, DisplayNameField } from './ProfileFields';
+import {
+  bodyweightFormSchema,
+  displayNameFormSchema,
+  parseBodyweightKg,
+} from './profileFormSchemas';
+
+interface ProfileSheetProps {
+  onClose: () => void;
+}
+
+export function DisplayNameSheet({ onClose }: ProfileSheetProps): ReactElement {
+  const { displayName } = useCurrentUser();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(displayNameFormSchema),
+    defaultValues: { displayName },
+  });
+  const saveName = handleSubmit((changes) => {
+    updateProfile(changes);
+    onClose();
+  });
+  return (
+    <Sheet title="Your name" onClose={onClose}>
+      <DisplayNameField
+        control={control}
+        name="displayName"
+        autoFocus
+        onSubmitEditing={() => void saveName()}
+      />
+      <Button label="Save" onPress={saveName} />
+    </Sheet>
+  );
+}
+
+export function BodyweightSheet({ onClose }: ProfileSheetProps): ReactElement {
+  const { bodyweightKg, unit } = useCurrentUser();
+  const bodyweight = bodyweightKg === null ? '' : String(getDisplayWeight(bodyweightKg, unit));
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(bodyweightFormSchema),
+    defaultValues: { bodyweight, unit },
+  });
+  const saveBodyweight = handleSubmit((values) => {
+    // Saving the rounded text unchanged would alter the stored value.
+    if (values.bodyweight !== bodyweight)
+      updateProfile({ bodyweightKg: parseBodyweightKg(values) });
+    onClose();
+  });
+  return (
+    <Sheet title="Your weight" onClose={onClose}>
+      <BodyweightField
+        control={control}
+        name="bodyweight"
+        unit={unit}
+        autoFocus
+        onSubmitEditing={() => void saveBodyweight()}
+      />
+      <Button label="Save" onPress={saveBodyweight} />
+    </Sheet>
+  );
+}

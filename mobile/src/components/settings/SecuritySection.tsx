@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { openScreen } from '../../navigation/actions';
+import { useCurrentUser } from '../../stores/authStore';
+import { useBlockedUserIds } from '../../stores/blockedUsersStore';
+import { ListRow, ListSection } from '../ui';
+
+export function SecuritySection(): ReactElement {
+  const { hasPassword } = useCurrentUser();
+  const blockedCount = useBlockedUserIds().size;
+  return (
+    <ListSection title="Sign-in and safety">
+      <ListRow
+        icon="lock"
+        title={hasPassword ? 'Change password' : 'Set a password'}
+        onPress={() => openScreen('ChangePassword')}
+      />
+      <ListRow
+        icon="block"
+        title="Blocked people"
+        value={blockedCount > 0 ? String(blockedCount) : undefined}
+        onPress={() => openScreen('BlockedUsers')}
+      />
+    </ListSection>
+  );
+}

@@ -1,0 +1,29 @@
+import { passwordSchema } from '@rackmates/core/models/auth';
+import { unitSchema, type Unit } from '@rackmates/core/models/primitives';
+import { userSchema } from '@rackmates/core/models/users';
+import { convertToKg, parseDecimal } from '@rackmates/core/rules/units';
+import { z } from 'zod';
+
+interface BodyweightInput {
+  bodyweight: string;
+  unit: Unit;
+}
+
+/** Returns `null` for an empty field, and `NaN` for text that is no number. */
+export function parseBodyweightKg({ bodyweight, unit }: BodyweightInput): number | null {
+  return bodyweight.trim() === '' ? null : convertToKg(parseDecimal(bodyweight) ?? NaN, unit);
+}
+
+export const displayNameFormSchema = userSchema.pick({ displayName: true });
+
+export const bodyweightFormSchema = z
+  .object({ bodyweight: z.string(), unit: unitSchema })
+  .refine((input) => userSchema.shape.bodyweightKg.safeParse(parseBodyweightKg(input)).success, {
+    path: ['bodyweight'],
+  });
+
+export const profileSetupFormSchema = bodyweightFormSchema.safeExtend({
+  ...displayNameFormSchema.shape,
+  password: passwordSchema.or(z.literal('')),
+  hasAcceptedTerms: z.boolean().refine((hasAccepted) => hasAccepted),
+});

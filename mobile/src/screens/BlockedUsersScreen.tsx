@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import {
+  Avatar,
+  Button,
+  EmptyState,
+  ListRow,
+  ListSection,
+  Screen,
+  ScreenHeader,
+  Text,
+} from '../components/ui';
+import { unblockUser, useBlockedUsersStore } from '../stores/blockedUsersStore';
+
+export default function BlockedUsersScreen(): ReactElement {
+  const blockedUsers = useBlockedUsersStore((state) => state.blockedUsers);
+  return (
+    <Screen header={<ScreenHeader title="Blocked people" />}>
+      {blockedUsers.length === 0 ? (
+        <EmptyState
+          icon="block"
+          title="Nobody is blocked"
+          message="To block someone, open their profile or press and hold one of their messages."
+        />
+      ) : (
+        <>
+          <Text color="textSecondary">
+            Their posts are hidden from you, and neither of you can message or challenge the other.
+          </Text>
+          <ListSection>
+            {blockedUsers.map((user) => (
+              <ListRow
+                key={user.id}
+                title={user.displayName}
+                leading={<Avatar user={user} />}
+                trailing={
+                  <Button
+                    label="Unblock"
+                    aria-label={`Unblock ${user.displayName}`}
+                    variant="tonal"
+                    size="pill"
+                    onPress={() => unblockUser(user)}
+                  />
+                }
+              />
+            ))}
+          </ListSection>
+        </>
+      )}
+    </Screen>
+  );
+}

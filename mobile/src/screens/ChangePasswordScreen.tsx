@@ -1,0 +1,92 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  emailCodeSchema,
+  passwordAttemptSchema,
+  passwordSchema,
+} from '@rackmates/core/models/auth';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { CodeField } from '../components/auth/CodeField';
+import { PasswordField } from '../components/auth/PasswordField';
+import { ResendCodeButton } from '../components/auth/ResendCodeButton';
+import { SubmitButton } from '../components/auth/SubmitButton';
+import { Screen, ScreenHeader, Text } from '../components/ui';
+import { useFormSubmit } from '../hooks/useFormSubmit';
+import { goBack } from '../navigation/actions';
+import { getCurrentUser } from '../stores/authStore';
+import { changePassword } from '../stores/sessionActions';
+
+const baseSchema = z.object({
+  password: passwordSchema,
+  currentPassword: z.string(),
+  code: z.string(),
+});
+
+/** By the field with which the user proves that the account is theirs. */
+const FORM_SCHEMAS = {
+  none: baseSchema,
+  currentPassword: baseSchema.extend({ currentPassword: passwordAttemptSchema }),
+  code: baseSchema.extend({ code: emailCodeSchema }),
+};
+
+export default function ChangePasswordScreen(): ReactElement {
+  const [{ email, hasPassword }] = useState(getCurrentUser);
+  const [proof, setProof] = useState<keyof typeof FORM_SCHEMAS>(
+    hasPassword ? 'currentPassword' : 'none',
+  );
+  const form = useForm({
+    resolver: zodResolver(FORM_SCHEMAS[proof]),
+    defaultValues: { password: '', currentPassword: '', code: '' },
+  });
+  const submit = useFormSubmit(
+    form,
+    ({ password, ...proofs }) =>
+      changePassword({ password, ...(proof !== 'none' && { [proof]: proofs[proof] }) }).then(
+        goBack,
+      ),
+    { wrong_credentials: 'currentPassword', wrong_code: 'code', expired_code: 'code' },
+  );
+  const focusPassword = (): void => form.setFocus('password');
+
+  function askForCode(): void {
+    setProof('code');
+    form.resetField('code');
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={hasPassword ? 'Change password' : 'Set a password'} />}
+      footer={<SubmitButton label="Save password" submit={submit} />}
+    >
+      <Text color="textSecondary">
+        Saving signs you out on your other devices. You can still sign in with an e-mailed code.
+      </Text>
+      {proof === 'currentPassword' && (
+        <PasswordField
+          control={form.control}
+          name="currentPassword"
+          label="Current password"
+          onSubmitEditing={focusPassword}
+        />
+      )}
+      {proof === 'code' && (
+        <CodeField control={form.control} name="code" onComplete={focusPassword} />
+      )}
+      <PasswordField
+        control={form.control}
+        name="password"
+        label="New password"
+        isNew
+        onSubmitEditing={submit.submitForm}
+      />
+      {hasPassword && (
+        <ResendCodeButton
+          email={email}
+          label={proof === 'code' ? undefined : 'Forgot it? E-mail me a code'}
+          onSent={askForCode}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { useState, type ReactElement } from 'react';
+import { AuthScreen } from '../components/auth/AuthScreen';
+import { CodeForm } from '../components/auth/CodeForm';
+import { RedirectToWelcome } from '../components/auth/RedirectToWelcome';
+import { Button } from '../components/ui';
+import { goBack, replaceScreen } from '../navigation/actions';
+import type { ScreenProps } from '../navigation/screens';
+import { useSignInStore, verifyCode } from '../stores/signInStore';
+import { showToast } from '../stores/toastStore';
+
+export default function EmailCodeScreen({
+  params: { purpose },
+}: ScreenProps<'EmailCode'>): ReactElement {
+  const [{ codeEmail }] = useState(useSignInStore.getState);
+  const [hasNoAccount, setHasNoAccount] = useState(false);
+  if (codeEmail === null) return <RedirectToWelcome />;
+
+  const submitCode = async (code: string, newPassword?: string): Promise<void> => {
+    const status = await verifyCode(codeEmail, code, newPassword);
+    if (status === 'noAccount') {
+      return purpose === 'sign-up' ? replaceScreen('ProfileSetup') : setHasNoAccount(true);
+    }
+    if (purpose === 'sign-up')
+      showToast({ message: "You already had an account, so you're signed in." });
+    if (purpose === 'reset-password') showToast({ message: 'Password saved' });
+  };
+
+  if (!hasNoAccount) {
+    return (
+      <CodeForm
+        email={codeEmail}
+        asksForPassword={purpose === 'reset-password'}
+        onSubmit={submitCode}
+      />
+    );
+  }
+  return (
+    <AuthScreen
+      title="No account for this e-mail"
+      message={`The code was right, but ${codeEmail} has no Rackmates account. You can create one now, without another code.`}
+      footer={
+        <>
+          <Button label="Create account" onPress={() => replaceScreen('ProfileSetup')} />
+          <Button label="Use another e-mail" variant="secondary" onPress={goBack} />
+        </>
+      }
+    />
+  );
+}

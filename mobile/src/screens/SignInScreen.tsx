@@ -1,0 +1,72 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { passwordCredentialsSchema } from '@rackmates/core/models/auth';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { AuthScreen } from '../components/auth/AuthScreen';
+import { EmailField } from '../components/auth/EmailField';
+import { PasswordField } from '../components/auth/PasswordField';
+import { startCodeEntry } from '../components/auth/startCodeEntry';
+import { SubmitButton } from '../components/auth/SubmitButton';
+import { Button, ChipGroup, type ChipOption } from '../components/ui';
+import { useFormSubmit } from '../hooks/useFormSubmit';
+import { openScreen } from '../navigation/actions';
+import { signInWithPassword } from '../stores/signInStore';
+
+type SignInMethod = 'code' | 'password';
+
+const METHOD_OPTIONS: ChipOption<SignInMethod>[] = [
+  { value: 'code', label: 'With a code' },
+  { value: 'password', label: 'With a password' },
+];
+const codeRequestSchema = passwordCredentialsSchema.extend({ password: z.string() });
+
+export default function SignInScreen(): ReactElement {
+  const [method, setMethod] = useState<SignInMethod>('code');
+  const usesPassword = method === 'password';
+  const form = useForm({
+    resolver: zodResolver(usesPassword ? passwordCredentialsSchema : codeRequestSchema),
+    defaultValues: { email: '', password: '' },
+  });
+  const submit = useFormSubmit(
+    form,
+    (values) =>
+      usesPassword ? signInWithPassword(values) : startCodeEntry(values.email, 'sign-in'),
+    { wrong_credentials: 'password' },
+  );
+  return (
+    <AuthScreen
+      title="Welcome back"
+      message="Sign in with a one-time code that we e-mail you, or with your password."
+      footer={<SubmitButton label={usesPassword ? 'Sign in' : 'Send code'} submit={submit} />}
+    >
+      <ChipGroup
+        label="Sign-in method"
+        options={METHOD_OPTIONS}
+        value={method}
+        onChange={setMethod}
+      />
+      <EmailField
+        control={form.control}
+        name="email"
+        onSubmitEditing={usesPassword ? () => form.setFocus('password') : submit.submitForm}
+      />
+      {usesPassword && (
+        <>
+          <PasswordField
+            control={form.control}
+            name="password"
+            label="Password"
+            onSubmitEditing={submit.submitForm}
+          />
+          <Button
+            label="Forgot your password?"
+            variant="link"
+            size="medium"
+            onPress={() => openScreen('ResetPassword')}
+          />
+        </>
+      )}
+    </AuthScreen>
+  );
+}

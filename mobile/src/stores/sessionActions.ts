@@ -1,0 +1,27 @@
+import { accountRoutes, DELETE_CONFIRMATION } from '@rackmates/core/models/accounts';
+import { authRoutes, type PasswordChange } from '@rackmates/core/models/auth';
+import { getServices } from '../services/appServices';
+import { queueSessionRevocation } from '../services/sessionRevocation';
+import { closeAccount } from './accountLifecycle';
+import { applyUser } from './authStore';
+import { showToast } from './toastStore';
+
+/** Needs no network: `useSessionRevocation` tells the server as soon as it can. */
+export async function signOut(): Promise<void> {
+  const services = getServices();
+  const token = services.credentials.getToken();
+  if (token) await queueSessionRevocation(services, token);
+  await closeAccount('signOut');
+}
+
+export async function changePassword(body: PasswordChange): Promise<void> {
+  applyUser(await getServices().apiClient.request(authRoutes.changePassword, { body }));
+  showToast({ message: 'Password saved' });
+}
+
+export async function deleteAccount(): Promise<void> {
+  const query = { confirmation: DELETE_CONFIRMATION } as const;
+  await getServices().apiClient.request(accountRoutes.deleteAccount, { query });
+  await closeAccount('accountDeleted');
+  showToast({ message: 'Your account has been deleted' });
+}
