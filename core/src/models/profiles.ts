@@ -1,0 +1,145 @@
+import { z } from 'zod';
+import { countDaysBetween } from '../rules/calendar';
+import { defineRoute } from './api';
+import { cardDecorationSchema, cardPostSchema } from './cards';
+import { exerciseIdSchema, exerciseSchema, mainLiftSchema } from './exercises';
+import { idSchema, localDateSchema, timestampSchema } from './primitives';
+import { personalRecordSchema, rankSchema, recordTypeSchema } from './records';
+import { publicUserSchema } from './users';
+import { setEntrySchema } from './workouts';
+
+const MAX_ACTIVITY_DAYS = 100;
+
+/** `<startedAt>_<workoutId>` of the last workout of the previous page. */
+const workoutCursorSchema = z
+  .string()
+  .regex(/^\d{1,14}_[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, 'must be a nextCursor value');
+
+export const workoutPageQuerySchema = z.object({ cursor: workoutCursorSchema.optional() });
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function createPageSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Page<Item>> {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}
+
+const profileSchema = z.object({
+  user: publicUserSchema,
+  workoutCount: z.number().int(),
+  ranks: z.array(rankSchema),
+  /** The standing records. */
+  records: z.array(personalRecordSchema),
+  /** The exercises of `records`. */
+  exercises: z.array(exerciseSchema),
+});
+export type Profile = z.infer<typeof profileSchema>;
+
+const historyEntrySchema = z.object({
+  workoutId: idSchema,
+  startedAt: timestampSchema,
+  stats: cardPostSchema.shape.stats,
+  /** `null` unless the card is posted. */
+  card: cardDecorationSchema.pick({ caption: true, selfieMediaId: true }).nullable(),
+});
+export type HistoryEntry = z.infer<typeof historyEntrySchema>;
+
+const activityEntrySchema = z.object({
+  workoutId: idSchema,
+  startedAt: timestampSchema,
+  /** The start date in the workout's own time zone. */
+  date: localDateSchema,
+  volumeKg: z.number(),
+});
+export type ActivityEntry = z.infer<typeof activityEntrySchema>;
+
+/** The done sets of one exercise in one workout. */
+const exerciseSessionSchema = z.object({
+  workoutId: idSchema,
+  startedAt: timestampSchema,
+  date: localDateSchema,
+  workoutName: z.string(),
+  note: z.string(),
+  sets: z.array(
+    setEntrySchema
+      .omit({ order: true, done: true, completedAt: true, updatedAt: true })
+      .extend({ isRecord: z.boolean() }),
+  ),
+});
+export type ExerciseSession = z.infer<typeof exerciseSessionSchema>;
+
+const trendRangeSchema = z.enum(['3m', '6m', '1y', 'all']);
+export type TrendRange = z.infer<typeof trendRangeSchema>;
+
+const trendPointSchema = z.object({
+  workoutId: idSchema,
+  startedAt: timestampSchema,
+  value: z.number(),
+});
+export type TrendPoint = z.infer<typeof trendPointSchema>;
+
+const comparisonSchema = z.object({
+  ownPoints: z.array(trendPointSchema),
+  matePoints: z.array(trendPointSchema),
+  mateRanks: z.array(rankSchema),
+});
+export type Comparison = z.infer<typeof comparisonSchema>;
+
+const userParamsSchema = z.object({ userId: idSchema });
+const exerciseParamsSchema = z.object({ exerciseId: exerciseIdSchema });
+
+export const profileRoutes = {
+  getProfile: defineRoute({
+    method: 'GET',
+    path: '/v1/profiles/:userId',
+    summary: 'Get the ranks and records of the user or a crew-mate',
+    params: userParamsSchema,
+    response: profileSchema,
+  }),
+  listHistory: defineRoute({
+    method: 'GET',
+    path: '/v1/profiles/:userId/history',
+    summary: "List the user's finished workouts or a crew-mate's posted cards, newest first",
+    params: userParamsSchema,
+    query: workoutPageQuerySchema.extend({ date: localDateSchema.optional() }),
+    response: createPageSchema(historyEntrySchema),
+  }),
+  getComparison: defineRoute({
+    method: 'GET',
+    path: '/v1/profiles/:userId/comparison',
+    summary: "Get a crew-mate's ranks and both users' e1rm trends for one lift",
+    params: userParamsSchema,
+    query: z.object({ lift: mainLiftSchema, range: trendRangeSchema }),
+    response: comparisonSchema,
+  }),
+  listActivity: defineRoute({
+    method: 'GET',
+    path: '/v1/history/activity',
+    summary: "List the date and volume of the user's workouts between two dates, both included",
+    query: z
+      .object({ fromDate: localDateSchema, toDate: localDateSchema })
+      .refine(
+        ({ fromDate, toDate }) => countDaysBetween(fromDate, toDate) < MAX_ACTIVITY_DAYS,
+        `must span at most ${MAX_ACTIVITY_DAYS} days`,
+      ),
+    response: z.array(activityEntrySchema),
+  }),
+  listExerciseSessions: defineRoute({
+    method: 'GET',
+    path: '/v1/history/exercises/:exerciseId',
+    summary: "List the user's sets of an exercise by workout, newest first",
+    params: exerciseParamsSchema,
+    query: workoutPageQuerySchema,
+    response: createPageSchema(exerciseSessionSchema),
+  }),
+  getExerciseTrend: defineRoute({
+    method: 'GET',
+    path: '/v1/history/exercises/:exerciseId/trend',
+    summary: "Get the user's best value per workout for an exercise, sampled over long ranges",
+    params: exerciseParamsSchema,
+    query: z.object({ type: recordTypeSchema, range: trendRangeSchema }),
+    response: z.array(trendPointSchema),
+  }),
+};

@@ -1,0 +1,96 @@
+import type { ExerciseLookup } from '../models/exercises';
+import type {
+  ActivityEntry,
+  ExerciseSession,
+  HistoryEntry,
+  TrendPoint,
+  TrendRange,
+} from '../models/profiles';
+import type { PersonalRecord } from '../models/records';
+import type { Workout } from '../models/workouts';
+import { addDays, countDaysBetween, DAY_MS, getLocalDate } from './calendar';
+import { computeCardStats, type CardWorkout } from './cardStats';
+import type { CandidateValue } from './records';
+
+export type HistoryWorkout = CardWorkout & Pick<Workout, 'id'>;
+
+export interface WeekVolume {
+  weekStart: string;
+  volumeKg: number;
+  workoutCount: number;
+}
+
+const DAY_COUNT_BY_RANGE: Record<TrendRange, number> = {
+  '3m': 92,
+  '6m': 183,
+  '1y': 366,
+  all: Infinity,
+};
+
+export function getTrendStart(range: TrendRange, now: number): number {
+  return Math.max(0, now - DAY_COUNT_BY_RANGE[range] * DAY_MS);
+}
+
+export function buildTrendPoint({ workoutId, achievedAt, value }: CandidateValue): TrendPoint {
+  return { workoutId, startedAt: achievedAt, value };
+}
+
+/** Returns the highest point of each workout, oldest first. */
+export function mergeTrendPoints(points: readonly TrendPoint[]): TrendPoint[] {
+  const ascendingPoints = [...points].sort((left, right) => left.value - right.value);
+  const pointsByWorkoutId = new Map(ascendingPoints.map((point) => [point.workoutId, point]));
+  return [...pointsByWorkoutId.values()].sort((left, right) => left.startedAt - right.startedAt);
+}
+
+/** `prs` may include those of other workouts. */
+export function buildHistoryEntry(
+  workout: HistoryWorkout,
+  getExercise: ExerciseLookup,
+  prs: readonly PersonalRecord[],
+  card: HistoryEntry['card'],
+): HistoryEntry {
+  const recordExerciseIds = prs
+    .filter(({ workoutId }) => workoutId === workout.id)
+    .map(({ exerciseId }) => exerciseId);
+  const stats = computeCardStats(workout, getExercise, recordExerciseIds);
+  return { workoutId: workout.id, startedAt: workout.startedAt, stats, card };
+}
+
+/** `prs` may include those of other workouts. */
+export function buildExerciseSession(
+  workout: HistoryWorkout,
+  exerciseId: string,
+  prs: readonly PersonalRecord[],
+): ExerciseSession {
+  const blocks = workout.blocks.filter((block) => block.exerciseId === exerciseId);
+  const isRecordSet = (setId: string): boolean =>
+    prs.some((pr) => pr.workoutId === workout.id && pr.setId === setId);
+  return {
+    workoutId: workout.id,
+    startedAt: workout.startedAt,
+    date: getLocalDate(workout.startedAt, workout.timeZone),
+    workoutName: workout.name,
+    note: blocks.flatMap(({ note }) => note || []).join('\n'),
+    sets: blocks
+      .flatMap(({ sets }) => sets.filter((set) => set.done))
+      .map((set) => ({ ...set, isRecord: isRecordSet(set.id) })),
+  };
+}
+
+/** Returns `weekCount` consecutive weeks from the Monday `firstWeekStart`, empty ones included. */
+export function computeWeekVolumes(
+  entries: readonly ActivityEntry[],
+  firstWeekStart: string,
+  weekCount: number,
+): WeekVolume[] {
+  return Array.from({ length: weekCount }, (_, weekIndex) => {
+    const weekEntries = entries.filter(
+      ({ date }) => Math.floor(countDaysBetween(firstWeekStart, date) / 7) === weekIndex,
+    );
+    return {
+      weekStart: addDays(firstWeekStart, weekIndex * 7),
+      volumeKg: weekEntries.reduce((sumKg, { volumeKg }) => sumKg + volumeKg, 0),
+      workoutCount: weekEntries.length,
+    };
+  });
+}

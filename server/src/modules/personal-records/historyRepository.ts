@@ -1,0 +1,150 @@
+import type {
+  ActivityEntry,
+  HistoryEntry,
+  Page,
+  TrendPoint,
+} from '@rackmates/core/models/profiles';
+import type { WorkoutBlock } from '@rackmates/core/models/workouts';
+import { addDays } from '@rackmates/core/rules/calendar';
+import type { HistoryWorkout } from '@rackmates/core/rules/history';
+import type { RecordType } from '@rackmates/core/rules/recordValues';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
+import type { Database } from '../../infrastructure/database/database';
+import type { Workouts } from '../../infrastructure/database/schema';
+import { buildCursorCondition, buildWorkoutPage } from '../workoutPages';
+import { PERFORMANCE_COLUMN_BY_RECORD_TYPE } from './recordRepository';
+
+const PAGE_SIZE = 20;
+const TREND_BUCKET_COUNT = 48;
+const MAX_SAMPLES_PER_BUCKET = 6;
+
+const WORKOUT_COLUMNS = [
+  'workouts.id',
+  'workouts.name',
+  'workouts.startedAt',
+  'workouts.endedAt',
+  'workouts.timeZone',
+  'workouts.blocks',
+] as const;
+
+function mapWorkoutRow(row: Pick<Selectable<Workouts>, keyof HistoryWorkout>): HistoryWorkout {
+  return {
+    ...row,
+    startedAt: row.startedAt.getTime(),
+    endedAt: row.endedAt?.getTime() ?? null,
+    blocks: row.blocks as WorkoutBlock[],
+  };
+}
+
+/** The bounds on `started_at` cover every time zone and let the history index serve the range. */
+function buildDateCondition(fromDate: string, toDate: string): RawBuilder<boolean> {
+  return sql`workouts.local_date BETWEEN ${fromDate} AND ${toDate} AND workouts.started_at
+    BETWEEN ${new Date(addDays(fromDate, -1))} AND ${new Date(addDays(toDate, 2))}`;
+}
+
+interface HistoryFilter {
+  cursor?: string;
+  date?: string;
+  isPostedOnly: boolean;
+}
+
+export async function listHistoryWorkouts(
+  database: Database,
+  userId: string,
+  { cursor, date, isPostedOnly }: HistoryFilter,
+): Promise<Page<HistoryWorkout & Pick<HistoryEntry, 'card'>>> {
+  let query = database
+    .selectFrom('workouts')
+    .leftJoin('cards', (join) =>
+      join.onRef('cards.id', '=', 'workouts.id').on('cards.status', '=', 'posted'),
+    )
+    .select([...WORKOUT_COLUMNS, 'cards.caption', 'cards.selfieMediaId'])
+    .where('workouts.userId', '=', userId)
+    .where('workouts.status', '=', 'finished')
+    .where(buildCursorCondition('workouts.startedAt', 'workouts.id', cursor))
+    .orderBy('workouts.startedAt', 'desc')
+    .orderBy('workouts.id', 'desc')
+    .limit(PAGE_SIZE + 1);
+  if (date) query = query.where(buildDateCondition(date, date));
+  if (isPostedOnly) {
+    query = query.where('workouts.importId', 'is', null).where('cards.id', 'is not', null);
+  }
+  const workouts = (await query.execute()).map(({ caption, selfieMediaId, ...row }) => ({
+    ...mapWorkoutRow(row),
+    card: caption === null ? null : { caption, selfieMediaId },
+  }));
+  return buildWorkoutPage(workouts, PAGE_SIZE);
+}
+
+export async function listExerciseWorkouts(
+  database: Database,
+  userId: string,
+  exerciseId: string,
+  cursor: string | undefined,
+): Promise<Page<HistoryWorkout>> {
+  const rows = await database
+    .selectFrom('exercisePerformances as performance')
+    .innerJoin('workouts', 'workouts.id', 'performance.workoutId')
+    .select(WORKOUT_COLUMNS)
+    .where('performance.userId', '=', userId)
+    .where('performance.exerciseId', '=', exerciseId)
+    .where(buildCursorCondition('performance.startedAt', 'performance.workoutId', cursor))
+    .orderBy('performance.startedAt', 'desc')
+    .orderBy('performance.workoutId', 'desc')
+    .limit(PAGE_SIZE + 1)
+    .execute();
+  return buildWorkoutPage(rows.map(mapWorkoutRow), PAGE_SIZE);
+}
+
+export async function listActivity(
+  database: Database,
+  userId: string,
+  { fromDate, toDate }: { fromDate: string; toDate: string },
+): Promise<ActivityEntry[]> {
+  const rows = await database
+    .selectFrom('workouts')
+    .select(['id as workoutId', 'startedAt', 'localDate as date', 'volumeKg'])
+    .where('userId', '=', userId)
+    .where('status', '=', 'finished')
+    .where(buildDateCondition(fromDate, toDate))
+    .execute();
+  return rows.map((row) => ({ ...row, startedAt: row.startedAt.getTime() }));
+}
+
+export interface TrendFilter {
+  exerciseIds: readonly string[];
+  type: RecordType;
+  since: number;
+}
+
+/**
+ * Splits the span of each exercise's workouts into equal buckets and returns the best of the last
+ * few workouts in each, so the rows read are bounded. The latest workout has a bucket of its own.
+ */
+export async function sampleTrendPoints(
+  database: Database,
+  userId: string,
+  { exerciseIds, type, since }: TrendFilter,
+): Promise<TrendPoint[]> {
+  const valueColumn = sql.ref(PERFORMANCE_COLUMN_BY_RECORD_TYPE[type]);
+  const { rows } = await sql<Omit<TrendPoint, 'startedAt'> & { startedAt: Date }>`
+    WITH span AS MATERIALIZED (
+      SELECT exercise.id, last_at, make_interval(
+        secs => (extract(epoch FROM last_at - first_at) + 1) / ${TREND_BUCKET_COUNT}) AS width
+      FROM unnest(${exerciseIds}::text[]) AS exercise(id), LATERAL (
+        SELECT min(started_at) AS first_at, max(started_at) AS last_at FROM exercise_performances
+        WHERE user_id = ${userId} AND exercise_id = exercise.id AND started_at >= ${new Date(since)}
+      ) AS bounds
+      WHERE last_at IS NOT NULL
+    )
+    SELECT best.* FROM span, generate_series(0, ${TREND_BUCKET_COUNT}::integer) AS bucket, LATERAL (
+      SELECT * FROM (
+        SELECT workout_id, started_at, ${valueColumn} AS value FROM exercise_performances
+        WHERE user_id = ${userId} AND exercise_id = span.id AND ${valueColumn} IS NOT NULL
+          AND started_at >= last_at - width * bucket AND started_at < last_at - width * (bucket - 1)
+        ORDER BY started_at DESC LIMIT ${MAX_SAMPLES_PER_BUCKET}
+      ) AS sample ORDER BY value DESC, started_at DESC LIMIT 1
+    ) AS best
+  `.execute(database);
+  return rows.map((row) => ({ ...row, startedAt: row.startedAt.getTime() }));
+}

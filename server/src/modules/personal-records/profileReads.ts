@@ -1,0 +1,111 @@
+import { EXERCISE_IDS_BY_MAIN_LIFT } from '@rackmates/core/catalog/mainLifts';
+import type { RouteInput, RouteResponse } from '@rackmates/core/models/api';
+import { ApiError } from '@rackmates/core/models/errors';
+import type { profileRoutes, TrendPoint } from '@rackmates/core/models/profiles';
+import {
+  buildExerciseSession,
+  buildHistoryEntry,
+  buildTrendPoint,
+  getTrendStart,
+  mergeTrendPoints,
+} from '@rackmates/core/rules/history';
+import type { Infrastructure } from '../../infrastructure/infrastructure';
+import type { ExercisesService } from '../exercises/service';
+import type { MembershipsService } from '../memberships/service';
+import type { UsersService } from '../users/service';
+import * as repository from './historyRepository';
+import { listRanks } from './rankRepository';
+import { getHistorySummary, listRecords, listWorkoutPrs } from './recordRepository';
+
+type ProfileRoutes = typeof profileRoutes;
+
+/** One function per route of `profileRoutes`. */
+export type ProfileReads = {
+  [Name in keyof ProfileRoutes]: (
+    viewerId: string,
+    input: RouteInput<ProfileRoutes[Name]>,
+  ) => Promise<RouteResponse<ProfileRoutes[Name]>>;
+};
+
+export interface ProfileReadDependencies extends Pick<Infrastructure, 'clock' | 'database'> {
+  exercises: ExercisesService;
+  memberships: MembershipsService;
+  users: UsersService;
+}
+
+const listIds = (workouts: readonly { id: string }[]): string[] => workouts.map(({ id }) => id);
+
+function listExerciseIds(entries: readonly { exerciseId: string }[]): string[] {
+  return [...new Set(entries.map(({ exerciseId }) => exerciseId))];
+}
+
+export function createProfileReads(dependencies: ProfileReadDependencies): ProfileReads {
+  const { clock, database, exercises, memberships, users } = dependencies;
+
+  /** Adds the standing record to the sample, so that a graph never misses its peak. */
+  async function getTrend(userId: string, filter: repository.TrendFilter): Promise<TrendPoint[]> {
+    const points = await repository.sampleTrendPoints(database, userId, filter);
+    const records = await listRecords(database, userId, { exerciseIds: filter.exerciseIds });
+    const peaks = records.filter(
+      ({ type, achievedAt }) => type === filter.type && achievedAt >= filter.since,
+    );
+    return mergeTrendPoints([...points, ...peaks.map(buildTrendPoint)]);
+  }
+
+  return {
+    async getProfile(viewerId, { params: { userId } }) {
+      await memberships.assertSelfOrCrewMate(database, viewerId, userId);
+      const [user] = await users.listPublicUsers(database, [userId]);
+      if (!user) throw new ApiError('not_found', `userId ${userId} does not exist`);
+      const { workoutCount } = await getHistorySummary(database, userId);
+      const ranks = await listRanks(database, userId);
+      const records = await listRecords(database, userId);
+      const exerciseIds = listExerciseIds(records);
+      const getExercise = await exercises.loadExerciseLookup(database, userId, exerciseIds);
+      return { user, workoutCount, ranks, records, exercises: exerciseIds.map(getExercise) };
+    },
+
+    async listHistory(viewerId, { params: { userId }, query }) {
+      await memberships.assertSelfOrCrewMate(database, viewerId, userId);
+      const filter = { ...query, isPostedOnly: viewerId !== userId };
+      const { items, nextCursor } = await repository.listHistoryWorkouts(database, userId, filter);
+      const exerciseIds = listExerciseIds(items.flatMap(({ blocks }) => blocks));
+      const getExercise = await exercises.loadExerciseLookup(database, userId, exerciseIds);
+      const prs = await listWorkoutPrs(database, listIds(items));
+      return {
+        items: items.map((workout) => buildHistoryEntry(workout, getExercise, prs, workout.card)),
+        nextCursor,
+      };
+    },
+
+    async getComparison(viewerId, { params: { userId }, query: { lift, range } }) {
+      await memberships.assertSelfOrCrewMate(database, viewerId, userId);
+      const filter: repository.TrendFilter = {
+        exerciseIds: EXERCISE_IDS_BY_MAIN_LIFT[lift],
+        type: 'e1rm',
+        since: getTrendStart(range, clock.now()),
+      };
+      return {
+        ownPoints: await getTrend(viewerId, filter),
+        matePoints: await getTrend(userId, filter),
+        mateRanks: await listRanks(database, userId),
+      };
+    },
+
+    listActivity: (userId, { query }) => repository.listActivity(database, userId, query),
+
+    async listExerciseSessions(userId, { params: { exerciseId }, query: { cursor } }) {
+      const page = await repository.listExerciseWorkouts(database, userId, exerciseId, cursor);
+      const prs = await listWorkoutPrs(database, listIds(page.items));
+      const items = page.items.map((workout) => buildExerciseSession(workout, exerciseId, prs));
+      return { ...page, items };
+    },
+
+    getExerciseTrend: (userId, { params: { exerciseId }, query: { type, range } }) =>
+      getTrend(userId, {
+        exerciseIds: [exerciseId],
+        type,
+        since: getTrendStart(range, clock.now()),
+      }),
+  };
+}

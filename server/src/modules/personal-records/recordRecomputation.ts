@@ -1,0 +1,94 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { ExerciseLookup } from '@rackmates/core/models/exercises';
+import type { PersonalRecord } from '@rackmates/core/models/records';
+import type { Workout } from '@rackmates/core/models/workouts';
+import {
+  computeRecordProgression,
+  listRecordCandidates,
+  type CandidateValue,
+  type RecordCandidate,
+} from '@rackmates/core/rules/records';
+import type { Database } from '../../infrastructure/database/database';
+import * as repository from './recordRepository';
+
+/** The part of a user's history in which records may have changed. */
+export interface RecordScope {
+  exerciseIds: readonly string[];
+  /** The earliest start of a workout that was written or removed. */
+  since: number;
+  /** The finished workouts that were written. */
+  workouts: readonly Workout[];
+  /** Resolves `exerciseIds`. */
+  getExercise: ExerciseLookup;
+}
+
+/** The records of the workouts in a scope, before and after a change. */
+export interface RecordChange {
+  previous: PersonalRecord[];
+  current: PersonalRecord[];
+}
+
+function getRecordKey({ workoutId, exerciseId, type }: CandidateValue): string {
+  return `${workoutId}:${exerciseId}:${type}`;
+}
+
+function indexRecords<Entry extends CandidateValue>(records: readonly Entry[]): Map<string, Entry> {
+  return new Map(records.map((record) => [getRecordKey(record), record]));
+}
+
+/** Returns the sets behind `values`. It reads a workout only when no stored record names the set. */
+async function loadCandidates(
+  database: Database,
+  { exerciseIds, workouts, getExercise }: RecordScope,
+  values: readonly CandidateValue[],
+  storedRecords: readonly PersonalRecord[],
+): Promise<Map<string, RecordCandidate>> {
+  const storedKeys = new Set(storedRecords.map(getRecordKey));
+  const missingIds = new Set(
+    values.filter((value) => !storedKeys.has(getRecordKey(value))).map((value) => value.workoutId),
+  );
+  for (const { id } of workouts) missingIds.delete(id);
+  const loadedWorkouts = await repository.listWorkoutBlocks(database, [...missingIds]);
+  const scopedIds = new Set(exerciseIds);
+  const candidates = [...workouts, ...loadedWorkouts].flatMap((workout) => {
+    const blocks = workout.blocks.filter(({ exerciseId }) => scopedIds.has(exerciseId));
+    return listRecordCandidates({ ...workout, blocks }, getExercise);
+  });
+  return indexRecords([...storedRecords, ...candidates]);
+}
+
+/** Rewrites the progression from `scope.since` on, so the cost is independent of the earlier history. */
+export async function recomputeRecords(
+  database: Database,
+  userId: string,
+  scope: RecordScope,
+): Promise<RecordChange> {
+  const isInScope = ({ achievedAt }: CandidateValue): boolean => achievedAt >= scope.since;
+  const storedRecords = await repository.listRecords(database, userId, scope);
+  const progression = computeRecordProgression<CandidateValue>([
+    ...storedRecords.filter((record) => !isInScope(record)),
+    ...(await repository.listCandidateValues(database, userId, scope)),
+  ]);
+  const candidatesByKey = await loadCandidates(database, scope, progression, storedRecords);
+  const records = progression.map(({ previousValue, supersededAt, ...value }): PersonalRecord => {
+    const candidate = candidatesByKey.get(getRecordKey(value));
+    if (!candidate) throw new Error(`No set matches the performance ${getRecordKey(value)}`);
+    // A record from before the scope keeps the previousValue of its stored row.
+    return isInScope(value)
+      ? { ...candidate, previousValue, supersededAt }
+      : { previousValue, ...candidate, supersededAt };
+  });
+
+  const storedByKey = indexRecords(storedRecords);
+  const recordsByKey = indexRecords(records);
+  await repository.deleteRecords(
+    database,
+    storedRecords.filter((record) => !recordsByKey.has(getRecordKey(record))),
+  );
+  await repository.upsertRecords(
+    database,
+    userId,
+    records.filter((record) => !isDeepStrictEqual(record, storedByKey.get(getRecordKey(record)))),
+  );
+  return { previous: storedRecords.filter(isInScope), current: records.filter(isInScope) };
+}

@@ -1,0 +1,191 @@
+import type { PersonalRecord, RecordsBootstrap } from '@rackmates/core/models/records';
+import type { Workout, WorkoutBlock } from '@rackmates/core/models/workouts';
+import type { CandidateValue } from '@rackmates/core/rules/records';
+import { RECORD_TYPES } from '@rackmates/core/rules/recordValues';
+import { sql, type Selectable } from 'kysely';
+import type { Database } from '../../infrastructure/database/database';
+import type { PersonalRecords } from '../../infrastructure/database/schema';
+
+type HistorySummary = Omit<RecordsBootstrap, 'records'>;
+
+export const PERFORMANCE_COLUMN_BY_RECORD_TYPE = {
+  e1rm: 'bestE1rmKg',
+  weight: 'bestWeightKg',
+  reps: 'bestReps',
+} as const;
+
+/** The indexed expression, which makes "standing, or beaten since" a single range. */
+const standingUntil = sql<Date | 'infinity'>`coalesce(superseded_at, 'infinity')`;
+
+function mapRecordRow(row: Selectable<PersonalRecords>): PersonalRecord {
+  return {
+    exerciseId: row.exerciseId,
+    type: row.type,
+    value: row.value,
+    workoutId: row.workoutId,
+    setId: row.setId,
+    weightKg: row.weightKg,
+    reps: row.reps,
+    achievedAt: row.achievedAt.getTime(),
+    previousValue: row.previousValue,
+    supersededAt: row.supersededAt?.getTime() ?? null,
+  };
+}
+
+interface RecordFilter {
+  /** Also returns the records that were beaten at or after this time. */
+  since?: number;
+  exerciseIds?: readonly string[];
+}
+
+/** Returns the user's standing records. */
+export async function listRecords(
+  database: Database,
+  userId: string,
+  { since, exerciseIds }: RecordFilter = {},
+): Promise<PersonalRecord[]> {
+  const rows = await database
+    .selectFrom('personalRecords')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where(standingUntil, '>=', since === undefined ? 'infinity' : new Date(since))
+    .$if(exerciseIds !== undefined, (query) =>
+      query.where('exerciseId', '=', sql<string>`any(${exerciseIds})`),
+    )
+    .execute();
+  return rows.map(mapRecordRow);
+}
+
+/** Returns the records of the workouts that beat an earlier record. */
+export async function listWorkoutPrs(
+  database: Database,
+  workoutIds: readonly string[],
+): Promise<PersonalRecord[]> {
+  const rows = await database
+    .selectFrom('personalRecords')
+    .selectAll()
+    .where('workoutId', '=', sql<string>`any(${workoutIds})`)
+    .where('previousValue', 'is not', null)
+    .execute();
+  return rows.map(mapRecordRow);
+}
+
+export async function upsertRecords(
+  database: Database,
+  userId: string,
+  records: readonly PersonalRecord[],
+): Promise<void> {
+  if (records.length === 0) return;
+  // One JSON parameter, because an import can exceed the limit of 65,535 bound values.
+  await sql`
+    INSERT INTO personal_records (workout_id, exercise_id, type, user_id, value, previous_value,
+      set_id, weight_kg, reps, achieved_at, superseded_at)
+    SELECT "workoutId", "exerciseId", type, ${userId}, value, "previousValue", "setId", "weightKg",
+      reps, to_timestamp("achievedAt" / 1000), to_timestamp("supersededAt" / 1000)
+    FROM json_to_recordset(${JSON.stringify(records)}) AS record("workoutId" uuid,
+      "exerciseId" text, type record_type, value float8, "previousValue" float8, "setId" uuid,
+      "weightKg" float8, reps integer, "achievedAt" float8, "supersededAt" float8)
+    ON CONFLICT (workout_id, exercise_id, type) DO UPDATE SET
+      (value, previous_value, set_id, weight_kg, reps, achieved_at, superseded_at) =
+      (excluded.value, excluded.previous_value, excluded.set_id, excluded.weight_kg, excluded.reps,
+        excluded.achieved_at, excluded.superseded_at)
+  `.execute(database);
+}
+
+export async function deleteRecords(
+  database: Database,
+  records: readonly PersonalRecord[],
+): Promise<void> {
+  if (records.length === 0) return;
+  await sql`
+    DELETE FROM personal_records
+    WHERE (workout_id, exercise_id, type) IN (
+      SELECT * FROM json_to_recordset(${JSON.stringify(records)})
+        AS record("workoutId" uuid, "exerciseId" text, type record_type))
+  `.execute(database);
+}
+
+/** Returns the best values of the exercises in every workout that started at or after `since`. */
+export async function listCandidateValues(
+  database: Database,
+  userId: string,
+  { since, exerciseIds }: Required<RecordFilter>,
+): Promise<CandidateValue[]> {
+  const rows = await database
+    .selectFrom('exercisePerformances')
+    .select(['exerciseId', 'workoutId', 'startedAt', 'bestE1rmKg', 'bestWeightKg', 'bestReps'])
+    .where('userId', '=', userId)
+    .where('exerciseId', '=', sql<string>`any(${exerciseIds})`)
+    .where('startedAt', '>=', new Date(since))
+    .execute();
+  return rows.flatMap(({ exerciseId, workoutId, startedAt, ...values }) =>
+    RECORD_TYPES.flatMap((type) => {
+      const value = values[PERFORMANCE_COLUMN_BY_RECORD_TYPE[type]];
+      const achievedAt = startedAt.getTime();
+      return value === null ? [] : { exerciseId, workoutId, achievedAt, type, value };
+    }),
+  );
+}
+
+export async function listWorkoutBlocks(
+  database: Database,
+  workoutIds: readonly string[],
+): Promise<Pick<Workout, 'id' | 'startedAt' | 'blocks'>[]> {
+  if (workoutIds.length === 0) return [];
+  const rows = await database
+    .selectFrom('workouts')
+    .select(['id', 'startedAt', 'blocks'])
+    .where('id', '=', sql<string>`any(${workoutIds})`)
+    .$narrowType<{ blocks: WorkoutBlock[] }>()
+    .execute();
+  return rows.map((row) => ({ ...row, startedAt: row.startedAt.getTime() }));
+}
+
+/** Returns the start of the oldest of the user's latest `workoutCount` workouts; 0 when there are fewer. */
+export async function getRecentHistoryStart(
+  database: Database,
+  userId: string,
+  workoutCount: number,
+): Promise<number> {
+  const row = await database
+    .selectFrom('workouts')
+    .select('startedAt')
+    .where('userId', '=', userId)
+    .where('status', '=', 'finished')
+    .orderBy('startedAt', 'desc')
+    .offset(workoutCount - 1)
+    .limit(1)
+    .executeTakeFirst();
+  return row?.startedAt.getTime() ?? 0;
+}
+
+export async function getHistorySummary(
+  database: Database,
+  userId: string,
+): Promise<HistorySummary> {
+  const summary = await database
+    .selectFrom('historySummaries')
+    .select(['revision', 'workoutCount'])
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return summary ?? { revision: 0, workoutCount: 0 };
+}
+
+/** Adds `workoutCountDelta` to the count and increments the revision. */
+export function updateHistorySummary(
+  database: Database,
+  userId: string,
+  workoutCountDelta: number,
+): Promise<Pick<HistorySummary, 'revision'>> {
+  return database
+    .insertInto('historySummaries')
+    .values({ userId, workoutCount: workoutCountDelta })
+    .onConflict((conflict) =>
+      conflict.column('userId').doUpdateSet((builder) => ({
+        workoutCount: builder('historySummaries.workoutCount', '+', workoutCountDelta),
+        revision: builder('historySummaries.revision', '+', 1),
+      })),
+    )
+    .returning('revision')
+    .executeTakeFirstOrThrow();
+}
