@@ -1,0 +1,179 @@
+import type { z } from 'zod';
+import { MAX_WEIGHT_KG } from '../../models/limits';
+import { nameSchema, noteSchema, timestampSchema, type Unit } from '../../models/primitives';
+import {
+  repsSchema,
+  setDurationSchema,
+  setEntrySchema,
+  supersetGroupSchema,
+  type SetType,
+} from '../../models/workouts';
+import { convertFromLocalTime, isValidTimeZone } from '../../rules/calendar';
+import { convertToKg } from '../../rules/units';
+import { normalizeLabel } from './columns';
+import { detectDateOrder, parseDateTime, type DateOrder } from './dates';
+import { rejectCell, type SkipReason } from './errors';
+import {
+  detectDecimalSeparator,
+  parseDurationSec,
+  parseNumber,
+  type DecimalSeparator,
+} from './numbers';
+import { listColumnTexts, type HistoryTable } from './table';
+
+export interface HistoryOptions {
+  /** The unit of weights for which the file states none. */
+  defaultUnit?: Unit;
+  /** The zone of times for which the file states none. */
+  timeZone: string;
+  /** Decides dates such as 01/02/2024. */
+  dateOrder?: DateOrder;
+  /** Decides numbers such as 1.234. */
+  decimalSeparator?: DecimalSeparator;
+  /** Rows with a later time are skipped. */
+  maxTimestamp?: number;
+}
+
+export type RowType = SetType | 'note' | 'restTimer';
+
+/** A spreadsheet evaluates a cell that starts like this. The apostrophe that prevents it is escaped too. */
+export const FORMULA_START = /^[=+\-@\t\r']/;
+
+const MISSING_VALUE = /^(?:|[-–—]|#?n\/?a|null|none|nan)$/i;
+const WEIGHT_WITH_UNIT = /^(.*?)([a-z]{0,10})$/is;
+
+const ROW_TYPE_PATTERNS: readonly [RegExp, RowType][] = [
+  [/^([\d ]*|normal)$/, 'normal'],
+  [/^(w|warm ?up)$/, 'warmup'],
+  [/^(d|drop ?set)$/, 'dropSet'],
+  [/^(f|failure)$/, 'failure'],
+  [/^note$/, 'note'],
+  [/^rest timer$/, 'restTimer'],
+];
+
+type CellReader<Value> = (text: string) => Value;
+
+/** Each reader returns a valid value or throws `CellError`. An empty cell gives `null` where the type allows it. */
+export interface CellReaders {
+  readName: CellReader<string>;
+  readNote: CellReader<string>;
+  readRowType: CellReader<RowType>;
+  readTimeZone: CellReader<string>;
+  getTimestampReader: (timeZone: string) => CellReader<number | null>;
+  getWeightKgReader: (unitText: string) => CellReader<number | null>;
+  readNumber: CellReader<number | null>;
+  readReps: CellReader<number | null>;
+  readRpe: CellReader<number | null>;
+  readSupersetGroup: CellReader<number | null>;
+  readSetDurationSec: CellReader<number | null>;
+  readWorkoutDurationSec: CellReader<number | null>;
+}
+
+/** A history repeats few distinct texts, so each is parsed and validated once. */
+function memoizeReader<Value>(readCell: CellReader<Value>): CellReader<Value> {
+  const valuesByText = new Map<string, Value>();
+  return (text) => {
+    let value = valuesByText.get(text);
+    if (value === undefined) {
+      value = readCell(text);
+      valuesByText.set(text, value);
+    }
+    return value;
+  };
+}
+
+function createOptionalReader<Value>(readCell: CellReader<Value>): CellReader<Value | null> {
+  return memoizeReader((text) => (MISSING_VALUE.test(text.trim()) ? null : readCell(text.trim())));
+}
+
+function createValidator<Value>(
+  schema: z.ZodType<Value>,
+  reason: SkipReason,
+  parseText: CellReader<unknown>,
+): CellReader<Value> {
+  return (text) => {
+    const result = schema.safeParse(parseText(text));
+    return result.success ? result.data : rejectCell(reason, text);
+  };
+}
+
+function parseUnit(text: string): Unit {
+  if (/^(kgs?|kilo\w*)$/i.test(text)) return 'kg';
+  return /^(lbs?|pounds?)$/i.test(text) ? 'lb' : rejectCell('unknown_unit', text);
+}
+
+/** The sign is kept, because some sources write assistance as a negative weight. */
+function parseWeightKg(text: string, columnUnit: string, options: HistoryOptions): number {
+  const [, numberText = '', cellUnit] = WEIGHT_WITH_UNIT.exec(text) ?? [];
+  const weight = parseNumber(numberText || text, options.decimalSeparator);
+  if (weight === 0) return 0;
+  const unitText = cellUnit || columnUnit || options.defaultUnit;
+  if (!unitText) rejectCell({ optionName: 'defaultUnit' }, text);
+  const weightKg = convertToKg(weight, parseUnit(unitText));
+  return Math.abs(weightKg) <= MAX_WEIGHT_KG ? weightKg : rejectCell('weight_out_of_range', text);
+}
+
+function parseTimestamp(text: string, options: HistoryOptions): number {
+  const { localTime, offsetMs } = parseDateTime(text, options.dateOrder);
+  if (!timestampSchema.safeParse(Math.abs(localTime)).success) rejectCell('invalid_date', text);
+  const timestamp =
+    offsetMs === null ? convertFromLocalTime(localTime, options.timeZone) : localTime - offsetMs;
+  if (!timestampSchema.safeParse(timestamp).success) rejectCell('invalid_date', text);
+  if (timestamp > (options.maxTimestamp ?? Infinity)) rejectCell('future_date', text);
+  return timestamp;
+}
+
+function parseRowType(text: string): RowType {
+  const label = normalizeLabel(text) || text.trim();
+  const [, rowType] = ROW_TYPE_PATTERNS.find(([pattern]) => pattern.test(label)) ?? [];
+  return rowType ?? rejectCell('unknown_set_type', text);
+}
+
+export function createCellReaders(table: HistoryTable, givenOptions: HistoryOptions): CellReaders {
+  const {
+    dateOrder = detectDateOrder(listColumnTexts(table, ['startedAt', 'endedAt'])),
+    decimalSeparator = detectDecimalSeparator(listColumnTexts(table, ['weight', 'reps', 'rpe'])),
+  } = givenOptions;
+  const options = { ...givenOptions, dateOrder, decimalSeparator };
+  const parseFileNumber = (text: string): number => parseNumber(text, decimalSeparator);
+  // Our export prefixes an apostrophe to formulas; the other sources write a line break as \n.
+  const unescapeText = (text: string): string =>
+    table.source === 'rackmates'
+      ? text.slice(text.startsWith("'") && FORMULA_START.test(text.slice(1)) ? 1 : 0)
+      : text.replace(/\\n|\r\n?/g, '\n').trim();
+
+  return {
+    readName: memoizeReader(createValidator(nameSchema, 'invalid_name', unescapeText)),
+    readNote: memoizeReader(createValidator(noteSchema, 'invalid_note', unescapeText)),
+    readRowType: memoizeReader(parseRowType),
+    readTimeZone: memoizeReader((text) => {
+      const timeZone = text.trim() || options.timeZone;
+      return isValidTimeZone(timeZone) ? timeZone : rejectCell('invalid_date', timeZone);
+    }),
+    getTimestampReader: memoizeReader((timeZone) =>
+      createOptionalReader((text) => parseTimestamp(text, { ...options, timeZone })),
+    ),
+    getWeightKgReader: memoizeReader((unitText) => {
+      const columnUnit = unitText.trim() || (table.unitByColumn.weight ?? '');
+      return createOptionalReader((text) => parseWeightKg(text, columnUnit, options));
+    }),
+    readNumber: createOptionalReader(parseFileNumber),
+    readReps: createOptionalReader(
+      createValidator(repsSchema, 'reps_out_of_range', parseFileNumber),
+    ),
+    readRpe: createOptionalReader(
+      createValidator(
+        setEntrySchema.shape.rpe,
+        'rpe_out_of_range',
+        (text) => parseFileNumber(text) || null,
+      ),
+    ),
+    readSupersetGroup: createOptionalReader(
+      createValidator(supersetGroupSchema, 'invalid_number', parseFileNumber),
+    ),
+    readSetDurationSec: createOptionalReader(
+      createValidator(setDurationSchema, 'invalid_duration', parseDurationSec),
+    ),
+    readWorkoutDurationSec: createOptionalReader(parseDurationSec),
+  };
+}

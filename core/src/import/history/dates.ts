@@ -1,0 +1,104 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../rules/calendar';
+import { normalizeLabel } from './columns';
+import { rejectCell } from './errors';
+
+export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+interface DateTime {
+  /** The date and time as written, encoded as if they were UTC. */
+  localTime: number;
+  /** `null` unless the text states its offset from UTC. */
+  offsetMs: number | null;
+}
+
+/** English, Spanish, Portuguese, French, German, Italian, Dutch and Nordic month names. */
+const MONTH_PATTERNS = [
+  /^(jan|ene|gen)/,
+  /^(feb|fev)/,
+  /^(mar|mrz|mrt|maa)/,
+  /^(apr|abr|avr)/,
+  /^(may|mai|mag|maj|mei)/,
+  /^(jun|juin|giu)/,
+  /^(jul|juil|lug)/,
+  /^(aug|ago|aou)/,
+  /^(sep|set)/,
+  /^(oct|okt|out|ott)/,
+  /^nov/,
+  /^(dec|dic|dez|des)/,
+];
+
+const TIME =
+  /(\d{1,2}):(\d{2})(?::(\d{2}(?:[.,]\d+)?))?\s*(?:([ap])\.?\s?m\.?)?\s*(z\b|utc|gmt)?(?:([+-])(\d{1,2}):?(\d{2})?$)?/i;
+const YEAR_LAST_DATE = /^\D*(\d{1,2})([./ -]) ?(\d{1,2})\2 ?\d{2}/;
+const SPREADSHEET_SERIAL = /^\d{5}(?:[.,]\d+)?$/;
+const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
+const MAX_DATE_LENGTH = 80;
+
+/** Returns the order that the dates prove, if any. A date written with dots has the day first. */
+export function detectDateOrder(texts: readonly string[]): DateOrder | undefined {
+  const matches = texts.map((text) => YEAR_LAST_DATE.exec(text)).filter((match) => match !== null);
+  const isDayFirst = matches.some((match) => Number(match[1]) > 12);
+  const isMonthFirst = matches.some((match) => Number(match[3]) > 12);
+  if (isMonthFirst) return isDayFirst ? undefined : 'monthFirst';
+  return isDayFirst || matches.every((match) => match[2] === '.') ? 'dayFirst' : undefined;
+}
+
+/** Returns `[year, month, day]`, or fewer numbers when `dateText` is not a date. */
+function splitDate(dateText: string, dateOrder: DateOrder | undefined): number[] {
+  const label = normalizeLabel(dateText).replace(/^(\d{4})(\d{2})(\d{2})/, '$1 $2 $3');
+  const numbers = (label.match(/\d+/g) ?? []).map(Number);
+  const [first = 0, second = 0, third = 0] = numbers;
+  const isYearFirst = first > 31;
+  if (numbers.length === 2) {
+    // The last match, because a weekday such as "mar." can precede the month.
+    const month = (label.match(/[a-z]+/g) ?? [])
+      .map((word) => MONTH_PATTERNS.findIndex((pattern) => pattern.test(word)) + 1)
+      .reduce((lastMonth, wordMonth) => wordMonth || lastMonth, 0);
+    return isYearFirst ? [first, month, second] : [second, month, first];
+  }
+  if (numbers.length !== 3) return [];
+  if (isYearFirst) return numbers;
+  if (!dateOrder && first !== second) rejectCell({ optionName: 'dateOrder' }, dateText.trim());
+  return dateOrder === 'monthFirst' ? [third, first, second] : [third, second, first];
+}
+
+/** Returns NaN for a date that does not exist. */
+function parseDate(dateText: string, dateOrder: DateOrder | undefined): number {
+  const [year = NaN, month = NaN, day = NaN] = splitDate(dateText, dateOrder);
+  const date = new Date(Date.UTC(year < 100 ? 2000 + year : year, month - 1, day));
+  return date.getUTCMonth() === month - 1 && date.getUTCDate() === day ? date.getTime() : NaN;
+}
+
+/** Returns NaN for a time that does not exist. */
+function getTimeOfDayMs([, hours, minutes, seconds = '0', meridiem]: RegExpExecArray): number {
+  const hour = meridiem
+    ? (Number(hours) % 12) + (meridiem.toLowerCase() === 'p' ? 12 : 0)
+    : Number(hours);
+  const second = Number(seconds.replace(',', '.'));
+  if (hour > 23 || Number(minutes) > 59 || second >= 60) return NaN;
+  return hour * HOUR_MS + Number(minutes) * MINUTE_MS + Math.round(second * SECOND_MS);
+}
+
+function getOffsetMs(timeMatch: RegExpExecArray): number | null {
+  const [utcMarker, sign, hours, minutes = '0'] = timeMatch.slice(5);
+  if (!sign) return utcMarker ? 0 : null;
+  return Number(`${sign}1`) * (Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS);
+}
+
+/** A date without a time is placed at noon, which is on that date in most time zones. */
+export function parseDateTime(text: string, dateOrder: DateOrder | undefined): DateTime {
+  if (text.length > MAX_DATE_LENGTH) rejectCell('invalid_date', text);
+  if (SPREADSHEET_SERIAL.test(text)) {
+    const dayCount = Number(text.replace(',', '.'));
+    const elapsedMs = (Number.isInteger(dayCount) ? dayCount + 0.5 : dayCount) * DAY_MS;
+    const localTime = SPREADSHEET_EPOCH + Math.round(elapsedMs / SECOND_MS) * SECOND_MS;
+    return { localTime, offsetMs: null };
+  }
+  const timeMatch = TIME.exec(text);
+  const localTime =
+    parseDate(text.replace(TIME, ' '), dateOrder) +
+    (timeMatch ? getTimeOfDayMs(timeMatch) : DAY_MS / 2);
+  if (Number.isNaN(localTime)) rejectCell('invalid_date', text);
+  return { localTime, offsetMs: timeMatch && getOffsetMs(timeMatch) };
+}

@@ -1,0 +1,61 @@
+import { rejectCell } from './errors';
+
+export const DECIMAL_SEPARATORS = ['.', ','] as const;
+export type DecimalSeparator = (typeof DECIMAL_SEPARATORS)[number];
+
+/** Reads as a decimal fraction or as a weight of one or two thousand pounds. */
+const AMBIGUOUS_NUMBER = /^[12][.,]\d{3}$/;
+const PLAIN_NUMBER = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d{1,2})?$/i;
+const DURATION_PART = /(\d+(?:[.,]\d+)?) ?([a-z]+)\.?,? ?/g;
+const MAX_DURATION_LENGTH = 40;
+
+/** The German "Std" precedes the pattern for seconds, which it also matches. */
+const DURATION_UNITS: readonly [RegExp, number][] = [
+  [/^(h|std)/, 3600],
+  [/^m/, 60],
+  [/^s/, 1],
+  [/^[djt]/, 86_400],
+];
+
+/** Returns the separator that the unambiguous numbers among `texts` use, if they agree on one. */
+export function detectDecimalSeparator(texts: readonly string[]): DecimalSeparator | undefined {
+  const numberTexts = texts
+    .map((text) => text.replace(/[^\d.,]/g, ''))
+    .filter((text) => !AMBIGUOUS_NUMBER.test(text));
+  const separators = DECIMAL_SEPARATORS.filter((separator) =>
+    numberTexts.some((text) => /([.,])\d+$/.exec(text)?.[1] === separator),
+  );
+  return separators.length === 1 ? separators[0] : undefined;
+}
+
+/** Accepts a decimal point or comma and digit grouping. `decimalSeparator` decides `1.234` only. */
+export function parseNumber(text: string, decimalSeparator: DecimalSeparator | undefined): number {
+  let digits = text.replace(/[\s'’]/g, '').replace('−', '-');
+  if (AMBIGUOUS_NUMBER.test(digits)) {
+    if (!decimalSeparator) rejectCell({ optionName: 'decimalSeparator' }, digits);
+    if (!digits.includes(decimalSeparator)) digits = digits.replace(/[.,]/, '');
+  }
+  digits = digits.replace(/,(?=\d{3}\.)|\.(?=\d{3},)/, '').replace(',', '.');
+  return PLAIN_NUMBER.test(digits) ? Number(digits) : rejectCell('invalid_number', text);
+}
+
+/** Reads `2h 38m`, `1h 2min`, `55s`, `0:01:15`, `1:15` or a number of seconds. */
+export function parseDurationSec(text: string): number {
+  if (text.length > MAX_DURATION_LENGTH) rejectCell('invalid_duration', text);
+  // No source writes milliseconds, so three digits after a separator are a group of thousands.
+  const clockText = text.replace(/^([1-9]\d{0,2})[.,\s'’](\d{3})\b/, '$1$2').replace(',', '.');
+  if (/^\d+(?::\d\d?){0,2}(?:\.\d+)?$/.test(clockText)) {
+    return Math.round(clockText.split(':').reduce((sum, part) => sum * 60 + Number(part), 0));
+  }
+  let totalSec = 0;
+  const remainder = text
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .replace(DURATION_PART, (_, amount: string, unit: string) => {
+      const unitSec = DURATION_UNITS.find(([pattern]) => pattern.test(unit))?.[1] ?? NaN;
+      totalSec += Number(amount.replace(',', '.')) * unitSec;
+      return '';
+    });
+  if (remainder !== '' || Number.isNaN(totalSec)) rejectCell('invalid_duration', text);
+  return Math.round(totalSec);
+}

@@ -1,0 +1,124 @@
+import type { ImportedSet, ImportedWorkout } from '../../models/imports';
+import type { SetType } from '../../models/workouts';
+import { DAY_MS, SECOND_MS } from '../../rules/calendar';
+import { createCellReaders, type CellReaders, type HistoryOptions } from './cells';
+import type { Layout } from './columns';
+import { rejectCell } from './errors';
+import type { HistoryTable, TableRow } from './table';
+
+const DEFAULT_WORKOUT_NAME = 'Workout';
+/** A forgotten Finish gives durations of days, but not of years. */
+const MAX_WORKOUT_DURATION_MS = 3650 * DAY_MS;
+
+export const ASSISTED_NAME = /assist|asistid|unterstützt/i;
+
+/** One row of any source, validated. */
+export interface HistoryRow {
+  workout: Omit<ImportedWorkout, 'blocks'>;
+  exerciseName: string;
+  blockNumber: number | null;
+  /** The number of the set within its block, where the source gives one. */
+  setNumber: number | null;
+  supersetGroup: number | null;
+  note: string;
+  /** With its unit; empty when the row has none. */
+  distance: string;
+  /** `null` for a row that holds only a note. */
+  set: ImportedSet | null;
+}
+
+interface RowContext extends Layout {
+  readers: CellReaders;
+}
+
+type Cells = readonly string[];
+
+/** Returns the empty string for a column that the layout or the row lacks. */
+export function getCell(cells: Cells, index: number | undefined): string {
+  return index === undefined ? '' : (cells[index] ?? '');
+}
+
+function readWorkout(cells: Cells, { indexByColumn, readers }: RowContext): HistoryRow['workout'] {
+  const timeZone = readers.readTimeZone(getCell(cells, indexByColumn.timeZone));
+  const readTimestamp = readers.getTimestampReader(timeZone);
+  const startText = getCell(cells, indexByColumn.startedAt);
+  const startedAt = readTimestamp(startText) ?? rejectCell('invalid_date', startText);
+  const durationText = getCell(cells, indexByColumn.workoutDuration);
+  const durationMs = (readers.readWorkoutDurationSec(durationText) ?? 0) * SECOND_MS;
+  if (durationMs > MAX_WORKOUT_DURATION_MS) rejectCell('invalid_duration', durationText);
+  const endedAt = readTimestamp(getCell(cells, indexByColumn.endedAt)) ?? startedAt + durationMs;
+  const nameText = getCell(cells, indexByColumn.workoutName);
+  return {
+    name: nameText.trim() ? readers.readName(nameText) : DEFAULT_WORKOUT_NAME,
+    note: readers.readNote(getCell(cells, indexByColumn.workoutNote)),
+    startedAt,
+    // A local end time can precede the start when the clocks went back in between.
+    endedAt: Math.max(startedAt, endedAt),
+    timeZone,
+  };
+}
+
+function readSet(
+  cells: Cells,
+  { indexByColumn, readers }: RowContext,
+  { workout, exerciseName, distance }: HistoryRow,
+  type: SetType,
+): ImportedSet {
+  const weightText = getCell(cells, indexByColumn.weight);
+  const weightKg = readers.getWeightKgReader(getCell(cells, indexByColumn.weightUnit))(weightText);
+  const reps = readers.readReps(getCell(cells, indexByColumn.reps));
+  const durationSec = readers.readSetDurationSec(getCell(cells, indexByColumn.setDuration));
+  if ((reps ?? durationSec) === null && !distance) rejectCell('no_set', exerciseName);
+  if ((weightKg ?? 0) < 0 && !ASSISTED_NAME.test(exerciseName)) {
+    rejectCell('weight_out_of_range', weightText);
+  }
+  const rpe = readers.readRpe(getCell(cells, indexByColumn.rpe));
+  const completedText = getCell(cells, indexByColumn.completedAt);
+  const doneText = getCell(cells, indexByColumn.done);
+
+  const set: ImportedSet = { weightKg: Math.abs(weightKg ?? 0), reps: reps ?? 0 };
+  if (type !== 'normal') set.type = type;
+  // Only our own export, which has the done column, tells zero seconds from no duration.
+  if (durationSec || (durationSec === 0 && doneText)) set.durationSec = durationSec;
+  if (rpe !== null) set.rpe = rpe;
+  if (doneText && /^\s*(no|false|0)\s*$/i.test(doneText)) set.done = false;
+  if (completedText) set.completedAt = readers.getTimestampReader(workout.timeZone)(completedText);
+  return set;
+}
+
+function readDistance(cells: Cells, { indexByColumn, unitByColumn, readers }: RowContext): string {
+  const distance = readers.readNumber(getCell(cells, indexByColumn.distance));
+  if (!distance) return '';
+  const unit = getCell(cells, indexByColumn.distanceUnit).trim() || unitByColumn.distance;
+  return unit ? `${distance} ${unit}` : String(distance);
+}
+
+/** The reader returns `null` for a rest timer row, and throws `CellError` for one that it cannot import. */
+export function createRowReader(
+  table: HistoryTable,
+  options: HistoryOptions,
+): (tableRow: TableRow) => HistoryRow | null {
+  const { indexByColumn } = table;
+  const readers = createCellReaders(table, options);
+  const context = { ...table, readers };
+  return ({ cells, defect }) => {
+    if (defect) rejectCell(defect, '');
+    const workout = readWorkout(cells, context);
+    const orderText = getCell(cells, indexByColumn.setOrder);
+    const type = readers.readRowType(getCell(cells, indexByColumn.setType) || orderText);
+    if (type === 'restTimer') return null;
+    const setNumber = parseInt(orderText, 10);
+    const row: HistoryRow = {
+      workout,
+      exerciseName: readers.readName(getCell(cells, indexByColumn.exerciseName)),
+      blockNumber: readers.readNumber(getCell(cells, indexByColumn.blockNumber)),
+      setNumber: Number.isNaN(setNumber) ? null : setNumber,
+      supersetGroup: readers.readSupersetGroup(getCell(cells, indexByColumn.supersetGroup)),
+      note: readers.readNote(getCell(cells, indexByColumn.note)),
+      distance: readDistance(cells, context),
+      set: null,
+    };
+    if (type !== 'note') row.set = readSet(cells, context, row, type);
+    return row;
+  };
+}

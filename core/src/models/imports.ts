@@ -1,0 +1,86 @@
+import { z } from 'zod';
+import { defineRoute, emptyResponseSchema } from './api';
+import { exerciseIdSchema, exerciseSchema } from './exercises';
+import { MAX_BLOCKS_PER_WORKOUT, MAX_CUSTOM_EXERCISES, MAX_SETS_PER_WORKOUT } from './limits';
+import { createIntegerSchema, idSchema, nameSchema, timestampSchema } from './primitives';
+import { setEntrySchema, workoutBlockSchema, workoutSchema } from './workouts';
+
+export const MAX_WORKOUTS_PER_BATCH = 250;
+
+export const historySourceSchema = z.enum(['rackmates', 'hevy', 'strong', 'fitnotes', 'other']);
+export type HistorySource = z.infer<typeof historySourceSchema>;
+
+/** Omitted fields describe a done, normal set with no duration, RPE or completion time. */
+const importedSetSchema = setEntrySchema
+  .omit({ id: true, order: true, updatedAt: true })
+  .partial({ type: true, durationSec: true, rpe: true, done: true, completedAt: true });
+export type ImportedSet = z.infer<typeof importedSetSchema>;
+
+const importedBlockSchema = workoutBlockSchema.pick({ note: true, supersetGroup: true }).extend({
+  /** An index into the `exercises` that accompany the workouts. */
+  exerciseIndex: createIntegerSchema(0, MAX_CUSTOM_EXERCISES),
+  sets: z.array(importedSetSchema).max(MAX_SETS_PER_WORKOUT),
+});
+export type ImportedBlock = z.infer<typeof importedBlockSchema>;
+
+const importedWorkoutSchema = workoutSchema
+  .pick({ name: true, note: true, startedAt: true, timeZone: true })
+  .extend({
+    endedAt: timestampSchema,
+    blocks: z.array(importedBlockSchema).max(MAX_BLOCKS_PER_WORKOUT),
+  })
+  .refine(({ startedAt, endedAt }) => endedAt >= startedAt, 'endedAt must not precede startedAt')
+  .refine(({ blocks }) => {
+    const sets = blocks.flatMap((block) => block.sets);
+    return sets.length <= MAX_SETS_PER_WORKOUT && sets.some((set) => set.done !== false);
+  }, `must have a done set and at most ${MAX_SETS_PER_WORKOUT} sets`);
+export type ImportedWorkout = z.infer<typeof importedWorkoutSchema>;
+
+const exerciseDraftSchema = exerciseSchema.omit({ id: true, isMain: true });
+export type ImportedExerciseDraft = z.infer<typeof exerciseDraftSchema>;
+
+/** The id of an existing exercise, or a custom exercise that is created unless its name exists. */
+const importedExerciseSchema = z.union([exerciseIdSchema, exerciseDraftSchema]);
+export type ImportedExercise = z.infer<typeof importedExerciseSchema>;
+
+const importBatchSchema = z.object({
+  fileName: nameSchema,
+  source: historySourceSchema,
+  exercises: z.array(importedExerciseSchema).max(MAX_CUSTOM_EXERCISES),
+  workouts: z.array(importedWorkoutSchema).min(1).max(MAX_WORKOUTS_PER_BATCH),
+});
+export type ImportBatch = z.infer<typeof importBatchSchema>;
+
+const historyImportSchema = importBatchSchema.pick({ fileName: true, source: true }).extend({
+  id: idSchema,
+  /** The workouts that the import has added, duplicates excluded. */
+  workoutCount: z.number().int(),
+  createdAt: timestampSchema,
+});
+export type HistoryImport = z.infer<typeof historyImportSchema>;
+
+const importParamsSchema = z.object({ importId: idSchema });
+
+export const importRoutes = {
+  listImports: defineRoute({
+    method: 'GET',
+    path: '/v1/imports',
+    summary: 'List the latest history imports that can be undone',
+    response: z.array(historyImportSchema),
+  }),
+  importBatch: defineRoute({
+    method: 'POST',
+    path: '/v1/imports/:importId/batches',
+    summary: 'Add workouts to an import, skipping those whose local start time and name exist',
+    params: importParamsSchema,
+    body: importBatchSchema,
+    response: historyImportSchema,
+  }),
+  undoImport: defineRoute({
+    method: 'DELETE',
+    path: '/v1/imports/:importId',
+    summary: 'Remove the workouts of an import',
+    params: importParamsSchema,
+    response: emptyResponseSchema,
+  }),
+};
