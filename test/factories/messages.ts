@@ -29,6 +29,7 @@ export function buildThread(overrides: Partial<Thread> = {}): Thread {
     unreadSequences: [],
     lastReadSequence: 0,
     isMuted: false,
+    settingsRevision: 0,
     messages: [],
     olderCursor: null,
     lastSequence: overrides.messages?.at(-1)?.revision ?? 0,

@@ -73,8 +73,15 @@ const messagePageSchema = z.object({
 });
 export type MessagePage = z.infer<typeof messagePageSchema>;
 
-const threadSettingsSchema = z.object({ lastReadSequence: sequenceSchema, isMuted: z.boolean() });
+const threadSettingsSchema = z.object({
+  lastReadSequence: sequenceSchema,
+  isMuted: z.boolean(),
+  settingsRevision: revisionSchema,
+});
 export type ThreadSettings = z.infer<typeof threadSettingsSchema>;
+
+const threadSettingsChangesSchema = threadSettingsSchema.omit({ settingsRevision: true }).partial();
+export type ThreadSettingsChanges = z.infer<typeof threadSettingsChangesSchema>;
 
 /** A thread as one member sees it, with its newest messages. */
 export const threadSchema = z.object({
@@ -121,7 +128,7 @@ export const messageRoutes = {
     path: '/v1/threads/:threadId/settings',
     summary: 'Advance the read marker of a thread, or mute it',
     params: threadParamsSchema,
-    body: threadSettingsSchema.partial(),
+    body: threadSettingsChangesSchema,
     response: threadSettingsSchema,
   }),
   listMessages: defineRoute({

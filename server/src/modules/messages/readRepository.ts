@@ -92,6 +92,7 @@ function selectThreads(database: Database, userId: string) {
     'lastSequence',
     'lastReadSequence',
     'isMuted',
+    'settingsRevision',
     peerJson.as('peer'),
     unreadSequences.as('unreadSequences'),
     selectPageMessages().as('messages'),

@@ -1,4 +1,4 @@
-import type { ThreadSettings } from '@rackmates/core/models/messages';
+import type { ThreadSettings, ThreadSettingsChanges } from '@rackmates/core/models/messages';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 
@@ -95,19 +95,20 @@ export function updateThreadSettings(
   database: Database,
   threadId: string,
   userId: string,
-  { lastReadSequence = 0, isMuted }: Partial<ThreadSettings>,
+  { lastReadSequence = 0, isMuted }: ThreadSettingsChanges,
 ): Promise<ThreadSettings | undefined> {
   return database
     .updateTable('threadMembers')
     .from('threads')
     .set({
       isMuted,
+      settingsRevision: sql`settings_revision + 1`,
       lastReadSequence: sql`greatest(last_read_sequence, least(${lastReadSequence}, last_sequence))`,
     })
     .whereRef('threads.id', '=', 'threadMembers.threadId')
     .where('threadId', '=', threadId)
     .where('userId', '=', userId)
-    .returning(['lastReadSequence', 'isMuted'])
+    .returning(['lastReadSequence', 'isMuted', 'settingsRevision'])
     .executeTakeFirst();
 }
 

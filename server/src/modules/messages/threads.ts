@@ -5,6 +5,7 @@ import {
   type Thread,
   type ThreadChanges,
   type ThreadSettings,
+  type ThreadSettingsChanges,
 } from '@rackmates/core/models/messages';
 import type { User } from '@rackmates/core/models/users';
 import type { Database } from '../../infrastructure/database/database';
@@ -23,7 +24,7 @@ export interface ThreadOperations {
   updateThreadSettings: (
     userId: string,
     threadId: string,
-    changes: Partial<ThreadSettings>,
+    changes: ThreadSettingsChanges,
   ) => Promise<ThreadSettings>;
   getBootstrap: (database: Database, user: User) => Promise<ChatBootstrap>;
 }

@@ -16,6 +16,7 @@ CREATE TABLE thread_members (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   last_read_sequence integer NOT NULL,
   is_muted boolean NOT NULL DEFAULT false,
+  settings_revision integer NOT NULL DEFAULT 0,
   PRIMARY KEY (thread_id, user_id)
 );
 CREATE INDEX ON thread_members (user_id);

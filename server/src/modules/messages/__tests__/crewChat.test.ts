@@ -177,6 +177,7 @@ test('unread messages exclude own and deleted ones, and the read marker only adv
   expect(await updateSettings({ lastReadSequence: 999 })).toEqual({
     lastReadSequence: 6,
     isMuted: true,
+    settingsRevision: 3,
   });
 });
 

@@ -1,0 +1,118 @@
+import {
+  MESSAGE_CHANGE_EVENTS,
+  messageRoutes,
+  type ChatBootstrap,
+  type ThreadSettings,
+} from '@rackmates/core/models/messages';
+import { getDirectThreadId } from '@rackmates/core/rules/threadIds';
+import { createStore } from 'zustand/vanilla';
+import type { Unsubscribe } from '../../utils/emitter';
+import type { AccountStorage } from '../accountStorage';
+import type { ApiClient } from '../apiClient';
+import { computeRetryDelayMs } from '../backoff';
+import type { Outbox } from '../outbox/outbox';
+import type { GetRetryDelayMs } from '../retryingTask';
+import type { SocketClient } from '../socketClient';
+import { INITIAL_CHAT_STATE, type ChatStore } from './chatState';
+import { createMessageQueue, type QueuedMessage } from './messageQueue';
+import { createReactionSender } from './reactionSender';
+import { createReadMarkers } from './readMarkers';
+import { createThreadCache } from './threadCache';
+import { createThreadSync } from './threadSync';
+import { applySettings, type IsCountedSender } from './threadUpdates';
+
+/** One account's chat on one device. */
+export interface ChatClient {
+  store: ChatStore;
+  /** Call after each reconnect and foreground. Resolves once the threads have caught up, or failed to. */
+  applyBootstrap: (bootstrap: ChatBootstrap) => Promise<void>;
+  /** Catches the thread up, and keeps its older pages until the returned function is called. */
+  openThread: (threadId: string) => Unsubscribe;
+  loadOlderMessages: (threadId: string) => Promise<void>;
+  markThreadRead: (threadId: string) => void;
+  setThreadMuted: (threadId: string, isMuted: boolean) => Promise<void>;
+  /** Stores the message at once; the outbox sends it. */
+  sendMessage: (message: QueuedMessage) => void;
+  retryMessage: (messageId: string) => void;
+  discardMessage: (messageId: string) => void;
+  deleteMessage: (messageId: string) => Promise<void>;
+  setReaction: (messageId: string, reactionId: string, isActive: boolean) => Promise<void>;
+  stopClient: () => void;
+}
+
+export interface ChatClientDependencies {
+  userId: string;
+  apiClient: Pick<ApiClient, 'request'>;
+  socketClient: Pick<SocketClient, 'onServerEvent' | 'sendEvent'>;
+  storage: AccountStorage;
+  outbox: Outbox;
+  store?: ChatStore;
+  isUserBlocked?: (userId: string) => boolean;
+  getRetryDelayMs?: GetRetryDelayMs;
+}
+
+export function createChatClient({
+  userId,
+  apiClient,
+  socketClient,
+  storage,
+  outbox,
+  store = createStore(() => INITIAL_CHAT_STATE),
+  isUserBlocked = () => false,
+  getRetryDelayMs = computeRetryDelayMs,
+}: ChatClientDependencies): ChatClient {
+  const isCountedSender: IsCountedSender = (senderId) =>
+    senderId === null || (senderId !== userId && !isUserBlocked(senderId));
+  const cache = createThreadCache(store, storage);
+  const threadSync = createThreadSync({ apiClient, cache, isCountedSender, getRetryDelayMs });
+  const readMarkers = createReadMarkers(apiClient, cache);
+  const queue = createMessageQueue({ outbox, socketClient, store, threadSync });
+  const sendReaction = createReactionSender(apiClient, store, threadSync.receiveMessage);
+
+  function receiveSettings(threadId: string, settings: ThreadSettings): void {
+    cache.updateThread(threadId, (thread) => applySettings(thread, settings));
+  }
+
+  const { onServerEvent } = socketClient;
+  const subscriptions = [
+    ...MESSAGE_CHANGE_EVENTS.map((name) => onServerEvent(name, threadSync.receiveMessage)),
+    onServerEvent('thread:update', ({ threadId }) => void threadSync.catchUpThread(threadId)),
+    onServerEvent('thread:settings', (settings) => receiveSettings(settings.threadId, settings)),
+    onServerEvent('user:update', (peer) =>
+      cache.updateThread(getDirectThreadId(userId, peer.id), (thread) => ({ ...thread, peer })),
+    ),
+  ];
+
+  return {
+    store,
+    applyBootstrap({ threads }) {
+      readMarkers.reconcileMarkers(threads);
+      return threadSync.receiveThreads(threads);
+    },
+    openThread(threadId) {
+      void threadSync.catchUpThread(threadId);
+      return cache.openThread(threadId);
+    },
+    loadOlderMessages: threadSync.loadOlderMessages,
+    markThreadRead: readMarkers.markThreadRead,
+    async setThreadMuted(threadId, isMuted) {
+      const input = { params: { threadId }, body: { isMuted } };
+      receiveSettings(threadId, await apiClient.request(messageRoutes.updateThreadSettings, input));
+    },
+    sendMessage: queue.saveEntity,
+    retryMessage: queue.retryEntity,
+    discardMessage: queue.discardEntity,
+    deleteMessage: (messageId) =>
+      apiClient
+        .request(messageRoutes.deleteMessage, { params: { messageId } })
+        .then(threadSync.receiveMessage),
+    setReaction: (messageId, reactionId, isActive) =>
+      sendReaction({ messageId, userId, reactionId, isActive }),
+    stopClient() {
+      for (const unsubscribe of subscriptions) unsubscribe();
+      threadSync.stopSync();
+      readMarkers.stopUploads();
+      cache.closeCache();
+    },
+  };
+}

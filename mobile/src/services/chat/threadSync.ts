@@ -1,0 +1,130 @@
+import { ApiError } from '@rackmates/core/models/errors';
+import { messageRoutes, type Message, type Thread } from '@rackmates/core/models/messages';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import type { ApiClient } from '../apiClient';
+import { createRetryingTask, type GetRetryDelayMs, type RetryingTask } from '../retryingTask';
+import type { ThreadCache } from './threadCache';
+import {
+  applyChanges,
+  applyMessage,
+  applySettings,
+  applySnapshot,
+  prependPage,
+  type IsCountedSender,
+} from './threadUpdates';
+
+/** Keeps the device's threads equal to the server's. */
+export interface ThreadSync {
+  /** Fetches what the device lacks of a thread, with retries. Resolves after the first attempt. */
+  catchUpThread: (threadId: string) => Promise<void>;
+  /** Takes a message from an event or a response, and catches up when it follows a gap. */
+  receiveMessage: (message: Message) => void;
+  /** Takes the threads of a bootstrap. Resolves after the catch-ups that they call for. */
+  receiveThreads: (snapshots: readonly Thread[]) => Promise<void>;
+  loadOlderMessages: (threadId: string) => Promise<void>;
+  stopSync: () => void;
+}
+
+interface ThreadSyncDependencies {
+  apiClient: Pick<ApiClient, 'request'>;
+  cache: ThreadCache;
+  isCountedSender: IsCountedSender;
+  getRetryDelayMs: GetRetryDelayMs;
+}
+
+export function createThreadSync(dependencies: ThreadSyncDependencies): ThreadSync {
+  const { apiClient, cache, isCountedSender, getRetryDelayMs } = dependencies;
+  const catchUpTasks = new Map<string, RetryingTask>();
+  /** A bootstrap that was in flight when the user lost one of these threads must not restore it. */
+  const inaccessibleThreadIds = new Set<string>();
+  let isStopped = false;
+
+  function saveSnapshot(snapshot: Thread): void {
+    const thread = cache.getThread(snapshot.id);
+    cache.saveThread(replaceEqualDeep(thread, applySnapshot(thread, snapshot, isCountedSender)));
+  }
+
+  async function fetchChanges(threadId: string): Promise<void> {
+    const params = { threadId };
+    const after = cache.getThread(threadId)?.lastSequence;
+    if (after === undefined) {
+      return saveSnapshot(await apiClient.request(messageRoutes.getThread, { params }));
+    }
+    const changes = await apiClient.request(messageRoutes.listChanges, {
+      params,
+      query: { after },
+    });
+    if (changes.type === 'reload') return saveSnapshot(changes.thread);
+    // An older page that rewound the thread during this request has queued its own catch-up.
+    cache.updateThread(threadId, (thread) =>
+      thread.lastSequence < after ? thread : applyChanges(thread, changes, isCountedSender),
+    );
+  }
+
+  async function fetchChangesOrRemove(threadId: string): Promise<void> {
+    try {
+      await fetchChanges(threadId);
+      inaccessibleThreadIds.delete(threadId);
+    } catch (error) {
+      if (!(error instanceof ApiError && error.code === 'not_found')) throw error;
+      inaccessibleThreadIds.add(threadId);
+      cache.removeThread(threadId);
+    }
+  }
+
+  async function catchUpThread(threadId: string): Promise<void> {
+    if (isStopped) return;
+    const task =
+      catchUpTasks.get(threadId) ??
+      createRetryingTask(() => fetchChangesOrRemove(threadId), getRetryDelayMs);
+    catchUpTasks.set(threadId, task);
+    await task.runNow();
+  }
+
+  async function catchUpTo(threadId: string, sequence: number): Promise<void> {
+    if ((cache.getThread(threadId)?.lastSequence ?? -1) < sequence) await catchUpThread(threadId);
+  }
+
+  async function receiveThread(snapshot: Thread): Promise<void> {
+    const thread = cache.getThread(snapshot.id);
+    if (inaccessibleThreadIds.has(snapshot.id)) return catchUpThread(snapshot.id);
+    if (!thread || !cache.isThreadOpen(thread.id)) return saveSnapshot(snapshot);
+    // An open thread keeps its older pages, and with them its scroll position.
+    cache.saveThread({ ...applySettings(thread, snapshot), peer: snapshot.peer });
+    return catchUpTo(thread.id, snapshot.lastSequence);
+  }
+
+  return {
+    catchUpThread,
+
+    receiveMessage(message) {
+      const { threadId, revision } = message;
+      cache.updateThread(threadId, (thread) => applyMessage(thread, message, isCountedSender));
+      void catchUpTo(threadId, revision);
+    },
+
+    async receiveThreads(snapshots) {
+      // An unlisted thread is either gone or newer than the bootstrap; the server tells which.
+      const unlistedIds = cache
+        .listThreadIds()
+        .filter((threadId) => !snapshots.some(({ id }) => id === threadId));
+      await Promise.all([...snapshots.map(receiveThread), ...unlistedIds.map(catchUpThread)]);
+    },
+
+    async loadOlderMessages(threadId) {
+      const before = cache.getThread(threadId)?.olderCursor;
+      if (!before) return;
+      const input = { params: { threadId }, query: { before } };
+      const page = await apiClient.request(messageRoutes.listMessages, input);
+      const thread = cache.getThread(threadId);
+      if (thread?.olderCursor !== before) return;
+      cache.saveThread(prependPage(thread, page));
+      void catchUpTo(threadId, Math.max(thread.lastSequence, page.lastSequence));
+    },
+
+    stopSync() {
+      isStopped = true;
+      for (const task of catchUpTasks.values()) task.stopRuns();
+    },
+  };
+}
