@@ -61,6 +61,7 @@ const closedWeekSchema = z.object({
   /** The streak after this week. */
   streakWeeks: countSchema,
   progress: z.array(weekProgressSchema),
+  closedAt: timestampSchema,
 });
 export type ClosedWeek = z.infer<typeof closedWeekSchema>;
 

@@ -1,6 +1,6 @@
 import type { GoalChange, GoalSchedule, WeekMember } from '../models/weeks';
 import type { Workout } from '../models/workouts';
-import { addDays, getStartOfDay, getWeekdayIndex, getWeekStart } from './calendar';
+import { addDays, DAY_MS, getStartOfDay, getWeekdayIndex, getWeekStart } from './calendar';
 import { isCountedWorkout } from './workoutStats';
 
 export const DAYS_PER_WEEK = 7;
@@ -92,4 +92,16 @@ export function getWorkoutCount({ progress }: WeekMember, weekStart: string): nu
 /** Returns the week that `workout` counts toward, or `null` when it does not count. */
 export function getCountedWeekStart(workout: Workout): string | null {
   return isCountedWorkout(workout) ? getWeekStart(workout.startedAt, workout.timeZone) : null;
+}
+
+export function countWeekWorkouts(workouts: readonly Workout[], weekStart: string): number {
+  // No UTC offset reaches a day, so most workouts are ruled out without a time zone conversion.
+  const earliestStart = Date.parse(weekStart) - DAY_MS;
+  const latestStart = Date.parse(addWeeks(weekStart, 1)) + DAY_MS;
+  return workouts.filter(
+    (workout) =>
+      workout.startedAt > earliestStart &&
+      workout.startedAt < latestStart &&
+      getCountedWeekStart(workout) === weekStart,
+  ).length;
 }

@@ -1,7 +1,27 @@
 import type { ReactElement } from 'react';
-import { Screen, ScreenHeader } from '../components/ui';
+import { EmptyState, LoadingState, Screen, ScreenHeader } from '../components/ui';
+import { WeekHistoryList } from '../components/weeks/WeekHistoryList';
+import { useCrewWeek } from '../hooks/useCrewWeek';
+import type { ScreenProps } from '../navigation/screens';
+import { useBootstrapStore } from '../stores/bootstrapStore';
 
-// PLACEHOLDER(weekly)
-export default function CrewWeeksScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="CrewWeeks" />}>{null}</Screen>;
+function MissingCrewState(): ReactElement {
+  const hasLoaded = useBootstrapStore((state) => state.hasLoaded);
+  return hasLoaded ? (
+    <EmptyState icon="group-off" title="You're not in this crew" />
+  ) : (
+    <LoadingState />
+  );
+}
+
+export default function CrewWeeksScreen({ params }: ScreenProps<'CrewWeeks'>): ReactElement {
+  const week = useCrewWeek(params.crewId);
+  return (
+    <Screen
+      isScrollable={false}
+      header={<ScreenHeader title="Crew streak" subtitle={week?.crew.name} />}
+    >
+      {week ? <WeekHistoryList week={week} /> : <MissingCrewState />}
+    </Screen>
+  );
 }

@@ -8,7 +8,7 @@ import {
 } from '@rackmates/core/models/drops';
 import { getServices } from '../services/appServices';
 import { createAccountStore } from './accountStore';
-import { applyUser } from './authStore';
+import { applyUser, getCurrentUser } from './authStore';
 
 export const useDropsStore = createAccountStore<Inventory>(
   { drops: [], ownedItemIds: [...STARTER_ITEM_IDS], revision: 0 },
@@ -27,7 +27,7 @@ export async function openDrop(dropId: string): Promise<Drop> {
   const { drop, inventory, user } = await getServices().apiClient.request(dropRoutes.openDrop, {
     params: { dropId },
   });
-  applyInventory(inventory);
+  if (user.id === getCurrentUser().id) applyInventory(inventory);
   applyUser(user);
   return drop;
 }

@@ -2,7 +2,7 @@ import type { ClosedWeek, WeekProgress } from '@rackmates/core/models/weeks';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 
-export interface StoredWeek extends Omit<ClosedWeek, 'outcome'> {
+export interface StoredWeek extends Omit<ClosedWeek, 'outcome' | 'closedAt'> {
   crewId: string;
   closedAt: Date;
 }

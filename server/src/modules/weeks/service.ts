@@ -123,7 +123,11 @@ export function createWeeksService(dependencies: WeeksDependencies): WeeksServic
       const storedWeeks = await listWeeksBefore(dependencies.database, { crewId, before, limit });
       const weeks = storedWeeks
         .slice(0, CLOSED_WEEKS_PAGE_SIZE)
-        .map((week) => ({ ...week, outcome: getWeekOutcome(week.progress) }));
+        .map((week) => ({
+          ...week,
+          outcome: getWeekOutcome(week.progress),
+          closedAt: week.closedAt.getTime(),
+        }));
       const cursorWeek = storedWeeks.length === limit ? weeks.at(-1) : undefined;
       return { weeks, nextCursor: cursorWeek?.weekStart ?? null };
     },

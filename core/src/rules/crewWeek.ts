@@ -1,0 +1,84 @@
+import type { Crew, CrewMember } from '../models/crews';
+import type { GoalChange, WeekStatus } from '../models/weeks';
+import { addDays, getWeekdayIndex } from './calendar';
+import {
+  advanceGoalSchedule,
+  countDaysLeft,
+  getWorkoutCount,
+  MIN_CREW_MEMBERS,
+  selectRequiredMembers,
+} from './weeks';
+
+export interface MemberProgress {
+  user: CrewMember;
+  workoutCount: number;
+  isMet: boolean;
+  /** Whether the streak depends on this member in this week. */
+  isRequired: boolean;
+}
+
+/** A crew's standing in the week of the viewer's local date. */
+export interface CrewWeek {
+  crew: Crew;
+  weekStart: string;
+  daysLeft: number;
+  weeklyGoal: number;
+  /** The goal edits that take effect after this week, and the goal of the last one. */
+  goalChanges: GoalChange[];
+  pendingGoal: number | null;
+  streakWeeks: number;
+  isWaitingForMember: boolean;
+  /** The viewer's week has rolled over, and the crew's previous week has not closed yet. */
+  isPreviousWeekOpen: boolean;
+  viewer: MemberProgress;
+  /** The viewer comes first. */
+  members: MemberProgress[];
+  metCount: number;
+}
+
+interface Viewer {
+  userId: string;
+  localDate: string;
+  /** Counted on the device, so that it includes workouts that have not synced. */
+  workoutCount: number;
+}
+
+export function getWeekStartOfDate(localDate: string): string {
+  return addDays(localDate, -getWeekdayIndex(localDate));
+}
+
+/** Returns `null` when the viewer is not a member of `crew`. */
+export function summarizeCrewWeek(
+  crew: Crew,
+  status: WeekStatus,
+  { userId: viewerId, localDate, workoutCount: viewerWorkoutCount }: Viewer,
+): CrewWeek | null {
+  const weekStart = getWeekStartOfDate(localDate);
+  const { weeklyGoal, goalChanges } = advanceGoalSchedule(status, weekStart);
+  const requiredMembers = selectRequiredMembers(status.members, weekStart);
+
+  const members = crew.members.map((user): MemberProgress => {
+    const member = status.members.find(({ userId }) => userId === user.id);
+    const syncedCount = member ? getWorkoutCount(member, weekStart) : 0;
+    const workoutCount = user.id === viewerId ? viewerWorkoutCount : syncedCount;
+    const isRequired = requiredMembers.some(({ userId }) => userId === user.id);
+    return { user, workoutCount, isMet: workoutCount >= weeklyGoal, isRequired };
+  });
+  const viewer = members.find(({ user }) => user.id === viewerId);
+  if (!viewer) return null;
+
+  return {
+    crew,
+    weekStart,
+    daysLeft: countDaysLeft(localDate),
+    weeklyGoal,
+    goalChanges,
+    pendingGoal: goalChanges.at(-1)?.weeklyGoal ?? null,
+    streakWeeks: status.streakWeeks,
+    isWaitingForMember: members.length < MIN_CREW_MEMBERS,
+    isPreviousWeekOpen: status.openWeekStart < weekStart,
+    viewer,
+    members: [viewer, ...members.filter((member) => member !== viewer)],
+    metCount: members.filter(({ isMet }) => isMet).length,
+  };
+}

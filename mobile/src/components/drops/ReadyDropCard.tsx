@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { openScreen } from '../../navigation/actions';
+import { useReadyDropCount } from '../../stores/dropsStore';
+import { colors, sizes, spacing } from '../../theme';
+import { Card, Icon, ListRow } from '../ui';
+import { DropPlate } from './DropPlate';
+
+export function ReadyDropCard(): ReactElement | null {
+  const readyDropCount = useReadyDropCount();
+  if (readyDropCount === 0) return null;
+  return (
+    <Card onPress={() => openScreen('Drops')} style={styles.card}>
+      <ListRow
+        leading={<DropPlate diameter={sizes.avatar} color="reward" />}
+        title={readyDropCount === 1 ? 'Your drop is ready' : `${readyDropCount} drops are ready`}
+        subtitle="See what you've earned"
+        trailing={<Icon name="chevron-right" color="reward" />}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    paddingVertical: spacing.xs,
+    borderColor: colors.reward,
+    backgroundColor: colors.rewardTint,
+  },
+});

@@ -1,0 +1,45 @@
+import type { ClosedWeek } from '@rackmates/core/models/weeks';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { getNow } from '../../services/appServices';
+import { spacing } from '../../theme';
+import { Card, Icon, ListRow, Pill } from '../ui';
+import { describeClosedWeek, formatStreak, formatWeekRange } from './weekText';
+
+const ICON_PROPS_BY_OUTCOME = {
+  met: { name: 'check-circle', color: 'success' },
+  missed: { name: 'cancel', color: 'error' },
+  waiting: { name: 'pause-circle-filled', color: 'textSecondary' },
+} as const;
+
+interface ClosedWeekRowProps {
+  week: ClosedWeek;
+  onPress: () => void;
+}
+
+export function ClosedWeekRow({ week, onPress }: ClosedWeekRowProps): ReactElement {
+  return (
+    <Card onPress={week.outcome === 'waiting' ? undefined : onPress} style={styles.card}>
+      <ListRow
+        leading={<Icon {...ICON_PROPS_BY_OUTCOME[week.outcome]} />}
+        title={formatWeekRange(week.weekStart, getNow())}
+        subtitle={describeClosedWeek(week)}
+        trailing={
+          week.outcome === 'met' && (
+            <Pill
+              role="img"
+              aria-label={formatStreak(week.streakWeeks)}
+              icon="local-fire-department"
+              tone="accent"
+              label={String(week.streakWeeks)}
+            />
+          )
+        }
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.xs, marginBottom: spacing.sm },
+});

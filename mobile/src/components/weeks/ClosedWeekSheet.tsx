@@ -1,0 +1,52 @@
+import type { ClosedWeek } from '@rackmates/core/models/weeks';
+import { LATE_SYNC_WINDOW_MS } from '@rackmates/core/rules/streaks';
+import type { ReactElement } from 'react';
+import { openScreen } from '../../navigation/actions';
+import { getNow } from '../../services/appServices';
+import { useCurrentUserId } from '../../stores/authStore';
+import { formatDate, formatTime } from '../../utils/format';
+import { Button, Notice, Sheet, Text } from '../ui';
+import { MemberProgressRow } from './MemberProgressRow';
+import { describeClosedWeek, formatWeekRange } from './weekText';
+
+interface ClosedWeekSheetProps {
+  week: ClosedWeek;
+  onClose: () => void;
+}
+
+/** Each required member's result, and the way to make up a week while late workouts still count. */
+export function ClosedWeekSheet({ week, onClose }: ClosedWeekSheetProps): ReactElement {
+  const viewerId = useCurrentUserId();
+  const now = getNow();
+  const deadline = week.closedAt + LATE_SYNC_WINDOW_MS;
+  const isRestorable = week.outcome === 'missed' && now < deadline;
+  const hasViewerMissed = week.progress.some(({ userId, isMet }) => userId === viewerId && !isMet);
+
+  function addPastWorkout(): void {
+    onClose();
+    openScreen('PastWorkout');
+  }
+
+  return (
+    <Sheet title={formatWeekRange(week.weekStart, now)} onClose={onClose}>
+      <Text color="textSecondary">{describeClosedWeek(week)}</Text>
+      {week.progress.map(({ userId, workoutCount }, index) => (
+        <MemberProgressRow
+          key={userId ?? index}
+          userId={userId}
+          workoutCount={workoutCount}
+          weeklyGoal={week.weeklyGoal}
+        />
+      ))}
+      {isRestorable && (
+        <Notice
+          icon="history"
+          message={`Trained but didn't log it? Workouts from that week still count until ${formatDate(deadline, now)}, ${formatTime(deadline)}.`}
+        />
+      )}
+      {isRestorable && hasViewerMissed && (
+        <Button label="Add a past workout" onPress={addPastWorkout} />
+      )}
+    </Sheet>
+  );
+}

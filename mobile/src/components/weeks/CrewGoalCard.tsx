@@ -1,0 +1,59 @@
+import type { CrewWeek } from '@rackmates/core/rules/crewWeek';
+import { getWeekDrop } from '@rackmates/core/rules/drops';
+import type { ReactElement } from 'react';
+import { useCrewWeek } from '../../hooks/useCrewWeek';
+import { useBootstrapStore } from '../../stores/bootstrapStore';
+import { useDropsStore } from '../../stores/dropsStore';
+import { useSelectedCrewId } from '../../stores/weeksStore';
+import { Card, Column, Row, Text } from '../ui';
+import { CrewInvitationCard } from './CrewInvitationCard';
+import { CrewSwitcher } from './CrewSwitcher';
+import { GoalRing } from './GoalRing';
+import { MemberCountStrip } from './MemberCountStrip';
+import { SecondMemberNotice } from './SecondMemberNotice';
+import { describeCrewProgress, describeRemainingWorkouts, formatDaysLeft } from './weekText';
+
+function CrewWeekCard({ week }: { week: CrewWeek }): ReactElement {
+  const { crew, viewer } = week;
+  const isDropAvailable = useDropsStore(
+    ({ drops }) => getWeekDrop(drops, week).status === 'locked',
+  );
+  const crewProgress = viewer.isMet ? describeCrewProgress(week) : null;
+  return (
+    <Card>
+      <Row gap="lg">
+        <GoalRing workoutCount={viewer.workoutCount} weeklyGoal={week.weeklyGoal} />
+        <Column fill gap="xs">
+          <CrewSwitcher crew={crew} />
+          <Text variant="heading">
+            {viewer.isMet ? 'Goal met' : describeRemainingWorkouts(week, isDropAvailable)}
+          </Text>
+          <Column>
+            {crewProgress && (
+              <Text variant="caption" color="textSecondary" numberOfLines={1}>
+                {crewProgress}
+              </Text>
+            )}
+            <Text variant="caption" color="textSecondary">
+              {formatDaysLeft(week.daysLeft)}
+            </Text>
+          </Column>
+        </Column>
+      </Row>
+      {week.isWaitingForMember ? (
+        <SecondMemberNotice week={week} />
+      ) : (
+        <MemberCountStrip key={crew.id} week={week} />
+      )}
+    </Card>
+  );
+}
+
+/** The selected crew's week, or an invitation for a user without a crew. */
+export function CrewGoalCard(): ReactElement | null {
+  const crewId = useSelectedCrewId();
+  const week = useCrewWeek(crewId);
+  const hasLoaded = useBootstrapStore((state) => state.hasLoaded);
+  if (week) return <CrewWeekCard week={week} />;
+  return crewId === null && hasLoaded ? <CrewInvitationCard /> : null;
+}

@@ -1,0 +1,59 @@
+import type { Crew } from '@rackmates/core/models/crews';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { openScreen } from '../../navigation/actions';
+import { useCrews } from '../../stores/crewsStore';
+import { selectCrew, useWeeksStore } from '../../stores/weeksStore';
+import { layoutStyles, sizes, spacing } from '../../theme';
+import { formatCount } from '../../utils/format';
+import { ActionSheet, Icon, Text, Touchable } from '../ui';
+import { formatStreak } from './weekText';
+
+function CrewSheet({ crewId, onClose }: { crewId: string; onClose: () => void }): ReactElement {
+  const statuses = useWeeksStore((state) => state.statuses);
+  const actions = useCrews().map(({ id, name, members }) => ({
+    title: name,
+    subtitle: `${formatCount(members.length, 'member')} · ${formatStreak(statuses[id]?.streakWeeks ?? 0)}`,
+    isSelected: id === crewId,
+    onPress: () => selectCrew(id),
+  }));
+  return <ActionSheet title="Switch crew" actions={actions} onClose={onClose} />;
+}
+
+/** The crew's name. It switches between crews, or with only one opens its past weeks. */
+export function CrewSwitcher({ crew }: { crew: Crew }): ReactElement {
+  const canSwitch = useCrews().length > 1;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <Touchable
+        aria-label={`${crew.name}, ${canSwitch ? 'switch crew' : 'past weeks'}`}
+        onPress={() =>
+          canSwitch ? setIsSheetOpen(true) : openScreen('CrewWeeks', { crewId: crew.id })
+        }
+        style={styles.button}
+      >
+        <Text variant="overline" color="accent" numberOfLines={1} style={layoutStyles.shrink}>
+          {crew.name}
+        </Text>
+        <Icon
+          name={canSwitch ? 'expand-more' : 'chevron-right'}
+          size={sizes.iconSmall}
+          color="accent"
+        />
+      </Touchable>
+      {isSheetOpen && <CrewSheet crewId={crew.id} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margin keeps a full touch target around one line of small text.
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.touchTarget,
+    marginVertical: -spacing.md,
+    zIndex: 1,
+  },
+});

@@ -1,0 +1,87 @@
+import type { CrewWeek } from '@rackmates/core/rules/crewWeek';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getNow } from '../../services/appServices';
+import { colors, radii, spacing } from '../../theme';
+import { formatCount } from '../../utils/format';
+import { Card, Column, Icon, Notice, Row, Text } from '../ui';
+import { MemberProgressRow } from './MemberProgressRow';
+import { SecondMemberNotice } from './SecondMemberNotice';
+import { describeGoalChanges, formatDaysLeft, formatStreak, formatWeekRange } from './weekText';
+
+function StreakCard({ week }: { week: CrewWeek }): ReactElement {
+  const hasStreak = week.streakWeeks > 0;
+  return (
+    <Card>
+      <Row gap="lg">
+        <View style={[styles.streakIcon, hasStreak && styles.activeStreakIcon]}>
+          <Icon
+            name="local-fire-department"
+            size={spacing.xxl}
+            color={hasStreak ? 'accent' : 'textSecondary'}
+          />
+        </View>
+        <Column fill>
+          <Text role="heading" variant="title">
+            {formatStreak(week.streakWeeks)}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {hasStreak ? 'Grows' : 'Starts'} when everyone logs{' '}
+            {formatCount(week.weeklyGoal, 'workout')} by Sunday night.
+          </Text>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+function MemberProgressCard({ week }: { week: CrewWeek }): ReactElement {
+  return (
+    <Card>
+      <Column>
+        <Text variant="overline" color="accent">
+          {formatWeekRange(week.weekStart, getNow())} · {formatDaysLeft(week.daysLeft)}
+        </Text>
+        <Text role="heading" variant="heading">
+          {week.metCount} of {week.members.length} at goal
+        </Text>
+      </Column>
+      {week.members.map(({ user, workoutCount, isRequired }) => (
+        <MemberProgressRow
+          key={user.id}
+          userId={user.id}
+          workoutCount={workoutCount}
+          weeklyGoal={week.weeklyGoal}
+          note={
+            isRequired || week.isWaitingForMember
+              ? undefined
+              : 'Counts towards the streak from Monday'
+          }
+        />
+      ))}
+    </Card>
+  );
+}
+
+export function CurrentWeekSummary({ week }: { week: CrewWeek }): ReactElement {
+  const goalChanges = describeGoalChanges(week);
+  return (
+    <>
+      <StreakCard week={week} />
+      {week.isWaitingForMember && <SecondMemberNotice week={week} />}
+      {week.isPreviousWeekOpen && (
+        <Notice
+          icon="schedule"
+          message="Last week closes once Sunday is over for everyone in the crew."
+        />
+      )}
+      {goalChanges && <Notice icon="flag" message={`New goal ahead. ${goalChanges}.`} />}
+      <MemberProgressCard week={week} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  streakIcon: { padding: spacing.md, borderRadius: radii.pill, backgroundColor: colors.raised },
+  activeStreakIcon: { backgroundColor: colors.accentTint },
+});

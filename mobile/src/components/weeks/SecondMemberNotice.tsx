@@ -1,0 +1,18 @@
+import type { CrewWeek } from '@rackmates/core/rules/crewWeek';
+import type { ReactElement } from 'react';
+import { openScreen } from '../../navigation/actions';
+import { Button, Notice } from '../ui';
+
+export function SecondMemberNotice({ week }: { week: CrewWeek }): ReactElement {
+  const streakText = week.streakWeeks > 0 ? 'continue' : 'start';
+  return (
+    <Notice icon="group-add" message={`Waiting for a second member to ${streakText} the streak`}>
+      <Button
+        label="Invite"
+        variant="link"
+        size="medium"
+        onPress={() => openScreen('CrewChat', { crewId: week.crew.id })}
+      />
+    </Notice>
+  );
+}

@@ -1,0 +1,53 @@
+import { MAX_WEEKLY_GOAL, MIN_WEEKLY_GOAL } from '@rackmates/core/models/limits';
+import type { CrewWeek } from '@rackmates/core/rules/crewWeek';
+import { useState, type ReactElement } from 'react';
+import { useCrewWeek } from '../../hooks/useCrewWeek';
+import { updateWeeklyGoal } from '../../stores/weeksStore';
+import { formatCount } from '../../utils/format';
+import { Button, ListRow, Sheet, Stepper, Text } from '../ui';
+import { describeGoalChanges } from './weekText';
+
+function WeeklyGoalSheet({ week, onClose }: { week: CrewWeek; onClose: () => void }): ReactElement {
+  const [weeklyGoal, setWeeklyGoal] = useState(week.pendingGoal ?? week.weeklyGoal);
+  return (
+    <Sheet title="Weekly goal" onClose={onClose}>
+      <Text color="textSecondary">
+        Workouts each member needs to keep the streak going. This week stays at {week.weeklyGoal}; a
+        new goal starts with the next week that nobody has begun.
+      </Text>
+      <Stepper
+        label="weekly goal"
+        valueText={formatCount(weeklyGoal, 'workout')}
+        onStep={(direction) =>
+          setWeeklyGoal((goal) =>
+            Math.min(MAX_WEEKLY_GOAL, Math.max(MIN_WEEKLY_GOAL, goal + direction)),
+          )
+        }
+      />
+      <Button
+        label="Save goal"
+        onPress={() => updateWeeklyGoal(week.crew.id, weeklyGoal).then(onClose)}
+      />
+    </Sheet>
+  );
+}
+
+/** The goal and any pending change. The owner can edit it. */
+export function WeeklyGoalRow({ crewId }: { crewId: string }): ReactElement | null {
+  const week = useCrewWeek(crewId);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  if (!week) return null;
+  const isOwner = week.viewer.user.role === 'owner';
+  return (
+    <>
+      <ListRow
+        icon="flag"
+        title="Weekly goal"
+        subtitle={describeGoalChanges(week)}
+        value={formatCount(week.weeklyGoal, 'workout')}
+        onPress={isOwner ? () => setIsSheetOpen(true) : undefined}
+      />
+      {isSheetOpen && <WeeklyGoalSheet week={week} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { listGoalReminders, type GoalReminder } from '@rackmates/core/rules/goalReminders';
+import { z } from 'zod';
+import { getNow, getServices } from '../services/appServices';
+import { replaceGoalReminders } from '../services/goalReminders';
+import { coalesceRuns } from '../utils/coalesceRuns';
+import { getDeviceTimeZone } from '../utils/timeZone';
+import type { AccountSession } from './accountSession';
+import { createAccountStore } from './accountStore';
+import { useWeeksStore } from './weeksStore';
+import { useWorkoutsStore } from './workoutsStore';
+
+/** A setting of this device, like the notification permission that it depends on. */
+export const useGoalReminderStore = createAccountStore(
+  { isEnabled: false },
+  { key: 'goalReminder', schema: z.object({ isEnabled: z.boolean() }) },
+);
+
+const isReminderEnabled = (): boolean => useGoalReminderStore.getState().isEnabled;
+
+function listUpcomingReminders(): GoalReminder[] {
+  return listGoalReminders({
+    schedules: Object.values(useWeeksStore.getState().statuses),
+    workouts: useWorkoutsStore.getState().finishedWorkouts,
+    now: getNow(),
+    timeZone: getDeviceTimeZone(),
+  });
+}
+
+const rescheduleReminders = coalesceRuns(() =>
+  replaceGoalReminders(
+    getServices().localNotifications,
+    isReminderEnabled() ? listUpcomingReminders() : [],
+  ).catch((error: unknown) => console.warn('Scheduling the goal reminders failed', error)),
+);
+
+function rescheduleIfEnabled(): void {
+  if (isReminderEnabled()) void rescheduleReminders();
+}
+
+/** Keeps the scheduled notifications in step with the setting, the goals and the user's workouts. */
+export function startGoalReminders(session: AccountSession): void {
+  session.onStop(useGoalReminderStore.subscribe(() => void rescheduleReminders()));
+  session.onStop(useWeeksStore.subscribe(rescheduleIfEnabled));
+  session.onStop(
+    useWorkoutsStore.subscribe((state, previous) => {
+      if (state.finishedWorkouts !== previous.finishedWorkouts) rescheduleIfEnabled();
+    }),
+  );
+  session.onForeground(rescheduleIfEnabled);
+  // The run starts after sign-out has reset the setting, so it cancels every reminder.
+  session.onStop(rescheduleIfEnabled);
+  rescheduleIfEnabled();
+}
