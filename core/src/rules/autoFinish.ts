@@ -8,9 +8,14 @@ export function isIdleWorkout({ status, lastActivityAt }: Workout, now: number):
   return status === 'active' && now - lastActivityAt >= AUTO_FINISH_IDLE_MS;
 }
 
-/** Finishes an active workout at its last activity, or discards it when no set is done. */
-export function closeAtLastActivity(workout: Workout): Workout {
-  if (countDoneSets(workout) === 0) return { ...workout, status: 'discarded' };
+export function finishAtLastActivity(workout: Workout): Workout {
   const endedAt = Math.max(workout.startedAt, workout.lastActivityAt);
   return { ...workout, status: 'finished', endedAt };
+}
+
+/** Finishes an active workout at its last activity, or discards it when no set is done. */
+export function closeAtLastActivity(workout: Workout): Workout {
+  return countDoneSets(workout) > 0
+    ? finishAtLastActivity(workout)
+    : { ...workout, status: 'discarded' };
 }

@@ -1,23 +1,21 @@
-import type { AccountStorage } from './accountStorage';
+import { eraseAccountStorage, type AccountStorage } from './accountStorage';
 import type { FileStore } from './device/fileStore';
+import type { KeyValueStorage } from './device/keyValueStorage';
 import type { Outbox } from './outbox/outbox';
 import { listUnsyncedKeys } from './outbox/recordStorage';
 
-interface LocalAccount {
+export interface LocalAccount {
   userId: string;
   storage: AccountStorage;
   outbox: Outbox;
+  keyValueStorage: KeyValueStorage;
   fileStore: Pick<FileStore, 'listFileNames' | 'deleteFile'>;
 }
 
-async function removeDataExcept(
-  { userId, storage, fileStore }: LocalAccount,
-  keptKeys: readonly string[],
+async function deleteFilesExcept(
+  { userId, fileStore }: LocalAccount,
   keptFileNames: readonly string[],
 ): Promise<void> {
-  const keys = storage.listKeys('').filter((key) => !keptKeys.includes(key));
-  await Promise.all(keys.map(storage.removeValue));
-  await storage.flushWrites().finally(storage.stopWrites);
   const fileNames = (await fileStore.listFileNames()).filter(
     (fileName) => fileName.startsWith(userId) && !keptFileNames.includes(fileName),
   );
@@ -25,15 +23,20 @@ async function removeDataExcept(
 }
 
 /** Removes what the server can restore. Unsynced entities, their files and unreadable values stay. */
-export function removeSyncedData(account: LocalAccount): Promise<void> {
+export async function removeSyncedData(account: LocalAccount): Promise<void> {
   const { storage, outbox } = account;
-  return removeDataExcept(account, listUnsyncedKeys(storage), outbox.listFileNames());
+  const unsyncedKeys = new Set(listUnsyncedKeys(storage));
+  const keys = storage.listKeys('').filter((key) => !unsyncedKeys.has(key));
+  await Promise.all(keys.map(storage.removeValue));
+  // The freed space gives an unsynced entity whose write failed a last chance.
+  await storage.flushWrites().catch(console.error);
+  storage.stopWrites();
+  await deleteFilesExcept(account, outbox.listFileNames());
 }
 
+/** Also works after `removeSyncedData`. */
 export async function removeAllData(account: LocalAccount): Promise<void> {
-  const { storage } = account;
-  // Removal sets a damaged value aside instead of erasing it, so the discard has to follow it.
-  await Promise.all(storage.listKeys('').map(storage.removeValue));
-  await storage.discardUnreadableValues();
-  await removeDataExcept(account, [], []);
+  account.storage.stopWrites();
+  await eraseAccountStorage(account.keyValueStorage, account.userId);
+  await deleteFilesExcept(account, []);
 }

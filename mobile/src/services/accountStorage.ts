@@ -31,8 +31,20 @@ interface StoredEntry {
   isVerified: boolean;
 }
 
-async function loadEntries(storage: KeyValueStorage, keyPrefix: string): Promise<StoredEntry[]> {
-  const deviceKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+const getAccountPrefix = (userId: string): string => `${userId}:`;
+
+async function listDeviceKeys(storage: KeyValueStorage, userId: string): Promise<string[]> {
+  return (await storage.getAllKeys()).filter((key) => key.startsWith(getAccountPrefix(userId)));
+}
+
+/** Removes every value of the user, unreadable ones included. */
+export async function eraseAccountStorage(storage: KeyValueStorage, userId: string): Promise<void> {
+  const deviceKeys = await listDeviceKeys(storage, userId);
+  await Promise.all(deviceKeys.map((key) => storage.removeItem(key)));
+}
+
+async function loadEntries(storage: KeyValueStorage, userId: string): Promise<StoredEntry[]> {
+  const deviceKeys = await listDeviceKeys(storage, userId);
   const readPair = async (key: string) =>
     [key, await storage.getItem(key).catch(() => null)] as const;
   // On Android one oversized value fails the whole batch.
@@ -49,7 +61,7 @@ export async function openAccountStorage(
   userId: string,
   getRetryDelayMs: GetRetryDelayMs = computeRetryDelayMs,
 ): Promise<AccountStorage> {
-  const accountPrefix = `${userId}:`;
+  const accountPrefix = getAccountPrefix(userId);
   const entriesByKey = new Map<string, StoredEntry>();
   const nextDeviceKeys = new Map<string, string>();
   const unreadableDeviceKeys: string[] = [];
@@ -87,7 +99,7 @@ export async function openAccountStorage(
     return writeText(deviceKey, text);
   }
 
-  for (const entry of await loadEntries(storage, accountPrefix)) {
+  for (const entry of await loadEntries(storage, userId)) {
     const key = entry.deviceKey.slice(accountPrefix.length).replace(/~+$/, '');
     markUnreadable(key);
     entriesByKey.set(key, entry);

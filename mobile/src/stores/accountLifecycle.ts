@@ -1,5 +1,5 @@
 import { userSchema, type User } from '@rackmates/core/models/users';
-import { removeAllData, removeSyncedData } from '../services/accountCleanup';
+import { removeAllData, removeSyncedData, type LocalAccount } from '../services/accountCleanup';
 import { openAccountStorage, type AccountStorage } from '../services/accountStorage';
 import { getServices } from '../services/appServices';
 import { queryClient } from '../services/queryClient';
@@ -15,12 +15,12 @@ const USER_KEY = 'user';
 /** Sign-out and an expired session keep the items that have not synced; deletion keeps nothing. */
 export type CloseReason = 'signOut' | 'sessionExpired' | 'accountDeleted';
 
-let openedAccount: { userId: string; storage: AccountStorage; stopSession: () => void } | null =
-  null;
+let latestAccount: LocalAccount | null = null;
+let stopOpenSession: (() => void) | null = null;
 
 function startAccount(user: User, storage: AccountStorage): void {
   const { session, stopSession } = createAccountSession(user.id, storage);
-  openedAccount = { userId: user.id, storage, stopSession };
+  stopOpenSession = stopSession;
   useAuthStore.setState({ user });
   resetAccountStores(storage);
   session.onStop(
@@ -33,6 +33,8 @@ function startAccount(user: User, storage: AccountStorage): void {
   );
   session.onBootstrap(({ account }) => applyUser(account.user));
   startFeatures(session);
+  const { fileStore, keyValueStorage } = getServices();
+  latestAccount = { userId: user.id, storage, outbox: getOutbox(), fileStore, keyValueStorage };
   useAuthStore.setState({ status: 'signedIn', isSessionExpired: false });
 }
 
@@ -62,19 +64,23 @@ export async function openAccount({ token, user }: { token: string; user: User }
   startAccount(user, storage);
 }
 
-/** Ends the session on this device and resets all per-account state. */
-export async function closeAccount(reason: CloseReason): Promise<void> {
-  if (!openedAccount) return;
-  const { credentials, fileStore, keyValueStorage, tokenStore } = getServices();
-  const { userId, storage, stopSession } = openedAccount;
-  const account = { userId, storage, fileStore, outbox: getOutbox() };
-  openedAccount = null;
-  stopSession();
+async function endSession(isSessionExpired: boolean): Promise<void> {
+  const { credentials, keyValueStorage, tokenStore } = getServices();
+  stopOpenSession?.();
+  stopOpenSession = null;
   credentials.setToken(null);
-  useAuthStore.setState({ status: 'signedOut', isSessionExpired: reason === 'sessionExpired' });
+  useAuthStore.setState({ status: 'signedOut', isSessionExpired });
   resetAccountStores(null);
   queryClient.clear();
   await keyValueStorage.removeItem(SIGNED_IN_USER_ID_KEY);
   await tokenStore.deleteToken();
+}
+
+/** Ends the session on this device and resets all per-account state. */
+export async function closeAccount(reason: CloseReason): Promise<void> {
+  const account = latestAccount;
+  // Deletion revokes the session, so its 401 can close the account before its response arrives.
+  if (!account || (!stopOpenSession && reason !== 'accountDeleted')) return;
+  await endSession(reason === 'sessionExpired');
   await (reason === 'accountDeleted' ? removeAllData(account) : removeSyncedData(account));
 }

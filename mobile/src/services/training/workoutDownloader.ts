@@ -1,4 +1,3 @@
-import { ApiError } from '@rackmates/core/models/errors';
 import {
   createTombstone,
   trainingRoutes,
@@ -6,6 +5,7 @@ import {
   type TrainingEvents,
 } from '@rackmates/core/models/training';
 import type { ApiClient } from '../apiClient';
+import { ignoreNotFound } from '../ignoreNotFound';
 import type { Replica } from '../outbox/replica';
 import { createRetryingTask, type GetRetryDelayMs } from '../retryingTask';
 import type { WorkoutEntity } from './workoutKind';
@@ -41,21 +41,15 @@ export function createWorkoutDownloader(
     workouts.applySnapshot(snapshot.workouts, snapshot.revision);
   }
 
-  async function fetchWorkout(id: string, revision: number): Promise<WorkoutEntity> {
-    try {
-      return await apiClient.request(trainingRoutes.getWorkout, { params: { workoutId: id } });
-    } catch (error) {
-      if (!(error instanceof ApiError && error.code === 'not_found')) throw error;
-      return createTombstone({ id, revision });
-    }
-  }
-
   async function downloadWorkout(id: string, revision: number): Promise<void> {
     const record = workouts.getRecords()[id];
     // The announcement of this device's own write can precede the response, so wait for that.
     if (isStopped || (record && record.sync.status !== 'synced')) return;
     if (revision > (record?.entity.revision ?? 0)) {
-      workouts.applyServerCopies([await fetchWorkout(id, revision)]);
+      const workout = await apiClient
+        .request(trainingRoutes.getWorkout, { params: { workoutId: id } })
+        .catch(ignoreNotFound);
+      workouts.applyServerCopies([workout ?? createTombstone({ id, revision })]);
     }
     if (announcedRevisionsById.get(id) === revision) announcedRevisionsById.delete(id);
   }

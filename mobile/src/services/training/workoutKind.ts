@@ -9,6 +9,7 @@ import { workoutSchema, type Workout } from '@rackmates/core/models/workouts';
 import { extractWorkoutDelta, mergeWorkouts } from '@rackmates/core/rules/workoutMerge';
 import { z } from 'zod';
 import type { ApiClient } from '../apiClient';
+import { ignoreNotFound } from '../ignoreNotFound';
 import type { ReplicaKind } from '../outbox/replica';
 import type { EntityReference } from '../outbox/types';
 import { getExerciseReference } from './entityKinds';
@@ -42,18 +43,30 @@ export function getSavedWorkout(entity: WorkoutEntity | undefined): Workout | nu
   return workout?.status === 'discarded' ? null : workout;
 }
 
-async function sendWorkout(
+/** Resolves the server's new copy, or `null` when `serverCopy` is no longer the one that it holds. */
+async function sendDelta(
   { request }: ApiClient,
+  workout: Workout,
+  serverCopy: Workout,
+): Promise<Workout | null> {
+  const delta = extractWorkoutDelta(serverCopy, workout);
+  const response = await request(trainingRoutes.saveWorkoutDelta, {
+    params: { workoutId: workout.id },
+    body: delta,
+  }).catch(ignoreNotFound);
+  const revision = response?.revision;
+  return revision ? { ...mergeWorkouts(serverCopy, delta), revision } : null;
+}
+
+async function sendWorkout(
+  apiClient: ApiClient,
   workout: Workout,
   serverCopy: Workout | null,
 ): Promise<Workout> {
+  const isTick = workout.status === 'active' && serverCopy?.status === 'active';
+  const merged = isTick ? await sendDelta(apiClient, workout, serverCopy) : null;
   const params = { workoutId: workout.id };
-  if (workout.status === 'active' && serverCopy?.status === 'active') {
-    const delta = extractWorkoutDelta(serverCopy, workout);
-    const { revision } = await request(trainingRoutes.saveWorkoutDelta, { params, body: delta });
-    if (revision !== null) return { ...mergeWorkouts(serverCopy, delta), revision };
-  }
-  return request(trainingRoutes.saveWorkout, { params, body: workout });
+  return merged ?? apiClient.request(trainingRoutes.saveWorkout, { params, body: workout });
 }
 
 export function createWorkoutKind(apiClient: ApiClient): ReplicaKind<WorkoutEntity> {

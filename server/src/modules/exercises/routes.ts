@@ -1,4 +1,15 @@
+import { trainingRoutes } from '@rackmates/core/models/training';
 import type { Router } from '../../infrastructure/http/router';
+import type { ExercisesService } from './service';
 
-// PLACEHOLDER(sync)
-export function registerExercisesRoutes(_router: Router, _dependencies: object): void {}
+export function registerExercisesRoutes(
+  { addRoute }: Router,
+  { exercises }: { exercises: ExercisesService },
+): void {
+  addRoute(trainingRoutes.saveCustomExercise, ({ userId, params, body }) =>
+    exercises.saveCustomExercise(userId, { ...body, id: params.exerciseId }),
+  );
+  addRoute(trainingRoutes.saveExercisePreference, ({ userId, params, body }) =>
+    exercises.savePreference(userId, { ...body, id: params.exerciseId }),
+  );
+}

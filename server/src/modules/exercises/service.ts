@@ -1,5 +1,18 @@
+import { findCatalogExercise } from '@rackmates/core/catalog/exercises';
+import { ApiError } from '@rackmates/core/models/errors';
+import type {
+  CustomExercise,
+  CustomExerciseDraft,
+  ExerciseLookup,
+  ExercisePreference,
+} from '@rackmates/core/models/exercises';
+import { idSchema } from '@rackmates/core/models/primitives';
+import { assertClientTimestamp } from '@rackmates/core/rules/timestamps';
 import type { Database } from '../../infrastructure/database/database';
-import type { ExerciseLookup } from '@rackmates/core/models/exercises';
+import type { Transaction } from '../../infrastructure/database/transaction';
+import type { Infrastructure } from '../../infrastructure/infrastructure';
+import * as customExercises from './customExercises';
+import * as repository from './repository';
 
 export interface ExercisesService {
   /** Rejects with `exercise_not_found` for an id that is neither in the catalogue nor owned by `ownerId`. */
@@ -8,11 +21,89 @@ export interface ExercisesService {
     ownerId: string,
     exerciseIds: readonly string[],
   ) => Promise<ExerciseLookup>;
+  listCustomExercises: (database: Database, userId: string) => Promise<CustomExercise[]>;
+  listPreferences: (database: Database, userId: string) => Promise<ExercisePreference[]>;
+  /** Returns the stored exercise, which stays as it is unless `exercise` is newer. */
+  saveCustomExercise: (userId: string, exercise: CustomExercise) => Promise<CustomExercise>;
+  /** Returns the stored preference, which stays as it is unless `preference` is newer. */
+  savePreference: (userId: string, preference: ExercisePreference) => Promise<ExercisePreference>;
+  /** Returns an exercise per draft, reusing and restoring one with the same name. Lock the user first. */
+  ensureCustomExercises: (
+    transaction: Transaction,
+    userId: string,
+    drafts: readonly CustomExerciseDraft[],
+  ) => Promise<CustomExercise[]>;
+  archiveCustomExercises: (
+    transaction: Transaction,
+    userId: string,
+    exerciseIds: readonly string[],
+  ) => Promise<void>;
 }
 
-// PLACEHOLDER(sync)
-export function createExercisesService(_dependencies: object): ExercisesService {
+async function loadExerciseLookup(
+  database: Database,
+  ownerId: string,
+  exerciseIds: readonly string[],
+): Promise<ExerciseLookup> {
+  const uncataloguedIds = [...new Set(exerciseIds)].filter((id) => !findCatalogExercise(id));
+  const exercises = await repository.listCustomExercises(
+    database,
+    ownerId,
+    uncataloguedIds.filter((id) => idSchema.safeParse(id).success),
+  );
+  const exercisesById = new Map(exercises.map((exercise) => [exercise.id, exercise]));
+  const getExercise: ExerciseLookup = (exerciseId) => {
+    const exercise = findCatalogExercise(exerciseId) ?? exercisesById.get(exerciseId);
+    if (exercise) return exercise;
+    throw new ApiError(
+      'exercise_not_found',
+      `exerciseId ${exerciseId} is neither in the catalogue nor one of the user's`,
+    );
+  };
+  for (const exerciseId of uncataloguedIds) getExercise(exerciseId);
+  return getExercise;
+}
+
+async function lockOwner({ database }: Transaction, userId: string): Promise<void> {
+  if (!(await repository.lockUser(database, userId))) {
+    throw new ApiError('unauthorized', 'The account no longer exists');
+  }
+}
+
+export function createExercisesService({
+  clock,
+  runTransaction,
+}: Pick<Infrastructure, 'clock' | 'runTransaction'>): ExercisesService {
   return {
-    loadExerciseLookup: () => Promise.reject(new Error('PLACEHOLDER')),
+    loadExerciseLookup,
+    listCustomExercises: repository.listCustomExercises,
+    listPreferences: repository.listPreferences,
+
+    saveCustomExercise: (userId, exercise) =>
+      runTransaction(async (transaction) => {
+        await lockOwner(transaction, userId);
+        assertClientTimestamp('updatedAt', exercise.updatedAt, clock.now());
+        return customExercises.saveCustomExercise(transaction, userId, exercise);
+      }),
+
+    savePreference: (userId, preference) =>
+      runTransaction(async (transaction) => {
+        const { database } = transaction;
+        await lockOwner(transaction, userId);
+        assertClientTimestamp('updatedAt', preference.updatedAt, clock.now());
+        await loadExerciseLookup(database, userId, [preference.id]);
+        const stored = await repository.findPreference(database, userId, preference.id);
+        if (stored && stored.updatedAt >= preference.updatedAt) return stored;
+        const written = { ...preference, revision: (stored?.revision ?? 0) + 1 };
+        await repository.upsertPreference(database, userId, written);
+        transaction.emitEvent([userId], 'exercise-preference:update', written);
+        return written;
+      }),
+
+    ensureCustomExercises: (...input) =>
+      customExercises.ensureCustomExercises(...input, clock.now()),
+
+    archiveCustomExercises: (...input) =>
+      customExercises.archiveCustomExercises(...input, clock.now()),
   };
 }

@@ -1,6 +1,78 @@
-export type SplitsService = object;
+import { ApiError } from '@rackmates/core/models/errors';
+import { MAX_SPLITS_PER_USER } from '@rackmates/core/models/limits';
+import type { Split } from '@rackmates/core/models/splits';
+import {
+  createTombstone,
+  isTombstone,
+  type SplitsSnapshot,
+  type Tombstone,
+} from '@rackmates/core/models/training';
+import { assertValidSplit } from '@rackmates/core/rules/trainingValidation';
+import type { Database } from '../../infrastructure/database/database';
+import type { Transaction } from '../../infrastructure/database/transaction';
+import type { Infrastructure } from '../../infrastructure/infrastructure';
+import type { ExercisesService } from '../exercises/service';
+import { createNotFoundError } from '../ownership';
+import type { UsersService } from '../users/service';
+import * as repository from './repository';
 
-// PLACEHOLDER(sync)
-export function createSplitsService(_dependencies: object): SplitsService {
-  return {};
+export interface SplitsService {
+  /** Returns what is stored afterwards: `split`, a newer version, or the tombstone. */
+  saveSplit: (userId: string, split: Split) => Promise<Split | Tombstone>;
+  /** Also succeeds for an id that has not arrived yet, whose later arrival it then ignores. */
+  deleteSplit: (userId: string, splitId: string) => Promise<Tombstone>;
+  getSnapshot: (database: Database, userId: string) => Promise<SplitsSnapshot>;
+}
+
+interface SplitsDependencies extends Pick<Infrastructure, 'clock' | 'runTransaction'> {
+  exercises: Pick<ExercisesService, 'loadExerciseLookup'>;
+  users: Pick<UsersService, 'lockUser'>;
+}
+
+async function writeSplit<Entity extends Split | Tombstone>(
+  { database, emitEvent }: Transaction,
+  userId: string,
+  split: Entity,
+): Promise<Entity> {
+  const written = {
+    ...split,
+    revision: (await repository.getLatestRevision(database, userId)) + 1,
+  };
+  if (!(await repository.upsertSplit(database, userId, written))) {
+    throw createNotFoundError('splitId', split.id);
+  }
+  if ((await repository.countSplits(database, userId)) > MAX_SPLITS_PER_USER) {
+    throw new ApiError('limit_exceeded', `A user can have at most ${MAX_SPLITS_PER_USER} splits`);
+  }
+  emitEvent([userId], 'split:update', written);
+  return written;
+}
+
+export function createSplitsService(dependencies: SplitsDependencies): SplitsService {
+  const { clock, exercises, runTransaction, users } = dependencies;
+  return {
+    saveSplit: (userId, split) =>
+      runTransaction(async (transaction) => {
+        await users.lockUser(transaction, userId);
+        assertValidSplit(split, clock.now());
+        const stored = await repository.findSplit(transaction.database, userId, split.id);
+        if (stored && (isTombstone(stored) || stored.updatedAt >= split.updatedAt)) return stored;
+        const exerciseIds = split.days.flatMap(({ items }) => items.map((item) => item.exerciseId));
+        await exercises.loadExerciseLookup(transaction.database, userId, exerciseIds);
+        return writeSplit(transaction, userId, split);
+      }),
+
+    deleteSplit: (userId, splitId) =>
+      runTransaction(async (transaction) => {
+        await users.lockUser(transaction, userId);
+        const stored = await repository.findSplit(transaction.database, userId, splitId);
+        if (stored && isTombstone(stored)) return stored;
+        return writeSplit(transaction, userId, createTombstone({ id: splitId, revision: 0 }));
+      }),
+
+    getSnapshot: async (database, userId) => ({
+      revision: await repository.getLatestRevision(database, userId),
+      splits: await repository.listSplits(database, userId),
+    }),
+  };
 }

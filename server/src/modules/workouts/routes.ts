@@ -1,4 +1,25 @@
+import { trainingRoutes } from '@rackmates/core/models/training';
 import type { Router } from '../../infrastructure/http/router';
+import type { WorkoutsService } from './service';
 
-// PLACEHOLDER(sync)
-export function registerWorkoutsRoutes(_router: Router, _dependencies: object): void {}
+export function registerWorkoutsRoutes(
+  { addRoute }: Router,
+  { workouts }: { workouts: WorkoutsService },
+): void {
+  addRoute(trainingRoutes.getHistorySnapshot, ({ userId }) => workouts.getHistorySnapshot(userId));
+  addRoute(trainingRoutes.getWorkout, ({ userId, params }) =>
+    workouts.getWorkout(userId, params.workoutId),
+  );
+  addRoute(trainingRoutes.saveWorkout, ({ userId, params, body }) =>
+    workouts.saveWorkout(userId, { ...body, id: params.workoutId }),
+  );
+  addRoute(trainingRoutes.saveWorkoutDelta, async ({ userId, params, body }) => ({
+    revision: await workouts.saveWorkoutDelta(userId, { ...body, id: params.workoutId }),
+  }));
+  addRoute(trainingRoutes.autoFinishWorkout, ({ userId, params, body }) =>
+    workouts.autoFinishWorkout(userId, { ...body, id: params.workoutId }),
+  );
+  addRoute(trainingRoutes.deleteWorkout, ({ userId, params }) =>
+    workouts.deleteWorkout(userId, params.workoutId),
+  );
+}

@@ -1,20 +1,104 @@
-import type { Database } from '../../infrastructure/database/database';
+import {
+  createTombstone,
+  type HistorySnapshot,
+  type Tombstone,
+  type TrainingBootstrap,
+} from '@rackmates/core/models/training';
 import type { User } from '@rackmates/core/models/users';
-import type { TrainingBootstrap } from '@rackmates/core/models/training';
+import type { Workout } from '@rackmates/core/models/workouts';
+import { assertWorkoutTimestamps } from '@rackmates/core/rules/trainingValidation';
+import {
+  applyAutoFinish,
+  applyClientCopy,
+  applyDeletion,
+} from '@rackmates/core/rules/workoutReconciliation';
+import type { Database } from '../../infrastructure/database/database';
+import type { Infrastructure } from '../../infrastructure/infrastructure';
+import type { ExercisesService } from '../exercises/service';
+import { createNotFoundError } from '../ownership';
+import type { SplitsService } from '../splits/service';
+import { createImportedWorkouts, type ImportedWorkouts } from './importedWorkouts';
+import * as repository from './repository';
+import { readHistorySnapshot } from './snapshot';
+import { writeWorkout, writeWorkoutDelta, type WorkoutWriterDependencies } from './workoutWriter';
 
-export interface WorkoutsService {
+export interface WorkoutsService extends ImportedWorkouts {
+  /** Rejects with `not_found` unless the workout is the user's, and active or finished. */
+  getWorkout: (userId: string, workoutId: string) => Promise<Workout>;
+  /** Merges a device's copy into the stored workout and returns the result. */
+  saveWorkout: (userId: string, workout: Workout) => Promise<Workout>;
+  /** Returns the new revision, or `null` unless the workout is active and at `delta.revision`. */
+  saveWorkoutDelta: (userId: string, delta: Workout) => Promise<number | null>;
+  /** As `saveWorkout`, and finishes or discards the result if it is idle by the server's clock. */
+  autoFinishWorkout: (userId: string, workout: Workout) => Promise<Workout>;
+  /** Also succeeds for an id that has not arrived yet, whose later arrival it then ignores. */
+  deleteWorkout: (userId: string, workoutId: string) => Promise<Tombstone>;
+  getHistorySnapshot: (userId: string) => Promise<HistorySnapshot>;
   getBootstrap: (database: Database, user: User) => Promise<TrainingBootstrap>;
 }
 
-// PLACEHOLDER(sync)
-export function createWorkoutsService(_dependencies: object): WorkoutsService {
+interface WorkoutsDependencies extends WorkoutWriterDependencies, Pick<Infrastructure, 'clock'> {
+  exercises: Pick<
+    ExercisesService,
+    'loadExerciseLookup' | 'listCustomExercises' | 'listPreferences'
+  >;
+  splits: Pick<SplitsService, 'getSnapshot'>;
+}
+
+export function createWorkoutsService(dependencies: WorkoutsDependencies): WorkoutsService {
+  const { clock, database, exercises, splits } = dependencies;
+
+  async function readSnapshots(snapshot: Database, userId: string) {
+    const splitsSnapshot = await splits.getSnapshot(snapshot, userId);
+    const history = await readHistorySnapshot(snapshot, userId, splitsSnapshot.splits, clock.now());
+    return { splits: splitsSnapshot, history };
+  }
+
   return {
-    getBootstrap: () =>
-      Promise.resolve({
-        customExercises: [],
-        exercisePreferences: [],
-        splits: { revision: 0, splits: [] },
-        history: { revision: 0, workouts: [], performances: [] },
-      }),
+    ...createImportedWorkouts(dependencies),
+
+    async getWorkout(userId, workoutId) {
+      const stored = await repository.findWorkout(database, userId, workoutId, {
+        shouldLock: false,
+      });
+      if (stored && stored.workout.status !== 'discarded') return stored.workout;
+      throw createNotFoundError('workoutId', workoutId);
+    },
+
+    async saveWorkout(userId, workout) {
+      assertWorkoutTimestamps(workout, clock.now());
+      return writeWorkout(dependencies, userId, workout.id, (stored) =>
+        applyClientCopy(stored, workout),
+      );
+    },
+
+    async saveWorkoutDelta(userId, delta) {
+      assertWorkoutTimestamps(delta, clock.now());
+      return writeWorkoutDelta(dependencies, userId, delta);
+    },
+
+    async autoFinishWorkout(userId, workout) {
+      assertWorkoutTimestamps(workout, clock.now());
+      return writeWorkout(dependencies, userId, workout.id, (stored) =>
+        applyAutoFinish(applyClientCopy(stored, workout), clock.now()),
+      );
+    },
+
+    deleteWorkout: (userId, workoutId) =>
+      writeWorkout(dependencies, userId, workoutId, (stored) =>
+        applyDeletion(stored, workoutId),
+      ).then(createTombstone),
+
+    getHistorySnapshot: (userId) =>
+      database
+        .transaction()
+        .setIsolationLevel('repeatable read')
+        .execute(async (snapshot) => (await readSnapshots(snapshot, userId)).history),
+
+    getBootstrap: async (snapshot, user) => ({
+      customExercises: await exercises.listCustomExercises(snapshot, user.id),
+      exercisePreferences: await exercises.listPreferences(snapshot, user.id),
+      ...(await readSnapshots(snapshot, user.id)),
+    }),
   };
 }

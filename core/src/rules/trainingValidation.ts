@@ -1,0 +1,65 @@
+import { ApiError } from '../models/errors';
+import {
+  MAX_BLOCKS_PER_WORKOUT,
+  MAX_SETS_PER_WORKOUT,
+  MAX_TOMBSTONES_PER_WORKOUT,
+} from '../models/limits';
+import type { Split } from '../models/splits';
+import type { Workout } from '../models/workouts';
+import { assertClientTimestamp } from './timestamps';
+
+function assertUniqueIds(subject: string, entries: readonly { id: string }[]): void {
+  const seenIds = new Set<string>();
+  for (const { id } of entries) {
+    if (seenIds.has(id)) {
+      throw new ApiError('invalid_input', `${subject} must have unique ids, received ${id} twice`);
+    }
+    seenIds.add(id);
+  }
+}
+
+function assertCount(subject: string, count: number, maxCount: number): void {
+  if (count > maxCount) {
+    throw new ApiError(
+      'limit_exceeded',
+      `A workout can have at most ${maxCount} ${subject}, received ${count}`,
+    );
+  }
+}
+
+/** Checks the rules that span a whole workout, which a merge of two valid copies can break too. */
+export function assertWorkoutLimits({ blocks, deletedIds }: Workout): void {
+  const sets = blocks.flatMap((block) => block.sets);
+  assertCount('blocks', blocks.length, MAX_BLOCKS_PER_WORKOUT);
+  assertCount('sets', sets.length, MAX_SETS_PER_WORKOUT);
+  assertCount('deletedIds', deletedIds.length, MAX_TOMBSTONES_PER_WORKOUT);
+  assertUniqueIds('Blocks and sets', [...blocks, ...sets]);
+}
+
+/** A discard stores none of its timestamps, so it is accepted from a device with a wrong clock. */
+export function assertWorkoutTimestamps(workout: Workout, now: number): void {
+  const { status, startedAt, endedAt } = workout;
+  if (status === 'discarded') return;
+  if (status === 'active' ? endedAt !== null : endedAt === null || endedAt < startedAt) {
+    throw new ApiError(
+      'invalid_input',
+      `endedAt must be null while active and at least startedAt ${startedAt} once finished, received ${endedAt}`,
+    );
+  }
+  for (const fieldName of ['startedAt', 'endedAt', 'lastActivityAt', 'updatedAt'] as const) {
+    assertClientTimestamp(fieldName, workout[fieldName] ?? 0, now);
+  }
+  for (const block of workout.blocks) {
+    assertClientTimestamp('blocks.updatedAt', block.updatedAt, now);
+    for (const set of block.sets) {
+      assertClientTimestamp('sets.updatedAt', set.updatedAt, now);
+      assertClientTimestamp('sets.completedAt', set.completedAt ?? 0, now);
+    }
+  }
+}
+
+export function assertValidSplit({ activatedAt, updatedAt, days }: Split, now: number): void {
+  assertClientTimestamp('activatedAt', activatedAt, now);
+  assertClientTimestamp('updatedAt', updatedAt, now);
+  assertUniqueIds('Days and items', [...days, ...days.flatMap(({ items }) => items)]);
+}

@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto';
+import { getExerciseNameKey } from '@rackmates/core/import/exerciseMatching';
+import { ApiError } from '@rackmates/core/models/errors';
+import type { CustomExercise, CustomExerciseDraft } from '@rackmates/core/models/exercises';
+import { MAX_CUSTOM_EXERCISES } from '@rackmates/core/models/limits';
+import { getNextUpdatedAt } from '@rackmates/core/rules/timestamps';
+import type { Transaction } from '../../infrastructure/database/transaction';
+import { createNotFoundError } from '../ownership';
+import * as repository from './repository';
+
+async function writeExercises(
+  { database, emitEvent }: Transaction,
+  userId: string,
+  exercises: readonly CustomExercise[],
+): Promise<CustomExercise[]> {
+  if (exercises.length === 0) return [];
+  const writtenExercises = await repository.upsertCustomExercises(database, userId, exercises);
+  if ((await repository.countCustomExercises(database, userId)) > MAX_CUSTOM_EXERCISES) {
+    throw new ApiError(
+      'limit_exceeded',
+      `A user can have at most ${MAX_CUSTOM_EXERCISES} custom exercises`,
+    );
+  }
+  emitEvent([userId], 'exercises:update', writtenExercises);
+  return writtenExercises;
+}
+
+function setArchived(exercise: CustomExercise, isArchived: boolean, now: number): CustomExercise {
+  return { ...exercise, isArchived, updatedAt: getNextUpdatedAt(exercise.updatedAt, now) };
+}
+
+export async function saveCustomExercise(
+  transaction: Transaction,
+  userId: string,
+  exercise: CustomExercise,
+): Promise<CustomExercise> {
+  const { database } = transaction;
+  const [stored] = await repository.listCustomExercises(database, userId, [exercise.id]);
+  if (stored && stored.updatedAt >= exercise.updatedAt) return stored;
+  // The tracking type decides what the numbers of past sets mean, so it is fixed once there are any.
+  const isPerformed = stored && (await repository.hasPerformance(database, userId, stored.id));
+  const { trackingType } = isPerformed ? stored : exercise;
+  const [written] = await writeExercises(transaction, userId, [{ ...exercise, trackingType }]);
+  if (!written) throw createNotFoundError('exerciseId', exercise.id);
+  return written;
+}
+
+export async function ensureCustomExercises(
+  transaction: Transaction,
+  userId: string,
+  drafts: readonly CustomExerciseDraft[],
+  now: number,
+): Promise<CustomExercise[]> {
+  const storedExercises = await repository.listCustomExercises(transaction.database, userId);
+  const exercisesByNameKey = new Map(
+    storedExercises.map((exercise) => [getExerciseNameKey(exercise.name), exercise]),
+  );
+  const exercises = drafts.map((draft) => {
+    const nameKey = getExerciseNameKey(draft.name);
+    const exercise = exercisesByNameKey.get(nameKey) ?? {
+      ...draft,
+      id: randomUUID(),
+      isMain: false,
+      isArchived: false,
+      updatedAt: 0,
+      revision: 0,
+    };
+    exercisesByNameKey.set(nameKey, exercise);
+    return exercise;
+  });
+  const writtenExercises = await writeExercises(
+    transaction,
+    userId,
+    [...new Set(exercises)]
+      .filter(({ isArchived, revision }) => isArchived || revision === 0)
+      .map((exercise) => setArchived(exercise, false, now)),
+  );
+  const writtenExercisesById = new Map(writtenExercises.map((exercise) => [exercise.id, exercise]));
+  return exercises.map((exercise) => writtenExercisesById.get(exercise.id) ?? exercise);
+}
+
+export async function archiveCustomExercises(
+  transaction: Transaction,
+  userId: string,
+  exerciseIds: readonly string[],
+  now: number,
+): Promise<void> {
+  const exercises = await repository.listCustomExercises(transaction.database, userId, exerciseIds);
+  const archivedExercises = exercises.map((exercise) => setArchived(exercise, true, now));
+  await writeExercises(transaction, userId, archivedExercises);
+}

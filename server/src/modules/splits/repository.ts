@@ -1,0 +1,84 @@
+import type { Split, SplitDay } from '@rackmates/core/models/splits';
+import { createTombstone, isTombstone, type Tombstone } from '@rackmates/core/models/training';
+import type { Selectable } from 'kysely';
+import type { Database } from '../../infrastructure/database/database';
+import type { Splits } from '../../infrastructure/database/schema';
+
+const TOMBSTONE_CONTENT = { name: '', days: [], activatedAt: 0, updatedAt: 0 };
+
+function mapSplitRow(row: Selectable<Splits>): Split {
+  return {
+    id: row.id,
+    name: row.name,
+    days: row.days as SplitDay[],
+    activatedAt: row.activatedAt.getTime(),
+    updatedAt: row.updatedAt.getTime(),
+    revision: row.revision,
+  };
+}
+
+function selectSplits(database: Database, userId: string) {
+  return database.selectFrom('splits').where('userId', '=', userId);
+}
+
+export async function listSplits(database: Database, userId: string): Promise<Split[]> {
+  const rows = await selectSplits(database, userId)
+    .selectAll()
+    .where('isDeleted', '=', false)
+    .orderBy('activatedAt', 'desc')
+    .execute();
+  return rows.map(mapSplitRow);
+}
+
+export async function countSplits(database: Database, userId: string): Promise<number> {
+  const { splitCount } = await selectSplits(database, userId)
+    .select((builder) => builder.fn.countAll<number>().as('splitCount'))
+    .where('isDeleted', '=', false)
+    .executeTakeFirstOrThrow();
+  return splitCount;
+}
+
+export async function findSplit(
+  database: Database,
+  userId: string,
+  splitId: string,
+): Promise<Split | Tombstone | undefined> {
+  const row = await selectSplits(database, userId)
+    .selectAll()
+    .where('id', '=', splitId)
+    .executeTakeFirst();
+  return row && (row.isDeleted ? createTombstone(row) : mapSplitRow(row));
+}
+
+export async function getLatestRevision(database: Database, userId: string): Promise<number> {
+  const { revision } = await selectSplits(database, userId)
+    .select((builder) => builder.fn.max<number | null>('revision').as('revision'))
+    .executeTakeFirstOrThrow();
+  return revision ?? 0;
+}
+
+/** Returns `false`, and writes nothing, when another user owns the id. */
+export async function upsertSplit(
+  database: Database,
+  userId: string,
+  split: Split | Tombstone,
+): Promise<boolean> {
+  const content = isTombstone(split) ? TOMBSTONE_CONTENT : split;
+  const values = {
+    name: content.name,
+    days: JSON.stringify(content.days),
+    activatedAt: new Date(content.activatedAt),
+    updatedAt: new Date(content.updatedAt),
+    isDeleted: isTombstone(split),
+    revision: split.revision,
+  };
+  const row = await database
+    .insertInto('splits')
+    .values({ ...values, id: split.id, userId })
+    .onConflict((conflict) =>
+      conflict.column('id').doUpdateSet(values).where('splits.userId', '=', userId),
+    )
+    .returning('id')
+    .executeTakeFirst();
+  return row !== undefined;
+}

@@ -1,0 +1,106 @@
+import type { StoredWorkout } from '@rackmates/core/rules/workoutReconciliation';
+import { sql, type InsertObject } from 'kysely';
+import type { Database } from '../../infrastructure/database/database';
+import type { DB } from '../../infrastructure/database/schema';
+import { mapWorkoutRow, type WorkoutRow } from './rows';
+
+/** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
+const MAX_ROWS_PER_INSERT = 2000;
+
+/** The recipients of live events, read by the writing statement to save a round trip. */
+const crewMateIdsColumn = sql<string[]>`ARRAY(
+  SELECT DISTINCT mate.user_id
+  FROM memberships own JOIN memberships mate USING (crew_id)
+  WHERE own.user_id = workouts.user_id AND mate.user_id <> own.user_id
+)`.as('crewMateIds');
+
+export async function findWorkout(
+  database: Database,
+  userId: string,
+  workoutId: string,
+  { shouldLock }: { shouldLock: boolean },
+): Promise<StoredWorkout | undefined> {
+  const query = database
+    .selectFrom('workouts')
+    .selectAll()
+    .where('id', '=', workoutId)
+    .where('userId', '=', userId);
+  const row = await (shouldLock ? query.forNoKeyUpdate() : query).executeTakeFirst();
+  return row && { workout: mapWorkoutRow(row), isAutoClosed: row.isAutoClosed };
+}
+
+/** Returns `undefined`, and writes nothing, when another user owns the id. */
+export function upsertWorkout(
+  database: Database,
+  row: WorkoutRow,
+): Promise<{ crewMateIds: string[] } | undefined> {
+  return database
+    .insertInto('workouts')
+    .values(row)
+    .onConflict((conflict) =>
+      conflict.column('id').doUpdateSet(row).where('workouts.userId', '=', row.userId),
+    )
+    .returning(crewMateIdsColumn)
+    .executeTakeFirst();
+}
+
+/** Returns `undefined`, and writes nothing, when the stored revision is not `expectedRevision`. */
+export function updateWorkout(
+  database: Database,
+  row: WorkoutRow,
+  expectedRevision: number,
+): Promise<{ crewMateIds: string[] } | undefined> {
+  return database
+    .updateTable('workouts')
+    .set(row)
+    .where('id', '=', row.id)
+    .where('revision', '=', expectedRevision)
+    .returning(crewMateIdsColumn)
+    .executeTakeFirst();
+}
+
+export async function insertRows<Table extends 'workouts' | 'exercisePerformances'>(
+  database: Database,
+  table: Table,
+  rows: readonly InsertObject<DB, Table>[],
+): Promise<void> {
+  for (let startIndex = 0; startIndex < rows.length; startIndex += MAX_ROWS_PER_INSERT) {
+    const batch = rows.slice(startIndex, startIndex + MAX_ROWS_PER_INSERT);
+    await database.insertInto(table).values(batch).execute();
+  }
+}
+
+export async function deletePerformances(database: Database, workoutId: string): Promise<void> {
+  await database.deleteFrom('exercisePerformances').where('workoutId', '=', workoutId).execute();
+}
+
+export async function deleteImportedWorkouts(
+  database: Database,
+  userId: string,
+  importId: string,
+): Promise<void> {
+  await database
+    .deleteFrom('workouts')
+    .where('importId', '=', importId)
+    .where('userId', '=', userId)
+    .execute();
+}
+
+/** Returns a revision above both the user's history revision and `workoutRevision`. */
+export async function advanceHistoryRevision(
+  database: Database,
+  userId: string,
+  workoutRevision = 0,
+): Promise<number> {
+  const { revision } = await database
+    .insertInto('historyRevisions')
+    .values({ userId, revision: workoutRevision + 1 })
+    .onConflict((conflict) =>
+      conflict.column('userId').doUpdateSet({
+        revision: sql`greatest(history_revisions.revision + 1, excluded.revision)`,
+      }),
+    )
+    .returning('revision')
+    .executeTakeFirstOrThrow();
+  return revision;
+}

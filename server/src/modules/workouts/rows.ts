@@ -1,0 +1,87 @@
+import type { ExerciseLookup } from '@rackmates/core/models/exercises';
+import type { Workout, WorkoutBlock } from '@rackmates/core/models/workouts';
+import { getLocalDate, getWeekStart } from '@rackmates/core/rules/calendar';
+import { listPerformances } from '@rackmates/core/rules/lastTime';
+import { getBestRecordValues } from '@rackmates/core/rules/recordValues';
+import type { StoredWorkout } from '@rackmates/core/rules/workoutReconciliation';
+import {
+  computeVolumeKg,
+  countDoneSets,
+  isCountedWorkout,
+} from '@rackmates/core/rules/workoutStats';
+import type { Insertable, Selectable } from 'kysely';
+import type { ExercisePerformances, Workouts } from '../../infrastructure/database/schema';
+
+export type WorkoutRow = Selectable<Workouts>;
+type PerformanceRow = Insertable<ExercisePerformances>;
+
+export function mapWorkoutRow(row: WorkoutRow): Workout {
+  return {
+    id: row.id,
+    name: row.name,
+    note: row.note,
+    status: row.status,
+    startedAt: row.startedAt.getTime(),
+    endedAt: row.endedAt?.getTime() ?? null,
+    lastActivityAt: row.lastActivityAt.getTime(),
+    timeZone: row.timeZone,
+    splitDayId: row.splitDayId,
+    sourceCardId: row.sourceCardId,
+    joinedWorkoutId: row.joinedWorkoutId,
+    importId: row.importId,
+    updatedAt: row.updatedAt.getTime(),
+    blocks: row.blocks as WorkoutBlock[],
+    deletedIds: row.deletedIds,
+    revision: row.revision,
+  };
+}
+
+export function buildWorkoutRow(
+  userId: string,
+  { workout, isAutoClosed }: StoredWorkout,
+  getExercise: ExerciseLookup,
+): WorkoutRow {
+  const { startedAt, endedAt, timeZone } = workout;
+  return {
+    ...workout,
+    userId,
+    isAutoClosed,
+    startedAt: new Date(startedAt),
+    endedAt: endedAt === null ? null : new Date(endedAt),
+    lastActivityAt: new Date(workout.lastActivityAt),
+    updatedAt: new Date(workout.updatedAt),
+    blocks: JSON.stringify(workout.blocks),
+    localDate: getLocalDate(startedAt, timeZone),
+    weekStart: getWeekStart(startedAt, timeZone),
+    isCounted: isCountedWorkout(workout),
+    doneSetCount: countDoneSets(workout),
+    volumeKg: computeVolumeKg(workout, getExercise),
+  };
+}
+
+export function buildPerformanceRows(
+  userId: string,
+  workout: Workout,
+  getExercise: ExerciseLookup,
+): PerformanceRow[] {
+  const startedAt = new Date(workout.startedAt);
+  return listPerformances(workout).map(({ workoutId, exerciseId, splitDayId, blocks }) => {
+    const best = getBestRecordValues(blocks.flat(), getExercise(exerciseId).trackingType);
+    return {
+      workoutId,
+      exerciseId,
+      userId,
+      startedAt,
+      splitDayId,
+      bestE1rmKg: best.e1rm,
+      bestWeightKg: best.weight,
+      bestReps: best.reps,
+      performedBlocks: JSON.stringify(blocks),
+    };
+  });
+}
+
+/** Returns the ids that the `getExercise` of the functions above has to resolve. */
+export function listExerciseIds(workouts: readonly Workout[]): string[] {
+  return workouts.flatMap(({ blocks }) => blocks.map(({ exerciseId }) => exerciseId));
+}

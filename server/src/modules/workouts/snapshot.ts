@@ -1,0 +1,39 @@
+import type { Split } from '@rackmates/core/models/splits';
+import type { ExercisePerformance, HistorySnapshot } from '@rackmates/core/models/training';
+import { DAY_MS } from '@rackmates/core/rules/calendar';
+import type { Database } from '../../infrastructure/database/database';
+import * as snapshotRepository from './snapshotRepository';
+
+/** Covers the current week in every time zone. */
+const RECENT_WINDOW_MS = 8 * DAY_MS;
+
+/** The next split day follows from this workout, however many others came after it. */
+function findLatestWorkoutId(
+  split: Split,
+  latestFirst: readonly ExercisePerformance[],
+): string | undefined {
+  const dayIds = new Set<string | null>(split.days.map(({ id }) => id));
+  return latestFirst.find(({ splitDayId }) => dayIds.has(splitDayId))?.workoutId;
+}
+
+/** `snapshot` must be a repeatable-read transaction, so that the revision matches the rows. */
+export async function readHistorySnapshot(
+  snapshot: Database,
+  userId: string,
+  splits: readonly Split[],
+  now: number,
+): Promise<HistorySnapshot> {
+  const dayIds = splits.flatMap(({ days }) => days.map(({ id }) => id));
+  const performances = await snapshotRepository.listLatestPerformances(snapshot, userId, dayIds);
+  const latestFirst = performances.toSorted((left, right) => right.startedAt - left.startedAt);
+  return {
+    revision: await snapshotRepository.getHistoryRevision(snapshot, userId),
+    performances,
+    workouts: await snapshotRepository.listSnapshotWorkouts(
+      snapshot,
+      userId,
+      now - RECENT_WINDOW_MS,
+      splits.flatMap((split) => findLatestWorkoutId(split, latestFirst) ?? []),
+    ),
+  };
+}

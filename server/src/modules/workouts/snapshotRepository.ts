@@ -1,0 +1,103 @@
+import type { ExercisePerformance } from '@rackmates/core/models/training';
+import type { Workout, WorkoutStatus } from '@rackmates/core/models/workouts';
+import { sql } from 'kysely';
+import type { Database } from '../../infrastructure/database/database';
+import { mapWorkoutRow } from './rows';
+
+// These bound the device's working set.
+const MAX_ACTIVE_WORKOUTS = 10;
+const MIN_RECENT_WORKOUTS = 20;
+const MAX_RECENT_WORKOUTS = 60;
+const MAX_PERFORMANCES = 2500;
+const PERFORMANCES_PER_KEY = 2;
+
+export async function getHistoryRevision(database: Database, userId: string): Promise<number> {
+  const row = await database
+    .selectFrom('historyRevisions')
+    .select('revision')
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return row?.revision ?? 0;
+}
+
+/** Returns the active workouts, the latest ones, those since `recentSince`, and `includedIds`. */
+export async function listSnapshotWorkouts(
+  database: Database,
+  userId: string,
+  recentSince: number,
+  includedIds: readonly string[],
+): Promise<Workout[]> {
+  const selectLatestIds = (status: WorkoutStatus, rowCount: number, since = 0) =>
+    database
+      .selectFrom('workouts')
+      .select('id')
+      .where('userId', '=', userId)
+      .where('status', '=', status)
+      .where('startedAt', '>=', new Date(since))
+      .orderBy('startedAt', 'desc')
+      .orderBy('id', 'desc')
+      .limit(rowCount);
+  const rows = await database
+    .selectFrom('workouts')
+    .selectAll()
+    .where(
+      sql<boolean>`id = ANY(
+        ARRAY${selectLatestIds('active', MAX_ACTIVE_WORKOUTS)}
+        || ARRAY${selectLatestIds('finished', MIN_RECENT_WORKOUTS)}
+        || ARRAY${selectLatestIds('finished', MAX_RECENT_WORKOUTS, recentSince)}
+        || ${includedIds}::uuid[]
+      )`,
+    )
+    .orderBy('startedAt', 'desc')
+    .execute();
+  return rows.map(mapWorkoutRow);
+}
+
+/**
+ * Returns the latest performances of each exercise, and of each exercise on each of `splitDayIds`.
+ * The recursive terms skip from one exercise to the next in an index, so history length is irrelevant.
+ */
+export async function listLatestPerformances(
+  database: Database,
+  userId: string,
+  splitDayIds: readonly string[],
+): Promise<ExercisePerformance[]> {
+  const isOwn = sql`performance.user_id = ${userId}`;
+  const isOwnOnDay = sql`${isOwn} AND performance.split_day_id = key.split_day_id`;
+  const selectNextExerciseId = (condition: typeof isOwn) => sql`(
+    SELECT min(performance.exercise_id) FROM exercise_performances performance
+    WHERE ${condition} AND performance.exercise_id > key.exercise_id
+  )`;
+  const selectLatest = (condition: typeof isOwn) => sql`(
+    SELECT performance.*, row_number() OVER (ORDER BY started_at DESC, workout_id DESC) AS recency
+    FROM exercise_performances performance
+    WHERE ${condition} AND performance.exercise_id = key.exercise_id
+    ORDER BY started_at DESC, workout_id DESC LIMIT ${PERFORMANCES_PER_KEY}
+  )`;
+  const { rows } = await sql<Omit<ExercisePerformance, 'startedAt'> & { startedAt: Date }>`
+    WITH RECURSIVE exercise_keys (exercise_id) AS (
+      SELECT ''::text
+      UNION ALL
+      SELECT ${selectNextExerciseId(isOwn)} FROM exercise_keys key WHERE exercise_id IS NOT NULL
+    ), day_keys (split_day_id, exercise_id) AS (
+      SELECT unnest(${splitDayIds}::uuid[]), ''::text
+      UNION ALL
+      SELECT split_day_id, ${selectNextExerciseId(isOwnOnDay)}
+      FROM day_keys key WHERE exercise_id IS NOT NULL
+    ), candidates AS (
+      SELECT latest.*, 2 * recency AS priority
+      FROM exercise_keys key, LATERAL ${selectLatest(isOwn)} latest
+      UNION ALL
+      SELECT latest.*, 2 * recency + 1
+      FROM day_keys key, LATERAL ${selectLatest(isOwnOnDay)} latest
+    )
+    SELECT exercise_id, workout_id, split_day_id, started_at, performed_blocks AS blocks
+    FROM (
+      SELECT DISTINCT ON (workout_id, exercise_id) * FROM candidates
+      ORDER BY workout_id, exercise_id, priority
+    ) performances
+    ORDER BY priority, started_at DESC, workout_id DESC, exercise_id
+    LIMIT ${MAX_PERFORMANCES}
+  `.execute(database);
+  return rows.map((row) => ({ ...row, startedAt: row.startedAt.getTime() }));
+}

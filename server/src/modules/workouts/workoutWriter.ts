@@ -1,0 +1,106 @@
+import type { Workout } from '@rackmates/core/models/workouts';
+import { createTombstone } from '@rackmates/core/models/training';
+import { assertWorkoutLimits } from '@rackmates/core/rules/trainingValidation';
+import { applyClientCopy, type StoredWorkout } from '@rackmates/core/rules/workoutReconciliation';
+import type { Transaction } from '../../infrastructure/database/transaction';
+import type { Infrastructure } from '../../infrastructure/infrastructure';
+import type { ExercisesService } from '../exercises/service';
+import type { LiveWorkoutsService } from '../live-workouts/service';
+import type { MembershipsService } from '../memberships/service';
+import { createNotFoundError } from '../ownership';
+import type { UsersService } from '../users/service';
+import { propagateWorkoutChange, type PropagationDependencies } from './propagation';
+import * as repository from './repository';
+import { buildWorkoutRow, listExerciseIds } from './rows';
+
+export interface WorkoutWriterDependencies
+  extends
+    PropagationDependencies,
+    Pick<Infrastructure, 'database' | 'realtime' | 'runTransaction'> {
+  exercises: Pick<ExercisesService, 'loadExerciseLookup'>;
+  liveWorkouts: Pick<LiveWorkoutsService, 'publishWorkout'>;
+  memberships: Pick<MembershipsService, 'lockUserCrews'>;
+  users: Pick<UsersService, 'lockUser'>;
+}
+
+type UpdateWorkout = (stored: StoredWorkout | undefined) => StoredWorkout;
+
+function getIfFinished(workout: Workout | undefined): Workout | null {
+  return workout?.status === 'finished' ? workout : null;
+}
+
+function notifyOwner(emitEvent: Transaction['emitEvent'], userId: string, workout: Workout): void {
+  const { id, status, revision } = workout;
+  if (status === 'discarded') emitEvent([userId], 'workout:delete', createTombstone(workout));
+  else emitEvent([userId], 'workout:update', { id, revision });
+}
+
+/** Stores the result of `updateWorkout` under the user's lock. Crews are locked only if it is or was finished. */
+export function writeWorkout(
+  dependencies: WorkoutWriterDependencies,
+  userId: string,
+  workoutId: string,
+  updateWorkout: UpdateWorkout,
+): Promise<Workout> {
+  const { exercises, liveWorkouts, memberships, runTransaction, users } = dependencies;
+  return runTransaction(async (transaction) => {
+    const { database, emitEvent } = transaction;
+    const user = await users.lockUser(transaction, userId);
+    const stored = await repository.findWorkout(database, userId, workoutId, { shouldLock: true });
+    const { workout: updated, isAutoClosed } = updateWorkout(stored);
+    if (updated === stored?.workout) return updated;
+    assertWorkoutLimits(updated);
+
+    const previous = getIfFinished(stored?.workout);
+    const exerciseIds = listExerciseIds(previous ? [previous, updated] : [updated]);
+    const getExercise = await exercises.loadExerciseLookup(database, userId, exerciseIds);
+    const storedRevision = stored?.workout.revision;
+    const revision = await repository.advanceHistoryRevision(database, userId, storedRevision);
+    const workout = { ...updated, revision };
+    const row = buildWorkoutRow(userId, { workout, isAutoClosed }, getExercise);
+    const recipients = await repository.upsertWorkout(database, row);
+    if (!recipients) throw createNotFoundError('workoutId', workoutId);
+    notifyOwner(emitEvent, userId, workout);
+
+    const current = getIfFinished(workout);
+    if (previous || current) {
+      const crewIds = await memberships.lockUserCrews(transaction, userId);
+      const isAutoFinished = isAutoClosed;
+      const change = { user, crewIds, workoutId, previous, current, getExercise, isAutoFinished };
+      await propagateWorkoutChange(dependencies, transaction, change);
+      emitEvent([userId], 'history:update', { revision });
+    }
+    if (workout.status === 'active' || stored?.workout.status === 'active') {
+      liveWorkouts.publishWorkout(emitEvent, { ...recipients, userId, workout, getExercise });
+    }
+    return workout;
+  });
+}
+
+/**
+ * The path of every tick: one read and one write that is conditional on the revision, with no
+ * transaction or lock. Returns the new revision, or `null` when `delta` has another base.
+ */
+export async function writeWorkoutDelta(
+  { database, exercises, liveWorkouts, realtime }: WorkoutWriterDependencies,
+  userId: string,
+  delta: Workout,
+): Promise<number | null> {
+  const stored = await repository.findWorkout(database, userId, delta.id, { shouldLock: false });
+  if (!stored) throw createNotFoundError('workoutId', delta.id);
+  const { status, revision } = stored.workout;
+  if (status !== 'active' || delta.status !== 'active' || revision !== delta.revision) return null;
+  const { workout: merged } = applyClientCopy(stored, delta);
+  if (merged === stored.workout) return revision;
+  assertWorkoutLimits(merged);
+
+  const workout = { ...merged, revision: revision + 1 };
+  const exerciseIds = listExerciseIds([workout]);
+  const getExercise = await exercises.loadExerciseLookup(database, userId, exerciseIds);
+  const row = buildWorkoutRow(userId, { ...stored, workout }, getExercise);
+  const recipients = await repository.updateWorkout(database, row, revision);
+  if (!recipients) return null;
+  notifyOwner(realtime.emitEvent, userId, workout);
+  liveWorkouts.publishWorkout(realtime.emitEvent, { ...recipients, userId, workout, getExercise });
+  return workout.revision;
+}
