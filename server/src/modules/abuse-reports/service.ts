@@ -1,6 +1,77 @@
-export type AbuseReportsService = object;
+import type { AbuseReport } from '@rackmates/core/models/abuseReports';
+import { ApiError } from '@rackmates/core/models/errors';
+import { MINUTE_MS } from '@rackmates/core/rules/calendar';
+import type { Infrastructure } from '../../infrastructure/infrastructure';
+import { readReportTarget, type ReportTargetDependencies } from './reportTargets';
+import { formatReport } from './reportText';
+import * as repository from './repository';
 
-// PLACEHOLDER(accounts)
-export function createAbuseReportsService(_dependencies: object): AbuseReportsService {
-  return {};
+export interface AbuseReportsService {
+  /** Stores the report and e-mails the operator. It succeeds also when the mail fails. */
+  createReport: (reporterId: string, reportId: string, report: AbuseReport) => Promise<void>;
+  mailPendingReports: () => Promise<void>;
+  /** Returns the text of the oldest unresolved reports. */
+  listOpenReports: () => Promise<string[]>;
+  resolveReport: (reportId: string) => Promise<void>;
+}
+
+type AbuseReportsDependencies = ReportTargetDependencies &
+  Pick<Infrastructure, 'clock' | 'config' | 'logger' | 'mailer' | 'runTransaction'>;
+
+export function createAbuseReportsService(
+  dependencies: AbuseReportsDependencies,
+): AbuseReportsService {
+  const { clock, config, database: pool, logger, mailer, runTransaction, users } = dependencies;
+
+  async function mailReport(report: repository.StoredReport): Promise<void> {
+    try {
+      await mailer.sendMail({
+        to: config.operatorEmail,
+        subject: `Rackmates report: ${report.targetType}, ${report.reason}`,
+        text: formatReport(report),
+      });
+    } catch (error) {
+      return logger.error({ err: error, reportId: report.id }, 'report mail failed');
+    }
+    await repository.updateReport(pool, report.id, { mailedAt: new Date(clock.now()) });
+  }
+
+  return {
+    async createReport(reporterId, id, { target, reason, details }) {
+      const content = await readReportTarget(dependencies, reporterId, target);
+      const newReport = await runTransaction(async ({ database }) => {
+        await users.assertContact(database, reporterId, content.reportedUserId);
+        return repository.insertReport(database, {
+          ...content,
+          id,
+          reporterId,
+          targetType: target.type,
+          targetId: target.id,
+          reason,
+          details,
+          createdAt: new Date(clock.now()),
+        });
+      });
+      if (newReport) return mailReport(newReport);
+      if (!(await repository.hasReport(pool, { id, reporterId }))) {
+        throw new ApiError('not_found', `reportId ${id} is not one of the user's reports`);
+      }
+    },
+
+    async mailPendingReports() {
+      // The request that created a newer report may still be mailing it.
+      const createdBefore = new Date(clock.now() - MINUTE_MS);
+      for (const report of await repository.listUnmailedReports(pool, createdBefore)) {
+        await mailReport(report);
+      }
+    },
+
+    listOpenReports: async () => (await repository.listOpenReports(pool)).map(formatReport),
+
+    async resolveReport(reportId) {
+      if (!(await repository.updateReport(pool, reportId, { resolvedAt: new Date(clock.now()) }))) {
+        throw new ApiError('not_found', `No report has reportId ${reportId}`);
+      }
+    },
+  };
 }

@@ -1,5 +1,6 @@
 import type { ProfileChanges } from '@rackmates/core/models/accounts';
 import type { CodeCredentials } from '@rackmates/core/models/auth';
+import { ApiError } from '@rackmates/core/models/errors';
 import { publicUserSchema, type AccountBootstrap, type User } from '@rackmates/core/models/users';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
@@ -10,7 +11,7 @@ import type { MediaService } from '../media/service';
 import type { MembershipsService } from '../memberships/service';
 import type { MessagesService } from '../messages/service';
 import type { PersonalRecordsService } from '../personal-records/service';
-import type { UsersService } from '../users/service';
+import type { UserKey, UsersService } from '../users/service';
 import type { WeeksService } from '../weeks/service';
 
 export interface AccountsService {
@@ -21,9 +22,14 @@ export interface AccountsService {
   deleteAccount: (userId: string) => Promise<void>;
   /** Returns whether the verified address had an account. */
   deleteAccountWithCode: (credentials: CodeCredentials) => Promise<boolean>;
+  /** For the operator. A suspended account keeps its data, loses its sessions and cannot sign in. */
+  setSuspended: (key: UserKey, isSuspended: boolean) => Promise<User>;
 }
 
-interface AccountsDependencies extends Pick<Infrastructure, 'database' | 'runTransaction'> {
+interface AccountsDependencies extends Pick<
+  Infrastructure,
+  'clock' | 'database' | 'runTransaction'
+> {
   auth: AuthService;
   challenges: ChallengesService;
   crews: CrewsService;
@@ -36,7 +42,7 @@ interface AccountsDependencies extends Pick<Infrastructure, 'database' | 'runTra
 }
 
 export function createAccountsService(dependencies: AccountsDependencies): AccountsService {
-  const { database: pool, runTransaction, auth, challenges, crews, media } = dependencies;
+  const { clock, database: pool, runTransaction, auth, challenges, crews, media } = dependencies;
   const { memberships, messages, personalRecords, users, weeks } = dependencies;
 
   /** Crew-mates are told only of a new name, so that they cannot observe a private change. */
@@ -95,7 +101,7 @@ export function createAccountsService(dependencies: AccountsDependencies): Accou
 
     blockUser: (userId, blockedId) =>
       changeBlocks(userId, async (transaction) => {
-        await memberships.assertSelfOrCrewMate(transaction.database, userId, blockedId);
+        await users.assertContact(transaction.database, userId, blockedId);
         await memberships.lockUserCrews(transaction, userId);
         await users.insertBlock(transaction.database, { blockerId: userId, blockedId });
         await challenges.applyUserBlock(transaction, userId, blockedId);
@@ -119,5 +125,14 @@ export function createAccountsService(dependencies: AccountsDependencies): Accou
         return account !== undefined;
       });
     },
+
+    setSuspended: (key, isSuspended) =>
+      runTransaction(async (transaction) => {
+        const account = await users.lockAccount(transaction, key);
+        if (!account) throw new ApiError('not_found', `No account matches ${JSON.stringify(key)}`);
+        if (isSuspended) await auth.revokeCredentials(transaction, account.user);
+        const suspendedAt = isSuspended ? new Date(clock.now()) : null;
+        return users.updateUser(transaction, account.user.id, { suspendedAt });
+      }),
   };
 }

@@ -112,6 +112,32 @@ export async function hasBlockBetween(
   return block !== undefined;
 }
 
+/** The key share lock keeps the other user from being deleted before a row references them. */
+export async function isContact(
+  database: Database,
+  userId: string,
+  otherUserId: string,
+): Promise<boolean> {
+  const threadIds = database.selectFrom('threadMembers').select('threadId');
+  const ownThreadIds = threadIds.where('userId', '=', userId);
+  const sharedThreads = threadIds
+    .where('userId', '=', otherUserId)
+    .where('threadId', 'in', ownThreadIds);
+  const readableMessages = database
+    .selectFrom('messages')
+    .select('id')
+    .where('senderId', '=', otherUserId)
+    .where('threadId', 'in', ownThreadIds);
+  const row = await database
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', otherUserId)
+    .where((builder) => builder.exists(sharedThreads).or(builder.exists(readableMessages)))
+    .forKeyShare()
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
 export async function insertBlock(database: Database, block: UserBlocks): Promise<void> {
   await database
     .insertInto('userBlocks')

@@ -38,6 +38,8 @@ export interface UsersService {
   insertBlock: (database: Database, block: UserBlocks) => Promise<void>;
   deleteBlock: (database: Database, block: UserBlocks) => Promise<void>;
   listPublicUsers: (database: Database, userIds: readonly string[]) => Promise<PublicUser[]>;
+  /** Rejects with `not_found` unless the other user is in, or has written in, one of the user's threads. */
+  assertContact: (database: Database, userId: string, otherUserId: string) => Promise<void>;
   /** Rejects with `user_blocked` when either user blocks the other. */
   assertNotBlocked: (database: Database, userId: string, otherUserId: string) => Promise<void>;
   getBootstrap: (database: Database, user: User) => Promise<AccountBootstrap>;
@@ -75,6 +77,15 @@ export function createUsersService({ clock }: Pick<Infrastructure, 'clock'>): Us
     insertBlock: repository.insertBlock,
     deleteBlock: repository.deleteBlock,
     listPublicUsers: repository.listPublicUsers,
+
+    async assertContact(database, userId, otherUserId) {
+      if (userId === otherUserId) {
+        throw new ApiError('invalid_input', `userId ${otherUserId} must not be the acting user`);
+      }
+      if (!(await repository.isContact(database, userId, otherUserId))) {
+        throw new ApiError('not_found', `userId ${otherUserId} is in none of the user's threads`);
+      }
+    },
 
     async assertNotBlocked(database, userId, otherUserId) {
       if (await repository.hasBlockBetween(database, userId, otherUserId)) {

@@ -1,0 +1,29 @@
+import type { StoredReport } from './repository';
+
+/** Quoting every line keeps a user's text from passing for a command that the operator should run. */
+function quoteText(text: string): string {
+  return text
+    .split(/[\p{Cc}\p{Zl}\p{Zp}]+/u)
+    .map((line) => `> ${line}`)
+    .join('\n');
+}
+
+/** The report as the operator reads it, in an e-mail or a terminal. */
+export function formatReport(report: StoredReport): string {
+  const { id, targetType, targetId, reportedUserId } = report;
+  const commands = [
+    ...(targetType === 'user' ? [] : [`remove-${targetType} ${targetId}`]),
+    `suspend ${reportedUserId}`,
+    `resolve ${id}`,
+  ];
+  return [
+    `Report ${id} of ${report.createdAt.toISOString()}`,
+    `Reason: ${report.reason}`,
+    `Reporter: ${report.reporterId}`,
+    `Reported user: ${reportedUserId}`,
+    `\nReported ${targetType}:\n${quoteText(report.targetText)}`,
+    ...(report.details ? [`\nDetails from the reporter:\n${quoteText(report.details)}`] : []),
+    '\nCommands:',
+    ...commands.map((command) => `npm run operator -- ${command}`),
+  ].join('\n');
+}

@@ -1,0 +1,77 @@
+import { PAGE_PATHS } from '@rackmates/core/models/accounts';
+import escapeHtml from 'escape-html';
+import type { Config } from '../../../infrastructure/config';
+import { renderPage } from './layout';
+
+type Operator = Pick<Config, 'operatorName' | 'operatorEmail'>;
+
+function renderOperator({ operatorName, operatorEmail }: Operator): string {
+  const email = escapeHtml(operatorEmail);
+  return /* html */ `<p>Rackmates is run by <strong>${escapeHtml(operatorName)}</strong> (“we”). You can reach us at <a href="mailto:${email}">${email}</a>.</p>`;
+}
+
+export function renderContactPage(operator: Operator): string {
+  return renderPage(
+    'Contact us',
+    /* html */ `${renderOperator(operator)}
+<h2>About your account</h2>
+<p>Write from the address that you sign in with. We never ask for your password or a sign-in code.</p>
+<h2>About someone's behaviour</h2>
+<p>Choose Report on the message, card or profile in the app, which sends us a copy of its text. You can block the person straight away.</p>`,
+  );
+}
+
+export function renderTermsPage(operator: Operator): string {
+  return renderPage(
+    'Terms',
+    /* html */ `${renderOperator(operator)}
+<p>By creating an account you agree to these terms and to the <a href="${PAGE_PATHS.privacy}">privacy policy</a>. Rackmates is free.</p>
+<h2>Your account</h2>
+<p>You must be at least 16 and use an e-mail address of your own. Keep your password and sign-in codes to yourself.</p>
+<h2>Your content</h2>
+<p>Your workouts, photos and messages stay yours. You allow us to store them and to show them to the people you share them with, and nothing else. Post only what you have the right to post, and ask before you photograph others.</p>
+<h2>What is not allowed</h2>
+<p>We do not tolerate objectionable content or abusive users. Do not post or send:</p>
+<ul>
+<li>harassment, threats or hate speech;</li>
+<li>sexual content, or anything that exploits or endangers a child;</li>
+<li>content that promotes violence, self-harm or eating disorders;</li>
+<li>spam, scams, impersonation or anything illegal.</li>
+</ul>
+<p>Do not disrupt the service or try to reach data that is not yours.</p>
+<h2>Reports and suspension</h2>
+<p>You can block anyone and report any message, card or person in the app. We review every report, and may remove content or suspend an account that breaks these terms. To dispute a decision, write to us. A crew's owner can also delete its messages and remove its members.</p>
+<h2>Train safely</h2>
+<p>Rackmates is a log, not medical or coaching advice. Ranks and one-rep maxes are estimates. You decide what is safe for you to lift.</p>
+<h2>The service</h2>
+<p>We provide Rackmates as it is and cannot promise that it will always be available. As far as the law allows, we are not liable for losses from using it. Your statutory rights are not affected. We will tell you before a significant change to these terms takes effect.</p>
+<h2>Leaving</h2>
+<p>You can export your data in Settings, and delete your account at any time, in Settings or <a href="${PAGE_PATHS.deleteAccount}">on this site</a>.</p>`,
+  );
+}
+
+export function renderPrivacyPage(operator: Operator): string {
+  return renderPage(
+    'Privacy policy',
+    /* html */ `${renderOperator(operator)}
+<p><strong>We collect no tracking or analytics data, show no ads and sell nothing about you.</strong> Scanning a plan on an iPhone has one exception, described below.</p>
+<h2>What we store</h2>
+<p>We store what you enter, to provide the service, for as long as you have an account:</p>
+<ul>
+<li><strong>Account:</strong> e-mail address, display name, time zone, settings, blocked people, and your bodyweight if you give it. Passwords, sign-in codes and session tokens are stored only as hashes.</li>
+<li><strong>Training:</strong> splits, exercises, workouts and notes, and the records and ranks that follow from them.</li>
+<li><strong>Crews:</strong> memberships, messages, reactions, cards, photos, challenges and drops. Location and other metadata are removed from photos.</li>
+<li><strong>Safety:</strong> reports, with a copy of the reported text. To limit abuse we count some requests for 15 minutes, under a hash of the IP address and e-mail address. Our logs hold no addresses and no message text.</li>
+</ul>
+<h2>Who sees it</h2>
+<p>Your crew-mates see your display name, cosmetics, messages, cards, records, ranks, weekly and challenge progress, and your workout while it is live. They never see your e-mail address, notes or bodyweight, though your ranks are relative to your bodyweight. New members of a crew can read its earlier messages.</p>
+<p>Messages are not end-to-end encrypted; we read those that are reported. The companies that host our servers and deliver our e-mail process data only on our behalf.</p>
+<h2>On your phone</h2>
+<p>The camera and photo library are used only when you add a selfie or scan a plan. If you turn on health sync, finished workouts are written to Apple Health or Health Connect; nothing is read from there or sent to us. A paired watch receives your current set and rest timer directly from the phone.</p>
+<h2>Scanning a plan</h2>
+<p>A photo of a plan is read on your phone by Google ML Kit. The photo and its recognised text are not sent to Google or to us. On iPhone, ML Kit sends Google usage metrics, such as the device model and how long recognition took, and this cannot be turned off. The app asks for your consent before the first scan, and you can type or paste the plan instead. On Android the component that sends these metrics is removed.</p>
+<h2>Your rights</h2>
+<p>In Settings you can correct your profile, export all of your data and delete your account. You can also <a href="${PAGE_PATHS.deleteAccount}">delete it on this site</a>. Deletion erases your account, workouts, cards, photos and messages at once; your posts in crew chats remain as empty placeholders from “Deleted user”. Copies in backups remain until those backups expire.</p>
+<p>For any other request, write to us. You can also complain to your data protection authority.</p>`,
+  );
+}
