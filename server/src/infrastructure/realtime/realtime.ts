@@ -14,6 +14,7 @@ import type { AuthenticateToken, Session } from '../http/session';
 import { createInputParser } from '../http/validation';
 import type { Logger } from '../logger';
 import type { ConsumeQuota } from '../quotas';
+import { getSessionRoom, getUserRoom } from './rooms';
 
 export type EmitEvent = <Name extends ServerEventName>(
   userIds: readonly string[],
@@ -40,13 +41,12 @@ export interface Realtime {
     consumeRequestQuota: ConsumeQuota,
   ) => void;
   closeConnections: () => void;
+  /** For the entry point, which connects it to other processes. */
+  io: Server;
 }
 
 type SessionSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Session>;
 type EventHandler = (payload: unknown, session: Session) => Promise<unknown>;
-
-const getUserRoom = (userId: string): string => `user:${userId}`;
-const getSessionRoom = (sessionId: string): string => `session:${sessionId}`;
 
 function getToken(socket: SessionSocket): string {
   const token: unknown = socket.handshake.auth.token;
@@ -80,6 +80,7 @@ export function createRealtime(logger: Logger): Realtime {
   }
 
   return {
+    io,
     clientEvents,
 
     // An empty room list addresses every socket, hence the two length checks below.
@@ -115,9 +116,10 @@ export function createRealtime(logger: Logger): Realtime {
         void socket.join([getUserRoom(socket.data.userId), getSessionRoom(socket.data.sessionId)]);
         // A revocation between the first check and the join above found no socket to disconnect.
         authenticateToken(getToken(socket)).catch(() => socket.conn.close());
-        socket.onAny((name: unknown, payload: unknown, acknowledge: unknown) => {
+        socket.onAny((name: unknown, ...eventArguments: unknown[]) => {
+          const acknowledge = eventArguments.pop();
           if (typeof acknowledge !== 'function') return;
-          void dispatchEvent(socket.data, name, payload, consumeRequestQuota).then(
+          void dispatchEvent(socket.data, name, eventArguments[0], consumeRequestQuota).then(
             acknowledge as (acknowledgement: unknown) => void,
           );
         });

@@ -1,0 +1,86 @@
+import { emailSchema } from '@rackmates/core/models/auth';
+import { ApiError } from '@rackmates/core/models/errors';
+import { idSchema } from '@rackmates/core/models/primitives';
+import { createInputParser } from './infrastructure/http/validation';
+import type { UserKey } from './modules/users/service';
+import type { Services } from './services';
+
+interface OperatorCommand {
+  /** The command's name, followed by that of its operand if it takes one. */
+  syntax: string[];
+  description: string;
+  /** Returns the text to print. */
+  run: (services: Services, operand: string) => Promise<string>;
+}
+
+const parseId = createInputParser(idSchema, 'ID');
+const parseEmail = createInputParser(emailSchema, 'EMAIL');
+
+function parseUserKey(operand: string): UserKey {
+  return operand.includes('@') ? { email: parseEmail(operand) } : { id: parseId(operand) };
+}
+
+const COMMANDS: OperatorCommand[] = [
+  {
+    syntax: ['reports'],
+    description: 'List the oldest unresolved reports',
+    run: async ({ abuseReports }) =>
+      (await abuseReports.listOpenReports()).join('\n\n---\n\n') || 'No unresolved reports',
+  },
+  {
+    syntax: ['resolve', 'ID'],
+    description: 'Mark a report as resolved',
+    async run({ abuseReports }, reportId) {
+      await abuseReports.resolveReport(parseId(reportId));
+      return `Resolved report ${reportId}`;
+    },
+  },
+  {
+    syntax: ['remove-message', 'ID'],
+    description: 'Delete a message or post',
+    async run({ messages, runTransaction }, messageId) {
+      await runTransaction((transaction) =>
+        messages.removeMessage(transaction, parseId(messageId)),
+      );
+      return `Removed message ${messageId}`;
+    },
+  },
+  {
+    syntax: ['remove-card', 'ID'],
+    description: 'Delete a card with its posts and photos',
+    async run({ cards, runTransaction }, cardId) {
+      await runTransaction((transaction) => cards.removeCard(transaction, parseId(cardId)));
+      return `Removed card ${cardId}`;
+    },
+  },
+  {
+    syntax: ['suspend', 'ID|EMAIL'],
+    description: 'Sign a user out everywhere and refuse their sign-ins',
+    run: async ({ accounts }, operand) =>
+      `Suspended user ${(await accounts.setSuspended(parseUserKey(operand), true)).id}`,
+  },
+  {
+    syntax: ['reinstate', 'ID|EMAIL'],
+    description: 'End a suspension',
+    run: async ({ accounts }, operand) =>
+      `Reinstated user ${(await accounts.setSuspended(parseUserKey(operand), false)).id}`,
+  },
+];
+
+const USAGE = [
+  'Usage: npm run operator -- COMMAND\n',
+  ...COMMANDS.map(({ syntax, description }) => `  ${syntax.join(' ').padEnd(22)}${description}`),
+].join('\n');
+
+/** Returns the text to print. Rejects with `ApiError` for a wrong argument. */
+export async function runOperatorCommand(
+  services: Services,
+  commandArguments: readonly string[],
+): Promise<string> {
+  const [name, operand = ''] = commandArguments;
+  const command = COMMANDS.find(
+    ({ syntax }) => syntax[0] === name && syntax.length === commandArguments.length,
+  );
+  if (!command) throw new ApiError('invalid_input', USAGE);
+  return command.run(services, operand);
+}
