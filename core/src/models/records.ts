@@ -78,8 +78,3 @@ export const recordRoutes = {
     response: recordsBootstrapSchema,
   }),
 };
-
-export interface RecordEvents {
-  /** Sent to the owner when a workout was finished, edited, deleted or imported. */
-  'history:update': { revision: number };
-}

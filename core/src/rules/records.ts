@@ -4,6 +4,8 @@ import type { Workout } from '../models/workouts';
 import { getRecordValues, RECORD_TYPES, type RecordType } from './recordValues';
 import { groupDoneSetsByExercise, WEIGHT_TOLERANCE_KG } from './workoutStats';
 
+export type RecordWorkout = Pick<Workout, 'id' | 'startedAt' | 'blocks'>;
+
 type ProgressionFields = Pick<PersonalRecord, 'previousValue' | 'supersededAt'>;
 
 /** A workout's best set for one exercise and record type. */
@@ -17,7 +19,7 @@ const HEADLINE_TYPES: readonly RecordType[] = ['weight', 'e1rm', 'reps'];
 
 /** Among sets of equal value the one with more reps wins, and then the earlier one. */
 export function listRecordCandidates(
-  workout: Pick<Workout, 'id' | 'startedAt' | 'blocks'>,
+  workout: RecordWorkout,
   getExercise: ExerciseLookup,
 ): RecordCandidate[] {
   return [...groupDoneSetsByExercise(workout)].flatMap(([exerciseId, sets]) => {
@@ -79,6 +81,22 @@ export function isPr({ previousValue }: ProgressionFields): boolean {
 
 export function isStandingRecord({ supersededAt }: ProgressionFields): boolean {
   return supersededAt === null;
+}
+
+/** Judges `workout` against `history`, in which any other version of the workout is ignored. */
+export function listWorkoutPrs(
+  workout: RecordWorkout,
+  getExercise: ExerciseLookup,
+  history: readonly RecordCandidate[],
+): PersonalRecord[] {
+  const candidates = listRecordCandidates(workout, getExercise);
+  const exerciseIds = new Set(candidates.map(({ exerciseId }) => exerciseId));
+  const otherCandidates = history.filter(
+    ({ exerciseId, workoutId }) => exerciseIds.has(exerciseId) && workoutId !== workout.id,
+  );
+  return computeRecordProgression([...otherCandidates, ...candidates]).filter(
+    (record) => record.workoutId === workout.id && isPr(record),
+  );
 }
 
 export interface RecordGroup {

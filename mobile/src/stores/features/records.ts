@@ -1,4 +1,25 @@
+import { profileRoutes } from '@rackmates/core/models/profiles';
+import { recordRoutes } from '@rackmates/core/models/records';
+import { getServices } from '../../services/appServices';
+import { computeRetryDelayMs } from '../../services/backoff';
+import { invalidateRoutes } from '../../services/queryClient';
+import { createRetryingTask } from '../../services/retryingTask';
 import type { AccountSession } from '../accountSession';
+import { applyRecords } from '../recordsStore';
 
-// PLACEHOLDER(records)
-export function startRecords(_session: AccountSession): void {}
+export function startRecords(session: AccountSession): void {
+  let isStopped = false;
+  const download = createRetryingTask(async () => {
+    const snapshot = await getServices().apiClient.request(recordRoutes.getRecords);
+    if (isStopped) return;
+    applyRecords(snapshot);
+    invalidateRoutes(...Object.values(profileRoutes));
+  }, computeRetryDelayMs);
+
+  session.onBootstrap(({ records }) => applyRecords(records));
+  session.onServerEvent('history:update', download.requestRun);
+  session.onStop(() => {
+    isStopped = true;
+    download.stopRuns();
+  });
+}

@@ -1,6 +1,6 @@
 import type { PersonalRecord, RecordsBootstrap } from '@rackmates/core/models/records';
-import type { Workout, WorkoutBlock } from '@rackmates/core/models/workouts';
-import type { CandidateValue } from '@rackmates/core/rules/records';
+import type { WorkoutBlock } from '@rackmates/core/models/workouts';
+import type { CandidateValue, RecordWorkout } from '@rackmates/core/rules/records';
 import { RECORD_TYPES } from '@rackmates/core/rules/recordValues';
 import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
@@ -130,7 +130,7 @@ export async function listCandidateValues(
 export async function listWorkoutBlocks(
   database: Database,
   workoutIds: readonly string[],
-): Promise<Pick<Workout, 'id' | 'startedAt' | 'blocks'>[]> {
+): Promise<RecordWorkout[]> {
   if (workoutIds.length === 0) return [];
   const rows = await database
     .selectFrom('workouts')
@@ -172,12 +172,12 @@ export async function getHistorySummary(
 }
 
 /** Adds `workoutCountDelta` to the count and increments the revision. */
-export function updateHistorySummary(
+export async function updateHistorySummary(
   database: Database,
   userId: string,
   workoutCountDelta: number,
-): Promise<Pick<HistorySummary, 'revision'>> {
-  return database
+): Promise<void> {
+  await database
     .insertInto('historySummaries')
     .values({ userId, workoutCount: workoutCountDelta })
     .onConflict((conflict) =>
@@ -186,6 +186,5 @@ export function updateHistorySummary(
         revision: builder('historySummaries.revision', '+', 1),
       })),
     )
-    .returning('revision')
-    .executeTakeFirstOrThrow();
+    .execute();
 }

@@ -19,7 +19,7 @@ import { syncRecordPosts } from './recordPosts';
 import { recomputeRecords, type RecordScope } from './recordRecomputation';
 import * as repository from './recordRepository';
 
-const RECENT_WORKOUT_COUNT = 30;
+const RECENT_WORKOUT_COUNT = 20;
 
 type ScopedChange = HistoryChange & RecordScope & { workoutCountDelta: number };
 
@@ -65,8 +65,7 @@ export function createPersonalRecordsService(
     if (exerciseIds.some(findMainLift)) {
       await recomputeRanks(dependencies, transaction, change, cause);
     }
-    const summary = await repository.updateHistorySummary(database, user.id, workoutCountDelta);
-    transaction.emitEvent([user.id], 'history:update', summary);
+    await repository.updateHistorySummary(database, user.id, workoutCountDelta);
     return workoutIds;
   }
 

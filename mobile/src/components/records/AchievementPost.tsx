@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { openScreen } from '../../navigation/actions';
+import { useCurrentUserId } from '../../stores/authStore';
+import { usePublicUser } from '../../stores/crewsStore';
+import { layoutStyles, radii, sizes, spacing } from '../../theme';
+import { Row, Text, Touchable } from '../ui';
+
+export interface AchievementPostSource {
+  senderId: string | null;
+  onLongPress?: () => void;
+}
+
+interface AchievementPostProps extends AchievementPostSource {
+  /** The rest of a sentence that starts with the sender's name. */
+  predicate: string;
+  exerciseId: string;
+  color: string;
+  backgroundColor: string;
+  icon: ReactNode;
+}
+
+/** The chat pill of a PR or a rank-up. It opens the sender's profile, or the viewer's own exercise. */
+export function AchievementPost(props: AchievementPostProps): ReactElement {
+  const { senderId, onLongPress, predicate, exerciseId, color, backgroundColor, icon } = props;
+  const sender = usePublicUser(senderId);
+  const isOwn = useCurrentUserId() === senderId;
+  const openDetail = (): void => {
+    if (isOwn) openScreen('ExerciseDetail', { exerciseId });
+    else if (senderId) openScreen('MemberProfile', { userId: senderId });
+  };
+  return (
+    <Touchable onPress={openDetail} onLongPress={onLongPress} style={styles.target}>
+      <Row gap="sm" style={[styles.pill, { backgroundColor }]}>
+        {icon}
+        <Text variant="captionBold" style={[layoutStyles.shrink, { color }]}>
+          {sender?.displayName ?? 'A former member'} {predicate}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minHeight: sizes.touchTarget,
+    maxWidth: '100%',
+    alignSelf: 'center',
+    justifyContent: 'center',
+  },
+  pill: {
+    minHeight: sizes.avatar,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.lg,
+  },
+});

@@ -1,0 +1,86 @@
+import type { Unit } from '@rackmates/core/models/primitives';
+import type { PersonalRecord } from '@rackmates/core/models/records';
+import { groupRecords, type RecordGroup } from '@rackmates/core/rules/records';
+import type { ReactElement } from 'react';
+import Animated, { FadeInDown, ZoomIn } from 'react-native-reanimated';
+import { useWorkoutAchievements } from '../../hooks/useRecords';
+import { useUnit } from '../../stores/authStore';
+import { useExercise } from '../../stores/exercisesStore';
+import { layoutStyles, sizes } from '../../theme';
+import { getTierColor } from '../../theme/rankColors';
+import { formatCount } from '../../utils/format';
+import { Card, Column, Icon, Row, Text } from '../ui';
+import { RankEmblem } from './RankEmblem';
+import {
+  formatRecordSet,
+  formatRecordValue,
+  getLiftName,
+  getTierName,
+  RECORD_TYPE_LABELS,
+} from './recordLabels';
+
+// Layout animations follow the system's reduced-motion setting by default.
+const EMBLEM_ANIMATION = ZoomIn.delay(300);
+
+/** "Est. max +13.3 kg" */
+function describeGain({ type, value, previousValue }: PersonalRecord, unit: Unit): string {
+  return `${RECORD_TYPE_LABELS[type]} +${formatRecordValue(type, value - (previousValue ?? 0), unit)}`;
+}
+
+function RecordGain({ headline, records }: RecordGroup): ReactElement {
+  const unit = useUnit();
+  const { name, trackingType } = useExercise(headline.exerciseId);
+  return (
+    <Column>
+      <Row gap="sm">
+        <Text variant="bodyBold" numberOfLines={1} style={layoutStyles.fill}>
+          {name}
+        </Text>
+        <Text variant="bodyBold" color="accent">
+          {formatRecordSet(headline, trackingType, unit)}
+        </Text>
+      </Row>
+      <Text variant="caption" color="textSecondary">
+        {records.map((record) => describeGain(record, unit)).join(' · ')}
+      </Text>
+    </Column>
+  );
+}
+
+/** The PRs and rank-ups of a finished workout. Renders nothing when it has neither. */
+export function FinishCelebration({ workoutId }: { workoutId: string }): ReactElement | null {
+  const { prs, rankUps } = useWorkoutAchievements(workoutId);
+  const groups = [...groupRecords(prs, ({ exerciseId }) => exerciseId)];
+  const titleParts = [
+    groups.length > 0 && formatCount(groups.length, 'new record'),
+    rankUps.length > 0 && formatCount(rankUps.length, 'rank-up'),
+  ].filter(Boolean);
+  if (titleParts.length === 0) return null;
+  return (
+    <Animated.View entering={FadeInDown}>
+      <Card isHighlighted role="region" aria-label="Achievements">
+        <Row gap="sm">
+          <Animated.View entering={EMBLEM_ANIMATION}>
+            <Icon name="emoji-events" color="accent" />
+          </Animated.View>
+          <Text role="heading" variant="heading" style={layoutStyles.fill}>
+            {titleParts.join(' · ')}
+          </Text>
+        </Row>
+        {rankUps.map(({ lift, tier }) => (
+          <Row key={lift} gap="md">
+            <Animated.View entering={EMBLEM_ANIMATION}>
+              <RankEmblem tier={tier} size={sizes.avatar} />
+            </Animated.View>
+            <Text variant="bodyBold" style={[layoutStyles.fill, { color: getTierColor(tier) }]}>
+              {getTierName(tier)} in {getLiftName(lift)}
+            </Text>
+          </Row>
+        ))}
+        {groups.map(([exerciseId, group]) => (
+          <RecordGain key={exerciseId} {...group} />
+        ))}
+      </Card>
+    </Animated.View>
+  );
+}

@@ -1,0 +1,37 @@
+import { EXERCISE_IDS_BY_MAIN_LIFT } from '@rackmates/core/catalog/mainLifts';
+import type { MainLift, TrackingType } from '@rackmates/core/models/exercises';
+import type { Unit } from '@rackmates/core/models/primitives';
+import type { PersonalRecord } from '@rackmates/core/models/records';
+import type { RecordType } from '@rackmates/core/rules/recordValues';
+import { getExercise } from '../../stores/exercisesStore';
+import { formatCount, formatOneRepMax, formatSet, formatWeight } from '../../utils/format';
+
+const TIER_NAMES = ['Bronze', 'Silver', 'Gold', 'Platinum', 'Diamond', 'Master', 'Legend'];
+
+export const RECORD_TYPE_LABELS: Record<RecordType, string> = {
+  e1rm: 'Est. max',
+  weight: 'Heaviest',
+  reps: 'Most reps',
+};
+
+export function getTierName(tier: number): string {
+  return TIER_NAMES[tier - 1] ?? 'Unranked';
+}
+
+export function getLiftName(lift: MainLift): string {
+  return getExercise(EXERCISE_IDS_BY_MAIN_LIFT[lift][0]).name;
+}
+
+/** "93.3 kg", "82.5 kg", "12 reps" */
+export function formatRecordValue(type: RecordType, value: number, unit: Unit): string {
+  if (type === 'reps') return formatCount(value, 'rep');
+  return type === 'e1rm' ? formatOneRepMax(value, unit) : formatWeight(value, unit);
+}
+
+export function formatRecordSet(
+  { weightKg, reps }: Pick<PersonalRecord, 'weightKg' | 'reps'>,
+  trackingType: TrackingType,
+  unit: Unit,
+): string {
+  return formatSet({ weightKg, reps, durationSec: null }, trackingType, unit);
+}

@@ -1,0 +1,75 @@
+import {
+  recordsBootstrapSchema,
+  type PersonalRecord,
+  type RecordsBootstrap,
+} from '@rackmates/core/models/records';
+import type { Workout } from '@rackmates/core/models/workouts';
+import {
+  listRecordCandidates,
+  listWorkoutPrs,
+  type RecordCandidate,
+} from '@rackmates/core/rules/records';
+import { shallow } from 'zustand/shallow';
+import { createAccountStore } from './accountStore';
+import { getExercise, useExercisesStore } from './exercisesStore';
+import { useWorkoutsStore } from './workoutsStore';
+
+/** The server's copy. The functions below overlay the device's workouts on it. */
+export const useRecordsStore = createAccountStore<RecordsBootstrap>(
+  { revision: 0, workoutCount: 0, records: [] },
+  { key: 'records', schema: recordsBootstrapSchema },
+);
+
+export function applyRecords(snapshot: RecordsBootstrap): void {
+  if (snapshot.revision > useRecordsStore.getState().revision) useRecordsStore.setState(snapshot);
+}
+
+interface RecordOverlay {
+  inputs: unknown[];
+  candidates: readonly RecordCandidate[];
+  prsByWorkout: WeakMap<Workout, PersonalRecord[]>;
+}
+
+let cachedOverlay: RecordOverlay | undefined;
+
+/** No input changes on a tick, so the set rows share one overlay and one result per workout version. */
+function getOverlay(): RecordOverlay {
+  const { records } = useRecordsStore.getState();
+  const { finishedWorkouts, deletedWorkoutIds } = useWorkoutsStore.getState();
+  const { customExercisesById } = useExercisesStore.getState();
+  const inputs = [records, finishedWorkouts, deletedWorkoutIds, customExercisesById];
+  if (cachedOverlay && shallow(cachedOverlay.inputs, inputs)) return cachedOverlay;
+
+  const localIds = new Set([...deletedWorkoutIds, ...finishedWorkouts.map(({ id }) => id)]);
+  const candidates = [
+    ...records.filter(({ workoutId }) => !localIds.has(workoutId)),
+    ...finishedWorkouts.flatMap((workout) => listRecordCandidates(workout, getExercise)),
+  ];
+  cachedOverlay = { inputs, candidates, prsByWorkout: new WeakMap() };
+  return cachedOverlay;
+}
+
+/** Calls `listener` whenever the result of a function below may have changed. */
+export function subscribeToRecords(listener: () => void): () => void {
+  const subscriptions = [useRecordsStore, useWorkoutsStore, useExercisesStore].map((store) =>
+    store.subscribe(listener),
+  );
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}
+
+/** Returns the sets of finished workouts that hold or may hold a record, unsynced ones included. */
+export function getRecordCandidates(): readonly RecordCandidate[] {
+  return getOverlay().candidates;
+}
+
+/** Takes an active or a finished workout. */
+export function getWorkoutPrs(workout: Workout): PersonalRecord[] {
+  const { candidates, prsByWorkout } = getOverlay();
+  const prs = prsByWorkout.get(workout) ?? listWorkoutPrs(workout, getExercise, candidates);
+  prsByWorkout.set(workout, prs);
+  return prs;
+}
+
+export function getRecordExerciseIds(workout: Workout): string[] {
+  return [...new Set(getWorkoutPrs(workout).map(({ exerciseId }) => exerciseId))];
+}
