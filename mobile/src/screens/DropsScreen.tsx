@@ -1,7 +1,52 @@
-import type { ReactElement } from 'react';
-import { Screen, ScreenHeader } from '../components/ui';
+import {
+  COSMETIC_ITEMS,
+  findCosmeticItem,
+  type CosmeticKind,
+} from '@rackmates/core/catalog/cosmetics';
+import { useState, type ReactElement } from 'react';
+import { InventoryGrid } from '../components/cosmetics/InventoryGrid';
+import { ReadyDrop } from '../components/drops/ReadyDrop';
+import { RevealedDrop } from '../components/drops/RevealedDrop';
+import { WeekDrops } from '../components/drops/WeekDrops';
+import { Notice, Screen, ScreenHeader, Text } from '../components/ui';
+import { useDropOpening } from '../hooks/useDropOpening';
+import { useIsOffline } from '../stores/connectionStore';
 
-// PLACEHOLDER(weekly)
 export default function DropsScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Drops" />}>{null}</Screen>;
+  const [kind, setKind] = useState<CosmeticKind>('color');
+  const { inventory, openedDrop, isRevealed, startOpening, revealDrop, dismissDrop } =
+    useDropOpening(({ itemId }) => setKind(findCosmeticItem(itemId ?? '')?.kind ?? 'badge'));
+  const isOffline = useIsOffline();
+  const readyDrops = inventory.drops.filter(({ status }) => status === 'ready');
+  const drop = openedDrop ?? readyDrops[0];
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title="Drops">
+          <Text variant="caption" color="textSecondary">
+            {inventory.ownedItemIds.length} of {COSMETIC_ITEMS.length} collected
+          </Text>
+        </ScreenHeader>
+      }
+    >
+      {isOffline && (
+        <Notice
+          icon="cloud-off"
+          message="You're offline. Connect to open drops and change your look."
+        />
+      )}
+      {drop && isRevealed && <RevealedDrop drop={drop} onDismiss={dismissDrop} />}
+      {drop && !isRevealed && (
+        <ReadyDrop
+          drop={drop}
+          readyDropCount={readyDrops.length}
+          onOpen={() => startOpening(drop.id)}
+          onBuildUpEnd={() => revealDrop(drop)}
+        />
+      )}
+      {!drop && <WeekDrops drops={inventory.drops} />}
+      <InventoryGrid ownedItemIds={inventory.ownedItemIds} kind={kind} onChangeKind={setKind} />
+    </Screen>
+  );
 }

@@ -2,7 +2,6 @@ import type { CrewWeek } from '@rackmates/core/rules/crewWeek';
 import { getWeekDrop } from '@rackmates/core/rules/drops';
 import type { ReactElement } from 'react';
 import { useCrewWeek } from '../../hooks/useCrewWeek';
-import { useBootstrapStore } from '../../stores/bootstrapStore';
 import { useDropsStore } from '../../stores/dropsStore';
 import { useSelectedCrewId } from '../../stores/weeksStore';
 import { Card, Column, Row, Text } from '../ui';
@@ -53,7 +52,11 @@ function CrewWeekCard({ week }: { week: CrewWeek }): ReactElement {
 export function CrewGoalCard(): ReactElement | null {
   const crewId = useSelectedCrewId();
   const week = useCrewWeek(crewId);
-  const hasLoaded = useBootstrapStore((state) => state.hasLoaded);
-  if (week) return <CrewWeekCard week={week} />;
-  return crewId === null && hasLoaded ? <CrewInvitationCard /> : null;
+  if (crewId !== null) return week && <CrewWeekCard week={week} />;
+  return (
+    <CrewInvitationCard
+      title="Train with friends"
+      message="Share your workouts and keep each other showing up, week after week."
+    />
+  );
 }

@@ -1,17 +1,29 @@
 import type { ReactElement } from 'react';
 import { openScreen } from '../../navigation/actions';
+import { useBootstrapStore } from '../../stores/bootstrapStore';
 import { layoutStyles } from '../../theme';
 import { Button, Card, Column, Row, Text } from '../ui';
 
-export function CrewInvitationCard(): ReactElement {
+interface CrewInvitationCardProps {
+  title: string;
+  message: string;
+}
+
+/** Hidden until the first download has shown that the user has no crew. */
+export function CrewInvitationCard({
+  title,
+  message,
+}: CrewInvitationCardProps): ReactElement | null {
+  const hasLoaded = useBootstrapStore((state) => state.hasLoaded);
+  if (!hasLoaded) return null;
   return (
     <Card>
       <Column gap="xs">
         <Text role="heading" variant="heading">
-          Train with friends
+          {title}
         </Text>
         <Text variant="caption" color="textSecondary">
-          Share your workouts and keep each other showing up, week after week.
+          {message}
         </Text>
       </Column>
       <Row gap="sm" align="stretch">

@@ -1,0 +1,70 @@
+import {
+  listCosmeticItems,
+  type CosmeticItem,
+  type CosmeticKind,
+} from '@rackmates/core/catalog/cosmetics';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCurrentUser } from '../../stores/authStore';
+import { spacing } from '../../theme';
+import { ChipGroup, Column, Row, Text, type ChipOption } from '../ui';
+import { EquippedPreview } from './EquippedPreview';
+import { ItemTile } from './ItemTile';
+
+const KIND_OPTIONS: ChipOption<CosmeticKind>[] = [
+  { value: 'color', label: 'Colours' },
+  { value: 'border', label: 'Borders' },
+  { value: 'badge', label: 'Badges' },
+  { value: 'reaction', label: 'Reactions' },
+];
+
+function OwnBubblePreview(): ReactElement {
+  return (
+    <Row gap="md" wrap>
+      <EquippedPreview user={useCurrentUser()} />
+      <Text variant="caption" color="textSecondary">
+        How your crew sees you
+      </Text>
+    </Row>
+  );
+}
+
+interface InventoryGridProps {
+  ownedItemIds: readonly string[];
+  kind: CosmeticKind;
+  onChangeKind: (kind: CosmeticKind) => void;
+}
+
+/** The items of one kind, owned ones first. */
+export const InventoryGrid = memo(function InventoryGrid({
+  ownedItemIds,
+  kind,
+  onChangeKind,
+}: InventoryGridProps): ReactElement {
+  const isOwned = ({ id }: CosmeticItem): boolean => ownedItemIds.includes(id);
+  const items = listCosmeticItems(kind);
+  return (
+    <Column gap="sm">
+      <ChipGroup label="Item type" options={KIND_OPTIONS} value={kind} onChange={onChangeKind} />
+      {kind === 'reaction' ? (
+        <Text variant="caption" color="textSecondary">
+          Press and hold a message to react with any of yours.
+        </Text>
+      ) : (
+        <OwnBubblePreview />
+      )}
+      <Row wrap style={styles.grid}>
+        {[...items.filter(isOwned), ...items.filter((item) => !isOwned(item))].map((item) => (
+          <View key={item.id} style={styles.cell}>
+            <ItemTile item={item} isOwned={isOwned(item)} />
+          </View>
+        ))}
+      </Row>
+    </Column>
+  );
+});
+
+const styles = StyleSheet.create({
+  grid: { marginHorizontal: -spacing.xs },
+  cell: { width: '33.33%', padding: spacing.xs },
+});

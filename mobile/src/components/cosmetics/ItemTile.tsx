@@ -1,0 +1,99 @@
+import type { CosmeticItem } from '@rackmates/core/catalog/cosmetics';
+import { DEFAULT_EQUIPPED } from '@rackmates/core/models/users';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCurrentUser } from '../../stores/authStore';
+import { equipItems } from '../../stores/dropsStore';
+import { colors, layoutStyles, radii, sizes, spacing } from '../../theme';
+import { rarityTones } from '../../theme/cosmeticColors';
+import { Card, Icon, Text } from '../ui';
+import { ItemPreview } from './ItemPreview';
+import { KIND_LABELS, RARITY_LABELS } from './itemText';
+
+function LockedPreview(): ReactElement {
+  return (
+    <View style={styles.lock}>
+      <Icon name="lock" size={sizes.iconMedium} color="textSecondary" />
+    </View>
+  );
+}
+
+interface ItemTileProps {
+  item: CosmeticItem;
+  isOwned: boolean;
+}
+
+function TileContent({
+  item,
+  isOwned,
+  isEquipped,
+}: ItemTileProps & { isEquipped?: boolean }): ReactNode {
+  const rarityColor = item.rarity === 'common' ? 'textSecondary' : rarityTones[item.rarity];
+  return (
+    <>
+      <View style={[layoutStyles.centered, styles.preview]}>
+        {isOwned ? <ItemPreview item={item} /> : <LockedPreview />}
+      </View>
+      <Text
+        variant="bodyBold"
+        color={isOwned ? 'text' : 'textSecondary'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {isOwned ? item.name : 'Locked'}
+      </Text>
+      <Text
+        variant="caption"
+        color={isEquipped ? 'accent' : rarityColor}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {isEquipped ? 'Equipped' : RARITY_LABELS[item.rarity]}
+      </Text>
+    </>
+  );
+}
+
+/** An owned colour, border or badge is a switch; turning it off restores the starter. */
+export function ItemTile({ item, isOwned }: ItemTileProps): ReactElement {
+  const { equipped } = useCurrentUser();
+  const label = `${isOwned ? item.name : 'Locked'} ${KIND_LABELS[item.kind]}, ${item.rarity}`;
+  if (!isOwned || item.kind === 'reaction') {
+    return (
+      <Card accessible role="img" aria-label={label} style={styles.tile}>
+        <TileContent item={item} isOwned={isOwned} />
+      </Card>
+    );
+  }
+  const isEquipped = equipped[item.kind] === item.id;
+  return (
+    <Card
+      role="switch"
+      aria-label={label}
+      aria-checked={isEquipped}
+      isHighlighted={isEquipped}
+      onPress={() =>
+        equipItems({ [item.kind]: isEquipped ? DEFAULT_EQUIPPED[item.kind] : item.id })
+      }
+      style={styles.tile}
+    >
+      <TileContent item={item} isOwned isEquipped={isEquipped} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    alignItems: 'center',
+    gap: 0,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.md,
+  },
+  preview: { height: sizes.button, marginBottom: spacing.xs },
+  lock: {
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.raised,
+  },
+});

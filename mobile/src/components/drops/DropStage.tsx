@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layoutStyles, sizes, spacing, type ColorName } from '../../theme';
+import { Card, Text } from '../ui';
+
+export const PLATE_DIAMETER = 148;
+
+interface DropStageProps {
+  overline: string;
+  color: ColorName;
+  /** Fills the card behind everything else. */
+  backdrop?: ReactNode;
+  artwork: ReactNode;
+  title: string;
+  /** The action or progress under the title. */
+  children?: ReactNode;
+}
+
+/** The layout that every state of a drop shares, so that nothing moves while one is opened. */
+export function DropStage({
+  overline,
+  color,
+  backdrop,
+  artwork,
+  title,
+  children,
+}: DropStageProps): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <View style={StyleSheet.absoluteFill}>{backdrop}</View>
+      <Text variant="overline" color={color} align="center" style={styles.overline}>
+        {overline}
+      </Text>
+      <View aria-hidden style={[layoutStyles.centered, styles.artwork]}>
+        {artwork}
+      </View>
+      <Text role="heading" variant="title" align="center">
+        {title}
+      </Text>
+      <View style={styles.footer}>{children}</View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { overflow: 'hidden' },
+  overline: { marginTop: spacing.xs, zIndex: 1 },
+  artwork: { height: PLATE_DIAMETER, pointerEvents: 'none' },
+  footer: { justifyContent: 'center', gap: spacing.sm, minHeight: sizes.button },
+});

@@ -1,0 +1,57 @@
+import type { Drop } from '@rackmates/core/models/drops';
+import type { ReactElement } from 'react';
+import { getNow } from '../../services/appServices';
+import { useCrew } from '../../stores/crewsStore';
+import { formatShortDate } from '../../utils/format';
+import { Button, Text } from '../ui';
+import { DropPlate } from './DropPlate';
+import { getDropReward } from './dropReward';
+import { DropStage, PLATE_DIAMETER } from './DropStage';
+import { RadialGlow } from './RadialGlow';
+import { REVEAL_EFFECTS } from './revealEffects';
+import { ShakingPlate } from './ShakingPlate';
+
+interface ReadyDropProps {
+  /** Once its status is `opened`, the build-up for its reward plays. */
+  drop: Drop;
+  readyDropCount: number;
+  onOpen: () => Promise<void>;
+  onBuildUpEnd: () => void;
+}
+
+export function ReadyDrop({
+  drop,
+  readyDropCount,
+  onOpen,
+  onBuildUpEnd,
+}: ReadyDropProps): ReactElement {
+  const crew = useCrew(drop.crewId);
+  const weekText = `Week of ${formatShortDate(drop.weekStart, getNow())}`;
+  const isOpened = drop.status === 'opened';
+  const plate = (
+    <DropPlate diameter={PLATE_DIAMETER} color="reward">
+      <Text variant="display" allowFontScaling={false}>
+        ?
+      </Text>
+    </DropPlate>
+  );
+  return (
+    <DropStage
+      overline={crew ? `${crew.name} · ${weekText}` : weekText}
+      color="reward"
+      backdrop={<RadialGlow />}
+      artwork={
+        isOpened ? (
+          <ShakingPlate effect={REVEAL_EFFECTS[getDropReward(drop).rarity]} onEnd={onBuildUpEnd}>
+            {plate}
+          </ShakingPlate>
+        ) : (
+          plate
+        )
+      }
+      title={readyDropCount > 1 ? `${readyDropCount} drops ready` : 'Goal met'}
+    >
+      <Button label="Open drop" isLoading={isOpened} onPress={onOpen} />
+    </DropStage>
+  );
+}

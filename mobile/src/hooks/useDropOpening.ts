@@ -1,0 +1,49 @@
+import type { Drop, Inventory } from '@rackmates/core/models/drops';
+import { useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { openDrop, useDropsStore } from '../stores/dropsStore';
+
+interface DropOpening {
+  /** Stays as it was before the tap until the reveal, so that nothing gives the reward away. */
+  inventory: Inventory;
+  /** The drop that the server has opened, until it is dismissed. */
+  openedDrop: Drop | null;
+  isRevealed: boolean;
+  startOpening: (dropId: string) => Promise<void>;
+  revealDrop: (drop: Drop) => void;
+  dismissDrop: () => void;
+}
+
+/** Steps a drop through the request, the build-up and the reveal. Reduced motion skips the build-up. */
+export function useDropOpening(onReveal: (drop: Drop) => void): DropOpening {
+  const currentInventory = useDropsStore();
+  const isReducedMotion = useReducedMotion();
+  const [inventorySnapshot, setInventorySnapshot] = useState<Inventory | null>(null);
+  const [openedDrop, setOpenedDrop] = useState<Drop | null>(null);
+
+  function revealDrop(drop: Drop): void {
+    setInventorySnapshot(null);
+    onReveal(drop);
+  }
+
+  async function startOpening(dropId: string): Promise<void> {
+    setInventorySnapshot(currentInventory);
+    try {
+      const drop = await openDrop(dropId);
+      setOpenedDrop(drop);
+      if (isReducedMotion) revealDrop(drop);
+    } catch (error) {
+      setInventorySnapshot(null);
+      throw error;
+    }
+  }
+
+  return {
+    inventory: inventorySnapshot ?? currentInventory,
+    openedDrop,
+    isRevealed: openedDrop !== null && inventorySnapshot === null,
+    startOpening,
+    revealDrop,
+    dismissDrop: () => setOpenedDrop(null),
+  };
+}
