@@ -121,6 +121,11 @@ const storyImageInputSchema = z.object({
 });
 export type StoryImageInput = z.infer<typeof storyImageInputSchema>;
 
+export interface CardEvents {
+  /** Sent to the author and their crew-mates when a posted card is edited or deleted. */
+  'card:update': { cardIds: string[] };
+}
+
 const cardParamsSchema = z.object({ cardId: idSchema });
 
 export const cardRoutes = {

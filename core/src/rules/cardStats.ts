@@ -1,7 +1,9 @@
-import type { CardBlock, CardExercise, CardStats } from '../models/cards';
+import type { Card, CardBlock, CardExercise, CardStats } from '../models/cards';
 import type { Exercise, ExerciseLookup } from '../models/exercises';
 import type { SetValues, Workout } from '../models/workouts';
+import type { WorkoutTemplate } from '../models/workoutTemplates';
 import { getLocalDate } from './calendar';
+import { createTemplateItem } from './prefill';
 import {
   computeVolumeKg,
   countDoneSets,
@@ -60,4 +62,20 @@ export function listCardBlocks({ blocks }: CardWorkout, getExercise: ExerciseLoo
       sets: sets.filter((set) => set.done),
     }))
     .filter(({ sets }) => sets.length > 0);
+}
+
+/** Describes the card's workout for another lifter to follow with their own weights. */
+export function createCardTemplate({ id, stats, blocks }: Card): WorkoutTemplate {
+  return {
+    name: stats.name,
+    sourceCardId: id,
+    items: blocks.map(({ exercise, sets, supersetGroup }) =>
+      createTemplateItem(exercise, sets, supersetGroup),
+    ),
+  };
+}
+
+/** False for a workout that was imported or whose card was deleted. */
+export function isCardAvailable({ status }: Card): boolean {
+  return status === 'draft' || status === 'posted';
 }
