@@ -1,7 +1,32 @@
 import type { ReactElement } from 'react';
-import { Screen, ScreenHeader } from '../components/ui';
+import { FailedItemCard } from '../components/sync/FailedItemCard';
+import { PendingItemList } from '../components/sync/PendingItemList';
+import { StorageProblems } from '../components/sync/StorageProblems';
+import { Button, EmptyState, Screen, ScreenHeader } from '../components/ui';
+import { syncPendingItems, useSyncStatusStore } from '../stores/syncStatusStore';
 
-// PLACEHOLDER(sync)
 export default function SyncStatusScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="SyncStatus" />}>{null}</Screen>;
+  const { items, hasFailedWrites, unreadableCount } = useSyncStatusStore();
+  const failedItems = items.filter(({ status }) => status === 'failed');
+  const waitingItems = items.filter(({ status }) => status !== 'failed');
+  const canSync = items.some(({ status }) => status === 'pending');
+  return (
+    <Screen
+      header={<ScreenHeader title="Sync" />}
+      footer={canSync && <Button label="Sync now" icon="sync" onPress={syncPendingItems} />}
+    >
+      <StorageProblems />
+      {failedItems.map((item) => (
+        <FailedItemCard key={`${item.kind}:${item.id}`} item={item} />
+      ))}
+      {waitingItems.length > 0 && <PendingItemList items={waitingItems} />}
+      {items.length === 0 && !hasFailedWrites && unreadableCount === 0 && (
+        <EmptyState
+          icon="cloud-done"
+          title="Everything is synced"
+          message="Every set is saved on this phone first, so you can log without a signal."
+        />
+      )}
+    </Screen>
+  );
 }

@@ -11,6 +11,7 @@ import { MAX_CUSTOM_EXERCISES } from '@rackmates/core/models/limits';
 import { getNextUpdatedAt } from '@rackmates/core/rules/timestamps';
 import { useShallow } from 'zustand/shallow';
 import { getNow, getServices } from '../services/appServices';
+import { createFallbackExercise } from '../services/training/repairs';
 import { createAccountStore } from './accountStore';
 import { getSyncServices } from './syncServices';
 
@@ -23,15 +24,6 @@ interface ExercisesState {
 type ExerciseSettings = Omit<ExercisePreference, 'id' | 'updatedAt' | 'revision'>;
 
 const DEFAULT_SETTINGS: ExerciseSettings = { restSec: null, weightStepKg: null, barWeightKg: null };
-
-/** Shown while a workout from another device has arrived and its custom exercise has not. */
-const UNKNOWN_EXERCISE: Omit<Exercise, 'id'> = {
-  name: 'Custom exercise',
-  isMain: false,
-  barType: 'machine',
-  trackingType: 'weighted',
-  muscleGroup: 'other',
-};
 
 export const useExercisesStore = createAccountStore<ExercisesState>({
   customExercisesById: {},
@@ -46,8 +38,9 @@ function findExercise(exerciseId: string): Exercise | undefined {
   return findCustomExercise(exerciseId) ?? findCatalogExercise(exerciseId);
 }
 
+/** A workout from another device can arrive before its custom exercise, hence the fallback. */
 export function getExercise(exerciseId: string): Exercise {
-  return findExercise(exerciseId) ?? { ...UNKNOWN_EXERCISE, id: exerciseId };
+  return findExercise(exerciseId) ?? createFallbackExercise(exerciseId);
 }
 
 export function useExercise(exerciseId: string): Exercise {

@@ -109,7 +109,8 @@ export function createEntityCollection<Entity extends Identified, Response>(
     removeEntity,
     retryEntity(id) {
       const record = records[id];
-      if (record?.sync.status === 'failed') saveEntity(record.entity);
+      if (record?.sync.status !== 'failed' || isStopped()) return;
+      saveEntity(kind.prepareRetry?.(record.entity) ?? record.entity);
     },
     discardEntity(id) {
       const record = records[id];

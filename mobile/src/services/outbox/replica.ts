@@ -1,13 +1,13 @@
 import type { Outbox } from './outbox';
 import type { EntityCollection, EntityKind, Identified } from './types';
 
-interface Revisioned extends Identified {
+export interface Revisioned extends Identified {
   revision: number;
 }
 
-export interface ReplicaKind<Entity extends Revisioned> extends Pick<
+export interface ReplicaKind<Entity extends Revisioned> extends Omit<
   EntityKind<Entity>,
-  'name' | 'queue' | 'schema' | 'describeEntity' | 'listDependencies' | 'onDiscarded'
+  'sendEntity' | 'onAcknowledged' | 'getSyncedEntity'
 > {
   /** Resolves the server's copy. `serverCopy` is the latest one seen since the app started. */
   sendEntity: (entity: Entity, serverCopy: Entity | undefined) => Promise<Entity>;

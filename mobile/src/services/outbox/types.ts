@@ -46,6 +46,8 @@ export interface EntityKind<Entity extends Identified, Response = unknown> {
   onAcknowledged?: (response: Response, entity: Entity) => void;
   /** Returns the copy that stays on the device once `entity` is synced. By default none does. */
   getSyncedEntity?: (entity: Entity) => Entity | null;
+  /** Returns what to send when the user retries the failed entity. By default it is unchanged. */
+  prepareRetry?: (entity: Entity) => Entity;
   /** Runs after the user discarded the entity. */
   onDiscarded?: (entity: Entity) => void;
 }

@@ -2,9 +2,10 @@ import type { CustomExercise, ExercisePreference } from '@rackmates/core/models/
 import type { Split } from '@rackmates/core/models/splits';
 import type { Tombstone, TrainingBootstrap } from '@rackmates/core/models/training';
 import type { Outbox } from '../outbox/outbox';
-import { createReplica, type Replica } from '../outbox/replica';
+import { createReplica, type Replica, type ReplicaKind, type Revisioned } from '../outbox/replica';
 import type { SocketClient } from '../socketClient';
 import { createCustomExerciseKind, createPreferenceKind, createSplitKind } from './entityKinds';
+import { rebaseFutureTimestamps, restoreMissingExercises } from './repairs';
 import { createWorkoutCommands, type WorkoutCommands } from './workoutCommands';
 import { createWorkoutDownloader, type WorkoutDownloaderOptions } from './workoutDownloader';
 import { createWorkoutKind, type WorkoutEntity } from './workoutKind';
@@ -21,18 +22,30 @@ export interface TrainingSync extends WorkoutCommands {
 
 interface TrainingSyncOptions extends WorkoutDownloaderOptions {
   outbox: Outbox;
+  getNow: () => number;
   socketClient: Pick<SocketClient, 'onServerEvent'>;
   /** Restores the server's version of a discarded change. */
   requestBootstrap: () => void;
 }
 
 export function createTrainingSync(options: TrainingSyncOptions): TrainingSync {
-  const { outbox, apiClient, socketClient, requestBootstrap: onDiscarded } = options;
+  const { outbox, apiClient, socketClient, getNow, requestBootstrap } = options;
+
+  const registerReplica = <Entity extends Revisioned>(kind: ReplicaKind<Entity>): Replica<Entity> =>
+    createReplica(outbox, {
+      ...kind,
+      onDiscarded: requestBootstrap,
+      prepareRetry(entity) {
+        restoreMissingExercises(customExercises, kind.listDependencies?.(entity) ?? []);
+        return rebaseFutureTimestamps(entity, getNow());
+      },
+    });
+
   const replicas = {
-    customExercises: createReplica(outbox, { ...createCustomExerciseKind(apiClient), onDiscarded }),
-    exercisePreferences: createReplica(outbox, { ...createPreferenceKind(apiClient), onDiscarded }),
-    splits: createReplica(outbox, { ...createSplitKind(apiClient), onDiscarded }),
-    workouts: createReplica(outbox, { ...createWorkoutKind(apiClient), onDiscarded }),
+    customExercises: registerReplica(createCustomExerciseKind(apiClient)),
+    exercisePreferences: registerReplica(createPreferenceKind(apiClient)),
+    splits: registerReplica(createSplitKind(apiClient)),
+    workouts: registerReplica(createWorkoutKind(apiClient)),
   };
   const { customExercises, exercisePreferences, splits, workouts } = replicas;
   const downloader = createWorkoutDownloader(workouts, options);

@@ -64,6 +64,7 @@ export function startTraining(session: AccountSession): void {
     outbox,
     apiClient,
     socketClient,
+    getNow,
     getRetryDelayMs: computeRetryDelayMs,
     // The call defers the module, so that start-up does not parse the last-time numbers.
     storePerformances: (performances) => storePerformances(performances),

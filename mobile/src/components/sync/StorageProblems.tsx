@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { confirmAction } from '../../stores/dialogStore';
+import { getSyncServices } from '../../stores/syncServices';
+import { useSyncStatusStore } from '../../stores/syncStatusStore';
+import { showToast } from '../../stores/toastStore';
+import { formatCount } from '../../utils/format';
+import { Button } from '../ui';
+import { ProblemCard } from './ProblemCard';
+
+function retryWrites(): Promise<void> {
+  return getSyncServices()
+    .storage.flushWrites()
+    .catch(() => showToast({ message: "Still can't save. Free up more space.", isError: true }));
+}
+
+async function confirmDiscard(): Promise<void> {
+  const isConfirmed = await confirmAction({
+    title: 'Discard unreadable data?',
+    message: 'Anything in it that never synced will be lost. Everything in your account stays.',
+    confirmLabel: 'Discard',
+    isDestructive: true,
+  });
+  if (isConfirmed) await getSyncServices().storage.discardUnreadableValues();
+}
+
+export function StorageProblems(): ReactElement {
+  const hasFailedWrites = useSyncStatusStore((status) => status.hasFailedWrites);
+  const unreadableCount = useSyncStatusStore((status) => status.unreadableCount);
+  return (
+    <>
+      {hasFailedWrites && (
+        <ProblemCard
+          icon="sd-card-alert"
+          title="Can't save to this phone"
+          message="Its storage may be full. Free up some space, and keep Rackmates open until your latest changes are saved or synced."
+        >
+          <Button label="Try saving again" variant="tonal" size="medium" onPress={retryWrites} />
+        </ProblemCard>
+      )}
+      {unreadableCount > 0 && (
+        <ProblemCard
+          icon="report-problem"
+          title={`${formatCount(unreadableCount, 'saved item')} can't be read`}
+          message="The data is damaged or comes from a newer version of Rackmates. It stays on this phone untouched, and updating the app may bring it back."
+        >
+          <Button
+            label="Discard unreadable data"
+            variant="destructive"
+            size="medium"
+            onPress={confirmDiscard}
+          />
+        </ProblemCard>
+      )}
+    </>
+  );
+}
