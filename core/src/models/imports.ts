@@ -7,7 +7,7 @@ import { setEntrySchema, workoutBlockSchema, workoutSchema } from './workouts';
 
 export const MAX_WORKOUTS_PER_BATCH = 250;
 
-export const historySourceSchema = z.enum(['rackmates', 'hevy', 'strong', 'fitnotes', 'other']);
+const historySourceSchema = z.enum(['rackmates', 'hevy', 'strong', 'fitnotes', 'other']);
 export type HistorySource = z.infer<typeof historySourceSchema>;
 
 /** Omitted fields describe a done, normal set with no duration, RPE or completion time. */
@@ -37,7 +37,6 @@ const importedWorkoutSchema = workoutSchema
 export type ImportedWorkout = z.infer<typeof importedWorkoutSchema>;
 
 const exerciseDraftSchema = exerciseSchema.omit({ id: true, isMain: true });
-export type ImportedExerciseDraft = z.infer<typeof exerciseDraftSchema>;
 
 /** The id of an existing exercise, or a custom exercise that is created unless its name exists. */
 const importedExerciseSchema = z.union([exerciseIdSchema, exerciseDraftSchema]);

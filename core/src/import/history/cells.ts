@@ -39,11 +39,12 @@ export type RowType = SetType | 'note' | 'restTimer';
 /** A spreadsheet evaluates a cell that starts like this. The apostrophe that prevents it is escaped too. */
 export const FORMULA_START = /^[=+\-@\t\r']/;
 
-const MISSING_VALUE = /^(?:|[-–—]|#?n\/?a|null|none|nan)$/i;
+/** `NaN` and `#N/A` mean that a value was lost, so they are invalid rather than missing. */
+const MISSING_VALUE = /^(?:|[-–—]|null|none)$/i;
 const WEIGHT_WITH_UNIT = /^(.*?)([a-z]{0,10})$/is;
 
 const ROW_TYPE_PATTERNS: readonly [RegExp, RowType][] = [
-  [/^([\d ]*|normal)$/, 'normal'],
+  [/^(\d|$|normal$)/, 'normal'],
   [/^(w|warm ?up)$/, 'warmup'],
   [/^(d|drop ?set)$/, 'dropSet'],
   [/^(f|failure)$/, 'failure'],
@@ -83,7 +84,10 @@ function memoizeReader<Value>(readCell: CellReader<Value>): CellReader<Value> {
 }
 
 function createOptionalReader<Value>(readCell: CellReader<Value>): CellReader<Value | null> {
-  return memoizeReader((text) => (MISSING_VALUE.test(text.trim()) ? null : readCell(text.trim())));
+  return memoizeReader((text) => {
+    const normalizedText = text.normalize('NFKC').trim();
+    return MISSING_VALUE.test(normalizedText) ? null : readCell(normalizedText);
+  });
 }
 
 function createValidator<Value>(
@@ -95,6 +99,19 @@ function createValidator<Value>(
     const result = schema.safeParse(parseText(text));
     return result.success ? result.data : rejectCell(reason, text);
   };
+}
+
+function unescapeFormula(text: string): string {
+  return text.startsWith("'") && FORMULA_START.test(text.slice(1)) ? text.slice(1) : text;
+}
+
+function normalizeName(text: string): string {
+  return text.normalize('NFC').replace(/\s+/g, ' ');
+}
+
+/** Strong and Hevy write a line break as a backslash and an n. */
+function normalizeNote(text: string): string {
+  return text.replace(/\\n|\r\n?/g, '\n').trim();
 }
 
 function parseUnit(text: string): Unit {
@@ -136,15 +153,14 @@ export function createCellReaders(table: HistoryTable, givenOptions: HistoryOpti
   } = givenOptions;
   const options = { ...givenOptions, dateOrder, decimalSeparator };
   const parseFileNumber = (text: string): number => parseNumber(text, decimalSeparator);
-  // Our export prefixes an apostrophe to formulas; the other sources write a line break as \n.
-  const unescapeText = (text: string): string =>
+  const [parseName, parseNote] =
     table.source === 'rackmates'
-      ? text.slice(text.startsWith("'") && FORMULA_START.test(text.slice(1)) ? 1 : 0)
-      : text.replace(/\\n|\r\n?/g, '\n').trim();
+      ? [unescapeFormula, unescapeFormula]
+      : [normalizeName, normalizeNote];
 
   return {
-    readName: memoizeReader(createValidator(nameSchema, 'invalid_name', unescapeText)),
-    readNote: memoizeReader(createValidator(noteSchema, 'invalid_note', unescapeText)),
+    readName: memoizeReader(createValidator(nameSchema, 'invalid_name', parseName)),
+    readNote: memoizeReader(createValidator(noteSchema, 'invalid_note', parseNote)),
     readRowType: memoizeReader(parseRowType),
     readTimeZone: memoizeReader((text) => {
       const timeZone = text.trim() || options.timeZone;

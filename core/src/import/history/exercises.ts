@@ -5,9 +5,10 @@ import {
   muscleGroupSchema,
   trackingTypeSchema,
   type BarType,
+  type CustomExerciseDraft,
   type TrackingType,
 } from '../../models/exercises';
-import type { ImportedExerciseDraft, ImportedSet } from '../../models/imports';
+import type { ImportedSet } from '../../models/imports';
 import { matchExercise } from '../exerciseMatching';
 import type { Layout } from './columns';
 import { ASSISTED_NAME, getCell } from './rows';
@@ -17,7 +18,7 @@ export interface HistoryExercise {
   /** `null` without a catalogue match. */
   exerciseId: string | null;
   /** The custom exercise that it becomes otherwise, under its name as written. */
-  draft: ImportedExerciseDraft;
+  draft: CustomExerciseDraft;
   setCount: number;
 }
 

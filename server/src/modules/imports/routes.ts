@@ -1,4 +1,26 @@
+import { exportRoutes } from '@rackmates/core/models/exports';
+import { importRoutes } from '@rackmates/core/models/imports';
 import type { Router } from '../../infrastructure/http/router';
+import type { ImportsService } from './service';
 
-// PLACEHOLDER(records)
-export function registerImportsRoutes(_router: Router, _dependencies: object): void {}
+export function registerImportsRoutes(
+  { addRoute }: Router,
+  { imports }: { imports: ImportsService },
+): void {
+  addRoute(importRoutes.listImports, ({ userId }) => imports.listImports(userId));
+  addRoute(importRoutes.importBatch, ({ userId, params, body }) =>
+    imports.importBatch(userId, params.importId, body),
+  );
+  addRoute(importRoutes.undoImport, async ({ userId, params }) => {
+    await imports.undoImport(userId, params.importId);
+    return {};
+  });
+
+  addRoute(exportRoutes.exportAccount, ({ userId }) => imports.exportAccount(userId));
+  addRoute(exportRoutes.exportWorkouts, ({ userId, query }) =>
+    imports.exportWorkouts(userId, query.cursor),
+  );
+  addRoute(exportRoutes.exportMessages, ({ userId, query }) =>
+    imports.exportMessages(userId, query.cursor),
+  );
+}

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { defineRoute } from './api';
+import { idSchema } from './primitives';
+import { createPageSchema, workoutPageQuerySchema } from './profiles';
+import { userSchema } from './users';
+import { workoutSchema } from './workouts';
+
+/** A database row with camel-case keys. Times are epoch milliseconds. */
+const exportedRowSchema = z.record(z.string(), z.unknown());
+export type ExportedRow = z.infer<typeof exportedRowSchema>;
+
+const accountExportSchema = z.object({
+  user: userSchema,
+  sections: z.record(z.string(), z.array(exportedRowSchema)),
+});
+export type AccountExport = z.infer<typeof accountExportSchema>;
+
+export const exportRoutes = {
+  exportAccount: defineRoute({
+    method: 'GET',
+    path: '/v1/export/account',
+    summary: "Get all of the user's data except finished workouts and messages",
+    response: accountExportSchema,
+  }),
+  exportWorkouts: defineRoute({
+    method: 'GET',
+    path: '/v1/export/workouts',
+    summary: "List the user's finished workouts in full, newest first",
+    query: workoutPageQuerySchema,
+    response: createPageSchema(workoutSchema),
+  }),
+  exportMessages: defineRoute({
+    method: 'GET',
+    path: '/v1/export/messages',
+    summary: "List the user's own messages and posts",
+    query: z.object({ cursor: idSchema.optional() }),
+    response: createPageSchema(exportedRowSchema),
+  }),
+};

@@ -1,0 +1,130 @@
+import type { HistoryImport } from '@rackmates/core/models/imports';
+import type { Workout } from '@rackmates/core/models/workouts';
+import { sql, type Insertable, type Selectable } from 'kysely';
+import type { Database } from '../../infrastructure/database/database';
+import type { Imports } from '../../infrastructure/database/schema';
+
+const MAX_LISTED_IMPORTS = 50;
+
+export type WorkoutIdentity = Pick<Workout, 'name' | 'startedAt' | 'timeZone'>;
+
+function mapImportRow(row: Selectable<Imports>): HistoryImport {
+  const { id, fileName, source, workoutCount, createdAt } = row;
+  return { id, fileName, source, workoutCount, createdAt: createdAt.getTime() };
+}
+
+/** Returns the stored row, which can be another user's. */
+export async function ensureImport(
+  database: Database,
+  values: Insertable<Imports>,
+): Promise<Pick<Selectable<Imports>, 'userId' | 'isUndone'>> {
+  await database
+    .insertInto('imports')
+    .values(values)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  return database
+    .selectFrom('imports')
+    .select(['userId', 'isUndone'])
+    .where('id', '=', values.id)
+    .executeTakeFirstOrThrow();
+}
+
+export async function addBatchTotals(
+  database: Database,
+  importId: string,
+  workoutCount: number,
+  addedExerciseIds: readonly string[],
+): Promise<HistoryImport> {
+  const row = await database
+    .updateTable('imports')
+    .set((builder) => ({
+      workoutCount: builder('workoutCount', '+', workoutCount),
+      addedExerciseIds: sql`added_exercise_ids || ${addedExerciseIds}::text[]`,
+    }))
+    .where('id', '=', importId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return mapImportRow(row);
+}
+
+/** Returns `undefined` unless the import is the user's. */
+export function markUndone(
+  database: Database,
+  userId: string,
+  importId: string,
+): Promise<{ addedExerciseIds: string[] } | undefined> {
+  return database
+    .updateTable('imports')
+    .set({ isUndone: true, workoutCount: 0 })
+    .where('id', '=', importId)
+    .where('userId', '=', userId)
+    .returning('addedExerciseIds')
+    .executeTakeFirst();
+}
+
+export async function listImports(database: Database, userId: string): Promise<HistoryImport[]> {
+  const rows = await database
+    .selectFrom('imports')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('workoutCount', '>', 0)
+    .orderBy('createdAt', 'desc')
+    .limit(MAX_LISTED_IMPORTS)
+    .execute();
+  return rows.map(mapImportRow);
+}
+
+export async function listWorkoutIdentities(
+  database: Database,
+  userId: string,
+  minStartedAt: number,
+  maxStartedAt: number,
+): Promise<WorkoutIdentity[]> {
+  const rows = await database
+    .selectFrom('workouts')
+    .select(['name', 'startedAt', 'timeZone'])
+    .where('userId', '=', userId)
+    .where('status', '=', 'finished')
+    .where('startedAt', '>=', new Date(minStartedAt))
+    .where('startedAt', '<=', new Date(maxStartedAt))
+    .execute();
+  return rows.map((row) => ({ ...row, startedAt: row.startedAt.getTime() }));
+}
+
+/** Returns the exercises and the earliest start of the import's remaining workouts. */
+export function getImportExtent(
+  database: Database,
+  importId: string,
+): Promise<{ exerciseIds: string[]; since: Date; workoutCount: number }> {
+  return database
+    .selectFrom('workouts')
+    .leftJoin('exercisePerformances', 'exercisePerformances.workoutId', 'workouts.id')
+    .select([
+      sql<string[]>`coalesce(array_remove(array_agg(DISTINCT exercise_id), NULL), '{}')`.as(
+        'exerciseIds',
+      ),
+      sql<Date>`coalesce(min(workouts.started_at), 'epoch')`.as('since'),
+      sql<number>`count(DISTINCT workouts.id)`.as('workoutCount'),
+    ])
+    .where('importId', '=', importId)
+    .where('status', '=', 'finished')
+    .executeTakeFirstOrThrow();
+}
+
+/** Returns the members of `exerciseIds` that no finished workout or split contains. */
+export async function listUnusedExerciseIds(
+  database: Database,
+  userId: string,
+  exerciseIds: readonly string[],
+): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    SELECT id FROM unnest(${exerciseIds}::text[]) AS exercise(id)
+    WHERE NOT EXISTS (
+      SELECT FROM exercise_performances WHERE user_id = ${userId} AND exercise_id = exercise.id)
+    EXCEPT
+    SELECT jsonb_path_query(days, '$[*].items[*]') ->> 'exerciseId' FROM splits
+    WHERE user_id = ${userId} AND NOT is_deleted
+  `.execute(database);
+  return rows.map(({ id }) => id);
+}
