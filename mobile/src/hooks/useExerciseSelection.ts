@@ -1,12 +1,12 @@
-import { findCatalogExercise } from '@rackmates/core/catalog/exercises';
 import type { Exercise } from '@rackmates/core/models/exercises';
 import { useCallback, useEffect, useState } from 'react';
-import { goBack } from '../navigation/actions';
+import { goBack, openScreen } from '../navigation/actions';
 import {
   closeExercisePickerRequest,
   useExercisePickerStore,
   type ExercisePickerOptions,
 } from '../navigation/pickExercises';
+import { getExercise } from '../stores/exercisesStore';
 
 interface ExerciseSelection {
   /** `null` when the picker was opened as the exercise library, without `pickExercises`. */
@@ -32,6 +32,7 @@ export function useExerciseSelection(): ExerciseSelection {
   );
   const selectExercise = useCallback(
     (exercise: Exercise) => {
+      if (!request) return openScreen('ExerciseDetail', { exerciseId: exercise.id });
       if (!isMultiple) return submitExercises([exercise]);
       setSelectedIds((exerciseIds) =>
         exerciseIds.includes(exercise.id)
@@ -46,7 +47,6 @@ export function useExerciseSelection(): ExerciseSelection {
     options: request,
     selectedIds: isMultiple ? selectedIds : undefined,
     selectExercise,
-    confirmSelection: () =>
-      submitExercises(selectedIds.flatMap((id) => findCatalogExercise(id) ?? [])),
+    confirmSelection: () => submitExercises(selectedIds.map(getExercise)),
   };
 }

@@ -1,5 +1,6 @@
 import type { CustomExercise } from '@rackmates/core/models/exercises';
 import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
+import { CustomExerciseSheet } from '../components/exercises/CustomExerciseSheet';
 import { ExerciseFilterBar } from '../components/exercises/ExerciseFilterBar';
 import { ExerciseList } from '../components/exercises/ExerciseList';
 import type { ExerciseFilter } from '../components/exercises/pickerRows';
@@ -7,15 +8,13 @@ import { Button, Notice, Screen, ScreenHeader } from '../components/ui';
 import { useExerciseSelection } from '../hooks/useExerciseSelection';
 import { formatCount } from '../utils/format';
 
+const EMPTY_FILTER: ExerciseFilter = { query: '', muscleGroup: null, barType: null };
+
 export default function ExercisePickerScreen(): ReactElement {
   const { options, selectedIds, selectExercise, confirmSelection } = useExerciseSelection();
-  const [filter, setFilter] = useState<ExerciseFilter>({
-    query: options?.initialQuery ?? '',
-    muscleGroup: null,
-    barType: null,
-  });
+  const [filter, setFilter] = useState({ ...EMPTY_FILTER, query: options?.initialQuery ?? '' });
   const deferredFilter = useDeferredValue(filter);
-  const [, setEditedExercise] = useState<CustomExercise | 'new' | null>(null);
+  const [editedExercise, setEditedExercise] = useState<CustomExercise | 'new' | null>(null);
   const openNewExercise = useCallback(() => setEditedExercise('new'), []);
   const selectedCount = selectedIds?.length ?? 0;
 
@@ -61,6 +60,17 @@ export default function ExercisePickerScreen(): ReactElement {
         onEditExercise={setEditedExercise}
         onCreateExercise={openNewExercise}
       />
+      {editedExercise && (
+        <CustomExerciseSheet
+          exercise={editedExercise === 'new' ? undefined : editedExercise}
+          filter={filter}
+          onClose={() => setEditedExercise(null)}
+          onCreated={(exercise) => {
+            setFilter({ ...EMPTY_FILTER, query: exercise.name });
+            if (options) selectExercise(exercise);
+          }}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,7 +1,58 @@
 import type { ReactElement } from 'react';
-import { Screen, ScreenHeader } from '../components/ui';
+import { SplitCard } from '../components/splits/SplitCard';
+import {
+  Button,
+  EmptyState,
+  ListRow,
+  ListSection,
+  LoadingState,
+  Screen,
+  ScreenHeader,
+} from '../components/ui';
+import { useAccountDataStatus } from '../hooks/useAccountDataStatus';
+import { openScreen } from '../navigation/actions';
+import { checkSplitLimit } from '../stores/splitActions';
+import { useSplits } from '../stores/splitsStore';
 
-// PLACEHOLDER(plans)
+function openNewSplit(): void {
+  if (checkSplitLimit()) openScreen('SplitBuilder');
+}
+
+function NoSplitsState(): ReactElement {
+  if (useAccountDataStatus() === 'loading') return <LoadingState />;
+  return (
+    <EmptyState
+      icon="event-note"
+      title="No splits yet"
+      message="A split is your training days in order, each with its exercises."
+    >
+      <Button label="Create your split" variant="tonal" onPress={openNewSplit} />
+    </EmptyState>
+  );
+}
+
 export default function SplitsScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Splits" />}>{null}</Screen>;
+  const splits = useSplits();
+  return (
+    <Screen
+      header={
+        <ScreenHeader title="Your splits">
+          <Button label="New split" size="pill" onPress={openNewSplit} />
+        </ScreenHeader>
+      }
+    >
+      {splits.length === 0 && <NoSplitsState />}
+      {splits.map((split, index) => (
+        <SplitCard key={split.id} split={split} isActive={index === 0} />
+      ))}
+      <ListSection>
+        <ListRow
+          title="Exercises"
+          subtitle="Browse them all or add your own"
+          icon="fitness-center"
+          onPress={() => openScreen('ExercisePicker')}
+        />
+      </ListSection>
+    </Screen>
+  );
 }

@@ -2,6 +2,8 @@ import type { CustomExercise, Exercise } from '@rackmates/core/models/exercises'
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useRecentExerciseIds } from '../../hooks/useRecentExerciseIds';
+import { useCustomExercises } from '../../stores/exercisesStore';
 import { spacing } from '../../theme';
 import { Button, EmptyState, Text } from '../ui';
 import { ExerciseRow } from './ExerciseRow';
@@ -26,7 +28,12 @@ export const ExerciseList = memo(function ExerciseList({
   onEditExercise,
   onCreateExercise,
 }: ExerciseListProps): ReactElement {
-  const rows = useMemo(() => buildPickerRows(filter, [], []), [filter]);
+  const customExercises = useCustomExercises();
+  const recentIds = useRecentExerciseIds();
+  const rows = useMemo(
+    () => buildPickerRows(filter, customExercises, recentIds),
+    [filter, customExercises, recentIds],
+  );
   const listRef = useRef<FlashListRef<PickerRow>>(null);
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [filter]);
 

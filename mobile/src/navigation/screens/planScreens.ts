@@ -3,6 +3,8 @@ import type { ScreenDefinitions } from '../screenDefinition';
 export interface PlanScreenParams {
   Home: undefined;
   Splits: undefined;
+  /** Without `splitId` it builds a new split. */
+  SplitBuilder: { splitId?: string } | undefined;
   ExercisePicker: undefined;
 }
 
@@ -16,6 +18,11 @@ export const planScreens: ScreenDefinitions<PlanScreenParams> = {
     path: 'splits',
     placement: 'HomeTab',
     loadModule: (): unknown => require('../../screens/SplitsScreen'),
+  },
+  SplitBuilder: {
+    path: 'split-builder/:splitId?',
+    placement: 'fullScreen',
+    loadModule: (): unknown => require('../../screens/SplitBuilderScreen'),
   },
   ExercisePicker: {
     path: 'exercises',

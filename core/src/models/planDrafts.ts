@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { exerciseSchema } from './exercises';
+import { idSchema, nameSchema } from './primitives';
+import { splitSchema } from './splits';
+
+/** What the preview shows about an imported item. */
+const itemAnnotationSchema = z.object({
+  sourceText: z.string(),
+  needsReview: z.boolean(),
+});
+export type ItemAnnotation = z.infer<typeof itemAnnotationSchema>;
+
+const planAnnotationsSchema = z.object({
+  itemsById: z.record(idSchema, itemAnnotationSchema),
+  /** Exercises outside the catalogue, which are created only when the split is saved. */
+  newExercisesById: z.record(idSchema, exerciseSchema),
+});
+export type PlanAnnotations = z.infer<typeof planAnnotationsSchema>;
+
+const pendingLineSchema = z.object({
+  id: idSchema,
+  text: z.string(),
+  /** The day under which the line stood. */
+  dayId: idSchema.nullable(),
+});
+export type PendingLine = z.infer<typeof pendingLineSchema>;
+
+/** An imported plan under review. It stays on the device until it is saved as a split. */
+export const planDraftSchema = z.object({
+  name: nameSchema,
+  days: splitSchema.shape.days,
+  annotations: planAnnotationsSchema,
+  unmatchedLines: z.array(pendingLineSchema),
+  skippedLines: z.array(z.string()),
+});
+export type PlanDraft = z.infer<typeof planDraftSchema>;

@@ -1,0 +1,154 @@
+import { inferExerciseDraft } from '@rackmates/core/import/exerciseInference';
+import type {
+  CustomExercise,
+  CustomExerciseDraft,
+  TrackingType,
+} from '@rackmates/core/models/exercises';
+import { MAX_NAME_LENGTH } from '@rackmates/core/models/limits';
+import { useState, type ReactElement } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useCustomExerciseForm } from '../../hooks/useCustomExerciseForm';
+import { useRecentExerciseIds } from '../../hooks/useRecentExerciseIds';
+import { confirmAction } from '../../stores/dialogStore';
+import { updateCustomExercise } from '../../stores/exercisesStore';
+import { showToast } from '../../stores/toastStore';
+import { Button, ChipGroup, Column, FormTextField, Sheet, Text } from '../ui';
+import { BAR_TYPE_LABELS, createOptions, MUSCLE_GROUP_LABELS } from './exerciseLabels';
+import type { ExerciseFilter } from './pickerRows';
+
+const TRACKING_TYPE_LABELS: Record<TrackingType, string> = {
+  weighted: 'Weight and reps',
+  bodyweight: 'Reps and added weight',
+  assisted: 'Reps and assistance',
+  timed: 'Time',
+};
+
+interface ChoiceFieldProps {
+  control: Control<CustomExerciseDraft>;
+  name: 'barType' | 'trackingType' | 'muscleGroup';
+  label: string;
+  labels: Record<string, string>;
+  /** Why the value cannot change, if so. */
+  lockReason?: string;
+}
+
+function ChoiceField({ control, name, label, labels, lockReason }: ChoiceFieldProps): ReactElement {
+  const { value, onChange } = useController({ control, name }).field;
+  return (
+    <Column>
+      <Text variant="captionBold" color="textSecondary">
+        {label}
+      </Text>
+      {lockReason ? (
+        <Text variant="caption">{`${labels[value]}. ${lockReason}`}</Text>
+      ) : (
+        <ChipGroup
+          label={label}
+          options={createOptions(labels)}
+          value={value}
+          onChange={onChange}
+        />
+      )}
+    </Column>
+  );
+}
+
+function createDefaultDraft({ query, muscleGroup, barType }: ExerciseFilter): CustomExerciseDraft {
+  const draft = inferExerciseDraft(query.trim());
+  return {
+    ...draft,
+    barType: barType ?? draft.barType,
+    muscleGroup: muscleGroup ?? draft.muscleGroup,
+  };
+}
+
+function toggleArchived({ id, name, isArchived }: CustomExercise): void {
+  updateCustomExercise(id, { isArchived: !isArchived });
+  showToast({
+    message: isArchived ? `${name} restored` : `${name} archived. Its history stays.`,
+    action: { label: 'Undo', onPress: () => updateCustomExercise(id, { isArchived }) },
+  });
+}
+
+interface CustomExerciseSheetProps {
+  /** `undefined` creates an exercise, whose first values come from `filter`. */
+  exercise: CustomExercise | undefined;
+  filter: ExerciseFilter;
+  onCreated: (exercise: CustomExercise) => void;
+  onClose: () => void;
+}
+
+export function CustomExerciseSheet({
+  exercise,
+  filter,
+  onCreated,
+  onClose,
+}: CustomExerciseSheetProps): ReactElement {
+  const hasHistory = useRecentExerciseIds().some((id) => id === exercise?.id);
+  // A sheet that was swiped down is off screen, so keeping the changes mounts it again.
+  const [mountCount, setMountCount] = useState(0);
+  const { control, isDirty, submitForm } = useCustomExerciseForm({
+    exercise,
+    defaultValues: exercise ?? createDefaultDraft(filter),
+    onSaved(createdExercise) {
+      onClose();
+      if (createdExercise) onCreated(createdExercise);
+    },
+  });
+
+  async function confirmClose(): Promise<void> {
+    const shouldClose =
+      !isDirty ||
+      (await confirmAction({
+        title: 'Discard your changes?',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      }));
+    if (shouldClose) onClose();
+    else setMountCount(mountCount + 1);
+  }
+
+  return (
+    <Sheet
+      key={mountCount}
+      title={exercise ? 'Edit exercise' : 'New exercise'}
+      onClose={() => void confirmClose()}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label="Exercise name"
+        autoCapitalize="words"
+        returnKeyType="done"
+        invalidMessage={`Enter a name of up to ${MAX_NAME_LENGTH} characters.`}
+      />
+      <ChoiceField control={control} name="barType" label="Equipment" labels={BAR_TYPE_LABELS} />
+      <ChoiceField
+        control={control}
+        name="trackingType"
+        label="What you log"
+        labels={TRACKING_TYPE_LABELS}
+        lockReason={hasHistory ? "This can't change once you've logged sets." : undefined}
+      />
+      <ChoiceField
+        control={control}
+        name="muscleGroup"
+        label="Muscle group"
+        labels={MUSCLE_GROUP_LABELS}
+      />
+      <Button label="Save exercise" onPress={submitForm} />
+      {exercise && (
+        <Button
+          label={exercise.isArchived ? 'Restore exercise' : 'Archive exercise'}
+          variant="plain"
+          size="medium"
+          onPress={() => {
+            onClose();
+            toggleArchived(exercise);
+          }}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,135 @@
+import { MAX_DAYS_PER_SPLIT } from '@rackmates/core/models/limits';
+import type { PlanAnnotations } from '@rackmates/core/models/planDrafts';
+import type { SplitDay } from '@rackmates/core/models/splits';
+import {
+  copyDay,
+  insertDay,
+  moveElement,
+  removeElement,
+  truncateName,
+  updateDayItems,
+  updateElement,
+} from '@rackmates/core/rules/splitEditing';
+import type { ReactElement } from 'react';
+import type { DaysUpdater } from '../../hooks/useSplitBuilder';
+import { getServices } from '../../services/appServices';
+import { confirmAction } from '../../stores/dialogStore';
+import { formatCount } from '../../utils/format';
+import { ActionSheet, Button, Sheet } from '../ui';
+import { getItemExercise } from './itemExercise';
+import { NameField } from './NameField';
+import { ReorderSheet } from './ReorderSheet';
+
+export type DaySheetKind = 'menu' | 'rename' | 'reorderItems' | 'reorderDays';
+
+interface SplitDaySheetsProps {
+  kind: DaySheetKind;
+  day: SplitDay;
+  days: readonly SplitDay[];
+  annotations: PlanAnnotations | undefined;
+  updateDays: DaysUpdater;
+  onOpen: (kind: DaySheetKind) => void;
+  onClose: () => void;
+}
+
+function DayMenu({ day, days, updateDays, onOpen, onClose }: SplitDaySheetsProps): ReactElement {
+  function duplicateDay(): void {
+    const copiedDay = {
+      ...copyDay(day, getServices().generateId),
+      name: truncateName(`${day.name} copy`),
+    };
+    updateDays((storedDays) => insertDay(storedDays, copiedDay, days.indexOf(day) + 1));
+  }
+
+  async function deleteDay(): Promise<void> {
+    const isConfirmed =
+      day.items.length === 0 ||
+      (await confirmAction({
+        title: `Delete ${day.name}?`,
+        message: `This removes the day and its ${formatCount(day.items.length, 'exercise')} from the split.`,
+        confirmLabel: 'Delete day',
+        isDestructive: true,
+      }));
+    if (isConfirmed) updateDays((storedDays) => removeElement(storedDays, day.id));
+  }
+
+  return (
+    <ActionSheet
+      title={day.name}
+      onClose={onClose}
+      actions={[
+        { title: 'Rename day', icon: 'edit', onPress: () => onOpen('rename') },
+        day.items.length > 1 && {
+          title: 'Reorder exercises',
+          icon: 'swap-vert',
+          onPress: () => onOpen('reorderItems'),
+        },
+        days.length > 1 && {
+          title: 'Reorder days',
+          icon: 'low-priority',
+          onPress: () => onOpen('reorderDays'),
+        },
+        days.length < MAX_DAYS_PER_SPLIT && {
+          title: 'Duplicate day',
+          icon: 'content-copy',
+          onPress: duplicateDay,
+        },
+        { title: 'Delete day', icon: 'delete-outline', isDestructive: true, onPress: deleteDay },
+      ]}
+    />
+  );
+}
+
+/** A day's menu, and the sheets that it leads to. */
+export function SplitDaySheets(props: SplitDaySheetsProps): ReactElement {
+  const { kind, day, days, annotations, updateDays, onClose } = props;
+  switch (kind) {
+    case 'menu':
+      return <DayMenu {...props} />;
+    case 'rename':
+      return (
+        <Sheet title="Name this day" onClose={onClose}>
+          <NameField
+            label="Day name"
+            autoFocus
+            name={day.name}
+            defaultName={`Day ${days.indexOf(day) + 1}`}
+            onChangeName={(name) =>
+              updateDays((storedDays) =>
+                updateElement(storedDays, day.id, (storedDay) => ({ ...storedDay, name })),
+              )
+            }
+            onSubmitEditing={onClose}
+          />
+          <Button label="Done" onPress={onClose} />
+        </Sheet>
+      );
+    case 'reorderItems':
+      return (
+        <ReorderSheet
+          title="Reorder exercises"
+          rows={day.items.map((item) => ({
+            id: item.id,
+            name: getItemExercise(item, annotations).name,
+          }))}
+          onMove={(itemId, index) =>
+            updateDays((storedDays) =>
+              updateDayItems(storedDays, day.id, (items) => moveElement(items, itemId, index)),
+            )
+          }
+          onClose={onClose}
+        />
+      );
+    case 'reorderDays':
+      return (
+        <ReorderSheet
+          title="Reorder days"
+          rows={days}
+          onMove={(dayId, index) =>
+            updateDays((storedDays) => moveElement(storedDays, dayId, index))
+          }
+          onClose={onClose}
+        />
+      );
+  }
+}

@@ -1,0 +1,77 @@
+import type { Exercise } from '@rackmates/core/models/exercises';
+import type { ItemAnnotation } from '@rackmates/core/models/planDrafts';
+import type { SplitItem } from '@rackmates/core/models/splits';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useExercise } from '../../stores/exercisesStore';
+import { colors, sizes, spacing } from '../../theme';
+import { formatTargets } from '../../utils/splitText';
+import { Column, Text, Touchable } from '../ui';
+
+interface SplitItemRowProps {
+  item: SplitItem;
+  supersetLabel: string | null;
+  annotation: ItemAnnotation | undefined;
+  newExercise: Exercise | undefined;
+  onPress: (itemId: string) => void;
+}
+
+export const SplitItemRow = memo(function SplitItemRow({
+  item,
+  supersetLabel,
+  annotation,
+  newExercise,
+  onPress,
+}: SplitItemRowProps): ReactElement {
+  const storedExercise = useExercise(item.exerciseId);
+  const { name } = newExercise ?? storedExercise;
+  const targets = formatTargets(item);
+  const flags = [
+    newExercise && 'New exercise',
+    annotation?.needsReview && 'Check sets and reps',
+  ].filter(Boolean);
+  return (
+    <Touchable
+      aria-label={[name, targets, supersetLabel && `superset ${supersetLabel}`, ...flags]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => onPress(item.id)}
+      style={styles.row}
+    >
+      {supersetLabel && (
+        <Text variant="captionBold" color="info">
+          {supersetLabel}
+        </Text>
+      )}
+      <Column fill>
+        <Text variant="bodyBold">{name}</Text>
+        {annotation && (
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {annotation.sourceText}
+          </Text>
+        )}
+        {flags.length > 0 && (
+          <Text variant="captionBold" color="accent">
+            {flags.join(' · ')}
+          </Text>
+        )}
+      </Column>
+      <Text variant="bodyBold" color={annotation?.needsReview ? 'accent' : 'textSecondary'}>
+        {targets}
+      </Text>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget + spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: colors.raised,
+  },
+});

@@ -1,0 +1,116 @@
+import type { ItemAnnotation, PlanAnnotations } from '@rackmates/core/models/planDrafts';
+import type { SplitDay, SplitItem } from '@rackmates/core/models/splits';
+import {
+  createSplitItem,
+  insertItems,
+  isSupersetWithNext,
+  removeElement,
+  setSupersetWithNext,
+  updateDayItems,
+  updateElement,
+} from '@rackmates/core/rules/splitEditing';
+import { normalizeTargets } from '@rackmates/core/rules/splitTargets';
+import type { ReactElement } from 'react';
+import type { DaysUpdater } from '../../hooks/useSplitBuilder';
+import { pickExercises } from '../../navigation/pickExercises';
+import { showToast } from '../../stores/toastStore';
+import { layoutStyles } from '../../theme';
+import { Button, Column, Notice, Row, Sheet, SwitchRow } from '../ui';
+import { getItemExercise } from './itemExercise';
+import { TargetSteppers } from './TargetSteppers';
+
+interface SplitItemSheetProps {
+  day: SplitDay;
+  item: SplitItem;
+  annotations: PlanAnnotations | undefined;
+  updateDays: DaysUpdater;
+  onClose: () => void;
+}
+
+function describeSource({ sourceText }: ItemAnnotation, isNewExercise: boolean): string {
+  const source = `Your plan says “${sourceText}”.`;
+  return isNewExercise
+    ? `${source} It will be added as your own exercise unless you replace it.`
+    : source;
+}
+
+export function SplitItemSheet({
+  day,
+  item,
+  annotations,
+  updateDays,
+  onClose,
+}: SplitItemSheetProps): ReactElement {
+  const annotation = annotations?.itemsById[item.id];
+  const exercise = getItemExercise(item, annotations);
+  const newExercise = annotations?.newExercisesById[item.exerciseId];
+  const itemIndex = day.items.indexOf(item);
+  const nextItem = day.items[itemIndex + 1];
+
+  const updateItems = (update: (items: SplitItem[]) => SplitItem[]): void =>
+    updateDays((days) => updateDayItems(days, day.id, update));
+  const updateItem = (update: (storedItem: SplitItem) => SplitItem): void =>
+    updateItems((items) => updateElement(items, item.id, update));
+
+  async function replaceExercise(): Promise<void> {
+    onClose();
+    const [replacement] = await pickExercises({
+      title: 'Replace exercise',
+      maxCount: 1,
+      initialQuery: newExercise?.name,
+    });
+    if (replacement) updateItem((storedItem) => createSplitItem(item.id, replacement, storedItem));
+  }
+
+  function removeItem(): void {
+    onClose();
+    updateItems((items) => removeElement(items, item.id));
+    showToast({
+      message: `${exercise.name} removed`,
+      action: {
+        label: 'Undo',
+        onPress: () =>
+          updateItems((items) => insertItems(removeElement(items, item.id), [item], itemIndex)),
+      },
+    });
+  }
+
+  return (
+    <Sheet title={exercise.name} onClose={onClose}>
+      {annotation && <Notice message={describeSource(annotation, newExercise !== undefined)} />}
+      <Column>
+        <TargetSteppers
+          targets={normalizeTargets(item, exercise.trackingType)}
+          onChange={(targets) => updateItem((storedItem) => ({ ...storedItem, ...targets }))}
+        />
+        {nextItem && (
+          <SwitchRow
+            title="Superset"
+            subtitle={`With ${getItemExercise(nextItem, annotations).name}`}
+            isOn={isSupersetWithNext(day.items, itemIndex)}
+            onChange={(isOn) => updateItems((items) => setSupersetWithNext(items, item.id, isOn))}
+          />
+        )}
+      </Column>
+      <Row gap="sm">
+        <Button
+          label="Replace"
+          icon="swap-horiz"
+          variant="secondary"
+          size="medium"
+          onPress={replaceExercise}
+          style={layoutStyles.fill}
+        />
+        <Button
+          label="Remove"
+          icon="delete-outline"
+          variant="destructive"
+          size="medium"
+          onPress={removeItem}
+          style={layoutStyles.fill}
+        />
+      </Row>
+      <Button label="Done" onPress={onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { NameField } from '../components/splits/NameField';
+import { SplitDaysEditor } from '../components/splits/SplitDaysEditor';
+import { StarterSplitList } from '../components/splits/StarterSplitList';
+import { Button, EmptyState, LoadingState, Screen, ScreenHeader } from '../components/ui';
+import { useAccountDataStatus } from '../hooks/useAccountDataStatus';
+import { DEFAULT_SPLIT_NAME, useSplitBuilder } from '../hooks/useSplitBuilder';
+import { goBack, openScreen } from '../navigation/actions';
+import type { ScreenProps } from '../navigation/screens';
+import { activateSplit, useActiveSplit } from '../stores/splitsStore';
+
+function BuilderFooter({ splitId }: { splitId: string }): ReactElement {
+  if (useActiveSplit()?.id === splitId) return <Button label="Done" onPress={goBack} />;
+  return (
+    <Button
+      label="Make this my active split"
+      onPress={() => {
+        activateSplit(splitId);
+        openScreen('Home');
+      }}
+    />
+  );
+}
+
+function MissingSplitState(): ReactElement {
+  if (useAccountDataStatus() === 'loading') return <LoadingState />;
+  return (
+    <EmptyState
+      icon="event-busy"
+      title="Split not found"
+      message="It may have been deleted on another device."
+    >
+      <Button label="Go back" variant="secondary" onPress={goBack} />
+    </EmptyState>
+  );
+}
+
+export default function SplitBuilderScreen({ params }: ScreenProps<'SplitBuilder'>): ReactElement {
+  const { split, updateContent, updateDays } = useSplitBuilder(params?.splitId);
+  const header = (
+    <ScreenHeader title="Split builder" subtitle={split && 'Changes save as you go'} />
+  );
+  if (!split) {
+    return (
+      <Screen header={header}>
+        <MissingSplitState />
+      </Screen>
+    );
+  }
+
+  const hasItems = split.days.some(({ items }) => items.length > 0);
+  const isBlank = !hasItems && split.days.length <= 1;
+  return (
+    <Screen header={header} footer={hasItems && <BuilderFooter splitId={split.id} />}>
+      <NameField
+        label="Split name"
+        name={split.name}
+        defaultName={DEFAULT_SPLIT_NAME}
+        onChangeName={(name) => updateContent(() => ({ name }))}
+      />
+      <SplitDaysEditor days={split.days} updateDays={updateDays} />
+      {isBlank && (
+        <StarterSplitList
+          onChoose={(starter) =>
+            updateContent(({ name }) =>
+              name === DEFAULT_SPLIT_NAME ? starter : { days: starter.days },
+            )
+          }
+        />
+      )}
+    </Screen>
+  );
+}
