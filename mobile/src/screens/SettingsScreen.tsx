@@ -5,6 +5,7 @@ import { SecuritySection } from '../components/settings/SecuritySection';
 import { SignOutRow } from '../components/settings/SignOutRow';
 import { TrainingRows } from '../components/settings/TrainingRows';
 import { ListRow, ListSection, Screen, ScreenHeader } from '../components/ui';
+import { GoalReminderRow } from '../components/weeks/GoalReminderRow';
 import { openScreen } from '../navigation/actions';
 import { openServerPage } from '../navigation/openServerPage';
 
@@ -14,6 +15,7 @@ export default function SettingsScreen(): ReactElement {
       <ProfileSection />
       <ListSection title="Training">
         <TrainingRows />
+        <GoalReminderRow />
       </ListSection>
       <DataSection />
       <SecuritySection />
