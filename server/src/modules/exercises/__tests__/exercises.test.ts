@@ -1,0 +1,108 @@
+import { bootstrapRoutes } from '@rackmates/core/models/bootstrap';
+import type { CustomExerciseDraft } from '@rackmates/core/models/exercises';
+import { MAX_CUSTOM_EXERCISES } from '@rackmates/core/models/limits';
+import { trainingRoutes } from '@rackmates/core/models/training';
+import { afterAll, expect, test } from 'vitest';
+import { buildCustomExercise } from '../../../../../test/factories/training';
+import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
+import { startTestServer } from '../../../../../test/support/testServer';
+import type { TestUser } from '../../../../../test/support/testUser';
+import { saveCustomExercise, saveWorkout } from '../../../../../test/support/workouts';
+
+const server = await startTestServer();
+afterAll(server.close);
+
+const getTraining = async (user: TestUser) =>
+  (await user.request(bootstrapRoutes.getBootstrap)).training;
+
+function ensureExercises(user: TestUser, names: string[]) {
+  const drafts = names.map((name): CustomExerciseDraft => buildCustomExercise({ name }));
+  return server.services.runTransaction((transaction) =>
+    server.services.exercises.ensureCustomExercises(transaction, user.id, drafts),
+  );
+}
+
+function savePreference(user: TestUser, exerciseId: string, restSec: number, updatedAt: number) {
+  return user.request(trainingRoutes.saveExercisePreference, {
+    params: { exerciseId },
+    body: { restSec, weightStepKg: null, barWeightKg: null, updatedAt, revision: 0 },
+  });
+}
+
+test('saveCustomExercise keeps the newest version in any arrival order', async () => {
+  const user = await server.createUser();
+  const original = buildCustomExercise();
+  const renamed = { ...original, name: 'Log press', updatedAt: 2 };
+
+  for (const exercise of [original, renamed, original]) await saveCustomExercise(user, exercise);
+
+  expect((await getTraining(user)).customExercises).toEqual([{ ...renamed, revision: 2 }]);
+});
+
+test('trackingType can change only until a finished workout has the exercise', async () => {
+  const user = await server.createUser();
+  const exercise = await saveCustomExercise(user, buildCustomExercise());
+  await saveCustomExercise(user, { ...exercise, trackingType: 'bodyweight', updatedAt: 2 });
+  await saveWorkout(user, buildWorkout({ blocks: [buildBlock(exercise.id)] }));
+
+  const edit = { ...exercise, name: 'Hold', trackingType: 'timed', updatedAt: 3 } as const;
+
+  expect(await saveCustomExercise(user, edit)).toMatchObject({
+    name: 'Hold',
+    trackingType: 'bodyweight',
+  });
+});
+
+test('another user can neither edit nor use a custom exercise', async () => {
+  const [owner, stranger] = [await server.createUser(), await server.createUser()];
+  const exercise = await saveCustomExercise(owner, buildCustomExercise());
+
+  const results = await Promise.allSettled([
+    saveCustomExercise(stranger, { ...exercise, updatedAt: 9 }),
+    saveWorkout(stranger, buildWorkout({ blocks: [buildBlock(exercise.id)] })),
+    savePreference(stranger, exercise.id, 60, 1),
+  ]);
+
+  expect(results).toMatchObject(
+    ['not_found', 'exercise_not_found', 'exercise_not_found'].map((code) => ({ reason: { code } })),
+  );
+  expect((await getTraining(owner)).customExercises).toEqual([exercise]);
+});
+
+test('ensureCustomExercises restores an archived exercise and creates each new name once', async () => {
+  const user = await server.createUser();
+  const { id } = await saveCustomExercise(
+    user,
+    buildCustomExercise({ name: 'Keg toss', isArchived: true }),
+  );
+
+  const [first, restored, repeated] = await ensureExercises(user, ['Yoke', 'keg-toss', 'yoke']);
+
+  expect(restored).toMatchObject({ id, isArchived: false, revision: 2 });
+  expect(repeated).toEqual(first);
+  expect((await getTraining(user)).customExercises).toHaveLength(2);
+});
+
+test('at MAX_CUSTOM_EXERCISES a new exercise is refused and an edit is not', async () => {
+  const user = await server.createUser();
+  const names = Array.from({ length: MAX_CUSTOM_EXERCISES }, (_, index) => `Lift ${index}`);
+  const [exercise] = await ensureExercises(user, names);
+
+  await expect(saveCustomExercise(user, buildCustomExercise())).rejects.toMatchObject({
+    code: 'limit_exceeded',
+    message: expect.stringContaining('2000'),
+  });
+  const edit = { ...exercise!, name: 'Renamed', updatedAt: exercise!.updatedAt + 1 };
+  expect((await saveCustomExercise(user, edit)).name).toBe('Renamed');
+});
+
+test('a preference belongs to one user and keeps its newest version', async () => {
+  const [user, otherUser] = [await server.createUser(), await server.createUser()];
+  await savePreference(user, 'bench-press', 180, 2);
+  await savePreference(user, 'bench-press', 60, 1);
+  await savePreference(otherUser, 'bench-press', 30, 3);
+
+  expect((await getTraining(user)).exercisePreferences).toMatchObject([
+    { id: 'bench-press', restSec: 180, revision: 1 },
+  ]);
+});
