@@ -1,4 +1,5 @@
 import type { Exercise } from '../models/exercises';
+import type { PerformedSet } from '../models/training';
 import type { SetType, SetValues } from '../models/workouts';
 import type { TemplateItem } from '../models/workoutTemplates';
 import { isWarmupSet, type SetPosition } from './workoutProgress';
@@ -7,23 +8,34 @@ const DEFAULT_SET_COUNT = 3;
 const DEFAULT_REPS = 8;
 const DEFAULT_DURATION_SEC = 30;
 
-export interface TypedSetValues extends SetValues {
-  type: SetType;
-}
-
 export function pickSetValues({ weightKg, reps, durationSec }: SetValues): SetValues {
   return { weightKg, reps, durationSec };
 }
 
-function filterSets(sets: readonly TypedSetValues[], isWarmup: boolean): TypedSetValues[] {
+function filterSets(sets: readonly PerformedSet[], isWarmup: boolean): PerformedSet[] {
   return sets.filter((set) => isWarmupSet(set) === isWarmup);
+}
+
+export function countOccurrences(
+  blocks: readonly { exerciseId: string }[],
+  exerciseId: string,
+): number {
+  return blocks.filter((block) => block.exerciseId === exerciseId).length;
+}
+
+/** An exercise's second block in a workout follows its second block last time, else its final one. */
+export function selectLastTimeSets(
+  lastTimeBlocks: readonly (readonly PerformedSet[])[],
+  occurrenceIndex: number,
+): readonly PerformedSet[] {
+  return lastTimeBlocks[occurrenceIndex] ?? lastTimeBlocks.at(-1) ?? [];
 }
 
 /** Matches by set number, and warm-ups to warm-ups. */
 export function findLastTimeSet(
-  lastTimeSets: readonly TypedSetValues[],
+  lastTimeSets: readonly PerformedSet[],
   { isWarmup, setNumber }: Pick<SetPosition, 'isWarmup' | 'setNumber'>,
-): TypedSetValues | undefined {
+): PerformedSet | undefined {
   return filterSets(lastTimeSets, isWarmup)[setNumber - 1];
 }
 
@@ -36,10 +48,10 @@ export function getTargetValues({ exercise, reps, durationSec }: TemplateItem): 
 /** Takes each set from last time, else from the targets. A set beyond last time's repeats its final one. */
 export function prefillSets(
   item: TemplateItem,
-  lastTimeSets: readonly TypedSetValues[],
-): TypedSetValues[] {
-  const createSets = (sources: TypedSetValues[], length: number, defaultType: SetType) =>
-    Array.from({ length }, (_, index): TypedSetValues => ({
+  lastTimeSets: readonly PerformedSet[],
+): PerformedSet[] {
+  const createSets = (sources: PerformedSet[], length: number, defaultType: SetType) =>
+    Array.from({ length }, (_, index): PerformedSet => ({
       ...pickSetValues(sources[index] ?? sources.at(-1) ?? getTargetValues(item)),
       // A drop set is part of the plan, whereas failure was last time's outcome.
       type: sources[index]?.type === 'dropSet' ? 'dropSet' : defaultType,
@@ -57,7 +69,7 @@ export function prefillSets(
 /** Describes logged sets for another lifter to follow: their counts and reps, without their weights. */
 export function createTemplateItem(
   exercise: Exercise,
-  sets: readonly TypedSetValues[],
+  sets: readonly PerformedSet[],
   supersetGroup: number | null,
 ): TemplateItem {
   const workingSets = filterSets(sets, false);
@@ -66,7 +78,7 @@ export function createTemplateItem(
     exercise,
     setCount: workingSets.length,
     warmupSetCount: sets.length - workingSets.length,
-    reps: targetSet?.reps,
+    reps: targetSet?.reps || undefined,
     durationSec: targetSet?.durationSec,
     supersetGroup,
   };

@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { buildBlock } from '../../../../test/factories/workouts';
 import { findCatalogExercise } from '../../catalog/exercises';
-import { createTemplateItem, findLastTimeSet, prefillSets, type TypedSetValues } from '../prefill';
+import type { PerformedSet } from '../../models/training';
+import { createTemplateItem, findLastTimeSet, prefillSets } from '../prefill';
 
 const exercise = findCatalogExercise('bench-press')!;
 const lastTimeSets = buildBlock('bench-press', [
@@ -10,7 +11,7 @@ const lastTimeSets = buildBlock('bench-press', [
   { type: 'failure', weightKg: 80, reps: 7 },
 ]).sets;
 
-const formatSets = (sets: TypedSetValues[]): string[] =>
+const formatSets = (sets: PerformedSet[]): string[] =>
   sets.map(({ type, weightKg, reps }) => `${type} ${weightKg}×${reps}`);
 
 test('prefillSets takes the values from last time and the count from the item', () => {

@@ -1,5 +1,6 @@
+import type { PerformedSet } from '../../models/training';
 import type { Workout, WorkoutBlock } from '../../models/workouts';
-import { pickSetValues, type TypedSetValues } from '../prefill';
+import { pickSetValues } from '../prefill';
 import { findBlock } from '../workoutProgress';
 import { applyChanges, insertEntry, mapEntries } from './entries';
 import { addTombstones, createSet, deleteSets, mapBlockSets, type EditContext } from './sets';
@@ -7,7 +8,7 @@ import { addTombstones, createSet, deleteSets, mapBlockSets, type EditContext } 
 export interface NewBlock {
   exerciseId: string;
   supersetGroup: number | null;
-  sets: readonly TypedSetValues[];
+  sets: readonly PerformedSet[];
 }
 
 type BlockChanges = Partial<Pick<WorkoutBlock, 'exerciseId' | 'note' | 'supersetGroup'>>;
@@ -94,7 +95,7 @@ interface Replacement {
   block: WorkoutBlock;
   exerciseId: string;
   /** The new exercise's values for the set at each index of `block`. */
-  sets: readonly TypedSetValues[];
+  sets: readonly PerformedSet[];
   /** `false` leaves the done sets with the old exercise, and continues in a new block. */
   shouldMoveDoneSets: boolean;
 }

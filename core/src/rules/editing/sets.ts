@@ -1,6 +1,7 @@
 import { MAX_TOMBSTONES_PER_WORKOUT } from '../../models/limits';
+import type { PerformedSet } from '../../models/training';
 import type { SetEntry, SetValues, Workout, WorkoutBlock } from '../../models/workouts';
-import { findLastTimeSet, pickSetValues, type TypedSetValues } from '../prefill';
+import { findLastTimeSet, pickSetValues } from '../prefill';
 import { isWarmupSet } from '../workoutProgress';
 import { applyChanges, getInitialOrder, insertEntry, mapEntries } from './entries';
 
@@ -13,7 +14,7 @@ export type SetChanges = Partial<Omit<SetEntry, 'id' | 'order' | 'updatedAt'>>;
 
 /** A set that is added to a finished workout is done from the start. */
 export function createSet(
-  values: TypedSetValues,
+  values: PerformedSet,
   index: number,
   { status, endedAt }: Pick<Workout, 'status' | 'endedAt'>,
   { now, generateId }: EditContext,
@@ -75,7 +76,7 @@ function insertSet(
 interface NewSet {
   block: WorkoutBlock;
   isWarmup: boolean;
-  lastTimeSets: readonly TypedSetValues[];
+  lastTimeSets: readonly PerformedSet[];
   targetValues: SetValues;
 }
 

@@ -1,6 +1,55 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { openScreen } from '../../navigation/actions';
+import { getActiveWorkout } from '../../stores/activeWorkout';
+import { useRestCountdownStore } from '../../stores/restTimerStore';
+import { useWorkoutsStore } from '../../stores/workoutsStore';
+import { colors, radii, sizes, spacing } from '../../theme';
+import { formatTimer } from '../../utils/format';
+import { Column, Icon, Pill, Text, Touchable } from '../ui';
+import { ElapsedTime } from './ElapsedTime';
 
-// PLACEHOLDER(workout)
-export function ActiveWorkoutBar(): ReactElement | null {
-  return null;
+function RestPill(): ReactElement | null {
+  const remainingSec = useRestCountdownStore((countdown) => countdown.remainingSec);
+  if (remainingSec === 0) return null;
+  return <Pill tone="accent" icon="timer" label={`Rest ${formatTimer(remainingSec)}`} />;
 }
+
+/** The minimised workout, above the tabs. */
+export function ActiveWorkoutBar(): ReactElement | null {
+  const name = useWorkoutsStore(() => getActiveWorkout()?.name);
+  const startedAt = useWorkoutsStore(() => getActiveWorkout()?.startedAt);
+  if (name === undefined || startedAt === undefined) return null;
+  return (
+    <Touchable
+      aria-label={`Open workout in progress, ${name}`}
+      onPress={() => openScreen('ActiveWorkout')}
+      style={styles.bar}
+    >
+      <Icon name="expand-less" />
+      <Column fill>
+        <Text variant="bodyBold" numberOfLines={1}>
+          {name}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          <ElapsedTime startedAt={startedAt} />
+        </Text>
+      </Column>
+      <RestPill />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+    backgroundColor: colors.raised,
+  },
+});

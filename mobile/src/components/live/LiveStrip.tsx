@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, type ViewProps } from 'react-native';
+import { useLiveUserIds } from '../../hooks/useLiveWorkouts';
+import { spacing } from '../../theme';
+import { Column, Row, Text } from '../ui';
+import { LiveDot } from './LiveDot';
+import { LiveWorkoutCard } from './LiveWorkoutCard';
+
+/** Leaves the edge of the next card in view. */
+const CARD_INSET = 2 * spacing.lg + spacing.xl;
+
+interface LiveStripProps extends Pick<ViewProps, 'style'> {
+  /** Without it, the strip covers every crew and has a heading. */
+  crewId?: string;
+}
+
+/** Renders nothing when nobody is lifting. Several lifters scroll sideways, so the height stays fixed. */
+export function LiveStrip({ crewId, style }: LiveStripProps): ReactElement | null {
+  const userIds = useLiveUserIds(crewId);
+  const cardWidth = useWindowDimensions().width - CARD_INSET;
+  const [firstUserId] = userIds;
+  if (!firstUserId) return null;
+  return (
+    <Column role="region" aria-label="Lifting now" gap="sm" style={style}>
+      {crewId === undefined && (
+        <Row gap="xs">
+          <LiveDot />
+          <Text role="heading" variant="overline" color="success">
+            Lifting now
+          </Text>
+        </Row>
+      )}
+      {userIds.length === 1 ? (
+        <LiveWorkoutCard userId={firstUserId} />
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          snapToInterval={cardWidth + spacing.sm}
+          decelerationRate="fast"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.cards}
+        >
+          {userIds.map((userId) => (
+            <LiveWorkoutCard key={userId} userId={userId} width={cardWidth} />
+          ))}
+        </ScrollView>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ cards: { gap: spacing.sm } });

@@ -1,0 +1,74 @@
+import type { LiveWorkout } from '@rackmates/core/models/liveWorkouts';
+import { MINUTE_MS, SECOND_MS } from '@rackmates/core/rules/calendar';
+import { getWorkoutGroupId } from '@rackmates/core/rules/liveWorkouts';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { LIVE_STATUS_INTERVAL_MS } from '../../hooks/useLiveWorkouts';
+import { useNow } from '../../hooks/useNow';
+import { openScreen } from '../../navigation/actions';
+import { listActiveWorkouts } from '../../stores/activeWorkout';
+import { usePublicUser } from '../../stores/crewsStore';
+import { joinLiveWorkout, useLiveWorkoutsStore } from '../../stores/liveWorkoutsStore';
+import { useWorkoutsStore } from '../../stores/workoutsStore';
+import { spacing } from '../../theme';
+import { formatDuration } from '../../utils/format';
+import { formatSetName } from '../../utils/workoutText';
+import { Avatar, Button, Card, Column, Text } from '../ui';
+
+/** "Squat · set 3 of 5 · 32 min" */
+function formatProgress({ name, currentSet, startedAt }: LiveWorkout, now: number): string {
+  const progress = currentSet
+    ? `${currentSet.exerciseName} · ${formatSetName(currentSet)} of ${currentSet.setCount}`
+    : name;
+  const elapsedMs = now - startedAt;
+  return elapsedMs < MINUTE_MS
+    ? progress
+    : `${progress} · ${formatDuration(elapsedMs / SECOND_MS)}`;
+}
+
+interface LiveWorkoutCardProps {
+  userId: string;
+  width?: number;
+}
+
+export function LiveWorkoutCard({ userId, width }: LiveWorkoutCardProps): ReactElement | null {
+  const now = useNow(LIVE_STATUS_INTERVAL_MS);
+  const user = usePublicUser(userId);
+  const workout = useLiveWorkoutsStore(({ workoutsByUserId }) => workoutsByUserId[userId]);
+  const hasJoined = useWorkoutsStore(() =>
+    listActiveWorkouts().some((ownWorkout) => getWorkoutGroupId(ownWorkout) === workout?.groupId),
+  );
+  if (!user || !workout) return null;
+  return (
+    <Card style={[styles.card, { width }]}>
+      <Avatar user={user} isLive />
+      <Column fill>
+        <Text variant="bodyBold" numberOfLines={1}>
+          {user.displayName} is lifting
+        </Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          {formatProgress(workout, now)}
+        </Text>
+      </Column>
+      {hasJoined ? (
+        <Button
+          label="Joined"
+          variant="tonal"
+          size="pill"
+          onPress={() => openScreen('ActiveWorkout')}
+        />
+      ) : (
+        <Button
+          label="Join"
+          aria-label={`Join ${user.displayName}`}
+          size="pill"
+          onPress={() => joinLiveWorkout(workout.id)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm + 2 },
+});

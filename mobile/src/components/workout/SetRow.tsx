@@ -1,0 +1,73 @@
+import type { SetField } from '@rackmates/core/rules/editing/setInput';
+import { findBlock } from '@rackmates/core/rules/workoutProgress';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useUnit } from '../../stores/authStore';
+import { useExercise } from '../../stores/exercisesStore';
+import type { WorkoutEditor } from '../../stores/workoutEditor/editor';
+import type { SetItem } from '../../stores/workoutEditor/listItems';
+import { colors, radii } from '../../theme';
+import { formatFieldValue, getCountField } from '../../utils/setFields';
+import { formatSetName } from '../../utils/workoutText';
+import { SetCheckbox } from './SetCheckbox';
+import { SetFieldStepper } from './SetFieldStepper';
+import { SetLabel } from './SetLabel';
+import { columnStyles } from './setTableLayout';
+
+interface SetRowProps {
+  editor: WorkoutEditor;
+  item: SetItem;
+}
+
+export function SetRow({ editor, item }: SetRowProps): ReactElement | null {
+  const { blockId, setId } = item;
+  const set = useStore(editor, ({ workout }) =>
+    findBlock(workout, blockId)?.sets.find(({ id }) => id === setId),
+  );
+  const exercise = useExercise(item.exerciseId);
+  const unit = useUnit();
+  if (!set) return null;
+
+  const label = `${exercise.name} ${formatSetName(item)}`;
+  const renderField = (field: SetField): ReactElement => (
+    <View style={[columnStyles[field], !set.done && styles.pendingField]}>
+      <SetFieldStepper
+        editor={editor}
+        setId={setId}
+        field={field}
+        valueText={formatFieldValue(set, field, unit)}
+      />
+    </View>
+  );
+  return (
+    <View
+      role="group"
+      aria-label={label}
+      style={[columnStyles.row, styles.row, set.done && styles.doneRow]}
+    >
+      <SetLabel
+        editor={editor}
+        item={item}
+        trackingType={exercise.trackingType}
+        type={set.type}
+        rpe={set.rpe}
+      />
+      {renderField('weightKg')}
+      {renderField(getCountField(exercise))}
+      <SetCheckbox
+        key={setId}
+        editor={editor}
+        setId={setId}
+        label={`${label} done`}
+        isDone={set.done}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginVertical: 1, paddingVertical: 2, borderRadius: radii.md },
+  doneRow: { backgroundColor: colors.successTint },
+  pendingField: { borderRadius: radii.sm, backgroundColor: colors.raised },
+});

@@ -1,0 +1,50 @@
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
+import { useWorkoutListScroll } from '../../hooks/useWorkoutListScroll';
+import type { WorkoutEditor } from '../../stores/workoutEditor/editor';
+import type { ListItem } from '../../stores/workoutEditor/listItems';
+import { getSetTableLayout, SetTableLayoutContext } from './setTableLayout';
+import { EditorSheetHost } from './sheets/EditorSheetHost';
+import { WorkoutListFooter } from './WorkoutListFooter';
+import { WorkoutListItem } from './WorkoutListItem';
+
+const getItemKey = ({ key }: ListItem): string => key;
+const getItemType = ({ type }: ListItem): string => type;
+
+interface WorkoutListProps {
+  editor: WorkoutEditor;
+  header?: ReactElement;
+  /** The button that discards or deletes the workout. */
+  removeButton: ReactNode;
+}
+
+/** The exercise blocks of an active or past workout, with their sheets. */
+export function WorkoutList({ editor, header, removeButton }: WorkoutListProps): ReactElement {
+  const listItems = useStore(editor, (state) => state.listItems);
+  const layout = getSetTableLayout(useWindowDimensions().width);
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const initialScrollIndex = useWorkoutListScroll(editor, listRef);
+  const renderItem = useCallback<ListRenderItem<ListItem>>(
+    ({ item }) => <WorkoutListItem editor={editor} item={item} />,
+    [editor],
+  );
+  return (
+    <SetTableLayoutContext value={layout}>
+      <FlashList
+        ref={listRef}
+        data={listItems}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        renderItem={renderItem}
+        initialScrollIndex={initialScrollIndex}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={{ paddingHorizontal: layout.screenPadding }}
+        ListHeaderComponent={header}
+        ListFooterComponent={<WorkoutListFooter editor={editor}>{removeButton}</WorkoutListFooter>}
+      />
+      <EditorSheetHost editor={editor} />
+    </SetTableLayoutContext>
+  );
+}

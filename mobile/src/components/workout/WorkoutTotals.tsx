@@ -1,0 +1,59 @@
+import { isWorkoutLive } from '@rackmates/core/rules/liveWorkouts';
+import { computeVolumeKg, countDoneSets } from '@rackmates/core/rules/workoutStats';
+import type { ReactElement, ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { LIVE_STATUS_INTERVAL_MS } from '../../hooks/useLiveWorkouts';
+import { useNow } from '../../hooks/useNow';
+import { useUnit } from '../../stores/authStore';
+import { useIsOffline } from '../../stores/connectionStore';
+import { useCrewsStore } from '../../stores/crewsStore';
+import { getExercise } from '../../stores/exercisesStore';
+import type { WorkoutEditor } from '../../stores/workoutEditor/editor';
+import { formatCount, formatVolume } from '../../utils/format';
+import { LiveDot } from '../live/LiveDot';
+import { Text } from '../ui';
+import { ElapsedTime } from './ElapsedTime';
+
+function LiveStatus({ editor }: { editor: WorkoutEditor }): ReactNode {
+  const now = useNow(LIVE_STATUS_INTERVAL_MS);
+  const isLive = useStore(editor, ({ workout }) => isWorkoutLive(workout, now));
+  const hasCrewMates = useCrewsStore(({ crews }) =>
+    crews.some(({ members }) => members.length > 1),
+  );
+  if (useIsOffline()) return ' · Offline';
+  if (!isLive || !hasCrewMates) return null;
+  return (
+    <>
+      {' · '}
+      <LiveDot />
+      <Text variant="caption" color="success">
+        {' Live'}
+      </Text>
+    </>
+  );
+}
+
+function Volume({ editor }: { editor: WorkoutEditor }): string {
+  const volumeKg = useStore(editor, ({ workout }) => computeVolumeKg(workout, getExercise));
+  return formatVolume(volumeKg, useUnit());
+}
+
+function DoneSetCount({ editor }: { editor: WorkoutEditor }): string {
+  return formatCount(
+    useStore(editor, ({ workout }) => countDoneSets(workout)),
+    'set',
+  );
+}
+
+/** The header's subtitle. Each figure re-renders alone. */
+export function WorkoutTotals({ editor }: { editor: WorkoutEditor }): ReactElement {
+  const startedAt = useStore(editor, ({ workout }) => workout.startedAt);
+  return (
+    <>
+      {editor.isActive ? <ElapsedTime startedAt={startedAt} /> : <DoneSetCount editor={editor} />}
+      {' · '}
+      <Volume editor={editor} />
+      {editor.isActive && <LiveStatus editor={editor} />}
+    </>
+  );
+}

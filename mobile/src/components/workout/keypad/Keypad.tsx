@@ -1,0 +1,111 @@
+import {
+  getFieldStep,
+  MAX_FIELD_VALUES,
+  type SetField,
+} from '@rackmates/core/rules/editing/setInput';
+import { getSetPosition, type SetLocation } from '@rackmates/core/rules/workoutProgress';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useKeypadInput } from '../../../hooks/useKeypadInput';
+import { useUnit } from '../../../stores/authStore';
+import { useExercise, useExercisePreference } from '../../../stores/exercisesStore';
+import { openSheet, type WorkoutEditor } from '../../../stores/workoutEditor/editor';
+import { changeSetDone, stepSetField } from '../../../stores/workoutEditor/setActions';
+import {
+  FIELD_NAMES,
+  formatFieldValue,
+  formatWeightUnit,
+  getCountField,
+} from '../../../utils/setFields';
+import { formatSetName } from '../../../utils/workoutText';
+import { Button, Column, Row, Text } from '../../ui';
+import { BarButton } from './BarChoice';
+import { Key, KeypadKeys } from './KeypadKeys';
+import { KeypadPanel } from './KeypadPanel';
+import { KeypadValue } from './KeypadValue';
+
+interface KeypadProps extends SetLocation {
+  editor: WorkoutEditor;
+  field: SetField;
+}
+
+export function Keypad({ editor, block, set, field }: KeypadProps): ReactElement {
+  const unit = useUnit();
+  const exercise = useExercise(block.exerciseId);
+  const step = getFieldStep(field, unit, useExercisePreference(exercise.id).weightStepKg);
+  const { typedText, isPastLimit, replaceText, pressKey } = useKeypadInput(editor, set, field);
+  const isBarbell = exercise.barType === 'barbell';
+  const [panelState, setPanelState] = useState<'closed' | 'open' | 'bar'>(
+    isBarbell ? 'open' : 'closed',
+  );
+
+  const isWeight = field === 'weightKg';
+  const hasPlates = isBarbell && isWeight;
+  const platesPanelType = panelState === 'bar' ? 'bar' : 'plates';
+  const valueText = formatFieldValue(set, field, unit);
+
+  function advanceField(): void {
+    if (isWeight)
+      openSheet(editor, { type: 'keypad', setId: set.id, field: getCountField(exercise) });
+    else changeSetDone(editor, set.id, true);
+  }
+
+  return (
+    <>
+      <Row gap="sm">
+        <Column fill>
+          <Text variant="overline" color="accent" numberOfLines={1} ellipsizeMode="middle">
+            {exercise.name} · {formatSetName(getSetPosition({ block, set }))}
+          </Text>
+          <KeypadValue
+            label={FIELD_NAMES[field]}
+            text={field === 'durationSec' ? valueText : (typedText ?? valueText)}
+            unitText={isWeight ? formatWeightUnit(exercise, unit) : FIELD_NAMES[field]}
+            error={
+              isPastLimit ? `Max ${formatFieldValue(MAX_FIELD_VALUES, field, unit)}` : undefined
+            }
+            onChangeText={replaceText}
+          />
+        </Column>
+        {hasPlates && (
+          <BarButton
+            exerciseId={exercise.id}
+            isExpanded={panelState === 'bar'}
+            onPress={() => setPanelState(panelState === 'bar' ? 'open' : 'bar')}
+          />
+        )}
+      </Row>
+      {panelState !== 'closed' && (
+        <KeypadPanel
+          editor={editor}
+          exerciseId={exercise.id}
+          set={set}
+          type={hasPlates ? platesPanelType : 'rpe'}
+          onSelectBar={() => setPanelState('open')}
+        />
+      )}
+      <KeypadKeys hasDecimals={isWeight} onPressKey={pressKey}>
+        <Key label={`+${step}`} onPress={() => stepSetField(editor, set.id, field, 1)} />
+        <Key label={`−${step}`} onPress={() => stepSetField(editor, set.id, field, -1)} />
+        <Key
+          label={hasPlates ? 'Plates' : 'RPE'}
+          color="accent"
+          aria-expanded={panelState !== 'closed'}
+          onPress={() => setPanelState(panelState === 'closed' ? 'open' : 'closed')}
+        />
+        {/* A double tap on Next must not tick the set; a tap that follows a typed digit is never one. */}
+        <Button
+          label={isWeight ? 'Next' : 'Done'}
+          size="medium"
+          isRepeatable={typedText !== null}
+          onPress={advanceField}
+          style={styles.nextKey}
+        />
+      </KeypadKeys>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  nextKey: { flex: 1, paddingHorizontal: 0, paddingVertical: 0 },
+});

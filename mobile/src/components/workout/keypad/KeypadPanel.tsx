@@ -1,0 +1,59 @@
+import type { SetEntry } from '@rackmates/core/models/workouts';
+import { getDisplayWeight } from '@rackmates/core/rules/units';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useUnit } from '../../../stores/authStore';
+import type { WorkoutEditor } from '../../../stores/workoutEditor/editor';
+import { changeSet } from '../../../stores/workoutEditor/setActions';
+import { colors, radii, spacing } from '../../../theme';
+import { RpeOptions } from '../RpeOptions';
+import { BARBELL_DRAWING_HEIGHT } from './BarbellDrawing';
+import { BarOptions, useBarWeight } from './BarChoice';
+import { PlateLoadView } from './PlateLoadView';
+
+export type PanelType = 'plates' | 'bar' | 'rpe';
+
+interface KeypadPanelProps {
+  editor: WorkoutEditor;
+  exerciseId: string;
+  set: SetEntry;
+  type: PanelType;
+  onSelectBar: () => void;
+}
+
+/** Every type has the same height, so that the keys stay where they are. */
+export function KeypadPanel({
+  editor,
+  exerciseId,
+  set,
+  type,
+  onSelectBar,
+}: KeypadPanelProps): ReactElement {
+  const unit = useUnit();
+  const barWeight = useBarWeight(exerciseId);
+  return (
+    <View style={[styles.panel, type !== 'plates' && styles.options]}>
+      {type === 'plates' && (
+        <PlateLoadView
+          targetWeight={getDisplayWeight(set.weightKg, unit)}
+          barWeight={barWeight}
+          unit={unit}
+        />
+      )}
+      {type === 'bar' && <BarOptions exerciseId={exerciseId} onSelect={onSelectBar} />}
+      {type === 'rpe' && (
+        <RpeOptions value={set.rpe} onChange={(rpe) => changeSet(editor, set.id, { rpe })} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    justifyContent: 'center',
+    minHeight: BARBELL_DRAWING_HEIGHT,
+    borderRadius: radii.md,
+    backgroundColor: colors.screen,
+  },
+  options: { padding: spacing.sm },
+});

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { colors, layoutStyles, spacing, textVariants } from '../../../theme';
+import { Row, Text } from '../../ui';
+
+interface KeypadValueProps {
+  label: string;
+  text: string;
+  unitText: string;
+  /** Shown in place of `unitText`. */
+  error?: string;
+  onChangeText: (text: string) => void;
+}
+
+/** A text input without the system keyboard, so that hardware keyboards and paste work too. */
+export function KeypadValue({
+  label,
+  text,
+  unitText,
+  error,
+  onChangeText,
+}: KeypadValueProps): ReactElement {
+  return (
+    <Row align="flex-end">
+      <View>
+        {/* An input does not size itself to its text, so this hidden copy does. */}
+        <Text aria-hidden variant="display" allowFontScaling={false} style={styles.sizer}>
+          {text || '0'}
+        </Text>
+        <TextInput
+          aria-label={label}
+          value={text}
+          placeholder="0"
+          placeholderTextColor={colors.textSecondary}
+          selectionColor={colors.accent}
+          inputMode="none"
+          selectTextOnFocus
+          allowFontScaling={false}
+          onChangeText={onChangeText}
+          style={[StyleSheet.absoluteFill, styles.input]}
+        />
+      </View>
+      <Text
+        role={error ? 'alert' : undefined}
+        variant={error ? 'captionBold' : 'bodyBold'}
+        color={error ? 'error' : 'textSecondary'}
+        numberOfLines={1}
+        style={[layoutStyles.shrink, styles.unit]}
+      >
+        {error ?? unitText}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  sizer: { paddingRight: spacing.sm, opacity: 0 },
+  input: {
+    ...textVariants.display,
+    width: '100%',
+    padding: 0,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  unit: { paddingBottom: spacing.xs },
+});

@@ -1,0 +1,101 @@
+import type { Workout, WorkoutBlock } from '@rackmates/core/models/workouts';
+import { linkSuperset, updateBlocks } from '@rackmates/core/rules/editing/blocks';
+import { listSupersets } from '@rackmates/core/rules/workoutProgress';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { openScreen } from '../../../navigation/actions';
+import { getExercise } from '../../../stores/exercisesStore';
+import {
+  deleteBlockWithUndo,
+  replaceWithPickedExercise,
+} from '../../../stores/workoutEditor/blockActions';
+import {
+  applyEdit,
+  closeSheet,
+  openSheet,
+  type WorkoutEditor,
+} from '../../../stores/workoutEditor/editor';
+import { addSetToBlock } from '../../../stores/workoutEditor/setActions';
+import { ActionSheet, type SheetAction } from '../../ui';
+
+interface BlockMenuSheetProps {
+  editor: WorkoutEditor;
+  block: WorkoutBlock;
+}
+
+function listSupersetActions(
+  { editor, block }: BlockMenuSheetProps,
+  shownWorkout: Workout,
+): (SheetAction | false)[] {
+  const superset = listSupersets(shownWorkout).find((blocks) => blocks.includes(block));
+  const nextBlock = shownWorkout.blocks[shownWorkout.blocks.indexOf(block) + 1];
+  return [
+    nextBlock !== undefined &&
+      !superset?.includes(nextBlock) && {
+        title: `Superset with ${getExercise(nextBlock.exerciseId).name}`,
+        icon: 'link',
+        onPress: () =>
+          applyEdit(editor, (workout, { now }) =>
+            linkSuperset(workout, [block.id, nextBlock.id], now),
+          ),
+      },
+    superset !== undefined && {
+      title: 'Remove from superset',
+      icon: 'link-off',
+      onPress: () =>
+        applyEdit(editor, (workout, { now }) =>
+          updateBlocks(workout, [block.id], { supersetGroup: null }, now),
+        ),
+    },
+  ];
+}
+
+export function BlockMenuSheet({ editor, block }: BlockMenuSheetProps): ReactElement {
+  const workout = useStore(editor, (state) => state.workout);
+  const { id: blockId, exerciseId } = block;
+  return (
+    <ActionSheet
+      title={getExercise(exerciseId).name}
+      onClose={() => closeSheet(editor)}
+      actions={[
+        {
+          title: 'Add warm-up set',
+          icon: 'whatshot',
+          onPress: () => addSetToBlock(editor, blockId, { isWarmup: true }),
+        },
+        {
+          title: block.note ? 'Edit note' : 'Add note',
+          icon: 'notes',
+          onPress: () => openSheet(editor, { type: 'blockNote', blockId }),
+        },
+        {
+          title: 'Rest time and weight step',
+          icon: 'tune',
+          onPress: () => openSheet(editor, { type: 'exerciseSettings', blockId }),
+        },
+        ...listSupersetActions({ editor, block }, workout),
+        {
+          title: 'History and records',
+          icon: 'show-chart',
+          onPress: () => openScreen('ExerciseDetail', { exerciseId }),
+        },
+        workout.blocks.length > 1 && {
+          title: 'Reorder exercises',
+          icon: 'swap-vert',
+          onPress: () => openSheet(editor, { type: 'reorder' }),
+        },
+        {
+          title: 'Replace exercise',
+          icon: 'swap-horiz',
+          onPress: () => replaceWithPickedExercise(editor, blockId),
+        },
+        {
+          title: 'Delete exercise',
+          icon: 'delete-outline',
+          isDestructive: true,
+          onPress: () => deleteBlockWithUndo(editor, block),
+        },
+      ]}
+    />
+  );
+}

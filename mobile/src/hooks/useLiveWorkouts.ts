@@ -1,0 +1,41 @@
+import type { LiveWorkout } from '@rackmates/core/models/liveWorkouts';
+import { SECOND_MS } from '@rackmates/core/rules/calendar';
+import { isWorkoutLive } from '@rackmates/core/rules/liveWorkouts';
+import { useShallow } from 'zustand/shallow';
+import { useIsOffline } from '../stores/connectionStore';
+import { useCrews } from '../stores/crewsStore';
+import { useLiveWorkoutsStore } from '../stores/liveWorkoutsStore';
+import { useNow } from './useNow';
+
+/** No event marks the end of the 15 minutes, so live status is evaluated at this interval. */
+export const LIVE_STATUS_INTERVAL_MS = 5 * SECOND_MS;
+
+/** Returns the crew-mates who are lifting now, of one crew or all, latest start first. Empty while offline. */
+export function useLiveUserIds(crewId?: string): string[] {
+  const now = useNow(LIVE_STATUS_INTERVAL_MS);
+  const isOffline = useIsOffline();
+  const memberIds = useCrews()
+    .filter(({ id }) => crewId === undefined || id === crewId)
+    .flatMap(({ members }) => members.map(({ id }) => id));
+  return useLiveWorkoutsStore(
+    useShallow(({ workoutsByUserId, endedWorkoutIds }) =>
+      (isOffline ? [] : Object.values(workoutsByUserId))
+        .filter((workout) => isWorkoutLive(workout, now) && !endedWorkoutIds.includes(workout.id))
+        .sort((left, right) => right.startedAt - left.startedAt)
+        .map(({ userId }) => userId)
+        .filter((userId) => memberIds.includes(userId)),
+    ),
+  );
+}
+
+/** Returns the other workouts of a joined group, finished ones included. Empty while offline. */
+export function usePartnerWorkouts(groupId: string): LiveWorkout[] {
+  const isOffline = useIsOffline();
+  return useLiveWorkoutsStore(
+    useShallow(({ workoutsByUserId }) =>
+      Object.values(workoutsByUserId).filter(
+        (workout) => !isOffline && workout.groupId === groupId,
+      ),
+    ),
+  );
+}

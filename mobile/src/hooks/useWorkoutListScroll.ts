@@ -1,0 +1,51 @@
+import { findSet } from '@rackmates/core/rules/workoutProgress';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useState, type RefObject } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import type { WorkoutEditor } from '../stores/workoutEditor/editor';
+import type { ListItem } from '../stores/workoutEditor/listItems';
+
+/** Items up to this index are on the first screen without scrolling. */
+const MAX_VISIBLE_INDEX = 6;
+
+function findCurrentBlockIndex(editor: WorkoutEditor): number | undefined {
+  const { workout, currentSetId, listItems } = editor.getState();
+  const blockId = currentSetId && findSet(workout, currentSetId)?.block.id;
+  const index = listItems.findIndex(({ key }) => key === blockId);
+  return index > MAX_VISIBLE_INDEX ? index : undefined;
+}
+
+async function scrollAboveKeypad(
+  list: FlashListRef<ListItem>,
+  index: number,
+  keypadHeight: number,
+): Promise<void> {
+  const layout = list.getLayout(index);
+  if (!layout) return;
+  const rowBottom = list.getFirstItemOffset() + layout.y + layout.height;
+  const offset = rowBottom - Math.max(layout.height, list.getWindowSize().height - keypadHeight);
+  if (offset <= list.getAbsoluteLastScrollOffset()) return;
+  list.scrollToOffset({ offset, animated: !(await AccessibilityInfo.isReduceMotionEnabled()) });
+}
+
+/** Keeps the edited row above the keypad. Returns the index at which a resumed workout opens. */
+export function useWorkoutListScroll(
+  editor: WorkoutEditor,
+  listRef: RefObject<FlashListRef<ListItem> | null>,
+): number | undefined {
+  const [initialScrollIndex] = useState(() => findCurrentBlockIndex(editor));
+  useEffect(
+    () =>
+      editor.subscribe(({ sheet, keypadHeight, listItems }, previous) => {
+        if (sheet?.type !== 'keypad') return;
+        if (sheet === previous.sheet && keypadHeight === previous.keypadHeight) return;
+        const index = listItems.findIndex(({ key }) => key === sheet.setId);
+        // The footer has to grow to the keypad's height before the list can scroll that far.
+        requestAnimationFrame(() => {
+          if (listRef.current) void scrollAboveKeypad(listRef.current, index, keypadHeight);
+        });
+      }),
+    [editor, listRef],
+  );
+  return initialScrollIndex;
+}

@@ -1,0 +1,67 @@
+import type { Workout } from '@rackmates/core/models/workouts';
+import { SECOND_MS } from '@rackmates/core/rules/calendar';
+import { updateSets, type EditContext } from '@rackmates/core/rules/editing/sets';
+import { completeSet, recordActivity } from '@rackmates/core/rules/editing/workouts';
+import { findSet, isRoundComplete, type SetLocation } from '@rackmates/core/rules/workoutProgress';
+import { getNow, getServices } from '../services/appServices';
+import { getCurrentUser } from './authStore';
+import { getExercisePreference } from './exercisesStore';
+import { startRestTimer, stopRestTimer, useRestTimerStore } from './restTimerStore';
+import { getWorkout, saveWorkout, useWorkoutsStore } from './workoutsStore';
+
+export function createEditContext(): EditContext {
+  return { now: getNow(), generateId: getServices().generateId };
+}
+
+/** Latest activity first. */
+export function listActiveWorkouts(): Workout[] {
+  return useWorkoutsStore.getState().activeWorkoutIds.flatMap((id) => getWorkout(id) ?? []);
+}
+
+export function getActiveWorkout(): Workout | undefined {
+  return listActiveWorkouts()[0];
+}
+
+export function findActiveWorkout(workoutId: string): Workout | undefined {
+  return listActiveWorkouts().find(({ id }) => id === workoutId);
+}
+
+export function useActiveWorkoutId(): string | undefined {
+  return useWorkoutsStore(({ activeWorkoutIds }) => activeWorkoutIds[0]);
+}
+
+function findActiveSet(setId: string): (SetLocation & { workout: Workout }) | undefined {
+  for (const workout of listActiveWorkouts()) {
+    const location = findSet(workout, setId);
+    if (location) return { ...location, workout };
+  }
+  return undefined;
+}
+
+/** Ticks a set and starts its rest. A repeated call, or a set of no active workout, changes nothing. */
+export function markSetDone(setId: string, reportedAt = getNow()): void {
+  const location = findActiveSet(setId);
+  if (!location || location.set.done) return;
+  const now = getNow();
+  // A watch reports the time by its own clock.
+  const completedAt = Math.min(now, Math.max(location.workout.startedAt, Math.round(reportedAt)));
+  const workout = completeSet(location.workout, setId, completedAt, now);
+  saveWorkout(recordActivity(workout, completedAt));
+
+  // A tick that arrives late leaves the rest of a later set running.
+  if (completedAt < (useRestTimerStore.getState().timer?.startedAt ?? 0)) return;
+  if (!isRoundComplete(workout, setId)) return stopRestTimer();
+  const restSec =
+    getExercisePreference(location.block.exerciseId).restSec ?? getCurrentUser().restDefaultSec;
+  const endsAt = completedAt + restSec * SECOND_MS;
+  startRestTimer({ workoutId: workout.id, setId, startedAt: completedAt, endsAt });
+}
+
+export function markSetNotDone(setId: string): void {
+  const location = findActiveSet(setId);
+  if (!location) return;
+  const now = getNow();
+  const workout = updateSets(location.workout, [setId], { done: false, completedAt: null }, now);
+  saveWorkout(recordActivity(workout, now));
+  if (useRestTimerStore.getState().timer?.setId === setId) stopRestTimer();
+}

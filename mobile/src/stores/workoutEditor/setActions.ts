@@ -1,0 +1,95 @@
+import {
+  getFieldStep,
+  stepFieldValue,
+  type SetField,
+} from '@rackmates/core/rules/editing/setInput';
+import {
+  addSet,
+  deleteSets,
+  restoreSet,
+  updateSets,
+  type SetChanges,
+} from '@rackmates/core/rules/editing/sets';
+import { changeSetWeight } from '@rackmates/core/rules/editing/weightCarryOver';
+import { getTargetValues } from '@rackmates/core/rules/prefill';
+import { findBlock, findSet } from '@rackmates/core/rules/workoutProgress';
+import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
+import { markSetDone, markSetNotDone } from '../activeWorkout';
+import { getCurrentUser } from '../authStore';
+import { getExercise, getExercisePreference } from '../exercisesStore';
+import { showToast } from '../toastStore';
+import { getLastTimeSets } from '../workoutPrefill';
+import { applyEdit, closeSheet, type WorkoutEditor } from './editor';
+
+export function changeSet(editor: WorkoutEditor, setId: string, changes: SetChanges): void {
+  applyEdit(editor, (workout, { now }) => updateSets(workout, [setId], changes, now));
+}
+
+export function changeSetField(
+  editor: WorkoutEditor,
+  setId: string,
+  field: SetField,
+  value: number,
+): void {
+  if (field !== 'weightKg') return changeSet(editor, setId, { [field]: value });
+  applyEdit(editor, (workout, { now }) => {
+    const change = { setId, weightKg: value };
+    const result = changeSetWeight(workout, change, editor.getState().weightEdits, now);
+    editor.setState({ weightEdits: result.weightEdits });
+    return result.workout;
+  });
+}
+
+export function stepSetField(
+  editor: WorkoutEditor,
+  setId: string,
+  field: SetField,
+  direction: -1 | 1,
+): void {
+  const location = findSet(editor.getState().workout, setId);
+  if (!location) return;
+  const { unit } = getCurrentUser();
+  const { weightStepKg } = getExercisePreference(location.block.exerciseId);
+  const step = direction * getFieldStep(field, unit, weightStepKg);
+  const value = stepFieldValue(location.set, field, step, unit);
+  if (value === location.set[field]) return;
+  changeSetField(editor, setId, field, value);
+  void selectionAsync();
+}
+
+export function changeSetDone(editor: WorkoutEditor, setId: string, isDone: boolean): void {
+  closeSheet(editor);
+  const { workout } = editor.getState();
+  if (findSet(workout, setId)?.set.done === isDone) return;
+  if (!editor.isActive) {
+    changeSet(editor, setId, { done: isDone, completedAt: isDone ? workout.endedAt : null });
+  } else if (isDone) {
+    markSetDone(setId);
+  } else {
+    markSetNotDone(setId);
+  }
+  void impactAsync(isDone ? ImpactFeedbackStyle.Medium : ImpactFeedbackStyle.Light);
+}
+
+export function addSetToBlock(
+  editor: WorkoutEditor,
+  blockId: string,
+  { isWarmup } = { isWarmup: false },
+): void {
+  applyEdit(editor, (workout, context) => {
+    const block = findBlock(workout, blockId);
+    if (!block) return workout;
+    const lastTimeSets = getLastTimeSets(workout, block.exerciseId, workout.blocks.indexOf(block));
+    const targetValues = getTargetValues({ exercise: getExercise(block.exerciseId) });
+    return addSet(workout, { block, isWarmup, lastTimeSets, targetValues }, context);
+  });
+}
+
+export function deleteSetWithUndo(editor: WorkoutEditor, setId: string): void {
+  const location = findSet(editor.getState().workout, setId);
+  if (!location) return;
+  applyEdit(editor, (workout) => deleteSets(workout, [setId]));
+  const undoDeletion = (): void =>
+    applyEdit(editor, (workout, context) => restoreSet(workout, location, context));
+  showToast({ message: 'Set deleted', action: { label: 'Undo', onPress: undoDeletion } });
+}

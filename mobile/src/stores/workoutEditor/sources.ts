@@ -1,0 +1,40 @@
+import { workoutSchema, type Workout } from '@rackmates/core/models/workouts';
+import { recordActivity } from '@rackmates/core/rules/editing/workouts';
+import { z } from 'zod';
+import { getNow } from '../../services/appServices';
+import { createAccountStore } from '../accountStore';
+import { findActiveWorkout } from '../activeWorkout';
+import { saveWorkout, useWorkoutsStore } from '../workoutsStore';
+import type { WorkoutSource } from './editor';
+
+export function createActiveWorkoutSource(workoutId: string): WorkoutSource {
+  return {
+    getWorkout: () => findActiveWorkout(workoutId),
+    saveWorkout: (workout) => saveWorkout(recordActivity(workout, getNow())),
+    subscribe: useWorkoutsStore.subscribe,
+  };
+}
+
+/**
+ * Edits to a past workout stay here until Save, so that a half-typed number changes no record and
+ * posts nothing. A draft that a restart interrupted resumes when its editor next opens.
+ */
+export const useWorkoutDraftsStore = createAccountStore<Record<string, Workout>>(
+  {},
+  { key: 'workoutDrafts', schema: z.record(z.string(), workoutSchema) },
+);
+
+export function createDraftSource(draftKey: string, baseWorkout: Workout): WorkoutSource {
+  return {
+    getWorkout: () => useWorkoutDraftsStore.getState()[draftKey] ?? baseWorkout,
+    saveWorkout: (workout) => useWorkoutDraftsStore.setState({ [draftKey]: workout }),
+    subscribe: useWorkoutDraftsStore.subscribe,
+  };
+}
+
+export function removeWorkoutDraft(draftKey: string): void {
+  useWorkoutDraftsStore.setState(
+    (drafts) => Object.fromEntries(Object.entries(drafts).filter(([key]) => key !== draftKey)),
+    true,
+  );
+}

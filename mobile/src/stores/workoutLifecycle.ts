@@ -1,0 +1,139 @@
+import type { Workout } from '@rackmates/core/models/workouts';
+import type { WorkoutTemplate } from '@rackmates/core/models/workoutTemplates';
+import { isIdleWorkout } from '@rackmates/core/rules/autoFinish';
+import { addBlocks } from '@rackmates/core/rules/editing/blocks';
+import {
+  createWorkout,
+  finishWorkout,
+  truncateBlocks,
+} from '@rackmates/core/rules/editing/workouts';
+import { isWorkoutLive } from '@rackmates/core/rules/liveWorkouts';
+import { countSets } from '@rackmates/core/rules/workoutProgress';
+import { countDoneSets } from '@rackmates/core/rules/workoutStats';
+import { goBack, openScreen, replaceScreen } from '../navigation/actions';
+import { getNow } from '../services/appServices';
+import { formatCount, formatTime } from '../utils/format';
+import { getDeviceTimeZone } from '../utils/timeZone';
+import { explainUncountedWorkout, getDefaultWorkoutName } from '../utils/workoutText';
+import { createEditContext, findActiveWorkout, listActiveWorkouts } from './activeWorkout';
+import { confirmAction, showDialog } from './dialogStore';
+import { dismissToast } from './toastStore';
+import { prefillBlocks } from './workoutPrefill';
+import { deleteWorkout, saveWorkout } from './workoutsStore';
+
+/** Workouts are read again after each dialog, since another device can change or end one meanwhile. */
+function discardWorkout(workoutId: string): void {
+  if (findActiveWorkout(workoutId)) deleteWorkout(workoutId);
+}
+
+/** A workout left open on screen for hours ends at its last activity, as auto-finish would end it. */
+function finishNow(workout: Workout): Workout {
+  const now = getNow();
+  return finishWorkout(workout, isIdleWorkout(workout, now) ? workout.lastActivityAt : now, now);
+}
+
+/** Asks to finish or discard a workout that is not on screen. Resolves `false` on cancel. */
+async function promptToEndWorkout(
+  workout: Workout,
+  { title, request }: { title: string; request: string },
+): Promise<boolean> {
+  const doneSetCount = countDoneSets(workout);
+  const choice = await showDialog({
+    title,
+    message: `${workout.name}, started at ${formatTime(workout.startedAt)}, has ${formatCount(doneSetCount, 'set')} done. ${request}`,
+    actions: [
+      ...(doneSetCount > 0 ? [{ label: 'Finish it', value: 'finish' }] : []),
+      { label: 'Discard it', value: 'discard', variant: 'destructive' },
+    ],
+  });
+  if (choice === 'discard') discardWorkout(workout.id);
+  const latestWorkout = findActiveWorkout(workout.id);
+  if (choice === 'finish' && latestWorkout) {
+    const now = getNow();
+    const endedAt = isWorkoutLive(latestWorkout, now) ? now : latestWorkout.lastActivityAt;
+    saveWorkout(finishWorkout(latestWorkout, endedAt, now));
+  }
+  return choice !== null;
+}
+
+/** Starts a workout, an empty one without `template`, and opens it. An active workout must end first. */
+export async function startWorkout(template?: WorkoutTemplate): Promise<void> {
+  for (const activeWorkout of listActiveWorkouts()) {
+    const hasEnded = await promptToEndWorkout(activeWorkout, {
+      title: 'Workout in progress',
+      request: 'End it to start this one.',
+    });
+    if (!hasEnded) return;
+  }
+  const context = createEditContext();
+  const fields = template ?? { name: getDefaultWorkoutName(context.now) };
+  const workout = createWorkout(fields, getDeviceTimeZone(), context);
+  const newBlocks = truncateBlocks(prefillBlocks(workout, template?.items ?? []));
+  saveWorkout(addBlocks(workout, newBlocks, context));
+  openScreen('ActiveWorkout');
+}
+
+/** After two devices each started a workout, asks to end each one other than `keptWorkoutId`. */
+export async function resolveOtherWorkouts(keptWorkoutId: string): Promise<void> {
+  const keptWorkout = findActiveWorkout(keptWorkoutId);
+  if (!keptWorkout) return;
+  for (const workout of listActiveWorkouts().filter(({ id }) => id !== keptWorkoutId)) {
+    const hasEnded = await promptToEndWorkout(workout, {
+      title: 'Two workouts in progress',
+      request: `End it to carry on with ${keptWorkout.name}, started at ${formatTime(keptWorkout.startedAt)}.`,
+    });
+    if (!hasEnded) return;
+  }
+}
+
+/** Asks first, then discards the workout on screen and leaves the screen. */
+export async function confirmDiscardWorkout(workoutId: string): Promise<void> {
+  const workout = findActiveWorkout(workoutId);
+  if (!workout) return;
+  const doneSetCount = countDoneSets(workout);
+  const isConfirmed = await confirmAction({
+    title: 'Discard workout?',
+    message:
+      doneSetCount > 0
+        ? `You'll lose the ${formatCount(doneSetCount, 'set')} you've logged.`
+        : "No sets are ticked, so there's nothing to save.",
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep lifting',
+    isDestructive: true,
+  });
+  if (!isConfirmed) return;
+  dismissToast();
+  goBack();
+  discardWorkout(workoutId);
+}
+
+/** Resolves at once when every set is done and the workout counts. */
+async function confirmIncompleteWorkout(workout: Workout): Promise<boolean> {
+  const remainingSetCount = countSets(workout) - countDoneSets(workout);
+  const uncountedReason = explainUncountedWorkout(finishNow(workout));
+  const warnings = [
+    remainingSetCount > 0 &&
+      `${formatCount(remainingSetCount, 'set is', 'sets are')} not done and will be left out.`,
+    uncountedReason && `Your workout will be saved. ${uncountedReason}`,
+  ].filter(Boolean);
+  if (warnings.length === 0) return true;
+  return confirmAction({
+    title: 'Finish workout?',
+    message: warnings.join('\n\n'),
+    confirmLabel: 'Finish workout',
+    cancelLabel: 'Keep lifting',
+  });
+}
+
+/** Finishes the workout on screen and replaces the screen with Card Editor. */
+export async function confirmFinishWorkout(workoutId: string): Promise<void> {
+  const workout = findActiveWorkout(workoutId);
+  if (!workout) return;
+  if (countDoneSets(workout) === 0) return confirmDiscardWorkout(workoutId);
+  const isConfirmed = await confirmIncompleteWorkout(workout);
+  const latestWorkout = findActiveWorkout(workoutId);
+  if (!isConfirmed || !latestWorkout) return;
+  dismissToast();
+  saveWorkout(finishNow(latestWorkout));
+  replaceScreen('CardEditor', { cardId: workoutId });
+}

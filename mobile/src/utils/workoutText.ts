@@ -1,0 +1,39 @@
+import type { Workout } from '@rackmates/core/models/workouts';
+import type { SetPosition } from '@rackmates/core/rules/workoutProgress';
+import {
+  countDoneSets,
+  getDurationSec,
+  MIN_COUNTED_DONE_SETS,
+  MIN_COUNTED_DURATION_SEC,
+} from '@rackmates/core/rules/workoutStats';
+import dayjs from 'dayjs';
+import { formatCount, formatDuration } from './format';
+
+/** "set 2", "warm-up 1" */
+export function formatSetName({
+  isWarmup,
+  setNumber,
+}: Pick<SetPosition, 'isWarmup' | 'setNumber'>): string {
+  return `${isWarmup ? 'warm-up' : 'set'} ${setNumber}`;
+}
+
+export function getDefaultWorkoutName(startedAt: number): string {
+  const hour = dayjs(startedAt).hour();
+  if (hour < 4 || hour >= 17) return 'Evening workout';
+  return hour < 12 ? 'Morning workout' : 'Afternoon workout';
+}
+
+/** Says why a finished workout is too short for goals, or returns `null` when it is long enough. */
+export function explainUncountedWorkout(workout: Workout): string | null {
+  const durationSec = getDurationSec(workout);
+  const doneSetCount = countDoneSets(workout);
+  const requirements = [
+    durationSec < MIN_COUNTED_DURATION_SEC &&
+      `${formatDuration(MIN_COUNTED_DURATION_SEC)} (this one is ${formatDuration(durationSec)})`,
+    doneSetCount < MIN_COUNTED_DONE_SETS &&
+      `${formatCount(MIN_COUNTED_DONE_SETS, 'set')} (this one has ${doneSetCount})`,
+  ].filter(Boolean);
+  return requirements.length > 0
+    ? `It won't count towards goals or challenges: a workout needs at least ${requirements.join(' and ')}.`
+    : null;
+}
