@@ -23,8 +23,16 @@ export type ChallengeAction = (
   context: ChallengeActionContext,
 ) => ChallengeState;
 
+export function hasFreeSlot(crewChallenges: readonly ChallengeState[]): boolean {
+  return crewChallenges.filter(({ status }) => status === 'active').length < MAX_ACTIVE_CHALLENGES;
+}
+
+export function isInvitationFor({ status, opponent }: ChallengeState, userId: string): boolean {
+  return status === 'pending' && opponent?.id === userId;
+}
+
 function assertFreeSlot({ crewChallenges }: ChallengeActionContext): void {
-  if (crewChallenges.filter(({ status }) => status === 'active').length >= MAX_ACTIVE_CHALLENGES) {
+  if (!hasFreeSlot(crewChallenges)) {
     throw new ApiError(
       'challenge_limit_reached',
       `A crew can have at most ${MAX_ACTIVE_CHALLENGES} active challenges`,

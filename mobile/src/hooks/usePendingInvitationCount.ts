@@ -1,4 +1,5 @@
-// PLACEHOLDER(cards)
+import { useInvitations } from './useInvitations';
+
 export function usePendingInvitationCount(): number {
-  return 0;
+  return useInvitations().length;
 }

@@ -1,7 +1,31 @@
+import { isCardAvailable } from '@rackmates/core/rules/cardStats';
 import type { ReactElement } from 'react';
+import { CardEditor } from '../components/cards/CardEditor';
+import { UnavailableCard } from '../components/cards/UnavailableCard';
 import { Screen, ScreenHeader } from '../components/ui';
+import { useCard } from '../hooks/useCard';
+import { goBack } from '../navigation/actions';
+import type { ScreenProps } from '../navigation/screens';
+import { useCurrentUserId } from '../stores/authStore';
+import { getCardSync } from '../stores/cardsStore';
 
-// PLACEHOLDER(cards)
-export default function CardEditorScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="CardEditor" />}>{null}</Screen>;
+export default function CardEditorScreen({
+  params: { cardId },
+}: ScreenProps<'CardEditor'>): ReactElement {
+  const query = useCard(cardId, { requiresDecoration: true });
+  const userId = useCurrentUserId();
+  const card = query.data;
+  if (card?.author.id === userId && isCardAvailable(card)) return <CardEditor card={card} />;
+
+  // A draft that outlived its card would otherwise reopen at every start.
+  function closeScreen(): void {
+    getCardSync().discardDraft(cardId);
+    goBack();
+  }
+
+  return (
+    <Screen header={<ScreenHeader title="Your card" backButton="close" onBack={closeScreen} />}>
+      <UnavailableCard query={query} />
+    </Screen>
+  );
 }

@@ -1,7 +1,21 @@
+import { challengeRoutes } from '@rackmates/core/models/challenges';
 import type { ReactElement } from 'react';
-import { Screen, ScreenHeader } from '../components/ui';
+import { ChallengeDetail } from '../components/challenges/ChallengeDetail';
+import { QueryState, Screen, ScreenHeader } from '../components/ui';
+import { useApiQuery } from '../hooks/useApiQuery';
+import type { ScreenProps } from '../navigation/screens';
+import { useIsOffline } from '../stores/connectionStore';
 
-// PLACEHOLDER(cards)
-export default function ChallengeDetailScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="ChallengeDetail" />}>{null}</Screen>;
+export default function ChallengeDetailScreen({
+  params,
+}: ScreenProps<'ChallengeDetail'>): ReactElement {
+  const query = useApiQuery(challengeRoutes.getChallenge, { params });
+  const isOffline = useIsOffline();
+  return (
+    <Screen header={<ScreenHeader title="Challenge" subtitle={isOffline && 'Offline'} />}>
+      <QueryState query={query}>
+        {(challenge) => <ChallengeDetail challenge={challenge} />}
+      </QueryState>
+    </Screen>
+  );
 }

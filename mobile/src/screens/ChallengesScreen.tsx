@@ -1,7 +1,53 @@
-import type { ReactElement } from 'react';
-import { Screen, ScreenHeader } from '../components/ui';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ClosedChallenges } from '../components/challenges/ClosedChallenges';
+import { NoCrewState } from '../components/challenges/NoCrewState';
+import { OpenChallenges } from '../components/challenges/OpenChallenges';
+import { Button, ChipGroup, Screen, ScreenHeader } from '../components/ui';
+import { openScreen } from '../navigation/actions';
+import { useBootstrapStore } from '../stores/bootstrapStore';
+import { useIsOffline } from '../stores/connectionStore';
+import { useCrews } from '../stores/crewsStore';
+import { spacing } from '../theme';
 
-// PLACEHOLDER(cards)
+const SECTIONS = [
+  { value: 'active', label: 'Active' },
+  { value: 'finished', label: 'Finished' },
+] as const;
+
 export default function ChallengesScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Challenges" />}>{null}</Screen>;
+  const [section, setSection] = useState<(typeof SECTIONS)[number]['value']>('active');
+  const hasLoadedCrews = useBootstrapStore(({ hasLoaded }) => hasLoaded);
+  const hasCrew = useCrews().length > 0;
+  const isOffline = useIsOffline();
+  const header = (
+    <ScreenHeader title="Challenges" subtitle={isOffline && 'Offline'} backButton="none">
+      {hasCrew && (
+        <Button label="Create" size="pill" onPress={() => openScreen('CreateChallenge')} />
+      )}
+    </ScreenHeader>
+  );
+  if (hasLoadedCrews && !hasCrew)
+    return (
+      <Screen header={header}>
+        <NoCrewState />
+      </Screen>
+    );
+  return (
+    <Screen header={header} isScrollable={false}>
+      <View style={styles.sections}>
+        <ChipGroup
+          label="Challenges to show"
+          options={SECTIONS}
+          value={section}
+          onChange={setSection}
+        />
+      </View>
+      {section === 'active' ? <OpenChallenges /> : <ClosedChallenges />}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  sections: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+});

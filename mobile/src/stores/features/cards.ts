@@ -1,4 +1,43 @@
+import { Image } from 'expo-image';
+import { navigationRef, openScreen } from '../../navigation/actions';
+import { getServices } from '../../services/appServices';
+import { createCardSync, type CardSync } from '../../services/cards/cardSync';
 import type { AccountSession } from '../accountSession';
+import { installCardSync, useCardsStore } from '../cardsStore';
+import { getOutbox } from '../syncServices';
+import { onWorkoutChange, type WorkoutChange } from '../workoutsStore';
 
-// PLACEHOLDER(cards)
-export function startCards(_session: AccountSession): void {}
+function applyWorkoutChange(
+  cardSync: CardSync,
+  { workoutId, previous, current, origin }: WorkoutChange,
+): void {
+  if (!current) return cardSync.evictCard(workoutId);
+  if (origin !== 'device' || current.status !== 'finished') return;
+  const isAddedPastWorkout = !previous && current.revision === 0;
+  if (previous?.status === 'active') cardSync.createDraft(workoutId);
+  else if (isAddedPastWorkout) cardSync.postStats(workoutId);
+}
+
+/** The session starts before the signed-in screens exist, so this waits for them. */
+function reopenDraft(session: AccountSession, cardId: string): void {
+  const removeListener = navigationRef.addListener('state', () => {
+    if (!navigationRef.getRootState()?.routeNames.includes('CardEditor')) return;
+    removeListener();
+    openScreen('CardEditor', { cardId });
+  });
+  session.onStop(removeListener);
+}
+
+export function startCards(session: AccountSession): void {
+  const { userId, storage } = session;
+  const cardSync = createCardSync({ ...getServices(), userId, storage, outbox: getOutbox() });
+  installCardSync(cardSync);
+  useCardsStore.setState(cardSync.store.getState());
+  session.onStop(cardSync.store.subscribe((state) => useCardsStore.setState(state)));
+  session.onStop(onWorkoutChange((change) => applyWorkoutChange(cardSync, change)));
+  // Crew-mates' selfies must not stay on the device for the next account.
+  session.onStop(() => void Image.clearDiskCache());
+
+  const [interruptedCardId] = Object.keys(cardSync.store.getState().drafts);
+  if (interruptedCardId) reopenDraft(session, interruptedCardId);
+}

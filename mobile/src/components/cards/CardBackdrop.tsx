@@ -1,0 +1,50 @@
+import { memo, useId, type ReactElement } from 'react';
+import Svg, { Circle, Defs, G, RadialGradient, Rect, Stop } from 'react-native-svg';
+import { colors } from '../../theme';
+import { cardBackdrops } from '../../theme/cardColors';
+import { CARD_ASPECT_RATIO } from '../../utils/cardGeometry';
+
+interface CardBackdropProps {
+  /** Selects the colours, so that a card looks the same to everyone. */
+  cardId: string;
+  width: number;
+}
+
+/** Two glows and the outline of a weight plate. */
+export const CardBackdrop = memo(function CardBackdrop({
+  cardId,
+  width,
+}: CardBackdropProps): ReactElement {
+  const gradientId = useId().replace(/\W/g, '');
+  const { base, upperGlow, lowerGlow } =
+    cardBackdrops[parseInt(cardId.slice(0, 8), 16) % cardBackdrops.length] ?? cardBackdrops[0];
+  return (
+    <Svg aria-hidden width={width} height={width / CARD_ASPECT_RATIO} viewBox="0 0 500 700">
+      <Defs>
+        {[upperGlow, lowerGlow].map((color, index) => (
+          <RadialGradient key={color} id={`${gradientId}-${index}`}>
+            <Stop offset={0} stopColor={color} stopOpacity={0.95} />
+            <Stop offset={0.5} stopColor={color} stopOpacity={0.42} />
+            <Stop offset={1} stopColor={color} stopOpacity={0} />
+          </RadialGradient>
+        ))}
+      </Defs>
+      <Rect width={500} height={700} fill={base} />
+      <Circle cx={30} cy={300} r={360} fill={`url(#${gradientId}-1)`} />
+      <Circle cx={385} cy={135} r={380} fill={`url(#${gradientId}-0)`} />
+      <G fill="none" stroke={colors.text} strokeOpacity={0.13}>
+        <Circle cx={385} cy={135} r={190} strokeWidth={30} />
+        <Circle cx={385} cy={135} r={146} strokeWidth={3} />
+        <Circle
+          cx={385}
+          cy={135}
+          r={104}
+          strokeWidth={16}
+          strokeDasharray="140 78"
+          strokeLinecap="round"
+        />
+        <Circle cx={385} cy={135} r={40} strokeWidth={30} />
+      </G>
+    </Svg>
+  );
+});

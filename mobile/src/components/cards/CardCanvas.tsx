@@ -1,0 +1,99 @@
+import type { Card } from '@rackmates/core/models/cards';
+import type { MediaSize } from '@rackmates/core/models/media';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getNow } from '../../services/appServices';
+import { radii, spacing } from '../../theme';
+import { cardColors } from '../../theme/cardColors';
+import { CARD_ASPECT_RATIO, CARD_DESIGN_WIDTH } from '../../utils/cardGeometry';
+import { formatDate } from '../../utils/format';
+import { CardBackdrop } from './CardBackdrop';
+import { CardStatsView } from './CardStatsView';
+import { MediaImage } from './MediaImage';
+import { SongChip } from './SongChip';
+import { StickerLayer } from './stickers/StickerLayer';
+
+const MAX_ROWS_WITH_SELFIE = 4;
+const MAX_ROWS_WITHOUT_SELFIE = 7;
+const FADE_HEIGHT = 72;
+const FADE_COLORS = [
+  `${cardColors.shade}00`,
+  `${cardColors.shade}D6`,
+  `${cardColors.shade}F7`,
+] as const;
+const FADE_LOCATIONS = [0, 0.3, 1] as const;
+
+interface CardCanvasProps {
+  card: Pick<Card, 'id' | 'stats' | 'decoration'>;
+  authorName: string;
+  width: number;
+  selfieSize?: MediaSize;
+  onSelfieDisplay?: () => void;
+  onSelfieError?: () => void;
+  /** Replaces the static stickers. */
+  stickerLayer?: ReactNode;
+}
+
+/** Draws a card. Every length follows `width`, so the layout is the same on every screen and in the story image. */
+export function CardCanvas(props: CardCanvasProps): ReactElement {
+  const {
+    card,
+    authorName,
+    width,
+    selfieSize = 'full',
+    onSelfieDisplay,
+    onSelfieError,
+    stickerLayer,
+  } = props;
+  const { selfieMediaId, stickers } = card.decoration;
+  const scale = width / CARD_DESIGN_WIDTH;
+  const padding = spacing.lg * scale;
+  return (
+    <View
+      testID="card-canvas"
+      style={[
+        styles.canvas,
+        { width, height: width / CARD_ASPECT_RATIO, borderRadius: radii.xl * scale },
+      ]}
+    >
+      <View style={StyleSheet.absoluteFill}>
+        <CardBackdrop cardId={card.id} width={width} />
+      </View>
+      {selfieMediaId !== null && (
+        <MediaImage
+          mediaId={selfieMediaId}
+          size={selfieSize}
+          style={StyleSheet.absoluteFill}
+          onDisplay={onSelfieDisplay}
+          onError={onSelfieError}
+        />
+      )}
+      <View style={{ padding }}>
+        <SongChip song={card.decoration} scale={scale} />
+      </View>
+      <LinearGradient
+        colors={FADE_COLORS}
+        locations={FADE_LOCATIONS}
+        style={{ padding, paddingTop: FADE_HEIGHT * scale }}
+      >
+        <CardStatsView
+          stats={card.stats}
+          overline={`${authorName} · ${formatDate(card.stats.date, getNow())}`}
+          maxRowCount={selfieMediaId ? MAX_ROWS_WITH_SELFIE : MAX_ROWS_WITHOUT_SELFIE}
+          scale={scale}
+        />
+      </LinearGradient>
+      {stickerLayer ?? <StickerLayer stickers={stickers} cardWidth={width} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: {
+    alignSelf: 'center',
+    justifyContent: 'space-between',
+    overflow: 'hidden',
+    backgroundColor: cardColors.shade,
+  },
+});

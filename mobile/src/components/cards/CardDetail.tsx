@@ -1,0 +1,87 @@
+import type { Card } from '@rackmates/core/models/cards';
+import { createCardTemplate, isCardAvailable } from '@rackmates/core/rules/cardStats';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useCurrentUserId } from '../../stores/authStore';
+import { startWorkout } from '../../stores/workoutLifecycle';
+import { spacing } from '../../theme';
+import { Button, Column, IconButton, Notice, Screen, ScreenHeader, Text } from '../ui';
+import { CardBlockView } from './CardBlockView';
+import { CardCanvas } from './CardCanvas';
+import { CardMenu } from './CardMenu';
+import { CardSyncNotice } from './CardSyncNotice';
+import { useCardWidth } from './useCardWidth';
+import { useStorySharing } from './useStorySharing';
+
+function CardOverview({ card }: { card: Card }): ReactElement {
+  const cardWidth = useCardWidth(0);
+  const { caption } = card.decoration;
+  return (
+    <Column gap="md">
+      <CardSyncNotice cardId={card.id} />
+      {card.status === 'deleted' && (
+        <Notice icon="lock" message="You deleted this card, so only you can see the workout." />
+      )}
+      {card.status === 'imported' && (
+        <Notice icon="lock" message="You imported this workout, so only you can see it." />
+      )}
+      <CardCanvas card={card} authorName={card.author.displayName} width={cardWidth} />
+      {caption !== '' && <Text>{caption}</Text>}
+      {card.note !== '' && (
+        <Column gap="xs">
+          <Text variant="overline" color="textSecondary">
+            Your private note
+          </Text>
+          <Text>{card.note}</Text>
+        </Column>
+      )}
+    </Column>
+  );
+}
+
+export function CardDetail({ card }: { card: Card }): ReactElement {
+  const isAuthor = useCurrentUserId() === card.author.id;
+  const { storyImage, shareStory } = useStorySharing();
+  return (
+    <>
+      {storyImage}
+      <Screen
+        isScrollable={false}
+        header={
+          <ScreenHeader title={isCardAvailable(card) ? 'Workout card' : 'Workout'}>
+            {isAuthor && (
+              <IconButton
+                icon="ios-share"
+                label="Share to story"
+                onPress={() => shareStory(card)}
+              />
+            )}
+            <CardMenu card={card} />
+          </ScreenHeader>
+        }
+        footer={
+          <Button
+            label="Do this workout"
+            icon="play-arrow"
+            onPress={() => startWorkout(createCardTemplate(card))}
+          />
+        }
+      >
+        <FlashList
+          tabIndex={0}
+          data={card.blocks}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <CardBlockView block={item} />}
+          ListHeaderComponent={<CardOverview card={card} />}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.content}
+        />
+      </Screen>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});

@@ -1,0 +1,119 @@
+import type { StickerId } from '@rackmates/core/catalog/stickers';
+import type { Card } from '@rackmates/core/models/cards';
+import { MAX_CAPTION_LENGTH } from '@rackmates/core/models/limits';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useCrews } from '../../stores/crewsStore';
+import { layoutStyles, sizes, spacing } from '../../theme';
+import { createPlacedSticker } from '../../utils/cardGeometry';
+import { FinishCelebration } from '../records/FinishCelebration';
+import { Button, Row, Screen, ScreenHeader, Text, TextField } from '../ui';
+import { CardCanvas } from './CardCanvas';
+import { DecorationTools } from './DecorationTools';
+import {
+  EditableStickerLayer,
+  NO_SELECTION,
+  type StickerSelectionProps,
+} from './stickers/EditableStickerLayer';
+import { StickerToolbar } from './stickers/StickerToolbar';
+import { useCardEditor } from './useCardEditor';
+import { useCardWidth } from './useCardWidth';
+import { useStorySharing } from './useStorySharing';
+
+/** The header, tools and footer, which share the screen with the whole card. */
+const CONTROLS_HEIGHT = 236;
+
+function PostingHint(): ReactElement {
+  const crewCount = useCrews().length;
+  return (
+    <Text variant="caption" color="textSecondary" align="center">
+      {crewCount === 0
+        ? 'Your card goes on your profile. Join a crew to share it.'
+        : `Close without posting and your ${crewCount === 1 ? 'crew sees' : 'crews see'} only the stats.`}
+    </Text>
+  );
+}
+
+export function CardEditor({ card }: { card: Card }): ReactElement {
+  const editor = useCardEditor(card);
+  const { decoration, hasChanges, isValid, postCard, updateDecoration } = editor;
+  // Post changes the status while the screen is still sliding out.
+  const [isNewCard] = useState(card.status === 'draft');
+  const [selectedIndex, setSelectedIndex] = useState(NO_SELECTION);
+  const { storyImage, shareStory } = useStorySharing();
+  const cardWidth = useCardWidth(CONTROLS_HEIGHT);
+
+  // As a draft, the story image of unposted changes is not uploaded.
+  const editedCard: Card = hasChanges ? { ...card, decoration, status: 'draft' } : card;
+  const selection: StickerSelectionProps = {
+    stickers: decoration.stickers,
+    selectedIndex,
+    onSelect: setSelectedIndex,
+    onChange: (stickers) => updateDecoration({ stickers }),
+  };
+
+  function addSticker(stickerId: StickerId): void {
+    const { stickers } = decoration;
+    updateDecoration({ stickers: [...stickers, createPlacedSticker(stickerId, stickers.length)] });
+    setSelectedIndex(stickers.length);
+  }
+
+  return (
+    <GestureHandlerRootView style={layoutStyles.fill}>
+      {storyImage}
+      <Screen
+        header={<ScreenHeader title="Your card" backButton="close" />}
+        footer={
+          <>
+            {isNewCard && <PostingHint />}
+            <Row gap="sm">
+              <Button
+                label="Share to story"
+                variant="secondary"
+                style={styles.action}
+                onPress={() => shareStory(editedCard)}
+              />
+              <Button
+                label={isNewCard ? 'Post' : 'Save'}
+                disabled={!isValid}
+                style={styles.action}
+                onPress={postCard}
+              />
+            </Row>
+          </>
+        }
+      >
+        {isNewCard && <FinishCelebration workoutId={card.id} />}
+        <CardCanvas
+          card={editedCard}
+          authorName={card.author.displayName}
+          width={cardWidth}
+          stickerLayer={
+            decoration.stickers.length > 0 && (
+              <EditableStickerLayer {...selection} cardWidth={cardWidth} />
+            )
+          }
+        />
+        {selectedIndex !== NO_SELECTION && <StickerToolbar {...selection} />}
+        <DecorationTools editor={editor} onAddSticker={addSticker} />
+        <TextField
+          label="Caption"
+          isLabelHidden
+          placeholder="Add a caption"
+          multiline
+          value={decoration.caption}
+          onChangeText={(caption) => updateDecoration({ caption })}
+          characterLimit={MAX_CAPTION_LENGTH}
+          error={isValid ? undefined : `Use up to ${MAX_CAPTION_LENGTH} characters.`}
+          style={styles.caption}
+        />
+      </Screen>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flex: 1, paddingHorizontal: spacing.sm },
+  caption: { minHeight: sizes.header },
+});

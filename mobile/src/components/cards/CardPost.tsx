@@ -1,0 +1,87 @@
+import { cardRoutes, type CardPostContent } from '@rackmates/core/models/cards';
+import { createCardTemplate } from '@rackmates/core/rules/cardStats';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { openScreen } from '../../navigation/actions';
+import { getServices } from '../../services/appServices';
+import { usePublicUser } from '../../stores/crewsStore';
+import { startWorkout } from '../../stores/workoutLifecycle';
+import { sizes, spacing } from '../../theme';
+import { formatTime } from '../../utils/format';
+import { Button, Card, Text, Touchable } from '../ui';
+import { CardCanvas } from './CardCanvas';
+import { CardStatsView } from './CardStatsView';
+import { SongChip } from './SongChip';
+
+const MAX_POST_WIDTH = 320;
+/** The chat's side padding and the avatar beside the post. */
+const ROW_INSET = 2 * spacing.lg + sizes.avatar + spacing.sm;
+
+interface CardPostProps {
+  post: CardPostContent;
+  refId: string;
+  senderId: string | null;
+  createdAt: number;
+  onLongPress?: () => void;
+}
+
+/** A post lists only the first exercises and no sets, so the whole card is fetched. */
+async function startCardWorkout(cardId: string): Promise<void> {
+  const card = await getServices().apiClient.request(cardRoutes.getCard, { params: { cardId } });
+  await startWorkout(createCardTemplate(card));
+}
+
+export function CardPost({
+  post,
+  refId,
+  senderId,
+  createdAt,
+  onLongPress,
+}: CardPostProps): ReactElement {
+  const { stats, decoration } = post;
+  const authorName = usePublicUser(senderId)?.displayName ?? 'Former member';
+  const width = Math.min(MAX_POST_WIDTH, useSafeAreaFrame().width - ROW_INSET);
+  const hasArtwork = decoration.selfieMediaId !== null || decoration.stickers.length > 0;
+  return (
+    <Card style={[styles.post, { width }]}>
+      <Touchable
+        accessibilityHint="Opens the workout card"
+        onPress={() => openScreen('CardDetail', { cardId: refId })}
+        onLongPress={onLongPress}
+      >
+        {hasArtwork ? (
+          <CardCanvas
+            card={{ id: refId, stats, decoration }}
+            authorName={authorName}
+            width={width}
+            selfieSize="thumbnail"
+          />
+        ) : (
+          <View style={styles.section}>
+            <CardStatsView
+              stats={stats}
+              overline={`${authorName} · ${formatTime(createdAt)}`}
+              maxRowCount={stats.exercises.length}
+            />
+            <SongChip song={decoration} />
+          </View>
+        )}
+        {decoration.caption !== '' && <Text style={styles.section}>{decoration.caption}</Text>}
+      </Touchable>
+      <Button
+        label="Do this workout"
+        variant="tonal"
+        size="medium"
+        style={styles.action}
+        onPress={() => startCardWorkout(refId)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  post: { maxWidth: '100%', gap: 0, padding: 0, overflow: 'hidden' },
+  section: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.md },
+  action: { margin: spacing.md },
+});

@@ -1,0 +1,84 @@
+import type { StickerId } from '@rackmates/core/catalog/stickers';
+import { MAX_STICKERS_PER_CARD } from '@rackmates/core/models/limits';
+import { useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { showToast } from '../../stores/toastStore';
+import { spacing } from '../../theme';
+import { ActionSheet, Button, Row } from '../ui';
+import { SongSheet } from './SongSheet';
+import { StickerPickerSheet } from './stickers/StickerPickerSheet';
+import type { CardEditorState } from './useCardEditor';
+
+const TOOLS = [
+  { label: 'Selfie', icon: 'photo-camera' },
+  { label: 'Stickers', icon: 'emoji-emotions' },
+  { label: 'Song', icon: 'music-note' },
+] as const;
+
+type ToolLabel = (typeof TOOLS)[number]['label'];
+
+interface DecorationToolsProps {
+  editor: CardEditorState;
+  onAddSticker: (stickerId: StickerId) => void;
+}
+
+export function DecorationTools({ editor, onAddSticker }: DecorationToolsProps): ReactElement {
+  const { decoration, pickSelfie, updateDecoration } = editor;
+  const [activeTool, setActiveTool] = useState<ToolLabel | null>(null);
+  const closeTool = (): void => setActiveTool(null);
+
+  function openTool(label: ToolLabel): void {
+    if (label === 'Stickers' && decoration.stickers.length >= MAX_STICKERS_PER_CARD) {
+      return showToast({
+        message: `A card holds up to ${MAX_STICKERS_PER_CARD} stickers. Remove one first.`,
+      });
+    }
+    Keyboard.dismiss();
+    setActiveTool(label);
+  }
+
+  return (
+    <Row gap="sm" wrap>
+      {TOOLS.map((tool) => (
+        <Button
+          key={tool.label}
+          {...tool}
+          variant="secondary"
+          size="medium"
+          style={styles.tool}
+          onPress={() => openTool(tool.label)}
+        />
+      ))}
+      {activeTool === 'Selfie' && (
+        <ActionSheet
+          title="Gym selfie"
+          onClose={closeTool}
+          actions={[
+            { title: 'Take a photo', icon: 'photo-camera', onPress: () => pickSelfie('camera') },
+            {
+              title: 'Choose from library',
+              icon: 'photo-library',
+              onPress: () => pickSelfie('library'),
+            },
+            decoration.selfieMediaId !== null && {
+              title: 'Remove selfie',
+              icon: 'delete-outline',
+              isDestructive: true,
+              onPress: () => updateDecoration({ selfieMediaId: null }),
+            },
+          ]}
+        />
+      )}
+      {activeTool === 'Stickers' && (
+        <StickerPickerSheet onSelect={onAddSticker} onClose={closeTool} />
+      )}
+      {activeTool === 'Song' && (
+        <SongSheet song={decoration} onChange={updateDecoration} onClose={closeTool} />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tool: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,51 @@
+import { mediaRoutes, type MediaSize } from '@rackmates/core/models/media';
+import { useQuery } from '@tanstack/react-query';
+import { Image, type ImageProps, type ImageSource } from 'expo-image';
+import { useState, type ReactElement } from 'react';
+import { getServices } from '../../services/appServices';
+import { getCardSync } from '../../stores/cardsStore';
+import { useIsOffline } from '../../stores/connectionStore';
+
+interface MediaImageProps extends Pick<ImageProps, 'style' | 'onDisplay' | 'onError'> {
+  mediaId: string;
+  size: MediaSize;
+}
+
+/** Prefers the device's own copy. The token travels in a header, so no URL or log ever holds it. */
+async function resolveImageSource(mediaId: string, size: MediaSize): Promise<ImageSource> {
+  const fileUri = await getCardSync().findFileUri(mediaId);
+  if (fileUri) return { uri: fileUri };
+  const { buildUrl, getAuthHeaders } = getServices().apiClient;
+  return {
+    uri: buildUrl(mediaRoutes.getMedia.path, { params: { mediaId }, query: { size } }),
+    headers: getAuthHeaders(),
+  };
+}
+
+export function MediaImage({ mediaId, size, onError, ...props }: MediaImageProps): ReactElement {
+  const { data: source } = useQuery({
+    queryKey: [mediaRoutes.getMedia.path, { mediaId, size }],
+    queryFn: () => resolveImageSource(mediaId, size),
+    // Resolved once while it is shown; the device's copy may be gone by the next time.
+    staleTime: 'static',
+    gcTime: 0,
+  });
+  const isOffline = useIsOffline();
+  const [hasFailed, setHasFailed] = useState(false);
+  return (
+    <Image
+      // Remounting retries a failed download when the connection returns.
+      key={String(hasFailed && !isOffline)}
+      accessibilityLabel="Gym selfie"
+      source={source}
+      recyclingKey={mediaId}
+      contentFit="cover"
+      loading="eager"
+      onError={(event) => {
+        setHasFailed(true);
+        onError?.(event);
+      }}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import { ApiError } from '@rackmates/core/models/errors';
+import type { ReactElement } from 'react';
+import type { CardQuery } from '../../hooks/useCard';
+import { EmptyState, ErrorState, LoadingState } from '../ui';
+
+/** What a card screen shows instead of a card that is loading, failed to load, or is gone. */
+export function UnavailableCard({
+  query: { data, error, refetch },
+}: {
+  query: CardQuery;
+}): ReactElement {
+  if (data || (error instanceof ApiError && error.code === 'not_found')) {
+    return (
+      <EmptyState
+        icon="hide-image"
+        title="This card isn't available"
+        message="It was deleted, or you no longer share a crew with its lifter."
+      />
+    );
+  }
+  return error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />;
+}

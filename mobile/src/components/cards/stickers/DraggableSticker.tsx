@@ -1,0 +1,80 @@
+import type { PlacedSticker } from '@rackmates/core/models/cards';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import {
+  GestureDetector,
+  usePanGesture,
+  type PanGestureConfig,
+} from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { colors, radii } from '../../../theme';
+import {
+  CARD_ASPECT_RATIO,
+  getStickerSize,
+  getStickerTransform,
+} from '../../../utils/cardGeometry';
+import { StickerArt } from './StickerArt';
+import { getStickerLabel, stickerStyles } from './StickerLayer';
+import type { LiveStickers } from './useLiveStickers';
+
+interface DraggableStickerProps extends LiveStickers, Pick<PanGestureConfig, 'simultaneousWith'> {
+  sticker: PlacedSticker;
+  index: number;
+  cardWidth: number;
+  isSelected: boolean;
+  onSelect: (index: number) => void;
+}
+
+export function DraggableSticker(props: DraggableStickerProps): ReactElement {
+  const { sticker, index, cardWidth, isSelected, onSelect, simultaneousWith } = props;
+  const { liveStickers, transformSticker, commitStickers } = props;
+  // Drawn at its committed size, because a phone scales a view as a bitmap.
+  const size = getStickerSize(sticker, cardWidth);
+
+  const panGesture = usePanGesture({
+    minDistance: 1,
+    averageTouches: true,
+    simultaneousWith,
+    onActivate: () => {
+      'worklet';
+      scheduleOnRN(onSelect, index);
+    },
+    onUpdate: ({ changeX, changeY }) => {
+      'worklet';
+      transformSticker(index, ({ x, y }) => ({
+        x: x + changeX / cardWidth,
+        y: y + (changeY * CARD_ASPECT_RATIO) / cardWidth,
+      }));
+    },
+    onDeactivate: commitStickers,
+  });
+  const animatedStyle = useAnimatedStyle(() => ({
+    transform: getStickerTransform(liveStickers.get()[index] ?? sticker, cardWidth, size),
+  }));
+
+  return (
+    <GestureDetector gesture={panGesture}>
+      <Animated.View style={[stickerStyles.origin, animatedStyle]}>
+        <Pressable
+          role="button"
+          aria-label={getStickerLabel(sticker)}
+          onPress={() => onSelect(index)}
+        >
+          <StickerArt stickerId={sticker.id} size={size} />
+          {isSelected && <View style={[StyleSheet.absoluteFill, styles.selection]} />}
+        </Pressable>
+      </Animated.View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  selection: {
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: colors.text,
+    borderRadius: radii.md,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,67 @@
+import type { PlacedSticker } from '@rackmates/core/models/cards';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { colors, layoutStyles, radii, sizes, spacing } from '../../../theme';
+import { applyHandleDrag, getHandlePosition } from '../../../utils/cardGeometry';
+import { Icon } from '../../ui';
+import { stickerStyles } from './StickerLayer';
+import type { LiveStickers } from './useLiveStickers';
+
+const HANDLE_RADIUS = sizes.touchTarget / 2;
+
+interface StickerHandleProps extends LiveStickers {
+  /** The committed sticker, which is where a drag starts. */
+  sticker: PlacedSticker;
+  index: number;
+  cardWidth: number;
+}
+
+/** Scales and rotates with one pointer. Screen readers use the toolbar instead. */
+export function StickerHandle(props: StickerHandleProps): ReactElement {
+  const { sticker, index, cardWidth, liveStickers, transformSticker, commitStickers } = props;
+
+  const panGesture = usePanGesture({
+    minDistance: 1,
+    onUpdate: ({ translationX, translationY }) => {
+      'worklet';
+      const from = getHandlePosition(sticker, cardWidth, HANDLE_RADIUS);
+      const to = { x: from.x + translationX, y: from.y + translationY };
+      transformSticker(index, () => applyHandleDrag(sticker, cardWidth, from, to));
+    },
+    onDeactivate: commitStickers,
+  });
+  const animatedStyle = useAnimatedStyle(() => {
+    const { x, y } = getHandlePosition(
+      liveStickers.get()[index] ?? sticker,
+      cardWidth,
+      HANDLE_RADIUS,
+    );
+    return { transform: [{ translateX: x - HANDLE_RADIUS }, { translateY: y - HANDLE_RADIUS }] };
+  });
+
+  return (
+    <GestureDetector gesture={panGesture}>
+      <Animated.View
+        aria-hidden
+        testID="sticker-handle"
+        style={[stickerStyles.origin, layoutStyles.centered, styles.target, animatedStyle]}
+      >
+        <View style={styles.knob}>
+          <Icon name="open-in-full" size={sizes.iconSmall} color="onAccent" />
+        </View>
+      </Animated.View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { width: sizes.touchTarget, height: sizes.touchTarget },
+  knob: {
+    padding: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.text,
+    transform: [{ rotate: '90deg' }],
+  },
+});

@@ -1,0 +1,114 @@
+import { cardDecorationSchema, type Card, type CardDecoration } from '@rackmates/core/models/cards';
+import { useNavigation, type NavigationAction } from '@react-navigation/native';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { goBack } from '../../navigation/actions';
+import { getCardSync, useCardsStore } from '../../stores/cardsStore';
+import { useConnectionStore } from '../../stores/connectionStore';
+import { confirmAction } from '../../stores/dialogStore';
+import { pickPhoto, recoverPickedPhoto, type PhotoSource } from '../../stores/photoPicker';
+import { showErrorToast, showToast } from '../../stores/toastStore';
+
+const SELFIE_MAX_EDGE_PX = 1600;
+
+export interface CardEditorState {
+  decoration: CardDecoration;
+  hasChanges: boolean;
+  isValid: boolean;
+  updateDecoration: (changes: Partial<CardDecoration>) => void;
+  pickSelfie: (source: PhotoSource) => Promise<void>;
+  postCard: () => void;
+}
+
+function isChangedDecoration(
+  { decoration }: Card,
+  draft: CardDecoration | null | undefined,
+): boolean {
+  return replaceEqualDeep(decoration, draft ?? decoration) !== decoration;
+}
+
+function closeDraft({ id, status }: Card): void {
+  if (status === 'draft') getCardSync().postStats(id);
+  else getCardSync().discardDraft(id);
+}
+
+function confirmDiscard({ status }: Card): Promise<boolean> {
+  return confirmAction({
+    title: 'Discard your changes?',
+    message:
+      status === 'draft'
+        ? 'Your card will show the stats alone, without your selfie, stickers, caption or song.'
+        : 'Your card stays as it was.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    isDestructive: true,
+  });
+}
+
+/** Closes the draft however the screen is left, after asking when that would lose something. */
+function useCloseGuard(card: Card): void {
+  const navigation = useNavigation();
+  const handleRemove = useEffectEvent((action: NavigationAction, preventRemove: () => void) => {
+    // Post removes the draft and leaves in one event, so the rendered draft would be stale here.
+    const draft = useCardsStore.getState().drafts[card.id]?.entity.decoration;
+    if (!isChangedDecoration(card, draft)) return closeDraft(card);
+    preventRemove();
+    void confirmDiscard(card).then((isConfirmed) => {
+      if (!isConfirmed) return;
+      closeDraft(card);
+      navigation.dispatch(action);
+    });
+  });
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', (event) =>
+        handleRemove(event.data.action, () => event.preventDefault()),
+      ),
+    [navigation],
+  );
+}
+
+export function useCardEditor(card: Card): CardEditorState {
+  const draft = useCardsStore(({ drafts }) => drafts[card.id]?.entity.decoration);
+  const decoration = draft ?? card.decoration;
+  useCloseGuard(card);
+
+  async function saveSelfie(uri: string | null): Promise<void> {
+    if (uri) await getCardSync().saveDraftSelfie(card, uri);
+  }
+
+  const recoverSelfie = useEffectEvent(() =>
+    recoverPickedPhoto(SELFIE_MAX_EDGE_PX).then(saveSelfie),
+  );
+  useEffect(() => void recoverSelfie().catch(showErrorToast), []);
+
+  return {
+    decoration,
+    hasChanges: isChangedDecoration(card, draft),
+    isValid: cardDecorationSchema.safeParse(decoration).success,
+    updateDecoration: (changes) => getCardSync().updateDraft(card, changes),
+
+    async pickSelfie(source) {
+      // A stored draft reopens the editor if Android stops the app while the picker is open.
+      getCardSync().updateDraft(card, {});
+      await saveSelfie(
+        await pickPhoto({
+          source,
+          maxEdgePx: SELFIE_MAX_EDGE_PX,
+          purpose: 'take your gym selfie',
+          camera: 'front',
+        }),
+      );
+    },
+
+    postCard() {
+      getCardSync().postCard(card, cardDecorationSchema.parse(decoration));
+      const isOffline = useConnectionStore.getState().status === 'offline';
+      const confirmation = card.status === 'draft' ? 'Card posted' : 'Card saved';
+      showToast({
+        message: isOffline ? "Card saved. It posts when you're back online." : confirmation,
+      });
+      goBack();
+    },
+  };
+}

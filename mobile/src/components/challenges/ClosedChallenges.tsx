@@ -1,0 +1,51 @@
+import { challengeRoutes } from '@rackmates/core/models/challenges';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { getServices } from '../../services/appServices';
+import { Button, EmptyState, QueryState } from '../ui';
+import { ChallengeList } from './ChallengeList';
+
+export function ClosedChallenges(): ReactElement {
+  const query = useInfiniteQuery({
+    queryKey: [challengeRoutes.listClosedChallenges.path],
+    queryFn: ({ pageParam: cursor }) =>
+      getServices().apiClient.request(challengeRoutes.listClosedChallenges, { query: { cursor } }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    select: ({ pages }) => pages.flatMap(({ challenges }) => challenges),
+  });
+  const { hasNextPage, isFetching, fetchNextPage } = query;
+
+  function loadNextPage(): void {
+    if (hasNextPage && !isFetching) void fetchNextPage();
+  }
+
+  return (
+    <QueryState query={query}>
+      {(challenges) =>
+        challenges.length > 0 ? (
+          <ChallengeList
+            challenges={challenges}
+            onEndReached={loadNextPage}
+            ListFooterComponent={
+              hasNextPage ? (
+                <Button
+                  label="Show earlier challenges"
+                  variant="plain"
+                  isLoading={isFetching}
+                  onPress={loadNextPage}
+                />
+              ) : null
+            }
+          />
+        ) : (
+          <EmptyState
+            icon="history"
+            title="No results yet"
+            message="Challenges move here when they end, with their winners."
+          />
+        )
+      }
+    </QueryState>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { openScreen } from '../../navigation/actions';
+import { Button, EmptyState } from '../ui';
+
+export function NoCrewState(): ReactElement {
+  return (
+    <EmptyState
+      icon="emoji-events"
+      title="Challenges need a crew"
+      message="Create a crew or join one with a code, then take on your friends."
+    >
+      <Button label="Find your crew" onPress={() => openScreen('Crews')} />
+    </EmptyState>
+  );
+}

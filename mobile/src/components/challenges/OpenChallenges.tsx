@@ -1,0 +1,31 @@
+import { challengeRoutes } from '@rackmates/core/models/challenges';
+import type { ReactElement } from 'react';
+import { useApiQuery } from '../../hooks/useApiQuery';
+import { openScreen } from '../../navigation/actions';
+import { Button, EmptyState, QueryState } from '../ui';
+import { ChallengeList } from './ChallengeList';
+
+export function OpenChallenges(): ReactElement {
+  const query = useApiQuery(challengeRoutes.listOpenChallenges, {});
+  return (
+    <QueryState query={query}>
+      {({ challenges }) =>
+        challenges.length > 0 ? (
+          <ChallengeList challenges={challenges} />
+        ) : (
+          <EmptyState
+            icon="emoji-events"
+            title="Nothing running yet"
+            message="Race the crew for the most workouts, chase a goal together, or take on one friend for the biggest lift gain."
+          >
+            <Button
+              label="Start a challenge"
+              variant="secondary"
+              onPress={() => openScreen('CreateChallenge')}
+            />
+          </EmptyState>
+        )
+      }
+    </QueryState>
+  );
+}

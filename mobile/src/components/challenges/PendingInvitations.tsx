@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useInvitations } from '../../hooks/useInvitations';
+import { openScreen } from '../../navigation/actions';
+import { formatCount } from '../../utils/format';
+import { Button } from '../ui';
+import { InvitationCard } from './InvitationCard';
+
+/** Shows the invitation that expires first and links to the others; nothing without one. */
+export function PendingInvitations(): ReactElement | null {
+  const [firstInvitation, ...otherInvitations] = useInvitations();
+  if (!firstInvitation) return null;
+  return (
+    <>
+      <InvitationCard key={firstInvitation.id} challenge={firstInvitation} />
+      {otherInvitations.length > 0 && (
+        <Button
+          label={`See ${formatCount(otherInvitations.length, 'more invitation')}`}
+          variant="link"
+          size="medium"
+          onPress={() => openScreen('Challenges')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import { cardDecorationSchema, cardRoutes, type CardState } from '@rackmates/core/models/cards';
+import { ApiError } from '@rackmates/core/models/errors';
+import { idSchema, timestampSchema } from '@rackmates/core/models/primitives';
+import { z } from 'zod';
+import type { ApiClient } from '../apiClient';
+import type { EntityKind } from '../outbox/types';
+import { getWorkoutReference } from '../training/workoutKind';
+import type { MediaFiles } from './mediaFiles';
+
+const CARD_KIND = 'card';
+
+const cardChangeSchema = z.object({
+  id: idSchema,
+  /** A draft keeps its caption as typed, also when it is too long to post. */
+  decoration: cardDecorationSchema.extend({ caption: z.string() }).nullable(),
+  updatedAt: timestampSchema,
+  isDeletion: z.boolean(),
+});
+export type CardChange = z.infer<typeof cardChangeSchema>;
+
+/** `id` is the card's, so that a newer export replaces one that is still queued. */
+const storyImageSchema = z.object({
+  id: idSchema,
+  mediaId: idSchema,
+  cardUpdatedAt: timestampSchema,
+});
+type StoryImage = z.infer<typeof storyImageSchema>;
+
+interface CardKindOptions {
+  apiClient: ApiClient;
+  mediaFiles: MediaFiles;
+  isSelfieOnServer: (mediaId: string) => boolean;
+  onCardSaved: (card: CardState) => void;
+}
+
+/** For a request that loses nothing when its workout no longer exists. */
+function ignoreNotFound(error: unknown): null {
+  if (error instanceof ApiError && error.code === 'not_found') return null;
+  throw error;
+}
+
+export function createCardKind(options: CardKindOptions): EntityKind<CardChange, CardState | null> {
+  const { apiClient, mediaFiles, isSelfieOnServer, onCardSaved } = options;
+  return {
+    name: CARD_KIND,
+    queue: 'media',
+    schema: cardChangeSchema,
+    describeEntity: ({ isDeletion }) => (isDeletion ? 'Deleted card' : 'Workout card'),
+    listDependencies: ({ id }) => [getWorkoutReference(id)],
+    listFileNames: ({ decoration }) =>
+      decoration?.selfieMediaId ? [mediaFiles.getFileName(decoration.selfieMediaId)] : [],
+    async sendEntity({ id, decoration, updatedAt, isDeletion }) {
+      const params = { cardId: id };
+      if (isDeletion)
+        return apiClient.request(cardRoutes.deleteCard, { params }).catch(ignoreNotFound);
+      // The upload is part of every attempt, because the server removes one that no card claims.
+      const selfieMediaId = decoration?.selfieMediaId;
+      if (selfieMediaId && !isSelfieOnServer(selfieMediaId))
+        await mediaFiles.uploadFile(selfieMediaId);
+      const response = apiClient.request(cardRoutes.postCard, {
+        params,
+        body: { decoration, updatedAt },
+      });
+      return decoration ? response : response.catch(ignoreNotFound);
+    },
+    onAcknowledged(card) {
+      if (card) onCardSaved(card);
+    },
+  };
+}
+
+export function createStoryImageKind(
+  apiClient: ApiClient,
+  mediaFiles: MediaFiles,
+): EntityKind<StoryImage> {
+  return {
+    name: 'storyImage',
+    queue: 'media',
+    schema: storyImageSchema,
+    describeEntity: () => 'Story image',
+    listDependencies: ({ id }) => [{ kind: CARD_KIND, id }],
+    listFileNames: ({ mediaId }) => [mediaFiles.getFileName(mediaId)],
+    async sendEntity({ id, ...body }) {
+      await mediaFiles.uploadFile(body.mediaId);
+      await apiClient
+        .request(cardRoutes.saveStoryImage, { params: { cardId: id }, body })
+        .catch(ignoreNotFound);
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import { EMPTY_DECORATION, type CardState } from '@rackmates/core/models/cards';
+import type { CardChange } from './cardKinds';
+
+interface CardSources {
+  fetchedCard: CardState | undefined;
+  recentCard: CardState | undefined;
+  change: CardChange | undefined;
+  hasDraft: boolean;
+}
+
+/** Returns the card as it will be once the device has synced, or nothing when the device cannot know. */
+export function resolveCardState(
+  id: string,
+  { fetchedCard, recentCard, change, hasDraft }: CardSources,
+): CardState | undefined {
+  const serverCard =
+    (recentCard?.revision ?? -1) > (fetchedCard?.revision ?? -1) ? recentCard : fetchedCard;
+  if (!serverCard && !change && !hasDraft) return undefined;
+  const {
+    status = 'draft',
+    decoration = EMPTY_DECORATION,
+    updatedAt = 0,
+    revision = 0,
+  } = serverCard ?? {};
+  const card: CardState = { id, status, decoration, updatedAt, revision };
+  if (!change || status === 'deleted') return card;
+  if (change.isDeletion) return { ...card, status: 'deleted', decoration: EMPTY_DECORATION };
+  return change.decoration && change.updatedAt > updatedAt
+    ? { ...card, status: 'posted', decoration: change.decoration, updatedAt: change.updatedAt }
+    : { ...card, status: 'posted' };
+}

@@ -1,0 +1,145 @@
+import {
+  cardStateSchema,
+  EMPTY_DECORATION,
+  type CardDecoration,
+  type CardState,
+} from '@rackmates/core/models/cards';
+import { getNextUpdatedAt } from '@rackmates/core/rules/timestamps';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { AccountStorage } from '../accountStorage';
+import type { Clock } from '../device/clock';
+import type { Outbox } from '../outbox/outbox';
+import type { EntityRecords } from '../outbox/types';
+import { createCardKind, createStoryImageKind, type CardChange } from './cardKinds';
+import { createMediaFiles, type MediaFiles, type MediaFilesOptions } from './mediaFiles';
+
+const RECENT_CARDS_KEY = 'recentCards';
+const MAX_RECENT_CARDS = 10;
+
+export interface CardSyncState {
+  /** What the editor holds. A draft never leaves the device. */
+  drafts: EntityRecords<CardChange>;
+  /** Posts, edits and deletions that the server has not acknowledged. */
+  changes: EntityRecords<CardChange>;
+  /** The last cards that this device saved, so that they can be viewed, edited and shared offline. */
+  recentCards: readonly CardState[];
+}
+
+type CardVersion = Pick<CardState, 'id' | 'updatedAt'>;
+type EditedCard = Pick<CardState, 'id' | 'decoration'>;
+
+export interface CardSync extends Pick<MediaFiles, 'findFileUri'> {
+  store: StoreApi<CardSyncState>;
+  createDraft: (cardId: string) => void;
+  /** Applies `changes` to the draft, which starts as a copy of `card`. */
+  updateDraft: (card: EditedCard, changes: Partial<CardDecoration>) => void;
+  saveDraftSelfie: (card: EditedCard, sourceUri: string) => Promise<void>;
+  discardDraft: (cardId: string) => void;
+  postCard: (card: CardVersion, decoration: CardDecoration) => void;
+  /** Discards the draft and posts the stats alone. */
+  postStats: (cardId: string) => void;
+  deleteCard: (cardId: string) => void;
+  /** Drops everything held for the card of a deleted workout. */
+  evictCard: (cardId: string) => void;
+  saveStoryImage: (card: CardVersion, sourceUri: string) => Promise<void>;
+}
+
+interface CardSyncOptions extends MediaFilesOptions {
+  outbox: Outbox;
+  storage: AccountStorage;
+  clock: Clock;
+}
+
+export function createCardSync(options: CardSyncOptions): CardSync {
+  const { apiClient, clock, outbox, storage } = options;
+  const mediaFiles = createMediaFiles(options);
+  const store = createStore<CardSyncState>(() => ({
+    drafts: {},
+    changes: {},
+    recentCards: storage.readValue(RECENT_CARDS_KEY, cardStateSchema.array()) ?? [],
+  }));
+
+  const listRecentSelfieIds = (): string[] =>
+    store.getState().recentCards.flatMap(({ decoration }) => decoration.selfieMediaId ?? []);
+
+  function replaceRecentCard(cardId: string, card: CardState | null): void {
+    const otherCards = store.getState().recentCards.filter(({ id }) => id !== cardId);
+    const recentCards = card ? [card, ...otherCards].slice(0, MAX_RECENT_CARDS) : otherCards;
+    store.setState({ recentCards });
+    void storage.writeValue(RECENT_CARDS_KEY, recentCards);
+  }
+
+  const cardKind = createCardKind({
+    apiClient,
+    mediaFiles,
+    isSelfieOnServer: (mediaId) => listRecentSelfieIds().includes(mediaId),
+    onCardSaved: (card) => replaceRecentCard(card.id, card),
+  });
+  const changes = outbox.registerKind(cardKind);
+  // A separate collection, so that editing a card that is still queued does not take it out of the queue.
+  const drafts = outbox.registerKind({ ...cardKind, name: 'cardDraft' });
+  const storyImages = outbox.registerKind(createStoryImageKind(apiClient, mediaFiles));
+
+  const listUsedFileNames = (): string[] => [
+    ...outbox.listFileNames(),
+    ...listRecentSelfieIds().map(mediaFiles.getFileName),
+  ];
+  let usedFileNames = listUsedFileNames();
+
+  function deleteReleasedFiles(): void {
+    const previousFileNames = usedFileNames;
+    usedFileNames = listUsedFileNames();
+    if (previousFileNames.every((fileName) => usedFileNames.includes(fileName))) return;
+    // A restart must not restore an entity whose file is gone. After a failure, the next release sweeps again.
+    storage
+      .flushWrites()
+      .then(() => mediaFiles.deleteFilesExcept(listUsedFileNames))
+      .catch(() => undefined);
+  }
+
+  changes.observeRecords((records) => store.setState({ changes: records }));
+  drafts.observeRecords((records) => store.setState({ drafts: records }));
+  storyImages.observeRecords(deleteReleasedFiles);
+  store.subscribe(deleteReleasedFiles);
+
+  const updateDraft: CardSync['updateDraft'] = ({ id, decoration }, decorationChanges) => {
+    const current = drafts.getRecords()[id]?.entity.decoration ?? decoration;
+    drafts.saveDraft({
+      id,
+      decoration: { ...current, ...decorationChanges },
+      updatedAt: 0,
+      isDeletion: false,
+    });
+  };
+
+  function queueChange(id: string, change: Partial<CardChange>): void {
+    changes.saveEntity({ id, decoration: null, updatedAt: 0, isDeletion: false, ...change });
+    drafts.removeEntity(id);
+  }
+
+  return {
+    store,
+    findFileUri: mediaFiles.findFileUri,
+    createDraft: (id) => updateDraft({ id, decoration: EMPTY_DECORATION }, {}),
+    updateDraft,
+    saveDraftSelfie: (card, sourceUri) =>
+      mediaFiles.saveFile(sourceUri, (selfieMediaId) => updateDraft(card, { selfieMediaId })),
+    discardDraft: drafts.removeEntity,
+    postCard: ({ id, updatedAt }, decoration) =>
+      queueChange(id, { decoration, updatedAt: getNextUpdatedAt(updatedAt, clock.now()) }),
+    postStats: (cardId) =>
+      changes.getRecords()[cardId] ? drafts.removeEntity(cardId) : queueChange(cardId, {}),
+    deleteCard(cardId) {
+      storyImages.removeEntity(cardId);
+      queueChange(cardId, { isDeletion: true });
+    },
+    evictCard(cardId) {
+      for (const collection of [storyImages, changes, drafts]) collection.removeEntity(cardId);
+      replaceRecentCard(cardId, null);
+    },
+    saveStoryImage: ({ id, updatedAt }, sourceUri) =>
+      mediaFiles.saveFile(sourceUri, (mediaId) =>
+        storyImages.saveEntity({ id, mediaId, cardUpdatedAt: updatedAt }),
+      ),
+  };
+}

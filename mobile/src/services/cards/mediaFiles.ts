@@ -1,0 +1,82 @@
+import { mediaRoutes } from '@rackmates/core/models/media';
+import type { ApiClient } from '../apiClient';
+import type { FileStore } from '../device/fileStore';
+
+const UPLOAD_TIMEOUT_MS = 90_000;
+
+export interface MediaFilesOptions {
+  userId: string;
+  apiClient: ApiClient;
+  fileStore: Pick<
+    FileStore,
+    'saveFile' | 'getFileUri' | 'getFileBlob' | 'deleteFile' | 'listFileNames'
+  >;
+  generateId: () => string;
+}
+
+/** The device's copies of selfies and story images, by media id. */
+export interface MediaFiles {
+  getFileName: (mediaId: string) => string;
+  /** Copies the image in under a new media id. The file is safe from clean-up until `onSaved` has run. */
+  saveFile: (sourceUri: string, onSaved: (mediaId: string) => void) => Promise<void>;
+  /** Resolves `null` when the device has no copy. */
+  findFileUri: (mediaId: string) => Promise<string | null>;
+  /** Does nothing when the device has no copy. */
+  uploadFile: (mediaId: string) => Promise<void>;
+  deleteFilesExcept: (listKeptFileNames: () => string[]) => Promise<void>;
+}
+
+export function createMediaFiles({
+  userId,
+  apiClient,
+  fileStore,
+  generateId,
+}: MediaFilesOptions): MediaFiles {
+  const fileNamePrefix = `${userId}-media-`;
+  const savingFileNames = new Set<string>();
+  const getFileName = (mediaId: string): string => `${fileNamePrefix}${mediaId}.jpg`;
+
+  return {
+    getFileName,
+
+    async saveFile(sourceUri, onSaved) {
+      const mediaId = generateId();
+      const fileName = getFileName(mediaId);
+      savingFileNames.add(fileName);
+      try {
+        await fileStore.saveFile(fileName, sourceUri);
+        onSaved(mediaId);
+      } finally {
+        savingFileNames.delete(fileName);
+      }
+    },
+
+    async findFileUri(mediaId) {
+      const fileName = getFileName(mediaId);
+      return (await fileStore.getFileBlob(fileName)) && fileStore.getFileUri(fileName);
+    },
+
+    async uploadFile(mediaId) {
+      const file = await fileStore.getFileBlob(getFileName(mediaId));
+      if (!file) return;
+      const formData = new FormData();
+      formData.append('file', file);
+      await apiClient.request(mediaRoutes.uploadMedia, {
+        params: { mediaId },
+        formData,
+        timeoutMs: UPLOAD_TIMEOUT_MS,
+      });
+    },
+
+    async deleteFilesExcept(listKeptFileNames) {
+      const fileNames = await fileStore.listFileNames();
+      // Read after the listing, so that a file saved in the meantime is kept.
+      const keptFileNames = new Set([...listKeptFileNames(), ...savingFileNames]);
+      await Promise.all(
+        fileNames
+          .filter((fileName) => fileName.startsWith(fileNamePrefix) && !keptFileNames.has(fileName))
+          .map((fileName) => fileStore.deleteFile(fileName)),
+      );
+    },
+  };
+}

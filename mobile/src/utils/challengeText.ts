@@ -1,0 +1,112 @@
+import { findCatalogExercise } from '@rackmates/core/catalog/exercises';
+import {
+  countChallengeDays,
+  type Challenge,
+  type ChallengeCloseReason,
+  type ChallengeTerms,
+  type Participant,
+} from '@rackmates/core/models/challenges';
+import type { Unit } from '@rackmates/core/models/primitives';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@rackmates/core/rules/calendar';
+import { getInvitationExpiry } from '@rackmates/core/rules/challengeLifecycle';
+import { formatCount, formatOneRepMax, formatShortDate } from './format';
+
+export const DELETED_USER_NAME = 'Deleted user';
+const MAX_LISTED_NAMES = 3;
+
+const DECLINE_TEXTS: Partial<Record<ChallengeCloseReason, string>> = {
+  expired: 'The invitation got no answer in time',
+  cancelled: 'Cancelled before the start',
+  participant_left: 'One of the two left the crew',
+};
+
+interface ChallengeResult {
+  type: ChallengeTerms['type'];
+  closeReason: ChallengeCloseReason | null;
+  winnerNames: readonly string[];
+}
+
+export function getLiftName(exerciseId: string): string {
+  return findCatalogExercise(exerciseId)?.name ?? 'lift';
+}
+
+/** "Most workouts", "Biggest Squat gain", "10 workouts each" */
+export function getChallengeTitle({ exerciseId, target }: ChallengeTerms): string {
+  if (exerciseId !== null) return `Biggest ${getLiftName(exerciseId)} gain`;
+  return target === null ? 'Most workouts' : `${formatCount(target, 'workout')} each`;
+}
+
+export function formatChallengeDuration(
+  terms: Pick<ChallengeTerms, 'startDate' | 'endDate'>,
+): string {
+  return formatCount(countChallengeDays(terms), 'day');
+}
+
+/** "6 Jan – 19 Jan", or one date for a single day */
+export function formatChallengeDates({ startDate, endDate }: ChallengeTerms, now: number): string {
+  return [...new Set([startDate, endDate])].map((date) => formatShortDate(date, now)).join(' – ');
+}
+
+/** "9 days", "31 h", "12 min"; never zero */
+export function formatTimeLeft(durationMs: number): string {
+  if (durationMs > 2 * DAY_MS + HOUR_MS) return `${Math.ceil(durationMs / DAY_MS)} days`;
+  if (durationMs > HOUR_MS) return `${Math.round(durationMs / HOUR_MS)} h`;
+  return `${Math.max(1, Math.ceil(durationMs / MINUTE_MS))} min`;
+}
+
+/** "7", "+4.2 kg" */
+export function formatScore(type: ChallengeTerms['type'], score: number, unit: Unit): string {
+  return type === 'lift_gain' ? `+${formatOneRepMax(score, unit)}` : String(score);
+}
+
+export function getParticipantName(user: Participant, viewerId: string): string {
+  return user?.id === viewerId ? 'You' : (user?.displayName ?? DELETED_USER_NAME);
+}
+
+export function describeChallengeStatus(challenge: Challenge, now: number): string {
+  const { status, hasStarted, startsAt, endsAt, closedAt, closeReason } = challenge;
+  switch (status) {
+    case 'pending':
+      return `Expires in ${formatTimeLeft(getInvitationExpiry(challenge) - now)}`;
+    case 'active':
+      return hasStarted
+        ? `${formatTimeLeft(endsAt - now)} left`
+        : `Starts in ${formatTimeLeft(startsAt - now)}`;
+    case 'declined':
+      return closeReason === 'cancelled' ? 'Cancelled' : 'Declined';
+    case 'finished':
+      return `Finished ${formatShortDate(closeReason === 'window_ended' ? challenge.endDate : (closedAt ?? now), now)}`;
+  }
+}
+
+function joinNames(names: readonly string[]): string {
+  const listedNames =
+    names.length > MAX_LISTED_NAMES
+      ? [...names.slice(0, MAX_LISTED_NAMES - 1), `${names.length - MAX_LISTED_NAMES + 1} others`]
+      : names;
+  return `${listedNames.slice(0, -1).join(', ')} and ${listedNames.at(-1)}`;
+}
+
+export function describeDecline(closeReason: ChallengeCloseReason): string {
+  return DECLINE_TEXTS[closeReason] ?? 'The invitation was turned down';
+}
+
+export function describeResult({ type, closeReason, winnerNames }: ChallengeResult): string {
+  if (closeReason === 'participant_left') return 'No winner: one of the two left the crew';
+  if (type === 'crew_goal')
+    return winnerNames.length > 0 ? 'Everyone got there' : 'The crew fell short';
+  if (winnerNames.length > 1) return `${joinNames(winnerNames)} share the win`;
+  return winnerNames.length === 1 ? `${winnerNames[0]} won` : 'No winner: nobody scored';
+}
+
+/** Returns how a closed challenge ended, or `null` while it is open. */
+export function describeOutcome(challenge: Challenge, viewerId: string): string | null {
+  const { status, closeReason, entries } = challenge;
+  if (closeReason === null) return null;
+  if (status === 'declined') return describeDecline(closeReason);
+  const winnerNames = entries
+    .filter(({ isWinner }) => isWinner)
+    .sort((left, right) => Number(right.user?.id === viewerId) - Number(left.user?.id === viewerId))
+    .map(({ user }) => getParticipantName(user, viewerId));
+  return describeResult({ ...challenge, winnerNames });
+}
