@@ -18,9 +18,9 @@ export const useDropsStore = createAccountStore<Inventory>(
 export const useReadyDropCount = (): number =>
   useDropsStore(({ drops }) => drops.filter(({ status }) => status === 'ready').length);
 
-/** Applies a server copy of the inventory, unless it is no newer than the one held. */
+/** Applies a server copy of the inventory, unless it is older than the one held. */
 export function applyInventory(inventory: Inventory): void {
-  if (inventory.revision > useDropsStore.getState().revision) useDropsStore.setState(inventory);
+  if (inventory.revision >= useDropsStore.getState().revision) useDropsStore.setState(inventory);
 }
 
 export async function openDrop(dropId: string): Promise<Drop> {

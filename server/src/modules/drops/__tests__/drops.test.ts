@@ -1,0 +1,144 @@
+import { COSMETIC_ITEMS, STARTER_ITEM_IDS } from '@rackmates/core/catalog/cosmetics';
+import { dropRoutes, type EquippedChanges, type Inventory } from '@rackmates/core/models/drops';
+import { DEFAULT_EQUIPPED, type PublicUser } from '@rackmates/core/models/users';
+import { afterAll, expect, test } from 'vitest';
+import { createSeededRandom } from '../../../../../dev/seed/seededRandom';
+import { createCrew, joinCrew, leaveCrew } from '../../../../../test/support/crews';
+import { startTestServer } from '../../../../../test/support/testServer';
+import type { TestUser } from '../../../../../test/support/testUser';
+import {
+  grantItems,
+  listDrops,
+  openDrop,
+  saveCountedWorkout,
+} from '../../../../../test/support/weeks';
+import { createDropsService } from '../service';
+
+const WEEK_START = '2027-01-04';
+
+const server = await startTestServer({ standIns: { random: createSeededRandom(5) } });
+afterAll(server.close);
+
+/** Returns a user with one ready drop from each of `crewCount` crews. */
+async function createUserWithDrops(
+  crewCount: number,
+): Promise<{ user: TestUser; dropIds: string[] }> {
+  const user = await server.createUser();
+  for (let index = 0; index < crewCount; index += 1) await createCrew(user, [], { weeklyGoal: 1 });
+  await saveCountedWorkout(user, WEEK_START);
+  return { user, dropIds: (await listDrops(user)).map(({ id }) => id) };
+}
+
+function equipItems(user: TestUser, body: EquippedChanges) {
+  return user.request(dropRoutes.equipItems, { body });
+}
+
+test("one drop becomes ready when the user's own count reaches weeklyGoal", async () => {
+  const [owner, member] = [await server.createUser(), await server.createUser()];
+  const crew = await createCrew(owner, [member], { weeklyGoal: 2 });
+  const inventories: Inventory[] = [];
+  (await owner.connectSocket()).onServerEvent('drop:update', (inventory) =>
+    inventories.push(inventory),
+  );
+  await saveCountedWorkout(owner, WEEK_START);
+  expect(await listDrops(owner)).toEqual([]);
+
+  await Promise.all([1, 2, 3].map(() => saveCountedWorkout(owner, WEEK_START)));
+  const drops = await listDrops(owner);
+  expect(drops).toMatchObject([
+    { crewId: crew.id, weekStart: WEEK_START, status: 'ready', itemId: null },
+  ]);
+  expect(await listDrops(member)).toEqual([]);
+  await expect.poll(() => inventories).toMatchObject([{ drops, revision: 1 }]);
+});
+
+test('joining grants the drop, and leaving and rejoining grants no second one', async () => {
+  const crew = await createCrew(await server.createUser(), [], { weeklyGoal: 1 });
+  const { user } = await createUserWithDrops(0);
+  await joinCrew(user, crew);
+  const [drop] = await listDrops(user);
+  await openDrop(user, drop!.id);
+  await leaveCrew(user, crew.id);
+  await joinCrew(user, crew);
+  expect(await listDrops(user)).toMatchObject([{ id: drop!.id, status: 'opened' }]);
+});
+
+test('a user earns at most 5 drops a week, also from crews that were deleted', async () => {
+  const { user } = await createUserWithDrops(0);
+  for (let index = 0; index < 7; index += 1) {
+    const crew = await createCrew(user, [], { weeklyGoal: 1 });
+    await leaveCrew(user, crew.id);
+  }
+  expect((await listDrops(user)).map(({ crewId }) => crewId)).toEqual(Array(5).fill(null));
+});
+
+test('concurrent opens of one drop return the same item and grant it once', async () => {
+  const { user, dropIds } = await createUserWithDrops(1);
+  const results = await Promise.all(Array.from({ length: 8 }, () => openDrop(user, dropIds[0]!)));
+  const itemId = results[0]?.drop.itemId;
+  expect(results.map(({ drop }) => drop.itemId)).toEqual(Array(8).fill(itemId));
+  expect((await user.request(dropRoutes.getInventory)).ownedItemIds).toEqual([
+    ...STARTER_ITEM_IDS,
+    itemId,
+  ]);
+});
+
+test('openDrop draws from the injected random source', async () => {
+  const { user, dropIds } = await createUserWithDrops(1);
+  const drops = createDropsService({
+    ...server.services,
+    random: { nextInt: (upperBound) => upperBound - 1 },
+  });
+  expect((await drops.openDrop(user.id, dropIds[0]!)).drop.itemId).toBe('reaction-dragon');
+});
+
+test('concurrent opens grant the last item once, then one badge tier each', async () => {
+  const { user, dropIds } = await createUserWithDrops(3);
+  const itemIds = COSMETIC_ITEMS.map(({ id }) => id).filter(
+    (id) => id !== 'badge-gem' && !STARTER_ITEM_IDS.includes(id),
+  );
+  await grantItems(server, user.id, itemIds);
+
+  const results = await Promise.all(dropIds.map((dropId) => openDrop(user, dropId)));
+  expect(results.map(({ drop }) => drop.itemId ?? drop.badgeTier).sort()).toEqual([
+    1,
+    2,
+    'badge-gem',
+  ]);
+  for (const dropId of dropIds) expect((await openDrop(user, dropId)).user.badgeTier).toBe(2);
+});
+
+test("openDrop answers not_found for another user's drop", async () => {
+  const { user, dropIds } = await createUserWithDrops(1);
+  await expect(openDrop(await server.createUser(), dropIds[0]!)).rejects.toMatchObject({
+    code: 'not_found',
+  });
+  expect(await listDrops(user)).toMatchObject([{ status: 'ready' }]);
+});
+
+test('equipItems changes only the given kinds and sends the public user to crew-mates', async () => {
+  const [user, crewMate] = [await server.createUser(), await server.createUser()];
+  await createCrew(user, [crewMate]);
+  await grantItems(server, user.id, ['color-lagoon', 'badge-bolt']);
+  const updates: PublicUser[] = [];
+  (await crewMate.connectSocket()).onServerEvent('user:update', (update) => updates.push(update));
+
+  await equipItems(user, { color: 'color-lagoon', badge: 'badge-bolt' });
+  const equipped = { ...DEFAULT_EQUIPPED, color: 'color-lagoon', badge: 'badge-bolt' };
+  await expect
+    .poll(() => updates)
+    .toEqual([{ id: user.id, displayName: 'Alex', equipped, badgeTier: 0 }]);
+  expect((await equipItems(user, { badge: null })).equipped).toEqual({ ...equipped, badge: null });
+});
+
+test.each<EquippedChanges>([
+  { color: 'color-aurora' },
+  { border: 'border-prism' },
+  { badge: 'badge-crown' },
+  { color: 'border-plain' },
+  { color: 'color-unknown' },
+])('equipItems refuses %j', async (changes) => {
+  await expect(equipItems(await server.createUser(), changes)).rejects.toMatchObject({
+    code: 'item_not_owned',
+  });
+});

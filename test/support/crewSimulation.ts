@@ -1,0 +1,200 @@
+import { randomUUID } from 'node:crypto';
+import type { Workout } from '@rackmates/core/models/workouts';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@rackmates/core/rules/calendar';
+import { createSeededRandom, type SeededRandom } from '../../dev/seed/seededRandom';
+import type { AdjustableClock } from '../../dev/server/adjustableClock';
+import { buildBlock, buildWorkout } from '../factories/workouts';
+import { startTestServer, type TestServer } from './testServer';
+import type { TestUser } from './testUser';
+
+/** UTC−11 to UTC+14, with DST in both hemispheres and offsets that are not whole hours. */
+const TIME_ZONES = [
+  'Pacific/Pago_Pago',
+  'America/New_York',
+  'Europe/Berlin',
+  'Asia/Kathmandu',
+  'Australia/Lord_Howe',
+  'Pacific/Kiritimati',
+];
+const CREW_COUNT = 4;
+const INITIAL_MEMBER_COUNT = 3;
+const MAX_STEP_MS = 8 * HOUR_MS;
+
+export interface SimulatedCrew {
+  id: string;
+  code: string;
+  /** In join order, so the first is the owner. */
+  members: TestUser[];
+}
+
+/** An action that the server has just accepted. */
+export type SimulationEvent =
+  | { type: 'crewCreated'; crewId: string; userId: string; weeklyGoal: number }
+  | { type: 'joined' | 'left'; crewId: string; userId: string }
+  | { type: 'goalEdited'; crewId: string; weeklyGoal: number }
+  | { type: 'timeZoneChanged'; userId: string; timeZone: string }
+  | { type: 'workoutSynced' | 'workoutDeleted'; userId: string; workout: Workout }
+  | { type: 'jobsRan' };
+
+export type SimulationListener = (event: SimulationEvent, now: number) => void | Promise<void>;
+
+export interface CrewSimulation {
+  server: TestServer;
+  random: SeededRandom;
+  users: TestUser[];
+  crews: SimulatedCrew[];
+}
+
+/** `null` means that the action did not apply. */
+type Action = () => Promise<SimulationEvent | null>;
+
+/** Stands still between steps, so that the server and a reference model see the same time. */
+function createManualClock(): AdjustableClock {
+  let now = 0;
+  return {
+    now: () => now,
+    getOffsetMs: () => now - Date.now(),
+    advanceTime: (durationMs) => void (now += durationMs),
+    setTime: (time) => void (now = new Date(time).getTime()),
+  };
+}
+
+export async function startCrewSimulation(seed: number): Promise<CrewSimulation> {
+  const server = await startTestServer({ clock: createManualClock() });
+  const users = await Promise.all(TIME_ZONES.map((timeZone) => server.createUser({ timeZone })));
+  return { server, random: createSeededRandom(seed), users, crews: [] };
+}
+
+function createCrewActions({ server: { services }, random, users, crews }: CrewSimulation) {
+  const pickGoal = (): number => random.pickItem([1, 1, 2, 3]);
+  return {
+    async createCrew() {
+      const owner = random.pickItem(users);
+      const weeklyGoal = pickGoal();
+      const { id, code } = await services.crews.createCrew(owner.id, randomUUID(), {
+        name: 'Crew',
+        weeklyGoal,
+      });
+      crews.push({ id, code, members: [owner] });
+      return { type: 'crewCreated', crewId: id, userId: owner.id, weeklyGoal };
+    },
+    async joinCrew(crew = random.pickItem(crews)) {
+      if (crew.members.length > INITIAL_MEMBER_COUNT) return null;
+      const user = random.pickItem(users.filter((candidate) => !crew.members.includes(candidate)));
+      await services.crews.joinCrew(user.id, crew.code);
+      crew.members.push(user);
+      return { type: 'joined', crewId: crew.id, userId: user.id };
+    },
+    async leaveCrew() {
+      const crew = random.pickItem(crews);
+      if (crew.members.length === 1) return null;
+      const user = random.pickItem(crew.members);
+      await services.crews.leaveCrew(user.id, crew.id);
+      crew.members = crew.members.filter((member) => member !== user);
+      return { type: 'left', crewId: crew.id, userId: user.id };
+    },
+    async editGoal() {
+      const crew = random.pickItem(crews);
+      const weeklyGoal = pickGoal();
+      await services.weeks.updateWeeklyGoal(crew.members[0]!.id, crew.id, weeklyGoal);
+      return { type: 'goalEdited', crewId: crew.id, weeklyGoal };
+    },
+  } satisfies Record<string, Action>;
+}
+
+function createUserActions({ server: { services, clock }, random, users }: CrewSimulation) {
+  const syncedWorkouts: { userId: string; workout: Workout }[] = [];
+
+  async function syncWorkout(delayMs: number): Promise<SimulationEvent> {
+    const { id: userId, timeZone } = random.pickItem(users);
+    const set = [60 + 2.5 * random.nextInt(17), 5] as const;
+    // Two sets are too few to count.
+    const sets = random.nextInt(12) === 0 ? [set, set] : [set, set, set];
+    const startedAt = clock.now() - HOUR_MS - delayMs;
+    const workout = buildWorkout({
+      startedAt,
+      timeZone,
+      blocks: [buildBlock('bench-press', sets)],
+    });
+    await services.workouts.saveWorkout(userId, workout);
+    syncedWorkouts.push({ userId, workout });
+    return { type: 'workoutSynced', userId, workout };
+  }
+
+  return {
+    finishWorkout: () => syncWorkout(0),
+    syncLateWorkout: () => syncWorkout(random.nextInt(16 * DAY_MS)),
+    async deleteWorkout() {
+      const [entry] = syncedWorkouts.splice(-1 - random.nextInt(20), 1);
+      if (!entry) return null;
+      await services.workouts.deleteWorkout(entry.userId, entry.workout.id);
+      return { type: 'workoutDeleted', ...entry };
+    },
+    async changeTimeZone() {
+      const user = random.pickItem(users);
+      user.timeZone = random.pickItem(TIME_ZONES);
+      await services.accounts.updateProfile(user.id, { timeZone: user.timeZone });
+      return { type: 'timeZoneChanged', userId: user.id, timeZone: user.timeZone };
+    },
+  } satisfies Record<string, Action>;
+}
+
+function createJobActions({ server: { clock, runJobs }, random }: CrewSimulation) {
+  let downtimeEnd = 0;
+  return {
+    async runJobs() {
+      if (clock.now() < downtimeEnd) return null;
+      await Promise.all(Array.from({ length: 1 + random.nextInt(2) }, runJobs));
+      return { type: 'jobsRan' };
+    },
+    startDowntime() {
+      downtimeEnd = clock.now() + random.nextInt(20 * DAY_MS);
+      return Promise.resolve(null);
+    },
+  } satisfies Record<string, Action>;
+}
+
+/** Creates the crews, then performs random actions for `weekCount` weeks, awaiting `onEvent` after each. */
+export async function runCrewSimulation(
+  simulation: CrewSimulation,
+  weekCount: number,
+  onEvent: SimulationListener,
+): Promise<void> {
+  const {
+    server: { clock },
+    random,
+    crews,
+  } = simulation;
+  const crewActions = createCrewActions(simulation);
+  const userActions = createUserActions(simulation);
+  const jobActions = createJobActions(simulation);
+  const actionWeights: [Action, number][] = [
+    [userActions.finishWorkout, 130],
+    [userActions.syncLateWorkout, 50],
+    [userActions.deleteWorkout, 8],
+    [userActions.changeTimeZone, 2],
+    [crewActions.joinCrew, 10],
+    [crewActions.leaveCrew, 10],
+    [crewActions.editGoal, 16],
+    [jobActions.runJobs, 170],
+    [jobActions.startDowntime, 1],
+  ];
+  const actions = actionWeights.flatMap(([action, weight]) => Array<Action>(weight).fill(action));
+
+  async function performAction(action: Action): Promise<void> {
+    clock.advanceTime(MINUTE_MS);
+    const event = await action();
+    if (event) await onEvent(event, clock.now());
+  }
+
+  while (crews.length < CREW_COUNT) await performAction(crewActions.createCrew);
+  for (const crew of crews) {
+    while (crew.members.length < INITIAL_MEMBER_COUNT)
+      await performAction(() => crewActions.joinCrew(crew));
+  }
+  const endTime = clock.now() + weekCount * 7 * DAY_MS;
+  while (clock.now() < endTime) {
+    clock.advanceTime(random.nextInt(MAX_STEP_MS));
+    await performAction(random.pickItem(actions));
+  }
+}

@@ -1,0 +1,63 @@
+import { dropRoutes, type Drop, type OpenedDrop } from '@rackmates/core/models/drops';
+import { weekRoutes, type ClosedWeek, type WeekStatus } from '@rackmates/core/models/weeks';
+import type { Workout } from '@rackmates/core/models/workouts';
+import { buildWorkout } from '../factories/workouts';
+import type { TestServer } from './testServer';
+import type { TestUser } from './testUser';
+import { saveWorkout } from './workouts';
+
+/** Saves a counted workout that started at `startTime`, in the user's time zone. */
+export function saveCountedWorkout(user: TestUser, startTime: string | number): Promise<Workout> {
+  const startedAt = new Date(startTime).getTime();
+  return saveWorkout(user, buildWorkout({ startedAt, timeZone: user.timeZone }));
+}
+
+export function closeWeeksAt(server: TestServer, time: string | number): Promise<void> {
+  server.clock.setTime(time);
+  return server.services.weeks.closeDueWeeks();
+}
+
+export function getWeekStatus(user: TestUser, crewId: string): Promise<WeekStatus> {
+  return user.request(weekRoutes.getWeekStatus, { params: { crewId } });
+}
+
+export function updateWeeklyGoal(
+  user: TestUser,
+  crewId: string,
+  weeklyGoal: number,
+): Promise<WeekStatus> {
+  return user.request(weekRoutes.updateWeeklyGoal, { params: { crewId }, body: { weeklyGoal } });
+}
+
+/** Returns every closed week, oldest first. */
+export async function listClosedWeeks(
+  user: TestUser,
+  crewId: string,
+  before?: string,
+): Promise<ClosedWeek[]> {
+  const { weeks, nextCursor } = await user.request(weekRoutes.listClosedWeeks, {
+    params: { crewId },
+    query: { before },
+  });
+  const olderWeeks = nextCursor ? await listClosedWeeks(user, crewId, nextCursor) : [];
+  return [...olderWeeks, ...weeks.reverse()];
+}
+
+export async function listDrops(user: TestUser): Promise<Drop[]> {
+  return (await user.request(dropRoutes.getInventory)).drops;
+}
+
+export function openDrop(user: TestUser, dropId: string): Promise<OpenedDrop> {
+  return user.request(dropRoutes.openDrop, { params: { dropId } });
+}
+
+/** Adds items to the user's inventory without a drop. */
+export function grantItems(
+  { services }: TestServer,
+  userId: string,
+  itemIds: readonly string[],
+): Promise<void> {
+  return services.runTransaction(async (transaction) => {
+    for (const itemId of itemIds) await services.cosmetics.grantItem(transaction, userId, itemId);
+  });
+}
