@@ -60,7 +60,7 @@ export default function ChangePasswordScreen(): ReactElement {
       footer={<SubmitButton label="Save password" submit={submit} />}
     >
       <Text color="textSecondary">
-        Saving signs you out on your other devices. You can still sign in with an e-mailed code.
+        Saving signs you out on your other devices. You can still sign in with a code.
       </Text>
       {proof === 'currentPassword' && (
         <PasswordField

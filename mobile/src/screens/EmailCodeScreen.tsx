@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { AuthScreen } from '../components/auth/AuthScreen';
 import { CodeForm } from '../components/auth/CodeForm';
 import { RedirectToWelcome } from '../components/auth/RedirectToWelcome';
-import { Button } from '../components/ui';
+import { Button, EmptyState, Screen } from '../components/ui';
 import { goBack, replaceScreen } from '../navigation/actions';
 import type { ScreenProps } from '../navigation/screens';
 import { useSignInStore, verifyCode } from '../stores/signInStore';
@@ -35,15 +34,15 @@ export default function EmailCodeScreen({
     );
   }
   return (
-    <AuthScreen
-      title="No account for this e-mail"
-      message={`The code was right, but ${codeEmail} has no Rackmates account. You can create one now, without another code.`}
-      footer={
-        <>
-          <Button label="Create account" onPress={() => replaceScreen('ProfileSetup')} />
-          <Button label="Use another e-mail" variant="secondary" onPress={goBack} />
-        </>
-      }
-    />
+    <Screen>
+      <EmptyState
+        icon="person-search"
+        title="No account for this e-mail"
+        message={`The code was right, but ${codeEmail} has no Rackmates account. You can create one now, without another code.`}
+      >
+        <Button label="Create account" onPress={() => replaceScreen('ProfileSetup')} />
+        <Button label="Use another e-mail" variant="secondary" onPress={goBack} />
+      </EmptyState>
+    </Screen>
   );
 }

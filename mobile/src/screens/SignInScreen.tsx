@@ -37,7 +37,7 @@ export default function SignInScreen(): ReactElement {
   return (
     <AuthScreen
       title="Welcome back"
-      message="Sign in with a one-time code that we e-mail you, or with your password."
+      message="Sign in with a one-time code or your password."
       footer={<SubmitButton label={usesPassword ? 'Sign in' : 'Send code'} submit={submit} />}
     >
       <ChipGroup

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { WelcomeFeatures } from '../components/auth/WelcomeFeatures';
 import { WelcomeHero } from '../components/auth/WelcomeHero';
 import { Button, Column, Notice, Screen, Text } from '../components/ui';
@@ -23,7 +24,7 @@ export default function WelcomeScreen(): ReactElement {
   );
   return (
     <Screen footer={footer}>
-      <Column gap="xs" justify="center" style={{ flexGrow: 1 }}>
+      <Column gap="xs" justify="center" style={styles.content}>
         <WelcomeHero />
         <Text role="heading" variant="display" align="center">
           Rackmates
@@ -36,3 +37,5 @@ export default function WelcomeScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

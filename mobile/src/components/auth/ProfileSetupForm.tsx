@@ -7,7 +7,7 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { signUp } from '../../stores/signInStore';
 import { BodyweightField, DisplayNameField, UnitChips } from '../settings/ProfileFields';
 import { parseBodyweightKg, profileSetupFormSchema } from '../settings/profileFormSchemas';
-import { Column, Notice, Text } from '../ui';
+import { Column, Text } from '../ui';
 import { AuthScreen } from './AuthScreen';
 import { PasswordField } from './PasswordField';
 import { SubmitButton } from './SubmitButton';
@@ -44,9 +44,11 @@ export function ProfileSetupForm(
   );
   const footer = (
     <>
-      {termsState.invalid && (
-        <Notice tone="error" message="Accept the terms and privacy policy to continue." />
-      )}
+      <TermsCheckbox
+        isChecked={terms.value}
+        isInvalid={termsState.invalid}
+        onChange={terms.onChange}
+      />
       <SubmitButton label="Create account" submit={submit} />
     </>
   );
@@ -79,13 +81,8 @@ export function ProfileSetupForm(
         name="password"
         label="Password (optional)"
         isNew
-        hint={`At least ${MIN_PASSWORD_LENGTH} characters. Without one, you sign in with an e-mailed code.`}
+        hint={`At least ${MIN_PASSWORD_LENGTH} characters. Without one, you sign in with a code each time.`}
         onSubmitEditing={submit.submitForm}
-      />
-      <TermsCheckbox
-        isChecked={terms.value}
-        isInvalid={termsState.invalid}
-        onChange={terms.onChange}
       />
     </AuthScreen>
   );

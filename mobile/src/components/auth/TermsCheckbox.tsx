@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { usePressGuard } from '../../hooks/usePressGuard';
 import { openServerPage } from '../../navigation/openServerPage';
-import { layoutStyles, sizes, spacing } from '../../theme';
-import { Button, Column, Icon, Row, Text, Touchable } from '../ui';
+import { layoutStyles } from '../../theme';
+import { IconButton, Notice, Row, Text } from '../ui';
 
 interface TermsCheckboxProps {
   isChecked: boolean;
@@ -10,53 +11,40 @@ interface TermsCheckboxProps {
   onChange: (isChecked: boolean) => void;
 }
 
+function PageLink({ page, label }: { page: 'terms' | 'privacy'; label: string }): ReactElement {
+  const { handlePress } = usePressGuard(() => openServerPage(page));
+  return (
+    <Text role="link" variant="bodyBold" color="accent" onPress={handlePress} style={styles.link}>
+      {label}
+    </Text>
+  );
+}
+
 export function TermsCheckbox({
   isChecked,
   isInvalid,
   onChange,
 }: TermsCheckboxProps): ReactElement {
-  const uncheckedColor = isInvalid ? 'error' : 'textSecondary';
   return (
-    <Column>
-      <Touchable
-        role="checkbox"
-        aria-checked={isChecked}
-        isRepeatable
-        onPress={() => onChange(!isChecked)}
-        style={styles.checkbox}
-      >
-        <Icon
-          name={isChecked ? 'check-box' : 'check-box-outline-blank'}
-          color={isChecked ? 'accent' : uncheckedColor}
+    <>
+      {isInvalid && <Notice tone="error" message="Accept the terms to continue." />}
+      <Row>
+        <IconButton
+          role="checkbox"
+          aria-checked={isChecked}
+          label="I accept the terms and privacy policy"
+          icon={isChecked ? 'check-box' : 'check-box-outline-blank'}
+          color={isChecked ? 'accent' : 'textSecondary'}
+          isRepeatable
+          onPress={() => onChange(!isChecked)}
         />
-        <Text style={layoutStyles.fill}>I accept the terms and privacy policy</Text>
-      </Touchable>
-      <Row wrap style={styles.links}>
-        <Button
-          role="link"
-          label="Terms"
-          variant="link"
-          size="medium"
-          onPress={() => openServerPage('terms')}
-        />
-        <Button
-          role="link"
-          label="Privacy policy"
-          variant="link"
-          size="medium"
-          onPress={() => openServerPage('privacy')}
-        />
+        <Text style={layoutStyles.fill}>
+          I accept the <PageLink page="terms" label="terms" /> and{' '}
+          <PageLink page="privacy" label="privacy policy" />
+        </Text>
       </Row>
-    </Column>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  checkbox: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.touchTarget,
-  },
-  links: { marginLeft: sizes.icon },
-});
+const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });

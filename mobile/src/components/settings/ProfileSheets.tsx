@@ -31,7 +31,6 @@ export function DisplayNameSheet({ onClose }: ProfileSheetProps): ReactElement {
       <DisplayNameField
         control={control}
         name="displayName"
-        autoFocus
         onSubmitEditing={() => void saveName()}
       />
       <Button label="Save" onPress={saveName} />
@@ -58,7 +57,6 @@ export function BodyweightSheet({ onClose }: ProfileSheetProps): ReactElement {
         control={control}
         name="bodyweight"
         unit={unit}
-        autoFocus
         onSubmitEditing={() => void saveBodyweight()}
       />
       <Button label="Save" onPress={saveBodyweight} />

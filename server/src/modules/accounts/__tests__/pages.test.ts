@@ -1,0 +1,85 @@
+import { accountRoutes } from '@rackmates/core/models/accounts';
+import { afterAll, expect, test } from 'vitest';
+import { requestCode } from '../../../../../test/support/accounts';
+import { startTestServer } from '../../../../../test/support/testServer';
+
+const server = await startTestServer({ config: { operatorName: 'Iron & <Chalk> Ltd' } });
+afterAll(server.close);
+
+async function fetchPage(path: string, form?: Record<string, string>) {
+  const response = await fetch(
+    server.url + path,
+    form && { method: 'POST', body: new URLSearchParams(form) },
+  );
+  return { status: response.status, html: await response.text() };
+}
+
+const buildExpectedPage = (status: number, text: string) => ({
+  status,
+  html: expect.stringContaining(text),
+});
+
+test.each(['/terms', '/privacy', '/contact'])(
+  "%s gives the operator's contact and loads nothing",
+  async (path) => {
+    const { html } = await fetchPage(path);
+    expect(html).toContain('Iron &amp; &lt;Chalk&gt; Ltd');
+    expect(html).toContain('mailto:operator@rackmates.test');
+    expect(html).not.toMatch(/https?:|<script/);
+  },
+);
+
+test('the privacy page states the ML Kit exception', async () => {
+  expect(await fetchPage('/privacy')).toEqual(
+    buildExpectedPage(200, 'ML Kit sends Google usage metrics'),
+  );
+});
+
+test('the deletion page deletes an account only after the right code', async () => {
+  const { email, request } = await server.createUser();
+  await fetchPage('/delete-account', { email });
+  const code = server.inbox.findLatestCode(email);
+  const wrongCode = code === '000000' ? '000001' : '000000';
+  expect(await fetchPage('/delete-account/confirm', { email, code: wrongCode })).toEqual(
+    buildExpectedPage(400, 'Wrong code'),
+  );
+  expect((await request(accountRoutes.getAccount)).user.email).toBe(email);
+  expect(await fetchPage('/delete-account/confirm', { email, code })).toEqual(
+    buildExpectedPage(200, 'has been deleted'),
+  );
+  await expect(request(accountRoutes.getAccount)).rejects.toMatchObject({ status: 401 });
+});
+
+test('the deletion page reveals a missing account only after the code', async () => {
+  const email = 'nobody@rackmates.test';
+  const pageWithoutAccount = await fetchPage('/delete-account', { email });
+  const code = server.inbox.findLatestCode(email);
+  expect(await fetchPage('/delete-account/confirm', { email, code })).toEqual(
+    buildExpectedPage(200, 'No account for this e-mail'),
+  );
+  await server.createUser({ email });
+  expect(await fetchPage('/delete-account', { email })).toEqual(pageWithoutAccount);
+});
+
+test.each(['/delete-account', '/delete-account/confirm'])(
+  '%s keeps an invalid address as text',
+  async (path) => {
+    expect(await fetchPage(path, { email: '"><b>maya' })).toEqual(
+      buildExpectedPage(400, 'value="&quot;&gt;&lt;b&gt;maya"'),
+    );
+  },
+);
+
+test('the deletion page and the API share the limit on code requests', async () => {
+  const email = 'limited@rackmates.test';
+  for (let index = 0; index < 5; index += 1) await requestCode(server, email);
+  expect(await fetchPage('/delete-account', { email })).toEqual(
+    buildExpectedPage(429, 'Too many tries'),
+  );
+});
+
+test('the API accepts no form body', async () => {
+  expect((await fetchPage('/v1/auth/request-code', { email: 'form@rackmates.test' })).status).toBe(
+    400,
+  );
+});

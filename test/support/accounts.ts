@@ -1,0 +1,53 @@
+import { authRoutes, type SignUp } from '@rackmates/core/models/auth';
+import type { ApiClient } from '@rackmates/mobile/src/services/apiClient';
+import { createServerConnection } from '@rackmates/mobile/src/services/serverConnection';
+import type { DevServer } from '../../dev/server/devServer';
+import { connectTestUser, type TestUser } from './testUser';
+
+type MailingServer = Pick<DevServer, 'url' | 'inbox'>;
+
+export function createAnonymousClient(serverUrl: string): ApiClient {
+  return createServerConnection(serverUrl).apiClient;
+}
+
+/** Requests a code and returns it from the inbox. */
+export async function requestCode({ url, inbox }: MailingServer, email: string): Promise<string> {
+  await createAnonymousClient(url).request(authRoutes.requestCode, { body: { email } });
+  return inbox.findLatestCode(email)!;
+}
+
+async function verifyEmail(server: MailingServer, email: string) {
+  const body = { email, code: await requestCode(server, email) };
+  return createAnonymousClient(server.url).request(authRoutes.verifyCode, { body });
+}
+
+/** Verifies an address without an account, and returns a valid sign-up for it. */
+export async function prepareSignUp(server: MailingServer, email: string): Promise<SignUp> {
+  const result = await verifyEmail(server, email);
+  if (result.status !== 'noAccount') throw new Error(`${email} already has an account`);
+  return {
+    email,
+    signUpToken: result.signUpToken,
+    displayName: 'Alex',
+    unit: 'kg',
+    bodyweightKg: 80,
+    timeZone: 'UTC',
+    password: null,
+    hasAcceptedTerms: true,
+  };
+}
+
+export async function signUp(server: MailingServer, email: string): Promise<TestUser> {
+  const body = await prepareSignUp(server, email);
+  const { user, token } = await createAnonymousClient(server.url).request(authRoutes.signUp, {
+    body,
+  });
+  return connectTestUser(server.url, user, token);
+}
+
+/** Returns a client with a new session. The caller disconnects its socket. */
+export async function signInWithCode(server: MailingServer, email: string): Promise<TestUser> {
+  const result = await verifyEmail(server, email);
+  if (result.status !== 'signedIn') throw new Error(`${email} has no account`);
+  return connectTestUser(server.url, result.user, result.token);
+}
