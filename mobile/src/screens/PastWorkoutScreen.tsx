@@ -1,7 +1,57 @@
-import type { ReactElement } from 'react';
-import { Screen, ScreenHeader } from '../components/ui';
+import { trainingRoutes } from '@rackmates/core/models/training';
+import { useState, type ReactElement } from 'react';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  LoadingState,
+  Screen,
+  ScreenHeader,
+} from '../components/ui';
+import { PastWorkoutEditor } from '../components/workout/past/PastWorkoutEditor';
+import { useApiQuery } from '../hooks/useApiQuery';
+import { replaceScreen } from '../navigation/actions';
+import type { ScreenProps } from '../navigation/screens';
+import { useWorkout } from '../stores/workoutsStore';
 
-// PLACEHOLDER(workout)
-export default function PastWorkoutScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="PastWorkout" />}>{null}</Screen>;
+function WorkoutInProgressState(): ReactElement {
+  return (
+    <EmptyState icon="fitness-center" title="This workout is still in progress">
+      <Button label="Resume" onPress={() => replaceScreen('ActiveWorkout')} />
+    </EmptyState>
+  );
+}
+
+/** Takes the device's copy, else a fresh one from the server, and keeps it for the whole edit. */
+function StoredWorkoutLoader({ workoutId }: { workoutId: string }): ReactElement {
+  const localWorkout = useWorkout(workoutId);
+  const [workout, setWorkout] = useState(localWorkout);
+  const query = useApiQuery(
+    trainingRoutes.getWorkout,
+    { params: { workoutId } },
+    { isEnabled: !workout },
+  );
+  const loadedWorkout =
+    localWorkout ?? (query.isSuccess && !query.isFetching ? query.data : undefined);
+  if (!workout && loadedWorkout) setWorkout(loadedWorkout);
+
+  if (workout?.status === 'finished') return <PastWorkoutEditor storedWorkout={workout} />;
+  const pendingState = query.error ? (
+    <ErrorState error={query.error} onRetry={query.refetch} />
+  ) : (
+    <LoadingState />
+  );
+  return (
+    <Screen header={<ScreenHeader title="Edit workout" backButton="close" />}>
+      {workout ? <WorkoutInProgressState /> : pendingState}
+    </Screen>
+  );
+}
+
+export default function PastWorkoutScreen({ params }: ScreenProps<'PastWorkout'>): ReactElement {
+  return params?.workoutId ? (
+    <StoredWorkoutLoader workoutId={params.workoutId} />
+  ) : (
+    <PastWorkoutEditor />
+  );
 }

@@ -114,7 +114,7 @@ async function confirmIncompleteWorkout(workout: Workout): Promise<boolean> {
   const warnings = [
     remainingSetCount > 0 &&
       `${formatCount(remainingSetCount, 'set is', 'sets are')} not done and will be left out.`,
-    uncountedReason && `Your workout will be saved. ${uncountedReason}`,
+    uncountedReason && `${uncountedReason} It will still be saved.`,
   ].filter(Boolean);
   if (warnings.length === 0) return true;
   return confirmAction({

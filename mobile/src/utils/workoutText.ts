@@ -34,6 +34,6 @@ export function explainUncountedWorkout(workout: Workout): string | null {
       `${formatCount(MIN_COUNTED_DONE_SETS, 'set')} (this one has ${doneSetCount})`,
   ].filter(Boolean);
   return requirements.length > 0
-    ? `It won't count towards goals or challenges: a workout needs at least ${requirements.join(' and ')}.`
+    ? `To count towards goals and challenges, a workout needs at least ${requirements.join(' and ')}.`
     : null;
 }

@@ -5,7 +5,8 @@ import { useStore } from 'zustand';
 import { addPickedExercises } from '../../stores/workoutEditor/blockActions';
 import { openSheet, type WorkoutEditor } from '../../stores/workoutEditor/editor';
 import { layoutStyles, spacing } from '../../theme';
-import { Button, Column, EmptyState, Row } from '../ui';
+import { explainUncountedWorkout } from '../../utils/workoutText';
+import { Button, Column, EmptyState, Notice, Row } from '../ui';
 import { NoteButton } from './NoteButton';
 import { REST_BAR_HEIGHT } from './RestTimerBar';
 
@@ -20,6 +21,9 @@ export function WorkoutListFooter({ editor, children }: WorkoutListFooterProps):
   const blockCount = useStore(editor, ({ workout }) => workout.blocks.length);
   const note = useStore(editor, ({ workout }) => workout.note);
   const minHeight = useStore(editor, ({ keypadHeight }) => keypadHeight);
+  const uncountedReason = useStore(editor, ({ workout }) =>
+    editor.isActive || workout.importId !== null ? null : explainUncountedWorkout(workout),
+  );
   const openDetails = (): void => openSheet(editor, { type: 'details' });
   const isEmpty = blockCount === 0;
   return (
@@ -39,6 +43,7 @@ export function WorkoutListFooter({ editor, children }: WorkoutListFooterProps):
         disabled={blockCount >= MAX_BLOCKS_PER_WORKOUT}
         onPress={() => addPickedExercises(editor)}
       />
+      {uncountedReason && !isEmpty ? <Notice message={uncountedReason} /> : null}
       {note ? <NoteButton note={note} onPress={openDetails} /> : null}
       <Row wrap justify="space-evenly">
         <Button

@@ -19,21 +19,25 @@ export function createActiveWorkoutSource(workoutId: string): WorkoutSource {
  * Edits to a past workout stay here until Save, so that a half-typed number changes no record and
  * posts nothing. A draft that a restart interrupted resumes when its editor next opens.
  */
-export const useWorkoutDraftsStore = createAccountStore<Record<string, Workout>>(
+const draftsStore = createAccountStore<Record<string, Workout>>(
   {},
   { key: 'workoutDrafts', schema: z.record(z.string(), workoutSchema) },
 );
 
 export function createDraftSource(draftKey: string, baseWorkout: Workout): WorkoutSource {
   return {
-    getWorkout: () => useWorkoutDraftsStore.getState()[draftKey] ?? baseWorkout,
-    saveWorkout: (workout) => useWorkoutDraftsStore.setState({ [draftKey]: workout }),
-    subscribe: useWorkoutDraftsStore.subscribe,
+    getWorkout: () => draftsStore.getState()[draftKey] ?? baseWorkout,
+    saveWorkout: (workout) => draftsStore.setState({ [draftKey]: workout }),
+    subscribe: draftsStore.subscribe,
   };
 }
 
+export function hasWorkoutDraft(draftKey: string): boolean {
+  return draftKey in draftsStore.getState();
+}
+
 export function removeWorkoutDraft(draftKey: string): void {
-  useWorkoutDraftsStore.setState(
+  draftsStore.setState(
     (drafts) => Object.fromEntries(Object.entries(drafts).filter(([key]) => key !== draftKey)),
     true,
   );

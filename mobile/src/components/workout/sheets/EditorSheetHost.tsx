@@ -7,7 +7,7 @@ import { KeypadSheet } from '../keypad/KeypadSheet';
 import { BlockMenuSheet } from './BlockMenuSheet';
 import { BlockNoteSheet } from './BlockNoteSheet';
 import { ExerciseSettingsSheet } from './ExerciseSettingsSheet';
-import { ReorderSheet } from './ReorderSheet';
+import { ReorderBlocksSheet } from './ReorderBlocksSheet';
 import { SetMenuSheet } from './SetMenuSheet';
 import { WorkoutDetailsSheet } from './WorkoutDetailsSheet';
 
@@ -34,7 +34,7 @@ export function EditorSheetHost({ editor }: { editor: WorkoutEditor }): ReactNod
     case 'exerciseSettings':
       return block && <ExerciseSettingsSheet editor={editor} exerciseId={block.exerciseId} />;
     case 'reorder':
-      return <ReorderSheet editor={editor} />;
+      return <ReorderBlocksSheet editor={editor} />;
     case 'details':
       return <WorkoutDetailsSheet editor={editor} />;
     case undefined:

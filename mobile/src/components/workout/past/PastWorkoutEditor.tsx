@@ -1,0 +1,61 @@
+import type { Workout } from '@rackmates/core/models/workouts';
+import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { useDraftLeaveGuard } from '../../../hooks/useDraftLeaveGuard';
+import { useWorkoutEditor } from '../../../hooks/useWorkoutEditor';
+import { goBack } from '../../../navigation/actions';
+import {
+  confirmDeleteWorkout,
+  createPastWorkout,
+  savePastWorkout,
+} from '../../../stores/pastWorkouts';
+import { createDraftSource, removeWorkoutDraft } from '../../../stores/workoutEditor/sources';
+import { Button, Screen, ScreenHeader } from '../../ui';
+import { WorkoutList } from '../WorkoutList';
+import { WorkoutTotals } from '../WorkoutTotals';
+import { WorkoutSchedule } from './WorkoutSchedule';
+
+const NEW_WORKOUT_DRAFT_KEY = 'new';
+
+/** Edits `storedWorkout`, or adds a workout when it is omitted. */
+export function PastWorkoutEditor({ storedWorkout }: { storedWorkout?: Workout }): ReactElement {
+  const draftKey = storedWorkout?.id ?? NEW_WORKOUT_DRAFT_KEY;
+  const [baseWorkout] = useState(() => storedWorkout ?? createPastWorkout());
+  const editor = useWorkoutEditor(baseWorkout, () => createDraftSource(draftKey, baseWorkout));
+  const name = useStore(editor, ({ workout }) => workout.name);
+  useDraftLeaveGuard(draftKey);
+
+  function closeEditor(): void {
+    removeWorkoutDraft(draftKey);
+    goBack();
+  }
+
+  function handleSave(): void {
+    if (savePastWorkout(editor.getState().workout, baseWorkout)) closeEditor();
+  }
+
+  async function handleDelete(): Promise<void> {
+    if (await confirmDeleteWorkout(baseWorkout.id)) closeEditor();
+  }
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <ScreenHeader title={name} subtitle={<WorkoutTotals editor={editor} />} backButton="close">
+          <Button label="Save" size="pill" onPress={handleSave} />
+        </ScreenHeader>
+      }
+    >
+      <WorkoutList
+        editor={editor}
+        header={<WorkoutSchedule editor={editor} />}
+        removeButton={
+          storedWorkout && (
+            <Button label="Delete workout" variant="plain" size="medium" onPress={handleDelete} />
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import { moveBlock } from '@rackmates/core/rules/editing/blocks';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { getExercise } from '../../../stores/exercisesStore';
+import { applyEdit, closeSheet, type WorkoutEditor } from '../../../stores/workoutEditor/editor';
+import { ReorderSheet } from '../../splits/ReorderSheet';
+
+export function ReorderBlocksSheet({ editor }: { editor: WorkoutEditor }): ReactElement {
+  const blocks = useStore(editor, ({ workout }) => workout.blocks);
+  return (
+    <ReorderSheet
+      title="Reorder exercises"
+      rows={blocks.map(({ id, exerciseId }) => ({ id, name: getExercise(exerciseId).name }))}
+      onMove={(blockId, index) =>
+        applyEdit(editor, (workout, { now }) => moveBlock(workout, blockId, index, now))
+      }
+      onClose={() => closeSheet(editor)}
+    />
+  );
+}
