@@ -13,8 +13,14 @@ export interface PostDraft extends Omit<PostKey, 'kind'> {
   post: Post;
 }
 
+export interface CrewPostDraft extends PostDraft {
+  crewId: string;
+}
+
 export interface PostOperations {
-  /** Posts to each crew. An existing post gets the new content, and one that a user deleted stays deleted. */
+  /** An existing post gets the new content, and one that a user deleted stays deleted. Keys are distinct per crew. */
+  upsertCrewPosts: (transaction: Transaction, posts: readonly CrewPostDraft[]) => Promise<void>;
+  /** As `upsertCrewPosts`, with every post going to every crew. */
   upsertPosts: (
     transaction: Transaction,
     crewIds: readonly string[],
@@ -33,13 +39,8 @@ function formatKey({ kind, refId, refKey }: Pick<Message, keyof PostKey>): strin
 }
 
 /** Parsing strips undeclared fields, which a socket event would otherwise carry to the crew. */
-function indexDrafts(drafts: readonly PostDraft[]): Map<string, KeyedDraft> {
-  return new Map(
-    drafts.map(({ refId, refKey, senderId, post }) => {
-      const draft = { kind: post.kind, refId, refKey, senderId, post: postSchema.parse(post) };
-      return [formatKey(draft), draft];
-    }),
-  );
+function parseDraft({ refId, refKey, senderId, post }: PostDraft): KeyedDraft {
+  return { kind: post.kind, refId, refKey, senderId, post: postSchema.parse(post) };
 }
 
 function createInsertion(threadId: string, draft: KeyedDraft, createdAt: number): MessageChange {
@@ -71,30 +72,47 @@ async function changeExistingPosts(
 }
 
 export function createPostOperations({ clock }: Pick<Infrastructure, 'clock'>): PostOperations {
+  async function upsertCrewPosts(
+    transaction: Transaction,
+    posts: readonly CrewPostDraft[],
+  ): Promise<void> {
+    if (posts.length === 0) return;
+    const { database } = transaction;
+    const entries = posts.map((post) => ({ threadId: post.crewId, draft: parseDraft(post) }));
+    const threads = await lockThreads(
+      database,
+      entries.map(({ threadId }) => threadId),
+    );
+    const messages = await listPosts(
+      database,
+      entries.map(({ draft }) => draft),
+    );
+    const messagesByKey = new Map(
+      messages.map((message) => [message.threadId + formatKey(message), message]),
+    );
+    const changes = entries.flatMap(({ threadId, draft }) => {
+      const message = messagesByKey.get(threadId + formatKey(draft));
+      return message
+        ? listContentChanges(message, draft.post)
+        : createInsertion(threadId, draft, clock.now());
+    });
+    await saveChanges(transaction, threads, changes);
+  }
+
   return {
-    async upsertPosts(transaction, crewIds, posts) {
-      if (crewIds.length === 0 || posts.length === 0) return;
-      const drafts = [...indexDrafts(posts).values()];
-      const threads = await lockThreads(transaction.database, crewIds);
-      const messages = await listPosts(transaction.database, drafts);
-      const messagesByKey = new Map(
-        messages.map((message) => [message.threadId + formatKey(message), message]),
-      );
-      const changes = threads.flatMap(({ id: threadId }) =>
-        drafts.flatMap((draft) => {
-          const message = messagesByKey.get(threadId + formatKey(draft));
-          return message
-            ? listContentChanges(message, draft.post)
-            : createInsertion(threadId, draft, clock.now());
-        }),
-      );
-      await saveChanges(transaction, threads, changes);
-    },
+    upsertCrewPosts,
+
+    upsertPosts: (transaction, crewIds, posts) =>
+      upsertCrewPosts(
+        transaction,
+        crewIds.flatMap((crewId) => posts.map((post) => ({ ...post, crewId }))),
+      ),
 
     updatePosts(transaction, posts) {
-      const draftsByKey = indexDrafts(posts);
-      return changeExistingPosts(transaction, [...draftsByKey.values()], (message) =>
-        listContentChanges(message, draftsByKey.get(formatKey(message))?.post),
+      const drafts = posts.map(parseDraft);
+      const postsByKey = new Map(drafts.map((draft) => [formatKey(draft), draft.post]));
+      return changeExistingPosts(transaction, drafts, (message) =>
+        listContentChanges(message, postsByKey.get(formatKey(message))),
       );
     },
 

@@ -8,7 +8,7 @@ import { createSendOperations, type SendDependencies, type SendOperations } from
 import { anonymizeUser, applyMembershipChange } from './threadMembers';
 import { createThreadOperations, type ThreadOperations } from './threads';
 
-export type { PostDraft } from './posts';
+export type { CrewPostDraft, PostDraft } from './posts';
 export type { PostKey } from './readRepository';
 
 export interface MessagesService
