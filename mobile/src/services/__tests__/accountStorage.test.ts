@@ -1,0 +1,103 @@
+import { expect, jest, test } from '@jest/globals';
+import { z } from 'zod';
+import { createMemoryStorage } from '../../../../test/fakes/memoryStorage';
+import { eraseAccountStorage, openAccountStorage } from '../accountStorage';
+import { decodeStoredValue, encodeStoredValue } from '../storageFormat';
+
+const countSchema = z.number();
+
+async function readStoredCount(texts: Map<string, string>, userId = 'alex') {
+  const storage = await openAccountStorage(createMemoryStorage(texts), userId);
+  return storage.readValue('count', countSchema);
+}
+
+test('writeValue reaches device storage in the same tick, for its user only', async () => {
+  const texts = new Map<string, string>();
+  const storage = await openAccountStorage(createMemoryStorage(texts), 'alex');
+
+  void storage.writeValue('count', 3);
+
+  expect([...texts]).toEqual([['alex:count', '{"schemaVersion":1,"value":3}']]);
+  expect(await readStoredCount(texts, 'sam')).toBeUndefined();
+});
+
+test.each([
+  ['truncated', '{"schemaVersion":1,"val'],
+  ['mistyped', '{"schemaVersion":1,"value":"three"}'],
+  ['newer', '{"schemaVersion":99,"value":3}'],
+  ['unversioned', 'null'],
+])('a %s value is reported and survives writes, removals and restarts', async (_, text) => {
+  const texts = new Map([['alex:count', text]]);
+  const storage = await openAccountStorage(createMemoryStorage(texts), 'alex');
+
+  expect(storage.readValue('count', countSchema)).toBeUndefined();
+  await storage.removeValue('count');
+  await storage.writeValue('count', 4);
+  const restarted = await openAccountStorage(createMemoryStorage(texts), 'alex');
+
+  expect(texts.get('alex:count')).toBe(text);
+  expect(restarted.statusStore.getState().unreadableCount).toBe(1);
+  await restarted.discardUnreadableValues();
+  expect(texts.size).toBe(1);
+  expect(await readStoredCount(texts)).toBe(4);
+});
+
+test('a newer value is not overwritten even if it was never read', async () => {
+  const texts = new Map([['alex:count', '{"schemaVersion":99,"value":3}']]);
+  const storage = await openAccountStorage(createMemoryStorage(texts), 'alex');
+  await storage.writeValue('count', 4);
+  expect(texts.get('alex:count')).toBe('{"schemaVersion":99,"value":3}');
+});
+
+test('one value that the device cannot read leaves the others readable', async () => {
+  const device = createMemoryStorage(
+    new Map([
+      ['alex:large', ''],
+      ['alex:count', encodeStoredValue(3)],
+    ]),
+  );
+  jest.spyOn(device, 'multiGet').mockRejectedValue(new Error('Row too big'));
+  jest.spyOn(device, 'getItem').mockRejectedValueOnce(new Error('Row too big'));
+
+  const storage = await openAccountStorage(device, 'alex');
+
+  expect(['large', 'count'].map((key) => storage.readValue(key, countSchema))).toEqual([
+    undefined,
+    3,
+  ]);
+  expect(storage.statusStore.getState().unreadableCount).toBe(1);
+});
+
+test('a failed write is reported, and retried with the latest value', async () => {
+  const texts = new Map<string, string>();
+  const device = createMemoryStorage(texts);
+  const storage = await openAccountStorage(device, 'alex');
+  const setItem = jest.spyOn(device, 'setItem').mockRejectedValue(new Error('Disk full'));
+
+  await storage.writeValue('count', 1);
+  await storage.writeValue('count', 2);
+  await expect(storage.flushWrites()).rejects.toThrow('refused 1 writes');
+  expect(storage.statusStore.getState().hasFailedWrites).toBe(true);
+  setItem.mockRestore();
+  await jest.runAllTimersAsync();
+
+  expect(storage.statusStore.getState().hasFailedWrites).toBe(false);
+  expect(await readStoredCount(texts)).toBe(2);
+});
+
+test("eraseAccountStorage removes unreadable values too, and no other user's", async () => {
+  const texts = new Map([
+    ['alex:count', '{'],
+    ['alex:count~', '1'],
+    ['sam:count', '2'],
+  ]);
+  await eraseAccountStorage(createMemoryStorage(texts), 'alex');
+  expect([...texts.keys()]).toEqual(['sam:count']);
+});
+
+test('decodeStoredValue applies the migrations after the stored version, in order', () => {
+  const migrations = ['b', 'c'].map((suffix) => (_: string, value: unknown) => `${value}${suffix}`);
+  const decodeVersion = (schemaVersion: number) =>
+    decodeStoredValue('key', JSON.stringify({ schemaVersion, value: 'a' }), z.string(), migrations);
+  expect([1, 2, 3, 4].map(decodeVersion)).toEqual(['abc', 'ac', 'a', undefined]);
+});

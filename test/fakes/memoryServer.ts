@@ -1,0 +1,132 @@
+import type { RouteDefinition, RouteInput, RouteResponse } from '@rackmates/core/models/api';
+import { ApiError } from '@rackmates/core/models/errors';
+import {
+  createTombstone,
+  trainingRoutes,
+  type HistorySnapshot,
+  type TrainingEvents,
+} from '@rackmates/core/models/training';
+import type { Workout } from '@rackmates/core/models/workouts';
+import { listPerformances } from '@rackmates/core/rules/lastTime';
+import { assertWorkoutTimestamps } from '@rackmates/core/rules/trainingValidation';
+import {
+  applyAutoFinish,
+  applyClientCopy,
+  applyDeletion,
+  type StoredWorkout,
+} from '@rackmates/core/rules/workoutReconciliation';
+import type { ApiClient } from '@rackmates/mobile/src/services/apiClient';
+import { NetworkError } from '@rackmates/mobile/src/services/networkError';
+import type { SocketClient } from '@rackmates/mobile/src/services/socketClient';
+import { createEmitter } from '@rackmates/mobile/src/utils/emitter';
+
+/** One device's connection. A test changes the fields to inject faults. */
+export interface MemoryConnection {
+  apiClient: ApiClient;
+  socketClient: Pick<SocketClient, 'onServerEvent'>;
+  isOnline: boolean;
+  /** Runs after the server has committed. Reject to lose the response, or stay pending to delay it. */
+  interceptResponse: () => Promise<void>;
+  /** The requests that reached the server. */
+  requests: { route: RouteDefinition; body: unknown }[];
+}
+
+const cloneJson = <Value>(value: Value): Value => JSON.parse(JSON.stringify(value));
+
+/** An in-memory training server that honours client ids, with the real merge rules. */
+export function createMemoryServer(getNow: () => number) {
+  const workoutsById = new Map<string, StoredWorkout>();
+  const handlersByRoute = new Map<RouteDefinition, (input: never) => unknown>();
+  const events = createEmitter<[keyof TrainingEvents, unknown]>();
+  let revision = 0;
+
+  function addRoute<Route extends RouteDefinition>(
+    route: Route,
+    handleRequest: (input: RouteInput<Route>) => RouteResponse<Route>,
+  ): void {
+    handlersByRoute.set(route, handleRequest);
+  }
+
+  function storeWorkout({ workout: updated, isAutoClosed }: StoredWorkout): Workout {
+    if (updated === workoutsById.get(updated.id)?.workout) return updated;
+    const workout = { ...updated, revision: ++revision };
+    workoutsById.set(workout.id, { workout, isAutoClosed });
+    if (workout.status === 'discarded') events.emit(['workout:delete', createTombstone(workout)]);
+    else events.emit(['workout:update', { id: workout.id, revision }]);
+    if (workout.status !== 'active') events.emit(['history:update', { revision }]);
+    return workout;
+  }
+
+  function mergeCopy({ params, body }: RouteInput<typeof trainingRoutes.saveWorkout>) {
+    const copy = { ...body, id: params.workoutId };
+    assertWorkoutTimestamps(copy, getNow());
+    return applyClientCopy(workoutsById.get(copy.id), copy);
+  }
+
+  function listWorkouts(): Workout[] {
+    const workouts = [...workoutsById.values()].map(({ workout }) => workout);
+    return workouts.filter(({ status }) => status !== 'discarded');
+  }
+
+  function getHistorySnapshot(): HistorySnapshot {
+    const workouts = listWorkouts();
+    return cloneJson({ revision, workouts, performances: workouts.flatMap(listPerformances) });
+  }
+
+  addRoute(trainingRoutes.getHistorySnapshot, getHistorySnapshot);
+  addRoute(trainingRoutes.getWorkout, ({ params }) => {
+    const workout = listWorkouts().find(({ id }) => id === params.workoutId);
+    if (!workout) throw new ApiError('not_found', `workoutId ${params.workoutId} does not exist`);
+    return workout;
+  });
+  addRoute(trainingRoutes.saveWorkout, (input) => storeWorkout(mergeCopy(input)));
+  addRoute(trainingRoutes.saveWorkoutDelta, (input) => {
+    const storedRevision = workoutsById.get(input.params.workoutId)?.workout.revision;
+    const isApplicable = storedRevision === input.body.revision;
+    return { revision: isApplicable ? storeWorkout(mergeCopy(input)).revision : null };
+  });
+  addRoute(trainingRoutes.autoFinishWorkout, (input) =>
+    storeWorkout(applyAutoFinish(mergeCopy(input), getNow())),
+  );
+  addRoute(trainingRoutes.deleteWorkout, ({ params: { workoutId } }) =>
+    createTombstone(storeWorkout(applyDeletion(workoutsById.get(workoutId), workoutId))),
+  );
+  addRoute(trainingRoutes.saveCustomExercise, ({ params, body }) => ({
+    ...body,
+    id: params.exerciseId,
+    revision: ++revision,
+  }));
+
+  function createConnection(): MemoryConnection {
+    async function request(route: RouteDefinition, input: { body?: unknown } = {}) {
+      const handleRequest = handlersByRoute.get(route);
+      if (!connection.isOnline || !handleRequest)
+        throw new NetworkError(`${route.path} is unreachable`);
+      connection.requests.push({ route, body: input.body });
+      const response = cloneJson(handleRequest(cloneJson(input) as never));
+      await connection.interceptResponse();
+      return response;
+    }
+    const connection: MemoryConnection = {
+      isOnline: true,
+      interceptResponse: async () => {},
+      requests: [],
+      apiClient: {
+        request: request as ApiClient['request'],
+        buildUrl: (path) => path,
+        getAuthHeaders: () => ({}),
+      },
+      socketClient: {
+        onServerEvent: (name, listener) =>
+          events.subscribe(([eventName, payload]) => {
+            if (eventName === name && connection.isOnline) listener(payload as never);
+          }),
+      },
+    };
+    return connection;
+  }
+
+  return { createConnection, listWorkouts, getHistorySnapshot };
+}
+
+export type MemoryServer = ReturnType<typeof createMemoryServer>;
