@@ -20,8 +20,9 @@ export type PlanAnnotations = z.infer<typeof planAnnotationsSchema>;
 const pendingLineSchema = z.object({
   id: idSchema,
   text: z.string(),
-  /** The day under which the line stood. */
+  /** The day under which the line stood, and the item below it. */
   dayId: idSchema.nullable(),
+  nextItemId: idSchema.nullable(),
 });
 export type PendingLine = z.infer<typeof pendingLineSchema>;
 

@@ -1,0 +1,162 @@
+import {
+  hasOnlySetDescriptors,
+  isPlausibleName,
+  resolveFirstAlternative,
+  resolveName,
+  type ExerciseName,
+} from './names';
+import { parseScheme, type Scheme } from './scheme';
+import { tokenizeLine, type Token } from './tokenizer';
+
+const SUPERSET_OPERATOR = /\+|\b(?:ss|s\/s|super ?set(?:ted)?)\b(?: with\b| w\/)?/i;
+const TRAILING_SUPERSET_OPERATOR = new RegExp(`(?:${SUPERSET_OPERATOR.source}) ?$`, 'i');
+/** Captures the separator. One inside brackets belongs to the name. */
+const NAME_SEPARATOR = new RegExp(
+  String.raw`(${SUPERSET_OPERATOR.source}|[,;&•·→>]|^ ?[./]|\/ ?$|\b(?:and|then|followed by)\b)(?![^(]*\))`,
+  'i',
+);
+
+/** One exercise of a line. */
+export interface Clause extends ExerciseName {
+  scheme: Scheme | null;
+  /** It forms a superset with the clause before it. */
+  isSuperset: boolean;
+}
+
+/** A run of words, and the run of quantities after it. */
+interface Phrase {
+  text: string;
+  quantities: Token[];
+}
+
+const isQuantity = ({ kind }: Token): boolean => !'w,/+'.includes(kind);
+const hasSetCount = (tokens: readonly Token[]): boolean => Boolean(parseScheme(tokens)?.setCount);
+
+/** Text that only describes sets joins the quantities around it: `1×5, then back-off 3×8`. */
+function splitPhrases(text: string): Phrase[] {
+  const phrases: Phrase[] = [];
+  let textStartIndex = 0;
+  let skippedTokens: Token[] = [];
+  for (const token of tokenizeLine(text)) {
+    if (!isQuantity(token)) {
+      skippedTokens.push(token);
+      continue;
+    }
+    const precedingText = text.slice(textStartIndex, token.startIndex);
+    const lastPhrase = phrases.at(-1);
+    if (lastPhrase && hasOnlySetDescriptors(precedingText)) {
+      lastPhrase.quantities.push(...skippedTokens, token);
+    } else {
+      phrases.push({ text: precedingText, quantities: [token] });
+    }
+    textStartIndex = token.endIndex;
+    skippedTokens = [];
+  }
+  return [...phrases, { text: text.slice(textStartIndex), quantities: [] }];
+}
+
+/** Numbers in brackets are a remark when the scheme stands outside them: `3×8 (2 s pause)`. */
+function removeNumericRemarks(text: string): string {
+  const textWithoutRemarks = text.replace(/ ?[([][^()[\]]*[)\]]/g, (remark) =>
+    /\d|amrap|fail/i.test(remark) ? '' : remark,
+  );
+  if (textWithoutRemarks === text) return text;
+  const scheme = parseScheme(tokenizeLine(textWithoutRemarks));
+  return scheme?.setCount && scheme.target ? textWithoutRemarks : text;
+}
+
+/** In `3×8 bench, 3×10 row` each name follows its quantities. */
+function orientPhrases(phrases: Phrase[]): Phrase[] {
+  const [firstPhrase, ...laterPhrases] = phrases;
+  if (!firstPhrase || !hasOnlySetDescriptors(firstPhrase.text)) return phrases;
+  const schemeCount = laterPhrases.filter(({ quantities }) => hasSetCount(quantities)).length;
+  const nameCount = laterPhrases.filter(({ text }) => !hasOnlySetDescriptors(text)).length;
+  // Otherwise the leading number is a load, a list index or a programme's name, as in `5/3/1 Squat 3×5`.
+  const isSchemeFirst =
+    schemeCount === 0 || (hasSetCount(firstPhrase.quantities) && nameCount > schemeCount);
+  return isSchemeFirst
+    ? laterPhrases.map(({ text }, index) => ({
+        text,
+        quantities: phrases[index]?.quantities ?? [],
+      }))
+    : laterPhrases;
+}
+
+/** Splits `Curl + Pushdown` and `Squat, Bench, Row`, but not `Clean and jerk` or `Squat, Hatfield`. */
+function splitNames(text: string, isFirstPhrase: boolean): Omit<Clause, 'scheme'>[] {
+  const parts = text.split(NAME_SEPARATOR);
+  const names = parts.flatMap((part, index) =>
+    index % 2 === 1 || hasOnlySetDescriptors(part)
+      ? []
+      : [
+          {
+            ...resolveFirstAlternative(part),
+            isSuperset: SUPERSET_OPERATOR.test(parts[index - 1] ?? ''),
+          },
+        ],
+  );
+  const [firstName, ...laterNames] = names;
+  if (!firstName || laterNames.length === 0 || laterNames.some(({ isSuperset }) => isSuperset))
+    return names;
+  const wholeName = { ...firstName, ...resolveName(text) };
+  const isList = wholeName.exercise
+    ? names.every(({ exercise }) => exercise) &&
+      names.some(({ exercise }) => exercise === wholeName.exercise)
+    : !isFirstPhrase || laterNames.some(({ exercise }) => exercise);
+  return isList ? names : [wholeName];
+}
+
+function parsePhrase({ text, quantities }: Phrase, isFirstPhrase: boolean): Clause[] {
+  const scheme = parseScheme(quantities);
+  if (!isFirstPhrase && /^\W*or\b|^ ?[([]/i.test(text)) return [];
+  // After a scheme, the words up to the next separator are a remark on it: `3×8 slow, Row 3×10`.
+  const separatorIndex = text.search(NAME_SEPARATOR);
+  const hasRemark =
+    !isFirstPhrase && separatorIndex > 0 && !hasOnlySetDescriptors(text.slice(separatorIndex));
+  if (!isFirstPhrase && !scheme && separatorIndex < 0) return [];
+  const names = splitNames(hasRemark ? text.slice(separatorIndex) : text, isFirstPhrase);
+
+  const hasFullScheme = Boolean(scheme?.setCount) && (isFirstPhrase || scheme?.target !== null);
+  const isNameList = names.filter(({ exercise }) => exercise).length > 1;
+  return names
+    .filter(
+      ({ exercise, exerciseName }) =>
+        exercise !== undefined || ((hasFullScheme || isNameList) && isPlausibleName(exerciseName)),
+    )
+    .map((name) => ({ ...name, scheme }));
+}
+
+/** Returns the exercises of a line in the notation of `normalizeNotation`, or none for other text. */
+export function parseClauses(text: string): Clause[] {
+  const phrases = orientPhrases(splitPhrases(removeNumericRemarks(text)));
+  const clauses: Clause[] = [];
+  for (const [index, phrase] of phrases.entries()) {
+    const [firstClause, ...otherClauses] = parsePhrase(phrase, index === 0);
+    if (!firstClause && index === 0) return [];
+    if (!firstClause) continue;
+    const followsOperator = TRAILING_SUPERSET_OPERATOR.test(phrases[index - 1]?.text ?? '');
+    clauses.push(
+      { ...firstClause, isSuperset: firstClause.isSuperset || followsOperator },
+      ...otherClauses,
+    );
+  }
+  return clauses;
+}
+
+/** Whether `text` has sets or reps but no name, and so continues the line before it. */
+export function isSchemeOnly(text: string): boolean {
+  const phrases = splitPhrases(removeNumericRemarks(text));
+  const [firstPhrase] = phrases;
+  if (
+    !firstPhrase ||
+    !hasOnlySetDescriptors(firstPhrase.text) ||
+    !parseScheme(firstPhrase.quantities)
+  )
+    return false;
+  // A remark may follow the scheme after punctuation: `3×8, slow on the way down`.
+  return phrases.every(
+    ({ text: words }) =>
+      hasOnlySetDescriptors(words) ||
+      (/^ ?[,;(.]|^ hold$/i.test(words) && !resolveName(words).exercise),
+  );
+}

@@ -1,0 +1,69 @@
+const NUMBER_WORDS =
+  'one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen twenty'.split(
+    ' ',
+  );
+export const NUMBER_WORD_PATTERN = NUMBER_WORDS.join('|');
+const REP_COUNT_WORDS = ['singles', 'doubles', 'triples'];
+
+/** Letters that text recognition returns in place of digits. */
+const DIGIT_BY_LETTER: Record<string, string> = { O: '0', o: '0', I: '1', l: '1', S: '5', B: '8' };
+/** A product such as `5xS` or `3xl0`. `S` after two digits is the unit of seconds. */
+const MISREAD_PRODUCT =
+  /(\d[\dOo]* ?|\b[Il][\dO] ?|\b[SIl])[xX×] ?([\dOoIlSB]{1,2}[\dOo]?)(-[\dOoIlSB]{1,2})?(?=[sS]?\b)/g;
+
+const restoreDigits = (text: string): string =>
+  text.replace(/[OoIlSB]/g, (letter) => DIGIT_BY_LETTER[letter] ?? letter);
+const convertNumberWord = (word: string): string =>
+  String(NUMBER_WORDS.indexOf(word.toLowerCase()) + 1);
+
+const NUMBER_WORD_BEFORE_UNIT = new RegExp(
+  `\\b(?:${NUMBER_WORD_PATTERN})(?= (?:sets?|reps?|rounds?|x|by)\\b)`,
+  'gi',
+);
+const NUMBER_WORD_AFTER_COUNT = new RegExp(
+  `(sets? of |\\d (?:x|by) )(${NUMBER_WORD_PATTERN})\\b`,
+  'gi',
+);
+
+/** Folds Unicode variants and removes emoji, Markdown emphasis and bullets. */
+export function cleanLine(line: string): string {
+  return line
+    .replace(/^\s*(?:[①-⑳]|\d\uFE0F?\u20E3)/, '')
+    .normalize('NFKC')
+    .replace(/[✕✖⨯╳]/g, '×')
+    .replace(/[‐-―−〜]/g, '-')
+    .replace(/\p{Cf}|\uFE0F/gu, '')
+    .replace(/(?!°)[\p{So}\p{Cc}\p{Cs}\p{Co}\p{Sk}]|\*\*|__|\[[ xX]?\]|[|【】「」]/gu, ' ')
+    .replace(/\s+/g, ' ')
+    .replace(/^[^\p{L}\p{N}([×@]+/u, '')
+    .replace(/[-=*#_~ ]+$/, '');
+}
+
+/** Rewrites the spellings of a cleaned line's numbers and products as digits and `×`. */
+export function normalizeNotation(text: string): string {
+  return text
+    .replace(NUMBER_WORD_BEFORE_UNIT, convertNumberWord)
+    .replace(
+      NUMBER_WORD_AFTER_COUNT,
+      (_, prefix: string, word: string) => prefix + convertNumberWord(word),
+    )
+    .replace(
+      /(\d) (singles|doubles|triples)\b/gi,
+      (_, digit: string, word: string) =>
+        `${digit}×${REP_COUNT_WORDS.indexOf(word.toLowerCase()) + 1}`,
+    )
+    .replace(/(?<!\d )\b(?:top|heavy) set of (?=\d)/gi, '1×')
+    .replace(MISREAD_PRODUCT, restoreDigits)
+    .replace(
+      /(^| |[a-wyz])0(?=[a-z])(?!x|kg|lb)/gi,
+      (_, prefix: string) => prefix + (prefix.trim() ? 'o' : 'O'),
+    )
+    .replace(/([a-z][a-wyz])(?:1(?=[a-wyz])|I(?![A-Z]))/g, '$1l')
+    .replace(
+      /([\d%#+)]|\d ?(?:kg|lbs?|s|sets?|reps?)|\bBW) ?(?:[xх*]|by) ?(?=[\d(]|(?:f|amrap|amap|max|fail(?:ure)?|to failure)\b)/gi,
+      '$1×',
+    )
+    .replace(/(^|[ (])[xх] ?(?=\d)/gi, '$1×')
+    .replace(/(\d) ?x\b/gi, '$1×')
+    .replace(/\d+(?:-\d+){2,}/g, (repList) => repList.replaceAll('-', '/'));
+}

@@ -1,0 +1,43 @@
+import type { Exercise } from '../../models/exercises';
+import { MAX_REPS, MAX_SET_DURATION_SEC, MAX_SETS_PER_SPLIT_ITEM } from '../../models/limits';
+import {
+  clampTarget,
+  DEFAULT_REPS,
+  DEFAULT_SET_COUNT,
+  type SplitTargets,
+} from '../../rules/splitTargets';
+import type { Scheme } from './scheme';
+
+export interface PlanTargets extends SplitTargets {
+  /** A value is a default, was limited, or is one of several readings. */
+  needsReview: boolean;
+}
+
+/** `roundCount` is the set count of the enclosing circuit, if any. */
+export function resolveTargets(
+  { scheme, exercise }: { scheme: Scheme | null; exercise: Exercise | undefined },
+  roundCount: number | null,
+): PlanTargets {
+  const target = scheme?.target?.kind === 'F' ? null : scheme?.target;
+  const isTimedExercise = exercise?.trackingType === 'timed';
+  const isTimed = target?.kind === 'T' || (target?.kind === 'n' && isTimedExercise);
+  const setCount = scheme?.setCount ?? roundCount ?? (target?.kind === 'T' ? 1 : null);
+  const sets = clampTarget(setCount ?? (target ? 1 : DEFAULT_SET_COUNT), MAX_SETS_PER_SPLIT_ITEM);
+  const value = clampTarget(
+    target?.value ?? DEFAULT_REPS,
+    isTimed ? MAX_SET_DURATION_SEC : MAX_REPS,
+  );
+  const maxReps = clampTarget(target?.maxValue ?? 0, MAX_REPS);
+  const conflictsWithExercise = exercise !== undefined && isTimed !== isTimedExercise;
+  return {
+    sets,
+    reps: isTimed ? 0 : value,
+    maxReps: !isTimed && maxReps > value ? maxReps : null,
+    durationSec: isTimed ? value : null,
+    needsReview:
+      Boolean(scheme?.isAmbiguous) ||
+      sets !== setCount ||
+      value !== target?.value ||
+      conflictsWithExercise,
+  };
+}
