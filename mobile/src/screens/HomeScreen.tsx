@@ -1,7 +1,27 @@
 import type { ReactElement } from 'react';
-import { Screen, ScreenHeader } from '../components/ui';
+import { HomeFeed } from '../components/home/HomeFeed';
+import { StartPanel } from '../components/home/StartPanel';
+import { WeekDayCircles } from '../components/home/WeekDayCircles';
+import { SyncStatusNotice } from '../components/sync/SyncStatusNotice';
+import { ErrorBoundary, Screen, ScreenHeader } from '../components/ui';
+import { StreakPill } from '../components/weeks/StreakPill';
 
-// PLACEHOLDER(plans)
 export default function HomeScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Home" />}>{null}</Screen>;
+  return (
+    <Screen
+      header={
+        <ScreenHeader title="This week" backButton="none">
+          <StreakPill />
+        </ScreenHeader>
+      }
+      footer={<StartPanel />}
+    >
+      <WeekDayCircles />
+      <SyncStatusNotice />
+      {/* A failure in a crew's card must not take Start with it. */}
+      <ErrorBoundary>
+        <HomeFeed />
+      </ErrorBoundary>
+    </Screen>
+  );
 }

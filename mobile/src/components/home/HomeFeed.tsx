@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useAccountDataStatus } from '../../hooks/useAccountDataStatus';
+import { useCurrentUser } from '../../stores/authStore';
+import { refreshBootstrap } from '../../stores/bootstrapStore';
+import { useCrewsStore } from '../../stores/crewsStore';
+import { useSplitsStore } from '../../stores/splitsStore';
+import { useWorkoutsStore } from '../../stores/workoutsStore';
+import { PendingInvitations } from '../challenges/PendingInvitations';
+import { ReadyDropCard } from '../drops/ReadyDropCard';
+import { LiveStrip } from '../live/LiveStrip';
+import { Button, EmptyState, LoadingState } from '../ui';
+import { CrewGoalCard } from '../weeks/CrewGoalCard';
+
+function WelcomeState(): ReactElement {
+  return (
+    <EmptyState
+      icon="fitness-center"
+      title={`Ready when you are, ${useCurrentUser().displayName}`}
+      message="Build your training days, pick a starter split or snap a photo of your plan. After that, every workout is one tap away."
+    />
+  );
+}
+
+/** The scrolling part of Home, below the week. */
+export function HomeFeed(): ReactElement {
+  const dataStatus = useAccountDataStatus();
+  const hasCrews = useCrewsStore(({ crews }) => crews.length > 0);
+  const hasSplits = useSplitsStore(({ splits }) => splits.length > 0);
+  const hasWorkouts = useWorkoutsStore(
+    ({ finishedWorkouts, activeWorkoutIds }) =>
+      finishedWorkouts.length + activeWorkoutIds.length > 0,
+  );
+
+  if (dataStatus === 'loading') return <LoadingState />;
+  if (dataStatus === 'unreachable') {
+    return (
+      <EmptyState
+        icon="cloud-off"
+        title="You're offline"
+        message="Your splits and history will load once you're connected. You can still log a workout."
+      >
+        <Button label="Try again" variant="secondary" onPress={refreshBootstrap} />
+      </EmptyState>
+    );
+  }
+  if (!hasCrews && !hasSplits && !hasWorkouts) return <WelcomeState />;
+  return (
+    <>
+      <ReadyDropCard />
+      <CrewGoalCard />
+      <LiveStrip />
+      <PendingInvitations />
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAccountDataStatus } from '../../hooks/useAccountDataStatus';
+import { openScreen } from '../../navigation/actions';
+import { getActiveWorkout, useActiveWorkoutId } from '../../stores/activeWorkout';
+import { useActiveSplit } from '../../stores/splitsStore';
+import { startWorkout } from '../../stores/workoutLifecycle';
+import { useWorkoutsStore } from '../../stores/workoutsStore';
+import { spacing } from '../../theme';
+import { formatTime } from '../../utils/format';
+import { Button, Column } from '../ui';
+import { HeroCard } from './HeroCard';
+import { NextDayCard } from './NextDayCard';
+
+/** Selects nothing that a tick changes, because Home stays mounted beneath the workout. */
+function ResumeCard(): ReactElement {
+  const name = useWorkoutsStore(() => getActiveWorkout()?.name ?? '');
+  const startedAt = useWorkoutsStore(() => getActiveWorkout()?.startedAt ?? 0);
+  return (
+    <HeroCard
+      overline="In progress"
+      title={name}
+      summary={`Started at ${formatTime(startedAt)}`}
+      action={{ label: 'Resume', icon: 'play-arrow', onPress: () => openScreen('ActiveWorkout') }}
+    />
+  );
+}
+
+/** Pinned to the bottom of Home, so that starting never takes a scroll. */
+export function StartPanel(): ReactElement {
+  const activeWorkoutId = useActiveWorkoutId();
+  const split = useActiveSplit();
+  const isLoading = useAccountDataStatus() === 'loading';
+  if (activeWorkoutId) return <ResumeCard />;
+  return (
+    <Column gap="xs" style={styles.panel}>
+      {split && <NextDayCard split={split} />}
+      {!split && !isLoading && (
+        <Button label="Create your split" icon="add" onPress={() => openScreen('SplitBuilder')} />
+      )}
+      <Button
+        label="Start empty workout"
+        variant="plain"
+        size="medium"
+        onPress={() => startWorkout()}
+      />
+    </Column>
+  );
+}
+
+// The last button has no surface, so its own height is the space above the tab bar.
+const styles = StyleSheet.create({ panel: { marginBottom: -spacing.sm } });

@@ -1,0 +1,107 @@
+import type { Workout } from '@rackmates/core/models/workouts';
+import { addDays, getLocalDate, getWeekdayIndex } from '@rackmates/core/rules/calendar';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLocalDate } from '../../hooks/useLocalDate';
+import { openScreen } from '../../navigation/actions';
+import { useWorkoutsStore } from '../../stores/workoutsStore';
+import { colors, layoutStyles, radii, sizes, spacing } from '../../theme';
+import { Icon, Row, Text, Touchable } from '../ui';
+
+const WEEKDAY_NAMES = [
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+  'Sunday',
+];
+
+interface DayCircleProps {
+  weekdayName: string;
+  isToday: boolean;
+  /** The day's latest finished workout. */
+  workout: Workout | undefined;
+}
+
+function openWorkout({ id, importId }: Workout): void {
+  // An imported workout has no card.
+  if (importId) openScreen('PastWorkout', { workoutId: id });
+  else openScreen('CardDetail', { cardId: id });
+}
+
+function DayCircle({ weekdayName, isToday, workout }: DayCircleProps): ReactElement {
+  const label = `${weekdayName}${isToday ? ', today' : ''}: ${workout ? 'trained' : 'no workout'}`;
+  const circle = (
+    <View
+      style={[
+        layoutStyles.centered,
+        styles.circle,
+        isToday && styles.today,
+        workout && styles.trained,
+      ]}
+    >
+      {workout ? (
+        <Icon name="check" color="onAccent" />
+      ) : (
+        <Text variant="captionBold" color={isToday ? 'text' : 'textSecondary'}>
+          {weekdayName.charAt(0)}
+        </Text>
+      )}
+    </View>
+  );
+  return workout ? (
+    <Touchable
+      aria-label={label}
+      onPress={() => openWorkout(workout)}
+      style={[layoutStyles.centered, styles.day]}
+    >
+      {circle}
+    </Touchable>
+  ) : (
+    <View accessible role="img" aria-label={label} style={[layoutStyles.centered, styles.day]}>
+      {circle}
+    </View>
+  );
+}
+
+/** Monday to Sunday in every locale. A workout marks the day of its local start. */
+export function WeekDayCircles(): ReactElement {
+  const today = useLocalDate();
+  const finishedWorkouts = useWorkoutsStore((state) => state.finishedWorkouts);
+  const weekStart = addDays(today, -getWeekdayIndex(today));
+  const workoutDates = finishedWorkouts.map((workout) =>
+    getLocalDate(workout.startedAt, workout.timeZone),
+  );
+  return (
+    <Row justify="space-between" style={styles.week}>
+      {WEEKDAY_NAMES.map((weekdayName, weekdayIndex) => {
+        const date = addDays(weekStart, weekdayIndex);
+        return (
+          <DayCircle
+            key={weekdayName}
+            weekdayName={weekdayName}
+            isToday={date === today}
+            workout={finishedWorkouts[workoutDates.indexOf(date)]}
+          />
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The touch targets extend past the circles, which align with the cards below.
+  week: { margin: -spacing.xs, marginTop: 0 },
+  day: { flexShrink: 1, width: sizes.touchTarget, height: sizes.touchTarget },
+  circle: {
+    width: sizes.avatar,
+    height: sizes.avatar,
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.raised,
+  },
+  today: { borderColor: colors.accent },
+  trained: { borderColor: colors.accent, backgroundColor: colors.accent },
+});
