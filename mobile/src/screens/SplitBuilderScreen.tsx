@@ -1,8 +1,16 @@
 import type { ReactElement } from 'react';
+import { ImportPlanRow } from '../components/splits/ImportPlanRow';
 import { NameField } from '../components/splits/NameField';
 import { SplitDaysEditor } from '../components/splits/SplitDaysEditor';
 import { StarterSplitList } from '../components/splits/StarterSplitList';
-import { Button, EmptyState, LoadingState, Screen, ScreenHeader } from '../components/ui';
+import {
+  Button,
+  EmptyState,
+  ListSection,
+  LoadingState,
+  Screen,
+  ScreenHeader,
+} from '../components/ui';
 import { useAccountDataStatus } from '../hooks/useAccountDataStatus';
 import { DEFAULT_SPLIT_NAME, useSplitBuilder } from '../hooks/useSplitBuilder';
 import { goBack, openScreen } from '../navigation/actions';
@@ -59,6 +67,11 @@ export default function SplitBuilderScreen({ params }: ScreenProps<'SplitBuilder
         onChangeName={(name) => updateContent(() => ({ name }))}
       />
       <SplitDaysEditor days={split.days} updateDays={updateDays} />
+      {isBlank && (
+        <ListSection title="Already have a plan?">
+          <ImportPlanRow />
+        </ListSection>
+      )}
       {isBlank && (
         <StarterSplitList
           onChoose={(starter) =>

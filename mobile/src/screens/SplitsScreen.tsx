@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ImportPlanRow } from '../components/splits/ImportPlanRow';
 import { SplitCard } from '../components/splits/SplitCard';
 import {
   Button,
@@ -46,6 +47,7 @@ export default function SplitsScreen(): ReactElement {
         <SplitCard key={split.id} split={split} isActive={index === 0} />
       ))}
       <ListSection>
+        <ImportPlanRow />
         <ListRow
           title="Exercises"
           subtitle="Browse them all or add your own"

@@ -5,6 +5,7 @@ export interface PlanScreenParams {
   Splits: undefined;
   /** Without `splitId` it builds a new split. */
   SplitBuilder: { splitId?: string } | undefined;
+  PlanImport: undefined;
   ExercisePicker: undefined;
 }
 
@@ -23,6 +24,11 @@ export const planScreens: ScreenDefinitions<PlanScreenParams> = {
     path: 'split-builder/:splitId?',
     placement: 'fullScreen',
     loadModule: (): unknown => require('../../screens/SplitBuilderScreen'),
+  },
+  PlanImport: {
+    path: 'import-plan',
+    placement: 'fullScreen',
+    loadModule: (): unknown => require('../../screens/PlanImportScreen'),
   },
   ExercisePicker: {
     path: 'exercises',

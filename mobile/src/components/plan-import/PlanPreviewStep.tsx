@@ -1,0 +1,115 @@
+import { DEFAULT_PLAN_NAME } from '@rackmates/core/import/plan/planDraft';
+import { markItemReviewed } from '@rackmates/core/import/plan/planReview';
+import type { PlanDraft } from '@rackmates/core/models/planDrafts';
+import { useState, type ReactElement } from 'react';
+import type { DaysUpdater } from '../../hooks/useSplitBuilder';
+import { openScreen } from '../../navigation/actions';
+import { confirmAction } from '../../stores/dialogStore';
+import { discardPlanDraft, savePlanDraft, updatePlanDraft } from '../../stores/planImportStore';
+import { scanPlanPage, setPlanInputStep } from '../../stores/planScanning';
+import { showToast } from '../../stores/toastStore';
+import { formatCount } from '../../utils/format';
+import { formatSplitTotals } from '../../utils/splitText';
+import { NameField } from '../splits/NameField';
+import { SplitDaysEditor } from '../splits/SplitDaysEditor';
+import { ActionSheet, Button, IconButton, Screen, ScreenHeader, Text } from '../ui';
+import { UnmatchedLinesCard } from './UnmatchedLinesCard';
+
+const updateDays: DaysUpdater = (update) =>
+  updatePlanDraft((draft) => ({ ...draft, days: update(draft.days) }));
+
+async function confirmSave(draft: PlanDraft): Promise<void> {
+  const isConfirmed =
+    draft.unmatchedLines.length === 0 ||
+    (await confirmAction({
+      title: `Leave out ${formatCount(draft.unmatchedLines.length, 'unmatched line')}?`,
+      message: 'Only the exercises listed under each day go into the split.',
+      confirmLabel: 'Save anyway',
+      cancelLabel: 'Keep checking',
+    }));
+  if (!isConfirmed || !savePlanDraft(draft)) return;
+  openScreen('Home');
+  showToast({ message: `${draft.name} is now your active split` });
+}
+
+async function confirmDiscard(): Promise<void> {
+  const isConfirmed = await confirmAction({
+    title: 'Start over?',
+    message: 'This discards the plan and your corrections.',
+    confirmLabel: 'Discard plan',
+    isDestructive: true,
+  });
+  if (isConfirmed) discardPlanDraft();
+}
+
+export function PlanPreviewStep({ draft }: { draft: PlanDraft }): ReactElement {
+  const { name, days, annotations, unmatchedLines, skippedLines } = draft;
+  const [isAddingPage, setIsAddingPage] = useState(false);
+  return (
+    <Screen
+      header={
+        <ScreenHeader title="Check your plan" subtitle={formatSplitTotals(days)}>
+          <IconButton icon="restart-alt" label="Start over" onPress={confirmDiscard} />
+        </ScreenHeader>
+      }
+      footer={
+        <Button
+          label="Save split"
+          disabled={days.every(({ items }) => items.length === 0)}
+          onPress={() => confirmSave(draft)}
+        />
+      }
+    >
+      <NameField
+        label="Split name"
+        name={name}
+        defaultName={DEFAULT_PLAN_NAME}
+        onChangeName={(nextName) =>
+          updatePlanDraft((storedDraft) => ({ ...storedDraft, name: nextName }))
+        }
+      />
+      {unmatchedLines.length > 0 && (
+        <UnmatchedLinesCard days={days} unmatchedLines={unmatchedLines} />
+      )}
+      <SplitDaysEditor
+        days={days}
+        updateDays={updateDays}
+        annotations={annotations}
+        onItemReviewed={(itemId) =>
+          updatePlanDraft((storedDraft) => markItemReviewed(storedDraft, itemId))
+        }
+      />
+      <Button
+        label="Add another page"
+        icon="note-add"
+        variant="secondary"
+        size="medium"
+        onPress={() => setIsAddingPage(true)}
+      />
+      {skippedLines.length > 0 && (
+        <Text variant="caption" color="textSecondary">
+          Left out, since a split has no use for them: {skippedLines.join(' · ')}
+        </Text>
+      )}
+      {isAddingPage && (
+        <ActionSheet
+          title="Add another page"
+          onClose={() => setIsAddingPage(false)}
+          actions={[
+            { title: 'Take a photo', icon: 'photo-camera', onPress: () => scanPlanPage('camera') },
+            {
+              title: 'Choose from library',
+              icon: 'photo-library',
+              onPress: () => scanPlanPage('library'),
+            },
+            {
+              title: 'Type or paste it',
+              icon: 'keyboard',
+              onPress: () => setPlanInputStep('typing'),
+            },
+          ]}
+        />
+      )}
+    </Screen>
+  );
+}
