@@ -11,6 +11,9 @@ import { idSchema, revisionSchema, timestampSchema } from './primitives';
 import { splitSchema, type Split } from './splits';
 import { setTypeSchema, setValuesSchema, workoutSchema } from './workouts';
 
+/** A history snapshot holds at least this many of the latest finished workouts. */
+export const MIN_RECENT_WORKOUTS = 20;
+
 /** What remains of a deleted split or workout, so that a late retry revives nothing. */
 export const tombstoneSchema = z.object({
   id: idSchema,

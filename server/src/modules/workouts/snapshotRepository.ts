@@ -1,4 +1,4 @@
-import type { ExercisePerformance } from '@rackmates/core/models/training';
+import { MIN_RECENT_WORKOUTS, type ExercisePerformance } from '@rackmates/core/models/training';
 import type { Workout, WorkoutStatus } from '@rackmates/core/models/workouts';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
@@ -6,7 +6,6 @@ import { mapWorkoutRow } from './rows';
 
 // These bound the device's working set.
 const MAX_ACTIVE_WORKOUTS = 10;
-const MIN_RECENT_WORKOUTS = 20;
 const MAX_RECENT_WORKOUTS = 60;
 const MAX_PERFORMANCES = 2500;
 const PERFORMANCES_PER_KEY = 2;
