@@ -1,4 +1,8 @@
 /** The stable exports. Workspaces import everything else by path, as `@rackmates/core/rules/units`. */
+export { parseHistoryCsv } from './import/historyParser';
+export { parsePlanLines } from './import/plan/planParser';
 export { getWeekStart } from './rules/calendar';
+export { computePlateLoad } from './rules/plates';
+export { getRankTier } from './rules/ranks';
 export { estimateOneRepMax } from './rules/recordValues';
 export { convertFromKg, convertToKg } from './rules/units';

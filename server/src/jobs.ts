@@ -8,6 +8,8 @@ export function listScheduledJobs({ auth, challenges, media, weeks }: Services):
   return [
     { name: 'close-weeks', cron: EVERY_MINUTE, run: weeks.closeDueWeeks },
     { name: 'advance-challenges', cron: EVERY_MINUTE, run: challenges.advanceDueChallenges },
+    { name: 'post-expired-drafts', cron: EVERY_MINUTE, run: cards.postExpiredDrafts },
+    { name: 'mail-pending-reports', cron: EVERY_MINUTE, run: abuseReports.mailPendingReports },
     { name: 'delete-unreferenced-media', cron: EVERY_HOUR, run: media.deleteUnreferencedMedia },
     { name: 'delete-expired-codes', cron: EVERY_HOUR, run: auth.deleteExpiredCodes },
   ];

@@ -1,3 +1,4 @@
+import type { CardEvents } from './cards';
 import type { ChallengeEvents } from './challenges';
 import type { CrewEvents } from './crews';
 import type { DropEvents } from './drops';
@@ -8,7 +9,8 @@ import type { UserEvents } from './users';
 import type { WeekEvents } from './weeks';
 
 /** The payload of each Socket.IO event that the server emits, by event name. */
-export type ServerEvents = ChallengeEvents &
+export type ServerEvents = CardEvents &
+  ChallengeEvents &
   CrewEvents &
   DropEvents &
   LiveWorkoutEvents &

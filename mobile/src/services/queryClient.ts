@@ -8,7 +8,15 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** Refetches the mounted queries under `queryKey`, or all of them. */
+export function restartQueries(queryKey?: readonly string[]): void {
+  // Invalidation alone joins a first fetch that is in flight, whose response may predate the change.
+  void queryClient
+    .cancelQueries({ queryKey })
+    .then(() => queryClient.invalidateQueries({ queryKey }));
+}
+
 /** Refetches the mounted queries whose key starts with the path of one of `routes`. */
 export function invalidateRoutes(...routes: { path: string }[]): void {
-  for (const { path } of routes) void queryClient.invalidateQueries({ queryKey: [path] });
+  for (const { path } of routes) restartQueries([path]);
 }

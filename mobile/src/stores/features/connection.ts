@@ -1,6 +1,6 @@
 import { getServices } from '../../services/appServices';
 import { computeRetryDelayMs } from '../../services/backoff';
-import { queryClient } from '../../services/queryClient';
+import { restartQueries } from '../../services/queryClient';
 import type { AccountSession } from '../accountSession';
 import { refreshBootstrap } from '../bootstrapStore';
 import { useConnectionStore } from '../connectionStore';
@@ -25,7 +25,7 @@ export function startConnection(session: AccountSession): void {
 
   function refreshServerData(): void {
     refreshWithRetry(0);
-    void queryClient.invalidateQueries();
+    restartQueries();
   }
 
   // The first screen renders from device storage before any network code runs.
