@@ -83,7 +83,6 @@ export type TrendPoint = z.infer<typeof trendPointSchema>;
 const comparisonSchema = z.object({
   ownPoints: z.array(trendPointSchema),
   matePoints: z.array(trendPointSchema),
-  mateRanks: z.array(rankSchema),
 });
 export type Comparison = z.infer<typeof comparisonSchema>;
 
@@ -109,7 +108,7 @@ export const profileRoutes = {
   getComparison: defineRoute({
     method: 'GET',
     path: '/v1/profiles/:userId/comparison',
-    summary: "Get a crew-mate's ranks and both users' e1rm trends for one lift",
+    summary: "Get the user's and a crew-mate's e1rm trends for one lift",
     params: userParamsSchema,
     query: z.object({ lift: mainLiftSchema, range: trendRangeSchema }),
     response: comparisonSchema,

@@ -59,7 +59,7 @@ export function getRankProgress(input: RankInput): RankProgress | null {
 }
 
 /** Returns the best e1rm among the exercises that count toward `lift`, or 0 without one. */
-export function getLiftE1rmKg(records: readonly RecordValue[], lift: MainLift): number {
+function getLiftE1rmKg(records: readonly RecordValue[], lift: MainLift): number {
   return records
     .filter(({ type, exerciseId }) => type === 'e1rm' && findMainLift(exerciseId) === lift)
     .reduce((bestKg, { value }) => Math.max(bestKg, value), 0);
@@ -73,11 +73,12 @@ export function computeRanks(records: readonly RecordValue[], bodyweightKg: numb
   });
 }
 
-export function getLiftTier(ranks: readonly Rank[], lift: MainLift): number {
-  return ranks.find((rank) => rank.lift === lift)?.tier ?? 0;
+/** A lift that `ranks` lacks has tier 0 and an `e1rmKg` of 0. */
+export function getLiftRank(ranks: readonly Rank[], lift: MainLift): Rank {
+  return ranks.find((rank) => rank.lift === lift) ?? { lift, tier: 0, e1rmKg: 0 };
 }
 
 /** Returns the members of `ranks` whose tier is higher than in `previousRanks`. */
 export function listRankUps(previousRanks: readonly Rank[], ranks: readonly Rank[]): Rank[] {
-  return ranks.filter(({ lift, tier }) => tier > getLiftTier(previousRanks, lift));
+  return ranks.filter(({ lift, tier }) => tier > getLiftRank(previousRanks, lift).tier);
 }

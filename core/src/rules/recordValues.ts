@@ -16,14 +16,16 @@ export function estimateOneRepMax(weightKg: number, reps: number): number | null
   return reps >= 1 && reps <= MAX_EPLEY_REPS ? weightKg * (1 + reps / 30) : null;
 }
 
+export function hasRecords(trackingType: TrackingType): boolean {
+  return trackingType === 'weighted' || trackingType === 'bodyweight';
+}
+
 /** Returns the values with which one done set competes for records. */
 export function getRecordValues(
   { weightKg, reps }: SetValues,
   trackingType: TrackingType,
 ): RecordValues {
-  if (reps === 0 || trackingType === 'assisted' || trackingType === 'timed') {
-    return EMPTY_RECORD_VALUES;
-  }
+  if (reps === 0 || !hasRecords(trackingType)) return EMPTY_RECORD_VALUES;
   return weightKg === 0
     ? { e1rm: null, weight: null, reps }
     : { e1rm: estimateOneRepMax(weightKg, reps), weight: weightKg, reps: null };

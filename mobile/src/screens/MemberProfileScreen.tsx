@@ -1,7 +1,30 @@
+import { ApiError } from '@rackmates/core/models/errors';
+import { profileRoutes } from '@rackmates/core/models/profiles';
 import type { ReactElement } from 'react';
-import { Screen, ScreenHeader } from '../components/ui';
+import { MemberProfile } from '../components/profile/MemberProfile';
+import { EmptyState, ErrorState, LoadingState, Screen, ScreenHeader } from '../components/ui';
+import { useApiQuery } from '../hooks/useApiQuery';
+import type { ScreenProps } from '../navigation/screens';
+import { usePublicUser } from '../stores/crewsStore';
 
-// PLACEHOLDER(records)
-export default function MemberProfileScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="MemberProfile" />}>{null}</Screen>;
+export default function MemberProfileScreen({
+  params,
+}: ScreenProps<'MemberProfile'>): ReactElement {
+  const { data: profile, error, refetch } = useApiQuery(profileRoutes.getProfile, { params });
+  const knownUser = usePublicUser(params.userId);
+  const isPrivate = error instanceof ApiError && error.code === 'not_found';
+  if (profile && !isPrivate) return <MemberProfile profile={profile} />;
+  return (
+    <Screen header={<ScreenHeader title={knownUser?.displayName ?? 'Profile'} />}>
+      {!error && <LoadingState />}
+      {error && !isPrivate && <ErrorState error={error} onRetry={() => refetch()} />}
+      {isPrivate && (
+        <EmptyState
+          icon="lock"
+          title="Profile not available"
+          message="You can see a profile only while you share a crew."
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,17 +1,16 @@
 import { findCatalogExercise } from '../../catalog/exercises';
-import { tokenizeName } from '../../catalog/nameTokens';
 import {
   barTypeSchema,
   muscleGroupSchema,
   trackingTypeSchema,
-  type BarType,
   type CustomExerciseDraft,
   type TrackingType,
 } from '../../models/exercises';
 import type { ImportedSet } from '../../models/imports';
+import { inferExerciseDraft } from '../exerciseInference';
 import { matchExercise } from '../exerciseMatching';
-import type { Layout } from './columns';
-import { ASSISTED_NAME, getCell } from './rows';
+import type { Column, Layout } from './columns';
+import { getCell } from './rows';
 
 /** One distinct exercise of a file. */
 export interface HistoryExercise {
@@ -29,21 +28,16 @@ function findOption<Option extends string>(
   return options.find((option) => option.toLowerCase() === text.trim().toLowerCase());
 }
 
-function inferTrackingType(name: string, sets: readonly ImportedSet[]): TrackingType {
+/** The sets outrank what the name suggests. */
+function inferTrackingType(
+  suggestedType: TrackingType,
+  sets: readonly ImportedSet[],
+): TrackingType {
   const hasWeight = sets.some(({ weightKg }) => weightKg > 0);
   const hasDuration = sets.some(({ durationSec }) => durationSec);
   if (sets.every(({ reps }) => reps === 0) && (hasDuration || !hasWeight)) return 'timed';
-  if (ASSISTED_NAME.test(name)) return 'assisted';
+  if (suggestedType === 'assisted' || suggestedType === 'bodyweight') return suggestedType;
   return hasWeight ? 'weighted' : 'bodyweight';
-}
-
-function inferBarType(name: string, trackingType: TrackingType): BarType {
-  const tokens = tokenizeName(name);
-  const isLoaded = trackingType === 'weighted' || trackingType === 'assisted';
-  return (
-    barTypeSchema.options.find((barType) => tokens.includes(barType)) ??
-    (isLoaded ? 'machine' : 'body')
-  );
 }
 
 /** `cells` is a row of the exercise, and `sets` are all of its sets. */
@@ -58,17 +52,16 @@ export function describeExercise(
     source === 'rackmates'
       ? findCatalogExercise(getCell(cells, indexByColumn.catalogId).trim())
       : matchExercise(name);
-  const trackingType =
-    findOption(trackingTypeSchema.options, getCell(cells, indexByColumn.trackingType)) ??
-    inferTrackingType(name, sets);
-  const barType =
-    findOption(barTypeSchema.options, getCell(cells, indexByColumn.barType)) ??
-    inferBarType(name, trackingType);
-  const muscleGroup =
-    findOption(muscleGroupSchema.options, getCell(cells, indexByColumn.muscleGroup)) ?? 'other';
-  return {
-    exerciseId: match?.id ?? null,
-    draft: { name, barType, trackingType, muscleGroup },
-    setCount: sets.length,
+  const suggested = inferExerciseDraft(name);
+  const readOption = <Option extends string>(column: Column, options: readonly Option[]) =>
+    findOption(options, getCell(cells, indexByColumn[column]));
+  const draft = {
+    name,
+    barType: readOption('barType', barTypeSchema.options) ?? suggested.barType,
+    muscleGroup: readOption('muscleGroup', muscleGroupSchema.options) ?? suggested.muscleGroup,
+    trackingType:
+      readOption('trackingType', trackingTypeSchema.options) ??
+      inferTrackingType(suggested.trackingType, sets),
   };
+  return { exerciseId: match?.id ?? null, draft, setCount: sets.length };
 }

@@ -1,3 +1,4 @@
+import { tokenizeName } from '../../catalog/nameTokens';
 import type { ImportedSet, ImportedWorkout } from '../../models/imports';
 import type { SetType } from '../../models/workouts';
 import { DAY_MS, SECOND_MS } from '../../rules/calendar';
@@ -9,8 +10,6 @@ import type { HistoryTable, TableRow } from './table';
 const DEFAULT_WORKOUT_NAME = 'Workout';
 /** A forgotten Finish gives durations of days, but not of years. */
 const MAX_WORKOUT_DURATION_MS = 3650 * DAY_MS;
-
-export const ASSISTED_NAME = /assist|asistid|unterstützt/i;
 
 /** One row of any source, validated. */
 export interface HistoryRow {
@@ -69,7 +68,7 @@ function readSet(
   const reps = readers.readReps(getCell(cells, indexByColumn.reps));
   const durationSec = readers.readSetDurationSec(getCell(cells, indexByColumn.setDuration));
   if ((reps ?? durationSec) === null && !distance) rejectCell('no_set', exerciseName);
-  if ((weightKg ?? 0) < 0 && !ASSISTED_NAME.test(exerciseName)) {
+  if ((weightKg ?? 0) < 0 && !tokenizeName(exerciseName).includes('assisted')) {
     rejectCell('weight_out_of_range', weightText);
   }
   const rpe = readers.readRpe(getCell(cells, indexByColumn.rpe));

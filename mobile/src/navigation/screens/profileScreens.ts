@@ -3,6 +3,7 @@ import type { ScreenDefinitions } from '../screenDefinition';
 export interface ProfileScreenParams {
   Profile: undefined;
   MemberProfile: { userId: string };
+  Compare: { userId?: string } | undefined;
   ExerciseDetail: { exerciseId: string };
   HistoryImport: undefined;
   DataExport: undefined;
@@ -18,6 +19,11 @@ export const profileScreens: ScreenDefinitions<ProfileScreenParams> = {
     path: 'users/:userId',
     placement: 'CrewsTab',
     loadModule: (): unknown => require('../../screens/MemberProfileScreen'),
+  },
+  Compare: {
+    path: 'compare/:userId?',
+    placement: 'ProfileTab',
+    loadModule: (): unknown => require('../../screens/CompareScreen'),
   },
   ExerciseDetail: {
     path: 'exercises/:exerciseId',

@@ -88,7 +88,6 @@ export function createProfileReads(dependencies: ProfileReadDependencies): Profi
       return {
         ownPoints: await getTrend(viewerId, filter),
         matePoints: await getTrend(userId, filter),
-        mateRanks: await listRanks(database, userId),
       };
     },
 

@@ -2,7 +2,7 @@ import type { MainLift } from '@rackmates/core/models/exercises';
 import type { Rank } from '@rackmates/core/models/records';
 import type { User } from '@rackmates/core/models/users';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
-import { getLiftTier, getRankTier, listRankUps } from '@rackmates/core/rules/ranks';
+import { getLiftRank, getRankTier, listRankUps } from '@rackmates/core/rules/ranks';
 import type { RankAnnouncement } from './rankRepository';
 
 /** A bodyweight that is changed again within this time was a typing error. */
@@ -27,8 +27,7 @@ function getTierAtBodyweight(
   lift: MainLift,
   bodyweightKg: number | null,
 ): number {
-  const e1rmKg = ranks.find((rank) => rank.lift === lift)?.e1rmKg ?? 0;
-  return getRankTier({ lift, e1rmKg, bodyweightKg });
+  return getRankTier({ ...getLiftRank(ranks, lift), bodyweightKg });
 }
 
 /** Judges by the bodyweight at the announcement, so that gaining weight later retracts nothing. */
@@ -43,7 +42,9 @@ function getSupportedTier(
   }
   const isCorrection =
     cause.type === 'bodyweight' && now - announcedAt.getTime() < BODYWEIGHT_CORRECTION_MS;
-  return isCorrection ? getLiftTier(ranks, lift) : getTierAtBodyweight(ranks, lift, bodyweightKg);
+  return isCorrection
+    ? getLiftRank(ranks, lift).tier
+    : getTierAtBodyweight(ranks, lift, bodyweightKg);
 }
 
 function isAnnounced(
@@ -94,7 +95,7 @@ export function computeAnnouncements(
       tier,
       userId: user.id,
       isFromWorkout: cause.type === 'workout',
-      previousTier: Math.min(replaced?.previousTier ?? tier, getLiftTier(previousRanks, lift)),
+      previousTier: Math.min(replaced?.previousTier ?? tier, getLiftRank(previousRanks, lift).tier),
       bodyweightKg: user.bodyweightKg,
       announcedAt: new Date(now),
     });

@@ -1,0 +1,26 @@
+import type { PublicUser } from '@rackmates/core/models/users';
+import type { ReactElement } from 'react';
+import { useComparison } from '../../hooks/useComparison';
+import { openScreen } from '../../navigation/actions';
+import { DEFAULT_TREND_RANGE } from '../charts/TrendRangeChips';
+import { getLiftName } from '../records/recordLabels';
+import { Card, Column, Icon, Row, Text } from '../ui';
+import { ComparisonChart } from './ComparisonChart';
+
+export function ComparePreviewCard({ mate }: { mate: PublicUser }): ReactElement {
+  const comparison = useComparison(mate, DEFAULT_TREND_RANGE);
+  return (
+    <Card aria-label={`Compare with ${mate.displayName}`} onPress={() => openScreen('Compare')}>
+      <Row>
+        <Column fill>
+          <Text variant="overline" color="accent">
+            Compare
+          </Text>
+          <Text variant="heading">{getLiftName(comparison.lift)}</Text>
+        </Column>
+        <Icon name="chevron-right" color="textSecondary" />
+      </Row>
+      <ComparisonChart {...comparison} isInteractive={false} />
+    </Card>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import type { LiftComparison } from '../../hooks/useComparison';
+import { useMemberColor } from '../../hooks/useMemberColor';
+import { colors } from '../../theme';
+import { TrendChart } from '../charts/TrendChart';
+import type { TrendSeries } from '../charts/trendLayout';
+
+interface ComparisonChartProps extends LiftComparison {
+  isInteractive?: boolean;
+}
+
+export function ComparisonChart(props: ComparisonChartProps): ReactElement {
+  const { mate, ownPoints, query, isInteractive } = props;
+  const ownSeries: TrendSeries = { label: 'You', color: colors.accent, points: ownPoints };
+  const mateSeries: TrendSeries = {
+    label: mate.displayName,
+    color: useMemberColor(mate.id),
+    isDashed: true,
+    points: query.data?.matePoints ?? [],
+  };
+  return (
+    <TrendChart
+      type="e1rm"
+      // An unavailable series is left out, because an empty one would read as "No sets".
+      series={query.isLoadingError ? [ownSeries] : [ownSeries, mateSeries]}
+      isLoading={query.isPending}
+      isInteractive={isInteractive}
+    />
+  );
+}

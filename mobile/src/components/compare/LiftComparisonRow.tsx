@@ -1,0 +1,85 @@
+import type { Unit } from '@rackmates/core/models/primitives';
+import type { Rank } from '@rackmates/core/models/records';
+import { getDisplayWeight } from '@rackmates/core/rules/units';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useUnit } from '../../stores/authStore';
+import { colors, layoutStyles, radii, spacing } from '../../theme';
+import { getTierColor } from '../../theme/rankColors';
+import { formatOneRepMax } from '../../utils/format';
+import { RankEmblem } from '../records/RankEmblem';
+import { getLiftName, getTierName } from '../records/recordLabels';
+import { Column, Row, Text, Touchable } from '../ui';
+
+interface LiftComparisonRowProps {
+  ownRank: Rank;
+  mateRank: Rank;
+  mateName: string;
+  isSelected: boolean;
+  onSelect: () => void;
+}
+
+function describeRank({ e1rmKg, tier }: Rank, unit: Unit): string {
+  return e1rmKg > 0 ? `${formatOneRepMax(e1rmKg, unit)}, ${getTierName(tier)}` : 'no sets';
+}
+
+function RankSummary({ rank, isMirrored }: { rank: Rank; isMirrored?: boolean }): ReactElement {
+  const unit = useUnit();
+  return (
+    <Row gap="xs" style={[styles.side, isMirrored && styles.mirrored]}>
+      <RankEmblem tier={rank.tier} size={spacing.xxl} />
+      <Column align={isMirrored ? 'flex-end' : 'flex-start'} style={layoutStyles.shrink}>
+        <Text variant="heading">
+          {rank.e1rmKg > 0 ? getDisplayWeight(rank.e1rmKg, unit, 1) : '–'}
+        </Text>
+        <Text variant="smallBold" numberOfLines={1} style={{ color: getTierColor(rank.tier) }}>
+          {getTierName(rank.tier)}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+/** Both users' rank on one lift. Selecting it shows that lift's graph. */
+export function LiftComparisonRow(props: LiftComparisonRowProps): ReactElement {
+  const { ownRank, mateRank, mateName, isSelected, onSelect } = props;
+  const unit = useUnit();
+  const liftName = getLiftName(ownRank.lift);
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={`${liftName}. You: ${describeRank(ownRank, unit)}. ${mateName}: ${describeRank(mateRank, unit)}`}
+      isRepeatable
+      onPress={onSelect}
+      style={[styles.row, isSelected && styles.selected]}
+    >
+      <RankSummary rank={ownRank} />
+      <Text
+        variant="captionBold"
+        color={isSelected ? 'accent' : 'textSecondary'}
+        align="center"
+        style={styles.liftName}
+      >
+        {liftName}
+      </Text>
+      <RankSummary rank={mateRank} isMirrored />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.sm,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.raised,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.accent },
+  side: { flex: 4 },
+  liftName: { flex: 3 },
+  mirrored: { flexDirection: 'row-reverse' },
+});

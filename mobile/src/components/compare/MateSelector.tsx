@@ -1,0 +1,63 @@
+import type { PublicUser } from '@rackmates/core/models/users';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useCurrentUser } from '../../stores/authStore';
+import { useCrewMates } from '../../stores/crewsStore';
+import { colors, layoutStyles, radii, sizes, spacing } from '../../theme';
+import { ActionSheet, Avatar, Icon, Row, Text, Touchable } from '../ui';
+
+interface MateSelectorProps {
+  mate: PublicUser;
+  onSelect: (mateId: string) => void;
+}
+
+/** Heads the two columns of the comparison, and lets the user change the second. */
+export function MateSelector({ mate, onSelect }: MateSelectorProps): ReactElement {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const mates = useCrewMates();
+  return (
+    <Row gap="lg" justify="space-between">
+      <Row gap="sm" style={styles.viewer}>
+        <Avatar user={useCurrentUser()} />
+        <Text variant="bodyBold">You</Text>
+      </Row>
+      <Touchable
+        aria-label={`${mate.displayName}, change crew-mate`}
+        onPress={() => setIsSheetOpen(true)}
+        style={[layoutStyles.shrink, styles.selector]}
+      >
+        <Icon name="expand-more" color="textSecondary" />
+        <Text variant="bodyBold" numberOfLines={1} style={layoutStyles.shrink}>
+          {mate.displayName}
+        </Text>
+        <Avatar user={mate} />
+      </Touchable>
+      {isSheetOpen && (
+        <ActionSheet
+          title="Compare with"
+          onClose={() => setIsSheetOpen(false)}
+          actions={mates.map((option) => ({
+            title: option.displayName,
+            leading: <Avatar user={option} />,
+            isSelected: option.id === mate.id,
+            onPress: () => onSelect(option.id),
+          }))}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: { paddingLeft: spacing.xs },
+  selector: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.raised,
+  },
+});

@@ -1,0 +1,50 @@
+import { addDays, getWeekdayIndex } from '@rackmates/core/rules/calendar';
+import { computeWeekVolumes } from '@rackmates/core/rules/history';
+import dayjs from 'dayjs';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useActivity } from '../../hooks/useHistory';
+import { useLocalDate } from '../../hooks/useLocalDate';
+import { spacing } from '../../theme';
+import { Card, MonthCalendar } from '../ui';
+import { WeeklyVolumeCard } from './WeeklyVolumeCard';
+
+/** A month touches at most six weeks, so one request serves the calendar and the bars. */
+const WEEK_COUNT = 6;
+
+interface ActivityOverviewProps {
+  selectedDate: string | undefined;
+  onSelectDate: (date: string | undefined) => void;
+}
+
+/** The month calendar, and the volume of the weeks up to the end of that month. */
+export function ActivityOverview(props: ActivityOverviewProps): ReactElement {
+  const { selectedDate, onSelectDate } = props;
+  const today = useLocalDate();
+  const [month, setMonth] = useState(today.slice(0, 7));
+  const monthEnd = `${month}-${dayjs(`${month}-01`).daysInMonth()}`;
+  const lastDate = monthEnd < today ? monthEnd : today;
+  const toDate = addDays(lastDate, 6 - getWeekdayIndex(lastDate));
+  const fromDate = addDays(toDate, 1 - 7 * WEEK_COUNT);
+  const entries = useActivity(fromDate, toDate);
+  return (
+    <>
+      <Card style={styles.calendar}>
+        <MonthCalendar
+          month={month}
+          maxDate={today}
+          markedDates={new Set(entries.map(({ date }) => date))}
+          selectedDate={selectedDate}
+          onChangeMonth={setMonth}
+          onSelectDate={(date) => onSelectDate(date === selectedDate ? undefined : date)}
+        />
+      </Card>
+      {/* The workouts of a selected day go directly below the calendar. */}
+      {!selectedDate && (
+        <WeeklyVolumeCard weeks={computeWeekVolumes(entries, fromDate, WEEK_COUNT)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ calendar: { padding: spacing.sm } });

@@ -1,0 +1,65 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { PagedItems } from '../../hooks/useHistory';
+import { NetworkError } from '../../services/networkError';
+import { spacing } from '../../theme';
+import { Button, Column, ErrorState, LoadingState, Notice } from '../ui';
+
+/** By default the list keeps the first row in view, which would hide a workout added above it. */
+const SCROLL_ANCHORING = { disabled: true };
+
+interface PagedWorkoutListProps<Item> extends PagedItems<Item> {
+  header?: ReactNode;
+  emptyState: ReactElement;
+  renderItem: (item: Item) => ReactElement;
+}
+
+function ListFooter<Item>({ items, query, emptyState }: PagedWorkoutListProps<Item>): ReactNode {
+  const { error, isFetchNextPageError, isPending, hasNextPage } = query;
+  const retryQuery = (): Promise<unknown> =>
+    isFetchNextPageError ? query.fetchNextPage() : query.refetch();
+  if (error && items.length === 0) return <ErrorState error={error} onRetry={retryQuery} />;
+  if (error) {
+    const cause = error instanceof NetworkError ? "You're offline" : "Couldn't load everything";
+    return (
+      <Notice icon="cloud-off" message={`${cause}, so some workouts may be missing.`}>
+        <Button label="Try again" variant="link" size="medium" onPress={retryQuery} />
+      </Notice>
+    );
+  }
+  if (isPending || hasNextPage) return <LoadingState />;
+  return items.length === 0 && emptyState;
+}
+
+/** A list with one item per workout that loads older pages as it scrolls. */
+export function PagedWorkoutList<Item extends { workoutId: string }>(
+  props: PagedWorkoutListProps<Item>,
+): ReactElement {
+  const { items, query, header, renderItem } = props;
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={({ workoutId }) => workoutId}
+      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      onEndReached={() => {
+        if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+      }}
+      ListHeaderComponent={
+        header ? (
+          <Column gap="md" style={styles.item}>
+            {header}
+          </Column>
+        ) : null
+      }
+      ListFooterComponent={<ListFooter {...props} />}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  item: { paddingBottom: spacing.md },
+});

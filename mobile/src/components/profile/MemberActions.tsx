@@ -1,0 +1,49 @@
+import type { PublicUser } from '@rackmates/core/models/users';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { openScreen } from '../../navigation/actions';
+import { unblockUser, useBlockedUserIds } from '../../stores/blockedUsersStore';
+import { spacing } from '../../theme';
+import { Button, Notice, Row } from '../ui';
+
+export function MemberActions({ user }: { user: PublicUser }): ReactElement {
+  const { id: userId } = user;
+  if (useBlockedUserIds().has(userId)) {
+    return (
+      <View style={styles.container}>
+        <Notice icon="block" message={`You've blocked ${user.displayName}.`}>
+          <Button label="Unblock" variant="link" size="medium" onPress={() => unblockUser(user)} />
+        </Notice>
+      </View>
+    );
+  }
+  return (
+    <Row gap="sm" wrap style={styles.container}>
+      <Button
+        label="Message"
+        size="medium"
+        onPress={() => openScreen('DirectChat', { userId })}
+        style={styles.button}
+      />
+      <Button
+        label="Compare"
+        variant="secondary"
+        size="medium"
+        onPress={() => openScreen('Compare', { userId })}
+        style={styles.button}
+      />
+      <Button
+        label="Challenge"
+        variant="secondary"
+        size="medium"
+        onPress={() => openScreen('CreateChallenge', { opponentId: userId })}
+        style={styles.button}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,69 @@
+import type { MainLift } from '@rackmates/core/models/exercises';
+import type { Profile } from '@rackmates/core/models/profiles';
+import { useState, type ReactElement } from 'react';
+import { openScreen } from '../../navigation/actions';
+import { useCurrentUserId } from '../../stores/authStore';
+import { useBlockedUserIds } from '../../stores/blockedUsersStore';
+import { useComparisonStore } from '../../stores/comparisonStore';
+import { usePublicUser } from '../../stores/crewsStore';
+import { formatCount } from '../../utils/format';
+import { EquippedPreview } from '../cosmetics/EquippedPreview';
+import { MemberCardList } from '../history/MemberCardList';
+import { RankGrid } from '../records/RankGrid';
+import { RecordList } from '../records/RecordList';
+import { Card, EmptyState, Screen, Text } from '../ui';
+import { MemberActions } from './MemberActions';
+import { MemberMenu } from './MemberMenu';
+import { ProfileIdentity } from './ProfileIdentity';
+import { SectionChips } from './SectionChips';
+
+const SECTIONS = ['Ranks', 'Records', 'Cards'] as const;
+
+export function MemberProfile({ profile }: { profile: Profile }): ReactElement {
+  const [section, setSection] = useState<(typeof SECTIONS)[number]>('Ranks');
+  // The crew's copy follows name and cosmetic changes while the screen is open.
+  const user = usePublicUser(profile.user.id) ?? profile.user;
+  const isViewer = useCurrentUserId() === user.id;
+  const isBlocked = useBlockedUserIds().has(user.id);
+  const compareLift = (lift: MainLift): void => {
+    useComparisonStore.setState({ lift });
+    openScreen('Compare', { userId: user.id });
+  };
+  const header = (
+    <>
+      <ProfileIdentity
+        user={user}
+        subtitle={formatCount(profile.workoutCount, 'workout')}
+        hasBackButton
+      >
+        {!isViewer && <MemberMenu user={user} />}
+      </ProfileIdentity>
+      {!isViewer && <MemberActions user={user} />}
+      <SectionChips sections={SECTIONS} value={section} onChange={setSection} />
+    </>
+  );
+  return (
+    <Screen header={header} isScrollable={section === 'Ranks'}>
+      {section === 'Ranks' && (
+        <>
+          <RankGrid ranks={profile.ranks} onSelectLift={compareLift} />
+          <Card>
+            <Text variant="overline" color="accent">
+              Chat style
+            </Text>
+            <EquippedPreview user={user} />
+          </Card>
+        </>
+      )}
+      {section === 'Records' && (
+        <RecordList records={profile.records} exercises={profile.exercises} />
+      )}
+      {section === 'Cards' &&
+        (isBlocked ? (
+          <EmptyState icon="block" title="Cards hidden" message="Unblock to see their cards." />
+        ) : (
+          <MemberCardList userId={user.id} />
+        ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import { useMemo, type ReactElement } from 'react';
+import { useStandingRecords } from '../../hooks/useRecords';
+import { openScreen } from '../../navigation/actions';
+import { getExercise } from '../../stores/exercisesStore';
+import { RecordList } from '../records/RecordList';
+
+export function OwnRecordsSection(): ReactElement {
+  const records = useStandingRecords();
+  const exercises = useMemo(
+    () => [...new Set(records.map(({ exerciseId }) => exerciseId))].map(getExercise),
+    [records],
+  );
+  return (
+    <RecordList
+      records={records}
+      exercises={exercises}
+      onSelectExercise={(exerciseId) => openScreen('ExerciseDetail', { exerciseId })}
+    />
+  );
+}

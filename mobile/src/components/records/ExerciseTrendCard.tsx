@@ -1,0 +1,51 @@
+import { profileRoutes, type TrendRange } from '@rackmates/core/models/profiles';
+import type { RecordType } from '@rackmates/core/rules/recordValues';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useApiQuery } from '../../hooks/useApiQuery';
+import { useOwnTrend } from '../../hooks/useHistory';
+import { colors } from '../../theme';
+import { TrendChart } from '../charts/TrendChart';
+import { TrendRangeChips } from '../charts/TrendRangeChips';
+import { Button, Card, ChipGroup, Notice } from '../ui';
+import { RECORD_TYPE_LABELS } from './recordLabels';
+
+interface ExerciseTrendCardProps {
+  exerciseId: string;
+  /** The types that have a record; the first is shown initially. */
+  types: readonly RecordType[];
+}
+
+export function ExerciseTrendCard({ exerciseId, types }: ExerciseTrendCardProps): ReactElement {
+  const [selectedType, setSelectedType] = useState<RecordType>();
+  const [range, setRange] = useState<TrendRange>('all');
+  const type = types.find((candidate) => candidate === selectedType) ?? types[0] ?? 'e1rm';
+  const query = useApiQuery(profileRoutes.getExerciseTrend, {
+    params: { exerciseId },
+    query: { type, range },
+  });
+  const exerciseIds = useMemo(() => [exerciseId], [exerciseId]);
+  const points = useOwnTrend(query.data, { exerciseIds, type, range });
+  return (
+    <Card>
+      {types.length > 1 && (
+        <ChipGroup
+          label="Measure"
+          options={types.map((value) => ({ value, label: RECORD_TYPE_LABELS[value] }))}
+          value={type}
+          onChange={setSelectedType}
+        />
+      )}
+      <TrendChart
+        type={type}
+        series={[{ label: RECORD_TYPE_LABELS[type], color: colors.accent, points }]}
+        isLoading={query.isPending}
+      />
+      <TrendRangeChips value={range} onChange={setRange} />
+      {query.isLoadingError && (
+        <Notice icon="cloud-off" message="Showing only the workouts on this phone.">
+          <Button label="Try again" variant="link" size="medium" onPress={() => query.refetch()} />
+        </Notice>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,62 @@
+import type { MainLift } from '@rackmates/core/models/exercises';
+import {
+  getLiftRank,
+  getTierThresholdsKg,
+  REFERENCE_BODYWEIGHT_KG,
+} from '@rackmates/core/rules/ranks';
+import type { ReactElement } from 'react';
+import { useOwnRanks } from '../../hooks/useRecords';
+import { useCurrentUser } from '../../stores/authStore';
+import { layoutStyles, sizes } from '../../theme';
+import { getTierColor } from '../../theme/rankColors';
+import { formatOneRepMax } from '../../utils/format';
+import { Card, Column, Row, Text } from '../ui';
+import { NextTierProgress } from './NextTierProgress';
+import { RankEmblem } from './RankEmblem';
+import { getLiftName, getTierName } from './recordLabels';
+
+/** The user's rank on a lift, and the estimated max at which each tier starts. */
+export function RankLadderCard({ lift }: { lift: MainLift }): ReactElement {
+  const { bodyweightKg, unit } = useCurrentUser();
+  const rank = getLiftRank(useOwnRanks(), lift);
+  return (
+    <Card>
+      <Row gap="md">
+        <RankEmblem tier={rank.tier} size={sizes.avatarLarge} />
+        <Column fill>
+          <Text role="heading" variant="overline" color="accent">
+            {getLiftName(lift)} rank
+          </Text>
+          <Text variant="title" style={{ color: getTierColor(rank.tier) }}>
+            {getTierName(rank.tier)}
+          </Text>
+        </Column>
+      </Row>
+      <NextTierProgress rank={rank} />
+      <Column gap="sm">
+        {getTierThresholdsKg(lift, bodyweightKg).map((thresholdKg, index) => {
+          const tier = index + 1;
+          const variant = tier === rank.tier ? 'bodyBold' : 'body';
+          const color = tier <= rank.tier ? 'text' : 'textSecondary';
+          return (
+            <Row key={tier} gap="md">
+              <RankEmblem tier={tier} size={sizes.avatarSmall} />
+              <Text variant={variant} color={color} style={layoutStyles.fill}>
+                {getTierName(tier)}
+                {tier === rank.tier && ' · You'}
+              </Text>
+              <Text variant={variant} color={color}>
+                {formatOneRepMax(thresholdKg, unit)}
+              </Text>
+            </Row>
+          );
+        })}
+      </Column>
+      <Text variant="caption" color="textSecondary">
+        {bodyweightKg === null
+          ? `Ranks assume a bodyweight of ${formatOneRepMax(REFERENCE_BODYWEIGHT_KG, unit)} until you add yours in Settings.`
+          : 'Ranks compare your estimated max with your bodyweight. Only you see these targets.'}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import { EXERCISE_IDS_BY_MAIN_LIFT } from '@rackmates/core/catalog/mainLifts';
+import type { MainLift } from '@rackmates/core/models/exercises';
+import {
+  profileRoutes,
+  type Comparison,
+  type TrendPoint,
+  type TrendRange,
+} from '@rackmates/core/models/profiles';
+import type { PublicUser } from '@rackmates/core/models/users';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useBlockedUserIds } from '../stores/blockedUsersStore';
+import { useComparisonStore } from '../stores/comparisonStore';
+import { useCrewMates } from '../stores/crewsStore';
+import { useApiQuery } from './useApiQuery';
+import { useOwnTrend } from './useHistory';
+
+export interface LiftComparison {
+  mate: PublicUser;
+  lift: MainLift;
+  ownPoints: TrendPoint[];
+  query: UseQueryResult<Comparison>;
+}
+
+/** Returns the crew-mate `userId`, else the one compared last, else the first who is not blocked. */
+export function useComparedMate(userId?: string): PublicUser | undefined {
+  const mates = useCrewMates();
+  const blockedIds = useBlockedUserIds();
+  const lastMateId = useComparisonStore(({ mateId }) => mateId);
+  const unblockedMates = mates.filter(({ id }) => !blockedIds.has(id));
+  return (
+    mates.find(({ id }) => id === userId) ??
+    unblockedMates.find(({ id }) => id === lastMateId) ??
+    unblockedMates[0]
+  );
+}
+
+export function useComparison(mate: PublicUser, range: TrendRange): LiftComparison {
+  const lift = useComparisonStore((selection) => selection.lift);
+  const query = useApiQuery(profileRoutes.getComparison, {
+    params: { userId: mate.id },
+    query: { lift, range },
+  });
+  const exerciseIds = EXERCISE_IDS_BY_MAIN_LIFT[lift];
+  const ownPoints = useOwnTrend(query.data?.ownPoints, { exerciseIds, type: 'e1rm', range });
+  return { mate, lift, ownPoints, query };
+}
