@@ -34,6 +34,11 @@ function isWinningEntry(challenge: ChallengeState, score: number, position: numb
     : position === 1 && score > 0;
 }
 
+function compareEntries(left: RankedEntry, right: RankedEntry): number {
+  const getName = ({ user }: RankedEntry): string => user?.displayName ?? '';
+  return left.position - right.position || getName(left).localeCompare(getName(right));
+}
+
 /** Sorts the entries best first and marks the winners of a finished challenge. */
 export function rankChallenge(challenge: ChallengeState): Challenge {
   const scores = challenge.entries.map(computeScore);
@@ -42,5 +47,5 @@ export function rankChallenge(challenge: ChallengeState): Challenge {
     const position = 1 + scores.filter((otherScore) => isHigherScore(otherScore, score)).length;
     return { ...entry, score, position, isWinner: isWinningEntry(challenge, score, position) };
   });
-  return { ...challenge, entries: entries.sort((left, right) => left.position - right.position) };
+  return { ...challenge, entries: entries.sort(compareEntries) };
 }

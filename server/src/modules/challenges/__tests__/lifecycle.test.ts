@@ -1,0 +1,170 @@
+import { challengeRoutes, type ChallengeInput } from '@rackmates/core/models/challenges';
+import { DAY_MS, HOUR_MS } from '@rackmates/core/rules/calendar';
+import { afterAll, expect, test } from 'vitest';
+import {
+  acceptChallenge,
+  cancelChallenge,
+  createChallenge,
+  declineChallenge,
+  getChallenge,
+} from '../../../../../test/support/challenges';
+import { joinCrew } from '../../../../../test/support/crews';
+import { startTestServer } from '../../../../../test/support/testServer';
+import { createScenario, END_TIME } from './scenario';
+
+const server = await startTestServer();
+afterAll(server.close);
+const { advanceDueChallenges } = server.services.challenges;
+
+test("the window covers whole days in the creator's zone and never opens before creation", async () => {
+  const { crew } = await createScenario(server);
+  const creator = await server.createUser({ timeZone: 'Europe/Berlin' });
+  await joinCrew(creator, crew);
+
+  const today = await createChallenge(creator, crew.id);
+  expect(today).toMatchObject({
+    hasStarted: true,
+    startsAt: today.createdAt,
+    endsAt: END_TIME - HOUR_MS,
+  });
+  expect(
+    await createChallenge(creator, crew.id, { startDate: '2027-03-28', endDate: '2027-03-28' }),
+  ).toMatchObject({
+    hasStarted: false,
+    startsAt: Date.parse('2027-03-27T23:00:00Z'),
+    endsAt: Date.parse('2027-03-28T22:00:00Z'),
+  });
+});
+
+test('createChallenge names the field of each invalid input', async () => {
+  const { alex, jo, crew } = await createScenario(server);
+  const cases: [string, Partial<ChallengeInput>][] = [
+    ['startDate', { startDate: '2027-01-05' }],
+    ['startDate', { startDate: '2028-01-06' }],
+    ['endDate', { endDate: '2027-01-05' }],
+    ['endDate', { endDate: '2027-02-03' }],
+    ['scope', { type: 'crew_goal', target: 3, opponentId: jo.id }],
+    ['target', { type: 'crew_goal' }],
+    ['exerciseId', { type: 'lift_gain' }],
+    ['opponentId', { scope: '1v1' }],
+    ['opponentId', { opponentId: alex.id }],
+  ];
+  for (const [fieldName, overrides] of cases) {
+    await expect(createChallenge(alex, crew.id, overrides)).rejects.toThrow(fieldName);
+  }
+});
+
+test('a repeated create posts once, and another user cannot reuse the id', async () => {
+  const { alex, jo, crew, listPosts } = await createScenario(server);
+  const challenge = await createChallenge(alex, crew.id);
+  expect(await createChallenge(alex, crew.id, {}, challenge.id)).toEqual(challenge);
+  await expect(createChallenge(jo, crew.id, {}, challenge.id)).rejects.toMatchObject({
+    code: 'not_found',
+  });
+  expect((await listPosts()).map(({ phase }) => phase)).toEqual(['created', 'started']);
+});
+
+test('only the opponent answers an invitation, and only its two users have it in their list', async () => {
+  const { alex, jo, sam, crew } = await createScenario(server);
+  const { id } = await createChallenge(alex, crew.id, { opponentId: jo.id });
+  expect((await jo.request(challengeRoutes.listInvitations)).challenges).toMatchObject([{ id }]);
+  expect((await alex.request(challengeRoutes.listOpenChallenges)).challenges).toMatchObject([
+    { id },
+  ]);
+  expect((await sam.request(challengeRoutes.listOpenChallenges)).challenges).toEqual([]);
+
+  await expect(acceptChallenge(alex, id)).rejects.toMatchObject({ code: 'forbidden' });
+  await expect(declineChallenge(sam, id)).rejects.toMatchObject({ code: 'forbidden' });
+  await acceptChallenge(jo, id);
+  expect(await acceptChallenge(jo, id)).toMatchObject({ status: 'active', hasStarted: true });
+  await expect(declineChallenge(jo, id)).rejects.toMatchObject({ code: 'challenge_closed' });
+});
+
+test('an invitation expires after 48 h or at its end date, before any job has run', async () => {
+  const { alex, jo, crew, listPosts } = await createScenario(server);
+  const week = await createChallenge(alex, crew.id, { opponentId: jo.id });
+  const day = await createChallenge(alex, crew.id, { opponentId: jo.id, endDate: week.startDate });
+
+  server.clock.advanceTime(47 * HOUR_MS);
+  expect((await getChallenge(jo, week.id)).status).toBe('pending');
+  expect(await getChallenge(jo, day.id)).toMatchObject({
+    status: 'declined',
+    closedAt: day.endsAt,
+  });
+
+  server.clock.advanceTime(HOUR_MS);
+  await expect(acceptChallenge(jo, week.id)).rejects.toMatchObject({ code: 'challenge_closed' });
+  expect((await jo.request(challengeRoutes.listInvitations)).challenges).toEqual([]);
+  await advanceDueChallenges();
+  expect((await listPosts()).map(({ closeReason }) => closeReason)).toEqual(['expired', 'expired']);
+});
+
+test('only the creator cancels, and only before the start', async () => {
+  const { alex, jo, crew } = await createScenario(server);
+  const first = await createChallenge(alex, crew.id, { startDate: '2027-01-07' });
+  const second = await createChallenge(alex, crew.id, { startDate: '2027-01-07' });
+  await expect(cancelChallenge(jo, first.id)).rejects.toMatchObject({ code: 'forbidden' });
+  expect(await cancelChallenge(alex, first.id)).toMatchObject({
+    status: 'declined',
+    closeReason: 'cancelled',
+  });
+  server.clock.advanceTime(DAY_MS);
+  await expect(cancelChallenge(alex, second.id)).rejects.toMatchObject({
+    code: 'challenge_closed',
+  });
+});
+
+test('concurrent creates and accepts leave exactly 3 active challenges, and an ended one frees its slot', async () => {
+  const { alex, jo, sam, crew } = await createScenario(server);
+  const invitationToJo = await createChallenge(alex, crew.id, { opponentId: jo.id });
+  const invitationToSam = await createChallenge(alex, crew.id, { opponentId: sam.id });
+
+  const results = await Promise.allSettled([
+    acceptChallenge(jo, invitationToJo.id),
+    ...[alex, jo, sam, alex, jo, sam].map((user) => createChallenge(user, crew.id)),
+    acceptChallenge(sam, invitationToSam.id),
+  ]);
+
+  const refusals = results.filter(({ status }) => status === 'rejected');
+  expect(refusals).toMatchObject(Array(5).fill({ reason: { code: 'challenge_limit_reached' } }));
+  server.clock.setTime(END_TIME);
+  expect((await createChallenge(alex, crew.id, { startDate: '2027-01-13' })).status).toBe('active');
+});
+
+test('concurrent job runs after downtime post the start and the result once', async () => {
+  const { alex, crew, listPosts } = await createScenario(server);
+  const { id, endsAt } = await createChallenge(alex, crew.id, { startDate: '2027-01-08' });
+  server.clock.advanceTime(30 * DAY_MS);
+
+  await Promise.all([advanceDueChallenges(), advanceDueChallenges()]);
+
+  expect((await listPosts()).map(({ phase }) => phase)).toEqual(['created', 'started', 'result']);
+  expect(await getChallenge(alex, id)).toMatchObject({ status: 'finished', closedAt: endsAt });
+});
+
+test('listClosedChallenges pages through equal closing times without a gap or a repeat', async () => {
+  const { alex, jo, sam, crew } = await createScenario(server);
+  const challenges = await Promise.all(
+    Array.from({ length: 23 }, () =>
+      createChallenge(alex, crew.id, { opponentId: jo.id, endDate: '2027-01-06' }),
+    ),
+  );
+  server.clock.advanceTime(DAY_MS);
+
+  const firstPage = await jo.request(challengeRoutes.listClosedChallenges, { query: {} });
+  const secondPage = await jo.request(challengeRoutes.listClosedChallenges, {
+    query: { cursor: firstPage.nextCursor! },
+  });
+
+  const expectedIds = challenges
+    .map(({ id }) => id)
+    .sort()
+    .reverse();
+  expect([...firstPage.challenges, ...secondPage.challenges].map(({ id }) => id)).toEqual(
+    expectedIds,
+  );
+  expect(secondPage.nextCursor).toBeNull();
+  expect(
+    (await sam.request(challengeRoutes.listClosedChallenges, { query: {} })).challenges,
+  ).toEqual([]);
+});

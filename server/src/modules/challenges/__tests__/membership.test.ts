@@ -1,0 +1,92 @@
+import { accountRoutes } from '@rackmates/core/models/accounts';
+import { challengeRoutes } from '@rackmates/core/models/challenges';
+import { DAY_MS } from '@rackmates/core/rules/calendar';
+import { afterAll, expect, test } from 'vitest';
+import {
+  acceptChallenge,
+  createChallenge,
+  getChallenge,
+} from '../../../../../test/support/challenges';
+import { joinCrew, leaveCrew, removeMember } from '../../../../../test/support/crews';
+import { startTestServer } from '../../../../../test/support/testServer';
+import type { TestUser } from '../../../../../test/support/testUser';
+import { createScenario, END_TIME } from './scenario';
+
+const server = await startTestServer();
+afterAll(server.close);
+
+async function deleteAccount(user: TestUser): Promise<void> {
+  await user.request(accountRoutes.deleteAccount, { query: { confirmation: 'DELETE' } });
+}
+
+test('the participants are the members at the start, without any job run', async () => {
+  const { alex, jo, crew, listStandings } = await createScenario(server);
+  const { id } = await createChallenge(alex, crew.id, { startDate: '2027-01-07' });
+  await joinCrew(await server.createUser({ displayName: 'Early' }), crew);
+  server.clock.advanceTime(DAY_MS);
+  await joinCrew(await server.createUser({ displayName: 'Late' }), crew);
+  await leaveCrew(jo, crew.id);
+  await joinCrew(jo, crew);
+  expect(await listStandings(id)).toEqual(['Alex 0', 'Early 0', 'Sam 0']);
+});
+
+test('a crew_goal is reached when the only member below the target leaves', async () => {
+  const { alex, jo, sam, crew, logWorkout, listStandings } = await createScenario(server);
+  const { id } = await createChallenge(alex, crew.id, { type: 'crew_goal', target: 1 });
+  await logWorkout(alex);
+  await logWorkout(jo);
+  await leaveCrew(sam, crew.id);
+  expect(await listStandings(id)).toEqual(['Alex 1 winner', 'Jo 1 winner']);
+});
+
+test('removing the opponent of a pending 1v1 removes the invitation', async () => {
+  const { alex, jo, crew } = await createScenario(server);
+  const { id } = await createChallenge(alex, crew.id, { opponentId: jo.id });
+  await removeMember(alex, crew.id, jo.id);
+  expect((await jo.request(challengeRoutes.listInvitations)).challenges).toEqual([]);
+  expect((await getChallenge(alex, id)).status).toBe('declined');
+  await expect(acceptChallenge(jo, id)).rejects.toMatchObject({ code: 'not_found' });
+});
+
+test('an active 1v1 whose creator deletes the account finishes with no winner and frees its slot', async () => {
+  const { alex, jo, crew, logWorkout, listPosts, listStandings } = await createScenario(server);
+  const { id } = await createChallenge(jo, crew.id, { opponentId: alex.id });
+  await acceptChallenge(alex, id);
+  await createChallenge(alex, crew.id);
+  await createChallenge(alex, crew.id);
+  await logWorkout(alex);
+
+  await deleteAccount(jo);
+
+  expect(await getChallenge(alex, id)).toMatchObject({ status: 'finished', creator: null });
+  expect(await listStandings(id)).toEqual(['Alex 1', 'deleted 0']);
+  expect(JSON.stringify(await listPosts())).not.toContain(jo.id);
+  expect((await createChallenge(alex, crew.id)).status).toBe('active');
+});
+
+test('a winner who deletes the account between the end and the job keeps the win, without their id', async () => {
+  const { alex, jo, crew, logWorkout, listPosts, listStandings } = await createScenario(server);
+  const { id } = await createChallenge(alex, crew.id);
+  await logWorkout(jo);
+  await logWorkout(jo);
+  server.clock.setTime(END_TIME);
+
+  await deleteAccount(jo);
+  await logWorkout(alex, { startedAt: END_TIME - DAY_MS });
+
+  expect(await listStandings(id)).toEqual(['deleted 2 winner', 'Alex 1', 'Sam 0']);
+  expect((await listPosts()).at(-1)).toMatchObject({ phase: 'result', winnerIds: [null] });
+});
+
+test('a block declines the pending invitation and stops new ones both ways', async () => {
+  const { alex, jo, crew } = await createScenario(server);
+  const { id } = await createChallenge(alex, crew.id, { opponentId: jo.id });
+  await jo.request(accountRoutes.blockUser, { params: { userId: alex.id } });
+  expect((await getChallenge(alex, id)).status).toBe('declined');
+  await expect(createChallenge(alex, crew.id, { opponentId: jo.id })).rejects.toMatchObject({
+    code: 'user_blocked',
+  });
+  await expect(createChallenge(jo, crew.id, { opponentId: alex.id })).rejects.toMatchObject({
+    code: 'user_blocked',
+  });
+});

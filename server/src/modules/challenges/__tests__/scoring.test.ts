@@ -1,0 +1,128 @@
+import { randomUUID } from 'node:crypto';
+import type { Workout } from '@rackmates/core/models/workouts';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@rackmates/core/rules/calendar';
+import { afterAll, expect, test, vi } from 'vitest';
+import { TEST_START_TIME } from '../../../../../test/factories/time';
+import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
+import { createChallenge, getChallenge } from '../../../../../test/support/challenges';
+import { startTestServer } from '../../../../../test/support/testServer';
+import { deleteWorkout, editSet, saveWorkout } from '../../../../../test/support/workouts';
+import { createScenario, END_TIME } from './scenario';
+
+const server = await startTestServer();
+afterAll(server.close);
+
+const SQUAT_GAIN = { type: 'lift_gain', exerciseId: 'squat' } as const;
+
+/** Six reps make the e1rm 1.2 times the weight. */
+function buildSquatFields(weightKg: number, exerciseId = 'squat'): Pick<Workout, 'blocks'> {
+  return { blocks: [buildBlock(exerciseId, [[weightKg, 6]])] };
+}
+
+test('most_workouts scores only counted workouts that started in the window, and ties share the win', async () => {
+  const { alex, jo, sam, crew, logWorkout, listStandings } = await createScenario(server);
+  const { id } = await createChallenge(alex, crew.id);
+  await logWorkout(alex);
+  await logWorkout(sam, { startedAt: TEST_START_TIME - MINUTE_MS });
+  await logWorkout(sam, { blocks: [buildBlock('squat', [{}, {}])] });
+  server.clock.setTime(END_TIME - MINUTE_MS);
+  await logWorkout(jo);
+  await logWorkout(sam, { startedAt: END_TIME });
+  expect(await listStandings(id)).toEqual(['Alex 1 winner', 'Jo 1 winner', 'Sam 0']);
+});
+
+test('a late sync revises the result and its post for 24 h, and then no more', async () => {
+  const { alex, jo, crew, logWorkout, listPosts, listStandings } = await createScenario(server);
+  const { id } = await createChallenge(alex, crew.id);
+  server.clock.setTime(END_TIME + 22.5 * HOUR_MS);
+  await server.services.challenges.advanceDueChallenges();
+  expect((await listPosts()).at(-1)).toMatchObject({ phase: 'result', winnerIds: [] });
+
+  const workout = await logWorkout(jo, { startedAt: END_TIME - DAY_MS });
+  await logWorkout(alex, { startedAt: END_TIME - DAY_MS });
+  await deleteWorkout(jo, workout.id);
+
+  expect(await listStandings(id)).toEqual(['Jo 1 winner', 'Alex 0', 'Sam 0']);
+  expect(await listPosts()).toMatchObject([
+    {},
+    {},
+    { phase: 'result', winnerIds: [jo.id], winningScore: 1 },
+  ]);
+});
+
+test('lift_gain starts from the best of 90 days, else from the first workout, and is at least 0', async () => {
+  const { alex, jo, sam, crew, logWorkout, listStandings } = await createScenario(server);
+  await logWorkout(alex, { ...buildSquatFields(100), startedAt: TEST_START_TIME - 89 * DAY_MS });
+  await logWorkout(jo, { ...buildSquatFields(200), startedAt: TEST_START_TIME - 91 * DAY_MS });
+  await logWorkout(sam, { ...buildSquatFields(150), startedAt: TEST_START_TIME - DAY_MS });
+  const { id } = await createChallenge(alex, crew.id, SQUAT_GAIN);
+
+  await logWorkout(alex, buildSquatFields(105, 'low-bar-squat'));
+  for (const weightKg of [60, 70, 50]) await logWorkout(jo, buildSquatFields(weightKg));
+  await logWorkout(sam, buildSquatFields(140));
+
+  expect(await listStandings(id)).toEqual(['Jo 12', 'Alex 6', 'Sam 0']);
+});
+
+test('imported workouts set the baseline of a lift_gain and score in no challenge', async () => {
+  const { alex, crew, logWorkout, listStandings } = await createScenario(server);
+  const gain = await createChallenge(alex, crew.id, SQUAT_GAIN);
+  const count = await createChallenge(alex, crew.id);
+  await logWorkout(alex, buildSquatFields(110));
+
+  const importId = randomUUID();
+  const importedWorkouts = [
+    buildWorkout({ ...buildSquatFields(100), startedAt: TEST_START_TIME - DAY_MS }),
+    buildWorkout({
+      blocks: [buildBlock('squat', [[200, 6], {}, {}])],
+      startedAt: TEST_START_TIME + 10 * MINUTE_MS,
+    }),
+  ].map((workout) => ({ ...workout, importId }));
+  const { challenges, runTransaction, workouts } = server.services;
+  await runTransaction(async (transaction) => {
+    await workouts.insertImportedWorkouts(transaction, alex.id, importedWorkouts);
+    await challenges.applyHistoryChange(transaction, {
+      user: alex,
+      crewIds: [crew.id],
+      exerciseIds: ['squat'],
+    });
+  });
+
+  expect(await listStandings(gain.id)).toContain('Alex 12');
+  expect(await listStandings(count.id)).toContain('Alex 0');
+});
+
+test('correcting 375×5 to 37.5×5, and deleting the workout, both reach the challenge', async () => {
+  const { alex, crew, logWorkout, listStandings } = await createScenario(server);
+  await logWorkout(alex, { blocks: [buildBlock('squat', [[30, 5]])] });
+  const { id } = await createChallenge(alex, crew.id, SQUAT_GAIN);
+  const workout = await logWorkout(alex, { blocks: [buildBlock('squat', [[375, 5]])] });
+  expect(await listStandings(id)).toContain('Alex 402.5');
+
+  await saveWorkout(alex, editSet(workout, { weightKg: 37.5 }));
+  expect(await listStandings(id)).toContain('Alex 8.75');
+  await deleteWorkout(alex, workout.id);
+  expect(await listStandings(id)).toContain('Alex 0');
+});
+
+test('crew_goal finishes as soon as everyone reaches the target, and has no winner otherwise', async () => {
+  const { alex, jo, sam, crew, logWorkout, listStandings } = await createScenario(server);
+  const reached = await createChallenge(alex, crew.id, { type: 'crew_goal', target: 1 });
+  const missed = await createChallenge(alex, crew.id, { type: 'crew_goal', target: 2 });
+  for (const user of [alex, alex, jo]) await logWorkout(user);
+  expect((await getChallenge(alex, reached.id)).status).toBe('active');
+
+  await logWorkout(sam);
+  expect(await listStandings(reached.id)).toEqual(['Alex 2 winner', 'Jo 1 winner', 'Sam 1 winner']);
+  server.clock.setTime(END_TIME);
+  expect(await listStandings(missed.id)).toEqual(['Alex 2', 'Jo 1', 'Sam 1']);
+});
+
+test('a score change is announced to the crew', async () => {
+  const { alex, jo, crew, logWorkout } = await createScenario(server);
+  const { id } = await createChallenge(alex, crew.id);
+  const listener = vi.fn();
+  (await jo.connectSocket()).onServerEvent('challenge:update', listener);
+  await logWorkout(alex);
+  await expect.poll(() => listener.mock.calls).toEqual([[{ challengeId: id, opponentId: null }]]);
+});
