@@ -1,7 +1,18 @@
-import type { PushGateway } from '../services/device/pushGateway';
+import type { PushGateway, PushNotification } from '../services/device/pushGateway';
 import type { SocketClient } from '../services/socketClient';
+import { createEmitter } from '../utils/emitter';
 
-// PLACEHOLDER(chat)
-export function createSocketPushGateway(_socketClient: SocketClient): PushGateway {
-  return {};
+/** Uses the app's own socket and no push vendor, so a closed app receives nothing. */
+export function createSocketPushGateway(
+  socketClient: Pick<SocketClient, 'onServerEvent'>,
+): PushGateway {
+  const notifications = createEmitter<PushNotification>();
+  return {
+    register: (createNotification) =>
+      socketClient.onServerEvent('message:new', (message) => {
+        const notification = createNotification(message);
+        if (notification) notifications.emit(notification);
+      }),
+    onMessage: notifications.subscribe,
+  };
 }

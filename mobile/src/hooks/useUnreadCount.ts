@@ -1,4 +1,10 @@
-// PLACEHOLDER(chat)
+import { useChatStore } from '../stores/chatStore';
+
+/** Counts the unread messages of all threads that are not muted. */
 export function useUnreadCount(): number {
-  return 0;
+  return useChatStore(({ threadsById }) =>
+    Object.values(threadsById)
+      .filter(({ isMuted }) => !isMuted)
+      .reduce((count, { unreadSequences }) => count + unreadSequences.length, 0),
+  );
 }

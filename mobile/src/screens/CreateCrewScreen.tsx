@@ -1,7 +1,34 @@
-import type { ReactElement } from 'react';
-import { Screen, ScreenHeader } from '../components/ui';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { newCrewSchema } from '@rackmates/core/models/crews';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { SubmitButton } from '../components/auth/SubmitButton';
+import { CREW_NAME_FIELD } from '../components/crews/crewFields';
+import { WeeklyGoalField } from '../components/crews/WeeklyGoalField';
+import { FormTextField, Screen, ScreenHeader } from '../components/ui';
+import { useEnterCrew } from '../hooks/useEnterCrew';
+import { useFormSubmit } from '../hooks/useFormSubmit';
+import { getServices } from '../services/appServices';
+import { createCrew } from '../stores/crewActions';
 
-// PLACEHOLDER(chat)
+const DEFAULT_WEEKLY_GOAL = 3;
+
 export default function CreateCrewScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="CreateCrew" />}>{null}</Screen>;
+  // One id for every attempt, so that a retry after a lost response creates no second crew.
+  const [crewId] = useState(getServices().generateId);
+  const form = useForm({
+    resolver: zodResolver(newCrewSchema),
+    defaultValues: { name: '', weeklyGoal: DEFAULT_WEEKLY_GOAL },
+  });
+  const enterCrew = useEnterCrew();
+  const submit = useFormSubmit(form, (values) => createCrew(crewId, values).then(enterCrew));
+  return (
+    <Screen
+      header={<ScreenHeader title="Create a crew" />}
+      footer={<SubmitButton label="Create crew" submit={submit} />}
+    >
+      <FormTextField {...CREW_NAME_FIELD} control={form.control} autoFocus />
+      <WeeklyGoalField control={form.control} />
+    </Screen>
+  );
 }

@@ -1,7 +1,20 @@
 import type { ReactElement } from 'react';
-import { Screen, ScreenHeader } from '../components/ui';
+import { ChatView } from '../components/chat/ChatView';
+import { CrewChatEmptyState } from '../components/crews/CrewChatEmptyState';
+import { CrewChatHeader } from '../components/crews/CrewChatHeader';
+import { UnavailableScreen } from '../components/crews/UnavailableScreen';
+import type { ScreenProps } from '../navigation/screens';
+import { useCrew } from '../stores/crewsStore';
 
-// PLACEHOLDER(chat)
-export default function CrewChatScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="CrewChat" />}>{null}</Screen>;
+export default function CrewChatScreen({ params }: ScreenProps<'CrewChat'>): ReactElement {
+  const crew = useCrew(params.crewId);
+  if (!crew) return <UnavailableScreen subject="crew" />;
+  return (
+    <ChatView
+      threadId={crew.id}
+      recipientName={crew.name}
+      header={<CrewChatHeader crew={crew} />}
+      emptyState={<CrewChatEmptyState crew={crew} />}
+    />
+  );
 }

@@ -1,7 +1,51 @@
 import type { ReactElement } from 'react';
-import { Screen, ScreenHeader } from '../components/ui';
+import { DirectThreadList } from '../components/chat/DirectThreadList';
+import { CrewCard } from '../components/crews/CrewCard';
+import { DownloadPendingState } from '../components/crews/DownloadPendingState';
+import { Button, EmptyState, Notice, Row, Screen, ScreenHeader } from '../components/ui';
+import { openScreen } from '../navigation/actions';
+import { useBootstrapStore } from '../stores/bootstrapStore';
+import { useIsOffline } from '../stores/connectionStore';
+import { useCrews } from '../stores/crewsStore';
 
-// PLACEHOLDER(chat)
+const openCreateCrew = (): void => openScreen('CreateCrew');
+const openJoinCrew = (): void => openScreen('JoinCrew');
+
+function NoCrewsState(): ReactElement {
+  if (!useBootstrapStore(({ hasLoaded }) => hasLoaded)) return <DownloadPendingState />;
+  return (
+    <EmptyState
+      icon="groups"
+      title="Lift with your friends"
+      message="A crew shares a chat, a weekly goal and a streak. Your workouts and records are posted there for you."
+    >
+      <Button label="Create a crew" onPress={openCreateCrew} />
+      <Button label="Join with a code" variant="secondary" onPress={openJoinCrew} />
+    </EmptyState>
+  );
+}
+
 export default function CrewsScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Crews" />}>{null}</Screen>;
+  const crews = useCrews();
+  const isOffline = useIsOffline();
+  const hasCrews = crews.length > 0;
+  const header = (
+    <ScreenHeader title="Crews" backButton="none">
+      {hasCrews && (
+        <Row gap="sm">
+          <Button label="Join" variant="secondary" size="pill" onPress={openJoinCrew} />
+          <Button label="Create" size="pill" onPress={openCreateCrew} />
+        </Row>
+      )}
+    </ScreenHeader>
+  );
+  return (
+    <Screen header={header}>
+      {hasCrews && isOffline && (
+        <Notice icon="cloud-off" message="Offline. You can still read and write messages." />
+      )}
+      {hasCrews ? crews.map((crew) => <CrewCard key={crew.id} crew={crew} />) : <NoCrewsState />}
+      <DirectThreadList />
+    </Screen>
+  );
 }

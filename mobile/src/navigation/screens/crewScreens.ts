@@ -5,6 +5,7 @@ export interface CrewScreenParams {
   CreateCrew: undefined;
   JoinCrew: { code?: string } | undefined;
   CrewChat: { crewId: string };
+  CrewSettings: { crewId: string };
   DirectChat: { userId: string };
 }
 
@@ -28,6 +29,11 @@ export const crewScreens: ScreenDefinitions<CrewScreenParams> = {
     path: 'crews/:crewId',
     placement: 'fullScreen',
     loadModule: (): unknown => require('../../screens/CrewChatScreen'),
+  },
+  CrewSettings: {
+    path: 'crews/:crewId/settings',
+    placement: 'fullScreen',
+    loadModule: (): unknown => require('../../screens/CrewSettingsScreen'),
   },
   DirectChat: {
     path: 'messages/:userId',

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import type { ChatRow } from '../../services/chat/chatRows';
+import { DaySeparator, UnreadMarker } from './DividerRows';
+import { DeletedMessageRow, OutgoingMessageRow, TextMessageRow } from './MessageRows';
+import { PostRow } from './PostRow';
+
+interface ChatRowViewProps {
+  row: ChatRow;
+  onOpenActions: (messageId: string) => void;
+}
+
+/** Rows are rebuilt on each change, but their fields keep their identity for the memoised views. */
+export function ChatRowView({ row, onOpenActions }: ChatRowViewProps): ReactElement {
+  switch (row.type) {
+    case 'day':
+      return <DaySeparator timestamp={row.timestamp} />;
+    case 'unreadMarker':
+      return <UnreadMarker />;
+    case 'text':
+      return <TextMessageRow {...row} onOpenActions={onOpenActions} />;
+    case 'outgoing':
+      return <OutgoingMessageRow {...row} onOpenActions={onOpenActions} />;
+    case 'deleted':
+      return <DeletedMessageRow {...row} />;
+    case 'post':
+      return <PostRow message={row.message} post={row.post} onOpenActions={onOpenActions} />;
+  }
+}

@@ -1,0 +1,104 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { useChatRows } from '../../hooks/useChatRows';
+import { useThreadReading } from '../../hooks/useThreadReading';
+import type { ChatRow } from '../../services/chat/chatRows';
+import { useThread } from '../../stores/chatStore';
+import { useIsOffline } from '../../stores/connectionStore';
+import { radii, spacing } from '../../theme';
+import { ReportSheet } from '../safety/ReportSheet';
+import { Notice, Screen } from '../ui';
+import { ActiveWorkoutBar } from '../workout/ActiveWorkoutBar';
+import { Composer } from './Composer';
+import { JumpToLatestButton } from './JumpToLatestButton';
+import { MessageActionsSheet } from './MessageActionsSheet';
+import { MessageList } from './MessageList';
+
+interface ChatViewProps {
+  threadId: string;
+  recipientName: string;
+  header: ReactNode;
+  emptyState: ReactNode;
+  /** Replaces the composer, and turns reacting off. */
+  readOnlyNotice?: ReactNode;
+}
+
+/** The screen of a crew or direct thread. */
+export function ChatView({
+  threadId,
+  recipientName,
+  header,
+  emptyState,
+  readOnlyNotice,
+}: ChatViewProps): ReactElement {
+  const listRef = useRef<FlashListRef<ChatRow>>(null);
+  const [isAtLatest, setIsAtLatest] = useState(true);
+  const [selectedMessageId, setSelectedMessageId] = useState<string | null>(null);
+  const [reportedMessageId, setReportedMessageId] = useState<string | null>(null);
+  const isOffline = useIsOffline();
+  const hasOlderMessages = Boolean(useThread(threadId)?.olderCursor);
+  const firstUnreadSequence = useThreadReading(threadId, isAtLatest);
+  const rows = useChatRows(threadId, firstUnreadSequence);
+
+  const openActions = useCallback((messageId: string) => {
+    Keyboard.dismiss();
+    setSelectedMessageId(messageId);
+  }, []);
+
+  function jumpToLatest(): void {
+    setIsAtLatest(true);
+    listRef.current?.scrollToEnd({ animated: false });
+  }
+
+  const footer = (
+    <>
+      {isOffline && <Notice icon="cloud-off" message="Offline. Messages will send later." />}
+      {readOnlyNotice ?? (
+        <Composer threadId={threadId} recipientName={recipientName} onSend={jumpToLatest} />
+      )}
+    </>
+  );
+
+  return (
+    <Screen isScrollable={false} header={header} footer={footer}>
+      <View style={styles.workoutBar}>
+        <ActiveWorkoutBar />
+      </View>
+      {rows.length > 0 || hasOlderMessages ? (
+        <MessageList
+          ref={listRef}
+          threadId={threadId}
+          rows={rows}
+          onOpenActions={openActions}
+          onIsAtLatestChange={setIsAtLatest}
+        />
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyState}>
+          {emptyState}
+        </ScrollView>
+      )}
+      {!isAtLatest && <JumpToLatestButton threadId={threadId} onPress={jumpToLatest} />}
+      {selectedMessageId !== null && (
+        <MessageActionsSheet
+          threadId={threadId}
+          messageId={selectedMessageId}
+          canReact={!readOnlyNotice}
+          onReport={setReportedMessageId}
+          onClose={() => setSelectedMessageId(null)}
+        />
+      )}
+      {reportedMessageId !== null && (
+        <ReportSheet
+          target={{ type: 'message', id: reportedMessageId }}
+          onClose={() => setReportedMessageId(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  workoutBar: { marginHorizontal: spacing.lg, overflow: 'hidden', borderRadius: radii.lg },
+  emptyState: { flexGrow: 1 },
+});

@@ -1,0 +1,91 @@
+import { MAX_MESSAGE_LENGTH } from '@rackmates/core/models/limits';
+import { countCodePoints } from '@rackmates/core/models/primitives';
+import type { ReactElement } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import {
+  sendMessageDraft,
+  setMessageDraft,
+  useMessageDraft,
+} from '../../stores/messageDraftsStore';
+import { colors, layoutStyles, radii, sizes, spacing, textVariants } from '../../theme';
+import { formatCount, formatInteger } from '../../utils/format';
+import { Column, Icon, MAX_FONT_SCALE, Row, Text, Touchable } from '../ui';
+
+const MAX_INPUT_HEIGHT = 3 * sizes.touchTarget;
+
+interface ComposerProps {
+  threadId: string;
+  /** The name of the crew or crew-mate. */
+  recipientName: string;
+  onSend: () => void;
+}
+
+export function Composer({ threadId, recipientName, onSend }: ComposerProps): ReactElement {
+  const draft = useMessageDraft(threadId);
+  const length = countCodePoints(draft.trim());
+  const excessLength = length - MAX_MESSAGE_LENGTH;
+  return (
+    <Column gap="xs">
+      {excessLength > 0 && (
+        <Text role="alert" variant="caption" color="error">
+          A message holds up to {formatInteger(MAX_MESSAGE_LENGTH)} characters. Remove{' '}
+          {formatCount(excessLength, 'character')}.
+        </Text>
+      )}
+      <Row gap="sm" align="flex-end">
+        <View style={[layoutStyles.fill, styles.field]}>
+          {/* Sizes the field to the draft, and is a placeholder that truncates instead of wrapping. */}
+          <Text
+            aria-hidden
+            color="textSecondary"
+            numberOfLines={draft ? undefined : 1}
+            style={[styles.text, draft !== '' && styles.hidden]}
+          >
+            {draft ? `${draft} ` : `Message ${recipientName}`}
+          </Text>
+          <TextInput
+            aria-label={`Message ${recipientName}`}
+            selectionColor={colors.accent}
+            keyboardAppearance="dark"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            multiline
+            value={draft}
+            onChangeText={(text) => setMessageDraft(threadId, text)}
+            style={[StyleSheet.absoluteFill, styles.text, styles.input]}
+          />
+        </View>
+        <Touchable
+          aria-label="Send"
+          disabled={length === 0 || excessLength > 0}
+          isRepeatable
+          onPress={() => {
+            sendMessageDraft(threadId);
+            onSend();
+          }}
+          style={[layoutStyles.centered, styles.sendButton]}
+        >
+          <Icon name="arrow-upward" color="onAccent" />
+        </Touchable>
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    minHeight: sizes.touchTarget,
+    maxHeight: MAX_INPUT_HEIGHT,
+    overflow: 'hidden',
+    borderRadius: radii.xl,
+    backgroundColor: colors.card,
+  },
+  text: { ...textVariants.body, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  hidden: { opacity: 0 },
+  input: { color: colors.text, textAlignVertical: 'top', outlineStyle: 'solid', outlineWidth: 0 },
+  sendButton: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
+});

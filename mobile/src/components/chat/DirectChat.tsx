@@ -1,0 +1,53 @@
+import type { PublicUser } from '@rackmates/core/models/users';
+import type { ReactElement } from 'react';
+import { USER_MESSAGE_BY_ERROR_CODE } from '../../services/errorMessages';
+import { unblockUser, useBlockedUserIds } from '../../stores/blockedUsersStore';
+import { useCrews } from '../../stores/crewsStore';
+import { Button, EmptyState, Notice, ScreenHeader } from '../ui';
+import { ChatView } from './ChatView';
+import { DirectChatMenu } from './DirectChatMenu';
+
+interface DirectChatProps {
+  threadId: string;
+  peer: PublicUser;
+}
+
+export function DirectChat({ threadId, peer }: DirectChatProps): ReactElement {
+  const sharedCrews = useCrews().filter(({ members }) => members.some(({ id }) => id === peer.id));
+  const isCrewMate = sharedCrews.length > 0;
+  const isBlocked = useBlockedUserIds().has(peer.id);
+  const readOnlyNotice = isBlocked ? (
+    <Notice icon="block" message={`You blocked ${peer.displayName}.`}>
+      <Button label="Unblock" variant="link" size="medium" onPress={() => unblockUser(peer)} />
+    </Notice>
+  ) : (
+    <Notice icon="lock" message={USER_MESSAGE_BY_ERROR_CODE.thread_read_only} />
+  );
+  return (
+    <ChatView
+      threadId={threadId}
+      recipientName={peer.displayName}
+      readOnlyNotice={isBlocked || !isCrewMate ? readOnlyNotice : undefined}
+      header={
+        <ScreenHeader
+          title={peer.displayName}
+          subtitle={sharedCrews.map(({ name }) => name).join(', ')}
+        >
+          <DirectChatMenu
+            threadId={threadId}
+            peer={peer}
+            isCrewMate={isCrewMate}
+            isBlocked={isBlocked}
+          />
+        </ScreenHeader>
+      }
+      emptyState={
+        <EmptyState
+          icon="chat-bubble"
+          title="No messages yet"
+          message={`This chat is between you and ${peer.displayName}. Your crew can't see it.`}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import type { PublicUser } from '@rackmates/core/models/users';
+import { useState, type ReactElement } from 'react';
+import { openScreen } from '../../navigation/actions';
+import { confirmBlockUser, unblockUser } from '../../stores/blockedUsersStore';
+import { getChatClient, useThread } from '../../stores/chatStore';
+import { ReportSheet } from '../safety/ReportSheet';
+import { ActionSheet, IconButton } from '../ui';
+import { chatStyles } from './chatLayout';
+
+interface DirectChatMenuProps {
+  threadId: string;
+  peer: PublicUser;
+  isCrewMate: boolean;
+  isBlocked: boolean;
+}
+
+export function DirectChatMenu({
+  threadId,
+  peer,
+  isCrewMate,
+  isBlocked,
+}: DirectChatMenuProps): ReactElement {
+  const isMuted = useThread(threadId)?.isMuted;
+  const [openSheet, setOpenSheet] = useState<'menu' | 'report' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  return (
+    <>
+      <IconButton
+        icon="more-vert"
+        label="Chat options"
+        style={chatStyles.menuButton}
+        onPress={() => setOpenSheet('menu')}
+      />
+      {openSheet === 'menu' && (
+        <ActionSheet
+          title={peer.displayName}
+          onClose={closeSheet}
+          actions={[
+            isCrewMate && {
+              icon: 'person',
+              title: 'View profile',
+              onPress: () => openScreen('MemberProfile', { userId: peer.id }),
+            },
+            isMuted !== undefined && {
+              icon: isMuted ? 'notifications' : 'notifications-off',
+              title: isMuted ? 'Unmute chat' : 'Mute chat',
+              onPress: () => getChatClient().setThreadMuted(threadId, !isMuted),
+            },
+            { icon: 'flag', title: 'Report', onPress: () => setOpenSheet('report') },
+            {
+              icon: 'block',
+              title: isBlocked ? 'Unblock' : 'Block',
+              isDestructive: !isBlocked,
+              onPress: () => (isBlocked ? unblockUser(peer) : confirmBlockUser(peer)),
+            },
+          ]}
+        />
+      )}
+      {openSheet === 'report' && (
+        <ReportSheet target={{ type: 'user', id: peer.id }} onClose={closeSheet} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import type { PublicUser } from '@rackmates/core/models/users';
+import { getDirectThreadId } from '@rackmates/core/rules/threadIds';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDirectPeers } from '../../hooks/useDirectPeers';
+import { openScreen } from '../../navigation/actions';
+import { useCurrentUserId } from '../../stores/authStore';
+import { useBlockedUserIds } from '../../stores/blockedUsersStore';
+import { useCrewMates } from '../../stores/crewsStore';
+import { colors, layoutStyles, radii, sizes, spacing } from '../../theme';
+import { ActionSheet, Avatar, Icon, ListRow, ListSection, Touchable } from '../ui';
+import { ThreadSummary } from './ThreadSummary';
+
+const openDirectChat = ({ id }: PublicUser): void => openScreen('DirectChat', { userId: id });
+
+function DirectThreadRow({ peer }: { peer: PublicUser }): ReactElement {
+  const threadId = getDirectThreadId(useCurrentUserId(), peer.id);
+  return (
+    <Touchable onPress={() => openDirectChat(peer)} style={styles.row}>
+      <Avatar user={peer} />
+      <View style={layoutStyles.fill}>
+        <ThreadSummary threadId={threadId} title={peer.displayName} titleVariant="bodyBold" />
+      </View>
+    </Touchable>
+  );
+}
+
+/** Renders nothing until the user has a crew-mate or a direct thread. */
+export function DirectThreadList(): ReactElement | null {
+  const peers = useDirectPeers();
+  const blockedUserIds = useBlockedUserIds();
+  const recipients = useCrewMates().filter(({ id }) => !blockedUserIds.has(id));
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  if (peers.length + recipients.length === 0) return null;
+  return (
+    <ListSection title="Direct messages">
+      {recipients.length > 0 && (
+        <ListRow
+          leading={
+            <View style={[layoutStyles.centered, styles.newMessageIcon]}>
+              <Icon name="edit" size={sizes.iconMedium} color="accent" />
+            </View>
+          }
+          title="New message"
+          onPress={() => setIsPickerOpen(true)}
+        />
+      )}
+      {peers.map((peer) => (
+        <DirectThreadRow key={peer.id} peer={peer} />
+      ))}
+      {isPickerOpen && (
+        <ActionSheet
+          title="Message a crew-mate"
+          onClose={() => setIsPickerOpen(false)}
+          actions={recipients.map((recipient) => ({
+            title: recipient.displayName,
+            leading: <Avatar user={recipient} />,
+            onPress: () => openDirectChat(recipient),
+          }))}
+        />
+      )}
+    </ListSection>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+  newMessageIcon: {
+    width: sizes.avatar,
+    height: sizes.avatar,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accentTint,
+  },
+});

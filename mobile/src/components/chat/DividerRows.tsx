@@ -1,0 +1,33 @@
+import { MINUTE_MS } from '@rackmates/core/rules/calendar';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useNow } from '../../hooks/useNow';
+import { colors, spacing } from '../../theme';
+import { formatRelativeDate } from '../../utils/format';
+import { Row, Text } from '../ui';
+
+export function DaySeparator({ timestamp }: { timestamp: number }): ReactElement {
+  const now = useNow(MINUTE_MS);
+  return (
+    <Text role="heading" variant="caption" color="textSecondary" align="center" style={styles.row}>
+      {formatRelativeDate(timestamp, now)}
+    </Text>
+  );
+}
+
+export function UnreadMarker(): ReactElement {
+  return (
+    <Row gap="sm" style={styles.row}>
+      <View style={styles.rule} />
+      <Text role="heading" variant="overline" color="accent">
+        New messages
+      </Text>
+      <View style={styles.rule} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingTop: spacing.md, paddingBottom: spacing.xs },
+  rule: { flex: 1, height: 1, backgroundColor: colors.accent },
+});

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { OlderMessages } from '../../hooks/useOlderMessages';
+import { colors, layoutStyles, sizes } from '../../theme';
+import { Button } from '../ui';
+
+/** Has one height in every state, so that loading a page moves no message. */
+export function HistoryHeader({ status, loadPage }: OlderMessages): ReactElement {
+  return (
+    <View style={[layoutStyles.centered, styles.header]}>
+      {status === 'available' && (
+        <ActivityIndicator aria-label="Loading earlier messages" color={colors.accent} />
+      )}
+      {status === 'failed' && (
+        <Button
+          label="Load earlier messages"
+          icon="refresh"
+          variant="link"
+          size="medium"
+          onPress={loadPage}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ header: { height: sizes.touchTarget } });

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useThread } from '../../stores/chatStore';
+import { colors, layoutStyles, radii, sizes, spacing } from '../../theme';
+import { CountBadge, Icon, Touchable } from '../ui';
+
+interface JumpToLatestButtonProps {
+  threadId: string;
+  onPress: () => void;
+}
+
+export function JumpToLatestButton({ threadId, onPress }: JumpToLatestButtonProps): ReactElement {
+  const unreadCount = useThread(threadId)?.unreadSequences.length ?? 0;
+  return (
+    <Touchable
+      aria-label={`Jump to latest${unreadCount > 0 ? `, ${unreadCount} unread` : ''}`}
+      onPress={onPress}
+      style={[layoutStyles.centered, styles.button]}
+    >
+      <Icon name="keyboard-double-arrow-down" />
+      <CountBadge count={unreadCount} style={styles.badge} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    position: 'absolute',
+    right: spacing.lg,
+    bottom: spacing.sm,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.raised,
+  },
+  badge: { position: 'absolute', top: -spacing.sm, right: -spacing.xs },
+});

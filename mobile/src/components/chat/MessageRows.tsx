@@ -1,0 +1,139 @@
+import type { Message } from '@rackmates/core/models/messages';
+import { getThreadType } from '@rackmates/core/rules/threadIds';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useMessageSender } from '../../hooks/useMessageSender';
+import type { GroupPosition } from '../../services/chat/chatRows';
+import type { OutgoingMessage } from '../../services/chat/chatState';
+import { USER_MESSAGE_BY_ERROR_CODE } from '../../services/errorMessages';
+import { useCurrentUser, useCurrentUserId } from '../../stores/authStore';
+import { getChatClient } from '../../stores/chatStore';
+import { colors, layoutStyles, radii, sizes, spacing } from '../../theme';
+import { formatTime } from '../../utils/format';
+import { Button, Icon, Row, Text } from '../ui';
+import { BubbleRow } from './BubbleRow';
+import { ReactionChips } from './ReactionChips';
+import { TextBubble } from './TextBubble';
+
+interface MessageRowProps<RowMessage> extends GroupPosition {
+  message: RowMessage;
+  onOpenActions: (messageId: string) => void;
+}
+
+export const TextMessageRow = memo(function TextMessageRow({
+  message,
+  isGroupStart,
+  isGroupEnd,
+  onOpenActions,
+}: MessageRowProps<Message>): ReactElement {
+  const isOwn = useCurrentUserId() === message.senderId;
+  const sender = useMessageSender(message);
+  const time = isGroupEnd && (
+    <Text variant="small" color="textSecondary">
+      {formatTime(message.createdAt)}
+    </Text>
+  );
+  return (
+    <View style={isGroupStart && styles.groupStart}>
+      <BubbleRow isOwn={isOwn} avatarUser={isGroupEnd ? (sender ?? null) : undefined} status={time}>
+        <TextBubble
+          body={message.body ?? ''}
+          sender={sender}
+          isOwn={isOwn}
+          showsSender={isGroupStart && !isOwn && getThreadType(message.threadId) === 'crew'}
+          onOpenActions={() => onOpenActions(message.id)}
+        />
+      </BubbleRow>
+      <ReactionChips message={message} alignment={isOwn ? 'end' : 'start'} />
+    </View>
+  );
+});
+
+export const OutgoingMessageRow = memo(function OutgoingMessageRow({
+  message: { id, body, errorCode },
+  isGroupStart,
+  onOpenActions,
+}: MessageRowProps<OutgoingMessage>): ReactElement {
+  const viewer = useCurrentUser();
+  const status = errorCode ? (
+    <Icon name="error-outline" size={sizes.iconSmall} color="error" />
+  ) : (
+    <View accessible role="img" aria-label="Waiting to send">
+      <Icon name="schedule" size={sizes.iconSmall} color="textSecondary" />
+    </View>
+  );
+  return (
+    <View style={isGroupStart && styles.groupStart}>
+      <BubbleRow isOwn status={status}>
+        <TextBubble
+          body={body}
+          sender={viewer}
+          isOwn
+          showsSender={false}
+          onOpenActions={() => onOpenActions(id)}
+        />
+      </BubbleRow>
+      {errorCode && (
+        <Row justify="flex-end">
+          <Text
+            role="alert"
+            variant="caption"
+            color="error"
+            align="right"
+            style={layoutStyles.shrink}
+          >
+            Not sent. {USER_MESSAGE_BY_ERROR_CODE[errorCode]}
+          </Text>
+          <Button
+            label="Retry"
+            variant="link"
+            size="medium"
+            onPress={() => getChatClient().retryMessage(id)}
+          />
+        </Row>
+      )}
+    </View>
+  );
+});
+
+/** Stands in for a message that a user deleted, or whose sender deleted their account. */
+export const DeletedMessageRow = memo(function DeletedMessageRow({
+  message,
+  isGroupStart,
+  isGroupEnd,
+}: Omit<MessageRowProps<Message>, 'onOpenActions'>): ReactElement {
+  const isOwn = useCurrentUserId() === message.senderId;
+  const sender = useMessageSender(message);
+  const senderName = message.status === 'anonymized' ? 'Deleted user' : sender?.displayName;
+  return (
+    <View style={isGroupStart && styles.groupStart}>
+      <BubbleRow isOwn={isOwn} avatarUser={isGroupEnd && senderName ? (sender ?? null) : undefined}>
+        <View accessible style={[layoutStyles.shrink, styles.placeholder]}>
+          {isGroupStart && !isOwn && senderName !== undefined && (
+            <Text variant="captionBold" color="textSecondary" numberOfLines={1}>
+              {senderName}
+            </Text>
+          )}
+          <Row gap="xs">
+            <Icon name="block" size={sizes.iconSmall} color="textSecondary" />
+            <Text color="textSecondary" style={layoutStyles.shrink}>
+              Message deleted
+            </Text>
+          </Row>
+        </View>
+      </BubbleRow>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  groupStart: { paddingTop: spacing.xs },
+  placeholder: {
+    marginVertical: spacing.xs / 2,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.raised,
+  },
+});

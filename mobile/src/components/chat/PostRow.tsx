@@ -1,0 +1,59 @@
+import type { Message, Post } from '@rackmates/core/models/messages';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePublicUser } from '../../stores/crewsStore';
+import { layoutStyles, spacing } from '../../theme';
+import { CardPost } from '../cards/CardPost';
+import { ChallengePost } from '../challenges/ChallengePost';
+import { RankPost } from '../records/RankPost';
+import { RecordPost } from '../records/RecordPost';
+import { Avatar, Row } from '../ui';
+import { StreakPost } from '../weeks/StreakPost';
+import { ReactionChips } from './ReactionChips';
+
+interface PostRowProps {
+  message: Message;
+  post: Post;
+  onOpenActions: (messageId: string) => void;
+}
+
+function PostContent({ message, post, onOpenActions }: PostRowProps): ReactElement {
+  const { id, refId, senderId, createdAt } = message;
+  const sender = usePublicUser(senderId);
+  const props = { refId: refId ?? '', senderId, createdAt, onLongPress: () => onOpenActions(id) };
+  switch (post.kind) {
+    case 'card':
+      return (
+        <Row gap="sm" align="flex-end">
+          <Avatar user={sender ?? null} />
+          <View style={layoutStyles.fill}>
+            <CardPost {...props} post={post} />
+          </View>
+        </Row>
+      );
+    case 'pr':
+      return <RecordPost {...props} post={post} />;
+    case 'rank':
+      return <RankPost {...props} post={post} />;
+    case 'streak':
+      return <StreakPost {...props} post={post} />;
+    case 'challenge':
+      return <ChallengePost {...props} post={post} />;
+  }
+}
+
+export const PostRow = memo(function PostRow(props: PostRowProps): ReactElement {
+  const { message, post } = props;
+  return (
+    <View>
+      <View style={styles.post}>
+        <PostContent {...props} />
+      </View>
+      <ReactionChips message={message} alignment={post.kind === 'card' ? 'start' : 'center'} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  post: { paddingTop: spacing.xs, paddingBottom: spacing.xs / 2 },
+});

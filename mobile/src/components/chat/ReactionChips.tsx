@@ -1,0 +1,50 @@
+import type { Message } from '@rackmates/core/models/messages';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useReactionGroups } from '../../hooks/useReactionGroups';
+import { getChatClient } from '../../stores/chatStore';
+import { colors, sizes, spacing } from '../../theme';
+import { Pill, Row, Touchable } from '../ui';
+import { AVATAR_COLUMN_WIDTH } from './chatLayout';
+
+interface ReactionChipsProps {
+  message: Message;
+  alignment: 'start' | 'center' | 'end';
+}
+
+/** A tap adds or removes the viewer's own reaction of that kind. */
+export function ReactionChips({ message, alignment }: ReactionChipsProps): ReactElement | null {
+  const groups = useReactionGroups(message);
+  if (groups.length === 0) return null;
+  return (
+    <Row wrap style={[styles.chips, styles[alignment]]}>
+      {groups.map(({ id, name, emoji, userIds, includesViewer }) => (
+        <Touchable
+          // Rows are recycled, and a chip's pending state belongs to one message.
+          key={message.id + id}
+          role="checkbox"
+          aria-checked={includesViewer}
+          aria-label={`${name}, ${userIds.length}`}
+          onPress={() => getChatClient().setReaction(message.id, id, !includesViewer)}
+          style={styles.touchArea}
+        >
+          <Pill
+            label={`${emoji} ${userIds.length}`}
+            tone={includesViewer ? 'accent' : undefined}
+            style={[styles.chip, includesViewer && styles.ownChip]}
+          />
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { columnGap: spacing.xs, marginVertical: -spacing.xs },
+  start: { paddingLeft: AVATAR_COLUMN_WIDTH },
+  center: { justifyContent: 'center' },
+  end: { justifyContent: 'flex-end' },
+  touchArea: { justifyContent: 'center', minHeight: sizes.touchTarget },
+  chip: { minHeight: 0, paddingHorizontal: spacing.sm },
+  ownChip: { borderColor: colors.accent },
+});

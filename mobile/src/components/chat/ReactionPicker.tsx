@@ -1,0 +1,63 @@
+import type { Message } from '@rackmates/core/models/messages';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useReactionGroups } from '../../hooks/useReactionGroups';
+import { useUnlockedReactions } from '../../hooks/useUnlockedReactions';
+import { getChatClient } from '../../stores/chatStore';
+import { findPublicUser, useCrews } from '../../stores/crewsStore';
+import { colors, layoutStyles, radii, sizes } from '../../theme';
+import { Column, Row, Text, Touchable } from '../ui';
+
+interface ReactionPickerProps {
+  message: Message;
+  onPick: () => void;
+}
+
+/** The viewer's unlocked reactions, and who has reacted so far. */
+export function ReactionPicker({ message, onPick }: ReactionPickerProps): ReactElement {
+  const crews = useCrews();
+  const groups = useReactionGroups(message);
+  const unlockedReactions = useUnlockedReactions();
+  return (
+    <Column gap="sm">
+      <Row gap="sm" wrap>
+        {unlockedReactions.map(({ id, name, emoji }) => {
+          const isActive = groups.some((group) => group.id === id && group.includesViewer);
+          return (
+            <Touchable
+              key={id}
+              role="checkbox"
+              aria-checked={isActive}
+              aria-label={name}
+              onPress={() => {
+                onPick();
+                return getChatClient().setReaction(message.id, id, !isActive);
+              }}
+              style={[layoutStyles.centered, styles.option, isActive && styles.activeOption]}
+            >
+              <Text variant="title" allowFontScaling={false}>
+                {emoji}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </Row>
+      {groups.map(({ id, emoji, userIds }) => (
+        <Text key={id} variant="caption" color="textSecondary">
+          {emoji}{' '}
+          {userIds.flatMap((userId) => findPublicUser(crews, userId)?.displayName ?? []).join(', ')}
+        </Text>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {
+    width: sizes.button,
+    height: sizes.button,
+    borderRadius: radii.pill,
+    backgroundColor: colors.raised,
+  },
+  activeOption: { borderWidth: 2, borderColor: colors.accent, backgroundColor: colors.accentTint },
+});

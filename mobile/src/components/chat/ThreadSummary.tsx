@@ -1,0 +1,62 @@
+import dayjs from 'dayjs';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useLocalDate } from '../../hooks/useLocalDate';
+import { useThreadPreview } from '../../hooks/useThreadPreview';
+import { useThread } from '../../stores/chatStore';
+import { layoutStyles, sizes, type TextVariant } from '../../theme';
+import { formatRelativeDate, formatTime } from '../../utils/format';
+import { Column, CountBadge, Icon, Row, Text } from '../ui';
+
+interface ThreadSummaryProps {
+  threadId: string;
+  title: string;
+  titleVariant: TextVariant;
+}
+
+function formatMessageTime(timestamp: number, today: string): string {
+  return dayjs(timestamp).isSame(today, 'day')
+    ? formatTime(timestamp)
+    : formatRelativeDate(timestamp, dayjs(today).valueOf());
+}
+
+/** A thread's name, last message and unread count. */
+export function ThreadSummary({ threadId, title, titleVariant }: ThreadSummaryProps): ReactElement {
+  const today = useLocalDate();
+  const { text, timestamp } = useThreadPreview(threadId);
+  const thread = useThread(threadId);
+  const unreadCount = thread?.unreadSequences.length ?? 0;
+  return (
+    <Column gap="xs">
+      <Row gap="sm">
+        <Text variant={titleVariant} numberOfLines={1} style={layoutStyles.fill}>
+          {title}
+        </Text>
+        {timestamp !== null && (
+          <Text variant="small" color={unreadCount > 0 ? 'accent' : 'textSecondary'}>
+            {formatMessageTime(timestamp, today)}
+          </Text>
+        )}
+      </Row>
+      <Row gap="sm">
+        <Text
+          color={unreadCount > 0 ? 'text' : 'textSecondary'}
+          numberOfLines={1}
+          style={layoutStyles.fill}
+        >
+          {text}
+        </Text>
+        {thread?.isMuted && (
+          <View role="img" aria-label="Muted">
+            <Icon name="notifications-off" size={sizes.iconSmall} color="textSecondary" />
+          </View>
+        )}
+        {unreadCount > 0 && (
+          <View role="img" aria-label={`${unreadCount} unread`}>
+            <CountBadge count={unreadCount} />
+          </View>
+        )}
+      </Row>
+    </Column>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Crew } from '@rackmates/core/models/crews';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useCrewSummary } from '../../hooks/useCrewSummary';
+import { openScreen } from '../../navigation/actions';
+import { spacing } from '../../theme';
+import { chatStyles } from '../chat/chatLayout';
+import { LiveStrip } from '../live/LiveStrip';
+import { IconButton, ScreenHeader } from '../ui';
+import { StreakPill } from '../weeks/StreakPill';
+import { shareInviteCode } from './invitations';
+
+export function CrewChatHeader({ crew }: { crew: Crew }): ReactElement {
+  return (
+    <>
+      <ScreenHeader title={crew.name} subtitle={useCrewSummary(crew)}>
+        {crew.members.length === 1 ? (
+          <IconButton
+            icon="person-add"
+            label="Invite friends"
+            color="accent"
+            onPress={() => shareInviteCode(crew)}
+          />
+        ) : (
+          <StreakPill crewId={crew.id} />
+        )}
+        <IconButton
+          icon="more-vert"
+          label="Crew settings"
+          style={chatStyles.menuButton}
+          onPress={() => openScreen('CrewSettings', { crewId: crew.id })}
+        />
+      </ScreenHeader>
+      <LiveStrip crewId={crew.id} style={styles.liveStrip} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  liveStrip: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,37 @@
+import type { Crew } from '@rackmates/core/models/crews';
+import { useState, type ReactElement } from 'react';
+import { useCurrentUserId } from '../../stores/authStore';
+import { getChatClient, useThread } from '../../stores/chatStore';
+import { ListRow, ListSection, SwitchRow } from '../ui';
+import { WeeklyGoalRow } from '../weeks/WeeklyGoalRow';
+import { confirmRegenerateCode } from './crewDialogs';
+import { RenameCrewSheet } from './RenameCrewSheet';
+
+export function CrewDetailsSection({ crew }: { crew: Crew }): ReactElement {
+  const isOwner = useCurrentUserId() === crew.ownerId;
+  const isMuted = useThread(crew.id)?.isMuted ?? false;
+  const [isRenaming, setIsRenaming] = useState(false);
+  return (
+    <ListSection>
+      {isOwner && (
+        <ListRow icon="edit" title="Name" value={crew.name} onPress={() => setIsRenaming(true)} />
+      )}
+      <WeeklyGoalRow crewId={crew.id} />
+      {isOwner && (
+        <ListRow
+          icon="autorenew"
+          title="Regenerate code"
+          onPress={() => confirmRegenerateCode(crew)}
+        />
+      )}
+      <SwitchRow
+        icon="notifications-off"
+        title="Mute chat"
+        subtitle="No notifications or tab badge"
+        isOn={isMuted}
+        onChange={(isOn) => getChatClient().setThreadMuted(crew.id, isOn)}
+      />
+      {isRenaming && <RenameCrewSheet crew={crew} onClose={() => setIsRenaming(false)} />}
+    </ListSection>
+  );
+}

@@ -1,0 +1,32 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { crewRoutes, type Crew } from '@rackmates/core/models/crews';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { renameCrew } from '../../stores/crewActions';
+import { SubmitButton } from '../auth/SubmitButton';
+import { FormTextField, Sheet } from '../ui';
+import { CREW_NAME_FIELD } from './crewFields';
+
+interface RenameCrewSheetProps {
+  crew: Crew;
+  onClose: () => void;
+}
+
+export function RenameCrewSheet({ crew, onClose }: RenameCrewSheetProps): ReactElement {
+  const form = useForm({
+    resolver: zodResolver(crewRoutes.renameCrew.body),
+    defaultValues: { name: crew.name },
+  });
+  const submit = useFormSubmit(form, ({ name }) => renameCrew(crew.id, name).then(onClose));
+  return (
+    <Sheet title="Rename crew" onClose={onClose}>
+      <FormTextField
+        {...CREW_NAME_FIELD}
+        control={form.control}
+        onSubmitEditing={submit.submitForm}
+      />
+      <SubmitButton label="Save" submit={submit} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,42 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { getChatClient, useThread } from '../stores/chatStore';
+import { suppressThreadNotifications } from '../stores/messageNotifications';
+
+function subscribeToAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+const isAppInForeground = (): boolean => AppState.currentState !== 'background';
+
+/**
+ * Opens a thread, and marks it read while its newest messages are on screen. Returns the
+ * `sequence` at which the unread marker belongs; the marker stays after the messages are read.
+ */
+export function useThreadReading(threadId: string, isAtLatest: boolean): number | undefined {
+  const isInForeground = useSyncExternalStore(subscribeToAppState, isAppInForeground);
+  const isOnScreen = useIsFocused() && isInForeground;
+  const isReading = isOnScreen && isAtLatest;
+  const unreadSequences = useThread(threadId)?.unreadSequences;
+  const firstUnreadSequence = unreadSequences?.[0];
+
+  const [marker, setMarker] = useState(unreadSequences && { sequence: firstUnreadSequence });
+  // Several messages at once come from a catch-up, so the user did not see them arrive.
+  const hasMissedMessages = (unreadSequences?.length ?? 0) > (isReading ? 1 : 0);
+  const isMarkerOutdated = hasMissedMessages && marker?.sequence !== firstUnreadSequence;
+  if (unreadSequences && (!marker || isMarkerOutdated))
+    setMarker({ sequence: firstUnreadSequence });
+
+  useEffect(() => getChatClient().openThread(threadId), [threadId]);
+  useEffect(
+    () => (isOnScreen ? suppressThreadNotifications(threadId) : undefined),
+    [isOnScreen, threadId],
+  );
+  useEffect(() => {
+    if (isReading) getChatClient().markThreadRead(threadId);
+  }, [isReading, threadId, unreadSequences]);
+
+  return marker?.sequence;
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { CrewDetailsSection } from '../components/crews/CrewDetailsSection';
+import { confirmLeaveCrew } from '../components/crews/crewDialogs';
+import { InviteCard } from '../components/crews/InviteCard';
+import { MemberList } from '../components/crews/MemberList';
+import { UnavailableScreen } from '../components/crews/UnavailableScreen';
+import { ListRow, ListSection, Screen, ScreenHeader } from '../components/ui';
+import type { ScreenProps } from '../navigation/screens';
+import { useCrew } from '../stores/crewsStore';
+
+export default function CrewSettingsScreen({ params }: ScreenProps<'CrewSettings'>): ReactElement {
+  const crew = useCrew(params.crewId);
+  if (!crew) return <UnavailableScreen subject="crew" />;
+  return (
+    <Screen header={<ScreenHeader title="Crew settings" subtitle={crew.name} />}>
+      <InviteCard crew={crew} />
+      <CrewDetailsSection crew={crew} />
+      <MemberList crew={crew} />
+      <ListSection>
+        <ListRow
+          icon="logout"
+          title="Leave crew"
+          isDestructive
+          trailing={null}
+          onPress={() => confirmLeaveCrew(crew)}
+        />
+      </ListSection>
+    </Screen>
+  );
+}

@@ -1,0 +1,92 @@
+import type { Message, Post, Thread } from '@rackmates/core/models/messages';
+import { MINUTE_MS } from '@rackmates/core/rules/calendar';
+import type { OutgoingMessage } from './chatState';
+
+/** Consecutive bubbles of one sender form a group unless they are further apart than this. */
+const MAX_GROUP_INTERVAL_MS = 5 * MINUTE_MS;
+
+export interface GroupPosition {
+  isGroupStart: boolean;
+  isGroupEnd: boolean;
+}
+
+type MessageEntry =
+  | { type: 'text' | 'deleted'; message: Message }
+  | { type: 'post'; message: Message; post: Post }
+  | { type: 'outgoing'; message: OutgoingMessage };
+
+export type ChatRow = { id: string } & (
+  { type: 'day'; timestamp: number } | { type: 'unreadMarker' } | (MessageEntry & GroupPosition)
+);
+
+interface ChatRowsInput {
+  thread: Pick<Thread, 'messages' | 'olderCursor'> | undefined;
+  outgoingMessages: readonly OutgoingMessage[];
+  viewerId: string;
+  blockedUserIds: ReadonlySet<string>;
+  /** The `sequence` of the message above which the unread marker is drawn. */
+  firstUnreadSequence: number | undefined;
+}
+
+export function isMessageShown(message: Message, blockedUserIds: ReadonlySet<string>): boolean {
+  const isBlocked = message.senderId !== null && blockedUserIds.has(message.senderId);
+  return message.status !== 'retracted' && !isBlocked;
+}
+
+function createEntry(message: Message): MessageEntry {
+  if (message.post) return { type: 'post', message, post: message.post };
+  return { type: message.status === 'visible' ? 'text' : 'deleted', message };
+}
+
+function listEntries({ thread, outgoingMessages, blockedUserIds }: ChatRowsInput): MessageEntry[] {
+  const messages = thread?.messages ?? [];
+  return [
+    ...messages.filter((message) => isMessageShown(message, blockedUserIds)).map(createEntry),
+    ...outgoingMessages
+      // A message whose acknowledgement was lost is both stored and still queued.
+      .filter(({ id }) => !messages.some((message) => message.id === id))
+      .map((message): MessageEntry => ({ type: 'outgoing', message })),
+  ];
+}
+
+function isSameDay(earlier: MessageEntry, later: MessageEntry): boolean {
+  const getDay = ({ message }: MessageEntry): number =>
+    new Date(message.createdAt).setHours(0, 0, 0, 0);
+  // A message queued yesterday follows today's without going back a day.
+  return getDay(later) <= getDay(earlier);
+}
+
+/** Returns the rows of a chat, oldest first. */
+export function buildChatRows(input: ChatRowsInput): ChatRow[] {
+  const { thread, viewerId, firstUnreadSequence } = input;
+  const getSenderId = (entry: MessageEntry): string | null =>
+    entry.type === 'outgoing' ? viewerId : entry.message.senderId;
+  const isFirstUnread = (entry: MessageEntry): boolean =>
+    entry.type !== 'outgoing' && entry.message.sequence === firstUnreadSequence;
+
+  function isSameGroup(earlier?: MessageEntry, later?: MessageEntry): boolean {
+    if (!earlier || !later || earlier.type === 'post' || later.type === 'post') return false;
+    return (
+      getSenderId(earlier) === getSenderId(later) &&
+      later.message.createdAt - earlier.message.createdAt <= MAX_GROUP_INTERVAL_MS &&
+      isSameDay(earlier, later) &&
+      !isFirstUnread(later)
+    );
+  }
+
+  return listEntries(input).flatMap((entry, index, entries) => {
+    const previous = entries[index - 1];
+    // A row's height depends on its predecessor. Until that is loaded the row is left out, so that
+    // an older page resizes nothing on screen.
+    if (!previous && thread?.olderCursor && entry.type !== 'outgoing') return [];
+    const { id, createdAt } = entry.message;
+    const rows: ChatRow[] = [];
+    if (!previous || !isSameDay(previous, entry)) {
+      rows.push({ type: 'day', id: `day:${id}`, timestamp: createdAt });
+    }
+    if (isFirstUnread(entry)) rows.push({ type: 'unreadMarker', id: `unread:${id}` });
+    const isGroupStart = !isSameGroup(previous, entry);
+    const isGroupEnd = !isSameGroup(entry, entries[index + 1]);
+    return [...rows, { ...entry, id, isGroupStart, isGroupEnd }];
+  });
+}

@@ -1,0 +1,75 @@
+import type { Message } from '@rackmates/core/models/messages';
+import { AppState } from 'react-native';
+import { getServices } from '../services/appServices';
+import { describeMessage } from '../services/chat/messagePreviews';
+import type { PushNotification } from '../services/device/pushGateway';
+import type { Unsubscribe } from '../utils/emitter';
+import { createAccountStore } from './accountStore';
+import { getCurrentUser } from './authStore';
+import { getBlockedUserIds } from './blockedUsersStore';
+import { useChatStore } from './chatStore';
+import { findPublicUser, getCrews } from './crewsStore';
+
+export const useMessageBannerStore = createAccountStore<{ banner: PushNotification | null }>({
+  banner: null,
+});
+
+const visibleThreadIds = new Set<string>();
+
+const getNotificationId = (threadId: string): string => `thread:${threadId}`;
+
+function isSilenced({ threadId, senderId }: Message): boolean {
+  return (
+    senderId === getCurrentUser().id ||
+    (senderId !== null && getBlockedUserIds().has(senderId)) ||
+    (visibleThreadIds.has(threadId) && AppState.currentState !== 'background') ||
+    useChatStore.getState().threadsById[threadId]?.isMuted === true
+  );
+}
+
+export function createMessageNotification(message: Message): PushNotification | null {
+  if (isSilenced(message)) return null;
+  const id = getNotificationId(message.threadId);
+  const crew = getCrews().find((candidate) => candidate.id === message.threadId);
+  const sender = findPublicUser(getCrews(), message.senderId);
+  if (crew) {
+    const body = describeMessage(message, sender?.displayName);
+    return { id, title: crew.name, body, path: `crews/${crew.id}` };
+  }
+  if (!sender) return null;
+  const body = describeMessage(message);
+  return { id, title: sender.displayName, body, path: `messages/${sender.id}` };
+}
+
+export function presentNotification(notification: PushNotification): void {
+  if (AppState.currentState === 'background') {
+    getServices()
+      .localNotifications.scheduleNotification({
+        ...notification,
+        channel: 'messages',
+        triggerAt: null,
+      })
+      .catch(console.warn);
+  } else {
+    useMessageBannerStore.setState({ banner: notification });
+  }
+}
+
+export function dismissMessageBanner(): void {
+  useMessageBannerStore.setState({ banner: null });
+}
+
+/** Dismisses the notifications of a thread that is on screen, and raises no banner for it. */
+export function suppressThreadNotifications(threadId: string): Unsubscribe {
+  const id = getNotificationId(threadId);
+  if (useMessageBannerStore.getState().banner?.id === id) dismissMessageBanner();
+  getServices().localNotifications.cancelNotification(id).catch(console.warn);
+  visibleThreadIds.add(threadId);
+  return () => void visibleThreadIds.delete(threadId);
+}
+
+/** Asks at most once; Settings offers the permission after a refusal. */
+export async function requestNotificationPermission(): Promise<void> {
+  const { getPermission, requestPermission } = getServices().localNotifications;
+  if ((await getPermission()) === 'undetermined') await requestPermission();
+}

@@ -1,0 +1,104 @@
+import { accountRoutes } from '@rackmates/core/models/accounts';
+import { DAY_MS } from '@rackmates/core/rules/calendar';
+import type { Locator, Page } from '@playwright/test';
+import { sendMessage, sendNumberedMessages } from '../support/messages';
+import { getMessage, getMessageList, typeAndSend } from './support/chat';
+import { expect, test } from './support/chatFixtures';
+import { setOffline } from './support/device';
+
+async function scrollUpTo(page: Page, target: Locator): Promise<void> {
+  await getMessageList(page).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -500);
+    await expect(target).toBeInViewport({ ratio: 1, timeout: 200 });
+  }).toPass({ intervals: [0], timeout: 60_000 });
+}
+
+test('an older page loads without moving the messages on screen', async ({
+  server,
+  alex,
+  maya,
+  crew,
+  openApp,
+}) => {
+  await sendNumberedMessages(server, alex.id, crew.id, 100);
+  const page = await openApp(alex, `/crews/${crew.id}`);
+  await expect(getMessage(page, 'You: Message 100')).toBeInViewport({ ratio: 1 });
+
+  let releasePage = (): void => undefined;
+  const pageRelease = new Promise<void>((resolve) => (releasePage = resolve));
+  await page.route(/before=71/, (route) => pageRelease.then(() => route.continue()));
+  await scrollUpTo(page, page.getByLabel('Loading earlier messages'));
+  const getAnchorY = async () => (await getMessage(page, 'You: Message 75').boundingBox())?.y;
+  await getMessage(page, 'You: Message 75').hover();
+  const expectedY = await getAnchorY();
+  releasePage();
+  await expect(getMessage(page, 'You: Message 71')).toBeInViewport();
+  await expect.poll(getAnchorY).toBe(expectedY);
+
+  await sendMessage(maya, crew.id, 'Below the fold');
+  const jumpButton = page.getByRole('button', { name: 'Jump to latest' });
+  await expect(jumpButton).toHaveAccessibleName('Jump to latest, 1 unread');
+  expect(await getAnchorY()).toBe(expectedY);
+
+  await scrollUpTo(page, getMessage(page, 'You: Message 1'));
+  await jumpButton.click();
+  await expect(getMessage(page, 'Maya: Below the fold')).toBeInViewport({ ratio: 1 });
+  await expect(jumpButton).toBeHidden();
+});
+
+test('a chat opens at its first unread message, and a send jumps to the end', async ({
+  server,
+  alex,
+  maya,
+  crew,
+  openApp,
+  advanceTime,
+}) => {
+  await sendMessage(alex, crew.id, 'Night all');
+  await advanceTime(DAY_MS);
+  await sendNumberedMessages(server, maya.id, crew.id, 27);
+  const page = await openApp(alex, `/crews/${crew.id}`);
+  await expect(page.getByRole('heading', { name: 'New messages' })).toBeInViewport();
+  await expect(getMessage(page, 'Maya: Message 1')).toBeInViewport();
+  await expect(page.getByRole('button', { name: 'Jump to latest' })).toBeVisible();
+
+  await scrollUpTo(page, page.getByRole('heading', { name: 'Yesterday' }));
+  await expect(page.getByRole('heading', { name: 'Today' })).toBeInViewport();
+  await typeAndSend(page, 'Caught up');
+  await expect(getMessage(page, 'You: Caught up')).toBeInViewport({ ratio: 1 });
+});
+
+test('the chat follows a burst of messages, and reloads after a long gap', async ({
+  server,
+  alex,
+  maya,
+  crew,
+  openApp,
+}) => {
+  await sendMessage(maya, crew.id, 'Start');
+  const page = await openApp(alex, `/crews/${crew.id}`);
+  await expect(getMessage(page, 'Maya: Start')).toBeVisible();
+  await sendNumberedMessages(server, maya.id, crew.id, 50);
+  await expect(getMessage(page, 'Maya: Message 50')).toBeInViewport({ ratio: 1 });
+
+  await setOffline(page, true);
+  await expect(page.getByText('Offline. Messages will send later.')).toBeVisible();
+  await sendNumberedMessages(server, maya.id, crew.id, 300);
+  await setOffline(page, false);
+  await expect(getMessage(page, 'Maya: Message 300')).toBeInViewport({ ratio: 1 });
+});
+
+test('history loads past pages that hold only messages of a blocked user', async ({
+  server,
+  alex,
+  maya,
+  crew,
+  openApp,
+}) => {
+  await sendMessage(alex, crew.id, 'Before the flood');
+  await sendNumberedMessages(server, maya.id, crew.id, 100);
+  await alex.request(accountRoutes.blockUser, { params: { userId: maya.id } });
+  const page = await openApp(alex, `/crews/${crew.id}`);
+  await expect(getMessage(page, 'You: Before the flood')).toBeInViewport();
+});
