@@ -4,7 +4,14 @@ import type { Services } from './services';
 const EVERY_MINUTE = '* * * * *';
 const EVERY_HOUR = '17 * * * *';
 
-export function listScheduledJobs({ auth, challenges, media, weeks }: Services): ScheduledJob[] {
+export function listScheduledJobs({
+  abuseReports,
+  auth,
+  cards,
+  challenges,
+  media,
+  weeks,
+}: Services): ScheduledJob[] {
   return [
     { name: 'close-weeks', cron: EVERY_MINUTE, run: weeks.closeDueWeeks },
     { name: 'advance-challenges', cron: EVERY_MINUTE, run: challenges.advanceDueChallenges },

@@ -59,7 +59,7 @@ export function createServices(infrastructure: Infrastructure): Services {
     users: createUsersService(infrastructure),
     memberships: createMembershipsService(),
     exercises: createExercisesService(infrastructure),
-    cosmetics: createCosmeticsService(infrastructure),
+    cosmetics: createCosmeticsService(),
   };
   const layer5 = {
     ...layer6,
