@@ -1,0 +1,41 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+
+export interface ChildServer {
+  url: string;
+  getResidentMemoryMb: () => Promise<number>;
+  stop: () => Promise<void>;
+}
+
+/** Runs a server in its own process, so that it shares no event loop with its clients and can be killed. */
+export async function forkServer(
+  moduleUrl: URL,
+  environment: Record<string, string>,
+): Promise<ChildServer> {
+  const child = fork(moduleUrl, { env: { ...process.env, ...environment } });
+  const exit = once(child, 'exit');
+  const receiveMessage = async <Message>(): Promise<Message> => {
+    const [message] = (await Promise.race([once(child, 'message'), exit])) as [Message];
+    if (!child.connected)
+      throw new Error(`${moduleUrl.pathname} exited with code ${child.exitCode}`);
+    return message;
+  };
+  return {
+    url: await receiveMessage<string>(),
+    async getResidentMemoryMb() {
+      child.send('memory');
+      return (await receiveMessage<number>()) / 2 ** 20;
+    },
+    async stop() {
+      child.kill('SIGKILL');
+      await exit;
+    },
+  };
+}
+
+/** Called by the forked module once it listens at `url`. */
+export function reportListening(url: string): void {
+  process.on('message', () => process.send?.(process.memoryUsage.rss()));
+  process.on('disconnect', () => process.exit());
+  process.send?.(url);
+}

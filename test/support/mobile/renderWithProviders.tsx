@@ -1,0 +1,20 @@
+import { OverlayHost } from '@rackmates/mobile/src/components/ui';
+import { queryClient } from '@rackmates/mobile/src/services/queryClient';
+import { NavigationContainer } from '@react-navigation/native';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { render } from '@testing-library/react-native';
+import type { ReactElement, ReactNode } from 'react';
+
+function Providers({ children }: { children: ReactNode }) {
+  return (
+    <QueryClientProvider client={queryClient}>
+      <OverlayHost>
+        <NavigationContainer>{children}</NavigationContainer>
+      </OverlayHost>
+    </QueryClientProvider>
+  );
+}
+
+export function renderWithProviders(element: ReactElement) {
+  return render(element, { wrapper: Providers });
+}

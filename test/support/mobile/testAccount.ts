@@ -1,0 +1,25 @@
+import { afterEach, jest } from '@jest/globals';
+import type { User } from '@rackmates/core/models/users';
+import { installServices, type AppServices } from '@rackmates/mobile/src/services/appServices';
+import { closeAccount, openAccount } from '@rackmates/mobile/src/stores/accountLifecycle';
+import { cleanup } from '@testing-library/react-native';
+import { TEST_START_TIME } from '../../factories/time';
+import { buildUser } from '../../factories/users';
+import { createTestServices } from './testServices';
+
+afterEach(async () => {
+  await cleanup();
+  await closeAccount('accountDeleted');
+});
+
+/** Signs in on an offline device with every feature started and the fake timers at `TEST_START_TIME`. */
+export async function openTestAccount(
+  serviceOverrides: Partial<AppServices> = {},
+  user: User = buildUser(),
+) {
+  jest.setSystemTime(TEST_START_TIME);
+  const services = createTestServices(serviceOverrides);
+  installServices(services);
+  await openAccount({ token: 'test-token', user });
+  return { services, user };
+}

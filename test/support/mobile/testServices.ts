@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+import { jest } from '@jest/globals';
+import type { AppServices } from '@rackmates/mobile/src/services/appServices';
+import { createApiClient } from '@rackmates/mobile/src/services/apiClient';
+import { createCredentials } from '@rackmates/mobile/src/services/credentials';
+import { NetworkError } from '@rackmates/mobile/src/services/networkError';
+import { createEmitter } from '@rackmates/mobile/src/utils/emitter';
+import { createFakePushGateway } from '../../../dev/app/standIns/fakePushGateway';
+import { fakeLocalNotifications } from '../../../dev/app/standIns/fakeLocalNotifications';
+import { onScreenWatchGateway } from '../../../dev/app/standIns/onScreenWatchGateway';
+import { recordingHealthStore } from '../../../dev/app/standIns/recordingHealthStore';
+import { createMemoryStorage } from '../../fakes/memoryStorage';
+
+/** A server connection that is offline until a test replaces `apiClient.request` or emits an event. */
+export function createOfflineConnection() {
+  const credentials = createCredentials();
+  const connectionChanges = createEmitter<boolean>();
+  const serverEvents = createEmitter<[string, unknown]>();
+  return {
+    credentials,
+    apiClient: createApiClient('http://server.test', credentials, () =>
+      Promise.reject(new Error('offline')),
+    ),
+    socketClient: {
+      connect: () => connectionChanges.emit(false),
+      disconnect: () => connectionChanges.emit(false),
+      isConnected: () => false,
+      onConnectionChange: connectionChanges.subscribe,
+      onServerEvent: (name, listener) =>
+        serverEvents.subscribe(([eventName, payload]) => eventName === name && listener(payload)),
+      sendEvent: () => Promise.reject(new NetworkError('offline')),
+    },
+    emitServerEvent: (name: string, payload: unknown) => serverEvents.emit([name, payload]),
+    emitConnectionChange: connectionChanges.emit,
+  };
+}
+
+export function createTestServices(overrides: Partial<AppServices> = {}) {
+  const connection = createOfflineConnection();
+  const uriByFileName = new Map<string, string>();
+  let token: string | null = null;
+  return {
+    ...connection,
+    clock: { now: () => Date.now() },
+    generateId: randomUUID,
+    keyValueStorage: createMemoryStorage(),
+    tokenStore: {
+      readToken: async () => token,
+      writeToken: async (newToken) => void (token = newToken),
+      deleteToken: async () => void (token = null),
+    },
+    networkMonitor: { onNetworkChange: createEmitter<boolean>().subscribe },
+    fileStore: {
+      saveFile: async (fileName, uri) => void uriByFileName.set(fileName, uri),
+      getFileUri: async (fileName) => uriByFileName.get(fileName),
+      getFileBlob: async (fileName) => (uriByFileName.has(fileName) ? new Blob([fileName]) : null),
+      deleteFile: async (fileName) => void uriByFileName.delete(fileName),
+      listFileNames: async () => [...uriByFileName.keys()],
+      readText: jest.fn(),
+      writeTemporaryText: jest.fn(),
+    },
+    shareGateway: { shareFile: jest.fn(async () => {}), shareText: jest.fn(async () => {}) },
+    textRecognizer: {},
+    healthStore: recordingHealthStore,
+    watchGateway: onScreenWatchGateway,
+    localNotifications: fakeLocalNotifications,
+    pushGateway: createFakePushGateway(connection.socketClient),
+    ...overrides,
+  };
+}
