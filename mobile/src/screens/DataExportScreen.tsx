@@ -1,7 +1,40 @@
 import type { ReactElement } from 'react';
-import { Screen, ScreenHeader } from '../components/ui';
+import { Button, Card, Notice, Screen, ScreenHeader, Text } from '../components/ui';
+import { useIsOffline } from '../stores/connectionStore';
+import { shareDataExport } from '../stores/dataExportActions';
 
-// PLACEHOLDER(records)
 export default function DataExportScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="DataExport" />}>{null}</Screen>;
+  const isOffline = useIsOffline();
+  return (
+    <Screen header={<ScreenHeader title="Export" />}>
+      {isOffline && (
+        <Notice icon="cloud-off" message="You're offline. Exports need a connection." />
+      )}
+      <Card>
+        <Text role="heading" variant="heading">
+          Workouts
+        </Text>
+        <Text color="textSecondary">
+          One row per set, with your notes. It opens in any spreadsheet, and Rackmates can import it
+          again.
+        </Text>
+        <Button label="Export CSV" icon="table-view" onPress={() => shareDataExport('csv')} />
+      </Card>
+      <Card>
+        <Text role="heading" variant="heading">
+          All your data
+        </Text>
+        <Text color="textSecondary">
+          Your account, workouts, splits, records, cards, messages, challenges and drops. It lists
+          your photos but doesn&apos;t contain them.
+        </Text>
+        <Button
+          label="Export JSON"
+          icon="data-object"
+          variant="secondary"
+          onPress={() => shareDataExport('json')}
+        />
+      </Card>
+    </Screen>
+  );
 }

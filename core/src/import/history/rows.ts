@@ -28,6 +28,7 @@ export interface HistoryRow {
 
 interface RowContext extends Layout {
   readers: CellReaders;
+  maxTimestamp: number;
 }
 
 type Cells = readonly string[];
@@ -37,14 +38,19 @@ export function getCell(cells: Cells, index: number | undefined): string {
   return index === undefined ? '' : (cells[index] ?? '');
 }
 
-function readWorkout(cells: Cells, { indexByColumn, readers }: RowContext): HistoryRow['workout'] {
+function readWorkout(
+  cells: Cells,
+  { indexByColumn, readers, maxTimestamp }: RowContext,
+): HistoryRow['workout'] {
   const timeZone = readers.readTimeZone(getCell(cells, indexByColumn.timeZone));
   const readTimestamp = readers.getTimestampReader(timeZone);
   const startText = getCell(cells, indexByColumn.startedAt);
   const startedAt = readTimestamp(startText) ?? rejectCell('invalid_date', startText);
   const durationText = getCell(cells, indexByColumn.workoutDuration);
   const durationMs = (readers.readWorkoutDurationSec(durationText) ?? 0) * SECOND_MS;
-  if (durationMs > MAX_WORKOUT_DURATION_MS) rejectCell('invalid_duration', durationText);
+  if (durationMs > Math.min(MAX_WORKOUT_DURATION_MS, maxTimestamp - startedAt)) {
+    rejectCell('invalid_duration', durationText);
+  }
   const endedAt = readTimestamp(getCell(cells, indexByColumn.endedAt)) ?? startedAt + durationMs;
   const nameText = getCell(cells, indexByColumn.workoutName);
   return {
@@ -99,7 +105,7 @@ export function createRowReader(
 ): (tableRow: TableRow) => HistoryRow | null {
   const { indexByColumn } = table;
   const readers = createCellReaders(table, options);
-  const context = { ...table, readers };
+  const context = { ...table, readers, maxTimestamp: options.maxTimestamp ?? Infinity };
   return ({ cells, defect }) => {
     if (defect) rejectCell(defect, '');
     const workout = readWorkout(cells, context);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { findMainLift } from '@rackmates/core/catalog/mainLifts';
 import type { RecordsBootstrap } from '@rackmates/core/models/records';
+import { MIN_RECENT_WORKOUTS } from '@rackmates/core/models/training';
 import type { User } from '@rackmates/core/models/users';
 import { computeRanks } from '@rackmates/core/rules/ranks';
 import { isStandingRecord, listRecordCandidates } from '@rackmates/core/rules/records';
@@ -18,8 +19,6 @@ import { recomputeRanks } from './rankRecomputation';
 import { syncRecordPosts } from './recordPosts';
 import { recomputeRecords, type RecordScope } from './recordRecomputation';
 import * as repository from './recordRepository';
-
-const RECENT_WORKOUT_COUNT = 20;
 
 type ScopedChange = HistoryChange & RecordScope & { workoutCountDelta: number };
 
@@ -104,7 +103,7 @@ export function createPersonalRecordsService(
     async getBootstrap(database, { id: userId }) {
       // Read first: outside a snapshot, a revision older than the records only causes a refetch.
       const summary = await repository.getHistorySummary(database, userId);
-      const since = await repository.getRecentHistoryStart(database, userId, RECENT_WORKOUT_COUNT);
+      const since = await repository.getRecentHistoryStart(database, userId, MIN_RECENT_WORKOUTS);
       const records = await repository.listRecords(database, userId, { since });
       return {
         ...summary,

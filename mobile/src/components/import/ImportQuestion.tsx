@@ -1,0 +1,26 @@
+import type { HistoryAmbiguityError } from '@rackmates/core/import/history/errors';
+import type { ReactElement } from 'react';
+import { updateImportOptions } from '../../stores/importFlowStore';
+import { Button, EmptyState } from '../ui';
+import { QUESTIONS } from './importLabels';
+
+export function ImportQuestion({ ambiguity }: { ambiguity: HistoryAmbiguityError }): ReactElement {
+  const { optionName, lineNumber, value } = ambiguity;
+  const { title, explanation, answers } = QUESTIONS[optionName];
+  return (
+    <EmptyState
+      icon="help-outline"
+      title={title}
+      message={`Line ${lineNumber} has “${value}”, ${explanation}`}
+    >
+      {answers.map((answer) => (
+        <Button
+          key={answer.value}
+          label={answer.label}
+          variant="secondary"
+          onPress={() => updateImportOptions({ [optionName]: answer.value })}
+        />
+      ))}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { replaceScreen } from '../../navigation/actions';
+import type { ImportFlow } from '../../stores/importFlowStore';
+import { formatCount } from '../../utils/format';
+import { Button, EmptyState } from '../ui';
+import { confirmUndoImport } from './confirmUndoImport';
+
+export function ImportResult({
+  result,
+  duplicateCount,
+}: Extract<ImportFlow, { step: 'done' }>): ReactElement {
+  const hasWorkouts = result.workoutCount > 0;
+  const sentences = [
+    duplicateCount > 0 && `You already had ${formatCount(duplicateCount, 'workout')} in this file.`,
+    hasWorkouts && 'Your records, ranks and graphs are up to date. Nothing was posted to a crew.',
+  ];
+  return (
+    <EmptyState
+      icon="task-alt"
+      title={
+        hasWorkouts ? `${formatCount(result.workoutCount, 'workout')} imported` : 'Nothing new'
+      }
+      message={sentences.filter(Boolean).join(' ')}
+    >
+      <Button label="See my profile" onPress={() => replaceScreen('Profile')} />
+      {hasWorkouts && (
+        <Button label="Undo import" variant="plain" onPress={() => confirmUndoImport(result)} />
+      )}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,40 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import type { ReactElement } from 'react';
+import { openHistoryFile, type FileProblem } from '../../stores/importFlowStore';
+import { useImportJobStore } from '../../stores/importJobStore';
+import { Button, Card, ListRow, ListSection, Notice, Text } from '../ui';
+import { FILE_PROBLEM_MESSAGES } from './importLabels';
+import { ImportProgress } from './ImportProgress';
+import { PastImports } from './PastImports';
+
+async function pickHistoryFile(): Promise<void> {
+  // File providers report several MIME types for CSV, so the picker does not filter by type.
+  const { assets } = await getDocumentAsync();
+  if (assets?.[0]) await openHistoryFile(assets[0]);
+}
+
+export function ImportStart({ problem }: { problem: FileProblem | undefined }): ReactElement {
+  const hasInterruptedJob = useImportJobStore(({ job }) => job !== null);
+  if (hasInterruptedJob) return <ImportProgress isRunning={false} />;
+  return (
+    <>
+      <Card>
+        <Text role="heading" variant="title">
+          Bring your numbers
+        </Text>
+        <Text color="textSecondary">
+          Your past workouts fill in your records, ranks and graphs. You see a preview first, and
+          nothing is posted to a crew.
+        </Text>
+        {problem && <Notice tone="error" message={FILE_PROBLEM_MESSAGES[problem]} />}
+        <Button label="Choose CSV file" icon="upload-file" onPress={pickHistoryFile} />
+      </Card>
+      <PastImports />
+      <ListSection title="Where to get the file">
+        <ListRow title="Strong" subtitle="In Settings, choose to export your workouts." />
+        <ListRow title="Hevy" subtitle="In Settings, open Export & Import Data." />
+        <ListRow title="FitNotes" subtitle="In Settings, open Spreadsheet Export." />
+      </ListSection>
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import type { AmbiguityOption } from '@rackmates/core/import/history/errors';
+import type { ParsedHistory } from '@rackmates/core/import/historyParser';
+import dayjs from 'dayjs';
+import type { ReactElement } from 'react';
+import { updateImportOptions } from '../../stores/importFlowStore';
+import type { ImportJob } from '../../stores/importJobStore';
+import { formatCount } from '../../utils/format';
+import { Card, ChipGroup, Column, Text } from '../ui';
+import { QUESTIONS, SOURCE_NAMES } from './importLabels';
+
+interface ImportSummaryProps {
+  history: ParsedHistory;
+  options: ImportJob['options'];
+}
+
+const OPTION_NAMES = Object.keys(QUESTIONS) as AmbiguityOption[];
+
+/** The file's totals, and the user's answers about it, which can still be changed. */
+export function ImportSummary({ history, options }: ImportSummaryProps): ReactElement {
+  const { source, workouts, exercises, restTimerRowCount } = history;
+  const setCount = exercises.reduce((count, exercise) => count + exercise.setCount, 0);
+  const dates = [...workouts.slice(0, 1), ...workouts.slice(-1)].map(({ startedAt }) =>
+    dayjs(startedAt).format('D MMM YYYY'),
+  );
+  return (
+    <Card>
+      <Column>
+        <Text variant="overline" color="accent">
+          {SOURCE_NAMES[source]}
+        </Text>
+        <Text role="heading" variant="title">
+          {formatCount(workouts.length, 'workout')}
+        </Text>
+        <Text>
+          {formatCount(setCount, 'set')} · {formatCount(exercises.length, 'exercise')}
+        </Text>
+        <Text color="textSecondary">
+          {[...new Set(dates)].join(' to ') || 'This file has no sets to import.'}
+        </Text>
+      </Column>
+      {OPTION_NAMES.filter((optionName) => options[optionName]).map((optionName) => (
+        <ChipGroup<string | null>
+          key={optionName}
+          label={QUESTIONS[optionName].title}
+          options={QUESTIONS[optionName].answers}
+          value={options[optionName] ?? null}
+          onChange={(value) => updateImportOptions({ [optionName]: value })}
+        />
+      ))}
+      {restTimerRowCount > 0 && (
+        <Text variant="caption" color="textSecondary">
+          {formatCount(restTimerRowCount, 'rest timer row')} left out.
+        </Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,93 @@
+import { buildImportBatches } from '@rackmates/core/import/historyBatches';
+import { parseHistoryCsv, type ParsedHistory } from '@rackmates/core/import/historyParser';
+import { importRoutes } from '@rackmates/core/models/imports';
+import { MINUTE_MS } from '@rackmates/core/rules/calendar';
+import { getServices } from '../services/appServices';
+import { invalidateRoutes } from '../services/queryClient';
+import { getCurrentUser } from './authStore';
+import { setImportFlow } from './importFlowStore';
+import { getMappedId, useImportJobStore, type ImportJob } from './importJobStore';
+
+/** A batch can be a megabyte on a slow uplink. */
+const BATCH_TIMEOUT_MS = MINUTE_MS;
+
+function getStoredFileName({ importId }: ImportJob): string {
+  return `${getCurrentUser().id}-import-${importId}.csv`;
+}
+
+/** Sign-out clears the job, which keeps the remaining batches out of the next account. */
+function isCurrentJob({ importId }: ImportJob): boolean {
+  return useImportJobStore.getState().job?.importId === importId;
+}
+
+/** Forgets the job. The workouts that it has uploaded stay until the import is undone. */
+export async function closeImportJob(job: ImportJob): Promise<void> {
+  useImportJobStore.setState({ job: null });
+  await getServices().fileStore.deleteFile(getStoredFileName(job));
+}
+
+async function uploadBatches(job: ImportJob, history: ParsedHistory): Promise<void> {
+  const { importId, fileName, mapping, workoutCount } = job;
+  const exercises = history.exercises.map((entry) => getMappedId(mapping, entry) ?? entry.draft);
+  let { uploadedCount } = job;
+  for (const batch of buildImportBatches(history.workouts.slice(uploadedCount), exercises)) {
+    const result = await getServices().apiClient.request(importRoutes.importBatch, {
+      params: { importId },
+      body: { ...batch, fileName, source: history.source },
+      timeoutMs: BATCH_TIMEOUT_MS,
+    });
+    if (!isCurrentJob(job)) return;
+    uploadedCount += batch.workouts.length;
+    if (uploadedCount < history.workouts.length) {
+      useImportJobStore.setState({ job: { ...job, uploadedCount } });
+    } else {
+      setImportFlow({ step: 'done', result, duplicateCount: workoutCount - result.workoutCount });
+    }
+  }
+  await closeImportJob(job);
+}
+
+/** After a failure the job remains, so that the user can resume it. */
+async function runUpload(job: ImportJob, history: ParsedHistory): Promise<void> {
+  setImportFlow({ step: 'upload' });
+  try {
+    await uploadBatches(job, history);
+  } catch (error) {
+    if (isCurrentJob(job)) setImportFlow({ step: 'start' });
+    throw error;
+  } finally {
+    invalidateRoutes(importRoutes.listImports);
+  }
+}
+
+export async function startImport(
+  job: ImportJob,
+  history: ParsedHistory,
+  fileUri: string,
+): Promise<void> {
+  await getServices().fileStore.saveFile(getStoredFileName(job), fileUri);
+  useImportJobStore.setState({ job });
+  await runUpload(job, history);
+}
+
+export async function resumeImport(job: ImportJob): Promise<void> {
+  const { fileStore } = getServices();
+  const text = await fileStore.readText(await fileStore.getFileUri(getStoredFileName(job)));
+  const history = parseHistoryCsv(text, job.options);
+  // uploadedCount is an index into the workouts, so it is valid for the same parse result only.
+  if (history.workouts.length !== job.workoutCount) {
+    setImportFlow({ step: 'start', problem: 'not_resumable' });
+    return closeImportJob(job);
+  }
+  if (isCurrentJob(job)) await runUpload(job, history);
+}
+
+export async function undoImport(importId: string): Promise<void> {
+  await getServices().apiClient.request(importRoutes.undoImport, {
+    params: { importId },
+    timeoutMs: BATCH_TIMEOUT_MS,
+  });
+  invalidateRoutes(importRoutes.listImports);
+  const { job } = useImportJobStore.getState();
+  if (job?.importId === importId) await closeImportJob(job);
+}

@@ -1,0 +1,12 @@
+import type { Page } from '@playwright/test';
+
+/** On the first step of Import history. */
+export async function chooseHistoryFile(
+  page: Page,
+  csvText: string,
+  name = 'strong.csv',
+): Promise<void> {
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose CSV file' }).click();
+  await (await fileChooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(csvText) });
+}
