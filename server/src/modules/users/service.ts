@@ -80,7 +80,7 @@ export function createUsersService({ clock }: Pick<Infrastructure, 'clock'>): Us
 
     async assertContact(database, userId, otherUserId) {
       if (userId === otherUserId) {
-        throw new ApiError('invalid_input', `userId ${otherUserId} must not be the acting user`);
+        throw new ApiError('forbidden', `userId ${otherUserId} must not be the acting user`);
       }
       if (!(await repository.isContact(database, userId, otherUserId))) {
         throw new ApiError('not_found', `userId ${otherUserId} is in none of the user's threads`);

@@ -109,7 +109,7 @@ describe('blocks', () => {
 
   test('a user cannot block their own account', async () => {
     const { user } = await createCrewMates();
-    await expect(blockUser(user, user.id)).rejects.toMatchObject({ code: 'invalid_input' });
+    await expect(blockUser(user, user.id)).rejects.toMatchObject({ code: 'forbidden' });
   });
 });
 

@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto';
+import { abuseReportRoutes, type ReportTarget } from '@rackmates/core/models/abuseReports';
+import { accountRoutes } from '@rackmates/core/models/accounts';
+import { authRoutes } from '@rackmates/core/models/auth';
+import { bootstrapRoutes } from '@rackmates/core/models/bootstrap';
+import { prepareSignUp, requestCode } from '../../support/accounts';
+import { CREW, defineCase, EVERYONE, SIGNED_IN } from './requestCase';
+import type { Scenario } from './scenario';
+
+export const CASE_PASSWORD = 'correct horse';
+
+const generateEmail = () => `${randomUUID()}@rackmates.test`;
+
+async function createCodeCredentials({ server }: Scenario) {
+  const { email } = await server.createUser();
+  return { email, code: await requestCode(server, email) };
+}
+
+function buildReportInput(type: ReportTarget['type'], id: string, reportId = randomUUID()) {
+  return {
+    params: { reportId },
+    body: { target: { type, id }, reason: 'spam', details: 'Again' },
+  } as const;
+}
+
+const { createReport } = abuseReportRoutes;
+
+export const ACCOUNT_CASES = [
+  defineCase(authRoutes.requestCode, EVERYONE, () => ({ body: { email: generateEmail() } })),
+  defineCase(authRoutes.verifyCode, EVERYONE, async (scenario) => ({
+    body: await createCodeCredentials(scenario),
+  })),
+  defineCase(authRoutes.resetPassword, EVERYONE, async (scenario) => ({
+    body: { ...(await createCodeCredentials(scenario)), password: CASE_PASSWORD },
+  })),
+  defineCase(authRoutes.signUp, EVERYONE, async ({ server }) => ({
+    body: { ...(await prepareSignUp(server, generateEmail())), password: CASE_PASSWORD },
+  })),
+  defineCase(authRoutes.signIn, EVERYONE, async ({ server }) => {
+    const { email } = await server.createUser({ password: CASE_PASSWORD });
+    return { body: { email, password: CASE_PASSWORD } };
+  }),
+  defineCase(authRoutes.signOut, EVERYONE, () => ({ body: { sessionId: randomUUID() } })),
+  defineCase(authRoutes.changePassword, SIGNED_IN, async ({ server }, actor) => ({
+    body: {
+      password: CASE_PASSWORD,
+      currentPassword: CASE_PASSWORD,
+      code: await requestCode(server, actor.email),
+    },
+  })),
+
+  defineCase(bootstrapRoutes.getBootstrap, SIGNED_IN),
+  defineCase(accountRoutes.getAccount, SIGNED_IN),
+  defineCase(accountRoutes.updateProfile, SIGNED_IN, () => ({
+    body: {
+      displayName: 'Sam',
+      unit: 'lb',
+      bodyweightKg: 70,
+      restDefaultSec: 60,
+      timeZone: 'Asia/Tokyo',
+      healthSync: true,
+    },
+  })),
+  defineCase(accountRoutes.deleteAccount, SIGNED_IN, () => ({ query: { confirmation: 'DELETE' } })),
+  defineCase(accountRoutes.blockUser, CREW, ({ users }, actor) => ({
+    params: { userId: actor === users.author ? users.member.id : users.author.id },
+  })),
+  defineCase(accountRoutes.unblockUser, SIGNED_IN, ({ users }) => ({
+    params: { userId: users.author.id },
+  })),
+
+  defineCase(
+    createReport,
+    CREW,
+    ({ users }, actor) =>
+      buildReportInput('user', actor === users.author ? users.member.id : users.author.id),
+    { variant: 'a user' },
+  ),
+  defineCase(createReport, ['member', 'owner'], ({ card }) => buildReportInput('card', card.id), {
+    variant: 'a card',
+  }),
+  defineCase(
+    createReport,
+    ['member'],
+    ({ directMessage }) => buildReportInput('message', directMessage.id),
+    { variant: 'a direct message' },
+  ),
+  defineCase(
+    createReport,
+    ['member'],
+    async ({ crewMessage, users }) => {
+      const input = buildReportInput('message', crewMessage.id, crewMessage.id);
+      await users.member.request(createReport, input);
+      return input;
+    },
+    { variant: "another user's report id" },
+  ),
+];

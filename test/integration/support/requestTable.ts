@@ -1,0 +1,14 @@
+import { ACCOUNT_CASES } from './accountCases';
+import { CARD_CASES } from './cardCases';
+import { CHALLENGE_CASES } from './challengeCases';
+import { CREW_CASES } from './crewCases';
+import { TRAINING_CASES } from './trainingCases';
+
+/** At least one valid request for each route and client event. A new one needs an entry. */
+export const REQUEST_CASES = [
+  ...ACCOUNT_CASES,
+  ...TRAINING_CASES,
+  ...CREW_CASES,
+  ...CARD_CASES,
+  ...CHALLENGE_CASES,
+];

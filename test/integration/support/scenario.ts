@@ -1,0 +1,179 @@
+import { randomUUID } from 'node:crypto';
+import { accountRoutes } from '@rackmates/core/models/accounts';
+import { cardRoutes } from '@rackmates/core/models/cards';
+import { dropRoutes } from '@rackmates/core/models/drops';
+import { importRoutes, type ImportBatch } from '@rackmates/core/models/imports';
+import { messageRoutes } from '@rackmates/core/models/messages';
+import { trainingRoutes } from '@rackmates/core/models/training';
+import { DAY_MS, HOUR_MS } from '@rackmates/core/rules/calendar';
+import { getDirectThreadId } from '@rackmates/core/rules/threadIds';
+import { TEST_START_TIME } from '../../factories/time';
+import { buildCustomExercise, buildSplit, buildSplitDay } from '../../factories/training';
+import { buildBlock, buildWorkout } from '../../factories/workouts';
+import { postCard, uploadMedia } from '../../support/cards';
+import { createChallenge } from '../../support/challenges';
+import { createCrew, removeMember } from '../../support/crews';
+import { sendMessage } from '../../support/messages';
+import type { TestServer } from '../../support/testServer';
+import type { TestUser } from '../../support/testUser';
+import { saveCustomExercise, saveSplit, saveWorkout } from '../../support/workouts';
+
+/** In every text of the author's that crew-mates may read. */
+export const SHARED_TEXT = 'SharedMarker';
+/** In the author's e-mail address, notes and other texts that only the author may read. */
+export const PRIVATE_TEXT = 'privatemarker';
+export const AUTHOR_BODYWEIGHT_KG = 83.217;
+
+export const EXERCISE_PREFERENCE = {
+  restSec: 120,
+  weightStepKg: 1.25,
+  barWeightKg: 15,
+  updatedAt: 1,
+  revision: 0,
+};
+
+export type ScenarioCrew = Awaited<ReturnType<typeof createScenarioCrew>>;
+export type Scenario = Awaited<ReturnType<typeof createScenario>>;
+
+export function buildImportBatch(startedAt = TEST_START_TIME - 30 * DAY_MS): ImportBatch {
+  const set = {
+    weightKg: 40,
+    reps: 5,
+    type: 'normal',
+    durationSec: null,
+    rpe: 8,
+    done: true,
+    completedAt: startedAt,
+  } as const;
+  const blocks = [0, 1].map((exerciseIndex) => ({
+    exerciseIndex,
+    note: PRIVATE_TEXT,
+    supersetGroup: null,
+    sets: [set],
+  }));
+  return {
+    fileName: `${PRIVATE_TEXT}.csv`,
+    source: 'strong',
+    exercises: [
+      {
+        name: `${SHARED_TEXT} carry`,
+        barType: 'machine',
+        trackingType: 'weighted',
+        muscleGroup: 'core',
+      },
+      'bench-press',
+    ],
+    workouts: [
+      {
+        name: PRIVATE_TEXT,
+        note: PRIVATE_TEXT,
+        startedAt,
+        endedAt: startedAt + HOUR_MS,
+        timeZone: 'UTC',
+        blocks,
+      },
+    ],
+  };
+}
+
+/** `author` is a plain member, so that the crew's owner is tested against another user's data too. */
+export async function createScenarioCrew(server: TestServer) {
+  const [stranger, formerMember, member, owner, author] = await Promise.all([
+    ...['Stranger', 'Former member', 'Member', 'Owner'].map((displayName) =>
+      server.createUser({ displayName }),
+    ),
+    server.createUser({
+      displayName: SHARED_TEXT,
+      email: `${PRIVATE_TEXT}-${randomUUID()}@rackmates.test`,
+    }),
+  ]);
+  const { id: crewId } = await createCrew(owner, [member, formerMember, author], { weeklyGoal: 1 });
+  await removeMember(owner, crewId, formerMember.id);
+  return { server, crewId, users: { stranger, formerMember, member, owner, author } };
+}
+
+async function addTrainingData(author: TestUser, now: number) {
+  const importId = randomUUID();
+  await author.request(importRoutes.importBatch, {
+    params: { importId },
+    body: buildImportBatch(),
+  });
+  const exercise = await saveCustomExercise(author, buildCustomExercise({ name: SHARED_TEXT }));
+  await author.request(trainingRoutes.saveExercisePreference, {
+    params: { exerciseId: exercise.id },
+    body: EXERCISE_PREFERENCE,
+  });
+  const split = buildSplit({
+    name: PRIVATE_TEXT,
+    days: [buildSplitDay(PRIVATE_TEXT, [exercise.id])],
+  });
+  await saveSplit(author, split);
+  const saveAnnotatedWorkout = (overrides) => {
+    const blocks = ['bench-press', exercise.id].map((exerciseId) =>
+      buildBlock(exerciseId, undefined, { note: PRIVATE_TEXT }),
+    );
+    return saveWorkout(
+      author,
+      buildWorkout({ name: SHARED_TEXT, note: PRIVATE_TEXT, blocks, ...overrides }),
+    );
+  };
+  return {
+    importId,
+    exercise,
+    split,
+    workout: await saveAnnotatedWorkout({
+      startedAt: now - 3 * HOUR_MS,
+      splitDayId: split.days[0].id,
+    }),
+    draftCardId: (await saveAnnotatedWorkout({ startedAt: now - HOUR_MS })).id,
+    liveWorkout: await saveAnnotatedWorkout({ startedAt: now, status: 'active' }),
+    dropId: (await author.request(dropRoutes.getInventory)).drops[0].id,
+  };
+}
+
+async function addCard(author: TestUser, cardId: string) {
+  const [selfieMediaId, storyMediaId, unusedMediaId] = await Promise.all(
+    [1, 2, 3].map(() => uploadMedia(author)),
+  );
+  const card = await postCard(author, cardId, {
+    selfieMediaId,
+    caption: SHARED_TEXT,
+    songTitle: SHARED_TEXT,
+    songArtist: SHARED_TEXT,
+  });
+  await author.request(cardRoutes.saveStoryImage, {
+    params: { cardId },
+    body: { mediaId: storyMediaId, cardUpdatedAt: card.updatedAt },
+  });
+  return { card, selfieMediaId, storyMediaId, unusedMediaId };
+}
+
+async function addConversations({ crewId, users: { author, member } }: ScenarioCrew) {
+  const { id: messageId } = await sendMessage(member, crewId, 'Who is in tonight?');
+  await author.request(messageRoutes.addReaction, {
+    params: { messageId, reactionId: 'reaction-fire' },
+  });
+  return {
+    crewMessage: await sendMessage(author, crewId, SHARED_TEXT),
+    directMessage: await sendMessage(author, getDirectThreadId(author.id, member.id), SHARED_TEXT),
+    crewChallengeId: (await createChallenge(author, crewId)).id,
+    invitationId: (await createChallenge(author, crewId, { opponentId: member.id })).id,
+  };
+}
+
+/** Has the author use every feature. The direct thread and the 1v1 invitation are with `member`. */
+export async function createScenario(crew: ScenarioCrew) {
+  const { author } = crew.users;
+  await author.request(accountRoutes.updateProfile, {
+    body: { displayName: `${SHARED_TEXT} A`, bodyweightKg: AUTHOR_BODYWEIGHT_KG },
+  });
+  await author.request(dropRoutes.equipItems, { body: { color: 'color-amber' } });
+  const conversations = await addConversations(crew);
+  const trainingData = await addTrainingData(author, crew.server.clock.now());
+  return {
+    ...crew,
+    ...conversations,
+    ...trainingData,
+    ...(await addCard(author, trainingData.workout.id)),
+  };
+}
