@@ -12,7 +12,7 @@ export interface RetryingTask {
 
 /** Runs `task` one call at a time, and again with backoff for as long as it rejects. */
 export function createRetryingTask(
-  task: () => Promise<void>,
+  task: (resetBackoff: () => void) => Promise<void>,
   getRetryDelayMs: GetRetryDelayMs,
 ): RetryingTask {
   let failureCount = 0;
@@ -25,13 +25,17 @@ export function createRetryingTask(
     shouldSkipDelay = false;
     clearTimeout(retryTimer);
     try {
-      await task();
-      failureCount = 0;
+      await task(resetBackoff);
+      resetBackoff();
     } catch {
       failureCount += 1;
       if (!isStopped) retryTimer = setTimeout(() => void runNow(), getRetryDelayMs(failureCount));
     }
   });
+
+  function resetBackoff(): void {
+    failureCount = 0;
+  }
 
   function runNow(): Promise<void> {
     shouldSkipDelay = true;

@@ -20,10 +20,13 @@ export function useSplit(splitId: string): Split | undefined {
   return useSplitsStore(() => getSplit(splitId));
 }
 
-/** Stores the split at once, with a new `updatedAt`, and queues it. */
+/** Stores the split at once, with a new `updatedAt`, and queues it. A deleted split stays deleted. */
 export function saveSplit(split: Omit<Split, 'updatedAt' | 'revision'>): void {
-  const { updatedAt = 0, revision = 0 } = getSplit(split.id) ?? {};
-  getSyncServices().training.splits.saveEntity({
+  const { splits } = getSyncServices().training;
+  const heldEntity = splits.getRecords()[split.id]?.entity;
+  if (heldEntity && isTombstone(heldEntity)) return;
+  const { updatedAt = 0, revision = 0 } = heldEntity ?? {};
+  splits.saveEntity({
     ...split,
     updatedAt: getNextUpdatedAt(updatedAt, getNow()),
     revision,

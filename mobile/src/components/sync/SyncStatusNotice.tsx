@@ -23,7 +23,7 @@ function summarizeStatus(status: SyncStatus, isOffline: boolean): Summary | null
   }
   if (unreadableCount > 0) return { message: "Some saved data can't be read", isError: true };
   if (items.length === 0 || !(isOffline || isRetrying)) return null;
-  const message = `Saved on this phone. ${formatCount(items.length, 'change')} waiting to sync.`;
+  const message = `${formatCount(items.length, 'change')} saved, waiting to sync`;
   return { message, isError: false };
 }
 

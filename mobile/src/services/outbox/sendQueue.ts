@@ -48,7 +48,7 @@ export function createSendQueue(options: SendQueueOptions): SendQueue {
     else if (error.code === 'unauthorized') task.stopRuns();
   }
 
-  const task = createRetryingTask(async () => {
+  const task = createRetryingTask(async (resetBackoff) => {
     for (let entry = findNextEntry(); entry; entry = findNextEntry()) {
       try {
         await entry.sendEntity();
@@ -57,6 +57,7 @@ export function createSendQueue(options: SendQueueOptions): SendQueue {
         throw error;
       }
       errorCountsByKey.delete(getRecordKey(entry));
+      resetBackoff();
     }
     setRetrying(false);
   }, options.getRetryDelayMs);

@@ -6,7 +6,7 @@ import type { Replica } from '../outbox/replica';
 import { getSavedWorkout, isAutoFinishRequest, type WorkoutEntity } from './workoutKind';
 
 export interface WorkoutCommands {
-  /** Merges `workout` into the held copy, so that an edit of an older copy undoes no other. */
+  /** Merges `workout` into the held copy, so that a late save undoes no edit or deletion. */
   saveWorkout: (workout: Workout) => void;
   /** Discards an active workout or deletes a finished one, which the device need not hold. */
   deleteWorkout: (workoutId: string) => void;
@@ -15,16 +15,15 @@ export interface WorkoutCommands {
 }
 
 export function createWorkoutCommands(workouts: Replica<WorkoutEntity>): WorkoutCommands {
-  const findHeldWorkout = (workoutId: string): Workout | null =>
-    getSavedWorkout(workouts.getRecords()[workoutId]?.entity);
-
   return {
     saveWorkout(workout) {
-      workouts.saveEntity(mergeWorkouts(findHeldWorkout(workout.id) ?? workout, workout));
+      const record = workouts.getRecords()[workout.id];
+      const base = record ? getSavedWorkout(record.entity) : workout;
+      if (base) workouts.saveEntity(mergeWorkouts(base, workout));
     },
 
     deleteWorkout(workoutId) {
-      const workout = findHeldWorkout(workoutId);
+      const workout = getSavedWorkout(workouts.getRecords()[workoutId]?.entity);
       // A discard carries the sets that the user saw, so that the server can protect any others.
       workouts.saveEntity(
         workout?.status === 'active'

@@ -217,3 +217,19 @@ test('Retry sends a stand-in for a lost custom exercise before its workout', asy
     { body: { name: 'Push day' } },
   ]);
 });
+
+test('a workout that breaks an input limit is still there after a restart', async () => {
+  const killed = await startDevice();
+  const workout = editSet(buildWorkout({ name: '', note: 'Cut emoji \uD83D' }), { reps: 101 });
+  killed.saveWorkout(workout);
+  killed.outbox.stopQueues();
+  expect((await startDevice(killed.storage)).getWorkout(workout.id)).toEqual(workout);
+});
+
+test('a late save does not replace a pending deletion', async () => {
+  const device = await startDevice();
+  const workout = await device.syncWorkout(buildWorkout());
+  device.deleteWorkout(workout.id);
+  await device.syncWorkout(editSet(workout, { reps: 9 }));
+  expect(server.listWorkouts()).toEqual([]);
+});
