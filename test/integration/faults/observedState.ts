@@ -1,0 +1,62 @@
+import type { Bootstrap } from '@rackmates/core/models/bootstrap';
+import type { Thread } from '@rackmates/core/models/messages';
+import { isTombstone } from '@rackmates/core/models/training';
+import type { Replica } from '@rackmates/mobile/src/services/outbox/replica';
+import type { Identified } from '@rackmates/mobile/src/services/outbox/types';
+import type { Database } from '@rackmates/server/infrastructure/database/database';
+import { sql } from 'kysely';
+import type { SimulatedApp } from './simulatedApp';
+
+/** Returns every fact that the operations write, under the same keys. */
+export async function readServerValues(database: Database): Promise<Map<string, string>> {
+  const { rows } = await sql<{ key: string; value: string }>`
+    SELECT key, string_agg(value, ' and ') AS value FROM (
+      SELECT 'workout ' || id, 'exists' FROM workouts WHERE status <> 'discarded'
+      UNION ALL SELECT 'status ' || id, 'finished' FROM workouts WHERE status = 'finished'
+      UNION ALL SELECT 'set ' || (entry ->> 'id'), entry ->> 'weightKg'
+        FROM workouts, jsonb_path_query(blocks, '$[*].sets[*]') entry WHERE status <> 'discarded'
+      UNION ALL SELECT 'card ' || cards.id, caption || ' ' || media.id
+        FROM cards JOIN media ON media.id = selfie_media_id AND is_stored
+      UNION ALL SELECT 'card posts ' || ref_id, count(*)::text
+        FROM messages WHERE kind = 'card' AND status = 'visible' GROUP BY ref_id
+      UNION ALL SELECT 'exercise ' || id, name FROM custom_exercises
+      UNION ALL SELECT 'split ' || id, name FROM splits WHERE NOT is_deleted
+      UNION ALL SELECT 'message ' || id, body FROM messages WHERE kind = 'text'
+    ) facts (key, value) GROUP BY key
+  `.execute(database);
+  return new Map(rows.map(({ key, value }) => [key, value]));
+}
+
+const sortById = <Entity extends Identified>(entities: Entity[]) =>
+  entities.toSorted((left, right) => left.id.localeCompare(right.id));
+
+function listEntities<Entity extends Identified>(replica: Replica<Entity>): Entity[] {
+  const entities = Object.values(replica.getRecords()).map(({ entity }) => entity);
+  return sortById(entities.filter((entity) => !isTombstone(entity)));
+}
+
+const listLatestMessages = (threads: Thread[]) =>
+  threads.map(({ messages }) => messages.slice(-10));
+
+export function getDeviceState({ training, chat, getPerformances }: SimulatedApp) {
+  return {
+    workouts: listEntities(training.workouts),
+    splits: listEntities(training.splits),
+    customExercises: listEntities(training.customExercises),
+    performances: getPerformances(),
+    messages: listLatestMessages(Object.values(chat.store.getState().threadsById)),
+  };
+}
+
+export function getExpectedDeviceState({
+  training,
+  chat,
+}: Bootstrap): ReturnType<typeof getDeviceState> {
+  return {
+    workouts: sortById(training.history.workouts),
+    splits: sortById(training.splits.splits),
+    customExercises: sortById(training.customExercises),
+    performances: training.history.performances,
+    messages: listLatestMessages(chat.threads),
+  };
+}

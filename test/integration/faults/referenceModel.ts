@@ -1,0 +1,40 @@
+/** A write to one fact, such as a set's weight. The fact ends with the one under `parentKey`. */
+export interface Write {
+  key: string;
+  /** `null` deletes the fact, whatever is written later. */
+  value: string | null;
+  parentKey?: string;
+  /** The write may not take effect: the app crashed before storing it, or the server may decline it. */
+  isOptional?: boolean;
+}
+
+/** Compares the server with the writes, where the last one wins. It shares no code with the app. */
+export function listViolations(
+  writes: readonly Write[],
+  serverValuesByKey: ReadonlyMap<string, string>,
+): string[] {
+  const writesByKey = new Map<string | undefined, Write[]>();
+  for (const write of writes)
+    writesByKey.set(write.key, [...(writesByKey.get(write.key) ?? []), write]);
+
+  function listAllowedValues(key: string): (string | null)[] {
+    const ownWrites = writesByKey.get(key) ?? [];
+    const parentWrites = writesByKey.get(ownWrites[0]?.parentKey) ?? [];
+    const deletions = [...ownWrites, ...parentWrites].filter(({ value }) => value === null);
+    if (deletions.some(({ isOptional }) => !isOptional)) return [null];
+    const lastRequiredIndex = ownWrites.findLastIndex(({ isOptional }) => !isOptional);
+    const isParentAbsent = parentWrites.some((parent) => !serverValuesByKey.has(parent.key));
+    const mayBeAbsent = lastRequiredIndex < 0 || (deletions.length > 0 && isParentAbsent);
+    const values = ownWrites.slice(Math.max(0, lastRequiredIndex)).map(({ value }) => value);
+    return mayBeAbsent ? [...values, null] : values;
+  }
+
+  const keys = new Set([...writes.map(({ key }) => key), ...serverValuesByKey.keys()]);
+  return [...keys].flatMap((key) => {
+    const value = serverValuesByKey.get(key) ?? null;
+    const allowedValues = listAllowedValues(key);
+    return allowedValues.includes(value)
+      ? []
+      : `${key} is ${value}, expected one of ${JSON.stringify(allowedValues)}`;
+  });
+}

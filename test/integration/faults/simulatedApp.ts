@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import { bootstrapRoutes } from '@rackmates/core/models/bootstrap';
+import type { ExercisePerformance } from '@rackmates/core/models/training';
+import { openAccountStorage } from '@rackmates/mobile/src/services/accountStorage';
+import { createApiClient } from '@rackmates/mobile/src/services/apiClient';
+import { createCardSync } from '@rackmates/mobile/src/services/cards/cardSync';
+import type { MediaFilesOptions } from '@rackmates/mobile/src/services/cards/mediaFiles';
+import { createChatClient } from '@rackmates/mobile/src/services/chat/chatClient';
+import { createCredentials } from '@rackmates/mobile/src/services/credentials';
+import type { Clock } from '@rackmates/mobile/src/services/device/clock';
+import type { KeyValueStorage } from '@rackmates/mobile/src/services/device/keyValueStorage';
+import { createOutbox } from '@rackmates/mobile/src/services/outbox/outbox';
+import { createRetryingTask } from '@rackmates/mobile/src/services/retryingTask';
+import { createSocketClient } from '@rackmates/mobile/src/services/socketClient';
+import { createTrainingSync } from '@rackmates/mobile/src/services/training/trainingSync';
+
+export interface AppOptions {
+  serverUrl: string;
+  userId: string;
+  token: string;
+  clock: Clock;
+  keyValueStorage: KeyValueStorage;
+  fileStore: MediaFilesOptions['fileStore'];
+}
+
+const getRetryDelayMs = (failureCount: number) => Math.min(200, 5 * 2 ** failureCount);
+
+/** One run of the app's real sync services, wired as its feature sessions wire them. */
+export async function launchApp(options: AppOptions) {
+  const { serverUrl, userId, token, clock, keyValueStorage } = options;
+  const credentials = createCredentials(token);
+  const apiClient = createApiClient(serverUrl, credentials);
+  const socketClient = createSocketClient(serverUrl, credentials, {
+    timeoutMs: 10_000,
+    getRetryDelayMs,
+  });
+  const storage = await openAccountStorage(keyValueStorage, userId, getRetryDelayMs);
+  const outbox = createOutbox(storage, getRetryDelayMs);
+  const services = { ...options, apiClient, socketClient, storage, outbox, getRetryDelayMs };
+  let performances: ExercisePerformance[] = [];
+
+  const bootstrapTask = createRetryingTask(async () => {
+    const bootstrap = await apiClient.request(bootstrapRoutes.getBootstrap);
+    if (!credentials.getToken()) return;
+    training.applyBootstrap(bootstrap.training);
+    void chat.applyBootstrap(bootstrap.chat);
+  }, getRetryDelayMs);
+  const training = createTrainingSync({
+    ...services,
+    getNow: clock.now,
+    storePerformances: (stored) => (performances = stored),
+    requestBootstrap: bootstrapTask.requestRun,
+  });
+  const chat = createChatClient(services);
+  const cards = createCardSync({ ...services, generateId: randomUUID });
+
+  socketClient.onConnectionChange((isConnected) => {
+    if (isConnected) void Promise.all([outbox.flushQueues(), bootstrapTask.runNow()]);
+  });
+  socketClient.connect();
+
+  return {
+    ...services,
+    training,
+    chat,
+    cards,
+    getPerformances: () => performances,
+    stopApp() {
+      credentials.setToken(null);
+      outbox.stopQueues();
+      bootstrapTask.stopRuns();
+      training.stopSync();
+      chat.stopClient();
+      socketClient.disconnect();
+    },
+  };
+}
+
+export type SimulatedApp = Awaited<ReturnType<typeof launchApp>>;
