@@ -9,7 +9,7 @@ import type { ApiClient } from './apiClient';
 const JSON_FORMAT_VERSION = 1;
 
 export interface ExportContext {
-  apiClient: ApiClient;
+  apiClient: Pick<ApiClient, 'request'>;
   getExercise: ExerciseLookup;
   unit: Unit;
   now: number;

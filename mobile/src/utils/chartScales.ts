@@ -6,7 +6,7 @@ export interface TimeTick {
   label: string;
 }
 
-const VALUE_INTERVAL_COUNT = 3;
+const VALUE_INTERVAL_COUNT = 4;
 const MAX_TIME_TICK_COUNT = 4;
 
 const TIME_UNITS = [

@@ -5,7 +5,7 @@ export type DecimalSeparator = (typeof DECIMAL_SEPARATORS)[number];
 
 /** Reads as a decimal fraction or as a weight of one or two thousand pounds. */
 const AMBIGUOUS_NUMBER = /^[12][.,]\d{3}$/;
-const PLAIN_NUMBER = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d{1,2})?$/i;
+const PLAIN_NUMBER = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?$/i;
 const DURATION_PART = /(\d+(?:[.,]\d+)?) ?([a-z]+)\.?,? ?/g;
 const MAX_DURATION_LENGTH = 40;
 

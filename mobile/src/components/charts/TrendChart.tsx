@@ -8,7 +8,7 @@ import { getNow } from '../../services/appServices';
 import { useUnit } from '../../stores/authStore';
 import { layoutStyles, sizes } from '../../theme';
 import { formatCount, formatShortDate } from '../../utils/format';
-import { Column, LoadingState, Row, Text } from '../ui';
+import { Column, Icon, LoadingState, Row, Text } from '../ui';
 import {
   CHART_HEIGHT,
   computeTrendLayout,
@@ -67,9 +67,15 @@ export function TrendChart(props: TrendChartProps): ReactElement {
         {isLoading ? (
           <LoadingState />
         ) : (
-          <Text color="textSecondary" align="center">
-            {type === 'e1rm' ? 'No sets of 1 to 12 reps' : 'No sets'} in this period.
-          </Text>
+          <Column gap="xs" align="center">
+            <Icon name="show-chart" color="textSecondary" />
+            <Text variant="bodyBold">Nothing in this period</Text>
+            {type === 'e1rm' && (
+              <Text variant="caption" color="textSecondary" align="center">
+                A set of up to 12 reps starts the graph.
+              </Text>
+            )}
+          </Column>
         )}
       </View>
     );

@@ -66,7 +66,7 @@ export function ImportPreview({ header, history, job, fileUri }: ImportPreviewPr
       )}
       {!isSkippedShown && exercises.length > 0 && (
         <Text variant="caption" color="textSecondary" style={styles.hint}>
-          Tap an exercise to change what it&apos;s imported as.
+          Tap an exercise to change its match.
         </Text>
       )}
     </Column>

@@ -44,6 +44,6 @@ export function MemberActions({ user }: { user: PublicUser }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  container: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   button: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -19,6 +19,8 @@ import {
   RECORD_TYPE_LABELS,
 } from './recordLabels';
 
+/** Keeps the card below the celebration in view. */
+const MAX_LISTED_EXERCISES = 3;
 // Layout animations follow the system's reduced-motion setting by default.
 const EMBLEM_ANIMATION = ZoomIn.delay(300);
 
@@ -52,8 +54,8 @@ export function FinishCelebration({ workoutId }: { workoutId: string }): ReactEl
   const { prs, rankUps } = useWorkoutAchievements(workoutId);
   const groups = [...groupRecords(prs, ({ exerciseId }) => exerciseId)];
   const titleParts = [
-    groups.length > 0 && formatCount(groups.length, 'new record'),
-    rankUps.length > 0 && formatCount(rankUps.length, 'rank-up'),
+    groups.length > 0 && formatCount(groups.length, 'record'),
+    rankUps.length > 0 && formatCount(rankUps.length, 'new rank'),
   ].filter(Boolean);
   if (titleParts.length === 0) return null;
   return (
@@ -77,9 +79,14 @@ export function FinishCelebration({ workoutId }: { workoutId: string }): ReactEl
             </Text>
           </Row>
         ))}
-        {groups.map(([exerciseId, group]) => (
+        {groups.slice(0, MAX_LISTED_EXERCISES).map(([exerciseId, group]) => (
           <RecordGain key={exerciseId} {...group} />
         ))}
+        {groups.length > MAX_LISTED_EXERCISES && (
+          <Text variant="caption" color="textSecondary">
+            and {groups.length - MAX_LISTED_EXERCISES} more
+          </Text>
+        )}
       </Card>
     </Animated.View>
   );

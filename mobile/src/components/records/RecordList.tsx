@@ -33,9 +33,12 @@ function RecordRow(props: Exercise & RecordGroup & { onPress?: () => void }): Re
   const unit = useUnit();
   const details = records
     .filter((record) => record !== headline)
-    .map(
-      ({ type, value }) => `${RECORD_TYPE_LABELS[type]} ${formatRecordValue(type, value, unit)}`,
-    );
+    .map(({ type, value }) => {
+      const valueText = formatRecordValue(type, value, unit);
+      return type === 'reps'
+        ? `${valueText} unweighted`
+        : `${RECORD_TYPE_LABELS[type]} ${valueText}`;
+    });
   return (
     <Card onPress={onPress} style={styles.row}>
       <Row gap="md">
@@ -44,7 +47,7 @@ function RecordRow(props: Exercise & RecordGroup & { onPress?: () => void }): Re
             {name}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {details.sort().join(' · ') || RECORD_TYPE_LABELS[headline.type]}
+            {details.sort().join('\n') || RECORD_TYPE_LABELS[headline.type]}
           </Text>
         </Column>
         <Column align="flex-end">

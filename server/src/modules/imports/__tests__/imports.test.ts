@@ -1,0 +1,194 @@
+import { randomUUID } from 'node:crypto';
+import { findCatalogExercise } from '@rackmates/core/catalog/exercises';
+import { bootstrapRoutes } from '@rackmates/core/models/bootstrap';
+import type { Exercise } from '@rackmates/core/models/exercises';
+import { importRoutes, type ImportBatch } from '@rackmates/core/models/imports';
+import { DAY_MS } from '@rackmates/core/rules/calendar';
+import {
+  buildCsvExport,
+  buildJsonExport,
+  type ExportContext,
+} from '@rackmates/mobile/src/services/dataExport';
+import { afterAll, expect, test } from 'vitest';
+import { buildStrongCsv } from '../../../../../test/factories/history';
+import { TEST_START_TIME } from '../../../../../test/factories/time';
+import {
+  buildCustomExercise,
+  buildSplit,
+  buildSplitDay,
+} from '../../../../../test/factories/training';
+import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
+import { createCrew } from '../../../../../test/support/crews';
+import { getProfile, importHistory } from '../../../../../test/support/history';
+import { listCrewPosts, sendMessage } from '../../../../../test/support/messages';
+import { startTestServer } from '../../../../../test/support/testServer';
+import type { TestUser } from '../../../../../test/support/testUser';
+import {
+  deleteWorkout,
+  editSet,
+  saveCustomExercise,
+  saveSplit,
+  saveWorkout,
+} from '../../../../../test/support/workouts';
+
+const server = await startTestServer();
+afterAll(server.close);
+
+const CSV_TEXT = buildStrongCsv({ workoutCount: 4 });
+
+const getBootstrap = (user: TestUser) => user.request(bootstrapRoutes.getBootstrap);
+const listWorkouts = async (user: TestUser) => (await getBootstrap(user)).training.history.workouts;
+const listCustomExercises = async (user: TestUser) =>
+  (await getBootstrap(user)).training.customExercises;
+const undoImport = (user: TestUser, importId: string) =>
+  user.request(importRoutes.undoImport, { params: { importId } });
+
+async function createExportContext(user: TestUser): Promise<ExportContext> {
+  const customExercises = await listCustomExercises(user);
+  return {
+    apiClient: user,
+    getExercise: (exerciseId) =>
+      (findCatalogExercise(exerciseId) ??
+        customExercises.find(({ id }) => id === exerciseId)) as Exercise,
+    unit: 'kg',
+    now: TEST_START_TIME,
+    unsyncedWorkouts: [],
+    deletedWorkoutIds: [],
+  };
+}
+
+test('an import feeds last-time numbers, records and ranks, and neither posts nor earns a drop', async () => {
+  const user = await server.createUser();
+  const crew = await createCrew(user, [await server.createUser()], { weeklyGoal: 1 });
+  await importHistory(user, CSV_TEXT);
+
+  const { performances } = (await getBootstrap(user)).training.history;
+  const lastBenchPress = performances.find(
+    (entry) => entry.exerciseId === 'bench-press' && entry.startedAt === TEST_START_TIME - DAY_MS,
+  );
+  expect(lastBenchPress?.blocks[0]?.[0]).toMatchObject({ weightKg: 87.5, reps: 5 });
+  expect((await getProfile(user)).ranks[1]).toMatchObject({ lift: 'bench', tier: 4 });
+
+  for (const workout of await listWorkouts(user))
+    await saveWorkout(user, editSet(workout, { reps: 12 }));
+  expect(await listCrewPosts(user, crew.id)).toEqual([]);
+  expect((await server.services.imports.exportAccount(user.id)).sections.drops).toEqual([]);
+});
+
+test('a repeated import adds nothing, in any time zone, except a workout that was deleted', async () => {
+  const user = await server.createUser();
+  const importId = randomUUID();
+  await Promise.all([
+    importHistory(user, CSV_TEXT, importId),
+    importHistory(user, CSV_TEXT, importId),
+  ]);
+  const repeated = await importHistory({ ...user, timeZone: 'Pacific/Auckland' }, CSV_TEXT);
+  expect(repeated.workoutCount).toBe(0);
+  expect(await user.request(importRoutes.listImports)).toMatchObject([
+    { id: importId, workoutCount: 4 },
+  ]);
+
+  const [{ id = '' } = {}] = await listWorkouts(user);
+  await deleteWorkout(user, id);
+  expect((await importHistory(user, CSV_TEXT)).workoutCount).toBe(1);
+  expect(await listCustomExercises(user)).toMatchObject([{ name: 'Garage Band Press' }]);
+});
+
+test('undo restores the earlier state and refuses a late batch', async () => {
+  const user = await server.createUser();
+  await saveWorkout(user, buildWorkout());
+  const profile = await getProfile(user);
+  const { id } = await importHistory(user, CSV_TEXT);
+  await undoImport(user, id);
+  await undoImport(user, id);
+
+  const { records, ...summary } = await getProfile(user);
+  expect(profile).toMatchObject(summary);
+  expect(new Set(records)).toEqual(new Set(profile.records));
+  expect(await listCustomExercises(user)).toMatchObject([{ isArchived: true }]);
+  await expect(importHistory(user, CSV_TEXT, id)).rejects.toMatchObject({ code: 'conflict' });
+  expect((await importHistory(user, CSV_TEXT)).workoutCount).toBe(4);
+});
+
+test('undo keeps a custom exercise that a split uses', async () => {
+  const user = await server.createUser();
+  const { id } = await importHistory(user, CSV_TEXT);
+  const exerciseIds = (await listCustomExercises(user)).map((exercise) => exercise.id);
+  await saveSplit(user, buildSplit({ days: [buildSplitDay('Push', exerciseIds)] }));
+  await undoImport(user, id);
+  expect(await listCustomExercises(user)).toMatchObject([{ isArchived: false }]);
+});
+
+test("another user's importId is not found", async () => {
+  const [owner, other] = [await server.createUser(), await server.createUser()];
+  const { id } = await importHistory(owner, CSV_TEXT);
+  await expect(importHistory(other, CSV_TEXT, id)).rejects.toMatchObject({ code: 'not_found' });
+  await expect(undoImport(other, id)).rejects.toMatchObject({ code: 'not_found' });
+  expect((await getProfile(owner)).workoutCount).toBe(4);
+});
+
+test.each([
+  ['invalid_input', [], 0],
+  ['exercise_not_found', [randomUUID()], 0],
+  ['timestamp_in_future', ['squat'], TEST_START_TIME + 2 * DAY_MS],
+])('an invalid batch is refused with %s and stores nothing', async (code, exercises, endedAt) => {
+  const user = await server.createUser();
+  const blocks = [
+    { exerciseIndex: 0, note: '', supersetGroup: null, sets: [{ weightKg: 60, reps: 5 }] },
+  ];
+  const body: ImportBatch = {
+    fileName: 'history.csv',
+    source: 'strong',
+    exercises,
+    workouts: [{ name: 'Legs', note: '', startedAt: 0, endedAt, timeZone: 'UTC', blocks }],
+  };
+  const params = { importId: randomUUID() };
+  await expect(user.request(importRoutes.importBatch, { params, body })).rejects.toMatchObject({
+    code,
+  });
+  expect(await listWorkouts(user)).toEqual([]);
+});
+
+test('a CSV export adds nothing to its own account and reproduces itself in another', async () => {
+  const user = await server.createUser();
+  await importHistory(user, buildStrongCsv({ workoutCount: 205 }));
+  const custom = await saveCustomExercise(user, buildCustomExercise({ name: '=Keg, "full"' }));
+  const blocks = [buildBlock(custom.id, [{ rpe: 8.5 }, { done: false }], { note: '-2 s\npause' })];
+  await saveWorkout(user, buildWorkout({ blocks, timeZone: 'Asia/Kathmandu' }));
+  const csvText = await buildCsvExport(await createExportContext(user));
+
+  expect((await importHistory(user, csvText)).workoutCount).toBe(0);
+  const otherUser = await server.createUser({ timeZone: 'America/Denver' });
+  expect((await importHistory(otherUser, csvText)).workoutCount).toBe(206);
+  expect(await buildCsvExport(await createExportContext(otherUser))).toBe(csvText);
+});
+
+test("the JSON export has a section per table of user data, and no credential or crew-mate's text", async () => {
+  const user = await server.createUser({ password: 'a long password' });
+  const mate = await server.createUser();
+  const crew = await createCrew(user, [mate]);
+  await sendMessage(user, crew.id, 'Own text');
+  await sendMessage(mate, crew.id, 'Foreign text');
+  await saveWorkout(user, buildWorkout({ note: 'Synced' }));
+  const unsyncedWorkouts = [buildWorkout({ note: 'Unsynced' })];
+  const text = await buildJsonExport({ ...(await createExportContext(user)), unsyncedWorkouts });
+  const data = JSON.parse(text) as object;
+
+  expect(data).toMatchObject({
+    user: { email: user.email },
+    workouts: [{ note: 'Synced' }, { note: 'Unsynced' }],
+    messages: [{ body: 'Own text' }, { kind: 'rank' }],
+    memberships: [{ crewName: 'Dawn Patrol' }],
+  });
+  expect(text).not.toMatch(new RegExp(`Foreign text|${mate.email}|argon2|hash`, 'i'));
+
+  const { rows } = await server.services.pool.query<{ name: string }>(
+    `SELECT DISTINCT conrelid::regclass::text AS name FROM pg_constraint
+     WHERE confrelid = 'users'::regclass ORDER BY name`,
+  );
+  const sectionNames = Object.keys(data).map((name) => name.toLowerCase());
+  const omittedTables = rows
+    .map(({ name }) => name)
+    .filter((name) => !sectionNames.includes(name.replaceAll('_', '')));
+  expect(omittedTables).toEqual(['history_revisions', 'history_summaries', 'sessions']);
+});

@@ -1,0 +1,117 @@
+import { profileRoutes } from '@rackmates/core/models/profiles';
+import { recordRoutes } from '@rackmates/core/models/records';
+import { DAY_MS } from '@rackmates/core/rules/calendar';
+import { afterAll, expect, test } from 'vitest';
+import { buildStrongCsv } from '../../../../../test/factories/history';
+import { TEST_START_TIME } from '../../../../../test/factories/time';
+import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
+import { deleteCard, postCard } from '../../../../../test/support/cards';
+import { createCrew, leaveCrew } from '../../../../../test/support/crews';
+import { getProfile, importHistory } from '../../../../../test/support/history';
+import { startTestServer } from '../../../../../test/support/testServer';
+import type { TestUser } from '../../../../../test/support/testUser';
+import { saveWorkout } from '../../../../../test/support/workouts';
+
+const server = await startTestServer();
+afterAll(server.close);
+
+function listHistory(viewer: TestUser, userId: string, query = {}) {
+  return viewer.request(profileRoutes.listHistory, { params: { userId }, query });
+}
+
+function getComparison(viewer: TestUser, userId: string) {
+  const query = { lift: 'bench', range: '3m' } as const;
+  return viewer.request(profileRoutes.getComparison, { params: { userId }, query });
+}
+
+test('a crew-mate reads ranks, records and posted cards, nothing private, and nothing after leaving', async () => {
+  const owner = await server.createUser({ bodyweightKg: 73.21 });
+  const mate = await server.createUser();
+  const crew = await createCrew(owner, [mate]);
+  const finishWorkout = () => {
+    const blocks = [buildBlock('bench-press', [[60, 8]], { note: 'private' })];
+    return saveWorkout(owner, buildWorkout({ note: 'private', blocks }));
+  };
+  const [posted, deleted] = [await finishWorkout(), await finishWorkout(), await finishWorkout()];
+  await postCard(owner, posted.id, { caption: 'Easy' });
+  await deleteCard(owner, deleted.id);
+
+  const requestAll = () =>
+    [getProfile, listHistory, getComparison].map((read) => read(mate, owner.id));
+  const responses = await Promise.all(requestAll());
+  expect(responses).toMatchObject([
+    { workoutCount: 3, ranks: [{ lift: 'bench', tier: 3, e1rmKg: 76 }] },
+    { items: [{ workoutId: posted.id, card: { caption: 'Easy' } }] },
+    { ownPoints: [] },
+  ]);
+  expect(JSON.stringify(responses)).not.toMatch(/private|73\.21|@|bodyweightKg|remaining/);
+  expect((await listHistory(owner, owner.id)).items).toHaveLength(3);
+
+  await leaveCrew(mate, crew.id);
+  const refusal = { reason: { code: 'not_found' } };
+  expect(await Promise.allSettled(requestAll())).toMatchObject([refusal, refusal, refusal]);
+});
+
+test('history pages list every workout once, also with equal start times', async () => {
+  const user = await server.createUser();
+  const workouts = Array.from({ length: 22 }, () => buildWorkout());
+  for (const workout of workouts) await saveWorkout(user, workout);
+  const expectedIds = workouts
+    .map(({ id }) => id)
+    .sort()
+    .reverse();
+
+  const params = { exerciseId: 'bench-press' };
+  for (const readPage of [
+    (query: object) => listHistory(user, user.id, query),
+    (query: object) => user.request(profileRoutes.listExerciseSessions, { params, query }),
+  ]) {
+    const firstPage = await readPage({});
+    const secondPage = await readPage({ cursor: firstPage.nextCursor });
+    const items = [...firstPage.items, ...secondPage.items];
+    expect(items.map(({ workoutId }) => workoutId)).toEqual(expectedIds);
+    expect(secondPage.nextCursor).toBeNull();
+    await expect(readPage({ cursor: '1_2' })).rejects.toMatchObject({ code: 'invalid_input' });
+  }
+});
+
+test('a workout belongs to the date in its own time zone', async () => {
+  const user = await server.createUser();
+  const startedAt = Date.parse('2026-12-31T10:30Z');
+  await saveWorkout(user, buildWorkout({ startedAt, timeZone: 'Pacific/Kiritimati' }));
+  const listActivity = (fromDate: string, toDate: string) =>
+    user.request(profileRoutes.listActivity, { query: { fromDate, toDate } });
+
+  expect(await listActivity('2026-12-01', '2026-12-31')).toEqual([]);
+  expect(await listActivity('2027-01-01', '2027-01-31')).toMatchObject([
+    { date: '2027-01-01', volumeKg: 1440 },
+  ]);
+  expect((await listHistory(user, user.id, { date: '2027-01-01' })).items).toHaveLength(1);
+  await expect(listActivity('2020-01-01', '2027-01-01')).rejects.toThrow('at most 100 days');
+});
+
+test('a long trend is a bounded sample with its peak and latest workout, and a short one is complete', async () => {
+  const user = await server.createUser();
+  await importHistory(user, buildStrongCsv({ workoutCount: 1201, intervalMs: DAY_MS }));
+  const blocks = [buildBlock('bench-press', [[150, 6]])];
+  await saveWorkout(user, buildWorkout({ startedAt: TEST_START_TIME - 499.5 * DAY_MS, blocks }));
+
+  const points = await user.request(profileRoutes.getExerciseTrend, {
+    params: { exerciseId: 'bench-press' },
+    query: { type: 'e1rm', range: 'all' },
+  });
+  expect(points).toHaveLength(50);
+  expect(Math.max(...points.map(({ value }) => value))).toBe(180);
+  expect(points.at(-1)?.startedAt).toBe(TEST_START_TIME - DAY_MS);
+  expect((await getComparison(user, user.id)).ownPoints).toHaveLength(31);
+});
+
+test('a device receives the standing record and the one before its recent workouts', async () => {
+  const user = await server.createUser();
+  for (let index = 1; index <= 25; index += 1) {
+    const blocks = [buildBlock('pull-up', [[0, index]])];
+    await saveWorkout(user, buildWorkout({ startedAt: index * DAY_MS, blocks }));
+  }
+  const { records } = await user.request(recordRoutes.getRecords);
+  expect(new Set(records.map(({ value }) => value))).toEqual(new Set([5, 6, 25]));
+});
