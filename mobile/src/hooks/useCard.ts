@@ -14,6 +14,8 @@ import { useApiQuery } from './useApiQuery';
 
 export interface CardQuery {
   data: Card | undefined;
+  /** The card was deleted or is no longer the viewer's to see. */
+  isRemoved: boolean;
   error: unknown;
   refetch: () => unknown;
 }
@@ -45,9 +47,11 @@ export function useCard(cardId: string, { requiresDecoration = false } = {}): Ca
     error,
     refetch,
   } = useApiQuery(cardRoutes.getCard, { params: { cardId } }, { isEnabled: !isUnsynced });
-  // A cached card stays while offline, but not after a refusal.
-  const fetchedCard =
-    error instanceof ApiError && error.code === 'not_found' ? undefined : cachedCard;
+  const isWorkoutDeleted = useWorkoutsStore(({ deletedWorkoutIds }) =>
+    deletedWorkoutIds.includes(cardId),
+  );
+  const isRemoved = isWorkoutDeleted || (error instanceof ApiError && error.code === 'not_found');
+  const fetchedCard = isRemoved ? undefined : cachedCard;
   const localSources = useCardsStore(
     useShallow(({ drafts, changes, recentCards }) => ({
       recentCard: recentCards.find(({ id }) => id === cardId),
@@ -73,5 +77,5 @@ export function useCard(cardId: string, { requiresDecoration = false } = {}): Ca
     };
   }, [cardId, fetchedCard, isUnsynced, localSources, requiresDecoration, user, workout]);
 
-  return { data, error, refetch };
+  return { data, isRemoved, error, refetch };
 }

@@ -19,7 +19,7 @@ export default function CardEditorScreen({
 
   // A draft that outlived its card would otherwise reopen at every start.
   function closeScreen(): void {
-    getCardSync().discardDraft(cardId);
+    if (card || query.isRemoved) getCardSync().discardDraft(cardId);
     goBack();
   }
 

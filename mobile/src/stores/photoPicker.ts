@@ -21,12 +21,16 @@ interface PhotoRequest {
 async function encodePhoto(uri: string, maxEdgePx: number): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   // The picker's own dimensions can be zero or ignore the orientation.
-  const { width, height } = await context.renderAsync();
+  const original = await context.renderAsync();
+  const { width, height } = original;
   if (Math.max(width, height) > maxEdgePx) {
     context.resize(width >= height ? { width: maxEdgePx } : { height: maxEdgePx });
   }
-  const image = await context.renderAsync();
-  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+  const resized = await context.renderAsync();
+  const file = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // A decoded camera photo takes tens of megabytes, too much to leave to garbage collection.
+  for (const nativeObject of [original, resized, context]) nativeObject.release();
+  return file.uri;
 }
 
 async function encodePickerResult(

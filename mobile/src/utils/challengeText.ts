@@ -23,7 +23,7 @@ const DECLINE_TEXTS: Partial<Record<ChallengeCloseReason, string>> = {
 interface ChallengeResult {
   type: ChallengeTerms['type'];
   closeReason: ChallengeCloseReason | null;
-  winnerNames: readonly string[];
+  winners: readonly Participant[];
 }
 
 export function getLiftName(exerciseId: string): string {
@@ -91,22 +91,26 @@ export function describeDecline(closeReason: ChallengeCloseReason): string {
   return DECLINE_TEXTS[closeReason] ?? 'The invitation was turned down';
 }
 
-export function describeResult({ type, closeReason, winnerNames }: ChallengeResult): string {
+/** The viewer is named first among several winners. */
+export function describeResult(
+  { type, closeReason, winners }: ChallengeResult,
+  viewerId: string,
+): string {
   if (closeReason === 'participant_left') return 'No winner: one of the two left the crew';
   if (type === 'crew_goal')
-    return winnerNames.length > 0 ? 'Everyone got there' : 'The crew fell short';
-  if (winnerNames.length > 1) return `${joinNames(winnerNames)} share the win`;
-  return winnerNames.length === 1 ? `${winnerNames[0]} won` : 'No winner: nobody scored';
+    return winners.length > 0 ? 'Everyone got there' : 'The crew fell short';
+  const names = [...winners]
+    .sort((left, right) => Number(right?.id === viewerId) - Number(left?.id === viewerId))
+    .map((winner) => getParticipantName(winner, viewerId));
+  if (names.length > 1) return `${joinNames(names)} share the win`;
+  return names.length === 1 ? `${names[0]} won` : 'No winner: nobody scored';
 }
 
 /** Returns how a closed challenge ended, or `null` while it is open. */
 export function describeOutcome(challenge: Challenge, viewerId: string): string | null {
-  const { status, closeReason, entries } = challenge;
+  const { type, status, closeReason, entries } = challenge;
   if (closeReason === null) return null;
   if (status === 'declined') return describeDecline(closeReason);
-  const winnerNames = entries
-    .filter(({ isWinner }) => isWinner)
-    .sort((left, right) => Number(right.user?.id === viewerId) - Number(left.user?.id === viewerId))
-    .map(({ user }) => getParticipantName(user, viewerId));
-  return describeResult({ ...challenge, winnerNames });
+  const winners = entries.filter(({ isWinner }) => isWinner).map(({ user }) => user);
+  return describeResult({ type, closeReason, winners }, viewerId);
 }

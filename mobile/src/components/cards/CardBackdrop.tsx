@@ -1,11 +1,10 @@
 import { memo, useId, type ReactElement } from 'react';
 import Svg, { Circle, Defs, G, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { colors } from '../../theme';
-import { cardBackdrops } from '../../theme/cardColors';
+import { getCardBackdrop } from '../../theme/cardColors';
 import { CARD_ASPECT_RATIO } from '../../utils/cardGeometry';
 
 interface CardBackdropProps {
-  /** Selects the colours, so that a card looks the same to everyone. */
   cardId: string;
   width: number;
 }
@@ -16,8 +15,7 @@ export const CardBackdrop = memo(function CardBackdrop({
   width,
 }: CardBackdropProps): ReactElement {
   const gradientId = useId().replace(/\W/g, '');
-  const { base, upperGlow, lowerGlow } =
-    cardBackdrops[parseInt(cardId.slice(0, 8), 16) % cardBackdrops.length] ?? cardBackdrops[0];
+  const { base, upperGlow, lowerGlow } = getCardBackdrop(cardId);
   return (
     <Svg aria-hidden width={width} height={width / CARD_ASPECT_RATIO} viewBox="0 0 500 700">
       <Defs>

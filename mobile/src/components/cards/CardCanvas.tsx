@@ -17,11 +17,7 @@ import { StickerLayer } from './stickers/StickerLayer';
 const MAX_ROWS_WITH_SELFIE = 4;
 const MAX_ROWS_WITHOUT_SELFIE = 7;
 const FADE_HEIGHT = 72;
-const FADE_COLORS = [
-  `${cardColors.shade}00`,
-  `${cardColors.shade}D6`,
-  `${cardColors.shade}F7`,
-] as const;
+const FADE_COLORS = [`${cardColors.shade}00`, `${cardColors.shade}D6`, cardColors.shade] as const;
 const FADE_LOCATIONS = [0, 0.3, 1] as const;
 
 interface CardCanvasProps {
@@ -64,7 +60,8 @@ export function CardCanvas(props: CardCanvasProps): ReactElement {
         <MediaImage
           mediaId={selfieMediaId}
           size={selfieSize}
-          style={StyleSheet.absoluteFill}
+          // Ends above the lower corners, where a pale photo would show through the anti-aliased edge.
+          style={[StyleSheet.absoluteFill, { bottom: padding }]}
           onDisplay={onSelfieDisplay}
           onError={onSelfieError}
         />

@@ -76,7 +76,7 @@ export function CardEditor({ card }: { card: Card }): ReactElement {
               />
               <Button
                 label={isNewCard ? 'Post' : 'Save'}
-                disabled={!isValid}
+                disabled={!isValid || editor.isSelfiePending}
                 style={styles.action}
                 onPress={postCard}
               />
@@ -102,6 +102,8 @@ export function CardEditor({ card }: { card: Card }): ReactElement {
           isLabelHidden
           placeholder="Add a caption"
           multiline
+          // iOS scrolls a multiline field above the keyboard only if the field does not scroll itself.
+          scrollEnabled={false}
           value={decoration.caption}
           onChangeText={(caption) => updateDecoration({ caption })}
           characterLimit={MAX_CAPTION_LENGTH}

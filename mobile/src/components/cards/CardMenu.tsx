@@ -5,8 +5,8 @@ import { goBack, openScreen } from '../../navigation/actions';
 import { useCurrentUserId } from '../../stores/authStore';
 import { getCardSync } from '../../stores/cardsStore';
 import { confirmAction } from '../../stores/dialogStore';
+import { confirmDeleteWorkout } from '../../stores/pastWorkouts';
 import { showToast } from '../../stores/toastStore';
-import { deleteWorkout } from '../../stores/workoutsStore';
 import { ReportSheet } from '../safety/ReportSheet';
 import { SaveAsSplitDaySheet } from '../splits/SaveAsSplitDaySheet';
 import { ActionSheet, IconButton, type SheetAction } from '../ui';
@@ -22,18 +22,6 @@ async function confirmDeleteCard(cardId: string): Promise<void> {
   if (!isConfirmed) return;
   getCardSync().deleteCard(cardId);
   showToast({ message: 'Card deleted' });
-}
-
-async function confirmDeleteWorkout(workoutId: string): Promise<void> {
-  const isConfirmed = await confirmAction({
-    title: 'Delete this workout?',
-    message: "Its sets, card and records go too. This can't be undone.",
-    confirmLabel: 'Delete workout',
-    isDestructive: true,
-  });
-  if (!isConfirmed) return;
-  goBack();
-  deleteWorkout(workoutId);
 }
 
 function listAuthorActions(card: Card): (SheetAction | false)[] {
@@ -59,7 +47,7 @@ function listAuthorActions(card: Card): (SheetAction | false)[] {
       title: 'Delete workout',
       icon: 'delete-outline',
       isDestructive: true,
-      onPress: () => confirmDeleteWorkout(id),
+      onPress: async () => (await confirmDeleteWorkout(id)) && goBack(),
     },
   ];
 }

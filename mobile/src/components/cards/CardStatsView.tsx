@@ -32,7 +32,7 @@ function ExerciseRow({
   const { name, isRecord, topSet, trackingType } = exercise;
   return (
     <Row style={{ gap: spacing.xs * (scale ?? 1) }}>
-      <CardText scale={scale} style={layoutStyles.fill}>
+      <CardText scale={scale} numberOfLines={1} style={layoutStyles.fill}>
         {name}
       </CardText>
       {isRecord && (

@@ -20,10 +20,10 @@ export function CardText({
     fontSize: fontSize * scale,
     lineHeight: lineHeight * scale,
     letterSpacing: letterSpacing * scale,
+    fontVariant: [],
   };
   return (
     <Text
-      numberOfLines={1}
       allowFontScaling={!scaledStyle}
       {...props}
       variant={variant}

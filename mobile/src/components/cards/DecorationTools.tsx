@@ -45,6 +45,7 @@ export function DecorationTools({ editor, onAddSticker }: DecorationToolsProps):
           {...tool}
           variant="secondary"
           size="medium"
+          isLoading={tool.label === 'Selfie' && editor.isSelfiePending}
           style={styles.tool}
           onPress={() => openTool(tool.label)}
         />

@@ -1,7 +1,7 @@
 import type { Song } from '@rackmates/core/models/cards';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { layoutStyles, radii, sizes, spacing } from '../../theme';
+import { layoutStyles, sizes, spacing } from '../../theme';
 import { cardColors } from '../../theme/cardColors';
 import { Icon, Row } from '../ui';
 import { CardText } from './CardText';
@@ -12,9 +12,14 @@ export function SongChip({ song, scale }: { song: Song; scale?: number }): React
   if (!text) return null;
   const gap = spacing.xs * (scale ?? 1);
   return (
-    <Row style={[styles.chip, { gap, paddingVertical: 1.5 * gap, paddingHorizontal: 3 * gap }]}>
+    <Row
+      style={[
+        styles.chip,
+        { gap, borderRadius: 4 * gap, paddingVertical: 1.5 * gap, paddingHorizontal: 3 * gap },
+      ]}
+    >
       <Icon name="music-note" size={sizes.iconSmall * (scale ?? 1)} color="accent" />
-      <CardText scale={scale} variant="captionBold" style={layoutStyles.shrink}>
+      <CardText scale={scale} variant="captionBold" numberOfLines={2} style={layoutStyles.shrink}>
         {text}
       </CardText>
     </Row>
@@ -25,7 +30,7 @@ const styles = StyleSheet.create({
   chip: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
-    borderRadius: radii.pill,
+
     backgroundColor: cardColors.songChip,
   },
 });

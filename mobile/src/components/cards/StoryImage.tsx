@@ -1,9 +1,11 @@
 import type { Card } from '@rackmates/core/models/cards';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { NetworkError } from '../../services/networkError';
 import { colors, layoutStyles, spacing } from '../../theme';
+import { getCardBackdrop } from '../../theme/cardColors';
 import { Logo, Row } from '../ui';
 import { CardCanvas } from './CardCanvas';
 import { CardText } from './CardText';
@@ -35,6 +37,7 @@ async function captureStory(view: Parameters<typeof captureRef>[0]): Promise<str
 
 /** Draws the story image and captures it once. Render it behind an opaque screen. */
 export function StoryImage({ card, onCapture, onError }: StoryCapture): ReactElement {
+  const { base, lowerGlow } = getCardBackdrop(card.id);
   const viewRef = useRef<ComponentRef<typeof View>>(null);
   const [hasLayout, setHasLayout] = useState(false);
   const [isSelfieReady, setIsSelfieReady] = useState(card.decoration.selfieMediaId === null);
@@ -51,6 +54,7 @@ export function StoryImage({ card, onCapture, onError }: StoryCapture): ReactEle
         onLayout={() => setHasLayout(true)}
         style={[layoutStyles.centered, styles.story]}
       >
+        <LinearGradient colors={[lowerGlow, base, colors.card]} style={StyleSheet.absoluteFill} />
         <CardCanvas
           card={card}
           authorName={card.author.displayName}

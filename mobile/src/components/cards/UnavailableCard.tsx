@@ -1,15 +1,14 @@
-import { ApiError } from '@rackmates/core/models/errors';
 import type { ReactElement } from 'react';
 import type { CardQuery } from '../../hooks/useCard';
 import { EmptyState, ErrorState, LoadingState } from '../ui';
 
 /** What a card screen shows instead of a card that is loading, failed to load, or is gone. */
 export function UnavailableCard({
-  query: { data, error, refetch },
+  query: { data, isRemoved, error, refetch },
 }: {
   query: CardQuery;
 }): ReactElement {
-  if (data || (error instanceof ApiError && error.code === 'not_found')) {
+  if (data || isRemoved) {
     return (
       <EmptyState
         icon="hide-image"

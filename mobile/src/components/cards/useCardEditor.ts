@@ -1,7 +1,7 @@
 import { cardDecorationSchema, type Card, type CardDecoration } from '@rackmates/core/models/cards';
 import { useNavigation, type NavigationAction } from '@react-navigation/native';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { goBack } from '../../navigation/actions';
 import { getCardSync, useCardsStore } from '../../stores/cardsStore';
 import { useConnectionStore } from '../../stores/connectionStore';
@@ -9,12 +9,17 @@ import { confirmAction } from '../../stores/dialogStore';
 import { pickPhoto, recoverPickedPhoto, type PhotoSource } from '../../stores/photoPicker';
 import { showErrorToast, showToast } from '../../stores/toastStore';
 
-const SELFIE_MAX_EDGE_PX = 1600;
+const SELFIE_OPTIONS = {
+  maxEdgePx: 1600,
+  purpose: 'take your gym selfie',
+  camera: 'front',
+} as const;
 
 export interface CardEditorState {
   decoration: CardDecoration;
   hasChanges: boolean;
   isValid: boolean;
+  isSelfiePending: boolean;
   updateDecoration: (changes: Partial<CardDecoration>) => void;
   pickSelfie: (source: PhotoSource) => Promise<void>;
   postCard: () => void;
@@ -71,6 +76,7 @@ function useCloseGuard(card: Card): void {
 export function useCardEditor(card: Card): CardEditorState {
   const draft = useCardsStore(({ drafts }) => drafts[card.id]?.entity.decoration);
   const decoration = draft ?? card.decoration;
+  const [isSelfiePending, setIsSelfiePending] = useState(false);
   useCloseGuard(card);
 
   async function saveSelfie(uri: string | null): Promise<void> {
@@ -78,7 +84,7 @@ export function useCardEditor(card: Card): CardEditorState {
   }
 
   const recoverSelfie = useEffectEvent(() =>
-    recoverPickedPhoto(SELFIE_MAX_EDGE_PX).then(saveSelfie),
+    recoverPickedPhoto(SELFIE_OPTIONS.maxEdgePx).then(saveSelfie),
   );
   useEffect(() => void recoverSelfie().catch(showErrorToast), []);
 
@@ -86,19 +92,16 @@ export function useCardEditor(card: Card): CardEditorState {
     decoration,
     hasChanges: isChangedDecoration(card, draft),
     isValid: cardDecorationSchema.safeParse(decoration).success,
+    isSelfiePending,
     updateDecoration: (changes) => getCardSync().updateDraft(card, changes),
 
     async pickSelfie(source) {
       // A stored draft reopens the editor if Android stops the app while the picker is open.
       getCardSync().updateDraft(card, {});
-      await saveSelfie(
-        await pickPhoto({
-          source,
-          maxEdgePx: SELFIE_MAX_EDGE_PX,
-          purpose: 'take your gym selfie',
-          camera: 'front',
-        }),
-      );
+      setIsSelfiePending(true);
+      await pickPhoto({ source, ...SELFIE_OPTIONS })
+        .then(saveSelfie)
+        .finally(() => setIsSelfiePending(false));
     },
 
     postCard() {

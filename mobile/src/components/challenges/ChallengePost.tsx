@@ -1,4 +1,5 @@
-import type { ChallengePostContent } from '@rackmates/core/models/challenges';
+import type { ChallengePostContent, Participant } from '@rackmates/core/models/challenges';
+import type { Unit } from '@rackmates/core/models/primitives';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { openScreen } from '../../navigation/actions';
@@ -29,11 +30,12 @@ interface ChallengePostProps {
   onLongPress?: () => void;
 }
 
-function getHeadline(
-  { phase, terms, rivalIds, closeReason, winnerIds }: ChallengePostContent,
-  senderId: string | null,
-  getName: (userId: string | null) => string,
-): string {
+function useHeadline(post: ChallengePostContent, senderId: string | null): string {
+  const { phase, terms, rivalIds, closeReason, winnerIds } = post;
+  const crews = useCrews();
+  const viewerId = useCurrentUserId();
+  const findUser = (userId: string | null): Participant => findPublicUser(crews, userId) ?? null;
+  const getName = (userId: string | null): string => getParticipantName(findUser(userId), viewerId);
   const rivalNames = rivalIds.map(getName).join(' vs ');
   switch (phase) {
     case 'created':
@@ -41,8 +43,21 @@ function getHeadline(
     case 'started':
       return `${rivalNames || 'The crew challenge'} is on`;
     case 'result':
-      return describeResult({ type: terms.type, closeReason, winnerNames: winnerIds.map(getName) });
+      return describeResult(
+        { type: terms.type, closeReason, winners: winnerIds.map(findUser) },
+        viewerId,
+      );
   }
+}
+
+function getDetail(
+  { phase, terms, closeReason, winningScore }: ChallengePostContent,
+  unit: Unit,
+): string {
+  if (phase === 'created' && closeReason !== null) return describeDecline(closeReason);
+  if (winningScore === 0 || terms.type === 'crew_goal')
+    return formatChallengeDates(terms, getNow());
+  return `Top score ${formatScore(terms.type, winningScore, unit)}`;
 }
 
 export function ChallengePost({
@@ -51,17 +66,8 @@ export function ChallengePost({
   senderId,
   onLongPress,
 }: ChallengePostProps): ReactElement {
-  const { phase, terms, closeReason, winningScore } = post;
-  const crews = useCrews();
-  const viewerId = useCurrentUserId();
-  const unit = useUnit();
-  const getName = (userId: string | null): string =>
-    getParticipantName(findPublicUser(crews, userId) ?? null, viewerId);
-  const isDeclined = phase === 'created' && closeReason !== null;
-  const detail =
-    winningScore > 0 && terms.type !== 'crew_goal'
-      ? formatScore(terms.type, winningScore, unit)
-      : formatChallengeDates(terms, getNow());
+  const headline = useHeadline(post, senderId);
+  const detail = getDetail(post, useUnit());
   return (
     <Touchable
       style={styles.target}
@@ -69,11 +75,11 @@ export function ChallengePost({
       onLongPress={onLongPress}
     >
       <Card style={styles.post}>
-        <Icon name={PHASE_ICONS[phase]} color={isDeclined ? 'textSecondary' : 'accent'} />
+        <Icon name={PHASE_ICONS[post.phase]} color="accent" />
         <Column style={layoutStyles.shrink}>
-          <Text variant="captionBold">{getHeadline(post, senderId, getName)}</Text>
+          <Text variant="captionBold">{headline}</Text>
           <Text variant="caption" color="textSecondary">
-            {`${getChallengeTitle(terms)} · ${isDeclined ? describeDecline(closeReason) : detail}`}
+            {`${getChallengeTitle(post.terms)} · ${detail}`}
           </Text>
         </Column>
       </Card>

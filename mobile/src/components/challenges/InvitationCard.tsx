@@ -12,6 +12,7 @@ import {
   formatTimeLeft,
   getChallengeTitle,
 } from '../../utils/challengeText';
+import { formatShortDate } from '../../utils/format';
 import { Avatar, Button, Card, Column, Row, Text, Touchable } from '../ui';
 import type { ButtonProps } from '../ui/Button';
 
@@ -40,8 +41,11 @@ export function InvitationButtons({ challengeId, size }: InvitationButtonsProps)
 }
 
 export function InvitationCard({ challenge }: { challenge: Challenge }): ReactElement {
-  const { id, creator } = challenge;
-  const timeLeft = formatTimeLeft(getInvitationExpiry(challenge) - useNow(MINUTE_MS));
+  const { id, creator, startsAt, startDate } = challenge;
+  const now = useNow(MINUTE_MS);
+  const startText =
+    startsAt > challenge.createdAt ? ` from ${formatShortDate(startDate, now)}` : '';
+  const timeLeft = formatTimeLeft(getInvitationExpiry(challenge) - now);
   return (
     <Card isHighlighted>
       <Touchable onPress={() => openScreen('ChallengeDetail', { challengeId: id })}>
@@ -54,7 +58,7 @@ export function InvitationCard({ challenge }: { challenge: Challenge }): ReactEl
               <Text
                 variant="caption"
                 color="textSecondary"
-              >{`${getChallengeTitle(challenge)} · ${formatChallengeDuration(challenge)}`}</Text>
+              >{`${getChallengeTitle(challenge)} · ${formatChallengeDuration(challenge)}${startText}`}</Text>
             </Column>
           </Row>
         </Column>

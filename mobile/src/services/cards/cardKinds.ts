@@ -3,6 +3,7 @@ import { ApiError } from '@rackmates/core/models/errors';
 import { idSchema, timestampSchema } from '@rackmates/core/models/primitives';
 import { z } from 'zod';
 import type { ApiClient } from '../apiClient';
+import { ignoreNotFound } from '../ignoreNotFound';
 import type { EntityKind } from '../outbox/types';
 import { getWorkoutReference } from '../training/workoutKind';
 import type { MediaFiles } from './mediaFiles';
@@ -29,18 +30,11 @@ type StoryImage = z.infer<typeof storyImageSchema>;
 interface CardKindOptions {
   apiClient: ApiClient;
   mediaFiles: MediaFiles;
-  isSelfieOnServer: (mediaId: string) => boolean;
   onCardSaved: (card: CardState) => void;
 }
 
-/** For a request that loses nothing when its workout no longer exists. */
-function ignoreNotFound(error: unknown): null {
-  if (error instanceof ApiError && error.code === 'not_found') return null;
-  throw error;
-}
-
 export function createCardKind(options: CardKindOptions): EntityKind<CardChange, CardState | null> {
-  const { apiClient, mediaFiles, isSelfieOnServer, onCardSaved } = options;
+  const { apiClient, mediaFiles, onCardSaved } = options;
   return {
     name: CARD_KIND,
     queue: 'media',
@@ -54,13 +48,12 @@ export function createCardKind(options: CardKindOptions): EntityKind<CardChange,
       if (isDeletion)
         return apiClient.request(cardRoutes.deleteCard, { params }).catch(ignoreNotFound);
       // The upload is part of every attempt, because the server removes one that no card claims.
-      const selfieMediaId = decoration?.selfieMediaId;
-      if (selfieMediaId && !isSelfieOnServer(selfieMediaId))
-        await mediaFiles.uploadFile(selfieMediaId);
+      if (decoration?.selfieMediaId) await mediaFiles.uploadFile(decoration.selfieMediaId);
       const response = apiClient.request(cardRoutes.postCard, {
         params,
         body: { decoration, updatedAt },
       });
+      // If the workout is gone, only a decoration is worth reporting as lost.
       return decoration ? response : response.catch(ignoreNotFound);
     },
     onAcknowledged(card) {

@@ -72,7 +72,6 @@ export function createCardSync(options: CardSyncOptions): CardSync {
   const cardKind = createCardKind({
     apiClient,
     mediaFiles,
-    isSelfieOnServer: (mediaId) => listRecentSelfieIds().includes(mediaId),
     onCardSaved: (card) => replaceRecentCard(card.id, card),
   });
   const changes = outbox.registerKind(cardKind);

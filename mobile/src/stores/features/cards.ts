@@ -1,7 +1,9 @@
+import { cardRoutes } from '@rackmates/core/models/cards';
 import { Image } from 'expo-image';
 import { navigationRef, openScreen } from '../../navigation/actions';
 import { getServices } from '../../services/appServices';
 import { createCardSync, type CardSync } from '../../services/cards/cardSync';
+import { invalidateRoutes, queryClient } from '../../services/queryClient';
 import type { AccountSession } from '../accountSession';
 import { installCardSync, useCardsStore } from '../cardsStore';
 import { getOutbox } from '../syncServices';
@@ -16,6 +18,10 @@ function applyWorkoutChange(
   const isAddedPastWorkout = !previous && current.revision === 0;
   if (previous?.status === 'active') cardSync.createDraft(workoutId);
   else if (isAddedPastWorkout) cardSync.postStats(workoutId);
+}
+
+function isCardCached(cardId: string): boolean {
+  return queryClient.getQueryState([cardRoutes.getCard.path, { params: { cardId } }]) !== undefined;
 }
 
 /** The session starts before the signed-in screens exist, so this waits for them. */
@@ -35,6 +41,9 @@ export function startCards(session: AccountSession): void {
   useCardsStore.setState(cardSync.store.getState());
   session.onStop(cardSync.store.subscribe((state) => useCardsStore.setState(state)));
   session.onStop(onWorkoutChange((change) => applyWorkoutChange(cardSync, change)));
+  session.onServerEvent('card:update', ({ cardIds }) => {
+    if (cardIds.some(isCardCached)) invalidateRoutes(cardRoutes.getCard);
+  });
   // Crew-mates' selfies must not stay on the device for the next account.
   session.onStop(() => void Image.clearDiskCache());
 

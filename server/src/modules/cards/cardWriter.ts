@@ -53,6 +53,19 @@ export function createCardWriter(dependencies: CardWriterDependencies): CardWrit
     return posts;
   }
 
+  /** All `cards` have one author. */
+  async function notifyReaders(
+    transaction: Transaction,
+    cards: readonly StoredCard[],
+  ): Promise<void> {
+    const authorId = cards[0]?.userId;
+    if (!authorId) return;
+    const crewMateIds = await memberships.listCrewMateIds(transaction.database, authorId);
+    transaction.emitEvent([authorId, ...crewMateIds], 'card:update', {
+      cardIds: cards.map(({ id }) => id),
+    });
+  }
+
   const saveCard: CardWriter['saveCard'] = async (transaction, card, changes) => {
     const { userId, decoration, storyMediaId } = card;
     const next = { ...card, ...changes };
@@ -70,6 +83,7 @@ export function createCardWriter(dependencies: CardWriterDependencies): CardWrit
     const postedCards = cards.filter(({ status }) => status === 'posted');
     if (postedCards.length === 0) return;
     await messages.updatePosts(transaction, await buildPosts(transaction, postedCards));
+    await notifyReaders(transaction, postedCards);
   };
 
   return {
@@ -101,6 +115,7 @@ export function createCardWriter(dependencies: CardWriterDependencies): CardWrit
     async eraseCard(transaction, card) {
       if (card.status === 'deleted') return card;
       await messages.deletePosts(transaction, [{ kind: 'card', refId: card.id, refKey: '' }]);
+      await notifyReaders(transaction, [card]);
       return saveCard(transaction, card, {
         status: 'deleted',
         decoration: EMPTY_DECORATION,

@@ -102,7 +102,12 @@ export function createMediaService(dependencies: MediaDependencies): MediaServic
         throw createNotFoundError(mediaId);
       }
       await memberships.assertSelfOrCrewMate(database, viewerId, media.userId);
-      return mediaStorage.readFile(getFileName(mediaId, size));
+      return mediaStorage.readFile(getFileName(mediaId, size)).catch(async (error: unknown) => {
+        // The image may have been deleted since its row was read.
+        throw (await repository.findMedia(database, mediaId))
+          ? error
+          : createNotFoundError(mediaId);
+      });
     },
 
     async replaceMedia(transaction, userId, previousId, nextId) {

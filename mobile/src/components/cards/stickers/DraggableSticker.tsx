@@ -6,7 +6,7 @@ import {
   usePanGesture,
   type PanGestureConfig,
 } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { colors, radii } from '../../../theme';
 import {
@@ -23,11 +23,13 @@ interface DraggableStickerProps extends LiveStickers, Pick<PanGestureConfig, 'si
   index: number;
   cardWidth: number;
   isSelected: boolean;
+  /** A finger of a pinch that lands on this sticker must not take over from the selected one. */
+  isMultiTouch: SharedValue<boolean>;
   onSelect: (index: number) => void;
 }
 
 export function DraggableSticker(props: DraggableStickerProps): ReactElement {
-  const { sticker, index, cardWidth, isSelected, onSelect, simultaneousWith } = props;
+  const { sticker, index, cardWidth, isSelected, isMultiTouch, onSelect, simultaneousWith } = props;
   const { liveStickers, transformSticker, commitStickers } = props;
   // Drawn at its committed size, because a phone scales a view as a bitmap.
   const size = getStickerSize(sticker, cardWidth);
@@ -38,10 +40,11 @@ export function DraggableSticker(props: DraggableStickerProps): ReactElement {
     simultaneousWith,
     onActivate: () => {
       'worklet';
-      scheduleOnRN(onSelect, index);
+      if (!isMultiTouch.get()) scheduleOnRN(onSelect, index);
     },
     onUpdate: ({ changeX, changeY }) => {
       'worklet';
+      if (isMultiTouch.get() && !isSelected) return;
       transformSticker(index, ({ x, y }) => ({
         x: x + changeX / cardWidth,
         y: y + (changeY * CARD_ASPECT_RATIO) / cardWidth,
@@ -71,9 +74,9 @@ export function DraggableSticker(props: DraggableStickerProps): ReactElement {
 
 const styles = StyleSheet.create({
   selection: {
-    borderWidth: 1.5,
+    borderWidth: 2,
     borderStyle: 'dashed',
-    borderColor: colors.text,
+    borderColor: colors.accent,
     borderRadius: radii.md,
     pointerEvents: 'none',
   },

@@ -7,6 +7,7 @@ import {
   useRotationGesture,
   useSimultaneousGestures,
 } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import { DEGREES_PER_RADIAN } from '../../../utils/cardGeometry';
 import { DraggableSticker } from './DraggableSticker';
 import { StickerHandle } from './StickerHandle';
@@ -31,7 +32,13 @@ export function EditableStickerLayer(
   const { transformSticker, commitStickers } = live;
   const selectedSticker = stickers[selectedIndex];
 
+  const isMultiTouch = useSharedValue(false);
+
   const pinchGesture = usePinchGesture({
+    onTouchesDown: ({ numberOfTouches }) => {
+      'worklet';
+      isMultiTouch.set(numberOfTouches > 1);
+    },
     onUpdate: ({ scaleChange }) => {
       'worklet';
       transformSticker(selectedIndex, ({ scale }) => ({ scale: scale * scaleChange }));
@@ -66,6 +73,7 @@ export function EditableStickerLayer(
             index={index}
             cardWidth={cardWidth}
             isSelected={index === selectedIndex}
+            isMultiTouch={isMultiTouch}
             onSelect={onSelect}
             simultaneousWith={[pinchGesture, rotationGesture]}
           />
