@@ -72,7 +72,7 @@ function listGroupRounds(group: readonly WorkoutBlock[]): SetLocation[][] {
 }
 
 /** Returns every set in the order of performance. The sets of one round have no rest between them. */
-function listRounds(workout: WorkoutBlocks): SetLocation[][] {
+export function listRounds(workout: WorkoutBlocks): SetLocation[][] {
   return groupBlocks(workout).flatMap(listGroupRounds);
 }
 

@@ -28,14 +28,17 @@ export function useLiveUserIds(crewId?: string): string[] {
   );
 }
 
-/** Returns the other workouts of a joined group, finished ones included. Empty while offline. */
+/** Returns the other workouts of a joined group, and those that ended with a done set. Empty while offline. */
 export function usePartnerWorkouts(groupId: string): LiveWorkout[] {
   const isOffline = useIsOffline();
   return useLiveWorkoutsStore(
-    useShallow(({ workoutsByUserId }) =>
-      Object.values(workoutsByUserId).filter(
-        (workout) => !isOffline && workout.groupId === groupId,
-      ),
+    useShallow(({ workoutsByUserId, endedWorkoutIds }) =>
+      (isOffline ? [] : Object.values(workoutsByUserId))
+        .filter((workout) => workout.groupId === groupId)
+        .filter(
+          ({ id, exercises }) =>
+            !endedWorkoutIds.includes(id) || exercises.some(({ latestSet }) => latestSet),
+        ),
     ),
   );
 }

@@ -38,6 +38,10 @@ function findActiveSet(setId: string): (SetLocation & { workout: Workout }) | un
   return undefined;
 }
 
+export function getRestSec(exerciseId: string): number {
+  return getExercisePreference(exerciseId).restSec ?? getCurrentUser().restDefaultSec;
+}
+
 /** Ticks a set and starts its rest. A repeated call, or a set of no active workout, changes nothing. */
 export function markSetDone(setId: string, reportedAt = getNow()): void {
   const location = findActiveSet(setId);
@@ -51,9 +55,7 @@ export function markSetDone(setId: string, reportedAt = getNow()): void {
   // A tick that arrives late leaves the rest of a later set running.
   if (completedAt < (useRestTimerStore.getState().timer?.startedAt ?? 0)) return;
   if (!isRoundComplete(workout, setId)) return stopRestTimer();
-  const restSec =
-    getExercisePreference(location.block.exerciseId).restSec ?? getCurrentUser().restDefaultSec;
-  const endsAt = completedAt + restSec * SECOND_MS;
+  const endsAt = completedAt + getRestSec(location.block.exerciseId) * SECOND_MS;
   startRestTimer({ workoutId: workout.id, setId, startedAt: completedAt, endsAt });
 }
 

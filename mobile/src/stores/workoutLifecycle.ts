@@ -16,6 +16,7 @@ import { formatCount, formatTime } from '../utils/format';
 import { getDeviceTimeZone } from '../utils/timeZone';
 import { explainUncountedWorkout, getDefaultWorkoutName } from '../utils/workoutText';
 import { createEditContext, findActiveWorkout, listActiveWorkouts } from './activeWorkout';
+import { postCardStats } from './cardsStore';
 import { confirmAction, showDialog } from './dialogStore';
 import { dismissToast } from './toastStore';
 import { prefillBlocks } from './workoutPrefill';
@@ -52,6 +53,7 @@ async function promptToEndWorkout(
     const now = getNow();
     const endedAt = isWorkoutLive(latestWorkout, now) ? now : latestWorkout.lastActivityAt;
     saveWorkout(finishWorkout(latestWorkout, endedAt, now));
+    postCardStats(workout.id);
   }
   return choice !== null;
 }

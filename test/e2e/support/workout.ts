@@ -54,8 +54,8 @@ export async function logSet(
   await expect(row.getByRole('checkbox')).toBeChecked();
 }
 
-/** Confirms the dialog of a short or incomplete workout, and resolves on Card Editor. */
-export async function finishWorkout(page: Page): Promise<void> {
+/** Confirms the dialog of a short or incomplete workout, and resolves its id on Card Editor. */
+export async function finishWorkout(page: Page): Promise<string> {
   const finishButton = getButton(page, 'Finish');
   await finishButton.click();
   // Either the dialog or Card Editor hides the button.
@@ -63,4 +63,5 @@ export async function finishWorkout(page: Page): Promise<void> {
   const confirmButton = getButton(page, 'Finish workout');
   if (await confirmButton.isVisible()) await confirmButton.click();
   await expect(page).toHaveURL(/\/cards\/.+\/edit$/);
+  return page.url().split('/').at(-2)!;
 }

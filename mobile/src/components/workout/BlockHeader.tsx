@@ -117,7 +117,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
     paddingLeft: spacing.sm,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   columnHeaders: { paddingBottom: spacing.xs },
   labelHeaders: { minWidth: sizes.touchTarget },

@@ -9,8 +9,15 @@ import { FIELD_NAMES } from '../../utils/setFields';
 import { Stepper } from '../ui';
 import { SetTableLayoutContext } from './setTableLayout';
 
-function getValueVariant({ length }: string, isCompact: boolean): TextVariant {
-  const excessLength = length - (isCompact ? 3 : 5);
+/** The number of characters that fit at full size. */
+const MAX_VALUE_LENGTHS: Record<SetField, { regular: number; compact: number }> = {
+  weightKg: { regular: 5, compact: 3 },
+  reps: { regular: 2, compact: 2 },
+  durationSec: { regular: 4, compact: 3 },
+};
+
+function getValueVariant({ length }: string, field: SetField, isCompact: boolean): TextVariant {
+  const excessLength = length - MAX_VALUE_LENGTHS[field][isCompact ? 'compact' : 'regular'];
   if (excessLength <= 0) return 'heading';
   return excessLength === 1 ? 'bodyBold' : 'captionBold';
 }
@@ -38,7 +45,7 @@ export const SetFieldStepper = memo(function SetFieldStepper({
     <Stepper
       label={FIELD_NAMES[field]}
       valueText={valueText}
-      valueVariant={getValueVariant(valueText, isCompact)}
+      valueVariant={getValueVariant(valueText, field, isCompact)}
       buttonWidth={stepButtonWidth}
       onStep={(direction) => stepSetField(editor, setId, field, direction)}
       onPressValue={() => openSheet(editor, { type: 'keypad', setId, field })}

@@ -14,7 +14,7 @@ import { Icon, Text, Touchable } from '../ui';
 import { columnStyles, MAX_TABLE_FONT_SCALE } from './setTableLayout';
 import { SET_TYPES } from './setTypes';
 
-const MAX_CAPTION_LENGTH = 6;
+const MAX_CAPTION_LENGTH = 5;
 const MAX_LINE_LENGTH = 7;
 
 function LastTimeText({ text }: { text: string }): ReactElement {
@@ -23,7 +23,7 @@ function LastTimeText({ text }: { text: string }): ReactElement {
       variant={text.length > MAX_CAPTION_LENGTH ? 'small' : 'caption'}
       color="textSecondary"
       align="center"
-      allowFontScaling={text.length < MAX_CAPTION_LENGTH}
+      allowFontScaling={text.length < MAX_LINE_LENGTH}
       maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
       style={columnStyles.lastTime}
     >

@@ -2,34 +2,41 @@ import { createContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../theme';
 
-const COMPACT_WINDOW_WIDTH = 375;
-
 interface SetTableLayout {
+  /** Long values take a smaller size sooner. */
   isCompact: boolean;
   screenPadding: number;
   cardPadding: number;
   stepButtonWidth: number;
 }
 
-const REGULAR_LAYOUT: SetTableLayout = {
-  isCompact: false,
-  screenPadding: spacing.md,
-  cardPadding: spacing.sm,
-  stepButtonWidth: 32,
-};
-
-const COMPACT_LAYOUT: SetTableLayout = {
-  isCompact: true,
-  screenPadding: spacing.xs,
-  cardPadding: spacing.xs,
-  stepButtonWidth: 26,
-};
+const LAYOUTS = {
+  wide: {
+    isCompact: false,
+    screenPadding: spacing.md,
+    cardPadding: spacing.sm,
+    stepButtonWidth: 32,
+  },
+  medium: {
+    isCompact: false,
+    screenPadding: spacing.sm,
+    cardPadding: spacing.xs,
+    stepButtonWidth: 28,
+  },
+  narrow: {
+    isCompact: true,
+    screenPadding: spacing.xs,
+    cardPadding: spacing.xs,
+    stepButtonWidth: 24,
+  },
+} satisfies Record<string, SetTableLayout>;
 
 export function getSetTableLayout(windowWidth: number): SetTableLayout {
-  return windowWidth < COMPACT_WINDOW_WIDTH ? COMPACT_LAYOUT : REGULAR_LAYOUT;
+  if (windowWidth < 360) return LAYOUTS.narrow;
+  return windowWidth < 390 ? LAYOUTS.medium : LAYOUTS.wide;
 }
 
-export const SetTableLayoutContext = createContext(REGULAR_LAYOUT);
+export const SetTableLayoutContext = createContext<SetTableLayout>(LAYOUTS.wide);
 
 /** The fixed columns cannot grow with the text. */
 export const MAX_TABLE_FONT_SCALE = 1.15;

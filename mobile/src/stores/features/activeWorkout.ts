@@ -3,6 +3,7 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 import { getNow } from '../../services/appServices';
 import type { AccountSession } from '../accountSession';
+import { closeDialog, useDialogStore, type Dialog } from '../dialogStore';
 import { stopRestTimer, useRestCountdownStore, useRestTimerStore } from '../restTimerStore';
 import { resolveOtherWorkouts } from '../workoutLifecycle';
 import { useWorkoutsStore } from '../workoutsStore';
@@ -38,26 +39,40 @@ function runRestCountdown(session: AccountSession): void {
   session.onStop(() => clearTimeout(timeout));
 }
 
-function watchActiveWorkouts(session: AccountSession): void {
-  let previousCount = 0;
+function stopOrphanedRestTimer(): void {
+  const { timer } = useRestTimerStore.getState();
+  if (timer && !useWorkoutsStore.getState().activeWorkoutIds.includes(timer.workoutId))
+    stopRestTimer();
+}
 
-  function handleChange(): void {
+/** Prompts when a second active workout arrives, and withdraws the prompt when the other device answers it. */
+function watchConcurrentWorkouts(session: AccountSession): void {
+  let previousCount = 0;
+  let prompt: Dialog | null = null;
+
+  function closePrompt(): void {
+    if (prompt && prompt === useDialogStore.getState().dialog) closeDialog(null);
+  }
+
+  function updatePrompt(): void {
     const { activeWorkoutIds } = useWorkoutsStore.getState();
-    const { timer } = useRestTimerStore.getState();
-    if (timer && !activeWorkoutIds.includes(timer.workoutId)) stopRestTimer();
     const [latestWorkoutId, otherWorkoutId] = activeWorkoutIds;
     const hasNewWorkout = activeWorkoutIds.length > previousCount;
     previousCount = activeWorkoutIds.length;
-    if (hasNewWorkout && latestWorkoutId && otherWorkoutId) {
-      void resolveOtherWorkouts(latestWorkoutId);
-    }
+    if (!latestWorkoutId || !otherWorkoutId) return closePrompt();
+    if (!hasNewWorkout) return;
+    void resolveOtherWorkouts(latestWorkoutId);
+    prompt = useDialogStore.getState().dialog;
   }
 
-  handleChange();
-  session.onStop(useWorkoutsStore.subscribe(handleChange));
+  updatePrompt();
+  session.onStop(useWorkoutsStore.subscribe(updatePrompt));
+  session.onStop(closePrompt);
 }
 
 export function startActiveWorkout(session: AccountSession): void {
-  watchActiveWorkouts(session);
+  stopOrphanedRestTimer();
+  session.onStop(useWorkoutsStore.subscribe(stopOrphanedRestTimer));
   runRestCountdown(session);
+  watchConcurrentWorkouts(session);
 }

@@ -9,8 +9,9 @@ import { StyleSheet } from 'react-native';
 import { useKeypadInput } from '../../../hooks/useKeypadInput';
 import { useUnit } from '../../../stores/authStore';
 import { useExercise, useExercisePreference } from '../../../stores/exercisesStore';
-import { openSheet, type WorkoutEditor } from '../../../stores/workoutEditor/editor';
+import { closeSheet, openSheet, type WorkoutEditor } from '../../../stores/workoutEditor/editor';
 import { changeSetDone, stepSetField } from '../../../stores/workoutEditor/setActions';
+import { spacing } from '../../../theme';
 import {
   FIELD_NAMES,
   formatFieldValue,
@@ -18,11 +19,12 @@ import {
   getCountField,
 } from '../../../utils/setFields';
 import { formatSetName } from '../../../utils/workoutText';
-import { Button, Column, Row, Text } from '../../ui';
+import { Button, Column, IconButton, Row, Text } from '../../ui';
 import { BarButton } from './BarChoice';
 import { Key, KeypadKeys } from './KeypadKeys';
 import { KeypadPanel } from './KeypadPanel';
 import { KeypadValue } from './KeypadValue';
+import { StopwatchButton } from './StopwatchButton';
 
 interface KeypadProps extends SetLocation {
   editor: WorkoutEditor;
@@ -52,11 +54,11 @@ export function Keypad({ editor, block, set, field }: KeypadProps): ReactElement
 
   return (
     <>
-      <Row gap="sm">
-        <Column fill>
-          <Text variant="overline" color="accent" numberOfLines={1} ellipsizeMode="middle">
-            {exercise.name} · {formatSetName(getSetPosition({ block, set }))}
-          </Text>
+      <Column>
+        <Text variant="overline" color="accent" numberOfLines={1} ellipsizeMode="middle">
+          {exercise.name} · {formatSetName(getSetPosition({ block, set }))}
+        </Text>
+        <Row>
           <KeypadValue
             label={FIELD_NAMES[field]}
             text={field === 'durationSec' ? valueText : (typedText ?? valueText)}
@@ -66,15 +68,25 @@ export function Keypad({ editor, block, set, field }: KeypadProps): ReactElement
             }
             onChangeText={replaceText}
           />
-        </Column>
-        {hasPlates && (
-          <BarButton
-            exerciseId={exercise.id}
-            isExpanded={panelState === 'bar'}
-            onPress={() => setPanelState(panelState === 'bar' ? 'open' : 'bar')}
+          {hasPlates && (
+            <BarButton
+              exerciseId={exercise.id}
+              isExpanded={panelState === 'bar'}
+              onPress={() => setPanelState(panelState === 'bar' ? 'open' : 'bar')}
+            />
+          )}
+          {field === 'durationSec' && editor.isActive && (
+            <StopwatchButton key={set.id} editor={editor} setId={set.id} />
+          )}
+          <IconButton
+            icon="keyboard-hide"
+            label="Close keypad"
+            color="textSecondary"
+            onPress={() => closeSheet(editor)}
+            style={styles.closeButton}
           />
-        )}
-      </Row>
+        </Row>
+      </Column>
       {panelState !== 'closed' && (
         <KeypadPanel
           editor={editor}
@@ -107,5 +119,6 @@ export function Keypad({ editor, block, set, field }: KeypadProps): ReactElement
 }
 
 const styles = StyleSheet.create({
+  closeButton: { marginRight: -spacing.sm },
   nextKey: { flex: 1, paddingHorizontal: 0, paddingVertical: 0 },
 });

@@ -21,7 +21,7 @@ export function KeypadValue({
   onChangeText,
 }: KeypadValueProps): ReactElement {
   return (
-    <Row align="flex-end">
+    <Row fill align="flex-end">
       <View>
         {/* An input does not size itself to its text, so this hidden copy does. */}
         <Text aria-hidden variant="display" allowFontScaling={false} style={styles.sizer}>

@@ -1,0 +1,99 @@
+import { MINUTE_MS } from '@rackmates/core/rules/calendar';
+import { buildCustomExercise } from '../factories/training';
+import { buildBlock } from '../factories/workouts';
+import { createCrew } from '../support/crews';
+import { listCrewPosts } from '../support/messages';
+import { saveCustomExercise } from '../support/workouts';
+import { setOffline } from './support/device';
+import { expect, test } from './support/fixtures';
+import {
+  addExercises,
+  finishWorkout,
+  getButton,
+  getSetField,
+  getSetRow,
+  logSet,
+  startEmptyWorkout,
+  tickSet,
+} from './support/workout';
+import { saveActiveWorkout, saveYesterdaysWorkout } from './support/workoutSetup';
+
+test("acceptance 07: Join gives B a workout with A's exercises", async ({ server, openApp }) => {
+  const maya = await server.createUser({ displayName: 'Maya', unit: 'lb' });
+  const sam = await server.createUser({ displayName: 'Sam' });
+  await createCrew(maya, [sam], { name: 'Dawn Patrol' });
+  await saveYesterdaysWorkout(sam, [buildBlock('squat', [[80, 5]])]);
+  const [mayaPage, samPage] = [await openApp(maya), await openApp(sam, '/crews')];
+  await samPage.getByRole('button', { name: 'Dawn Patrol' }).click();
+  await startEmptyWorkout(mayaPage);
+  await addExercises(mayaPage, 'Squat', 'Deadlift');
+  await getButton(mayaPage, 'Add set to Squat').click();
+  await logSet(mayaPage, 'Squat', 1, [25, 8]);
+
+  const strip = samPage.getByRole('region', { name: 'Lifting now' });
+  await expect(strip).toContainText('Maya is lifting');
+  await expect(strip).toContainText('Squat · set 2 of 4');
+  await getButton(strip, 'Join Maya').click();
+  await expect(samPage.getByRole('checkbox', { name: 'Squat', checked: false })).toHaveCount(4);
+  await expect(samPage.getByRole('checkbox', { name: 'Deadlift', checked: false })).toHaveCount(3);
+  await expect(getSetField(getSetRow(samPage, 'Squat', 1), 'weight')).toHaveText('80');
+
+  await expect(samPage.getByRole('group', { name: "Maya's latest Squat set" })).toContainText(
+    '11.34×8',
+  );
+  await tickSet(samPage, 'Squat', 1);
+  await expect(mayaPage.getByRole('group', { name: "Sam's latest Squat set" })).toContainText(
+    '176.37×5',
+  );
+
+  await getButton(samPage, 'Minimise').click();
+  await expect(getButton(strip, 'Joined')).toBeVisible();
+  await finishWorkout(mayaPage);
+  await expect(strip).toBeHidden();
+});
+
+test('the strip is hidden offline and after 15 minutes of inactivity', async ({
+  server,
+  openApp,
+  advanceTime,
+}) => {
+  const [lifter, viewer] = [await server.createUser(), await server.createUser()];
+  await createCrew(lifter, [viewer]);
+  await saveActiveWorkout(lifter);
+  const page = await openApp(viewer);
+  const strip = page.getByRole('region', { name: 'Lifting now' });
+  await expect(strip).toContainText('Bench Press · set 1 of 3');
+  await setOffline(page, true);
+  await expect(strip).toBeHidden();
+  await setOffline(page, false);
+  await expect(strip).toBeVisible();
+  await advanceTime(15 * MINUTE_MS);
+  await expect(strip).toBeHidden();
+});
+
+test('Join asks to end the active workout, and copies a custom exercise', async ({
+  server,
+  openApp,
+}) => {
+  const [lifter, viewer] = [
+    await server.createUser({ displayName: 'Maya' }),
+    await server.createUser(),
+  ];
+  const crew = await createCrew(lifter, [viewer]);
+  const exercise = await saveCustomExercise(lifter, buildCustomExercise({ name: 'Keg toss' }));
+  await saveActiveWorkout(lifter, [buildBlock(exercise.id, [[20, 6]])]);
+  await saveActiveWorkout(viewer, [buildBlock()]);
+  const page = await openApp(viewer);
+  await getButton(page, 'Join Maya').click();
+  await getButton(page, 'Finish it').click();
+
+  await expect(page.getByRole('group', { name: "Maya's latest Keg toss set" })).toContainText(
+    '20×6',
+  );
+  await expect(getSetField(getSetRow(page, 'Keg toss', 1), 'weight')).toHaveText('0');
+  await expect.poll(() => listCrewPosts(viewer, crew.id, 'card')).toHaveLength(1);
+  const lifterPage = await openApp(lifter, '/workout');
+  await expect(lifterPage.getByRole('group', { name: "Alex's latest Keg toss set" })).toContainText(
+    'No sets yet',
+  );
+});
