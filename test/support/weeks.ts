@@ -1,3 +1,4 @@
+import { COSMETIC_ITEMS, STARTER_ITEM_IDS } from '@rackmates/core/catalog/cosmetics';
 import { dropRoutes, type Drop, type OpenedDrop } from '@rackmates/core/models/drops';
 import { weekRoutes, type ClosedWeek, type WeekStatus } from '@rackmates/core/models/weeks';
 import type { Workout } from '@rackmates/core/models/workouts';
@@ -60,4 +61,15 @@ export function grantItems(
   return services.runTransaction(async (transaction) => {
     for (const itemId of itemIds) await services.cosmetics.grantItem(transaction, userId, itemId);
   });
+}
+
+/** Leaves `unownedItemIds` as the only possible rewards of the user's next drops. */
+export function grantAllItemsExcept(
+  server: TestServer,
+  userId: string,
+  unownedItemIds: readonly string[],
+): Promise<void> {
+  const excludedIds = [...STARTER_ITEM_IDS, ...unownedItemIds];
+  const itemIds = COSMETIC_ITEMS.map(({ id }) => id).filter((id) => !excludedIds.includes(id));
+  return grantItems(server, userId, itemIds);
 }

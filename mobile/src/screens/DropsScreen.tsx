@@ -45,7 +45,7 @@ export default function DropsScreen(): ReactElement {
           onBuildUpEnd={() => revealDrop(drop)}
         />
       )}
-      {!drop && <WeekDrops drops={inventory.drops} />}
+      <WeekDrops drops={inventory.drops} showsOpened={!drop} />
       <InventoryGrid ownedItemIds={inventory.ownedItemIds} kind={kind} onChangeKind={setKind} />
     </Screen>
   );

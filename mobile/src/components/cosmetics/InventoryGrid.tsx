@@ -7,7 +7,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentUser } from '../../stores/authStore';
 import { spacing } from '../../theme';
-import { ChipGroup, Column, Row, Text, type ChipOption } from '../ui';
+import { Avatar, ChipGroup, Column, Row, Text, type ChipOption } from '../ui';
 import { EquippedPreview } from './EquippedPreview';
 import { ItemTile } from './ItemTile';
 
@@ -19,12 +19,11 @@ const KIND_OPTIONS: ChipOption<CosmeticKind>[] = [
 ];
 
 function OwnBubblePreview(): ReactElement {
+  const user = useCurrentUser();
   return (
-    <Row gap="md" wrap>
-      <EquippedPreview user={useCurrentUser()} />
-      <Text variant="caption" color="textSecondary">
-        How your crew sees you
-      </Text>
+    <Row role="group" aria-label="How your crew sees you" gap="sm" style={styles.preview}>
+      <Avatar user={user} />
+      <EquippedPreview user={user} />
     </Row>
   );
 }
@@ -65,6 +64,8 @@ export const InventoryGrid = memo(function InventoryGrid({
 });
 
 const styles = StyleSheet.create({
+  // Fits the widest border, so that equipping one does not move the grid.
+  preview: { minHeight: 68 },
   grid: { marginHorizontal: -spacing.xs },
   cell: { width: '33.33%', padding: spacing.xs },
 });

@@ -6,7 +6,7 @@ import { useCurrentUser } from '../../stores/authStore';
 import { equipItems } from '../../stores/dropsStore';
 import { colors, layoutStyles, radii, sizes, spacing } from '../../theme';
 import { rarityTones } from '../../theme/cosmeticColors';
-import { Card, Icon, Text } from '../ui';
+import { Card, Icon, Text, Touchable } from '../ui';
 import { ItemPreview } from './ItemPreview';
 import { KIND_LABELS, RARITY_LABELS } from './itemText';
 
@@ -26,8 +26,8 @@ interface ItemTileProps {
 function TileContent({
   item,
   isOwned,
-  isEquipped,
-}: ItemTileProps & { isEquipped?: boolean }): ReactNode {
+  statusText,
+}: ItemTileProps & { statusText?: string }): ReactNode {
   const rarityColor = item.rarity === 'common' ? 'textSecondary' : rarityTones[item.rarity];
   return (
     <>
@@ -44,11 +44,11 @@ function TileContent({
       </Text>
       <Text
         variant="caption"
-        color={isEquipped ? 'accent' : rarityColor}
+        color={statusText ? 'accent' : rarityColor}
         numberOfLines={1}
         adjustsFontSizeToFit
       >
-        {isEquipped ? 'Equipped' : RARITY_LABELS[item.rarity]}
+        {statusText ?? RARITY_LABELS[item.rarity]}
       </Text>
     </>
   );
@@ -66,19 +66,22 @@ export function ItemTile({ item, isOwned }: ItemTileProps): ReactElement {
     );
   }
   const isEquipped = equipped[item.kind] === item.id;
+  const statusText = isEquipped ? 'Equipped' : undefined;
   return (
-    <Card
+    <Touchable
       role="switch"
       aria-label={label}
       aria-checked={isEquipped}
-      isHighlighted={isEquipped}
       onPress={() =>
         equipItems({ [item.kind]: isEquipped ? DEFAULT_EQUIPPED[item.kind] : item.id })
       }
-      style={styles.tile}
     >
-      <TileContent item={item} isOwned isEquipped={isEquipped} />
-    </Card>
+      {(isPending) => (
+        <Card isHighlighted={isEquipped} style={styles.tile}>
+          <TileContent item={item} isOwned statusText={isPending ? 'Saving…' : statusText} />
+        </Card>
+      )}
+    </Touchable>
   );
 }
 

@@ -1,12 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layoutStyles, sizes, spacing, type ColorName } from '../../theme';
-import { Card, Text } from '../ui';
+import { Card, Row, Text } from '../ui';
 
 export const PLATE_DIAMETER = 148;
 
 interface DropStageProps {
   overline: string;
+  /** Precedes `overline`, and is truncated to fit its line. */
+  crewName?: string;
   color: ColorName;
   /** Fills the card behind everything else. */
   backdrop?: ReactNode;
@@ -19,6 +21,7 @@ interface DropStageProps {
 /** The layout that every state of a drop shares, so that nothing moves while one is opened. */
 export function DropStage({
   overline,
+  crewName,
   color,
   backdrop,
   artwork,
@@ -28,9 +31,16 @@ export function DropStage({
   return (
     <Card style={styles.card}>
       <View style={StyleSheet.absoluteFill}>{backdrop}</View>
-      <Text variant="overline" color={color} align="center" style={styles.overline}>
-        {overline}
-      </Text>
+      <Row gap="xs" justify="center" style={styles.overline}>
+        {crewName && (
+          <Text variant="overline" color={color} numberOfLines={1} style={layoutStyles.shrink}>
+            {crewName}
+          </Text>
+        )}
+        <Text variant="overline" color={color}>
+          {crewName ? `· ${overline}` : overline}
+        </Text>
+      </Row>
       <View aria-hidden style={[layoutStyles.centered, styles.artwork]}>
         {artwork}
       </View>

@@ -26,7 +26,6 @@ export function ReadyDrop({
   onBuildUpEnd,
 }: ReadyDropProps): ReactElement {
   const crew = useCrew(drop.crewId);
-  const weekText = `Week of ${formatShortDate(drop.weekStart, getNow())}`;
   const isOpened = drop.status === 'opened';
   const plate = (
     <DropPlate diameter={PLATE_DIAMETER} color="reward">
@@ -37,7 +36,8 @@ export function ReadyDrop({
   );
   return (
     <DropStage
-      overline={crew ? `${crew.name} · ${weekText}` : weekText}
+      overline={`Week of ${formatShortDate(drop.weekStart, getNow())}`}
+      crewName={crew?.name}
       color="reward"
       backdrop={<RadialGlow />}
       artwork={

@@ -12,7 +12,7 @@ import { describeRemainingWorkouts, formatDaysLeft } from '../weeks/weekText';
 import { DropPlate } from './DropPlate';
 import { getDropReward } from './dropReward';
 
-const PLATE_DIAMETER = 76;
+const PLATE_DIAMETER = 68;
 
 function describeWeekDrop(
   drop: WeekDrop,
@@ -37,19 +37,24 @@ function describeWeekDrop(
       return {
         icon: 'check',
         title: `Opened: ${getDropReward(drop).title}`,
-        detail: 'Earn the next one from Monday',
+        detail: 'Next one from Monday',
       };
   }
 }
 
 interface WeekDropsProps {
   drops: readonly Drop[];
+  showsOpened: boolean;
 }
 
-function WeekDropCard({ crewId, drops }: WeekDropsProps & { crewId: string }): ReactElement | null {
+function WeekDropCard({
+  crewId,
+  drops,
+  showsOpened,
+}: WeekDropsProps & { crewId: string }): ReactElement | null {
   const week = useCrewWeek(crewId);
   const drop = week && getWeekDrop(drops, week);
-  if (!drop || drop.status === 'ready') return null;
+  if (!drop || drop.status === 'ready' || (drop.status === 'opened' && !showsOpened)) return null;
   const { icon, title, detail } = describeWeekDrop(drop, week);
   const color = drop.status === 'opened' ? 'success' : 'textSecondary';
   return (
@@ -79,10 +84,10 @@ function WeekDropCard({ crewId, drops }: WeekDropsProps & { crewId: string }): R
 }
 
 /** This week's locked or opened drop in each crew. */
-export function WeekDrops({ drops }: WeekDropsProps): ReactElement | ReactElement[] {
+export function WeekDrops(props: WeekDropsProps): ReactElement | ReactElement[] {
   const crews = useCrews();
   return crews.length > 0 ? (
-    crews.map(({ id }) => <WeekDropCard key={id} crewId={id} drops={drops} />)
+    crews.map(({ id }) => <WeekDropCard key={id} crewId={id} {...props} />)
   ) : (
     <CrewInvitationCard
       title="Drops come from crews"

@@ -52,11 +52,7 @@ function MemberProgressCard({ week }: { week: CrewWeek }): ReactElement {
           userId={user.id}
           workoutCount={workoutCount}
           weeklyGoal={week.weeklyGoal}
-          note={
-            isRequired || week.isWaitingForMember
-              ? undefined
-              : 'Counts towards the streak from Monday'
-          }
+          note={isRequired || week.isWaitingForMember ? undefined : 'Joins the streak on Monday'}
         />
       ))}
     </Card>
@@ -75,7 +71,7 @@ export function CurrentWeekSummary({ week }: { week: CrewWeek }): ReactElement {
           message="Last week closes once Sunday is over for everyone in the crew."
         />
       )}
-      {goalChanges && <Notice icon="flag" message={`New goal ahead. ${goalChanges}.`} />}
+      {goalChanges && <Notice icon="flag" message={goalChanges} />}
       <MemberProgressCard week={week} />
     </>
   );

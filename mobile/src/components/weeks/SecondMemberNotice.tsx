@@ -1,6 +1,6 @@
 import type { CrewWeek } from '@rackmates/core/rules/crewWeek';
 import type { ReactElement } from 'react';
-import { openScreen } from '../../navigation/actions';
+import { shareInviteCode } from '../crews/invitations';
 import { Button, Notice } from '../ui';
 
 export function SecondMemberNotice({ week }: { week: CrewWeek }): ReactElement {
@@ -11,7 +11,7 @@ export function SecondMemberNotice({ week }: { week: CrewWeek }): ReactElement {
         label="Invite"
         variant="link"
         size="medium"
-        onPress={() => openScreen('CrewChat', { crewId: week.crew.id })}
+        onPress={() => shareInviteCode(week.crew)}
       />
     </Notice>
   );

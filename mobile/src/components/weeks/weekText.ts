@@ -47,13 +47,13 @@ export function describeCrewProgress({ members, isWaitingForMember }: CrewWeek):
     : `Waiting on ${unmetMembers.length} crew-mates`;
 }
 
-/** "Changes to 4 workouts on Mon 11 Jan, then 5 workouts on Mon 18 Jan" */
+/** "New goal: 4 workouts from Mon 11 Jan, then 5 workouts from Mon 18 Jan" */
 export function describeGoalChanges({ goalChanges }: CrewWeek): string | undefined {
   const steps = goalChanges.map(
     ({ effectiveWeekStart, weeklyGoal }) =>
-      `${formatCount(weeklyGoal, 'workout')} on ${dayjs(effectiveWeekStart).format('ddd D MMM')}`,
+      `${formatCount(weeklyGoal, 'workout')} from ${dayjs(effectiveWeekStart).format('ddd D MMM')}`,
   );
-  return steps.length > 0 ? `Changes to ${steps.join(', then ')}` : undefined;
+  return steps.length > 0 ? `New goal: ${steps.join(', then ')}` : undefined;
 }
 
 export function describeStreakPost(post: StreakPost, now: number): string {

@@ -29,7 +29,7 @@ async function isItemOwned(database: Database, userId: string, itemId: string): 
   );
 }
 
-export function createCosmeticsService(_dependencies?: object): CosmeticsService {
+export function createCosmeticsService(): CosmeticsService {
   return {
     async listOwnedItemIds(database, userId) {
       return [...STARTER_ITEM_IDS, ...(await repository.listItemIds(database, userId))];

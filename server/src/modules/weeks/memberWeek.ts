@@ -100,7 +100,7 @@ async function restoreStreak(
     previousStreakWeeks: goal.streakWeeks,
     streakWeeks,
   });
-  await messages.upsertPosts(transaction, [goal.crewId], [draft]);
+  await messages.upsertCrewPosts(transaction, [draft]);
   return { ...goal, streakWeeks };
 }
 

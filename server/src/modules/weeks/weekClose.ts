@@ -9,7 +9,7 @@ import {
 import type { Database } from '../../infrastructure/database/database';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { MembershipsService } from '../memberships/service';
-import type { MessagesService, PostDraft } from '../messages/service';
+import type { CrewPostDraft, MessagesService } from '../messages/service';
 import { insertWeeks, type StoredWeek } from './closedWeekRepository';
 import {
   listCrewGoals,
@@ -49,7 +49,7 @@ function openNextWeek(goal: CrewGoal, { weekStart, streakWeeks }: StoredWeek): C
 }
 
 /** Returns `null` for a waiting crew, and for an inactive one that had no streak to lose. */
-function createClosePostDraft(goal: CrewGoal, week: StoredWeek): PostDraft | null {
+function createClosePostDraft(goal: CrewGoal, week: StoredWeek): CrewPostDraft | null {
   const { weekStart, streakWeeks, progress } = week;
   const previousStreakWeeks = goal.streakWeeks;
   const outcome = getWeekOutcome(progress);
@@ -89,12 +89,10 @@ function closeOpenWeeks(
     const results = goals.map((goal) => ({ goal, week: evaluateOpenWeek(goal, now) }));
     const closedWeeks = results.map(({ week }) => week);
     const nextGoals = results.map(({ goal, week }) => openNextWeek(goal, week));
+    const posts = results.flatMap(({ goal, week }) => createClosePostDraft(goal, week) ?? []);
     await insertWeeks(transaction.database, closedWeeks);
     await publishCrewGoals(transaction, nextGoals);
-    for (const { goal, week } of results) {
-      const draft = createClosePostDraft(goal, week);
-      if (draft) await messages.upsertPosts(transaction, [goal.crewId], [draft]);
-    }
+    await messages.upsertCrewPosts(transaction, posts);
     return nextGoals.filter((goal) => getCloseTime(goal) <= now).map(({ crewId }) => crewId);
   });
 }

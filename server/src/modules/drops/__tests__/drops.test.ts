@@ -1,4 +1,4 @@
-import { COSMETIC_ITEMS, STARTER_ITEM_IDS } from '@rackmates/core/catalog/cosmetics';
+import { STARTER_ITEM_IDS } from '@rackmates/core/catalog/cosmetics';
 import { dropRoutes, type EquippedChanges, type Inventory } from '@rackmates/core/models/drops';
 import { DEFAULT_EQUIPPED, type PublicUser } from '@rackmates/core/models/users';
 import { afterAll, expect, test } from 'vitest';
@@ -7,6 +7,7 @@ import { createCrew, joinCrew, leaveCrew } from '../../../../../test/support/cre
 import { startTestServer } from '../../../../../test/support/testServer';
 import type { TestUser } from '../../../../../test/support/testUser';
 import {
+  grantAllItemsExcept,
   grantItems,
   listDrops,
   openDrop,
@@ -94,10 +95,7 @@ test('openDrop draws from the injected random source', async () => {
 
 test('concurrent opens grant the last item once, then one badge tier each', async () => {
   const { user, dropIds } = await createUserWithDrops(3);
-  const itemIds = COSMETIC_ITEMS.map(({ id }) => id).filter(
-    (id) => id !== 'badge-gem' && !STARTER_ITEM_IDS.includes(id),
-  );
-  await grantItems(server, user.id, itemIds);
+  await grantAllItemsExcept(server, user.id, ['badge-gem']);
 
   const results = await Promise.all(dropIds.map((dropId) => openDrop(user, dropId)));
   expect(results.map(({ drop }) => drop.itemId ?? drop.badgeTier).sort()).toEqual([

@@ -1,0 +1,52 @@
+import type { WeekStatus } from '@rackmates/core/models/weeks';
+import { act, screen } from '@testing-library/react-native';
+import { buildCrew, buildCrewMember } from '../../../../../test/factories/crews';
+import { buildWeekStatus } from '../../../../../test/factories/weeks';
+import { buildWorkout } from '../../../../../test/factories/workouts';
+import { renderWithProviders } from '../../../../../test/support/mobile/renderWithProviders';
+import { openTestAccount } from '../../../../../test/support/mobile/testAccount';
+import { useCrewsStore } from '../../../stores/crewsStore';
+import { applyWeekStatus } from '../../../stores/weeksStore';
+import { saveWorkout } from '../../../stores/workoutsStore';
+import { CrewGoalCard } from '../CrewGoalCard';
+
+const getRing = () => screen.getByRole('progressbar', { name: 'Weekly goal' });
+
+/** The user has 1 of 3 workouts, in a crew of 30. */
+async function renderCard(overrides: Partial<WeekStatus> = {}): Promise<WeekStatus> {
+  const { user } = await openTestAccount();
+  const crewMates = Array.from({ length: 29 }, () => buildCrewMember());
+  const crew = buildCrew({ members: [...crewMates, buildCrewMember({ id: user.id })] });
+  const status = buildWeekStatus(crew, overrides);
+  useCrewsStore.setState({ crews: [crew] });
+  applyWeekStatus(status);
+  saveWorkout(buildWorkout());
+  await renderWithProviders(<CrewGoalCard />);
+  return status;
+}
+
+test("the card shows all 30 counts, the viewer's first and with their unsynced workout", async () => {
+  await renderCard();
+  const counts = screen.getAllByLabelText(/, \d of 3$/);
+  expect(counts).toHaveLength(30);
+  expect(counts[0]).toHaveAccessibleName('You, 1 of 3');
+  expect(screen.getByText('2 more open your drop')).toBeOnTheScreen();
+});
+
+test('offline, the ring rolls over to the pending goal on Monday', async () => {
+  await renderCard({ goalChanges: [{ effectiveWeekStart: '2027-01-11', weeklyGoal: 5 }] });
+  expect(getRing()).toHaveTextContent('1/3');
+  jest.setSystemTime(new Date(2027, 0, 11));
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+  expect(getRing()).toHaveTextContent('0/5');
+  expect(screen.getByText('7 days left')).toBeOnTheScreen();
+});
+
+test("an older revision and another account's status are ignored", async () => {
+  const status = await renderCard({ revision: 5 });
+  await act(() => applyWeekStatus({ ...status, weeklyGoal: 9, revision: 4 }));
+  await act(() => applyWeekStatus({ ...status, weeklyGoal: 9, revision: 6, members: [] }));
+  expect(getRing()).toHaveTextContent('1/3');
+  await act(() => applyWeekStatus({ ...status, weeklyGoal: 9, revision: 6 }));
+  expect(getRing()).toHaveTextContent('1/9');
+});
