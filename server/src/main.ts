@@ -31,6 +31,9 @@ setTimeout(() => {
   logger.error({ timeoutMs: SHUTDOWN_TIMEOUT_MS }, 'shutdown timed out');
   process.exit(1);
 }, SHUTDOWN_TIMEOUT_MS).unref();
+// Closing would otherwise wait for the idle connection that a running request leaves behind.
+http.server.keepAliveTimeout = 1;
 // Running requests and jobs still emit events, so the node leaves the cluster after them.
 await Promise.all([http.close(), stopJobScheduler()]);
 await Promise.all([leaveCluster?.(), stopListening()]);
+logger.info('shutdown complete');

@@ -22,14 +22,17 @@ export function useFormSubmit<Values extends FieldValues, Output>(
   { control, handleSubmit, setError }: UseFormReturn<Values, unknown, Output>,
   onValid: (values: Output) => Promise<unknown>,
   fieldsByErrorCode: Partial<Record<ErrorCode, FieldPath<Values>>> = {},
+  /** Replaces the usual text of a failure. */
+  messagesByErrorCode: Partial<Record<ErrorCode, string>> = {},
 ): FormSubmit {
   const { errors, isSubmitting } = useFormState({ control });
   const isPending = useRef(false);
 
   function showFailure(error: unknown): void {
     if (!(error instanceof ApiError || error instanceof NetworkError)) console.error(error);
-    const fieldName = error instanceof ApiError ? fieldsByErrorCode[error.code] : undefined;
-    setError(fieldName ?? 'root.server', { type: 'server', message: getErrorMessage(error) });
+    const code = error instanceof ApiError ? error.code : undefined;
+    const message = (code && messagesByErrorCode[code]) ?? getErrorMessage(error);
+    setError((code && fieldsByErrorCode[code]) ?? 'root.server', { type: 'server', message });
   }
 
   function submitForm(): void {

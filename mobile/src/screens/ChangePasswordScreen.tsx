@@ -46,6 +46,7 @@ export default function ChangePasswordScreen(): ReactElement {
         goBack,
       ),
     { wrong_credentials: 'currentPassword', wrong_code: 'code', expired_code: 'code' },
+    { wrong_credentials: "That isn't your current password." },
   );
   const focusPassword = (): void => form.setFocus('password');
 

@@ -12,9 +12,7 @@ export default function WelcomeScreen(): ReactElement {
   useSessionRevocation();
   const footer = (
     <>
-      {isSessionExpired && (
-        <Notice message="You were signed out. Sign in again to carry on where you left off." />
-      )}
+      {isSessionExpired && <Notice message="You were signed out. Sign in to continue." />}
       <Button label="Create account" onPress={() => openScreen('CreateAccount')} />
       <Button label="Sign in" variant="secondary" onPress={() => openScreen('SignIn')} />
       <Text variant="caption" color="textSecondary" align="center">

@@ -1,0 +1,116 @@
+import type { Page } from '@playwright/test';
+import { accountRoutes } from '@rackmates/core/models/accounts';
+import { authRoutes } from '@rackmates/core/models/auth';
+import { sendMessage } from '../support/messages';
+import type { TestUser } from '../support/testUser';
+import { getCodeField, signOut } from './support/accounts';
+import { getMessage, openMessageActions } from './support/chat';
+import { expect, test } from './support/chatFixtures';
+import { setOffline } from './support/device';
+
+const getButton = (page: Page, name: string) => page.getByRole('button', { name });
+const fetchUser = async ({ request }: TestUser) => (await request(accountRoutes.getAccount)).user;
+
+async function editSetting(page: Page, name: string, text: string): Promise<void> {
+  await getButton(page, name).click();
+  await page.getByRole('textbox', { name }).fill(text);
+  await getButton(page, 'Save').click();
+}
+
+test('settings changed offline survive a restart and then reach another device', async ({
+  alex,
+  openApp,
+}) => {
+  const otherPage = await openApp(alex, '/settings');
+  const page = await openApp(alex, '/settings');
+  await setOffline(page, true);
+  await editSetting(page, 'Name', 'Alexandra');
+  await editSetting(page, 'Bodyweight', '100');
+  await page.getByRole('radio', { name: 'lb' }).click();
+  await getButton(page, 'Rest timer').click();
+  await getButton(page, 'Increase rest time').click();
+  await getButton(page, 'Save').click();
+
+  await page.reload();
+  await expect(getButton(page, 'Bodyweight')).toContainText('220.46 lb');
+  await expect(getButton(page, 'Sync')).toContainText('1 waiting');
+  await setOffline(page, false);
+  await expect(getButton(otherPage, 'Rest timer')).toContainText('1:45');
+  await expect(getButton(page, 'Sync')).toContainText('Up to date');
+  expect(await fetchUser(alex)).toMatchObject({
+    displayName: 'Alexandra',
+    bodyweightKg: 100,
+    unit: 'lb',
+    restDefaultSec: 105,
+  });
+});
+
+test("opening the app stores the device's time zone", async ({ alex, openApp }) => {
+  await openApp(alex, '/', { timezoneId: 'Asia/Tokyo' });
+  await expect.poll(() => fetchUser(alex)).toMatchObject({ timeZone: 'Asia/Tokyo' });
+});
+
+test('a password is set, and changed with a code when the current one is forgotten', async ({
+  alex,
+  server,
+  openApp,
+}) => {
+  const page = await openApp(alex, '/settings');
+  await getButton(page, 'Set a password').click();
+  await page.getByLabel('New password').fill('correct horse');
+  await getButton(page, 'Save password').click();
+
+  await getButton(page, 'Change password').click();
+  await page.getByLabel('Current password').fill('forgotten');
+  await page.getByLabel('New password').fill('battery staple');
+  await page.keyboard.press('Enter');
+  await expect(page.getByText("That isn't your current password.")).toBeVisible();
+  await getButton(page, 'E-mail me a code').click();
+  await expect(getCodeField(page)).toBeVisible();
+  await getCodeField(page).fill(server.inbox.findLatestCode(alex.email));
+  await page.getByLabel('New password').press('Enter');
+  await expect(page).toHaveURL('/settings');
+  const body = { email: alex.email, password: 'battery staple' };
+  expect((await alex.request(authRoutes.signIn, { body })).user.id).toBe(alex.id);
+});
+
+test('an offline sign-out revokes the session once the network is back', async ({
+  alex,
+  openApp,
+}) => {
+  const page = await openApp(alex, '/settings');
+  await setOffline(page, true);
+  await signOut(page);
+  await page.reload();
+  await expect(getButton(page, 'Create account')).toBeVisible();
+  const storedText = await page.evaluate(() => JSON.stringify(localStorage));
+  expect([alex.token, alex.email].filter((text) => storedText.includes(text))).toEqual([]);
+  expect((await fetchUser(alex)).id).toBe(alex.id);
+
+  await setOffline(page, false);
+  await expect.poll(() => fetchUser(alex).catch(({ code }) => code)).toBe('unauthorized');
+});
+
+test('a reported message reaches the operator', async ({ alex, maya, crew, server, openApp }) => {
+  await sendMessage(maya, crew.id, 'Buy my pills');
+  const page = await openApp(alex, `/crews/${crew.id}`);
+  await openMessageActions(getMessage(page, 'Maya: Buy my pills'));
+  await getButton(page, 'Report').click();
+  await getButton(page, 'Send report').click();
+  await expect(page.getByRole('alert')).toHaveText('Choose a reason.');
+  await page.getByRole('radio', { name: 'Spam' }).click();
+  await getButton(page, 'Send report').click();
+  await expect(page.getByText('Report sent')).toBeVisible();
+  expect(server.inbox.mails).toMatchObject([
+    { to: 'operator@rackmates.test', text: expect.stringContaining('> Buy my pills') },
+  ]);
+});
+
+test('a blocked person is listed and can be unblocked', async ({ alex, maya, openApp }) => {
+  await alex.request(accountRoutes.blockUser, { params: { userId: maya.id } });
+  const page = await openApp(alex, '/settings');
+  await getButton(page, 'Blocked people').click();
+  await getButton(page, 'Unblock Maya').click();
+  await expect(page.getByRole('heading', { name: 'Nobody is blocked' })).toBeVisible();
+  expect((await alex.request(accountRoutes.getAccount)).blockedUsers).toEqual([]);
+});
