@@ -1,10 +1,11 @@
 import { createRequire } from 'node:module';
 import type { RecognizedLine } from '@rackmates/core/import/plan/pageLayout';
 import { ApiError } from '@rackmates/core/models/errors';
-import Tesseract, { type Line } from 'tesseract.js';
+import Tesseract, { type Line, type PSM, type Worker } from 'tesseract.js';
 
 /** A wider gap, in text heights, separates two cells. */
 const MAX_WORD_GAP = 1.2;
+const MIN_WORD_CONFIDENCE = 70;
 
 const { langPath } = createRequire(import.meta.url)('@tesseract.js-data/eng') as {
   langPath: string;
@@ -37,6 +38,22 @@ function splitLineIntoCells({ words, baseline, rowAttributes }: Line): Recognize
   }));
 }
 
+async function readLines(worker: Worker, image: Buffer, segmentationMode: PSM): Promise<Line[]> {
+  await worker.setParameters({ tessedit_pageseg_mode: segmentationMode });
+  const { data } = await worker
+    .recognize(image, { rotateAuto: true }, { blocks: true })
+    .catch((error: unknown) => {
+      throw new ApiError('invalid_image', `Tesseract could not read the image: ${String(error)}`);
+    });
+  return (data.blocks ?? []).flatMap(({ paragraphs }) => paragraphs).flatMap(({ lines }) => lines);
+}
+
+function countConfidentWords(lines: readonly Line[]): number {
+  return lines
+    .flatMap(({ words }) => words)
+    .filter(({ confidence }) => confidence >= MIN_WORD_CONFIDENCE).length;
+}
+
 export async function recognizeImage(image: Buffer): Promise<RecognizedLine[]> {
   // Without errorHandler, tesseract.js also throws a failed job's error outside its promise.
   const worker = await Tesseract.createWorker('eng', Tesseract.OEM.LSTM_ONLY, {
@@ -45,13 +62,14 @@ export async function recognizeImage(image: Buffer): Promise<RecognizedLine[]> {
     errorHandler: () => {},
   });
   try {
-    const { data } = await worker.recognize(image, {}, { blocks: true }).catch((error: unknown) => {
-      throw new ApiError('invalid_image', `Tesseract could not read the image: ${String(error)}`);
-    });
-    return (data.blocks ?? [])
-      .flatMap(({ paragraphs }) => paragraphs)
-      .flatMap(({ lines }) => lines)
-      .flatMap(splitLineIntoCells);
+    // Layout analysis drops narrow columns of digits, and a single block fails on a ruled table.
+    const analyzedLines = await readLines(worker, image, Tesseract.PSM.AUTO);
+    const blockLines = await readLines(worker, image, Tesseract.PSM.SINGLE_BLOCK);
+    const lines =
+      countConfidentWords(blockLines) > countConfidentWords(analyzedLines)
+        ? blockLines
+        : analyzedLines;
+    return lines.flatMap(splitLineIntoCells);
   } finally {
     await worker.terminate();
   }

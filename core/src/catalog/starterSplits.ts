@@ -41,7 +41,7 @@ export const STARTER_SPLITS: readonly StarterSplit[] = [
   },
   {
     name: 'Push Pull Legs',
-    description: '3 to 6 days a week. The classic for building muscle.',
+    description: '3 to 6 days a week. A classic for size.',
     itemsByDayName: {
       'Push day': [
         ['bench-press', 4, 6, 8],
@@ -103,7 +103,7 @@ export const STARTER_SPLITS: readonly StarterSplit[] = [
   },
   {
     name: 'Barbell 5×5',
-    description: '3 days a week. Two short workouts, taken in turns.',
+    description: '3 days a week. Two workouts in turn.',
     itemsByDayName: {
       'Workout A': [
         ['squat', 5, 5],

@@ -38,6 +38,7 @@ export const ENGLISH_VOCABULARY: Vocabulary = {
   delt: ['deltoid'],
   leg: ['legged'],
   calf: ['calves'],
+  pallof: ['palloff', 'paloff'],
   '45': ['45 degree', '45 deg'],
   'single arm': ['one arm', '1 arm', 'sa'],
   'single leg': ['one leg', '1 leg', 'sl'],

@@ -22,6 +22,7 @@ export const BICEPS_ENTRIES: readonly ListingEntry[] = [
   ['Single-Arm Cable Curl', 'cable'],
   ['Drag Curl', 'barbell'],
   ['Band Curl', 'band'],
+  ['Barbell Spider Curl', 'barbell'],
 ];
 
 export const TRICEPS_ENTRIES: readonly ListingEntry[] = [
@@ -80,7 +81,7 @@ export const FOREARM_ENTRIES: readonly ListingEntry[] = [
   ['Wrist Curl', 'barbell', ['seated wrist curl', 'forearm curl']],
   ['Dumbbell Wrist Curl', 'dumbbell', ['seated palms-up wrist curl']],
   ['Reverse Wrist Curl', 'barbell', ['wrist extension', 'seated wrist extension']],
-  ['Behind-the-Back Wrist Curl', 'barbell'],
+  ['Behind-the-Back Wrist Curl', 'barbell', ['behind-the-back biceps wrist curl']],
   ['Reverse Curl', 'barbell', ['EZ-bar reverse curl']],
   ['Dumbbell Reverse Curl', 'dumbbell'],
   ['Cable Reverse Curl', 'cable'],

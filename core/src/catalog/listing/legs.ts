@@ -48,6 +48,7 @@ export const QUAD_ENTRIES: readonly ListingEntry[] = [
   ['Cossack Squat', 'bodyweight'],
   ['Reverse Nordic', 'bodyweight', ['reverse Nordic curl']],
   ['Wall Sit', 'bodyweight', [], 'timed'],
+  ['Barbell Walking Lunge', 'barbell'],
 ];
 
 export const HAMSTRING_ENTRIES: readonly ListingEntry[] = [
@@ -64,6 +65,7 @@ export const HAMSTRING_ENTRIES: readonly ListingEntry[] = [
   ['Nordic Curl', 'bodyweight', ['Nordic', 'Nordic leg curl']],
   ['Glute-Ham Raise', 'bodyweight', ['GHR']],
   ['Swiss Ball Leg Curl', 'bodyweight', ['stability ball leg curl']],
+  ['Barbell Single-Leg Deadlift', 'barbell', ['barbell single-leg RDL']],
 ];
 
 export const GLUTE_ENTRIES: readonly ListingEntry[] = [
@@ -81,8 +83,8 @@ export const GLUTE_ENTRIES: readonly ListingEntry[] = [
   ['Dumbbell Hip Thrust', 'dumbbell'],
   ['Single-Leg Hip Thrust', 'bodyweight'],
   ['Barbell Glute Bridge', 'barbell'],
-  ['Single-Leg Glute Bridge', 'bodyweight'],
-  ['Machine Glute Kickback', 'machine'],
+  ['Single-Leg Glute Bridge', 'bodyweight', ['single-leg bridge']],
+  ['Machine Glute Kickback', 'machine', ['machine rear kick']],
   ['Cable Hip Abduction', 'cable'],
   ['Cable Pull-Through', 'cable', ['pull-through']],
   ['Sumo Squat', 'dumbbell', ['plie squat', 'KB sumo squat']],
@@ -93,12 +95,17 @@ export const GLUTE_ENTRIES: readonly ListingEntry[] = [
   ['Donkey Kick', 'bodyweight'],
   ['Fire Hydrant', 'bodyweight'],
   ['Frog Pump', 'bodyweight'],
+  ['Bodyweight Hip Thrust', 'bodyweight'],
 ];
 
 export const CALF_ENTRIES: readonly ListingEntry[] = [
   ['Standing Calf Raise', 'machine', ['calf raise', 'standing calf']],
   ['Seated Calf Raise', 'machine', ['seated calf']],
-  ['Leg Press Calf Raise', 'machine', ['calf press', 'calf press on leg press', 'calf extension']],
+  [
+    'Leg Press Calf Raise',
+    'machine',
+    ['calf press', 'calf press on leg press', 'calf extension', 'calf press on seated leg press'],
+  ],
   ['Barbell Calf Raise', 'barbell', ['standing barbell calf raise']],
   ['Dumbbell Calf Raise', 'dumbbell', ['standing DB calf raise']],
   ['Smith Machine Calf Raise', 'smithMachine', ['standing Smith calf raise']],
@@ -106,4 +113,5 @@ export const CALF_ENTRIES: readonly ListingEntry[] = [
   ['Bodyweight Calf Raise', 'bodyweight', ['standing bodyweight calf raise']],
   ['Single-Leg Calf Raise', 'bodyweight', ['standing single-leg calf raise']],
   ['Tibialis Raise', 'bodyweight', ['tib raise']],
+  ['Single-Leg Dumbbell Calf Raise', 'dumbbell', ['standing single-leg DB calf raise']],
 ];

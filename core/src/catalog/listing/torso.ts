@@ -29,7 +29,11 @@ export const CHEST_ENTRIES: readonly ListingEntry[] = [
     'machine',
     ['machine fly', 'seated machine fly', 'butterfly', 'butterfly pec deck', 'pec deck fly'],
   ],
-  ['Machine Chest Press', 'machine', ['chest press', 'seated chest press', 'machine bench press']],
+  [
+    'Machine Chest Press',
+    'machine',
+    ['chest press', 'seated chest press', 'machine bench press', 'machine press'],
+  ],
   ['Dumbbell Fly', 'dumbbell', ['fly']],
   ['Decline Bench Press', 'barbell', ['decline bench', 'decline press']],
   ['Paused Bench Press', 'barbell', ['paused bench']],
@@ -72,10 +76,14 @@ export const CHEST_ENTRIES: readonly ListingEntry[] = [
   ['Deficit Push-up', 'bodyweight'],
   ['Kneeling Push-up', 'bodyweight', ['knee push-up']],
   ['Clap Push-up', 'bodyweight', ['plyo push-up']],
+  ['Seated Cable Fly', 'cable'],
+  ['Incline Cable Press', 'cable', ['incline cable bench press']],
+  ['Band Fly', 'band'],
+  ['Around the World', 'dumbbell'],
 ];
 
 export const BACK_ENTRIES: readonly ListingEntry[] = [
-  ['Deadlift', 'barbell', ['conventional deadlift', 'competition deadlift']],
+  ['Deadlift', 'barbell', ['conventional deadlift', 'competition deadlift', 'deads']],
   ['Barbell Row', 'barbell', ['row', 'bent-over row', 'BOR']],
   ['Pull-up', 'bodyweight'],
   ['Chin-up', 'bodyweight', ['chin']],
@@ -83,7 +91,14 @@ export const BACK_ENTRIES: readonly ListingEntry[] = [
   [
     'Seated Cable Row',
     'cable',
-    ['cable row', 'seated row', 'low row', 'V-grip seated cable row', 'close-grip cable row'],
+    [
+      'cable row',
+      'seated row',
+      'low row',
+      'V-grip seated cable row',
+      'close-grip cable row',
+      'bar-grip seated row',
+    ],
   ],
   [
     'Dumbbell Row',
@@ -114,7 +129,7 @@ export const BACK_ENTRIES: readonly ListingEntry[] = [
   ['Smith Machine Row', 'smithMachine', ['Smith bent-over row']],
   ['Kettlebell Row', 'kettlebell', ['gorilla row']],
   ['Renegade Row', 'dumbbell'],
-  ['Wide-Grip Cable Row', 'cable', ['wide-grip seated row']],
+  ['Wide-Grip Cable Row', 'cable', ['wide-grip seated row', 'wide-bar seated row']],
   ['Single-Arm Cable Row', 'cable'],
   ['Iso-Lateral Row', 'machine', ['iso-lateral low row']],
   ['Machine High Row', 'machine', ['high row', 'iso-lateral high row']],
@@ -161,6 +176,9 @@ export const BACK_ENTRIES: readonly ListingEntry[] = [
   ['Cable Shrug', 'cable'],
   ['Machine Shrug', 'machine'],
   ['Smith Machine Shrug', 'smithMachine'],
+  ['Kipping Pull-up', 'bodyweight'],
+  ['Front Lever', 'bodyweight', ['front lever hold'], 'timed'],
+  ['Band Row', 'band', ['bent-over band row']],
 ];
 
 export const SHOULDER_ENTRIES: readonly ListingEntry[] = [
@@ -175,6 +193,7 @@ export const SHOULDER_ENTRIES: readonly ListingEntry[] = [
       'standing press',
       'standing overhead press',
       'barbell shoulder press',
+      'strict military press',
     ],
   ],
   [
@@ -243,7 +262,7 @@ export const SHOULDER_ENTRIES: readonly ListingEntry[] = [
   ['Plate Front Raise', 'plate'],
   ['Cable Rear Delt Fly', 'cable', ['cable reverse fly', 'cable rear delt reverse fly']],
   ['Rear Delt Row', 'dumbbell'],
-  ['Y Raise', 'dumbbell', ['incline Y raise']],
+  ['Y Raise', 'dumbbell', ['incline Y raise', 'chest-supported Y raise']],
   ['Upright Row', 'barbell'],
   ['Dumbbell Upright Row', 'dumbbell'],
   ['Cable Upright Row', 'cable'],
@@ -252,4 +271,8 @@ export const SHOULDER_ENTRIES: readonly ListingEntry[] = [
   ['Pike Push-up', 'bodyweight'],
   ['Handstand Push-up', 'bodyweight', ['HSPU']],
   ['Handstand Hold', 'bodyweight', ['handstand'], 'timed'],
+  ['Standing Dumbbell Press', 'dumbbell', ['standing DB shoulder press']],
+  ['Single-Arm Shoulder Press', 'dumbbell', ['single-arm standing press']],
+  ['Chest-Supported Rear Delt Fly', 'dumbbell', ['chest-supported reverse fly']],
+  ['Log Press', 'other'],
 ];

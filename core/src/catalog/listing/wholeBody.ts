@@ -29,11 +29,17 @@ export const CORE_ENTRIES: readonly ListingEntry[] = [
   ['Flutter Kick', 'bodyweight'],
   ['Heel Tap', 'bodyweight'],
   ['Mountain Climber', 'bodyweight'],
-  ['Pallof Press', 'cable'],
+  ['Pallof Press', 'cable', ['core Pallof press']],
   ['Cable Woodchop', 'cable', ['woodchop', 'cable twist']],
-  ['Landmine Rotation', 'landmine', ['landmine twist']],
+  ['Landmine Rotation', 'landmine', ['landmine twist', 'landmine 180']],
   ['Torso Rotation', 'machine', ['rotary torso']],
   ['Side Bend', 'dumbbell'],
+  ['Knees-to-Elbows', 'bodyweight'],
+  ["Captain's Chair Leg Raise", 'bodyweight', ['parallel bar leg raise']],
+  ['Swiss Ball Crunch', 'bodyweight', ['stability ball crunch']],
+  ['Scissor Kick', 'bodyweight', ['ab scissors']],
+  ['Reverse Plank', 'bodyweight', [], 'timed'],
+  ['Cable Side Bend', 'cable'],
 ];
 
 export const FULL_BODY_ENTRIES: readonly ListingEntry[] = [
@@ -68,6 +74,9 @@ export const FULL_BODY_ENTRIES: readonly ListingEntry[] = [
   ['Box Jump', 'bodyweight'],
   ['Broad Jump', 'bodyweight'],
   ['Jumping Jack', 'bodyweight', ['star jump']],
+  ['Kettlebell Thruster', 'kettlebell'],
+  ['Sumo Deadlift High Pull', 'barbell'],
+  ['High Knees', 'bodyweight', ['high knee skip']],
 ];
 
 export const CARDIO_ENTRIES: readonly ListingEntry[] = [
@@ -86,12 +95,18 @@ export const CARDIO_ENTRIES: readonly ListingEntry[] = [
   ['Rowing Machine', 'machine', ['rowing', 'rower', 'erg', 'row erg'], 'timed'],
   ['Ski Erg', 'machine', [], 'timed'],
   ['Cross Trainer', 'machine', ['elliptical', 'elliptical trainer'], 'timed'],
-  ['Stair Climber', 'machine', ['stair machine', 'stairmaster', 'stepper'], 'timed'],
+  [
+    'Stair Climber',
+    'machine',
+    ['stair machine', 'stairmaster', 'stepper', 'stair machine floors', 'stair machine steps'],
+    'timed',
+  ],
   ['Skipping', 'bodyweight', ['jump rope', 'skipping rope'], 'timed'],
   ['Battle Ropes', 'other', [], 'timed'],
   ['Swimming', 'bodyweight', ['swim'], 'timed'],
   ['Hiking', 'bodyweight', ['hike'], 'timed'],
   ['Boxing', 'bodyweight', ['heavy bag'], 'timed'],
+  ['HIIT', 'bodyweight', ['intervals'], 'timed'],
 ];
 
 export const MOBILITY_ENTRIES: readonly ListingEntry[] = [

@@ -71,7 +71,16 @@ function orientPhrases(phrases: Phrase[]): Phrase[] {
   if (!firstPhrase || !hasOnlySetDescriptors(firstPhrase.text)) return phrases;
   const schemeCount = laterPhrases.filter(({ quantities }) => hasSetCount(quantities)).length;
   const nameCount = laterPhrases.filter(({ text }) => !hasOnlySetDescriptors(text)).length;
-  // Otherwise the leading number is a load, a list index or a programme's name, as in `5/3/1 Squat 3×5`.
+  if (schemeCount === 0 && nameCount === 1) {
+    // The name can stand inside its scheme: `3 sets bench 8 reps`.
+    return [
+      {
+        text: phrases.map(({ text }) => text).join(''),
+        quantities: phrases.flatMap(({ quantities }) => quantities),
+      },
+    ];
+  }
+  // A leading number can also be a load, a list index or a programme's name, as in `5/3/1 Squat 3×5`.
   const isSchemeFirst =
     schemeCount === 0 || (hasSetCount(firstPhrase.quantities) && nameCount > schemeCount);
   return isSchemeFirst

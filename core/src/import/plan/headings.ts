@@ -20,11 +20,11 @@ const DAY_MARKER = new RegExp(
 );
 const LEADING_SHORT_WEEKDAY = new RegExp(`^${SHORT_WEEKDAY}`, 'i');
 const STRUCTURAL_LINE = new RegExp(
-  String.raw`^(?:${WEEK}[^×]{0,30}|${DATE}|${SECTION_PATTERN}|page \d+(?: of \d+)?|notes?|rest|off):?$`,
+  String.raw`^(?:${WEEK}[^×]{0,30}|(?:date:? )?(?:${DATE})|${SECTION_PATTERN}|page \d+(?: of \d+)?|notes?|rest|off):?$`,
   'i',
 );
 const PLAN_TITLE_WORD =
-  /\b(?:plan|program(?:me)?|routine|split|template|ppl|gzclp?|phul|phat|nsuns|stronglifts|madcow|wendler|method)\b/i;
+  /\b(?:plan|program(?:me)?|routine|split|template|ppl|gzclp?|phul|phat|nsuns|stronglifts|madcow|wendler|5\/?3\/?1|method)\b/i;
 
 const createWordSet = (words: string): Set<string> => new Set(splitNameWords(words));
 const SESSION_WORDS = createWordSet(

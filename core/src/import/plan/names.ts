@@ -5,7 +5,7 @@ const MAX_NAME_WORD_COUNT = 7;
 
 /** Words that describe the sets, not the movement. */
 const SET_DESCRIPTORS =
-  /\b(?:heavy|light|medium|moderate|easy|volume|intensity|optional|main|accessory|(?:top|work(?:ing)?|drop|last|final|straight)[- ]?sets?|back[- ]?(?:offs?|downs?)|(?:work|ramp|build)(?:ing)?(?: up)? to(?: an?)?|(?:max|dynamic) effort|pyramid|bbb|fsl|emom|total|sets?|reps?|\d ?(?:ct|count)(?= pause)|of|de|for|do|then|and|followed by|plus|ss)\b/gi;
+  /\b(?:heavy|light|medium|moderate|easy|volume|intensity|optional|main|accessory|(?:top|work(?:ing)?|drop|last|final|straight)[- ]?sets?|back[- ]?(?:offs?|downs?)|(?:work|ramp|build)(?:ing)?(?: up)? to(?: an?)?|(?:max|dynamic) effort|pyramid|rest[- ]pause|bbb|fsl|emom|total|sets?|reps?|\d ?(?:ct|count)(?= pause)|of|de|for|do|then|and|followed by|plus|ss)\b/gi;
 const INSTRUCTION_WORDS =
   /^(?:rest|add|increase|decrease|reduce|repeat|deload|aim|try|keep|use|start|go|move|switch|drop|notes?|progress(?:ion)?|perform|complete|warm[- ]?up|train|eat|sleep|drink|take|all|everything)\b|\b(?:if|when|once|until|you|your|should|is|are|between|weeks?|weekly)\b/i;
 const BRACKETED_TEXT = /[([][^)\]]*[)\]]?/g;

@@ -3,7 +3,7 @@ const NUMBER_WORDS =
     ' ',
   );
 export const NUMBER_WORD_PATTERN = NUMBER_WORDS.join('|');
-const REP_COUNT_WORDS = ['singles', 'doubles', 'triples'];
+const REP_COUNT_WORDS = ['single', 'double', 'triple'];
 
 /** Letters that text recognition returns in place of digits. */
 const DIGIT_BY_LETTER: Record<string, string> = { O: '0', o: '0', I: '1', l: '1', S: '5', B: '8' };
@@ -48,11 +48,12 @@ export function normalizeNotation(text: string): string {
       (_, prefix: string, word: string) => prefix + convertNumberWord(word),
     )
     .replace(
-      /(\d) (singles|doubles|triples)\b/gi,
-      (_, digit: string, word: string) =>
-        `${digit}×${REP_COUNT_WORDS.indexOf(word.toLowerCase()) + 1}`,
+      /(?:(\d)(?= \w+s\b)|\ba (?:heavy|top)) (single|double|triple)s?\b/gi,
+      (_, digit: string | undefined, word: string) =>
+        `${digit ?? 1}×${REP_COUNT_WORDS.indexOf(word.toLowerCase()) + 1}`,
     )
     .replace(/(?<!\d )\b(?:top|heavy) set of (?=\d)/gi, '1×')
+    .replace(/(\d)s ?[x×]? ?(\d+)r\b/gi, '$1×$2')
     .replace(MISREAD_PRODUCT, restoreDigits)
     .replace(
       /(^| |[a-wyz])0(?=[a-z])(?!x|kg|lb)/gi,

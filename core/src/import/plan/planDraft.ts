@@ -119,9 +119,12 @@ export function appendPlanPage(
     .filter(({ outcome }) => outcome === 'skipped')
     .map(({ text }) => cleanLine(text));
 
+  const title = truncateName(plan.title ?? '');
+  const name = draft.name === DEFAULT_PLAN_NAME && title ? title : draft.name;
+  if (title !== name) skippedLines.unshift(title);
+
   return {
-    name:
-      (draft.name === DEFAULT_PLAN_NAME && plan.title && truncateName(plan.title)) || draft.name,
+    name,
     days,
     annotations,
     unmatchedLines: [

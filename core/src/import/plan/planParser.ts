@@ -32,7 +32,7 @@ export interface ParsedPlan {
   lines: PlanLine[];
 }
 
-/** The first line is a title when it names a plan, or precedes a day without being an exercise. */
+/** The first line is a title when it names a plan, or is a heading directly above the first day's. */
 function findTitle(statements: readonly Statement[]): Statement | undefined {
   const [first, second] = statements.filter(({ kind }) => kind !== 'blank' && kind !== 'structure');
   if (!first || !second || first.lines.length > 1) return undefined;
@@ -47,7 +47,10 @@ function findTitle(statements: readonly Statement[]): Statement | undefined {
       return !isDay && (precedesDay || hasTitleWord) ? first : undefined;
     }
     case 'items':
-      return precedesDay && !first.dayName && !first.clauses.some(({ exercise }) => exercise)
+      return precedesDay &&
+        hasTitleWord &&
+        !first.dayName &&
+        !first.clauses.some(({ exercise }) => exercise)
         ? first
         : undefined;
     default:

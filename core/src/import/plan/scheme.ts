@@ -65,11 +65,16 @@ const GROUP_RULES: readonly GroupRule[] = [
   },
   // 5 × 100 kg
   { regex: /[nR]xL/y, readGroup: ([target]) => createScheme(1, target) },
-  // 12/10/8
+  // 12/10/8, unless a product follows directly, as it does a list of loads or a tempo
   {
-    regex: /[nRT](?:[,/][nRTF](?!x))+/y,
+    regex: /[nRT](?:[,/][nRTF](?!x))+(?!S|nx|[,/][nRTF](?!x))/y,
     isFirstOnly: true,
-    readGroup: (targets) => createScheme(targets.length, targets[0], targets.length === 2),
+    readGroup: ([first, second, ...others]) =>
+      others.length === 0 &&
+      first.value <= MAX_SET_COUNT_IN_LIST &&
+      first.value < (second?.value ?? 0)
+        ? createScheme(first.value, second, true)
+        : createScheme(others.length + 2, first, others.length === 0 && first.kind === 'n'),
   },
   // 4 12 as a table row without a header, or 12 10 8
   {

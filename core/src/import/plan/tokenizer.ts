@@ -25,7 +25,7 @@ const TIME_RANGE = String.raw`(?:[2-9]\d - \d\d|${TIGHT_RANGE})`;
 const WORD_END = String.raw`(?!\p{L})`;
 const SECONDS = String.raw`(?:seconds?|secs?|seg|sek|s|"|”|′′)${WORD_END}`;
 const MINUTES = String.raw`(?:minutes?|mins?|'|’|′)${WORD_END}`;
-const LOAD_UNIT = String.raw`(?:kgs?|kilos?|lbs?|pounds?|plates|%|#)${WORD_END}`;
+const LOAD_UNIT = String.raw`(?:kgs?|kilos?|lbs?|pounds?|plates|%|(?<! )#)${WORD_END}`;
 /** In `1×5 top set` the 5 is not a set count. */
 const SETS = String.raw`(?:(?<!×\d+ )(?:work(?:ing)?|hard|straight|top|back-?off) )?(?:sets?|rounds?|s[eé]ries?|sätze)${WORD_END}`;
 const REPS = String.raw`(?:total )?(?:r[eé]ps?|r[eé]p[eé]titions?|repeticiones|wdh|wiederholungen)${WORD_END}`;
@@ -50,13 +50,16 @@ const TOKEN_RULES: readonly TokenRule[] = [
   ['A', String.raw`(?:of )?(?:\d+ ?rm|tm|training max)\b`],
   ['A', String.raw`(?:/|(?:each|per|ea\.?) )${SIDE}|/ ${SIDE}(?! \p{L})|(?:each|ea|e/s)\b`],
   ['A', String.raw`(?:@|at\b) ?${RANGE}(?!\.?\d| ?×)(?: ?${LOAD_UNIT})?`],
-  ['w', String.raw`\d+(?:°|[- ]?(?:deg(?:ree)?|ct|count|inch|board|way)\b)|1(?:[- ]arm|-leg)\b`],
+  [
+    'w',
+    String.raw`\d+(?:°|[- ]?(?:deg(?:ree)?|ct|count|inch|board|way)\b)|1(?:[- ]arm|-leg)\b|(?<!×)21'?s\b`,
+  ],
   ['L', String.raw`\+?${TIGHT_RANGE} ?${LOAD_UNIT}|bw(?=×)`],
   ['S', String.raw`${RANGE} ?${SETS}|sets ?[:=]? ?${RANGE}(?![\d×])`],
   ['R', String.raw`${RANGE}\+? ?${REPS}|reps ?[:=]? ?${RANGE}(?![\d×])`],
   ['T', String.raw`${TIME_RANGE} ?${SECONDS}|(?=\d)${CLOCK}`],
   ['T', String.raw`${TIME_RANGE} ?${MINUTES}`, 60],
-  ['F', String.raw`${TIGHT_RANGE} ?(?:k?m|met(?:er|re)s?|yds?|yards?|ft|feet|miles?|cals?)\b`],
+  ['F', String.raw`${TIGHT_RANGE} ?(?:k|k?m|met(?:er|re)s?|yds?|yards?|ft|feet|miles?|cals?)\b`],
   [
     'F',
     String.raw`(?:amrap|amap|max(?: reps| time| hold)?(?! effort)|(?:(?:to|until|till?) )?fail(?:ure)?|f)${WORD_END}`,
