@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../theme';
-import { Column, Row, TextField } from '../ui';
+import { sizes, spacing } from '../../theme';
+import { Column, IconButton, Row, TextField } from '../ui';
 import { BAR_TYPE_LABELS, MUSCLE_GROUP_LABELS } from './exerciseLabels';
 import { FilterButton } from './FilterButton';
 import type { ExerciseFilter } from './pickerRows';
@@ -14,16 +14,27 @@ interface ExerciseFilterBarProps {
 export function ExerciseFilterBar({ filter, onChange }: ExerciseFilterBarProps): ReactElement {
   return (
     <Column gap="xs" style={styles.bar}>
-      <TextField
-        label="Search exercises"
-        isLabelHidden
-        placeholder="Search exercises"
-        returnKeyType="search"
-        clearButtonMode="while-editing"
-        autoCorrect={false}
-        value={filter.query}
-        onChangeText={(query) => onChange({ ...filter, query })}
-      />
+      <Column justify="center">
+        <TextField
+          label="Search exercises"
+          isLabelHidden
+          placeholder="Search exercises"
+          returnKeyType="search"
+          autoCorrect={false}
+          value={filter.query}
+          onChangeText={(query) => onChange({ ...filter, query })}
+          style={styles.input}
+        />
+        {filter.query !== '' && (
+          <IconButton
+            icon="cancel"
+            label="Clear search"
+            color="textSecondary"
+            onPress={() => onChange({ ...filter, query: '' })}
+            style={styles.clearButton}
+          />
+        )}
+      </Column>
       <Row gap="sm">
         <FilterButton
           title="Muscle group"
@@ -44,4 +55,8 @@ export function ExerciseFilterBar({ filter, onChange }: ExerciseFilterBarProps):
   );
 }
 
-const styles = StyleSheet.create({ bar: { paddingHorizontal: spacing.lg } });
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: spacing.lg },
+  input: { paddingRight: sizes.button },
+  clearButton: { position: 'absolute', right: spacing.xs },
+});

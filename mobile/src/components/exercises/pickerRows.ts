@@ -9,6 +9,21 @@ import type {
 import { createOptions, MUSCLE_GROUP_LABELS } from './exerciseLabels';
 
 const MAX_RECENT_ROW_COUNT = 12;
+/** Listed first until the user has a history. */
+const POPULAR_EXERCISE_IDS = [
+  'bench-press',
+  'squat',
+  'deadlift',
+  'overhead-press',
+  'barbell-row',
+  'pull-up',
+  'lat-pulldown',
+  'leg-press',
+  'romanian-deadlift',
+  'lateral-raise',
+  'dumbbell-curl',
+  'triceps-pushdown',
+];
 
 export interface ExerciseFilter {
   query: string;
@@ -54,14 +69,15 @@ export function buildPickerRows(
   }
 
   const exercisesById = new Map(exercises.map((exercise) => [exercise.id, exercise]));
-  const recentExercises: Exercise[] = recentIds
+  const hasHistory = recentIds.length > 0;
+  const leadingExercises: Exercise[] = (hasHistory ? recentIds : POPULAR_EXERCISE_IDS)
     .flatMap((exerciseId) => exercisesById.get(exerciseId) ?? [])
     .slice(0, MAX_RECENT_ROW_COUNT);
-  const isNotRecent = (exercise: Exercise): boolean => !recentExercises.includes(exercise);
-  const otherCatalogExercises = catalogExercises.filter(isNotRecent);
+  const isNotLeading = (exercise: Exercise): boolean => !leadingExercises.includes(exercise);
+  const otherCatalogExercises = catalogExercises.filter(isNotLeading);
   return [
-    ...createSection('Recent', recentExercises),
-    ...createSection('Your exercises', activeExercises.filter(isNotRecent)),
+    ...createSection(hasHistory ? 'Recent' : 'Popular', leadingExercises),
+    ...createSection('Your exercises', activeExercises.filter(isNotLeading)),
     ...createOptions(MUSCLE_GROUP_LABELS).flatMap(({ value, label }) =>
       createSection(
         label,

@@ -10,6 +10,7 @@ import { ReadyDropCard } from '../drops/ReadyDropCard';
 import { LiveStrip } from '../live/LiveStrip';
 import { Button, EmptyState, LoadingState } from '../ui';
 import { CrewGoalCard } from '../weeks/CrewGoalCard';
+import { RecentWorkouts } from './RecentWorkouts';
 
 function WelcomeState(): ReactElement {
   return (
@@ -50,6 +51,7 @@ export function HomeFeed(): ReactElement {
       <CrewGoalCard />
       <LiveStrip />
       <PendingInvitations />
+      {!hasCrews && <RecentWorkouts />}
     </>
   );
 }

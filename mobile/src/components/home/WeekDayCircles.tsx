@@ -3,10 +3,10 @@ import { addDays, getLocalDate, getWeekdayIndex } from '@rackmates/core/rules/ca
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocalDate } from '../../hooks/useLocalDate';
-import { openScreen } from '../../navigation/actions';
 import { useWorkoutsStore } from '../../stores/workoutsStore';
 import { colors, layoutStyles, radii, sizes, spacing } from '../../theme';
 import { Icon, Row, Text, Touchable } from '../ui';
+import { openWorkout } from './openWorkout';
 
 const WEEKDAY_NAMES = [
   'Monday',
@@ -23,12 +23,6 @@ interface DayCircleProps {
   isToday: boolean;
   /** The day's latest finished workout. */
   workout: Workout | undefined;
-}
-
-function openWorkout({ id, importId }: Workout): void {
-  // An imported workout has no card.
-  if (importId) openScreen('PastWorkout', { workoutId: id });
-  else openScreen('CardDetail', { cardId: id });
 }
 
 function DayCircle({ weekdayName, isToday, workout }: DayCircleProps): ReactElement {

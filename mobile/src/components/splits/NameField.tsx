@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import type { TextInputProps } from 'react-native';
 import { TextField } from '../ui';
 
-interface NameFieldProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> {
+interface NameFieldProps extends Pick<TextInputProps, 'onSubmitEditing'> {
   label: string;
   name: string;
   /** The name while the field is empty. */

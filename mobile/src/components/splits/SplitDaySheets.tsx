@@ -91,7 +91,6 @@ export function SplitDaySheets(props: SplitDaySheetsProps): ReactElement {
         <Sheet title="Name this day" onClose={onClose}>
           <NameField
             label="Day name"
-            autoFocus
             name={day.name}
             defaultName={`Day ${days.indexOf(day) + 1}`}
             onChangeName={(name) =>

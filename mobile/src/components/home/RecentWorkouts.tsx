@@ -1,0 +1,30 @@
+import { countDoneSets, getDurationSec } from '@rackmates/core/rules/workoutStats';
+import dayjs from 'dayjs';
+import type { ReactElement } from 'react';
+import { useLocalDate } from '../../hooks/useLocalDate';
+import { useWorkoutsStore } from '../../stores/workoutsStore';
+import { formatCount, formatDuration, formatRelativeDate } from '../../utils/format';
+import { ListRow, ListSection } from '../ui';
+import { openWorkout } from './openWorkout';
+
+const MAX_ROW_COUNT = 3;
+
+/** Takes the place of the crew's week for a lifter who trains alone. */
+export function RecentWorkouts(): ReactElement | null {
+  const todayStart = dayjs(useLocalDate()).valueOf();
+  const workouts = useWorkoutsStore((state) => state.finishedWorkouts).slice(0, MAX_ROW_COUNT);
+  if (workouts.length === 0) return null;
+  return (
+    <ListSection title="Recent workouts">
+      {workouts.map((workout) => (
+        <ListRow
+          key={workout.id}
+          title={workout.name}
+          subtitle={`${formatDuration(getDurationSec(workout))} · ${formatCount(countDoneSets(workout), 'set')}`}
+          value={formatRelativeDate(workout.startedAt, todayStart)}
+          onPress={() => openWorkout(workout)}
+        />
+      ))}
+    </ListSection>
+  );
+}
