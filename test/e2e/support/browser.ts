@@ -9,7 +9,8 @@ export const PHONE_CONTEXT_OPTIONS: BrowserContextOptions = {
   hasTouch: true,
   locale: 'en-US',
   timezoneId: 'UTC',
-  permissions: ['clipboard-read', 'clipboard-write'],
+  // A page that was loaded from disk needs local network access to reach the test server's socket.
+  permissions: ['clipboard-read', 'clipboard-write', 'local-network-access'],
 };
 
 export function getLaunchOptions(): LaunchOptions {
