@@ -8,7 +8,7 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   '@gorhom',
   '@shopify/flash-list',
-  'gifted-charts-core',
+  '@kingstinct',
 ];
 
 const createProject = (platform) => ({

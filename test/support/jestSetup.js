@@ -10,3 +10,10 @@ jest.mock(
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+require('@shopify/flash-list/jestSetup');
+
+// @gorhom/bottom-sheet passes web-only dependency arrays, and Reanimated warns on every render.
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('[Reanimated] Dependencies')) logWarning(message, ...details);
+};

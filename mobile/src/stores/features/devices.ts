@@ -1,4 +1,10 @@
 import type { AccountSession } from '../accountSession';
+import { startHealthSync } from '../devices/healthSync';
+import { startRestAlert } from '../devices/restAlert';
+import { startWatchSync } from '../devices/watchSync';
 
-// PLACEHOLDER(lead)
-export function startDevices(_session: AccountSession): void {}
+export function startDevices(session: AccountSession): void {
+  startRestAlert(session);
+  startHealthSync(session);
+  startWatchSync(session);
+}

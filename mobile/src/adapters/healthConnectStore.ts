@@ -1,0 +1,59 @@
+import {
+  deleteRecordsByUuids,
+  ExerciseType,
+  getGrantedPermissions,
+  getSdkStatus,
+  initialize,
+  insertRecords,
+  requestPermission,
+  SdkAvailabilityStatus,
+} from 'react-native-health-connect';
+import type { HealthStatus, HealthStore } from '../services/device/healthStore';
+
+const RECORD_TYPE = 'ExerciseSession';
+const RETRYABLE_ERROR_CODES: unknown[] = [
+  'IO_EXCEPTION',
+  'SERVICE_UNAVAILABLE',
+  'UNDERLYING_ERROR',
+];
+
+async function getStatus(): Promise<HealthStatus> {
+  if ((await getSdkStatus()) !== SdkAvailabilityStatus.SDK_AVAILABLE) return 'unavailable';
+  await initialize();
+  const isPermitted = (await getGrantedPermissions()).some(
+    ({ accessType, recordType }) => accessType === 'write' && recordType === RECORD_TYPE,
+  );
+  return isPermitted ? 'permitted' : 'notPermitted';
+}
+
+export const healthConnectStore: HealthStore = {
+  name: 'Health Connect',
+  getStatus,
+
+  async requestPermission() {
+    if ((await getStatus()) === 'notPermitted')
+      await requestPermission([{ accessType: 'write', recordType: RECORD_TYPE }]);
+    return getStatus();
+  },
+
+  async saveSession({ workoutId, title, startedAt, endedAt, version }) {
+    await initialize();
+    await insertRecords([
+      {
+        recordType: RECORD_TYPE,
+        exerciseType: ExerciseType.STRENGTH_TRAINING,
+        title,
+        startTime: new Date(startedAt).toISOString(),
+        endTime: new Date(endedAt).toISOString(),
+        metadata: { clientRecordId: workoutId, clientRecordVersion: version },
+      },
+    ]);
+  },
+
+  async deleteSession(workoutId) {
+    await initialize();
+    await deleteRecordsByUuids(RECORD_TYPE, [], [workoutId]);
+  },
+
+  isRetryable: (error) => RETRYABLE_ERROR_CODES.includes((error as { code?: unknown }).code),
+};

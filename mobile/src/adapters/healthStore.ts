@@ -1,4 +1,0 @@
-import type { HealthStore } from '../services/device/healthStore';
-
-// PLACEHOLDER(lead)
-export const healthStore: HealthStore = {};

@@ -1,0 +1,26 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { restartQueries } from '../services/queryClient';
+
+const QUERY_KEY_PREFIX = 'deviceStatus';
+
+export function refreshDeviceStatuses(): void {
+  restartQueries([QUERY_KEY_PREFIX]);
+}
+
+/** Reads a state that the user changes outside the app, again whenever the app returns. */
+export function useDeviceStatus<Status extends string>(
+  name: string,
+  getStatus: () => Promise<Status>,
+): Status | undefined {
+  const { data, refetch } = useQuery({
+    queryKey: [QUERY_KEY_PREFIX, name],
+    queryFn: () => getStatus(),
+  });
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () => void refetch());
+    return () => subscription.remove();
+  }, [refetch]);
+  return data;
+}

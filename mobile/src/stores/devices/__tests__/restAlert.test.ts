@@ -1,0 +1,70 @@
+import { AppState } from 'react-native';
+import {
+  fakeLocalNotifications,
+  useFakeNotifications,
+} from '../../../../../dev/app/standIns/fakeLocalNotifications';
+import { TEST_START_TIME } from '../../../../../test/factories/time';
+import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
+import { openTestAccount } from '../../../../../test/support/mobile/testAccount';
+import { markSetDone } from '../../activeWorkout';
+import { adjustRestTimer, stopRestTimer } from '../../restTimerStore';
+import { deleteWorkout, getWorkout, saveWorkout } from '../../workoutsStore';
+
+async function listAlertOffsetsSec() {
+  await jest.advanceTimersByTimeAsync(0);
+  return useFakeNotifications
+    .getState()
+    .map(({ triggerAt }) => (triggerAt - TEST_START_TIME) / 1000);
+}
+
+async function tickFirstSet() {
+  AppState.currentState = 'active';
+  await openTestAccount();
+  const workout = buildWorkout({
+    status: 'active',
+    blocks: [buildBlock('squat', [{ done: false }, { done: false }])],
+  });
+  saveWorkout(workout);
+  markSetDone(workout.blocks[0].sets[0].id);
+  expect(await listAlertOffsetsSec()).toEqual([90]);
+  return workout;
+}
+
+test('an adjustment reschedules the alert without a second permission prompt', async () => {
+  const requestPermission = jest.spyOn(fakeLocalNotifications, 'requestPermission');
+  await tickFirstSet();
+  adjustRestTimer(15);
+  expect(await listAlertOffsetsSec()).toEqual([105]);
+  expect(requestPermission).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['skip', stopRestTimer],
+  [
+    'finish',
+    (id) =>
+      saveWorkout({
+        ...getWorkout(id),
+        status: 'finished',
+        endedAt: TEST_START_TIME,
+        updatedAt: TEST_START_TIME + 1,
+      }),
+  ],
+  ['discard', deleteWorkout],
+])('%s cancels the alert', async (_, endRest) => {
+  endRest((await tickFirstSet()).id);
+  expect(await listAlertOffsetsSec()).toEqual([]);
+});
+
+test.each([
+  ['background', [90]],
+  ['active', []],
+])(
+  'a timer that reaches zero in the %s state leaves the alerts %j',
+  async (appState, expectedOffsetsSec) => {
+    await tickFirstSet();
+    AppState.currentState = appState;
+    await jest.advanceTimersByTimeAsync(91_000);
+    expect(await listAlertOffsetsSec()).toEqual(expectedOffsetsSec);
+  },
+);

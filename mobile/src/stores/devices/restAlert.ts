@@ -1,0 +1,42 @@
+import { AppState } from 'react-native';
+import { getNow, getServices } from '../../services/appServices';
+import type { AccountSession } from '../accountSession';
+import { useRestTimerStore } from '../restTimerStore';
+import { requestNotificationsOnce } from './notificationPermission';
+
+const NOTIFICATION_ID = 'rest-timer';
+
+function cancelRestAlert(): void {
+  getServices().localNotifications.cancelNotification(NOTIFICATION_ID).catch(console.warn);
+}
+
+function updateRestAlert(): void {
+  const { timer } = useRestTimerStore.getState();
+  if (!timer || timer.endsAt <= getNow()) return cancelRestAlert();
+  getServices()
+    .localNotifications.scheduleNotification({
+      id: NOTIFICATION_ID,
+      channel: 'rest',
+      title: 'Rest is over',
+      body: 'Time for your next set.',
+      path: 'workout',
+      triggerAt: timer.endsAt,
+    })
+    .catch(console.warn);
+}
+
+/** Keeps one notification scheduled for the end of the rest timer. */
+export function startRestAlert(session: AccountSession): void {
+  session.onStop(
+    useRestTimerStore.subscribe(({ timer }, previous) => {
+      const isInBackground = AppState.currentState === 'background';
+      const hasReachedZero = !timer && previous.timer !== null && previous.timer.endsAt <= getNow();
+      // Cancelling now would dismiss the alert at the moment at which it appears.
+      if (isInBackground && hasReachedZero) return;
+      const permission = timer && !isInBackground ? requestNotificationsOnce() : Promise.resolve();
+      permission.then(updateRestAlert, console.warn);
+    }),
+  );
+  session.onForeground(updateRestAlert);
+  session.onStop(cancelRestAlert);
+}
