@@ -8,24 +8,28 @@ import { mapWorkoutRow, type WorkoutRow } from './rows';
 const MAX_ROWS_PER_INSERT = 2000;
 
 /** The recipients of live events, read by the writing statement to save a round trip. */
-const crewMateIdsColumn = sql<string[]>`ARRAY(
+export interface Recipients {
+  crewMateIds: string[];
+}
+
+export const CREW_MATE_IDS_SQL = `ARRAY(
   SELECT DISTINCT mate.user_id
   FROM memberships own JOIN memberships mate USING (crew_id)
   WHERE own.user_id = workouts.user_id AND mate.user_id <> own.user_id
-)`.as('crewMateIds');
+)`;
 
-export async function findWorkout(
+export async function lockWorkout(
   database: Database,
   userId: string,
   workoutId: string,
-  { shouldLock }: { shouldLock: boolean },
 ): Promise<StoredWorkout | undefined> {
-  const query = database
+  const row = await database
     .selectFrom('workouts')
     .selectAll()
     .where('id', '=', workoutId)
-    .where('userId', '=', userId);
-  const row = await (shouldLock ? query.forNoKeyUpdate() : query).executeTakeFirst();
+    .where('userId', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
   return row && { workout: mapWorkoutRow(row), isAutoClosed: row.isAutoClosed };
 }
 
@@ -33,29 +37,14 @@ export async function findWorkout(
 export function upsertWorkout(
   database: Database,
   row: WorkoutRow,
-): Promise<{ crewMateIds: string[] } | undefined> {
+): Promise<Recipients | undefined> {
   return database
     .insertInto('workouts')
     .values(row)
     .onConflict((conflict) =>
       conflict.column('id').doUpdateSet(row).where('workouts.userId', '=', row.userId),
     )
-    .returning(crewMateIdsColumn)
-    .executeTakeFirst();
-}
-
-/** Returns `undefined`, and writes nothing, when the stored revision is not `expectedRevision`. */
-export function updateWorkout(
-  database: Database,
-  row: WorkoutRow,
-  expectedRevision: number,
-): Promise<{ crewMateIds: string[] } | undefined> {
-  return database
-    .updateTable('workouts')
-    .set(row)
-    .where('id', '=', row.id)
-    .where('revision', '=', expectedRevision)
-    .returning(crewMateIdsColumn)
+    .returning(sql.raw<string[]>(CREW_MATE_IDS_SQL).as('crewMateIds'))
     .executeTakeFirst();
 }
 

@@ -18,8 +18,8 @@ import type { ExercisesService } from '../exercises/service';
 import { createNotFoundError } from '../ownership';
 import type { SplitsService } from '../splits/service';
 import { createImportedWorkouts, type ImportedWorkouts } from './importedWorkouts';
-import * as repository from './repository';
 import { readHistorySnapshot } from './snapshot';
+import * as preparedRepository from './preparedRepository';
 import { writeWorkout, writeWorkoutDelta, type WorkoutWriterDependencies } from './workoutWriter';
 
 export interface WorkoutsService extends ImportedWorkouts {
@@ -46,7 +46,7 @@ interface WorkoutsDependencies extends WorkoutWriterDependencies, Pick<Infrastru
 }
 
 export function createWorkoutsService(dependencies: WorkoutsDependencies): WorkoutsService {
-  const { clock, database, exercises, splits } = dependencies;
+  const { clock, database, exercises, pool, splits } = dependencies;
 
   async function readSnapshots(snapshot: Database, userId: string) {
     const splitsSnapshot = await splits.getSnapshot(snapshot, userId);
@@ -58,10 +58,8 @@ export function createWorkoutsService(dependencies: WorkoutsDependencies): Worko
     ...createImportedWorkouts(dependencies),
 
     async getWorkout(userId, workoutId) {
-      const stored = await repository.findWorkout(database, userId, workoutId, {
-        shouldLock: false,
-      });
-      if (stored && stored.workout.status !== 'discarded') return stored.workout;
+      const workout = await preparedRepository.findWorkout(pool, userId, workoutId);
+      if (workout && workout.status !== 'discarded') return workout;
       throw createNotFoundError('workoutId', workoutId);
     },
 

@@ -12,11 +12,12 @@ import type { UsersService } from '../users/service';
 import { propagateWorkoutChange, type PropagationDependencies } from './propagation';
 import * as repository from './repository';
 import { buildWorkoutRow, listExerciseIds } from './rows';
+import * as preparedRepository from './preparedRepository';
 
 export interface WorkoutWriterDependencies
   extends
     PropagationDependencies,
-    Pick<Infrastructure, 'database' | 'realtime' | 'runTransaction'> {
+    Pick<Infrastructure, 'database' | 'pool' | 'realtime' | 'runTransaction'> {
   exercises: Pick<ExercisesService, 'loadExerciseLookup'>;
   liveWorkouts: Pick<LiveWorkoutsService, 'publishWorkout'>;
   memberships: Pick<MembershipsService, 'lockUserCrews'>;
@@ -46,7 +47,7 @@ export function writeWorkout(
   return runTransaction(async (transaction) => {
     const { database, emitEvent } = transaction;
     const user = await users.lockUser(transaction, userId);
-    const stored = await repository.findWorkout(database, userId, workoutId, { shouldLock: true });
+    const stored = await repository.lockWorkout(database, userId, workoutId);
     const { workout: updated, isAutoClosed } = updateWorkout(stored);
     if (updated === stored?.workout) return updated;
     assertWorkoutLimits(updated);
@@ -82,23 +83,23 @@ export function writeWorkout(
  * transaction or lock. Returns the new revision, or `null` when `delta` has another base.
  */
 export async function writeWorkoutDelta(
-  { database, exercises, liveWorkouts, realtime }: WorkoutWriterDependencies,
+  { database, exercises, liveWorkouts, pool, realtime }: WorkoutWriterDependencies,
   userId: string,
   delta: Workout,
 ): Promise<number | null> {
-  const stored = await repository.findWorkout(database, userId, delta.id, { shouldLock: false });
+  const stored = await preparedRepository.findWorkout(pool, userId, delta.id);
   if (!stored) throw createNotFoundError('workoutId', delta.id);
-  const { status, revision } = stored.workout;
+  const { status, revision } = stored;
   if (status !== 'active' || delta.status !== 'active' || revision !== delta.revision) return null;
-  const { workout: merged } = applyClientCopy(stored, delta);
-  if (merged === stored.workout) return revision;
+  const { workout: merged } = applyClientCopy({ workout: stored, isAutoClosed: false }, delta);
+  if (merged === stored) return revision;
   assertWorkoutLimits(merged);
 
   const workout = { ...merged, revision: revision + 1 };
   const exerciseIds = listExerciseIds([workout]);
   const getExercise = await exercises.loadExerciseLookup(database, userId, exerciseIds);
-  const row = buildWorkoutRow(userId, { ...stored, workout }, getExercise);
-  const recipients = await repository.updateWorkout(database, row, revision);
+  const row = buildWorkoutRow(userId, { workout, isAutoClosed: false }, getExercise);
+  const recipients = await preparedRepository.updateWorkout(pool, row, revision);
   if (!recipients) return null;
   notifyOwner(realtime.emitEvent, userId, workout);
   liveWorkouts.publishWorkout(realtime.emitEvent, { ...recipients, userId, workout, getExercise });

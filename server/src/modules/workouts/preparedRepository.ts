@@ -1,0 +1,61 @@
+import type { Workout } from '@rackmates/core/models/workouts';
+import type { Pool } from 'pg';
+import { CREW_MATE_IDS_SQL, type Recipients } from './repository';
+import { mapWorkoutRow, type WorkoutRow } from './rows';
+
+// Every tick runs these two statements. They are prepared, since building and planning them would
+// cost as much as running them.
+
+const UPDATED_FIELDS = [
+  'name',
+  'note',
+  'startedAt',
+  'lastActivityAt',
+  'timeZone',
+  'splitDayId',
+  'sourceCardId',
+  'joinedWorkoutId',
+  'blocks',
+  'deletedIds',
+  'updatedAt',
+  'revision',
+  'localDate',
+  'weekStart',
+  'doneSetCount',
+  'volumeKg',
+] satisfies (keyof WorkoutRow)[];
+const SELECTED_FIELDS = ['id', 'userId', 'status', 'endedAt', 'importId', ...UPDATED_FIELDS];
+
+const getColumnName = (field: string): string => field.replace(/[A-Z]/g, '_$&').toLowerCase();
+
+// With a condition on user_id, a cached plan could scan the user's history instead of the primary key.
+const SELECT_STATEMENT = {
+  name: 'select_workout',
+  text: `SELECT ${SELECTED_FIELDS.map((field) => `${getColumnName(field)} AS "${field}"`).join()}
+    FROM workouts WHERE id = $1`,
+};
+const UPDATE_STATEMENT = {
+  name: 'update_active_workout',
+  text: `UPDATE workouts
+    SET ${UPDATED_FIELDS.map((field, index) => `${getColumnName(field)} = $${index + 3}`).join()}
+    WHERE id = $1 AND revision = $2 RETURNING ${CREW_MATE_IDS_SQL} AS "crewMateIds"`,
+};
+
+export async function findWorkout(
+  pool: Pool,
+  userId: string,
+  workoutId: string,
+): Promise<Workout | undefined> {
+  const { rows } = await pool.query<WorkoutRow>({ ...SELECT_STATEMENT, values: [workoutId] });
+  return rows.filter((row) => row.userId === userId).map(mapWorkoutRow)[0];
+}
+
+/** Updates an active workout. Returns `undefined` when its revision is not `expectedRevision`. */
+export async function updateWorkout(
+  pool: Pool,
+  row: WorkoutRow,
+  expectedRevision: number,
+): Promise<Recipients | undefined> {
+  const values = [row.id, expectedRevision, ...UPDATED_FIELDS.map((field) => row[field])];
+  return (await pool.query<Recipients>({ ...UPDATE_STATEMENT, values })).rows[0];
+}
