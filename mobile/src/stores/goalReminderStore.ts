@@ -6,6 +6,7 @@ import { coalesceRuns } from '../utils/coalesceRuns';
 import { getDeviceTimeZone } from '../utils/timeZone';
 import type { AccountSession } from './accountSession';
 import { createAccountStore } from './accountStore';
+import { getCrews, useCrewsStore } from './crewsStore';
 import { useWeeksStore } from './weeksStore';
 import { useWorkoutsStore } from './workoutsStore';
 
@@ -18,8 +19,9 @@ export const useGoalReminderStore = createAccountStore(
 const isReminderEnabled = (): boolean => useGoalReminderStore.getState().isEnabled;
 
 function listUpcomingReminders(): GoalReminder[] {
+  const { statuses } = useWeeksStore.getState();
   return listGoalReminders({
-    schedules: Object.values(useWeeksStore.getState().statuses),
+    schedules: getCrews().flatMap(({ id }) => statuses[id] ?? []),
     workouts: useWorkoutsStore.getState().finishedWorkouts,
     now: getNow(),
     timeZone: getDeviceTimeZone(),
@@ -40,6 +42,7 @@ function rescheduleIfEnabled(): void {
 /** Keeps the scheduled notifications in step with the setting, the goals and the user's workouts. */
 export function startGoalReminders(session: AccountSession): void {
   session.onStop(useGoalReminderStore.subscribe(() => void rescheduleReminders()));
+  session.onStop(useCrewsStore.subscribe(rescheduleIfEnabled));
   session.onStop(useWeeksStore.subscribe(rescheduleIfEnabled));
   session.onStop(
     useWorkoutsStore.subscribe((state, previous) => {

@@ -6,7 +6,7 @@ interface DropPlateProps {
   diameter: number;
   color: ColorName;
   /** Drawn in the hub. */
-  children?: ReactNode;
+  children: ReactNode;
 }
 
 /** The weight plate that stands for an unopened drop. */

@@ -11,11 +11,11 @@ interface DropStageProps {
   crewName?: string;
   color: ColorName;
   /** Fills the card behind everything else. */
-  backdrop?: ReactNode;
+  backdrop: ReactNode;
   artwork: ReactNode;
   title: string;
-  /** The action or progress under the title. */
-  children?: ReactNode;
+  /** The actions under the title. */
+  children: ReactNode;
 }
 
 /** The layout that every state of a drop shares, so that nothing moves while one is opened. */
@@ -37,7 +37,7 @@ export function DropStage({
             {crewName}
           </Text>
         )}
-        <Text variant="overline" color={color}>
+        <Text variant="overline" color={color} style={styles.unshrinkable}>
           {crewName ? `· ${overline}` : overline}
         </Text>
       </Row>
@@ -55,6 +55,7 @@ export function DropStage({
 const styles = StyleSheet.create({
   card: { overflow: 'hidden' },
   overline: { marginTop: spacing.xs, zIndex: 1 },
+  unshrinkable: { flexShrink: 0 },
   artwork: { height: PLATE_DIAMETER, pointerEvents: 'none' },
   footer: { justifyContent: 'center', gap: spacing.sm, minHeight: sizes.button },
 });

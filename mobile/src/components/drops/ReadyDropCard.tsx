@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { openScreen } from '../../navigation/actions';
 import { useReadyDropCount } from '../../stores/dropsStore';
-import { colors, sizes, spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 import { Card, Icon, ListRow } from '../ui';
-import { DropPlate } from './DropPlate';
 
 export function ReadyDropCard(): ReactElement | null {
   const readyDropCount = useReadyDropCount();
@@ -12,7 +11,7 @@ export function ReadyDropCard(): ReactElement | null {
   return (
     <Card onPress={() => openScreen('Drops')} style={styles.card}>
       <ListRow
-        leading={<DropPlate diameter={sizes.avatar} color="reward" />}
+        leading={<Icon name="redeem" size={spacing.xxl} color="reward" />}
         title={readyDropCount === 1 ? 'Your drop is ready' : `${readyDropCount} drops are ready`}
         subtitle="See what you've earned"
         trailing={<Icon name="chevron-right" color="reward" />}

@@ -12,8 +12,8 @@ function WeeklyGoalSheet({ week, onClose }: { week: CrewWeek; onClose: () => voi
   return (
     <Sheet title="Weekly goal" onClose={onClose}>
       <Text color="textSecondary">
-        Workouts each member needs to keep the streak going. This week stays at {week.weeklyGoal}; a
-        new goal starts with the next week that nobody has begun.
+        Workouts each member needs to keep the streak going. A new goal starts with a new week, so
+        this one stays at {week.weeklyGoal}.
       </Text>
       <Stepper
         label="weekly goal"

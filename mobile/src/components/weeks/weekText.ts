@@ -44,7 +44,7 @@ export function describeCrewProgress({ members, isWaitingForMember }: CrewWeek):
   if (!firstMember) return 'Streak is safe';
   return unmetMembers.length === 1
     ? `Waiting on ${firstMember.user.displayName}`
-    : `Waiting on ${unmetMembers.length} crew-mates`;
+    : `Waiting on ${unmetMembers.length} more`;
 }
 
 /** "New goal: 4 workouts from Mon 11 Jan, then 5 workouts from Mon 18 Jan" */
@@ -65,7 +65,7 @@ export function describeStreakPost(post: StreakPost, now: number): string {
     case 'missed':
       return previousStreakWeeks > 0
         ? `Goal missed for ${weekRange}. The ${formatStreak(previousStreakWeeks)} is over.`
-        : `Goal missed for ${weekRange}. New week, fresh start.`;
+        : `Goal missed for ${weekRange}`;
     case 'restored':
       return streakWeeks > previousStreakWeeks
         ? `A late workout restored the streak: ${formatCount(streakWeeks, 'week')}`
