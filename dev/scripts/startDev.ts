@@ -1,0 +1,72 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { readFile, writeFile } from 'node:fs/promises';
+import { resolve } from 'node:path';
+import { startJobScheduler } from '@rackmates/server/infrastructure/jobs';
+import { listScheduledJobs } from '@rackmates/server/jobs';
+import { seedDatabase } from '../seed/seedDatabase';
+import { TEST_EMAILS, TEST_PASSWORD } from '../seed/testLogins';
+import { getDevDatabaseName, prepareDatabase } from '../server/databases';
+import { startDevServer } from '../server/devServer';
+
+const { DEV_HOST = '127.0.0.1', DEV_API_PORT = '3000', DEV_APP_PORT = '8081' } = process.env;
+const appUrl = `http://localhost:${DEV_APP_PORT}`;
+const databaseName = getDevDatabaseName();
+const dataDirectory = resolve('.data', databaseName);
+const clockOffsetPath = resolve(dataDirectory, 'clock-offset-ms');
+
+const server = await startDevServer({
+  databaseUrl: await prepareDatabase(databaseName),
+  mediaDirectory: resolve(dataDirectory, 'media'),
+  config: {
+    host: DEV_HOST,
+    port: Number(DEV_API_PORT),
+    corsOrigins: [appUrl, `http://127.0.0.1:${DEV_APP_PORT}`],
+  },
+  onMail: ({ to, subject, text }) => console.log(`Mail to ${to}: ${subject}\n${text}`),
+});
+const { clock, services } = server;
+
+if (await services.database.selectFrom('users').select('id').limit(1).executeTakeFirst()) {
+  // Stored data may lie in the future after the clock was advanced, so the offset outlives a restart.
+  clock.advanceTime(Number(await readFile(clockOffsetPath, 'utf8').catch(() => 0)));
+} else {
+  console.log(`Seeding ${databaseName}…`);
+  await seedDatabase(server, Intl.DateTimeFormat().resolvedOptions().timeZone);
+  clock.setTime(Date.now());
+}
+
+const stopJobScheduler = await startJobScheduler(
+  listScheduledJobs(services),
+  services.config.databaseUrl,
+  services.logger,
+);
+const bundler = spawn('expo', ['start', 'dev', '--web', '--localhost', '--port', DEV_APP_PORT], {
+  stdio: ['ignore', 'pipe', 'inherit'],
+  env: {
+    ...process.env,
+    BROWSER: 'none',
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_OFFLINE: '1',
+    EXPO_PUBLIC_API_URL: server.url,
+  },
+});
+// Without a terminal, the bundler prints no QR code or menu over the addresses below.
+bundler.stdout.pipe(process.stdout);
+
+console.log(`
+  App          ${appUrl}
+  API          ${server.url}/openapi.json
+  Mail inbox   ${server.url}/dev/inbox
+  Test logins  ${TEST_EMAILS.join(', ')}
+  Password     ${TEST_PASSWORD}
+
+  Ctrl-C stops everything.
+`);
+
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => bundler.kill());
+const [exitCode] = (await once(bundler, 'exit')) as [number | null];
+await writeFile(clockOffsetPath, String(clock.getOffsetMs()));
+await stopJobScheduler();
+await server.close();
+process.exit(exitCode ?? 0);

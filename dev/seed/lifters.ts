@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { createStarterDays, STARTER_SPLITS } from '@rackmates/core/catalog/starterSplits';
+import type { SplitDay } from '@rackmates/core/models/splits';
+import type { User } from '@rackmates/core/models/users';
+import type { Services } from '@rackmates/server/services';
+import { getTestEmail, TEST_PASSWORD, type TestUserName } from './testLogins';
+
+interface LifterProfile extends Pick<User, 'unit' | 'bodyweightKg'> {
+  strength: number;
+  /** 0 is Monday. Entry n trains day n of the split. */
+  weekdayIndexes: number[];
+  startHour: number;
+}
+
+export interface Lifter extends LifterProfile {
+  user: User;
+  days: SplitDay[];
+}
+
+const PROFILES: Record<TestUserName, LifterProfile> = {
+  Alex: { unit: 'kg', bodyweightKg: 80, strength: 1, weekdayIndexes: [0, 2, 4], startHour: 7 },
+  Maya: { unit: 'kg', bodyweightKg: 63, strength: 0.66, weekdayIndexes: [0, 1, 5], startHour: 12 },
+  Jo: { unit: 'kg', bodyweightKg: 88, strength: 1.14, weekdayIndexes: [0, 1, 3], startHour: 17 },
+  Sam: { unit: 'lb', bodyweightKg: null, strength: 0.85, weekdayIndexes: [1, 4, 6], startHour: 19 },
+};
+
+export async function createLifter(
+  services: Services,
+  displayName: TestUserName,
+  timeZone: string,
+): Promise<Lifter> {
+  const { auth, clock, database, exercises, splits } = services;
+  const profile = PROFILES[displayName];
+  const { unit, bodyweightKg } = profile;
+  const user = await auth.createAccount(
+    database,
+    { email: getTestEmail(displayName), displayName, unit, bodyweightKg, timeZone },
+    TEST_PASSWORD,
+  );
+
+  const starter = STARTER_SPLITS.find(({ name }) => name === 'Push Pull Legs');
+  if (!starter) throw new Error('STARTER_SPLITS has no split named Push Pull Legs');
+  const exerciseIds = Object.values(starter.itemsByDayName)
+    .flat()
+    .map(([exerciseId]) => exerciseId);
+  const days = createStarterDays(
+    starter,
+    await exercises.loadExerciseLookup(database, user.id, exerciseIds),
+    randomUUID,
+  );
+  await splits.saveSplit(user.id, {
+    id: randomUUID(),
+    name: starter.name,
+    days,
+    activatedAt: clock.now(),
+    updatedAt: clock.now(),
+    revision: 0,
+  });
+  return { ...profile, user, days };
+}
