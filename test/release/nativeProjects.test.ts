@@ -1,0 +1,109 @@
+import { execFile } from 'node:child_process';
+import { cp, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { promisify } from 'node:util';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+
+const runCommand = promisify(execFile);
+const workspaceDirectory = await mkdtemp(join(tmpdir(), 'rackmates-prebuild-'));
+const projectDirectory = join(workspaceDirectory, 'mobile');
+
+const readProjectFile = (path: string) => readFile(join(projectDirectory, path), 'utf8');
+const listMatches = (text: string, pattern: RegExp) =>
+  [...text.matchAll(pattern)].map(([, match]) => match).sort();
+
+async function listAutolinkedPackages(platform: string) {
+  const { stdout } = await runCommand(
+    'npx',
+    ['expo-modules-autolinking', 'react-native-config', '--json', '--platform', platform],
+    { cwd: 'mobile' },
+  );
+  return Object.keys(JSON.parse(stdout).dependencies);
+}
+
+beforeAll(async () => {
+  await cp('mobile', projectDirectory, {
+    recursive: true,
+    filter: (path) => !/^mobile\/(ios|android)$/.test(path),
+  });
+  await symlink(resolve('node_modules'), join(workspaceDirectory, 'node_modules'));
+  await runCommand(resolve('node_modules/.bin/expo'), ['prebuild', '--no-install'], {
+    cwd: projectDirectory,
+    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+});
+afterAll(() => rm(workspaceDirectory, { recursive: true, force: true }));
+
+test('the only iOS entitlement is HealthKit', async () => {
+  const entitlements = await readProjectFile('ios/Rackmates/Rackmates.entitlements');
+  expect(listMatches(entitlements, /<key>(.+?)<\/key>/g)).toEqual([
+    'com.apple.developer.healthkit',
+  ]);
+});
+
+test('Info.plist has the URL scheme, our own text for each permission and no background mode', async () => {
+  const plist = await readProjectFile('ios/Rackmates/Info.plist');
+  const expectedNames = ['Camera', 'HealthShare', 'HealthUpdate', 'PhotoLibrary'];
+  expect(listMatches(plist, /<key>NS(\w+)UsageDescription<\/key>\s*<string>Rackmates /g)).toEqual(
+    expectedNames,
+  );
+  // expo-dev-client adds the local network key, and a build phase that strips it from release builds.
+  expect(listMatches(plist, /<key>NS(?!LocalNetwork)(\w+)UsageDescription<\/key>/g)).toEqual(
+    expectedNames,
+  );
+  expect(plist).toContain('<string>rackmates</string>');
+  expect(plist).not.toContain('UIBackgroundModes');
+});
+
+test('the Xcode project embeds the watch app as a companion', async () => {
+  const project = await readProjectFile('ios/Rackmates.xcodeproj/project.pbxproj');
+  for (const expectedText of [
+    'PRODUCT_BUNDLE_IDENTIFIER = app.rackmates.watchkitapp;',
+    'INFOPLIST_KEY_WKCompanionAppBundleIdentifier = app.rackmates;',
+    'SDKROOT = watchos;',
+    'Embed Watch Content',
+    '../targets/watch',
+  ]) {
+    expect(project).toContain(expectedText);
+  }
+});
+
+test('the Android manifest requests only the permissions in use, and handles the URL scheme', async () => {
+  const manifest = await readProjectFile('android/app/src/main/AndroidManifest.xml');
+  expect(
+    listMatches(
+      manifest,
+      /<uses-permission android:name="android\.permission\.([^"]+)"(?![^>]*tools:node="remove")/g,
+    ),
+  ).toEqual([
+    'CAMERA',
+    'INTERNET',
+    'POST_NOTIFICATIONS',
+    'SCHEDULE_EXACT_ALARM',
+    'VIBRATE',
+    // expo-image-picker needs it for the camera before Android 10.
+    'WRITE_EXTERNAL_STORAGE',
+    'health.WRITE_EXERCISE',
+  ]);
+  expect(manifest).toContain('<data android:scheme="rackmates"/>');
+});
+
+test('the Android manifest removes the metrics transport of ML Kit', async () => {
+  expect(await readProjectFile('android/app/src/main/AndroidManifest.xml')).toContain(
+    '<service android:name="com.google.android.datatransport.runtime.backends.TransportBackendDiscovery" tools:node="remove"/>',
+  );
+});
+
+test('Gradle has the minimum SDK of Health Connect and the raised storage limit', async () => {
+  expect((await readProjectFile('android/gradle.properties')).split('\n')).toEqual(
+    expect.arrayContaining(['android.minSdkVersion=26', 'AsyncStorage_db_size_in_MB=64']),
+  );
+});
+
+test('react-native-watch-connectivity is autolinked on iOS only', async () => {
+  const androidPackages = await listAutolinkedPackages('android');
+  expect(androidPackages).toContain('react-native-health-connect');
+  expect(androidPackages).not.toContain('react-native-watch-connectivity');
+  expect(await listAutolinkedPackages('ios')).toContain('react-native-watch-connectivity');
+});
