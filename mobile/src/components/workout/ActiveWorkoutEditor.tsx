@@ -1,6 +1,6 @@
 import type { Workout } from '@rackmates/core/models/workouts';
 import { useKeepAwake } from 'expo-keep-awake';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useWorkoutEditor } from '../../hooks/useWorkoutEditor';
@@ -39,6 +39,8 @@ export function ActiveWorkoutEditor({ initialWorkout }: { initialWorkout: Workou
   const workoutId = initialWorkout.id;
   const editor = useWorkoutEditor(initialWorkout, () => createActiveWorkoutSource(workoutId));
   const name = useStore(editor, ({ workout }) => workout.name);
+  // The screen opens first, and its rows render while it slides in.
+  const isListShown = useDeferredValue(true, false);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   function handleFinish(): Promise<void> {
@@ -64,17 +66,19 @@ export function ActiveWorkoutEditor({ initialWorkout }: { initialWorkout: Workou
           <SyncStatusNotice showsErrorsOnly />
           <OtherWorkoutNotice workoutId={workoutId} />
         </View>
-        <WorkoutList
-          editor={editor}
-          removeButton={
-            <Button
-              label="Discard workout"
-              variant="plain"
-              size="medium"
-              onPress={() => confirmDiscardWorkout(workoutId)}
-            />
-          }
-        />
+        {isListShown && (
+          <WorkoutList
+            editor={editor}
+            removeButton={
+              <Button
+                label="Discard workout"
+                variant="plain"
+                size="medium"
+                onPress={() => confirmDiscardWorkout(workoutId)}
+              />
+            }
+          />
+        )}
       </Screen>
       <RestTimerBar />
     </>

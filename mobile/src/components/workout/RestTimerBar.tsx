@@ -10,8 +10,9 @@ export const REST_BAR_HEIGHT = 84;
 const ADJUSTMENT_SEC = 15;
 
 function RestProgress(): ReactElement {
-  const { remainingSec, totalSec } = useRestCountdownStore();
-  const percent = Math.min(100, (100 * remainingSec) / Math.max(1, totalSec));
+  const percent = useRestCountdownStore(({ remainingSec, totalSec }) =>
+    Math.min(100, (100 * remainingSec) / Math.max(1, totalSec)),
+  );
   return <View style={[styles.progress, { width: `${percent}%` }]} />;
 }
 

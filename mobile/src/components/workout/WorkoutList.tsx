@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flas
 import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
+import { useKeypadPreload } from '../../hooks/useKeypadPreload';
 import { useWorkoutListScroll } from '../../hooks/useWorkoutListScroll';
 import type { WorkoutEditor } from '../../stores/workoutEditor/editor';
 import type { ListItem } from '../../stores/workoutEditor/listItems';
@@ -26,6 +27,7 @@ export function WorkoutList({ editor, header, removeButton }: WorkoutListProps):
   const layout = getSetTableLayout(useWindowDimensions().width);
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const initialScrollIndex = useWorkoutListScroll(editor, listRef);
+  useKeypadPreload();
   const renderItem = useCallback<ListRenderItem<ListItem>>(
     ({ item }) => <WorkoutListItem editor={editor} item={item} />,
     [editor],

@@ -1,5 +1,5 @@
 import { getLocales } from 'expo-localization';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   colors,
@@ -22,6 +22,8 @@ const DIGIT_ROWS = [
 const ROW_COUNT = 4;
 const KEY_GAP = spacing.md / 2;
 const SHORT_WINDOW_HEIGHT = 700;
+
+const getDecimalSeparator = (): string => (getLocales()[0].decimalSeparator === ',' ? ',' : '.');
 
 interface KeyProps extends Omit<TouchableProps, 'children'> {
   label: string;
@@ -46,7 +48,7 @@ interface NumberKeysProps {
 }
 
 const NumberKeys = memo(function NumberKeys({ hasDecimals, onPressKey }: NumberKeysProps) {
-  const decimalSeparator = getLocales()[0].decimalSeparator === ',' ? ',' : '.';
+  const [decimalSeparator] = useState(getDecimalSeparator);
   const renderDigit = (digit: string): ReactElement => (
     <Key key={digit} label={digit} variant="heading" onPress={() => onPressKey(digit)} />
   );

@@ -1,6 +1,5 @@
-import type { SetField } from '@rackmates/core/rules/editing/setInput';
 import { findSet } from '@rackmates/core/rules/workoutProgress';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import { closeSheet, type WorkoutEditor } from '../../../stores/workoutEditor/editor';
@@ -11,23 +10,20 @@ import { Keypad } from './Keypad';
 /** The sheet's handle, and a gap between it and the edited row. */
 const HEIGHT_ABOVE_CONTENT = spacing.xxl + spacing.xs;
 
-interface KeypadSheetProps {
-  editor: WorkoutEditor;
-  setId: string;
-  field: SetField;
-}
-
-/** Subscribes inside the sheet, so that a key does not re-render the sheet itself. */
-function KeypadContent({ editor, setId, field }: KeypadSheetProps): ReactNode {
-  const location = useStore(
+/** Subscribes inside the sheet, so that neither a key nor another field re-renders the sheet itself. */
+function KeypadContent({ editor }: { editor: WorkoutEditor }): ReactNode {
+  const target = useStore(
     editor,
-    useShallow(({ workout }) => findSet(workout, setId)),
+    useShallow(({ workout, sheet }) => {
+      if (sheet?.type !== 'keypad') return undefined;
+      const location = findSet(workout, sheet.setId);
+      return location && { ...location, field: sheet.field };
+    }),
   );
-  return location && <Keypad key={location.block.id} editor={editor} field={field} {...location} />;
+  return target && <Keypad key={target.block.id} editor={editor} {...target} />;
 }
 
-export function KeypadSheet(props: KeypadSheetProps): ReactElement {
-  const { editor } = props;
+export const KeypadSheet = memo(function KeypadSheet({ editor }: { editor: WorkoutEditor }) {
   return (
     <Sheet
       title="Keypad"
@@ -38,7 +34,7 @@ export function KeypadSheet(props: KeypadSheetProps): ReactElement {
         editor.setState({ keypadHeight: nativeEvent.layout.height + HEIGHT_ABOVE_CONTENT })
       }
     >
-      <KeypadContent {...props} />
+      <KeypadContent editor={editor} />
     </Sheet>
   );
-}
+});

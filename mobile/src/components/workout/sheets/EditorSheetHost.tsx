@@ -24,7 +24,7 @@ export function EditorSheetHost({ editor }: { editor: WorkoutEditor }): ReactNod
   });
   switch (sheet?.type) {
     case 'keypad':
-      return setItem && <KeypadSheet editor={editor} setId={sheet.setId} field={sheet.field} />;
+      return setItem && <KeypadSheet editor={editor} />;
     case 'setMenu':
       return setItem && <SetMenuSheet editor={editor} item={setItem} />;
     case 'blockMenu':

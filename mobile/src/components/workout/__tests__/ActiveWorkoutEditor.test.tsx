@@ -1,0 +1,61 @@
+import '@shopify/flash-list/jestSetup';
+import { expect, jest, test } from '@jest/globals';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { TEST_START_TIME } from '../../../../../test/factories/time';
+import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
+import { renderWithProviders } from '../../../../../test/support/mobile/renderWithProviders';
+import { openTestAccount } from '../../../../../test/support/mobile/testAccount';
+import { saveWorkout } from '../../../stores/workoutsStore';
+import { ActiveWorkoutEditor } from '../ActiveWorkoutEditor';
+
+type HostElement = typeof screen.container;
+
+const AREA_ROLES = ['checkbox', 'group', 'region', 'timer', 'button', 'heading'];
+const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+const tickSet = (name: string) => fireEvent.press(screen.getByRole('checkbox', { name }));
+
+function getAreaName(element: HostElement | null): string {
+  if (!element) return 'screen';
+  const { role, 'aria-label': label, accessibilityLabel } = element.props;
+  return AREA_ROLES.includes(role)
+    ? (label ?? accessibilityLabel ?? role)
+    : getAreaName(element.parent);
+}
+
+/** A host element gets a new props object exactly when the component that owns it renders again. */
+async function listRenderedAreas(performAction: () => Promise<void>): Promise<string[]> {
+  const elements = screen.container.queryAll(() => true);
+  const previousProps = elements.map((element) => element.props);
+  await performAction();
+  const renderedElements = elements.filter(
+    (element, index) => element.props !== previousProps[index],
+  );
+  return [...new Set(renderedElements.map(getAreaName))];
+}
+
+async function renderRestingWorkout(): Promise<void> {
+  await openTestAccount();
+  const sets = Array(3).fill({ done: false });
+  const blocks = [buildBlock('bench-press', sets), buildBlock('squat', sets)];
+  const workout = buildWorkout({ status: 'active', startedAt: TEST_START_TIME, blocks });
+  saveWorkout(workout);
+  await renderWithProviders(<ActiveWorkoutEditor initialWorkout={workout} />);
+  await advanceTime(1000);
+  await tickSet('Bench Press set 1 done');
+}
+
+test("a tick re-renders its own row, the next set's checkbox and the volume", async () => {
+  await renderRestingWorkout();
+  expect(await listRenderedAreas(() => tickSet('Bench Press set 2 done'))).toEqual([
+    'Bench Press set 2',
+    'Bench Press set 2 done',
+    'Bench Press set 3 done',
+  ]);
+  expect(screen.getByText(/960 kg/)).toBeOnTheScreen();
+});
+
+test('a second of rest re-renders only the progress bar and the countdown', async () => {
+  await renderRestingWorkout();
+  expect(await listRenderedAreas(() => advanceTime(1000))).toEqual(['Rest timer', 'timer']);
+  expect(screen.getByRole('timer')).toHaveTextContent('1:29');
+});

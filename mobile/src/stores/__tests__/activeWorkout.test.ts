@@ -1,0 +1,70 @@
+import { beforeEach, expect, jest, test } from '@jest/globals';
+import { notificationAsync } from 'expo-haptics';
+import { TEST_START_TIME } from '../../../../test/factories/time';
+import { buildBlock, buildWorkout } from '../../../../test/factories/workouts';
+import { openTestAccount } from '../../../../test/support/mobile/testAccount';
+import { getActiveWorkout, markSetDone, markSetNotDone } from '../activeWorkout';
+import { useRestCountdownStore, useRestTimerStore } from '../restTimerStore';
+import { deleteWorkout, saveWorkout } from '../workoutsStore';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual<object>('expo-haptics'),
+  notificationAsync: jest.fn(),
+}));
+
+const block = buildBlock('bench-press', [{ done: false }, { done: false }]);
+const [firstSetId, secondSetId] = block.sets.map(({ id }) => id) as [string, string];
+const workout = buildWorkout({ status: 'active', blocks: [block] });
+const getRemainingSec = (): number => useRestCountdownStore.getState().remainingSec;
+
+beforeEach(async () => {
+  jest.mocked(notificationAsync).mockClear();
+  await openTestAccount();
+  saveWorkout(workout);
+});
+
+test('rest ends after restDefaultSec with one haptic', () => {
+  markSetDone(firstSetId);
+  jest.advanceTimersByTime(89_999);
+  expect(getRemainingSec()).toBe(1);
+  jest.advanceTimersByTime(1);
+  expect(useRestTimerStore.getState().timer).toBeNull();
+  expect(notificationAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a suspension of 60 s leaves 30 s, and rest that ended meanwhile gives no haptic', () => {
+  const suspendApp = (durationMs: number): void => {
+    jest.setSystemTime(Date.now() + durationMs - 1000);
+    jest.advanceTimersByTime(1000);
+  };
+  markSetDone(firstSetId);
+  suspendApp(60_000);
+  expect(getRemainingSec()).toBe(30);
+  suspendApp(60_000);
+  expect(getRemainingSec()).toBe(0);
+  expect(notificationAsync).not.toHaveBeenCalled();
+});
+
+test('a repeated or late markSetDone leaves the running rest alone', () => {
+  markSetDone(secondSetId);
+  jest.advanceTimersByTime(10_000);
+  markSetDone(secondSetId);
+  markSetDone(firstSetId, TEST_START_TIME - 120_000);
+  expect(getRemainingSec()).toBe(80);
+  expect(getActiveWorkout()).toMatchObject({
+    lastActivityAt: TEST_START_TIME,
+    blocks: [
+      { sets: [{ completedAt: TEST_START_TIME - 120_000 }, { completedAt: TEST_START_TIME }] },
+    ],
+  });
+});
+
+test('rest stops when its set is unticked or its workout is discarded', () => {
+  markSetDone(firstSetId);
+  markSetNotDone(firstSetId);
+  expect(getRemainingSec()).toBe(0);
+  markSetDone(firstSetId);
+  expect(getRemainingSec()).toBe(90);
+  deleteWorkout(workout.id);
+  expect(getRemainingSec()).toBe(0);
+});
