@@ -20,7 +20,7 @@ export default function HistoryImportScreen(): ReactElement {
   if (flow.step === 'preview') return <ImportPreview header={header} {...flow} />;
   return (
     <Screen header={header}>
-      {flow.step === 'start' && <ImportStart problem={flow.problem} />}
+      {flow.step === 'start' && <ImportStart {...flow} />}
       {flow.step === 'question' && <ImportQuestion ambiguity={flow.ambiguity} />}
       {flow.step === 'upload' && <ImportProgress isRunning />}
       {flow.step === 'done' && <ImportResult {...flow} />}

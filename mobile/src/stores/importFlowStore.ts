@@ -29,7 +29,7 @@ interface OpenFile {
 }
 
 export type ImportFlow =
-  | { step: 'start'; problem?: FileProblem }
+  | { step: 'start'; problem?: FileProblem; uploadError?: unknown }
   | ({ step: 'question'; ambiguity: HistoryAmbiguityError } & OpenFile)
   | ({ step: 'preview'; history: ParsedHistory } & OpenFile)
   | { step: 'upload' }

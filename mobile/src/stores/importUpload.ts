@@ -7,6 +7,7 @@ import { invalidateRoutes } from '../services/queryClient';
 import { getCurrentUser } from './authStore';
 import { setImportFlow } from './importFlowStore';
 import { getMappedId, useImportJobStore, type ImportJob } from './importJobStore';
+import { showToast } from './toastStore';
 
 /** A batch can be a megabyte on a slow uplink. */
 const BATCH_TIMEOUT_MS = MINUTE_MS;
@@ -52,9 +53,11 @@ async function runUpload(job: ImportJob, history: ParsedHistory): Promise<void> 
   setImportFlow({ step: 'upload' });
   try {
     await uploadBatches(job, history);
-  } catch (error) {
-    if (isCurrentJob(job)) setImportFlow({ step: 'start' });
-    throw error;
+  } catch (uploadError) {
+    if (!isCurrentJob(job)) return;
+    setImportFlow({ step: 'start', uploadError });
+    // The user may be on another screen.
+    showToast({ message: 'Import paused', isError: true });
   } finally {
     invalidateRoutes(importRoutes.listImports);
   }

@@ -30,16 +30,17 @@ export function computeValueTicks(values: readonly number[]): number[] {
   return Array.from({ length: tickCount }, (_, index) => (firstIndex + index) * step);
 }
 
-/** Returns a few local day, month or year boundaries between the two times. */
+/** Returns a few local days, or first days of a month or year, between the two times. */
 export function computeTimeTicks(startTime: number, endTime: number): TimeTick[] {
   for (const { unit, lengthMs, steps, format } of TIME_UNITS) {
     const step = steps.find((size) => size * lengthMs * MAX_TIME_TICK_COUNT >= endTime - startTime);
     if (!step) continue;
-    const lastTick = dayjs(endTime).startOf(unit);
+    // At noon, so that a workout is nearest to the label of its own day.
+    const lastTick = dayjs(endTime).startOf(unit).hour(12);
     return Array.from({ length: MAX_TIME_TICK_COUNT }, (_, index) =>
       lastTick.subtract((MAX_TIME_TICK_COUNT - 1 - index) * step, unit),
     )
-      .filter((tick) => tick.valueOf() >= startTime)
+      .filter((tick) => tick.valueOf() >= startTime && tick.valueOf() <= endTime)
       .map((tick) => ({ time: tick.valueOf(), label: tick.format(format) }));
   }
   return [];

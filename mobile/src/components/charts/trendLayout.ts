@@ -6,7 +6,7 @@ import { computeTimeTicks, computeValueTicks, type TimeTick } from '../../utils/
 export const CHART_HEIGHT = 176;
 /** Room for the axis labels. */
 export const PLOT_INSETS = { top: spacing.sm, right: spacing.md, bottom: 28, left: 36 };
-const MIN_TIME_SPAN_MS = 6 * DAY_MS;
+const MIN_TIME_SPAN_MS = 3 * DAY_MS;
 
 export interface TrendSeries {
   label: string;

@@ -10,11 +10,11 @@ import { ComparisonChart } from './ComparisonChart';
 export function ComparePreviewCard({ mate }: { mate: PublicUser }): ReactElement {
   const comparison = useComparison(mate, DEFAULT_TREND_RANGE);
   return (
-    <Card aria-label={`Compare with ${mate.displayName}`} onPress={() => openScreen('Compare')}>
+    <Card onPress={() => openScreen('Compare')}>
       <Row>
         <Column fill>
-          <Text variant="overline" color="accent">
-            Compare
+          <Text variant="overline" color="accent" numberOfLines={1}>
+            Compare with {mate.displayName}
           </Text>
           <Text variant="heading">{getLiftName(comparison.lift)}</Text>
         </Column>

@@ -23,10 +23,21 @@ function describeRank({ e1rmKg, tier }: Rank, unit: Unit): string {
   return e1rmKg > 0 ? `${formatOneRepMax(e1rmKg, unit)}, ${getTierName(tier)}` : 'no sets';
 }
 
-function RankSummary({ rank, isMirrored }: { rank: Rank; isMirrored?: boolean }): ReactElement {
+interface RankSummaryProps {
+  rank: Rank;
+  ownerName: string;
+  isMirrored?: boolean;
+}
+
+function RankSummary({ rank, ownerName, isMirrored }: RankSummaryProps): ReactElement {
   const unit = useUnit();
   return (
-    <Row gap="xs" style={[styles.side, isMirrored && styles.mirrored]}>
+    <Row
+      role="img"
+      aria-label={`${ownerName}: ${describeRank(rank, unit)}`}
+      gap="xs"
+      style={[styles.side, isMirrored && styles.mirrored]}
+    >
       <RankEmblem tier={rank.tier} size={spacing.xxl} />
       <Column align={isMirrored ? 'flex-end' : 'flex-start'} style={layoutStyles.shrink}>
         <Text variant="heading">
@@ -43,27 +54,24 @@ function RankSummary({ rank, isMirrored }: { rank: Rank; isMirrored?: boolean })
 /** Both users' rank on one lift. Selecting it shows that lift's graph. */
 export function LiftComparisonRow(props: LiftComparisonRowProps): ReactElement {
   const { ownRank, mateRank, mateName, isSelected, onSelect } = props;
-  const unit = useUnit();
-  const liftName = getLiftName(ownRank.lift);
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={`${liftName}. You: ${describeRank(ownRank, unit)}. ${mateName}: ${describeRank(mateRank, unit)}`}
       isRepeatable
       onPress={onSelect}
       style={[styles.row, isSelected && styles.selected]}
     >
-      <RankSummary rank={ownRank} />
+      <RankSummary rank={ownRank} ownerName="You" />
       <Text
         variant="captionBold"
         color={isSelected ? 'accent' : 'textSecondary'}
         align="center"
         style={styles.liftName}
       >
-        {liftName}
+        {getLiftName(ownRank.lift)}
       </Text>
-      <RankSummary rank={mateRank} isMirrored />
+      <RankSummary rank={mateRank} ownerName={mateName} isMirrored />
     </Touchable>
   );
 }

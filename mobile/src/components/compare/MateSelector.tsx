@@ -22,7 +22,7 @@ export function MateSelector({ mate, onSelect }: MateSelectorProps): ReactElemen
         <Text variant="bodyBold">You</Text>
       </Row>
       <Touchable
-        aria-label={`${mate.displayName}, change crew-mate`}
+        accessibilityHint="Choose another crew-mate"
         onPress={() => setIsSheetOpen(true)}
         style={[layoutStyles.shrink, styles.selector]}
       >

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import type { ReactElement } from 'react';
-import { openHistoryFile, type FileProblem } from '../../stores/importFlowStore';
+import { getErrorMessage } from '../../services/errorMessages';
+import { openHistoryFile, type ImportFlow } from '../../stores/importFlowStore';
 import { useImportJobStore } from '../../stores/importJobStore';
 import { Button, Card, ListRow, ListSection, Notice, Text } from '../ui';
 import { FILE_PROBLEM_MESSAGES } from './importLabels';
@@ -13,9 +14,19 @@ async function pickHistoryFile(): Promise<void> {
   if (assets?.[0]) await openHistoryFile(assets[0]);
 }
 
-export function ImportStart({ problem }: { problem: FileProblem | undefined }): ReactElement {
+export function ImportStart({
+  problem,
+  uploadError,
+}: Extract<ImportFlow, { step: 'start' }>): ReactElement {
   const hasInterruptedJob = useImportJobStore(({ job }) => job !== null);
-  if (hasInterruptedJob) return <ImportProgress isRunning={false} />;
+  if (hasInterruptedJob) {
+    return (
+      <>
+        <ImportProgress isRunning={false} />
+        {uploadError ? <Notice tone="error" message={getErrorMessage(uploadError)} /> : null}
+      </>
+    );
+  }
   return (
     <>
       <Card>
