@@ -1,6 +1,7 @@
 import { crewRoutes, type Crew, type NewCrew } from '@rackmates/core/models/crews';
 import { getServices } from '../services/appServices';
 import { coalesceRuns } from '../utils/coalesceRuns';
+import { useBootstrapStore } from './bootstrapStore';
 import { getCrews, useCrewsStore } from './crewsStore';
 
 /** Counts the changes that this device learned of, so that a response that predates one is detected. */
@@ -31,7 +32,7 @@ export function updateCrews(getNextCrews: (crews: Crew[]) => Crew[]): void {
 
 export function applyBootstrapCrews(crews: Crew[]): void {
   const mayBeStale = changeCount !== changeCountAtBootstrap;
-  if (!mayBeStale || getCrews().length === 0) useCrewsStore.setState({ crews });
+  if (!mayBeStale || !useBootstrapStore.getState().hasLoaded) useCrewsStore.setState({ crews });
   if (mayBeStale) refreshCrews();
   changeCountAtBootstrap = changeCount;
 }

@@ -1,9 +1,8 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useChatRows } from '../../hooks/useChatRows';
+import { useChatScroll } from '../../hooks/useChatScroll';
 import { useThreadReading } from '../../hooks/useThreadReading';
-import type { ChatRow } from '../../services/chat/chatRows';
 import { useThread } from '../../stores/chatStore';
 import { useIsOffline } from '../../stores/connectionStore';
 import { radii, spacing } from '../../theme';
@@ -32,8 +31,7 @@ export function ChatView({
   emptyState,
   readOnlyNotice,
 }: ChatViewProps): ReactElement {
-  const listRef = useRef<FlashListRef<ChatRow>>(null);
-  const [isAtLatest, setIsAtLatest] = useState(true);
+  const { isAtLatest, jumpToLatest, listProps } = useChatScroll();
   const [selectedMessageId, setSelectedMessageId] = useState<string | null>(null);
   const [reportedMessageId, setReportedMessageId] = useState<string | null>(null);
   const isOffline = useIsOffline();
@@ -45,11 +43,6 @@ export function ChatView({
     Keyboard.dismiss();
     setSelectedMessageId(messageId);
   }, []);
-
-  function jumpToLatest(): void {
-    setIsAtLatest(true);
-    listRef.current?.scrollToEnd({ animated: false });
-  }
 
   const footer = (
     <>
@@ -67,11 +60,10 @@ export function ChatView({
       </View>
       {rows.length > 0 || hasOlderMessages ? (
         <MessageList
-          ref={listRef}
           threadId={threadId}
           rows={rows}
           onOpenActions={openActions}
-          onIsAtLatestChange={setIsAtLatest}
+          scrollProps={listProps}
         />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyState}>

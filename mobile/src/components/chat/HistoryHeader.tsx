@@ -8,10 +8,10 @@ import { Button } from '../ui';
 export function HistoryHeader({ status, loadPage }: OlderMessages): ReactElement {
   return (
     <View style={[layoutStyles.centered, styles.header]}>
-      {status === 'available' && (
+      {status === 'loading' && (
         <ActivityIndicator aria-label="Loading earlier messages" color={colors.accent} />
       )}
-      {status === 'failed' && (
+      {status === 'available' && (
         <Button
           label="Load earlier messages"
           icon="refresh"

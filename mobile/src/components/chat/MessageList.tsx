@@ -1,47 +1,33 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useState, type ReactElement, type Ref } from 'react';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, type NativeScrollEvent } from 'react-native';
+import type { ChatScrollProps } from '../../hooks/useChatScroll';
 import { useOlderMessages } from '../../hooks/useOlderMessages';
 import type { ChatRow } from '../../services/chat/chatRows';
 import { spacing } from '../../theme';
 import { ChatRowView } from './ChatRowView';
 import { HistoryHeader } from './HistoryHeader';
 
-/** Within this fraction of its height from the end, the list follows new messages. */
-const LATEST_THRESHOLD = 0.2;
-
-const CHAT_POSITIONING = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: LATEST_THRESHOLD,
-  // An animation falls behind a burst of messages and leaves the threshold.
-  animateAutoScrollToBottom: false,
-};
+const CHAT_POSITIONING = { startRenderingFromBottom: true };
 
 interface MessageListProps {
-  ref: Ref<FlashListRef<ChatRow>>;
   threadId: string;
   rows: ChatRow[];
   onOpenActions: (messageId: string) => void;
-  onIsAtLatestChange: (isAtLatest: boolean) => void;
+  scrollProps: ChatScrollProps;
 }
 
 const getRowId = ({ id }: ChatRow): string => id;
 const getRowType = (row: ChatRow): string => (row.type === 'post' ? row.post.kind : row.type);
 
-function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
-  const distance = contentSize.height - contentOffset.y - layoutMeasurement.height;
-  return distance <= layoutMeasurement.height * LATEST_THRESHOLD;
-}
-
 /** Opens at the unread marker, or else at the newest message. */
 export function MessageList({
-  ref,
   threadId,
   rows,
   onOpenActions,
-  onIsAtLatestChange,
+  scrollProps,
 }: MessageListProps): ReactElement {
-  const olderMessages = useOlderMessages(threadId);
+  const olderMessages = useOlderMessages(threadId, rows.length === 0);
   const [markerIndex] = useState(() => rows.findIndex(({ type }) => type === 'unreadMarker'));
   const renderRow = useCallback<ListRenderItem<ChatRow>>(
     ({ item }) => <ChatRowView row={item} onOpenActions={onOpenActions} />,
@@ -49,7 +35,7 @@ export function MessageList({
   );
   return (
     <FlashList
-      ref={ref}
+      {...scrollProps}
       role="log"
       aria-label="Messages"
       data={rows}
@@ -61,7 +47,6 @@ export function MessageList({
       ListHeaderComponent={<HistoryHeader {...olderMessages} />}
       onStartReached={olderMessages.loadPage}
       onStartReachedThreshold={0.5}
-      onScroll={({ nativeEvent }) => onIsAtLatestChange(isNearEnd(nativeEvent))}
       contentContainerStyle={styles.content}
     />
   );

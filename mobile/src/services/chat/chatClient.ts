@@ -65,7 +65,7 @@ export function createChatClient({
     senderId === null || (senderId !== userId && !isUserBlocked(senderId));
   const cache = createThreadCache(store, storage);
   const threadSync = createThreadSync({ apiClient, cache, isCountedSender, getRetryDelayMs });
-  const readMarkers = createReadMarkers(apiClient, cache);
+  const readMarkers = createReadMarkers(apiClient, cache, getRetryDelayMs);
   const queue = createMessageQueue({ outbox, socketClient, store, threadSync });
   const sendReaction = createReactionSender(apiClient, store, threadSync.receiveMessage);
 

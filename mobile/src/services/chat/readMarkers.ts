@@ -1,14 +1,16 @@
 import { messageRoutes, type Thread } from '@rackmates/core/models/messages';
 import type { ApiClient } from '../apiClient';
+import { ignoreNotFound } from '../ignoreNotFound';
+import { createRetryingTask, type GetRetryDelayMs } from '../retryingTask';
 import type { ThreadCache } from './threadCache';
 import { advanceReadMarker } from './threadUpdates';
 
 /** In a busy chat, one request covers all messages read within this interval. */
-const UPLOAD_INTERVAL_MS = 1000;
+const UPLOAD_DELAY_MS = 1000;
 
 export interface ReadMarkers {
   markThreadRead: (threadId: string) => void;
-  /** Uploads each marker that is ahead of the server's, after reading offline or a failed upload. */
+  /** Uploads each marker that is ahead of the server's, as after reading offline and restarting. */
   reconcileMarkers: (snapshots: readonly Thread[]) => void;
   stopUploads: () => void;
 }
@@ -16,22 +18,29 @@ export interface ReadMarkers {
 export function createReadMarkers(
   apiClient: Pick<ApiClient, 'request'>,
   cache: ThreadCache,
+  getRetryDelayMs: GetRetryDelayMs,
 ): ReadMarkers {
-  const timersByThreadId = new Map<string, ReturnType<typeof setTimeout>>();
+  const unsyncedThreadIds = new Set<string>();
+  let uploadTimer: ReturnType<typeof setTimeout> | undefined;
   const getMarker = (threadId: string): number => cache.getThread(threadId)?.lastReadSequence ?? 0;
 
-  function uploadMarker(threadId: string): void {
-    timersByThreadId.delete(threadId);
-    const input = { params: { threadId }, body: { lastReadSequence: getMarker(threadId) } };
-    apiClient.request(messageRoutes.updateThreadSettings, input).catch(() => undefined);
-  }
+  const uploadTask = createRetryingTask(async () => {
+    for (const threadId of unsyncedThreadIds) {
+      const body = { lastReadSequence: getMarker(threadId) };
+      await apiClient
+        .request(messageRoutes.updateThreadSettings, { params: { threadId }, body })
+        .catch(ignoreNotFound);
+      if (getMarker(threadId) <= body.lastReadSequence) unsyncedThreadIds.delete(threadId);
+    }
+  }, getRetryDelayMs);
 
   function uploadMarkerIfAheadOf({ id, lastReadSequence }: Thread): void {
-    if (getMarker(id) <= lastReadSequence || timersByThreadId.has(id)) return;
-    timersByThreadId.set(
-      id,
-      setTimeout(() => uploadMarker(id), UPLOAD_INTERVAL_MS),
-    );
+    if (getMarker(id) <= lastReadSequence) return;
+    unsyncedThreadIds.add(id);
+    uploadTimer ??= setTimeout(() => {
+      uploadTimer = undefined;
+      uploadTask.requestRun();
+    }, UPLOAD_DELAY_MS);
   }
 
   return {
@@ -42,6 +51,10 @@ export function createReadMarkers(
       uploadMarkerIfAheadOf(thread);
     },
     reconcileMarkers: (snapshots) => snapshots.forEach(uploadMarkerIfAheadOf),
-    stopUploads: () => timersByThreadId.forEach((timer) => clearTimeout(timer)),
+    stopUploads() {
+      clearTimeout(uploadTimer);
+      unsyncedThreadIds.clear();
+      uploadTask.stopRuns();
+    },
   };
 }

@@ -1,0 +1,66 @@
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type Ref } from 'react';
+import type { NativeScrollEvent } from 'react-native';
+import type { ChatRow } from '../services/chat/chatRows';
+
+/** The list is at its end within this fraction of its height. */
+const END_THRESHOLD = 0.04;
+
+export type ChatScrollProps = Partial<FlashListProps<ChatRow>> & {
+  ref: Ref<FlashListRef<ChatRow>>;
+};
+
+interface ChatScroll {
+  isAtLatest: boolean;
+  jumpToLatest: () => void;
+  listProps: ChatScrollProps;
+}
+
+/**
+ * Keeps a chat at its end until the user scrolls up. FlashList's own auto-scroll goes by distance,
+ * so a burst of messages or one tall post would end it.
+ */
+export function useChatScroll(): ChatScroll {
+  const listRef = useRef<FlashListRef<ChatRow>>(null);
+  const previousScroll = useRef({ offset: 0, contentHeight: 0 });
+  const [position, setPosition] = useState<'opening' | 'latest' | 'earlier'>('opening');
+
+  function scrollToEnd(): void {
+    listRef.current?.scrollToEnd({ animated: false });
+  }
+
+  function keepAtEnd(): void {
+    if (position === 'latest') scrollToEnd();
+  }
+
+  function updatePosition({
+    contentOffset,
+    contentSize,
+    layoutMeasurement,
+  }: NativeScrollEvent): void {
+    const { offset, contentHeight } = previousScroll.current;
+    previousScroll.current = { offset: contentOffset.y, contentHeight: contentSize.height };
+    const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    // When the content height changes too, the list is correcting its own offset.
+    const isUserScrollingUp = contentOffset.y < offset && contentSize.height === contentHeight;
+    if (distanceToEnd <= layoutMeasurement.height * END_THRESHOLD) setPosition('latest');
+    else if (isUserScrollingUp || position === 'opening') setPosition('earlier');
+  }
+
+  return {
+    isAtLatest: position !== 'earlier',
+    jumpToLatest() {
+      setPosition('latest');
+      scrollToEnd();
+    },
+    listProps: {
+      ref: listRef,
+      onScroll: ({ nativeEvent }) => updatePosition(nativeEvent),
+      // A list shorter than the screen reaches its end without a scroll event.
+      onEndReached: () => setPosition('latest'),
+      onEndReachedThreshold: END_THRESHOLD,
+      onContentSizeChange: keepAtEnd,
+      onLayout: keepAtEnd,
+    },
+  };
+}

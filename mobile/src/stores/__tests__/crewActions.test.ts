@@ -1,0 +1,30 @@
+import { buildCrew } from '../../../../test/factories/crews';
+import { openTestCrew } from '../../../../test/support/mobile/testCrew';
+import { closeAccount } from '../accountLifecycle';
+import { useBootstrapStore } from '../bootstrapStore';
+import { applyBootstrapCrews, joinCrew } from '../crewActions';
+import { getCrews } from '../crewsStore';
+
+test('a bootstrap that predates a join does not remove the crew', async () => {
+  const { services, crew } = await openTestCrew();
+  useBootstrapStore.setState({ hasLoaded: true });
+  const joinedCrew = buildCrew();
+  jest.spyOn(services.apiClient, 'request').mockResolvedValueOnce(joinedCrew);
+  await joinCrew(joinedCrew.code);
+
+  applyBootstrapCrews([crew]);
+  expect(getCrews()).toEqual([crew, joinedCrew]);
+  applyBootstrapCrews([joinedCrew]);
+  expect(getCrews()).toEqual([joinedCrew]);
+});
+
+test('a response that arrives after sign-out is not stored', async () => {
+  const { services } = await openTestCrew();
+  jest.spyOn(services.apiClient, 'request').mockImplementationOnce(async () => {
+    await Promise.resolve();
+    await closeAccount('signOut');
+    return buildCrew();
+  });
+  await joinCrew('ABC234');
+  expect(getCrews()).toEqual([]);
+});
