@@ -97,6 +97,9 @@ test('signing in without an account offers to create one, which needs the terms'
   await expect(await privacyPage).toHaveTitle('Privacy policy · Rackmates');
 
   await page.bringToFront();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Stay').click();
+  await expect(page.getByRole('textbox', { name: 'Bodyweight' })).toHaveValue('8');
   await setUpProfile(page, { displayName: 'Maya' });
   await expectHome(page);
 });

@@ -1,14 +1,21 @@
 import { useEffect } from 'react';
 import { getServices } from '../services/appServices';
+import { computeRetryDelayMs } from '../services/backoff';
+import { createRetryingTask } from '../services/retryingTask';
 import { flushSessionRevocations } from '../services/sessionRevocation';
 
-/** While signed out, revokes the sessions of earlier sign-outs now and whenever the network returns. */
+/** While signed out, revokes the sessions of earlier sign-outs as soon as the server answers. */
 export function useSessionRevocation(): void {
   useEffect(() => {
     const services = getServices();
-    void flushSessionRevocations(services);
-    return services.networkMonitor.onNetworkChange((hasNetwork) => {
-      if (hasNetwork) void flushSessionRevocations(services);
+    const task = createRetryingTask(() => flushSessionRevocations(services), computeRetryDelayMs);
+    const unsubscribe = services.networkMonitor.onNetworkChange((hasNetwork) => {
+      if (hasNetwork) void task.runNow();
     });
+    task.requestRun();
+    return () => {
+      unsubscribe();
+      task.stopRuns();
+    };
   }, []);
 }

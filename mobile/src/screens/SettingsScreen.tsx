@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { DataSection } from '../components/settings/DataSection';
+import { DeviceSettingsRows } from '../components/settings/DeviceSettingsRows';
 import { ProfileSection } from '../components/settings/ProfileSection';
 import { SecuritySection } from '../components/settings/SecuritySection';
 import { SignOutRow } from '../components/settings/SignOutRow';
@@ -16,6 +17,9 @@ export default function SettingsScreen(): ReactElement {
       <ListSection title="Training">
         <TrainingRows />
         <GoalReminderRow />
+      </ListSection>
+      <ListSection title="This phone">
+        <DeviceSettingsRows />
       </ListSection>
       <DataSection />
       <SecuritySection />

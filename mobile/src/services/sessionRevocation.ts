@@ -13,13 +13,13 @@ export function queueSessionRevocation(
   return keyValueStorage.setItem(KEY_PREFIX + getSessionId(token), 'pending');
 }
 
-/** A revocation that fails stays queued for the next call. */
+/** Rejects when a revocation fails, which then stays queued. */
 export async function flushSessionRevocations({
   apiClient,
   keyValueStorage,
 }: Dependencies): Promise<void> {
   const keys = (await keyValueStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
-  await Promise.allSettled(
+  await Promise.all(
     keys.map(async (key) => {
       const sessionId = key.slice(KEY_PREFIX.length);
       await apiClient.request(authRoutes.signOut, { body: { sessionId } });

@@ -1,9 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { SignUp } from '@rackmates/core/models/auth';
 import { MIN_PASSWORD_LENGTH } from '@rackmates/core/models/limits';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { confirmAction } from '../../stores/dialogStore';
 import { signUp } from '../../stores/signInStore';
 import { BodyweightField, DisplayNameField, UnitChips } from '../settings/ProfileFields';
 import { parseBodyweightKg, profileSetupFormSchema } from '../settings/profileFormSchemas';
@@ -12,6 +14,21 @@ import { AuthScreen } from './AuthScreen';
 import { PasswordField } from './PasswordField';
 import { SubmitButton } from './SubmitButton';
 import { TermsCheckbox } from './TermsCheckbox';
+
+function useLeaveConfirmation(isEnabled: boolean): void {
+  const navigation = useNavigation();
+  usePreventRemove(isEnabled, ({ data }) => {
+    void confirmAction({
+      title: 'Leave without an account?',
+      message: "What you typed won't be kept, and you'll need a new code.",
+      confirmLabel: 'Leave',
+      cancelLabel: 'Stay',
+      isDestructive: true,
+    }).then((isConfirmed) => {
+      if (isConfirmed) navigation.dispatch(data.action);
+    });
+  });
+}
 
 export function ProfileSetupForm(
   verification: Pick<SignUp, 'email' | 'signUpToken'>,
@@ -26,7 +43,8 @@ export function ProfileSetupForm(
       hasAcceptedTerms: false,
     },
   });
-  const { control, setFocus } = form;
+  const { control, formState, setFocus } = form;
+  useLeaveConfirmation(formState.isDirty);
   const { field: unit } = useController({ control, name: 'unit' });
   const { field: terms, fieldState: termsState } = useController({
     control,

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 import { colors, layoutStyles } from '../../theme';
 import { Logo, Pill } from '../ui';
 
-const MAX_SIZE = 340;
-const WINDOW_HEIGHT_SHARE = 0.37;
+const MIN_SIZE = 180;
+const MAX_SIZE = 330;
+/** The height of the text and buttons below the hero. */
+const RESERVED_HEIGHT = 445;
 const LOGO_SHARE = 0.34;
 const RING_RADIUS = 33;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
@@ -14,7 +17,9 @@ const ARC_COLORS = [colors.accent, colors.info, colors.reward, colors.success];
 
 /** The logo on a weight plate, whose rim is a goal ring that four lifters close together. */
 export function WelcomeHero(): ReactElement {
-  const size = Math.min(MAX_SIZE, useWindowDimensions().height * WINDOW_HEIGHT_SHARE);
+  const { top, bottom } = useSafeAreaInsets();
+  const availableHeight = useWindowDimensions().height - top - bottom - RESERVED_HEIGHT;
+  const size = Math.min(MAX_SIZE, Math.max(MIN_SIZE, availableHeight));
   return (
     <View aria-hidden style={[layoutStyles.centered, styles.hero]}>
       <Svg width={size} height={size} viewBox="-50 -50 100 100">

@@ -26,7 +26,7 @@ const REASON_OPTIONS: ChipOption<AbuseReport['reason']>[] = [
   { value: 'hate', label: 'Hate speech' },
   { value: 'spam', label: 'Spam' },
   { value: 'sexual', label: 'Sexual content' },
-  { value: 'violence', label: 'Violence or self-harm' },
+  { value: 'violence', label: 'Violence' },
   { value: 'other', label: 'Something else' },
 ];
 
