@@ -1,7 +1,7 @@
 import type { StickerId } from '@rackmates/core/catalog/stickers';
 import type { Card } from '@rackmates/core/models/cards';
 import { MAX_CAPTION_LENGTH } from '@rackmates/core/models/limits';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useCrews } from '../../stores/crewsStore';
@@ -50,7 +50,8 @@ export function CardEditor({ card }: { card: Card }): ReactElement {
     stickers: decoration.stickers,
     selectedIndex,
     onSelect: setSelectedIndex,
-    onChange: (stickers) => updateDecoration({ stickers }),
+    // Stable, so that typing a caption does not rebuild the gestures of every sticker.
+    onChange: useCallback((stickers) => updateDecoration({ stickers }), [updateDecoration]),
   };
 
   function addSticker(stickerId: StickerId): void {

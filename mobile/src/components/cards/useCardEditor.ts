@@ -1,7 +1,7 @@
 import { cardDecorationSchema, type Card, type CardDecoration } from '@rackmates/core/models/cards';
 import { useNavigation, type NavigationAction } from '@react-navigation/native';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { goBack } from '../../navigation/actions';
 import { getCardSync, useCardsStore } from '../../stores/cardsStore';
 import { useConnectionStore } from '../../stores/connectionStore';
@@ -93,7 +93,7 @@ export function useCardEditor(card: Card): CardEditorState {
     hasChanges: isChangedDecoration(card, draft),
     isValid: cardDecorationSchema.safeParse(decoration).success,
     isSelfiePending,
-    updateDecoration: (changes) => getCardSync().updateDraft(card, changes),
+    updateDecoration: useCallback((changes) => getCardSync().updateDraft(card, changes), [card]),
 
     async pickSelfie(source) {
       // A stored draft reopens the editor if Android stops the app while the picker is open.

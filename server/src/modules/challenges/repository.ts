@@ -96,7 +96,7 @@ export function listInvitations(
   );
 }
 
-/** Returns the open challenges, and those that closed recently enough for a revision. */
+/** Returns the open challenges, and those that ended recently enough for a revision. */
 export function listCurrentChallenges(
   database: Database,
   crewIds: readonly string[],
@@ -104,7 +104,13 @@ export function listCurrentChallenges(
 ): Promise<ChallengeState[]> {
   return loadChallenges(
     selectCrewChallenges(database, crewIds).where((builder) =>
-      builder('closedAt', 'is', null).or('closedAt', '>', new Date(now - REVISION_PERIOD_MS)),
+      builder('closedAt', 'is', null).or(
+        builder('closedAt', '>', new Date(now - REVISION_PERIOD_MS)).and(
+          'closeReason',
+          '=',
+          'window_ended',
+        ),
+      ),
     ),
   );
 }

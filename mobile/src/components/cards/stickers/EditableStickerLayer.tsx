@@ -1,5 +1,5 @@
 import type { PlacedSticker } from '@rackmates/core/models/cards';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -24,7 +24,7 @@ export interface StickerSelectionProps {
 }
 
 /** Two fingers act on the selected sticker from anywhere on the card, since a small one cannot hold both. */
-export function EditableStickerLayer(
+export const EditableStickerLayer = memo(function EditableStickerLayer(
   props: StickerLayerProps & StickerSelectionProps,
 ): ReactElement {
   const { stickers, cardWidth, selectedIndex, onSelect, onChange } = props;
@@ -89,4 +89,4 @@ export function EditableStickerLayer(
       </View>
     </GestureDetector>
   );
-}
+});

@@ -1,11 +1,13 @@
 import { STICKER_IDS, type StickerId } from '@rackmates/core/catalog/stickers';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../../theme';
 import { Row, Sheet, Touchable } from '../../ui';
 import { STICKER_DESIGNS, StickerArt } from './StickerArt';
 
 const PREVIEW_SIZE = 68;
+const COLUMN_COUNT = 4;
+const CELL_HEIGHT = PREVIEW_SIZE + spacing.sm;
 
 interface StickerPickerSheetProps {
   onSelect: (stickerId: StickerId) => void;
@@ -13,10 +15,12 @@ interface StickerPickerSheetProps {
 }
 
 export function StickerPickerSheet({ onSelect, onClose }: StickerPickerSheetProps): ReactElement {
+  // The sheet starts to open before the artwork is drawn.
+  const stickerIds = useDeferredValue<readonly StickerId[]>(STICKER_IDS, []);
   return (
     <Sheet title="Stickers" onClose={onClose}>
-      <Row wrap>
-        {STICKER_IDS.map((stickerId) => (
+      <Row wrap style={styles.grid}>
+        {stickerIds.map((stickerId) => (
           <Touchable
             key={stickerId}
             aria-label={STICKER_DESIGNS[stickerId].name}
@@ -35,5 +39,11 @@ export function StickerPickerSheet({ onSelect, onClose }: StickerPickerSheetProp
 }
 
 const styles = StyleSheet.create({
-  cell: { width: '25%', alignItems: 'center', paddingVertical: spacing.xs },
+  grid: { height: Math.ceil(STICKER_IDS.length / COLUMN_COUNT) * CELL_HEIGHT },
+  cell: {
+    width: `${100 / COLUMN_COUNT}%`,
+    height: CELL_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -1,5 +1,5 @@
 import type { PlacedSticker } from '@rackmates/core/models/cards';
-import { useLayoutEffect } from 'react';
+import { useLayoutEffect, useMemo } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { constrainSticker } from '../../../utils/cardGeometry';
@@ -21,23 +21,26 @@ export function useLiveStickers(
 ): LiveStickers {
   const liveStickers = useSharedValue(stickers);
   useLayoutEffect(() => liveStickers.set(stickers), [liveStickers, stickers]);
-  return {
-    liveStickers,
-    transformSticker: (targetIndex, getChanges) => {
-      'worklet';
-      liveStickers.set(
-        liveStickers
-          .get()
-          .map((sticker, index) =>
-            index === targetIndex
-              ? constrainSticker({ ...sticker, ...getChanges(sticker) })
-              : sticker,
-          ),
-      );
-    },
-    commitStickers: () => {
-      'worklet';
-      scheduleOnRN(onChange, liveStickers.get());
-    },
-  };
+  return useMemo(
+    () => ({
+      liveStickers,
+      transformSticker: (targetIndex, getChanges) => {
+        'worklet';
+        liveStickers.set(
+          liveStickers
+            .get()
+            .map((sticker, index) =>
+              index === targetIndex
+                ? constrainSticker({ ...sticker, ...getChanges(sticker) })
+                : sticker,
+            ),
+        );
+      },
+      commitStickers: () => {
+        'worklet';
+        scheduleOnRN(onChange, liveStickers.get());
+      },
+    }),
+    [liveStickers, onChange],
+  );
 }

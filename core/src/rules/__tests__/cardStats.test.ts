@@ -1,0 +1,47 @@
+import { expect, test } from 'vitest';
+import { buildBlock, buildWorkout } from '../../../../test/factories/workouts';
+import { findCatalogExercise, listCatalogExercises } from '../../catalog/exercises';
+import type { ExerciseLookup } from '../../models/exercises';
+import { computeCardStats, listCardBlocks } from '../cardStats';
+
+const getExercise: ExerciseLookup = (exerciseId) => findCatalogExercise(exerciseId)!;
+
+const workout = buildWorkout({
+  startedAt: Date.parse('2027-01-06T23:30:00Z'),
+  timeZone: 'Europe/Berlin',
+  blocks: [
+    buildBlock('deadlift', [[160, 3], [180, 0], { weightKg: 200, done: false }]),
+    buildBlock('assisted-dip', [[30, 8]]),
+    buildBlock('squat', [{ done: false }]),
+    buildBlock('deadlift', [[160, 5]]),
+  ],
+});
+
+test('computeCardStats lists each exercise once with its top set, and counts only done load', () => {
+  expect(computeCardStats(workout, getExercise, ['deadlift'])).toMatchObject({
+    date: '2027-01-07',
+    durationSec: 2700,
+    volumeKg: 1280,
+    setCount: 4,
+    exerciseCount: 2,
+    exercises: [
+      { id: 'deadlift', topSet: { weightKg: 160, reps: 5 }, isRecord: true },
+      { id: 'assisted-dip', topSet: { weightKg: 30, reps: 8 }, isRecord: false },
+    ],
+  });
+});
+
+test('computeCardStats lists 8 of 100 exercises and counts all of them', () => {
+  const blocks = listCatalogExercises()
+    .slice(0, 100)
+    .map(({ id }) => buildBlock(id));
+  const stats = computeCardStats(buildWorkout({ blocks }), getExercise, []);
+  expect([stats.exercises.length, stats.exerciseCount, stats.setCount]).toEqual([8, 100, 300]);
+});
+
+test('listCardBlocks keeps repeated blocks apart and omits those without a done set', () => {
+  const setCounts = listCardBlocks(workout, getExercise).map(
+    ({ exercise, sets }) => `${exercise.id} ${sets.length}`,
+  );
+  expect(setCounts).toEqual(['deadlift 2', 'assisted-dip 1', 'deadlift 1']);
+});

@@ -1,0 +1,44 @@
+import { expect, test } from 'vitest';
+import type { ChallengeState } from '../../models/challenges';
+import { isCrewGoalReached, rankChallenge } from '../challengeScores';
+import { convertToKg } from '../units';
+
+function buildFinishedGain(values: [baseline: number, current: number][]): ChallengeState {
+  const entries = values.map(([baseline, current]) => ({ user: null, baseline, current }));
+  return {
+    type: 'lift_gain',
+    status: 'finished',
+    closeReason: 'window_ended',
+    target: null,
+    entries,
+  } as ChallengeState;
+}
+
+test('gains that differ only by a unit conversion share the win, and the next position is skipped', () => {
+  const { entries } = rankChallenge(
+    buildFinishedGain([
+      [100, 101],
+      [convertToKg(225, 'lb'), convertToKg(235, 'lb')],
+      [60, 64.54],
+    ]),
+  );
+  expect(entries.map(({ position, isWinner }) => `${position} ${isWinner}`)).toEqual([
+    '1 true',
+    '1 true',
+    '3 false',
+  ]);
+});
+
+test('a loss or a gain within the tolerance scores 0, and then nobody wins', () => {
+  const { entries } = rankChallenge(
+    buildFinishedGain([
+      [100, 90],
+      [100, 100.004],
+    ]),
+  );
+  expect(entries).toMatchObject(Array(2).fill({ score: 0, isWinner: false }));
+});
+
+test('a crew goal without participants is not reached', () => {
+  expect(isCrewGoalReached({ ...buildFinishedGain([]), type: 'crew_goal', target: 1 })).toBe(false);
+});

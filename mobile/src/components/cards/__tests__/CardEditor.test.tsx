@@ -1,0 +1,64 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { PixelRatio, Platform } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+import { buildWorkout } from '../../../../../test/factories/workouts';
+import { renderWithProviders } from '../../../../../test/support/mobile/renderWithProviders';
+import { openTestAccount } from '../../../../../test/support/mobile/testAccount';
+import CardEditorScreen from '../../../screens/CardEditorScreen';
+import { getCardSync, useCardsStore } from '../../../stores/cardsStore';
+import { saveWorkout } from '../../../stores/workoutsStore';
+import { createPlacedSticker } from '../../../utils/cardGeometry';
+
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
+
+const pressButton = (name: string): Promise<void> =>
+  fireEvent.press(screen.getByRole('button', { name }));
+
+async function renderEditor(stickerCount = 0) {
+  const { services } = await openTestAccount();
+  const workout = buildWorkout();
+  saveWorkout({ ...workout, status: 'active', endedAt: null, updatedAt: 1 });
+  saveWorkout(workout);
+  const decoration = useCardsStore.getState().drafts[workout.id]!.entity.decoration!;
+  const stickers = Array.from({ length: stickerCount }, (_, index) =>
+    createPlacedSticker('bolt', index),
+  );
+  getCardSync().updateDraft({ id: workout.id, decoration }, { stickers });
+  await renderWithProviders(<CardEditorScreen params={{ cardId: workout.id }} />);
+  return { services, cardId: workout.id };
+}
+
+test('the editor takes a 20th sticker offline, refuses a 21st, and Post queues the card', async () => {
+  const { cardId } = await renderEditor(19);
+  await pressButton('Stickers');
+  await pressButton('Flame');
+  jest.advanceTimersByTime(1000);
+  await pressButton('Stickers');
+  expect(screen.getByText('A card holds up to 20 stickers. Remove one first.')).toBeOnTheScreen();
+
+  await pressButton('Post');
+
+  const { changes, drafts } = useCardsStore.getState();
+  expect(changes[cardId]?.entity.decoration?.stickers).toHaveLength(20);
+  expect(drafts).toEqual({});
+});
+
+test('Share to story captures 1080×1920 pixels and shares a file URI', async () => {
+  const isIos = Platform.OS === 'ios';
+  jest.mocked(captureRef).mockResolvedValue(isIos ? '/cache/story.jpg' : 'file:///cache/story.jpg');
+  const { services } = await renderEditor();
+
+  await pressButton('Share to story');
+  await fireEvent(screen.getByText('Rackmates', { includeHiddenElements: true }), 'layout');
+
+  await waitFor(() =>
+    expect(services.shareGateway.shareFile).toHaveBeenCalledWith(
+      expect.objectContaining({ uri: 'file:///cache/story.jpg' }),
+    ),
+  );
+  const pixelsPerUnit = isIos ? PixelRatio.get() : 1;
+  expect(jest.mocked(captureRef).mock.calls[0]?.[1]).toMatchObject({
+    width: 1080 / pixelsPerUnit,
+    height: 1920 / pixelsPerUnit,
+  });
+});
