@@ -21,7 +21,7 @@ import type { SocketClient } from '@rackmates/mobile/src/services/socketClient';
 import { createEmitter } from '@rackmates/mobile/src/utils/emitter';
 
 /** One device's connection. A test changes the fields to inject faults. */
-export interface MemoryConnection {
+interface MemoryConnection {
   apiClient: ApiClient;
   socketClient: Pick<SocketClient, 'onServerEvent'>;
   isOnline: boolean;

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 /** Converts the value of `key` to the next schema version. */
-export type StorageMigration = (key: string, value: unknown) => unknown;
+type StorageMigration = (key: string, value: unknown) => unknown;
 
 /** Append one whenever a stored shape changes; the entry at index `n` upgrades version `n + 1`. */
 const MIGRATIONS: readonly StorageMigration[] = [];

@@ -27,7 +27,9 @@ export function createStorageWriter(
   let isStopped = false;
 
   function recordOutcome(key: string, write: Write, isStored: boolean): void {
-    if (unstoredWrites.get(key) !== write) return;
+    const latestWrite = unstoredWrites.get(key);
+    // A key counts as failed until its latest text is stored.
+    if (!latestWrite || (isStored && latestWrite !== write)) return;
     const hadFailedWrites = failedKeys.size > 0;
     if (isStored) {
       unstoredWrites.delete(key);

@@ -10,7 +10,7 @@ import { buildBlock, buildSet, buildWorkout } from '../../factories/workouts';
 import type { Write } from './referenceModel';
 import type { SimulatedApp } from './simulatedApp';
 
-export interface OperationContext {
+interface OperationContext {
   app: SimulatedApp;
   random: SeededRandom;
   crewId: string;

@@ -23,7 +23,7 @@ export interface QueueEntry extends EntityReference {
   sendEntity: () => Promise<void>;
 }
 
-export interface CollectionContext {
+interface CollectionContext {
   storage: AccountStorage;
   getNextSequence: () => number;
   isStopped: () => boolean;

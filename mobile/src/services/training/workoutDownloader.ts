@@ -18,7 +18,7 @@ export interface WorkoutDownloaderOptions {
 }
 
 /** Fetches the workout changes that the server announces and the device does not hold yet. */
-export interface WorkoutDownloader {
+interface WorkoutDownloader {
   applyHistorySnapshot: (snapshot: HistorySnapshot) => void;
   handleWorkoutUpdate: (update: TrainingEvents['workout:update']) => void;
   handleHistoryUpdate: (update: TrainingEvents['history:update']) => void;

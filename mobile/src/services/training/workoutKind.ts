@@ -20,7 +20,7 @@ const WORKOUT_KIND = 'workout';
 const autoFinishRequestSchema = workoutSchema
   .pick({ id: true, revision: true })
   .extend({ idleWorkout: workoutSchema });
-export type AutoFinishRequest = z.infer<typeof autoFinishRequestSchema>;
+type AutoFinishRequest = z.infer<typeof autoFinishRequestSchema>;
 
 export type WorkoutEntity = Workout | AutoFinishRequest | Tombstone;
 

@@ -29,6 +29,10 @@ function startOutbox(session: AccountSession): Outbox {
   const startTimer = setTimeout(flushOutbox);
   session.onConnectionChange((isConnected) => isConnected && flushOutbox());
   session.onForeground(flushOutbox);
+  // REST can work on a network that blocks WebSockets.
+  session.onStop(
+    getServices().networkMonitor.onNetworkChange((hasNetwork) => hasNetwork && flushOutbox()),
+  );
   session.onStop(() => clearTimeout(startTimer));
   session.onStop(outbox.stopQueues);
   mirrorStatus(session, outbox.statusStore);
