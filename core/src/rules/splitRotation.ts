@@ -2,6 +2,7 @@ import type { ExerciseLookup } from '../models/exercises';
 import type { SplitDay } from '../models/splits';
 import type { Workout } from '../models/workouts';
 import type { WorkoutTemplate } from '../models/workoutTemplates';
+import { normalizeTargets } from './splitTargets';
 
 /**
  * Returns the day after the last finished one, wrapping around and skipping days without items.
@@ -27,12 +28,11 @@ export function createDayTemplate(
   return {
     name,
     splitDayId: id,
-    items: items.map(({ exerciseId, sets, reps, durationSec, supersetGroup }) => ({
-      exercise: getExercise(exerciseId),
-      setCount: sets,
-      reps,
-      durationSec,
-      supersetGroup,
-    })),
+    items: items.map((item) => {
+      const exercise = getExercise(item.exerciseId);
+      // A custom exercise can change its trackingType after it was added to the split.
+      const { sets, reps, durationSec } = normalizeTargets(item, exercise.trackingType);
+      return { exercise, setCount: sets, reps, durationSec, supersetGroup: item.supersetGroup };
+    }),
   };
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { buildSplitDay } from '../../../../test/factories/training';
+import { buildCustomExercise, buildSplitDay } from '../../../../test/factories/training';
 import { splitItemSchema, type SplitItem } from '../../models/splits';
 import {
   createSplitItem,
@@ -11,7 +11,7 @@ import {
   setSupersetWithNext,
   truncateName,
 } from '../splitEditing';
-import { findNextDay } from '../splitRotation';
+import { createDayTemplate, findNextDay } from '../splitRotation';
 import { normalizeTargets, setRepRange, stepTarget } from '../splitTargets';
 
 describe('findNextDay', () => {
@@ -114,6 +114,16 @@ describe('targets', () => {
       }),
       { seed: 2 },
     );
+  });
+});
+
+test('createDayTemplate gives a time target to an exercise that became timed', () => {
+  const exercise = buildCustomExercise({ trackingType: 'timed' });
+  const day = buildSplitDay('Carries', [exercise.id]);
+  expect(createDayTemplate(day, () => exercise)).toEqual({
+    name: 'Carries',
+    splitDayId: day.id,
+    items: [{ exercise, setCount: 3, reps: 0, durationSec: 30, supersetGroup: null }],
   });
 });
 

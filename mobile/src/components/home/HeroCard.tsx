@@ -34,7 +34,7 @@ export function HeroCard({
       <Row justify={isCompact ? undefined : 'space-between'}>
         <Text
           variant={isCompact ? 'heading' : 'title'}
-          numberOfLines={1}
+          numberOfLines={2}
           style={layoutStyles.shrink}
         >
           {title}

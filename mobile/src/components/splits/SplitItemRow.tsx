@@ -1,6 +1,7 @@
 import type { Exercise } from '@rackmates/core/models/exercises';
 import type { ItemAnnotation } from '@rackmates/core/models/planDrafts';
 import type { SplitItem } from '@rackmates/core/models/splits';
+import { normalizeTargets } from '@rackmates/core/rules/splitTargets';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useExercise } from '../../stores/exercisesStore';
@@ -24,8 +25,8 @@ export const SplitItemRow = memo(function SplitItemRow({
   onPress,
 }: SplitItemRowProps): ReactElement {
   const storedExercise = useExercise(item.exerciseId);
-  const { name } = newExercise ?? storedExercise;
-  const targets = formatTargets(item);
+  const { name, trackingType } = newExercise ?? storedExercise;
+  const targets = formatTargets(normalizeTargets(item, trackingType));
   const flags = [
     newExercise && 'New exercise',
     annotation?.needsReview && 'Check sets and reps',

@@ -1,0 +1,104 @@
+import { beforeEach, expect, jest, test } from '@jest/globals';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import * as ImagePicker from 'expo-image-picker';
+import { Linking, NativeModules, Platform } from 'react-native';
+import { renderWithProviders } from '../../../../test/support/mobile/renderWithProviders';
+import { openTestAccount } from '../../../../test/support/mobile/testAccount';
+import { mlKitTextRecognizer } from '../../adapters/mlKitTextRecognizer';
+import PlanImportScreen from '../PlanImportScreen';
+
+jest.mock('expo-image-picker', () => ({
+  CameraType: {},
+  requestCameraPermissionsAsync: jest.fn(),
+  launchCameraAsync: async () => ({ canceled: false, assets: [{ uri: 'file:///camera.heic' }] }),
+}));
+jest.mock('expo-image-manipulator', () => {
+  const image = {
+    width: 1200,
+    height: 1600,
+    saveAsync: async () => ({ uri: 'file:///plan.jpg' }),
+    release() {},
+  };
+  return {
+    SaveFormat: {},
+    ImageManipulator: { manipulate: () => ({ renderAsync: async () => image, release() {} }) },
+  };
+});
+
+const PLAN_RESULT = { blocks: [{ lines: [{ text: 'Bench 3x8' }] }] };
+const isIos = Platform.OS === 'ios';
+const recognize = jest.fn<(imageUri: string) => Promise<object>>();
+NativeModules.TextRecognition = { recognize };
+
+function setCameraPermission(granted: boolean): void {
+  jest.mocked(ImagePicker.requestCameraPermissionsAsync).mockResolvedValue({ granted } as never);
+}
+
+async function pressButton(label: string): Promise<void> {
+  await userEvent.press(await screen.findByText(label));
+}
+
+async function takeFirstPhoto(): Promise<void> {
+  await pressButton('Take a photo');
+  if (isIos) await pressButton('Allow and scan');
+}
+
+beforeEach(async () => {
+  recognize.mockReset().mockResolvedValue(PLAN_RESULT);
+  setCameraPermission(true);
+  await openTestAccount({ textRecognizer: mlKitTextRecognizer });
+  await renderWithProviders(<PlanImportScreen />);
+});
+
+if (isIos) {
+  test('declining the usage metrics imports typed text and never calls ML Kit', async () => {
+    await pressButton('Take a photo');
+    await pressButton('Cancel');
+    await pressButton('Choose from library');
+    await pressButton('Type or paste it instead');
+    await userEvent.paste(await screen.findByLabelText('Your plan'), 'Squat 5x5');
+    await pressButton('Read plan');
+
+    expect(await screen.findByLabelText('Squat, 5 × 5')).toBeTruthy();
+    expect(recognize).not.toHaveBeenCalled();
+  });
+}
+
+test('a failed scan offers a retake, which needs no second consent', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  recognize.mockRejectedValueOnce(new Error('Text recognition failed'));
+  await takeFirstPhoto();
+  await screen.findByText("Couldn't read this plan");
+  // Ends the button's double-tap interval.
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await pressButton('Retake photo');
+
+  expect(await screen.findByLabelText('Bench Press, 3 × 8')).toBeTruthy();
+  expect(recognize.mock.calls.map(([imageUri]) => imageUri)).toEqual([
+    'file:///plan.jpg',
+    'file:///plan.jpg',
+  ]);
+});
+
+test('a denied camera permission gives an explanation and a link to the system settings', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  setCameraPermission(false);
+  await takeFirstPhoto();
+  await screen.findByText(/needs the camera to photograph your plan/);
+  await pressButton('Open Settings');
+
+  expect(openSettings).toHaveBeenCalledTimes(1);
+  expect(recognize).not.toHaveBeenCalled();
+});
+
+test('the result of a cancelled scan is ignored', async () => {
+  let resolveScan = (_result: object): void => {};
+  recognize.mockReturnValueOnce(new Promise((resolve) => (resolveScan = resolve)));
+  await takeFirstPhoto();
+  await screen.findByText('Reading your plan…');
+  await userEvent.press(screen.getByLabelText('Back'));
+  await act(async () => resolveScan(PLAN_RESULT));
+
+  expect(screen.queryByText('Check your plan')).toBeNull();
+  expect(screen.getByText('Snap your plan')).toBeTruthy();
+});

@@ -1,0 +1,37 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import { getButton } from './workout';
+
+export const getGroup = (page: Page, name: string): Locator =>
+  page.getByRole('group', { name, exact: true });
+
+/** Returns the button of Home's card that names the next day, as in "Next in My split: Push". */
+export function getNextDayButton(page: Page, text: string): Locator {
+  return getButton(page, `${text}. Choose another day`);
+}
+
+/** `expectedLabels` are as in "Bench Press, 3 × 8". */
+export async function expectDayItems(
+  page: Page,
+  dayName: string,
+  expectedLabels: string[],
+): Promise<void> {
+  const items = getGroup(page, dayName).getByRole('button', { name: /, \d+ × / });
+  await expect
+    .poll(() => items.evaluateAll((elements) => elements.map(({ ariaLabel }) => ariaLabel)))
+    .toEqual(expectedLabels);
+}
+
+export async function closeSheet(page: Page): Promise<void> {
+  await getButton(page.getByRole('dialog'), 'Done').click();
+}
+
+/** Opens the menu of the day or split `name`, and chooses `action`. */
+export async function chooseMenuAction(page: Page, name: string, action: string): Promise<void> {
+  // A button ignores a tap that closely follows its last one.
+  await expect(async () => {
+    if (await getButton(page, action).isHidden())
+      await getButton(page, `Options for ${name}`).click({ timeout: 1000 });
+    await expect(getButton(page, action)).toBeVisible({ timeout: 500 });
+  }).toPass();
+  await getButton(page, action).click();
+}
