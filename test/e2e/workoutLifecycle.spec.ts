@@ -14,7 +14,7 @@ test('a minimised workout continues and resumes from every tab', async ({ server
   const page = await openApp(user, '/workout');
   await tickSet(page, 'Bench Press', 1);
   await getButton(page, 'Minimise').click();
-  const workoutBar = getButton(page, 'Open workout in progress, Push day');
+  const workoutBar = page.getByRole('button', { name: 'Open workout in progress' });
   await expect(workoutBar).toContainText(/2\d:\d\d.*Rest \d:\d\d/);
   for (const path of ['/', '/crews', '/challenges', '/profile']) {
     await page.goto(path);

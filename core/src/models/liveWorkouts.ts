@@ -11,7 +11,7 @@ const liveExerciseSchema = exerciseSchema
 export type LiveExercise = z.infer<typeof liveExerciseSchema>;
 
 /** All that crew-mates receive about an active workout. */
-export const liveWorkoutSchema = z.object({
+const liveWorkoutSchema = z.object({
   id: idSchema,
   userId: idSchema,
   /** Equal for a workout and all that joined it. */

@@ -1,18 +1,19 @@
-import { findSet } from '@rackmates/core/rules/workoutProgress';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useState, type RefObject } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import type { WorkoutEditor } from '../stores/workoutEditor/editor';
 import type { ListItem } from '../stores/workoutEditor/listItems';
 
-/** Items up to this index are on the first screen without scrolling. */
-const MAX_VISIBLE_INDEX = 6;
+/** The number of items that fit below the first one on a small screen. */
+const VISIBLE_ITEM_COUNT = 6;
 
-function findCurrentBlockIndex(editor: WorkoutEditor): number | undefined {
-  const { workout, currentSetId, listItems } = editor.getState();
-  const blockId = currentSetId && findSet(workout, currentSetId)?.block.id;
-  const index = listItems.findIndex(({ key }) => key === blockId);
-  return index > MAX_VISIBLE_INDEX ? index : undefined;
+/** Returns the current block's header, or a later item when the current set would be out of view. */
+function findInitialScrollIndex(editor: WorkoutEditor): number | undefined {
+  const { currentSetId, listItems } = editor.getState();
+  const setIndex = listItems.findIndex(({ key }) => key === currentSetId);
+  if (setIndex <= VISIBLE_ITEM_COUNT) return undefined;
+  const headerIndex = listItems.findIndex(({ key }) => key === listItems[setIndex]?.props.blockId);
+  return Math.max(headerIndex, setIndex - VISIBLE_ITEM_COUNT);
 }
 
 async function scrollAboveKeypad(
@@ -33,7 +34,7 @@ export function useWorkoutListScroll(
   editor: WorkoutEditor,
   listRef: RefObject<FlashListRef<ListItem> | null>,
 ): number | undefined {
-  const [initialScrollIndex] = useState(() => findCurrentBlockIndex(editor));
+  const [initialScrollIndex] = useState(() => findInitialScrollIndex(editor));
   useEffect(
     () =>
       editor.subscribe(({ sheet, keypadHeight, listItems }, previous) => {

@@ -22,7 +22,7 @@ import { dismissToast } from './toastStore';
 import { prefillBlocks } from './workoutPrefill';
 import { deleteWorkout, saveWorkout } from './workoutsStore';
 
-/** Workouts are read again after each dialog, since another device can change or end one meanwhile. */
+/** Another device may have finished the workout while the dialog was open; it is then kept. */
 function discardWorkout(workoutId: string): void {
   if (findActiveWorkout(workoutId)) deleteWorkout(workoutId);
 }

@@ -15,15 +15,14 @@ import { formatDuration } from '../../utils/format';
 import { formatSetName } from '../../utils/workoutText';
 import { Avatar, Button, Card, Column, Text } from '../ui';
 
-/** "Squat · set 3 of 5 · 32 min" */
+/** "Squat · set 3 of 5 · 32 min", with no-break spaces inside the last two parts. */
 function formatProgress({ name, currentSet, startedAt }: LiveWorkout, now: number): string {
-  const progress = currentSet
-    ? `${currentSet.exerciseName} · ${formatSetName(currentSet)} of ${currentSet.setCount}`
-    : name;
   const elapsedMs = now - startedAt;
-  return elapsedMs < MINUTE_MS
-    ? progress
-    : `${progress} · ${formatDuration(elapsedMs / SECOND_MS)}`;
+  const details = [
+    currentSet && `${formatSetName(currentSet)} of ${currentSet.setCount}`,
+    elapsedMs >= MINUTE_MS && formatDuration(elapsedMs / SECOND_MS),
+  ].flatMap((detail) => (detail ? detail.replaceAll(' ', '\u00A0') : []));
+  return [currentSet?.exerciseName ?? name, ...details].join(' · ');
 }
 
 interface LiveWorkoutCardProps {
@@ -70,5 +69,5 @@ export function LiveWorkoutCard({ userId, width }: LiveWorkoutCardProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm + 2 },
+  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
 });

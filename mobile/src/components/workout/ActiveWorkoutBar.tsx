@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { openScreen } from '../../navigation/actions';
 import { getActiveWorkout } from '../../stores/activeWorkout';
 import { useRestCountdownStore } from '../../stores/restTimerStore';
@@ -21,12 +21,10 @@ export function ActiveWorkoutBar(): ReactElement | null {
   const startedAt = useWorkoutsStore(() => getActiveWorkout()?.startedAt);
   if (name === undefined || startedAt === undefined) return null;
   return (
-    <Touchable
-      aria-label={`Open workout in progress, ${name}`}
-      onPress={() => openScreen('ActiveWorkout')}
-      style={styles.bar}
-    >
-      <Icon name="expand-less" />
+    <Touchable onPress={() => openScreen('ActiveWorkout')} style={styles.bar}>
+      <View role="img" aria-label="Open workout in progress">
+        <Icon name="expand-less" />
+      </View>
       <Column fill>
         <Text variant="bodyBold" numberOfLines={1}>
           {name}

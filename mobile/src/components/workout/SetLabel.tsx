@@ -17,6 +17,9 @@ import { SET_TYPES } from './setTypes';
 const MAX_CAPTION_LENGTH = 5;
 const MAX_LINE_LENGTH = 7;
 
+const wrapLongText = (text: string): string =>
+  text.length > MAX_LINE_LENGTH ? text.replace('×', '\n×') : text;
+
 function LastTimeText({ text }: { text: string }): ReactElement {
   return (
     <Text
@@ -27,7 +30,7 @@ function LastTimeText({ text }: { text: string }): ReactElement {
       maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
       style={columnStyles.lastTime}
     >
-      {text.length > MAX_LINE_LENGTH ? text.replace('×', '\n×') : text}
+      {text}
     </Text>
   );
 }
@@ -51,14 +54,16 @@ export const SetLabel = memo(function SetLabel({
   const unit = useUnit();
   const isRecord = useIsRecordSet(editor.getState().workout.id, item.setId) && editor.isActive;
   const lastTimeSet = useLastTimeSet(editor, item);
-  const lastTimeText = lastTimeSet && formatSet(lastTimeSet, trackingType, unit);
+  const lastTimeText = lastTimeSet && wrapLongText(formatSet(lastTimeSet, trackingType, unit));
   const { label, letter, color } = SET_TYPES[type];
+  // Contains the visible text in order, which voice control requires.
   const description = [
     `Options for ${formatSetName(item)}`,
     letter && !item.isWarmup && label,
+    letter,
+    rpe !== null && `@${rpe}`,
+    lastTimeText && `${lastTimeText} last time`,
     isRecord && 'personal record',
-    rpe !== null && `RPE ${rpe}`,
-    lastTimeText && `last time ${lastTimeText}`,
   ];
   return (
     <Touchable

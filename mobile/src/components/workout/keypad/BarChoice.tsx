@@ -2,11 +2,12 @@ import type { Unit } from '@rackmates/core/models/primitives';
 import { DEFAULT_BAR_WEIGHTS } from '@rackmates/core/rules/plates';
 import { convertToKg, getDisplayWeight } from '@rackmates/core/rules/units';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useUnit } from '../../../stores/authStore';
 import { updateExercisePreference, useExercisePreference } from '../../../stores/exercisesStore';
 import { Button } from '../../ui';
 import { OptionGrid } from '../OptionGrid';
+import { getSetTableLayout } from '../setTableLayout';
 
 const BAR_WEIGHTS: Record<Unit, readonly number[]> = {
   kg: [0, 5, 7.5, 10, 15, 20, 25, 30],
@@ -29,11 +30,13 @@ interface BarButtonProps {
 export function BarButton({ exerciseId, isExpanded, onPress }: BarButtonProps): ReactElement {
   const unit = useUnit();
   const barWeight = useBarWeight(exerciseId);
+  const { isCompact } = getSetTableLayout(useWindowDimensions().width);
+  const icon = isExpanded ? 'expand-less' : 'expand-more';
   return (
     <Button
       label={barWeight === 0 ? 'No bar' : `${barWeight} ${unit} bar`}
       aria-expanded={isExpanded}
-      icon={isExpanded ? 'expand-less' : 'expand-more'}
+      icon={isCompact ? undefined : icon}
       variant="secondary"
       size="medium"
       onPress={onPress}

@@ -55,17 +55,20 @@ export function Keypad({ editor, block, set, field }: KeypadProps): ReactElement
   return (
     <>
       <Column>
-        <Text variant="overline" color="accent" numberOfLines={1} ellipsizeMode="middle">
-          {exercise.name} · {formatSetName(getSetPosition({ block, set }))}
-        </Text>
+        {isPastLimit ? (
+          <Text role="alert" variant="overline" color="error">
+            Max {formatFieldValue(MAX_FIELD_VALUES, field, unit)}
+          </Text>
+        ) : (
+          <Text variant="overline" color="accent" numberOfLines={1} ellipsizeMode="middle">
+            {exercise.name} · {formatSetName(getSetPosition({ block, set }))}
+          </Text>
+        )}
         <Row>
           <KeypadValue
             label={FIELD_NAMES[field]}
             text={field === 'durationSec' ? valueText : (typedText ?? valueText)}
             unitText={isWeight ? formatWeightUnit(exercise, unit) : FIELD_NAMES[field]}
-            error={
-              isPastLimit ? `Max ${formatFieldValue(MAX_FIELD_VALUES, field, unit)}` : undefined
-            }
             onChangeText={replaceText}
           />
           {hasPlates && (

@@ -7,8 +7,6 @@ interface KeypadValueProps {
   label: string;
   text: string;
   unitText: string;
-  /** Shown in place of `unitText`. */
-  error?: string;
   onChangeText: (text: string) => void;
 }
 
@@ -17,7 +15,6 @@ export function KeypadValue({
   label,
   text,
   unitText,
-  error,
   onChangeText,
 }: KeypadValueProps): ReactElement {
   return (
@@ -41,13 +38,12 @@ export function KeypadValue({
         />
       </View>
       <Text
-        role={error ? 'alert' : undefined}
-        variant={error ? 'captionBold' : 'bodyBold'}
-        color={error ? 'error' : 'textSecondary'}
+        variant="bodyBold"
+        color="textSecondary"
         numberOfLines={1}
         style={[layoutStyles.shrink, styles.unit]}
       >
-        {error ?? unitText}
+        {unitText}
       </Text>
     </Row>
   );
