@@ -55,10 +55,10 @@ const styles = StyleSheet.create({
   content: { gap: spacing.sm, padding: spacing.lg },
   handle: {
     position: 'absolute',
-    top: '45%',
+    top: spacing.sm,
     right: 0,
-    width: spacing.sm,
-    height: 56,
+    width: 6,
+    height: 44,
     borderTopLeftRadius: radii.sm,
     borderBottomLeftRadius: radii.sm,
     backgroundColor: colors.raised,

@@ -111,6 +111,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: colors.raised,
     backgroundColor: colors.card,
+    boxShadow: `0 -8px 24px ${colors.scrim}`,
   },
   handle: {
     alignSelf: 'center',
