@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { EmptyState, LoadingState, Screen, ScreenHeader } from '../components/ui';
 import { WeekHistoryList } from '../components/weeks/WeekHistoryList';
 import { useCrewWeek } from '../hooks/useCrewWeek';
@@ -16,12 +16,14 @@ function MissingCrewState(): ReactElement {
 
 export default function CrewWeeksScreen({ params }: ScreenProps<'CrewWeeks'>): ReactElement {
   const week = useCrewWeek(params.crewId);
+  // The header paints first; a crew of 30 takes several frames to render.
+  const isListShown = useDeferredValue(true, false);
   return (
     <Screen
       isScrollable={false}
       header={<ScreenHeader title="Crew streak" subtitle={week?.crew.name} />}
     >
-      {week ? <WeekHistoryList week={week} /> : <MissingCrewState />}
+      {week ? isListShown && <WeekHistoryList week={week} /> : <MissingCrewState />}
     </Screen>
   );
 }

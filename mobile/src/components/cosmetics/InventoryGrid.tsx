@@ -3,7 +3,7 @@ import {
   type CosmeticItem,
   type CosmeticKind,
 } from '@rackmates/core/catalog/cosmetics';
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentUser } from '../../stores/authStore';
 import { spacing } from '../../theme';
@@ -28,37 +28,47 @@ function OwnBubblePreview(): ReactElement {
   );
 }
 
-interface InventoryGridProps {
+interface ItemTilesProps {
   ownedItemIds: readonly string[];
   kind: CosmeticKind;
+}
+
+const ItemTiles = memo(function ItemTiles({ ownedItemIds, kind }: ItemTilesProps): ReactElement {
+  const isOwned = ({ id }: CosmeticItem): boolean => ownedItemIds.includes(id);
+  const items = listCosmeticItems(kind);
+  return (
+    <Row wrap style={styles.grid}>
+      {[...items.filter(isOwned), ...items.filter((item) => !isOwned(item))].map((item) => (
+        <View key={item.id} style={styles.cell}>
+          <ItemTile item={item} isOwned={isOwned(item)} />
+        </View>
+      ))}
+    </Row>
+  );
+});
+
+interface InventoryGridProps extends ItemTilesProps {
   onChangeKind: (kind: CosmeticKind) => void;
 }
 
-/** The items of one kind, owned ones first. */
+/** The items of one kind, owned ones first. The tiles render after the tap has been painted. */
 export const InventoryGrid = memo(function InventoryGrid({
   ownedItemIds,
   kind,
   onChangeKind,
 }: InventoryGridProps): ReactElement {
-  const isOwned = ({ id }: CosmeticItem): boolean => ownedItemIds.includes(id);
-  const items = listCosmeticItems(kind);
+  const deferredKind = useDeferredValue<CosmeticKind | null>(kind, null);
   return (
     <Column gap="sm">
       <ChipGroup label="Item type" options={KIND_OPTIONS} value={kind} onChange={onChangeKind} />
-      {kind === 'reaction' ? (
+      {deferredKind === 'reaction' ? (
         <Text variant="caption" color="textSecondary">
           Press and hold a message to react with any of yours.
         </Text>
       ) : (
         <OwnBubblePreview />
       )}
-      <Row wrap style={styles.grid}>
-        {[...items.filter(isOwned), ...items.filter((item) => !isOwned(item))].map((item) => (
-          <View key={item.id} style={styles.cell}>
-            <ItemTile item={item} isOwned={isOwned(item)} />
-          </View>
-        ))}
-      </Row>
+      {deferredKind && <ItemTiles ownedItemIds={ownedItemIds} kind={deferredKind} />}
     </Column>
   );
 });

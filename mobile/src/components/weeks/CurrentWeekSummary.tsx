@@ -1,5 +1,5 @@
 import type { CrewWeek } from '@rackmates/core/rules/crewWeek';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getNow } from '../../services/appServices';
 import { colors, radii, spacing } from '../../theme';
@@ -59,7 +59,11 @@ function MemberProgressCard({ week }: { week: CrewWeek }): ReactElement {
   );
 }
 
-export function CurrentWeekSummary({ week }: { week: CrewWeek }): ReactElement {
+export const CurrentWeekSummary = memo(function CurrentWeekSummary({
+  week,
+}: {
+  week: CrewWeek;
+}): ReactElement {
   const goalChanges = describeGoalChanges(week);
   return (
     <>
@@ -75,7 +79,7 @@ export function CurrentWeekSummary({ week }: { week: CrewWeek }): ReactElement {
       <MemberProgressCard week={week} />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   streakIcon: { padding: spacing.md, borderRadius: radii.pill, backgroundColor: colors.raised },
