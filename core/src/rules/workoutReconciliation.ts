@@ -64,7 +64,10 @@ export function applyClientCopy(
   const { importId = null, revision = 0 } = stored?.workout ?? {};
   const copy = { ...clientCopy, importId, revision };
   if (copy.status === 'discarded') {
-    return stored && isStaleDiscard(stored.workout, copy) ? stored : applyDeletion(stored, copy.id);
+    // A workout that survives a discard comes back whole, with the sets that only this copy has.
+    return stored && isStaleDiscard(stored.workout, copy)
+      ? applyClientCopy(stored, { ...copy, status: 'active', endedAt: null })
+      : applyDeletion(stored, copy.id);
   }
   if (stored?.isAutoClosed) return mergeIntoAutoClosed(stored, copy);
   // Undoing an import leaves no tombstones, so an edit of one of its workouts finds no row.

@@ -19,7 +19,7 @@ import { createDevice, type SimulatedDevice } from './simulatedDevice';
 // The seed fixes the random draws. Process and network timing still vary between runs.
 const SEED = Number(process.env.FAULT_SEED ?? 1);
 const OPERATION_COUNT = Number(process.env.FAULT_OPERATION_COUNT ?? 400);
-const OPERATIONS_PER_SERVER_KILL = 250;
+const OPERATIONS_PER_SERVER_KILL = Math.max(250, Math.ceil(OPERATION_COUNT / 16));
 const OPERATIONS_PER_DATABASE_FAULT = 40;
 const OPERATIONS_PER_SIGN_IN = 90;
 const MAX_BACKLOG = 12;

@@ -8,6 +8,8 @@ export interface Write {
   isOptional?: boolean;
 }
 
+const isDeletion = ({ value }: Write) => value === null;
+
 /** Compares the server with the writes, where the last one wins. It shares no code with the app. */
 export function listViolations(
   writes: readonly Write[],
@@ -17,10 +19,13 @@ export function listViolations(
   for (const write of writes)
     writesByKey.set(write.key, [...(writesByKey.get(write.key) ?? []), write]);
 
+  const listParentWrites = (key: string) =>
+    writesByKey.get(writesByKey.get(key)?.[0]?.parentKey) ?? [];
+
   function listAllowedValues(key: string): (string | null)[] {
     const ownWrites = writesByKey.get(key) ?? [];
-    const parentWrites = writesByKey.get(ownWrites[0]?.parentKey) ?? [];
-    const deletions = [...ownWrites, ...parentWrites].filter(({ value }) => value === null);
+    const parentWrites = listParentWrites(key);
+    const deletions = [...ownWrites, ...parentWrites].filter(isDeletion);
     if (deletions.some(({ isOptional }) => !isOptional)) return [null];
     const lastRequiredIndex = ownWrites.findLastIndex(({ isOptional }) => !isOptional);
     const isParentAbsent = parentWrites.some((parent) => !serverValuesByKey.has(parent.key));
@@ -35,6 +40,6 @@ export function listViolations(
     const allowedValues = listAllowedValues(key);
     return allowedValues.includes(value)
       ? []
-      : `${key} is ${value}, expected one of ${JSON.stringify(allowedValues)}`;
+      : `${key} is ${value}, expected one of ${JSON.stringify(allowedValues)}; the parent's deletions: ${JSON.stringify(listParentWrites(key).filter(isDeletion))}`;
   });
 }

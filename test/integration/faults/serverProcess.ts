@@ -8,18 +8,18 @@ const MEDIA_WRITE_FAILURE_RATE = 0.15;
 /** The clients compress hours of use into seconds. */
 const UNREACHABLE_LIMIT = 1e9;
 
-const { DATABASE_URL = '', MEDIA_DIRECTORY = '', SMTP_URL, CLOCK_OFFSET_MS, SEED } = process.env;
-const random = createSeededRandom(Number(SEED));
-const mediaStorage = createDirectoryMediaStorage(MEDIA_DIRECTORY);
+const mediaDirectory = process.env.MEDIA_DIRECTORY ?? '';
+const random = createSeededRandom(Number(process.env.SEED));
+const mediaStorage = createDirectoryMediaStorage(mediaDirectory);
 const clock = createAdjustableClock();
-clock.advanceTime(Number(CLOCK_OFFSET_MS));
+clock.advanceTime(Number(process.env.CLOCK_OFFSET_MS));
 
 const server = await startDevServer({
-  databaseUrl: DATABASE_URL,
-  mediaDirectory: MEDIA_DIRECTORY,
+  databaseUrl: process.env.DATABASE_URL ?? '',
+  mediaDirectory,
   clock,
   config: {
-    smtpUrl: SMTP_URL,
+    smtpUrl: process.env.SMTP_URL,
     logLevel: 'silent',
     maxRequestsPerMinute: UNREACHABLE_LIMIT,
     maxMessagesPerMinute: UNREACHABLE_LIMIT,

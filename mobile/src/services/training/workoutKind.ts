@@ -79,7 +79,7 @@ export function createWorkoutKind(apiClient: ApiClient): ReplicaKind<WorkoutEnti
       const workout = getSavedWorkout(entity);
       return workout ? `Workout: ${workout.name}` : 'Deleted workout';
     },
-    listDependencies: (entity) => getSavedWorkout(entity)?.blocks.map(getExerciseReference) ?? [],
+    listDependencies: (entity) => unwrapWorkout(entity)?.blocks.map(getExerciseReference) ?? [],
     sendEntity(entity, serverCopy) {
       const params = { workoutId: entity.id };
       if (isTombstone(entity)) return request(trainingRoutes.deleteWorkout, { params });

@@ -11,6 +11,7 @@ import {
   applyAutoFinish,
   applyClientCopy,
   applyDeletion,
+  type StoredWorkout,
 } from '@rackmates/core/rules/workoutReconciliation';
 import type { Database } from '../../infrastructure/database/database';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
@@ -48,6 +49,13 @@ interface WorkoutsDependencies extends WorkoutWriterDependencies, Pick<Infrastru
 export function createWorkoutsService(dependencies: WorkoutsDependencies): WorkoutsService {
   const { clock, database, exercises, pool, splits } = dependencies;
 
+  function mergeValidCopy(stored: StoredWorkout | undefined, copy: Workout): StoredWorkout {
+    const merged = applyClientCopy(stored, copy);
+    // The timestamps of a discarded copy matter only if the workout survives the discard.
+    assertWorkoutTimestamps(copy.status === 'discarded' ? merged.workout : copy, clock.now());
+    return merged;
+  }
+
   async function readSnapshots(snapshot: Database, userId: string) {
     const splitsSnapshot = await splits.getSnapshot(snapshot, userId);
     const history = await readHistorySnapshot(snapshot, userId, splitsSnapshot.splits, clock.now());
@@ -63,24 +71,18 @@ export function createWorkoutsService(dependencies: WorkoutsDependencies): Worko
       throw createNotFoundError('workoutId', workoutId);
     },
 
-    async saveWorkout(userId, workout) {
-      assertWorkoutTimestamps(workout, clock.now());
-      return writeWorkout(dependencies, userId, workout.id, (stored) =>
-        applyClientCopy(stored, workout),
-      );
-    },
+    saveWorkout: (userId, workout) =>
+      writeWorkout(dependencies, userId, workout.id, (stored) => mergeValidCopy(stored, workout)),
 
     async saveWorkoutDelta(userId, delta) {
       assertWorkoutTimestamps(delta, clock.now());
       return writeWorkoutDelta(dependencies, userId, delta);
     },
 
-    async autoFinishWorkout(userId, workout) {
-      assertWorkoutTimestamps(workout, clock.now());
-      return writeWorkout(dependencies, userId, workout.id, (stored) =>
-        applyAutoFinish(applyClientCopy(stored, workout), clock.now()),
-      );
-    },
+    autoFinishWorkout: (userId, workout) =>
+      writeWorkout(dependencies, userId, workout.id, (stored) =>
+        applyAutoFinish(mergeValidCopy(stored, workout), clock.now()),
+      ),
 
     deleteWorkout: (userId, workoutId) =>
       writeWorkout(dependencies, userId, workoutId, (stored) =>

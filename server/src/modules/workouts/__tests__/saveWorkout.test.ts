@@ -245,9 +245,10 @@ describe('discarding and deleting', () => {
     expect((await saveWorkout(user, { ...workout, status: 'discarded' })).status).toBe('discarded');
   });
 
-  test('a discard leaves a workout that another device finished', async () => {
+  test('a workout that another device finished survives a discard, with the sets of both', async () => {
     const activeCopy = tickSet(buildActiveWorkout(), 0);
-    const workout = await saveWorkout(user, finishWorkout(activeCopy));
-    expect(await saveWorkout(user, { ...activeCopy, status: 'discarded' })).toEqual(workout);
+    await saveWorkout(user, finishWorkout(activeCopy));
+    const merged = await saveWorkout(user, { ...tickSet(activeCopy, 2), status: 'discarded' });
+    expect([merged.status, listDoneFlags(merged)]).toEqual(['finished', [true, false, true]]);
   });
 });
