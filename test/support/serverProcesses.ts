@@ -6,6 +6,8 @@ import { DEV_ENVIRONMENT } from '../../dev/server/devServer';
 
 export const SERVER_READY_TEXT = 'Server listening at';
 
+type CommandLine = readonly [string, ...string[]];
+
 export interface RunningProcess {
   getOutput: () => string;
   /** Signals the process and its children, and resolves its exit code once all have ended. */
@@ -40,7 +42,7 @@ export function buildServerEnvironment(
 
 /** Resolves once the process has printed `readyText`. */
 export async function startProcess(
-  [command, ...commandArguments]: string[],
+  [command, ...commandArguments]: CommandLine,
   readyText: string,
   options: SpawnOptions = {},
 ): Promise<RunningProcess> {
@@ -53,7 +55,7 @@ export async function startProcess(
   });
   await new Promise<void>((resolve, reject) => {
     for (const stream of [child.stdout, child.stderr]) {
-      stream.on('data', (chunk) => {
+      stream?.on('data', (chunk) => {
         output += chunk;
         if (output.includes(readyText)) resolve();
       });
@@ -66,14 +68,14 @@ export async function startProcess(
   return {
     getOutput: () => output,
     stop(signal = 'SIGKILL') {
-      if (isRunning) process.kill(-child.pid, signal);
+      if (isRunning && child.pid) process.kill(-child.pid, signal);
       return exitCode;
     },
   };
 }
 
 export function runProcess(
-  [command, ...commandArguments]: string[],
+  [command, ...commandArguments]: CommandLine,
   options: ExecFileOptions = {},
 ): Promise<{ exitCode: unknown; output: string }> {
   return new Promise((resolve) => {

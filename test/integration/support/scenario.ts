@@ -32,7 +32,7 @@ export const EXERCISE_PREFERENCE = {
   revision: 0,
 };
 
-export type ScenarioCrew = Awaited<ReturnType<typeof createScenarioCrew>>;
+type ScenarioCrew = Awaited<ReturnType<typeof createScenarioCrew>>;
 export type Scenario = Awaited<ReturnType<typeof createScenario>>;
 
 export function buildImportBatch(startedAt = TEST_START_TIME - 30 * DAY_MS): ImportBatch {
