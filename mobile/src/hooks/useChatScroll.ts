@@ -6,14 +6,10 @@ import type { ChatRow } from '../services/chat/chatRows';
 /** The list is at its end within this fraction of its height. */
 const END_THRESHOLD = 0.04;
 
-export type ChatScrollProps = Partial<FlashListProps<ChatRow>> & {
-  ref: Ref<FlashListRef<ChatRow>>;
-};
-
-interface ChatScroll {
+export interface ChatScroll {
   isAtLatest: boolean;
   jumpToLatest: () => void;
-  listProps: ChatScrollProps;
+  listProps: Partial<FlashListProps<ChatRow>> & { ref: Ref<FlashListRef<ChatRow>> };
 }
 
 /**

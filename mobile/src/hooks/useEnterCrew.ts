@@ -1,7 +1,7 @@
 import type { Crew } from '@rackmates/core/models/crews';
 import { useNavigation } from '@react-navigation/native';
 import { replaceScreen } from '../navigation/actions';
-import { requestNotificationPermission } from '../stores/messageNotifications';
+import { requestNotificationsOnce } from '../stores/devices/notificationPermission';
 
 /** Returns a function that replaces the calling form with the chat of the crew just created or joined. */
 export function useEnterCrew(): (crew: Crew) => void {
@@ -9,6 +9,6 @@ export function useEnterCrew(): (crew: Crew) => void {
   return ({ id }) => {
     // The user may have left the form while its request was in flight.
     if (navigation.isFocused()) replaceScreen('CrewChat', { crewId: id });
-    requestNotificationPermission().catch(console.warn);
+    requestNotificationsOnce().catch(console.warn);
   };
 }

@@ -3,8 +3,8 @@ import { DirectThreadList } from '../components/chat/DirectThreadList';
 import { CrewCard } from '../components/crews/CrewCard';
 import { DownloadPendingState } from '../components/crews/DownloadPendingState';
 import { Button, EmptyState, Notice, Row, Screen, ScreenHeader } from '../components/ui';
+import { useAccountDataStatus } from '../hooks/useAccountDataStatus';
 import { openScreen } from '../navigation/actions';
-import { useBootstrapStore } from '../stores/bootstrapStore';
 import { useIsOffline } from '../stores/connectionStore';
 import { useCrews } from '../stores/crewsStore';
 
@@ -12,7 +12,7 @@ const openCreateCrew = (): void => openScreen('CreateCrew');
 const openJoinCrew = (): void => openScreen('JoinCrew');
 
 function NoCrewsState(): ReactElement {
-  if (!useBootstrapStore(({ hasLoaded }) => hasLoaded)) return <DownloadPendingState />;
+  if (useAccountDataStatus() !== 'loaded') return <DownloadPendingState />;
   return (
     <EmptyState
       icon="groups"

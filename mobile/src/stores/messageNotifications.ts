@@ -67,9 +67,3 @@ export function suppressThreadNotifications(threadId: string): Unsubscribe {
   visibleThreadIds.add(threadId);
   return () => void visibleThreadIds.delete(threadId);
 }
-
-/** Asks at most once; Settings offers the permission after a refusal. */
-export async function requestNotificationPermission(): Promise<void> {
-  const { getPermission, requestPermission } = getServices().localNotifications;
-  if ((await getPermission()) === 'undetermined') await requestPermission();
-}

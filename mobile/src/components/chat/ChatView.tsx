@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useChatRows } from '../../hooks/useChatRows';
 import { useChatScroll } from '../../hooks/useChatScroll';
@@ -31,7 +31,10 @@ export function ChatView({
   emptyState,
   readOnlyNotice,
 }: ChatViewProps): ReactElement {
-  const { isAtLatest, jumpToLatest, listProps } = useChatScroll();
+  const scroll = useChatScroll();
+  const { isAtLatest, jumpToLatest } = scroll;
+  // The screen opens before its rows render.
+  const isListShown = useDeferredValue(true, false);
   const [selectedMessageId, setSelectedMessageId] = useState<string | null>(null);
   const [reportedMessageId, setReportedMessageId] = useState<string | null>(null);
   const isOffline = useIsOffline();
@@ -59,12 +62,14 @@ export function ChatView({
         <ActiveWorkoutBar />
       </View>
       {rows.length > 0 || hasOlderMessages ? (
-        <MessageList
-          threadId={threadId}
-          rows={rows}
-          onOpenActions={openActions}
-          scrollProps={listProps}
-        />
+        isListShown && (
+          <MessageList
+            threadId={threadId}
+            rows={rows}
+            onOpenActions={openActions}
+            scroll={scroll}
+          />
+        )
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyState}>
           {emptyState}

@@ -1,7 +1,7 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet, type NativeScrollEvent } from 'react-native';
-import type { ChatScrollProps } from '../../hooks/useChatScroll';
+import { StyleSheet } from 'react-native';
+import type { ChatScroll } from '../../hooks/useChatScroll';
 import { useOlderMessages } from '../../hooks/useOlderMessages';
 import type { ChatRow } from '../../services/chat/chatRows';
 import { spacing } from '../../theme';
@@ -14,7 +14,7 @@ interface MessageListProps {
   threadId: string;
   rows: ChatRow[];
   onOpenActions: (messageId: string) => void;
-  scrollProps: ChatScrollProps;
+  scroll: ChatScroll;
 }
 
 const getRowId = ({ id }: ChatRow): string => id;
@@ -25,7 +25,7 @@ export function MessageList({
   threadId,
   rows,
   onOpenActions,
-  scrollProps,
+  scroll,
 }: MessageListProps): ReactElement {
   const olderMessages = useOlderMessages(threadId, rows.length === 0);
   const [markerIndex] = useState(() => rows.findIndex(({ type }) => type === 'unreadMarker'));
@@ -35,7 +35,7 @@ export function MessageList({
   );
   return (
     <FlashList
-      {...scrollProps}
+      {...scroll.listProps}
       role="log"
       aria-label="Messages"
       data={rows}
@@ -43,6 +43,7 @@ export function MessageList({
       keyExtractor={getRowId}
       getItemType={getRowType}
       initialScrollIndex={markerIndex < 0 ? undefined : markerIndex}
+      onLoad={markerIndex < 0 ? scroll.jumpToLatest : undefined}
       maintainVisibleContentPosition={CHAT_POSITIONING}
       ListHeaderComponent={<HistoryHeader {...olderMessages} />}
       onStartReached={olderMessages.loadPage}

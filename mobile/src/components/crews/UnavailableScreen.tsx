@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { useAccountDataStatus } from '../../hooks/useAccountDataStatus';
 import { openScreen } from '../../navigation/actions';
-import { useBootstrapStore } from '../../stores/bootstrapStore';
 import { Button, EmptyState, Screen, ScreenHeader } from '../ui';
 import { DownloadPendingState } from './DownloadPendingState';
 
@@ -23,7 +23,7 @@ export function UnavailableScreen({
 }: {
   subject: keyof typeof TEXTS_BY_SUBJECT;
 }): ReactElement {
-  const hasLoaded = useBootstrapStore((state) => state.hasLoaded);
+  const hasLoaded = useAccountDataStatus() === 'loaded';
   const { screenTitle, ...texts } = TEXTS_BY_SUBJECT[subject];
   return (
     <Screen header={<ScreenHeader title={screenTitle} />}>
