@@ -8,7 +8,7 @@ import { addDays, getLocalDate } from '@rackmates/core/rules/calendar';
 import { TEST_START_TIME } from '../factories/time';
 import type { TestUser } from './testUser';
 
-/** By default the most workouts in the week from `TEST_START_TIME`. `opponentId` makes it a 1v1. */
+/** By default `most_workouts` for a week from `TEST_START_TIME`. `opponentId` makes it a 1v1. */
 export function buildChallengeInput(
   crewId: string,
   overrides: Partial<ChallengeInput> = {},

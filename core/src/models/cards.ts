@@ -17,7 +17,7 @@ import { setEntrySchema, setValuesSchema, workoutBlockSchema } from './workouts'
 export const MIN_STICKER_SCALE = 0.5;
 export const MAX_STICKER_SCALE = 3;
 
-export const placedStickerSchema = z.object({
+const placedStickerSchema = z.object({
   id: z.enum(STICKER_IDS),
   /** The centre, as a fraction of the card's width and height. */
   x: createNumberSchema(0, 1),

@@ -1,8 +1,7 @@
+import { ApiError } from '@rackmates/core/models/errors';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-import { Linking } from 'react-native';
-import { ApiError } from '@rackmates/core/models/errors';
-import { confirmAction } from './dialogStore';
+import { offerSystemSettings } from './systemSettings';
 
 const JPEG_QUALITY = 0.85;
 
@@ -45,13 +44,10 @@ async function encodePickerResult(
 
 async function requestCameraAccess(purpose: string): Promise<boolean> {
   if ((await ImagePicker.requestCameraPermissionsAsync()).granted) return true;
-  const shouldOpenSettings = await confirmAction({
-    title: 'Camera access is off',
-    message: `Rackmates needs the camera to ${purpose}. Allow it in Settings, or choose a photo from your library instead.`,
-    confirmLabel: 'Open Settings',
-    cancelLabel: 'Not now',
-  });
-  if (shouldOpenSettings) await Linking.openSettings();
+  await offerSystemSettings(
+    'Camera access is off',
+    `Rackmates needs the camera to ${purpose}. Allow it in Settings, or choose a photo from your library instead.`,
+  );
   return false;
 }
 

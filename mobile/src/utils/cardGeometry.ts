@@ -21,7 +21,7 @@ const START_POSITIONS = [
   { x: 0.48, y: 0.41, rotation: 0 },
 ] as const;
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }

@@ -67,6 +67,9 @@ export function CardEditor({ card }: { card: Card }): ReactElement {
         header={<ScreenHeader title="Your card" backButton="close" />}
         footer={
           <>
+            {/* Pinned, because a list of records or a small screen would push them out of view. */}
+            {selectedIndex !== NO_SELECTION && <StickerToolbar {...selection} />}
+            <DecorationTools editor={editor} onAddSticker={addSticker} />
             {isNewCard && <PostingHint />}
             <Row gap="sm">
               <Button
@@ -96,8 +99,6 @@ export function CardEditor({ card }: { card: Card }): ReactElement {
             )
           }
         />
-        {selectedIndex !== NO_SELECTION && <StickerToolbar {...selection} />}
-        <DecorationTools editor={editor} onAddSticker={addSticker} />
         <TextField
           label="Caption"
           isLabelHidden

@@ -50,6 +50,7 @@ export function StoryImage({ card, onCapture, onError }: StoryCapture): ReactEle
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.clip]}>
       <View
         ref={viewRef}
+        testID="story-image"
         collapsable={false}
         onLayout={() => setHasLayout(true)}
         style={[layoutStyles.centered, styles.story]}

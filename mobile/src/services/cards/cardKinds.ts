@@ -1,5 +1,4 @@
 import { cardDecorationSchema, cardRoutes, type CardState } from '@rackmates/core/models/cards';
-import { ApiError } from '@rackmates/core/models/errors';
 import { idSchema, timestampSchema } from '@rackmates/core/models/primitives';
 import { z } from 'zod';
 import type { ApiClient } from '../apiClient';

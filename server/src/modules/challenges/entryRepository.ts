@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 
 /** Selects the entry of each of these users in each of these challenges. */
-export interface EntrySelection {
+interface EntrySelection {
   challengeIds: readonly string[];
   userIds: readonly string[];
 }
