@@ -41,16 +41,17 @@ const peerJson = sql<PublicUser | null>`(
     AND users.id = (array_remove(threads.member_ids, thread_members.user_id))[1]
 )`;
 
-/** Bounds the scan when most messages after the read marker do not count as unread. */
-const MAX_UNREAD_SCAN_COUNT = 5 * MAX_UNREAD_COUNT;
+/** Unread messages are sought among a thread's latest changes only, which bounds any query plan. */
+const MAX_UNREAD_SEQUENCE_RANGE = 10 * MAX_UNREAD_COUNT;
 
 const unreadSequences = sql<number[]>`ARRAY(
-  SELECT sequence FROM (
-    SELECT sequence, status, sender_id FROM messages
-    WHERE thread_id = threads.id AND sequence > thread_members.last_read_sequence
-    ORDER BY sequence DESC LIMIT ${sql.lit(MAX_UNREAD_SCAN_COUNT)}
-  ) AS candidates
-  WHERE status = 'visible' AND sender_id IS DISTINCT FROM thread_members.user_id
+  SELECT sequence FROM messages
+  WHERE thread_id = threads.id
+    AND sequence > greatest(
+      thread_members.last_read_sequence,
+      threads.last_sequence - ${sql.lit(MAX_UNREAD_SEQUENCE_RANGE)}
+    )
+    AND status = 'visible' AND sender_id IS DISTINCT FROM thread_members.user_id
     AND (sender_id IS NULL OR sender_id NOT IN (
       SELECT blocked_id FROM user_blocks WHERE blocker_id = thread_members.user_id
     ))
@@ -59,13 +60,16 @@ const unreadSequences = sql<number[]>`ARRAY(
 
 /** One page of the current `threads` row, newest first, and one more message if any precedes it. */
 function selectPageMessages(before?: number): RawBuilder<Message[]> {
+  const rowCount = sql.lit(MESSAGE_PAGE_SIZE + 1);
+  // Given a constant inner limit and a short average thread, the planner would read and sort even a
+  // long thread whole. With a subquery as the limit it keeps the ordered index scan.
   return sql`to_json(ARRAY(
     SELECT ${messageJson} FROM (
       SELECT * FROM messages
       WHERE thread_id = threads.id AND status <> 'retracted'
         ${before === undefined ? sql`` : sql`AND sequence < ${before}`}
-      ORDER BY sequence DESC LIMIT ${sql.lit(MESSAGE_PAGE_SIZE + 1)}
-    ) AS messages ORDER BY sequence DESC
+      ORDER BY sequence DESC LIMIT (SELECT ${rowCount})
+    ) AS messages ORDER BY sequence DESC LIMIT ${rowCount}
   ))`;
 }
 
