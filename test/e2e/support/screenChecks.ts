@@ -1,0 +1,51 @@
+import { join } from 'node:path';
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+const NARROW_VIEWPORT = { width: 320, height: 640 };
+
+async function listSeriousViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+/** Returns the labels of controls that cross the viewport's side outside a horizontal scroller. */
+function listClippedControls(page: Page): Promise<string[]> {
+  return page.evaluate(() =>
+    [...document.querySelectorAll('button, input, [role=radio], [role=checkbox], [role=switch]')]
+      .filter((control) => {
+        const { left, right } = control.getBoundingClientRect();
+        if (left >= -1 && right <= innerWidth + 1) return false;
+        for (let parent = control.parentElement; parent; parent = parent.parentElement) {
+          if (parent.ariaHidden === 'true' || getComputedStyle(parent).overflowX === 'auto')
+            return false;
+        }
+        return true;
+      })
+      .map((control) => control.ariaLabel ?? control.textContent),
+  );
+}
+
+async function saveScreenshot(page: Page, name: string): Promise<void> {
+  const directory = process.env.SCREENSHOT_DIRECTORY;
+  if (!directory) return;
+  // Sheets and lists lay out again a few frames after a resize.
+  await page.waitForTimeout(400);
+  await page.screenshot({ path: join(directory, `${name}-${page.viewportSize()?.width}.png`) });
+}
+
+/** Checks the visible screen for accessibility and for fit at 320 px. `SCREENSHOT_DIRECTORY` also saves it. */
+export async function expectFinishedScreen(page: Page, name: string): Promise<void> {
+  const viewport = page.viewportSize() ?? NARROW_VIEWPORT;
+  await saveScreenshot(page, name);
+  await expect.poll(() => listSeriousViolations(page), `accessibility of ${name}`).toEqual([]);
+  await page.setViewportSize(NARROW_VIEWPORT);
+  await saveScreenshot(page, name);
+  await expect.poll(() => listClippedControls(page), `clipped controls of ${name}`).toEqual([]);
+  await page.setViewportSize(viewport);
+}
