@@ -19,7 +19,7 @@ interface ParsedBlock extends ImportedBlock {
   exerciseId: string | null;
 }
 
-export interface ParsedWorkout extends ImportedWorkout {
+interface ParsedWorkout extends ImportedWorkout {
   blocks: ParsedBlock[];
 }
 
@@ -51,19 +51,21 @@ function convertToSkippedRow(error: unknown, lineNumber: number): SkippedRow {
 
 function groupRows(table: HistoryTable, options: HistoryOptions): GroupedRows {
   const readRow = createRowReader(table, options);
-  const workoutsByKey = new Map<string, WorkoutGroup>();
+  const workoutsByStart = new Map<number, Map<string, WorkoutGroup>>();
   const skippedRows: SkippedRow[] = [];
   let restTimerRowCount = 0;
   for (const tableRow of table.rows) {
     try {
       const row = readRow(tableRow);
-      if (row) addRow(workoutsByKey, row, tableRow);
+      if (row) addRow(workoutsByStart, row, tableRow);
       else restTimerRowCount += 1;
     } catch (error) {
       skippedRows.push(convertToSkippedRow(error, tableRow.lineNumber));
     }
   }
-  const groups = [...workoutsByKey.values()];
+  const groups = [...workoutsByStart.values()].flatMap((workoutsByName) => [
+    ...workoutsByName.values(),
+  ]);
   for (const { lineNumbers, name } of groups.filter((group) => !hasDoneSet(group))) {
     for (const lineNumber of lineNumbers) {
       skippedRows.push({ lineNumber, reason: 'no_set', value: name });

@@ -11,13 +11,14 @@ import {
 import { convertFromLocalTime, isValidTimeZone } from '../../rules/calendar';
 import { convertToKg } from '../../rules/units';
 import { normalizeLabel } from './columns';
-import { detectDateOrder, parseDateTime, type DateOrder } from './dates';
+import { detectDateOrder, parseDateTime, type DateOrder, type GetDateOrder } from './dates';
 import { rejectCell, type SkipReason } from './errors';
 import {
   detectDecimalSeparator,
   parseDurationSec,
   parseNumber,
   type DecimalSeparator,
+  type GetDecimalSeparator,
 } from './numbers';
 import { listColumnTexts, type HistoryTable } from './table';
 
@@ -34,14 +35,19 @@ export interface HistoryOptions {
   maxTimestamp?: number;
 }
 
-export type RowType = SetType | 'note' | 'restTimer';
+interface CellOptions extends HistoryOptions {
+  getDateOrder: GetDateOrder;
+  getDecimalSeparator: GetDecimalSeparator;
+}
+
+type RowType = SetType | 'note' | 'restTimer';
 
 /** A spreadsheet evaluates a cell that starts like this. The apostrophe that prevents it is escaped too. */
 export const FORMULA_START = /^[=+\-@\t\r']/;
 
 /** `NaN` and `#N/A` mean that a value was lost, so they are invalid rather than missing. */
 const MISSING_VALUE = /^(?:|[-–—]|null|none)$/i;
-const WEIGHT_WITH_UNIT = /^(.*?)([a-z]{0,10})$/is;
+const WEIGHT_WITH_UNIT = /^(.*\d)\s*([a-z]{1,10})$/i;
 
 const ROW_TYPE_PATTERNS: readonly [RegExp, RowType][] = [
   [/^(\d|$|normal$)/, 'normal'],
@@ -83,6 +89,11 @@ function memoizeReader<Value>(readCell: CellReader<Value>): CellReader<Value> {
   };
 }
 
+function computeOnce<Value>(computeValue: () => Value): () => Value {
+  let result: { value: Value } | undefined;
+  return () => (result ??= { value: computeValue() }).value;
+}
+
 function createOptionalReader<Value>(readCell: CellReader<Value>): CellReader<Value | null> {
   return memoizeReader((text) => {
     const normalizedText = text.normalize('NFKC').trim();
@@ -120,9 +131,9 @@ function parseUnit(text: string): Unit {
 }
 
 /** The sign is kept, because some sources write assistance as a negative weight. */
-function parseWeightKg(text: string, columnUnit: string, options: HistoryOptions): number {
-  const [, numberText = '', cellUnit] = WEIGHT_WITH_UNIT.exec(text) ?? [];
-  const weight = parseNumber(numberText || text, options.decimalSeparator);
+function parseWeightKg(text: string, columnUnit: string, options: CellOptions): number {
+  const [, numberText = text, cellUnit] = WEIGHT_WITH_UNIT.exec(text) ?? [];
+  const weight = parseNumber(numberText, options.getDecimalSeparator);
   if (weight === 0) return 0;
   const unitText = cellUnit || columnUnit || options.defaultUnit;
   if (!unitText) rejectCell({ optionName: 'defaultUnit' }, text);
@@ -130,8 +141,8 @@ function parseWeightKg(text: string, columnUnit: string, options: HistoryOptions
   return Math.abs(weightKg) <= MAX_WEIGHT_KG ? weightKg : rejectCell('weight_out_of_range', text);
 }
 
-function parseTimestamp(text: string, options: HistoryOptions): number {
-  const { localTime, offsetMs } = parseDateTime(text, options.dateOrder);
+function parseTimestamp(text: string, options: CellOptions): number {
+  const { localTime, offsetMs } = parseDateTime(text, options.getDateOrder);
   if (!timestampSchema.safeParse(Math.abs(localTime)).success) rejectCell('invalid_date', text);
   const timestamp =
     offsetMs === null ? convertFromLocalTime(localTime, options.timeZone) : localTime - offsetMs;
@@ -147,12 +158,19 @@ function parseRowType(text: string): RowType {
 }
 
 export function createCellReaders(table: HistoryTable, givenOptions: HistoryOptions): CellReaders {
-  const {
-    dateOrder = detectDateOrder(listColumnTexts(table, ['startedAt', 'endedAt'])),
-    decimalSeparator = detectDecimalSeparator(listColumnTexts(table, ['weight', 'reps', 'rpe'])),
-  } = givenOptions;
-  const options = { ...givenOptions, dateOrder, decimalSeparator };
-  const parseFileNumber = (text: string): number => parseNumber(text, decimalSeparator);
+  const options: CellOptions = {
+    ...givenOptions,
+    getDateOrder: computeOnce(
+      () =>
+        givenOptions.dateOrder ?? detectDateOrder(listColumnTexts(table, ['startedAt', 'endedAt'])),
+    ),
+    getDecimalSeparator: computeOnce(
+      () =>
+        givenOptions.decimalSeparator ??
+        detectDecimalSeparator(listColumnTexts(table, ['weight', 'reps', 'rpe'])),
+    ),
+  };
+  const parseFileNumber = (text: string): number => parseNumber(text, options.getDecimalSeparator);
   const [parseName, parseNote] =
     table.source === 'rackmates'
       ? [unescapeFormula, unescapeFormula]

@@ -65,7 +65,7 @@ export interface Layout {
 /** Returns lower-case ASCII words separated by single spaces. */
 export function normalizeLabel(label: string): string {
   return label
-    .normalize('NFD')
+    .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
     .replace(/[^a-z0-9]+/g, ' ')

@@ -5,6 +5,9 @@ import { rejectCell } from './errors';
 export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
+/** Called only for a date whose order is not evident. */
+export type GetDateOrder = () => DateOrder | undefined;
+
 interface DateTime {
   /** The date and time as written, encoded as if they were UTC. */
   localTime: number;
@@ -45,7 +48,7 @@ export function detectDateOrder(texts: readonly string[]): DateOrder | undefined
 }
 
 /** Returns `[year, month, day]`, or fewer numbers when `dateText` is not a date. */
-function splitDate(dateText: string, dateOrder: DateOrder | undefined): number[] {
+function splitDate(dateText: string, getDateOrder: GetDateOrder): number[] {
   const label = normalizeLabel(dateText).replace(/^(\d{4})(\d{2})(\d{2})/, '$1 $2 $3');
   const numbers = (label.match(/\d+/g) ?? []).map(Number);
   const [first = 0, second = 0, third = 0] = numbers;
@@ -59,13 +62,14 @@ function splitDate(dateText: string, dateOrder: DateOrder | undefined): number[]
   }
   if (numbers.length !== 3) return [];
   if (isYearFirst) return numbers;
+  const dateOrder = getDateOrder();
   if (!dateOrder && first !== second) rejectCell({ optionName: 'dateOrder' }, dateText.trim());
   return dateOrder === 'monthFirst' ? [third, first, second] : [third, second, first];
 }
 
 /** Returns NaN for a date that does not exist. */
-function parseDate(dateText: string, dateOrder: DateOrder | undefined): number {
-  const [year = NaN, month = NaN, day = NaN] = splitDate(dateText, dateOrder);
+function parseDate(dateText: string, getDateOrder: GetDateOrder): number {
+  const [year = NaN, month = NaN, day = NaN] = splitDate(dateText, getDateOrder);
   const date = new Date(Date.UTC(year < 100 ? 2000 + year : year, month - 1, day));
   return date.getUTCMonth() === month - 1 && date.getUTCDate() === day ? date.getTime() : NaN;
 }
@@ -87,7 +91,7 @@ function getOffsetMs(timeMatch: RegExpExecArray): number | null {
 }
 
 /** A date without a time is placed at noon, which is on that date in most time zones. */
-export function parseDateTime(text: string, dateOrder: DateOrder | undefined): DateTime {
+export function parseDateTime(text: string, getDateOrder: GetDateOrder): DateTime {
   if (text.length > MAX_DATE_LENGTH) rejectCell('invalid_date', text);
   if (SPREADSHEET_SERIAL.test(text)) {
     const dayCount = Number(text.replace(',', '.'));
@@ -97,7 +101,7 @@ export function parseDateTime(text: string, dateOrder: DateOrder | undefined): D
   }
   const timeMatch = TIME.exec(text);
   const localTime =
-    parseDate(text.replace(TIME, ' '), dateOrder) +
+    parseDate(text.replace(TIME, ' '), getDateOrder) +
     (timeMatch ? getTimeOfDayMs(timeMatch) : DAY_MS / 2);
   if (Number.isNaN(localTime)) rejectCell('invalid_date', text);
   return { localTime, offsetMs: timeMatch && getOffsetMs(timeMatch) };

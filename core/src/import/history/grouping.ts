@@ -74,15 +74,16 @@ function addRowToWorkout(workout: WorkoutGroup, row: HistoryRow, tableRow: Table
 
 /** A workout is one start time and name. Throws `CellError` when the row would exceed a limit. */
 export function addRow(
-  workoutsByKey: Map<string, WorkoutGroup>,
+  workoutsByStart: Map<number, Map<string, WorkoutGroup>>,
   row: HistoryRow,
   tableRow: TableRow,
 ): void {
-  const key = `${row.workout.startedAt}:${row.workout.name}`;
-  let workout = workoutsByKey.get(key);
+  const { startedAt, name } = row.workout;
+  const workoutsByName = workoutsByStart.get(startedAt) ?? new Map<string, WorkoutGroup>();
+  let workout = workoutsByName.get(name);
   if (!workout) {
     workout = { ...row.workout, blocks: [], setCount: 0, lineNumbers: [] };
-    workoutsByKey.set(key, workout);
+    workoutsByStart.set(startedAt, workoutsByName.set(name, workout));
   }
   addRowToWorkout(workout, row, tableRow);
 }

@@ -3,6 +3,9 @@ import { rejectCell } from './errors';
 export const DECIMAL_SEPARATORS = ['.', ','] as const;
 export type DecimalSeparator = (typeof DECIMAL_SEPARATORS)[number];
 
+/** Called only for a number such as 1.234. */
+export type GetDecimalSeparator = () => DecimalSeparator | undefined;
+
 /** Reads as a decimal fraction or as a weight of one or two thousand pounds. */
 const AMBIGUOUS_NUMBER = /^[12][.,]\d{3}$/;
 const PLAIN_NUMBER = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?$/i;
@@ -28,10 +31,11 @@ export function detectDecimalSeparator(texts: readonly string[]): DecimalSeparat
   return separators.length === 1 ? separators[0] : undefined;
 }
 
-/** Accepts a decimal point or comma and digit grouping. `decimalSeparator` decides `1.234` only. */
-export function parseNumber(text: string, decimalSeparator: DecimalSeparator | undefined): number {
+/** Accepts a decimal point or comma and digit grouping. */
+export function parseNumber(text: string, getDecimalSeparator: GetDecimalSeparator): number {
   let digits = text.replace(/[\s'’]/g, '').replace('−', '-');
   if (AMBIGUOUS_NUMBER.test(digits)) {
+    const decimalSeparator = getDecimalSeparator();
     if (!decimalSeparator) rejectCell({ optionName: 'decimalSeparator' }, digits);
     if (!digits.includes(decimalSeparator)) digits = digits.replace(/[.,]/, '');
   }

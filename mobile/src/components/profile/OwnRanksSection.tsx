@@ -1,5 +1,5 @@
 import { EXERCISE_IDS_BY_MAIN_LIFT } from '@rackmates/core/catalog/mainLifts';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useComparedMate } from '../../hooks/useComparison';
 import { useOwnRanks, useWorkoutCount } from '../../hooks/useRecords';
 import { openScreen } from '../../navigation/actions';
@@ -40,27 +40,11 @@ function ImportOfferCard(): ReactElement {
   );
 }
 
-export function OwnRanksSection(): ReactElement {
+function ProfileLinks(): ReactElement {
   const user = useCurrentUser();
-  const ranks = useOwnRanks();
   const mate = useComparedMate();
-  const workoutCount = useWorkoutCount();
-  const isOffline = useIsOffline();
-  const hasLoaded = useBootstrapStore((state) => state.hasLoaded);
-  if (!hasLoaded && !isOffline) return <LoadingState />;
   return (
     <>
-      {!hasLoaded && (
-        <Notice icon="cloud-off" message="You're offline. Your ranks load once you're connected." />
-      )}
-      {hasLoaded && workoutCount === 0 && <ImportOfferCard />}
-      <RankGrid
-        ranks={ranks}
-        renderFooter={(rank) => <NextTierProgress rank={rank} />}
-        onSelectLift={(lift) =>
-          openScreen('ExerciseDetail', { exerciseId: EXERCISE_IDS_BY_MAIN_LIFT[lift][0] })
-        }
-      />
       {mate ? (
         <ComparePreviewCard mate={mate} />
       ) : (
@@ -84,6 +68,32 @@ export function OwnRanksSection(): ReactElement {
           <Icon name="chevron-right" color="textSecondary" />
         </Row>
       </Card>
+    </>
+  );
+}
+
+export function OwnRanksSection(): ReactElement {
+  const ranks = useOwnRanks();
+  // The ranks are painted before the graph below them is built.
+  const isPainted = useDeferredValue(true, false);
+  const workoutCount = useWorkoutCount();
+  const isOffline = useIsOffline();
+  const hasLoaded = useBootstrapStore((state) => state.hasLoaded);
+  if (!hasLoaded && !isOffline) return <LoadingState />;
+  return (
+    <>
+      {!hasLoaded && (
+        <Notice icon="cloud-off" message="You're offline. Your ranks load once you're connected." />
+      )}
+      {hasLoaded && workoutCount === 0 && <ImportOfferCard />}
+      <RankGrid
+        ranks={ranks}
+        renderFooter={(rank) => <NextTierProgress rank={rank} />}
+        onSelectLift={(lift) =>
+          openScreen('ExerciseDetail', { exerciseId: EXERCISE_IDS_BY_MAIN_LIFT[lift][0] })
+        }
+      />
+      {isPainted && <ProfileLinks />}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@rackmates/core/models/errors';
+import type { CustomExerciseDraft } from '@rackmates/core/models/exercises';
 import type { ImportBatch, ImportedWorkout } from '@rackmates/core/models/imports';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { convertToLocalTime, HOUR_MS } from '@rackmates/core/rules/calendar';
@@ -52,22 +53,22 @@ export async function resolveExercises(
 ): Promise<ResolvedExercises> {
   const blocks = batch.workouts.flatMap((workout) => workout.blocks);
   const idsByIndex = new Map<number, string>();
-  const draftIndexes: number[] = [];
-  const drafts = [];
-  for (const index of new Set(blocks.map(({ exerciseIndex }) => exerciseIndex))) {
-    const exercise = batch.exercises[index];
-    if (typeof exercise === 'string') idsByIndex.set(index, exercise);
-    else if (exercise) {
-      draftIndexes.push(index);
-      drafts.push(exercise);
-    }
+  const draftsByIndex = new Map<number, CustomExerciseDraft>();
+  for (const { exerciseIndex } of blocks) {
+    const exercise = batch.exercises[exerciseIndex];
+    if (typeof exercise === 'string') idsByIndex.set(exerciseIndex, exercise);
+    else if (exercise) draftsByIndex.set(exerciseIndex, exercise);
   }
+  const drafts = [...draftsByIndex.values()];
   if (drafts.length === 0) return { idsByIndex, addedIds: [] };
 
   const previous = await exercises.listCustomExercises(transaction.database, userId);
   const listedIds = new Set(previous.filter(({ isArchived }) => !isArchived).map(({ id }) => id));
   const ensured = await exercises.ensureCustomExercises(transaction, userId, drafts);
-  ensured.forEach(({ id }, draftIndex) => idsByIndex.set(draftIndexes[draftIndex] ?? -1, id));
+  [...draftsByIndex.keys()].forEach((exerciseIndex, draftIndex) => {
+    const exercise = ensured[draftIndex];
+    if (exercise) idsByIndex.set(exerciseIndex, exercise.id);
+  });
   return { idsByIndex, addedIds: ensured.map(({ id }) => id).filter((id) => !listedIds.has(id)) };
 }
 
