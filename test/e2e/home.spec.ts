@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { DAY_MS, getStartOfDay, getWeekStart, MINUTE_MS } from '@rackmates/core/rules/calendar';
 import { TEST_START_TIME } from '../factories/time';
 import { buildSplit, buildSplitDay } from '../factories/training';
@@ -20,6 +21,9 @@ const pullDay = buildSplitDay('Pull', ['pull-up']);
 const legDay = buildSplitDay('Legs', ['bodyweight-squat']);
 const split = buildSplit({ name: 'PPL', days: [pushDay, pullDay, legDay] });
 
+/** Excludes the dev panel's handle, which has no text. */
+const getTextButtons = (page: Page) => page.getByRole('button').filter({ hasText: /\w/ });
+
 test('acceptance 01: a new account sees an empty Home that offers to create a split', async ({
   server,
   openApp,
@@ -31,7 +35,7 @@ test('acceptance 01: a new account sees an empty Home that offers to create a sp
 
   const page = await openApp(await server.createUser());
 
-  await expect(page.getByRole('button')).toHaveText([/Create your split$/, 'Start empty workout']);
+  await expect(getTextButtons(page)).toHaveText([/Create your split$/, 'Start empty workout']);
   await expect(page.getByRole('img', { name: 'no workout' })).toHaveCount(7);
   await expect(page.getByText(/streak|crew\b|Dawn Patrol|Maya|Push/i)).toHaveCount(0);
   await getButton(page, 'Create your split').click();
@@ -106,7 +110,7 @@ test('a new device shows loading, then offline, until its first download', async
   await page.goto('/');
 
   await expect(page.getByLabel('Loading')).toBeVisible();
-  await expect(page.getByRole('button')).toHaveText(['Start empty workout']);
+  await expect(getTextButtons(page)).toHaveText(['Start empty workout']);
   await setOffline(page, true);
   await expect(page.getByRole('heading', { name: "You're offline" })).toBeVisible();
   await page.unrouteAll();

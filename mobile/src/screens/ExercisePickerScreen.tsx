@@ -13,7 +13,8 @@ const EMPTY_FILTER: ExerciseFilter = { query: '', muscleGroup: null, barType: nu
 export default function ExercisePickerScreen(): ReactElement {
   const { options, selectedIds, selectExercise, confirmSelection } = useExerciseSelection();
   const [filter, setFilter] = useState({ ...EMPTY_FILTER, query: options?.initialQuery ?? '' });
-  const deferredFilter = useDeferredValue(filter);
+  // The first frame has no list, so the screen opens and typing paints before the rows render.
+  const deferredFilter = useDeferredValue<ExerciseFilter | null>(filter, null);
   const [editedExercise, setEditedExercise] = useState<CustomExercise | 'new' | null>(null);
   const openNewExercise = useCallback(() => setEditedExercise('new'), []);
   const selectedCount = selectedIds?.length ?? 0;
@@ -53,13 +54,15 @@ export default function ExercisePickerScreen(): ReactElement {
       }
     >
       <ExerciseFilterBar filter={filter} onChange={setFilter} />
-      <ExerciseList
-        filter={deferredFilter}
-        selectedIds={selectedIds}
-        onPressExercise={selectExercise}
-        onEditExercise={setEditedExercise}
-        onCreateExercise={openNewExercise}
-      />
+      {deferredFilter && (
+        <ExerciseList
+          filter={deferredFilter}
+          selectedIds={selectedIds}
+          onPressExercise={selectExercise}
+          onEditExercise={setEditedExercise}
+          onCreateExercise={openNewExercise}
+        />
+      )}
       {editedExercise && (
         <CustomExerciseSheet
           exercise={editedExercise === 'new' ? undefined : editedExercise}

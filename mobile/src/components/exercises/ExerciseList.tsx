@@ -11,6 +11,8 @@ import { buildPickerRows, type ExerciseFilter, type PickerRow } from './pickerRo
 
 /** By default the list keeps a surviving row in view, which would hide better matches above it. */
 const SCROLL_ANCHORING = { disabled: true };
+/** Two rows past the viewport; each search renders every drawn row again. */
+const DRAW_DISTANCE = 110;
 
 interface ExerciseListProps {
   filter: ExerciseFilter;
@@ -41,6 +43,7 @@ export const ExerciseList = memo(function ExerciseList({
     <FlashList
       ref={listRef}
       data={rows}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
