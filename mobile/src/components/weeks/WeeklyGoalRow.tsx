@@ -1,10 +1,10 @@
-import { MAX_WEEKLY_GOAL, MIN_WEEKLY_GOAL } from '@rackmates/core/models/limits';
 import type { CrewWeek } from '@rackmates/core/rules/crewWeek';
 import { useState, type ReactElement } from 'react';
 import { useCrewWeek } from '../../hooks/useCrewWeek';
 import { updateWeeklyGoal } from '../../stores/weeksStore';
 import { formatCount } from '../../utils/format';
-import { Button, ListRow, Sheet, Stepper, Text } from '../ui';
+import { WeeklyGoalStepper } from '../crews/WeeklyGoalStepper';
+import { Button, ListRow, Sheet, Text } from '../ui';
 import { describeGoalChanges } from './weekText';
 
 function WeeklyGoalSheet({ week, onClose }: { week: CrewWeek; onClose: () => void }): ReactElement {
@@ -15,15 +15,7 @@ function WeeklyGoalSheet({ week, onClose }: { week: CrewWeek; onClose: () => voi
         Workouts each member needs to keep the streak going. A new goal starts with a new week, so
         this one stays at {week.weeklyGoal}.
       </Text>
-      <Stepper
-        label="weekly goal"
-        valueText={formatCount(weeklyGoal, 'workout')}
-        onStep={(direction) =>
-          setWeeklyGoal((goal) =>
-            Math.min(MAX_WEEKLY_GOAL, Math.max(MIN_WEEKLY_GOAL, goal + direction)),
-          )
-        }
-      />
+      <WeeklyGoalStepper value={weeklyGoal} onChange={setWeeklyGoal} />
       <Button
         label="Save goal"
         onPress={() => updateWeeklyGoal(week.crew.id, weeklyGoal).then(onClose)}

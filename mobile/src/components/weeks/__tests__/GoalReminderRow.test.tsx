@@ -81,6 +81,6 @@ test('a denied permission leaves the switch off and explains why', async () => {
   await renderRow('denied');
   expect(await listRemindersAfter(toggleReminder)).toEqual([]);
   expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
-  await fireEvent.press(screen.getByText('Cancel'));
+  await fireEvent.press(screen.getByText('Not now'));
   expect(screen.getByRole('switch')).not.toBeChecked();
 });
