@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { App } from './App';
 import { createProductionServices } from './src/adapters/productionServices';
 
@@ -8,4 +9,7 @@ void preventAutoHideAsync();
 
 const services = createProductionServices(process.env.EXPO_PUBLIC_API_URL);
 
-registerRootComponent(() => createElement(App, { services }));
+// On Android a gesture root ignores pointerEvents, so it must enclose the app and never overlay it.
+registerRootComponent(() =>
+  createElement(GestureHandlerRootView, null, createElement(App, { services })),
+);

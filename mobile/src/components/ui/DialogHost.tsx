@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { closeDialog, useDialogStore, type Dialog } from '../../stores/dialogStore';
 import { colors, spacing } from '../../theme';
 import { Button } from './Button';
@@ -12,6 +13,7 @@ const cancelDialog = (): void => closeDialog(null);
 
 function DialogView({ title, message, actions, cancelLabel = 'Cancel' }: Dialog): ReactElement {
   useAndroidBack(cancelDialog);
+  useAnnouncement(title);
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <ScrollView

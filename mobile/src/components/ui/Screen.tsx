@@ -1,8 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
 import { colors, layoutStyles, spacing } from '../../theme';
+import { KeyboardSafeView } from './KeyboardSafeView';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -21,6 +23,7 @@ export function Screen({
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const scrollViewRef = useFocusedInputScroll();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   return (
     <View
@@ -29,11 +32,11 @@ export function Screen({
         { paddingTop: insets.top, paddingBottom: isAboveTabBar ? 0 : insets.bottom },
       ]}
     >
-      {/* Android draws edge to edge and no longer resizes the window, so it needs the padding too. */}
-      <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
+      <KeyboardSafeView>
         {header}
         {isScrollable ? (
           <ScrollView
+            ref={scrollViewRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
@@ -44,7 +47,7 @@ export function Screen({
           <View style={layoutStyles.fill}>{children}</View>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </KeyboardAvoidingView>
+      </KeyboardSafeView>
     </View>
   );
 }

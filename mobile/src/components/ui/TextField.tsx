@@ -1,6 +1,7 @@
 import { countCodePoints } from '@rackmates/core/models/primitives';
 import { useState, type ComponentRef, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, layoutStyles, radii, sizes, spacing, textVariants } from '../../theme';
 import { Column, Row } from './Flex';
 import { MAX_FONT_SCALE, Text } from './Text';
@@ -28,6 +29,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = countCodePoints(props.value ?? '');
   const message = error ?? hint;
+  useAnnouncement(error);
   return (
     <Column gap="xs">
       {!isLabelHidden && (
