@@ -28,19 +28,19 @@ test("a drop's item can be equipped, and shows in a crew-mate's chat", async ({
   await expect(page.getByRole('heading', { name: 'Lagoon' })).toBeVisible();
   await expect(page.getByText('60 of 60 collected')).toBeVisible();
   await getButton(page, 'Equip').click();
-  await expect(page.getByRole('switch', { name: 'Lagoon colour' })).toBeChecked();
+  await expect(page.getByRole('switch', { name: 'Lagoon' })).toBeChecked();
   await expect(bubble).toHaveCSS('background-color', 'rgb(17, 73, 78)');
   await getButton(page, 'Done').click();
   await expect(page.getByText('Opened: Lagoon')).toBeVisible();
 
   await page.getByRole('radio', { name: 'Borders' }).click();
-  await page.getByRole('switch', { name: 'Stitched border' }).click();
+  await page.getByRole('switch', { name: 'Stitched' }).click();
   await expect(bubble).toHaveCSS('border-top-style', 'dashed');
   await page.getByRole('radio', { name: 'Badges' }).click();
-  await page.getByRole('switch', { name: 'Crown badge' }).click();
+  await page.getByRole('switch', { name: 'Crown' }).click();
   await expect(bubble.getByLabel('Crown badge')).toBeVisible();
   await page.getByRole('radio', { name: 'Colours' }).click();
-  await page.getByRole('switch', { name: 'Lagoon colour' }).click();
+  await page.getByRole('switch', { name: 'Lagoon' }).click();
   await expect(bubble).toHaveCSS('background-color', 'rgb(64, 57, 46)');
 
   await mayaPage.goto(`/users/${alex.id}`);
@@ -65,7 +65,7 @@ test('a drop stays ready when opening fails offline, and a complete collection e
   await page.reload();
   await getButton(page, 'Open drop').click();
   await expect(page.getByRole('heading', { name: 'Badge tier +1' })).toBeVisible();
-  await page.getByRole('switch', { name: 'Gem badge' }).click();
+  await page.getByRole('switch', { name: 'Gem' }).click();
   await expect(page.getByRole('img', { name: 'Gem badge, tier 1' })).toBeVisible();
 });
 

@@ -31,7 +31,7 @@ function TileContent({
   const rarityColor = item.rarity === 'common' ? 'textSecondary' : rarityTones[item.rarity];
   return (
     <>
-      <View style={[layoutStyles.centered, styles.preview]}>
+      <View aria-hidden style={[layoutStyles.centered, styles.preview]}>
         {isOwned ? <ItemPreview item={item} /> : <LockedPreview />}
       </View>
       <Text
@@ -57,8 +57,8 @@ function TileContent({
 /** An owned colour, border or badge is a switch; turning it off restores the starter. */
 export function ItemTile({ item, isOwned }: ItemTileProps): ReactElement {
   const { equipped } = useCurrentUser();
-  const label = `${isOwned ? item.name : 'Locked'} ${KIND_LABELS[item.kind]}, ${item.rarity}`;
   if (!isOwned || item.kind === 'reaction') {
+    const label = `${isOwned ? item.name : 'Locked'} ${KIND_LABELS[item.kind]}, ${item.rarity}`;
     return (
       <Card accessible role="img" aria-label={label} style={styles.tile}>
         <TileContent item={item} isOwned={isOwned} />
@@ -70,7 +70,6 @@ export function ItemTile({ item, isOwned }: ItemTileProps): ReactElement {
   return (
     <Touchable
       role="switch"
-      aria-label={label}
       aria-checked={isEquipped}
       onPress={() =>
         equipItems({ [item.kind]: isEquipped ? DEFAULT_EQUIPPED[item.kind] : item.id })

@@ -14,7 +14,7 @@ export function StreakPill({ crewId }: { crewId?: string }): ReactElement | null
   if (!shownCrewId || streakWeeks === undefined) return null;
   return (
     <Touchable
-      aria-label={formatStreak(streakWeeks)}
+      aria-label={crewId && `${streakWeeks}-week streak`}
       accessibilityHint="Opens the crew's past weeks"
       onPress={() => openScreen('CrewWeeks', { crewId: shownCrewId })}
       style={styles.button}
