@@ -3,7 +3,6 @@ import { DELETE_CONFIRMATION } from '@rackmates/core/models/accounts';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { SubmitButton } from '../components/auth/SubmitButton';
 import {
   Button,
   FormTextField,
@@ -11,6 +10,7 @@ import {
   ListSection,
   Screen,
   ScreenHeader,
+  SubmitButton,
   Text,
 } from '../components/ui';
 import { useFormSubmit } from '../hooks/useFormSubmit';

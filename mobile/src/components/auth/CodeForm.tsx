@@ -8,12 +8,11 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { Text } from '../ui';
+import { SubmitButton, Text } from '../ui';
 import { AuthScreen } from './AuthScreen';
 import { CodeField } from './CodeField';
 import { PasswordField } from './PasswordField';
 import { ResendCodeButton } from './ResendCodeButton';
-import { SubmitButton } from './SubmitButton';
 
 const codeFormSchema = z.object({ code: emailCodeSchema, password: z.string() });
 const resetFormSchema = codeFormSchema.extend({ password: passwordSchema });

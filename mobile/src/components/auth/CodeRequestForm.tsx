@@ -4,10 +4,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import type { CodePurpose } from '../../navigation/screens/accountScreens';
+import { SubmitButton } from '../ui';
 import { AuthScreen } from './AuthScreen';
 import { EmailField } from './EmailField';
 import { startCodeEntry } from './startCodeEntry';
-import { SubmitButton } from './SubmitButton';
 
 interface CodeRequestFormProps {
   title: string;

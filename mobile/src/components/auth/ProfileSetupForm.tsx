@@ -9,10 +9,9 @@ import { confirmAction } from '../../stores/dialogStore';
 import { signUp } from '../../stores/signInStore';
 import { BodyweightField, DisplayNameField, UnitChips } from '../settings/ProfileFields';
 import { parseBodyweightKg, profileSetupFormSchema } from '../settings/profileFormSchemas';
-import { Column, Text } from '../ui';
+import { Column, SubmitButton, Text } from '../ui';
 import { AuthScreen } from './AuthScreen';
 import { PasswordField } from './PasswordField';
-import { SubmitButton } from './SubmitButton';
 import { TermsCheckbox } from './TermsCheckbox';
 
 function useLeaveConfirmation(isEnabled: boolean): void {

@@ -4,8 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { renameCrew } from '../../stores/crewActions';
-import { SubmitButton } from '../auth/SubmitButton';
-import { FormTextField, Sheet } from '../ui';
+import { FormTextField, Sheet, SubmitButton } from '../ui';
 import { CREW_NAME_FIELD } from './crewFields';
 
 interface RenameCrewSheetProps {

@@ -12,8 +12,7 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { getServices } from '../../services/appServices';
 import { showToast } from '../../stores/toastStore';
 import { formatInteger } from '../../utils/format';
-import { SubmitButton } from '../auth/SubmitButton';
-import { ChipGroup, FormTextField, Sheet, Text, type ChipOption } from '../ui';
+import { ChipGroup, FormTextField, Sheet, SubmitButton, Text, type ChipOption } from '../ui';
 
 const TITLES: Record<ReportTarget['type'], string> = {
   message: 'Report message',

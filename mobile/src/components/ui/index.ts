@@ -24,6 +24,7 @@ export { Screen } from './Screen';
 export { ScreenHeader } from './ScreenHeader';
 export { Sheet } from './Sheet';
 export { Stepper, type StepDirection } from './Stepper';
+export { SubmitButton } from './SubmitButton';
 export { SwitchRow } from './SwitchRow';
 export { MAX_FONT_SCALE, Text } from './Text';
 export { TextField } from './TextField';

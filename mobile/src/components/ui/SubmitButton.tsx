@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { FormSubmit } from '../../hooks/useFormSubmit';
-import { Button, Notice } from '../ui';
-import type { ButtonProps } from '../ui/Button';
+import { Button, type ButtonProps } from './Button';
+import { Notice } from './Notice';
 
 interface SubmitButtonProps extends Pick<ButtonProps, 'label' | 'variant' | 'disabled'> {
   submit: FormSubmit;
