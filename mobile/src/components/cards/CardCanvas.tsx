@@ -44,14 +44,12 @@ export function CardCanvas(props: CardCanvasProps): ReactElement {
   } = props;
   const { selfieMediaId, stickers } = card.decoration;
   const scale = width / CARD_DESIGN_WIDTH;
+  const borderRadius = radii.xl * scale;
   const padding = spacing.lg * scale;
   return (
     <View
       testID="card-canvas"
-      style={[
-        styles.canvas,
-        { width, height: width / CARD_ASPECT_RATIO, borderRadius: radii.xl * scale },
-      ]}
+      style={[styles.canvas, { width, height: width / CARD_ASPECT_RATIO, borderRadius }]}
     >
       <View style={StyleSheet.absoluteFill}>
         <CardBackdrop cardId={card.id} width={width} />
@@ -61,7 +59,7 @@ export function CardCanvas(props: CardCanvasProps): ReactElement {
           mediaId={selfieMediaId}
           size={selfieSize}
           // Ends above the lower corners, where a pale photo would show through the anti-aliased edge.
-          style={[StyleSheet.absoluteFill, { bottom: padding }]}
+          style={[StyleSheet.absoluteFill, { bottom: borderRadius }]}
           onDisplay={onSelfieDisplay}
           onError={onSelfieError}
         />

@@ -4,11 +4,12 @@ import { MAX_CAPTION_LENGTH } from '@rackmates/core/models/limits';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useCrews } from '../../stores/crewsStore';
 import { layoutStyles, sizes, spacing } from '../../theme';
 import { createPlacedSticker } from '../../utils/cardGeometry';
 import { FinishCelebration } from '../records/FinishCelebration';
-import { Button, Row, Screen, ScreenHeader, Text, TextField } from '../ui';
+import { Button, Column, Row, Screen, ScreenHeader, Text, TextField } from '../ui';
 import { CardCanvas } from './CardCanvas';
 import { DecorationTools } from './DecorationTools';
 import {
@@ -42,6 +43,7 @@ export function CardEditor({ card }: { card: Card }): ReactElement {
   const [isNewCard] = useState(card.status === 'draft');
   const [selectedIndex, setSelectedIndex] = useState(NO_SELECTION);
   const { storyImage, shareStory } = useStorySharing();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const cardWidth = useCardWidth(CONTROLS_HEIGHT);
 
   // As a draft, the story image of unposted changes is not uploaded.
@@ -67,10 +69,12 @@ export function CardEditor({ card }: { card: Card }): ReactElement {
         header={<ScreenHeader title="Your card" backButton="close" />}
         footer={
           <>
-            {/* Pinned, because a list of records or a small screen would push them out of view. */}
-            {selectedIndex !== NO_SELECTION && <StickerToolbar {...selection} />}
-            <DecorationTools editor={editor} onAddSticker={addSticker} />
-            {isNewCard && <PostingHint />}
+            {/* Pinned so that a list of records cannot push them away; the caption needs the room while typing. */}
+            <Column gap="sm" style={isKeyboardVisible && styles.hidden}>
+              {selectedIndex !== NO_SELECTION && <StickerToolbar {...selection} />}
+              <DecorationTools editor={editor} onAddSticker={addSticker} />
+              {isNewCard && <PostingHint />}
+            </Column>
             <Row gap="sm">
               <Button
                 label="Share to story"
@@ -119,5 +123,6 @@ export function CardEditor({ card }: { card: Card }): ReactElement {
 
 const styles = StyleSheet.create({
   action: { flex: 1, paddingHorizontal: spacing.sm },
+  hidden: { display: 'none' },
   caption: { minHeight: sizes.header },
 });
