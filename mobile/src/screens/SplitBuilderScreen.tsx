@@ -3,14 +3,8 @@ import { ImportPlanRow } from '../components/splits/ImportPlanRow';
 import { NameField } from '../components/splits/NameField';
 import { SplitDaysEditor } from '../components/splits/SplitDaysEditor';
 import { StarterSplitList } from '../components/splits/StarterSplitList';
-import {
-  Button,
-  EmptyState,
-  ListSection,
-  LoadingState,
-  Screen,
-  ScreenHeader,
-} from '../components/ui';
+import { FirstDownloadState } from '../components/sync/FirstDownloadState';
+import { Button, EmptyState, ListSection, Screen, ScreenHeader } from '../components/ui';
 import { useAccountDataStatus } from '../hooks/useAccountDataStatus';
 import { DEFAULT_SPLIT_NAME, useSplitBuilder } from '../hooks/useSplitBuilder';
 import { goBack, openScreen } from '../navigation/actions';
@@ -31,7 +25,7 @@ function BuilderFooter({ splitId }: { splitId: string }): ReactElement {
 }
 
 function MissingSplitState(): ReactElement {
-  if (useAccountDataStatus() === 'loading') return <LoadingState />;
+  if (useAccountDataStatus() !== 'loaded') return <FirstDownloadState subject="This split" />;
   return (
     <EmptyState
       icon="event-busy"

@@ -1,15 +1,8 @@
 import type { ReactElement } from 'react';
 import { ImportPlanRow } from '../components/splits/ImportPlanRow';
 import { SplitCard } from '../components/splits/SplitCard';
-import {
-  Button,
-  EmptyState,
-  ListRow,
-  ListSection,
-  LoadingState,
-  Screen,
-  ScreenHeader,
-} from '../components/ui';
+import { FirstDownloadState } from '../components/sync/FirstDownloadState';
+import { Button, EmptyState, ListRow, ListSection, Screen, ScreenHeader } from '../components/ui';
 import { useAccountDataStatus } from '../hooks/useAccountDataStatus';
 import { openScreen } from '../navigation/actions';
 import { checkSplitLimit } from '../stores/splitActions';
@@ -20,7 +13,7 @@ function openNewSplit(): void {
 }
 
 function NoSplitsState(): ReactElement {
-  if (useAccountDataStatus() === 'loading') return <LoadingState />;
+  if (useAccountDataStatus() !== 'loaded') return <FirstDownloadState subject="Your splits" />;
   return (
     <EmptyState
       icon="event-note"

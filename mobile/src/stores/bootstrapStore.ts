@@ -11,6 +11,9 @@ export const useBootstrapStore = createAccountStore(
   { key: 'bootstrap', schema: z.object({ hasLoaded: z.boolean() }) },
 );
 
+/** Not persisted, so that each start of the app begins with the loading state. */
+export const useBootstrapFailureStore = createAccountStore({ hasFailed: false });
+
 const bootstraps = createEmitter<Bootstrap>();
 export const onBootstrap = bootstraps.subscribe;
 
@@ -19,7 +22,12 @@ export const refreshBootstrap = coalesceRuns(async () => {
   const { apiClient, credentials } = getServices();
   const token = credentials.getToken();
   if (!token) return;
-  const bootstrap = await apiClient.request(bootstrapRoutes.getBootstrap);
+  const bootstrap = await apiClient
+    .request(bootstrapRoutes.getBootstrap)
+    .catch((error: unknown) => {
+      if (token === credentials.getToken()) useBootstrapFailureStore.setState({ hasFailed: true });
+      throw error;
+    });
   if (token !== credentials.getToken()) return;
   bootstraps.emit(bootstrap);
   useBootstrapStore.setState({ hasLoaded: true });

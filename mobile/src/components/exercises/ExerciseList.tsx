@@ -47,6 +47,7 @@ export const ExerciseList = memo(function ExerciseList({
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       renderItem={({ item: row }) =>
         row.kind === 'heading' ? (

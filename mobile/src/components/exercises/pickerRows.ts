@@ -9,6 +9,8 @@ import type {
 import { createOptions, MUSCLE_GROUP_LABELS } from './exerciseLabels';
 
 const MAX_RECENT_ROW_COUNT = 12;
+/** On Android, `localeCompare` constructs a collator for every comparison. */
+const NAME_COLLATOR = new Intl.Collator();
 /** Listed first until the user has a history. */
 const POPULAR_EXERCISE_IDS = [
   'bench-press',
@@ -55,7 +57,7 @@ export function buildPickerRows(
     (barType === null || exercise.barType === barType);
   const ownExercises = customExercises
     .filter(matchesFilter)
-    .sort((left, right) => left.name.localeCompare(right.name));
+    .sort((left, right) => NAME_COLLATOR.compare(left.name, right.name));
   const archivedExercises = ownExercises.filter(({ isArchived }) => isArchived);
   const activeExercises = ownExercises.filter(({ isArchived }) => !isArchived);
   const catalogExercises = listCatalogExercises().filter(matchesFilter);

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useAccountDataStatus } from '../../hooks/useAccountDataStatus';
 import { useCurrentUser } from '../../stores/authStore';
-import { refreshBootstrap } from '../../stores/bootstrapStore';
 import { useCrewsStore } from '../../stores/crewsStore';
 import { useSplitsStore } from '../../stores/splitsStore';
 import { useWorkoutsStore } from '../../stores/workoutsStore';
 import { PendingInvitations } from '../challenges/PendingInvitations';
 import { ReadyDropCard } from '../drops/ReadyDropCard';
 import { LiveStrip } from '../live/LiveStrip';
-import { Button, EmptyState, LoadingState } from '../ui';
+import { FirstDownloadState } from '../sync/FirstDownloadState';
+import { EmptyState } from '../ui';
 import { CrewGoalCard } from '../weeks/CrewGoalCard';
 import { RecentWorkouts } from './RecentWorkouts';
 
@@ -32,21 +32,21 @@ export function HomeFeed(): ReactElement {
       finishedWorkouts.length + activeWorkoutIds.length > 0,
   );
 
-  if (dataStatus === 'loading') return <LoadingState />;
-  if (dataStatus === 'unreachable') {
+  if (dataStatus !== 'loaded') {
     return (
-      <EmptyState
-        icon="cloud-off"
-        title="You're offline"
-        message="Your splits and history will load once you're connected. You can still log a workout."
-      >
-        <Button label="Try again" variant="secondary" onPress={refreshBootstrap} />
-      </EmptyState>
+      <>
+        <RecentWorkouts />
+        <FirstDownloadState
+          subject={
+            hasSplits || hasWorkouts ? 'The rest of your training' : 'Your splits and history'
+          }
+        />
+      </>
     );
   }
-  if (!hasCrews && !hasSplits && !hasWorkouts) return <WelcomeState />;
   return (
     <>
+      {!hasCrews && !hasSplits && !hasWorkouts && <WelcomeState />}
       <ReadyDropCard />
       <CrewGoalCard />
       <LiveStrip />
