@@ -1,9 +1,13 @@
 import { execFile } from 'node:child_process';
-import { cp, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
+import { cp, glob, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
+import { PAGE_PATHS } from '@rackmates/core/models/accounts';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+
+const API_URL = 'https://api.rackmates.example';
+const ANDROID_MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
 
 const runCommand = promisify(execFile);
 const workspaceDirectory = await mkdtemp(join(tmpdir(), 'rackmates-prebuild-'));
@@ -30,7 +34,13 @@ beforeAll(async () => {
   await symlink(resolve('node_modules'), join(workspaceDirectory, 'node_modules'));
   await runCommand(resolve('node_modules/.bin/expo'), ['prebuild', '--no-install'], {
     cwd: projectDirectory,
-    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: {
+      ...process.env,
+      CI: '1',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_PUBLIC_API_URL: API_URL,
+    },
   });
 });
 afterAll(() => rm(workspaceDirectory, { recursive: true, force: true }));
@@ -69,8 +79,14 @@ test('the Xcode project embeds the watch app as a companion', async () => {
   }
 });
 
+test('the watch app has the version of the phone app, which the App Store requires', async () => {
+  const { version } = JSON.parse(await readProjectFile('app.json')).expo;
+  const project = await readProjectFile('ios/Rackmates.xcodeproj/project.pbxproj');
+  expect(listMatches(project, /MARKETING_VERSION = (.+);/g)).toEqual(Array(4).fill(version));
+});
+
 test('the Android manifest requests only the permissions in use, and handles the URL scheme', async () => {
-  const manifest = await readProjectFile('android/app/src/main/AndroidManifest.xml');
+  const manifest = await readProjectFile(ANDROID_MANIFEST_PATH);
   expect(
     listMatches(
       manifest,
@@ -89,8 +105,42 @@ test('the Android manifest requests only the permissions in use, and handles the
   expect(manifest).toContain('<data android:scheme="rackmates"/>');
 });
 
+test('libraries merge in only the permissions for network state and for reminders after a reboot', async () => {
+  const listPermissions = (manifest: string) =>
+    listMatches(manifest, /<uses-permission\s+android:name="([^"]+)"/g);
+  const declaredOrRemoved = listPermissions(await readProjectFile(ANDROID_MANIFEST_PATH));
+  const libraryManifests = await Array.fromAsync(
+    glob('node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml'),
+    (path) => readFile(path, 'utf8'),
+  );
+  expect(
+    new Set(libraryManifests.flatMap(listPermissions)).difference(new Set(declaredOrRemoved)),
+  ).toEqual(
+    new Set([
+      'android.permission.ACCESS_NETWORK_STATE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+    ]),
+  );
+});
+
+test('the privacy link of Health Connect opens the privacy policy', async () => {
+  const activityName = 'app.rackmates.health.PrivacyPolicyActivity';
+  const manifest = await readProjectFile(ANDROID_MANIFEST_PATH);
+  const listHandlers = (action: string) =>
+    manifest.split('<activity').filter((element) => element.includes(action));
+  expect(listHandlers('ACTION_SHOW_PERMISSIONS_RATIONALE')).toEqual([
+    expect.stringContaining(`android:name="${activityName}"`),
+  ]);
+  expect(listHandlers('action.VIEW_PERMISSION_USAGE')).toEqual([
+    expect.stringContaining(`android:targetActivity="${activityName}"`),
+  ]);
+  expect(
+    await readProjectFile(`android/app/src/main/java/${activityName.replaceAll('.', '/')}.kt`),
+  ).toContain(`Uri.parse("${API_URL}${PAGE_PATHS.privacy}")`);
+});
+
 test('the Android manifest removes the metrics transport of ML Kit', async () => {
-  expect(await readProjectFile('android/app/src/main/AndroidManifest.xml')).toContain(
+  expect(await readProjectFile(ANDROID_MANIFEST_PATH)).toContain(
     '<service android:name="com.google.android.datatransport.runtime.backends.TransportBackendDiscovery" tools:node="remove"/>',
   );
 });

@@ -32,4 +32,6 @@ export const fakeLocalNotifications: LocalNotificationGateway = {
   scheduleNotification: (notification) => replaceNotification(notification.id, notification),
   cancelNotification: (id) => replaceNotification(id),
   onNotificationOpened: openedPaths.subscribe,
+  canScheduleExactly: () => Promise.resolve(true),
+  requestExactScheduling: () => Promise.resolve(),
 };

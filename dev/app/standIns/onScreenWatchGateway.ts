@@ -37,7 +37,7 @@ function exchangeWithPhone(): void {
       context.remainingSets.some((set) => set.setId === setId),
   );
   useOnScreenWatch.setState({ context, pendingCommands });
-  for (const payload of pendingCommands) events.emit({ type: 'command', payload });
+  for (const payload of commands) events.emit({ type: 'command', payload });
 }
 
 export function findCurrentWatchSet({

@@ -40,6 +40,7 @@ export const recordingHealthStore: HealthStore = {
   name: 'Apple Health',
   getStatus,
   requestPermission: getStatus,
+  openSettings: () => Promise.resolve(),
   saveSession: (session) => replaceSession(session.workoutId, session),
   deleteSession: (workoutId) => replaceSession(workoutId),
   isRetryable: () => true,

@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import type {
+  LocalNotification,
   LocalNotificationGateway,
   NotificationChannel,
   NotificationPermission,
@@ -29,6 +30,16 @@ function mapPermission({
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
+function createTrigger(
+  channelId: NotificationChannel,
+  triggerAt: LocalNotification['triggerAt'],
+): Notifications.NotificationTriggerInput {
+  if (triggerAt === null) return { channelId };
+  // Android's battery policies can defer any other kind of alarm by minutes.
+  const delivery = channelId === 'rest' ? 'alarmClock' : 'bestEffort';
+  return { type: SchedulableTriggerInputTypes.DATE, date: triggerAt, channelId, delivery };
+}
+
 let latestOperation: Promise<unknown> = Promise.resolve();
 
 /** Scheduling takes several native calls, which a later cancellation must not overtake. */
@@ -38,7 +49,9 @@ function runInOrder(operation: () => Promise<void>): Promise<void> {
   return result;
 }
 
-/** No notification handler is set, so the system shows nothing while the app is in the foreground. */
+// The library's default handler also shows notifications while the app is in the foreground.
+Notifications.setNotificationHandler(null);
+
 export const expoLocalNotifications: LocalNotificationGateway = {
   getPermission: () => Notifications.getPermissionsAsync().then(mapPermission),
 
@@ -53,10 +66,7 @@ export const expoLocalNotifications: LocalNotificationGateway = {
       await Notifications.scheduleNotificationAsync({
         identifier: id,
         content: { title, body, sound: true, data: { path } },
-        trigger:
-          triggerAt === null
-            ? { channelId: channel }
-            : { type: SchedulableTriggerInputTypes.DATE, date: triggerAt, channelId: channel },
+        trigger: createTrigger(channel, triggerAt),
       });
     }),
 
@@ -79,10 +89,9 @@ export const expoLocalNotifications: LocalNotificationGateway = {
     return () => subscription.remove();
   },
 
-  // Exact alarms became a permission in Android 12 (API 31), and are denied by default from 14.
-  ...(Platform.OS === 'android' &&
-    Platform.Version >= 31 && {
-      openExactAlarmSettings: () =>
-        Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM'),
-    }),
+  canScheduleExactly: async () => (await Notifications.getExactAlarmPermissionsAsync()).granted,
+
+  async requestExactScheduling() {
+    await Notifications.requestExactAlarmPermissionsAsync();
+  },
 };

@@ -5,6 +5,7 @@ import {
   getSdkStatus,
   initialize,
   insertRecords,
+  openHealthConnectSettings,
   requestPermission,
   SdkAvailabilityStatus,
 } from 'react-native-health-connect';
@@ -29,6 +30,7 @@ async function getStatus(): Promise<HealthStatus> {
 export const healthConnectStore: HealthStore = {
   name: 'Health Connect',
   getStatus,
+  openSettings: () => Promise.resolve(openHealthConnectSettings()),
 
   async requestPermission() {
     if ((await getStatus()) === 'notPermitted')

@@ -8,6 +8,7 @@ import {
   WorkoutActivityType,
   WorkoutTypeIdentifier,
 } from '@kingstinct/react-native-healthkit';
+import { Linking } from 'react-native';
 import type { HealthStatus, HealthStore } from '../services/device/healthStore';
 
 /** The value of `HKMetadataKeyExternalUUID`. */
@@ -29,6 +30,7 @@ export const healthKitStore: HealthStore = {
   name: 'Apple Health',
   getStatus,
   deleteSession,
+  openSettings: () => Linking.openURL('x-apple-health://'),
 
   async requestPermission() {
     // The result says only that the prompt ended, not what the user chose.

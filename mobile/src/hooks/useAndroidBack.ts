@@ -1,9 +1,12 @@
-import { useEffect, useEffectEvent } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While the caller is mounted, Android's Back calls `onBack` instead of navigating. */
+/** While the caller is mounted and no screen covers it, Android's Back calls `onBack` instead of navigating. */
 export function useAndroidBack(onBack: () => void): void {
+  const navigation = use(NavigationContext);
   const handleBack = useEffectEvent(() => {
+    if (navigation?.isFocused() === false) return false;
     onBack();
     return true;
   });

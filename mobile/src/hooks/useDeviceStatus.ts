@@ -10,7 +10,7 @@ export function refreshDeviceStatuses(): void {
 }
 
 /** Reads a state that the user changes outside the app, again whenever the app returns. */
-export function useDeviceStatus<Status extends string>(
+export function useDeviceStatus<Status extends string | boolean>(
   name: string,
   getStatus: () => Promise<Status>,
 ): Status | undefined {

@@ -5,6 +5,7 @@ import { expoLocalNotifications as gateway } from '../expoLocalNotifications';
 const mockSystem = {
   channelIds: new Set(),
   requestsById: new Map(),
+  allowsExactAlarms: false,
   lastResponse: null,
   responseListeners: new Set(),
 };
@@ -12,6 +13,11 @@ const mockSystem = {
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5, HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
+  setNotificationHandler: jest.fn(),
+  getExactAlarmPermissionsAsync: async () => ({ granted: mockSystem.allowsExactAlarms }),
+  requestExactAlarmPermissionsAsync: async () => ({
+    granted: (mockSystem.allowsExactAlarms = true),
+  }),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   setNotificationChannelAsync: async (id) => void mockSystem.channelIds.add(id),
@@ -57,9 +63,19 @@ test('scheduling again replaces the notification, on a channel that exists on An
   await gateway.scheduleNotification(REST_ALERT);
   await gateway.scheduleNotification({ ...REST_ALERT, triggerAt: 105_000 });
   expect([...mockSystem.requestsById.values()].map(({ trigger }) => trigger)).toEqual([
-    { type: 'date', date: 105_000, channelId: 'rest' },
+    { type: 'date', date: 105_000, channelId: 'rest', delivery: 'alarmClock' },
   ]);
   expect(mockSystem.channelIds.has('rest')).toBe(Platform.OS === 'android');
+});
+
+test('the default handler, which shows notifications in the foreground, is removed', () => {
+  expect(Notifications.setNotificationHandler.mock.calls).toEqual([[null]]);
+});
+
+test('exact scheduling is reported as allowed once the user has granted it', async () => {
+  expect(await gateway.canScheduleExactly()).toBe(false);
+  await gateway.requestExactScheduling();
+  expect(await gateway.canScheduleExactly()).toBe(true);
 });
 
 test('a cancellation does not overtake the scheduling before it', async () => {

@@ -55,8 +55,10 @@ function WatchRow(): ReactElement {
 }
 
 function NotificationRows(): ReactElement {
-  const { getPermission, openExactAlarmSettings } = getServices().localNotifications;
+  const { getPermission, canScheduleExactly, requestExactScheduling } =
+    getServices().localNotifications;
   const permission = useDeviceStatus('notifications', getPermission);
+  const isSchedulingExact = useDeviceStatus('exactScheduling', canScheduleExactly);
   const isGranted = permission === 'granted';
   return (
     <>
@@ -73,12 +75,13 @@ function NotificationRows(): ReactElement {
               )
         }
       />
-      {isGranted && openExactAlarmSettings && (
+      {isGranted && isSchedulingExact === false && (
         <ListRow
           icon="alarm-on"
           title="On-time rest alerts"
           subtitle="Android may delay them unless you allow Alarms & reminders"
-          onPress={openExactAlarmSettings}
+          value="Off"
+          onPress={requestExactScheduling}
         />
       )}
     </>

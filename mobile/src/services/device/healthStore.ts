@@ -16,6 +16,8 @@ export interface HealthStore {
   name: string;
   getStatus: () => Promise<HealthStatus>;
   requestPermission: () => Promise<HealthStatus>;
+  /** Opens the store's own app, where a refused permission can be granted. */
+  openSettings: () => Promise<void>;
   /** Replaces an earlier session of the same workout. */
   saveSession: (session: HealthSession) => Promise<void>;
   deleteSession: (workoutId: string) => Promise<void>;

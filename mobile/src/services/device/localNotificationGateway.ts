@@ -24,6 +24,8 @@ export interface LocalNotificationGateway {
   cancelNotification: (id: string) => Promise<void>;
   /** Reports the `path` of a tapped notification. */
   onNotificationOpened: Subscribe<string>;
-  /** Present where the system delays alarms until the user allows exact ones. */
-  openExactAlarmSettings?: () => Promise<void>;
+  /** `false` where the system delays scheduled notifications, as Android 14 does by default. */
+  canScheduleExactly: () => Promise<boolean>;
+  /** Opens the system setting, and resolves when the user returns. */
+  requestExactScheduling: () => Promise<void>;
 }

@@ -9,8 +9,8 @@ import { createRetryingTask } from '../../services/retryingTask';
 import type { AccountSession } from '../accountSession';
 import { createAccountStore } from '../accountStore';
 import { getCurrentUser } from '../authStore';
+import { confirmAction } from '../dialogStore';
 import { updateProfile } from '../profileActions';
-import { offerSystemSettings } from '../systemSettings';
 import { showToast } from '../toastStore';
 import { onWorkoutChange, type WorkoutChange } from '../workoutsStore';
 
@@ -91,15 +91,21 @@ async function flushWrites(): Promise<void> {
   if (failedCount > 0) throw new Error(`${failedCount} health store writes failed`);
 }
 
-/** The only place that asks for the permission. */
+async function explainRefusal(): Promise<void> {
+  const { name, openSettings } = getServices().healthStore;
+  const isConfirmed = await confirmAction({
+    title: `No access to ${name}`,
+    message: `To save your workouts there, open ${name}, find Rackmates among the apps and allow it to write workouts. Rackmates reads nothing from it.`,
+    confirmLabel: `Open ${name}`,
+    cancelLabel: 'Not now',
+  });
+  if (isConfirmed) await openSettings();
+}
+
+/** The only function that requests the permission. */
 export async function setHealthSyncEnabled(isEnabled: boolean): Promise<void> {
-  const { name, requestPermission } = getServices().healthStore;
-  if (isEnabled && (await requestPermission()) !== 'permitted') {
-    return offerSystemSettings(
-      `No access to ${name}`,
-      `To save your workouts there, open ${name}, find Rackmates among the apps and allow it to write workouts. Rackmates reads nothing from it.`,
-    );
-  }
+  if (isEnabled && (await getServices().healthStore.requestPermission()) !== 'permitted')
+    return explainRefusal();
   updateProfile({ healthSync: isEnabled });
   // Enabling resumes the writes that waited for the permission.
   usePendingWritesStore.setState(({ writes }) => ({ writes: isEnabled ? writes : [] }));

@@ -1,11 +1,15 @@
 import { z } from 'zod';
 import { getServices } from '../../services/appServices';
 import { createAccountStore } from '../accountStore';
+import { confirmAction } from '../dialogStore';
 import { offerSystemSettings } from '../systemSettings';
 
 const usePromptStore = createAccountStore(
-  { hasPrompted: false },
-  { key: 'notificationPrompt', schema: z.object({ hasPrompted: z.boolean() }) },
+  { hasPrompted: false, hasOfferedExactScheduling: false },
+  {
+    key: 'notificationPrompt',
+    schema: z.object({ hasPrompted: z.boolean(), hasOfferedExactScheduling: z.boolean() }),
+  },
 );
 
 /** Shows the system prompt at the first moment of need, and never again uninvited. */
@@ -13,6 +17,23 @@ export async function requestNotificationsOnce(): Promise<void> {
   if (usePromptStore.getState().hasPrompted) return;
   usePromptStore.setState({ hasPrompted: true });
   await getServices().localNotifications.requestPermission();
+}
+
+/** An inexact rest alert can be minutes late, and the system has no prompt of its own for that. */
+export async function offerExactSchedulingOnce(): Promise<void> {
+  if (usePromptStore.getState().hasOfferedExactScheduling) return;
+  const { getPermission, canScheduleExactly, requestExactScheduling } =
+    getServices().localNotifications;
+  if ((await getPermission()) !== 'granted') return;
+  usePromptStore.setState({ hasOfferedExactScheduling: true });
+  if (await canScheduleExactly()) return;
+  const isConfirmed = await confirmAction({
+    title: 'Get rest alerts on time',
+    message: 'Android may delay them by minutes unless you allow Alarms & reminders.',
+    confirmLabel: 'Open settings',
+    cancelLabel: 'Not now',
+  });
+  if (isConfirmed) await requestExactScheduling();
 }
 
 /** For a setting that needs notifications; explains a refusal with `purpose`, as in "get goal reminders". */

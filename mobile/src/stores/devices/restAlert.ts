@@ -2,7 +2,7 @@ import { AppState } from 'react-native';
 import { getNow, getServices } from '../../services/appServices';
 import type { AccountSession } from '../accountSession';
 import { useRestTimerStore } from '../restTimerStore';
-import { requestNotificationsOnce } from './notificationPermission';
+import { offerExactSchedulingOnce, requestNotificationsOnce } from './notificationPermission';
 
 const NOTIFICATION_ID = 'rest-timer';
 
@@ -25,6 +25,11 @@ function updateRestAlert(): void {
     .catch(console.warn);
 }
 
+async function requestPermissions(): Promise<void> {
+  await requestNotificationsOnce();
+  await offerExactSchedulingOnce();
+}
+
 /** Keeps one notification scheduled for the end of the rest timer. */
 export function startRestAlert(session: AccountSession): void {
   session.onStop(
@@ -33,8 +38,8 @@ export function startRestAlert(session: AccountSession): void {
       const hasReachedZero = !timer && previous.timer !== null && previous.timer.endsAt <= getNow();
       // Cancelling now would dismiss the alert at the moment at which it appears.
       if (isInBackground && hasReachedZero) return;
-      const permission = timer && !isInBackground ? requestNotificationsOnce() : Promise.resolve();
-      permission.then(updateRestAlert, console.warn);
+      const permissions = timer && !isInBackground ? requestPermissions() : Promise.resolve();
+      void permissions.catch(console.warn).then(updateRestAlert);
     }),
   );
   session.onForeground(updateRestAlert);

@@ -1,21 +1,19 @@
 import {
   WATCH_PROTOCOL_VERSION,
   watchCommandSchema,
-  type WatchCommand,
   type WatchContext,
 } from '@rackmates/core/models/watch';
-import { completeSet } from '@rackmates/core/rules/editing/workouts';
-import { findSet } from '@rackmates/core/rules/workoutProgress';
 import { z } from 'zod';
-import { getNow, getServices } from '../../services/appServices';
+import { getServices } from '../../services/appServices';
 import type { AccountSession } from '../accountSession';
 import { createAccountStore } from '../accountStore';
-import { getActiveWorkout, markSetDone } from '../activeWorkout';
+import { getActiveWorkout } from '../activeWorkout';
 import { useAuthStore } from '../authStore';
 import { useExercisesStore } from '../exercisesStore';
 import { useRestTimerStore } from '../restTimerStore';
-import { saveWorkout, useWorkoutsStore } from '../workoutsStore';
+import { useWorkoutsStore } from '../workoutsStore';
 import { listRemainingWatchSets } from './watchSets';
+import { applyWatchTick, retainIdleWorkout } from './watchTicks';
 
 const MAX_HANDLED_COMMAND_COUNT = 100;
 
@@ -42,22 +40,11 @@ function sendContext(isEnabled: boolean): void {
   });
 }
 
-/** A set that was ticked before Finish belongs to the workout, even when its command arrives after it. */
-function applyToFinishedWorkout({ setId, completedAt }: WatchCommand): void {
-  const workout = useWorkoutsStore
-    .getState()
-    .finishedWorkouts.find((finished) => findSet(finished, setId)?.set.done === false);
-  if (workout && completedAt >= workout.startedAt && completedAt <= (workout.endedAt ?? 0)) {
-    saveWorkout(completeSet(workout, setId, Math.round(completedAt), getNow()));
-  }
-}
-
 function handleCommand(payload: unknown): void {
   const { data: command } = watchCommandSchema.safeParse(payload);
   const { isEnabled, handledCommandIds } = useWatchStore.getState();
   if (!command || !isEnabled || handledCommandIds.includes(command.commandId)) return;
-  markSetDone(command.setId, command.completedAt);
-  applyToFinishedWorkout(command);
+  applyWatchTick(command);
   useWatchStore.setState({
     handledCommandIds: [...handledCommandIds, command.commandId].slice(-MAX_HANDLED_COMMAND_COUNT),
   });
@@ -66,10 +53,12 @@ function handleCommand(payload: unknown): void {
 export function startWatchSync(session: AccountSession): void {
   let sendTimer: ReturnType<typeof setTimeout> | undefined;
 
-  // Deferred, so that a tick paints first and its several store changes give one context.
-  function scheduleContext(): void {
+  function handleStateChange(): void {
     clearTimeout(sendTimer);
-    if (useWatchStore.getState().isEnabled) sendTimer = setTimeout(() => sendContext(true));
+    if (!useWatchStore.getState().isEnabled) return;
+    retainIdleWorkout();
+    // Deferred, so that a tick paints first and its several store changes give one context.
+    sendTimer = setTimeout(() => sendContext(true));
   }
 
   for (const store of [
@@ -79,19 +68,19 @@ export function startWatchSync(session: AccountSession): void {
     useAuthStore,
     useExercisesStore,
   ]) {
-    session.onStop(store.subscribe(scheduleContext));
+    session.onStop(store.subscribe(handleStateChange));
   }
   session.onStop(useWatchStore.subscribe(({ isEnabled }) => isEnabled || sendContext(false)));
   session.onStop(
     getServices().watchGateway.onEvent((event) => {
       if (event.type === 'command') handleCommand(event.payload);
-      scheduleContext();
+      handleStateChange();
     }),
   );
-  session.onForeground(scheduleContext);
+  session.onForeground(handleStateChange);
   session.onStop(() => {
     clearTimeout(sendTimer);
     if (useWatchStore.getState().isEnabled) sendContext(false);
   });
-  scheduleContext();
+  handleStateChange();
 }

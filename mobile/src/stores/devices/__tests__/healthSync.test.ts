@@ -68,12 +68,14 @@ test('a write that waits for a revoked permission survives a restart', async () 
 });
 
 test('a refused permission is explained and leaves the toggle off', async () => {
-  await openTestAccount();
+  const openSettings = jest.fn();
+  await openTestAccount({ healthStore: { ...recordingHealthStore, openSettings } });
   useHealthRecorder.setState({ isPermitted: false });
   const enabling = setHealthSyncEnabled(true);
   await jest.advanceTimersByTimeAsync(0);
   expect(useDialogStore.getState().dialog.title).toBe('No access to Apple Health');
-  closeDialog(null);
+  closeDialog('confirm');
   await enabling;
+  expect(openSettings).toHaveBeenCalledTimes(1);
   expect(getCurrentUser().healthSync).toBe(false);
 });

@@ -7,6 +7,7 @@ import { TEST_START_TIME } from '../../../../../test/factories/time';
 import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
 import { openTestAccount } from '../../../../../test/support/mobile/testAccount';
 import { markSetDone } from '../../activeWorkout';
+import { closeDialog, useDialogStore } from '../../dialogStore';
 import { adjustRestTimer, stopRestTimer } from '../../restTimerStore';
 import { deleteWorkout, getWorkout, saveWorkout } from '../../workoutsStore';
 
@@ -17,22 +18,43 @@ async function listAlertOffsetsSec() {
     .map(({ triggerAt }) => (triggerAt - TEST_START_TIME) / 1000);
 }
 
-async function tickFirstSet() {
+async function tickFirstSet(localNotifications = fakeLocalNotifications) {
   AppState.currentState = 'active';
-  await openTestAccount();
+  await openTestAccount({ localNotifications });
   const workout = buildWorkout({
     status: 'active',
     blocks: [buildBlock('squat', [{ done: false }, { done: false }])],
   });
   saveWorkout(workout);
   markSetDone(workout.blocks[0].sets[0].id);
+  await jest.advanceTimersByTimeAsync(0);
+  return workout;
+}
+
+async function startScheduledRest() {
+  const workout = await tickFirstSet();
   expect(await listAlertOffsetsSec()).toEqual([90]);
   return workout;
 }
 
+test('exact scheduling is offered at the first rest only', async () => {
+  const requestExactScheduling = jest.fn();
+  await tickFirstSet({
+    ...fakeLocalNotifications,
+    canScheduleExactly: async () => false,
+    requestExactScheduling,
+  });
+  expect(useDialogStore.getState().dialog.title).toBe('Get rest alerts on time');
+  closeDialog('confirm');
+  expect(await listAlertOffsetsSec()).toEqual([90]);
+  adjustRestTimer(15);
+  expect(await listAlertOffsetsSec()).toEqual([105]);
+  expect(requestExactScheduling).toHaveBeenCalledTimes(1);
+});
+
 test('an adjustment reschedules the alert without a second permission prompt', async () => {
   const requestPermission = jest.spyOn(fakeLocalNotifications, 'requestPermission');
-  await tickFirstSet();
+  await startScheduledRest();
   adjustRestTimer(15);
   expect(await listAlertOffsetsSec()).toEqual([105]);
   expect(requestPermission).toHaveBeenCalledTimes(1);
@@ -52,7 +74,7 @@ test.each([
   ],
   ['discard', deleteWorkout],
 ])('%s cancels the alert', async (_, endRest) => {
-  endRest((await tickFirstSet()).id);
+  endRest((await startScheduledRest()).id);
   expect(await listAlertOffsetsSec()).toEqual([]);
 });
 
@@ -62,7 +84,7 @@ test.each([
 ])(
   'a timer that reaches zero in the %s state leaves the alerts %j',
   async (appState, expectedOffsetsSec) => {
-    await tickFirstSet();
+    await startScheduledRest();
     AppState.currentState = appState;
     await jest.advanceTimersByTimeAsync(91_000);
     expect(await listAlertOffsetsSec()).toEqual(expectedOffsetsSec);

@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
+import { HOUR_MS, MINUTE_MS } from '@rackmates/core/rules/calendar';
 import { TEST_START_TIME } from '../../../../../test/factories/time';
 import { buildUser } from '../../../../../test/factories/users';
 import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
+import { createMemoryServer } from '../../../../../test/fakes/memoryServer';
 import { openTestAccount } from '../../../../../test/support/mobile/testAccount';
 import { createEmitter } from '../../../utils/emitter';
 import { closeAccount } from '../../accountLifecycle';
 import { markSetNotDone } from '../../activeWorkout';
+import { getSyncServices } from '../../syncServices';
 import { getWorkout, saveWorkout } from '../../workoutsStore';
 import { useWatchStore } from '../watchSync';
 
@@ -14,8 +17,10 @@ const OPEN_SET = { weightKg: 100, reps: 5, done: false };
 async function startWatchedWorkout(blocks = [buildBlock('squat', [OPEN_SET, OPEN_SET, OPEN_SET])]) {
   const events = createEmitter();
   const sendContext = jest.fn();
+  const server = createMemoryServer(() => Date.now());
+  const { apiClient } = server.createConnection();
   await openTestAccount(
-    { watchGateway: { sendContext, onEvent: events.subscribe } },
+    { apiClient, watchGateway: { sendContext, onEvent: events.subscribe } },
     buildUser({ unit: 'lb' }),
   );
   const workout = buildWorkout({ status: 'active', blocks });
@@ -24,6 +29,7 @@ async function startWatchedWorkout(blocks = [buildBlock('squat', [OPEN_SET, OPEN
   expect(sendContext).not.toHaveBeenCalled();
   useWatchStore.setState({ isEnabled: true });
   return {
+    server,
     workoutId: workout.id,
     buildCommand: (setIndex, ageSec = 0) => ({
       protocolVersion: 1,
@@ -99,6 +105,38 @@ test('a late command counts only if it was ticked before Finish, and starts no t
   deliverCommand(buildCommand(2, 5));
   expect(listDoneFlags()).toEqual([true, true, false]);
   expect(await getContext()).toMatchObject({ status: 'idle', restEndsAt: 0 });
+});
+
+describe.each([
+  ['finished', { ...OPEN_SET, done: true }],
+  ['discarded', OPEN_SET],
+])('ticks that arrive after an idle workout was %s', (_, firstSet) => {
+  test.each([true, false])(
+    'are kept and move its end; server has answered: %s',
+    async (hasAnswered) => {
+      const { server, buildCommand, deliverCommand, listDoneFlags } = await startWatchedWorkout([
+        buildBlock('squat', [firstSet, OPEN_SET, OPEN_SET]),
+      ]);
+      const { training, outbox } = getSyncServices();
+      const commands = [buildCommand(1, -20 * 60), buildCommand(2, -40 * 60)];
+
+      jest.setSystemTime(TEST_START_TIME + 12 * HOUR_MS);
+      training.autoFinishIdleWorkouts(Date.now());
+      if (hasAnswered) await outbox.flushQueues();
+      commands.forEach(deliverCommand);
+      await outbox.flushQueues();
+
+      const expectedDoneFlags = [firstSet.done, true, true];
+      expect(listDoneFlags()).toEqual(expectedDoneFlags);
+      expect(server.listWorkouts()).toMatchObject([
+        {
+          status: 'finished',
+          endedAt: TEST_START_TIME + 40 * MINUTE_MS,
+          blocks: [{ sets: expectedDoneFlags.map((done) => ({ done })) }],
+        },
+      ]);
+    },
+  );
 });
 
 test('malformed commands, other protocol versions and commands while disabled change nothing', async () => {
