@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { MAX_IMAGE_BYTES, MAX_JSON_BODY_BYTES } from '@rackmates/core/models/limits';
+import { MAX_FRAME_BYTES } from '@rackmates/server/infrastructure/realtime/realtime';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { startTestServer } from '../support/testServer';
 import { listMutations } from './support/mutations';
@@ -119,12 +121,38 @@ test('a socket survives an unknown event, a missing payload and a missing acknow
   );
 });
 
-test('a frame past the body limit closes only its own socket', async () => {
+test.each(['body', 'undeclaredField'])(
+  'an event with an oversized %s is refused on a socket that stays open',
+  async (fieldName) => {
+    await restoreSnapshot();
+    const socket = await openRawSocket(server.url, author.token);
+    onTestFinished(() => void socket.disconnect());
+    const message = { id: randomUUID(), threadId: scenario.crewId, body: 'Hello' };
+    const oversizedMessage = { ...message, [fieldName]: 'a'.repeat(5 * MAX_JSON_BODY_BYTES) };
+    expect((await socket.emitWithAck('message:send', oversizedMessage)).error).toEqual({
+      code: 'payload_too_large',
+      message: 'payload must be at most 1048576 bytes',
+    });
+    expect((await socket.emitWithAck('message:send', message)).data.body).toBe('Hello');
+  },
+);
+
+test('a deeply nested event is refused with a 4xx', async () => {
+  await restoreSnapshot();
+  const socket = await openRawSocket(server.url, author.token);
+  onTestFinished(() => void socket.disconnect());
+  // The client cannot serialize this depth, so the packet is encoded here.
+  socket.io.engine.write(`20["message:send",${'['.repeat(100_000)}${']'.repeat(100_000)}]`);
+  const [acknowledgement] = await once(socket.io.engine, 'message');
+  expect(acknowledgement).toMatch(/"code":"(payload_too_large|invalid_input)"/);
+});
+
+test('a frame past MAX_FRAME_BYTES closes only its own socket', async () => {
   await restoreSnapshot();
   const [socket, otherSocket] = await Promise.all(
     [1, 2].map(() => openRawSocket(server.url, author.token)),
   );
   onTestFinished(() => void otherSocket.disconnect());
-  await once(socket.emit('message:send', 'a'.repeat(MAX_JSON_BODY_BYTES)), 'disconnect');
+  await once(socket.emit('message:send', 'a'.repeat(MAX_FRAME_BYTES)), 'disconnect');
   expect((await otherSocket.emitWithAck('message:send', {})).error.code).toBe('invalid_input');
 });

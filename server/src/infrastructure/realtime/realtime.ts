@@ -9,12 +9,18 @@ import { ApiError } from '@rackmates/core/models/errors';
 import { MAX_JSON_BODY_BYTES } from '@rackmates/core/models/limits';
 import type { ServerEventName, ServerEvents } from '@rackmates/core/models/serverEvents';
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
-import { convertToApiError } from '../http/errors';
+import { convertToApiError, createSizeError } from '../http/errors';
 import type { AuthenticateToken, Session } from '../http/session';
 import { createInputParser } from '../http/validation';
 import type { Logger } from '../logger';
 import type { ConsumeQuota } from '../quotas';
 import { getSessionRoom, getUserRoom } from './rooms';
+
+/**
+ * A WebSocket frame is buffered whole before it can be answered. Up to this size an oversized event
+ * is refused with `payload_too_large`; a larger frame closes its socket with status 1009.
+ */
+export const MAX_FRAME_BYTES = 8 * MAX_JSON_BODY_BYTES;
 
 export type EmitEvent = <Name extends ServerEventName>(
   userIds: readonly string[],
@@ -53,11 +59,20 @@ function getToken(socket: SessionSocket): string {
   return typeof token === 'string' ? token : '';
 }
 
+function measurePayloadBytes(payload: unknown): number {
+  try {
+    return Buffer.byteLength(JSON.stringify(payload ?? null));
+  } catch {
+    // The nesting depth overflowed the stack.
+    return Infinity;
+  }
+}
+
 export function createRealtime(logger: Logger): Realtime {
   const io = new Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Session>({
     transports: ['websocket'],
     serveClient: false,
-    maxHttpBufferSize: MAX_JSON_BODY_BYTES,
+    maxHttpBufferSize: MAX_FRAME_BYTES,
   });
   const clientEvents: ClientEventDefinition[] = [];
   const handlersByName = new Map<unknown, EventHandler>();
@@ -72,6 +87,7 @@ export function createRealtime(logger: Logger): Realtime {
       await consumeRequestQuota(session.userId);
       const handleEvent = handlersByName.get(name);
       if (!handleEvent) throw new ApiError('not_found', 'No client event has that name');
+      if (measurePayloadBytes(payload) > MAX_JSON_BODY_BYTES) throw createSizeError('payload');
       return { data: await handleEvent(payload, session) };
     } catch (error) {
       const { code, message } = convertToApiError(error, logger);
