@@ -22,7 +22,7 @@ export interface AccountsService {
   deleteAccount: (userId: string) => Promise<void>;
   /** Returns whether the verified address had an account. */
   deleteAccountWithCode: (credentials: CodeCredentials) => Promise<boolean>;
-  /** For the operator. A suspended account keeps its data, loses its sessions and cannot sign in. */
+  /** For the operator. A suspended account keeps its data, and loses sign-in and crew ownership. */
   setSuspended: (key: UserKey, isSuspended: boolean) => Promise<User>;
 }
 
@@ -130,9 +130,14 @@ export function createAccountsService(dependencies: AccountsDependencies): Accou
       runTransaction(async (transaction) => {
         const account = await users.lockAccount(transaction, key);
         if (!account) throw new ApiError('not_found', `No account matches ${JSON.stringify(key)}`);
-        if (isSuspended) await auth.revokeCredentials(transaction, account.user);
         const suspendedAt = isSuspended ? new Date(clock.now()) : null;
-        return users.updateUser(transaction, account.user.id, { suspendedAt });
+        const user = await users.updateUser(transaction, account.user.id, { suspendedAt });
+        if (isSuspended) {
+          const crewIds = await memberships.lockUserCrews(transaction, user.id);
+          await auth.revokeCredentials(transaction, user);
+          await crews.transferOwnedCrews(transaction, { user, crewIds });
+        }
+        return user;
       }),
   };
 }

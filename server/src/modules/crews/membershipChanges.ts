@@ -98,7 +98,7 @@ export function createMembershipOperations(
         new Date(clock.now()),
       );
       if (!role) throw new ApiError('not_found', `userId ${userId} is not in crewId ${crewId}`);
-      if (role === 'owner') await repository.promoteLongestStandingMember(database, crewId);
+      if (role === 'owner') await repository.reassignOwner(database, crewId);
       await applyMembershipChange(transaction, { type: 'left', crewId, userId });
     },
   };

@@ -109,21 +109,18 @@ export async function deleteMembership(
   return membership.role;
 }
 
-export async function promoteLongestStandingMember(
-  database: Database,
-  crewId: string,
-): Promise<void> {
+/** Makes the longest-standing member the owner, and a suspended one only when there is no other. */
+export async function reassignOwner(database: Database, crewId: string): Promise<void> {
   const successorId = database
     .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
     .select('userId')
     .where('crewId', '=', crewId)
+    .orderBy((builder) => builder('suspendedAt', 'is not', null))
     .orderBy('joinedAt')
     .orderBy('userId')
     .limit(1);
-  await database
-    .updateTable('memberships')
-    .set({ role: 'owner' })
-    .where('crewId', '=', crewId)
-    .where('userId', '=', successorId)
-    .execute();
+  const crewUpdate = database.updateTable('memberships').where('crewId', '=', crewId);
+  await crewUpdate.set({ role: 'member' }).where('role', '=', 'owner').execute();
+  await crewUpdate.set({ role: 'owner' }).where('userId', '=', successorId).execute();
 }

@@ -21,6 +21,8 @@ export interface CrewsService {
   removeMember: (ownerId: string, crewId: string, memberId: string) => Promise<Crew>;
   leaveCrew: (userId: string, crewId: string) => Promise<void>;
   leaveAllCrews: (transaction: Transaction, lockedUser: LockedUser) => Promise<void>;
+  /** Passes on the crews of a suspended owner, who remains a member. */
+  transferOwnedCrews: (transaction: Transaction, lockedUser: LockedUser) => Promise<void>;
   getBootstrap: (database: Database, user: User) => Promise<Crew[]>;
 }
 
@@ -136,6 +138,18 @@ export function createCrewsService(dependencies: CrewsDependencies): CrewsServic
 
     async leaveAllCrews(transaction, { user, crewIds }) {
       for (const crewId of crewIds) await endMembership(transaction, crewId, user.id);
+    },
+
+    async transferOwnedCrews({ database, emitEvent }, { user }) {
+      for (const { id: crewId, ownerId, members } of await repository.listCrews(
+        database,
+        user.id,
+      )) {
+        if (ownerId !== user.id) continue;
+        await repository.reassignOwner(database, crewId);
+        const memberIds = members.map(({ id }) => id);
+        emitEvent(memberIds, 'crew:update', { crewId });
+      }
     },
 
     getBootstrap: (database, user) => repository.listCrews(database, user.id),

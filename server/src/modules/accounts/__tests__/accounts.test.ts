@@ -4,7 +4,7 @@ import { weekRoutes } from '@rackmates/core/models/weeks';
 import { getDirectThreadId } from '@rackmates/core/rules/threadIds';
 import { afterAll, describe, expect, test } from 'vitest';
 import { buildWorkout } from '../../../../../test/factories/workouts';
-import { createCrew, findCrew, leaveCrew } from '../../../../../test/support/crews';
+import { createCrew, findCrew, joinCrew, leaveCrew } from '../../../../../test/support/crews';
 import { listTablesContaining } from '../../../../../test/support/databaseScan';
 import { listMessages, sendMessage } from '../../../../../test/support/messages';
 import { startTestServer } from '../../../../../test/support/testServer';
@@ -110,6 +110,21 @@ describe('blocks', () => {
   test('a user cannot block their own account', async () => {
     const { user } = await createCrewMates();
     await expect(blockUser(user, user.id)).rejects.toMatchObject({ code: 'forbidden' });
+  });
+});
+
+describe('setSuspended', () => {
+  test('passes ownership on, and a suspended member does not inherit it', async () => {
+    const { user, mate, crewId } = await createCrewMates();
+    const newestMember = await server.createUser();
+    await joinCrew(newestMember, await findCrew(user, crewId));
+    await server.services.accounts.setSuspended({ id: user.id }, true);
+    expect((await findCrew(mate, crewId)).ownerId).toBe(mate.id);
+    await leaveCrew(mate, crewId);
+    expect((await findCrew(newestMember, crewId)).members).toMatchObject([
+      { id: user.id, role: 'member' },
+      { id: newestMember.id, role: 'owner' },
+    ]);
   });
 });
 
