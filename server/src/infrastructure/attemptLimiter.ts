@@ -1,3 +1,4 @@
+import { ApiError, type ErrorCode } from '@rackmates/core/models/errors';
 import type { Pool } from 'pg';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 import { hashSecret } from './hash';
@@ -5,54 +6,64 @@ import { createQuota } from './quotas';
 
 const WINDOW_SEC = 15 * 60;
 
-export interface AttemptSource {
+type AttemptOutcome = ErrorCode | 'success';
+
+interface AttemptLimits {
+  /** Names what is counted, as in "code requests". */
+  name: string;
+  countedOutcomes: readonly AttemptOutcome[];
+  maxPerSubject: number;
+  maxPerIpAddress: number;
+}
+
+interface AttemptSource {
   /** An e-mail address or a user id. */
   subject: string;
   ipAddress: string;
 }
 
+/** Rejects with `rate_limited`, without running `attempt`, once `source` has reached the limit. */
+export type LimitAttempt<Source = AttemptSource> = <Result>(
+  source: Source,
+  attempt: () => Promise<Result>,
+) => Promise<Result>;
+
+function getOutcome(result: Promise<unknown>): Promise<AttemptOutcome> {
+  return result.then(
+    () => 'success',
+    (error: unknown) => (error instanceof ApiError ? error.code : 'internal_error'),
+  );
+}
+
 /** Counts attempts per 15 minutes in PostgreSQL, exactly across nodes. Call it outside transactions. */
-export interface AttemptLimiter {
-  /** Rejects with `rate_limited` past either limit. Call it before the attempt, so that concurrent ones count. */
-  consumeAttempt: (source: AttemptSource) => Promise<void>;
-  /** Takes a successful attempt back, for limits that count failures only. */
-  refundAttempt: (source: AttemptSource) => Promise<void>;
-}
-
-interface AttemptLimits {
-  /** Names what is counted, as in "code requests". */
-  name: string;
-  maxPerSubject: number;
-  maxPerIpAddress: number;
-}
-
 export function createAttemptLimiter(
   pool: Pool,
-  { name, maxPerSubject, maxPerIpAddress }: AttemptLimits,
-): AttemptLimiter {
-  const createLimiter = (scope: string, points: number): RateLimiterPostgres =>
-    new RateLimiterPostgres({
+  { name, countedOutcomes, maxPerSubject, maxPerIpAddress }: AttemptLimits,
+): LimitAttempt {
+  function createScopeLimiter(scope: string, maxCount: number): LimitAttempt<string> {
+    const description = `${name} per ${scope}`;
+    const limiter = new RateLimiterPostgres({
       storeClient: pool,
       storeType: 'pool',
       tableName: 'rate_limits',
       tableCreated: true,
-      keyPrefix: `${name}:${scope}`,
-      points,
+      keyPrefix: description,
+      points: maxCount,
       duration: WINDOW_SEC,
     });
-  const subjectLimiter = createLimiter('subject', maxPerSubject);
-  const ipAddressLimiter = createLimiter('ip', maxPerIpAddress);
-  const consumeSubjectQuota = createQuota(subjectLimiter, `${name} per account`);
-  const consumeIpAddressQuota = createQuota(ipAddressLimiter, `${name} per IP address`);
+    const consumeQuota = createQuota(limiter, description);
+    return async (key, attempt) => {
+      // Counting first and refunding afterwards keeps concurrent attempts within the limit.
+      await consumeQuota(hashSecret(key));
+      const result = attempt();
+      if (!countedOutcomes.includes(await getOutcome(result)))
+        await limiter.reward(hashSecret(key));
+      return result;
+    };
+  }
 
-  return {
-    async consumeAttempt({ subject, ipAddress }) {
-      await consumeIpAddressQuota(hashSecret(ipAddress));
-      await consumeSubjectQuota(hashSecret(subject));
-    },
-    async refundAttempt({ subject, ipAddress }) {
-      await ipAddressLimiter.reward(hashSecret(ipAddress));
-      await subjectLimiter.reward(hashSecret(subject));
-    },
-  };
+  const limitBySubject = createScopeLimiter('account', maxPerSubject);
+  const limitByIpAddress = createScopeLimiter('IP address', maxPerIpAddress);
+  return ({ subject, ipAddress }, attempt) =>
+    limitByIpAddress(ipAddress, () => limitBySubject(subject, attempt));
 }

@@ -4,18 +4,22 @@ import type { Router } from '../../infrastructure/http/router';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { AbuseReportsService } from './service';
 
-/** Each report is an e-mail to the operator. */
-const REPORT_LIMITS = { name: 'reports', maxPerSubject: 20, maxPerIpAddress: 200 };
-
 export function registerAbuseReportsRoutes(
   { addRoute }: Router,
   { abuseReports, pool }: Pick<Infrastructure, 'pool'> & { abuseReports: AbuseReportsService },
 ): void {
-  const { consumeAttempt } = createAttemptLimiter(pool, REPORT_LIMITS);
+  // Each report is an e-mail to the operator.
+  const limitReport = createAttemptLimiter(pool, {
+    name: 'reports',
+    countedOutcomes: ['success'],
+    maxPerSubject: 20,
+    maxPerIpAddress: 200,
+  });
 
   addRoute(abuseReportRoutes.createReport, async ({ userId, params, body, request }) => {
-    await consumeAttempt({ subject: userId, ipAddress: request.ip });
-    await abuseReports.createReport(userId, params.reportId, body);
+    await limitReport({ subject: userId, ipAddress: request.ip }, () =>
+      abuseReports.createReport(userId, params.reportId, body),
+    );
     return {};
   });
 }

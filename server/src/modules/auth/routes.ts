@@ -1,11 +1,17 @@
 import { authRoutes } from '@rackmates/core/models/auth';
 import type { Router } from '../../infrastructure/http/router';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
+import type { UsersService } from '../users/service';
 import { createAuthAttemptLimits, type AuthService } from './service';
+
+interface AuthRouteDependencies extends Pick<Infrastructure, 'database' | 'pool'> {
+  auth: AuthService;
+  users: UsersService;
+}
 
 export function registerAuthRoutes(
   { addRoute }: Router,
-  { auth, pool }: Pick<Infrastructure, 'pool'> & { auth: AuthService },
+  { auth, database, pool, users }: AuthRouteDependencies,
 ): void {
   const { limitCodeRequest, limitCodeAttempt, limitPasswordAttempt } =
     createAuthAttemptLimits(pool);
@@ -35,11 +41,13 @@ export function registerAuthRoutes(
     ),
   );
 
-  addRoute(authRoutes.changePassword, ({ userId, sessionId, body, request }) =>
-    limitPasswordAttempt({ subject: userId, ipAddress: request.ip }, () =>
-      auth.changePassword({ userId, sessionId }, body),
-    ),
-  );
+  addRoute(authRoutes.changePassword, async ({ userId, sessionId, body, request }) => {
+    const user = await users.getUser(database, userId);
+    const limitAttempt = body.code === undefined ? limitPasswordAttempt : limitCodeAttempt;
+    return limitAttempt({ subject: user.email, ipAddress: request.ip }, () =>
+      auth.changePassword(user, sessionId, body),
+    );
+  });
 
   addRoute(authRoutes.signOut, async ({ body }) => {
     await auth.revokeSession(body.sessionId);

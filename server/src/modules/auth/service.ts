@@ -10,7 +10,6 @@ import { ApiError } from '@rackmates/core/models/errors';
 import type { User } from '@rackmates/core/models/users';
 import type { Database } from '../../infrastructure/database/database';
 import type { Transaction } from '../../infrastructure/database/transaction';
-import type { Session } from '../../infrastructure/http/session';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { NewUser, UserAccount, UserKey, UsersService } from '../users/service';
 import {
@@ -37,7 +36,7 @@ export interface AuthService
     newPassword?: string,
   ) => Promise<VerificationResult>;
   signInWithPassword: (credentials: PasswordCredentials) => Promise<SignedIn>;
-  changePassword: (session: Session, change: PasswordChange) => Promise<User>;
+  changePassword: (user: User, keptSessionId: string, change: PasswordChange) => Promise<User>;
   /** Invalidates the user's sessions, code and sign-up token, and closes their sockets. */
   revokeCredentials: (transaction: Transaction, user: User) => Promise<void>;
 }
@@ -139,12 +138,12 @@ export function createAuthService(dependencies: AuthDependencies): AuthService {
 
     signInWithPassword: ({ email, password }) => runWithPassword({ email }, password, startSession),
 
-    async changePassword({ userId, sessionId }, { password, currentPassword = '', code }) {
-      const { email, hasPassword } = await users.getUser(pool, userId);
+    async changePassword({ id: userId, email, hasPassword }, keptSessionId, change) {
+      const { password, currentPassword = '', code } = change;
       const passwordHash = await hashPassword(password);
       if (hasPassword && code === undefined) {
         return runWithPassword({ id: userId }, currentPassword, (transaction, { user }) =>
-          replacePassword(transaction, user, passwordHash, sessionId),
+          replacePassword(transaction, user, passwordHash, keptSessionId),
         );
       }
       if (code !== undefined) await codes.consumeCode({ email, code });
@@ -152,7 +151,7 @@ export function createAuthService(dependencies: AuthDependencies): AuthService {
         const user = await users.lockUser(transaction, userId);
         // Another session may have set the first password in the meantime.
         if (user.hasPassword && code === undefined) throw createWrongCredentialsError();
-        return replacePassword(transaction, user, passwordHash, sessionId);
+        return replacePassword(transaction, user, passwordHash, keptSessionId);
       });
     },
   };

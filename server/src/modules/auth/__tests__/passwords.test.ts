@@ -70,6 +70,21 @@ test('only failures count toward the limit of 10, and a code still signs in', as
   expect((await signInWithCode(server, email)).id).toBe(id);
 });
 
+test('sign-in and password change share the limit, however the address is spelled', async () => {
+  const user = await server.createUser({ password: PASSWORD });
+  const getErrorCode = (result: Promise<unknown>) => result.catch(({ code }) => code);
+  const errorCodes = [];
+  for (let index = 0; index < 6; index += 1) {
+    errorCodes.push(await getErrorCode(signIn(` ${user.email.toUpperCase()} `, 'wrong')));
+    errorCodes.push(await getErrorCode(changePassword(user, { currentPassword: 'wrong' })));
+  }
+  expect(errorCodes).toEqual([
+    ...Array(10).fill('wrong_credentials'),
+    'rate_limited',
+    'rate_limited',
+  ]);
+});
+
 test.each([7, 129])('a password of %i code points is refused', async (length) => {
   await expect(
     changePassword(await server.createUser(), { password: '💪'.repeat(length) }),
