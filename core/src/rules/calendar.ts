@@ -90,8 +90,12 @@ export function getWeekdayIndex(date: string): number {
   return (new Date(date).getUTCDay() + 6) % 7;
 }
 
+/** Returns the Monday of the week that contains `date`. */
+export function getWeekStartOfDate(date: string): string {
+  return addDays(date, -getWeekdayIndex(date));
+}
+
 /** Returns the Monday of the week that contains `instant` in `timeZone`. */
 export function getWeekStart(instant: Date | number, timeZone: string): string {
-  const date = getLocalDate(Number(instant), timeZone);
-  return addDays(date, -getWeekdayIndex(date));
+  return getWeekStartOfDate(getLocalDate(Number(instant), timeZone));
 }

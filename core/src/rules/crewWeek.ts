@@ -1,6 +1,6 @@
 import type { Crew, CrewMember } from '../models/crews';
 import type { GoalChange, WeekStatus } from '../models/weeks';
-import { addDays, getWeekdayIndex } from './calendar';
+import { getWeekStartOfDate } from './calendar';
 import {
   advanceGoalSchedule,
   countDaysLeft,
@@ -41,10 +41,6 @@ interface Viewer {
   localDate: string;
   /** Counted on the device, so that it includes workouts that have not synced. */
   workoutCount: number;
-}
-
-export function getWeekStartOfDate(localDate: string): string {
-  return addDays(localDate, -getWeekdayIndex(localDate));
 }
 
 /** Returns `null` when the viewer is not a member of `crew`. */

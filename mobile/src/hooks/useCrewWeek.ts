@@ -1,8 +1,5 @@
-import {
-  getWeekStartOfDate,
-  summarizeCrewWeek,
-  type CrewWeek,
-} from '@rackmates/core/rules/crewWeek';
+import { getWeekStartOfDate } from '@rackmates/core/rules/calendar';
+import { summarizeCrewWeek, type CrewWeek } from '@rackmates/core/rules/crewWeek';
 import { countWeekWorkouts } from '@rackmates/core/rules/weeks';
 import { useMemo } from 'react';
 import { useCurrentUserId } from '../stores/authStore';

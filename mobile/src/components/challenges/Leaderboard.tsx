@@ -46,7 +46,7 @@ function LeaderboardRow({
             {name}
           </Text>
           {isWinner && (
-            <View role="img" aria-label="Winner">
+            <View accessible role="img" aria-label="Winner">
               <Icon name="emoji-events" size={sizes.iconMedium} color="accent" />
             </View>
           )}

@@ -16,7 +16,11 @@ export function UserBadge({ user, size = sizes.iconSmall }: UserBadgeProps): Rea
   if (!badge) return null;
   const hasTier = user.badgeTier > 0;
   return (
-    <Row role="img" aria-label={`${badge.name} badge${hasTier ? `, tier ${user.badgeTier}` : ''}`}>
+    <Row
+      accessible
+      role="img"
+      aria-label={`${badge.name} badge${hasTier ? `, tier ${user.badgeTier}` : ''}`}
+    >
       <BadgeIcon badgeId={badge.id} size={size} />
       {hasTier && <Text variant="smallBold">+{user.badgeTier}</Text>}
     </Row>

@@ -27,6 +27,7 @@ export function ClosedWeekRow({ week, onPress }: ClosedWeekRowProps): ReactEleme
         trailing={
           week.outcome === 'met' && (
             <Pill
+              accessible
               role="img"
               aria-label={formatStreak(week.streakWeeks)}
               icon="local-fire-department"

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { openScreen } from '../../navigation/actions';
 import { useSelectedCrewId, useWeeksStore } from '../../stores/weeksStore';
 import { sizes } from '../../theme';
+import { formatCount } from '../../utils/format';
 import { Pill, Touchable } from '../ui';
 import { formatStreak } from './weekText';
 
@@ -14,7 +15,7 @@ export function StreakPill({ crewId }: { crewId?: string }): ReactElement | null
   if (!shownCrewId || streakWeeks === undefined) return null;
   return (
     <Touchable
-      aria-label={crewId && `${streakWeeks}-week streak`}
+      aria-label={crewId && `Streak: ${formatCount(streakWeeks, 'week')}`}
       accessibilityHint="Opens the crew's past weeks"
       onPress={() => openScreen('CrewWeeks', { crewId: shownCrewId })}
       style={styles.button}
