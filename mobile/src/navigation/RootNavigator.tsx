@@ -6,6 +6,7 @@ import { useAuthStore } from '../stores/authStore';
 import { colors } from '../theme';
 import { navigationRef } from './actions';
 import { linking, openDeferredLink, openPath } from './linking';
+import { preloadLibraries } from './preloadLibraries';
 import { renderStackScreens, Stack, STACK_OPTIONS } from './stackScreens';
 import { TabNavigator } from './TabNavigator';
 import { findTabStartingWith } from './tabs';
@@ -23,6 +24,7 @@ const DOCUMENT_TITLE = { enabled: false };
 
 export function RootNavigator(): ReactElement {
   const isSignedIn = useAuthStore(({ status }) => status === 'signedIn');
+  useEffect(() => preloadLibraries(), []);
   useEffect(openDeferredLink, [isSignedIn]);
   useEffect(() => getServices().localNotifications.onNotificationOpened(openPath), []);
 

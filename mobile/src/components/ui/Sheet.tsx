@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View, type ViewProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -40,6 +40,8 @@ function SheetFrame({
   children,
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  // The backdrop answers the tap while the content, which starts off screen, is built.
+  const isContentMounted = useDeferredValue(true, false);
   useAndroidBack(onClose);
   return (
     <GestureHandlerRootView
@@ -59,32 +61,34 @@ function SheetFrame({
       )}
       <KeyboardAvoidingView behavior="padding" style={[layoutStyles.fill, styles.passThrough]}>
         <View style={[layoutStyles.fill, styles.passThrough]}>
-          <BottomSheet
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            animationConfigs={ANIMATION}
-            topInset={insets.top + spacing.xl}
-            enablePanDownToClose
-            enableContentPanningGesture={false}
-            handleComponent={SheetHandle}
-            backgroundComponent={SheetBackground}
-            onClose={onClose}
-          >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View
-                onLayout={onLayout}
-                style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-              >
-                {!isTitleHidden && (
-                  <Text role="heading" variant="heading">
-                    {title}
-                  </Text>
-                )}
-                {children}
-              </View>
-            </BottomSheetScrollView>
-          </BottomSheet>
+          {isContentMounted && (
+            <BottomSheet
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              animationConfigs={ANIMATION}
+              topInset={insets.top + spacing.xl}
+              enablePanDownToClose
+              enableContentPanningGesture={false}
+              handleComponent={SheetHandle}
+              backgroundComponent={SheetBackground}
+              onClose={onClose}
+            >
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                <View
+                  onLayout={onLayout}
+                  style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+                >
+                  {!isTitleHidden && (
+                    <Text role="heading" variant="heading">
+                      {title}
+                    </Text>
+                  )}
+                  {children}
+                </View>
+              </BottomSheetScrollView>
+            </BottomSheet>
+          )}
         </View>
       </KeyboardAvoidingView>
     </GestureHandlerRootView>
