@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { getServices } from '../services/appServices';
-import { computeRetryDelayMs } from '../services/backoff';
 import { createRetryingTask } from '../services/retryingTask';
 import { flushSessionRevocations } from '../services/sessionRevocation';
 
@@ -8,7 +7,7 @@ import { flushSessionRevocations } from '../services/sessionRevocation';
 export function useSessionRevocation(): void {
   useEffect(() => {
     const services = getServices();
-    const task = createRetryingTask(() => flushSessionRevocations(services), computeRetryDelayMs);
+    const task = createRetryingTask(() => flushSessionRevocations(services));
     const unsubscribe = services.networkMonitor.onNetworkChange((hasNetwork) => {
       if (hasNetwork) void task.runNow();
     });

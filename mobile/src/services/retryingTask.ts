@@ -1,4 +1,5 @@
 import { coalesceRuns } from '../utils/coalesceRuns';
+import { computeRetryDelayMs } from './backoff';
 
 export type GetRetryDelayMs = (failureCount: number) => number;
 
@@ -13,7 +14,7 @@ export interface RetryingTask {
 /** Runs `task` one call at a time, and again with backoff for as long as it rejects. */
 export function createRetryingTask(
   task: (resetBackoff: () => void) => Promise<void>,
-  getRetryDelayMs: GetRetryDelayMs,
+  getRetryDelayMs: GetRetryDelayMs = computeRetryDelayMs,
 ): RetryingTask {
   let failureCount = 0;
   let isStopped = false;

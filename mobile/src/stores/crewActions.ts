@@ -1,6 +1,6 @@
 import { crewRoutes, type Crew, type NewCrew } from '@rackmates/core/models/crews';
 import { getServices } from '../services/appServices';
-import { coalesceRuns } from '../utils/coalesceRuns';
+import { createEmitter } from '../utils/emitter';
 import { useBootstrapStore } from './bootstrapStore';
 import { getCrews, useCrewsStore } from './crewsStore';
 
@@ -8,21 +8,22 @@ import { getCrews, useCrewsStore } from './crewsStore';
 let changeCount = 0;
 let changeCountAtBootstrap = 0;
 
-const fetchCrews = coalesceRuns(async () => {
+const invalidations = createEmitter();
+export const onCrewsInvalidated = invalidations.subscribe;
+
+export function invalidateCrews(): void {
+  changeCount += 1;
+  invalidations.emit();
+}
+
+export async function fetchCrews(): Promise<void> {
   const { apiClient, credentials } = getServices();
   const token = credentials.getToken();
-  if (!token) return;
   const changeCountAtRequest = changeCount;
   const crews = await apiClient.request(crewRoutes.listCrews);
   if (token !== credentials.getToken()) return;
   if (changeCount === changeCountAtRequest) useCrewsStore.setState({ crews });
-  else refreshCrews();
-});
-
-/** A failure needs no handling: the bootstrap after the next reconnect or foreground repairs it. */
-export function refreshCrews(): void {
-  changeCount += 1;
-  fetchCrews().catch(() => undefined);
+  else invalidateCrews();
 }
 
 export function updateCrews(getNextCrews: (crews: Crew[]) => Crew[]): void {
@@ -33,7 +34,7 @@ export function updateCrews(getNextCrews: (crews: Crew[]) => Crew[]): void {
 export function applyBootstrapCrews(crews: Crew[]): void {
   const mayBeStale = changeCount !== changeCountAtBootstrap;
   if (!mayBeStale || !useBootstrapStore.getState().hasLoaded) useCrewsStore.setState({ crews });
-  if (mayBeStale) refreshCrews();
+  if (mayBeStale) invalidateCrews();
   changeCountAtBootstrap = changeCount;
 }
 

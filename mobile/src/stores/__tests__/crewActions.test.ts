@@ -1,3 +1,4 @@
+import { crewRoutes } from '@rackmates/core/models/crews';
 import { buildCrew } from '../../../../test/factories/crews';
 import { openTestCrew } from '../../../../test/support/mobile/testCrew';
 import { closeAccount } from '../accountLifecycle';
@@ -27,4 +28,20 @@ test('a response that arrives after sign-out is not stored', async () => {
   });
   await joinCrew('ABC234');
   expect(getCrews()).toEqual([]);
+});
+
+test('a failed fetch after crew:update is retried', async () => {
+  const { services, crew } = await openTestCrew();
+  services.emitServerEvent('crew:update', { crewId: crew.id });
+  await jest.advanceTimersByTimeAsync(0);
+
+  const renamedCrew = { ...crew, name: 'Night Shift' };
+  const { request } = services.apiClient;
+  jest
+    .spyOn(services.apiClient, 'request')
+    .mockImplementation(async (route) =>
+      route === crewRoutes.listCrews ? [renamedCrew] : request(route),
+    );
+  await jest.advanceTimersByTimeAsync(500);
+  expect(getCrews()).toEqual([renamedCrew]);
 });

@@ -1,6 +1,5 @@
 import { accountRoutes } from '@rackmates/core/models/accounts';
 import { getServices } from '../../services/appServices';
-import { computeRetryDelayMs } from '../../services/backoff';
 import { createRetryingTask } from '../../services/retryingTask';
 import { flushSessionRevocations } from '../../services/sessionRevocation';
 import type { AccountSession } from '../accountSession';
@@ -15,7 +14,7 @@ async function refreshAccount(): Promise<void> {
 }
 
 export function startAccount(session: AccountSession): void {
-  const refreshTask = createRetryingTask(refreshAccount, computeRetryDelayMs);
+  const refreshTask = createRetryingTask(refreshAccount);
   session.onStop(refreshTask.stopRuns);
   startProfileSync(session, refreshTask.requestRun);
 

@@ -1,6 +1,6 @@
 import { getServices } from '../../services/appServices';
-import { computeRetryDelayMs } from '../../services/backoff';
 import { restartQueries } from '../../services/queryClient';
+import { createRetryingTask } from '../../services/retryingTask';
 import type { AccountSession } from '../accountSession';
 import { refreshBootstrap } from '../bootstrapStore';
 import { useConnectionStore } from '../connectionStore';
@@ -8,49 +8,41 @@ import { useConnectionStore } from '../connectionStore';
 /** Keeps the socket connected, and refreshes server data whenever events may have been missed. */
 export function startConnection(session: AccountSession): void {
   const { networkMonitor, socketClient } = getServices();
-  let isStopped = false;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
-
-  function refreshWithRetry(failureCount: number): void {
-    clearTimeout(retryTimer);
-    refreshBootstrap().catch(() => {
-      clearTimeout(retryTimer);
-      if (isStopped) return;
-      retryTimer = setTimeout(
-        () => refreshWithRetry(failureCount + 1),
-        computeRetryDelayMs(failureCount + 1),
-      );
-    });
-  }
+  const bootstrapTask = createRetryingTask(refreshBootstrap);
+  let isRefreshDue = false;
 
   function refreshServerData(): void {
-    refreshWithRetry(0);
+    isRefreshDue = false;
+    void bootstrapTask.runNow();
     restartQueries();
+  }
+
+  /** The refresh follows a failed attempt too: REST can work on a network that blocks WebSockets. */
+  function connectAndRefresh(): void {
+    isRefreshDue = !socketClient.isConnected();
+    socketClient.connect();
   }
 
   // The first screen renders from device storage before any network code runs.
   const startTimer = setTimeout(() => {
-    socketClient.connect();
+    connectAndRefresh();
     session.onStop(
       networkMonitor.onNetworkChange((hasNetwork) =>
-        hasNetwork ? socketClient.connect() : socketClient.disconnect(),
+        hasNetwork ? connectAndRefresh() : socketClient.disconnect(),
       ),
     );
   });
   session.onStop(() => {
-    isStopped = true;
     clearTimeout(startTimer);
-    clearTimeout(retryTimer);
+    bootstrapTask.stopRuns();
     socketClient.disconnect();
   });
 
   session.onConnectionChange((isConnected) => {
-    const isFirstAttempt = useConnectionStore.getState().status === 'connecting';
     useConnectionStore.setState({ status: isConnected ? 'online' : 'offline' });
-    // REST can work on a network that blocks WebSockets.
-    if (isConnected || isFirstAttempt) refreshServerData();
+    if (isConnected || isRefreshDue) refreshServerData();
   });
   session.onForeground(() =>
-    socketClient.isConnected() ? refreshServerData() : socketClient.connect(),
+    socketClient.isConnected() ? refreshServerData() : connectAndRefresh(),
   );
 }

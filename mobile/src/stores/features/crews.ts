@@ -1,7 +1,14 @@
 import type { Crew } from '@rackmates/core/models/crews';
 import type { PublicUser } from '@rackmates/core/models/users';
+import { createRetryingTask } from '../../services/retryingTask';
 import type { AccountSession } from '../accountSession';
-import { applyBootstrapCrews, refreshCrews, updateCrews } from '../crewActions';
+import {
+  applyBootstrapCrews,
+  fetchCrews,
+  invalidateCrews,
+  onCrewsInvalidated,
+  updateCrews,
+} from '../crewActions';
 
 function replaceMember(crew: Crew, user: PublicUser): Crew {
   return {
@@ -13,8 +20,11 @@ function replaceMember(crew: Crew, user: PublicUser): Crew {
 }
 
 export function startCrews(session: AccountSession): void {
+  const fetchTask = createRetryingTask(fetchCrews);
+  session.onStop(fetchTask.stopRuns);
+  session.onStop(onCrewsInvalidated(() => void fetchTask.runNow()));
   session.onBootstrap(({ crews }) => applyBootstrapCrews(crews));
-  session.onServerEvent('crew:update', refreshCrews);
+  session.onServerEvent('crew:update', invalidateCrews);
   session.onServerEvent('user:update', (user) =>
     updateCrews((crews) => crews.map((crew) => replaceMember(crew, user))),
   );
