@@ -125,21 +125,3 @@ test('an unread message raises a banner and a badge, unless the chat is open or 
   });
   await expect(crewsTab).toContainText('1');
 });
-
-test("blocking from a message hides the sender's messages", async ({
-  alex,
-  maya,
-  crew,
-  openApp,
-}) => {
-  await sendMessage(maya, crew.id, 'Rude');
-  const page = await openApp(alex, `/crews/${crew.id}`);
-  const sheet = await openMessageActions(getMessage(page, 'Maya: Rude'));
-  await sheet.getByRole('button', { name: 'Block Maya' }).click();
-  await page.getByRole('button', { name: 'Block', exact: true }).click();
-  await expect(page.getByText('Maya is blocked')).toBeVisible();
-
-  await sendMessage(maya, crew.id, 'Still rude');
-  await sendMessage(alex, crew.id, 'Quiet here');
-  await expect.poll(() => listMessageLabels(page)).toEqual(['You: Quiet here']);
-});

@@ -5,7 +5,7 @@ import { useCrewWeek } from './useCrewWeek';
 /** "4 members · 1 of 4 at goal" */
 export function useCrewSummary({ id, members }: Crew): string {
   const week = useCrewWeek(id);
-  if (members.length === 1) return 'Waiting for a second member';
+  if (members.length === 1) return 'Just you so far';
   const memberCountText = formatCount(members.length, 'member');
   return week
     ? `${memberCountText} · ${week.metCount} of ${week.members.length} at goal`

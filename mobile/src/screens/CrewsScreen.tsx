@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { DirectThreadList } from '../components/chat/DirectThreadList';
 import { CrewCard } from '../components/crews/CrewCard';
-import { DownloadPendingState } from '../components/crews/DownloadPendingState';
+import { FirstDownloadState } from '../components/sync/FirstDownloadState';
 import { Button, EmptyState, Notice, Row, Screen, ScreenHeader } from '../components/ui';
 import { useAccountDataStatus } from '../hooks/useAccountDataStatus';
 import { openScreen } from '../navigation/actions';
@@ -12,7 +12,7 @@ const openCreateCrew = (): void => openScreen('CreateCrew');
 const openJoinCrew = (): void => openScreen('JoinCrew');
 
 function NoCrewsState(): ReactElement {
-  if (useAccountDataStatus() !== 'loaded') return <DownloadPendingState />;
+  if (useAccountDataStatus() !== 'loaded') return <FirstDownloadState subject="Your crews" />;
   return (
     <EmptyState
       icon="groups"

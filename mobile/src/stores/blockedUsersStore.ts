@@ -6,7 +6,9 @@ import {
 } from '@rackmates/core/models/users';
 import { z } from 'zod';
 import { useShallow } from 'zustand/react/shallow';
+import { shallow } from 'zustand/shallow';
 import { getServices } from '../services/appServices';
+import type { Unsubscribe } from '../utils/emitter';
 import { createAccountStore } from './accountStore';
 import { getCurrentUser } from './authStore';
 import { confirmAction } from './dialogStore';
@@ -30,6 +32,12 @@ export const useBlockedUserIds = (): ReadonlySet<string> =>
 
 export const getBlockedUserIds = (): ReadonlySet<string> =>
   selectIds(useBlockedUsersStore.getState());
+
+export function onBlockedUsersChange(listener: () => void): Unsubscribe {
+  return useBlockedUsersStore.subscribe((state, previous) => {
+    if (!shallow(selectIds(state), selectIds(previous))) listener();
+  });
+}
 
 export function applyBlockedUsers({ user, blockedUsers }: AccountBootstrap): void {
   if (user.id === getCurrentUser().id && user.revision >= useBlockedUsersStore.getState().revision)

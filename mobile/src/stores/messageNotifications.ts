@@ -59,11 +59,20 @@ export function dismissMessageBanner(): void {
   useMessageBannerStore.setState({ banner: null });
 }
 
-/** Dismisses the notifications of a thread that is on screen, and raises no banner for it. */
-export function suppressThreadNotifications(threadId: string): Unsubscribe {
+function cancelThreadNotifications(threadId: string): void {
   const id = getNotificationId(threadId);
   if (useMessageBannerStore.getState().banner?.id === id) dismissMessageBanner();
   getServices().localNotifications.cancelNotification(id).catch(console.warn);
+}
+
+/** Keeps message text from staying on the lock screen after sign-out. */
+export function cancelMessageNotifications(): void {
+  Object.keys(useChatStore.getState().threadsById).forEach(cancelThreadNotifications);
+}
+
+/** Dismisses the notifications of a thread that is on screen, and raises no banner for it. */
+export function suppressThreadNotifications(threadId: string): Unsubscribe {
+  cancelThreadNotifications(threadId);
   visibleThreadIds.add(threadId);
   return () => void visibleThreadIds.delete(threadId);
 }

@@ -7,6 +7,7 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, layoutStyles, radii, sizes } from '../../theme';
 import { Column, Row, Text } from '../ui';
 
@@ -32,6 +33,10 @@ export function CodeField<Values extends FieldValues, Output>({
   const [isFocused, setIsFocused] = useState(false);
   const code: string = value;
   const focusedIndex = isFocused ? Math.min(code.length, EMAIL_CODE_LENGTH - 1) : null;
+  const errorText =
+    error &&
+    (error.type === 'server' ? error.message : `Enter the ${EMAIL_CODE_LENGTH}-digit code.`);
+  useAnnouncement(errorText);
 
   function changeCode(text: string): void {
     const digits = text.replace(/\D/g, '').slice(0, EMAIL_CODE_LENGTH);
@@ -79,7 +84,7 @@ export function CodeField<Values extends FieldValues, Output>({
       </View>
       {error && (
         <Text role="alert" variant="caption" color="error">
-          {error.type === 'server' ? error.message : `Enter the ${EMAIL_CODE_LENGTH}-digit code.`}
+          {errorText}
         </Text>
       )}
     </Column>

@@ -27,9 +27,10 @@ function DirectThreadRow({ peer }: { peer: PublicUser }): ReactElement {
 
 /** Renders nothing until the user has a crew-mate or a direct thread. */
 export function DirectThreadList(): ReactElement | null {
-  const peers = useDirectPeers();
   const blockedUserIds = useBlockedUserIds();
-  const recipients = useCrewMates().filter(({ id }) => !blockedUserIds.has(id));
+  const isUnblocked = ({ id }: PublicUser): boolean => !blockedUserIds.has(id);
+  const peers = useDirectPeers().filter(isUnblocked);
+  const recipients = useCrewMates().filter(isUnblocked);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   if (peers.length + recipients.length === 0) return null;
   return (

@@ -1,6 +1,6 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import type { ChatScroll } from '../../hooks/useChatScroll';
 import { useOlderMessages } from '../../hooks/useOlderMessages';
 import type { ChatRow } from '../../services/chat/chatRows';
@@ -48,6 +48,9 @@ export function MessageList({
       ListHeaderComponent={<HistoryHeader {...olderMessages} />}
       onStartReached={olderMessages.loadPage}
       onStartReachedThreshold={0.5}
+      // In a browser `keyboardDismissMode` also blurs the composer when a new message scrolls the list.
+      onScrollBeginDrag={() => Keyboard.dismiss()}
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
   );

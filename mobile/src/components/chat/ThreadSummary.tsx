@@ -47,12 +47,12 @@ export function ThreadSummary({ threadId, title, titleVariant }: ThreadSummaryPr
           {text}
         </Text>
         {thread?.isMuted && (
-          <View role="img" aria-label="Muted">
+          <View accessible role="img" aria-label="Muted">
             <Icon name="notifications-off" size={sizes.iconSmall} color="textSecondary" />
           </View>
         )}
         {unreadCount > 0 && (
-          <View role="img" aria-label={`${unreadCount} unread`}>
+          <View accessible role="img" aria-label={`${unreadCount} unread`}>
             <CountBadge count={unreadCount} />
           </View>
         )}

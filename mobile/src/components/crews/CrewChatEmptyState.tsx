@@ -1,12 +1,24 @@
 import type { Crew } from '@rackmates/core/models/crews';
 import type { ReactElement } from 'react';
 import { useThread } from '../../stores/chatStore';
-import { EmptyState } from '../ui';
-import { DownloadPendingState } from './DownloadPendingState';
+import { useIsOffline } from '../../stores/connectionStore';
+import { EmptyState, LoadingState } from '../ui';
 import { InviteCard } from './InviteCard';
 
+/** The chat client retries the download by itself. */
+function ThreadPendingState(): ReactElement {
+  if (!useIsOffline()) return <LoadingState />;
+  return (
+    <EmptyState
+      icon="cloud-off"
+      title="You're offline"
+      message="The messages will appear once you're back online."
+    />
+  );
+}
+
 export function CrewChatEmptyState({ crew }: { crew: Crew }): ReactElement {
-  if (!useThread(crew.id)) return <DownloadPendingState />;
+  if (!useThread(crew.id)) return <ThreadPendingState />;
   return crew.members.length === 1 ? (
     <EmptyState
       icon="person-add"

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useAccountDataStatus } from '../../hooks/useAccountDataStatus';
 import { openScreen } from '../../navigation/actions';
+import { FirstDownloadState } from '../sync/FirstDownloadState';
 import { Button, EmptyState, Screen, ScreenHeader } from '../ui';
-import { DownloadPendingState } from './DownloadPendingState';
 
 const TEXTS_BY_SUBJECT = {
   crew: {
@@ -32,7 +32,7 @@ export function UnavailableScreen({
           <Button label="Go to Crews" variant="secondary" onPress={() => openScreen('Crews')} />
         </EmptyState>
       ) : (
-        <DownloadPendingState />
+        <FirstDownloadState subject="Your crews" />
       )}
     </Screen>
   );

@@ -7,8 +7,8 @@ import type { ThreadCache } from './threadCache';
 import {
   applyChanges,
   applyMessage,
-  applySettings,
   applySnapshot,
+  applySnapshotSummary,
   prependPage,
   type IsCountedSender,
 } from './threadUpdates';
@@ -90,7 +90,7 @@ export function createThreadSync(dependencies: ThreadSyncDependencies): ThreadSy
     if (inaccessibleThreadIds.has(snapshot.id)) return catchUpThread(snapshot.id);
     if (!thread || !cache.isThreadOpen(thread.id)) return saveSnapshot(snapshot);
     // An open thread keeps its older pages, and with them its scroll position.
-    cache.saveThread({ ...applySettings(thread, snapshot), peer: snapshot.peer });
+    cache.saveThread(applySnapshotSummary(thread, snapshot));
     return catchUpTo(thread.id, snapshot.lastSequence);
   }
 

@@ -107,3 +107,14 @@ export function applySnapshot(
   if (snapshot.lastSequence < thread.lastSequence) return applySettings(thread, snapshot);
   return applyChanges(applySettings(snapshot, thread), thread, isCountedSender);
 }
+
+/** Takes a snapshot without its messages. A block alters `unreadSequences` at the same `lastSequence`. */
+export function applySnapshotSummary(thread: Thread, snapshot: Thread): Thread {
+  const nextThread = { ...applySettings(thread, snapshot), peer: snapshot.peer };
+  if (snapshot.lastSequence !== thread.lastSequence) return nextThread;
+  const unreadSequences = [
+    ...snapshot.unreadSequences.filter((sequence) => sequence > nextThread.lastReadSequence),
+    ...nextThread.unreadSequences.filter((sequence) => sequence > snapshot.lastSequence),
+  ];
+  return { ...nextThread, unreadSequences };
+}

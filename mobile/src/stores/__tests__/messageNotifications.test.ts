@@ -40,6 +40,15 @@ test('in the background a thread has one local notification, even if it was left
   expect(useFakeNotifications.getState()).toEqual([]);
 });
 
+test('sign-out cancels the notifications of unread messages', async () => {
+  const { receiveMessage } = await openTestCrew();
+  AppState.currentState = 'background';
+  receiveMessage();
+  expect(useFakeNotifications.getState()).toHaveLength(1);
+  await closeAccount('signOut');
+  expect(useFakeNotifications.getState()).toEqual([]);
+});
+
 test('nothing is raised for own messages, blocked users, or open and muted threads', async () => {
   const { services, crew, user, maya, receiveMessage } = await openTestCrew();
   receiveMessage({ senderId: user.id });
