@@ -18,3 +18,10 @@ export const BAR_TYPE_BY_EQUIPMENT = {
 } as const satisfies Record<string, BarType>;
 
 export type Equipment = keyof typeof BAR_TYPE_BY_EQUIPMENT;
+
+/** Returns the equipment among the canonical `tokens` of a name. */
+export function listNamedEquipment(tokens: readonly string[]): Equipment[] {
+  return (Object.keys(BAR_TYPE_BY_EQUIPMENT) as Equipment[]).filter(
+    (equipment) => equipment !== 'other' && tokens.includes(equipment.toLowerCase()),
+  );
+}

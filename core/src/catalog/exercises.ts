@@ -8,7 +8,7 @@ import {
   CARDIO_ENTRIES,
   CORE_ENTRIES,
   FULL_BODY_ENTRIES,
-  MOBILITY_ENTRIES,
+  OTHER_ENTRIES,
 } from './listing/wholeBody';
 import { findMainLift } from './mainLifts';
 
@@ -31,7 +31,7 @@ const ENTRIES_BY_MUSCLE_GROUP: Record<MuscleGroup, readonly ListingEntry[]> = {
   forearms: FOREARM_ENTRIES,
   fullBody: FULL_BODY_ENTRIES,
   cardio: CARDIO_ENTRIES,
-  other: MOBILITY_ENTRIES,
+  other: OTHER_ENTRIES,
 };
 
 function createExercise(

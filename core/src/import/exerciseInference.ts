@@ -1,11 +1,10 @@
-import { BAR_TYPE_BY_EQUIPMENT, type Equipment } from '../catalog/equipment';
+import { BAR_TYPE_BY_EQUIPMENT, listNamedEquipment } from '../catalog/equipment';
 import type { CatalogExercise } from '../catalog/exercises';
 import { tokenizeName } from '../catalog/nameTokens';
 import type { BarType, CustomExerciseDraft, TrackingType } from '../models/exercises';
 import { matchExercise } from './exerciseMatching';
 
 const MAX_BASE_NAME_TOKEN_COUNT = 3;
-const EQUIPMENT_VALUES = Object.keys(BAR_TYPE_BY_EQUIPMENT) as Equipment[];
 
 /** Returns the catalogue exercise that the longest, then last, run of `tokens` names. */
 function findBaseExercise(tokens: readonly string[]): CatalogExercise | undefined {
@@ -32,7 +31,7 @@ function inferTrackingType(
 export function inferExerciseDraft(name: string): CustomExerciseDraft {
   const tokens = tokenizeName(name);
   const baseExercise = findBaseExercise(tokens);
-  const equipment = EQUIPMENT_VALUES.find((value) => tokens.includes(value.toLowerCase()));
+  const [equipment] = listNamedEquipment(tokens);
   const barType = BAR_TYPE_BY_EQUIPMENT[equipment ?? baseExercise?.equipment ?? 'other'];
   return {
     name,

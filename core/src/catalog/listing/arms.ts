@@ -3,7 +3,7 @@ import type { ListingEntry } from './entry';
 export const BICEPS_ENTRIES: readonly ListingEntry[] = [
   ['Dumbbell Curl', 'dumbbell', ['curl', 'alternating curl', 'standing curl']],
   ['Barbell Curl', 'barbell', ['standing barbell curl', 'straight-bar curl']],
-  ['Hammer Curl', 'dumbbell', ['hammer']],
+  ['Hammer Curl', 'dumbbell', ['hammer', 'standing hammer curl', 'alternating hammer curl']],
   ['EZ-Bar Curl', 'ezBar'],
   ['Cable Curl', 'cable'],
   ['Incline Dumbbell Curl', 'dumbbell', ['incline curl', 'seated incline curl']],
@@ -17,12 +17,17 @@ export const BICEPS_ENTRIES: readonly ListingEntry[] = [
   ['Zottman Curl', 'dumbbell'],
   ['Cross-Body Hammer Curl', 'dumbbell', ['pinwheel curl']],
   ['Cable Hammer Curl', 'cable', ['rope curl', 'rope hammer curl']],
-  ['Bayesian Curl', 'cable', ['behind-the-back curl']],
+  ['Bayesian Curl', 'cable', ['behind-the-back curl', 'face-away curl']],
   ['Overhead Cable Curl', 'cable', ['high cable curl']],
   ['Single-Arm Cable Curl', 'cable'],
   ['Drag Curl', 'barbell'],
   ['Band Curl', 'band'],
   ['Barbell Spider Curl', 'barbell'],
+  ['Incline Hammer Curl', 'dumbbell', ['seated incline hammer curl']],
+  ['Cable Preacher Curl', 'cable'],
+  ['Kettlebell Curl', 'kettlebell'],
+  ['Plate Curl', 'plate'],
+  ['Waiter Curl', 'dumbbell'],
 ];
 
 export const TRICEPS_ENTRIES: readonly ListingEntry[] = [
@@ -38,31 +43,65 @@ export const TRICEPS_ENTRIES: readonly ListingEntry[] = [
       'triceps pulldown',
     ],
   ],
-  ['Rope Pushdown', 'cable', ['triceps rope pushdown', 'rope triceps extension', 'triceps rope']],
+  [
+    'Rope Pushdown',
+    'cable',
+    [
+      'triceps rope pushdown',
+      'rope triceps extension',
+      'triceps rope',
+      'triceps rope pulldown',
+      'rope pulldown',
+    ],
+  ],
   [
     'Skull Crusher',
     'ezBar',
-    ['barbell skull crusher', 'lying triceps extension', 'lying barbell triceps extension'],
+    [
+      'barbell skull crusher',
+      'lying skull crusher',
+      'lying triceps extension',
+      'lying barbell triceps extension',
+    ],
   ],
   ['Close-Grip Bench Press', 'barbell', ['close-grip bench', 'CGBP']],
   [
     'Overhead Triceps Extension',
     'dumbbell',
-    ['triceps extension', 'overhead extension', 'overhead triceps', 'seated triceps press'],
+    [
+      'triceps extension',
+      'overhead extension',
+      'overhead triceps',
+      'seated triceps press',
+      'seated triceps extension',
+    ],
   ],
   [
     'Overhead Cable Extension',
     'cable',
     [
       'overhead cable triceps extension',
+      'overhead cable triceps',
       'overhead rope extension',
       'overhead rope triceps extension',
     ],
   ],
-  ['French Press', 'ezBar', ['barbell triceps extension', 'EZ-bar overhead triceps extension']],
+  [
+    'French Press',
+    'ezBar',
+    [
+      'barbell triceps extension',
+      'barbell overhead triceps extension',
+      'EZ-bar overhead triceps extension',
+    ],
+  ],
   ['Dumbbell Skull Crusher', 'dumbbell', ['lying DB triceps extension']],
   ['Single-Arm Triceps Extension', 'dumbbell'],
-  ['Single-Arm Pushdown', 'cable', ['single-arm triceps pushdown']],
+  [
+    'Single-Arm Pushdown',
+    'cable',
+    ['single-arm triceps pushdown', 'single-arm cable triceps extension'],
+  ],
   ['Reverse-Grip Pushdown', 'cable', ['reverse-grip triceps pushdown']],
   ['Machine Triceps Extension', 'machine'],
   ['Triceps Kickback', 'dumbbell', ['DB kickback']],
@@ -75,12 +114,22 @@ export const TRICEPS_ENTRIES: readonly ListingEntry[] = [
   ['Machine Dip', 'machine', ['seated dip']],
   ['Diamond Push-up', 'bodyweight', ['close-grip push-up']],
   ['Band Pushdown', 'band', ['band triceps pushdown']],
+  ['Cable Skull Crusher', 'cable'],
+  [
+    'Cross-Body Cable Extension',
+    'cable',
+    ['cross-body triceps extension', 'cross cable triceps extension'],
+  ],
 ];
 
 export const FOREARM_ENTRIES: readonly ListingEntry[] = [
   ['Wrist Curl', 'barbell', ['seated wrist curl', 'forearm curl']],
   ['Dumbbell Wrist Curl', 'dumbbell', ['seated palms-up wrist curl']],
-  ['Reverse Wrist Curl', 'barbell', ['wrist extension', 'seated wrist extension']],
+  [
+    'Reverse Wrist Curl',
+    'barbell',
+    ['wrist extension', 'seated wrist extension', 'palms-down wrist curl'],
+  ],
   ['Behind-the-Back Wrist Curl', 'barbell', ['behind-the-back biceps wrist curl']],
   ['Reverse Curl', 'barbell', ['EZ-bar reverse curl']],
   ['Dumbbell Reverse Curl', 'dumbbell'],
@@ -88,4 +137,6 @@ export const FOREARM_ENTRIES: readonly ListingEntry[] = [
   ['Wrist Roller', 'other'],
   ['Dead Hang', 'bodyweight', ['bar hang'], 'timed'],
   ['Plate Pinch', 'plate', [], 'timed'],
+  ['Cable Wrist Curl', 'cable'],
+  ['Dumbbell Reverse Wrist Curl', 'dumbbell', ['DB wrist extension']],
 ];

@@ -35,7 +35,7 @@ export const QUAD_ENTRIES: readonly ListingEntry[] = [
   ['Barbell Lunge', 'barbell'],
   ['Reverse Lunge', 'dumbbell'],
   ['Barbell Reverse Lunge', 'barbell'],
-  ['Lateral Lunge', 'dumbbell', ['side lunge']],
+  ['Lateral Lunge', 'dumbbell', ['side lunge', 'lateral squat']],
   ['Step-up', 'dumbbell', ['box step-up']],
   ['Seated Leg Press', 'machine', ['horizontal leg press']],
   ['Single-Leg Press', 'machine'],
@@ -49,6 +49,10 @@ export const QUAD_ENTRIES: readonly ListingEntry[] = [
   ['Reverse Nordic', 'bodyweight', ['reverse Nordic curl']],
   ['Wall Sit', 'bodyweight', [], 'timed'],
   ['Barbell Walking Lunge', 'barbell'],
+  ['Barbell Split Squat', 'barbell'],
+  ['Smith Machine Split Squat', 'smithMachine', ['Smith Bulgarian split squat']],
+  ['Jumping Lunge', 'bodyweight', ['jump lunge']],
+  ['Band Squat', 'band'],
 ];
 
 export const HAMSTRING_ENTRIES: readonly ListingEntry[] = [
@@ -62,7 +66,7 @@ export const HAMSTRING_ENTRIES: readonly ListingEntry[] = [
   ['Smith Machine Romanian Deadlift', 'smithMachine'],
   ['Good Morning', 'barbell'],
   ['Standing Leg Curl', 'machine', ['single-leg curl']],
-  ['Nordic Curl', 'bodyweight', ['Nordic', 'Nordic leg curl']],
+  ['Nordic Curl', 'bodyweight', ['Nordic', 'Nordic leg curl', 'Nordic hamstring']],
   ['Glute-Ham Raise', 'bodyweight', ['GHR']],
   ['Swiss Ball Leg Curl', 'bodyweight', ['stability ball leg curl']],
   ['Barbell Single-Leg Deadlift', 'barbell', ['barbell single-leg RDL']],
@@ -84,18 +88,21 @@ export const GLUTE_ENTRIES: readonly ListingEntry[] = [
   ['Single-Leg Hip Thrust', 'bodyweight'],
   ['Barbell Glute Bridge', 'barbell'],
   ['Single-Leg Glute Bridge', 'bodyweight', ['single-leg bridge']],
-  ['Machine Glute Kickback', 'machine', ['machine rear kick']],
+  ['Machine Glute Kickback', 'machine', ['rear kick']],
   ['Cable Hip Abduction', 'cable'],
   ['Cable Pull-Through', 'cable', ['pull-through']],
-  ['Sumo Squat', 'dumbbell', ['plie squat', 'KB sumo squat']],
+  ['Sumo Squat', 'dumbbell', ['plie squat', 'KB sumo squat', 'goblet sumo squat']],
   ['Curtsy Lunge', 'dumbbell'],
   ['Reverse Hyperextension', 'machine', ['reverse hyper']],
   ['Lateral Band Walk', 'band', ['monster walk', 'band walk']],
-  ['Clamshell', 'band'],
+  ['Clamshell', 'band', ['clam shell']],
   ['Donkey Kick', 'bodyweight'],
   ['Fire Hydrant', 'bodyweight'],
   ['Frog Pump', 'bodyweight'],
   ['Bodyweight Hip Thrust', 'bodyweight'],
+  ['Barbell Sumo Squat', 'barbell'],
+  ['Cable Hip Adduction', 'cable'],
+  ['Side-Lying Leg Raise', 'bodyweight', ['lateral leg raise']],
 ];
 
 export const CALF_ENTRIES: readonly ListingEntry[] = [
@@ -104,7 +111,7 @@ export const CALF_ENTRIES: readonly ListingEntry[] = [
   [
     'Leg Press Calf Raise',
     'machine',
-    ['calf press', 'calf press on leg press', 'calf extension', 'calf press on seated leg press'],
+    ['calf press', 'calf press on leg press', 'calf press on seated leg press'],
   ],
   ['Barbell Calf Raise', 'barbell', ['standing barbell calf raise']],
   ['Dumbbell Calf Raise', 'dumbbell', ['standing DB calf raise']],
@@ -114,4 +121,6 @@ export const CALF_ENTRIES: readonly ListingEntry[] = [
   ['Single-Leg Calf Raise', 'bodyweight', ['standing single-leg calf raise']],
   ['Tibialis Raise', 'bodyweight', ['tib raise']],
   ['Single-Leg Dumbbell Calf Raise', 'dumbbell', ['standing single-leg DB calf raise']],
+  ['Single-Leg Machine Calf Raise', 'machine', ['standing single-leg machine calf raise']],
+  ['Calf Extension', 'machine'],
 ];

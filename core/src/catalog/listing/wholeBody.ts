@@ -21,6 +21,7 @@ export const CORE_ENTRIES: readonly ListingEntry[] = [
   ['Hanging Knee Raise', 'bodyweight', ['knee raise']],
   ["Captain's Chair Knee Raise", 'bodyweight', ['parallel bar knee raise', "captain's chair"]],
   ['Lying Leg Raise', 'bodyweight', ['leg raise']],
+  ['Lying Knee Raise', 'bodyweight'],
   ['Toes-to-Bar', 'bodyweight', ['TTB']],
   ['V-up', 'bodyweight', ['jackknife sit-up']],
   ['Dragon Flag', 'bodyweight'],
@@ -30,7 +31,7 @@ export const CORE_ENTRIES: readonly ListingEntry[] = [
   ['Heel Tap', 'bodyweight'],
   ['Mountain Climber', 'bodyweight'],
   ['Pallof Press', 'cable', ['core Pallof press']],
-  ['Cable Woodchop', 'cable', ['woodchop', 'cable twist']],
+  ['Cable Woodchop', 'cable', ['woodchop', 'cable twist', 'cable twist up to down']],
   ['Landmine Rotation', 'landmine', ['landmine twist', 'landmine 180']],
   ['Torso Rotation', 'machine', ['rotary torso']],
   ['Side Bend', 'dumbbell'],
@@ -40,6 +41,10 @@ export const CORE_ENTRIES: readonly ListingEntry[] = [
   ['Scissor Kick', 'bodyweight', ['ab scissors']],
   ['Reverse Plank', 'bodyweight', [], 'timed'],
   ['Cable Side Bend', 'cable'],
+  ['Hollow Rock', 'bodyweight'],
+  ['Shoulder Tap', 'bodyweight', ['plank shoulder tap']],
+  ['Toe Touch', 'bodyweight'],
+  ['Windshield Wiper', 'bodyweight'],
 ];
 
 export const FULL_BODY_ENTRIES: readonly ListingEntry[] = [
@@ -56,7 +61,7 @@ export const FULL_BODY_ENTRIES: readonly ListingEntry[] = [
   ['Power Snatch', 'barbell'],
   ['Hang Snatch', 'barbell'],
   ['Snatch Pull', 'barbell'],
-  ['High Pull', 'barbell'],
+  ['High Pull', 'barbell', ['deadlift high pull']],
   ['Split Jerk', 'barbell', ['jerk']],
   ['Push Jerk', 'barbell', ['power jerk']],
   ['Thruster', 'barbell'],
@@ -98,7 +103,14 @@ export const CARDIO_ENTRIES: readonly ListingEntry[] = [
   [
     'Stair Climber',
     'machine',
-    ['stair machine', 'stairmaster', 'stepper', 'stair machine floors', 'stair machine steps'],
+    [
+      'stair machine',
+      'stairmaster',
+      'stairs',
+      'stepper',
+      'stair machine floors',
+      'stair machine steps',
+    ],
     'timed',
   ],
   ['Skipping', 'bodyweight', ['jump rope', 'skipping rope'], 'timed'],
@@ -107,10 +119,14 @@ export const CARDIO_ENTRIES: readonly ListingEntry[] = [
   ['Hiking', 'bodyweight', ['hike'], 'timed'],
   ['Boxing', 'bodyweight', ['heavy bag'], 'timed'],
   ['HIIT', 'bodyweight', ['intervals'], 'timed'],
+  ['Climbing', 'bodyweight', ['bouldering'], 'timed'],
+  ['Aerobics', 'bodyweight', [], 'timed'],
 ];
 
-export const MOBILITY_ENTRIES: readonly ListingEntry[] = [
+export const OTHER_ENTRIES: readonly ListingEntry[] = [
   ['Stretching', 'bodyweight', ['stretch'], 'timed'],
   ['Foam Rolling', 'bodyweight', ['foam roll'], 'timed'],
   ['Yoga', 'bodyweight', [], 'timed'],
+  ['Neck Curl', 'plate', ['lying neck curl']],
+  ['Neck Extension', 'plate', ['lying neck extension']],
 ];

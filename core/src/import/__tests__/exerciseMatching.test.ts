@@ -60,6 +60,10 @@ describe('matchExercise', () => {
     'pec-deck': ['Chest Fly (Machine)', 'Butterfly (Pec Deck)'],
     'dumbbell-fly': ['DB flyes', 'dumbbell flies'],
     'lateral-raise': ['Lateral Raise (Dumbbell)', 'Lateral Dumbbell Raise'],
+    'lying-knee-raise': ['Flat Knee Raise'],
+    'oblique-crunch': ['Elbow to Knee'],
+    'single-arm-cable-row': ['Unilateral Row (Cable)'],
+    'single-leg-extension': ['Unilateral Leg Extension (Machine)'],
     treadmill: ['Running (Treadmill)'],
   };
 

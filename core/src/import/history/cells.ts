@@ -40,7 +40,7 @@ interface CellOptions extends HistoryOptions {
   getDecimalSeparator: GetDecimalSeparator;
 }
 
-type RowType = SetType | 'note' | 'restTimer';
+export type RowType = SetType | 'note' | 'restTimer';
 
 /** A spreadsheet evaluates a cell that starts like this. The apostrophe that prevents it is escaped too. */
 export const FORMULA_START = /^[=+\-@\t\r']/;
@@ -63,8 +63,11 @@ type CellReader<Value> = (text: string) => Value;
 /** Each reader returns a valid value or throws `CellError`. An empty cell gives `null` where the type allows it. */
 export interface CellReaders {
   readName: CellReader<string>;
+  /** Equal for the spellings of a name that differ only in case or punctuation. */
+  readNameKey: CellReader<string>;
   readNote: CellReader<string>;
-  readRowType: CellReader<RowType>;
+  /** Returns `null` for an unknown label. */
+  readRowType: CellReader<RowType | null>;
   readTimeZone: CellReader<string>;
   getTimestampReader: (timeZone: string) => CellReader<number | null>;
   getWeightKgReader: (unitText: string) => CellReader<number | null>;
@@ -151,10 +154,10 @@ function parseTimestamp(text: string, options: CellOptions): number {
   return timestamp;
 }
 
-function parseRowType(text: string): RowType {
+function parseRowType(text: string): RowType | null {
   const label = normalizeLabel(text) || text.trim();
   const [, rowType] = ROW_TYPE_PATTERNS.find(([pattern]) => pattern.test(label)) ?? [];
-  return rowType ?? rejectCell('unknown_set_type', text);
+  return rowType ?? null;
 }
 
 export function createCellReaders(table: HistoryTable, givenOptions: HistoryOptions): CellReaders {
@@ -178,6 +181,7 @@ export function createCellReaders(table: HistoryTable, givenOptions: HistoryOpti
 
   return {
     readName: memoizeReader(createValidator(nameSchema, 'invalid_name', parseName)),
+    readNameKey: memoizeReader((name) => normalizeLabel(name) || name),
     readNote: memoizeReader(createValidator(noteSchema, 'invalid_note', parseNote)),
     readRowType: memoizeReader(parseRowType),
     readTimeZone: memoizeReader((text) => {

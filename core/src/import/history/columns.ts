@@ -25,6 +25,8 @@ const ALIASES_BY_COLUMN = {
   setOrder: ['set order', 'set index', 'reihenfolge festlegen', 'ordre de la serie'],
   setType: ['set type'],
   weight: ['weight', 'kg', 'kgs', 'lb', 'lbs', 'gewicht', 'poids'],
+  /** The weight in the other unit, where a header has both. */
+  secondWeight: [],
   weightUnit: ['weight unit', 'unit'],
   reps: ['reps', 'repetitions', 'wiederh', 'wiederholungen'],
   rpe: ['rpe'],
@@ -47,28 +49,38 @@ const SOURCE_COLUMNS: readonly [Column, HistorySource][] = [
   ['muscleGroup', 'fitnotes'],
 ];
 
+const STRONG_HEADERS = ['RPE', 'Notes,Workout Notes,RPE'].map((lastLabels) =>
+  `Date,Workout Name,Duration,Exercise Name,Set Order,Weight,Reps,Distance,Seconds,${lastLabels}`.split(
+    ',',
+  ),
+);
+/** A row of `STRONG_HEADERS`, joined by tabs, up to its seconds. */
+const STRONG_ROW =
+  /^\d{4}-\d\d-\d\d [^\t]+\t[^\t]*\t\d+ ?\p{L}[^\t]*\t[^\t]+\t[^\t]+(?:\t[-\d.,]+){4}\t/u;
+
 const UNIT_SUFFIX = /(?:^| )(kgs?|lbs?|km|mi|miles|meters|m)$/;
 
 const COLUMNS_BY_ALIAS = new Map(
   Object.entries(ALIASES_BY_COLUMN).flatMap(([column, aliases]) =>
-    aliases.map((alias) => [alias.replaceAll(' ', ''), column as Column] as const),
+    aliases.map((alias: string) => [alias.replaceAll(' ', ''), column as Column] as const),
   ),
 );
 
 export interface Layout {
   source: HistorySource;
+  columnCount: number;
   indexByColumn: Partial<Record<Column, number>>;
   /** The units that the header states, as in `Weight (kg)`. */
   unitByColumn: Partial<Record<Column, string>>;
 }
 
-/** Returns lower-case ASCII words separated by single spaces. */
+/** Returns lower-case words without diacritics, separated by single spaces. */
 export function normalizeLabel(label: string): string {
   return label
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
-    .replace(/[^a-z0-9]+/g, ' ')
+    .replace(/[^\p{L}\d]+/gu, ' ')
     .trim();
 }
 
@@ -81,12 +93,26 @@ export function recognizeLayout(cells: readonly string[]): Layout | null {
   const indexByColumn: Layout['indexByColumn'] = {};
   const unitByColumn: Layout['unitByColumn'] = {};
   cells.map(normalizeLabel).forEach((label, index) => {
-    const column = findColumn(label) ?? findColumn(label.replace(UNIT_SUFFIX, ''));
+    const unit = UNIT_SUFFIX.exec(label)?.[1];
+    let column = findColumn(label) ?? findColumn(label.replace(UNIT_SUFFIX, ''));
+    if (column === 'weight' && unit && unitByColumn.weight) column = 'secondWeight';
     if (!column || column in indexByColumn) return;
     indexByColumn[column] = index;
-    unitByColumn[column] = UNIT_SUFFIX.exec(label)?.[1];
+    unitByColumn[column] = unit;
   });
   if (!REQUIRED_COLUMNS.every((column) => column in indexByColumn)) return null;
   const source = SOURCE_COLUMNS.find(([column]) => column in indexByColumn)?.[1] ?? 'other';
-  return { source, indexByColumn, unitByColumn };
+  return { source, columnCount: cells.length, indexByColumn, unitByColumn };
+}
+
+/** Strong translates its header but keeps the column order, so the first row identifies the layout. */
+export function recognizeTranslatedLayout(
+  headerCells: readonly string[],
+  rowCells: readonly string[],
+): Layout | null {
+  const labels = STRONG_HEADERS.find(({ length }) => length === headerCells.length);
+  const isHeader = headerCells.every((cell) => /^\D+$/.test(cell));
+  return labels && isHeader && STRONG_ROW.test(rowCells.join('\t'))
+    ? recognizeLayout(labels)
+    : null;
 }

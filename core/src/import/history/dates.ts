@@ -15,20 +15,20 @@ interface DateTime {
   offsetMs: number | null;
 }
 
-/** English, Spanish, Portuguese, French, German, Italian, Dutch and Nordic month names. */
+/** English, Spanish, Portuguese, French, German, Italian, Dutch, Nordic, Polish, Turkish and Russian. */
 const MONTH_PATTERNS = [
-  /^(jan|ene|gen)/,
-  /^(feb|fev)/,
-  /^(mar|mrz|mrt|maa)/,
-  /^(apr|abr|avr)/,
-  /^(may|mai|mag|maj|mei)/,
-  /^(jun|juin|giu)/,
-  /^(jul|juil|lug)/,
-  /^(aug|ago|aou)/,
-  /^(sep|set)/,
-  /^(oct|okt|out|ott)/,
-  /^nov/,
-  /^(dec|dic|dez|des)/,
+  /^(jan|ene|gen|sty|oca|янв)/,
+  /^(feb|fev|lut|sub|фев)/,
+  /^(mar|mrz|mrt|maa|мар)/,
+  /^(apr|abr|avr|kwi|nis|апр)/,
+  /^(may|mai|mag|maj|mei|ма[ия])/,
+  /^(jun|juin|giu|cze|haz|июн)/,
+  /^(jul|juil|lug|lip|tem|июл)/,
+  /^(aug|ago|aou|sie|agu|авг)/,
+  /^(sep|set|wrz|eyl|сен)/,
+  /^(oct|okt|out|ott|paz|eki|окт)/,
+  /^(nov|lis|kas|ноя)/,
+  /^(dec|dic|dez|des|gru|ara|дек)/,
 ];
 
 const TIME =
@@ -55,7 +55,7 @@ function splitDate(dateText: string, getDateOrder: GetDateOrder): number[] {
   const isYearFirst = first > 31;
   if (numbers.length === 2) {
     // The last match, because a weekday such as "mar." can precede the month.
-    const month = (label.match(/[a-z]+/g) ?? [])
+    const month = (label.match(/\p{L}+/gu) ?? [])
       .map((word) => MONTH_PATTERNS.findIndex((pattern) => pattern.test(word)) + 1)
       .reduce((lastMonth, wordMonth) => wordMonth || lastMonth, 0);
     return isYearFirst ? [first, month, second] : [second, month, first];

@@ -1,4 +1,4 @@
-import { findCatalogExercise } from '../../catalog/exercises';
+import { findCatalogExercise, type CatalogExercise } from '../../catalog/exercises';
 import {
   barTypeSchema,
   muscleGroupSchema,
@@ -6,11 +6,14 @@ import {
   type CustomExerciseDraft,
   type TrackingType,
 } from '../../models/exercises';
-import type { ImportedSet } from '../../models/imports';
+import type { HistorySource, ImportedSet } from '../../models/imports';
 import { inferExerciseDraft } from '../exerciseInference';
 import { matchExercise } from '../exerciseMatching';
 import type { Column, Layout } from './columns';
 import { getCell } from './rows';
+
+/** Strong lists it beside "Chest Fly (Dumbbell)". */
+const STRONG_MACHINE_FLY_NAME = 'Chest Fly';
 
 /** One distinct exercise of a file. */
 export interface HistoryExercise {
@@ -40,6 +43,27 @@ function inferTrackingType(
   return hasWeight ? 'weighted' : 'bodyweight';
 }
 
+/** A timed exercise displays no reps, and any other displays no time. */
+function hidesEverySet({ trackingType }: CatalogExercise, sets: readonly ImportedSet[]): boolean {
+  const isHidden = ({ reps, durationSec }: ImportedSet): boolean =>
+    trackingType === 'timed' ? reps > 0 && !durationSec : reps === 0 && Boolean(durationSec);
+  return sets.length > 0 && sets.every(isHidden);
+}
+
+/** Where a name states no equipment, the source and the sets outrank the catalogue's default. */
+function matchLoggedExercise(
+  source: HistorySource,
+  name: string,
+  sets: readonly ImportedSet[],
+): CatalogExercise | undefined {
+  if (source === 'strong' && name === STRONG_MACHINE_FLY_NAME)
+    return matchExercise(`${name} machine`);
+  const isUnloaded = sets.length > 0 && sets.every(({ weightKg }) => weightKg === 0);
+  const exercise =
+    (isUnloaded ? matchExercise(`${name} bodyweight`) : undefined) ?? matchExercise(name);
+  return exercise && hidesEverySet(exercise, sets) ? undefined : exercise;
+}
+
 /** `cells` is a row of the exercise, and `sets` are all of its sets. */
 export function describeExercise(
   { source, indexByColumn }: Layout,
@@ -51,7 +75,7 @@ export function describeExercise(
   const match =
     source === 'rackmates'
       ? findCatalogExercise(getCell(cells, indexByColumn.catalogId).trim())
-      : matchExercise(name);
+      : matchLoggedExercise(source, name, sets);
   const suggested = inferExerciseDraft(name);
   const readOption = <Option extends string>(column: Column, options: readonly Option[]) =>
     findOption(options, getCell(cells, indexByColumn[column]));

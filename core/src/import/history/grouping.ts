@@ -7,6 +7,7 @@ import type { TableRow } from './table';
 
 export interface BlockGroup extends Omit<ImportedBlock, 'exerciseIndex'> {
   exerciseName: string;
+  exerciseKey: string;
   blockNumber: number | null;
   setNumbers: number[];
   /** The cells of the block's first row. */
@@ -33,8 +34,8 @@ function appendNote(note: string, text: string): string {
  */
 function findOpenBlock(blocks: readonly BlockGroup[], row: HistoryRow): BlockGroup | undefined {
   const block = blocks.findLast(
-    ({ exerciseName, blockNumber }) =>
-      exerciseName === row.exerciseName && blockNumber === row.blockNumber,
+    ({ exerciseKey, blockNumber }) =>
+      exerciseKey === row.exerciseKey && blockNumber === row.blockNumber,
   );
   if (!block) return undefined;
   if (row.setNumber !== null) return block.setNumbers.includes(row.setNumber) ? undefined : block;
@@ -46,6 +47,7 @@ function addRowToWorkout(workout: WorkoutGroup, row: HistoryRow, tableRow: Table
   const openBlock = findOpenBlock(workout.blocks, row);
   const block = openBlock ?? {
     exerciseName: row.exerciseName,
+    exerciseKey: row.exerciseKey,
     blockNumber: row.blockNumber,
     supersetGroup: row.supersetGroup,
     note: '',

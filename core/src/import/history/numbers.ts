@@ -9,15 +9,16 @@ export type GetDecimalSeparator = () => DecimalSeparator | undefined;
 /** Reads as a decimal fraction or as a weight of one or two thousand pounds. */
 const AMBIGUOUS_NUMBER = /^[12][.,]\d{3}$/;
 const PLAIN_NUMBER = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?$/i;
-const DURATION_PART = /(\d+(?:[.,]\d+)?) ?([a-z]+)\.?,? ?/g;
+const DURATION_PART = /(\d+(?:[.,]\d+)?) ?(\p{L}+)\.?,? ?/gu;
 const MAX_DURATION_LENGTH = 40;
 
-/** The German "Std" precedes the pattern for seconds, which it also matches. */
+/** The German "Std" precedes the pattern for seconds, which it also matches. A Nordic "t" is hours, a German "T" days. */
 const DURATION_UNITS: readonly [RegExp, number][] = [
-  [/^(h|std)/, 3600],
-  [/^m/, 60],
-  [/^s/, 1],
-  [/^[djt]/, 86_400],
+  [/^(h|std|[uч時小시])/i, 3600],
+  [/^t/, 3600],
+  [/^[mм分분]/i, 60],
+  [/^[sс秒초]/i, 1],
+  [/^[djtд]/i, 86_400],
 ];
 
 /** Returns the separator that the unambiguous numbers among `texts` use, if they agree on one. */
@@ -53,7 +54,6 @@ export function parseDurationSec(text: string): number {
   }
   let totalSec = 0;
   const remainder = text
-    .toLowerCase()
     .replace(/\s+/g, ' ')
     .replace(DURATION_PART, (_, amount: string, unit: string) => {
       const unitSec = DURATION_UNITS.find(([pattern]) => pattern.test(unit))?.[1] ?? NaN;

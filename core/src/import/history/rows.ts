@@ -2,7 +2,7 @@ import { tokenizeName } from '../../catalog/nameTokens';
 import type { ImportedSet, ImportedWorkout } from '../../models/imports';
 import type { SetType } from '../../models/workouts';
 import { DAY_MS, SECOND_MS } from '../../rules/calendar';
-import { createCellReaders, type CellReaders, type HistoryOptions } from './cells';
+import { createCellReaders, type CellReaders, type HistoryOptions, type RowType } from './cells';
 import type { Layout } from './columns';
 import { rejectCell } from './errors';
 import type { HistoryTable, TableRow } from './table';
@@ -15,6 +15,7 @@ const MAX_WORKOUT_DURATION_MS = 3650 * DAY_MS;
 export interface HistoryRow {
   workout: Omit<ImportedWorkout, 'blocks'>;
   exerciseName: string;
+  exerciseKey: string;
   blockNumber: number | null;
   /** The number of the set within its block, where the source gives one. */
   setNumber: number | null;
@@ -98,6 +99,21 @@ function readDistance(cells: Cells, { indexByColumn, unitByColumn, readers }: Ro
   return unit ? `${distance} ${unit}` : String(distance);
 }
 
+function readRowType(cells: Cells, { indexByColumn, readers, source }: RowContext): RowType {
+  const label = getCell(cells, indexByColumn.setType) || getCell(cells, indexByColumn.setOrder);
+  const rowType = readers.readRowType(label);
+  if (rowType) return rowType;
+  // Strong translates "Rest Timer" and "Note". Unlike a set, they are words on a row without reps.
+  const isTranslatedLabel =
+    source === 'strong' &&
+    label.trim().length > 1 &&
+    !readers.readNumber(getCell(cells, indexByColumn.reps));
+  if (!isTranslatedLabel) rejectCell('unknown_set_type', label);
+  return readers.readSetDurationSec(getCell(cells, indexByColumn.setDuration))
+    ? 'restTimer'
+    : 'note';
+}
+
 /** The reader returns `null` for a rest timer row, and throws `CellError` for one that it cannot import. */
 export function createRowReader(
   table: HistoryTable,
@@ -110,12 +126,14 @@ export function createRowReader(
     if (defect) rejectCell(defect, '');
     const workout = readWorkout(cells, context);
     const orderText = getCell(cells, indexByColumn.setOrder);
-    const type = readers.readRowType(getCell(cells, indexByColumn.setType) || orderText);
+    const type = readRowType(cells, context);
     if (type === 'restTimer') return null;
     const setNumber = parseInt(orderText, 10);
+    const exerciseName = readers.readName(getCell(cells, indexByColumn.exerciseName));
     const row: HistoryRow = {
       workout,
-      exerciseName: readers.readName(getCell(cells, indexByColumn.exerciseName)),
+      exerciseName,
+      exerciseKey: readers.readNameKey(exerciseName),
       blockNumber: readers.readNumber(getCell(cells, indexByColumn.blockNumber)),
       setNumber: Number.isNaN(setNumber) ? null : setNumber,
       supersetGroup: readers.readSupersetGroup(getCell(cells, indexByColumn.supersetGroup)),

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
-import { recognizeLayout, type Column, type Layout } from './columns';
+import { recognizeLayout, recognizeTranslatedLayout, type Column, type Layout } from './columns';
+import { repairRow } from './repairs';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 /** A spreadsheet may put a title and blank rows above the header. */
@@ -26,13 +27,19 @@ interface Header {
   offset: number;
 }
 
+function splitLine(line: string, delimiter: string): string[] {
+  return Papa.parse<string[]>(line.trimEnd(), { delimiter }).data[0] ?? [];
+}
+
 function findHeader(text: string): Header | null {
   const lines = text.slice(0, HEADER_SEARCH_LENGTH).match(/[^\r\n]*(?:\r*\n|\r|$)/g) ?? [];
   let offset = 0;
   for (const [index, line] of lines.slice(0, MAX_HEADER_LINE_NUMBER).entries()) {
     for (const delimiter of DELIMITERS) {
-      const [cells = []] = Papa.parse<string[]>(line.trimEnd(), { delimiter }).data;
-      const layout = recognizeLayout(cells);
+      const cells = splitLine(line, delimiter);
+      const layout =
+        recognizeLayout(cells) ??
+        recognizeTranslatedLayout(cells, splitLine(lines[index + 1] ?? '', delimiter));
       const newline = line.endsWith('\r') ? '\r' : '\n';
       if (layout) return { layout, delimiter, newline, lineNumber: index + 1, offset };
     }
@@ -47,16 +54,6 @@ function countLines(cells: readonly string[], newline: string): number {
     if (cell.includes(newline)) lineCount += cell.split(newline).length - 1;
   }
   return lineCount;
-}
-
-/** FitNotes does not quote a comma in a name, which shifts the category into the weight column. */
-function joinSplitName(cells: string[], { indexByColumn }: Layout): void {
-  const { exerciseName: nameIndex = 0, weight: weightIndex = 0 } = indexByColumn;
-  const shift = cells.slice(weightIndex).findIndex((cell) => !/^\s*[^\s\d.,+-]/.test(cell));
-  const lastIndex = Math.max(...Object.values(indexByColumn));
-  if (shift > 0 && nameIndex < weightIndex && cells.length > lastIndex + shift) {
-    cells.splice(nameIndex, shift + 1, cells.slice(nameIndex, nameIndex + shift + 1).join(','));
-  }
 }
 
 /** Splits `text` into rows, without blank rows and repeated headers. Returns `null` when it has no known header. */
@@ -75,7 +72,7 @@ export function readHistoryTable(text: string): HistoryTable | null {
   data.forEach((cells, rowIndex) => {
     const lineCount = countLines(cells, newline);
     if (cells[dateIndex]?.trim() !== dateLabel && cells.some((cell) => cell.trim() !== '')) {
-      if (layout.source === 'fitnotes') joinSplitName(cells, layout);
+      repairRow(cells, layout);
       const row: TableRow = { lineNumber, cells, defect: null };
       if (cells.length > headerCells.length) row.defect = 'cell_count';
       // A stray quote that runs past its line has absorbed the rows after it.
