@@ -55,10 +55,28 @@ function splitPhrases(text: string): Phrase[] {
   return [...phrases, { text: text.slice(textStartIndex), quantities: [] }];
 }
 
+/** In `Smith 45 row 3×8`, a number that words separate from the scheme is part of the name. */
+function joinNumberedName(phrases: Phrase[], lineText: string): Phrase[] {
+  const [first, second, ...laterPhrases] = phrases;
+  if (!first || !second || hasOnlySetDescriptors(first.text)) return phrases;
+  if (hasSetCount(first.quantities) || !hasSetCount(second.quantities)) return phrases;
+  const isSecondExercise = resolveName(second.text).exercise && resolveName(first.text).exercise;
+  if (
+    isSecondExercise ||
+    second.text.trim().search(NAME_SEPARATOR) === 0 ||
+    /\bor\b/i.test(second.text)
+  )
+    return phrases;
+  return [
+    { ...second, text: lineText.slice(0, second.quantities[0]?.startIndex) },
+    ...laterPhrases,
+  ];
+}
+
 /** Numbers in brackets are a remark when the scheme stands outside them: `3×8 (2 s pause)`. */
 function removeNumericRemarks(text: string): string {
   const textWithoutRemarks = text.replace(/ ?[([][^()[\]]*[)\]]/g, (remark) =>
-    /\d|amrap|fail/i.test(remark) ? '' : remark,
+    tokenizeLine(remark).some(isQuantity) ? '' : remark,
   );
   if (textWithoutRemarks === text) return text;
   const scheme = parseScheme(tokenizeLine(textWithoutRemarks));
@@ -93,7 +111,8 @@ function orientPhrases(phrases: Phrase[]): Phrase[] {
 
 /** Splits `Curl + Pushdown` and `Squat, Bench, Row`, but not `Clean and jerk` or `Squat, Hatfield`. */
 function splitNames(text: string, isFirstPhrase: boolean): Omit<Clause, 'scheme'>[] {
-  const parts = text.split(NAME_SEPARATOR);
+  const isNamedSuperset = /super ?set\W*$/i.test(text);
+  const parts = (isNamedSuperset ? text.replaceAll('/', '+') : text).split(NAME_SEPARATOR);
   const names = parts.flatMap((part, index) =>
     index % 2 === 1 || hasOnlySetDescriptors(part)
       ? []
@@ -107,11 +126,13 @@ function splitNames(text: string, isFirstPhrase: boolean): Omit<Clause, 'scheme'
   const [firstName, ...laterNames] = names;
   if (!firstName || laterNames.length === 0 || laterNames.some(({ isSuperset }) => isSuperset))
     return names;
+  if (/, or /i.test(text) && firstName.exercise) return [firstName];
   const wholeName = { ...firstName, ...resolveName(text) };
+  const isCompoundName = !firstName.exercise && /^[^,;]* (?:&|and) \w+\W*$/i.test(text);
   const isList = wholeName.exercise
     ? names.every(({ exercise }) => exercise) &&
       names.some(({ exercise }) => exercise === wholeName.exercise)
-    : !isFirstPhrase || laterNames.some(({ exercise }) => exercise);
+    : !isFirstPhrase || (!isCompoundName && laterNames.some(({ exercise }) => exercise));
   return isList ? names : [wholeName];
 }
 
@@ -126,18 +147,22 @@ function parsePhrase({ text, quantities }: Phrase, isFirstPhrase: boolean): Clau
   const names = splitNames(hasRemark ? text.slice(separatorIndex) : text, isFirstPhrase);
 
   const hasFullScheme = Boolean(scheme?.setCount) && (isFirstPhrase || scheme?.target !== null);
+  const hasRepCount =
+    isFirstPhrase && (scheme?.target?.kind === 'R' || quantities[0]?.kind === 'x');
   const isNameList = names.filter(({ exercise }) => exercise).length > 1;
   return names
     .filter(
       ({ exercise, exerciseName }) =>
-        exercise !== undefined || ((hasFullScheme || isNameList) && isPlausibleName(exerciseName)),
+        exercise !== undefined ||
+        ((hasFullScheme || hasRepCount || isNameList) && isPlausibleName(exerciseName)),
     )
     .map((name) => ({ ...name, scheme }));
 }
 
 /** Returns the exercises of a line in the notation of `normalizeNotation`, or none for other text. */
 export function parseClauses(text: string): Clause[] {
-  const phrases = orientPhrases(splitPhrases(removeNumericRemarks(text)));
+  const lineText = removeNumericRemarks(text);
+  const phrases = orientPhrases(joinNumberedName(splitPhrases(lineText), lineText));
   const clauses: Clause[] = [];
   for (const [index, phrase] of phrases.entries()) {
     const [firstClause, ...otherClauses] = parsePhrase(phrase, index === 0);

@@ -1,14 +1,21 @@
+import { listNamedEquipment } from '../../catalog/equipment';
 import type { CatalogExercise } from '../../catalog/exercises';
+import { tokenizeName } from '../../catalog/nameTokens';
 import { matchExercise } from '../exerciseMatching';
+import { hasOnlyMuscleWords } from './headings';
 
-const MAX_NAME_WORD_COUNT = 7;
+const MAX_NAME_WORD_COUNT = 8;
 
 /** Words that describe the sets, not the movement. */
 const SET_DESCRIPTORS =
-  /\b(?:heavy|light|medium|moderate|easy|volume|intensity|optional|main|accessory|(?:top|work(?:ing)?|drop|last|final|straight)[- ]?sets?|back[- ]?(?:offs?|downs?)|(?:work|ramp|build)(?:ing)?(?: up)? to(?: an?)?|(?:max|dynamic) effort|pyramid|rest[- ]pause|bbb|fsl|emom|total|sets?|reps?|\d ?(?:ct|count)(?= pause)|of|de|for|do|then|and|followed by|plus|ss)\b/gi;
+  /\b(?:heavy|light|medium|moderate|easy|volume|intensity|optional|main|accessory|(?:top|work(?:ing)?|drop|last|final|straight)[- ]?sets?|back[- ]?(?:offs?|downs?)|(?:work|ramp|build)(?:ing)?(?: up)? to(?: an?)?|(?:max|dynamic) effort|pyramid|rest[- ]pause|bbb|fsl|emom|total|alternate|sets?|reps?(?: range)?|\d ?(?:ct|count)(?= pause)|of|de|for|do|then|and|followed by|plus|ss)\b/gi;
 const INSTRUCTION_WORDS =
-  /^(?:rest|add|increase|decrease|reduce|repeat|deload|aim|try|keep|use|start|go|move|switch|drop|notes?|progress(?:ion)?|perform|complete|warm[- ]?up|train|eat|sleep|drink|take|all|everything)\b|\b(?:if|when|once|until|you|your|should|is|are|between|weeks?|weekly)\b/i;
+  /^(?:rest|add|increase|decrease|reduce|repeat|deload|aim|try|keep|use|start|go|move|switch|drop|notes?|progress(?:ion)?|perform|complete|warm[- ]?up|train|eat|sleep|drink|take|omit|skip|avoid|stop|all|everything)\b|\b(?:if|when|once|until|you|your|should|is|are|between|weeks?|weekly)\b/i;
 const BRACKETED_TEXT = /[([][^)\]]*[)\]]?/g;
+const REMARK = new RegExp(`${BRACKETED_TEXT.source}|(?: -|[:,]) .*`, 'g');
+const POSTURE = /(?<![a-z])(?:standing|seated|lying|kneeling|alternating)(?![a-z])/i;
+const VARIANT_TOKENS =
+  /\b(?:paused|tempo|pin|board|chain|sling|deficit|block|box|incline|decline|floor|close|wide|reverse|front|seated|single|half|partial|safety|romanian|stiff|snatch|goblet|split|jump|elevated)\b/;
 
 export interface ExerciseName {
   exerciseName: string;
@@ -25,21 +32,39 @@ function matchDescribedName(name: string): CatalogExercise | undefined {
   return matchExercise(name) ?? matchExercise(name.replace(SET_DESCRIPTORS, ' '));
 }
 
-/** Matches a name as a plan writes it, with set descriptors or a cue in brackets or after a dash. */
+/** Whether `remark` may turn `exercise` into another one. A variant must not count as a main lift. */
+function mayNameVariant(remark: string, exercise: CatalogExercise): boolean {
+  const tokens = tokenizeName(remark);
+  const equipment = listNamedEquipment(tokens);
+  if (equipment.length > 0 && !equipment.includes(exercise.equipment) && !/ or |\//.test(remark))
+    return true;
+  if (!exercise.isMain || hasOnlyMuscleWords(remark)) return false;
+  return tokens.length === 1 || VARIANT_TOKENS.test(tokens.join(' '));
+}
+
+function matchWithoutPosture(name: string): CatalogExercise | undefined {
+  const exercise = matchDescribedName(name.replace(POSTURE, ' '));
+  return exercise && !exercise.isMain && !POSTURE.test(exercise.name) ? exercise : undefined;
+}
+
+/** Matches a name as a plan writes it: with set descriptors, a posture or a remark. */
 export function resolveName(text: string): ExerciseName {
-  const exerciseName = trimName(text);
+  const exerciseName = trimName(text).replace(/^(?:of|de) /, '');
   const exercise = matchDescribedName(exerciseName);
   if (exercise) return { exerciseName, exercise };
-  const baseExercise = matchDescribedName(
-    exerciseName.replace(BRACKETED_TEXT, ' ').replace(/(?: -|:) .*/, ''),
-  );
-  // The omitted text may name a variant, which must not count as the main lift.
-  return { exerciseName, exercise: baseExercise?.isMain ? undefined : baseExercise };
+  const baseName = exerciseName.replace(REMARK, ' ');
+  const baseExercise = matchDescribedName(baseName) ?? matchWithoutPosture(baseName);
+  const isVariant =
+    baseExercise &&
+    exerciseName.match(REMARK)?.some((remark) => mayNameVariant(remark, baseExercise));
+  return { exerciseName, exercise: isVariant ? undefined : baseExercise };
 }
 
 /** Resolves the first of `A or B` and `A/B`. In `Barbell or dumbbell curl` they share the last words. */
 export function resolveFirstAlternative(text: string): ExerciseName {
-  const [firstText = '', ...otherTexts] = text.split(/[ (]or |\/(?![^(]*\))/i).filter(trimName);
+  const [firstText = '', ...otherTexts] = text
+    .split(/[ (](?:or|o|ou|oder) |\/(?![^(]*\))/i)
+    .filter(trimName);
   const firstName = resolveName(firstText);
   if (firstName.exercise || otherTexts.length === 0) return firstName;
   const lastWords = trimName(otherTexts.at(-1) ?? '').split(' ');
@@ -50,7 +75,7 @@ export function resolveFirstAlternative(text: string): ExerciseName {
     );
   return (
     completedNames.find(({ exercise }) => exercise) ??
-    (/ or /i.test(text) ? firstName : resolveName(text))
+    (/ (?:or|o|ou|oder) /i.test(text) ? firstName : resolveName(text))
   );
 }
 
@@ -63,7 +88,7 @@ export function isPlausibleName(text: string): boolean {
   const name = text.replace(BRACKETED_TEXT, '').trim();
   return (
     /\p{L}[\p{L}\p{M}]/u.test(name) &&
-    name.split(' ').length <= MAX_NAME_WORD_COUNT &&
+    name.split(/ [^\p{L}]*/u).length <= MAX_NAME_WORD_COUNT &&
     !INSTRUCTION_WORDS.test(name) &&
     !hasOnlySetDescriptors(name)
   );

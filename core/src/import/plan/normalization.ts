@@ -25,10 +25,14 @@ const NUMBER_WORD_AFTER_COUNT = new RegExp(
   'gi',
 );
 
-/** Folds Unicode variants and removes emoji, Markdown emphasis and bullets. */
+/** Folds Unicode variants and removes emoji, bullets, and Markdown emphasis, images and link targets. */
 export function cleanLine(line: string): string {
   return line
     .replace(/^\s*(?:[①-⑳]|\d\uFE0F?\u20E3)/, '')
+    .replace(
+      /!\[[^\]]*\]\([^)]*\)|\[([^\]]*)\]\([^) ]*[#/.][^) ]*\)|https?:\/\/[^\s)|]+|<\/?[a-z]+ ?\/?>/g,
+      ' $1',
+    )
     .normalize('NFKC')
     .replace(/[✕✖⨯╳]/g, '×')
     .replace(/[‐-―−〜]/g, '-')
@@ -52,7 +56,8 @@ export function normalizeNotation(text: string): string {
       (_, digit: string | undefined, word: string) =>
         `${digit ?? 1}×${REP_COUNT_WORDS.indexOf(word.toLowerCase()) + 1}`,
     )
-    .replace(/(?<!\d )\b(?:top|heavy) set of (?=\d)/gi, '1×')
+    .replace(/(?<!\d )\b(?:top|heavy) set(?: of (?=\d)|:? (?=\d\d?(?:-\d+)?(?:,|$)))/gi, '1×')
+    .replace(/\bup to (?:an? )?(\d+) ?rm\b/gi, 'up to 1×$1')
     .replace(/(\d)s ?[x×]? ?(\d+)r\b/gi, '$1×$2')
     .replace(MISREAD_PRODUCT, restoreDigits)
     .replace(
@@ -61,7 +66,7 @@ export function normalizeNotation(text: string): string {
     )
     .replace(/([a-z][a-wyz])(?:1(?=[a-wyz])|I(?![A-Z]))/g, '$1l')
     .replace(
-      /([\d%#+)]|\d ?(?:kg|lbs?|s|sets?|reps?)|\bBW) ?(?:[xх*]|by) ?(?=[\d(]|(?:f|amrap|amap|max|fail(?:ure)?|to failure)\b)/gi,
+      /([\d%#+)]|\d ?(?:kg|lbs?|s|sets?|reps?)|\bBWT?) ?(?:[xх*]|by) ?(?=[\d(]|(?:f|amrap|amap|max|fail(?:ure)?|to failure)\b)/gi,
       '$1×',
     )
     .replace(/(^|[ (])[xх] ?(?=\d)/gi, '$1×')

@@ -9,7 +9,7 @@ const MAX_LINE_LENGTH = 1000;
 
 export interface PlanDay {
   name: string;
-  /** `false` when the exercises precede every heading, so that `name` is a default. */
+  /** `false` when no day, week or date heading separates the exercises from a previous page. */
   hasHeading: boolean;
   items: PlanItem[];
 }
@@ -86,8 +86,8 @@ export function parsePlanLines(inputLines: readonly string[]): ParsedPlan {
     const dayIndex = block.hasItems ? days.length : null;
     if (block.hasItems) {
       days.push({
-        name: block.name ?? 'Day 1',
-        hasHeading: block.name !== null,
+        name: block.name ?? `Day ${days.length + 1}`,
+        hasHeading: block.name !== null || days.length > 0,
         items: listBlockItems(block),
       });
     }

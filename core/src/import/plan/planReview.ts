@@ -36,7 +36,10 @@ export function assignLineToExercise(
   if (day ? day.items.length >= MAX_ITEMS_PER_SPLIT_DAY : draft.days.length >= MAX_DAYS_PER_SPLIT)
     return draft;
   const scheme = parseScheme(tokenizeLine(normalizeNotation(truncateName(cleanLine(line.text)))));
-  const { needsReview, ...targets } = resolveTargets({ scheme, exercise }, null);
+  const { needsReview, ...targets } = resolveTargets(
+    { scheme, exercise, exerciseName: exercise.name },
+    null,
+  );
   const item = createSplitItem(generateId(), exercise, targets);
   const itemsById = {
     ...draft.annotations.itemsById,

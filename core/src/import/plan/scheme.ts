@@ -15,6 +15,8 @@ export interface Scheme {
   target: Token | null;
   /** The notation has more than one reading. */
   isAmbiguous: boolean;
+  /** The 25 of a lone `25×3`, which is the target of an exercise that takes no load. */
+  unitlessLoad?: Token;
 }
 
 interface GroupRule {
@@ -61,7 +63,12 @@ const GROUP_RULES: readonly GroupRule[] = [
   {
     regex: /(?:[nL]x|S[x,/]?)[nRTF](?:[,/][nRTF](?!x))*/y,
     readGroup: ([first, ...targets], maxSetCount) =>
-      createScheme(isLoad(first, maxSetCount) ? targets.length : first.value, targets[0]),
+      isLoad(first, maxSetCount)
+        ? {
+            ...createScheme(targets.length, targets[0]),
+            unitlessLoad: first.kind === 'n' ? first : undefined,
+          }
+        : createScheme(first.value, targets[0]),
   },
   // 5 × 100 kg
   { regex: /[nR]xL/y, readGroup: ([target]) => createScheme(1, target) },
@@ -122,8 +129,10 @@ export function parseScheme(tokens: readonly Token[]): Scheme | null {
     const target = schemeTokens.find(({ kind }) => 'nRTF'.includes(kind));
     return target ? createScheme(null, target) : null;
   }
+  const totalSetCount = groups.reduce((total, { setCount }) => total + (setCount ?? 0), 0);
   return {
-    setCount: groups.reduce((total, { setCount }) => total + (setCount ?? 0), 0),
+    setCount: totalSetCount,
+    unitlessLoad: totalSetCount === 1 ? groups[0]?.unitlessLoad : undefined,
     target: groups.find(({ target }) => target)?.target ?? null,
     isAmbiguous: groups.some(
       ({ setCount, isAmbiguous }) => isAmbiguous || (setCount ?? 0) > MAX_USUAL_SET_COUNT,

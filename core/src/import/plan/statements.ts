@@ -1,5 +1,11 @@
 import { isSchemeOnly, parseClauses, type Clause } from './clauses';
-import { findHeadingKind, isStructuralLine, SECTION_PATTERN, type HeadingKind } from './headings';
+import {
+  findHeadingKind,
+  isDayHeading,
+  isStructuralLine,
+  SECTION_PATTERN,
+  type HeadingKind,
+} from './headings';
 import { isPlausibleName } from './names';
 import { cleanLine, normalizeNotation } from './normalization';
 import { parseScheme } from './scheme';
@@ -10,9 +16,9 @@ import { tokenizeLine } from './tokenizer';
 const MAX_LINES_PER_STATEMENT = 30;
 const MAX_INLINE_HEADING_LENGTH = 40;
 
-/** `2.`, `b)`, `Set 1:`, a tier such as `T1`, or a section name before a colon. */
+/** `2.`, `b)`, `Set 1:`, a tier such as `T1`, or a section or field name before a colon. */
 const ITEM_LABEL = new RegExp(
-  String.raw`^(?:\(?\d{1,2}(?:[.:](?!\d)|\)| ?-(?= ?[a-z])(?!arm|deg))|[a-z][.)](?= )|set \d+\b ?[-:.)]?|t[1-4][a-c]?\b ?[-:.)]?|${SECTION_PATTERN}(?::| -)) ?(?=.)`,
+  String.raw`^(?:\(?\d{1,2}(?:[.:](?!\d)|\)| ?-(?= ?[a-z])(?!arm|deg))|[a-z][.)](?= )|set \d+\b ?[-:.)]?|t[1-4][a-c]?\b ?[-:.)]?|${SECTION_PATTERN}(?::| -)|(?:name|target|scheme|prescription):) ?(?=.)`,
   'i',
 );
 /** `A1` and `1a`. Captures the part that the members of a superset share. */
@@ -95,7 +101,7 @@ function parseContent(cleanText: string, isMarkedAsHeading = false): StatementCo
     return { kind: 'items', clauses, supersetLabel: supersetMatch?.[1] ?? supersetMatch?.[2] };
   }
   return isMarkedAsHeading && isPlausibleName(name)
-    ? { kind: 'heading', name, headingKind: 'muscle' }
+    ? { kind: 'heading', name, headingKind: 'label' }
     : { kind: 'unmatched' };
 }
 
@@ -103,7 +109,12 @@ function parseLine(line: string, tableHeader: TableHeader | undefined): Statemen
   if (!line.trim()) return { kind: 'blank' };
   const cleanText = cleanLine(line);
   if (!/[\p{L}\p{N}]/u.test(cleanText)) return { kind: 'structure' };
-  const content = parseContent(cleanText, /^\s*(?:#+ |\*\*.*\*\*\s*$|==)|:\s*$/.test(line));
+  // The index of a table row is not a set count.
+  const text =
+    tableHeader?.roles[0] === 'index'
+      ? cleanText.replace(/^\d+ (?=\p{L}{2})(?!sets?\b)/iu, '')
+      : cleanText;
+  const content = parseContent(text, /^\s*(?:#+ |\*\*.*\*\*\s*$|==)|:\s*$/.test(line));
   const row =
     tableHeader && content.kind !== 'structure' ? parseTableRow(line, tableHeader) : undefined;
   const rowContent = row && parseContent(row.text);
@@ -118,7 +129,7 @@ function removeItemLabel(line: string): string {
 
 /** Returns `statement` with the sets of `line`, unless `line` holds more than a scheme. */
 function appendScheme(statement: Statement, line: SourceLine): Statement | undefined {
-  if (statement.kind === 'heading' && statement.headingKind !== 'muscle') return undefined;
+  if (statement.kind === 'heading' && isDayHeading(statement.headingKind)) return undefined;
   if (statement.lines.length >= MAX_LINES_PER_STATEMENT) return undefined;
   if (!isSchemeOnly(normalizeNotation(removeItemLabel(line.text)))) return undefined;
   const lines: Statement['lines'] = [...statement.lines, line];

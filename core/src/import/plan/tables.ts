@@ -1,12 +1,15 @@
 import { findHeadingKind } from './headings';
 import { cleanLine, normalizeNotation } from './normalization';
-import { tokenizeLine, type Token } from './tokenizer';
+import { joinTokenKinds, tokenizeLine, type Token } from './tokenizer';
 
 /** `number` is a numeric column that a split does not store, and `text` a textual one. */
 type ColumnRole = 'scheme' | 'number' | 'sets' | 'reps' | 'exercise' | 'day' | 'index' | 'text';
 
 const COLUMN_PATTERNS: readonly (readonly [ColumnRole, string])[] = [
-  ['scheme', String.raw`sets? ?(?:[x×/&]|and) ?reps?|(?:week|wk) ?\d+|scheme|prescription`],
+  [
+    'scheme',
+    String.raw`(?:sets?|s[eé]ries) ?(?:[x×/&]|and) ?reps?|(?:week|wk) ?\d+|scheme|prescription|volume`,
+  ],
   [
     'number',
     String.raw`warm[- ]?up sets|weight|load|kg|lbs?|rest(?: time| period)?|rpe|rir|tempo|intensity|% ?(?:1rm|tm)?|peso|gewicht`,
@@ -62,6 +65,9 @@ export function parseTableHeader(line: string): TableHeader | undefined {
   const roles = delimiter
     ? splitCells(text, delimiter).map((cell) => findColumnRoles(cell)[0] ?? 'text')
     : findColumnRoles(text);
+  // Without another name column, "Workout" holds the exercises.
+  if (!roles.includes('exercise') && /workout/i.test(text) && roles.includes('day'))
+    roles[roles.lastIndexOf('day')] = 'exercise';
   const hasScheme = roles.includes('scheme') || (roles.includes('sets') && roles.includes('reps'));
   return hasScheme && roles.length > 1 ? { roles, delimiter } : undefined;
 }
@@ -104,7 +110,9 @@ function readSpacedRow(line: string, roles: readonly ColumnRole[]): TableRow | u
     )?.[0] ?? '';
   const text = normalizeNotation(cleanText.slice(label.length));
   const tokens = tokenizeLine(text);
-  const values = tokens.filter(({ kind }) => 'nSRTLF'.includes(kind));
+  // In `Smith 45 row 3 8` the first number is part of the name.
+  const nameTokenCount = /^w+nw+(?=[nS][nRTF])/.exec(joinTokenKinds(tokens))?.[0].length;
+  const values = tokens.slice(nameTokenCount).filter(({ kind }) => 'nSRTLF'.includes(kind));
   const firstWord = tokens.find(({ kind }) => kind === 'w');
   if (!firstWord || values.length < 2 || tokens.some(({ kind }) => kind === 'x')) return undefined;
 

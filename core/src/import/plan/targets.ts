@@ -13,11 +13,24 @@ export interface PlanTargets extends SplitTargets {
   needsReview: boolean;
 }
 
+interface Prescription {
+  exerciseName: string;
+  exercise: Exercise | undefined;
+  scheme: Scheme | null;
+}
+
+/** Reads `Push-ups 25×3` and `Plank 60×3` as 3 sets. */
+function orientScheme({ scheme, exercise, exerciseName }: Prescription): Scheme | null {
+  const isUnloaded = exercise?.barType === 'body' && !/weighted/i.test(exerciseName);
+  return isUnloaded && scheme?.unitlessLoad && scheme.target?.kind === 'n'
+    ? { setCount: scheme.target.value, target: scheme.unitlessLoad, isAmbiguous: true }
+    : scheme;
+}
+
 /** `roundCount` is the set count of the enclosing circuit, if any. */
-export function resolveTargets(
-  { scheme, exercise }: { scheme: Scheme | null; exercise: Exercise | undefined },
-  roundCount: number | null,
-): PlanTargets {
+export function resolveTargets(prescription: Prescription, roundCount: number | null): PlanTargets {
+  const scheme = orientScheme(prescription);
+  const { exercise } = prescription;
   const target = scheme?.target?.kind === 'F' ? null : scheme?.target;
   const isTimedExercise = exercise?.trackingType === 'timed';
   const isTimed = target?.kind === 'T' || (target?.kind === 'n' && isTimedExercise);

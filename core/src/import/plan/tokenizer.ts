@@ -24,11 +24,11 @@ const TIGHT_RANGE = String.raw`${NUMBER}(?:(?:-|~| to )${NUMBER})?`;
 const TIME_RANGE = String.raw`(?:[2-9]\d - \d\d|${TIGHT_RANGE})`;
 const WORD_END = String.raw`(?!\p{L})`;
 const SECONDS = String.raw`(?:seconds?|secs?|seg|sek|s|"|”|′′)${WORD_END}`;
-const MINUTES = String.raw`(?:minutes?|mins?|'|’|′)${WORD_END}`;
+const MINUTES = String.raw`(?:minut[eo]s?|mins?|'|’|′)${WORD_END}`;
 const LOAD_UNIT = String.raw`(?:kgs?|kilos?|lbs?|pounds?|plates|%|(?<! )#)${WORD_END}`;
 /** In `1×5 top set` the 5 is not a set count. */
-const SETS = String.raw`(?:(?<!×\d+ )(?:work(?:ing)?|hard|straight|top|back-?off) )?(?:sets?|rounds?|s[eé]ries?|sätze)${WORD_END}`;
-const REPS = String.raw`(?:total )?(?:r[eé]ps?|r[eé]p[eé]titions?|repeticiones|wdh|wiederholungen)${WORD_END}`;
+const SETS = String.raw`(?:(?<!×\d+ )(?:work(?:ing)?|hard|heavy|light|easy|slow|controlled|total|straight|top|back-?off) )?(?:sets?|rounds?|s[eé]ries?|sätze)${WORD_END}`;
+const REPS = String.raw`(?:total )?(?:r[eé]ps?|r[eé]p[eé]titions?|repeticiones|repetições|ripetizioni|wdh|wiederholungen)${WORD_END}`;
 const SIDE = String.raw`(?:side|leg|arm|hand|way|direction)\b`;
 const CLOCK = String.raw`\d*:[0-5]\d(?![\d×])`;
 const REST_TIME = String.raw`(?:${CLOCK}|${RANGE} ?(?:${SECONDS}|${MINUTES}|m\b))`;
@@ -52,9 +52,9 @@ const TOKEN_RULES: readonly TokenRule[] = [
   ['A', String.raw`(?:@|at\b) ?${RANGE}(?!\.?\d| ?×)(?: ?${LOAD_UNIT})?`],
   [
     'w',
-    String.raw`\d+(?:°|[- ]?(?:deg(?:ree)?|ct|count|inch|board|way)\b)|1(?:[- ]arm|-leg)\b|(?<!×)21'?s\b`,
+    String.raw`\d+(?:-\d+)?(?:°|[- ]?(?:deg(?:rees?)?|ct|count|inch|board|way)\b)|1(?:[- ]arm|-leg)\b|(?<!×)21'?s\b|^90[-/]90\b`,
   ],
-  ['L', String.raw`\+?${TIGHT_RANGE} ?${LOAD_UNIT}|bw(?=×)`],
+  ['L', String.raw`\+?${TIGHT_RANGE} ?${LOAD_UNIT}|bwt?(?=×)`],
   ['S', String.raw`${RANGE} ?${SETS}|sets ?[:=]? ?${RANGE}(?![\d×])`],
   ['R', String.raw`${RANGE}\+? ?${REPS}|reps ?[:=]? ?${RANGE}(?![\d×])`],
   ['T', String.raw`${TIME_RANGE} ?${SECONDS}|(?=\d)${CLOCK}`],

@@ -57,6 +57,11 @@ describe('notations', () => {
       'Bench 3x8 # heavy',
       'Bench 60/70/80 3x8',
       'Bench 3-1-1 3x8',
+      'Bench (keep the elbows tucked) 3x8',
+      'Bench - Chest 3x8',
+      '![Photo](push%20day/1.gif) [**Bench**](#lift-2) 3x8',
+      'Bench 3x8 https://example.com/v/5x5',
+      'Press de banca plano o fondos 3x8',
     ],
     'seated-cable-row 4x12': [
       'Cable row 4 sets of 12',
@@ -94,6 +99,7 @@ describe('notations', () => {
       'Squat 3x5 + 1x8',
       'Squat 1x5 top set, then 3x8 back-off',
       'Squat 3x5 1xAMRAP',
+      'Squat - top set 5, then 3x8',
     ],
     'squat 3x5': [
       'Squat 100x5, 110x3, 120x1',
@@ -178,6 +184,26 @@ describe('notations', () => {
     'leg-press 4x12 ?': ['Leg press 4 12', 'Leg press 4/12'],
     'deadlift 1x1': ['Deadlift: work up to a heavy single'],
     '"Curl 21s" 3x21': ['Curl 21s 3x21'],
+    '"Smith 45 row" 3x8': ['Smith 45 row 3x8', '[Smith 45 row](media/row%2045.gif) 3x8'],
+    '"90/90 hip switch" 2x10': ['90/90 hip switch 2x10'],
+    '"Squat with 2 sec pause" 3x5': ['Squat with 2 sec pause - 3x5'],
+    '"Bench (2 board)" 3x3': ['Bench (2 board) 3x3'],
+    '"Squat (against heavy chains)" 5x3': ['Squat (against heavy chains) 5x3'],
+    '"Lateral raise (plate)" 3x12': ['Lateral raise (plate) 3x12'],
+    '"Sandbag clean & press" 3x8': ['Sandbag clean & press 3x8'],
+    '"Cat cow" 1x10 ?': ['Cat cow x10', 'Cat cow 10 reps'],
+    '"Cat cow" 3x10 ?': ['3 sets of Cat cow', 'Cat cow - 3 easy sets'],
+    'cable-lateral-raise 3x12': [
+      'Standing cable lateral raise 3x12',
+      'Cable lateral raise, lean away 3x12',
+    ],
+    '"Standing cable row" 3x12': ['Standing cable row 3x12'],
+    'leg-extension 3x15 #0; lying-leg-curl 3x15 #0': ['Leg ext/leg curl superset 3x15'],
+    'incline-walk 1x1200s': ['Incline walk, bike, or rower 20 min'],
+    'push-up 3x25 ?': ['Push-ups 25x3'],
+    'plank 2x70s ?': ['Plank 70x2'],
+    'dip 1x8': ['Weighted dips 25x8'],
+    'squat 1x3': ['Squat - work up to a 3RM'],
   };
 
   test.each(
@@ -208,15 +234,42 @@ describe('tables', () => {
     ['Exercise Weight Sets Reps', 'Leg press 4 12'],
     ['Exercise\tWeight\tSets\tReps', 'Leg press\t4\t12'],
     ['Exercise,Sets,Reps,Notes', '"Leg press",4,12,"slow, deep"'],
+    ['| # | Workout | Sets | Reps |', '| 1 | Leg press | 4 | 12 |'],
+    ['Exercise | Volume', 'Leg press | 4x12'],
     ['# Exercise Sets Reps', '1 Leg press 4 12'],
     ['Exercise | Week 1 | Week 2', 'Leg press | 4x12 | 5x12'],
   ])('%j then %j gives 4×12', (header, row) => {
     expect(summarizeItems(header, row)).toBe('leg-press 4x12');
     expect(parsePlanLines([header, row]).unmatchedLines).toEqual([]);
   });
+
+  test('reads neither a number in a name nor a row index as the set count', () => {
+    expect(summarizeItems('Exercise Sets Reps', 'Smith 45 row 3 8')).toBe('"Smith 45 row" 3x8');
+    expect(summarizeItems('| # | Exercise | Sets x Reps |', '| 7 | Stroll | 5 min |')).toBe('');
+  });
 });
 
 describe('days', () => {
+  test.each([
+    [
+      '## Day 1|Squat 5x5|Form tips:|Row 3x8|### Upper body|Dips 3x8|## Day 2|Bench 3x8',
+      { 'Day 1': 3, 'Day 2': 1 },
+    ],
+    ['## Monday|### Monday warm-up|Plank 3x30s|### Main workout (all 3x10)|Squat', { Monday: 2 }],
+    ['Day 1|Skill work:|Squat 5x5|Pump:|Curl 3x8', { 'Day 1': 2 }],
+    ['## Push|Bench 3x8|## Beach muscles|Curl 3x8', { Push: 1, 'Beach muscles': 1 }],
+    ['Legs|Jefferson curl:|8x20kg, 8x20kg', { Legs: 1 }],
+    [
+      '2026-03-02|Squat 5x5|2026-03-04|Bench 3x8|Week 2|Row 3x8',
+      { 'Day 1': 1, 'Day 2': 1, 'Day 3': 1 },
+    ],
+  ])('%j gives the item counts %j', (text, expectedCounts) => {
+    const { days } = parsePlanLines(text.split('|'));
+    expect(days.map(({ name, items }) => [name, items.length])).toEqual(
+      Object.entries(expectedCounts),
+    );
+  });
+
   test.each([
     'Day 1: Upper',
     'Day Two',
