@@ -20,12 +20,12 @@ const COUNTED_WORKOUTS = sql`
   WHERE workout.user_id = entry.user_id AND workout.status = 'finished' AND workout.is_counted
     AND workout.started_at >= challenge.starts_at AND workout.started_at < challenge.ends_at`;
 
-/** Imported workouts feed the baseline, but no value inside the window. */
+/** Imported workouts feed the baseline, but no value inside the window. A workout has one row per variant. */
 const LIFT_VALUES = sql`
   SELECT
     coalesce(
       max(e1rm_kg) FILTER (WHERE started_at < challenge.starts_at),
-      (array_agg(e1rm_kg ORDER BY started_at, workout_id) FILTER (WHERE is_scoring))[1],
+      (array_agg(e1rm_kg ORDER BY started_at, workout_id, e1rm_kg DESC) FILTER (WHERE is_scoring))[1],
       0
     ) AS baseline,
     coalesce(max(e1rm_kg) FILTER (WHERE is_scoring), 0) AS current

@@ -64,6 +64,21 @@ test('lift_gain starts from the best of 90 days, else from the first workout, an
   expect(await listStandings(id)).toEqual(['Jo 12', 'Alex 6', 'Sam 0']);
 });
 
+test.each([
+  [100, 60],
+  [60, 100],
+])(
+  'a first workout with squat at %d kg and a variant at %d kg has the better one as its baseline',
+  async (squatKg, variantKg) => {
+    const { alex, crew, logWorkout } = await createScenario(server);
+    const { id } = await createChallenge(alex, crew.id, SQUAT_GAIN);
+    await logWorkout(alex, {
+      blocks: [buildBlock('squat', [[squatKg, 6]]), buildBlock('low-bar-squat', [[variantKg, 6]])],
+    });
+    expect((await getChallenge(alex, id)).entries[0]).toMatchObject({ baseline: 120, score: 0 });
+  },
+);
+
 test('imported workouts set the baseline of a lift_gain and score in no challenge', async () => {
   const { alex, crew, logWorkout, listStandings } = await createScenario(server);
   const gain = await createChallenge(alex, crew.id, SQUAT_GAIN);
