@@ -1,9 +1,10 @@
-import type { ChallengeInput, ChallengeState, Participant } from '../models/challenges';
+import type { ChallengeInput, ChallengeState } from '../models/challenges';
 import { ApiError } from '../models/errors';
 import { MAX_ACTIVE_CHALLENGES } from '../models/limits';
 import type { User } from '../models/users';
 import { addDays, getLocalDate } from './calendar';
 import { advanceChallenge, closeChallenge } from './challengeLifecycle';
+import { isParticipant } from './challengeScores';
 
 /** A challenge holds a slot until it ends, so its start cannot lie further ahead. */
 export const MAX_START_DELAY_DAYS = 90;
@@ -57,13 +58,16 @@ function assertInvitationAllowed(
   }
 }
 
-function assertActor(
-  role: 'creator' | 'opponent',
-  actor: Participant,
-  { user }: ChallengeActionContext,
-): void {
-  if (actor?.id !== user.id)
-    throw new ApiError('forbidden', `The user must be the challenge's ${role}`);
+function assertOpponent({ opponent }: ChallengeState, { user }: ChallengeActionContext): void {
+  if (opponent?.id !== user.id)
+    throw new ApiError('forbidden', "The user must be the challenge's opponent");
+}
+
+/** Once its creator has left, any member may cancel a crew challenge, which would otherwise keep its slot. */
+function hasCancelPermission(challenge: ChallengeState, userId: string): boolean {
+  const { creator, scope } = challenge;
+  const hasCreatorLeft = creator === null || !isParticipant(challenge, creator.id);
+  return creator?.id === userId || (scope === 'crew' && hasCreatorLeft);
 }
 
 function createClosedError({ status, hasStarted }: ChallengeState): ApiError {
@@ -89,12 +93,13 @@ export function assertChallengeAllowed(
   assertFreeSlot(context);
 }
 
-export function isChallengeCancellable({ closeReason, hasStarted }: ChallengeState): boolean {
-  return closeReason === null && !hasStarted;
+export function canCancelChallenge(challenge: ChallengeState, userId: string): boolean {
+  const { closeReason, hasStarted } = challenge;
+  return closeReason === null && !hasStarted && hasCancelPermission(challenge, userId);
 }
 
 export const acceptInvitation: ChallengeAction = (challenge, context) => {
-  assertActor('opponent', challenge.opponent, context);
+  assertOpponent(challenge, context);
   if (challenge.status === 'active') return challenge;
   if (challenge.status !== 'pending') throw createClosedError(challenge);
   assertFreeSlot(context);
@@ -102,15 +107,16 @@ export const acceptInvitation: ChallengeAction = (challenge, context) => {
 };
 
 export const declineInvitation: ChallengeAction = (challenge, context) => {
-  assertActor('opponent', challenge.opponent, context);
+  assertOpponent(challenge, context);
   if (challenge.status === 'declined') return challenge;
   if (challenge.status !== 'pending') throw createClosedError(challenge);
   return closeChallenge(challenge, 'declined', context.now);
 };
 
 export const cancelChallenge: ChallengeAction = (challenge, context) => {
-  assertActor('creator', challenge.creator, context);
+  if (!hasCancelPermission(challenge, context.user.id))
+    throw new ApiError('forbidden', "The user must be the challenge's creator");
   if (challenge.status === 'declined') return challenge;
-  if (!isChallengeCancellable(challenge)) throw createClosedError(challenge);
+  if (!canCancelChallenge(challenge, context.user.id)) throw createClosedError(challenge);
   return closeChallenge(challenge, 'cancelled', context.now);
 };

@@ -1,5 +1,5 @@
 import type { Challenge } from '@rackmates/core/models/challenges';
-import { isChallengeCancellable, isInvitationFor } from '@rackmates/core/rules/challengeActions';
+import { canCancelChallenge, isInvitationFor } from '@rackmates/core/rules/challengeActions';
 import { isParticipant } from '@rackmates/core/rules/challengeScores';
 import type { ReactElement } from 'react';
 import { useCurrentUserId } from '../../stores/authStore';
@@ -12,7 +12,7 @@ import { Leaderboard } from './Leaderboard';
 
 export function ChallengeDetail({ challenge }: { challenge: Challenge }): ReactElement {
   const viewerId = useCurrentUserId();
-  const { id, scope, status, hasStarted, creator } = challenge;
+  const { id, scope, status, hasStarted } = challenge;
   return (
     <>
       <Card isHighlighted={isInvitationFor(challenge, viewerId)}>
@@ -31,7 +31,7 @@ export function ChallengeDetail({ challenge }: { challenge: Challenge }): ReactE
         </Card>
       )}
       <ChallengeRules challenge={challenge} />
-      {creator?.id === viewerId && isChallengeCancellable(challenge) && (
+      {canCancelChallenge(challenge, viewerId) && (
         <Button
           label="Cancel challenge"
           variant="destructive"

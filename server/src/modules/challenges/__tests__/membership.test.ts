@@ -4,6 +4,7 @@ import { DAY_MS } from '@rackmates/core/rules/calendar';
 import { afterAll, expect, test } from 'vitest';
 import {
   acceptChallenge,
+  cancelChallenge,
   createChallenge,
   getChallenge,
 } from '../../../../../test/support/challenges';
@@ -28,6 +29,17 @@ test('the participants are the members at the start, without any job run', async
   await leaveCrew(jo, crew.id);
   await joinCrew(jo, crew);
   expect(await listStandings(id)).toEqual(['Alex 0', 'Early 0', 'Sam 0']);
+});
+
+test('any member can cancel an upcoming crew challenge whose creator was removed or deleted', async () => {
+  const { alex, jo, sam, crew } = await createScenario(server);
+  const challenges = await Promise.all(
+    [jo, sam].map((creator) => createChallenge(creator, crew.id, { startDate: '2027-04-01' })),
+  );
+  await removeMember(alex, crew.id, jo.id);
+  await deleteAccount(sam);
+  for (const { id } of challenges)
+    expect((await cancelChallenge(alex, id)).closeReason).toBe('cancelled');
 });
 
 test('a crew_goal is reached when the only member below the target leaves', async () => {
