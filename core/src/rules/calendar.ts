@@ -40,11 +40,12 @@ export function isValidTimeZone(timeZone: string): boolean {
 
 /** Returns the local date and time of `timestamp` in `timeZone`, encoded as if it were UTC. */
 export function convertToLocalTime(timestamp: number, timeZone: string): number {
-  const [month = 1, day, year = 0, hour, minute, second] = getFormatter(timeZone)
+  const [month = 1, day, year = 0, hour = 0, minute, second] = getFormatter(timeZone)
     .format(timestamp)
     .split(/\D+/)
     .map(Number);
-  return Date.UTC(year, month - 1, day, hour, minute, second);
+  // Hermes on Android treats the hour cycle h23 as h24, which prints midnight as 24.
+  return Date.UTC(year, month - 1, day, hour % 24, minute, second);
 }
 
 /**

@@ -4,14 +4,17 @@ import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 function Providers({ children }: { children: ReactNode }) {
   return (
-    <QueryClientProvider client={queryClient}>
-      <OverlayHost>
-        <NavigationContainer>{children}</NavigationContainer>
-      </OverlayHost>
-    </QueryClientProvider>
+    <GestureHandlerRootView>
+      <QueryClientProvider client={queryClient}>
+        <OverlayHost>
+          <NavigationContainer>{children}</NavigationContainer>
+        </OverlayHost>
+      </QueryClientProvider>
+    </GestureHandlerRootView>
   );
 }
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import {
   addDays,
   convertFromLocalTime,
@@ -62,4 +62,12 @@ test.each([
   ['', false],
 ])('isValidTimeZone(%j) is %s', (timeZone, expected) => {
   expect(isValidTimeZone(timeZone)).toBe(expected);
+});
+
+test('getLocalDate reads the hour 24 of Hermes on Android as midnight of the same day', () => {
+  const formatSpy = vi.spyOn(Intl.DateTimeFormat.prototype, 'format', 'get');
+  formatSpy.mockReturnValue(() => '1/4/2027, 24:08:00');
+  const localDate = getLocalDate(Date.parse('2027-01-03T23:08:00Z'), 'Europe/Berlin');
+  formatSpy.mockRestore();
+  expect(localDate).toBe('2027-01-04');
 });

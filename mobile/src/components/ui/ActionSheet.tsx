@@ -33,7 +33,7 @@ export function ActionSheet({ title, actions, onClose, children }: ActionSheetPr
               {...rowProps}
               trailing={
                 isSelected ? (
-                  <View role="img" aria-label="Selected">
+                  <View accessible role="img" aria-label="Selected">
                     <Icon name="check" color="accent" />
                   </View>
                 ) : null

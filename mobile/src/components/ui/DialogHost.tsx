@@ -20,6 +20,8 @@ function DialogView({ title, message, actions, cancelLabel = 'Cancel' }: Dialog)
       role="alertdialog"
       aria-label={title}
       aria-modal
+      // React Native maps aria-modal for pressables only.
+      accessibilityViewIsModal
       style={[StyleSheet.absoluteFill, styles.backdrop]}
       contentContainerStyle={styles.container}
     >

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, layoutStyles, radii, sizes, spacing, type Tone } from '../../theme';
 import { Row } from './Flex';
 import { Icon, type IconName } from './Icon';
@@ -16,6 +17,7 @@ interface NoticeProps {
 /** An inline message, such as a form's failure or "Offline". */
 export function Notice({ message, tone = 'info', icon, children }: NoticeProps): ReactElement {
   const isError = tone === 'error';
+  useAnnouncement(isError ? message : undefined);
   return (
     <Row
       role={isError ? 'alert' : 'status'}

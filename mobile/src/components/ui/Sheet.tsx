@@ -1,11 +1,21 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useDeferredValue, useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View, type ViewProps } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  use,
+  useDeferredValue,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Keyboard, Pressable, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
 import { removeSheet, setSheet } from '../../stores/sheetStore';
 import { colors, layoutStyles, radii, sizes, spacing } from '../../theme';
+import { KeyboardSafeView } from './KeyboardSafeView';
 import { Text } from './Text';
 
 const ANIMATION = { duration: 200 };
@@ -42,12 +52,14 @@ function SheetFrame({
   const insets = useSafeAreaInsets();
   // The backdrop answers the tap while the content, which starts off screen, is built.
   const isContentMounted = useDeferredValue(true, false);
+  const scrollViewRef = useFocusedInputScroll();
   useAndroidBack(onClose);
   return (
-    <GestureHandlerRootView
+    <View
       role="dialog"
       aria-label={title}
       aria-modal={isModal}
+      collapsable={false}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, styles.passThrough]}
     >
@@ -59,7 +71,7 @@ function SheetFrame({
           style={[StyleSheet.absoluteFill, styles.backdrop]}
         />
       )}
-      <KeyboardAvoidingView behavior="padding" style={[layoutStyles.fill, styles.passThrough]}>
+      <KeyboardSafeView style={styles.passThrough}>
         <View style={[layoutStyles.fill, styles.passThrough]}>
           {isContentMounted && (
             <BottomSheet
@@ -74,7 +86,7 @@ function SheetFrame({
               backgroundComponent={SheetBackground}
               onClose={onClose}
             >
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
                 <View
                   onLayout={onLayout}
                   style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
@@ -90,14 +102,19 @@ function SheetFrame({
             </BottomSheet>
           )}
         </View>
-      </KeyboardAvoidingView>
-    </GestureHandlerRootView>
+      </KeyboardSafeView>
+    </View>
   );
 }
 
 /** Open while it is rendered. Its children render in `OverlayHost`, outside the screen's contexts. */
 export function Sheet({ isModal = true, ...props }: SheetProps): null {
   const id = useId();
+  const navigation = use(NavigationContext);
+  // A link or notification can cover the screen, whose sheet would otherwise stay on top.
+  useEffect(() => navigation?.addListener('blur', () => props.onClose()));
+  // Runs before the content mounts, so it leaves an `autoFocus` field of the sheet focused.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   // A layout effect updates the host before the event ends; any later, a controlled input drops characters.
   useLayoutEffect(() =>
     setSheet(id, { isModal, content: <SheetFrame {...props} isModal={isModal} /> }),
