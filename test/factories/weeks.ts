@@ -14,6 +14,7 @@ export function buildWeekStatus(crew: Crew, overrides: Partial<WeekStatus> = {})
     goalChanges: [],
     streakWeeks: crew.streakWeeks,
     openWeekStart: WEEK_START,
+    previousWeeklyGoal: null,
     closesAt: Date.parse('2027-01-11'),
     members: crew.members.map(({ id }) => ({
       userId: id,

@@ -149,7 +149,7 @@ test('each crew post remains as an empty placeholder', async () => {
 });
 
 test('closed weeks and finished challenges keep their outcomes', async () => {
-  const { weeks } = await member.request(weekRoutes.listClosedWeeks, {
+  const { items: weeks } = await member.request(weekRoutes.listClosedWeeks, {
     params: { crewId },
     query: {},
   });

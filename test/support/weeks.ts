@@ -34,14 +34,14 @@ export function updateWeeklyGoal(
 export async function listClosedWeeks(
   user: TestUser,
   crewId: string,
-  before?: string,
+  cursor?: string,
 ): Promise<ClosedWeek[]> {
-  const { weeks, nextCursor } = await user.request(weekRoutes.listClosedWeeks, {
+  const { items, nextCursor } = await user.request(weekRoutes.listClosedWeeks, {
     params: { crewId },
-    query: { before },
+    query: { cursor },
   });
   const olderWeeks = nextCursor ? await listClosedWeeks(user, crewId, nextCursor) : [];
-  return [...olderWeeks, ...weeks.reverse()];
+  return [...olderWeeks, ...items.reverse()];
 }
 
 export async function listDrops(user: TestUser): Promise<Drop[]> {

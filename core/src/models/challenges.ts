@@ -4,6 +4,7 @@ import { countDaysBetween } from '../rules/calendar';
 import { defineRoute } from './api';
 import { MAX_CHALLENGE_DAYS } from './limits';
 import { createIntegerSchema, idSchema, localDateSchema, timestampSchema } from './primitives';
+import { createPageSchema } from './profiles';
 import { publicUserSchema } from './users';
 
 /** Two workouts a day, the rate of the highest weekly goal. */
@@ -125,9 +126,6 @@ export interface ChallengeEvents {
 const challengeParamsSchema = z.object({ challengeId: idSchema });
 const challengeListSchema = z.object({ challenges: z.array(challengeSchema) });
 
-const challengePageSchema = challengeListSchema.extend({ nextCursor: idSchema.nullable() });
-export type ChallengePage = z.infer<typeof challengePageSchema>;
-
 export const challengeRoutes = {
   listOpenChallenges: defineRoute({
     method: 'GET',
@@ -140,7 +138,7 @@ export const challengeRoutes = {
     path: '/v1/challenges/closed',
     summary: "List the finished challenges of the user's crews and the user's declined ones",
     query: z.object({ cursor: idSchema.optional() }),
-    response: challengePageSchema,
+    response: createPageSchema(challengeSchema),
   }),
   listInvitations: defineRoute({
     method: 'GET',
@@ -180,7 +178,7 @@ export const challengeRoutes = {
   cancelChallenge: defineRoute({
     method: 'POST',
     path: '/v1/challenges/:challengeId/cancel',
-    summary: 'Cancel a challenge that has not started, as its creator',
+    summary: 'Cancel a challenge that has not started, as its creator or after they left',
     params: challengeParamsSchema,
     response: challengeSchema,
   }),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineRoute } from './api';
 import { weeklyGoalSchema } from './crews';
 import { idSchema, localDateSchema, revisionSchema, timestampSchema } from './primitives';
+import { createPageSchema } from './profiles';
 
 const countSchema = z.number().int();
 
@@ -34,6 +35,8 @@ export const weekStatusSchema = goalScheduleSchema.extend({
   streakWeeks: countSchema,
   /** The earliest week that has not closed. */
   openWeekStart: localDateSchema,
+  /** The goal of the last closed week, which a member who joined or moved west may still be in. */
+  previousWeeklyGoal: weeklyGoalSchema.nullable(),
   /** When the open week has ended in every member's time zone. */
   closesAt: timestampSchema,
   members: z.array(weekMemberSchema),
@@ -65,13 +68,6 @@ const closedWeekSchema = z.object({
 });
 export type ClosedWeek = z.infer<typeof closedWeekSchema>;
 
-const closedWeekPageSchema = z.object({
-  weeks: z.array(closedWeekSchema),
-  /** The `before` of the next page; `null` on the last. */
-  nextCursor: localDateSchema.nullable(),
-});
-export type ClosedWeekPage = z.infer<typeof closedWeekPageSchema>;
-
 export const streakPostSchema = z.object({
   kind: z.literal('streak'),
   weekStart: localDateSchema,
@@ -100,8 +96,8 @@ export const weekRoutes = {
     path: '/v1/crews/:crewId/weeks',
     summary: "List a crew's closed weeks, newest first",
     params: crewParamsSchema,
-    query: z.object({ before: localDateSchema.optional() }),
-    response: closedWeekPageSchema,
+    query: z.object({ cursor: localDateSchema.optional() }),
+    response: createPageSchema(closedWeekSchema),
   }),
   updateWeeklyGoal: defineRoute({
     method: 'PUT',

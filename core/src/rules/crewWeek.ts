@@ -1,5 +1,5 @@
 import type { Crew, CrewMember } from '../models/crews';
-import type { GoalChange, WeekStatus } from '../models/weeks';
+import type { GoalChange, GoalSchedule, WeekStatus } from '../models/weeks';
 import { getWeekStartOfDate } from './calendar';
 import {
   advanceGoalSchedule,
@@ -43,6 +43,16 @@ interface Viewer {
   workoutCount: number;
 }
 
+/** Returns the schedule from the last closed week on. */
+function getGoalSchedule(status: WeekStatus): GoalSchedule {
+  const { previousWeeklyGoal, weeklyGoal, openWeekStart, goalChanges } = status;
+  if (previousWeeklyGoal === null || previousWeeklyGoal === weeklyGoal) return status;
+  return {
+    weeklyGoal: previousWeeklyGoal,
+    goalChanges: [{ effectiveWeekStart: openWeekStart, weeklyGoal }, ...goalChanges],
+  };
+}
+
 /** Returns `null` when the viewer is not a member of `crew`. */
 export function summarizeCrewWeek(
   crew: Crew,
@@ -50,7 +60,7 @@ export function summarizeCrewWeek(
   { userId: viewerId, localDate, workoutCount: viewerWorkoutCount }: Viewer,
 ): CrewWeek | null {
   const weekStart = getWeekStartOfDate(localDate);
-  const { weeklyGoal, goalChanges } = advanceGoalSchedule(status, weekStart);
+  const { weeklyGoal, goalChanges } = advanceGoalSchedule(getGoalSchedule(status), weekStart);
   const requiredMembers = selectRequiredMembers(status.members, weekStart);
 
   const members = crew.members.map((user): MemberProgress => {

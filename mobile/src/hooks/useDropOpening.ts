@@ -1,6 +1,6 @@
 import type { Drop, Inventory } from '@rackmates/core/models/drops';
 import { useState } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
+import { AccessibilityInfo } from 'react-native';
 import { openDrop, useDropsStore } from '../stores/dropsStore';
 
 interface DropOpening {
@@ -17,7 +17,6 @@ interface DropOpening {
 /** Steps a drop through the request, the build-up and the reveal. Reduced motion skips the build-up. */
 export function useDropOpening(onReveal: (drop: Drop) => void): DropOpening {
   const currentInventory = useDropsStore();
-  const isReducedMotion = useReducedMotion();
   const [inventorySnapshot, setInventorySnapshot] = useState<Inventory | null>(null);
   const [openedDrop, setOpenedDrop] = useState<Drop | null>(null);
 
@@ -29,6 +28,7 @@ export function useDropOpening(onReveal: (drop: Drop) => void): DropOpening {
   async function startOpening(dropId: string): Promise<void> {
     setInventorySnapshot(currentInventory);
     try {
+      const isReducedMotion = await AccessibilityInfo.isReduceMotionEnabled();
       const drop = await openDrop(dropId);
       setOpenedDrop(drop);
       if (isReducedMotion) revealDrop(drop);

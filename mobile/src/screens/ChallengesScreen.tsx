@@ -5,7 +5,6 @@ import { NoCrewState } from '../components/challenges/NoCrewState';
 import { OpenChallenges } from '../components/challenges/OpenChallenges';
 import { Button, ChipGroup, Screen, ScreenHeader } from '../components/ui';
 import { openScreen } from '../navigation/actions';
-import { useBootstrapStore } from '../stores/bootstrapStore';
 import { useIsOffline } from '../stores/connectionStore';
 import { useCrews } from '../stores/crewsStore';
 import { spacing } from '../theme';
@@ -17,7 +16,6 @@ const SECTIONS = [
 
 export default function ChallengesScreen(): ReactElement {
   const [section, setSection] = useState<(typeof SECTIONS)[number]['value']>('active');
-  const hasLoadedCrews = useBootstrapStore(({ hasLoaded }) => hasLoaded);
   const hasCrew = useCrews().length > 0;
   const isOffline = useIsOffline();
   const header = (
@@ -27,7 +25,7 @@ export default function ChallengesScreen(): ReactElement {
       )}
     </ScreenHeader>
   );
-  if (hasLoadedCrews && !hasCrew)
+  if (!hasCrew)
     return (
       <Screen header={header}>
         <NoCrewState />

@@ -8,11 +8,13 @@ import { InventoryGrid } from '../components/cosmetics/InventoryGrid';
 import { ReadyDrop } from '../components/drops/ReadyDrop';
 import { RevealedDrop } from '../components/drops/RevealedDrop';
 import { WeekDrops } from '../components/drops/WeekDrops';
+import { FirstDownloadState } from '../components/sync/FirstDownloadState';
 import { Notice, Screen, ScreenHeader, Text } from '../components/ui';
+import { useAccountDataStatus } from '../hooks/useAccountDataStatus';
 import { useDropOpening } from '../hooks/useDropOpening';
 import { useIsOffline } from '../stores/connectionStore';
 
-export default function DropsScreen(): ReactElement {
+function LoadedDropsScreen(): ReactElement {
   const [kind, setKind] = useState<CosmeticKind>('color');
   const { inventory, openedDrop, isRevealed, startOpening, revealDrop, dismissDrop } =
     useDropOpening(({ itemId }) => setKind(findCosmeticItem(itemId ?? '')?.kind ?? 'badge'));
@@ -47,6 +49,15 @@ export default function DropsScreen(): ReactElement {
       )}
       <WeekDrops drops={inventory.drops} showsOpened={!drop} />
       <InventoryGrid ownedItemIds={inventory.ownedItemIds} kind={kind} onChangeKind={setKind} />
+    </Screen>
+  );
+}
+
+export default function DropsScreen(): ReactElement {
+  if (useAccountDataStatus() === 'loaded') return <LoadedDropsScreen />;
+  return (
+    <Screen header={<ScreenHeader title="Drops" />}>
+      <FirstDownloadState subject="Your drops" />
     </Screen>
   );
 }

@@ -82,7 +82,7 @@ export const CREW_CASES = [
   defineCase(weekRoutes.getWeekStatus, CREW, ({ crewId }) => ({ params: { crewId } })),
   defineCase(weekRoutes.listClosedWeeks, CREW, ({ crewId }) => ({
     params: { crewId },
-    query: { before: '2027-02-01' },
+    query: { cursor: '2027-02-01' },
   })),
   defineCase(weekRoutes.updateWeeklyGoal, ['owner'], ({ crewId }) => ({
     params: { crewId },

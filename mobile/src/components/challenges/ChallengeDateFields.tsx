@@ -2,18 +2,14 @@ import { countChallengeDays } from '@rackmates/core/models/challenges';
 import { MAX_CHALLENGE_DAYS } from '@rackmates/core/models/limits';
 import { addDays } from '@rackmates/core/rules/calendar';
 import { MAX_START_DELAY_DAYS } from '@rackmates/core/rules/challengeActions';
+import { DAYS_PER_WEEK } from '@rackmates/core/rules/weeks';
 import { useState, type ReactElement } from 'react';
 import { getNow } from '../../services/appServices';
 import { formatChallengeDuration } from '../../utils/challengeText';
 import { formatRelativeDate } from '../../utils/format';
 import { ChipGroup, DatePickerSheet, ListRow, ListSection } from '../ui';
 import { FormSection } from './FormSection';
-import {
-  DAYS_PER_WEEK,
-  getCreatorDate,
-  getStartDateChanges,
-  type ChallengeFieldsProps,
-} from './useChallengeForm';
+import { getCreatorDate, getStartDateChanges, type ChallengeFieldsProps } from './useChallengeForm';
 
 const DURATION_OPTIONS = [
   { value: 3, label: '3 days' },
@@ -30,6 +26,7 @@ export function ChallengeDateFields({ values, onChange }: ChallengeFieldsProps):
   return (
     <FormSection title={`Dates · ${formatChallengeDuration(values)}`}>
       <ChipGroup
+        fill
         label="Duration"
         options={DURATION_OPTIONS}
         value={countChallengeDays(values)}

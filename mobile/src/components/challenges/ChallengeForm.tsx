@@ -39,7 +39,7 @@ export function ChallengeForm({
         )
       }
     >
-      <ChallengeTypeFields {...fields} crew={crew} />
+      <ChallengeTypeFields {...fields} />
       <ChallengeScopeFields {...fields} crew={crew} />
       <ChallengeDateFields {...fields} />
     </Screen>

@@ -3,7 +3,6 @@ import {
   MAX_CHALLENGE_TARGET,
   type ChallengeInput,
 } from '@rackmates/core/models/challenges';
-import type { Crew } from '@rackmates/core/models/crews';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
@@ -38,11 +37,7 @@ const TYPE_OPTIONS: {
   },
 ];
 
-export function ChallengeTypeFields({
-  values,
-  onChange,
-  crew,
-}: ChallengeFieldsProps & { crew: Crew }): ReactElement {
+export function ChallengeTypeFields({ values, onChange }: ChallengeFieldsProps): ReactElement {
   const { exerciseId, target } = values;
   return (
     <>
@@ -57,7 +52,7 @@ export function ChallengeTypeFields({
               aria-checked={isSelected}
               isHighlighted={isSelected}
               style={styles.option}
-              onPress={() => onChange(getTypeChanges(type, values, crew))}
+              onPress={() => onChange(getTypeChanges(type, values))}
             >
               <Icon name={icon} color={color} />
               <Column fill>

@@ -1,19 +1,11 @@
 import { challengeRoutes } from '@rackmates/core/models/challenges';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { getServices } from '../../services/appServices';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { Button, EmptyState, QueryState } from '../ui';
 import { ChallengeList } from './ChallengeList';
 
 export function ClosedChallenges(): ReactElement {
-  const query = useInfiniteQuery({
-    queryKey: [challengeRoutes.listClosedChallenges.path],
-    queryFn: ({ pageParam: cursor }) =>
-      getServices().apiClient.request(challengeRoutes.listClosedChallenges, { query: { cursor } }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
-    select: ({ pages }) => pages.flatMap(({ challenges }) => challenges),
-  });
+  const query = usePagedQuery(challengeRoutes.listClosedChallenges, { query: {} });
   const { hasNextPage, isFetching, fetchNextPage } = query;
 
   function loadNextPage(): void {

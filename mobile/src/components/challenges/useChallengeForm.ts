@@ -5,8 +5,8 @@ import {
   countChallengeDays,
   type ChallengeInput,
 } from '@rackmates/core/models/challenges';
-import type { Crew } from '@rackmates/core/models/crews';
 import { addDays, getLocalDate } from '@rackmates/core/rules/calendar';
+import { DAYS_PER_WEEK } from '@rackmates/core/rules/weeks';
 import { useState } from 'react';
 import { useForm, useFormState, useWatch, type FieldErrors } from 'react-hook-form';
 import { useFormSubmit, type FormSubmit } from '../../hooks/useFormSubmit';
@@ -14,8 +14,7 @@ import { replaceScreen } from '../../navigation/actions';
 import { getNow, getServices } from '../../services/appServices';
 import { getCurrentUser } from '../../stores/authStore';
 import { createChallenge } from '../../stores/challengeActions';
-
-export const DAYS_PER_WEEK = 7;
+import { useWeeksStore } from '../../stores/weeksStore';
 
 export interface ChallengeFieldsProps {
   values: ChallengeInput;
@@ -28,18 +27,29 @@ export function getCreatorDate(): string {
   return getLocalDate(getNow(), getCurrentUser().timeZone);
 }
 
+/** The workouts that the crew's weekly goal adds up to over the challenge's duration. */
+function getDefaultTarget(values: ChallengeInput): number {
+  const weeklyGoal = useWeeksStore.getState().statuses[values.crewId]?.weeklyGoal ?? 1;
+  return Math.ceil((weeklyGoal * countChallengeDays(values)) / DAYS_PER_WEEK);
+}
+
+/** A target that is still the default follows the duration and the crew. */
+function applyChanges(values: ChallengeInput, changes: Partial<ChallengeInput>): ChallengeInput {
+  const isDefaultTarget = values.target === getDefaultTarget(values);
+  const target = isDefaultTarget ? getDefaultTarget({ ...values, ...changes }) : values.target;
+  return { ...values, target, ...changes };
+}
+
 /** Sets the fields that `type` needs and clears the others. */
 export function getTypeChanges(
   type: ChallengeInput['type'],
   values: ChallengeInput,
-  { weeklyGoal }: Crew,
 ): Partial<ChallengeInput> {
-  const usualWorkoutCount = Math.ceil((weeklyGoal * countChallengeDays(values)) / DAYS_PER_WEEK);
   return {
     type,
     exerciseId:
       type === 'lift_gain' ? (values.exerciseId ?? EXERCISE_IDS_BY_MAIN_LIFT.bench[0]) : null,
-    target: type === 'crew_goal' ? (values.target ?? usualWorkoutCount) : null,
+    target: type === 'crew_goal' ? (values.target ?? getDefaultTarget(values)) : null,
     ...(type === 'crew_goal' && { scope: 'crew', opponentId: null }),
   };
 }
@@ -92,6 +102,6 @@ export function useChallengeForm(
 
   return {
     submit,
-    fields: { values, errors, onChange: (changes) => reset({ ...getValues(), ...changes }) },
+    fields: { values, errors, onChange: (changes) => reset(applyChanges(getValues(), changes)) },
   };
 }

@@ -60,7 +60,13 @@ export const InventoryGrid = memo(function InventoryGrid({
   const deferredKind = useDeferredValue<CosmeticKind | null>(kind, null);
   return (
     <Column gap="sm">
-      <ChipGroup label="Item type" options={KIND_OPTIONS} value={kind} onChange={onChangeKind} />
+      <ChipGroup
+        fill
+        label="Item type"
+        options={KIND_OPTIONS}
+        value={kind}
+        onChange={onChangeKind}
+      />
       {deferredKind === 'reaction' ? (
         <Text variant="caption" color="textSecondary">
           Press and hold a message to react with any of yours.

@@ -3,7 +3,7 @@ import type { Drop } from '@rackmates/core/models/drops';
 import { impactAsync } from 'expo-haptics';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCurrentUser } from '../../stores/authStore';
 import { equipItems, useReadyDropCount } from '../../stores/dropsStore';
 import { layoutStyles, sizes } from '../../theme';
@@ -45,10 +45,8 @@ export function RevealedDrop({ drop, onDismiss }: RevealedDropProps): ReactEleme
   const effect = REVEAL_EFFECTS[rarity];
   const hasNextDrop = useReadyDropCount() > 0;
 
-  useEffect(() => {
-    void impactAsync(effect.impactStyle);
-    AccessibilityInfo.announceForAccessibility(`${title}. ${caption}`);
-  }, [effect, title, caption]);
+  useAnnouncement(`${title}. ${caption}`);
+  useEffect(() => void impactAsync(effect.impactStyle), [effect]);
 
   return (
     <DropStage

@@ -16,6 +16,8 @@ interface ChipGroupProps<Value> {
   options: readonly ChipOption<Value>[];
   value: Value;
   onChange: (value: Value) => unknown;
+  /** The chips share the row's width, and give up their padding before they wrap. */
+  fill?: boolean;
 }
 
 /** A single choice: section switches, filters and short option lists. */
@@ -24,6 +26,7 @@ export function ChipGroup<Value extends string | number | null>({
   options,
   value,
   onChange,
+  fill,
 }: ChipGroupProps<Value>): ReactElement {
   return (
     <Row role="radiogroup" aria-label={label} wrap style={styles.group}>
@@ -36,12 +39,12 @@ export function ChipGroup<Value extends string | number | null>({
             aria-checked={isSelected}
             isRepeatable
             onPress={() => onChange(option.value)}
-            style={styles.chip}
+            style={[styles.chip, fill && styles.fillChip]}
           >
             <Pill
               label={option.label}
               tone={isSelected ? 'accent' : undefined}
-              style={[styles.pill, isSelected && styles.selected]}
+              style={[styles.pill, fill && styles.fillPill, isSelected && styles.selected]}
             />
           </Touchable>
         );
@@ -54,5 +57,7 @@ const styles = StyleSheet.create({
   group: { columnGap: spacing.sm },
   chip: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
   pill: { minWidth: sizes.touchTarget, justifyContent: 'center' },
+  fillChip: { flexGrow: 1 },
+  fillPill: { paddingHorizontal: spacing.xs },
   selected: { borderColor: colors.accent },
 });

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { openScreen } from '../../navigation/actions';
-import { useBootstrapStore } from '../../stores/bootstrapStore';
 import { layoutStyles } from '../../theme';
 import { Button, Card, Column, Row, Text } from '../ui';
 
@@ -9,13 +8,7 @@ interface CrewInvitationCardProps {
   message: string;
 }
 
-/** Hidden until the first download has shown that the user has no crew. */
-export function CrewInvitationCard({
-  title,
-  message,
-}: CrewInvitationCardProps): ReactElement | null {
-  const hasLoaded = useBootstrapStore((state) => state.hasLoaded);
-  if (!hasLoaded) return null;
+export function CrewInvitationCard({ title, message }: CrewInvitationCardProps): ReactElement {
   return (
     <Card>
       <Column gap="xs">

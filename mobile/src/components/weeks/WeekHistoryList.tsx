@@ -1,15 +1,21 @@
+import { weekRoutes, type ClosedWeek } from '@rackmates/core/models/weeks';
 import type { CrewWeek } from '@rackmates/core/rules/crewWeek';
 import { FlashList } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useClosedWeeks } from '../../hooks/useClosedWeeks';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { spacing } from '../../theme';
 import { Column, EmptyState, ErrorState, LoadingState, Text } from '../ui';
 import { ClosedWeekRow } from './ClosedWeekRow';
 import { ClosedWeekSheet } from './ClosedWeekSheet';
 import { CurrentWeekSummary } from './CurrentWeekSummary';
 
-function ListFooter({ query }: { query: ReturnType<typeof useClosedWeeks> }): ReactElement | null {
+function ListFooter({
+  query,
+}: {
+  query: UseInfiniteQueryResult<ClosedWeek[]>;
+}): ReactElement | null {
   if (query.error) {
     const retry = query.isFetchNextPageError ? query.fetchNextPage : query.refetch;
     return <ErrorState error={query.error} onRetry={() => retry()} />;
@@ -26,7 +32,10 @@ function ListFooter({ query }: { query: ReturnType<typeof useClosedWeeks> }): Re
 
 /** The current week, followed by the crew's closed weeks. */
 export function WeekHistoryList({ week }: { week: CrewWeek }): ReactElement {
-  const query = useClosedWeeks(week.crew.id);
+  const query = usePagedQuery(weekRoutes.listClosedWeeks, {
+    params: { crewId: week.crew.id },
+    query: {},
+  });
   const [selectedWeekStart, setSelectedWeekStart] = useState<string | null>(null);
   const selectedWeek = query.data?.find(({ weekStart }) => weekStart === selectedWeekStart);
 

@@ -44,7 +44,7 @@ export function describeCrewProgress({ members, isWaitingForMember }: CrewWeek):
   if (!firstMember) return 'Streak is safe';
   return unmetMembers.length === 1
     ? `Waiting on ${firstMember.user.displayName}`
-    : `Waiting on ${unmetMembers.length} more`;
+    : `Waiting on ${unmetMembers.length} others`;
 }
 
 /** "New goal: 4 workouts from Mon 11 Jan, then 5 workouts from Mon 18 Jan" */

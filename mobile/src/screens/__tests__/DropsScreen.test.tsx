@@ -1,19 +1,15 @@
 import { STARTER_ITEM_IDS } from '@rackmates/core/catalog/cosmetics';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync, selectionAsync } from 'expo-haptics';
-import { useReducedMotion } from 'react-native-reanimated';
+import { AccessibilityInfo } from 'react-native';
 import { buildDrop } from '../../../../test/factories/weeks';
 import { renderWithProviders } from '../../../../test/support/mobile/renderWithProviders';
 import { openTestAccount } from '../../../../test/support/mobile/testAccount';
+import { useBootstrapStore } from '../../stores/bootstrapStore';
 import { applyInventory } from '../../stores/dropsStore';
 import DropsScreen from '../DropsScreen';
 
 jest.mock('expo-haptics');
-jest.mock('react-native-reanimated', () => ({
-  __esModule: true,
-  ...jest.requireActual<object>('react-native-reanimated'),
-  useReducedMotion: jest.fn(),
-}));
 
 /** The socket event arrives before the response, as it does from the real server. */
 async function openDropWith(
@@ -21,12 +17,13 @@ async function openDropWith(
   { isReducedMotion }: { isReducedMotion: boolean },
 ): Promise<void> {
   jest.clearAllMocks();
-  jest.mocked(useReducedMotion).mockReturnValue(isReducedMotion);
+  jest.spyOn(AccessibilityInfo, 'isReduceMotionEnabled').mockResolvedValue(isReducedMotion);
   const { services, user } = await openTestAccount();
   const readyDrop = buildDrop();
   const drop = buildDrop({ ...readyDrop, status: 'opened', itemId });
   const inventory = { drops: [drop], ownedItemIds: [...STARTER_ITEM_IDS, itemId], revision: 2 };
   applyInventory({ drops: [readyDrop], ownedItemIds: [...STARTER_ITEM_IDS], revision: 1 });
+  useBootstrapStore.setState({ hasLoaded: true });
   await jest.advanceTimersByTimeAsync(0);
   jest.spyOn(services.apiClient, 'request').mockImplementationOnce(async () => {
     services.emitServerEvent('drop:update', inventory);

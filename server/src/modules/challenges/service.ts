@@ -1,4 +1,5 @@
-import type { Challenge, ChallengePage } from '@rackmates/core/models/challenges';
+import type { Challenge } from '@rackmates/core/models/challenges';
+import type { Page } from '@rackmates/core/models/profiles';
 import { advanceChallenge } from '@rackmates/core/rules/challengeLifecycle';
 import { isParticipant, rankChallenge } from '@rackmates/core/rules/challengeScores';
 import type { Transaction } from '../../infrastructure/database/transaction';
@@ -22,7 +23,7 @@ export interface ChallengesService extends ChallengeCommands, ChallengeChangeHan
   listOpenChallenges: (userId: string) => Promise<Challenge[]>;
   listInvitations: (userId: string) => Promise<Challenge[]>;
   /** `cursor` is the id of the last challenge of the previous page. */
-  listClosedChallenges: (userId: string, cursor?: string) => Promise<ChallengePage>;
+  listClosedChallenges: (userId: string, cursor?: string) => Promise<Page<Challenge>>;
   advanceDueChallenges: () => Promise<void>;
   /** Removes the user's id from challenges and their posts. Call it after the user left their crews. */
   anonymizeUser: (transaction: Transaction, userId: string) => Promise<void>;
@@ -84,7 +85,7 @@ export function createChallengesService(dependencies: ChallengesDependencies): C
       });
       const challenges = rows.slice(0, PAGE_SIZE).map(rankChallenge);
       return {
-        challenges,
+        items: challenges,
         nextCursor: rows.length > PAGE_SIZE ? (challenges.at(-1)?.id ?? null) : null,
       };
     },

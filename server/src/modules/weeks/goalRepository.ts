@@ -38,6 +38,11 @@ function selectMembers(now: number) {
   )`;
 }
 
+const previousWeeklyGoalColumn = sql<number | null>`(
+  SELECT weekly_goal FROM closed_weeks
+  WHERE (crew_id, week_start) = (crew_goals.crew_id, crew_goals.open_week_start - 7)
+)`.as('previousWeeklyGoal');
+
 export function listCrewGoals(
   database: Database,
   crewIds: readonly string[],
@@ -46,7 +51,7 @@ export function listCrewGoals(
   return database
     .selectFrom('crewGoals')
     .select(['crewId', 'weeklyGoal', 'goalChanges', 'streakWeeks', 'openWeekStart', 'revision'])
-    .select(selectMembers(now).as('members'))
+    .select([previousWeeklyGoalColumn, selectMembers(now).as('members')])
     .where((builder) => builder('crewId', '=', builder.fn.any(builder.val(crewIds))))
     .orderBy('crewId')
     .$castTo<CrewGoal>()
@@ -55,7 +60,7 @@ export function listCrewGoals(
 
 export async function upsertCrewGoals(
   database: Database,
-  statuses: readonly Omit<WeekStatus, 'members'>[],
+  statuses: readonly Omit<WeekStatus, 'members' | 'previousWeeklyGoal'>[],
 ): Promise<void> {
   await database
     .insertInto('crewGoals')

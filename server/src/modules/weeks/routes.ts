@@ -10,7 +10,7 @@ export function registerWeeksRoutes(
     weeks.getWeekStatus(userId, params.crewId),
   );
   addRoute(weekRoutes.listClosedWeeks, ({ userId, params, query }) =>
-    weeks.listClosedWeeks(userId, params.crewId, query.before),
+    weeks.listClosedWeeks(userId, params.crewId, query.cursor),
   );
   addRoute(weekRoutes.updateWeeklyGoal, ({ userId, params, body }) =>
     weeks.updateWeeklyGoal(userId, params.crewId, body.weeklyGoal),

@@ -1,6 +1,7 @@
 import { ApiError } from '@rackmates/core/models/errors';
+import type { Page } from '@rackmates/core/models/profiles';
 import type { User } from '@rackmates/core/models/users';
-import type { ClosedWeekPage, WeeksBootstrap, WeekStatus } from '@rackmates/core/models/weeks';
+import type { ClosedWeek, WeeksBootstrap, WeekStatus } from '@rackmates/core/models/weeks';
 import { getWeekStart } from '@rackmates/core/rules/calendar';
 import { getWeekOutcome } from '@rackmates/core/rules/streaks';
 import {
@@ -30,7 +31,8 @@ export interface WeeksService {
   updateWeeklyGoal: (userId: string, crewId: string, weeklyGoal: number) => Promise<WeekStatus>;
   closeDueWeeks: () => Promise<void>;
   getWeekStatus: (userId: string, crewId: string) => Promise<WeekStatus>;
-  listClosedWeeks: (userId: string, crewId: string, before?: string) => Promise<ClosedWeekPage>;
+  /** `cursor` is the `weekStart` of the last week of the previous page. */
+  listClosedWeeks: (userId: string, crewId: string, cursor?: string) => Promise<Page<ClosedWeek>>;
   getBootstrap: (database: Database, user: User) => Promise<WeeksBootstrap>;
 }
 
@@ -117,19 +119,21 @@ export function createWeeksService(dependencies: WeeksDependencies): WeeksServic
       return convertToWeekStatus(await getCrewGoal(dependencies.database, crewId));
     },
 
-    async listClosedWeeks(userId, crewId, before) {
+    async listClosedWeeks(userId, crewId, cursor) {
       await memberships.assertCrewMember(dependencies.database, crewId, userId);
       const limit = CLOSED_WEEKS_PAGE_SIZE + 1;
-      const storedWeeks = await listWeeksBefore(dependencies.database, { crewId, before, limit });
-      const weeks = storedWeeks
-        .slice(0, CLOSED_WEEKS_PAGE_SIZE)
-        .map((week) => ({
-          ...week,
-          outcome: getWeekOutcome(week.progress),
-          closedAt: week.closedAt.getTime(),
-        }));
+      const storedWeeks = await listWeeksBefore(dependencies.database, {
+        crewId,
+        before: cursor,
+        limit,
+      });
+      const weeks = storedWeeks.slice(0, CLOSED_WEEKS_PAGE_SIZE).map((week) => ({
+        ...week,
+        outcome: getWeekOutcome(week.progress),
+        closedAt: week.closedAt.getTime(),
+      }));
       const cursorWeek = storedWeeks.length === limit ? weeks.at(-1) : undefined;
-      return { weeks, nextCursor: cursorWeek?.weekStart ?? null };
+      return { items: weeks, nextCursor: cursorWeek?.weekStart ?? null };
     },
 
     async getBootstrap(database, user) {

@@ -43,9 +43,18 @@ function evaluateOpenWeek(goal: CrewGoal, now: number): StoredWeek {
   return { crewId, weekStart, weeklyGoal, streakWeeks, progress, closedAt: new Date(now) };
 }
 
-function openNextWeek(goal: CrewGoal, { weekStart, streakWeeks }: StoredWeek): CrewGoal {
+function openNextWeek(
+  goal: CrewGoal,
+  { weekStart, weeklyGoal, streakWeeks }: StoredWeek,
+): CrewGoal {
   const openWeekStart = addWeeks(weekStart, 1);
-  return { ...goal, ...advanceGoalSchedule(goal, openWeekStart), openWeekStart, streakWeeks };
+  return {
+    ...goal,
+    ...advanceGoalSchedule(goal, openWeekStart),
+    openWeekStart,
+    previousWeeklyGoal: weeklyGoal,
+    streakWeeks,
+  };
 }
 
 /** Returns `null` for a waiting crew, and for an inactive one that had no streak to lose. */

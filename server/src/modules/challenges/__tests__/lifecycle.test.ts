@@ -160,11 +160,9 @@ test('listClosedChallenges pages through equal closing times without a gap or a 
     .map(({ id }) => id)
     .sort()
     .reverse();
-  expect([...firstPage.challenges, ...secondPage.challenges].map(({ id }) => id)).toEqual(
-    expectedIds,
-  );
+  expect([...firstPage.items, ...secondPage.items].map(({ id }) => id)).toEqual(expectedIds);
   expect(secondPage.nextCursor).toBeNull();
-  expect(
-    (await sam.request(challengeRoutes.listClosedChallenges, { query: {} })).challenges,
-  ).toEqual([]);
+  expect((await sam.request(challengeRoutes.listClosedChallenges, { query: {} })).items).toEqual(
+    [],
+  );
 });

@@ -1,5 +1,7 @@
+import { HOUR_MS } from '@rackmates/core/rules/calendar';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { TEST_START_TIME } from '../../../../../test/factories/time';
+import { buildWorkout } from '../../../../../test/factories/workouts';
 import { joinCrew } from '../../../../../test/support/crews';
 import { startTestServer } from '../../../../../test/support/testServer';
 import {
@@ -9,7 +11,7 @@ import {
   saveCountedWorkout,
   updateWeeklyGoal,
 } from '../../../../../test/support/weeks';
-import { deleteWorkout } from '../../../../../test/support/workouts';
+import { deleteWorkout, saveWorkout } from '../../../../../test/support/workouts';
 import { createCrewOfTwo, WEEK_1, WEEK_2, WEEK_3, WEEK_4 } from './crewOfTwo';
 
 const server = await startTestServer();
@@ -66,6 +68,21 @@ test('restoring a week also corrects the streak of the weeks closed after it', a
 test('a workout that syncs concurrently with the close counts in either order', async () => {
   const { member, getStreak } = await createCrewWithMissingWorkout();
   await Promise.all([closeWeeksAt(server, WEEK_3), saveCountedWorkout(member, WEEK_2)]);
+  expect(await getStreak()).toBe(2);
+});
+
+test('a workout left active across the close restores the streak when it auto-finishes', async () => {
+  const { member, getStreak } = await createCrewWithMissingWorkout();
+  const startedAt = server.clock.now();
+  server.clock.advanceTime(HOUR_MS);
+  const workout = await saveWorkout(
+    member,
+    buildWorkout({ status: 'active', startedAt, lastActivityAt: server.clock.now() }),
+  );
+  await closeWeeksAt(server, WEEK_3);
+  expect(await getStreak()).toBe(0);
+
+  await server.services.workouts.autoFinishWorkout(member.id, workout);
   expect(await getStreak()).toBe(2);
 });
 
