@@ -1,11 +1,20 @@
+import type { Page } from '@playwright/test';
 import { buildWorkout } from '../factories/workouts';
 import { postCard, uploadMedia } from '../support/cards';
 import { createCrew } from '../support/crews';
 import { sendMessage } from '../support/messages';
 import { saveWorkout } from '../support/workouts';
 import { submitPassword, verifyEmail } from './support/accounts';
-import { getMessageList } from './support/chat';
+import { getComposer, getMessageList, typeAndSend } from './support/chat';
+import { setOffline } from './support/device';
 import { expect, test } from './support/fixtures';
+
+const readStorage = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
+
+async function expectAccountErased(page: Page, userId: string): Promise<void> {
+  await expect(page.getByText('Your account has been deleted')).toBeVisible();
+  await expect.poll(() => readStorage(page)).not.toContain(userId);
+}
 
 test('acceptance 12: after deletion sign-in fails and the chat shows "Deleted user"', async ({
   server,
@@ -31,8 +40,7 @@ test('acceptance 12: after deletion sign-in fails and the chat shows "Deleted us
   await expect(deleteButton).toBeDisabled();
   await page.getByLabel('Type DELETE to confirm').fill('DELETE');
   await deleteButton.click();
-  await expect(page.getByText('Your account has been deleted')).toBeVisible();
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(alex.id);
+  await expectAccountErased(page, alex.id);
 
   await expect(mayaMessages.getByText('Deleted user').first()).toBeVisible();
   await expect(mayaMessages).not.toContainText(/Alex|Heavy day|Save me a rack/i);
@@ -44,15 +52,36 @@ test('acceptance 12: after deletion sign-in fails and the chat shows "Deleted us
   await expect(page.getByRole('heading', { name: 'No account for this e-mail' })).toBeVisible();
 });
 
-test('the web page deletes an account after an e-mail code and signs its devices out', async ({
+test('the web page deletes an account after an e-mail code and its devices erase their unsynced items', async ({
   server,
   openApp,
 }) => {
   const user = await server.createUser();
-  const appPage = await openApp(user);
+  const appPage = await openApp(user, `/crews/${(await createCrew(user)).id}`);
+  await expect(getComposer(appPage)).toBeVisible();
+  await setOffline(appPage, true);
+  await typeAndSend(appPage, 'Still in the outbox');
+  await expect.poll(() => readStorage(appPage)).toContain('Still in the outbox');
+
   const page = await openApp(undefined, '/delete-account');
   await verifyEmail(page, server.inbox, user.email);
   await page.getByRole('button', { name: 'Delete my account' }).click();
   await expect(page.getByRole('heading')).toHaveText('Your account has been deleted');
-  await expect(appPage.getByText('You were signed out')).toBeVisible();
+  await setOffline(appPage, false);
+  await expectAccountErased(appPage, user.id);
+});
+
+test('a deletion whose response is lost still erases the device', async ({ server, openApp }) => {
+  const user = await server.createUser();
+  const page = await openApp(user, '/settings');
+  await page.route('**/v1/account*', async (route) => {
+    if (route.request().method() === 'DELETE') await route.fetch();
+    await route.abort();
+  });
+  await page.getByRole('radio', { name: 'lb' }).click();
+  await expect(page.getByRole('button', { name: 'Sync' })).toContainText('1 waiting');
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await expectAccountErased(page, user.id);
 });

@@ -18,7 +18,7 @@ export const ERROR_STATUS_BY_CODE = {
   expired_code: 400,
   wrong_credentials: 400,
   account_suspended: 403,
-  account_not_found: 404,
+  account_deleted: 401,
   mail_unavailable: 503,
 
   exercise_not_found: 400,
@@ -39,6 +39,13 @@ export const ERROR_STATUS_BY_CODE = {
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS_BY_CODE;
+
+/** The codes with which the server rejects a session token. */
+export type SessionErrorCode = Extract<ErrorCode, 'unauthorized' | 'account_deleted'>;
+
+export function isSessionErrorCode(code: string): code is SessionErrorCode {
+  return code === 'unauthorized' || code === 'account_deleted';
+}
 
 export const errorBodySchema = z.object({
   code: z.enum(Object.keys(ERROR_STATUS_BY_CODE) as ErrorCode[]),

@@ -5,14 +5,23 @@ import { WelcomeHero } from '../components/auth/WelcomeHero';
 import { Button, Column, Notice, Screen, Text } from '../components/ui';
 import { useSessionRevocation } from '../hooks/useSessionRevocation';
 import { openScreen } from '../navigation/actions';
-import { useAuthStore } from '../stores/authStore';
+import { USER_MESSAGE_BY_ERROR_CODE } from '../services/errorMessages';
+import { useAuthStore, type CloseReason } from '../stores/authStore';
+
+const NOTICES_BY_CLOSE_REASON: Record<CloseReason, string | null> = {
+  signOut: null,
+  sessionExpired: 'You were signed out. Sign in to continue.',
+  accountDeleted: USER_MESSAGE_BY_ERROR_CODE.account_deleted,
+};
 
 export default function WelcomeScreen(): ReactElement {
-  const isSessionExpired = useAuthStore((state) => state.isSessionExpired);
+  const notice = useAuthStore(
+    ({ closeReason }) => closeReason && NOTICES_BY_CLOSE_REASON[closeReason],
+  );
   useSessionRevocation();
   const footer = (
     <>
-      {isSessionExpired && <Notice message="You were signed out. Sign in to continue." />}
+      {notice !== null && <Notice message={notice} />}
       <Button label="Create account" onPress={() => openScreen('CreateAccount')} />
       <Button label="Sign in" variant="secondary" onPress={() => openScreen('SignIn')} />
       <Text variant="caption" color="textSecondary" align="center">

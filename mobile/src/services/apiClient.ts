@@ -1,5 +1,5 @@
 import type { RouteDefinition, RouteInput, RouteResponse } from '@rackmates/core/models/api';
-import { ApiError, errorBodySchema } from '@rackmates/core/models/errors';
+import { ApiError, errorBodySchema, isSessionErrorCode } from '@rackmates/core/models/errors';
 import type { Credentials } from './credentials';
 import { NetworkError } from './networkError';
 
@@ -87,7 +87,8 @@ export function createApiClient(
       const { data: errorBody } = errorBodySchema.safeParse(json);
       if (!errorBody)
         throw new NetworkError(`${route.method} ${route.path} received an unknown error`);
-      if (errorBody.code === 'unauthorized') credentials.reportRejectedToken(token);
+      if (isSessionErrorCode(errorBody.code))
+        credentials.reportRejectedToken(token, errorBody.code);
       throw new ApiError(errorBody.code, errorBody.message);
     },
   };

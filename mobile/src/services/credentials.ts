@@ -1,3 +1,4 @@
+import type { SessionErrorCode } from '@rackmates/core/models/errors';
 import { createEmitter, type Subscribe } from '../utils/emitter';
 
 /** The session token in memory, shared by the REST and socket clients. */
@@ -5,20 +6,20 @@ export interface Credentials {
   getToken: () => string | null;
   setToken: (token: string | null) => void;
   /** Ignored unless `token` is still the current one, since a response can outlive its session. */
-  reportRejectedToken: (token: string | null) => void;
-  onTokenRejected: Subscribe<void>;
+  reportRejectedToken: (token: string | null, errorCode: SessionErrorCode) => void;
+  onTokenRejected: Subscribe<SessionErrorCode>;
 }
 
 export function createCredentials(initialToken: string | null = null): Credentials {
   let currentToken = initialToken;
-  const rejections = createEmitter();
+  const rejections = createEmitter<SessionErrorCode>();
   return {
     getToken: () => currentToken,
     setToken(token) {
       currentToken = token;
     },
-    reportRejectedToken(token) {
-      if (token !== null && token === currentToken) rejections.emit();
+    reportRejectedToken(token, errorCode) {
+      if (token !== null && token === currentToken) rejections.emit(errorCode);
     },
     onTokenRejected: rejections.subscribe,
   };

@@ -22,7 +22,7 @@ export const USER_MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string> = {
   expired_code: 'That code has expired. Ask for a new one.',
   wrong_credentials: 'Wrong e-mail or password.',
   account_suspended: 'This account has been suspended.',
-  account_not_found: 'No account for this e-mail',
+  account_deleted: 'Your account has been deleted.',
   mail_unavailable: "We couldn't send the e-mail. Try again in a moment.",
   exercise_not_found: "One of the exercises isn't in your account.",
   crew_code_not_found: 'Code not found',

@@ -4,7 +4,7 @@ import type {
   ClientEventPayload,
   ClientEventResponse,
 } from '@rackmates/core/models/api';
-import { ApiError } from '@rackmates/core/models/errors';
+import { ApiError, isSessionErrorCode } from '@rackmates/core/models/errors';
 import type { ServerEventName, ServerEvents } from '@rackmates/core/models/serverEvents';
 import { io, type Socket } from 'socket.io-client';
 import { createEmitter, type Subscribe, type Unsubscribe } from '../utils/emitter';
@@ -76,9 +76,9 @@ export function createSocketClient(
         failureCount = 0;
         connectionChanges.emit(true);
       })
-      .on('connect_error', (error) => {
+      .on('connect_error', ({ message }) => {
         scheduleReconnect();
-        if (error.message === 'unauthorized') credentials.reportRejectedToken(token);
+        if (isSessionErrorCode(message)) credentials.reportRejectedToken(token, message);
       })
       .on('disconnect', scheduleReconnect)
       .onAny((name: string, payload: unknown) => serverEvents.emit({ name, payload }));

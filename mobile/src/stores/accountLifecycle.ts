@@ -5,15 +5,12 @@ import { getServices } from '../services/appServices';
 import { queryClient } from '../services/queryClient';
 import { createAccountSession } from './accountSession';
 import { resetAccountStores } from './accountStore';
-import { applyUser, useAuthStore } from './authStore';
+import { applyUser, useAuthStore, type CloseReason } from './authStore';
 import { startFeatures } from './features';
 import { getOutbox } from './syncServices';
 
 const SIGNED_IN_USER_ID_KEY = 'signedInUserId';
 const USER_KEY = 'user';
-
-/** Sign-out and an expired session keep the items that have not synced; deletion keeps nothing. */
-export type CloseReason = 'signOut' | 'sessionExpired' | 'accountDeleted';
 
 let latestAccount: LocalAccount | null = null;
 let stopOpenSession: (() => void) | null = null;
@@ -24,7 +21,10 @@ function startAccount(user: User, storage: AccountStorage): void {
   useAuthStore.setState({ user });
   resetAccountStores(storage);
   session.onStop(
-    getServices().credentials.onTokenRejected(() => void closeAccount('sessionExpired')),
+    getServices().credentials.onTokenRejected(
+      (errorCode) =>
+        void closeAccount(errorCode === 'account_deleted' ? 'accountDeleted' : 'sessionExpired'),
+    ),
   );
   session.onStop(
     useAuthStore.subscribe((state, previous) => {
@@ -35,7 +35,7 @@ function startAccount(user: User, storage: AccountStorage): void {
   startFeatures(session);
   const { fileStore, keyValueStorage } = getServices();
   latestAccount = { userId: user.id, storage, outbox: getOutbox(), fileStore, keyValueStorage };
-  useAuthStore.setState({ status: 'signedIn', isSessionExpired: false });
+  useAuthStore.setState({ status: 'signedIn', closeReason: null });
 }
 
 /** Signs in from device storage alone, so that the app starts without a network. */
@@ -64,12 +64,12 @@ export async function openAccount({ token, user }: { token: string; user: User }
   startAccount(user, storage);
 }
 
-async function endSession(isSessionExpired: boolean): Promise<void> {
+async function endSession(closeReason: CloseReason): Promise<void> {
   const { credentials, keyValueStorage, tokenStore } = getServices();
   stopOpenSession?.();
   stopOpenSession = null;
   credentials.setToken(null);
-  useAuthStore.setState({ status: 'signedOut', isSessionExpired });
+  useAuthStore.setState({ status: 'signedOut', closeReason });
   resetAccountStores(null);
   queryClient.clear();
   await keyValueStorage.removeItem(SIGNED_IN_USER_ID_KEY);
@@ -79,8 +79,8 @@ async function endSession(isSessionExpired: boolean): Promise<void> {
 /** Ends the session on this device and resets all per-account state. */
 export async function closeAccount(reason: CloseReason): Promise<void> {
   const account = latestAccount;
-  // Deletion revokes the session, so its 401 can close the account before its response arrives.
+  // A deletion also erases what an earlier close kept.
   if (!account || (!stopOpenSession && reason !== 'accountDeleted')) return;
-  await endSession(reason === 'sessionExpired');
+  await endSession(reason);
   await (reason === 'accountDeleted' ? removeAllData(account) : removeSyncedData(account));
 }

@@ -2,18 +2,21 @@ import type { Unit } from '@rackmates/core/models/primitives';
 import type { User } from '@rackmates/core/models/users';
 import { create } from 'zustand';
 
+/** Sign-out and an expired session keep the items that have not synced; deletion keeps nothing. */
+export type CloseReason = 'signOut' | 'sessionExpired' | 'accountDeleted';
+
 interface AuthState {
   status: 'restoring' | 'signedOut' | 'signedIn';
   /** Kept after sign-out, so that screens that are unmounting can still read it. */
   user: User | null;
-  /** The server ended the session, as opposed to the user. */
-  isSessionExpired: boolean;
+  /** Why the session ended, if it did since the app started. */
+  closeReason: CloseReason | null;
 }
 
 export const useAuthStore = create<AuthState>(() => ({
   status: 'restoring',
   user: null,
-  isSessionExpired: false,
+  closeReason: null,
 }));
 
 function selectUser({ user }: AuthState): User {

@@ -19,9 +19,9 @@ export async function changePassword(body: PasswordChange): Promise<void> {
   showToast({ message: 'Password saved' });
 }
 
+/** After a lost response, the next request or socket connection fails with `account_deleted`. */
 export async function deleteAccount(): Promise<void> {
   const query = { confirmation: DELETE_CONFIRMATION } as const;
   await getServices().apiClient.request(accountRoutes.deleteAccount, { query });
   await closeAccount('accountDeleted');
-  showToast({ message: 'Your account has been deleted' });
 }

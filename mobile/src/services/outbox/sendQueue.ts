@@ -1,4 +1,4 @@
-import { ApiError } from '@rackmates/core/models/errors';
+import { ApiError, isSessionErrorCode } from '@rackmates/core/models/errors';
 import { NetworkError } from '../networkError';
 import { createRetryingTask, type GetRetryDelayMs, type RetryingTask } from '../retryingTask';
 import type { QueueEntry } from './entityCollection';
@@ -45,7 +45,7 @@ export function createSendQueue(options: SendQueueOptions): SendQueue {
     errorCountsByKey.set(getRecordKey(entry), getErrorCount(entry) + 1);
     if (!(error instanceof ApiError)) console.error(`Sending ${entry.kind} ${entry.id}`, error);
     // The entities stay pending, and the user's next sign-in starts a new outbox.
-    else if (error.code === 'unauthorized') task.stopRuns();
+    else if (isSessionErrorCode(error.code)) task.stopRuns();
   }
 
   const task = createRetryingTask(async (resetBackoff) => {

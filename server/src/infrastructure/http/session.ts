@@ -1,7 +1,14 @@
+import { ApiError } from '@rackmates/core/models/errors';
+
 export interface Session {
   sessionId: string;
   userId: string;
 }
 
-/** Rejects with `unauthorized` unless `token` belongs to a session. */
+/** Rejects with `unauthorized` or `account_deleted` unless `token` belongs to a user's session. */
 export type AuthenticateToken = (token: string) => Promise<Session>;
+
+/** The app answers this error by erasing the account's data on the device. */
+export function createAccountDeletedError(): ApiError {
+  return new ApiError('account_deleted', 'The account of the session token was deleted');
+}

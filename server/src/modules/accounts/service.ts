@@ -74,7 +74,7 @@ export function createAccountsService(dependencies: AccountsDependencies): Accou
 
   async function deleteLockedUser(transaction: Transaction, user: User): Promise<void> {
     const crewIds = await memberships.lockUserCrews(transaction, user.id);
-    await auth.revokeCredentials(transaction, user);
+    await auth.applyAccountDeletion(transaction, user);
     await messages.anonymizeUser(transaction, user.id);
     await crews.leaveAllCrews(transaction, { user, crewIds });
     await challenges.anonymizeUser(transaction, user.id);

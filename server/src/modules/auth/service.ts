@@ -24,7 +24,7 @@ export { createAuthAttemptLimits } from './attemptLimits';
 
 export interface AuthService
   extends
-    Omit<Sessions, 'revokeUserSessions'>,
+    Omit<Sessions, 'revokeUserSessions' | 'disconnectUser'>,
     Pick<EmailVerification, 'sendCode' | 'consumeCode' | 'deleteExpiredCodes'> {
   /** Creates an account for an address that the caller has verified. */
   createAccount: (database: Database, user: NewUser, password: string | null) => Promise<User>;
@@ -39,6 +39,8 @@ export interface AuthService
   changePassword: (user: User, keptSessionId: string, change: PasswordChange) => Promise<User>;
   /** Invalidates the user's sessions, code and sign-up token, and closes their sockets. */
   revokeCredentials: (transaction: Transaction, user: User) => Promise<void>;
+  /** As `revokeCredentials`, but the sessions outlive the user row and answer `account_deleted`. */
+  applyAccountDeletion: (transaction: Transaction, user: User) => Promise<void>;
 }
 
 interface AuthDependencies
@@ -55,7 +57,7 @@ function createWrongCredentialsError(): ApiError {
 
 export function createAuthService(dependencies: AuthDependencies): AuthService {
   const { database: pool, runTransaction, users } = dependencies;
-  const { revokeUserSessions, ...sessions } = createSessions(dependencies);
+  const { disconnectUser, revokeUserSessions, ...sessions } = createSessions(dependencies);
   const { createSignUpToken, lockSignUpToken, deleteVerifications, ...codes } =
     createEmailVerification(dependencies);
 
@@ -110,6 +112,11 @@ export function createAuthService(dependencies: AuthDependencies): AuthService {
     ...codes,
     createAccount,
     revokeCredentials,
+
+    async applyAccountDeletion(transaction, user) {
+      await disconnectUser(transaction, user.id);
+      await deleteVerifications(transaction, user.email);
+    },
 
     signUp: ({ email, signUpToken, password, displayName, unit, bodyweightKg, timeZone }) =>
       runTransaction(async (transaction) => {

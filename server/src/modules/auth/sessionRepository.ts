@@ -1,7 +1,6 @@
 import type { Insertable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import type { Sessions } from '../../infrastructure/database/schema';
-import type { Session } from '../../infrastructure/http/session';
 
 export async function insertSession(
   database: Database,
@@ -10,12 +9,24 @@ export async function insertSession(
   await database.insertInto('sessions').values(values).execute();
 }
 
-export function findSession(database: Database, tokenHash: string): Promise<Session | undefined> {
+export function findSession(
+  database: Database,
+  tokenHash: string,
+): Promise<Pick<Sessions, 'id' | 'userId'> | undefined> {
   return database
     .selectFrom('sessions')
-    .select(['id as sessionId', 'userId'])
+    .select(['id', 'userId'])
     .where('tokenHash', '=', tokenHash)
     .executeTakeFirst();
+}
+
+export async function listSessionIds(database: Database, userId: string): Promise<string[]> {
+  const rows = await database
+    .selectFrom('sessions')
+    .select('id')
+    .where('userId', '=', userId)
+    .execute();
+  return rows.map((row) => row.id);
 }
 
 export async function deleteSession(database: Database, sessionId: string): Promise<boolean> {

@@ -4,7 +4,10 @@ import { ApiError } from '@rackmates/core/models/errors';
 import type { Database } from '../../infrastructure/database/database';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import { hashSecret } from '../../infrastructure/hash';
-import type { AuthenticateToken } from '../../infrastructure/http/session';
+import {
+  createAccountDeletedError,
+  type AuthenticateToken,
+} from '../../infrastructure/http/session';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import { generateSecret } from './secrets';
 import * as repository from './sessionRepository';
@@ -20,6 +23,8 @@ export interface Sessions {
     userId: string,
     keptSessionId: string | null,
   ) => Promise<void>;
+  /** Closes the sockets and keeps the sessions. */
+  disconnectUser: (transaction: Transaction, userId: string) => Promise<void>;
 }
 
 export type SessionDependencies = Pick<Infrastructure, 'clock' | 'database' | 'realtime'>;
@@ -29,7 +34,8 @@ export function createSessions({ clock, database: pool, realtime }: SessionDepen
     async authenticateToken(token) {
       const session = token && (await repository.findSession(pool, hashSecret(token)));
       if (!session) throw new ApiError('unauthorized', 'The session token is missing or revoked');
-      return session;
+      if (session.userId === null) throw createAccountDeletedError();
+      return { sessionId: session.id, userId: session.userId };
     },
 
     async createSession(database, userId) {
@@ -50,6 +56,11 @@ export function createSessions({ clock, database: pool, realtime }: SessionDepen
 
     async revokeUserSessions({ database, runAfterCommit }, userId, keptSessionId) {
       const sessionIds = await repository.deleteUserSessions(database, userId, keptSessionId);
+      runAfterCommit(() => realtime.disconnectSessions(sessionIds));
+    },
+
+    async disconnectUser({ database, runAfterCommit }, userId) {
+      const sessionIds = await repository.listSessionIds(database, userId);
       runAfterCommit(() => realtime.disconnectSessions(sessionIds));
     },
   };

@@ -10,6 +10,7 @@ import { idSchema } from '@rackmates/core/models/primitives';
 import { assertClientTimestamp } from '@rackmates/core/rules/timestamps';
 import type { Database } from '../../infrastructure/database/database';
 import type { Transaction } from '../../infrastructure/database/transaction';
+import { createAccountDeletedError } from '../../infrastructure/http/session';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import * as customExercises from './customExercises';
 import * as repository from './repository';
@@ -66,7 +67,7 @@ async function loadExerciseLookup(
 
 async function lockOwner({ database }: Transaction, userId: string): Promise<void> {
   if (!(await repository.lockUser(database, userId))) {
-    throw new ApiError('unauthorized', 'The account no longer exists');
+    throw createAccountDeletedError();
   }
 }
 

@@ -9,6 +9,7 @@ import {
 import type { Database } from '../../infrastructure/database/database';
 import type { UserBlocks } from '../../infrastructure/database/schema';
 import type { Transaction } from '../../infrastructure/database/transaction';
+import { createAccountDeletedError } from '../../infrastructure/http/session';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import * as repository from './repository';
 
@@ -24,7 +25,7 @@ export type UserChanges = Partial<
 
 export interface UsersService {
   createUser: (database: Database, user: NewUser, passwordHash: string | null) => Promise<User>;
-  /** Returns the acting user; rejects with `unauthorized` when the account was deleted. */
+  /** Returns the acting user; rejects with `account_deleted` when there is none. */
   getUser: (database: Database, userId: string) => Promise<User>;
   /** As `getUser`, and locks the row. This is the first lock of a transaction. */
   lockUser: (transaction: Transaction, userId: string) => Promise<User>;
@@ -46,7 +47,7 @@ export interface UsersService {
 }
 
 function requireUser(account: UserAccount | undefined): User {
-  if (!account) throw new ApiError('unauthorized', 'The account no longer exists');
+  if (!account) throw createAccountDeletedError();
   return account.user;
 }
 

@@ -28,7 +28,8 @@ CREATE INDEX ON user_blocks (blocked_id);
 
 CREATE TABLE sessions (
   id uuid PRIMARY KEY,
-  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  -- NULL after account deletion, which the session's device must be able to tell from a sign-out.
+  user_id uuid REFERENCES users ON DELETE SET NULL,
   token_hash text NOT NULL UNIQUE,
   created_at timestamptz NOT NULL
 );

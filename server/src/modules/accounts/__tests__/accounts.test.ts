@@ -140,7 +140,10 @@ describe('deleteAccount', () => {
     await sendMessage(user, crewId, 'Save me a rack');
     await deleteAccount(user);
     await expect.poll(user.socketClient.isConnected).toBe(false);
-    await expect(user.request(accountRoutes.getAccount)).rejects.toMatchObject({ status: 401 });
+    await expect(user.request(accountRoutes.getAccount)).rejects.toMatchObject({
+      status: 401,
+      code: 'account_deleted',
+    });
     expect(await findCrew(mate, crewId)).toMatchObject({
       ownerId: mate.id,
       members: [{ id: mate.id }],

@@ -53,7 +53,7 @@ export function renderResultPage(wasDeleted: boolean): string {
   return wasDeleted
     ? renderPage(
         'Your account has been deleted',
-        '<p>Your data is erased from our servers. Uninstall the app to remove anything left on your phone.</p>',
+        '<p>Your data is erased from our servers. A phone that is signed in erases its copy when it next connects. On any other, uninstall the app to remove what is left.</p>',
       )
     : renderPage('No account for this e-mail', '<p>There was nothing to delete.</p>');
 }
