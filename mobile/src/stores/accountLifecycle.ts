@@ -40,6 +40,8 @@ function startAccount(user: User, storage: AccountStorage): void {
 
 /** Signs in from device storage alone, so that the app starts without a network. */
 export async function restoreAccount(): Promise<void> {
+  // Android recreates the activity, and iOS the scene, in the same JavaScript runtime.
+  if (stopOpenSession) return;
   const { credentials, keyValueStorage, tokenStore } = getServices();
   // The keychain outlives a reinstall, so a token counts only together with the stored user.
   const userId = await keyValueStorage.getItem(SIGNED_IN_USER_ID_KEY);
