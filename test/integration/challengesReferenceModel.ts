@@ -45,7 +45,7 @@ export const roundScore = (score: number): number => Math.round(score * 1000) / 
 export class ChallengesReferenceModel {
   readonly challenges: ModelChallenge[] = [];
   private readonly memberships: (Period & { crewId: string })[] = [];
-  /** The period is the time during which the server held the workout. */
+  /** The period is the time during which the server held this version of the workout. */
   private readonly workouts: (Period & {
     id: string;
     startedAt: number;
@@ -64,7 +64,8 @@ export class ChallengesReferenceModel {
     } else if (event.type === 'left') {
       this.listMembers(event.crewId, now).find(({ userId }) => userId === event.userId)!.to = now;
     } else if (event.type === 'workoutSynced') {
-      const { id, startedAt, blocks } = event.workout;
+      const { id, startedAt, endedAt, blocks } = event.workout;
+      this.endWorkoutPeriod(id, now);
       const sets = blocks.flatMap((block) => block.sets);
       const e1rmKg = Math.max(...sets.map(({ weightKg, reps }) => (weightKg * (30 + reps)) / 30));
       this.workouts.push({
@@ -73,11 +74,11 @@ export class ChallengesReferenceModel {
         from: now,
         to: Infinity,
         startedAt,
-        isCounted: sets.length >= 3,
+        isCounted: sets.length >= 3 && endedAt! - startedAt >= 600_000,
         e1rmKg,
       });
     } else if (event.type === 'workoutDeleted') {
-      this.workouts.find(({ id }) => id === event.workout.id)!.to = now;
+      this.endWorkoutPeriod(event.workout.id, now);
     }
   }
 
@@ -114,6 +115,11 @@ export class ChallengesReferenceModel {
           winnerIds: [],
         }
       : this.getCrewResult(challenge, rivals, now);
+  }
+
+  private endWorkoutPeriod(workoutId: string, now: number): void {
+    const workout = this.workouts.find(({ id, to }) => id === workoutId && to === Infinity);
+    if (workout) workout.to = now;
   }
 
   private getCrewResult(

@@ -60,7 +60,7 @@ function createChallengeActions(
       startDate,
       endDate: addDays(startDate, random.pickItem([0, 2, 6, 6, 13, 27])),
       opponentId: type !== 'crew_goal' && opponent.id !== creatorId ? opponent.id : null,
-      exerciseId: type === 'lift_gain' ? 'bench-press' : null,
+      exerciseId: type === 'lift_gain' ? 'squat' : null,
       target: type === 'crew_goal' ? 1 + random.nextInt(3) : null,
     });
     if (!(await expectSlotCheck(crewId, () => challenges.createChallenge(creatorId, id, input))))

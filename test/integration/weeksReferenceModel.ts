@@ -45,10 +45,16 @@ export class WeeksReferenceModel {
 
   listClosedWeeks(crewId: string) {
     let streakWeeks = 0;
-    return this.crews.get(crewId)!.closedWeeks.map(({ index, goal, isMetByUserId }) => {
+    return this.crews.get(crewId)!.closedWeeks.map(({ index, goal, closedAt, isMetByUserId }) => {
       const results = [...isMetByUserId.values()];
       if (results.length > 0) streakWeeks = results.includes(false) ? 0 : streakWeeks + 1;
-      return { weekStart: formatWeekStart(index), weeklyGoal: goal, streakWeeks, isMetByUserId };
+      return {
+        weekStart: formatWeekStart(index),
+        weeklyGoal: goal,
+        streakWeeks,
+        closedAt,
+        isMetByUserId,
+      };
     });
   }
 
@@ -78,7 +84,9 @@ export class WeeksReferenceModel {
         return void this.timeZones.set(event.userId, event.timeZone);
       case 'workoutSynced': {
         const { userId, workout } = event;
-        if (workout.blocks.flatMap(({ sets }) => sets).length < 3) return;
+        const setCount = workout.blocks.flatMap(({ sets }) => sets).length;
+        if (setCount < 3 || workout.endedAt! - workout.startedAt < 600_000)
+          return void this.workouts.delete(workout.id);
         const week = getWeekIndex(workout.startedAt, workout.timeZone);
         this.workouts.set(workout.id, { userId, week });
         return this.crews.forEach((_, crewId) => this.creditWeek(crewId, userId, week, now));

@@ -24,10 +24,11 @@ test(
       const expectedWeeks = model.listClosedWeeks(crewId);
       const weeks = await listClosedWeeks(owner, crewId);
       expect(
-        weeks.map(({ weekStart, weeklyGoal, streakWeeks, progress }) => ({
+        weeks.map(({ weekStart, weeklyGoal, streakWeeks, closedAt, progress }) => ({
           weekStart,
           weeklyGoal,
           streakWeeks,
+          closedAt,
           isMetByUserId: new Map(progress.map(({ userId, isMet }) => [userId, isMet])),
         })),
       ).toEqual(expectedWeeks);

@@ -27,7 +27,7 @@ export interface SimulatedCrew {
   members: TestUser[];
 }
 
-/** An action that the server has just accepted. */
+/** An action that the server has just accepted. `workoutSynced` with a known id is an edit. */
 export type SimulationEvent =
   | { type: 'crewCreated'; crewId: string; userId: string; weeklyGoal: number }
   | { type: 'joined' | 'left'; crewId: string; userId: string }
@@ -105,27 +105,47 @@ function createCrewActions({ server: { services }, random, users, crews }: CrewS
 function createUserActions({ server: { services, clock }, random, users }: CrewSimulation) {
   const syncedWorkouts: { userId: string; workout: Workout }[] = [];
 
-  async function syncWorkout(delayMs: number): Promise<SimulationEvent> {
-    const { id: userId, timeZone } = random.pickItem(users);
-    const set = [60 + 2.5 * random.nextInt(17), 5] as const;
-    // Two sets are too few to count.
-    const sets = random.nextInt(12) === 0 ? [set, set] : [set, set, set];
+  function pickPeriod(delayMs: number): Pick<Workout, 'startedAt' | 'endedAt' | 'lastActivityAt'> {
     const startedAt = clock.now() - HOUR_MS - delayMs;
-    const workout = buildWorkout({
-      startedAt,
-      timeZone,
-      blocks: [buildBlock('bench-press', sets)],
-    });
+    // Nine minutes are too short to count.
+    const endedAt = startedAt + (random.nextInt(16) === 0 ? 9 : 10) * MINUTE_MS;
+    return { startedAt, endedAt, lastActivityAt: endedAt };
+  }
+
+  function pickBlocks(): Workout['blocks'] {
+    const pickSet = () => [60 + 2.5 * random.nextInt(17), 5] as const;
+    const block = buildBlock('squat', [pickSet(), pickSet()]);
+    // Two sets are too few to count.
+    return random.nextInt(16) === 0 ? [block] : [block, buildBlock('low-bar-squat', [pickSet()])];
+  }
+
+  async function syncWorkout(userId: string, workout: Workout): Promise<SimulationEvent> {
     await services.workouts.saveWorkout(userId, workout);
     syncedWorkouts.push({ userId, workout });
     return { type: 'workoutSynced', userId, workout };
   }
 
+  function syncNewWorkout(delayMs: number): Promise<SimulationEvent> {
+    const { id, timeZone } = random.pickItem(users);
+    return syncWorkout(
+      id,
+      buildWorkout({ ...pickPeriod(delayMs), timeZone, blocks: pickBlocks() }),
+    );
+  }
+
+  const takeRecentWorkout = () => syncedWorkouts.splice(-1 - random.nextInt(20), 1).at(0);
+
   return {
-    finishWorkout: () => syncWorkout(0),
-    syncLateWorkout: () => syncWorkout(random.nextInt(16 * DAY_MS)),
+    finishWorkout: () => syncNewWorkout(0),
+    syncLateWorkout: () => syncNewWorkout(random.nextInt(16 * DAY_MS)),
+    async moveWorkout() {
+      const entry = takeRecentWorkout();
+      if (!entry) return null;
+      const period = pickPeriod(random.nextInt(16 * DAY_MS));
+      return syncWorkout(entry.userId, { ...entry.workout, ...period, updatedAt: clock.now() });
+    },
     async deleteWorkout() {
-      const [entry] = syncedWorkouts.splice(-1 - random.nextInt(20), 1);
+      const entry = takeRecentWorkout();
       if (!entry) return null;
       await services.workouts.deleteWorkout(entry.userId, entry.workout.id);
       return { type: 'workoutDeleted', ...entry };
@@ -171,6 +191,7 @@ export async function runCrewSimulation(
   const actionWeights: [Action, number][] = [
     [userActions.finishWorkout, 130],
     [userActions.syncLateWorkout, 50],
+    [userActions.moveWorkout, 8],
     [userActions.deleteWorkout, 8],
     [userActions.changeTimeZone, 2],
     [crewActions.joinCrew, 10],
