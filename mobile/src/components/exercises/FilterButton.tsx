@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { sizes } from '../../theme';
 import { ChipGroup, Pill, Sheet, Touchable } from '../ui';
 import { createOptions } from './exerciseLabels';
@@ -26,10 +26,7 @@ export function FilterButton<Value extends string>({
     <>
       <Touchable
         aria-label={`${title}: ${valueLabel}`}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsOpen(true);
-        }}
+        onPress={() => setIsOpen(true)}
         style={styles.button}
       >
         <Pill label={valueLabel} icon="expand-more" tone={value === null ? undefined : 'accent'} />

@@ -17,7 +17,7 @@ function WelcomeState(): ReactElement {
     <EmptyState
       icon="fitness-center"
       title={`Ready when you are, ${useCurrentUser().displayName}`}
-      message="Build your training days, pick a starter split or snap a photo of your plan. After that, every workout is one tap away."
+      message="Build your training days, pick a starter split or snap a photo of your plan."
     />
   );
 }

@@ -1,5 +1,5 @@
 import type { Workout } from '@rackmates/core/models/workouts';
-import { addDays, getLocalDate, getWeekdayIndex } from '@rackmates/core/rules/calendar';
+import { addDays, getLocalDate, getWeekStartOfDate } from '@rackmates/core/rules/calendar';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocalDate } from '../../hooks/useLocalDate';
@@ -64,7 +64,7 @@ function DayCircle({ weekdayName, isToday, workout }: DayCircleProps): ReactElem
 export function WeekDayCircles(): ReactElement {
   const today = useLocalDate();
   const finishedWorkouts = useWorkoutsStore((state) => state.finishedWorkouts);
-  const weekStart = addDays(today, -getWeekdayIndex(today));
+  const weekStart = getWeekStartOfDate(today);
   const workoutDates = finishedWorkouts.map((workout) =>
     getLocalDate(workout.startedAt, workout.timeZone),
   );
