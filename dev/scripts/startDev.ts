@@ -1,6 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { readFile, writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { readFile, rm, writeFile } from 'node:fs/promises';
+import { createServer } from 'node:net';
 import { resolve } from 'node:path';
 import { startJobScheduler } from '@rackmates/server/infrastructure/jobs';
 import { listScheduledJobs } from '@rackmates/server/jobs';
@@ -14,6 +16,25 @@ const appUrl = `http://localhost:${DEV_APP_PORT}`;
 const databaseName = getDevDatabaseName();
 const dataDirectory = resolve('.data', databaseName);
 const clockOffsetPath = resolve(dataDirectory, 'clock-offset-ms');
+const incompleteSeedMarkerPath = resolve(dataDirectory, 'incomplete-seed');
+
+async function exitUnlessPortIsFree(
+  variableName: string,
+  host: string,
+  port: string,
+): Promise<void> {
+  const probe = createServer().listen(Number(port), host);
+  await once(probe, 'listening').catch((error: NodeJS.ErrnoException) => {
+    console.error(
+      `Cannot listen on ${host}:${port} (${error.code}); set ${variableName} to a free port.`,
+    );
+    process.exit(1);
+  });
+  await once(probe.close(), 'close');
+}
+
+await exitUnlessPortIsFree('DEV_API_PORT', DEV_HOST, DEV_API_PORT);
+await exitUnlessPortIsFree('DEV_APP_PORT', 'localhost', DEV_APP_PORT);
 
 const server = await startDevServer({
   databaseUrl: await prepareDatabase(databaseName),
@@ -27,12 +48,18 @@ const server = await startDevServer({
 });
 const { clock, services } = server;
 
+// The previous run was stopped while seeding, so these tables hold only part of the seed data.
+if (existsSync(incompleteSeedMarkerPath))
+  await services.pool.query('TRUNCATE users, crews CASCADE');
+
 if (await services.database.selectFrom('users').select('id').limit(1).executeTakeFirst()) {
   // Stored data may lie in the future after the clock was advanced, so the offset outlives a restart.
   clock.advanceTime(Number(await readFile(clockOffsetPath, 'utf8').catch(() => 0)));
 } else {
   console.log(`Seeding ${databaseName}…`);
+  await writeFile(incompleteSeedMarkerPath, '');
   await seedDatabase(server, Intl.DateTimeFormat().resolvedOptions().timeZone);
+  await rm(incompleteSeedMarkerPath);
   clock.setTime(Date.now());
 }
 

@@ -6,12 +6,21 @@ import pg from 'pg';
 
 const MAINTENANCE_DATABASE_NAME = 'postgres';
 const DEFAULT_DEV_DATABASE_NAME = 'rackmates_dev';
+const CONNECTION_TIMEOUT_MS = 30_000;
+const INSUFFICIENT_PRIVILEGE_CODE = '42501';
+
+function exitWithDatabaseHint(problem: string): never {
+  console.error(`${problem}; set DATABASE_URL to a server and a role that may create databases.`);
+  process.exit(1);
+}
 
 function getConfiguredUrl(): URL {
-  return new URL(
+  const text =
     process.env.DATABASE_URL ||
-      `postgres://${encodeURIComponent(userInfo().username)}@localhost:5432`,
-  );
+    `postgres://${encodeURIComponent(userInfo().username)}@localhost:5432`;
+  if (!/^postgres(ql)?:\/\//.test(text) || !URL.canParse(text))
+    exitWithDatabaseHint('Expected a URL of the form postgres://user:password@host:port');
+  return new URL(text);
 }
 
 export function getDevDatabaseName(): string {
@@ -27,15 +36,20 @@ export function getDatabaseUrl(name: string): string {
 }
 
 async function runMaintenanceQuery(text: string, values?: string[]): Promise<pg.QueryResult> {
-  const client = new pg.Client(getDatabaseUrl(MAINTENANCE_DATABASE_NAME));
+  const client = new pg.Client({
+    connectionString: getDatabaseUrl(MAINTENANCE_DATABASE_NAME),
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
   await client.connect().catch((error: NodeJS.ErrnoException) => {
-    console.error(
-      `Cannot connect to PostgreSQL at ${getConfiguredUrl().host} (${error.message || error.code}); set DATABASE_URL to a server and a role that may create databases.`,
-    );
-    process.exit(1);
+    const reason = error.message || error.code;
+    exitWithDatabaseHint(`Cannot connect to PostgreSQL at ${getConfiguredUrl().host} (${reason})`);
   });
   try {
     return await client.query(text, values);
+  } catch (error) {
+    if (error instanceof pg.DatabaseError && error.code === INSUFFICIENT_PRIVILEGE_CODE)
+      exitWithDatabaseHint(`PostgreSQL refused a statement (${error.message})`);
+    throw error;
   } finally {
     await client.end();
   }
