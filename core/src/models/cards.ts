@@ -55,6 +55,12 @@ const cardExerciseSchema = exerciseSchema
   .extend({ topSet: setValuesSchema.nullable(), isRecord: z.boolean() });
 export type CardExercise = z.infer<typeof cardExerciseSchema>;
 
+/** The set that a card without a selfie shows in large type. */
+const cardHighlightSchema = exerciseSchema
+  .pick({ name: true, trackingType: true })
+  .extend({ set: setValuesSchema, isRecord: z.boolean() });
+export type CardHighlight = z.infer<typeof cardHighlightSchema>;
+
 const cardStatsSchema = z.object({
   name: z.string(),
   /** The start date in the workout's own time zone. */
@@ -63,18 +69,22 @@ const cardStatsSchema = z.object({
   volumeKg: z.number(),
   setCount: z.number().int(),
   exerciseCount: z.number().int(),
-  /** The first exercises; `exerciseCount` counts all of them. */
+  /** A bounded selection; `exerciseCount` counts all of them. */
   exercises: z.array(cardExerciseSchema),
+  highlight: cardHighlightSchema.nullable(),
 });
 export type CardStats = z.infer<typeof cardStatsSchema>;
+
+export const doneSetSchema = setEntrySchema
+  .omit({ order: true, done: true, completedAt: true, updatedAt: true })
+  .extend({ isRecord: z.boolean() });
+export type DoneSet = z.infer<typeof doneSetSchema>;
 
 const cardBlockSchema = workoutBlockSchema
   .pick({ id: true, note: true, supersetGroup: true })
   .extend({
     exercise: exerciseSchema,
-    sets: z.array(
-      setEntrySchema.omit({ order: true, done: true, completedAt: true, updatedAt: true }),
-    ),
+    sets: z.array(doneSetSchema),
   });
 export type CardBlock = z.infer<typeof cardBlockSchema>;
 
@@ -122,8 +132,8 @@ const storyImageInputSchema = z.object({
 export type StoryImageInput = z.infer<typeof storyImageInputSchema>;
 
 export interface CardEvents {
-  /** Sent to the author and their crew-mates when a posted card is edited or deleted. */
-  'card:update': { cardIds: string[] };
+  /** Sent to the author and their crew-mates when a card is posted, edited or deleted. */
+  'card:update': { authorId: string; cardIds: string[] };
 }
 
 const cardParamsSchema = z.object({ cardId: idSchema });

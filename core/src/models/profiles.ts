@@ -1,12 +1,11 @@
 import { z } from 'zod';
 import { countDaysBetween } from '../rules/calendar';
 import { defineRoute } from './api';
-import { cardDecorationSchema, cardPostSchema } from './cards';
+import { cardDecorationSchema, cardPostSchema, doneSetSchema } from './cards';
 import { exerciseIdSchema, exerciseSchema, mainLiftSchema } from './exercises';
 import { idSchema, localDateSchema, timestampSchema } from './primitives';
 import { personalRecordSchema, rankSchema, recordTypeSchema } from './records';
 import { publicUserSchema } from './users';
-import { setEntrySchema } from './workouts';
 
 const MAX_ACTIVITY_DAYS = 100;
 
@@ -62,11 +61,7 @@ const exerciseSessionSchema = z.object({
   date: localDateSchema,
   workoutName: z.string(),
   note: z.string(),
-  sets: z.array(
-    setEntrySchema
-      .omit({ order: true, done: true, completedAt: true, updatedAt: true })
-      .extend({ isRecord: z.boolean() }),
-  ),
+  sets: z.array(doneSetSchema),
 });
 export type ExerciseSession = z.infer<typeof exerciseSessionSchema>;
 

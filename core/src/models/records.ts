@@ -65,6 +65,9 @@ export const recordsBootstrapSchema = z.object({
   /** Rises with every change to the user's finished workouts. */
   revision: revisionSchema,
   workoutCount: z.number().int(),
+  /** The workouts of `workoutCount` that started at or after `recentSince`. */
+  recentWorkoutIds: z.array(idSchema),
+  recentSince: timestampSchema,
   /** The standing records, and those that recent workouts beat, so that an offline edit can restore them. */
   records: z.array(personalRecordSchema),
 });

@@ -1,6 +1,13 @@
-import type { Card, CardBlock, CardExercise, CardStats } from '../models/cards';
+import type {
+  Card,
+  CardBlock,
+  CardExercise,
+  CardHighlight,
+  CardStats,
+  DoneSet,
+} from '../models/cards';
 import type { Exercise, ExerciseLookup } from '../models/exercises';
-import type { SetValues, Workout } from '../models/workouts';
+import type { SetEntry, SetValues, Workout } from '../models/workouts';
 import type { WorkoutTemplate } from '../models/workoutTemplates';
 import { getLocalDate } from './calendar';
 import { createTemplateItem } from './prefill';
@@ -17,49 +24,87 @@ const MAX_LISTED_EXERCISES = 8;
 
 export type CardWorkout = Pick<Workout, 'name' | 'startedAt' | 'endedAt' | 'timeZone' | 'blocks'>;
 
-function summarizeExercise(
-  { id, name, trackingType }: Exercise,
-  doneSets: readonly SetValues[],
-  isRecord: boolean,
-): CardExercise {
-  const values = doneSets.map(({ weightKg, reps, durationSec }) => ({
-    weightKg,
-    reps,
-    durationSec,
-  }));
-  return { id, name, trackingType, topSet: findTopSet(values, trackingType), isRecord };
+interface ExerciseSets extends Exercise {
+  sets: DoneSet[];
+  isRecord: boolean;
+}
+
+export function listDoneSets(
+  sets: readonly SetEntry[],
+  recordSetIds: readonly string[],
+): DoneSet[] {
+  return sets
+    .filter(({ done }) => done)
+    .map((set) => ({ ...set, isRecord: recordSetIds.includes(set.id) }));
+}
+
+/** Returns at most `maxCount` exercises in their order. Those with a PR are the last to be left out. */
+export function selectCardExercises<Entry extends { isRecord: boolean }>(
+  exercises: readonly Entry[],
+  maxCount: number,
+): Entry[] {
+  const withRecord = exercises.filter(({ isRecord }) => isRecord);
+  const selected = [...new Set([...withRecord, ...exercises])].slice(0, maxCount);
+  return exercises.filter((exercise) => selected.includes(exercise));
+}
+
+function findTopSetValues({ sets, trackingType }: ExerciseSets): SetValues | null {
+  const set = findTopSet(sets, trackingType);
+  return set && { weightKg: set.weightKg, reps: set.reps, durationSec: set.durationSec };
+}
+
+function summarizeExercise(exercise: ExerciseSets): CardExercise {
+  const { id, name, trackingType, isRecord } = exercise;
+  return { id, name, trackingType, isRecord, topSet: findTopSetValues(exercise) };
+}
+
+/** Prefers a PR, then a main lift, then the earlier exercise. An e1rm PR need not be the top set. */
+function findHighlight(exercises: readonly ExerciseSets[]): CardHighlight | null {
+  const withRecord = exercises
+    .filter(({ isRecord }) => isRecord)
+    .map((exercise) => ({ ...exercise, sets: exercise.sets.filter(({ isRecord }) => isRecord) }));
+  const candidates = withRecord.length > 0 ? withRecord : exercises.filter(findTopSetValues);
+  const exercise = candidates.find(({ isMain }) => isMain) ?? candidates[0];
+  const set = exercise && findTopSetValues(exercise);
+  if (!set) return null;
+  const { name, trackingType, isRecord } = exercise;
+  return { name, trackingType, isRecord, set };
 }
 
 export function computeCardStats(
   workout: CardWorkout,
   getExercise: ExerciseLookup,
-  recordExerciseIds: readonly string[],
+  recordSetIds: readonly string[],
 ): CardStats {
-  const setsByExerciseId = groupDoneSetsByExercise(workout);
+  const exercises = [...groupDoneSetsByExercise(workout)].map(([exerciseId, setEntries]) => {
+    const sets = listDoneSets(setEntries, recordSetIds);
+    return { ...getExercise(exerciseId), sets, isRecord: sets.some(({ isRecord }) => isRecord) };
+  });
   return {
     name: workout.name,
     date: getLocalDate(workout.startedAt, workout.timeZone),
     durationSec: getDurationSec(workout),
     volumeKg: computeVolumeKg(workout, getExercise),
     setCount: countDoneSets(workout),
-    exerciseCount: setsByExerciseId.size,
-    exercises: [...setsByExerciseId]
-      .slice(0, MAX_LISTED_EXERCISES)
-      .map(([id, sets]) =>
-        summarizeExercise(getExercise(id), sets, recordExerciseIds.includes(id)),
-      ),
+    exerciseCount: exercises.length,
+    exercises: selectCardExercises(exercises, MAX_LISTED_EXERCISES).map(summarizeExercise),
+    highlight: findHighlight(exercises),
   };
 }
 
 /** Returns the blocks that have a done set, with only those sets. */
-export function listCardBlocks({ blocks }: CardWorkout, getExercise: ExerciseLookup): CardBlock[] {
+export function listCardBlocks(
+  { blocks }: CardWorkout,
+  getExercise: ExerciseLookup,
+  recordSetIds: readonly string[],
+): CardBlock[] {
   return blocks
     .map(({ id, exerciseId, note, supersetGroup, sets }) => ({
       id,
       exercise: getExercise(exerciseId),
       note,
       supersetGroup,
-      sets: sets.filter((set) => set.done),
+      sets: listDoneSets(sets, recordSetIds),
     }))
     .filter(({ sets }) => sets.length > 0);
 }

@@ -9,8 +9,8 @@ import type {
 import type { PersonalRecord } from '../models/records';
 import type { Workout } from '../models/workouts';
 import { addDays, countDaysBetween, DAY_MS, getLocalDate } from './calendar';
-import { computeCardStats, type CardWorkout } from './cardStats';
-import type { CandidateValue } from './records';
+import { computeCardStats, listDoneSets, type CardWorkout } from './cardStats';
+import { listRecordSetIds, type CandidateValue } from './records';
 
 export type HistoryWorkout = CardWorkout & Pick<Workout, 'id'>;
 
@@ -49,10 +49,7 @@ export function buildHistoryEntry(
   prs: readonly PersonalRecord[],
   card: HistoryEntry['card'],
 ): HistoryEntry {
-  const recordExerciseIds = prs
-    .filter(({ workoutId }) => workoutId === workout.id)
-    .map(({ exerciseId }) => exerciseId);
-  const stats = computeCardStats(workout, getExercise, recordExerciseIds);
+  const stats = computeCardStats(workout, getExercise, listRecordSetIds(prs, workout.id));
   return { workoutId: workout.id, startedAt: workout.startedAt, stats, card };
 }
 
@@ -63,17 +60,16 @@ export function buildExerciseSession(
   prs: readonly PersonalRecord[],
 ): ExerciseSession {
   const blocks = workout.blocks.filter((block) => block.exerciseId === exerciseId);
-  const isRecordSet = (setId: string): boolean =>
-    prs.some((pr) => pr.workoutId === workout.id && pr.setId === setId);
   return {
     workoutId: workout.id,
     startedAt: workout.startedAt,
     date: getLocalDate(workout.startedAt, workout.timeZone),
     workoutName: workout.name,
     note: blocks.flatMap(({ note }) => note || []).join('\n'),
-    sets: blocks
-      .flatMap(({ sets }) => sets.filter((set) => set.done))
-      .map((set) => ({ ...set, isRecord: isRecordSet(set.id) })),
+    sets: listDoneSets(
+      blocks.flatMap(({ sets }) => sets),
+      listRecordSetIds(prs, workout.id),
+    ),
   };
 }
 

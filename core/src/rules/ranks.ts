@@ -58,17 +58,20 @@ export function getRankProgress(input: RankInput): RankProgress | null {
   };
 }
 
-/** Returns the best e1rm among the exercises that count toward `lift`, or 0 without one. */
-function getLiftE1rmKg(records: readonly RecordValue[], lift: MainLift): number {
+/** Returns the best e1rm record among the exercises that count toward `lift`. */
+export function findLiftRecord(
+  records: readonly RecordValue[],
+  lift: MainLift,
+): RecordValue | undefined {
   return records
     .filter(({ type, exerciseId }) => type === 'e1rm' && findMainLift(exerciseId) === lift)
-    .reduce((bestKg, { value }) => Math.max(bestKg, value), 0);
+    .sort((left, right) => right.value - left.value)[0];
 }
 
 /** Returns a rank for each main lift that has an e1rm record. */
 export function computeRanks(records: readonly RecordValue[], bodyweightKg: number | null): Rank[] {
   return MAIN_LIFTS.flatMap((lift) => {
-    const e1rmKg = getLiftE1rmKg(records, lift);
+    const e1rmKg = findLiftRecord(records, lift)?.value ?? 0;
     return e1rmKg > 0 ? { lift, e1rmKg, tier: getRankTier({ lift, e1rmKg, bodyweightKg }) } : [];
   });
 }

@@ -99,6 +99,10 @@ export function listWorkoutPrs(
   );
 }
 
+export function listRecordSetIds(prs: readonly PersonalRecord[], workoutId: string): string[] {
+  return prs.filter((pr) => pr.workoutId === workoutId).map(({ setId }) => setId);
+}
+
 export interface RecordGroup {
   /** The record whose set represents the group. */
   headline: PersonalRecord;

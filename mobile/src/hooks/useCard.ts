@@ -4,13 +4,14 @@ import type { Workout } from '@rackmates/core/models/workouts';
 import { computeCardStats, listCardBlocks } from '@rackmates/core/rules/cardStats';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { resolveCardState } from '../services/cards/cardState';
+import { resolveCardState, selectCardSources } from '../services/cards/cardState';
 import { useCurrentUser } from '../stores/authStore';
 import { useCardsStore } from '../stores/cardsStore';
 import { getExercise } from '../stores/exercisesStore';
-import { getRecordExerciseIds } from '../stores/recordsStore';
+import { getWorkoutPrs } from '../stores/recordsStore';
 import { useWorkout, useWorkoutsStore } from '../stores/workoutsStore';
 import { useApiQuery } from './useApiQuery';
+import { useIsWorkoutUnsynced } from './useIsWorkoutUnsynced';
 
 export interface CardQuery {
   data: Card | undefined;
@@ -20,15 +21,21 @@ export interface CardQuery {
   refetch: () => unknown;
 }
 
+/** `syncedCard` supplies the PR marks, because the device lacks the records before an old workout. */
 function buildCardContent(
   workout: Workout,
   author: Card['author'],
+  syncedCard: Card | undefined,
 ): Pick<Card, 'author' | 'stats' | 'note' | 'blocks'> {
+  const syncedSets = syncedCard?.blocks.flatMap(({ sets }) => sets);
+  const recordSetIds =
+    syncedSets?.filter(({ isRecord }) => isRecord).map(({ id }) => id) ??
+    getWorkoutPrs(workout).map(({ setId }) => setId);
   return {
     author,
-    stats: computeCardStats(workout, getExercise, getRecordExerciseIds(workout)),
+    stats: computeCardStats(workout, getExercise, recordSetIds),
     note: workout.note,
-    blocks: listCardBlocks(workout, getExercise),
+    blocks: listCardBlocks(workout, getExercise, recordSetIds),
   };
 }
 
@@ -39,9 +46,7 @@ function buildCardContent(
 export function useCard(cardId: string, { requiresDecoration = false } = {}): CardQuery {
   const user = useCurrentUser();
   const workout = useWorkout(cardId);
-  const isUnsynced = useWorkoutsStore(({ unsyncedWorkouts }) =>
-    unsyncedWorkouts.some(({ id }) => id === cardId),
-  );
+  const isUnsynced = useIsWorkoutUnsynced(cardId);
   const {
     data: cachedCard,
     error,
@@ -52,18 +57,15 @@ export function useCard(cardId: string, { requiresDecoration = false } = {}): Ca
   );
   const isRemoved = isWorkoutDeleted || (error instanceof ApiError && error.code === 'not_found');
   const fetchedCard = isRemoved ? undefined : cachedCard;
-  const localSources = useCardsStore(
-    useShallow(({ drafts, changes, recentCards }) => ({
-      recentCard: recentCards.find(({ id }) => id === cardId),
-      change: changes[cardId]?.entity,
-      hasDraft: cardId in drafts,
-    })),
-  );
+  const localSources = useCardsStore(useShallow((state) => selectCardSources(state, cardId)));
 
   const data = useMemo((): Card | undefined => {
-    const state = resolveCardState(cardId, { ...localSources, fetchedCard });
-    const isLocal = workout?.status === 'finished' && (isUnsynced || !fetchedCard);
-    const content = isLocal ? buildCardContent(workout, user) : fetchedCard;
+    const state = resolveCardState(cardId, localSources, fetchedCard);
+    // The device's workout follows every edit, whereas `fetchedCard` can predate the latest one.
+    const content =
+      workout?.status === 'finished'
+        ? buildCardContent(workout, user, isUnsynced ? undefined : fetchedCard)
+        : fetchedCard;
     if (!content || (!state && requiresDecoration)) return undefined;
     const status = workout?.importId ? 'imported' : 'draft';
     return {

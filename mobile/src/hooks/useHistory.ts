@@ -18,10 +18,12 @@ import {
 import { listRecordCandidates } from '@rackmates/core/rules/records';
 import type { RecordType } from '@rackmates/core/rules/recordValues';
 import { computeVolumeKg } from '@rackmates/core/rules/workoutStats';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { getNow } from '../services/appServices';
+import type { CardChange } from '../services/cards/cardKinds';
 import { useCurrentUserId } from '../stores/authStore';
+import { useCardsStore } from '../stores/cardsStore';
 import { getExercise } from '../stores/exercisesStore';
 import { getWorkoutPrs } from '../stores/recordsStore';
 import { useApiQuery } from './useApiQuery';
@@ -39,18 +41,30 @@ function getLoadedStart(query: UseInfiniteQueryResult<{ startedAt: number }[]>):
   return (query.hasNextPage && query.data?.at(-1)?.startedAt) || 0;
 }
 
+function applyCardChange(entry: HistoryEntry, change: CardChange | undefined): HistoryEntry {
+  return change?.isDeletion || change?.decoration ? { ...entry, card: change.decoration } : entry;
+}
+
 /** With `date`, only the workouts of that day. */
 export function useHistoryEntries(date: string | undefined): PagedItems<HistoryEntry> {
   const params = { userId: useCurrentUserId() };
   const query = usePagedQuery(profileRoutes.listHistory, { params, query: { date } });
+  const recentCards = useCardsStore((state) => state.recentCards);
+  const cardChanges = useCardsStore((state) => state.changes);
   const buildItems = useCallback(
     (workout: Workout) => {
-      const entry = buildHistoryEntry(workout, getExercise, getWorkoutPrs(workout), null);
+      const card = recentCards.find(({ id }) => id === workout.id)?.decoration ?? null;
+      const entry = buildHistoryEntry(workout, getExercise, getWorkoutPrs(workout), card);
       return !date || entry.stats.date === date ? [entry] : [];
     },
-    [date],
+    [date, recentCards],
   );
-  return { query, items: useWorkoutOverlay(query.data, buildItems, getLoadedStart(query)) };
+  const entries = useWorkoutOverlay(query.data, buildItems, getLoadedStart(query));
+  const items = useMemo(
+    () => entries.map((entry) => applyCardChange(entry, cardChanges[entry.workoutId]?.entity)),
+    [cardChanges, entries],
+  );
+  return { query, items };
 }
 
 function buildActivityEntries(workout: Workout): ActivityEntry[] {
@@ -59,10 +73,13 @@ function buildActivityEntries(workout: Workout): ActivityEntry[] {
   return [{ workoutId, startedAt, date: getLocalDate(startedAt, timeZone), volumeKg }];
 }
 
-/** The result can include workouts outside the two dates. */
-export function useActivity(fromDate: string, toDate: string): ActivityEntry[] {
-  const { data } = useApiQuery(profileRoutes.listActivity, { query: { fromDate, toDate } });
-  return useWorkoutOverlay(data, buildActivityEntries);
+/** `entries` can include workouts outside the two dates. */
+export function useActivity(
+  fromDate: string,
+  toDate: string,
+): { entries: ActivityEntry[]; query: UseQueryResult<ActivityEntry[]> } {
+  const query = useApiQuery(profileRoutes.listActivity, { query: { fromDate, toDate } });
+  return { query, entries: useWorkoutOverlay(query.data, buildActivityEntries) };
 }
 
 export function useExerciseSessions(exerciseId: string): PagedItems<ExerciseSession> {

@@ -5,11 +5,11 @@ import { useMemo, useSyncExternalStore } from 'react';
 import { useCurrentUser } from '../stores/authStore';
 import {
   getRecordCandidates,
+  getWorkoutCount,
   getWorkoutPrs,
   subscribeToRecords,
-  useRecordsStore,
 } from '../stores/recordsStore';
-import { getWorkout, useWorkoutsStore } from '../stores/workoutsStore';
+import { getWorkout } from '../stores/workoutsStore';
 
 export function useStandingRecords(): PersonalRecord[] {
   const candidates = useSyncExternalStore(subscribeToRecords, getRecordCandidates);
@@ -22,11 +22,8 @@ export function useOwnRanks(): Rank[] {
   return useMemo(() => computeRanks(records, bodyweightKg), [records, bodyweightKg]);
 }
 
-/** The server's count lacks unsynced workouts, so the device's own count is a lower bound. */
 export function useWorkoutCount(): number {
-  const serverCount = useRecordsStore(({ workoutCount }) => workoutCount);
-  const localCount = useWorkoutsStore(({ finishedWorkouts }) => finishedWorkouts.length);
-  return Math.max(serverCount, localCount);
+  return useSyncExternalStore(subscribeToRecords, getWorkoutCount);
 }
 
 interface WorkoutAchievements {

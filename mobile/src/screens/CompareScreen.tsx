@@ -1,19 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { ComparisonPanel } from '../components/compare/ComparisonPanel';
 import { MateSelector } from '../components/compare/MateSelector';
-import { Button, EmptyState, LoadingState, Screen, ScreenHeader } from '../components/ui';
+import { FirstDownloadState } from '../components/sync/FirstDownloadState';
+import { Button, EmptyState, Screen, ScreenHeader } from '../components/ui';
+import { useAccountDataStatus } from '../hooks/useAccountDataStatus';
 import { useComparedMate } from '../hooks/useComparison';
 import { openScreen } from '../navigation/actions';
 import type { ScreenProps } from '../navigation/screens';
-import { useBootstrapStore } from '../stores/bootstrapStore';
 import { useComparisonStore } from '../stores/comparisonStore';
-import { useIsOffline } from '../stores/connectionStore';
 
 export default function CompareScreen({ params }: ScreenProps<'Compare'>): ReactElement {
   const [selectedId, setSelectedId] = useState(params?.userId);
   const mate = useComparedMate(selectedId);
-  const isOffline = useIsOffline();
-  const isLoading = useBootstrapStore(({ hasLoaded }) => !hasLoaded) && !isOffline;
+  const hasLoaded = useAccountDataStatus() === 'loaded';
   const selectMate = (mateId: string): void => {
     setSelectedId(mateId);
     useComparisonStore.setState({ mateId });
@@ -26,8 +25,8 @@ export default function CompareScreen({ params }: ScreenProps<'Compare'>): React
           <ComparisonPanel mate={mate} />
         </>
       )}
-      {!mate && isLoading && <LoadingState />}
-      {!mate && !isLoading && (
+      {!mate && !hasLoaded && <FirstDownloadState subject="Your crew-mates" />}
+      {!mate && hasLoaded && (
         <EmptyState
           icon="compare-arrows"
           title="Nobody to compare with yet"

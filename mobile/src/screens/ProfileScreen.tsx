@@ -4,14 +4,24 @@ import { OwnProfileHeader } from '../components/profile/OwnProfileHeader';
 import { OwnRanksSection } from '../components/profile/OwnRanksSection';
 import { OwnRecordsSection } from '../components/profile/OwnRecordsSection';
 import { SectionChips } from '../components/profile/SectionChips';
+import { FirstDownloadState } from '../components/sync/FirstDownloadState';
 import { Screen } from '../components/ui';
+import { useAccountDataStatus } from '../hooks/useAccountDataStatus';
 
 const SECTIONS = ['Ranks', 'Records', 'History'] as const;
+type Section = (typeof SECTIONS)[number];
+
+function ProfileSection({ section }: { section: Section }): ReactElement {
+  const hasLoaded = useAccountDataStatus() === 'loaded';
+  if (section === 'History') return <HistorySection />;
+  if (!hasLoaded) return <FirstDownloadState subject="Your ranks and records" />;
+  return section === 'Ranks' ? <OwnRanksSection /> : <OwnRecordsSection />;
+}
 
 export default function ProfileScreen(): ReactElement {
-  const [selectedSection, setSelectedSection] = useState<(typeof SECTIONS)[number]>('Ranks');
-  // The chip responds to a tap before the section's list is built.
-  const section = useDeferredValue(selectedSection);
+  const [selectedSection, setSelectedSection] = useState<Section>('Ranks');
+  // The tab or chip responds to a tap before the section's modules are evaluated and rendered.
+  const section = useDeferredValue<Section | null>(selectedSection, null);
   const header = (
     <>
       <OwnProfileHeader />
@@ -20,9 +30,7 @@ export default function ProfileScreen(): ReactElement {
   );
   return (
     <Screen header={header} isScrollable={section === 'Ranks'}>
-      {section === 'Ranks' && <OwnRanksSection />}
-      {section === 'Records' && <OwnRecordsSection />}
-      {section === 'History' && <HistorySection />}
+      {section && <ProfileSection section={section} />}
     </Screen>
   );
 }

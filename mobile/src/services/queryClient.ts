@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
 
 /** A failed read shows its retry state at once; every query is refetched on reconnect. */
 export const queryClient = new QueryClient({
@@ -9,7 +9,7 @@ export const queryClient = new QueryClient({
 });
 
 /** Refetches the mounted queries under `queryKey`, or all of them. */
-export function restartQueries(queryKey?: readonly string[]): void {
+export function restartQueries(queryKey?: QueryKey): void {
   // Invalidation alone joins a first fetch that is in flight, whose response may predate the change.
   void queryClient
     .cancelQueries({ queryKey })

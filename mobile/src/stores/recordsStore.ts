@@ -1,9 +1,12 @@
+import { EXERCISE_IDS_BY_MAIN_LIFT } from '@rackmates/core/catalog/mainLifts';
+import type { MainLift } from '@rackmates/core/models/exercises';
 import {
   recordsBootstrapSchema,
   type PersonalRecord,
   type RecordsBootstrap,
 } from '@rackmates/core/models/records';
 import type { Workout } from '@rackmates/core/models/workouts';
+import { findLiftRecord } from '@rackmates/core/rules/ranks';
 import {
   listRecordCandidates,
   listWorkoutPrs,
@@ -16,7 +19,7 @@ import { useWorkoutsStore } from './workoutsStore';
 
 /** The server's copy. The functions below overlay the device's workouts on it. */
 export const useRecordsStore = createAccountStore<RecordsBootstrap>(
-  { revision: 0, workoutCount: 0, records: [] },
+  { revision: 0, workoutCount: 0, recentWorkoutIds: [], recentSince: 0, records: [] },
   { key: 'records', schema: recordsBootstrapSchema },
 );
 
@@ -70,6 +73,20 @@ export function getWorkoutPrs(workout: Workout): PersonalRecord[] {
   return prs;
 }
 
-export function getRecordExerciseIds(workout: Workout): string[] {
-  return [...new Set(getWorkoutPrs(workout).map(({ exerciseId }) => exerciseId))];
+/** Returns the variant that holds the user's rank in `lift`, such as the sumo deadlift. */
+export function getRankedExerciseId(lift: MainLift): string {
+  const record = findLiftRecord(getRecordCandidates(), lift);
+  return record?.exerciseId ?? EXERCISE_IDS_BY_MAIN_LIFT[lift][0];
+}
+
+/** Returns the server's count, adjusted by the finishes and deletions that it does not include yet. */
+export function getWorkoutCount(): number {
+  const { workoutCount, recentWorkoutIds, recentSince } = useRecordsStore.getState();
+  const { finishedWorkouts, deletedWorkoutIds } = useWorkoutsStore.getState();
+  const addedWorkouts = finishedWorkouts.filter(
+    ({ id, revision, startedAt }) =>
+      !recentWorkoutIds.includes(id) && (startedAt >= recentSince || revision === 0),
+  );
+  const removedIds = deletedWorkoutIds.filter((id) => recentWorkoutIds.includes(id));
+  return workoutCount + addedWorkouts.length - removedIds.length;
 }

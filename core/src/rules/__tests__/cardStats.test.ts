@@ -18,7 +18,7 @@ const workout = buildWorkout({
 });
 
 test('computeCardStats lists each exercise once with its top set, and counts only done load', () => {
-  expect(computeCardStats(workout, getExercise, ['deadlift'])).toMatchObject({
+  expect(computeCardStats(workout, getExercise, [workout.blocks[3]!.sets[0]!.id])).toMatchObject({
     date: '2027-01-07',
     durationSec: 2700,
     volumeKg: 1280,
@@ -31,16 +31,45 @@ test('computeCardStats lists each exercise once with its top set, and counts onl
   });
 });
 
-test('computeCardStats lists 8 of 100 exercises and counts all of them', () => {
+test('computeCardStats lists 8 of 100 exercises, the one with a PR included, and counts all of them', () => {
   const blocks = listCatalogExercises()
     .slice(0, 100)
     .map(({ id }) => buildBlock(id));
-  const stats = computeCardStats(buildWorkout({ blocks }), getExercise, []);
-  expect([stats.exercises.length, stats.exerciseCount, stats.setCount]).toEqual([8, 100, 300]);
+  const stats = computeCardStats(buildWorkout({ blocks }), getExercise, [blocks[99]!.sets[0]!.id]);
+  const expectedIds = [...blocks.slice(0, 7), blocks[99]!].map(({ exerciseId }) => exerciseId);
+  expect(stats.exercises.map(({ id }) => id)).toEqual(expectedIds);
+  expect([stats.exerciseCount, stats.setCount]).toEqual([100, 300]);
+});
+
+test("the highlight is the PR set, even below the top set, and otherwise a main lift's top set", () => {
+  const row = buildBlock('barbell-row', [
+    [100, 1],
+    [90, 10],
+  ]);
+  const blocks = [
+    buildBlock('squat', [[180, 0]]),
+    row,
+    buildBlock('bench-press', [
+      [60, 8],
+      [70, 2],
+    ]),
+  ];
+  const getHighlight = (recordSetIds: string[]) =>
+    computeCardStats(buildWorkout({ blocks }), getExercise, recordSetIds).highlight;
+  expect(getHighlight([row.sets[1]!.id])).toMatchObject({
+    name: 'Barbell Row',
+    set: { weightKg: 90, reps: 10 },
+    isRecord: true,
+  });
+  expect(getHighlight([])).toMatchObject({
+    name: 'Bench Press',
+    set: { weightKg: 70, reps: 2 },
+    isRecord: false,
+  });
 });
 
 test('listCardBlocks keeps repeated blocks apart and omits those without a done set', () => {
-  const setCounts = listCardBlocks(workout, getExercise).map(
+  const setCounts = listCardBlocks(workout, getExercise, []).map(
     ({ exercise, sets }) => `${exercise.id} ${sets.length}`,
   );
   expect(setCounts).toEqual(['deadlift 2', 'assisted-dip 1', 'deadlift 1']);

@@ -4,6 +4,9 @@ import { colors } from '../../theme';
 import { getCardBackdrop } from '../../theme/cardColors';
 import { CARD_ASPECT_RATIO } from '../../utils/cardGeometry';
 
+/** In the corner, so that the brightest area stays clear of the highlight's text. */
+const PLATE_CENTER = { cx: 470, cy: 60 };
+
 interface CardBackdropProps {
   cardId: string;
   width: number;
@@ -28,20 +31,19 @@ export const CardBackdrop = memo(function CardBackdrop({
         ))}
       </Defs>
       <Rect width={500} height={700} fill={base} />
-      <Circle cx={30} cy={300} r={360} fill={`url(#${gradientId}-1)`} />
-      <Circle cx={385} cy={135} r={380} fill={`url(#${gradientId}-0)`} />
+      <Circle cx={0} cy={330} r={400} opacity={0.6} fill={`url(#${gradientId}-1)`} />
+      <Circle {...PLATE_CENTER} r={420} fill={`url(#${gradientId}-0)`} />
       <G fill="none" stroke={colors.text} strokeOpacity={0.13}>
-        <Circle cx={385} cy={135} r={190} strokeWidth={30} />
-        <Circle cx={385} cy={135} r={146} strokeWidth={3} />
+        <Circle {...PLATE_CENTER} r={190} strokeWidth={30} />
+        <Circle {...PLATE_CENTER} r={146} strokeWidth={3} />
         <Circle
-          cx={385}
-          cy={135}
+          {...PLATE_CENTER}
           r={104}
           strokeWidth={16}
           strokeDasharray="140 78"
           strokeLinecap="round"
         />
-        <Circle cx={385} cy={135} r={40} strokeWidth={30} />
+        <Circle {...PLATE_CENTER} r={40} strokeWidth={30} />
       </G>
     </Svg>
   );

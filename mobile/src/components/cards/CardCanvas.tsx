@@ -4,18 +4,19 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getNow } from '../../services/appServices';
-import { radii, spacing } from '../../theme';
+import { layoutStyles, radii, spacing } from '../../theme';
 import { cardColors } from '../../theme/cardColors';
 import { CARD_ASPECT_RATIO, CARD_DESIGN_WIDTH } from '../../utils/cardGeometry';
 import { formatDate } from '../../utils/format';
 import { CardBackdrop } from './CardBackdrop';
+import { CardHighlightView } from './CardHighlightView';
 import { CardStatsView } from './CardStatsView';
 import { MediaImage } from './MediaImage';
 import { SongChip } from './SongChip';
 import { StickerLayer } from './stickers/StickerLayer';
 
 const MAX_ROWS_WITH_SELFIE = 4;
-const MAX_ROWS_WITHOUT_SELFIE = 7;
+const MAX_ROWS_WITHOUT_SELFIE = 6;
 const FADE_HEIGHT = 72;
 const FADE_COLORS = [`${cardColors.shade}00`, `${cardColors.shade}D6`, cardColors.shade] as const;
 const FADE_LOCATIONS = [0, 0.3, 1] as const;
@@ -33,19 +34,13 @@ interface CardCanvasProps {
 
 /** Draws a card. Every length follows `width`, so the layout is the same on every screen and in the story image. */
 export function CardCanvas(props: CardCanvasProps): ReactElement {
-  const {
-    card,
-    authorName,
-    width,
-    selfieSize = 'full',
-    onSelfieDisplay,
-    onSelfieError,
-    stickerLayer,
-  } = props;
+  const { card, authorName, width, selfieSize = 'full', stickerLayer } = props;
+  const { stats } = card;
   const { selfieMediaId, stickers } = card.decoration;
   const scale = width / CARD_DESIGN_WIDTH;
   const borderRadius = radii.xl * scale;
   const padding = spacing.lg * scale;
+  const fadeHeight = FADE_HEIGHT * scale;
   return (
     <View
       testID="card-canvas"
@@ -60,25 +55,28 @@ export function CardCanvas(props: CardCanvasProps): ReactElement {
           size={selfieSize}
           // Ends above the lower corners, where a pale photo would show through the anti-aliased edge.
           style={[StyleSheet.absoluteFill, { bottom: borderRadius }]}
-          onDisplay={onSelfieDisplay}
-          onError={onSelfieError}
+          onDisplay={props.onSelfieDisplay}
+          onError={props.onSelfieError}
         />
       )}
-      <View style={{ padding }}>
-        <SongChip song={card.decoration} scale={scale} />
-      </View>
       <LinearGradient
         colors={FADE_COLORS}
         locations={FADE_LOCATIONS}
-        style={{ padding, paddingTop: FADE_HEIGHT * scale }}
+        style={{ padding, paddingTop: fadeHeight, marginTop: -fadeHeight }}
       >
         <CardStatsView
-          stats={card.stats}
-          overline={`${authorName} · ${formatDate(card.stats.date, getNow())}`}
+          stats={stats}
+          overline={`${authorName} · ${formatDate(stats.date, getNow())}`}
           maxRowCount={selfieMediaId ? MAX_ROWS_WITH_SELFIE : MAX_ROWS_WITHOUT_SELFIE}
           scale={scale}
         />
       </LinearGradient>
+      <View style={[layoutStyles.fill, { padding, paddingBottom: 0 }]}>
+        <SongChip song={card.decoration} scale={scale} />
+        {selfieMediaId === null && stats.highlight && (
+          <CardHighlightView highlight={stats.highlight} scale={scale} />
+        )}
+      </View>
       {stickerLayer ?? <StickerLayer stickers={stickers} cardWidth={width} />}
     </View>
   );
@@ -87,7 +85,8 @@ export function CardCanvas(props: CardCanvasProps): ReactElement {
 const styles = StyleSheet.create({
   canvas: {
     alignSelf: 'center',
-    justifyContent: 'space-between',
+    // The stats come first, so that the highlight above them is drawn over their fade.
+    flexDirection: 'column-reverse',
     overflow: 'hidden',
     backgroundColor: cardColors.shade,
   },

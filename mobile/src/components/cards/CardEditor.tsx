@@ -1,15 +1,14 @@
 import type { StickerId } from '@rackmates/core/catalog/stickers';
 import type { Card } from '@rackmates/core/models/cards';
-import { MAX_CAPTION_LENGTH } from '@rackmates/core/models/limits';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useCrews } from '../../stores/crewsStore';
-import { layoutStyles, sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { createPlacedSticker } from '../../utils/cardGeometry';
 import { FinishCelebration } from '../records/FinishCelebration';
-import { Button, Column, Row, Screen, ScreenHeader, Text, TextField } from '../ui';
+import { Button, Column, Row, Screen, ScreenHeader, Text } from '../ui';
+import { CaptionField } from './CaptionField';
 import { CardCanvas } from './CardCanvas';
 import { DecorationTools } from './DecorationTools';
 import {
@@ -23,7 +22,7 @@ import { useCardWidth } from './useCardWidth';
 import { useStorySharing } from './useStorySharing';
 
 /** The header, tools and footer, which share the screen with the whole card. */
-const CONTROLS_HEIGHT = 236;
+const CONTROLS_HEIGHT = 280;
 
 function PostingHint(): ReactElement {
   const crewCount = useCrews().length;
@@ -41,10 +40,14 @@ export function CardEditor({ card }: { card: Card }): ReactElement {
   const { decoration, hasChanges, isValid, postCard, updateDecoration } = editor;
   // Post changes the status while the screen is still sliding out.
   const [isNewCard] = useState(card.status === 'draft');
+  // The first edit ends the celebration, which could otherwise push the card off a small screen.
+  const [isCelebrating, setIsCelebrating] = useState(isNewCard);
+  if (isCelebrating && hasChanges) setIsCelebrating(false);
   const [selectedIndex, setSelectedIndex] = useState(NO_SELECTION);
   const { storyImage, shareStory } = useStorySharing();
   const isKeyboardVisible = useIsKeyboardVisible();
   const cardWidth = useCardWidth(CONTROLS_HEIGHT);
+  const isReady = isValid && !editor.isSelfiePending;
 
   // As a draft, the story image of unposted changes is not uploaded.
   const editedCard: Card = hasChanges ? { ...card, decoration, status: 'draft' } : card;
@@ -63,15 +66,18 @@ export function CardEditor({ card }: { card: Card }): ReactElement {
   }
 
   return (
-    <GestureHandlerRootView style={layoutStyles.fill}>
+    <>
       {storyImage}
       <Screen
         header={<ScreenHeader title="Your card" backButton="close" />}
         footer={
           <>
-            {/* Pinned so that a list of records cannot push them away; the caption needs the room while typing. */}
+            {selectedIndex !== NO_SELECTION && !isKeyboardVisible && (
+              <StickerToolbar {...selection} />
+            )}
+            <CaptionField editor={editor} />
+            {/* The caption needs the room while the keyboard is open. */}
             <Column gap="sm" style={isKeyboardVisible && styles.hidden}>
-              {selectedIndex !== NO_SELECTION && <StickerToolbar {...selection} />}
               <DecorationTools editor={editor} onAddSticker={addSticker} />
               {isNewCard && <PostingHint />}
             </Column>
@@ -79,12 +85,13 @@ export function CardEditor({ card }: { card: Card }): ReactElement {
               <Button
                 label="Share to story"
                 variant="secondary"
+                disabled={!isReady}
                 style={styles.action}
                 onPress={() => shareStory(editedCard)}
               />
               <Button
                 label={isNewCard ? 'Post' : 'Save'}
-                disabled={!isValid || editor.isSelfiePending}
+                disabled={!isReady}
                 style={styles.action}
                 onPress={postCard}
               />
@@ -92,7 +99,7 @@ export function CardEditor({ card }: { card: Card }): ReactElement {
           </>
         }
       >
-        {isNewCard && <FinishCelebration workoutId={card.id} />}
+        {isCelebrating && <FinishCelebration workoutId={card.id} />}
         <CardCanvas
           card={editedCard}
           authorName={card.author.displayName}
@@ -103,26 +110,12 @@ export function CardEditor({ card }: { card: Card }): ReactElement {
             )
           }
         />
-        <TextField
-          label="Caption"
-          isLabelHidden
-          placeholder="Add a caption"
-          multiline
-          // iOS scrolls a multiline field above the keyboard only if the field does not scroll itself.
-          scrollEnabled={false}
-          value={decoration.caption}
-          onChangeText={(caption) => updateDecoration({ caption })}
-          characterLimit={MAX_CAPTION_LENGTH}
-          error={isValid ? undefined : `Use up to ${MAX_CAPTION_LENGTH} characters.`}
-          style={styles.caption}
-        />
       </Screen>
-    </GestureHandlerRootView>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   action: { flex: 1, paddingHorizontal: spacing.sm },
   hidden: { display: 'none' },
-  caption: { minHeight: sizes.header },
 });

@@ -15,6 +15,8 @@ import { CardStatsView } from './CardStatsView';
 import { SongChip } from './SongChip';
 
 const MAX_POST_WIDTH = 320;
+/** Holds a full caption of prose; only one with many line breaks is cut. */
+const MAX_CAPTION_LINES = 12;
 /** The chat's side padding and the avatar beside the post. */
 const ROW_INSET = 2 * spacing.lg + sizes.avatar + spacing.sm;
 
@@ -26,7 +28,7 @@ interface CardPostProps {
   onLongPress?: () => void;
 }
 
-/** A post lists only the first exercises and no sets, so the whole card is fetched. */
+/** A post lists only some exercises and no sets, so the whole card is fetched. */
 async function startCardWorkout(cardId: string): Promise<void> {
   const card = await getServices().apiClient.request(cardRoutes.getCard, { params: { cardId } });
   await startWorkout(createCardTemplate(card));
@@ -67,7 +69,11 @@ export function CardPost({
             <SongChip song={decoration} />
           </View>
         )}
-        {decoration.caption !== '' && <Text style={styles.section}>{decoration.caption}</Text>}
+        {decoration.caption !== '' && (
+          <Text numberOfLines={MAX_CAPTION_LINES} style={styles.section}>
+            {decoration.caption}
+          </Text>
+        )}
       </Touchable>
       <Button
         label="Do this workout"

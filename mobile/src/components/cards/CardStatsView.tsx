@@ -1,4 +1,6 @@
 import type { CardExercise, CardStats } from '@rackmates/core/models/cards';
+import type { Unit } from '@rackmates/core/models/primitives';
+import { selectCardExercises } from '@rackmates/core/rules/cardStats';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useUnit } from '../../stores/authStore';
@@ -13,12 +15,29 @@ import {
 import { Row } from '../ui';
 import { CardText } from './CardText';
 
+const TOTAL_COUNT = 3;
+/** A longer workout name takes smaller type, so that it covers less of the selfie. */
+const MAX_TITLE_LENGTH = 22;
+
 interface CardStatsViewProps {
   stats: CardStats;
   overline: string;
   maxRowCount: number;
   /** Set on a drawn card; a chat post leaves it out. */
   scale?: number;
+}
+
+/** Bodyweight training has no volume and an import may have no duration; the exercise count replaces them. */
+function listTotals(stats: CardStats, unit: Unit): { label: string; value: string }[] {
+  const { durationSec, volumeKg, setCount, exerciseCount } = stats;
+  return [
+    durationSec > 0 && { label: 'Duration', value: formatDuration(durationSec) },
+    volumeKg > 0 && { label: 'Volume', value: formatVolume(volumeKg, unit) },
+    { label: setCount === 1 ? 'Set' : 'Sets', value: formatInteger(setCount) },
+    { label: exerciseCount === 1 ? 'Exercise' : 'Exercises', value: formatInteger(exerciseCount) },
+  ]
+    .filter((total) => total !== false)
+    .slice(0, TOTAL_COUNT);
 }
 
 function ExerciseRow({
@@ -56,23 +75,17 @@ export const CardStatsView = memo(function CardStatsView({
   const unit = useUnit();
   const gap = spacing.sm * (scale ?? 1);
   // The "more" line takes a row, so it never stands for a single exercise.
-  const exercises = stats.exercises.slice(
-    0,
-    stats.exerciseCount > maxRowCount ? maxRowCount - 1 : maxRowCount,
-  );
+  const rowCount = stats.exerciseCount > maxRowCount ? maxRowCount - 1 : maxRowCount;
+  const exercises = selectCardExercises(stats.exercises, rowCount);
   const hiddenCount = stats.exerciseCount - exercises.length;
-  const totals = {
-    Duration: formatDuration(stats.durationSec),
-    Volume: formatVolume(stats.volumeKg, unit),
-    Sets: formatInteger(stats.setCount),
-  };
+  const nameVariant = scale && stats.name.length <= MAX_TITLE_LENGTH ? 'title' : 'heading';
   return (
     <View style={{ gap }}>
       <View>
         <CardText scale={scale} variant="overline" color="accent" numberOfLines={2}>
           {overline}
         </CardText>
-        <CardText scale={scale} variant={scale ? 'title' : 'heading'} numberOfLines={2}>
+        <CardText scale={scale} variant={nameVariant} numberOfLines={2}>
           {stats.name}
         </CardText>
       </View>
@@ -81,7 +94,7 @@ export const CardStatsView = memo(function CardStatsView({
         justify="space-between"
         style={[styles.totals, { columnGap: gap, paddingBottom: gap }]}
       >
-        {Object.entries(totals).map(([label, value]) => (
+        {listTotals(stats, unit).map(({ label, value }) => (
           <View key={label}>
             <CardText scale={scale} variant="heading">
               {value}

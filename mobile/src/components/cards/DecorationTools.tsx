@@ -1,7 +1,7 @@
 import type { StickerId } from '@rackmates/core/catalog/stickers';
 import { MAX_STICKERS_PER_CARD } from '@rackmates/core/models/limits';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { showToast } from '../../stores/toastStore';
 import { spacing } from '../../theme';
 import { ActionSheet, Button, Row } from '../ui';
@@ -33,7 +33,6 @@ export function DecorationTools({ editor, onAddSticker }: DecorationToolsProps):
         message: `A card holds up to ${MAX_STICKERS_PER_CARD} stickers. Remove one first.`,
       });
     }
-    Keyboard.dismiss();
     setActiveTool(label);
   }
 

@@ -30,7 +30,6 @@ const styles = StyleSheet.create({
   chip: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
-
     backgroundColor: cardColors.songChip,
   },
 });

@@ -6,6 +6,7 @@ import { captureRef } from 'react-native-view-shot';
 import { NetworkError } from '../../services/networkError';
 import { colors, layoutStyles, spacing } from '../../theme';
 import { getCardBackdrop } from '../../theme/cardColors';
+import { CARD_ASPECT_RATIO } from '../../utils/cardGeometry';
 import { Logo, Row } from '../ui';
 import { CardCanvas } from './CardCanvas';
 import { CardText } from './CardText';
@@ -18,8 +19,11 @@ const STORY_SIZE = {
 };
 const DESIGN_WIDTH = 450;
 const SCALE = STORY_SIZE.width / DESIGN_WIDTH;
-const CARD_WIDTH = 380 * SCALE;
-const MAX_CAPTION_LINES = 7;
+const MAX_CARD_WIDTH = 380 * SCALE;
+/** Story viewers cover the top and bottom of the image with their own controls. */
+const VERTICAL_INSET = 88 * SCALE;
+const MAX_LARGE_CAPTION_LENGTH = 100;
+const MAX_CAPTION_PARAGRAPHS = 4;
 
 export interface StoryCapture {
   card: Card;
@@ -35,47 +39,61 @@ async function captureStory(view: Parameters<typeof captureRef>[0]): Promise<str
     : captureRef(view, { ...options, ...STORY_SIZE_PX });
 }
 
+/** Joins the lines of a caption that has too many to leave room for the card. */
+function limitLineBreaks(caption: string): string {
+  const paragraphs = caption.trim().split(/\s*\n\s*/);
+  return paragraphs.join(paragraphs.length > MAX_CAPTION_PARAGRAPHS ? ' ' : '\n');
+}
+
 /** Draws the story image and captures it once. Render it behind an opaque screen. */
 export function StoryImage({ card, onCapture, onError }: StoryCapture): ReactElement {
   const { base, lowerGlow } = getCardBackdrop(card.id);
+  const caption = limitLineBreaks(card.decoration.caption);
   const viewRef = useRef<ComponentRef<typeof View>>(null);
-  const [hasLayout, setHasLayout] = useState(false);
+  const [cardHeight, setCardHeight] = useState(0);
+  const [hasCardLayout, setHasCardLayout] = useState(false);
   const [isSelfieReady, setIsSelfieReady] = useState(card.decoration.selfieMediaId === null);
 
   useEffect(() => {
-    if (hasLayout && isSelfieReady) captureStory(viewRef).then(onCapture, onError);
-  }, [hasLayout, isSelfieReady, onCapture, onError]);
+    if (hasCardLayout && isSelfieReady) captureStory(viewRef).then(onCapture, onError);
+  }, [hasCardLayout, isSelfieReady, onCapture, onError]);
 
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.clip]}>
-      <View
-        ref={viewRef}
-        testID="story-image"
-        collapsable={false}
-        onLayout={() => setHasLayout(true)}
-        style={[layoutStyles.centered, styles.story]}
-      >
+      <View ref={viewRef} collapsable={false} style={[layoutStyles.centered, styles.story]}>
         <LinearGradient colors={[lowerGlow, base, colors.card]} style={StyleSheet.absoluteFill} />
-        <CardCanvas
-          card={card}
-          authorName={card.author.displayName}
-          width={CARD_WIDTH}
-          onSelfieDisplay={() => setIsSelfieReady(true)}
-          onSelfieError={() => onError(new NetworkError('The selfie could not be downloaded'))}
-        />
-        {card.decoration.caption !== '' && (
+        <View
+          testID="story-card-frame"
+          onLayout={(event) => setCardHeight(event.nativeEvent.layout.height)}
+          style={styles.cardFrame}
+        >
+          {cardHeight > 0 && (
+            <View testID="story-card" onLayout={() => setHasCardLayout(true)}>
+              <CardCanvas
+                card={card}
+                authorName={card.author.displayName}
+                width={cardHeight * CARD_ASPECT_RATIO}
+                onSelfieDisplay={() => setIsSelfieReady(true)}
+                onSelfieError={() =>
+                  onError(new NetworkError('The selfie could not be downloaded'))
+                }
+              />
+            </View>
+          )}
+        </View>
+        {caption !== '' && (
           <CardText
             scale={SCALE}
+            variant={caption.length > MAX_LARGE_CAPTION_LENGTH ? 'caption' : 'heading'}
             align="center"
-            numberOfLines={MAX_CAPTION_LINES}
             style={styles.caption}
           >
-            {card.decoration.caption}
+            {caption}
           </CardText>
         )}
         <Row style={styles.mark}>
-          <Logo size={spacing.xxl * SCALE} />
-          <CardText scale={SCALE} variant="heading">
+          <Logo size={spacing.xl * SCALE} />
+          <CardText scale={SCALE} variant="bodyBold">
             Rackmates
           </CardText>
         </Row>
@@ -86,7 +104,14 @@ export function StoryImage({ card, onCapture, onError }: StoryCapture): ReactEle
 
 const styles = StyleSheet.create({
   clip: { overflow: 'hidden', pointerEvents: 'none' },
-  story: { ...STORY_SIZE, gap: spacing.lg * SCALE, backgroundColor: colors.card },
-  caption: { width: CARD_WIDTH },
+  story: {
+    ...STORY_SIZE,
+    gap: spacing.lg * SCALE,
+    paddingVertical: VERTICAL_INSET,
+    backgroundColor: colors.card,
+  },
+  // Shrinks until the whole caption fits.
+  cardFrame: { flexShrink: 1, width: MAX_CARD_WIDTH, height: MAX_CARD_WIDTH / CARD_ASPECT_RATIO },
+  caption: { width: MAX_CARD_WIDTH },
   mark: { gap: spacing.sm * SCALE },
 });

@@ -80,7 +80,9 @@ export function useCardEditor(card: Card): CardEditorState {
   useCloseGuard(card);
 
   async function saveSelfie(uri: string | null): Promise<void> {
-    if (uri) await getCardSync().saveDraftSelfie(card, uri);
+    // A photo that is ready only after the editor closed must not start a draft that reopens it.
+    const hasDraft = card.id in useCardsStore.getState().drafts;
+    if (uri && hasDraft) await getCardSync().saveDraftSelfie(card, uri);
   }
 
   const recoverSelfie = useEffectEvent(() =>

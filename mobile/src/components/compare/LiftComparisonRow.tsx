@@ -33,6 +33,7 @@ function RankSummary({ rank, ownerName, isMirrored }: RankSummaryProps): ReactEl
   const unit = useUnit();
   return (
     <Row
+      accessible
       role="img"
       aria-label={`${ownerName}: ${describeRank(rank, unit)}`}
       gap="xs"

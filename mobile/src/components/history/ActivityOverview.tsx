@@ -7,6 +7,7 @@ import { useActivity } from '../../hooks/useHistory';
 import { useLocalDate } from '../../hooks/useLocalDate';
 import { spacing } from '../../theme';
 import { Card, MonthCalendar } from '../ui';
+import { PartialHistoryNotice } from './PartialHistoryNotice';
 import { WeeklyVolumeCard } from './WeeklyVolumeCard';
 
 /** A month touches at most six weeks, so one request serves the calendar and the bars. */
@@ -26,7 +27,7 @@ export function ActivityOverview(props: ActivityOverviewProps): ReactElement {
   const lastDate = monthEnd < today ? monthEnd : today;
   const toDate = addDays(lastDate, 6 - getWeekdayIndex(lastDate));
   const fromDate = addDays(toDate, 1 - 7 * WEEK_COUNT);
-  const entries = useActivity(fromDate, toDate);
+  const { entries, query } = useActivity(fromDate, toDate);
   return (
     <>
       <Card style={styles.calendar}>
@@ -38,6 +39,9 @@ export function ActivityOverview(props: ActivityOverviewProps): ReactElement {
           onChangeMonth={setMonth}
           onSelectDate={(date) => onSelectDate(date === selectedDate ? undefined : date)}
         />
+        {query.isLoadingError && (
+          <PartialHistoryNotice error={query.error} onRetry={() => query.refetch()} />
+        )}
       </Card>
       {/* The workouts of a selected day go directly below the calendar. */}
       {!selectedDate && (

@@ -1,10 +1,11 @@
 import type { HistoryEntry } from '@rackmates/core/models/profiles';
+import { selectCardExercises } from '@rackmates/core/rules/cardStats';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsWorkoutUnsynced } from '../../hooks/useIsWorkoutUnsynced';
 import { openScreen } from '../../navigation/actions';
 import { getNow } from '../../services/appServices';
 import { useUnit } from '../../stores/authStore';
-import { useWorkoutsStore } from '../../stores/workoutsStore';
 import { layoutStyles, radii } from '../../theme';
 import {
   formatCount,
@@ -25,9 +26,7 @@ export const HistoryEntryCard = memo(function HistoryEntryCard({
   card,
 }: HistoryEntry): ReactElement {
   const unit = useUnit();
-  const isUnsynced = useWorkoutsStore(({ unsyncedWorkouts }) =>
-    unsyncedWorkouts.some(({ id }) => id === workoutId),
-  );
+  const isUnsynced = useIsWorkoutUnsynced(workoutId);
   const hiddenCount = stats.exerciseCount - MAX_LISTED_EXERCISES;
   const totals = [
     stats.durationSec > 0 && formatDuration(stats.durationSec),
@@ -55,7 +54,7 @@ export const HistoryEntryCard = memo(function HistoryEntryCard({
       </Row>
       {card?.caption ? <Text numberOfLines={2}>{card.caption}</Text> : null}
       <Column gap="xs">
-        {stats.exercises.slice(0, MAX_LISTED_EXERCISES).map((exercise, index) => (
+        {selectCardExercises(stats.exercises, MAX_LISTED_EXERCISES).map((exercise, index) => (
           <Row key={index} gap="sm">
             <Text variant="caption" numberOfLines={1} style={layoutStyles.fill}>
               {exercise.name}

@@ -2,9 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PagedItems } from '../../hooks/useHistory';
-import { NetworkError } from '../../services/networkError';
 import { spacing } from '../../theme';
-import { Button, Column, ErrorState, LoadingState, Notice } from '../ui';
+import { Column, ErrorState, LoadingState } from '../ui';
+import { PartialHistoryNotice } from './PartialHistoryNotice';
 
 /** By default the list keeps the first row in view, which would hide a workout added above it. */
 const SCROLL_ANCHORING = { disabled: true };
@@ -20,14 +20,7 @@ function ListFooter<Item>({ items, query, emptyState }: PagedWorkoutListProps<It
   const retryQuery = (): Promise<unknown> =>
     isFetchNextPageError ? query.fetchNextPage() : query.refetch();
   if (error && items.length === 0) return <ErrorState error={error} onRetry={retryQuery} />;
-  if (error) {
-    const cause = error instanceof NetworkError ? "You're offline" : "Couldn't load everything";
-    return (
-      <Notice icon="cloud-off" message={`${cause}, so some workouts may be missing.`}>
-        <Button label="Try again" variant="link" size="medium" onPress={retryQuery} />
-      </Notice>
-    );
-  }
+  if (error) return <PartialHistoryNotice error={error} onRetry={retryQuery} />;
   if (isPending || hasNextPage) return <LoadingState />;
   return items.length === 0 && emptyState;
 }

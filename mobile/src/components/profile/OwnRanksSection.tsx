@@ -1,27 +1,14 @@
-import { EXERCISE_IDS_BY_MAIN_LIFT } from '@rackmates/core/catalog/mainLifts';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useComparedMate } from '../../hooks/useComparison';
 import { useOwnRanks, useWorkoutCount } from '../../hooks/useRecords';
 import { openScreen } from '../../navigation/actions';
 import { useCurrentUser } from '../../stores/authStore';
-import { useBootstrapStore } from '../../stores/bootstrapStore';
-import { useIsOffline } from '../../stores/connectionStore';
+import { getRankedExerciseId } from '../../stores/recordsStore';
 import { ComparePreviewCard } from '../compare/ComparePreviewCard';
 import { EquippedPreview } from '../cosmetics/EquippedPreview';
 import { NextTierProgress } from '../records/NextTierProgress';
 import { RankGrid } from '../records/RankGrid';
-import {
-  Button,
-  Card,
-  Column,
-  Icon,
-  ListRow,
-  ListSection,
-  LoadingState,
-  Notice,
-  Row,
-  Text,
-} from '../ui';
+import { Button, Card, Column, Icon, ListRow, ListSection, Row, Text } from '../ui';
 
 function ImportOfferCard(): ReactElement {
   return (
@@ -74,26 +61,18 @@ function ProfileLinks(): ReactElement {
 
 export function OwnRanksSection(): ReactElement {
   const ranks = useOwnRanks();
-  // The ranks are painted before the graph below them is built.
-  const isPainted = useDeferredValue(true, false);
   const workoutCount = useWorkoutCount();
-  const isOffline = useIsOffline();
-  const hasLoaded = useBootstrapStore((state) => state.hasLoaded);
-  if (!hasLoaded && !isOffline) return <LoadingState />;
   return (
     <>
-      {!hasLoaded && (
-        <Notice icon="cloud-off" message="You're offline. Your ranks load once you're connected." />
-      )}
-      {hasLoaded && workoutCount === 0 && <ImportOfferCard />}
+      {workoutCount === 0 && <ImportOfferCard />}
       <RankGrid
         ranks={ranks}
         renderFooter={(rank) => <NextTierProgress rank={rank} />}
         onSelectLift={(lift) =>
-          openScreen('ExerciseDetail', { exerciseId: EXERCISE_IDS_BY_MAIN_LIFT[lift][0] })
+          openScreen('ExerciseDetail', { exerciseId: getRankedExerciseId(lift) })
         }
       />
-      {isPainted && <ProfileLinks />}
+      <ProfileLinks />
     </>
   );
 }

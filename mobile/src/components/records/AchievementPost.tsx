@@ -14,7 +14,8 @@ export interface AchievementPostSource {
 interface AchievementPostProps extends AchievementPostSource {
   /** The rest of a sentence that starts with the sender's name. */
   predicate: string;
-  exerciseId: string;
+  /** Called only for the viewer's own post. */
+  getExerciseId: () => string;
   color: string;
   backgroundColor: string;
   icon: ReactNode;
@@ -22,11 +23,11 @@ interface AchievementPostProps extends AchievementPostSource {
 
 /** The chat pill of a PR or a rank-up. It opens the sender's profile, or the viewer's own exercise. */
 export function AchievementPost(props: AchievementPostProps): ReactElement {
-  const { senderId, onLongPress, predicate, exerciseId, color, backgroundColor, icon } = props;
+  const { senderId, onLongPress, predicate, getExerciseId, color, backgroundColor, icon } = props;
   const sender = usePublicUser(senderId);
   const isOwn = useCurrentUserId() === senderId;
   const openDetail = (): void => {
-    if (isOwn) openScreen('ExerciseDetail', { exerciseId });
+    if (isOwn) openScreen('ExerciseDetail', { exerciseId: getExerciseId() });
     else if (senderId) openScreen('MemberProfile', { userId: senderId });
   };
   return (

@@ -6,7 +6,8 @@ import { useOwnTrend } from '../../hooks/useHistory';
 import { colors } from '../../theme';
 import { TrendChart } from '../charts/TrendChart';
 import { TrendRangeChips } from '../charts/TrendRangeChips';
-import { Button, Card, ChipGroup, Notice } from '../ui';
+import { PartialHistoryNotice } from '../history/PartialHistoryNotice';
+import { Card, ChipGroup } from '../ui';
 import { RECORD_TYPE_LABELS } from './recordLabels';
 
 interface ExerciseTrendCardProps {
@@ -42,9 +43,7 @@ export function ExerciseTrendCard({ exerciseId, types }: ExerciseTrendCardProps)
       />
       <TrendRangeChips value={range} onChange={setRange} />
       {query.isLoadingError && (
-        <Notice icon="cloud-off" message="Showing only the workouts on this phone.">
-          <Button label="Try again" variant="link" size="medium" onPress={() => query.refetch()} />
-        </Notice>
+        <PartialHistoryNotice error={query.error} onRetry={() => query.refetch()} />
       )}
     </Card>
   );

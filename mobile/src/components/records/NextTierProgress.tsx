@@ -23,7 +23,7 @@ export function NextTierProgress({ rank }: { rank: Rank }): ReactElement {
         progress={progress?.fraction ?? 1}
         color={getTierColor(rank.tier)}
       />
-      <Text variant="caption" color="textSecondary">
+      <Text variant="small" color="textSecondary">
         {progress
           ? `${formatOneRepMax(remainingKg, unit)} to ${getTierName(progress.nextTier)}`
           : 'Top rank'}

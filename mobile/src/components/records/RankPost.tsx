@@ -1,6 +1,6 @@
-import { EXERCISE_IDS_BY_MAIN_LIFT } from '@rackmates/core/catalog/mainLifts';
 import type { RankPost as RankPostContent } from '@rackmates/core/models/records';
 import type { ReactElement } from 'react';
+import { getRankedExerciseId } from '../../stores/recordsStore';
 import { colors, sizes } from '../../theme';
 import { getTierColor } from '../../theme/rankColors';
 import { AchievementPost, type AchievementPostSource } from './AchievementPost';
@@ -16,7 +16,7 @@ export function RankPost({ post: { lift, tier }, ...source }: RankPostProps): Re
     <AchievementPost
       {...source}
       predicate={`reached ${getTierName(tier)} in ${getLiftName(lift)}`}
-      exerciseId={EXERCISE_IDS_BY_MAIN_LIFT[lift][0]}
+      getExerciseId={() => getRankedExerciseId(lift)}
       color={getTierColor(tier)}
       backgroundColor={colors.card}
       icon={<RankEmblem tier={tier} size={sizes.icon} />}

@@ -16,7 +16,7 @@ export function RecordPost({ post, ...source }: RecordPostProps): ReactElement {
     <AchievementPost
       {...source}
       predicate={`set a new ${post.exerciseName} record: ${setText}`}
-      exerciseId={post.exerciseId}
+      getExerciseId={() => post.exerciseId}
       color={colors.accent}
       backgroundColor={colors.accentTint}
       icon={<Icon name="emoji-events" size={sizes.iconSmall} color="accent" />}

@@ -17,7 +17,14 @@ function buildSession(startedAt: number, weightKg: number): Workout {
 function applyServerHistory(revision: number, workouts: Workout[]): void {
   const candidates = workouts.flatMap((workout) => listRecordCandidates(workout, getExercise));
   const records = computeRecordProgression(candidates);
-  applyRecords({ revision, records, workoutCount: workouts.length });
+  const recentWorkoutIds = workouts.map(({ id }) => id);
+  applyRecords({
+    revision,
+    records,
+    workoutCount: workouts.length,
+    recentWorkoutIds,
+    recentSince: 0,
+  });
 }
 
 const ACTIVE_WORKOUT = buildWorkout({

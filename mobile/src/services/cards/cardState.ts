@@ -1,17 +1,30 @@
 import { EMPTY_DECORATION, type CardState } from '@rackmates/core/models/cards';
 import type { CardChange } from './cardKinds';
+import type { CardSyncState } from './cardSync';
 
+/** What the device holds for one card. */
 interface CardSources {
-  fetchedCard: CardState | undefined;
   recentCard: CardState | undefined;
   change: CardChange | undefined;
   hasDraft: boolean;
 }
 
+export function selectCardSources(
+  { drafts, changes, recentCards }: CardSyncState,
+  cardId: string,
+): CardSources {
+  return {
+    recentCard: recentCards.find(({ id }) => id === cardId),
+    change: changes[cardId]?.entity,
+    hasDraft: cardId in drafts,
+  };
+}
+
 /** Returns the card as it will be once the device has synced, or nothing when the device cannot know. */
 export function resolveCardState(
   id: string,
-  { fetchedCard, recentCard, change, hasDraft }: CardSources,
+  { recentCard, change, hasDraft }: CardSources,
+  fetchedCard?: CardState,
 ): CardState | undefined {
   const serverCard =
     (recentCard?.revision ?? -1) > (fetchedCard?.revision ?? -1) ? recentCard : fetchedCard;

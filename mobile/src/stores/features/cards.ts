@@ -1,9 +1,10 @@
-import { cardRoutes } from '@rackmates/core/models/cards';
+import { cardRoutes, type CardEvents } from '@rackmates/core/models/cards';
+import { profileRoutes } from '@rackmates/core/models/profiles';
 import { Image } from 'expo-image';
 import { navigationRef, openScreen } from '../../navigation/actions';
 import { getServices } from '../../services/appServices';
 import { createCardSync, type CardSync } from '../../services/cards/cardSync';
-import { invalidateRoutes, queryClient } from '../../services/queryClient';
+import { restartQueries } from '../../services/queryClient';
 import type { AccountSession } from '../accountSession';
 import { installCardSync, useCardsStore } from '../cardsStore';
 import { getOutbox } from '../syncServices';
@@ -20,8 +21,12 @@ function applyWorkoutChange(
   else if (isAddedPastWorkout) cardSync.postStats(workoutId);
 }
 
-function isCardCached(cardId: string): boolean {
-  return queryClient.getQueryState([cardRoutes.getCard.path, { params: { cardId } }]) !== undefined;
+function refetchCardQueries({ authorId, cardIds }: CardEvents['card:update']): void {
+  for (const cardId of cardIds) restartQueries([cardRoutes.getCard.path, { params: { cardId } }]);
+  // A card follows every workout, so its event also invalidates the author's ranks, records and trends.
+  for (const { path } of Object.values(profileRoutes)) {
+    restartQueries([path, { params: { userId: authorId } }]);
+  }
 }
 
 /** The session starts before the signed-in screens exist, so this waits for them. */
@@ -41,9 +46,7 @@ export function startCards(session: AccountSession): void {
   useCardsStore.setState(cardSync.store.getState());
   session.onStop(cardSync.store.subscribe((state) => useCardsStore.setState(state)));
   session.onStop(onWorkoutChange((change) => applyWorkoutChange(cardSync, change)));
-  session.onServerEvent('card:update', ({ cardIds }) => {
-    if (cardIds.some(isCardCached)) invalidateRoutes(cardRoutes.getCard);
-  });
+  session.onServerEvent('card:update', refetchCardQueries);
   // Crew-mates' selfies must not stay on the device for the next account.
   session.onStop(() => void Image.clearDiskCache());
 

@@ -1,6 +1,7 @@
 import { EMPTY_DECORATION, type Card, type CardState } from '@rackmates/core/models/cards';
 import { ApiError } from '@rackmates/core/models/errors';
 import { computeCardStats, listCardBlocks } from '@rackmates/core/rules/cardStats';
+import { listRecordSetIds } from '@rackmates/core/rules/records';
 import type { Database } from '../../infrastructure/database/database';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { ExercisesService } from '../exercises/service';
@@ -26,17 +27,25 @@ export function createCardNotFoundError(cardId: string): ApiError {
   return new ApiError('not_found', `cardId ${cardId} is not an available card`);
 }
 
-export async function loadCardContent(
+type CardContentBuilder = (workout: repository.FinishedWorkout) => Pick<Card, 'stats' | 'blocks'>;
+
+/** Reads the exercises and PRs of one author's `workouts` at once. The result accepts any of them. */
+export async function loadCardContentBuilder(
   { exercises, personalRecords }: CardReaderDependencies,
   database: Database,
-  workout: repository.FinishedWorkout,
-): Promise<Pick<Card, 'stats' | 'blocks'>> {
-  const exerciseIds = workout.blocks.map(({ exerciseId }) => exerciseId);
-  const getExercise = await exercises.loadExerciseLookup(database, workout.userId, exerciseIds);
-  const recordExerciseIds = await personalRecords.listRecordExerciseIds(database, workout.id);
-  return {
-    stats: computeCardStats(workout, getExercise, recordExerciseIds),
-    blocks: listCardBlocks(workout, getExercise),
+  authorId: string,
+  workouts: readonly repository.FinishedWorkout[],
+): Promise<CardContentBuilder> {
+  const exerciseIds = workouts.flatMap(({ blocks }) => blocks.map(({ exerciseId }) => exerciseId));
+  const getExercise = await exercises.loadExerciseLookup(database, authorId, exerciseIds);
+  const workoutIds = workouts.map(({ id }) => id);
+  const prs = await personalRecords.listWorkoutPrs(database, workoutIds);
+  return (workout) => {
+    const recordSetIds = listRecordSetIds(prs, workout.id);
+    return {
+      stats: computeCardStats(workout, getExercise, recordSetIds),
+      blocks: listCardBlocks(workout, getExercise, recordSetIds),
+    };
   };
 }
 
@@ -57,9 +66,12 @@ export async function readCard(
   const isAuthor = workout?.userId === viewerId;
   if (!workout || (!isAuthor && state.status !== 'posted')) throw createCardNotFoundError(cardId);
   await memberships.assertSelfOrCrewMate(database, viewerId, workout.userId);
+  const buildContent = await loadCardContentBuilder(dependencies, database, workout.userId, [
+    workout,
+  ]);
   const card: Card = {
     ...state,
-    ...(await loadCardContent(dependencies, database, workout)),
+    ...buildContent(workout),
     id: cardId,
     author: { id: workout.userId, displayName: workout.displayName },
     note: workout.note,

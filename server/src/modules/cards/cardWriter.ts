@@ -2,7 +2,7 @@ import { EMPTY_DECORATION, type CardInput } from '@rackmates/core/models/cards';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { MediaService } from '../media/service';
 import type { MessagesService, PostDraft } from '../messages/service';
-import { loadCardContent, type CardReaderDependencies } from './cardReader';
+import { loadCardContentBuilder, type CardReaderDependencies } from './cardReader';
 import * as repository from './repository';
 
 type StoredCard = repository.StoredCard;
@@ -25,7 +25,11 @@ interface CardWriter {
     card: StoredCard,
     input?: CardInput,
   ) => Promise<StoredCard>;
-  refreshPosts: (transaction: Transaction, cards: readonly StoredCard[]) => Promise<void>;
+  refreshPosts: (
+    transaction: Transaction,
+    authorId: string,
+    cards: readonly StoredCard[],
+  ) => Promise<void>;
   eraseCard: (transaction: Transaction, card: StoredCard) => Promise<StoredCard>;
 }
 
@@ -34,36 +38,39 @@ export function createCardWriter(dependencies: CardWriterDependencies): CardWrit
 
   async function buildPosts(
     { database }: Transaction,
+    authorId: string,
     cards: readonly StoredCard[],
   ): Promise<PostDraft[]> {
     const decorationsById = new Map(cards.map(({ id, decoration }) => [id, decoration]));
-    const posts: PostDraft[] = [];
-    for (const workout of await repository.listFinishedWorkouts(database, [
-      ...decorationsById.keys(),
-    ])) {
-      const { stats } = await loadCardContent(dependencies, database, workout);
-      const decoration = decorationsById.get(workout.id) ?? EMPTY_DECORATION;
-      posts.push({
-        refId: workout.id,
-        refKey: '',
-        senderId: workout.userId,
-        post: { kind: 'card', stats, decoration },
-      });
-    }
-    return posts;
+    const workouts = await repository.listFinishedWorkouts(database, [...decorationsById.keys()]);
+    const buildContent = await loadCardContentBuilder(dependencies, database, authorId, workouts);
+    return workouts.map((workout) => ({
+      refId: workout.id,
+      refKey: '',
+      senderId: authorId,
+      post: {
+        kind: 'card',
+        stats: buildContent(workout).stats,
+        decoration: decorationsById.get(workout.id) ?? EMPTY_DECORATION,
+      },
+    }));
   }
 
-  /** All `cards` have one author. */
   async function notifyReaders(
-    transaction: Transaction,
+    { database, emitEvent }: Transaction,
+    authorId: string,
     cards: readonly StoredCard[],
   ): Promise<void> {
-    const authorId = cards[0]?.userId;
-    if (!authorId) return;
-    const crewMateIds = await memberships.listCrewMateIds(transaction.database, authorId);
-    transaction.emitEvent([authorId, ...crewMateIds], 'card:update', {
-      cardIds: cards.map(({ id }) => id),
-    });
+    const crewMateIds = await memberships.listCrewMateIds(database, authorId);
+    const cardIds = cards.map(({ id }) => id);
+    emitEvent([authorId, ...crewMateIds], 'card:update', { authorId, cardIds });
+  }
+
+  async function createPosts(transaction: Transaction, card: StoredCard): Promise<void> {
+    const crewIds = await memberships.listCrewIds(transaction.database, card.userId);
+    const posts = await buildPosts(transaction, card.userId, [card]);
+    await messages.upsertPosts(transaction, crewIds, posts);
+    await notifyReaders(transaction, card.userId, [card]);
   }
 
   const saveCard: CardWriter['saveCard'] = async (transaction, card, changes) => {
@@ -79,11 +86,11 @@ export function createCardWriter(dependencies: CardWriterDependencies): CardWrit
     return repository.updateCard(transaction.database, next);
   };
 
-  const refreshPosts: CardWriter['refreshPosts'] = async (transaction, cards) => {
+  const refreshPosts: CardWriter['refreshPosts'] = async (transaction, authorId, cards) => {
     const postedCards = cards.filter(({ status }) => status === 'posted');
     if (postedCards.length === 0) return;
-    await messages.updatePosts(transaction, await buildPosts(transaction, postedCards));
-    await notifyReaders(transaction, postedCards);
+    await messages.updatePosts(transaction, await buildPosts(transaction, authorId, postedCards));
+    await notifyReaders(transaction, authorId, postedCards);
   };
 
   return {
@@ -98,24 +105,17 @@ export function createCardWriter(dependencies: CardWriterDependencies): CardWrit
           : null;
       if (card.status === 'deleted' || (card.status === 'posted' && !edit)) return card;
       const postedCard = await saveCard(transaction, card, { ...edit, status: 'posted' });
-      if (card.status === 'draft') {
-        const crewIds = await memberships.listCrewIds(transaction.database, card.userId);
-        await messages.upsertPosts(
-          transaction,
-          crewIds,
-          await buildPosts(transaction, [postedCard]),
-        );
-      } else {
-        // An edit does not send an old card to a crew that the author joined since.
-        await refreshPosts(transaction, [postedCard]);
-      }
+      // An edit does not send an old card to a crew that the author joined since.
+      await (card.status === 'draft'
+        ? createPosts(transaction, postedCard)
+        : refreshPosts(transaction, card.userId, [postedCard]));
       return postedCard;
     },
 
     async eraseCard(transaction, card) {
       if (card.status === 'deleted') return card;
       await messages.deletePosts(transaction, [{ kind: 'card', refId: card.id, refKey: '' }]);
-      await notifyReaders(transaction, [card]);
+      await notifyReaders(transaction, card.userId, [card]);
       return saveCard(transaction, card, {
         status: 'deleted',
         decoration: EMPTY_DECORATION,

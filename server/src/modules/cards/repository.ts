@@ -19,17 +19,8 @@ export interface FinishedWorkout extends CardWorkout {
 }
 
 function mapCardRow(row: Selectable<Cards>): StoredCard {
-  const {
-    id,
-    userId,
-    status,
-    storyMediaId,
-    revision,
-    selfieMediaId,
-    caption,
-    songTitle,
-    songArtist,
-  } = row;
+  const { id, userId, status, storyMediaId, revision } = row;
+  const { selfieMediaId, caption, songTitle, songArtist } = row;
   const stickers = row.stickers as PlacedSticker[];
   return {
     id,

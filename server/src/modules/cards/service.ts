@@ -83,10 +83,8 @@ export function createCardsService(dependencies: CardsDependencies): CardsServic
 
     async postExpiredDrafts() {
       const createdBefore = new Date(clock.now() - DRAFT_TIMEOUT_MS);
-      for (const { id, userId } of await repository.listDraftsCreatedBefore(
-        database,
-        createdBefore,
-      )) {
+      const drafts = await repository.listDraftsCreatedBefore(database, createdBefore);
+      for (const { id, userId } of drafts) {
         await postCard(userId, id).catch((error: unknown) =>
           logger.error({ err: error, cardId: id }, 'posting an expired draft failed'),
         );
@@ -98,7 +96,7 @@ export function createCardsService(dependencies: CardsDependencies): CardsServic
         const [card] = await repository.listCards(transaction.database, [workoutId]);
         if (!card) return;
         await (current
-          ? writer.refreshPosts(transaction, [card])
+          ? writer.refreshPosts(transaction, user.id, [card])
           : writer.eraseCard(transaction, card));
       } else if (current?.importId === null) {
         const draft = await repository.insertDraft(transaction.database, {
@@ -113,10 +111,7 @@ export function createCardsService(dependencies: CardsDependencies): CardsServic
     async refreshCards(transaction, userId, workoutIds) {
       if (workoutIds.length === 0) return;
       const cards = await repository.listCards(transaction.database, workoutIds);
-      await writer.refreshPosts(
-        transaction,
-        cards.filter((card) => card.userId === userId),
-      );
+      await writer.refreshPosts(transaction, userId, cards);
     },
   };
 }

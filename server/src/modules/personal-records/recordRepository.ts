@@ -6,7 +6,7 @@ import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import type { PersonalRecords } from '../../infrastructure/database/schema';
 
-type HistorySummary = Omit<RecordsBootstrap, 'records'>;
+type HistorySummary = Pick<RecordsBootstrap, 'revision' | 'workoutCount'>;
 
 export const PERFORMANCE_COLUMN_BY_RECORD_TYPE = {
   e1rm: 'bestE1rmKg',
@@ -157,6 +157,21 @@ export async function getRecentHistoryStart(
     .limit(1)
     .executeTakeFirst();
   return row?.startedAt.getTime() ?? 0;
+}
+
+export async function listWorkoutIdsSince(
+  database: Database,
+  userId: string,
+  since: number,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('workouts')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('status', '=', 'finished')
+    .where('startedAt', '>=', new Date(since))
+    .execute();
+  return rows.map(({ id }) => id);
 }
 
 export async function getHistorySummary(

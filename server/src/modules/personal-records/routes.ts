@@ -1,20 +1,13 @@
 import { profileRoutes } from '@rackmates/core/models/profiles';
 import { recordRoutes } from '@rackmates/core/models/records';
 import type { Router } from '../../infrastructure/http/router';
-import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { PersonalRecordsService } from './service';
-
-interface RouteDependencies extends Pick<Infrastructure, 'database'> {
-  personalRecords: PersonalRecordsService;
-}
 
 export function registerPersonalRecordsRoutes(
   { addRoute }: Router,
-  { database, personalRecords }: RouteDependencies,
+  { personalRecords }: { personalRecords: PersonalRecordsService },
 ): void {
-  addRoute(recordRoutes.getRecords, ({ userId }) =>
-    personalRecords.getBootstrap(database, { id: userId }),
-  );
+  addRoute(recordRoutes.getRecords, ({ userId }) => personalRecords.getRecords(userId));
   addRoute(profileRoutes.getProfile, (input) => personalRecords.getProfile(input.userId, input));
   addRoute(profileRoutes.listHistory, (input) => personalRecords.listHistory(input.userId, input));
   addRoute(profileRoutes.getComparison, (input) =>

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { findMainLift } from '@rackmates/core/catalog/mainLifts';
-import type { RecordsBootstrap } from '@rackmates/core/models/records';
+import type { PersonalRecord, RecordsBootstrap } from '@rackmates/core/models/records';
 import { MIN_RECENT_WORKOUTS } from '@rackmates/core/models/training';
 import type { User } from '@rackmates/core/models/users';
 import { computeRanks } from '@rackmates/core/rules/ranks';
@@ -29,9 +29,9 @@ export interface PersonalRecordsService extends ProfileReads {
   applyHistoryChange: (transaction: Transaction, change: ScopedChange) => Promise<string[]>;
   /** `lockedUser` has the new bodyweight. */
   applyBodyweightChange: (transaction: Transaction, lockedUser: LockedUser) => Promise<void>;
-  /** Returns the exercises in which the workout set a PR. */
-  listRecordExerciseIds: (database: Database, workoutId: string) => Promise<string[]>;
-  getBootstrap: (database: Database, user: Pick<User, 'id'>) => Promise<RecordsBootstrap>;
+  listWorkoutPrs: (database: Database, workoutIds: readonly string[]) => Promise<PersonalRecord[]>;
+  getRecords: (userId: string) => Promise<RecordsBootstrap>;
+  getBootstrap: (snapshot: Database, user: Pick<User, 'id'>) => Promise<RecordsBootstrap>;
 }
 
 interface PersonalRecordsDependencies extends ProfileReadDependencies {
@@ -44,6 +44,19 @@ function getRankCause(change: WorkoutChange): RankCause {
   const candidates = current ? listRecordCandidates(current, getExercise) : [];
   const workoutRanks = computeRanks(candidates, user.bodyweightKg);
   return { type: 'workout', refId: workoutId, workoutRanks };
+}
+
+/** `snapshot` must be a repeatable-read transaction, so that `workoutCount` matches the ids. */
+async function readRecordsSnapshot(snapshot: Database, userId: string): Promise<RecordsBootstrap> {
+  const since = await repository.getRecentHistoryStart(snapshot, userId, MIN_RECENT_WORKOUTS);
+  const records = await repository.listRecords(snapshot, userId, { since });
+  return {
+    ...(await repository.getHistorySummary(snapshot, userId)),
+    recentWorkoutIds: await repository.listWorkoutIdsSince(snapshot, userId, since),
+    recentSince: since,
+    // The device derives the remaining records from the recent workouts that it holds.
+    records: records.filter((record) => isStandingRecord(record) || record.achievedAt <= since),
+  };
 }
 
 export function createPersonalRecordsService(
@@ -95,21 +108,14 @@ export function createPersonalRecordsService(
         refId: randomUUID(),
       }),
 
-    async listRecordExerciseIds(database, workoutId) {
-      const prs = await repository.listWorkoutPrs(database, [workoutId]);
-      return [...new Set(prs.map(({ exerciseId }) => exerciseId))];
-    },
+    listWorkoutPrs: repository.listWorkoutPrs,
 
-    async getBootstrap(database, { id: userId }) {
-      // Read first: outside a snapshot, a revision older than the records only causes a refetch.
-      const summary = await repository.getHistorySummary(database, userId);
-      const since = await repository.getRecentHistoryStart(database, userId, MIN_RECENT_WORKOUTS);
-      const records = await repository.listRecords(database, userId, { since });
-      return {
-        ...summary,
-        // The device derives the remaining records from the recent workouts that it holds.
-        records: records.filter((record) => isStandingRecord(record) || record.achievedAt <= since),
-      };
-    },
+    getRecords: (userId) =>
+      dependencies.database
+        .transaction()
+        .setIsolationLevel('repeatable read')
+        .execute((snapshot) => readRecordsSnapshot(snapshot, userId)),
+
+    getBootstrap: (snapshot, user) => readRecordsSnapshot(snapshot, user.id),
   };
 }

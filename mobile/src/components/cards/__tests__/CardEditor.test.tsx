@@ -48,7 +48,11 @@ test('Share to story captures 1080×1920 pixels and shares a file URI', async ()
   const { services } = await renderEditor();
 
   await pressButton('Share to story');
-  await fireEvent(screen.getByTestId('story-image', { includeHiddenElements: true }), 'layout');
+  const hiddenElements = { includeHiddenElements: true };
+  const cardFrame = screen.getByTestId('story-card-frame', hiddenElements);
+  await fireEvent(cardFrame, 'layout', { nativeEvent: { layout: { height: 420 } } });
+  expect(captureRef).not.toHaveBeenCalled();
+  await fireEvent(screen.getByTestId('story-card', hiddenElements), 'layout');
 
   await waitFor(() =>
     expect(services.shareGateway.shareFile).toHaveBeenCalledWith(

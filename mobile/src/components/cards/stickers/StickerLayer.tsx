@@ -19,6 +19,7 @@ export function StickerLayer({ stickers, cardWidth }: StickerLayerProps): ReactE
     return (
       <View
         key={index}
+        accessible
         role="img"
         aria-label={getStickerLabel(sticker)}
         style={[stickerStyles.origin, { transform: getStickerTransform(sticker, cardWidth, size) }]}

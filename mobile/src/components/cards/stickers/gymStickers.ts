@@ -45,7 +45,7 @@ export const GYM_STICKERS = {
     ],
   },
   kettlebell: {
-    name: 'Kettlebell',
+    name: '24 kg kettlebell',
     shapes: [
       drawOutlined(
         'steel',
@@ -83,7 +83,7 @@ export const GYM_STICKERS = {
     ],
   },
   medal: {
-    name: 'Medal',
+    name: 'Number 1 medal',
     shapes: [
       drawOutlined('blue', 'M62 4H84L60 46H38Z'),
       drawOutlined('red', 'M16 4H38L62 46H40Z'),

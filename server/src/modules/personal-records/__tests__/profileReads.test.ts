@@ -112,6 +112,8 @@ test('a device receives the standing record and the one before its recent workou
     const blocks = [buildBlock('pull-up', [[0, index]])];
     await saveWorkout(user, buildWorkout({ startedAt: index * DAY_MS, blocks }));
   }
-  const { records } = await user.request(recordRoutes.getRecords);
+  const { records, ...summary } = await user.request(recordRoutes.getRecords);
+  expect(summary).toMatchObject({ workoutCount: 25, recentSince: 6 * DAY_MS });
+  expect(summary.recentWorkoutIds).toHaveLength(20);
   expect(new Set(records.map(({ value }) => value))).toEqual(new Set([5, 6, 25]));
 });
