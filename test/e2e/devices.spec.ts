@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
+import { expectFinishedScreen } from './support/screenChecks';
 import {
   addExercises,
   finishWorkout,
@@ -66,6 +67,20 @@ test('a health write that is retried, with the watch connected, leaves one recor
   await enableAndStartWorkout(page, 'Apple Health');
   await finishWorkout(page);
   await expect(page.getByRole('heading', { name: 'Health: 1 record, 2 writes' })).toBeVisible();
+});
+
+test('a refused health permission is explained and leaves the toggle off', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(await server.createUser(), '/settings', DESKTOP);
+  await getSwitch(page, 'Grant permission').click();
+  await page.setViewportSize({ width: 390, height: 844 });
+  await getSwitch(page, 'Apple Health').click();
+  await expect(page.getByRole('alertdialog', { name: 'No access to Apple Health' })).toBeVisible();
+  await expectFinishedScreen(page, 'health-refused');
+  await getButton(page, 'Not now').click();
+  await expect(getSwitch(page, 'Apple Health')).not.toBeChecked();
 });
 
 test('the dev panel advances the clock of the app and the server', async ({ server, openApp }) => {

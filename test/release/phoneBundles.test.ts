@@ -44,7 +44,8 @@ describe.each([
     const fileName = (await readdir(directory)).find((name) => name.endsWith(extension));
     return readFile(join(directory, fileName), 'utf8');
   }
-  const listSources = async (): Promise<string[]> => JSON.parse(await readOutput('.map')).sources;
+  const listSources = async (): Promise<string[]> =>
+    JSON.parse(await readOutput('.map')).sections.flatMap(({ map }) => map.sources);
 
   test('holds project files from mobile/ and core/ only', async () => {
     const projectSources = (await listSources()).filter(

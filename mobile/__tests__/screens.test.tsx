@@ -1,0 +1,174 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { runInThisContext } from 'node:vm';
+import {
+  act,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native/pure';
+import { getTestEmail, TEST_PASSWORD } from '../../dev/seed/testLogins';
+import { TEST_START_TIME } from '../../test/factories/time';
+import { loadProductionApp } from '../../test/support/mobile/productionApp';
+import { navigationRef, openScreen } from '../src/navigation/actions';
+import { SCREEN_NAMES, screenDefinitions, type ScreenName } from '../src/navigation/screens';
+import { queryClient } from '../src/services/queryClient';
+import { closeAccount } from '../src/stores/accountLifecycle';
+import { getCrews } from '../src/stores/crewsStore';
+import { useSheetStore } from '../src/stores/sheetStore';
+import { signInWithPassword, useSignInStore } from '../src/stores/signInStore';
+import { useSplitsStore } from '../src/stores/splitsStore';
+import { useWorkoutsStore } from '../src/stores/workoutsStore';
+
+/** Text that each screen shows once it has the seeded data. */
+const EXPECTED_TEXTS: Record<ScreenName, string | RegExp> = {
+  Welcome: 'Create account',
+  CreateAccount: 'Create your account',
+  SignIn: 'Welcome back',
+  ResetPassword: 'Reset your password',
+  EmailCode: 'new@example.com',
+  ProfileSetup: 'Set up your profile',
+  Settings: 'alex@rackmates.test',
+  ChangePassword: 'Save password',
+  BlockedUsers: 'Nobody is blocked',
+  DeleteAccount: 'Delete my account',
+  CardEditor: 'Deadlift',
+  CardDetail: 'Do this workout',
+  Challenges: 'Most workouts',
+  CreateChallenge: 'Biggest lift gain',
+  ChallengeDetail: 'Sam',
+  Crews: 'Dawn Patrol',
+  CreateCrew: 'Weekly goal',
+  JoinCrew: 'Join crew',
+  CrewChat: 'Do this workout',
+  CrewSettings: 'Sam',
+  DirectChat: 'Felt like one more was there',
+  Home: '6-week streak',
+  Splits: 'Push Pull Legs',
+  SplitBuilder: 'Bench Press',
+  PlanImport: 'Take a photo',
+  ExercisePicker: 'Deadlift',
+  Profile: 'Platinum',
+  MemberProfile: 'Platinum',
+  Compare: 'Platinum',
+  ExerciseDetail: /kg to Platinum/,
+  HistoryImport: 'Choose CSV file',
+  DataExport: 'Export CSV',
+  Drops: 'Open drop',
+  CrewWeeks: /^28 Dec/,
+  SyncStatus: 'Everything is synced',
+  ActiveWorkout: 'Start empty workout',
+  PastWorkout: 'Deadlift',
+};
+
+/** @gorhom/bottom-sheet logs these under the test renderer. */
+const EXPECTED_WARNING = /scrollable node handle|\[Reanimated\] Dependencies/;
+
+jest.useRealTimers();
+configure({ asyncUtilTimeout: 60_000 });
+// Responses and socket events update the screens at any time.
+global.IS_REACT_ACT_ENVIRONMENT = false;
+
+// jest-expo replaces fetch by a stub.
+const fetchInNode = runInThisContext('fetch');
+global.fetch = async (url, { method, headers, body }) => {
+  const response = await fetchInNode(url, { method, headers, body });
+  return { ok: response.ok, json: async () => JSON.parse(await response.text()) };
+};
+
+const logError = jest.spyOn(console, 'error');
+const logWarning = jest.spyOn(console, 'warn').mockImplementation(() => {});
+const serverProcess = fork(require.resolve('../../test/support/mobile/seededServerProcess'), {
+  execArgv: ['--import', 'tsx'],
+});
+const parameterValues: Record<string, string> = { purpose: 'sign-up', exerciseId: 'squat' };
+
+const isAuthScreen = (name: ScreenName) => screenDefinitions[name].placement === 'auth';
+const countOpenSheets = () => Object.keys(useSheetStore.getState()).length;
+
+async function pressText(text: string | RegExp) {
+  await fireEvent.press((await screen.findAllByText(text))[0]);
+}
+
+async function showScreen(name: ScreenName) {
+  const parameters = [...screenDefinitions[name].path.matchAll(/:(\w+)/g)].map(([, key]) => [
+    key,
+    parameterValues[key],
+  ]);
+  // Unmounts the previous screen, which keeps the tree small.
+  if (!isAuthScreen(name))
+    await act(async () => navigationRef.resetRoot({ routes: [{ name: 'Tabs' }] }));
+  await act(async () => openScreen(name, parameters[0] && Object.fromEntries(parameters)));
+}
+
+async function expectScreen(name: ScreenName) {
+  await showScreen(name);
+  await screen.findAllByText(EXPECTED_TEXTS[name]);
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  expect(navigationRef.getCurrentRoute().name).toBe(name);
+  expect(screen.queryByText('Try again')).toBeNull();
+}
+
+beforeAll(async () => {
+  const [serverUrl] = await once(serverProcess, 'message');
+  Date.now = () => TEST_START_TIME;
+  const App = loadProductionApp(serverUrl);
+  await render(<App />);
+  await screen.findByText('Create account');
+  useSignInStore.setState({ codeEmail: 'new@example.com', signUpToken: 'token' });
+});
+
+afterEach(() => {
+  const messages = [logError, logWarning].flatMap(({ mock }) => mock.calls.splice(0).map(String));
+  expect(messages.filter((message) => !EXPECTED_WARNING.test(message))).toEqual([]);
+});
+
+afterAll(async () => {
+  await screen.unmount();
+  await closeAccount('accountDeleted');
+  serverProcess.disconnect();
+  await once(serverProcess, 'exit');
+});
+
+test.each(SCREEN_NAMES.filter(isAuthScreen))('%s renders', expectScreen);
+
+describe('signed in', () => {
+  beforeAll(async () => {
+    await act(() => signInWithPassword({ email: getTestEmail('Alex'), password: TEST_PASSWORD }));
+    await screen.findByText('Start');
+    const [crew] = getCrews();
+    const [workout] = useWorkoutsStore.getState().finishedWorkouts;
+    await showScreen('Challenges');
+    await pressText('Most workouts');
+    Object.assign(parameterValues, navigationRef.getCurrentRoute().params, {
+      crewId: crew.id,
+      userId: crew.members.find(({ displayName }) => displayName === 'Jo').id,
+      cardId: workout.id,
+      workoutId: workout.id,
+      splitId: useSplitsStore.getState().splits[0].id,
+    });
+  });
+
+  test.each(SCREEN_NAMES.filter((name) => !isAuthScreen(name)))('%s renders', expectScreen);
+
+  test.each([
+    ['Settings', 'Bodyweight'],
+    ['CardEditor', 'Stickers'],
+    ['CardEditor', 'Song'],
+    ['CreateChallenge', 'Last day'],
+    ['CrewSettings', 'Weekly goal'],
+    ['CrewWeeks', /^28 Dec/],
+    ['DirectChat', 'Felt like one more was there'],
+    ['SplitBuilder', 'Bench Press'],
+    ['ExercisePicker', 'New'],
+    ['PastWorkout', '147.5'],
+  ])('%s opens a sheet from %s, and closes it when another screen opens', async (name, text) => {
+    await showScreen(name);
+    await pressText(text);
+    await waitFor(() => expect(countOpenSheets()).toBe(1));
+    await act(async () => openScreen('ActiveWorkout'));
+    await waitFor(() => expect(countOpenSheets()).toBe(0));
+  });
+});
