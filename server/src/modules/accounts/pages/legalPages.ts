@@ -58,20 +58,21 @@ export function renderPrivacyPage(operator: Operator): string {
 <h2>What we store</h2>
 <p>We store what you enter, to provide the service, for as long as you have an account:</p>
 <ul>
-<li><strong>Account:</strong> e-mail address, display name, time zone, settings, blocked people, and your bodyweight if you give it. Passwords, sign-in codes and session tokens are stored only as hashes.</li>
-<li><strong>Training:</strong> splits, exercises, workouts and notes, and the records and ranks that follow from them.</li>
-<li><strong>Crews:</strong> memberships, messages, reactions, cards, photos, challenges and drops. Location and other metadata are removed from photos.</li>
-<li><strong>Safety:</strong> reports, with a copy of the reported text. To limit abuse we count some requests for 15 minutes, under a hash of the IP address and e-mail address. Our logs hold no addresses and no message text.</li>
+<li><strong>Account:</strong> e-mail address, display name, time zone, settings, blocked people, when you signed up and signed in, and your bodyweight if you give it. Passwords, sign-in codes and session tokens are stored only as hashes.</li>
+<li><strong>Training:</strong> splits, exercises, workouts with their time zone and notes, and the records and ranks that follow from them. Of a history file that you import we keep the workouts and the file's name.</li>
+<li><strong>Crews:</strong> current and past memberships, messages and how far you have read, reactions, cards with their selfies and story images, challenges and drops. Location and other metadata are removed from photos.</li>
+<li><strong>Safety:</strong> reports, with a copy of the reported text, which are also e-mailed to us. To limit abuse we count some requests under a hash of the IP address and of the e-mail address or account, and delete those counts within two hours. Our logs hold no addresses and no message text.</li>
 </ul>
 <h2>Who sees it</h2>
-<p>Your crew-mates see your display name, cosmetics, messages, cards, records, ranks, weekly and challenge progress, and your workout while it is live. They never see your e-mail address, notes or bodyweight, though your ranks are relative to your bodyweight. New members of a crew can read its earlier messages.</p>
+<p>Your crew-mates see your display name, cosmetics, messages, cards, records, ranks, strength trends, number of workouts, weekly and challenge progress, and your workout while it is live. Records, ranks and trends include imported workouts, and the time at which a week or challenge ends can show your time zone. They never see your e-mail address, notes or bodyweight, though your ranks are relative to your bodyweight. New members of a crew can read its earlier messages. When you leave a crew, your posts stay in its chat under your display name.</p>
 <p>Messages are not end-to-end encrypted; we read those that are reported. The companies that host our servers and deliver our e-mail process data only on our behalf.</p>
 <h2>On your phone</h2>
+<p>The app keeps your recent workouts and messages, so that it works offline. Signing out removes them, except for changes that have not synced yet.</p>
 <p>The camera and photo library are used only when you add a selfie or scan a plan. If you turn on health sync, finished workouts are written to Apple Health or Health Connect; nothing is read from there or sent to us. A paired watch receives your current set and rest timer directly from the phone.</p>
 <h2>Scanning a plan</h2>
 <p>A photo of a plan is read on your phone by Google ML Kit. The photo and its recognised text are not sent to Google or to us. On iPhone, ML Kit sends Google usage metrics, such as the device model and how long recognition took, and this cannot be turned off. The app asks for your consent before the first scan, and you can type or paste the plan instead. On Android the component that sends these metrics is removed.</p>
 <h2>Your rights</h2>
-<p>In Settings you can correct your profile, export all of your data and delete your account. You can also <a href="${PAGE_PATHS.deleteAccount}">delete it on this site</a>. Deletion erases your account, workouts, cards, photos and messages at once; your posts in crew chats remain as empty placeholders from “Deleted user”. Copies in backups remain until those backups expire.</p>
+<p>In Settings you can correct your profile, export all of your data and delete your account. You can also <a href="${PAGE_PATHS.deleteAccount}">delete it on this site</a>. Deletion erases your account, workouts, cards, photos and messages at once; your posts in crew chats remain as empty placeholders from “Deleted user”, and past weeks and challenges keep their results without your name. Phones that are signed in erase their copy when they next connect. Copies in backups, in the queue that relays recent messages between our servers and in reports already e-mailed to us remain until those are cleared.</p>
 <p>For any other request, write to us. You can also complain to your data protection authority.</p>`,
   );
 }
