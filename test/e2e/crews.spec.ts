@@ -1,11 +1,9 @@
 import { readFile } from 'node:fs/promises';
-import type { Page } from '@playwright/test';
 import { createCrew, findCrew } from '../support/crews';
 import { sendMessage } from '../support/messages';
 import { getMessage } from './support/chat';
 import { expect, test } from './support/fixtures';
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+import { getButton } from './support/workout';
 
 test('acceptance 05: entering the code joins the crew, and a wrong code is not found', async ({
   server,

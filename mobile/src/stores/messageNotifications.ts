@@ -5,6 +5,7 @@ import { describeMessage } from '../services/chat/messagePreviews';
 import type { PushNotification } from '../services/device/pushGateway';
 import type { Unsubscribe } from '../utils/emitter';
 import { createAccountStore } from './accountStore';
+import { getActiveWorkout } from './activeWorkout';
 import { getCurrentUser } from './authStore';
 import { getBlockedUserIds } from './blockedUsersStore';
 import { useChatStore } from './chatStore';
@@ -18,10 +19,12 @@ const visibleThreadIds = new Set<string>();
 
 const getNotificationId = (threadId: string): string => `thread:${threadId}`;
 
-function isSilenced({ threadId, senderId }: Message): boolean {
+function isSilenced({ threadId, senderId, post }: Message): boolean {
   return (
     senderId === getCurrentUser().id ||
     (senderId !== null && getBlockedUserIds().has(senderId)) ||
+    // A crew-mate's Finish is a burst of posts, whose banners would cover the workout's header.
+    (post !== null && getActiveWorkout() !== undefined) ||
     (visibleThreadIds.has(threadId) && AppState.currentState !== 'background') ||
     useChatStore.getState().threadsById[threadId]?.isMuted === true
   );

@@ -1,5 +1,5 @@
-import { useCallback, useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useChatRows } from '../../hooks/useChatRows';
 import { useChatScroll } from '../../hooks/useChatScroll';
 import { useThreadReading } from '../../hooks/useThreadReading';
@@ -42,11 +42,6 @@ export function ChatView({
   const firstUnreadSequence = useThreadReading(threadId, isAtLatest);
   const rows = useChatRows(threadId, firstUnreadSequence);
 
-  const openActions = useCallback((messageId: string) => {
-    Keyboard.dismiss();
-    setSelectedMessageId(messageId);
-  }, []);
-
   const footer = (
     <>
       {isOffline && <Notice icon="cloud-off" message="Offline. Messages will send later." />}
@@ -66,7 +61,7 @@ export function ChatView({
           <MessageList
             threadId={threadId}
             rows={rows}
-            onOpenActions={openActions}
+            onOpenActions={setSelectedMessageId}
             scroll={scroll}
           />
         )

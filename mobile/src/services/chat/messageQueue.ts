@@ -19,7 +19,7 @@ interface MessageQueueDependencies {
   threadSync: ThreadSync;
 }
 
-function describeMessage({ body }: QueuedMessage): string {
+function describeQueuedMessage({ body }: QueuedMessage): string {
   const excerpt = Array.from(body).slice(0, DESCRIPTION_LENGTH).join('');
   return `Message: ${excerpt}${excerpt === body ? '' : '…'}`;
 }
@@ -45,7 +45,7 @@ export function createMessageQueue({
     name: 'message',
     queue: 'messages',
     schema: queuedMessageSchema,
-    describeEntity: describeMessage,
+    describeEntity: describeQueuedMessage,
     async sendEntity({ id, threadId, body }) {
       const message = await socketClient.sendEvent(sendMessageEvent, { id, threadId, body });
       // The first message of a direct thread stays queued until there is a thread to show it in.

@@ -2,10 +2,12 @@ import { getDirectThreadId } from '@rackmates/core/rules/threadIds';
 import { AppState } from 'react-native';
 import { useFakeNotifications } from '../../../../dev/app/standIns/fakeLocalNotifications';
 import { emitTestNotification } from '../../../../dev/app/standIns/fakePushGateway';
+import { buildWorkout } from '../../../../test/factories/workouts';
 import { openTestCrew } from '../../../../test/support/mobile/testCrew';
 import { closeAccount } from '../accountLifecycle';
 import { useBlockedUsersStore } from '../blockedUsersStore';
 import { suppressThreadNotifications, useMessageBannerStore } from '../messageNotifications';
+import { saveWorkout } from '../workoutsStore';
 
 const getBanner = () => useMessageBannerStore.getState().banner;
 
@@ -38,6 +40,18 @@ test('in the background a thread has one local notification, even if it was left
   ]);
   suppressThreadNotifications(crew.id);
   expect(useFakeNotifications.getState()).toEqual([]);
+});
+
+test('during a workout a text raises a banner and an automatic post does not', async () => {
+  const { receiveMessage } = await openTestCrew();
+  const recordMessage = { kind: 'pr', body: null, post: { kind: 'pr', exerciseName: 'Squat' } };
+  receiveMessage(recordMessage);
+  expect(getBanner()?.body).toBe('Maya: New Squat PR');
+
+  saveWorkout(buildWorkout({ status: 'active' }));
+  receiveMessage({ body: 'Nearly done?' });
+  receiveMessage(recordMessage);
+  expect(getBanner()?.body).toBe('Maya: Nearly done?');
 });
 
 test('sign-out cancels the notifications of unread messages', async () => {
