@@ -64,9 +64,10 @@ test('an accepted 1v1 has a live leaderboard, and its shared win is posted to th
 }) => {
   const { jo, maya, crew } = await createScenario(server);
   const { startsAt } = await createChallenge(jo, crew.id, { opponentId: maya.id });
-  const page = await openApp(maya, '/challenges');
+  const page = await openApp(maya);
   await getButton(page, 'Accept').click();
-  await page.getByRole('button', { name: 'Jo vs You · 7 days left' }).click();
+  await expect(getVisibleText(page, 'Jo vs You · 7 days left')).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Crews' })).toContainText('1');
   await expect(page.getByRole('heading', { name: 'Leaderboard' })).toBeVisible();
 
   await advanceTime(HOUR_MS);
@@ -83,7 +84,7 @@ test('an accepted 1v1 has a live leaderboard, and its shared win is posted to th
   ).toBeVisible();
 });
 
-test('a crew goal takes a target and picked dates, and is cancelled before its start', async ({
+test('the target of a crew goal follows the duration until edited, and it is cancelled before its start', async ({
   server,
   openApp,
 }) => {
@@ -92,13 +93,16 @@ test('a crew goal takes a target and picked dates, and is cancelled before its s
   await getButton(page, 'Start a challenge').click();
   await getRadio(page, 'Crew goal').click();
   await expect(getRadio(page, '1v1')).toHaveCount(0);
+  await getRadio(page, '2 weeks').click();
   await getButton(page, 'Increase workouts each').click();
+  await getRadio(page, '1 week').click();
   await page.getByRole('button', { name: 'First day' }).click();
   await page.getByRole('dialog').getByRole('button', { name: '11 January' }).click();
   await getButton(page, 'Create challenge').click();
   await expect(getVisibleText(page, '11 Jan – 17 Jan')).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Challenges' })).toBeVisible();
   expect((await jo.request(challengeRoutes.listOpenChallenges)).challenges).toMatchObject([
-    { type: 'crew_goal', target: 4 },
+    { type: 'crew_goal', target: 7 },
   ]);
 
   await getButton(page, 'Cancel challenge').click();

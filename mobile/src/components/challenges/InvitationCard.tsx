@@ -18,9 +18,14 @@ import type { ButtonProps } from '../ui/Button';
 
 interface InvitationButtonsProps extends Pick<ButtonProps, 'size'> {
   challengeId: string;
+  onAccepted?: () => void;
 }
 
-export function InvitationButtons({ challengeId, size }: InvitationButtonsProps): ReactElement {
+export function InvitationButtons({
+  challengeId,
+  size,
+  onAccepted,
+}: InvitationButtonsProps): ReactElement {
   return (
     <Row gap="sm">
       <Button
@@ -34,21 +39,28 @@ export function InvitationButtons({ challengeId, size }: InvitationButtonsProps)
         label="Accept"
         size={size}
         style={layoutStyles.fill}
-        onPress={() => acceptChallenge(challengeId)}
+        onPress={() => acceptChallenge(challengeId).then(onAccepted)}
       />
     </Row>
   );
 }
 
-export function InvitationCard({ challenge }: { challenge: Challenge }): ReactElement {
+interface InvitationCardProps {
+  challenge: Challenge;
+  /** For a screen that does not show the challenge once it is active. */
+  opensOnAccept?: boolean;
+}
+
+export function InvitationCard({ challenge, opensOnAccept }: InvitationCardProps): ReactElement {
   const { id, creator, startsAt, startDate } = challenge;
   const now = useNow(MINUTE_MS);
   const startText =
     startsAt > challenge.createdAt ? ` from ${formatShortDate(startDate, now)}` : '';
   const timeLeft = formatTimeLeft(getInvitationExpiry(challenge) - now);
+  const openChallenge = (): void => openScreen('ChallengeDetail', { challengeId: id });
   return (
     <Card isHighlighted>
-      <Touchable onPress={() => openScreen('ChallengeDetail', { challengeId: id })}>
+      <Touchable onPress={openChallenge}>
         <Column gap="sm">
           <Text variant="overline" color="accent">{`1v1 · Answer within ${timeLeft}`}</Text>
           <Row gap="md">
@@ -63,7 +75,11 @@ export function InvitationCard({ challenge }: { challenge: Challenge }): ReactEl
           </Row>
         </Column>
       </Touchable>
-      <InvitationButtons challengeId={id} size="medium" />
+      <InvitationButtons
+        challengeId={id}
+        size="medium"
+        onAccepted={opensOnAccept ? openChallenge : undefined}
+      />
     </Card>
   );
 }

@@ -11,7 +11,7 @@ export function PendingInvitations(): ReactElement | null {
   if (!firstInvitation) return null;
   return (
     <>
-      <InvitationCard key={firstInvitation.id} challenge={firstInvitation} />
+      <InvitationCard key={firstInvitation.id} challenge={firstInvitation} opensOnAccept />
       {otherInvitations.length > 0 && (
         <Button
           label={`See ${formatCount(otherInvitations.length, 'more invitation')}`}

@@ -7,10 +7,11 @@ import {
 } from '@rackmates/core/models/challenges';
 import { addDays, getLocalDate } from '@rackmates/core/rules/calendar';
 import { DAYS_PER_WEEK } from '@rackmates/core/rules/weeks';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm, useFormState, useWatch, type FieldErrors } from 'react-hook-form';
 import { useFormSubmit, type FormSubmit } from '../../hooks/useFormSubmit';
-import { replaceScreen } from '../../navigation/actions';
+import { goBack, openScreen } from '../../navigation/actions';
 import { getNow, getServices } from '../../services/appServices';
 import { getCurrentUser } from '../../stores/authStore';
 import { createChallenge } from '../../stores/challengeActions';
@@ -82,6 +83,7 @@ export function useChallengeForm(
 ): { fields: ChallengeFieldsProps; submit: FormSubmit } {
   // One id per form, so that submitting again after a lost response creates no second challenge.
   const [challengeId] = useState(getServices().generateId);
+  const navigation = useNavigation();
   const form = useForm({
     resolver: zodResolver(challengeInputSchema),
     defaultValues: createDefaultValues(crewId, opponentId),
@@ -97,7 +99,11 @@ export function useChallengeForm(
       ...input,
       ...(input.startDate < today && getStartDateChanges(today, input)),
     });
-    replaceScreen('ChallengeDetail', { challengeId });
+    // The user may have left the form while its request was in flight.
+    if (!navigation.isFocused()) return;
+    // Replacing the modal would show the challenge without the tab bar.
+    goBack();
+    openScreen('ChallengeDetail', { challengeId });
   });
 
   return {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { getNow } from '../../services/appServices';
 import { spacing } from '../../theme';
-import { Card, Icon, ListRow, Pill } from '../ui';
+import { Card, Icon, ListRow, Pill, Row } from '../ui';
 import { describeClosedWeek, formatStreak, formatWeekRange } from './weekText';
 
 const ICON_PROPS_BY_OUTCOME = {
@@ -18,23 +18,27 @@ interface ClosedWeekRowProps {
 }
 
 export function ClosedWeekRow({ week, onPress }: ClosedWeekRowProps): ReactElement {
+  const hasResults = week.outcome !== 'waiting';
   return (
-    <Card onPress={week.outcome === 'waiting' ? undefined : onPress} style={styles.card}>
+    <Card onPress={hasResults ? onPress : undefined} style={styles.card}>
       <ListRow
         leading={<Icon {...ICON_PROPS_BY_OUTCOME[week.outcome]} />}
         title={formatWeekRange(week.weekStart, getNow())}
         subtitle={describeClosedWeek(week)}
         trailing={
-          week.outcome === 'met' && (
-            <Pill
-              accessible
-              role="img"
-              aria-label={formatStreak(week.streakWeeks)}
-              icon="local-fire-department"
-              tone="accent"
-              label={String(week.streakWeeks)}
-            />
-          )
+          <Row gap="xs">
+            {week.outcome === 'met' && (
+              <Pill
+                accessible
+                role="img"
+                aria-label={formatStreak(week.streakWeeks)}
+                icon="local-fire-department"
+                tone="accent"
+                label={String(week.streakWeeks)}
+              />
+            )}
+            {hasResults && <Icon name="chevron-right" color="textSecondary" />}
+          </Row>
         }
       />
     </Card>

@@ -17,7 +17,7 @@ function CrewWeekCard({ week }: { week: CrewWeek }): ReactElement {
   const isDropAvailable = useDropsStore(
     ({ drops }) => getWeekDrop(drops, week).status === 'locked',
   );
-  const crewProgress = viewer.isMet ? describeCrewProgress(week) : null;
+  const crewProgress = describeCrewProgress(week);
   return (
     <Card>
       <Row gap="lg">

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { openScreen } from '../../navigation/actions';
-import { layoutStyles } from '../../theme';
 import { Button, Card, Column, Row, Text } from '../ui';
 
 interface CrewInvitationCardProps {
@@ -19,22 +19,24 @@ export function CrewInvitationCard({ title, message }: CrewInvitationCardProps):
           {message}
         </Text>
       </Column>
-      <Row gap="sm" align="stretch">
+      <Row wrap gap="sm">
         <Button
           label="Create a crew"
           variant="tonal"
           size="medium"
           onPress={() => openScreen('CreateCrew')}
-          style={layoutStyles.fill}
+          style={styles.button}
         />
         <Button
           label="Join a crew"
           variant="tonal"
           size="medium"
           onPress={() => openScreen('JoinCrew')}
-          style={layoutStyles.fill}
+          style={styles.button}
         />
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

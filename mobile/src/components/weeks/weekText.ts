@@ -36,15 +36,18 @@ export function describeRemainingWorkouts(
   return `${subject} ${isSingular ? 'opens' : 'open'} your drop`;
 }
 
-/** Names who the streak still depends on, once the viewer has met the goal. */
-export function describeCrewProgress({ members, isWaitingForMember }: CrewWeek): string | null {
+/** Names who the streak depends on. A viewer below the goal is told only when they are the last. */
+export function describeCrewProgress({
+  viewer,
+  members,
+  isWaitingForMember,
+}: CrewWeek): string | null {
   if (isWaitingForMember) return null;
   const unmetMembers = members.filter(({ isRequired, isMet }) => isRequired && !isMet);
-  const [firstMember] = unmetMembers;
-  if (!firstMember) return 'Streak is safe';
-  return unmetMembers.length === 1
-    ? `Waiting on ${firstMember.user.displayName}`
-    : `Waiting on ${unmetMembers.length} others`;
+  const lastMember = unmetMembers.length === 1 ? unmetMembers[0] : undefined;
+  if (!viewer.isMet) return lastMember === viewer ? 'Waiting on you' : null;
+  if (unmetMembers.length === 0) return 'Streak is safe';
+  return `Waiting on ${lastMember?.user.displayName ?? `${unmetMembers.length} others`}`;
 }
 
 /** "New goal: 4 workouts from Mon 11 Jan, then 5 workouts from Mon 18 Jan" */

@@ -1,22 +1,34 @@
-import type { ChallengePostContent, ChallengeState } from '@rackmates/core/models/challenges';
+import type {
+  ChallengePostContent,
+  ChallengeState,
+  Participant,
+} from '@rackmates/core/models/challenges';
 import { rankChallenge } from '@rackmates/core/rules/challengeScores';
 import type { PostDraft } from '../messages/service';
 
+/** An immediate start comes from the user who caused it, who is therefore not notified of it. */
+function getSender(challenge: ChallengeState, phase: ChallengePostContent['phase']): Participant {
+  const { scope, creator, opponent, createdAt, startsAt } = challenge;
+  if (phase === 'created') return creator;
+  if (phase === 'result' || startsAt > createdAt) return null;
+  return scope === '1v1' ? opponent : creator;
+}
+
 function buildPost(
-  { id, type, scope, exerciseId, target, startDate, endDate, creator, opponent }: ChallengeState,
+  challenge: ChallengeState,
   phase: ChallengePostContent['phase'],
   outcome?: Partial<Pick<ChallengePostContent, 'closeReason' | 'winnerIds' | 'winningScore'>>,
 ): PostDraft {
-  const creatorId = creator?.id ?? null;
+  const { id, type, scope, exerciseId, target, startDate, endDate, creator, opponent } = challenge;
   return {
     refId: id,
     refKey: phase,
-    senderId: phase === 'created' ? creatorId : null,
+    senderId: getSender(challenge, phase)?.id ?? null,
     post: {
       kind: 'challenge',
       phase,
       terms: { type, scope, exerciseId, target, startDate, endDate },
-      rivalIds: scope === '1v1' ? [creatorId, opponent?.id ?? null] : [],
+      rivalIds: scope === '1v1' ? [creator?.id ?? null, opponent?.id ?? null] : [],
       closeReason: null,
       winnerIds: [],
       winningScore: 0,

@@ -33,6 +33,15 @@ test("the card shows all 30 counts, the viewer's first and with their unsynced w
   expect(screen.getByText('2 more open your drop')).toBeOnTheScreen();
 });
 
+test('the last member below the goal is told that the crew waits on them', async () => {
+  const status = await renderCard();
+  expect(screen.queryByText('Waiting on you')).toBeNull();
+  const progress = [{ weekStart: status.openWeekStart, workoutCount: 3 }];
+  const members = status.members.map((member) => ({ ...member, progress }));
+  await act(() => applyWeekStatus({ ...status, members, revision: 2 }));
+  expect(screen.getByText('Waiting on you')).toBeOnTheScreen();
+});
+
 test('offline, the ring rolls over to the pending goal on Monday', async () => {
   await renderCard({ goalChanges: [{ effectiveWeekStart: '2027-01-11', weeklyGoal: 5 }] });
   expect(getRing()).toHaveTextContent('1/3');
