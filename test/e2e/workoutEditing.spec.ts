@@ -163,9 +163,7 @@ test('a workout at the limits resumes at its current set and refuses another', a
   await expect(getSetRow(page, 'Squat', 1)).toBeInViewport({ ratio: 1 });
   await tickSet(page, 'Squat', 1);
   await getButton(page, 'Add set to Squat').click();
-  await expect(page.getByRole('alert')).toContainText(
-    'A workout holds up to 100 exercises and 500 sets.',
-  );
+  await expect(page.getByRole('alert')).toContainText('A workout holds up to 500 sets.');
   await expect(getButton(page, 'Add exercise')).toBeDisabled();
   await expect.poll(() => listDoneSets(user, id)).toHaveLength(496);
 });

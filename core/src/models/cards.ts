@@ -76,7 +76,7 @@ const cardStatsSchema = z.object({
 export type CardStats = z.infer<typeof cardStatsSchema>;
 
 export const doneSetSchema = setEntrySchema
-  .omit({ order: true, done: true, completedAt: true, updatedAt: true })
+  .omit({ order: true, done: true, untickCount: true, completedAt: true, updatedAt: true })
   .extend({ isRecord: z.boolean() });
 export type DoneSet = z.infer<typeof doneSetSchema>;
 

@@ -45,6 +45,8 @@ export const setEntrySchema = setValuesSchema.extend({
   type: setTypeSchema,
   rpe: createNumberSchema(1, 10).nullable(),
   done: z.boolean(),
+  /** How often the set was unticked; absent means 0. A merge undoes a tick only for a higher count. */
+  untickCount: createIntegerSchema(1, 1_000_000).optional(),
   completedAt: timestampSchema.nullable(),
   updatedAt: timestampSchema,
 });

@@ -39,8 +39,17 @@ function mergeEntries<Item extends Entry>(
   return reuseListIfEqual(baseEntries, entries);
 }
 
+/** Rises by 1 with every tick and untick. */
+function getToggleCount({ done, untickCount = 0 }: SetEntry): number {
+  return 2 * untickCount + Number(done);
+}
+
+/** A device that has not seen a tick cannot undo it, such as by carrying a weight to that set. */
 function mergeSets(base: SetEntry, incoming: SetEntry): SetEntry {
-  return base === incoming ? base : reuseIfEqual(base, selectNewer(base, incoming));
+  if (base === incoming) return base;
+  const toggleCountDifference = getToggleCount(incoming) - getToggleCount(base);
+  if (toggleCountDifference !== 0) return toggleCountDifference > 0 ? incoming : base;
+  return reuseIfEqual(base, selectNewer(base, incoming));
 }
 
 /**

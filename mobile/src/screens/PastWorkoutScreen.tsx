@@ -1,3 +1,4 @@
+import { localDateSchema } from '@rackmates/core/models/primitives';
 import { trainingRoutes } from '@rackmates/core/models/training';
 import { useState, type ReactElement } from 'react';
 import {
@@ -52,6 +53,6 @@ export default function PastWorkoutScreen({ params }: ScreenProps<'PastWorkout'>
   return params?.workoutId ? (
     <StoredWorkoutLoader workoutId={params.workoutId} />
   ) : (
-    <PastWorkoutEditor />
+    <PastWorkoutEditor initialDate={localDateSchema.safeParse(params?.date).data} />
   );
 }

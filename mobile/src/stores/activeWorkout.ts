@@ -1,7 +1,7 @@
 import type { Workout } from '@rackmates/core/models/workouts';
 import { SECOND_MS } from '@rackmates/core/rules/calendar';
-import { updateSets, type EditContext } from '@rackmates/core/rules/editing/sets';
-import { completeSet, recordActivity } from '@rackmates/core/rules/editing/workouts';
+import type { EditContext } from '@rackmates/core/rules/editing/sets';
+import { completeSet, recordActivity, untickSet } from '@rackmates/core/rules/editing/workouts';
 import { findSet, isRoundComplete, type SetLocation } from '@rackmates/core/rules/workoutProgress';
 import { getNow, getServices } from '../services/appServices';
 import { getCurrentUser } from './authStore';
@@ -52,8 +52,9 @@ export function markSetDone(setId: string, reportedAt = getNow()): void {
   const workout = completeSet(location.workout, setId, completedAt, now);
   saveWorkout(recordActivity(workout, completedAt));
 
-  // A tick that arrives late leaves the rest of a later set running.
-  if (completedAt < (useRestTimerStore.getState().timer?.startedAt ?? 0)) return;
+  // A tick that arrives late leaves the rest of a later set running, unless the clock moved back.
+  const restStartedAt = useRestTimerStore.getState().timer?.startedAt ?? 0;
+  if (completedAt < restStartedAt && restStartedAt <= now) return;
   if (!isRoundComplete(workout, setId)) return stopRestTimer();
   const endsAt = completedAt + getRestSec(location.block.exerciseId) * SECOND_MS;
   startRestTimer({ workoutId: workout.id, setId, startedAt: completedAt, endsAt });
@@ -63,7 +64,6 @@ export function markSetNotDone(setId: string): void {
   const location = findActiveSet(setId);
   if (!location) return;
   const now = getNow();
-  const workout = updateSets(location.workout, [setId], { done: false, completedAt: null }, now);
-  saveWorkout(recordActivity(workout, now));
+  saveWorkout(recordActivity(untickSet(location.workout, setId, now), now));
   if (useRestTimerStore.getState().timer?.setId === setId) stopRestTimer();
 }

@@ -1,5 +1,5 @@
 import type { Workout } from '@rackmates/core/models/workouts';
-import { HOUR_MS, MINUTE_MS } from '@rackmates/core/rules/calendar';
+import { convertFromLocalTime, HOUR_MS, MINUTE_MS } from '@rackmates/core/rules/calendar';
 import { createWorkout, finishWorkout } from '@rackmates/core/rules/editing/workouts';
 import { countDoneSets } from '@rackmates/core/rules/workoutStats';
 import { getNow } from '../services/appServices';
@@ -7,18 +7,27 @@ import { getDeviceTimeZone } from '../utils/timeZone';
 import { createEditContext } from './activeWorkout';
 import { confirmAction } from './dialogStore';
 import { showToast } from './toastStore';
-import { deleteWorkout, saveWorkout } from './workoutsStore';
+import { deleteWorkout, saveWorkout, useWorkoutsStore } from './workoutsStore';
 
-/** Returns an unsaved, finished workout that covers the past hour. */
-export function createPastWorkout(): Workout {
+const DEFAULT_END_HOUR = 19;
+
+/** Returns an unsaved, finished workout of one hour, in the evening of `date` and at the latest now. */
+export function createPastWorkout(date?: string): Workout {
   const context = createEditContext();
-  const endedAt = context.now - (context.now % MINUTE_MS);
+  const timeZone = getDeviceTimeZone();
+  const eveningAt = date
+    ? convertFromLocalTime(Date.parse(date) + DEFAULT_END_HOUR * HOUR_MS, timeZone)
+    : Infinity;
+  const endedAt = Math.max(HOUR_MS, Math.min(eveningAt, context.now - (context.now % MINUTE_MS)));
   const startContext = { ...context, now: endedAt - HOUR_MS };
-  const workout = createWorkout({ name: 'Workout' }, getDeviceTimeZone(), startContext);
+  const workout = createWorkout({ name: 'Workout' }, timeZone, startContext);
   return finishWorkout(workout, endedAt, context.now);
 }
 
 function findValidationMessage(workout: Workout, storedEndedAt: number | null): string | null {
+  if (useWorkoutsStore.getState().deletedWorkoutIds.includes(workout.id)) {
+    return 'This workout was deleted on another device.';
+  }
   if (countDoneSets(workout) === 0) return 'Log at least one set to save this workout.';
   // The stored end may be ahead of this device's clock when another device finished the workout.
   const isInFuture = (workout.endedAt ?? 0) > Math.max(getNow(), storedEndedAt ?? 0);

@@ -22,6 +22,12 @@ import { dismissToast } from './toastStore';
 import { prefillBlocks } from './workoutPrefill';
 import { deleteWorkout, saveWorkout } from './workoutsStore';
 
+/** Whether the watch or another device logged a set after a dialog counted those of `shownWorkout`. */
+function hasNewDoneSets(shownWorkout: Workout): boolean {
+  const latestWorkout = findActiveWorkout(shownWorkout.id) ?? shownWorkout;
+  return countDoneSets(latestWorkout) > countDoneSets(shownWorkout);
+}
+
 /** Another device may have finished the workout while the dialog was open; it is then kept. */
 function discardWorkout(workoutId: string): void {
   if (findActiveWorkout(workoutId)) deleteWorkout(workoutId);
@@ -35,9 +41,11 @@ function finishNow(workout: Workout): Workout {
 
 /** Asks to finish or discard a workout that is not on screen. Resolves `false` on cancel. */
 async function promptToEndWorkout(
-  workout: Workout,
+  workoutId: string,
   { title, request }: { title: string; request: string },
 ): Promise<boolean> {
+  const workout = findActiveWorkout(workoutId);
+  if (!workout) return true;
   const doneSetCount = countDoneSets(workout);
   const choice = await showDialog({
     title,
@@ -47,21 +55,24 @@ async function promptToEndWorkout(
       { label: 'Discard it', value: 'discard', variant: 'destructive' },
     ],
   });
-  if (choice === 'discard') discardWorkout(workout.id);
-  const latestWorkout = findActiveWorkout(workout.id);
+  if (choice === 'discard') {
+    if (hasNewDoneSets(workout)) return promptToEndWorkout(workoutId, { title, request });
+    discardWorkout(workoutId);
+  }
+  const latestWorkout = findActiveWorkout(workoutId);
   if (choice === 'finish' && latestWorkout) {
     const now = getNow();
     const endedAt = isWorkoutLive(latestWorkout, now) ? now : latestWorkout.lastActivityAt;
     saveWorkout(finishWorkout(latestWorkout, endedAt, now));
-    postCardStats(workout.id);
+    postCardStats(workoutId);
   }
   return choice !== null;
 }
 
 /** Starts a workout, an empty one without `template`, and opens it. An active workout must end first. */
 export async function startWorkout(template?: WorkoutTemplate): Promise<void> {
-  for (const activeWorkout of listActiveWorkouts()) {
-    const hasEnded = await promptToEndWorkout(activeWorkout, {
+  for (const { id } of listActiveWorkouts()) {
+    const hasEnded = await promptToEndWorkout(id, {
       title: 'Workout in progress',
       request: 'End it to start this one.',
     });
@@ -80,7 +91,7 @@ export async function resolveOtherWorkouts(keptWorkoutId: string): Promise<void>
   const keptWorkout = findActiveWorkout(keptWorkoutId);
   if (!keptWorkout) return;
   for (const workout of listActiveWorkouts().filter(({ id }) => id !== keptWorkoutId)) {
-    const hasEnded = await promptToEndWorkout(workout, {
+    const hasEnded = await promptToEndWorkout(workout.id, {
       title: 'Two workouts in progress',
       request: `End it to carry on with ${keptWorkout.name}, started at ${formatTime(keptWorkout.startedAt)}.`,
     });
@@ -104,6 +115,7 @@ export async function confirmDiscardWorkout(workoutId: string): Promise<void> {
     isDestructive: true,
   });
   if (!isConfirmed) return;
+  if (hasNewDoneSets(workout)) return confirmDiscardWorkout(workoutId);
   dismissToast();
   goBack();
   discardWorkout(workoutId);

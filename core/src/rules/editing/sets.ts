@@ -1,4 +1,3 @@
-import { MAX_TOMBSTONES_PER_WORKOUT } from '../../models/limits';
 import type { PerformedSet } from '../../models/training';
 import type { SetEntry, SetValues, Workout, WorkoutBlock } from '../../models/workouts';
 import { findLastTimeSet, pickSetValues } from '../prefill';
@@ -16,7 +15,7 @@ export type SetChanges = Partial<Omit<SetEntry, 'id' | 'order' | 'updatedAt'>>;
 export function createSet(
   values: PerformedSet,
   index: number,
-  { status, endedAt }: Pick<Workout, 'status' | 'endedAt'>,
+  { status }: Pick<Workout, 'status'>,
   { now, generateId }: EditContext,
 ): SetEntry {
   return {
@@ -26,7 +25,7 @@ export function createSet(
     type: values.type,
     rpe: null,
     done: status === 'finished',
-    completedAt: endedAt,
+    completedAt: null,
     updatedAt: now,
   };
 }
@@ -44,10 +43,7 @@ export function mapBlockSets(
 }
 
 export function addTombstones(workout: Workout, ids: readonly string[]): Workout {
-  return {
-    ...workout,
-    deletedIds: [...workout.deletedIds, ...ids].slice(-MAX_TOMBSTONES_PER_WORKOUT),
-  };
+  return { ...workout, deletedIds: [...workout.deletedIds, ...ids] };
 }
 
 export function updateSets(

@@ -1,10 +1,14 @@
-import { MAX_BLOCKS_PER_WORKOUT, MAX_SETS_PER_WORKOUT } from '../../models/limits';
+import {
+  MAX_BLOCKS_PER_WORKOUT,
+  MAX_SETS_PER_WORKOUT,
+  MAX_TOMBSTONES_PER_WORKOUT,
+} from '../../models/limits';
 import type { Workout } from '../../models/workouts';
 import type { WorkoutTemplate } from '../../models/workoutTemplates';
 import { countSets, findSet } from '../workoutProgress';
 import type { NewBlock } from './blocks';
-import { applyChanges, mapEntries } from './entries';
-import { mapBlockSets, updateSets, type EditContext } from './sets';
+import { applyChanges } from './entries';
+import { updateSets, type EditContext } from './sets';
 
 /** Returns an active workout with no blocks. */
 export function createWorkout(
@@ -32,10 +36,11 @@ export function createWorkout(
   };
 }
 
-export function isWithinLimits(workout: Workout): boolean {
-  return (
-    workout.blocks.length <= MAX_BLOCKS_PER_WORKOUT && countSets(workout) <= MAX_SETS_PER_WORKOUT
-  );
+/** Returns the limit for which the server would refuse `workout`. */
+export function findExceededLimit(workout: Workout): 'blocks' | 'sets' | 'tombstones' | null {
+  if (workout.blocks.length > MAX_BLOCKS_PER_WORKOUT) return 'blocks';
+  if (countSets(workout) > MAX_SETS_PER_WORKOUT) return 'sets';
+  return workout.deletedIds.length > MAX_TOMBSTONES_PER_WORKOUT ? 'tombstones' : null;
 }
 
 /** A split day can plan more sets than a workout holds; the last ones are dropped. */
@@ -56,7 +61,7 @@ export function recordActivity(workout: Workout, activityAt: number): Workout {
 export function completeSet(
   workout: Workout,
   setId: string,
-  completedAt: number,
+  completedAt: number | null,
   now: number,
 ): Workout {
   return findSet(workout, setId)?.set.done
@@ -64,27 +69,16 @@ export function completeSet(
     : updateSets(workout, [setId], { done: true, completedAt }, now);
 }
 
-/** Changes only the status and the end; sets that are not done remain. */
-export function finishWorkout(workout: Workout, endedAt: number, now: number): Workout {
-  const changes = { status: 'finished', endedAt: Math.max(workout.startedAt, endedAt) } as const;
-  return applyChanges(workout, changes, now);
+export function untickSet(workout: Workout, setId: string, now: number): Workout {
+  const set = findSet(workout, setId)?.set;
+  if (!set?.done) return workout;
+  const untickCount = (set.untickCount ?? 0) + 1;
+  return updateSets(workout, [setId], { done: false, completedAt: null, untickCount }, now);
 }
 
-/** Moves a finished workout. Its sets move with it, since records are dated by `completedAt`. */
-export function rescheduleWorkout(
-  workout: Workout,
-  { startedAt, endedAt }: { startedAt: number; endedAt: number },
-  now: number,
-): Workout {
-  const shiftTimestamp = (timestamp: number): number =>
-    Math.min(endedAt, startedAt + Math.max(0, timestamp - workout.startedAt));
-  const lastActivityAt = shiftTimestamp(workout.lastActivityAt);
-  const movedWorkout = applyChanges(workout, { startedAt, endedAt, lastActivityAt }, now);
-  return mapBlockSets(movedWorkout, ({ sets }) =>
-    mapEntries(sets, (set) =>
-      set.completedAt === null
-        ? set
-        : applyChanges(set, { completedAt: shiftTimestamp(set.completedAt) }, now),
-    ),
-  );
+/** Changes only the status and the end; sets that are not done remain. */
+export function finishWorkout(workout: Workout, finishedAt: number, now: number): Workout {
+  // The clock may have moved back, or be behind that of the device that logged the sets.
+  const endedAt = Math.max(workout.startedAt, workout.lastActivityAt, finishedAt);
+  return applyChanges(workout, { status: 'finished', endedAt }, now);
 }

@@ -2,7 +2,8 @@ import type { ScreenDefinitions } from '../screenDefinition';
 
 export interface WorkoutScreenParams {
   ActiveWorkout: undefined;
-  PastWorkout: { workoutId?: string } | undefined;
+  /** Without `workoutId` it adds a workout, on `date` (`YYYY-MM-DD`) or else today. */
+  PastWorkout: { workoutId?: string; date?: string } | undefined;
 }
 
 export const workoutScreens: ScreenDefinitions<WorkoutScreenParams> = {

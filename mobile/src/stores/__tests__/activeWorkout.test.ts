@@ -4,7 +4,9 @@ import { TEST_START_TIME } from '../../../../test/factories/time';
 import { buildBlock, buildWorkout } from '../../../../test/factories/workouts';
 import { openTestAccount } from '../../../../test/support/mobile/testAccount';
 import { getActiveWorkout, markSetDone, markSetNotDone } from '../activeWorkout';
+import { closeDialog, useDialogStore } from '../dialogStore';
 import { useRestCountdownStore, useRestTimerStore } from '../restTimerStore';
+import { confirmDiscardWorkout, startWorkout } from '../workoutLifecycle';
 import { deleteWorkout, saveWorkout } from '../workoutsStore';
 
 jest.mock('expo-haptics', () => ({
@@ -58,6 +60,30 @@ test('a repeated or late markSetDone leaves the running rest alone', () => {
     ],
   });
 });
+
+test('a tick after the clock moved back starts a new rest', () => {
+  markSetDone(firstSetId);
+  jest.setSystemTime(TEST_START_TIME - 600_000);
+  markSetDone(secondSetId);
+  expect(useRestTimerStore.getState().timer?.endsAt).toBe(TEST_START_TIME - 510_000);
+});
+
+test.each([
+  ['Discard', () => confirmDiscardWorkout(workout.id), "You'll lose the 1 set"],
+  ['starting another workout', () => startWorkout(), 'has 1 set done'],
+])(
+  '%s asks again when a set was ticked while its dialog was open',
+  async (_, openDialog, expectedText) => {
+    const result = openDialog();
+    markSetDone(firstSetId);
+    closeDialog(useDialogStore.getState().dialog!.actions.at(-1)!.value);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(useDialogStore.getState().dialog?.message).toContain(expectedText);
+    closeDialog(null);
+    await result;
+    expect(getActiveWorkout()?.id).toBe(workout.id);
+  },
+);
 
 test('rest stops when its set is unticked or its workout is discarded', () => {
   markSetDone(firstSetId);

@@ -67,11 +67,14 @@ describe('last-time numbers', () => {
 
 test('a tick changes none of the lists that other screens select', async () => {
   await openTestAccount();
-  const workout = buildWorkout({ status: 'active' });
+  const workout = buildWorkout({
+    status: 'active',
+    blocks: [buildBlock('dip', [{ done: false }])],
+  });
   for (const saved of [buildWorkout(), workout]) saveWorkout(saved);
   const before = useWorkoutsStore.getState();
 
-  saveWorkout(editSet(workout, { done: false }));
+  saveWorkout(editSet(workout, { done: true }));
 
   const changedFields = Object.entries(useWorkoutsStore.getState())
     .filter(([field, value]) => value !== before[field as keyof typeof before])

@@ -31,8 +31,8 @@ export async function addPickedExercises(editor: WorkoutEditor): Promise<void> {
 
 export function deleteBlockWithUndo(editor: WorkoutEditor, block: WorkoutBlock): void {
   const index = editor.getState().workout.blocks.indexOf(block);
-  applyEdit(editor, (workout) => deleteBlock(workout, block.id));
-  const undoDeletion = (): void =>
+  if (!applyEdit(editor, (workout) => deleteBlock(workout, block.id))) return;
+  const undoDeletion = (): boolean =>
     applyEdit(editor, (workout, context) => restoreBlock(workout, block, index, context));
   showToast({
     message: `${getExercise(block.exerciseId).name} deleted`,
@@ -40,15 +40,26 @@ export function deleteBlockWithUndo(editor: WorkoutEditor, block: WorkoutBlock):
   });
 }
 
-/** A lifter either switches exercise midway or logged under the wrong one, so the user decides. */
+/**
+ * A lifter either switches exercise midway or logged under the wrong one, so the user decides. A
+ * past workout cannot continue in a new block, whose prefilled sets would count as done.
+ */
 async function chooseDoneSetHandling(
+  { isActive }: WorkoutEditor,
   block: WorkoutBlock,
   exercise: Exercise,
 ): Promise<'move' | 'keep' | null> {
   const doneSetCount = countDoneSets({ blocks: [block] });
   if (doneSetCount === 0) return 'move';
   const previous = getExercise(block.exerciseId);
-  if ((previous.trackingType === 'timed') !== (exercise.trackingType === 'timed')) return 'keep';
+  const canMove = (previous.trackingType === 'timed') === (exercise.trackingType === 'timed');
+  if (!isActive) {
+    if (canMove) return 'move';
+    const message = `One is timed and the other counts reps. Add ${exercise.name} instead.`;
+    showToast({ message, isError: true });
+    return null;
+  }
+  if (!canMove) return 'keep';
   return showDialog({
     title: `You've logged ${formatCount(doneSetCount, 'set')}`,
     actions: [
@@ -65,7 +76,7 @@ export async function replaceWithPickedExercise(
   const [exercise] = await pickExercises({ title: 'Replace exercise', maxCount: 1 });
   const replacedBlock = findBlock(editor.getState().workout, blockId);
   if (!exercise || !replacedBlock || exercise.id === replacedBlock.exerciseId) return;
-  const doneSetHandling = await chooseDoneSetHandling(replacedBlock, exercise);
+  const doneSetHandling = await chooseDoneSetHandling(editor, replacedBlock, exercise);
   applyEdit(editor, (workout, context) => {
     const block = findBlock(workout, blockId);
     if (!block || !doneSetHandling) return workout;

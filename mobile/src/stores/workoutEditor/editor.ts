@@ -3,7 +3,7 @@ import type { Workout } from '@rackmates/core/models/workouts';
 import type { SetField } from '@rackmates/core/rules/editing/setInput';
 import type { EditContext } from '@rackmates/core/rules/editing/sets';
 import type { WeightEdits } from '@rackmates/core/rules/editing/weightCarryOver';
-import { isWithinLimits } from '@rackmates/core/rules/editing/workouts';
+import { findExceededLimit } from '@rackmates/core/rules/editing/workouts';
 import { findCurrentSet } from '@rackmates/core/rules/workoutProgress';
 import { createStore, type StoreApi } from 'zustand';
 import type { Unsubscribe } from '../../utils/emitter';
@@ -74,22 +74,28 @@ export function connectEditor(editor: WorkoutEditor): Unsubscribe {
   return editor.source.subscribe(readSource);
 }
 
-/** Saves the result of `edit` at once. An edit that exceeds a limit is refused with a message. */
+const LIMIT_MESSAGES = {
+  blocks: `A workout holds up to ${MAX_BLOCKS_PER_WORKOUT} exercises.`,
+  sets: `A workout holds up to ${MAX_SETS_PER_WORKOUT} sets.`,
+  tombstones: 'Nothing more can be deleted from this workout. Unticked sets are left out.',
+};
+
+/** Saves the result of `edit` at once and returns whether it did. One past a limit is refused with a message. */
 export function applyEdit(
   { source }: WorkoutEditor,
   edit: (workout: Workout, context: EditContext) => Workout,
-): void {
+): boolean {
   const workout = source.getWorkout();
-  if (!workout) return;
+  if (!workout) return false;
   const editedWorkout = edit(workout, createEditContext());
-  if (editedWorkout === workout) return;
-  if (isWithinLimits(editedWorkout) || !isWithinLimits(workout)) {
-    return source.saveWorkout(editedWorkout);
+  if (editedWorkout === workout) return false;
+  const exceededLimit = findExceededLimit(editedWorkout);
+  if (exceededLimit && !findExceededLimit(workout)) {
+    showToast({ message: LIMIT_MESSAGES[exceededLimit], isError: true });
+    return false;
   }
-  showToast({
-    message: `A workout holds up to ${MAX_BLOCKS_PER_WORKOUT} exercises and ${MAX_SETS_PER_WORKOUT} sets.`,
-    isError: true,
-  });
+  source.saveWorkout(editedWorkout);
+  return true;
 }
 
 export function openSheet(editor: WorkoutEditor, sheet: EditorSheet): void {

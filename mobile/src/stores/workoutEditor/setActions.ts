@@ -11,6 +11,7 @@ import {
   type SetChanges,
 } from '@rackmates/core/rules/editing/sets';
 import { changeSetWeight } from '@rackmates/core/rules/editing/weightCarryOver';
+import { completeSet, untickSet } from '@rackmates/core/rules/editing/workouts';
 import { getTargetValues } from '@rackmates/core/rules/prefill';
 import { findBlock, findSet } from '@rackmates/core/rules/workoutProgress';
 import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
@@ -59,10 +60,11 @@ export function stepSetField(
 
 export function changeSetDone(editor: WorkoutEditor, setId: string, isDone: boolean): void {
   closeSheet(editor);
-  const { workout } = editor.getState();
-  if (findSet(workout, setId)?.set.done === isDone) return;
+  if (findSet(editor.getState().workout, setId)?.set.done === isDone) return;
   if (!editor.isActive) {
-    changeSet(editor, setId, { done: isDone, completedAt: isDone ? workout.endedAt : null });
+    applyEdit(editor, (workout, { now }) =>
+      isDone ? completeSet(workout, setId, null, now) : untickSet(workout, setId, now),
+    );
   } else if (isDone) {
     markSetDone(setId);
   } else {
@@ -88,8 +90,8 @@ export function addSetToBlock(
 export function deleteSetWithUndo(editor: WorkoutEditor, setId: string): void {
   const location = findSet(editor.getState().workout, setId);
   if (!location) return;
-  applyEdit(editor, (workout) => deleteSets(workout, [setId]));
-  const undoDeletion = (): void =>
+  if (!applyEdit(editor, (workout) => deleteSets(workout, [setId]))) return;
+  const undoDeletion = (): boolean =>
     applyEdit(editor, (workout, context) => restoreSet(workout, location, context));
   showToast({ message: 'Set deleted', action: { label: 'Undo', onPress: undoDeletion } });
 }

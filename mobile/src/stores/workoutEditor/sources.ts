@@ -1,5 +1,6 @@
 import { workoutSchema, type Workout } from '@rackmates/core/models/workouts';
 import { recordActivity } from '@rackmates/core/rules/editing/workouts';
+import { mergeWorkouts } from '@rackmates/core/rules/workoutMerge';
 import { z } from 'zod';
 import { getNow } from '../../services/appServices';
 import { createAccountStore } from '../accountStore';
@@ -25,9 +26,15 @@ const draftsStore = createAccountStore<Record<string, Workout>>(
 );
 
 export function createDraftSource(draftKey: string, baseWorkout: Workout): WorkoutSource {
+  const draft = draftsStore.getState()[draftKey] ?? baseWorkout;
+  // A resumed draft shows what has synced since, so that the user does not enter those sets again.
+  let workout = draft.id === baseWorkout.id ? mergeWorkouts(baseWorkout, draft) : draft;
   return {
-    getWorkout: () => draftsStore.getState()[draftKey] ?? baseWorkout,
-    saveWorkout: (workout) => draftsStore.setState({ [draftKey]: workout }),
+    getWorkout: () => workout,
+    saveWorkout(editedWorkout) {
+      workout = editedWorkout;
+      draftsStore.setState({ [draftKey]: workout });
+    },
     subscribe: draftsStore.subscribe,
   };
 }

@@ -17,10 +17,19 @@ import { WorkoutSchedule } from './WorkoutSchedule';
 
 const NEW_WORKOUT_DRAFT_KEY = 'new';
 
-/** Edits `storedWorkout`, or adds a workout when it is omitted. */
-export function PastWorkoutEditor({ storedWorkout }: { storedWorkout?: Workout }): ReactElement {
-  const draftKey = storedWorkout?.id ?? NEW_WORKOUT_DRAFT_KEY;
-  const [baseWorkout] = useState(() => storedWorkout ?? createPastWorkout());
+interface PastWorkoutEditorProps {
+  /** Without it, the editor adds a workout. */
+  storedWorkout?: Workout;
+  /** The date of an added workout; today by default. */
+  initialDate?: string;
+}
+
+export function PastWorkoutEditor({
+  storedWorkout,
+  initialDate,
+}: PastWorkoutEditorProps): ReactElement {
+  const draftKey = storedWorkout?.id ?? initialDate ?? NEW_WORKOUT_DRAFT_KEY;
+  const [baseWorkout] = useState(() => storedWorkout ?? createPastWorkout(initialDate));
   const editor = useWorkoutEditor(baseWorkout, () => createDraftSource(draftKey, baseWorkout));
   const name = useStore(editor, ({ workout }) => workout.name);
   useDraftLeaveGuard(draftKey);

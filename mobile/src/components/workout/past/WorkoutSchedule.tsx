@@ -6,7 +6,7 @@ import {
   MINUTE_MS,
   SECOND_MS,
 } from '@rackmates/core/rules/calendar';
-import { rescheduleWorkout } from '@rackmates/core/rules/editing/workouts';
+import { applyChanges } from '@rackmates/core/rules/editing/entries';
 import { getDurationSec } from '@rackmates/core/rules/workoutStats';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -49,7 +49,7 @@ export function WorkoutSchedule({ editor }: { editor: WorkoutEditor }): ReactEle
     const durationMs =
       durationMin === time.durationMin ? durationSec * SECOND_MS : durationMin * MINUTE_MS;
     const schedule = { startedAt: nextStartedAt, endedAt: nextStartedAt + durationMs };
-    applyEdit(editor, (workout, context) => rescheduleWorkout(workout, schedule, context.now));
+    applyEdit(editor, (workout, context) => applyChanges(workout, schedule, context.now));
   }
 
   return (

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { resolveOtherWorkouts } from '../../stores/workoutLifecycle';
+import { useWorkoutsStore } from '../../stores/workoutsStore';
+import { spacing } from '../../theme';
+import { SyncStatusNotice } from '../sync/SyncStatusNotice';
+import { Button, Notice } from '../ui';
+import { RestTimerBar } from './RestTimerBar';
+
+function OtherWorkoutNotice({ workoutId }: { workoutId: string }): ReactElement | null {
+  const hasOtherWorkout = useWorkoutsStore(({ activeWorkoutIds }) => activeWorkoutIds.length > 1);
+  if (!hasOtherWorkout) return null;
+  return (
+    <Notice message="Another workout is still in progress." icon="devices">
+      <Button
+        label="Review"
+        variant="link"
+        size="medium"
+        onPress={() => resolveOtherWorkouts(workoutId)}
+      />
+    </Notice>
+  );
+}
+
+/** The notices and the rest bar. They are drawn over the list, so that their appearance moves no row. */
+export function WorkoutStatusOverlay({ workoutId }: { workoutId: string }): ReactElement {
+  return (
+    <View style={[styles.overlay, { paddingBottom: useSafeAreaInsets().bottom }]}>
+      <View style={styles.notices}>
+        <SyncStatusNotice showsErrorsOnly />
+        <OtherWorkoutNotice workoutId={workoutId} />
+      </View>
+      <RestTimerBar />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
+  notices: { gap: spacing.xs, margin: spacing.sm },
+});

@@ -1,0 +1,110 @@
+import type { Page } from '@playwright/test';
+import { DAY_MS } from '@rackmates/core/rules/calendar';
+import { CLOCK_OFFSET_KEY } from '../../dev/app/storageKeys';
+import { buildBlock } from '../factories/workouts';
+import { createCrew } from '../support/crews';
+import { setOffline, writeDeviceText } from './support/device';
+import { expect, test } from './support/fixtures';
+import { expectFinishedScreen } from './support/screenChecks';
+import { getButton, getSetField, getSetRow, startEmptyWorkout, tickSet } from './support/workout';
+import { listDoneSets, saveActiveWorkout, saveYesterdaysWorkout } from './support/workoutSetup';
+
+const buildVariedBlocks = () => [
+  buildBlock('bench-press', [{ type: 'warmup', weightKg: 40, reps: 10 }, [102.5, 12], [82.5, 8]]),
+  buildBlock('plank', [{ weightKg: 0, reps: 0, durationSec: 75 }]),
+];
+
+/** Presses the buttons that open a sheet, checks the sheet and dismisses it. */
+async function checkSheet(page: Page, name: string, ...buttonNames: string[]): Promise<void> {
+  for (const buttonName of buttonNames)
+    await page.getByRole('button', { name: buttonName }).first().click();
+  await expect(page.getByRole('dialog').getByRole('heading')).toBeInViewport();
+  await expectFinishedScreen(page, name);
+  await getButton(page, 'Dismiss').click({ position: { x: 8, y: 8 } });
+}
+
+test('the live strip, Active Workout and its sheets', async ({ server, openApp }) => {
+  const user = await server.createUser();
+  const partner = await server.createUser({ displayName: 'Maximiliana Featherstone' });
+  await createCrew(user, [partner]);
+  await saveYesterdaysWorkout(user, buildVariedBlocks());
+  await saveActiveWorkout(partner, buildVariedBlocks());
+  const page = await openApp(user);
+  const joinButton = getButton(page, `Join ${partner.displayName}`);
+  await expect(joinButton).toBeVisible();
+  await expectFinishedScreen(page, 'live-strip');
+
+  await joinButton.click();
+  const row = getSetRow(page, 'Bench Press', 1);
+  await getButton(row, 'Increase weight').click();
+  await tickSet(page, 'Bench Press', 1);
+  await expect(page.getByRole('timer')).toBeVisible();
+  await expectFinishedScreen(page, 'workout');
+
+  await getSetField(row, 'weight').click();
+  await expect(getButton(page, 'Next')).toBeInViewport();
+  await expectFinishedScreen(page, 'keypad-weight');
+  await getButton(page, 'Next').click();
+  await expectFinishedScreen(page, 'keypad-reps');
+  await getButton(page, 'Close keypad').click();
+
+  const blockMenu = 'Options for Bench Press';
+  await checkSheet(page, 'set-menu', 'Options for set 1');
+  await checkSheet(page, 'block-menu', blockMenu);
+  await checkSheet(page, 'exercise-settings', blockMenu, 'Rest time and weight step');
+  await checkSheet(page, 'block-note', blockMenu, 'Add note');
+  await checkSheet(page, 'workout-details', 'Name and note');
+  await getButton(page, 'Finish').click();
+  await expectFinishedScreen(page, 'finish-dialog');
+});
+
+test('past and empty workouts, in lb', async ({ server, openApp }) => {
+  const user = await server.createUser({ unit: 'lb' });
+  const { id } = await saveYesterdaysWorkout(user, buildVariedBlocks());
+  const page = await openApp(user, `/past-workout/${id}`);
+  await expect(getSetField(getSetRow(page, 'Bench Press', 1), 'weight')).toHaveText('225.97');
+  await expectFinishedScreen(page, 'past-workout');
+  await checkSheet(page, 'past-workout-time', 'Duration');
+
+  await page.goto(`/past-workout/${user.id}`);
+  await expect(page.getByText("This isn't available any more.")).toBeVisible();
+  await expectFinishedScreen(page, 'past-workout-error');
+  await getButton(page, 'Close').click();
+  await startEmptyWorkout(page);
+  await expect(page.getByText('What are you lifting?')).toBeVisible();
+  await expectFinishedScreen(page, 'workout-empty');
+});
+
+test('sets logged with a wrong clock move no row, and sync after Retry', async ({
+  server,
+  openApp,
+}) => {
+  const user = await server.createUser();
+  const { id } = await saveActiveWorkout(user);
+  const page = await openApp(user, '/workout');
+  const setClockError = (errorMs: number) =>
+    writeDeviceText(page, CLOCK_OFFSET_KEY, String(server.clock.getOffsetMs() + errorMs));
+  await tickSet(page, 'Bench Press', 1);
+  await expect.poll(() => listDoneSets(user, id)).toEqual(['60×8']);
+  const row = getSetRow(page, 'Bench Press', 3);
+  const expectedBox = await row.boundingBox();
+
+  await setClockError(2 * DAY_MS);
+  await tickSet(page, 'Bench Press', 2);
+  const notice = getButton(page, "1 change couldn't sync");
+  await expect(notice).toBeVisible();
+  expect(await row.boundingBox()).toEqual(expectedBox);
+  await expectFinishedScreen(page, 'workout-refused');
+  await notice.click();
+  await expectFinishedScreen(page, 'sync-refused');
+
+  await setClockError(0);
+  await setOffline(page, true);
+  await getButton(page, 'Retry Workout: Push day').click();
+  await expect(page.getByText("You're offline")).toBeVisible();
+  await expectFinishedScreen(page, 'sync-offline');
+  await setOffline(page, false);
+  await expect(page.getByText('Everything is synced')).toBeVisible();
+  await expectFinishedScreen(page, 'sync-empty');
+  expect(await listDoneSets(user, id)).toEqual(['60×8', '60×8']);
+});
