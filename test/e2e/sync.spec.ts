@@ -12,7 +12,7 @@ import { listCrewPosts } from '../support/messages';
 import type { TestServer } from '../support/testServer';
 import type { TestUser, TestUserOptions } from '../support/testUser';
 import { deleteWorkout, saveSplit, saveWorkout } from '../support/workouts';
-import { setOffline } from './support/device';
+import { setOffline, writeDeviceText } from './support/device';
 import { expect, test } from './support/fixtures';
 import {
   finishWorkout,
@@ -52,10 +52,6 @@ async function tickSets(page: Page, setCount: number): Promise<void> {
 }
 
 const getDoneSets = (page: Page) => page.getByRole('checkbox', { checked: true });
-
-async function writeDeviceText(page: Page, key: string, text: string): Promise<void> {
-  await page.evaluate((entry) => localStorage.setItem(entry.key, entry.text), { key, text });
-}
 
 test('acceptance 10: a workout logged offline is saved locally and syncs without duplicates', async ({
   server,

@@ -1,28 +1,66 @@
 import { ApiError } from '@rackmates/core/models/errors';
 import { useRef, useState } from 'react';
+import type { GestureResponderEvent } from 'react-native';
 import { NetworkError } from '../services/networkError';
 import { showErrorToast } from '../stores/toastStore';
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
+const DOUBLE_TAP_RADIUS = 16;
 
 /** A returned promise keeps the control busy, and its rejection is shown as a toast. */
 export type PressHandler = () => unknown;
 
+export interface PressGuardOptions {
+  /** Every tap acts, as on a keypad or stepper. */
+  isRepeatable?: boolean;
+  /**
+   * For a control that changes data without asking. It ignores the rest of a double tap on another
+   * control, such as the button of a sheet that covered it.
+   */
+  ignoresTapThrough?: boolean;
+}
+
 interface PressGuard {
-  handlePress: () => void;
+  handlePress: (event: GestureResponderEvent) => void;
   isPending: boolean;
 }
 
+interface Press {
+  time: number;
+  x: number;
+  y: number;
+}
+
+/** The latest accepted press on any control. */
+let latestPress: Press | undefined;
+
+function recordPress(press: Press): void {
+  latestPress = press;
+}
+
+function isTapThrough({ time, x, y }: Press, ownLatestPress: Press | undefined): boolean {
+  // A press by keyboard or screen reader has no position.
+  if (!latestPress || latestPress === ownLatestPress || !x) return false;
+  const distance = Math.hypot(x - latestPress.x, y - latestPress.y);
+  return time - latestPress.time < DOUBLE_TAP_INTERVAL_MS && distance < DOUBLE_TAP_RADIUS;
+}
+
 /** Ignores the second tap of a double tap, unless `isRepeatable`, and any tap while `onPress` is pending. */
-export function usePressGuard(onPress: PressHandler | undefined, isRepeatable = false): PressGuard {
-  const lastPressTime = useRef(-Infinity);
+export function usePressGuard(
+  onPress: PressHandler | undefined,
+  { isRepeatable, ignoresTapThrough }: PressGuardOptions = {},
+): PressGuard {
+  const ownLatestPress = useRef<Press>(undefined);
   const [isPending, setIsPending] = useState(false);
 
-  function handlePress(): void {
-    const pressTime = performance.now();
-    const isDoubleTap = pressTime - lastPressTime.current < DOUBLE_TAP_INTERVAL_MS;
-    if (isPending || (isDoubleTap && !isRepeatable)) return;
-    lastPressTime.current = pressTime;
+  function handlePress(event?: Partial<GestureResponderEvent>): void {
+    const { pageX: x = 0, pageY: y = 0 } = event?.nativeEvent ?? {};
+    const press = { time: performance.now(), x, y };
+    const intervalMs = press.time - (ownLatestPress.current?.time ?? -Infinity);
+    if (isPending || (intervalMs < DOUBLE_TAP_INTERVAL_MS && !isRepeatable)) return;
+    if (ignoresTapThrough && isTapThrough(press, ownLatestPress.current)) return;
+    ownLatestPress.current = press;
+    recordPress(press);
     const result = onPress?.();
     if (!(result instanceof Promise)) return;
     setIsPending(true);

@@ -1,8 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
 import type { Workout } from '@rackmates/core/models/workouts';
-import { useCallback, useLayoutEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import {
-  closeSheet,
   connectEditor,
   createWorkoutEditor,
   type WorkoutEditor,
@@ -16,7 +14,5 @@ export function useWorkoutEditor(
 ): WorkoutEditor {
   const [editor] = useState(() => createWorkoutEditor(workout, createSource()));
   useLayoutEffect(() => connectEditor(editor), [editor]);
-  // Sheets are drawn above the navigator, so they would stay over the next screen.
-  useFocusEffect(useCallback(() => () => closeSheet(editor), [editor]));
   return editor;
 }

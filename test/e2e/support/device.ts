@@ -41,3 +41,7 @@ export async function setOffline(page: Page, isOffline: boolean): Promise<void> 
   if (isOffline) await loadWebExportFromDisk(page.context());
   await page.context().setOffline(isOffline);
 }
+
+export async function writeDeviceText(page: Page, key: string, text: string): Promise<void> {
+  await page.evaluate((entry) => localStorage.setItem(entry.key, entry.text), { key, text });
+}

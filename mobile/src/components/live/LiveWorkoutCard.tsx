@@ -42,7 +42,7 @@ export function LiveWorkoutCard({ userId, width }: LiveWorkoutCardProps): ReactE
     <Card style={[styles.card, { width }]}>
       <Avatar user={user} isLive />
       <Column fill>
-        <Text variant="bodyBold" numberOfLines={1}>
+        <Text variant="bodyBold" numberOfLines={2}>
           {user.displayName} is lifting
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={2}>

@@ -6,12 +6,15 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { usePressGuard, type PressHandler } from '../../hooks/usePressGuard';
+import {
+  usePressGuard,
+  type PressGuardOptions,
+  type PressHandler,
+} from '../../hooks/usePressGuard';
 
-export interface TouchableProps extends Omit<PressableProps, 'children' | 'onPress' | 'style'> {
+export interface TouchableProps
+  extends Omit<PressableProps, 'children' | 'onPress' | 'style'>, PressGuardOptions {
   onPress?: PressHandler;
-  /** Every tap acts, as on a keypad or stepper. */
-  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   /** A function receives whether the promise of `onPress` is pending. */
   children?: ReactNode | ((isPending: boolean) => ReactNode);
@@ -21,11 +24,12 @@ export interface TouchableProps extends Omit<PressableProps, 'children' | 'onPre
 export function Touchable({
   onPress,
   isRepeatable,
+  ignoresTapThrough,
   style,
   children,
   ...props
 }: TouchableProps): ReactElement {
-  const { handlePress, isPending } = usePressGuard(onPress, isRepeatable);
+  const { handlePress, isPending } = usePressGuard(onPress, { isRepeatable, ignoresTapThrough });
   return (
     <Pressable
       role="button"

@@ -22,7 +22,7 @@ export function ActiveWorkoutBar(): ReactElement | null {
   if (name === undefined || startedAt === undefined) return null;
   return (
     <Touchable onPress={() => openScreen('ActiveWorkout')} style={styles.bar}>
-      <View role="img" aria-label="Open workout in progress">
+      <View accessible role="img" aria-label="Open workout in progress">
         <Icon name="expand-less" />
       </View>
       <Column fill>

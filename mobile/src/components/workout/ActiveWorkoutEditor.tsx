@@ -1,38 +1,15 @@
 import type { Workout } from '@rackmates/core/models/workouts';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useDeferredValue, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useWorkoutEditor } from '../../hooks/useWorkoutEditor';
 import { closeSheet } from '../../stores/workoutEditor/editor';
 import { createActiveWorkoutSource } from '../../stores/workoutEditor/sources';
-import {
-  confirmDiscardWorkout,
-  confirmFinishWorkout,
-  resolveOtherWorkouts,
-} from '../../stores/workoutLifecycle';
-import { useWorkoutsStore } from '../../stores/workoutsStore';
-import { spacing } from '../../theme';
-import { SyncStatusNotice } from '../sync/SyncStatusNotice';
-import { Button, Notice, Screen, ScreenHeader } from '../ui';
-import { RestTimerBar } from './RestTimerBar';
+import { confirmDiscardWorkout, confirmFinishWorkout } from '../../stores/workoutLifecycle';
+import { Button, Screen, ScreenHeader } from '../ui';
 import { WorkoutList } from './WorkoutList';
+import { WorkoutStatusOverlay } from './WorkoutStatusOverlay';
 import { WorkoutTotals } from './WorkoutTotals';
-
-function OtherWorkoutNotice({ workoutId }: { workoutId: string }): ReactElement | null {
-  const hasOtherWorkout = useWorkoutsStore(({ activeWorkoutIds }) => activeWorkoutIds.length > 1);
-  if (!hasOtherWorkout) return null;
-  return (
-    <Notice message="Another workout is still in progress." icon="devices">
-      <Button
-        label="Review"
-        variant="link"
-        size="medium"
-        onPress={() => resolveOtherWorkouts(workoutId)}
-      />
-    </Notice>
-  );
-}
 
 /** `initialWorkout` is read once; the editor follows the store from there. */
 export function ActiveWorkoutEditor({ initialWorkout }: { initialWorkout: Workout }): ReactElement {
@@ -62,10 +39,6 @@ export function ActiveWorkoutEditor({ initialWorkout }: { initialWorkout: Workou
           </ScreenHeader>
         }
       >
-        <View style={styles.notices}>
-          <SyncStatusNotice showsErrorsOnly />
-          <OtherWorkoutNotice workoutId={workoutId} />
-        </View>
         {isListShown && (
           <WorkoutList
             editor={editor}
@@ -80,11 +53,7 @@ export function ActiveWorkoutEditor({ initialWorkout }: { initialWorkout: Workou
           />
         )}
       </Screen>
-      <RestTimerBar />
+      <WorkoutStatusOverlay workoutId={workoutId} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  notices: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
-});

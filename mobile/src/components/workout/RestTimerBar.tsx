@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { adjustRestTimer, stopRestTimer, useRestCountdownStore } from '../../stores/restTimerStore';
@@ -25,16 +25,33 @@ function RestCountdown(): ReactElement {
   );
 }
 
-/** Drawn over the list, so that its appearance moves no row. */
+function AdjustmentButton({ changeSec }: { changeSec: number }): ReactElement {
+  const label = `${changeSec > 0 ? '+' : '−'}${Math.abs(changeSec)}`;
+  return (
+    <Button
+      label={label}
+      aria-label={`${label} seconds`}
+      variant="secondary"
+      size="medium"
+      isRepeatable
+      ignoresTapThrough
+      onPress={() => adjustRestTimer(changeSec)}
+      style={styles.button}
+    />
+  );
+}
+
 export function RestTimerBar(): ReactElement | null {
   const isResting = useRestCountdownStore(({ remainingSec }) => remainingSec > 0);
-  const insets = useSafeAreaInsets();
-  if (!isResting) return null;
+  // The tick is painted before the bar mounts.
+  const isShown = useDeferredValue(isResting) && isResting;
+  const { bottom } = useSafeAreaInsets();
+  if (!isShown) return null;
   return (
     <View
       role="region"
       aria-label="Rest timer"
-      style={[styles.bar, { paddingBottom: insets.bottom }]}
+      style={[styles.bar, { marginBottom: -bottom, paddingBottom: bottom }]}
     >
       <RestProgress />
       <Row gap="xs" style={styles.content}>
@@ -44,28 +61,13 @@ export function RestTimerBar(): ReactElement | null {
           </Text>
           <RestCountdown />
         </Column>
-        <Button
-          label={`−${ADJUSTMENT_SEC}`}
-          aria-label={`−${ADJUSTMENT_SEC} seconds`}
-          variant="secondary"
-          size="medium"
-          isRepeatable
-          onPress={() => adjustRestTimer(-ADJUSTMENT_SEC)}
-          style={styles.button}
-        />
-        <Button
-          label={`+${ADJUSTMENT_SEC}`}
-          aria-label={`+${ADJUSTMENT_SEC} seconds`}
-          variant="secondary"
-          size="medium"
-          isRepeatable
-          onPress={() => adjustRestTimer(ADJUSTMENT_SEC)}
-          style={styles.button}
-        />
+        <AdjustmentButton changeSec={-ADJUSTMENT_SEC} />
+        <AdjustmentButton changeSec={ADJUSTMENT_SEC} />
         <Button
           label="Skip"
           variant="tonal"
           size="medium"
+          ignoresTapThrough
           onPress={stopRestTimer}
           style={styles.button}
         />
@@ -76,10 +78,6 @@ export function RestTimerBar(): ReactElement | null {
 
 const styles = StyleSheet.create({
   bar: {
-    position: 'absolute',
-    right: 0,
-    bottom: 0,
-    left: 0,
     borderTopWidth: spacing.xs,
     borderColor: colors.raised,
     backgroundColor: colors.card,

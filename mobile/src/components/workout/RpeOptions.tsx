@@ -3,7 +3,8 @@ import { OptionGrid } from './OptionGrid';
 
 const OPTIONS = [null, 6, 6.5, 7, 7.5, 8, 8.5, 9, 9.5, 10].map((value) => ({
   value,
-  label: String(value ?? 'None'),
+  // A bare number would pass for a rep count above the keypad.
+  label: value === null ? 'None' : `@${value}`,
 }));
 
 interface RpeOptionsProps {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import type { WorkoutEditor } from '../../stores/workoutEditor/editor';
 import { changeSetDone } from '../../stores/workoutEditor/setActions';
-import { colors, layoutStyles, radii, sizes, spacing } from '../../theme';
+import { colors, layoutStyles, radii, sizes } from '../../theme';
 import { Icon, Touchable } from '../ui';
 import { columnStyles } from './setTableLayout';
 
@@ -21,30 +21,24 @@ export function SetCheckbox({ editor, setId, label, isDone }: SetCheckboxProps):
       role="checkbox"
       aria-label={label}
       aria-checked={isDone}
+      ignoresTapThrough
       onPress={() => changeSetDone(editor, setId, !isDone)}
-      style={[layoutStyles.centered, columnStyles.checkbox, styles.target]}
+      style={[
+        layoutStyles.centered,
+        columnStyles.checkbox,
+        styles.box,
+        isCurrent && styles.current,
+        isDone && styles.done,
+      ]}
     >
-      <View
-        style={[
-          layoutStyles.centered,
-          styles.box,
-          isCurrent && styles.current,
-          isDone && styles.done,
-        ]}
-      >
-        {isDone && <Icon name="check" color="onAccent" />}
-      </View>
+      {isDone && <Icon name="check" color="onAccent" />}
     </Touchable>
   );
 }
 
-const BOX_SIZE = sizes.touchTarget - spacing.xs;
-
 const styles = StyleSheet.create({
-  target: { height: sizes.touchTarget },
   box: {
-    width: BOX_SIZE,
-    height: BOX_SIZE,
+    height: sizes.touchTarget,
     borderRadius: radii.md,
     borderWidth: 2,
     borderColor: colors.outline,

@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { openSheet, type WorkoutEditor } from '../../stores/workoutEditor/editor';
 import { stepSetField } from '../../stores/workoutEditor/setActions';
-import { colors, type TextVariant } from '../../theme';
+import { colors, layoutStyles, radii, type TextVariant } from '../../theme';
 import { FIELD_NAMES } from '../../utils/setFields';
-import { Stepper } from '../ui';
-import { SetTableLayoutContext } from './setTableLayout';
+import { StepButton, Text, Touchable, type StepDirection } from '../ui';
+import { MAX_TABLE_FONT_SCALE, SetTableLayoutContext, valueStyles } from './setTableLayout';
 
 /** The number of characters that fit at full size. */
 const MAX_VALUE_LENGTHS: Record<SetField, { regular: number; compact: number }> = {
@@ -29,37 +29,48 @@ interface SetFieldStepperProps {
   valueText: string;
 }
 
-/** Transparent, so that a tick, which changes the row's surface, does not re-render it. */
+/** The row draws the surface, so that a tick, which changes it, does not re-render these controls. */
 export const SetFieldStepper = memo(function SetFieldStepper({
   editor,
   setId,
   field,
   valueText,
 }: SetFieldStepperProps) {
-  const { isCompact, stepButtonWidth } = use(SetTableLayoutContext);
+  const { isCompact } = use(SetTableLayoutContext);
   const isFocused = useStore(
     editor,
     ({ sheet }) => sheet?.type === 'keypad' && sheet.setId === setId && sheet.field === field,
   );
+  const label = FIELD_NAMES[field];
+  const stepValue = (direction: StepDirection): void =>
+    stepSetField(editor, setId, field, direction);
   return (
-    <Stepper
-      label={FIELD_NAMES[field]}
-      valueText={valueText}
-      valueVariant={getValueVariant(valueText, field, isCompact)}
-      buttonWidth={stepButtonWidth}
-      onStep={(direction) => stepSetField(editor, setId, field, direction)}
-      onPressValue={() => openSheet(editor, { type: 'keypad', setId, field })}
-      style={[styles.stepper, isFocused && styles.focused]}
-    />
+    <>
+      <StepButton label={label} direction={-1} onStep={stepValue} style={layoutStyles.fill} />
+      <Touchable
+        aria-label={`Edit ${label}, ${valueText}`}
+        onPress={() => openSheet(editor, { type: 'keypad', setId, field })}
+        style={[layoutStyles.centered, valueStyles[field], isFocused && styles.focused]}
+      >
+        <Text
+          variant={getValueVariant(valueText, field, isCompact)}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
+        >
+          {valueText}
+        </Text>
+      </Touchable>
+      <StepButton label={label} direction={1} onStep={stepValue} style={layoutStyles.fill} />
+    </>
   );
 });
 
 const styles = StyleSheet.create({
-  stepper: { backgroundColor: 'transparent' },
   focused: {
+    borderRadius: radii.sm,
     outlineStyle: 'solid',
     outlineWidth: 2,
-    outlineOffset: -2,
     outlineColor: colors.accent,
   },
 });

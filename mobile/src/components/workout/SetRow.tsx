@@ -7,7 +7,7 @@ import { useUnit } from '../../stores/authStore';
 import { useExercise } from '../../stores/exercisesStore';
 import type { WorkoutEditor } from '../../stores/workoutEditor/editor';
 import type { SetItem } from '../../stores/workoutEditor/listItems';
-import { colors, radii } from '../../theme';
+import { colors, radii, sizes } from '../../theme';
 import { formatFieldValue, getCountField } from '../../utils/setFields';
 import { formatSetName } from '../../utils/workoutText';
 import { SetCheckbox } from './SetCheckbox';
@@ -31,7 +31,7 @@ export function SetRow({ editor, item }: SetRowProps): ReactElement | null {
 
   const label = `${exercise.name} ${formatSetName(item)}`;
   const renderField = (field: SetField): ReactElement => (
-    <View style={[columnStyles[field], !set.done && styles.pendingField]}>
+    <View style={[columnStyles[field], styles.field, !set.done && styles.pendingField]}>
       <SetFieldStepper
         editor={editor}
         setId={setId}
@@ -69,5 +69,6 @@ export function SetRow({ editor, item }: SetRowProps): ReactElement | null {
 const styles = StyleSheet.create({
   row: { marginVertical: 1, paddingVertical: 2, borderRadius: radii.md },
   doneRow: { backgroundColor: colors.successTint },
+  field: { flexDirection: 'row', minHeight: sizes.touchTarget },
   pendingField: { borderRadius: radii.sm, backgroundColor: colors.raised },
 });

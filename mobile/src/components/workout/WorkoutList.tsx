@@ -2,14 +2,17 @@ import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flas
 import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
-import { useKeypadPreload } from '../../hooks/useKeypadPreload';
 import { useWorkoutListScroll } from '../../hooks/useWorkoutListScroll';
 import type { WorkoutEditor } from '../../stores/workoutEditor/editor';
 import type { ListItem } from '../../stores/workoutEditor/listItems';
+import { spacing } from '../../theme';
 import { getSetTableLayout, SetTableLayoutContext } from './setTableLayout';
 import { EditorSheetHost } from './sheets/EditorSheetHost';
 import { WorkoutListFooter } from './WorkoutListFooter';
 import { WorkoutListItem } from './WorkoutListItem';
+
+/** About one screen of items. The default of 2 takes seven render and layout passes to fill it. */
+const LIST_OVERRIDES = { initialDrawBatchSize: 16 };
 
 const getItemKey = ({ key }: ListItem): string => key;
 const getItemType = ({ type }: ListItem): string => type;
@@ -27,7 +30,6 @@ export function WorkoutList({ editor, header, removeButton }: WorkoutListProps):
   const layout = getSetTableLayout(useWindowDimensions().width);
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const initialScrollIndex = useWorkoutListScroll(editor, listRef);
-  useKeypadPreload();
   const renderItem = useCallback<ListRenderItem<ListItem>>(
     ({ item }) => <WorkoutListItem editor={editor} item={item} />,
     [editor],
@@ -41,8 +43,9 @@ export function WorkoutList({ editor, header, removeButton }: WorkoutListProps):
         getItemType={getItemType}
         renderItem={renderItem}
         initialScrollIndex={initialScrollIndex}
+        overrideProps={LIST_OVERRIDES}
         showsVerticalScrollIndicator={false}
-        contentContainerStyle={{ paddingHorizontal: layout.screenPadding }}
+        contentContainerStyle={{ paddingTop: spacing.xs, paddingHorizontal: layout.screenPadding }}
         ListHeaderComponent={header}
         ListFooterComponent={<WorkoutListFooter editor={editor}>{removeButton}</WorkoutListFooter>}
       />

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { addPickedExercises } from '../../stores/workoutEditor/blockActions';
 import { openSheet, type WorkoutEditor } from '../../stores/workoutEditor/editor';
-import { layoutStyles, spacing } from '../../theme';
+import { layoutStyles, sizes, spacing } from '../../theme';
 import { explainUncountedWorkout } from '../../utils/workoutText';
 import { Button, Column, EmptyState, Notice, Row } from '../ui';
 import { NoteButton } from './NoteButton';
@@ -16,7 +16,7 @@ interface WorkoutListFooterProps {
   children: ReactNode;
 }
 
-/** Always leaves room for the rest bar and the keypad, so that no row moves when either closes. */
+/** Always leaves room for the rest bar, a notice and the keypad, so that no row moves when one closes. */
 export function WorkoutListFooter({ editor, children }: WorkoutListFooterProps): ReactElement {
   const blockCount = useStore(editor, ({ workout }) => workout.blocks.length);
   const note = useStore(editor, ({ workout }) => workout.note);
@@ -59,4 +59,9 @@ export function WorkoutListFooter({ editor, children }: WorkoutListFooterProps):
   );
 }
 
-const styles = StyleSheet.create({ footer: { paddingBottom: REST_BAR_HEIGHT + spacing.xxl } });
+const styles = StyleSheet.create({
+  footer: {
+    paddingHorizontal: spacing.sm,
+    paddingBottom: REST_BAR_HEIGHT + sizes.button + spacing.xl,
+  },
+});

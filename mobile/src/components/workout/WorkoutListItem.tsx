@@ -1,4 +1,4 @@
-import { memo, use } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import type { WorkoutEditor } from '../../stores/workoutEditor/editor';
@@ -7,7 +7,6 @@ import { colors, radii, spacing } from '../../theme';
 import { BlockFooter } from './BlockFooter';
 import { BlockHeader } from './BlockHeader';
 import { SetRow } from './SetRow';
-import { SetTableLayoutContext } from './setTableLayout';
 
 interface WorkoutListItemProps {
   editor: WorkoutEditor;
@@ -31,16 +30,8 @@ export const WorkoutListItem = memo(function WorkoutListItem({
   editor,
   item,
 }: WorkoutListItemProps) {
-  const { cardPadding } = use(SetTableLayoutContext);
   return (
-    <View
-      style={[
-        styles.slice,
-        styles[item.type],
-        item.isInSuperset && styles.superset,
-        { paddingHorizontal: cardPadding },
-      ]}
-    >
+    <View style={[styles.slice, styles[item.type], item.isInSuperset && styles.superset]}>
       {item.type === 'header' && <BlockHeader editor={editor} item={item.props} />}
       {item.type === 'set' && <SetRow editor={editor} item={item.props} />}
       {item.type === 'footer' && <BlockFooter editor={editor} item={item.props} />}
@@ -50,6 +41,7 @@ export const WorkoutListItem = memo(function WorkoutListItem({
 
 const styles = StyleSheet.create({
   slice: {
+    paddingHorizontal: spacing.xs,
     borderLeftWidth: 1,
     borderRightWidth: 1,
     borderColor: colors.raised,

@@ -6,48 +6,35 @@ interface SetTableLayout {
   /** Long values take a smaller size sooner. */
   isCompact: boolean;
   screenPadding: number;
-  cardPadding: number;
-  stepButtonWidth: number;
 }
 
-const LAYOUTS = {
-  wide: {
-    isCompact: false,
-    screenPadding: spacing.md,
-    cardPadding: spacing.sm,
-    stepButtonWidth: 32,
-  },
-  medium: {
-    isCompact: false,
-    screenPadding: spacing.sm,
-    cardPadding: spacing.xs,
-    stepButtonWidth: 28,
-  },
-  narrow: {
-    isCompact: true,
-    screenPadding: spacing.xs,
-    cardPadding: spacing.xs,
-    stepButtonWidth: 24,
-  },
-} satisfies Record<string, SetTableLayout>;
+const REGULAR_LAYOUT: SetTableLayout = { isCompact: false, screenPadding: spacing.sm };
+const COMPACT_LAYOUT: SetTableLayout = { isCompact: true, screenPadding: spacing.xs };
+const MIN_REGULAR_WIDTH = 360;
 
 export function getSetTableLayout(windowWidth: number): SetTableLayout {
-  if (windowWidth < 360) return LAYOUTS.narrow;
-  return windowWidth < 390 ? LAYOUTS.medium : LAYOUTS.wide;
+  return windowWidth < MIN_REGULAR_WIDTH ? COMPACT_LAYOUT : REGULAR_LAYOUT;
 }
 
-export const SetTableLayoutContext = createContext<SetTableLayout>(LAYOUTS.wide);
+export const SetTableLayoutContext = createContext(REGULAR_LAYOUT);
+
+/** The width of each value relative to a step button, so that the buttons grow with the screen. */
+export const valueStyles = StyleSheet.create({
+  weightKg: { flex: 1.6 },
+  durationSec: { flex: 1.6 },
+  reps: { flex: 1 },
+});
 
 /** The fixed columns cannot grow with the text. */
 export const MAX_TABLE_FONT_SCALE = 1.15;
 
 /** Shared by the column headers and the rows. */
 export const columnStyles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   setNumber: { width: 26 },
   lastTime: { width: 48 },
-  weightKg: { flex: 5.6, minWidth: 0 },
-  durationSec: { flex: 5.6, minWidth: 0 },
-  reps: { flex: 4.4, minWidth: 0 },
+  weightKg: { flex: 2 + valueStyles.weightKg.flex, minWidth: 0 },
+  durationSec: { flex: 2 + valueStyles.durationSec.flex, minWidth: 0 },
+  reps: { flex: 2 + valueStyles.reps.flex, minWidth: 0 },
   checkbox: { width: sizes.touchTarget },
 });

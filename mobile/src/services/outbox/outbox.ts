@@ -48,6 +48,7 @@ export function createOutbox(
   let entriesByKey = new Map<string, QueueEntry>();
   let lastSequence = 0;
   let isStopped = false;
+  let sendTimer: ReturnType<typeof setTimeout> | undefined;
 
   const listUnsyncedDependencies = (entry: QueueEntry): QueueEntry[] =>
     entry
@@ -102,6 +103,14 @@ export function createOutbox(
     media: createQueue('media', false),
   };
 
+  /** Sends in a later task, so that the change is painted before its request is built. */
+  function scheduleSending(): void {
+    sendTimer ??= setTimeout(() => {
+      sendTimer = undefined;
+      for (const queue of Object.values(queues)) queue.requestRun();
+    });
+  }
+
   return {
     statusStore,
     registerKind(kind) {
@@ -113,9 +122,7 @@ export function createOutbox(
       collection.observeRecords(() => {
         replaceEntries(kind.name, listQueueEntries());
         // Restoring sends nothing. A later change can release a dependent in any queue.
-        if (actionsByKind.has(kind.name)) {
-          for (const queue of Object.values(queues)) queue.requestRun();
-        }
+        if (actionsByKind.has(kind.name)) scheduleSending();
       });
       actionsByKind.set(kind.name, collection);
       return collection;
@@ -128,6 +135,7 @@ export function createOutbox(
     listFileNames: () => [...entriesByKey.values()].flatMap((entry) => entry.listFileNames()),
     stopQueues() {
       isStopped = true;
+      clearTimeout(sendTimer);
       for (const queue of Object.values(queues)) queue.stopRuns();
     },
   };

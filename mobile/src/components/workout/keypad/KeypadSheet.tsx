@@ -1,5 +1,5 @@
 import { findSet } from '@rackmates/core/rules/workoutProgress';
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import { closeSheet, type WorkoutEditor } from '../../../stores/workoutEditor/editor';
@@ -24,9 +24,6 @@ function KeypadContent({ editor }: { editor: WorkoutEditor }): ReactNode {
 }
 
 export const KeypadSheet = memo(function KeypadSheet({ editor }: { editor: WorkoutEditor }) {
-  // The tapped field is highlighted first; the sheet's first frame is off screen anyway.
-  const isSheetShown = useDeferredValue(true, false);
-  if (!isSheetShown) return null;
   return (
     <Sheet
       title="Keypad"

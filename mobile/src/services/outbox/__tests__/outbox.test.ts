@@ -14,7 +14,8 @@ const entitySchema = z.object({
 });
 type Entity = z.infer<typeof entitySchema>;
 
-const settlePromises = () => jest.advanceTimersByTimeAsync(0);
+/** Covers a chain of zero-delay timers, each of which takes 1 ms of fake time, and no backoff. */
+const runScheduledSends = () => jest.advanceTimersByTimeAsync(10);
 const refusal = new ApiError('invalid_input', 'refused');
 afterEach(() => void jest.clearAllTimers());
 
@@ -76,7 +77,7 @@ test.each([
   const { messages, outbox, sendEntity, listSentIds } = await startOutbox();
   sendEntity.mockRejectedValue(error);
   messages.saveEntity({ id: 'a' });
-  await settlePromises();
+  await runScheduledSends();
   messages.saveEntity({ id: 'b' });
 
   await jest.advanceTimersByTimeAsync(1000 + 2000 + 3000);
@@ -103,9 +104,9 @@ test('a slow upload delays no other queue', async () => {
   const { media, training, holdNextRequest, listItems } = await startOutbox();
   holdNextRequest();
   media.saveEntity({ id: 'selfie' });
-  await settlePromises();
+  await runScheduledSends();
   training.saveEntity({ id: 'set' });
-  await settlePromises();
+  await runScheduledSends();
   expect(listItems()).toEqual(['selfie pending']);
 });
 
@@ -117,10 +118,10 @@ test.each([
   const settleRequest = holdNextRequest();
   for (const text of ['first', 'second', 'third']) {
     training.saveEntity({ id: 'a', text });
-    await settlePromises();
+    await runScheduledSends();
   }
   settleRequest(error);
-  await settlePromises();
+  await runScheduledSends();
 
   expect(sendEntity.mock.calls.map(([{ text }]) => text)).toEqual(['first', 'third']);
   expect(listItems()).toEqual([]);
@@ -131,13 +132,13 @@ test('a refused entity blocks only its dependents, across queues and restarts, u
   first.sendEntity.mockRejectedValueOnce(refusal);
   first.media.saveEntity({ id: 'card', trainingId: 'workout' });
   for (const id of ['workout', 'split']) first.training.saveEntity({ id });
-  await settlePromises();
+  await runScheduledSends();
 
   const { outbox, listItems, listSentIds } = await startOutbox(first.device);
   await outbox.flushQueues();
   expect(listItems()).toEqual(['card blocked', 'workout failed']);
   outbox.retryItem({ kind: 'training', id: 'workout' });
-  await settlePromises();
+  await runScheduledSends();
 
   expect(listSentIds()).toEqual(['workout', 'card']);
 });
@@ -146,7 +147,7 @@ test('Discard removes a failed entity from the device', async () => {
   const { device, outbox, training, sendEntity } = await startOutbox();
   sendEntity.mockRejectedValueOnce(refusal);
   training.saveEntity({ id: 'a' });
-  await settlePromises();
+  await runScheduledSends();
   outbox.discardItem({ kind: 'training', id: 'a' });
   expect(await device.getAllKeys()).toEqual([]);
 });
@@ -171,10 +172,10 @@ test('after stopQueues a late response changes nothing and nothing more is sent'
   const { device, outbox, training, holdNextRequest, listSentIds } = await startOutbox();
   const settleRequest = holdNextRequest();
   for (const id of ['a', 'b']) training.saveEntity({ id });
-  await settlePromises();
+  await runScheduledSends();
   outbox.stopQueues();
   settleRequest();
-  await settlePromises();
+  await runScheduledSends();
 
   expect(listSentIds()).toEqual(['a']);
   expect(await device.getAllKeys()).toHaveLength(2);

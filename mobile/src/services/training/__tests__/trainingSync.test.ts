@@ -20,7 +20,8 @@ import { createTrainingSync } from '../trainingSync';
 import { getSavedWorkout } from '../workoutKind';
 
 const getNow = () => TEST_START_TIME;
-const settlePromises = () => jest.advanceTimersByTimeAsync(0);
+/** Covers a chain of zero-delay timers, each of which takes 1 ms of fake time, and no backoff. */
+const runScheduledSends = () => jest.advanceTimersByTimeAsync(10);
 let server: MemoryServer;
 beforeEach(() => void (server = createMemoryServer(getNow)));
 afterEach(() => void jest.clearAllTimers());
@@ -56,7 +57,7 @@ async function startDevice(storage = createMemoryStorage()) {
       training.applyBootstrap({ ...EMPTY_TRAINING_BOOTSTRAP, history }),
     async syncWorkout(workout: Workout) {
       training.saveWorkout(workout);
-      await settlePromises();
+      await runScheduledSends();
       return getWorkout(workout.id);
     },
   };
@@ -81,7 +82,7 @@ test('a tick sends one set in one request, and its acknowledgement replaces no b
 
   device.tickSet(id, 1);
   const { blocks } = device.getWorkout(id);
-  await settlePromises();
+  await runScheduledSends();
 
   expect(device.connection.requests).toMatchObject([
     { route: trainingRoutes.saveWorkoutDelta, body: { blocks: [{ sets: [blocks[0]!.sets[1]] }] } },
@@ -128,7 +129,7 @@ test("another device's tick during a request in flight arrives after the respons
   phone.connection.interceptResponse = () => new Promise((resolve) => setTimeout(resolve, 1000));
 
   phone.tickSet(id, 0);
-  await settlePromises();
+  await runScheduledSends();
   tablet.tickSet(id, 1);
   await jest.runAllTimersAsync();
 
@@ -142,11 +143,11 @@ test('a tick on an outdated copy sends the whole workout and receives the merge'
   const { id } = await phone.syncWorkout(buildActiveWorkout());
   phone.connection.isOnline = false;
   tablet.tickSet(id, 0);
-  await settlePromises();
+  await runScheduledSends();
   phone.connection.isOnline = true;
 
   phone.tickSet(id, 1);
-  await settlePromises();
+  await runScheduledSends();
 
   expect([phone, tablet].map((device) => countDoneSets(device.getWorkout(id)))).toEqual([2, 2]);
 });
@@ -171,7 +172,7 @@ test('neither a late snapshot nor an older copy revives a deleted workout', asyn
   const workout = await device.syncWorkout(buildWorkout());
   const lateSnapshot = server.getHistorySnapshot();
   device.deleteWorkout(workout.id);
-  await settlePromises();
+  await runScheduledSends();
 
   device.applyHistory(lateSnapshot);
   device.workouts.applyServerCopies([workout]);
@@ -197,7 +198,7 @@ test('Retry syncs a workout that was logged with the clock days ahead', async ()
   ]);
 
   device.outbox.retryItem(device.listItems()[0]!);
-  await settlePromises();
+  await runScheduledSends();
 
   const [workout] = server.listWorkouts();
   expect([workout!.endedAt, getDurationSec(workout!)]).toEqual([TEST_START_TIME, 45 * 60]);
@@ -210,7 +211,7 @@ test('Retry sends a stand-in for a lost custom exercise before its workout', asy
   device.connection.requests = [];
 
   device.outbox.retryItem(device.listItems()[0]!);
-  await settlePromises();
+  await runScheduledSends();
 
   expect(device.connection.requests.slice(0, 2)).toMatchObject([
     { body: { name: 'Custom exercise', updatedAt: 0 } },
