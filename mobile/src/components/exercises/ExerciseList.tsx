@@ -1,7 +1,7 @@
 import type { CustomExercise, Exercise } from '@rackmates/core/models/exercises';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useRecentExerciseIds } from '../../hooks/useRecentExerciseIds';
 import { useCustomExercises } from '../../stores/exercisesStore';
 import { spacing } from '../../theme';
@@ -47,7 +47,7 @@ export const ExerciseList = memo(function ExerciseList({
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       keyboardShouldPersistTaps="handled"
       renderItem={({ item: row }) =>
         row.kind === 'heading' ? (
