@@ -5,7 +5,7 @@ import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import { createRemoval, saveChanges, type MessageChange } from './messageChanges';
 import { listPosts, type PostKey } from './readRepository';
-import { lockThreads } from './threadRepository';
+import { lockThreads, type LockedThread } from './threadRepository';
 
 export interface PostDraft extends Omit<PostKey, 'kind'> {
   /** `null` for a post about the whole crew. */
@@ -26,7 +26,7 @@ export interface PostOperations {
     crewIds: readonly string[],
     posts: readonly PostDraft[],
   ) => Promise<void>;
-  /** Replaces the content of existing posts, in whichever threads they are. */
+  /** Replaces the content of existing posts. A crew that the author has left loses a changed card. */
   updatePosts: (transaction: Transaction, posts: readonly PostDraft[]) => Promise<void>;
   /** Removes the posts from every thread. */
   deletePosts: (transaction: Transaction, keys: readonly PostKey[]) => Promise<void>;
@@ -56,10 +56,22 @@ function listContentChanges(message: Message, post: Post | undefined): MessageCh
   return isChanged ? [{ event: 'message:update', message: { ...message, post } }] : [];
 }
 
+/** Only current crew-mates may read a card, so its later versions must not reach a former crew. */
+function listPostUpdates(
+  message: Message,
+  post: Post | undefined,
+  { memberIds }: LockedThread,
+): MessageChange[] {
+  const changes = listContentChanges(message, post);
+  const isFormerMemberCard =
+    message.kind === 'card' && !memberIds.some((id) => id === message.senderId);
+  return changes.length > 0 && isFormerMemberCard ? [createRemoval(message, 'retracted')] : changes;
+}
+
 async function changeExistingPosts(
   transaction: Transaction,
   keys: readonly PostKey[],
-  listChanges: (message: Message) => MessageChange[],
+  listChanges: (message: Message, thread: LockedThread) => MessageChange[],
 ): Promise<void> {
   if (keys.length === 0) return;
   const { database } = transaction;
@@ -68,7 +80,12 @@ async function changeExistingPosts(
   const threads = await lockThreads(database, threadIds);
   // A reaction or a deletion may have committed before the lock was granted.
   const messages = await listPosts(database, keys);
-  await saveChanges(transaction, threads, messages.flatMap(listChanges));
+  const changes = threads.flatMap((thread) =>
+    messages
+      .filter(({ threadId }) => threadId === thread.id)
+      .flatMap((message) => listChanges(message, thread)),
+  );
+  await saveChanges(transaction, threads, changes);
 }
 
 export function createPostOperations({ clock }: Pick<Infrastructure, 'clock'>): PostOperations {
@@ -111,8 +128,8 @@ export function createPostOperations({ clock }: Pick<Infrastructure, 'clock'>): 
     updatePosts(transaction, posts) {
       const drafts = posts.map(parseDraft);
       const postsByKey = new Map(drafts.map((draft) => [formatKey(draft), draft.post]));
-      return changeExistingPosts(transaction, drafts, (message) =>
-        listContentChanges(message, postsByKey.get(formatKey(message))),
+      return changeExistingPosts(transaction, drafts, (message, thread) =>
+        listPostUpdates(message, postsByKey.get(formatKey(message)), thread),
       );
     },
 

@@ -2,13 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { messageRoutes } from '@rackmates/core/models/messages';
 import { afterAll, expect, test } from 'vitest';
 import { buildStreakPost } from '../../../../../test/factories/messages';
-import { createCrew } from '../../../../../test/support/crews';
+import { TEST_START_TIME } from '../../../../../test/factories/time';
+import { buildWorkout } from '../../../../../test/factories/workouts';
+import { postCard } from '../../../../../test/support/cards';
+import { createCrew, leaveCrew } from '../../../../../test/support/crews';
 import {
   listCrewPosts,
   listMessages,
   recordMessageEvents,
 } from '../../../../../test/support/messages';
 import { startTestServer } from '../../../../../test/support/testServer';
+import { saveWorkout } from '../../../../../test/support/workouts';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -79,4 +83,22 @@ test('a post that a user deleted stays deleted in that crew', async () => {
   await deletePost();
   await upsertPost(2);
   expect(await listStreaksByCrew()).toEqual([[], [2]]);
+});
+
+test('editing a card retracts its post from a crew that the author has left', async () => {
+  const [author, formerMate] = [await server.createUser(), await server.createUser()];
+  const [currentCrew, formerCrew] = [
+    await createCrew(author),
+    await createCrew(formerMate, [author]),
+  ];
+  const workout = await saveWorkout(author, buildWorkout());
+  await postCard(author, workout.id, { caption: 'Before leaving' });
+  await leaveCrew(author, formerCrew.id);
+  const listCaptions = async (user, crewId: string) =>
+    (await listCrewPosts(user, crewId, 'card')).map(({ post }) => post.decoration.caption);
+  expect(await listCaptions(formerMate, formerCrew.id)).toEqual(['Before leaving']);
+
+  await postCard(author, workout.id, { caption: 'After leaving' }, TEST_START_TIME + 1);
+  expect(await listCaptions(author, currentCrew.id)).toEqual(['After leaving']);
+  expect(await listCaptions(formerMate, formerCrew.id)).toEqual([]);
 });
