@@ -14,6 +14,10 @@ test('a reported message reaches the operator', async ({ alex, maya, crew, serve
   await getButton(page, 'Send report').click();
   await expect(page.getByRole('alert')).toHaveText('Choose a reason.');
   await page.getByRole('radio', { name: 'Spam' }).click();
+  await page.getByLabel('Details (optional)').fill('Every day');
+  await getButton(page, 'Dismiss').click({ position: { x: 5, y: 5 } });
+  await getButton(page, 'Keep editing').click();
+  await expect(page.getByLabel('Details (optional)')).toHaveValue('Every day');
   await getButton(page, 'Send report').click();
   await expect(page.getByText('Report sent')).toBeVisible();
   expect(server.inbox.mails).toMatchObject([

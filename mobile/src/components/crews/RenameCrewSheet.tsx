@@ -3,6 +3,7 @@ import { crewRoutes, type Crew } from '@rackmates/core/models/crews';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useSheetDismissal } from '../../hooks/useSheetDismissal';
 import { renameCrew } from '../../stores/crewActions';
 import { FormTextField, Sheet, SubmitButton } from '../ui';
 import { CREW_NAME_FIELD } from './crewFields';
@@ -18,8 +19,9 @@ export function RenameCrewSheet({ crew, onClose }: RenameCrewSheetProps): ReactE
     defaultValues: { name: crew.name },
   });
   const submit = useFormSubmit(form, ({ name }) => renameCrew(crew.id, name).then(onClose));
+  const { sheetKey, dismissSheet } = useSheetDismissal(form.formState.isDirty, onClose);
   return (
-    <Sheet title="Rename crew" onClose={onClose}>
+    <Sheet key={sheetKey} title="Rename crew" onClose={dismissSheet}>
       <FormTextField
         {...CREW_NAME_FIELD}
         control={form.control}

@@ -9,6 +9,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useSheetDismissal } from '../../hooks/useSheetDismissal';
 import { getServices } from '../../services/appServices';
 import { showToast } from '../../stores/toastStore';
 import { formatInteger } from '../../utils/format';
@@ -48,9 +49,13 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement
     onClose();
     showToast({ message: "Report sent. We'll take a look." });
   });
+  const { sheetKey, dismissSheet } = useSheetDismissal(
+    form.formState.dirtyFields.details === true,
+    onClose,
+  );
 
   return (
-    <Sheet title={TITLES[target.type]} onClose={onClose}>
+    <Sheet key={sheetKey} title={TITLES[target.type]} onClose={dismissSheet}>
       <Text color="textSecondary">
         What is wrong? Only the people who run Rackmates see your report.
       </Text>

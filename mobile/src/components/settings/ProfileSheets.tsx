@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { getDisplayWeight } from '@rackmates/core/rules/units';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { useSheetDismissal } from '../../hooks/useSheetDismissal';
 import { useCurrentUser } from '../../stores/authStore';
 import { updateProfile } from '../../stores/profileActions';
 import { Button, Sheet } from '../ui';
@@ -18,7 +19,7 @@ interface ProfileSheetProps {
 
 export function DisplayNameSheet({ onClose }: ProfileSheetProps): ReactElement {
   const { displayName } = useCurrentUser();
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(displayNameFormSchema),
     defaultValues: { displayName },
   });
@@ -26,8 +27,9 @@ export function DisplayNameSheet({ onClose }: ProfileSheetProps): ReactElement {
     updateProfile(changes);
     onClose();
   });
+  const { sheetKey, dismissSheet } = useSheetDismissal(formState.isDirty, onClose);
   return (
-    <Sheet title="Your name" onClose={onClose}>
+    <Sheet key={sheetKey} title="Your name" onClose={dismissSheet}>
       <DisplayNameField
         control={control}
         name="displayName"
@@ -41,7 +43,7 @@ export function DisplayNameSheet({ onClose }: ProfileSheetProps): ReactElement {
 export function BodyweightSheet({ onClose }: ProfileSheetProps): ReactElement {
   const { bodyweightKg, unit } = useCurrentUser();
   const bodyweight = bodyweightKg === null ? '' : String(getDisplayWeight(bodyweightKg, unit));
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(bodyweightFormSchema),
     defaultValues: { bodyweight, unit },
   });
@@ -51,8 +53,9 @@ export function BodyweightSheet({ onClose }: ProfileSheetProps): ReactElement {
       updateProfile({ bodyweightKg: parseBodyweightKg(values) });
     onClose();
   });
+  const { sheetKey, dismissSheet } = useSheetDismissal(formState.isDirty, onClose);
   return (
-    <Sheet title="Your weight" onClose={onClose}>
+    <Sheet key={sheetKey} title="Your weight" onClose={dismissSheet}>
       <BodyweightField
         control={control}
         name="bodyweight"
