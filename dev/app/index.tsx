@@ -1,6 +1,7 @@
 import { App } from '@rackmates/mobile/App';
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
+import './coveredScreens.css';
 import { devServices } from './devServices';
 import { DevPanel } from './panel/DevPanel';
 import { syncClockOffset } from './standIns/offsetClock';
