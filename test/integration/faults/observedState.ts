@@ -35,8 +35,9 @@ function listEntities<Entity extends Identified>(replica: Replica<Entity>): Enti
   return sortById(entities.filter((entity) => !isTombstone(entity)));
 }
 
+/** A device keeps a retracted post as a hidden tombstone, whereas the server's page omits it. */
 const listLatestMessages = (threads: Thread[]) =>
-  threads.map(({ messages }) => messages.slice(-10));
+  threads.map(({ messages }) => messages.filter(({ status }) => status !== 'retracted').slice(-10));
 
 export function getDeviceState({ training, chat, getPerformances }: SimulatedApp) {
   return {
