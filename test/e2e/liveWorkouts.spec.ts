@@ -1,3 +1,4 @@
+import { accountRoutes } from '@rackmates/core/models/accounts';
 import { MINUTE_MS } from '@rackmates/core/rules/calendar';
 import { buildCustomExercise } from '../factories/training';
 import { buildBlock } from '../factories/workouts';
@@ -52,7 +53,7 @@ test("acceptance 07: Join gives B a workout with A's exercises", async ({ server
   await expect(strip).toBeHidden();
 });
 
-test('the strip is hidden offline and after 15 minutes of inactivity', async ({
+test('the strip is hidden offline, for a blocked user and after 15 minutes of inactivity', async ({
   server,
   openApp,
   advanceTime,
@@ -66,6 +67,11 @@ test('the strip is hidden offline and after 15 minutes of inactivity', async ({
   await setOffline(page, true);
   await expect(strip).toBeHidden();
   await setOffline(page, false);
+  await expect(strip).toBeVisible();
+  const params = { userId: lifter.id };
+  await viewer.request(accountRoutes.blockUser, { params });
+  await expect(strip).toBeHidden();
+  await viewer.request(accountRoutes.unblockUser, { params });
   await expect(strip).toBeVisible();
   await advanceTime(15 * MINUTE_MS);
   await expect(strip).toBeHidden();

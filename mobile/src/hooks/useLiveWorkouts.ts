@@ -2,6 +2,7 @@ import type { LiveWorkout } from '@rackmates/core/models/liveWorkouts';
 import { SECOND_MS } from '@rackmates/core/rules/calendar';
 import { isWorkoutLive } from '@rackmates/core/rules/liveWorkouts';
 import { useShallow } from 'zustand/shallow';
+import { useBlockedUserIds } from '../stores/blockedUsersStore';
 import { useIsOffline } from '../stores/connectionStore';
 import { useCrews } from '../stores/crewsStore';
 import { useLiveWorkoutsStore } from '../stores/liveWorkoutsStore';
@@ -10,16 +11,24 @@ import { useNow } from './useNow';
 /** No event marks the end of the 15 minutes, so live status is evaluated at this interval. */
 export const LIVE_STATUS_INTERVAL_MS = 5 * SECOND_MS;
 
-/** Returns the crew-mates who are lifting now, of one crew or all, latest start first. Empty while offline. */
+/** Live status is hidden while offline, and for blocked users. */
+function useVisibilityFilter(): (workout: LiveWorkout) => boolean {
+  const isOffline = useIsOffline();
+  const blockedUserIds = useBlockedUserIds();
+  return ({ userId }) => !isOffline && !blockedUserIds.has(userId);
+}
+
+/** Returns the crew-mates who are lifting now, of one crew or all, latest start first. */
 export function useLiveUserIds(crewId?: string): string[] {
   const now = useNow(LIVE_STATUS_INTERVAL_MS);
-  const isOffline = useIsOffline();
+  const isVisible = useVisibilityFilter();
   const memberIds = useCrews()
     .filter(({ id }) => crewId === undefined || id === crewId)
     .flatMap(({ members }) => members.map(({ id }) => id));
   return useLiveWorkoutsStore(
     useShallow(({ workoutsByUserId, endedWorkoutIds }) =>
-      (isOffline ? [] : Object.values(workoutsByUserId))
+      Object.values(workoutsByUserId)
+        .filter(isVisible)
         .filter((workout) => isWorkoutLive(workout, now) && !endedWorkoutIds.includes(workout.id))
         .sort((left, right) => right.startedAt - left.startedAt)
         .map(({ userId }) => userId)
@@ -28,12 +37,13 @@ export function useLiveUserIds(crewId?: string): string[] {
   );
 }
 
-/** Returns the other workouts of a joined group, and those that ended with a done set. Empty while offline. */
+/** Returns the other workouts of a joined group, and those that ended with a done set. */
 export function usePartnerWorkouts(groupId: string): LiveWorkout[] {
-  const isOffline = useIsOffline();
+  const isVisible = useVisibilityFilter();
   return useLiveWorkoutsStore(
     useShallow(({ workoutsByUserId, endedWorkoutIds }) =>
-      (isOffline ? [] : Object.values(workoutsByUserId))
+      Object.values(workoutsByUserId)
+        .filter(isVisible)
         .filter((workout) => workout.groupId === groupId)
         .filter(
           ({ id, exercises }) =>
