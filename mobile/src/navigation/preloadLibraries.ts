@@ -1,4 +1,6 @@
-const LOAD_INTERVAL_MS = 100;
+const START_DELAY_MS = 100;
+/** Short enough that a tap during the preload is answered in the next frame. */
+const TIME_SLICE_MS = 8;
 
 /** In the order in which a lifter needs them: the set table, the tick, the keypad, then the rest. */
 const LIBRARY_LOADERS: (() => unknown)[] = [
@@ -11,18 +13,25 @@ const LIBRARY_LOADERS: (() => unknown)[] = [
   (): unknown => require('react-hook-form'),
 ];
 
+/** With inline requires, a library evaluates the module of an export only when the export is read. */
+function* readExports(): Generator<unknown> {
+  for (const loadLibrary of LIBRARY_LOADERS) {
+    const library = loadLibrary() as Record<string, unknown>;
+    for (const name of Object.keys(library)) yield library[name];
+  }
+}
+
 /**
- * Evaluates the libraries that the first screen does not use, one per task, so that neither
- * start-up nor a later tap pays for them. Returns a function that cancels the remaining ones.
+ * Evaluates the libraries that the first screen does not use, in time slices, so that neither
+ * start-up nor a later tap pays for them. Returns a function that cancels the remaining work.
  */
 export function preloadLibraries(): () => void {
-  let timeout: ReturnType<typeof setTimeout>;
-  function scheduleLoad(index: number): void {
-    timeout = setTimeout(() => {
-      LIBRARY_LOADERS[index]?.();
-      if (index + 1 < LIBRARY_LOADERS.length) scheduleLoad(index + 1);
-    }, LOAD_INTERVAL_MS);
+  const remainingExports = readExports();
+  let timeout = setTimeout(runTimeSlice, START_DELAY_MS);
+  function runTimeSlice(): void {
+    const deadline = performance.now() + TIME_SLICE_MS;
+    while (performance.now() < deadline) if (remainingExports.next().done) return;
+    timeout = setTimeout(runTimeSlice);
   }
-  scheduleLoad(0);
   return () => clearTimeout(timeout);
 }
