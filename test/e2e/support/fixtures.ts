@@ -1,8 +1,8 @@
 import { test as baseTest, expect, type BrowserContextOptions, type Page } from '@playwright/test';
-import { CLOCK_OFFSET_KEY } from '../../../dev/app/storageKeys';
 import { startTestServer, type TestServer } from '../../support/testServer';
 import type { TestUser } from '../../support/testUser';
 import { createDevice } from './device';
+import { syncDeviceClock } from './deviceClock';
 import { serveWebExport } from './webExport';
 
 /** Chromium logs every refused or failed request; the app handles those. */
@@ -62,9 +62,8 @@ export const test = baseTest.extend<Fixtures>({
   advanceTime: ({ server, pages }, provide) =>
     provide(async (durationMs) => {
       server.clock.advanceTime(durationMs);
-      const entry = [CLOCK_OFFSET_KEY, String(server.clock.getOffsetMs())] as const;
       for (const page of pages.filter((openPage) => !openPage.isClosed())) {
-        await page.evaluate(([key, value]) => localStorage.setItem(key, value), entry);
+        await syncDeviceClock(page, server.clock);
       }
     }),
 });

@@ -1,0 +1,108 @@
+import { authRoutes } from '@rackmates/core/models/auth';
+import { bootstrapRoutes, type Bootstrap } from '@rackmates/core/models/bootstrap';
+import { challengeRoutes } from '@rackmates/core/models/challenges';
+import { importRoutes } from '@rackmates/core/models/imports';
+import { DAY_MS, HOUR_MS } from '@rackmates/core/rules/calendar';
+import { runOperatorCommand } from '@rackmates/server/operatorCommands';
+import sharp from 'sharp';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { buildBlock, buildWorkout } from '../factories/workouts';
+import { fetchMedia, getCard } from '../support/cards';
+import { getChallenge } from '../support/challenges';
+import { getProfile } from '../support/history';
+import { listCrewPosts, listMessages, sendMessage } from '../support/messages';
+import { startTestServer, type TestServer } from '../support/testServer';
+import type { TestUser } from '../support/testUser';
+import { listClosedWeeks } from '../support/weeks';
+import { saveWorkout } from '../support/workouts';
+import { listFixtureVersions } from '../upgrade/fixturePaths';
+import { restoreServerFixture } from '../upgrade/serverFixture';
+
+describe.each(listFixtureVersions())('the migrated database of version %s', (version) => {
+  let server: TestServer;
+  let user: TestUser;
+  let bootstrap: Bootstrap;
+  let crewId: string;
+
+  beforeAll(async () => {
+    server = await startTestServer();
+    user = await restoreServerFixture(server, version);
+    bootstrap = await user.request(bootstrapRoutes.getBootstrap);
+    crewId = bootstrap.crews[0]!.id;
+  });
+
+  afterAll(() => server.close());
+
+  test('has the account, with its password, block, items and report', async () => {
+    const body = { email: user.email, password: 'rackmates' };
+    expect(await user.request(authRoutes.signIn, { body })).toMatchObject({
+      user: { displayName: 'SharedMarker A', bodyweightKg: 83.217, healthSync: true },
+    });
+    expect(bootstrap.account.blockedUsers).toMatchObject([{ displayName: 'Owner' }]);
+    expect(bootstrap.drops.inventory.ownedItemIds).toHaveLength(6);
+    expect(await runOperatorCommand(server.services, ['reports'])).toContain('Sells supplements');
+  });
+
+  test('has the training data and what was derived from it', async () => {
+    const set = { weightKg: 60, reps: 8, done: true };
+    const workout = { status: 'finished', blocks: [{ sets: [set, set, set] }, {}] };
+    expect(bootstrap.training).toMatchObject({
+      customExercises: { length: 2 },
+      exercisePreferences: [{ restSec: 120, weightStepKg: 1.25, barWeightKg: 15 }],
+      splits: { splits: [{ days: [{ items: [{ sets: 3, reps: 8 }] }] }] },
+    });
+    expect(
+      bootstrap.training.history.workouts.filter(({ importId }) => importId === null),
+    ).toMatchObject([workout, workout, workout]);
+    expect(await user.request(importRoutes.listImports)).toMatchObject([
+      { source: 'strong', workoutCount: 1 },
+    ]);
+    expect(await getProfile(user)).toMatchObject({
+      workoutCount: 4,
+      ranks: [{ lift: 'bench', tier: 2, e1rmKg: 76 }],
+    });
+  });
+
+  test('has the crew chat, and a card with its selfie', async () => {
+    const messages = await listMessages(user, crewId);
+    expect(messages[0]).toMatchObject({
+      body: 'Who is in tonight?',
+      reactions: [{ userId: user.id, reactionId: 'reaction-fire' }],
+    });
+    expect(new Set(messages.map(({ kind }) => kind))).toEqual(
+      new Set(['text', 'challenge', 'pr', 'rank', 'card', 'streak']),
+    );
+
+    const [cardPost] = await listCrewPosts(user, crewId, 'card');
+    const { decoration, stats } = await getCard(user, cardPost!.refId!);
+    expect(decoration).toMatchObject({ caption: 'Synced caption', stickers: [{ id: 'flame' }] });
+    expect(stats.volumeKg).toBe(2880);
+    const selfie = await fetchMedia(server.url, user, decoration.selfieMediaId!);
+    expect((await sharp(await selfie.arrayBuffer()).metadata()).height).toBe(800);
+  });
+
+  test('accepts new data, and closes the stored week and challenge', async () => {
+    onTestFinished(user.socketClient.disconnect);
+    const [challenge] = (await user.request(challengeRoutes.listOpenChallenges)).challenges;
+    const blocks = [buildBlock('bench-press', [[80, 5], {}, {}])];
+    await saveWorkout(user, buildWorkout({ startedAt: server.clock.now() - HOUR_MS, blocks }));
+    await sendMessage(user, crewId, 'Still here');
+    expect((await listMessages(user, crewId)).slice(-3)).toMatchObject([
+      { post: { kind: 'pr', weightKg: 80 } },
+      { post: { kind: 'rank', tier: 3 } },
+      { body: 'Still here' },
+    ]);
+
+    server.clock.advanceTime(7 * DAY_MS);
+    await server.runJobs();
+    expect(await listClosedWeeks(user, crewId)).toMatchObject([
+      { weekStart: '2027-01-04', outcome: 'missed' },
+      { weekStart: '2027-01-11', outcome: 'missed' },
+    ]);
+    expect((await getChallenge(user, challenge!.id)).entries[0]).toMatchObject({
+      user: { id: user.id },
+      score: 1,
+      isWinner: true,
+    });
+  });
+});

@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+import { abuseReportRoutes } from '@rackmates/core/models/abuseReports';
+import { accountRoutes } from '@rackmates/core/models/accounts';
+import { authRoutes } from '@rackmates/core/models/auth';
+import { MAX_REST_SEC } from '@rackmates/core/models/limits';
+import { TEST_PASSWORD } from '../../dev/seed/testLogins';
+import { createScenario, createScenarioCrew, type Scenario } from '../integration/support/scenario';
+import { prepareSignUp, requestCode } from '../support/accounts';
+import { readAllRows } from '../support/databaseScan';
+import type { TestServer } from '../support/testServer';
+import { openDrop } from '../support/weeks';
+
+export async function createServerData(server: TestServer): Promise<Scenario> {
+  const scenario = await createScenario(await createScenarioCrew(server));
+  const { author, owner } = scenario.users;
+  await openDrop(author, scenario.dropId);
+  await author.request(authRoutes.changePassword, { body: { password: TEST_PASSWORD } });
+  // The stored rest timer must still be running when a slow test reaches it.
+  await author.request(accountRoutes.updateProfile, { body: { restDefaultSec: MAX_REST_SEC } });
+  await author.request(accountRoutes.blockUser, { params: { userId: owner.id } });
+  await author.request(abuseReportRoutes.createReport, {
+    params: { reportId: randomUUID() },
+    body: { target: { type: 'user', id: owner.id }, reason: 'spam', details: 'Sells supplements' },
+  });
+  return scenario;
+}
+
+/** A job deletes expired codes and sign-up tokens, so they are added after the last job run. */
+export async function addShortLivedRows(server: TestServer): Promise<void> {
+  await requestCode(server, 'unverified@rackmates.test');
+  await prepareSignUp(server, 'verified@rackmates.test');
+}
+
+export async function assertEveryTableHasRows({ services }: TestServer): Promise<void> {
+  const emptyTableNames = Object.entries(await readAllRows(services.pool))
+    .filter(([, rows]) => rows.length === 0)
+    .map(([name]) => name);
+  if (emptyTableNames.length > 0)
+    throw new Error(`The scenario added no row to the tables ${emptyTableNames.join(', ')}`);
+}
