@@ -6,7 +6,7 @@ import { buildBlock, buildWorkout } from '../factories/workouts';
 import { deleteCard, getCard, postCard } from '../support/cards';
 import { createCrew } from '../support/crews';
 import type { TestServer } from '../support/testServer';
-import { saveWorkout } from '../support/workouts';
+import { editSet, getWorkout, saveWorkout } from '../support/workouts';
 import {
   addSelfie,
   addSticker,
@@ -303,6 +303,18 @@ test('both profiles list an edit and a deletion of a card, and the own one does 
   await deleteCard(jo, cardId);
   await expect(getEntry(page)).not.toContainText('caption');
   await expect(matePage.getByText('No cards yet')).toBeVisible();
+});
+
+test('an open workout without a posted card follows an edit from another device', async ({
+  server,
+  openApp,
+}) => {
+  const { jo, cardId } = await createScenario(server);
+  await deleteCard(jo, cardId);
+  const page = await openApp(jo, `/cards/${cardId}`);
+  await expect(page.getByText('You deleted this card')).toBeVisible();
+  await saveWorkout(jo, editSet(await getWorkout(jo, cardId), { weightKg: 72.5 }));
+  await expect(getCardCanvas(page)).toContainText('72.5×8');
 });
 
 test('an added past workout is posted to the crew', async ({ server, openApp }) => {

@@ -70,6 +70,11 @@ test('history pages through old workouts, filters by day and follows another dev
     await page.mouse.wheel(0, 3000);
     await expect(page.getByText('Thu 12 Nov 2026')).toBeVisible({ timeout: 500 });
   }).toPass();
+  const oldEntry = page.getByRole('button', { name: 'Thu 12 Nov 2026' });
+  await oldEntry.click();
+  await expect(page.getByText('You imported this workout')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(oldEntry).toBeInViewport();
 
   await getRadio(page, 'Records').click();
   await page.getByLabel('Search records').fill('rdl');
@@ -95,6 +100,19 @@ test('Compare shows crew-mates with one point and with none', async ({ server, o
   await expect(getGraph(page)).toHaveAccessibleName(/Maya: No sets$/);
   await getRadio(page, 'You: no sets Squat Maya: no sets').click();
   await expect(page.getByText('Nothing in this period').filter({ visible: true })).toHaveCount(1);
+});
+
+test('a lifter with only sumo deadlifts gets that lift in Compare and behind the rank', async ({
+  server,
+  openApp,
+}) => {
+  const alex = await server.createUser();
+  await createCrew(alex, [await server.createUser({ displayName: 'Jo' })]);
+  await saveWorkout(alex, buildWorkout({ blocks: [buildBlock('sumo-deadlift', [[100, 6]])] }));
+  const page = await openApp(alex, '/profile');
+  await expect(getGraph(page)).toHaveAccessibleName('Graph. You: 120 kg · 6 Jan. Jo: No sets');
+  await page.getByRole('button', { name: /^Deadlift Silver/ }).click();
+  await expect(page).toHaveURL('/exercises/sumo-deadlift');
 });
 
 test("a crew-mate's profile has ranks and cards without progress, and can be blocked", async ({

@@ -13,6 +13,7 @@ import { useComparisonStore } from '../stores/comparisonStore';
 import { useCrewMates } from '../stores/crewsStore';
 import { useApiQuery } from './useApiQuery';
 import { useOwnTrend } from './useHistory';
+import { useOwnRanks } from './useRecords';
 
 export interface LiftComparison {
   mate: PublicUser;
@@ -34,8 +35,16 @@ export function useComparedMate(userId?: string): PublicUser | undefined {
   );
 }
 
+/** Returns the lift compared last, else one that the user has logged, preferably the bench press. */
+function useComparedLift(): MainLift {
+  const lastLift = useComparisonStore(({ lift }) => lift);
+  const loggedLifts = useOwnRanks().map(({ lift }) => lift);
+  if (lastLift) return lastLift;
+  return loggedLifts.includes('bench') ? 'bench' : (loggedLifts[0] ?? 'bench');
+}
+
 export function useComparison(mate: PublicUser, range: TrendRange): LiftComparison {
-  const lift = useComparisonStore((selection) => selection.lift);
+  const lift = useComparedLift();
   const query = useApiQuery(profileRoutes.getComparison, {
     params: { userId: mate.id },
     query: { lift, range },

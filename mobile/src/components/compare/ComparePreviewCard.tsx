@@ -9,6 +9,8 @@ import { ComparisonChart } from './ComparisonChart';
 
 export function ComparePreviewCard({ mate }: { mate: PublicUser }): ReactElement {
   const comparison = useComparison(mate, DEFAULT_TREND_RANGE);
+  const { ownPoints, query } = comparison;
+  const hasPoints = ownPoints.length > 0 || Boolean(query.data?.matePoints.length);
   return (
     <Card onPress={() => openScreen('Compare')}>
       <Row>
@@ -20,7 +22,7 @@ export function ComparePreviewCard({ mate }: { mate: PublicUser }): ReactElement
         </Column>
         <Icon name="chevron-right" color="textSecondary" />
       </Row>
-      <ComparisonChart {...comparison} isInteractive={false} />
+      {hasPoints && <ComparisonChart {...comparison} isInteractive={false} />}
     </Card>
   );
 }

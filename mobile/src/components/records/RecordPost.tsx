@@ -11,11 +11,14 @@ interface RecordPostProps extends AchievementPostSource {
 }
 
 export function RecordPost({ post, ...source }: RecordPostProps): ReactElement {
-  const setText = formatRecordSet(post, post.trackingType, useUnit());
+  const unit = useUnit();
+  const setText = formatRecordSet(post, post.trackingType, unit);
+  // The weight is in the viewer's unit, which may differ from the lifter's.
+  const unitText = post.weightKg > 0 ? ` (${unit})` : '';
   return (
     <AchievementPost
       {...source}
-      predicate={`set a new ${post.exerciseName} record: ${setText}`}
+      predicate={`set a new ${post.exerciseName} record: ${setText}${unitText}`}
       getExerciseId={() => post.exerciseId}
       color={colors.accent}
       backgroundColor={colors.accentTint}
