@@ -1,6 +1,7 @@
 import { buildCustomExercise } from '../factories/training';
 import { buildBlock, buildWorkout } from '../factories/workouts';
 import { saveCustomExercise, saveWorkout } from '../support/workouts';
+import { getExerciseRow } from './support/exercisePicker';
 import { expect, test } from './support/fixtures';
 import { getButton, getSetField, getSetRow, startEmptyWorkout } from './support/workout';
 
@@ -14,7 +15,7 @@ test('the picker lists recent exercises first, and keeps a selection across sear
   await startEmptyWorkout(page);
   await getButton(page, 'Add exercise').click();
   const firstRow = page.getByRole('checkbox').first();
-  await expect(firstRow).toHaveAccessibleName('Hip Thrust');
+  await expect(firstRow).toHaveAccessibleName(/^Hip Thrust, /);
 
   await page.getByLabel('Search exercises').fill('smith RDLs');
   await expect(page.getByRole('checkbox')).toHaveText([/^Smith Machine Romanian Deadlift/]);
@@ -69,18 +70,18 @@ test('a custom exercise with history can be renamed, archived and restored', asy
   await expect(page.getByText("This can't change once you've logged sets.")).toBeVisible();
   await page.getByLabel('Exercise name').fill('Atlas stone');
   await getButton(page, 'Save exercise').click();
-  await expect(getButton(page, 'Atlas stone')).toBeVisible();
+  await expect(getExerciseRow(page, 'Atlas stone')).toBeVisible();
   await page.reload();
 
   await getButton(page, 'Edit Atlas stone').click();
   await getButton(page, 'Archive exercise').click();
-  await expect(getButton(page, 'Atlas stone')).toBeHidden();
+  await expect(getExerciseRow(page, 'Atlas stone')).toBeHidden();
   await page.reload();
 
   await page.getByLabel('Search exercises').fill('atlas');
   await expect(page.getByRole('heading', { name: 'Archived' })).toBeVisible();
   await getButton(page, 'Edit Atlas stone').click();
   await getButton(page, 'Restore exercise').click();
-  await expect(getButton(page, 'Atlas stone')).toBeVisible();
+  await expect(getExerciseRow(page, 'Atlas stone')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Archived' })).toBeHidden();
 });

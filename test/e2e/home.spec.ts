@@ -7,8 +7,11 @@ import { createCrew } from '../support/crews';
 import { saveSplit, saveWorkout } from '../support/workouts';
 import { createDevice, setOffline } from './support/device';
 import { expect, test } from './support/fixtures';
+import { expectFinishedScreen } from './support/screenChecks';
 import { getNextDayButton } from './support/splits';
 import { finishWorkout, getButton, getSetRow, tickSet } from './support/workout';
+
+const BOOTSTRAP_URL = '**/v1/bootstrap*';
 
 const pushDay = buildSplitDay('Push', [
   'bench-press',
@@ -35,9 +38,14 @@ test('acceptance 01: a new account sees an empty Home that offers to create a sp
 
   const page = await openApp(await server.createUser());
 
-  await expect(getTextButtons(page)).toHaveText([/Create your split$/, 'Start empty workout']);
+  await expect(getTextButtons(page)).toHaveText([
+    'Create a crew',
+    'Join a crew',
+    /Create your split$/,
+    'Start empty workout',
+  ]);
   await expect(page.getByRole('img', { name: 'no workout' })).toHaveCount(7);
-  await expect(page.getByText(/streak|crew\b|Dawn Patrol|Maya|Push/i)).toHaveCount(0);
+  await expect(page.getByText(/streak|goal|Dawn Patrol|Maya|Push/i)).toHaveCount(0);
   await getButton(page, 'Create your split').click();
   await expect(page.getByRole('heading', { name: 'Split builder' })).toBeVisible();
 });
@@ -99,22 +107,55 @@ test('Start is in view on a small phone below a busy crew', async ({ server, ope
   await expect(getButton(page, 'Start')).toBeInViewport({ ratio: 1 });
 });
 
-test('a new device shows loading, then offline, until its first download', async ({
+test('a new device shows loading, an error with retry and offline until its first download', async ({
   browser,
   server,
 }) => {
   const user = await server.createUser();
   await saveSplit(user, split);
   const page = await createDevice(browser, server, user);
-  await page.route('**/v1/bootstrap*', (route) => route.abort());
+  const failure = Promise.withResolvers<void>();
+  await page.route(BOOTSTRAP_URL, (route) => failure.promise.then(() => route.abort()));
   await page.goto('/');
 
   await expect(page.getByLabel('Loading')).toBeVisible();
   await expect(getTextButtons(page)).toHaveText(['Start empty workout']);
+  failure.resolve();
+  await expect(page.getByRole('heading', { name: "Couldn't load your account" })).toBeVisible();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await expectFinishedScreen(page, 'home-error');
   await setOffline(page, true);
   await expect(page.getByRole('heading', { name: "You're offline" })).toBeVisible();
   await page.unrouteAll();
   await setOffline(page, false);
   await expect(getNextDayButton(page, 'Next in PPL: Push')).toBeVisible();
+  await page.context().close();
+});
+
+test('a split made before the first download can be trained, and outlives the download', async ({
+  browser,
+  server,
+}) => {
+  const page = await createDevice(browser, server, await server.createUser());
+  await page.route(BOOTSTRAP_URL, (route) => route.abort());
+  await page.goto('/');
+
+  await getButton(page, 'Create your split').click();
+  await page.getByRole('button', { name: 'Push Pull Legs' }).click();
+  await getButton(page, 'Start with this split').click();
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Start').click();
+  await tickSet(page, 'Bench Press', 1);
+  await finishWorkout(page);
+  await getButton(page, 'Close').click();
+  const nextDayButton = getNextDayButton(page, 'Next in Push Pull Legs: Pull day');
+  await expect(nextDayButton).toBeVisible();
+  await expect(page.getByText('Recent workouts')).toBeVisible();
+  await expectFinishedScreen(page, 'home-before-download');
+
+  await page.unrouteAll();
+  await page.reload();
+  await expect(getButton(page, 'Create a crew')).toBeVisible();
+  await expect(nextDayButton).toBeVisible();
   await page.context().close();
 });

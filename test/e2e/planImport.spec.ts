@@ -1,16 +1,10 @@
-import type { Page } from '@playwright/test';
+import { getExerciseRow } from './support/exercisePicker';
 import { expect, test } from './support/fixtures';
 import { choosePlanPhoto, renderPlanPhoto } from './support/planPhotos';
-import { closeSheet, expectDayItems, getGroup, getNextDayButton } from './support/splits';
+import { closeSheet, expectDayItems, getGroup, getNextDayButton, typePlan } from './support/splits';
 import { getButton, getSetField, getSetRow } from './support/workout';
 
 const OCR_TIMEOUT = { timeout: 60_000 };
-
-async function typePlan(page: Page, lines: string[]): Promise<void> {
-  await getButton(page, 'Type or paste it').click();
-  await page.getByLabel('Your plan').fill(lines.join('\n'));
-  await getButton(page, 'Read plan').click();
-}
 
 test('a tilted photo of a two-column plan is imported, corrected, saved and started', async ({
   browser,
@@ -41,7 +35,7 @@ test('a tilted photo of a two-column plan is imported, corrected, saved and star
   await getButton(page, 'Assign the chest squeezy thing').click();
   await page.getByRole('button', { name: 'An exercise' }).click();
   await page.getByLabel('Search exercises').fill('pec deck');
-  await getButton(page, 'Pec Deck').click();
+  await getExerciseRow(page, 'Pec Deck').click();
   await expectDayItems(page, 'Day 1: Push', [
     'Bench Press, 4 × 6',
     'Pec Deck, 3 × 10, Check sets and reps',
@@ -89,10 +83,10 @@ test('a pasted plan of two pages keeps its corrections across a restart and crea
   ]);
   await getButton(page, 'Assign The big one').click();
   await page.getByRole('button', { name: 'The name of a day' }).click();
-  await getButton(page, 'Sqaut, 5 × 5, New exercise').click();
+  await getButton(page, 'Sqaut, 5 × 5, New exercise. Sqaut 5x5').click();
   await getButton(page, 'Replace').click();
-  await getButton(page, 'Squat').click();
-  await getButton(page, 'Dip, 3 × 10, Check sets and reps').click();
+  await getExerciseRow(page, 'Squat').click();
+  await getButton(page, 'Dip, 3 × 10, Check sets and reps. Dips 3xF').click();
   await getButton(page, 'Increase reps').click();
   await closeSheet(page);
   await getButton(page, 'Add another page').click();

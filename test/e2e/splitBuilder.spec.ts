@@ -10,6 +10,7 @@ import { postCard } from '../support/cards';
 import { createCrew } from '../support/crews';
 import { saveCustomExercise, saveSplit, saveWorkout } from '../support/workouts';
 import { setOffline } from './support/device';
+import { getExerciseRow } from './support/exercisePicker';
 import { expect, test } from './support/fixtures';
 import {
   chooseMenuAction,
@@ -28,7 +29,7 @@ async function addDayExercises(
   await getButton(getGroup(page, dayName), 'Add exercises').click();
   for (const name of exerciseNames) {
     await page.getByLabel('Search exercises').fill(name);
-    await page.getByRole('checkbox', { name, exact: true }).click();
+    await getExerciseRow(page, name).click();
   }
   await page.getByRole('button', { name: /^Add \d+ exercises?$/ }).click();
 }
@@ -59,8 +60,8 @@ test('a split built offline survives a restart, starts with its targets and reac
 
   await expect(page.getByLabel('Split name')).toHaveValue('Garage gym');
   await expectDayItems(page, 'Day 1', [
-    'Bench Press, 4 × 8–10, superset A1',
-    'Barbell Row, 3 × 10, superset A2',
+    'Superset A1, Bench Press, 4 × 8–10',
+    'Superset A2, Barbell Row, 3 × 10',
     'Plank, 3 × 35 s',
   ]);
   await expect(getGroup(page, 'Leg day')).toContainText('No exercises yet');
@@ -102,7 +103,7 @@ test('days and exercises can be renamed, reordered, replaced and deleted', async
   await getButton(page, 'Cable Fly, 3 × 8').click();
   await getButton(page, 'Replace').click();
   await page.getByLabel('Search exercises').fill('ohp');
-  await getButton(page, 'Overhead Press').click();
+  await getExerciseRow(page, 'Overhead Press').click();
   await expectDayItems(page, 'Push', ['Overhead Press, 3 × 8', 'Dip, 3 × 8', 'Bench Press, 3 × 8']);
 
   await chooseMenuAction(page, 'Pull', 'Delete day');

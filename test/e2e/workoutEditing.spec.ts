@@ -4,6 +4,7 @@ import { buildBlock } from '../factories/workouts';
 import { createCrew } from '../support/crews';
 import { listCrewPosts } from '../support/messages';
 import { getWorkout, saveSplit } from '../support/workouts';
+import { getExerciseRow } from './support/exercisePicker';
 import { expect, test } from './support/fixtures';
 import { finishWorkout, getButton, getSetField, getSetRow, tickSet } from './support/workout';
 import {
@@ -94,7 +95,7 @@ test('replacing an exercise midway keeps its done sets and prefills the rest', a
   await getButton(page, 'Options for Bench Press').click();
   await getButton(page, 'Replace exercise').click();
   await page.getByLabel('Search exercises').fill('OHP');
-  await getButton(page, 'Overhead Press').click();
+  await getExerciseRow(page, 'Overhead Press').click();
   await getButton(page, 'Keep as Bench Press').click();
 
   await expect(getSetField(getSetRow(page, 'Overhead Press', 2), 'weight')).toHaveText('40');

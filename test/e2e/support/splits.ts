@@ -6,10 +6,10 @@ export const getGroup = (page: Page, name: string): Locator =>
 
 /** Returns the button of Home's card that names the next day, as in "Next in My split: Push". */
 export function getNextDayButton(page: Page, text: string): Locator {
-  return getButton(page, `${text}. Choose another day`);
+  return page.getByRole('button', { name: `${text}. ` });
 }
 
-/** `expectedLabels` are as in "Bench Press, 3 × 8". */
+/** `expectedLabels` are as in "Bench Press, 3 × 8", without the line of an imported plan. */
 export async function expectDayItems(
   page: Page,
   dayName: string,
@@ -17,7 +17,9 @@ export async function expectDayItems(
 ): Promise<void> {
   const items = getGroup(page, dayName).getByRole('button', { name: /, \d+ × / });
   await expect
-    .poll(() => items.evaluateAll((elements) => elements.map(({ ariaLabel }) => ariaLabel)))
+    .poll(() =>
+      items.evaluateAll((elements) => elements.map(({ ariaLabel }) => ariaLabel?.split('. ')[0])),
+    )
     .toEqual(expectedLabels);
 }
 
@@ -34,4 +36,11 @@ export async function chooseMenuAction(page: Page, name: string, action: string)
     await expect(getButton(page, action)).toBeVisible({ timeout: 500 });
   }).toPass();
   await getButton(page, action).click();
+}
+
+/** On the first step of Import a plan. */
+export async function typePlan(page: Page, lines: string[]): Promise<void> {
+  await getButton(page, 'Type or paste it').click();
+  await page.getByLabel('Your plan').fill(lines.join('\n'));
+  await getButton(page, 'Read plan').click();
 }

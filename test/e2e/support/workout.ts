@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { getExerciseRow } from './exercisePicker';
 
 export const getButton = (scope: Page | Locator, name: string): Locator =>
   scope.getByRole('button', { name, exact: true });
@@ -22,7 +23,7 @@ export async function addExercises(page: Page, ...exerciseNames: string[]): Prom
   await getButton(page, 'Add exercise').click();
   for (const name of exerciseNames) {
     await page.getByLabel('Search exercises').fill(name);
-    await page.getByRole('checkbox', { name, exact: true }).click();
+    await getExerciseRow(page, name).click();
   }
   await page.getByRole('button', { name: /^Add \d+ exercises?$/ }).click();
 }

@@ -5,11 +5,11 @@ import type {
   TrackingType,
 } from '@rackmates/core/models/exercises';
 import { MAX_NAME_LENGTH } from '@rackmates/core/models/limits';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useCustomExerciseForm } from '../../hooks/useCustomExerciseForm';
 import { useRecentExerciseIds } from '../../hooks/useRecentExerciseIds';
-import { confirmAction } from '../../stores/dialogStore';
+import { useSheetDismissal } from '../../hooks/useSheetDismissal';
 import { updateCustomExercise } from '../../stores/exercisesStore';
 import { showToast } from '../../stores/toastStore';
 import { Button, ChipGroup, Column, FormTextField, Sheet, Text } from '../ui';
@@ -85,8 +85,6 @@ export function CustomExerciseSheet({
   onClose,
 }: CustomExerciseSheetProps): ReactElement {
   const hasHistory = useRecentExerciseIds().some((id) => id === exercise?.id);
-  // A sheet that was swiped down is off screen, so keeping the changes mounts it again.
-  const [mountCount, setMountCount] = useState(0);
   const { control, isDirty, submitForm } = useCustomExerciseForm({
     exercise,
     defaultValues: exercise ?? createDefaultDraft(filter),
@@ -95,25 +93,13 @@ export function CustomExerciseSheet({
       if (createdExercise) onCreated(createdExercise);
     },
   });
-
-  async function confirmClose(): Promise<void> {
-    const shouldClose =
-      !isDirty ||
-      (await confirmAction({
-        title: 'Discard your changes?',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
-    if (shouldClose) onClose();
-    else setMountCount(mountCount + 1);
-  }
+  const { sheetKey, dismissSheet } = useSheetDismissal(isDirty, onClose);
 
   return (
     <Sheet
-      key={mountCount}
+      key={sheetKey}
       title={exercise ? 'Edit exercise' : 'New exercise'}
-      onClose={() => void confirmClose()}
+      onClose={dismissSheet}
     >
       <FormTextField
         control={control}

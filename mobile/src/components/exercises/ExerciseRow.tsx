@@ -20,11 +20,12 @@ export const ExerciseRow = memo(function ExerciseRow({
   onEdit,
 }: ExerciseRowProps): ReactElement {
   const isSelectable = isSelected !== undefined;
+  const description = describeExercise(exercise);
   return (
     <Row style={isSelected && styles.selectedRow}>
       <Touchable
         role={isSelectable ? 'checkbox' : 'button'}
-        aria-label={exercise.name}
+        aria-label={`${exercise.name}, ${description}`}
         aria-checked={isSelected}
         // The list recycles this row for other exercises, whose first tap must not count as a second.
         isRepeatable={isSelectable}
@@ -33,7 +34,7 @@ export const ExerciseRow = memo(function ExerciseRow({
       >
         <ListRow
           title={exercise.name}
-          subtitle={describeExercise(exercise)}
+          subtitle={description}
           leading={
             isSelectable && (
               <View style={[layoutStyles.centered, styles.checkbox, isSelected && styles.checked]}>

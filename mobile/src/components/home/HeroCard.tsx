@@ -53,7 +53,7 @@ export function HeroCard({
       <Column fill={isCompact}>
         {details ? (
           <Touchable
-            aria-label={`${overline}: ${title}. ${details.label}`}
+            aria-label={`${overline}: ${title}. ${summary}. ${details.label}`}
             onPress={details.onPress}
           >
             {text}

@@ -5,9 +5,9 @@ import { normalizeTargets } from '@rackmates/core/rules/splitTargets';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useExercise } from '../../stores/exercisesStore';
-import { colors, sizes, spacing } from '../../theme';
+import { colors, layoutStyles, sizes, spacing } from '../../theme';
 import { formatTargets } from '../../utils/splitText';
-import { Column, Text, Touchable } from '../ui';
+import { Column, Row, Text, Touchable } from '../ui';
 
 interface SplitItemRowProps {
   item: SplitItem;
@@ -31,11 +31,12 @@ export const SplitItemRow = memo(function SplitItemRow({
     newExercise && 'New exercise',
     annotation?.needsReview && 'Check sets and reps',
   ].filter(Boolean);
+  const label = [supersetLabel && `Superset ${supersetLabel}`, name, targets, ...flags]
+    .filter(Boolean)
+    .join(', ');
   return (
     <Touchable
-      aria-label={[name, targets, supersetLabel && `superset ${supersetLabel}`, ...flags]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={annotation ? `${label}. ${annotation.sourceText}` : label}
       onPress={() => onPress(item.id)}
       style={styles.row}
     >
@@ -45,21 +46,25 @@ export const SplitItemRow = memo(function SplitItemRow({
         </Text>
       )}
       <Column fill>
-        <Text variant="bodyBold">{name}</Text>
-        {annotation && (
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {annotation.sourceText}
+        <Row gap="sm">
+          <Text variant="bodyBold" style={layoutStyles.fill}>
+            {name}
           </Text>
-        )}
+          <Text variant="bodyBold" color={annotation?.needsReview ? 'accent' : 'textSecondary'}>
+            {targets}
+          </Text>
+        </Row>
         {flags.length > 0 && (
           <Text variant="captionBold" color="accent">
             {flags.join(' · ')}
           </Text>
         )}
+        {annotation && (
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {annotation.sourceText}
+          </Text>
+        )}
       </Column>
-      <Text variant="bodyBold" color={annotation?.needsReview ? 'accent' : 'textSecondary'}>
-        {targets}
-      </Text>
     </Touchable>
   );
 });

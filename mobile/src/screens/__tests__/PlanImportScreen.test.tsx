@@ -59,7 +59,7 @@ if (isIos) {
     await userEvent.paste(await screen.findByLabelText('Your plan'), 'Squat 5x5');
     await pressButton('Read plan');
 
-    expect(await screen.findByLabelText('Squat, 5 × 5')).toBeTruthy();
+    expect(await screen.findByLabelText(/^Squat, 5 × 5\. /)).toBeTruthy();
     expect(recognize).not.toHaveBeenCalled();
   });
 }
@@ -73,7 +73,7 @@ test('a failed scan offers a retake, which needs no second consent', async () =>
   await act(() => jest.advanceTimersByTimeAsync(1000));
   await pressButton('Retake photo');
 
-  expect(await screen.findByLabelText('Bench Press, 3 × 8')).toBeTruthy();
+  expect(await screen.findByLabelText(/^Bench Press, 3 × 8\. /)).toBeTruthy();
   expect(recognize.mock.calls.map(([imageUri]) => imageUri)).toEqual([
     'file:///plan.jpg',
     'file:///plan.jpg',
@@ -85,7 +85,7 @@ test('a denied camera permission gives an explanation and a link to the system s
   setCameraPermission(false);
   await takeFirstPhoto();
   await screen.findByText(/needs the camera to photograph your plan/);
-  await pressButton('Open Settings');
+  await pressButton('Open settings');
 
   expect(openSettings).toHaveBeenCalledTimes(1);
   expect(recognize).not.toHaveBeenCalled();
