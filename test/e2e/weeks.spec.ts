@@ -11,6 +11,7 @@ import {
   addExercises,
   finishWorkout,
   getButton,
+  logSet,
   startEmptyWorkout,
   tickSet,
 } from './support/workout';
@@ -126,6 +127,24 @@ test('a workout finished offline fills the ring at once, and restores the streak
   await expect(getButton(page, 'Open drop')).toBeVisible();
   await expect(sheet.getByRole('progressbar', { name: 'Alex, 2 of 2' })).toBeVisible();
   await expect(mayaPage.getByText('2-week streak')).toBeVisible();
+});
+
+test('a past workout added from a missed week is dated in that week and restores the streak', async ({
+  server,
+  openApp,
+}) => {
+  const { alex, maya, crew } = await createCrewAtOneWorkout(server, { hasStreak: true });
+  await saveCountedWorkout(maya, WEEK_START);
+  await closeWeeksAt(server, '2027-01-13T12:00Z');
+  const page = await openApp(alex, `/crews/${crew.id}`);
+  await getMessageList(page).getByText('Goal missed for 4 – 10 Jan: 1-week streak over').click();
+  await page.getByRole('button', { name: 'Missed · 1 of 2' }).click();
+  await getButton(page, 'Add a past workout').click();
+  await addExercises(page, 'Bench Press', 'Squat');
+  await logSet(page, 'Squat', 1, [100, 5]);
+  await getButton(page, 'Add set to Squat').click();
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: '2-week streak' })).toBeVisible();
 });
 
 test('in en-US, a Sunday and a Monday workout count in separate weeks before and after the close', async ({

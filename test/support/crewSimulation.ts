@@ -48,7 +48,7 @@ export interface CrewSimulation {
 /** `null` means that the action did not apply. */
 type Action = () => Promise<SimulationEvent | null>;
 
-/** Stands still between steps, so that the server and a reference model see the same time. */
+/** Does not advance between steps, so that the server and a reference model see the same time. */
 function createManualClock(): AdjustableClock {
   let now = 0;
   return {

@@ -2,7 +2,7 @@ import type { ChallengeCloseReason, ChallengeState, ChallengeTerms } from '../mo
 import { addDays, getStartOfDay, HOUR_MS } from './calendar';
 import { isCrewGoalReached } from './challengeScores';
 
-export const INVITATION_TIMEOUT_HOURS = 48;
+const INVITATION_TIMEOUT_HOURS = 48;
 /** After the end, a workout that started in the window revises the result for this long. */
 export const REVISION_PERIOD_MS = 24 * HOUR_MS;
 

@@ -3,7 +3,7 @@ import type { Drop } from '../models/drops';
 import { MAX_DROPS_PER_WEEK } from '../models/limits';
 import type { CrewWeek } from './crewWeek';
 
-export const RARITY_WEIGHTS: Record<Rarity, number> = { common: 70, rare: 25, epic: 5 };
+const RARITY_WEIGHTS: Record<Rarity, number> = { common: 70, rare: 25, epic: 5 };
 
 /**
  * Picks a rarity by weight among those with an unowned item, then one such item uniformly.

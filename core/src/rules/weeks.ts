@@ -15,6 +15,11 @@ export function addWeeks(weekStart: string, weekCount: number): string {
   return addDays(weekStart, weekCount * DAYS_PER_WEEK);
 }
 
+/** Returns the week's Sunday. */
+export function getWeekEnd(weekStart: string): string {
+  return addDays(weekStart, DAYS_PER_WEEK - 1);
+}
+
 /** Returns the first week that starts after `joinedAt` in the member's `timeZone`. */
 export function getFirstRequiredWeekStart(joinedAt: number, timeZone: string): string {
   return addWeeks(getWeekStart(joinedAt, timeZone), 1);

@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { openDrop, useDropsStore } from '../stores/dropsStore';
 
 interface DropOpening {
-  /** Stays as it was before the tap until the reveal, so that nothing gives the reward away. */
+  /** A snapshot from `startOpening` until `revealDrop`, so that the reward is not listed early. */
   inventory: Inventory;
   /** The drop that the server has opened, until it is dismissed. */
   openedDrop: Drop | null;

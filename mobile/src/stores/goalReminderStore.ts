@@ -39,7 +39,7 @@ function rescheduleIfEnabled(): void {
   if (isReminderEnabled()) void rescheduleReminders();
 }
 
-/** Keeps the scheduled notifications in step with the setting, the goals and the user's workouts. */
+/** Reschedules the notifications whenever the setting, a goal or the user's workouts change. */
 export function startGoalReminders(session: AccountSession): void {
   session.onStop(useGoalReminderStore.subscribe(() => void rescheduleReminders()));
   session.onStop(useCrewsStore.subscribe(rescheduleIfEnabled));

@@ -2,12 +2,12 @@ import type { Challenge, RankedEntry } from '@rackmates/core/models/challenges';
 import type { Unit } from '@rackmates/core/models/primitives';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useMemberColor } from '../../hooks/useMemberColor';
 import { useCurrentUserId, useUnit } from '../../stores/authStore';
-import { layoutStyles, sizes } from '../../theme';
+import { sizes } from '../../theme';
 import { formatScore, getParticipantName } from '../../utils/challengeText';
 import { formatOneRepMax } from '../../utils/format';
-import { Avatar, Column, Icon, ProgressBar, Row, Text } from '../ui';
+import { Column, Icon, Row, Text } from '../ui';
+import { MemberScoreBar } from '../weeks/MemberScoreBar';
 
 const SUMMARY_ROW_COUNT = 4;
 
@@ -31,7 +31,6 @@ function LeaderboardRow({
   const { type, target, entries } = challenge;
   const { user, score, position, isWinner } = entry;
   const name = getParticipantName(user, useCurrentUserId());
-  const color = useMemberColor(user?.id ?? null);
   const unit = useUnit();
   const fullScore = target ?? entries[0]?.score ?? score;
   return (
@@ -39,28 +38,22 @@ function LeaderboardRow({
       <Text variant="captionBold" color="textSecondary" style={styles.position}>
         {score > 0 ? position : '–'}
       </Text>
-      <Avatar user={user} />
-      <Column fill gap="xs">
-        <Row gap="xs">
-          <Text variant="bodyBold" numberOfLines={1} style={layoutStyles.fill}>
-            {name}
-          </Text>
-          {isWinner && (
-            <View accessible role="img" aria-label="Winner">
-              <Icon name="emoji-events" size={sizes.iconMedium} color="accent" />
-            </View>
-          )}
-          <Text variant="bodyBold">
-            {target === null ? formatScore(type, score, unit) : `${score}/${target}`}
-          </Text>
-        </Row>
-        <ProgressBar label={name} progress={score > 0 ? score / fullScore : 0} color={color} />
-        {type === 'lift_gain' && !isSummary && (
-          <Text variant="caption" color="textSecondary">
-            {describeLiftValues(entry, unit)}
-          </Text>
+      <MemberScoreBar
+        user={user}
+        name={name}
+        progress={score > 0 ? score / fullScore : 0}
+        progressLabel={name}
+        caption={type === 'lift_gain' && !isSummary ? describeLiftValues(entry, unit) : undefined}
+      >
+        {isWinner && (
+          <View accessible role="img" aria-label="Winner">
+            <Icon name="emoji-events" size={sizes.iconMedium} color="accent" />
+          </View>
         )}
-      </Column>
+        <Text variant="bodyBold">
+          {target === null ? formatScore(type, score, unit) : `${score}/${target}`}
+        </Text>
+      </MemberScoreBar>
     </Row>
   );
 }

@@ -1,5 +1,6 @@
 import type { ClosedWeek } from '@rackmates/core/models/weeks';
 import { LATE_SYNC_WINDOW_MS } from '@rackmates/core/rules/streaks';
+import { getWeekEnd } from '@rackmates/core/rules/weeks';
 import type { ReactElement } from 'react';
 import { openScreen } from '../../navigation/actions';
 import { getNow } from '../../services/appServices';
@@ -24,7 +25,7 @@ export function ClosedWeekSheet({ week, onClose }: ClosedWeekSheetProps): ReactE
 
   function addPastWorkout(): void {
     onClose();
-    openScreen('PastWorkout');
+    openScreen('PastWorkout', { date: getWeekEnd(week.weekStart) });
   }
 
   return (

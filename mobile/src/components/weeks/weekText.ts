@@ -1,7 +1,6 @@
 import type { ClosedWeek, StreakPost } from '@rackmates/core/models/weeks';
-import { addDays } from '@rackmates/core/rules/calendar';
 import type { CrewWeek } from '@rackmates/core/rules/crewWeek';
-import { DAYS_PER_WEEK } from '@rackmates/core/rules/weeks';
+import { getWeekEnd } from '@rackmates/core/rules/weeks';
 import dayjs from 'dayjs';
 import { formatCount, formatShortDate } from '../../utils/format';
 
@@ -17,7 +16,7 @@ export function formatDaysLeft(daysLeft: number): string {
 
 /** "4 – 10 Jan", "28 Dec – 3 Jan" */
 export function formatWeekRange(weekStart: string, now: number): string {
-  const weekEnd = addDays(weekStart, DAYS_PER_WEEK - 1);
+  const weekEnd = getWeekEnd(weekStart);
   const monday = dayjs(weekStart);
   const startText = monday.format(monday.isSame(weekEnd, 'month') ? 'D' : 'D MMM');
   return `${startText} – ${formatShortDate(weekEnd, now)}`;
@@ -67,7 +66,7 @@ export function describeStreakPost(post: StreakPost, now: number): string {
       return `Goal met for ${weekRange}: ${formatStreak(streakWeeks)}`;
     case 'missed':
       return previousStreakWeeks > 0
-        ? `Goal missed for ${weekRange}. The ${formatStreak(previousStreakWeeks)} is over.`
+        ? `Goal missed for ${weekRange}: ${formatStreak(previousStreakWeeks)} over`
         : `Goal missed for ${weekRange}`;
     case 'restored':
       return streakWeeks > previousStreakWeeks

@@ -63,3 +63,11 @@ test('an item from a newer catalogue asks for an update instead of showing its i
   await openDropWith('badge-unknown', { isReducedMotion: true });
   expect(screen.getByText('Update the app to see it')).toBeOnTheScreen();
 });
+
+test('before the first download, the starter items are not shown as the inventory', async () => {
+  await openTestAccount();
+  useBootstrapStore.setState({ hasLoaded: false });
+  await renderWithProviders(<DropsScreen />);
+  expect(screen.getByRole('heading', { name: 'Drops' })).toBeOnTheScreen();
+  expect(screen.queryByText('5 of 60 collected')).toBeNull();
+});

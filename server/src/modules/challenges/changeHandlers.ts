@@ -13,7 +13,7 @@ import type { ChallengeWriter } from './challengeWriter';
 import * as entryRepository from './entryRepository';
 import * as repository from './repository';
 
-/** Keeps challenges in step with changes that other modules make. */
+/** Updates challenges in the transaction of another module's change. */
 export interface ChallengeChangeHandlers {
   applyWorkoutChange: (transaction: Transaction, change: WorkoutChange) => Promise<void>;
   applyHistoryChange: (transaction: Transaction, change: HistoryChange) => Promise<void>;

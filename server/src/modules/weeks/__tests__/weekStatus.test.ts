@@ -78,7 +78,7 @@ test('restoring the current goal cancels pendingGoal', async () => {
   expect(await findCrew(owner, crew.id)).toMatchObject({ weeklyGoal: 1, pendingGoal: null });
 });
 
-test('a goal edit leaves alone a week that one member has begun', async () => {
+test('a goal edit does not apply to a week that one member has begun', async () => {
   const { crew, owner } = await createCrewOfTwo(server, { timeZones: ['UTC', 'Pacific/Auckland'] });
   await updateWeeklyGoal(owner, crew.id, 2);
   server.clock.setTime('2027-01-10T18:00Z');
