@@ -84,3 +84,23 @@ export async function deleteUnattachedMedia(
     .where('uploadedAt', '<', uploadedBefore)
     .execute();
 }
+
+/** Keeps `mediaId` and the user's `keptCount` newest other uploads that no card refers to. */
+export function deleteOlderUnattachedMedia(
+  database: Database,
+  userId: string,
+  mediaId: string,
+  keptCount: number,
+): Promise<string[]> {
+  const unattachedMedia = database
+    .selectFrom('media')
+    .select('id')
+    .where((builder) => builder.and({ userId, isAttached: false }))
+    .where('id', '<>', mediaId);
+  return database
+    .deleteFrom('media')
+    .where('id', 'in', unattachedMedia.orderBy('uploadedAt', 'desc').offset(keptCount))
+    .returning('id')
+    .execute()
+    .then(getIds);
+}

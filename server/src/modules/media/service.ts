@@ -16,6 +16,8 @@ import * as repository from './repository';
 
 /** How long an upload waits for the card that refers to it. */
 const UNATTACHED_MEDIA_TTL_MS = DAY_MS;
+/** Bounds the disk space of one account. The app uploads one card's images at a time. */
+const MAX_UNATTACHED_MEDIA_PER_USER = 20;
 const CLEANUP_BATCH_SIZE = 5000;
 
 export interface MediaService {
@@ -88,6 +90,13 @@ export function createMediaService(dependencies: MediaDependencies): MediaServic
       const images = await encodeImageSizes(content);
       const media = await runTransaction(async (transaction) => {
         await users.lockUser(transaction, userId);
+        const evictedIds = await repository.deleteOlderUnattachedMedia(
+          transaction.database,
+          userId,
+          mediaId,
+          MAX_UNATTACHED_MEDIA_PER_USER - 1,
+        );
+        transaction.runAfterCommit(() => deleteFiles(evictedIds));
         const uploadedAt = new Date(clock.now());
         return repository.upsertMedia(transaction.database, { id: mediaId, userId, uploadedAt });
       });

@@ -153,3 +153,18 @@ test('deleteUnreferencedMedia removes day-old unattached uploads and files witho
     [2, 0, 0, 2],
   );
 });
+
+test('the 21st upload that no card refers to replaces the oldest, and no selfie', async () => {
+  const user = await server.createUser();
+  const photo = await buildPhoto(8, 8).jpeg().toBuffer();
+  const selfieMediaId = await uploadMedia(user, photo);
+  await postCard(user, (await saveWorkout(user, buildWorkout())).id, { selfieMediaId });
+  const mediaIds = [];
+  for (let index = 0; index < 21; index += 1) mediaIds.push(await uploadMedia(user, photo));
+
+  expect(await Promise.all([selfieMediaId, ...mediaIds].map(countFiles))).toEqual([
+    2,
+    0,
+    ...Array(20).fill(2),
+  ]);
+});
