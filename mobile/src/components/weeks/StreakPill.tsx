@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { openScreen } from '../../navigation/actions';
 import { useSelectedCrewId, useWeeksStore } from '../../stores/weeksStore';
 import { sizes } from '../../theme';
@@ -7,15 +7,20 @@ import { formatCount } from '../../utils/format';
 import { Pill, Touchable } from '../ui';
 import { formatStreak } from './weekText';
 
+/** Above this scale the full label would truncate the title beside it. */
+const MAX_FULL_LABEL_FONT_SCALE = 1.2;
+
 /** With `crewId` it shows the number alone; without it, the selected crew's streak in words. */
 export function StreakPill({ crewId }: { crewId?: string }): ReactElement | null {
   const selectedCrewId = useSelectedCrewId();
   const shownCrewId = crewId ?? selectedCrewId;
   const streakWeeks = useWeeksStore(({ statuses }) => statuses[shownCrewId ?? '']?.streakWeeks);
+  const { fontScale } = useWindowDimensions();
+  const isCompact = crewId !== undefined || fontScale > MAX_FULL_LABEL_FONT_SCALE;
   if (!shownCrewId || streakWeeks === undefined) return null;
   return (
     <Touchable
-      aria-label={crewId && `Streak: ${formatCount(streakWeeks, 'week')}`}
+      aria-label={isCompact ? `Streak: ${formatCount(streakWeeks, 'week')}` : undefined}
       accessibilityHint="Opens the crew's past weeks"
       onPress={() => openScreen('CrewWeeks', { crewId: shownCrewId })}
       style={styles.button}
@@ -23,7 +28,7 @@ export function StreakPill({ crewId }: { crewId?: string }): ReactElement | null
       <Pill
         icon="local-fire-department"
         tone={streakWeeks > 0 ? 'accent' : undefined}
-        label={crewId ? String(streakWeeks) : formatStreak(streakWeeks)}
+        label={isCompact ? String(streakWeeks) : formatStreak(streakWeeks)}
       />
     </Touchable>
   );
