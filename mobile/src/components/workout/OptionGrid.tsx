@@ -40,6 +40,7 @@ export function OptionGrid<Value extends string | number | null>({
                 variant="captionBold"
                 color={isSelected ? 'accent' : 'text'}
                 numberOfLines={1}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
               >
                 {option.label}

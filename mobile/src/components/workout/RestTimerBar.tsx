@@ -2,9 +2,11 @@ import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { adjustRestTimer, stopRestTimer, useRestCountdownStore } from '../../stores/restTimerStore';
-import { colors, sizes, spacing } from '../../theme';
+import { colors, layoutStyles, radii, sizes, spacing, type ColorName } from '../../theme';
 import { formatTimer } from '../../utils/format';
-import { Button, Column, Row, Text } from '../ui';
+import { Column, Row, Text, Touchable } from '../ui';
+import type { TouchableProps } from '../ui/Touchable';
+import { MAX_TABLE_FONT_SCALE } from './setTableLayout';
 
 export const REST_BAR_HEIGHT = 84;
 const ADJUSTMENT_SEC = 15;
@@ -19,24 +21,42 @@ function RestProgress(): ReactElement {
 function RestCountdown(): ReactElement {
   const remainingSec = useRestCountdownStore((countdown) => countdown.remainingSec);
   return (
-    <Text role="timer" variant="display" numberOfLines={1} adjustsFontSizeToFit>
+    <Text
+      role="timer"
+      variant="display"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
+    >
       {formatTimer(remainingSec)}
     </Text>
+  );
+}
+
+interface RestButtonProps extends Omit<TouchableProps, 'children'> {
+  label: string;
+  color?: ColorName;
+}
+
+/** Its text scales less than a `Button`'s, which would leave the countdown no room. */
+function RestButton({ label, color, ...props }: RestButtonProps): ReactElement {
+  return (
+    <Touchable ignoresTapThrough {...props} style={[layoutStyles.centered, styles.button]}>
+      <Text variant="bodyBold" color={color} maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}>
+        {label}
+      </Text>
+    </Touchable>
   );
 }
 
 function AdjustmentButton({ changeSec }: { changeSec: number }): ReactElement {
   const label = `${changeSec > 0 ? '+' : '−'}${Math.abs(changeSec)}`;
   return (
-    <Button
+    <RestButton
       label={label}
       aria-label={`${label} seconds`}
-      variant="secondary"
-      size="medium"
       isRepeatable
-      ignoresTapThrough
       onPress={() => adjustRestTimer(changeSec)}
-      style={styles.button}
     />
   );
 }
@@ -63,14 +83,7 @@ export function RestTimerBar(): ReactElement | null {
         </Column>
         <AdjustmentButton changeSec={-ADJUSTMENT_SEC} />
         <AdjustmentButton changeSec={ADJUSTMENT_SEC} />
-        <Button
-          label="Skip"
-          variant="tonal"
-          size="medium"
-          ignoresTapThrough
-          onPress={stopRestTimer}
-          style={styles.button}
-        />
+        <RestButton label="Skip" color="accent" onPress={stopRestTimer} />
       </Row>
     </View>
   );
@@ -88,5 +101,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  button: { minWidth: sizes.button },
+  button: {
+    minWidth: sizes.button,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.md,
+    backgroundColor: colors.raised,
+  },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, layoutStyles, spacing, textVariants } from '../../../theme';
 import { Row, Text } from '../../ui';
+import { MAX_TABLE_FONT_SCALE } from '../setTableLayout';
 
 interface KeypadValueProps {
   label: string;
@@ -41,6 +42,7 @@ export function KeypadValue({
         variant="bodyBold"
         color="textSecondary"
         numberOfLines={1}
+        maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
         style={[layoutStyles.shrink, styles.unit]}
       >
         {unitText}

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layoutStyles, spacing } from '../../../theme';
 import { Column, Row, Text } from '../../ui';
+import type { TextProps } from '../../ui/Text';
+import { MAX_TABLE_FONT_SCALE } from '../setTableLayout';
 import { BarbellDrawing } from './BarbellDrawing';
 
 const MAX_LISTED_PLATES = 7;
@@ -19,6 +21,11 @@ function formatPlates(plates: readonly number[]): string {
     .join(', ');
 }
 
+/** The panel has a fixed height. */
+function SummaryText(props: TextProps): ReactElement {
+  return <Text align="right" maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE} {...props} />;
+}
+
 export function PlateLoadView(input: PlateLoadInput): ReactElement {
   const { unit, barWeight } = input;
   const { platesPerSide, loadedWeight, status } = computePlateLoad(input);
@@ -30,26 +37,23 @@ export function PlateLoadView(input: PlateLoadInput): ReactElement {
       </View>
       <Column align="flex-end" style={styles.summary}>
         {status === 'belowBar' ? (
-          <Text variant="caption" color="textSecondary" align="right">
+          <SummaryText variant="caption" color="textSecondary">
             {`Lighter than\nthe ${barWeight} ${unit} bar`}
-          </Text>
+          </SummaryText>
         ) : (
           <>
-            <Text variant="caption" color="textSecondary">
+            <SummaryText variant="caption" color="textSecondary">
               Each side
-            </Text>
-            <Text
-              variant={platesText.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
-              align="right"
-            >
+            </SummaryText>
+            <SummaryText variant={platesText.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>
               {platesText}
-            </Text>
+            </SummaryText>
           </>
         )}
         {status === 'nearestLower' && (
-          <Text variant="smallBold" color="accent" align="right">
+          <SummaryText variant="smallBold" color="accent">
             Nearest lower: {loadedWeight} {unit}
-          </Text>
+          </SummaryText>
         )}
       </Column>
     </Row>
