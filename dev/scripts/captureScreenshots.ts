@@ -53,7 +53,7 @@ try {
   const acceptButton = page.getByRole('button', { name: 'Accept' });
   await acceptButton.click();
   await acceptButton.waitFor({ state: 'hidden' });
-  await page.reload();
+  await page.goto('/');
   await saveScreenshot(page, 'home');
 
   await getButton(page, 'Start').click();
