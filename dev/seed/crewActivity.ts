@@ -33,10 +33,11 @@ export async function postSampleCard(
     caption: random.pickItem(CAPTIONS),
     songTitle: random.pickItem(SONG_TITLES),
     songArtist: 'The Plates',
-    stickers: [0.28, 0.72].map((x) => ({
+    // The left side of a card without a selfie shows its best set.
+    stickers: [0.14, 0.36].map((y) => ({
       id: random.pickItem(STICKER_IDS),
-      x,
-      y: 0.2 + random.nextFloat() / 10,
+      x: 0.76 + random.nextFloat() / 10,
+      y,
       scale: 1,
       rotation: 0,
     })),
