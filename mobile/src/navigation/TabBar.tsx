@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CountBadge, Icon, Row, Text, Touchable } from '../components/ui';
 import { ActiveWorkoutBar } from '../components/workout/ActiveWorkoutBar';
@@ -13,6 +13,48 @@ import { TABS } from './tabs';
 const DIVIDER_COLORS = [colors.accent, colors.accentTint, colors.accent] as const;
 const MAX_LABEL_FONT_SCALE = 1.2;
 
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  tab: (typeof TABS)[number];
+  routeKey: string | undefined;
+  isSelected: boolean;
+  badgeCount: number;
+}
+
+/** Memoised, because the bar re-renders on every navigation inside a tab. */
+const TabButton = memo(function TabButton({
+  tab: { name, firstScreen, icon },
+  routeKey,
+  isSelected,
+  badgeCount,
+  navigation,
+}: TabButtonProps): ReactElement {
+  const color = isSelected ? 'accent' : 'textSecondary';
+  return (
+    <Touchable
+      role="tab"
+      aria-label={badgeCount > 0 ? `${firstScreen}, ${badgeCount} new` : firstScreen}
+      aria-selected={isSelected}
+      isRepeatable
+      onPress={() => {
+        // The selected tab's stack returns to its first screen on this event.
+        navigation.emit({
+          type: 'tabPress',
+          target: routeKey,
+          canPreventDefault: true,
+        });
+        if (!isSelected) navigation.navigate(name);
+      }}
+      style={[layoutStyles.fill, layoutStyles.centered, styles.tab]}
+    >
+      <Icon name={icon} color={color} />
+      <Text variant="smallBold" color={color} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+        {firstScreen}
+      </Text>
+      <CountBadge count={badgeCount} style={styles.badge} />
+    </Touchable>
+  );
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const badgeCounts: Partial<Record<TabName, number>> = {
     CrewsTab: useUnreadCount(),
@@ -23,36 +65,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       <ActiveWorkoutBar />
       <LinearGradient colors={DIVIDER_COLORS} start={[0, 0]} end={[1, 0]} style={styles.divider} />
       <Row role="tablist">
-        {TABS.map(({ name, firstScreen, icon }, index) => {
-          const isSelected = state.index === index;
-          const color = isSelected ? 'accent' : 'textSecondary';
-          const badgeCount = badgeCounts[name] ?? 0;
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-label={badgeCount > 0 ? `${firstScreen}, ${badgeCount} new` : firstScreen}
-              aria-selected={isSelected}
-              isRepeatable
-              onPress={() => {
-                // The selected tab's stack returns to its first screen on this event.
-                navigation.emit({
-                  type: 'tabPress',
-                  target: state.routes[index]?.key,
-                  canPreventDefault: true,
-                });
-                if (!isSelected) navigation.navigate(name);
-              }}
-              style={[layoutStyles.fill, layoutStyles.centered, styles.tab]}
-            >
-              <Icon name={icon} color={color} />
-              <Text variant="smallBold" color={color} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
-                {firstScreen}
-              </Text>
-              <CountBadge count={badgeCount} style={styles.badge} />
-            </Touchable>
-          );
-        })}
+        {TABS.map((tab, index) => (
+          <TabButton
+            key={tab.name}
+            tab={tab}
+            routeKey={state.routes[index]?.key}
+            isSelected={state.index === index}
+            badgeCount={badgeCounts[tab.name] ?? 0}
+            navigation={navigation}
+          />
+        ))}
       </Row>
     </View>
   );

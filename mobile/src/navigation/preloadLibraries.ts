@@ -11,6 +11,8 @@ const LIBRARY_LOADERS: (() => unknown)[] = [
   (): unknown => require('@gorhom/bottom-sheet'),
   (): unknown => require('react-native-svg'),
   (): unknown => require('react-hook-form'),
+  (): unknown => require('@hookform/resolvers/zod'),
+  (): unknown => require('@rackmates/core/models/auth'),
 ];
 
 /** With inline requires, a library evaluates the module of an export only when the export is read. */

@@ -2,12 +2,16 @@ import { isCardAvailable } from '@rackmates/core/rules/cardStats';
 import type { ReactElement } from 'react';
 import { CardEditor } from '../components/cards/CardEditor';
 import { UnavailableCard } from '../components/cards/UnavailableCard';
-import { Screen, ScreenHeader } from '../components/ui';
+import { Deferred, Screen, ScreenHeader } from '../components/ui';
 import { useCard } from '../hooks/useCard';
 import { goBack } from '../navigation/actions';
 import type { ScreenProps } from '../navigation/screens';
 import { useCurrentUserId } from '../stores/authStore';
 import { getCardSync } from '../stores/cardsStore';
+
+const renderHeader = (onBack: () => void): ReactElement => (
+  <ScreenHeader title="Your card" backButton="close" onBack={onBack} />
+);
 
 export default function CardEditorScreen({
   params: { cardId },
@@ -15,7 +19,6 @@ export default function CardEditorScreen({
   const query = useCard(cardId, { requiresDecoration: true });
   const userId = useCurrentUserId();
   const card = query.data;
-  if (card?.author.id === userId && isCardAvailable(card)) return <CardEditor card={card} />;
 
   // A draft that outlived its card would otherwise reopen at every start.
   function closeScreen(): void {
@@ -23,8 +26,15 @@ export default function CardEditorScreen({
     goBack();
   }
 
+  if (card?.author.id === userId && isCardAvailable(card)) {
+    return (
+      <Deferred fallback={<Screen header={renderHeader(goBack)} />}>
+        <CardEditor card={card} />
+      </Deferred>
+    );
+  }
   return (
-    <Screen header={<ScreenHeader title="Your card" backButton="close" onBack={closeScreen} />}>
+    <Screen header={renderHeader(closeScreen)}>
       <UnavailableCard query={query} />
     </Screen>
   );

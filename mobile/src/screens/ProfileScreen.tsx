@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { HistorySection } from '../components/history/HistorySection';
 import { OwnProfileHeader } from '../components/profile/OwnProfileHeader';
 import { OwnRanksSection } from '../components/profile/OwnRanksSection';
@@ -11,12 +11,16 @@ import { useAccountDataStatus } from '../hooks/useAccountDataStatus';
 const SECTIONS = ['Ranks', 'Records', 'History'] as const;
 type Section = (typeof SECTIONS)[number];
 
-function ProfileSection({ section }: { section: Section }): ReactElement {
+const ProfileSection = memo(function ProfileSection({
+  section,
+}: {
+  section: Section;
+}): ReactElement {
   const hasLoaded = useAccountDataStatus() === 'loaded';
   if (section === 'History') return <HistorySection />;
   if (!hasLoaded) return <FirstDownloadState subject="Your ranks and records" />;
   return section === 'Ranks' ? <OwnRanksSection /> : <OwnRecordsSection />;
-}
+});
 
 export default function ProfileScreen(): ReactElement {
   const [selectedSection, setSelectedSection] = useState<Section>('Ranks');

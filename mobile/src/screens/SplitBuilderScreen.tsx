@@ -4,7 +4,7 @@ import { NameField } from '../components/splits/NameField';
 import { SplitDaysEditor } from '../components/splits/SplitDaysEditor';
 import { StarterSplitList } from '../components/splits/StarterSplitList';
 import { FirstDownloadState } from '../components/sync/FirstDownloadState';
-import { Button, EmptyState, ListSection, Screen, ScreenHeader } from '../components/ui';
+import { Button, Deferred, EmptyState, ListSection, Screen, ScreenHeader } from '../components/ui';
 import { useAccountDataStatus } from '../hooks/useAccountDataStatus';
 import { DEFAULT_SPLIT_NAME, useSplitBuilder } from '../hooks/useSplitBuilder';
 import { goBack, openScreen } from '../navigation/actions';
@@ -60,7 +60,9 @@ export default function SplitBuilderScreen({ params }: ScreenProps<'SplitBuilder
         defaultName={DEFAULT_SPLIT_NAME}
         onChangeName={(name) => updateContent(() => ({ name }))}
       />
-      <SplitDaysEditor days={split.days} updateDays={updateDays} />
+      <Deferred>
+        <SplitDaysEditor days={split.days} updateDays={updateDays} />
+      </Deferred>
       {isBlank && (
         <ListSection title="Already have a plan?">
           <ImportPlanRow />

@@ -8,6 +8,7 @@ import { DAY_MS } from '@rackmates/core/rules/calendar';
 import { truncateName } from '@rackmates/core/rules/splitEditing';
 import { getNow, getServices } from '../services/appServices';
 import { getDeviceTimeZone } from '../utils/timeZone';
+import { waitForPaint } from '../utils/waitForPaint';
 import { createAccountStore } from './accountStore';
 import { getMappingKey, type ImportJob } from './importJobStore';
 
@@ -74,7 +75,8 @@ export async function openHistoryFile({ uri, name, size = 0 }: PickedFile): Prom
   parseOpenFile({ fileUri: uri, table, job });
 }
 
-export function updateImportOptions(changes: Partial<ImportJob['options']>): void {
+export async function updateImportOptions(changes: Partial<ImportJob['options']>): Promise<void> {
+  await waitForPaint();
   const flow = useImportFlowStore.getState();
   if (!('job' in flow)) return;
   parseOpenFile({ ...flow, job: { ...flow.job, options: { ...flow.job.options, ...changes } } });

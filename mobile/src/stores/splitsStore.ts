@@ -1,6 +1,7 @@
 import type { Split } from '@rackmates/core/models/splits';
 import { createTombstone, isTombstone, type Tombstone } from '@rackmates/core/models/training';
 import { getNextUpdatedAt } from '@rackmates/core/rules/timestamps';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { getNow } from '../services/appServices';
 import type { EntityRecords } from '../services/outbox/types';
 import { createAccountStore } from './accountStore';
@@ -49,5 +50,6 @@ export function applySplitRecords(records: EntityRecords<Split | Tombstone>): vo
   const splits = Object.values(records)
     .flatMap(({ entity }) => (isTombstone(entity) ? [] : entity))
     .sort((left, right) => right.activatedAt - left.activatedAt || (left.id < right.id ? -1 : 1));
-  useSplitsStore.setState({ splits });
+  // Unchanged days and items keep their identity in the server's copy, so their rows do not re-render.
+  useSplitsStore.setState((state) => replaceEqualDeep(state, { splits }));
 }

@@ -1,12 +1,11 @@
 import type { Card } from '@rackmates/core/models/cards';
 import { createCardTemplate, isCardAvailable } from '@rackmates/core/rules/cardStats';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCurrentUserId } from '../../stores/authStore';
 import { startWorkout } from '../../stores/workoutLifecycle';
 import { spacing } from '../../theme';
-import { Button, Column, IconButton, Notice, Screen, ScreenHeader, Text } from '../ui';
+import { Button, Column, IconButton, List, Notice, Screen, ScreenHeader, Text } from '../ui';
 import { CardBlockView } from './CardBlockView';
 import { CardCanvas } from './CardCanvas';
 import { CardMenu } from './CardMenu';
@@ -68,7 +67,7 @@ export function CardDetail({ card }: { card: Card }): ReactElement {
           />
         }
       >
-        <FlashList
+        <List
           tabIndex={0}
           data={card.blocks}
           keyExtractor={({ id }) => id}

@@ -1,12 +1,12 @@
 import type { Challenge } from '@rackmates/core/models/challenges';
 import { isInvitationFor } from '@rackmates/core/rules/challengeActions';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { openScreen } from '../../navigation/actions';
 import { useCurrentUserId } from '../../stores/authStore';
 import { spacing } from '../../theme';
-import { Card } from '../ui';
+import { Card, List } from '../ui';
 import { ChallengeSummary } from './ChallengeSummary';
 import { InvitationCard } from './InvitationCard';
 import { Leaderboard } from './Leaderboard';
@@ -34,7 +34,7 @@ export function ChallengeList({ challenges, ...listProps }: ChallengeListProps):
   const viewerId = useCurrentUserId();
   const isInvitation = (challenge: Challenge): boolean => isInvitationFor(challenge, viewerId);
   return (
-    <FlashList
+    <List
       {...listProps}
       data={[...challenges].sort(
         (left, right) => Number(isInvitation(right)) - Number(isInvitation(left)),

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useChatRows } from '../../hooks/useChatRows';
 import { useChatScroll } from '../../hooks/useChatScroll';
@@ -7,7 +7,7 @@ import { useThread } from '../../stores/chatStore';
 import { useIsOffline } from '../../stores/connectionStore';
 import { radii, spacing } from '../../theme';
 import { ReportSheet } from '../safety/ReportSheet';
-import { Notice, Screen } from '../ui';
+import { Deferred, Notice, Screen } from '../ui';
 import { ActiveWorkoutBar } from '../workout/ActiveWorkoutBar';
 import { Composer } from './Composer';
 import { JumpToLatestButton } from './JumpToLatestButton';
@@ -33,8 +33,6 @@ export function ChatView({
 }: ChatViewProps): ReactElement {
   const scroll = useChatScroll();
   const { isAtLatest, jumpToLatest } = scroll;
-  // The screen opens before its rows render.
-  const isListShown = useDeferredValue(true, false);
   const [selectedMessageId, setSelectedMessageId] = useState<string | null>(null);
   const [reportedMessageId, setReportedMessageId] = useState<string | null>(null);
   const isOffline = useIsOffline();
@@ -57,14 +55,14 @@ export function ChatView({
         <ActiveWorkoutBar />
       </View>
       {rows.length > 0 || hasOlderMessages ? (
-        isListShown && (
+        <Deferred>
           <MessageList
             threadId={threadId}
             rows={rows}
             onOpenActions={setSelectedMessageId}
             scroll={scroll}
           />
-        )
+        </Deferred>
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyState}>
           {emptyState}

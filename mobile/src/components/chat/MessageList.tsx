@@ -1,10 +1,11 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import type { ChatScroll } from '../../hooks/useChatScroll';
 import { useOlderMessages } from '../../hooks/useOlderMessages';
 import type { ChatRow } from '../../services/chat/chatRows';
 import { spacing } from '../../theme';
+import { List } from '../ui';
 import { ChatRowView } from './ChatRowView';
 import { HistoryHeader } from './HistoryHeader';
 
@@ -34,7 +35,7 @@ export function MessageList({
     [onOpenActions],
   );
   return (
-    <FlashList
+    <List
       {...scroll.listProps}
       role="log"
       aria-label="Messages"

@@ -1,11 +1,11 @@
 import type { CustomExercise, Exercise } from '@rackmates/core/models/exercises';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useRecentExerciseIds } from '../../hooks/useRecentExerciseIds';
 import { useCustomExercises } from '../../stores/exercisesStore';
 import { spacing } from '../../theme';
-import { Button, EmptyState, Text } from '../ui';
+import { Button, EmptyState, List, Text } from '../ui';
 import { ExerciseRow } from './ExerciseRow';
 import { buildPickerRows, type ExerciseFilter, type PickerRow } from './pickerRows';
 
@@ -40,7 +40,7 @@ export const ExerciseList = memo(function ExerciseList({
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [filter]);
 
   return (
-    <FlashList
+    <List
       ref={listRef}
       data={rows}
       drawDistance={DRAW_DISTANCE}

@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PagedItems } from '../../hooks/useHistory';
 import { spacing } from '../../theme';
-import { Column, ErrorState, LoadingState } from '../ui';
+import { Column, ErrorState, List, LoadingState } from '../ui';
 import { PartialHistoryNotice } from './PartialHistoryNotice';
 
 /** By default the list keeps the first row in view, which would hide a workout added above it. */
@@ -31,7 +30,7 @@ export function PagedWorkoutList<Item extends { workoutId: string }>(
 ): ReactElement {
   const { items, query, header, renderItem } = props;
   return (
-    <FlashList
+    <List
       data={items}
       keyExtractor={({ workoutId }) => workoutId}
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, type ViewProps } from 'react-native';
 import { useLiveUserIds } from '../../hooks/useLiveWorkouts';
 import { spacing } from '../../theme';
@@ -8,6 +8,8 @@ import { LiveWorkoutCard } from './LiveWorkoutCard';
 
 /** Leaves the edge of the next card in view. */
 const CARD_INSET = 2 * spacing.lg + spacing.xl;
+/** The other cards mount after the first frame. */
+const VISIBLE_CARD_COUNT = 2;
 
 interface LiveStripProps extends Pick<ViewProps, 'style'> {
   /** Without it, the strip covers every crew and has a heading. */
@@ -18,6 +20,7 @@ interface LiveStripProps extends Pick<ViewProps, 'style'> {
 export function LiveStrip({ crewId, style }: LiveStripProps): ReactElement | null {
   const userIds = useLiveUserIds(crewId);
   const cardWidth = useWindowDimensions().width - CARD_INSET;
+  const mountedCardCount = useDeferredValue(Infinity, VISIBLE_CARD_COUNT);
   const [firstUserId] = userIds;
   if (!firstUserId) return null;
   return (
@@ -41,7 +44,7 @@ export function LiveStrip({ crewId, style }: LiveStripProps): ReactElement | nul
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.cards}
         >
-          {userIds.map((userId) => (
+          {userIds.slice(0, mountedCardCount).map((userId) => (
             <LiveWorkoutCard key={userId} userId={userId} width={cardWidth} />
           ))}
         </ScrollView>

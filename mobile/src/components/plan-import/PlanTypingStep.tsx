@@ -5,6 +5,7 @@ import { addPlanPage, usePlanTextStore } from '../../stores/planImportStore';
 import { setPlanInputStep } from '../../stores/planScanning';
 import { layoutStyles, sizes, spacing } from '../../theme';
 import { formatInteger } from '../../utils/format';
+import { waitForPaint } from '../../utils/waitForPaint';
 import { Button, Screen, TextField } from '../ui';
 import { PlanStepHeader } from './PlanStepHeader';
 
@@ -19,12 +20,13 @@ export function PlanTypingStep(): ReactElement {
   // The field scrolls within the space above the keyboard, which keeps the cursor in view.
   const [availableHeight, setAvailableHeight] = useState(0);
 
-  function readPlan(): void {
+  async function readPlan(): Promise<void> {
     if (countCodePoints(text) > MAX_PLAN_TEXT_LENGTH) {
       return setError(
         `That's over ${formatInteger(MAX_PLAN_TEXT_LENGTH)} characters. Add it in parts.`,
       );
     }
+    await waitForPaint();
     if (!addPlanPage(text.split(/\r\n|[\n\r\u2028\u2029]/))) {
       return setError('Add at least one exercise, such as Bench 3x8.');
     }

@@ -2,14 +2,13 @@ import { searchExercises } from '@rackmates/core/catalog/exerciseSearch';
 import type { Exercise } from '@rackmates/core/models/exercises';
 import type { PersonalRecord } from '@rackmates/core/models/records';
 import { groupRecords, type RecordGroup } from '@rackmates/core/rules/records';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getNow } from '../../services/appServices';
 import { useUnit } from '../../stores/authStore';
 import { spacing } from '../../theme';
 import { formatShortDate } from '../../utils/format';
-import { Card, Column, EmptyState, Row, Text, TextField } from '../ui';
+import { Card, Column, EmptyState, List, Row, Text, TextField } from '../ui';
 import { formatRecordSet, formatRecordValue, RECORD_TYPE_LABELS } from './recordLabels';
 
 const MIN_SEARCHABLE_COUNT = 8;
@@ -95,7 +94,7 @@ export function RecordList({
           />
         </View>
       )}
-      <FlashList
+      <List
         tabIndex={0}
         data={searchText.trim() ? searchExercises(rows, searchText) : rows}
         keyExtractor={({ id }) => id}

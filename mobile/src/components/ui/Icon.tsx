@@ -1,5 +1,5 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import type { ComponentProps, ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 import { colors, sizes, type ColorName } from '../../theme';
 
 export type IconName = ComponentProps<typeof MaterialIcons>['name'];
@@ -11,6 +11,10 @@ interface IconProps {
 }
 
 /** Decorative: the enclosing control carries the label. */
-export function Icon({ name, size = sizes.icon, color = 'text' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = sizes.icon,
+  color = 'text',
+}: IconProps): ReactElement {
   return <MaterialIcons aria-hidden name={name} size={size} color={colors[color]} />;
-}
+});

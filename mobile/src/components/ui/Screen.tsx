@@ -12,7 +12,7 @@ interface ScreenProps {
   footer?: ReactNode;
   /** `false` leaves scrolling and padding to the content, such as a FlashList. */
   isScrollable?: boolean;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** Keeps a screen clear of the status bar, the home indicator and the keyboard. */

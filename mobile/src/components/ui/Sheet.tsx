@@ -1,20 +1,13 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
-import {
-  use,
-  useDeferredValue,
-  useEffect,
-  useId,
-  useLayoutEffect,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { use, useEffect, useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
 import { removeSheet, setSheet } from '../../stores/sheetStore';
 import { colors, layoutStyles, radii, sizes, spacing } from '../../theme';
+import { Deferred } from './Deferred';
 import { KeyboardSafeView } from './KeyboardSafeView';
 import { Text } from './Text';
 
@@ -50,8 +43,6 @@ function SheetFrame({
   children,
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
-  // The backdrop answers the tap while the content, which starts off screen, is built.
-  const isContentMounted = useDeferredValue(true, false);
   const scrollViewRef = useFocusedInputScroll();
   useAndroidBack(onClose);
   return (
@@ -73,7 +64,7 @@ function SheetFrame({
       )}
       <KeyboardSafeView style={styles.passThrough}>
         <View style={[layoutStyles.fill, styles.passThrough]}>
-          {isContentMounted && (
+          <Deferred>
             <BottomSheet
               accessible={false}
               accessibilityRole={null}
@@ -100,7 +91,7 @@ function SheetFrame({
                 </View>
               </BottomSheetScrollView>
             </BottomSheet>
-          )}
+          </Deferred>
         </View>
       </KeyboardSafeView>
     </View>

@@ -1,12 +1,11 @@
 import { weekRoutes, type ClosedWeek } from '@rackmates/core/models/weeks';
 import type { CrewWeek } from '@rackmates/core/rules/crewWeek';
-import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { spacing } from '../../theme';
-import { Column, EmptyState, ErrorState, LoadingState, Text } from '../ui';
+import { Column, EmptyState, ErrorState, List, LoadingState, Text } from '../ui';
 import { ClosedWeekRow } from './ClosedWeekRow';
 import { ClosedWeekSheet } from './ClosedWeekSheet';
 import { CurrentWeekSummary } from './CurrentWeekSummary';
@@ -45,7 +44,7 @@ export function WeekHistoryList({ week }: { week: CrewWeek }): ReactElement {
 
   return (
     <>
-      <FlashList
+      <List
         tabIndex={0}
         data={query.data}
         keyExtractor={({ weekStart }) => weekStart}

@@ -1,12 +1,12 @@
 import type { Workout } from '@rackmates/core/models/workouts';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useWorkoutEditor } from '../../hooks/useWorkoutEditor';
 import { closeSheet } from '../../stores/workoutEditor/editor';
 import { createActiveWorkoutSource } from '../../stores/workoutEditor/sources';
 import { confirmDiscardWorkout, confirmFinishWorkout } from '../../stores/workoutLifecycle';
-import { Button, Screen, ScreenHeader } from '../ui';
+import { Button, Deferred, Screen, ScreenHeader } from '../ui';
 import { WorkoutList } from './WorkoutList';
 import { WorkoutStatusOverlay } from './WorkoutStatusOverlay';
 import { WorkoutTotals } from './WorkoutTotals';
@@ -16,8 +16,6 @@ export function ActiveWorkoutEditor({ initialWorkout }: { initialWorkout: Workou
   const workoutId = initialWorkout.id;
   const editor = useWorkoutEditor(initialWorkout, () => createActiveWorkoutSource(workoutId));
   const name = useStore(editor, ({ workout }) => workout.name);
-  // The screen opens first, and its rows render while it slides in.
-  const isListShown = useDeferredValue(true, false);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   function handleFinish(): Promise<void> {
@@ -39,7 +37,7 @@ export function ActiveWorkoutEditor({ initialWorkout }: { initialWorkout: Workou
           </ScreenHeader>
         }
       >
-        {isListShown && (
+        <Deferred>
           <WorkoutList
             editor={editor}
             removeButton={
@@ -51,7 +49,7 @@ export function ActiveWorkoutEditor({ initialWorkout }: { initialWorkout: Workou
               />
             }
           />
-        )}
+        </Deferred>
       </Screen>
       <WorkoutStatusOverlay workoutId={workoutId} />
     </>

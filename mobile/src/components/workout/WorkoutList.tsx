@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
@@ -6,6 +6,7 @@ import { useWorkoutListScroll } from '../../hooks/useWorkoutListScroll';
 import type { WorkoutEditor } from '../../stores/workoutEditor/editor';
 import type { ListItem } from '../../stores/workoutEditor/listItems';
 import { spacing } from '../../theme';
+import { List } from '../ui';
 import { getSetTableLayout, SetTableLayoutContext } from './setTableLayout';
 import { EditorSheetHost } from './sheets/EditorSheetHost';
 import { WorkoutListFooter } from './WorkoutListFooter';
@@ -36,7 +37,7 @@ export function WorkoutList({ editor, header, removeButton }: WorkoutListProps):
   );
   return (
     <SetTableLayoutContext value={layout}>
-      <FlashList
+      <List
         ref={listRef}
         data={listItems}
         keyExtractor={getItemKey}
