@@ -4,7 +4,7 @@ import { confirmLeaveCrew } from '../components/crews/crewDialogs';
 import { InviteCard } from '../components/crews/InviteCard';
 import { MemberList } from '../components/crews/MemberList';
 import { UnavailableScreen } from '../components/crews/UnavailableScreen';
-import { ListRow, ListSection, Screen, ScreenHeader } from '../components/ui';
+import { Deferred, ListRow, ListSection, Screen, ScreenHeader } from '../components/ui';
 import type { ScreenProps } from '../navigation/screens';
 import { useCrew } from '../stores/crewsStore';
 
@@ -15,16 +15,18 @@ export default function CrewSettingsScreen({ params }: ScreenProps<'CrewSettings
     <Screen header={<ScreenHeader title="Crew settings" subtitle={crew.name} />}>
       <InviteCard crew={crew} />
       <CrewDetailsSection crew={crew} />
-      <MemberList crew={crew} />
-      <ListSection>
-        <ListRow
-          icon="logout"
-          title="Leave crew"
-          isDestructive
-          trailing={null}
-          onPress={() => confirmLeaveCrew(crew)}
-        />
-      </ListSection>
+      <Deferred>
+        <MemberList crew={crew} />
+        <ListSection>
+          <ListRow
+            icon="logout"
+            title="Leave crew"
+            isDestructive
+            trailing={null}
+            onPress={() => confirmLeaveCrew(crew)}
+          />
+        </ListSection>
+      </Deferred>
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { ProfileSection } from '../components/settings/ProfileSection';
 import { SecuritySection } from '../components/settings/SecuritySection';
 import { SignOutRow } from '../components/settings/SignOutRow';
 import { TrainingRows } from '../components/settings/TrainingRows';
-import { ListRow, ListSection, Screen, ScreenHeader } from '../components/ui';
+import { Deferred, ListRow, ListSection, Screen, ScreenHeader } from '../components/ui';
 import { GoalReminderRow } from '../components/weeks/GoalReminderRow';
 import { openScreen } from '../navigation/actions';
 import { openServerPage } from '../navigation/openServerPage';
@@ -18,29 +18,31 @@ export default function SettingsScreen(): ReactElement {
         <TrainingRows />
         <GoalReminderRow />
       </ListSection>
-      <ListSection title="This phone">
-        <DeviceSettingsRows />
-      </ListSection>
-      <DataSection />
-      <SecuritySection />
-      <ListSection title="About">
-        <ListRow icon="description" title="Terms" onPress={() => openServerPage('terms')} />
-        <ListRow
-          icon="privacy-tip"
-          title="Privacy policy"
-          onPress={() => openServerPage('privacy')}
-        />
-        <ListRow icon="mail" title="Contact us" onPress={() => openServerPage('contact')} />
-      </ListSection>
-      <ListSection title="Account">
-        <SignOutRow />
-        <ListRow
-          icon="delete-forever"
-          title="Delete account"
-          isDestructive
-          onPress={() => openScreen('DeleteAccount')}
-        />
-      </ListSection>
+      <Deferred>
+        <ListSection title="This phone">
+          <DeviceSettingsRows />
+        </ListSection>
+        <DataSection />
+        <SecuritySection />
+        <ListSection title="About">
+          <ListRow icon="description" title="Terms" onPress={() => openServerPage('terms')} />
+          <ListRow
+            icon="privacy-tip"
+            title="Privacy policy"
+            onPress={() => openServerPage('privacy')}
+          />
+          <ListRow icon="mail" title="Contact us" onPress={() => openServerPage('contact')} />
+        </ListSection>
+        <ListSection title="Account">
+          <SignOutRow />
+          <ListRow
+            icon="delete-forever"
+            title="Delete account"
+            isDestructive
+            onPress={() => openScreen('DeleteAccount')}
+          />
+        </ListSection>
+      </Deferred>
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { USER_MESSAGE_BY_ERROR_CODE } from '../../services/errorMessages';
 import { useCrew } from '../../stores/crewsStore';
-import { Notice, Screen, ScreenHeader, SubmitButton } from '../ui';
+import { Deferred, Notice, Screen, ScreenHeader, SubmitButton } from '../ui';
 import { ChallengeDateFields } from './ChallengeDateFields';
 import { ChallengeScopeFields } from './ChallengeScopeFields';
 import { ChallengeTypeFields } from './ChallengeTypeFields';
@@ -40,8 +40,10 @@ export function ChallengeForm({
       }
     >
       <ChallengeTypeFields {...fields} />
-      <ChallengeScopeFields {...fields} crew={crew} />
-      <ChallengeDateFields {...fields} />
+      <Deferred>
+        <ChallengeScopeFields {...fields} crew={crew} />
+        <ChallengeDateFields {...fields} />
+      </Deferred>
     </Screen>
   );
 }

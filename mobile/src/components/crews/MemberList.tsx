@@ -1,6 +1,6 @@
 import type { Crew, CrewMember } from '@rackmates/core/models/crews';
 import { MAX_CREW_MEMBERS } from '@rackmates/core/models/limits';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useLiveUserIds } from '../../hooks/useLiveWorkouts';
 import { openScreen } from '../../navigation/actions';
 import { useCurrentUserId } from '../../stores/authStore';
@@ -45,13 +45,11 @@ function MemberSheet({ crew, member, onClose }: MemberSheetProps): ReactElement 
 }
 
 export function MemberList({ crew }: { crew: Crew }): ReactElement {
-  // The screen opens before its rows render.
-  const members = useDeferredValue(crew.members, []);
   const liveUserIds = useLiveUserIds(crew.id);
   const [selectedMember, setSelectedMember] = useState<CrewMember | null>(null);
   return (
     <ListSection title={`Members · ${crew.members.length} of ${MAX_CREW_MEMBERS}`}>
-      {members.map((member) => (
+      {crew.members.map((member) => (
         <MemberRow
           key={member.id}
           member={member}

@@ -51,7 +51,9 @@ export function ActiveWorkoutEditor({ initialWorkout }: { initialWorkout: Workou
           />
         </Deferred>
       </Screen>
-      <WorkoutStatusOverlay workoutId={workoutId} />
+      <Deferred>
+        <WorkoutStatusOverlay workoutId={workoutId} />
+      </Deferred>
     </>
   );
 }
