@@ -4,6 +4,15 @@ import type { KeyValueStorage } from './device/keyValueStorage';
 import type { Outbox } from './outbox/outbox';
 import { listUnsyncedKeys } from './outbox/recordStorage';
 
+/** The stores outside the outbox that hold work which exists nowhere else. */
+export const UNFINISHED_WORK_KEYS = {
+  healthWrites: 'healthWrites',
+  messageDrafts: 'messageDrafts',
+  planDraft: 'planDraft',
+  planText: 'planText',
+  workoutDrafts: 'workoutDrafts',
+};
+
 export interface LocalAccount {
   userId: string;
   storage: AccountStorage;
@@ -23,10 +32,13 @@ async function deleteFilesExcept(
 }
 
 /** Removes what the server can restore. Unsynced entities, their files and unreadable values stay. */
-export async function removeSyncedData(account: LocalAccount): Promise<void> {
+export async function removeSyncedData(
+  account: LocalAccount,
+  extraKeptKeys: readonly string[] = [],
+): Promise<void> {
   const { storage, outbox } = account;
-  const unsyncedKeys = new Set(listUnsyncedKeys(storage));
-  const keys = storage.listKeys('').filter((key) => !unsyncedKeys.has(key));
+  const keptKeys = new Set([...listUnsyncedKeys(storage), ...extraKeptKeys]);
+  const keys = storage.listKeys('').filter((key) => !keptKeys.has(key));
   await Promise.all(keys.map(storage.removeValue));
   // The freed space gives an unsynced entity whose write failed a last chance.
   await storage.flushWrites().catch(console.error);

@@ -1,5 +1,10 @@
 import { userSchema, type User } from '@rackmates/core/models/users';
-import { removeAllData, removeSyncedData, type LocalAccount } from '../services/accountCleanup';
+import {
+  removeAllData,
+  removeSyncedData,
+  UNFINISHED_WORK_KEYS,
+  type LocalAccount,
+} from '../services/accountCleanup';
 import { openAccountStorage, type AccountStorage } from '../services/accountStorage';
 import { getServices } from '../services/appServices';
 import { queryClient } from '../services/queryClient';
@@ -84,5 +89,8 @@ export async function closeAccount(reason: CloseReason): Promise<void> {
   // A deletion also erases what an earlier close kept.
   if (!account || (!stopOpenSession && reason !== 'accountDeleted')) return;
   await endSession(reason);
-  await (reason === 'accountDeleted' ? removeAllData(account) : removeSyncedData(account));
+  if (reason === 'accountDeleted') return removeAllData(account);
+  // The user did not choose to leave, so what they were typing waits for their next sign-in.
+  const keptKeys = reason === 'sessionExpired' ? Object.values(UNFINISHED_WORK_KEYS) : [];
+  await removeSyncedData(account, keptKeys);
 }

@@ -1,5 +1,6 @@
 import { newMessageSchema } from '@rackmates/core/models/messages';
 import { z } from 'zod';
+import { UNFINISHED_WORK_KEYS } from '../services/accountCleanup';
 import { getNow, getServices } from '../services/appServices';
 import { createAccountStore } from './accountStore';
 import { getChatClient } from './chatStore';
@@ -7,7 +8,7 @@ import { getChatClient } from './chatStore';
 /** The unsent text of each composer, by thread id. */
 const useMessageDraftsStore = createAccountStore<Record<string, string | undefined>>(
   {},
-  { key: 'messageDrafts', schema: z.record(z.string(), z.string()) },
+  { key: UNFINISHED_WORK_KEYS.messageDrafts, schema: z.record(z.string(), z.string()) },
 );
 
 export function useMessageDraft(threadId: string): string {

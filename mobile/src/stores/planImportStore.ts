@@ -2,6 +2,7 @@ import { appendPlanPage, EMPTY_PLAN_DRAFT } from '@rackmates/core/import/plan/pl
 import { parsePlanLines } from '@rackmates/core/import/plan/planParser';
 import { planDraftSchema, type PlanDraft } from '@rackmates/core/models/planDrafts';
 import { z } from 'zod';
+import { UNFINISHED_WORK_KEYS } from '../services/accountCleanup';
 import { getServices } from '../services/appServices';
 import { createAccountStore } from './accountStore';
 import { adoptExercise, listCustomExercises } from './exercisesStore';
@@ -11,11 +12,11 @@ import { activateSplit } from './splitsStore';
 /** Both stores persist, so that a review or typed text survives leaving the screen and a restart. */
 export const usePlanDraftStore = createAccountStore<{ draft: PlanDraft | null }>(
   { draft: null },
-  { key: 'planDraft', schema: z.object({ draft: planDraftSchema.nullable() }) },
+  { key: UNFINISHED_WORK_KEYS.planDraft, schema: z.object({ draft: planDraftSchema.nullable() }) },
 );
 export const usePlanTextStore = createAccountStore(
   { text: '' },
-  { key: 'planText', schema: z.object({ text: z.string() }) },
+  { key: UNFINISHED_WORK_KEYS.planText, schema: z.object({ text: z.string() }) },
 );
 
 export function updatePlanDraft(update: (draft: PlanDraft) => PlanDraft): void {

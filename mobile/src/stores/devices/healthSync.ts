@@ -1,10 +1,13 @@
+import { trainingRoutes } from '@rackmates/core/models/training';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { SECOND_MS } from '@rackmates/core/rules/calendar';
 import { z } from 'zod';
 import { shallow } from 'zustand/shallow';
+import { UNFINISHED_WORK_KEYS } from '../../services/accountCleanup';
 import { getServices } from '../../services/appServices';
 import { computeRetryDelayMs } from '../../services/backoff';
 import type { HealthSession } from '../../services/device/healthStore';
+import { ignoreNotFound } from '../../services/ignoreNotFound';
 import { createRetryingTask } from '../../services/retryingTask';
 import type { AccountSession } from '../accountSession';
 import { createAccountStore } from '../accountStore';
@@ -12,7 +15,7 @@ import { getCurrentUser } from '../authStore';
 import { confirmAction } from '../dialogStore';
 import { updateProfile } from '../profileActions';
 import { showToast } from '../toastStore';
-import { onWorkoutChange, type WorkoutChange } from '../workoutsStore';
+import { onWorkoutChange, useWorkoutsStore, type WorkoutChange } from '../workoutsStore';
 
 /** Health Connect reports the deletion of an unknown record as a transient failure. */
 const MAX_DELETION_ATTEMPT_COUNT = 20;
@@ -34,7 +37,10 @@ type PendingWrite = z.infer<typeof pendingWriteSchema>;
 
 const usePendingWritesStore = createAccountStore<{ writes: PendingWrite[] }>(
   { writes: [] },
-  { key: 'healthWrites', schema: z.object({ writes: z.array(pendingWriteSchema) }) },
+  {
+    key: UNFINISHED_WORK_KEYS.healthWrites,
+    schema: z.object({ writes: z.array(pendingWriteSchema) }),
+  },
 );
 const attemptCounts = new WeakMap<PendingWrite, number>();
 
@@ -59,6 +65,15 @@ function queueWrite({ workoutId, previous, current, origin }: WorkoutChange): vo
   usePendingWritesStore.setState(({ writes }) => ({
     writes: [...writes.filter((write) => write.workoutId !== workoutId), { workoutId, session }],
   }));
+}
+
+/** A snapshot omits old workouts and those deleted on another device alike; the server knows which. */
+async function checkEvictedWorkout(workout: Workout): Promise<void> {
+  const params = { workoutId: workout.id };
+  const current = await getServices()
+    .apiClient.request(trainingRoutes.getWorkout, { params })
+    .catch(ignoreNotFound);
+  queueWrite({ ...params, previous: workout, current, origin: 'server' });
 }
 
 /** Resolves whether the write is settled, as opposed to due for a retry. */
@@ -116,6 +131,14 @@ export function startHealthSync(session: AccountSession): void {
   const flushTask = createRetryingTask(flushWrites, computeRetryDelayMs);
   session.onStop(flushTask.stopRuns);
   session.onStop(onWorkoutChange(queueWrite));
+  session.onStop(
+    useWorkoutsStore.subscribe(({ workoutsById, deletedWorkoutIds }, { finishedWorkouts }) => {
+      if (!getCurrentUser().healthSync) return;
+      finishedWorkouts
+        .filter(({ id }) => !workoutsById[id] && !deletedWorkoutIds.includes(id))
+        .forEach((workout) => void checkEvictedWorkout(workout).catch(console.warn));
+    }),
+  );
   session.onStop(usePendingWritesStore.subscribe(flushTask.requestRun));
   session.onForeground(() => void flushTask.runNow());
   flushTask.requestRun();

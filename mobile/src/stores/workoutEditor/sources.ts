@@ -2,6 +2,7 @@ import { workoutSchema, type Workout } from '@rackmates/core/models/workouts';
 import { recordActivity } from '@rackmates/core/rules/editing/workouts';
 import { mergeWorkouts } from '@rackmates/core/rules/workoutMerge';
 import { z } from 'zod';
+import { UNFINISHED_WORK_KEYS } from '../../services/accountCleanup';
 import { getNow } from '../../services/appServices';
 import { createAccountStore } from '../accountStore';
 import { findActiveWorkout } from '../activeWorkout';
@@ -22,7 +23,7 @@ export function createActiveWorkoutSource(workoutId: string): WorkoutSource {
  */
 const draftsStore = createAccountStore<Record<string, Workout>>(
   {},
-  { key: 'workoutDrafts', schema: z.record(z.string(), workoutSchema) },
+  { key: UNFINISHED_WORK_KEYS.workoutDrafts, schema: z.record(z.string(), workoutSchema) },
 );
 
 export function createDraftSource(draftKey: string, baseWorkout: Workout): WorkoutSource {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { ApiError } from '@rackmates/core/models/errors';
 import {
   recordingHealthStore,
   useHealthRecorder,
@@ -10,7 +11,7 @@ import { openTestAccount } from '../../../../../test/support/mobile/testAccount'
 import { closeAccount } from '../../accountLifecycle';
 import { getCurrentUser } from '../../authStore';
 import { closeDialog, useDialogStore } from '../../dialogStore';
-import { deleteWorkout, saveWorkout } from '../../workoutsStore';
+import { applyWorkoutRecords, deleteWorkout, saveWorkout } from '../../workoutsStore';
 import { setHealthSyncEnabled } from '../healthSync';
 
 const user = buildUser({ healthSync: true });
@@ -78,4 +79,18 @@ test('a refused permission is explained and leaves the toggle off', async () => 
   await enabling;
   expect(openSettings).toHaveBeenCalledTimes(1);
   expect(getCurrentUser().healthSync).toBe(false);
+});
+
+test('of two workouts that leave the device, only the one that the server deleted loses its record', async () => {
+  const { services } = await openTestAccount({}, user);
+  const [oldWorkout, deletedWorkout] = ['Old', 'Deleted'].map((name) => buildWorkout({ name }));
+  [oldWorkout, deletedWorkout].forEach(saveWorkout);
+  expect((await readRecorder()).titles).toEqual(['Old', 'Deleted']);
+
+  services.apiClient.request = async (_, { params }) => {
+    if (params.workoutId === oldWorkout.id) return oldWorkout;
+    throw new ApiError('not_found', 'workoutId is unknown');
+  };
+  applyWorkoutRecords({}, {});
+  expect(await readRecorder()).toEqual({ titles: ['Old'], writeCount: 3 });
 });
