@@ -38,11 +38,17 @@ function recordPress(press: Press): void {
   latestPress = press;
 }
 
-function isTapThrough({ time, x, y }: Press, ownLatestPress: Press | undefined): boolean {
+function isWithinDoubleTapInterval(press: Press, earlierPress: Press | undefined): boolean {
+  // Touches and screen reader actions can be stamped by different clocks.
+  return Math.abs(press.time - (earlierPress?.time ?? Infinity)) < DOUBLE_TAP_INTERVAL_MS;
+}
+
+function isTapThrough(press: Press, ownLatestPress: Press | undefined): boolean {
+  const { x, y } = press;
   // A press by keyboard or screen reader has no position.
   if (!latestPress || latestPress === ownLatestPress || !x) return false;
   const distance = Math.hypot(x - latestPress.x, y - latestPress.y);
-  return time - latestPress.time < DOUBLE_TAP_INTERVAL_MS && distance < DOUBLE_TAP_RADIUS;
+  return isWithinDoubleTapInterval(press, latestPress) && distance < DOUBLE_TAP_RADIUS;
 }
 
 /** Ignores the second tap of a double tap, unless `isRepeatable`, and any tap while `onPress` is pending. */
@@ -55,9 +61,10 @@ export function usePressGuard(
 
   function handlePress(event?: Partial<GestureResponderEvent>): void {
     const { pageX: x = 0, pageY: y = 0 } = event?.nativeEvent ?? {};
-    const press = { time: performance.now(), x, y };
-    const intervalMs = press.time - (ownLatestPress.current?.time ?? -Infinity);
-    if (isPending || (intervalMs < DOUBLE_TAP_INTERVAL_MS && !isRepeatable)) return;
+    // The time of the touch itself, since the first tap's work can delay the handling of the second.
+    const press = { time: event?.timeStamp || performance.now(), x, y };
+    const isDoubleTap = isWithinDoubleTapInterval(press, ownLatestPress.current);
+    if (isPending || (isDoubleTap && !isRepeatable)) return;
     if (ignoresTapThrough && isTapThrough(press, ownLatestPress.current)) return;
     ownLatestPress.current = press;
     recordPress(press);

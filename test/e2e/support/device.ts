@@ -10,6 +10,24 @@ interface DeviceServer {
   clock: { getOffsetMs: () => number };
 }
 
+/**
+ * A script presses faster than a person, which the app would take for double taps. Runs in the
+ * page, and stamps each press a second after the previous one, except the second of a `dblclick`.
+ */
+function separatePresses(): void {
+  let offsetMs = 0;
+  for (const eventName of ['click', 'keyup'] as const) {
+    addEventListener(
+      eventName,
+      (event) => {
+        if (event.detail < 2) offsetMs += 1000;
+        Object.defineProperty(event, 'timeStamp', { value: event.timeStamp + offsetMs });
+      },
+      { capture: true },
+    );
+  }
+}
+
 /** Returns a blank page in a new browser context, whose storage is as after `user` signed in. */
 export async function createDevice(
   browser: Browser,
@@ -33,6 +51,7 @@ export async function createDevice(
     storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
     ...contextOptions,
   });
+  await context.addInitScript(separatePresses);
   return context.newPage();
 }
 

@@ -29,12 +29,7 @@ export async function closeSheet(page: Page): Promise<void> {
 
 /** Opens the menu of the day or split `name`, and chooses `action`. */
 export async function chooseMenuAction(page: Page, name: string, action: string): Promise<void> {
-  // A button ignores a tap that closely follows its last one.
-  await expect(async () => {
-    if (await getButton(page, action).isHidden())
-      await getButton(page, `Options for ${name}`).click({ timeout: 1000 });
-    await expect(getButton(page, action)).toBeVisible({ timeout: 500 });
-  }).toPass();
+  await getButton(page, `Options for ${name}`).click();
   await getButton(page, action).click();
 }
 
