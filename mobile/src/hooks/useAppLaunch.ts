@@ -20,7 +20,7 @@ type LaunchStatus = 'loading' | 'ready' | 'failed';
 
 async function launchApp(services: AppServices): Promise<LaunchStatus> {
   installServices(services);
-  // Without its fonts the app is still usable, so only the account decides the outcome.
+  // Without its fonts the app is still usable, so only `restoreAccount` can fail the launch.
   const [, account] = await Promise.allSettled([loadFonts(FONTS), restoreAccount()]);
   if (account.status === 'fulfilled') return 'ready';
   console.error(account.reason);

@@ -3,7 +3,7 @@ import type { PublicUser } from '@rackmates/core/models/users';
 import { useChatStore } from '../stores/chatStore';
 import { usePublicUser } from '../stores/crewsStore';
 
-/** A direct thread still knows its peer when the two no longer share a crew. */
+/** A direct thread still stores its peer when the two no longer share a crew. */
 export function useMessageSender({ threadId, senderId }: Message): PublicUser | undefined {
   const member = usePublicUser(senderId);
   const peer = useChatStore(({ threadsById }) => threadsById[threadId]?.peer);

@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CountBadge, Icon, Row, Text, Touchable } from '../components/ui';
 import { ActiveWorkoutBar } from '../components/workout/ActiveWorkoutBar';
-import { usePendingInvitationCount } from '../hooks/usePendingInvitationCount';
+import { useInvitations } from '../hooks/useInvitations';
 import { useUnreadCount } from '../hooks/useUnreadCount';
 import { colors, layoutStyles, sizes, spacing } from '../theme';
 import type { TabName } from './screenDefinition';
@@ -58,7 +58,7 @@ const TabButton = memo(function TabButton({
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const badgeCounts: Partial<Record<TabName, number>> = {
     CrewsTab: useUnreadCount(),
-    ChallengesTab: usePendingInvitationCount(),
+    ChallengesTab: useInvitations().length,
   };
   return (
     <View style={[styles.container, { paddingBottom: insets.bottom }]}>

@@ -22,7 +22,7 @@ const baseSchema = z.object({
   code: z.string(),
 });
 
-/** By the field with which the user proves that the account is theirs. */
+/** Keyed by the field that authenticates the change. */
 const FORM_SCHEMAS = {
   none: baseSchema,
   currentPassword: baseSchema.extend({ currentPassword: passwordAttemptSchema }),
@@ -31,26 +31,27 @@ const FORM_SCHEMAS = {
 
 export default function ChangePasswordScreen(): ReactElement {
   const [{ email, hasPassword }] = useState(getCurrentUser);
-  const [proof, setProof] = useState<keyof typeof FORM_SCHEMAS>(
+  const [credentialField, setCredentialField] = useState<keyof typeof FORM_SCHEMAS>(
     hasPassword ? 'currentPassword' : 'none',
   );
   const form = useForm({
-    resolver: zodResolver(FORM_SCHEMAS[proof]),
+    resolver: zodResolver(FORM_SCHEMAS[credentialField]),
     defaultValues: { password: '', currentPassword: '', code: '' },
   });
   const submit = useFormSubmit(
     form,
-    ({ password, ...proofs }) =>
-      changePassword({ password, ...(proof !== 'none' && { [proof]: proofs[proof] }) }).then(
-        goBack,
-      ),
+    ({ password, ...credentials }) =>
+      changePassword({
+        password,
+        ...(credentialField !== 'none' && { [credentialField]: credentials[credentialField] }),
+      }).then(goBack),
     { wrong_credentials: 'currentPassword', wrong_code: 'code', expired_code: 'code' },
     { wrong_credentials: "That isn't your current password." },
   );
   const focusPassword = (): void => form.setFocus('password');
 
-  function askForCode(): void {
-    setProof('code');
+  function showCodeField(): void {
+    setCredentialField('code');
     form.resetField('code');
   }
 
@@ -62,7 +63,7 @@ export default function ChangePasswordScreen(): ReactElement {
       <Text color="textSecondary">
         Saving signs you out on your other devices. You can still sign in with a code.
       </Text>
-      {proof === 'currentPassword' && (
+      {credentialField === 'currentPassword' && (
         <PasswordField
           control={form.control}
           name="currentPassword"
@@ -70,7 +71,7 @@ export default function ChangePasswordScreen(): ReactElement {
           onSubmitEditing={focusPassword}
         />
       )}
-      {proof === 'code' && (
+      {credentialField === 'code' && (
         <CodeField control={form.control} name="code" onComplete={focusPassword} />
       )}
       <PasswordField
@@ -83,8 +84,8 @@ export default function ChangePasswordScreen(): ReactElement {
       {hasPassword && (
         <ResendCodeButton
           email={email}
-          label={proof === 'code' ? undefined : 'Forgot it? E-mail me a code'}
-          onSent={askForCode}
+          label={credentialField === 'code' ? undefined : 'Forgot it? E-mail me a code'}
+          onSent={showCodeField}
         />
       )}
     </Screen>

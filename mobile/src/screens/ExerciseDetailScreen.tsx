@@ -2,9 +2,8 @@ import { hasRecords } from '@rackmates/core/rules/recordValues';
 import { useState, type ReactElement } from 'react';
 import { describeExercise } from '../components/exercises/exerciseLabels';
 import { ExerciseSessionList } from '../components/history/ExerciseSessionList';
-import { SectionChips } from '../components/profile/SectionChips';
 import { ExerciseProgress } from '../components/records/ExerciseProgress';
-import { Screen, ScreenHeader } from '../components/ui';
+import { Screen, ScreenHeader, SectionChips } from '../components/ui';
 import type { ScreenProps } from '../navigation/screens';
 import { useExercise } from '../stores/exercisesStore';
 

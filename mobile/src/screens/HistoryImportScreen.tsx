@@ -1,9 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
-import { ImportPreview } from '../components/import/ImportPreview';
+import { ImportDoneStep } from '../components/import/ImportDoneStep';
+import { ImportPreviewStep } from '../components/import/ImportPreviewStep';
 import { ImportProgress } from '../components/import/ImportProgress';
-import { ImportQuestion } from '../components/import/ImportQuestion';
-import { ImportResult } from '../components/import/ImportResult';
-import { ImportStart } from '../components/import/ImportStart';
+import { ImportQuestionStep } from '../components/import/ImportQuestionStep';
+import { ImportStartStep } from '../components/import/ImportStartStep';
 import { Screen, ScreenHeader } from '../components/ui';
 import { resetImportFlow, useImportFlowStore } from '../stores/importFlowStore';
 
@@ -17,13 +17,13 @@ export default function HistoryImportScreen(): ReactElement {
       onBack={'job' in flow ? resetImportFlow : undefined}
     />
   );
-  if (flow.step === 'preview') return <ImportPreview header={header} {...flow} />;
+  if (flow.step === 'preview') return <ImportPreviewStep header={header} {...flow} />;
   return (
     <Screen header={header}>
-      {flow.step === 'start' && <ImportStart {...flow} />}
-      {flow.step === 'question' && <ImportQuestion ambiguity={flow.ambiguity} />}
+      {flow.step === 'start' && <ImportStartStep {...flow} />}
+      {flow.step === 'question' && <ImportQuestionStep ambiguity={flow.ambiguity} />}
       {flow.step === 'upload' && <ImportProgress isRunning />}
-      {flow.step === 'done' && <ImportResult {...flow} />}
+      {flow.step === 'done' && <ImportDoneStep {...flow} />}
     </Screen>
   );
 }

@@ -18,7 +18,7 @@ export default function HomeScreen(): ReactElement {
     >
       <WeekDayCircles />
       <SyncStatusNotice />
-      {/* A failure in a crew's card must not take Start with it. */}
+      {/* A render error in the feed must not unmount the start panel. */}
       <ErrorBoundary>
         <HomeFeed />
       </ErrorBoundary>

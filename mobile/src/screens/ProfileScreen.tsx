@@ -3,15 +3,14 @@ import { HistorySection } from '../components/history/HistorySection';
 import { OwnProfileHeader } from '../components/profile/OwnProfileHeader';
 import { OwnRanksSection } from '../components/profile/OwnRanksSection';
 import { OwnRecordsSection } from '../components/profile/OwnRecordsSection';
-import { SectionChips } from '../components/profile/SectionChips';
 import { FirstDownloadState } from '../components/sync/FirstDownloadState';
-import { Screen } from '../components/ui';
+import { Screen, SectionChips } from '../components/ui';
 import { useAccountDataStatus } from '../hooks/useAccountDataStatus';
 
 const SECTIONS = ['Ranks', 'Records', 'History'] as const;
 type Section = (typeof SECTIONS)[number];
 
-const ProfileSection = memo(function ProfileSection({
+const SectionContent = memo(function SectionContent({
   section,
 }: {
   section: Section;
@@ -34,7 +33,7 @@ export default function ProfileScreen(): ReactElement {
   );
   return (
     <Screen header={header} isScrollable={section === 'Ranks'}>
-      {section && <ProfileSection section={section} />}
+      {section && <SectionContent section={section} />}
     </Screen>
   );
 }

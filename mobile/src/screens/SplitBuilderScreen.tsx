@@ -70,7 +70,7 @@ export default function SplitBuilderScreen({ params }: ScreenProps<'SplitBuilder
       )}
       {isBlank && (
         <StarterSplitList
-          onChoose={(starter) =>
+          onSelect={(starter) =>
             updateContent(({ name }) =>
               name === DEFAULT_SPLIT_NAME ? starter : { days: starter.days },
             )

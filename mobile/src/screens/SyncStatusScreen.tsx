@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FailedItemCard } from '../components/sync/FailedItemCard';
 import { PendingItemList } from '../components/sync/PendingItemList';
-import { StorageProblems } from '../components/sync/StorageProblems';
+import { StorageErrorCards } from '../components/sync/StorageErrorCards';
 import { Button, EmptyState, Screen, ScreenHeader } from '../components/ui';
 import { syncPendingItems, useSyncStatusStore } from '../stores/syncStatusStore';
 
@@ -15,7 +15,7 @@ export default function SyncStatusScreen(): ReactElement {
       header={<ScreenHeader title="Sync" />}
       footer={canSync && <Button label="Sync now" icon="sync" onPress={syncPendingItems} />}
     >
-      <StorageProblems />
+      <StorageErrorCards />
       {failedItems.map((item) => (
         <FailedItemCard key={`${item.kind}:${item.id}`} item={item} />
       ))}

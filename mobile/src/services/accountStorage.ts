@@ -24,7 +24,7 @@ export interface AccountStorage extends Omit<StorageWriter, 'writeText'> {
 }
 
 interface StoredEntry {
-  /** The key in device storage. Each `~` at its end steps past an unreadable value. */
+  /** The key in device storage. One `~` is appended for each unreadable value that it must not overwrite. */
   deviceKey: string;
   /** `null` when the device failed to read it. */
   text: string | null;

@@ -6,7 +6,7 @@ import { findSet, isRoundComplete, type SetLocation } from '@rackmates/core/rule
 import { getNow, getServices } from '../services/appServices';
 import { getCurrentUser } from './authStore';
 import { getExercisePreference } from './exercisesStore';
-import { startRestTimer, stopRestTimer, useRestTimerStore } from './restTimerStore';
+import { startRest, stopRest, useRestStore } from './restStore';
 import { getWorkout, saveWorkout, useWorkoutsStore } from './workoutsStore';
 
 export function createEditContext(): EditContext {
@@ -53,11 +53,11 @@ export function markSetDone(setId: string, reportedAt = getNow()): void {
   saveWorkout(recordActivity(workout, completedAt));
 
   // A tick that arrives late leaves the rest of a later set running, unless the clock moved back.
-  const restStartedAt = useRestTimerStore.getState().timer?.startedAt ?? 0;
+  const restStartedAt = useRestStore.getState().timer?.startedAt ?? 0;
   if (completedAt < restStartedAt && restStartedAt <= now) return;
-  if (!isRoundComplete(workout, setId)) return stopRestTimer();
+  if (!isRoundComplete(workout, setId)) return stopRest();
   const endsAt = completedAt + getRestSec(location.block.exerciseId) * SECOND_MS;
-  startRestTimer({ workoutId: workout.id, setId, startedAt: completedAt, endsAt });
+  startRest({ workoutId: workout.id, setId, startedAt: completedAt, endsAt });
 }
 
 export function markSetNotDone(setId: string): void {
@@ -65,5 +65,5 @@ export function markSetNotDone(setId: string): void {
   if (!location) return;
   const now = getNow();
   saveWorkout(recordActivity(untickSet(location.workout, setId, now), now));
-  if (useRestTimerStore.getState().timer?.setId === setId) stopRestTimer();
+  if (useRestStore.getState().timer?.setId === setId) stopRest();
 }

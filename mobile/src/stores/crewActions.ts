@@ -4,7 +4,7 @@ import { createEmitter } from '../utils/emitter';
 import { useBootstrapStore } from './bootstrapStore';
 import { getCrews, useCrewsStore } from './crewsStore';
 
-/** Counts the changes that this device learned of, so that a response that predates one is detected. */
+/** Counts the changes that this device received, so that a response that predates one is detected. */
 let changeCount = 0;
 let changeCountAtBootstrap = 0;
 

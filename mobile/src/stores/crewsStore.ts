@@ -35,8 +35,8 @@ export function useCrewMates(): PublicUser[] {
   const userId = useCurrentUserId();
   return useMemo(() => {
     const members = crews.flatMap((crew) => crew.members).filter(({ id }) => id !== userId);
-    return [...new Map(members.map((member) => [member.id, member])).values()].sort((a, b) =>
-      a.displayName.localeCompare(b.displayName),
+    return [...new Map(members.map((member) => [member.id, member])).values()].sort((left, right) =>
+      left.displayName.localeCompare(right.displayName),
     );
   }, [crews, userId]);
 }

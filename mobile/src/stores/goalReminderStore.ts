@@ -35,22 +35,22 @@ const rescheduleReminders = coalesceRuns(() =>
   ).catch((error: unknown) => console.warn('Scheduling the goal reminders failed', error)),
 );
 
-function rescheduleIfEnabled(): void {
+function rescheduleEnabledReminders(): void {
   if (isReminderEnabled()) void rescheduleReminders();
 }
 
 /** Reschedules the notifications whenever the setting, a goal or the user's workouts change. */
 export function startGoalReminders(session: AccountSession): void {
   session.onStop(useGoalReminderStore.subscribe(() => void rescheduleReminders()));
-  session.onStop(useCrewsStore.subscribe(rescheduleIfEnabled));
-  session.onStop(useWeeksStore.subscribe(rescheduleIfEnabled));
+  session.onStop(useCrewsStore.subscribe(rescheduleEnabledReminders));
+  session.onStop(useWeeksStore.subscribe(rescheduleEnabledReminders));
   session.onStop(
     useWorkoutsStore.subscribe((state, previous) => {
-      if (state.finishedWorkouts !== previous.finishedWorkouts) rescheduleIfEnabled();
+      if (state.finishedWorkouts !== previous.finishedWorkouts) rescheduleEnabledReminders();
     }),
   );
-  session.onForeground(rescheduleIfEnabled);
+  session.onForeground(rescheduleEnabledReminders);
   // The run starts after sign-out has reset the setting, so it cancels every reminder.
-  session.onStop(rescheduleIfEnabled);
-  rescheduleIfEnabled();
+  session.onStop(rescheduleEnabledReminders);
+  rescheduleEnabledReminders();
 }

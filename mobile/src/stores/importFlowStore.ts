@@ -15,7 +15,7 @@ import { getMappingKey, type ImportJob } from './importJobStore';
 /** Admits today's workout in a file that has no times, and stays within the server's limit. */
 const MAX_FUTURE_MS = DAY_MS / 2;
 
-export type FileProblem = 'too_large' | 'unknown_layout' | 'not_resumable';
+export type FileErrorCode = 'too_large' | 'unknown_layout' | 'not_resumable';
 
 interface PickedFile {
   uri: string;
@@ -30,7 +30,7 @@ interface OpenFile {
 }
 
 export type ImportFlow =
-  | { step: 'start'; problem?: FileProblem; uploadError?: unknown }
+  | { step: 'start'; fileErrorCode?: FileErrorCode; uploadError?: unknown }
   | ({ step: 'question'; ambiguity: HistoryAmbiguityError } & OpenFile)
   | ({ step: 'preview'; history: ParsedHistory } & OpenFile)
   | { step: 'upload' }
@@ -60,10 +60,11 @@ function parseOpenFile({ fileUri, table, job }: OpenFile): void {
 }
 
 export async function openHistoryFile({ uri, name, size = 0 }: PickedFile): Promise<void> {
-  if (size > MAX_HISTORY_FILE_BYTES) return setImportFlow({ step: 'start', problem: 'too_large' });
+  if (size > MAX_HISTORY_FILE_BYTES)
+    return setImportFlow({ step: 'start', fileErrorCode: 'too_large' });
   const { fileStore, generateId } = getServices();
   const table = readHistoryTable(await fileStore.readText(uri));
-  if (!table) return setImportFlow({ step: 'start', problem: 'unknown_layout' });
+  if (!table) return setImportFlow({ step: 'start', fileErrorCode: 'unknown_layout' });
   const job: ImportJob = {
     importId: generateId(),
     fileName: truncateName(name),

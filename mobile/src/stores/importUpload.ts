@@ -21,7 +21,7 @@ function isCurrentJob({ importId }: ImportJob): boolean {
   return useImportJobStore.getState().job?.importId === importId;
 }
 
-/** Forgets the job. The workouts that it has uploaded stay until the import is undone. */
+/** Removes the job and its stored file. The workouts that it has uploaded stay until the import is undone. */
 export async function closeImportJob(job: ImportJob): Promise<void> {
   useImportJobStore.setState({ job: null });
   await getServices().fileStore.deleteFile(getStoredFileName(job));
@@ -79,7 +79,7 @@ export async function resumeImport(job: ImportJob): Promise<void> {
   const history = parseHistoryCsv(text, job.options);
   // uploadedCount is an index into the workouts, so it is valid for the same parse result only.
   if (history.workouts.length !== job.workoutCount) {
-    setImportFlow({ step: 'start', problem: 'not_resumable' });
+    setImportFlow({ step: 'start', fileErrorCode: 'not_resumable' });
     return closeImportJob(job);
   }
   if (isCurrentJob(job)) await runUpload(job, history);

@@ -12,25 +12,25 @@ import { useWorkoutsStore } from './workoutsStore';
 
 const NO_BLOCKS: PerformedSet[][] = [];
 
-const serverPerformancesStore = createAccountStore<{ performances: ExercisePerformance[] }>(
+const useServerPerformancesStore = createAccountStore<{ performances: ExercisePerformance[] }>(
   { performances: [] },
   { key: 'lastTime', schema: z.object({ performances: z.array(exercisePerformanceSchema) }) },
 );
 
 /** The device's copy of a workout, or its deletion, is never older than the server's numbers. */
-function overlayHeldWorkouts(): { performances: ExercisePerformance[] } {
+function overlayLocalWorkouts(): { performances: ExercisePerformance[] } {
   const { finishedWorkouts, deletedWorkoutIds } = useWorkoutsStore.getState();
   const overlaidIds = new Set([...finishedWorkouts.map(({ id }) => id), ...deletedWorkoutIds]);
-  const serverPerformances = serverPerformancesStore
+  const serverPerformances = useServerPerformancesStore
     .getState()
     .performances.filter(({ workoutId }) => !overlaidIds.has(workoutId));
   return { performances: [...finishedWorkouts.flatMap(listPerformances), ...serverPerformances] };
 }
 
-const useLastTimeStore = create(overlayHeldWorkouts);
-const refreshOverlay = (): void => useLastTimeStore.setState(overlayHeldWorkouts());
+const useLastTimeStore = create(overlayLocalWorkouts);
+const refreshOverlay = (): void => useLastTimeStore.setState(overlayLocalWorkouts());
 
-serverPerformancesStore.subscribe(refreshOverlay);
+useServerPerformancesStore.subscribe(refreshOverlay);
 useWorkoutsStore.subscribe((state, previous) => {
   if (
     state.finishedWorkouts !== previous.finishedWorkouts ||
@@ -41,7 +41,7 @@ useWorkoutsStore.subscribe((state, previous) => {
 });
 
 export function storePerformances(performances: ExercisePerformance[]): void {
-  serverPerformancesStore.setState((state) => replaceEqualDeep(state, { performances }));
+  useServerPerformancesStore.setState((state) => replaceEqualDeep(state, { performances }));
 }
 
 /** Returns last time's done sets, one list for each block of the exercise; empty without history. */

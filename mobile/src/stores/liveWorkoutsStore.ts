@@ -23,10 +23,10 @@ export const useLiveWorkoutsStore = createAccountStore<LiveWorkoutsState>({
 export function applyLiveWorkout(workout: LiveWorkout): void {
   const { workoutsByUserId, endedWorkoutIds } = useLiveWorkoutsStore.getState();
   if (endedWorkoutIds.includes(workout.id)) return;
-  const heldWorkout = workoutsByUserId[workout.userId];
-  if (heldWorkout && !endedWorkoutIds.includes(heldWorkout.id)) {
-    const version = heldWorkout.id === workout.id ? 'revision' : 'lastActivityAt';
-    if (workout[version] <= heldWorkout[version]) return;
+  const storedWorkout = workoutsByUserId[workout.userId];
+  if (storedWorkout && !endedWorkoutIds.includes(storedWorkout.id)) {
+    const version = storedWorkout.id === workout.id ? 'revision' : 'lastActivityAt';
+    if (workout[version] <= storedWorkout[version]) return;
   }
   useLiveWorkoutsStore.setState({
     workoutsByUserId: { ...workoutsByUserId, [workout.userId]: workout },

@@ -14,7 +14,7 @@ export type PlanInputStep = 'idle' | 'typing' | 'scanning' | 'unreadable';
 
 export const usePlanInputStore = createAccountStore<{ step: PlanInputStep }>({ step: 'idle' });
 
-const scanStore = createAccountStore(
+const useScanStore = createAccountStore(
   { hasMetricsConsent: false, isPickerOpen: false },
   {
     key: 'planScan',
@@ -27,7 +27,7 @@ export function setPlanInputStep(step: PlanInputStep): void {
 }
 
 async function requestMetricsConsent(): Promise<boolean> {
-  if (!getServices().textRecognizer.sendsUsageMetrics || scanStore.getState().hasMetricsConsent)
+  if (!getServices().textRecognizer.sendsUsageMetrics || useScanStore.getState().hasMetricsConsent)
     return true;
   const choice = await showDialog({
     title: 'Before you scan',
@@ -39,7 +39,7 @@ async function requestMetricsConsent(): Promise<boolean> {
     ],
   });
   if (choice === 'type') setPlanInputStep('typing');
-  if (choice === 'scan') scanStore.setState({ hasMetricsConsent: true });
+  if (choice === 'scan') useScanStore.setState({ hasMetricsConsent: true });
   return choice === 'scan';
 }
 
@@ -59,19 +59,19 @@ async function scanPhoto(photoUri: string): Promise<void> {
 
 export async function scanPlanPage(source: PhotoSource): Promise<void> {
   if (!(await requestMetricsConsent())) return;
-  scanStore.setState({ isPickerOpen: true });
+  useScanStore.setState({ isPickerOpen: true });
   const photoUri = await pickPhoto({
     source,
     maxEdgePx: MAX_PHOTO_EDGE_PX,
     purpose: 'photograph your plan',
-  }).finally(() => scanStore.setState({ isPickerOpen: false }));
+  }).finally(() => useScanStore.setState({ isPickerOpen: false }));
   if (photoUri) await scanPhoto(photoUri);
 }
 
 /** Scans the photo that was picked while Android had stopped the app. */
 export async function resumeInterruptedScan(): Promise<void> {
-  if (!scanStore.getState().isPickerOpen) return;
-  scanStore.setState({ isPickerOpen: false });
+  if (!useScanStore.getState().isPickerOpen) return;
+  useScanStore.setState({ isPickerOpen: false });
   const photoUri = await recoverPickedPhoto(MAX_PHOTO_EDGE_PX);
   if (photoUri) await scanPhoto(photoUri);
 }

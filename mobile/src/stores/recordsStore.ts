@@ -18,7 +18,7 @@ import { getExercise, useExercisesStore } from './exercisesStore';
 import { useWorkoutsStore } from './workoutsStore';
 
 /** The server's copy. The functions below overlay the device's workouts on it. */
-export const useRecordsStore = createAccountStore<RecordsBootstrap>(
+const useRecordsStore = createAccountStore<RecordsBootstrap>(
   { revision: 0, workoutCount: 0, recentWorkoutIds: [], recentSince: 0, records: [] },
   { key: 'records', schema: recordsBootstrapSchema },
 );

@@ -8,16 +8,16 @@ import { showToast } from './toastStore';
 
 export type SplitContent = Pick<Split, 'name' | 'days'>;
 
-/** Tells the user when the account already has `MAX_SPLITS_PER_USER` splits. */
+/** Returns `false`, and shows an error toast, when the account already has `MAX_SPLITS_PER_USER` splits. */
 export function checkSplitLimit(): boolean {
-  const hasRoom = useSplitsStore.getState().splits.length < MAX_SPLITS_PER_USER;
-  if (!hasRoom) {
+  const isBelowLimit = useSplitsStore.getState().splits.length < MAX_SPLITS_PER_USER;
+  if (!isBelowLimit) {
     showToast({
       message: `You can keep up to ${MAX_SPLITS_PER_USER} splits. Delete one first.`,
       isError: true,
     });
   }
-  return hasRoom;
+  return isBelowLimit;
 }
 
 /** Returns `false` at the limit. The split is active only when it is the account's first. */
@@ -46,7 +46,7 @@ export function duplicateSplit({ name, days }: SplitContent): void {
   });
 }
 
-export async function confirmSplitDeletion({ id, name }: Split): Promise<void> {
+export async function confirmDeleteSplit({ id, name }: Split): Promise<void> {
   const isConfirmed = await confirmAction({
     title: `Delete ${name}?`,
     message: "The workouts you've logged with it stay in your history.",

@@ -24,9 +24,9 @@ export function useSplit(splitId: string): Split | undefined {
 /** Stores the split at once, with a new `updatedAt`, and queues it. A deleted split stays deleted. */
 export function saveSplit(split: Omit<Split, 'updatedAt' | 'revision'>): void {
   const { splits } = getSyncServices().training;
-  const heldEntity = splits.getRecords()[split.id]?.entity;
-  if (heldEntity && isTombstone(heldEntity)) return;
-  const { updatedAt = 0, revision = 0 } = heldEntity ?? {};
+  const storedEntity = splits.getRecords()[split.id]?.entity;
+  if (storedEntity && isTombstone(storedEntity)) return;
+  const { updatedAt = 0, revision = 0 } = storedEntity ?? {};
   splits.saveEntity({
     ...split,
     updatedAt: getNextUpdatedAt(updatedAt, getNow()),

@@ -34,7 +34,7 @@ function discardWorkout(workoutId: string): void {
 }
 
 /** A workout left open on screen for hours ends at its last activity, as auto-finish would end it. */
-function finishNow(workout: Workout): Workout {
+function finishWorkoutNow(workout: Workout): Workout {
   const now = getNow();
   return finishWorkout(workout, isIdleWorkout(workout, now) ? workout.lastActivityAt : now, now);
 }
@@ -42,21 +42,21 @@ function finishNow(workout: Workout): Workout {
 /** Asks to finish or discard a workout that is not on screen. Resolves `false` on cancel. */
 async function promptToEndWorkout(
   workoutId: string,
-  { title, request }: { title: string; request: string },
+  { title, instruction }: { title: string; instruction: string },
 ): Promise<boolean> {
   const workout = findActiveWorkout(workoutId);
   if (!workout) return true;
   const doneSetCount = countDoneSets(workout);
   const choice = await showDialog({
     title,
-    message: `${workout.name}, started at ${formatTime(workout.startedAt)}, has ${formatCount(doneSetCount, 'set')} done. ${request}`,
+    message: `${workout.name}, started at ${formatTime(workout.startedAt)}, has ${formatCount(doneSetCount, 'set')} done. ${instruction}`,
     actions: [
       ...(doneSetCount > 0 ? [{ label: 'Finish it', value: 'finish' }] : []),
       { label: 'Discard it', value: 'discard', variant: 'destructive' },
     ],
   });
   if (choice === 'discard') {
-    if (hasNewDoneSets(workout)) return promptToEndWorkout(workoutId, { title, request });
+    if (hasNewDoneSets(workout)) return promptToEndWorkout(workoutId, { title, instruction });
     discardWorkout(workoutId);
   }
   const latestWorkout = findActiveWorkout(workoutId);
@@ -74,7 +74,7 @@ export async function startWorkout(template?: WorkoutTemplate): Promise<void> {
   for (const { id } of listActiveWorkouts()) {
     const hasEnded = await promptToEndWorkout(id, {
       title: 'Workout in progress',
-      request: 'End it to start this one.',
+      instruction: 'End it to start this one.',
     });
     if (!hasEnded) return;
   }
@@ -93,7 +93,7 @@ export async function resolveOtherWorkouts(keptWorkoutId: string): Promise<void>
   for (const workout of listActiveWorkouts().filter(({ id }) => id !== keptWorkoutId)) {
     const hasEnded = await promptToEndWorkout(workout.id, {
       title: 'Two workouts in progress',
-      request: `End it to carry on with ${keptWorkout.name}, started at ${formatTime(keptWorkout.startedAt)}.`,
+      instruction: `End it to carry on with ${keptWorkout.name}, started at ${formatTime(keptWorkout.startedAt)}.`,
     });
     if (!hasEnded) return;
   }
@@ -124,7 +124,7 @@ export async function confirmDiscardWorkout(workoutId: string): Promise<void> {
 /** Resolves at once when every set is done and the workout counts. */
 async function confirmIncompleteWorkout(workout: Workout): Promise<boolean> {
   const remainingSetCount = countSets(workout) - countDoneSets(workout);
-  const uncountedReason = explainUncountedWorkout(finishNow(workout));
+  const uncountedReason = explainUncountedWorkout(finishWorkoutNow(workout));
   const warnings = [
     remainingSetCount > 0 &&
       `${formatCount(remainingSetCount, 'set is', 'sets are')} not done and will be left out.`,
@@ -148,6 +148,6 @@ export async function confirmFinishWorkout(workoutId: string): Promise<void> {
   const latestWorkout = findActiveWorkout(workoutId);
   if (!isConfirmed || !latestWorkout) return;
   dismissToast();
-  saveWorkout(finishNow(latestWorkout));
+  saveWorkout(finishWorkoutNow(latestWorkout));
   replaceScreen('CardEditor', { cardId: workoutId });
 }

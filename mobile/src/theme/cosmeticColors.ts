@@ -12,13 +12,13 @@ export interface ChatColor {
   /** The sender's name and bubble border, as crew-mates see them. */
   accent: string;
   /** The sender's own bubble, under `colors.onAccent` text. */
-  bright: Fill;
+  lightFill: Fill;
   /** The bubble that crew-mates see, under `colors.text` and `accent` text. */
-  deep: Fill;
+  darkFill: Fill;
 }
 
-function createSolidColor(accent: string, deep: string): ChatColor {
-  return { accent, bright: accent, deep };
+function createSolidColor(accent: string, darkFill: string): ChatColor {
+  return { accent, lightFill: accent, darkFill };
 }
 
 const CHAT_COLORS: Record<CosmeticItem<'color'>['id'], ChatColor> = {
@@ -35,23 +35,23 @@ const CHAT_COLORS: Record<CosmeticItem<'color'>['id'], ChatColor> = {
   'color-chalk': createSolidColor('#FFFFFF', '#5A5C5E'),
   'color-sunset': {
     accent: '#FFC27A',
-    bright: ['#FFD45E', '#FF8F6B', '#FF7AC0'],
-    deep: ['#663A0C', '#6E2622', '#641C4C'],
+    lightFill: ['#FFD45E', '#FF8F6B', '#FF7AC0'],
+    darkFill: ['#663A0C', '#6E2622', '#641C4C'],
   },
   'color-aurora': {
     accent: '#8CF5C6',
-    bright: ['#6BF2A8', '#62C9FF', '#CFA0FF'],
-    deep: ['#0E5238', '#14436B', '#4A2A7A'],
+    lightFill: ['#6BF2A8', '#62C9FF', '#CFA0FF'],
+    darkFill: ['#0E5238', '#14436B', '#4A2A7A'],
   },
   'color-nebula': {
     accent: '#F0B8FF',
-    bright: ['#8C9BFF', '#E08CFF', '#FF8FB1'],
-    deep: ['#232A80', '#531F78', '#6B1A44'],
+    lightFill: ['#8C9BFF', '#E08CFF', '#FF8FB1'],
+    darkFill: ['#232A80', '#531F78', '#6B1A44'],
   },
   'color-tropic': {
     accent: '#E4FA7A',
-    bright: ['#FFF066', '#8FEB6B', '#2FD6D6'],
-    deep: ['#524A06', '#22541A', '#054F57'],
+    lightFill: ['#FFF066', '#8FEB6B', '#2FD6D6'],
+    darkFill: ['#524A06', '#22541A', '#054F57'],
   },
 };
 

@@ -26,13 +26,13 @@ interface ChallengeResult {
   winners: readonly Participant[];
 }
 
-export function getLiftName(exerciseId: string): string {
+export function getChallengeLiftName(exerciseId: string): string {
   return findCatalogExercise(exerciseId)?.name ?? 'lift';
 }
 
 /** "Most workouts", "Biggest Squat gain", "10 workouts each" */
 export function getChallengeTitle({ exerciseId, target }: ChallengeTerms): string {
-  if (exerciseId !== null) return `Biggest ${getLiftName(exerciseId)} gain`;
+  if (exerciseId !== null) return `Biggest ${getChallengeLiftName(exerciseId)} gain`;
   return target === null ? 'Most workouts' : `${formatCount(target, 'workout')} each`;
 }
 

@@ -5,7 +5,7 @@ import type { SetField } from '@rackmates/core/rules/editing/setInput';
 import { getDisplayWeight } from '@rackmates/core/rules/units';
 import { formatTimer } from './format';
 
-export const FIELD_NAMES: Record<SetField, string> = {
+export const SET_FIELD_LABELS: Record<SetField, string> = {
   weightKg: 'weight',
   reps: 'reps',
   durationSec: 'time',
@@ -16,7 +16,7 @@ export function getCountField({ trackingType }: Exercise): SetField {
   return trackingType === 'timed' ? 'durationSec' : 'reps';
 }
 
-/** Says what the weight means: "kg", "kg each" for dumbbells, "+kg" for added load, "kg assist". */
+/** Returns the label of a weight: "kg", "kg each" for dumbbells, "+kg" for added load, "kg assist". */
 export function formatWeightUnit({ trackingType, barType }: Exercise, unit: Unit): string {
   if (trackingType === 'assisted') return `${unit} assist`;
   if (barType === 'dumbbell') return `${unit} each`;

@@ -23,7 +23,7 @@ export function getDefaultWorkoutName(startedAt: number): string {
   return hour < 12 ? 'Morning workout' : 'Afternoon workout';
 }
 
-/** Says why a finished workout is too short for goals, or returns `null` when it is long enough. */
+/** Returns why a finished workout is too short for goals, or `null` when it is long enough. */
 export function explainUncountedWorkout(workout: Workout): string | null {
   const durationSec = getDurationSec(workout);
   const doneSetCount = countDoneSets(workout);

@@ -1,4 +1,4 @@
-import { test as baseTest, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import { expect, test as baseTest, type BrowserContextOptions, type Page } from '@playwright/test';
 import { startTestServer, type TestServer } from '../../support/testServer';
 import type { TestUser } from '../../support/testUser';
 import { createDevice } from './device';
@@ -21,15 +21,15 @@ interface Fixtures {
   pages: Page[];
 }
 
-function collectProblems(page: Page, serverUrl: string, problems: string[]): void {
-  page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
+function collectPageErrors(page: Page, serverUrl: string, pageErrors: string[]): void {
+  page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
   page.on('console', (message) => {
     if (message.type() === 'error' && !NETWORK_LOG.test(message.text()))
-      problems.push(message.text());
+      pageErrors.push(message.text());
   });
   page.on('request', (request) => {
     const url = request.url();
-    if (url.startsWith('http') && !url.startsWith(serverUrl)) problems.push(`Request to ${url}`);
+    if (url.startsWith('http') && !url.startsWith(serverUrl)) pageErrors.push(`Request to ${url}`);
   });
 }
 
@@ -44,19 +44,19 @@ export const test = baseTest.extend<Fixtures>({
   pages: ({}, provide) => provide([]),
 
   openApp: async ({ browser, server, pages }, provide) => {
-    const problems: string[] = [];
+    const pageErrors: string[] = [];
     await provide(async (user, path = '/', contextOptions) => {
       const page = await createDevice(browser, server, user, {
         reducedMotion: 'reduce',
         ...contextOptions,
       });
       pages.push(page);
-      collectProblems(page, server.url, problems);
+      collectPageErrors(page, server.url, pageErrors);
       await page.goto(path);
       return page;
     });
     await Promise.all(pages.map((page) => page.context().close()));
-    expect(problems, 'console errors and requests to other hosts').toEqual([]);
+    expect(pageErrors, 'console errors and requests to other hosts').toEqual([]);
   },
 
   advanceTime: ({ server, pages }, provide) =>

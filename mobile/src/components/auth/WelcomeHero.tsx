@@ -9,7 +9,7 @@ const MIN_SIZE = 180;
 const MAX_SIZE = 330;
 /** The height of the text and buttons below the hero. */
 const RESERVED_HEIGHT = 445;
-const LOGO_SHARE = 0.34;
+const LOGO_SIZE_RATIO = 0.34;
 const RING_RADIUS = 33;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 const ARC_DASHES = [RING_LENGTH * 0.21, RING_LENGTH];
@@ -46,7 +46,7 @@ export function WelcomeHero(): ReactElement {
         <Circle r={26} fill={colors.screen} stroke={colors.raised} strokeWidth={1.2} />
       </Svg>
       <View style={[StyleSheet.absoluteFill, layoutStyles.centered]}>
-        <Logo size={size * LOGO_SHARE} />
+        <Logo size={size * LOGO_SIZE_RATIO} />
       </View>
       <Pill label="100×5" icon="check" tone="success" style={[styles.pill, styles.setPill]} />
       <Pill

@@ -2,7 +2,10 @@ import type { StickerId } from '@rackmates/core/catalog/stickers';
 import type { Card } from '@rackmates/core/models/cards';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useCardEditor } from '../../hooks/useCardEditor';
+import { useCardWidth } from '../../hooks/useCardWidth';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { useStorySharing } from '../../hooks/useStorySharing';
 import { useCrews } from '../../stores/crewsStore';
 import { spacing } from '../../theme';
 import { createPlacedSticker } from '../../utils/cardGeometry';
@@ -17,9 +20,6 @@ import {
   type StickerSelectionProps,
 } from './stickers/EditableStickerLayer';
 import { StickerToolbar } from './stickers/StickerToolbar';
-import { useCardEditor } from './useCardEditor';
-import { useCardWidth } from './useCardWidth';
-import { useStorySharing } from './useStorySharing';
 
 /** The header, tools and footer, which share the screen with the whole card. */
 const CONTROLS_HEIGHT = 280;

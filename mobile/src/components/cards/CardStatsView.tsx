@@ -40,7 +40,7 @@ function listTotals(stats: CardStats, unit: Unit): { label: string; value: strin
     .slice(0, TOTAL_COUNT);
 }
 
-function ExerciseRow({
+function CardExerciseRow({
   exercise,
   scale,
 }: {
@@ -107,7 +107,7 @@ export const CardStatsView = memo(function CardStatsView({
       </Row>
       <View style={{ gap: gap / 2 }}>
         {exercises.map((exercise) => (
-          <ExerciseRow key={exercise.id} exercise={exercise} scale={scale} />
+          <CardExerciseRow key={exercise.id} exercise={exercise} scale={scale} />
         ))}
         {hiddenCount > 0 && (
           <CardText

@@ -3,13 +3,13 @@ import type { Crew } from '@rackmates/core/models/crews';
 import { hasFreeSlot } from '@rackmates/core/rules/challengeActions';
 import type { ReactElement } from 'react';
 import { useApiQuery } from '../../hooks/useApiQuery';
+import { useChallengeForm } from '../../hooks/useChallengeForm';
 import { USER_MESSAGE_BY_ERROR_CODE } from '../../services/errorMessages';
 import { useCrew } from '../../stores/crewsStore';
 import { Deferred, Notice, Screen, ScreenHeader, SubmitButton } from '../ui';
 import { ChallengeDateFields } from './ChallengeDateFields';
 import { ChallengeScopeFields } from './ChallengeScopeFields';
 import { ChallengeTypeFields } from './ChallengeTypeFields';
-import { useChallengeForm } from './useChallengeForm';
 
 interface ChallengeFormProps {
   initialCrew: Crew;

@@ -50,7 +50,7 @@ function useHeadline(post: ChallengePostContent, senderId: string | null): strin
   }
 }
 
-function getDetail(
+function describePostDetail(
   { phase, terms, closeReason, winningScore }: ChallengePostContent,
   unit: Unit,
 ): string {
@@ -67,7 +67,7 @@ export function ChallengePost({
   onLongPress,
 }: ChallengePostProps): ReactElement {
   const headline = useHeadline(post, senderId);
-  const detail = getDetail(post, useUnit());
+  const detail = describePostDetail(post, useUnit());
   return (
     <Touchable
       style={styles.target}

@@ -1,11 +1,11 @@
 import type { Crew } from '@rackmates/core/models/crews';
 import type { ReactElement } from 'react';
+import type { ChallengeFieldsProps } from '../../hooks/useChallengeForm';
 import { useCurrentUserId } from '../../stores/authStore';
 import { useBlockedUserIds } from '../../stores/blockedUsersStore';
 import { useCrews } from '../../stores/crewsStore';
 import { ChipGroup, Notice, Text } from '../ui';
 import { FormSection } from './FormSection';
-import type { ChallengeFieldsProps } from './useChallengeForm';
 
 const SCOPE_OPTIONS = [
   { value: 'crew', label: 'Whole crew' },

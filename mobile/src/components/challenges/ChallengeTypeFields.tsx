@@ -5,11 +5,11 @@ import {
 } from '@rackmates/core/models/challenges';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { getTypeChanges, type ChallengeFieldsProps } from '../../hooks/useChallengeForm';
 import { spacing } from '../../theme';
-import { getLiftName } from '../../utils/challengeText';
+import { getChallengeLiftName } from '../../utils/challengeText';
 import { Card, ChipGroup, Column, Icon, Stepper, Text, type IconName } from '../ui';
 import { FormSection } from './FormSection';
-import { getTypeChanges, type ChallengeFieldsProps } from './useChallengeForm';
 
 const TYPE_OPTIONS: {
   type: ChallengeInput['type'];
@@ -73,7 +73,10 @@ export function ChallengeTypeFields({ values, onChange }: ChallengeFieldsProps):
         <FormSection title="Lift">
           <ChipGroup
             label="Lift"
-            options={CHALLENGE_EXERCISE_IDS.map((value) => ({ value, label: getLiftName(value) }))}
+            options={CHALLENGE_EXERCISE_IDS.map((value) => ({
+              value,
+              label: getChallengeLiftName(value),
+            }))}
             value={exerciseId}
             onChange={(value) => onChange({ exerciseId: value })}
           />

@@ -6,8 +6,8 @@ import { useCurrentUserId, useUnit } from '../../stores/authStore';
 import { sizes } from '../../theme';
 import { formatScore, getParticipantName } from '../../utils/challengeText';
 import { formatOneRepMax } from '../../utils/format';
+import { MemberScoreBar } from '../crews/MemberScoreBar';
 import { Column, Icon, Row, Text } from '../ui';
-import { MemberScoreBar } from '../weeks/MemberScoreBar';
 
 const SUMMARY_ROW_COUNT = 4;
 

@@ -26,7 +26,12 @@ interface TrendChartProps {
   isInteractive?: boolean;
 }
 
-function Legend({ label, color, isDashed, text }: TrendSeries & { text: string }): ReactElement {
+function SeriesLegend({
+  label,
+  color,
+  isDashed,
+  text,
+}: TrendSeries & { text: string }): ReactElement {
   return (
     <Column fill>
       <Row gap="xs">
@@ -96,7 +101,7 @@ export function TrendChart(props: TrendChartProps): ReactElement {
     <Column gap="md">
       <Row gap="md" align="flex-start">
         {series.map((line, index) => (
-          <Legend
+          <SeriesLegend
             key={index}
             {...line}
             text={describePoint(findFocusedPoint(line.points, layout, focusX))}

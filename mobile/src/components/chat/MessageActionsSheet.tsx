@@ -1,11 +1,11 @@
 import type { Message } from '@rackmates/core/models/messages';
 import type { ReactElement } from 'react';
 import { useMessageSender } from '../../hooks/useMessageSender';
+import { describeMessage } from '../../services/chat/messagePreviews';
 import { useCurrentUserId } from '../../stores/authStore';
 import { confirmBlockUser } from '../../stores/blockedUsersStore';
 import { useChatStore, useThread } from '../../stores/chatStore';
 import { useCrew } from '../../stores/crewsStore';
-import { describeMessage } from '../../services/chat/messagePreviews';
 import { formatTime } from '../../utils/format';
 import { ActionSheet, Text } from '../ui';
 import { confirmDeleteMessage, listFailureActions, listTextActions } from './messageActions';
@@ -52,7 +52,7 @@ function StoredMessageSheet({
       <Text color="textSecondary" numberOfLines={2}>
         {describeMessage(message)}
       </Text>
-      {canReact && <ReactionPicker message={message} onPick={onClose} />}
+      {canReact && <ReactionPicker message={message} onSelect={onClose} />}
     </ActionSheet>
   );
 }

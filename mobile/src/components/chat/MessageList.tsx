@@ -7,7 +7,7 @@ import type { ChatRow } from '../../services/chat/chatRows';
 import { spacing } from '../../theme';
 import { List } from '../ui';
 import { ChatRowView } from './ChatRowView';
-import { HistoryHeader } from './HistoryHeader';
+import { OlderMessagesHeader } from './OlderMessagesHeader';
 
 const CHAT_POSITIONING = { startRenderingFromBottom: true };
 
@@ -46,7 +46,7 @@ export function MessageList({
       initialScrollIndex={markerIndex < 0 ? undefined : markerIndex}
       onLoad={markerIndex < 0 ? scroll.jumpToLatest : undefined}
       maintainVisibleContentPosition={CHAT_POSITIONING}
-      ListHeaderComponent={<HistoryHeader {...olderMessages} />}
+      ListHeaderComponent={<OlderMessagesHeader {...olderMessages} />}
       onStartReached={olderMessages.loadPage}
       onStartReachedThreshold={0.5}
       // In a browser `keyboardDismissMode` also blurs the composer when a new message scrolls the list.

@@ -10,11 +10,11 @@ import { Column, Row, Text, Touchable } from '../ui';
 
 interface ReactionPickerProps {
   message: Message;
-  onPick: () => void;
+  onSelect: () => void;
 }
 
 /** The viewer's unlocked reactions, and who has reacted so far. */
-export function ReactionPicker({ message, onPick }: ReactionPickerProps): ReactElement {
+export function ReactionPicker({ message, onSelect }: ReactionPickerProps): ReactElement {
   const crews = useCrews();
   const groups = useReactionGroups(message);
   const unlockedReactions = useUnlockedReactions();
@@ -30,7 +30,7 @@ export function ReactionPicker({ message, onPick }: ReactionPickerProps): ReactE
               aria-checked={isActive}
               aria-label={name}
               onPress={() => {
-                onPick();
+                onSelect();
                 return getChatClient().setReaction(message.id, id, !isActive);
               }}
               style={[layoutStyles.centered, styles.option, isActive && styles.activeOption]}

@@ -32,7 +32,7 @@ function FilledView({ fill, style, ...props }: FilledViewProps): ReactElement {
 
 interface ChatBubbleFrameProps {
   equipped: Pick<Equipped, 'color' | 'border'>;
-  /** An own bubble is bright and takes `onAccent` text; another's is deep and takes `text`. */
+  /** An own bubble is light and takes `onAccent` text; another's is dark and takes `text`. */
   isOwn: boolean;
   /** Applies to the outermost view. */
   style?: StyleProp<ViewStyle>;
@@ -46,13 +46,13 @@ export function ChatBubbleFrame({
   style,
   children,
 }: ChatBubbleFrameProps): ReactElement {
-  const { accent, bright, deep } = getChatColor(equipped.color);
+  const { accent, lightFill, darkFill } = getChatColor(equipped.color);
   const { frame, hasGlow, style: borderStyle } = getBubbleBorder(equipped.border);
   const borderColor = isOwn ? colors.text : accent;
   const bubble = (
     <FilledView
       testID="chat-bubble"
-      fill={isOwn ? bright : deep}
+      fill={isOwn ? lightFill : darkFill}
       style={[
         styles.bubble,
         { borderColor },

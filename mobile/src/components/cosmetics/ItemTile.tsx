@@ -7,8 +7,8 @@ import { equipItems } from '../../stores/dropsStore';
 import { colors, layoutStyles, radii, sizes, spacing } from '../../theme';
 import { rarityTones } from '../../theme/cosmeticColors';
 import { Card, Icon, Text, Touchable } from '../ui';
+import { KIND_LABELS, RARITY_LABELS } from './cosmeticLabels';
 import { ItemPreview } from './ItemPreview';
-import { KIND_LABELS, RARITY_LABELS } from './itemText';
 
 function LockedPreview(): ReactElement {
   return (

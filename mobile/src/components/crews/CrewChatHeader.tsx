@@ -8,7 +8,7 @@ import { chatStyles } from '../chat/chatLayout';
 import { LiveStrip } from '../live/LiveStrip';
 import { IconButton, ScreenHeader } from '../ui';
 import { StreakPill } from '../weeks/StreakPill';
-import { shareInviteCode } from './invitations';
+import { shareInviteCode } from './inviteCodeActions';
 
 export function CrewChatHeader({ crew }: { crew: Crew }): ReactElement {
   return (

@@ -5,7 +5,7 @@ import { USER_MESSAGE_BY_ERROR_CODE } from '../../services/errorMessages';
 import { layoutStyles } from '../../theme';
 import { Button, Card, Column, Row, Text } from '../ui';
 import { crewCodeStyles } from './crewFields';
-import { copyInviteCode, shareInviteCode } from './invitations';
+import { copyInviteCode, shareInviteCode } from './inviteCodeActions';
 
 export function InviteCard({ crew }: { crew: Crew }): ReactElement {
   return (

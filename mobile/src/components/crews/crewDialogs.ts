@@ -9,8 +9,8 @@ function describeLeaving({ members, ownerId }: Crew): string {
   const viewerId = getCurrentUser().id;
   const successor = members.find(({ id }) => id !== viewerId);
   if (!successor) return "You're the last member, so the crew and its chat will be deleted.";
-  const handover = ownerId === viewerId ? ` ${successor.displayName} becomes the owner.` : '';
-  return `You'll lose the chat and drop out of its challenges. Your workouts stay yours.${handover}`;
+  const ownershipText = ownerId === viewerId ? ` ${successor.displayName} becomes the owner.` : '';
+  return `You'll lose the chat and drop out of its challenges. Your workouts stay yours.${ownershipText}`;
 }
 
 export async function confirmLeaveCrew(crew: Crew): Promise<void> {

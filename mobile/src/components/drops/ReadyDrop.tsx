@@ -4,9 +4,9 @@ import { getNow } from '../../services/appServices';
 import { useCrew } from '../../stores/crewsStore';
 import { formatShortDate } from '../../utils/format';
 import { Button, Text } from '../ui';
+import { DropLayout, PLATE_DIAMETER } from './DropLayout';
 import { DropPlate } from './DropPlate';
 import { getDropReward } from './dropReward';
-import { DropStage, PLATE_DIAMETER } from './DropStage';
 import { RadialGlow } from './RadialGlow';
 import { REVEAL_EFFECTS } from './revealEffects';
 import { ShakingPlate } from './ShakingPlate';
@@ -35,7 +35,7 @@ export function ReadyDrop({
     </DropPlate>
   );
   return (
-    <DropStage
+    <DropLayout
       overline={`Week of ${formatShortDate(drop.weekStart, getNow())}`}
       crewName={crew?.name}
       color="reward"
@@ -52,6 +52,6 @@ export function ReadyDrop({
       title={readyDropCount > 1 ? `${readyDropCount} drops ready` : 'Goal met'}
     >
       <Button label="Open drop" isLoading={isOpened} onPress={onOpen} />
-    </DropStage>
+    </DropLayout>
   );
 }

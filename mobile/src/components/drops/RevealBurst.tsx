@@ -8,7 +8,7 @@ import { borderGradients } from '../../theme/cosmeticColors';
 import type { RevealEffect } from './revealEffects';
 
 const BURST_DURATION_MS = 1400;
-const DECELERATING = Easing.out(Easing.cubic);
+const BURST_EASING = Easing.out(Easing.cubic);
 const RAY_LENGTH = 260;
 const REWARD_SCALE = 2;
 
@@ -32,7 +32,7 @@ interface RevealBurstProps {
 }
 
 export function RevealBurst({ effect, tone, children }: RevealBurstProps): ReactElement {
-  const progress = useMountProgress(BURST_DURATION_MS, DECELERATING);
+  const progress = useMountProgress(BURST_DURATION_MS, BURST_EASING);
   const raysStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: `${progress.get() * 100}deg` }, { scale: progress.get() }],
   }));

@@ -11,8 +11,8 @@ import { rarityTones, revealGradients } from '../../theme/cosmeticColors';
 import { BadgeIcon } from '../cosmetics/BadgeIcon';
 import { ItemPreview } from '../cosmetics/ItemPreview';
 import { Button, Row } from '../ui';
+import { DropLayout } from './DropLayout';
 import { getDropReward } from './dropReward';
-import { DropStage } from './DropStage';
 import { RevealBurst } from './RevealBurst';
 import { REVEAL_EFFECTS } from './revealEffects';
 
@@ -49,7 +49,7 @@ export function RevealedDrop({ drop, onDismiss }: RevealedDropProps): ReactEleme
   useEffect(() => void impactAsync(effect.impactStyle), [effect]);
 
   return (
-    <DropStage
+    <DropLayout
       overline={caption}
       color={rarityTones[rarity]}
       backdrop={<LinearGradient colors={revealGradients[rarity]} style={layoutStyles.fill} />}
@@ -69,6 +69,6 @@ export function RevealedDrop({ drop, onDismiss }: RevealedDropProps): ReactEleme
         />
         {item && item.kind !== 'reaction' && <EquipButton item={item} />}
       </Row>
-    </DropStage>
+    </DropLayout>
   );
 }

@@ -4,7 +4,7 @@ import Animated, { Easing, useAnimatedStyle } from 'react-native-reanimated';
 import { useMountProgress } from '../../hooks/useMountProgress';
 import type { RevealEffect } from './revealEffects';
 
-const ACCELERATING = Easing.in(Easing.quad);
+const BUILD_UP_EASING = Easing.in(Easing.quad);
 const MAX_SHAKE_OFFSET = 7;
 
 interface ShakingPlateProps {
@@ -16,7 +16,7 @@ interface ShakingPlateProps {
 /** The build-up of a reveal: `children` shake and flip ever faster, in step with haptic ticks. */
 export function ShakingPlate({ effect, onEnd, children }: ShakingPlateProps): ReactElement {
   const { buildUpMs, pulseCount, flipCount } = effect;
-  const progress = useMountProgress(buildUpMs, ACCELERATING);
+  const progress = useMountProgress(buildUpMs, BUILD_UP_EASING);
   const endBuildUp = useEffectEvent(onEnd);
 
   useEffect(() => {

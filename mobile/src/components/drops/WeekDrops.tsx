@@ -6,9 +6,9 @@ import type { ReactElement } from 'react';
 import { useCrewWeek } from '../../hooks/useCrewWeek';
 import { useCrews } from '../../stores/crewsStore';
 import { sizes } from '../../theme';
+import { describeRemainingWorkouts, formatDaysLeft } from '../../utils/weekText';
+import { NoCrewCard } from '../crews/NoCrewCard';
 import { Card, Column, Icon, ProgressBar, Row, Text, type IconName } from '../ui';
-import { CrewInvitationCard } from '../weeks/CrewInvitationCard';
-import { describeRemainingWorkouts, formatDaysLeft } from '../weeks/weekText';
 import { DropPlate } from './DropPlate';
 import { getDropReward } from './dropReward';
 
@@ -89,7 +89,7 @@ export function WeekDrops(props: WeekDropsProps): ReactElement | ReactElement[] 
   return crews.length > 0 ? (
     crews.map(({ id }) => <WeekDropCard key={id} crewId={id} {...props} />)
   ) : (
-    <CrewInvitationCard
+    <NoCrewCard
       title="Drops come from crews"
       message="Meet your crew's weekly goal to unlock a chat colour, border, badge or reaction."
     />

@@ -4,7 +4,7 @@ import {
   type Rarity,
 } from '@rackmates/core/catalog/cosmetics';
 import type { Drop } from '@rackmates/core/models/drops';
-import { KIND_LABELS, RARITY_LABELS } from '../cosmetics/itemText';
+import { KIND_LABELS, RARITY_LABELS } from '../cosmetics/cosmeticLabels';
 
 export interface DropReward {
   /** Absent for a badge tier, and for an item from a newer catalogue. */

@@ -13,7 +13,7 @@ import { useSheetDismissal } from '../../hooks/useSheetDismissal';
 import { updateCustomExercise } from '../../stores/exercisesStore';
 import { showToast } from '../../stores/toastStore';
 import { Button, ChipGroup, Column, FormTextField, Sheet, Text } from '../ui';
-import { BAR_TYPE_LABELS, createOptions, MUSCLE_GROUP_LABELS } from './exerciseLabels';
+import { BAR_TYPE_LABELS, createChipOptions, MUSCLE_GROUP_LABELS } from './exerciseLabels';
 import type { ExerciseFilter } from './pickerRows';
 
 const TRACKING_TYPE_LABELS: Record<TrackingType, string> = {
@@ -44,7 +44,7 @@ function ChoiceField({ control, name, label, labels, lockReason }: ChoiceFieldPr
       ) : (
         <ChipGroup
           label={label}
-          options={createOptions(labels)}
+          options={createChipOptions(labels)}
           value={value}
           onChange={onChange}
         />

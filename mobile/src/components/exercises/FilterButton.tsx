@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { sizes } from '../../theme';
 import { ChipGroup, Pill, Sheet, Touchable } from '../ui';
-import { createOptions } from './exerciseLabels';
+import { createChipOptions } from './exerciseLabels';
 
 interface FilterButtonProps<Value extends string> {
   title: string;
@@ -35,7 +35,7 @@ export function FilterButton<Value extends string>({
         <Sheet title={title} onClose={() => setIsOpen(false)}>
           <ChipGroup<Value | null>
             label={title}
-            options={[{ value: null, label: allLabel }, ...createOptions(labels)]}
+            options={[{ value: null, label: allLabel }, ...createChipOptions(labels)]}
             value={value}
             onChange={(selectedValue) => {
               setIsOpen(false);

@@ -43,7 +43,7 @@ const EQUIPMENT_LABELS: Record<Equipment, string> = {
   bodyweight: 'Bodyweight',
 };
 
-export function createOptions<Value extends string>(
+export function createChipOptions<Value extends string>(
   labels: Record<Value, string>,
 ): ChipOption<Value>[] {
   return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));

@@ -6,7 +6,7 @@ import type {
   Exercise,
   MuscleGroup,
 } from '@rackmates/core/models/exercises';
-import { createOptions, MUSCLE_GROUP_LABELS } from './exerciseLabels';
+import { createChipOptions, MUSCLE_GROUP_LABELS } from './exerciseLabels';
 
 const MAX_RECENT_ROW_COUNT = 12;
 /** On Android, `localeCompare` constructs a collator for every comparison. */
@@ -80,7 +80,7 @@ export function buildPickerRows(
   return [
     ...createSection(hasHistory ? 'Recent' : 'Popular', leadingExercises),
     ...createSection('Your exercises', activeExercises.filter(isNotLeading)),
-    ...createOptions(MUSCLE_GROUP_LABELS).flatMap(({ value, label }) =>
+    ...createChipOptions(MUSCLE_GROUP_LABELS).flatMap(({ value, label }) =>
       createSection(
         label,
         otherCatalogExercises.filter((exercise) => exercise.muscleGroup === value),

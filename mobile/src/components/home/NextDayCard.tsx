@@ -6,17 +6,18 @@ import { getExercise, useExercisesStore } from '../../stores/exercisesStore';
 import { startWorkout } from '../../stores/workoutLifecycle';
 import { useWorkoutsStore } from '../../stores/workoutsStore';
 import { formatNameList } from '../../utils/splitText';
-import { DayChooserSheet } from './DayChooserSheet';
+import { DayPickerSheet } from './DayPickerSheet';
 import { HeroCard } from './HeroCard';
 
 /** A day chosen instead of the next one lasts until a workout starts, which unmounts the card. */
 export function NextDayCard({ split }: { split: Split }): ReactElement {
-  const [chosenDayId, setChosenDayId] = useState<string | null>(null);
-  const [isChooserOpen, setIsChooserOpen] = useState(false);
+  const [selectedDayId, setSelectedDayId] = useState<string | null>(null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const nextDay = useWorkoutsStore(({ finishedWorkouts }) =>
     findNextDay(split.days, finishedWorkouts),
   );
-  const day = split.days.find(({ id, items }) => id === chosenDayId && items.length > 0) ?? nextDay;
+  const day =
+    split.days.find(({ id, items }) => id === selectedDayId && items.length > 0) ?? nextDay;
   const summary = useExercisesStore(() =>
     formatNameList(day?.items.map(({ exerciseId }) => getExercise(exerciseId).name) ?? []),
   );
@@ -42,20 +43,20 @@ export function NextDayCard({ split }: { split: Split }): ReactElement {
         overline={day === nextDay ? `Next in ${split.name}` : split.name}
         title={day.name}
         summary={summary}
-        details={{ label: 'Choose another day', onPress: () => setIsChooserOpen(true) }}
+        details={{ label: 'Choose another day', onPress: () => setIsPickerOpen(true) }}
         action={{
           label: 'Start',
           icon: 'play-arrow',
           onPress: () => startWorkout(createDayTemplate(day, getExercise)),
         }}
       />
-      {isChooserOpen && (
-        <DayChooserSheet
+      {isPickerOpen && (
+        <DayPickerSheet
           split={split}
           selectedDay={day}
           nextDay={nextDay}
-          onSelect={setChosenDayId}
-          onClose={() => setIsChooserOpen(false)}
+          onSelect={setSelectedDayId}
+          onClose={() => setIsPickerOpen(false)}
         />
       )}
     </>

@@ -9,7 +9,7 @@ import { openWorkout } from './openWorkout';
 
 const MAX_ROW_COUNT = 3;
 
-/** Takes the place of the crew's week for a lifter who trains alone. */
+/** Replaces the crew's week for a user without a crew. */
 export function RecentWorkouts(): ReactElement | null {
   const todayStart = dayjs(useLocalDate()).valueOf();
   const workouts = useWorkoutsStore((state) => state.finishedWorkouts).slice(0, MAX_ROW_COUNT);

@@ -6,7 +6,7 @@ import { getErrorMessage } from '../../services/errorMessages';
 import { formatCount, formatShortDate } from '../../utils/format';
 import { Button, ListRow, ListSection, Notice } from '../ui';
 import { confirmUndoImport } from './confirmUndoImport';
-import { SOURCE_NAMES } from './importLabels';
+import { HISTORY_SOURCE_LABELS } from './importLabels';
 
 export function PastImports(): ReactElement | null {
   const { data: imports = [], error, refetch } = useApiQuery(importRoutes.listImports, {});
@@ -23,7 +23,7 @@ export function PastImports(): ReactElement | null {
       {imports.map((entry) => (
         <ListRow
           key={entry.id}
-          title={`${SOURCE_NAMES[entry.source]} · ${formatCount(entry.workoutCount, 'workout')}`}
+          title={`${HISTORY_SOURCE_LABELS[entry.source]} · ${formatCount(entry.workoutCount, 'workout')}`}
           subtitle={`${formatShortDate(entry.createdAt, getNow())} · ${entry.fileName}`}
           trailing={
             <Button

@@ -8,12 +8,12 @@ import {
   MAX_SETS_PER_WORKOUT,
   MAX_WEIGHT_KG,
 } from '@rackmates/core/models/limits';
-import type { FileProblem } from '../../stores/importFlowStore';
+import type { FileErrorCode } from '../../stores/importFlowStore';
 import type { ImportJob } from '../../stores/importJobStore';
 import { formatInteger } from '../../utils/format';
 import type { ChipOption } from '../ui';
 
-export const SOURCE_NAMES: Record<HistorySource, string> = {
+export const HISTORY_SOURCE_LABELS: Record<HistorySource, string> = {
   strong: 'Strong',
   hevy: 'Hevy',
   fitnotes: 'FitNotes',
@@ -21,7 +21,7 @@ export const SOURCE_NAMES: Record<HistorySource, string> = {
   other: 'Spreadsheet',
 };
 
-export const FILE_PROBLEM_MESSAGES: Record<FileProblem, string> = {
+export const FILE_ERROR_MESSAGES: Record<FileErrorCode, string> = {
   too_large: 'That file is too large. The limit is 25 MB.',
   unknown_layout:
     "We couldn't find the date, exercise, weight and reps columns. Choose the CSV file that your app exported. If you edited it, save it as CSV UTF-8.",
@@ -48,14 +48,16 @@ export const SKIP_REASON_MESSAGES: Record<SkipReason, string> = {
   workout_too_large: `A workout holds up to ${MAX_BLOCKS_PER_WORKOUT} exercises and ${MAX_SETS_PER_WORKOUT} sets`,
 };
 
-interface Question<Answer> {
+interface AmbiguityQuestion<Answer> {
   title: string;
   /** Follows "Line 2 has “…”, ". */
   explanation: string;
   answers: ChipOption<NonNullable<Answer>>[];
 }
 
-export const QUESTIONS: { [Option in AmbiguityOption]: Question<ImportJob['options'][Option]> } = {
+export const AMBIGUITY_QUESTIONS: {
+  [Option in AmbiguityOption]: AmbiguityQuestion<ImportJob['options'][Option]>;
+} = {
   defaultUnit: {
     title: 'Kilograms or pounds?',
     explanation: "and the file doesn't say in which unit. Pick the one you used in that app.",

@@ -22,8 +22,8 @@ export function AssignLineSheet({ line, days, onClose }: AssignLineSheetProps): 
   const [dayId, setDayId] = useState(
     (openDays.find(({ id }) => id === line.dayId) ?? openDays.at(-1))?.id ?? null,
   );
-  const hasRoomForDay = days.length < MAX_DAYS_PER_SPLIT;
-  const hasRoomForItem = dayId !== null || hasRoomForDay;
+  const canAddDay = days.length < MAX_DAYS_PER_SPLIT;
+  const canAddItem = dayId !== null || canAddDay;
   const { generateId } = getServices();
 
   async function assignExercise(): Promise<void> {
@@ -43,13 +43,13 @@ export function AssignLineSheet({ line, days, onClose }: AssignLineSheetProps): 
       title="What is this line?"
       onClose={onClose}
       actions={[
-        hasRoomForItem && {
+        canAddItem && {
           title: 'An exercise',
           subtitle: 'Choose it from the list, or create it',
           icon: 'fitness-center',
           onPress: assignExercise,
         },
-        hasRoomForDay && {
+        canAddDay && {
           title: 'The name of a day',
           subtitle: 'Start a new day with the exercises below it',
           icon: 'event-note',
@@ -60,9 +60,7 @@ export function AssignLineSheet({ line, days, onClose }: AssignLineSheetProps): 
       <Text color="textSecondary" numberOfLines={4}>
         “{line.text}”
       </Text>
-      {!hasRoomForItem && (
-        <Notice message="This split is full. Remove an exercise or a day first." />
-      )}
+      {!canAddItem && <Notice message="This split is full. Remove an exercise or a day first." />}
       {openDays.length > 1 && (
         <Column>
           <Text variant="captionBold" color="textSecondary">

@@ -11,11 +11,10 @@ import { EquippedPreview } from '../cosmetics/EquippedPreview';
 import { MemberCardList } from '../history/MemberCardList';
 import { RankGrid } from '../records/RankGrid';
 import { RecordList } from '../records/RecordList';
-import { Card, EmptyState, Screen, Text } from '../ui';
+import { Card, EmptyState, Screen, SectionChips, Text } from '../ui';
 import { MemberActions } from './MemberActions';
 import { MemberMenu } from './MemberMenu';
 import { ProfileIdentity } from './ProfileIdentity';
-import { SectionChips } from './SectionChips';
 
 const SECTIONS = ['Ranks', 'Records', 'Cards'] as const;
 

@@ -13,7 +13,7 @@ export interface AchievementPostSource {
 
 interface AchievementPostProps extends AchievementPostSource {
   /** The rest of a sentence that starts with the sender's name. */
-  predicate: string;
+  achievementText: string;
   /** Called only for the viewer's own post. */
   getExerciseId: () => string;
   color: string;
@@ -23,7 +23,8 @@ interface AchievementPostProps extends AchievementPostSource {
 
 /** The chat pill of a PR or a rank-up. It opens the sender's profile, or the viewer's own exercise. */
 export function AchievementPost(props: AchievementPostProps): ReactElement {
-  const { senderId, onLongPress, predicate, getExerciseId, color, backgroundColor, icon } = props;
+  const { senderId, onLongPress, achievementText, getExerciseId, color, backgroundColor, icon } =
+    props;
   const sender = usePublicUser(senderId);
   const isOwn = useCurrentUserId() === senderId;
   const openDetail = (): void => {
@@ -35,7 +36,7 @@ export function AchievementPost(props: AchievementPostProps): ReactElement {
       <Row gap="sm" style={[styles.pill, { backgroundColor }]}>
         {icon}
         <Text variant="captionBold" style={[layoutStyles.shrink, { color }]}>
-          {sender?.displayName ?? 'A former member'} {predicate}
+          {sender?.displayName ?? 'A former member'} {achievementText}
         </Text>
       </Row>
     </Touchable>

@@ -5,10 +5,10 @@ import Svg, { G, Path } from 'react-native-svg';
 import { colors, sizes } from '../../theme';
 import { getTierColor } from '../../theme/rankColors';
 
-const HEXAGON = 'M24 2.5 42.6 13.2V34.8L24 45.5 5.4 34.8V13.2Z';
+const HEXAGON_PATH = 'M24 2.5 42.6 13.2V34.8L24 45.5 5.4 34.8V13.2Z';
 
 /** Indexed by tier: an empty bar, one to four chevrons, a gem, a star and a crown. */
-const SYMBOLS = [
+const SYMBOL_PATHS = [
   'M15 24H33M18 21V27M30 21V27',
   'M15 27 24 20 33 27',
   'M15 23.5 24 16.5 33 23.5M15 30.5 24 23.5 33 30.5',
@@ -34,14 +34,14 @@ export function RankEmblem({ tier, size = sizes.touchTarget }: RankEmblemProps):
       <Svg width={size} height={size} viewBox="0 0 48 48">
         <G strokeWidth={2.4} strokeLinecap="round" strokeLinejoin="round">
           <Path
-            d={HEXAGON}
+            d={HEXAGON_PATH}
             stroke={color}
             strokeDasharray={tier === 0 ? '1 6.17' : undefined}
             fill={color}
             fillOpacity={isInverted ? 1 : tier * 0.04}
           />
           <Path
-            d={SYMBOLS[tier]}
+            d={SYMBOL_PATHS[tier]}
             stroke={symbolColor}
             fill={tier >= MAX_RANK_TIER - 1 ? symbolColor : 'none'}
           />

@@ -15,7 +15,7 @@ export function RankPost({ post: { lift, tier }, ...source }: RankPostProps): Re
   return (
     <AchievementPost
       {...source}
-      predicate={`reached ${getTierName(tier)} in ${getLiftName(lift)}`}
+      achievementText={`reached ${getTierName(tier)} in ${getLiftName(lift)}`}
       getExerciseId={() => getRankedExerciseId(lift)}
       color={getTierColor(tier)}
       backgroundColor={colors.card}

@@ -27,7 +27,9 @@ function getLatestTime({ records }: RecordGroup): number {
   return Math.max(...records.map(({ achievedAt }) => achievedAt));
 }
 
-function RecordRow(props: Exercise & RecordGroup & { onPress?: () => void }): ReactElement {
+function ExerciseRecordsCard(
+  props: Exercise & RecordGroup & { onPress?: () => void },
+): ReactElement {
   const { name, trackingType, headline, records, onPress } = props;
   const unit = useUnit();
   const details = records
@@ -99,7 +101,10 @@ export function RecordList({
         data={searchText.trim() ? searchExercises(rows, searchText) : rows}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
-          <RecordRow {...item} onPress={onSelectExercise && (() => onSelectExercise(item.id))} />
+          <ExerciseRecordsCard
+            {...item}
+            onPress={onSelectExercise && (() => onSelectExercise(item.id))}
+          />
         )}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"

@@ -18,7 +18,7 @@ export function RecordPost({ post, ...source }: RecordPostProps): ReactElement {
   return (
     <AchievementPost
       {...source}
-      predicate={`set a new ${post.exerciseName} record: ${setText}${unitText}`}
+      achievementText={`set a new ${post.exerciseName} record: ${setText}${unitText}`}
       getExerciseId={() => post.exerciseId}
       color={colors.accent}
       backgroundColor={colors.accentTint}

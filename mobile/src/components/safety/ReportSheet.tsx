@@ -15,7 +15,7 @@ import { showToast } from '../../stores/toastStore';
 import { formatInteger } from '../../utils/format';
 import { ChipGroup, FormTextField, Sheet, SubmitButton, Text, type ChipOption } from '../ui';
 
-const TITLES: Record<ReportTarget['type'], string> = {
+const TITLES_BY_TARGET_TYPE: Record<ReportTarget['type'], string> = {
   message: 'Report message',
   card: 'Report card',
   user: 'Report person',
@@ -55,7 +55,7 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement
   );
 
   return (
-    <Sheet key={sheetKey} title={TITLES[target.type]} onClose={dismissSheet}>
+    <Sheet key={sheetKey} title={TITLES_BY_TARGET_TYPE[target.type]} onClose={dismissSheet}>
       <Text color="textSecondary">
         What is wrong? Only the people who run Rackmates see your report.
       </Text>

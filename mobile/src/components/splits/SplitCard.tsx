@@ -2,7 +2,7 @@ import type { Split } from '@rackmates/core/models/splits';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { openScreen } from '../../navigation/actions';
-import { confirmSplitDeletion, duplicateSplit } from '../../stores/splitActions';
+import { confirmDeleteSplit, duplicateSplit } from '../../stores/splitActions';
 import { activateSplit } from '../../stores/splitsStore';
 import { layoutStyles, spacing } from '../../theme';
 import { formatNameList, formatSplitTotals } from '../../utils/splitText';
@@ -63,7 +63,7 @@ export const SplitCard = memo(function SplitCard({
               title: 'Delete split',
               icon: 'delete-outline',
               isDestructive: true,
-              onPress: () => confirmSplitDeletion(split),
+              onPress: () => confirmDeleteSplit(split),
             },
           ]}
         />

@@ -36,10 +36,13 @@ export const SplitDayCard = memo(function SplitDayCard({
 }: SplitDayCardProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const supersetLabels = listSupersetLabels(day.items);
-  const freeItemCount = MAX_ITEMS_PER_SPLIT_DAY - day.items.length;
+  const remainingItemCount = MAX_ITEMS_PER_SPLIT_DAY - day.items.length;
 
   async function addExercises(): Promise<void> {
-    const exercises = await pickExercises({ title: `Add to ${day.name}`, maxCount: freeItemCount });
+    const exercises = await pickExercises({
+      title: `Add to ${day.name}`,
+      maxCount: remainingItemCount,
+    });
     if (exercises.length === 0) return;
     const newItems = exercises.map((exercise) =>
       createSplitItem(getServices().generateId(), exercise),
@@ -83,7 +86,7 @@ export const SplitDayCard = memo(function SplitDayCard({
             />
           ))}
           <View style={styles.footer}>
-            {freeItemCount > 0 ? (
+            {remainingItemCount > 0 ? (
               <Button
                 label="Add exercises"
                 icon="add"

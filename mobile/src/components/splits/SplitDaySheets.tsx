@@ -15,10 +15,9 @@ import type { DaysUpdater } from '../../hooks/useSplitBuilder';
 import { getServices } from '../../services/appServices';
 import { confirmAction } from '../../stores/dialogStore';
 import { formatCount } from '../../utils/format';
-import { ActionSheet, Button, Sheet } from '../ui';
+import { ActionSheet, Button, ReorderSheet, Sheet } from '../ui';
 import { getItemExercise } from './itemExercise';
 import { NameField } from './NameField';
-import { ReorderSheet } from './ReorderSheet';
 
 export type DaySheetKind = 'menu' | 'rename' | 'reorderItems' | 'reorderDays';
 

@@ -6,9 +6,9 @@ import type { SplitContent } from '../../stores/splitActions';
 import { Button, Column, ListRow, ListSection, Sheet, Text } from '../ui';
 
 export function StarterSplitList({
-  onChoose,
+  onSelect,
 }: {
-  onChoose: (content: SplitContent) => void;
+  onSelect: (content: SplitContent) => void;
 }): ReactElement {
   const [preview, setPreview] = useState<SplitContent | null>(null);
   return (
@@ -37,7 +37,7 @@ export function StarterSplitList({
               />
             ))}
           </Column>
-          <Button label="Start with this split" onPress={() => onChoose(preview)} />
+          <Button label="Start with this split" onPress={() => onSelect(preview)} />
           <Text variant="caption" color="textSecondary" align="center">
             You can change any of it afterwards.
           </Text>

@@ -5,7 +5,7 @@ import { confirmAction } from '../../stores/dialogStore';
 import { getOutbox } from '../../stores/syncServices';
 import { layoutStyles } from '../../theme';
 import { Button, Row } from '../ui';
-import { ProblemCard } from './ProblemCard';
+import { SyncErrorCard } from './SyncErrorCard';
 
 async function confirmDiscard(item: OutboxItem): Promise<void> {
   const isConfirmed = await confirmAction({
@@ -19,7 +19,7 @@ async function confirmDiscard(item: OutboxItem): Promise<void> {
 
 export function FailedItemCard({ item }: { item: OutboxItem }): ReactElement {
   return (
-    <ProblemCard
+    <SyncErrorCard
       icon="sync-problem"
       title={item.description}
       message={USER_MESSAGE_BY_ERROR_CODE[item.errorCode ?? 'internal_error']}
@@ -42,6 +42,6 @@ export function FailedItemCard({ item }: { item: OutboxItem }): ReactElement {
           onPress={() => confirmDiscard(item)}
         />
       </Row>
-    </ProblemCard>
+    </SyncErrorCard>
   );
 }

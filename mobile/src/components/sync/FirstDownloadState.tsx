@@ -12,7 +12,7 @@ interface FirstDownloadStateProps {
 export function FirstDownloadState({ subject }: FirstDownloadStateProps): ReactElement {
   const status = useAccountDataStatus();
   if (status === 'loading') return <LoadingState />;
-  const isOffline = status === 'unreachable';
+  const isOffline = status === 'offline';
   return (
     <EmptyState
       icon={isOffline ? 'cloud-off' : 'error-outline'}

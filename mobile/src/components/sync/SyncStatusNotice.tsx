@@ -6,13 +6,13 @@ import { useSyncStatusStore, type SyncStatus } from '../../stores/syncStatusStor
 import { formatCount } from '../../utils/format';
 import { Icon, Notice, Touchable } from '../ui';
 
-interface Summary {
+interface StatusSummary {
   message: string;
   isError: boolean;
 }
 
 /** Pending items count only once they are delayed, so that a tick does not flash the notice. */
-function summarizeStatus(status: SyncStatus, isOffline: boolean): Summary | null {
+function summarizeStatus(status: SyncStatus, isOffline: boolean): StatusSummary | null {
   const { items, isRetrying, hasFailedWrites, unreadableCount } = status;
   const failedCount = items.filter((item) => item.status === 'failed').length;
   if (hasFailedWrites) {

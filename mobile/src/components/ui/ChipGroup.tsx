@@ -16,7 +16,7 @@ interface ChipGroupProps<Value> {
   options: readonly ChipOption<Value>[];
   value: Value;
   onChange: (value: Value) => unknown;
-  /** The chips share the row's width, and give up their padding before they wrap. */
+  /** The chips share the row's width, and reduce their padding before they wrap. */
   fill?: boolean;
 }
 

@@ -40,7 +40,7 @@ interface QueryStateProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Renders a query's loading, offline and error states. Cached data stays while offline, but not after a refusal. */
+/** Renders a query's loading, offline and error states. Cached data stays while offline, but not after an `ApiError`. */
 export function QueryState<Data>({
   query: { data, error, refetch },
   children,

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { getNow } from '../../services/appServices';
 import { spacing } from '../../theme';
+import { describeClosedWeek, formatStreak, formatWeekRange } from '../../utils/weekText';
 import { Card, Icon, ListRow, Pill, Row } from '../ui';
-import { describeClosedWeek, formatStreak, formatWeekRange } from './weekText';
 
 const ICON_PROPS_BY_OUTCOME = {
   met: { name: 'check-circle', color: 'success' },

@@ -6,9 +6,9 @@ import { openScreen } from '../../navigation/actions';
 import { getNow } from '../../services/appServices';
 import { useCurrentUserId } from '../../stores/authStore';
 import { formatDate, formatTime } from '../../utils/format';
+import { describeClosedWeek, formatWeekRange } from '../../utils/weekText';
 import { Button, Notice, Sheet, Text } from '../ui';
 import { MemberProgressRow } from './MemberProgressRow';
-import { describeClosedWeek, formatWeekRange } from './weekText';
 
 interface ClosedWeekSheetProps {
   week: ClosedWeek;

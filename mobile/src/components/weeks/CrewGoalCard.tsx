@@ -4,13 +4,17 @@ import type { ReactElement } from 'react';
 import { useCrewWeek } from '../../hooks/useCrewWeek';
 import { useDropsStore } from '../../stores/dropsStore';
 import { useSelectedCrewId } from '../../stores/weeksStore';
+import {
+  describeCrewProgress,
+  describeRemainingWorkouts,
+  formatDaysLeft,
+} from '../../utils/weekText';
+import { NoCrewCard } from '../crews/NoCrewCard';
 import { Card, Column, Row, Text } from '../ui';
-import { CrewInvitationCard } from './CrewInvitationCard';
 import { CrewSwitcher } from './CrewSwitcher';
 import { GoalRing } from './GoalRing';
 import { MemberCountStrip } from './MemberCountStrip';
 import { SecondMemberNotice } from './SecondMemberNotice';
-import { describeCrewProgress, describeRemainingWorkouts, formatDaysLeft } from './weekText';
 
 function CrewWeekCard({ week }: { week: CrewWeek }): ReactElement {
   const { crew, viewer } = week;
@@ -48,13 +52,13 @@ function CrewWeekCard({ week }: { week: CrewWeek }): ReactElement {
   );
 }
 
-/** The selected crew's week, or an invitation for a user without a crew. */
+/** The selected crew's week, or a prompt to create or join a crew. */
 export function CrewGoalCard(): ReactElement | null {
   const crewId = useSelectedCrewId();
   const week = useCrewWeek(crewId);
   if (crewId !== null) return week && <CrewWeekCard week={week} />;
   return (
-    <CrewInvitationCard
+    <NoCrewCard
       title="Train with friends"
       message="Share your workouts and keep each other showing up, week after week."
     />

@@ -6,8 +6,8 @@ import { useCrews } from '../../stores/crewsStore';
 import { selectCrew, useWeeksStore } from '../../stores/weeksStore';
 import { layoutStyles, sizes, spacing } from '../../theme';
 import { formatCount } from '../../utils/format';
+import { formatStreak } from '../../utils/weekText';
 import { ActionSheet, Icon, Text, Touchable } from '../ui';
-import { formatStreak } from './weekText';
 
 function CrewSheet({ crewId, onClose }: { crewId: string; onClose: () => void }): ReactElement {
   const statuses = useWeeksStore((state) => state.statuses);

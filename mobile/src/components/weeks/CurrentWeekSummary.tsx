@@ -4,10 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { getNow } from '../../services/appServices';
 import { colors, radii, spacing } from '../../theme';
 import { formatCount } from '../../utils/format';
+import {
+  describeGoalChanges,
+  formatDaysLeft,
+  formatStreak,
+  formatWeekRange,
+} from '../../utils/weekText';
 import { Card, Column, Icon, Notice, Row, Text } from '../ui';
 import { MemberProgressRow } from './MemberProgressRow';
 import { SecondMemberNotice } from './SecondMemberNotice';
-import { describeGoalChanges, formatDaysLeft, formatStreak, formatWeekRange } from './weekText';
 
 function StreakCard({ week }: { week: CrewWeek }): ReactElement {
   const hasStreak = week.streakWeeks > 0;

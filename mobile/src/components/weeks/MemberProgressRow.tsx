@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useCurrentUserId } from '../../stores/authStore';
 import { usePublicUser } from '../../stores/crewsStore';
 import { sizes } from '../../theme';
+import { MemberScoreBar } from '../crews/MemberScoreBar';
 import { Icon, Row, Text } from '../ui';
-import { MemberScoreBar } from './MemberScoreBar';
 
 interface MemberProgressRowProps {
   /** `null` for a deleted user. */

@@ -4,8 +4,8 @@ import { openScreen } from '../../navigation/actions';
 import { useSelectedCrewId, useWeeksStore } from '../../stores/weeksStore';
 import { sizes } from '../../theme';
 import { formatCount } from '../../utils/format';
+import { formatStreak } from '../../utils/weekText';
 import { Pill, Touchable } from '../ui';
-import { formatStreak } from './weekText';
 
 /** Above this scale the full label would truncate the title beside it. */
 const MAX_FULL_LABEL_FONT_SCALE = 1.2;

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { openScreen } from '../../navigation/actions';
 import { getNow } from '../../services/appServices';
 import { sizes } from '../../theme';
+import { describeStreakPost } from '../../utils/weekText';
 import { Pill, Touchable } from '../ui';
-import { describeStreakPost } from './weekText';
 
 const PILL_PROPS_BY_OUTCOME = {
   met: { icon: 'local-fire-department', tone: 'accent' },

@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useCrewWeek } from '../../hooks/useCrewWeek';
 import { updateWeeklyGoal } from '../../stores/weeksStore';
 import { formatCount } from '../../utils/format';
+import { describeGoalChanges } from '../../utils/weekText';
 import { WeeklyGoalStepper } from '../crews/WeeklyGoalStepper';
 import { Button, ListRow, Sheet, Text } from '../ui';
-import { describeGoalChanges } from './weekText';
 
 function WeeklyGoalSheet({ week, onClose }: { week: CrewWeek; onClose: () => void }): ReactElement {
   const [weeklyGoal, setWeeklyGoal] = useState(week.pendingGoal ?? week.weeklyGoal);

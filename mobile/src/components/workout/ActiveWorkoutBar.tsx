@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { openScreen } from '../../navigation/actions';
 import { getActiveWorkout } from '../../stores/activeWorkout';
-import { useRestCountdownStore } from '../../stores/restTimerStore';
+import { useRestCountdownStore } from '../../stores/restStore';
 import { useWorkoutsStore } from '../../stores/workoutsStore';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { formatTimer } from '../../utils/format';

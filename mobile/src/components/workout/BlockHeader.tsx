@@ -11,7 +11,7 @@ import { openSheet, type WorkoutEditor } from '../../stores/workoutEditor/editor
 import type { HeaderItem } from '../../stores/workoutEditor/listItems';
 import { layoutStyles, sizes, spacing } from '../../theme';
 import { formatTimer } from '../../utils/format';
-import { FIELD_NAMES, formatWeightUnit, getCountField } from '../../utils/setFields';
+import { formatWeightUnit, getCountField, SET_FIELD_LABELS } from '../../utils/setFields';
 import { IconButton, Row, Text, Touchable } from '../ui';
 import { NoteButton } from './NoteButton';
 import { columnStyles, MAX_TABLE_FONT_SCALE } from './setTableLayout';
@@ -64,7 +64,7 @@ function ColumnHeaders({
         {hasLastTime && renderHeader('Last', columnStyles.lastTime)}
       </Row>
       {renderHeader(formatWeightUnit(exercise, unit), columnStyles.weightKg)}
-      {renderHeader(FIELD_NAMES[countField], columnStyles[countField])}
+      {renderHeader(SET_FIELD_LABELS[countField], columnStyles[countField])}
       <View style={columnStyles.checkbox} />
     </View>
   );

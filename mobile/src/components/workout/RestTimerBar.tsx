@@ -1,7 +1,7 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { adjustRestTimer, stopRestTimer, useRestCountdownStore } from '../../stores/restTimerStore';
+import { shiftRestEnd, stopRest, useRestCountdownStore } from '../../stores/restStore';
 import { colors, layoutStyles, radii, sizes, spacing, type ColorName } from '../../theme';
 import { formatTimer } from '../../utils/format';
 import { Column, Row, Text, Touchable } from '../ui';
@@ -56,7 +56,7 @@ function AdjustmentButton({ changeSec }: { changeSec: number }): ReactElement {
       label={label}
       aria-label={`${label} seconds`}
       isRepeatable
-      onPress={() => adjustRestTimer(changeSec)}
+      onPress={() => shiftRestEnd(changeSec)}
     />
   );
 }
@@ -83,7 +83,7 @@ export function RestTimerBar(): ReactElement | null {
         </Column>
         <AdjustmentButton changeSec={-ADJUSTMENT_SEC} />
         <AdjustmentButton changeSec={ADJUSTMENT_SEC} />
-        <RestButton label="Skip" color="accent" onPress={stopRestTimer} />
+        <RestButton label="Skip" color="accent" onPress={stopRest} />
       </Row>
     </View>
   );

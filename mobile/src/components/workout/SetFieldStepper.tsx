@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { openSheet, type WorkoutEditor } from '../../stores/workoutEditor/editor';
 import { stepSetField } from '../../stores/workoutEditor/setActions';
 import { colors, layoutStyles, radii, type TextVariant } from '../../theme';
-import { FIELD_NAMES } from '../../utils/setFields';
+import { SET_FIELD_LABELS } from '../../utils/setFields';
 import { StepButton, Text, Touchable, type StepDirection } from '../ui';
 import { MAX_TABLE_FONT_SCALE, SetTableLayoutContext, valueStyles } from './setTableLayout';
 
@@ -41,7 +41,7 @@ export const SetFieldStepper = memo(function SetFieldStepper({
     editor,
     ({ sheet }) => sheet?.type === 'keypad' && sheet.setId === setId && sheet.field === field,
   );
-  const label = FIELD_NAMES[field];
+  const label = SET_FIELD_LABELS[field];
   const stepValue = (direction: StepDirection): void =>
     stepSetField(editor, setId, field, direction);
   return (

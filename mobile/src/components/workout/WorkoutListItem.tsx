@@ -6,7 +6,7 @@ import type { ListItem } from '../../stores/workoutEditor/listItems';
 import { colors, radii, spacing } from '../../theme';
 import { BlockFooter } from './BlockFooter';
 import { BlockHeader } from './BlockHeader';
-import { SetRow } from './SetRow';
+import { SetEntryRow } from './SetEntryRow';
 
 interface WorkoutListItemProps {
   editor: WorkoutEditor;
@@ -33,7 +33,7 @@ export const WorkoutListItem = memo(function WorkoutListItem({
   return (
     <View style={[styles.slice, styles[item.type], item.isInSuperset && styles.superset]}>
       {item.type === 'header' && <BlockHeader editor={editor} item={item.props} />}
-      {item.type === 'set' && <SetRow editor={editor} item={item.props} />}
+      {item.type === 'set' && <SetEntryRow editor={editor} item={item.props} />}
       {item.type === 'footer' && <BlockFooter editor={editor} item={item.props} />}
     </View>
   );

@@ -33,7 +33,7 @@ function LiveStatus({ editor }: { editor: WorkoutEditor }): ReactNode {
   );
 }
 
-function Volume({ editor }: { editor: WorkoutEditor }): string {
+function TotalVolume({ editor }: { editor: WorkoutEditor }): string {
   const volumeKg = useStore(editor, ({ workout }) => computeVolumeKg(workout, getExercise));
   return formatVolume(volumeKg, useUnit());
 }
@@ -52,7 +52,7 @@ export function WorkoutTotals({ editor }: { editor: WorkoutEditor }): ReactEleme
     <>
       {editor.isActive ? <ElapsedTime startedAt={startedAt} /> : <DoneSetCount editor={editor} />}
       {' · '}
-      <Volume editor={editor} />
+      <TotalVolume editor={editor} />
       {editor.isActive && <LiveStatus editor={editor} />}
     </>
   );

@@ -46,13 +46,13 @@ export function createCardKind(options: CardKindOptions): EntityKind<CardChange,
       const params = { cardId: id };
       if (isDeletion)
         return apiClient.request(cardRoutes.deleteCard, { params }).catch(ignoreNotFound);
-      // The upload is part of every attempt, because the server removes one that no card claims.
+      // The upload is part of every attempt, because the server removes one that no card references.
       if (decoration?.selfieMediaId) await mediaFiles.uploadFile(decoration.selfieMediaId);
       const response = apiClient.request(cardRoutes.postCard, {
         params,
         body: { decoration, updatedAt },
       });
-      // If the workout is gone, only a decoration is worth reporting as lost.
+      // If the workout is gone, the change fails only when it has a decoration.
       return decoration ? response : response.catch(ignoreNotFound);
     },
     onAcknowledged(card) {

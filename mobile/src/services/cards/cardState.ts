@@ -20,7 +20,7 @@ export function selectCardSources(
   };
 }
 
-/** Returns the card as it will be once the device has synced, or nothing when the device cannot know. */
+/** Returns the card as it will be once the device has synced, or `undefined` when no source has it. */
 export function resolveCardState(
   id: string,
   { recentCard, change, hasDraft }: CardSources,

@@ -89,7 +89,7 @@ export function createCardSync(options: CardSyncOptions): CardSync {
     const previousFileNames = usedFileNames;
     usedFileNames = listUsedFileNames();
     if (previousFileNames.every((fileName) => usedFileNames.includes(fileName))) return;
-    // A restart must not restore an entity whose file is gone. After a failure, the next release sweeps again.
+    // A restart must not restore an entity whose file is gone. After a failure, the next released file retries it.
     storage
       .flushWrites()
       .then(() => mediaFiles.deleteFilesExcept(listUsedFileNames))

@@ -2,7 +2,7 @@ import { messageRoutes, type Message } from '@rackmates/core/models/messages';
 import type { ApiClient } from '../apiClient';
 import type { ChatStore, PendingReaction } from './chatState';
 
-/** Returns a function that shows a reaction at once, and takes it back if the request fails. */
+/** Returns a function that shows a reaction at once, and reverts it if the request fails. */
 export function createReactionSender(
   apiClient: Pick<ApiClient, 'request'>,
   store: ChatStore,

@@ -81,7 +81,7 @@ export function createThreadSync(dependencies: ThreadSyncDependencies): ThreadSy
     await task.runNow();
   }
 
-  async function catchUpTo(threadId: string, sequence: number): Promise<void> {
+  async function catchUpToSequence(threadId: string, sequence: number): Promise<void> {
     if ((cache.getThread(threadId)?.lastSequence ?? -1) < sequence) await catchUpThread(threadId);
   }
 
@@ -91,7 +91,7 @@ export function createThreadSync(dependencies: ThreadSyncDependencies): ThreadSy
     if (!thread || !cache.isThreadOpen(thread.id)) return saveSnapshot(snapshot);
     // An open thread keeps its older pages, and with them its scroll position.
     cache.saveThread(applySnapshotSummary(thread, snapshot));
-    return catchUpTo(thread.id, snapshot.lastSequence);
+    return catchUpToSequence(thread.id, snapshot.lastSequence);
   }
 
   return {
@@ -100,7 +100,7 @@ export function createThreadSync(dependencies: ThreadSyncDependencies): ThreadSy
     receiveMessage(message) {
       const { threadId, revision } = message;
       cache.updateThread(threadId, (thread) => applyMessage(thread, message, isCountedSender));
-      void catchUpTo(threadId, revision);
+      void catchUpToSequence(threadId, revision);
     },
 
     async receiveThreads(snapshots) {
@@ -119,7 +119,7 @@ export function createThreadSync(dependencies: ThreadSyncDependencies): ThreadSy
       const thread = cache.getThread(threadId);
       if (thread?.olderCursor !== before) return;
       cache.saveThread(prependPage(thread, page));
-      void catchUpTo(threadId, Math.max(thread.lastSequence, page.lastSequence));
+      void catchUpToSequence(threadId, Math.max(thread.lastSequence, page.lastSequence));
     },
 
     stopSync() {

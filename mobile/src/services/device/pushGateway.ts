@@ -7,7 +7,7 @@ export type PushNotification = Pick<LocalNotification, 'id' | 'title' | 'body' |
 export interface PushGateway {
   /**
    * Delivers the signed-in user's new messages until the returned function is called.
-   * `createNotification` returns `null` for a message that deserves none.
+   * `createNotification` returns `null` for a message that must raise none.
    */
   register: (createNotification: (message: Message) => PushNotification | null) => Unsubscribe;
   onMessage: Subscribe<PushNotification>;

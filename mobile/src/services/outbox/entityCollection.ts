@@ -31,7 +31,7 @@ interface CollectionContext {
 
 const RETRIED_CLIENT_STATUSES = [401, 408, 429];
 
-function isRefusal(error: unknown): error is ApiError {
+function isPermanentError(error: unknown): error is ApiError {
   return (
     error instanceof ApiError &&
     error.status < 500 &&
@@ -91,7 +91,7 @@ export function createEntityCollection<Entity extends Identified, Response>(
       if (syncedEntity) storeSyncedEntities([syncedEntity]);
       else removeEntity(entity.id);
     } catch (error) {
-      if (!isRefusal(error)) throw error;
+      if (!isPermanentError(error)) throw error;
       if (!isCurrent() || record.sync.status !== 'pending') return;
       writeRecords([{ entity, sync: { ...record.sync, status: 'failed', errorCode: error.code } }]);
     }

@@ -5,7 +5,7 @@ import type { QueueEntry } from './entityCollection';
 import { getRecordKey } from './recordStorage';
 
 /** After this many errors of its own, an entity lets the others of an unordered queue go first. */
-const ERRORS_PER_TURN = 3;
+const ERRORS_PER_PRIORITY_LEVEL = 3;
 
 interface SendQueueOptions {
   /** No entity overtakes one that is being retried. */
@@ -28,9 +28,11 @@ export function createSendQueue(options: SendQueueOptions): SendQueue {
     errorCountsByKey.get(getRecordKey(entry)) ?? 0;
 
   function findNextEntry(): QueueEntry | undefined {
-    const getTurn = (entry: QueueEntry): number =>
-      options.isOrdered ? 0 : Math.floor(getErrorCount(entry) / ERRORS_PER_TURN);
-    return options.listReadyEntries().sort((left, right) => getTurn(left) - getTurn(right))[0];
+    const getPriorityLevel = (entry: QueueEntry): number =>
+      options.isOrdered ? 0 : Math.floor(getErrorCount(entry) / ERRORS_PER_PRIORITY_LEVEL);
+    return options
+      .listReadyEntries()
+      .sort((left, right) => getPriorityLevel(left) - getPriorityLevel(right))[0];
   }
 
   function setRetrying(nextIsRetrying: boolean): void {

@@ -5,7 +5,7 @@ import { buildBlock, buildWorkout } from '../../../../test/factories/workouts';
 import { openTestAccount } from '../../../../test/support/mobile/testAccount';
 import { getActiveWorkout, markSetDone, markSetNotDone } from '../activeWorkout';
 import { closeDialog, useDialogStore } from '../dialogStore';
-import { useRestCountdownStore, useRestTimerStore } from '../restTimerStore';
+import { useRestCountdownStore, useRestStore } from '../restStore';
 import { confirmDiscardWorkout, startWorkout } from '../workoutLifecycle';
 import { deleteWorkout, saveWorkout } from '../workoutsStore';
 
@@ -30,7 +30,7 @@ test('rest ends after restDefaultSec with one haptic', () => {
   jest.advanceTimersByTime(89_999);
   expect(getRemainingSec()).toBe(1);
   jest.advanceTimersByTime(1);
-  expect(useRestTimerStore.getState().timer).toBeNull();
+  expect(useRestStore.getState().timer).toBeNull();
   expect(notificationAsync).toHaveBeenCalledTimes(1);
 });
 
@@ -65,7 +65,7 @@ test('a tick after the clock moved back starts a new rest', () => {
   markSetDone(firstSetId);
   jest.setSystemTime(TEST_START_TIME - 600_000);
   markSetDone(secondSetId);
-  expect(useRestTimerStore.getState().timer?.endsAt).toBe(TEST_START_TIME - 510_000);
+  expect(useRestStore.getState().timer?.endsAt).toBe(TEST_START_TIME - 510_000);
 });
 
 test.each([

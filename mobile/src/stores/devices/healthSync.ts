@@ -106,7 +106,7 @@ async function flushWrites(): Promise<void> {
   if (failedCount > 0) throw new Error(`${failedCount} health store writes failed`);
 }
 
-async function explainRefusal(): Promise<void> {
+async function explainDeniedPermission(): Promise<void> {
   const { name, openSettings } = getServices().healthStore;
   const isConfirmed = await confirmAction({
     title: `No access to ${name}`,
@@ -120,7 +120,7 @@ async function explainRefusal(): Promise<void> {
 /** The only function that requests the permission. */
 export async function setHealthSyncEnabled(isEnabled: boolean): Promise<void> {
   if (isEnabled && (await getServices().healthStore.requestPermission()) !== 'permitted')
-    return explainRefusal();
+    return explainDeniedPermission();
   updateProfile({ healthSync: isEnabled });
   // Enabling resumes the writes that waited for the permission.
   usePendingWritesStore.setState(({ writes }) => ({ writes: isEnabled ? writes : [] }));

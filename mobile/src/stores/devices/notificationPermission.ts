@@ -12,7 +12,7 @@ const usePromptStore = createAccountStore(
   },
 );
 
-/** Shows the system prompt at the first moment of need, and never again uninvited. */
+/** Shows the system prompt on the first call for this account; later calls do nothing. */
 export async function requestNotificationsOnce(): Promise<void> {
   if (usePromptStore.getState().hasPrompted) return;
   usePromptStore.setState({ hasPrompted: true });

@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 import { getNow, getServices } from '../../services/appServices';
 import type { AccountSession } from '../accountSession';
-import { useRestTimerStore } from '../restTimerStore';
+import { useRestStore } from '../restStore';
 import { offerExactSchedulingOnce, requestNotificationsOnce } from './notificationPermission';
 
 const NOTIFICATION_ID = 'rest-timer';
@@ -11,7 +11,7 @@ function cancelRestAlert(): void {
 }
 
 function updateRestAlert(): void {
-  const { timer } = useRestTimerStore.getState();
+  const { timer } = useRestStore.getState();
   if (!timer || timer.endsAt <= getNow()) return cancelRestAlert();
   getServices()
     .localNotifications.scheduleNotification({
@@ -33,7 +33,7 @@ async function requestPermissions(): Promise<void> {
 /** Keeps one notification scheduled for the end of the rest timer. */
 export function startRestAlert(session: AccountSession): void {
   session.onStop(
-    useRestTimerStore.subscribe(({ timer }, previous) => {
+    useRestStore.subscribe(({ timer }, previous) => {
       const isInBackground = AppState.currentState === 'background';
       const hasReachedZero = !timer && previous.timer !== null && previous.timer.endsAt <= getNow();
       // Cancelling now would dismiss the alert at the moment at which it appears.

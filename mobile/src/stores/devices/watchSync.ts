@@ -10,7 +10,7 @@ import { createAccountStore } from '../accountStore';
 import { getActiveWorkout } from '../activeWorkout';
 import { useAuthStore } from '../authStore';
 import { useExercisesStore } from '../exercisesStore';
-import { useRestTimerStore } from '../restTimerStore';
+import { useRestStore } from '../restStore';
 import { useWorkoutsStore } from '../workoutsStore';
 import { listRemainingWatchSets } from './watchSets';
 import { applyWatchTick, retainIdleWorkout } from './watchTicks';
@@ -35,7 +35,7 @@ function sendContext(isEnabled: boolean): void {
     protocolVersion: WATCH_PROTOCOL_VERSION,
     status: workout ? 'active' : idleStatus,
     remainingSets: workout ? listRemainingWatchSets(workout) : [],
-    restEndsAt: (workout && useRestTimerStore.getState().timer?.endsAt) ?? 0,
+    restEndsAt: (workout && useRestStore.getState().timer?.endsAt) ?? 0,
     handledCommandIds: useWatchStore.getState().handledCommandIds,
   });
 }
@@ -64,7 +64,7 @@ export function startWatchSync(session: AccountSession): void {
   for (const store of [
     useWatchStore,
     useWorkoutsStore,
-    useRestTimerStore,
+    useRestStore,
     useAuthStore,
     useExercisesStore,
   ]) {

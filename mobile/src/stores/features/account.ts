@@ -13,7 +13,7 @@ async function refreshAccount(): Promise<void> {
   applyBlockedUsers(account);
 }
 
-export function startAccount(session: AccountSession): void {
+export function startAccountSync(session: AccountSession): void {
   const refreshTask = createRetryingTask(refreshAccount);
   session.onStop(refreshTask.stopRuns);
   startProfileSync(session, refreshTask.requestRun);

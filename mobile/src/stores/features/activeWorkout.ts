@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { getNow } from '../../services/appServices';
 import type { AccountSession } from '../accountSession';
 import { closeDialog, useDialogStore, type Dialog } from '../dialogStore';
-import { stopRestTimer, useRestCountdownStore, useRestTimerStore } from '../restTimerStore';
+import { stopRest, useRestCountdownStore, useRestStore } from '../restStore';
 import { resolveOtherWorkouts } from '../workoutLifecycle';
 import { useWorkoutsStore } from '../workoutsStore';
 
@@ -16,7 +16,7 @@ function runRestCountdown(session: AccountSession): void {
 
   function updateCountdown(): void {
     clearTimeout(timeout);
-    const { timer } = useRestTimerStore.getState();
+    const { timer } = useRestStore.getState();
     if (!timer) return useRestCountdownStore.setState({ remainingSec: 0 });
     const remainingMs = timer.endsAt - getNow();
     if (remainingMs > 0) {
@@ -27,26 +27,25 @@ function runRestCountdown(session: AccountSession): void {
       timeout = setTimeout(updateCountdown, remainingMs % SECOND_MS || SECOND_MS);
       return;
     }
-    stopRestTimer();
+    stopRest();
     if (-remainingMs > MAX_HAPTIC_DELAY_MS) return;
     void notificationAsync(NotificationFeedbackType.Warning);
     AccessibilityInfo.announceForAccessibility('Rest is over');
   }
 
   updateCountdown();
-  session.onStop(useRestTimerStore.subscribe(updateCountdown));
+  session.onStop(useRestStore.subscribe(updateCountdown));
   session.onForeground(updateCountdown);
   session.onStop(() => clearTimeout(timeout));
 }
 
-function stopOrphanedRestTimer(): void {
-  const { timer } = useRestTimerStore.getState();
-  if (timer && !useWorkoutsStore.getState().activeWorkoutIds.includes(timer.workoutId))
-    stopRestTimer();
+function stopOrphanedRest(): void {
+  const { timer } = useRestStore.getState();
+  if (timer && !useWorkoutsStore.getState().activeWorkoutIds.includes(timer.workoutId)) stopRest();
 }
 
 /** Prompts when a second active workout arrives, and withdraws the prompt when the other device answers it. */
-function watchConcurrentWorkouts(session: AccountSession): void {
+function observeConcurrentWorkouts(session: AccountSession): void {
   let previousCount = 0;
   let prompt: Dialog | null = null;
 
@@ -71,8 +70,8 @@ function watchConcurrentWorkouts(session: AccountSession): void {
 }
 
 export function startActiveWorkout(session: AccountSession): void {
-  stopOrphanedRestTimer();
-  session.onStop(useWorkoutsStore.subscribe(stopOrphanedRestTimer));
+  stopOrphanedRest();
+  session.onStop(useWorkoutsStore.subscribe(stopOrphanedRest));
   runRestCountdown(session);
-  watchConcurrentWorkouts(session);
+  observeConcurrentWorkouts(session);
 }

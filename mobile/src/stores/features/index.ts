@@ -1,5 +1,5 @@
 import type { AccountSession } from '../accountSession';
-import { startAccount } from './account';
+import { startAccountSync } from './account';
 import { startActiveWorkout } from './activeWorkout';
 import { startCards } from './cards';
 import { startChallenges } from './challenges';
@@ -16,7 +16,7 @@ import { startWeeks } from './weeks';
 /** Runs before the first screen, so a feature only restores its state and subscribes here. */
 export function startFeatures(session: AccountSession): void {
   startTraining(session);
-  startAccount(session);
+  startAccountSync(session);
   startActiveWorkout(session);
   startLiveWorkouts(session);
   startCrews(session);

@@ -9,7 +9,7 @@ import { applyRecords } from '../recordsStore';
 
 export function startRecords(session: AccountSession): void {
   let isStopped = false;
-  const download = createRetryingTask(async () => {
+  const downloadTask = createRetryingTask(async () => {
     const snapshot = await getServices().apiClient.request(recordRoutes.getRecords);
     if (isStopped) return;
     applyRecords(snapshot);
@@ -17,9 +17,9 @@ export function startRecords(session: AccountSession): void {
   }, computeRetryDelayMs);
 
   session.onBootstrap(({ records }) => applyRecords(records));
-  session.onServerEvent('history:update', download.requestRun);
+  session.onServerEvent('history:update', downloadTask.requestRun);
   session.onStop(() => {
     isStopped = true;
-    download.stopRuns();
+    downloadTask.stopRuns();
   });
 }

@@ -21,31 +21,31 @@ export function createActiveWorkoutSource(workoutId: string): WorkoutSource {
  * Edits to a past workout stay here until Save, so that a half-typed number changes no record and
  * posts nothing. A draft that a restart interrupted resumes when its editor next opens.
  */
-const draftsStore = createAccountStore<Record<string, Workout>>(
+const useWorkoutDraftsStore = createAccountStore<Record<string, Workout>>(
   {},
   { key: UNFINISHED_WORK_KEYS.workoutDrafts, schema: z.record(z.string(), workoutSchema) },
 );
 
 export function createDraftSource(draftKey: string, baseWorkout: Workout): WorkoutSource {
-  const draft = draftsStore.getState()[draftKey] ?? baseWorkout;
+  const draft = useWorkoutDraftsStore.getState()[draftKey] ?? baseWorkout;
   // A resumed draft shows what has synced since, so that the user does not enter those sets again.
   let workout = draft.id === baseWorkout.id ? mergeWorkouts(baseWorkout, draft) : draft;
   return {
     getWorkout: () => workout,
     saveWorkout(editedWorkout) {
       workout = editedWorkout;
-      draftsStore.setState({ [draftKey]: workout });
+      useWorkoutDraftsStore.setState({ [draftKey]: workout });
     },
-    subscribe: draftsStore.subscribe,
+    subscribe: useWorkoutDraftsStore.subscribe,
   };
 }
 
 export function hasWorkoutDraft(draftKey: string): boolean {
-  return draftKey in draftsStore.getState();
+  return draftKey in useWorkoutDraftsStore.getState();
 }
 
 export function removeWorkoutDraft(draftKey: string): void {
-  draftsStore.setState(
+  useWorkoutDraftsStore.setState(
     (drafts) => Object.fromEntries(Object.entries(drafts).filter(([key]) => key !== draftKey)),
     true,
   );

@@ -29,10 +29,10 @@ function getLowestContrast(textColor: string, fill: Fill): number {
 }
 
 test.each(listCosmeticItems('color'))('$id keeps 4.5:1 text contrast in both bubbles', ({ id }) => {
-  const { accent, bright, deep } = getChatColor(id);
-  expect(getLowestContrast(colors.onAccent, bright)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
-  expect(getLowestContrast(colors.text, deep)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
-  expect(getLowestContrast(accent, deep)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+  const { accent, lightFill, darkFill } = getChatColor(id);
+  expect(getLowestContrast(colors.onAccent, lightFill)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+  expect(getLowestContrast(colors.text, darkFill)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+  expect(getLowestContrast(accent, darkFill)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
 });
 
 test.each<Rarity>(['common', 'rare', 'epic'])(

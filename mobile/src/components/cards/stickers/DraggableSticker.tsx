@@ -8,6 +8,7 @@ import {
 } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import type { AnimatedStickers } from '../../../hooks/useAnimatedStickers';
 import { colors, radii } from '../../../theme';
 import {
   CARD_ASPECT_RATIO,
@@ -16,9 +17,9 @@ import {
 } from '../../../utils/cardGeometry';
 import { StickerArt } from './StickerArt';
 import { getStickerLabel, stickerStyles } from './StickerLayer';
-import type { LiveStickers } from './useLiveStickers';
 
-interface DraggableStickerProps extends LiveStickers, Pick<PanGestureConfig, 'simultaneousWith'> {
+interface DraggableStickerProps
+  extends AnimatedStickers, Pick<PanGestureConfig, 'simultaneousWith'> {
   sticker: PlacedSticker;
   index: number;
   cardWidth: number;
@@ -30,7 +31,7 @@ interface DraggableStickerProps extends LiveStickers, Pick<PanGestureConfig, 'si
 
 export function DraggableSticker(props: DraggableStickerProps): ReactElement {
   const { sticker, index, cardWidth, isSelected, isMultiTouch, onSelect, simultaneousWith } = props;
-  const { liveStickers, transformSticker, commitStickers } = props;
+  const { sharedStickers, transformSticker, commitStickers } = props;
   // Drawn at its committed size, because a phone scales a view as a bitmap.
   const size = getStickerSize(sticker, cardWidth);
 
@@ -53,7 +54,7 @@ export function DraggableSticker(props: DraggableStickerProps): ReactElement {
     onDeactivate: commitStickers,
   });
   const animatedStyle = useAnimatedStyle(() => ({
-    transform: getStickerTransform(liveStickers.get()[index] ?? sticker, cardWidth, size),
+    transform: getStickerTransform(sharedStickers.get()[index] ?? sticker, cardWidth, size),
   }));
 
   return (

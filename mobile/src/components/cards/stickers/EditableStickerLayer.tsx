@@ -8,11 +8,11 @@ import {
   useSimultaneousGestures,
 } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
+import { useAnimatedStickers } from '../../../hooks/useAnimatedStickers';
 import { DEGREES_PER_RADIAN } from '../../../utils/cardGeometry';
 import { DraggableSticker } from './DraggableSticker';
 import { StickerHandle } from './StickerHandle';
 import type { StickerLayerProps } from './StickerLayer';
-import { useLiveStickers } from './useLiveStickers';
 
 export const NO_SELECTION = -1;
 
@@ -28,8 +28,8 @@ export const EditableStickerLayer = memo(function EditableStickerLayer(
   props: StickerLayerProps & StickerSelectionProps,
 ): ReactElement {
   const { stickers, cardWidth, selectedIndex, onSelect, onChange } = props;
-  const live = useLiveStickers(stickers, onChange);
-  const { transformSticker, commitStickers } = live;
+  const animatedStickers = useAnimatedStickers(stickers, onChange);
+  const { transformSticker, commitStickers } = animatedStickers;
   const selectedSticker = stickers[selectedIndex];
 
   const isMultiTouch = useSharedValue(false);
@@ -68,7 +68,7 @@ export const EditableStickerLayer = memo(function EditableStickerLayer(
         {stickers.map((sticker, index) => (
           <DraggableSticker
             key={index}
-            {...live}
+            {...animatedStickers}
             sticker={sticker}
             index={index}
             cardWidth={cardWidth}
@@ -80,7 +80,7 @@ export const EditableStickerLayer = memo(function EditableStickerLayer(
         ))}
         {selectedSticker && (
           <StickerHandle
-            {...live}
+            {...animatedStickers}
             sticker={selectedSticker}
             index={selectedIndex}
             cardWidth={cardWidth}

@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import type { AnimatedStickers } from '../../../hooks/useAnimatedStickers';
 import { colors, layoutStyles, radii, sizes, spacing } from '../../../theme';
 import { applyHandleDrag, getHandlePosition } from '../../../utils/cardGeometry';
 import { Icon } from '../../ui';
 import { stickerStyles } from './StickerLayer';
-import type { LiveStickers } from './useLiveStickers';
 
 const HANDLE_RADIUS = sizes.touchTarget / 2;
 
-interface StickerHandleProps extends LiveStickers {
+interface StickerHandleProps extends AnimatedStickers {
   /** The committed sticker, which is where a drag starts. */
   sticker: PlacedSticker;
   index: number;
@@ -20,7 +20,7 @@ interface StickerHandleProps extends LiveStickers {
 
 /** Scales and rotates with one pointer. Screen readers use the toolbar instead. */
 export function StickerHandle(props: StickerHandleProps): ReactElement {
-  const { sticker, index, cardWidth, liveStickers, transformSticker, commitStickers } = props;
+  const { sticker, index, cardWidth, sharedStickers, transformSticker, commitStickers } = props;
 
   const panGesture = usePanGesture({
     minDistance: 1,
@@ -34,7 +34,7 @@ export function StickerHandle(props: StickerHandleProps): ReactElement {
   });
   const animatedStyle = useAnimatedStyle(() => {
     const { x, y } = getHandlePosition(
-      liveStickers.get()[index] ?? sticker,
+      sharedStickers.get()[index] ?? sticker,
       cardWidth,
       HANDLE_RADIUS,
     );

@@ -18,15 +18,15 @@ export interface StickerDesign {
 
 const OUTLINE_WIDTH = 3;
 
-export function drawOutlined(fill: StickerColor, ...paths: string[]): StickerShape {
+export function createOutlinedShape(fill: StickerColor, ...paths: string[]): StickerShape {
   return { path: paths.join(''), fill, stroke: 'ink', strokeWidth: OUTLINE_WIDTH };
 }
 
-export function drawFill(fill: StickerColor, ...paths: string[]): StickerShape {
+export function createFilledShape(fill: StickerColor, ...paths: string[]): StickerShape {
   return { path: paths.join(''), fill, stroke: fill, strokeWidth: 0 };
 }
 
-export function drawLine(
+export function createLineShape(
   stroke: StickerColor,
   path: string,
   strokeWidth = OUTLINE_WIDTH,
@@ -34,12 +34,12 @@ export function drawLine(
   return { path, fill: null, stroke, strokeWidth };
 }
 
-export function traceCircle(x: number, y: number, radius: number): string {
+export function createCirclePath(x: number, y: number, radius: number): string {
   const arc = `a${radius} ${radius} 0 1 0`;
   return `M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`;
 }
 
-export function traceRect(
+export function createRectPath(
   x: number,
   y: number,
   width: number,
@@ -55,7 +55,7 @@ export function traceRect(
 }
 
 /** A star on the vertical centre line, with one point up. */
-export function traceStar(
+export function createStarPath(
   y: number,
   outerRadius: number,
   innerRadius: number,

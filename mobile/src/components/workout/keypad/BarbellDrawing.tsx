@@ -9,7 +9,7 @@ export const BARBELL_DRAWING_HEIGHT = 112;
 const CENTER_Y = BARBELL_DRAWING_HEIGHT / 2;
 const SHAFT_WIDTH = 40;
 const COLLAR_WIDTH = 8;
-const GAP = 2;
+const PLATE_GAP = 2;
 const MIN_SLEEVE_WIDTH = 14;
 const MIN_DRAWING_WIDTH = 170;
 
@@ -21,11 +21,11 @@ interface Shape {
 
 /** Sizes follow the mass, so that kg and lb plates share one scale. */
 function layOutPlates(platesPerSide: readonly number[], unit: Unit) {
-  let x = SHAFT_WIDTH + COLLAR_WIDTH + 2 * GAP;
+  let x = SHAFT_WIDTH + COLLAR_WIDTH + 2 * PLATE_GAP;
   const plates = platesPerSide.map((weight) => {
     const scale = Math.sqrt(convertToKg(weight, unit) / 25);
     const plate = { weight, x, width: 20 + 6 * scale, height: 22 + 74 * scale };
-    x += plate.width + GAP;
+    x += plate.width + PLATE_GAP;
     return plate;
   });
   return { plates, sleeveX: x };
@@ -55,7 +55,7 @@ export function BarbellDrawing({ platesPerSide, unit }: BarbellDrawingProps): Re
       preserveAspectRatio="xMinYMid meet"
     >
       {renderShape({ x: -COLLAR_WIDTH, width: SHAFT_WIDTH + COLLAR_WIDTH, height: 10 })}
-      {renderShape({ x: SHAFT_WIDTH + GAP, width: COLLAR_WIDTH, height: 30 })}
+      {renderShape({ x: SHAFT_WIDTH + PLATE_GAP, width: COLLAR_WIDTH, height: 30 })}
       {plates.map((plate) => (
         <Fragment key={plate.x}>
           {renderShape(plate, plateColors[unit][plate.weight])}

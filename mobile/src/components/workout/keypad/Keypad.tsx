@@ -13,15 +13,15 @@ import { closeSheet, openSheet, type WorkoutEditor } from '../../../stores/worko
 import { changeSetDone, stepSetField } from '../../../stores/workoutEditor/setActions';
 import { spacing } from '../../../theme';
 import {
-  FIELD_NAMES,
   formatFieldValue,
   formatWeightUnit,
   getCountField,
+  SET_FIELD_LABELS,
 } from '../../../utils/setFields';
 import { formatSetName } from '../../../utils/workoutText';
 import { Button, Column, IconButton, Row, Text } from '../../ui';
-import { BarButton } from './BarChoice';
-import { Key, KeypadKeys } from './KeypadKeys';
+import { BarButton } from './BarPicker';
+import { KeypadKey, KeypadKeys } from './KeypadKeys';
 import { KeypadPanel } from './KeypadPanel';
 import { KeypadValue } from './KeypadValue';
 import { StopwatchButton } from './StopwatchButton';
@@ -66,9 +66,9 @@ export function Keypad({ editor, block, set, field }: KeypadProps): ReactElement
         )}
         <Row>
           <KeypadValue
-            label={FIELD_NAMES[field]}
+            label={SET_FIELD_LABELS[field]}
             text={field === 'durationSec' ? valueText : (typedText ?? valueText)}
-            unitText={isWeight ? formatWeightUnit(exercise, unit) : FIELD_NAMES[field]}
+            unitText={isWeight ? formatWeightUnit(exercise, unit) : SET_FIELD_LABELS[field]}
             onChangeText={replaceText}
           />
           {hasPlates && (
@@ -100,9 +100,9 @@ export function Keypad({ editor, block, set, field }: KeypadProps): ReactElement
         />
       )}
       <KeypadKeys hasDecimals={isWeight} onPressKey={pressKey}>
-        <Key label={`+${step}`} onPress={() => stepSetField(editor, set.id, field, 1)} />
-        <Key label={`−${step}`} onPress={() => stepSetField(editor, set.id, field, -1)} />
-        <Key
+        <KeypadKey label={`+${step}`} onPress={() => stepSetField(editor, set.id, field, 1)} />
+        <KeypadKey label={`−${step}`} onPress={() => stepSetField(editor, set.id, field, -1)} />
+        <KeypadKey
           label={hasPlates ? 'Plates' : 'RPE'}
           color="accent"
           aria-expanded={panelState !== 'closed'}

@@ -25,13 +25,18 @@ const SHORT_WINDOW_HEIGHT = 700;
 
 const getDecimalSeparator = (): string => (getLocales()[0].decimalSeparator === ',' ? ',' : '.');
 
-interface KeyProps extends Omit<TouchableProps, 'children'> {
+interface KeypadKeyProps extends Omit<TouchableProps, 'children'> {
   label: string;
   variant?: TextVariant;
   color?: ColorName;
 }
 
-export function Key({ label, variant = 'bodyBold', color, ...props }: KeyProps): ReactElement {
+export function KeypadKey({
+  label,
+  variant = 'bodyBold',
+  color,
+  ...props
+}: KeypadKeyProps): ReactElement {
   return (
     <Touchable isRepeatable {...props} style={styles.key}>
       <Text variant={variant} color={color} maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}>
@@ -50,7 +55,7 @@ interface NumberKeysProps {
 const NumberKeys = memo(function NumberKeys({ hasDecimals, onPressKey }: NumberKeysProps) {
   const [decimalSeparator] = useState(getDecimalSeparator);
   const renderDigit = (digit: string): ReactElement => (
-    <Key key={digit} label={digit} variant="heading" onPress={() => onPressKey(digit)} />
+    <KeypadKey key={digit} label={digit} variant="heading" onPress={() => onPressKey(digit)} />
   );
   return (
     <Column style={styles.numberKeys}>
@@ -60,7 +65,7 @@ const NumberKeys = memo(function NumberKeys({ hasDecimals, onPressKey }: NumberK
         </Row>
       ))}
       <Row style={styles.row}>
-        <Key
+        <KeypadKey
           label={decimalSeparator}
           aria-label="Decimal point"
           variant="heading"

@@ -2,16 +2,17 @@ import type { SetEntry } from '@rackmates/core/models/workouts';
 import { getDisplayWeight } from '@rackmates/core/rules/units';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useBarWeight } from '../../../hooks/useBarWeight';
 import { useUnit } from '../../../stores/authStore';
 import type { WorkoutEditor } from '../../../stores/workoutEditor/editor';
 import { changeSet } from '../../../stores/workoutEditor/setActions';
 import { colors, radii, spacing } from '../../../theme';
 import { RpeOptions } from '../RpeOptions';
 import { BARBELL_DRAWING_HEIGHT } from './BarbellDrawing';
-import { BarOptions, useBarWeight } from './BarChoice';
+import { BarOptions } from './BarPicker';
 import { PlateLoadView } from './PlateLoadView';
 
-export type PanelType = 'plates' | 'bar' | 'rpe';
+type PanelType = 'plates' | 'bar' | 'rpe';
 
 interface KeypadPanelProps {
   editor: WorkoutEditor;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { getExercise } from '../../../stores/exercisesStore';
 import { applyEdit, closeSheet, type WorkoutEditor } from '../../../stores/workoutEditor/editor';
-import { ReorderSheet } from '../../splits/ReorderSheet';
+import { ReorderSheet } from '../../ui';
 
 export function ReorderBlocksSheet({ editor }: { editor: WorkoutEditor }): ReactElement {
   const blocks = useStore(editor, ({ workout }) => workout.blocks);

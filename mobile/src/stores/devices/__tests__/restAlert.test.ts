@@ -8,7 +8,7 @@ import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts
 import { openTestAccount } from '../../../../../test/support/mobile/testAccount';
 import { markSetDone } from '../../activeWorkout';
 import { closeDialog, useDialogStore } from '../../dialogStore';
-import { adjustRestTimer, stopRestTimer } from '../../restTimerStore';
+import { shiftRestEnd, stopRest } from '../../restStore';
 import { deleteWorkout, getWorkout, saveWorkout } from '../../workoutsStore';
 
 async function listAlertOffsetsSec() {
@@ -47,7 +47,7 @@ test('exact scheduling is offered at the first rest only', async () => {
   expect(useDialogStore.getState().dialog.title).toBe('Get rest alerts on time');
   closeDialog('confirm');
   expect(await listAlertOffsetsSec()).toEqual([90]);
-  adjustRestTimer(15);
+  shiftRestEnd(15);
   expect(await listAlertOffsetsSec()).toEqual([105]);
   expect(requestExactScheduling).toHaveBeenCalledTimes(1);
 });
@@ -55,13 +55,13 @@ test('exact scheduling is offered at the first rest only', async () => {
 test('an adjustment reschedules the alert without a second permission prompt', async () => {
   const requestPermission = jest.spyOn(fakeLocalNotifications, 'requestPermission');
   await startScheduledRest();
-  adjustRestTimer(15);
+  shiftRestEnd(15);
   expect(await listAlertOffsetsSec()).toEqual([105]);
   expect(requestPermission).toHaveBeenCalledTimes(1);
 });
 
 test.each([
-  ['skip', stopRestTimer],
+  ['skip', stopRest],
   [
     'finish',
     (id) =>

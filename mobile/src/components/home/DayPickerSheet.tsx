@@ -2,11 +2,11 @@ import type { Split, SplitDay } from '@rackmates/core/models/splits';
 import type { ReactElement } from 'react';
 import { openScreen } from '../../navigation/actions';
 import { getExercise } from '../../stores/exercisesStore';
-import { formatDayTotals, formatNameList } from '../../utils/splitText';
 import { layoutStyles } from '../../theme';
+import { formatDayTotals, formatNameList } from '../../utils/splitText';
 import { Button, Column, Icon, ListRow, Row, Sheet, Touchable } from '../ui';
 
-interface DayChooserSheetProps {
+interface DayPickerSheetProps {
   split: Split;
   selectedDay: SplitDay;
   nextDay: SplitDay;
@@ -14,14 +14,14 @@ interface DayChooserSheetProps {
   onClose: () => void;
 }
 
-export function DayChooserSheet({
+export function DayPickerSheet({
   split,
   selectedDay,
   nextDay,
   onSelect,
   onClose,
-}: DayChooserSheetProps): ReactElement {
-  const closeBefore = (action: () => void) => (): void => {
+}: DayPickerSheetProps): ReactElement {
+  const createClosingHandler = (action: () => void) => (): void => {
     onClose();
     action();
   };
@@ -34,7 +34,7 @@ export function DayChooserSheet({
             role="radio"
             aria-checked={day === selectedDay}
             disabled={day.items.length === 0}
-            onPress={closeBefore(() => onSelect(day.id))}
+            onPress={createClosingHandler(() => onSelect(day.id))}
           >
             <ListRow
               title={day.name}
@@ -60,7 +60,7 @@ export function DayChooserSheet({
           icon="edit"
           variant="secondary"
           size="medium"
-          onPress={closeBefore(() => openScreen('SplitBuilder', { splitId: split.id }))}
+          onPress={createClosingHandler(() => openScreen('SplitBuilder', { splitId: split.id }))}
           style={layoutStyles.fill}
         />
         <Button
@@ -68,7 +68,7 @@ export function DayChooserSheet({
           icon="event-note"
           variant="secondary"
           size="medium"
-          onPress={closeBefore(() => openScreen('Splits'))}
+          onPress={createClosingHandler(() => openScreen('Splits'))}
           style={layoutStyles.fill}
         />
       </Row>

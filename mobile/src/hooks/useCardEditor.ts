@@ -2,12 +2,12 @@ import { cardDecorationSchema, type Card, type CardDecoration } from '@rackmates
 import { useNavigation, type NavigationAction } from '@react-navigation/native';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
-import { goBack } from '../../navigation/actions';
-import { getCardSync, useCardsStore } from '../../stores/cardsStore';
-import { useConnectionStore } from '../../stores/connectionStore';
-import { confirmAction } from '../../stores/dialogStore';
-import { pickPhoto, recoverPickedPhoto, type PhotoSource } from '../../stores/photoPicker';
-import { showErrorToast, showToast } from '../../stores/toastStore';
+import { goBack } from '../navigation/actions';
+import { getCardSync, useCardsStore } from '../stores/cardsStore';
+import { useConnectionStore } from '../stores/connectionStore';
+import { confirmAction } from '../stores/dialogStore';
+import { pickPhoto, recoverPickedPhoto, type PhotoSource } from '../stores/photoPicker';
+import { showErrorToast, showToast } from '../stores/toastStore';
 
 const SELFIE_OPTIONS = {
   maxEdgePx: 1600,

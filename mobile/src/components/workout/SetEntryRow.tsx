@@ -15,12 +15,12 @@ import { SetFieldStepper } from './SetFieldStepper';
 import { SetLabel } from './SetLabel';
 import { columnStyles } from './setTableLayout';
 
-interface SetRowProps {
+interface SetEntryRowProps {
   editor: WorkoutEditor;
   item: SetItem;
 }
 
-export function SetRow({ editor, item }: SetRowProps): ReactElement | null {
+export function SetEntryRow({ editor, item }: SetEntryRowProps): ReactElement | null {
   const { blockId, setId } = item;
   const set = useStore(editor, ({ workout }) =>
     findBlock(workout, blockId)?.sets.find(({ id }) => id === setId),

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Card, Column, Icon, Row, Text, type IconName } from '../ui';
 
-interface ProblemCardProps {
+interface SyncErrorCardProps {
   icon: IconName;
   title: string;
   message: string;
@@ -9,7 +9,12 @@ interface ProblemCardProps {
   children: ReactNode;
 }
 
-export function ProblemCard({ icon, title, message, children }: ProblemCardProps): ReactElement {
+export function SyncErrorCard({
+  icon,
+  title,
+  message,
+  children,
+}: SyncErrorCardProps): ReactElement {
   return (
     <Card>
       <Row gap="md" align="flex-start">

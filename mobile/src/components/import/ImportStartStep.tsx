@@ -4,7 +4,7 @@ import { getErrorMessage } from '../../services/errorMessages';
 import { openHistoryFile, type ImportFlow } from '../../stores/importFlowStore';
 import { useImportJobStore } from '../../stores/importJobStore';
 import { Button, Card, ListRow, ListSection, Notice, Text } from '../ui';
-import { FILE_PROBLEM_MESSAGES } from './importLabels';
+import { FILE_ERROR_MESSAGES } from './importLabels';
 import { ImportProgress } from './ImportProgress';
 import { PastImports } from './PastImports';
 
@@ -14,8 +14,8 @@ async function pickHistoryFile(): Promise<void> {
   if (assets?.[0]) await openHistoryFile(assets[0]);
 }
 
-export function ImportStart({
-  problem,
+export function ImportStartStep({
+  fileErrorCode,
   uploadError,
 }: Extract<ImportFlow, { step: 'start' }>): ReactElement {
   const hasInterruptedJob = useImportJobStore(({ job }) => job !== null);
@@ -37,7 +37,7 @@ export function ImportStart({
           Your past workouts fill in your records, ranks and graphs. You see a preview first, and
           nothing is posted to a crew.
         </Text>
-        {problem && <Notice tone="error" message={FILE_PROBLEM_MESSAGES[problem]} />}
+        {fileErrorCode && <Notice tone="error" message={FILE_ERROR_MESSAGES[fileErrorCode]} />}
         <Button label="Choose CSV file" icon="upload-file" onPress={pickHistoryFile} />
       </Card>
       <PastImports />

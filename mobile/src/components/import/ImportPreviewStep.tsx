@@ -11,10 +11,10 @@ import { spacing } from '../../theme';
 import { formatCount } from '../../utils/format';
 import { Button, ChipGroup, Column, ListRow, Screen, Text } from '../ui';
 import { ExerciseMappingSheet } from './ExerciseMappingSheet';
+import { HistoryFileCard } from './HistoryFileCard';
 import { SKIP_REASON_MESSAGES } from './importLabels';
-import { ImportSummary } from './ImportSummary';
 
-type ImportPreviewProps = Extract<ImportFlow, { step: 'preview' }> & { header: ReactElement };
+type ImportPreviewStepProps = Extract<ImportFlow, { step: 'preview' }> & { header: ReactElement };
 
 const MAX_QUOTED_LENGTH = 60;
 
@@ -31,7 +31,12 @@ function SkippedRowItem({ lineNumber, reason, value }: SkippedRow): ReactElement
   );
 }
 
-export function ImportPreview({ header, history, job, fileUri }: ImportPreviewProps): ReactElement {
+export function ImportPreviewStep({
+  header,
+  history,
+  job,
+  fileUri,
+}: ImportPreviewStepProps): ReactElement {
   const { workouts, skippedRows } = history;
   const [section, setSection] = useState(workouts.length > 0 ? 'exercises' : 'skipped');
   const [editedExercise, setEditedExercise] = useState<HistoryExercise | null>(null);
@@ -52,7 +57,7 @@ export function ImportPreview({ header, history, job, fileUri }: ImportPreviewPr
   };
   const listHeader = (
     <Column gap="sm">
-      <ImportSummary history={history} options={job.options} />
+      <HistoryFileCard history={history} options={job.options} />
       {skippedRows.length > 0 && (
         <ChipGroup
           label="Section"

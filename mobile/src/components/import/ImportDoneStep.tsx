@@ -5,7 +5,7 @@ import { formatCount } from '../../utils/format';
 import { Button, EmptyState } from '../ui';
 import { confirmUndoImport } from './confirmUndoImport';
 
-export function ImportResult({
+export function ImportDoneStep({
   result,
   duplicateCount,
 }: Extract<ImportFlow, { step: 'done' }>): ReactElement {

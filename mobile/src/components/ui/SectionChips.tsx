@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
-import { ChipGroup } from '../ui';
+import { ChipGroup } from './ChipGroup';
 
 interface SectionChipsProps<Section> {
   /** Each section is named by its label. */

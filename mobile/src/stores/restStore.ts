@@ -16,7 +16,7 @@ const restTimerSchema = z.object({
 export type RestTimer = z.infer<typeof restTimerSchema>;
 
 /** `timer` becomes `null` at zero, on Skip, and when its workout ends. */
-export const useRestTimerStore = createAccountStore<{ timer: RestTimer | null }>(
+export const useRestStore = createAccountStore<{ timer: RestTimer | null }>(
   { timer: null },
   { key: 'restTimer', schema: z.object({ timer: restTimerSchema.nullable() }) },
 );
@@ -24,18 +24,18 @@ export const useRestTimerStore = createAccountStore<{ timer: RestTimer | null }>
 /** Changes every second, so it is kept apart from the persisted timer. */
 export const useRestCountdownStore = createAccountStore({ remainingSec: 0, totalSec: 0 });
 
-export function stopRestTimer(): void {
-  if (useRestTimerStore.getState().timer) useRestTimerStore.setState({ timer: null });
+export function stopRest(): void {
+  if (useRestStore.getState().timer) useRestStore.setState({ timer: null });
 }
 
-export function startRestTimer(timer: RestTimer): void {
-  if (timer.endsAt > getNow()) useRestTimerStore.setState({ timer });
-  else stopRestTimer();
+export function startRest(timer: RestTimer): void {
+  if (timer.endsAt > getNow()) useRestStore.setState({ timer });
+  else stopRest();
 }
 
-export function adjustRestTimer(changeSec: number): void {
-  const { timer } = useRestTimerStore.getState();
+export function shiftRestEnd(changeSec: number): void {
+  const { timer } = useRestStore.getState();
   if (!timer) return;
   const maxEndsAt = getNow() + MAX_REST_SEC * SECOND_MS;
-  startRestTimer({ ...timer, endsAt: Math.min(maxEndsAt, timer.endsAt + changeSec * SECOND_MS) });
+  startRest({ ...timer, endsAt: Math.min(maxEndsAt, timer.endsAt + changeSec * SECOND_MS) });
 }

@@ -3,12 +3,12 @@ import { StyleSheet } from 'react-native';
 import { openScreen } from '../../navigation/actions';
 import { Button, Card, Column, Row, Text } from '../ui';
 
-interface CrewInvitationCardProps {
+interface NoCrewCardProps {
   title: string;
   message: string;
 }
 
-export function CrewInvitationCard({ title, message }: CrewInvitationCardProps): ReactElement {
+export function NoCrewCard({ title, message }: NoCrewCardProps): ReactElement {
   return (
     <Card>
       <Column gap="xs">

@@ -1,8 +1,8 @@
 import type { Card } from '@rackmates/core/models/cards';
 import { useState, type ReactNode } from 'react';
-import { getServices } from '../../services/appServices';
-import { getCardSync } from '../../stores/cardsStore';
-import { StoryImage, type StoryCapture } from './StoryImage';
+import { StoryImage, type StoryCapture } from '../components/cards/StoryImage';
+import { getServices } from '../services/appServices';
+import { getCardSync } from '../stores/cardsStore';
 
 interface StorySharing {
   /** Render it before the screen, which then covers it. */

@@ -1,10 +1,11 @@
 import type { Unit } from '@rackmates/core/models/primitives';
 import { DEFAULT_BAR_WEIGHTS } from '@rackmates/core/rules/plates';
-import { convertToKg, getDisplayWeight } from '@rackmates/core/rules/units';
+import { convertToKg } from '@rackmates/core/rules/units';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useBarWeight } from '../../../hooks/useBarWeight';
 import { useUnit } from '../../../stores/authStore';
-import { updateExercisePreference, useExercisePreference } from '../../../stores/exercisesStore';
+import { updateExercisePreference } from '../../../stores/exercisesStore';
 import { Button } from '../../ui';
 import { OptionGrid } from '../OptionGrid';
 import { getSetTableLayout } from '../setTableLayout';
@@ -13,13 +14,6 @@ const BAR_WEIGHTS: Record<Unit, readonly number[]> = {
   kg: [0, 5, 7.5, 10, 15, 20, 25, 30],
   lb: [0, 15, 25, 35, 45, 55, 60, 65],
 };
-
-/** Returns the bar that the user chose for the exercise, in their unit. */
-export function useBarWeight(exerciseId: string): number {
-  const unit = useUnit();
-  const { barWeightKg } = useExercisePreference(exerciseId);
-  return barWeightKg === null ? DEFAULT_BAR_WEIGHTS[unit] : getDisplayWeight(barWeightKg, unit);
-}
 
 interface BarButtonProps {
   exerciseId: string;

@@ -6,17 +6,17 @@ import { updateImportOptions } from '../../stores/importFlowStore';
 import type { ImportJob } from '../../stores/importJobStore';
 import { formatCount } from '../../utils/format';
 import { Card, ChipGroup, Column, Text } from '../ui';
-import { QUESTIONS, SOURCE_NAMES } from './importLabels';
+import { AMBIGUITY_QUESTIONS, HISTORY_SOURCE_LABELS } from './importLabels';
 
-interface ImportSummaryProps {
+interface HistoryFileCardProps {
   history: ParsedHistory;
   options: ImportJob['options'];
 }
 
-const OPTION_NAMES = Object.keys(QUESTIONS) as AmbiguityOption[];
+const OPTION_NAMES = Object.keys(AMBIGUITY_QUESTIONS) as AmbiguityOption[];
 
 /** The file's totals, and the user's answers about it, which can still be changed. */
-export function ImportSummary({ history, options }: ImportSummaryProps): ReactElement {
+export function HistoryFileCard({ history, options }: HistoryFileCardProps): ReactElement {
   const { source, workouts, exercises, restTimerRowCount } = history;
   const setCount = exercises.reduce((count, exercise) => count + exercise.setCount, 0);
   const dates = [...workouts.slice(0, 1), ...workouts.slice(-1)].map(({ startedAt }) =>
@@ -26,7 +26,7 @@ export function ImportSummary({ history, options }: ImportSummaryProps): ReactEl
     <Card>
       <Column>
         <Text variant="overline" color="accent">
-          {SOURCE_NAMES[source]}
+          {HISTORY_SOURCE_LABELS[source]}
         </Text>
         <Text role="heading" variant="title">
           {formatCount(workouts.length, 'workout')}
@@ -41,8 +41,8 @@ export function ImportSummary({ history, options }: ImportSummaryProps): ReactEl
       {OPTION_NAMES.filter((optionName) => options[optionName]).map((optionName) => (
         <ChipGroup<string | null>
           key={optionName}
-          label={QUESTIONS[optionName].title}
-          options={QUESTIONS[optionName].answers}
+          label={AMBIGUITY_QUESTIONS[optionName].title}
+          options={AMBIGUITY_QUESTIONS[optionName].answers}
           value={options[optionName] ?? null}
           onChange={(value) => updateImportOptions({ [optionName]: value })}
         />

@@ -5,7 +5,7 @@ import { Card, Row, Text } from '../ui';
 
 export const PLATE_DIAMETER = 148;
 
-interface DropStageProps {
+interface DropLayoutProps {
   overline: string;
   /** Precedes `overline`, and is truncated to fit its line. */
   crewName?: string;
@@ -19,7 +19,7 @@ interface DropStageProps {
 }
 
 /** The layout that every state of a drop shares, so that nothing moves while one is opened. */
-export function DropStage({
+export function DropLayout({
   overline,
   crewName,
   color,
@@ -27,7 +27,7 @@ export function DropStage({
   artwork,
   title,
   children,
-}: DropStageProps): ReactElement {
+}: DropLayoutProps): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={StyleSheet.absoluteFill}>{backdrop}</View>

@@ -2,11 +2,15 @@ import type { HistoryAmbiguityError } from '@rackmates/core/import/history/error
 import type { ReactElement } from 'react';
 import { updateImportOptions } from '../../stores/importFlowStore';
 import { Button, EmptyState } from '../ui';
-import { QUESTIONS } from './importLabels';
+import { AMBIGUITY_QUESTIONS } from './importLabels';
 
-export function ImportQuestion({ ambiguity }: { ambiguity: HistoryAmbiguityError }): ReactElement {
+export function ImportQuestionStep({
+  ambiguity,
+}: {
+  ambiguity: HistoryAmbiguityError;
+}): ReactElement {
   const { optionName, lineNumber, value } = ambiguity;
-  const { title, explanation, answers } = QUESTIONS[optionName];
+  const { title, explanation, answers } = AMBIGUITY_QUESTIONS[optionName];
   return (
     <EmptyState
       icon="help-outline"

@@ -5,7 +5,7 @@ import { colors, layoutStyles, sizes } from '../../theme';
 import { Button } from '../ui';
 
 /** Has one height in every state, so that loading a page moves no message. */
-export function HistoryHeader({ status, loadPage }: OlderMessages): ReactElement {
+export function OlderMessagesHeader({ status, loadPage }: OlderMessages): ReactElement {
   return (
     <View style={[layoutStyles.centered, styles.header]}>
       {status === 'loading' && (

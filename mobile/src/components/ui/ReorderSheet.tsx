@@ -3,11 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { colors, layoutStyles, radii, sizes } from '../../theme';
-import { Button, Icon, IconButton, Sheet, Text } from '../ui';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
 
 const ROW_HEIGHT = sizes.button;
 
-interface Drag {
+interface DragState {
   fromIndex: number;
   toIndex: number;
 }
@@ -16,13 +20,13 @@ interface ReorderRowProps {
   label: string;
   index: number;
   rowCount: number;
-  drag: Drag | null;
-  onDrag: (drag: Drag | null) => void;
+  drag: DragState | null;
+  onDrag: (drag: DragState | null) => void;
   onMove: (toIndex: number) => void;
 }
 
 /** Returns the rows by which the row at `index` moves to make room for the dragged one. */
-function getRowShift(index: number, { fromIndex, toIndex }: Drag): number {
+function getRowShift(index: number, { fromIndex, toIndex }: DragState): number {
   if (index > fromIndex && index <= toIndex) return -1;
   return index < fromIndex && index >= toIndex ? 1 : 0;
 }
@@ -105,7 +109,7 @@ interface ReorderSheetProps {
 
 /** Reorders by dragging a handle, or with arrows for users who cannot drag. */
 export function ReorderSheet({ title, rows, onMove, onClose }: ReorderSheetProps): ReactElement {
-  const [drag, setDrag] = useState<Drag | null>(null);
+  const [drag, setDrag] = useState<DragState | null>(null);
   return (
     <Sheet title={title} onClose={onClose}>
       <View>

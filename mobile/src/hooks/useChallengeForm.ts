@@ -10,12 +10,12 @@ import { DAYS_PER_WEEK } from '@rackmates/core/rules/weeks';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm, useFormState, useWatch, type FieldErrors } from 'react-hook-form';
-import { useFormSubmit, type FormSubmit } from '../../hooks/useFormSubmit';
-import { goBack, openScreen } from '../../navigation/actions';
-import { getNow, getServices } from '../../services/appServices';
-import { getCurrentUser } from '../../stores/authStore';
-import { createChallenge } from '../../stores/challengeActions';
-import { useWeeksStore } from '../../stores/weeksStore';
+import { goBack, openScreen } from '../navigation/actions';
+import { getNow, getServices } from '../services/appServices';
+import { getCurrentUser } from '../stores/authStore';
+import { createChallenge } from '../stores/challengeActions';
+import { useWeeksStore } from '../stores/weeksStore';
+import { useFormSubmit, type FormSubmit } from './useFormSubmit';
 
 export interface ChallengeFieldsProps {
   values: ChallengeInput;
@@ -35,7 +35,10 @@ function getDefaultTarget(values: ChallengeInput): number {
 }
 
 /** A target that is still the default follows the duration and the crew. */
-function applyChanges(values: ChallengeInput, changes: Partial<ChallengeInput>): ChallengeInput {
+function applyFormChanges(
+  values: ChallengeInput,
+  changes: Partial<ChallengeInput>,
+): ChallengeInput {
   const isDefaultTarget = values.target === getDefaultTarget(values);
   const target = isDefaultTarget ? getDefaultTarget({ ...values, ...changes }) : values.target;
   return { ...values, target, ...changes };
@@ -108,6 +111,10 @@ export function useChallengeForm(
 
   return {
     submit,
-    fields: { values, errors, onChange: (changes) => reset(applyChanges(getValues(), changes)) },
+    fields: {
+      values,
+      errors,
+      onChange: (changes) => reset(applyFormChanges(getValues(), changes)),
+    },
   };
 }

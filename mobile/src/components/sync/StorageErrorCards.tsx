@@ -5,7 +5,7 @@ import { useSyncStatusStore } from '../../stores/syncStatusStore';
 import { showToast } from '../../stores/toastStore';
 import { formatCount } from '../../utils/format';
 import { Button } from '../ui';
-import { ProblemCard } from './ProblemCard';
+import { SyncErrorCard } from './SyncErrorCard';
 
 function retryWrites(): Promise<void> {
   return getSyncServices()
@@ -23,22 +23,22 @@ async function confirmDiscard(): Promise<void> {
   if (isConfirmed) await getSyncServices().storage.discardUnreadableValues();
 }
 
-export function StorageProblems(): ReactElement {
+export function StorageErrorCards(): ReactElement {
   const hasFailedWrites = useSyncStatusStore((status) => status.hasFailedWrites);
   const unreadableCount = useSyncStatusStore((status) => status.unreadableCount);
   return (
     <>
       {hasFailedWrites && (
-        <ProblemCard
+        <SyncErrorCard
           icon="sd-card-alert"
           title="Can't save to this phone"
           message="Its storage may be full. Free up some space, and keep Rackmates open until your latest changes are saved or synced."
         >
           <Button label="Try saving again" variant="tonal" size="medium" onPress={retryWrites} />
-        </ProblemCard>
+        </SyncErrorCard>
       )}
       {unreadableCount > 0 && (
-        <ProblemCard
+        <SyncErrorCard
           icon="report-problem"
           title={`${formatCount(unreadableCount, 'saved item')} can't be read`}
           message="The data is damaged or comes from a newer version of Rackmates. It stays on this phone untouched, and updating the app may bring it back."
@@ -49,7 +49,7 @@ export function StorageProblems(): ReactElement {
             size="medium"
             onPress={confirmDiscard}
           />
-        </ProblemCard>
+        </SyncErrorCard>
       )}
     </>
   );

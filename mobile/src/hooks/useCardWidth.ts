@@ -1,6 +1,6 @@
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { spacing } from '../../theme';
-import { CARD_ASPECT_RATIO } from '../../utils/cardGeometry';
+import { spacing } from '../theme';
+import { CARD_ASPECT_RATIO } from '../utils/cardGeometry';
 
 const MIN_CARD_WIDTH = 240;
 const MAX_CARD_WIDTH = 440;

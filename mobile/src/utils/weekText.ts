@@ -2,7 +2,7 @@ import type { ClosedWeek, StreakPost } from '@rackmates/core/models/weeks';
 import type { CrewWeek } from '@rackmates/core/rules/crewWeek';
 import { getWeekEnd } from '@rackmates/core/rules/weeks';
 import dayjs from 'dayjs';
-import { formatCount, formatShortDate } from '../../utils/format';
+import { formatCount, formatShortDate } from './format';
 
 /** "6-week streak" */
 export function formatStreak(streakWeeks: number): string {

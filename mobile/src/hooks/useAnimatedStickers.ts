@@ -2,32 +2,32 @@ import type { PlacedSticker } from '@rackmates/core/models/cards';
 import { useLayoutEffect, useMemo } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { constrainSticker } from '../../../utils/cardGeometry';
+import { constrainSticker } from '../utils/cardGeometry';
 
 /** The stickers as gestures move them on the UI thread. Both functions are worklets. */
-export interface LiveStickers {
-  liveStickers: SharedValue<PlacedSticker[]>;
+export interface AnimatedStickers {
+  sharedStickers: SharedValue<PlacedSticker[]>;
   transformSticker: (
     index: number,
     getChanges: (sticker: PlacedSticker) => Partial<PlacedSticker>,
   ) => void;
-  /** Hands the result of a gesture to React. */
+  /** Calls `onChange` with the result of a gesture, on the JavaScript thread. */
   commitStickers: () => void;
 }
 
-export function useLiveStickers(
+export function useAnimatedStickers(
   stickers: PlacedSticker[],
   onChange: (stickers: PlacedSticker[]) => void,
-): LiveStickers {
-  const liveStickers = useSharedValue(stickers);
-  useLayoutEffect(() => liveStickers.set(stickers), [liveStickers, stickers]);
+): AnimatedStickers {
+  const sharedStickers = useSharedValue(stickers);
+  useLayoutEffect(() => sharedStickers.set(stickers), [sharedStickers, stickers]);
   return useMemo(
     () => ({
-      liveStickers,
+      sharedStickers,
       transformSticker: (targetIndex, getChanges) => {
         'worklet';
-        liveStickers.set(
-          liveStickers
+        sharedStickers.set(
+          sharedStickers
             .get()
             .map((sticker, index) =>
               index === targetIndex
@@ -38,9 +38,9 @@ export function useLiveStickers(
       },
       commitStickers: () => {
         'worklet';
-        scheduleOnRN(onChange, liveStickers.get());
+        scheduleOnRN(onChange, sharedStickers.get());
       },
     }),
-    [liveStickers, onChange],
+    [sharedStickers, onChange],
   );
 }

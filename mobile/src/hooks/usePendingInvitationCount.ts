@@ -1,5 +1,0 @@
-import { useInvitations } from './useInvitations';
-
-export function usePendingInvitationCount(): number {
-  return useInvitations().length;
-}
