@@ -4,5 +4,5 @@
  */
 #root div:is([aria-hidden='true'], [hidden])[style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }

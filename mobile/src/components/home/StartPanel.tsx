@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccountDataStatus } from '../../hooks/useAccountDataStatus';
 import { openScreen } from '../../navigation/actions';
@@ -29,9 +29,11 @@ function ResumeCard(): ReactElement {
 /** Pinned to the bottom of Home, so that starting never takes a scroll. */
 export function StartPanel(): ReactElement {
   const activeWorkoutId = useActiveWorkoutId();
+  // The new workout is painted before this panel changes beneath it.
+  const canResume = useDeferredValue(activeWorkoutId) && activeWorkoutId;
   const split = useActiveSplit();
   const isLoading = useAccountDataStatus() === 'loading';
-  if (activeWorkoutId) return <ResumeCard />;
+  if (canResume) return <ResumeCard />;
   return (
     <Column gap="xs" style={styles.panel}>
       {split && <NextDayCard split={split} />}

@@ -1,6 +1,5 @@
 import type { HistoryExercise } from '@rackmates/core/import/history/exercises';
 import type { SkippedRow } from '@rackmates/core/import/historyParser';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { getExercise } from '../../stores/exercisesStore';
@@ -9,7 +8,7 @@ import { getMappedId, getMappingKey } from '../../stores/importJobStore';
 import { startImport } from '../../stores/importUpload';
 import { spacing } from '../../theme';
 import { formatCount } from '../../utils/format';
-import { Button, ChipGroup, Column, ListRow, Screen, Text } from '../ui';
+import { Button, ChipGroup, Column, List, ListRow, Screen, Text } from '../ui';
 import { ExerciseMappingSheet } from './ExerciseMappingSheet';
 import { HistoryFileCard } from './HistoryFileCard';
 import { SKIP_REASON_MESSAGES } from './importLabels';
@@ -87,7 +86,7 @@ export function ImportPreviewStep({
     );
   return (
     <Screen header={header} footer={footer} isScrollable={false}>
-      <FlashList<HistoryExercise | SkippedRow>
+      <List<HistoryExercise | SkippedRow>
         data={isSkippedShown ? skippedRows : exercises}
         extraData={job.mapping}
         keyExtractor={(item) => ('reason' in item ? String(item.lineNumber) : getMappingKey(item))}
