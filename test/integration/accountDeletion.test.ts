@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { abuseReportRoutes } from '@rackmates/core/models/abuseReports';
-import { accountRoutes } from '@rackmates/core/models/accounts';
-import { bootstrapRoutes } from '@rackmates/core/models/bootstrap';
 import { dropRoutes } from '@rackmates/core/models/drops';
 import { messageRoutes } from '@rackmates/core/models/messages';
 import { weekRoutes } from '@rackmates/core/models/weeks';
@@ -10,7 +8,13 @@ import { DAY_MS } from '@rackmates/core/rules/calendar';
 import { hashSecret } from '@rackmates/server/infrastructure/hash';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { buildWorkout } from '../factories/workouts';
-import { prepareSignUp, requestCode } from '../support/accounts';
+import {
+  blockUser,
+  deleteAccount,
+  getBootstrap,
+  prepareSignUp,
+  requestCode,
+} from '../support/accounts';
 import { postCard, uploadMedia } from '../support/cards';
 import {
   acceptChallenge,
@@ -55,7 +59,7 @@ async function addReferencesFromOthers(): Promise<void> {
     [author, owner],
     [owner, author],
   ]) {
-    await user.request(accountRoutes.blockUser, { params: { userId: otherUser.id } });
+    await blockUser(user, otherUser.id);
     await user.request(abuseReportRoutes.createReport, {
       params: { reportId: randomUUID() },
       body: {
@@ -106,7 +110,7 @@ beforeAll(async () => {
   emptyTableNames = Object.entries(await readAllRows(pool)).flatMap(([name, rows]) =>
     rows.length === 0 ? name : [],
   );
-  await author.request(accountRoutes.deleteAccount, { query: { confirmation: 'DELETE' } });
+  await deleteAccount(author);
 });
 
 test('the scenario had filled every table, so that a new feature cannot escape the scan', () => {
@@ -162,8 +166,6 @@ test('closed weeks and finished challenges keep their outcomes', async () => {
 test('ownership passes on, and every remaining user can still load the app', async () => {
   expect((await findCrew(member, ownedCrew.id)).ownerId).toBe(member.id);
   for (const user of [member, owner, stranger]) {
-    expect(JSON.stringify(await user.request(bootstrapRoutes.getBootstrap))).not.toContain(
-      author.id,
-    );
+    expect(JSON.stringify(await getBootstrap(user))).not.toContain(author.id);
   }
 });

@@ -14,7 +14,7 @@ import {
   findMidnight,
   roundScore,
   type ExpectedResult,
-} from './challengesReferenceModel';
+} from './support/challengesReferenceModel';
 
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);
 const WEEK_COUNT = 52;

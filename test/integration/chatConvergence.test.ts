@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { bootstrapRoutes } from '@rackmates/core/models/bootstrap';
 import { messageRoutes } from '@rackmates/core/models/messages';
 import { NetworkError } from '@rackmates/mobile/src/services/networkError';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { createSeededRandom, type SeededRandom } from '../../dev/seed/seededRandom';
+import { getBootstrap } from '../support/accounts';
 import { startChatDevice, type Interceptor } from '../support/chatDevice';
 import { createCrew } from '../support/crews';
 import { listMessages } from '../support/messages';
@@ -47,7 +47,7 @@ async function startClient(user: TestUser, threadId: string, random: SeededRando
   onTestFinished(async () => void (await Promise.all([stopDevice(), ...bootstraps])));
   socketClient.onConnectionChange((isConnected) => {
     if (!isConnected) return;
-    const response = user.request(bootstrapRoutes.getBootstrap);
+    const response = getBootstrap(user);
     bootstraps.push(response.then((bootstrap) => chat.applyBootstrap(bootstrap.chat)));
   });
   socketClient.connect();

@@ -1,7 +1,6 @@
-import { accountRoutes } from '@rackmates/core/models/accounts';
 import { createLogger } from '@rackmates/server/infrastructure/logger';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
-import { requestCode } from '../support/accounts';
+import { requestCode, updateProfile } from '../support/accounts';
 import { startTestServer } from '../support/testServer';
 import type { TestUser } from '../support/testUser';
 import { CASE_PASSWORD } from './support/accountCases';
@@ -79,9 +78,7 @@ test('a bodyweight change within the same tiers changes nothing that a crew-mate
   const { author, member } = scenario.users;
   const responsesBefore = await readAllRoutes(scenario, member);
   const listEvents = await recordEvents(member);
-  await author.request(accountRoutes.updateProfile, {
-    body: { bodyweightKg: AUTHOR_BODYWEIGHT_KG + 1 },
-  });
+  await updateProfile(author, { bodyweightKg: AUTHOR_BODYWEIGHT_KG + 1 });
   expect(await readAllRoutes(scenario, member)).toEqual(responsesBefore);
   expect(await listEvents()).toEqual([]);
 });
@@ -99,9 +96,7 @@ test('the log holds no token, password, code, address or text of a user', async 
   await expect(requestCode(server, author.email)).rejects.toMatchObject({ status: 503 });
   // PostgreSQL quotes the whole failing row in its error.
   await server.services.pool.query('ALTER TABLE users ADD CHECK (rest_default_sec <> 7)');
-  await expect(
-    author.request(accountRoutes.updateProfile, { body: { restDefaultSec: 7 } }),
-  ).rejects.toMatchObject({ status: 500 });
+  await expect(updateProfile(author, { restDefaultSec: 7 })).rejects.toMatchObject({ status: 500 });
 
   const log = logLines.join('');
   expect(log).toContain('"route":"/v1/auth/verify-code"');

@@ -1,5 +1,5 @@
 import { authRoutes } from '@rackmates/core/models/auth';
-import { bootstrapRoutes, type Bootstrap } from '@rackmates/core/models/bootstrap';
+import type { Bootstrap } from '@rackmates/core/models/bootstrap';
 import { challengeRoutes } from '@rackmates/core/models/challenges';
 import { importRoutes } from '@rackmates/core/models/imports';
 import { DAY_MS, HOUR_MS } from '@rackmates/core/rules/calendar';
@@ -7,6 +7,7 @@ import { runOperatorCommand } from '@rackmates/server/operatorCommands';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { buildBlock, buildWorkout } from '../factories/workouts';
+import { getBootstrap } from '../support/accounts';
 import { fetchMedia, getCard } from '../support/cards';
 import { getChallenge } from '../support/challenges';
 import { getProfile } from '../support/history';
@@ -27,7 +28,7 @@ describe.each(listFixtureVersions())('the migrated database of version %s', (ver
   beforeAll(async () => {
     server = await startTestServer();
     user = await restoreServerFixture(server, version);
-    bootstrap = await user.request(bootstrapRoutes.getBootstrap);
+    bootstrap = await getBootstrap(user);
     crewId = bootstrap.crews[0]!.id;
   });
 

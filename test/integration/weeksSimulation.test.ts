@@ -2,7 +2,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { runCrewSimulation, startCrewSimulation } from '../support/crewSimulation';
 import { listCrewPosts } from '../support/messages';
 import { getWeekStatus, listClosedWeeks } from '../support/weeks';
-import { WeeksReferenceModel } from './weeksReferenceModel';
+import { WeeksReferenceModel } from './support/weeksReferenceModel';
 
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);
 const WEEK_COUNT = 52;

@@ -1,10 +1,22 @@
+import { randomUUID } from 'node:crypto';
+import {
+  accountRoutes,
+  DELETE_CONFIRMATION,
+  type ProfileChanges,
+} from '@rackmates/core/models/accounts';
 import { authRoutes, type SignUp } from '@rackmates/core/models/auth';
+import { bootstrapRoutes, type Bootstrap } from '@rackmates/core/models/bootstrap';
+import type { AccountBootstrap, User } from '@rackmates/core/models/users';
 import type { ApiClient } from '@rackmates/mobile/src/services/apiClient';
 import { createServerConnection } from '@rackmates/mobile/src/services/serverConnection';
 import type { DevServer } from '../../dev/server/devServer';
 import { connectTestUser, type TestUser } from './testUser';
 
 type MailingServer = Pick<DevServer, 'url' | 'inbox'>;
+
+export const generateEmail = (): string => `${randomUUID()}@rackmates.test`;
+
+export const getWrongCode = (code: string): string => (code === '000000' ? '000001' : '000000');
 
 export function createAnonymousClient(serverUrl: string): ApiClient {
   return createServerConnection(serverUrl).apiClient;
@@ -50,4 +62,20 @@ export async function signInWithCode(server: MailingServer, email: string): Prom
   const result = await verifyEmail(server, email);
   if (result.status !== 'signedIn') throw new Error(`${email} has no account`);
   return connectTestUser(server.url, result.user, result.token);
+}
+
+export function getBootstrap(user: TestUser): Promise<Bootstrap> {
+  return user.request(bootstrapRoutes.getBootstrap);
+}
+
+export function updateProfile(user: TestUser, changes: ProfileChanges): Promise<User> {
+  return user.request(accountRoutes.updateProfile, { body: changes });
+}
+
+export function blockUser(user: TestUser, blockedId: string): Promise<AccountBootstrap> {
+  return user.request(accountRoutes.blockUser, { params: { userId: blockedId } });
+}
+
+export async function deleteAccount(user: TestUser): Promise<void> {
+  await user.request(accountRoutes.deleteAccount, { query: { confirmation: DELETE_CONFIRMATION } });
 }

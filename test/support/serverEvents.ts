@@ -13,3 +13,14 @@ export function waitForServerEvent<Name extends ServerEventName>(
     });
   });
 }
+
+/** Connects the user, and returns an array to which the payload of each such event is appended. */
+export async function recordServerEvents<Name extends ServerEventName>(
+  user: TestUser,
+  ...names: Name[]
+): Promise<ServerEvents[Name][]> {
+  const socketClient = await user.connectSocket();
+  const payloads: ServerEvents[Name][] = [];
+  for (const name of names) socketClient.onServerEvent(name, (payload) => payloads.push(payload));
+  return payloads;
+}

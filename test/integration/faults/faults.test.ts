@@ -1,10 +1,10 @@
 import { authRoutes } from '@rackmates/core/models/auth';
-import { bootstrapRoutes } from '@rackmates/core/models/bootstrap';
 import { HOUR_MS, MINUTE_MS } from '@rackmates/core/rules/calendar';
 import type { ApiClient } from '@rackmates/mobile/src/services/apiClient';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createSeededRandom } from '../../../dev/seed/seededRandom';
 import { TEST_START_TIME } from '../../factories/time';
+import { getBootstrap } from '../../support/accounts';
 import { fetchMedia } from '../../support/cards';
 import { createCrew } from '../../support/crews';
 import { listCrewPosts, listMessages } from '../../support/messages';
@@ -114,7 +114,7 @@ test(
       const sentBodies = bodies.filter((body) => body.startsWith(`${deviceIndex} `));
       expect(sentBodies).toEqual(sentBodies.toSorted());
       const app = await device.openApp();
-      const bootstrap = await device.user.request(bootstrapRoutes.getBootstrap);
+      const bootstrap = await getBootstrap(device.user);
       await expect.poll(() => getDeviceState(app)).toEqual(getExpectedDeviceState(bootstrap));
     }
     for (const { post } of await listCrewPosts(owner, crewId, 'card')) {

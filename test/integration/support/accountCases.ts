@@ -3,13 +3,11 @@ import { abuseReportRoutes, type ReportTarget } from '@rackmates/core/models/abu
 import { accountRoutes } from '@rackmates/core/models/accounts';
 import { authRoutes } from '@rackmates/core/models/auth';
 import { bootstrapRoutes } from '@rackmates/core/models/bootstrap';
-import { prepareSignUp, requestCode } from '../../support/accounts';
+import { generateEmail, prepareSignUp, requestCode } from '../../support/accounts';
 import { CREW, defineCase, EVERYONE, SIGNED_IN } from './requestCase';
 import type { Scenario } from './scenario';
 
 export const CASE_PASSWORD = 'correct horse';
-
-const generateEmail = () => `${randomUUID()}@rackmates.test`;
 
 async function createCodeCredentials({ server }: Scenario) {
   const { email } = await server.createUser();

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { accountRoutes } from '@rackmates/core/models/accounts';
 import { cardRoutes } from '@rackmates/core/models/cards';
 import { dropRoutes } from '@rackmates/core/models/drops';
 import { importRoutes, type ImportBatch } from '@rackmates/core/models/imports';
@@ -10,6 +9,7 @@ import { getDirectThreadId } from '@rackmates/core/rules/threadIds';
 import { TEST_START_TIME } from '../../factories/time';
 import { buildCustomExercise, buildSplit, buildSplitDay } from '../../factories/training';
 import { buildBlock, buildWorkout } from '../../factories/workouts';
+import { updateProfile } from '../../support/accounts';
 import { postCard, uploadMedia } from '../../support/cards';
 import { createChallenge } from '../../support/challenges';
 import { createCrew, removeMember } from '../../support/crews';
@@ -164,8 +164,9 @@ async function addConversations({ crewId, users: { author, member } }: ScenarioC
 /** Has the author use every feature. The direct thread and the 1v1 invitation are with `member`. */
 export async function createScenario(crew: ScenarioCrew) {
   const { author } = crew.users;
-  await author.request(accountRoutes.updateProfile, {
-    body: { displayName: `${SHARED_TEXT} A`, bodyweightKg: AUTHOR_BODYWEIGHT_KG },
+  await updateProfile(author, {
+    displayName: `${SHARED_TEXT} A`,
+    bodyweightKg: AUTHOR_BODYWEIGHT_KG,
   });
   await author.request(dropRoutes.equipItems, { body: { color: 'color-amber' } });
   const conversations = await addConversations(crew);

@@ -1,5 +1,5 @@
-import { bootstrapRoutes } from '@rackmates/core/models/bootstrap';
 import { afterAll, expect, test } from 'vitest';
+import { getBootstrap } from '../../../../test/support/accounts';
 import { startTestServer } from '../../../../test/support/testServer';
 
 const server = await startTestServer({ config: { maxRequestsPerMinute: 3 } });
@@ -29,14 +29,12 @@ test.each([
 
 test('the request limit applies per user and names the limit', async () => {
   const [user, otherUser] = await Promise.all([server.createUser(), server.createUser()]);
-  for (let index = 0; index < 3; index += 1) await user.request(bootstrapRoutes.getBootstrap);
-  await expect(user.request(bootstrapRoutes.getBootstrap)).rejects.toMatchObject({
+  for (let index = 0; index < 3; index += 1) await getBootstrap(user);
+  await expect(getBootstrap(user)).rejects.toMatchObject({
     status: 429,
     message: 'At most 3 requests are allowed in 60 s',
   });
-  expect((await otherUser.request(bootstrapRoutes.getBootstrap)).account.user.id).toBe(
-    otherUser.id,
-  );
+  expect((await getBootstrap(otherUser)).account.user.id).toBe(otherUser.id);
 });
 
 test('an event is emitted after commit, only to its recipients, and not after a rollback', async () => {

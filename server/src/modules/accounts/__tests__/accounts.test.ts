@@ -4,21 +4,16 @@ import { weekRoutes } from '@rackmates/core/models/weeks';
 import { getDirectThreadId } from '@rackmates/core/rules/threadIds';
 import { afterAll, describe, expect, test } from 'vitest';
 import { buildWorkout } from '../../../../../test/factories/workouts';
+import { blockUser, deleteAccount, updateProfile } from '../../../../../test/support/accounts';
 import { createCrew, findCrew, joinCrew, leaveCrew } from '../../../../../test/support/crews';
 import { listTablesContaining } from '../../../../../test/support/databaseScan';
 import { listMessages, sendMessage } from '../../../../../test/support/messages';
+import { recordServerEvents } from '../../../../../test/support/serverEvents';
 import { startTestServer } from '../../../../../test/support/testServer';
-import type { TestUser } from '../../../../../test/support/testUser';
 import { saveWorkout } from '../../../../../test/support/workouts';
 
 const server = await startTestServer();
 afterAll(server.close);
-
-const updateProfile = (user: TestUser, body) => user.request(accountRoutes.updateProfile, { body });
-const blockUser = (user: TestUser, userId: string) =>
-  user.request(accountRoutes.blockUser, { params: { userId } });
-const deleteAccount = (user: TestUser, confirmation = 'DELETE') =>
-  user.request(accountRoutes.deleteAccount, { query: { confirmation } });
 
 async function createCrewMates() {
   const [user, mate] = await Promise.all([
@@ -56,8 +51,7 @@ describe('updateProfile', () => {
 
   test('tells crew-mates of a new name and of nothing else', async () => {
     const { user, mate } = await createCrewMates();
-    const events = [];
-    (await mate.connectSocket()).onServerEvent('user:update', (event) => events.push(event));
+    const events = await recordServerEvents(mate, 'user:update');
     await updateProfile(user, { bodyweightKg: 70 });
     await blockUser(user, mate.id);
     await updateProfile(user, { displayName: 'Alexandra' });
@@ -130,7 +124,9 @@ describe('setSuspended', () => {
 
 describe('deleteAccount', () => {
   test('needs the confirmation', async () => {
-    await expect(deleteAccount(await server.createUser(), 'delete')).rejects.toMatchObject({
+    const { request } = await server.createUser();
+    const query = { confirmation: 'delete' };
+    await expect(request(accountRoutes.deleteAccount, { query })).rejects.toMatchObject({
       code: 'invalid_input',
     });
   });

@@ -1,6 +1,6 @@
 import { accountRoutes } from '@rackmates/core/models/accounts';
 import { afterAll, expect, test } from 'vitest';
-import { requestCode } from '../../../../../test/support/accounts';
+import { getWrongCode, requestCode } from '../../../../../test/support/accounts';
 import { startTestServer } from '../../../../../test/support/testServer';
 
 const server = await startTestServer({ config: { operatorName: 'Iron & <Chalk> Ltd' } });
@@ -39,7 +39,7 @@ test('the deletion page deletes an account only after the right code', async () 
   const { email, request } = await server.createUser();
   await fetchPage('/delete-account', { email });
   const code = server.inbox.findLatestCode(email);
-  const wrongCode = code === '000000' ? '000001' : '000000';
+  const wrongCode = getWrongCode(code);
   expect(await fetchPage('/delete-account/confirm', { email, code: wrongCode })).toEqual(
     buildExpectedPage(400, 'Wrong code'),
   );

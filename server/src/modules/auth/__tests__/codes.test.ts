@@ -1,10 +1,11 @@
-import { randomUUID } from 'node:crypto';
-import { accountRoutes } from '@rackmates/core/models/accounts';
 import { authRoutes } from '@rackmates/core/models/auth';
 import { MINUTE_MS } from '@rackmates/core/rules/calendar';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import {
   createAnonymousClient,
+  deleteAccount,
+  generateEmail,
+  getWrongCode,
   prepareSignUp,
   requestCode,
   signUp,
@@ -16,8 +17,6 @@ const server = await startTestServer({ config: { logLevel: 'silent' } });
 afterAll(server.close);
 const { request } = createAnonymousClient(server.url);
 
-const generateEmail = () => `${randomUUID()}@rackmates.test`;
-const getWrongCode = (code: string) => (code === '000000' ? '000001' : '000000');
 const sendSignUp = (body) => request(authRoutes.signUp, { body });
 
 /** Resolves the result's status, or the error code. */
@@ -187,7 +186,7 @@ describe('sign-up', () => {
 
   test('the address of a deleted account can sign up again', async () => {
     const user = await server.createUser();
-    await user.request(accountRoutes.deleteAccount, { query: { confirmation: 'DELETE' } });
+    await deleteAccount(user);
     expect((await signUp(server, user.email)).id).not.toBe(user.id);
   });
 });

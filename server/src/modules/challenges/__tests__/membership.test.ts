@@ -1,7 +1,7 @@
-import { accountRoutes } from '@rackmates/core/models/accounts';
 import { challengeRoutes } from '@rackmates/core/models/challenges';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
 import { afterAll, expect, test } from 'vitest';
+import { blockUser, deleteAccount } from '../../../../../test/support/accounts';
 import {
   acceptChallenge,
   cancelChallenge,
@@ -10,15 +10,10 @@ import {
 } from '../../../../../test/support/challenges';
 import { joinCrew, leaveCrew, removeMember } from '../../../../../test/support/crews';
 import { startTestServer } from '../../../../../test/support/testServer';
-import type { TestUser } from '../../../../../test/support/testUser';
 import { createScenario, END_TIME } from './scenario';
 
 const server = await startTestServer();
 afterAll(server.close);
-
-async function deleteAccount(user: TestUser): Promise<void> {
-  await user.request(accountRoutes.deleteAccount, { query: { confirmation: 'DELETE' } });
-}
 
 test('the participants are the members at the start, without any job run', async () => {
   const { alex, jo, crew, listStandings } = await createScenario(server);
@@ -93,7 +88,7 @@ test('a winner who deletes the account between the end and the job keeps the win
 test('a block declines the pending invitation and stops new ones both ways', async () => {
   const { alex, jo, crew } = await createScenario(server);
   const { id } = await createChallenge(alex, crew.id, { opponentId: jo.id });
-  await jo.request(accountRoutes.blockUser, { params: { userId: alex.id } });
+  await blockUser(jo, alex.id);
   expect((await getChallenge(alex, id)).status).toBe('declined');
   await expect(createChallenge(alex, crew.id, { opponentId: jo.id })).rejects.toMatchObject({
     code: 'user_blocked',

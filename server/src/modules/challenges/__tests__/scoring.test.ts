@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@rackmates/core/rules/calendar';
-import { afterAll, expect, test, vi } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 import { TEST_START_TIME } from '../../../../../test/factories/time';
 import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
 import { createChallenge, getChallenge } from '../../../../../test/support/challenges';
+import { recordServerEvents } from '../../../../../test/support/serverEvents';
 import { startTestServer } from '../../../../../test/support/testServer';
 import { deleteWorkout, editSet, saveWorkout } from '../../../../../test/support/workouts';
 import { createScenario, END_TIME } from './scenario';
@@ -136,8 +137,7 @@ test('crew_goal finishes as soon as everyone reaches the target, and has no winn
 test('a score change is announced to the crew', async () => {
   const { alex, jo, crew, logWorkout } = await createScenario(server);
   const { id } = await createChallenge(alex, crew.id);
-  const listener = vi.fn();
-  (await jo.connectSocket()).onServerEvent('challenge:update', listener);
+  const updates = await recordServerEvents(jo, 'challenge:update');
   await logWorkout(alex);
-  await expect.poll(() => listener.mock.calls).toEqual([[{ challengeId: id, opponentId: null }]]);
+  await expect.poll(() => updates).toEqual([{ challengeId: id, opponentId: null }]);
 });

@@ -11,6 +11,7 @@ import {
   removeMember,
 } from '../../../../../test/support/crews';
 import { listMessages, sendMessage } from '../../../../../test/support/messages';
+import { recordServerEvents } from '../../../../../test/support/serverEvents';
 import { startTestServer } from '../../../../../test/support/testServer';
 
 const server = await startTestServer();
@@ -59,9 +60,7 @@ describe('joinCrew', () => {
   test('ignores case, spaces and hyphens, and notifies the members', async () => {
     const [owner, maya] = await Promise.all([server.createUser(), server.createUser()]);
     const { code, id } = await createCrew(owner);
-    const updatedCrewIds: string[] = [];
-    const socketClient = await owner.connectSocket();
-    socketClient.onServerEvent('crew:update', ({ crewId }) => updatedCrewIds.push(crewId));
+    const updates = await recordServerEvents(owner, 'crew:update');
 
     const typedCode = ` ${code.slice(0, 3)} - ${code.slice(3)}`.toLowerCase();
     const crew = await joinCrew(maya, { code: typedCode });
@@ -71,7 +70,7 @@ describe('joinCrew', () => {
       [maya.id, 'member'],
     ]);
     expect(JSON.stringify(crew)).not.toContain(owner.email);
-    await expect.poll(() => updatedCrewIds).toEqual([id]);
+    await expect.poll(() => updates).toEqual([{ crewId: id }]);
     await expect(joinCrew(maya, crew)).rejects.toMatchObject({ code: 'already_member' });
   });
 

@@ -1,9 +1,10 @@
 import { STARTER_ITEM_IDS } from '@rackmates/core/catalog/cosmetics';
-import { dropRoutes, type EquippedChanges, type Inventory } from '@rackmates/core/models/drops';
-import { DEFAULT_EQUIPPED, type PublicUser } from '@rackmates/core/models/users';
+import { dropRoutes, type EquippedChanges } from '@rackmates/core/models/drops';
+import { DEFAULT_EQUIPPED } from '@rackmates/core/models/users';
 import { afterAll, expect, test } from 'vitest';
 import { createSeededRandom } from '../../../../../dev/seed/seededRandom';
 import { createCrew, joinCrew, leaveCrew } from '../../../../../test/support/crews';
+import { recordServerEvents } from '../../../../../test/support/serverEvents';
 import { startTestServer } from '../../../../../test/support/testServer';
 import type { TestUser } from '../../../../../test/support/testUser';
 import {
@@ -37,10 +38,7 @@ function equipItems(user: TestUser, body: EquippedChanges) {
 test("one drop becomes ready when the user's own count reaches weeklyGoal", async () => {
   const [owner, member] = [await server.createUser(), await server.createUser()];
   const crew = await createCrew(owner, [member], { weeklyGoal: 2 });
-  const inventories: Inventory[] = [];
-  (await owner.connectSocket()).onServerEvent('drop:update', (inventory) =>
-    inventories.push(inventory),
-  );
+  const inventories = await recordServerEvents(owner, 'drop:update');
   await saveCountedWorkout(owner, WEEK_START);
   expect(await listDrops(owner)).toEqual([]);
 
@@ -118,8 +116,7 @@ test('equipItems changes only the given kinds and sends the public user to crew-
   const [user, crewMate] = [await server.createUser(), await server.createUser()];
   await createCrew(user, [crewMate]);
   await grantItems(server, user.id, ['color-lagoon', 'badge-bolt']);
-  const updates: PublicUser[] = [];
-  (await crewMate.connectSocket()).onServerEvent('user:update', (update) => updates.push(update));
+  const updates = await recordServerEvents(crewMate, 'user:update');
 
   await equipItems(user, { color: 'color-lagoon', badge: 'badge-bolt' });
   const equipped = { ...DEFAULT_EQUIPPED, color: 'color-lagoon', badge: 'badge-bolt' };

@@ -1,10 +1,10 @@
-import { bootstrapRoutes } from '@rackmates/core/models/bootstrap';
 import type { CustomExerciseDraft } from '@rackmates/core/models/exercises';
 import { MAX_CUSTOM_EXERCISES } from '@rackmates/core/models/limits';
 import { trainingRoutes } from '@rackmates/core/models/training';
 import { afterAll, expect, test } from 'vitest';
 import { buildCustomExercise } from '../../../../../test/factories/training';
 import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
+import { getBootstrap } from '../../../../../test/support/accounts';
 import { startTestServer } from '../../../../../test/support/testServer';
 import type { TestUser } from '../../../../../test/support/testUser';
 import { saveCustomExercise, saveWorkout } from '../../../../../test/support/workouts';
@@ -12,8 +12,7 @@ import { saveCustomExercise, saveWorkout } from '../../../../../test/support/wor
 const server = await startTestServer();
 afterAll(server.close);
 
-const getTraining = async (user: TestUser) =>
-  (await user.request(bootstrapRoutes.getBootstrap)).training;
+const getTraining = async (user: TestUser) => (await getBootstrap(user)).training;
 
 function ensureExercises(user: TestUser, names: string[]) {
   const drafts = names.map((name): CustomExerciseDraft => buildCustomExercise({ name }));

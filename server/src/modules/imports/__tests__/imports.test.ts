@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { findCatalogExercise } from '@rackmates/core/catalog/exercises';
-import { bootstrapRoutes } from '@rackmates/core/models/bootstrap';
 import type { Exercise } from '@rackmates/core/models/exercises';
 import { importRoutes, type ImportBatch } from '@rackmates/core/models/imports';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
@@ -18,6 +17,7 @@ import {
   buildSplitDay,
 } from '../../../../../test/factories/training';
 import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
+import { getBootstrap } from '../../../../../test/support/accounts';
 import { createCrew } from '../../../../../test/support/crews';
 import { getProfile, importHistory } from '../../../../../test/support/history';
 import { listCrewPosts, sendMessage } from '../../../../../test/support/messages';
@@ -36,7 +36,6 @@ afterAll(server.close);
 
 const CSV_TEXT = buildStrongCsv({ workoutCount: 4 });
 
-const getBootstrap = (user: TestUser) => user.request(bootstrapRoutes.getBootstrap);
 const listWorkouts = async (user: TestUser) => (await getBootstrap(user)).training.history.workouts;
 const listCustomExercises = async (user: TestUser) =>
   (await getBootstrap(user)).training.customExercises;

@@ -5,6 +5,7 @@ import { afterAll, expect, test } from 'vitest';
 import { buildCustomExercise } from '../../../../../test/factories/training';
 import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
 import { createCrew, leaveCrew } from '../../../../../test/support/crews';
+import { recordServerEvents } from '../../../../../test/support/serverEvents';
 import { startTestServer } from '../../../../../test/support/testServer';
 import type { TestUser } from '../../../../../test/support/testUser';
 import {
@@ -27,13 +28,7 @@ function buildActiveWorkout(inactiveMin: number, overrides: Partial<Workout> = {
   return buildWorkout({ status: 'active', lastActivityAt, ...overrides });
 }
 
-async function recordLiveEvents(user: TestUser): Promise<unknown[]> {
-  const events: unknown[] = [];
-  const socket = await user.connectSocket();
-  socket.onServerEvent('live:update', (payload) => events.push(payload));
-  socket.onServerEvent('live:end', (payload) => events.push(payload));
-  return events;
-}
+const recordLiveEvents = (user: TestUser) => recordServerEvents(user, 'live:update', 'live:end');
 
 const listLiveWorkouts = async (user: TestUser) =>
   (await user.request(liveWorkoutRoutes.listLiveWorkouts)).liveWorkouts;

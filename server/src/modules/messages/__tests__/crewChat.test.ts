@@ -12,6 +12,7 @@ import {
   leaveCrew,
   removeMember,
 } from '../../../../../test/support/crews';
+import { countBlockedQueries } from '../../../../../test/support/databaseLocks';
 import {
   listMessages,
   recordMessageEvents,
@@ -71,9 +72,7 @@ describe('sendMessage', () => {
       const change = { type: 'left', crewId: threadId, userId: maya.id } as const;
       await messages.applyMembershipChange(transaction, change);
       const pendingSend = sendMessage(owner, threadId, 'Secret');
-      const lockWaitQuery = `SELECT FROM pg_stat_activity
-        WHERE datname = current_database() AND wait_event_type = 'Lock'`;
-      await expect.poll(async () => (await pool.query(lockWaitQuery)).rowCount).toBe(1);
+      await expect.poll(() => countBlockedQueries(pool)).toBe(1);
       return { pendingSend };
     });
     await pendingSend;

@@ -1,8 +1,7 @@
-import { accountRoutes } from '@rackmates/core/models/accounts';
-import { bootstrapRoutes } from '@rackmates/core/models/bootstrap';
 import { messageRoutes } from '@rackmates/core/models/messages';
 import { getDirectThreadId } from '@rackmates/core/rules/threadIds';
 import { afterAll, expect, test } from 'vitest';
+import { blockUser, getBootstrap } from '../../../../../test/support/accounts';
 import { createCrew, joinCrew, leaveCrew } from '../../../../../test/support/crews';
 import { listMessages, sendMessage } from '../../../../../test/support/messages';
 import { startTestServer } from '../../../../../test/support/testServer';
@@ -21,7 +20,7 @@ async function createCrewMates() {
 test('concurrent first messages create one thread, which the bootstrap lists', async () => {
   const { alex, maya, crew, threadId } = await createCrewMates();
   await Promise.all([sendMessage(alex, threadId, 'Hi'), sendMessage(maya, threadId, 'Hey')]);
-  const { chat } = await maya.request(bootstrapRoutes.getBootstrap);
+  const { chat } = await getBootstrap(maya);
   expect(chat.threads).toMatchObject([
     { id: crew.id, peer: null },
     {
@@ -77,7 +76,7 @@ test('a thread is read-only while its users share no crew', async () => {
 test("a block stops messages both ways, and the blocked user's posts are not unread", async () => {
   const { alex, maya, owner, crew, threadId } = await createCrewMates();
   await sendMessage(alex, threadId, 'Before');
-  await maya.request(accountRoutes.blockUser, { params: { userId: alex.id } });
+  await blockUser(maya, alex.id);
   const results = await Promise.allSettled(
     [alex, maya].map((sender) => sendMessage(sender, threadId, 'After')),
   );

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { accountRoutes } from '@rackmates/core/models/accounts';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
 import { getRankTier } from '@rackmates/core/rules/ranks';
@@ -7,6 +6,7 @@ import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { TEST_START_TIME } from '../../../../../test/factories/time';
 import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
+import { updateProfile } from '../../../../../test/support/accounts';
 import { createCrew } from '../../../../../test/support/crews';
 import { getProfile } from '../../../../../test/support/history';
 import { listCrewPosts } from '../../../../../test/support/messages';
@@ -67,7 +67,7 @@ function createOperationRunner(user: TestUser): (operation: Operation) => Promis
     const id = getId(`workout ${index}`);
     if (type === 'delete') return workouts.deleteWorkout(user.id, id);
     if (type === 'bodyweight') {
-      return user.request(accountRoutes.updateProfile, { body: { bodyweightKg: 50 + 15 * index } });
+      return updateProfile(user, { bodyweightKg: 50 + 15 * index });
     }
     if (type === 'undo') {
       const importId = importIds.shift();

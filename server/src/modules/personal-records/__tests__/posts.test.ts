@@ -1,4 +1,3 @@
-import { accountRoutes } from '@rackmates/core/models/accounts';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
 import { convertToKg } from '@rackmates/core/rules/units';
 import { afterAll, describe, expect, test } from 'vitest';
@@ -8,6 +7,7 @@ import {
   buildWorkout,
   type SetSpecification,
 } from '../../../../../test/factories/workouts';
+import { updateProfile } from '../../../../../test/support/accounts';
 import { postCard } from '../../../../../test/support/cards';
 import { createCrew } from '../../../../../test/support/crews';
 import { getProfile } from '../../../../../test/support/history';
@@ -31,8 +31,7 @@ async function createLifter() {
     crew,
     finishSession: (...input: Parameters<typeof buildSession>) =>
       saveWorkout(user, buildSession(...input)),
-    setBodyweight: (bodyweightKg: number) =>
-      user.request(accountRoutes.updateProfile, { body: { bodyweightKg } }),
+    setBodyweight: (bodyweightKg: number) => updateProfile(user, { bodyweightKg }),
     listPrs: async (crewId = crew.id) =>
       (await listCrewPosts(user, crewId, 'pr')).map(
         ({ post }) => `${post.weightKg}×${post.reps} ${post.types.join()}`,

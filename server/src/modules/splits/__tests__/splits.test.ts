@@ -1,10 +1,10 @@
-import { bootstrapRoutes } from '@rackmates/core/models/bootstrap';
 import { MAX_SPLITS_PER_USER } from '@rackmates/core/models/limits';
 import { trainingRoutes } from '@rackmates/core/models/training';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
 import { afterAll, expect, test } from 'vitest';
 import { TEST_START_TIME } from '../../../../../test/factories/time';
 import { buildSplit, buildSplitDay } from '../../../../../test/factories/training';
+import { getBootstrap } from '../../../../../test/support/accounts';
 import { startTestServer } from '../../../../../test/support/testServer';
 import type { TestUser } from '../../../../../test/support/testUser';
 import { saveSplit } from '../../../../../test/support/workouts';
@@ -12,8 +12,7 @@ import { saveSplit } from '../../../../../test/support/workouts';
 const server = await startTestServer();
 afterAll(server.close);
 
-const getSnapshot = async (user: TestUser) =>
-  (await user.request(bootstrapRoutes.getBootstrap)).training.splits;
+const getSnapshot = async (user: TestUser) => (await getBootstrap(user)).training.splits;
 const deleteSplit = (user: TestUser, splitId: string) =>
   user.request(trainingRoutes.deleteSplit, { params: { splitId } });
 

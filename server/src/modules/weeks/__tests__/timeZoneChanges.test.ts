@@ -1,7 +1,7 @@
-import { accountRoutes } from '@rackmates/core/models/accounts';
 import { summarizeCrewWeek } from '@rackmates/core/rules/crewWeek';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { TEST_START_TIME } from '../../../../../test/factories/time';
+import { updateProfile } from '../../../../../test/support/accounts';
 import { startTestServer } from '../../../../../test/support/testServer';
 import type { TestUser } from '../../../../../test/support/testUser';
 import {
@@ -19,7 +19,7 @@ beforeEach(() => server.clock.setTime(TEST_START_TIME));
 
 async function changeTimeZone(user: TestUser, timeZone: string): Promise<void> {
   user.timeZone = timeZone;
-  await user.request(accountRoutes.updateProfile, { body: { timeZone } });
+  await updateProfile(user, { timeZone });
 }
 
 test('a Sunday workout stays in its week when the member moves to a zone where it started on Monday', async () => {

@@ -1,9 +1,9 @@
-import { accountRoutes } from '@rackmates/core/models/accounts';
 import { addWeeks } from '@rackmates/core/rules/weeks';
 import { sql } from 'kysely';
 import { afterAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { TEST_START_TIME } from '../../../../../test/factories/time';
 import { buildWorkout } from '../../../../../test/factories/workouts';
+import { updateProfile } from '../../../../../test/support/accounts';
 import { findCrew, joinCrew, leaveCrew } from '../../../../../test/support/crews';
 import { startTestServer } from '../../../../../test/support/testServer';
 import {
@@ -93,7 +93,7 @@ test("a week closes only when Sunday has ended in every member's time zone", asy
 
 test('closesAt follows time zone changes and departures', async () => {
   const { crew, owner, member, listOutcomes } = await createCrewOfTwo(server);
-  await member.request(accountRoutes.updateProfile, { body: { timeZone: 'America/Los_Angeles' } });
+  await updateProfile(member, { timeZone: 'America/Los_Angeles' });
   expect((await getWeekStatus(owner, crew.id)).closesAt).toBe(Date.parse('2027-01-11T08:00Z'));
   await closeWeeksAt(server, WEEK_2);
   expect(await listOutcomes()).toEqual([]);

@@ -1,8 +1,8 @@
-import type { WeekStatus } from '@rackmates/core/models/weeks';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { TEST_START_TIME } from '../../../../../test/factories/time';
 import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
 import { findCrew } from '../../../../../test/support/crews';
+import { recordServerEvents } from '../../../../../test/support/serverEvents';
 import { startTestServer } from '../../../../../test/support/testServer';
 import {
   closeWeeksAt,
@@ -44,8 +44,7 @@ test('a workout under 10 minutes or with 2 done sets does not count', async () =
 
 test('week:update carries the counts after a finish and a deletion, and no time zone', async () => {
   const { owner, member } = await createCrewOfTwo(server, { timeZones: ['Asia/Tokyo', 'UTC'] });
-  const statuses: WeekStatus[] = [];
-  (await member.connectSocket()).onServerEvent('week:update', (status) => statuses.push(status));
+  const statuses = await recordServerEvents(member, 'week:update');
   const workout = await saveCountedWorkout(owner, WEEK_1);
   await deleteWorkout(owner, workout.id);
 

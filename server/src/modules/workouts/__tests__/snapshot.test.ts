@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { bootstrapRoutes } from '@rackmates/core/models/bootstrap';
 import { trainingRoutes } from '@rackmates/core/models/training';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { DAY_MS, HOUR_MS } from '@rackmates/core/rules/calendar';
@@ -8,6 +7,7 @@ import { afterAll, expect, test } from 'vitest';
 import { TEST_START_TIME } from '../../../../../test/factories/time';
 import { buildSplit, buildSplitDay } from '../../../../../test/factories/training';
 import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
+import { getBootstrap } from '../../../../../test/support/accounts';
 import { startTestServer } from '../../../../../test/support/testServer';
 import type { TestUser } from '../../../../../test/support/testUser';
 import {
@@ -53,7 +53,7 @@ test('bootstrap holds the active workout and the 20 latest finished ones', async
   await importWorkouts(user, history);
   const active = await saveWorkout(user, buildWorkout({ status: 'active' }));
 
-  const { training } = await user.request(bootstrapRoutes.getBootstrap);
+  const { training } = await getBootstrap(user);
 
   const expectedIds = [active, ...history.slice(0, 20)].map(({ id }) => id);
   expect(training.history.workouts.map(({ id }) => id)).toEqual(expectedIds);

@@ -1,5 +1,5 @@
 import type { ChallengeInput } from '@rackmates/core/models/challenges';
-import type { SimulationEvent } from '../support/crewSimulation';
+import type { SimulationEvent } from '../../support/crewSimulation';
 
 const QUARTER_HOUR_MS = 900_000;
 const DAY_MS = 86_400_000;

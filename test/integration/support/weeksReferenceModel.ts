@@ -1,4 +1,4 @@
-import type { SimulationEvent } from '../support/crewSimulation';
+import type { SimulationEvent } from '../../support/crewSimulation';
 
 // The product rules, restated with no code from core or the server. Weeks are numbered from 1970.
 
