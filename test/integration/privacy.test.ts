@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createLogger } from '@rackmates/server/infrastructure/logger';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { requestCode, updateProfile } from '../support/accounts';
@@ -81,6 +82,29 @@ test('a bodyweight change within the same tiers changes nothing that a crew-mate
   await updateProfile(author, { bodyweightKg: AUTHOR_BODYWEIGHT_KG + 1 });
   expect(await readAllRoutes(scenario, member)).toEqual(responsesBefore);
   expect(await listEvents()).toEqual([]);
+});
+
+test('a not_found error is the same for an inaccessible id and an unknown one', async () => {
+  const scenario = await createScenario(await createScenarioCrew(server));
+  const { formerMember } = scenario.users;
+  for (const { title, definition, variant, allowedRoles, buildInput } of REQUEST_CASES) {
+    if (allowedRoles.includes('formerMember')) continue;
+    const input = await buildInput(scenario, formerMember);
+    const [name, id] = Object.entries(input.params ?? {})[0] ?? [];
+    // A variant can be refused for an id in its body instead.
+    if (!name || (variant && input.body)) continue;
+    const sendWithId = async (value) => {
+      const params = { ...input.params, [name]: value };
+      const { status, text } = await sendRawRequest(server.url, formerMember.token, definition, {
+        ...input,
+        params,
+      });
+      return { status, text: text.replaceAll(value, 'ID') };
+    };
+    const expected = await sendWithId(randomUUID());
+    // A route that creates its resource accepts an unknown id.
+    if (expected.status === 404) expect.soft(await sendWithId(id), title).toEqual(expected);
+  }
 });
 
 test('the log holds no token, password, code, address or text of a user', async () => {

@@ -1,9 +1,9 @@
 import type { ReportTarget } from '@rackmates/core/models/abuseReports';
 import type { CardPostContent } from '@rackmates/core/models/cards';
-import { ApiError } from '@rackmates/core/models/errors';
 import type { Message } from '@rackmates/core/models/messages';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { CardsService } from '../cards/service';
+import { createNotFoundError } from '../errors';
 import type { MessagesService } from '../messages/service';
 import type { UsersService } from '../users/service';
 
@@ -66,6 +66,6 @@ export async function readReportTarget(
   target: ReportTarget,
 ): Promise<ReportedContent> {
   const content = await findContent(dependencies, reporterId, target);
-  if (!content) throw new ApiError('not_found', `target.id ${target.id} has no author`);
+  if (!content) throw createNotFoundError('target.id', target.id);
   return content;
 }

@@ -1,7 +1,7 @@
 import type { AbuseReport } from '@rackmates/core/models/abuseReports';
-import { ApiError } from '@rackmates/core/models/errors';
 import { MINUTE_MS } from '@rackmates/core/rules/calendar';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
+import { createNotFoundError } from '../errors';
 import { readReportTarget, type ReportTargetDependencies } from './reportTargets';
 import { formatReport } from './reportText';
 import * as repository from './repository';
@@ -39,9 +39,10 @@ export function createAbuseReportsService(
   return {
     async createReport(reporterId, id, { target, reason, details }) {
       const content = await readReportTarget(dependencies, reporterId, target);
-      const newReport = await runTransaction(async ({ database }) => {
-        await users.assertContact(database, reporterId, content.reportedUserId);
-        return repository.insertReport(database, {
+      const newReport = await runTransaction(async (transaction) => {
+        await users.lockUser(transaction, reporterId);
+        await users.assertContact(transaction.database, reporterId, content.reportedUserId);
+        return repository.insertReport(transaction.database, {
           ...content,
           id,
           reporterId,
@@ -54,7 +55,7 @@ export function createAbuseReportsService(
       });
       if (newReport) return mailReport(newReport);
       if (!(await repository.hasReport(pool, { id, reporterId }))) {
-        throw new ApiError('not_found', `reportId ${id} is not one of the user's reports`);
+        throw createNotFoundError('reportId', id);
       }
     },
 
@@ -70,7 +71,7 @@ export function createAbuseReportsService(
 
     async resolveReport(reportId) {
       if (!(await repository.updateReport(pool, reportId, { resolvedAt: new Date(clock.now()) }))) {
-        throw new ApiError('not_found', `No report has reportId ${reportId}`);
+        throw createNotFoundError('reportId', reportId);
       }
     },
   };

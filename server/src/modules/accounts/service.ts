@@ -75,8 +75,9 @@ export function createAccountsService(dependencies: AccountsDependencies): Accou
   async function deleteLockedUser(transaction: Transaction, user: User): Promise<void> {
     const crewIds = await memberships.lockUserCrews(transaction, user.id);
     await auth.applyAccountDeletion(transaction, user);
-    await messages.anonymizeUser(transaction, user.id);
+    // Leaving locks the crew threads, so no message can arrive after the anonymization.
     await crews.leaveAllCrews(transaction, { user, crewIds });
+    await messages.anonymizeUser(transaction, user.id);
     await challenges.anonymizeUser(transaction, user.id);
     await media.deleteUserMedia(transaction, user.id);
     await users.deleteUser(transaction.database, user.id);
@@ -135,7 +136,7 @@ export function createAccountsService(dependencies: AccountsDependencies): Accou
         if (isSuspended) {
           const crewIds = await memberships.lockUserCrews(transaction, user.id);
           await auth.revokeCredentials(transaction, user);
-          await crews.transferOwnedCrews(transaction, { user, crewIds });
+          await crews.applySuspension(transaction, { user, crewIds });
         }
         return user;
       }),

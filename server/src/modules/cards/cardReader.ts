@@ -1,9 +1,9 @@
 import { EMPTY_DECORATION, type Card, type CardState } from '@rackmates/core/models/cards';
-import { ApiError } from '@rackmates/core/models/errors';
 import { computeCardStats, listCardBlocks } from '@rackmates/core/rules/cardStats';
 import { listRecordSetIds } from '@rackmates/core/rules/records';
 import type { Database } from '../../infrastructure/database/database';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
+import { createNotFoundError } from '../errors';
 import type { ExercisesService } from '../exercises/service';
 import type { MembershipsService } from '../memberships/service';
 import type { PersonalRecordsService } from '../personal-records/service';
@@ -22,10 +22,6 @@ const IMPORTED_CARD_STATE: Omit<CardState, 'id'> = {
   updatedAt: 0,
   revision: 0,
 };
-
-export function createCardNotFoundError(cardId: string): ApiError {
-  return new ApiError('not_found', `cardId ${cardId} is not an available card`);
-}
 
 type CardContentBuilder = (workout: repository.FinishedWorkout) => Pick<Card, 'stats' | 'blocks'>;
 
@@ -64,8 +60,11 @@ export async function readCard(
     repository.listCards(database, [cardId]),
   ]);
   const isAuthor = workout?.userId === viewerId;
-  if (!workout || (!isAuthor && state.status !== 'posted')) throw createCardNotFoundError(cardId);
-  await memberships.assertSelfOrCrewMate(database, viewerId, workout.userId);
+  if (!workout || (!isAuthor && state.status !== 'posted'))
+    throw createNotFoundError('cardId', cardId);
+  if (!(await memberships.isSelfOrCrewMate(database, viewerId, workout.userId))) {
+    throw createNotFoundError('cardId', cardId);
+  }
   const buildContent = await loadCardContentBuilder(dependencies, database, workout.userId, [
     workout,
   ]);

@@ -45,16 +45,19 @@ export async function listCards(
   return rows.map(mapCardRow);
 }
 
+/** Omits the drafts of suspended users. */
 export function listDraftsCreatedBefore(
   database: Database,
   createdBefore: Date,
 ): Promise<Pick<StoredCard, 'id' | 'userId'>[]> {
   return database
     .selectFrom('cards')
-    .select(['id', 'userId'])
+    .innerJoin('users', 'users.id', 'cards.userId')
+    .select(['cards.id', 'userId'])
     .where('status', '=', 'draft')
-    .where('createdAt', '<=', createdBefore)
-    .orderBy('createdAt')
+    .where('cards.createdAt', '<=', createdBefore)
+    .where('suspendedAt', 'is', null)
+    .orderBy('cards.createdAt')
     .execute();
 }
 

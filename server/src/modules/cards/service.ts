@@ -4,8 +4,9 @@ import { assertClientTimestamp } from '@rackmates/core/rules/timestamps';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { WorkoutChange } from '../changes';
+import { createNotFoundError } from '../errors';
 import type { UsersService } from '../users/service';
-import { createCardNotFoundError, readCard } from './cardReader';
+import { readCard } from './cardReader';
 import { createCardWriter, type CardWriterDependencies } from './cardWriter';
 import * as repository from './repository';
 
@@ -45,7 +46,7 @@ export function createCardsService(dependencies: CardsDependencies): CardsServic
   ): Promise<repository.StoredCard> {
     await users.lockUser(transaction, userId);
     const [card] = await repository.listCards(transaction.database, [cardId]);
-    if (card?.userId !== userId) throw createCardNotFoundError(cardId);
+    if (card?.userId !== userId) throw createNotFoundError('cardId', cardId);
     await memberships.lockUserCrews(transaction, userId);
     return card;
   }
@@ -77,7 +78,7 @@ export function createCardsService(dependencies: CardsDependencies): CardsServic
 
     async removeCard(transaction, cardId) {
       const [card] = await repository.listCards(transaction.database, [cardId]);
-      if (!card) throw createCardNotFoundError(cardId);
+      if (!card) throw createNotFoundError('cardId', cardId);
       await writer.eraseCard(transaction, await lockOwnCard(transaction, card.userId, cardId));
     },
 

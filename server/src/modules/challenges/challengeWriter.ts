@@ -3,7 +3,7 @@ import type { ChallengeState } from '@rackmates/core/models/challenges';
 import { advanceChallenge } from '@rackmates/core/rules/challengeLifecycle';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { MembershipsService } from '../memberships/service';
-import type { MessagesService } from '../messages/service';
+import type { MessagesService, PostDraft } from '../messages/service';
 import { buildChallengePosts } from './challengePosts';
 import * as repository from './repository';
 
@@ -48,8 +48,12 @@ export function createChallengeWriter({
     const changedPosts = buildChallengePosts(current).filter(
       (post) => !previousPosts.some((previousPost) => isDeepStrictEqual(previousPost, post)),
     );
-    if (changedPosts.length > 0)
-      await messages.upsertPosts(transaction, [current.crewId], changedPosts);
+    // An upsert would recreate a post that the deletion of its sender's account has emptied.
+    const isRevision = ({ refKey }: PostDraft): boolean =>
+      previousPosts.some((post) => post.refKey === refKey);
+    const newPosts = changedPosts.filter((post) => !isRevision(post));
+    await messages.updatePosts(transaction, changedPosts.filter(isRevision));
+    await messages.upsertPosts(transaction, [current.crewId], newPosts);
     transaction.emitEvent(
       await memberships.listMemberIds(transaction.database, current.crewId),
       'challenge:update',

@@ -1,5 +1,4 @@
 import type { Challenge, ChallengeInput, ChallengeState } from '@rackmates/core/models/challenges';
-import { ApiError } from '@rackmates/core/models/errors';
 import {
   acceptInvitation,
   assertChallengeAllowed,
@@ -13,6 +12,7 @@ import { rankChallenge } from '@rackmates/core/rules/challengeScores';
 import type { Database } from '../../infrastructure/database/database';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
+import { createNotFoundError } from '../errors';
 import type { MembershipsService } from '../memberships/service';
 import type { UsersService } from '../users/service';
 import type { ChallengeWriter } from './challengeWriter';
@@ -38,17 +38,22 @@ export interface CommandDependencies extends Pick<Infrastructure, 'clock' | 'run
   users: UsersService;
 }
 
-function createNotFoundError(challengeId: string): ApiError {
-  return new ApiError('not_found', `challengeId ${challengeId} is not an available challenge`);
+async function getChallenge(database: Database, challengeId: string): Promise<ChallengeState> {
+  const [challenge] = await repository.listChallenges(database, [challengeId]);
+  if (!challenge) throw createNotFoundError('challengeId', challengeId);
+  return challenge;
 }
 
-export async function requireChallenge(
+/** Rejects with `not_found` unless the user is a member of the challenge's crew. */
+export async function getChallengeAsMember(
+  memberships: MembershipsService,
   database: Database,
+  userId: string,
   challengeId: string,
 ): Promise<ChallengeState> {
-  const [challenge] = await repository.listChallenges(database, [challengeId]);
-  if (!challenge) throw createNotFoundError(challengeId);
-  return challenge;
+  const challenge = await getChallenge(database, challengeId);
+  if (await memberships.findRole(database, challenge.crewId, userId)) return challenge;
+  throw createNotFoundError('challengeId', challengeId);
 }
 
 export function createChallengeCommands(
@@ -97,9 +102,9 @@ export function createChallengeCommands(
       createdAt: now,
       status: input.scope === '1v1' ? 'pending' : 'active',
     });
-    if (!isInserted) throw createNotFoundError(id);
+    if (!isInserted) throw createNotFoundError('challengeId', id);
     await entryRepository.insertScoredEntries(database, { challengeIds: [id], userIds });
-    const challenge = advanceChallenge(await requireChallenge(database, id), now);
+    const challenge = advanceChallenge(await getChallenge(database, id), now);
     await saveChallenge(transaction, null, challenge);
     return challenge;
   }
@@ -107,10 +112,11 @@ export function createChallengeCommands(
   function createCommand(applyAction: ChallengeAction): ChallengeCommand {
     return (userId, challengeId) =>
       runTransaction(async (transaction) => {
-        const { crewId } = await requireChallenge(transaction.database, challengeId);
+        const { database } = transaction;
+        const { crewId } = await getChallengeAsMember(memberships, database, userId, challengeId);
         const context = await lockCrewChallenges(transaction, userId, crewId);
         // The challenge may have changed before the lock was granted.
-        const previous = await requireChallenge(transaction.database, challengeId);
+        const previous = await getChallenge(database, challengeId);
         const current = applyAction(previous, context);
         await saveChallenge(transaction, previous, current);
         return rankChallenge(current);
@@ -123,7 +129,7 @@ export function createChallengeCommands(
         const context = await lockCrewChallenges(transaction, userId, input.crewId);
         const [existing] = await repository.listChallenges(transaction.database, [challengeId]);
         if (existing && (existing.creator?.id !== userId || existing.crewId !== input.crewId)) {
-          throw createNotFoundError(challengeId);
+          throw createNotFoundError('challengeId', challengeId);
         }
         return rankChallenge(
           existing ?? (await insertChallenge(transaction, challengeId, input, context)),

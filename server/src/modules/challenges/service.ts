@@ -9,7 +9,7 @@ import { createChallengeWriter, type ChallengeWriterDependencies } from './chall
 import { createChangeHandlers, type ChallengeChangeHandlers } from './changeHandlers';
 import {
   createChallengeCommands,
-  requireChallenge,
+  getChallengeAsMember,
   type ChallengeCommands,
   type CommandDependencies,
 } from './commands';
@@ -67,8 +67,7 @@ export function createChallengesService(dependencies: ChallengesDependencies): C
     },
 
     async getChallenge(userId, challengeId) {
-      const challenge = await requireChallenge(database, challengeId);
-      await memberships.assertCrewMember(database, challenge.crewId, userId);
+      const challenge = await getChallengeAsMember(memberships, database, userId, challengeId);
       return rankChallenge(advanceChallenge(challenge, clock.now()));
     },
 

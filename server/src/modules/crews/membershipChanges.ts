@@ -7,6 +7,7 @@ import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { ChallengesService } from '../challenges/service';
 import type { MembershipChange } from '../changes';
+import { createNotFoundError } from '../errors';
 import type { MembershipsService } from '../memberships/service';
 import type { MessagesService } from '../messages/service';
 import type { WeeksService } from '../weeks/service';
@@ -97,7 +98,7 @@ export function createMembershipOperations(
         userId,
         new Date(clock.now()),
       );
-      if (!role) throw new ApiError('not_found', `userId ${userId} is not in crewId ${crewId}`);
+      if (!role) throw createNotFoundError('userId', userId);
       if (role === 'owner') await repository.reassignOwner(database, crewId);
       await applyMembershipChange(transaction, { type: 'left', crewId, userId });
     },

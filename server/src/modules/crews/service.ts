@@ -6,6 +6,7 @@ import type { Database } from '../../infrastructure/database/database';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { LockedUser } from '../changes';
+import { createNotFoundError } from '../errors';
 import type { UsersService } from '../users/service';
 import { createMembershipOperations, type MembershipDependencies } from './membershipChanges';
 import * as repository from './repository';
@@ -21,8 +22,11 @@ export interface CrewsService {
   removeMember: (ownerId: string, crewId: string, memberId: string) => Promise<Crew>;
   leaveCrew: (userId: string, crewId: string) => Promise<void>;
   leaveAllCrews: (transaction: Transaction, lockedUser: LockedUser) => Promise<void>;
-  /** Passes on the crews of a suspended owner, who remains a member. */
-  transferOwnedCrews: (transaction: Transaction, lockedUser: LockedUser) => Promise<void>;
+  /**
+   * Transfers the crews that the user owns, and regenerates the code of each of their crews, so
+   * that they cannot rejoin with a new account. The user remains a member.
+   */
+  applySuspension: (transaction: Transaction, lockedUser: LockedUser) => Promise<void>;
   getBootstrap: (database: Database, user: User) => Promise<Crew[]>;
 }
 
@@ -33,14 +37,8 @@ interface CrewsDependencies
 
 async function getCrew(database: Database, crewId: string, userId: string): Promise<Crew> {
   const crew = (await repository.listCrews(database, userId)).find(({ id }) => id === crewId);
-  if (!crew) throw new ApiError('not_found', `crewId ${crewId} is not one of the user's crews`);
+  if (!crew) throw createNotFoundError('crewId', crewId);
   return crew;
-}
-
-async function assertCrewOwner(database: Database, crewId: string, userId: string): Promise<void> {
-  if ((await getCrew(database, crewId, userId)).ownerId !== userId) {
-    throw new ApiError('forbidden', `The user is not the owner of crewId ${crewId}`);
-  }
 }
 
 export function createCrewsService(dependencies: CrewsDependencies): CrewsService {
@@ -54,7 +52,7 @@ export function createCrewsService(dependencies: CrewsDependencies): CrewsServic
       : code;
   }
 
-  async function replaceCode({ database }: Transaction, crewId: string): Promise<void> {
+  async function regenerateCode({ database }: Transaction, crewId: string): Promise<void> {
     await repository.updateCrew(database, crewId, { code: await generateUnusedCode(database) });
   }
 
@@ -76,7 +74,7 @@ export function createCrewsService(dependencies: CrewsDependencies): CrewsServic
     return runTransaction(async (transaction) => {
       await users.lockUser(transaction, ownerId);
       await memberships.lockCrews(transaction, [crewId]);
-      await assertCrewOwner(transaction.database, crewId, ownerId);
+      await memberships.assertCrewOwner(transaction.database, crewId, ownerId);
       await changeCrew(transaction);
       const crew = await getCrew(transaction.database, crewId, ownerId);
       const memberIds = crew.members.map(({ id }) => id);
@@ -98,9 +96,7 @@ export function createCrewsService(dependencies: CrewsDependencies): CrewsServic
           await addOwner(transaction, crewId, user, weeklyGoal);
         }
         const crew = await getCrew(database, crewId, userId);
-        if (crew.ownerId !== userId) {
-          throw new ApiError('not_found', `crewId ${crewId} belongs to another user`);
-        }
+        if (crew.ownerId !== userId) throw createNotFoundError('crewId', crewId);
         return crew;
       }),
 
@@ -118,7 +114,7 @@ export function createCrewsService(dependencies: CrewsDependencies): CrewsServic
       ),
 
     regenerateCode: (ownerId, crewId) =>
-      runAsOwner(ownerId, crewId, (transaction) => replaceCode(transaction, crewId)),
+      runAsOwner(ownerId, crewId, (transaction) => regenerateCode(transaction, crewId)),
 
     removeMember: (ownerId, crewId, memberId) =>
       runAsOwner(ownerId, crewId, async (transaction) => {
@@ -126,13 +122,14 @@ export function createCrewsService(dependencies: CrewsDependencies): CrewsServic
           throw new ApiError('invalid_input', 'userId must differ from the id of the owner');
         }
         await endMembership(transaction, crewId, memberId);
-        await replaceCode(transaction, crewId);
+        await regenerateCode(transaction, crewId);
       }),
 
     leaveCrew: (userId, crewId) =>
       runTransaction(async (transaction) => {
         await users.lockUser(transaction, userId);
         await memberships.lockCrews(transaction, [crewId]);
+        await memberships.assertCrewMember(transaction.database, crewId, userId);
         await endMembership(transaction, crewId, userId);
       }),
 
@@ -140,15 +137,13 @@ export function createCrewsService(dependencies: CrewsDependencies): CrewsServic
       for (const crewId of crewIds) await endMembership(transaction, crewId, user.id);
     },
 
-    async transferOwnedCrews({ database, emitEvent }, { user }) {
-      for (const { id: crewId, ownerId, members } of await repository.listCrews(
-        database,
-        user.id,
-      )) {
-        if (ownerId !== user.id) continue;
-        await repository.reassignOwner(database, crewId);
-        const memberIds = members.map(({ id }) => id);
-        emitEvent(memberIds, 'crew:update', { crewId });
+    async applySuspension(transaction, { user, crewIds }) {
+      const { database, emitEvent } = transaction;
+      for (const crewId of crewIds) {
+        const role = await memberships.findRole(database, crewId, user.id);
+        if (role === 'owner') await repository.reassignOwner(database, crewId);
+        await regenerateCode(transaction, crewId);
+        emitEvent(await memberships.listMemberIds(database, crewId), 'crew:update', { crewId });
       }
     },
 

@@ -5,7 +5,7 @@ import type { CustomExercise, CustomExerciseDraft } from '@rackmates/core/models
 import { MAX_CUSTOM_EXERCISES } from '@rackmates/core/models/limits';
 import { getNextUpdatedAt } from '@rackmates/core/rules/timestamps';
 import type { Transaction } from '../../infrastructure/database/transaction';
-import { createNotFoundError } from '../ownership';
+import { createNotFoundError } from '../errors';
 import * as repository from './repository';
 
 async function writeExercises(

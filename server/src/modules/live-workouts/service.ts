@@ -1,5 +1,4 @@
 import { findCatalogExercise } from '@rackmates/core/catalog/exercises';
-import { ApiError } from '@rackmates/core/models/errors';
 import type { ExerciseLookup } from '@rackmates/core/models/exercises';
 import type { LiveWorkout } from '@rackmates/core/models/liveWorkouts';
 import type { Workout } from '@rackmates/core/models/workouts';
@@ -11,6 +10,7 @@ import {
 } from '@rackmates/core/rules/liveWorkouts';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { EmitEvent } from '../../infrastructure/realtime/realtime';
+import { createNotFoundError } from '../errors';
 import type { MembershipsService } from '../memberships/service';
 import * as repository from './repository';
 
@@ -54,7 +54,7 @@ export function createLiveWorkoutsService({
     return (exerciseId) => {
       const exercise =
         findCatalogExercise(exerciseId) ?? customExercises.find(({ id }) => id === exerciseId);
-      if (!exercise) throw new ApiError('not_found', `exerciseId ${exerciseId} no longer exists`);
+      if (!exercise) throw createNotFoundError('exerciseId', exerciseId);
       return exercise;
     };
   }
@@ -77,9 +77,7 @@ export function createLiveWorkoutsService({
 
     async getJoinTemplate(viewerId, workoutId) {
       const workout = (await listVisibleWorkouts(viewerId)).find(({ id }) => id === workoutId);
-      if (!workout) {
-        throw new ApiError('not_found', `workoutId ${workoutId} is not a crew-mate's live workout`);
-      }
+      if (!workout) throw createNotFoundError('workoutId', workoutId);
       return createJoinTemplate(workout, await loadExerciseLookup([workout]));
     },
   };

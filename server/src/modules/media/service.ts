@@ -1,4 +1,3 @@
-import { ApiError } from '@rackmates/core/models/errors';
 import {
   mediaRoutes,
   mediaSizeSchema,
@@ -9,6 +8,7 @@ import { idSchema } from '@rackmates/core/models/primitives';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
+import { createNotFoundError } from '../errors';
 import type { MembershipsService } from '../memberships/service';
 import type { UsersService } from '../users/service';
 import { encodeImageSizes } from './imageEncoding';
@@ -38,7 +38,7 @@ export interface MediaService {
 
 interface MediaDependencies extends Pick<
   Infrastructure,
-  'clock' | 'database' | 'mediaStorage' | 'runTransaction'
+  'clock' | 'database' | 'logger' | 'mediaStorage' | 'runTransaction'
 > {
   memberships: MembershipsService;
   users: UsersService;
@@ -48,17 +48,14 @@ const getFileName = (mediaId: string, size: MediaSize): string => `${mediaId}.${
 const getMediaId = (fileName: string): string => fileName.slice(0, fileName.indexOf('.'));
 const isMediaFile = (fileName: string): boolean => idSchema.safeParse(getMediaId(fileName)).success;
 
-function createNotFoundError(mediaId: string): ApiError {
-  return new ApiError('not_found', `mediaId ${mediaId} is not an available image`);
-}
-
 function describeMedia(id: string): Media {
   const url = mediaRoutes.getMedia.path.replace(':mediaId', id);
   return { id, url, thumbnailUrl: `${url}?size=thumbnail` };
 }
 
 export function createMediaService(dependencies: MediaDependencies): MediaService {
-  const { clock, database, mediaStorage, memberships, runTransaction, users } = dependencies;
+  const { clock, database, logger, mediaStorage, memberships, runTransaction, users } =
+    dependencies;
 
   async function deleteFiles(mediaIds: readonly string[]): Promise<void> {
     const fileNames = mediaIds.flatMap((mediaId) =>
@@ -82,7 +79,11 @@ export function createMediaService(dependencies: MediaDependencies): MediaServic
       await repository.listExistingIds(database, fileNames.map(getMediaId)),
     );
     const orphanFileNames = fileNames.filter((fileName) => !existingIds.has(getMediaId(fileName)));
-    await Promise.all(orphanFileNames.map(mediaStorage.deleteFile));
+    for (const fileName of orphanFileNames) {
+      await mediaStorage
+        .deleteFile(fileName)
+        .catch((error: unknown) => logger.error({ err: error }, 'deleting an orphan file failed'));
+    }
   }
 
   return {
@@ -100,29 +101,30 @@ export function createMediaService(dependencies: MediaDependencies): MediaServic
         const uploadedAt = new Date(clock.now());
         return repository.upsertMedia(transaction.database, { id: mediaId, userId, uploadedAt });
       });
-      if (!media) throw createNotFoundError(mediaId);
+      if (!media) throw createNotFoundError('mediaId', mediaId);
       if (!media.isStored) await storeFiles(mediaId, images);
       return describeMedia(mediaId);
     },
 
     async readMedia(viewerId, mediaId, size) {
       const media = await repository.findMedia(database, mediaId);
-      if (!media?.isStored || (!media.isAttached && media.userId !== viewerId)) {
-        throw createNotFoundError(mediaId);
-      }
-      await memberships.assertSelfOrCrewMate(database, viewerId, media.userId);
+      const isReadable =
+        media?.isStored &&
+        (media.isAttached || media.userId === viewerId) &&
+        (await memberships.isSelfOrCrewMate(database, viewerId, media.userId));
+      if (!isReadable) throw createNotFoundError('mediaId', mediaId);
       return mediaStorage.readFile(getFileName(mediaId, size)).catch(async (error: unknown) => {
         // The image may have been deleted since its row was read.
         throw (await repository.findMedia(database, mediaId))
           ? error
-          : createNotFoundError(mediaId);
+          : createNotFoundError('mediaId', mediaId);
       });
     },
 
     async replaceMedia(transaction, userId, previousId, nextId) {
       if (previousId === nextId) return;
       if (nextId && !(await repository.markMediaAttached(transaction.database, userId, nextId))) {
-        throw createNotFoundError(nextId);
+        throw createNotFoundError('mediaId', nextId);
       }
       if (!previousId) return;
       await repository.deleteMedia(transaction.database, previousId);

@@ -1,3 +1,4 @@
+import type { CrewMember } from '@rackmates/core/models/crews';
 import type { Database } from '../../infrastructure/database/database';
 
 function selectCrewMates(database: Database, userId: string) {
@@ -44,13 +45,28 @@ export async function listCrewMateIds(database: Database, userId: string): Promi
   return rows.map((row) => row.userId);
 }
 
-export async function isCrewMate(
+export async function findRole(
   database: Database,
+  crewId: string,
   userId: string,
-  otherUserId: string,
+): Promise<CrewMember['role'] | undefined> {
+  const row = await database
+    .selectFrom('memberships')
+    .select('role')
+    .where('crewId', '=', crewId)
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return row?.role;
+}
+
+export async function isSelfOrCrewMate(
+  database: Database,
+  viewerId: string,
+  userId: string,
 ): Promise<boolean> {
-  const row = await selectCrewMates(database, userId)
-    .where('mate.userId', '=', otherUserId)
+  if (viewerId === userId) return true;
+  const row = await selectCrewMates(database, viewerId)
+    .where('mate.userId', '=', userId)
     .executeTakeFirst();
   return row !== undefined;
 }

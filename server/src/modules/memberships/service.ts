@@ -1,6 +1,8 @@
+import type { CrewMember } from '@rackmates/core/models/crews';
 import { ApiError } from '@rackmates/core/models/errors';
 import type { Database } from '../../infrastructure/database/database';
 import type { Transaction } from '../../infrastructure/database/transaction';
+import { createNotFoundError } from '../errors';
 import * as repository from './repository';
 
 export interface MembershipsService {
@@ -12,8 +14,17 @@ export interface MembershipsService {
   listMemberIds: (database: Database, crewId: string) => Promise<string[]>;
   /** Returns everyone who shares a crew with the user, without the user. */
   listCrewMateIds: (database: Database, userId: string) => Promise<string[]>;
-  /** Rejects with `not_found`, so that a stranger cannot tell whether the crew exists. */
+  /** Returns `undefined` unless the user is a member of the crew. */
+  findRole: (
+    database: Database,
+    crewId: string,
+    userId: string,
+  ) => Promise<CrewMember['role'] | undefined>;
+  isSelfOrCrewMate: (database: Database, viewerId: string, userId: string) => Promise<boolean>;
+  /** Rejects with `not_found`, so that a non-member cannot tell whether the crew exists. */
   assertCrewMember: (database: Database, crewId: string, userId: string) => Promise<void>;
+  /** As `assertCrewMember`, and rejects with `forbidden` for a member who is not the owner. */
+  assertCrewOwner: (database: Database, crewId: string, userId: string) => Promise<void>;
   /** Rejects with `not_found` unless `userId` is the viewer or a current crew-mate. */
   assertSelfOrCrewMate: (database: Database, viewerId: string, userId: string) => Promise<void>;
 }
@@ -33,16 +44,26 @@ export function createMembershipsService(): MembershipsService {
     listCrewIds: repository.listCrewIds,
     listMemberIds: repository.listMemberIds,
     listCrewMateIds: repository.listCrewMateIds,
+    findRole: repository.findRole,
+    isSelfOrCrewMate: repository.isSelfOrCrewMate,
 
     async assertCrewMember(database, crewId, userId) {
-      if (!(await repository.listCrewIds(database, userId)).includes(crewId)) {
-        throw new ApiError('not_found', `crewId ${crewId} is not one of the user's crews`);
+      if (!(await repository.findRole(database, crewId, userId))) {
+        throw createNotFoundError('crewId', crewId);
+      }
+    },
+
+    async assertCrewOwner(database, crewId, userId) {
+      const role = await repository.findRole(database, crewId, userId);
+      if (!role) throw createNotFoundError('crewId', crewId);
+      if (role !== 'owner') {
+        throw new ApiError('forbidden', `The user must be the owner of crewId ${crewId}`);
       }
     },
 
     async assertSelfOrCrewMate(database, viewerId, userId) {
-      if (viewerId !== userId && !(await repository.isCrewMate(database, viewerId, userId))) {
-        throw new ApiError('not_found', 'The owner of the resource is not a crew-mate');
+      if (!(await repository.isSelfOrCrewMate(database, viewerId, userId))) {
+        throw createNotFoundError('userId', userId);
       }
     },
   };

@@ -5,10 +5,11 @@ import type { Database } from '../../infrastructure/database/database';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { CosmeticsService } from '../cosmetics/service';
+import { createNotFoundError } from '../errors';
 import { createRemoval, saveChanges, type MessageChange } from './messageChanges';
 import { findMessage } from './readRepository';
 import { assertThreadWritable, type AccessDependencies } from './threadAccess';
-import { findLastSequence, isCrewOwner, lockThreads, type LockedThread } from './threadRepository';
+import { findLastSequence, lockThreads, type LockedThread } from './threadRepository';
 import { deleteReaction, insertReaction } from './writeRepository';
 
 export interface MessageActions {
@@ -30,16 +31,12 @@ interface LockedMessage {
   message: Message;
 }
 
-function createNotFoundError(messageId: string): ApiError {
-  return new ApiError('not_found', `messageId ${messageId} is not in one of the user's threads`);
-}
-
 async function lockMessage({ database }: Transaction, messageId: string): Promise<LockedMessage> {
   const threadId = (await findMessage(database, messageId))?.threadId;
   const [thread] = threadId ? await lockThreads(database, [threadId]) : [];
   // The message may have changed before the lock was granted.
   const message = thread && (await findMessage(database, messageId));
-  if (!thread || !message) throw createNotFoundError(messageId);
+  if (!thread || !message) throw createNotFoundError('messageId', messageId);
   return { thread, message };
 }
 
@@ -49,7 +46,8 @@ async function lockMessageAsMember(
   userId: string,
 ): Promise<LockedMessage> {
   const lockedMessage = await lockMessage(transaction, messageId);
-  if (!lockedMessage.thread.memberIds.includes(userId)) throw createNotFoundError(messageId);
+  if (!lockedMessage.thread.memberIds.includes(userId))
+    throw createNotFoundError('messageId', messageId);
   return lockedMessage;
 }
 
@@ -86,12 +84,12 @@ async function saveReaction(
 }
 
 export function createMessageActions(dependencies: MessageActionDependencies): MessageActions {
-  const { cosmetics, runTransaction, users } = dependencies;
+  const { cosmetics, memberships, runTransaction, users } = dependencies;
   return {
     async getMessage(database, userId, messageId) {
       const message = await findMessage(database, messageId);
       if (!message || (await findLastSequence(database, message.threadId, userId)) === undefined) {
-        throw createNotFoundError(messageId);
+        throw createNotFoundError('messageId', messageId);
       }
       return message;
     },
@@ -100,8 +98,12 @@ export function createMessageActions(dependencies: MessageActionDependencies): M
       runTransaction(async (transaction) => {
         const lockedMessage = await lockMessageAsMember(transaction, messageId, userId);
         const { senderId, threadId } = lockedMessage.message;
-        if (senderId !== userId && !(await isCrewOwner(transaction.database, threadId, userId))) {
-          throw new ApiError('forbidden', "Only the sender or the crew's owner deletes a message");
+        const role = await memberships.findRole(transaction.database, threadId, userId);
+        if (senderId !== userId && role !== 'owner') {
+          throw new ApiError(
+            'forbidden',
+            "The user must be the message's sender or the crew's owner",
+          );
         }
         return saveDeletion(transaction, lockedMessage);
       }),

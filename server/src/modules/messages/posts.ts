@@ -26,13 +26,16 @@ export interface PostOperations {
     crewIds: readonly string[],
     posts: readonly PostDraft[],
   ) => Promise<void>;
-  /** Replaces the content of existing posts. A crew that the author has left loses a changed card. */
+  /** Replaces the content of existing posts. A changed card, PR or rank is retracted from former crews. */
   updatePosts: (transaction: Transaction, posts: readonly PostDraft[]) => Promise<void>;
   /** Removes the posts from every thread. */
   deletePosts: (transaction: Transaction, keys: readonly PostKey[]) => Promise<void>;
 }
 
 type KeyedDraft = PostDraft & PostKey;
+
+/** These kinds hold the sender's training data, which only current crew-mates may read. */
+const TRAINING_POST_KINDS: readonly Message['kind'][] = ['card', 'pr', 'rank'];
 
 function formatKey({ kind, refId, refKey }: Pick<Message, keyof PostKey>): string {
   return `${kind}:${refId}:${refKey}`;
@@ -56,16 +59,15 @@ function listContentChanges(message: Message, post: Post | undefined): MessageCh
   return isChanged ? [{ event: 'message:update', message: { ...message, post } }] : [];
 }
 
-/** Only current crew-mates may read a card, so its later versions must not reach a former crew. */
 function listPostUpdates(
   message: Message,
   post: Post | undefined,
   { memberIds }: LockedThread,
 ): MessageChange[] {
   const changes = listContentChanges(message, post);
-  const isFormerMemberCard =
-    message.kind === 'card' && !memberIds.some((id) => id === message.senderId);
-  return changes.length > 0 && isFormerMemberCard ? [createRemoval(message, 'retracted')] : changes;
+  const isFromFormerMember =
+    TRAINING_POST_KINDS.includes(message.kind) && !memberIds.some((id) => id === message.senderId);
+  return changes.length > 0 && isFromFormerMember ? [createRemoval(message, 'retracted')] : changes;
 }
 
 async function changeExistingPosts(

@@ -1,9 +1,9 @@
-import { ApiError } from '@rackmates/core/models/errors';
 import type { Message, NewMessage } from '@rackmates/core/models/messages';
 import { getDirectPeerId, getThreadType } from '@rackmates/core/rules/threadIds';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
+import { createNotFoundError } from '../errors';
 import { findMessage } from './readRepository';
-import { assertThreadWritable, type AccessDependencies } from './threadAccess';
+import { assertThreadWritable, requireThreadAccess, type AccessDependencies } from './threadAccess';
 import { addThreadMembers, findLastSequence } from './threadRepository';
 import { insertTextMessage } from './writeRepository';
 
@@ -44,10 +44,10 @@ export function createSendOperations(dependencies: SendDependencies): SendOperat
   }
 
   async function getSentMessage(senderId: string, { id, threadId }: NewMessage): Promise<Message> {
+    requireThreadAccess(await findLastSequence(database, threadId, senderId), threadId);
     const message = await findMessage(database, id);
-    const isMember = (await findLastSequence(database, threadId, senderId)) !== undefined;
-    if (!isMember || message?.senderId !== senderId || message.threadId !== threadId) {
-      throw new ApiError('not_found', `threadId ${threadId} or id ${id} is not the sender's`);
+    if (message?.senderId !== senderId || message.threadId !== threadId) {
+      throw createNotFoundError('id', id);
     }
     return message;
   }

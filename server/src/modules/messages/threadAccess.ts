@@ -1,6 +1,7 @@
 import { ApiError } from '@rackmates/core/models/errors';
 import { getDirectPeerId, getThreadType } from '@rackmates/core/rules/threadIds';
 import type { Database } from '../../infrastructure/database/database';
+import { createNotFoundError } from '../errors';
 import type { MembershipsService } from '../memberships/service';
 import type { UsersService } from '../users/service';
 
@@ -11,9 +12,7 @@ export interface AccessDependencies {
 
 /** Repositories resolve `undefined` alike for a missing thread and for another user's. */
 export function requireThreadAccess<Value>(value: Value | undefined, threadId: string): Value {
-  if (value === undefined) {
-    throw new ApiError('not_found', `threadId ${threadId} is not one of the user's threads`);
-  }
+  if (value === undefined) throw createNotFoundError('threadId', threadId);
   return value;
 }
 

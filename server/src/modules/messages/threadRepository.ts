@@ -111,17 +111,3 @@ export function updateThreadSettings(
     .returning(['lastReadSequence', 'isMuted', 'settingsRevision'])
     .executeTakeFirst();
 }
-
-export async function isCrewOwner(
-  database: Database,
-  crewId: string,
-  userId: string,
-): Promise<boolean> {
-  const membership = await database
-    .selectFrom('memberships')
-    .select('role')
-    .where('crewId', '=', crewId)
-    .where('userId', '=', userId)
-    .executeTakeFirst();
-  return membership?.role === 'owner';
-}

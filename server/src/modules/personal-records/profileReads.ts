@@ -1,6 +1,5 @@
 import { EXERCISE_IDS_BY_MAIN_LIFT } from '@rackmates/core/catalog/mainLifts';
 import type { RouteInput, RouteResponse } from '@rackmates/core/models/api';
-import { ApiError } from '@rackmates/core/models/errors';
 import type { profileRoutes, TrendPoint } from '@rackmates/core/models/profiles';
 import {
   buildExerciseSession,
@@ -10,6 +9,7 @@ import {
   mergeTrendPoints,
 } from '@rackmates/core/rules/history';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
+import { createNotFoundError } from '../errors';
 import type { ExercisesService } from '../exercises/service';
 import type { MembershipsService } from '../memberships/service';
 import type { UsersService } from '../users/service';
@@ -56,7 +56,7 @@ export function createProfileReads(dependencies: ProfileReadDependencies): Profi
     async getProfile(viewerId, { params: { userId } }) {
       await memberships.assertSelfOrCrewMate(database, viewerId, userId);
       const [user] = await users.listPublicUsers(database, [userId]);
-      if (!user) throw new ApiError('not_found', `userId ${userId} does not exist`);
+      if (!user) throw createNotFoundError('userId', userId);
       const { workoutCount } = await getHistorySummary(database, userId);
       const ranks = await listRanks(database, userId);
       const records = await listRecords(database, userId);

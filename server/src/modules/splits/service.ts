@@ -11,8 +11,8 @@ import { assertValidSplit } from '@rackmates/core/rules/trainingValidation';
 import type { Database } from '../../infrastructure/database/database';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
+import { createNotFoundError } from '../errors';
 import type { ExercisesService } from '../exercises/service';
-import { createNotFoundError } from '../ownership';
 import type { UsersService } from '../users/service';
 import * as repository from './repository';
 

@@ -11,6 +11,7 @@ import type { UserBlocks } from '../../infrastructure/database/schema';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import { createAccountDeletedError } from '../../infrastructure/http/session';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
+import { createNotFoundError } from '../errors';
 import * as repository from './repository';
 
 export type UserAccount = repository.UserAccount;
@@ -84,7 +85,7 @@ export function createUsersService({ clock }: Pick<Infrastructure, 'clock'>): Us
         throw new ApiError('forbidden', `userId ${otherUserId} must not be the acting user`);
       }
       if (!(await repository.isContact(database, userId, otherUserId))) {
-        throw new ApiError('not_found', `userId ${otherUserId} is in none of the user's threads`);
+        throw createNotFoundError('userId', otherUserId);
       }
     },
 

@@ -5,7 +5,6 @@ import type { Database } from '../../infrastructure/database/database';
 
 interface GoalMember extends WeekMember {
   timeZone: string;
-  isOwner: boolean;
 }
 
 /** A crew's stored goal state, with its current members and their counts from the open week on. */
@@ -24,7 +23,6 @@ function selectMembers(now: number) {
       'userId', memberships.user_id,
       'firstRequiredWeekStart', first_required_week_start,
       'timeZone', users.time_zone,
-      'isOwner', role = 'owner',
       'progress', ARRAY(
         SELECT json_build_object('weekStart', week_start, 'workoutCount', count(*))
         FROM workouts

@@ -1,4 +1,3 @@
-import { ApiError } from '@rackmates/core/models/errors';
 import type { Page } from '@rackmates/core/models/profiles';
 import type { User } from '@rackmates/core/models/users';
 import type { ClosedWeek, WeeksBootstrap, WeekStatus } from '@rackmates/core/models/weeks';
@@ -13,6 +12,7 @@ import {
 import type { Database } from '../../infrastructure/database/database';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { LockedUser, MembershipChange, WorkoutChange } from '../changes';
+import { createNotFoundError } from '../errors';
 import type { UsersService } from '../users/service';
 import { listWeeksBefore } from './closedWeekRepository';
 import { getOwnerTimeZone, listCrewGoals, upsertCrewGoals, type CrewGoal } from './goalRepository';
@@ -45,7 +45,7 @@ export function createWeeksService(dependencies: WeeksDependencies): WeeksServic
 
   async function getCrewGoal(database: Database, crewId: string): Promise<CrewGoal> {
     const [goal] = await listCrewGoals(database, [crewId], clock.now());
-    if (!goal) throw new ApiError('not_found', `crewId ${crewId} does not exist`);
+    if (!goal) throw createNotFoundError('crewId', crewId);
     return goal;
   }
 
@@ -98,14 +98,8 @@ export function createWeeksService(dependencies: WeeksDependencies): WeeksServic
       runTransaction(async (transaction) => {
         await users.lockUser(transaction, userId);
         await memberships.lockCrews(transaction, [crewId]);
-        await memberships.assertCrewMember(transaction.database, crewId, userId);
+        await memberships.assertCrewOwner(transaction.database, crewId, userId);
         const goal = await getCrewGoal(transaction.database, crewId);
-        if (!goal.members.some((member) => member.userId === userId && member.isOwner)) {
-          throw new ApiError(
-            'forbidden',
-            `Only the owner of crewId ${crewId} may change weeklyGoal`,
-          );
-        }
         const effectiveWeekStart = getEffectiveWeekStart(clock.now(), listTimeZones(goal));
         const schedule = scheduleGoalChange(goal, { effectiveWeekStart, weeklyGoal });
         await publishCrewGoals(transaction, [{ ...goal, ...schedule }]);

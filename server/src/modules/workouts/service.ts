@@ -15,8 +15,8 @@ import {
 } from '@rackmates/core/rules/workoutReconciliation';
 import type { Database } from '../../infrastructure/database/database';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
+import { createNotFoundError } from '../errors';
 import type { ExercisesService } from '../exercises/service';
-import { createNotFoundError } from '../ownership';
 import type { SplitsService } from '../splits/service';
 import { createImportedWorkouts, type ImportedWorkouts } from './importedWorkouts';
 import { readHistorySnapshot } from './snapshot';

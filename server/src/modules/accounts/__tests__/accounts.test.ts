@@ -2,9 +2,14 @@ import { accountRoutes } from '@rackmates/core/models/accounts';
 import { profileRoutes } from '@rackmates/core/models/profiles';
 import { weekRoutes } from '@rackmates/core/models/weeks';
 import { getDirectThreadId } from '@rackmates/core/rules/threadIds';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, test, vi } from 'vitest';
 import { buildWorkout } from '../../../../../test/factories/workouts';
-import { blockUser, deleteAccount, updateProfile } from '../../../../../test/support/accounts';
+import {
+  blockUser,
+  deleteAccount,
+  signUp,
+  updateProfile,
+} from '../../../../../test/support/accounts';
 import { createCrew, findCrew, joinCrew, leaveCrew } from '../../../../../test/support/crews';
 import { listTablesContaining } from '../../../../../test/support/databaseScan';
 import { listMessages, sendMessage } from '../../../../../test/support/messages';
@@ -108,6 +113,17 @@ describe('blocks', () => {
 });
 
 describe('setSuspended', () => {
+  test('replaces the invite codes, so that a new account cannot rejoin with one', async () => {
+    const { user, mate, crewId } = await createCrewMates();
+    const { code } = await findCrew(mate, crewId);
+    await server.services.accounts.setSuspended({ id: mate.id }, true);
+    await server.services.accounts.deleteAccount(mate.id);
+    await expect(joinCrew(await signUp(server, mate.email), { code })).rejects.toMatchObject({
+      code: 'crew_code_not_found',
+    });
+    expect((await findCrew(user, crewId)).members).toMatchObject([{ id: user.id, role: 'owner' }]);
+  });
+
   test('passes ownership on, and a suspended member does not inherit it', async () => {
     const { user, mate, crewId } = await createCrewMates();
     const newestMember = await server.createUser();
@@ -147,6 +163,18 @@ describe('deleteAccount', () => {
     expect(await listMessages(mate, crewId)).toMatchObject([
       { senderId: null, body: null, status: 'anonymized' },
     ]);
+  });
+
+  test("empties the user's first message in a crew when it arrives during the deletion", async () => {
+    const { user, mate, crewId } = await createCrewMates();
+    const { crews } = server.services;
+    const { leaveAllCrews } = crews;
+    vi.spyOn(crews, 'leaveAllCrews').mockImplementationOnce(async (...input) => {
+      await sendMessage(user, crewId, 'From my other phone');
+      await leaveAllCrews(...input);
+    });
+    await deleteAccount(user);
+    expect(await listMessages(mate, crewId)).toMatchObject([{ body: null, status: 'anonymized' }]);
   });
 
   test('concurrent writes and deletions give no server error and leave no row', async () => {

@@ -146,6 +146,14 @@ test('postExpiredDrafts posts the stats after an hour, and a later Post decorate
   expect(await listPosts()).toMatchObject([{ decoration: { caption: 'Back home' } }]);
 });
 
+test('postExpiredDrafts skips the draft of a suspended author', async () => {
+  const { author, mate, crew } = await createScenario();
+  await server.services.accounts.setSuspended({ id: author.id }, true);
+  server.clock.advanceTime(HOUR_MS + MINUTE_MS);
+  await server.services.cards.postExpiredDrafts();
+  expect(await listCrewPosts(mate, crew.id, 'card')).toEqual([]);
+});
+
 test('a crew-mate reads done sets but no notes, and nothing after leaving', async () => {
   const blocks = [buildBlock('squat', [[100, 5], { done: false }], { note: 'Knee' })];
   const { author, mate, crew, cardId } = await createScenario(

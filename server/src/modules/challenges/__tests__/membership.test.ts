@@ -97,3 +97,12 @@ test('a block declines the pending invitation and stops new ones both ways', asy
     code: 'user_blocked',
   });
 });
+
+test('closing a challenge does not recreate the post that its deleted creator sent', async () => {
+  const { alex, jo, crew, listPosts } = await createScenario(server);
+  await createChallenge(jo, crew.id, { opponentId: alex.id });
+  const upcoming = await createChallenge(jo, crew.id, { startDate: '2027-01-07' });
+  await deleteAccount(jo);
+  await cancelChallenge(alex, upcoming.id);
+  expect(await listPosts()).toEqual([]);
+});

@@ -10,6 +10,7 @@ import { createCrew, leaveCrew } from '../../../../../test/support/crews';
 import { startTestServer } from '../../../../../test/support/testServer';
 import type { TestUser } from '../../../../../test/support/testUser';
 import { saveWorkout } from '../../../../../test/support/workouts';
+import { createMediaService } from '../service';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -152,6 +153,19 @@ test('deleteUnreferencedMedia removes day-old unattached uploads and files witho
   expect(await Promise.all([attachedId, unattachedId, orphanId, recentId].map(countFiles))).toEqual(
     [2, 0, 0, 2],
   );
+});
+
+test('deleteUnreferencedMedia logs a file that it cannot delete, and continues with the next batch', async () => {
+  const fileNames = Array.from({ length: 5001 }, () => `${randomUUID()}.full.jpg`);
+  const deleteFile = vi.fn(async () => {}).mockRejectedValueOnce(new Error('EACCES'));
+  const logError = vi.fn();
+  await createMediaService({
+    ...server.services,
+    logger: { error: logError },
+    mediaStorage: { ...mediaStorage, deleteFile, listFileNames: async () => fileNames },
+  }).deleteUnreferencedMedia();
+  expect(deleteFile).toHaveBeenCalledTimes(5001);
+  expect(logError).toHaveBeenCalledOnce();
 });
 
 test('the 21st upload that no card refers to replaces the oldest, and no selfie', async () => {

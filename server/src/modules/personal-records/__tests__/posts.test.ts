@@ -9,7 +9,7 @@ import {
 } from '../../../../../test/factories/workouts';
 import { updateProfile } from '../../../../../test/support/accounts';
 import { postCard } from '../../../../../test/support/cards';
-import { createCrew } from '../../../../../test/support/crews';
+import { createCrew, leaveCrew } from '../../../../../test/support/crews';
 import { getProfile } from '../../../../../test/support/history';
 import { listCrewPosts } from '../../../../../test/support/messages';
 import { startTestServer } from '../../../../../test/support/testServer';
@@ -124,6 +124,23 @@ describe('PR posts', () => {
     await saveWorkout(user, editSet(lowered, { weightKg: 75 }));
     expect([await listPrs(), await listPostedTiers()]).toEqual([['75×5 e1rm,weight'], [3]]);
     expect(await listCrewPosts(user, laterCrew.id)).toEqual([]);
+  });
+
+  test('an edit retracts the changed posts from a crew that the user has left', async () => {
+    const { user, finishSession, listPrs } = await createLifter();
+    const formerMate = await server.createUser();
+    const formerCrew = await createCrew(formerMate, [user]);
+    await finishSession(0, [20, 5]);
+    const workout = await finishSession(1, [40, 5]);
+    await leaveCrew(user, formerCrew.id);
+    expect(await listCrewPosts(formerMate, formerCrew.id)).toMatchObject([
+      { kind: 'pr' },
+      { kind: 'rank' },
+    ]);
+
+    await saveWorkout(user, editSet(workout, { weightKg: 75 }));
+    expect(await listPrs()).toEqual(['75×5 e1rm,weight']);
+    expect(await listCrewPosts(formerMate, formerCrew.id)).toEqual([]);
   });
 
   test('deleting a workout restores the earlier records and removes its posts', async () => {

@@ -1,0 +1,6 @@
+import { ApiError } from '@rackmates/core/models/errors';
+
+/** An unknown `id` and an inaccessible one get the same error, which hides whether it exists. */
+export function createNotFoundError(fieldName: string, id: string): ApiError {
+  return new ApiError('not_found', `${fieldName} ${id} does not exist or is not accessible`);
+}
