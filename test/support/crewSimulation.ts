@@ -20,7 +20,7 @@ const CREW_COUNT = 4;
 const INITIAL_MEMBER_COUNT = 3;
 const MAX_STEP_MS = 8 * HOUR_MS;
 
-export interface SimulatedCrew {
+interface SimulatedCrew {
   id: string;
   code: string;
   /** In join order, so the first is the owner. */

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { defineRoute, emptyResponseSchema } from './api';
-import { idSchema } from './primitives';
-import { accountBootstrapSchema, userSchema } from './users';
+import { accountBootstrapSchema, userParamsSchema, userSchema } from './users';
 
 export const DELETE_CONFIRMATION = 'DELETE';
 
@@ -24,8 +23,6 @@ export const profileChangesSchema = userSchema
   })
   .partial();
 export type ProfileChanges = z.infer<typeof profileChangesSchema>;
-
-const blockParamsSchema = z.object({ userId: idSchema });
 
 export const accountRoutes = {
   getAccount: defineRoute({
@@ -52,14 +49,14 @@ export const accountRoutes = {
     method: 'PUT',
     path: '/v1/account/blocks/:userId',
     summary: 'Block a crew-mate, or a user who wrote in one of the threads',
-    params: blockParamsSchema,
+    params: userParamsSchema,
     response: accountBootstrapSchema,
   }),
   unblockUser: defineRoute({
     method: 'DELETE',
     path: '/v1/account/blocks/:userId',
     summary: 'Unblock a user',
-    params: blockParamsSchema,
+    params: userParamsSchema,
     response: accountBootstrapSchema,
   }),
 };

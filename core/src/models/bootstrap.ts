@@ -8,7 +8,7 @@ import { trainingBootstrapSchema } from './training';
 import { accountBootstrapSchema } from './users';
 import { weeksBootstrapSchema } from './weeks';
 
-export const bootstrapSchema = z.object({
+const bootstrapSchema = z.object({
   account: accountBootstrapSchema,
   training: trainingBootstrapSchema,
   records: recordsBootstrapSchema,

@@ -3,8 +3,8 @@ import { EXERCISE_IDS_BY_MAIN_LIFT, MAIN_LIFTS } from '../catalog/mainLifts';
 import { countDaysBetween } from '../rules/calendar';
 import { defineRoute } from './api';
 import { MAX_CHALLENGE_DAYS } from './limits';
+import { createPageSchema } from './pages';
 import { createIntegerSchema, idSchema, localDateSchema, timestampSchema } from './primitives';
-import { createPageSchema } from './profiles';
 import { publicUserSchema } from './users';
 
 /** Two workouts a day, the rate of the highest weekly goal. */

@@ -10,7 +10,7 @@ const MAX_TYPED_CODE_LENGTH = 32;
 
 export const weeklyGoalSchema = createIntegerSchema(MIN_WEEKLY_GOAL, MAX_WEEKLY_GOAL);
 
-export const crewMemberSchema = publicUserSchema.extend({
+const crewMemberSchema = publicUserSchema.extend({
   role: z.enum(['owner', 'member']),
   joinedAt: timestampSchema,
 });
@@ -35,7 +35,7 @@ export type Crew = z.infer<typeof crewSchema>;
 export const newCrewSchema = crewSchema.pick({ name: true, weeklyGoal: true });
 export type NewCrew = z.infer<typeof newCrewSchema>;
 
-const crewParamsSchema = z.object({ crewId: idSchema });
+export const crewParamsSchema = z.object({ crewId: idSchema });
 
 export const crewRoutes = {
   listCrews: defineRoute({

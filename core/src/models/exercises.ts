@@ -66,10 +66,8 @@ export const customExerciseSchema = exerciseSchema.extend({
 export type CustomExercise = z.infer<typeof customExerciseSchema>;
 
 /** The fields of a custom exercise that its owner chooses. */
-export type CustomExerciseDraft = Pick<
-  Exercise,
-  'name' | 'barType' | 'trackingType' | 'muscleGroup'
->;
+export const customExerciseDraftSchema = exerciseSchema.omit({ id: true, isMain: true });
+export type CustomExerciseDraft = z.infer<typeof customExerciseDraftSchema>;
 
 /** One user's settings for the exercise `id`; `null` selects the default. */
 export const exercisePreferenceSchema = z.object({

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineRoute } from './api';
+import { createPageSchema, workoutPageQuerySchema } from './pages';
 import { idSchema } from './primitives';
-import { createPageSchema, workoutPageQuerySchema } from './profiles';
 import { userSchema } from './users';
 import { workoutSchema } from './workouts';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineRoute, emptyResponseSchema } from './api';
-import { exerciseIdSchema, exerciseSchema } from './exercises';
+import { customExerciseDraftSchema, exerciseIdSchema } from './exercises';
 import { MAX_BLOCKS_PER_WORKOUT, MAX_CUSTOM_EXERCISES, MAX_SETS_PER_WORKOUT } from './limits';
 import { createIntegerSchema, idSchema, nameSchema, timestampSchema } from './primitives';
 import { setEntrySchema, workoutBlockSchema, workoutSchema } from './workouts';
@@ -36,10 +36,8 @@ const importedWorkoutSchema = workoutSchema
   }, `must have a done set and at most ${MAX_SETS_PER_WORKOUT} sets`);
 export type ImportedWorkout = z.infer<typeof importedWorkoutSchema>;
 
-const exerciseDraftSchema = exerciseSchema.omit({ id: true, isMain: true });
-
 /** The id of an existing exercise, or a custom exercise that is created unless its name exists. */
-const importedExerciseSchema = z.union([exerciseIdSchema, exerciseDraftSchema]);
+const importedExerciseSchema = z.union([exerciseIdSchema, customExerciseDraftSchema]);
 export type ImportedExercise = z.infer<typeof importedExerciseSchema>;
 
 const importBatchSchema = z.object({

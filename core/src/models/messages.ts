@@ -32,7 +32,7 @@ const sequenceQuerySchema = z.coerce.number().pipe(sequenceSchema);
 const reactionSchema = z.object({ userId: idSchema, reactionId: z.string() });
 export type Reaction = z.infer<typeof reactionSchema>;
 
-export const messageSchema = z.object({
+const messageSchema = z.object({
   id: idSchema,
   threadId: idSchema,
   /** The sequence number of the message's creation, which orders the thread. */

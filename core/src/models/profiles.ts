@@ -3,27 +3,12 @@ import { countDaysBetween } from '../rules/calendar';
 import { defineRoute } from './api';
 import { cardDecorationSchema, cardPostSchema, doneSetSchema } from './cards';
 import { exerciseIdSchema, exerciseSchema, mainLiftSchema } from './exercises';
+import { createPageSchema, workoutPageQuerySchema } from './pages';
 import { idSchema, localDateSchema, timestampSchema } from './primitives';
 import { personalRecordSchema, rankSchema, recordTypeSchema } from './records';
-import { publicUserSchema } from './users';
+import { publicUserSchema, userParamsSchema } from './users';
 
 const MAX_ACTIVITY_DAYS = 100;
-
-/** `<startedAt>_<workoutId>` of the last workout of the previous page. */
-const workoutCursorSchema = z
-  .string()
-  .regex(/^\d{1,14}_[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, 'must be a nextCursor value');
-
-export const workoutPageQuerySchema = z.object({ cursor: workoutCursorSchema.optional() });
-
-export interface Page<Item> {
-  items: Item[];
-  nextCursor: string | null;
-}
-
-export function createPageSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Page<Item>> {
-  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
-}
 
 const profileSchema = z.object({
   user: publicUserSchema,
@@ -81,7 +66,6 @@ const comparisonSchema = z.object({
 });
 export type Comparison = z.infer<typeof comparisonSchema>;
 
-const userParamsSchema = z.object({ userId: idSchema });
 const exerciseParamsSchema = z.object({ exerciseId: exerciseIdSchema });
 
 export const profileRoutes = {

@@ -24,7 +24,7 @@ export const splitItemSchema = z.object({
 export type SplitItem = z.infer<typeof splitItemSchema>;
 
 /** A day's index is its position in `days`. Workouts refer to its id, which survives reordering. */
-export const splitDaySchema = z.object({
+const splitDaySchema = z.object({
   id: idSchema,
   name: nameSchema,
   items: z.array(splitItemSchema).max(MAX_ITEMS_PER_SPLIT_DAY),

@@ -63,6 +63,8 @@ export const accountBootstrapSchema = z.object({
 });
 export type AccountBootstrap = z.infer<typeof accountBootstrapSchema>;
 
+export const userParamsSchema = z.object({ userId: idSchema });
+
 export interface UserEvents {
   /** Sent to the user and their crew-mates. */
   'user:update': PublicUser;

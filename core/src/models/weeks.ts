@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { defineRoute } from './api';
-import { weeklyGoalSchema } from './crews';
+import { crewParamsSchema, weeklyGoalSchema } from './crews';
+import { createPageSchema } from './pages';
 import { idSchema, localDateSchema, revisionSchema, timestampSchema } from './primitives';
-import { createPageSchema } from './profiles';
 
 const countSchema = z.number().int();
 
@@ -80,8 +80,6 @@ export type StreakPost = z.infer<typeof streakPostSchema>;
 
 export const weeksBootstrapSchema = z.object({ statuses: z.array(weekStatusSchema) });
 export type WeeksBootstrap = z.infer<typeof weeksBootstrapSchema>;
-
-const crewParamsSchema = z.object({ crewId: idSchema });
 
 export const weekRoutes = {
   getWeekStatus: defineRoute({

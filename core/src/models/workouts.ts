@@ -24,8 +24,10 @@ export const repsSchema = createIntegerSchema(0, MAX_REPS);
 export const setDurationSchema = createIntegerSchema(0, MAX_SET_DURATION_SEC);
 /** Blocks with the same number form a superset. */
 export const supersetGroupSchema = createIntegerSchema(0, 10_000);
-/** The sort key among siblings; ties go by id. */
-const orderSchema = createIntegerSchema(0, 1_000_000);
+export const MAX_ORDER = 1_000_000;
+
+/** The sort key among siblings; ties are broken by id. */
+const orderSchema = createIntegerSchema(0, MAX_ORDER);
 
 export const setTypeSchema = z.enum(['normal', 'warmup', 'dropSet', 'failure']);
 export type SetType = z.infer<typeof setTypeSchema>;
@@ -64,7 +66,7 @@ export const workoutBlockSchema = z.object({
 });
 export type WorkoutBlock = z.infer<typeof workoutBlockSchema>;
 
-export const workoutStatusSchema = z.enum(['active', 'finished', 'discarded']);
+const workoutStatusSchema = z.enum(['active', 'finished', 'discarded']);
 export type WorkoutStatus = z.infer<typeof workoutStatusSchema>;
 
 /** `blocks` and their `sets` are sorted by `order`. Duration and volume are derived. */

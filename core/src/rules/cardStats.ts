@@ -10,7 +10,7 @@ import type { Exercise, ExerciseLookup } from '../models/exercises';
 import type { SetEntry, SetValues, Workout } from '../models/workouts';
 import type { WorkoutTemplate } from '../models/workoutTemplates';
 import { getLocalDate } from './calendar';
-import { createTemplateItem } from './prefill';
+import { createTemplateItem, pickSetValues } from './prefill';
 import {
   computeVolumeKg,
   countDoneSets,
@@ -50,7 +50,7 @@ export function selectCardExercises<Entry extends { isRecord: boolean }>(
 
 function findTopSetValues({ sets, trackingType }: ExerciseSets): SetValues | null {
   const set = findTopSet(sets, trackingType);
-  return set && { weightKg: set.weightKg, reps: set.reps, durationSec: set.durationSec };
+  return set && pickSetValues(set);
 }
 
 function summarizeExercise(exercise: ExerciseSets): CardExercise {

@@ -9,7 +9,7 @@ import {
   selectRequiredMembers,
 } from './weeks';
 
-export interface MemberProgress {
+interface MemberProgress {
   user: CrewMember;
   workoutCount: number;
   isMet: boolean;

@@ -8,9 +8,10 @@ import type {
 } from '../models/profiles';
 import type { PersonalRecord } from '../models/records';
 import type { Workout } from '../models/workouts';
-import { addDays, countDaysBetween, DAY_MS, getLocalDate } from './calendar';
+import { DAY_MS, getLocalDate } from './calendar';
 import { computeCardStats, listDoneSets, type CardWorkout } from './cardStats';
 import { listRecordSetIds, type CandidateValue } from './records';
+import { addWeeks, getWeekEnd } from './weeks';
 
 export type HistoryWorkout = CardWorkout & Pick<Workout, 'id'>;
 
@@ -80,11 +81,11 @@ export function computeWeekVolumes(
   weekCount: number,
 ): WeekVolume[] {
   return Array.from({ length: weekCount }, (_, weekIndex) => {
-    const weekEntries = entries.filter(
-      ({ date }) => Math.floor(countDaysBetween(firstWeekStart, date) / 7) === weekIndex,
-    );
+    const weekStart = addWeeks(firstWeekStart, weekIndex);
+    const weekEnd = getWeekEnd(weekStart);
+    const weekEntries = entries.filter(({ date }) => date >= weekStart && date <= weekEnd);
     return {
-      weekStart: addDays(firstWeekStart, weekIndex * 7),
+      weekStart,
       volumeKg: weekEntries.reduce((sumKg, { volumeKg }) => sumKg + volumeKg, 0),
       workoutCount: weekEntries.length,
     };

@@ -5,7 +5,7 @@ import type { WorkoutTemplate } from '../models/workoutTemplates';
 import { MINUTE_MS } from './calendar';
 import { createTemplateItem, pickSetValues } from './prefill';
 import { findCurrentSet, findLatestDoneIndex } from './workoutProgress';
-import { groupDoneSetsByExercise } from './workoutStats';
+import { groupDoneSetsByExercise, listExerciseIds } from './workoutStats';
 
 export const LIVE_TIMEOUT_MS = 15 * MINUTE_MS;
 
@@ -32,7 +32,7 @@ function listLiveExercises(
   getExercise: ExerciseLookup,
 ): LiveExercise[] {
   const doneSetsByExerciseId = groupDoneSetsByExercise(workout);
-  return [...new Set(workout.blocks.map((block) => block.exerciseId))].map((id) => {
+  return listExerciseIds([workout]).map((id) => {
     const { name, trackingType } = getExercise(id);
     const doneSets = doneSetsByExerciseId.get(id) ?? [];
     const latestSet = doneSets[findLatestDoneIndex(doneSets)];

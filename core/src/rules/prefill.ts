@@ -2,11 +2,11 @@ import type { Exercise } from '../models/exercises';
 import type { PerformedSet } from '../models/training';
 import type { SetType, SetValues } from '../models/workouts';
 import type { TemplateItem } from '../models/workoutTemplates';
+import { DEFAULT_DURATION_SEC, DEFAULT_SET_COUNT } from './splitTargets';
 import { isWarmupSet, type SetPosition } from './workoutProgress';
 
-const DEFAULT_SET_COUNT = 3;
-const DEFAULT_REPS = 8;
-const DEFAULT_DURATION_SEC = 30;
+/** For an exercise with neither a target nor last-time numbers. */
+const DEFAULT_PREFILL_REPS = 8;
 
 export function pickSetValues({ weightKg, reps, durationSec }: SetValues): SetValues {
   return { weightKg, reps, durationSec };
@@ -42,7 +42,7 @@ export function findLastTimeSet(
 export function getTargetValues({ exercise, reps, durationSec }: TemplateItem): SetValues {
   return exercise.trackingType === 'timed'
     ? { weightKg: 0, reps: 0, durationSec: durationSec ?? DEFAULT_DURATION_SEC }
-    : { weightKg: 0, reps: reps ?? DEFAULT_REPS, durationSec: null };
+    : { weightKg: 0, reps: reps ?? DEFAULT_PREFILL_REPS, durationSec: null };
 }
 
 /** Takes each set from last time, else from the targets. A set beyond last time's repeats its final one. */

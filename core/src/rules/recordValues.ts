@@ -9,7 +9,7 @@ export type RecordType = (typeof RECORD_TYPES)[number];
 /** A value per record type: kg for `e1rm` and `weight`, a count for `reps`, `null` where none applies. */
 export type RecordValues = Record<RecordType, number | null>;
 
-export const EMPTY_RECORD_VALUES: RecordValues = { e1rm: null, weight: null, reps: null };
+const EMPTY_RECORD_VALUES: RecordValues = { e1rm: null, weight: null, reps: null };
 
 /** Epley's formula, or `null` outside 1 to 12 reps. */
 export function estimateOneRepMax(weightKg: number, reps: number): number | null {
@@ -32,7 +32,7 @@ export function getRecordValues(
 }
 
 /** Returns the higher value of each record type. */
-export function mergeRecordValues(left: RecordValues, right: RecordValues): RecordValues {
+function mergeRecordValues(left: RecordValues, right: RecordValues): RecordValues {
   const getMax = (type: RecordType): number | null =>
     (right[type] ?? -1) > (left[type] ?? -1) ? right[type] : left[type];
   return { e1rm: getMax('e1rm'), weight: getMax('weight'), reps: getMax('reps') };

@@ -4,7 +4,7 @@ import type { SplitItem } from '../models/splits';
 
 export const DEFAULT_SET_COUNT = 3;
 export const DEFAULT_REPS = 10;
-const DEFAULT_DURATION_SEC = 30;
+export const DEFAULT_DURATION_SEC = 30;
 const DEFAULT_REP_RANGE_WIDTH = 2;
 const MIN_DURATION_SEC = 5;
 

@@ -1,6 +1,5 @@
-import type { SetEntry, Workout, WorkoutBlock } from '../models/workouts';
-
-type WorkoutBlocks = Pick<Workout, 'blocks'>;
+import type { SetEntry, WorkoutBlock } from '../models/workouts';
+import type { WorkoutBlocks } from './workoutStats';
 
 export interface SetLocation {
   block: WorkoutBlock;

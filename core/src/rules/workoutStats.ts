@@ -7,10 +7,10 @@ export const MIN_COUNTED_DONE_SETS = 3;
 /** Weights closer than this are equal, which absorbs the error of a unit conversion. */
 export const WEIGHT_TOLERANCE_KG = 0.005;
 
-type WorkoutBlocks = Pick<Workout, 'blocks'>;
+export type WorkoutBlocks = Pick<Workout, 'blocks'>;
 
 /** Assistance is not load. */
-export function getLoadKg(set: SetValues, trackingType: TrackingType): number {
+function getLoadKg(set: SetValues, trackingType: TrackingType): number {
   return trackingType === 'assisted' ? 0 : set.weightKg;
 }
 
@@ -23,6 +23,11 @@ export function groupDoneSetsByExercise({ blocks }: WorkoutBlocks): Map<string, 
     setsByExerciseId.set(exerciseId, [...(setsByExerciseId.get(exerciseId) ?? []), ...doneSets]);
   }
   return setsByExerciseId;
+}
+
+/** Returns the distinct exercise ids of `workouts`, in order of first appearance. */
+export function listExerciseIds(workouts: readonly WorkoutBlocks[]): string[] {
+  return [...new Set(workouts.flatMap(({ blocks }) => blocks.map(({ exerciseId }) => exerciseId)))];
 }
 
 export function countDoneSets({ blocks }: WorkoutBlocks): number {

@@ -1,5 +1,5 @@
 import type { RouteDefinition, RouteInput } from '@rackmates/core/models/api';
-import type { Page } from '@rackmates/core/models/profiles';
+import type { Page } from '@rackmates/core/models/pages';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { z } from 'zod';
 import { getServices } from '../services/appServices';

@@ -1,7 +1,7 @@
 import { formatHistoryCsv } from '@rackmates/core/import/historyExport';
 import type { ExerciseLookup } from '@rackmates/core/models/exercises';
 import { exportRoutes } from '@rackmates/core/models/exports';
-import type { Page } from '@rackmates/core/models/profiles';
+import type { Page } from '@rackmates/core/models/pages';
 import type { Unit } from '@rackmates/core/models/primitives';
 import type { Workout } from '@rackmates/core/models/workouts';
 import type { ApiClient } from './apiClient';

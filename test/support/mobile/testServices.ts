@@ -12,7 +12,7 @@ import { recordingHealthStore } from '../../../dev/app/standIns/recordingHealthS
 import { createMemoryStorage } from '../../fakes/memoryStorage';
 
 /** A server connection that is offline until a test replaces `apiClient.request` or emits an event. */
-export function createOfflineConnection() {
+function createOfflineConnection() {
   const credentials = createCredentials();
   const connectionChanges = createEmitter<boolean>();
   const serverEvents = createEmitter<[string, unknown]>();

@@ -14,7 +14,7 @@ export interface PlanDay {
   items: PlanItem[];
 }
 
-export interface PlanLine {
+interface PlanLine {
   text: string;
   /** The index in the input. A row with days side by side gives one entry per day. */
   lineIndex: number;

@@ -27,7 +27,7 @@ const GROUP_LABEL =
   /^(super[- ]?set|ss|tri[- ]?set|giant set|circuit)\b(?: #?[a-z\d]\b(?! ?(?:×|sets|rounds)))?[-: ]*/i;
 const ROUND_COUNT = /^(?:repeat |do )?(\d+)(?:-\d+)? (?:rounds|times)(?: of)?:?$/i;
 
-export type StatementContent =
+type StatementContent =
   | { kind: 'blank' | 'structure' | 'unmatched' }
   | { kind: 'heading'; name: string; headingKind: HeadingKind }
   /** Opens a superset or circuit of the next `size` exercises. */

@@ -58,7 +58,7 @@ function splitCells(line: string, delimiter: string | RegExp): string[] {
 
 export function parseTableHeader(line: string): TableHeader | undefined {
   const text = line.normalize('NFKC').replace(/\([^)]*\)/g, '');
-  const delimiter = /[\t|]/.exec(text)?.[0] ?? /[;,]/.exec(text)?.[0];
+  const delimiter = CELL_DELIMITER.exec(text)?.[0] ?? /[;,]/.exec(text)?.[0];
   const otherText = text.replace(COLUMN_NAME, '');
   // Delimiters show where a column with an unknown name is; spaces do not.
   if ((delimiter ? /\d/ : /[\p{L}\d]/u).test(otherText)) return undefined;

@@ -6,7 +6,7 @@
  * - `A` an annotation that does not affect the target, such as RPE, rest, tempo or "each side"
  * - `w` a word, `x` the product sign, `,` and `/` separators, `+` a superset operator
  */
-export type TokenKind = 'n' | 'S' | 'R' | 'T' | 'L' | 'F' | 'A' | 'w' | 'x' | ',' | '/' | '+';
+type TokenKind = 'n' | 'S' | 'R' | 'T' | 'L' | 'F' | 'A' | 'w' | 'x' | ',' | '/' | '+';
 
 export interface Token {
   kind: TokenKind;

@@ -1,7 +1,7 @@
+import { MAX_ORDER } from '../../models/workouts';
 import { getNextUpdatedAt } from '../timestamps';
 
 const ORDER_GAP = 1000;
-const MAX_ORDER = 1_000_000;
 
 /** A block or a set. */
 interface Entry {

@@ -56,3 +56,15 @@ export function createTransactionRunner(
     }
   };
 }
+
+/** Runs `read` in a read-only transaction whose queries all see one snapshot. */
+export function runInSnapshot<Result>(
+  database: Database,
+  read: (snapshot: Database) => Promise<Result>,
+): Promise<Result> {
+  return database
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .setAccessMode('read only')
+    .execute(read);
+}

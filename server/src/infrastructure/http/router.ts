@@ -4,7 +4,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { ConsumeQuota } from '../quotas';
 import type { AuthenticateToken, Session } from './session';
 
-export type RouteContext<Route extends RouteDefinition> = RouteInput<Route> &
+type RouteContext<Route extends RouteDefinition> = RouteInput<Route> &
   (Route extends { isPublic: true } ? unknown : Session) & {
     request: FastifyRequest;
     reply: FastifyReply;

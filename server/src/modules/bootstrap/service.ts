@@ -1,4 +1,5 @@
 import type { Bootstrap } from '@rackmates/core/models/bootstrap';
+import { runInSnapshot } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { CrewsService } from '../crews/service';
 import type { DropsService } from '../drops/service';
@@ -28,21 +29,17 @@ export function createBootstrapService(dependencies: BootstrapDependencies): Boo
   return {
     // One snapshot, so that the sections agree with each other.
     getBootstrap: (userId) =>
-      database
-        .transaction()
-        .setIsolationLevel('repeatable read')
-        .setAccessMode('read only')
-        .execute(async (snapshot) => {
-          const user = await users.getUser(snapshot, userId);
-          return {
-            account: await users.getBootstrap(snapshot, user),
-            training: await workouts.getBootstrap(snapshot, user),
-            records: await personalRecords.getBootstrap(snapshot, user),
-            crews: await crews.getBootstrap(snapshot, user),
-            chat: await messages.getBootstrap(snapshot, user),
-            weeks: await weeks.getBootstrap(snapshot, user),
-            drops: await drops.getBootstrap(snapshot, user),
-          };
-        }),
+      runInSnapshot(database, async (snapshot) => {
+        const user = await users.getUser(snapshot, userId);
+        return {
+          account: await users.getBootstrap(snapshot, user),
+          training: await workouts.getBootstrap(snapshot, user),
+          records: await personalRecords.getBootstrap(snapshot, user),
+          crews: await crews.getBootstrap(snapshot, user),
+          chat: await messages.getBootstrap(snapshot, user),
+          weeks: await weeks.getBootstrap(snapshot, user),
+          drops: await drops.getBootstrap(snapshot, user),
+        };
+      }),
   };
 }

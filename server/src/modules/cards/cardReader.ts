@@ -1,6 +1,7 @@
 import { EMPTY_DECORATION, type Card, type CardState } from '@rackmates/core/models/cards';
 import { computeCardStats, listCardBlocks } from '@rackmates/core/rules/cardStats';
 import { listRecordSetIds } from '@rackmates/core/rules/records';
+import { listExerciseIds } from '@rackmates/core/rules/workoutStats';
 import type { Database } from '../../infrastructure/database/database';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import { createNotFoundError } from '../errors';
@@ -32,7 +33,7 @@ export async function loadCardContentBuilder(
   authorId: string,
   workouts: readonly repository.FinishedWorkout[],
 ): Promise<CardContentBuilder> {
-  const exerciseIds = workouts.flatMap(({ blocks }) => blocks.map(({ exerciseId }) => exerciseId));
+  const exerciseIds = listExerciseIds(workouts);
   const getExercise = await exercises.loadExerciseLookup(database, authorId, exerciseIds);
   const workoutIds = workouts.map(({ id }) => id);
   const prs = await personalRecords.listWorkoutPrs(database, workoutIds);

@@ -3,6 +3,7 @@ import type { WorkoutBlock } from '@rackmates/core/models/workouts';
 import type { CardWorkout } from '@rackmates/core/rules/cardStats';
 import type { Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
+import { matchAnyValue } from '../../infrastructure/database/expressions';
 import type { Cards, CardStatus } from '../../infrastructure/database/schema';
 
 export interface StoredCard extends CardState {
@@ -40,7 +41,7 @@ export async function listCards(
   const rows = await database
     .selectFrom('cards')
     .selectAll()
-    .where((builder) => builder('id', '=', builder.fn.any(builder.val(cardIds))))
+    .where('id', '=', matchAnyValue(cardIds))
     .execute();
   return rows.map(mapCardRow);
 }
@@ -108,7 +109,7 @@ export async function listFinishedWorkouts(
       'workouts.timeZone',
       'blocks',
     ])
-    .where((builder) => builder('workouts.id', '=', builder.fn.any(builder.val(workoutIds))))
+    .where('workouts.id', '=', matchAnyValue(workoutIds))
     .where('status', '=', 'finished')
     .execute();
   return rows.map((row) => ({

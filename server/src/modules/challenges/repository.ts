@@ -6,6 +6,7 @@ import {
 import { expressionBuilder, type Expression } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../infrastructure/database/database';
+import { matchAnyValue } from '../../infrastructure/database/expressions';
 import type { DB } from '../../infrastructure/database/schema';
 
 function selectParticipant(userId: Expression<string | null>) {
@@ -40,7 +41,7 @@ function selectChallenges(database: Database) {
 
 function selectCrewChallenges(database: Database, crewIds: readonly string[]) {
   return selectChallenges(database)
-    .where((builder) => builder('crewId', '=', builder.fn.any(builder.val(crewIds))))
+    .where('crewId', '=', matchAnyValue(crewIds))
     .orderBy('endsAt')
     .orderBy('createdAt');
 }
@@ -68,11 +69,7 @@ export function listChallenges(
   database: Database,
   challengeIds: readonly string[],
 ): Promise<ChallengeState[]> {
-  return loadChallenges(
-    selectChallenges(database).where((builder) =>
-      builder('id', '=', builder.fn.any(builder.val(challengeIds))),
-    ),
-  );
+  return loadChallenges(selectChallenges(database).where('id', '=', matchAnyValue(challengeIds)));
 }
 
 export function listOpenChallenges(
@@ -172,9 +169,7 @@ export async function listDueCrewIds(
     .where('closedAt', 'is', null)
     .where('nextTransitionAt', '<=', new Date(now));
   const rows = await (
-    crewIds
-      ? query.where((builder) => builder('crewId', '=', builder.fn.any(builder.val(crewIds))))
-      : query
+    crewIds ? query.where('crewId', '=', matchAnyValue(crewIds)) : query
   ).execute();
   return rows.map(({ crewId }) => crewId);
 }

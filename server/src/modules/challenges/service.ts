@@ -1,9 +1,10 @@
 import type { Challenge } from '@rackmates/core/models/challenges';
-import type { Page } from '@rackmates/core/models/profiles';
+import type { Page } from '@rackmates/core/models/pages';
 import { advanceChallenge } from '@rackmates/core/rules/challengeLifecycle';
 import { isParticipant, rankChallenge } from '@rackmates/core/rules/challengeScores';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
+import { buildPage } from '../pages';
 import { buildChallengePosts } from './challengePosts';
 import { createChallengeWriter, type ChallengeWriterDependencies } from './challengeWriter';
 import { createChangeHandlers, type ChallengeChangeHandlers } from './changeHandlers';
@@ -82,11 +83,7 @@ export function createChallengesService(dependencies: ChallengesDependencies): C
         afterId: cursor,
         limit: PAGE_SIZE + 1,
       });
-      const challenges = rows.slice(0, PAGE_SIZE).map(rankChallenge);
-      return {
-        items: challenges,
-        nextCursor: rows.length > PAGE_SIZE ? (challenges.at(-1)?.id ?? null) : null,
-      };
+      return buildPage(rows.map(rankChallenge), PAGE_SIZE, ({ id }) => id);
     },
 
     advanceDueChallenges: () => advanceDueCrews(),

@@ -2,17 +2,15 @@ import type { Crew, CrewMember } from '@rackmates/core/models/crews';
 import type { PublicUser } from '@rackmates/core/models/users';
 import { sql, type Insertable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
+import { convertToEpochMs, publicUserFields } from '../../infrastructure/database/expressions';
 import type { Crews, Memberships } from '../../infrastructure/database/schema';
 
 const MAX_FORMER_MEMBERS = 200;
 
-const publicUserFields = sql`
-  'id', users.id, 'displayName', display_name, 'equipped', equipped, 'badgeTier', badge_tier`;
-
 /** The members of the current `crews` row, longest-standing first. */
 const membersJson = sql<CrewMember[]>`(
   SELECT json_agg(json_build_object(
-    ${publicUserFields}, 'role', role, 'joinedAt', (extract(epoch FROM joined_at) * 1000)::bigint
+    ${publicUserFields}, 'role', role, 'joinedAt', ${convertToEpochMs('joinedAt')}
   ) ORDER BY joined_at, user_id)
   FROM memberships JOIN users ON users.id = memberships.user_id
   WHERE crew_id = crews.id

@@ -5,7 +5,6 @@ import type {
   Inventory,
   OpenedDrop,
 } from '@rackmates/core/models/drops';
-import { ApiError } from '@rackmates/core/models/errors';
 import { MAX_DROPS_PER_WEEK } from '@rackmates/core/models/limits';
 import { equippedSchema, publicUserSchema, type User } from '@rackmates/core/models/users';
 import { drawItem } from '@rackmates/core/rules/drops';
@@ -14,6 +13,7 @@ import type { Database } from '../../infrastructure/database/database';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { CosmeticsService } from '../cosmetics/service';
+import { createNotFoundError } from '../errors';
 import type { MembershipsService } from '../memberships/service';
 import type { UserChanges, UsersService } from '../users/service';
 import * as repository from './repository';
@@ -109,8 +109,7 @@ export function createDropsService(dependencies: DropsDependencies): DropsServic
         // The user lock serializes concurrent opens, so that neither a drop nor an item repeats.
         const user = await users.lockUser(transaction, userId);
         const drop = await repository.findDrop(transaction.database, userId, dropId);
-        if (!drop)
-          throw new ApiError('not_found', `dropId ${dropId} is not one of the user's drops`);
+        if (!drop) throw createNotFoundError('dropId', dropId);
         return {
           drop: drop.status === 'ready' ? await openReadyDrop(transaction, user, drop) : drop,
           inventory: await publishInventory(transaction, userId),

@@ -1,8 +1,8 @@
 import type { AccountExport, ExportedRow } from '@rackmates/core/models/exports';
-import type { Page } from '@rackmates/core/models/profiles';
+import type { Page } from '@rackmates/core/models/pages';
 import type { Workout } from '@rackmates/core/models/workouts';
 import type { Database } from '../../infrastructure/database/database';
-import { buildCursorCondition, buildWorkoutPage } from '../workoutPages';
+import { buildCursorCondition, buildPage, buildWorkoutPage } from '../pages';
 
 const WORKOUT_PAGE_SIZE = 200;
 const MESSAGE_PAGE_SIZE = 2000;
@@ -116,7 +116,8 @@ export async function listMessages(
     .where('senderId', '=', userId)
     .where('status', '=', 'visible')
     .orderBy('id')
-    .limit(MESSAGE_PAGE_SIZE);
+    .limit(MESSAGE_PAGE_SIZE + 1);
   const rows = await (cursor ? query.where('id', '>', cursor) : query).execute();
-  return { items: rows.map(convertDates), nextCursor: rows[MESSAGE_PAGE_SIZE - 1]?.id ?? null };
+  const { items, nextCursor } = buildPage(rows, MESSAGE_PAGE_SIZE, ({ id }) => id);
+  return { items: items.map(convertDates), nextCursor };
 }

@@ -1,7 +1,7 @@
 import { ApiError } from '@rackmates/core/models/errors';
 import type { AccountExport, ExportedRow } from '@rackmates/core/models/exports';
 import type { HistoryImport, ImportBatch } from '@rackmates/core/models/imports';
-import type { Page } from '@rackmates/core/models/profiles';
+import type { Page } from '@rackmates/core/models/pages';
 import type { User } from '@rackmates/core/models/users';
 import type { Workout } from '@rackmates/core/models/workouts';
 import type { Transaction } from '../../infrastructure/database/transaction';

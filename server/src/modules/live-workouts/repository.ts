@@ -2,6 +2,7 @@ import type { Exercise, MuscleGroup } from '@rackmates/core/models/exercises';
 import type { WorkoutBlock } from '@rackmates/core/models/workouts';
 import { LIVE_TIMEOUT_MS, type LiveWorkoutSource } from '@rackmates/core/rules/liveWorkouts';
 import type { Database } from '../../infrastructure/database/database';
+import { matchAnyValue } from '../../infrastructure/database/expressions';
 
 export interface LiveWorkoutRow extends LiveWorkoutSource {
   userId: string;
@@ -19,7 +20,7 @@ export async function listLiveWorkouts(
     .distinctOn('userId')
     .select(['id', 'userId', 'name', 'startedAt', 'lastActivityAt', 'joinedWorkoutId'])
     .select(['blocks', 'revision'])
-    .where((builder) => builder('userId', '=', builder.fn.any(builder.val(userIds))))
+    .where('userId', '=', matchAnyValue(userIds))
     .where('status', '=', 'active')
     .where('lastActivityAt', '>=', new Date(now - LIVE_TIMEOUT_MS))
     .orderBy('userId')
@@ -41,7 +42,7 @@ export async function listCustomExercises(
   const rows = await database
     .selectFrom('customExercises')
     .select(['id', 'name', 'barType', 'trackingType', 'muscleGroup'])
-    .where((builder) => builder('id', '=', builder.fn.any(builder.val(exerciseIds))))
+    .where('id', '=', matchAnyValue(exerciseIds))
     .$narrowType<{ muscleGroup: MuscleGroup }>()
     .execute();
   return rows.map((row) => ({ ...row, isMain: false }));

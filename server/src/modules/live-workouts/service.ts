@@ -8,6 +8,7 @@ import {
   createLiveWorkout,
   isWorkoutLive,
 } from '@rackmates/core/rules/liveWorkouts';
+import { listExerciseIds } from '@rackmates/core/rules/workoutStats';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { EmitEvent } from '../../infrastructure/realtime/realtime';
 import { createNotFoundError } from '../errors';
@@ -47,9 +48,9 @@ export function createLiveWorkoutsService({
   async function loadExerciseLookup(
     workouts: readonly repository.LiveWorkoutRow[],
   ): Promise<ExerciseLookup> {
-    const customExerciseIds = workouts
-      .flatMap(({ blocks }) => blocks.map((block) => block.exerciseId))
-      .filter((exerciseId) => !findCatalogExercise(exerciseId));
+    const customExerciseIds = listExerciseIds(workouts).filter(
+      (exerciseId) => !findCatalogExercise(exerciseId),
+    );
     const customExercises = await repository.listCustomExercises(database, customExerciseIds);
     return (exerciseId) => {
       const exercise =

@@ -1,5 +1,6 @@
 import type { Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
+import { matchAnyValue } from '../../infrastructure/database/expressions';
 import type { Media } from '../../infrastructure/database/schema';
 
 type MediaRow = Selectable<Media>;
@@ -56,7 +57,7 @@ export function listExistingIds(
   return database
     .selectFrom('media')
     .select('id')
-    .where((builder) => builder('id', '=', builder.fn.any(builder.val(mediaIds))))
+    .where('id', '=', matchAnyValue(mediaIds))
     .execute()
     .then(getIds);
 }

@@ -1,5 +1,6 @@
 import type { CrewMember } from '@rackmates/core/models/crews';
 import type { Database } from '../../infrastructure/database/database';
+import { matchAnyValue } from '../../infrastructure/database/expressions';
 
 function selectCrewMates(database: Database, userId: string) {
   return database
@@ -15,7 +16,7 @@ export async function lockCrews(database: Database, crewIds: readonly string[]):
   await database
     .selectFrom('crews')
     .select('id')
-    .where((builder) => builder('id', '=', builder.fn.any(builder.val(crewIds))))
+    .where('id', '=', matchAnyValue(crewIds))
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();

@@ -9,6 +9,7 @@ import {
 import type { PublicUser } from '@rackmates/core/models/users';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
+import { convertToEpochMs, publicUserFields } from '../../infrastructure/database/expressions';
 
 /** Identifies a post within a thread. */
 export interface PostKey {
@@ -25,7 +26,7 @@ const messageJson = sql<Message>`json_build_object(
   'revision', messages.revision, 'senderId', messages.sender_id, 'kind', messages.kind,
   'status', messages.status, 'body', messages.body, 'post', messages.post,
   'refId', messages.ref_id, 'refKey', messages.ref_key,
-  'createdAt', (extract(epoch FROM messages.created_at) * 1000)::bigint,
+  'createdAt', ${convertToEpochMs('messages.createdAt')},
   'reactions', ARRAY(
     SELECT json_build_object('userId', user_id, 'reactionId', reaction_id)
     FROM message_reactions WHERE message_id = messages.id ORDER BY message_revision
@@ -33,9 +34,7 @@ const messageJson = sql<Message>`json_build_object(
 )`;
 
 const peerJson = sql<PublicUser | null>`(
-  SELECT json_build_object(
-    'id', users.id, 'displayName', display_name, 'equipped', equipped, 'badgeTier', badge_tier
-  )
+  SELECT json_build_object(${publicUserFields})
   FROM users
   WHERE threads.crew_id IS NULL
     AND users.id = (array_remove(threads.member_ids, thread_members.user_id))[1]

@@ -9,7 +9,6 @@ import { anonymizeUser, applyMembershipChange } from './threadMembers';
 import { createThreadOperations, type ThreadOperations } from './threads';
 
 export type { CrewPostDraft, PostDraft } from './posts';
-export type { PostKey } from './readRepository';
 
 export interface MessagesService
   extends MessageActions, PostOperations, SendOperations, ThreadOperations {

@@ -1,6 +1,7 @@
 import type { ThreadSettings, ThreadSettingsChanges } from '@rackmates/core/models/messages';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
+import { matchAnyValue } from '../../infrastructure/database/expressions';
 
 export interface LockedThread {
   id: string;
@@ -16,7 +17,7 @@ export function lockThreads(
   return database
     .selectFrom('threads')
     .select(['id', 'memberIds', 'lastSequence'])
-    .where((builder) => builder('id', '=', builder.fn.any(builder.val(threadIds))))
+    .where('id', '=', matchAnyValue(threadIds))
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();

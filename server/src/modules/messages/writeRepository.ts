@@ -2,6 +2,7 @@ import type { Message, NewMessage, Reaction } from '@rackmates/core/models/messa
 import { sql } from 'kysely';
 import type { Pool } from 'pg';
 import type { Database } from '../../infrastructure/database/database';
+import { matchAnyValue } from '../../infrastructure/database/expressions';
 
 const INSERT_TEXT_MESSAGE = /* sql */ `
   WITH thread AS (
@@ -99,7 +100,7 @@ export async function deleteAllReactions(
 ): Promise<void> {
   await database
     .deleteFrom('messageReactions')
-    .where((builder) => builder('messageId', '=', builder.fn.any(builder.val(messageIds))))
+    .where('messageId', '=', matchAnyValue(messageIds))
     .execute();
 }
 

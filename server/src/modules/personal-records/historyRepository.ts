@@ -1,9 +1,5 @@
-import type {
-  ActivityEntry,
-  HistoryEntry,
-  Page,
-  TrendPoint,
-} from '@rackmates/core/models/profiles';
+import type { Page } from '@rackmates/core/models/pages';
+import type { ActivityEntry, HistoryEntry, TrendPoint } from '@rackmates/core/models/profiles';
 import type { WorkoutBlock } from '@rackmates/core/models/workouts';
 import { addDays } from '@rackmates/core/rules/calendar';
 import type { HistoryWorkout } from '@rackmates/core/rules/history';
@@ -11,7 +7,7 @@ import type { RecordType } from '@rackmates/core/rules/recordValues';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import type { Workouts } from '../../infrastructure/database/schema';
-import { buildCursorCondition, buildWorkoutPage } from '../workoutPages';
+import { buildCursorCondition, buildWorkoutPage } from '../pages';
 import { PERFORMANCE_COLUMN_BY_RECORD_TYPE } from './recordRepository';
 
 const PAGE_SIZE = 20;

@@ -8,6 +8,7 @@ import {
   getTrendStart,
   mergeTrendPoints,
 } from '@rackmates/core/rules/history';
+import { listExerciseIds } from '@rackmates/core/rules/workoutStats';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import { createNotFoundError } from '../errors';
 import type { ExercisesService } from '../exercises/service';
@@ -35,10 +36,6 @@ export interface ProfileReadDependencies extends Pick<Infrastructure, 'clock' | 
 
 const listIds = (workouts: readonly { id: string }[]): string[] => workouts.map(({ id }) => id);
 
-function listExerciseIds(entries: readonly { exerciseId: string }[]): string[] {
-  return [...new Set(entries.map(({ exerciseId }) => exerciseId))];
-}
-
 export function createProfileReads(dependencies: ProfileReadDependencies): ProfileReads {
   const { clock, database, exercises, memberships, users } = dependencies;
 
@@ -60,7 +57,7 @@ export function createProfileReads(dependencies: ProfileReadDependencies): Profi
       const { workoutCount } = await getHistorySummary(database, userId);
       const ranks = await listRanks(database, userId);
       const records = await listRecords(database, userId);
-      const exerciseIds = listExerciseIds(records);
+      const exerciseIds = [...new Set(records.map(({ exerciseId }) => exerciseId))];
       const getExercise = await exercises.loadExerciseLookup(database, userId, exerciseIds);
       return { user, workoutCount, ranks, records, exercises: exerciseIds.map(getExercise) };
     },
@@ -69,7 +66,7 @@ export function createProfileReads(dependencies: ProfileReadDependencies): Profi
       await memberships.assertSelfOrCrewMate(database, viewerId, userId);
       const filter = { ...query, isPostedOnly: viewerId !== userId };
       const { items, nextCursor } = await repository.listHistoryWorkouts(database, userId, filter);
-      const exerciseIds = listExerciseIds(items.flatMap(({ blocks }) => blocks));
+      const exerciseIds = listExerciseIds(items);
       const getExercise = await exercises.loadExerciseLookup(database, userId, exerciseIds);
       const prs = await listWorkoutPrs(database, listIds(items));
       return {

@@ -4,6 +4,7 @@ import type { CandidateValue, RecordWorkout } from '@rackmates/core/rules/record
 import { RECORD_TYPES } from '@rackmates/core/rules/recordValues';
 import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
+import { matchAnyValue } from '../../infrastructure/database/expressions';
 import type { PersonalRecords } from '../../infrastructure/database/schema';
 
 type HistorySummary = Pick<RecordsBootstrap, 'revision' | 'workoutCount'>;
@@ -44,15 +45,14 @@ export async function listRecords(
   userId: string,
   { since, exerciseIds }: RecordFilter = {},
 ): Promise<PersonalRecord[]> {
-  const rows = await database
+  const query = database
     .selectFrom('personalRecords')
     .selectAll()
     .where('userId', '=', userId)
-    .where(standingUntil, '>=', since === undefined ? 'infinity' : new Date(since))
-    .$if(exerciseIds !== undefined, (query) =>
-      query.where('exerciseId', '=', sql<string>`any(${exerciseIds})`),
-    )
-    .execute();
+    .where(standingUntil, '>=', since === undefined ? 'infinity' : new Date(since));
+  const rows = await (
+    exerciseIds ? query.where('exerciseId', '=', matchAnyValue(exerciseIds)) : query
+  ).execute();
   return rows.map(mapRecordRow);
 }
 
@@ -64,7 +64,7 @@ export async function listWorkoutPrs(
   const rows = await database
     .selectFrom('personalRecords')
     .selectAll()
-    .where('workoutId', '=', sql<string>`any(${workoutIds})`)
+    .where('workoutId', '=', matchAnyValue(workoutIds))
     .where('previousValue', 'is not', null)
     .execute();
   return rows.map(mapRecordRow);
@@ -115,7 +115,7 @@ export async function listCandidateValues(
     .selectFrom('exercisePerformances')
     .select(['exerciseId', 'workoutId', 'startedAt', 'bestE1rmKg', 'bestWeightKg', 'bestReps'])
     .where('userId', '=', userId)
-    .where('exerciseId', '=', sql<string>`any(${exerciseIds})`)
+    .where('exerciseId', '=', matchAnyValue(exerciseIds))
     .where('startedAt', '>=', new Date(since))
     .execute();
   return rows.flatMap(({ exerciseId, workoutId, startedAt, ...values }) =>
@@ -135,7 +135,7 @@ export async function listWorkoutBlocks(
   const rows = await database
     .selectFrom('workouts')
     .select(['id', 'startedAt', 'blocks'])
-    .where('id', '=', sql<string>`any(${workoutIds})`)
+    .where('id', '=', matchAnyValue(workoutIds))
     .$narrowType<{ blocks: WorkoutBlock[] }>()
     .execute();
   return rows.map((row) => ({ ...row, startedAt: row.startedAt.getTime() }));

@@ -5,8 +5,9 @@ import { MIN_RECENT_WORKOUTS } from '@rackmates/core/models/training';
 import type { User } from '@rackmates/core/models/users';
 import { computeRanks } from '@rackmates/core/rules/ranks';
 import { isStandingRecord, listRecordCandidates } from '@rackmates/core/rules/records';
+import { listExerciseIds } from '@rackmates/core/rules/workoutStats';
 import type { Database } from '../../infrastructure/database/database';
-import type { Transaction } from '../../infrastructure/database/transaction';
+import { runInSnapshot, type Transaction } from '../../infrastructure/database/transaction';
 import type { HistoryChange, LockedUser, WorkoutChange } from '../changes';
 import type { MessagesService } from '../messages/service';
 import {
@@ -46,7 +47,7 @@ function getRankCause(change: WorkoutChange): RankCause {
   return { type: 'workout', refId: workoutId, workoutRanks };
 }
 
-/** `snapshot` must be a repeatable-read transaction, so that `workoutCount` matches the ids. */
+/** `snapshot` must come from `runInSnapshot`, so that `workoutCount` matches the ids. */
 async function readRecordsSnapshot(snapshot: Database, userId: string): Promise<RecordsBootstrap> {
   const since = await repository.getRecentHistoryStart(snapshot, userId, MIN_RECENT_WORKOUTS);
   const records = await repository.listRecords(snapshot, userId, { since });
@@ -87,10 +88,9 @@ export function createPersonalRecordsService(
     async applyWorkoutChange(transaction, change) {
       const { previous, current } = change;
       const versions = [previous, current].filter((workout) => workout !== null);
-      const blocks = versions.flatMap((workout) => workout.blocks);
       const scopedChange = {
         ...change,
-        exerciseIds: [...new Set(blocks.map((block) => block.exerciseId))],
+        exerciseIds: listExerciseIds(versions),
         since: Math.min(...versions.map((workout) => workout.startedAt)),
         workouts: current ? [current] : [],
         workoutCountDelta: Number(current !== null) - Number(previous !== null),
@@ -111,10 +111,7 @@ export function createPersonalRecordsService(
     listWorkoutPrs: repository.listWorkoutPrs,
 
     getRecords: (userId) =>
-      dependencies.database
-        .transaction()
-        .setIsolationLevel('repeatable read')
-        .execute((snapshot) => readRecordsSnapshot(snapshot, userId)),
+      runInSnapshot(dependencies.database, (snapshot) => readRecordsSnapshot(snapshot, userId)),
 
     getBootstrap: (snapshot, user) => readRecordsSnapshot(snapshot, user.id),
   };

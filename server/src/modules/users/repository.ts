@@ -1,6 +1,7 @@
 import type { Equipped, PublicUser, User } from '@rackmates/core/models/users';
 import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
+import { matchAnyValue } from '../../infrastructure/database/expressions';
 import type { UserBlocks, Users } from '../../infrastructure/database/schema';
 
 /** A user with the columns that decide whether they can sign in. */
@@ -84,9 +85,7 @@ export function listPublicUsers(
   database: Database,
   userIds: readonly string[],
 ): Promise<PublicUser[]> {
-  return selectPublicUsers(database)
-    .where((builder) => builder('id', '=', builder.fn.any(builder.val(userIds))))
-    .execute();
+  return selectPublicUsers(database).where('id', '=', matchAnyValue(userIds)).execute();
 }
 
 export function listBlockedUsers(database: Database, blockerId: string): Promise<PublicUser[]> {

@@ -1,6 +1,7 @@
 import type { ClosedWeek, WeekProgress } from '@rackmates/core/models/weeks';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
+import { matchAnyValue } from '../../infrastructure/database/expressions';
 
 export interface StoredWeek extends Omit<ClosedWeek, 'outcome' | 'closedAt'> {
   crewId: string;
@@ -29,7 +30,7 @@ export function listWeeksOfCrews(
   weekStart: string,
 ): Promise<StoredWeek[]> {
   return selectWeeks(database)
-    .where((builder) => builder('crewId', '=', builder.fn.any(builder.val(crewIds))))
+    .where('crewId', '=', matchAnyValue(crewIds))
     .where('weekStart', '=', weekStart)
     .execute();
 }

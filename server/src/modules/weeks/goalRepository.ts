@@ -2,6 +2,7 @@ import type { WeekMember, WeekStatus } from '@rackmates/core/models/weeks';
 import { getEarliestCurrentWeekStart } from '@rackmates/core/rules/weeks';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
+import { matchAnyValue } from '../../infrastructure/database/expressions';
 
 interface GoalMember extends WeekMember {
   timeZone: string;
@@ -50,7 +51,7 @@ export function listCrewGoals(
     .selectFrom('crewGoals')
     .select(['crewId', 'weeklyGoal', 'goalChanges', 'streakWeeks', 'openWeekStart', 'revision'])
     .select([previousWeeklyGoalColumn, selectMembers(now).as('members')])
-    .where((builder) => builder('crewId', '=', builder.fn.any(builder.val(crewIds))))
+    .where('crewId', '=', matchAnyValue(crewIds))
     .orderBy('crewId')
     .$castTo<CrewGoal>()
     .execute();
@@ -128,7 +129,7 @@ export async function listCrewIdsWithLiveWorkout(
     .innerJoin('workouts', 'workouts.userId', 'memberships.userId')
     .select('crewGoals.crewId')
     .distinct()
-    .where((builder) => builder('crewGoals.crewId', '=', builder.fn.any(builder.val(crewIds))))
+    .where('crewGoals.crewId', '=', matchAnyValue(crewIds))
     .where('workouts.status', '=', 'active')
     .where('workouts.lastActivityAt', '>=', liveSince)
     .whereRef('workouts.weekStart', '=', 'crewGoals.openWeekStart')

@@ -1,4 +1,4 @@
-import type { Page } from '@rackmates/core/models/profiles';
+import type { Page } from '@rackmates/core/models/pages';
 import type { User } from '@rackmates/core/models/users';
 import type { ClosedWeek, WeeksBootstrap, WeekStatus } from '@rackmates/core/models/weeks';
 import { getWeekStart } from '@rackmates/core/rules/calendar';
@@ -13,6 +13,7 @@ import type { Database } from '../../infrastructure/database/database';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { LockedUser, MembershipChange, WorkoutChange } from '../changes';
 import { createNotFoundError } from '../errors';
+import { buildPage } from '../pages';
 import type { UsersService } from '../users/service';
 import { listWeeksBefore } from './closedWeekRepository';
 import { getOwnerTimeZone, listCrewGoals, upsertCrewGoals, type CrewGoal } from './goalRepository';
@@ -20,7 +21,7 @@ import { evaluateMemberWeek, type MemberWeekDependencies } from './memberWeek';
 import { closeDueWeeks, type WeekCloseDependencies } from './weekClose';
 import { convertToWeekStatus, listTimeZones, publishCrewGoals } from './weekStatus';
 
-const CLOSED_WEEKS_PAGE_SIZE = 20;
+const PAGE_SIZE = 20;
 
 export interface WeeksService {
   /** Call after the owner's membership is inserted, and before `applyMembershipChange`. */
@@ -115,19 +116,17 @@ export function createWeeksService(dependencies: WeeksDependencies): WeeksServic
 
     async listClosedWeeks(userId, crewId, cursor) {
       await memberships.assertCrewMember(dependencies.database, crewId, userId);
-      const limit = CLOSED_WEEKS_PAGE_SIZE + 1;
       const storedWeeks = await listWeeksBefore(dependencies.database, {
         crewId,
         before: cursor,
-        limit,
+        limit: PAGE_SIZE + 1,
       });
-      const weeks = storedWeeks.slice(0, CLOSED_WEEKS_PAGE_SIZE).map((week) => ({
+      const weeks = storedWeeks.map((week) => ({
         ...week,
         outcome: getWeekOutcome(week.progress),
         closedAt: week.closedAt.getTime(),
       }));
-      const cursorWeek = storedWeeks.length === limit ? weeks.at(-1) : undefined;
-      return { items: weeks, nextCursor: cursorWeek?.weekStart ?? null };
+      return buildPage(weeks, PAGE_SIZE, ({ weekStart }) => weekStart);
     },
 
     async getBootstrap(database, user) {

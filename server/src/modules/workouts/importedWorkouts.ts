@@ -3,11 +3,12 @@ import {
   assertWorkoutLimits,
   assertWorkoutTimestamps,
 } from '@rackmates/core/rules/trainingValidation';
+import { listExerciseIds } from '@rackmates/core/rules/workoutStats';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { ExercisesService } from '../exercises/service';
 import * as repository from './repository';
-import { buildPerformanceRows, buildWorkoutRow, listExerciseIds } from './rows';
+import { buildPerformanceRows, buildWorkoutRow } from './rows';
 
 /** The caller locks the user first, and afterwards updates records, cards and challenges. */
 export interface ImportedWorkouts {

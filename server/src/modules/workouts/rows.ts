@@ -80,8 +80,3 @@ export function buildPerformanceRows(
     };
   });
 }
-
-/** Returns the ids that the `getExercise` of the functions above has to resolve. */
-export function listExerciseIds(workouts: readonly Workout[]): string[] {
-  return workouts.flatMap(({ blocks }) => blocks.map(({ exerciseId }) => exerciseId));
-}

@@ -14,6 +14,7 @@ import {
   type StoredWorkout,
 } from '@rackmates/core/rules/workoutReconciliation';
 import type { Database } from '../../infrastructure/database/database';
+import { runInSnapshot } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import { createNotFoundError } from '../errors';
 import type { ExercisesService } from '../exercises/service';
@@ -90,10 +91,7 @@ export function createWorkoutsService(dependencies: WorkoutsDependencies): Worko
       ).then(createTombstone),
 
     getHistorySnapshot: (userId) =>
-      database
-        .transaction()
-        .setIsolationLevel('repeatable read')
-        .execute(async (snapshot) => (await readSnapshots(snapshot, userId)).history),
+      runInSnapshot(database, async (snapshot) => (await readSnapshots(snapshot, userId)).history),
 
     getBootstrap: async (snapshot, user) => ({
       customExercises: await exercises.listCustomExercises(snapshot, user.id),

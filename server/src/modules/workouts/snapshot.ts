@@ -16,7 +16,7 @@ function findLatestWorkoutId(
   return latestFirst.find(({ splitDayId }) => dayIds.has(splitDayId))?.workoutId;
 }
 
-/** `snapshot` must be a repeatable-read transaction, so that the revision matches the rows. */
+/** `snapshot` must come from `runInSnapshot`, so that the revision matches the rows. */
 export async function readHistorySnapshot(
   snapshot: Database,
   userId: string,

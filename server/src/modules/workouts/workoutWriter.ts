@@ -2,6 +2,7 @@ import type { Workout } from '@rackmates/core/models/workouts';
 import { createTombstone } from '@rackmates/core/models/training';
 import { assertWorkoutLimits } from '@rackmates/core/rules/trainingValidation';
 import { applyClientCopy, type StoredWorkout } from '@rackmates/core/rules/workoutReconciliation';
+import { listExerciseIds } from '@rackmates/core/rules/workoutStats';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import { createNotFoundError } from '../errors';
@@ -11,7 +12,7 @@ import type { MembershipsService } from '../memberships/service';
 import type { UsersService } from '../users/service';
 import { propagateWorkoutChange, type PropagationDependencies } from './propagation';
 import * as repository from './repository';
-import { buildWorkoutRow, listExerciseIds } from './rows';
+import { buildWorkoutRow } from './rows';
 import * as preparedRepository from './preparedRepository';
 
 export interface WorkoutWriterDependencies

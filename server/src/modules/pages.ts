@@ -1,5 +1,16 @@
-import type { Page } from '@rackmates/core/models/profiles';
+import type { Page } from '@rackmates/core/models/pages';
 import { sql, type RawBuilder } from 'kysely';
+
+/** `rows` was read with a limit of `pageSize + 1`; the extra row shows that a next page exists. */
+export function buildPage<Item>(
+  rows: Item[],
+  pageSize: number,
+  getCursor: (item: Item) => string,
+): Page<Item> {
+  const items = rows.slice(0, pageSize);
+  const lastItem = rows.length > pageSize ? items.at(-1) : undefined;
+  return { items, nextCursor: lastItem ? getCursor(lastItem) : null };
+}
 
 /** The keyset condition for the page after `cursor`, in descending order of the two columns. */
 export function buildCursorCondition(
@@ -13,12 +24,10 @@ export function buildCursorCondition(
   return sql`${key} < (${new Date(Number(startedAt))}, ${id})`;
 }
 
-/** `workouts` was read with a limit of `pageSize + 1`; the extra row shows that a next page exists. */
+/** As `buildPage`, with the cursor that `buildCursorCondition` reads. */
 export function buildWorkoutPage<Item extends { id: string; startedAt: number }>(
   workouts: Item[],
   pageSize: number,
 ): Page<Item> {
-  const items = workouts.slice(0, pageSize);
-  const last = workouts.length > pageSize ? items.at(-1) : undefined;
-  return { items, nextCursor: last ? `${last.startedAt}_${last.id}` : null };
+  return buildPage(workouts, pageSize, ({ startedAt, id }) => `${startedAt}_${id}`);
 }

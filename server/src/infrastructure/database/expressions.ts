@@ -1,0 +1,15 @@
+import { sql, type RawBuilder } from 'kysely';
+
+/** The arguments with which `json_build_object` gives the current `users` row as a `PublicUser`. */
+export const publicUserFields = sql`
+  'id', users.id, 'displayName', display_name, 'equipped', equipped, 'badgeTier', badge_tier`;
+
+/** The operand of `= ANY`. Unlike `IN`, it takes one parameter and accepts an empty list. */
+export function matchAnyValue(values: readonly string[]): RawBuilder<string> {
+  return sql`ANY(${values})`;
+}
+
+/** For a timestamp inside JSON, which the driver does not parse. */
+export function convertToEpochMs(column: string): RawBuilder<number> {
+  return sql`(extract(epoch FROM ${sql.ref(column)}) * 1000)::bigint`;
+}
