@@ -40,7 +40,7 @@ const COMMANDS: OperatorCommand[] = [
     description: 'Delete a message or post',
     async run({ messages, runTransaction }, messageId) {
       await runTransaction((transaction) =>
-        messages.removeMessage(transaction, parseId(messageId)),
+        messages.deleteMessageAsOperator(transaction, parseId(messageId)),
       );
       return `Removed message ${messageId}`;
     },
@@ -49,7 +49,9 @@ const COMMANDS: OperatorCommand[] = [
     syntax: ['remove-card', 'ID'],
     description: 'Delete a card with its posts and photos',
     async run({ cards, runTransaction }, cardId) {
-      await runTransaction((transaction) => cards.removeCard(transaction, parseId(cardId)));
+      await runTransaction((transaction) =>
+        cards.deleteCardAsOperator(transaction, parseId(cardId)),
+      );
       return `Removed card ${cardId}`;
     },
   },

@@ -113,7 +113,7 @@ beforeAll(async () => {
   await deleteAccount(author);
 });
 
-test('the scenario had filled every table, so that a new feature cannot escape the scan', () => {
+test('the scenario had filled every table, so that the scan covers every feature', () => {
   expect(emptyTableNames).toEqual([]);
 });
 
@@ -163,7 +163,7 @@ test('closed weeks and finished challenges keep their outcomes', async () => {
   expect(entries).toContainEqual(expect.objectContaining({ user: null, isWinner: true }));
 });
 
-test('ownership passes on, and every remaining user can still load the app', async () => {
+test('ownership is transferred, and every remaining user can still load the app', async () => {
   expect((await findCrew(member, ownedCrew.id)).ownerId).toBe(member.id);
   for (const user of [member, owner, stranger]) {
     expect(JSON.stringify(await getBootstrap(user))).not.toContain(author.id);

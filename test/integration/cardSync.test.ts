@@ -118,7 +118,7 @@ test('a refused selfie fails the card with the reason and keeps its file', async
   expect(files.size).toBe(1);
 });
 
-test('posting the stats of a workout that another device deleted is no failure', async () => {
+test('posting the stats of a workout that another device deleted is not a failure', async () => {
   const { user, card, startApp } = await createDevice();
   await deleteWorkout(user, card.id);
   const { cardSync, outbox } = await startApp();

@@ -63,8 +63,9 @@ function createChallengeActions(
       exerciseId: type === 'lift_gain' ? 'squat' : null,
       target: type === 'crew_goal' ? 1 + random.nextInt(3) : null,
     });
-    if (!(await expectSlotCheck(crewId, () => challenges.createChallenge(creatorId, id, input))))
+    if (!(await expectSlotCheck(crewId, () => challenges.createChallenge(creatorId, id, input)))) {
       return;
+    }
     const startsAt = Math.max(createdAt, findMidnight(startDate, timeZone, 'start'));
     model.challenges.push({
       ...input,

@@ -51,7 +51,7 @@ async function createChatFixture(messageCount = 0) {
   };
 }
 
-test('the queue survives a restart and lost acknowledgements, and sends in order, once', async () => {
+test('the queue persists across a restart and lost acknowledgements, and sends in order, once', async () => {
   const { server, device, startDevice } = await createChatFixture(1);
   for (const body of ['a', 'b', 'c']) device.sendText(body);
   await device.stopDevice();
@@ -111,7 +111,7 @@ test('a bootstrap that arrives late undoes no newer message, read marker or mute
   expect(device.getThread()).toMatchObject({ isMuted: true, unreadSequences: [2] });
 });
 
-test('a thread that the user lost is erased, and a late bootstrap does not restore it', async () => {
+test('a thread to which the user lost access is erased, and a late bootstrap does not restore it', async () => {
   const { server, device } = await createChatFixture(1);
   const staleSnapshot = server.getSnapshot();
   server.faults.deniesAccess = true;
@@ -121,7 +121,7 @@ test('a thread that the user lost is erased, and a late bootstrap does not resto
   await expect.poll(device.keyValueStorage.getAllKeys).toEqual([]);
 });
 
-test('a deletion that overtakes its history page is applied', async () => {
+test('a deletion that arrives before its history page is applied', async () => {
   const { server, device, threadId, runBeforeNextResponse } = await createChatFixture(40);
   await device.connectSocket();
   device.chat.openThread(threadId);

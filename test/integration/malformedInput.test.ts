@@ -32,7 +32,7 @@ const MALFORMED_BODIES = {
   ),
   'truncated multipart': createMultipartBlob(`${FILE_PART}abc`),
   'an empty file': createMultipartBlob(`${FILE_PART}\r\n--b--\r\n`),
-  'a file that is no image': createMultipartBlob(`${FILE_PART}abc\r\n--b--\r\n`),
+  'a file that is not an image': createMultipartBlob(`${FILE_PART}abc\r\n--b--\r\n`),
 };
 const OVERSIZED_FILE = createMultipartBlob(
   `${FILE_PART}${'a'.repeat(MAX_IMAGE_BYTES + 1)}\r\n--b--\r\n`,
@@ -89,10 +89,11 @@ for (const { title, definition, allowedRoles, buildInput } of REQUEST_CASES) {
       if (!isInvalid) await server.services.pool.query('DELETE FROM rate_limits');
       const response = await sendInput(mutateInput(validInput));
       const isAccepted = response.status === 200;
-      if (isAccepted ? isInvalid : !isRefusal(response))
+      if (isAccepted ? isInvalid : !isRefusal(response)) {
         failures.push(`${description}: ${response.status}`);
+      }
       if (!isAccepted || definition.method === 'GET') continue;
-      // A write uses up the input's id or code, and its repetition would store nothing.
+      // A write consumes the input's id or code, and its repetition would store nothing.
       hasWritten = true;
       validInput = await buildInput(scenario, actor);
     }
@@ -109,7 +110,7 @@ test.each([null, 7, {}, '\0', '\uD800', 'a'.repeat(100_000)])(
   },
 );
 
-test('a socket survives an unknown event, a missing payload and a missing acknowledgement', async () => {
+test('a socket stays open after an unknown event, a missing payload and a missing acknowledgement', async () => {
   await restoreSnapshot();
   const socket = await openRawSocket(server.url, author.token);
   onTestFinished(() => void socket.disconnect());

@@ -22,7 +22,7 @@ const logger = createLogger('debug', { write: (line) => logLines.push(line) });
 const server = await startTestServer({ standIns: { logger } });
 afterAll(server.close);
 
-/** Resolves a function that returns every event sent to the user in the meantime. */
+/** Returns a function that returns every event sent to the user in the meantime. */
 async function recordEvents({ id, token }: TestUser) {
   const socket = await openRawSocket(server.url, token);
   onTestFinished(() => void socket.disconnect());

@@ -16,8 +16,9 @@ export async function forkServer(
   const exit = once(child, 'exit');
   const receiveMessage = async <Message>(): Promise<Message> => {
     const [message] = (await Promise.race([once(child, 'message'), exit])) as [Message];
-    if (!child.connected)
+    if (!child.connected) {
       throw new Error(`${moduleUrl.pathname} exited with code ${child.exitCode}`);
+    }
     return message;
   };
   return {

@@ -56,7 +56,7 @@ export interface RecordedMessageEvent {
   message: Message;
 }
 
-/** Connects the user, and resolves an array to which each message event is appended. */
+/** Connects the user, and returns an array to which each message event is appended. */
 export async function recordMessageEvents(user: TestUser): Promise<RecordedMessageEvent[]> {
   const socketClient = await user.connectSocket();
   const events: RecordedMessageEvent[] = [];

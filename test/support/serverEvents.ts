@@ -1,7 +1,7 @@
 import type { ServerEventName, ServerEvents } from '@rackmates/core/models/serverEvents';
 import type { TestUser } from './testUser';
 
-/** Resolves the payload of the next such event on the user's socket. */
+/** Returns the payload of the next such event on the user's socket. */
 export function waitForServerEvent<Name extends ServerEventName>(
   { socketClient }: TestUser,
   name: Name,

@@ -10,7 +10,7 @@ type CommandLine = readonly [string, ...string[]];
 
 export interface RunningProcess {
   getOutput: () => string;
-  /** Signals the process and its children, and resolves its exit code once all have ended. */
+  /** Signals the process and its children, and returns its exit code once all have ended. */
   stop: (signal?: NodeJS.Signals) => Promise<number | null>;
 }
 

@@ -6,7 +6,7 @@ import type { TestUser } from './testUser';
 
 type Client = Pick<TestUser, 'request'>;
 
-/** Resolves the server's merged copy. */
+/** Returns the server's merged copy. */
 export function saveWorkout({ request }: Client, workout: Workout): Promise<Workout> {
   return request(trainingRoutes.saveWorkout, { params: { workoutId: workout.id }, body: workout });
 }

@@ -5,7 +5,7 @@ import { splitNameWords, tokenizeName } from './nameTokens';
 const MIN_TYPO_WORD_LENGTH = 4;
 
 /** Lower sorts first. */
-const RANKS = { exact: 0, name: 1, alias: 2, category: 3 } as const;
+const MATCH_RANKS = { exact: 0, name: 1, alias: 2, category: 3 } as const;
 
 interface NameTerms {
   tokens: string[];
@@ -69,15 +69,17 @@ function createRanker(query: string, matchesTerm: TermMatcher) {
     tokens.length === queryTokens.length && tokens.every((token) => queryTokens.includes(token));
 
   return (exercise: Exercise): number | undefined => {
-    if (queryReadings.length === 0) return exercise.name.includes(query) ? RANKS.name : undefined;
+    if (queryReadings.length === 0) {
+      return exercise.name.includes(query) ? MATCH_RANKS.name : undefined;
+    }
     const { names, categoryTerms } = getSearchDocument(exercise);
     const nameIndex = names.findIndex(({ terms }) => matchesTerms(terms));
     if (nameIndex >= 0) {
-      if (names.some(isExactMatch)) return RANKS.exact;
-      return nameIndex === 0 ? RANKS.name : RANKS.alias;
+      if (names.some(isExactMatch)) return MATCH_RANKS.exact;
+      return nameIndex === 0 ? MATCH_RANKS.name : MATCH_RANKS.alias;
     }
     const matchesCategory = names.some(({ terms }) => matchesTerms([...terms, ...categoryTerms]));
-    return matchesCategory ? RANKS.category : undefined;
+    return matchesCategory ? MATCH_RANKS.category : undefined;
   };
 }
 

@@ -1,7 +1,7 @@
 import type { HistorySource, ImportedBlock, ImportedSet, ImportedWorkout } from '../models/imports';
 import type { HistoryOptions } from './history/cells';
 import { CellError, HistoryAmbiguityError, type SkipReason } from './history/errors';
-import { describeExercise, type HistoryExercise } from './history/exercises';
+import { buildHistoryExercise, type HistoryExercise } from './history/exercises';
 import { addRow, type BlockGroup, type WorkoutGroup } from './history/grouping';
 import { createRowReader, getCell } from './history/rows';
 import { readHistoryTable, type HistoryTable } from './history/table';
@@ -78,7 +78,7 @@ function groupRows(table: HistoryTable, options: HistoryOptions): GroupedRows {
   };
 }
 
-/** Collects the distinct exercises, which can be described only once all their sets are known. */
+/** Collects the distinct exercises, whose fields can be inferred only once all their sets are known. */
 function resolveExercises(
   table: HistoryTable,
   groups: readonly WorkoutGroup[],
@@ -108,7 +108,7 @@ function resolveExercises(
     blocks: blocks.map(convertBlock),
   }));
   const exercises = [...usagesByKey.values()].map(({ block, sets }) =>
-    describeExercise(table, block.exerciseName, block.cells, sets),
+    buildHistoryExercise(table, block.exerciseName, block.cells, sets),
   );
   for (const block of workouts.flatMap(({ blocks }) => blocks)) {
     block.exerciseId = exercises[block.exerciseIndex]?.exerciseId ?? null;

@@ -5,7 +5,7 @@ import { MAX_CREW_NAME_LENGTH, MAX_WEEKLY_GOAL, MIN_WEEKLY_GOAL } from './limits
 import { createIntegerSchema, createTextSchema, idSchema, timestampSchema } from './primitives';
 import { publicUserSchema } from './users';
 
-/** Leaves room for the spaces and hyphens that code entry ignores. */
+/** Allows for the spaces and hyphens that code entry ignores. */
 const MAX_TYPED_CODE_LENGTH = 32;
 
 export const weeklyGoalSchema = createIntegerSchema(MIN_WEEKLY_GOAL, MAX_WEEKLY_GOAL);

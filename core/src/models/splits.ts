@@ -23,7 +23,7 @@ export const splitItemSchema = z.object({
 });
 export type SplitItem = z.infer<typeof splitItemSchema>;
 
-/** A day's index is its position in `days`. Workouts refer to its id, which survives reordering. */
+/** A day's index is its position in `days`. Workouts refer to its id, which reordering does not change. */
 const splitDaySchema = z.object({
   id: idSchema,
   name: nameSchema,

@@ -14,7 +14,7 @@ import { setTypeSchema, setValuesSchema, workoutSchema } from './workouts';
 /** A history snapshot holds at least this many of the latest finished workouts. */
 export const MIN_RECENT_WORKOUTS = 20;
 
-/** What remains of a deleted split or workout, so that a late retry revives nothing. */
+/** What remains of a deleted split or workout, so that a late retry does not recreate it. */
 export const tombstoneSchema = z.object({
   id: idSchema,
   isDeleted: z.literal(true),

@@ -20,7 +20,7 @@ export const watchSetSchema = z.object({
 });
 export type WatchSet = z.infer<typeof watchSetSchema>;
 
-/** Phone to watch: the whole state, with every remaining set so that the watch works out of reach. */
+/** Phone to watch: the whole state, with every remaining set so that the watch works while disconnected. */
 export const watchContextSchema = z.object({
   protocolVersion: protocolVersionSchema,
   status: z.enum(['disabled', 'idle', 'active']),

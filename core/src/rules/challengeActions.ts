@@ -18,7 +18,7 @@ export interface ChallengeActionContext {
   now: number;
 }
 
-/** Returns the challenge after the action, unchanged if the action already happened. Throws a refusal. */
+/** Returns the challenge after the action, unchanged if the action already happened. Throws `ApiError`. */
 export type ChallengeAction = (
   challenge: ChallengeState,
   context: ChallengeActionContext,
@@ -45,8 +45,9 @@ function assertInvitationAllowed(
   opponentId: string,
   { user, crewChallenges }: ChallengeActionContext,
 ): void {
-  if (opponentId === user.id)
+  if (opponentId === user.id) {
     throw new ApiError('invalid_input', 'opponentId must be another user');
+  }
   const sentInvitations = crewChallenges.filter(
     ({ status, creator }) => status === 'pending' && creator?.id === user.id,
   );
@@ -59,8 +60,9 @@ function assertInvitationAllowed(
 }
 
 function assertOpponent({ opponent }: ChallengeState, { user }: ChallengeActionContext): void {
-  if (opponent?.id !== user.id)
+  if (opponent?.id !== user.id) {
     throw new ApiError('forbidden', "The user must be the challenge's opponent");
+  }
 }
 
 /** Once its creator has left, any member may cancel a crew challenge, which would otherwise keep its slot. */
@@ -114,8 +116,9 @@ export const declineInvitation: ChallengeAction = (challenge, context) => {
 };
 
 export const cancelChallenge: ChallengeAction = (challenge, context) => {
-  if (!hasCancelPermission(challenge, context.user.id))
+  if (!hasCancelPermission(challenge, context.user.id)) {
     throw new ApiError('forbidden', "The user must be the challenge's creator");
+  }
   if (challenge.status === 'declined') return challenge;
   if (!canCancelChallenge(challenge, context.user.id)) throw createClosedError(challenge);
   return closeChallenge(challenge, 'cancelled', context.now);

@@ -3,7 +3,7 @@ import type { MainLift } from '../models/exercises';
 import type { PersonalRecord, Rank } from '../models/records';
 import { WEIGHT_TOLERANCE_KG } from './workoutStats';
 
-/** Stands in for a missing bodyweight, which turns the ratios into absolute thresholds. */
+/** The default for a missing bodyweight, which turns the ratios into absolute thresholds. */
 export const REFERENCE_BODYWEIGHT_KG = 80;
 
 /** The ratio of e1rm to bodyweight at which each of the tiers 1 to 7 starts. */

@@ -38,7 +38,7 @@ export function listRecordCandidates(
   });
 }
 
-/** Workouts with the same start go by id, so that the result is independent of arrival order. */
+/** Workouts with the same start are ordered by id, so that the result is independent of arrival order. */
 function compareChronologically(left: CandidateValue, right: CandidateValue): number {
   return (
     left.achievedAt - right.achievedAt ||
@@ -83,7 +83,7 @@ export function isStandingRecord({ supersededAt }: ProgressionFields): boolean {
   return supersededAt === null;
 }
 
-/** Judges `workout` against `history`, in which any other version of the workout is ignored. */
+/** Evaluates `workout` against `history`, in which any other version of the workout is ignored. */
 export function listWorkoutPrs(
   workout: RecordWorkout,
   getExercise: ExerciseLookup,

@@ -36,7 +36,7 @@ export function moveElement<Element extends { id: string }>(
   return otherElements;
 }
 
-/** Inserts as many of `newElements` as `maxCount` has room for. */
+/** Inserts as many of `newElements` as `maxCount` allows. */
 function insertElements<Element>(
   elements: readonly Element[],
   newElements: readonly Element[],

@@ -49,7 +49,7 @@ function stepDuration(durationSec: number, direction: -1 | 1): number {
   return Math.max(MIN_DURATION_SEC, Math.min(MAX_SET_DURATION_SEC, nextDurationSec));
 }
 
-/** Moves one target by a step. One bound of a rep range pushes the other, so the range stays valid. */
+/** Moves one target by a step. The other bound of a rep range is adjusted to keep the range valid. */
 export function stepTarget(
   targets: SplitTargets,
   field: keyof SplitTargets,

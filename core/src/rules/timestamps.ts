@@ -2,7 +2,7 @@ import { ApiError } from '../models/errors';
 import { MAX_CLIENT_CLOCK_SKEW_HOURS } from '../models/limits';
 import { HOUR_MS } from './calendar';
 
-/** An edit always outranks the version that it replaces, even after the clock moved back. */
+/** An edit always sorts after the version that it replaces, even after the clock moved back. */
 export function getNextUpdatedAt(previousUpdatedAt: number, now: number): number {
   return Math.max(now, previousUpdatedAt + 1);
 }

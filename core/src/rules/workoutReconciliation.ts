@@ -64,7 +64,7 @@ export function applyClientCopy(
   const { importId = null, revision = 0 } = stored?.workout ?? {};
   const copy = { ...clientCopy, importId, revision };
   if (copy.status === 'discarded') {
-    // A workout that survives a discard comes back whole, with the sets that only this copy has.
+    // A stale discard is merged as an active copy, which keeps the sets that only it has.
     return stored && isStaleDiscard(stored.workout, copy)
       ? applyClientCopy(stored, { ...copy, status: 'active', endedAt: null })
       : applyDeletion(stored, copy.id);

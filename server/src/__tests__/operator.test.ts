@@ -66,7 +66,7 @@ test('a terminated LISTEN connection makes every client reconnect, and is resume
   await expect.poll(() => changes).toEqual([false, true, false, true]);
 });
 
-test('remove-card deletes the post and the photo for good', async () => {
+test('remove-card deletes the post and the photo permanently', async () => {
   const { author, reader, crewId } = await createCrewMates();
   const { id } = await saveWorkout(author, buildWorkout());
   const selfieMediaId = await uploadMedia(author);

@@ -56,8 +56,9 @@ export function createAttemptLimiter(
       // Counting first and refunding afterwards keeps concurrent attempts within the limit.
       await consumeQuota(hashSecret(key));
       const result = attempt();
-      if (!countedOutcomes.includes(await getOutcome(result)))
+      if (!countedOutcomes.includes(await getOutcome(result))) {
         await limiter.reward(hashSecret(key));
+      }
       return result;
     };
   }

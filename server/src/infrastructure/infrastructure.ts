@@ -10,7 +10,7 @@ import { createDirectoryMediaStorage, type MediaStorage } from './mediaStorage';
 import { systemRandom, type RandomSource } from './random';
 import { createRealtime, type Realtime } from './realtime/realtime';
 
-/** What an entry point hands to `buildApp`. A service picks the members that it uses. */
+/** What an entry point passes to `buildApp`. A service picks the members that it uses. */
 export interface Infrastructure {
   config: Config;
   logger: Logger;

@@ -23,7 +23,7 @@ export async function startJobScheduler(
     await boss.work(name, () =>
       run().catch((error: unknown) => logger.error({ err: error, job: name }, 'job failed')),
     );
-    // Catch up after downtime without waiting for the next scheduled run.
+    // Runs the work that became due during downtime, before the next scheduled run.
     await boss.send(name);
   }
   return () => boss.stop();

@@ -4,8 +4,8 @@ import { RateLimiterMemory, RateLimiterRes, type RateLimiterAbstract } from 'rat
 /** Counts one use by `key`, and rejects with `rate_limited` past the limit. */
 export type ConsumeQuota = (key: string) => Promise<void>;
 
-/** `subject` names what is counted in the error message, as in "messages per user". */
-export function createQuota(limiter: RateLimiterAbstract, subject: string): ConsumeQuota {
+/** `description` names what is counted in the error message, as in "messages per user". */
+export function createQuota(limiter: RateLimiterAbstract, description: string): ConsumeQuota {
   return async (key) => {
     try {
       await limiter.consume(key);
@@ -13,13 +13,13 @@ export function createQuota(limiter: RateLimiterAbstract, subject: string): Cons
       if (!(rejection instanceof RateLimiterRes)) throw rejection;
       throw new ApiError(
         'rate_limited',
-        `At most ${limiter.points} ${subject} are allowed in ${limiter.duration} s`,
+        `At most ${limiter.points} ${description} are allowed in ${limiter.duration} s`,
       );
     }
   };
 }
 
 /** Each node counts on its own, which keeps the database off the path of every request. */
-export function createMinuteQuota(maxCount: number, subject: string): ConsumeQuota {
-  return createQuota(new RateLimiterMemory({ points: maxCount, duration: 60 }), subject);
+export function createMinuteQuota(maxCount: number, description: string): ConsumeQuota {
+  return createQuota(new RateLimiterMemory({ points: maxCount, duration: 60 }), description);
 }

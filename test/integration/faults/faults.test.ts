@@ -25,7 +25,7 @@ const OPERATIONS_PER_SIGN_IN = 90;
 const MAX_BACKLOG = 12;
 const WAIT_OPTIONS = { timeout: 90_000, interval: 5 };
 
-/** Repeats the whole code flow, as a user would, until the mail and both requests get through. */
+/** Repeats the whole code flow, as a user would, until the mail and both requests succeed. */
 function signInByCode(
   { request }: ApiClient,
   email: string,
@@ -92,8 +92,9 @@ test(
         ...operationWrites.map((write) => (isStored ? write : { ...write, isOptional: true })),
       );
 
-      if (operationNumber % OPERATIONS_PER_DATABASE_FAULT === 0)
+      if (operationNumber % OPERATIONS_PER_DATABASE_FAULT === 0) {
         await faultyServer.terminateDatabaseConnections();
+      }
       if (operationNumber % OPERATIONS_PER_SERVER_KILL === 0) await faultyServer.crashProcess();
       if (operationNumber % OPERATIONS_PER_SIGN_IN === 0) {
         await device.replaceSession(({ apiClient }) =>
@@ -119,8 +120,9 @@ test(
     }
     for (const { post } of await listCrewPosts(owner, crewId, 'card')) {
       const { selfieMediaId } = post.decoration;
-      if (selfieMediaId)
+      if (selfieMediaId) {
         expect((await fetchMedia(server.url, owner, selfieMediaId)).status).toBe(200);
+      }
     }
     await annotate(
       `${serverValues.size} facts checked after ${JSON.stringify(faults.countsByFault)}`,

@@ -8,7 +8,7 @@ import type { FaultInjector } from './faultInjector';
 const APPLICATION_NAME = 'rackmates_fault_server';
 const MAX_REQUEST_DELAY_MS = 500;
 
-/** Relays HTTP and WebSocket bytes. A dropped or late segment cuts the client's connection. */
+/** Relays HTTP and WebSocket bytes. A dropped or late segment closes the client's connection. */
 function relayConnection(client: Socket, port: number, faults: FaultInjector): void {
   const upstream = connect({ port, host: '127.0.0.1', noDelay: true });
   let isRequestDelayed = false;

@@ -28,8 +28,9 @@ const server = await startDevServer({
     mediaStorage: {
       ...mediaStorage,
       async writeFile(fileName, content) {
-        if (random.nextFloat() < MEDIA_WRITE_FAILURE_RATE)
+        if (random.nextFloat() < MEDIA_WRITE_FAILURE_RATE) {
           throw new Error('Injected write failure');
+        }
         await mediaStorage.writeFile(fileName, content);
       },
     },

@@ -63,7 +63,7 @@ export async function createDevice(
   return {
     user,
     openApp,
-    /** Resolves whether the action's writes reached storage before any crash. */
+    /** Returns whether the action's writes reached storage before any crash. */
     async runAction(action: (app: SimulatedApp) => unknown): Promise<boolean> {
       const app = await openApp();
       await action(app);

@@ -92,8 +92,9 @@ export class ChallengesReferenceModel {
     const { crewId, creatorId, opponentId, createdAt, startsAt, endsAt, acceptedAt } = challenge;
     const lastOpenTime = Math.min(now, endsAt - 1);
     if (challenge.isWithdrawn) return { status: 'declined', scoresByUserId: {}, winnerIds: [] };
-    if (opponentId === null)
+    if (opponentId === null) {
       return this.getCrewResult(challenge, this.listMembers(crewId, Math.min(now, startsAt)), now);
+    }
 
     const rivals = this.listMembers(crewId, createdAt).filter(({ userId }) =>
       [creatorId, opponentId].includes(userId),
@@ -124,29 +125,30 @@ export class ChallengesReferenceModel {
 
   private getCrewResult(
     challenge: ModelChallenge,
-    starters: Period[],
+    participants: Period[],
     now: number,
   ): ExpectedResult {
     const { startsAt, endsAt, target } = challenge;
     const getScoresAt = (time: number): Record<string, number> =>
       this.getScores(
         challenge,
-        starters.filter(({ to }) => to > Math.min(time, endsAt - 1)),
+        participants.filter(({ to }) => to > Math.min(time, endsAt - 1)),
         time,
       );
     const isGoalReachedAt = (time: number): boolean => {
       const scores = target === null ? [] : Object.values(getScoresAt(time));
       return scores.length > 0 && scores.every((score) => score >= target!);
     };
-    const goalTime = [...this.workouts, ...starters]
+    const goalTime = [...this.workouts, ...participants]
       .flatMap(({ from, to }) => [from, to])
       .filter((time) => time >= startsAt && time < endsAt)
       .sort((left, right) => left - right)
       .find(isGoalReachedAt);
 
     const scoresByUserId = getScoresAt(goalTime ?? now);
-    if (goalTime === undefined && now < endsAt)
+    if (goalTime === undefined && now < endsAt) {
       return { status: 'active', scoresByUserId, winnerIds: [] };
+    }
     const bestScore = Math.max(...Object.values(scoresByUserId));
     const winnerIds = Object.keys(scoresByUserId).filter((userId) =>
       target === null

@@ -10,7 +10,7 @@ export const SIGNED_IN: Role[] = ['stranger', 'formerMember', ...CREW];
 export const EVERYONE: Role[] = ['anonymous', ...SIGNED_IN];
 
 interface CaseOptions {
-  /** Tells apart several cases of one route. */
+  /** Distinguishes several cases of one route. */
   variant?: string;
   /** The request consumes its target, which is therefore restored for each allowed role. */
   isSingleUse?: boolean;

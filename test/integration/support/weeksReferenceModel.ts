@@ -85,8 +85,9 @@ export class WeeksReferenceModel {
       case 'workoutSynced': {
         const { userId, workout } = event;
         const setCount = workout.blocks.flatMap(({ sets }) => sets).length;
-        if (setCount < 3 || workout.endedAt! - workout.startedAt < 600_000)
+        if (setCount < 3 || workout.endedAt! - workout.startedAt < 600_000) {
           return void this.workouts.delete(workout.id);
+        }
         const week = getWeekIndex(workout.startedAt, workout.timeZone);
         this.workouts.set(workout.id, { userId, week });
         return this.crews.forEach((_, crewId) => this.creditWeek(crewId, userId, week, now));

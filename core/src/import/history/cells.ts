@@ -92,7 +92,7 @@ function memoizeReader<Value>(readCell: CellReader<Value>): CellReader<Value> {
   };
 }
 
-function computeOnce<Value>(computeValue: () => Value): () => Value {
+function memoizeValue<Value>(computeValue: () => Value): () => Value {
   let result: { value: Value } | undefined;
   return () => (result ??= { value: computeValue() }).value;
 }
@@ -163,11 +163,11 @@ function parseRowType(text: string): RowType | null {
 export function createCellReaders(table: HistoryTable, givenOptions: HistoryOptions): CellReaders {
   const options: CellOptions = {
     ...givenOptions,
-    getDateOrder: computeOnce(
+    getDateOrder: memoizeValue(
       () =>
         givenOptions.dateOrder ?? detectDateOrder(listColumnTexts(table, ['startedAt', 'endedAt'])),
     ),
-    getDecimalSeparator: computeOnce(
+    getDecimalSeparator: memoizeValue(
       () =>
         givenOptions.decimalSeparator ??
         detectDecimalSeparator(listColumnTexts(table, ['weight', 'reps', 'rpe'])),

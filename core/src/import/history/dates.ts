@@ -31,7 +31,7 @@ const MONTH_PATTERNS = [
   /^(dec|dic|dez|des|gru|ara|дек)/,
 ];
 
-const TIME =
+const TIME_OF_DAY =
   /(\d{1,2}):(\d{2})(?::(\d{2}(?:[.,]\d+)?))?\s*(?:([ap])\.?\s?m\.?)?\s*(z\b|utc|gmt)?(?:([+-])(\d{1,2}):?(\d{2})?$)?/i;
 const YEAR_LAST_DATE = /^\D*(\d{1,2})([./ -]) ?(\d{1,2})\2 ?\d{2}/;
 const SPREADSHEET_SERIAL = /^\d{5}(?:[.,]\d+)?$/;
@@ -99,9 +99,9 @@ export function parseDateTime(text: string, getDateOrder: GetDateOrder): DateTim
     const localTime = SPREADSHEET_EPOCH + Math.round(elapsedMs / SECOND_MS) * SECOND_MS;
     return { localTime, offsetMs: null };
   }
-  const timeMatch = TIME.exec(text);
+  const timeMatch = TIME_OF_DAY.exec(text);
   const localTime =
-    parseDate(text.replace(TIME, ' '), getDateOrder) +
+    parseDate(text.replace(TIME_OF_DAY, ' '), getDateOrder) +
     (timeMatch ? getTimeOfDayMs(timeMatch) : DAY_MS / 2);
   if (Number.isNaN(localTime)) rejectCell('invalid_date', text);
   return { localTime, offsetMs: timeMatch && getOffsetMs(timeMatch) };

@@ -41,7 +41,7 @@ export class CellError extends Error {
   readonly value: string;
 
   constructor(problem: CellError['problem'], value: string) {
-    super(`Cannot read the cell "${value}"`);
+    super(`Cannot parse the cell "${value}"`);
     this.problem = problem;
     this.value = value;
   }

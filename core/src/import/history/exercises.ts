@@ -31,7 +31,7 @@ function findOption<Option extends string>(
   return options.find((option) => option.toLowerCase() === text.trim().toLowerCase());
 }
 
-/** The sets outrank what the name suggests. */
+/** The values in `sets` take precedence over `suggestedType`. */
 function inferTrackingType(
   suggestedType: TrackingType,
   sets: readonly ImportedSet[],
@@ -44,34 +44,38 @@ function inferTrackingType(
 }
 
 /** A timed exercise displays no reps, and any other displays no time. */
-function hidesEverySet({ trackingType }: CatalogExercise, sets: readonly ImportedSet[]): boolean {
-  const isHidden = ({ reps, durationSec }: ImportedSet): boolean =>
+function conflictsWithSets(
+  { trackingType }: CatalogExercise,
+  sets: readonly ImportedSet[],
+): boolean {
+  const isConflicting = ({ reps, durationSec }: ImportedSet): boolean =>
     trackingType === 'timed' ? reps > 0 && !durationSec : reps === 0 && Boolean(durationSec);
-  return sets.length > 0 && sets.every(isHidden);
+  return sets.length > 0 && sets.every(isConflicting);
 }
 
-/** Where a name states no equipment, the source and the sets outrank the catalogue's default. */
+/** Where a name states no equipment, `source` and `sets` override the catalogue's default. */
 function matchLoggedExercise(
   source: HistorySource,
   name: string,
   sets: readonly ImportedSet[],
 ): CatalogExercise | undefined {
-  if (source === 'strong' && name === STRONG_MACHINE_FLY_NAME)
+  if (source === 'strong' && name === STRONG_MACHINE_FLY_NAME) {
     return matchExercise(`${name} machine`);
+  }
   const isUnloaded = sets.length > 0 && sets.every(({ weightKg }) => weightKg === 0);
   const exercise =
     (isUnloaded ? matchExercise(`${name} bodyweight`) : undefined) ?? matchExercise(name);
-  return exercise && hidesEverySet(exercise, sets) ? undefined : exercise;
+  return exercise && conflictsWithSets(exercise, sets) ? undefined : exercise;
 }
 
 /** `cells` is a row of the exercise, and `sets` are all of its sets. */
-export function describeExercise(
+export function buildHistoryExercise(
   { source, indexByColumn }: Layout,
   name: string,
   cells: readonly string[],
   sets: readonly ImportedSet[],
 ): HistoryExercise {
-  // Our export names the catalogue entry, so a custom exercise with a catalogue name stays custom.
+  // A Rackmates export names the catalogue entry, so a custom exercise with a catalogue name stays custom.
   const match =
     source === 'rackmates'
       ? findCatalogExercise(getCell(cells, indexByColumn.catalogId).trim())

@@ -8,7 +8,7 @@ import { rejectCell } from './errors';
 import type { HistoryTable, TableRow } from './table';
 
 const DEFAULT_WORKOUT_NAME = 'Workout';
-/** A forgotten Finish gives durations of days, but not of years. */
+/** A workout that was finished late has a duration of days, but not of years. */
 const MAX_WORKOUT_DURATION_MS = 3650 * DAY_MS;
 
 /** One row of any source, validated. */
@@ -58,7 +58,7 @@ function readWorkout(
     name: nameText.trim() ? readers.readName(nameText) : DEFAULT_WORKOUT_NAME,
     note: readers.readNote(getCell(cells, indexByColumn.workoutNote)),
     startedAt,
-    // A local end time can precede the start when the clocks went back in between.
+    // A local end time can precede the start when DST ended in between.
     endedAt: Math.max(startedAt, endedAt),
     timeZone,
   };
@@ -84,7 +84,7 @@ function readSet(
 
   const set: ImportedSet = { weightKg: Math.abs(weightKg ?? 0), reps: reps ?? 0 };
   if (type !== 'normal') set.type = type;
-  // Only our own export, which has the done column, tells zero seconds from no duration.
+  // Only a Rackmates export, which has the done column, distinguishes 0 seconds from no duration.
   if (durationSec || (durationSec === 0 && doneText)) set.durationSec = durationSec;
   if (rpe !== null) set.rpe = rpe;
   if (doneText && /^\s*(no|false|0)\s*$/i.test(doneText)) set.done = false;

@@ -75,7 +75,7 @@ export function readHistoryTable(text: string): HistoryTable | null {
       repairRow(cells, layout);
       const row: TableRow = { lineNumber, cells, defect: null };
       if (cells.length > headerCells.length) row.defect = 'cell_count';
-      // A stray quote that runs past its line has absorbed the rows after it.
+      // A stray quote that runs past its line has consumed the rows after it.
       if (lineCount > 1 && misquotedRowIndexes.has(rowIndex)) row.defect = 'unclosed_quote';
       rows.push(row);
     }

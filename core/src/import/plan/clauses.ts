@@ -65,8 +65,9 @@ function joinNumberedName(phrases: Phrase[], lineText: string): Phrase[] {
     isSecondExercise ||
     second.text.trim().search(NAME_SEPARATOR) === 0 ||
     /\bor\b/i.test(second.text)
-  )
+  ) {
     return phrases;
+  }
   return [
     { ...second, text: lineText.slice(0, second.quantities[0]?.startIndex) },
     ...laterPhrases,
@@ -84,7 +85,7 @@ function removeNumericRemarks(text: string): string {
 }
 
 /** In `3×8 bench, 3×10 row` each name follows its quantities. */
-function orientPhrases(phrases: Phrase[]): Phrase[] {
+function pairNamesWithQuantities(phrases: Phrase[]): Phrase[] {
   const [firstPhrase, ...laterPhrases] = phrases;
   if (!firstPhrase || !hasOnlySetDescriptors(firstPhrase.text)) return phrases;
   const schemeCount = laterPhrases.filter(({ quantities }) => hasSetCount(quantities)).length;
@@ -124,8 +125,9 @@ function splitNames(text: string, isFirstPhrase: boolean): Omit<Clause, 'scheme'
         ],
   );
   const [firstName, ...laterNames] = names;
-  if (!firstName || laterNames.length === 0 || laterNames.some(({ isSuperset }) => isSuperset))
+  if (!firstName || laterNames.length === 0 || laterNames.some(({ isSuperset }) => isSuperset)) {
     return names;
+  }
   if (/, or /i.test(text) && firstName.exercise) return [firstName];
   const wholeName = { ...firstName, ...resolveName(text) };
   const isCompoundName = !firstName.exercise && /^[^,;]* (?:&|and) \w+\W*$/i.test(text);
@@ -162,7 +164,7 @@ function parsePhrase({ text, quantities }: Phrase, isFirstPhrase: boolean): Clau
 /** Returns the exercises of a line in the notation of `normalizeNotation`, or none for other text. */
 export function parseClauses(text: string): Clause[] {
   const lineText = removeNumericRemarks(text);
-  const phrases = orientPhrases(joinNumberedName(splitPhrases(lineText), lineText));
+  const phrases = pairNamesWithQuantities(joinNumberedName(splitPhrases(lineText), lineText));
   const clauses: Clause[] = [];
   for (const [index, phrase] of phrases.entries()) {
     const [firstClause, ...otherClauses] = parsePhrase(phrase, index === 0);
@@ -185,8 +187,9 @@ export function isSchemeOnly(text: string): boolean {
     !firstPhrase ||
     !hasOnlySetDescriptors(firstPhrase.text) ||
     !parseScheme(firstPhrase.quantities)
-  )
+  ) {
     return false;
+  }
   // A remark may follow the scheme after punctuation: `3×8, slow on the way down`.
   return phrases.every(
     ({ text: words }) =>

@@ -47,8 +47,9 @@ function isSectionOf(block: DayBlock, heading: Heading): boolean {
   const isInNumberedDay = block.headingKind === 'numberedDay';
   const headingLevel = getHeadingLevel(heading);
   const isNested = headingLevel > getHeadingLevel(block.statements[0]);
-  if (headingKind === 'numberedDay')
+  if (headingKind === 'numberedDay') {
     return isNested && findDayOrdinal(name) === (findDayOrdinal(block.name ?? '') ?? null);
+  }
   if (headingKind === 'day') return isInNumberedDay && isNested;
   if (block.headingKind === 'label') return false;
   if (block.headingKind === 'muscle') return headingKind === 'label' && isNested;
@@ -85,13 +86,15 @@ export function groupStatementsByDay(statements: readonly Statement[]): DayBlock
       if (isSection) block.hasSections ||= !block.hasItems;
       if (!isSubtitle && !isSection) startBlock(statement.name, statement.headingKind);
     } else if (statement.kind === 'items') {
-      if (statement.dayName && statement.dayName !== block.name)
+      if (statement.dayName && statement.dayName !== block.name) {
         startBlock(statement.dayName, 'day');
+      }
       block.hasItems = true;
     } else if (statement.kind === 'structure' && block.name === null) {
       // A plan without day headings separates its sessions by weeks or dates.
-      if (block.hasItems && isPeriodLine(cleanLine(statement.lines[0].text)))
+      if (block.hasItems && isPeriodLine(cleanLine(statement.lines[0].text))) {
         startBlock(null, null);
+      }
     }
     block.statements.push(statement);
   }

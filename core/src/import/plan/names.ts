@@ -36,8 +36,9 @@ function matchDescribedName(name: string): CatalogExercise | undefined {
 function mayNameVariant(remark: string, exercise: CatalogExercise): boolean {
   const tokens = tokenizeName(remark);
   const equipment = listNamedEquipment(tokens);
-  if (equipment.length > 0 && !equipment.includes(exercise.equipment) && !/ or |\//.test(remark))
+  if (equipment.length > 0 && !equipment.includes(exercise.equipment) && !/ or |\//.test(remark)) {
     return true;
+  }
   if (!exercise.isMain || hasOnlyMuscleWords(remark)) return false;
   return tokens.length === 1 || VARIANT_TOKENS.test(tokens.join(' '));
 }

@@ -62,8 +62,8 @@ function createItemConverter(
   };
 }
 
-/** Returns the day of `days` that receives `planDay`, appending it if it is new and there is room. */
-function openDay(
+/** Returns the day of `days` that receives `planDay`, appending it if it is new and within the limit. */
+function findOrAddDay(
   days: SplitDay[],
   planDay: PlanDay,
   generateId: () => string,
@@ -90,7 +90,7 @@ export function appendPlanPage(
   const overflowTexts: string[] = [];
 
   const placements = plan.days.map((planDay) => {
-    const day = openDay(days, planDay, context.generateId);
+    const day = findOrAddDay(days, planDay, context.generateId);
     const freeItemCount = day ? MAX_ITEMS_PER_SPLIT_DAY - day.items.length : 0;
     const firstSupersetGroup =
       Math.max(-1, ...(day?.items ?? []).map((item) => item.supersetGroup ?? -1)) + 1;

@@ -33,8 +33,9 @@ export function assignLineToExercise(
   generateId: () => string,
 ): PlanDraft {
   const day = draft.days.find(({ id }) => id === dayId);
-  if (day ? day.items.length >= MAX_ITEMS_PER_SPLIT_DAY : draft.days.length >= MAX_DAYS_PER_SPLIT)
+  if (day ? day.items.length >= MAX_ITEMS_PER_SPLIT_DAY : draft.days.length >= MAX_DAYS_PER_SPLIT) {
     return draft;
+  }
   const scheme = parseScheme(tokenizeLine(normalizeNotation(truncateName(cleanLine(line.text)))));
   const { needsReview, ...targets } = resolveTargets(
     { scheme, exercise, exerciseName: exercise.name },

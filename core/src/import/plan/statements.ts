@@ -68,12 +68,14 @@ function parseInlineDay(text: string): StatementContent | undefined {
         !headingKind ||
         (separator === ' ' &&
           (headingKind !== 'numberedDay' || /[-:]| .* .* | \D{6}/.test(dayName)))
-      )
+      ) {
         return [];
+      }
       const clauses = parseClauses(text.slice(index + separator.length));
       const [firstClause] = clauses;
-      if (!firstClause || (!firstClause.scheme && clauses.length === 1) || dayName.includes('×'))
+      if (!firstClause || (!firstClause.scheme && clauses.length === 1) || dayName.includes('×')) {
         return [];
+      }
       const isKnown = firstClause.exercise !== undefined;
       if (!isKnown && (separator === ' ' || findHeadingKind(firstClause.exerciseName))) return [];
       // Before one exercise, a letter or a muscle labels that exercise: `A: Squat 5×5`, `Chest: Bench 3×8`.

@@ -66,8 +66,9 @@ export function parseTableHeader(line: string): TableHeader | undefined {
     ? splitCells(text, delimiter).map((cell) => findColumnRoles(cell)[0] ?? 'text')
     : findColumnRoles(text);
   // Without another name column, "Workout" holds the exercises.
-  if (!roles.includes('exercise') && /workout/i.test(text) && roles.includes('day'))
+  if (!roles.includes('exercise') && /workout/i.test(text) && roles.includes('day')) {
     roles[roles.lastIndexOf('day')] = 'exercise';
+  }
   const hasScheme = roles.includes('scheme') || (roles.includes('sets') && roles.includes('reps'));
   return hasScheme && roles.length > 1 ? { roles, delimiter } : undefined;
 }

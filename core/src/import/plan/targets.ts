@@ -20,7 +20,7 @@ interface Prescription {
 }
 
 /** Reads `Push-ups 25×3` and `Plank 60×3` as 3 sets. */
-function orientScheme({ scheme, exercise, exerciseName }: Prescription): Scheme | null {
+function reinterpretUnitlessLoad({ scheme, exercise, exerciseName }: Prescription): Scheme | null {
   const isUnloaded = exercise?.barType === 'body' && !/weighted/i.test(exerciseName);
   return isUnloaded && scheme?.unitlessLoad && scheme.target?.kind === 'n'
     ? { setCount: scheme.target.value, target: scheme.unitlessLoad, isAmbiguous: true }
@@ -29,7 +29,7 @@ function orientScheme({ scheme, exercise, exerciseName }: Prescription): Scheme 
 
 /** `roundCount` is the set count of the enclosing circuit, if any. */
 export function resolveTargets(prescription: Prescription, roundCount: number | null): PlanTargets {
-  const scheme = orientScheme(prescription);
+  const scheme = reinterpretUnitlessLoad(prescription);
   const { exercise } = prescription;
   const target = scheme?.target?.kind === 'F' ? null : scheme?.target;
   const isTimedExercise = exercise?.trackingType === 'timed';

@@ -12,7 +12,11 @@ import { convertToKg } from '../units';
 
 const getExercise = findCatalogExercise as ExerciseLookup;
 
-function buildSession(startedAt: number, sets: SetSpecification[], exerciseId = 'bench-press') {
+function buildExerciseWorkout(
+  startedAt: number,
+  sets: SetSpecification[],
+  exerciseId = 'bench-press',
+) {
   return buildWorkout({ startedAt, blocks: [buildBlock(exerciseId, sets)] });
 }
 
@@ -37,14 +41,17 @@ test.each<[string, string, SetSpecification, SetSpecification, string[]]>([
   ['the first added load', 'pull-up', [0, 8], [10, 6], ['weight']],
   ['more assistance', 'assisted-dip', [30, 8], [40, 8], []],
   ['a longer timed set', 'plank', { durationSec: 30 }, { durationSec: 60 }, []],
-])('listWorkoutPrs judges %s', (_, exerciseId, earlierSet, laterSet, expectedTypes) => {
-  const history = listRecordCandidates(buildSession(1, [earlierSet], exerciseId), getExercise);
-  const prs = listWorkoutPrs(buildSession(2, [laterSet], exerciseId), getExercise, history);
+])('listWorkoutPrs evaluates %s', (_, exerciseId, earlierSet, laterSet, expectedTypes) => {
+  const history = listRecordCandidates(
+    buildExerciseWorkout(1, [earlierSet], exerciseId),
+    getExercise,
+  );
+  const prs = listWorkoutPrs(buildExerciseWorkout(2, [laterSet], exerciseId), getExercise, history);
   expect(prs.map(({ type }) => type)).toEqual(expectedTypes);
 });
 
 test('the first workout with an exercise sets records and no PR', () => {
-  const workout = buildSession(
+  const workout = buildExerciseWorkout(
     1,
     [
       [0, 8],
@@ -63,7 +70,7 @@ test('the first workout with an exercise sets records and no PR', () => {
 });
 
 test('the first of equal sets holds the record', () => {
-  const workout = buildSession(1, [
+  const workout = buildExerciseWorkout(1, [
     [80, 3],
     [80, 5],
     [80, 5],
@@ -78,7 +85,7 @@ test('computeRecordProgression orders by start time and links each record to its
     [10, 70],
     [20, 60],
   ].flatMap(([startedAt = 0, weightKg = 0]) =>
-    listRecordCandidates(buildSession(startedAt, [[weightKg, 20]]), getExercise),
+    listRecordCandidates(buildExerciseWorkout(startedAt, [[weightKg, 20]]), getExercise),
   );
   expect(computeRecordProgression(candidates)).toMatchObject([
     { value: 70, previousValue: null, supersededAt: 30 },

@@ -63,7 +63,7 @@ describe('supersets', () => {
     ]);
   });
 
-  test('a group survives another item being moved through it', () => {
+  test('a group is unchanged after another item moves through it', () => {
     expect(listSupersetLabels(moveElement(moveElement(linkItems('a'), 'c', 1), 'c', 0))).toEqual([
       null,
       'A1',

@@ -33,7 +33,7 @@ export function mapEntries<Value>(entries: Value[], mapEntry: (entry: Value) => 
 export const getInitialOrder = (index: number): number => (index + 1) * ORDER_GAP;
 
 /**
- * Orders are sparse so that an insertion stamps no sibling, whose new `updatedAt` would override a
+ * Orders are sparse so that an insertion changes no sibling, whose new `updatedAt` would override a
  * tick from another device. Siblings are renumbered only when no order is free at `index`.
  */
 export function insertEntry<Value extends Entry>(

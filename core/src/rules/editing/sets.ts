@@ -76,7 +76,7 @@ interface NewSet {
   targetValues: SetValues;
 }
 
-/** A working set repeats the previous one. A warm-up follows last time's ramp, before the working sets. */
+/** A working set repeats the previous one. A warm-up copies last time's warm-up, before the working sets. */
 export function addSet(
   workout: Workout,
   { block, isWarmup, lastTimeSets, targetValues }: NewSet,

@@ -5,7 +5,7 @@ import { updateSets } from './sets';
 
 /**
  * The keys are the sets whose weight the user changed. Each value lists the later sets that had
- * another weight, so that stepping or typing through that weight does not take them along.
+ * another weight, so that stepping or typing through that weight does not change them.
  */
 export type WeightEdits = ReadonlyMap<string, readonly string[]>;
 
@@ -19,16 +19,18 @@ export function changeSetWeight(
   const location = findSet(workout, setId);
   if (!location) return { workout, weightEdits };
   const { block, set } = location;
-  const isFollower = (laterSet: SetEntry): boolean =>
+  const isCarryOverTarget = (laterSet: SetEntry): boolean =>
     !laterSet.done &&
     !weightEdits.has(laterSet.id) &&
     !weightEdits.get(setId)?.includes(laterSet.id) &&
     Math.abs(laterSet.weightKg - set.weightKg) <= WEIGHT_TOLERANCE_KG;
   const laterSets = block.sets.slice(block.sets.indexOf(set) + 1);
-  const followerIds = laterSets.filter(isFollower).map(({ id }) => id);
-  const excludedIds = laterSets.filter((laterSet) => !isFollower(laterSet)).map(({ id }) => id);
+  const targetIds = laterSets.filter(isCarryOverTarget).map(({ id }) => id);
+  const excludedIds = laterSets
+    .filter((laterSet) => !isCarryOverTarget(laterSet))
+    .map(({ id }) => id);
   return {
-    workout: updateSets(workout, [setId, ...followerIds], { weightKg }, now),
+    workout: updateSets(workout, [setId, ...targetIds], { weightKg }, now),
     weightEdits: new Map(weightEdits).set(setId, excludedIds),
   };
 }

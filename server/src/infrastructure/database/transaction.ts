@@ -23,7 +23,7 @@ export type RunTransaction = <Result>(
 ) => Promise<Result>;
 
 export function createTransactionRunner(
-  pool: Database,
+  database: Database,
   emitEvent: EmitEvent,
   logger: Logger,
 ): RunTransaction {
@@ -31,8 +31,9 @@ export function createTransactionRunner(
     // All callbacks start synchronously, so that the events of two transactions never interleave.
     const results = await Promise.allSettled(callbacks.map(async (callback) => callback()));
     for (const result of results) {
-      if (result.status === 'rejected')
+      if (result.status === 'rejected') {
         logger.error({ err: result.reason }, 'commit callback failed');
+      }
     }
   }
 
@@ -40,9 +41,9 @@ export function createTransactionRunner(
     for (let attemptCount = 1; ; attemptCount += 1) {
       const callbacks: CommitCallback[] = [];
       try {
-        const result = await pool.transaction().execute((database) =>
+        const result = await database.transaction().execute((connection) =>
           work({
-            database,
+            database: connection,
             emitEvent: (...event) => callbacks.push(() => emitEvent(...event)),
             runAfterCommit: (callback) => callbacks.push(callback),
           }),

@@ -28,14 +28,14 @@ export function createRouter(
   const routes: RouteDefinition[] = [];
   app.decorateRequest('session', null);
 
-  async function admitUser(request: FastifyRequest): Promise<void> {
+  async function authenticateRequest(request: FastifyRequest): Promise<void> {
     const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
     const session = await authenticateToken(token);
     await consumeRequestQuota(session.userId);
     request.setDecorator('session', session);
   }
 
-  const admitAnonymous = (request: FastifyRequest): Promise<void> =>
+  const consumeAnonymousQuota = (request: FastifyRequest): Promise<void> =>
     consumeRequestQuota(request.ip);
 
   return {
@@ -55,7 +55,7 @@ export function createRouter(
           response: { 200: route.response, default: errorBodySchema },
         },
         // Runs before the body is read, so that a refused request costs no parsing.
-        onRequest: route.isPublic ? admitAnonymous : admitUser,
+        onRequest: route.isPublic ? consumeAnonymousQuota : authenticateRequest,
         handler(request, reply) {
           const { params, query, body } = request;
           const session = request.getDecorator<Session | null>('session');

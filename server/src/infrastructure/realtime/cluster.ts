@@ -14,7 +14,7 @@ const RECONNECT_DELAY_MS = 500;
 
 async function connectRedis(redisUrl: string, logger: Logger): Promise<Redis> {
   const redis = new Redis(redisUrl, {
-    // During an outage, commands fail at each attempt to reconnect instead of piling up.
+    // During an outage, commands fail at each attempt to reconnect instead of being queued.
     maxRetriesPerRequest: 0,
     retryStrategy: () => RECONNECT_DELAY_MS,
     socketTimeout: SOCKET_TIMEOUT_MS,
@@ -40,7 +40,7 @@ export async function joinCluster(
   const logFailure = (error: unknown): void => logger.warn({ err: error }, 'Redis command failed');
   io.adapter(createAdapter(redis, { onlyPlaintext: true }));
 
-  // A socket that cannot receive events would look online to its user.
+  // A socket that cannot receive events would still report that it is connected.
   io.use((_, next) =>
     next(redis.status === 'ready' ? undefined : new Error('service_unavailable')),
   );

@@ -4,7 +4,7 @@ import type { Server } from 'socket.io';
 import type { Database } from '../database/database';
 import type { Logger } from '../logger';
 
-const CHANNEL = 'reconnect_requests';
+const NOTIFICATION_CHANNEL = 'reconnect_requests';
 const RETRY_DELAY_MS = 1000;
 
 /**
@@ -15,7 +15,7 @@ export async function requestReconnect(
   database: Database,
   rooms: readonly string[],
 ): Promise<void> {
-  await sql`SELECT pg_notify(${CHANNEL}, room) FROM unnest(${rooms}::text[]) AS room`.execute(
+  await sql`SELECT pg_notify(${NOTIFICATION_CHANNEL}, room) FROM unnest(${rooms}::text[]) AS room`.execute(
     database,
   );
 }
@@ -40,10 +40,10 @@ export async function listenForReconnectRequests(
       if (!isStopped) retryTimer = setTimeout(resumeListening, RETRY_DELAY_MS);
     });
     await client.connect();
-    await client.query(`LISTEN ${CHANNEL}`);
+    await client.query(`LISTEN ${NOTIFICATION_CHANNEL}`);
   }
 
-  // PostgreSQL keeps no notification for a disconnected listener, so any client may have been meant.
+  // PostgreSQL keeps no notification for a disconnected listener, so every client is disconnected.
   function resumeListening(): void {
     startListening().then(() => io.local.disconnectSockets(true), logFailure);
   }

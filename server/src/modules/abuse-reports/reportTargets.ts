@@ -18,7 +18,7 @@ interface ReportedContent {
   targetText: string;
 }
 
-function describeCard({ stats, decoration }: Omit<CardPostContent, 'kind'>): string {
+function formatCard({ stats, decoration }: Omit<CardPostContent, 'kind'>): string {
   return Object.entries({
     Workout: stats.name,
     Exercises: stats.exercises.map(({ name }) => name).join(', '),
@@ -31,9 +31,9 @@ function describeCard({ stats, decoration }: Omit<CardPostContent, 'kind'>): str
     .join('\n');
 }
 
-function describeMessage({ body, post }: Message): string {
+function formatMessage({ body, post }: Message): string {
   if (post === null) return body ?? 'The message was deleted before the report.';
-  return post.kind === 'card' ? describeCard(post) : JSON.stringify(post);
+  return post.kind === 'card' ? formatCard(post) : JSON.stringify(post);
 }
 
 async function findContent(
@@ -44,12 +44,12 @@ async function findContent(
   switch (type) {
     case 'card': {
       const card = await cards.getCard(reporterId, id);
-      return { reportedUserId: card.author.id, targetText: describeCard(card) };
+      return { reportedUserId: card.author.id, targetText: formatCard(card) };
     }
     case 'message': {
       const message = await messages.getMessage(database, reporterId, id);
       if (message.senderId === null) return null;
-      return { reportedUserId: message.senderId, targetText: describeMessage(message) };
+      return { reportedUserId: message.senderId, targetText: formatMessage(message) };
     }
     case 'user': {
       await users.assertContact(database, reporterId, id);

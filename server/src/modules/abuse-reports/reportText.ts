@@ -1,6 +1,6 @@
 import type { StoredReport } from './repository';
 
-/** Quoting every line keeps a user's text from passing for a command that the operator should run. */
+/** Quotes every line, so that a user's text cannot be mistaken for an operator command. */
 function quoteText(text: string): string {
   return text
     .split(/[\p{Cc}\p{Zl}\p{Zp}]+/u)

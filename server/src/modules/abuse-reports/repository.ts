@@ -2,7 +2,7 @@ import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import type { AbuseReports } from '../../infrastructure/database/schema';
 
-const PAGE_SIZE = 100;
+const MAX_LISTED_REPORTS = 100;
 
 export type StoredReport = Selectable<AbuseReports>;
 
@@ -45,7 +45,11 @@ export async function updateReport(
 }
 
 function selectOldestReports(database: Database) {
-  return database.selectFrom('abuseReports').selectAll().orderBy('createdAt').limit(PAGE_SIZE);
+  return database
+    .selectFrom('abuseReports')
+    .selectAll()
+    .orderBy('createdAt')
+    .limit(MAX_LISTED_REPORTS);
 }
 
 export function listOpenReports(database: Database): Promise<StoredReport[]> {

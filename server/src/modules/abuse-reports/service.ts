@@ -21,7 +21,7 @@ type AbuseReportsDependencies = ReportTargetDependencies &
 export function createAbuseReportsService(
   dependencies: AbuseReportsDependencies,
 ): AbuseReportsService {
-  const { clock, config, database: pool, logger, mailer, runTransaction, users } = dependencies;
+  const { clock, config, database, logger, mailer, runTransaction, users } = dependencies;
 
   async function mailReport(report: repository.StoredReport): Promise<void> {
     try {
@@ -33,7 +33,7 @@ export function createAbuseReportsService(
     } catch (error) {
       return logger.error({ err: error, reportId: report.id }, 'report mail failed');
     }
-    await repository.updateReport(pool, report.id, { mailedAt: new Date(clock.now()) });
+    await repository.updateReport(database, report.id, { mailedAt: new Date(clock.now()) });
   }
 
   return {
@@ -54,7 +54,7 @@ export function createAbuseReportsService(
         });
       });
       if (newReport) return mailReport(newReport);
-      if (!(await repository.hasReport(pool, { id, reporterId }))) {
+      if (!(await repository.hasReport(database, { id, reporterId }))) {
         throw createNotFoundError('reportId', id);
       }
     },
@@ -62,15 +62,17 @@ export function createAbuseReportsService(
     async mailPendingReports() {
       // The request that created a newer report may still be mailing it.
       const createdBefore = new Date(clock.now() - MINUTE_MS);
-      for (const report of await repository.listUnmailedReports(pool, createdBefore)) {
+      for (const report of await repository.listUnmailedReports(database, createdBefore)) {
         await mailReport(report);
       }
     },
 
-    listOpenReports: async () => (await repository.listOpenReports(pool)).map(formatReport),
+    listOpenReports: async () => (await repository.listOpenReports(database)).map(formatReport),
 
     async resolveReport(reportId) {
-      if (!(await repository.updateReport(pool, reportId, { resolvedAt: new Date(clock.now()) }))) {
+      if (
+        !(await repository.updateReport(database, reportId, { resolvedAt: new Date(clock.now()) }))
+      ) {
         throw createNotFoundError('reportId', reportId);
       }
     },

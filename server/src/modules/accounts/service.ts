@@ -42,10 +42,10 @@ interface AccountsDependencies extends Pick<
 }
 
 export function createAccountsService(dependencies: AccountsDependencies): AccountsService {
-  const { clock, database: pool, runTransaction, auth, challenges, crews, media } = dependencies;
+  const { clock, database, runTransaction, auth, challenges, crews, media } = dependencies;
   const { memberships, messages, personalRecords, users, weeks } = dependencies;
 
-  /** Crew-mates are told only of a new name, so that they cannot observe a private change. */
+  /** Crew-mates are notified only of a new `displayName`, so that they cannot observe a private change. */
   async function saveUser(
     transaction: Transaction,
     previous: User,
@@ -84,7 +84,8 @@ export function createAccountsService(dependencies: AccountsDependencies): Accou
   }
 
   return {
-    getAccount: async (userId) => users.getBootstrap(pool, await users.getUser(pool, userId)),
+    getAccount: async (userId) =>
+      users.getBootstrap(database, await users.getUser(database, userId)),
 
     updateProfile: (userId, changes) =>
       runTransaction(async (transaction) => {

@@ -9,7 +9,7 @@ interface AuthAttemptLimits {
 
 /**
  * The counts are in PostgreSQL, so the API and the deletion page share them. The limits per IP
- * address leave room for everyone on a gym's Wi-Fi.
+ * address allow for many users behind one NAT gateway.
  */
 export function createAuthAttemptLimits(pool: Pool): AuthAttemptLimits {
   return {

@@ -46,12 +46,12 @@ function buildCodeMail(email: string, code: string): Mail {
 }
 
 function createExpiredError(field: string): ApiError {
-  return new ApiError('expired_code', `${field} is expired, used up or replaced`);
+  return new ApiError('expired_code', `${field} is expired, consumed or replaced`);
 }
 
 export function createEmailVerification({
   clock,
-  database: pool,
+  database,
   logger,
   mailer,
 }: EmailVerificationDependencies): EmailVerification {
@@ -69,7 +69,7 @@ export function createEmailVerification({
         logger.error({ errorCode: error.code }, 'code mail failed');
         throw new ApiError('mail_unavailable', 'The SMTP server did not accept the mail');
       });
-      await repository.upsertCode(pool, {
+      await repository.upsertCode(database, {
         emailHash: hashSecret(email),
         codeHash,
         attemptCount: 0,
@@ -78,8 +78,8 @@ export function createEmailVerification({
     },
 
     async consumeCode({ email, code }) {
-      const storedCode = await repository.countCodeAttempt(
-        pool,
+      const storedCode = await repository.recordCodeAttempt(
+        database,
         hashSecret(email),
         MAX_EMAIL_CODE_ATTEMPTS,
         getNow(),
@@ -88,12 +88,12 @@ export function createEmailVerification({
       if (!(await verifyPassword(storedCode.codeHash, code))) {
         throw new ApiError('wrong_code', 'code is not the latest one sent to email');
       }
-      if (!(await repository.deleteCode(pool, storedCode))) throw createExpiredError('code');
+      if (!(await repository.deleteCode(database, storedCode))) throw createExpiredError('code');
     },
 
-    async createSignUpToken({ database }, email) {
+    async createSignUpToken(transaction, email) {
       const token = generateSecret();
-      await repository.upsertSignUpToken(database, {
+      await repository.upsertSignUpToken(transaction.database, {
         emailHash: hashSecret(email),
         tokenHash: hashSecret(token),
         expiresAt: getExpiry(SIGN_UP_TOKEN_LIFETIME_MINUTES),
@@ -101,16 +101,16 @@ export function createEmailVerification({
       return token;
     },
 
-    async lockSignUpToken({ database }, email, token) {
+    async lockSignUpToken(transaction, email, token) {
       const key = { emailHash: hashSecret(email), tokenHash: hashSecret(token) };
-      if (!(await repository.lockSignUpToken(database, key, getNow()))) {
+      if (!(await repository.lockSignUpToken(transaction.database, key, getNow()))) {
         throw createExpiredError('signUpToken');
       }
     },
 
-    deleteVerifications: ({ database }, email) =>
-      repository.deleteVerifications(database, hashSecret(email)),
+    deleteVerifications: (transaction, email) =>
+      repository.deleteVerifications(transaction.database, hashSecret(email)),
 
-    deleteExpiredCodes: () => repository.deleteExpiredVerifications(pool, getNow()),
+    deleteExpiredCodes: () => repository.deleteExpiredVerifications(database, getNow()),
   };
 }

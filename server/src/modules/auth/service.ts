@@ -56,7 +56,7 @@ function createWrongCredentialsError(): ApiError {
 }
 
 export function createAuthService(dependencies: AuthDependencies): AuthService {
-  const { database: pool, runTransaction, users } = dependencies;
+  const { database, runTransaction, users } = dependencies;
   const { disconnectUser, revokeUserSessions, ...sessions } = createSessions(dependencies);
   const { createSignUpToken, lockSignUpToken, deleteVerifications, ...codes } =
     createEmailVerification(dependencies);
@@ -65,11 +65,12 @@ export function createAuthService(dependencies: AuthDependencies): AuthService {
     users.createUser(database, user, password && (await hashPassword(password)));
 
   async function startSession(
-    { database }: Transaction,
+    transaction: Transaction,
     { user, isSuspended }: Omit<UserAccount, 'passwordHash'>,
   ): Promise<SignedIn> {
     if (isSuspended) throw new ApiError('account_suspended', 'The operator suspended the account');
-    return { status: 'signedIn', user, token: await sessions.createSession(database, user.id) };
+    const token = await sessions.createSession(transaction.database, user.id);
+    return { status: 'signedIn', user, token };
   }
 
   async function revokeCredentials(
@@ -97,7 +98,7 @@ export function createAuthService(dependencies: AuthDependencies): AuthService {
     password: string,
     work: (transaction: Transaction, account: UserAccount) => Promise<Result>,
   ): Promise<Result> {
-    const passwordHash = (await users.findAccount(pool, key))?.passwordHash;
+    const passwordHash = (await users.findAccount(database, key))?.passwordHash;
     if (!(await verifyPassword(passwordHash, password))) throw createWrongCredentialsError();
     return runTransaction(async (transaction) => {
       const account = await users.lockAccount(transaction, key);

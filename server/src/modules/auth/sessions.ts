@@ -29,10 +29,10 @@ export interface Sessions {
 
 export type SessionDependencies = Pick<Infrastructure, 'clock' | 'database' | 'realtime'>;
 
-export function createSessions({ clock, database: pool, realtime }: SessionDependencies): Sessions {
+export function createSessions({ clock, database, realtime }: SessionDependencies): Sessions {
   return {
     async authenticateToken(token) {
-      const session = token && (await repository.findSession(pool, hashSecret(token)));
+      const session = token && (await repository.findSession(database, hashSecret(token)));
       if (!session) throw new ApiError('unauthorized', 'The session token is missing or revoked');
       if (session.userId === null) throw createAccountDeletedError();
       return { sessionId: session.id, userId: session.userId };
@@ -51,17 +51,23 @@ export function createSessions({ clock, database: pool, realtime }: SessionDepen
     },
 
     async revokeSession(sessionId) {
-      if (await repository.deleteSession(pool, sessionId)) realtime.disconnectSessions([sessionId]);
+      if (await repository.deleteSession(database, sessionId)) {
+        realtime.disconnectSessions([sessionId]);
+      }
     },
 
-    async revokeUserSessions({ database, runAfterCommit }, userId, keptSessionId) {
-      const sessionIds = await repository.deleteUserSessions(database, userId, keptSessionId);
-      runAfterCommit(() => realtime.disconnectSessions(sessionIds));
+    async revokeUserSessions(transaction, userId, keptSessionId) {
+      const sessionIds = await repository.deleteUserSessions(
+        transaction.database,
+        userId,
+        keptSessionId,
+      );
+      transaction.runAfterCommit(() => realtime.disconnectSessions(sessionIds));
     },
 
-    async disconnectUser({ database, runAfterCommit }, userId) {
-      const sessionIds = await repository.listSessionIds(database, userId);
-      runAfterCommit(() => realtime.disconnectSessions(sessionIds));
+    async disconnectUser(transaction, userId) {
+      const sessionIds = await repository.listSessionIds(transaction.database, userId);
+      transaction.runAfterCommit(() => realtime.disconnectSessions(sessionIds));
     },
   };
 }

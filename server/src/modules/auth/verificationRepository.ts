@@ -1,7 +1,7 @@
 import type { Database } from '../../infrastructure/database/database';
 import type { EmailCodes, SignUpTokens } from '../../infrastructure/database/schema';
 
-const TABLES = ['emailCodes', 'signUpTokens'] as const;
+const VERIFICATION_TABLES = ['emailCodes', 'signUpTokens'] as const;
 
 export async function upsertCode(database: Database, code: EmailCodes): Promise<void> {
   await database
@@ -12,7 +12,7 @@ export async function upsertCode(database: Database, code: EmailCodes): Promise<
 }
 
 /** Counts the attempt before the code is compared, so that concurrent ones cannot exceed the limit. */
-export async function countCodeAttempt(
+export async function recordCodeAttempt(
   database: Database,
   emailHash: string,
   maxAttemptCount: number,
@@ -63,13 +63,13 @@ export async function lockSignUpToken(
 }
 
 export async function deleteVerifications(database: Database, emailHash: string): Promise<void> {
-  for (const table of TABLES) {
+  for (const table of VERIFICATION_TABLES) {
     await database.deleteFrom(table).where('emailHash', '=', emailHash).execute();
   }
 }
 
 export async function deleteExpiredVerifications(database: Database, now: Date): Promise<void> {
-  for (const table of TABLES) {
+  for (const table of VERIFICATION_TABLES) {
     await database.deleteFrom(table).where('expiresAt', '<=', now).execute();
   }
 }

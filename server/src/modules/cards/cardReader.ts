@@ -61,8 +61,9 @@ export async function readCard(
     repository.listCards(database, [cardId]),
   ]);
   const isAuthor = workout?.userId === viewerId;
-  if (!workout || (!isAuthor && state.status !== 'posted'))
+  if (!workout || (!isAuthor && state.status !== 'posted')) {
     throw createNotFoundError('cardId', cardId);
+  }
   if (!(await memberships.isSelfOrCrewMate(database, viewerId, workout.userId))) {
     throw createNotFoundError('cardId', cardId);
   }

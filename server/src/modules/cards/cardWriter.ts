@@ -20,17 +20,13 @@ interface CardWriter {
     changes: Partial<StoredCard>,
   ) => Promise<StoredCard>;
   /** Without `input`, posts the stats alone. */
-  publishCard: (
-    transaction: Transaction,
-    card: StoredCard,
-    input?: CardInput,
-  ) => Promise<StoredCard>;
+  postCard: (transaction: Transaction, card: StoredCard, input?: CardInput) => Promise<StoredCard>;
   refreshPosts: (
     transaction: Transaction,
     authorId: string,
     cards: readonly StoredCard[],
   ) => Promise<void>;
-  eraseCard: (transaction: Transaction, card: StoredCard) => Promise<StoredCard>;
+  deleteCard: (transaction: Transaction, card: StoredCard) => Promise<StoredCard>;
 }
 
 export function createCardWriter(dependencies: CardWriterDependencies): CardWriter {
@@ -97,7 +93,7 @@ export function createCardWriter(dependencies: CardWriterDependencies): CardWrit
     saveCard,
     refreshPosts,
 
-    async publishCard(transaction, card, input) {
+    async postCard(transaction, card, input) {
       // A story image shows the old decoration, which the author may have removed on purpose.
       const edit =
         input?.decoration && input.updatedAt > card.updatedAt
@@ -112,7 +108,7 @@ export function createCardWriter(dependencies: CardWriterDependencies): CardWrit
       return postedCard;
     },
 
-    async eraseCard(transaction, card) {
+    async deleteCard(transaction, card) {
       if (card.status === 'deleted') return card;
       await messages.deletePosts(transaction, [{ kind: 'card', refId: card.id, refKey: '' }]);
       await notifyReaders(transaction, card.userId, [card]);

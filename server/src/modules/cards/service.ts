@@ -10,7 +10,7 @@ import { readCard } from './cardReader';
 import { createCardWriter, type CardWriterDependencies } from './cardWriter';
 import * as repository from './repository';
 
-/** A lifter may lock the phone with the editor open; the stats are then posted after this time. */
+/** The app can be suspended with the editor open; the stats are then posted after this time. */
 const DRAFT_TIMEOUT_MS = HOUR_MS;
 
 export interface CardsService {
@@ -19,7 +19,7 @@ export interface CardsService {
   deleteCard: (userId: string, cardId: string) => Promise<CardState>;
   saveStoryImage: (userId: string, cardId: string, input: StoryImageInput) => Promise<void>;
   /** Deletes any user's card, for the operator. */
-  removeCard: (transaction: Transaction, cardId: string) => Promise<void>;
+  deleteCardAsOperator: (transaction: Transaction, cardId: string) => Promise<void>;
   postExpiredDrafts: () => Promise<void>;
   applyWorkoutChange: (transaction: Transaction, change: WorkoutChange) => Promise<void>;
   /** Recomputes the cards of workouts whose PRs changed. */
@@ -55,7 +55,7 @@ export function createCardsService(dependencies: CardsDependencies): CardsServic
     return runTransaction(async (transaction) => {
       const card = await lockOwnCard(transaction, userId, cardId);
       if (input) assertClientTimestamp('updatedAt', input.updatedAt, clock.now());
-      return writer.publishCard(transaction, card, input);
+      return writer.postCard(transaction, card, input);
     });
   }
 
@@ -66,7 +66,7 @@ export function createCardsService(dependencies: CardsDependencies): CardsServic
 
     deleteCard: (userId, cardId) =>
       runTransaction(async (transaction) =>
-        writer.eraseCard(transaction, await lockOwnCard(transaction, userId, cardId)),
+        writer.deleteCard(transaction, await lockOwnCard(transaction, userId, cardId)),
       ),
 
     saveStoryImage: (userId, cardId, { mediaId, cardUpdatedAt }) =>
@@ -76,10 +76,10 @@ export function createCardsService(dependencies: CardsDependencies): CardsServic
         await writer.saveCard(transaction, card, { storyMediaId: mediaId });
       }),
 
-    async removeCard(transaction, cardId) {
+    async deleteCardAsOperator(transaction, cardId) {
       const [card] = await repository.listCards(transaction.database, [cardId]);
       if (!card) throw createNotFoundError('cardId', cardId);
-      await writer.eraseCard(transaction, await lockOwnCard(transaction, card.userId, cardId));
+      await writer.deleteCard(transaction, await lockOwnCard(transaction, card.userId, cardId));
     },
 
     async postExpiredDrafts() {
@@ -98,14 +98,14 @@ export function createCardsService(dependencies: CardsDependencies): CardsServic
         if (!card) return;
         await (current
           ? writer.refreshPosts(transaction, user.id, [card])
-          : writer.eraseCard(transaction, card));
+          : writer.deleteCard(transaction, card));
       } else if (current?.importId === null) {
         const draft = await repository.insertDraft(transaction.database, {
           id: workoutId,
           userId: user.id,
           createdAt: new Date(clock.now()),
         });
-        if (isAutoFinished) await writer.publishCard(transaction, draft);
+        if (isAutoFinished) await writer.postCard(transaction, draft);
       }
     },
 

@@ -65,7 +65,7 @@ export function createChangeHandlers(
     }
   }
 
-  async function rescoreUser(
+  async function rescoreParticipant(
     transaction: Transaction,
     { user, crewIds }: LockedUser,
   ): Promise<void> {
@@ -105,8 +105,8 @@ export function createChangeHandlers(
   }
 
   return {
-    applyWorkoutChange: rescoreUser,
-    applyHistoryChange: rescoreUser,
+    applyWorkoutChange: rescoreParticipant,
+    applyHistoryChange: rescoreParticipant,
 
     applyMembershipChange: (transaction, change) =>
       change.type === 'joined'

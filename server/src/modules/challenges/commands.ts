@@ -33,7 +33,10 @@ export interface ChallengeCommands {
   cancelChallenge: ChallengeCommand;
 }
 
-export interface CommandDependencies extends Pick<Infrastructure, 'clock' | 'runTransaction'> {
+export interface ChallengeCommandDependencies extends Pick<
+  Infrastructure,
+  'clock' | 'runTransaction'
+> {
   memberships: MembershipsService;
   users: UsersService;
 }
@@ -57,7 +60,7 @@ export async function getChallengeAsMember(
 }
 
 export function createChallengeCommands(
-  { clock, memberships, runTransaction, users }: CommandDependencies,
+  { clock, memberships, runTransaction, users }: ChallengeCommandDependencies,
   { advanceCrews, saveChallenge }: ChallengeWriter,
 ): ChallengeCommands {
   /** The crew lock serializes concurrent commands, which keeps the crew within MAX_ACTIVE_CHALLENGES. */

@@ -12,7 +12,7 @@ import {
   createChallengeCommands,
   getChallengeAsMember,
   type ChallengeCommands,
-  type CommandDependencies,
+  type ChallengeCommandDependencies,
 } from './commands';
 import * as entryRepository from './entryRepository';
 import * as repository from './repository';
@@ -30,7 +30,7 @@ export interface ChallengesService extends ChallengeCommands, ChallengeChangeHan
   anonymizeUser: (transaction: Transaction, userId: string) => Promise<void>;
 }
 
-type ChallengesDependencies = CommandDependencies &
+type ChallengesDependencies = ChallengeCommandDependencies &
   ChallengeWriterDependencies &
   Pick<Infrastructure, 'database' | 'logger'>;
 

@@ -54,7 +54,7 @@ export async function findCrewIdByCode(
   return crew?.id;
 }
 
-/** Resolves `false` when the id exists. */
+/** Returns `false` when the id exists. */
 export async function insertCrew(database: Database, crew: Insertable<Crews>): Promise<boolean> {
   const insertedCrew = await database
     .insertInto('crews')
@@ -89,7 +89,7 @@ export async function insertMembership(
     .execute();
 }
 
-/** Resolves the role that the user had, or `undefined` when they were not a member. */
+/** Returns the role that the user had, or `undefined` when they were not a member. */
 export async function deleteMembership(
   database: Database,
   crewId: string,

@@ -8,12 +8,12 @@ import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { LockedUser } from '../changes';
 import { createNotFoundError } from '../errors';
 import type { UsersService } from '../users/service';
-import { createMembershipOperations, type MembershipDependencies } from './membershipChanges';
+import { createMembershipOperations, type MembershipDependencies } from './membershipOperations';
 import * as repository from './repository';
 
 export interface CrewsService {
   listCrews: (userId: string) => Promise<Crew[]>;
-  /** A repeated `crewId` resolves the owner's existing crew. */
+  /** A repeated `crewId` returns the owner's existing crew. */
   createCrew: (userId: string, crewId: string, crew: NewCrew) => Promise<Crew>;
   joinCrew: (userId: string, typedCode: string) => Promise<Crew>;
   renameCrew: (ownerId: string, crewId: string, name: string) => Promise<Crew>;

@@ -77,7 +77,7 @@ export function buildWorkout(
   importId: string,
   { idsByIndex }: ResolvedExercises,
 ): Workout {
-  // Every later edit outranks the imported values.
+  // Every later edit supersedes the imported values.
   const updatedAt = 0;
   const blocks = workout.blocks.map(({ exerciseIndex, note, supersetGroup, ...block }, order) => {
     const exerciseId = idsByIndex.get(exerciseIndex);

@@ -49,7 +49,7 @@ export async function addBatchTotals(
 }
 
 /** Returns `undefined` unless the import is the user's. */
-export function markUndone(
+export function markImportUndone(
   database: Database,
   userId: string,
   importId: string,

@@ -107,11 +107,11 @@ export function createImportsService(dependencies: ImportsDependencies): Imports
     undoImport: (userId, importId) =>
       runTransaction(async (transaction) => {
         const user = await users.lockUser(transaction, userId);
-        const undone = await repository.markUndone(transaction.database, userId, importId);
+        const undone = await repository.markImportUndone(transaction.database, userId, importId);
         if (!undone) throw createNotFoundError('importId', importId);
 
         const extent = await repository.getImportExtent(transaction.database, importId);
-        await workouts.removeImportedWorkouts(transaction, userId, importId);
+        await workouts.deleteImportedWorkouts(transaction, userId, importId);
         await updateDerivedData(transaction, user, {
           exerciseIds: extent.exerciseIds,
           since: extent.since.getTime(),

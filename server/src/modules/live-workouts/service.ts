@@ -23,7 +23,7 @@ interface SavedWorkout {
 }
 
 export interface LiveWorkoutsService {
-  /** Tells crew-mates about a write to a workout that is or was active. It runs no query. */
+  /** Notifies crew-mates of a write to a workout that is or was active. It runs no query. */
   publishWorkout: (emitEvent: EmitEvent, savedWorkout: SavedWorkout) => void;
   listLiveWorkouts: (viewerId: string) => Promise<LiveWorkout[]>;
   /** Rejects with `not_found` unless `workoutId` is the live workout of a crew-mate. */

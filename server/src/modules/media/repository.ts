@@ -5,7 +5,7 @@ import type { Media } from '../../infrastructure/database/schema';
 
 type MediaRow = Selectable<Media>;
 
-const getIds = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
+const listIds = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
 
 export function findMedia(database: Database, mediaId: string): Promise<MediaRow | undefined> {
   return database.selectFrom('media').selectAll().where('id', '=', mediaId).executeTakeFirst();
@@ -59,7 +59,7 @@ export function listExistingIds(
     .select('id')
     .where('id', '=', matchAnyValue(mediaIds))
     .execute()
-    .then(getIds);
+    .then(listIds);
 }
 
 export async function deleteMedia(database: Database, mediaId: string): Promise<void> {
@@ -72,7 +72,7 @@ export function deleteUserMedia(database: Database, userId: string): Promise<str
     .where('userId', '=', userId)
     .returning('id')
     .execute()
-    .then(getIds);
+    .then(listIds);
 }
 
 export async function deleteUnattachedMedia(
@@ -103,5 +103,5 @@ export function deleteOlderUnattachedMedia(
     .where('id', 'in', unattachedMedia.orderBy('uploadedAt', 'desc').offset(keptCount))
     .returning('id')
     .execute()
-    .then(getIds);
+    .then(listIds);
 }

@@ -24,12 +24,15 @@ async function readUploadedFile(request: FastifyRequest): Promise<Buffer> {
   throw new ApiError('invalid_input', 'body must be multipart/form-data with exactly one file');
 }
 
-export function registerMediaRoutes(router: Router, { media }: { media: MediaService }): void {
-  router.addRoute(mediaRoutes.uploadMedia, async ({ userId, params, request }) =>
+export function registerMediaRoutes(
+  { addRoute }: Router,
+  { media }: { media: MediaService },
+): void {
+  addRoute(mediaRoutes.uploadMedia, async ({ userId, params, request }) =>
     media.uploadMedia(userId, params.mediaId, await readUploadedFile(request)),
   );
 
-  router.addRoute(mediaRoutes.getMedia, async ({ userId, params, query, reply }) => {
+  addRoute(mediaRoutes.getMedia, async ({ userId, params, query, reply }) => {
     const content = await media.readMedia(userId, params.mediaId, query.size ?? 'full');
     reply.headers(IMAGE_HEADERS);
     return content;

@@ -14,7 +14,7 @@ import type { UsersService } from '../users/service';
 import { encodeImageSizes } from './imageEncoding';
 import * as repository from './repository';
 
-/** How long an upload waits for the card that refers to it. */
+/** How long an upload is kept while no card refers to it. */
 const UNATTACHED_MEDIA_TTL_MS = DAY_MS;
 /** Bounds the disk space of one account. The app uploads one card's images at a time. */
 const MAX_UNATTACHED_MEDIA_PER_USER = 20;
@@ -48,7 +48,7 @@ const getFileName = (mediaId: string, size: MediaSize): string => `${mediaId}.${
 const getMediaId = (fileName: string): string => fileName.slice(0, fileName.indexOf('.'));
 const isMediaFile = (fileName: string): boolean => idSchema.safeParse(getMediaId(fileName)).success;
 
-function describeMedia(id: string): Media {
+function buildMediaResponse(id: string): Media {
   const url = mediaRoutes.getMedia.path.replace(':mediaId', id);
   return { id, url, thumbnailUrl: `${url}?size=thumbnail` };
 }
@@ -103,7 +103,7 @@ export function createMediaService(dependencies: MediaDependencies): MediaServic
       });
       if (!media) throw createNotFoundError('mediaId', mediaId);
       if (!media.isStored) await storeFiles(mediaId, images);
-      return describeMedia(mediaId);
+      return buildMediaResponse(mediaId);
     },
 
     async readMedia(viewerId, mediaId, size) {
@@ -136,7 +136,7 @@ export function createMediaService(dependencies: MediaDependencies): MediaServic
       transaction.runAfterCommit(() => deleteFiles(mediaIds));
     },
 
-    // Sweeping the directory also removes the files that a crash after a commit left behind.
+    // Scanning the directory also deletes the files that a crash after a commit left behind.
     async deleteUnreferencedMedia() {
       await repository.deleteUnattachedMedia(
         database,

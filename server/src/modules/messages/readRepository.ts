@@ -16,7 +16,7 @@ export interface PostKey {
   kind: Post['kind'];
   /** The workout, challenge or crew that the post is about. */
   refId: string;
-  /** Tells apart posts with one `refId`: an exercise id, a lift, a week start or a phase; else empty. */
+  /** Distinguishes posts with one `refId`: an exercise id, a lift, a week start or a phase; else empty. */
   refKey: string;
 }
 
@@ -40,7 +40,7 @@ const peerJson = sql<PublicUser | null>`(
     AND users.id = (array_remove(threads.member_ids, thread_members.user_id))[1]
 )`;
 
-/** Unread messages are sought among a thread's latest changes only, which bounds any query plan. */
+/** Unread messages are searched among a thread's latest changes only, which bounds any query plan. */
 const MAX_UNREAD_SEQUENCE_RANGE = 10 * MAX_UNREAD_COUNT;
 
 const unreadSequences = sql<number[]>`ARRAY(

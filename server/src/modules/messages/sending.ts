@@ -3,16 +3,20 @@ import { getDirectPeerId, getThreadType } from '@rackmates/core/rules/threadIds'
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import { createNotFoundError } from '../errors';
 import { findMessage } from './readRepository';
-import { assertThreadWritable, requireThreadAccess, type AccessDependencies } from './threadAccess';
+import {
+  assertThreadWritable,
+  requireThreadAccess,
+  type ThreadAccessDependencies,
+} from './threadAccess';
 import { addThreadMembers, findLastSequence } from './threadRepository';
 import { insertTextMessage } from './writeRepository';
 
 export interface SendOperations {
-  /** A repeated id resolves the stored message in its current state, and emits nothing. */
+  /** A repeated id returns the stored message in its current state, and emits nothing. */
   sendMessage: (senderId: string, message: NewMessage) => Promise<Message>;
 }
 
-export type SendDependencies = AccessDependencies &
+export type SendDependencies = ThreadAccessDependencies &
   Pick<Infrastructure, 'clock' | 'database' | 'pool' | 'realtime' | 'runTransaction'>;
 
 export function createSendOperations(dependencies: SendDependencies): SendOperations {

@@ -1,8 +1,8 @@
 import {
-  createMessageActions,
-  type MessageActionDependencies,
-  type MessageActions,
-} from './messageActions';
+  createMessageOperations,
+  type MessageOperationDependencies,
+  type MessageOperations,
+} from './messageOperations';
 import { createPostOperations, type PostOperations } from './posts';
 import { createSendOperations, type SendDependencies, type SendOperations } from './sending';
 import { anonymizeUser, applyMembershipChange } from './threadMembers';
@@ -11,16 +11,16 @@ import { createThreadOperations, type ThreadOperations } from './threads';
 export type { CrewPostDraft, PostDraft } from './posts';
 
 export interface MessagesService
-  extends MessageActions, PostOperations, SendOperations, ThreadOperations {
+  extends MessageOperations, PostOperations, SendOperations, ThreadOperations {
   applyMembershipChange: typeof applyMembershipChange;
   anonymizeUser: typeof anonymizeUser;
 }
 
 export function createMessagesService(
-  dependencies: MessageActionDependencies & SendDependencies,
+  dependencies: MessageOperationDependencies & SendDependencies,
 ): MessagesService {
   return {
-    ...createMessageActions(dependencies),
+    ...createMessageOperations(dependencies),
     ...createPostOperations(dependencies),
     ...createSendOperations(dependencies),
     ...createThreadOperations(dependencies),

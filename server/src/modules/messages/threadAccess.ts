@@ -5,12 +5,12 @@ import { createNotFoundError } from '../errors';
 import type { MembershipsService } from '../memberships/service';
 import type { UsersService } from '../users/service';
 
-export interface AccessDependencies {
+export interface ThreadAccessDependencies {
   memberships: MembershipsService;
   users: UsersService;
 }
 
-/** Repositories resolve `undefined` alike for a missing thread and for another user's. */
+/** Repositories return `undefined` alike for a missing thread and for another user's. */
 export function requireThreadAccess<Value>(value: Value | undefined, threadId: string): Value {
   if (value === undefined) throw createNotFoundError('threadId', threadId);
   return value;
@@ -18,7 +18,7 @@ export function requireThreadAccess<Value>(value: Value | undefined, threadId: s
 
 /** A member can always write to a crew's thread; a direct thread needs a shared crew and no block. */
 export async function assertThreadWritable(
-  { memberships, users }: AccessDependencies,
+  { memberships, users }: ThreadAccessDependencies,
   database: Database,
   threadId: string,
   userId: string,

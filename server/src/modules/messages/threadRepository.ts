@@ -23,7 +23,7 @@ export function lockThreads(
     .execute();
 }
 
-/** Resolves `undefined` unless the user is a member of the thread. */
+/** Returns `undefined` unless the user is a member of the thread. */
 export async function findLastSequence(
   database: Database,
   threadId: string,

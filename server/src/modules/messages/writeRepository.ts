@@ -28,7 +28,7 @@ interface InsertedMessage {
 
 /**
  * Authorizes, numbers and inserts a message and reads its recipients, in one prepared statement.
- * Resolves `undefined` when the id exists or the sender is not a member of the thread.
+ * Returns `undefined` when the id exists or the sender is not a member of the thread.
  */
 export async function insertTextMessage(
   pool: Pool,

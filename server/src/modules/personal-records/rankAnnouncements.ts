@@ -30,7 +30,7 @@ function getTierAtBodyweight(
   return getRankTier({ ...getLiftRank(ranks, lift), bodyweightKg });
 }
 
-/** Judges by the bodyweight at the announcement, so that gaining weight later retracts nothing. */
+/** Uses the bodyweight at the announcement, so that gaining weight later retracts nothing. */
 function getSupportedTier(
   announcement: RankAnnouncement,
   { cause, ranks, now }: RankChange,

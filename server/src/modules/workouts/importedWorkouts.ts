@@ -18,7 +18,7 @@ export interface ImportedWorkouts {
     userId: string,
     workouts: readonly Workout[],
   ) => Promise<void>;
-  removeImportedWorkouts: (
+  deleteImportedWorkouts: (
     transaction: Transaction,
     userId: string,
     importId: string,
@@ -29,7 +29,7 @@ interface ImportedWorkoutsDependencies extends Pick<Infrastructure, 'clock'> {
   exercises: Pick<ExercisesService, 'loadExerciseLookup'>;
 }
 
-async function announceHistoryChange(transaction: Transaction, userId: string): Promise<number> {
+async function publishHistoryChange(transaction: Transaction, userId: string): Promise<number> {
   const revision = await repository.advanceHistoryRevision(transaction.database, userId);
   transaction.emitEvent([userId], 'history:update', { revision });
   return revision;
@@ -49,7 +49,7 @@ export function createImportedWorkouts({
       const { database } = transaction;
       const exerciseIds = listExerciseIds(workouts);
       const getExercise = await exercises.loadExerciseLookup(database, userId, exerciseIds);
-      const revision = await announceHistoryChange(transaction, userId);
+      const revision = await publishHistoryChange(transaction, userId);
       const workoutRows = workouts.map((workout) => ({
         ...buildWorkoutRow(userId, { workout, isAutoClosed: false }, getExercise),
         revision,
@@ -62,9 +62,9 @@ export function createImportedWorkouts({
       );
     },
 
-    async removeImportedWorkouts(transaction, userId, importId) {
+    async deleteImportedWorkouts(transaction, userId, importId) {
       await repository.deleteImportedWorkouts(transaction.database, userId, importId);
-      await announceHistoryChange(transaction, userId);
+      await publishHistoryChange(transaction, userId);
     },
   };
 }

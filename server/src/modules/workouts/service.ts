@@ -57,7 +57,7 @@ export function createWorkoutsService(dependencies: WorkoutsDependencies): Worko
     return merged;
   }
 
-  async function readSnapshots(snapshot: Database, userId: string) {
+  async function readTrainingSnapshots(snapshot: Database, userId: string) {
     const splitsSnapshot = await splits.getSnapshot(snapshot, userId);
     const history = await readHistorySnapshot(snapshot, userId, splitsSnapshot.splits, clock.now());
     return { splits: splitsSnapshot, history };
@@ -91,12 +91,15 @@ export function createWorkoutsService(dependencies: WorkoutsDependencies): Worko
       ).then(createTombstone),
 
     getHistorySnapshot: (userId) =>
-      runInSnapshot(database, async (snapshot) => (await readSnapshots(snapshot, userId)).history),
+      runInSnapshot(
+        database,
+        async (snapshot) => (await readTrainingSnapshots(snapshot, userId)).history,
+      ),
 
     getBootstrap: async (snapshot, user) => ({
       customExercises: await exercises.listCustomExercises(snapshot, user.id),
       exercisePreferences: await exercises.listPreferences(snapshot, user.id),
-      ...(await readSnapshots(snapshot, user.id)),
+      ...(await readTrainingSnapshots(snapshot, user.id)),
     }),
   };
 }

@@ -27,7 +27,7 @@ export interface WorkoutWriterDependencies
 
 type UpdateWorkout = (stored: StoredWorkout | undefined) => StoredWorkout;
 
-function getIfFinished(workout: Workout | undefined): Workout | null {
+function findFinishedVersion(workout: Workout | undefined): Workout | null {
   return workout?.status === 'finished' ? workout : null;
 }
 
@@ -53,7 +53,7 @@ export function writeWorkout(
     if (updated === stored?.workout) return updated;
     assertWorkoutLimits(updated);
 
-    const previous = getIfFinished(stored?.workout);
+    const previous = findFinishedVersion(stored?.workout);
     const exerciseIds = listExerciseIds(previous ? [previous, updated] : [updated]);
     const getExercise = await exercises.loadExerciseLookup(database, userId, exerciseIds);
     const storedRevision = stored?.workout.revision;
@@ -64,7 +64,7 @@ export function writeWorkout(
     if (!recipients) throw createNotFoundError('workoutId', workoutId);
     notifyOwner(emitEvent, userId, workout);
 
-    const current = getIfFinished(workout);
+    const current = findFinishedVersion(workout);
     if (previous || current) {
       const crewIds = await memberships.lockUserCrews(transaction, userId);
       const isAutoFinished = isAutoClosed;

@@ -15,7 +15,7 @@ function layOutPage(
   driftPerColumn = 0,
 ): RecognizedLine[] {
   const angle = (degrees * Math.PI) / 180;
-  const rotate = (x: number, y: number): Point => ({
+  const rotatePoint = (x: number, y: number): Point => ({
     x: Math.round(x * Math.cos(angle) - y * Math.sin(angle)),
     y: Math.round(x * Math.sin(angle) + y * Math.cos(angle)),
   });
@@ -30,10 +30,10 @@ function layOutPage(
           {
             text,
             corners: [
-              rotate(left, top),
-              rotate(right, top),
-              rotate(right, bottom),
-              rotate(left, bottom),
+              rotatePoint(left, top),
+              rotatePoint(right, top),
+              rotatePoint(right, bottom),
+              rotatePoint(left, bottom),
             ],
           },
         ];
@@ -115,7 +115,7 @@ describe('reconstructRows', () => {
     ]);
   });
 
-  test('returns the text of every line exactly once, whatever the geometry', () => {
+  test('returns the text of every line exactly once, for any geometry', () => {
     const point = fc.record({ x: fc.nat(500), y: fc.nat(500) });
     const line = fc.record({
       text: fc.constantFrom('Day 1', 'Day 2', 'Push', 'Squat 5x5', 'Bench', '3', 'notes'),

@@ -389,7 +389,7 @@ describe('arbitrary text', () => {
     );
   });
 
-  test('reads a plain exercise line whatever surrounds it', () => {
+  test('reads a plain exercise line among arbitrary lines', () => {
     fc.assert(
       fc.property(
         fc.array(line, { maxLength: 5 }),

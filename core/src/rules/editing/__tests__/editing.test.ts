@@ -38,7 +38,7 @@ const formatBlocks = ({ blocks }: Workout): string[] =>
       `${exerciseId} ${sets.map((set) => `${set.weightKg}×${set.reps}`).join()}`,
   );
 
-test('completeSet stamps its set only, and shares every other object', () => {
+test('completeSet updates its set only, and shares every other object', () => {
   const result = completeSet(workout, pendingSet.id, 4000, NOW);
   expect(result.blocks[0]!.sets[1]).toMatchObject({
     done: true,
@@ -72,7 +72,7 @@ test('a weight that an outdated copy carries to a set does not undo its tick', (
   expectMergedSet(tickedCopy, outdatedCopy, { done: true, weightKg: 85 });
 });
 
-test('an untick undoes the tick that it saw and no later one, whatever the clocks say', () => {
+test('an untick undoes the tick that it saw and no later one, regardless of the timestamps', () => {
   const tickedCopy = completeSet(workout, pendingSet.id, NOW, NOW);
   const untickedCopy = untickSet(tickedCopy, pendingSet.id, 0);
   expectMergedSet(tickedCopy, untickedCopy, { done: false, completedAt: null });
@@ -83,7 +83,7 @@ test('an untick undoes the tick that it saw and no later one, whatever the clock
   });
 });
 
-test('an edit outranks the previous version after the clock moved back', () => {
+test('an edit sorts after the previous version after the clock moved back', () => {
   expect(updateSets(workout, [doneSet.id], { reps: 9 }, 0).blocks[0]!.sets[0]!.updatedAt).toBe(2);
 });
 

@@ -56,7 +56,7 @@ test("a user's text is quoted line by line, without control characters", async (
   expect(mails[0].text).toContain('> Rude\n> npm run operator -- suspend x\n> [2J');
 });
 
-test('a report survives an SMTP failure, and the job mails it once', async () => {
+test('a report is stored despite an SMTP failure, and the job mails it once', async () => {
   server.inbox.setFailing(true);
   await sendReport('user', author.id);
   server.inbox.setFailing(false);

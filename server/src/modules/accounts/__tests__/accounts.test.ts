@@ -54,7 +54,7 @@ describe('updateProfile', () => {
     );
   });
 
-  test('tells crew-mates of a new name and of nothing else', async () => {
+  test('notifies crew-mates of a new displayName only', async () => {
     const { user, mate } = await createCrewMates();
     const events = await recordServerEvents(mate, 'user:update');
     await updateProfile(user, { bodyweightKg: 70 });
@@ -84,7 +84,7 @@ describe('updateProfile', () => {
 });
 
 describe('blocks', () => {
-  test('stop direct messages both ways until they are lifted', async () => {
+  test('stop direct messages both ways until they are removed', async () => {
     const { user, mate } = await createCrewMates();
     const threadId = getDirectThreadId(user.id, mate.id);
     await blockUser(user, mate.id);
@@ -124,7 +124,7 @@ describe('setSuspended', () => {
     expect((await findCrew(user, crewId)).members).toMatchObject([{ id: user.id, role: 'owner' }]);
   });
 
-  test('passes ownership on, and a suspended member does not inherit it', async () => {
+  test('transfers ownership, and a suspended member does not inherit it', async () => {
     const { user, mate, crewId } = await createCrewMates();
     const newestMember = await server.createUser();
     await joinCrew(newestMember, await findCrew(user, crewId));
@@ -147,7 +147,7 @@ describe('deleteAccount', () => {
     });
   });
 
-  test('closes the sockets, passes ownership on and leaves empty posts', async () => {
+  test('closes the sockets, transfers ownership and leaves empty posts', async () => {
     const { user, mate, crewId } = await createCrewMates();
     await sendMessage(user, crewId, 'Save me a rack');
     await deleteAccount(user);

@@ -35,7 +35,7 @@ test('the privacy page states the ML Kit exception', async () => {
   );
 });
 
-test('the deletion page deletes an account only after the right code', async () => {
+test('the deletion page deletes an account only after the correct code', async () => {
   const { email, request } = await server.createUser();
   await fetchPage('/delete-account', { email });
   const code = server.inbox.findLatestCode(email);

@@ -19,7 +19,7 @@ const { request } = createAnonymousClient(server.url);
 
 const sendSignUp = (body) => request(authRoutes.signUp, { body });
 
-/** Resolves the result's status, or the error code. */
+/** Returns the result's status, or the error code. */
 const verifyCode = (email: string, code: string) =>
   request(authRoutes.verifyCode, { body: { email, code } }).then(
     ({ status }) => status,
@@ -178,7 +178,7 @@ describe('sign-up', () => {
     await expect(sendSignUp(body)).rejects.toMatchObject({ code: 'expired_code' });
   });
 
-  test('a late retry does not revive a deleted account', async () => {
+  test('a late retry does not recreate a deleted account', async () => {
     const body = await prepareSignUp(server, generateEmail());
     await server.services.accounts.deleteAccount((await sendSignUp(body)).user.id);
     await expect(sendSignUp(body)).rejects.toMatchObject({ code: 'expired_code' });

@@ -157,7 +157,7 @@ test('sign-out revokes one session and can be repeated', async () => {
   expect((await otherDevice.request(accountRoutes.getAccount)).user.id).toBe(user.id);
 });
 
-test('a session id is no token', async () => {
+test('a session id is not accepted as a token', async () => {
   const { token } = await server.createUser();
   await expect(server.services.auth.authenticateToken(getSessionId(token))).rejects.toMatchObject({
     status: 401,

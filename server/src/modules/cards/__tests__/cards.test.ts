@@ -75,7 +75,7 @@ test('an edit updates the post, removes the replaced selfie and reaches no crew 
   expect([await isStored(firstId), await isStored(secondId)]).toEqual([false, true]);
 });
 
-test('deleteCard removes the post and media, keeps the workout, and no later post revives it', async () => {
+test('deleteCard removes the post and media, keeps the workout, and no later post restores it', async () => {
   const { author, mate, cardId, listPosts } = await createScenario();
   const selfieMediaId = await uploadMedia(author);
   await postCard(author, cardId, { selfieMediaId, caption: 'Private' });
@@ -94,7 +94,7 @@ test('deleteCard removes the post and media, keeps the workout, and no later pos
   expect((await getWorkout(author, cardId)).status).toBe('finished');
 });
 
-test('the post follows an edit of its workout and goes with its deletion', async () => {
+test('the post follows an edit of its workout and is removed by its deletion', async () => {
   const { author, workout, cardId, listPosts } = await createScenario(
     buildWorkout({ blocks: [buildBlock('bench-press', [[375, 5]])] }),
   );

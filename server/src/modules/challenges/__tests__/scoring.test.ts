@@ -32,7 +32,7 @@ test('most_workouts scores only counted workouts that started in the window, and
   expect(await listStandings(id)).toEqual(['Alex 1 winner', 'Jo 1 winner', 'Sam 0']);
 });
 
-test('a late sync revises the result and its post for 24 h, and then no more', async () => {
+test('a late sync revises the result and its post for 24 h, and not afterwards', async () => {
   const { alex, jo, crew, logWorkout, listPosts, listStandings } = await createScenario(server);
   const { id } = await createChallenge(alex, crew.id);
   server.clock.setTime(END_TIME + 22.5 * HOUR_MS);
@@ -134,7 +134,7 @@ test('crew_goal finishes as soon as everyone reaches the target, and has no winn
   expect(await listStandings(missed.id)).toEqual(['Alex 2', 'Jo 1', 'Sam 1']);
 });
 
-test('a score change is announced to the crew', async () => {
+test('a score change emits challenge:update to the crew', async () => {
   const { alex, jo, crew, logWorkout } = await createScenario(server);
   const { id } = await createChallenge(alex, crew.id);
   const updates = await recordServerEvents(jo, 'challenge:update');

@@ -107,7 +107,7 @@ describe('joinCrew', () => {
 });
 
 describe('owner actions', () => {
-  test('are forbidden to a member and hidden from a stranger', async () => {
+  test('are forbidden to a member and hidden from a non-member', async () => {
     const { crew, maya, sam } = await createCrewOfThree();
     const params = { crewId: crew.id };
     const requests = [maya, await server.createUser()].flatMap((user) => [
@@ -148,7 +148,7 @@ describe('owner actions', () => {
 });
 
 describe('leaveCrew', () => {
-  test('passes ownership to the longest-standing member', async () => {
+  test('transfers ownership to the longest-standing member', async () => {
     const { crew, owner, maya, sam } = await createCrewOfThree();
     await leaveCrew(maya, crew.id);
     await joinCrew(maya, crew);

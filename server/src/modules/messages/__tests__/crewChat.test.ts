@@ -42,13 +42,13 @@ describe('sendMessage', () => {
     expect(await listMessages(maya, threadId)).toEqual([message]);
   });
 
-  test('stores one message for concurrent retries, and revives no deleted one', async () => {
+  test('stores one message for concurrent retries, and restores no deleted one', async () => {
     const { owner, maya, threadId } = await createChat();
     const messageId = randomUUID();
-    const sendAgain = () => sendMessage(owner, threadId, 'Once', messageId);
-    await Promise.all([sendAgain(), sendAgain(), sendAgain()]);
+    const retrySend = () => sendMessage(owner, threadId, 'Once', messageId);
+    await Promise.all([retrySend(), retrySend(), retrySend()]);
     await owner.request(messageRoutes.deleteMessage, { params: { messageId } });
-    expect(await sendAgain()).toMatchObject({ status: 'deleted', body: null });
+    expect(await retrySend()).toMatchObject({ status: 'deleted', body: null });
     expect(await listMessages(maya, threadId)).toHaveLength(1);
     await expect(sendMessage(maya, threadId, 'Mine', messageId)).rejects.toMatchObject({
       code: 'not_found',

@@ -18,7 +18,7 @@ import { deleteWorkout, editSet, saveWorkout } from '../../../../../test/support
 const server = await startTestServer();
 afterAll(server.close);
 
-function buildSession(dayIndex: number, set: SetSpecification, exerciseId = 'bench-press') {
+function buildExerciseWorkout(dayIndex: number, set: SetSpecification, exerciseId = 'bench-press') {
   const startedAt = TEST_START_TIME + (dayIndex - 10) * DAY_MS;
   return buildWorkout({ startedAt, blocks: [buildBlock(exerciseId, [set])] });
 }
@@ -29,8 +29,8 @@ async function createLifter() {
   return {
     user,
     crew,
-    finishSession: (...input: Parameters<typeof buildSession>) =>
-      saveWorkout(user, buildSession(...input)),
+    finishWorkout: (...input: Parameters<typeof buildExerciseWorkout>) =>
+      saveWorkout(user, buildExerciseWorkout(...input)),
     setBodyweight: (bodyweightKg: number) => updateProfile(user, { bodyweightKg }),
     listPrs: async (crewId = crew.id) =>
       (await listCrewPosts(user, crewId, 'pr')).map(
@@ -48,12 +48,12 @@ async function createLifter() {
 
 describe('PR posts', () => {
   test('a PR and its rank are posted once to every crew, also after retries', async () => {
-    const { user, crew, finishSession, listPrs, listPostedTiers } = await createLifter();
+    const { user, crew, finishWorkout, listPrs, listPostedTiers } = await createLifter();
     const secondCrew = await createCrew(user);
-    await finishSession(0, [60, 10]);
+    await finishWorkout(0, [60, 10]);
     expect(await listPrs()).toEqual([]);
 
-    const workout = buildSession(1, [80, 5]);
+    const workout = buildExerciseWorkout(1, [80, 5]);
     await Promise.all([saveWorkout(user, workout), saveWorkout(user, workout)]);
     await saveWorkout(user, workout);
     for (const { id } of [crew, secondCrew]) {
@@ -63,8 +63,8 @@ describe('PR posts', () => {
   });
 
   test('an active or discarded workout posts nothing', async () => {
-    const { user, finishSession, listPrs } = await createLifter();
-    await finishSession(0, [50, 5]);
+    const { user, finishWorkout, listPrs } = await createLifter();
+    await finishWorkout(0, [50, 5]);
     const workout = await saveWorkout(user, buildWorkout({ status: 'active' }));
     expect(await listPrs()).toEqual([]);
     await deleteWorkout(user, workout.id);
@@ -79,15 +79,15 @@ describe('PR posts', () => {
     ['pull-up', [0, 8], [0, 10], ['0×10 reps']],
     ['assisted-dip', [30, 8], [40, 8], []],
   ])('%s %j followed by %j posts %j', async (exerciseId, firstSet, secondSet, expected) => {
-    const { finishSession, listPrs } = await createLifter();
-    await finishSession(0, firstSet, exerciseId);
-    await finishSession(1, secondSet, exerciseId);
+    const { finishWorkout, listPrs } = await createLifter();
+    await finishWorkout(0, firstSet, exerciseId);
+    await finishWorkout(1, secondSet, exerciseId);
     expect(await listPrs()).toEqual(expected);
   });
 
   test('two blocks of one exercise give one post', async () => {
-    const { user, finishSession, listPrs } = await createLifter();
-    await finishSession(0, [30, 5], 'overhead-press');
+    const { user, finishWorkout, listPrs } = await createLifter();
+    await finishWorkout(0, [30, 5], 'overhead-press');
     const blocks = [
       buildBlock('overhead-press', [[50, 5]]),
       buildBlock('overhead-press', [[45, 10]]),
@@ -98,8 +98,8 @@ describe('PR posts', () => {
 
   test('correcting 375×5 to 37.5×5 changes the record, rank, card and posts', async () => {
     const lifter = await createLifter();
-    await lifter.finishSession(0, [40, 5]);
-    const workout = await lifter.finishSession(1, [375, 5]);
+    await lifter.finishWorkout(0, [40, 5]);
+    const workout = await lifter.finishWorkout(1, [375, 5]);
     await postCard(lifter.user, workout.id);
     expect(await lifter.listPostedTiers()).toEqual([1, 7]);
     expect(await lifter.listCardMarks()).toEqual([true]);
@@ -115,9 +115,9 @@ describe('PR posts', () => {
   });
 
   test('an edit revises the posts in place and reaches no crew that was joined later', async () => {
-    const { user, finishSession, listPrs, listPostedTiers } = await createLifter();
-    await finishSession(0, [20, 5]);
-    const workout = await finishSession(1, [375, 5]);
+    const { user, finishWorkout, listPrs, listPostedTiers } = await createLifter();
+    await finishWorkout(0, [20, 5]);
+    const workout = await finishWorkout(1, [375, 5]);
     const laterCrew = await createCrew(user);
     const lowered = await saveWorkout(user, editSet(workout, { weightKg: 37.5 }));
     expect([await listPrs(), await listPostedTiers()]).toEqual([['37.5×5 e1rm,weight'], [1]]);
@@ -127,11 +127,11 @@ describe('PR posts', () => {
   });
 
   test('an edit retracts the changed posts from a crew that the user has left', async () => {
-    const { user, finishSession, listPrs } = await createLifter();
+    const { user, finishWorkout, listPrs } = await createLifter();
     const formerMate = await server.createUser();
     const formerCrew = await createCrew(formerMate, [user]);
-    await finishSession(0, [20, 5]);
-    const workout = await finishSession(1, [40, 5]);
+    await finishWorkout(0, [20, 5]);
+    const workout = await finishWorkout(1, [40, 5]);
     await leaveCrew(user, formerCrew.id);
     expect(await listCrewPosts(formerMate, formerCrew.id)).toMatchObject([
       { kind: 'pr' },
@@ -144,44 +144,44 @@ describe('PR posts', () => {
   });
 
   test('deleting a workout restores the earlier records and removes its posts', async () => {
-    const { user, finishSession, listPrs, listPostedTiers } = await createLifter();
-    await finishSession(0, [60, 8]);
-    await deleteWorkout(user, (await finishSession(1, [80, 5])).id);
+    const { user, finishWorkout, listPrs, listPostedTiers } = await createLifter();
+    await finishWorkout(0, [60, 8]);
+    await deleteWorkout(user, (await finishWorkout(1, [80, 5])).id);
     expect([await listPrs(), await listPostedTiers()]).toEqual([[], [2]]);
     expect(await getProfile(user)).toMatchObject({ workoutCount: 1, ranks: [{ e1rmKg: 76 }] });
   });
 
   test("a heavier earlier workout that syncs late retracts the later one's PR and card mark", async () => {
-    const { user, finishSession, listPrs, listCardMarks } = await createLifter();
-    await finishSession(0, [60, 5]);
-    await postCard(user, (await finishSession(2, [70, 5])).id);
-    await finishSession(1, [80, 5]);
+    const { user, finishWorkout, listPrs, listCardMarks } = await createLifter();
+    await finishWorkout(0, [60, 5]);
+    await postCard(user, (await finishWorkout(2, [70, 5])).id);
+    await finishWorkout(1, [80, 5]);
     expect([await listPrs(), await listCardMarks()]).toEqual([['80×5 e1rm,weight'], [false]]);
   });
 
   test('a past PR that is already beaten is not posted', async () => {
-    const { finishSession, listPrs } = await createLifter();
-    await finishSession(0, [60, 5]);
-    await finishSession(2, [80, 5]);
-    await finishSession(1, [70, 5]);
+    const { finishWorkout, listPrs } = await createLifter();
+    await finishWorkout(0, [60, 5]);
+    await finishWorkout(2, [80, 5]);
+    await finishWorkout(1, [70, 5]);
     expect(await listPrs()).toEqual(['80×5 e1rm,weight']);
   });
 });
 
 describe('bodyweight changes', () => {
   test('a tier that is lost and regained is not announced again', async () => {
-    const { finishSession, setBodyweight, listPostedTiers, getTier } = await createLifter();
-    await finishSession(0, [70, 5]);
+    const { finishWorkout, setBodyweight, listPostedTiers, getTier } = await createLifter();
+    await finishWorkout(0, [70, 5]);
     await setBodyweight(90);
     expect(await getTier()).toBe(2);
-    await finishSession(1, [80, 5]);
+    await finishWorkout(1, [80, 5]);
     await setBodyweight(80);
     expect([await getTier(), await listPostedTiers()]).toEqual([3, [3]]);
   });
 
   test('a higher tier is announced, and retracted only by a correction within a day', async () => {
-    const { finishSession, setBodyweight, listPostedTiers } = await createLifter();
-    await finishSession(0, [80, 5]);
+    const { finishWorkout, setBodyweight, listPostedTiers } = await createLifter();
+    await finishWorkout(0, [80, 5]);
     await setBodyweight(27);
     expect(await listPostedTiers()).toEqual([3, 7]);
     await setBodyweight(72);
@@ -191,9 +191,9 @@ describe('bodyweight changes', () => {
     expect(await listPostedTiers()).toEqual([3, 4]);
   });
 
-  test('its announcement goes with the workout that supported it', async () => {
-    const { user, finishSession, setBodyweight, listPostedTiers } = await createLifter();
-    const workout = await finishSession(0, [80, 5]);
+  test('deleting the workout that supported a tier retracts its announcement', async () => {
+    const { user, finishWorkout, setBodyweight, listPostedTiers } = await createLifter();
+    const workout = await finishWorkout(0, [80, 5]);
     await setBodyweight(72);
     await deleteWorkout(user, workout.id);
     expect(await listPostedTiers()).toEqual([]);

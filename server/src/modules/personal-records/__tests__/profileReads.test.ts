@@ -36,9 +36,9 @@ test('a crew-mate reads ranks, records and posted cards, nothing private, and no
   await postCard(owner, posted.id, { caption: 'Easy' });
   await deleteCard(owner, deleted.id);
 
-  const requestAll = () =>
+  const sendReadRequests = () =>
     [getProfile, listHistory, getComparison].map((read) => read(mate, owner.id));
-  const responses = await Promise.all(requestAll());
+  const responses = await Promise.all(sendReadRequests());
   expect(responses).toMatchObject([
     { workoutCount: 3, ranks: [{ lift: 'bench', tier: 3, e1rmKg: 76 }] },
     { items: [{ workoutId: posted.id, card: { caption: 'Easy' } }] },
@@ -49,7 +49,7 @@ test('a crew-mate reads ranks, records and posted cards, nothing private, and no
 
   await leaveCrew(mate, crew.id);
   const refusal = { reason: { code: 'not_found' } };
-  expect(await Promise.allSettled(requestAll())).toMatchObject([refusal, refusal, refusal]);
+  expect(await Promise.allSettled(sendReadRequests())).toMatchObject([refusal, refusal, refusal]);
 });
 
 test('history pages list every workout once, also with equal start times', async () => {

@@ -94,7 +94,7 @@ test('a late workout is compared with the goal of its own week', async () => {
   expect(await getStreak()).toBe(2);
 });
 
-test('deleting a workout takes back neither a met week nor its drop', async () => {
+test('deleting a workout revokes neither a met week nor its drop', async () => {
   const { member, getStreak } = await createCrewWithMissingWorkout();
   const workout = await saveCountedWorkout(member, WEEK_2);
   await closeWeeksAt(server, WEEK_3);

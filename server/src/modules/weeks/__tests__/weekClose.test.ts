@@ -51,7 +51,7 @@ test('closeDueWeeks resets streakWeeks when one member is below weeklyGoal', asy
   expect((await listStreakPosts())[1]).toMatchObject({ outcome: 'missed', previousStreakWeeks: 1 });
 });
 
-test("a crew's first week is not met vacuously, and an inactive crew gets no post", async () => {
+test("a crew's first week is not met without workouts, and an inactive crew gets no post", async () => {
   const { listOutcomes, listStreakPosts } = await createCrewOfTwo(server);
   await closeWeeksAt(server, WEEK_2);
   expect(await listOutcomes()).toEqual(['missed']);

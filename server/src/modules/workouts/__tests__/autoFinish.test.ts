@@ -74,7 +74,7 @@ test('sets from a device that was offline extend an auto-finished workout', asyn
   expect(countDoneSets(merged)).toBe(2);
 });
 
-test('a workout finished offline survives the auto-discard of its empty copy', async () => {
+test('a workout finished offline is kept after the auto-discard of its empty copy', async () => {
   const staleCopy = startWorkout();
   await autoFinishWorkout(user, staleCopy);
   const ending = { status: 'finished', endedAt: parseYesterdayTime('19:00') } as const;
@@ -85,7 +85,7 @@ test('a workout finished offline survives the auto-discard of its empty copy', a
   expect(countDoneSets(merged)).toBe(1);
 });
 
-test("the user's edit of the duration and their deletion outlast a late active copy", async () => {
+test('a late active copy undoes neither an edit of the duration nor a deletion', async () => {
   const activeCopy = tickSet(startWorkout(), 0, '18:40');
   const finished = await autoFinishWorkout(user, activeCopy);
   const endedAt = parseYesterdayTime('18:30');

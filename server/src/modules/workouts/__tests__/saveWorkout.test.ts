@@ -65,7 +65,7 @@ describe('saveWorkout', () => {
     ]);
   });
 
-  test('only a tombstone removes a set, and a late copy does not revive it', async () => {
+  test('only a tombstone removes a set, and a late copy does not restore it', async () => {
     const workout = await saveWorkout(user, buildWorkout());
     const [deletedSet, ...keptSets] = workout.blocks[0]!.sets;
 
@@ -218,7 +218,7 @@ describe('saveWorkoutDelta', () => {
 });
 
 describe('discarding and deleting', () => {
-  test('a deletion empties the workout, and a late retry revives nothing', async () => {
+  test('a deletion empties the workout, and a late retry does not restore it', async () => {
     const workout = await saveWorkout(user, buildWorkout({ note: 'Sore shoulder' }));
     const tombstone = await deleteWorkout(user, workout.id);
 
@@ -231,7 +231,7 @@ describe('discarding and deleting', () => {
     });
   });
 
-  test('a deletion that overtakes the first save still holds', async () => {
+  test('a deletion that arrives before the first save still applies', async () => {
     const workout = buildWorkout();
     await deleteWorkout(user, workout.id);
     expect((await saveWorkout(user, workout)).status).toBe('discarded');
@@ -245,7 +245,7 @@ describe('discarding and deleting', () => {
     expect((await saveWorkout(user, { ...workout, status: 'discarded' })).status).toBe('discarded');
   });
 
-  test('a workout that another device finished survives a discard, with the sets of both', async () => {
+  test('a workout that another device finished is kept after a discard, with the sets of both', async () => {
     const activeCopy = tickSet(buildActiveWorkout(), 0);
     await saveWorkout(user, finishWorkout(activeCopy));
     const merged = await saveWorkout(user, { ...tickSet(activeCopy, 2), status: 'discarded' });

@@ -102,14 +102,14 @@ test('last-time numbers follow an edit, a moved start and a deletion', async () 
   expect(await getLastBenchWeightKg(user)).toBe(60);
 });
 
-test('removing an import restores the earlier numbers, and a late edit revives nothing', async () => {
+test('removing an import restores the earlier numbers, and a late edit recreates no workout', async () => {
   const user = await server.createUser();
   const own = await saveWorkout(user, buildBenchWorkout(5, 60));
   const importId = await importWorkouts(user, [buildBenchWorkout(1, 90)]);
   const [imported] = (await getSnapshot(user)).workouts;
 
   await server.services.runTransaction((transaction) =>
-    server.services.workouts.removeImportedWorkouts(transaction, user.id, importId),
+    server.services.workouts.deleteImportedWorkouts(transaction, user.id, importId),
   );
   const lateEdit = await saveWorkout(user, editSet(imported!, { reps: 9 }));
 

@@ -8,21 +8,21 @@ import type { CosmeticsService } from '../cosmetics/service';
 import { createNotFoundError } from '../errors';
 import { createRemoval, saveChanges, type MessageChange } from './messageChanges';
 import { findMessage } from './readRepository';
-import { assertThreadWritable, type AccessDependencies } from './threadAccess';
+import { assertThreadWritable, type ThreadAccessDependencies } from './threadAccess';
 import { findLastSequence, lockThreads, type LockedThread } from './threadRepository';
 import { deleteReaction, insertReaction } from './writeRepository';
 
-export interface MessageActions {
+export interface MessageOperations {
   /** Rejects with `not_found` unless the user is a member of the message's thread. */
   getMessage: (database: Database, userId: string, messageId: string) => Promise<Message>;
   deleteMessage: (userId: string, messageId: string) => Promise<Message>;
   /** Deletes any message, on behalf of the operator. */
-  removeMessage: (transaction: Transaction, messageId: string) => Promise<Message>;
+  deleteMessageAsOperator: (transaction: Transaction, messageId: string) => Promise<Message>;
   changeReaction: (messageId: string, change: ReactionChange) => Promise<Message>;
 }
 
-export interface MessageActionDependencies
-  extends AccessDependencies, Pick<Infrastructure, 'runTransaction'> {
+export interface MessageOperationDependencies
+  extends ThreadAccessDependencies, Pick<Infrastructure, 'runTransaction'> {
   cosmetics: CosmeticsService;
 }
 
@@ -46,8 +46,9 @@ async function lockMessageAsMember(
   userId: string,
 ): Promise<LockedMessage> {
   const lockedMessage = await lockMessage(transaction, messageId);
-  if (!lockedMessage.thread.memberIds.includes(userId))
+  if (!lockedMessage.thread.memberIds.includes(userId)) {
     throw createNotFoundError('messageId', messageId);
+  }
   return lockedMessage;
 }
 
@@ -83,7 +84,9 @@ async function saveReaction(
   });
 }
 
-export function createMessageActions(dependencies: MessageActionDependencies): MessageActions {
+export function createMessageOperations(
+  dependencies: MessageOperationDependencies,
+): MessageOperations {
   const { cosmetics, memberships, runTransaction, users } = dependencies;
   return {
     async getMessage(database, userId, messageId) {
@@ -108,7 +111,7 @@ export function createMessageActions(dependencies: MessageActionDependencies): M
         return saveDeletion(transaction, lockedMessage);
       }),
 
-    removeMessage: async (transaction, messageId) =>
+    deleteMessageAsOperator: async (transaction, messageId) =>
       saveDeletion(transaction, await lockMessage(transaction, messageId)),
 
     changeReaction: (messageId, change) =>
