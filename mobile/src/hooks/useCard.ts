@@ -1,10 +1,10 @@
 import { cardRoutes, EMPTY_DECORATION, type Card } from '@rackmates/core/models/cards';
-import { ApiError } from '@rackmates/core/models/errors';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { computeCardStats, listCardBlocks } from '@rackmates/core/rules/cardStats';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { resolveCardState, selectCardSources } from '../services/cards/cardState';
+import { isNotFoundError } from '../services/requestErrors';
 import { useCurrentUser } from '../stores/authStore';
 import { useCardsStore } from '../stores/cardsStore';
 import { getExercise } from '../stores/exercisesStore';
@@ -55,7 +55,7 @@ export function useCard(cardId: string, { requiresDecoration = false } = {}): Ca
   const isWorkoutDeleted = useWorkoutsStore(({ deletedWorkoutIds }) =>
     deletedWorkoutIds.includes(cardId),
   );
-  const isRemoved = isWorkoutDeleted || (error instanceof ApiError && error.code === 'not_found');
+  const isRemoved = isWorkoutDeleted || isNotFoundError(error);
   const fetchedCard = isRemoved ? undefined : cachedCard;
   const localSources = useCardsStore(useShallow((state) => selectCardSources(state, cardId)));
 

@@ -1,13 +1,13 @@
 import { cardDecorationSchema, type Card, type CardDecoration } from '@rackmates/core/models/cards';
-import { useNavigation, type NavigationAction } from '@react-navigation/native';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { goBack } from '../navigation/actions';
 import { getCardSync, useCardsStore } from '../stores/cardsStore';
 import { useConnectionStore } from '../stores/connectionStore';
-import { confirmAction } from '../stores/dialogStore';
+import { confirmDiscardChanges } from '../stores/dialogStore';
 import { pickPhoto, recoverPickedPhoto, type PhotoSource } from '../stores/photoPicker';
 import { showErrorToast, showToast } from '../stores/toastStore';
+import { useLeaveGuard } from './useLeaveGuard';
 
 const SELFIE_OPTIONS = {
   maxEdgePx: 1600,
@@ -37,47 +37,30 @@ function closeDraft({ id, status }: Card): void {
   else getCardSync().discardDraft(id);
 }
 
-function confirmDiscard({ status }: Card): Promise<boolean> {
-  return confirmAction({
-    title: 'Discard your changes?',
-    message:
-      status === 'draft'
-        ? 'Your card will show the stats alone, without your selfie, stickers, caption or song.'
-        : 'Your card stays as it was.',
-    confirmLabel: 'Discard',
-    cancelLabel: 'Keep editing',
-    isDestructive: true,
-  });
+async function confirmDiscardDraft(card: Card): Promise<boolean> {
+  const isConfirmed = await confirmDiscardChanges(
+    card.status === 'draft'
+      ? 'Your card will show the stats alone, without your selfie, stickers, caption or song.'
+      : 'Your card stays as it was.',
+  );
+  if (isConfirmed) closeDraft(card);
+  return isConfirmed;
 }
 
-/** Closes the draft however the screen is left, after asking when that would lose something. */
-function useCloseGuard(card: Card): void {
-  const navigation = useNavigation();
-  const handleRemove = useEffectEvent((action: NavigationAction, preventRemove: () => void) => {
-    // Post removes the draft and leaves in one event, so the rendered draft would be stale here.
-    const draft = useCardsStore.getState().drafts[card.id]?.entity.decoration;
-    if (!isChangedDecoration(card, draft)) return closeDraft(card);
-    preventRemove();
-    void confirmDiscard(card).then((isConfirmed) => {
-      if (!isConfirmed) return;
-      closeDraft(card);
-      navigation.dispatch(action);
-    });
-  });
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', (event) =>
-        handleRemove(event.data.action, () => event.preventDefault()),
-      ),
-    [navigation],
-  );
+/** Closes the draft, after a confirmation when that would lose a change. */
+function confirmLeaveEditor(card: Card): true | Promise<boolean> {
+  // Post removes the draft and leaves in one event, so the rendered draft would be stale here.
+  const draft = useCardsStore.getState().drafts[card.id]?.entity.decoration;
+  if (isChangedDecoration(card, draft)) return confirmDiscardDraft(card);
+  closeDraft(card);
+  return true;
 }
 
 export function useCardEditor(card: Card): CardEditorState {
   const draft = useCardsStore(({ drafts }) => drafts[card.id]?.entity.decoration);
   const decoration = draft ?? card.decoration;
   const [isSelfiePending, setIsSelfiePending] = useState(false);
-  useCloseGuard(card);
+  useLeaveGuard(() => confirmLeaveEditor(card));
 
   async function saveSelfie(uri: string | null): Promise<void> {
     // A photo that is ready only after the editor closed must not start a draft that reopens it.

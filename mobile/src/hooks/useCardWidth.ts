@@ -1,6 +1,7 @@
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../theme';
 import { CARD_ASPECT_RATIO } from '../utils/cardGeometry';
+import { clampValue } from '../utils/clampValue';
 
 const MIN_CARD_WIDTH = 240;
 const MAX_CARD_WIDTH = 440;
@@ -11,6 +12,6 @@ export function useCardWidth(reservedHeight: number): number {
   const { top, bottom } = useSafeAreaInsets();
   const widthByHeight = (height - top - bottom - reservedHeight) * CARD_ASPECT_RATIO;
   return Math.floor(
-    Math.min(width - 2 * spacing.lg, MAX_CARD_WIDTH, Math.max(MIN_CARD_WIDTH, widthByHeight)),
+    Math.min(width - 2 * spacing.lg, clampValue(widthByHeight, MIN_CARD_WIDTH, MAX_CARD_WIDTH)),
   );
 }

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { restartQueries } from '../services/queryClient';
+import { subscribeToAppState } from '../utils/appState';
 
 const QUERY_KEY_PREFIX = 'deviceStatus';
 
@@ -18,9 +18,6 @@ export function useDeviceStatus<Status extends string | boolean>(
     queryKey: [QUERY_KEY_PREFIX, name],
     queryFn: () => getStatus(),
   });
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', () => void refetch());
-    return () => subscription.remove();
-  }, [refetch]);
+  useEffect(() => subscribeToAppState(() => void refetch()), [refetch]);
   return data;
 }

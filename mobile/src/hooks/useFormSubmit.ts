@@ -7,7 +7,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { getErrorMessage } from '../services/errorMessages';
-import { NetworkError } from '../services/networkError';
+import { logUnexpectedError } from '../services/requestErrors';
 
 export interface FormSubmit {
   /** For both the button and the keyboard's return key; ignored while a submission is pending. */
@@ -29,7 +29,7 @@ export function useFormSubmit<Values extends FieldValues, Output>(
   const isPending = useRef(false);
 
   function showFailure(error: unknown): void {
-    if (!(error instanceof ApiError || error instanceof NetworkError)) console.error(error);
+    logUnexpectedError(error);
     const code = error instanceof ApiError ? error.code : undefined;
     const message = (code && messagesByErrorCode[code]) ?? getErrorMessage(error);
     setError((code && fieldsByErrorCode[code]) ?? 'root.server', { type: 'server', message });

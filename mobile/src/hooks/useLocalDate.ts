@@ -1,17 +1,17 @@
 import { SECOND_MS } from '@rackmates/core/rules/calendar';
 import dayjs from 'dayjs';
 import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 import { getNow } from '../services/appServices';
+import { subscribeToAppState } from '../utils/appState';
 
 const POLL_INTERVAL_MS = 5 * SECOND_MS;
 
 function subscribeToClock(onTick: () => void): () => void {
   const interval = setInterval(onTick, POLL_INTERVAL_MS);
-  const subscription = AppState.addEventListener('change', onTick);
+  const unsubscribe = subscribeToAppState(onTick);
   return () => {
     clearInterval(interval);
-    subscription.remove();
+    unsubscribe();
   };
 }
 

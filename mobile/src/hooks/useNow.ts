@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { getNow } from '../services/appServices';
+import { subscribeToAppState } from '../utils/appState';
 
 /** Re-renders the caller every `intervalMs`; call it in the smallest component that shows the time. */
 export function useNow(intervalMs: number): number {
@@ -8,10 +8,10 @@ export function useNow(intervalMs: number): number {
   useEffect(() => {
     const updateNow = (): void => setNow(getNow());
     const interval = setInterval(updateNow, intervalMs);
-    const subscription = AppState.addEventListener('change', updateNow);
+    const unsubscribe = subscribeToAppState(updateNow);
     return () => {
       clearInterval(interval);
-      subscription.remove();
+      unsubscribe();
     };
   }, [intervalMs]);
   return now;

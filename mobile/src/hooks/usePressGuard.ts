@@ -1,7 +1,6 @@
-import { ApiError } from '@rackmates/core/models/errors';
 import { useRef, useState } from 'react';
 import type { GestureResponderEvent } from 'react-native';
-import { NetworkError } from '../services/networkError';
+import { logUnexpectedError } from '../services/requestErrors';
 import { showErrorToast } from '../stores/toastStore';
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
@@ -73,7 +72,7 @@ export function usePressGuard(
     setIsPending(true);
     result
       .catch((error: unknown) => {
-        if (!(error instanceof ApiError || error instanceof NetworkError)) console.error(error);
+        logUnexpectedError(error);
         showErrorToast(error);
       })
       .finally(() => setIsPending(false));

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { confirmAction } from '../stores/dialogStore';
+import { confirmDiscardChanges } from '../stores/dialogStore';
 
 interface SheetDismissal {
   /** The sheet's `key`. It changes when the user keeps editing, to reopen a sheet that was dragged shut. */
@@ -11,16 +11,10 @@ interface SheetDismissal {
 export function useSheetDismissal(isDirty: boolean, onClose: () => void): SheetDismissal {
   const [sheetKey, setSheetKey] = useState(0);
 
-  async function confirmDiscard(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: 'Discard your changes?',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
-    if (isConfirmed) onClose();
+  async function confirmDismissal(): Promise<void> {
+    if (await confirmDiscardChanges()) onClose();
     else setSheetKey(sheetKey + 1);
   }
 
-  return { sheetKey, dismissSheet: isDirty ? () => void confirmDiscard() : onClose };
+  return { sheetKey, dismissSheet: isDirty ? () => void confirmDismissal() : onClose };
 }

@@ -1,23 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 import { getChatClient, useThread } from '../stores/chatStore';
 import { suppressThreadNotifications } from '../stores/messageNotifications';
-
-function subscribeToAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
-
-const isAppInForeground = (): boolean => AppState.currentState !== 'background';
+import { isAppInBackground, subscribeToAppState } from '../utils/appState';
 
 /**
  * Opens a thread, and marks it read while its newest messages are on screen. Returns the
  * `sequence` at which the unread marker belongs; the marker stays after the messages are read.
  */
 export function useThreadReading(threadId: string, isAtLatest: boolean): number | undefined {
-  const isInForeground = useSyncExternalStore(subscribeToAppState, isAppInForeground);
-  const isOnScreen = useIsFocused() && isInForeground;
+  const isInBackground = useSyncExternalStore(subscribeToAppState, isAppInBackground);
+  const isOnScreen = useIsFocused() && !isInBackground;
   const isReading = isOnScreen && isAtLatest;
   const unreadSequences = useThread(threadId)?.unreadSequences;
   const firstUnreadSequence = unreadSequences?.[0];

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ClosedChallenges } from '../components/challenges/ClosedChallenges';
-import { NoCrewState } from '../components/challenges/NoCrewState';
 import { OpenChallenges } from '../components/challenges/OpenChallenges';
+import { CrewRequiredState } from '../components/crews/CrewRequiredState';
 import { Button, ChipGroup, Screen, ScreenHeader } from '../components/ui';
 import { openScreen } from '../navigation/actions';
 import { useIsOffline } from '../stores/connectionStore';
@@ -28,7 +28,7 @@ export default function ChallengesScreen(): ReactElement {
   if (!hasCrew)
     return (
       <Screen header={header}>
-        <NoCrewState />
+        <CrewRequiredState feature="challenges" />
       </Screen>
     );
   return (

@@ -1,7 +1,7 @@
 import type { Crew } from '@rackmates/core/models/crews';
 import type { ReactElement } from 'react';
 import { ChallengeForm } from '../components/challenges/ChallengeForm';
-import { NoCrewState } from '../components/challenges/NoCrewState';
+import { CrewRequiredState } from '../components/crews/CrewRequiredState';
 import { Screen, ScreenHeader } from '../components/ui';
 import type { ScreenProps } from '../navigation/screens';
 import { useCrew, useCrews } from '../stores/crewsStore';
@@ -19,7 +19,7 @@ export default function CreateChallengeScreen({
     <ChallengeForm initialCrew={crew} initialOpponentId={findOpponentId(crew)} />
   ) : (
     <Screen header={<ScreenHeader title="New challenge" backButton="close" />}>
-      <NoCrewState />
+      <CrewRequiredState feature="challenges" />
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import { useCrew } from '../stores/crewsStore';
 
 export default function CrewChatScreen({ params }: ScreenProps<'CrewChat'>): ReactElement {
   const crew = useCrew(params.crewId);
-  if (!crew) return <UnavailableScreen subject="crew" />;
+  if (!crew) return <UnavailableScreen feature="crew" />;
   return (
     <ChatView
       threadId={crew.id}

@@ -10,7 +10,7 @@ import { useCrew } from '../stores/crewsStore';
 
 export default function CrewSettingsScreen({ params }: ScreenProps<'CrewSettings'>): ReactElement {
   const crew = useCrew(params.crewId);
-  if (!crew) return <UnavailableScreen subject="crew" />;
+  if (!crew) return <UnavailableScreen feature="crew" />;
   return (
     <Screen header={<ScreenHeader title="Crew settings" subtitle={crew.name} />}>
       <InviteCard crew={crew} />

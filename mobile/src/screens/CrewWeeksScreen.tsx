@@ -7,7 +7,7 @@ import type { ScreenProps } from '../navigation/screens';
 
 export default function CrewWeeksScreen({ params }: ScreenProps<'CrewWeeks'>): ReactElement {
   const week = useCrewWeek(params.crewId);
-  if (!week) return <UnavailableScreen subject="crew" />;
+  if (!week) return <UnavailableScreen feature="crew" />;
   return (
     <Screen
       isScrollable={false}

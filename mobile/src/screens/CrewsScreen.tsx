@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { DirectThreadList } from '../components/chat/DirectThreadList';
 import { CrewCard } from '../components/crews/CrewCard';
-import { FirstDownloadState } from '../components/sync/FirstDownloadState';
-import { Button, EmptyState, Notice, Row, Screen, ScreenHeader } from '../components/ui';
-import { useAccountDataStatus } from '../hooks/useAccountDataStatus';
+import { AccountEmptyState } from '../components/sync/AccountEmptyState';
+import { Button, Notice, Row, Screen, ScreenHeader } from '../components/ui';
 import { openScreen } from '../navigation/actions';
 import { useIsOffline } from '../stores/connectionStore';
 import { useCrews } from '../stores/crewsStore';
@@ -12,16 +11,16 @@ const openCreateCrew = (): void => openScreen('CreateCrew');
 const openJoinCrew = (): void => openScreen('JoinCrew');
 
 function NoCrewsState(): ReactElement {
-  if (useAccountDataStatus() !== 'loaded') return <FirstDownloadState subject="Your crews" />;
   return (
-    <EmptyState
+    <AccountEmptyState
+      subject="Your crews"
       icon="groups"
       title="Lift with your friends"
       message="A crew shares a chat, a weekly goal and a streak. Your workouts and records are posted there for you."
     >
       <Button label="Create a crew" onPress={openCreateCrew} />
       <Button label="Join with a code" variant="secondary" onPress={openJoinCrew} />
-    </EmptyState>
+    </AccountEmptyState>
   );
 }
 
@@ -42,7 +41,7 @@ export default function CrewsScreen(): ReactElement {
   return (
     <Screen header={header}>
       {hasCrews && isOffline && (
-        <Notice icon="cloud-off" message="Offline. You can still read and write messages." />
+        <Notice icon="cloud-off" message="You're offline. You can still read and write messages." />
       )}
       {hasCrews ? crews.map((crew) => <CrewCard key={crew.id} crew={crew} />) : <NoCrewsState />}
       <DirectThreadList />

@@ -16,6 +16,7 @@ import {
 import { useFormSubmit } from '../hooks/useFormSubmit';
 import { openScreen } from '../navigation/actions';
 import { deleteAccount } from '../stores/sessionActions';
+import { DELETED_USER_NAME } from '../utils/userNames';
 
 const formSchema = z.object({
   confirmation: z.string().trim().pipe(z.literal(DELETE_CONFIRMATION)),
@@ -36,7 +37,7 @@ export default function DeleteAccountScreen(): ReactElement {
         />
       }
     >
-      <Text color="textSecondary">This happens at once and cannot be undone.</Text>
+      <Text color="textSecondary">This happens at once and can&apos;t be undone.</Text>
       <ListSection>
         <ListRow
           icon="fitness-center"
@@ -46,7 +47,7 @@ export default function DeleteAccountScreen(): ReactElement {
         <ListRow
           icon="forum"
           title="Your messages are erased"
-          subtitle="Direct messages go, and your crew posts show “Deleted user”"
+          subtitle={`Direct messages go, and your crew posts show “${DELETED_USER_NAME}”`}
         />
         <ListRow
           icon="groups"

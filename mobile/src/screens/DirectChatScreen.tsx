@@ -15,6 +15,6 @@ export default function DirectChatScreen({ params }: ScreenProps<'DirectChat'>):
   return peer ? (
     <DirectChat threadId={threadId} peer={peer} />
   ) : (
-    <UnavailableScreen subject="directThread" />
+    <UnavailableScreen feature="directThread" />
   );
 }

@@ -1,10 +1,10 @@
-import { ApiError } from '@rackmates/core/models/errors';
 import { profileRoutes } from '@rackmates/core/models/profiles';
 import type { ReactElement } from 'react';
 import { MemberProfile } from '../components/profile/MemberProfile';
 import { EmptyState, ErrorState, LoadingState, Screen, ScreenHeader } from '../components/ui';
 import { useApiQuery } from '../hooks/useApiQuery';
 import type { ScreenProps } from '../navigation/screens';
+import { isNotFoundError } from '../services/requestErrors';
 import { usePublicUser } from '../stores/crewsStore';
 
 export default function MemberProfileScreen({
@@ -12,7 +12,7 @@ export default function MemberProfileScreen({
 }: ScreenProps<'MemberProfile'>): ReactElement {
   const { data: profile, error, refetch } = useApiQuery(profileRoutes.getProfile, { params });
   const knownUser = usePublicUser(params.userId);
-  const isPrivate = error instanceof ApiError && error.code === 'not_found';
+  const isPrivate = isNotFoundError(error);
   if (profile && !isPrivate) return <MemberProfile profile={profile} />;
   return (
     <Screen header={<ScreenHeader title={knownUser?.displayName ?? 'Profile'} />}>

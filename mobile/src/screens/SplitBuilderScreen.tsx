@@ -3,9 +3,8 @@ import { ImportPlanRow } from '../components/splits/ImportPlanRow';
 import { NameField } from '../components/splits/NameField';
 import { SplitDaysEditor } from '../components/splits/SplitDaysEditor';
 import { StarterSplitList } from '../components/splits/StarterSplitList';
-import { FirstDownloadState } from '../components/sync/FirstDownloadState';
-import { Button, Deferred, EmptyState, ListSection, Screen, ScreenHeader } from '../components/ui';
-import { useAccountDataStatus } from '../hooks/useAccountDataStatus';
+import { AccountEmptyState } from '../components/sync/AccountEmptyState';
+import { Button, Deferred, ListSection, Screen, ScreenHeader } from '../components/ui';
 import { DEFAULT_SPLIT_NAME, useSplitBuilder } from '../hooks/useSplitBuilder';
 import { goBack, openScreen } from '../navigation/actions';
 import type { ScreenProps } from '../navigation/screens';
@@ -25,15 +24,15 @@ function BuilderFooter({ splitId }: { splitId: string }): ReactElement {
 }
 
 function MissingSplitState(): ReactElement {
-  if (useAccountDataStatus() !== 'loaded') return <FirstDownloadState subject="This split" />;
   return (
-    <EmptyState
+    <AccountEmptyState
+      subject="This split"
       icon="event-busy"
       title="Split not found"
       message="It may have been deleted on another device."
     >
       <Button label="Go back" variant="secondary" onPress={goBack} />
-    </EmptyState>
+    </AccountEmptyState>
   );
 }
 

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { ImportPlanRow } from '../components/splits/ImportPlanRow';
 import { SplitCard } from '../components/splits/SplitCard';
-import { FirstDownloadState } from '../components/sync/FirstDownloadState';
-import { Button, EmptyState, ListRow, ListSection, Screen, ScreenHeader } from '../components/ui';
-import { useAccountDataStatus } from '../hooks/useAccountDataStatus';
+import { AccountEmptyState } from '../components/sync/AccountEmptyState';
+import { Button, ListRow, ListSection, Screen, ScreenHeader } from '../components/ui';
 import { openScreen } from '../navigation/actions';
 import { checkSplitLimit } from '../stores/splitActions';
 import { useSplits } from '../stores/splitsStore';
@@ -13,15 +12,15 @@ function openNewSplit(): void {
 }
 
 function NoSplitsState(): ReactElement {
-  if (useAccountDataStatus() !== 'loaded') return <FirstDownloadState subject="Your splits" />;
   return (
-    <EmptyState
+    <AccountEmptyState
+      subject="Your splits"
       icon="event-note"
       title="No splits yet"
       message="A split is your training days in order, each with its exercises."
     >
       <Button label="Create your split" variant="tonal" onPress={openNewSplit} />
-    </EmptyState>
+    </AccountEmptyState>
   );
 }
 

@@ -1,8 +1,8 @@
 import type { Bootstrap } from '@rackmates/core/models/bootstrap';
 import type { ServerEventName, ServerEvents } from '@rackmates/core/models/serverEvents';
-import { AppState } from 'react-native';
 import type { AccountStorage } from '../services/accountStorage';
 import { getServices } from '../services/appServices';
+import { subscribeToAppState } from '../utils/appState';
 import { onBootstrap } from './bootstrapStore';
 
 /** The time from sign-in or start-up to sign-out. Its subscriptions end with it. */
@@ -35,12 +35,8 @@ export function createAccountSession(
       onBootstrap: (listener) => onStop(onBootstrap(listener)),
       onServerEvent: (name, listener) => onStop(socketClient.onServerEvent(name, listener)),
       onConnectionChange: (listener) => onStop(socketClient.onConnectionChange(listener)),
-      onForeground(listener) {
-        const subscription = AppState.addEventListener('change', (state) => {
-          if (state === 'active') listener();
-        });
-        onStop(() => subscription.remove());
-      },
+      onForeground: (listener) =>
+        onStop(subscribeToAppState((state) => state === 'active' && listener())),
     },
   };
 }

@@ -4,6 +4,7 @@ import type { EditContext } from '@rackmates/core/rules/editing/sets';
 import { completeSet, recordActivity, untickSet } from '@rackmates/core/rules/editing/workouts';
 import { findSet, isRoundComplete, type SetLocation } from '@rackmates/core/rules/workoutProgress';
 import { getNow, getServices } from '../services/appServices';
+import { clampValue } from '../utils/clampValue';
 import { getCurrentUser } from './authStore';
 import { getExercisePreference } from './exercisesStore';
 import { startRest, stopRest, useRestStore } from './restStore';
@@ -48,7 +49,7 @@ export function markSetDone(setId: string, reportedAt = getNow()): void {
   if (!location || location.set.done) return;
   const now = getNow();
   // A watch reports the time by its own clock.
-  const completedAt = Math.min(now, Math.max(location.workout.startedAt, Math.round(reportedAt)));
+  const completedAt = clampValue(Math.round(reportedAt), location.workout.startedAt, now);
   const workout = completeSet(location.workout, setId, completedAt, now);
   saveWorkout(recordActivity(workout, completedAt));
 

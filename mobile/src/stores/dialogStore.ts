@@ -49,3 +49,13 @@ export async function confirmAction({
   });
   return choice !== null;
 }
+
+export function confirmDiscardChanges(message?: string): Promise<boolean> {
+  return confirmAction({
+    title: 'Discard your changes?',
+    message,
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    isDestructive: true,
+  });
+}

@@ -1,6 +1,6 @@
-import { ApiError } from '@rackmates/core/models/errors';
 import { liveWorkoutRoutes, type LiveWorkout } from '@rackmates/core/models/liveWorkouts';
 import { getServices } from '../services/appServices';
+import { isNotFoundError } from '../services/requestErrors';
 import { createAccountStore } from './accountStore';
 import { showToast } from './toastStore';
 import { startWorkout } from './workoutLifecycle';
@@ -65,7 +65,7 @@ export async function joinLiveWorkout(workoutId: string): Promise<void> {
     );
     await startWorkout(template);
   } catch (error) {
-    if (!(error instanceof ApiError && error.code === 'not_found')) throw error;
+    if (!isNotFoundError(error)) throw error;
     showToast({ message: 'That workout has ended' });
     await refreshLiveWorkouts();
   }

@@ -1,8 +1,8 @@
 import type { Message } from '@rackmates/core/models/messages';
-import { AppState } from 'react-native';
 import { getServices } from '../services/appServices';
 import { describeMessage } from '../services/chat/messagePreviews';
 import type { PushNotification } from '../services/device/pushGateway';
+import { isAppInBackground } from '../utils/appState';
 import type { Unsubscribe } from '../utils/emitter';
 import { createAccountStore } from './accountStore';
 import { getActiveWorkout } from './activeWorkout';
@@ -25,7 +25,7 @@ function isSilenced({ threadId, senderId, post }: Message): boolean {
     (senderId !== null && getBlockedUserIds().has(senderId)) ||
     // A crew-mate's Finish is a burst of posts, whose banners would cover the workout's header.
     (post !== null && getActiveWorkout() !== undefined) ||
-    (visibleThreadIds.has(threadId) && AppState.currentState !== 'background') ||
+    (visibleThreadIds.has(threadId) && !isAppInBackground()) ||
     useChatStore.getState().threadsById[threadId]?.isMuted === true
   );
 }
@@ -45,7 +45,7 @@ export function createMessageNotification(message: Message): PushNotification | 
 }
 
 export function presentNotification(notification: PushNotification): void {
-  if (AppState.currentState === 'background') {
+  if (isAppInBackground()) {
     getServices()
       .localNotifications.scheduleNotification({
         ...notification,

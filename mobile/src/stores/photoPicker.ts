@@ -46,7 +46,7 @@ async function requestCameraAccess(purpose: string): Promise<boolean> {
   if ((await ImagePicker.requestCameraPermissionsAsync()).granted) return true;
   await offerSystemSettings(
     'Camera access is off',
-    `Rackmates needs the camera to ${purpose}. Allow it in Settings, or choose a photo from your library instead.`,
+    `Rackmates needs the camera to ${purpose}. Allow it in your phone's settings, or choose a photo from your library instead.`,
   );
   return false;
 }

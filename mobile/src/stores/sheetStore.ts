@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { create } from 'zustand';
+import { omitKey } from '../utils/omitKey';
 
 interface OpenSheet {
   content: ReactNode;
@@ -14,8 +15,5 @@ export function setSheet(id: string, sheet: OpenSheet): void {
 }
 
 export function removeSheet(id: string): void {
-  useSheetStore.setState(
-    (sheets) => Object.fromEntries(Object.entries(sheets).filter(([sheetId]) => sheetId !== id)),
-    true,
-  );
+  useSheetStore.setState((sheets) => omitKey(sheets, id), true);
 }

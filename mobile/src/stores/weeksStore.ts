@@ -1,6 +1,7 @@
 import { weekRoutes, weekStatusSchema, type WeekStatus } from '@rackmates/core/models/weeks';
 import { z } from 'zod';
 import { getServices } from '../services/appServices';
+import { omitKey } from '../utils/omitKey';
 import { createAccountStore } from './accountStore';
 import { getCurrentUser } from './authStore';
 import { useCrewsStore } from './crewsStore';
@@ -39,7 +40,7 @@ export function applyWeekStatus(status: WeekStatus): void {
 
 export function removeWeekStatus(crewId: string): void {
   useWeeksStore.setState(({ statuses }) => ({
-    statuses: Object.fromEntries(Object.entries(statuses).filter(([id]) => id !== crewId)),
+    statuses: omitKey(statuses, crewId),
   }));
 }
 

@@ -4,6 +4,7 @@ import {
   MIN_STICKER_SCALE,
   type PlacedSticker,
 } from '@rackmates/core/models/cards';
+import { clampValue } from './clampValue';
 
 /** Every length on a card is designed at this width and scaled with the card. */
 export const CARD_DESIGN_WIDTH = 358;
@@ -32,11 +33,6 @@ export function createPlacedSticker(id: StickerId, stickerCount: number): Placed
     scale: 1,
     ...(START_POSITIONS[stickerCount % START_POSITIONS.length] ?? START_POSITIONS[0]),
   };
-}
-
-function clampValue(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(max, Math.max(min, value));
 }
 
 /** Keeps the centre on the card and the scale and rotation within the schema's ranges. */

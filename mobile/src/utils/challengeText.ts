@@ -10,8 +10,8 @@ import type { Unit } from '@rackmates/core/models/primitives';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@rackmates/core/rules/calendar';
 import { getInvitationExpiry } from '@rackmates/core/rules/challengeLifecycle';
 import { formatCount, formatOneRepMax, formatShortDate } from './format';
+import { DELETED_USER_NAME } from './userNames';
 
-export const DELETED_USER_NAME = 'Deleted user';
 const MAX_LISTED_NAMES = 3;
 
 const DECLINE_TEXTS: Partial<Record<ChallengeCloseReason, string>> = {

@@ -7,7 +7,7 @@ import {
   MIN_COUNTED_DURATION_SEC,
 } from '@rackmates/core/rules/workoutStats';
 import dayjs from 'dayjs';
-import { formatCount, formatDuration } from './format';
+import { formatCount, formatDuration, formatTimer } from './format';
 
 /** "set 2", "warm-up 1" */
 export function formatSetName({
@@ -15,6 +15,11 @@ export function formatSetName({
   setNumber,
 }: Pick<SetPosition, 'isWarmup' | 'setNumber'>): string {
   return `${isWarmup ? 'warm-up' : 'set'} ${setNumber}`;
+}
+
+/** "1:30", "Off" */
+export function formatRestTime(restSec: number): string {
+  return restSec === 0 ? 'Off' : formatTimer(restSec);
 }
 
 export function getDefaultWorkoutName(startedAt: number): string {

@@ -9,7 +9,7 @@ import {
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, layoutStyles, radii, sizes } from '../../theme';
-import { Column, Row, Text } from '../ui';
+import { Column, FieldError, FieldLabel, Row, Text } from '../ui';
 
 const LABEL = 'Code';
 
@@ -47,9 +47,7 @@ export function CodeField<Values extends FieldValues, Output>({
 
   return (
     <Column gap="xs">
-      <Text aria-hidden variant="captionBold" color="textSecondary">
-        {LABEL}
-      </Text>
+      <FieldLabel>{LABEL}</FieldLabel>
       <View>
         <Row aria-hidden gap="sm">
           {Array.from({ length: EMAIL_CODE_LENGTH }, (_, index) => (
@@ -82,11 +80,7 @@ export function CodeField<Values extends FieldValues, Output>({
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>
-      {error && (
-        <Text role="alert" variant="caption" color="error">
-          {errorText}
-        </Text>
-      )}
+      {error && <FieldError>{errorText}</FieldError>}
     </Column>
   );
 }

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme';
-import { Column, FormTextField, IconButton, Text } from '../ui';
+import { Column, FieldLabel, FormTextField, IconButton } from '../ui';
 
 interface PasswordFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -23,9 +23,7 @@ export function PasswordField<Values extends FieldValues, Output>({
   const [isVisible, setIsVisible] = useState(false);
   return (
     <Column gap="xs">
-      <Text aria-hidden variant="captionBold" color="textSecondary">
-        {props.label}
-      </Text>
+      <FieldLabel>{props.label}</FieldLabel>
       <View>
         <FormTextField
           {...props}

@@ -9,7 +9,7 @@ import { confirmAction } from '../../stores/dialogStore';
 import { signUp } from '../../stores/signInStore';
 import { BodyweightField, DisplayNameField, UnitChips } from '../settings/ProfileFields';
 import { parseBodyweightKg, profileSetupFormSchema } from '../settings/profileFormSchemas';
-import { Column, SubmitButton, Text } from '../ui';
+import { Column, FieldLabel, SubmitButton } from '../ui';
 import { AuthScreen } from './AuthScreen';
 import { PasswordField } from './PasswordField';
 import { TermsCheckbox } from './TermsCheckbox';
@@ -82,9 +82,7 @@ export function ProfileSetupForm(
         onSubmitEditing={() => setFocus('bodyweight')}
       />
       <Column>
-        <Text aria-hidden variant="captionBold" color="textSecondary">
-          I lift in
-        </Text>
+        <FieldLabel>I lift in</FieldLabel>
         <UnitChips value={unit.value} onChange={unit.onChange} />
       </Column>
       <BodyweightField

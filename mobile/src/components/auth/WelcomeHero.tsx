@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 import { colors, layoutStyles } from '../../theme';
+import { clampValue } from '../../utils/clampValue';
 import { Logo, Pill } from '../ui';
 
 const MIN_SIZE = 180;
@@ -19,7 +20,7 @@ const ARC_COLORS = [colors.accent, colors.info, colors.reward, colors.success];
 export function WelcomeHero(): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const availableHeight = useWindowDimensions().height - top - bottom - RESERVED_HEIGHT;
-  const size = Math.min(MAX_SIZE, Math.max(MIN_SIZE, availableHeight));
+  const size = clampValue(availableHeight, MIN_SIZE, MAX_SIZE);
   return (
     <View aria-hidden style={[layoutStyles.centered, styles.hero]}>
       <Svg width={size} height={size} viewBox="-50 -50 100 100">

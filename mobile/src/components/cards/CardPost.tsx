@@ -9,6 +9,7 @@ import { usePublicUser } from '../../stores/crewsStore';
 import { startWorkout } from '../../stores/workoutLifecycle';
 import { sizes, spacing } from '../../theme';
 import { formatTime } from '../../utils/format';
+import { FORMER_MEMBER_NAME } from '../../utils/userNames';
 import { Button, Card, Text, Touchable } from '../ui';
 import { CardCanvas } from './CardCanvas';
 import { CardStatsView } from './CardStatsView';
@@ -42,7 +43,7 @@ export function CardPost({
   onLongPress,
 }: CardPostProps): ReactElement {
   const { stats, decoration } = post;
-  const authorName = usePublicUser(senderId)?.displayName ?? 'Former member';
+  const authorName = usePublicUser(senderId)?.displayName ?? FORMER_MEMBER_NAME;
   const width = Math.min(MAX_POST_WIDTH, useSafeAreaFrame().width - ROW_INSET);
   const hasArtwork = decoration.selfieMediaId !== null || decoration.stickers.length > 0;
   return (

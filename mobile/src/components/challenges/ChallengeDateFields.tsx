@@ -12,8 +12,7 @@ import {
 import { getNow } from '../../services/appServices';
 import { formatChallengeDuration } from '../../utils/challengeText';
 import { formatRelativeDate } from '../../utils/format';
-import { ChipGroup, DatePickerSheet, ListRow, ListSection } from '../ui';
-import { FormSection } from './FormSection';
+import { ChipGroup, DatePickerSheet, FormSection, ListRow, ListSection } from '../ui';
 
 const DURATION_OPTIONS = [
   { value: 3, label: '3 days' },

@@ -4,8 +4,7 @@ import type { ChallengeFieldsProps } from '../../hooks/useChallengeForm';
 import { useCurrentUserId } from '../../stores/authStore';
 import { useBlockedUserIds } from '../../stores/blockedUsersStore';
 import { useCrews } from '../../stores/crewsStore';
-import { ChipGroup, Notice, Text } from '../ui';
-import { FormSection } from './FormSection';
+import { ChipGroup, FieldError, FormSection, Notice } from '../ui';
 
 const SCOPE_OPTIONS = [
   { value: 'crew', label: 'Whole crew' },
@@ -27,11 +26,7 @@ function OpponentField({ values, errors, onChange, crew }: ScopeFieldsProps): Re
     );
   return (
     <FormSection title="Opponent">
-      {errors.opponentId && (
-        <Text role="alert" variant="caption" color="error">
-          Choose who you want to take on.
-        </Text>
-      )}
+      {errors.opponentId && <FieldError>Choose who you want to take on.</FieldError>}
       <ChipGroup
         label="Opponent"
         options={options}

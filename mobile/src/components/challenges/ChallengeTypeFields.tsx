@@ -8,8 +8,8 @@ import { StyleSheet } from 'react-native';
 import { getTypeChanges, type ChallengeFieldsProps } from '../../hooks/useChallengeForm';
 import { spacing } from '../../theme';
 import { getChallengeLiftName } from '../../utils/challengeText';
-import { Card, ChipGroup, Column, Icon, Stepper, Text, type IconName } from '../ui';
-import { FormSection } from './FormSection';
+import { clampValue } from '../../utils/clampValue';
+import { Card, ChipGroup, Column, FormSection, Icon, Stepper, Text, type IconName } from '../ui';
 
 const TYPE_OPTIONS: {
   type: ChallengeInput['type'];
@@ -88,7 +88,7 @@ export function ChallengeTypeFields({ values, onChange }: ChallengeFieldsProps):
             label="workouts each"
             valueText={String(target)}
             onStep={(direction) =>
-              onChange({ target: Math.min(MAX_CHALLENGE_TARGET, Math.max(1, target + direction)) })
+              onChange({ target: clampValue(target + direction, 1, MAX_CHALLENGE_TARGET) })
             }
           />
         </FormSection>

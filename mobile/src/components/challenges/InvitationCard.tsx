@@ -7,12 +7,12 @@ import { openScreen } from '../../navigation/actions';
 import { acceptChallenge, confirmDeclineChallenge } from '../../stores/challengeActions';
 import { layoutStyles } from '../../theme';
 import {
-  DELETED_USER_NAME,
   formatChallengeDuration,
   formatTimeLeft,
   getChallengeTitle,
 } from '../../utils/challengeText';
 import { formatShortDate } from '../../utils/format';
+import { DELETED_USER_NAME } from '../../utils/userNames';
 import { Avatar, Button, Card, Column, Row, Text, Touchable } from '../ui';
 import type { ButtonProps } from '../ui/Button';
 

@@ -9,7 +9,7 @@ import {
 } from '../../stores/messageDraftsStore';
 import { colors, layoutStyles, radii, sizes, spacing, textVariants } from '../../theme';
 import { formatCount, formatInteger } from '../../utils/format';
-import { Column, Icon, MAX_FONT_SCALE, Row, Text, Touchable } from '../ui';
+import { Column, FieldError, Icon, MAX_FONT_SCALE, Row, Text, Touchable } from '../ui';
 
 const MAX_INPUT_HEIGHT = 3 * sizes.touchTarget;
 
@@ -27,10 +27,10 @@ export function Composer({ threadId, recipientName, onSend }: ComposerProps): Re
   return (
     <Column gap="xs">
       {excessLength > 0 && (
-        <Text role="alert" variant="caption" color="error">
+        <FieldError>
           A message holds up to {formatInteger(MAX_MESSAGE_LENGTH)} characters. Remove{' '}
           {formatCount(excessLength, 'character')}.
-        </Text>
+        </FieldError>
       )}
       <Row gap="sm" align="flex-end">
         <View style={[layoutStyles.fill, styles.field]}>

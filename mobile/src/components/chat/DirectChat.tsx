@@ -1,9 +1,10 @@
 import type { PublicUser } from '@rackmates/core/models/users';
 import type { ReactElement } from 'react';
 import { USER_MESSAGE_BY_ERROR_CODE } from '../../services/errorMessages';
-import { unblockUser, useBlockedUserIds } from '../../stores/blockedUsersStore';
+import { useBlockedUserIds } from '../../stores/blockedUsersStore';
 import { useCrews } from '../../stores/crewsStore';
-import { Button, EmptyState, Notice, ScreenHeader } from '../ui';
+import { BlockedUserNotice } from '../safety/BlockedUserNotice';
+import { EmptyState, Notice, ScreenHeader } from '../ui';
 import { ChatView } from './ChatView';
 import { DirectChatMenu } from './DirectChatMenu';
 
@@ -17,9 +18,7 @@ export function DirectChat({ threadId, peer }: DirectChatProps): ReactElement {
   const isCrewMate = sharedCrews.length > 0;
   const isBlocked = useBlockedUserIds().has(peer.id);
   const readOnlyNotice = isBlocked ? (
-    <Notice icon="block" message={`You blocked ${peer.displayName}.`}>
-      <Button label="Unblock" variant="link" size="medium" onPress={() => unblockUser(peer)} />
-    </Notice>
+    <BlockedUserNotice user={peer} />
   ) : (
     <Notice icon="lock" message={USER_MESSAGE_BY_ERROR_CODE.thread_read_only} />
   );

@@ -1,8 +1,8 @@
 import type { PublicUser } from '@rackmates/core/models/users';
 import { useState, type ReactElement } from 'react';
 import { openScreen } from '../../navigation/actions';
-import { confirmBlockUser, unblockUser } from '../../stores/blockedUsersStore';
 import { getChatClient, useThread } from '../../stores/chatStore';
+import { createBlockAction } from '../safety/createBlockAction';
 import { ReportSheet } from '../safety/ReportSheet';
 import { ActionSheet, IconButton } from '../ui';
 import { chatStyles } from './chatLayout';
@@ -47,12 +47,7 @@ export function DirectChatMenu({
               onPress: () => getChatClient().setThreadMuted(threadId, !isMuted),
             },
             { icon: 'flag', title: 'Report', onPress: () => setOpenSheet('report') },
-            {
-              icon: 'block',
-              title: isBlocked ? 'Unblock' : 'Block',
-              isDestructive: !isBlocked,
-              onPress: () => (isBlocked ? unblockUser(peer) : confirmBlockUser(peer)),
-            },
+            createBlockAction(peer, isBlocked),
           ]}
         />
       )}

@@ -10,6 +10,7 @@ import { useCurrentUser, useCurrentUserId } from '../../stores/authStore';
 import { getChatClient } from '../../stores/chatStore';
 import { colors, layoutStyles, radii, sizes, spacing } from '../../theme';
 import { formatTime } from '../../utils/format';
+import { DELETED_USER_NAME } from '../../utils/userNames';
 import { Button, Icon, Row, Text } from '../ui';
 import { BubbleRow } from './BubbleRow';
 import { ReactionChips } from './ReactionChips';
@@ -104,7 +105,7 @@ export const DeletedMessageRow = memo(function DeletedMessageRow({
 }: Omit<MessageRowProps<Message>, 'onOpenActions'>): ReactElement {
   const isOwn = useCurrentUserId() === message.senderId;
   const sender = useMessageSender(message);
-  const senderName = message.status === 'anonymized' ? 'Deleted user' : sender?.displayName;
+  const senderName = message.status === 'anonymized' ? DELETED_USER_NAME : sender?.displayName;
   return (
     <View style={isGroupStart && styles.groupStart}>
       <BubbleRow isOwn={isOwn} avatarUser={isGroupEnd && senderName ? (sender ?? null) : undefined}>

@@ -2,10 +2,10 @@ import { DEFAULT_EQUIPPED, type PublicUser } from '@rackmates/core/models/users'
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { layoutStyles, sizes, spacing } from '../../theme';
-import { getChatColor } from '../../theme/cosmeticColors';
+import { FORMER_MEMBER_NAME } from '../../utils/userNames';
 import { ChatBubbleFrame } from '../cosmetics/ChatBubbleFrame';
-import { UserBadge } from '../cosmetics/UserBadge';
-import { Row, Text, Touchable } from '../ui';
+import { SenderName } from '../cosmetics/SenderName';
+import { Text, Touchable } from '../ui';
 
 interface TextBubbleProps {
   body: string;
@@ -23,7 +23,7 @@ export function TextBubble({
   showsSender,
   onOpenActions,
 }: TextBubbleProps): ReactElement {
-  const { displayName = 'Former member', equipped = DEFAULT_EQUIPPED } = sender ?? {};
+  const { displayName = FORMER_MEMBER_NAME, equipped = DEFAULT_EQUIPPED } = sender ?? {};
   return (
     <Touchable
       testID="text-message"
@@ -35,18 +35,7 @@ export function TextBubble({
       style={[layoutStyles.shrink, styles.touchArea]}
     >
       <ChatBubbleFrame equipped={equipped} isOwn={isOwn}>
-        {showsSender && (
-          <Row gap="xs">
-            <Text
-              variant="captionBold"
-              numberOfLines={1}
-              style={[layoutStyles.shrink, { color: getChatColor(equipped.color).accent }]}
-            >
-              {displayName}
-            </Text>
-            {sender && <UserBadge user={sender} />}
-          </Row>
-        )}
+        {showsSender && <SenderName sender={sender} />}
         <Text color={isOwn ? 'onAccent' : 'text'}>{body}</Text>
       </ChatBubbleFrame>
     </Touchable>

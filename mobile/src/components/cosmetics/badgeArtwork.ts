@@ -1,5 +1,6 @@
 import type { CosmeticItem } from '@rackmates/core/catalog/cosmetics';
 import type { badgeColors } from '../../theme/cosmeticColors';
+import { createCirclePath } from '../../utils/svgPaths';
 
 export type BadgeId = CosmeticItem<'badge'>['id'];
 
@@ -8,11 +9,6 @@ interface BadgeLayer {
   color: keyof typeof badgeColors;
   path: string;
   strokeWidth?: number;
-}
-
-function createCirclePath(centerX: number, centerY: number, radius: number): string {
-  const arc = `a${radius} ${radius} 0 1 0`;
-  return `M${centerX - radius} ${centerY}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0z`;
 }
 
 export const BADGE_ARTWORK: Record<BadgeId, BadgeLayer[]> = {

@@ -4,7 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { useLiveUserIds } from '../../hooks/useLiveWorkouts';
 import { openScreen } from '../../navigation/actions';
 import { useCurrentUserId } from '../../stores/authStore';
-import { confirmBlockUser, unblockUser, useBlockedUserIds } from '../../stores/blockedUsersStore';
+import { useBlockedUserIds } from '../../stores/blockedUsersStore';
+import { createBlockAction } from '../safety/createBlockAction';
 import { ActionSheet, ListSection } from '../ui';
 import { confirmRemoveMember } from './crewDialogs';
 import { MemberRow } from './MemberRow';
@@ -28,11 +29,7 @@ function MemberSheet({ crew, member, onClose }: MemberSheetProps): ReactElement 
           title: 'Challenge to a 1v1',
           onPress: () => openScreen('CreateChallenge', { crewId: crew.id, opponentId: member.id }),
         },
-        {
-          icon: 'block',
-          title: isBlocked ? 'Unblock' : 'Block',
-          onPress: () => (isBlocked ? unblockUser(member) : confirmBlockUser(member)),
-        },
+        createBlockAction(member, isBlocked),
         isOwner && {
           icon: 'person-remove',
           title: 'Remove from crew',

@@ -1,5 +1,6 @@
 import { MAX_WEEKLY_GOAL, MIN_WEEKLY_GOAL } from '@rackmates/core/models/limits';
 import type { ReactElement } from 'react';
+import { clampValue } from '../../utils/clampValue';
 import { formatCount } from '../../utils/format';
 import { Stepper } from '../ui';
 
@@ -14,7 +15,7 @@ export function WeeklyGoalStepper({ value, onChange }: WeeklyGoalStepperProps): 
       label="weekly goal"
       valueText={formatCount(value, 'workout')}
       onStep={(direction) =>
-        onChange(Math.min(MAX_WEEKLY_GOAL, Math.max(MIN_WEEKLY_GOAL, value + direction)))
+        onChange(clampValue(value + direction, MIN_WEEKLY_GOAL, MAX_WEEKLY_GOAL))
       }
     />
   );

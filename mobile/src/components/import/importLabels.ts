@@ -24,7 +24,7 @@ export const HISTORY_SOURCE_LABELS: Record<HistorySource, string> = {
 export const FILE_ERROR_MESSAGES: Record<FileErrorCode, string> = {
   too_large: 'That file is too large. The limit is 25 MB.',
   unknown_layout:
-    "We couldn't find the date, exercise, weight and reps columns. Choose the CSV file that your app exported. If you edited it, save it as CSV UTF-8.",
+    "Couldn't find the date, exercise, weight and reps columns. Choose the CSV file that your app exported. If you edited it, save it as CSV UTF-8.",
   not_resumable:
     "That import can't be resumed. Choose the file again; workouts you already have won't be added twice.",
 };

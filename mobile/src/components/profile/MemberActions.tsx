@@ -2,18 +2,17 @@ import type { PublicUser } from '@rackmates/core/models/users';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { openScreen } from '../../navigation/actions';
-import { unblockUser, useBlockedUserIds } from '../../stores/blockedUsersStore';
+import { useBlockedUserIds } from '../../stores/blockedUsersStore';
 import { spacing } from '../../theme';
-import { Button, Notice, Row } from '../ui';
+import { BlockedUserNotice } from '../safety/BlockedUserNotice';
+import { Button, Row } from '../ui';
 
 export function MemberActions({ user }: { user: PublicUser }): ReactElement {
   const { id: userId } = user;
   if (useBlockedUserIds().has(userId)) {
     return (
       <View style={styles.container}>
-        <Notice icon="block" message={`You've blocked ${user.displayName}.`}>
-          <Button label="Unblock" variant="link" size="medium" onPress={() => unblockUser(user)} />
-        </Notice>
+        <BlockedUserNotice user={user} />
       </View>
     );
   }

@@ -1,6 +1,7 @@
 import type { PublicUser } from '@rackmates/core/models/users';
 import { useState, type ReactElement } from 'react';
-import { confirmBlockUser, useBlockedUserIds } from '../../stores/blockedUsersStore';
+import { useBlockedUserIds } from '../../stores/blockedUsersStore';
+import { createBlockAction } from '../safety/createBlockAction';
 import { ReportSheet } from '../safety/ReportSheet';
 import { ActionSheet, IconButton } from '../ui';
 
@@ -17,12 +18,7 @@ export function MemberMenu({ user }: { user: PublicUser }): ReactElement {
           onClose={closeSheet}
           actions={[
             { title: 'Report', icon: 'flag', onPress: () => setOpenSheet('report') },
-            !isBlocked && {
-              title: 'Block',
-              icon: 'block',
-              isDestructive: true,
-              onPress: () => confirmBlockUser(user),
-            },
+            !isBlocked && createBlockAction(user, isBlocked),
           ]}
         />
       )}

@@ -4,6 +4,7 @@ import { openScreen } from '../../navigation/actions';
 import { useCurrentUserId } from '../../stores/authStore';
 import { usePublicUser } from '../../stores/crewsStore';
 import { layoutStyles, radii, sizes, spacing } from '../../theme';
+import { FORMER_MEMBER_NAME } from '../../utils/userNames';
 import { Row, Text, Touchable } from '../ui';
 
 export interface AchievementPostSource {
@@ -36,7 +37,7 @@ export function AchievementPost(props: AchievementPostProps): ReactElement {
       <Row gap="sm" style={[styles.pill, { backgroundColor }]}>
         {icon}
         <Text variant="captionBold" style={[layoutStyles.shrink, { color }]}>
-          {sender?.displayName ?? 'A former member'} {achievementText}
+          {sender?.displayName ?? FORMER_MEMBER_NAME} {achievementText}
         </Text>
       </Row>
     </Touchable>

@@ -112,7 +112,7 @@ export function RecordList({
         contentContainerStyle={styles.content}
         ListEmptyComponent={
           rows.length > 0 ? (
-            <EmptyState icon="search-off" title="No match" message="Try another name." />
+            <EmptyState icon="search-off" title="No records found" message="Try another name." />
           ) : (
             <EmptyState
               icon="emoji-events"

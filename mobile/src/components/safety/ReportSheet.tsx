@@ -13,7 +13,15 @@ import { useSheetDismissal } from '../../hooks/useSheetDismissal';
 import { getServices } from '../../services/appServices';
 import { showToast } from '../../stores/toastStore';
 import { formatInteger } from '../../utils/format';
-import { ChipGroup, FormTextField, Sheet, SubmitButton, Text, type ChipOption } from '../ui';
+import {
+  ChipGroup,
+  FieldError,
+  FormTextField,
+  Sheet,
+  SubmitButton,
+  Text,
+  type ChipOption,
+} from '../ui';
 
 const TITLES_BY_TARGET_TYPE: Record<ReportTarget['type'], string> = {
   message: 'Report message',
@@ -57,7 +65,7 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement
   return (
     <Sheet key={sheetKey} title={TITLES_BY_TARGET_TYPE[target.type]} onClose={dismissSheet}>
       <Text color="textSecondary">
-        What is wrong? Only the people who run Rackmates see your report.
+        What&apos;s wrong? Only the people who run Rackmates see your report.
       </Text>
       <ChipGroup
         label="Reason"
@@ -65,11 +73,7 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement
         value={reason.value}
         onChange={reason.onChange}
       />
-      {fieldState.invalid && (
-        <Text role="alert" variant="caption" color="error">
-          Choose a reason.
-        </Text>
-      )}
+      {fieldState.invalid && <FieldError>Choose a reason.</FieldError>}
       <FormTextField
         control={form.control}
         name="details"

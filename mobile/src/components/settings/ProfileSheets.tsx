@@ -55,7 +55,7 @@ export function BodyweightSheet({ onClose }: ProfileSheetProps): ReactElement {
   });
   const { sheetKey, dismissSheet } = useSheetDismissal(formState.isDirty, onClose);
   return (
-    <Sheet key={sheetKey} title="Your weight" onClose={dismissSheet}>
+    <Sheet key={sheetKey} title="Your bodyweight" onClose={dismissSheet}>
       <BodyweightField
         control={control}
         name="bodyweight"

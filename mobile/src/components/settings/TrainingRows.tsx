@@ -1,21 +1,18 @@
-import { MAX_REST_SEC } from '@rackmates/core/models/limits';
 import { useState, type ReactElement } from 'react';
 import { useCurrentUser } from '../../stores/authStore';
 import { updateProfile } from '../../stores/profileActions';
-import { formatTimer } from '../../utils/format';
-import { Button, ChipGroup, ListRow, Sheet, Stepper, Text, type StepDirection } from '../ui';
+import { formatRestTime } from '../../utils/workoutText';
+import { Button, ChipGroup, ListRow, Sheet, Text } from '../ui';
+import { RestTimeStepper } from '../workout/RestTimeStepper';
 import { UnitChips } from './ProfileFields';
 
-const REST_STEP_SEC = 15;
-
-const formatRest = (restSec: number): string => (restSec === 0 ? 'Off' : formatTimer(restSec));
-
-const REST_PRESETS = [0, 60, 90, 120, 180].map((value) => ({ value, label: formatRest(value) }));
+const REST_PRESETS = [0, 60, 90, 120, 180].map((value) => ({
+  value,
+  label: formatRestTime(value),
+}));
 
 function RestDefaultSheet({ onClose }: { onClose: () => void }): ReactElement {
   const [restSec, setRestSec] = useState(useCurrentUser().restDefaultSec);
-  const stepRest = (direction: StepDirection): void =>
-    setRestSec(Math.min(MAX_REST_SEC, Math.max(0, restSec + direction * REST_STEP_SEC)));
 
   function saveRestDefault(): void {
     updateProfile({ restDefaultSec: restSec });
@@ -27,12 +24,7 @@ function RestDefaultSheet({ onClose }: { onClose: () => void }): ReactElement {
       <Text color="textSecondary">
         Starts when you tick a set, unless the exercise has a rest time of its own.
       </Text>
-      <Stepper
-        label="rest time"
-        valueText={formatRest(restSec)}
-        valueVariant="title"
-        onStep={stepRest}
-      />
+      <RestTimeStepper restSec={restSec} valueVariant="title" onChange={setRestSec} />
       <ChipGroup
         label="Common rest times"
         options={REST_PRESETS}
@@ -57,7 +49,7 @@ export function TrainingRows(): ReactElement {
       <ListRow
         icon="timer"
         title="Rest timer"
-        value={formatRest(restDefaultSec)}
+        value={formatRestTime(restDefaultSec)}
         onPress={() => setIsEditingRest(true)}
       />
       {isEditingRest && <RestDefaultSheet onClose={() => setIsEditingRest(false)} />}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
+import { clampValue } from '../../utils/clampValue';
 
 interface ProgressBarProps {
   /** Read by screen readers. */
@@ -15,7 +16,7 @@ export function ProgressBar({
   progress,
   color = colors.accent,
 }: ProgressBarProps): ReactElement {
-  const percent = Math.round(Math.min(1, Math.max(0, progress)) * 100);
+  const percent = Math.round(clampValue(progress, 0, 1) * 100);
   return (
     <View
       accessible

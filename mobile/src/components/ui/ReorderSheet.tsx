@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { colors, layoutStyles, radii, sizes } from '../../theme';
+import { clampValue } from '../../utils/clampValue';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -41,7 +42,7 @@ function ReorderRow({
 }: ReorderRowProps): ReactElement {
   const dragOffset = useSharedValue(0);
   const clampOffset = (offset: number): number =>
-    Math.max(-index * ROW_HEIGHT, Math.min((rowCount - 1 - index) * ROW_HEIGHT, offset));
+    clampValue(offset, -index * ROW_HEIGHT, (rowCount - 1 - index) * ROW_HEIGHT);
   const getTargetIndex = (offset: number): number =>
     index + Math.round(clampOffset(offset) / ROW_HEIGHT);
   const gesture = usePanGesture({

@@ -3,6 +3,7 @@ import { useState, type ComponentRef, type ReactElement, type Ref } from 'react'
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, layoutStyles, radii, sizes, spacing, textVariants } from '../../theme';
+import { FieldLabel } from './FieldText';
 import { Column, Row } from './Flex';
 import { MAX_FONT_SCALE, Text } from './Text';
 
@@ -32,11 +33,7 @@ export function TextField({
   useAnnouncement(error);
   return (
     <Column gap="xs">
-      {!isLabelHidden && (
-        <Text aria-hidden variant="captionBold" color="textSecondary">
-          {label}
-        </Text>
-      )}
+      {!isLabelHidden && <FieldLabel>{label}</FieldLabel>}
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.textSecondary}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useCurrentUserId } from '../../stores/authStore';
 import { usePublicUser } from '../../stores/crewsStore';
 import { sizes } from '../../theme';
+import { DELETED_USER_NAME, FORMER_MEMBER_NAME } from '../../utils/userNames';
 import { MemberScoreBar } from '../crews/MemberScoreBar';
 import { Icon, Row, Text } from '../ui';
 
@@ -20,7 +21,7 @@ export function MemberProgressRow({
   note,
 }: MemberProgressRowProps): ReactElement {
   const user = usePublicUser(userId) ?? null;
-  const displayName = user?.displayName ?? (userId ? 'Former member' : 'Deleted user');
+  const displayName = user?.displayName ?? (userId ? FORMER_MEMBER_NAME : DELETED_USER_NAME);
   const name = userId === useCurrentUserId() ? 'You' : displayName;
   const isMet = workoutCount >= weeklyGoal;
   return (

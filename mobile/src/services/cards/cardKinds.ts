@@ -2,8 +2,8 @@ import { cardDecorationSchema, cardRoutes, type CardState } from '@rackmates/cor
 import { idSchema, timestampSchema } from '@rackmates/core/models/primitives';
 import { z } from 'zod';
 import type { ApiClient } from '../apiClient';
-import { ignoreNotFound } from '../ignoreNotFound';
 import type { EntityKind } from '../outbox/types';
+import { ignoreNotFound } from '../requestErrors';
 import { getWorkoutReference } from '../training/workoutKind';
 import type { MediaFiles } from './mediaFiles';
 

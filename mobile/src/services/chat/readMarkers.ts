@@ -1,6 +1,6 @@
 import { messageRoutes, type Thread } from '@rackmates/core/models/messages';
 import type { ApiClient } from '../apiClient';
-import { ignoreNotFound } from '../ignoreNotFound';
+import { ignoreNotFound } from '../requestErrors';
 import { createRetryingTask, type GetRetryDelayMs } from '../retryingTask';
 import type { ThreadCache } from './threadCache';
 import { advanceReadMarker } from './threadUpdates';

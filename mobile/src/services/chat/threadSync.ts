@@ -1,7 +1,7 @@
-import { ApiError } from '@rackmates/core/models/errors';
 import { messageRoutes, type Message, type Thread } from '@rackmates/core/models/messages';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import type { ApiClient } from '../apiClient';
+import { isNotFoundError } from '../requestErrors';
 import { createRetryingTask, type GetRetryDelayMs, type RetryingTask } from '../retryingTask';
 import type { ThreadCache } from './threadCache';
 import {
@@ -66,7 +66,7 @@ export function createThreadSync(dependencies: ThreadSyncDependencies): ThreadSy
       await fetchChanges(threadId);
       inaccessibleThreadIds.delete(threadId);
     } catch (error) {
-      if (!(error instanceof ApiError && error.code === 'not_found')) throw error;
+      if (!isNotFoundError(error)) throw error;
       inaccessibleThreadIds.add(threadId);
       cache.removeThread(threadId);
     }

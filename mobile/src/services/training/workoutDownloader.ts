@@ -5,8 +5,8 @@ import {
   type TrainingEvents,
 } from '@rackmates/core/models/training';
 import type { ApiClient } from '../apiClient';
-import { ignoreNotFound } from '../ignoreNotFound';
 import type { Replica } from '../outbox/replica';
+import { ignoreNotFound } from '../requestErrors';
 import { createRetryingTask, type GetRetryDelayMs } from '../retryingTask';
 import type { WorkoutEntity } from './workoutKind';
 

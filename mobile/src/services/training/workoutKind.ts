@@ -9,9 +9,9 @@ import { workoutSchema, type Workout } from '@rackmates/core/models/workouts';
 import { extractWorkoutDelta, mergeWorkouts } from '@rackmates/core/rules/workoutMerge';
 import { z } from 'zod';
 import type { ApiClient } from '../apiClient';
-import { ignoreNotFound } from '../ignoreNotFound';
 import type { ReplicaKind } from '../outbox/replica';
 import type { EntityReference } from '../outbox/types';
+import { ignoreNotFound } from '../requestErrors';
 import { getExerciseReference } from './entityKinds';
 
 const WORKOUT_KIND = 'workout';

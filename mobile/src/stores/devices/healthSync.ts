@@ -7,7 +7,7 @@ import { UNFINISHED_WORK_KEYS } from '../../services/accountCleanup';
 import { getServices } from '../../services/appServices';
 import { computeRetryDelayMs } from '../../services/backoff';
 import type { HealthSession } from '../../services/device/healthStore';
-import { ignoreNotFound } from '../../services/ignoreNotFound';
+import { ignoreNotFound } from '../../services/requestErrors';
 import { createRetryingTask } from '../../services/retryingTask';
 import type { AccountSession } from '../accountSession';
 import { createAccountStore } from '../accountStore';

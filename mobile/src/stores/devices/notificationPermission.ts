@@ -41,7 +41,7 @@ export async function ensureNotificationsAllowed(purpose: string): Promise<boole
   if ((await getServices().localNotifications.requestPermission()) === 'granted') return true;
   await offerSystemSettings(
     'Notifications are off',
-    `Allow notifications for Rackmates in your settings to ${purpose}.`,
+    `Allow notifications for Rackmates in your phone's settings to ${purpose}.`,
   );
   return false;
 }

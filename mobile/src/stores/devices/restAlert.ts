@@ -1,5 +1,5 @@
-import { AppState } from 'react-native';
 import { getNow, getServices } from '../../services/appServices';
+import { isAppInBackground } from '../../utils/appState';
 import type { AccountSession } from '../accountSession';
 import { useRestStore } from '../restStore';
 import { offerExactSchedulingOnce, requestNotificationsOnce } from './notificationPermission';
@@ -34,7 +34,7 @@ async function requestPermissions(): Promise<void> {
 export function startRestAlert(session: AccountSession): void {
   session.onStop(
     useRestStore.subscribe(({ timer }, previous) => {
-      const isInBackground = AppState.currentState === 'background';
+      const isInBackground = isAppInBackground();
       const hasReachedZero = !timer && previous.timer !== null && previous.timer.endsAt <= getNow();
       // Cancelling now would dismiss the alert at the moment at which it appears.
       if (isInBackground && hasReachedZero) return;

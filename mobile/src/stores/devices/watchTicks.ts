@@ -6,6 +6,7 @@ import { findSet } from '@rackmates/core/rules/workoutProgress';
 import { z } from 'zod';
 import { getNow } from '../../services/appServices';
 import { isAutoFinishRequest } from '../../services/training/workoutKind';
+import { clampValue } from '../../utils/clampValue';
 import { createAccountStore } from '../accountStore';
 import { findActiveWorkout, markSetDone } from '../activeWorkout';
 import { getSyncServices } from '../syncServices';
@@ -40,7 +41,7 @@ function findIdleCopy(setId: string): Workout | undefined {
 /** The server treats the copy like that of an offline device: it moves the end, or undoes a discard. */
 function tickIdleCopy(idleCopy: Workout, setId: string, reportedAt: number): void {
   const now = getNow();
-  const completedAt = Math.min(now, Math.max(idleCopy.startedAt, reportedAt));
+  const completedAt = clampValue(reportedAt, idleCopy.startedAt, now);
   const workout = recordActivity(completeSet(idleCopy, setId, completedAt, now), completedAt);
   const { id, revision } = workout;
   useIdleCopyStore.setState({ idleCopy: workout });

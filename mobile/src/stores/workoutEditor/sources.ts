@@ -4,6 +4,7 @@ import { mergeWorkouts } from '@rackmates/core/rules/workoutMerge';
 import { z } from 'zod';
 import { UNFINISHED_WORK_KEYS } from '../../services/accountCleanup';
 import { getNow } from '../../services/appServices';
+import { omitKey } from '../../utils/omitKey';
 import { createAccountStore } from '../accountStore';
 import { findActiveWorkout } from '../activeWorkout';
 import { saveWorkout, useWorkoutsStore } from '../workoutsStore';
@@ -45,8 +46,5 @@ export function hasWorkoutDraft(draftKey: string): boolean {
 }
 
 export function removeWorkoutDraft(draftKey: string): void {
-  useWorkoutDraftsStore.setState(
-    (drafts) => Object.fromEntries(Object.entries(drafts).filter(([key]) => key !== draftKey)),
-    true,
-  );
+  useWorkoutDraftsStore.setState((drafts) => omitKey(drafts, draftKey), true);
 }

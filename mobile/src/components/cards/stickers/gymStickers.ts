@@ -1,10 +1,8 @@
+import { createCirclePath, createRectPath, createStarPath } from '../../../utils/svgPaths';
 import {
-  createCirclePath,
   createFilledShape,
   createLineShape,
   createOutlinedShape,
-  createRectPath,
-  createStarPath,
   type StickerDesign,
 } from './shapes';
 

@@ -1,11 +1,5 @@
-import {
-  createCirclePath,
-  createLineShape,
-  createOutlinedShape,
-  createRectPath,
-  createStarPath,
-  type StickerDesign,
-} from './shapes';
+import { createCirclePath, createRectPath, createStarPath } from '../../../utils/svgPaths';
+import { createLineShape, createOutlinedShape, type StickerDesign } from './shapes';
 
 export const WORD_STICKERS = {
   'new-pr': {

@@ -1,4 +1,3 @@
-import { MAX_REST_SEC } from '@rackmates/core/models/limits';
 import type { Unit } from '@rackmates/core/models/primitives';
 import { DEFAULT_WEIGHT_STEPS, getFieldStep } from '@rackmates/core/rules/editing/setInput';
 import { convertToKg } from '@rackmates/core/rules/units';
@@ -10,12 +9,10 @@ import {
   useExercisePreference,
 } from '../../../stores/exercisesStore';
 import { closeSheet, type WorkoutEditor } from '../../../stores/workoutEditor/editor';
-import { formatTimer } from '../../../utils/format';
-import { Button, Sheet, Stepper, Text, type StepDirection } from '../../ui';
+import { Button, FormSection, Sheet, Text } from '../../ui';
 import { OptionGrid } from '../OptionGrid';
-import { SheetSection } from './SheetSection';
+import { RestTimeStepper } from '../RestTimeStepper';
 
-const REST_STEP_SEC = 15;
 const WEIGHT_STEPS: Record<Unit, readonly number[]> = {
   kg: [0.5, 1, 1.25, 2, 2.5, 4, 5, 10],
   lb: [1, 1.25, 2.5, 5, 7.5, 10, 15, 20],
@@ -37,8 +34,7 @@ export function ExerciseSettingsSheet({
   const restSec = preference.restSec ?? restDefaultSec;
   const stepOptions = WEIGHT_STEPS[unit].map((value) => ({ value, label: `${value} ${unit}` }));
 
-  function stepRestTime(direction: StepDirection): void {
-    const nextSec = Math.min(MAX_REST_SEC, Math.max(0, restSec + direction * REST_STEP_SEC));
+  function changeRestTime(nextSec: number): void {
     updateExercisePreference(exerciseId, { restSec: nextSec === restDefaultSec ? null : nextSec });
   }
 
@@ -52,14 +48,10 @@ export function ExerciseSettingsSheet({
       <Text variant="caption" color="textSecondary">
         These apply whenever you do this exercise.
       </Text>
-      <SheetSection title={preference.restSec === null ? 'Rest time · your default' : 'Rest time'}>
-        <Stepper
-          label="rest time"
-          valueText={restSec === 0 ? 'No timer' : formatTimer(restSec)}
-          onStep={stepRestTime}
-        />
-      </SheetSection>
-      <SheetSection title="Weight step">
+      <FormSection title={preference.restSec === null ? 'Rest time · your default' : 'Rest time'}>
+        <RestTimeStepper restSec={restSec} onChange={changeRestTime} />
+      </FormSection>
+      <FormSection title="Weight step">
         <OptionGrid
           label="Weight step"
           options={stepOptions}
@@ -67,7 +59,7 @@ export function ExerciseSettingsSheet({
           value={getFieldStep('weightKg', unit, preference.weightStepKg)}
           onChange={selectWeightStep}
         />
-      </SheetSection>
+      </FormSection>
       <Button label="Done" onPress={() => closeSheet(editor)} />
     </Sheet>
   );

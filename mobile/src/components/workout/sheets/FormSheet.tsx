@@ -7,7 +7,7 @@ import { Button, Sheet } from '../../ui';
 export const NOTE_FIELD_PROPS = {
   label: 'Note',
   hint: 'Only you can see notes.',
-  invalidMessage: `Keep it to ${formatCount(MAX_NOTE_LENGTH, 'character')}.`,
+  invalidMessage: `Use up to ${formatCount(MAX_NOTE_LENGTH, 'character')}.`,
   characterLimit: MAX_NOTE_LENGTH,
   multiline: true,
 };

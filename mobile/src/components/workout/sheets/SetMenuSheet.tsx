@@ -12,11 +12,10 @@ import type { SetItem } from '../../../stores/workoutEditor/listItems';
 import { changeSet, deleteSetWithUndo } from '../../../stores/workoutEditor/setActions';
 import { formatSet } from '../../../utils/format';
 import { formatSetName } from '../../../utils/workoutText';
-import { ActionSheet } from '../../ui';
+import { ActionSheet, FormSection } from '../../ui';
 import { OptionGrid } from '../OptionGrid';
 import { RpeOptions } from '../RpeOptions';
 import { SET_TYPES } from '../setTypes';
-import { SheetSection } from './SheetSection';
 
 const TYPE_OPTIONS = setTypeSchema.options.map((value) => ({
   value,
@@ -59,7 +58,7 @@ export function SetMenuSheet({ editor, item }: SetMenuSheetProps): ReactElement 
         },
       ]}
     >
-      <SheetSection title="Type">
+      <FormSection title="Type">
         <OptionGrid
           label="Set type"
           options={TYPE_OPTIONS}
@@ -67,10 +66,10 @@ export function SetMenuSheet({ editor, item }: SetMenuSheetProps): ReactElement 
           value={set.type}
           onChange={(type) => applyChoice({ type })}
         />
-      </SheetSection>
-      <SheetSection title="Effort (RPE)">
+      </FormSection>
+      <FormSection title="Effort (RPE)">
         <RpeOptions value={set.rpe} onChange={(rpe) => applyChoice({ rpe })} />
-      </SheetSection>
+      </FormSection>
     </ActionSheet>
   );
 }
