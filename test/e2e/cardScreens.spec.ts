@@ -6,9 +6,13 @@ import { buildBlock, buildWorkout } from '../factories/workouts';
 import { createCrew } from '../support/crews';
 import { saveWorkout } from '../support/workouts';
 import { addSelfie, getCardCanvas } from './support/cards';
-import { setOffline } from './support/device';
+import { failRequests, setOffline } from './support/device';
 import { expect, test } from './support/fixtures';
-import { expectFinishedScreen } from './support/screenChecks';
+import {
+  expectFinishedScreen,
+  expectFinishedSheet,
+  expectScreenWithText,
+} from './support/screenChecks';
 import { getButton } from './support/workout';
 
 test('the card screens are finished with 15 exercises and long texts, also offline', async ({
@@ -31,6 +35,7 @@ test('the card screens are finished with 15 exercises and long texts, also offli
   await expectFinishedScreen(page, 'editor');
 
   await addSelfie(page);
+  await expectFinishedSheet(page, 'editor-selfie-source', 'Selfie');
   await getButton(page, 'Song').click();
   await page.getByLabel('Song title').fill(name);
   await expectFinishedScreen(page, 'editor-song');
@@ -59,4 +64,8 @@ test('the card screens are finished with 15 exercises and long texts, also offli
   await setOffline(page, false);
   await expect(page.getByText("This card isn't available")).toBeVisible();
   await expectFinishedScreen(page, 'card-removed');
+
+  await failRequests(page, '**/v1/cards/*');
+  await page.reload();
+  await expectScreenWithText(page, 'card-error', "Couldn't load this");
 });

@@ -1,11 +1,10 @@
-import type { Page } from '@playwright/test';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
 import { CLOCK_OFFSET_KEY } from '../../dev/app/storageKeys';
 import { buildBlock } from '../factories/workouts';
 import { createCrew } from '../support/crews';
 import { setOffline, writeDeviceText } from './support/device';
 import { expect, test } from './support/fixtures';
-import { expectFinishedScreen } from './support/screenChecks';
+import { expectFinishedScreen, expectFinishedSheet } from './support/screenChecks';
 import { getButton, getSetField, getSetRow, startEmptyWorkout, tickSet } from './support/workout';
 import { listDoneSets, saveActiveWorkout, saveYesterdaysWorkout } from './support/workoutSetup';
 
@@ -13,15 +12,6 @@ const buildVariedBlocks = () => [
   buildBlock('bench-press', [{ type: 'warmup', weightKg: 40, reps: 10 }, [102.5, 12], [82.5, 8]]),
   buildBlock('plank', [{ weightKg: 0, reps: 0, durationSec: 75 }]),
 ];
-
-/** Presses the buttons that open a sheet, checks the sheet and dismisses it. */
-async function checkSheet(page: Page, name: string, ...buttonNames: string[]): Promise<void> {
-  for (const buttonName of buttonNames)
-    await page.getByRole('button', { name: buttonName }).first().click();
-  await expect(page.getByRole('dialog').getByRole('heading')).toBeInViewport();
-  await expectFinishedScreen(page, name);
-  await getButton(page, 'Dismiss').click({ position: { x: 8, y: 8 } });
-}
 
 test('the live strip, Active Workout and its sheets', async ({ server, openApp }) => {
   const user = await server.createUser();
@@ -49,11 +39,11 @@ test('the live strip, Active Workout and its sheets', async ({ server, openApp }
   await getButton(page, 'Close keypad').click();
 
   const blockMenu = 'Options for Bench Press';
-  await checkSheet(page, 'set-menu', 'Options for set 1');
-  await checkSheet(page, 'block-menu', blockMenu);
-  await checkSheet(page, 'exercise-settings', blockMenu, 'Rest time and weight step');
-  await checkSheet(page, 'block-note', blockMenu, 'Add note');
-  await checkSheet(page, 'workout-details', 'Name and note');
+  await expectFinishedSheet(page, 'set-menu', 'Options for set 1');
+  await expectFinishedSheet(page, 'block-menu', blockMenu);
+  await expectFinishedSheet(page, 'exercise-settings', blockMenu, 'Rest time and weight step');
+  await expectFinishedSheet(page, 'block-note', blockMenu, 'Add note');
+  await expectFinishedSheet(page, 'workout-details', 'Name and note');
   await getButton(page, 'Finish').click();
   await expectFinishedScreen(page, 'finish-dialog');
 });
@@ -64,7 +54,7 @@ test('past and empty workouts, in lb', async ({ server, openApp }) => {
   const page = await openApp(user, `/past-workout/${id}`);
   await expect(getSetField(getSetRow(page, 'Bench Press', 1), 'weight')).toHaveText('225.97');
   await expectFinishedScreen(page, 'past-workout');
-  await checkSheet(page, 'past-workout-time', 'Duration');
+  await expectFinishedSheet(page, 'past-workout-time', 'Duration');
 
   await page.goto(`/past-workout/${user.id}`);
   await expect(page.getByText("This isn't available any more.")).toBeVisible();

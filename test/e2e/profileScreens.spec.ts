@@ -1,3 +1,4 @@
+import { profileRoutes } from '@rackmates/core/models/profiles';
 import type { Page } from '@playwright/test';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
 import { buildStrongCsv } from '../factories/history';
@@ -7,29 +8,30 @@ import { postCard, uploadMedia } from '../support/cards';
 import { createCrew } from '../support/crews';
 import { importHistory } from '../support/history';
 import { saveWorkout } from '../support/workouts';
-import { setOffline } from './support/device';
+import { failRequests, setOffline } from './support/device';
 import { expect, test } from './support/fixtures';
-import { expectFinishedScreen } from './support/screenChecks';
+import { expectFinishedSheet, expectScreenWithText } from './support/screenChecks';
 import { getButton } from './support/workout';
+
+const PROFILE_URLS = new RegExp(
+  Object.values(profileRoutes)
+    .map(({ path }) => path.replace(/:\w+/g, '[^/]+'))
+    .join('|'),
+);
 
 const selectSection = (page: Page, name: string) => page.getByRole('radio', { name }).click();
 
-async function expectScreen(page: Page, name: string, expectedText: string): Promise<void> {
-  await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
-  await expectFinishedScreen(page, name);
-}
-
 test('the profile screens are finished without data', async ({ server, openApp }) => {
   const page = await openApp(await server.createUser(), '/profile');
-  await expectScreen(page, 'ranks-empty', 'Been lifting already?');
+  await expectScreenWithText(page, 'ranks-empty', 'Been lifting already?');
   await selectSection(page, 'Records');
-  await expectScreen(page, 'records-empty', 'No records yet');
+  await expectScreenWithText(page, 'records-empty', 'No records yet');
   await selectSection(page, 'History');
-  await expectScreen(page, 'history-empty', 'No workouts yet');
+  await expectScreenWithText(page, 'history-empty', 'No workouts yet');
   await page.goto('/exercises/bench-press');
-  await expectScreen(page, 'exercise-empty', 'No records yet');
+  await expectScreenWithText(page, 'exercise-empty', 'No records yet');
   await page.goto('/compare');
-  await expectScreen(page, 'compare-empty', 'Nobody to compare with yet');
+  await expectScreenWithText(page, 'compare-empty', 'Nobody to compare with yet');
 });
 
 test('the profile screens are finished with a long history and long names, also offline', async ({
@@ -51,31 +53,45 @@ test('the profile screens are finished with a long history and long names, also 
   }
 
   const page = await openApp(user, '/profile');
-  await expectScreen(page, 'ranks', 'Compare with');
+  await expectScreenWithText(page, 'ranks', 'Compare with');
   await selectSection(page, 'History');
-  await expectScreen(page, 'history', 'Early one');
+  await expectScreenWithText(page, 'history', 'Early one');
   await selectSection(page, 'Records');
-  await expectScreen(page, 'records', 'Est. max');
+  await expectScreenWithText(page, 'records', 'Est. max');
   await page.getByRole('button', { name: /^Bench Press/ }).click();
-  await expectScreen(page, 'exercise-progress', 'Heaviest');
+  await expectScreenWithText(page, 'exercise-progress', 'Heaviest');
   await selectSection(page, 'History');
-  await expectScreen(page, 'exercise-history', 'RPE 9.5');
+  await expectScreenWithText(page, 'exercise-history', 'RPE 9.5');
 
   await page.goto(`/users/${mate.id}`);
-  await expectScreen(page, 'member-ranks', 'est. max');
+  await expectScreenWithText(page, 'member-ranks', 'est. max');
   await selectSection(page, 'Cards');
-  await expectScreen(page, 'member-cards', 'Early one');
+  await expectScreenWithText(page, 'member-cards', 'Early one');
+  await expectFinishedSheet(page, 'member-menu', 'More options');
   await getButton(page, 'Compare').click();
-  await expectScreen(page, 'compare', 'Estimated max');
+  await expectScreenWithText(page, 'compare', 'Estimated max');
+  await expectFinishedSheet(page, 'compare-crew-mate-picker', mate.displayName);
+
+  await failRequests(page, PROFILE_URLS);
+  await page.goto('/compare');
+  await expectScreenWithText(page, 'compare-error', "Couldn't load this");
+  await page.goto('/profile');
+  await selectSection(page, 'History');
+  await expectScreenWithText(page, 'history-error', "Couldn't load everything");
+  await page.goto(`/users/${mate.id}`);
+  await expectScreenWithText(page, 'member-error', "Couldn't load this");
+  await page.unrouteAll();
+  await getButton(page, 'Try again').click();
+  await expect(getButton(page, 'Compare')).toBeVisible();
 
   await setOffline(page, true);
   await page.goto('/compare');
-  await expectScreen(page, 'compare-offline', "You're offline");
+  await expectScreenWithText(page, 'compare-offline', "You're offline");
   await page.goto(`/users/${mate.id}`);
-  await expectScreen(page, 'member-offline', "You're offline");
+  await expectScreenWithText(page, 'member-offline', "You're offline");
   await page.goto('/exercises/bench-press');
-  await expectScreen(page, 'exercise-offline', 'some workouts may be missing');
+  await expectScreenWithText(page, 'exercise-offline', 'some workouts may be missing');
   await page.goto('/profile');
   await selectSection(page, 'History');
-  await expectScreen(page, 'history-offline', 'some workouts may be missing');
+  await expectScreenWithText(page, 'history-offline', 'some workouts may be missing');
 });

@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { accountRoutes, PAGE_PATHS } from '@rackmates/core/models/accounts';
 import { MAX_CREW_MEMBERS } from '@rackmates/core/models/limits';
 import { messageRoutes } from '@rackmates/core/models/messages';
@@ -8,53 +7,39 @@ import { sendMessage } from '../support/messages';
 import { getCodeField, requestCode, submitPassword } from './support/accounts';
 import { getBanner, getMessage, openMessageActions, typeAndSend } from './support/chat';
 import { setOffline } from './support/device';
-import { expect, test } from './support/fixtures';
-import { expectFinishedScreen } from './support/screenChecks';
+import { test } from './support/fixtures';
+import {
+  expectFinishedScreen,
+  expectFinishedSheet,
+  expectScreenWithText,
+} from './support/screenChecks';
 import { getButton } from './support/workout';
 
 const LONG_NAME = 'Maximiliana Wolfenbüttel';
 const LONG_CREW_NAME = 'Wednesday Morning Barbell Club';
 const LONG_EMAIL = 'maximiliana.wolfenbuettel@weightlifting.rackmates.test';
 
-async function expectScreenShowing(page: Page, text: string, screenName: string): Promise<void> {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await expectFinishedScreen(page, screenName);
-}
-
-async function expectFinishedSheet(
-  page: Page,
-  buttonName: string,
-  sheetName: string,
-): Promise<void> {
-  const sheet = page.getByRole('dialog');
-  await page.getByRole('button', { name: buttonName }).click();
-  await expect(sheet.getByRole('heading')).toBeInViewport();
-  await expectFinishedScreen(page, sheetName);
-  await getButton(sheet, 'Dismiss').click({ position: { x: 5, y: 5 } });
-  await expect(sheet).toBeHidden();
-}
-
 test('the sign-in screens and the web pages are finished', async ({ server, openApp }) => {
   const page = await openApp();
-  await expectScreenShowing(page, 'Get stronger with your friends', 'welcome');
+  await expectScreenWithText(page, 'welcome', 'Get stronger with your friends');
   await submitPassword(page, LONG_EMAIL, 'forgotten');
-  await expectScreenShowing(page, 'Wrong e-mail or password.', 'sign-in-error');
+  await expectScreenWithText(page, 'sign-in-error', 'Wrong e-mail or password.');
   await getButton(page, 'Forgot your password?').click();
   await setOffline(page, true);
   await getButton(page, 'Send code').click();
-  await expectScreenShowing(page, "Can't reach Rackmates", 'code-request-offline');
+  await expectScreenWithText(page, 'code-request-offline', "Can't reach Rackmates");
   await setOffline(page, false);
   await requestCode(page, LONG_EMAIL);
   await getButton(page, 'Save password').click();
-  await expectScreenShowing(page, 'Enter the 6-digit code.', 'code-error');
+  await expectScreenWithText(page, 'code-error', 'Enter the 6-digit code.');
   await getCodeField(page).fill(server.inbox.findLatestCode(LONG_EMAIL));
   await page.getByRole('textbox', { name: 'New password' }).fill('battery staple');
   await getButton(page, 'Save password').click();
-  await expectScreenShowing(page, 'No account for this e-mail', 'no-account');
+  await expectScreenWithText(page, 'no-account', 'No account for this e-mail');
   await getButton(page, 'Create account').click();
-  await expectScreenShowing(page, 'Set up your profile', 'profile-setup');
+  await expectScreenWithText(page, 'profile-setup', 'Set up your profile');
   await getButton(page, 'Create account').click();
-  await expectScreenShowing(page, 'Accept the terms to continue.', 'profile-setup-error');
+  await expectScreenWithText(page, 'profile-setup-error', 'Accept the terms to continue.');
 
   for (const pageName of ['privacy', 'deleteAccount'] as const) {
     await expectFinishedScreen(await openApp(undefined, PAGE_PATHS[pageName]), `${pageName}-page`);
@@ -70,34 +55,34 @@ test('the settings screens are finished', async ({ server, openApp }) => {
   const mate = await server.createUser({ displayName: LONG_NAME });
   await createCrew(user, [mate]);
   const page = await openApp(user, '/settings');
-  await expectScreenShowing(page, 'Bodyweight', 'settings');
-  await expectFinishedSheet(page, 'Bodyweight', 'bodyweight-sheet');
-  await expectFinishedSheet(page, 'Rest timer', 'rest-default-sheet');
+  await expectScreenWithText(page, 'settings', 'Bodyweight');
+  await expectFinishedSheet(page, 'bodyweight-sheet', 'Bodyweight');
+  await expectFinishedSheet(page, 'rest-default-sheet', 'Rest timer');
   await getButton(page, 'Change password').click();
-  await expectScreenShowing(page, 'Current password', 'change-password');
+  await expectScreenWithText(page, 'change-password', 'Current password');
   await getButton(page, 'Back').click();
   await getButton(page, 'Blocked people').click();
-  await expectScreenShowing(page, 'Nobody is blocked', 'blocked-users-empty');
+  await expectScreenWithText(page, 'blocked-users-empty', 'Nobody is blocked');
   await user.request(accountRoutes.blockUser, { params: { userId: mate.id } });
-  await expectScreenShowing(page, 'Unblock', 'blocked-users');
+  await expectScreenWithText(page, 'blocked-users', 'Unblock');
   await getButton(page, 'Back').click();
   await getButton(page, 'Delete account').click();
-  await expectScreenShowing(page, 'Type DELETE to confirm', 'delete-account');
+  await expectScreenWithText(page, 'delete-account', 'Type DELETE to confirm');
 });
 
 test('the screens of a first crew are finished', async ({ server, openApp }) => {
   const page = await openApp(await server.createUser(), '/crews');
-  await expectScreenShowing(page, 'Lift with your friends', 'crews-empty');
+  await expectScreenWithText(page, 'crews-empty', 'Lift with your friends');
   await getButton(page, 'Join with a code').click();
   await page.getByLabel('Invite code').fill('WWWWW0');
   await getButton(page, 'Join crew').click();
-  await expectScreenShowing(page, 'Code not found', 'join-crew-error');
+  await expectScreenWithText(page, 'join-crew-error', 'Code not found');
   await getButton(page, 'Back').click();
   await getButton(page, 'Create a crew').click();
   await page.getByLabel('Crew name').fill(LONG_CREW_NAME);
   await expectFinishedScreen(page, 'create-crew');
   await getButton(page, 'Create crew').click();
-  await expectScreenShowing(page, 'Invite your friends', 'crew-chat-empty');
+  await expectScreenWithText(page, 'crew-chat-empty', 'Invite your friends');
 });
 
 test('the screens of a full crew are finished', async ({ server, openApp }) => {
@@ -120,24 +105,24 @@ test('the screens of a full crew are finished', async ({ server, openApp }) => {
   await mate.request(accountRoutes.blockUser, { params: { userId: user.id } });
 
   const page = await openApp(user, '/crews');
-  await expectScreenShowing(page, 'Spot me on Friday?', 'crews');
-  await expectFinishedSheet(page, 'New message', 'crew-mate-picker');
+  await expectScreenWithText(page, 'crews', 'Spot me on Friday?');
+  await expectFinishedSheet(page, 'crew-mate-picker', 'New message');
   await page.getByRole('button', { name: 'Spot me on Friday?' }).click();
   await typeAndSend(page, 'Sure');
-  await expectScreenShowing(page, 'Not sent.', 'direct-chat-error');
-  await expectFinishedSheet(page, 'Chat options', 'direct-chat-menu');
+  await expectScreenWithText(page, 'direct-chat-error', 'Not sent.');
+  await expectFinishedSheet(page, 'direct-chat-menu', 'Chat options');
 
   await sendMessage(otherMates[0], crew.id, 'In');
   await getBanner(page).getByRole('button', { name: LONG_CREW_NAME }).click();
-  await expectScreenShowing(page, body, 'crew-chat');
+  await expectScreenWithText(page, 'crew-chat', body);
   await openMessageActions(getMessage(page, `${LONG_NAME}: ${body}`));
   await expectFinishedScreen(page, 'message-actions');
-  await expectFinishedSheet(page, 'Report', 'report-sheet');
+  await expectFinishedSheet(page, 'report-sheet', 'Report');
   await setOffline(page, true);
   await typeAndSend(page, 'No signal in the basement');
-  await expectScreenShowing(page, 'Offline. Messages will send later.', 'crew-chat-offline');
+  await expectScreenWithText(page, 'crew-chat-offline', 'Offline. Messages will send later.');
   await getButton(page, 'Crew settings').click();
-  await expectScreenShowing(page, 'Lifter 28', 'crew-settings');
-  await expectFinishedSheet(page, `Name ${LONG_CREW_NAME}`, 'rename-crew-sheet');
-  await expectFinishedSheet(page, `Options for ${LONG_NAME}`, 'member-sheet');
+  await expectScreenWithText(page, 'crew-settings', 'Lifter 28');
+  await expectFinishedSheet(page, 'rename-crew-sheet', `Name ${LONG_CREW_NAME}`);
+  await expectFinishedSheet(page, 'member-sheet', `Options for ${LONG_NAME}`);
 });

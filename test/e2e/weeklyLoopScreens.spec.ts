@@ -12,18 +12,13 @@ import {
   updateWeeklyGoal,
 } from '../support/weeks';
 import { saveWorkout } from '../support/workouts';
-import { setOffline } from './support/device';
-import { expect, test } from './support/fixtures';
-import { expectFinishedScreen } from './support/screenChecks';
+import { failRequests, setOffline } from './support/device';
+import { test } from './support/fixtures';
+import { expectScreenWithText } from './support/screenChecks';
 import { getButton } from './support/workout';
 
 const LONG_NAME = 'Wilhelmina Wolkenmeister';
 const LONG_CREW_NAME = 'Wednesday Morning Barbell Club';
-
-async function expectScreen(page: Page, name: string, expectedText: string): Promise<void> {
-  await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
-  await expectFinishedScreen(page, name);
-}
 
 const pressButton = (page: Page, name: string): Promise<void> =>
   page.getByRole('button', { name }).click();
@@ -52,33 +47,31 @@ async function createCrewWithHistory(server: TestServer) {
 test('the empty, error and offline states are finished screens', async ({ server, openApp }) => {
   const alex = await server.createUser();
   const page = await openApp(alex, '/drops');
-  await expectScreen(page, 'drops-no-crew', 'Drops come from crews');
+  await expectScreenWithText(page, 'drops-no-crew', 'Drops come from crews');
   await page.getByRole('tab', { name: 'Challenges' }).click();
-  await expectScreen(page, 'challenges-no-crew', 'Challenges need a crew');
+  await expectScreenWithText(page, 'challenges-no-crew', 'Challenges need a crew');
   const crew = await createCrew(alex);
-  await expectScreen(page, 'challenges-empty', 'Nothing running yet');
+  await expectScreenWithText(page, 'challenges-empty', 'Nothing running yet');
 
-  await page.route('**/v1/challenges/closed*', (route) =>
-    route.fulfill({ status: 500, json: { code: 'internal_error', message: 'Injected failure' } }),
-  );
+  await failRequests(page, '**/v1/challenges/closed*');
   await selectOption(page, 'Finished');
-  await expectScreen(page, 'challenges-error', 'Try again');
+  await expectScreenWithText(page, 'challenges-error', 'Try again');
   await page.unrouteAll();
   await getButton(page, 'Try again').click();
-  await expectScreen(page, 'challenges-finished-empty', 'No results yet');
+  await expectScreenWithText(page, 'challenges-finished-empty', 'No results yet');
 
   await page.goto(`/crews/${crew.id}/weeks`);
-  await expectScreen(page, 'weeks-empty', 'No past weeks yet');
+  await expectScreenWithText(page, 'weeks-empty', 'No past weeks yet');
   await setOffline(page, true);
   await page.reload();
-  await expectScreen(page, 'weeks-offline', "You're offline");
+  await expectScreenWithText(page, 'weeks-offline', "You're offline");
   await page.getByRole('tab', { name: 'Challenges' }).click();
-  await expectScreen(page, 'challenges-offline', "You're offline");
+  await expectScreenWithText(page, 'challenges-offline', "You're offline");
   await getButton(page, 'Create').click();
   await getButton(page, 'Create challenge').click();
-  await expectScreen(page, 'challenge-form-offline', "Can't reach Rackmates");
+  await expectScreenWithText(page, 'challenge-form-offline', "Can't reach Rackmates");
   await page.goto('/drops');
-  await expectScreen(page, 'drops-offline', 'Connect to open drops');
+  await expectScreenWithText(page, 'drops-offline', 'Connect to open drops');
 });
 
 test('the goal, past weeks and drops are finished screens', async ({ server, openApp }) => {
@@ -87,23 +80,23 @@ test('the goal, past weeks and drops are finished screens', async ({ server, ope
   await updateWeeklyGoal(alex, crew.id, 4);
   await grantAllItemsExcept(server, alex.id, ['badge-crown']);
   const page = await openApp(alex);
-  await expectScreen(page, 'goal-met', `Waiting on ${LONG_NAME}`);
+  await expectScreenWithText(page, 'goal-met', `Waiting on ${LONG_NAME}`);
   await pressButton(page, 'switch crew');
-  await expectScreen(page, 'crew-switcher', 'Lunch Lifters');
+  await expectScreenWithText(page, 'crew-switcher', 'Lunch Lifters');
   await pressButton(page, '3 members');
 
   await pressButton(page, '2 drops are ready');
-  await expectScreen(page, 'drops-ready', '2 drops ready');
+  await expectScreenWithText(page, 'drops-ready', '2 drops ready');
   await getButton(page, 'Open drop').click();
-  await expectScreen(page, 'drops-revealed', 'Epic badge');
+  await expectScreenWithText(page, 'drops-revealed', 'Epic badge');
 
   await page.goto(`/crews/${crew.id}/weeks`);
-  await expectScreen(page, 'weeks', 'Missed');
+  await expectScreenWithText(page, 'weeks', 'Missed');
   await pressButton(page, 'Missed');
-  await expectScreen(page, 'missed-week', 'Add a past workout');
+  await expectScreenWithText(page, 'missed-week', 'Add a past workout');
   await page.goto(`/crews/${crew.id}/settings`);
   await pressButton(page, 'Weekly goal');
-  await expectScreen(page, 'goal-edit', 'Save goal');
+  await expectScreenWithText(page, 'goal-edit', 'Save goal');
 });
 
 test('the challenge lists, detail and form are finished screens', async ({ server, openApp }) => {
@@ -121,19 +114,19 @@ test('the challenge lists, detail and form are finished screens', async ({ serve
   server.clock.advanceTime(HOUR_MS);
 
   const page = await openApp(alex, '/challenges');
-  await expectScreen(page, 'challenges', '+14 lb');
+  await expectScreenWithText(page, 'challenges', '+14 lb');
   await pressButton(page, 'Bench Press');
-  await expectScreen(page, 'challenge-active', 'From 167.6 lb · best 181.5 lb');
+  await expectScreenWithText(page, 'challenge-active', 'From 167.6 lb · best 181.5 lb');
   await getButton(page, 'Back').click();
   await pressButton(page, 'challenged you');
-  await expectScreen(page, 'challenge-invitation', 'Waiting for your answer');
+  await expectScreenWithText(page, 'challenge-invitation', 'Waiting for your answer');
   await getButton(page, 'Back').click();
   await selectOption(page, 'Finished');
-  await expectScreen(page, 'challenges-finished', `You and ${LONG_NAME} share the win`);
+  await expectScreenWithText(page, 'challenges-finished', `You and ${LONG_NAME} share the win`);
 
   await getButton(page, 'Create').click();
   for (const name of ['Biggest lift gain', '1v1']) await selectOption(page, name);
-  await expectScreen(page, 'challenge-form', 'Send challenge');
+  await expectScreenWithText(page, 'challenge-form', 'Send challenge');
   await pressButton(page, 'Last day');
-  await expectScreen(page, 'challenge-date', 'January 2027');
+  await expectScreenWithText(page, 'challenge-date', 'January 2027');
 });

@@ -64,3 +64,10 @@ export async function setOffline(page: Page, isOffline: boolean): Promise<void> 
 export async function writeDeviceText(page: Page, key: string, text: string): Promise<void> {
   await page.evaluate((entry) => localStorage.setItem(entry.key, entry.text), { key, text });
 }
+
+/** Answers the requests that match `url` with status 500, until `page.unrouteAll` is called. */
+export async function failRequests(page: Page, url: string | RegExp): Promise<void> {
+  await page.route(url, (route) =>
+    route.fulfill({ status: 500, json: { code: 'internal_error', message: 'Injected failure' } }),
+  );
+}

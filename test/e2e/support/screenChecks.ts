@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { getButton } from './workout';
 
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 
@@ -48,4 +49,29 @@ export async function expectFinishedScreen(page: Page, name: string): Promise<vo
   await saveScreenshot(page, name);
   await expect.poll(() => listClippedControls(page), `clipped controls of ${name}`).toEqual([]);
   await page.setViewportSize(viewport);
+}
+
+/** As `expectFinishedScreen`, once `expectedText` is visible. */
+export async function expectScreenWithText(
+  page: Page,
+  name: string,
+  expectedText: string,
+): Promise<void> {
+  await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
+  await expectFinishedScreen(page, name);
+}
+
+/** Presses the buttons that open a sheet, checks the sheet and dismisses it. */
+export async function expectFinishedSheet(
+  page: Page,
+  name: string,
+  ...buttonNames: string[]
+): Promise<void> {
+  const sheet = page.getByRole('dialog');
+  for (const buttonName of buttonNames)
+    await page.getByRole('button', { name: buttonName }).first().click();
+  await expect(sheet.getByRole('heading').first()).toBeInViewport();
+  await expectFinishedScreen(page, name);
+  await getButton(sheet, 'Dismiss').click({ position: { x: 8, y: 8 } });
+  await expect(sheet).toBeHidden();
 }
