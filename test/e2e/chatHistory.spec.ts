@@ -1,10 +1,13 @@
+import { MESSAGE_PAGE_SIZE } from '@rackmates/core/models/messages';
 import { accountRoutes } from '@rackmates/core/models/accounts';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
 import type { Locator, Page } from '@playwright/test';
 import { sendMessage, sendNumberedMessages } from '../support/messages';
 import { getMessage, getMessageList, typeAndSend } from './support/chat';
 import { expect, test } from './support/chatFixtures';
-import { setOffline } from './support/device';
+import { failRequests, setOffline } from './support/device';
+import { expectScreenWithText } from './support/screenChecks';
+import { getButton } from './support/workout';
 
 async function scrollUpTo(page: Page, target: Locator): Promise<void> {
   await getMessageList(page).hover();
@@ -68,6 +71,36 @@ test('a chat opens at its first unread message, and a send jumps to the end', as
   await typeAndSend(page, 'Caught up');
   await expect(getMessage(page, 'You: Caught up')).toBeInViewport({ ratio: 1 });
 });
+
+for (const unreadCount of [MESSAGE_PAGE_SIZE, 95]) {
+  test(`with ${unreadCount} unread messages, one tap reaches the unread marker`, async ({
+    server,
+    alex,
+    maya,
+    crew,
+    openApp,
+  }) => {
+    await sendNumberedMessages(server, alex.id, crew.id, 40);
+    await sendNumberedMessages(server, maya.id, crew.id, unreadCount);
+    const page = await openApp(alex, `/crews/${crew.id}`);
+    const latestMessage = getMessage(page, `Maya: Message ${unreadCount}`);
+    const jumpButton = getButton(page, 'Jump to first unread');
+    await expect(latestMessage).toBeInViewport({ ratio: 1 });
+    await expectScreenWithText(page, `chat-${unreadCount}-unread`, 'Jump to first unread');
+
+    await failRequests(page, /before=/);
+    await jumpButton.click();
+    await expect(page.getByRole('alert')).toContainText('Something went wrong. Try again.');
+    await page.unrouteAll();
+    await jumpButton.click();
+    await expect(page.getByRole('heading', { name: 'New messages' })).toBeInViewport();
+    await expect(getMessage(page, 'Maya: Message 1')).toBeInViewport({ ratio: 1 });
+    await expect(jumpButton).toBeHidden();
+
+    await getButton(page, 'Jump to latest').click();
+    await expect(latestMessage).toBeInViewport({ ratio: 1 });
+  });
+}
 
 test('the chat follows a burst of messages, and reloads after a long gap', async ({
   server,

@@ -5,10 +5,14 @@ import type { ChatRow } from '../services/chat/chatRows';
 
 /** The list is at its end within this fraction of its height. */
 const END_THRESHOLD = 0.04;
+const INITIAL_SCROLL = { offset: 0, contentHeight: 0 };
 
 export interface ChatScroll {
   isAtLatest: boolean;
   jumpToLatest: () => void;
+  /** Changes `listKey`. The remounted list opens at the marker without measuring the rows between. */
+  jumpToUnreadMarker: () => void;
+  listKey: number;
   listProps: Partial<FlashListProps<ChatRow>> & { ref: Ref<FlashListRef<ChatRow>> };
 }
 
@@ -18,8 +22,9 @@ export interface ChatScroll {
  */
 export function useChatScroll(): ChatScroll {
   const listRef = useRef<FlashListRef<ChatRow>>(null);
-  const previousScroll = useRef({ offset: 0, contentHeight: 0 });
+  const previousScroll = useRef(INITIAL_SCROLL);
   const [position, setPosition] = useState<'opening' | 'latest' | 'earlier'>('opening');
+  const [listKey, setListKey] = useState(0);
 
   function scrollToEnd(): void {
     listRef.current?.scrollToEnd({ animated: false });
@@ -49,6 +54,12 @@ export function useChatScroll(): ChatScroll {
       setPosition('latest');
       scrollToEnd();
     },
+    jumpToUnreadMarker() {
+      previousScroll.current = INITIAL_SCROLL;
+      setPosition('opening');
+      setListKey((key) => key + 1);
+    },
+    listKey,
     listProps: {
       ref: listRef,
       onScroll: ({ nativeEvent }) => updatePosition(nativeEvent),

@@ -1,12 +1,11 @@
-import { MESSAGE_PAGE_SIZE } from '@rackmates/core/models/messages';
+import { MESSAGE_PAGE_SIZE, type Thread } from '@rackmates/core/models/messages';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { isMessageShown } from '../services/chat/chatRows';
 import { getBlockedUserIds } from '../stores/blockedUsersStore';
-import { getChatClient, useChatStore } from '../stores/chatStore';
+import { loadOlderPagesUntil, useChatStore } from '../stores/chatStore';
 
 const MIN_NEW_ROW_COUNT = MESSAGE_PAGE_SIZE / 2;
-const MAX_PAGES_PER_LOAD = 10;
 
 export interface OlderMessages {
   status: 'none' | 'available' | 'loading';
@@ -14,16 +13,13 @@ export interface OlderMessages {
 }
 
 /** A page may hold little but messages of blocked users, so one load can take several. */
-async function loadOlderRows(threadId: string): Promise<void> {
-  const getThread = () => useChatStore.getState().threadsById[threadId];
+function loadOlderRows(threadId: string): Promise<void> {
   const blockedUserIds = getBlockedUserIds();
-  const countRows = (): number =>
-    getThread()?.messages.filter((message) => isMessageShown(message, blockedUserIds)).length ?? 0;
-  const expectedRowCount = countRows() + MIN_NEW_ROW_COUNT;
-  for (let pageCount = 0; pageCount < MAX_PAGES_PER_LOAD; pageCount += 1) {
-    if (!getThread()?.olderCursor || countRows() >= expectedRowCount) return;
-    await getChatClient().loadOlderMessages(threadId);
-  }
+  const countRows = (thread: Thread | undefined): number =>
+    thread?.messages.filter((message) => isMessageShown(message, blockedUserIds)).length ?? 0;
+  const expectedRowCount =
+    countRows(useChatStore.getState().threadsById[threadId]) + MIN_NEW_ROW_COUNT;
+  return loadOlderPagesUntil(threadId, (thread) => countRows(thread) >= expectedRowCount);
 }
 
 /** An empty list never reaches its start, so `isListEmpty` loads without that signal. */

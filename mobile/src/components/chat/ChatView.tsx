@@ -7,10 +7,11 @@ import { useThread } from '../../stores/chatStore';
 import { useIsOffline } from '../../stores/connectionStore';
 import { radii, spacing } from '../../theme';
 import { ReportSheet } from '../safety/ReportSheet';
-import { Deferred, Notice, Screen } from '../ui';
+import { Column, Deferred, Notice, Screen } from '../ui';
 import { ActiveWorkoutBar } from '../workout/ActiveWorkoutBar';
 import { Composer } from './Composer';
 import { JumpToLatestButton } from './JumpToLatestButton';
+import { JumpToUnreadButton } from './JumpToUnreadButton';
 import { MessageActionsSheet } from './MessageActionsSheet';
 import { MessageList } from './MessageList';
 
@@ -56,12 +57,22 @@ export function ChatView({
       </View>
       {rows.length > 0 || hasOlderMessages ? (
         <Deferred>
-          <MessageList
-            threadId={threadId}
-            rows={rows}
-            onOpenActions={setSelectedMessageId}
-            scroll={scroll}
-          />
+          <Column fill>
+            <MessageList
+              key={scroll.listKey}
+              threadId={threadId}
+              rows={rows}
+              onOpenActions={setSelectedMessageId}
+              scroll={scroll}
+            />
+            {firstUnreadSequence !== undefined && (
+              <JumpToUnreadButton
+                threadId={threadId}
+                firstUnreadSequence={firstUnreadSequence}
+                onMarkerLoaded={scroll.jumpToUnreadMarker}
+              />
+            )}
+          </Column>
         </Deferred>
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyState}>

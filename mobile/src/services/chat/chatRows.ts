@@ -33,6 +33,20 @@ export function isMessageShown(message: Message, blockedUserIds: ReadonlySet<str
   return message.status !== 'retracted' && !isBlocked;
 }
 
+/** A message gets its row once a shown predecessor, or the start of the thread, is loaded. */
+export function isRowLoaded(
+  { messages, olderCursor }: Pick<Thread, 'messages' | 'olderCursor'>,
+  sequence: number,
+  blockedUserIds: ReadonlySet<string>,
+): boolean {
+  return (
+    !olderCursor ||
+    messages.some(
+      (message) => message.sequence < sequence && isMessageShown(message, blockedUserIds),
+    )
+  );
+}
+
 function createEntry(message: Message): MessageEntry {
   if (message.post) return { type: 'post', message, post: message.post };
   return { type: message.status === 'visible' ? 'text' : 'deleted', message };

@@ -1,0 +1,47 @@
+import type { Thread } from '@rackmates/core/models/messages';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { isRowLoaded } from '../../services/chat/chatRows';
+import { useBlockedUserIds } from '../../stores/blockedUsersStore';
+import { loadOlderPagesUntil, useThread } from '../../stores/chatStore';
+import { colors, spacing } from '../../theme';
+import { Button } from '../ui';
+
+interface JumpToUnreadButtonProps {
+  threadId: string;
+  firstUnreadSequence: number;
+  onMarkerLoaded: () => void;
+}
+
+/** Shown while the unread marker precedes the loaded pages. A tap loads the pages up to it. */
+export function JumpToUnreadButton({
+  threadId,
+  firstUnreadSequence,
+  onMarkerLoaded,
+}: JumpToUnreadButtonProps): ReactElement | null {
+  const thread = useThread(threadId);
+  const blockedUserIds = useBlockedUserIds();
+  const includesMarker = (loadedThread: Thread): boolean =>
+    isRowLoaded(loadedThread, firstUnreadSequence, blockedUserIds);
+  if (!thread || includesMarker(thread)) return null;
+  return (
+    <Button
+      label="Jump to first unread"
+      icon="keyboard-double-arrow-up"
+      variant="tonal"
+      size="pill"
+      onPress={() => loadOlderPagesUntil(threadId, includesMarker).then(onMarkerLoaded)}
+      style={styles.button}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    position: 'absolute',
+    top: spacing.sm,
+    alignSelf: 'center',
+    borderWidth: 1,
+    borderColor: colors.outline,
+  },
+});
