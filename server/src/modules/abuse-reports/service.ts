@@ -70,9 +70,8 @@ export function createAbuseReportsService(
     listOpenReports: async () => (await repository.listOpenReports(database)).map(formatReport),
 
     async resolveReport(reportId) {
-      if (
-        !(await repository.updateReport(database, reportId, { resolvedAt: new Date(clock.now()) }))
-      ) {
+      const resolvedAt = new Date(clock.now());
+      if (!(await repository.updateReport(database, reportId, { resolvedAt }))) {
         throw createNotFoundError('reportId', reportId);
       }
     },
