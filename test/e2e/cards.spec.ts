@@ -234,7 +234,7 @@ test('closing the editor posts the stats alone, and the selfie and caption stay 
   await expect(page.getByLabel('Caption')).toHaveCount(0);
 });
 
-test('a file that is no image gets a clear refusal', async ({ server, openApp }) => {
+test('a file that is not an image shows an error', async ({ server, openApp }) => {
   const { jo, editorPath } = await createScenario(server);
   const page = await openApp(jo, editorPath);
   await chooseSelfieFile(page, Buffer.from('not an image'));

@@ -42,7 +42,10 @@ test('a set ticked on the watch is done on the phone, and both show the timer', 
   await expect(page.getByRole('button', { name: 'Rest is over' })).toBeVisible();
 });
 
-test('a set ticked out of reach arrives when the phone is back', async ({ server, openApp }) => {
+test('a set ticked while the phone is unreachable arrives after the reconnect', async ({
+  server,
+  openApp,
+}) => {
   const page = await openApp(await server.createUser(), '/settings', DESKTOP);
   const watch = page.getByRole('region', { name: 'Watch face' });
   const secondCheckbox = getSetRow(page, 'Squat', 2).getByRole('checkbox');

@@ -13,7 +13,10 @@ const buildVariedBlocks = () => [
   buildBlock('plank', [{ weightKg: 0, reps: 0, durationSec: 75 }]),
 ];
 
-test('the live strip, Active Workout and its sheets', async ({ server, openApp }) => {
+test('the live strip, Active Workout and its sheets are finished screens', async ({
+  server,
+  openApp,
+}) => {
   const user = await server.createUser();
   const partner = await server.createUser({ displayName: 'Maximiliana Featherstone' });
   await createCrew(user, [partner]);
@@ -48,7 +51,7 @@ test('the live strip, Active Workout and its sheets', async ({ server, openApp }
   await expectFinishedScreen(page, 'finish-dialog');
 });
 
-test('past and empty workouts, in lb', async ({ server, openApp }) => {
+test('past and empty workouts in lb are finished screens', async ({ server, openApp }) => {
   const user = await server.createUser({ unit: 'lb' });
   const { id } = await saveYesterdaysWorkout(user, buildVariedBlocks());
   const page = await openApp(user, `/past-workout/${id}`);

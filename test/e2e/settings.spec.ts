@@ -6,13 +6,13 @@ import { getCodeField, signOut } from './support/accounts';
 import { expect, test } from './support/chatFixtures';
 import { setOffline } from './support/device';
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name });
+const getButtonContaining = (page: Page, name: string) => page.getByRole('button', { name });
 const fetchUser = async ({ request }: TestUser) => (await request(accountRoutes.getAccount)).user;
 
 async function editSetting(page: Page, name: string, text: string): Promise<void> {
-  await getButton(page, name).click();
+  await getButtonContaining(page, name).click();
   await page.getByRole('textbox', { name }).fill(text);
-  await getButton(page, 'Save').click();
+  await getButtonContaining(page, 'Save').click();
 }
 
 test('settings changed offline survive a restart and then reach another device', async ({
@@ -25,16 +25,16 @@ test('settings changed offline survive a restart and then reach another device',
   await editSetting(page, 'Name', 'Alexandra');
   await editSetting(page, 'Bodyweight', '100');
   await page.getByRole('radio', { name: 'lb' }).click();
-  await getButton(page, 'Rest timer').click();
-  await getButton(page, 'Increase rest time').click();
-  await getButton(page, 'Save').click();
+  await getButtonContaining(page, 'Rest timer').click();
+  await getButtonContaining(page, 'Increase rest time').click();
+  await getButtonContaining(page, 'Save').click();
 
   await page.reload();
-  await expect(getButton(page, 'Bodyweight')).toContainText('220.46 lb');
-  await expect(getButton(page, 'Sync')).toContainText('1 waiting');
+  await expect(getButtonContaining(page, 'Bodyweight')).toContainText('220.46 lb');
+  await expect(getButtonContaining(page, 'Sync')).toContainText('1 waiting');
   await setOffline(page, false);
-  await expect(getButton(otherPage, 'Rest timer')).toContainText('1:45');
-  await expect(getButton(page, 'Sync')).toContainText('Up to date');
+  await expect(getButtonContaining(otherPage, 'Rest timer')).toContainText('1:45');
+  await expect(getButtonContaining(page, 'Sync')).toContainText('Up to date');
   expect(await fetchUser(alex)).toMatchObject({
     displayName: 'Alexandra',
     bodyweightKg: 100,
@@ -54,16 +54,16 @@ test('a password is set, and changed with a code when the current one is forgott
   openApp,
 }) => {
   const page = await openApp(alex, '/settings');
-  await getButton(page, 'Set a password').click();
+  await getButtonContaining(page, 'Set a password').click();
   await page.getByLabel('New password').fill('correct horse');
-  await getButton(page, 'Save password').click();
+  await getButtonContaining(page, 'Save password').click();
 
-  await getButton(page, 'Change password').click();
+  await getButtonContaining(page, 'Change password').click();
   await page.getByLabel('Current password').fill('forgotten');
   await page.getByLabel('New password').fill('battery staple');
   await page.keyboard.press('Enter');
   await expect(page.getByText("That isn't your current password.")).toBeVisible();
-  await getButton(page, 'E-mail me a code').click();
+  await getButtonContaining(page, 'E-mail me a code').click();
   await expect(getCodeField(page)).toBeVisible();
   await getCodeField(page).fill(server.inbox.findLatestCode(alex.email));
   await page.getByLabel('New password').press('Enter');
@@ -80,7 +80,7 @@ test('an offline sign-out revokes the session once the network is back', async (
   await setOffline(page, true);
   await signOut(page);
   await page.reload();
-  await expect(getButton(page, 'Create account')).toBeVisible();
+  await expect(getButtonContaining(page, 'Create account')).toBeVisible();
   const storedText = await page.evaluate(() => JSON.stringify(localStorage));
   expect([alex.token, alex.email].filter((text) => storedText.includes(text))).toEqual([]);
   expect((await fetchUser(alex)).id).toBe(alex.id);

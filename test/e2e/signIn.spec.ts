@@ -17,7 +17,7 @@ import { expect, test } from './support/fixtures';
 const email = 'maya@rackmates.test';
 const password = 'correct horse';
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name });
+const getButtonContaining = (page: Page, name: string) => page.getByRole('button', { name });
 const expectHome = (page: Page) =>
   expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
 
@@ -33,9 +33,9 @@ test('a new user signs up, signs out and signs in with the password', async ({
     unit: 'lb',
     bodyweight: '135,5',
   });
-  await expect(getButton(page, 'Create your split')).toBeVisible();
+  await expect(getButtonContaining(page, 'Create your split')).toBeVisible();
   await page.goto('/settings');
-  await expect(getButton(page, 'Bodyweight')).toContainText('135.5 lb');
+  await expect(getButtonContaining(page, 'Bodyweight')).toContainText('135.5 lb');
   await signOut(page);
 
   await submitPassword(page, email, 'wrong password');
@@ -55,7 +55,7 @@ test('an unreachable server, a wrong code and an expired code each get their mes
   const page = await openApp(undefined, '/sign-in');
   await getEmailField(page).fill(email);
   await setOffline(page, true);
-  await getButton(page, 'Send code').click();
+  await getButtonContaining(page, 'Send code').click();
   await expect(page.getByRole('alert')).toContainText("Can't reach Rackmates");
   await expect(getEmailField(page)).toHaveValue(email);
 
@@ -68,7 +68,7 @@ test('an unreachable server, a wrong code and an expired code each get their mes
   await getCodeField(page).fill(code);
   await expect(page.getByRole('alert')).toContainText('That code has expired');
 
-  await getButton(page, 'Send a new code').click();
+  await getButtonContaining(page, 'Send a new code').click();
   await expect(getCodeField(page)).toHaveValue('');
   await getCodeField(page).fill(server.inbox.mails.at(-1).subject);
   await expectHome(page);
@@ -81,11 +81,11 @@ test('signing in without an account offers to create one, which needs the terms'
   const page = await openApp(undefined, '/sign-in');
   await verifyEmail(page, server.inbox, email);
   await expect(page.getByRole('heading', { name: 'No account for this e-mail' })).toBeVisible();
-  await getButton(page, 'Create account').click();
+  await getButtonContaining(page, 'Create account').click();
 
   await page.getByRole('textbox', { name: 'Bodyweight' }).fill('8');
   await page.getByRole('textbox', { name: 'Password' }).fill('short');
-  await getButton(page, 'Create account').click();
+  await getButtonContaining(page, 'Create account').click();
   await expect(page.getByRole('alert')).toContainText([
     'Use 2 to 24 characters.',
     'Enter 20 to 400 kg, or leave it empty.',
@@ -97,8 +97,8 @@ test('signing in without an account offers to create one, which needs the terms'
   await expect(await privacyPage).toHaveTitle('Privacy policy · Rackmates');
 
   await page.bringToFront();
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Stay').click();
+  await getButtonContaining(page, 'Back').click();
+  await getButtonContaining(page, 'Stay').click();
   await expect(page.getByRole('textbox', { name: 'Bodyweight' })).toHaveValue('8');
   await setUpProfile(page, { displayName: 'Maya' });
   await expectHome(page);
@@ -111,11 +111,11 @@ test('a password reset keeps the typed e-mail and signs other devices out', asyn
   const otherPage = await openApp(await server.createUser({ email, password }));
   const page = await openApp();
   await submitPassword(page, email, 'forgotten');
-  await getButton(page, 'Forgot your password?').click();
+  await getButtonContaining(page, 'Forgot your password?').click();
   await expect(getEmailField(page)).toHaveValue(email);
   await verifyEmail(page, server.inbox, email);
   await page.getByRole('textbox', { name: 'New password' }).fill('battery staple');
-  await getButton(page, 'Save password').click();
+  await getButtonContaining(page, 'Save password').click();
   await expectHome(page);
 
   await expect(otherPage.getByText('You were signed out')).toBeVisible();
@@ -128,7 +128,7 @@ test('an invite link opened before sign-up opens Join afterwards', async ({ serv
   const page = await openApp(undefined, `/join/${crew.code}`);
   await signUp(page, server.inbox, { email, displayName: 'Maya' });
   await expect(page.getByLabel('Invite code')).toHaveValue(crew.code);
-  await getButton(page, 'Join crew').click();
+  await getButtonContaining(page, 'Join crew').click();
   await expect(page).toHaveURL(`/crews/${crew.id}`);
 });
 

@@ -7,7 +7,17 @@ import { useStorySharing } from '../../hooks/useStorySharing';
 import { useCurrentUserId } from '../../stores/authStore';
 import { startWorkout } from '../../stores/workoutLifecycle';
 import { spacing } from '../../theme';
-import { Button, Column, IconButton, List, Notice, Screen, ScreenHeader, Text } from '../ui';
+import {
+  Button,
+  Column,
+  IconButton,
+  List,
+  NO_SCROLL_ANCHORING,
+  Notice,
+  Screen,
+  ScreenHeader,
+  Text,
+} from '../ui';
 import { CardBlockView } from './CardBlockView';
 import { CardCanvas } from './CardCanvas';
 import { CardMenu } from './CardMenu';
@@ -73,7 +83,7 @@ export function CardDetail({ card }: { card: Card }): ReactElement {
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <CardBlockView block={item} />}
           ListHeaderComponent={<CardOverview card={card} />}
-          maintainVisibleContentPosition={{ disabled: true }}
+          maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
           contentContainerStyle={styles.content}
         />
       </Screen>

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { openScreen } from '../../navigation/actions';
 import { useCurrentUserId } from '../../stores/authStore';
 import { spacing } from '../../theme';
-import { Card, List } from '../ui';
+import { Card, List, NO_SCROLL_ANCHORING } from '../ui';
 import { ChallengeSummary } from './ChallengeSummary';
 import { InvitationCard } from './InvitationCard';
 import { Leaderboard } from './Leaderboard';
@@ -50,7 +50,7 @@ export function ChallengeList({ challenges, ...listProps }: ChallengeListProps):
           )}
         </View>
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
     />
   );
 }

@@ -5,12 +5,10 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { useRecentExerciseIds } from '../../hooks/useRecentExerciseIds';
 import { useCustomExercises } from '../../stores/exercisesStore';
 import { spacing } from '../../theme';
-import { Button, EmptyState, List, Text } from '../ui';
+import { Button, EmptyState, List, NO_SCROLL_ANCHORING, Text } from '../ui';
 import { ExerciseRow } from './ExerciseRow';
 import { buildPickerRows, type ExerciseFilter, type PickerRow } from './pickerRows';
 
-/** By default the list keeps a surviving row in view, which would hide better matches above it. */
-const SCROLL_ANCHORING = { disabled: true };
 /** Two rows past the viewport; each search renders every drawn row again. */
 const DRAW_DISTANCE = 110;
 
@@ -46,7 +44,7 @@ export const ExerciseList = memo(function ExerciseList({
       drawDistance={DRAW_DISTANCE}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       onScrollBeginDrag={() => Keyboard.dismiss()}
       keyboardShouldPersistTaps="handled"
       renderItem={({ item: row }) =>

@@ -2,11 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PagedItems } from '../../hooks/useHistory';
 import { spacing } from '../../theme';
-import { Column, ErrorState, List, LoadingState } from '../ui';
+import { Column, ErrorState, List, LoadingState, NO_SCROLL_ANCHORING } from '../ui';
 import { PartialHistoryNotice } from './PartialHistoryNotice';
-
-/** By default the list keeps the first row in view, which would hide a workout added above it. */
-const SCROLL_ANCHORING = { disabled: true };
 
 interface PagedWorkoutListProps<Item> extends PagedItems<Item> {
   header?: ReactNode;
@@ -34,7 +31,7 @@ export function PagedWorkoutList<Item extends { workoutId: string }>(
       data={items}
       keyExtractor={({ workoutId }) => workoutId}
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       onEndReached={() => {
         if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
       }}

@@ -8,12 +8,10 @@ import { getNow } from '../../services/appServices';
 import { useUnit } from '../../stores/authStore';
 import { spacing } from '../../theme';
 import { formatShortDate } from '../../utils/format';
-import { Card, Column, EmptyState, List, Row, Text, TextField } from '../ui';
+import { Card, Column, EmptyState, List, NO_SCROLL_ANCHORING, Row, Text, TextField } from '../ui';
 import { formatRecordSet, formatRecordValue, RECORD_TYPE_LABELS } from './recordLabels';
 
 const MIN_SEARCHABLE_COUNT = 8;
-/** By default the list keeps a surviving row in view, which would hide better matches above it. */
-const SCROLL_ANCHORING = { disabled: true };
 
 interface RecordListProps {
   /** Standing records. */
@@ -106,7 +104,7 @@ export function RecordList({
             onPress={onSelectExercise && (() => onSelectExercise(item.id))}
           />
         )}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}

@@ -2,6 +2,9 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useLayoutEffect, useRef, type ReactElement, type Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 
+/** By default a list keeps its first visible row in view, which hides rows inserted above it. */
+export const NO_SCROLL_ANCHORING = { disabled: true };
+
 /** How far beyond the viewport rows are mounted. */
 const DRAW_DISTANCE = 200;
 

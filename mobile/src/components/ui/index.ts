@@ -14,7 +14,7 @@ export { FormSection } from './FormSection';
 export { FormTextField } from './FormTextField';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
-export { List } from './List';
+export { List, NO_SCROLL_ANCHORING } from './List';
 export { ListRow } from './ListRow';
 export { ListSection } from './ListSection';
 export { Logo } from './Logo';
