@@ -59,13 +59,16 @@ export function useCard(cardId: string, { requiresDecoration = false } = {}): Ca
   const fetchedCard = isRemoved ? undefined : cachedCard;
   const localSources = useCardsStore(useShallow((state) => selectCardSources(state, cardId)));
 
-  const data = useMemo((): Card | undefined => {
-    const state = resolveCardState(cardId, localSources, fetchedCard);
-    // The device's workout follows every edit, whereas `fetchedCard` can predate the latest one.
-    const content =
+  // The device's workout follows every edit, whereas `fetchedCard` can predate the latest one.
+  const content = useMemo(
+    () =>
       workout?.status === 'finished'
         ? buildCardContent(workout, user, isUnsynced ? undefined : fetchedCard)
-        : fetchedCard;
+        : fetchedCard,
+    [fetchedCard, isUnsynced, user, workout],
+  );
+  const data = useMemo((): Card | undefined => {
+    const state = resolveCardState(cardId, localSources, fetchedCard);
     if (!content || (!state && requiresDecoration)) return undefined;
     const status = workout?.importId ? 'imported' : 'draft';
     return {
@@ -77,7 +80,7 @@ export function useCard(cardId: string, { requiresDecoration = false } = {}): Ca
       revision: 0,
       ...state,
     };
-  }, [cardId, fetchedCard, isUnsynced, localSources, requiresDecoration, user, workout]);
+  }, [cardId, content, fetchedCard, localSources, requiresDecoration, workout]);
 
   return { data, isRemoved, error, refetch };
 }

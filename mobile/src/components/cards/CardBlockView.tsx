@@ -1,11 +1,15 @@
 import type { CardBlock } from '@rackmates/core/models/cards';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 import { DoneSetRow } from '../history/DoneSetRow';
 import { Card, Text } from '../ui';
 
-export function CardBlockView({ block }: { block: CardBlock }): ReactElement {
+export const CardBlockView = memo(function CardBlockView({
+  block,
+}: {
+  block: CardBlock;
+}): ReactElement {
   const { exercise, note, sets, supersetGroup } = block;
   return (
     <Card style={styles.card}>
@@ -27,7 +31,7 @@ export function CardBlockView({ block }: { block: CardBlock }): ReactElement {
       ))}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, marginTop: spacing.md },
