@@ -85,6 +85,20 @@ export async function deleteEntries(
     .execute();
 }
 
+export async function listParticipationCrewIds(
+  database: Database,
+  userId: string,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('challengeEntries')
+    .innerJoin('challenges', 'challenges.id', 'challengeEntries.challengeId')
+    .select('challenges.crewId')
+    .distinct()
+    .where('challengeEntries.userId', '=', userId)
+    .execute();
+  return rows.map(({ crewId }) => crewId);
+}
+
 /** Removes the user's id from every challenge and entry, and returns the challenges they took part in. */
 export async function anonymizeUser(database: Database, userId: string): Promise<string[]> {
   await database

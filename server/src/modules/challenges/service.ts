@@ -89,6 +89,9 @@ export function createChallengesService(dependencies: ChallengesDependencies): C
     advanceDueChallenges: () => advanceDueCrews(),
 
     async anonymizeUser(transaction, userId) {
+      // Includes crews that the user has left, where a concurrent revision could post the id again.
+      const crewIds = await entryRepository.listParticipationCrewIds(transaction.database, userId);
+      await memberships.lockCrews(transaction, crewIds);
       const challengeIds = await entryRepository.anonymizeUser(transaction.database, userId);
       const challenges = await repository.listChallenges(transaction.database, challengeIds);
       await messages.updatePosts(transaction, challenges.flatMap(buildChallengePosts));
