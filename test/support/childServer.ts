@@ -3,7 +3,6 @@ import { once } from 'node:events';
 
 export interface ChildServer {
   url: string;
-  getResidentMemoryMb: () => Promise<number>;
   stop: () => Promise<void>;
 }
 
@@ -14,19 +13,10 @@ export async function forkServer(
 ): Promise<ChildServer> {
   const child = fork(moduleUrl, { env: { ...process.env, ...environment } });
   const exit = once(child, 'exit');
-  const receiveMessage = async <Message>(): Promise<Message> => {
-    const [message] = (await Promise.race([once(child, 'message'), exit])) as [Message];
-    if (!child.connected) {
-      throw new Error(`${moduleUrl.pathname} exited with code ${child.exitCode}`);
-    }
-    return message;
-  };
+  const [url] = (await Promise.race([once(child, 'message'), exit])) as [string];
+  if (!child.connected) throw new Error(`${moduleUrl.pathname} exited with code ${child.exitCode}`);
   return {
-    url: await receiveMessage<string>(),
-    async getResidentMemoryMb() {
-      child.send('memory');
-      return (await receiveMessage<number>()) / 2 ** 20;
-    },
+    url,
     async stop() {
       child.kill('SIGKILL');
       await exit;
@@ -36,7 +26,6 @@ export async function forkServer(
 
 /** Called by the forked module once it listens at `url`. */
 export function reportListening(url: string): void {
-  process.on('message', () => process.send?.(process.memoryUsage.rss()));
   process.on('disconnect', () => process.exit());
   process.send?.(url);
 }

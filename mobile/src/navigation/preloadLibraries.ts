@@ -1,4 +1,5 @@
-const START_DELAY_MS = 100;
+/** Leaves time for the deferred content of the first screen. */
+const START_DELAY_MS = 300;
 /** Short enough that a tap during the preload is answered in the next frame. */
 const TIME_SLICE_MS = 8;
 

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { Button, EmptyState, Screen, ScreenHeader } from '../components/ui';
+import { Button, Deferred, EmptyState, Screen, ScreenHeader } from '../components/ui';
 import { ActiveWorkoutEditor } from '../components/workout/ActiveWorkoutEditor';
+import { ElapsedTime } from '../components/workout/ElapsedTime';
 import { startWorkout } from '../stores/workoutLifecycle';
 import { getWorkout, useWorkoutsStore } from '../stores/workoutsStore';
 
@@ -17,7 +18,20 @@ function useShownWorkoutId(): string | undefined {
 export default function ActiveWorkoutScreen(): ReactElement {
   const workoutId = useShownWorkoutId();
   const workout = workoutId && getWorkout(workoutId);
-  if (workout) return <ActiveWorkoutEditor key={workout.id} initialWorkout={workout} />;
+  if (workout) {
+    const header = (
+      <ScreenHeader
+        title={workout.name}
+        subtitle={<ElapsedTime startedAt={workout.startedAt} />}
+        backButton="minimize"
+      />
+    );
+    return (
+      <Deferred fallback={<Screen header={header} />}>
+        <ActiveWorkoutEditor key={workout.id} initialWorkout={workout} />
+      </Deferred>
+    );
+  }
   return (
     <Screen header={<ScreenHeader title="Workout" backButton="close" />}>
       <EmptyState

@@ -13,9 +13,7 @@ const renderHeader = (onBack: () => void): ReactElement => (
   <ScreenHeader title="Your card" backButton="close" onBack={onBack} />
 );
 
-export default function CardEditorScreen({
-  params: { cardId },
-}: ScreenProps<'CardEditor'>): ReactElement {
+function CardEditorContent({ cardId }: { cardId: string }): ReactElement {
   const query = useCard(cardId, { requiresDecoration: true });
   const userId = useCurrentUserId();
   const card = query.data;
@@ -26,16 +24,18 @@ export default function CardEditorScreen({
     goBack();
   }
 
-  if (card?.author.id === userId && isCardAvailable(card)) {
-    return (
-      <Deferred fallback={<Screen header={renderHeader(goBack)} />}>
-        <CardEditor card={card} />
-      </Deferred>
-    );
-  }
+  if (card?.author.id === userId && isCardAvailable(card)) return <CardEditor card={card} />;
   return (
     <Screen header={renderHeader(closeScreen)}>
       <UnavailableCard query={query} />
     </Screen>
+  );
+}
+
+export default function CardEditorScreen({ params }: ScreenProps<'CardEditor'>): ReactElement {
+  return (
+    <Deferred fallback={<Screen header={renderHeader(goBack)} />}>
+      <CardEditorContent cardId={params.cardId} />
+    </Deferred>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ClosedChallenges } from '../components/challenges/ClosedChallenges';
 import { OpenChallenges } from '../components/challenges/OpenChallenges';
 import { CrewRequiredState } from '../components/crews/CrewRequiredState';
-import { Button, ChipGroup, Screen, ScreenHeader } from '../components/ui';
+import { Button, ChipGroup, Deferred, Screen, ScreenHeader } from '../components/ui';
 import { openScreen } from '../navigation/actions';
 import { useIsOffline } from '../stores/connectionStore';
 import { useCrews } from '../stores/crewsStore';
@@ -41,7 +41,7 @@ export default function ChallengesScreen(): ReactElement {
           onChange={setSection}
         />
       </View>
-      {section === 'active' ? <OpenChallenges /> : <ClosedChallenges />}
+      <Deferred>{section === 'active' ? <OpenChallenges /> : <ClosedChallenges />}</Deferred>
     </Screen>
   );
 }

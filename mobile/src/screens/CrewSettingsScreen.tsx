@@ -13,9 +13,10 @@ export default function CrewSettingsScreen({ params }: ScreenProps<'CrewSettings
   if (!crew) return <UnavailableScreen feature="crew" />;
   return (
     <Screen header={<ScreenHeader title="Crew settings" subtitle={crew.name} />}>
-      <InviteCard crew={crew} />
-      <CrewDetailsSection crew={crew} />
       <Deferred>
+        <InviteCard crew={crew} />
+        <CrewDetailsSection crew={crew} />
+
         <MemberList crew={crew} />
         <ListSection>
           <ListRow

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { DirectThreadList } from '../components/chat/DirectThreadList';
 import { CrewCard } from '../components/crews/CrewCard';
 import { AccountEmptyState } from '../components/sync/AccountEmptyState';
-import { Button, Notice, Row, Screen, ScreenHeader } from '../components/ui';
+import { Button, Deferred, Notice, Row, Screen, ScreenHeader } from '../components/ui';
 import { openScreen } from '../navigation/actions';
 import { useIsOffline } from '../stores/connectionStore';
 import { useCrews } from '../stores/crewsStore';
@@ -43,8 +43,10 @@ export default function CrewsScreen(): ReactElement {
       {hasCrews && isOffline && (
         <Notice icon="cloud-off" message="You're offline. You can still read and write messages." />
       )}
-      {hasCrews ? crews.map((crew) => <CrewCard key={crew.id} crew={crew} />) : <NoCrewsState />}
-      <DirectThreadList />
+      <Deferred>
+        {hasCrews ? crews.map((crew) => <CrewCard key={crew.id} crew={crew} />) : <NoCrewsState />}
+        <DirectThreadList />
+      </Deferred>
     </Screen>
   );
 }

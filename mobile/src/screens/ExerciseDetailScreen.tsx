@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { describeExercise } from '../components/exercises/exerciseLabels';
 import { ExerciseSessionList } from '../components/history/ExerciseSessionList';
 import { ExerciseProgress } from '../components/records/ExerciseProgress';
-import { Screen, ScreenHeader, SectionChips } from '../components/ui';
+import { Deferred, Screen, ScreenHeader, SectionChips } from '../components/ui';
 import type { ScreenProps } from '../navigation/screens';
 import { useExercise } from '../stores/exercisesStore';
 
@@ -24,11 +24,13 @@ export default function ExerciseDetailScreen({
   );
   return (
     <Screen header={header} isScrollable={isProgressShown}>
-      {isProgressShown ? (
-        <ExerciseProgress exercise={exercise} />
-      ) : (
-        <ExerciseSessionList exercise={exercise} />
-      )}
+      <Deferred>
+        {isProgressShown ? (
+          <ExerciseProgress exercise={exercise} />
+        ) : (
+          <ExerciseSessionList exercise={exercise} />
+        )}
+      </Deferred>
     </Screen>
   );
 }

@@ -72,6 +72,9 @@ function SheetFrame({
               animationConfigs={ANIMATION}
               topInset={insets.top + spacing.xl}
               enablePanDownToClose
+              // The over-drag padding would show as an empty band when a field gets focus.
+              enableOverDrag={false}
+              overDragResistanceFactor={0}
               enableContentPanningGesture={false}
               handleComponent={SheetHandle}
               backgroundComponent={SheetBackground}

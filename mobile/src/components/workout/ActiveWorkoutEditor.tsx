@@ -6,7 +6,7 @@ import { useWorkoutEditor } from '../../hooks/useWorkoutEditor';
 import { closeSheet } from '../../stores/workoutEditor/editor';
 import { createActiveWorkoutSource } from '../../stores/workoutEditor/sources';
 import { confirmDiscardWorkout, confirmFinishWorkout } from '../../stores/workoutLifecycle';
-import { Button, Deferred, Screen, ScreenHeader } from '../ui';
+import { Button, Screen, ScreenHeader } from '../ui';
 import { WorkoutList } from './WorkoutList';
 import { WorkoutStatusOverlay } from './WorkoutStatusOverlay';
 import { WorkoutTotals } from './WorkoutTotals';
@@ -37,23 +37,20 @@ export function ActiveWorkoutEditor({ initialWorkout }: { initialWorkout: Workou
           </ScreenHeader>
         }
       >
-        <Deferred>
-          <WorkoutList
-            editor={editor}
-            removeButton={
-              <Button
-                label="Discard workout"
-                variant="plain"
-                size="medium"
-                onPress={() => confirmDiscardWorkout(workoutId)}
-              />
-            }
-          />
-        </Deferred>
+        <WorkoutList
+          editor={editor}
+          removeButton={
+            <Button
+              label="Discard workout"
+              variant="plain"
+              size="medium"
+              onPress={() => confirmDiscardWorkout(workoutId)}
+            />
+          }
+        />
       </Screen>
-      <Deferred>
-        <WorkoutStatusOverlay workoutId={workoutId} />
-      </Deferred>
+
+      <WorkoutStatusOverlay workoutId={workoutId} />
     </>
   );
 }
