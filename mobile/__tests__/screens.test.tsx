@@ -9,6 +9,7 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native/pure';
+import { Dimensions } from 'react-native';
 import { getTestEmail, TEST_PASSWORD } from '../../dev/seed/testLogins';
 import { TEST_START_TIME } from '../../test/factories/time';
 import { loadProductionApp } from '../../test/support/mobile/productionApp';
@@ -67,6 +68,8 @@ const EXPECTED_TEXTS: Record<ScreenName, string | RegExp> = {
 const EXPECTED_WARNING = /scrollable node handle|\[Reanimated\] Dependencies/;
 
 jest.useRealTimers();
+// The preset's fontScale of 2 would select the layouts for large text.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 configure({ asyncUtilTimeout: 60_000 });
 // Responses and socket events update the screens at any time.
 global.IS_REACT_ACT_ENVIRONMENT = false;

@@ -20,7 +20,8 @@ const LIBRARY_LOADERS: (() => unknown)[] = [
 function* readExports(): Generator<unknown> {
   for (const loadLibrary of LIBRARY_LOADERS) {
     const library = loadLibrary() as Record<string, unknown>;
-    for (const name of Object.keys(library)) yield library[name];
+    // The app uses no Legacy export of the gesture handler, and reading one logs a deprecation warning.
+    for (const name of Object.keys(library)) if (!name.startsWith('Legacy')) yield library[name];
   }
 }
 
