@@ -93,7 +93,7 @@ test('the goal, past weeks and drops are finished screens', async ({ server, ope
   await page.goto(`/crews/${crew.id}/weeks`);
   await expectScreenWithText(page, 'weeks', 'Missed');
   await pressButton(page, 'Missed');
-  await expectScreenWithText(page, 'missed-week', 'Add a past workout');
+  await expectScreenWithText(page, 'missed-week', 'Add past workout');
   await page.goto(`/crews/${crew.id}/settings`);
   await pressButton(page, 'Weekly goal');
   await expectScreenWithText(page, 'goal-edit', 'Save goal');

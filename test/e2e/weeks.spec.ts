@@ -139,7 +139,7 @@ test('a past workout added from a missed week is dated in that week and restores
   const page = await openApp(alex, `/crews/${crew.id}`);
   await getMessageList(page).getByText('Goal missed for 4 – 10 Jan: 1-week streak over').click();
   await page.getByRole('button', { name: 'Missed · 1 of 2' }).click();
-  await getButton(page, 'Add a past workout').click();
+  await getButton(page, 'Add past workout').click();
   await addExercises(page, 'Bench Press', 'Squat');
   await logSet(page, 'Squat', 1, [100, 5]);
   await getButton(page, 'Add set to Squat').click();

@@ -46,7 +46,7 @@ export function ClosedWeekSheet({ week, onClose }: ClosedWeekSheetProps): ReactE
         />
       )}
       {isRestorable && hasViewerMissed && (
-        <Button label="Add a past workout" onPress={addPastWorkout} />
+        <Button label="Add past workout" onPress={addPastWorkout} />
       )}
     </Sheet>
   );
