@@ -57,7 +57,9 @@ export function useCard(cardId: string, { requiresDecoration = false } = {}): Ca
   );
   const isRemoved = isWorkoutDeleted || isNotFoundError(error);
   const fetchedCard = isRemoved ? undefined : cachedCard;
-  const localSources = useCardsStore(useShallow((state) => selectCardSources(state, cardId)));
+  const state = useCardsStore(
+    useShallow((cards) => resolveCardState(cardId, selectCardSources(cards, cardId), fetchedCard)),
+  );
 
   // The device's workout follows every edit, whereas `fetchedCard` can predate the latest one.
   const content = useMemo(
@@ -68,7 +70,6 @@ export function useCard(cardId: string, { requiresDecoration = false } = {}): Ca
     [fetchedCard, isUnsynced, user, workout],
   );
   const data = useMemo((): Card | undefined => {
-    const state = resolveCardState(cardId, localSources, fetchedCard);
     if (!content || (!state && requiresDecoration)) return undefined;
     const status = workout?.importId ? 'imported' : 'draft';
     return {
@@ -80,7 +81,7 @@ export function useCard(cardId: string, { requiresDecoration = false } = {}): Ca
       revision: 0,
       ...state,
     };
-  }, [cardId, content, fetchedCard, localSources, requiresDecoration, workout]);
+  }, [cardId, content, requiresDecoration, state, workout]);
 
   return { data, isRemoved, error, refetch };
 }
