@@ -39,6 +39,8 @@ export function useChatScroll(): ChatScroll {
     contentSize,
     layoutMeasurement,
   }: NativeScrollEvent): void {
+    // The last event of a list that was replaced can arrive after it lost its size.
+    if (layoutMeasurement.height === 0) return;
     const { offset, contentHeight } = previousScroll.current;
     previousScroll.current = { offset: contentOffset.y, contentHeight: contentSize.height };
     const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
