@@ -91,6 +91,7 @@ test('a pasted plan of two pages keeps its corrections across a restart and crea
   await closeSheet(page);
   await getButton(page, 'Add another page').click();
   await typePlan(page, ['Jefferson curls 2x12', 'Friday', 'Deadlift 1x5']);
+  await expectDayItems(page, 'Friday', ['Deadlift, 1 × 5']);
   await page.reload();
 
   await expectDayItems(page, 'Monday', ['Jefferson curl, 3 × 8, New exercise', 'Dip, 3 × 11']);
