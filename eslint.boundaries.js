@@ -11,7 +11,7 @@ const APP_LAYERS = [
 const SERVER_LAYERS = [
   ['accounts', 'imports', 'bootstrap', 'abuse-reports'],
   ['workouts', 'crews'],
-  ['weeks', 'challenges', 'cards', 'live-workouts'],
+  ['weeks', 'challenges', 'cards', 'live-workouts', 'history', 'profiles'],
   ['personal-records', 'drops', 'splits', 'auth'],
   ['messages', 'media'],
   ['users', 'memberships', 'exercises', 'cosmetics'],

@@ -12,6 +12,7 @@ import { createCosmeticsService, type CosmeticsService } from './modules/cosmeti
 import { createCrewsService, type CrewsService } from './modules/crews/service';
 import { createDropsService, type DropsService } from './modules/drops/service';
 import { createExercisesService, type ExercisesService } from './modules/exercises/service';
+import { createHistoryService, type HistoryService } from './modules/history/service';
 import { createImportsService, type ImportsService } from './modules/imports/service';
 import {
   createLiveWorkoutsService,
@@ -24,6 +25,7 @@ import {
   createPersonalRecordsService,
   type PersonalRecordsService,
 } from './modules/personal-records/service';
+import { createProfilesService, type ProfilesService } from './modules/profiles/service';
 import { createSplitsService, type SplitsService } from './modules/splits/service';
 import { createUsersService, type UsersService } from './modules/users/service';
 import { createWeeksService, type WeeksService } from './modules/weeks/service';
@@ -40,12 +42,14 @@ export interface Services extends Infrastructure {
   crews: CrewsService;
   drops: DropsService;
   exercises: ExercisesService;
+  history: HistoryService;
   imports: ImportsService;
   liveWorkouts: LiveWorkoutsService;
   media: MediaService;
   memberships: MembershipsService;
   messages: MessagesService;
   personalRecords: PersonalRecordsService;
+  profiles: ProfilesService;
   splits: SplitsService;
   users: UsersService;
   weeks: WeeksService;
@@ -79,6 +83,8 @@ export function createServices(infrastructure: Infrastructure): Services {
     challenges: createChallengesService(layer4),
     cards: createCardsService(layer4),
     liveWorkouts: createLiveWorkoutsService(layer4),
+    history: createHistoryService(layer4),
+    profiles: createProfilesService(layer4),
   };
   const layer2 = {
     ...layer3,

@@ -6,14 +6,9 @@ import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import { matchAnyValue } from '../../infrastructure/database/expressions';
 import type { PersonalRecords } from '../../infrastructure/database/schema';
+import { PERFORMANCE_COLUMN_BY_RECORD_TYPE } from '../performanceColumns';
 
 type HistorySummary = Pick<RecordsBootstrap, 'revision' | 'workoutCount'>;
-
-export const PERFORMANCE_COLUMN_BY_RECORD_TYPE = {
-  e1rm: 'bestE1rmKg',
-  weight: 'bestWeightKg',
-  reps: 'bestReps',
-} as const;
 
 /** The indexed expression, which makes "standing, or beaten since" a single range. */
 const standingUntil = sql<Date | 'infinity'>`coalesce(superseded_at, 'infinity')`;

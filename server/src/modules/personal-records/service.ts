@@ -8,22 +8,19 @@ import { isStandingRecord, listRecordCandidates } from '@rackmates/core/rules/re
 import { listExerciseIds } from '@rackmates/core/rules/workoutStats';
 import type { Database } from '../../infrastructure/database/database';
 import { runInSnapshot, type Transaction } from '../../infrastructure/database/transaction';
+import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { HistoryChange, LockedUser, WorkoutChange } from '../changes';
 import type { MessagesService } from '../messages/service';
-import {
-  createProfileReads,
-  type ProfileReadDependencies,
-  type ProfileReads,
-} from './profileReads';
 import type { RankCause } from './rankAnnouncements';
 import { recomputeRanks } from './rankRecomputation';
+import { listRanks } from './rankRepository';
 import { syncRecordPosts } from './recordPosts';
 import { recomputeRecords, type RecordScope } from './recordRecomputation';
 import * as repository from './recordRepository';
 
 type ScopedChange = HistoryChange & RecordScope & { workoutCountDelta: number };
 
-export interface PersonalRecordsService extends ProfileReads {
+export interface PersonalRecordsService {
   /** Returns the ids of the other workouts whose PRs changed as a result. */
   applyWorkoutChange: (transaction: Transaction, change: WorkoutChange) => Promise<string[]>;
   /** Posts nothing new. Returns the ids of the workouts whose PRs changed as a result. */
@@ -31,11 +28,14 @@ export interface PersonalRecordsService extends ProfileReads {
   /** `lockedUser` has the new bodyweight. */
   applyBodyweightChange: (transaction: Transaction, lockedUser: LockedUser) => Promise<void>;
   listWorkoutPrs: (database: Database, workoutIds: readonly string[]) => Promise<PersonalRecord[]>;
+  listRecords: typeof repository.listRecords;
+  listRanks: typeof listRanks;
+  getHistorySummary: typeof repository.getHistorySummary;
   getRecords: (userId: string) => Promise<RecordsBootstrap>;
   getBootstrap: (snapshot: Database, user: Pick<User, 'id'>) => Promise<RecordsBootstrap>;
 }
 
-interface PersonalRecordsDependencies extends ProfileReadDependencies {
+interface PersonalRecordsDependencies extends Pick<Infrastructure, 'clock' | 'database'> {
   messages: MessagesService;
 }
 
@@ -83,8 +83,6 @@ export function createPersonalRecordsService(
   }
 
   return {
-    ...createProfileReads(dependencies),
-
     async applyWorkoutChange(transaction, change) {
       const { previous, current } = change;
       const versions = [previous, current].filter((workout) => workout !== null);
@@ -109,6 +107,9 @@ export function createPersonalRecordsService(
       }),
 
     listWorkoutPrs: repository.listWorkoutPrs,
+    listRecords: repository.listRecords,
+    listRanks,
+    getHistorySummary: repository.getHistorySummary,
 
     getRecords: (userId) =>
       runInSnapshot(dependencies.database, (snapshot) => readRecordsSnapshot(snapshot, userId)),

@@ -8,7 +8,7 @@ import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import type { Workouts } from '../../infrastructure/database/schema';
 import { buildCursorCondition, buildWorkoutPage } from '../pages';
-import { PERFORMANCE_COLUMN_BY_RECORD_TYPE } from './recordRepository';
+import { PERFORMANCE_COLUMN_BY_RECORD_TYPE } from '../performanceColumns';
 
 const PAGE_SIZE = 20;
 const TREND_BUCKET_COUNT = 48;
@@ -23,7 +23,9 @@ const WORKOUT_COLUMNS = [
   'workouts.blocks',
 ] as const;
 
-function mapWorkoutRow(row: Pick<Selectable<Workouts>, keyof HistoryWorkout>): HistoryWorkout {
+function parseHistoryWorkout(
+  row: Pick<Selectable<Workouts>, keyof HistoryWorkout>,
+): HistoryWorkout {
   return {
     ...row,
     startedAt: row.startedAt.getTime(),
@@ -66,7 +68,7 @@ export async function listHistoryWorkouts(
     query = query.where('workouts.importId', 'is', null).where('cards.id', 'is not', null);
   }
   const workouts = (await query.execute()).map(({ caption, selfieMediaId, ...row }) => ({
-    ...mapWorkoutRow(row),
+    ...parseHistoryWorkout(row),
     card: caption === null ? null : { caption, selfieMediaId },
   }));
   return buildWorkoutPage(workouts, PAGE_SIZE);
@@ -89,7 +91,7 @@ export async function listExerciseWorkouts(
     .orderBy('performance.workoutId', 'desc')
     .limit(PAGE_SIZE + 1)
     .execute();
-  return buildWorkoutPage(rows.map(mapWorkoutRow), PAGE_SIZE);
+  return buildWorkoutPage(rows.map(parseHistoryWorkout), PAGE_SIZE);
 }
 
 export async function listActivity(

@@ -10,34 +10,32 @@ import {
 } from '@rackmates/core/rules/history';
 import { listExerciseIds } from '@rackmates/core/rules/workoutStats';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
-import { createNotFoundError } from '../errors';
 import type { ExercisesService } from '../exercises/service';
 import type { MembershipsService } from '../memberships/service';
-import type { UsersService } from '../users/service';
-import * as repository from './historyRepository';
-import { listRanks } from './rankRepository';
-import { getHistorySummary, listRecords, listWorkoutPrs } from './recordRepository';
+import type { PersonalRecordsService } from '../personal-records/service';
+import * as repository from './repository';
 
-type ProfileRoutes = typeof profileRoutes;
+type HistoryRoutes = Omit<typeof profileRoutes, 'getProfile'>;
 
-/** One function per route of `profileRoutes`. */
-export type ProfileReads = {
-  [Name in keyof ProfileRoutes]: (
+/** One function per route. */
+export type HistoryService = {
+  [Name in keyof HistoryRoutes]: (
     viewerId: string,
-    input: RouteInput<ProfileRoutes[Name]>,
-  ) => Promise<RouteResponse<ProfileRoutes[Name]>>;
+    input: RouteInput<HistoryRoutes[Name]>,
+  ) => Promise<RouteResponse<HistoryRoutes[Name]>>;
 };
 
-export interface ProfileReadDependencies extends Pick<Infrastructure, 'clock' | 'database'> {
+interface HistoryDependencies extends Pick<Infrastructure, 'clock' | 'database'> {
   exercises: ExercisesService;
   memberships: MembershipsService;
-  users: UsersService;
+  personalRecords: Pick<PersonalRecordsService, 'listRecords' | 'listWorkoutPrs'>;
 }
 
 const listIds = (workouts: readonly { id: string }[]): string[] => workouts.map(({ id }) => id);
 
-export function createProfileReads(dependencies: ProfileReadDependencies): ProfileReads {
-  const { clock, database, exercises, memberships, users } = dependencies;
+export function createHistoryService(dependencies: HistoryDependencies): HistoryService {
+  const { clock, database, exercises, memberships } = dependencies;
+  const { listRecords, listWorkoutPrs } = dependencies.personalRecords;
 
   /** Adds the standing record to the sample, so that a graph never misses its peak. */
   async function getTrend(userId: string, filter: repository.TrendFilter): Promise<TrendPoint[]> {
@@ -50,18 +48,6 @@ export function createProfileReads(dependencies: ProfileReadDependencies): Profi
   }
 
   return {
-    async getProfile(viewerId, { params: { userId } }) {
-      await memberships.assertSelfOrCrewMate(database, viewerId, userId);
-      const [user] = await users.listPublicUsers(database, [userId]);
-      if (!user) throw createNotFoundError('userId', userId);
-      const { workoutCount } = await getHistorySummary(database, userId);
-      const ranks = await listRanks(database, userId);
-      const records = await listRecords(database, userId);
-      const exerciseIds = [...new Set(records.map(({ exerciseId }) => exerciseId))];
-      const getExercise = await exercises.loadExerciseLookup(database, userId, exerciseIds);
-      return { user, workoutCount, ranks, records, exercises: exerciseIds.map(getExercise) };
-    },
-
     async listHistory(viewerId, { params: { userId }, query }) {
       await memberships.assertSelfOrCrewMate(database, viewerId, userId);
       const filter = { ...query, isPostedOnly: viewerId !== userId };
