@@ -13,6 +13,7 @@ export const MAX_NOTE_LENGTH = 2000;
 export const MAX_WEIGHT_KG = 1000;
 export const MAX_REPS = 100;
 export const MAX_SET_DURATION_SEC = 86_400;
+export const MAX_SET_DISTANCE_M = 1_000_000;
 export const MAX_REST_SEC = 3600;
 export const MAX_BLOCKS_PER_WORKOUT = 100;
 export const MAX_SETS_PER_WORKOUT = 500;

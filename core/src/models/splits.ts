@@ -8,7 +8,7 @@ import {
   revisionSchema,
   timestampSchema,
 } from './primitives';
-import { repsSchema, setDurationSchema, supersetGroupSchema } from './workouts';
+import { repsSchema, setDistanceSchema, setDurationSchema, supersetGroupSchema } from './workouts';
 
 export const splitItemSchema = z.object({
   id: idSchema,
@@ -19,6 +19,8 @@ export const splitItemSchema = z.object({
   maxReps: repsSchema.nullable(),
   /** The target of a timed exercise. */
   durationSec: setDurationSchema.nullable(),
+  /** The target in metres, in place of reps or a time. */
+  distanceM: setDistanceSchema.nullish(),
   supersetGroup: supersetGroupSchema.nullable(),
 });
 export type SplitItem = z.infer<typeof splitItemSchema>;

@@ -30,7 +30,11 @@ export function isTombstone(entity: object): entity is Tombstone {
   return 'isDeleted' in entity;
 }
 
-const performedSetSchema = setValuesSchema.extend({ type: setTypeSchema });
+const performedSetSchema = setValuesSchema.extend({
+  type: setTypeSchema,
+  /** Present in a block with a skipped set, where the list order does not give it. */
+  slot: z.object({ setNumber: z.number().int(), dropNumber: z.number().int() }).optional(),
+});
 export type PerformedSet = z.infer<typeof performedSetSchema>;
 
 /** The done sets of one exercise in one finished workout. */
@@ -39,7 +43,7 @@ export const exercisePerformanceSchema = z.object({
   workoutId: idSchema,
   splitDayId: idSchema.nullable(),
   startedAt: timestampSchema,
-  /** One list for each block of the exercise that has a done set. */
+  /** One list for each block of the exercise; that of a skipped block is empty. */
   blocks: z.array(z.array(performedSetSchema)),
 });
 export type ExercisePerformance = z.infer<typeof exercisePerformanceSchema>;

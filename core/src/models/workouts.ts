@@ -3,6 +3,7 @@ import { exerciseIdSchema } from './exercises';
 import {
   MAX_BLOCKS_PER_WORKOUT,
   MAX_REPS,
+  MAX_SET_DISTANCE_M,
   MAX_SET_DURATION_SEC,
   MAX_SETS_PER_WORKOUT,
   MAX_TOMBSTONES_PER_WORKOUT,
@@ -22,7 +23,8 @@ import {
 export const weightKgSchema = createNumberSchema(0, MAX_WEIGHT_KG);
 export const repsSchema = createIntegerSchema(0, MAX_REPS);
 export const setDurationSchema = createIntegerSchema(0, MAX_SET_DURATION_SEC);
-/** Blocks with the same number form a superset. */
+export const setDistanceSchema = createNumberSchema(0, MAX_SET_DISTANCE_M);
+/** Adjacent blocks with the same number form a superset. */
 export const supersetGroupSchema = createIntegerSchema(0, 10_000);
 export const MAX_ORDER = 1_000_000;
 
@@ -38,6 +40,8 @@ export const setValuesSchema = z.object({
   weightKg: weightKgSchema,
   reps: repsSchema,
   durationSec: setDurationSchema.nullable(),
+  /** In metres. An update clears it with `null`, and leaves it unchanged by omitting it. */
+  distanceM: setDistanceSchema.nullish(),
 });
 export type SetValues = z.infer<typeof setValuesSchema>;
 

@@ -3,7 +3,7 @@ import type { Unit } from '../../models/primitives';
 import type { SetValues } from '../../models/workouts';
 import { convertToKg, getDisplayWeight, parseDecimal } from '../units';
 
-export type SetField = keyof SetValues;
+export type SetField = Exclude<keyof SetValues, 'distanceM'>;
 
 export const DEFAULT_WEIGHT_STEPS: Record<Unit, number> = { kg: 2.5, lb: 5 };
 const DURATION_STEP_SEC = 5;
