@@ -43,8 +43,8 @@ const messageSchema = z.object({
   senderId: idSchema.nullable(),
   kind: z.enum(['text', 'card', 'pr', 'rank', 'streak', 'challenge']),
   /**
-   * Only a `visible` message has content. It is `deleted` by a user, `retracted` by the server when
-   * a post is no longer true, and `anonymized` when its sender deletes their account.
+   * Only a `visible` message has content. It is `deleted` by a user, `retracted` by the server while
+   * a post is not true, and `anonymized` when its sender deletes their account.
    */
   status: z.enum(['visible', 'deleted', 'retracted', 'anonymized']),
   body: z.string().nullable(),

@@ -28,7 +28,7 @@ export const personalRecordSchema = z.object({
   reps: repsSchema,
   /** The start of the workout. */
   achievedAt: timestampSchema,
-  /** The value that this record beat. It is `null` for a first record, which is not a PR. */
+  /** The value that this record beat. `null` for a first record and for more reps at the record weight. */
   previousValue: z.number().nullable(),
   /** The `achievedAt` of the record that beat this one; `null` while it stands. */
   supersededAt: timestampSchema.nullable(),

@@ -46,3 +46,11 @@ export function getBestRecordValues(
     .map((set) => getRecordValues(set, trackingType))
     .reduce(mergeRecordValues, EMPTY_RECORD_VALUES);
 }
+
+/** Returns 0 when no set has `weightKg`. */
+export function getMaxRepsAtWeight(
+  doneSets: readonly SetValues[],
+  weightKg: number | null,
+): number {
+  return Math.max(0, ...doneSets.map((set) => (set.weightKg === weightKg ? set.reps : 0)));
+}

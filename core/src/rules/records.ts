@@ -11,8 +11,8 @@ type ProgressionFields = Pick<PersonalRecord, 'previousValue' | 'supersededAt'>;
 /** A workout's best set for one exercise and record type. */
 export type RecordCandidate = Omit<PersonalRecord, keyof ProgressionFields>;
 
-/** A candidate without its set, which is all that a progression depends on. */
-export type CandidateValue = Omit<RecordCandidate, 'setId' | 'weightKg' | 'reps'>;
+/** All that a progression depends on. `reps` is read only for the type `weight`. */
+export type CandidateValue = Omit<RecordCandidate, 'setId' | 'weightKg'>;
 
 /** The order in which record types represent an exercise in a post or a summary. */
 const HEADLINE_TYPES: readonly RecordType[] = ['weight', 'e1rm', 'reps'];
@@ -46,6 +46,15 @@ function compareChronologically(left: CandidateValue, right: CandidateValue): nu
   );
 }
 
+/** A record weight that is lifted for more reps replaces the record's set, and is not a weight PR. */
+function hasMoreRepsAtWeight(candidate: CandidateValue, record: CandidateValue): boolean {
+  return (
+    candidate.type === 'weight' &&
+    candidate.value >= record.value - WEIGHT_TOLERANCE_KG &&
+    candidate.reps > record.reps
+  );
+}
+
 /**
  * Returns, in chronological order, the candidates that set a record. To continue a progression,
  * include the records that stood before the first new candidate.
@@ -59,13 +68,14 @@ export function computeRecordProgression<Candidate extends CandidateValue>(
   for (const candidate of [...candidates].sort(compareChronologically)) {
     const standing = standingByExerciseId.get(candidate.exerciseId) ?? {};
     const previous = standing[candidate.type];
-    if (previous && candidate.value <= previous.value + WEIGHT_TOLERANCE_KG) continue;
+    const isHigher = !previous || candidate.value > previous.value + WEIGHT_TOLERANCE_KG;
+    if (!isHigher && !hasMoreRepsAtWeight(candidate, previous)) continue;
     // The first added load beats the zero load of an earlier workout.
     const isFirstLoad =
       candidate.type === 'weight' &&
       standing.reps !== undefined &&
       (standing.reps.workoutId !== candidate.workoutId || isPr(standing.reps));
-    const previousValue = previous?.value ?? (isFirstLoad ? 0 : null);
+    const previousValue = isHigher ? (previous?.value ?? (isFirstLoad ? 0 : null)) : null;
     const record: Entry = { ...candidate, previousValue, supersededAt: null };
     if (previous) previous.supersededAt = candidate.achievedAt;
     standingByExerciseId.set(candidate.exerciseId, { ...standing, [candidate.type]: record });
@@ -74,7 +84,7 @@ export function computeRecordProgression<Candidate extends CandidateValue>(
   return progression;
 }
 
-/** A first record beats nothing, so it is neither marked nor posted. */
+/** A record that exceeds no earlier value is neither marked nor posted. */
 export function isPr({ previousValue }: ProgressionFields): boolean {
   return previousValue !== null;
 }

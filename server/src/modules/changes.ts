@@ -1,4 +1,4 @@
-import type { ExerciseLookup } from '@rackmates/core/models/exercises';
+import type { Exercise, ExerciseLookup } from '@rackmates/core/models/exercises';
 import type { User } from '@rackmates/core/models/users';
 import type { Workout } from '@rackmates/core/models/workouts';
 
@@ -21,9 +21,26 @@ export interface WorkoutChange extends LockedUser {
   isAutoFinished: boolean;
 }
 
-/** Imported workouts with these exercises were inserted or removed. */
-export interface HistoryChange extends LockedUser {
+/** The part of a user's finished workouts that was written or removed. */
+export interface HistoryExtent {
   exerciseIds: string[];
+  /** The earliest start of those workouts. */
+  since: number;
+  /** The workouts that were written. */
+  workouts: Workout[];
+  workoutCountDelta: number;
+}
+
+/** Finished workouts changed. Their rows and exercise performances are written. */
+export interface HistoryChange extends LockedUser, HistoryExtent {
+  /** Resolves `exerciseIds`. */
+  getExercise: ExerciseLookup;
+}
+
+/** A custom exercise has a new name. Its owner and their crews are locked. */
+export interface ExerciseRename {
+  userId: string;
+  exercise: Exercise;
 }
 
 /** A membership row was inserted or deleted. The crew still exists and is locked. */

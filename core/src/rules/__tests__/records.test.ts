@@ -92,3 +92,14 @@ test('computeRecordProgression orders by start time and links each record to its
     { value: 90, previousValue: 70, supersededAt: null },
   ]);
 });
+
+test('the weight record shows the most reps that were lifted at its weight', () => {
+  const candidates = [6, 8, 7].flatMap((reps, startedAt) =>
+    listRecordCandidates(buildExerciseWorkout(startedAt, [[107.5, reps]]), getExercise),
+  );
+  const progression = computeRecordProgression(candidates);
+  expect(progression.filter(({ type }) => type === 'weight')).toMatchObject([
+    { reps: 6, supersededAt: 1 },
+    { reps: 8, supersededAt: null },
+  ]);
+});

@@ -12,6 +12,7 @@ import drops from './migrations/0008_drops';
 import challenges from './migrations/0009_challenges';
 import imports from './migrations/0010_imports';
 import abuseReports from './migrations/0011_abuse_reports';
+import posts from './migrations/0013_posts';
 
 /** A released migration never changes; a schema change adds the next number. */
 const STATEMENTS_BY_MIGRATION_NAME: Record<string, string> = {
@@ -26,6 +27,7 @@ const STATEMENTS_BY_MIGRATION_NAME: Record<string, string> = {
   '0009_challenges': challenges,
   '0010_imports': imports,
   '0011_abuse_reports': abuseReports,
+  '0013_posts': posts,
 };
 
 const migrations = Object.fromEntries(

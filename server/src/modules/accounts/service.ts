@@ -93,7 +93,8 @@ export function createAccountsService(dependencies: AccountsDependencies): Accou
         const crewIds = await memberships.lockUserCrews(transaction, userId);
         const user = await saveUser(transaction, previous, changes);
         if (user.bodyweightKg !== previous.bodyweightKg) {
-          await personalRecords.applyBodyweightChange(transaction, { user, crewIds });
+          const since = await users.logBodyweight(transaction, user);
+          await personalRecords.applyBodyweightChange(transaction, { user, crewIds }, since);
         }
         if (user.timeZone !== previous.timeZone) {
           await weeks.applyTimeZoneChange(transaction, { user, crewIds });

@@ -6,9 +6,6 @@ export function registerExercisesRoutes(
   { addRoute }: Router,
   { exercises }: { exercises: ExercisesService },
 ): void {
-  addRoute(trainingRoutes.saveCustomExercise, ({ userId, params, body }) =>
-    exercises.saveCustomExercise(userId, { ...body, id: params.exerciseId }),
-  );
   addRoute(trainingRoutes.saveExercisePreference, ({ userId, params, body }) =>
     exercises.savePreference(userId, { ...body, id: params.exerciseId }),
   );

@@ -24,8 +24,12 @@ export interface ExercisesService {
   ) => Promise<ExerciseLookup>;
   listCustomExercises: (database: Database, userId: string) => Promise<CustomExercise[]>;
   listPreferences: (database: Database, userId: string) => Promise<ExercisePreference[]>;
-  /** Returns the stored exercise, which stays as it is unless `exercise` is newer. */
-  saveCustomExercise: (userId: string, exercise: CustomExercise) => Promise<CustomExercise>;
+  /** Locks the user. Returns the stored exercise, which stays as it is unless `exercise` is newer. */
+  saveCustomExercise: (
+    transaction: Transaction,
+    userId: string,
+    exercise: CustomExercise,
+  ) => Promise<{ exercise: CustomExercise; isRenamed: boolean }>;
   /** Returns the stored preference, which stays as it is unless `preference` is newer. */
   savePreference: (userId: string, preference: ExercisePreference) => Promise<ExercisePreference>;
   /** Returns an exercise per draft, reusing and restoring one with the same name. Lock the user first. */
@@ -80,12 +84,15 @@ export function createExercisesService({
     listCustomExercises: repository.listCustomExercises,
     listPreferences: repository.listPreferences,
 
-    saveCustomExercise: (userId, exercise) =>
-      runTransaction(async (transaction) => {
-        await lockOwner(transaction, userId);
-        assertClientTimestamp('updatedAt', exercise.updatedAt, clock.now());
-        return customExercises.saveCustomExercise(transaction, userId, exercise);
-      }),
+    async saveCustomExercise(transaction, userId, copy) {
+      await lockOwner(transaction, userId);
+      assertClientTimestamp('updatedAt', copy.updatedAt, clock.now());
+      const [previous] = await repository.listCustomExercises(transaction.database, userId, [
+        copy.id,
+      ]);
+      const exercise = await customExercises.saveCustomExercise(transaction, userId, copy);
+      return { exercise, isRenamed: previous !== undefined && previous.name !== exercise.name };
+    },
 
     savePreference: (userId, preference) =>
       runTransaction(async (transaction) => {

@@ -12,6 +12,7 @@ const OWNED_TABLES = [
   'customExercises',
   'exercisePreferences',
   'personalRecords',
+  'bodyweightEntries',
   'ranks',
   'rankAnnouncements',
   'cards',

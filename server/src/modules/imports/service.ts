@@ -2,16 +2,10 @@ import { ApiError } from '@rackmates/core/models/errors';
 import type { AccountExport, ExportedRow } from '@rackmates/core/models/exports';
 import type { HistoryImport, ImportBatch } from '@rackmates/core/models/imports';
 import type { Page } from '@rackmates/core/models/pages';
-import type { User } from '@rackmates/core/models/users';
 import type { Workout } from '@rackmates/core/models/workouts';
-import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
-import type { CardsService } from '../cards/service';
-import type { ChallengesService } from '../challenges/service';
 import { createNotFoundError } from '../errors';
 import type { ExercisesService } from '../exercises/service';
-import type { MembershipsService } from '../memberships/service';
-import type { PersonalRecordsService } from '../personal-records/service';
 import type { UsersService } from '../users/service';
 import type { WorkoutsService } from '../workouts/service';
 import { buildWorkout, removeDuplicates, resolveExercises } from './batchWorkouts';
@@ -32,46 +26,14 @@ interface ImportsDependencies extends Pick<
   Infrastructure,
   'clock' | 'database' | 'runTransaction'
 > {
-  cards: CardsService;
-  challenges: ChallengesService;
   exercises: ExercisesService;
-  memberships: MembershipsService;
-  personalRecords: PersonalRecordsService;
   users: UsersService;
   workouts: WorkoutsService;
 }
 
-interface HistoryExtent {
-  exerciseIds: string[];
-  since: number;
-  /** The workouts that were inserted. */
-  workouts: Workout[];
-  workoutCountDelta: number;
-}
-
 export function createImportsService(dependencies: ImportsDependencies): ImportsService {
-  const { cards, challenges, exercises, memberships, personalRecords, users, workouts } =
-    dependencies;
+  const { exercises, users, workouts } = dependencies;
   const { clock, database, runTransaction } = dependencies;
-
-  /** The crews are locked only here, so that their chats do not wait for the bulk write. */
-  async function updateDerivedData(
-    transaction: Transaction,
-    user: User,
-    extent: HistoryExtent,
-  ): Promise<void> {
-    if (extent.workoutCountDelta === 0) return;
-    const { exerciseIds } = extent;
-    const change = {
-      ...extent,
-      user,
-      getExercise: await exercises.loadExerciseLookup(transaction.database, user.id, exerciseIds),
-      crewIds: await memberships.lockUserCrews(transaction, user.id),
-    };
-    const changedWorkoutIds = await personalRecords.applyHistoryChange(transaction, change);
-    await cards.refreshCards(transaction, user.id, changedWorkoutIds);
-    await challenges.applyHistoryChange(transaction, change);
-  }
 
   return {
     listImports: (userId) => repository.listImports(database, userId),
@@ -94,7 +56,7 @@ export function createImportsService(dependencies: ImportsDependencies): Imports
         const resolved = await resolveExercises(exercises, transaction, userId, newBatch);
         const newWorkouts = entries.map((entry) => buildWorkout(entry, importId, resolved));
         await workouts.insertImportedWorkouts(transaction, userId, newWorkouts);
-        await updateDerivedData(transaction, user, {
+        await workouts.propagateImportChange(transaction, user, {
           exerciseIds: [...new Set(resolved.idsByIndex.values())],
           since: Math.min(...entries.map(({ startedAt }) => startedAt)),
           workouts: newWorkouts,
@@ -112,7 +74,7 @@ export function createImportsService(dependencies: ImportsDependencies): Imports
 
         const extent = await repository.getImportExtent(transaction.database, importId);
         await workouts.deleteImportedWorkouts(transaction, userId, importId);
-        await updateDerivedData(transaction, user, {
+        await workouts.propagateImportChange(transaction, user, {
           exerciseIds: extent.exerciseIds,
           since: extent.since.getTime(),
           workouts: [],

@@ -7,6 +7,8 @@ export interface MessageChange {
   event: MessageChangeEvent;
   /** The message after the change. A new one has no `sequence` yet. */
   message: Omit<Message, 'sequence' | 'revision'> & { sequence?: number };
+  /** Set for a retraction that a later update can reverse. */
+  isRestorable?: boolean;
 }
 
 /** A `deleted` post keeps its key, which stops it from being posted again; a `retracted` one frees it. */
@@ -24,18 +26,21 @@ export async function saveChanges(
   threads: readonly LockedThread[],
   changes: readonly MessageChange[],
 ): Promise<Message[]> {
-  const savedMessages = threads.flatMap(({ id, lastSequence, memberIds }) =>
+  const savedChanges = threads.flatMap(({ id, lastSequence, memberIds }) =>
     changes
       .filter(({ message }) => message.threadId === id)
-      .map(({ event, message }, index) => {
+      .map(({ event, message, isRestorable = false }, index) => {
         const revision = lastSequence + index + 1;
         const savedMessage = { ...message, sequence: message.sequence ?? revision, revision };
         emitEvent(memberIds, event, savedMessage);
-        return savedMessage;
+        return { message: savedMessage, isRestorable };
       }),
   );
-  const removedIds = savedMessages.filter(({ status }) => status !== 'visible').map(({ id }) => id);
-  if (savedMessages.length > 0) await upsertMessages(database, savedMessages);
+  const rows = savedChanges.map(({ message, isRestorable }) => ({ ...message, isRestorable }));
+  const removedIds = rows
+    .filter(({ status, isRestorable }) => status !== 'visible' && !isRestorable)
+    .map(({ id }) => id);
+  if (rows.length > 0) await upsertMessages(database, rows);
   if (removedIds.length > 0) await deleteAllReactions(database, removedIds);
-  return savedMessages;
+  return savedChanges.map(({ message }) => message);
 }

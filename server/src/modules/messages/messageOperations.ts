@@ -10,7 +10,7 @@ import { createRemoval, saveChanges, type MessageChange } from './messageChanges
 import { findMessage } from './readRepository';
 import { assertThreadWritable, type ThreadAccessDependencies } from './threadAccess';
 import { findLastSequence, lockThreads, type LockedThread } from './threadRepository';
-import { deleteReaction, insertReaction } from './writeRepository';
+import { deleteReaction, finalizeRetractions, insertReaction } from './writeRepository';
 
 export interface MessageOperations {
   /** Rejects with `not_found` unless the user is a member of the message's thread. */
@@ -62,8 +62,14 @@ async function saveChange(
   return savedMessage;
 }
 
-function saveDeletion(transaction: Transaction, lockedMessage: LockedMessage): Promise<Message> {
+async function saveDeletion(
+  transaction: Transaction,
+  lockedMessage: LockedMessage,
+): Promise<Message> {
   const { message } = lockedMessage;
+  if (message.status === 'retracted') {
+    await finalizeRetractions(transaction.database, { id: message.id });
+  }
   const change = message.status === 'visible' ? createRemoval(message, 'deleted') : null;
   return saveChange(transaction, lockedMessage, change);
 }

@@ -4,7 +4,7 @@ import { postSchema, type Message, type Post } from '@rackmates/core/models/mess
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import { createRemoval, saveChanges, type MessageChange } from './messageChanges';
-import { listPosts, type PostKey } from './readRepository';
+import { listPosts, type PostKey, type StoredPost } from './readRepository';
 import { lockThreads, type LockedThread } from './threadRepository';
 
 export interface PostDraft extends Omit<PostKey, 'kind'> {
@@ -26,9 +26,16 @@ export interface PostOperations {
     crewIds: readonly string[],
     posts: readonly PostDraft[],
   ) => Promise<void>;
-  /** Replaces the content of existing posts. A changed card, PR or rank is retracted from former crews. */
+  /** As `upsertPosts`, for the keys that no thread holds yet, so that a post is announced only once. */
+  createPosts: PostOperations['upsertPosts'];
+  /**
+   * Replaces the content of existing posts, and reverses `retractPosts`. A changed card, PR or rank
+   * is permanently retracted from former crews.
+   */
   updatePosts: (transaction: Transaction, posts: readonly PostDraft[]) => Promise<void>;
-  /** Removes the posts from every thread. */
+  /** Hides the posts. In the sender's current crews each keeps its position and reactions. */
+  retractPosts: (transaction: Transaction, keys: readonly PostKey[]) => Promise<void>;
+  /** Removes the posts from every thread, and frees their keys. */
   deletePosts: (transaction: Transaction, keys: readonly PostKey[]) => Promise<void>;
 }
 
@@ -59,33 +66,50 @@ function listContentChanges(message: Message, post: Post | undefined): MessageCh
   return isChanged ? [{ event: 'message:update', message: { ...message, post } }] : [];
 }
 
+function isFromFormerMember({ kind, senderId }: Message, { memberIds }: LockedThread): boolean {
+  return TRAINING_POST_KINDS.includes(kind) && !memberIds.some((id) => id === senderId);
+}
+
+/** The post keeps its key, so that `createPosts` does not repeat it. */
+function createRetraction(message: Message, isRestorable: boolean): MessageChange {
+  const reactions = isRestorable ? message.reactions : [];
+  return {
+    event: 'message:delete',
+    message: { ...message, status: 'retracted', post: null, reactions },
+    isRestorable,
+  };
+}
+
 function listPostUpdates(
-  message: Message,
+  { message, isRestorable }: StoredPost,
   post: Post | undefined,
-  { memberIds }: LockedThread,
+  thread: LockedThread,
 ): MessageChange[] {
+  if (post && isRestorable) {
+    return [{ event: 'message:update', message: { ...message, status: 'visible', post } }];
+  }
   const changes = listContentChanges(message, post);
-  const isFromFormerMember =
-    TRAINING_POST_KINDS.includes(message.kind) && !memberIds.some((id) => id === message.senderId);
-  return changes.length > 0 && isFromFormerMember ? [createRemoval(message, 'retracted')] : changes;
+  return changes.length > 0 && isFromFormerMember(message, thread)
+    ? [createRetraction(message, false)]
+    : changes;
 }
 
 async function changeExistingPosts(
   transaction: Transaction,
   keys: readonly PostKey[],
-  listChanges: (message: Message, thread: LockedThread) => MessageChange[],
+  listChanges: (storedPost: StoredPost, thread: LockedThread) => MessageChange[],
 ): Promise<void> {
   if (keys.length === 0) return;
   const { database } = transaction;
-  const threadIds = (await listPosts(database, keys)).map(({ threadId }) => threadId);
+  const threadIds = (await listPosts(database, keys)).map(({ message }) => message.threadId);
   if (threadIds.length === 0) return;
   const threads = await lockThreads(database, threadIds);
   // A reaction or a deletion may have committed before the lock was granted.
-  const messages = await listPosts(database, keys);
+  const storedPosts = await listPosts(database, keys);
   const changes = threads.flatMap((thread) =>
-    messages
-      .filter(({ threadId }) => threadId === thread.id)
-      .flatMap((message) => listChanges(message, thread)),
+    storedPosts
+      .filter(({ message }) => message.threadId === thread.id)
+      .flatMap((storedPost) => listChanges(storedPost, thread)),
   );
   await saveChanges(transaction, threads, changes);
 }
@@ -102,12 +126,12 @@ export function createPostOperations({ clock }: Pick<Infrastructure, 'clock'>): 
       database,
       entries.map(({ threadId }) => threadId),
     );
-    const messages = await listPosts(
+    const storedPosts = await listPosts(
       database,
       entries.map(({ draft }) => draft),
     );
     const messagesByKey = new Map(
-      messages.map((message) => [message.threadId + formatKey(message), message]),
+      storedPosts.map(({ message }) => [message.threadId + formatKey(message), message]),
     );
     const changes = entries.flatMap(({ threadId, draft }) => {
       const message = messagesByKey.get(threadId + formatKey(draft));
@@ -118,25 +142,42 @@ export function createPostOperations({ clock }: Pick<Infrastructure, 'clock'>): 
     await saveChanges(transaction, threads, changes);
   }
 
+  const upsertPosts: PostOperations['upsertPosts'] = (transaction, crewIds, posts) =>
+    upsertCrewPosts(
+      transaction,
+      crewIds.flatMap((crewId) => posts.map((post) => ({ ...post, crewId }))),
+    );
+
   return {
     upsertCrewPosts,
+    upsertPosts,
 
-    upsertPosts: (transaction, crewIds, posts) =>
-      upsertCrewPosts(
-        transaction,
-        crewIds.flatMap((crewId) => posts.map((post) => ({ ...post, crewId }))),
-      ),
+    async createPosts(transaction, crewIds, posts) {
+      if (posts.length === 0) return;
+      const drafts = posts.map(parseDraft);
+      const storedPosts = await listPosts(transaction.database, drafts);
+      const storedKeys = new Set(storedPosts.map(({ message }) => formatKey(message)));
+      const newDrafts = drafts.filter((draft) => !storedKeys.has(formatKey(draft)));
+      await upsertPosts(transaction, crewIds, newDrafts);
+    },
 
     updatePosts(transaction, posts) {
       const drafts = posts.map(parseDraft);
       const postsByKey = new Map(drafts.map((draft) => [formatKey(draft), draft.post]));
-      return changeExistingPosts(transaction, drafts, (message, thread) =>
-        listPostUpdates(message, postsByKey.get(formatKey(message)), thread),
+      return changeExistingPosts(transaction, drafts, (storedPost, thread) =>
+        listPostUpdates(storedPost, postsByKey.get(formatKey(storedPost.message)), thread),
       );
     },
 
+    retractPosts: (transaction, keys) =>
+      changeExistingPosts(transaction, keys, ({ message }, thread) =>
+        message.status === 'visible'
+          ? [createRetraction(message, !isFromFormerMember(message, thread))]
+          : [],
+      ),
+
     deletePosts: (transaction, keys) =>
-      changeExistingPosts(transaction, keys, (message) =>
+      changeExistingPosts(transaction, keys, ({ message }) =>
         message.status === 'visible' ? [createRemoval(message, 'retracted')] : [],
       ),
   };

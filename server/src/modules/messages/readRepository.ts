@@ -166,9 +166,16 @@ export async function listMessagesChangedAfter(
   return rows.map((row) => row.message);
 }
 
+export interface StoredPost {
+  message: Message;
+  /** The post is retracted, and returns when it is updated. */
+  isRestorable: boolean;
+}
+
 /** Returns the posts with one of `keys`, in every thread. */
-export async function listPosts(database: Database, keys: readonly PostKey[]): Promise<Message[]> {
-  const rows = await selectMessages(database)
+export function listPosts(database: Database, keys: readonly PostKey[]): Promise<StoredPost[]> {
+  return selectMessages(database)
+    .select('isRestorable')
     .where(
       sql<boolean>`(ref_id, kind, ref_key) IN (SELECT * FROM unnest(
         ${keys.map((key) => key.refId)}::uuid[],
@@ -178,5 +185,4 @@ export async function listPosts(database: Database, keys: readonly PostKey[]): P
     )
     .orderBy('sequence')
     .execute();
-  return rows.map((row) => row.message);
 }

@@ -1,7 +1,7 @@
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { MembershipChange } from '../changes';
 import * as threadRepository from './threadRepository';
-import { anonymizeMessages, listThreadIdsInvolving } from './writeRepository';
+import { anonymizeMessages, finalizeRetractions, listThreadIdsInvolving } from './writeRepository';
 
 /** Grants or revokes access to the crew's thread, which its first member creates. */
 export async function applyMembershipChange(
@@ -12,6 +12,7 @@ export async function applyMembershipChange(
     await threadRepository.addThreadMembers(database, { id: crewId, crewId }, [userId]);
   } else {
     await threadRepository.removeThreadMember(database, crewId, userId);
+    await finalizeRetractions(database, { threadId: crewId, senderId: userId });
   }
   emitEvent([userId], 'thread:update', { threadId: crewId });
 }

@@ -47,27 +47,41 @@ export async function insertTextMessage(
 /** Writes messages of locked threads, and advances each thread to its highest `revision`. */
 export async function upsertMessages(
   database: Database,
-  messages: readonly Message[],
+  messages: readonly (Message & { isRestorable: boolean })[],
 ): Promise<void> {
   await sql`
     WITH saved AS (
       INSERT INTO messages (
         id, thread_id, sequence, revision, sender_id, kind, status, body, post, ref_id, ref_key,
-        created_at
+        is_restorable, created_at
       )
       SELECT id, "threadId", sequence, revision, "senderId", kind, status, body, post, "refId",
-        "refKey", to_timestamp("createdAt" / 1000)
+        "refKey", "isRestorable", to_timestamp("createdAt" / 1000)
       FROM jsonb_to_recordset(${JSON.stringify(messages)}) AS message (
         id uuid, "threadId" uuid, sequence integer, revision integer, "senderId" uuid,
         kind message_kind, status message_status, body text, post jsonb, "refId" uuid,
-        "refKey" text, "createdAt" numeric
+        "refKey" text, "isRestorable" boolean, "createdAt" numeric
       )
       ON CONFLICT (id) DO UPDATE SET
         revision = excluded.revision, status = excluded.status, body = excluded.body,
-        post = excluded.post, ref_id = excluded.ref_id, ref_key = excluded.ref_key
+        post = excluded.post, ref_id = excluded.ref_id, ref_key = excluded.ref_key,
+        is_restorable = excluded.is_restorable
       RETURNING thread_id, revision
     )
     ${advanceThreads}`.execute(database);
+}
+
+/** Makes the retraction of the matching posts permanent. Their thread must be locked. */
+export async function finalizeRetractions(
+  database: Database,
+  filter: { id: string } | { threadId: string; senderId: string },
+): Promise<void> {
+  await database
+    .updateTable('messages')
+    .set({ isRestorable: false })
+    .where((builder) => builder.and(filter))
+    .where(sql<boolean>`is_restorable`)
+    .execute();
 }
 
 export async function insertReaction(

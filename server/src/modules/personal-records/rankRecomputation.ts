@@ -1,70 +1,57 @@
 import { isDeepStrictEqual } from 'node:util';
-import { EXERCISE_IDS_BY_MAIN_LIFT } from '@rackmates/core/catalog/mainLifts';
+import { computeRankProgression, type RankStep } from '@rackmates/core/rules/rankProgression';
 import { computeRanks } from '@rackmates/core/rules/ranks';
 import type { Transaction } from '../../infrastructure/database/transaction';
-import type { Infrastructure } from '../../infrastructure/infrastructure';
-import type { LockedUser } from '../changes';
-import type { MessagesService, PostDraft } from '../messages/service';
-import { computeAnnouncements, type RankCause, type RankChange } from './rankAnnouncements';
+import type { UsersService } from '../users/service';
+import {
+  syncPosts,
+  type PostSyncContext,
+  type PostSyncDependencies,
+  type SupportedPost,
+} from './postSync';
 import * as repository from './rankRepository';
-import { listRecords } from './recordRepository';
 
-type RankAnnouncement = repository.RankAnnouncement;
-
-interface RankDependencies extends Pick<Infrastructure, 'clock'> {
-  messages: MessagesService;
+export interface RankDependencies extends PostSyncDependencies {
+  users: Pick<UsersService, 'listBodyweightEntries'>;
 }
 
-const RANKED_EXERCISE_IDS = Object.values(EXERCISE_IDS_BY_MAIN_LIFT).flat();
-
-function buildDraft({ refId, lift, tier, userId }: RankAnnouncement): PostDraft {
-  return { refId, refKey: lift, senderId: userId, post: { kind: 'rank', lift, tier } };
+function buildRankPosts(senderId: string, steps: readonly RankStep[]): SupportedPost[] {
+  return steps.map(({ refId, lift, tier, isFromWorkout, reachedAt }) => ({
+    draft: { refId, refKey: lift, senderId, post: { kind: 'rank', lift, tier } },
+    isFromWorkout,
+    achievedAt: reachedAt,
+  }));
 }
 
-function hasPost(
-  announcements: readonly RankAnnouncement[],
-  { refId, lift }: RankAnnouncement,
-): boolean {
-  return announcements.some((other) => other.refId === refId && other.lift === lift);
-}
-
-async function syncRankPosts(
-  messages: MessagesService,
-  transaction: Transaction,
-  crewIds: readonly string[],
-  change: RankChange,
-): Promise<void> {
-  const previous = await repository.listAnnouncements(transaction.database, change.user.id);
-  const current = computeAnnouncements(previous, change);
-  const removed = previous.filter((announcement) => !hasPost(current, announcement));
-  const written = current.filter((announcement) => !previous.includes(announcement));
-  if (removed.length === 0 && written.length === 0) return;
-
-  await repository.replaceAnnouncements(transaction.database, change.user.id, current);
-  await messages.deletePosts(
-    transaction,
-    removed.map(({ refId, lift }) => ({ kind: 'rank', refId, refKey: lift })),
-  );
-  const revised = written.filter((announcement) => hasPost(previous, announcement));
-  const added = written.filter((announcement) => !hasPost(previous, announcement));
-  await messages.updatePosts(transaction, revised.map(buildDraft));
-  await messages.upsertPosts(transaction, crewIds, added.map(buildDraft));
-}
-
-/** Makes the stored ranks and the rank posts follow the user's records and bodyweight. */
+/** Makes the ranks and their posts follow a change to the records or bodyweights from `since` on. */
 export async function recomputeRanks(
-  { clock, messages }: RankDependencies,
+  dependencies: RankDependencies,
   transaction: Transaction,
-  { user, crewIds }: LockedUser,
-  cause: RankCause,
+  change: PostSyncContext & { since: number },
 ): Promise<void> {
+  const { clock, users } = dependencies;
   const { database } = transaction;
-  const now = clock.now();
-  const previousRanks = await repository.listRanks(database, user.id);
-  const records = await listRecords(database, user.id, { exerciseIds: RANKED_EXERCISE_IDS });
-  const ranks = computeRanks(records, user.bodyweightKg);
-  if (!isDeepStrictEqual(ranks, previousRanks)) {
-    await repository.replaceRanks(database, user.id, ranks, new Date(now));
+  const { user, since } = change;
+  const records = await repository.listLiftRecords(database, user.id);
+  const ranks = computeRanks(
+    records.map(({ exerciseId, e1rmKg }) => ({ exerciseId, type: 'e1rm', value: e1rmKg })),
+    user.bodyweightKg,
+  );
+  if (!isDeepStrictEqual(ranks, await repository.listRanks(database, user.id))) {
+    await repository.replaceRanks(database, user.id, ranks, new Date(clock.now()));
   }
-  await syncRankPosts(messages, transaction, crewIds, { user, cause, previousRanks, ranks, now });
+
+  const bodyweightEntries = await users.listBodyweightEntries(database, user.id);
+  const previousSteps = await repository.listRankSteps(database, user.id, since);
+  const steps = computeRankProgression({
+    records,
+    bodyweightEntries,
+    signedUpAt: user.createdAt,
+  }).filter(({ reachedAt }) => reachedAt >= since);
+  if (isDeepStrictEqual(steps, previousSteps)) return;
+  await repository.replaceRankSteps(database, user.id, since, steps);
+  await syncPosts(dependencies, transaction, change, {
+    previous: buildRankPosts(user.id, previousSteps),
+    current: buildRankPosts(user.id, steps),
+  });
 }

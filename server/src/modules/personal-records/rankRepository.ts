@@ -1,9 +1,10 @@
+import { EXERCISE_IDS_BY_MAIN_LIFT } from '@rackmates/core/catalog/mainLifts';
 import type { Rank } from '@rackmates/core/models/records';
-import type { Selectable } from 'kysely';
+import type { LiftRecord, RankStep } from '@rackmates/core/rules/rankProgression';
 import type { Database } from '../../infrastructure/database/database';
-import type { RankAnnouncements } from '../../infrastructure/database/schema';
+import { matchAnyValue } from '../../infrastructure/database/expressions';
 
-export type RankAnnouncement = Selectable<RankAnnouncements>;
+const RANKED_EXERCISE_IDS = Object.values(EXERCISE_IDS_BY_MAIN_LIFT).flat();
 
 /** Returns the ranks in the order of `MAIN_LIFTS`, which the `main_lift` enum repeats. */
 export function listRanks(database: Database, userId: string): Promise<Rank[]> {
@@ -29,21 +30,54 @@ export async function replaceRanks(
     .execute();
 }
 
-export function listAnnouncements(database: Database, userId: string): Promise<RankAnnouncement[]> {
-  return database
-    .selectFrom('rankAnnouncements')
-    .selectAll()
-    .where('userId', '=', userId)
+/** Returns every step of the e1rm progressions of the ranked exercises, oldest first. */
+export async function listLiftRecords(database: Database, userId: string): Promise<LiftRecord[]> {
+  const rows = await database
+    .selectFrom('personalRecords as record')
+    .innerJoin('workouts', 'workouts.id', 'record.workoutId')
+    .select(['workoutId', 'exerciseId', 'value as e1rmKg', 'endedAt'])
+    .where('record.userId', '=', userId)
+    .where('exerciseId', '=', matchAnyValue(RANKED_EXERCISE_IDS))
+    .where('type', '=', 'e1rm')
+    .orderBy('achievedAt')
+    .orderBy('workoutId')
     .execute();
+  return rows.flatMap(({ endedAt, ...row }) =>
+    endedAt ? { ...row, endedAt: endedAt.getTime() } : [],
+  );
 }
 
-/** A user has at most one announcement per lift and tier, so all are rewritten together. */
-export async function replaceAnnouncements(
+export async function listRankSteps(
   database: Database,
   userId: string,
-  announcements: readonly RankAnnouncement[],
+  since: number,
+): Promise<RankStep[]> {
+  const rows = await database
+    .selectFrom('rankAnnouncements')
+    .select(['refId', 'lift', 'tier', 'isFromWorkout', 'reachedAt'])
+    .where('userId', '=', userId)
+    .where('reachedAt', '>=', new Date(since))
+    .orderBy('reachedAt')
+    .orderBy('lift')
+    .execute();
+  return rows.map((row) => ({ ...row, reachedAt: row.reachedAt.getTime() }));
+}
+
+/** Replaces the steps that were reached at or after `since`. */
+export async function replaceRankSteps(
+  database: Database,
+  userId: string,
+  since: number,
+  steps: readonly RankStep[],
 ): Promise<void> {
-  await database.deleteFrom('rankAnnouncements').where('userId', '=', userId).execute();
-  if (announcements.length === 0) return;
-  await database.insertInto('rankAnnouncements').values(announcements).execute();
+  await database
+    .deleteFrom('rankAnnouncements')
+    .where('userId', '=', userId)
+    .where('reachedAt', '>=', new Date(since))
+    .execute();
+  if (steps.length === 0) return;
+  await database
+    .insertInto('rankAnnouncements')
+    .values(steps.map((step) => ({ ...step, userId, reachedAt: new Date(step.reachedAt) })))
+    .execute();
 }

@@ -1,7 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { ExerciseLookup } from '@rackmates/core/models/exercises';
 import type { PersonalRecord } from '@rackmates/core/models/records';
-import type { Workout } from '@rackmates/core/models/workouts';
 import {
   computeRecordProgression,
   listRecordCandidates,
@@ -9,21 +7,11 @@ import {
   type RecordCandidate,
 } from '@rackmates/core/rules/records';
 import type { Database } from '../../infrastructure/database/database';
+import type { HistoryChange } from '../changes';
 import * as repository from './recordRepository';
 
-/** The part of a user's history in which records may have changed. */
-export interface RecordScope {
-  exerciseIds: readonly string[];
-  /** The earliest start of a workout that was written or removed. */
-  since: number;
-  /** The finished workouts that were written. */
-  workouts: readonly Workout[];
-  /** Resolves `exerciseIds`. */
-  getExercise: ExerciseLookup;
-}
-
 /** The records of the workouts in a scope, before and after a change. */
-export interface RecordChange {
+interface RecordChange {
   previous: PersonalRecord[];
   current: PersonalRecord[];
 }
@@ -39,7 +27,7 @@ function indexRecords<Entry extends CandidateValue>(records: readonly Entry[]): 
 /** Returns the sets behind `values`. It reads a workout only when no stored record names the set. */
 async function loadCandidates(
   database: Database,
-  { exerciseIds, workouts, getExercise }: RecordScope,
+  { exerciseIds, workouts, getExercise }: HistoryChange,
   values: readonly CandidateValue[],
   storedRecords: readonly PersonalRecord[],
 ): Promise<Map<string, RecordCandidate>> {
@@ -61,7 +49,7 @@ async function loadCandidates(
 export async function recomputeRecords(
   database: Database,
   userId: string,
-  scope: RecordScope,
+  scope: HistoryChange,
 ): Promise<RecordChange> {
   const isInScope = ({ achievedAt }: CandidateValue): boolean => achievedAt >= scope.since;
   const storedRecords = await repository.listRecords(database, userId, scope);

@@ -109,15 +109,16 @@ export async function listCandidateValues(
   const rows = await database
     .selectFrom('exercisePerformances')
     .select(['exerciseId', 'workoutId', 'startedAt', 'bestE1rmKg', 'bestWeightKg', 'bestReps'])
+    .select('bestWeightReps as reps')
     .where('userId', '=', userId)
     .where('exerciseId', '=', matchAnyValue(exerciseIds))
     .where('startedAt', '>=', new Date(since))
     .execute();
-  return rows.flatMap(({ exerciseId, workoutId, startedAt, ...values }) =>
+  return rows.flatMap(({ exerciseId, workoutId, startedAt, reps, ...values }) =>
     RECORD_TYPES.flatMap((type) => {
       const value = values[PERFORMANCE_COLUMN_BY_RECORD_TYPE[type]];
       const achievedAt = startedAt.getTime();
-      return value === null ? [] : { exerciseId, workoutId, achievedAt, type, value };
+      return value === null ? [] : { exerciseId, workoutId, achievedAt, type, value, reps };
     }),
   );
 }
@@ -154,19 +155,34 @@ export async function getRecentHistoryStart(
   return row?.startedAt.getTime() ?? 0;
 }
 
+function selectWorkoutIdsSince(database: Database, userId: string, since: number) {
+  return database
+    .selectFrom('workouts')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('status', '=', 'finished')
+    .where('startedAt', '>=', new Date(since));
+}
+
 export async function listWorkoutIdsSince(
   database: Database,
   userId: string,
   since: number,
 ): Promise<string[]> {
-  const rows = await database
-    .selectFrom('workouts')
-    .select('id')
-    .where('userId', '=', userId)
-    .where('status', '=', 'finished')
-    .where('startedAt', '>=', new Date(since))
-    .execute();
+  const rows = await selectWorkoutIdsSince(database, userId, since).execute();
   return rows.map(({ id }) => id);
+}
+
+/** As `listWorkoutIdsSince`, without imported workouts. */
+export async function listLoggedWorkoutIdsSince(
+  database: Database,
+  userId: string,
+  since: number,
+): Promise<Set<string>> {
+  const rows = await selectWorkoutIdsSince(database, userId, since)
+    .where('importId', 'is', null)
+    .execute();
+  return new Set(rows.map(({ id }) => id));
 }
 
 export async function getHistorySummary(

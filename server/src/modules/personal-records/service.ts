@@ -1,32 +1,29 @@
-import { randomUUID } from 'node:crypto';
 import { findMainLift } from '@rackmates/core/catalog/mainLifts';
 import type { PersonalRecord, RecordsBootstrap } from '@rackmates/core/models/records';
 import { MIN_RECENT_WORKOUTS } from '@rackmates/core/models/training';
 import type { User } from '@rackmates/core/models/users';
-import { computeRanks } from '@rackmates/core/rules/ranks';
-import { isStandingRecord, listRecordCandidates } from '@rackmates/core/rules/records';
-import { listExerciseIds } from '@rackmates/core/rules/workoutStats';
+import { isStandingRecord } from '@rackmates/core/rules/records';
 import type { Database } from '../../infrastructure/database/database';
 import { runInSnapshot, type Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
-import type { HistoryChange, LockedUser, WorkoutChange } from '../changes';
-import type { MessagesService } from '../messages/service';
-import type { RankCause } from './rankAnnouncements';
-import { recomputeRanks } from './rankRecomputation';
+import type { ExerciseRename, HistoryChange, LockedUser } from '../changes';
+import { syncPosts, type SupportedPost } from './postSync';
+import { recomputeRanks, type RankDependencies } from './rankRecomputation';
 import { listRanks } from './rankRepository';
-import { syncRecordPosts } from './recordPosts';
-import { recomputeRecords, type RecordScope } from './recordRecomputation';
+import { buildRecordPosts } from './recordPosts';
+import { recomputeRecords } from './recordRecomputation';
 import * as repository from './recordRepository';
 
-type ScopedChange = HistoryChange & RecordScope & { workoutCountDelta: number };
-
 export interface PersonalRecordsService {
-  /** Returns the ids of the other workouts whose PRs changed as a result. */
-  applyWorkoutChange: (transaction: Transaction, change: WorkoutChange) => Promise<string[]>;
-  /** Posts nothing new. Returns the ids of the workouts whose PRs changed as a result. */
-  applyHistoryChange: (transaction: Transaction, change: ScopedChange) => Promise<string[]>;
-  /** `lockedUser` has the new bodyweight. */
-  applyBodyweightChange: (transaction: Transaction, lockedUser: LockedUser) => Promise<void>;
+  /** Returns the ids of the workouts whose PRs changed as a result. */
+  applyHistoryChange: (transaction: Transaction, change: HistoryChange) => Promise<string[]>;
+  /** The bodyweight log changed from `since` on, and `lockedUser` has its latest weight. */
+  applyBodyweightChange: (
+    transaction: Transaction,
+    lockedUser: LockedUser,
+    since: number,
+  ) => Promise<void>;
+  applyExerciseRename: (transaction: Transaction, rename: ExerciseRename) => Promise<void>;
   listWorkoutPrs: (database: Database, workoutIds: readonly string[]) => Promise<PersonalRecord[]>;
   listRecords: typeof repository.listRecords;
   listRanks: typeof listRanks;
@@ -35,17 +32,7 @@ export interface PersonalRecordsService {
   getBootstrap: (snapshot: Database, user: Pick<User, 'id'>) => Promise<RecordsBootstrap>;
 }
 
-interface PersonalRecordsDependencies extends Pick<Infrastructure, 'clock' | 'database'> {
-  messages: MessagesService;
-}
-
-function getRankCause(change: WorkoutChange): RankCause {
-  const { user, workoutId, previous, current, getExercise } = change;
-  if ((current ?? previous)?.importId) return { type: 'import' };
-  const candidates = current ? listRecordCandidates(current, getExercise) : [];
-  const workoutRanks = computeRanks(candidates, user.bodyweightKg);
-  return { type: 'workout', refId: workoutId, workoutRanks };
-}
+type PersonalRecordsDependencies = RankDependencies & Pick<Infrastructure, 'database'>;
 
 /** `snapshot` must come from `runInSnapshot`, so that `workoutCount` matches the ids. */
 async function readRecordsSnapshot(snapshot: Database, userId: string): Promise<RecordsBootstrap> {
@@ -63,48 +50,41 @@ async function readRecordsSnapshot(snapshot: Database, userId: string): Promise<
 export function createPersonalRecordsService(
   dependencies: PersonalRecordsDependencies,
 ): PersonalRecordsService {
-  async function applyChange(
-    transaction: Transaction,
-    change: ScopedChange,
-    cause: RankCause,
-  ): Promise<string[]> {
-    const { database } = transaction;
-    const { user, exerciseIds, workoutCountDelta } = change;
-    const recordChange = await recomputeRecords(database, user.id, change);
-    const workoutIds = await syncRecordPosts(dependencies.messages, transaction, recordChange, {
-      ...change,
-      announcedWorkoutId: cause.type === 'workout' ? cause.refId : null,
-    });
-    if (exerciseIds.some(findMainLift)) {
-      await recomputeRanks(dependencies, transaction, change, cause);
-    }
-    await repository.updateHistorySummary(database, user.id, workoutCountDelta);
-    return workoutIds;
-  }
-
   return {
-    async applyWorkoutChange(transaction, change) {
-      const { previous, current } = change;
-      const versions = [previous, current].filter((workout) => workout !== null);
-      const scopedChange = {
-        ...change,
-        exerciseIds: listExerciseIds(versions),
-        since: Math.min(...versions.map((workout) => workout.startedAt)),
-        workouts: current ? [current] : [],
-        workoutCountDelta: Number(current !== null) - Number(previous !== null),
-      };
-      const workoutIds = await applyChange(transaction, scopedChange, getRankCause(change));
-      return workoutIds.filter((workoutId) => workoutId !== change.workoutId);
+    async applyHistoryChange(transaction, change) {
+      const { database } = transaction;
+      const { user, workouts, workoutCountDelta, getExercise } = change;
+      const importedIds = new Set(workouts.flatMap(({ id, importId }) => (importId ? id : [])));
+      const context = { ...change, isImport: importedIds.size > 0 && workoutCountDelta > 0 };
+      // An imported workout has no post or stored card, so none is looked up for it.
+      const buildPosts = (records: readonly PersonalRecord[]): SupportedPost[] =>
+        buildRecordPosts(
+          user.id,
+          records.filter(({ workoutId }) => !importedIds.has(workoutId)),
+          getExercise,
+        );
+
+      const { previous, current } = await recomputeRecords(database, user.id, change);
+      const workoutIds = await syncPosts(dependencies, transaction, context, {
+        previous: buildPosts(previous),
+        current: buildPosts(current),
+      });
+      if ([...previous, ...current].some(({ exerciseId }) => findMainLift(exerciseId))) {
+        await recomputeRanks(dependencies, transaction, context);
+      }
+      await repository.updateHistorySummary(database, user.id, workoutCountDelta);
+      return workoutIds;
     },
 
-    applyHistoryChange: (transaction, change) =>
-      applyChange(transaction, change, { type: 'import' }),
+    applyBodyweightChange: (transaction, lockedUser, since) =>
+      recomputeRanks(dependencies, transaction, { ...lockedUser, since, isImport: false }),
 
-    applyBodyweightChange: (transaction, lockedUser) =>
-      recomputeRanks(dependencies, transaction, lockedUser, {
-        type: 'bodyweight',
-        refId: randomUUID(),
-      }),
+    async applyExerciseRename(transaction, { userId, exercise }) {
+      const filter = { since: 0, exerciseIds: [exercise.id] };
+      const records = await repository.listRecords(transaction.database, userId, filter);
+      const drafts = buildRecordPosts(userId, records, () => exercise).map(({ draft }) => draft);
+      await dependencies.messages.updatePosts(transaction, drafts);
+    },
 
     listWorkoutPrs: repository.listWorkoutPrs,
     listRecords: repository.listRecords,

@@ -12,6 +12,7 @@ import type { Transaction } from '../../infrastructure/database/transaction';
 import { createAccountDeletedError } from '../../infrastructure/http/session';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import { createNotFoundError } from '../errors';
+import { listBodyweightEntries, saveCurrentBodyweight } from './bodyweightRepository';
 import * as repository from './repository';
 
 export type UserAccount = repository.UserAccount;
@@ -35,6 +36,9 @@ export interface UsersService {
   lockAccount: (transaction: Transaction, key: UserKey) => Promise<UserAccount | undefined>;
   /** Increments the revision, also when `changes` is empty. */
   updateUser: (transaction: Transaction, userId: string, changes: UserChanges) => Promise<User>;
+  /** Writes `user.bodyweightKg` to the log. Returns the earliest time whose bodyweight can have changed. */
+  logBodyweight: (transaction: Transaction, user: User) => Promise<number>;
+  listBodyweightEntries: typeof listBodyweightEntries;
   /** Foreign keys delete or anonymize the user's rows in other tables. */
   deleteUser: (database: Database, userId: string) => Promise<void>;
   insertBlock: (database: Database, block: UserBlocks) => Promise<void>;
@@ -54,14 +58,19 @@ function requireUser(account: UserAccount | undefined): User {
 
 export function createUsersService({ clock }: Pick<Infrastructure, 'clock'>): UsersService {
   return {
-    createUser: (database, user, passwordHash) =>
-      repository.insertUser(database, {
-        ...user,
+    async createUser(database, newUser, passwordHash) {
+      const user = await repository.insertUser(database, {
+        ...newUser,
         passwordHash,
         restDefaultSec: DEFAULT_REST_SEC,
         equipped: DEFAULT_EQUIPPED,
         createdAt: new Date(clock.now()),
-      }),
+      });
+      if (user.bodyweightKg !== null) {
+        await saveCurrentBodyweight(database, user.id, user.bodyweightKg, user.createdAt);
+      }
+      return user;
+    },
 
     getUser: (database, userId) =>
       repository.findAccount(database, { id: userId }, { shouldLock: false }).then(requireUser),
@@ -75,6 +84,10 @@ export function createUsersService({ clock }: Pick<Infrastructure, 'clock'>): Us
 
     updateUser: ({ database }, userId, changes) => repository.updateUser(database, userId, changes),
 
+    logBodyweight: ({ database }, user) =>
+      saveCurrentBodyweight(database, user.id, user.bodyweightKg, clock.now()),
+
+    listBodyweightEntries,
     deleteUser: repository.deleteUser,
     insertBlock: repository.insertBlock,
     deleteBlock: repository.deleteBlock,

@@ -1,3 +1,4 @@
+import type { User } from '@rackmates/core/models/users';
 import type { Workout } from '@rackmates/core/models/workouts';
 import {
   assertWorkoutLimits,
@@ -6,11 +7,14 @@ import {
 import { listExerciseIds } from '@rackmates/core/rules/workoutStats';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
+import type { HistoryExtent } from '../changes';
 import type { ExercisesService } from '../exercises/service';
+import type { MembershipsService } from '../memberships/service';
+import { propagateHistoryChange, type PropagationDependencies } from './propagation';
 import * as repository from './repository';
 import { buildPerformanceRows, buildWorkoutRow } from './rows';
 
-/** The caller locks the user first, and afterwards updates records, cards and challenges. */
+/** The caller locks the user first, and afterwards calls `propagateImportChange`. */
 export interface ImportedWorkouts {
   /** Inserts finished workouts that have new ids and an `importId`. */
   insertImportedWorkouts: (
@@ -23,10 +27,18 @@ export interface ImportedWorkouts {
     userId: string,
     importId: string,
   ) => Promise<void>;
+  /** The crews are locked only here, so that their chats do not wait for the bulk write. */
+  propagateImportChange: (
+    transaction: Transaction,
+    user: User,
+    extent: HistoryExtent,
+  ) => Promise<void>;
 }
 
-interface ImportedWorkoutsDependencies extends Pick<Infrastructure, 'clock'> {
+interface ImportedWorkoutsDependencies
+  extends PropagationDependencies, Pick<Infrastructure, 'clock'> {
   exercises: Pick<ExercisesService, 'loadExerciseLookup'>;
+  memberships: Pick<MembershipsService, 'lockUserCrews'>;
 }
 
 async function publishHistoryChange(transaction: Transaction, userId: string): Promise<number> {
@@ -35,10 +47,10 @@ async function publishHistoryChange(transaction: Transaction, userId: string): P
   return revision;
 }
 
-export function createImportedWorkouts({
-  clock,
-  exercises,
-}: ImportedWorkoutsDependencies): ImportedWorkouts {
+export function createImportedWorkouts(
+  dependencies: ImportedWorkoutsDependencies,
+): ImportedWorkouts {
+  const { clock, exercises, memberships } = dependencies;
   return {
     async insertImportedWorkouts(transaction, userId, workouts) {
       if (workouts.length === 0) return;
@@ -65,6 +77,17 @@ export function createImportedWorkouts({
     async deleteImportedWorkouts(transaction, userId, importId) {
       await repository.deleteImportedWorkouts(transaction.database, userId, importId);
       await publishHistoryChange(transaction, userId);
+    },
+
+    async propagateImportChange(transaction, user, extent) {
+      if (extent.workoutCountDelta === 0) return;
+      const { database } = transaction;
+      await propagateHistoryChange(dependencies, transaction, {
+        ...extent,
+        user,
+        getExercise: await exercises.loadExerciseLookup(database, user.id, extent.exerciseIds),
+        crewIds: await memberships.lockUserCrews(transaction, user.id),
+      });
     },
   };
 }

@@ -1,7 +1,8 @@
+import { listExerciseIds } from '@rackmates/core/rules/workoutStats';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { CardsService } from '../cards/service';
 import type { ChallengesService } from '../challenges/service';
-import type { WorkoutChange } from '../changes';
+import type { ExerciseRename, HistoryChange, WorkoutChange } from '../changes';
 import type { PersonalRecordsService } from '../personal-records/service';
 import type { WeeksService } from '../weeks/service';
 import * as repository from './repository';
@@ -9,26 +10,70 @@ import { buildPerformanceRows } from './rows';
 
 export interface PropagationDependencies {
   cards: Pick<CardsService, 'applyWorkoutChange' | 'refreshCards'>;
-  challenges: Pick<ChallengesService, 'applyWorkoutChange'>;
-  personalRecords: Pick<PersonalRecordsService, 'applyWorkoutChange'>;
+  challenges: Pick<ChallengesService, 'applyHistoryChange' | 'applyWorkoutChange'>;
+  personalRecords: Pick<PersonalRecordsService, 'applyExerciseRename' | 'applyHistoryChange'>;
   weeks: Pick<WeeksService, 'applyWorkoutChange'>;
 }
 
-/** Everything that follows from a workout being finished, edited or deleted. Each step reads the earlier ones. */
-export async function propagateWorkoutChange(
+/**
+ * Everything that follows from a change to the finished workouts. Each step reads the earlier ones.
+ * An import has no `workoutChange`, because its workouts have no card and count in no week.
+ */
+export async function propagateHistoryChange(
   { cards, challenges, personalRecords, weeks }: PropagationDependencies,
+  transaction: Transaction,
+  change: HistoryChange,
+  workoutChange?: WorkoutChange,
+): Promise<void> {
+  const changedIds = await personalRecords.applyHistoryChange(transaction, change);
+  const otherIds = changedIds.filter((workoutId) => workoutId !== workoutChange?.workoutId);
+  await cards.refreshCards(transaction, change.user.id, otherIds);
+  if (workoutChange) {
+    await cards.applyWorkoutChange(transaction, workoutChange);
+    await weeks.applyWorkoutChange(transaction, workoutChange);
+    await challenges.applyWorkoutChange(transaction, workoutChange);
+  } else {
+    await challenges.applyHistoryChange(transaction, change);
+  }
+}
+
+/** Rewrites the performances of a workout that was finished, edited or deleted, and propagates that. */
+export async function propagateWorkoutChange(
+  dependencies: PropagationDependencies,
   transaction: Transaction,
   change: WorkoutChange,
 ): Promise<void> {
-  const { user, workoutId, previous, current, getExercise } = change;
+  const { user, crewIds, workoutId, previous, current, getExercise } = change;
   if (previous) await repository.deletePerformances(transaction.database, workoutId);
   if (current) {
     const rows = buildPerformanceRows(user.id, current, getExercise);
     await repository.insertRows(transaction.database, 'exercisePerformances', rows);
   }
-  const affectedWorkoutIds = await personalRecords.applyWorkoutChange(transaction, change);
-  await cards.applyWorkoutChange(transaction, change);
-  await cards.refreshCards(transaction, user.id, affectedWorkoutIds);
-  await weeks.applyWorkoutChange(transaction, change);
-  await challenges.applyWorkoutChange(transaction, change);
+  const versions = [previous, current].filter((workout) => workout !== null);
+  const historyChange: HistoryChange = {
+    user,
+    crewIds,
+    getExercise,
+    exerciseIds: listExerciseIds(versions),
+    since: Math.min(...versions.map(({ startedAt }) => startedAt)),
+    workouts: current ? [current] : [],
+    workoutCountDelta: Number(current !== null) - Number(previous !== null),
+  };
+  await propagateHistoryChange(dependencies, transaction, historyChange, change);
+}
+
+/** Rewrites the posts that hold the name of a custom exercise. */
+export async function propagateExerciseRename(
+  { cards, personalRecords }: PropagationDependencies,
+  transaction: Transaction,
+  rename: ExerciseRename,
+): Promise<void> {
+  const { userId, exercise } = rename;
+  await personalRecords.applyExerciseRename(transaction, rename);
+  const workoutIds = await repository.listLoggedWorkoutIds(
+    transaction.database,
+    userId,
+    exercise.id,
+  );
+  await cards.refreshCards(transaction, userId, workoutIds);
 }

@@ -59,6 +59,23 @@ export async function insertRows<Table extends 'workouts' | 'exercisePerformance
   }
 }
 
+/** Returns the user's finished workouts with a done set of the exercise, imported ones excepted. */
+export async function listLoggedWorkoutIds(
+  database: Database,
+  userId: string,
+  exerciseId: string,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('exercisePerformances as performance')
+    .innerJoin('workouts', 'workouts.id', 'performance.workoutId')
+    .select('workouts.id')
+    .where('performance.userId', '=', userId)
+    .where('performance.exerciseId', '=', exerciseId)
+    .where('workouts.importId', 'is', null)
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
 export async function deletePerformances(database: Database, workoutId: string): Promise<void> {
   await database.deleteFrom('exercisePerformances').where('workoutId', '=', workoutId).execute();
 }

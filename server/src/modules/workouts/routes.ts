@@ -22,4 +22,7 @@ export function registerWorkoutsRoutes(
   addRoute(trainingRoutes.deleteWorkout, ({ userId, params }) =>
     workouts.deleteWorkout(userId, params.workoutId),
   );
+  addRoute(trainingRoutes.saveCustomExercise, ({ userId, params, body }) =>
+    workouts.saveCustomExercise(userId, { ...body, id: params.exerciseId }),
+  );
 }

@@ -2,7 +2,7 @@ import type { ExerciseLookup } from '@rackmates/core/models/exercises';
 import type { Workout, WorkoutBlock } from '@rackmates/core/models/workouts';
 import { getLocalDate, getWeekStart } from '@rackmates/core/rules/calendar';
 import { listPerformances } from '@rackmates/core/rules/lastTime';
-import { getBestRecordValues } from '@rackmates/core/rules/recordValues';
+import { getBestRecordValues, getMaxRepsAtWeight } from '@rackmates/core/rules/recordValues';
 import type { StoredWorkout } from '@rackmates/core/rules/workoutReconciliation';
 import {
   computeVolumeKg,
@@ -75,6 +75,7 @@ export function buildPerformanceRows(
       splitDayId,
       bestE1rmKg: best.e1rm,
       bestWeightKg: best.weight,
+      bestWeightReps: getMaxRepsAtWeight(blocks.flat(), best.weight),
       bestReps: best.reps,
       performedBlocks: JSON.stringify(blocks),
     };

@@ -1,3 +1,4 @@
+import type { CustomExercise } from '@rackmates/core/models/exercises';
 import {
   createTombstone,
   type HistorySnapshot,
@@ -19,6 +20,7 @@ import type { Infrastructure } from '../../infrastructure/infrastructure';
 import { createNotFoundError } from '../errors';
 import type { ExercisesService } from '../exercises/service';
 import type { SplitsService } from '../splits/service';
+import { writeCustomExercise } from './customExerciseWriter';
 import { createImportedWorkouts, type ImportedWorkouts } from './importedWorkouts';
 import { readHistorySnapshot } from './snapshot';
 import * as preparedRepository from './preparedRepository';
@@ -35,6 +37,8 @@ export interface WorkoutsService extends ImportedWorkouts {
   autoFinishWorkout: (userId: string, workout: Workout) => Promise<Workout>;
   /** Also succeeds for an id that has not arrived yet, whose later arrival it then ignores. */
   deleteWorkout: (userId: string, workoutId: string) => Promise<Tombstone>;
+  /** A new name also reaches the posts about the exercise's workouts. */
+  saveCustomExercise: (userId: string, exercise: CustomExercise) => Promise<CustomExercise>;
   getHistorySnapshot: (userId: string) => Promise<HistorySnapshot>;
   getBootstrap: (database: Database, user: User) => Promise<TrainingBootstrap>;
 }
@@ -42,7 +46,7 @@ export interface WorkoutsService extends ImportedWorkouts {
 interface WorkoutsDependencies extends WorkoutWriterDependencies, Pick<Infrastructure, 'clock'> {
   exercises: Pick<
     ExercisesService,
-    'loadExerciseLookup' | 'listCustomExercises' | 'listPreferences'
+    'loadExerciseLookup' | 'listCustomExercises' | 'listPreferences' | 'saveCustomExercise'
   >;
   splits: Pick<SplitsService, 'getSnapshot'>;
 }
@@ -89,6 +93,8 @@ export function createWorkoutsService(dependencies: WorkoutsDependencies): Worko
       writeWorkout(dependencies, userId, workoutId, (stored) =>
         applyDeletion(stored, workoutId),
       ).then(createTombstone),
+
+    saveCustomExercise: (userId, exercise) => writeCustomExercise(dependencies, userId, exercise),
 
     getHistorySnapshot: (userId) =>
       runInSnapshot(

@@ -107,14 +107,19 @@ function computeExpectedRecords(history: Workout[]) {
   };
   return EXERCISE_IDS.flatMap((exerciseId) =>
     Object.entries(formulas).flatMap(([type, getValue]) => {
-      const steps: { workoutId: string; value: number }[] = [];
+      const steps: { workoutId: string; value: number; reps: number }[] = [];
       for (const { id: workoutId, blocks } of history) {
         const sets = blocks.flatMap((block) => (block.exerciseId === exerciseId ? block.sets : []));
         const value = Math.max(0, ...sets.map((set) => getValue(set.weightKg, set.reps)));
-        if (value > (steps.at(-1)?.value ?? 0) + 0.005) steps.push({ workoutId, value });
+        const reps = Math.max(0, ...sets.map((set) => (set.weightKg === value ? set.reps : 0)));
+        const record = steps.at(-1);
+        const gain = value - (record?.value ?? 0);
+        const hasMoreReps = type === 'weight' && record && gain >= -0.005 && reps > record.reps;
+        if (gain > 0.005 || hasMoreReps) steps.push({ workoutId, value, reps });
       }
       return steps.map((step) => ({
-        ...step,
+        workoutId: step.workoutId,
+        value: step.value,
         exerciseId,
         type,
         isStanding: step === steps.at(-1),

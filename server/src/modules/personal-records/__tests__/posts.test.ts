@@ -1,59 +1,45 @@
-import { DAY_MS } from '@rackmates/core/rules/calendar';
+import { importRoutes } from '@rackmates/core/models/imports';
+import { messageRoutes } from '@rackmates/core/models/messages';
+import { DAY_MS, HOUR_MS } from '@rackmates/core/rules/calendar';
 import { convertToKg } from '@rackmates/core/rules/units';
 import { afterAll, describe, expect, test } from 'vitest';
-import { TEST_START_TIME } from '../../../../../test/factories/time';
+import { buildStrongCsv } from '../../../../../test/factories/history';
+import { buildCustomExercise } from '../../../../../test/factories/training';
 import {
   buildBlock,
   buildWorkout,
   type SetSpecification,
 } from '../../../../../test/factories/workouts';
-import { updateProfile } from '../../../../../test/support/accounts';
+import { deleteAccount } from '../../../../../test/support/accounts';
 import { postCard } from '../../../../../test/support/cards';
-import { createCrew, leaveCrew } from '../../../../../test/support/crews';
-import { getProfile } from '../../../../../test/support/history';
-import { listCrewPosts } from '../../../../../test/support/messages';
+import { createCrew, joinCrew, leaveCrew } from '../../../../../test/support/crews';
+import { getProfile, importHistory } from '../../../../../test/support/history';
+import {
+  listCrewPosts,
+  listMessages,
+  recordMessageEvents,
+} from '../../../../../test/support/messages';
 import { startTestServer } from '../../../../../test/support/testServer';
-import { deleteWorkout, editSet, saveWorkout } from '../../../../../test/support/workouts';
+import {
+  deleteWorkout,
+  editSet,
+  saveCustomExercise,
+  saveWorkout,
+} from '../../../../../test/support/workouts';
+import { createLifter } from './lifter';
 
 const server = await startTestServer();
 afterAll(server.close);
 
-function buildExerciseWorkout(dayIndex: number, set: SetSpecification, exerciseId = 'bench-press') {
-  const startedAt = TEST_START_TIME + (dayIndex - 10) * DAY_MS;
-  return buildWorkout({ startedAt, blocks: [buildBlock(exerciseId, [set])] });
-}
-
-async function createLifter() {
-  const user = await server.createUser({ bodyweightKg: 80 });
-  const crew = await createCrew(user);
-  return {
-    user,
-    crew,
-    finishWorkout: (...input: Parameters<typeof buildExerciseWorkout>) =>
-      saveWorkout(user, buildExerciseWorkout(...input)),
-    setBodyweight: (bodyweightKg: number) => updateProfile(user, { bodyweightKg }),
-    listPrs: async (crewId = crew.id) =>
-      (await listCrewPosts(user, crewId, 'pr')).map(
-        ({ post }) => `${post.weightKg}×${post.reps} ${post.types.join()}`,
-      ),
-    listPostedTiers: async (crewId = crew.id) =>
-      (await listCrewPosts(user, crewId, 'rank')).map(({ post }) => post.tier),
-    listCardMarks: async () =>
-      (await listCrewPosts(user, crew.id, 'card')).map(
-        ({ post }) => post.stats.exercises[0]?.isRecord,
-      ),
-    getTier: async () => (await getProfile(user)).ranks[0]?.tier,
-  };
-}
-
 describe('PR posts', () => {
   test('a PR and its rank are posted once to every crew, also after retries', async () => {
-    const { user, crew, finishWorkout, listPrs, listPostedTiers } = await createLifter();
+    const { user, crew, buildDayWorkout, finishWorkout, listPrs, listPostedTiers } =
+      await createLifter(server);
     const secondCrew = await createCrew(user);
     await finishWorkout(0, [60, 10]);
     expect(await listPrs()).toEqual([]);
 
-    const workout = buildExerciseWorkout(1, [80, 5]);
+    const workout = buildDayWorkout(1, [80, 5]);
     await Promise.all([saveWorkout(user, workout), saveWorkout(user, workout)]);
     await saveWorkout(user, workout);
     for (const { id } of [crew, secondCrew]) {
@@ -63,7 +49,7 @@ describe('PR posts', () => {
   });
 
   test('an active or discarded workout posts nothing', async () => {
-    const { user, finishWorkout, listPrs } = await createLifter();
+    const { user, finishWorkout, listPrs } = await createLifter(server);
     await finishWorkout(0, [50, 5]);
     const workout = await saveWorkout(user, buildWorkout({ status: 'active' }));
     expect(await listPrs()).toEqual([]);
@@ -79,14 +65,14 @@ describe('PR posts', () => {
     ['pull-up', [0, 8], [0, 10], ['0×10 reps']],
     ['assisted-dip', [30, 8], [40, 8], []],
   ])('%s %j followed by %j posts %j', async (exerciseId, firstSet, secondSet, expected) => {
-    const { finishWorkout, listPrs } = await createLifter();
+    const { finishWorkout, listPrs } = await createLifter(server);
     await finishWorkout(0, firstSet, exerciseId);
     await finishWorkout(1, secondSet, exerciseId);
     expect(await listPrs()).toEqual(expected);
   });
 
   test('two blocks of one exercise give one post', async () => {
-    const { user, finishWorkout, listPrs } = await createLifter();
+    const { user, finishWorkout, listPrs } = await createLifter(server);
     await finishWorkout(0, [30, 5], 'overhead-press');
     const blocks = [
       buildBlock('overhead-press', [[50, 5]]),
@@ -97,7 +83,7 @@ describe('PR posts', () => {
   });
 
   test('correcting 375×5 to 37.5×5 changes the record, rank, card and posts', async () => {
-    const lifter = await createLifter();
+    const lifter = await createLifter(server);
     await lifter.finishWorkout(0, [40, 5]);
     const workout = await lifter.finishWorkout(1, [375, 5]);
     await postCard(lifter.user, workout.id);
@@ -115,7 +101,7 @@ describe('PR posts', () => {
   });
 
   test('an edit revises the posts in place and reaches no crew that was joined later', async () => {
-    const { user, finishWorkout, listPrs, listPostedTiers } = await createLifter();
+    const { user, finishWorkout, listPrs, listPostedTiers } = await createLifter(server);
     await finishWorkout(0, [20, 5]);
     const workout = await finishWorkout(1, [375, 5]);
     const laterCrew = await createCrew(user);
@@ -127,7 +113,7 @@ describe('PR posts', () => {
   });
 
   test('an edit retracts the changed posts from a crew that the user has left', async () => {
-    const { user, finishWorkout, listPrs } = await createLifter();
+    const { user, finishWorkout, listPrs } = await createLifter(server);
     const formerMate = await server.createUser();
     const formerCrew = await createCrew(formerMate, [user]);
     await finishWorkout(0, [20, 5]);
@@ -144,7 +130,7 @@ describe('PR posts', () => {
   });
 
   test('deleting a workout restores the earlier records and removes its posts', async () => {
-    const { user, finishWorkout, listPrs, listPostedTiers } = await createLifter();
+    const { user, finishWorkout, listPrs, listPostedTiers } = await createLifter(server);
     await finishWorkout(0, [60, 8]);
     await deleteWorkout(user, (await finishWorkout(1, [80, 5])).id);
     expect([await listPrs(), await listPostedTiers()]).toEqual([[], [2]]);
@@ -152,36 +138,202 @@ describe('PR posts', () => {
   });
 
   test("a heavier earlier workout that syncs late retracts the later one's PR and card mark", async () => {
-    const { user, finishWorkout, listPrs, listCardMarks } = await createLifter();
+    const { user, finishWorkout, listPrs, listCardMarks } = await createLifter(server);
     await finishWorkout(0, [60, 5]);
     await postCard(user, (await finishWorkout(2, [70, 5])).id);
     await finishWorkout(1, [80, 5]);
     expect([await listPrs(), await listCardMarks()]).toEqual([['80×5 e1rm,weight'], [false]]);
   });
 
-  test('a past PR that is already beaten is not posted', async () => {
-    const { finishWorkout, listPrs } = await createLifter();
+  test('a past PR is posted as if it had arrived in order', async () => {
+    const { finishWorkout, listPrs } = await createLifter(server);
     await finishWorkout(0, [60, 5]);
     await finishWorkout(2, [80, 5]);
     await finishWorkout(1, [70, 5]);
-    expect(await listPrs()).toEqual(['80×5 e1rm,weight']);
+    expect(await listPrs()).toEqual(['80×5 e1rm,weight', '70×5 e1rm,weight']);
+  });
+
+  test('correcting 625 to 62.5 posts the PR and rank that it had masked', async () => {
+    const { user, finishWorkout, listPrs, listPostedTiers } = await createLifter(server);
+    await finishWorkout(0, [60, 5]);
+    const workout = await finishWorkout(1, [625, 5]);
+    await finishWorkout(2, [70, 5]);
+    await saveWorkout(user, editSet(workout, { weightKg: 62.5 }));
+    expect(await listPrs()).toEqual(['62.5×5 e1rm,weight', '70×5 e1rm,weight']);
+    expect(await listPostedTiers()).toEqual([2, 3]);
+  });
+
+  test('a record weight lifted for more reps updates the record and keeps the earlier post', async () => {
+    const { user, finishWorkout, listPrs } = await createLifter(server);
+    const getWeightRecord = async () =>
+      (await getProfile(user)).records.find(({ type }) => type === 'weight');
+    await finishWorkout(0, [100, 5]);
+    await finishWorkout(1, [107.5, 6]);
+    const workout = await finishWorkout(2, [107.5, 8]);
+    await finishWorkout(3, [107.5, 7]);
+    expect(await getWeightRecord()).toMatchObject({ weightKg: 107.5, reps: 8 });
+    expect(await listPrs()).toEqual(['107.5×6 e1rm,weight', '107.5×8 e1rm']);
+    await deleteWorkout(user, workout.id);
+    expect(await getWeightRecord()).toMatchObject({ weightKg: 107.5, reps: 7 });
+  });
+
+  test('workouts older than 7 days and imports create no post', async () => {
+    const { user, crew, finishWorkout } = await createLifter(server);
+    await finishWorkout(-4, [10, 5]);
+    await finishWorkout(-3, [80, 5]);
+    await finishWorkout(4, [500, 5], 'leg-press');
+    const endTime = server.clock.now() - 2 * DAY_MS;
+    await importHistory(user, buildStrongCsv({ workoutCount: 6, endTime }));
+    expect(await listCrewPosts(user, crew.id)).toEqual([]);
+  });
+
+  test('renaming a custom exercise revises its PR and card posts in place', async () => {
+    const { user, crew, finishWorkout } = await createLifter(server);
+    const exercise = await saveCustomExercise(user, buildCustomExercise({ name: 'Sandbga' }));
+    await postCard(user, (await finishWorkout(0, [40, 5], exercise.id)).id);
+    await finishWorkout(1, [50, 5], exercise.id);
+    const [card, pr] = await listCrewPosts(user, crew.id);
+    await saveCustomExercise(user, { ...exercise, name: 'Sandbag', updatedAt: 2 });
+    expect(await listCrewPosts(user, crew.id)).toMatchObject([
+      { id: card!.id, post: { stats: { exercises: [{ name: 'Sandbag' }] } } },
+      { id: pr!.id, post: { exerciseName: 'Sandbag' } },
+    ]);
   });
 });
 
-describe('bodyweight changes', () => {
-  test('a tier that is lost and regained is not announced again', async () => {
-    const { finishWorkout, setBodyweight, listPostedTiers, getTier } = await createLifter();
-    await finishWorkout(0, [70, 5]);
+describe('posts that return', () => {
+  /** The posts are Silver, 70×5, Gold and 80×5. */
+  async function createLifterWithPosts() {
+    const lifter = await createLifter(server);
+    await lifter.finishWorkout(1, [60, 5]);
+    await lifter.finishWorkout(2, [70, 5]);
+    await lifter.finishWorkout(3, [80, 5]);
+    const listPosts = async () =>
+      (await listCrewPosts(lifter.mate, lifter.crew.id)).map((post) => ({ ...post, revision: 0 }));
+    const addHeavierWorkout = () => lifter.finishWorkout(-30, [100, 5]);
+    return { ...lifter, listPosts, addHeavierWorkout };
+  }
+
+  test.each(['deleted', 'corrected'])(
+    'keep their position and reactions, and notify nobody, when a heavier past workout is %s',
+    async (action) => {
+      const { user, mate, listPosts, addHeavierWorkout } = await createLifterWithPosts();
+      const params = { messageId: (await listPosts())[1]!.id, reactionId: 'reaction-fire' };
+      await mate.request(messageRoutes.addReaction, { params });
+      const expectedPosts = await listPosts();
+      server.clock.advanceTime(30 * DAY_MS);
+      const workout = await addHeavierWorkout();
+      expect(await listPosts()).toEqual([]);
+
+      const laterCrew = await createCrew(user);
+      const events = await recordMessageEvents(mate);
+      if (action === 'deleted') await deleteWorkout(user, workout.id);
+      else await saveWorkout(user, editSet(workout, { weightKg: 10 }));
+      expect(await listPosts()).toEqual(expectedPosts);
+      expect(await listCrewPosts(user, laterCrew.id)).toEqual([]);
+      await expect
+        .poll(() => events.map(({ name }) => name))
+        .toEqual(Array(4).fill('message:update'));
+    },
+  );
+
+  test('return when an import is undone', async () => {
+    const { user, listPosts } = await createLifterWithPosts();
+    const expectedPosts = await listPosts();
+    const endTime = server.clock.now() - 30 * DAY_MS;
+    const { id } = await importHistory(user, buildStrongCsv({ workoutCount: 1, endTime }));
+    expect(await listPosts()).toEqual([]);
+    await user.request(importRoutes.undoImport, { params: { importId: id } });
+    expect(await listPosts()).toEqual(expectedPosts);
+  });
+
+  test('exclude those that the owner removed, before or during the retraction', async () => {
+    const { user, mate, listPosts, addHeavierWorkout } = await createLifterWithPosts();
+    const [first, second, ...expectedPosts] = await listPosts();
+    await mate.request(messageRoutes.deleteMessage, { params: { messageId: first!.id } });
+    const workout = await addHeavierWorkout();
+    await mate.request(messageRoutes.deleteMessage, { params: { messageId: second!.id } });
+    await deleteWorkout(user, workout.id);
+    expect(await listPosts()).toEqual(expectedPosts);
+  });
+
+  test.each(['before', 'after'])(
+    'exclude those retracted %s the author left, also once they have rejoined',
+    async (order) => {
+      const { user, crew, listPosts, addHeavierWorkout } = await createLifterWithPosts();
+      if (order === 'after') await leaveCrew(user, crew.id);
+      const workout = await addHeavierWorkout();
+      if (order === 'before') await leaveCrew(user, crew.id);
+      await joinCrew(user, crew);
+      await deleteWorkout(user, workout.id);
+      expect(await listPosts()).toEqual([]);
+    },
+  );
+
+  test("a deleted account's visible posts stay as placeholders, and its retracted ones stay hidden", async () => {
+    const { user, mate, crew, finishWorkout } = await createLifterWithPosts();
+    await finishWorkout(-30, [75, 5]);
+    await deleteAccount(user);
+    expect(await listMessages(mate, crew.id)).toMatchObject([{ kind: 'pr', status: 'anonymized' }]);
+  });
+});
+
+describe('rank posts', () => {
+  test('correcting 28 kg to 82 turns Legend into Bronze, and later tiers are posted', async () => {
+    const { user, crew, finishWorkout, setBodyweight, listPostedTiers } = await createLifter(
+      server,
+      28,
+    );
+    await finishWorkout(0, [50, 5]);
+    const [legend] = await listCrewPosts(user, crew.id, 'rank');
+    expect(legend!.post.tier).toBe(7);
+    server.clock.advanceTime(23 * HOUR_MS);
+    await setBodyweight(82);
+    expect(await listCrewPosts(user, crew.id)).toMatchObject([
+      { id: legend!.id, post: { tier: 1 } },
+    ]);
+    await finishWorkout(1, [60, 5]);
+    expect(await listPostedTiers()).toEqual([1, 2]);
+  });
+
+  test.each([80, null])(
+    'a past workout uses the bodyweight of its time, %s',
+    async (bodyweightKg) => {
+      const { finishWorkout, setBodyweight, listPostedTiers, getTier } = await createLifter(
+        server,
+        bodyweightKg,
+      );
+      server.clock.advanceTime(2 * DAY_MS);
+      await setBodyweight(100);
+      await finishWorkout(6, [70, 5]);
+      expect([await getTier(), await listPostedTiers()]).toEqual([2, [3]]);
+    },
+  );
+
+  test('a bodyweight that is entered during a workout applies to it', async () => {
+    const { finishWorkout, setBodyweight, listPostedTiers } = await createLifter(server);
+    server.clock.advanceTime(2 * DAY_MS + HOUR_MS / 2);
+    await setBodyweight(100);
+    server.clock.advanceTime(HOUR_MS);
+    await finishWorkout(7, [70, 5]);
+    expect(await listPostedTiers()).toEqual([2]);
+  });
+
+  test('a tier that is lost and regained is not posted again', async () => {
+    const { finishWorkout, setBodyweight, listPostedTiers, getTier } = await createLifter(server);
+    await finishWorkout(4, [70, 5]);
+    server.clock.advanceTime(2 * DAY_MS);
     await setBodyweight(90);
     expect(await getTier()).toBe(2);
-    await finishWorkout(1, [80, 5]);
-    await setBodyweight(80);
+    server.clock.advanceTime(2 * DAY_MS);
+    await finishWorkout(8, [80, 5]);
     expect([await getTier(), await listPostedTiers()]).toEqual([3, [3]]);
   });
 
-  test('a higher tier is announced, and retracted only by a correction within a day', async () => {
-    const { finishWorkout, setBodyweight, listPostedTiers } = await createLifter();
-    await finishWorkout(0, [80, 5]);
+  test('a lower bodyweight posts its tier, which only a correction or an edit revises', async () => {
+    const { user, finishWorkout, setBodyweight, listPostedTiers } = await createLifter(server);
+    const workout = await finishWorkout(4, [80, 5]);
+    server.clock.advanceTime(2 * DAY_MS);
     await setBodyweight(27);
     expect(await listPostedTiers()).toEqual([3, 7]);
     await setBodyweight(72);
@@ -189,12 +341,6 @@ describe('bodyweight changes', () => {
     server.clock.advanceTime(2 * DAY_MS);
     await setBodyweight(80);
     expect(await listPostedTiers()).toEqual([3, 4]);
-  });
-
-  test('deleting the workout that supported a tier retracts its announcement', async () => {
-    const { user, finishWorkout, setBodyweight, listPostedTiers } = await createLifter();
-    const workout = await finishWorkout(0, [80, 5]);
-    await setBodyweight(72);
     await deleteWorkout(user, workout.id);
     expect(await listPostedTiers()).toEqual([]);
   });

@@ -1,0 +1,63 @@
+import { isDeepStrictEqual } from 'node:util';
+import { DAY_MS } from '@rackmates/core/rules/calendar';
+import type { Transaction } from '../../infrastructure/database/transaction';
+import type { Infrastructure } from '../../infrastructure/infrastructure';
+import type { LockedUser } from '../changes';
+import type { MessagesService, PostDraft } from '../messages/service';
+import { listLoggedWorkoutIdsSince } from './recordRepository';
+
+/** An older workout or bodyweight entry gets no new post. */
+const MAX_NEW_POST_AGE_MS = 7 * DAY_MS;
+
+export interface PostSyncDependencies extends Pick<Infrastructure, 'clock'> {
+  messages: Pick<MessagesService, 'createPosts' | 'retractPosts' | 'updatePosts'>;
+}
+
+/** A post that the log supports. */
+export interface SupportedPost {
+  draft: PostDraft;
+  isFromWorkout: boolean;
+  achievedAt: number;
+}
+
+export interface PostSyncContext extends LockedUser {
+  /** An import revises, retracts and restores posts, and creates none. */
+  isImport: boolean;
+}
+
+function getPostKey({ draft }: SupportedPost): string {
+  return `${draft.refId}:${draft.refKey}`;
+}
+
+/** Makes the chats follow a change of the supported posts. Returns the `refId` of those that differ. */
+export async function syncPosts(
+  { clock, messages }: PostSyncDependencies,
+  transaction: Transaction,
+  { user, crewIds, isImport }: PostSyncContext,
+  { previous, current }: Record<'previous' | 'current', readonly SupportedPost[]>,
+): Promise<string[]> {
+  const previousByKey = new Map(previous.map((post) => [getPostKey(post), post]));
+  const currentKeys = new Set(current.map(getPostKey));
+  const removedKeys = previous
+    .filter((post) => !currentKeys.has(getPostKey(post)))
+    .map(({ draft: { refId, refKey, post } }) => ({ kind: post.kind, refId, refKey }));
+  const changedDrafts = current
+    .filter((post) => !isDeepStrictEqual(post.draft, previousByKey.get(getPostKey(post))?.draft))
+    .map(({ draft }) => draft);
+  await messages.retractPosts(transaction, removedKeys);
+  await messages.updatePosts(transaction, changedDrafts);
+
+  const recentSince = clock.now() - MAX_NEW_POST_AGE_MS;
+  const isRecent = (post?: SupportedPost): boolean => !!post && post.achievedAt >= recentSince;
+  const addedPosts = current.filter(
+    (post) => isRecent(post) && !isRecent(previousByKey.get(getPostKey(post))),
+  );
+  if (!isImport && addedPosts.length > 0 && crewIds.length > 0) {
+    const loggedIds = await listLoggedWorkoutIdsSince(transaction.database, user.id, recentSince);
+    const newDrafts = addedPosts
+      .filter(({ draft, isFromWorkout }) => !isFromWorkout || loggedIds.has(draft.refId))
+      .map(({ draft }) => draft);
+    await messages.createPosts(transaction, crewIds, newDrafts);
+  }
+  return [...new Set([...removedKeys, ...changedDrafts].map(({ refId }) => refId))];
+}
