@@ -40,15 +40,15 @@ export type ImportedWorkout = z.infer<typeof importedWorkoutSchema>;
 const importedExerciseSchema = z.union([exerciseIdSchema, customExerciseDraftSchema]);
 export type ImportedExercise = z.infer<typeof importedExerciseSchema>;
 
-const importBatchSchema = z.object({
-  fileName: nameSchema,
-  source: historySourceSchema,
+export const importHeaderSchema = z.object({ fileName: nameSchema, source: historySourceSchema });
+
+const importBatchSchema = importHeaderSchema.extend({
   exercises: z.array(importedExerciseSchema).max(MAX_CUSTOM_EXERCISES),
   workouts: z.array(importedWorkoutSchema).min(1).max(MAX_WORKOUTS_PER_BATCH),
 });
 export type ImportBatch = z.infer<typeof importBatchSchema>;
 
-const historyImportSchema = importBatchSchema.pick({ fileName: true, source: true }).extend({
+const historyImportSchema = importHeaderSchema.extend({
   id: idSchema,
   /** The workouts that the import has added, duplicates excluded. */
   workoutCount: z.number().int(),

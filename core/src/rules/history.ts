@@ -11,6 +11,7 @@ import type { Workout } from '../models/workouts';
 import { DAY_MS, getLocalDate } from './calendar';
 import { computeCardStats, listDoneSets, type CardWorkout } from './cardStats';
 import { listRecordSetIds, type CandidateValue } from './records';
+import type { RecordType } from './recordValues';
 import { addWeeks, getWeekEnd } from './weeks';
 
 export type HistoryWorkout = CardWorkout & Pick<Workout, 'id'>;
@@ -19,6 +20,19 @@ export interface WeekVolume {
   weekStart: string;
   volumeKg: number;
   workoutCount: number;
+}
+
+/**
+ * A graph has a point for each of the latest `latestCount` workouts. It also splits its time span
+ * into `bucketCount` parts and shows the best of the last `samplesPerBucket` workouts of each, so
+ * the rows that it reads are bounded.
+ */
+export const TREND_SAMPLING = { latestCount: 48, bucketCount: 48, samplesPerBucket: 6 };
+
+export interface TrendFilter {
+  exerciseIds: readonly string[];
+  type: RecordType;
+  since: number;
 }
 
 const DAY_COUNT_BY_RANGE: Record<TrendRange, number> = {
@@ -41,6 +55,18 @@ export function mergeTrendPoints(points: readonly TrendPoint[]): TrendPoint[] {
   const ascendingPoints = [...points].sort((left, right) => left.value - right.value);
   const pointsByWorkoutId = new Map(ascendingPoints.map((point) => [point.workoutId, point]));
   return [...pointsByWorkoutId.values()].sort((left, right) => left.startedAt - right.startedAt);
+}
+
+/** Adds the current records to the sample, so that a graph never misses its peak. */
+export function buildTrend(
+  sampledPoints: readonly TrendPoint[],
+  currentRecords: readonly PersonalRecord[],
+  { type, since }: TrendFilter,
+): TrendPoint[] {
+  const peaks = currentRecords.filter(
+    (record) => record.type === type && record.achievedAt >= since,
+  );
+  return mergeTrendPoints([...sampledPoints, ...peaks.map(buildTrendPoint)]);
 }
 
 /** `prs` may include those of other workouts. */

@@ -1,6 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { exportRoutes } from '@rackmates/core/models/exports';
 import { importRoutes } from '@rackmates/core/models/imports';
+import { changeFeedRoutes } from '@rackmates/core/models/changeFeeds';
 import { liveWorkoutRoutes } from '@rackmates/core/models/liveWorkouts';
 import { profileRoutes } from '@rackmates/core/models/profiles';
 import { recordRoutes } from '@rackmates/core/models/records';
@@ -66,6 +67,11 @@ export const TRAINING_CASES = [
     { variant: "references to the author's data" },
   ),
   defineCase(trainingRoutes.getHistorySnapshot, SIGNED_IN),
+  ...Object.values(changeFeedRoutes).map((route) =>
+    defineCase(route, SIGNED_IN, (scenario) => ({
+      query: { ...getCursorQuery(scenario), afterRevision: 0 },
+    })),
+  ),
   ...[trainingRoutes.getWorkout, trainingRoutes.deleteWorkout].map((route) =>
     defineCase(route, AUTHOR, ({ workout }) => ({ params: { workoutId: workout.id } })),
   ),

@@ -1,10 +1,12 @@
 import type { CardState, PlacedSticker } from '@rackmates/core/models/cards';
+import type { ChangePage, ChangeQuery } from '@rackmates/core/models/changeFeeds';
 import type { WorkoutBlock } from '@rackmates/core/models/workouts';
 import type { CardWorkout } from '@rackmates/core/rules/cardStats';
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import { matchAnyValue } from '../../infrastructure/database/expressions';
 import type { Cards, CardStatus } from '../../infrastructure/database/schema';
+import { buildChangeCondition, buildChangePage, MAX_CHANGES_PER_PAGE } from '../changeFeeds';
 
 export interface StoredCard extends CardState {
   userId: string;
@@ -71,20 +73,52 @@ export async function insertDraft(
   );
 }
 
+function selectLatestRevision(database: Database, userId: string) {
+  return database
+    .selectFrom('cards')
+    .select(sql<number>`coalesce(max(revision), 0)`.as('revision'))
+    .where('userId', '=', userId);
+}
+
+/** `snapshot` must come from `runInSnapshot`, so that the revision and the count match the rows. */
+export async function listCardChanges(
+  snapshot: Database,
+  userId: string,
+  query: ChangeQuery,
+): Promise<ChangePage<CardState>> {
+  const changes = snapshot
+    .selectFrom('cards')
+    .where('userId', '=', userId)
+    .where('status', '<>', 'draft')
+    .where(buildChangeCondition('revision', query));
+  const { changeCount } = await changes
+    .select(({ fn }) => fn.countAll<number>().as('changeCount'))
+    .executeTakeFirstOrThrow();
+  const rows = await changes
+    .selectAll()
+    .orderBy('revision', 'desc')
+    .orderBy('id', 'desc')
+    .limit(MAX_CHANGES_PER_PAGE)
+    .execute();
+  const { revision } = await selectLatestRevision(snapshot, userId).executeTakeFirstOrThrow();
+  return buildChangePage(rows.map(mapCardRow), changeCount, revision);
+}
+
+/** Revisions rise across a user's cards, so the author must be locked. */
 export async function updateCard(
   database: Database,
-  { id, status, decoration, storyMediaId, updatedAt }: StoredCard,
+  { id, userId, status, decoration, storyMediaId, updatedAt }: StoredCard,
 ): Promise<StoredCard> {
   const row = await database
     .updateTable('cards')
-    .set((builder) => ({
+    .set({
       ...decoration,
       stickers: JSON.stringify(decoration.stickers),
       status,
       storyMediaId,
       updatedAt: new Date(updatedAt),
-      revision: builder('revision', '+', 1),
-    }))
+      revision: sql`${selectLatestRevision(database, userId)} + 1`,
+    })
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();

@@ -1,4 +1,5 @@
 import { cardRoutes } from '@rackmates/core/models/cards';
+import { changeFeedRoutes } from '@rackmates/core/models/changeFeeds';
 import type { Router } from '../../infrastructure/http/router';
 import type { CardsService } from './service';
 
@@ -6,6 +7,9 @@ export function registerCardsRoutes(
   { addRoute }: Router,
   { cards }: { cards: CardsService },
 ): void {
+  addRoute(changeFeedRoutes.listCardChanges, ({ userId, query }) =>
+    cards.listCardChanges(userId, query),
+  );
   addRoute(cardRoutes.getCard, ({ userId, params }) => cards.getCard(userId, params.cardId));
 
   addRoute(cardRoutes.postCard, ({ userId, params, body }) =>

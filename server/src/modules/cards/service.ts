@@ -1,7 +1,8 @@
 import type { Card, CardInput, CardState, StoryImageInput } from '@rackmates/core/models/cards';
+import type { ChangePage, ChangeQuery } from '@rackmates/core/models/changeFeeds';
 import { HOUR_MS } from '@rackmates/core/rules/calendar';
 import { assertClientTimestamp } from '@rackmates/core/rules/timestamps';
-import type { Transaction } from '../../infrastructure/database/transaction';
+import { runInSnapshot, type Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { WorkoutChange } from '../changes';
 import { createNotFoundError } from '../errors';
@@ -14,6 +15,7 @@ import * as repository from './repository';
 const DRAFT_TIMEOUT_MS = HOUR_MS;
 
 export interface CardsService {
+  listCardChanges: (userId: string, query: ChangeQuery) => Promise<ChangePage<CardState>>;
   getCard: (viewerId: string, cardId: string) => Promise<Card>;
   postCard: (userId: string, cardId: string, input: CardInput) => Promise<CardState>;
   deleteCard: (userId: string, cardId: string) => Promise<CardState>;
@@ -60,6 +62,9 @@ export function createCardsService(dependencies: CardsDependencies): CardsServic
   }
 
   return {
+    listCardChanges: (userId, query) =>
+      runInSnapshot(database, (snapshot) => repository.listCardChanges(snapshot, userId, query)),
+
     getCard: (viewerId, cardId) => readCard(dependencies, viewerId, cardId),
 
     postCard,

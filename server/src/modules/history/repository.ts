@@ -2,7 +2,11 @@ import type { Page } from '@rackmates/core/models/pages';
 import type { ActivityEntry, HistoryEntry, TrendPoint } from '@rackmates/core/models/profiles';
 import type { WorkoutBlock } from '@rackmates/core/models/workouts';
 import { addDays } from '@rackmates/core/rules/calendar';
-import type { HistoryWorkout } from '@rackmates/core/rules/history';
+import {
+  TREND_SAMPLING,
+  type HistoryWorkout,
+  type TrendFilter,
+} from '@rackmates/core/rules/history';
 import type { RecordType } from '@rackmates/core/rules/recordValues';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
@@ -11,8 +15,6 @@ import { buildCursorCondition, buildWorkoutPage } from '../pages';
 import { PERFORMANCE_COLUMN_BY_RECORD_TYPE } from '../performanceColumns';
 
 const PAGE_SIZE = 20;
-const TREND_BUCKET_COUNT = 48;
-const MAX_SAMPLES_PER_BUCKET = 6;
 
 const WORKOUT_COLUMNS = [
   'workouts.id',
@@ -109,38 +111,36 @@ export async function listActivity(
   return rows.map((row) => ({ ...row, startedAt: row.startedAt.getTime() }));
 }
 
-export interface TrendFilter {
-  exerciseIds: readonly string[];
-  type: RecordType;
-  since: number;
-}
-
-/**
- * Splits the span of each exercise's workouts into equal buckets and returns the best of the last
- * few workouts in each, so the rows read are bounded. The latest workout has a bucket of its own.
- */
+/** Reads the points that `TREND_SAMPLING` describes. A workout can occur twice. */
 export async function sampleTrendPoints(
   database: Database,
   userId: string,
   { exerciseIds, type, since }: TrendFilter,
 ): Promise<TrendPoint[]> {
+  const { latestCount, bucketCount, samplesPerBucket } = TREND_SAMPLING;
   const valueColumn = sql.ref(PERFORMANCE_COLUMN_BY_RECORD_TYPE[type]);
+  const selectPoints = sql`
+    SELECT workout_id, started_at, ${valueColumn} AS value FROM exercise_performances
+    WHERE user_id = ${userId} AND exercise_id = span.id AND ${valueColumn} IS NOT NULL`;
   const { rows } = await sql<Omit<TrendPoint, 'startedAt'> & { startedAt: Date }>`
     WITH span AS MATERIALIZED (
-      SELECT exercise.id, last_at, make_interval(
-        secs => (extract(epoch FROM last_at - first_at) + 1) / ${TREND_BUCKET_COUNT}) AS width
+      SELECT exercise.id, first_at, make_interval(
+        secs => floor(extract(epoch FROM last_at - first_at) / ${bucketCount}) + 1) AS width
       FROM unnest(${exerciseIds}::text[]) AS exercise(id), LATERAL (
         SELECT min(started_at) AS first_at, max(started_at) AS last_at FROM exercise_performances
         WHERE user_id = ${userId} AND exercise_id = exercise.id AND started_at >= ${new Date(since)}
       ) AS bounds
       WHERE last_at IS NOT NULL
     )
-    SELECT best.* FROM span, generate_series(0, ${TREND_BUCKET_COUNT}::integer) AS bucket, LATERAL (
+    SELECT latest.* FROM span, LATERAL (
+      ${selectPoints} AND started_at >= first_at ORDER BY started_at DESC LIMIT ${latestCount}
+    ) AS latest
+    UNION ALL
+    SELECT best.* FROM span, generate_series(1, ${bucketCount}::integer) AS bucket, LATERAL (
       SELECT * FROM (
-        SELECT workout_id, started_at, ${valueColumn} AS value FROM exercise_performances
-        WHERE user_id = ${userId} AND exercise_id = span.id AND ${valueColumn} IS NOT NULL
-          AND started_at >= last_at - width * bucket AND started_at < last_at - width * (bucket - 1)
-        ORDER BY started_at DESC LIMIT ${MAX_SAMPLES_PER_BUCKET}
+        ${selectPoints}
+          AND started_at >= first_at + width * (bucket - 1) AND started_at < first_at + width * bucket
+        ORDER BY started_at DESC LIMIT ${samplesPerBucket}
       ) AS sample ORDER BY value DESC, started_at DESC LIMIT 1
     ) AS best
   `.execute(database);

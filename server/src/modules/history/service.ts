@@ -4,9 +4,9 @@ import type { profileRoutes, TrendPoint } from '@rackmates/core/models/profiles'
 import {
   buildExerciseSession,
   buildHistoryEntry,
-  buildTrendPoint,
+  buildTrend,
   getTrendStart,
-  mergeTrendPoints,
+  type TrendFilter,
 } from '@rackmates/core/rules/history';
 import { listExerciseIds } from '@rackmates/core/rules/workoutStats';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
@@ -37,14 +37,10 @@ export function createHistoryService(dependencies: HistoryDependencies): History
   const { clock, database, exercises, memberships } = dependencies;
   const { listRecords, listWorkoutPrs } = dependencies.personalRecords;
 
-  /** Adds the standing record to the sample, so that a graph never misses its peak. */
-  async function getTrend(userId: string, filter: repository.TrendFilter): Promise<TrendPoint[]> {
+  async function getTrend(userId: string, filter: TrendFilter): Promise<TrendPoint[]> {
     const points = await repository.sampleTrendPoints(database, userId, filter);
     const records = await listRecords(database, userId, { exerciseIds: filter.exerciseIds });
-    const peaks = records.filter(
-      ({ type, achievedAt }) => type === filter.type && achievedAt >= filter.since,
-    );
-    return mergeTrendPoints([...points, ...peaks.map(buildTrendPoint)]);
+    return buildTrend(points, records, filter);
   }
 
   return {
@@ -63,7 +59,7 @@ export function createHistoryService(dependencies: HistoryDependencies): History
 
     async getComparison(viewerId, { params: { userId }, query: { lift, range } }) {
       await memberships.assertSelfOrCrewMate(database, viewerId, userId);
-      const filter: repository.TrendFilter = {
+      const filter: TrendFilter = {
         exerciseIds: EXERCISE_IDS_BY_MAIN_LIFT[lift],
         type: 'e1rm',
         since: getTrendStart(range, clock.now()),

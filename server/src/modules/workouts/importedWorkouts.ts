@@ -4,6 +4,7 @@ import {
   assertWorkoutLimits,
   assertWorkoutTimestamps,
 } from '@rackmates/core/rules/trainingValidation';
+import { applyDeletion } from '@rackmates/core/rules/workoutReconciliation';
 import { listExerciseIds } from '@rackmates/core/rules/workoutStats';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
@@ -75,8 +76,14 @@ export function createImportedWorkouts(
     },
 
     async deleteImportedWorkouts(transaction, userId, importId) {
-      await repository.deleteImportedWorkouts(transaction.database, userId, importId);
-      await publishHistoryChange(transaction, userId);
+      const { database } = transaction;
+      const revision = await publishHistoryChange(transaction, userId);
+      const deleted = applyDeletion(undefined, importId);
+      // A tombstone that keeps its importId is final.
+      const tombstone = { ...deleted, workout: { ...deleted.workout, importId, revision } };
+      const getExercise = await exercises.loadExerciseLookup(database, userId, []);
+      const row = buildWorkoutRow(userId, tombstone, getExercise);
+      await repository.replaceImportedWorkouts(database, row);
     },
 
     async propagateImportChange(transaction, user, extent) {

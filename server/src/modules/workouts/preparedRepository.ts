@@ -6,25 +6,35 @@ import { mapWorkoutRow, type WorkoutRow } from './rows';
 // Every tick runs these two statements. They are prepared, since building and planning them would
 // cost as much as running them.
 
-const UPDATED_FIELDS = [
-  'name',
-  'note',
-  'startedAt',
-  'lastActivityAt',
-  'timeZone',
-  'splitDayId',
-  'sourceCardId',
-  'joinedWorkoutId',
-  'blocks',
-  'deletedIds',
-  'updatedAt',
-  'revision',
-  'localDate',
-  'weekStart',
-  'doneSetCount',
-  'volumeKg',
-] satisfies (keyof WorkoutRow)[];
-const SELECTED_FIELDS = ['id', 'userId', 'status', 'endedAt', 'importId', ...UPDATED_FIELDS];
+/** What a tick does with each column. A new column is a type error until it is listed here. */
+const ACCESS_BY_FIELD: Record<keyof WorkoutRow, 'update' | 'select' | 'none'> = {
+  id: 'select',
+  userId: 'select',
+  status: 'select',
+  endedAt: 'select',
+  importId: 'select',
+  name: 'update',
+  note: 'update',
+  startedAt: 'update',
+  lastActivityAt: 'update',
+  timeZone: 'update',
+  splitDayId: 'update',
+  sourceCardId: 'update',
+  joinedWorkoutId: 'update',
+  blocks: 'update',
+  deletedIds: 'update',
+  updatedAt: 'update',
+  revision: 'update',
+  localDate: 'update',
+  weekStart: 'update',
+  doneSetCount: 'update',
+  volumeKg: 'update',
+  isAutoClosed: 'none',
+  isCounted: 'none',
+};
+const FIELDS = Object.keys(ACCESS_BY_FIELD) as (keyof WorkoutRow)[];
+const UPDATED_FIELDS = FIELDS.filter((field) => ACCESS_BY_FIELD[field] === 'update');
+const SELECTED_FIELDS = FIELDS.filter((field) => ACCESS_BY_FIELD[field] !== 'none');
 
 const getColumnName = (field: string): string => field.replace(/[A-Z]/g, '_$&').toLowerCase();
 

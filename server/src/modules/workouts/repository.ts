@@ -80,15 +80,22 @@ export async function deletePerformances(database: Database, workoutId: string):
   await database.deleteFrom('exercisePerformances').where('workoutId', '=', workoutId).execute();
 }
 
-export async function deleteImportedWorkouts(
+/** Overwrites each workout of `tombstone.importId` with `tombstone`, and deletes its performances. */
+export async function replaceImportedWorkouts(
   database: Database,
-  userId: string,
-  importId: string,
+  tombstone: WorkoutRow,
 ): Promise<void> {
   await database
-    .deleteFrom('workouts')
-    .where('importId', '=', importId)
-    .where('userId', '=', userId)
+    .with('replaced', (builder) =>
+      builder
+        .updateTable('workouts')
+        .set({ ...tombstone, id: undefined })
+        .where('importId', '=', tombstone.importId)
+        .where('userId', '=', tombstone.userId)
+        .returning('id'),
+    )
+    .deleteFrom('exercisePerformances')
+    .where('workoutId', 'in', (builder) => builder.selectFrom('replaced').select('id'))
     .execute();
 }
 

@@ -1,3 +1,4 @@
+import { changeFeedRoutes } from '@rackmates/core/models/changeFeeds';
 import { trainingRoutes } from '@rackmates/core/models/training';
 import type { Router } from '../../infrastructure/http/router';
 import type { WorkoutsService } from './service';
@@ -6,6 +7,9 @@ export function registerWorkoutsRoutes(
   { addRoute }: Router,
   { workouts }: { workouts: WorkoutsService },
 ): void {
+  addRoute(changeFeedRoutes.listWorkoutChanges, ({ userId, query }) =>
+    workouts.listWorkoutChanges(userId, query),
+  );
   addRoute(trainingRoutes.getHistorySnapshot, ({ userId }) => workouts.getHistorySnapshot(userId));
   addRoute(trainingRoutes.getWorkout, ({ userId, params }) =>
     workouts.getWorkout(userId, params.workoutId),

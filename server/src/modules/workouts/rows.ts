@@ -12,7 +12,8 @@ import {
 import type { Insertable, Selectable } from 'kysely';
 import type { ExercisePerformances, Workouts } from '../../infrastructure/database/schema';
 
-export type WorkoutRow = Selectable<Workouts>;
+/** The columns that are written; PostgreSQL generates the others. */
+export type WorkoutRow = Omit<Selectable<Workouts>, 'feedRevision'>;
 type PerformanceRow = Insertable<ExercisePerformances>;
 
 export function mapWorkoutRow(row: WorkoutRow): Workout {

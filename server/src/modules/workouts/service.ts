@@ -1,4 +1,5 @@
 import type { CustomExercise } from '@rackmates/core/models/exercises';
+import type { ChangeQuery, WorkoutChangePage } from '@rackmates/core/models/changeFeeds';
 import {
   createTombstone,
   type HistorySnapshot,
@@ -21,6 +22,7 @@ import { createNotFoundError } from '../errors';
 import type { ExercisesService } from '../exercises/service';
 import type { SplitsService } from '../splits/service';
 import { writeCustomExercise } from './customExerciseWriter';
+import { listWorkoutChanges } from './feedRepository';
 import { createImportedWorkouts, type ImportedWorkouts } from './importedWorkouts';
 import { readHistorySnapshot } from './snapshot';
 import * as preparedRepository from './preparedRepository';
@@ -39,6 +41,7 @@ export interface WorkoutsService extends ImportedWorkouts {
   deleteWorkout: (userId: string, workoutId: string) => Promise<Tombstone>;
   /** A new name also reaches the posts about the exercise's workouts. */
   saveCustomExercise: (userId: string, exercise: CustomExercise) => Promise<CustomExercise>;
+  listWorkoutChanges: (userId: string, query: ChangeQuery) => Promise<WorkoutChangePage>;
   getHistorySnapshot: (userId: string) => Promise<HistorySnapshot>;
   getBootstrap: (database: Database, user: User) => Promise<TrainingBootstrap>;
 }
@@ -95,6 +98,8 @@ export function createWorkoutsService(dependencies: WorkoutsDependencies): Worko
       ).then(createTombstone),
 
     saveCustomExercise: (userId, exercise) => writeCustomExercise(dependencies, userId, exercise),
+    listWorkoutChanges: (userId, query) =>
+      runInSnapshot(database, (snapshot) => listWorkoutChanges(snapshot, userId, query)),
 
     getHistorySnapshot: (userId) =>
       runInSnapshot(
