@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { addDefaultHeaders } from './infrastructure/http/defaultHeaders';
 import { registerHealthRoutes } from './infrastructure/http/healthRoutes';
 import { createHttpServer } from './infrastructure/http/httpServer';
 import { createRouter, type Router } from './infrastructure/http/router';
@@ -16,14 +17,15 @@ export interface App {
 }
 
 export async function buildApp(infrastructure: Infrastructure): Promise<App> {
-  const { config, database, logger, pool, realtime } = infrastructure;
+  const { clock, config, logger, pool, realtime } = infrastructure;
   const services = createServices(infrastructure);
   const { authenticateToken } = services.auth;
   const consumeRequestQuota = createMinuteQuota(config.maxRequestsPerMinute, 'requests');
 
   const http = await createHttpServer(config, logger);
   const router = createRouter(http, authenticateToken, consumeRequestQuota);
-  registerHealthRoutes(http, database);
+  addDefaultHeaders(http, clock);
+  registerHealthRoutes(http, infrastructure);
   registerPageRoutes(http, services);
   registerApiRoutes(router, services);
   realtime.attachServer(http.server, authenticateToken, consumeRequestQuota);

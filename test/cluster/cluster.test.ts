@@ -1,4 +1,5 @@
 import { authRoutes, getSessionId } from '@rackmates/core/models/auth';
+import { cardRoutes } from '@rackmates/core/models/cards';
 import { MESSAGE_CHANGE_EVENTS } from '@rackmates/core/models/messages';
 import { DAY_MS, getWeekStart } from '@rackmates/core/rules/calendar';
 import { HEARTBEATS_KEY } from '@rackmates/server/infrastructure/realtime/cluster';
@@ -7,6 +8,7 @@ import { PgBoss } from 'pg-boss';
 import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { buildWorkout } from '../factories/workouts';
 import { createAnonymousClient } from '../support/accounts';
+import { fetchMedia, postCard, uploadMedia } from '../support/cards';
 import { createCrew } from '../support/crews';
 import {
   listCrewPosts,
@@ -21,7 +23,7 @@ import { createTestCluster, type ClusterProcess } from './testCluster';
 /** Longer than the client's greatest reconnection backoff. */
 const RECOVERY = { timeout: 60_000 };
 
-const { close, nodes, redis, seedServer } = await createTestCluster();
+const { close, nodes, objectStore, redis, seedServer } = await createTestCluster();
 afterAll(close);
 beforeAll(async () => {
   await redis.start();
@@ -100,6 +102,23 @@ describe('two nodes', () => {
     const endedAt = workout.startedAt + 1;
     await saveWorkout(lifter, { ...workout, status: 'finished', endedAt, updatedAt: endedAt });
     await expect.poll(() => ends).toMatchObject([{ workoutId: workout.id, userId: lifter.id }]);
+  });
+
+  test('serve a photo that the other node stored, until its card is deleted', async () => {
+    const [author, viewer] = (await createCrewAcross(nodes)).users;
+    const { id: cardId } = await saveWorkout(
+      author,
+      buildWorkout({ startedAt: Date.now() - DAY_MS }),
+    );
+    const selfieMediaId = await uploadMedia(author);
+    await postCard(author, cardId, { selfieMediaId });
+    const response = await fetchMedia(nodes[1].url, viewer, selfieMediaId);
+    expect([response.status, response.headers.get('content-type')]).toEqual([200, 'image/jpeg']);
+    const expectedKeys = [`${selfieMediaId}.full.jpg`, `${selfieMediaId}.thumbnail.jpg`];
+    expect(await objectStore.listKeys()).toEqual(expectedKeys);
+
+    await createClient(nodes[1], author).request(cardRoutes.deleteCard, { params: { cardId } });
+    await expect.poll(objectStore.listKeys).toEqual([]);
   });
 
   test("close a revoked session's socket on the other node", async () => {
@@ -206,6 +225,14 @@ test('without Redis workouts still sync, and after its restart no client is stal
     await expect.poll(listBodies, RECOVERY).toEqual(expectedBodies);
   await expect.poll(listConnections, RECOVERY).toEqual([true, true, false]);
   await expectChatBothWays();
+});
+
+test('without the object store no node is ready', async () => {
+  const listStatuses = () =>
+    Promise.all(nodes.map(async ({ url }) => (await fetch(`${url}/health/ready`)).status));
+  expect(await listStatuses()).toEqual([200, 200]);
+  await objectStore.stop();
+  await expect.poll(listStatuses).toEqual([503, 503]);
 });
 
 test('a node shuts down cleanly while Redis is down, and refuses to start without it', async () => {

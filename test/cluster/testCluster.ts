@@ -7,6 +7,7 @@ import {
   type RunningProcess,
 } from '../support/serverProcesses';
 import { startTestServer, type TestServer } from '../support/testServer';
+import { startObjectStore, type ObjectStore } from './objectStore';
 
 /** A process that keeps its address across restarts. */
 export interface ClusterProcess {
@@ -18,6 +19,7 @@ export interface ClusterProcess {
 interface TestCluster {
   redis: ClusterProcess;
   nodes: ClusterProcess[];
+  objectStore: ObjectStore;
   /** Outside the cluster. It provides the database and the inbox, and seeds through its services. */
   seedServer: TestServer;
   close: () => Promise<void>;
@@ -38,9 +40,10 @@ async function defineProcess(
   };
 }
 
-/** Defines a Redis server and two production nodes on one database, none of them started. */
+/** Starts an object store, and defines a Redis server and two production nodes without starting them. */
 export async function createTestCluster(): Promise<TestCluster> {
   const seedServer = await startTestServer();
+  const objectStore = await startObjectStore();
   const redis = await defineProcess('redis', (port) =>
     startProcess(
       ['redis-server', '--bind', '127.0.0.1', '--port', String(port), '--save', ''],
@@ -50,15 +53,20 @@ export async function createTestCluster(): Promise<TestCluster> {
   );
   const startNode = (port: number) =>
     startProcess([process.execPath, '--import', 'tsx', 'server/src/main.ts'], SERVER_READY_TEXT, {
-      env: buildServerEnvironment({ ...seedServer.services.config, port, redisUrl: redis.url }),
+      env: {
+        ...buildServerEnvironment({ ...seedServer.services.config, port, redisUrl: redis.url }),
+        ...objectStore.environment,
+        MEDIA_DIRECTORY: undefined,
+      },
     });
   const nodes = await Promise.all([1, 2].map(() => defineProcess('http', startNode)));
   return {
     redis,
     nodes,
+    objectStore,
     seedServer,
     async close() {
-      await Promise.all([...nodes, redis].map(({ stop }) => stop()));
+      await Promise.all([...nodes, redis, objectStore].map(({ stop }) => stop()));
       await seedServer.close();
     },
   };

@@ -29,6 +29,7 @@ import {
   logSet,
   startEmptyWorkout,
 } from './support/workout';
+import { listMediaFileNames } from '../support/mediaFiles';
 
 /** Jo has finished a workout whose card is not posted yet, and shares a crew with Maya. */
 async function createScenario(server: TestServer) {
@@ -43,7 +44,7 @@ const getSelfie = (page: Page) => getCardCanvas(page).getByRole('img', { name: '
 
 /** The server stores two sizes of each image. */
 async function countStoredImages({ services }: TestServer): Promise<number> {
-  return (await services.mediaStorage.listFileNames()).length / 2;
+  return (await listMediaFileNames(services.mediaStorage)).length / 2;
 }
 
 test('acceptance 06: a posted card appears in crew chat with exercises, top sets, duration and volume', async ({

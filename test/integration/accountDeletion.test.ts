@@ -65,7 +65,7 @@ async function addReferencesFromOthers(): Promise<void> {
       body: {
         target: { type: 'user', id: otherUser.id },
         reason: 'spam',
-        details: user.displayName,
+        details: `About ${otherUser.displayName}`,
       },
     });
   }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineRoute, emptyResponseSchema } from './api';
+import { createSharedTextSchema } from './sharedText';
 import { accountBootstrapSchema, userParamsSchema, userSchema } from './users';
 
 export const DELETE_CONFIRMATION = 'DELETE';
@@ -12,15 +13,17 @@ export const PAGE_PATHS = {
   deleteAccount: '/delete-account',
 } as const;
 
+export const newDisplayNameSchema = createSharedTextSchema(userSchema.shape.displayName);
+
 export const profileChangesSchema = userSchema
   .pick({
-    displayName: true,
     unit: true,
     bodyweightKg: true,
     restDefaultSec: true,
     timeZone: true,
     healthSync: true,
   })
+  .extend({ displayName: newDisplayNameSchema })
   .partial();
 export type ProfileChanges = z.infer<typeof profileChangesSchema>;
 

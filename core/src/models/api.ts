@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import type { ErrorBody } from './errors';
+import type { ErrorBody, ErrorDetails } from './errors';
+
+/** The request header with the app's version. A socket sends it as `auth.appVersion`. */
+export const APP_VERSION_HEADER = 'x-app-version';
+/** The response header with the server's time, in milliseconds since the Unix epoch. */
+export const SERVER_TIME_HEADER = 'x-server-time';
 
 /** A REST route. The server validates with it, and the client and OpenAPI take their types from it. */
 export interface RouteDefinition {
@@ -34,10 +39,15 @@ export interface ClientEventDefinition {
 
 export type ClientEventPayload<Event extends ClientEventDefinition> = z.infer<Event['payload']>;
 export type ClientEventResponse<Event extends ClientEventDefinition> = z.infer<Event['response']>;
-export type Acknowledgement<Data> = { data: Data } | { error: ErrorBody };
+export type Acknowledgement<Data> = { data: Data } | { error: ErrorBody & ErrorDetails };
 
 export function defineClientEvent<const Event extends ClientEventDefinition>(event: Event): Event {
   return event;
 }
+
+/** The payload types of a table of event schemas. */
+export type EventPayloads<Schemas extends Record<string, z.ZodType>> = {
+  [Name in keyof Schemas]: z.infer<Schemas[Name]>;
+};
 
 export const emptyResponseSchema = z.object({});

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { newDisplayNameSchema } from './accounts';
 import { defineRoute, emptyResponseSchema } from './api';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from './limits';
 import { createTextSchema, idSchema } from './primitives';
@@ -42,14 +43,13 @@ export const passwordCredentialsSchema = z.object({
 });
 export type PasswordCredentials = z.infer<typeof passwordCredentialsSchema>;
 
-const signUpSchema = userSchema
-  .pick({ displayName: true, unit: true, bodyweightKg: true, timeZone: true })
-  .extend({
-    email: emailSchema,
-    signUpToken: z.string().regex(/^[\w-]{1,64}$/, 'must be a token from verify-code'),
-    password: passwordSchema.nullable(),
-    hasAcceptedTerms: z.literal(true),
-  });
+const signUpSchema = userSchema.pick({ unit: true, bodyweightKg: true, timeZone: true }).extend({
+  displayName: newDisplayNameSchema,
+  email: emailSchema,
+  signUpToken: z.string().regex(/^[\w-]{1,64}$/, 'must be a token from verify-code'),
+  password: passwordSchema.nullable(),
+  hasAcceptedTerms: z.literal(true),
+});
 export type SignUp = z.infer<typeof signUpSchema>;
 
 /** An account that has a password needs `currentPassword`, or else a `code` sent to its address. */

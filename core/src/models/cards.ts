@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { STICKER_IDS } from '../catalog/stickers';
-import { defineRoute, emptyResponseSchema } from './api';
+import { defineRoute, emptyResponseSchema, type EventPayloads } from './api';
 import { exerciseSchema } from './exercises';
 import { MAX_CAPTION_LENGTH, MAX_SONG_TEXT_LENGTH, MAX_STICKERS_PER_CARD } from './limits';
 import {
@@ -11,6 +11,7 @@ import {
   revisionSchema,
   timestampSchema,
 } from './primitives';
+import { refuseSlurs } from './sharedText';
 import { publicUserSchema } from './users';
 import { setEntrySchema, setValuesSchema, workoutBlockSchema } from './workouts';
 
@@ -117,9 +118,11 @@ export const cardPostSchema = z.object({
 });
 export type CardPostContent = z.infer<typeof cardPostSchema>;
 
+export const newCaptionSchema = refuseSlurs(cardDecorationSchema.shape.caption);
+
 const cardInputSchema = z.object({
   /** `null` posts the stats alone and keeps any decoration that the card has. */
-  decoration: cardDecorationSchema.nullable(),
+  decoration: cardDecorationSchema.extend({ caption: newCaptionSchema }).nullable(),
   updatedAt: timestampSchema,
 });
 export type CardInput = z.infer<typeof cardInputSchema>;
@@ -131,10 +134,11 @@ const storyImageInputSchema = z.object({
 });
 export type StoryImageInput = z.infer<typeof storyImageInputSchema>;
 
-export interface CardEvents {
+export const cardEventSchemas = {
   /** Sent to the author and their crew-mates when a card is posted, edited or deleted. */
-  'card:update': { authorId: string; cardIds: string[] };
-}
+  'card:update': z.object({ authorId: idSchema, cardIds: z.array(idSchema) }),
+};
+export type CardEvents = EventPayloads<typeof cardEventSchemas>;
 
 const cardParamsSchema = z.object({ cardId: idSchema });
 

@@ -118,10 +118,10 @@ export const challengePostSchema = z.object({
 });
 export type ChallengePostContent = z.infer<typeof challengePostSchema>;
 
-export interface ChallengeEvents {
+export const challengeEventSchemas = {
   /** Sent to the crew. `opponentId` names the user whose invitations may have changed. */
-  'challenge:update': { challengeId: string; opponentId: string | null };
-}
+  'challenge:update': z.object({ challengeId: idSchema, opponentId: idSchema.nullable() }),
+};
 
 const challengeParamsSchema = z.object({ challengeId: idSchema });
 const challengeListSchema = z.object({ challenges: z.array(challengeSchema) });

@@ -3,6 +3,8 @@ import { getThreadType } from '../rules/threadIds';
 import { defineRoute, emptyResponseSchema } from './api';
 import { MAX_CREW_NAME_LENGTH, MAX_WEEKLY_GOAL, MIN_WEEKLY_GOAL } from './limits';
 import { createIntegerSchema, createTextSchema, idSchema, timestampSchema } from './primitives';
+import { createSharedTextSchema } from './sharedText';
+import { withFallback } from './tolerantParsing';
 import { publicUserSchema } from './users';
 
 /** Allows for the spaces and hyphens that code entry ignores. */
@@ -11,7 +13,7 @@ const MAX_TYPED_CODE_LENGTH = 32;
 export const weeklyGoalSchema = createIntegerSchema(MIN_WEEKLY_GOAL, MAX_WEEKLY_GOAL);
 
 const crewMemberSchema = publicUserSchema.extend({
-  role: z.enum(['owner', 'member']),
+  role: withFallback(z.enum(['owner', 'member']), 'member'),
   joinedAt: timestampSchema,
 });
 export type CrewMember = z.infer<typeof crewMemberSchema>;
@@ -32,7 +34,10 @@ export const crewSchema = z.object({
 });
 export type Crew = z.infer<typeof crewSchema>;
 
-export const newCrewSchema = crewSchema.pick({ name: true, weeklyGoal: true });
+export const newCrewSchema = z.object({
+  name: createSharedTextSchema(crewSchema.shape.name),
+  weeklyGoal: weeklyGoalSchema,
+});
 export type NewCrew = z.infer<typeof newCrewSchema>;
 
 export const crewParamsSchema = z.object({ crewId: idSchema });
@@ -66,7 +71,7 @@ export const crewRoutes = {
     path: '/v1/crews/:crewId',
     summary: 'Rename a crew (owner only)',
     params: crewParamsSchema,
-    body: crewSchema.pick({ name: true }),
+    body: newCrewSchema.pick({ name: true }),
     response: crewSchema,
   }),
   regenerateCode: defineRoute({
@@ -92,7 +97,7 @@ export const crewRoutes = {
   }),
 };
 
-export interface CrewEvents {
+export const crewEventSchemas = {
   /** The crew's details or members changed. A user who has just left receives it too. */
-  'crew:update': { crewId: string };
-}
+  'crew:update': crewParamsSchema,
+};

@@ -69,7 +69,7 @@ export const dropRoutes = {
   }),
 };
 
-export interface DropEvents {
+export const dropEventSchemas = {
   /** Sent to the user when a drop is earned or opened. */
-  'drop:update': Inventory;
-}
+  'drop:update': inventorySchema,
+};

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** Every error code of the API, with its HTTP status. */
+/** Every error code of the API, with its HTTP status. The first code of a status is its general one. */
 export const ERROR_STATUS_BY_CODE = {
   invalid_input: 400,
   timestamp_in_future: 400,
@@ -53,15 +53,37 @@ export const errorBodySchema = z.object({
 });
 export type ErrorBody = z.infer<typeof errorBodySchema>;
 
+/** The message of a schema issue that is reported as `offensive_text` instead of `invalid_input`. */
+export const OFFENSIVE_TEXT_ISSUE = 'must not contain a slur';
+
+export interface ErrorDetails {
+  /** The HTTP status, by default that of the code. */
+  status?: number;
+  /** How long the client should wait before it repeats the request. */
+  retryAfterMs?: number;
+}
+
 /** A refusal by the server. `message` is technical; the app maps `code` to the user's text. */
 export class ApiError extends Error {
   override readonly name = 'ApiError';
   readonly code: ErrorCode;
   readonly status: number;
+  readonly retryAfterMs: number | undefined;
 
-  constructor(code: ErrorCode, message: string) {
+  constructor(code: ErrorCode, message: string, { status, retryAfterMs }: ErrorDetails = {}) {
     super(message);
     this.code = code;
-    this.status = ERROR_STATUS_BY_CODE[code];
+    this.status = status ?? ERROR_STATUS_BY_CODE[code];
+    this.retryAfterMs = retryAfterMs;
   }
+}
+
+/** Replaces a code that only a newer server knows with the general code of its `status`. */
+export function classifyErrorCode(code: string, status: number): ErrorCode {
+  const knownCodes = errorBodySchema.shape.code.options;
+  return (
+    knownCodes.find((knownCode) => knownCode === code) ??
+    knownCodes.find((knownCode) => ERROR_STATUS_BY_CODE[knownCode] === status) ??
+    (status < 500 ? 'invalid_input' : 'internal_error')
+  );
 }

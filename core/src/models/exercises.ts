@@ -8,6 +8,7 @@ import {
   revisionSchema,
   timestampSchema,
 } from './primitives';
+import { withFallback } from './tolerantParsing';
 
 /** A catalogue slug such as `bench-press`, or the UUID of a custom exercise. */
 export const exerciseIdSchema = z
@@ -17,28 +18,37 @@ export const exerciseIdSchema = z
 export const mainLiftSchema = z.enum(['squat', 'bench', 'deadlift', 'overheadPress']);
 export type MainLift = z.infer<typeof mainLiftSchema>;
 
-export const barTypeSchema = z.enum(['barbell', 'dumbbell', 'machine', 'body']);
+export const barTypeSchema = withFallback(
+  z.enum(['barbell', 'dumbbell', 'machine', 'body']),
+  'machine',
+);
 export type BarType = z.infer<typeof barTypeSchema>;
 
-export const trackingTypeSchema = z.enum(['weighted', 'bodyweight', 'assisted', 'timed']);
+export const trackingTypeSchema = withFallback(
+  z.enum(['weighted', 'bodyweight', 'assisted', 'timed']),
+  'weighted',
+);
 export type TrackingType = z.infer<typeof trackingTypeSchema>;
 
-export const muscleGroupSchema = z.enum([
-  'chest',
-  'back',
-  'shoulders',
-  'biceps',
-  'triceps',
-  'forearms',
-  'core',
-  'quads',
-  'hamstrings',
-  'glutes',
-  'calves',
-  'fullBody',
-  'cardio',
+export const muscleGroupSchema = withFallback(
+  z.enum([
+    'chest',
+    'back',
+    'shoulders',
+    'biceps',
+    'triceps',
+    'forearms',
+    'core',
+    'quads',
+    'hamstrings',
+    'glutes',
+    'calves',
+    'fullBody',
+    'cardio',
+    'other',
+  ]),
   'other',
-]);
+);
 export type MuscleGroup = z.infer<typeof muscleGroupSchema>;
 
 /** The fields that catalogue and custom exercises share. */

@@ -3,11 +3,15 @@ import { defineRoute, emptyResponseSchema } from './api';
 import { customExerciseDraftSchema, exerciseIdSchema } from './exercises';
 import { MAX_BLOCKS_PER_WORKOUT, MAX_CUSTOM_EXERCISES, MAX_SETS_PER_WORKOUT } from './limits';
 import { createIntegerSchema, idSchema, nameSchema, timestampSchema } from './primitives';
+import { withFallback } from './tolerantParsing';
 import { setEntrySchema, workoutBlockSchema, workoutSchema } from './workouts';
 
 export const MAX_WORKOUTS_PER_BATCH = 250;
 
-const historySourceSchema = z.enum(['rackmates', 'hevy', 'strong', 'fitnotes', 'other']);
+const historySourceSchema = withFallback(
+  z.enum(['rackmates', 'hevy', 'strong', 'fitnotes', 'other']),
+  'other',
+);
 export type HistorySource = z.infer<typeof historySourceSchema>;
 
 /** Omitted fields describe a done, normal set with no duration, RPE or completion time. */

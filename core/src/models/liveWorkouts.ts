@@ -34,11 +34,11 @@ const liveWorkoutSchema = z.object({
 export type LiveWorkout = z.infer<typeof liveWorkoutSchema>;
 
 /** Sent to the lifter's crew-mates. */
-export interface LiveWorkoutEvents {
-  'live:update': LiveWorkout;
+export const liveWorkoutEventSchemas = {
+  'live:update': liveWorkoutSchema,
   /** The workout was finished or discarded. Inactivity sends no event. */
-  'live:end': { workoutId: string; userId: string };
-}
+  'live:end': z.object({ workoutId: idSchema, userId: idSchema }),
+};
 
 export const liveWorkoutRoutes = {
   listLiveWorkouts: defineRoute({

@@ -6,6 +6,9 @@ import { cosmeticItemIdSchema } from './drops';
 import { MAX_MESSAGE_LENGTH } from './limits';
 import { createTextSchema, idSchema, revisionSchema, timestampSchema } from './primitives';
 import { rankPostSchema, recordPostSchema } from './records';
+import { createSharedTextSchema } from './sharedText';
+import { withFallback } from './tolerantParsing';
+import { hasUnknownValue } from './unknownValues';
 import { publicUserSchema } from './users';
 import { streakPostSchema } from './weeks';
 
@@ -41,14 +44,14 @@ const messageSchema = z.object({
   revision: sequenceSchema,
   /** `null` for a post about the whole crew, and after the sender deleted their account. */
   senderId: idSchema.nullable(),
-  kind: z.enum(['text', 'card', 'pr', 'rank', 'streak', 'challenge']),
+  kind: withFallback(z.enum(['text', 'card', 'pr', 'rank', 'streak', 'challenge']), 'text'),
   /**
    * Only a `visible` message has content. It is `deleted` by a user, `retracted` by the server while
    * a post is not true, and `anonymized` when its sender deletes their account.
    */
-  status: z.enum(['visible', 'deleted', 'retracted', 'anonymized']),
+  status: withFallback(z.enum(['visible', 'deleted', 'retracted', 'anonymized']), 'visible'),
   body: z.string().nullable(),
-  post: postSchema.nullable(),
+  post: withFallback(postSchema.nullable(), null),
   refId: idSchema.nullable(),
   refKey: z.string().nullable(),
   reactions: z.array(reactionSchema),
@@ -56,10 +59,18 @@ const messageSchema = z.object({
 });
 export type Message = z.infer<typeof messageSchema>;
 
+/** Whether the message has content that only a newer app can show. It keeps its position. */
+export function isMessageUnsupported(message: Message): boolean {
+  const { post, status } = message;
+  if (status !== 'visible') return false;
+  if (post?.kind === 'pr' && hasUnknownValue(post, 'trackingType', 'types')) return true;
+  return hasUnknownValue(message, 'kind', 'status', 'post');
+}
+
 export const newMessageSchema = z.object({
   id: idSchema,
   threadId: idSchema,
-  body: createTextSchema(1, MAX_MESSAGE_LENGTH),
+  body: createSharedTextSchema(createTextSchema(1, MAX_MESSAGE_LENGTH)),
 });
 export type NewMessage = z.infer<typeof newMessageSchema>;
 
@@ -186,9 +197,13 @@ export const MESSAGE_CHANGE_EVENTS = [
 ] as const;
 export type MessageChangeEvent = (typeof MESSAGE_CHANGE_EVENTS)[number];
 
-export interface MessageEvents extends Record<MessageChangeEvent, Message> {
+export const messageEventSchemas = {
+  'message:new': messageSchema,
+  'message:update': messageSchema,
+  'message:delete': messageSchema,
+  reaction: messageSchema,
   /** The thread changed in bulk, or the user gained or lost access to it. */
-  'thread:update': { threadId: string };
+  'thread:update': threadParamsSchema,
   /** Sent to the devices of the user whose settings changed. */
-  'thread:settings': ThreadSettings & { threadId: string };
-}
+  'thread:settings': threadSettingsSchema.extend(threadParamsSchema.shape),
+};

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { isValidTimeZone } from '../rules/calendar';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from './limits';
+import { withFallback } from './tolerantParsing';
 
 /** PostgreSQL stores neither NUL nor a lone surrogate. With the u flag, a pair does not match. */
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
@@ -27,6 +28,7 @@ export function createTextSchema(
   return baseSchema
     .refine((text) => isLengthInRange(text, minLength, maxLength), {
       error: `must have ${minLength} to ${maxLength} characters`,
+      abort: true,
     })
     .refine((text) => !UNSTORABLE_CHARACTER.test(text), {
       error: 'must not contain a NUL character or a lone surrogate',
@@ -77,5 +79,5 @@ export const revisionSchema = createIntegerSchema(0, 2 ** 31 - 1);
 export const nameSchema = createTextSchema(1, MAX_NAME_LENGTH);
 export const noteSchema = createTextSchema(0, MAX_NOTE_LENGTH, z.string());
 
-export const unitSchema = z.enum(['kg', 'lb']);
+export const unitSchema = withFallback(z.enum(['kg', 'lb']), 'kg');
 export type Unit = z.infer<typeof unitSchema>;

@@ -1,22 +1,26 @@
-import type { CardEvents } from './cards';
-import type { ChallengeEvents } from './challenges';
-import type { CrewEvents } from './crews';
-import type { DropEvents } from './drops';
-import type { LiveWorkoutEvents } from './liveWorkouts';
-import type { MessageEvents } from './messages';
-import type { TrainingEvents } from './training';
-import type { UserEvents } from './users';
-import type { WeekEvents } from './weeks';
+import type { EventPayloads } from './api';
+import { cardEventSchemas } from './cards';
+import { challengeEventSchemas } from './challenges';
+import { crewEventSchemas } from './crews';
+import { dropEventSchemas } from './drops';
+import { liveWorkoutEventSchemas } from './liveWorkouts';
+import { messageEventSchemas } from './messages';
+import { trainingEventSchemas } from './training';
+import { userEventSchemas } from './users';
+import { weekEventSchemas } from './weeks';
 
 /** The payload of each Socket.IO event that the server emits, by event name. */
-export type ServerEvents = CardEvents &
-  ChallengeEvents &
-  CrewEvents &
-  DropEvents &
-  LiveWorkoutEvents &
-  MessageEvents &
-  TrainingEvents &
-  UserEvents &
-  WeekEvents;
+export const serverEventSchemas = {
+  ...cardEventSchemas,
+  ...challengeEventSchemas,
+  ...crewEventSchemas,
+  ...dropEventSchemas,
+  ...liveWorkoutEventSchemas,
+  ...messageEventSchemas,
+  ...trainingEventSchemas,
+  ...userEventSchemas,
+  ...weekEventSchemas,
+};
 
+export type ServerEvents = EventPayloads<typeof serverEventSchemas>;
 export type ServerEventName = keyof ServerEvents;

@@ -1,14 +1,8 @@
 import { z } from 'zod';
-import { defineRoute } from './api';
-import {
-  customExerciseSchema,
-  exerciseIdSchema,
-  exercisePreferenceSchema,
-  type CustomExercise,
-  type ExercisePreference,
-} from './exercises';
+import { defineRoute, type EventPayloads } from './api';
+import { customExerciseSchema, exerciseIdSchema, exercisePreferenceSchema } from './exercises';
 import { idSchema, revisionSchema, timestampSchema } from './primitives';
-import { splitSchema, type Split } from './splits';
+import { splitSchema } from './splits';
 import { setTypeSchema, setValuesSchema, workoutSchema } from './workouts';
 
 /** A history snapshot holds at least this many of the latest finished workouts. */
@@ -157,12 +151,13 @@ export const trainingRoutes = {
 };
 
 /** Sent to the owner's devices only. */
-export interface TrainingEvents {
-  'workout:update': { id: string; revision: number };
-  'workout:delete': Tombstone;
+export const trainingEventSchemas = {
+  'workout:update': workoutSchema.pick({ id: true, revision: true }),
+  'workout:delete': tombstoneSchema,
   /** The finished workouts changed, so snapshots below `revision` are out of date. */
-  'history:update': { revision: number };
-  'split:update': Split | Tombstone;
-  'exercises:update': CustomExercise[];
-  'exercise-preference:update': ExercisePreference;
-}
+  'history:update': snapshotSchema,
+  'split:update': z.union([tombstoneSchema, splitSchema]),
+  'exercises:update': z.array(customExerciseSchema),
+  'exercise-preference:update': exercisePreferenceSchema,
+};
+export type TrainingEvents = EventPayloads<typeof trainingEventSchemas>;

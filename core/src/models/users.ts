@@ -65,7 +65,7 @@ export type AccountBootstrap = z.infer<typeof accountBootstrapSchema>;
 
 export const userParamsSchema = z.object({ userId: idSchema });
 
-export interface UserEvents {
+export const userEventSchemas = {
   /** Sent to the user and their crew-mates. */
-  'user:update': PublicUser;
-}
+  'user:update': publicUserSchema,
+};

@@ -107,7 +107,7 @@ export const weekRoutes = {
   }),
 };
 
-export interface WeekEvents {
+export const weekEventSchemas = {
   /** Sent to the crew's members. */
-  'week:update': WeekStatus;
-}
+  'week:update': weekStatusSchema,
+};

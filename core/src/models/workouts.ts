@@ -19,6 +19,7 @@ import {
   timestampSchema,
   timeZoneSchema,
 } from './primitives';
+import { withFallback } from './tolerantParsing';
 
 export const weightKgSchema = createNumberSchema(0, MAX_WEIGHT_KG);
 export const repsSchema = createIntegerSchema(0, MAX_REPS);
@@ -31,7 +32,10 @@ export const MAX_ORDER = 1_000_000;
 /** The sort key among siblings; ties are broken by id. */
 const orderSchema = createIntegerSchema(0, MAX_ORDER);
 
-export const setTypeSchema = z.enum(['normal', 'warmup', 'dropSet', 'failure']);
+export const setTypeSchema = withFallback(
+  z.enum(['normal', 'warmup', 'dropSet', 'failure']),
+  'normal',
+);
 export type SetType = z.infer<typeof setTypeSchema>;
 
 /** What was lifted in one set. */

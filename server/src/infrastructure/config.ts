@@ -13,6 +13,13 @@ const environmentSchema = z.object({
   OPERATOR_NAME: z.string().min(1),
   OPERATOR_EMAIL: z.email(),
   MEDIA_DIRECTORY: z.string().min(1),
+  S3_BUCKET: z.string().optional(),
+  S3_ENDPOINT: z.url({ protocol: /^https?$/ }).optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  MIN_APP_VERSION: z
+    .string()
+    .regex(/^\d+\.\d+\.\d+$/, 'must be a version such as 1.2.0')
+    .optional(),
   HOST: z.string().min(1),
   PORT: z.coerce.number().int().min(0).max(65_535),
   REDIS_URL: z.url({ protocol: /^rediss?$/ }).optional(),
@@ -22,6 +29,17 @@ const environmentSchema = z.object({
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 
+const objectStoreEnvironmentSchema = environmentSchema.extend({
+  MEDIA_DIRECTORY: z.never('must not be set together with S3_BUCKET').optional(),
+});
+
+export interface ObjectStoreConfig {
+  bucket: string;
+  /** `undefined` selects Amazon S3. */
+  endpoint: string | undefined;
+  region: string;
+}
+
 export interface Config {
   databaseUrl: string;
   databasePoolSize: number;
@@ -29,7 +47,10 @@ export interface Config {
   mailFrom: string;
   operatorName: string;
   operatorEmail: string;
+  /** Empty when `objectStore` is set. */
   mediaDirectory: string;
+  objectStore: ObjectStoreConfig | undefined;
+  minAppVersion: string | undefined;
   host: string;
   port: number;
   redisUrl: string | undefined;
@@ -43,7 +64,8 @@ export interface Config {
 /** Throws one error that names every missing or invalid variable, and none of their values. */
 export function parseConfig(environment: Record<string, string | undefined>): Config {
   const definedEntries = Object.entries(environment).filter(([, value]) => value);
-  const { data, error } = environmentSchema.safeParse(Object.fromEntries(definedEntries));
+  const schema = environment.S3_BUCKET ? objectStoreEnvironmentSchema : environmentSchema;
+  const { data, error } = schema.safeParse(Object.fromEntries(definedEntries));
   if (error) throw new Error(`Invalid configuration:\n${z.prettifyError(error)}`);
   return {
     databaseUrl: data.DATABASE_URL,
@@ -52,7 +74,11 @@ export function parseConfig(environment: Record<string, string | undefined>): Co
     mailFrom: data.MAIL_FROM,
     operatorName: data.OPERATOR_NAME,
     operatorEmail: data.OPERATOR_EMAIL,
-    mediaDirectory: data.MEDIA_DIRECTORY,
+    mediaDirectory: data.MEDIA_DIRECTORY ?? '',
+    objectStore: data.S3_BUCKET
+      ? { bucket: data.S3_BUCKET, endpoint: data.S3_ENDPOINT, region: data.S3_REGION }
+      : undefined,
+    minAppVersion: data.MIN_APP_VERSION,
     host: data.HOST,
     port: data.PORT,
     redisUrl: data.REDIS_URL,

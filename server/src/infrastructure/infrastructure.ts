@@ -7,6 +7,7 @@ import { createTransactionRunner, type RunTransaction } from './database/transac
 import { createLogger, type Logger } from './logger';
 import { createSmtpMailer, type Mailer } from './mailer';
 import { createDirectoryMediaStorage, type MediaStorage } from './mediaStorage';
+import { createObjectMediaStorage } from './objectMediaStorage';
 import { systemRandom, type RandomSource } from './random';
 import { createRealtime, type Realtime } from './realtime/realtime';
 
@@ -25,11 +26,17 @@ export interface Infrastructure {
   mediaStorage: MediaStorage;
 }
 
+async function openMediaStorage({ mediaDirectory, objectStore }: Config): Promise<MediaStorage> {
+  if (objectStore) return createObjectMediaStorage(objectStore);
+  await mkdir(mediaDirectory, { recursive: true });
+  return createDirectoryMediaStorage(mediaDirectory);
+}
+
 export async function createInfrastructure(
   config: Config,
   logger: Logger = createLogger(config.logLevel),
 ): Promise<Infrastructure> {
-  await mkdir(config.mediaDirectory, { recursive: true });
+  const mediaStorage = await openMediaStorage(config);
   const pool = createPool(config.databaseUrl, config.databasePoolSize, logger);
   const database = createDatabase(pool);
   const realtime = createRealtime(logger);
@@ -43,6 +50,6 @@ export async function createInfrastructure(
     runTransaction: createTransactionRunner(database, realtime.emitEvent, logger),
     realtime,
     mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
-    mediaStorage: createDirectoryMediaStorage(config.mediaDirectory),
+    mediaStorage,
   };
 }

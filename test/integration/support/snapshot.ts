@@ -1,6 +1,7 @@
 import pg from 'pg';
 import { readAllRows } from '../../support/databaseScan';
 import type { TestServer } from '../../support/testServer';
+import { listMediaFileNames } from '../../support/mediaFiles';
 
 /** One statement for all tables, so that foreign keys are checked only after every one has changed. */
 function combineStatements(statements: string[]): string {
@@ -26,7 +27,7 @@ export async function createSnapshot({
     return `INSERT INTO ${name} (${columns}) OVERRIDING SYSTEM VALUE
       SELECT ${columns} FROM jsonb_populate_recordset(NULL::${name}, ${json})`;
   });
-  const fileNames = await mediaStorage.listFileNames();
+  const fileNames = await listMediaFileNames(mediaStorage);
   const fileContents = await Promise.all(fileNames.map(mediaStorage.readFile));
 
   return async () => {

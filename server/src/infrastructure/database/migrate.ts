@@ -13,6 +13,7 @@ import challenges from './migrations/0009_challenges';
 import imports from './migrations/0010_imports';
 import abuseReports from './migrations/0011_abuse_reports';
 import posts from './migrations/0013_posts';
+import reportRetention from './migrations/0017_report_retention';
 import changeFeed from './migrations/0018_change_feed';
 
 /** A released migration never changes; a schema change adds the next number. */
@@ -29,6 +30,7 @@ const STATEMENTS_BY_MIGRATION_NAME: Record<string, string> = {
   '0010_imports': imports,
   '0011_abuse_reports': abuseReports,
   '0013_posts': posts,
+  '0017_report_retention': reportRetention,
   '0018_change_feed': changeFeed,
 };
 

@@ -2,6 +2,7 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
+import { SERVER_TIME_HEADER } from '@rackmates/core/models/api';
 import { ApiError } from '@rackmates/core/models/errors';
 import { MAX_IMAGE_BYTES, MAX_JSON_BODY_BYTES } from '@rackmates/core/models/limits';
 import {
@@ -60,6 +61,7 @@ export async function createHttpServer(
   await app.register(cors, {
     origin: corsOrigins,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['retry-after', SERVER_TIME_HEADER],
     maxAge: PREFLIGHT_MAX_AGE_SEC,
   });
   await app.register(multipart, { limits: { fileSize: MAX_IMAGE_BYTES, files: 1, fields: 0 } });

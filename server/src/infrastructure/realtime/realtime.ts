@@ -90,8 +90,8 @@ export function createRealtime(logger: Logger): Realtime {
       if (measurePayloadBytes(payload) > MAX_JSON_BODY_BYTES) throw createSizeError('payload');
       return { data: await handleEvent(payload, session) };
     } catch (error) {
-      const { code, message } = convertToApiError(error, logger);
-      return { error: { code, message } };
+      const { code, message, status, retryAfterMs } = convertToApiError(error, logger);
+      return { error: { code, message, status, retryAfterMs } };
     }
   }
 

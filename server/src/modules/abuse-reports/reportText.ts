@@ -19,7 +19,7 @@ export function formatReport(report: StoredReport): string {
   return [
     `Report ${id} of ${report.createdAt.toISOString()}`,
     `Reason: ${report.reason}`,
-    `Reporter: ${report.reporterId}`,
+    `Reporter: ${report.reporterId ?? 'deleted account'}`,
     `Reported user: ${reportedUserId}`,
     `\nReported ${targetType}:\n${quoteText(report.targetText)}`,
     ...(report.details ? [`\nDetails from the reporter:\n${quoteText(report.details)}`] : []),

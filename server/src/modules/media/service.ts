@@ -19,6 +19,8 @@ const UNATTACHED_MEDIA_TTL_MS = DAY_MS;
 /** Bounds the disk space of one account. The app uploads one card's images at a time. */
 const MAX_UNATTACHED_MEDIA_PER_USER = 20;
 const CLEANUP_BATCH_SIZE = 5000;
+/** Leaves most connections to an object store for other users' requests. */
+const MAX_CONCURRENT_DELETIONS = 8;
 
 export interface MediaService {
   /** The content of an id never changes: a repeated upload keeps the first image. */
@@ -61,7 +63,9 @@ export function createMediaService(dependencies: MediaDependencies): MediaServic
     const fileNames = mediaIds.flatMap((mediaId) =>
       mediaSizeSchema.options.map((size) => getFileName(mediaId, size)),
     );
-    await Promise.all(fileNames.map(mediaStorage.deleteFile));
+    while (fileNames.length > 0) {
+      await Promise.all(fileNames.splice(0, MAX_CONCURRENT_DELETIONS).map(mediaStorage.deleteFile));
+    }
   }
 
   async function storeFiles(mediaId: string, images: Record<MediaSize, Buffer>): Promise<void> {
@@ -136,16 +140,18 @@ export function createMediaService(dependencies: MediaDependencies): MediaServic
       transaction.runAfterCommit(() => deleteFiles(mediaIds));
     },
 
-    // Scanning the directory also deletes the files that a crash after a commit left behind.
+    // Scanning the storage also deletes the files that a crash after a commit left behind.
     async deleteUnreferencedMedia() {
       await repository.deleteUnattachedMedia(
         database,
         new Date(clock.now() - UNATTACHED_MEDIA_TTL_MS),
       );
-      const fileNames = (await mediaStorage.listFileNames()).filter(isMediaFile);
-      for (let offset = 0; offset < fileNames.length; offset += CLEANUP_BATCH_SIZE) {
-        await deleteOrphanFiles(fileNames.slice(offset, offset + CLEANUP_BATCH_SIZE));
+      const batch: string[] = [];
+      for await (const fileName of mediaStorage.scanFileNames()) {
+        if (isMediaFile(fileName)) batch.push(fileName);
+        if (batch.length === CLEANUP_BATCH_SIZE) await deleteOrphanFiles(batch.splice(0));
       }
+      if (batch.length > 0) await deleteOrphanFiles(batch);
     },
   };
 }

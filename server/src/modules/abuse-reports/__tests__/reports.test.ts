@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { abuseReportRoutes } from '@rackmates/core/models/abuseReports';
+import { accountRoutes } from '@rackmates/core/models/accounts';
 import { messageRoutes } from '@rackmates/core/models/messages';
 import { MINUTE_MS } from '@rackmates/core/rules/calendar';
 import { afterAll, beforeEach, expect, test } from 'vitest';
@@ -65,6 +66,19 @@ test('a report is stored despite an SMTP failure, and the job mails it once', as
   await server.runJobs();
   await server.runJobs();
   expect(mails).toMatchObject([{ text: expect.stringContaining('> Sam') }]);
+});
+
+test("a report that was never mailed outlives its reporter's account, without their id", async () => {
+  server.inbox.setFailing(true);
+  await sendReport('user', author.id, { details: 'This is why I left' });
+  server.inbox.setFailing(false);
+  await reporter.request(accountRoutes.deleteAccount, { query: { confirmation: 'DELETE' } });
+  server.clock.advanceTime(2 * MINUTE_MS);
+  await server.runJobs();
+  const { text } = mails.find(({ to }) => to === 'operator@rackmates.test');
+  expect(text).toMatch(/Reporter: deleted account.*> Sam.*> This is why I left/s);
+  expect(text).not.toContain(reporter.id);
+  expect(await server.services.abuseReports.listOpenReports()).toContain(text.trim());
 });
 
 test('the 21st report in 15 minutes is refused', async () => {

@@ -38,9 +38,10 @@ export function renderTermsPage(operator: Operator): string {
 <li>content that promotes violence, self-harm or eating disorders;</li>
 <li>spam, scams, impersonation or anything illegal.</li>
 </ul>
+<p>Display names, crew names, captions and messages that contain a slur are refused automatically.</p>
 <p>Do not disrupt the service or try to reach data that is not yours.</p>
 <h2>Reports and suspension</h2>
-<p>You can block anyone and report any message, card or person in the app. We review every report, and may remove content or suspend an account that breaks these terms. To dispute a decision, write to us. A crew's owner can also delete its messages and remove its members.</p>
+<p>You can block anyone and report any message, card or person in the app. We review and act on every report within 24 hours, and may remove content or suspend an account that breaks these terms. To dispute a decision, write to us. A crew's owner can also delete its messages and remove its members.</p>
 <h2>Train safely</h2>
 <p>Rackmates is a log, not medical or coaching advice. Ranks and one-rep maxes are estimates. You decide what is safe for you to lift.</p>
 <h2>The service</h2>
@@ -61,13 +62,13 @@ export function renderPrivacyPage(operator: Operator): string {
 <li><strong>Account:</strong> e-mail address, display name, time zone, settings, blocked people, when you signed up and signed in, and your bodyweight if you give it. Passwords, sign-in codes and session tokens are stored only as hashes.</li>
 <li><strong>Training:</strong> splits, exercises, workouts with their time zone and notes, and the records and ranks that follow from them. Of a history file that you import we keep the workouts and the file's name.</li>
 <li><strong>Crews:</strong> current and past memberships, messages and how far you have read, reactions, cards with their selfies and story images, challenges and drops. Location and other metadata are removed from photos.</li>
-<li><strong>Safety:</strong> reports, with a copy of the reported text, which are also e-mailed to us. To limit abuse we count some requests under a hash of the IP address and of the e-mail address or account, and delete those counts within two hours. Our logs hold no addresses and no message text.</li>
+<li><strong>Safety:</strong> reports, with a copy of the reported text, which are also e-mailed to us. A report that you made, with what you wrote in it, stays after you delete your account but is no longer linked to you. To limit abuse we count some requests under a hash of the IP address and of the e-mail address or account, and delete those counts within two hours. Our logs hold no addresses and no message text.</li>
 </ul>
 <h2>Who sees it</h2>
 <p>Your crew-mates see your display name, cosmetics, messages, cards, records, ranks, strength trends, number of workouts, weekly and challenge progress, and your workout while it is live. Records, ranks and trends include imported workouts, and the time at which a week or challenge ends can show your time zone. They never see your e-mail address, notes or bodyweight, though your ranks are relative to your bodyweight. New members of a crew can read its earlier messages. When you leave a crew, your posts stay in its chat under your display name.</p>
 <p>Messages are not end-to-end encrypted; we read those that are reported. The companies that host our servers and deliver our e-mail process data only on our behalf.</p>
 <h2>On your phone</h2>
-<p>The app keeps your recent workouts and messages, so that it works offline. Signing out removes them, except for changes that have not synced yet.</p>
+<p>The app keeps your recent workouts and messages, so that it works offline. Signing out removes them, along with exports and cached photos. It keeps changes that have not synced yet, your drafts and this phone's settings.</p>
 <p>The camera and photo library are used only when you add a selfie or scan a plan. If you turn on health sync, finished workouts are written to Apple Health or Health Connect; nothing is read from there or sent to us. A paired watch receives your current set and rest timer directly from the phone.</p>
 <h2>Scanning a plan</h2>
 <p>A photo of a plan is read on your phone by Google ML Kit. The photo and its recognised text are not sent to Google or to us. On iPhone, ML Kit sends Google usage metrics, such as the device model and how long recognition took, and this cannot be turned off. The app asks for your consent before the first scan, and you can type or paste the plan instead. On Android the component that sends these metrics is removed.</p>

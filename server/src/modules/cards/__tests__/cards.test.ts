@@ -14,6 +14,7 @@ import {
   getWorkout,
   saveWorkout,
 } from '../../../../../test/support/workouts';
+import { listMediaFileNames } from '../../../../../test/support/mediaFiles';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -31,7 +32,7 @@ async function createScenario(finishedWorkout = buildWorkout()) {
 }
 
 async function isStored(mediaId: string): Promise<boolean> {
-  return (await server.services.mediaStorage.listFileNames()).some((name) =>
+  return (await listMediaFileNames(server.services.mediaStorage)).some((name) =>
     name.startsWith(mediaId),
   );
 }

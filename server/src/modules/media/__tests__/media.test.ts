@@ -11,6 +11,7 @@ import { startTestServer } from '../../../../../test/support/testServer';
 import type { TestUser } from '../../../../../test/support/testUser';
 import { saveWorkout } from '../../../../../test/support/workouts';
 import { createMediaService } from '../service';
+import { listMediaFileNames } from '../../../../../test/support/mediaFiles';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -21,7 +22,7 @@ async function readImage(...request: [TestUser, string, 'thumbnail'?]): Promise<
 }
 
 async function countFiles(mediaId: string): Promise<number> {
-  return (await mediaStorage.listFileNames()).filter((name) => name.startsWith(mediaId)).length;
+  return (await listMediaFileNames(mediaStorage)).filter((name) => name.startsWith(mediaId)).length;
 }
 
 test('a rotated photo with GPS data is served upright and without metadata in both sizes', async () => {
@@ -162,7 +163,7 @@ test('deleteUnreferencedMedia logs a file that it cannot delete, and continues w
   await createMediaService({
     ...server.services,
     logger: { error: logError },
-    mediaStorage: { ...mediaStorage, deleteFile, listFileNames: async () => fileNames },
+    mediaStorage: { ...mediaStorage, deleteFile, scanFileNames: () => fileNames },
   }).deleteUnreferencedMedia();
   expect(deleteFile).toHaveBeenCalledTimes(5001);
   expect(logError).toHaveBeenCalledOnce();
