@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { createAdmission } from './infrastructure/admission';
 import { addDefaultHeaders } from './infrastructure/http/defaultHeaders';
 import { registerHealthRoutes } from './infrastructure/http/healthRoutes';
 import { createHttpServer } from './infrastructure/http/httpServer';
@@ -21,14 +22,15 @@ export async function buildApp(infrastructure: Infrastructure): Promise<App> {
   const services = createServices(infrastructure);
   const { authenticateToken } = services.auth;
   const consumeRequestQuota = createMinuteQuota(config.maxRequestsPerMinute, 'requests');
+  const admission = createAdmission(config.admissionTimeoutMs);
 
   const http = await createHttpServer(config, logger);
-  const router = createRouter(http, authenticateToken, consumeRequestQuota);
+  const router = createRouter(http, authenticateToken, consumeRequestQuota, admission);
   addDefaultHeaders(http, clock);
   registerHealthRoutes(http, infrastructure);
-  registerPageRoutes(http, services);
+  router.addPublicScope((scope) => registerPageRoutes(scope, services));
   registerApiRoutes(router, services);
-  realtime.attachServer(http.server, authenticateToken, consumeRequestQuota);
+  realtime.attachServer(http.server, authenticateToken, consumeRequestQuota, admission);
 
   // Fastify waits for open connections, so the sockets close first.
   http.addHook('preClose', (done) => {

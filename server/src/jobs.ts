@@ -6,6 +6,7 @@ const EVERY_HOUR = '17 * * * *';
 
 export function listScheduledJobs({
   abuseReports,
+  accounts,
   auth,
   cards,
   challenges,
@@ -17,6 +18,7 @@ export function listScheduledJobs({
     { name: 'advance-challenges', cron: EVERY_MINUTE, run: challenges.advanceDueChallenges },
     { name: 'post-expired-drafts', cron: EVERY_MINUTE, run: cards.postExpiredDrafts },
     { name: 'mail-pending-reports', cron: EVERY_MINUTE, run: abuseReports.mailPendingReports },
+    { name: 'erase-deleted-accounts', cron: EVERY_MINUTE, run: accounts.eraseDeletedAccounts },
     { name: 'delete-unreferenced-media', cron: EVERY_HOUR, run: media.deleteUnreferencedMedia },
     { name: 'delete-expired-codes', cron: EVERY_HOUR, run: auth.deleteExpiredCodes },
   ];

@@ -9,7 +9,7 @@ import { createSnapshot } from './support/snapshot';
 const server = await startTestServer({ config: { maxRequestsPerMinute: 100_000 } });
 afterAll(server.close);
 const { accounts, pool, users } = server.services;
-const { deleteUser } = users;
+const { markUserDeleted } = users;
 const scenario = await createScenario(await createScenarioCrew(server));
 const restoreSnapshot = await createSnapshot(server);
 
@@ -19,8 +19,8 @@ async function sendDuringDeletion(
   sendRequest: () => Promise<RawResponse>,
 ): Promise<RawResponse> {
   let response: Promise<RawResponse>;
-  vi.spyOn(users, 'deleteUser').mockImplementationOnce(async (database) => {
-    await deleteUser(database, userId);
+  vi.spyOn(users, 'markUserDeleted').mockImplementationOnce(async (database) => {
+    await markUserDeleted(database, userId);
     let hasEnded = false;
     response = sendRequest().finally(() => (hasEnded = true));
     await expect

@@ -45,6 +45,7 @@ export const accountRoutes = {
     method: 'DELETE',
     path: '/v1/account',
     summary: 'Delete the account and all of its content',
+    workload: 'bulk',
     query: z.object({ confirmation: z.literal(DELETE_CONFIRMATION) }),
     response: emptyResponseSchema,
   }),

@@ -6,6 +6,17 @@ export const APP_VERSION_HEADER = 'x-app-version';
 /** The response header with the server's time, in milliseconds since the Unix epoch. */
 export const SERVER_TIME_HEADER = 'x-server-time';
 
+/**
+ * The server limits how much of each kind of work runs at once, per user and per node.
+ *
+ * - `read`, `write`: a few short statements.
+ * - `sync`: a working set, which every client fetches after it connects.
+ * - `bulk`: a write whose cost grows with its body or with the account.
+ * - `export`: a page or a stream of the user's whole data.
+ * - `upload`: a body of several megabytes.
+ */
+export type Workload = 'read' | 'write' | 'sync' | 'bulk' | 'export' | 'upload';
+
 /** A REST route. The server validates with it, and the client and OpenAPI take their types from it. */
 export interface RouteDefinition {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
@@ -14,6 +25,8 @@ export interface RouteDefinition {
   summary: string;
   /** A public route needs no session token. */
   isPublic?: true;
+  /** By default `read` for GET and `write` otherwise. Public routes are limited per IP address. */
+  workload?: Workload;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
@@ -33,6 +46,8 @@ export function defineRoute<const Route extends RouteDefinition>(route: Route): 
 /** A Socket.IO event that the client sends and the server acknowledges. */
 export interface ClientEventDefinition {
   name: string;
+  /** By default `write`. */
+  workload?: Workload;
   payload: z.ZodType;
   response: z.ZodType;
 }

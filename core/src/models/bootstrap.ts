@@ -24,6 +24,7 @@ export const bootstrapRoutes = {
     method: 'GET',
     path: '/v1/bootstrap',
     summary: 'Get the working set that a device keeps for offline use',
+    workload: 'sync',
     response: bootstrapSchema,
   }),
 };

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { defineRoute } from './api';
 import { createPageSchema, workoutPageQuerySchema } from './pages';
-import { idSchema } from './primitives';
 import { userSchema } from './users';
 import { workoutSchema } from './workouts';
 
@@ -20,20 +19,23 @@ export const exportRoutes = {
     method: 'GET',
     path: '/v1/export/account',
     summary: "Get all of the user's data except finished workouts and messages",
+    workload: 'export',
     response: accountExportSchema,
   }),
   exportWorkouts: defineRoute({
     method: 'GET',
     path: '/v1/export/workouts',
-    summary: "List the user's finished workouts in full, newest first",
-    query: workoutPageQuerySchema,
+    summary: "List the user's finished workouts in full, by default newest first",
+    workload: 'export',
+    query: workoutPageQuerySchema.extend({ order: z.enum(['asc', 'desc']).optional() }),
     response: createPageSchema(workoutSchema),
   }),
   exportMessages: defineRoute({
     method: 'GET',
     path: '/v1/export/messages',
-    summary: "List the user's own messages and posts",
-    query: z.object({ cursor: idSchema.optional() }),
+    summary: "List the user's own messages and posts, oldest first",
+    workload: 'export',
+    query: workoutPageQuerySchema,
     response: createPageSchema(exportedRowSchema),
   }),
 };

@@ -43,7 +43,16 @@ export const MAX_JSON_BODY_BYTES = BYTES_PER_MEGABYTE;
 export const MAX_IMAGE_BYTES = 10 * BYTES_PER_MEGABYTE;
 export const MAX_IMAGE_PIXELS = 25_000_000;
 export const MAX_HISTORY_FILE_BYTES = 25 * BYTES_PER_MEGABYTE;
+/** A page ends with the item that reaches this size. */
+export const MAX_PAGE_BYTES = BYTES_PER_MEGABYTE / 2;
+
+// Quotas per account.
+export const MAX_ACTIVE_WORKOUTS = 50;
+export const MAX_WORKOUT_STORAGE_BYTES = 500 * BYTES_PER_MEGABYTE;
+export const MAX_PHOTO_STORAGE_BYTES = 10 * 1024 * BYTES_PER_MEGABYTE;
+export const MAX_SPLIT_STORAGE_BYTES = 4 * BYTES_PER_MEGABYTE;
 
 export const MAX_CLIENT_CLOCK_SKEW_HOURS = 24;
 export const MAX_MESSAGES_PER_MINUTE = 60;
 export const MAX_REQUESTS_PER_MINUTE = 600;
+export const MAX_SOCKETS_PER_USER = 16;

@@ -16,6 +16,7 @@ export const mediaRoutes = {
     method: 'PUT',
     path: '/v1/media/:mediaId',
     summary: 'Upload one JPEG, PNG or WebP file as multipart/form-data',
+    workload: 'upload',
     params: mediaParamsSchema,
     response: mediaSchema,
   }),

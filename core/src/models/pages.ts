@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** The sort key and the id of the last workout of the previous page, joined by `_`. */
+/** The sort key and the id of the last item of the previous page, joined by `_`. */
 const workoutCursorSchema = z
   .string()
   .regex(/^\d{1,14}_[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, 'must be a nextCursor value');

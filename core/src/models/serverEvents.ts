@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { EventPayloads } from './api';
 import { cardEventSchemas } from './cards';
 import { challengeEventSchemas } from './challenges';
@@ -20,6 +21,8 @@ export const serverEventSchemas = {
   ...trainingEventSchemas,
   ...userEventSchemas,
   ...weekEventSchemas,
+  /** After losing this connection, the client waits a random time of up to `windowMs`. */
+  'reconnect:window': z.object({ windowMs: z.number() }),
 };
 
 export type ServerEvents = EventPayloads<typeof serverEventSchemas>;

@@ -76,6 +76,7 @@ export const trainingRoutes = {
     method: 'GET',
     path: '/v1/workouts/snapshot',
     summary: 'Get the recent workouts and last-time numbers',
+    workload: 'sync',
     response: historySnapshotSchema,
   }),
   getWorkout: defineRoute({

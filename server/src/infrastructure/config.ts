@@ -40,7 +40,19 @@ export interface ObjectStoreConfig {
   region: string;
 }
 
-export interface Config {
+export interface DatabaseTimeouts {
+  lockTimeoutMs: number;
+  statementTimeoutMs: number;
+}
+
+export const DATABASE_TIMEOUTS: DatabaseTimeouts = {
+  lockTimeoutMs: 5000,
+  statementTimeoutMs: 15_000,
+};
+/** Below the app's request timeout, so that the app receives the refusal and its `Retry-After`. */
+const ADMISSION_TIMEOUT_MS = 10_000;
+
+export interface Config extends DatabaseTimeouts {
   databaseUrl: string;
   databasePoolSize: number;
   smtpUrl: string;
@@ -59,6 +71,7 @@ export interface Config {
   logLevel: string;
   maxRequestsPerMinute: number;
   maxMessagesPerMinute: number;
+  admissionTimeoutMs: number;
 }
 
 /** Throws one error that names every missing or invalid variable, and none of their values. */
@@ -87,5 +100,7 @@ export function parseConfig(environment: Record<string, string | undefined>): Co
     logLevel: data.LOG_LEVEL,
     maxRequestsPerMinute: MAX_REQUESTS_PER_MINUTE,
     maxMessagesPerMinute: MAX_MESSAGES_PER_MINUTE,
+    admissionTimeoutMs: ADMISSION_TIMEOUT_MS,
+    ...DATABASE_TIMEOUTS,
   };
 }

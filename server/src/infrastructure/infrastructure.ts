@@ -37,7 +37,7 @@ export async function createInfrastructure(
   logger: Logger = createLogger(config.logLevel),
 ): Promise<Infrastructure> {
   const mediaStorage = await openMediaStorage(config);
-  const pool = createPool(config.databaseUrl, config.databasePoolSize, logger);
+  const pool = createPool(config.databaseUrl, config.databasePoolSize, logger, config);
   const database = createDatabase(pool);
   const realtime = createRealtime(logger);
   return {

@@ -14,6 +14,7 @@ export function createQuota(limiter: RateLimiterAbstract, description: string): 
       throw new ApiError(
         'rate_limited',
         `At most ${limiter.points} ${description} are allowed in ${limiter.duration} s`,
+        { retryAfterMs: rejection.msBeforeNext },
       );
     }
   };

@@ -166,6 +166,6 @@ export const TRAINING_CASES = [
     query: getCursorQuery(scenario),
   })),
   defineCase(exportRoutes.exportMessages, SIGNED_IN, () => ({
-    query: { cursor: '00000000-0000-0000-0000-000000000000' },
+    query: { cursor: '0_00000000-0000-0000-0000-000000000000' },
   })),
 ];

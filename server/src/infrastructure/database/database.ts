@@ -1,5 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { DATABASE_TIMEOUTS, type DatabaseTimeouts } from '../config';
 import type { Logger } from '../logger';
 import type { DB } from './schema';
 
@@ -7,8 +8,15 @@ import type { DB } from './schema';
 export type Database = Kysely<DB>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** Frees the locks of a node that hangs or loses its network inside a transaction. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
-export function createPool(databaseUrl: string, poolSize: number, logger: Logger): pg.Pool {
+export function createPool(
+  databaseUrl: string,
+  poolSize: number,
+  logger: Logger,
+  { lockTimeoutMs, statementTimeoutMs }: DatabaseTimeouts = DATABASE_TIMEOUTS,
+): pg.Pool {
   const types = new pg.TypeOverrides();
   // By default a date becomes process-local midnight, and bigint and numeric become strings.
   types.setTypeParser(pg.types.builtins.DATE, String);
@@ -19,6 +27,9 @@ export function createPool(databaseUrl: string, poolSize: number, logger: Logger
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    lock_timeout: lockTimeoutMs,
+    statement_timeout: statementTimeoutMs,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     types,
   });
   // Without both listeners, a terminated connection exits the process.

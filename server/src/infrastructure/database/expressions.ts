@@ -13,3 +13,6 @@ export function matchAnyValue(values: readonly string[]): RawBuilder<string> {
 export function convertToEpochMs(column: string): RawBuilder<number> {
   return sql`(extract(epoch FROM ${sql.ref(column)}) * 1000)::bigint`;
 }
+
+/** The size of the text or post of the current `messages` row. */
+export const messageByteCount = sql<number>`coalesce(octet_length(body), octet_length(post::text), 0)`;

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { Migrator, type Migration } from 'kysely/migration';
 import type { Database } from './database';
+import { runWithoutTimeouts } from './timeouts';
 import users from './migrations/0001_users';
 import training from './migrations/0002_training';
 import crews from './migrations/0003_crews';
@@ -13,6 +14,7 @@ import challenges from './migrations/0009_challenges';
 import imports from './migrations/0010_imports';
 import abuseReports from './migrations/0011_abuse_reports';
 import posts from './migrations/0013_posts';
+import isolation from './migrations/0016_isolation';
 import reportRetention from './migrations/0017_report_retention';
 import changeFeed from './migrations/0018_change_feed';
 
@@ -30,6 +32,7 @@ const STATEMENTS_BY_MIGRATION_NAME: Record<string, string> = {
   '0010_imports': imports,
   '0011_abuse_reports': abuseReports,
   '0013_posts': posts,
+  '0016_isolation': isolation,
   '0017_report_retention': reportRetention,
   '0018_change_feed': changeFeed,
 };
@@ -48,6 +51,8 @@ const migrations = Object.fromEntries(
 /** Applies pending migrations in one transaction, under a lock that concurrent nodes wait for. */
 export async function migrateDatabase(database: Database): Promise<void> {
   const provider = { getMigrations: () => Promise.resolve(migrations) };
-  const { error } = await new Migrator({ db: database, provider }).migrateToLatest();
+  const { error } = await runWithoutTimeouts(database, (connection) =>
+    new Migrator({ db: connection, provider }).migrateToLatest(),
+  );
   if (error) throw new Error('Database migration failed', { cause: error });
 }

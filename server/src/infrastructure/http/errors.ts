@@ -1,6 +1,8 @@
 import { ApiError } from '@rackmates/core/models/errors';
 import { MAX_JSON_BODY_BYTES } from '@rackmates/core/models/limits';
 import type { FastifyBaseLogger } from 'fastify';
+import { createBusyError } from '../admission';
+import { isDatabaseTimeout } from '../database/timeouts';
 
 export function createSizeError(inputName: string): ApiError {
   return new ApiError(
@@ -12,6 +14,10 @@ export function createSizeError(inputName: string): ApiError {
 /** Maps any failure of a request or socket event to the API's error, and logs the unexpected ones. */
 export function convertToApiError(error: unknown, logger: FastifyBaseLogger): ApiError {
   if (error instanceof ApiError) return error;
+  if (isDatabaseTimeout(error)) {
+    logger.warn({ err: error }, 'database timed out');
+    return createBusyError('service_unavailable', 'The database did not answer in time');
+  }
   const { statusCode = 500, message } = error as Error & { statusCode?: number };
   if (statusCode === 413) return createSizeError('body');
   if (statusCode >= 400 && statusCode < 500) return new ApiError('invalid_input', message);

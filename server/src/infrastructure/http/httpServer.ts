@@ -14,6 +14,7 @@ import {
 } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import { RETRY_AFTER_MS } from '../admission';
 import type { Config } from '../config';
 import { convertToApiError } from './errors';
 import { createInputParser } from './validation';
@@ -22,7 +23,10 @@ const REQUEST_TIMEOUT_MS = 120_000;
 const PREFLIGHT_MAX_AGE_SEC = 7200;
 
 function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
-  const { status, code, message } = convertToApiError(error, request.log);
+  const { status, code, message, retryAfterMs } = convertToApiError(error, request.log);
+  if (status === 429 || status === 503) {
+    reply.header('retry-after', Math.ceil((retryAfterMs ?? RETRY_AFTER_MS) / 1000));
+  }
   void reply.status(status).type('application/json').send({ code, message });
 }
 

@@ -1,7 +1,10 @@
+import type { Readable } from 'node:stream';
 import type { RouteDefinition, RouteInput, RouteResponse } from '@rackmates/core/models/api';
 import { errorBodySchema } from '@rackmates/core/models/errors';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { Admission } from '../admission';
 import type { ConsumeQuota } from '../quotas';
+import { createAdmissionHooks, type AdmissionHooks } from './admissionHooks';
 import type { AuthenticateToken, Session } from './session';
 
 type RouteContext<Route extends RouteDefinition> = RouteInput<Route> &
@@ -11,11 +14,15 @@ type RouteContext<Route extends RouteDefinition> = RouteInput<Route> &
   };
 
 export interface Router {
-  /** A handler that returns a `Buffer` sets the content type itself. */
+  /** A handler that returns a `Buffer` or a stream sets the content type itself. */
   addRoute: <Route extends RouteDefinition>(
     route: Route,
-    handleRequest: (context: RouteContext<Route>) => Promise<RouteResponse<Route> | Buffer>,
+    handleRequest: (
+      context: RouteContext<Route>,
+    ) => Promise<RouteResponse<Route> | Buffer | Readable>,
   ) => void;
+  /** Applies the limits of public routes to the routes that `registerRoutes` adds outside the API. */
+  addPublicScope: (registerRoutes: (scope: FastifyInstance) => void) => void;
   /** Every route added so far. */
   routes: readonly RouteDefinition[];
 }
@@ -24,22 +31,37 @@ export function createRouter(
   app: FastifyInstance,
   authenticateToken: AuthenticateToken,
   consumeRequestQuota: ConsumeQuota,
+  { acquirePermit, runWithPermit }: Admission,
 ): Router {
   const routes: RouteDefinition[] = [];
   app.decorateRequest('session', null);
 
-  async function authenticateRequest(request: FastifyRequest): Promise<void> {
-    const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-    const session = await authenticateToken(token);
-    await consumeRequestQuota(session.userId);
-    request.setDecorator('session', session);
+  function createUserHooks({ method, workload }: RouteDefinition): AdmissionHooks {
+    return createAdmissionHooks(async (request) => {
+      const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
+      const session = await runWithPermit('authentication', token, () => authenticateToken(token));
+      await consumeRequestQuota(session.userId);
+      request.setDecorator('session', session);
+      return acquirePermit(workload ?? (method === 'GET' ? 'read' : 'write'), session.userId);
+    });
   }
 
-  const consumeAnonymousQuota = (request: FastifyRequest): Promise<void> =>
-    consumeRequestQuota(request.ip);
+  const publicHooks = createAdmissionHooks(async ({ ip }) => {
+    await consumeRequestQuota(ip);
+    return acquirePermit('anonymous', ip);
+  });
 
   return {
     routes,
+    addPublicScope(registerRoutes) {
+      void app.register((scope, _, done) => {
+        scope.addHook('onRequest', publicHooks.onRequest);
+        scope.addHook('preHandler', publicHooks.preHandler);
+        scope.addHook('onSend', publicHooks.onSend);
+        registerRoutes(scope);
+        done();
+      });
+    },
     addRoute(route, handleRequest) {
       routes.push(route);
       app.route({
@@ -54,8 +76,7 @@ export function createRouter(
           ...(route.body && { body: route.body }),
           response: { 200: route.response, default: errorBodySchema },
         },
-        // Runs before the body is read, so that a refused request costs no parsing.
-        onRequest: route.isPublic ? consumeAnonymousQuota : authenticateRequest,
+        ...(route.isPublic ? publicHooks : createUserHooks(route)),
         handler(request, reply) {
           const { params, query, body } = request;
           const session = request.getDecorator<Session | null>('session');

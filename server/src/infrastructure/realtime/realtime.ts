@@ -6,14 +6,16 @@ import type {
   ClientEventResponse,
 } from '@rackmates/core/models/api';
 import { ApiError } from '@rackmates/core/models/errors';
-import { MAX_JSON_BODY_BYTES } from '@rackmates/core/models/limits';
+import { MAX_JSON_BODY_BYTES, MAX_SOCKETS_PER_USER } from '@rackmates/core/models/limits';
 import type { ServerEventName, ServerEvents } from '@rackmates/core/models/serverEvents';
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
+import { createBusyError, type Admission } from '../admission';
 import { convertToApiError, createSizeError } from '../http/errors';
 import type { AuthenticateToken, Session } from '../http/session';
 import { createInputParser } from '../http/validation';
 import type { Logger } from '../logger';
 import type { ConsumeQuota } from '../quotas';
+import { announceReconnectWindow } from './reconnectWindow';
 import { getSessionRoom, getUserRoom } from './rooms';
 
 /**
@@ -45,6 +47,7 @@ export interface Realtime {
     httpServer: HttpServer,
     authenticateToken: AuthenticateToken,
     consumeRequestQuota: ConsumeQuota,
+    admission: Admission,
   ) => void;
   closeConnections: () => void;
   /** For the entry point, which connects it to other processes. */
@@ -52,7 +55,7 @@ export interface Realtime {
 }
 
 type SessionSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Session>;
-type EventHandler = (payload: unknown, session: Session) => Promise<unknown>;
+type EventHandler = (payload: unknown, session: Session, admission: Admission) => Promise<unknown>;
 
 function getToken(socket: SessionSocket): string {
   const token: unknown = socket.handshake.auth.token;
@@ -82,13 +85,14 @@ export function createRealtime(logger: Logger): Realtime {
     name: unknown,
     payload: unknown,
     consumeRequestQuota: ConsumeQuota,
+    admission: Admission,
   ): Promise<Acknowledgement<unknown>> {
     try {
       await consumeRequestQuota(session.userId);
       const handleEvent = handlersByName.get(name);
       if (!handleEvent) throw new ApiError('not_found', 'No client event has that name');
       if (measurePayloadBytes(payload) > MAX_JSON_BODY_BYTES) throw createSizeError('payload');
-      return { data: await handleEvent(payload, session) };
+      return { data: await handleEvent(payload, session, admission) };
     } catch (error) {
       const { code, message, status, retryAfterMs } = convertToApiError(error, logger);
       return { error: { code, message, status, retryAfterMs } };
@@ -111,38 +115,68 @@ export function createRealtime(logger: Logger): Realtime {
     addClientEvent(event, handleEvent) {
       const parsePayload = createInputParser<(typeof event)['payload']>(event.payload, 'payload');
       clientEvents.push(event);
-      handlersByName.set(event.name, (payload, session) =>
-        handleEvent(parsePayload(payload), session),
-      );
+      handlersByName.set(event.name, (input, session, { runWithPermit }) => {
+        const payload = parsePayload(input);
+        return runWithPermit(event.workload ?? 'write', session.userId, () =>
+          handleEvent(payload, session),
+        );
+      });
     },
 
-    attachServer(httpServer, authenticateToken, consumeRequestQuota) {
+    attachServer(httpServer, authenticateToken, consumeRequestQuota, admission) {
+      function authenticateSocket(socket: SessionSocket): Promise<Session> {
+        const token = getToken(socket);
+        return admission.runWithPermit('handshake', token, () => authenticateToken(token));
+      }
+
+      async function admitSocket(socket: SessionSocket): Promise<Session> {
+        const session = await authenticateSocket(socket);
+        await consumeRequestQuota(session.userId);
+        const socketCount = io.sockets.adapter.rooms.get(getUserRoom(session.userId))?.size ?? 0;
+        if (socketCount < MAX_SOCKETS_PER_USER) return session;
+        throw createBusyError(
+          'rate_limited',
+          `A user can have at most ${MAX_SOCKETS_PER_USER} sockets`,
+        );
+      }
+
       io.attach(httpServer);
       io.use((socket, next) => {
-        authenticateToken(getToken(socket)).then(
+        admitSocket(socket).then(
           (session) => {
             socket.data = session;
             next();
           },
           // The client reads the error code from the message of `connect_error`.
-          (error: unknown) => next(new Error(convertToApiError(error, logger).code)),
+          (error: unknown) => {
+            const { code, retryAfterMs } = convertToApiError(error, logger);
+            next(Object.assign(new Error(code), { data: { retryAfterMs } }));
+          },
         );
       });
       io.on('connection', (socket) => {
         void socket.join([getUserRoom(socket.data.userId), getSessionRoom(socket.data.sessionId)]);
         // A revocation between the first check and the join above found no socket to disconnect.
-        authenticateToken(getToken(socket)).catch(() => socket.conn.close());
+        authenticateSocket(socket).catch(() => socket.conn.close());
+        announceReconnectWindow(socket, io.engine.clientsCount);
         socket.onAny((name: unknown, ...eventArguments: unknown[]) => {
           const acknowledge = eventArguments.pop();
           if (typeof acknowledge !== 'function') return;
-          void dispatchEvent(socket.data, name, eventArguments[0], consumeRequestQuota).then(
-            acknowledge as (acknowledgement: unknown) => void,
-          );
+          void dispatchEvent(
+            socket.data,
+            name,
+            eventArguments[0],
+            consumeRequestQuota,
+            admission,
+          ).then(acknowledge as (acknowledgement: unknown) => void);
         });
       });
     },
 
     // Closing the transport, unlike disconnecting the socket, lets clients reconnect by themselves.
-    closeConnections: () => void io.engine.close(),
+    closeConnections() {
+      announceReconnectWindow(io.local, io.engine.clientsCount);
+      io.engine.close();
+    },
   };
 }

@@ -7,14 +7,13 @@ import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { AuthService } from '../auth/service';
 import type { ChallengesService } from '../challenges/service';
 import type { CrewsService } from '../crews/service';
-import type { MediaService } from '../media/service';
 import type { MembershipsService } from '../memberships/service';
-import type { MessagesService } from '../messages/service';
 import type { PersonalRecordsService } from '../personal-records/service';
-import type { UserKey, UsersService } from '../users/service';
+import type { UserKey } from '../users/service';
 import type { WeeksService } from '../weeks/service';
+import { createAccountErasure, type AccountErasure, type ErasureDependencies } from './erasure';
 
-export interface AccountsService {
+export interface AccountsService extends Pick<AccountErasure, 'eraseDeletedAccounts'> {
   getAccount: (userId: string) => Promise<AccountBootstrap>;
   updateProfile: (userId: string, changes: ProfileChanges) => Promise<User>;
   blockUser: (userId: string, blockedId: string) => Promise<AccountBootstrap>;
@@ -26,24 +25,19 @@ export interface AccountsService {
   setSuspended: (key: UserKey, isSuspended: boolean) => Promise<User>;
 }
 
-interface AccountsDependencies extends Pick<
-  Infrastructure,
-  'clock' | 'database' | 'runTransaction'
-> {
+interface AccountsDependencies extends ErasureDependencies, Pick<Infrastructure, 'clock'> {
   auth: AuthService;
   challenges: ChallengesService;
   crews: CrewsService;
-  media: MediaService;
   memberships: MembershipsService;
-  messages: MessagesService;
   personalRecords: PersonalRecordsService;
-  users: UsersService;
   weeks: WeeksService;
 }
 
 export function createAccountsService(dependencies: AccountsDependencies): AccountsService {
-  const { clock, database, runTransaction, auth, challenges, crews, media } = dependencies;
+  const { clock, database, runTransaction, auth, challenges, crews } = dependencies;
   const { memberships, messages, personalRecords, users, weeks } = dependencies;
+  const { eraseAccount, eraseDeletedAccounts } = createAccountErasure(dependencies);
 
   /** Crew-mates are notified only of a new `displayName`, so that they cannot observe a private change. */
   async function saveUser(
@@ -72,18 +66,21 @@ export function createAccountsService(dependencies: AccountsDependencies): Accou
     });
   }
 
+  /** Ends all access to and by the account. Its data is erased after the commit, which frees the crews. */
   async function deleteLockedUser(transaction: Transaction, user: User): Promise<void> {
     const crewIds = await memberships.lockUserCrews(transaction, user.id);
     await auth.applyAccountDeletion(transaction, user);
     // Leaving locks the crew threads, so no message can arrive after the anonymization.
     await crews.leaveAllCrews(transaction, { user, crewIds });
-    await messages.anonymizeUser(transaction, user.id);
+    await messages.closeDirectThreads(transaction, user.id);
     await challenges.anonymizeUser(transaction, user.id);
-    await media.deleteUserMedia(transaction, user.id);
-    await users.deleteUser(transaction.database, user.id);
+    await users.markUserDeleted(transaction.database, user.id);
+    transaction.runAfterCommit(() => eraseAccount(user.id));
   }
 
   return {
+    eraseDeletedAccounts,
+
     getAccount: async (userId) =>
       users.getBootstrap(database, await users.getUser(database, userId)),
 

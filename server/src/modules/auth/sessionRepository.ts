@@ -20,11 +20,12 @@ export function findSession(
     .executeTakeFirst();
 }
 
-export async function listSessionIds(database: Database, userId: string): Promise<string[]> {
+export async function detachUserSessions(database: Database, userId: string): Promise<string[]> {
   const rows = await database
-    .selectFrom('sessions')
-    .select('id')
+    .updateTable('sessions')
+    .set({ userId: null })
     .where('userId', '=', userId)
+    .returning('id')
     .execute();
   return rows.map((row) => row.id);
 }

@@ -66,7 +66,7 @@ export function createSessions({ clock, database, realtime }: SessionDependencie
     },
 
     async disconnectUser(transaction, userId) {
-      const sessionIds = await repository.listSessionIds(transaction.database, userId);
+      const sessionIds = await repository.detachUserSessions(transaction.database, userId);
       transaction.runAfterCommit(() => realtime.disconnectSessions(sessionIds));
     },
   };

@@ -4,6 +4,7 @@ import { sql, type Insertable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import { convertToEpochMs, publicUserFields } from '../../infrastructure/database/expressions';
 import type { Crews, Memberships } from '../../infrastructure/database/schema';
+import { disableStatementTimeout } from '../../infrastructure/database/timeouts';
 
 const MAX_FORMER_MEMBERS = 200;
 
@@ -74,6 +75,7 @@ export async function updateCrew(
 }
 
 export async function deleteCrew(database: Database, crewId: string): Promise<void> {
+  await disableStatementTimeout(database);
   await database.deleteFrom('crews').where('id', '=', crewId).execute();
 }
 

@@ -11,7 +11,7 @@ import type { RecordType } from '@rackmates/core/rules/recordValues';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import type { Workouts } from '../../infrastructure/database/schema';
-import { buildCursorCondition, buildWorkoutPage } from '../pages';
+import { buildCursorCondition, getWorkoutCursor, readBoundedPage } from '../pages';
 import { PERFORMANCE_COLUMN_BY_RECORD_TYPE } from '../performanceColumns';
 
 const PAGE_SIZE = 20;
@@ -23,6 +23,7 @@ const WORKOUT_COLUMNS = [
   'workouts.endedAt',
   'workouts.timeZone',
   'workouts.blocks',
+  'workouts.byteCount',
 ] as const;
 
 function parseHistoryWorkout(
@@ -63,17 +64,17 @@ export async function listHistoryWorkouts(
     .where('workouts.status', '=', 'finished')
     .where(buildCursorCondition('workouts.startedAt', 'workouts.id', cursor))
     .orderBy('workouts.startedAt', 'desc')
-    .orderBy('workouts.id', 'desc')
-    .limit(PAGE_SIZE + 1);
+    .orderBy('workouts.id', 'desc');
   if (date) query = query.where(buildDateCondition(date, date));
   if (isPostedOnly) {
     query = query.where('workouts.importId', 'is', null).where('cards.id', 'is not', null);
   }
-  const workouts = (await query.execute()).map(({ caption, selfieMediaId, ...row }) => ({
+  const page = await readBoundedPage(database, query, PAGE_SIZE, getWorkoutCursor);
+  const items = page.items.map(({ caption, selfieMediaId, ...row }) => ({
     ...parseHistoryWorkout(row),
     card: caption === null ? null : { caption, selfieMediaId },
   }));
-  return buildWorkoutPage(workouts, PAGE_SIZE);
+  return { ...page, items };
 }
 
 export async function listExerciseWorkouts(
@@ -82,7 +83,7 @@ export async function listExerciseWorkouts(
   exerciseId: string,
   cursor: string | undefined,
 ): Promise<Page<HistoryWorkout>> {
-  const rows = await database
+  const query = database
     .selectFrom('exercisePerformances as performance')
     .innerJoin('workouts', 'workouts.id', 'performance.workoutId')
     .select(WORKOUT_COLUMNS)
@@ -90,10 +91,9 @@ export async function listExerciseWorkouts(
     .where('performance.exerciseId', '=', exerciseId)
     .where(buildCursorCondition('performance.startedAt', 'performance.workoutId', cursor))
     .orderBy('performance.startedAt', 'desc')
-    .orderBy('performance.workoutId', 'desc')
-    .limit(PAGE_SIZE + 1)
-    .execute();
-  return buildWorkoutPage(rows.map(parseHistoryWorkout), PAGE_SIZE);
+    .orderBy('performance.workoutId', 'desc');
+  const page = await readBoundedPage(database, query, PAGE_SIZE, getWorkoutCursor);
+  return { ...page, items: page.items.map(parseHistoryWorkout) };
 }
 
 export async function listActivity(

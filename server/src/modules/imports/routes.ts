@@ -16,9 +16,13 @@ export function registerImportsRoutes(
     return {};
   });
 
-  addRoute(exportRoutes.exportAccount, ({ userId }) => imports.exportAccount(userId));
+  addRoute(exportRoutes.exportAccount, async ({ userId, reply }) => {
+    const stream = await imports.exportAccount(userId);
+    reply.type('application/json; charset=utf-8');
+    return stream;
+  });
   addRoute(exportRoutes.exportWorkouts, ({ userId, query }) =>
-    imports.exportWorkouts(userId, query.cursor),
+    imports.exportWorkouts(userId, query),
   );
   addRoute(exportRoutes.exportMessages, ({ userId, query }) =>
     imports.exportMessages(userId, query.cursor),

@@ -1,5 +1,6 @@
+import type { Readable } from 'node:stream';
 import { ApiError } from '@rackmates/core/models/errors';
-import type { AccountExport, ExportedRow } from '@rackmates/core/models/exports';
+import type { ExportedRow } from '@rackmates/core/models/exports';
 import type { HistoryImport, ImportBatch } from '@rackmates/core/models/imports';
 import type { Page } from '@rackmates/core/models/pages';
 import type { Workout } from '@rackmates/core/models/workouts';
@@ -8,6 +9,7 @@ import { createNotFoundError } from '../errors';
 import type { ExercisesService } from '../exercises/service';
 import type { UsersService } from '../users/service';
 import type { WorkoutsService } from '../workouts/service';
+import { streamAccountExport } from './accountExport';
 import { buildWorkout, removeDuplicates, resolveExercises } from './batchWorkouts';
 import * as exportRepository from './exportRepository';
 import * as repository from './importRepository';
@@ -17,8 +19,11 @@ export interface ImportsService {
   /** Idempotent: a repeated batch consists of duplicates. Rejects with `conflict` after an undo. */
   importBatch: (userId: string, importId: string, batch: ImportBatch) => Promise<HistoryImport>;
   undoImport: (userId: string, importId: string) => Promise<void>;
-  exportAccount: (userId: string) => Promise<AccountExport>;
-  exportWorkouts: (userId: string, cursor?: string) => Promise<Page<Workout>>;
+  exportAccount: (userId: string) => Promise<Readable>;
+  exportWorkouts: (
+    userId: string,
+    query: exportRepository.WorkoutExportQuery,
+  ) => Promise<Page<Workout>>;
   exportMessages: (userId: string, cursor?: string) => Promise<Page<ExportedRow>>;
 }
 
@@ -88,11 +93,9 @@ export function createImportsService(dependencies: ImportsDependencies): Imports
         await exercises.archiveCustomExercises(transaction, userId, unusedIds);
       }),
 
-    exportAccount: async (userId) => ({
-      user: await users.getUser(database, userId),
-      sections: await exportRepository.readSections(database, userId),
-    }),
-    exportWorkouts: (userId, cursor) => exportRepository.listWorkouts(database, userId, cursor),
+    exportAccount: async (userId) =>
+      streamAccountExport(database, await users.getUser(database, userId)),
+    exportWorkouts: (userId, query) => exportRepository.listWorkouts(database, userId, query),
     exportMessages: (userId, cursor) => exportRepository.listMessages(database, userId, cursor),
   };
 }

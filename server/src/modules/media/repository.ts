@@ -66,10 +66,15 @@ export async function deleteMedia(database: Database, mediaId: string): Promise<
   await database.deleteFrom('media').where('id', '=', mediaId).execute();
 }
 
-export function deleteUserMedia(database: Database, userId: string): Promise<string[]> {
+export function deleteUserMedia(
+  database: Database,
+  userId: string,
+  maxCount: number,
+): Promise<string[]> {
+  const ownIds = database.selectFrom('media').select('id').where('userId', '=', userId);
   return database
     .deleteFrom('media')
-    .where('userId', '=', userId)
+    .where('id', 'in', ownIds.limit(maxCount))
     .returning('id')
     .execute()
     .then(listIds);

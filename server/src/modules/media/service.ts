@@ -34,7 +34,8 @@ export interface MediaService {
     previousId: string | null,
     nextId: string | null,
   ) => Promise<void>;
-  deleteUserMedia: (transaction: Transaction, userId: string) => Promise<void>;
+  /** Returns the number of deleted images. */
+  deleteUserMedia: (transaction: Transaction, userId: string, maxCount: number) => Promise<number>;
   deleteUnreferencedMedia: () => Promise<void>;
 }
 
@@ -135,9 +136,10 @@ export function createMediaService(dependencies: MediaDependencies): MediaServic
       transaction.runAfterCommit(() => deleteFiles([previousId]));
     },
 
-    async deleteUserMedia(transaction, userId) {
-      const mediaIds = await repository.deleteUserMedia(transaction.database, userId);
+    async deleteUserMedia(transaction, userId, maxCount) {
+      const mediaIds = await repository.deleteUserMedia(transaction.database, userId, maxCount);
       transaction.runAfterCommit(() => deleteFiles(mediaIds));
+      return mediaIds.length;
     },
 
     // Scanning the storage also deletes the files that a crash after a commit left behind.

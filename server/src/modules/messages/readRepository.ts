@@ -9,7 +9,11 @@ import {
 import type { PublicUser } from '@rackmates/core/models/users';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
-import { convertToEpochMs, publicUserFields } from '../../infrastructure/database/expressions';
+import {
+  convertToEpochMs,
+  messageByteCount,
+  publicUserFields,
+} from '../../infrastructure/database/expressions';
 
 /** Identifies a post within a thread. */
 export interface PostKey {
@@ -57,13 +61,24 @@ const unreadSequences = sql<number[]>`ARRAY(
   ORDER BY sequence DESC LIMIT ${sql.lit(MAX_UNREAD_COUNT)}
 )`;
 
-/** One page of the current `threads` row, newest first, and one more message if any precedes it. */
-function selectPageMessages(before?: number): RawBuilder<Message[]> {
+/** The bootstrap holds a page of each thread. */
+const MAX_MESSAGE_PAGE_BYTES = 48 * 1024;
+
+type PageRow<Result> = Omit<Result, 'messages' | 'olderCursor'> & { messages: (Message | null)[] };
+
+/**
+ * One page of the current `threads` row, newest first, and one more message if any precedes it.
+ * Messages past `MAX_MESSAGE_PAGE_BYTES` are `null`.
+ */
+function selectPageMessages(before?: number): RawBuilder<(Message | null)[]> {
   const rowCount = sql.lit(MESSAGE_PAGE_SIZE + 1);
   // Given a constant inner limit and a short average thread, the planner would read and sort even a
   // long thread whole. With a subquery as the limit it keeps the ordered index scan.
   return sql`to_json(ARRAY(
-    SELECT ${messageJson} FROM (
+    SELECT CASE WHEN coalesce(sum(${messageByteCount}) OVER (
+      ORDER BY sequence DESC ROWS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING
+    ), 0) < ${sql.lit(MAX_MESSAGE_PAGE_BYTES)} THEN ${messageJson} END
+    FROM (
       SELECT * FROM messages
       WHERE thread_id = threads.id AND status <> 'retracted'
         ${before === undefined ? sql`` : sql`AND sequence < ${before}`}
@@ -72,13 +87,16 @@ function selectPageMessages(before?: number): RawBuilder<Message[]> {
   ))`;
 }
 
-function mapPageRow(row: Pick<MessagePage, 'messages' | 'lastSequence'>): MessagePage {
-  const messages = row.messages.slice(0, MESSAGE_PAGE_SIZE).reverse();
+function mapPageRow(row: PageRow<MessagePage>): MessagePage {
+  const messages = row.messages
+    .slice(0, MESSAGE_PAGE_SIZE)
+    .filter((message) => message !== null)
+    .reverse();
   const olderCursor = row.messages.length > messages.length ? messages[0]?.sequence : undefined;
   return { messages, olderCursor: olderCursor ?? null, lastSequence: row.lastSequence };
 }
 
-function mapThreadRow(row: Omit<Thread, 'olderCursor'>): Thread {
+function mapThreadRow(row: PageRow<Thread>): Thread {
   return { ...row, ...mapPageRow(row), unreadSequences: row.unreadSequences.reverse() };
 }
 

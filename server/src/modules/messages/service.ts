@@ -5,15 +5,15 @@ import {
 } from './messageOperations';
 import { createPostOperations, type PostOperations } from './posts';
 import { createSendOperations, type SendDependencies, type SendOperations } from './sending';
-import { anonymizeUser, applyMembershipChange } from './threadMembers';
+import { applyMembershipChange } from './threadMembers';
 import { createThreadOperations, type ThreadOperations } from './threads';
+import { createUserErasure, type UserErasure } from './userErasure';
 
 export type { CrewPostDraft, PostDraft } from './posts';
 
 export interface MessagesService
-  extends MessageOperations, PostOperations, SendOperations, ThreadOperations {
+  extends MessageOperations, PostOperations, SendOperations, ThreadOperations, UserErasure {
   applyMembershipChange: typeof applyMembershipChange;
-  anonymizeUser: typeof anonymizeUser;
 }
 
 export function createMessagesService(
@@ -24,7 +24,7 @@ export function createMessagesService(
     ...createPostOperations(dependencies),
     ...createSendOperations(dependencies),
     ...createThreadOperations(dependencies),
+    ...createUserErasure(dependencies),
     applyMembershipChange,
-    anonymizeUser,
   };
 }

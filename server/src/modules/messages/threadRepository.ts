@@ -80,17 +80,6 @@ export async function removeThreadMember(
     .execute();
 }
 
-export function deleteDirectThreads(database: Database, userId: string): Promise<LockedThread[]> {
-  return database
-    .deleteFrom('threads')
-    .using('threadMembers')
-    .whereRef('threadMembers.threadId', '=', 'threads.id')
-    .where('threadMembers.userId', '=', userId)
-    .where('crewId', 'is', null)
-    .returning(['id', 'memberIds', 'lastSequence'])
-    .execute();
-}
-
 /** The read marker only advances, and never past the end of the thread. */
 export function updateThreadSettings(
   database: Database,

@@ -118,54 +118,52 @@ export async function deleteAllReactions(
     .execute();
 }
 
-/** The messages that a user sent or reacted to. */
-function selectMessagesInvolving(database: Database, userId: string) {
-  return database
-    .selectFrom('messages')
-    .select(['id', 'threadId'])
-    .where('senderId', '=', userId)
-    .union(
-      database
-        .selectFrom('messageReactions')
-        .innerJoin('messages', 'messages.id', 'messageReactions.messageId')
-        .select(['id', 'threadId'])
-        .where('userId', '=', userId),
-    );
-}
-
-export async function listThreadIdsInvolving(
+/** Returns up to `maxCount` of the messages that a user sent, or else of those that they reacted to. */
+export async function listMessagesInvolving(
   database: Database,
   userId: string,
-): Promise<string[]> {
-  const rows = await database
-    .selectFrom(selectMessagesInvolving(database, userId).as('involved'))
-    .select('threadId')
-    .distinct()
-    .execute();
-  return rows.map((row) => row.threadId);
+  maxCount: number,
+): Promise<Pick<Message, 'id' | 'threadId'>[]> {
+  const messages = database.selectFrom('messages').select(['id', 'threadId']);
+  const sentMessages = await messages.where('senderId', '=', userId).limit(maxCount).execute();
+  if (sentMessages.length > 0) return sentMessages;
+  const reactedIds = database
+    .selectFrom('messageReactions')
+    .select('messageId')
+    .where('userId', '=', userId)
+    .limit(maxCount);
+  return messages.where('id', 'in', reactedIds).execute();
 }
 
-/** Empties a user's messages and removes their reactions. The threads involved must be locked. */
-export async function anonymizeMessages(database: Database, userId: string): Promise<void> {
+/** Of `messageIds`, empties the user's own and removes their reactions. The threads must be locked. */
+export async function anonymizeMessages(
+  database: Database,
+  userId: string,
+  messageIds: readonly string[],
+): Promise<void> {
   await sql`
     WITH saved AS (
       UPDATE messages SET revision = numbered.revision
       FROM (
         SELECT involved.id, last_sequence + row_number() OVER (PARTITION BY thread_id) AS revision
-        FROM ${selectMessagesInvolving(database, userId)} AS involved
-        JOIN threads ON threads.id = involved.thread_id
+        FROM messages AS involved JOIN threads ON threads.id = involved.thread_id
+        WHERE involved.id = ANY(${messageIds})
       ) AS numbered
       WHERE messages.id = numbered.id
       RETURNING thread_id, messages.revision
     )
     ${advanceThreads}`.execute(database);
-  await database.deleteFrom('messageReactions').where('userId', '=', userId).execute();
+  await database
+    .deleteFrom('messageReactions')
+    .where('userId', '=', userId)
+    .where('messageId', '=', matchAnyValue(messageIds))
+    .execute();
   await sql`
     WITH emptied AS (
       UPDATE messages SET
         status = CASE status WHEN 'retracted' THEN status ELSE 'anonymized' END,
         sender_id = NULL, body = NULL, post = NULL, ref_id = NULL, ref_key = NULL
-      WHERE sender_id = ${userId}
+      WHERE id = ANY(${messageIds}) AND sender_id = ${userId}
       RETURNING id
     )
     DELETE FROM message_reactions USING emptied WHERE message_id = emptied.id`.execute(database);

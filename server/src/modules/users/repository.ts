@@ -66,7 +66,7 @@ export async function findAccount(
   const query = database
     .selectFrom('users')
     .selectAll()
-    .where((builder) => builder.and(key));
+    .where((builder) => builder.and({ ...key, isDeleted: false }));
   const row = await (shouldLock ? query.forNoKeyUpdate() : query).executeTakeFirst();
   return (
     row && {
@@ -75,6 +75,26 @@ export async function findAccount(
       isSuspended: row.suspendedAt !== null,
     }
   );
+}
+
+/** Frees the e-mail address, and hides the row from `findAccount`. */
+export async function markUserDeleted(database: Database, userId: string): Promise<void> {
+  await updateUser(database, userId, {
+    isDeleted: true,
+    email: userId,
+    passwordHash: null,
+    displayName: 'Deleted user',
+    bodyweightKg: null,
+  });
+}
+
+export async function listDeletedUserIds(database: Database): Promise<string[]> {
+  const rows = await database
+    .selectFrom('users')
+    .select('id')
+    .where('isDeleted', '=', true)
+    .execute();
+  return rows.map(({ id }) => id);
 }
 
 export async function deleteUser(database: Database, userId: string): Promise<void> {

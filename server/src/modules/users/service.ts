@@ -39,6 +39,9 @@ export interface UsersService {
   /** Writes `user.bodyweightKg` to the log. Returns the earliest time whose bodyweight can have changed. */
   logBodyweight: (transaction: Transaction, user: User) => Promise<number>;
   listBodyweightEntries: typeof listBodyweightEntries;
+  /** From then on, the functions above treat the account as missing. */
+  markUserDeleted: (database: Database, userId: string) => Promise<void>;
+  listDeletedUserIds: (database: Database) => Promise<string[]>;
   /** Foreign keys delete or anonymize the user's rows in other tables. */
   deleteUser: (database: Database, userId: string) => Promise<void>;
   insertBlock: (database: Database, block: UserBlocks) => Promise<void>;
@@ -88,6 +91,8 @@ export function createUsersService({ clock }: Pick<Infrastructure, 'clock'>): Us
       saveCurrentBodyweight(database, user.id, user.bodyweightKg, clock.now()),
 
     listBodyweightEntries,
+    markUserDeleted: repository.markUserDeleted,
+    listDeletedUserIds: repository.listDeletedUserIds,
     deleteUser: repository.deleteUser,
     insertBlock: repository.insertBlock,
     deleteBlock: repository.deleteBlock,

@@ -117,3 +117,17 @@ export async function advanceHistoryRevision(
     .executeTakeFirstOrThrow();
   return revision;
 }
+
+/** Leaves no tombstones. Returns the number of deleted workouts. */
+export async function deleteUserWorkouts(
+  database: Database,
+  userId: string,
+  maxCount: number,
+): Promise<number> {
+  const ownIds = database.selectFrom('workouts').select('id').where('userId', '=', userId);
+  const { numDeletedRows } = await database
+    .deleteFrom('workouts')
+    .where('id', 'in', ownIds.limit(maxCount))
+    .executeTakeFirst();
+  return Number(numDeletedRows);
+}

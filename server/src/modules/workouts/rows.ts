@@ -13,7 +13,7 @@ import type { Insertable, Selectable } from 'kysely';
 import type { ExercisePerformances, Workouts } from '../../infrastructure/database/schema';
 
 /** The columns that are written; PostgreSQL generates the others. */
-export type WorkoutRow = Omit<Selectable<Workouts>, 'feedRevision'>;
+export type WorkoutRow = Omit<Selectable<Workouts>, 'byteCount' | 'feedRevision'>;
 type PerformanceRow = Insertable<ExercisePerformances>;
 
 export function mapWorkoutRow(row: WorkoutRow): Workout {

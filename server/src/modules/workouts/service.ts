@@ -24,6 +24,7 @@ import type { SplitsService } from '../splits/service';
 import { writeCustomExercise } from './customExerciseWriter';
 import { listWorkoutChanges } from './feedRepository';
 import { createImportedWorkouts, type ImportedWorkouts } from './importedWorkouts';
+import { deleteUserWorkouts } from './repository';
 import { readHistorySnapshot } from './snapshot';
 import * as preparedRepository from './preparedRepository';
 import { writeWorkout, writeWorkoutDelta, type WorkoutWriterDependencies } from './workoutWriter';
@@ -42,6 +43,7 @@ export interface WorkoutsService extends ImportedWorkouts {
   /** A new name also reaches the posts about the exercise's workouts. */
   saveCustomExercise: (userId: string, exercise: CustomExercise) => Promise<CustomExercise>;
   listWorkoutChanges: (userId: string, query: ChangeQuery) => Promise<WorkoutChangePage>;
+  deleteUserWorkouts: typeof deleteUserWorkouts;
   getHistorySnapshot: (userId: string) => Promise<HistorySnapshot>;
   getBootstrap: (database: Database, user: User) => Promise<TrainingBootstrap>;
 }
@@ -72,6 +74,7 @@ export function createWorkoutsService(dependencies: WorkoutsDependencies): Worko
 
   return {
     ...createImportedWorkouts(dependencies),
+    deleteUserWorkouts,
 
     async getWorkout(userId, workoutId) {
       const workout = await preparedRepository.findWorkout(pool, userId, workoutId);

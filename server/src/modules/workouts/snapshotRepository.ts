@@ -2,6 +2,7 @@ import { MIN_RECENT_WORKOUTS, type ExercisePerformance } from '@rackmates/core/m
 import type { Workout, WorkoutStatus } from '@rackmates/core/models/workouts';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
+import { readBoundedRows } from '../pages';
 import { mapWorkoutRow } from './rows';
 
 // These bound the device's working set.
@@ -9,6 +10,8 @@ const MAX_ACTIVE_WORKOUTS = 10;
 const MAX_RECENT_WORKOUTS = 60;
 const MAX_PERFORMANCES = 2500;
 const PERFORMANCES_PER_KEY = 2;
+const MAX_WORKOUT_BYTES = 2_000_000;
+const MAX_PERFORMANCE_BYTES = 1_500_000;
 
 export async function getHistoryRevision(database: Database, userId: string): Promise<number> {
   const row = await database
@@ -19,7 +22,10 @@ export async function getHistoryRevision(database: Database, userId: string): Pr
   return row?.revision ?? 0;
 }
 
-/** Returns the active workouts, the latest ones, those since `recentSince`, and `includedIds`. */
+/**
+ * Returns the active workouts, the latest ones, those since `recentSince`, and `includedIds`.
+ * Past `MAX_WORKOUT_BYTES`, finished and older workouts are left out first.
+ */
 export async function listSnapshotWorkouts(
   database: Database,
   userId: string,
@@ -36,7 +42,7 @@ export async function listSnapshotWorkouts(
       .orderBy('startedAt', 'desc')
       .orderBy('id', 'desc')
       .limit(rowCount);
-  const rows = await database
+  const query = database
     .selectFrom('workouts')
     .selectAll()
     .where(
@@ -47,9 +53,13 @@ export async function listSnapshotWorkouts(
         || ${includedIds}::uuid[]
       )`,
     )
-    .orderBy('startedAt', 'desc')
-    .execute();
-  return rows.map(mapWorkoutRow);
+    .orderBy('status')
+    .orderBy('startedAt', 'desc');
+  const { rows } = await readBoundedRows(database, query, {
+    maxCount: MAX_ACTIVE_WORKOUTS + MAX_RECENT_WORKOUTS + includedIds.length,
+    maxBytes: MAX_WORKOUT_BYTES,
+  });
+  return rows.map(mapWorkoutRow).sort((left, right) => right.startedAt - left.startedAt);
 }
 
 /**
@@ -92,9 +102,15 @@ export async function listLatestPerformances(
     )
     SELECT exercise_id, workout_id, split_day_id, started_at, performed_blocks AS blocks
     FROM (
-      SELECT DISTINCT ON (workout_id, exercise_id) * FROM candidates
-      ORDER BY workout_id, exercise_id, priority
+      SELECT *, sum(byte_count) OVER (
+        ORDER BY priority, started_at DESC, workout_id DESC, exercise_id
+      ) AS total_byte_count
+      FROM (
+        SELECT DISTINCT ON (workout_id, exercise_id) * FROM candidates
+        ORDER BY workout_id, exercise_id, priority
+      ) distinct_candidates
     ) performances
+    WHERE total_byte_count <= ${MAX_PERFORMANCE_BYTES}
     ORDER BY priority, started_at DESC, workout_id DESC, exercise_id
     LIMIT ${MAX_PERFORMANCES}
   `.execute(database);

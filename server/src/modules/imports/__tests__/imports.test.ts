@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { findCatalogExercise } from '@rackmates/core/catalog/exercises';
 import type { Exercise } from '@rackmates/core/models/exercises';
+import { exportRoutes } from '@rackmates/core/models/exports';
 import { importRoutes, type ImportBatch } from '@rackmates/core/models/imports';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
 import {
@@ -71,7 +72,7 @@ test('an import feeds last-time numbers, records and ranks, and neither posts no
   for (const workout of await listWorkouts(user))
     await saveWorkout(user, editSet(workout, { reps: 12 }));
   expect(await listCrewPosts(user, crew.id)).toEqual([]);
-  expect((await server.services.imports.exportAccount(user.id)).sections.drops).toEqual([]);
+  expect((await user.request(exportRoutes.exportAccount)).sections.drops).toEqual([]);
 });
 
 test('a repeated import adds nothing, in any time zone, except a workout that was deleted', async () => {

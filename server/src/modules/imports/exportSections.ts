@@ -1,0 +1,109 @@
+import type { ExportedRow } from '@rackmates/core/models/exports';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../infrastructure/database/database';
+import type { DB } from '../../infrastructure/database/schema';
+import { mapExportedRow } from './exportRepository';
+
+const ROW_BATCH_SIZE = 1000;
+/** For rows that hold a document of up to a megabyte. */
+const DOCUMENT_BATCH_SIZE = 1;
+
+/** The tables whose rows are exported whole, with the columns that identify a row of one user. */
+const KEY_COLUMNS_BY_TABLE = {
+  customExercises: ['id'],
+  exercisePreferences: ['exerciseId'],
+  personalRecords: ['workoutId', 'exerciseId', 'type'],
+  bodyweightEntries: ['id'],
+  ranks: ['lift'],
+  rankAnnouncements: ['refId', 'lift'],
+  cards: ['id'],
+  media: ['id'],
+  formerMemberships: ['crewId'],
+  threadMembers: ['threadId'],
+  messageReactions: ['messageId', 'reactionId'],
+  weekProgress: ['crewId', 'weekStart'],
+  drops: ['id'],
+  ownedItems: ['itemId'],
+  challengeEntries: ['id'],
+  imports: ['id'],
+} satisfies { [Table in keyof DB]?: (keyof DB[Table])[] };
+type OwnedTable = keyof typeof KEY_COLUMNS_BY_TABLE;
+
+/** Each batch is a query of its own, so a slow download holds no connection. */
+async function* readBatches<Schema, Table extends keyof Schema, Row extends object>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  keyColumns: readonly string[],
+  batchSize = ROW_BATCH_SIZE,
+): AsyncGenerator<ExportedRow[]> {
+  const key = sql.join(keyColumns.map((column) => sql.ref(column)));
+  const firstBatch = query.orderBy(key).limit(batchSize).$castTo<ExportedRow>();
+  let rows = await firstBatch.execute();
+  while (rows.length > 0) {
+    yield rows.map(mapExportedRow);
+    const lastRow = rows[batchSize - 1];
+    if (!lastRow) return;
+    const lastKey = sql.join(keyColumns.map((column) => lastRow[column]));
+    rows = await firstBatch.where(sql<boolean>`(${key}) > (${lastKey})`).execute();
+  }
+}
+
+/** A section runs its queries as it is iterated. None selects a credential or another user's text. */
+export function openSections(
+  database: Database,
+  userId: string,
+): Record<string, AsyncIterable<ExportedRow[]>> {
+  const readOwned = (table: OwnedTable) =>
+    readBatches(
+      database.selectFrom(table).selectAll().where('userId', '=', userId),
+      KEY_COLUMNS_BY_TABLE[table],
+    );
+  const ownedTables = Object.keys(KEY_COLUMNS_BY_TABLE) as OwnedTable[];
+  const enteredChallengeIds = database
+    .selectFrom('challengeEntries')
+    .select('challengeId as id')
+    .where('userId', '=', userId)
+    .union(database.selectFrom('challenges').select('id').where('creatorId', '=', userId))
+    .union(database.selectFrom('challenges').select('id').where('opponentId', '=', userId));
+  return {
+    ...Object.fromEntries(ownedTables.map((table) => [table, readOwned(table)])),
+    splits: readBatches(
+      database
+        .selectFrom('splits')
+        .selectAll()
+        .where((builder) => builder.and({ userId, isDeleted: false })),
+      ['id'],
+      DOCUMENT_BATCH_SIZE,
+    ),
+    activeWorkouts: readBatches(
+      database
+        .selectFrom('workouts')
+        .selectAll()
+        .where((builder) => builder.and({ userId, status: 'active' })),
+      ['id'],
+      DOCUMENT_BATCH_SIZE,
+    ),
+    memberships: readBatches(
+      database
+        .selectFrom('memberships')
+        .innerJoin('crews', 'crews.id', 'memberships.crewId')
+        .select(['crewId', 'crews.name as crewName', 'role', 'joinedAt'])
+        .where('userId', '=', userId),
+      ['crewId'],
+    ),
+    challenges: readBatches(
+      database.selectFrom('challenges').selectAll().where('id', 'in', enteredChallengeIds),
+      ['id'],
+    ),
+    userBlocks: readBatches(
+      database.selectFrom('userBlocks').select('blockedId').where('blockerId', '=', userId),
+      ['blockedId'],
+    ),
+    abuseReports: readBatches(
+      database
+        .selectFrom('abuseReports')
+        .select(['id', 'targetType', 'targetId', 'reason', 'details', 'createdAt'])
+        .where('reporterId', '=', userId),
+      ['id'],
+    ),
+  };
+}
