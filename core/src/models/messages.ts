@@ -9,7 +9,7 @@ import { rankPostSchema, recordPostSchema } from './records';
 import { createSharedTextSchema } from './sharedText';
 import { withFallback } from './tolerantParsing';
 import { hasUnknownValue } from './unknownValues';
-import { publicUserSchema } from './users';
+import { publicUserSchema, userParamsSchema } from './users';
 import { streakPostSchema } from './weeks';
 
 export const MESSAGE_PAGE_SIZE = 30;
@@ -157,6 +157,13 @@ export const messageRoutes = {
     params: threadParamsSchema,
     query: z.object({ after: sequenceQuerySchema }),
     response: threadChangesSchema,
+  }),
+  listSenderMessages: defineRoute({
+    method: 'GET',
+    path: '/v1/senders/:userId/messages',
+    summary: "List one sender's latest texts and cards in the user's threads, newest first",
+    params: userParamsSchema,
+    response: z.object({ messages: z.array(messageSchema) }),
   }),
   deleteMessage: defineRoute({
     method: 'DELETE',

@@ -1,7 +1,7 @@
 import type { ExerciseLookup } from '../models/exercises';
 import type { LiveExercise, LiveWorkout } from '../models/liveWorkouts';
 import type { Workout } from '../models/workouts';
-import type { WorkoutTemplate } from '../models/workoutTemplates';
+import type { TemplateItem, WorkoutTemplate } from '../models/workoutTemplates';
 import { MINUTE_MS } from './calendar';
 import { createTemplateItem, pickSetValues } from './prefill';
 import { findCurrentSet, findLatestDoneIndex } from './workoutProgress';
@@ -82,4 +82,23 @@ export function createJoinTemplate(
       createTemplateItem(getExercise(exerciseId), sets, supersetGroup),
     ),
   };
+}
+
+/**
+ * Returns what a joiner appends to `blocks` when the lifter has added `addedItems`, whose exercises
+ * are the joiner's own. A superset stays linked only if it arrives whole and its number is unused.
+ */
+export function listMissingItems(
+  addedItems: readonly TemplateItem[],
+  blocks: Workout['blocks'],
+): TemplateItem[] {
+  const items = addedItems.filter(
+    ({ exercise }) => !blocks.some(({ exerciseId }) => exerciseId === exercise.id),
+  );
+  return items.map((item) => {
+    const isInGroup = (other: Pick<TemplateItem, 'supersetGroup'>): boolean =>
+      other.supersetGroup === item.supersetGroup;
+    const isLinked = items.filter(isInGroup).length > 1 && !blocks.some(isInGroup);
+    return isLinked ? item : { ...item, supersetGroup: null };
+  });
 }

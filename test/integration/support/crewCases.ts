@@ -78,6 +78,9 @@ export const CREW_CASES = [
     ({ crewMessage: { id, threadId } }) => ({ body: { id, threadId, body: 'Hi' } }),
     { variant: "the author's id" },
   ),
+  defineCase(messageRoutes.listSenderMessages, SIGNED_IN, ({ users }) => ({
+    params: { userId: users.author.id },
+  })),
 
   defineCase(weekRoutes.getWeekStatus, CREW, ({ crewId }) => ({ params: { crewId } })),
   defineCase(weekRoutes.listClosedWeeks, CREW, ({ crewId }) => ({

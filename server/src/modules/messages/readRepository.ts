@@ -184,6 +184,25 @@ export async function listMessagesChangedAfter(
   return rows.map((row) => row.message);
 }
 
+/** Returns the latest messages with the sender's own words or photos that the viewer can read. */
+export async function listSenderMessages(
+  database: Database,
+  viewerId: string,
+  senderId: string,
+  maxCount: number,
+): Promise<Message[]> {
+  const rows = await selectMessages(database)
+    .where('senderId', '=', senderId)
+    .where('threadId', 'in', selectMemberThreads(database, viewerId).select('id'))
+    .where('status', '=', 'visible')
+    .where('kind', 'in', ['text', 'card'])
+    .orderBy('createdAt', 'desc')
+    .orderBy('sequence', 'desc')
+    .limit(maxCount)
+    .execute();
+  return rows.map((row) => row.message);
+}
+
 export interface StoredPost {
   message: Message;
   /** The post is retracted, and returns when it is updated. */

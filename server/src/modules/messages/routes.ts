@@ -31,6 +31,9 @@ export function registerMessagesRoutes(
   addRoute(messageRoutes.listChanges, ({ userId, params, query }) =>
     messages.listChanges(userId, params.threadId, query.after),
   );
+  addRoute(messageRoutes.listSenderMessages, async ({ userId, params }) => ({
+    messages: await messages.listSenderMessages(userId, params.userId),
+  }));
   addRoute(messageRoutes.deleteMessage, ({ userId, params }) =>
     messages.deleteMessage(userId, params.messageId),
   );

@@ -1,6 +1,7 @@
 import {
   MAX_CATCH_UP_CHANGES,
   type ChatBootstrap,
+  type Message,
   type MessagePage,
   type Thread,
   type ThreadChanges,
@@ -16,11 +17,14 @@ import * as threadRepository from './threadRepository';
 
 /** A direct thread past this count is fetched when it is opened or receives a message. */
 const MAX_BOOTSTRAP_THREADS = 60;
+const MAX_SENDER_MESSAGES = 20;
 
 export interface ThreadOperations {
   getThread: (userId: string, threadId: string) => Promise<Thread>;
   listMessages: (userId: string, threadId: string, before?: number) => Promise<MessagePage>;
   listChanges: (userId: string, threadId: string, after: number) => Promise<ThreadChanges>;
+  /** Ignores blocks, so that a blocked user's message can still be reported. */
+  listSenderMessages: (userId: string, senderId: string) => Promise<Message[]>;
   updateThreadSettings: (
     userId: string,
     threadId: string,
@@ -58,6 +62,9 @@ export function createThreadOperations({
       const messages = await readRepository.listMessagesChangedAfter(database, threadId, after);
       return { type: 'changes', messages, lastSequence };
     },
+
+    listSenderMessages: (userId, senderId) =>
+      readRepository.listSenderMessages(database, userId, senderId, MAX_SENDER_MESSAGES),
 
     async updateThreadSettings(userId, threadId, changes) {
       const settings = requireThreadAccess(
