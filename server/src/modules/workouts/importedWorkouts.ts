@@ -11,6 +11,7 @@ import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { HistoryExtent } from '../changes';
 import type { ExercisesService } from '../exercises/service';
 import type { MembershipsService } from '../memberships/service';
+import { insertPerformances } from './performanceRepository';
 import { propagateHistoryChange, type PropagationDependencies } from './propagation';
 import * as repository from './repository';
 import { buildPerformanceRows, buildWorkoutRow } from './rows';
@@ -67,10 +68,9 @@ export function createImportedWorkouts(
         ...buildWorkoutRow(userId, { workout, isAutoClosed: false }, getExercise),
         revision,
       }));
-      await repository.insertRows(database, 'workouts', workoutRows);
-      await repository.insertRows(
+      await repository.insertWorkouts(database, workoutRows);
+      await insertPerformances(
         database,
-        'exercisePerformances',
         workouts.flatMap((workout) => buildPerformanceRows(userId, workout, getExercise)),
       );
     },

@@ -5,6 +5,7 @@ import type { ChallengesService } from '../challenges/service';
 import type { ExerciseRename, HistoryChange, WorkoutChange } from '../changes';
 import type { PersonalRecordsService } from '../personal-records/service';
 import type { WeeksService } from '../weeks/service';
+import { insertPerformances } from './performanceRepository';
 import * as repository from './repository';
 import { buildPerformanceRows } from './rows';
 
@@ -47,7 +48,7 @@ export async function propagateWorkoutChange(
   if (previous) await repository.deletePerformances(transaction.database, workoutId);
   if (current) {
     const rows = buildPerformanceRows(user.id, current, getExercise);
-    await repository.insertRows(transaction.database, 'exercisePerformances', rows);
+    await insertPerformances(transaction.database, rows);
   }
   const versions = [previous, current].filter((workout) => workout !== null);
   const historyChange: HistoryChange = {

@@ -48,14 +48,13 @@ export function upsertWorkout(
     .executeTakeFirst();
 }
 
-export async function insertRows<Table extends 'workouts' | 'exercisePerformances'>(
+export async function insertWorkouts(
   database: Database,
-  table: Table,
-  rows: readonly InsertObject<DB, Table>[],
+  rows: readonly InsertObject<DB, 'workouts'>[],
 ): Promise<void> {
   for (let startIndex = 0; startIndex < rows.length; startIndex += MAX_ROWS_PER_INSERT) {
     const batch = rows.slice(startIndex, startIndex + MAX_ROWS_PER_INSERT);
-    await database.insertInto(table).values(batch).execute();
+    await database.insertInto('workouts').values(batch).execute();
   }
 }
 

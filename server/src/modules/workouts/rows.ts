@@ -14,7 +14,7 @@ import type { ExercisePerformances, Workouts } from '../../infrastructure/databa
 
 /** The columns that are written; PostgreSQL generates the others. */
 export type WorkoutRow = Omit<Selectable<Workouts>, 'byteCount' | 'feedRevision'>;
-type PerformanceRow = Insertable<ExercisePerformances>;
+export type PerformanceRow = Insertable<ExercisePerformances>;
 
 export function mapWorkoutRow(row: WorkoutRow): Workout {
   return {
