@@ -1,7 +1,11 @@
-/** App layers, highest first. A layer imports only the layers after it. */
+/** App layers, highest first. A layer imports only the layers after it, type imports included. */
 const APP_LAYERS = [
+  ['navigation/navigators'],
   ['screens'],
-  ['components', 'hooks'],
+  ['components'],
+  ['hooks'],
+  ['actions'],
+  ['navigation/routes'],
   ['stores'],
   ['services'],
   ['utils', 'theme'],
@@ -34,13 +38,31 @@ const appZones = [
     from: APP_LAYERS.slice(0, index + 1)
       .flat()
       .map(getAppPath),
-    message: 'Dependencies run from screens to components and hooks, stores, services and core.',
+    message: 'A layer imports only the layers after it in APP_LAYERS.',
   })),
   {
-    target: ['./mobile/App.tsx', ...[...APP_LAYERS.flat(), 'navigation'].map(getAppPath)],
+    target: ['./mobile/App.tsx', ...APP_LAYERS.flat().map(getAppPath)],
     from: getAppPath('adapters'),
     message: 'Only an entry point imports adapters.',
   },
+  {
+    target: getAppPath('adapters'),
+    from: APP_LAYERS.slice(0, -2).flat().map(getAppPath),
+    message: 'An adapter imports only services, utils and the theme.',
+  },
+  {
+    target: getAppPath('stores/!(overlays)/**'),
+    from: getAppPath('stores/overlays'),
+    message: 'A flow that asks or shows a toast belongs in actions/.',
+  },
+  ...Object.entries({ components: './ui', hooks: './ui', stores: './overlays', actions: [] }).map(
+    ([directory, except]) => ({
+      target: getAppPath('components/ui'),
+      from: getAppPath(directory),
+      except: [except].flat(),
+      message: 'components/ui imports no feature.',
+    }),
+  ),
 ];
 
 const serverModules = SERVER_LAYERS.flatMap((layer, depth) =>

@@ -3,8 +3,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { buildSplit } from '../../test/factories/training';
 import { buildUser } from '../../test/factories/users';
 import { loadProductionApp } from '../../test/support/mobile/productionApp';
-import { saveSplit } from '../src/stores/splitsStore';
-import { getOutbox } from '../src/stores/syncServices';
+import { getSession } from '../src/stores/account/accountSession';
+import { saveSplit } from '../src/stores/splits/splitsStore';
 
 // The phone has no network.
 global.fetch = () => Promise.reject(new TypeError('Network request failed'));
@@ -42,9 +42,9 @@ test('the production entry point starts offline, stores a ticked set and survive
   expect(storedValues.join().match(/"done":true/g)).toHaveLength(1);
 
   // Android recreates the activity, and iOS the scene, without a new JavaScript runtime.
-  const outbox = getOutbox();
+  const outbox = getSession().outbox;
   await screen.unmount();
   await render(<App />);
   await screen.findByText('Resume');
-  expect(getOutbox()).toBe(outbox);
+  expect(getSession().outbox).toBe(outbox);
 });

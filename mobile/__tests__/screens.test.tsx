@@ -1,6 +1,3 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
-import { runInThisContext } from 'node:vm';
 import {
   act,
   configure,
@@ -9,19 +6,24 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native/pure';
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { runInThisContext } from 'node:vm';
 import { Dimensions } from 'react-native';
 import { getTestEmail, TEST_PASSWORD } from '../../dev/seed/testLogins';
 import { TEST_START_TIME } from '../../test/factories/time';
 import { loadProductionApp } from '../../test/support/mobile/productionApp';
-import { navigationRef, openScreen } from '../src/navigation/actions';
-import { SCREEN_NAMES, screenDefinitions, type ScreenName } from '../src/navigation/screens';
-import { queryClient } from '../src/services/queryClient';
-import { closeAccount } from '../src/stores/accountLifecycle';
-import { getCrews } from '../src/stores/crewsStore';
-import { useSheetStore } from '../src/stores/sheetStore';
-import { signInWithPassword, useSignInStore } from '../src/stores/signInStore';
-import { useSplitsStore } from '../src/stores/splitsStore';
-import { useWorkoutsStore } from '../src/stores/workoutsStore';
+import { endAccountSession } from '../src/actions/account/accountLifecycle';
+import { signInWithPassword } from '../src/actions/account/signIn';
+import { SCREEN_NAMES, screenDefinitions } from '../src/navigation/navigators/screenTable';
+import { navigationRef, openScreen } from '../src/navigation/routes/navigation';
+import { type ScreenName } from '../src/navigation/routes/screenParams';
+import { getSession } from '../src/stores/account/accountSession';
+import { useSignInStore } from '../src/stores/account/signInStore';
+import { getCrews } from '../src/stores/crews/crewsStore';
+import { useSheetStore } from '../src/stores/overlays/sheetStore';
+import { useSplitsStore } from '../src/stores/splits/splitsStore';
+import { useWorkoutsStore } from '../src/stores/workout/workoutsStore';
 
 /** Text that each screen shows once it has the seeded data. */
 const EXPECTED_TEXTS: Record<ScreenName, string | RegExp> = {
@@ -109,7 +111,7 @@ async function showScreen(name: ScreenName) {
 async function expectScreen(name: ScreenName) {
   await showScreen(name);
   await screen.findAllByText(EXPECTED_TEXTS[name]);
-  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await waitFor(() => expect(getSession().queryClient.isFetching()).toBe(0));
   expect(navigationRef.getCurrentRoute().name).toBe(name);
   expect(screen.queryByText('Try again')).toBeNull();
 }
@@ -130,7 +132,7 @@ afterEach(() => {
 
 afterAll(async () => {
   await screen.unmount();
-  await closeAccount('accountDeleted');
+  await endAccountSession('accountDeleted');
   serverProcess.disconnect();
   await once(serverProcess, 'exit');
 });

@@ -145,7 +145,7 @@ async function queueFinishedWorkout(page: Page, scenario: Scenario): Promise<voi
   await shareToStory(page);
 }
 
-async function startActiveWorkout(page: Page): Promise<void> {
+async function startRestCountdown(page: Page): Promise<void> {
   await openDeepLink(page, '/');
   await startEmptyWorkout(page);
   await addExercises(page, 'Bench Press');
@@ -170,7 +170,7 @@ const STEPS = [
   queueProfileUpdate,
   queueMessage,
   queueFinishedWorkout,
-  startActiveWorkout,
+  startRestCountdown,
   draftCard,
 ];
 

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@rackmates/core/rules/calendar';
 import { Button, ListRow, ListSection, Row } from '@rackmates/mobile/src/components/ui';
-import { useNow } from '@rackmates/mobile/src/hooks/useNow';
+import { useNow } from '@rackmates/mobile/src/hooks/time/useNow';
 import { formatDate, formatTime } from '@rackmates/mobile/src/utils/format';
 import type { ReactElement } from 'react';
 import { requestDevRoute } from '../devServerClient';

@@ -1,5 +1,5 @@
 import { Touchable } from '@rackmates/mobile/src/components/ui';
-import { useAuthStore } from '@rackmates/mobile/src/stores/authStore';
+import { useAuthStore } from '@rackmates/mobile/src/stores/account/authStore';
 import { colors, radii, spacing } from '@rackmates/mobile/src/theme';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@rackmates/core/rules/calendar';
 import { Button, Column, ListSection, SwitchRow, Text } from '@rackmates/mobile/src/components/ui';
-import { useNow } from '@rackmates/mobile/src/hooks/useNow';
+import { useNow } from '@rackmates/mobile/src/hooks/time/useNow';
 import { spacing } from '@rackmates/mobile/src/theme';
 import { formatTimer } from '@rackmates/mobile/src/utils/format';
 import type { ReactElement } from 'react';

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
+import { startWorkout } from '../actions/workout/workoutLifecycle';
 import { Button, Deferred, EmptyState, Screen, ScreenHeader } from '../components/ui';
 import { ActiveWorkoutEditor } from '../components/workout/ActiveWorkoutEditor';
 import { ElapsedTime } from '../components/workout/ElapsedTime';
-import { startWorkout } from '../stores/workoutLifecycle';
-import { getWorkout, useWorkoutsStore } from '../stores/workoutsStore';
+import { getWorkout, useWorkoutsStore } from '../stores/workout/workoutsStore';
 
 /** Stays on one workout while it is active, even when one from another device has later activity. */
 function useShownWorkoutId(): string | undefined {
@@ -15,7 +15,7 @@ function useShownWorkoutId(): string | undefined {
   return workoutId;
 }
 
-export default function ActiveWorkoutScreen(): ReactElement {
+export function ActiveWorkoutScreen(): ReactElement {
   const workoutId = useShownWorkoutId();
   const workout = workoutId && getWorkout(workoutId);
   if (workout) {

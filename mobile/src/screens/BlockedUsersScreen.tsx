@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { unblockUser } from '../actions/safety/blocking';
 import {
-  Avatar,
   Button,
   EmptyState,
   ListRow,
@@ -9,9 +9,10 @@ import {
   ScreenHeader,
   Text,
 } from '../components/ui';
-import { unblockUser, useBlockedUsersStore } from '../stores/blockedUsersStore';
+import { Avatar } from '../components/users/Avatar';
+import { useBlockedUsersStore } from '../stores/safety/blockedUsersStore';
 
-export default function BlockedUsersScreen(): ReactElement {
+export function BlockedUsersScreen(): ReactElement {
   const blockedUsers = useBlockedUsersStore((state) => state.blockedUsers);
   return (
     <Screen header={<ScreenHeader title="Blocked people" />}>

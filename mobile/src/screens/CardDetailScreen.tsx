@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { CardDetail } from '../components/cards/CardDetail';
 import { UnavailableCard } from '../components/cards/UnavailableCard';
+import { useCard } from '../components/cards/useCard';
 import { Screen, ScreenHeader } from '../components/ui';
-import { useCard } from '../hooks/useCard';
-import type { ScreenProps } from '../navigation/screens';
+import type { ScreenProps } from '../navigation/routes/screenParams';
 
-export default function CardDetailScreen({ params }: ScreenProps<'CardDetail'>): ReactElement {
+export function CardDetailScreen({ params }: ScreenProps<'CardDetail'>): ReactElement {
   const query = useCard(params.cardId);
   return query.data ? (
     <CardDetail card={query.data} />

@@ -2,12 +2,12 @@ import { isCardAvailable } from '@rackmates/core/rules/cardStats';
 import type { ReactElement } from 'react';
 import { CardEditor } from '../components/cards/CardEditor';
 import { UnavailableCard } from '../components/cards/UnavailableCard';
+import { useCard } from '../components/cards/useCard';
 import { Deferred, Screen, ScreenHeader } from '../components/ui';
-import { useCard } from '../hooks/useCard';
-import { goBack } from '../navigation/actions';
-import type { ScreenProps } from '../navigation/screens';
-import { useCurrentUserId } from '../stores/authStore';
-import { getCardSync } from '../stores/cardsStore';
+import { goBack } from '../navigation/routes/navigation';
+import type { ScreenProps } from '../navigation/routes/screenParams';
+import { getSession } from '../stores/account/accountSession';
+import { useCurrentUserId } from '../stores/account/authStore';
 
 const renderHeader = (onBack: () => void): ReactElement => (
   <ScreenHeader title="Your card" backButton="close" onBack={onBack} />
@@ -20,7 +20,7 @@ function CardEditorContent({ cardId }: { cardId: string }): ReactElement {
 
   // A draft that outlived its card would otherwise reopen at every start.
   function closeScreen(): void {
-    if (card || query.isRemoved) getCardSync().discardDraft(cardId);
+    if (card || query.isRemoved) getSession().cardSync.discardDraft(cardId);
     goBack();
   }
 
@@ -32,7 +32,7 @@ function CardEditorContent({ cardId }: { cardId: string }): ReactElement {
   );
 }
 
-export default function CardEditorScreen({ params }: ScreenProps<'CardEditor'>): ReactElement {
+export function CardEditorScreen({ params }: ScreenProps<'CardEditor'>): ReactElement {
   return (
     <Deferred fallback={<Screen header={renderHeader(goBack)} />}>
       <CardEditorContent cardId={params.cardId} />

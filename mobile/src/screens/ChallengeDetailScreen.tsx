@@ -2,14 +2,12 @@ import { challengeRoutes } from '@rackmates/core/models/challenges';
 import type { ReactElement } from 'react';
 import { ChallengeDetail } from '../components/challenges/ChallengeDetail';
 import { QueryState, Screen, ScreenHeader } from '../components/ui';
-import { useApiQuery } from '../hooks/useApiQuery';
-import type { ScreenProps } from '../navigation/screens';
-import { useIsOffline } from '../stores/connectionStore';
-import { useCrew } from '../stores/crewsStore';
+import { useApiQuery } from '../hooks/sync/useApiQuery';
+import type { ScreenProps } from '../navigation/routes/screenParams';
+import { useCrew } from '../stores/crews/crewsStore';
+import { useIsOffline } from '../stores/sync/connectionStore';
 
-export default function ChallengeDetailScreen({
-  params,
-}: ScreenProps<'ChallengeDetail'>): ReactElement {
+export function ChallengeDetailScreen({ params }: ScreenProps<'ChallengeDetail'>): ReactElement {
   const query = useApiQuery(challengeRoutes.getChallenge, { params });
   const crew = useCrew(query.data?.crewId);
   const isOffline = useIsOffline();

@@ -4,9 +4,9 @@ import { ClosedChallenges } from '../components/challenges/ClosedChallenges';
 import { OpenChallenges } from '../components/challenges/OpenChallenges';
 import { CrewRequiredState } from '../components/crews/CrewRequiredState';
 import { Button, ChipGroup, Deferred, Screen, ScreenHeader } from '../components/ui';
-import { openScreen } from '../navigation/actions';
-import { useIsOffline } from '../stores/connectionStore';
-import { useCrews } from '../stores/crewsStore';
+import { openScreen } from '../navigation/routes/navigation';
+import { useCrews } from '../stores/crews/crewsStore';
+import { useIsOffline } from '../stores/sync/connectionStore';
 import { spacing } from '../theme';
 
 const SECTIONS = [
@@ -14,7 +14,7 @@ const SECTIONS = [
   { value: 'finished', label: 'Finished' },
 ] as const;
 
-export default function ChallengesScreen(): ReactElement {
+export function ChallengesScreen(): ReactElement {
   const [section, setSection] = useState<(typeof SECTIONS)[number]['value']>('active');
   const hasCrew = useCrews().length > 0;
   const isOffline = useIsOffline();

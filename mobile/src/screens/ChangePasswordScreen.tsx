@@ -7,14 +7,14 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { changePassword } from '../actions/account/sessionActions';
 import { CodeField } from '../components/auth/CodeField';
 import { PasswordField } from '../components/auth/PasswordField';
 import { ResendCodeButton } from '../components/auth/ResendCodeButton';
 import { Screen, ScreenHeader, SubmitButton, Text } from '../components/ui';
-import { useFormSubmit } from '../hooks/useFormSubmit';
-import { goBack } from '../navigation/actions';
-import { getCurrentUser } from '../stores/authStore';
-import { changePassword } from '../stores/sessionActions';
+import { useFormSubmit } from '../hooks/ui/useFormSubmit';
+import { goBack } from '../navigation/routes/navigation';
+import { getCurrentUser } from '../stores/account/authStore';
 
 const baseSchema = z.object({
   password: passwordSchema,
@@ -29,7 +29,7 @@ const FORM_SCHEMAS = {
   code: baseSchema.extend({ code: emailCodeSchema }),
 };
 
-export default function ChangePasswordScreen(): ReactElement {
+export function ChangePasswordScreen(): ReactElement {
   const [{ email, hasPassword }] = useState(getCurrentUser);
   const [credentialField, setCredentialField] = useState<keyof typeof FORM_SCHEMAS>(
     hasPassword ? 'currentPassword' : 'none',

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { ComparisonPanel } from '../components/compare/ComparisonPanel';
 import { MateSelector } from '../components/compare/MateSelector';
+import { useComparedMate } from '../components/compare/useComparison';
 import { CrewRequiredState } from '../components/crews/CrewRequiredState';
 import { Screen, ScreenHeader } from '../components/ui';
-import { useComparedMate } from '../hooks/useComparison';
-import type { ScreenProps } from '../navigation/screens';
-import { useComparisonStore } from '../stores/comparisonStore';
+import type { ScreenProps } from '../navigation/routes/screenParams';
+import { useComparisonStore } from '../stores/compare/comparisonStore';
 
-export default function CompareScreen({ params }: ScreenProps<'Compare'>): ReactElement {
+export function CompareScreen({ params }: ScreenProps<'Compare'>): ReactElement {
   const [selectedId, setSelectedId] = useState(params?.userId);
   const mate = useComparedMate(selectedId);
   const selectMate = (mateId: string): void => {

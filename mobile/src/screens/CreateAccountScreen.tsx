@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { CodeRequestForm } from '../components/auth/CodeRequestForm';
 import { Button } from '../components/ui';
-import { replaceScreen } from '../navigation/actions';
+import { replaceScreen } from '../navigation/routes/navigation';
 
-export default function CreateAccountScreen(): ReactElement {
+export function CreateAccountScreen(): ReactElement {
   return (
     <CodeRequestForm
       title="Create your account"

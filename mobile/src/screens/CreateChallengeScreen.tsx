@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { ChallengeForm } from '../components/challenges/ChallengeForm';
 import { CrewRequiredState } from '../components/crews/CrewRequiredState';
 import { Screen, ScreenHeader } from '../components/ui';
-import type { ScreenProps } from '../navigation/screens';
-import { useCrew, useCrews } from '../stores/crewsStore';
-import { useSelectedCrewId } from '../stores/weeksStore';
+import type { ScreenProps } from '../navigation/routes/screenParams';
+import { useCrew, useCrews } from '../stores/crews/crewsStore';
+import { useSelectedCrewId } from '../stores/weeks/weeksStore';
 
-export default function CreateChallengeScreen({
+export function CreateChallengeScreen({
   params: { crewId, opponentId } = {},
 }: ScreenProps<'CreateChallenge'>): ReactElement {
   const crews = useCrews();

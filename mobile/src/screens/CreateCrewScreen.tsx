@@ -3,16 +3,16 @@ import { newCrewSchema } from '@rackmates/core/models/crews';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { CREW_NAME_FIELD } from '../components/crews/crewFields';
+import { useEnterCrew } from '../components/crews/useEnterCrew';
 import { WeeklyGoalField } from '../components/crews/WeeklyGoalField';
 import { FormTextField, Screen, ScreenHeader, SubmitButton } from '../components/ui';
-import { useEnterCrew } from '../hooks/useEnterCrew';
-import { useFormSubmit } from '../hooks/useFormSubmit';
+import { useFormSubmit } from '../hooks/ui/useFormSubmit';
 import { getServices } from '../services/appServices';
-import { createCrew } from '../stores/crewActions';
+import { createCrew } from '../stores/crews/crewMutations';
 
 const DEFAULT_WEEKLY_GOAL = 3;
 
-export default function CreateCrewScreen(): ReactElement {
+export function CreateCrewScreen(): ReactElement {
   // One id for every attempt, so that a retry after a lost response creates no second crew.
   const [crewId] = useState(getServices().generateId);
   const form = useForm({

@@ -3,10 +3,10 @@ import { ChatView } from '../components/chat/ChatView';
 import { CrewChatEmptyState } from '../components/crews/CrewChatEmptyState';
 import { CrewChatHeader } from '../components/crews/CrewChatHeader';
 import { UnavailableScreen } from '../components/crews/UnavailableScreen';
-import type { ScreenProps } from '../navigation/screens';
-import { useCrew } from '../stores/crewsStore';
+import type { ScreenProps } from '../navigation/routes/screenParams';
+import { useCrew } from '../stores/crews/crewsStore';
 
-export default function CrewChatScreen({ params }: ScreenProps<'CrewChat'>): ReactElement {
+export function CrewChatScreen({ params }: ScreenProps<'CrewChat'>): ReactElement {
   const crew = useCrew(params.crewId);
   if (!crew) return <UnavailableScreen feature="crew" />;
   return (

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
+import { confirmLeaveCrew } from '../actions/crews/crewDialogs';
 import { CrewDetailsSection } from '../components/crews/CrewDetailsSection';
-import { confirmLeaveCrew } from '../components/crews/crewDialogs';
 import { InviteCard } from '../components/crews/InviteCard';
 import { MemberList } from '../components/crews/MemberList';
 import { UnavailableScreen } from '../components/crews/UnavailableScreen';
 import { Deferred, ListRow, ListSection, Screen, ScreenHeader } from '../components/ui';
-import type { ScreenProps } from '../navigation/screens';
-import { useCrew } from '../stores/crewsStore';
+import type { ScreenProps } from '../navigation/routes/screenParams';
+import { useCrew } from '../stores/crews/crewsStore';
 
-export default function CrewSettingsScreen({ params }: ScreenProps<'CrewSettings'>): ReactElement {
+export function CrewSettingsScreen({ params }: ScreenProps<'CrewSettings'>): ReactElement {
   const crew = useCrew(params.crewId);
   if (!crew) return <UnavailableScreen feature="crew" />;
   return (

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { UnavailableScreen } from '../components/crews/UnavailableScreen';
 import { Deferred, Screen, ScreenHeader } from '../components/ui';
 import { WeekHistoryList } from '../components/weeks/WeekHistoryList';
-import { useCrewWeek } from '../hooks/useCrewWeek';
-import type { ScreenProps } from '../navigation/screens';
+import { useCrewWeek } from '../hooks/crews/useCrewWeek';
+import type { ScreenProps } from '../navigation/routes/screenParams';
 
-export default function CrewWeeksScreen({ params }: ScreenProps<'CrewWeeks'>): ReactElement {
+export function CrewWeeksScreen({ params }: ScreenProps<'CrewWeeks'>): ReactElement {
   const week = useCrewWeek(params.crewId);
   if (!week) return <UnavailableScreen feature="crew" />;
   return (

@@ -3,9 +3,9 @@ import { DirectThreadList } from '../components/chat/DirectThreadList';
 import { CrewCard } from '../components/crews/CrewCard';
 import { AccountEmptyState } from '../components/sync/AccountEmptyState';
 import { Button, Deferred, Notice, Row, Screen, ScreenHeader } from '../components/ui';
-import { openScreen } from '../navigation/actions';
-import { useIsOffline } from '../stores/connectionStore';
-import { useCrews } from '../stores/crewsStore';
+import { openScreen } from '../navigation/routes/navigation';
+import { useCrews } from '../stores/crews/crewsStore';
+import { useIsOffline } from '../stores/sync/connectionStore';
 
 const openCreateCrew = (): void => openScreen('CreateCrew');
 const openJoinCrew = (): void => openScreen('JoinCrew');
@@ -24,7 +24,7 @@ function NoCrewsState(): ReactElement {
   );
 }
 
-export default function CrewsScreen(): ReactElement {
+export function CrewsScreen(): ReactElement {
   const crews = useCrews();
   const isOffline = useIsOffline();
   const hasCrews = crews.length > 0;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { shareDataExport } from '../actions/import/dataExportActions';
 import { Button, Card, Notice, Screen, ScreenHeader, Text } from '../components/ui';
-import { useIsOffline } from '../stores/connectionStore';
-import { shareDataExport } from '../stores/dataExportActions';
+import { useIsOffline } from '../stores/sync/connectionStore';
 
-export default function DataExportScreen(): ReactElement {
+export function DataExportScreen(): ReactElement {
   const isOffline = useIsOffline();
   return (
     <Screen header={<ScreenHeader title="Export" />}>

@@ -3,6 +3,7 @@ import { DELETE_CONFIRMATION } from '@rackmates/core/models/accounts';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { deleteAccount } from '../actions/account/sessionActions';
 import {
   Button,
   FormTextField,
@@ -13,16 +14,15 @@ import {
   SubmitButton,
   Text,
 } from '../components/ui';
-import { useFormSubmit } from '../hooks/useFormSubmit';
-import { openScreen } from '../navigation/actions';
-import { deleteAccount } from '../stores/sessionActions';
+import { useFormSubmit } from '../hooks/ui/useFormSubmit';
+import { openScreen } from '../navigation/routes/navigation';
 import { DELETED_USER_NAME } from '../utils/userNames';
 
 const formSchema = z.object({
   confirmation: z.string().trim().pipe(z.literal(DELETE_CONFIRMATION)),
 });
 
-export default function DeleteAccountScreen(): ReactElement {
+export function DeleteAccountScreen(): ReactElement {
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { confirmation: '' } });
   const submit = useFormSubmit(form, deleteAccount);
   return (

@@ -7,12 +7,12 @@ import { useState, type ReactElement } from 'react';
 import { InventoryGrid } from '../components/cosmetics/InventoryGrid';
 import { ReadyDrop } from '../components/drops/ReadyDrop';
 import { RevealedDrop } from '../components/drops/RevealedDrop';
+import { useDropOpening } from '../components/drops/useDropOpening';
 import { WeekDrops } from '../components/drops/WeekDrops';
 import { FirstDownloadState } from '../components/sync/FirstDownloadState';
 import { Notice, Screen, ScreenHeader, Text } from '../components/ui';
-import { useAccountDataStatus } from '../hooks/useAccountDataStatus';
-import { useDropOpening } from '../hooks/useDropOpening';
-import { useIsOffline } from '../stores/connectionStore';
+import { useAccountDataStatus } from '../hooks/sync/useAccountDataStatus';
+import { useIsOffline } from '../stores/sync/connectionStore';
 
 function LoadedDropsScreen(): ReactElement {
   const [kind, setKind] = useState<CosmeticKind>('color');
@@ -53,7 +53,7 @@ function LoadedDropsScreen(): ReactElement {
   );
 }
 
-export default function DropsScreen(): ReactElement {
+export function DropsScreen(): ReactElement {
   if (useAccountDataStatus() === 'loaded') return <LoadedDropsScreen />;
   return (
     <Screen header={<ScreenHeader title="Drops" />}>

@@ -1,15 +1,14 @@
 import { useState, type ReactElement } from 'react';
+import { verifyCode } from '../actions/account/signIn';
 import { CodeForm } from '../components/auth/CodeForm';
 import { RedirectToWelcome } from '../components/auth/RedirectToWelcome';
 import { Button, EmptyState, Screen } from '../components/ui';
-import { goBack, replaceScreen } from '../navigation/actions';
-import type { ScreenProps } from '../navigation/screens';
-import { useSignInStore, verifyCode } from '../stores/signInStore';
-import { showToast } from '../stores/toastStore';
+import { goBack, replaceScreen } from '../navigation/routes/navigation';
+import type { ScreenProps } from '../navigation/routes/screenParams';
+import { useSignInStore } from '../stores/account/signInStore';
+import { showToast } from '../stores/overlays/toastStore';
 
-export default function EmailCodeScreen({
-  params: { purpose },
-}: ScreenProps<'EmailCode'>): ReactElement {
+export function EmailCodeScreen({ params: { purpose } }: ScreenProps<'EmailCode'>): ReactElement {
   const [{ codeEmail }] = useState(useSignInStore.getState);
   const [hasNoAccount, setHasNoAccount] = useState(false);
   if (codeEmail === null) return <RedirectToWelcome />;

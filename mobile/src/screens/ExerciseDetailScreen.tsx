@@ -4,14 +4,12 @@ import { describeExercise } from '../components/exercises/exerciseLabels';
 import { ExerciseSessionList } from '../components/history/ExerciseSessionList';
 import { ExerciseProgress } from '../components/records/ExerciseProgress';
 import { Deferred, Screen, ScreenHeader, SectionChips } from '../components/ui';
-import type { ScreenProps } from '../navigation/screens';
-import { useExercise } from '../stores/exercisesStore';
+import type { ScreenProps } from '../navigation/routes/screenParams';
+import { useExercise } from '../stores/exercises/exercisesStore';
 
 const SECTIONS = ['Progress', 'History'] as const;
 
-export default function ExerciseDetailScreen({
-  params,
-}: ScreenProps<'ExerciseDetail'>): ReactElement {
+export function ExerciseDetailScreen({ params }: ScreenProps<'ExerciseDetail'>): ReactElement {
   const exercise = useExercise(params.exerciseId);
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('Progress');
   const hasProgress = hasRecords(exercise.trackingType);

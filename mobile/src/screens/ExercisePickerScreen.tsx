@@ -4,13 +4,13 @@ import { CustomExerciseSheet } from '../components/exercises/CustomExerciseSheet
 import { ExerciseFilterBar } from '../components/exercises/ExerciseFilterBar';
 import { ExerciseList } from '../components/exercises/ExerciseList';
 import type { ExerciseFilter } from '../components/exercises/pickerRows';
+import { useExerciseSelection } from '../components/exercises/useExerciseSelection';
 import { Button, Notice, Screen, ScreenHeader } from '../components/ui';
-import { useExerciseSelection } from '../hooks/useExerciseSelection';
 import { formatCount } from '../utils/format';
 
 const EMPTY_FILTER: ExerciseFilter = { query: '', muscleGroup: null, barType: null };
 
-export default function ExercisePickerScreen(): ReactElement {
+export function ExercisePickerScreen(): ReactElement {
   const { options, selectedIds, selectExercise, confirmSelection } = useExerciseSelection();
   const [filter, setFilter] = useState({ ...EMPTY_FILTER, query: options?.initialQuery ?? '' });
   // The first frame has no list, so the screen opens and typing paints before the rows render.

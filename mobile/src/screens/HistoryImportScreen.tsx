@@ -5,9 +5,9 @@ import { ImportProgress } from '../components/import/ImportProgress';
 import { ImportQuestionStep } from '../components/import/ImportQuestionStep';
 import { ImportStartStep } from '../components/import/ImportStartStep';
 import { Screen, ScreenHeader } from '../components/ui';
-import { resetImportFlow, useImportFlowStore } from '../stores/importFlowStore';
+import { resetImportFlow, useImportFlowStore } from '../stores/import/importFlowStore';
 
-export default function HistoryImportScreen(): ReactElement {
+export function HistoryImportScreen(): ReactElement {
   const flow = useImportFlowStore();
   useEffect(() => resetImportFlow, []);
   const header = (

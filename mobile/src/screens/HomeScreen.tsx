@@ -6,7 +6,7 @@ import { SyncStatusNotice } from '../components/sync/SyncStatusNotice';
 import { ErrorBoundary, Screen, ScreenHeader } from '../components/ui';
 import { StreakPill } from '../components/weeks/StreakPill';
 
-export default function HomeScreen(): ReactElement {
+export function HomeScreen(): ReactElement {
   return (
     <Screen
       header={

@@ -3,13 +3,13 @@ import { crewRoutes } from '@rackmates/core/models/crews';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { CREW_CODE_FIELD } from '../components/crews/crewFields';
+import { useEnterCrew } from '../components/crews/useEnterCrew';
 import { FormTextField, Screen, ScreenHeader, SubmitButton, Text } from '../components/ui';
-import { useEnterCrew } from '../hooks/useEnterCrew';
-import { useFormSubmit } from '../hooks/useFormSubmit';
-import type { ScreenProps } from '../navigation/screens';
-import { joinCrew } from '../stores/crewActions';
+import { useFormSubmit } from '../hooks/ui/useFormSubmit';
+import type { ScreenProps } from '../navigation/routes/screenParams';
+import { joinCrew } from '../stores/crews/crewMutations';
 
-export default function JoinCrewScreen({ params }: ScreenProps<'JoinCrew'>): ReactElement {
+export function JoinCrewScreen({ params }: ScreenProps<'JoinCrew'>): ReactElement {
   const form = useForm({
     resolver: zodResolver(crewRoutes.joinCrew.body),
     defaultValues: { code: params?.code ?? '' },

@@ -2,14 +2,12 @@ import { profileRoutes } from '@rackmates/core/models/profiles';
 import type { ReactElement } from 'react';
 import { MemberProfile } from '../components/profile/MemberProfile';
 import { EmptyState, ErrorState, LoadingState, Screen, ScreenHeader } from '../components/ui';
-import { useApiQuery } from '../hooks/useApiQuery';
-import type { ScreenProps } from '../navigation/screens';
+import { useApiQuery } from '../hooks/sync/useApiQuery';
+import type { ScreenProps } from '../navigation/routes/screenParams';
 import { isNotFoundError } from '../services/requestErrors';
-import { usePublicUser } from '../stores/crewsStore';
+import { usePublicUser } from '../stores/crews/crewsStore';
 
-export default function MemberProfileScreen({
-  params,
-}: ScreenProps<'MemberProfile'>): ReactElement {
+export function MemberProfileScreen({ params }: ScreenProps<'MemberProfile'>): ReactElement {
   const { data: profile, error, refetch } = useApiQuery(profileRoutes.getProfile, { params });
   const knownUser = usePublicUser(params.userId);
   const isPrivate = isNotFoundError(error);

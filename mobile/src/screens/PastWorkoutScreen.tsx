@@ -10,10 +10,10 @@ import {
   ScreenHeader,
 } from '../components/ui';
 import { PastWorkoutEditor } from '../components/workout/past/PastWorkoutEditor';
-import { useApiQuery } from '../hooks/useApiQuery';
-import { replaceScreen } from '../navigation/actions';
-import type { ScreenProps } from '../navigation/screens';
-import { useWorkout } from '../stores/workoutsStore';
+import { useApiQuery } from '../hooks/sync/useApiQuery';
+import { replaceScreen } from '../navigation/routes/navigation';
+import type { ScreenProps } from '../navigation/routes/screenParams';
+import { useWorkout } from '../stores/workout/workoutsStore';
 
 function WorkoutInProgressState(): ReactElement {
   return (
@@ -49,7 +49,7 @@ function StoredWorkoutLoader({ workoutId }: { workoutId: string }): ReactElement
   );
 }
 
-export default function PastWorkoutScreen({ params }: ScreenProps<'PastWorkout'>): ReactElement {
+export function PastWorkoutScreen({ params }: ScreenProps<'PastWorkout'>): ReactElement {
   return params?.workoutId ? (
     <StoredWorkoutLoader workoutId={params.workoutId} />
   ) : (

@@ -1,13 +1,17 @@
 import { useEffect, type ReactElement } from 'react';
+import {
+  resumeInterruptedScan,
+  setPlanInputStep,
+  usePlanInputStore,
+} from '../actions/plan-import/planScanning';
 import { PlanPreviewStep } from '../components/plan-import/PlanPreviewStep';
 import { PlanScanningStep } from '../components/plan-import/PlanScanningStep';
 import { PlanSourceStep } from '../components/plan-import/PlanSourceStep';
 import { PlanTypingStep } from '../components/plan-import/PlanTypingStep';
-import { usePlanDraftStore } from '../stores/planImportStore';
-import { resumeInterruptedScan, setPlanInputStep, usePlanInputStore } from '../stores/planScanning';
-import { showErrorToast } from '../stores/toastStore';
+import { showErrorToast } from '../stores/overlays/toastStore';
+import { usePlanDraftStore } from '../stores/plan-import/planImportStore';
 
-export default function PlanImportScreen(): ReactElement {
+export function PlanImportScreen(): ReactElement {
   const step = usePlanInputStore((state) => state.step);
   const draft = usePlanDraftStore((state) => state.draft);
   useEffect(() => {

@@ -5,7 +5,7 @@ import { OwnRanksSection } from '../components/profile/OwnRanksSection';
 import { OwnRecordsSection } from '../components/profile/OwnRecordsSection';
 import { FirstDownloadState } from '../components/sync/FirstDownloadState';
 import { Screen, SectionChips } from '../components/ui';
-import { useAccountDataStatus } from '../hooks/useAccountDataStatus';
+import { useAccountDataStatus } from '../hooks/sync/useAccountDataStatus';
 
 const SECTIONS = ['Ranks', 'Records', 'History'] as const;
 type Section = (typeof SECTIONS)[number];
@@ -21,7 +21,7 @@ const SectionContent = memo(function SectionContent({
   return section === 'Ranks' ? <OwnRanksSection /> : <OwnRecordsSection />;
 });
 
-export default function ProfileScreen(): ReactElement {
+export function ProfileScreen(): ReactElement {
   const [selectedSection, setSelectedSection] = useState<Section>('Ranks');
   // The tab or chip responds to a tap before the section's modules are evaluated and rendered.
   const section = useDeferredValue<Section | null>(selectedSection, null);

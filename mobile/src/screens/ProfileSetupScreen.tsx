@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { ProfileSetupForm } from '../components/auth/ProfileSetupForm';
 import { RedirectToWelcome } from '../components/auth/RedirectToWelcome';
-import { useSignInStore } from '../stores/signInStore';
+import { useSignInStore } from '../stores/account/signInStore';
 
-export default function ProfileSetupScreen(): ReactElement {
+export function ProfileSetupScreen(): ReactElement {
   const [{ codeEmail, signUpToken }] = useState(useSignInStore.getState);
   return codeEmail === null || signUpToken === null ? (
     <RedirectToWelcome />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { CodeRequestForm } from '../components/auth/CodeRequestForm';
 
-export default function ResetPasswordScreen(): ReactElement {
+export function ResetPasswordScreen(): ReactElement {
   return (
     <CodeRequestForm
       title="Reset your password"

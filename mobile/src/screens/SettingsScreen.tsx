@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { openServerPage } from '../actions/account/openServerPage';
 import { DataSection } from '../components/settings/DataSection';
 import { DeviceSettingsRows } from '../components/settings/DeviceSettingsRows';
 import { ProfileSection } from '../components/settings/ProfileSection';
@@ -7,10 +8,9 @@ import { SignOutRow } from '../components/settings/SignOutRow';
 import { TrainingRows } from '../components/settings/TrainingRows';
 import { Deferred, ListRow, ListSection, Screen, ScreenHeader } from '../components/ui';
 import { GoalReminderRow } from '../components/weeks/GoalReminderRow';
-import { openScreen } from '../navigation/actions';
-import { openServerPage } from '../navigation/openServerPage';
+import { openScreen } from '../navigation/routes/navigation';
 
-export default function SettingsScreen(): ReactElement {
+export function SettingsScreen(): ReactElement {
   return (
     <Screen header={<ScreenHeader title="Settings" />}>
       <ProfileSection />

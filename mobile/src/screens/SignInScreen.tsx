@@ -3,14 +3,14 @@ import { passwordCredentialsSchema } from '@rackmates/core/models/auth';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { signInWithPassword } from '../actions/account/signIn';
+import { startCodeEntry } from '../actions/account/startCodeEntry';
 import { AuthScreen } from '../components/auth/AuthScreen';
 import { EmailField } from '../components/auth/EmailField';
 import { PasswordField } from '../components/auth/PasswordField';
-import { startCodeEntry } from '../components/auth/startCodeEntry';
 import { Button, ChipGroup, SubmitButton, type ChipOption } from '../components/ui';
-import { useFormSubmit } from '../hooks/useFormSubmit';
-import { openScreen } from '../navigation/actions';
-import { signInWithPassword } from '../stores/signInStore';
+import { useFormSubmit } from '../hooks/ui/useFormSubmit';
+import { openScreen } from '../navigation/routes/navigation';
 
 type SignInMethod = 'code' | 'password';
 
@@ -20,7 +20,7 @@ const METHOD_OPTIONS: ChipOption<SignInMethod>[] = [
 ];
 const codeRequestSchema = passwordCredentialsSchema.extend({ password: z.string() });
 
-export default function SignInScreen(): ReactElement {
+export function SignInScreen(): ReactElement {
   const [method, setMethod] = useState<SignInMethod>('code');
   const usesPassword = method === 'password';
   const form = useForm({

@@ -3,12 +3,12 @@ import { ImportPlanRow } from '../components/splits/ImportPlanRow';
 import { NameField } from '../components/splits/NameField';
 import { SplitDaysEditor } from '../components/splits/SplitDaysEditor';
 import { StarterSplitList } from '../components/splits/StarterSplitList';
+import { DEFAULT_SPLIT_NAME, useSplitBuilder } from '../components/splits/useSplitBuilder';
 import { AccountEmptyState } from '../components/sync/AccountEmptyState';
 import { Button, Deferred, ListSection, Screen, ScreenHeader } from '../components/ui';
-import { DEFAULT_SPLIT_NAME, useSplitBuilder } from '../hooks/useSplitBuilder';
-import { goBack, openScreen } from '../navigation/actions';
-import type { ScreenProps } from '../navigation/screens';
-import { activateSplit, useActiveSplit } from '../stores/splitsStore';
+import { goBack, openScreen } from '../navigation/routes/navigation';
+import type { ScreenProps } from '../navigation/routes/screenParams';
+import { activateSplit, useActiveSplit } from '../stores/splits/splitsStore';
 
 function BuilderFooter({ splitId }: { splitId: string }): ReactElement {
   if (useActiveSplit()?.id === splitId) return <Button label="Done" onPress={goBack} />;
@@ -36,7 +36,7 @@ function MissingSplitState(): ReactElement {
   );
 }
 
-export default function SplitBuilderScreen({ params }: ScreenProps<'SplitBuilder'>): ReactElement {
+export function SplitBuilderScreen({ params }: ScreenProps<'SplitBuilder'>): ReactElement {
   const { split, updateContent, updateDays } = useSplitBuilder(params?.splitId);
   const header = (
     <ScreenHeader title="Split builder" subtitle={split && 'Changes save as you go'} />

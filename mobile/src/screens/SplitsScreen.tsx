@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
+import { checkSplitLimit } from '../actions/splits/splitActions';
 import { ImportPlanRow } from '../components/splits/ImportPlanRow';
 import { SplitCard } from '../components/splits/SplitCard';
 import { AccountEmptyState } from '../components/sync/AccountEmptyState';
 import { Button, ListRow, ListSection, Screen, ScreenHeader } from '../components/ui';
-import { openScreen } from '../navigation/actions';
-import { checkSplitLimit } from '../stores/splitActions';
-import { useSplits } from '../stores/splitsStore';
+import { openScreen } from '../navigation/routes/navigation';
+import { useSplits } from '../stores/splits/splitsStore';
 
 function openNewSplit(): void {
   if (checkSplitLimit()) openScreen('SplitBuilder');
@@ -24,7 +24,7 @@ function NoSplitsState(): ReactElement {
   );
 }
 
-export default function SplitsScreen(): ReactElement {
+export function SplitsScreen(): ReactElement {
   const splits = useSplits();
   return (
     <Screen

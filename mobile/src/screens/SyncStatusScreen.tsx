@@ -3,9 +3,9 @@ import { FailedItemCard } from '../components/sync/FailedItemCard';
 import { PendingItemList } from '../components/sync/PendingItemList';
 import { StorageErrorCards } from '../components/sync/StorageErrorCards';
 import { Button, EmptyState, Screen, ScreenHeader } from '../components/ui';
-import { syncPendingItems, useSyncStatusStore } from '../stores/syncStatusStore';
+import { syncPendingItems, useSyncStatusStore } from '../stores/sync/syncStatusStore';
 
-export default function SyncStatusScreen(): ReactElement {
+export function SyncStatusScreen(): ReactElement {
   const { items, hasFailedWrites, unreadableCount } = useSyncStatusStore();
   const failedItems = items.filter(({ status }) => status === 'failed');
   const waitingItems = items.filter(({ status }) => status !== 'failed');

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSessionRevocation } from '../components/auth/useSessionRevocation';
 import { WelcomeFeatures } from '../components/auth/WelcomeFeatures';
 import { WelcomeHero } from '../components/auth/WelcomeHero';
 import { Button, Column, Notice, Screen, Text } from '../components/ui';
-import { useSessionRevocation } from '../hooks/useSessionRevocation';
-import { openScreen } from '../navigation/actions';
+import { openScreen } from '../navigation/routes/navigation';
 import { USER_MESSAGE_BY_ERROR_CODE } from '../services/errorMessages';
-import { useAuthStore, type CloseReason } from '../stores/authStore';
+import { useAuthStore, type CloseReason } from '../stores/account/authStore';
 
 const NOTICES_BY_CLOSE_REASON: Record<CloseReason, string | null> = {
   signOut: null,
@@ -14,7 +14,7 @@ const NOTICES_BY_CLOSE_REASON: Record<CloseReason, string | null> = {
   accountDeleted: USER_MESSAGE_BY_ERROR_CODE.account_deleted,
 };
 
-export default function WelcomeScreen(): ReactElement {
+export function WelcomeScreen(): ReactElement {
   const notice = useAuthStore(
     ({ closeReason }) => closeReason && NOTICES_BY_CLOSE_REASON[closeReason],
   );

@@ -1,22 +1,10 @@
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { QueryClient } from '@tanstack/react-query';
 
 /** A failed read shows its retry state at once; every query is refetched on reconnect. */
-export const queryClient = new QueryClient({
-  defaultOptions: {
-    queries: { networkMode: 'always', retry: false },
-    mutations: { networkMode: 'always' },
-  },
-});
-
-/** Refetches the mounted queries under `queryKey`, or all of them. */
-export function restartQueries(queryKey?: QueryKey): void {
-  // Invalidation alone joins a first fetch that is in flight, whose response may predate the change.
-  void queryClient
-    .cancelQueries({ queryKey })
-    .then(() => queryClient.invalidateQueries({ queryKey }));
-}
-
-/** Refetches the mounted queries whose key starts with the path of one of `routes`. */
-export function invalidateRoutes(...routes: { path: string }[]): void {
-  for (const { path } of routes) restartQueries([path]);
-}
+export const createQueryClient = (): QueryClient =>
+  new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false },
+      mutations: { networkMode: 'always' },
+    },
+  });

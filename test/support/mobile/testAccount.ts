@@ -1,7 +1,10 @@
 import { afterEach, jest } from '@jest/globals';
 import type { User } from '@rackmates/core/models/users';
+import {
+  endAccountSession,
+  startAccountSession,
+} from '@rackmates/mobile/src/actions/account/accountLifecycle';
 import { installServices, type AppServices } from '@rackmates/mobile/src/services/appServices';
-import { closeAccount, openAccount } from '@rackmates/mobile/src/stores/accountLifecycle';
 import { cleanup } from '@testing-library/react-native';
 import { TEST_START_TIME } from '../../factories/time';
 import { buildUser } from '../../factories/users';
@@ -9,7 +12,7 @@ import { createTestServices } from './testServices';
 
 afterEach(async () => {
   await cleanup();
-  await closeAccount('accountDeleted');
+  await endAccountSession('accountDeleted');
 });
 
 /** Signs in on an offline device with every feature started and the fake timers at `TEST_START_TIME`. */
@@ -20,6 +23,6 @@ export async function openTestAccount(
   jest.setSystemTime(TEST_START_TIME);
   const services = createTestServices(serviceOverrides);
   installServices(services);
-  await openAccount({ token: 'test-token', user });
+  await startAccountSession({ token: 'test-token', user });
   return { services, user };
 }

@@ -1,6 +1,6 @@
 import type { Message } from '@rackmates/core/models/messages';
-import { getChatClient } from '@rackmates/mobile/src/stores/chatStore';
-import { useCrewsStore } from '@rackmates/mobile/src/stores/crewsStore';
+import { getSession } from '@rackmates/mobile/src/stores/account/accountSession';
+import { useCrewsStore } from '@rackmates/mobile/src/stores/crews/crewsStore';
 import { buildCrew, buildCrewMember } from '../../factories/crews';
 import { buildMessage, buildThread } from '../../factories/messages';
 import { openTestAccount } from './testAccount';
@@ -12,7 +12,7 @@ export async function openTestCrew() {
   const maya = buildCrewMember({ displayName: 'Maya' });
   const crew = buildCrew({ members: [owner, maya] });
   useCrewsStore.setState({ crews: [crew] });
-  await getChatClient().applyBootstrap({ threads: [buildThread({ id: crew.id })] });
+  await getSession().chatClient.applyBootstrap({ threads: [buildThread({ id: crew.id })] });
   let sequence = 0;
 
   function receiveMessage(fields: Partial<Message> = {}): void {

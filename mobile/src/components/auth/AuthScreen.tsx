@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { goBack } from '../../navigation/actions';
+import { goBack } from '../../navigation/routes/navigation';
 import { sizes, spacing } from '../../theme';
 import { Column, Deferred, IconButton, Logo, Row, Screen, Text } from '../ui';
 

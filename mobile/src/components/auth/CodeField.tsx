@@ -7,7 +7,7 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { colors, layoutStyles, radii, sizes } from '../../theme';
 import { Column, FieldError, FieldLabel, Row, Text } from '../ui';
 

@@ -7,7 +7,7 @@ import {
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useFormSubmit } from '../../hooks/ui/useFormSubmit';
 import { SubmitButton, Text } from '../ui';
 import { AuthScreen } from './AuthScreen';
 import { CodeField } from './CodeField';

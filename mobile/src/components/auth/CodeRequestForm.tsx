@@ -2,12 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { authRoutes } from '@rackmates/core/models/auth';
 import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import type { CodePurpose } from '../../navigation/screens/accountScreens';
+import { startCodeEntry } from '../../actions/account/startCodeEntry';
+import { useFormSubmit } from '../../hooks/ui/useFormSubmit';
+import type { CodePurpose } from '../../navigation/routes/screenParams';
 import { SubmitButton } from '../ui';
 import { AuthScreen } from './AuthScreen';
 import { EmailField } from './EmailField';
-import { startCodeEntry } from './startCodeEntry';
 
 interface CodeRequestFormProps {
   title: string;

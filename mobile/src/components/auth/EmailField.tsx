@@ -6,7 +6,7 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import { useSignInStore } from '../../stores/signInStore';
+import { useSignInStore } from '../../stores/account/signInStore';
 import { TextField } from '../ui';
 
 interface EmailFieldProps<Values extends FieldValues, Output> {

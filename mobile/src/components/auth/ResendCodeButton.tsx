@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { requestCode } from '../../stores/signInStore';
-import { showToast } from '../../stores/toastStore';
+import { requestCode } from '../../actions/account/signIn';
+import { showToast } from '../../stores/overlays/toastStore';
 import { Button } from '../ui';
 
 interface ResendCodeButtonProps {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { usePressGuard } from '../../hooks/usePressGuard';
-import { openServerPage } from '../../navigation/openServerPage';
+import { openServerPage } from '../../actions/account/openServerPage';
+import { usePressGuard } from '../../hooks/ui/usePressGuard';
 import { layoutStyles } from '../../theme';
 import { IconButton, Notice, Row, Text } from '../ui';
 

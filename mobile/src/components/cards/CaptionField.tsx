@@ -1,9 +1,9 @@
 import { MAX_CAPTION_LENGTH } from '@rackmates/core/models/limits';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { CardEditorState } from '../../hooks/useCardEditor';
 import { sizes } from '../../theme';
 import { TextField } from '../ui';
+import type { CardEditorState } from './useCardEditor';
 
 const EXPANDED_LINE_COUNT = 4;
 

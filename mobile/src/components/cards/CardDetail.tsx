@@ -2,10 +2,8 @@ import type { Card } from '@rackmates/core/models/cards';
 import { createCardTemplate, isCardAvailable } from '@rackmates/core/rules/cardStats';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useCardWidth } from '../../hooks/useCardWidth';
-import { useStorySharing } from '../../hooks/useStorySharing';
-import { useCurrentUserId } from '../../stores/authStore';
-import { startWorkout } from '../../stores/workoutLifecycle';
+import { startWorkout } from '../../actions/workout/workoutLifecycle';
+import { useCurrentUserId } from '../../stores/account/authStore';
 import { spacing } from '../../theme';
 import {
   Button,
@@ -22,6 +20,8 @@ import { CardBlockView } from './CardBlockView';
 import { CardCanvas } from './CardCanvas';
 import { CardMenu } from './CardMenu';
 import { CardSyncNotice } from './CardSyncNotice';
+import { useCardWidth } from './useCardWidth';
+import { useStorySharing } from './useStorySharing';
 
 function CardOverview({ card }: { card: Card }): ReactElement {
   const cardWidth = useCardWidth(0);

@@ -2,11 +2,7 @@ import type { StickerId } from '@rackmates/core/catalog/stickers';
 import type { Card } from '@rackmates/core/models/cards';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useCardEditor } from '../../hooks/useCardEditor';
-import { useCardWidth } from '../../hooks/useCardWidth';
-import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
-import { useStorySharing } from '../../hooks/useStorySharing';
-import { useCrews } from '../../stores/crewsStore';
+import { useCrews } from '../../stores/crews/crewsStore';
 import { spacing } from '../../theme';
 import { createPlacedSticker } from '../../utils/cardGeometry';
 import { FinishCelebration } from '../records/FinishCelebration';
@@ -20,6 +16,10 @@ import {
   type StickerSelectionProps,
 } from './stickers/EditableStickerLayer';
 import { StickerToolbar } from './stickers/StickerToolbar';
+import { useCardEditor } from './useCardEditor';
+import { useCardWidth } from './useCardWidth';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+import { useStorySharing } from './useStorySharing';
 
 /** The header, tools and footer, which share the screen with the whole card. */
 const CONTROLS_HEIGHT = 280;

@@ -1,7 +1,7 @@
 import type { CardHighlight } from '@rackmates/core/models/cards';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useUnit } from '../../stores/authStore';
+import { useUnit } from '../../stores/account/authStore';
 import { colors, radii, spacing } from '../../theme';
 import { formatSet } from '../../utils/format';
 import { CardText } from './CardText';

@@ -1,12 +1,12 @@
 import type { Card } from '@rackmates/core/models/cards';
 import { createCardTemplate, isCardAvailable } from '@rackmates/core/rules/cardStats';
 import { useState, type ReactElement } from 'react';
-import { goBack, openScreen } from '../../navigation/actions';
-import { useCurrentUserId } from '../../stores/authStore';
-import { getCardSync } from '../../stores/cardsStore';
-import { confirmAction } from '../../stores/dialogStore';
-import { confirmDeleteWorkout } from '../../stores/pastWorkouts';
-import { showToast } from '../../stores/toastStore';
+import { confirmDeleteWorkout } from '../../actions/workout/pastWorkouts';
+import { goBack, openScreen } from '../../navigation/routes/navigation';
+import { getSession } from '../../stores/account/accountSession';
+import { useCurrentUserId } from '../../stores/account/authStore';
+import { confirmAction } from '../../stores/overlays/dialogStore';
+import { showToast } from '../../stores/overlays/toastStore';
 import { ReportSheet } from '../safety/ReportSheet';
 import { SaveAsSplitDaySheet } from '../splits/SaveAsSplitDaySheet';
 import { ActionSheet, IconButton, type SheetAction } from '../ui';
@@ -20,7 +20,7 @@ async function confirmDeleteCard(cardId: string): Promise<void> {
     isDestructive: true,
   });
   if (!isConfirmed) return;
-  getCardSync().deleteCard(cardId);
+  getSession().cardSync.deleteCard(cardId);
   showToast({ message: 'Card deleted' });
 }
 

@@ -3,7 +3,7 @@ import type { Unit } from '@rackmates/core/models/primitives';
 import { selectCardExercises } from '@rackmates/core/rules/cardStats';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useUnit } from '../../stores/authStore';
+import { useUnit } from '../../stores/account/authStore';
 import { colors, layoutStyles, spacing } from '../../theme';
 import {
   formatCount,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { openScreen } from '../../navigation/actions';
+import { openScreen } from '../../navigation/routes/navigation';
 import { USER_MESSAGE_BY_ERROR_CODE } from '../../services/errorMessages';
-import { useCardsStore } from '../../stores/cardsStore';
+import { useCardsStore } from '../../stores/cards/cardsStore';
 import { Button, Notice } from '../ui';
 
 /** Renders nothing once the server has the card's latest change. */

@@ -2,12 +2,12 @@ import type { StickerId } from '@rackmates/core/catalog/stickers';
 import { MAX_STICKERS_PER_CARD } from '@rackmates/core/models/limits';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { CardEditorState } from '../../hooks/useCardEditor';
-import { showToast } from '../../stores/toastStore';
+import { showToast } from '../../stores/overlays/toastStore';
 import { spacing } from '../../theme';
 import { ActionSheet, Button, Row } from '../ui';
 import { SongSheet } from './SongSheet';
 import { StickerPickerSheet } from './stickers/StickerPickerSheet';
+import type { CardEditorState } from './useCardEditor';
 
 const TOOLS = [
   { label: 'Selfie', icon: 'photo-camera' },

@@ -3,8 +3,8 @@ import { useQuery } from '@tanstack/react-query';
 import { Image, type ImageProps, type ImageSource } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { getServices } from '../../services/appServices';
-import { getCardSync } from '../../stores/cardsStore';
-import { useIsOffline } from '../../stores/connectionStore';
+import { getSession } from '../../stores/account/accountSession';
+import { useIsOffline } from '../../stores/sync/connectionStore';
 
 interface MediaImageProps extends Pick<ImageProps, 'style' | 'onDisplay' | 'onError'> {
   mediaId: string;
@@ -13,7 +13,7 @@ interface MediaImageProps extends Pick<ImageProps, 'style' | 'onDisplay' | 'onEr
 
 /** Prefers the device's own copy. The token travels in a header, so no URL or log ever holds it. */
 async function resolveImageSource(mediaId: string, size: MediaSize): Promise<ImageSource> {
-  const fileUri = await getCardSync().findFileUri(mediaId);
+  const fileUri = await getSession().cardSync.findFileUri(mediaId);
   if (fileUri) return { uri: fileUri };
   const { buildUrl, getAuthHeaders } = getServices().apiClient;
   return {
@@ -23,13 +23,16 @@ async function resolveImageSource(mediaId: string, size: MediaSize): Promise<Ima
 }
 
 export function MediaImage({ mediaId, size, onError, ...props }: MediaImageProps): ReactElement {
-  const { data: source } = useQuery({
-    queryKey: [mediaRoutes.getMedia.path, { mediaId, size }],
-    queryFn: () => resolveImageSource(mediaId, size),
-    // Resolved once while it is shown; the device's copy may be gone by the next time.
-    staleTime: 'static',
-    gcTime: 0,
-  });
+  const { data: source } = useQuery(
+    {
+      queryKey: [mediaRoutes.getMedia.path, { mediaId, size }],
+      queryFn: () => resolveImageSource(mediaId, size),
+      // Resolved once while it is shown; the device's copy may be gone by the next time.
+      staleTime: 'static',
+      gcTime: 0,
+    },
+    getSession().queryClient,
+  );
   const isOffline = useIsOffline();
   const [hasFailed, setHasFailed] = useState(false);
   return (

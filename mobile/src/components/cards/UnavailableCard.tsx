@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import type { CardQuery } from '../../hooks/useCard';
 import { EmptyState, ErrorState, LoadingState } from '../ui';
+import type { CardQuery } from './useCard';
 
 /** What a card screen shows instead of a card that is loading, failed to load, or is gone. */
 export function UnavailableCard({

@@ -4,15 +4,11 @@ import { addDays } from '@rackmates/core/rules/calendar';
 import { MAX_START_DELAY_DAYS } from '@rackmates/core/rules/challengeActions';
 import { DAYS_PER_WEEK } from '@rackmates/core/rules/weeks';
 import { useState, type ReactElement } from 'react';
-import {
-  getCreatorDate,
-  getStartDateChanges,
-  type ChallengeFieldsProps,
-} from '../../hooks/useChallengeForm';
 import { getNow } from '../../services/appServices';
 import { formatChallengeDuration } from '../../utils/challengeText';
 import { formatRelativeDate } from '../../utils/format';
 import { ChipGroup, DatePickerSheet, FormSection, ListRow, ListSection } from '../ui';
+import { getCreatorDate, getStartDateChanges, type ChallengeFieldsProps } from './useChallengeForm';
 
 const DURATION_OPTIONS = [
   { value: 3, label: '3 days' },

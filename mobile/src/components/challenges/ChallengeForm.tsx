@@ -2,14 +2,14 @@ import { challengeRoutes } from '@rackmates/core/models/challenges';
 import type { Crew } from '@rackmates/core/models/crews';
 import { hasFreeSlot } from '@rackmates/core/rules/challengeActions';
 import type { ReactElement } from 'react';
-import { useApiQuery } from '../../hooks/useApiQuery';
-import { useChallengeForm } from '../../hooks/useChallengeForm';
+import { useApiQuery } from '../../hooks/sync/useApiQuery';
 import { USER_MESSAGE_BY_ERROR_CODE } from '../../services/errorMessages';
-import { useCrew } from '../../stores/crewsStore';
+import { useCrew } from '../../stores/crews/crewsStore';
 import { Deferred, Notice, Screen, ScreenHeader, SubmitButton } from '../ui';
 import { ChallengeDateFields } from './ChallengeDateFields';
 import { ChallengeScopeFields } from './ChallengeScopeFields';
 import { ChallengeTypeFields } from './ChallengeTypeFields';
+import { useChallengeForm } from './useChallengeForm';
 
 interface ChallengeFormProps {
   initialCrew: Crew;

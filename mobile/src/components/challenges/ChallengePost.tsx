@@ -2,10 +2,10 @@ import type { ChallengePostContent, Participant } from '@rackmates/core/models/c
 import type { Unit } from '@rackmates/core/models/primitives';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { openScreen } from '../../navigation/actions';
+import { openScreen } from '../../navigation/routes/navigation';
 import { getNow } from '../../services/appServices';
-import { useCurrentUserId, useUnit } from '../../stores/authStore';
-import { findPublicUser, useCrews } from '../../stores/crewsStore';
+import { useCurrentUserId, useUnit } from '../../stores/account/authStore';
+import { findPublicUser, useCrews } from '../../stores/crews/crewsStore';
 import { layoutStyles, spacing } from '../../theme';
 import {
   describeDecline,

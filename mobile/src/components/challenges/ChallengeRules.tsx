@@ -7,7 +7,7 @@ import {
   MIN_COUNTED_DURATION_SEC,
 } from '@rackmates/core/rules/workoutStats';
 import type { ReactElement } from 'react';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/time/useNow';
 import {
   formatChallengeDates,
   formatChallengeDuration,

@@ -1,10 +1,10 @@
 import type { Crew } from '@rackmates/core/models/crews';
 import type { ReactElement } from 'react';
-import type { ChallengeFieldsProps } from '../../hooks/useChallengeForm';
-import { useCurrentUserId } from '../../stores/authStore';
-import { useBlockedUserIds } from '../../stores/blockedUsersStore';
-import { useCrews } from '../../stores/crewsStore';
+import { useCurrentUserId } from '../../stores/account/authStore';
+import { useCrews } from '../../stores/crews/crewsStore';
+import { useBlockedUserIds } from '../../stores/safety/blockedUsersStore';
 import { ChipGroup, FieldError, FormSection, Notice } from '../ui';
+import type { ChallengeFieldsProps } from './useChallengeForm';
 
 const SCOPE_OPTIONS = [
   { value: 'crew', label: 'Whole crew' },

@@ -3,9 +3,9 @@ import { MINUTE_MS } from '@rackmates/core/rules/calendar';
 import { countEntriesAtTarget } from '@rackmates/core/rules/challengeScores';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useNow } from '../../hooks/useNow';
-import { useCurrentUserId } from '../../stores/authStore';
-import { useCrew } from '../../stores/crewsStore';
+import { useNow } from '../../hooks/time/useNow';
+import { useCurrentUserId } from '../../stores/account/authStore';
+import { useCrew } from '../../stores/crews/crewsStore';
 import { colors, layoutStyles } from '../../theme';
 import {
   describeChallengeStatus,

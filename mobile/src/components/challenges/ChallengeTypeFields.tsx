@@ -5,11 +5,11 @@ import {
 } from '@rackmates/core/models/challenges';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { getTypeChanges, type ChallengeFieldsProps } from '../../hooks/useChallengeForm';
 import { spacing } from '../../theme';
 import { getChallengeLiftName } from '../../utils/challengeText';
 import { clampValue } from '../../utils/clampValue';
 import { Card, ChipGroup, Column, FormSection, Icon, Stepper, Text, type IconName } from '../ui';
+import { getTypeChanges, type ChallengeFieldsProps } from './useChallengeForm';
 
 const TYPE_OPTIONS: {
   type: ChallengeInput['type'];

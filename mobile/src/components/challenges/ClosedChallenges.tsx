@@ -1,6 +1,6 @@
 import { challengeRoutes } from '@rackmates/core/models/challenges';
 import type { ReactElement } from 'react';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { usePagedQuery } from '../../hooks/sync/usePagedQuery';
 import { Button, EmptyState, QueryState } from '../ui';
 import { ChallengeList } from './ChallengeList';
 

@@ -2,9 +2,12 @@ import type { Challenge } from '@rackmates/core/models/challenges';
 import { MINUTE_MS } from '@rackmates/core/rules/calendar';
 import { getInvitationExpiry } from '@rackmates/core/rules/challengeLifecycle';
 import type { ReactElement } from 'react';
-import { useNow } from '../../hooks/useNow';
-import { openScreen } from '../../navigation/actions';
-import { acceptChallenge, confirmDeclineChallenge } from '../../stores/challengeActions';
+import {
+  acceptChallenge,
+  confirmDeclineChallenge,
+} from '../../actions/challenges/challengeActions';
+import { useNow } from '../../hooks/time/useNow';
+import { openScreen } from '../../navigation/routes/navigation';
 import { layoutStyles } from '../../theme';
 import {
   formatChallengeDuration,
@@ -13,8 +16,9 @@ import {
 } from '../../utils/challengeText';
 import { formatShortDate } from '../../utils/format';
 import { DELETED_USER_NAME } from '../../utils/userNames';
-import { Avatar, Button, Card, Column, Row, Text, Touchable } from '../ui';
+import { Button, Card, Column, Row, Text, Touchable } from '../ui';
 import type { ButtonProps } from '../ui/Button';
+import { Avatar } from '../users/Avatar';
 
 interface InvitationButtonsProps extends Pick<ButtonProps, 'size'> {
   challengeId: string;

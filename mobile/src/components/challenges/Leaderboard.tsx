@@ -2,7 +2,7 @@ import type { Challenge, RankedEntry } from '@rackmates/core/models/challenges';
 import type { Unit } from '@rackmates/core/models/primitives';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCurrentUserId, useUnit } from '../../stores/authStore';
+import { useCurrentUserId, useUnit } from '../../stores/account/authStore';
 import { sizes } from '../../theme';
 import { formatScore, getParticipantName } from '../../utils/challengeText';
 import { formatOneRepMax } from '../../utils/format';

@@ -1,7 +1,7 @@
 import { challengeRoutes } from '@rackmates/core/models/challenges';
 import type { ReactElement } from 'react';
-import { useApiQuery } from '../../hooks/useApiQuery';
-import { openScreen } from '../../navigation/actions';
+import { useApiQuery } from '../../hooks/sync/useApiQuery';
+import { openScreen } from '../../navigation/routes/navigation';
 import { Button, EmptyState, QueryState } from '../ui';
 import { ChallengeList } from './ChallengeList';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useInvitations } from '../../hooks/useInvitations';
-import { openScreen } from '../../navigation/actions';
+import { openScreen } from '../../navigation/routes/navigation';
 import { formatCount } from '../../utils/format';
 import { Button } from '../ui';
 import { InvitationCard } from './InvitationCard';
+import { useInvitations } from './useInvitations';
 
 /** Shows the invitation that expires first and links to the others; nothing without one. */
 export function PendingInvitations(): ReactElement | null {

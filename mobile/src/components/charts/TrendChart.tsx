@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { getNow } from '../../services/appServices';
-import { useUnit } from '../../stores/authStore';
+import { useUnit } from '../../stores/account/authStore';
 import { layoutStyles, sizes } from '../../theme';
 import { formatCount, formatShortDate } from '../../utils/format';
 import { Column, Icon, LoadingState, Row, Text } from '../ui';

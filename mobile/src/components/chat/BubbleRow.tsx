@@ -2,7 +2,7 @@ import type { PublicUser } from '@rackmates/core/models/users';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme';
-import { Avatar } from '../ui';
+import { Avatar } from '../users/Avatar';
 import { AVATAR_COLUMN_WIDTH } from './chatLayout';
 
 interface BubbleRowProps {

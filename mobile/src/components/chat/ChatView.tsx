@@ -1,10 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useChatRows } from '../../hooks/useChatRows';
-import { useChatScroll } from '../../hooks/useChatScroll';
-import { useThreadReading } from '../../hooks/useThreadReading';
-import { useThread } from '../../stores/chatStore';
-import { useIsOffline } from '../../stores/connectionStore';
+import { useThread } from '../../stores/chat/chatStore';
+import { useIsOffline } from '../../stores/sync/connectionStore';
 import { radii, spacing } from '../../theme';
 import { ReportSheet } from '../safety/ReportSheet';
 import { Column, Deferred, Notice, Screen } from '../ui';
@@ -14,6 +11,9 @@ import { JumpToLatestButton } from './JumpToLatestButton';
 import { JumpToUnreadButton } from './JumpToUnreadButton';
 import { MessageActionsSheet } from './MessageActionsSheet';
 import { MessageList } from './MessageList';
+import { useChatRows } from './useChatRows';
+import { useChatScroll } from './useChatScroll';
+import { useThreadReading } from './useThreadReading';
 
 interface ChatViewProps {
   threadId: string;

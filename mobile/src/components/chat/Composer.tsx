@@ -6,7 +6,7 @@ import {
   sendMessageDraft,
   setMessageDraft,
   useMessageDraft,
-} from '../../stores/messageDraftsStore';
+} from '../../stores/chat/messageDraftsStore';
 import { colors, layoutStyles, radii, sizes, spacing, textVariants } from '../../theme';
 import { formatCount, formatInteger } from '../../utils/format';
 import { Column, FieldError, Icon, MAX_FONT_SCALE, Row, Text, Touchable } from '../ui';

@@ -1,8 +1,8 @@
 import type { PublicUser } from '@rackmates/core/models/users';
 import type { ReactElement } from 'react';
 import { USER_MESSAGE_BY_ERROR_CODE } from '../../services/errorMessages';
-import { useBlockedUserIds } from '../../stores/blockedUsersStore';
-import { useCrews } from '../../stores/crewsStore';
+import { useCrews } from '../../stores/crews/crewsStore';
+import { useBlockedUserIds } from '../../stores/safety/blockedUsersStore';
 import { BlockedUserNotice } from '../safety/BlockedUserNotice';
 import { EmptyState, Notice, ScreenHeader } from '../ui';
 import { ChatView } from './ChatView';

@@ -1,7 +1,8 @@
 import type { PublicUser } from '@rackmates/core/models/users';
 import { useState, type ReactElement } from 'react';
-import { openScreen } from '../../navigation/actions';
-import { getChatClient, useThread } from '../../stores/chatStore';
+import { openScreen } from '../../navigation/routes/navigation';
+import { getSession } from '../../stores/account/accountSession';
+import { useThread } from '../../stores/chat/chatStore';
 import { createBlockAction } from '../safety/createBlockAction';
 import { ReportSheet } from '../safety/ReportSheet';
 import { ActionSheet, IconButton } from '../ui';
@@ -44,7 +45,7 @@ export function DirectChatMenu({
             isMuted !== undefined && {
               icon: isMuted ? 'notifications' : 'notifications-off',
               title: isMuted ? 'Unmute chat' : 'Mute chat',
-              onPress: () => getChatClient().setThreadMuted(threadId, !isMuted),
+              onPress: () => getSession().chatClient.setThreadMuted(threadId, !isMuted),
             },
             { icon: 'flag', title: 'Report', onPress: () => setOpenSheet('report') },
             createBlockAction(peer, isBlocked),

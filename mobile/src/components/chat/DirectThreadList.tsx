@@ -2,14 +2,15 @@ import type { PublicUser } from '@rackmates/core/models/users';
 import { getDirectThreadId } from '@rackmates/core/rules/threadIds';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDirectPeers } from '../../hooks/useDirectPeers';
-import { openScreen } from '../../navigation/actions';
-import { useCurrentUserId } from '../../stores/authStore';
-import { useBlockedUserIds } from '../../stores/blockedUsersStore';
-import { useCrewMates } from '../../stores/crewsStore';
+import { openScreen } from '../../navigation/routes/navigation';
+import { useCurrentUserId } from '../../stores/account/authStore';
+import { useCrewMates } from '../../stores/crews/crewsStore';
+import { useBlockedUserIds } from '../../stores/safety/blockedUsersStore';
 import { colors, layoutStyles, radii, sizes, spacing } from '../../theme';
-import { ActionSheet, Avatar, Icon, ListRow, ListSection, Touchable } from '../ui';
+import { ActionSheet, Icon, ListRow, ListSection, Touchable } from '../ui';
+import { Avatar } from '../users/Avatar';
 import { ThreadSummary } from './ThreadSummary';
+import { useDirectPeers } from './useDirectPeers';
 
 const openDirectChat = ({ id }: PublicUser): void => openScreen('DirectChat', { userId: id });
 

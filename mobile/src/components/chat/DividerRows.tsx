@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@rackmates/core/rules/calendar';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/time/useNow';
 import { colors, spacing } from '../../theme';
 import { formatRelativeDate } from '../../utils/format';
 import { Row, Text } from '../ui';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useThread } from '../../stores/chatStore';
+import { useThread } from '../../stores/chat/chatStore';
 import { colors, layoutStyles, radii, sizes, spacing } from '../../theme';
 import { CountBadge, Icon, Touchable } from '../ui';
 

@@ -2,8 +2,8 @@ import type { Thread } from '@rackmates/core/models/messages';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { isRowLoaded } from '../../services/chat/chatRows';
-import { useBlockedUserIds } from '../../stores/blockedUsersStore';
-import { loadOlderPagesUntil, useThread } from '../../stores/chatStore';
+import { loadOlderPagesUntil, useThread } from '../../stores/chat/chatStore';
+import { useBlockedUserIds } from '../../stores/safety/blockedUsersStore';
 import { colors, spacing } from '../../theme';
 import { Button } from '../ui';
 

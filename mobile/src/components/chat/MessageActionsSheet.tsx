@@ -1,15 +1,19 @@
 import type { Message } from '@rackmates/core/models/messages';
 import type { ReactElement } from 'react';
-import { useMessageSender } from '../../hooks/useMessageSender';
+import {
+  confirmDeleteMessage,
+  listFailureActions,
+  listTextActions,
+} from '../../actions/chat/messageActions';
+import { confirmBlockUser } from '../../actions/safety/blocking';
 import { describeMessage } from '../../services/chat/messagePreviews';
-import { useCurrentUserId } from '../../stores/authStore';
-import { confirmBlockUser } from '../../stores/blockedUsersStore';
-import { useChatStore, useThread } from '../../stores/chatStore';
-import { useCrew } from '../../stores/crewsStore';
+import { useCurrentUserId } from '../../stores/account/authStore';
+import { useChatStore, useThread } from '../../stores/chat/chatStore';
+import { useCrew } from '../../stores/crews/crewsStore';
 import { formatTime } from '../../utils/format';
 import { ActionSheet, Text } from '../ui';
-import { confirmDeleteMessage, listFailureActions, listTextActions } from './messageActions';
 import { ReactionPicker } from './ReactionPicker';
+import { useMessageSender } from './useMessageSender';
 
 interface SheetOptions {
   canReact: boolean;

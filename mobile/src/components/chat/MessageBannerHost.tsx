@@ -1,15 +1,21 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { openPath } from '../../navigation/linking';
-import { dismissMessageBanner, useMessageBannerStore } from '../../stores/messageNotifications';
+import {
+  dismissMessageBanner,
+  useMessageBannerStore,
+} from '../../stores/chat/messageNotifications';
 import { colors, layoutStyles, radii, spacing } from '../../theme';
 import { Column, Icon, IconButton, Row, Text, Touchable } from '../ui';
 
 const BANNER_DURATION_MS = 5000;
 
 /** Announces a message from a thread that is not on screen. */
-export function MessageBannerHost(): ReactElement | null {
+export function MessageBannerHost({
+  onOpenPath,
+}: {
+  onOpenPath: (path: string) => void;
+}): ReactElement | null {
   const banner = useMessageBannerStore((state) => state.banner);
   const insets = useSafeAreaInsets();
 
@@ -31,7 +37,7 @@ export function MessageBannerHost(): ReactElement | null {
         style={[layoutStyles.fill, styles.content]}
         onPress={() => {
           dismissMessageBanner();
-          openPath(banner.path);
+          onOpenPath(banner.path);
         }}
       >
         <Icon name="chat-bubble" color="accent" />

@@ -1,13 +1,13 @@
 import type { ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import type { ChatScroll } from '../../hooks/useChatScroll';
-import { useOlderMessages } from '../../hooks/useOlderMessages';
 import type { ChatRow } from '../../services/chat/chatRows';
 import { spacing } from '../../theme';
 import { List } from '../ui';
 import { ChatRowView } from './ChatRowView';
 import { OlderMessagesHeader } from './OlderMessagesHeader';
+import type { ChatScroll } from './useChatScroll';
+import { useOlderMessages } from './useOlderMessages';
 
 const CHAT_POSITIONING = { startRenderingFromBottom: true };
 

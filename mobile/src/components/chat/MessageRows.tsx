@@ -2,12 +2,11 @@ import type { Message } from '@rackmates/core/models/messages';
 import { getThreadType } from '@rackmates/core/rules/threadIds';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useMessageSender } from '../../hooks/useMessageSender';
 import type { GroupPosition } from '../../services/chat/chatRows';
 import type { OutgoingMessage } from '../../services/chat/chatState';
 import { USER_MESSAGE_BY_ERROR_CODE } from '../../services/errorMessages';
-import { useCurrentUser, useCurrentUserId } from '../../stores/authStore';
-import { getChatClient } from '../../stores/chatStore';
+import { getSession } from '../../stores/account/accountSession';
+import { useCurrentUser, useCurrentUserId } from '../../stores/account/authStore';
 import { colors, layoutStyles, radii, sizes, spacing } from '../../theme';
 import { formatTime } from '../../utils/format';
 import { DELETED_USER_NAME } from '../../utils/userNames';
@@ -15,6 +14,7 @@ import { Button, Icon, Row, Text } from '../ui';
 import { BubbleRow } from './BubbleRow';
 import { ReactionChips } from './ReactionChips';
 import { TextBubble } from './TextBubble';
+import { useMessageSender } from './useMessageSender';
 
 interface MessageRowProps<RowMessage> extends GroupPosition {
   message: RowMessage;
@@ -89,7 +89,7 @@ export const OutgoingMessageRow = memo(function OutgoingMessageRow({
             label="Retry"
             variant="link"
             size="medium"
-            onPress={() => getChatClient().retryMessage(id)}
+            onPress={() => getSession().chatClient.retryMessage(id)}
           />
         </Row>
       )}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import type { OlderMessages } from '../../hooks/useOlderMessages';
 import { colors, layoutStyles, sizes } from '../../theme';
 import { Button } from '../ui';
+import type { OlderMessages } from './useOlderMessages';
 
 /** Has one height in every state, so that loading a page moves no message. */
 export function OlderMessagesHeader({ status, loadPage }: OlderMessages): ReactElement {

@@ -1,13 +1,14 @@
 import type { Message, Post } from '@rackmates/core/models/messages';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePublicUser } from '../../stores/crewsStore';
+import { usePublicUser } from '../../stores/crews/crewsStore';
 import { layoutStyles, spacing } from '../../theme';
 import { CardPost } from '../cards/CardPost';
 import { ChallengePost } from '../challenges/ChallengePost';
 import { RankPost } from '../records/RankPost';
 import { RecordPost } from '../records/RecordPost';
-import { Avatar, Row } from '../ui';
+import { Row } from '../ui';
+import { Avatar } from '../users/Avatar';
 import { StreakPost } from '../weeks/StreakPost';
 import { ReactionChips } from './ReactionChips';
 

@@ -1,11 +1,11 @@
 import type { Message } from '@rackmates/core/models/messages';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useReactionGroups } from '../../hooks/useReactionGroups';
-import { getChatClient } from '../../stores/chatStore';
+import { getSession } from '../../stores/account/accountSession';
 import { colors, sizes, spacing } from '../../theme';
 import { Pill, Row, Touchable } from '../ui';
 import { AVATAR_COLUMN_WIDTH } from './chatLayout';
+import { useReactionGroups } from './useReactionGroups';
 
 interface ReactionChipsProps {
   message: Message;
@@ -25,7 +25,7 @@ export function ReactionChips({ message, alignment }: ReactionChipsProps): React
           role="checkbox"
           aria-checked={includesViewer}
           aria-label={`${name}, ${userIds.length}`}
-          onPress={() => getChatClient().setReaction(message.id, id, !includesViewer)}
+          onPress={() => getSession().chatClient.setReaction(message.id, id, !includesViewer)}
           style={styles.touchArea}
         >
           <Pill

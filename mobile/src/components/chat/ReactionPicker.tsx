@@ -1,12 +1,12 @@
 import type { Message } from '@rackmates/core/models/messages';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useReactionGroups } from '../../hooks/useReactionGroups';
-import { useUnlockedReactions } from '../../hooks/useUnlockedReactions';
-import { getChatClient } from '../../stores/chatStore';
-import { findPublicUser, useCrews } from '../../stores/crewsStore';
+import { getSession } from '../../stores/account/accountSession';
+import { findPublicUser, useCrews } from '../../stores/crews/crewsStore';
 import { colors, layoutStyles, radii, sizes } from '../../theme';
 import { Column, Row, Text, Touchable } from '../ui';
+import { useReactionGroups } from './useReactionGroups';
+import { useUnlockedReactions } from './useUnlockedReactions';
 
 interface ReactionPickerProps {
   message: Message;
@@ -31,7 +31,7 @@ export function ReactionPicker({ message, onSelect }: ReactionPickerProps): Reac
               aria-label={name}
               onPress={() => {
                 onSelect();
-                return getChatClient().setReaction(message.id, id, !isActive);
+                return getSession().chatClient.setReaction(message.id, id, !isActive);
               }}
               style={[layoutStyles.centered, styles.option, isActive && styles.activeOption]}
             >

@@ -1,12 +1,12 @@
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useLocalDate } from '../../hooks/useLocalDate';
-import { useThreadPreview } from '../../hooks/useThreadPreview';
-import { useThread } from '../../stores/chatStore';
+import { useLocalDate } from '../../hooks/time/useLocalDate';
+import { useThread } from '../../stores/chat/chatStore';
 import { layoutStyles, sizes, type TextVariant } from '../../theme';
 import { formatRelativeDate, formatTime } from '../../utils/format';
 import { Column, CountBadge, Icon, Row, Text } from '../ui';
+import { useThreadPreview } from './useThreadPreview';
 
 interface ThreadSummaryProps {
   threadId: string;

@@ -1,11 +1,11 @@
 import type { PublicUser } from '@rackmates/core/models/users';
 import type { ReactElement } from 'react';
-import { useComparison } from '../../hooks/useComparison';
-import { openScreen } from '../../navigation/actions';
+import { openScreen } from '../../navigation/routes/navigation';
 import { DEFAULT_TREND_RANGE } from '../charts/TrendRangeChips';
 import { getLiftName } from '../records/recordLabels';
 import { Card, Column, Icon, Row, Text } from '../ui';
 import { ComparisonChart } from './ComparisonChart';
+import { useComparison } from './useComparison';
 
 export function ComparePreviewCard({ mate }: { mate: PublicUser }): ReactElement {
   const comparison = useComparison(mate, DEFAULT_TREND_RANGE);

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import type { LiftComparison } from '../../hooks/useComparison';
-import { useMemberColor } from '../../hooks/useMemberColor';
+import { useMemberColor } from '../../hooks/crews/useMemberColor';
 import { colors } from '../../theme';
 import { TrendChart } from '../charts/TrendChart';
 import type { TrendSeries } from '../charts/trendLayout';
+import type { LiftComparison } from './useComparison';
 
 interface ComparisonChartProps extends LiftComparison {
   isInteractive?: boolean;

@@ -3,16 +3,16 @@ import { profileRoutes } from '@rackmates/core/models/profiles';
 import type { PublicUser } from '@rackmates/core/models/users';
 import { getLiftRank } from '@rackmates/core/rules/ranks';
 import { useState, type ReactElement } from 'react';
-import { useApiQuery } from '../../hooks/useApiQuery';
-import { useComparison } from '../../hooks/useComparison';
-import { useOwnRanks } from '../../hooks/useRecords';
-import { useUnit } from '../../stores/authStore';
-import { useComparisonStore } from '../../stores/comparisonStore';
+import { useOwnRanks } from '../../hooks/history/useRecords';
+import { useApiQuery } from '../../hooks/sync/useApiQuery';
+import { useUnit } from '../../stores/account/authStore';
+import { useComparisonStore } from '../../stores/compare/comparisonStore';
 import { DEFAULT_TREND_RANGE, TrendRangeChips } from '../charts/TrendRangeChips';
 import { getLiftName } from '../records/recordLabels';
 import { Card, Column, ErrorState, QueryState, Text } from '../ui';
 import { ComparisonChart } from './ComparisonChart';
 import { LiftComparisonRow } from './LiftComparisonRow';
+import { useComparison } from './useComparison';
 
 export function ComparisonPanel({ mate }: { mate: PublicUser }): ReactElement {
   const unit = useUnit();

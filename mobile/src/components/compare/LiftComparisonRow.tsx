@@ -3,7 +3,7 @@ import type { Rank } from '@rackmates/core/models/records';
 import { getDisplayWeight } from '@rackmates/core/rules/units';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useUnit } from '../../stores/authStore';
+import { useUnit } from '../../stores/account/authStore';
 import { colors, layoutStyles, radii, spacing } from '../../theme';
 import { getTierColor } from '../../theme/rankColors';
 import { formatOneRepMax } from '../../utils/format';

@@ -1,10 +1,11 @@
 import type { PublicUser } from '@rackmates/core/models/users';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useCurrentUser } from '../../stores/authStore';
-import { useCrewMates } from '../../stores/crewsStore';
+import { useCurrentUser } from '../../stores/account/authStore';
+import { useCrewMates } from '../../stores/crews/crewsStore';
 import { colors, layoutStyles, radii, sizes, spacing } from '../../theme';
-import { ActionSheet, Avatar, Icon, Row, Text, Touchable } from '../ui';
+import { ActionSheet, Icon, Row, Text, Touchable } from '../ui';
+import { Avatar } from '../users/Avatar';
 
 interface MateSelectorProps {
   mate: PublicUser;

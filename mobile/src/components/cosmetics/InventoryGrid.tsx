@@ -5,9 +5,10 @@ import {
 } from '@rackmates/core/catalog/cosmetics';
 import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCurrentUser } from '../../stores/authStore';
+import { useCurrentUser } from '../../stores/account/authStore';
 import { spacing } from '../../theme';
-import { Avatar, ChipGroup, Column, Row, Text, type ChipOption } from '../ui';
+import { ChipGroup, Column, Row, Text, type ChipOption } from '../ui';
+import { Avatar } from '../users/Avatar';
 import { EquippedPreview } from './EquippedPreview';
 import { ItemTile } from './ItemTile';
 

@@ -2,7 +2,7 @@ import type { CosmeticItem } from '@rackmates/core/catalog/cosmetics';
 import { DEFAULT_EQUIPPED } from '@rackmates/core/models/users';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useCurrentUser } from '../../stores/authStore';
+import { useCurrentUser } from '../../stores/account/authStore';
 import { sizes, spacing } from '../../theme';
 import { Text } from '../ui';
 import { BadgeIcon } from './BadgeIcon';

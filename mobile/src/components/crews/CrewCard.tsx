@@ -1,14 +1,15 @@
 import type { Crew, CrewMember } from '@rackmates/core/models/crews';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCrewSummary } from '../../hooks/useCrewSummary';
-import { useLiveUserIds } from '../../hooks/useLiveWorkouts';
-import { openScreen } from '../../navigation/actions';
+import { useLiveUserIds } from '../../hooks/live/useLiveWorkouts';
+import { openScreen } from '../../navigation/routes/navigation';
 import { colors, layoutStyles, radii, spacing } from '../../theme';
 import { formatCount } from '../../utils/format';
 import { ThreadSummary } from '../chat/ThreadSummary';
 import { LiveDot } from '../live/LiveDot';
-import { Avatar, Card, Row, Text } from '../ui';
+import { Card, Row, Text } from '../ui';
+import { Avatar } from '../users/Avatar';
+import { useCrewSummary } from './useCrewSummary';
 
 const MAX_AVATAR_COUNT = 3;
 

@@ -1,7 +1,7 @@
 import type { Crew } from '@rackmates/core/models/crews';
 import type { ReactElement } from 'react';
-import { useThread } from '../../stores/chatStore';
-import { useIsOffline } from '../../stores/connectionStore';
+import { useThread } from '../../stores/chat/chatStore';
+import { useIsOffline } from '../../stores/sync/connectionStore';
 import { EmptyState, LoadingState } from '../ui';
 import { InviteCard } from './InviteCard';
 

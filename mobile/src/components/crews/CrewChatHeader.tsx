@@ -1,14 +1,14 @@
 import type { Crew } from '@rackmates/core/models/crews';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useCrewSummary } from '../../hooks/useCrewSummary';
-import { openScreen } from '../../navigation/actions';
+import { shareInviteCode } from '../../actions/crews/inviteCodeActions';
+import { openScreen } from '../../navigation/routes/navigation';
 import { spacing } from '../../theme';
 import { chatStyles } from '../chat/chatLayout';
 import { LiveStrip } from '../live/LiveStrip';
 import { IconButton, ScreenHeader } from '../ui';
 import { StreakPill } from '../weeks/StreakPill';
-import { shareInviteCode } from './inviteCodeActions';
+import { useCrewSummary } from './useCrewSummary';
 
 export function CrewChatHeader({ crew }: { crew: Crew }): ReactElement {
   return (

@@ -1,10 +1,11 @@
 import type { Crew } from '@rackmates/core/models/crews';
 import { useState, type ReactElement } from 'react';
-import { useCurrentUserId } from '../../stores/authStore';
-import { getChatClient, useThread } from '../../stores/chatStore';
+import { confirmRegenerateCode } from '../../actions/crews/crewDialogs';
+import { getSession } from '../../stores/account/accountSession';
+import { useCurrentUserId } from '../../stores/account/authStore';
+import { useThread } from '../../stores/chat/chatStore';
 import { ListRow, ListSection, SwitchRow } from '../ui';
 import { WeeklyGoalRow } from '../weeks/WeeklyGoalRow';
-import { confirmRegenerateCode } from './crewDialogs';
 import { RenameCrewSheet } from './RenameCrewSheet';
 
 export function CrewDetailsSection({ crew }: { crew: Crew }): ReactElement {
@@ -29,7 +30,7 @@ export function CrewDetailsSection({ crew }: { crew: Crew }): ReactElement {
         title="Mute chat"
         subtitle="No notifications or tab badge"
         isOn={isMuted}
-        onChange={(isOn) => getChatClient().setThreadMuted(crew.id, isOn)}
+        onChange={(isOn) => getSession().chatClient.setThreadMuted(crew.id, isOn)}
       />
       {isRenaming && <RenameCrewSheet crew={crew} onClose={() => setIsRenaming(false)} />}
     </ListSection>

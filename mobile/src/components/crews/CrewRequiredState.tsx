@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { openScreen } from '../../navigation/actions';
+import { openScreen } from '../../navigation/routes/navigation';
 import { AccountEmptyState } from '../sync/AccountEmptyState';
 import { Button } from '../ui';
 

@@ -1,11 +1,11 @@
 import type { Crew } from '@rackmates/core/models/crews';
 import { MAX_CREW_MEMBERS } from '@rackmates/core/models/limits';
 import type { ReactElement } from 'react';
+import { copyInviteCode, shareInviteCode } from '../../actions/crews/inviteCodeActions';
 import { USER_MESSAGE_BY_ERROR_CODE } from '../../services/errorMessages';
 import { layoutStyles } from '../../theme';
 import { Button, Card, Column, Row, Text } from '../ui';
 import { crewCodeStyles } from './crewFields';
-import { copyInviteCode, shareInviteCode } from './inviteCodeActions';
 
 export function InviteCard({ crew }: { crew: Crew }): ReactElement {
   return (

@@ -1,13 +1,13 @@
 import type { Crew, CrewMember } from '@rackmates/core/models/crews';
 import { MAX_CREW_MEMBERS } from '@rackmates/core/models/limits';
 import { useState, type ReactElement } from 'react';
-import { useLiveUserIds } from '../../hooks/useLiveWorkouts';
-import { openScreen } from '../../navigation/actions';
-import { useCurrentUserId } from '../../stores/authStore';
-import { useBlockedUserIds } from '../../stores/blockedUsersStore';
+import { confirmRemoveMember } from '../../actions/crews/crewDialogs';
+import { useLiveUserIds } from '../../hooks/live/useLiveWorkouts';
+import { openScreen } from '../../navigation/routes/navigation';
+import { useCurrentUserId } from '../../stores/account/authStore';
+import { useBlockedUserIds } from '../../stores/safety/blockedUsersStore';
 import { createBlockAction } from '../safety/createBlockAction';
 import { ActionSheet, ListSection } from '../ui';
-import { confirmRemoveMember } from './crewDialogs';
 import { MemberRow } from './MemberRow';
 
 interface MemberSheetProps {

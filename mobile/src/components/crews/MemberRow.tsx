@@ -1,12 +1,13 @@
 import type { CrewMember } from '@rackmates/core/models/crews';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { openScreen } from '../../navigation/actions';
-import { useCurrentUserId } from '../../stores/authStore';
-import { useBlockedUserIds } from '../../stores/blockedUsersStore';
+import { openScreen } from '../../navigation/routes/navigation';
+import { useCurrentUserId } from '../../stores/account/authStore';
+import { useBlockedUserIds } from '../../stores/safety/blockedUsersStore';
 import { layoutStyles, sizes, spacing } from '../../theme';
 import { UserBadge } from '../cosmetics/UserBadge';
-import { Avatar, Column, IconButton, Row, Text, Touchable } from '../ui';
+import { Column, IconButton, Row, Text, Touchable } from '../ui';
+import { Avatar } from '../users/Avatar';
 
 interface MemberRowProps {
   member: CrewMember;

@@ -1,8 +1,9 @@
 import type { Participant } from '@rackmates/core/models/challenges';
 import type { ReactElement, ReactNode } from 'react';
-import { useMemberColor } from '../../hooks/useMemberColor';
+import { useMemberColor } from '../../hooks/crews/useMemberColor';
 import { layoutStyles } from '../../theme';
-import { Avatar, Column, ProgressBar, Row, Text } from '../ui';
+import { Column, ProgressBar, Row, Text } from '../ui';
+import { Avatar } from '../users/Avatar';
 
 interface MemberScoreBarProps {
   user: Participant;

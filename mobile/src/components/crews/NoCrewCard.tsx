@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { openScreen } from '../../navigation/actions';
+import { openScreen } from '../../navigation/routes/navigation';
 import { Button, Card, Column, Row, Text } from '../ui';
 
 interface NoCrewCardProps {

@@ -2,9 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { crewRoutes, type Crew } from '@rackmates/core/models/crews';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useSheetDismissal } from '../../hooks/useSheetDismissal';
-import { renameCrew } from '../../stores/crewActions';
+import { useFormSubmit } from '../../hooks/ui/useFormSubmit';
+import { useSheetDismissal } from '../../hooks/ui/useSheetDismissal';
+import { renameCrew } from '../../stores/crews/crewMutations';
 import { FormTextField, Sheet, SubmitButton } from '../ui';
 import { CREW_NAME_FIELD } from './crewFields';
 

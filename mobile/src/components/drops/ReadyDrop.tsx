@@ -1,7 +1,7 @@
 import type { Drop } from '@rackmates/core/models/drops';
 import type { ReactElement } from 'react';
 import { getNow } from '../../services/appServices';
-import { useCrew } from '../../stores/crewsStore';
+import { useCrew } from '../../stores/crews/crewsStore';
 import { formatShortDate } from '../../utils/format';
 import { Button, Text } from '../ui';
 import { DropLayout, PLATE_DIAMETER } from './DropLayout';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { openScreen } from '../../navigation/actions';
-import { useReadyDropCount } from '../../stores/dropsStore';
+import { openScreen } from '../../navigation/routes/navigation';
+import { useReadyDropCount } from '../../stores/drops/dropsStore';
 import { colors, spacing } from '../../theme';
 import { Card, Icon, ListRow } from '../ui';
 

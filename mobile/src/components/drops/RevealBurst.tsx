@@ -2,10 +2,10 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { Easing, interpolate, useAnimatedStyle } from 'react-native-reanimated';
-import { useMountProgress } from '../../hooks/useMountProgress';
 import { colors, layoutStyles, type Tone } from '../../theme';
 import { borderGradients } from '../../theme/cosmeticColors';
 import type { RevealEffect } from './revealEffects';
+import { useMountProgress } from './useMountProgress';
 
 const BURST_DURATION_MS = 1400;
 const BURST_EASING = Easing.out(Easing.cubic);

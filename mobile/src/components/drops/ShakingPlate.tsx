@@ -1,8 +1,8 @@
 import { selectionAsync } from 'expo-haptics';
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import Animated, { Easing, useAnimatedStyle } from 'react-native-reanimated';
-import { useMountProgress } from '../../hooks/useMountProgress';
 import type { RevealEffect } from './revealEffects';
+import { useMountProgress } from './useMountProgress';
 
 const BUILD_UP_EASING = Easing.in(Easing.quad);
 const MAX_SHAKE_OFFSET = 7;

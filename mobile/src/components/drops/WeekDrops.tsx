@@ -1,10 +1,10 @@
+import type { Drop } from '@rackmates/core/models/drops';
 import { MAX_DROPS_PER_WEEK } from '@rackmates/core/models/limits';
 import type { CrewWeek } from '@rackmates/core/rules/crewWeek';
 import { getWeekDrop, type WeekDrop } from '@rackmates/core/rules/drops';
-import type { Drop } from '@rackmates/core/models/drops';
 import type { ReactElement } from 'react';
-import { useCrewWeek } from '../../hooks/useCrewWeek';
-import { useCrews } from '../../stores/crewsStore';
+import { useCrewWeek } from '../../hooks/crews/useCrewWeek';
+import { useCrews } from '../../stores/crews/crewsStore';
 import { sizes } from '../../theme';
 import { describeRemainingWorkouts, formatDaysLeft } from '../../utils/weekText';
 import { NoCrewCard } from '../crews/NoCrewCard';

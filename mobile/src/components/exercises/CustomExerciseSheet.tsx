@@ -7,14 +7,14 @@ import type {
 import { MAX_NAME_LENGTH } from '@rackmates/core/models/limits';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { useCustomExerciseForm } from '../../hooks/useCustomExerciseForm';
-import { useRecentExerciseIds } from '../../hooks/useRecentExerciseIds';
-import { useSheetDismissal } from '../../hooks/useSheetDismissal';
-import { updateCustomExercise } from '../../stores/exercisesStore';
-import { showToast } from '../../stores/toastStore';
+import { useSheetDismissal } from '../../hooks/ui/useSheetDismissal';
+import { updateCustomExercise } from '../../stores/exercises/exercisesStore';
+import { showToast } from '../../stores/overlays/toastStore';
 import { Button, ChipGroup, Column, FormTextField, Sheet, Text } from '../ui';
 import { BAR_TYPE_LABELS, createChipOptions, MUSCLE_GROUP_LABELS } from './exerciseLabels';
 import type { ExerciseFilter } from './pickerRows';
+import { useCustomExerciseForm } from './useCustomExerciseForm';
+import { useRecentExerciseIds } from './useRecentExerciseIds';
 
 const TRACKING_TYPE_LABELS: Record<TrackingType, string> = {
   weighted: 'Weight and reps',

@@ -2,12 +2,12 @@ import type { CustomExercise, Exercise } from '@rackmates/core/models/exercises'
 import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import { useRecentExerciseIds } from '../../hooks/useRecentExerciseIds';
-import { useCustomExercises } from '../../stores/exercisesStore';
+import { useCustomExercises } from '../../stores/exercises/exercisesStore';
 import { spacing } from '../../theme';
 import { Button, EmptyState, List, NO_SCROLL_ANCHORING, Text } from '../ui';
 import { ExerciseRow } from './ExerciseRow';
 import { buildPickerRows, type ExerciseFilter, type PickerRow } from './pickerRows';
+import { useRecentExerciseIds } from './useRecentExerciseIds';
 
 /** Two rows past the viewport; each search renders every drawn row again. */
 const DRAW_DISTANCE = 110;

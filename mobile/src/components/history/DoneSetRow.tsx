@@ -2,7 +2,7 @@ import type { DoneSet } from '@rackmates/core/models/cards';
 import type { TrackingType } from '@rackmates/core/models/exercises';
 import { getRecordValues } from '@rackmates/core/rules/recordValues';
 import type { ReactElement } from 'react';
-import { useUnit } from '../../stores/authStore';
+import { useUnit } from '../../stores/account/authStore';
 import { layoutStyles } from '../../theme';
 import { formatOneRepMax, formatSet } from '../../utils/format';
 import { Row, Text } from '../ui';

@@ -1,7 +1,7 @@
 import type { Exercise } from '@rackmates/core/models/exercises';
 import type { ReactElement } from 'react';
-import { useExerciseSessions } from '../../hooks/useHistory';
-import { openScreen } from '../../navigation/actions';
+import { useExerciseSessions } from '../../hooks/history/useHistory';
+import { openScreen } from '../../navigation/routes/navigation';
 import { getNow } from '../../services/appServices';
 import { formatRelativeDate } from '../../utils/format';
 import { Card, Column, EmptyState, Text } from '../ui';

@@ -2,10 +2,10 @@ import type { HistoryEntry } from '@rackmates/core/models/profiles';
 import { selectCardExercises } from '@rackmates/core/rules/cardStats';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useIsWorkoutUnsynced } from '../../hooks/useIsWorkoutUnsynced';
-import { openScreen } from '../../navigation/actions';
+import { useIsWorkoutUnsynced } from '../../hooks/sync/useIsWorkoutUnsynced';
+import { openScreen } from '../../navigation/routes/navigation';
 import { getNow } from '../../services/appServices';
-import { useUnit } from '../../stores/authStore';
+import { useUnit } from '../../stores/account/authStore';
 import { layoutStyles, radii } from '../../theme';
 import {
   formatCount,

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useHistoryEntries } from '../../hooks/useHistory';
-import { openScreen } from '../../navigation/actions';
+import { useHistoryEntries } from '../../hooks/history/useHistory';
+import { openScreen } from '../../navigation/routes/navigation';
 import { getNow } from '../../services/appServices';
 import { formatDate } from '../../utils/format';
 import { Button, EmptyState, Row, Text } from '../ui';

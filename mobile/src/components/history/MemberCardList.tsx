@@ -1,6 +1,6 @@
 import { profileRoutes } from '@rackmates/core/models/profiles';
 import type { ReactElement } from 'react';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { usePagedQuery } from '../../hooks/sync/usePagedQuery';
 import { EmptyState } from '../ui';
 import { HistoryEntryCard } from './HistoryEntryCard';
 import { PagedWorkoutList } from './PagedWorkoutList';

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { PagedItems } from '../../hooks/useHistory';
+import type { PagedItems } from '../../hooks/history/useHistory';
 import { spacing } from '../../theme';
 import { Column, ErrorState, List, LoadingState, NO_SCROLL_ANCHORING } from '../ui';
 import { PartialHistoryNotice } from './PartialHistoryNotice';

@@ -3,7 +3,7 @@ import { getDisplayWeight } from '@rackmates/core/rules/units';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useUnit } from '../../stores/authStore';
+import { useUnit } from '../../stores/account/authStore';
 import { colors, spacing } from '../../theme';
 import { formatCount, formatVolume } from '../../utils/format';
 import { Card, Column, Row, Text } from '../ui';

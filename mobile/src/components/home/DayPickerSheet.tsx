@@ -1,7 +1,7 @@
 import type { Split, SplitDay } from '@rackmates/core/models/splits';
 import type { ReactElement } from 'react';
-import { openScreen } from '../../navigation/actions';
-import { getExercise } from '../../stores/exercisesStore';
+import { openScreen } from '../../navigation/routes/navigation';
+import { getExercise } from '../../stores/exercises/exercisesStore';
 import { layoutStyles } from '../../theme';
 import { formatDayTotals, formatNameList } from '../../utils/splitText';
 import { Button, Column, Icon, ListRow, Row, Sheet, Touchable } from '../ui';

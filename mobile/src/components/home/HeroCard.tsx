@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import type { PressHandler } from '../../hooks/usePressGuard';
+import type { PressHandler } from '../../hooks/ui/usePressGuard';
 import { layoutStyles, sizes, spacing } from '../../theme';
 import { Button, Card, Column, Icon, Row, Text, Touchable, type IconName } from '../ui';
 

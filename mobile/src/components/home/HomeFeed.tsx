@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useAccountDataStatus } from '../../hooks/useAccountDataStatus';
-import { useCurrentUser } from '../../stores/authStore';
-import { useCrewsStore } from '../../stores/crewsStore';
-import { useSplitsStore } from '../../stores/splitsStore';
-import { useWorkoutsStore } from '../../stores/workoutsStore';
+import { useAccountDataStatus } from '../../hooks/sync/useAccountDataStatus';
+import { useCurrentUser } from '../../stores/account/authStore';
+import { useCrewsStore } from '../../stores/crews/crewsStore';
+import { useSplitsStore } from '../../stores/splits/splitsStore';
+import { useWorkoutsStore } from '../../stores/workout/workoutsStore';
 import { PendingInvitations } from '../challenges/PendingInvitations';
 import { ReadyDropCard } from '../drops/ReadyDropCard';
 import { LiveStrip } from '../live/LiveStrip';

@@ -1,10 +1,10 @@
 import type { Split } from '@rackmates/core/models/splits';
 import { createDayTemplate, findNextDay } from '@rackmates/core/rules/splitRotation';
 import { useState, type ReactElement } from 'react';
-import { openScreen } from '../../navigation/actions';
-import { getExercise, useExercisesStore } from '../../stores/exercisesStore';
-import { startWorkout } from '../../stores/workoutLifecycle';
-import { useWorkoutsStore } from '../../stores/workoutsStore';
+import { startWorkout } from '../../actions/workout/workoutLifecycle';
+import { openScreen } from '../../navigation/routes/navigation';
+import { getExercise, useExercisesStore } from '../../stores/exercises/exercisesStore';
+import { useWorkoutsStore } from '../../stores/workout/workoutsStore';
 import { formatNameList } from '../../utils/splitText';
 import { DayPickerSheet } from './DayPickerSheet';
 import { HeroCard } from './HeroCard';

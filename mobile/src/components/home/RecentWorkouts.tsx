@@ -1,11 +1,11 @@
 import { countDoneSets, getDurationSec } from '@rackmates/core/rules/workoutStats';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
-import { useLocalDate } from '../../hooks/useLocalDate';
-import { useWorkoutsStore } from '../../stores/workoutsStore';
+import { openWorkout } from '../../actions/workout/openWorkout';
+import { useLocalDate } from '../../hooks/time/useLocalDate';
+import { useWorkoutsStore } from '../../stores/workout/workoutsStore';
 import { formatCount, formatDuration, formatRelativeDate } from '../../utils/format';
 import { ListRow, ListSection } from '../ui';
-import { openWorkout } from './openWorkout';
 
 const MAX_ROW_COUNT = 3;
 

@@ -1,11 +1,11 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAccountDataStatus } from '../../hooks/useAccountDataStatus';
-import { openScreen } from '../../navigation/actions';
-import { getActiveWorkout, useActiveWorkoutId } from '../../stores/activeWorkout';
-import { useActiveSplit } from '../../stores/splitsStore';
-import { startWorkout } from '../../stores/workoutLifecycle';
-import { useWorkoutsStore } from '../../stores/workoutsStore';
+import { startWorkout } from '../../actions/workout/workoutLifecycle';
+import { useAccountDataStatus } from '../../hooks/sync/useAccountDataStatus';
+import { openScreen } from '../../navigation/routes/navigation';
+import { useActiveSplit } from '../../stores/splits/splitsStore';
+import { getActiveWorkout, useActiveWorkoutId } from '../../stores/workout/activeWorkout';
+import { useWorkoutsStore } from '../../stores/workout/workoutsStore';
 import { spacing } from '../../theme';
 import { formatTime } from '../../utils/format';
 import { Button, Column } from '../ui';

@@ -2,11 +2,11 @@ import type { Workout } from '@rackmates/core/models/workouts';
 import { addDays, getLocalDate, getWeekStartOfDate } from '@rackmates/core/rules/calendar';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLocalDate } from '../../hooks/useLocalDate';
-import { useWorkoutsStore } from '../../stores/workoutsStore';
+import { openWorkout } from '../../actions/workout/openWorkout';
+import { useLocalDate } from '../../hooks/time/useLocalDate';
+import { useWorkoutsStore } from '../../stores/workout/workoutsStore';
 import { colors, layoutStyles, radii, sizes, spacing } from '../../theme';
 import { Icon, Row, Text, Touchable } from '../ui';
-import { openWorkout } from './openWorkout';
 
 const WEEKDAY_NAMES = [
   'Monday',

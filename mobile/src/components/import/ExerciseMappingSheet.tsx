@@ -1,8 +1,8 @@
 import type { HistoryExercise } from '@rackmates/core/import/history/exercises';
 import type { ReactElement } from 'react';
-import { pickExercises } from '../../navigation/pickExercises';
-import { getExercise } from '../../stores/exercisesStore';
-import { remapExercise } from '../../stores/importFlowStore';
+import { pickExercises } from '../../actions/exercises/pickExercises';
+import { getExercise } from '../../stores/exercises/exercisesStore';
+import { remapExercise } from '../../stores/import/importFlowStore';
 import { describeExercise } from '../exercises/exerciseLabels';
 import { ActionSheet } from '../ui';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { replaceScreen } from '../../navigation/actions';
-import type { ImportFlow } from '../../stores/importFlowStore';
+import { confirmUndoImport } from '../../actions/import/confirmUndoImport';
+import { replaceScreen } from '../../navigation/routes/navigation';
+import type { ImportFlow } from '../../stores/import/importFlowStore';
 import { formatCount } from '../../utils/format';
 import { Button, EmptyState } from '../ui';
-import { confirmUndoImport } from './confirmUndoImport';
 
 export function ImportDoneStep({
   result,

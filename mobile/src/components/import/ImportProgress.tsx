@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useImportJobStore } from '../../stores/importJobStore';
-import { closeImportJob, resumeImport } from '../../stores/importUpload';
+import { closeImportJob, resumeImport } from '../../actions/import/importUpload';
+import { useImportJobStore } from '../../stores/import/importJobStore';
 import { formatCount, formatInteger } from '../../utils/format';
 import { Button, Card, Column, ProgressBar, Text } from '../ui';
 

@@ -1,8 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import type { ReactElement } from 'react';
 import { getErrorMessage } from '../../services/errorMessages';
-import { openHistoryFile, type ImportFlow } from '../../stores/importFlowStore';
-import { useImportJobStore } from '../../stores/importJobStore';
+import { openHistoryFile, type ImportFlow } from '../../stores/import/importFlowStore';
+import { useImportJobStore } from '../../stores/import/importJobStore';
 import { Button, Card, ListRow, ListSection, Notice, Text } from '../ui';
 import { FILE_ERROR_MESSAGES } from './importLabels';
 import { ImportProgress } from './ImportProgress';

@@ -1,11 +1,11 @@
 import { importRoutes } from '@rackmates/core/models/imports';
 import type { ReactElement } from 'react';
-import { useApiQuery } from '../../hooks/useApiQuery';
+import { confirmUndoImport } from '../../actions/import/confirmUndoImport';
+import { useApiQuery } from '../../hooks/sync/useApiQuery';
 import { getNow } from '../../services/appServices';
 import { getErrorMessage } from '../../services/errorMessages';
 import { formatCount, formatShortDate } from '../../utils/format';
 import { Button, ListRow, ListSection, Notice } from '../ui';
-import { confirmUndoImport } from './confirmUndoImport';
 import { HISTORY_SOURCE_LABELS } from './importLabels';
 
 export function PastImports(): ReactElement | null {

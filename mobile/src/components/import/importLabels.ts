@@ -8,8 +8,8 @@ import {
   MAX_SETS_PER_WORKOUT,
   MAX_WEIGHT_KG,
 } from '@rackmates/core/models/limits';
-import type { FileErrorCode } from '../../stores/importFlowStore';
-import type { ImportJob } from '../../stores/importJobStore';
+import type { FileErrorCode } from '../../stores/import/importFlowStore';
+import type { ImportJob } from '../../stores/import/importJobStore';
 import { formatInteger } from '../../utils/format';
 import type { ChipOption } from '../ui';
 

@@ -1,6 +1,6 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, type ViewProps } from 'react-native';
-import { useLiveUserIds } from '../../hooks/useLiveWorkouts';
+import { useLiveUserIds } from '../../hooks/live/useLiveWorkouts';
 import { spacing } from '../../theme';
 import { Column, Row, Text } from '../ui';
 import { LiveDot } from './LiveDot';

@@ -3,17 +3,19 @@ import { MINUTE_MS, SECOND_MS } from '@rackmates/core/rules/calendar';
 import { getWorkoutGroupId } from '@rackmates/core/rules/liveWorkouts';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { LIVE_STATUS_INTERVAL_MS } from '../../hooks/useLiveWorkouts';
-import { useNow } from '../../hooks/useNow';
-import { openScreen } from '../../navigation/actions';
-import { listActiveWorkouts } from '../../stores/activeWorkout';
-import { usePublicUser } from '../../stores/crewsStore';
-import { joinLiveWorkout, useLiveWorkoutsStore } from '../../stores/liveWorkoutsStore';
-import { useWorkoutsStore } from '../../stores/workoutsStore';
+import { joinLiveWorkout } from '../../actions/live/joinLiveWorkout';
+import { LIVE_STATUS_INTERVAL_MS } from '../../hooks/live/useLiveWorkouts';
+import { useNow } from '../../hooks/time/useNow';
+import { openScreen } from '../../navigation/routes/navigation';
+import { usePublicUser } from '../../stores/crews/crewsStore';
+import { useLiveWorkoutsStore } from '../../stores/live/liveWorkoutsStore';
+import { listActiveWorkouts } from '../../stores/workout/activeWorkout';
+import { useWorkoutsStore } from '../../stores/workout/workoutsStore';
 import { spacing } from '../../theme';
 import { formatDuration } from '../../utils/format';
 import { formatSetName } from '../../utils/workoutText';
-import { Avatar, Button, Card, Column, Text } from '../ui';
+import { Button, Card, Column, Text } from '../ui';
+import { Avatar } from '../users/Avatar';
 
 /** "Squat · set 3 of 5 · 32 min", with no-break spaces inside the last two parts. */
 function formatProgress({ name, currentSet, startedAt }: LiveWorkout, now: number): string {

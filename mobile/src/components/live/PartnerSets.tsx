@@ -4,12 +4,13 @@ import type { Exercise } from '@rackmates/core/models/exercises';
 import type { LiveExercise } from '@rackmates/core/models/liveWorkouts';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { usePartnerWorkouts } from '../../hooks/useLiveWorkouts';
-import { useUnit } from '../../stores/authStore';
-import { usePublicUser } from '../../stores/crewsStore';
+import { usePartnerWorkouts } from '../../hooks/live/useLiveWorkouts';
+import { useUnit } from '../../stores/account/authStore';
+import { usePublicUser } from '../../stores/crews/crewsStore';
 import { layoutStyles, spacing } from '../../theme';
 import { formatCount, formatSet } from '../../utils/format';
-import { Avatar, Row, Text } from '../ui';
+import { Row, Text } from '../ui';
+import { Avatar } from '../users/Avatar';
 
 /** Join copies a custom exercise under a new id, so those match by name. */
 function isSameExercise(exercise: Exercise, { id, name }: LiveExercise): boolean {

@@ -3,9 +3,9 @@ import { MAX_DAYS_PER_SPLIT, MAX_ITEMS_PER_SPLIT_DAY } from '@rackmates/core/mod
 import type { PendingLine } from '@rackmates/core/models/planDrafts';
 import type { SplitDay } from '@rackmates/core/models/splits';
 import { useState, type ReactElement } from 'react';
-import { pickExercises } from '../../navigation/pickExercises';
+import { pickExercises } from '../../actions/exercises/pickExercises';
 import { getServices } from '../../services/appServices';
-import { updatePlanDraft } from '../../stores/planImportStore';
+import { updatePlanDraft } from '../../stores/plan-import/planImportStore';
 import { ActionSheet, ChipGroup, Column, Notice, Text } from '../ui';
 
 /** The first few words, which are the likely name in a line such as "Tbar thing 3 or 4". */

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { scanPlanPage, setPlanInputStep } from '../../stores/planScanning';
+import { scanPlanPage, setPlanInputStep } from '../../actions/plan-import/planScanning';
 import { Button, Column, EmptyState, Screen, ScreenHeader, Text } from '../ui';
 import { PlanIllustration } from './PlanIllustration';
 import { PLAN_IMPORT_TITLE, PlanStepHeader } from './PlanStepHeader';

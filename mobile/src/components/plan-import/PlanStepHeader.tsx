@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useAndroidBack } from '../../hooks/useAndroidBack';
-import { setPlanInputStep } from '../../stores/planScanning';
+import { setPlanInputStep } from '../../actions/plan-import/planScanning';
+import { useAndroidBack } from '../../hooks/ui/useAndroidBack';
 import { ScreenHeader } from '../ui';
 
 export const PLAN_IMPORT_TITLE = 'Import a plan';

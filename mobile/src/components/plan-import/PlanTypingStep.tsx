@@ -1,8 +1,8 @@
 import { countCodePoints } from '@rackmates/core/models/primitives';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { addPlanPage, usePlanTextStore } from '../../stores/planImportStore';
-import { setPlanInputStep } from '../../stores/planScanning';
+import { setPlanInputStep } from '../../actions/plan-import/planScanning';
+import { addPlanPage, usePlanTextStore } from '../../stores/plan-import/planImportStore';
 import { layoutStyles, sizes, spacing } from '../../theme';
 import { formatInteger } from '../../utils/format';
 import { waitForPaint } from '../../utils/waitForPaint';

@@ -1,8 +1,8 @@
 import type { PendingLine, PlanDraft } from '@rackmates/core/models/planDrafts';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { updatePlanDraft } from '../../stores/planImportStore';
-import { showToast } from '../../stores/toastStore';
+import { showToast } from '../../stores/overlays/toastStore';
+import { updatePlanDraft } from '../../stores/plan-import/planImportStore';
 import { layoutStyles, spacing } from '../../theme';
 import { formatCount } from '../../utils/format';
 import { Button, Card, IconButton, Row, Text } from '../ui';

@@ -1,8 +1,8 @@
 import type { PublicUser } from '@rackmates/core/models/users';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { openScreen } from '../../navigation/actions';
-import { useBlockedUserIds } from '../../stores/blockedUsersStore';
+import { openScreen } from '../../navigation/routes/navigation';
+import { useBlockedUserIds } from '../../stores/safety/blockedUsersStore';
 import { spacing } from '../../theme';
 import { BlockedUserNotice } from '../safety/BlockedUserNotice';
 import { Button, Row } from '../ui';

@@ -1,6 +1,6 @@
 import type { PublicUser } from '@rackmates/core/models/users';
 import { useState, type ReactElement } from 'react';
-import { useBlockedUserIds } from '../../stores/blockedUsersStore';
+import { useBlockedUserIds } from '../../stores/safety/blockedUsersStore';
 import { createBlockAction } from '../safety/createBlockAction';
 import { ReportSheet } from '../safety/ReportSheet';
 import { ActionSheet, IconButton } from '../ui';

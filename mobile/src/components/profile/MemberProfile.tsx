@@ -1,11 +1,11 @@
 import type { MainLift } from '@rackmates/core/models/exercises';
 import type { Profile } from '@rackmates/core/models/profiles';
 import { useState, type ReactElement } from 'react';
-import { openScreen } from '../../navigation/actions';
-import { useCurrentUserId } from '../../stores/authStore';
-import { useBlockedUserIds } from '../../stores/blockedUsersStore';
-import { useComparisonStore } from '../../stores/comparisonStore';
-import { usePublicUser } from '../../stores/crewsStore';
+import { openScreen } from '../../navigation/routes/navigation';
+import { useCurrentUserId } from '../../stores/account/authStore';
+import { useComparisonStore } from '../../stores/compare/comparisonStore';
+import { usePublicUser } from '../../stores/crews/crewsStore';
+import { useBlockedUserIds } from '../../stores/safety/blockedUsersStore';
 import { formatCount } from '../../utils/format';
 import { EquippedPreview } from '../cosmetics/EquippedPreview';
 import { MemberCardList } from '../history/MemberCardList';

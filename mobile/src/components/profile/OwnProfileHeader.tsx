@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useWorkoutCount } from '../../hooks/useRecords';
-import { openScreen } from '../../navigation/actions';
-import { useCurrentUser } from '../../stores/authStore';
-import { useCrews } from '../../stores/crewsStore';
-import { useReadyDropCount } from '../../stores/dropsStore';
+import { useWorkoutCount } from '../../hooks/history/useRecords';
+import { openScreen } from '../../navigation/routes/navigation';
+import { useCurrentUser } from '../../stores/account/authStore';
+import { useCrews } from '../../stores/crews/crewsStore';
+import { useReadyDropCount } from '../../stores/drops/dropsStore';
 import { formatCount } from '../../utils/format';
 import { CountBadge, IconButton } from '../ui';
 import { ProfileIdentity } from './ProfileIdentity';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useComparedMate } from '../../hooks/useComparison';
-import { useOwnRanks, useWorkoutCount } from '../../hooks/useRecords';
-import { openScreen } from '../../navigation/actions';
-import { useCurrentUser } from '../../stores/authStore';
-import { getRankedExerciseId } from '../../stores/recordsStore';
+import { useOwnRanks, useWorkoutCount } from '../../hooks/history/useRecords';
+import { openScreen } from '../../navigation/routes/navigation';
+import { useCurrentUser } from '../../stores/account/authStore';
+import { getRankedExerciseId } from '../../stores/records/recordsStore';
 import { ComparePreviewCard } from '../compare/ComparePreviewCard';
+import { useComparedMate } from '../compare/useComparison';
 import { EquippedPreview } from '../cosmetics/EquippedPreview';
 import { NextTierProgress } from '../records/NextTierProgress';
 import { RankGrid } from '../records/RankGrid';

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
-import { useStandingRecords } from '../../hooks/useRecords';
-import { openScreen } from '../../navigation/actions';
-import { getExercise } from '../../stores/exercisesStore';
+import { useStandingRecords } from '../../hooks/history/useRecords';
+import { openScreen } from '../../navigation/routes/navigation';
+import { getExercise } from '../../stores/exercises/exercisesStore';
 import { RecordList } from '../records/RecordList';
 
 export function OwnRecordsSection(): ReactElement {

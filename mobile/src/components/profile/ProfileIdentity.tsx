@@ -1,10 +1,11 @@
 import type { PublicUser } from '@rackmates/core/models/users';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { goBack } from '../../navigation/actions';
+import { goBack } from '../../navigation/routes/navigation';
 import { layoutStyles, sizes, spacing } from '../../theme';
 import { UserBadge } from '../cosmetics/UserBadge';
-import { Avatar, Column, IconButton, Row, Text } from '../ui';
+import { Column, IconButton, Row, Text } from '../ui';
+import { Avatar } from '../users/Avatar';
 
 const MAX_TITLE_NAME_LENGTH = 10;
 

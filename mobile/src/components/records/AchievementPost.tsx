@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { openScreen } from '../../navigation/actions';
-import { useCurrentUserId } from '../../stores/authStore';
-import { usePublicUser } from '../../stores/crewsStore';
+import { openScreen } from '../../navigation/routes/navigation';
+import { useCurrentUserId } from '../../stores/account/authStore';
+import { usePublicUser } from '../../stores/crews/crewsStore';
 import { layoutStyles, radii, sizes, spacing } from '../../theme';
 import { FORMER_MEMBER_NAME } from '../../utils/userNames';
 import { Row, Text, Touchable } from '../ui';

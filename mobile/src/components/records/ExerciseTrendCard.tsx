@@ -1,8 +1,8 @@
 import { profileRoutes, type TrendRange } from '@rackmates/core/models/profiles';
 import type { RecordType } from '@rackmates/core/rules/recordValues';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useApiQuery } from '../../hooks/useApiQuery';
-import { useOwnTrend } from '../../hooks/useHistory';
+import { useOwnTrend } from '../../hooks/history/useHistory';
+import { useApiQuery } from '../../hooks/sync/useApiQuery';
 import { colors } from '../../theme';
 import { TrendChart } from '../charts/TrendChart';
 import { TrendRangeChips } from '../charts/TrendRangeChips';

@@ -2,7 +2,7 @@ import type { Rank } from '@rackmates/core/models/records';
 import { getRankProgress } from '@rackmates/core/rules/ranks';
 import { convertToKg } from '@rackmates/core/rules/units';
 import type { ReactElement } from 'react';
-import { useCurrentUser } from '../../stores/authStore';
+import { useCurrentUser } from '../../stores/account/authStore';
 import { getTierColor } from '../../theme/rankColors';
 import { formatOneRepMax } from '../../utils/format';
 import { Column, ProgressBar, Text } from '../ui';

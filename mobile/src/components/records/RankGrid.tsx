@@ -5,7 +5,7 @@ import { getLiftRank } from '@rackmates/core/rules/ranks';
 import { getDisplayWeight } from '@rackmates/core/rules/units';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useUnit } from '../../stores/authStore';
+import { useUnit } from '../../stores/account/authStore';
 import { sizes, spacing } from '../../theme';
 import { getTierColor } from '../../theme/rankColors';
 import { Card, Column, Row, Text } from '../ui';

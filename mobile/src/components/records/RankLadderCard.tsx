@@ -5,8 +5,8 @@ import {
   REFERENCE_BODYWEIGHT_KG,
 } from '@rackmates/core/rules/ranks';
 import type { ReactElement } from 'react';
-import { useOwnRanks } from '../../hooks/useRecords';
-import { useCurrentUser } from '../../stores/authStore';
+import { useOwnRanks } from '../../hooks/history/useRecords';
+import { useCurrentUser } from '../../stores/account/authStore';
 import { layoutStyles, sizes } from '../../theme';
 import { getTierColor } from '../../theme/rankColors';
 import { formatOneRepMax } from '../../utils/format';

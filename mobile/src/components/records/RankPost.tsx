@@ -1,6 +1,6 @@
 import type { RankPost as RankPostContent } from '@rackmates/core/models/records';
 import type { ReactElement } from 'react';
-import { getRankedExerciseId } from '../../stores/recordsStore';
+import { getRankedExerciseId } from '../../stores/records/recordsStore';
 import { colors, sizes } from '../../theme';
 import { getTierColor } from '../../theme/rankColors';
 import { AchievementPost, type AchievementPostSource } from './AchievementPost';

@@ -5,7 +5,7 @@ import { groupRecords, type RecordGroup } from '@rackmates/core/rules/records';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getNow } from '../../services/appServices';
-import { useUnit } from '../../stores/authStore';
+import { useUnit } from '../../stores/account/authStore';
 import { spacing } from '../../theme';
 import { formatShortDate } from '../../utils/format';
 import { Card, Column, EmptyState, List, NO_SCROLL_ANCHORING, Row, Text, TextField } from '../ui';

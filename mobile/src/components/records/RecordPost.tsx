@@ -1,6 +1,6 @@
 import type { RecordPost as RecordPostContent } from '@rackmates/core/models/records';
 import type { ReactElement } from 'react';
-import { useUnit } from '../../stores/authStore';
+import { useUnit } from '../../stores/account/authStore';
 import { colors, sizes } from '../../theme';
 import { Icon } from '../ui';
 import { AchievementPost, type AchievementPostSource } from './AchievementPost';

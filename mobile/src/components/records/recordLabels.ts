@@ -3,7 +3,7 @@ import type { MainLift, TrackingType } from '@rackmates/core/models/exercises';
 import type { Unit } from '@rackmates/core/models/primitives';
 import type { PersonalRecord } from '@rackmates/core/models/records';
 import type { RecordType } from '@rackmates/core/rules/recordValues';
-import { getExercise } from '../../stores/exercisesStore';
+import { getExercise } from '../../stores/exercises/exercisesStore';
 import { formatCount, formatOneRepMax, formatSet, formatWeight } from '../../utils/format';
 
 const TIER_NAMES = ['Bronze', 'Silver', 'Gold', 'Platinum', 'Diamond', 'Master', 'Legend'];

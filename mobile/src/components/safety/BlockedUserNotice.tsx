@@ -1,6 +1,6 @@
 import type { PublicUser } from '@rackmates/core/models/users';
 import type { ReactElement } from 'react';
-import { unblockUser } from '../../stores/blockedUsersStore';
+import { unblockUser } from '../../actions/safety/blocking';
 import { Button, Notice } from '../ui';
 
 export function BlockedUserNotice({ user }: { user: PublicUser }): ReactElement {

@@ -8,10 +8,10 @@ import {
 } from '@rackmates/core/models/abuseReports';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useSheetDismissal } from '../../hooks/useSheetDismissal';
+import { useFormSubmit } from '../../hooks/ui/useFormSubmit';
+import { useSheetDismissal } from '../../hooks/ui/useSheetDismissal';
 import { getServices } from '../../services/appServices';
-import { showToast } from '../../stores/toastStore';
+import { showToast } from '../../stores/overlays/toastStore';
 import { formatInteger } from '../../utils/format';
 import {
   ChipGroup,

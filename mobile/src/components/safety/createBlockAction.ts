@@ -1,5 +1,5 @@
 import type { PublicUser } from '@rackmates/core/models/users';
-import { confirmBlockUser, unblockUser } from '../../stores/blockedUsersStore';
+import { confirmBlockUser, unblockUser } from '../../actions/safety/blocking';
 import type { SheetAction } from '../ui';
 
 export function createBlockAction(user: PublicUser, isBlocked: boolean): SheetAction {

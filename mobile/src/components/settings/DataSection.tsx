@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { openScreen } from '../../navigation/actions';
-import { useSyncStatusStore, type SyncStatus } from '../../stores/syncStatusStore';
+import { openScreen } from '../../navigation/routes/navigation';
+import { useSyncStatusStore, type SyncStatus } from '../../stores/sync/syncStatusStore';
 import { ListRow, ListSection } from '../ui';
 
 function describeSyncStatus({ items }: SyncStatus): string {

@@ -1,13 +1,13 @@
 import { useEffect, type ReactElement } from 'react';
 import { Linking } from 'react-native';
-import { refreshDeviceStatuses, useDeviceStatus } from '../../hooks/useDeviceStatus';
+import { setHealthSyncEnabled } from '../../actions/device/healthSync';
+import { ensureNotificationsAllowed } from '../../actions/device/notificationPermission';
 import { getServices } from '../../services/appServices';
 import type { WatchStatus } from '../../services/device/watchGateway';
-import { useCurrentUser } from '../../stores/authStore';
-import { setHealthSyncEnabled } from '../../stores/devices/healthSync';
-import { ensureNotificationsAllowed } from '../../stores/devices/notificationPermission';
-import { useWatchStore } from '../../stores/devices/watchSync';
+import { useCurrentUser } from '../../stores/account/authStore';
+import { useWatchStore } from '../../stores/watch/watchSync';
 import { ListRow, SwitchRow } from '../ui';
+import { refreshDeviceStatuses, useDeviceStatus } from './useDeviceStatus';
 
 const WATCH_SUBTITLES: Record<WatchStatus, string> = {
   unavailable: 'Not available on this phone',

@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useCurrentUser } from '../../stores/authStore';
+import { useCurrentUser } from '../../stores/account/authStore';
 import { colors, spacing } from '../../theme';
 import { formatWeight } from '../../utils/format';
-import { Avatar, Column, ListRow, ListSection, Row, Text } from '../ui';
+import { Column, ListRow, ListSection, Row, Text } from '../ui';
+import { Avatar } from '../users/Avatar';
 import { BodyweightSheet, DisplayNameSheet } from './ProfileSheets';
 
 export function ProfileSection(): ReactElement {

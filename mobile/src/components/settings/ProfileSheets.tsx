@@ -2,9 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { getDisplayWeight } from '@rackmates/core/rules/units';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useSheetDismissal } from '../../hooks/useSheetDismissal';
-import { useCurrentUser } from '../../stores/authStore';
-import { updateProfile } from '../../stores/profileActions';
+import { useSheetDismissal } from '../../hooks/ui/useSheetDismissal';
+import { useCurrentUser } from '../../stores/account/authStore';
+import { updateProfile } from '../../stores/account/profileUpdates';
 import { Button, Sheet } from '../ui';
 import { BodyweightField, DisplayNameField } from './ProfileFields';
 import {

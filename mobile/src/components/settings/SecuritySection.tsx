@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { openScreen } from '../../navigation/actions';
-import { useCurrentUser } from '../../stores/authStore';
-import { useBlockedUserIds } from '../../stores/blockedUsersStore';
+import { openScreen } from '../../navigation/routes/navigation';
+import { useCurrentUser } from '../../stores/account/authStore';
+import { useBlockedUserIds } from '../../stores/safety/blockedUsersStore';
 import { ListRow, ListSection } from '../ui';
 
 export function SecuritySection(): ReactElement {

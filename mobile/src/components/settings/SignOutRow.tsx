@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { confirmAction } from '../../stores/dialogStore';
-import { signOut } from '../../stores/sessionActions';
-import { useSyncStatusStore } from '../../stores/syncStatusStore';
+import { signOut } from '../../actions/account/sessionActions';
+import { confirmAction } from '../../stores/overlays/dialogStore';
+import { useSyncStatusStore } from '../../stores/sync/syncStatusStore';
 import { formatCount } from '../../utils/format';
 import { ListRow } from '../ui';
 

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useCurrentUser } from '../../stores/authStore';
-import { updateProfile } from '../../stores/profileActions';
+import { useCurrentUser } from '../../stores/account/authStore';
+import { updateProfile } from '../../stores/account/profileUpdates';
 import { formatRestTime } from '../../utils/workoutText';
 import { Button, ChipGroup, ListRow, Sheet, Text } from '../ui';
 import { RestTimeStepper } from '../workout/RestTimeStepper';

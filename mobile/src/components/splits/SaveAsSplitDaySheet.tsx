@@ -3,15 +3,15 @@ import type { Split, SplitDay } from '@rackmates/core/models/splits';
 import type { WorkoutTemplate } from '@rackmates/core/models/workoutTemplates';
 import { createSplitItem, insertDay } from '@rackmates/core/rules/splitEditing';
 import type { ReactElement } from 'react';
-import { DEFAULT_SPLIT_NAME } from '../../hooks/useSplitBuilder';
-import { openScreen } from '../../navigation/actions';
+import { checkSplitLimit, createSplit, updateSplit } from '../../actions/splits/splitActions';
+import { openScreen } from '../../navigation/routes/navigation';
 import { getServices } from '../../services/appServices';
-import { adoptExercise } from '../../stores/exercisesStore';
-import { checkSplitLimit, createSplit, updateSplit } from '../../stores/splitActions';
-import { useSplits } from '../../stores/splitsStore';
-import { showErrorToast, showToast } from '../../stores/toastStore';
+import { findOrCreateExercise } from '../../stores/exercises/exercisesStore';
+import { showErrorToast, showToast } from '../../stores/overlays/toastStore';
+import { useSplits } from '../../stores/splits/splitsStore';
 import { formatSplitTotals } from '../../utils/splitText';
 import { ActionSheet, Notice, type SheetAction } from '../ui';
+import { DEFAULT_SPLIT_NAME } from './useSplitBuilder';
 
 /** Copies another user's custom exercises into the viewer's own. */
 function createDay({ name, items }: WorkoutTemplate): SplitDay {
@@ -22,7 +22,7 @@ function createDay({ name, items }: WorkoutTemplate): SplitDay {
     items: items
       .slice(0, MAX_ITEMS_PER_SPLIT_DAY)
       .map(({ exercise, setCount, reps, durationSec, supersetGroup }) =>
-        createSplitItem(generateId(), adoptExercise(exercise), {
+        createSplitItem(generateId(), findOrCreateExercise(exercise), {
           sets: setCount,
           reps: reps ?? undefined,
           durationSec,

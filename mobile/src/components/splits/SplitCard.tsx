@@ -1,9 +1,9 @@
 import type { Split } from '@rackmates/core/models/splits';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { openScreen } from '../../navigation/actions';
-import { confirmDeleteSplit, duplicateSplit } from '../../stores/splitActions';
-import { activateSplit } from '../../stores/splitsStore';
+import { confirmDeleteSplit, duplicateSplit } from '../../actions/splits/splitActions';
+import { openScreen } from '../../navigation/routes/navigation';
+import { activateSplit } from '../../stores/splits/splitsStore';
 import { layoutStyles, spacing } from '../../theme';
 import { formatNameList, formatSplitTotals } from '../../utils/splitText';
 import { ActionSheet, Card, IconButton, Text, Touchable } from '../ui';

@@ -9,13 +9,13 @@ import {
 } from '@rackmates/core/rules/splitEditing';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { DaysUpdater } from '../../hooks/useSplitBuilder';
-import { pickExercises } from '../../navigation/pickExercises';
+import { pickExercises } from '../../actions/exercises/pickExercises';
 import { getServices } from '../../services/appServices';
 import { colors, layoutStyles, spacing } from '../../theme';
 import { formatDayTotals } from '../../utils/splitText';
 import { Button, Card, Column, Icon, IconButton, Row, Text, Touchable } from '../ui';
 import { SplitItemRow } from './SplitItemRow';
+import type { DaysUpdater } from './useSplitBuilder';
 
 interface SplitDayCardProps {
   day: SplitDay;

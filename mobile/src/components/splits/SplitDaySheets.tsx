@@ -11,13 +11,13 @@ import {
   updateElement,
 } from '@rackmates/core/rules/splitEditing';
 import type { ReactElement } from 'react';
-import type { DaysUpdater } from '../../hooks/useSplitBuilder';
 import { getServices } from '../../services/appServices';
-import { confirmAction } from '../../stores/dialogStore';
+import { confirmAction } from '../../stores/overlays/dialogStore';
 import { formatCount } from '../../utils/format';
 import { ActionSheet, Button, ReorderSheet, Sheet } from '../ui';
 import { getItemExercise } from './itemExercise';
 import { NameField } from './NameField';
+import type { DaysUpdater } from './useSplitBuilder';
 
 export type DaySheetKind = 'menu' | 'rename' | 'reorderItems' | 'reorderDays';
 

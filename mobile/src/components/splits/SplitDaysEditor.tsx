@@ -3,12 +3,12 @@ import type { PlanAnnotations } from '@rackmates/core/models/planDrafts';
 import type { SplitDay } from '@rackmates/core/models/splits';
 import { getNewDayName, insertDay } from '@rackmates/core/rules/splitEditing';
 import { useCallback, useState, type ReactElement } from 'react';
-import type { DaysUpdater } from '../../hooks/useSplitBuilder';
 import { getServices } from '../../services/appServices';
 import { Button, Notice } from '../ui';
 import { SplitDayCard } from './SplitDayCard';
 import { SplitDaySheets, type DaySheetKind } from './SplitDaySheets';
 import { SplitItemSheet } from './SplitItemSheet';
+import type { DaysUpdater } from './useSplitBuilder';
 
 /** Later days of a long split open collapsed, which bounds the rows of the first render. */
 const MAX_INITIAL_ROW_COUNT = 40;

@@ -4,7 +4,7 @@ import type { SplitItem } from '@rackmates/core/models/splits';
 import { normalizeTargets } from '@rackmates/core/rules/splitTargets';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useExercise } from '../../stores/exercisesStore';
+import { useExercise } from '../../stores/exercises/exercisesStore';
 import { colors, layoutStyles, sizes, spacing } from '../../theme';
 import { formatTargets } from '../../utils/splitText';
 import { Column, Row, Text, Touchable } from '../ui';

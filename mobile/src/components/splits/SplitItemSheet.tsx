@@ -11,13 +11,13 @@ import {
 } from '@rackmates/core/rules/splitEditing';
 import { normalizeTargets } from '@rackmates/core/rules/splitTargets';
 import type { ReactElement } from 'react';
-import type { DaysUpdater } from '../../hooks/useSplitBuilder';
-import { pickExercises } from '../../navigation/pickExercises';
-import { showToast } from '../../stores/toastStore';
+import { pickExercises } from '../../actions/exercises/pickExercises';
+import { showToast } from '../../stores/overlays/toastStore';
 import { layoutStyles } from '../../theme';
 import { Button, Column, Notice, Row, Sheet, SwitchRow } from '../ui';
 import { getItemExercise } from './itemExercise';
 import { TargetSteppers } from './TargetSteppers';
+import type { DaysUpdater } from './useSplitBuilder';
 
 interface SplitItemSheetProps {
   day: SplitDay;

@@ -1,8 +1,8 @@
 import { createStarterDays, STARTER_SPLITS } from '@rackmates/core/catalog/starterSplits';
 import { useState, type ReactElement } from 'react';
+import type { SplitContent } from '../../actions/splits/splitActions';
 import { getServices } from '../../services/appServices';
-import { getExercise } from '../../stores/exercisesStore';
-import type { SplitContent } from '../../stores/splitActions';
+import { getExercise } from '../../stores/exercises/exercisesStore';
 import { Button, Column, ListRow, ListSection, Sheet, Text } from '../ui';
 
 export function StarterSplitList({

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { useAccountDataStatus } from '../../hooks/useAccountDataStatus';
+import { useAccountDataStatus } from '../../hooks/sync/useAccountDataStatus';
 import { EmptyState } from '../ui';
 import { FirstDownloadState } from './FirstDownloadState';
 

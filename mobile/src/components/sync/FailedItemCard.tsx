@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { USER_MESSAGE_BY_ERROR_CODE } from '../../services/errorMessages';
 import type { OutboxItem } from '../../services/outbox/types';
-import { confirmAction } from '../../stores/dialogStore';
-import { getOutbox } from '../../stores/syncServices';
+import { getSession } from '../../stores/account/accountSession';
+import { confirmAction } from '../../stores/overlays/dialogStore';
 import { layoutStyles } from '../../theme';
 import { Button, Row } from '../ui';
 import { SyncErrorCard } from './SyncErrorCard';
@@ -14,7 +14,7 @@ async function confirmDiscard(item: OutboxItem): Promise<void> {
     confirmLabel: 'Discard',
     isDestructive: true,
   });
-  if (isConfirmed) getOutbox().discardItem(item);
+  if (isConfirmed) getSession().outbox.discardItem(item);
 }
 
 export function FailedItemCard({ item }: { item: OutboxItem }): ReactElement {
@@ -31,7 +31,7 @@ export function FailedItemCard({ item }: { item: OutboxItem }): ReactElement {
           variant="tonal"
           size="medium"
           style={layoutStyles.fill}
-          onPress={() => getOutbox().retryItem(item)}
+          onPress={() => getSession().outbox.retryItem(item)}
         />
         <Button
           label="Discard"

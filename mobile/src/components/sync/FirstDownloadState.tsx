@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useAccountDataStatus } from '../../hooks/useAccountDataStatus';
-import { refreshBootstrap } from '../../stores/bootstrapStore';
+import { useAccountDataStatus } from '../../hooks/sync/useAccountDataStatus';
+import { refreshBootstrap } from '../../stores/sync/bootstrapStore';
 import { Button, EmptyState, LoadingState } from '../ui';
 
 interface FirstDownloadStateProps {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { OutboxItem } from '../../services/outbox/types';
-import { useIsOffline } from '../../stores/connectionStore';
+import { useIsOffline } from '../../stores/sync/connectionStore';
 import { formatCount } from '../../utils/format';
 import { ListRow, ListSection, Notice } from '../ui';
 

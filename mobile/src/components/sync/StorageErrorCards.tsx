@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { confirmAction } from '../../stores/dialogStore';
-import { getSyncServices } from '../../stores/syncServices';
-import { useSyncStatusStore } from '../../stores/syncStatusStore';
-import { showToast } from '../../stores/toastStore';
+import { getSession } from '../../stores/account/accountSession';
+import { confirmAction } from '../../stores/overlays/dialogStore';
+import { showToast } from '../../stores/overlays/toastStore';
+import { useSyncStatusStore } from '../../stores/sync/syncStatusStore';
 import { formatCount } from '../../utils/format';
 import { Button } from '../ui';
 import { SyncErrorCard } from './SyncErrorCard';
 
 function retryWrites(): Promise<void> {
-  return getSyncServices()
+  return getSession()
     .storage.flushWrites()
     .catch(() => showToast({ message: "Still can't save. Free up more space.", isError: true }));
 }
@@ -20,7 +20,7 @@ async function confirmDiscard(): Promise<void> {
     confirmLabel: 'Discard',
     isDestructive: true,
   });
-  if (isConfirmed) await getSyncServices().storage.discardUnreadableValues();
+  if (isConfirmed) await getSession().storage.discardUnreadableValues();
 }
 
 export function StorageErrorCards(): ReactElement {

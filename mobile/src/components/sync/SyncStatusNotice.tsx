@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useShallow } from 'zustand/shallow';
-import { openScreen } from '../../navigation/actions';
-import { useIsOffline } from '../../stores/connectionStore';
-import { useSyncStatusStore, type SyncStatus } from '../../stores/syncStatusStore';
+import { openScreen } from '../../navigation/routes/navigation';
+import { useIsOffline } from '../../stores/sync/connectionStore';
+import { useSyncStatusStore, type SyncStatus } from '../../stores/sync/syncStatusStore';
 import { formatCount } from '../../utils/format';
 import { Icon, Notice, Touchable } from '../ui';
 

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import type { PressHandler } from '../../hooks/usePressGuard';
+import type { PressHandler } from '../../hooks/ui/usePressGuard';
 import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
 import { Sheet } from './Sheet';

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useDialogStore } from '../../stores/dialogStore';
+import { useDialogStore } from '../../stores/overlays/dialogStore';
 import {
   accentGradient,
   colors,

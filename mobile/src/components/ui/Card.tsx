@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import type { PressHandler } from '../../hooks/usePressGuard';
+import type { PressHandler } from '../../hooks/ui/usePressGuard';
 import { colors, radii, spacing } from '../../theme';
 import { Touchable } from './Touchable';
 

@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
-import { useAndroidBack } from '../../hooks/useAndroidBack';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { closeDialog, useDialogStore, type Dialog } from '../../stores/dialogStore';
+import { useAndroidBack } from '../../hooks/ui/useAndroidBack';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { closeDialog, useDialogStore, type Dialog } from '../../stores/overlays/dialogStore';
 import { colors, spacing } from '../../theme';
 import { Button } from './Button';
 import { Card } from './Card';

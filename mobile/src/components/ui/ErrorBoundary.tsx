@@ -1,5 +1,5 @@
 import { Component, type ReactNode } from 'react';
-import { goBack } from '../../navigation/actions';
+import { goBack } from '../../navigation/routes/navigation';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 

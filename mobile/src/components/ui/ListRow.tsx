@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { PressHandler } from '../../hooks/usePressGuard';
+import type { PressHandler } from '../../hooks/ui/usePressGuard';
 import { sizes, spacing } from '../../theme';
 import { Column } from './Flex';
 import { Icon, type IconName } from './Icon';

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { colors, layoutStyles, radii, sizes, spacing, type Tone } from '../../theme';
 import { Row } from './Flex';
 import { Icon, type IconName } from './Icon';

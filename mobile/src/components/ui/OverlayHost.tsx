@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useDialogStore } from '../../stores/dialogStore';
-import { useSheetStore } from '../../stores/sheetStore';
+import { useDialogStore } from '../../stores/overlays/dialogStore';
+import { useSheetStore } from '../../stores/overlays/sheetStore';
 import { layoutStyles } from '../../theme';
 import { DialogHost } from './DialogHost';
 import { ErrorBoundary } from './ErrorBoundary';

@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
+import { useFocusedInputScroll } from '../../hooks/ui/useFocusedInputScroll';
 import { colors, layoutStyles, spacing } from '../../theme';
 import { KeyboardSafeView } from './KeyboardSafeView';
 

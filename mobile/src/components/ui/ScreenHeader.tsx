@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { PressHandler } from '../../hooks/usePressGuard';
-import { goBack } from '../../navigation/actions';
+import type { PressHandler } from '../../hooks/ui/usePressGuard';
+import { goBack } from '../../navigation/routes/navigation';
 import { sizes, spacing } from '../../theme';
 import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { FormSubmit } from '../../hooks/useFormSubmit';
+import type { FormSubmit } from '../../hooks/ui/useFormSubmit';
 import { Button, type ButtonProps } from './Button';
 import { Notice } from './Notice';
 

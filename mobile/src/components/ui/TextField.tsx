@@ -1,7 +1,7 @@
 import { countCodePoints } from '@rackmates/core/models/primitives';
 import { useState, type ComponentRef, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { colors, layoutStyles, radii, sizes, spacing, textVariants } from '../../theme';
 import { FieldLabel } from './FieldText';
 import { Column, Row } from './Flex';

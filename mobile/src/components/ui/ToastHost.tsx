@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { dismissToast, useToastStore } from '../../stores/toastStore';
+import { dismissToast, useToastStore } from '../../stores/overlays/toastStore';
 import { colors, layoutStyles, radii, sizes, spacing } from '../../theme';
 import { Button } from './Button';
 import { Row } from './Flex';

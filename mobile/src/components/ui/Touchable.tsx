@@ -10,7 +10,7 @@ import {
   usePressGuard,
   type PressGuardOptions,
   type PressHandler,
-} from '../../hooks/usePressGuard';
+} from '../../hooks/ui/usePressGuard';
 
 export interface TouchableProps
   extends Omit<PressableProps, 'children' | 'onPress' | 'style'>, PressGuardOptions {

@@ -1,5 +1,4 @@
 export { ActionSheet, type SheetAction } from './ActionSheet';
-export { Avatar } from './Avatar';
 export { Button } from './Button';
 export { Card } from './Card';
 export { ChipGroup, type ChipOption } from './ChipGroup';

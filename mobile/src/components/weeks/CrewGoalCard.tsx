@@ -1,9 +1,9 @@
 import type { CrewWeek } from '@rackmates/core/rules/crewWeek';
 import { getWeekDrop } from '@rackmates/core/rules/drops';
 import type { ReactElement } from 'react';
-import { useCrewWeek } from '../../hooks/useCrewWeek';
-import { useDropsStore } from '../../stores/dropsStore';
-import { useSelectedCrewId } from '../../stores/weeksStore';
+import { useCrewWeek } from '../../hooks/crews/useCrewWeek';
+import { useDropsStore } from '../../stores/drops/dropsStore';
+import { useSelectedCrewId } from '../../stores/weeks/weeksStore';
 import {
   describeCrewProgress,
   describeRemainingWorkouts,

@@ -1,9 +1,9 @@
 import type { Crew } from '@rackmates/core/models/crews';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { openScreen } from '../../navigation/actions';
-import { useCrews } from '../../stores/crewsStore';
-import { selectCrew, useWeeksStore } from '../../stores/weeksStore';
+import { openScreen } from '../../navigation/routes/navigation';
+import { useCrews } from '../../stores/crews/crewsStore';
+import { selectCrew, useWeeksStore } from '../../stores/weeks/weeksStore';
 import { layoutStyles, sizes, spacing } from '../../theme';
 import { formatCount } from '../../utils/format';
 import { formatStreak } from '../../utils/weekText';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { ensureNotificationsAllowed } from '../../stores/devices/notificationPermission';
-import { useGoalReminderStore } from '../../stores/goalReminderStore';
+import { ensureNotificationsAllowed } from '../../actions/device/notificationPermission';
+import { useGoalReminderStore } from '../../stores/weeks/goalReminderStore';
 import { SwitchRow } from '../ui';
 
 async function setReminderEnabled(isEnabled: boolean): Promise<void> {

@@ -2,7 +2,8 @@ import type { CrewWeek } from '@rackmates/core/rules/crewWeek';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
-import { Avatar, Column, Row, Text } from '../ui';
+import { Column, Row, Text } from '../ui';
+import { Avatar } from '../users/Avatar';
 
 const MAX_NAME_WIDTH = 72;
 

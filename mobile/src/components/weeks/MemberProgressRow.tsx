@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useCurrentUserId } from '../../stores/authStore';
-import { usePublicUser } from '../../stores/crewsStore';
+import { useCurrentUserId } from '../../stores/account/authStore';
+import { usePublicUser } from '../../stores/crews/crewsStore';
 import { sizes } from '../../theme';
 import { DELETED_USER_NAME, FORMER_MEMBER_NAME } from '../../utils/userNames';
 import { MemberScoreBar } from '../crews/MemberScoreBar';

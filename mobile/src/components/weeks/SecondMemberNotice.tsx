@@ -1,6 +1,6 @@
 import type { CrewWeek } from '@rackmates/core/rules/crewWeek';
 import type { ReactElement } from 'react';
-import { shareInviteCode } from '../crews/inviteCodeActions';
+import { shareInviteCode } from '../../actions/crews/inviteCodeActions';
 import { Button, Notice } from '../ui';
 
 export function SecondMemberNotice({ week }: { week: CrewWeek }): ReactElement {

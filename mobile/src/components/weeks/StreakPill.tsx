@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { openScreen } from '../../navigation/actions';
-import { useSelectedCrewId, useWeeksStore } from '../../stores/weeksStore';
+import { openScreen } from '../../navigation/routes/navigation';
+import { useSelectedCrewId, useWeeksStore } from '../../stores/weeks/weeksStore';
 import { sizes } from '../../theme';
 import { formatCount } from '../../utils/format';
 import { formatStreak } from '../../utils/weekText';

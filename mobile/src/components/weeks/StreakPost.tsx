@@ -1,7 +1,7 @@
 import type { StreakPost as StreakPostContent } from '@rackmates/core/models/weeks';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { openScreen } from '../../navigation/actions';
+import { openScreen } from '../../navigation/routes/navigation';
 import { getNow } from '../../services/appServices';
 import { sizes } from '../../theme';
 import { describeStreakPost } from '../../utils/weekText';

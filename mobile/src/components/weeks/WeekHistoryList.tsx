@@ -3,7 +3,7 @@ import type { CrewWeek } from '@rackmates/core/rules/crewWeek';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { usePagedQuery } from '../../hooks/sync/usePagedQuery';
 import { spacing } from '../../theme';
 import { Column, EmptyState, ErrorState, List, LoadingState, Text } from '../ui';
 import { ClosedWeekRow } from './ClosedWeekRow';

@@ -1,7 +1,7 @@
 import type { CrewWeek } from '@rackmates/core/rules/crewWeek';
 import { useState, type ReactElement } from 'react';
-import { useCrewWeek } from '../../hooks/useCrewWeek';
-import { updateWeeklyGoal } from '../../stores/weeksStore';
+import { useCrewWeek } from '../../hooks/crews/useCrewWeek';
+import { updateWeeklyGoal } from '../../stores/weeks/weeksStore';
 import { formatCount } from '../../utils/format';
 import { describeGoalChanges } from '../../utils/weekText';
 import { WeeklyGoalStepper } from '../crews/WeeklyGoalStepper';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { openScreen } from '../../navigation/actions';
-import { getActiveWorkout } from '../../stores/activeWorkout';
-import { useRestCountdownStore } from '../../stores/restStore';
-import { useWorkoutsStore } from '../../stores/workoutsStore';
+import { openScreen } from '../../navigation/routes/navigation';
+import { getActiveWorkout } from '../../stores/workout/activeWorkout';
+import { useRestCountdownStore } from '../../stores/workout/restStore';
+import { useWorkoutsStore } from '../../stores/workout/workoutsStore';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { formatTimer } from '../../utils/format';
 import { Column, Icon, Pill, Text, Touchable } from '../ui';

@@ -2,11 +2,14 @@ import type { Workout } from '@rackmates/core/models/workouts';
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { useWorkoutEditor } from '../../hooks/useWorkoutEditor';
-import { closeSheet } from '../../stores/workoutEditor/editor';
-import { createActiveWorkoutSource } from '../../stores/workoutEditor/sources';
-import { confirmDiscardWorkout, confirmFinishWorkout } from '../../stores/workoutLifecycle';
+import {
+  confirmDiscardWorkout,
+  confirmFinishWorkout,
+} from '../../actions/workout/workoutLifecycle';
+import { closeSheet } from '../../stores/workout/editor';
+import { createActiveWorkoutSource } from '../../stores/workout/editorSources';
 import { Button, Screen, ScreenHeader } from '../ui';
+import { useWorkoutEditor } from './useWorkoutEditor';
 import { WorkoutList } from './WorkoutList';
 import { WorkoutStatusOverlay } from './WorkoutStatusOverlay';
 import { WorkoutTotals } from './WorkoutTotals';

@@ -1,9 +1,9 @@
 import { getWorkoutGroupId } from '@rackmates/core/rules/liveWorkouts';
 import type { ReactElement } from 'react';
-import { useExercise } from '../../stores/exercisesStore';
-import type { WorkoutEditor } from '../../stores/workoutEditor/editor';
-import type { BlockReference } from '../../stores/workoutEditor/listItems';
-import { addSetToBlock } from '../../stores/workoutEditor/setActions';
+import { addSetToBlock } from '../../actions/workout/setActions';
+import { useExercise } from '../../stores/exercises/exercisesStore';
+import type { WorkoutEditor } from '../../stores/workout/editor';
+import type { BlockReference } from '../../stores/workout/editorListItems';
 import { PartnerSets } from '../live/PartnerSets';
 import { Button } from '../ui';
 

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@rackmates/core/rules/calendar';
 import { getDurationSec } from '@rackmates/core/rules/workoutStats';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/time/useNow';
 import { formatTimer } from '../../utils/format';
 
 /** Text for the inside of a `Text`. It alone re-renders every second. */

@@ -1,7 +1,7 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { shiftRestEnd, stopRest, useRestCountdownStore } from '../../stores/restStore';
+import { shiftRestEnd, stopRest, useRestCountdownStore } from '../../stores/workout/restStore';
 import { colors, layoutStyles, radii, sizes, spacing, type ColorName } from '../../theme';
 import { formatTimer } from '../../utils/format';
 import { Column, Row, Text, Touchable } from '../ui';

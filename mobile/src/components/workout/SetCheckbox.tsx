@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import type { WorkoutEditor } from '../../stores/workoutEditor/editor';
-import { changeSetDone } from '../../stores/workoutEditor/setActions';
+import { changeSetDone } from '../../actions/workout/setActions';
+import type { WorkoutEditor } from '../../stores/workout/editor';
 import { colors, layoutStyles, radii, sizes } from '../../theme';
 import { Icon, Touchable } from '../ui';
 import { columnStyles } from './setTableLayout';

@@ -2,13 +2,13 @@ import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
-import { useWorkoutListScroll } from '../../hooks/useWorkoutListScroll';
-import type { WorkoutEditor } from '../../stores/workoutEditor/editor';
-import type { ListItem } from '../../stores/workoutEditor/listItems';
+import type { WorkoutEditor } from '../../stores/workout/editor';
+import type { ListItem } from '../../stores/workout/editorListItems';
 import { spacing } from '../../theme';
 import { List } from '../ui';
 import { getSetTableLayout, SetTableLayoutContext } from './setTableLayout';
 import { EditorSheetHost } from './sheets/EditorSheetHost';
+import { useWorkoutListScroll } from './useWorkoutListScroll';
 import { WorkoutListFooter } from './WorkoutListFooter';
 import { WorkoutListItem } from './WorkoutListItem';
 

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
-import type { WorkoutEditor } from '../../stores/workoutEditor/editor';
-import type { ListItem } from '../../stores/workoutEditor/listItems';
+import type { WorkoutEditor } from '../../stores/workout/editor';
+import type { ListItem } from '../../stores/workout/editorListItems';
 import { colors, radii, spacing } from '../../theme';
 import { BlockFooter } from './BlockFooter';
 import { BlockHeader } from './BlockHeader';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { resolveOtherWorkouts } from '../../stores/workoutLifecycle';
-import { useWorkoutsStore } from '../../stores/workoutsStore';
+import { resolveOtherWorkouts } from '../../actions/workout/workoutLifecycle';
+import { useWorkoutsStore } from '../../stores/workout/workoutsStore';
 import { spacing } from '../../theme';
 import { SyncStatusNotice } from '../sync/SyncStatusNotice';
 import { Button, Notice } from '../ui';

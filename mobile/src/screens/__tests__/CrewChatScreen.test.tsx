@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderWithProviders } from '../../../../test/support/mobile/renderWithProviders';
 import { openTestCrew } from '../../../../test/support/mobile/testCrew';
-import { useChatStore } from '../../stores/chatStore';
-import CrewChatScreen from '../CrewChatScreen';
+import { useChatStore } from '../../stores/chat/chatStore';
+import { CrewChatScreen } from '../CrewChatScreen';
 
 test('the chat shows and reads its messages, and a double tap on Send queues one', async () => {
   const { crew, receiveMessage } = await openTestCrew();

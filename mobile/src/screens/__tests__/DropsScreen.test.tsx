@@ -5,9 +5,9 @@ import { AccessibilityInfo } from 'react-native';
 import { buildDrop } from '../../../../test/factories/weeks';
 import { renderWithProviders } from '../../../../test/support/mobile/renderWithProviders';
 import { openTestAccount } from '../../../../test/support/mobile/testAccount';
-import { useBootstrapStore } from '../../stores/bootstrapStore';
-import { applyInventory } from '../../stores/dropsStore';
-import DropsScreen from '../DropsScreen';
+import { applyInventory } from '../../stores/drops/dropsStore';
+import { useBootstrapStore } from '../../stores/sync/bootstrapStore';
+import { DropsScreen } from '../DropsScreen';
 
 jest.mock('expo-haptics');
 

@@ -5,7 +5,7 @@ import { Linking, NativeModules, Platform } from 'react-native';
 import { renderWithProviders } from '../../../../test/support/mobile/renderWithProviders';
 import { openTestAccount } from '../../../../test/support/mobile/testAccount';
 import { mlKitTextRecognizer } from '../../adapters/mlKitTextRecognizer';
-import PlanImportScreen from '../PlanImportScreen';
+import { PlanImportScreen } from '../PlanImportScreen';
 
 jest.mock('expo-image-picker', () => ({
   CameraType: {},

@@ -4,9 +4,10 @@ import { captureRef } from 'react-native-view-shot';
 import { buildWorkout } from '../../../../../test/factories/workouts';
 import { renderWithProviders } from '../../../../../test/support/mobile/renderWithProviders';
 import { openTestAccount } from '../../../../../test/support/mobile/testAccount';
-import CardEditorScreen from '../../../screens/CardEditorScreen';
-import { getCardSync, useCardsStore } from '../../../stores/cardsStore';
-import { saveWorkout } from '../../../stores/workoutsStore';
+import { CardEditorScreen } from '../../../screens/CardEditorScreen';
+import { getSession } from '../../../stores/account/accountSession';
+import { useCardsStore } from '../../../stores/cards/cardsStore';
+import { saveWorkout } from '../../../stores/workout/workoutsStore';
 import { createPlacedSticker } from '../../../utils/cardGeometry';
 
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
@@ -22,7 +23,7 @@ async function renderEditor(stickerCount = 0) {
   const stickers = Array.from({ length: stickerCount }, (_, index) =>
     createPlacedSticker('bolt', index),
   );
-  getCardSync().updateDraft({ id: workout.id, decoration }, { stickers });
+  getSession().cardSync.updateDraft({ id: workout.id, decoration }, { stickers });
   await renderWithProviders(<CardEditorScreen params={{ cardId: workout.id }} />);
   return { services, cardId: workout.id };
 }

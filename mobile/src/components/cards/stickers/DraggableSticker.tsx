@@ -8,7 +8,6 @@ import {
 } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { AnimatedStickers } from '../../../hooks/useAnimatedStickers';
 import { colors, radii } from '../../../theme';
 import {
   CARD_ASPECT_RATIO,
@@ -17,6 +16,7 @@ import {
 } from '../../../utils/cardGeometry';
 import { StickerArt } from './StickerArt';
 import { getStickerLabel, stickerStyles } from './StickerLayer';
+import type { AnimatedStickers } from './useAnimatedStickers';
 
 interface DraggableStickerProps
   extends AnimatedStickers, Pick<PanGestureConfig, 'simultaneousWith'> {

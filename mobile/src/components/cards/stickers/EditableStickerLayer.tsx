@@ -8,11 +8,11 @@ import {
   useSimultaneousGestures,
 } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
-import { useAnimatedStickers } from '../../../hooks/useAnimatedStickers';
 import { DEGREES_PER_RADIAN } from '../../../utils/cardGeometry';
 import { DraggableSticker } from './DraggableSticker';
 import { StickerHandle } from './StickerHandle';
 import type { StickerLayerProps } from './StickerLayer';
+import { useAnimatedStickers } from './useAnimatedStickers';
 
 export const NO_SELECTION = -1;
 

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import type { AnimatedStickers } from '../../../hooks/useAnimatedStickers';
 import { colors, layoutStyles, radii, sizes, spacing } from '../../../theme';
 import { applyHandleDrag, getHandlePosition } from '../../../utils/cardGeometry';
 import { Icon } from '../../ui';
 import { stickerStyles } from './StickerLayer';
+import type { AnimatedStickers } from './useAnimatedStickers';
 
 const HANDLE_RADIUS = sizes.touchTarget / 2;
 

@@ -1,9 +1,9 @@
 import { ApiError } from '@rackmates/core/models/errors';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { renderWithProviders } from '../../../../../test/support/mobile/renderWithProviders';
-import { confirmAction } from '../../../stores/dialogStore';
 import { Button, Sheet, Stepper, TextField } from '..';
+import { renderWithProviders } from '../../../../../test/support/mobile/renderWithProviders';
+import { confirmAction } from '../../../stores/overlays/dialogStore';
 
 const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const advanceTimers = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));

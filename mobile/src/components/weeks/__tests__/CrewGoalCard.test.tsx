@@ -5,9 +5,9 @@ import { buildWeekStatus } from '../../../../../test/factories/weeks';
 import { buildWorkout } from '../../../../../test/factories/workouts';
 import { renderWithProviders } from '../../../../../test/support/mobile/renderWithProviders';
 import { openTestAccount } from '../../../../../test/support/mobile/testAccount';
-import { useCrewsStore } from '../../../stores/crewsStore';
-import { applyWeekStatus } from '../../../stores/weeksStore';
-import { saveWorkout } from '../../../stores/workoutsStore';
+import { useCrewsStore } from '../../../stores/crews/crewsStore';
+import { applyWeekStatus } from '../../../stores/weeks/weeksStore';
+import { saveWorkout } from '../../../stores/workout/workoutsStore';
 import { CrewGoalCard } from '../CrewGoalCard';
 
 const getRing = () => screen.getByRole('progressbar', { name: 'Weekly goal' });

@@ -8,11 +8,11 @@ import { buildWeekStatus } from '../../../../../test/factories/weeks';
 import { buildWorkout } from '../../../../../test/factories/workouts';
 import { renderWithProviders } from '../../../../../test/support/mobile/renderWithProviders';
 import { openTestAccount } from '../../../../../test/support/mobile/testAccount';
+import { endAccountSession } from '../../../actions/account/accountLifecycle';
 import type { NotificationPermission } from '../../../services/device/localNotificationGateway';
-import { closeAccount } from '../../../stores/accountLifecycle';
-import { useCrewsStore } from '../../../stores/crewsStore';
-import { applyWeekStatus } from '../../../stores/weeksStore';
-import { saveWorkout } from '../../../stores/workoutsStore';
+import { useCrewsStore } from '../../../stores/crews/crewsStore';
+import { applyWeekStatus } from '../../../stores/weeks/weeksStore';
+import { saveWorkout } from '../../../stores/workout/workoutsStore';
 import { getDeviceTimeZone } from '../../../utils/timeZone';
 import { GoalReminderRow } from '../GoalReminderRow';
 
@@ -70,7 +70,7 @@ test('the reminder moves with each workout, and is cancelled once the goal is me
 test.each([
   ['turning the switch off', toggleReminder],
   ['leaving the crew', () => useCrewsStore.setState({ crews: [] })],
-  ['signing out', () => closeAccount('signOut')],
+  ['signing out', () => endAccountSession('signOut')],
 ])('%s cancels the reminders', async (_, action) => {
   await renderRow();
   expect(await listRemindersAfter(toggleReminder)).toHaveLength(2);

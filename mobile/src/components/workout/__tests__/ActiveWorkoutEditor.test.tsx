@@ -1,11 +1,11 @@
-import '@shopify/flash-list/jestSetup';
 import { expect, jest, test } from '@jest/globals';
+import '@shopify/flash-list/jestSetup';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { TEST_START_TIME } from '../../../../../test/factories/time';
 import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
 import { renderWithProviders } from '../../../../../test/support/mobile/renderWithProviders';
 import { openTestAccount } from '../../../../../test/support/mobile/testAccount';
-import { saveWorkout } from '../../../stores/workoutsStore';
+import { saveWorkout } from '../../../stores/workout/workoutsStore';
 import { ActiveWorkoutEditor } from '../ActiveWorkoutEditor';
 
 type HostElement = typeof screen.container;

@@ -3,12 +3,12 @@ import { DEFAULT_BAR_WEIGHTS } from '@rackmates/core/rules/plates';
 import { convertToKg } from '@rackmates/core/rules/units';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useBarWeight } from '../../../hooks/useBarWeight';
-import { useUnit } from '../../../stores/authStore';
-import { updateExercisePreference } from '../../../stores/exercisesStore';
+import { useUnit } from '../../../stores/account/authStore';
+import { updateExercisePreference } from '../../../stores/exercises/exercisesStore';
 import { Button } from '../../ui';
 import { OptionGrid } from '../OptionGrid';
 import { getSetTableLayout } from '../setTableLayout';
+import { useBarWeight } from './useBarWeight';
 
 const BAR_WEIGHTS: Record<Unit, readonly number[]> = {
   kg: [0, 5, 7.5, 10, 15, 20, 25, 30],

@@ -6,11 +6,10 @@ import {
 import { getSetPosition, type SetLocation } from '@rackmates/core/rules/workoutProgress';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useKeypadInput } from '../../../hooks/useKeypadInput';
-import { useUnit } from '../../../stores/authStore';
-import { useExercise, useExercisePreference } from '../../../stores/exercisesStore';
-import { closeSheet, openSheet, type WorkoutEditor } from '../../../stores/workoutEditor/editor';
-import { changeSetDone, stepSetField } from '../../../stores/workoutEditor/setActions';
+import { changeSetDone, stepSetField } from '../../../actions/workout/setActions';
+import { useUnit } from '../../../stores/account/authStore';
+import { useExercise, useExercisePreference } from '../../../stores/exercises/exercisesStore';
+import { closeSheet, openSheet, type WorkoutEditor } from '../../../stores/workout/editor';
 import { spacing } from '../../../theme';
 import {
   formatFieldValue,
@@ -25,6 +24,7 @@ import { KeypadKey, KeypadKeys } from './KeypadKeys';
 import { KeypadPanel } from './KeypadPanel';
 import { KeypadValue } from './KeypadValue';
 import { StopwatchButton } from './StopwatchButton';
+import { useKeypadInput } from './useKeypadInput';
 
 interface KeypadProps extends SetLocation {
   editor: WorkoutEditor;

@@ -2,15 +2,15 @@ import type { SetEntry } from '@rackmates/core/models/workouts';
 import { getDisplayWeight } from '@rackmates/core/rules/units';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useBarWeight } from '../../../hooks/useBarWeight';
-import { useUnit } from '../../../stores/authStore';
-import type { WorkoutEditor } from '../../../stores/workoutEditor/editor';
-import { changeSet } from '../../../stores/workoutEditor/setActions';
+import { changeSet } from '../../../actions/workout/setActions';
+import { useUnit } from '../../../stores/account/authStore';
+import type { WorkoutEditor } from '../../../stores/workout/editor';
 import { colors, radii, spacing } from '../../../theme';
 import { RpeOptions } from '../RpeOptions';
 import { BARBELL_DRAWING_HEIGHT } from './BarbellDrawing';
 import { BarOptions } from './BarPicker';
 import { PlateLoadView } from './PlateLoadView';
+import { useBarWeight } from './useBarWeight';
 
 type PanelType = 'plates' | 'bar' | 'rpe';
 

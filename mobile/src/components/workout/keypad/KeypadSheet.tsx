@@ -2,7 +2,7 @@ import { findSet } from '@rackmates/core/rules/workoutProgress';
 import { memo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
-import { closeSheet, type WorkoutEditor } from '../../../stores/workoutEditor/editor';
+import { closeSheet, type WorkoutEditor } from '../../../stores/workout/editor';
 import { spacing } from '../../../theme';
 import { Sheet } from '../../ui';
 import { Keypad } from './Keypad';

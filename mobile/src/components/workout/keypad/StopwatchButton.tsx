@@ -2,10 +2,10 @@ import { MAX_SET_DURATION_SEC } from '@rackmates/core/models/limits';
 import { SECOND_MS } from '@rackmates/core/rules/calendar';
 import { getDurationSec } from '@rackmates/core/rules/workoutStats';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useNow } from '../../../hooks/useNow';
+import { changeSet } from '../../../actions/workout/setActions';
+import { useNow } from '../../../hooks/time/useNow';
 import { getNow } from '../../../services/appServices';
-import type { WorkoutEditor } from '../../../stores/workoutEditor/editor';
-import { changeSet } from '../../../stores/workoutEditor/setActions';
+import type { WorkoutEditor } from '../../../stores/workout/editor';
 import { formatTimer } from '../../../utils/format';
 import { Button } from '../../ui';
 

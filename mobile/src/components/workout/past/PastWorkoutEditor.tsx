@@ -1,16 +1,16 @@
 import type { Workout } from '@rackmates/core/models/workouts';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { useDraftLeaveGuard } from '../../../hooks/useDraftLeaveGuard';
-import { useWorkoutEditor } from '../../../hooks/useWorkoutEditor';
-import { goBack } from '../../../navigation/actions';
 import {
   confirmDeleteWorkout,
   createPastWorkout,
   savePastWorkout,
-} from '../../../stores/pastWorkouts';
-import { createDraftSource, removeWorkoutDraft } from '../../../stores/workoutEditor/sources';
+} from '../../../actions/workout/pastWorkouts';
+import { goBack } from '../../../navigation/routes/navigation';
+import { createDraftSource, removeWorkoutDraft } from '../../../stores/workout/editorSources';
 import { Button, Screen, ScreenHeader } from '../../ui';
+import { useDraftLeaveGuard } from '../useDraftLeaveGuard';
+import { useWorkoutEditor } from '../useWorkoutEditor';
 import { WorkoutList } from '../WorkoutList';
 import { WorkoutTotals } from '../WorkoutTotals';
 import { WorkoutSchedule } from './WorkoutSchedule';

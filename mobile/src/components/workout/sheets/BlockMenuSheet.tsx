@@ -3,19 +3,15 @@ import { linkSuperset, updateBlocks } from '@rackmates/core/rules/editing/blocks
 import { listSupersets } from '@rackmates/core/rules/workoutProgress';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { openScreen } from '../../../navigation/actions';
-import { getExercise } from '../../../stores/exercisesStore';
+import { applyEdit } from '../../../actions/workout/applyEdit';
 import {
   deleteBlockWithUndo,
   replaceWithPickedExercise,
-} from '../../../stores/workoutEditor/blockActions';
-import {
-  applyEdit,
-  closeSheet,
-  openSheet,
-  type WorkoutEditor,
-} from '../../../stores/workoutEditor/editor';
-import { addSetToBlock } from '../../../stores/workoutEditor/setActions';
+} from '../../../actions/workout/blockActions';
+import { addSetToBlock } from '../../../actions/workout/setActions';
+import { openScreen } from '../../../navigation/routes/navigation';
+import { getExercise } from '../../../stores/exercises/exercisesStore';
+import { closeSheet, openSheet, type WorkoutEditor } from '../../../stores/workout/editor';
 import { ActionSheet, type SheetAction } from '../../ui';
 
 interface BlockMenuSheetProps {

@@ -3,8 +3,9 @@ import { workoutBlockSchema, type WorkoutBlock } from '@rackmates/core/models/wo
 import { updateBlocks } from '@rackmates/core/rules/editing/blocks';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { getExercise } from '../../../stores/exercisesStore';
-import { applyEdit, closeSheet, type WorkoutEditor } from '../../../stores/workoutEditor/editor';
+import { applyEdit } from '../../../actions/workout/applyEdit';
+import { getExercise } from '../../../stores/exercises/exercisesStore';
+import { closeSheet, type WorkoutEditor } from '../../../stores/workout/editor';
 import { FormTextField } from '../../ui';
 import { FormSheet, NOTE_FIELD_PROPS } from './FormSheet';
 

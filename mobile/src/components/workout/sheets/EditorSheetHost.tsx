@@ -1,8 +1,8 @@
 import { findBlock } from '@rackmates/core/rules/workoutProgress';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import type { WorkoutEditor } from '../../../stores/workoutEditor/editor';
-import type { SetItem } from '../../../stores/workoutEditor/listItems';
+import type { WorkoutEditor } from '../../../stores/workout/editor';
+import type { SetItem } from '../../../stores/workout/editorListItems';
 import { KeypadSheet } from '../keypad/KeypadSheet';
 import { BlockMenuSheet } from './BlockMenuSheet';
 import { BlockNoteSheet } from './BlockNoteSheet';

@@ -2,13 +2,13 @@ import type { Unit } from '@rackmates/core/models/primitives';
 import { DEFAULT_WEIGHT_STEPS, getFieldStep } from '@rackmates/core/rules/editing/setInput';
 import { convertToKg } from '@rackmates/core/rules/units';
 import type { ReactElement } from 'react';
-import { useCurrentUser } from '../../../stores/authStore';
+import { useCurrentUser } from '../../../stores/account/authStore';
 import {
   updateExercisePreference,
   useExercise,
   useExercisePreference,
-} from '../../../stores/exercisesStore';
-import { closeSheet, type WorkoutEditor } from '../../../stores/workoutEditor/editor';
+} from '../../../stores/exercises/exercisesStore';
+import { closeSheet, type WorkoutEditor } from '../../../stores/workout/editor';
 import { Button, FormSection, Sheet, Text } from '../../ui';
 import { OptionGrid } from '../OptionGrid';
 import { RestTimeStepper } from '../RestTimeStepper';

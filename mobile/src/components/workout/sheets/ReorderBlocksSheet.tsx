@@ -1,8 +1,9 @@
 import { moveBlock } from '@rackmates/core/rules/editing/blocks';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { getExercise } from '../../../stores/exercisesStore';
-import { applyEdit, closeSheet, type WorkoutEditor } from '../../../stores/workoutEditor/editor';
+import { applyEdit } from '../../../actions/workout/applyEdit';
+import { getExercise } from '../../../stores/exercises/exercisesStore';
+import { closeSheet, type WorkoutEditor } from '../../../stores/workout/editor';
 import { ReorderSheet } from '../../ui';
 
 export function ReorderBlocksSheet({ editor }: { editor: WorkoutEditor }): ReactElement {

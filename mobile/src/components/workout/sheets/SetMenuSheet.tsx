@@ -4,18 +4,18 @@ import { pickSetValues } from '@rackmates/core/rules/prefill';
 import { findSet } from '@rackmates/core/rules/workoutProgress';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { useLastTimeSet } from '../../../hooks/useLastTimeSet';
-import { useUnit } from '../../../stores/authStore';
-import { useExercise } from '../../../stores/exercisesStore';
-import { closeSheet, type WorkoutEditor } from '../../../stores/workoutEditor/editor';
-import type { SetItem } from '../../../stores/workoutEditor/listItems';
-import { changeSet, deleteSetWithUndo } from '../../../stores/workoutEditor/setActions';
+import { changeSet, deleteSetWithUndo } from '../../../actions/workout/setActions';
+import { useUnit } from '../../../stores/account/authStore';
+import { useExercise } from '../../../stores/exercises/exercisesStore';
+import { closeSheet, type WorkoutEditor } from '../../../stores/workout/editor';
+import type { SetItem } from '../../../stores/workout/editorListItems';
 import { formatSet } from '../../../utils/format';
 import { formatSetName } from '../../../utils/workoutText';
 import { ActionSheet, FormSection } from '../../ui';
 import { OptionGrid } from '../OptionGrid';
 import { RpeOptions } from '../RpeOptions';
 import { SET_TYPES } from '../setTypes';
+import { useLastTimeSet } from '../useLastTimeSet';
 
 const TYPE_OPTIONS = setTypeSchema.options.map((value) => ({
   value,

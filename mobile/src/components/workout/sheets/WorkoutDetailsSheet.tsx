@@ -4,7 +4,8 @@ import { workoutSchema } from '@rackmates/core/models/workouts';
 import { applyChanges } from '@rackmates/core/rules/editing/entries';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { applyEdit, closeSheet, type WorkoutEditor } from '../../../stores/workoutEditor/editor';
+import { applyEdit } from '../../../actions/workout/applyEdit';
+import { closeSheet, type WorkoutEditor } from '../../../stores/workout/editor';
 import { FormTextField } from '../../ui';
 import { FormSheet, NOTE_FIELD_PROPS } from './FormSheet';
 

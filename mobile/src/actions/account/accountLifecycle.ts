@@ -1,0 +1,103 @@
+import { userSchema, type User } from '@rackmates/core/models/users';
+import {
+  removeAllData,
+  removeSyncedData,
+  UNFINISHED_WORK_KEYS,
+  type LocalAccount,
+} from '../../services/accountCleanup';
+import { openAccountStorage, type AccountStorage } from '../../services/accountStorage';
+import { getServices } from '../../services/appServices';
+import { setSession } from '../../stores/account/accountSession';
+import { resetAccountStores } from '../../stores/account/accountStore';
+import { applyUser, useAuthStore, type CloseReason } from '../../stores/account/authStore';
+import { createAccountSession } from '../../stores/account/createAccountSession';
+import { startFeatures } from './startFeatures';
+
+const SIGNED_IN_USER_ID_KEY = 'signedInUserId';
+const USER_KEY = 'user';
+
+let latestAccount: LocalAccount | null = null;
+let stopOpenSession: (() => void) | null = null;
+
+function startAccount(user: User, storage: AccountStorage): void {
+  useAuthStore.setState({ user });
+  resetAccountStores(storage);
+  const session = createAccountSession(user.id, storage);
+  setSession(session);
+  stopOpenSession = session.stopSession;
+  session.onStop(
+    getServices().credentials.onTokenRejected(
+      (errorCode) =>
+        void endAccountSession(
+          errorCode === 'account_deleted' ? 'accountDeleted' : 'sessionExpired',
+        ),
+    ),
+  );
+  session.onStop(
+    useAuthStore.subscribe((state, previous) => {
+      if (state.user !== previous.user) void storage.writeValue(USER_KEY, state.user);
+    }),
+  );
+  session.onBootstrap(({ account }) => applyUser(account.user));
+  startFeatures(session);
+  const { fileStore, keyValueStorage } = getServices();
+  latestAccount = { userId: user.id, storage, outbox: session.outbox, fileStore, keyValueStorage };
+  useAuthStore.setState({ status: 'signedIn', closeReason: null });
+}
+
+/** Signs in from device storage alone, so that the app starts without a network. */
+export async function restoreAccount(): Promise<void> {
+  // Android recreates the activity, and iOS the scene, in the same JavaScript runtime.
+  if (stopOpenSession) return;
+  const { credentials, keyValueStorage, tokenStore } = getServices();
+  // The keychain outlives a reinstall, so a token counts only together with the stored user.
+  const userId = await keyValueStorage.getItem(SIGNED_IN_USER_ID_KEY);
+  const token = userId && (await tokenStore.readToken());
+  const storage = userId && token ? await openAccountStorage(keyValueStorage, userId) : null;
+  const user = storage?.readValue(USER_KEY, userSchema);
+  if (!storage || !user) return useAuthStore.setState({ status: 'signedOut' });
+  credentials.setToken(token);
+  startAccount(user, storage);
+}
+
+/** Completes a sign-in with the server's response. */
+export async function startAccountSession({
+  token,
+  user,
+}: {
+  token: string;
+  user: User;
+}): Promise<void> {
+  const { credentials, keyValueStorage, tokenStore } = getServices();
+  const storage = await openAccountStorage(keyValueStorage, user.id);
+  await storage.writeValue(USER_KEY, user);
+  // An interruption must never pair one user's token with another user's data.
+  await keyValueStorage.removeItem(SIGNED_IN_USER_ID_KEY);
+  await tokenStore.writeToken(token);
+  await keyValueStorage.setItem(SIGNED_IN_USER_ID_KEY, user.id);
+  credentials.setToken(token);
+  startAccount(user, storage);
+}
+
+async function endSession(closeReason: CloseReason): Promise<void> {
+  const { credentials, keyValueStorage, tokenStore } = getServices();
+  stopOpenSession?.();
+  stopOpenSession = null;
+  credentials.setToken(null);
+  useAuthStore.setState({ status: 'signedOut', closeReason });
+  resetAccountStores(null);
+  await keyValueStorage.removeItem(SIGNED_IN_USER_ID_KEY);
+  await tokenStore.deleteToken();
+}
+
+/** Ends the session on this device and resets all per-account state. */
+export async function endAccountSession(reason: CloseReason): Promise<void> {
+  const account = latestAccount;
+  // A deletion also erases what an earlier close kept.
+  if (!account || (!stopOpenSession && reason !== 'accountDeleted')) return;
+  await endSession(reason);
+  if (reason === 'accountDeleted') return removeAllData(account);
+  // The user did not choose to leave, so what they were typing waits for their next sign-in.
+  const keptKeys = reason === 'sessionExpired' ? Object.values(UNFINISHED_WORK_KEYS) : [];
+  await removeSyncedData(account, keptKeys);
+}

@@ -1,0 +1,41 @@
+import type { AccountSession } from '../../stores/account/accountSession';
+import { startAccountSync } from '../../stores/account/subscriptions';
+import { startCards } from '../../stores/cards/subscriptions';
+import { startChallenges } from '../../stores/challenges/subscriptions';
+import { startChat } from '../../stores/chat/subscriptions';
+import { startCrews } from '../../stores/crews/subscriptions';
+import { startDrops } from '../../stores/drops/subscriptions';
+import { startLiveWorkouts } from '../../stores/live/subscriptions';
+import { startRecords } from '../../stores/records/subscriptions';
+import { startConnection } from '../../stores/sync/connection';
+import { startOutbox } from '../../stores/sync/outboxSubscriptions';
+import { startWatchSync } from '../../stores/watch/watchSync';
+import { startWeeks } from '../../stores/weeks/subscriptions';
+import { startRestCountdown } from '../../stores/workout/restCountdown';
+import { startTraining } from '../../stores/workout/subscriptions';
+import { reopenCardDraft } from '../cards/reopenCardDraft';
+import { startHealthSync } from '../device/healthSync';
+import { startRestAlert } from '../device/restAlert';
+import { observeConcurrentWorkouts } from '../workout/concurrentWorkouts';
+
+/** Runs before the first screen, so a feature only restores its state and subscribes here. */
+export function startFeatures(session: AccountSession): void {
+  startOutbox(session);
+  startTraining(session);
+  startAccountSync(session);
+  startRestCountdown(session);
+  observeConcurrentWorkouts(session);
+  startLiveWorkouts(session);
+  startCrews(session);
+  startChat(session);
+  startCards(session);
+  reopenCardDraft(session);
+  startChallenges(session);
+  startRecords(session);
+  startWeeks(session);
+  startDrops(session);
+  startRestAlert(session);
+  startHealthSync(session);
+  startWatchSync(session);
+  startConnection(session);
+}

@@ -1,0 +1,49 @@
+import {
+  challengeRoutes,
+  type Challenge,
+  type ChallengeInput,
+} from '@rackmates/core/models/challenges';
+import { getServices } from '../../services/appServices';
+import { refetchChallenges } from '../../stores/challenges/challengeQueries';
+import { confirmAction } from '../../stores/overlays/dialogStore';
+
+/** Also refetches after a refusal, which usually means that the challenge changed in the meantime. */
+function sendCommand(
+  routeName: 'acceptChallenge' | 'declineChallenge' | 'cancelChallenge',
+  challengeId: string,
+): Promise<Challenge> {
+  return getServices()
+    .apiClient.request(challengeRoutes[routeName], { params: { challengeId } })
+    .finally(refetchChallenges);
+}
+
+export function createChallenge(challengeId: string, body: ChallengeInput): Promise<Challenge> {
+  return getServices()
+    .apiClient.request(challengeRoutes.createChallenge, { params: { challengeId }, body })
+    .finally(refetchChallenges);
+}
+
+export function acceptChallenge(challengeId: string): Promise<Challenge> {
+  return sendCommand('acceptChallenge', challengeId);
+}
+
+export async function confirmDeclineChallenge(challengeId: string): Promise<void> {
+  const isConfirmed = await confirmAction({
+    title: 'Decline this challenge?',
+    confirmLabel: 'Decline challenge',
+    cancelLabel: 'Not yet',
+    isDestructive: true,
+  });
+  if (isConfirmed) await sendCommand('declineChallenge', challengeId);
+}
+
+export async function confirmCancelChallenge(challengeId: string): Promise<void> {
+  const isConfirmed = await confirmAction({
+    title: 'Cancel this challenge?',
+    message: "It won't start, and the crew chat will show it as cancelled.",
+    confirmLabel: 'Yes, cancel it',
+    cancelLabel: 'Keep it',
+    isDestructive: true,
+  });
+  if (isConfirmed) await sendCommand('cancelChallenge', challengeId);
+}

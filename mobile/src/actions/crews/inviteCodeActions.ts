@@ -1,0 +1,16 @@
+import type { Crew } from '@rackmates/core/models/crews';
+import { setStringAsync } from 'expo-clipboard';
+import { LINK_PREFIX } from '../../navigation/routes/screenParams';
+import { getServices } from '../../services/appServices';
+import { showToast } from '../../stores/overlays/toastStore';
+
+export async function copyInviteCode({ code }: Crew): Promise<void> {
+  await setStringAsync(code);
+  showToast({ message: 'Code copied' });
+}
+
+export function shareInviteCode({ name, code }: Crew): Promise<void> {
+  return getServices().shareGateway.shareText(
+    `Join ${name} on Rackmates with the code ${code}: ${LINK_PREFIX}join/${code}`,
+  );
+}

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { getServices } from '../../services/appServices';
+import { createAccountStore } from '../../stores/account/accountStore';
+import { confirmAction } from '../../stores/overlays/dialogStore';
+import { confirmOpenSystemSettings } from './systemSettings';
+
+const usePromptStore = createAccountStore(
+  { hasPrompted: false, hasOfferedExactScheduling: false },
+  {
+    key: 'notificationPrompt',
+    schema: z.object({ hasPrompted: z.boolean(), hasOfferedExactScheduling: z.boolean() }),
+  },
+);
+
+/** Shows the system prompt on the first call for this account; later calls do nothing. */
+export async function requestNotificationsOnce(): Promise<void> {
+  if (usePromptStore.getState().hasPrompted) return;
+  usePromptStore.setState({ hasPrompted: true });
+  await getServices().localNotifications.requestPermission();
+}
+
+/** An inexact rest alert can be minutes late, and the system has no prompt of its own for that. */
+export async function offerExactSchedulingOnce(): Promise<void> {
+  if (usePromptStore.getState().hasOfferedExactScheduling) return;
+  const { getPermission, canScheduleExactly, requestExactScheduling } =
+    getServices().localNotifications;
+  if ((await getPermission()) !== 'granted') return;
+  usePromptStore.setState({ hasOfferedExactScheduling: true });
+  if (await canScheduleExactly()) return;
+  const isConfirmed = await confirmAction({
+    title: 'Get rest alerts on time',
+    message: 'Android may delay them by minutes unless you allow Alarms & reminders.',
+    confirmLabel: 'Open settings',
+    cancelLabel: 'Not now',
+  });
+  if (isConfirmed) await requestExactScheduling();
+}
+
+/** For a setting that needs notifications; explains a refusal with `purpose`, as in "get goal reminders". */
+export async function ensureNotificationsAllowed(purpose: string): Promise<boolean> {
+  if ((await getServices().localNotifications.requestPermission()) === 'granted') return true;
+  await confirmOpenSystemSettings(
+    'Notifications are off',
+    `Allow notifications for Rackmates in your phone's settings to ${purpose}.`,
+  );
+  return false;
+}

@@ -1,0 +1,76 @@
+import { ApiError } from '@rackmates/core/models/errors';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import { confirmOpenSystemSettings } from './systemSettings';
+
+const JPEG_QUALITY = 0.85;
+
+export type PhotoSource = 'camera' | 'library';
+
+interface PhotoRequest {
+  source: PhotoSource;
+  /** The longer edge is reduced to this many pixels. */
+  maxEdgePx: number;
+  /** Completes "Rackmates needs the camera to …" when the permission is denied. */
+  purpose: string;
+  camera?: 'front' | 'back';
+}
+
+/** A picked file may be HEIC, rotated, and carry a GPS position; re-encoding removes all three. */
+async function encodePhoto(uri: string, maxEdgePx: number): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
+  // The picker's own dimensions can be zero or ignore the orientation.
+  const original = await context.renderAsync();
+  const { width, height } = original;
+  if (Math.max(width, height) > maxEdgePx) {
+    context.resize(width >= height ? { width: maxEdgePx } : { height: maxEdgePx });
+  }
+  const resized = await context.renderAsync();
+  const file = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // A decoded camera photo takes tens of megabytes, too much to leave to garbage collection.
+  for (const nativeObject of [original, resized, context]) nativeObject.release();
+  return file.uri;
+}
+
+async function encodePickerResult(
+  { assets }: ImagePicker.ImagePickerResult,
+  maxEdgePx: number,
+): Promise<string | null> {
+  if (!assets?.[0]) return null;
+  return encodePhoto(assets[0].uri, maxEdgePx).catch(() => {
+    throw new ApiError('invalid_image', 'The picked file could not be decoded');
+  });
+}
+
+async function requestCameraAccess(purpose: string): Promise<boolean> {
+  if ((await ImagePicker.requestCameraPermissionsAsync()).granted) return true;
+  await confirmOpenSystemSettings(
+    'Camera access is off',
+    `Rackmates needs the camera to ${purpose}. Allow it in your phone's settings, or choose a photo from your library instead.`,
+  );
+  return false;
+}
+
+/** Resolves the URI of a temporary, upright JPEG; `null` after a cancel or a denied permission. */
+export async function pickPhoto({
+  source,
+  maxEdgePx,
+  purpose,
+  camera = 'back',
+}: PhotoRequest): Promise<string | null> {
+  // The system's library picker needs no permission.
+  if (source === 'camera' && !(await requestCameraAccess(purpose))) return null;
+  const launchPicker =
+    source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
+  const result = await launchPicker({
+    mediaTypes: 'images',
+    cameraType: ImagePicker.CameraType[camera],
+  });
+  return encodePickerResult(result, maxEdgePx);
+}
+
+/** Android can stop the app while the picker is open. Resolves the photo that was picked meanwhile. */
+export async function recoverPickedPhoto(maxEdgePx: number): Promise<string | null> {
+  const result = await ImagePicker.getPendingResultAsync();
+  return result && 'assets' in result ? encodePickerResult(result, maxEdgePx) : null;
+}

@@ -1,0 +1,19 @@
+import type { HistoryImport } from '@rackmates/core/models/imports';
+import { resetImportFlow } from '../../stores/import/importFlowStore';
+import { confirmAction } from '../../stores/overlays/dialogStore';
+import { showToast } from '../../stores/overlays/toastStore';
+import { formatCount } from '../../utils/format';
+import { undoImport } from './importUpload';
+
+export async function confirmUndoImport({ id, workoutCount }: HistoryImport): Promise<void> {
+  const isConfirmed = await confirmAction({
+    title: 'Undo this import?',
+    message: `This removes the ${formatCount(workoutCount, 'workout')} it added, with any changes you've made since. You can import the file again later.`,
+    confirmLabel: 'Remove workouts',
+    isDestructive: true,
+  });
+  if (!isConfirmed) return;
+  await undoImport(id);
+  resetImportFlow();
+  showToast({ message: 'Import undone' });
+}

@@ -1,0 +1,96 @@
+import { buildImportBatches } from '@rackmates/core/import/historyBatches';
+import { parseHistoryCsv, type ParsedHistory } from '@rackmates/core/import/historyParser';
+import { importRoutes } from '@rackmates/core/models/imports';
+import { MINUTE_MS } from '@rackmates/core/rules/calendar';
+import { getServices } from '../../services/appServices';
+import { getCurrentUser } from '../../stores/account/authStore';
+import { setImportFlow } from '../../stores/import/importFlowStore';
+import { getMappedId, useImportJobStore, type ImportJob } from '../../stores/import/importJobStore';
+import { showToast } from '../../stores/overlays/toastStore';
+import { invalidateRoutes } from '../../stores/sync/queries';
+
+/** A batch can be a megabyte on a slow uplink. */
+const BATCH_TIMEOUT_MS = MINUTE_MS;
+
+function getStoredFileName({ importId }: ImportJob): string {
+  return `${getCurrentUser().id}-import-${importId}.csv`;
+}
+
+/** Sign-out clears the job, which keeps the remaining batches out of the next account. */
+function isCurrentJob({ importId }: ImportJob): boolean {
+  return useImportJobStore.getState().job?.importId === importId;
+}
+
+/** Removes the job and its stored file. The workouts that it has uploaded stay until the import is undone. */
+export async function closeImportJob(job: ImportJob): Promise<void> {
+  useImportJobStore.setState({ job: null });
+  await getServices().fileStore.deleteFile(getStoredFileName(job));
+}
+
+async function uploadBatches(job: ImportJob, history: ParsedHistory): Promise<void> {
+  const { importId, fileName, mapping, workoutCount } = job;
+  const exercises = history.exercises.map((entry) => getMappedId(mapping, entry) ?? entry.draft);
+  let { uploadedCount } = job;
+  for (const batch of buildImportBatches(history.workouts.slice(uploadedCount), exercises)) {
+    const result = await getServices().apiClient.request(importRoutes.importBatch, {
+      params: { importId },
+      body: { ...batch, fileName, source: history.source },
+      timeoutMs: BATCH_TIMEOUT_MS,
+    });
+    if (!isCurrentJob(job)) return;
+    uploadedCount += batch.workouts.length;
+    if (uploadedCount < history.workouts.length) {
+      useImportJobStore.setState({ job: { ...job, uploadedCount } });
+    } else {
+      setImportFlow({ step: 'done', result, duplicateCount: workoutCount - result.workoutCount });
+    }
+  }
+  await closeImportJob(job);
+}
+
+/** After a failure the job remains, so that the user can resume it. */
+async function runUpload(job: ImportJob, history: ParsedHistory): Promise<void> {
+  setImportFlow({ step: 'upload' });
+  try {
+    await uploadBatches(job, history);
+  } catch (uploadError) {
+    if (!isCurrentJob(job)) return;
+    setImportFlow({ step: 'start', uploadError });
+    // The user may be on another screen.
+    showToast({ message: 'Import paused', isError: true });
+  } finally {
+    invalidateRoutes(importRoutes.listImports);
+  }
+}
+
+export async function startImport(
+  job: ImportJob,
+  history: ParsedHistory,
+  fileUri: string,
+): Promise<void> {
+  await getServices().fileStore.saveFile(getStoredFileName(job), fileUri);
+  useImportJobStore.setState({ job });
+  await runUpload(job, history);
+}
+
+export async function resumeImport(job: ImportJob): Promise<void> {
+  const { fileStore } = getServices();
+  const text = await fileStore.readText(await fileStore.getFileUri(getStoredFileName(job)));
+  const history = parseHistoryCsv(text, job.options);
+  // uploadedCount is an index into the workouts, so it is valid for the same parse result only.
+  if (history.workouts.length !== job.workoutCount) {
+    setImportFlow({ step: 'start', fileErrorCode: 'not_resumable' });
+    return closeImportJob(job);
+  }
+  if (isCurrentJob(job)) await runUpload(job, history);
+}
+
+export async function undoImport(importId: string): Promise<void> {
+  await getServices().apiClient.request(importRoutes.undoImport, {
+    params: { importId },
+    timeoutMs: BATCH_TIMEOUT_MS,
+  });
+  invalidateRoutes(importRoutes.listImports);
+  const { job } = useImportJobStore.getState();
+  if (job?.importId === importId) await closeImportJob(job);
+}

@@ -1,0 +1,77 @@
+import { reconstructRows } from '@rackmates/core/import/plan/pageLayout';
+import { z } from 'zod';
+import { getServices } from '../../services/appServices';
+import { createAccountStore } from '../../stores/account/accountStore';
+import { showDialog } from '../../stores/overlays/dialogStore';
+import { addPlanPage } from '../../stores/plan-import/planImportStore';
+import { pickPhoto, recoverPickedPhoto, type PhotoSource } from '../device/photoPicker';
+
+/** Keeps the characters of a full page above the 16 pixels that ML Kit needs. */
+const MAX_PHOTO_EDGE_PX = 2400;
+
+/** `idle` shows the draft, or the choice of a source when there is none. */
+export type PlanInputStep = 'idle' | 'typing' | 'scanning' | 'unreadable';
+
+export const usePlanInputStore = createAccountStore<{ step: PlanInputStep }>({ step: 'idle' });
+
+const useScanStore = createAccountStore(
+  { hasMetricsConsent: false, isPickerOpen: false },
+  {
+    key: 'planScan',
+    schema: z.object({ hasMetricsConsent: z.boolean(), isPickerOpen: z.boolean() }),
+  },
+);
+
+export function setPlanInputStep(step: PlanInputStep): void {
+  usePlanInputStore.setState({ step });
+}
+
+async function requestMetricsConsent(): Promise<boolean> {
+  if (!getServices().textRecognizer.sendsUsageMetrics || useScanStore.getState().hasMetricsConsent)
+    return true;
+  const choice = await showDialog({
+    title: 'Before you scan',
+    message:
+      "Scanning uses Google's ML Kit. Your photo and its text stay on this phone, but ML Kit sends Google usage data, such as your phone's model and how long a scan took.",
+    actions: [
+      { label: 'Allow and scan', value: 'scan', variant: 'secondary' },
+      { label: 'Type or paste it instead', value: 'type', variant: 'secondary' },
+    ],
+  });
+  if (choice === 'type') setPlanInputStep('typing');
+  if (choice === 'scan') useScanStore.setState({ hasMetricsConsent: true });
+  return choice === 'scan';
+}
+
+async function scanPhoto(photoUri: string): Promise<void> {
+  setPlanInputStep('scanning');
+  const scanningState = usePlanInputStore.getState();
+  const lines = await getServices()
+    .textRecognizer.recognizeLines(photoUri)
+    .catch((error: unknown) => {
+      console.warn('Text recognition failed', error);
+      return [];
+    });
+  // A cancelled scan, or one from before a sign-out, must not reach the draft.
+  if (usePlanInputStore.getState() !== scanningState) return;
+  setPlanInputStep(addPlanPage(reconstructRows(lines)) ? 'idle' : 'unreadable');
+}
+
+export async function scanPlanPage(source: PhotoSource): Promise<void> {
+  if (!(await requestMetricsConsent())) return;
+  useScanStore.setState({ isPickerOpen: true });
+  const photoUri = await pickPhoto({
+    source,
+    maxEdgePx: MAX_PHOTO_EDGE_PX,
+    purpose: 'photograph your plan',
+  }).finally(() => useScanStore.setState({ isPickerOpen: false }));
+  if (photoUri) await scanPhoto(photoUri);
+}
+
+/** Scans the photo that was picked while Android had stopped the app. */
+export async function resumeInterruptedScan(): Promise<void> {
+  if (!useScanStore.getState().isPickerOpen) return;
+  useScanStore.setState({ isPickerOpen: false });
+  const photoUri = await recoverPickedPhoto(MAX_PHOTO_EDGE_PX);
+  if (photoUri) await scanPhoto(photoUri);
+}

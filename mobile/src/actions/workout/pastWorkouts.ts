@@ -1,0 +1,64 @@
+import type { Workout } from '@rackmates/core/models/workouts';
+import { convertFromLocalTime, HOUR_MS, MINUTE_MS } from '@rackmates/core/rules/calendar';
+import { createWorkout, finishWorkout } from '@rackmates/core/rules/editing/workouts';
+import { countDoneSets } from '@rackmates/core/rules/workoutStats';
+import { getNow } from '../../services/appServices';
+import { confirmAction } from '../../stores/overlays/dialogStore';
+import { showToast } from '../../stores/overlays/toastStore';
+import { createEditContext } from '../../stores/workout/activeWorkout';
+import { deleteWorkout, saveWorkout, useWorkoutsStore } from '../../stores/workout/workoutsStore';
+import { getDeviceTimeZone } from '../../utils/timeZone';
+
+const DEFAULT_END_HOUR = 19;
+
+/** Returns an unsaved, finished workout of one hour, in the evening of `date` and at the latest now. */
+export function createPastWorkout(date?: string): Workout {
+  const context = createEditContext();
+  const timeZone = getDeviceTimeZone();
+  const defaultEndedAt = date
+    ? convertFromLocalTime(Date.parse(date) + DEFAULT_END_HOUR * HOUR_MS, timeZone)
+    : Infinity;
+  const endedAt = Math.max(
+    HOUR_MS,
+    Math.min(defaultEndedAt, context.now - (context.now % MINUTE_MS)),
+  );
+  const startContext = { ...context, now: endedAt - HOUR_MS };
+  const workout = createWorkout({ name: 'Workout' }, timeZone, startContext);
+  return finishWorkout(workout, endedAt, context.now);
+}
+
+function findValidationMessage(workout: Workout, storedEndedAt: number | null): string | null {
+  if (useWorkoutsStore.getState().deletedWorkoutIds.includes(workout.id)) {
+    return 'This workout was deleted on another device.';
+  }
+  if (countDoneSets(workout) === 0) return 'Log at least one set to save this workout.';
+  // The stored end may be ahead of this device's clock when another device finished the workout.
+  const isInFuture = (workout.endedAt ?? 0) > Math.max(getNow(), storedEndedAt ?? 0);
+  return isInFuture ? "A workout can't end in the future. Change its start or duration." : null;
+}
+
+/** Returns `false`, after telling the user why, when `draft` is no valid finished workout. */
+export function savePastWorkout(draft: Workout, baseWorkout: Workout): boolean {
+  const message = findValidationMessage(draft, baseWorkout.endedAt);
+  if (message) {
+    showToast({ message, isError: true });
+    return false;
+  }
+  if (draft !== baseWorkout) saveWorkout(draft);
+  showToast({ message: 'Workout saved' });
+  return true;
+}
+
+/** Resolves whether the user confirmed and the finished workout was deleted. */
+export async function confirmDeleteWorkout(workoutId: string): Promise<boolean> {
+  const isConfirmed = await confirmAction({
+    title: 'Delete this workout?',
+    message: "Its sets, card and records go too. This can't be undone.",
+    confirmLabel: 'Delete workout',
+    isDestructive: true,
+  });
+  if (!isConfirmed) return false;
+  deleteWorkout(workoutId);
+  showToast({ message: 'Workout deleted' });
+  return true;
+}

@@ -1,0 +1,98 @@
+import {
+  getFieldStep,
+  stepFieldValue,
+  type SetField,
+} from '@rackmates/core/rules/editing/setInput';
+import {
+  addSet,
+  deleteSets,
+  restoreSet,
+  updateSets,
+  type SetChanges,
+} from '@rackmates/core/rules/editing/sets';
+import { changeSetWeight } from '@rackmates/core/rules/editing/weightCarryOver';
+import { completeSet, untickSet } from '@rackmates/core/rules/editing/workouts';
+import { getTargetValues } from '@rackmates/core/rules/prefill';
+import { findBlock, findSet } from '@rackmates/core/rules/workoutProgress';
+import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
+import { getCurrentUser } from '../../stores/account/authStore';
+import { getExercise, getExercisePreference } from '../../stores/exercises/exercisesStore';
+import { showToast } from '../../stores/overlays/toastStore';
+import { markSetDone, markSetNotDone } from '../../stores/workout/activeWorkout';
+import { closeSheet, type WorkoutEditor } from '../../stores/workout/editor';
+import { getLastTimeSets } from '../../stores/workout/workoutPrefill';
+import { applyEdit } from './applyEdit';
+
+export function changeSet(editor: WorkoutEditor, setId: string, changes: SetChanges): void {
+  applyEdit(editor, (workout, { now }) => updateSets(workout, [setId], changes, now));
+}
+
+export function changeSetField(
+  editor: WorkoutEditor,
+  setId: string,
+  field: SetField,
+  value: number,
+): void {
+  if (field !== 'weightKg') return changeSet(editor, setId, { [field]: value });
+  applyEdit(editor, (workout, { now }) => {
+    const change = { setId, weightKg: value };
+    const result = changeSetWeight(workout, change, editor.getState().weightEdits, now);
+    editor.setState({ weightEdits: result.weightEdits });
+    return result.workout;
+  });
+}
+
+export function stepSetField(
+  editor: WorkoutEditor,
+  setId: string,
+  field: SetField,
+  direction: -1 | 1,
+): void {
+  const location = findSet(editor.getState().workout, setId);
+  if (!location) return;
+  const { unit } = getCurrentUser();
+  const { weightStepKg } = getExercisePreference(location.block.exerciseId);
+  const step = direction * getFieldStep(field, unit, weightStepKg);
+  const value = stepFieldValue(location.set, field, step, unit);
+  if (value === location.set[field]) return;
+  changeSetField(editor, setId, field, value);
+  void selectionAsync();
+}
+
+export function changeSetDone(editor: WorkoutEditor, setId: string, isDone: boolean): void {
+  closeSheet(editor);
+  if (findSet(editor.getState().workout, setId)?.set.done === isDone) return;
+  if (!editor.isActive) {
+    applyEdit(editor, (workout, { now }) =>
+      isDone ? completeSet(workout, setId, null, now) : untickSet(workout, setId, now),
+    );
+  } else if (isDone) {
+    markSetDone(setId);
+  } else {
+    markSetNotDone(setId);
+  }
+  void impactAsync(isDone ? ImpactFeedbackStyle.Medium : ImpactFeedbackStyle.Light);
+}
+
+export function addSetToBlock(
+  editor: WorkoutEditor,
+  blockId: string,
+  { isWarmup } = { isWarmup: false },
+): void {
+  applyEdit(editor, (workout, context) => {
+    const block = findBlock(workout, blockId);
+    if (!block) return workout;
+    const lastTimeSets = getLastTimeSets(workout, block.exerciseId, workout.blocks.indexOf(block));
+    const targetValues = getTargetValues({ exercise: getExercise(block.exerciseId) });
+    return addSet(workout, { block, isWarmup, lastTimeSets, targetValues }, context);
+  });
+}
+
+export function deleteSetWithUndo(editor: WorkoutEditor, setId: string): void {
+  const location = findSet(editor.getState().workout, setId);
+  if (!location) return;
+  if (!applyEdit(editor, (workout) => deleteSets(workout, [setId]))) return;
+  const undoDeletion = (): boolean =>
+    applyEdit(editor, (workout, context) => restoreSet(workout, location, context));
+  showToast({ message: 'Set deleted', action: { label: 'Undo', onPress: undoDeletion } });
+}

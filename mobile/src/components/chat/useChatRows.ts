@@ -1,0 +1,26 @@
+import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { buildChatRows, type ChatRow } from '../../services/chat/chatRows';
+import { useCurrentUserId } from '../../stores/account/authStore';
+import { useChatStore } from '../../stores/chat/chatStore';
+import { useBlockedUserIds } from '../../stores/safety/blockedUsersStore';
+
+export function useChatRows(threadId: string, firstUnreadSequence: number | undefined): ChatRow[] {
+  const viewerId = useCurrentUserId();
+  const blockedUserIds = useBlockedUserIds();
+  const thread = useChatStore(
+    useShallow(({ threadsById: { [threadId]: stored } }) =>
+      stored ? { messages: stored.messages, olderCursor: stored.olderCursor } : undefined,
+    ),
+  );
+  const outgoingMessages = useChatStore(
+    useShallow((state) =>
+      state.outgoingMessages.filter((message) => message.threadId === threadId),
+    ),
+  );
+  return useMemo(
+    () =>
+      buildChatRows({ thread, outgoingMessages, viewerId, blockedUserIds, firstUnreadSequence }),
+    [thread, outgoingMessages, viewerId, blockedUserIds, firstUnreadSequence],
+  );
+}

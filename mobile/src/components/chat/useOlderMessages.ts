@@ -1,0 +1,44 @@
+import { MESSAGE_PAGE_SIZE, type Thread } from '@rackmates/core/models/messages';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { isMessageShown } from '../../services/chat/chatRows';
+import { getSession } from '../../stores/account/accountSession';
+import { loadOlderPagesUntil, useChatStore } from '../../stores/chat/chatStore';
+import { getBlockedUserIds } from '../../stores/safety/blockedUsersStore';
+
+const MIN_NEW_ROW_COUNT = MESSAGE_PAGE_SIZE / 2;
+
+export interface OlderMessages {
+  status: 'none' | 'available' | 'loading';
+  loadPage: () => void;
+}
+
+/** A page may hold little but messages of blocked users, so one load can take several. */
+function loadOlderRows(threadId: string): Promise<void> {
+  const blockedUserIds = getBlockedUserIds();
+  const countRows = (thread: Thread | undefined): number =>
+    thread?.messages.filter((message) => isMessageShown(message, blockedUserIds)).length ?? 0;
+  const expectedRowCount =
+    countRows(useChatStore.getState().threadsById[threadId]) + MIN_NEW_ROW_COUNT;
+  return loadOlderPagesUntil(threadId, (thread) => countRows(thread) >= expectedRowCount);
+}
+
+/** An empty list never reaches its start, so `isListEmpty` loads without that signal. */
+export function useOlderMessages(threadId: string, isListEmpty: boolean): OlderMessages {
+  const hasOlder = useChatStore(({ threadsById }) => Boolean(threadsById[threadId]?.olderCursor));
+  const { mutate: startLoad, isPending } = useMutation(
+    { mutationFn: loadOlderRows },
+    getSession().queryClient,
+  );
+
+  useEffect(() => {
+    if (isListEmpty) startLoad(threadId);
+  }, [isListEmpty, startLoad, threadId]);
+
+  function loadPage(): void {
+    if (hasOlder && !isPending) startLoad(threadId);
+  }
+
+  if (!hasOlder) return { status: 'none', loadPage };
+  return { status: isPending ? 'loading' : 'available', loadPage };
+}

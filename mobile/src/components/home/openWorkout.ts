@@ -1,8 +1,0 @@
-import type { Workout } from '@rackmates/core/models/workouts';
-import { openScreen } from '../../navigation/actions';
-
-export function openWorkout({ id, importId }: Workout): void {
-  // An imported workout has no card.
-  if (importId) openScreen('PastWorkout', { workoutId: id });
-  else openScreen('CardDetail', { cardId: id });
-}

@@ -1,0 +1,42 @@
+import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
+import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
+import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import { loadAsync as loadFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useCallback, useEffect, useState } from 'react';
+import { restoreAccount } from '../../actions/account/accountLifecycle';
+import { installServices, type AppServices } from '../../services/appServices';
+import { fontFamilies } from '../../theme';
+
+const FONTS = {
+  [fontFamilies.medium]: PlusJakartaSans_500Medium,
+  [fontFamilies.bold]: PlusJakartaSans_700Bold,
+  [fontFamilies.extraBold]: PlusJakartaSans_800ExtraBold,
+  ...MaterialIcons.font,
+};
+
+type LaunchStatus = 'loading' | 'ready' | 'failed';
+
+async function launchApp(services: AppServices): Promise<LaunchStatus> {
+  installServices(services);
+  // Without its fonts the app is still usable, so only `restoreAccount` can fail the launch.
+  const [, account] = await Promise.allSettled([loadFonts(FONTS), restoreAccount()]);
+  if (account.status === 'fulfilled') return 'ready';
+  console.error(account.reason);
+  return 'failed';
+}
+
+/** Restores the account, its unfinished workout included, while the splash screen is shown. */
+export function useAppLaunch(services: AppServices): {
+  status: LaunchStatus;
+  retryLaunch: () => Promise<void>;
+} {
+  const [status, setStatus] = useState<LaunchStatus>('loading');
+  const runLaunch = useCallback(() => launchApp(services).then(setStatus), [services]);
+  useEffect(() => void runLaunch(), [runLaunch]);
+  useEffect(() => {
+    if (status !== 'loading') SplashScreen.hide();
+  }, [status]);
+  return { status, retryLaunch: runLaunch };
+}

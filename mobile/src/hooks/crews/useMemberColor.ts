@@ -1,0 +1,18 @@
+import type { Crew } from '@rackmates/core/models/crews';
+import { useAuthStore } from '../../stores/account/authStore';
+import { useCrewsStore } from '../../stores/crews/crewsStore';
+import { colors, memberColors } from '../../theme';
+
+/** Crew-mates are numbered in order of appearance, so that no two in a small crew share a colour. */
+function getMemberIndex(crews: Crew[], viewerId: string | undefined, userId: string): number {
+  const memberIds = new Set(crews.flatMap(({ members }) => members.map(({ id }) => id)));
+  return [...memberIds].filter((id) => id !== viewerId).indexOf(userId);
+}
+
+/** Returns the colour that identifies a user on every screen. Deleted users and former crew-mates are grey. */
+export function useMemberColor(userId: string | null): string {
+  const viewerId = useAuthStore(({ user }) => user?.id);
+  const index = useCrewsStore(({ crews }) => getMemberIndex(crews, viewerId, userId ?? ''));
+  if (userId === viewerId) return colors.accent;
+  return memberColors[index % memberColors.length] ?? colors.textSecondary;
+}

@@ -1,0 +1,50 @@
+import type { PersonalRecord, Rank } from '@rackmates/core/models/records';
+import { computeRanks, listRankUps } from '@rackmates/core/rules/ranks';
+import { computeRecordProgression, isStandingRecord } from '@rackmates/core/rules/records';
+import { useMemo, useSyncExternalStore } from 'react';
+import { useCurrentUser } from '../../stores/account/authStore';
+import {
+  getRecordCandidates,
+  getWorkoutCount,
+  getWorkoutPrs,
+  subscribeToRecords,
+} from '../../stores/records/recordsStore';
+import { getWorkout } from '../../stores/workout/workoutsStore';
+
+export function useStandingRecords(): PersonalRecord[] {
+  const candidates = useSyncExternalStore(subscribeToRecords, getRecordCandidates);
+  return useMemo(() => computeRecordProgression(candidates).filter(isStandingRecord), [candidates]);
+}
+
+export function useOwnRanks(): Rank[] {
+  const records = useStandingRecords();
+  const { bodyweightKg } = useCurrentUser();
+  return useMemo(() => computeRanks(records, bodyweightKg), [records, bodyweightKg]);
+}
+
+export function useWorkoutCount(): number {
+  return useSyncExternalStore(subscribeToRecords, getWorkoutCount);
+}
+
+interface WorkoutAchievements {
+  prs: PersonalRecord[];
+  rankUps: Rank[];
+}
+
+/** `workoutId` is a finished workout that the device holds. */
+export function useWorkoutAchievements(workoutId: string): WorkoutAchievements {
+  const { bodyweightKg } = useCurrentUser();
+  const candidates = useSyncExternalStore(subscribeToRecords, getRecordCandidates);
+  const prs = useSyncExternalStore(subscribeToRecords, () => {
+    const workout = getWorkout(workoutId);
+    return workout && getWorkoutPrs(workout);
+  });
+  return useMemo(() => {
+    const otherCandidates = candidates.filter((candidate) => candidate.workoutId !== workoutId);
+    const rankUps = listRankUps(
+      computeRanks(otherCandidates, bodyweightKg),
+      computeRanks(candidates, bodyweightKg),
+    );
+    return { prs: prs ?? [], rankUps };
+  }, [bodyweightKg, candidates, prs, workoutId]);
+}

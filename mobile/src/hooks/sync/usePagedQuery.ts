@@ -1,0 +1,30 @@
+import type { RouteDefinition, RouteInput } from '@rackmates/core/models/api';
+import type { Page } from '@rackmates/core/models/pages';
+import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { z } from 'zod';
+import { getServices } from '../../services/appServices';
+import { getSession } from '../../stores/account/accountSession';
+
+function flattenPages<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
+  return pages.flatMap(({ items }) => items);
+}
+
+/** Reads a route that pages by `query.cursor`. `data` holds the items of every loaded page. */
+export function usePagedQuery<Route extends RouteDefinition, Item>(
+  route: Route & { response: z.ZodType<Page<Item>> },
+  input: RouteInput<Route> & { query: object },
+): UseInfiniteQueryResult<Item[]> {
+  return useInfiniteQuery(
+    {
+      queryKey: [route.path, input],
+      initialPageParam: undefined as string | undefined,
+      queryFn: ({ pageParam: cursor }) => {
+        const pageInput = { ...input, query: { ...input.query, cursor } };
+        return getServices().apiClient.request(route, ...([pageInput] as never));
+      },
+      getNextPageParam: ({ nextCursor }: Page<Item>) => nextCursor,
+      select: flattenPages,
+    },
+    getSession().queryClient,
+  );
+}

@@ -1,9 +1,0 @@
-import { challengeRoutes, type Challenge } from '@rackmates/core/models/challenges';
-import { useConnectionStore } from '../stores/connectionStore';
-import { useApiQuery } from './useApiQuery';
-
-/** Returns the 1v1s that wait for the user's answer. The request stays off the start-up path. */
-export function useInvitations(): Challenge[] {
-  const isEnabled = useConnectionStore(({ status }) => status !== 'connecting');
-  return useApiQuery(challengeRoutes.listInvitations, {}, { isEnabled }).data?.challenges ?? [];
-}

@@ -1,0 +1,51 @@
+import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import { MessageBannerHost } from '../../components/chat/MessageBannerHost';
+import { getServices } from '../../services/appServices';
+import { useAuthStore } from '../../stores/account/authStore';
+import { colors } from '../../theme';
+import { navigationRef } from '../routes/navigation';
+import { findTabStartingWith } from '../routes/tabs';
+import { linking, openDeferredLink, openPath } from './linking';
+import { preloadLibraries } from './preloadLibraries';
+import { renderStackScreens, Stack, STACK_OPTIONS } from './stackScreens';
+import { TabNavigator } from './TabNavigator';
+
+const NAVIGATION_THEME: Theme = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: colors.accent,
+    background: colors.screen,
+    card: colors.screen,
+  },
+};
+const DOCUMENT_TITLE = { enabled: false };
+
+export function RootNavigator(): ReactElement {
+  const isSignedIn = useAuthStore(({ status }) => status === 'signedIn');
+  useEffect(() => preloadLibraries(), []);
+  useEffect(openDeferredLink, [isSignedIn]);
+  useEffect(() => getServices().localNotifications.onNotificationOpened(openPath), []);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={NAVIGATION_THEME}
+      linking={linking}
+      documentTitle={DOCUMENT_TITLE}
+      onReady={openDeferredLink}
+    >
+      <Stack.Navigator
+        initialRouteName={isSignedIn ? 'Tabs' : 'Welcome'}
+        screenOptions={STACK_OPTIONS}
+      >
+        {isSignedIn && <Stack.Screen name="Tabs" component={TabNavigator} />}
+        {renderStackScreens((name, placement) =>
+          isSignedIn ? placement !== 'auth' && !findTabStartingWith(name) : placement === 'auth',
+        )}
+      </Stack.Navigator>
+      {isSignedIn && <MessageBannerHost onOpenPath={openPath} />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,164 @@
+import type { ComponentType } from 'react';
+import { ActiveWorkoutScreen } from '../../screens/ActiveWorkoutScreen';
+import { BlockedUsersScreen } from '../../screens/BlockedUsersScreen';
+import { CardDetailScreen } from '../../screens/CardDetailScreen';
+import { CardEditorScreen } from '../../screens/CardEditorScreen';
+import { ChallengeDetailScreen } from '../../screens/ChallengeDetailScreen';
+import { ChallengesScreen } from '../../screens/ChallengesScreen';
+import { ChangePasswordScreen } from '../../screens/ChangePasswordScreen';
+import { CompareScreen } from '../../screens/CompareScreen';
+import { CreateAccountScreen } from '../../screens/CreateAccountScreen';
+import { CreateChallengeScreen } from '../../screens/CreateChallengeScreen';
+import { CreateCrewScreen } from '../../screens/CreateCrewScreen';
+import { CrewChatScreen } from '../../screens/CrewChatScreen';
+import { CrewSettingsScreen } from '../../screens/CrewSettingsScreen';
+import { CrewWeeksScreen } from '../../screens/CrewWeeksScreen';
+import { CrewsScreen } from '../../screens/CrewsScreen';
+import { DataExportScreen } from '../../screens/DataExportScreen';
+import { DeleteAccountScreen } from '../../screens/DeleteAccountScreen';
+import { DirectChatScreen } from '../../screens/DirectChatScreen';
+import { DropsScreen } from '../../screens/DropsScreen';
+import { EmailCodeScreen } from '../../screens/EmailCodeScreen';
+import { ExerciseDetailScreen } from '../../screens/ExerciseDetailScreen';
+import { ExercisePickerScreen } from '../../screens/ExercisePickerScreen';
+import { HistoryImportScreen } from '../../screens/HistoryImportScreen';
+import { HomeScreen } from '../../screens/HomeScreen';
+import { JoinCrewScreen } from '../../screens/JoinCrewScreen';
+import { MemberProfileScreen } from '../../screens/MemberProfileScreen';
+import { PastWorkoutScreen } from '../../screens/PastWorkoutScreen';
+import { PlanImportScreen } from '../../screens/PlanImportScreen';
+import { ProfileScreen } from '../../screens/ProfileScreen';
+import { ProfileSetupScreen } from '../../screens/ProfileSetupScreen';
+import { ResetPasswordScreen } from '../../screens/ResetPasswordScreen';
+import { SettingsScreen } from '../../screens/SettingsScreen';
+import { SignInScreen } from '../../screens/SignInScreen';
+import { SplitBuilderScreen } from '../../screens/SplitBuilderScreen';
+import { SplitsScreen } from '../../screens/SplitsScreen';
+import { SyncStatusScreen } from '../../screens/SyncStatusScreen';
+import { WelcomeScreen } from '../../screens/WelcomeScreen';
+import type { ScreenName, ScreenProps } from '../routes/screenParams';
+import type { TabName } from '../routes/tabs';
+
+/**
+ * A tab's screen opens in that tab from a deep link, and otherwise in the current stack.
+ * A `fullScreen` one covers the tabs, and `modal` also slides up. `auth` is for signed-out users.
+ */
+export type ScreenPlacement = TabName | 'fullScreen' | 'modal' | 'auth';
+
+interface ScreenDefinition<Name extends ScreenName> {
+  /** The deep link, as in `rackmates://<path>`. */
+  path: string;
+  placement: ScreenPlacement;
+  /** A function, so that inline requires evaluate the screen's module when it is first shown. */
+  getScreen: () => ComponentType<ScreenProps<Name>>;
+}
+
+export const screenDefinitions: { [Name in ScreenName]: ScreenDefinition<Name> } = {
+  Home: { path: '', placement: 'HomeTab', getScreen: () => HomeScreen },
+  Splits: { path: 'splits', placement: 'HomeTab', getScreen: () => SplitsScreen },
+  SplitBuilder: {
+    path: 'split-builder/:splitId?',
+    placement: 'fullScreen',
+    getScreen: () => SplitBuilderScreen,
+  },
+  PlanImport: { path: 'import-plan', placement: 'fullScreen', getScreen: () => PlanImportScreen },
+  ExercisePicker: { path: 'exercises', placement: 'modal', getScreen: () => ExercisePickerScreen },
+
+  ActiveWorkout: { path: 'workout', placement: 'modal', getScreen: () => ActiveWorkoutScreen },
+  PastWorkout: {
+    path: 'past-workout/:workoutId?',
+    placement: 'modal',
+    getScreen: () => PastWorkoutScreen,
+  },
+
+  CardEditor: { path: 'cards/:cardId/edit', placement: 'modal', getScreen: () => CardEditorScreen },
+  CardDetail: { path: 'cards/:cardId', placement: 'ProfileTab', getScreen: () => CardDetailScreen },
+
+  Crews: { path: 'crews', placement: 'CrewsTab', getScreen: () => CrewsScreen },
+  CreateCrew: { path: 'create-crew', placement: 'CrewsTab', getScreen: () => CreateCrewScreen },
+  JoinCrew: { path: 'join/:code?', placement: 'CrewsTab', getScreen: () => JoinCrewScreen },
+  CrewChat: { path: 'crews/:crewId', placement: 'fullScreen', getScreen: () => CrewChatScreen },
+  CrewSettings: {
+    path: 'crews/:crewId/settings',
+    placement: 'fullScreen',
+    getScreen: () => CrewSettingsScreen,
+  },
+  DirectChat: {
+    path: 'messages/:userId',
+    placement: 'fullScreen',
+    getScreen: () => DirectChatScreen,
+  },
+
+  Challenges: { path: 'challenges', placement: 'ChallengesTab', getScreen: () => ChallengesScreen },
+  CreateChallenge: {
+    path: 'create-challenge',
+    placement: 'modal',
+    getScreen: () => CreateChallengeScreen,
+  },
+  ChallengeDetail: {
+    path: 'challenges/:challengeId',
+    placement: 'ChallengesTab',
+    getScreen: () => ChallengeDetailScreen,
+  },
+
+  Profile: { path: 'profile', placement: 'ProfileTab', getScreen: () => ProfileScreen },
+  MemberProfile: {
+    path: 'users/:userId',
+    placement: 'CrewsTab',
+    getScreen: () => MemberProfileScreen,
+  },
+  Compare: { path: 'compare/:userId?', placement: 'ProfileTab', getScreen: () => CompareScreen },
+  ExerciseDetail: {
+    path: 'exercises/:exerciseId',
+    placement: 'ProfileTab',
+    getScreen: () => ExerciseDetailScreen,
+  },
+  HistoryImport: {
+    path: 'import-history',
+    placement: 'ProfileTab',
+    getScreen: () => HistoryImportScreen,
+  },
+  DataExport: { path: 'export', placement: 'ProfileTab', getScreen: () => DataExportScreen },
+
+  Drops: { path: 'drops', placement: 'ProfileTab', getScreen: () => DropsScreen },
+  CrewWeeks: {
+    path: 'crews/:crewId/weeks',
+    placement: 'CrewsTab',
+    getScreen: () => CrewWeeksScreen,
+  },
+
+  SyncStatus: { path: 'sync', placement: 'ProfileTab', getScreen: () => SyncStatusScreen },
+
+  Welcome: { path: 'welcome', placement: 'auth', getScreen: () => WelcomeScreen },
+  CreateAccount: {
+    path: 'create-account',
+    placement: 'auth',
+    getScreen: () => CreateAccountScreen,
+  },
+  SignIn: { path: 'sign-in', placement: 'auth', getScreen: () => SignInScreen },
+  ResetPassword: {
+    path: 'reset-password',
+    placement: 'auth',
+    getScreen: () => ResetPasswordScreen,
+  },
+  EmailCode: { path: 'code/:purpose', placement: 'auth', getScreen: () => EmailCodeScreen },
+  ProfileSetup: { path: 'set-up-profile', placement: 'auth', getScreen: () => ProfileSetupScreen },
+  Settings: { path: 'settings', placement: 'ProfileTab', getScreen: () => SettingsScreen },
+  ChangePassword: {
+    path: 'settings/password',
+    placement: 'fullScreen',
+    getScreen: () => ChangePasswordScreen,
+  },
+  BlockedUsers: {
+    path: 'settings/blocked',
+    placement: 'ProfileTab',
+    getScreen: () => BlockedUsersScreen,
+  },
+  DeleteAccount: {
+    path: 'settings/delete-account',
+    placement: 'fullScreen',
+    getScreen: () => DeleteAccountScreen,
+  },
+};
+
+export const SCREEN_NAMES = Object.keys(screenDefinitions) as ScreenName[];

@@ -1,0 +1,49 @@
+import type { RouteProp } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import { createElement, type ReactElement } from 'react';
+import { ErrorBoundary } from '../../components/ui';
+import type { ScreenName, ScreenParams } from '../routes/screenParams';
+import { SCREEN_NAMES, screenDefinitions, type ScreenPlacement } from './screenTable';
+
+type StackParams = Pick<ScreenParams, ScreenName> & { Tabs: undefined };
+
+export const Stack = createNativeStackNavigator<StackParams>();
+export const STACK_OPTIONS = { headerShown: false } as const;
+
+// A native modal presentation would cover the app's sheets, dialogs and toasts.
+const MODAL_OPTIONS: NativeStackNavigationOptions = {
+  animation: 'slide_from_bottom',
+  gestureEnabled: false,
+};
+
+function renderScreen<Name extends ScreenName>(
+  name: Name,
+  params: ScreenParams[Name],
+): ReactElement {
+  return createElement(screenDefinitions[name].getScreen(), { params });
+}
+
+function ScreenHost({ route }: { route: RouteProp<StackParams, ScreenName> }): ReactElement {
+  return <ErrorBoundary>{renderScreen(route.name, route.params)}</ErrorBoundary>;
+}
+
+const getScreenId = ({ params }: { params?: object }): string => JSON.stringify(params ?? {});
+
+export function renderStackScreens(
+  isIncluded: (name: ScreenName, placement: ScreenPlacement) => boolean,
+): ReactElement[] {
+  return SCREEN_NAMES.filter((name) => isIncluded(name, screenDefinitions[name].placement)).map(
+    (name) => (
+      <Stack.Screen
+        key={name}
+        name={name}
+        component={ScreenHost}
+        getId={getScreenId}
+        options={screenDefinitions[name].placement === 'modal' ? MODAL_OPTIONS : undefined}
+      />
+    ),
+  );
+}

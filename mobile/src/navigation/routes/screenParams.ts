@@ -1,0 +1,60 @@
+export type CodePurpose = 'sign-up' | 'sign-in' | 'reset-password';
+
+/** The parameters of every screen. They are strings, since each is part of the screen's deep link. */
+export interface ScreenParams {
+  Home: undefined;
+  Splits: undefined;
+  /** Without `splitId` it builds a new split. */
+  SplitBuilder: { splitId?: string } | undefined;
+  PlanImport: undefined;
+  ExercisePicker: undefined;
+
+  ActiveWorkout: undefined;
+  /** Without `workoutId` it adds a workout, on `date` (`YYYY-MM-DD`) or else today. */
+  PastWorkout: { workoutId?: string; date?: string } | undefined;
+
+  CardEditor: { cardId: string };
+  CardDetail: { cardId: string };
+
+  Crews: undefined;
+  CreateCrew: undefined;
+  JoinCrew: { code?: string } | undefined;
+  CrewChat: { crewId: string };
+  CrewSettings: { crewId: string };
+  DirectChat: { userId: string };
+
+  Challenges: undefined;
+  CreateChallenge: { crewId?: string; opponentId?: string } | undefined;
+  ChallengeDetail: { challengeId: string };
+
+  Profile: undefined;
+  MemberProfile: { userId: string };
+  Compare: { userId?: string } | undefined;
+  ExerciseDetail: { exerciseId: string };
+  HistoryImport: undefined;
+  DataExport: undefined;
+
+  Drops: undefined;
+  CrewWeeks: { crewId: string };
+
+  SyncStatus: undefined;
+
+  Welcome: undefined;
+  CreateAccount: undefined;
+  SignIn: undefined;
+  ResetPassword: undefined;
+  EmailCode: { purpose: CodePurpose };
+  ProfileSetup: undefined;
+  Settings: undefined;
+  ChangePassword: undefined;
+  BlockedUsers: undefined;
+  DeleteAccount: undefined;
+}
+
+export type ScreenName = keyof ScreenParams;
+
+export interface ScreenProps<Name extends ScreenName> {
+  params: ScreenParams[Name];
+}
+
+export const LINK_PREFIX = 'rackmates://';

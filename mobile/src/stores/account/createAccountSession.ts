@@ -1,0 +1,61 @@
+import type { AccountStorage } from '../../services/accountStorage';
+import { getNow, getServices } from '../../services/appServices';
+import { computeRetryDelayMs } from '../../services/backoff';
+import { createCardSync } from '../../services/cards/cardSync';
+import { createChatClient } from '../../services/chat/chatClient';
+import { createOutbox } from '../../services/outbox/outbox';
+import { createQueryClient } from '../../services/queryClient';
+import { createTrainingSync } from '../../services/training/trainingSync';
+import { subscribeToAppState } from '../../utils/appState';
+import { useChatStore } from '../chat/chatStore';
+import { getBlockedUserIds } from '../safety/blockedUsersStore';
+import { onBootstrap, refreshBootstrap } from '../sync/bootstrapStore';
+import { storePerformances } from '../workout/lastTimeStore';
+import type { AccountSession } from './accountSession';
+
+/** Restores the account's entities from `storage`. Nothing is sent until the features start. */
+export function createAccountSession(userId: string, storage: AccountStorage): AccountSession {
+  const services = getServices();
+  const { socketClient } = services;
+  const outbox = createOutbox(storage);
+  const dependencies = { ...services, userId, storage, outbox };
+  const training = createTrainingSync({
+    ...dependencies,
+    getNow,
+    getRetryDelayMs: computeRetryDelayMs,
+    // The call defers the module, so that start-up does not parse the last-time numbers.
+    storePerformances: (performances) => storePerformances(performances),
+    // Without a connection, the bootstrap that follows the next one does the same.
+    requestBootstrap: () => void refreshBootstrap().catch(() => undefined),
+  });
+  const chatClient = createChatClient({
+    ...dependencies,
+    store: useChatStore,
+    isUserBlocked: (id) => getBlockedUserIds().has(id),
+  });
+  const queryClient = createQueryClient();
+
+  const cleanUps = [
+    chatClient.stopClient,
+    training.stopSync,
+    outbox.stopQueues,
+    () => queryClient.clear(),
+  ];
+  const onStop = (cleanUp: () => void): void => void cleanUps.unshift(cleanUp);
+  return {
+    userId,
+    storage,
+    outbox,
+    training,
+    cardSync: createCardSync(dependencies),
+    chatClient,
+    queryClient,
+    onBootstrap: (listener) => onStop(onBootstrap(listener)),
+    onServerEvent: (name, listener) => onStop(socketClient.onServerEvent(name, listener)),
+    onConnectionChange: (listener) => onStop(socketClient.onConnectionChange(listener)),
+    onForeground: (listener) =>
+      onStop(subscribeToAppState((state) => state === 'active' && listener())),
+    onStop,
+    stopSession: () => cleanUps.splice(0).forEach((cleanUp) => cleanUp()),
+  };
+}

@@ -1,0 +1,63 @@
+import {
+  accountRoutes,
+  profileChangesSchema,
+  type ProfileChanges,
+} from '@rackmates/core/models/accounts';
+import type { User } from '@rackmates/core/models/users';
+import { z } from 'zod';
+import { shallow } from 'zustand/shallow';
+import { getServices } from '../../services/appServices';
+import type { EntityCollection } from '../../services/outbox/types';
+import { getDeviceTimeZone } from '../../utils/timeZone';
+import type { AccountSession } from './accountSession';
+import { getSession } from './accountSession';
+import { applyUser, getCurrentUser, useAuthStore } from './authStore';
+
+const profileUpdateSchema = z.object({ id: z.string(), changes: profileChangesSchema });
+
+let profileUpdates: EntityCollection<z.infer<typeof profileUpdateSchema>> | undefined;
+
+function getPendingChanges(): ProfileChanges | undefined {
+  return profileUpdates?.getRecords()[getCurrentUser().id]?.entity.changes;
+}
+
+function sendChanges(body: ProfileChanges): Promise<User> {
+  return getServices().apiClient.request(accountRoutes.updateProfile, { body });
+}
+
+function overlayPendingChanges(): void {
+  const user = { ...getCurrentUser(), ...getPendingChanges() };
+  if (!shallow(user, getCurrentUser())) useAuthStore.setState({ user });
+}
+
+/** Applies the changes on the device at once, offline too, and queues them for the server. */
+export function updateProfile(changes: ProfileChanges): void {
+  profileUpdates?.saveEntity({
+    id: getCurrentUser().id,
+    changes: { ...getPendingChanges(), ...changes },
+  });
+}
+
+export async function syncTimeZone(): Promise<void> {
+  const timeZone = getDeviceTimeZone();
+  if (timeZone !== getCurrentUser().timeZone) applyUser(await sendChanges({ timeZone }));
+}
+
+/** Keeps the current user equal to the server's copy with the unsynced changes on top. */
+export function startProfileSync(session: AccountSession, refreshUser: () => void): void {
+  profileUpdates = getSession().outbox.registerKind({
+    name: 'profileUpdate',
+    queue: 'training',
+    schema: profileUpdateSchema,
+    describeEntity: () => 'Settings',
+    sendEntity: ({ changes }) => sendChanges(changes),
+    onAcknowledged: applyUser,
+    onDiscarded() {
+      // Without a revision, the server's copy replaces the discarded values.
+      useAuthStore.setState({ user: { ...getCurrentUser(), revision: 0 } });
+      refreshUser();
+    },
+  });
+  session.onStop(profileUpdates.observeRecords(overlayPendingChanges));
+  session.onStop(useAuthStore.subscribe(overlayPendingChanges));
+}

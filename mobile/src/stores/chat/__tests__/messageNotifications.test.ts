@@ -1,0 +1,92 @@
+import { getDirectThreadId } from '@rackmates/core/rules/threadIds';
+import { AppState } from 'react-native';
+import { useFakeNotifications } from '../../../../../dev/app/standIns/fakeLocalNotifications';
+import { emitTestNotification } from '../../../../../dev/app/standIns/fakePushGateway';
+import { buildWorkout } from '../../../../../test/factories/workouts';
+import { openTestCrew } from '../../../../../test/support/mobile/testCrew';
+import { endAccountSession } from '../../../actions/account/accountLifecycle';
+import { useBlockedUsersStore } from '../../safety/blockedUsersStore';
+import { saveWorkout } from '../../workout/workoutsStore';
+import { suppressThreadNotifications, useMessageBannerStore } from '../messageNotifications';
+
+const getBanner = () => useMessageBannerStore.getState().banner;
+
+beforeEach(() => {
+  AppState.currentState = 'active';
+  useFakeNotifications.setState([], true);
+});
+
+test('a message in the foreground raises a banner that opens its thread', async () => {
+  const { crew, user, maya, receiveMessage } = await openTestCrew();
+  receiveMessage({ body: 'Leg\nday?' });
+  expect(getBanner()).toMatchObject({
+    title: 'Dawn Patrol',
+    body: 'Maya: Leg day?',
+    path: `crews/${crew.id}`,
+  });
+  receiveMessage({ threadId: getDirectThreadId(user.id, maya.id), body: 'Hi' });
+  expect(getBanner()).toMatchObject({ title: 'Maya', body: 'Hi', path: `messages/${maya.id}` });
+  expect(useFakeNotifications.getState()).toEqual([]);
+});
+
+test('in the background a thread has one local notification, even if it was left open', async () => {
+  const { crew, receiveMessage } = await openTestCrew();
+  suppressThreadNotifications(crew.id);
+  AppState.currentState = 'background';
+  receiveMessage({ body: 'First' });
+  receiveMessage({ body: 'Second' });
+  expect(useFakeNotifications.getState()).toMatchObject([
+    { channel: 'messages', body: 'Maya: Second', path: `crews/${crew.id}` },
+  ]);
+  suppressThreadNotifications(crew.id);
+  expect(useFakeNotifications.getState()).toEqual([]);
+});
+
+test('during a workout a text raises a banner and an automatic post does not', async () => {
+  const { receiveMessage } = await openTestCrew();
+  const recordMessage = { kind: 'pr', body: null, post: { kind: 'pr', exerciseName: 'Squat' } };
+  receiveMessage(recordMessage);
+  expect(getBanner()?.body).toBe('Maya: New Squat PR');
+
+  saveWorkout(buildWorkout({ status: 'active' }));
+  receiveMessage({ body: 'Nearly done?' });
+  receiveMessage(recordMessage);
+  expect(getBanner()?.body).toBe('Maya: Nearly done?');
+});
+
+test('sign-out cancels the notifications of unread messages', async () => {
+  const { receiveMessage } = await openTestCrew();
+  AppState.currentState = 'background';
+  receiveMessage();
+  expect(useFakeNotifications.getState()).toHaveLength(1);
+  await endAccountSession('signOut');
+  expect(useFakeNotifications.getState()).toEqual([]);
+});
+
+test('nothing is raised for own messages, blocked users, or open and muted threads', async () => {
+  const { services, crew, user, maya, receiveMessage } = await openTestCrew();
+  receiveMessage({ senderId: user.id });
+
+  useBlockedUsersStore.setState({ blockedUsers: [maya] });
+  receiveMessage();
+  useBlockedUsersStore.setState({ blockedUsers: [] });
+
+  const endSuppression = suppressThreadNotifications(crew.id);
+  receiveMessage();
+  endSuppression();
+
+  const settings = { threadId: crew.id, isMuted: true, lastReadSequence: 0, settingsRevision: 1 };
+  services.emitServerEvent('thread:settings', settings);
+  receiveMessage();
+
+  expect(getBanner()).toBeNull();
+});
+
+test('the fake gateway emits test notifications until sign-out', async () => {
+  await openTestCrew();
+  emitTestNotification();
+  expect(getBanner()?.title).toBe('Test notification');
+  await endAccountSession('signOut');
+  emitTestNotification();
+  expect(getBanner()).toBeNull();
+});

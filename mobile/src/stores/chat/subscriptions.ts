@@ -1,0 +1,19 @@
+import { getServices } from '../../services/appServices';
+import type { AccountSession } from '../account/accountSession';
+import { onBlockedUsersChange } from '../safety/blockedUsersStore';
+import { refreshBootstrap } from '../sync/bootstrapStore';
+import {
+  cancelMessageNotifications,
+  createMessageNotification,
+  presentNotification,
+} from './messageNotifications';
+
+export function startChat(session: AccountSession): void {
+  const { pushGateway } = getServices();
+  session.onBootstrap(({ chat }) => void session.chatClient.applyBootstrap(chat));
+  // Unread messages may precede the stored page, so only the server can recount them.
+  session.onStop(onBlockedUsersChange(() => void refreshBootstrap().catch(() => undefined)));
+  session.onStop(cancelMessageNotifications);
+  session.onStop(pushGateway.onMessage(presentNotification));
+  session.onStop(pushGateway.register(createMessageNotification));
+}

@@ -1,0 +1,119 @@
+import { findCatalogExercise } from '@rackmates/core/catalog/exercises';
+import { getExerciseNameKey } from '@rackmates/core/import/exerciseMatching';
+import { ApiError } from '@rackmates/core/models/errors';
+import type {
+  CustomExercise,
+  CustomExerciseDraft,
+  Exercise,
+  ExercisePreference,
+} from '@rackmates/core/models/exercises';
+import { MAX_CUSTOM_EXERCISES } from '@rackmates/core/models/limits';
+import { getNextUpdatedAt } from '@rackmates/core/rules/timestamps';
+import { useShallow } from 'zustand/shallow';
+import { getNow, getServices } from '../../services/appServices';
+import { createFallbackExercise } from '../../services/training/repairs';
+import { getSession } from '../account/accountSession';
+import { createAccountStore } from '../account/accountStore';
+
+interface ExercisesState {
+  /** Archived ones included. */
+  customExercisesById: Readonly<Record<string, CustomExercise>>;
+  preferencesById: Readonly<Record<string, ExercisePreference>>;
+}
+
+type ExerciseSettings = Omit<ExercisePreference, 'id' | 'updatedAt' | 'revision'>;
+
+const DEFAULT_SETTINGS: ExerciseSettings = { restSec: null, weightStepKg: null, barWeightKg: null };
+
+export const useExercisesStore = createAccountStore<ExercisesState>({
+  customExercisesById: {},
+  preferencesById: {},
+});
+
+function findCustomExercise(exerciseId: string): CustomExercise | undefined {
+  return useExercisesStore.getState().customExercisesById[exerciseId];
+}
+
+function findExercise(exerciseId: string): Exercise | undefined {
+  return findCustomExercise(exerciseId) ?? findCatalogExercise(exerciseId);
+}
+
+/** A workout from another device can arrive before its custom exercise, hence the fallback. */
+export function getExercise(exerciseId: string): Exercise {
+  return findExercise(exerciseId) ?? createFallbackExercise(exerciseId);
+}
+
+export function useExercise(exerciseId: string): Exercise {
+  return useExercisesStore(() => findExercise(exerciseId)) ?? getExercise(exerciseId);
+}
+
+export function listCustomExercises(): CustomExercise[] {
+  return Object.values(useExercisesStore.getState().customExercisesById);
+}
+
+/** Archived ones included. */
+export function useCustomExercises(): CustomExercise[] {
+  return useExercisesStore(useShallow(listCustomExercises));
+}
+
+/** Throws `limit_exceeded` at `MAX_CUSTOM_EXERCISES`. */
+export function createCustomExercise(draft: CustomExerciseDraft): CustomExercise {
+  if (listCustomExercises().length >= MAX_CUSTOM_EXERCISES) {
+    throw new ApiError('limit_exceeded', `At most ${MAX_CUSTOM_EXERCISES} custom exercises`);
+  }
+  const { name, barType, trackingType, muscleGroup } = draft;
+  const exercise: CustomExercise = {
+    id: getServices().generateId(),
+    name,
+    barType,
+    trackingType,
+    muscleGroup,
+    isMain: false,
+    isArchived: false,
+    updatedAt: getNow(),
+    revision: 0,
+  };
+  getSession().training.customExercises.saveEntity(exercise);
+  return exercise;
+}
+
+/** The server keeps the `trackingType` of an exercise that a finished workout contains. */
+export function updateCustomExercise(
+  exerciseId: string,
+  changes: Partial<CustomExerciseDraft & Pick<CustomExercise, 'isArchived'>>,
+): void {
+  const exercise = findCustomExercise(exerciseId);
+  if (!exercise) return;
+  const updatedAt = getNextUpdatedAt(exercise.updatedAt, getNow());
+  getSession().training.customExercises.saveEntity({ ...exercise, ...changes, updatedAt });
+}
+
+/** Returns the user's own version of anyone's exercise: itself, one with the same name, or a new copy. */
+export function findOrCreateExercise(exercise: Exercise): Exercise {
+  const knownExercise = findExercise(exercise.id);
+  if (knownExercise) return knownExercise;
+  const nameKey = getExerciseNameKey(exercise.name);
+  const match = listCustomExercises().find(({ name }) => getExerciseNameKey(name) === nameKey);
+  if (match?.isArchived) updateCustomExercise(match.id, { isArchived: false });
+  return match ?? createCustomExercise(exercise);
+}
+
+export function getExercisePreference(exerciseId: string): ExerciseSettings {
+  return useExercisesStore.getState().preferencesById[exerciseId] ?? DEFAULT_SETTINGS;
+}
+
+export function useExercisePreference(exerciseId: string): ExerciseSettings {
+  return useExercisesStore(() => getExercisePreference(exerciseId));
+}
+
+export function updateExercisePreference(
+  exerciseId: string,
+  changes: Partial<ExerciseSettings>,
+): void {
+  const preference = useExercisesStore.getState().preferencesById[exerciseId];
+  getSession().training.exercisePreferences.saveEntity({
+    ...(preference ?? { ...DEFAULT_SETTINGS, id: exerciseId, revision: 0 }),
+    ...changes,
+    updatedAt: getNextUpdatedAt(preference?.updatedAt ?? 0, getNow()),
+  });
+}

@@ -1,7 +1,0 @@
-import type { AccountSession } from '../accountSession';
-import { applyInventory } from '../dropsStore';
-
-export function startDrops(session: AccountSession): void {
-  session.onBootstrap(({ drops }) => applyInventory(drops.inventory));
-  session.onServerEvent('drop:update', applyInventory);
-}

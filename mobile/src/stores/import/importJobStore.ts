@@ -1,0 +1,44 @@
+import { DATE_ORDERS } from '@rackmates/core/import/history/dates';
+import type { HistoryExercise } from '@rackmates/core/import/history/exercises';
+import { DECIMAL_SEPARATORS } from '@rackmates/core/import/history/numbers';
+import { unitSchema } from '@rackmates/core/models/primitives';
+import { z } from 'zod';
+import { createAccountStore } from '../account/accountStore';
+
+/** With the stored file, everything needed to parse it to the same workouts again. */
+const importJobSchema = z.object({
+  importId: z.string(),
+  fileName: z.string(),
+  options: z.object({
+    timeZone: z.string(),
+    maxTimestamp: z.number(),
+    defaultUnit: unitSchema.optional(),
+    dateOrder: z.enum(DATE_ORDERS).optional(),
+    decimalSeparator: z.enum(DECIMAL_SEPARATORS).optional(),
+  }),
+  /** The user's changes to the matches, by `getMappingKey`. `null` keeps a custom exercise. */
+  mapping: z.record(z.string(), z.string().nullable()),
+  workoutCount: z.number(),
+  /** The workouts, oldest first, that the server has acknowledged. */
+  uploadedCount: z.number(),
+});
+export type ImportJob = z.infer<typeof importJobSchema>;
+
+/** The upload that is running or was interrupted. */
+export const useImportJobStore = createAccountStore<{ job: ImportJob | null }>(
+  { job: null },
+  { key: 'importJob', schema: z.object({ job: importJobSchema.nullable() }) },
+);
+
+export function getMappingKey({ exerciseId, draft }: HistoryExercise): string {
+  return `${exerciseId}:${draft.name}`;
+}
+
+/** Returns `null` when the exercise is imported as a custom one. */
+export function getMappedId(
+  mapping: ImportJob['mapping'],
+  exercise: HistoryExercise,
+): string | null {
+  const mappedId = mapping[getMappingKey(exercise)];
+  return mappedId === undefined ? exercise.exerciseId : mappedId;
+}

@@ -1,0 +1,32 @@
+import { getServices } from '../../services/appServices';
+import { coalesceRuns } from '../../utils/coalesceRuns';
+import type { AccountSession } from '../account/accountSession';
+import { getCrews, useCrewsStore } from '../crews/crewsStore';
+import { applyLiveWorkout, endLiveWorkout, refreshLiveWorkouts } from './liveWorkoutsStore';
+
+const getMembersKey = (): string =>
+  getCrews()
+    .flatMap(({ members }) => (members.length > 1 ? members.map(({ id }) => id) : []))
+    .join();
+
+export function startLiveWorkouts(session: AccountSession): void {
+  const runRefresh = coalesceRuns(refreshLiveWorkouts);
+  let membersKey = getMembersKey();
+
+  function requestRefresh(): void {
+    // After a failure, each lifter appears with their next set.
+    if (membersKey && getServices().socketClient.isConnected()) runRefresh().catch(() => undefined);
+  }
+
+  session.onServerEvent('live:update', applyLiveWorkout);
+  session.onServerEvent('live:end', ({ workoutId }) => endLiveWorkout(workoutId));
+  session.onConnectionChange(requestRefresh);
+  session.onForeground(requestRefresh);
+  session.onStop(
+    useCrewsStore.subscribe(() => {
+      if (membersKey === getMembersKey()) return;
+      membersKey = getMembersKey();
+      requestRefresh();
+    }),
+  );
+}

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { create } from 'zustand';
+import { omitKey } from '../../utils/omitKey';
+
+interface OpenSheet {
+  content: ReactNode;
+  isModal: boolean;
+}
+
+/** The open sheets by id, in the order in which they were opened. */
+export const useSheetStore = create<Record<string, OpenSheet>>(() => ({}));
+
+export function setSheet(id: string, sheet: OpenSheet): void {
+  useSheetStore.setState({ [id]: sheet });
+}
+
+export function removeSheet(id: string): void {
+  useSheetStore.setState((sheets) => omitKey(sheets, id), true);
+}

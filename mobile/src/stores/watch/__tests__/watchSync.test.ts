@@ -1,0 +1,158 @@
+import { HOUR_MS, MINUTE_MS } from '@rackmates/core/rules/calendar';
+import { randomUUID } from 'node:crypto';
+import { TEST_START_TIME } from '../../../../../test/factories/time';
+import { buildUser } from '../../../../../test/factories/users';
+import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
+import { createMemoryServer } from '../../../../../test/fakes/memoryServer';
+import { openTestAccount } from '../../../../../test/support/mobile/testAccount';
+import { endAccountSession } from '../../../actions/account/accountLifecycle';
+import { createEmitter } from '../../../utils/emitter';
+import { getSession } from '../../account/accountSession';
+import { markSetNotDone } from '../../workout/activeWorkout';
+import { getWorkout, saveWorkout } from '../../workout/workoutsStore';
+import { useWatchStore } from '../watchSync';
+
+const OPEN_SET = { weightKg: 100, reps: 5, done: false };
+
+async function startWatchedWorkout(blocks = [buildBlock('squat', [OPEN_SET, OPEN_SET, OPEN_SET])]) {
+  const events = createEmitter();
+  const sendContext = jest.fn();
+  const server = createMemoryServer(() => Date.now());
+  const { apiClient } = server.createConnection();
+  await openTestAccount(
+    { apiClient, watchGateway: { sendContext, onEvent: events.subscribe } },
+    buildUser({ unit: 'lb' }),
+  );
+  const workout = buildWorkout({ status: 'active', blocks });
+  saveWorkout(workout);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(sendContext).not.toHaveBeenCalled();
+  useWatchStore.setState({ isEnabled: true });
+  return {
+    server,
+    workoutId: workout.id,
+    buildCommand: (setIndex, ageSec = 0) => ({
+      protocolVersion: 1,
+      type: 'markSetDone',
+      commandId: randomUUID(),
+      setId: blocks[0].sets[setIndex].id,
+      completedAt: TEST_START_TIME - ageSec * 1000,
+    }),
+    deliverCommand: (payload) => events.emit({ type: 'command', payload }),
+    listDoneFlags: () => getWorkout(workout.id).blocks[0].sets.map(({ done }) => done),
+    async getContext() {
+      await jest.advanceTimersByTimeAsync(1);
+      return sendContext.mock.lastCall[0];
+    },
+  };
+}
+
+test('the context lists a superset in rounds, in the unit of the user, with no null', async () => {
+  const { getContext } = await startWatchedWorkout(
+    ['squat', 'bench-press'].map((id) =>
+      buildBlock(id, [OPEN_SET, OPEN_SET], { supersetGroup: 1 }),
+    ),
+  );
+  const context = await getContext();
+  expect(
+    context.remainingSets.map((set) => [
+      set.exerciseName,
+      set.setLabel,
+      set.valueLabel,
+      set.restSec,
+    ]),
+  ).toEqual([
+    ['Squat', 'Set 1 of 2', '220.46 lb × 5', 0],
+    ['Bench Press', 'Set 1 of 2', '220.46 lb × 5', 90],
+    ['Squat', 'Set 2 of 2', '220.46 lb × 5', 0],
+    ['Bench Press', 'Set 2 of 2', '220.46 lb × 5', 90],
+  ]);
+  expect(JSON.stringify(context)).not.toContain('null');
+});
+
+test('reordered commands tick both sets and leave the timer of the later one', async () => {
+  const { buildCommand, deliverCommand, getContext, listDoneFlags } = await startWatchedWorkout();
+  const commands = [buildCommand(1, 10), buildCommand(0, 70)];
+  commands.forEach(deliverCommand);
+  expect(listDoneFlags()).toEqual([true, true, false]);
+  expect(await getContext()).toMatchObject({
+    restEndsAt: TEST_START_TIME + 80_000,
+    remainingSets: [{ setLabel: 'Set 3 of 3' }],
+    handledCommandIds: commands.map(({ commandId }) => commandId),
+  });
+});
+
+test('a duplicate command does not tick a set that was unticked on the phone', async () => {
+  const { buildCommand, deliverCommand, listDoneFlags } = await startWatchedWorkout();
+  const command = buildCommand(0);
+  deliverCommand(command);
+  markSetNotDone(command.setId);
+  deliverCommand(command);
+  expect(listDoneFlags()).toEqual([false, false, false]);
+});
+
+test('a late command counts only if it was ticked before Finish, and starts no timer', async () => {
+  const { workoutId, buildCommand, deliverCommand, getContext, listDoneFlags } =
+    await startWatchedWorkout();
+  deliverCommand(buildCommand(0, 900));
+  saveWorkout({
+    ...getWorkout(workoutId),
+    status: 'finished',
+    endedAt: TEST_START_TIME - 30_000,
+    updatedAt: TEST_START_TIME + 1,
+  });
+  deliverCommand(buildCommand(1, 60));
+  deliverCommand(buildCommand(2, 5));
+  expect(listDoneFlags()).toEqual([true, true, false]);
+  expect(await getContext()).toMatchObject({ status: 'idle', restEndsAt: 0 });
+});
+
+describe.each([
+  ['finished', { ...OPEN_SET, done: true }],
+  ['discarded', OPEN_SET],
+])('ticks that arrive after an idle workout was %s', (_, firstSet) => {
+  test.each([true, false])(
+    'are kept and move its end; server has answered: %s',
+    async (hasAnswered) => {
+      const { server, buildCommand, deliverCommand, listDoneFlags } = await startWatchedWorkout([
+        buildBlock('squat', [firstSet, OPEN_SET, OPEN_SET]),
+      ]);
+      const { training, outbox } = getSession();
+      const commands = [buildCommand(1, -20 * 60), buildCommand(2, -40 * 60)];
+
+      jest.setSystemTime(TEST_START_TIME + 12 * HOUR_MS);
+      training.autoFinishIdleWorkouts(Date.now());
+      if (hasAnswered) await outbox.flushQueues();
+      commands.forEach(deliverCommand);
+      await outbox.flushQueues();
+
+      const expectedDoneFlags = [firstSet.done, true, true];
+      expect(listDoneFlags()).toEqual(expectedDoneFlags);
+      expect(server.listWorkouts()).toMatchObject([
+        {
+          status: 'finished',
+          endedAt: TEST_START_TIME + 40 * MINUTE_MS,
+          blocks: [{ sets: expectedDoneFlags.map((done) => ({ done })) }],
+        },
+      ]);
+    },
+  );
+});
+
+test('malformed commands, other protocol versions and commands while disabled change nothing', async () => {
+  const { buildCommand, deliverCommand, listDoneFlags } = await startWatchedWorkout();
+  [
+    null,
+    { ...buildCommand(0), protocolVersion: 2 },
+    { ...buildCommand(0), setId: randomUUID() },
+  ].forEach(deliverCommand);
+  useWatchStore.setState({ isEnabled: false });
+  deliverCommand(buildCommand(0));
+  expect(listDoneFlags()).toEqual([false, false, false]);
+});
+
+test('sign-out clears the watch', async () => {
+  const { getContext } = await startWatchedWorkout();
+  await endAccountSession('signOut');
+  expect(await getContext()).toMatchObject({ status: 'disabled', remainingSets: [] });
+});

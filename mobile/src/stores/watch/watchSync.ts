@@ -1,0 +1,86 @@
+import {
+  WATCH_PROTOCOL_VERSION,
+  watchCommandSchema,
+  type WatchContext,
+} from '@rackmates/core/models/watch';
+import { z } from 'zod';
+import { getServices } from '../../services/appServices';
+import type { AccountSession } from '../account/accountSession';
+import { createAccountStore } from '../account/accountStore';
+import { useAuthStore } from '../account/authStore';
+import { useExercisesStore } from '../exercises/exercisesStore';
+import { getActiveWorkout } from '../workout/activeWorkout';
+import { useRestStore } from '../workout/restStore';
+import { useWorkoutsStore } from '../workout/workoutsStore';
+import { listRemainingWatchSets } from './watchSets';
+import { applyWatchTick, retainIdleWorkout } from './watchTicks';
+
+const MAX_HANDLED_COMMAND_COUNT = 100;
+
+const watchStateSchema = z.object({
+  isEnabled: z.boolean(),
+  /** Without these, a duplicate command would tick a set again that the lifter has since unticked. */
+  handledCommandIds: z.array(z.string()),
+});
+
+export const useWatchStore = createAccountStore<z.infer<typeof watchStateSchema>>(
+  { isEnabled: false, handledCommandIds: [] },
+  { key: 'watch', schema: watchStateSchema },
+);
+
+function sendContext(isEnabled: boolean): void {
+  const workout = isEnabled ? getActiveWorkout() : undefined;
+  const idleStatus: WatchContext['status'] = isEnabled ? 'idle' : 'disabled';
+  getServices().watchGateway.sendContext({
+    protocolVersion: WATCH_PROTOCOL_VERSION,
+    status: workout ? 'active' : idleStatus,
+    remainingSets: workout ? listRemainingWatchSets(workout) : [],
+    restEndsAt: (workout && useRestStore.getState().timer?.endsAt) ?? 0,
+    handledCommandIds: useWatchStore.getState().handledCommandIds,
+  });
+}
+
+function handleCommand(payload: unknown): void {
+  const { data: command } = watchCommandSchema.safeParse(payload);
+  const { isEnabled, handledCommandIds } = useWatchStore.getState();
+  if (!command || !isEnabled || handledCommandIds.includes(command.commandId)) return;
+  applyWatchTick(command);
+  useWatchStore.setState({
+    handledCommandIds: [...handledCommandIds, command.commandId].slice(-MAX_HANDLED_COMMAND_COUNT),
+  });
+}
+
+export function startWatchSync(session: AccountSession): void {
+  let sendTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function handleStateChange(): void {
+    clearTimeout(sendTimer);
+    if (!useWatchStore.getState().isEnabled) return;
+    retainIdleWorkout();
+    // Deferred, so that a tick paints first and its several store changes give one context.
+    sendTimer = setTimeout(() => sendContext(true));
+  }
+
+  for (const store of [
+    useWatchStore,
+    useWorkoutsStore,
+    useRestStore,
+    useAuthStore,
+    useExercisesStore,
+  ]) {
+    session.onStop(store.subscribe(handleStateChange));
+  }
+  session.onStop(useWatchStore.subscribe(({ isEnabled }) => isEnabled || sendContext(false)));
+  session.onStop(
+    getServices().watchGateway.onEvent((event) => {
+      if (event.type === 'command') handleCommand(event.payload);
+      handleStateChange();
+    }),
+  );
+  session.onForeground(handleStateChange);
+  session.onStop(() => {
+    clearTimeout(sendTimer);
+    if (useWatchStore.getState().isEnabled) sendContext(false);
+  });
+  handleStateChange();
+}

@@ -1,0 +1,56 @@
+import { listGoalReminders, type GoalReminder } from '@rackmates/core/rules/goalReminders';
+import { z } from 'zod';
+import { getNow, getServices } from '../../services/appServices';
+import { replaceGoalReminders } from '../../services/goalReminders';
+import { coalesceRuns } from '../../utils/coalesceRuns';
+import { getDeviceTimeZone } from '../../utils/timeZone';
+import type { AccountSession } from '../account/accountSession';
+import { createAccountStore } from '../account/accountStore';
+import { getCrews, useCrewsStore } from '../crews/crewsStore';
+import { useWorkoutsStore } from '../workout/workoutsStore';
+import { useWeeksStore } from './weeksStore';
+
+/** A setting of this device, like the notification permission that it depends on. */
+export const useGoalReminderStore = createAccountStore(
+  { isEnabled: false },
+  { key: 'goalReminder', schema: z.object({ isEnabled: z.boolean() }) },
+);
+
+const isReminderEnabled = (): boolean => useGoalReminderStore.getState().isEnabled;
+
+function listUpcomingReminders(): GoalReminder[] {
+  const { statuses } = useWeeksStore.getState();
+  return listGoalReminders({
+    schedules: getCrews().flatMap(({ id }) => statuses[id] ?? []),
+    workouts: useWorkoutsStore.getState().finishedWorkouts,
+    now: getNow(),
+    timeZone: getDeviceTimeZone(),
+  });
+}
+
+const rescheduleReminders = coalesceRuns(() =>
+  replaceGoalReminders(
+    getServices().localNotifications,
+    isReminderEnabled() ? listUpcomingReminders() : [],
+  ).catch((error: unknown) => console.warn('Scheduling the goal reminders failed', error)),
+);
+
+function rescheduleEnabledReminders(): void {
+  if (isReminderEnabled()) void rescheduleReminders();
+}
+
+/** Reschedules the notifications whenever the setting, a goal or the user's workouts change. */
+export function startGoalReminders(session: AccountSession): void {
+  session.onStop(useGoalReminderStore.subscribe(() => void rescheduleReminders()));
+  session.onStop(useCrewsStore.subscribe(rescheduleEnabledReminders));
+  session.onStop(useWeeksStore.subscribe(rescheduleEnabledReminders));
+  session.onStop(
+    useWorkoutsStore.subscribe((state, previous) => {
+      if (state.finishedWorkouts !== previous.finishedWorkouts) rescheduleEnabledReminders();
+    }),
+  );
+  session.onForeground(rescheduleEnabledReminders);
+  // The run starts after sign-out has reset the setting, so it cancels every reminder.
+  session.onStop(rescheduleEnabledReminders);
+  rescheduleEnabledReminders();
+}

@@ -1,0 +1,78 @@
+import type { Workout } from '@rackmates/core/models/workouts';
+import type { SetField } from '@rackmates/core/rules/editing/setInput';
+import type { WeightEdits } from '@rackmates/core/rules/editing/weightCarryOver';
+import { findCurrentSet } from '@rackmates/core/rules/workoutProgress';
+import { createStore, type StoreApi } from 'zustand';
+import type { Unsubscribe } from '../../utils/emitter';
+import { createListItems, hasSameListItems, type ListItem } from './editorListItems';
+
+/** Where the edited workout is kept: the workouts store while active, else a draft. */
+export interface WorkoutSource {
+  /** Returns `undefined` once the workout can no longer be edited. */
+  getWorkout: () => Workout | undefined;
+  saveWorkout: (workout: Workout) => void;
+  subscribe: (listener: () => void) => Unsubscribe;
+}
+
+export type EditorSheet =
+  | { type: 'keypad'; setId: string; field: SetField }
+  | { type: 'setMenu'; setId: string }
+  | { type: 'blockMenu' | 'blockNote' | 'exerciseSettings'; blockId: string }
+  | { type: 'reorder' | 'details' };
+
+interface EditorState {
+  workout: Workout;
+  listItems: ListItem[];
+  currentSetId: string | null;
+  weightEdits: WeightEdits;
+  sheet: EditorSheet | null;
+  /** As last measured; 0 before the keypad first opens. */
+  keypadHeight: number;
+}
+
+/** The state of one editing screen. Components select their own part of it by id. */
+export interface WorkoutEditor extends StoreApi<EditorState> {
+  source: WorkoutSource;
+  /** `false` for a past workout. */
+  isActive: boolean;
+}
+
+function getCurrentSetId(workout: Workout): string | null {
+  return workout.status === 'active' ? (findCurrentSet(workout)?.set.id ?? null) : null;
+}
+
+export function createWorkoutEditor(workout: Workout, source: WorkoutSource): WorkoutEditor {
+  const store = createStore<EditorState>(() => ({
+    workout,
+    listItems: createListItems(workout),
+    currentSetId: getCurrentSetId(workout),
+    weightEdits: new Map(),
+    sheet: null,
+    keypadHeight: 0,
+  }));
+  return { ...store, source, isActive: workout.status === 'active' };
+}
+
+/** Mirrors the source, which the watch and other devices change too, until unsubscribed. */
+export function connectEditor(editor: WorkoutEditor): Unsubscribe {
+  function readSource(): void {
+    const workout = editor.source.getWorkout();
+    const { workout: previous, listItems } = editor.getState();
+    if (!workout || workout === previous) return;
+    editor.setState({
+      workout,
+      listItems: hasSameListItems(previous, workout) ? listItems : createListItems(workout),
+      currentSetId: getCurrentSetId(workout),
+    });
+  }
+  readSource();
+  return editor.source.subscribe(readSource);
+}
+
+export function openSheet(editor: WorkoutEditor, sheet: EditorSheet): void {
+  editor.setState({ sheet });
+}
+
+export function closeSheet(editor: WorkoutEditor): void {
+  if (editor.getState().sheet) editor.setState({ sheet: null });
+}
