@@ -1,28 +1,42 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary, ErrorState, OverlayHost } from './src/components/ui';
 import { useAppLaunch } from './src/hooks/account/useAppLaunch';
 import { RootNavigator } from './src/navigation/navigators/RootNavigator';
 import type { AppServices } from './src/services/appServices';
-import { colors } from './src/theme';
+import { useAppearanceStore } from './src/stores/settings/appearanceStore';
+import { palettes, SchemeContext, type Scheme } from './src/theme';
+
+function useChosenScheme(): Scheme {
+  const { appearance } = useAppearanceStore();
+  const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
+  return appearance === 'system' ? systemScheme : appearance;
+}
 
 export function App({ services }: { services: AppServices }): ReactElement {
   const { status, retryLaunch } = useAppLaunch(services);
+  const scheme = useChosenScheme();
+  const backgroundColor = palettes[scheme].screen;
+  useEffect(() => void setBackgroundColorAsync(backgroundColor), [backgroundColor]);
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.app}>
-      <StatusBar style="light" />
-      <ErrorBoundary>
-        {status === 'failed' && <ErrorState error={null} onRetry={retryLaunch} />}
-        {status === 'ready' && (
-          <OverlayHost>
-            <RootNavigator />
-          </OverlayHost>
-        )}
-      </ErrorBoundary>
-    </SafeAreaProvider>
+    <SchemeContext value={scheme}>
+      <SafeAreaProvider
+        initialMetrics={initialWindowMetrics}
+        style={{ backgroundColor, overflow: 'hidden' }}
+      >
+        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        <ErrorBoundary>
+          {status === 'failed' && <ErrorState error={null} onRetry={retryLaunch} />}
+          {status === 'ready' && (
+            <OverlayHost>
+              <RootNavigator />
+            </OverlayHost>
+          )}
+        </ErrorBoundary>
+      </SafeAreaProvider>
+    </SchemeContext>
   );
 }
-
-const styles = StyleSheet.create({ app: { backgroundColor: colors.screen, overflow: 'hidden' } });

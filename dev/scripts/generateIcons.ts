@@ -1,4 +1,4 @@
-import { colors } from '@rackmates/mobile/src/theme/colors';
+import { palettes } from '@rackmates/mobile/src/theme/palettes';
 import sharp from 'sharp';
 
 const ASSET_DIRECTORY = 'mobile/assets';
@@ -23,7 +23,7 @@ const ICONS: IconSpecification[] = [
 for (const { fileName, size, logoScale, isOpaque, isWhite } of ICONS) {
   const logo = sharp(`${ASSET_DIRECTORY}/logo.svg`).resize(Math.round(size * logoScale));
   const input = await (isWhite ? logo.linear(0, 255) : logo).png().toBuffer();
-  const background = isOpaque ? colors.screen : 'transparent';
+  const background = isOpaque ? palettes.dark.screen : 'transparent';
   const icon = sharp({ create: { width: size, height: size, channels: 4, background } }).composite([
     { input },
   ]);

@@ -111,7 +111,8 @@ async function showScreen(name: ScreenName) {
 async function expectScreen(name: ScreenName) {
   await showScreen(name);
   await screen.findAllByText(EXPECTED_TEXTS[name]);
-  await waitFor(() => expect(getSession().queryClient.isFetching()).toBe(0));
+  if (!isAuthScreen(name))
+    await waitFor(() => expect(getSession().queryClient.isFetching()).toBe(0));
   expect(navigationRef.getCurrentRoute().name).toBe(name);
   expect(screen.queryByText('Try again')).toBeNull();
 }

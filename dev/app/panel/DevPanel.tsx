@@ -1,8 +1,8 @@
 import { Touchable } from '@rackmates/mobile/src/components/ui';
 import { useAuthStore } from '@rackmates/mobile/src/stores/account/authStore';
-import { colors, radii, spacing } from '@rackmates/mobile/src/theme';
+import { defineStyles, radii, spacing } from '@rackmates/mobile/src/theme';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { AccountSection } from './AccountSection';
 import { ClockSection } from './ClockSection';
 import { HealthSection } from './HealthSection';
@@ -14,6 +14,7 @@ const PANEL_WIDTH = 400;
 
 /** Shows the controls of the stand-ins beside the app, or behind a handle in its margin at phone width. */
 export function DevPanel({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
   const isDocked = useWindowDimensions().width >= MAX_APP_WIDTH + PANEL_WIDTH;
   const hasAppStarted = useAuthStore(({ status }) => status !== 'restoring');
   const [isOpen, setIsOpen] = useState(false);
@@ -47,7 +48,7 @@ export function DevPanel({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   page: { flex: 1, flexDirection: 'row', justifyContent: 'center', backgroundColor: 'black' },
   app: { flex: 1, maxWidth: MAX_APP_WIDTH },
   panel: { maxWidth: PANEL_WIDTH, backgroundColor: 'black' },
@@ -63,4 +64,4 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radii.sm,
     backgroundColor: colors.raised,
   },
-});
+}));

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { openServerPage } from '../actions/account/openServerPage';
+import { AppearanceRow } from '../components/settings/AppearanceRow';
 import { DataSection } from '../components/settings/DataSection';
 import { DeviceSettingsRows } from '../components/settings/DeviceSettingsRows';
 import { ProfileSection } from '../components/settings/ProfileSection';
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactElement {
       </ListSection>
       <Deferred>
         <ListSection title="This phone">
+          <AppearanceRow />
           <DeviceSettingsRows />
         </ListSection>
         <DataSection />

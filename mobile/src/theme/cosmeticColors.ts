@@ -3,7 +3,10 @@ import {
   type CosmeticItem,
   type Rarity,
 } from '@rackmates/core/catalog/cosmetics';
-import { colors, type Tone } from './colors';
+import { mixColors } from './mixColors';
+import { palettes, type Scheme, type Tone } from './palettes';
+
+const colors = palettes.dark;
 
 export type GradientStops = readonly [string, string, ...string[]];
 export type Fill = string | GradientStops;
@@ -11,14 +14,14 @@ export type Fill = string | GradientStops;
 export interface ChatColor {
   /** The sender's name and bubble border, as crew-mates see them. */
   accent: string;
-  /** The sender's own bubble, under `colors.onAccent` text. */
-  lightFill: Fill;
-  /** The bubble that crew-mates see, under `colors.text` and `accent` text. */
-  darkFill: Fill;
+  /** The sender's own bubble, under `ink` text. */
+  ownFill: Fill;
+  /** The bubble that crew-mates see, under `text` and `accent` text. */
+  mateFill: Fill;
 }
 
-function createSolidColor(accent: string, darkFill: string): ChatColor {
-  return { accent, lightFill: accent, darkFill };
+function createSolidColor(accent: string, mateFill: string): ChatColor {
+  return { accent, ownFill: accent, mateFill };
 }
 
 const CHAT_COLORS: Record<CosmeticItem<'color'>['id'], ChatColor> = {
@@ -35,29 +38,41 @@ const CHAT_COLORS: Record<CosmeticItem<'color'>['id'], ChatColor> = {
   'color-chalk': createSolidColor('#FFFFFF', '#5A5C5E'),
   'color-sunset': {
     accent: '#FFC27A',
-    lightFill: ['#FFD45E', '#FF8F6B', '#FF7AC0'],
-    darkFill: ['#663A0C', '#6E2622', '#641C4C'],
+    ownFill: ['#FFD45E', '#FF8F6B', '#FF7AC0'],
+    mateFill: ['#663A0C', '#6E2622', '#641C4C'],
   },
   'color-aurora': {
     accent: '#8CF5C6',
-    lightFill: ['#6BF2A8', '#62C9FF', '#CFA0FF'],
-    darkFill: ['#0E5238', '#14436B', '#4A2A7A'],
+    ownFill: ['#6BF2A8', '#62C9FF', '#CFA0FF'],
+    mateFill: ['#0E5238', '#14436B', '#4A2A7A'],
   },
   'color-nebula': {
     accent: '#F0B8FF',
-    lightFill: ['#8C9BFF', '#E08CFF', '#FF8FB1'],
-    darkFill: ['#232A80', '#531F78', '#6B1A44'],
+    ownFill: ['#8C9BFF', '#E08CFF', '#FF8FB1'],
+    mateFill: ['#232A80', '#531F78', '#6B1A44'],
   },
   'color-tropic': {
     accent: '#E4FA7A',
-    lightFill: ['#FFF066', '#8FEB6B', '#2FD6D6'],
-    darkFill: ['#524A06', '#22541A', '#054F57'],
+    ownFill: ['#FFF066', '#8FEB6B', '#2FD6D6'],
+    mateFill: ['#524A06', '#22541A', '#054F57'],
   },
 };
 
+function mapFill(fill: Fill, mapColor: (color: string) => string): Fill {
+  if (typeof fill === 'string') return mapColor(fill);
+  const [first, second, ...rest] = fill;
+  return [mapColor(first), mapColor(second), ...rest.map(mapColor)];
+}
+
 /** An id from a newer catalogue gets the starter colour. */
-export function getChatColor(colorId: string): ChatColor {
-  return CHAT_COLORS[findCosmeticItem(colorId, 'color')?.id ?? 'color-amber'];
+export function getChatColor(colorId: string, scheme: Scheme): ChatColor {
+  const color = CHAT_COLORS[findCosmeticItem(colorId, 'color')?.id ?? 'color-amber'];
+  if (scheme === 'dark') return color;
+  return {
+    accent: mixColors(color.accent, '#000000', 0.58),
+    ownFill: color.ownFill,
+    mateFill: mapFill(color.ownFill, (stop) => mixColors(stop, '#FFFFFF', 0.62)),
+  };
 }
 
 export const borderGradients = {

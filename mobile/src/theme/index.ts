@@ -1,3 +1,12 @@
-export { accentGradient, colors, memberColors, type ColorName, type Tone } from './colors';
 export { layoutStyles, radii, sizes, spacing } from './layout';
+export {
+  brandGradient,
+  memberColors,
+  palettes,
+  type ColorName,
+  type Palette,
+  type Scheme,
+  type Tone,
+} from './palettes';
+export { SchemeContext, defineStyles, usePalette, useScheme } from './scheme';
 export { fontFamilies, textVariants, type TextVariant } from './typography';

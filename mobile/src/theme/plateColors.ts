@@ -4,7 +4,7 @@ const RED = '#FF6B6F';
 const BLUE = '#6FB4FF';
 const YELLOW = '#FFD45E';
 const GREEN = '#5EDC9A';
-const WHITE = '#FBF6EA';
+const WHITE = '#E4DFD2';
 const STEEL = '#B4C0C8';
 
 /** Competition colours by plate weight, lightened to carry dark text. */

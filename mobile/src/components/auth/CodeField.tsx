@@ -8,7 +8,7 @@ import {
 } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
-import { colors, layoutStyles, radii, sizes } from '../../theme';
+import { defineStyles, layoutStyles, radii, sizes } from '../../theme';
 import { Column, FieldError, FieldLabel, Row, Text } from '../ui';
 
 const LABEL = 'Code';
@@ -26,6 +26,7 @@ export function CodeField<Values extends FieldValues, Output>({
   name,
   onComplete,
 }: CodeFieldProps<Values, Output>): ReactElement {
+  const styles = useStyles();
   const {
     field: { ref, value, onChange },
     fieldState: { error },
@@ -85,7 +86,7 @@ export function CodeField<Values extends FieldValues, Output>({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   cell: {
     flex: 1,
     minHeight: sizes.header,
@@ -98,4 +99,4 @@ const styles = StyleSheet.create({
   invalid: { borderColor: colors.error },
   // iOS sends no touches to a view whose opacity is below 0.01.
   input: { color: 'transparent', opacity: 0.02 },
-});
+}));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, layoutStyles, radii, sizes, spacing, type Tone } from '../../theme';
+import { layoutStyles, radii, sizes, spacing, usePalette, type Tone } from '../../theme';
 import { Icon, ListRow, type IconName } from '../ui';
 
 const FEATURES: { icon: IconName; tone: Tone; title: string; subtitle: string }[] = [
@@ -25,6 +25,7 @@ const FEATURES: { icon: IconName; tone: Tone; title: string; subtitle: string }[
 ];
 
 export function WelcomeFeatures(): ReactElement {
+  const colors = usePalette();
   return (
     <View style={styles.list}>
       {FEATURES.map(({ icon, tone, ...text }) => (

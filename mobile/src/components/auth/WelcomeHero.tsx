@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
-import { colors, layoutStyles } from '../../theme';
+import { layoutStyles, usePalette } from '../../theme';
 import { clampValue } from '../../utils/clampValue';
 import { Logo, Pill } from '../ui';
 
@@ -14,10 +14,11 @@ const LOGO_SIZE_RATIO = 0.34;
 const RING_RADIUS = 33;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 const ARC_DASHES = [RING_LENGTH * 0.21, RING_LENGTH];
-const ARC_COLORS = [colors.accent, colors.info, colors.reward, colors.success];
+const ARC_COLORS = ['accent', 'info', 'reward', 'success'] as const;
 
 /** The logo on a weight plate, whose rim is a goal ring that four lifters close together. */
 export function WelcomeHero(): ReactElement {
+  const colors = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   const availableHeight = useWindowDimensions().height - top - bottom - RESERVED_HEIGHT;
   const size = clampValue(availableHeight, MIN_SIZE, MAX_SIZE);
@@ -37,7 +38,7 @@ export function WelcomeHero(): ReactElement {
             key={color}
             r={RING_RADIUS}
             fill="none"
-            stroke={color}
+            stroke={colors[color]}
             strokeWidth={4}
             strokeLinecap="round"
             strokeDasharray={ARC_DASHES}

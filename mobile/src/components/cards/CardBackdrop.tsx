@@ -1,6 +1,6 @@
 import { memo, useId, type ReactElement } from 'react';
 import Svg, { Circle, Defs, G, RadialGradient, Rect, Stop } from 'react-native-svg';
-import { colors } from '../../theme';
+import { usePalette } from '../../theme';
 import { getCardBackdrop } from '../../theme/cardColors';
 import { CARD_ASPECT_RATIO } from '../../utils/cardGeometry';
 
@@ -17,6 +17,7 @@ export const CardBackdrop = memo(function CardBackdrop({
   cardId,
   width,
 }: CardBackdropProps): ReactElement {
+  const colors = usePalette();
   const gradientId = useId().replace(/\W/g, '');
   const { base, upperGlow, lowerGlow } = getCardBackdrop(cardId);
   return (

@@ -4,7 +4,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getNow } from '../../services/appServices';
-import { layoutStyles, radii, spacing } from '../../theme';
+import { layoutStyles, radii, SchemeContext, spacing } from '../../theme';
 import { cardColors } from '../../theme/cardColors';
 import { CARD_ASPECT_RATIO, CARD_DESIGN_WIDTH } from '../../utils/cardGeometry';
 import { formatDate } from '../../utils/format';
@@ -42,43 +42,45 @@ export function CardCanvas(props: CardCanvasProps): ReactElement {
   const padding = spacing.lg * scale;
   const fadeHeight = FADE_HEIGHT * scale;
   return (
-    <View
-      testID="card-canvas"
-      style={[styles.canvas, { width, height: width / CARD_ASPECT_RATIO, borderRadius }]}
-    >
-      <View style={StyleSheet.absoluteFill}>
-        <CardBackdrop cardId={card.id} width={width} />
-      </View>
-      {selfieMediaId !== null && (
-        <MediaImage
-          mediaId={selfieMediaId}
-          size={selfieSize}
-          // Ends above the lower corners, where a pale photo would show through the anti-aliased edge.
-          style={[StyleSheet.absoluteFill, { bottom: borderRadius }]}
-          onDisplay={props.onSelfieDisplay}
-          onError={props.onSelfieError}
-        />
-      )}
-      <LinearGradient
-        colors={FADE_COLORS}
-        locations={FADE_LOCATIONS}
-        style={{ padding, paddingTop: fadeHeight, marginTop: -fadeHeight }}
+    <SchemeContext value="dark">
+      <View
+        testID="card-canvas"
+        style={[styles.canvas, { width, height: width / CARD_ASPECT_RATIO, borderRadius }]}
       >
-        <CardStatsView
-          stats={stats}
-          overline={`${authorName} · ${formatDate(stats.date, getNow())}`}
-          maxRowCount={selfieMediaId ? MAX_ROWS_WITH_SELFIE : MAX_ROWS_WITHOUT_SELFIE}
-          scale={scale}
-        />
-      </LinearGradient>
-      <View style={[layoutStyles.fill, { padding, paddingBottom: 0 }]}>
-        <SongChip song={card.decoration} scale={scale} />
-        {selfieMediaId === null && stats.highlight && (
-          <CardHighlightView highlight={stats.highlight} scale={scale} />
+        <View style={StyleSheet.absoluteFill}>
+          <CardBackdrop cardId={card.id} width={width} />
+        </View>
+        {selfieMediaId !== null && (
+          <MediaImage
+            mediaId={selfieMediaId}
+            size={selfieSize}
+            // Ends above the lower corners, where a pale photo would show through the anti-aliased edge.
+            style={[StyleSheet.absoluteFill, { bottom: borderRadius }]}
+            onDisplay={props.onSelfieDisplay}
+            onError={props.onSelfieError}
+          />
         )}
+        <LinearGradient
+          colors={FADE_COLORS}
+          locations={FADE_LOCATIONS}
+          style={{ padding, paddingTop: fadeHeight, marginTop: -fadeHeight }}
+        >
+          <CardStatsView
+            stats={stats}
+            overline={`${authorName} · ${formatDate(stats.date, getNow())}`}
+            maxRowCount={selfieMediaId ? MAX_ROWS_WITH_SELFIE : MAX_ROWS_WITHOUT_SELFIE}
+            scale={scale}
+          />
+        </LinearGradient>
+        <View style={[layoutStyles.fill, { padding, paddingBottom: 0 }]}>
+          <SongChip song={card.decoration} scale={scale} />
+          {selfieMediaId === null && stats.highlight && (
+            <CardHighlightView highlight={stats.highlight} scale={scale} />
+          )}
+        </View>
+        {stickerLayer ?? <StickerLayer stickers={stickers} cardWidth={width} />}
       </View>
-      {stickerLayer ?? <StickerLayer stickers={stickers} cardWidth={width} />}
-    </View>
+    </SchemeContext>
   );
 }
 

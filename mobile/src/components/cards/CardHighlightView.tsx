@@ -2,7 +2,7 @@ import type { CardHighlight } from '@rackmates/core/models/cards';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useUnit } from '../../stores/account/authStore';
-import { colors, radii, spacing } from '../../theme';
+import { radii, spacing, usePalette } from '../../theme';
 import { formatSet } from '../../utils/format';
 import { CardText } from './CardText';
 
@@ -17,6 +17,7 @@ interface CardHighlightViewProps {
 }
 
 export function CardHighlightView({ highlight, scale }: CardHighlightViewProps): ReactElement {
+  const colors = usePalette();
   const { name, set, trackingType, isRecord } = highlight;
   const setText = formatSet(set, trackingType, useUnit());
   const magnification = Math.min(MAX_MAGNIFICATION, CHARACTERS_PER_LINE / setText.length);

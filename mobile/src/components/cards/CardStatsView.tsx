@@ -2,9 +2,9 @@ import type { CardExercise, CardStats } from '@rackmates/core/models/cards';
 import type { Unit } from '@rackmates/core/models/primitives';
 import { selectCardExercises } from '@rackmates/core/rules/cardStats';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useUnit } from '../../stores/account/authStore';
-import { colors, layoutStyles, spacing } from '../../theme';
+import { defineStyles, layoutStyles, spacing } from '../../theme';
 import {
   formatCount,
   formatDuration,
@@ -72,6 +72,7 @@ export const CardStatsView = memo(function CardStatsView({
   maxRowCount,
   scale,
 }: CardStatsViewProps): ReactElement {
+  const styles = useStyles();
   const unit = useUnit();
   const gap = spacing.sm * (scale ?? 1);
   // The "more" line takes a row, so it never stands for a single exercise.
@@ -121,4 +122,6 @@ export const CardStatsView = memo(function CardStatsView({
   );
 });
 
-const styles = StyleSheet.create({ totals: { borderBottomWidth: 1, borderColor: colors.raised } });
+const useStyles = defineStyles((colors) => ({
+  totals: { borderBottomWidth: 1, borderColor: colors.raised },
+}));

@@ -4,7 +4,7 @@ import { useEffect, useRef, useState, type ComponentRef, type ReactElement } fro
 import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { NetworkError } from '../../services/networkError';
-import { colors, layoutStyles, spacing } from '../../theme';
+import { defineStyles, layoutStyles, spacing, usePalette } from '../../theme';
 import { getCardBackdrop } from '../../theme/cardColors';
 import { CARD_ASPECT_RATIO } from '../../utils/cardGeometry';
 import { Logo, Row } from '../ui';
@@ -47,6 +47,8 @@ function limitLineBreaks(caption: string): string {
 
 /** Draws the story image and captures it once. Render it behind an opaque screen. */
 export function StoryImage({ card, onCapture, onError }: StoryCapture): ReactElement {
+  const colors = usePalette();
+  const styles = useStyles();
   const { base, lowerGlow } = getCardBackdrop(card.id);
   const caption = limitLineBreaks(card.decoration.caption);
   const viewRef = useRef<ComponentRef<typeof View>>(null);
@@ -102,7 +104,7 @@ export function StoryImage({ card, onCapture, onError }: StoryCapture): ReactEle
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   clip: { overflow: 'hidden', pointerEvents: 'none' },
   story: {
     ...STORY_SIZE,
@@ -114,4 +116,4 @@ const styles = StyleSheet.create({
   cardFrame: { flexShrink: 1, width: MAX_CARD_WIDTH, height: MAX_CARD_WIDTH / CARD_ASPECT_RATIO },
   caption: { width: MAX_CARD_WIDTH },
   mark: { gap: spacing.sm * SCALE },
-});
+}));

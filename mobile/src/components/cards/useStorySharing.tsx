@@ -2,6 +2,7 @@ import type { Card } from '@rackmates/core/models/cards';
 import { useState, type ReactNode } from 'react';
 import { getServices } from '../../services/appServices';
 import { getSession } from '../../stores/account/accountSession';
+import { SchemeContext } from '../../theme';
 import { StoryImage, type StoryCapture } from './StoryImage';
 
 interface StorySharing {
@@ -23,5 +24,12 @@ export function useStorySharing(): StorySharing {
     await getServices().shareGateway.shareFile({ uri, fileName, mimeType: 'image/jpeg' });
   }
 
-  return { storyImage: capture && <StoryImage {...capture} />, shareStory };
+  return {
+    storyImage: capture && (
+      <SchemeContext value="dark">
+        <StoryImage {...capture} />
+      </SchemeContext>
+    ),
+    shareStory,
+  };
 }

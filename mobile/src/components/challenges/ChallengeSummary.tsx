@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useNow } from '../../hooks/time/useNow';
 import { useCurrentUserId } from '../../stores/account/authStore';
 import { useCrew } from '../../stores/crews/crewsStore';
-import { colors, layoutStyles } from '../../theme';
+import { layoutStyles, usePalette } from '../../theme';
 import {
   describeChallengeStatus,
   describeOutcome,
@@ -27,6 +27,7 @@ function CrewGoalProgress({
   challenge: Challenge;
   target: number;
 }): ReactElement {
+  const colors = usePalette();
   const workoutCount = entries.reduce((sum, { score }) => sum + Math.min(score, target), 0);
   return (
     <ProgressBar

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
-import { colors, textVariants } from '../../theme';
+import { textVariants, usePalette } from '../../theme';
 import { Text } from '../ui';
 import {
   CHART_HEIGHT,
@@ -25,6 +25,7 @@ interface TrendPlotProps {
 }
 
 function SeriesLine(props: TrendSeries & Omit<TrendPlotProps, 'series'>): ReactElement | null {
+  const colors = usePalette();
   const { points, color, isDashed, layout, focusX } = props;
   const { getX, getY } = layout;
   const focusedPoint = findFocusedPoint(points, layout, focusX);
@@ -55,6 +56,7 @@ function SeriesLine(props: TrendSeries & Omit<TrendPlotProps, 'series'>): ReactE
 
 /** The grid, axes and lines. The enclosing chart carries the text for screen readers. */
 export function TrendPlot({ series, layout, focusX }: TrendPlotProps): ReactElement {
+  const colors = usePalette();
   const { width, valueTicks, timeTicks, getX, getY } = layout;
   const gridPath = valueTicks.map((tick) => `M${PLOT_INSETS.left} ${getY(tick)}H${width}`).join('');
   return (

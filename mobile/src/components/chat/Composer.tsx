@@ -7,7 +7,15 @@ import {
   setMessageDraft,
   useMessageDraft,
 } from '../../stores/chat/messageDraftsStore';
-import { colors, layoutStyles, radii, sizes, spacing, textVariants } from '../../theme';
+import {
+  defineStyles,
+  layoutStyles,
+  radii,
+  sizes,
+  spacing,
+  textVariants,
+  usePalette,
+} from '../../theme';
 import { formatCount, formatInteger } from '../../utils/format';
 import { Column, FieldError, Icon, MAX_FONT_SCALE, Row, Text, Touchable } from '../ui';
 
@@ -21,6 +29,8 @@ interface ComposerProps {
 }
 
 export function Composer({ threadId, recipientName, onSend }: ComposerProps): ReactElement {
+  const colors = usePalette();
+  const styles = useStyles();
   const draft = useMessageDraft(threadId);
   const length = countCodePoints(draft.trim());
   const excessLength = length - MAX_MESSAGE_LENGTH;
@@ -71,7 +81,7 @@ export function Composer({ threadId, recipientName, onSend }: ComposerProps): Re
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   field: {
     minHeight: sizes.touchTarget,
     maxHeight: MAX_INPUT_HEIGHT,
@@ -88,4 +98,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.accent,
   },
-});
+}));

@@ -1,12 +1,12 @@
 import type { PublicUser } from '@rackmates/core/models/users';
 import { getDirectThreadId } from '@rackmates/core/rules/threadIds';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { openScreen } from '../../navigation/routes/navigation';
 import { useCurrentUserId } from '../../stores/account/authStore';
 import { useCrewMates } from '../../stores/crews/crewsStore';
 import { useBlockedUserIds } from '../../stores/safety/blockedUsersStore';
-import { colors, layoutStyles, radii, sizes, spacing } from '../../theme';
+import { defineStyles, layoutStyles, radii, sizes, spacing } from '../../theme';
 import { ActionSheet, Icon, ListRow, ListSection, Touchable } from '../ui';
 import { Avatar } from '../users/Avatar';
 import { ThreadSummary } from './ThreadSummary';
@@ -15,6 +15,7 @@ import { useDirectPeers } from './useDirectPeers';
 const openDirectChat = ({ id }: PublicUser): void => openScreen('DirectChat', { userId: id });
 
 function DirectThreadRow({ peer }: { peer: PublicUser }): ReactElement {
+  const styles = useStyles();
   const threadId = getDirectThreadId(useCurrentUserId(), peer.id);
   return (
     <Touchable onPress={() => openDirectChat(peer)} style={styles.row}>
@@ -28,6 +29,7 @@ function DirectThreadRow({ peer }: { peer: PublicUser }): ReactElement {
 
 /** Renders nothing until the user has a crew-mate or a direct thread. */
 export function DirectThreadList(): ReactElement | null {
+  const styles = useStyles();
   const blockedUserIds = useBlockedUserIds();
   const isUnblocked = ({ id }: PublicUser): boolean => !blockedUserIds.has(id);
   const peers = useDirectPeers().filter(isUnblocked);
@@ -65,7 +67,7 @@ export function DirectThreadList(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
   newMessageIcon: {
     width: sizes.avatar,
@@ -73,4 +75,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.accentTint,
   },
-});
+}));

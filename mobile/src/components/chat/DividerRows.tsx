@@ -1,12 +1,13 @@
 import { MINUTE_MS } from '@rackmates/core/rules/calendar';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useNow } from '../../hooks/time/useNow';
-import { colors, spacing } from '../../theme';
+import { defineStyles, spacing } from '../../theme';
 import { formatRelativeDate } from '../../utils/format';
 import { Row, Text } from '../ui';
 
 export function DaySeparator({ timestamp }: { timestamp: number }): ReactElement {
+  const styles = useStyles();
   const now = useNow(MINUTE_MS);
   return (
     <Text role="heading" variant="caption" color="textSecondary" align="center" style={styles.row}>
@@ -16,6 +17,7 @@ export function DaySeparator({ timestamp }: { timestamp: number }): ReactElement
 }
 
 export function UnreadMarker(): ReactElement {
+  const styles = useStyles();
   return (
     <Row gap="sm" style={styles.row}>
       <View style={styles.rule} />
@@ -27,7 +29,7 @@ export function UnreadMarker(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   row: { paddingTop: spacing.md, paddingBottom: spacing.xs },
   rule: { flex: 1, height: 1, backgroundColor: colors.accent },
-});
+}));

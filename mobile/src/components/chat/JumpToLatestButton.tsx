@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useThread } from '../../stores/chat/chatStore';
-import { colors, layoutStyles, radii, sizes, spacing } from '../../theme';
+import { defineStyles, layoutStyles, radii, sizes, spacing } from '../../theme';
 import { CountBadge, Icon, Touchable } from '../ui';
 
 interface JumpToLatestButtonProps {
@@ -10,6 +9,7 @@ interface JumpToLatestButtonProps {
 }
 
 export function JumpToLatestButton({ threadId, onPress }: JumpToLatestButtonProps): ReactElement {
+  const styles = useStyles();
   const unreadCount = useThread(threadId)?.unreadSequences.length ?? 0;
   return (
     <Touchable
@@ -23,7 +23,7 @@ export function JumpToLatestButton({ threadId, onPress }: JumpToLatestButtonProp
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   button: {
     position: 'absolute',
     right: spacing.lg,
@@ -36,4 +36,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
   },
   badge: { position: 'absolute', top: -spacing.sm, right: -spacing.xs },
-});
+}));

@@ -1,10 +1,9 @@
 import type { Thread } from '@rackmates/core/models/messages';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { isRowLoaded } from '../../services/chat/chatRows';
 import { loadOlderPagesUntil, useThread } from '../../stores/chat/chatStore';
 import { useBlockedUserIds } from '../../stores/safety/blockedUsersStore';
-import { colors, spacing } from '../../theme';
+import { defineStyles, spacing } from '../../theme';
 import { Button } from '../ui';
 
 interface JumpToUnreadButtonProps {
@@ -19,6 +18,7 @@ export function JumpToUnreadButton({
   firstUnreadSequence,
   onMarkerLoaded,
 }: JumpToUnreadButtonProps): ReactElement | null {
+  const styles = useStyles();
   const thread = useThread(threadId);
   const blockedUserIds = useBlockedUserIds();
   const includesMarker = (loadedThread: Thread): boolean =>
@@ -36,7 +36,7 @@ export function JumpToUnreadButton({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   button: {
     position: 'absolute',
     top: spacing.sm,
@@ -44,4 +44,4 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.outline,
   },
-});
+}));

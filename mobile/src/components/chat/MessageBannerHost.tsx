@@ -1,11 +1,11 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   dismissMessageBanner,
   useMessageBannerStore,
 } from '../../stores/chat/messageNotifications';
-import { colors, layoutStyles, radii, spacing } from '../../theme';
+import { defineStyles, layoutStyles, radii, spacing } from '../../theme';
 import { Column, Icon, IconButton, Row, Text, Touchable } from '../ui';
 
 const BANNER_DURATION_MS = 5000;
@@ -16,6 +16,7 @@ export function MessageBannerHost({
 }: {
   onOpenPath: (path: string) => void;
 }): ReactElement | null {
+  const styles = useStyles();
   const banner = useMessageBannerStore((state) => state.banner);
   const insets = useSafeAreaInsets();
 
@@ -60,7 +61,7 @@ export function MessageBannerHost({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   banner: {
     position: 'absolute',
     left: spacing.sm,
@@ -77,4 +78,4 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingVertical: spacing.sm,
   },
-});
+}));

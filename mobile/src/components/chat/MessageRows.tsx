@@ -1,13 +1,13 @@
 import type { Message } from '@rackmates/core/models/messages';
 import { getThreadType } from '@rackmates/core/rules/threadIds';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { GroupPosition } from '../../services/chat/chatRows';
 import type { OutgoingMessage } from '../../services/chat/chatState';
 import { USER_MESSAGE_BY_ERROR_CODE } from '../../services/errorMessages';
 import { getSession } from '../../stores/account/accountSession';
 import { useCurrentUser, useCurrentUserId } from '../../stores/account/authStore';
-import { colors, layoutStyles, radii, sizes, spacing } from '../../theme';
+import { defineStyles, layoutStyles, radii, sizes, spacing } from '../../theme';
 import { formatTime } from '../../utils/format';
 import { DELETED_USER_NAME } from '../../utils/userNames';
 import { Button, Icon, Row, Text } from '../ui';
@@ -27,6 +27,7 @@ export const TextMessageRow = memo(function TextMessageRow({
   isGroupEnd,
   onOpenActions,
 }: MessageRowProps<Message>): ReactElement {
+  const styles = useStyles();
   const isOwn = useCurrentUserId() === message.senderId;
   const sender = useMessageSender(message);
   const time = isGroupEnd && (
@@ -55,6 +56,7 @@ export const OutgoingMessageRow = memo(function OutgoingMessageRow({
   isGroupStart,
   onOpenActions,
 }: MessageRowProps<OutgoingMessage>): ReactElement {
+  const styles = useStyles();
   const viewer = useCurrentUser();
   const status = errorCode ? (
     <Icon name="error-outline" size={sizes.iconSmall} color="error" />
@@ -103,6 +105,7 @@ export const DeletedMessageRow = memo(function DeletedMessageRow({
   isGroupStart,
   isGroupEnd,
 }: Omit<MessageRowProps<Message>, 'onOpenActions'>): ReactElement {
+  const styles = useStyles();
   const isOwn = useCurrentUserId() === message.senderId;
   const sender = useMessageSender(message);
   const senderName = message.status === 'anonymized' ? DELETED_USER_NAME : sender?.displayName;
@@ -127,7 +130,7 @@ export const DeletedMessageRow = memo(function DeletedMessageRow({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   groupStart: { paddingTop: spacing.xs },
   placeholder: {
     marginVertical: spacing.xs / 2,
@@ -137,4 +140,4 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.raised,
   },
-});
+}));

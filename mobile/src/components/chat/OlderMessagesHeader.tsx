@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { colors, layoutStyles, sizes } from '../../theme';
+import { layoutStyles, sizes, usePalette } from '../../theme';
 import { Button } from '../ui';
 import type { OlderMessages } from './useOlderMessages';
 
 /** Has one height in every state, so that loading a page moves no message. */
 export function OlderMessagesHeader({ status, loadPage }: OlderMessages): ReactElement {
+  const colors = usePalette();
   return (
     <View style={[layoutStyles.centered, styles.header]}>
       {status === 'loading' && (

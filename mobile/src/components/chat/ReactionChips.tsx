@@ -1,8 +1,7 @@
 import type { Message } from '@rackmates/core/models/messages';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { getSession } from '../../stores/account/accountSession';
-import { colors, sizes, spacing } from '../../theme';
+import { defineStyles, sizes, spacing } from '../../theme';
 import { Pill, Row, Touchable } from '../ui';
 import { AVATAR_COLUMN_WIDTH } from './chatLayout';
 import { useReactionGroups } from './useReactionGroups';
@@ -14,6 +13,7 @@ interface ReactionChipsProps {
 
 /** A tap adds or removes the viewer's own reaction of that kind. */
 export function ReactionChips({ message, alignment }: ReactionChipsProps): ReactElement | null {
+  const styles = useStyles();
   const groups = useReactionGroups(message);
   if (groups.length === 0) return null;
   return (
@@ -39,7 +39,7 @@ export function ReactionChips({ message, alignment }: ReactionChipsProps): React
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   chips: { columnGap: spacing.xs, marginVertical: -spacing.xs },
   start: { paddingLeft: AVATAR_COLUMN_WIDTH },
   center: { justifyContent: 'center' },
@@ -47,4 +47,4 @@ const styles = StyleSheet.create({
   touchArea: { justifyContent: 'center', minHeight: sizes.touchTarget },
   chip: { minHeight: 0, paddingHorizontal: spacing.sm },
   ownChip: { borderColor: colors.accent },
-});
+}));

@@ -1,9 +1,8 @@
 import type { Message } from '@rackmates/core/models/messages';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { getSession } from '../../stores/account/accountSession';
 import { findPublicUser, useCrews } from '../../stores/crews/crewsStore';
-import { colors, layoutStyles, radii, sizes } from '../../theme';
+import { defineStyles, layoutStyles, radii, sizes } from '../../theme';
 import { Column, Row, Text, Touchable } from '../ui';
 import { useReactionGroups } from './useReactionGroups';
 import { useUnlockedReactions } from './useUnlockedReactions';
@@ -15,6 +14,7 @@ interface ReactionPickerProps {
 
 /** The viewer's unlocked reactions, and who has reacted so far. */
 export function ReactionPicker({ message, onSelect }: ReactionPickerProps): ReactElement {
+  const styles = useStyles();
   const crews = useCrews();
   const groups = useReactionGroups(message);
   const unlockedReactions = useUnlockedReactions();
@@ -52,7 +52,7 @@ export function ReactionPicker({ message, onSelect }: ReactionPickerProps): Reac
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   option: {
     width: sizes.button,
     height: sizes.button,
@@ -60,4 +60,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
   },
   activeOption: { borderWidth: 2, borderColor: colors.accent, backgroundColor: colors.accentTint },
-});
+}));

@@ -36,7 +36,7 @@ export function TextBubble({
     >
       <ChatBubbleFrame equipped={equipped} isOwn={isOwn}>
         {showsSender && <SenderName sender={sender} />}
-        <Text color={isOwn ? 'onAccent' : 'text'}>{body}</Text>
+        <Text color={isOwn ? 'ink' : 'text'}>{body}</Text>
       </ChatBubbleFrame>
     </Touchable>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useMemberColor } from '../../hooks/crews/useMemberColor';
-import { colors } from '../../theme';
+import { usePalette } from '../../theme';
 import { TrendChart } from '../charts/TrendChart';
 import type { TrendSeries } from '../charts/trendLayout';
 import type { LiftComparison } from './useComparison';
@@ -10,6 +10,7 @@ interface ComparisonChartProps extends LiftComparison {
 }
 
 export function ComparisonChart(props: ComparisonChartProps): ReactElement {
+  const colors = usePalette();
   const { mate, ownPoints, query, isInteractive } = props;
   const ownSeries: TrendSeries = { label: 'You', color: colors.accent, points: ownPoints };
   const mateSeries: TrendSeries = {

@@ -2,9 +2,8 @@ import type { Unit } from '@rackmates/core/models/primitives';
 import type { Rank } from '@rackmates/core/models/records';
 import { getDisplayWeight } from '@rackmates/core/rules/units';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useUnit } from '../../stores/account/authStore';
-import { colors, layoutStyles, radii, spacing } from '../../theme';
+import { defineStyles, layoutStyles, radii, spacing, useScheme } from '../../theme';
 import { getTierColor } from '../../theme/rankColors';
 import { formatOneRepMax } from '../../utils/format';
 import { RankEmblem } from '../records/RankEmblem';
@@ -30,6 +29,8 @@ interface RankSummaryProps {
 }
 
 function RankSummary({ rank, ownerName, isMirrored }: RankSummaryProps): ReactElement {
+  const scheme = useScheme();
+  const styles = useStyles();
   const unit = useUnit();
   return (
     <Row
@@ -44,7 +45,11 @@ function RankSummary({ rank, ownerName, isMirrored }: RankSummaryProps): ReactEl
         <Text variant="heading">
           {rank.e1rmKg > 0 ? getDisplayWeight(rank.e1rmKg, unit, 1) : '–'}
         </Text>
-        <Text variant="smallBold" numberOfLines={1} style={{ color: getTierColor(rank.tier) }}>
+        <Text
+          variant="smallBold"
+          numberOfLines={1}
+          style={{ color: getTierColor(rank.tier, scheme) }}
+        >
           {getTierName(rank.tier)}
         </Text>
       </Column>
@@ -54,6 +59,7 @@ function RankSummary({ rank, ownerName, isMirrored }: RankSummaryProps): ReactEl
 
 /** Both users' rank on one lift. Selecting it shows that lift's graph. */
 export function LiftComparisonRow(props: LiftComparisonRowProps): ReactElement {
+  const styles = useStyles();
   const { ownRank, mateRank, mateName, isSelected, onSelect } = props;
   return (
     <Touchable
@@ -77,7 +83,7 @@ export function LiftComparisonRow(props: LiftComparisonRowProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -91,4 +97,4 @@ const styles = StyleSheet.create({
   side: { flex: 4 },
   liftName: { flex: 3 },
   mirrored: { flexDirection: 'row-reverse' },
-});
+}));

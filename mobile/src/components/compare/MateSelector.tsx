@@ -1,9 +1,8 @@
 import type { PublicUser } from '@rackmates/core/models/users';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useCurrentUser } from '../../stores/account/authStore';
 import { useCrewMates } from '../../stores/crews/crewsStore';
-import { colors, layoutStyles, radii, sizes, spacing } from '../../theme';
+import { defineStyles, layoutStyles, radii, sizes, spacing } from '../../theme';
 import { ActionSheet, Icon, Row, Text, Touchable } from '../ui';
 import { Avatar } from '../users/Avatar';
 
@@ -14,6 +13,7 @@ interface MateSelectorProps {
 
 /** Heads the two columns of the comparison, and lets the user change the second. */
 export function MateSelector({ mate, onSelect }: MateSelectorProps): ReactElement {
+  const styles = useStyles();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const mates = useCrewMates();
   return (
@@ -49,7 +49,7 @@ export function MateSelector({ mate, onSelect }: MateSelectorProps): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   viewer: { paddingLeft: spacing.xs },
   selector: {
     flexDirection: 'row',
@@ -61,4 +61,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.raised,
   },
-});
+}));

@@ -1,8 +1,8 @@
 import type { Equipped } from '@rackmates/core/models/users';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radii, spacing } from '../../theme';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { defineStyles, radii, spacing, usePalette, useScheme } from '../../theme';
 import { getChatColor, type Fill } from '../../theme/cosmeticColors';
 import { getBubbleBorder } from './bubbleBorders';
 
@@ -32,27 +32,30 @@ function FilledView({ fill, style, ...props }: FilledViewProps): ReactElement {
 
 interface ChatBubbleFrameProps {
   equipped: Pick<Equipped, 'color' | 'border'>;
-  /** An own bubble is light and takes `onAccent` text; another's is dark and takes `text`. */
+  /** An own bubble takes `ink` text, and another's takes `text`. */
   isOwn: boolean;
   /** Applies to the outermost view. */
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-/** A bubble in the sender's colour and border: one view, or two for a framed border, and no hooks. */
+/** A bubble in the sender's colour and border: one view, or two for a framed border. */
 export function ChatBubbleFrame({
   equipped,
   isOwn,
   style,
   children,
 }: ChatBubbleFrameProps): ReactElement {
-  const { accent, lightFill, darkFill } = getChatColor(equipped.color);
+  const scheme = useScheme();
+  const colors = usePalette();
+  const styles = useStyles();
+  const { accent, ownFill, mateFill } = getChatColor(equipped.color, scheme);
   const { frame, hasGlow, style: borderStyle } = getBubbleBorder(equipped.border);
   const borderColor = isOwn ? colors.text : accent;
   const bubble = (
     <FilledView
       testID="chat-bubble"
-      fill={isOwn ? lightFill : darkFill}
+      fill={isOwn ? ownFill : mateFill}
       style={[
         styles.bubble,
         { borderColor },
@@ -74,8 +77,8 @@ export function ChatBubbleFrame({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   bubble: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radii.lg },
   // Separates the frame from a fill of a similar hue.
   insideGradient: { borderWidth: 1.5, borderColor: colors.screen },
-});
+}));

@@ -14,7 +14,7 @@ function BubblePreview({ item }: { item: CosmeticItem<'color' | 'border'> }): Re
   const isOwn = item.kind === 'color';
   return (
     <ChatBubbleFrame equipped={{ ...DEFAULT_EQUIPPED, color, [item.kind]: item.id }} isOwn={isOwn}>
-      <Text color={isOwn ? 'onAccent' : 'text'} allowFontScaling={false} style={styles.sample}>
+      <Text color={isOwn ? 'ink' : 'text'} allowFontScaling={false} style={styles.sample}>
         Hey
       </Text>
     </ChatBubbleFrame>

@@ -1,16 +1,17 @@
 import type { CosmeticItem } from '@rackmates/core/catalog/cosmetics';
 import { DEFAULT_EQUIPPED } from '@rackmates/core/models/users';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useCurrentUser } from '../../stores/account/authStore';
 import { equipItems } from '../../stores/drops/dropsStore';
-import { colors, layoutStyles, radii, sizes, spacing } from '../../theme';
+import { defineStyles, layoutStyles, radii, sizes, spacing } from '../../theme';
 import { rarityTones } from '../../theme/cosmeticColors';
 import { Card, Icon, Text, Touchable } from '../ui';
 import { KIND_LABELS, RARITY_LABELS } from './cosmeticLabels';
 import { ItemPreview } from './ItemPreview';
 
 function LockedPreview(): ReactElement {
+  const styles = useStyles();
   return (
     <View style={styles.lock}>
       <Icon name="lock" size={sizes.iconMedium} color="textSecondary" />
@@ -28,6 +29,7 @@ function TileContent({
   isOwned,
   statusText,
 }: ItemTileProps & { statusText?: string }): ReactNode {
+  const styles = useStyles();
   const rarityColor = item.rarity === 'common' ? 'textSecondary' : rarityTones[item.rarity];
   return (
     <>
@@ -56,6 +58,7 @@ function TileContent({
 
 /** An owned colour, border or badge is a switch; turning it off restores the starter. */
 export function ItemTile({ item, isOwned }: ItemTileProps): ReactElement {
+  const styles = useStyles();
   const { equipped } = useCurrentUser();
   if (!isOwned || item.kind === 'reaction') {
     const label = `${isOwned ? item.name : 'Locked'} ${KIND_LABELS[item.kind]}, ${item.rarity}`;
@@ -84,7 +87,7 @@ export function ItemTile({ item, isOwned }: ItemTileProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   tile: {
     alignItems: 'center',
     gap: 0,
@@ -98,4 +101,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.raised,
   },
-});
+}));

@@ -1,6 +1,6 @@
 import { DEFAULT_EQUIPPED, type PublicUser } from '@rackmates/core/models/users';
 import type { ReactElement } from 'react';
-import { layoutStyles } from '../../theme';
+import { layoutStyles, useScheme } from '../../theme';
 import { getChatColor } from '../../theme/cosmeticColors';
 import { FORMER_MEMBER_NAME } from '../../utils/userNames';
 import { Row, Text } from '../ui';
@@ -8,13 +8,14 @@ import { UserBadge } from './UserBadge';
 
 /** The first line of a crew-mate's bubble: their name in their chat colour, and their badge. */
 export function SenderName({ sender }: { sender: PublicUser | undefined }): ReactElement {
+  const scheme = useScheme();
   const { displayName = FORMER_MEMBER_NAME, equipped = DEFAULT_EQUIPPED } = sender ?? {};
   return (
     <Row gap="xs">
       <Text
         variant="captionBold"
         numberOfLines={1}
-        style={[layoutStyles.shrink, { color: getChatColor(equipped.color).accent }]}
+        style={[layoutStyles.shrink, { color: getChatColor(equipped.color, scheme).accent }]}
       >
         {displayName}
       </Text>

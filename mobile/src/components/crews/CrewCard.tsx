@@ -1,9 +1,9 @@
 import type { Crew, CrewMember } from '@rackmates/core/models/crews';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useLiveUserIds } from '../../hooks/live/useLiveWorkouts';
 import { openScreen } from '../../navigation/routes/navigation';
-import { colors, layoutStyles, radii, spacing } from '../../theme';
+import { defineStyles, layoutStyles, radii, spacing } from '../../theme';
 import { formatCount } from '../../utils/format';
 import { ThreadSummary } from '../chat/ThreadSummary';
 import { LiveDot } from '../live/LiveDot';
@@ -20,6 +20,7 @@ function describeLiveMembers([first, ...others]: CrewMember[]): string | null {
 }
 
 export function CrewCard({ crew }: { crew: Crew }): ReactElement {
+  const styles = useStyles();
   const summary = useCrewSummary(crew);
   const liveUserIds = useLiveUserIds(crew.id);
   const liveMembers = crew.members.filter(({ id }) => liveUserIds.includes(id));
@@ -52,7 +53,7 @@ export function CrewCard({ crew }: { crew: Crew }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   footer: { paddingTop: spacing.md, borderTopWidth: 1, borderColor: colors.raised },
   liveStatus: {
     paddingHorizontal: spacing.md,
@@ -66,4 +67,4 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: colors.card,
   },
-});
+}));

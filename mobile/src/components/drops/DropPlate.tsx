@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { colors, layoutStyles, radii, type ColorName } from '../../theme';
+import { View, type ViewStyle } from 'react-native';
+import { defineStyles, layoutStyles, radii, usePalette, type ColorName } from '../../theme';
 
 interface DropPlateProps {
   diameter: number;
@@ -11,6 +11,8 @@ interface DropPlateProps {
 
 /** The weight plate that stands for an unopened drop. */
 export function DropPlate({ diameter, color, children }: DropPlateProps): ReactElement {
+  const colors = usePalette();
+  const styles = useStyles();
   const createRingStyle = (diameterRatio: number, strokeRatio: number): ViewStyle => ({
     width: diameter * diameterRatio,
     height: diameter * diameterRatio,
@@ -28,8 +30,8 @@ export function DropPlate({ diameter, color, children }: DropPlateProps): ReactE
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   rim: { backgroundColor: colors.raised },
   groove: { position: 'absolute', opacity: 0.35 },
   hub: { backgroundColor: colors.screen },
-});
+}));

@@ -1,9 +1,10 @@
 import { useId, type ReactElement } from 'react';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
-import { colors } from '../../theme';
+import { usePalette } from '../../theme';
 
 /** The light behind an unopened drop. It fills its parent. */
 export function RadialGlow(): ReactElement {
+  const colors = usePalette();
   const gradientId = useId();
   return (
     <Svg aria-hidden width="100%" height="100%">

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { openScreen } from '../../navigation/routes/navigation';
 import { useReadyDropCount } from '../../stores/drops/dropsStore';
-import { colors, spacing } from '../../theme';
+import { defineStyles, spacing } from '../../theme';
 import { Card, Icon, ListRow } from '../ui';
 
 export function ReadyDropCard(): ReactElement | null {
+  const styles = useStyles();
   const readyDropCount = useReadyDropCount();
   if (readyDropCount === 0) return null;
   return (
@@ -20,10 +20,10 @@ export function ReadyDropCard(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   card: {
     paddingVertical: spacing.xs,
     borderColor: colors.reward,
     backgroundColor: colors.rewardTint,
   },
-});
+}));

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { Easing, interpolate, useAnimatedStyle } from 'react-native-reanimated';
-import { colors, layoutStyles, type Tone } from '../../theme';
+import { layoutStyles, usePalette, type Tone } from '../../theme';
 import { borderGradients } from '../../theme/cosmeticColors';
 import type { RevealEffect } from './revealEffects';
 import { useMountProgress } from './useMountProgress';
@@ -32,6 +32,7 @@ interface RevealBurstProps {
 }
 
 export function RevealBurst({ effect, tone, children }: RevealBurstProps): ReactElement {
+  const colors = usePalette();
   const progress = useMountProgress(BURST_DURATION_MS, BURST_EASING);
   const raysStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: `${progress.get() * 100}deg` }, { scale: progress.get() }],

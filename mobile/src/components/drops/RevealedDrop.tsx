@@ -6,7 +6,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useCurrentUser } from '../../stores/account/authStore';
 import { equipItems, useReadyDropCount } from '../../stores/drops/dropsStore';
-import { layoutStyles, sizes } from '../../theme';
+import { layoutStyles, SchemeContext, sizes } from '../../theme';
 import { rarityTones, revealGradients } from '../../theme/cosmeticColors';
 import { BadgeIcon } from '../cosmetics/BadgeIcon';
 import { ItemPreview } from '../cosmetics/ItemPreview';
@@ -49,26 +49,28 @@ export function RevealedDrop({ drop, onDismiss }: RevealedDropProps): ReactEleme
   useEffect(() => void impactAsync(effect.impactStyle), [effect]);
 
   return (
-    <DropLayout
-      overline={caption}
-      color={rarityTones[rarity]}
-      backdrop={<LinearGradient colors={revealGradients[rarity]} style={layoutStyles.fill} />}
-      artwork={
-        <RevealBurst effect={effect} tone={rarityTones[rarity]}>
-          {item ? <ItemPreview item={item} /> : <UpgradedBadge />}
-        </RevealBurst>
-      }
-      title={title}
-    >
-      <Row gap="sm">
-        <Button
-          label={hasNextDrop ? 'Next drop' : 'Done'}
-          variant="secondary"
-          onPress={onDismiss}
-          style={layoutStyles.fill}
-        />
-        {item && item.kind !== 'reaction' && <EquipButton item={item} />}
-      </Row>
-    </DropLayout>
+    <SchemeContext value="dark">
+      <DropLayout
+        overline={caption}
+        color={rarityTones[rarity]}
+        backdrop={<LinearGradient colors={revealGradients[rarity]} style={layoutStyles.fill} />}
+        artwork={
+          <RevealBurst effect={effect} tone={rarityTones[rarity]}>
+            {item ? <ItemPreview item={item} /> : <UpgradedBadge />}
+          </RevealBurst>
+        }
+        title={title}
+      >
+        <Row gap="sm">
+          <Button
+            label={hasNextDrop ? 'Next drop' : 'Done'}
+            variant="secondary"
+            onPress={onDismiss}
+            style={layoutStyles.fill}
+          />
+          {item && item.kind !== 'reaction' && <EquipButton item={item} />}
+        </Row>
+      </DropLayout>
+    </SchemeContext>
   );
 }

@@ -1,7 +1,7 @@
 import type { CustomExercise, Exercise } from '@rackmates/core/models/exercises';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, layoutStyles, radii, sizes, spacing } from '../../theme';
+import { View } from 'react-native';
+import { defineStyles, layoutStyles, radii, sizes, spacing } from '../../theme';
 import { Icon, IconButton, ListRow, Row, Touchable } from '../ui';
 import { describeExercise } from './exerciseLabels';
 
@@ -19,6 +19,7 @@ export const ExerciseRow = memo(function ExerciseRow({
   onPress,
   onEdit,
 }: ExerciseRowProps): ReactElement {
+  const styles = useStyles();
   const isSelectable = isSelected !== undefined;
   const description = describeExercise(exercise);
   return (
@@ -57,7 +58,7 @@ export const ExerciseRow = memo(function ExerciseRow({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   selectedRow: { backgroundColor: colors.card },
   content: { paddingHorizontal: spacing.lg },
   checkbox: {
@@ -69,4 +70,4 @@ const styles = StyleSheet.create({
   },
   checked: { borderColor: colors.accent, backgroundColor: colors.accent },
   editButton: { marginRight: spacing.sm },
-});
+}));

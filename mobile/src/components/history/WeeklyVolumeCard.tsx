@@ -2,9 +2,9 @@ import type { WeekVolume } from '@rackmates/core/rules/history';
 import { getDisplayWeight } from '@rackmates/core/rules/units';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useUnit } from '../../stores/account/authStore';
-import { colors, spacing } from '../../theme';
+import { defineStyles, spacing } from '../../theme';
 import { formatCount, formatVolume } from '../../utils/format';
 import { Card, Column, Row, Text } from '../ui';
 
@@ -17,6 +17,7 @@ function formatCompactNumber(value: number): string {
 }
 
 export function WeeklyVolumeCard({ weeks }: { weeks: readonly WeekVolume[] }): ReactElement {
+  const styles = useStyles();
   const unit = useUnit();
   const maxVolumeKg = Math.max(1, ...weeks.map(({ volumeKg }) => volumeKg));
   return (
@@ -58,7 +59,7 @@ export function WeeklyVolumeCard({ weeks }: { weeks: readonly WeekVolume[] }): R
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   bar: {
     width: '60%',
     minHeight: spacing.xs,
@@ -66,4 +67,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
   },
   filledBar: { backgroundColor: colors.accent },
-});
+}));

@@ -1,11 +1,11 @@
 import type { Workout } from '@rackmates/core/models/workouts';
 import { addDays, getLocalDate, getWeekStartOfDate } from '@rackmates/core/rules/calendar';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { openWorkout } from '../../actions/workout/openWorkout';
 import { useLocalDate } from '../../hooks/time/useLocalDate';
 import { useWorkoutsStore } from '../../stores/workout/workoutsStore';
-import { colors, layoutStyles, radii, sizes, spacing } from '../../theme';
+import { defineStyles, layoutStyles, radii, sizes, spacing } from '../../theme';
 import { Icon, Row, Text, Touchable } from '../ui';
 
 const WEEKDAY_NAMES = [
@@ -26,6 +26,7 @@ interface DayCircleProps {
 }
 
 function DayCircle({ weekdayName, isToday, workout }: DayCircleProps): ReactElement {
+  const styles = useStyles();
   const label = `${weekdayName}${isToday ? ', today' : ''}: ${workout ? 'trained' : 'no workout'}`;
   const circle = (
     <View
@@ -62,6 +63,7 @@ function DayCircle({ weekdayName, isToday, workout }: DayCircleProps): ReactElem
 
 /** Monday to Sunday in every locale. A workout marks the day of its local start. */
 export function WeekDayCircles(): ReactElement {
+  const styles = useStyles();
   const today = useLocalDate();
   const finishedWorkouts = useWorkoutsStore((state) => state.finishedWorkouts);
   const weekStart = getWeekStartOfDate(today);
@@ -85,7 +87,7 @@ export function WeekDayCircles(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   // The touch targets extend past the circles, which align with the cards below.
   week: { margin: -spacing.xs, marginTop: 0 },
   day: { flexShrink: 1, width: sizes.touchTarget, height: sizes.touchTarget },
@@ -98,4 +100,4 @@ const styles = StyleSheet.create({
   },
   today: { borderColor: colors.accent },
   trained: { borderColor: colors.accent, backgroundColor: colors.accent },
-});
+}));

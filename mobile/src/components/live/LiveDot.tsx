@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../theme';
+import { View } from 'react-native';
+import { defineStyles, radii, spacing } from '../../theme';
 
 export function LiveDot(): ReactElement {
+  const styles = useStyles();
   return <View style={styles.dot} />;
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   dot: {
     width: spacing.sm,
     height: spacing.sm,
     borderRadius: radii.pill,
     backgroundColor: colors.success,
   },
-});
+}));

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { colors, layoutStyles, radii, spacing } from '../../theme';
+import { defineStyles, layoutStyles, radii, spacing, usePalette } from '../../theme';
 import { Text } from '../ui';
 
 const FRAME_SIZE = 220;
@@ -11,6 +11,8 @@ const EXAMPLE_LINES = ['Bench 3x8', 'OHP 3x8-10', 'Dips 3 sets of 12', 'Plank 3x
 
 /** A written note in a camera's viewfinder. */
 export function PlanIllustration(): ReactElement {
+  const colors = usePalette();
+  const styles = useStyles();
   return (
     <View aria-hidden style={[layoutStyles.centered, styles.frame]}>
       <Svg width={FRAME_SIZE} height={FRAME_SIZE} style={StyleSheet.absoluteFill}>
@@ -23,11 +25,11 @@ export function PlanIllustration(): ReactElement {
         />
       </Svg>
       <View style={styles.note}>
-        <Text variant="heading" color="onAccent" allowFontScaling={false}>
+        <Text variant="heading" color="ink" allowFontScaling={false}>
           Push day
         </Text>
         {EXAMPLE_LINES.map((line) => (
-          <Text key={line} color="onAccent" allowFontScaling={false}>
+          <Text key={line} color="ink" allowFontScaling={false}>
             {line}
           </Text>
         ))}
@@ -36,13 +38,15 @@ export function PlanIllustration(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   frame: { alignSelf: 'center', width: FRAME_SIZE, height: FRAME_SIZE, marginVertical: spacing.lg },
   note: {
     gap: spacing.xs,
     padding: spacing.lg,
     borderRadius: radii.sm,
-    backgroundColor: colors.text,
+    borderWidth: 1,
+    borderColor: colors.raised,
+    backgroundColor: colors.paper,
     transform: [{ rotate: '-4deg' }],
   },
-});
+}));

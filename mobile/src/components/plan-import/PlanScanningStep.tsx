@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { colors } from '../../theme';
+import { usePalette } from '../../theme';
 import { Column, Screen, Text } from '../ui';
 import { PlanStepHeader } from './PlanStepHeader';
 
 export function PlanScanningStep(): ReactElement {
+  const colors = usePalette();
   return (
     <Screen header={<PlanStepHeader />}>
       <Column role="status" fill gap="lg" align="center" justify="center">

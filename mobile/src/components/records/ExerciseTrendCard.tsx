@@ -3,7 +3,7 @@ import type { RecordType } from '@rackmates/core/rules/recordValues';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useOwnTrend } from '../../hooks/history/useHistory';
 import { useApiQuery } from '../../hooks/sync/useApiQuery';
-import { colors } from '../../theme';
+import { usePalette } from '../../theme';
 import { TrendChart } from '../charts/TrendChart';
 import { TrendRangeChips } from '../charts/TrendRangeChips';
 import { PartialHistoryNotice } from '../history/PartialHistoryNotice';
@@ -17,6 +17,7 @@ interface ExerciseTrendCardProps {
 }
 
 export function ExerciseTrendCard({ exerciseId, types }: ExerciseTrendCardProps): ReactElement {
+  const colors = usePalette();
   const [selectedType, setSelectedType] = useState<RecordType>();
   const [range, setRange] = useState<TrendRange>('all');
   const type = types.find((candidate) => candidate === selectedType) ?? types[0] ?? 'e1rm';

@@ -6,7 +6,7 @@ import Animated, { FadeInDown, ZoomIn } from 'react-native-reanimated';
 import { useWorkoutAchievements } from '../../hooks/history/useRecords';
 import { useUnit } from '../../stores/account/authStore';
 import { useExercise } from '../../stores/exercises/exercisesStore';
-import { layoutStyles, sizes } from '../../theme';
+import { layoutStyles, sizes, useScheme } from '../../theme';
 import { getTierColor } from '../../theme/rankColors';
 import { formatCount } from '../../utils/format';
 import { Card, Column, Icon, Row, Text } from '../ui';
@@ -51,6 +51,7 @@ function RecordGain({ headline, records }: RecordGroup): ReactElement {
 
 /** The PRs and rank-ups of a finished workout. Renders nothing when it has neither. */
 export function FinishCelebration({ workoutId }: { workoutId: string }): ReactElement | null {
+  const scheme = useScheme();
   const { prs, rankUps } = useWorkoutAchievements(workoutId);
   const groups = [...groupRecords(prs, ({ exerciseId }) => exerciseId)];
   const titleParts = [
@@ -74,7 +75,10 @@ export function FinishCelebration({ workoutId }: { workoutId: string }): ReactEl
             <Animated.View entering={EMBLEM_ANIMATION}>
               <RankEmblem tier={tier} size={sizes.avatar} />
             </Animated.View>
-            <Text variant="bodyBold" style={[layoutStyles.fill, { color: getTierColor(tier) }]}>
+            <Text
+              variant="bodyBold"
+              style={[layoutStyles.fill, { color: getTierColor(tier, scheme) }]}
+            >
               {getTierName(tier)} in {getLiftName(lift)}
             </Text>
           </Row>

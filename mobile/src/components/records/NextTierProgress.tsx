@@ -3,6 +3,7 @@ import { getRankProgress } from '@rackmates/core/rules/ranks';
 import { convertToKg } from '@rackmates/core/rules/units';
 import type { ReactElement } from 'react';
 import { useCurrentUser } from '../../stores/account/authStore';
+import { useScheme } from '../../theme';
 import { getTierColor } from '../../theme/rankColors';
 import { formatOneRepMax } from '../../utils/format';
 import { Column, ProgressBar, Text } from '../ui';
@@ -13,6 +14,7 @@ const MIN_DISPLAYED_WEIGHT = 0.1;
 
 /** For the signed-in user's own rank only. */
 export function NextTierProgress({ rank }: { rank: Rank }): ReactElement {
+  const scheme = useScheme();
   const { bodyweightKg, unit } = useCurrentUser();
   const progress = getRankProgress({ ...rank, bodyweightKg });
   const remainingKg = Math.max(progress?.remainingKg ?? 0, convertToKg(MIN_DISPLAYED_WEIGHT, unit));
@@ -21,7 +23,7 @@ export function NextTierProgress({ rank }: { rank: Rank }): ReactElement {
       <ProgressBar
         label={`${getLiftName(rank.lift)} progress to the next rank`}
         progress={progress?.fraction ?? 1}
-        color={getTierColor(rank.tier)}
+        color={getTierColor(rank.tier, scheme)}
       />
       <Text variant="small" color="textSecondary">
         {progress

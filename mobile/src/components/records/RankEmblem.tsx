@@ -2,7 +2,7 @@ import { MAX_RANK_TIER } from '@rackmates/core/models/records';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
-import { colors, sizes } from '../../theme';
+import { sizes, usePalette, useScheme } from '../../theme';
 import { getTierColor } from '../../theme/rankColors';
 
 const HEXAGON_PATH = 'M24 2.5 42.6 13.2V34.8L24 45.5 5.4 34.8V13.2Z';
@@ -26,7 +26,9 @@ interface RankEmblemProps {
 
 /** Decorative: show the tier's name beside it. */
 export function RankEmblem({ tier, size = sizes.touchTarget }: RankEmblemProps): ReactElement {
-  const color = getTierColor(tier);
+  const scheme = useScheme();
+  const colors = usePalette();
+  const color = getTierColor(tier, scheme);
   const isInverted = tier === MAX_RANK_TIER;
   const symbolColor = isInverted ? colors.onAccent : color;
   return (

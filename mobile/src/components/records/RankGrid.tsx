@@ -6,7 +6,7 @@ import { getDisplayWeight } from '@rackmates/core/rules/units';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useUnit } from '../../stores/account/authStore';
-import { sizes, spacing } from '../../theme';
+import { sizes, spacing, useScheme } from '../../theme';
 import { getTierColor } from '../../theme/rankColors';
 import { Card, Column, Row, Text } from '../ui';
 import { RankEmblem } from './RankEmblem';
@@ -19,6 +19,7 @@ interface RankGridProps {
 }
 
 export function RankGrid({ ranks, onSelectLift, renderFooter }: RankGridProps): ReactElement {
+  const scheme = useScheme();
   const unit = useUnit();
   return (
     <Row gap="md" align="stretch" wrap>
@@ -30,7 +31,11 @@ export function RankGrid({ ranks, onSelectLift, renderFooter }: RankGridProps): 
               <Text variant="caption" color="textSecondary">
                 {getLiftName(rank.lift)}
               </Text>
-              <Text variant="bodyBold" numberOfLines={1} style={{ color: getTierColor(rank.tier) }}>
+              <Text
+                variant="bodyBold"
+                numberOfLines={1}
+                style={{ color: getTierColor(rank.tier, scheme) }}
+              >
                 {getTierName(rank.tier)}
               </Text>
             </Column>

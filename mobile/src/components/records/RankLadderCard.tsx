@@ -7,7 +7,7 @@ import {
 import type { ReactElement } from 'react';
 import { useOwnRanks } from '../../hooks/history/useRecords';
 import { useCurrentUser } from '../../stores/account/authStore';
-import { layoutStyles, sizes } from '../../theme';
+import { layoutStyles, sizes, useScheme } from '../../theme';
 import { getTierColor } from '../../theme/rankColors';
 import { formatOneRepMax } from '../../utils/format';
 import { Card, Column, Row, Text } from '../ui';
@@ -17,6 +17,7 @@ import { getLiftName, getTierName } from './recordLabels';
 
 /** The user's rank on a lift, and the estimated max at which each tier starts. */
 export function RankLadderCard({ lift }: { lift: MainLift }): ReactElement {
+  const scheme = useScheme();
   const { bodyweightKg, unit } = useCurrentUser();
   const rank = getLiftRank(useOwnRanks(), lift);
   return (
@@ -27,7 +28,7 @@ export function RankLadderCard({ lift }: { lift: MainLift }): ReactElement {
           <Text role="heading" variant="overline" color="accent">
             {getLiftName(lift)} rank
           </Text>
-          <Text variant="title" style={{ color: getTierColor(rank.tier) }}>
+          <Text variant="title" style={{ color: getTierColor(rank.tier, scheme) }}>
             {getTierName(rank.tier)}
           </Text>
         </Column>

@@ -1,7 +1,7 @@
 import type { RankPost as RankPostContent } from '@rackmates/core/models/records';
 import type { ReactElement } from 'react';
 import { getRankedExerciseId } from '../../stores/records/recordsStore';
-import { colors, sizes } from '../../theme';
+import { sizes, usePalette, useScheme } from '../../theme';
 import { getTierColor } from '../../theme/rankColors';
 import { AchievementPost, type AchievementPostSource } from './AchievementPost';
 import { RankEmblem } from './RankEmblem';
@@ -12,12 +12,14 @@ interface RankPostProps extends AchievementPostSource {
 }
 
 export function RankPost({ post: { lift, tier }, ...source }: RankPostProps): ReactElement {
+  const scheme = useScheme();
+  const colors = usePalette();
   return (
     <AchievementPost
       {...source}
       achievementText={`reached ${getTierName(tier)} in ${getLiftName(lift)}`}
       getExerciseId={() => getRankedExerciseId(lift)}
-      color={getTierColor(tier)}
+      color={getTierColor(tier, scheme)}
       backgroundColor={colors.card}
       icon={<RankEmblem tier={tier} size={sizes.icon} />}
     />

@@ -1,7 +1,7 @@
 import type { RecordPost as RecordPostContent } from '@rackmates/core/models/records';
 import type { ReactElement } from 'react';
 import { useUnit } from '../../stores/account/authStore';
-import { colors, sizes } from '../../theme';
+import { sizes, usePalette } from '../../theme';
 import { Icon } from '../ui';
 import { AchievementPost, type AchievementPostSource } from './AchievementPost';
 import { formatRecordSet } from './recordLabels';
@@ -11,6 +11,7 @@ interface RecordPostProps extends AchievementPostSource {
 }
 
 export function RecordPost({ post, ...source }: RecordPostProps): ReactElement {
+  const colors = usePalette();
   const unit = useUnit();
   const setText = formatRecordSet(post, post.trackingType, unit);
   // The weight is in the viewer's unit, which may differ from the lifter's.

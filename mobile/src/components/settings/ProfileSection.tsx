@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useCurrentUser } from '../../stores/account/authStore';
-import { colors, spacing } from '../../theme';
+import { defineStyles, spacing } from '../../theme';
 import { formatWeight } from '../../utils/format';
 import { Column, ListRow, ListSection, Row, Text } from '../ui';
 import { Avatar } from '../users/Avatar';
 import { BodyweightSheet, DisplayNameSheet } from './ProfileSheets';
 
 export function ProfileSection(): ReactElement {
+  const styles = useStyles();
   const user = useCurrentUser();
   const [editedField, setEditedField] = useState<'displayName' | 'bodyweight' | null>(null);
   const closeSheet = (): void => setEditedField(null);
@@ -40,6 +40,6 @@ export function ProfileSection(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   identity: { paddingVertical: spacing.md, borderBottomWidth: 1, borderColor: colors.raised },
-});
+}));

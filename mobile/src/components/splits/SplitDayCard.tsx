@@ -8,10 +8,10 @@ import {
   updateDayItems,
 } from '@rackmates/core/rules/splitEditing';
 import { memo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { pickExercises } from '../../actions/exercises/pickExercises';
 import { getServices } from '../../services/appServices';
-import { colors, layoutStyles, spacing } from '../../theme';
+import { defineStyles, layoutStyles, spacing } from '../../theme';
 import { formatDayTotals } from '../../utils/splitText';
 import { Button, Card, Column, Icon, IconButton, Row, Text, Touchable } from '../ui';
 import { SplitItemRow } from './SplitItemRow';
@@ -34,6 +34,7 @@ export const SplitDayCard = memo(function SplitDayCard({
   onOpenMenu,
   onOpenItem,
 }: SplitDayCardProps): ReactElement {
+  const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const supersetLabels = listSupersetLabels(day.items);
   const remainingItemCount = MAX_ITEMS_PER_SPLIT_DAY - day.items.length;
@@ -106,7 +107,7 @@ export const SplitDayCard = memo(function SplitDayCard({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   card: { gap: 0, padding: 0 },
   header: { paddingRight: spacing.sm },
   toggle: {
@@ -118,4 +119,4 @@ const styles = StyleSheet.create({
   },
   footer: { padding: spacing.xs, borderTopWidth: 1, borderColor: colors.raised },
   limit: { padding: spacing.md },
-});
+}));

@@ -3,9 +3,8 @@ import type { ItemAnnotation } from '@rackmates/core/models/planDrafts';
 import type { SplitItem } from '@rackmates/core/models/splits';
 import { normalizeTargets } from '@rackmates/core/rules/splitTargets';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useExercise } from '../../stores/exercises/exercisesStore';
-import { colors, layoutStyles, sizes, spacing } from '../../theme';
+import { defineStyles, layoutStyles, sizes, spacing } from '../../theme';
 import { formatTargets } from '../../utils/splitText';
 import { Column, Row, Text, Touchable } from '../ui';
 
@@ -24,6 +23,7 @@ export const SplitItemRow = memo(function SplitItemRow({
   newExercise,
   onPress,
 }: SplitItemRowProps): ReactElement {
+  const styles = useStyles();
   const storedExercise = useExercise(item.exerciseId);
   const { name, trackingType } = newExercise ?? storedExercise;
   const targets = formatTargets(normalizeTargets(item, trackingType));
@@ -69,7 +69,7 @@ export const SplitItemRow = memo(function SplitItemRow({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -80,4 +80,4 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: colors.raised,
   },
-});
+}));

@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useDialogStore } from '../../stores/overlays/dialogStore';
 import {
-  accentGradient,
-  colors,
+  brandGradient,
+  defineStyles,
   layoutStyles,
   radii,
   sizes,
   spacing,
+  usePalette,
   type ColorName,
 } from '../../theme';
 import { Icon, type IconName } from './Icon';
@@ -17,7 +18,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 const CONTENT_COLORS = {
   /** The gradient; one per screen or card. */
-  primary: 'onAccent',
+  primary: 'ink',
   secondary: 'text',
   /** As `secondary`, with accent text. */
   tonal: 'accent',
@@ -43,6 +44,7 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
 
 /** An action that waits for the user's answer is not loading. */
 function PendingIndicator({ color }: { color: ColorName }): ReactElement | null {
+  const colors = usePalette();
   const hasDialog = useDialogStore(({ dialog }) => dialog !== null);
   return hasDialog ? null : <ActivityIndicator aria-hidden color={colors[color]} />;
 }
@@ -56,6 +58,7 @@ export function Button({
   style,
   ...props
 }: ButtonProps): ReactElement {
+  const variantStyles = useVariantStyles();
   const color = CONTENT_COLORS[variant];
   return (
     <Touchable
@@ -67,7 +70,7 @@ export function Button({
         <>
           {variant === 'primary' && (
             <LinearGradient
-              colors={accentGradient}
+              colors={brandGradient}
               start={GRADIENT_START}
               end={GRADIENT_END}
               style={styles.gradient}
@@ -105,11 +108,11 @@ const sizeStyles = StyleSheet.create({
   pill: { minHeight: sizes.touchTarget, borderRadius: radii.pill, paddingHorizontal: spacing.lg },
 });
 
-const variantStyles = StyleSheet.create({
-  primary: { backgroundColor: colors.accent },
+const useVariantStyles = defineStyles((colors) => ({
+  primary: { backgroundColor: colors.brand },
   secondary: { backgroundColor: colors.raised },
   tonal: { backgroundColor: colors.raised },
   destructive: { backgroundColor: colors.errorTint },
   link: {},
   plain: {},
-});
+}));

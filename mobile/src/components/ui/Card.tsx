@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import type { PressHandler } from '../../hooks/ui/usePressGuard';
-import { colors, radii, spacing } from '../../theme';
+import { defineStyles, radii, spacing } from '../../theme';
 import { Touchable } from './Touchable';
 
 interface CardProps extends Omit<ViewProps, 'hitSlop'> {
@@ -11,6 +11,7 @@ interface CardProps extends Omit<ViewProps, 'hitSlop'> {
 }
 
 export function Card({ onPress, isHighlighted, style, ...props }: CardProps): ReactElement {
+  const styles = useStyles();
   const cardStyle = [styles.card, isHighlighted && styles.highlighted, style];
   return onPress ? (
     <Touchable {...props} onPress={onPress} style={cardStyle} />
@@ -19,7 +20,7 @@ export function Card({ onPress, isHighlighted, style, ...props }: CardProps): Re
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   card: {
     gap: spacing.md,
     padding: spacing.lg,
@@ -29,4 +30,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   highlighted: { borderColor: colors.accent },
-});
+}));

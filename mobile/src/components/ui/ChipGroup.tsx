@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { colors, sizes, spacing } from '../../theme';
+import { defineStyles, sizes, spacing } from '../../theme';
 import { Row } from './Flex';
 import { Pill } from './Pill';
 import { Touchable } from './Touchable';
@@ -28,6 +27,7 @@ export function ChipGroup<Value extends string | number | null>({
   onChange,
   fill,
 }: ChipGroupProps<Value>): ReactElement {
+  const styles = useStyles();
   return (
     <Row role="radiogroup" aria-label={label} wrap style={styles.group}>
       {options.map((option) => {
@@ -53,11 +53,11 @@ export function ChipGroup<Value extends string | number | null>({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   group: { columnGap: spacing.sm },
   chip: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
   pill: { minWidth: sizes.touchTarget, justifyContent: 'center' },
   fillChip: { flexGrow: 1 },
   fillPill: { paddingHorizontal: spacing.xs },
   selected: { borderColor: colors.accent },
-});
+}));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, layoutStyles, radii, sizes, spacing } from '../../theme';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { defineStyles, layoutStyles, radii, sizes, spacing } from '../../theme';
 import { Text } from './Text';
 
 const MAX_DISPLAYED_COUNT = 99;
@@ -11,6 +11,7 @@ interface CountBadgeProps {
 }
 
 export function CountBadge({ count, style }: CountBadgeProps): ReactElement | null {
+  const styles = useStyles();
   if (count === 0) return null;
   return (
     <View style={[layoutStyles.centered, styles.badge, style]}>
@@ -21,7 +22,7 @@ export function CountBadge({ count, style }: CountBadgeProps): ReactElement | nu
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   badge: {
     minWidth: sizes.iconMedium,
     minHeight: sizes.iconMedium,
@@ -29,4 +30,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.accent,
   },
-});
+}));

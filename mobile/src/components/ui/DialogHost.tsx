@@ -3,7 +3,7 @@ import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { useAndroidBack } from '../../hooks/ui/useAndroidBack';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { closeDialog, useDialogStore, type Dialog } from '../../stores/overlays/dialogStore';
-import { colors, spacing } from '../../theme';
+import { defineStyles, spacing } from '../../theme';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Column } from './Flex';
@@ -12,6 +12,7 @@ import { Text } from './Text';
 const cancelDialog = (): void => closeDialog(null);
 
 function DialogView({ title, message, actions, cancelLabel = 'Cancel' }: Dialog): ReactElement {
+  const styles = useStyles();
   useAndroidBack(cancelDialog);
   useAnnouncement(title);
   useEffect(() => Keyboard.dismiss(), []);
@@ -52,9 +53,9 @@ export function DialogHost(): ReactElement | null {
   return dialog && <DialogView {...dialog} />;
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   backdrop: { backgroundColor: colors.scrim },
   container: { flexGrow: 1, justifyContent: 'center', padding: spacing.xl },
   card: { padding: spacing.xl, paddingBottom: spacing.md },
   actions: { marginTop: spacing.sm },
-});
+}));

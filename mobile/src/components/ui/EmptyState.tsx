@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../theme';
+import { View } from 'react-native';
+import { defineStyles, radii, spacing } from '../../theme';
 import { Column } from './Flex';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -14,6 +14,7 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
+  const styles = useStyles();
   return (
     <Column gap="sm" justify="center" style={styles.container}>
       <View style={styles.icon}>
@@ -36,7 +37,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   container: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
   icon: {
     alignSelf: 'center',
@@ -46,4 +47,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accentTint,
   },
   actions: { marginTop: spacing.md },
-});
+}));

@@ -1,6 +1,6 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { memo, type ComponentProps, type ReactElement } from 'react';
-import { colors, sizes, type ColorName } from '../../theme';
+import { sizes, usePalette, type ColorName } from '../../theme';
 
 export type IconName = ComponentProps<typeof MaterialIcons>['name'];
 
@@ -16,5 +16,6 @@ export const Icon = memo(function Icon({
   size = sizes.icon,
   color = 'text',
 }: IconProps): ReactElement {
+  const colors = usePalette();
   return <MaterialIcons aria-hidden name={name} size={size} color={colors[color]} />;
 });

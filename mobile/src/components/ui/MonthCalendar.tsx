@@ -1,8 +1,8 @@
 import { addDays, getWeekdayIndex } from '@rackmates/core/rules/calendar';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, layoutStyles, radii, sizes } from '../../theme';
+import { View } from 'react-native';
+import { defineStyles, layoutStyles, radii, sizes } from '../../theme';
 import { Row } from './Flex';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -32,6 +32,7 @@ export function MonthCalendar({
   minDate = '1970-01-02',
   maxDate = '8999-12-31',
 }: MonthCalendarProps): ReactElement {
+  const styles = useStyles();
   const firstDate = `${month}-01`;
   const dates = Array.from({ length: dayjs(firstDate).daysInMonth() }, (_, index) =>
     addDays(firstDate, index),
@@ -116,10 +117,10 @@ export function MonthCalendar({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   // Slightly under a seventh, so that rounding never wraps the last column.
   cell: { width: '14.28%', height: sizes.touchTarget },
   day: { width: sizes.avatar, height: sizes.avatar, borderRadius: radii.pill },
   marked: { borderWidth: 1, borderColor: colors.accent, backgroundColor: colors.accentTint },
   selected: { backgroundColor: colors.accent },
-});
+}));

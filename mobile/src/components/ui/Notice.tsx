@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
-import { colors, layoutStyles, radii, sizes, spacing, type Tone } from '../../theme';
+import { layoutStyles, radii, sizes, spacing, usePalette, type Tone } from '../../theme';
 import { Row } from './Flex';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -16,6 +16,7 @@ interface NoticeProps {
 
 /** An inline message, such as a form's failure or "Offline". */
 export function Notice({ message, tone = 'info', icon, children }: NoticeProps): ReactElement {
+  const colors = usePalette();
   const isError = tone === 'error';
   useAnnouncement(isError ? message : undefined);
   return (

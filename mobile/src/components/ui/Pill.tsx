@@ -1,6 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type ViewProps } from 'react-native';
-import { colors, layoutStyles, radii, sizes, spacing, type Tone } from '../../theme';
+import { type ViewProps } from 'react-native';
+import {
+  defineStyles,
+  layoutStyles,
+  radii,
+  sizes,
+  spacing,
+  usePalette,
+  type Tone,
+} from '../../theme';
 import { Row } from './Flex';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -14,6 +22,8 @@ interface PillProps extends ViewProps {
 
 /** A short status, such as a streak or a system post. */
 export function Pill({ label, tone, icon, style, ...props }: PillProps): ReactElement {
+  const colors = usePalette();
+  const styles = useStyles();
   const color = tone ?? 'textSecondary';
   const tint = tone && colors[`${tone}Tint`];
   return (
@@ -30,7 +40,7 @@ export function Pill({ label, tone, icon, style, ...props }: PillProps): ReactEl
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   pill: {
     minHeight: spacing.xxl,
     paddingHorizontal: spacing.md,
@@ -40,4 +50,4 @@ const styles = StyleSheet.create({
     borderColor: colors.raised,
     backgroundColor: colors.card,
   },
-});
+}));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../theme';
+import { View } from 'react-native';
+import { defineStyles, radii, spacing, usePalette } from '../../theme';
 import { clampValue } from '../../utils/clampValue';
 
 interface ProgressBarProps {
@@ -11,11 +11,9 @@ interface ProgressBarProps {
   color?: string;
 }
 
-export function ProgressBar({
-  label,
-  progress,
-  color = colors.accent,
-}: ProgressBarProps): ReactElement {
+export function ProgressBar({ label, progress, color }: ProgressBarProps): ReactElement {
+  const colors = usePalette();
+  const styles = useStyles();
   const percent = Math.round(clampValue(progress, 0, 1) * 100);
   return (
     <View
@@ -27,12 +25,14 @@ export function ProgressBar({
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: color }]} />
+      <View
+        style={[styles.bar, { width: `${percent}%`, backgroundColor: color ?? colors.accent }]}
+      />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   track: {
     height: spacing.sm,
     borderRadius: radii.pill,
@@ -40,4 +40,4 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   bar: { height: '100%', borderRadius: radii.pill },
-});
+}));

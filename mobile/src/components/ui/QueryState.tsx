@@ -2,11 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { getErrorMessage } from '../../services/errorMessages';
 import { NetworkError } from '../../services/networkError';
-import { colors, spacing } from '../../theme';
+import { spacing, usePalette } from '../../theme';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
 export function LoadingState(): ReactElement {
+  const colors = usePalette();
   return (
     <ActivityIndicator
       aria-label="Loading"

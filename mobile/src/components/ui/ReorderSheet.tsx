@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { colors, layoutStyles, radii, sizes } from '../../theme';
+import { defineStyles, layoutStyles, radii, sizes } from '../../theme';
 import { clampValue } from '../../utils/clampValue';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -40,6 +40,7 @@ function ReorderRow({
   onDrag,
   onMove,
 }: ReorderRowProps): ReactElement {
+  const styles = useStyles();
   const dragOffset = useSharedValue(0);
   const clampOffset = (offset: number): number =>
     clampValue(offset, -index * ROW_HEIGHT, (rowCount - 1 - index) * ROW_HEIGHT);
@@ -131,8 +132,8 @@ export function ReorderSheet({ title, rows, onMove, onClose }: ReorderSheetProps
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', height: ROW_HEIGHT, borderRadius: radii.sm },
   draggedRow: { zIndex: 1, backgroundColor: colors.raised },
   handle: { width: sizes.touchTarget, height: ROW_HEIGHT },
-});
+}));

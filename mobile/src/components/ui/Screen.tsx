@@ -1,9 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFocusedInputScroll } from '../../hooks/ui/useFocusedInputScroll';
-import { colors, layoutStyles, spacing } from '../../theme';
+import { defineStyles, layoutStyles, spacing } from '../../theme';
 import { KeyboardSafeView } from './KeyboardSafeView';
 
 interface ScreenProps {
@@ -22,6 +22,7 @@ export function Screen({
   isScrollable = true,
   children,
 }: ScreenProps): ReactElement {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const scrollViewRef = useFocusedInputScroll();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
@@ -52,7 +53,7 @@ export function Screen({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.screen },
   content: {
     flexGrow: 1,
@@ -61,4 +62,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.lg,
   },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-});
+}));

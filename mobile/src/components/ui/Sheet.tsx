@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBack } from '../../hooks/ui/useAndroidBack';
 import { useFocusedInputScroll } from '../../hooks/ui/useFocusedInputScroll';
 import { removeSheet, setSheet } from '../../stores/overlays/sheetStore';
-import { colors, layoutStyles, radii, sizes, spacing } from '../../theme';
+import { defineStyles, layoutStyles, radii, sizes, spacing } from '../../theme';
 import { Deferred } from './Deferred';
 import { KeyboardSafeView } from './KeyboardSafeView';
 import { Text } from './Text';
@@ -27,10 +27,12 @@ interface SheetProps {
 }
 
 function SheetHandle(): ReactElement {
+  const styles = useStyles();
   return <View style={styles.handle} />;
 }
 
 function SheetBackground(): ReactElement {
+  const styles = useStyles();
   return <View style={[StyleSheet.absoluteFill, styles.background]} />;
 }
 
@@ -42,6 +44,7 @@ function SheetFrame({
   isModal,
   children,
 }: SheetProps): ReactElement {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const scrollViewRef = useFocusedInputScroll();
   useAndroidBack(onClose);
@@ -117,7 +120,7 @@ export function Sheet({ isModal = true, ...props }: SheetProps): null {
   return null;
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   passThrough: { pointerEvents: 'box-none' },
   backdrop: { backgroundColor: colors.scrim },
   background: {
@@ -137,4 +140,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.outline,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
-});
+}));

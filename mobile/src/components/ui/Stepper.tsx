@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, type TextVariant } from '../../theme';
+import { View } from 'react-native';
+import { defineStyles, radii, sizes, type TextVariant } from '../../theme';
 import { StepButton, type StepButtonProps } from './StepButton';
 import { Text } from './Text';
 
@@ -17,6 +17,7 @@ export function Stepper({
   style,
   ...buttonProps
 }: StepperProps): ReactElement {
+  const styles = useStyles();
   return (
     <View style={[styles.stepper, style]}>
       <StepButton {...buttonProps} direction={-1} style={styles.button} />
@@ -36,7 +37,7 @@ export function Stepper({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   stepper: {
     flexDirection: 'row',
     minHeight: sizes.touchTarget,
@@ -45,4 +46,4 @@ const styles = StyleSheet.create({
   },
   button: { width: sizes.touchTarget },
   value: { flexGrow: 1, flexShrink: 1, minWidth: sizes.icon, alignSelf: 'center' },
-});
+}));

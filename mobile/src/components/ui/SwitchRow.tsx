@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, spacing } from '../../theme';
+import { View } from 'react-native';
+import { defineStyles, radii, sizes, spacing } from '../../theme';
 import { ListRow, type ListRowProps } from './ListRow';
 import { Touchable } from './Touchable';
 
@@ -12,6 +12,7 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
 
 /** The whole row is the switch, which gives it a full touch target. */
 export function SwitchRow({ isOn, onChange, disabled, ...rowProps }: SwitchRowProps): ReactElement {
+  const styles = useStyles();
   return (
     <Touchable
       role="switch"
@@ -31,7 +32,7 @@ export function SwitchRow({ isOn, onChange, disabled, ...rowProps }: SwitchRowPr
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   track: {
     width: sizes.button,
     padding: spacing.xs,
@@ -48,4 +49,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.textSecondary,
   },
   thumbOn: { backgroundColor: colors.onAccent },
-});
+}));

@@ -5,7 +5,7 @@ import {
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
-import { colors, textVariants, type ColorName, type TextVariant } from '../../theme';
+import { defineStyles, textVariants, type ColorName, type TextVariant } from '../../theme';
 
 export const MAX_FONT_SCALE = 1.6;
 
@@ -22,6 +22,7 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -32,7 +33,7 @@ export function Text({
 }
 
 const variantStyles = StyleSheet.create(textVariants);
-const colorStyles = StyleSheet.create(
+const useColorStyles = defineStyles((colors) =>
   Object.fromEntries(
     Object.entries(colors).map(([name, color]): [string, TextStyle] => [name, { color }]),
   ),

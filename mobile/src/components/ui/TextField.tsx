@@ -1,8 +1,16 @@
 import { countCodePoints } from '@rackmates/core/models/primitives';
 import { useState, type ComponentRef, type ReactElement, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
-import { colors, layoutStyles, radii, sizes, spacing, textVariants } from '../../theme';
+import {
+  defineStyles,
+  layoutStyles,
+  radii,
+  sizes,
+  spacing,
+  textVariants,
+  usePalette,
+} from '../../theme';
 import { FieldLabel } from './FieldText';
 import { Column, Row } from './Flex';
 import { MAX_FONT_SCALE, Text } from './Text';
@@ -27,6 +35,8 @@ export function TextField({
   style,
   ...props
 }: TextFieldProps): ReactElement {
+  const colors = usePalette();
+  const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = countCodePoints(props.value ?? '');
   const message = error ?? hint;
@@ -81,7 +91,7 @@ export function TextField({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   input: {
     fontFamily: textVariants.body.fontFamily,
     fontSize: textVariants.body.fontSize,
@@ -99,4 +109,4 @@ const styles = StyleSheet.create({
   multiline: { minHeight: sizes.touchTarget * 2, textAlignVertical: 'top' },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.error },
-});
+}));

@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { dismissToast, useToastStore } from '../../stores/overlays/toastStore';
-import { colors, layoutStyles, radii, sizes, spacing } from '../../theme';
+import { defineStyles, layoutStyles, radii, sizes, spacing } from '../../theme';
 import { Button } from './Button';
 import { Row } from './Flex';
 import { Icon } from './Icon';
@@ -13,6 +13,7 @@ const LONG_TOAST_DURATION_MS = 6000;
 
 /** Renders the toast of `showToast` below the header, where no keyboard or timer covers it. */
 export function ToastHost(): ReactElement | null {
+  const styles = useStyles();
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
   useEffect(() => {
@@ -50,7 +51,7 @@ export function ToastHost(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   toast: {
     position: 'absolute',
     left: spacing.lg,
@@ -63,4 +64,4 @@ const styles = StyleSheet.create({
   },
   passThrough: { pointerEvents: 'none' },
   message: { paddingVertical: spacing.md },
-});
+}));

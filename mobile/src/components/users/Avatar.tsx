@@ -1,8 +1,8 @@
 import type { PublicUser } from '@rackmates/core/models/users';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useMemberColor } from '../../hooks/crews/useMemberColor';
-import { colors, layoutStyles, radii, sizes } from '../../theme';
+import { defineStyles, layoutStyles, radii, sizes } from '../../theme';
 import { Text } from '../ui/Text';
 
 const SIZES = {
@@ -20,6 +20,7 @@ interface AvatarProps {
 
 /** Decorative: show the name beside it. */
 export function Avatar({ user, size = 'medium', isLive }: AvatarProps): ReactElement {
+  const styles = useStyles();
   const { diameter, textVariant } = SIZES[size];
   const backgroundColor = useMemberColor(user?.id ?? null);
   const [initial = '?'] = Array.from(user?.displayName ?? '');
@@ -40,7 +41,7 @@ export function Avatar({ user, size = 'medium', isLive }: AvatarProps): ReactEle
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   avatar: { borderRadius: radii.pill },
   liveRing: {
     position: 'absolute',
@@ -52,4 +53,4 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: colors.success,
   },
-});
+}));

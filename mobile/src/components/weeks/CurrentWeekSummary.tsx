@@ -1,8 +1,8 @@
 import type { CrewWeek } from '@rackmates/core/rules/crewWeek';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { getNow } from '../../services/appServices';
-import { colors, radii, spacing } from '../../theme';
+import { defineStyles, radii, spacing } from '../../theme';
 import { formatCount } from '../../utils/format';
 import {
   describeGoalChanges,
@@ -15,6 +15,7 @@ import { MemberProgressRow } from './MemberProgressRow';
 import { SecondMemberNotice } from './SecondMemberNotice';
 
 function StreakCard({ week }: { week: CrewWeek }): ReactElement {
+  const styles = useStyles();
   const hasStreak = week.streakWeeks > 0;
   return (
     <Card>
@@ -86,7 +87,7 @@ export const CurrentWeekSummary = memo(function CurrentWeekSummary({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   streakIcon: { padding: spacing.md, borderRadius: radii.pill, backgroundColor: colors.raised },
   activeStreakIcon: { backgroundColor: colors.accentTint },
-});
+}));

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { colors, layoutStyles } from '../../theme';
+import { layoutStyles, usePalette } from '../../theme';
 import { formatCount } from '../../utils/format';
 import { Text } from '../ui';
 
@@ -24,6 +24,7 @@ interface GoalRingProps {
 }
 
 export function GoalRing({ workoutCount, weeklyGoal }: GoalRingProps): ReactElement {
+  const colors = usePalette();
   const cappedCount = Math.min(workoutCount, weeklyGoal);
   const label = `${workoutCount}/${weeklyGoal}`;
   return (

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { openScreen } from '../../navigation/routes/navigation';
 import { getActiveWorkout } from '../../stores/workout/activeWorkout';
 import { useRestCountdownStore } from '../../stores/workout/restStore';
 import { useWorkoutsStore } from '../../stores/workout/workoutsStore';
-import { colors, radii, sizes, spacing } from '../../theme';
+import { defineStyles, radii, sizes, spacing } from '../../theme';
 import { formatTimer } from '../../utils/format';
 import { Column, Icon, Pill, Text, Touchable } from '../ui';
 import { ElapsedTime } from './ElapsedTime';
@@ -17,6 +17,7 @@ function RestPill(): ReactElement | null {
 
 /** The minimised workout, above the tabs. */
 export function ActiveWorkoutBar(): ReactElement | null {
+  const styles = useStyles();
   const name = useWorkoutsStore(() => getActiveWorkout()?.name);
   const startedAt = useWorkoutsStore(() => getActiveWorkout()?.startedAt);
   if (name === undefined || startedAt === undefined) return null;
@@ -38,7 +39,7 @@ export function ActiveWorkoutBar(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -50,4 +51,4 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.lg,
     backgroundColor: colors.raised,
   },
-});
+}));

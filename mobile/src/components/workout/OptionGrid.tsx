@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, layoutStyles, radii, sizes, spacing } from '../../theme';
+import { View } from 'react-native';
+import { defineStyles, layoutStyles, radii, sizes, spacing } from '../../theme';
 import { Row, Text, Touchable, type ChipOption } from '../ui';
 import { MAX_TABLE_FONT_SCALE } from './setTableLayout';
 
@@ -21,6 +21,7 @@ export function OptionGrid<Value extends string | number | null>({
   value,
   onChange,
 }: OptionGridProps<Value>): ReactElement {
+  const styles = useStyles();
   return (
     <Row role="radiogroup" aria-label={label} wrap style={styles.grid}>
       {options.map((option) => {
@@ -55,9 +56,9 @@ export function OptionGrid<Value extends string | number | null>({
 
 const CELL_PADDING = spacing.xs / 2;
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   grid: { margin: -CELL_PADDING },
   cell: { padding: CELL_PADDING },
   option: { minHeight: sizes.touchTarget, borderRadius: radii.sm, backgroundColor: colors.raised },
   selected: { borderWidth: 2, borderColor: colors.accent, backgroundColor: colors.accentTint },
-});
+}));

@@ -1,8 +1,8 @@
 import { useDeferredValue, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shiftRestEnd, stopRest, useRestCountdownStore } from '../../stores/workout/restStore';
-import { colors, layoutStyles, radii, sizes, spacing, type ColorName } from '../../theme';
+import { defineStyles, layoutStyles, radii, sizes, spacing, type ColorName } from '../../theme';
 import { formatTimer } from '../../utils/format';
 import { Column, Row, Text, Touchable } from '../ui';
 import type { TouchableProps } from '../ui/Touchable';
@@ -12,6 +12,7 @@ export const REST_BAR_HEIGHT = 84;
 const ADJUSTMENT_SEC = 15;
 
 function RestProgress(): ReactElement {
+  const styles = useStyles();
   const percent = useRestCountdownStore(({ remainingSec, totalSec }) =>
     Math.min(100, (100 * remainingSec) / Math.max(1, totalSec)),
   );
@@ -40,6 +41,7 @@ interface RestButtonProps extends Omit<TouchableProps, 'children'> {
 
 /** Its text scales less than a `Button`'s, which would leave the countdown no room. */
 function RestButton({ label, color, ...props }: RestButtonProps): ReactElement {
+  const styles = useStyles();
   return (
     <Touchable ignoresTapThrough {...props} style={[layoutStyles.centered, styles.button]}>
       <Text variant="bodyBold" color={color} maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}>
@@ -62,6 +64,7 @@ function AdjustmentButton({ changeSec }: { changeSec: number }): ReactElement {
 }
 
 export function RestTimerBar(): ReactElement | null {
+  const styles = useStyles();
   const isResting = useRestCountdownStore(({ remainingSec }) => remainingSec > 0);
   // The tick is painted before the bar mounts.
   const isShown = useDeferredValue(isResting) && isResting;
@@ -89,7 +92,7 @@ export function RestTimerBar(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   bar: {
     borderTopWidth: spacing.xs,
     borderColor: colors.raised,
@@ -108,4 +111,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
     backgroundColor: colors.raised,
   },
-});
+}));

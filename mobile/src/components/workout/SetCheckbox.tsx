@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { changeSetDone } from '../../actions/workout/setActions';
 import type { WorkoutEditor } from '../../stores/workout/editor';
-import { colors, layoutStyles, radii, sizes } from '../../theme';
+import { defineStyles, layoutStyles, radii, sizes } from '../../theme';
 import { Icon, Touchable } from '../ui';
 import { columnStyles } from './setTableLayout';
 
@@ -15,6 +14,7 @@ interface SetCheckboxProps {
 }
 
 export function SetCheckbox({ editor, setId, label, isDone }: SetCheckboxProps): ReactElement {
+  const styles = useStyles();
   const isCurrent = useStore(editor, ({ currentSetId }) => currentSetId === setId);
   return (
     <Touchable
@@ -36,7 +36,7 @@ export function SetCheckbox({ editor, setId, label, isDone }: SetCheckboxProps):
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   box: {
     height: sizes.touchTarget,
     borderRadius: radii.md,
@@ -45,4 +45,4 @@ const styles = StyleSheet.create({
   },
   current: { borderColor: colors.accent },
   done: { borderColor: colors.success, backgroundColor: colors.success },
-});
+}));

@@ -1,13 +1,13 @@
 import type { SetField } from '@rackmates/core/rules/editing/setInput';
 import { findBlock } from '@rackmates/core/rules/workoutProgress';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useUnit } from '../../stores/account/authStore';
 import { useExercise } from '../../stores/exercises/exercisesStore';
 import type { WorkoutEditor } from '../../stores/workout/editor';
 import type { SetItem } from '../../stores/workout/editorListItems';
-import { colors, radii, sizes } from '../../theme';
+import { defineStyles, radii, sizes } from '../../theme';
 import { formatFieldValue, getCountField } from '../../utils/setFields';
 import { formatSetName } from '../../utils/workoutText';
 import { SetCheckbox } from './SetCheckbox';
@@ -21,6 +21,7 @@ interface SetEntryRowProps {
 }
 
 export function SetEntryRow({ editor, item }: SetEntryRowProps): ReactElement | null {
+  const styles = useStyles();
   const { blockId, setId } = item;
   const set = useStore(editor, ({ workout }) =>
     findBlock(workout, blockId)?.sets.find(({ id }) => id === setId),
@@ -66,9 +67,9 @@ export function SetEntryRow({ editor, item }: SetEntryRowProps): ReactElement | 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   row: { marginVertical: 1, paddingVertical: 2, borderRadius: radii.md },
   doneRow: { backgroundColor: colors.successTint },
   field: { flexDirection: 'row', minHeight: sizes.touchTarget },
   pendingField: { borderRadius: radii.sm, backgroundColor: colors.raised },
-});
+}));

@@ -1,10 +1,9 @@
 import type { SetField } from '@rackmates/core/rules/editing/setInput';
 import { memo, use } from 'react';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { stepSetField } from '../../actions/workout/setActions';
 import { openSheet, type WorkoutEditor } from '../../stores/workout/editor';
-import { colors, layoutStyles, radii, type TextVariant } from '../../theme';
+import { defineStyles, layoutStyles, radii, type TextVariant } from '../../theme';
 import { SET_FIELD_LABELS } from '../../utils/setFields';
 import { StepButton, Text, Touchable, type StepDirection } from '../ui';
 import { MAX_TABLE_FONT_SCALE, SetTableLayoutContext, valueStyles } from './setTableLayout';
@@ -36,6 +35,7 @@ export const SetFieldStepper = memo(function SetFieldStepper({
   field,
   valueText,
 }: SetFieldStepperProps) {
+  const styles = useStyles();
   const { isCompact } = use(SetTableLayoutContext);
   const isFocused = useStore(
     editor,
@@ -66,11 +66,11 @@ export const SetFieldStepper = memo(function SetFieldStepper({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   focused: {
     borderRadius: radii.sm,
     outlineStyle: 'solid',
     outlineWidth: 2,
     outlineColor: colors.accent,
   },
-});
+}));

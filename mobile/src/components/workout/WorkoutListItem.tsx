@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import type { WorkoutEditor } from '../../stores/workout/editor';
 import type { ListItem } from '../../stores/workout/editorListItems';
-import { colors, radii, spacing } from '../../theme';
+import { defineStyles, radii, spacing } from '../../theme';
 import { BlockFooter } from './BlockFooter';
 import { BlockHeader } from './BlockHeader';
 import { SetEntryRow } from './SetEntryRow';
@@ -30,6 +30,7 @@ export const WorkoutListItem = memo(function WorkoutListItem({
   editor,
   item,
 }: WorkoutListItemProps) {
+  const styles = useStyles();
   return (
     <View style={[styles.slice, styles[item.type], item.isInSuperset && styles.superset]}>
       {item.type === 'header' && <BlockHeader editor={editor} item={item.props} />}
@@ -39,7 +40,7 @@ export const WorkoutListItem = memo(function WorkoutListItem({
   );
 }, isSameItem);
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   slice: {
     paddingHorizontal: spacing.xs,
     borderLeftWidth: 1,
@@ -62,4 +63,4 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radii.lg,
   },
   superset: { borderColor: colors.reward },
-});
+}));

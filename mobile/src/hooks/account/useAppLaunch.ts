@@ -7,6 +7,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useCallback, useEffect, useState } from 'react';
 import { restoreAccount } from '../../actions/account/accountLifecycle';
 import { installServices, type AppServices } from '../../services/appServices';
+import { restoreAppearance } from '../../stores/settings/appearanceStore';
 import { fontFamilies } from '../../theme';
 
 const FONTS = {
@@ -20,8 +21,12 @@ type LaunchStatus = 'loading' | 'ready' | 'failed';
 
 async function launchApp(services: AppServices): Promise<LaunchStatus> {
   installServices(services);
-  // Without its fonts the app is still usable, so only `restoreAccount` can fail the launch.
-  const [, account] = await Promise.allSettled([loadFonts(FONTS), restoreAccount()]);
+  // Without its fonts or theme the app is still usable, so only `restoreAccount` can fail the launch.
+  const [, account] = await Promise.allSettled([
+    loadFonts(FONTS),
+    restoreAccount(),
+    restoreAppearance(),
+  ]);
   if (account.status === 'fulfilled') return 'ready';
   console.error(account.reason);
   return 'failed';

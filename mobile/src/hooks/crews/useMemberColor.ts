@@ -1,7 +1,7 @@
 import type { Crew } from '@rackmates/core/models/crews';
 import { useAuthStore } from '../../stores/account/authStore';
 import { useCrewsStore } from '../../stores/crews/crewsStore';
-import { colors, memberColors } from '../../theme';
+import { memberColors, usePalette, useScheme } from '../../theme';
 
 /** Crew-mates are numbered in order of appearance, so that no two in a small crew share a colour. */
 function getMemberIndex(crews: Crew[], viewerId: string | undefined, userId: string): number {
@@ -11,8 +11,10 @@ function getMemberIndex(crews: Crew[], viewerId: string | undefined, userId: str
 
 /** Returns the colour that identifies a user on every screen. Deleted users and former crew-mates are grey. */
 export function useMemberColor(userId: string | null): string {
+  const colors = usePalette();
+  const mateColors = memberColors[useScheme()];
   const viewerId = useAuthStore(({ user }) => user?.id);
   const index = useCrewsStore(({ crews }) => getMemberIndex(crews, viewerId, userId ?? ''));
   if (userId === viewerId) return colors.accent;
-  return memberColors[index % memberColors.length] ?? colors.textSecondary;
+  return mateColors[index % mateColors.length] ?? colors.textSecondary;
 }

@@ -1,9 +1,9 @@
-import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { MessageBannerHost } from '../../components/chat/MessageBannerHost';
 import { getServices } from '../../services/appServices';
 import { useAuthStore } from '../../stores/account/authStore';
-import { colors } from '../../theme';
+import { palettes, useScheme, type Palette } from '../../theme';
 import { navigationRef } from '../routes/navigation';
 import { findTabStartingWith } from '../routes/tabs';
 import { linking, openDeferredLink, openPath } from './linking';
@@ -11,18 +11,21 @@ import { preloadLibraries } from './preloadLibraries';
 import { renderStackScreens, Stack, STACK_OPTIONS } from './stackScreens';
 import { TabNavigator } from './TabNavigator';
 
-const NAVIGATION_THEME: Theme = {
-  ...DarkTheme,
-  colors: {
-    ...DarkTheme.colors,
-    primary: colors.accent,
-    background: colors.screen,
-    card: colors.screen,
-  },
+function createNavigationTheme(baseTheme: Theme, { accent, screen }: Palette): Theme {
+  return {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, primary: accent, background: screen, card: screen },
+  };
+}
+
+const NAVIGATION_THEMES = {
+  dark: createNavigationTheme(DarkTheme, palettes.dark),
+  light: createNavigationTheme(DefaultTheme, palettes.light),
 };
 const DOCUMENT_TITLE = { enabled: false };
 
 export function RootNavigator(): ReactElement {
+  const scheme = useScheme();
   const isSignedIn = useAuthStore(({ status }) => status === 'signedIn');
   useEffect(() => preloadLibraries(), []);
   useEffect(openDeferredLink, [isSignedIn]);
@@ -31,7 +34,7 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer
       ref={navigationRef}
-      theme={NAVIGATION_THEME}
+      theme={NAVIGATION_THEMES[scheme]}
       linking={linking}
       documentTitle={DOCUMENT_TITLE}
       onReady={openDeferredLink}

@@ -1,12 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { LinearGradient } from 'expo-linear-gradient';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useInvitations } from '../../components/challenges/useInvitations';
 import { useUnreadCount } from '../../components/chat/useUnreadCount';
 import { CountBadge, Icon, Row, Text, Touchable, type IconName } from '../../components/ui';
 import { ActiveWorkoutBar } from '../../components/workout/ActiveWorkoutBar';
-import { colors, layoutStyles, sizes, spacing } from '../../theme';
+import { defineStyles, layoutStyles, sizes, spacing } from '../../theme';
 import type { TabName } from '../routes/tabs';
 import { TABS } from '../routes/tabs';
 
@@ -16,7 +15,6 @@ const TAB_ICONS: Record<TabName, IconName> = {
   ChallengesTab: 'emoji-events',
   ProfileTab: 'person',
 };
-const DIVIDER_COLORS = [colors.accent, colors.accentTint, colors.accent] as const;
 const MAX_LABEL_FONT_SCALE = 1.2;
 
 interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
@@ -34,6 +32,7 @@ const TabButton = memo(function TabButton({
   badgeCount,
   navigation,
 }: TabButtonProps): ReactElement {
+  const styles = useStyles();
   const color = isSelected ? 'accent' : 'textSecondary';
   return (
     <Touchable
@@ -62,6 +61,7 @@ const TabButton = memo(function TabButton({
 });
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
   const badgeCounts: Partial<Record<TabName, number>> = {
     CrewsTab: useUnreadCount(),
     ChallengesTab: useInvitations().length,
@@ -69,8 +69,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   return (
     <View style={[styles.container, { paddingBottom: insets.bottom }]}>
       <ActiveWorkoutBar />
-      <LinearGradient colors={DIVIDER_COLORS} start={[0, 0]} end={[1, 0]} style={styles.divider} />
-      <Row role="tablist">
+      <Row role="tablist" style={styles.tabs}>
         {TABS.map((tab, index) => (
           <TabButton
             key={tab.name}
@@ -86,9 +85,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   container: { backgroundColor: colors.screen },
-  divider: { height: 2 },
+  tabs: { borderTopWidth: 2, borderColor: colors.brand },
   tab: { minHeight: sizes.header, gap: spacing.xs },
   badge: { position: 'absolute', top: spacing.xs, left: '56%' },
-});
+}));

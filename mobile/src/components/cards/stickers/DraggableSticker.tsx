@@ -8,7 +8,7 @@ import {
 } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { colors, radii } from '../../../theme';
+import { defineStyles, radii } from '../../../theme';
 import {
   CARD_ASPECT_RATIO,
   getStickerSize,
@@ -30,6 +30,7 @@ interface DraggableStickerProps
 }
 
 export function DraggableSticker(props: DraggableStickerProps): ReactElement {
+  const styles = useStyles();
   const { sticker, index, cardWidth, isSelected, isMultiTouch, onSelect, simultaneousWith } = props;
   const { sharedStickers, transformSticker, commitStickers } = props;
   // Drawn at its committed size, because a phone scales a view as a bitmap.
@@ -73,7 +74,7 @@ export function DraggableSticker(props: DraggableStickerProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   selection: {
     borderWidth: 2,
     borderStyle: 'dashed',
@@ -81,4 +82,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
     pointerEvents: 'none',
   },
-});
+}));

@@ -1,9 +1,9 @@
 import type { PlacedSticker } from '@rackmates/core/models/cards';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { colors, layoutStyles, radii, sizes, spacing } from '../../../theme';
+import { defineStyles, layoutStyles, radii, sizes, spacing } from '../../../theme';
 import { applyHandleDrag, getHandlePosition } from '../../../utils/cardGeometry';
 import { Icon } from '../../ui';
 import { stickerStyles } from './StickerLayer';
@@ -20,6 +20,7 @@ interface StickerHandleProps extends AnimatedStickers {
 
 /** Scales and rotates with one pointer. Screen readers use the toolbar instead. */
 export function StickerHandle(props: StickerHandleProps): ReactElement {
+  const styles = useStyles();
   const { sticker, index, cardWidth, sharedStickers, transformSticker, commitStickers } = props;
 
   const panGesture = usePanGesture({
@@ -56,7 +57,7 @@ export function StickerHandle(props: StickerHandleProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   target: { width: sizes.touchTarget, height: sizes.touchTarget },
   knob: {
     padding: spacing.xs,
@@ -64,4 +65,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.text,
     transform: [{ rotate: '90deg' }],
   },
-});
+}));

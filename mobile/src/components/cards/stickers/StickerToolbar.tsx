@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { colors, radii } from '../../../theme';
+import { defineStyles, radii } from '../../../theme';
 import { constrainSticker } from '../../../utils/cardGeometry';
 import { IconButton, Row, type IconName } from '../../ui';
 import { NO_SELECTION, type StickerSelectionProps } from './EditableStickerLayer';
@@ -28,6 +27,7 @@ export function StickerToolbar({
   onSelect,
   onChange,
 }: StickerSelectionProps): ReactElement {
+  const styles = useStyles();
   function adjustSticker({ scaleFactor = 1, rotationChange = 0 }: Adjustment): void {
     onChange(
       stickers.map((sticker, index) =>
@@ -69,6 +69,6 @@ export function StickerToolbar({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   toolbar: { borderRadius: radii.md, backgroundColor: colors.card },
-});
+}));

@@ -2,7 +2,7 @@ import type { Unit } from '@rackmates/core/models/primitives';
 import { convertToKg } from '@rackmates/core/rules/units';
 import { Fragment, type ReactElement } from 'react';
 import Svg, { Rect, Text as SvgText } from 'react-native-svg';
-import { colors, fontFamilies } from '../../../theme';
+import { fontFamilies, palettes, usePalette } from '../../../theme';
 import { plateColors } from '../../../theme/plateColors';
 
 export const BARBELL_DRAWING_HEIGHT = 112;
@@ -33,7 +33,7 @@ function layOutPlates(platesPerSide: readonly number[], unit: Unit) {
 
 function renderShape(
   { x, width, height }: Shape,
-  fill: string = colors.textSecondary,
+  fill: string = palettes.dark.outline,
 ): ReactElement {
   return <Rect x={x} y={CENTER_Y - height / 2} width={width} height={height} rx={4} fill={fill} />;
 }
@@ -45,6 +45,7 @@ interface BarbellDrawingProps {
 
 /** One sleeve of the bar. A long load shrinks to fit. */
 export function BarbellDrawing({ platesPerSide, unit }: BarbellDrawingProps): ReactElement {
+  const colors = usePalette();
   const { plates, sleeveX } = layOutPlates(platesPerSide, unit);
   const width = Math.max(MIN_DRAWING_WIDTH, sleeveX + MIN_SLEEVE_WIDTH);
   return (
@@ -65,7 +66,7 @@ export function BarbellDrawing({ platesPerSide, unit }: BarbellDrawingProps): Re
             textAnchor="middle"
             fontFamily={fontFamilies.extraBold}
             fontSize={String(plate.weight).length > 3 ? 9 : 11}
-            fill={colors.onAccent}
+            fill={colors.ink}
           >
             {plate.weight}
           </SvgText>

@@ -1,8 +1,8 @@
 import { getLocales } from 'expo-localization';
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import {
-  colors,
+  defineStyles,
   layoutStyles,
   radii,
   sizes,
@@ -37,6 +37,7 @@ export function KeypadKey({
   color,
   ...props
 }: KeypadKeyProps): ReactElement {
+  const styles = useStyles();
   return (
     <Touchable isRepeatable {...props} style={styles.key}>
       <Text variant={variant} color={color} maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}>
@@ -53,6 +54,7 @@ interface NumberKeysProps {
 }
 
 const NumberKeys = memo(function NumberKeys({ hasDecimals, onPressKey }: NumberKeysProps) {
+  const styles = useStyles();
   const [decimalSeparator] = useState(getDecimalSeparator);
   const renderDigit = (digit: string): ReactElement => (
     <KeypadKey key={digit} label={digit} variant="heading" onPress={() => onPressKey(digit)} />
@@ -91,6 +93,7 @@ export function KeypadKeys({
   children,
   ...numberKeysProps
 }: NumberKeysProps & { children: ReactNode }): ReactElement {
+  const styles = useStyles();
   const keyHeight =
     useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? sizes.touchTarget : sizes.button;
   return (
@@ -103,7 +106,7 @@ export function KeypadKeys({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   keys: { alignItems: 'stretch', gap: KEY_GAP },
   numberKeys: { flexGrow: 3, flexBasis: 2 * KEY_GAP, gap: KEY_GAP },
   actionKeys: { gap: KEY_GAP },
@@ -114,4 +117,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
     backgroundColor: colors.raised,
   },
-});
+}));

@@ -1,11 +1,11 @@
 import type { SetEntry } from '@rackmates/core/models/workouts';
 import { getDisplayWeight } from '@rackmates/core/rules/units';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { changeSet } from '../../../actions/workout/setActions';
 import { useUnit } from '../../../stores/account/authStore';
 import type { WorkoutEditor } from '../../../stores/workout/editor';
-import { colors, radii, spacing } from '../../../theme';
+import { defineStyles, radii, spacing } from '../../../theme';
 import { RpeOptions } from '../RpeOptions';
 import { BARBELL_DRAWING_HEIGHT } from './BarbellDrawing';
 import { BarOptions } from './BarPicker';
@@ -30,6 +30,7 @@ export function KeypadPanel({
   type,
   onSelectBar,
 }: KeypadPanelProps): ReactElement {
+  const styles = useStyles();
   const unit = useUnit();
   const barWeight = useBarWeight(exerciseId);
   return (
@@ -49,7 +50,7 @@ export function KeypadPanel({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   panel: {
     justifyContent: 'center',
     minHeight: BARBELL_DRAWING_HEIGHT,
@@ -57,4 +58,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.screen,
   },
   options: { padding: spacing.sm },
-});
+}));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, layoutStyles, spacing, textVariants } from '../../../theme';
+import { defineStyles, layoutStyles, spacing, textVariants, usePalette } from '../../../theme';
 import { Row, Text } from '../../ui';
 import { MAX_TABLE_FONT_SCALE } from '../setTableLayout';
 
@@ -18,6 +18,8 @@ export function KeypadValue({
   unitText,
   onChangeText,
 }: KeypadValueProps): ReactElement {
+  const colors = usePalette();
+  const styles = useStyles();
   return (
     <Row fill align="flex-end">
       <View>
@@ -51,7 +53,7 @@ export function KeypadValue({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   sizer: { paddingRight: spacing.sm, opacity: 0 },
   input: {
     ...textVariants.display,
@@ -62,4 +64,4 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   unit: { paddingBottom: spacing.xs },
-});
+}));
