@@ -5,6 +5,7 @@ import {
   trainingRoutes,
   type HistorySnapshot,
   type TrainingEvents,
+  type WorkoutDeletion,
 } from '@rackmates/core/models/training';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { listPerformances } from '@rackmates/core/rules/lastTime';
@@ -12,9 +13,10 @@ import { assertWorkoutTimestamps } from '@rackmates/core/rules/trainingValidatio
 import {
   applyAutoFinish,
   applyClientCopy,
-  applyDeletion,
-  type StoredWorkout,
+  applyClientDelta,
+  assignRevision,
 } from '@rackmates/core/rules/workoutReconciliation';
+import { applyDeletion, type StoredWorkout } from '@rackmates/core/rules/workoutRemoval';
 import type { ApiClient } from '@rackmates/mobile/src/services/apiClient';
 import { NetworkError } from '@rackmates/mobile/src/services/networkError';
 import type { SocketClient } from '@rackmates/mobile/src/services/socketClient';
@@ -47,10 +49,12 @@ export function createMemoryServer(getNow: () => number) {
     handlersByRoute.set(route, handleRequest);
   }
 
-  function storeWorkout({ workout: updated, isAutoClosed }: StoredWorkout): Workout {
-    if (updated === workoutsById.get(updated.id)?.workout) return updated;
-    const workout = { ...updated, revision: ++revision };
-    workoutsById.set(workout.id, { workout, isAutoClosed });
+  function storeWorkout(updated: StoredWorkout): Workout {
+    const stored = workoutsById.get(updated.workout.id);
+    if (updated === stored) return updated.workout;
+    const written = assignRevision(stored, updated, ++revision);
+    const { workout } = written;
+    workoutsById.set(workout.id, written);
     if (workout.status === 'discarded') events.emit(['workout:delete', createTombstone(workout)]);
     else events.emit(['workout:update', { id: workout.id, revision }]);
     if (workout.status !== 'active') events.emit(['history:update', { revision }]);
@@ -61,6 +65,11 @@ export function createMemoryServer(getNow: () => number) {
     const copy = { ...body, id: params.workoutId };
     assertWorkoutTimestamps(copy, getNow());
     return applyClientCopy(workoutsById.get(copy.id), copy);
+  }
+
+  function deleteWorkout(workoutId: string, deletion: WorkoutDeletion) {
+    const workout = storeWorkout(applyDeletion(workoutsById.get(workoutId), workoutId, deletion));
+    return workout.status === 'discarded' ? createTombstone(workout) : workout;
   }
 
   function listWorkouts(): Workout[] {
@@ -80,16 +89,19 @@ export function createMemoryServer(getNow: () => number) {
     return workout;
   });
   addRoute(trainingRoutes.saveWorkout, (input) => storeWorkout(mergeCopy(input)));
-  addRoute(trainingRoutes.saveWorkoutDelta, (input) => {
-    const storedRevision = workoutsById.get(input.params.workoutId)?.workout.revision;
-    const isApplicable = storedRevision === input.body.revision;
-    return { revision: isApplicable ? storeWorkout(mergeCopy(input)).revision : null };
+  addRoute(trainingRoutes.saveWorkoutDelta, ({ params: { workoutId }, body }) => {
+    const stored = workoutsById.get(workoutId);
+    const merged = stored && applyClientDelta(stored, { ...body, id: workoutId });
+    return { revision: merged ? storeWorkout(merged).revision : null };
   });
   addRoute(trainingRoutes.autoFinishWorkout, (input) =>
     storeWorkout(applyAutoFinish(mergeCopy(input), getNow())),
   );
-  addRoute(trainingRoutes.deleteWorkout, ({ params: { workoutId } }) =>
-    createTombstone(storeWorkout(applyDeletion(workoutsById.get(workoutId), workoutId))),
+  addRoute(trainingRoutes.deleteWorkout, ({ params, query }) =>
+    deleteWorkout(params.workoutId, query),
+  );
+  addRoute(trainingRoutes.saveWorkoutDeletion, ({ params, body }) =>
+    deleteWorkout(params.workoutId, body),
   );
   addRoute(trainingRoutes.saveCustomExercise, ({ params, body }) => ({
     ...body,

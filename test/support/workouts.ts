@@ -20,8 +20,12 @@ export function getWorkout({ request }: Client, workoutId: string): Promise<Work
   return request(trainingRoutes.getWorkout, { params: { workoutId } });
 }
 
-export function deleteWorkout({ request }: Client, workoutId: string): Promise<Tombstone> {
-  return request(trainingRoutes.deleteWorkout, { params: { workoutId } });
+export function deleteWorkout(
+  { request }: Client,
+  workoutId: string,
+  revision?: number,
+): Promise<Tombstone | Workout> {
+  return request(trainingRoutes.deleteWorkout, { params: { workoutId }, query: { revision } });
 }
 
 export function saveSplit({ request }: Client, split: Split): Promise<Split | Tombstone> {

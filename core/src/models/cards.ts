@@ -6,6 +6,7 @@ import { MAX_CAPTION_LENGTH, MAX_SONG_TEXT_LENGTH, MAX_STICKERS_PER_CARD } from 
 import {
   createNumberSchema,
   createTextSchema,
+  editTimesSchema,
   idSchema,
   localDateSchema,
   revisionSchema,
@@ -77,7 +78,14 @@ const cardStatsSchema = z.object({
 export type CardStats = z.infer<typeof cardStatsSchema>;
 
 export const doneSetSchema = setEntrySchema
-  .omit({ order: true, done: true, untickCount: true, completedAt: true, updatedAt: true })
+  .omit({
+    order: true,
+    done: true,
+    untickCount: true,
+    tickId: true,
+    completedAt: true,
+    updatedAt: true,
+  })
   .extend({ isRecord: z.boolean() });
 export type DoneSet = z.infer<typeof doneSetSchema>;
 
@@ -124,6 +132,9 @@ const cardInputSchema = z.object({
   /** `null` posts the stats alone and keeps any decoration that the card has. */
   decoration: cardDecorationSchema.extend({ caption: newCaptionSchema }).nullable(),
   updatedAt: timestampSchema,
+  /** The revision of the card that was edited. */
+  revision: revisionSchema.optional(),
+  ...editTimesSchema.shape,
 });
 export type CardInput = z.infer<typeof cardInputSchema>;
 

@@ -16,7 +16,7 @@ export type HistorySource = z.infer<typeof historySourceSchema>;
 
 /** Omitted fields describe a done, normal set with no duration, RPE or completion time. */
 const importedSetSchema = setEntrySchema
-  .omit({ id: true, order: true, untickCount: true, updatedAt: true })
+  .omit({ id: true, order: true, untickCount: true, tickId: true, updatedAt: true })
   .partial({ type: true, durationSec: true, rpe: true, done: true, completedAt: true });
 export type ImportedSet = z.infer<typeof importedSetSchema>;
 

@@ -18,6 +18,8 @@ export const MAX_REST_SEC = 3600;
 export const MAX_BLOCKS_PER_WORKOUT = 100;
 export const MAX_SETS_PER_WORKOUT = 500;
 export const MAX_TOMBSTONES_PER_WORKOUT = 5000;
+/** Copies from two devices can each be within a workout's limits, so their merge may hold this multiple. */
+export const MERGED_WORKOUT_LIMIT_FACTOR = 2;
 export const MAX_SPLITS_PER_USER = 50;
 export const MAX_DAYS_PER_SPLIT = 31;
 export const MAX_ITEMS_PER_SPLIT_DAY = 50;

@@ -76,6 +76,16 @@ export const timeZoneSchema = z.string().refine(isValidTimeZone, 'must be an IAN
 /** Incremented by the server on each write; 0 before the first. */
 export const revisionSchema = createIntegerSchema(0, 2 ** 31 - 1);
 
+const fieldPathSchema = z
+  .string()
+  .regex(/^[\w/-]{1,400}$/, 'must be a path such as days/<id>/name');
+
+/** When the device changed each field since it last synced, by path; see `rules/fieldMerge.ts`. */
+export const editTimesSchema = z.object({
+  editTimes: z.record(fieldPathSchema, timestampSchema).optional(),
+});
+export type Edited<Entity> = Entity & z.infer<typeof editTimesSchema>;
+
 export const nameSchema = createTextSchema(1, MAX_NAME_LENGTH);
 export const noteSchema = createTextSchema(0, MAX_NOTE_LENGTH, z.string());
 

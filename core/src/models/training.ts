@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { defineRoute, type EventPayloads } from './api';
 import { customExerciseSchema, exerciseIdSchema, exercisePreferenceSchema } from './exercises';
-import { idSchema, revisionSchema, timestampSchema } from './primitives';
+import {
+  MAX_SETS_PER_WORKOUT,
+  MAX_TOMBSTONES_PER_WORKOUT,
+  MERGED_WORKOUT_LIMIT_FACTOR,
+} from './limits';
+import { editTimesSchema, idSchema, revisionSchema, timestampSchema } from './primitives';
 import { splitSchema } from './splits';
 import { setTypeSchema, setValuesSchema, workoutSchema } from './workouts';
 
@@ -67,9 +72,23 @@ export const trainingBootstrapSchema = z.object({
 });
 export type TrainingBootstrap = z.infer<typeof trainingBootstrapSchema>;
 
+export const MAX_DELETION_IDS =
+  MERGED_WORKOUT_LIMIT_FACTOR * (MAX_TOMBSTONES_PER_WORKOUT + MAX_SETS_PER_WORKOUT);
+
 const workoutParamsSchema = z.object({ workoutId: idSchema });
 const splitParamsSchema = z.object({ splitId: idSchema });
 const workoutBodySchema = workoutSchema.omit({ id: true });
+
+/** What the deleting device had seen. With neither field, that is everything stored. */
+const workoutDeletionSchema = z.object({
+  revision: revisionSchema,
+  /** The tombstones of its copy, and the ids of the ticks in it. */
+  deletedIds: z.array(idSchema).max(MAX_DELETION_IDS),
+});
+export type WorkoutDeletion = Partial<z.infer<typeof workoutDeletionSchema>>;
+
+/** The workout remains when it has done sets that the deleting device had not seen. */
+const deletionResultSchema = z.union([tombstoneSchema, workoutSchema]);
 
 export const trainingRoutes = {
   getHistorySnapshot: defineRoute({
@@ -114,16 +133,25 @@ export const trainingRoutes = {
   deleteWorkout: defineRoute({
     method: 'DELETE',
     path: '/v1/workouts/:workoutId',
-    summary: 'Delete a workout and everything derived from it',
+    summary: 'Delete a workout and its card, except for sets that were done after `revision`',
     params: workoutParamsSchema,
-    response: tombstoneSchema,
+    query: z.object({ revision: z.coerce.number().pipe(revisionSchema).optional() }),
+    response: deletionResultSchema,
+  }),
+  saveWorkoutDeletion: defineRoute({
+    method: 'PUT',
+    path: '/v1/workouts/:workoutId/deletion',
+    summary: 'Delete a workout as of `revision`, and also the later ticks in `deletedIds`',
+    params: workoutParamsSchema,
+    body: workoutDeletionSchema,
+    response: deletionResultSchema,
   }),
   saveSplit: defineRoute({
     method: 'PUT',
     path: '/v1/splits/:splitId',
-    summary: 'Store a split unless the stored one is newer or deleted',
+    summary: 'Merge a copy of a split into the stored one, unless that is deleted',
     params: splitParamsSchema,
-    body: splitSchema.omit({ id: true }),
+    body: splitSchema.omit({ id: true }).extend(editTimesSchema.shape),
     response: z.union([tombstoneSchema, splitSchema]),
   }),
   deleteSplit: defineRoute({
@@ -136,17 +164,17 @@ export const trainingRoutes = {
   saveCustomExercise: defineRoute({
     method: 'PUT',
     path: '/v1/exercises/:exerciseId',
-    summary: 'Store a custom exercise unless the stored one is newer',
+    summary: 'Merge a copy of a custom exercise into the stored one',
     params: z.object({ exerciseId: idSchema }),
-    body: customExerciseSchema.omit({ id: true }),
+    body: customExerciseSchema.omit({ id: true }).extend(editTimesSchema.shape),
     response: customExerciseSchema,
   }),
   saveExercisePreference: defineRoute({
     method: 'PUT',
     path: '/v1/exercises/:exerciseId/preference',
-    summary: "Store the user's settings for an exercise unless the stored ones are newer",
+    summary: "Merge a copy of the user's settings for an exercise into the stored ones",
     params: z.object({ exerciseId: exerciseIdSchema }),
-    body: exercisePreferenceSchema.omit({ id: true }),
+    body: exercisePreferenceSchema.omit({ id: true }).extend(editTimesSchema.shape),
     response: exercisePreferenceSchema,
   }),
 };

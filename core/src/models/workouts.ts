@@ -8,6 +8,7 @@ import {
   MAX_SETS_PER_WORKOUT,
   MAX_TOMBSTONES_PER_WORKOUT,
   MAX_WEIGHT_KG,
+  MERGED_WORKOUT_LIMIT_FACTOR,
 } from './limits';
 import {
   createIntegerSchema,
@@ -55,8 +56,10 @@ export const setEntrySchema = setValuesSchema.extend({
   type: setTypeSchema,
   rpe: createNumberSchema(1, 10).nullable(),
   done: z.boolean(),
-  /** How often the set was unticked; absent means 0. A merge undoes a tick only for a higher count. */
+  /** How often the set was unticked; absent means 0. */
   untickCount: createIntegerSchema(1, 1_000_000).optional(),
+  /** Identifies the tick of a done set where its other fields do not; see `getTickId`. */
+  tickId: idSchema.optional(),
   completedAt: timestampSchema.nullable(),
   updatedAt: timestampSchema,
 });
@@ -70,7 +73,7 @@ export const workoutBlockSchema = z.object({
   supersetGroup: supersetGroupSchema.nullable(),
   /** Covers the block's own fields; each set has its own. */
   updatedAt: timestampSchema,
-  sets: z.array(setEntrySchema).max(MAX_SETS_PER_WORKOUT),
+  sets: z.array(setEntrySchema).max(MERGED_WORKOUT_LIMIT_FACTOR * MAX_SETS_PER_WORKOUT),
 });
 export type WorkoutBlock = z.infer<typeof workoutBlockSchema>;
 
@@ -96,9 +99,9 @@ export const workoutSchema = z.object({
   importId: idSchema.nullable(),
   /** Covers the workout's own fields; each block and set has its own. */
   updatedAt: timestampSchema,
-  blocks: z.array(workoutBlockSchema).max(MAX_BLOCKS_PER_WORKOUT),
-  /** Tombstones of blocks and sets. Undo restores an entry under a new id. */
-  deletedIds: z.array(idSchema).max(MAX_TOMBSTONES_PER_WORKOUT),
+  blocks: z.array(workoutBlockSchema).max(MERGED_WORKOUT_LIMIT_FACTOR * MAX_BLOCKS_PER_WORKOUT),
+  /** Tombstones of blocks, sets and ticks. Undo restores an entry under a new id. */
+  deletedIds: z.array(idSchema).max(MERGED_WORKOUT_LIMIT_FACTOR * MAX_TOMBSTONES_PER_WORKOUT),
   revision: revisionSchema,
 });
 export type Workout = z.infer<typeof workoutSchema>;

@@ -3,9 +3,11 @@ import {
   MAX_BLOCKS_PER_WORKOUT,
   MAX_SETS_PER_WORKOUT,
   MAX_TOMBSTONES_PER_WORKOUT,
+  MERGED_WORKOUT_LIMIT_FACTOR,
 } from '../models/limits';
 import type { Split } from '../models/splits';
 import type { Workout } from '../models/workouts';
+import { findExceededLimit } from './editing/workouts';
 import { assertClientTimestamp } from './timestamps';
 
 function assertUniqueIds(subject: string, entries: readonly { id: string }[]): void {
@@ -27,13 +29,25 @@ function assertCount(subject: string, count: number, maxCount: number): void {
   }
 }
 
-/** Checks the rules that span a whole workout, which a merge of two valid copies can break too. */
-export function assertWorkoutLimits({ blocks, deletedIds }: Workout): void {
+/** Checks the rules that span a whole workout. `limitFactor` multiplies each limit. */
+export function assertWorkoutLimits({ blocks, deletedIds }: Workout, limitFactor = 1): void {
   const sets = blocks.flatMap((block) => block.sets);
-  assertCount('blocks', blocks.length, MAX_BLOCKS_PER_WORKOUT);
-  assertCount('sets', sets.length, MAX_SETS_PER_WORKOUT);
-  assertCount('deletedIds', deletedIds.length, MAX_TOMBSTONES_PER_WORKOUT);
+  assertCount('blocks', blocks.length, limitFactor * MAX_BLOCKS_PER_WORKOUT);
+  assertCount('sets', sets.length, limitFactor * MAX_SETS_PER_WORKOUT);
+  assertCount('deletedIds', deletedIds.length, limitFactor * MAX_TOMBSTONES_PER_WORKOUT);
   assertUniqueIds('Blocks and sets', [...blocks, ...sets]);
+}
+
+/** One device cannot pass a limit, but it can return the merge in which two devices did. */
+export function assertCopyLimits(copy: Workout, stored: Workout | undefined): void {
+  const isExempt = copy.status === 'discarded' || (stored && findExceededLimit(stored));
+  if (!isExempt && copy.blocks.length > MAX_BLOCKS_PER_WORKOUT) {
+    throw new ApiError(
+      'invalid_input',
+      `blocks must have at most ${MAX_BLOCKS_PER_WORKOUT} items, received ${copy.blocks.length}`,
+    );
+  }
+  assertWorkoutLimits(copy, isExempt ? MERGED_WORKOUT_LIMIT_FACTOR : 1);
 }
 
 /** A discard stores none of its timestamps, so it is accepted from a device with a wrong clock. */

@@ -1,78 +1,66 @@
 import type { SetEntry, Workout, WorkoutBlock, WorkoutStatus } from '../models/workouts';
+import { mergeSets, mergeVersions } from './setMerge';
+import { indexById, reuseIfEqual } from './structure';
+import { getTickId, listPlacedSets, listTicks } from './ticks';
 
 type Entry = SetEntry | WorkoutBlock;
 
 const STATUS_PRECEDENCE: Record<WorkoutStatus, number> = { active: 0, finished: 1, discarded: 2 };
 
-function hasEqualFields<Value extends object>(left: Value, right: Value): boolean {
-  return (Object.keys(right) as (keyof Value)[]).every((key) => left[key] === right[key]);
+const compareEntries = (left: Entry, right: Entry): number =>
+  left.order - right.order || (left.id < right.id ? -1 : 1);
+
+/** A copy that deletes a set or block, and still shows its ticks, has seen them. */
+function listTombstones(copy: Workout): string[] {
+  const deletedIds = new Set(copy.deletedIds);
+  const deletedTicks = listTicks(copy).filter(
+    ({ block, set }) => deletedIds.has(set.id) || deletedIds.has(block.id),
+  );
+  return [...deletedIds, ...deletedTicks.map(getTickId)];
 }
 
-function reuseIfEqual<Value extends object>(base: Value, candidate: Value): Value {
-  return hasEqualFields(base, candidate) ? base : candidate;
-}
-
-function reuseListIfEqual<Item>(base: Item[], candidate: Item[]): Item[] {
-  return base.length === candidate.length ? reuseIfEqual(base, candidate) : candidate;
-}
-
-function selectNewer<Value extends { updatedAt: number }>(base: Value, incoming: Value): Value {
-  return incoming.updatedAt >= base.updatedAt ? incoming : base;
-}
-
-function indexById<Item extends Entry>(entries: readonly Item[]): Map<string, Item> {
-  return new Map(entries.map((entry) => [entry.id, entry]));
-}
-
-/** `mergeEntry` receives an entry that only one side has as both of its arguments. */
-function mergeEntries<Item extends Entry>(
-  baseEntries: Item[],
-  incomingEntries: Item[],
-  deletedIds: ReadonlySet<string>,
-  mergeEntry: (base: Item, incoming: Item) => Item,
-): Item[] {
-  const baseEntriesById = indexById(baseEntries);
-  const entries = [...indexById([...baseEntries, ...incomingEntries]).values()]
-    .filter((entry) => !deletedIds.has(entry.id))
-    .map((entry) => mergeEntry(baseEntriesById.get(entry.id) ?? entry, entry))
-    .sort((left, right) => left.order - right.order || (left.id < right.id ? -1 : 1));
-  return reuseListIfEqual(baseEntries, entries);
-}
-
-/** Rises by 1 with every tick and untick. */
-function getToggleCount({ done, untickCount = 0 }: SetEntry): number {
-  return 2 * untickCount + Number(done);
-}
-
-/** A device that has not seen a tick cannot undo it, such as by carrying a weight to that set. */
-function mergeSets(base: SetEntry, incoming: SetEntry): SetEntry {
-  if (base === incoming) return base;
-  const toggleCountDifference = getToggleCount(incoming) - getToggleCount(base);
-  if (toggleCountDifference !== 0) return toggleCountDifference > 0 ? incoming : base;
-  return reuseIfEqual(base, selectNewer(base, incoming));
+/** Returns a value equal to `blocks` in which each unchanged block and set is the one in `baseBlocks`. */
+export function shareBlocks(baseBlocks: WorkoutBlock[], blocks: WorkoutBlock[]): WorkoutBlock[] {
+  const baseBlocksById = indexById(baseBlocks);
+  const baseSetsById = indexById(baseBlocks.flatMap(({ sets }) => sets));
+  const sharedBlocks = blocks.map((block) => {
+    const baseBlock = baseBlocksById.get(block.id);
+    const sets = block.sets.map((set) => reuseIfEqual(baseSetsById.get(set.id), set));
+    return reuseIfEqual(baseBlock, { ...block, sets: reuseIfEqual(baseBlock?.sets, sets) });
+  });
+  return reuseIfEqual(baseBlocks, sharedBlocks);
 }
 
 /**
  * Merges two copies of one workout. Each block and set takes its newer version, `incoming` on a
- * tie, and only a tombstone removes one. The workout's own fields come from the copy with the later
- * status, then from the newer one. Whatever is unchanged keeps its identity in `base`.
+ * tie. Only a tombstone removes one, and a done set leaves only with the tombstone of its tick. The
+ * workout's own fields come from the copy with the later status, then from the newer one. Whatever
+ * is unchanged keeps its identity in `base`.
  */
 export function mergeWorkouts(base: Workout, incoming: Workout): Workout {
-  const deletedIds = new Set([...base.deletedIds, ...incoming.deletedIds]);
-  const mergeBlocks = (baseBlock: WorkoutBlock, incomingBlock: WorkoutBlock): WorkoutBlock =>
-    reuseIfEqual(baseBlock, {
-      ...selectNewer(baseBlock, incomingBlock),
-      sets: mergeEntries(baseBlock.sets, incomingBlock.sets, deletedIds, mergeSets),
-    });
+  const copies = [base, incoming];
+  const deletedIds = new Set(copies.flatMap(listTombstones));
+  const blocksById = new Map<string, WorkoutBlock>();
+  for (const block of copies.flatMap(({ blocks }) => blocks)) {
+    blocksById.set(block.id, mergeVersions(blocksById.get(block.id), block));
+  }
+  const placedSets = mergeSets(copies.flatMap(listPlacedSets), { blocksById, deletedIds });
+  const blocks = [...blocksById.values()]
+    .filter(({ id }) => !deletedIds.has(id))
+    .map((block) => {
+      const blockSets = placedSets.filter((placedSet) => placedSet.block.id === block.id);
+      return { ...block, sets: blockSets.map(({ set }) => set).sort(compareEntries) };
+    })
+    .sort(compareEntries);
   const precedence =
     STATUS_PRECEDENCE[incoming.status] - STATUS_PRECEDENCE[base.status] ||
     incoming.updatedAt - base.updatedAt;
   return reuseIfEqual(base, {
-    ...(precedence >= 0 ? incoming : base),
+    ...(precedence >= 0 ? { ...base, ...incoming } : { ...incoming, ...base }),
     lastActivityAt: Math.max(base.lastActivityAt, incoming.lastActivityAt),
     revision: Math.max(base.revision, incoming.revision),
-    blocks: mergeEntries(base.blocks, incoming.blocks, deletedIds, mergeBlocks),
-    deletedIds: reuseListIfEqual(base.deletedIds, [...deletedIds].sort()),
+    blocks: shareBlocks(base.blocks, blocks),
+    deletedIds: reuseIfEqual(base.deletedIds, [...deletedIds].sort()),
   });
 }
 

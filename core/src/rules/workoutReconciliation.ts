@@ -1,50 +1,16 @@
 import type { Workout } from '../models/workouts';
 import { closeAtLastActivity, finishAtLastActivity, isIdleWorkout } from './autoFinish';
+import { findExceededLimit } from './editing/workouts';
+import { isEqualJson } from './structure';
+import { addImpliedTombstones, issueReceipts } from './tickReceipts';
 import { mergeWorkouts } from './workoutMerge';
-
-/** The server's state of one workout. A function below that changes nothing returns the same `workout`. */
-export interface StoredWorkout {
-  workout: Workout;
-  /** Inactivity ended it, not the user, so a device that was offline can still add to it. */
-  isAutoClosed: boolean;
-}
-
-/** Returns the emptied workout that remains after a deletion and ignores every later copy. */
-export function applyDeletion(stored: StoredWorkout | undefined, workoutId: string): StoredWorkout {
-  if (stored?.workout.status === 'discarded' && !stored.isAutoClosed) return stored;
-  const workout: Workout = {
-    id: workoutId,
-    name: 'Deleted workout',
-    note: '',
-    status: 'discarded',
-    startedAt: 0,
-    endedAt: null,
-    lastActivityAt: 0,
-    timeZone: 'UTC',
-    splitDayId: null,
-    sourceCardId: null,
-    joinedWorkoutId: null,
-    importId: null,
-    updatedAt: 0,
-    blocks: [],
-    deletedIds: [],
-    revision: 0,
-  };
-  return { workout, isAutoClosed: false };
-}
-
-function listDoneSetIds({ blocks }: Workout): string[] {
-  return blocks.flatMap(({ sets }) => sets.filter(({ done }) => done).map(({ id }) => id));
-}
-
-/** Whether another device finished the workout, or logged a set that the discarded copy lacks. */
-function isStaleDiscard(workout: Workout, discardedCopy: Workout): boolean {
-  const seenSetIds = new Set(listDoneSetIds(discardedCopy));
-  return (
-    workout.status === 'finished' ||
-    listDoneSetIds(mergeWorkouts(workout, discardedCopy)).some((id) => !seenSetIds.has(id))
-  );
-}
+import {
+  applyDiscard,
+  createEmptiedWorkout,
+  isEmptied,
+  mergeIntoEmptied,
+  type StoredWorkout,
+} from './workoutRemoval';
 
 /** Later activity moves the end of an auto-finished workout and resumes an auto-discarded one. */
 function mergeIntoAutoClosed(stored: StoredWorkout, copy: Workout): StoredWorkout {
@@ -56,30 +22,59 @@ function mergeIntoAutoClosed(stored: StoredWorkout, copy: Workout): StoredWorkou
     : { workout: merged, isAutoClosed: false };
 }
 
-/** Returns the state after a device sent its copy. The caller assigns the next revision. */
+function mergeCopy(stored: StoredWorkout, copy: Workout): StoredWorkout {
+  if (stored.isAutoClosed) return mergeIntoAutoClosed(stored, copy);
+  if (isEmptied(stored)) return mergeIntoEmptied(stored, copy);
+  const workout = mergeWorkouts(stored.workout, copy);
+  return workout === stored.workout ? stored : { workout, isAutoClosed: false };
+}
+
+function applyFirstCopy(clientCopy: Workout): StoredWorkout {
+  const copy = { ...clientCopy, importId: null, revision: 0 };
+  // An imported workout that has no row belongs to an import that was undone.
+  const isImportUndone = clientCopy.importId !== null && clientCopy.revision > 0;
+  return isImportUndone || copy.status === 'discarded'
+    ? createEmptiedWorkout(copy)
+    : { workout: mergeWorkouts(copy, copy), isAutoClosed: false };
+}
+
+/** Returns the state after a device sent its copy. The caller then calls `assignRevision`. */
 export function applyClientCopy(
   stored: StoredWorkout | undefined,
   clientCopy: Workout,
 ): StoredWorkout {
-  const { importId = null, revision = 0 } = stored?.workout ?? {};
-  const copy = { ...clientCopy, importId, revision };
-  if (copy.status === 'discarded') {
-    // A stale discard is merged as an active copy, which keeps the sets that only it has.
-    return stored && isStaleDiscard(stored.workout, copy)
-      ? applyClientCopy(stored, { ...copy, status: 'active', endedAt: null })
-      : applyDeletion(stored, copy.id);
-  }
-  if (stored?.isAutoClosed) return mergeIntoAutoClosed(stored, copy);
-  // Undoing an import leaves no tombstones, so an edit of one of its workouts finds no row.
-  const isImportUndone = !stored && clientCopy.importId !== null && clientCopy.revision > 0;
-  if (isImportUndone || stored?.workout.status === 'discarded') {
-    return applyDeletion(stored, copy.id);
-  }
-  return { workout: mergeWorkouts(stored?.workout ?? copy, copy), isAutoClosed: false };
+  if (!stored) return applyFirstCopy(clientCopy);
+  const { importId, revision } = stored.workout;
+  const copy = { ...addImpliedTombstones(stored, clientCopy), importId, revision };
+  if (copy.status !== 'discarded') return mergeCopy(stored, copy);
+  // A stale discard is merged as an active copy, which keeps the sets that only it has.
+  const activeCopy: Workout = { ...copy, status: 'active', endedAt: null };
+  return applyDiscard(stored, activeCopy) ?? mergeCopy(stored, activeCopy);
+}
+
+/** As `applyClientCopy`, or `null` when the client has to send its whole copy instead. */
+export function applyClientDelta(stored: StoredWorkout, delta: Workout): StoredWorkout | null {
+  const { status, importId, revision } = stored.workout;
+  if (status !== 'active' || delta.status !== 'active' || revision !== delta.revision) return null;
+  // A client can rebase a delta onto a revision that its user never saw, so that implies no tombstone.
+  if (!isEqualJson(addImpliedTombstones(stored, delta), delta)) return null;
+  const merged = mergeCopy(stored, { ...delta, importId });
+  // Only the whole copy shows whether this device passed a limit alone or together with another.
+  return findExceededLimit(merged.workout) ? null : merged;
 }
 
 export function applyAutoFinish(stored: StoredWorkout, now: number): StoredWorkout {
   return isIdleWorkout(stored.workout, now)
     ? { workout: closeAtLastActivity(stored.workout), isAutoClosed: true }
     : stored;
+}
+
+/** Returns `updated`, which replaces `stored`, as it is to be written at `revision`. */
+export function assignRevision(
+  stored: StoredWorkout | undefined,
+  updated: StoredWorkout,
+  revision: number,
+): StoredWorkout {
+  const workout = { ...updated.workout, revision };
+  return { ...updated, workout, receipts: issueReceipts(stored, workout) };
 }

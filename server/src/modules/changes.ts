@@ -19,6 +19,8 @@ export interface WorkoutChange extends LockedUser {
   getExercise: ExerciseLookup;
   /** The server finished the workout after inactivity, so no Card Editor follows. */
   isAutoFinished: boolean;
+  /** The user deleted the workout. `current` then holds only the done sets that they had not seen. */
+  isDeletion?: boolean;
 }
 
 /** The part of a user's finished workouts that was written or removed. */

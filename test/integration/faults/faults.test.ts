@@ -22,6 +22,8 @@ const OPERATION_COUNT = Number(process.env.FAULT_OPERATION_COUNT ?? 400);
 const OPERATIONS_PER_SERVER_KILL = Math.max(250, Math.ceil(OPERATION_COUNT / 16));
 const OPERATIONS_PER_DATABASE_FAULT = 40;
 const OPERATIONS_PER_SIGN_IN = 90;
+/** The mean number of a device's own operations in each online and each offline period. */
+const OPERATIONS_PER_CONNECTION_CHANGE = 6;
 const MAX_BACKLOG = 12;
 const WAIT_OPTIONS = { timeout: 90_000, interval: 5 };
 
@@ -97,14 +99,19 @@ test(
       }
       if (operationNumber % OPERATIONS_PER_SERVER_KILL === 0) await faultyServer.crashProcess();
       if (operationNumber % OPERATIONS_PER_SIGN_IN === 0) {
+        await device.setOnline(true);
         await device.replaceSession(({ apiClient }) =>
           signInByCode(apiClient, device.user.email, server, faults),
         );
       }
-      await waitForBacklog(device, random.nextInt(MAX_BACKLOG));
+      if (random.nextInt(OPERATIONS_PER_CONNECTION_CHANGE) === 0) {
+        await device.setOnline(!device.isOnline());
+      }
+      if (device.isOnline()) await waitForBacklog(device, random.nextInt(MAX_BACKLOG));
     }
 
     faults.disableFaults();
+    for (const device of devices) await device.setOnline(true);
     for (const device of devices) await waitForBacklog(device, 0);
 
     const serverValues = await readServerValues(server.services.database);

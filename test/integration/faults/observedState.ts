@@ -11,16 +11,19 @@ import type { SimulatedApp } from './simulatedApp';
 export async function readServerValues(database: Database): Promise<Map<string, string>> {
   const { rows } = await sql<{ key: string; value: string }>`
     SELECT key, string_agg(value, ' and ') AS value FROM (
-      SELECT 'workout ' || id, 'exists' FROM workouts WHERE status <> 'discarded'
+      SELECT 'lift ' || (block ->> 'exerciseId') || ' ' || (entry ->> 'weightKg'), entry ->> 'reps'
+        FROM workouts, jsonb_array_elements(blocks) block, jsonb_array_elements(block -> 'sets') entry
+        WHERE status <> 'discarded' AND (entry ->> 'done')::boolean
       UNION ALL SELECT 'status ' || id, 'finished' FROM workouts WHERE status = 'finished'
-      UNION ALL SELECT 'set ' || (entry ->> 'id'), entry ->> 'weightKg'
-        FROM workouts, jsonb_path_query(blocks, '$[*].sets[*]') entry WHERE status <> 'discarded'
-      UNION ALL SELECT 'card ' || cards.id, caption || ' ' || media.id
+      UNION ALL SELECT 'caption ' || id, caption FROM cards WHERE caption <> ''
+      UNION ALL SELECT 'selfieMediaId ' || cards.id, media.id::text
         FROM cards JOIN media ON media.id = selfie_media_id AND is_stored
       UNION ALL SELECT 'card posts ' || ref_id, count(*)::text
         FROM messages WHERE kind = 'card' AND status = 'visible' GROUP BY ref_id
       UNION ALL SELECT 'exercise ' || id, name FROM custom_exercises
       UNION ALL SELECT 'split ' || id, name FROM splits WHERE NOT is_deleted
+      UNION ALL SELECT 'day ' || (entry ->> 'id'), entry ->> 'name'
+        FROM splits, jsonb_array_elements(days) entry
       UNION ALL SELECT 'message ' || id, body FROM messages WHERE kind = 'text'
     ) facts (key, value) GROUP BY key
   `.execute(database);

@@ -1,136 +1,45 @@
 import { randomUUID } from 'node:crypto';
 import { EMPTY_DECORATION } from '@rackmates/core/models/cards';
-import { createTombstone, isTombstone } from '@rackmates/core/models/training';
-import type { Workout } from '@rackmates/core/models/workouts';
-import { DAY_MS } from '@rackmates/core/rules/calendar';
-import { getSavedWorkout } from '@rackmates/mobile/src/services/training/workoutKind';
-import type { SeededRandom } from '../../../dev/seed/seededRandom';
+import { createTombstone } from '@rackmates/core/models/training';
+import {
+  resolveCardState,
+  selectCardSources,
+} from '@rackmates/mobile/src/services/cards/cardState';
 import { buildCustomExercise, buildSplit, buildSplitDay } from '../../factories/training';
-import { buildBlock, buildSet, buildWorkout } from '../../factories/workouts';
+import {
+  listExercises,
+  listSplits,
+  pickExerciseId,
+  pickIfAny,
+  pickWorkout,
+  type Operation,
+  type OperationContext,
+} from './operationContext';
 import type { Write } from './referenceModel';
-import type { SimulatedApp } from './simulatedApp';
+import { WORKOUT_OPERATIONS } from './workoutOperations';
 
-interface OperationContext {
-  app: SimulatedApp;
-  random: SeededRandom;
-  crewId: string;
-  deviceIndex: number;
-  /** Rises with each operation, so that the later of two writes is also the newer. */
-  now: number;
-}
-
-/** Performs a user action and reports its writes; `undefined` when the device has nothing to act on. */
-type Operation = (context: OperationContext) => Write[] | undefined | Promise<Write[] | undefined>;
-
-const MAX_SPLIT_COUNT = 5;
+const MAX_SPLIT_COUNT = 2;
+const MAX_DAY_COUNT = 10;
 const MAX_EXERCISE_COUNT = 12;
 
-const pickIfAny = <Item>(random: SeededRandom, items: Item[]) =>
-  items[random.nextInt(items.length)];
-const listExercises = (app: SimulatedApp) =>
-  Object.values(app.training.customExercises.getRecords()).map(({ entity }) => entity);
-const listSplits = (app: SimulatedApp) =>
-  Object.values(app.training.splits.getRecords()).flatMap(({ entity }) =>
-    isTombstone(entity) ? [] : entity,
-  );
-const pickExerciseId = ({ app, random }: OperationContext) =>
-  random.pickItem(['bench-press', 'barbell-row', ...listExercises(app).map(({ id }) => id)]);
-
-function pickWorkout({ app, random }: OperationContext, status?: Workout['status']) {
-  const workouts = Object.values(app.training.workouts.getRecords())
-    .flatMap(({ entity }) => getSavedWorkout(entity) ?? [])
-    .sort((left, right) => right.startedAt - left.startedAt);
-  // Few candidates, so that two devices often edit the same workout.
-  return pickIfAny(
-    random,
-    workouts.filter((workout) => workout.status === (status ?? workout.status)).slice(0, 3),
-  );
-}
-
-function pickSet(context: OperationContext) {
-  const workout = pickWorkout(context);
-  const block = pickIfAny(context.random, workout?.blocks ?? []);
-  const set = pickIfAny(context.random, block?.sets ?? []);
-  return workout && block && set && { workout, block, set };
-}
-
-const logSet: Operation = (context) => {
-  const { app, random, now } = context;
-  const workout =
-    pickWorkout(context, 'active') ??
-    buildWorkout({ status: 'active', startedAt: now, blocks: [] });
-  const block = random.pickItem([...workout.blocks, buildBlock(pickExerciseId(context), [])]);
-  const set = buildSet({ weightKg: random.nextFloat() * 200, updatedAt: now });
-  app.training.saveWorkout({
-    ...workout,
-    lastActivityAt: now,
-    blocks: [{ ...block, sets: [set] }],
-  });
-  return [
-    { key: `workout ${workout.id}`, value: 'exists', isOptional: true },
-    { key: `set ${set.id}`, value: String(set.weightKg), parentKey: `workout ${workout.id}` },
-  ];
-};
-
-const editSet: Operation = (context) => {
-  const target = pickSet(context);
-  if (!target) return;
-  const set = { ...target.set, weightKg: context.random.nextFloat() * 200, updatedAt: context.now };
-  context.app.training.saveWorkout({
-    ...target.workout,
-    blocks: [{ ...target.block, sets: [set] }],
-  });
-  return [{ key: `set ${set.id}`, value: String(set.weightKg) }];
-};
-
-const deleteSet: Operation = (context) => {
-  const target = pickSet(context);
-  if (!target) return;
-  context.app.training.saveWorkout({ ...target.workout, deletedIds: [target.set.id] });
-  return [{ key: `set ${target.set.id}`, value: null }];
-};
-
-const finishWorkout: Operation = (context) => {
-  const { app, now } = context;
-  const workout = pickWorkout(context, 'active');
-  if (!workout) return;
-  app.training.saveWorkout({ ...workout, status: 'finished', endedAt: now, updatedAt: now });
-  app.cards.postStats(workout.id);
-  const parentKey = `workout ${workout.id}`;
-  return [
-    { key: `status ${workout.id}`, value: 'finished', parentKey },
-    { key: `card posts ${workout.id}`, value: '1', parentKey },
-  ];
-};
-
-const autoFinishWorkouts: Operation = ({ app, now }) => {
-  app.training.autoFinishIdleWorkouts(now + DAY_MS);
-  return Object.keys(app.training.workouts.getRecords()).flatMap((id) => [
-    { key: `status ${id}`, value: 'finished', parentKey: `workout ${id}`, isOptional: true },
-    { key: `card posts ${id}`, value: '1', parentKey: `workout ${id}`, isOptional: true },
-  ]);
-};
-
-const deleteWorkout: Operation = (context) => {
-  const workout = pickWorkout(context);
-  if (!workout) return;
-  context.app.training.deleteWorkout(workout.id);
-  return [{ key: `workout ${workout.id}`, value: null, isOptional: workout.status === 'active' }];
-};
-
-const postCard: Operation = async (context) => {
+/** Changes the selfie or the caption of the card as this device last saw it. */
+const editCard: Operation = async (context) => {
   const { cards } = context.app;
   const id = pickWorkout(context, 'finished')?.id;
   if (!id) return;
-  await cards.saveDraftSelfie({ id, decoration: EMPTY_DECORATION }, 'file:///selfie.jpg');
-  const decoration = {
-    ...EMPTY_DECORATION,
-    ...cards.store.getState().drafts[id]?.entity.decoration,
-    caption: String(context.now),
+  const card = {
+    id,
+    updatedAt: 0,
+    decoration: EMPTY_DECORATION,
+    ...resolveCardState(id, selectCardSources(cards.store.getState(), id)),
   };
-  cards.postCard({ id, updatedAt: 0 }, decoration);
-  const value = `${decoration.caption} ${decoration.selfieMediaId}`;
-  return [{ key: `card ${id}`, value, parentKey: `workout ${id}` }];
+  const field = context.random.pickItem(['selfieMediaId', 'caption'] as const);
+  cards.discardDraft(id);
+  if (field === 'caption') cards.updateDraft(card, { caption: String(context.now) });
+  else await cards.saveDraftSelfie(card, 'file:///selfie.jpg');
+  const decoration = cards.store.getState().drafts[id]?.entity.decoration ?? card.decoration;
+  cards.postCard(card, decoration);
+  return [{ key: `${field} ${id}`, value: String(decoration[field]), parentKey: `card ${id}` }];
 };
 
 const saveExercise: Operation = ({ app, random, now }) => {
@@ -140,12 +49,27 @@ const saveExercise: Operation = ({ app, random, now }) => {
   return [{ key: `exercise ${exercise.id}`, value: exercise.name }];
 };
 
-const saveSplit: Operation = (context) => {
-  const { app, random, now } = context;
-  const base = listSplits(app)[random.nextInt(MAX_SPLIT_COUNT)] ?? buildSplit();
-  const days = [buildSplitDay('Push', [pickExerciseId(context)])];
-  app.training.splits.saveEntity({ ...base, name: `Split ${now}`, days, updatedAt: now });
+const renameSplit: Operation = ({ app, random, now }) => {
+  const base = listSplits(app)[random.nextInt(MAX_SPLIT_COUNT)] ?? buildSplit({ days: [] });
+  app.training.splits.saveEntity({ ...base, name: `Split ${now}`, updatedAt: now });
   return [{ key: `split ${base.id}`, value: `Split ${now}` }];
+};
+
+const addSplitDay: Operation = (context) => {
+  const { app, random, now } = context;
+  const split = pickIfAny(random, listSplits(app));
+  if (!split || split.days.length >= MAX_DAY_COUNT) return;
+  const day = buildSplitDay(`Day ${now}`, [pickExerciseId(context)]);
+  app.training.splits.saveEntity({ ...split, days: [...split.days, day], updatedAt: now });
+  return [{ key: `day ${day.id}`, value: day.name, parentKey: `split ${split.id}` }];
+};
+
+const deleteSplitDay: Operation = ({ app, random, now }) => {
+  const split = pickIfAny(random, listSplits(app));
+  const [day, ...days] = split?.days ?? [];
+  if (!split || !day) return;
+  app.training.splits.saveEntity({ ...split, days, updatedAt: now });
+  return [{ key: `day ${day.id}`, value: null }];
 };
 
 const deleteSplit: Operation = ({ app, random }) => {
@@ -167,17 +91,14 @@ const sendMessage: Operation = ({ app, crewId, deviceIndex, now }) => {
 };
 
 const WEIGHTED_OPERATIONS: [Operation, weight: number][] = [
-  [logSet, 36],
-  [editSet, 14],
-  [deleteSet, 4],
-  [finishWorkout, 5],
-  [autoFinishWorkouts, 1],
-  [deleteWorkout, 2],
-  [postCard, 5],
-  [saveExercise, 4],
-  [saveSplit, 5],
-  [deleteSplit, 2],
-  [sendMessage, 22],
+  ...WORKOUT_OPERATIONS,
+  [editCard, 6],
+  [saveExercise, 3],
+  [renameSplit, 4],
+  [addSplitDay, 5],
+  [deleteSplitDay, 1],
+  [deleteSplit, 1],
+  [sendMessage, 16],
 ];
 const OPERATIONS = WEIGHTED_OPERATIONS.flatMap(([operation, weight]) =>
   Array<Operation>(weight).fill(operation),

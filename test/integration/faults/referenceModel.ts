@@ -1,3 +1,5 @@
+import type { WorkoutBlock } from '@rackmates/core/models/workouts';
+
 /** A write to one fact, such as a set's weight. The fact ends with the one under `parentKey`. */
 export interface Write {
   key: string;
@@ -6,6 +8,31 @@ export interface Write {
   parentKey?: string;
   /** The write may not take effect: the app crashed before storing it, or the server may decline it. */
   isOptional?: boolean;
+}
+
+function getRepsByLift(blocks: readonly WorkoutBlock[]): Map<string, string> {
+  return new Map(
+    blocks.flatMap(({ exerciseId, sets }) =>
+      sets
+        .filter(({ done }) => done)
+        .map(({ weightKg, reps }) => [`lift ${exerciseId} ${weightKg}`, String(reps)] as const),
+    ),
+  );
+}
+
+/**
+ * A done set leaves the log only through a device that had seen it done. A lift is therefore known
+ * by its exercise and its unique weight, never by an id, and only an action that takes it off the
+ * device's own screen deletes it.
+ */
+export function listLiftWrites(
+  blocksBefore: readonly WorkoutBlock[],
+  blocksAfter: readonly WorkoutBlock[],
+): Write[] {
+  const [before, after] = [getRepsByLift(blocksBefore), getRepsByLift(blocksAfter)];
+  return [...new Set([...before.keys(), ...after.keys()])]
+    .filter((key) => before.get(key) !== after.get(key))
+    .map((key) => ({ key, value: after.get(key) ?? null }));
 }
 
 const isDeletion = ({ value }: Write) => value === null;
@@ -28,8 +55,7 @@ export function listViolations(
     const deletions = [...ownWrites, ...parentWrites].filter(isDeletion);
     if (deletions.some(({ isOptional }) => !isOptional)) return [null];
     const lastRequiredIndex = ownWrites.findLastIndex(({ isOptional }) => !isOptional);
-    const isParentAbsent = parentWrites.some((parent) => !serverValuesByKey.has(parent.key));
-    const mayBeAbsent = lastRequiredIndex < 0 || (deletions.length > 0 && isParentAbsent);
+    const mayBeAbsent = lastRequiredIndex < 0 || deletions.length > 0;
     const values = ownWrites.slice(Math.max(0, lastRequiredIndex)).map(({ value }) => value);
     return mayBeAbsent ? [...values, null] : values;
   }

@@ -19,17 +19,23 @@ export interface AppOptions {
   userId: string;
   token: string;
   clock: Clock;
+  isOnline: boolean;
   keyValueStorage: KeyValueStorage;
   fileStore: MediaFilesOptions['fileStore'];
 }
 
 const getRetryDelayMs = (failureCount: number) => Math.min(200, 5 * 2 ** failureCount);
+const rejectRequest = () => Promise.reject(new TypeError('The device is offline'));
 
 /** One run of the app's real sync services, wired as its feature sessions wire them. */
 export async function launchApp(options: AppOptions) {
   const { serverUrl, userId, token, clock, keyValueStorage } = options;
   const credentials = createCredentials(token);
-  const apiClient = createApiClient(serverUrl, credentials);
+  const apiClient = createApiClient(
+    serverUrl,
+    credentials,
+    options.isOnline ? fetch : rejectRequest,
+  );
   const socketClient = createSocketClient(serverUrl, credentials, {
     timeoutMs: 10_000,
     getRetryDelayMs,
@@ -57,7 +63,7 @@ export async function launchApp(options: AppOptions) {
   socketClient.onConnectionChange((isConnected) => {
     if (isConnected) void Promise.all([outbox.flushQueues(), bootstrapTask.runNow()]);
   });
-  socketClient.connect();
+  if (options.isOnline) socketClient.connect();
 
   return {
     ...services,

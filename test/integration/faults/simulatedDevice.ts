@@ -36,6 +36,10 @@ function mountDisk(storage: KeyValueStorage, fileNames: Set<string>, faults: Fau
   return { disk, crashSignal: crash.signal };
 }
 
+function waitForWrites({ storage }: SimulatedApp): Promise<void> {
+  return vi.waitFor(storage.flushWrites, { interval: 1, timeout: 60_000 });
+}
+
 export async function createDevice(
   user: TestUser,
   options: Pick<AppOptions, 'serverUrl' | 'clock'>,
@@ -44,11 +48,12 @@ export async function createDevice(
   const storage = createMemoryStorage();
   const fileNames = new Set<string>();
   let token = user.token;
+  let isOnline = true;
 
   async function startProcess() {
     const { disk, crashSignal } = mountDisk(storage, fileNames, faults);
     const crash = new Promise((resolve) => crashSignal.addEventListener('abort', resolve));
-    const app = await launchApp({ ...options, ...disk, userId: user.id, token });
+    const app = await launchApp({ ...options, ...disk, userId: user.id, token, isOnline });
     void crash.then(app.stopApp);
     return { app, crashSignal };
   }
@@ -63,11 +68,21 @@ export async function createDevice(
   return {
     user,
     openApp,
+    isOnline: () => isOnline,
+    /** Restarts the app with or without a connection. */
+    async setOnline(shouldBeOnline: boolean): Promise<void> {
+      if (shouldBeOnline === isOnline) return;
+      const app = await openApp();
+      app.stopApp();
+      await waitForWrites(app);
+      isOnline = shouldBeOnline;
+      appProcess = await startProcess();
+    },
     /** Returns whether the action's writes reached storage before any crash. */
     async runAction(action: (app: SimulatedApp) => unknown): Promise<boolean> {
       const app = await openApp();
       await action(app);
-      await vi.waitFor(app.storage.flushWrites, { interval: 1, timeout: 60_000 });
+      await waitForWrites(app);
       return !appProcess.crashSignal.aborted;
     },
     /** Signs out with whatever is pending, and signs in again. */

@@ -75,6 +75,10 @@ export const TRAINING_CASES = [
   ...[trainingRoutes.getWorkout, trainingRoutes.deleteWorkout].map((route) =>
     defineCase(route, AUTHOR, ({ workout }) => ({ params: { workoutId: workout.id } })),
   ),
+  defineCase(trainingRoutes.saveWorkoutDeletion, AUTHOR, ({ workout }) => ({
+    params: { workoutId: workout.id },
+    body: { revision: workout.revision, deletedIds: [] },
+  })),
 
   defineCase(saveSplit, SIGNED_IN, () => buildSplitInput(buildSplit())),
   defineCase(

@@ -1,9 +1,17 @@
 import type { PerformedSet } from '../../models/training';
 import type { Workout, WorkoutBlock } from '../../models/workouts';
 import { pickSetValues } from '../prefill';
+import { getMovedTickId, listTickIds } from '../ticks';
 import { findBlock } from '../workoutProgress';
 import { applyChanges, insertEntry, mapEntries } from './entries';
-import { addTombstones, createSet, deleteSets, mapBlockSets, type EditContext } from './sets';
+import {
+  addTombstones,
+  copySet,
+  createSet,
+  deleteSets,
+  mapBlockSets,
+  type EditContext,
+} from './sets';
 
 export interface NewBlock {
   exerciseId: string;
@@ -55,7 +63,8 @@ function omitBlock(workout: Workout, blockId: string): Workout {
 }
 
 export function deleteBlock(workout: Workout, blockId: string): Workout {
-  return addTombstones(omitBlock(workout, blockId), [blockId]);
+  const tickIds = listTickIds({ blocks: workout.blocks.filter(({ id }) => id === blockId) });
+  return addTombstones(omitBlock(workout, blockId), [blockId, ...tickIds]);
 }
 
 /** The block and its sets get new ids, since a tombstone is permanent. */
@@ -65,7 +74,7 @@ export function restoreBlock(
   index: number,
   { now, generateId }: EditContext,
 ): Workout {
-  const sets = block.sets.map((set) => ({ ...set, id: generateId() }));
+  const sets = block.sets.map((set) => copySet(set, generateId()));
   return insertBlock(workout, index, { ...block, id: generateId(), sets }, now);
 }
 
@@ -109,9 +118,12 @@ export function replaceExercise(
   const { now } = context;
   if (shouldMoveDoneSets) {
     const nextSets = block.sets.map((set, index) =>
-      set.done ? set : applyChanges(set, pickSetValues(sets[index] ?? set), now),
+      set.done
+        ? applyChanges(set, { tickId: getMovedTickId({ block, set }, exerciseId) }, now)
+        : applyChanges(set, pickSetValues(sets[index] ?? set), now),
     );
-    return mapBlockSets(updateBlocks(workout, [block.id], { exerciseId }, now), (candidate) =>
+    const nextWorkout = addTombstones(workout, listTickIds({ blocks: [block] }));
+    return mapBlockSets(updateBlocks(nextWorkout, [block.id], { exerciseId }, now), (candidate) =>
       candidate.id === block.id ? nextSets : candidate.sets,
     );
   }

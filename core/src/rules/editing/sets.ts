@@ -1,6 +1,7 @@
 import type { PerformedSet } from '../../models/training';
 import type { SetEntry, SetValues, Workout, WorkoutBlock } from '../../models/workouts';
 import { findLastTimeSet, pickSetValues } from '../prefill';
+import { getTickId, listTicks } from '../ticks';
 import { isWarmupSet } from '../workoutProgress';
 import { applyChanges, getInitialOrder, insertEntry, mapEntries } from './entries';
 
@@ -44,6 +45,12 @@ export function mapBlockSets(
 
 export function addTombstones(workout: Workout, ids: readonly string[]): Workout {
   return { ...workout, deletedIds: [...workout.deletedIds, ...ids] };
+}
+
+/** Records that the device saw the ticks of `setIds` and removes them. A merge keeps any other tick. */
+export function removeTicks(workout: Workout, setIds: readonly string[]): Workout {
+  const ticks = listTicks(workout).filter(({ set }) => setIds.includes(set.id));
+  return ticks.length > 0 ? addTombstones(workout, ticks.map(getTickId)) : workout;
 }
 
 export function updateSets(
@@ -93,18 +100,23 @@ export function addSet(
 }
 
 export function deleteSets(workout: Workout, setIds: readonly string[]): Workout {
-  const nextWorkout = mapBlockSets(workout, ({ sets }) => {
+  const nextWorkout = mapBlockSets(removeTicks(workout, setIds), ({ sets }) => {
     const remainingSets = sets.filter(({ id }) => !setIds.includes(id));
     return remainingSets.length === sets.length ? sets : remainingSets;
   });
   return nextWorkout === workout ? workout : addTombstones(nextWorkout, setIds);
 }
 
-/** `block` is as it was before the deletion. The set gets a new id, since a tombstone is permanent. */
+/** A tombstone is permanent, so a restored set has a new id, from which a new tick follows. */
+export function copySet({ tickId: _, ...set }: SetEntry, id: string): SetEntry {
+  return { ...set, id };
+}
+
+/** `block` is as it was before the deletion. */
 export function restoreSet(
   workout: Workout,
   { block, set }: { block: WorkoutBlock; set: SetEntry },
   { now, generateId }: EditContext,
 ): Workout {
-  return insertSet(workout, block.id, block.sets.indexOf(set), { ...set, id: generateId() }, now);
+  return insertSet(workout, block.id, block.sets.indexOf(set), copySet(set, generateId()), now);
 }

@@ -5,10 +5,11 @@ import {
 } from '../../models/limits';
 import type { Workout } from '../../models/workouts';
 import type { WorkoutTemplate } from '../../models/workoutTemplates';
+import { deriveId } from '../ticks';
 import { countSets, findSet } from '../workoutProgress';
 import type { NewBlock } from './blocks';
 import { applyChanges } from './entries';
-import { updateSets, type EditContext } from './sets';
+import { removeTicks, updateSets, type EditContext } from './sets';
 
 /** Returns an active workout with no blocks. */
 export function createWorkout(
@@ -64,16 +65,19 @@ export function completeSet(
   completedAt: number | null,
   now: number,
 ): Workout {
-  return findSet(workout, setId)?.set.done
-    ? workout
-    : updateSets(workout, [setId], { done: true, completedAt }, now);
+  const set = findSet(workout, setId)?.set;
+  if (!set || set.done) return workout;
+  // Without a `completedAt`, nothing else tells this tick from another device's tick of the row.
+  const identity = completedAt === null && { tickId: deriveId(setId, set.untickCount ?? 0, now) };
+  return updateSets(workout, [setId], { done: true, completedAt, ...identity }, now);
 }
 
 export function untickSet(workout: Workout, setId: string, now: number): Workout {
   const set = findSet(workout, setId)?.set;
   if (!set?.done) return workout;
   const untickCount = (set.untickCount ?? 0) + 1;
-  return updateSets(workout, [setId], { done: false, completedAt: null, untickCount }, now);
+  const changes = { done: false, completedAt: null, tickId: undefined, untickCount };
+  return updateSets(removeTicks(workout, [setId]), [setId], changes, now);
 }
 
 /** Changes only the status and the end; sets that are not done remain. */

@@ -1,5 +1,5 @@
 import { cardDecorationSchema, cardRoutes, type CardState } from '@rackmates/core/models/cards';
-import { idSchema, timestampSchema } from '@rackmates/core/models/primitives';
+import { editTimesSchema, idSchema, timestampSchema } from '@rackmates/core/models/primitives';
 import { z } from 'zod';
 import type { ApiClient } from '../apiClient';
 import type { EntityKind } from '../outbox/types';
@@ -14,6 +14,7 @@ const cardChangeSchema = z.object({
   /** A draft keeps its caption as typed, also when it is too long to post. */
   decoration: cardDecorationSchema.extend({ caption: z.string() }).nullable(),
   updatedAt: timestampSchema,
+  ...editTimesSchema.shape,
   isDeletion: z.boolean(),
 });
 export type CardChange = z.infer<typeof cardChangeSchema>;
@@ -42,15 +43,17 @@ export function createCardKind(options: CardKindOptions): EntityKind<CardChange,
     listDependencies: ({ id }) => [getWorkoutReference(id)],
     listFileNames: ({ decoration }) =>
       decoration?.selfieMediaId ? [mediaFiles.getFileName(decoration.selfieMediaId)] : [],
-    async sendEntity({ id, decoration, updatedAt, isDeletion }) {
+    async sendEntity({ id, decoration, updatedAt, editTimes, isDeletion }) {
       const params = { cardId: id };
       if (isDeletion)
         return apiClient.request(cardRoutes.deleteCard, { params }).catch(ignoreNotFound);
       // The upload is part of every attempt, because the server removes one that no card references.
-      if (decoration?.selfieMediaId) await mediaFiles.uploadFile(decoration.selfieMediaId);
+      const hasNewSelfie = !editTimes || 'selfieMediaId' in editTimes;
+      if (hasNewSelfie && decoration?.selfieMediaId)
+        await mediaFiles.uploadFile(decoration.selfieMediaId);
       const response = apiClient.request(cardRoutes.postCard, {
         params,
-        body: { decoration, updatedAt },
+        body: { decoration, updatedAt, editTimes },
       });
       // If the workout is gone, the change fails only when it has a decoration.
       return decoration ? response : response.catch(ignoreNotFound);

@@ -1,4 +1,5 @@
 import { EMPTY_DECORATION, type CardState } from '@rackmates/core/models/cards';
+import { applyEdits } from '@rackmates/core/rules/fieldMerge';
 import type { CardChange } from './cardKinds';
 import type { CardSyncState } from './cardSync';
 
@@ -38,7 +39,13 @@ export function resolveCardState(
   const card: CardState = { id, status, decoration, updatedAt, revision };
   if (!change || status === 'deleted') return card;
   if (change.isDeletion) return { ...card, status: 'deleted', decoration: EMPTY_DECORATION };
-  return change.decoration && change.updatedAt > updatedAt
-    ? { ...card, status: 'posted', decoration: change.decoration, updatedAt: change.updatedAt }
-    : { ...card, status: 'posted' };
+  if (!change.decoration) return { ...card, status: 'posted' };
+  return {
+    ...card,
+    status: 'posted',
+    decoration: change.editTimes
+      ? applyEdits(decoration, change.decoration, change.editTimes)
+      : change.decoration,
+    updatedAt: Math.max(updatedAt, change.updatedAt),
+  };
 }

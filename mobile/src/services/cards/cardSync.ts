@@ -4,6 +4,7 @@ import {
   type CardDecoration,
   type CardState,
 } from '@rackmates/core/models/cards';
+import { applyEdits, recordEdits } from '@rackmates/core/rules/fieldMerge';
 import { getNextUpdatedAt } from '@rackmates/core/rules/timestamps';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AccountStorage } from '../accountStorage';
@@ -35,6 +36,7 @@ export interface CardSync extends Pick<MediaFiles, 'findFileUri'> {
   updateDraft: (card: EditedCard, changes: Partial<CardDecoration>) => void;
   saveDraftSelfie: (card: EditedCard, sourceUri: string) => Promise<void>;
   discardDraft: (cardId: string) => void;
+  /** Posts the fields of `decoration` that the draft changed, or all of them without a draft. */
   postCard: (card: CardVersion, decoration: CardDecoration) => void;
   /** Discards the draft and posts the stats alone. */
   postStats: (cardId: string) => void;
@@ -48,6 +50,10 @@ interface CardSyncOptions extends MediaFilesOptions {
   outbox: Outbox;
   storage: AccountStorage;
   clock: Clock;
+}
+
+function setEditTimes(fields: object, editedAt: number): Record<string, number> {
+  return Object.fromEntries(Object.keys(fields).map((field) => [field, editedAt]));
 }
 
 export function createCardSync(options: CardSyncOptions): CardSync {
@@ -102,11 +108,14 @@ export function createCardSync(options: CardSyncOptions): CardSync {
   store.subscribe(deleteReleasedFiles);
 
   const updateDraft: CardSync['updateDraft'] = ({ id, decoration }, decorationChanges) => {
-    const current = drafts.getRecords()[id]?.entity.decoration ?? decoration;
+    const draft = drafts.getRecords()[id]?.entity;
+    const current = draft?.decoration ?? decoration;
+    const editTimes = draft?.editTimes ?? recordEdits(decoration, current, 0);
     drafts.saveDraft({
       id,
       decoration: { ...current, ...decorationChanges },
       updatedAt: 0,
+      editTimes: { ...editTimes, ...recordEdits(current, decorationChanges, 0) },
       isDeletion: false,
     });
   };
@@ -116,6 +125,23 @@ export function createCardSync(options: CardSyncOptions): CardSync {
     drafts.removeEntity(id);
   }
 
+  const postCard: CardSync['postCard'] = (card, decoration) => {
+    const updatedAt = getNextUpdatedAt(card.updatedAt, clock.now());
+    const draft = drafts.getRecords()[card.id]?.entity;
+    const queued = changes.getRecords()[card.id]?.entity;
+    // An edit counts from when it is posted, however long it was a draft.
+    const draftEdits =
+      draft?.editTimes &&
+      recordEdits({ ...draft.decoration, editTimes: draft.editTimes }, decoration, 0);
+    const editTimes = setEditTimes(draftEdits ?? decoration, updatedAt);
+    const queuedEditTimes = queued?.editTimes ?? setEditTimes(queued?.decoration ?? {}, updatedAt);
+    queueChange(card.id, {
+      decoration: applyEdits(queued?.decoration ?? decoration, decoration, editTimes),
+      updatedAt,
+      editTimes: { ...queuedEditTimes, ...editTimes },
+    });
+  };
+
   return {
     store,
     findFileUri: mediaFiles.findFileUri,
@@ -124,8 +150,7 @@ export function createCardSync(options: CardSyncOptions): CardSync {
     saveDraftSelfie: (card, sourceUri) =>
       mediaFiles.saveFile(sourceUri, (selfieMediaId) => updateDraft(card, { selfieMediaId })),
     discardDraft: drafts.removeEntity,
-    postCard: ({ id, updatedAt }, decoration) =>
-      queueChange(id, { decoration, updatedAt: getNextUpdatedAt(updatedAt, clock.now()) }),
+    postCard,
     postStats: (cardId) =>
       changes.getRecords()[cardId] ? drafts.removeEntity(cardId) : queueChange(cardId, {}),
     deleteCard(cardId) {

@@ -1,5 +1,5 @@
 import type { Outbox } from './outbox';
-import type { EntityCollection, EntityKind, Identified } from './types';
+import type { EntityCollection, EntityKind, EntityRecord, Identified } from './types';
 
 export interface Revisioned extends Identified {
   revision: number;
@@ -11,6 +11,8 @@ export interface ReplicaKind<Entity extends Revisioned> extends Omit<
 > {
   /** Resolves the server's copy. `serverCopy` is the latest one seen since the app started. */
   sendEntity: (entity: Entity, serverCopy: Entity | undefined) => Promise<Entity>;
+  /** Returns what to store and queue when `entity` replaces `record`. By default it is `entity`. */
+  prepareSave?: (entity: Entity, record: EntityRecord<Entity> | undefined) => Entity;
   /** Returns a value equal to `serverCopy` that reuses the unchanged parts of `entity`. */
   shareStructure?: (entity: Entity, serverCopy: Entity) => Entity;
 }
@@ -87,7 +89,7 @@ export function createReplica<Entity extends Revisioned>(
     saveEntity(entity) {
       const record = collection.getRecords()[entity.id];
       if (record?.sync.status === 'synced') updateShadowCopy(record.entity);
-      collection.saveEntity(entity);
+      collection.saveEntity(kind.prepareSave?.(entity, record) ?? entity);
     },
     applyServerCopies: (serverCopies) =>
       collection.storeSyncedEntities(serverCopies.flatMap(resolveServerCopy)),

@@ -4,6 +4,7 @@ import {
   type CustomExercise,
   type ExercisePreference,
 } from '@rackmates/core/models/exercises';
+import { editTimesSchema, type Edited } from '@rackmates/core/models/primitives';
 import { splitSchema, type Split } from '@rackmates/core/models/splits';
 import {
   isTombstone,
@@ -11,10 +12,11 @@ import {
   trainingRoutes,
   type Tombstone,
 } from '@rackmates/core/models/training';
+import { recordEdits, type Versioned } from '@rackmates/core/rules/fieldMerge';
 import { z } from 'zod';
 import type { ApiClient } from '../apiClient';
 import type { ReplicaKind } from '../outbox/replica';
-import type { EntityReference } from '../outbox/types';
+import type { EntityRecord, EntityReference } from '../outbox/types';
 
 const CUSTOM_EXERCISE_KIND = 'customExercise';
 
@@ -23,11 +25,25 @@ export function getExerciseReference({ exerciseId }: { exerciseId: string }): En
   return { kind: CUSTOM_EXERCISE_KIND, id: exerciseId };
 }
 
+/** Adds the fields that changed since the last sync, so that the server overwrites no other one. */
+function addEditTimes<Entity extends Versioned>(
+  entity: Entity,
+  record: EntityRecord<Edited<object>> | undefined,
+): Edited<Entity> {
+  const previous = record?.entity ?? {};
+  // The server infers the changes of an entity that was queued without them.
+  const isTracked = !record || record.sync.status === 'synced' || previous.editTimes;
+  return isTracked
+    ? { ...entity, editTimes: recordEdits(previous, entity, entity.updatedAt) }
+    : entity;
+}
+
 export function createCustomExerciseKind({ request }: ApiClient): ReplicaKind<CustomExercise> {
   return {
     name: CUSTOM_EXERCISE_KIND,
     queue: 'training',
-    schema: customExerciseSchema,
+    schema: customExerciseSchema.extend(editTimesSchema.shape),
+    prepareSave: addEditTimes,
     describeEntity: ({ name }) => `Exercise: ${name}`,
     sendEntity: ({ id, ...body }) =>
       request(trainingRoutes.saveCustomExercise, { params: { exerciseId: id }, body }),
@@ -38,7 +54,8 @@ export function createPreferenceKind({ request }: ApiClient): ReplicaKind<Exerci
   return {
     name: 'exercisePreference',
     queue: 'training',
-    schema: exercisePreferenceSchema,
+    schema: exercisePreferenceSchema.extend(editTimesSchema.shape),
+    prepareSave: addEditTimes,
     describeEntity: () => 'Exercise settings',
     listDependencies: ({ id }) => [getExerciseReference({ exerciseId: id })],
     sendEntity: ({ id, ...body }) =>
@@ -50,7 +67,8 @@ export function createSplitKind({ request }: ApiClient): ReplicaKind<Split | Tom
   return {
     name: 'split',
     queue: 'training',
-    schema: z.union([splitSchema, tombstoneSchema]),
+    schema: z.union([splitSchema.extend(editTimesSchema.shape), tombstoneSchema]),
+    prepareSave: (split, record) => (isTombstone(split) ? split : addEditTimes(split, record)),
     describeEntity: (split) => (isTombstone(split) ? 'Deleted split' : `Split: ${split.name}`),
     listDependencies: (split) =>
       isTombstone(split) ? [] : split.days.flatMap(({ items }) => items.map(getExerciseReference)),

@@ -1,6 +1,7 @@
 import { createTombstone } from '@rackmates/core/models/training';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { isIdleWorkout } from '@rackmates/core/rules/autoFinish';
+import { listTickIds } from '@rackmates/core/rules/ticks';
 import { mergeWorkouts } from '@rackmates/core/rules/workoutMerge';
 import type { Replica } from '../outbox/replica';
 import { getSavedWorkout, isAutoFinishRequest, type WorkoutEntity } from './workoutKind';
@@ -14,6 +15,13 @@ export interface WorkoutCommands {
   autoFinishIdleWorkouts: (now: number) => void;
 }
 
+/** A discard or deletion carries what the user saw, so that the server can protect any other set. */
+function createRemoval(workout: Workout): WorkoutEntity {
+  if (workout.status === 'active') return { ...workout, status: 'discarded' };
+  const deletedIds = [...workout.deletedIds, ...listTickIds(workout)];
+  return { ...createTombstone(workout), deletedIds };
+}
+
 export function createWorkoutCommands(workouts: Replica<WorkoutEntity>): WorkoutCommands {
   return {
     saveWorkout(workout) {
@@ -24,11 +32,8 @@ export function createWorkoutCommands(workouts: Replica<WorkoutEntity>): Workout
 
     deleteWorkout(workoutId) {
       const workout = getSavedWorkout(workouts.getRecords()[workoutId]?.entity);
-      // A discard carries the sets that the user saw, so that the server can protect any others.
       workouts.saveEntity(
-        workout?.status === 'active'
-          ? { ...workout, status: 'discarded' }
-          : createTombstone(workout ?? { id: workoutId, revision: 0 }),
+        workout ? createRemoval(workout) : createTombstone({ id: workoutId, revision: 0 }),
       );
     },
 

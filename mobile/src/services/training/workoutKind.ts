@@ -1,12 +1,18 @@
+import { idSchema } from '@rackmates/core/models/primitives';
 import {
   createTombstone,
   isTombstone,
   tombstoneSchema,
   trainingRoutes,
-  type Tombstone,
 } from '@rackmates/core/models/training';
 import { workoutSchema, type Workout } from '@rackmates/core/models/workouts';
-import { extractWorkoutDelta, mergeWorkouts } from '@rackmates/core/rules/workoutMerge';
+import { listTicks } from '@rackmates/core/rules/ticks';
+import {
+  extractWorkoutDelta,
+  mergeWorkouts,
+  shareBlocks,
+} from '@rackmates/core/rules/workoutMerge';
+import { findSet } from '@rackmates/core/rules/workoutProgress';
 import { z } from 'zod';
 import type { ApiClient } from '../apiClient';
 import type { ReplicaKind } from '../outbox/replica';
@@ -22,7 +28,11 @@ const autoFinishRequestSchema = workoutSchema
   .extend({ idleWorkout: workoutSchema });
 type AutoFinishRequest = z.infer<typeof autoFinishRequestSchema>;
 
-export type WorkoutEntity = Workout | AutoFinishRequest | Tombstone;
+/** A queued deletion names what the device had seen, so that the server spares any other tick. */
+const deletionSchema = tombstoneSchema.extend({ deletedIds: z.array(idSchema).optional() });
+type Deletion = z.infer<typeof deletionSchema>;
+
+export type WorkoutEntity = Workout | AutoFinishRequest | Deletion;
 
 export function getWorkoutReference(workoutId: string): EntityReference {
   return { kind: WORKOUT_KIND, id: workoutId };
@@ -43,13 +53,18 @@ export function getSavedWorkout(entity: WorkoutEntity | undefined): Workout | nu
   return workout?.status === 'discarded' ? null : workout;
 }
 
-/** Resolves the server's new copy, or `null` when `serverCopy` is no longer the one that it holds. */
+/** Resolves the server's new copy, or `null` when the server needs the whole workout. */
 async function sendDelta(
   { request }: ApiClient,
   workout: Workout,
   serverCopy: Workout,
 ): Promise<Workout | null> {
   const delta = extractWorkoutDelta(serverCopy, workout);
+  // A conflict is left to the server, which knows from `workout.revision` what this device had seen.
+  const hasConflict = listTicks(delta).some(
+    ({ block, set }) => findSet(workout, set.id)?.block.id !== block.id,
+  );
+  if (hasConflict) return null;
   const response = await request(trainingRoutes.saveWorkoutDelta, {
     params: { workoutId: workout.id },
     body: delta,
@@ -69,12 +84,22 @@ async function sendWorkout(
   return merged ?? apiClient.request(trainingRoutes.saveWorkout, { params, body: workout });
 }
 
+function sendDeletion(
+  { request }: ApiClient,
+  { id, revision, deletedIds }: Deletion,
+): Promise<WorkoutEntity> {
+  const params = { workoutId: id };
+  return deletedIds
+    ? request(trainingRoutes.saveWorkoutDeletion, { params, body: { revision, deletedIds } })
+    : request(trainingRoutes.deleteWorkout, { params, query: { revision: revision || undefined } });
+}
+
 export function createWorkoutKind(apiClient: ApiClient): ReplicaKind<WorkoutEntity> {
   const { request } = apiClient;
   return {
     name: WORKOUT_KIND,
     queue: 'training',
-    schema: z.union([workoutSchema, autoFinishRequestSchema, tombstoneSchema]),
+    schema: z.union([workoutSchema, autoFinishRequestSchema, deletionSchema]),
     describeEntity(entity) {
       const workout = getSavedWorkout(entity);
       return workout ? `Workout: ${workout.name}` : 'Deleted workout';
@@ -82,7 +107,7 @@ export function createWorkoutKind(apiClient: ApiClient): ReplicaKind<WorkoutEnti
     listDependencies: (entity) => unwrapWorkout(entity)?.blocks.map(getExerciseReference) ?? [],
     sendEntity(entity, serverCopy) {
       const params = { workoutId: entity.id };
-      if (isTombstone(entity)) return request(trainingRoutes.deleteWorkout, { params });
+      if (isTombstone(entity)) return sendDeletion(apiClient, entity);
       return isAutoFinishRequest(entity)
         ? request(trainingRoutes.autoFinishWorkout, { params, body: entity.idleWorkout })
         : sendWorkout(apiClient, entity, getSavedWorkout(serverCopy));
@@ -91,8 +116,7 @@ export function createWorkoutKind(apiClient: ApiClient): ReplicaKind<WorkoutEnti
       const [localWorkout, serverWorkout] = [entity, serverCopy].map(getSavedWorkout);
       if (!serverWorkout) return createTombstone(serverCopy);
       if (!localWorkout) return serverWorkout;
-      // The server's copy includes every local change, so the merge differs in identity only.
-      return { ...serverWorkout, blocks: mergeWorkouts(localWorkout, serverWorkout).blocks };
+      return { ...serverWorkout, blocks: shareBlocks(localWorkout.blocks, serverWorkout.blocks) };
     },
   };
 }

@@ -13,6 +13,7 @@ import drops from './migrations/0008_drops';
 import challenges from './migrations/0009_challenges';
 import imports from './migrations/0010_imports';
 import abuseReports from './migrations/0011_abuse_reports';
+import mergeState from './migrations/0012_merge_state';
 import posts from './migrations/0013_posts';
 import isolation from './migrations/0016_isolation';
 import reportRetention from './migrations/0017_report_retention';
@@ -31,6 +32,7 @@ const STATEMENTS_BY_MIGRATION_NAME: Record<string, string> = {
   '0009_challenges': challenges,
   '0010_imports': imports,
   '0011_abuse_reports': abuseReports,
+  '0012_merge_state': mergeState,
   '0013_posts': posts,
   '0016_isolation': isolation,
   '0017_report_retention': reportRetention,

@@ -1,5 +1,11 @@
 import { EMPTY_DECORATION, type CardInput } from '@rackmates/core/models/cards';
 import type { Transaction } from '../../infrastructure/database/transaction';
+import {
+  deleteFieldChanges,
+  listFieldChanges,
+  mergeLoggedCopy,
+  type LogKey,
+} from '../fieldChangeLogs';
 import type { MediaService } from '../media/service';
 import type { MessagesService, PostDraft } from '../messages/service';
 import { loadCardContentBuilder, type CardReaderDependencies } from './cardReader';
@@ -27,6 +33,39 @@ interface CardWriter {
     cards: readonly StoredCard[],
   ) => Promise<void>;
   deleteCard: (transaction: Transaction, card: StoredCard) => Promise<StoredCard>;
+}
+
+function getLogKey({ userId, id }: StoredCard): LogKey {
+  return { userId, entityKind: 'card', entityId: id };
+}
+
+/** A selfie that the card no longer has dates a copy that names no revision. */
+async function findSelfieRevision(
+  { database }: Transaction,
+  card: StoredCard,
+  selfieMediaId: string | null,
+): Promise<number | undefined> {
+  if (selfieMediaId === null || selfieMediaId === card.decoration.selfieMediaId) return undefined;
+  const changes = await listFieldChanges(database, getLogKey(card));
+  return changes.findLast(({ previousValue }) => previousValue === selfieMediaId)?.baseRevision;
+}
+
+/** Returns the changes to `card`, or `null` when it already has everything in `input`. */
+async function mergeDecoration(
+  transaction: Transaction,
+  card: StoredCard,
+  { decoration: edited, ...input }: CardInput,
+): Promise<Partial<StoredCard> | null> {
+  if (!edited) return null;
+  const revision =
+    input.revision ?? (await findSelfieRevision(transaction, card, edited.selfieMediaId)) ?? 0;
+  const stored = { ...card.decoration, updatedAt: card.updatedAt, revision: card.revision };
+  const copy = { ...edited, ...input, revision };
+  const merged = await mergeLoggedCopy(transaction.database, getLogKey(card), stored, copy);
+  if (merged === stored) return null;
+  const { updatedAt, revision: _, ...decoration } = merged;
+  // A story image shows the old decoration, which the author may have removed on purpose.
+  return { decoration, updatedAt, storyMediaId: null };
 }
 
 export function createCardWriter(dependencies: CardWriterDependencies): CardWriter {
@@ -94,12 +133,9 @@ export function createCardWriter(dependencies: CardWriterDependencies): CardWrit
     refreshPosts,
 
     async postCard(transaction, card, input) {
-      // A story image shows the old decoration, which the author may have removed on purpose.
-      const edit =
-        input?.decoration && input.updatedAt > card.updatedAt
-          ? { decoration: input.decoration, updatedAt: input.updatedAt, storyMediaId: null }
-          : null;
-      if (card.status === 'deleted' || (card.status === 'posted' && !edit)) return card;
+      if (card.status === 'deleted') return card;
+      const edit = input && (await mergeDecoration(transaction, card, input));
+      if (card.status === 'posted' && !edit) return card;
       const postedCard = await saveCard(transaction, card, { ...edit, status: 'posted' });
       // An edit does not send an old card to a crew that the author joined since.
       await (card.status === 'draft'
@@ -112,6 +148,7 @@ export function createCardWriter(dependencies: CardWriterDependencies): CardWrit
       if (card.status === 'deleted') return card;
       await messages.deletePosts(transaction, [{ kind: 'card', refId: card.id, refKey: '' }]);
       await notifyReaders(transaction, card.userId, [card]);
+      await deleteFieldChanges(transaction.database, getLogKey(card));
       return saveCard(transaction, card, {
         status: 'deleted',
         decoration: EMPTY_DECORATION,

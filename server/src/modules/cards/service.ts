@@ -97,14 +97,15 @@ export function createCardsService(dependencies: CardsDependencies): CardsServic
       }
     },
 
-    async applyWorkoutChange(transaction, { user, workoutId, previous, current, isAutoFinished }) {
-      if (previous) {
-        const [card] = await repository.listCards(transaction.database, [workoutId]);
-        if (!card) return;
-        await (current
+    async applyWorkoutChange(transaction, change) {
+      const { user, workoutId, previous, current, isAutoFinished, isDeletion } = change;
+      // A workout that an unseen tick brings back still has its deleted card.
+      const [card] = await repository.listCards(transaction.database, [workoutId]);
+      if (card) {
+        await (current && !isDeletion
           ? writer.refreshPosts(transaction, user.id, [card])
           : writer.deleteCard(transaction, card));
-      } else if (current?.importId === null) {
+      } else if (!previous && current?.importId === null) {
         const draft = await repository.insertDraft(transaction.database, {
           id: workoutId,
           userId: user.id,

@@ -3,9 +3,11 @@ import { getExerciseNameKey } from '@rackmates/core/import/exerciseMatching';
 import { ApiError } from '@rackmates/core/models/errors';
 import type { CustomExercise, CustomExerciseDraft } from '@rackmates/core/models/exercises';
 import { MAX_CUSTOM_EXERCISES } from '@rackmates/core/models/limits';
+import type { Edited } from '@rackmates/core/models/primitives';
 import { getNextUpdatedAt } from '@rackmates/core/rules/timestamps';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import { createNotFoundError } from '../errors';
+import { mergeLoggedCopy } from '../fieldChangeLogs';
 import * as repository from './repository';
 
 async function writeExercises(
@@ -32,11 +34,13 @@ function setArchived(exercise: CustomExercise, isArchived: boolean, now: number)
 export async function saveCustomExercise(
   transaction: Transaction,
   userId: string,
-  exercise: CustomExercise,
+  copy: Edited<CustomExercise>,
 ): Promise<CustomExercise> {
   const { database } = transaction;
-  const [stored] = await repository.listCustomExercises(database, userId, [exercise.id]);
-  if (stored && stored.updatedAt >= exercise.updatedAt) return stored;
+  const [stored] = await repository.listCustomExercises(database, userId, [copy.id]);
+  const logKey = { userId, entityKind: 'customExercise', entityId: copy.id } as const;
+  const exercise = await mergeLoggedCopy(database, logKey, stored, copy);
+  if (exercise === stored) return stored;
   // The tracking type decides what the numbers of past sets mean, so it is fixed once there are any.
   const isPerformed = stored && (await repository.hasPerformance(database, userId, stored.id));
   const { trackingType } = isPerformed ? stored : exercise;

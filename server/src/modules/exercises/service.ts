@@ -12,6 +12,7 @@ import type { Database } from '../../infrastructure/database/database';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import { createAccountDeletedError } from '../../infrastructure/http/session';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
+import { mergeLoggedCopy } from '../fieldChangeLogs';
 import * as customExercises from './customExercises';
 import * as repository from './repository';
 
@@ -101,8 +102,14 @@ export function createExercisesService({
         assertClientTimestamp('updatedAt', preference.updatedAt, clock.now());
         await loadExerciseLookup(database, userId, [preference.id]);
         const stored = await repository.findPreference(database, userId, preference.id);
-        if (stored && stored.updatedAt >= preference.updatedAt) return stored;
-        const written = { ...preference, revision: (stored?.revision ?? 0) + 1 };
+        const logKey = {
+          userId,
+          entityKind: 'exercisePreference',
+          entityId: preference.id,
+        } as const;
+        const merged = await mergeLoggedCopy(database, logKey, stored, preference);
+        if (merged === stored) return stored;
+        const written = { ...merged, revision: (stored?.revision ?? 0) + 1 };
         await repository.upsertPreference(database, userId, written);
         transaction.emitEvent([userId], 'exercise-preference:update', written);
         return written;

@@ -1,5 +1,6 @@
 import { ApiError } from '@rackmates/core/models/errors';
 import { MAX_SPLITS_PER_USER } from '@rackmates/core/models/limits';
+import type { Edited } from '@rackmates/core/models/primitives';
 import type { Split } from '@rackmates/core/models/splits';
 import {
   createTombstone,
@@ -7,18 +8,20 @@ import {
   type SplitsSnapshot,
   type Tombstone,
 } from '@rackmates/core/models/training';
+import { repairMergedSplit } from '@rackmates/core/rules/splitMerge';
 import { assertValidSplit } from '@rackmates/core/rules/trainingValidation';
 import type { Database } from '../../infrastructure/database/database';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import { createNotFoundError } from '../errors';
 import type { ExercisesService } from '../exercises/service';
+import { deleteFieldChanges, mergeLoggedCopy, type LogKey } from '../fieldChangeLogs';
 import type { UsersService } from '../users/service';
 import * as repository from './repository';
 
 export interface SplitsService {
-  /** Returns what is stored afterwards: `split`, a newer version, or the tombstone. */
-  saveSplit: (userId: string, split: Split) => Promise<Split | Tombstone>;
+  /** Returns what is stored afterwards: the merged split, or the tombstone. */
+  saveSplit: (userId: string, split: Edited<Split>) => Promise<Split | Tombstone>;
   /** Also succeeds for an id that has not arrived yet, whose later arrival it then ignores. */
   deleteSplit: (userId: string, splitId: string) => Promise<Tombstone>;
   getSnapshot: (database: Database, userId: string) => Promise<SplitsSnapshot>;
@@ -27,6 +30,10 @@ export interface SplitsService {
 interface SplitsDependencies extends Pick<Infrastructure, 'clock' | 'runTransaction'> {
   exercises: Pick<ExercisesService, 'loadExerciseLookup'>;
   users: Pick<UsersService, 'lockUser'>;
+}
+
+function getLogKey(userId: string, splitId: string): LogKey {
+  return { userId, entityKind: 'split', entityId: splitId };
 }
 
 async function writeSplit<Entity extends Split | Tombstone>(
@@ -56,10 +63,19 @@ export function createSplitsService(dependencies: SplitsDependencies): SplitsSer
         await users.lockUser(transaction, userId);
         assertValidSplit(split, clock.now());
         const stored = await repository.findSplit(transaction.database, userId, split.id);
-        if (stored && (isTombstone(stored) || stored.updatedAt >= split.updatedAt)) return stored;
-        const exerciseIds = split.days.flatMap(({ items }) => items.map((item) => item.exerciseId));
+        if (stored && isTombstone(stored)) return stored;
+        const logKey = getLogKey(userId, split.id);
+        const merged = await mergeLoggedCopy(transaction.database, logKey, stored, split);
+        if (merged === stored) return stored;
+        const exerciseIds = merged.days.flatMap(({ items }) =>
+          items.map((item) => item.exerciseId),
+        );
         await exercises.loadExerciseLookup(transaction.database, userId, exerciseIds);
-        return writeSplit(transaction, userId, split);
+        return writeSplit(
+          transaction,
+          userId,
+          stored ? repairMergedSplit(merged, [stored, split]) : merged,
+        );
       }),
 
     deleteSplit: (userId, splitId) =>
@@ -67,6 +83,7 @@ export function createSplitsService(dependencies: SplitsDependencies): SplitsSer
         await users.lockUser(transaction, userId);
         const stored = await repository.findSplit(transaction.database, userId, splitId);
         if (stored && isTombstone(stored)) return stored;
+        await deleteFieldChanges(transaction.database, getLogKey(userId, splitId));
         return writeSplit(transaction, userId, createTombstone({ id: splitId, revision: 0 }));
       }),
 

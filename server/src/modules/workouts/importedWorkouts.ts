@@ -4,7 +4,7 @@ import {
   assertWorkoutLimits,
   assertWorkoutTimestamps,
 } from '@rackmates/core/rules/trainingValidation';
-import { applyDeletion } from '@rackmates/core/rules/workoutReconciliation';
+import { createEmptiedWorkout } from '@rackmates/core/rules/workoutRemoval';
 import { listExerciseIds } from '@rackmates/core/rules/workoutStats';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
@@ -78,9 +78,9 @@ export function createImportedWorkouts(
     async deleteImportedWorkouts(transaction, userId, importId) {
       const { database } = transaction;
       const revision = await publishHistoryChange(transaction, userId);
-      const deleted = applyDeletion(undefined, importId);
-      // A tombstone that keeps its importId is final.
-      const tombstone = { ...deleted, workout: { ...deleted.workout, importId, revision } };
+      // Without a record of what was seen, the tombstone ignores every later copy.
+      const emptied = createEmptiedWorkout({ id: importId, importId });
+      const tombstone = { ...emptied, workout: { ...emptied.workout, revision } };
       const getExercise = await exercises.loadExerciseLookup(database, userId, []);
       const row = buildWorkoutRow(userId, tombstone, getExercise);
       await repository.replaceImportedWorkouts(database, row);

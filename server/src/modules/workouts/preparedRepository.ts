@@ -1,7 +1,7 @@
-import type { Workout } from '@rackmates/core/models/workouts';
+import type { StoredWorkout } from '@rackmates/core/rules/workoutRemoval';
 import type { Pool } from 'pg';
 import { CREW_MATE_IDS_SQL, type Recipients } from './repository';
-import { mapWorkoutRow, type WorkoutRow } from './rows';
+import { mapStoredWorkoutRow, type WorkoutRow } from './rows';
 
 // Every tick runs these two statements. They are prepared, since building and planning them would
 // cost as much as running them.
@@ -29,7 +29,8 @@ const ACCESS_BY_FIELD: Record<keyof WorkoutRow, 'update' | 'select' | 'none'> = 
   weekStart: 'update',
   doneSetCount: 'update',
   volumeKg: 'update',
-  isAutoClosed: 'none',
+  tickLog: 'update',
+  isAutoClosed: 'select',
   isCounted: 'none',
 };
 const FIELDS = Object.keys(ACCESS_BY_FIELD) as (keyof WorkoutRow)[];
@@ -55,9 +56,9 @@ export async function findWorkout(
   pool: Pool,
   userId: string,
   workoutId: string,
-): Promise<Workout | undefined> {
+): Promise<StoredWorkout | undefined> {
   const { rows } = await pool.query<WorkoutRow>({ ...SELECT_STATEMENT, values: [workoutId] });
-  return rows.filter((row) => row.userId === userId).map(mapWorkoutRow)[0];
+  return rows.filter((row) => row.userId === userId).map(mapStoredWorkoutRow)[0];
 }
 
 /** Updates an active workout. Returns `undefined` when its revision is not `expectedRevision`. */

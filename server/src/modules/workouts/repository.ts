@@ -1,8 +1,8 @@
-import type { StoredWorkout } from '@rackmates/core/rules/workoutReconciliation';
+import type { StoredWorkout } from '@rackmates/core/rules/workoutRemoval';
 import { sql, type InsertObject } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import type { DB } from '../../infrastructure/database/schema';
-import { mapWorkoutRow, type WorkoutRow } from './rows';
+import { mapStoredWorkoutRow, type WorkoutRow } from './rows';
 
 /** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
 const MAX_ROWS_PER_INSERT = 2000;
@@ -30,7 +30,7 @@ export async function lockWorkout(
     .where('userId', '=', userId)
     .forNoKeyUpdate()
     .executeTakeFirst();
-  return row && { workout: mapWorkoutRow(row), isAutoClosed: row.isAutoClosed };
+  return row && mapStoredWorkoutRow(row);
 }
 
 /** Returns `undefined`, and writes nothing, when another user owns the id. */

@@ -23,8 +23,11 @@ export function registerWorkoutsRoutes(
   addRoute(trainingRoutes.autoFinishWorkout, ({ userId, params, body }) =>
     workouts.autoFinishWorkout(userId, { ...body, id: params.workoutId }),
   );
-  addRoute(trainingRoutes.deleteWorkout, ({ userId, params }) =>
-    workouts.deleteWorkout(userId, params.workoutId),
+  addRoute(trainingRoutes.deleteWorkout, ({ userId, params, query }) =>
+    workouts.deleteWorkout(userId, params.workoutId, query),
+  );
+  addRoute(trainingRoutes.saveWorkoutDeletion, ({ userId, params, body }) =>
+    workouts.deleteWorkout(userId, params.workoutId, body),
   );
   addRoute(trainingRoutes.saveCustomExercise, ({ userId, params, body }) =>
     workouts.saveCustomExercise(userId, { ...body, id: params.exerciseId }),

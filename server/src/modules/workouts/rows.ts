@@ -3,7 +3,7 @@ import type { Workout, WorkoutBlock } from '@rackmates/core/models/workouts';
 import { getLocalDate, getWeekStart } from '@rackmates/core/rules/calendar';
 import { listPerformances } from '@rackmates/core/rules/lastTime';
 import { getBestRecordValues, getMaxRepsAtWeight } from '@rackmates/core/rules/recordValues';
-import type { StoredWorkout } from '@rackmates/core/rules/workoutReconciliation';
+import type { StoredWorkout } from '@rackmates/core/rules/workoutRemoval';
 import {
   computeVolumeKg,
   countDoneSets,
@@ -37,9 +37,14 @@ export function mapWorkoutRow(row: WorkoutRow): Workout {
   };
 }
 
+export function mapStoredWorkoutRow(row: WorkoutRow): StoredWorkout {
+  const tickLog = row.tickLog as Pick<StoredWorkout, 'receipts' | 'removal'>;
+  return { ...tickLog, workout: mapWorkoutRow(row), isAutoClosed: row.isAutoClosed };
+}
+
 export function buildWorkoutRow(
   userId: string,
-  { workout, isAutoClosed }: StoredWorkout,
+  { workout, isAutoClosed, ...tickLog }: StoredWorkout,
   getExercise: ExerciseLookup,
 ): WorkoutRow {
   const { startedAt, endedAt, timeZone } = workout;
@@ -52,6 +57,7 @@ export function buildWorkoutRow(
     lastActivityAt: new Date(workout.lastActivityAt),
     updatedAt: new Date(workout.updatedAt),
     blocks: JSON.stringify(workout.blocks),
+    tickLog: JSON.stringify(tickLog),
     localDate: getLocalDate(startedAt, timeZone),
     weekStart: getWeekStart(startedAt, timeZone),
     isCounted: isCountedWorkout(workout),

@@ -5,16 +5,16 @@ import {
   type HistorySnapshot,
   type Tombstone,
   type TrainingBootstrap,
+  type WorkoutDeletion,
 } from '@rackmates/core/models/training';
 import type { User } from '@rackmates/core/models/users';
 import type { Workout } from '@rackmates/core/models/workouts';
-import { assertWorkoutTimestamps } from '@rackmates/core/rules/trainingValidation';
 import {
-  applyAutoFinish,
-  applyClientCopy,
-  applyDeletion,
-  type StoredWorkout,
-} from '@rackmates/core/rules/workoutReconciliation';
+  assertCopyLimits,
+  assertWorkoutTimestamps,
+} from '@rackmates/core/rules/trainingValidation';
+import { applyAutoFinish, applyClientCopy } from '@rackmates/core/rules/workoutReconciliation';
+import { applyDeletion, type StoredWorkout } from '@rackmates/core/rules/workoutRemoval';
 import type { Database } from '../../infrastructure/database/database';
 import { runInSnapshot } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
@@ -38,8 +38,15 @@ export interface WorkoutsService extends ImportedWorkouts {
   saveWorkoutDelta: (userId: string, delta: Workout) => Promise<number | null>;
   /** As `saveWorkout`, and finishes or discards the result if it is idle by the server's clock. */
   autoFinishWorkout: (userId: string, workout: Workout) => Promise<Workout>;
-  /** Also succeeds for an id that has not arrived yet, whose later arrival it then ignores. */
-  deleteWorkout: (userId: string, workoutId: string) => Promise<Tombstone>;
+  /**
+   * Returns the tombstone, or the workout with the done sets that `deletion` had not seen. Also
+   * succeeds for an id that has not arrived yet, whose later arrival it then ignores.
+   */
+  deleteWorkout: (
+    userId: string,
+    workoutId: string,
+    deletion?: WorkoutDeletion,
+  ) => Promise<Tombstone | Workout>;
   /** A new name also reaches the posts about the exercise's workouts. */
   saveCustomExercise: (userId: string, exercise: CustomExercise) => Promise<CustomExercise>;
   listWorkoutChanges: (userId: string, query: ChangeQuery) => Promise<WorkoutChangePage>;
@@ -60,6 +67,7 @@ export function createWorkoutsService(dependencies: WorkoutsDependencies): Worko
   const { clock, database, exercises, pool, splits } = dependencies;
 
   function mergeValidCopy(stored: StoredWorkout | undefined, copy: Workout): StoredWorkout {
+    assertCopyLimits(copy, stored?.workout);
     const merged = applyClientCopy(stored, copy);
     // The timestamps of a discarded copy matter only if the workout survives the discard.
     assertWorkoutTimestamps(copy.status === 'discarded' ? merged.workout : copy, clock.now());
@@ -77,7 +85,7 @@ export function createWorkoutsService(dependencies: WorkoutsDependencies): Worko
     deleteUserWorkouts,
 
     async getWorkout(userId, workoutId) {
-      const workout = await preparedRepository.findWorkout(pool, userId, workoutId);
+      const workout = (await preparedRepository.findWorkout(pool, userId, workoutId))?.workout;
       if (workout && workout.status !== 'discarded') return workout;
       throw createNotFoundError('workoutId', workoutId);
     },
@@ -95,10 +103,16 @@ export function createWorkoutsService(dependencies: WorkoutsDependencies): Worko
         applyAutoFinish(mergeValidCopy(stored, workout), clock.now()),
       ),
 
-    deleteWorkout: (userId, workoutId) =>
-      writeWorkout(dependencies, userId, workoutId, (stored) =>
-        applyDeletion(stored, workoutId),
-      ).then(createTombstone),
+    async deleteWorkout(userId, workoutId, deletion) {
+      const workout = await writeWorkout(
+        dependencies,
+        userId,
+        workoutId,
+        (stored) => applyDeletion(stored, workoutId, deletion),
+        { isDeletion: true },
+      );
+      return workout.status === 'discarded' ? createTombstone(workout) : workout;
+    },
 
     saveCustomExercise: (userId, exercise) => writeCustomExercise(dependencies, userId, exercise),
     listWorkoutChanges: (userId, query) =>

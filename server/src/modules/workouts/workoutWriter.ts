@@ -1,7 +1,9 @@
+import { MERGED_WORKOUT_LIMIT_FACTOR } from '@rackmates/core/models/limits';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { createTombstone } from '@rackmates/core/models/training';
 import { assertWorkoutLimits } from '@rackmates/core/rules/trainingValidation';
-import { applyClientCopy, type StoredWorkout } from '@rackmates/core/rules/workoutReconciliation';
+import { applyClientDelta, assignRevision } from '@rackmates/core/rules/workoutReconciliation';
+import type { StoredWorkout } from '@rackmates/core/rules/workoutRemoval';
 import { listExerciseIds } from '@rackmates/core/rules/workoutStats';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
@@ -43,23 +45,26 @@ export function writeWorkout(
   userId: string,
   workoutId: string,
   updateWorkout: UpdateWorkout,
+  { isDeletion = false } = {},
 ): Promise<Workout> {
   const { exercises, liveWorkouts, memberships, runTransaction, users } = dependencies;
   return runTransaction(async (transaction) => {
     const { database, emitEvent } = transaction;
     const user = await users.lockUser(transaction, userId);
     const stored = await repository.lockWorkout(database, userId, workoutId);
-    const { workout: updated, isAutoClosed } = updateWorkout(stored);
-    if (updated === stored?.workout) return updated;
-    assertWorkoutLimits(updated);
+    const next = updateWorkout(stored);
+    const { workout: updated, isAutoClosed } = next;
+    if (next === stored) return updated;
+    assertWorkoutLimits(updated, MERGED_WORKOUT_LIMIT_FACTOR);
 
     const previous = findFinishedVersion(stored?.workout);
     const exerciseIds = listExerciseIds(previous ? [previous, updated] : [updated]);
     const getExercise = await exercises.loadExerciseLookup(database, userId, exerciseIds);
     const storedRevision = stored?.workout.revision;
     const revision = await repository.advanceHistoryRevision(database, userId, storedRevision);
-    const workout = { ...updated, revision };
-    const row = buildWorkoutRow(userId, { workout, isAutoClosed }, getExercise);
+    const written = assignRevision(stored, next, revision);
+    const { workout } = written;
+    const row = buildWorkoutRow(userId, written, getExercise);
     const recipients = await repository.upsertWorkout(database, row);
     if (!recipients) throw createNotFoundError('workoutId', workoutId);
     notifyOwner(emitEvent, userId, workout);
@@ -69,7 +74,7 @@ export function writeWorkout(
       const crewIds = await memberships.lockUserCrews(transaction, userId);
       const isAutoFinished = isAutoClosed;
       const change = { user, crewIds, workoutId, previous, current, getExercise, isAutoFinished };
-      await propagateWorkoutChange(dependencies, transaction, change);
+      await propagateWorkoutChange(dependencies, transaction, { ...change, isDeletion });
       emitEvent([userId], 'history:update', { revision });
     }
     if (workout.status === 'active' || stored?.workout.status === 'active') {
@@ -90,16 +95,18 @@ export async function writeWorkoutDelta(
 ): Promise<number | null> {
   const stored = await preparedRepository.findWorkout(pool, userId, delta.id);
   if (!stored) throw createNotFoundError('workoutId', delta.id);
-  const { status, revision } = stored;
-  if (status !== 'active' || delta.status !== 'active' || revision !== delta.revision) return null;
-  const { workout: merged } = applyClientCopy({ workout: stored, isAutoClosed: false }, delta);
+  assertWorkoutLimits(delta, MERGED_WORKOUT_LIMIT_FACTOR);
+  const { revision } = stored.workout;
+  const merged = applyClientDelta(stored, delta);
+  if (!merged) return null;
   if (merged === stored) return revision;
-  assertWorkoutLimits(merged);
+  assertWorkoutLimits(merged.workout);
 
-  const workout = { ...merged, revision: revision + 1 };
+  const written = assignRevision(stored, merged, revision + 1);
+  const { workout } = written;
   const exerciseIds = listExerciseIds([workout]);
   const getExercise = await exercises.loadExerciseLookup(database, userId, exerciseIds);
-  const row = buildWorkoutRow(userId, { workout, isAutoClosed: false }, getExercise);
+  const row = buildWorkoutRow(userId, written, getExercise);
   const recipients = await preparedRepository.updateWorkout(pool, row, revision);
   if (!recipients) return null;
   notifyOwner(realtime.emitEvent, userId, workout);

@@ -2,6 +2,8 @@ import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
 import { trainingRoutes, type HistorySnapshot } from '@rackmates/core/models/training';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
+import { deleteBlock } from '@rackmates/core/rules/editing/blocks';
+import { finishWorkout } from '@rackmates/core/rules/editing/workouts';
 import { countDoneSets, getDurationSec } from '@rackmates/core/rules/workoutStats';
 import { TEST_START_TIME } from '../../../../../test/factories/time';
 import {
@@ -105,6 +107,57 @@ test('a lost response is retried and creates no second workout or revision', asy
 
   expect(device.listItems()).toEqual([]);
   expect(server.listWorkouts()).toEqual([{ ...workout, revision: 1 }]);
+});
+
+test('an offline tick survives the deletion of its exercise, and both devices show it', async () => {
+  const [phone, tablet] = [await startDevice(), await startDevice()];
+  const { id, blocks } = await phone.syncWorkout(buildActiveWorkout());
+  phone.connection.isOnline = false;
+  phone.tickSet(id, 0);
+  await tablet.syncWorkout(deleteBlock(tablet.getWorkout(id), blocks[0]!.id));
+
+  phone.connection.isOnline = true;
+  phone.applyHistory(server.getHistorySnapshot());
+  await jest.runAllTimersAsync();
+
+  expect(phone.getWorkout(id).blocks[0]).toMatchObject({
+    exerciseId: 'bench-press',
+    sets: [{ done: true }],
+  });
+  expect(tablet.getWorkout(id)).toEqual(phone.getWorkout(id));
+});
+
+test('a workout finished offline returns to the device that discarded its empty copy', async () => {
+  const [phone, tablet] = [await startDevice(), await startDevice()];
+  const { id } = await phone.syncWorkout(buildActiveWorkout());
+  phone.connection.isOnline = false;
+  phone.tickSet(id, 0);
+  phone.saveWorkout(finishWorkout(phone.getWorkout(id), getNow(), getNow()));
+  tablet.deleteWorkout(id);
+  await runScheduledSends();
+
+  phone.connection.isOnline = true;
+  phone.applyHistory(server.getHistorySnapshot());
+  await jest.runAllTimersAsync();
+
+  expect([tablet.getWorkout(id).status, countDoneSets(tablet.getWorkout(id))]).toEqual([
+    'finished',
+    1,
+  ]);
+  expect(phone.getWorkout(id)).toEqual(tablet.getWorkout(id));
+});
+
+test("a deletion removes the device's own tick although its response was lost", async () => {
+  const device = await startDevice();
+  const { id } = await device.syncWorkout(buildActiveWorkout());
+  jest
+    .spyOn(device.connection, 'interceptResponse')
+    .mockRejectedValueOnce(new NetworkError('lost'));
+  device.tickSet(id, 0);
+  await device.syncWorkout(finishWorkout(device.getWorkout(id), getNow(), getNow()));
+  device.deleteWorkout(id);
+  await jest.runAllTimersAsync();
+  expect(server.listWorkouts()).toEqual([]);
 });
 
 test('two devices that each started a workout offline both keep their sets', async () => {

@@ -110,6 +110,18 @@ test('undo restores the earlier state and refuses a late batch', async () => {
   expect((await importHistory(user, CSV_TEXT)).workoutCount).toBe(4);
 });
 
+test('undo wins over sets that another device added, also to a workout deleted before', async () => {
+  const user = await server.createUser();
+  const { id } = await importHistory(user, CSV_TEXT);
+  const workouts = await listWorkouts(user);
+  await deleteWorkout(user, workouts[0]!.id);
+  await undoImport(user, id);
+  for (const workout of workouts) {
+    await saveWorkout(user, { ...workout, blocks: buildWorkout().blocks });
+  }
+  expect(await listWorkouts(user)).toEqual([]);
+});
+
 test('undo keeps a custom exercise that a split uses', async () => {
   const user = await server.createUser();
   const { id } = await importHistory(user, CSV_TEXT);
@@ -190,5 +202,10 @@ test("the JSON export has a section per table of user data, and no credential or
   const omittedTables = rows
     .map(({ name }) => name)
     .filter((name) => !sectionNames.includes(name.replaceAll('_', '')));
-  expect(omittedTables).toEqual(['history_revisions', 'history_summaries', 'sessions']);
+  expect(omittedTables).toEqual([
+    'field_change_logs',
+    'history_revisions',
+    'history_summaries',
+    'sessions',
+  ]);
 });

@@ -93,5 +93,5 @@ test('a late active copy undoes neither an edit of the duration nor a deletion',
   await saveWorkout(user, { ...finished, endedAt, updatedAt: server.clock.now() });
   expect((await saveWorkout(user, activeCopy)).endedAt).toBe(endedAt);
   await deleteWorkout(user, finished.id);
-  expect((await saveWorkout(user, tickSet(activeCopy, 1, '18:50'))).status).toBe('discarded');
+  expect((await saveWorkout(user, activeCopy)).status).toBe('discarded');
 });

@@ -1,0 +1,105 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { buildSplit, buildSplitDay } from '../../../../test/factories/training';
+import type { Edited } from '../../models/primitives';
+import type { Split, SplitItem } from '../../models/splits';
+import { mergeFields, recordEdits, type FieldChange } from '../fieldMerge';
+import { updateDayItems } from '../splitEditing';
+import { repairMergedSplit } from '../splitMerge';
+
+type Edit = (split: Split) => Partial<Split>;
+
+const PUSH_DAY = buildSplitDay('Push', ['bench-press', 'dip']);
+const PULL_DAY = buildSplitDay('Pull', ['pull-up', 'barbell-row']);
+const LEG_DAY = buildSplitDay('Legs');
+const BASE = buildSplit({ revision: 1, days: [PUSH_DAY, PULL_DAY] });
+
+function editFirstItem(changes: Partial<SplitItem>): Edit {
+  return ({ days }) => ({
+    days: updateDayItems(days, PUSH_DAY.id, ([item, ...items]) => [
+      { ...item!, ...changes },
+      ...items,
+    ]),
+  });
+}
+
+const addDay: Edit = ({ days }) => ({ days: [...days, LEG_DAY] });
+const INDEPENDENT_EDITS: Edit[] = [
+  () => ({ name: 'Renamed' }),
+  () => ({ activatedAt: 9 }),
+  addDay,
+  editFirstItem({ sets: 5 }),
+  editFirstItem({ reps: 3 }),
+  ({ days }) => ({ days: updateDayItems(days, PUSH_DAY.id, (items) => items.slice(0, 1)) }),
+  ({ days }) => ({ days: updateDayItems(days, PULL_DAY.id, (items) => [...items].reverse()) }),
+];
+
+function applyEdit(split: Edited<Split>, edit: Edit, updatedAt: number): Edited<Split> {
+  const edited = { ...split, ...edit(split), updatedAt };
+  return { ...edited, editTimes: recordEdits(split, edited, updatedAt) };
+}
+
+function receiveCopies(copies: Edited<Split>[], base = BASE): Split {
+  let [stored, log]: [Split, FieldChange[]] = [base, []];
+  for (const copy of copies) {
+    const result = mergeFields(stored, log, copy);
+    if (result.entity !== stored) stored = { ...result.entity, revision: stored.revision + 1 };
+    log = result.log;
+  }
+  return stored;
+}
+
+const getContent = ({ name, days, activatedAt }: Split) => ({ name, days, activatedAt });
+
+describe.each<[string, (copy: Edited<Split>) => Edited<Split>]>([
+  ['editTimes', (copy) => copy],
+  ['a revision only', (copy) => ({ ...copy, editTimes: undefined })],
+])('copies with %s', (_, serializeCopy) => {
+  test('keep every independent edit of three devices, in any order and with retries', () => {
+    const property = fc.property(
+      fc.shuffledSubarray(INDEPENDENT_EDITS),
+      fc.shuffledSubarray([0, 0, 1, 1, 2, 2], { minLength: 6 }),
+      (edits, arrivalOrder) => {
+        const copies: Edited<Split>[] = [BASE, BASE, BASE];
+        let expected = BASE;
+        for (const [index, edit] of edits.entries()) {
+          copies[index % 3] = applyEdit(copies[index % 3]!, edit, 10 * (index + 1));
+          expected = { ...expected, ...edit(expected) };
+        }
+        const merged = receiveCopies(arrivalOrder.map((index) => serializeCopy(copies[index]!)));
+        expect(getContent(merged)).toEqual(getContent(expected));
+        expect(merged.revision).toBe(1 + Math.min(3, edits.length));
+      },
+    );
+    fc.assert(property, { seed: 20_270_108, numRuns: 100 });
+  });
+
+  test('take the later edit of one field in either order', () => {
+    const copies = [10, 20].map((time) =>
+      serializeCopy(applyEdit(BASE, () => ({ name: `Name ${time}` }), time)),
+    );
+    expect(receiveCopies(copies).name).toBe('Name 20');
+    expect(receiveCopies(copies.reverse()).name).toBe('Name 20');
+  });
+
+  test('leave a field unchanged that they omit', () => {
+    const base = { ...BASE, addedField: [1, 2] };
+    const merged = receiveCopies([serializeCopy(applyEdit(BASE, addDay, 10))], base);
+    expect(merged).toMatchObject({ addedField: [1, 2], days: [PUSH_DAY, PULL_DAY, LEG_DAY] });
+  });
+});
+
+test('a device reverts its own edit before it has the response, in either order', () => {
+  const added = applyEdit(BASE, addDay, 10);
+  const reverted = applyEdit(added, () => ({ days: BASE.days }), 20);
+  expect(receiveCopies([added, reverted]).days).toEqual(BASE.days);
+  expect(receiveCopies([reverted, added]).days).toEqual(BASE.days);
+});
+
+test("repairMergedSplit drops a rep range that the other device's reps exceed", () => {
+  const copies = [{ maxReps: 10 }, { reps: 12 }].map((changes) =>
+    applyEdit(BASE, editFirstItem(changes), 10),
+  );
+  const { days } = repairMergedSplit(receiveCopies(copies), copies);
+  expect(days[0]!.items[0]).toMatchObject({ reps: 12, maxReps: null });
+});

@@ -1,0 +1,195 @@
+import { idSchema, type Edited } from '../models/primitives';
+import { indexById, isEqualJson, reuseIfEqual } from './structure';
+import { getNextUpdatedAt } from './timestamps';
+
+/**
+ * Merges splits, cards, custom exercises and exercise preferences field by field. A list whose
+ * elements have UUIDs is merged per element. Its paths are `days` for the order, `days/<id>` for the
+ * presence of an element, and `days/<id>/name` for a field. Any other value is replaced as a whole.
+ */
+
+type Fields = Record<string, unknown>;
+type Element = Fields & { id: string };
+
+export interface Versioned {
+  updatedAt: number;
+  revision: number;
+}
+
+/** One accepted edit, which the server keeps to tell a stale value in a later copy from a changed one. */
+export interface FieldChange {
+  path: string;
+  /** The revision that the edit replaced. A copy at or below it has not seen the edit. */
+  baseRevision: number;
+  editedAt: number;
+  previousValue?: unknown;
+}
+
+/** Returns whether `path` takes the incoming value. */
+type ChooseIncoming = (path: string, storedValue: unknown, incomingValue: unknown) => boolean;
+
+const VERSION_FIELDS = ['id', 'updatedAt', 'revision', 'editTimes'];
+const MAX_LOG_LENGTH = 200_000;
+
+function isElementList(value: unknown): value is Element[] {
+  return (
+    Array.isArray(value) &&
+    value.every((element: Partial<Element> | null) => idSchema.safeParse(element?.id).success)
+  );
+}
+
+const isElementPath = (path: string): boolean => idSchema.safeParse(path.split('/').at(-1)).success;
+
+/** Returns `ids` with each other id inserted after the one that precedes it in `otherIds`. */
+function interleaveIds(ids: readonly string[], otherIds: readonly string[]): string[] {
+  const mergedIds = [...ids];
+  let index = 0;
+  for (const id of otherIds) {
+    if (!mergedIds.includes(id)) mergedIds.splice(index, 0, id);
+    index = mergedIds.indexOf(id) + 1;
+  }
+  return mergedIds;
+}
+
+function mergeElements(
+  path: string,
+  stored: Element[],
+  incoming: Element[],
+  chooseIncoming: ChooseIncoming,
+): Element[] {
+  const [storedById, incomingById] = [indexById(stored), indexById(incoming)];
+  const [storedIds, incomingIds] = [[...storedById.keys()], [...incomingById.keys()]];
+  const ids = chooseIncoming(path, { order: storedIds }, { order: incomingIds })
+    ? interleaveIds(incomingIds, storedIds)
+    : interleaveIds(storedIds, incomingIds);
+  return ids.flatMap((id) => {
+    const [storedElement, element] = [storedById.get(id), incomingById.get(id)];
+    const isIncoming = chooseIncoming(`${path}/${id}`, storedById.has(id), incomingById.has(id));
+    if (!storedElement || !element) return (isIncoming ? element : storedElement) ?? [];
+    return mergeObjects(`${path}/${id}/`, storedElement, element, chooseIncoming);
+  });
+}
+
+/** A field that `incoming` omits is unchanged. */
+function mergeObjects<Value extends object>(
+  pathPrefix: string,
+  stored: Value,
+  incoming: Value,
+  chooseIncoming: ChooseIncoming,
+): Value {
+  const merged = { ...stored } as Fields;
+  for (const [field, value] of Object.entries(incoming as Fields)) {
+    if (value === undefined || VERSION_FIELDS.includes(field)) continue;
+    const [path, storedValue] = [pathPrefix + field, merged[field]];
+    const isList = isElementList(storedValue) && isElementList(value);
+    if (isList && storedValue.length + value.length > 0) {
+      merged[field] = mergeElements(path, storedValue, value, chooseIncoming);
+    } else if (chooseIncoming(path, storedValue ?? null, value)) {
+      merged[field] = value;
+    }
+  }
+  return reuseIfEqual(stored, merged as Value);
+}
+
+function isOrder(value: unknown): value is { order: string[] } {
+  return Array.isArray((value as Fields | null | undefined)?.order);
+}
+
+/** Two orders are equal when the elements that both have are in the same sequence. */
+function isEqualValue(left: unknown, right: unknown): boolean {
+  if (!isOrder(left) || !isOrder(right)) return isEqualJson(left, right);
+  return isEqualJson(
+    left.order.filter((id) => right.order.includes(id)),
+    right.order.filter((id) => left.order.includes(id)),
+  );
+}
+
+/** Returns the `editTimes` of `previous`, with `editedAt` for each path that `next` changes. */
+export function recordEdits(
+  previous: Edited<object>,
+  next: object,
+  editedAt: number,
+): Record<string, number> {
+  const editTimes = { ...previous.editTimes };
+  mergeObjects<object>('', previous, next, (path, previousValue, value) => {
+    if (!isEqualValue(previousValue, value)) editTimes[path] = editedAt;
+    return false;
+  });
+  return editTimes;
+}
+
+/** Returns `base` with the values that `edited` has at the paths of `editTimes`. */
+export function applyEdits<Value extends object>(
+  base: Value,
+  edited: Value,
+  editTimes: Record<string, number>,
+): Value {
+  return mergeObjects('', base, edited, (path) => path in editTimes);
+}
+
+/** Drops the oldest changes beyond `MAX_LOG_LENGTH` characters of JSON. */
+function truncateLog(changes: FieldChange[]): FieldChange[] {
+  let remainingLength = JSON.stringify(changes).length;
+  return changes.filter((change) => {
+    const isKept = remainingLength <= MAX_LOG_LENGTH;
+    remainingLength -= JSON.stringify(change).length + 1;
+    return isKept;
+  });
+}
+
+/**
+ * Applies what `copy` changed, and the later edit where two devices changed one field. The changes
+ * are those in its `editTimes`, or else its differences from the version at its `revision`. A copy
+ * with neither replaces an older stored version as a whole. Unchanged results keep their identity.
+ */
+export function mergeFields<Entity extends Versioned>(
+  stored: Entity,
+  log: FieldChange[],
+  copy: Edited<Entity>,
+): { entity: Entity; log: FieldChange[] } {
+  const { editTimes, updatedAt } = copy;
+  const revision = copy.revision || stored.revision;
+  if (!editTimes && revision >= stored.revision && updatedAt <= stored.updatedAt) {
+    return { entity: stored, log };
+  }
+  const indexByPath = (changes: FieldChange[]): Map<string, FieldChange> =>
+    new Map(changes.map((change) => [change.path, change]));
+  const latestChanges = indexByPath(log);
+  const firstUnseenChanges = indexByPath(
+    log.filter(({ baseRevision }) => baseRevision >= revision).reverse(),
+  );
+  const isBaseKnown = revision >= (log[0]?.baseRevision ?? stored.revision);
+
+  function inferEditTime(path: string, storedValue: unknown, value: unknown): number | undefined {
+    const unseenChange = firstUnseenChanges.get(path);
+    if (isEqualValue(unseenChange ? unseenChange.previousValue : storedValue, value)) return;
+    if (isBaseKnown) return updatedAt;
+    // The log does not reach back to the copy, which may never have had an element that it lacks.
+    const isRemoval = value === false && isElementPath(path);
+    return isRemoval || (value !== true && updatedAt <= stored.updatedAt) ? undefined : updatedAt;
+  }
+
+  const changes: FieldChange[] = [];
+  const acceptEdit: ChooseIncoming = (path, previousValue, value) => {
+    const editTime = editTimes ? editTimes[path] : inferEditTime(path, previousValue, value);
+    const editedAt = Math.min(editTime ?? 0, updatedAt);
+    if (editedAt <= (latestChanges.get(path)?.editedAt ?? 0)) return false;
+    const change = { path, previousValue, editedAt, baseRevision: stored.revision };
+    changes.push(change);
+    latestChanges.set(path, change);
+    return true;
+  };
+  const merged = mergeObjects<Entity>('', stored, copy, acceptEdit);
+  // The removal of an element can overtake the request that adds it.
+  for (const path of Object.keys(editTimes ?? {}).filter(isElementPath)) {
+    acceptEdit(path, false, false);
+  }
+  return {
+    // A version is identified by its `updatedAt`, so that rises even when an older edit arrives.
+    entity:
+      merged === stored && updatedAt <= stored.updatedAt
+        ? stored
+        : { ...merged, updatedAt: getNextUpdatedAt(stored.updatedAt, updatedAt) },
+    log: changes.length > 0 ? truncateLog([...log, ...changes]) : log,
+  };
+}

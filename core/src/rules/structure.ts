@@ -1,0 +1,19 @@
+function isObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null;
+}
+
+/** Compares JSON values. An `undefined` field equals an absent one, as it does once serialised. */
+export function isEqualJson(left: unknown, right: unknown): boolean {
+  if (left === right) return true;
+  if (!isObject(left) || !isObject(right)) return false;
+  return Object.keys({ ...left, ...right }).every((key) => isEqualJson(left[key], right[key]));
+}
+
+/** Returns `base` when it equals `candidate`, so that an unchanged value keeps its identity. */
+export function reuseIfEqual<Value>(base: Value | undefined, candidate: Value): Value {
+  return base !== undefined && isEqualJson(base, candidate) ? base : candidate;
+}
+
+export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
+  return new Map(items.map((item) => [item.id, item]));
+}

@@ -1,0 +1,74 @@
+import type { SetEntry, Workout, WorkoutBlock } from '../models/workouts';
+
+/**
+ * A tick is one act of marking a set done. Editing the set keeps the tick; ticking it again, or on
+ * another device, is a new one. Only a copy that holds a tick can compute its id, so that id in
+ * `deletedIds` proves that the device had seen the tick that it removed.
+ */
+
+/** One version of a set, with the block that holds it in the same copy. */
+export interface PlacedSet {
+  block: WorkoutBlock;
+  set: SetEntry;
+}
+
+const HASH_MULTIPLIERS = [0x9e3779b1, 0x85ebca77, 0xc2b2ae3d, 0x27d4eb2f];
+
+/** A version 8 UUID that every device computes alike. It has to be unique within one workout only. */
+export function deriveId(...parts: (string | number | null)[]): string {
+  const text = parts.join();
+  const digits = HASH_MULTIPLIERS.map((multiplier) => {
+    let hash = multiplier;
+    for (let index = 0; index < text.length; index += 1) {
+      hash = Math.imul(hash ^ text.charCodeAt(index), multiplier);
+      hash ^= hash >>> 15;
+    }
+    return (hash >>> 0).toString(16).padStart(8, '0');
+  }).join('');
+  return digits.replace(/(.{8})(.{4}).(.{3}).(.{3})/, '$1-$2-8$3-8$4-');
+}
+
+export function getTickId({ block, set }: PlacedSet): string {
+  return set.tickId ?? deriveId(set.id, set.untickCount ?? 0, set.completedAt, block.exerciseId);
+}
+
+/** The set id that a tick takes when a merge cannot leave it in its own row. */
+export const getDisplacedSetId = (tickId: string): string => deriveId(tickId, 'set');
+
+/** The tombstone of one version of a tick that a merge combined with an equal tick. */
+export const getDuplicateId = (tickId: string, { updatedAt }: SetEntry): string =>
+  deriveId(tickId, updatedAt);
+
+export function isTickRemoved(
+  tickId: string,
+  set: SetEntry,
+  deletedIds: ReadonlySet<string>,
+): boolean {
+  return (
+    deletedIds.size > 0 &&
+    [tickId, getDisplacedSetId(tickId), getDuplicateId(tickId, set)].some((id) =>
+      deletedIds.has(id),
+    )
+  );
+}
+
+/** A tick belongs to one exercise, so moving a done set replaces its tick with this one. */
+export function getMovedTickId(tick: PlacedSet, exerciseId: string): string {
+  return deriveId(getTickId(tick), 'move', exerciseId);
+}
+
+export function listPlacedSets({ blocks }: Pick<Workout, 'blocks'>): PlacedSet[] {
+  return blocks.flatMap((block) => block.sets.map((set) => ({ block, set })));
+}
+
+export function listTicks(workout: Pick<Workout, 'blocks'>): PlacedSet[] {
+  return listPlacedSets(workout).filter(({ set }) => set.done);
+}
+
+export function listTickIds(workout: Pick<Workout, 'blocks'>): string[] {
+  return listTicks(workout).map(getTickId);
+}
+
+export function indexBySetId(placedSets: readonly PlacedSet[]): Map<string, PlacedSet> {
+  return new Map(placedSets.map((placedSet) => [placedSet.set.id, placedSet]));
+}

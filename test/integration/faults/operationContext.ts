@@ -1,0 +1,42 @@
+import { isTombstone } from '@rackmates/core/models/training';
+import type { Workout } from '@rackmates/core/models/workouts';
+import { getSavedWorkout } from '@rackmates/mobile/src/services/training/workoutKind';
+import type { SeededRandom } from '../../../dev/seed/seededRandom';
+import type { Write } from './referenceModel';
+import type { SimulatedApp } from './simulatedApp';
+
+export interface OperationContext {
+  app: SimulatedApp;
+  random: SeededRandom;
+  crewId: string;
+  deviceIndex: number;
+  /** Rises with each operation, so that the later of two writes is also the newer. */
+  now: number;
+}
+
+/** Performs a user action and reports its writes; `undefined` when the device has nothing to act on. */
+export type Operation = (
+  context: OperationContext,
+) => Write[] | undefined | Promise<Write[] | undefined>;
+
+export const pickIfAny = <Item>(random: SeededRandom, items: Item[]) =>
+  items[random.nextInt(items.length)];
+export const listExercises = (app: SimulatedApp) =>
+  Object.values(app.training.customExercises.getRecords()).map(({ entity }) => entity);
+export const listSplits = (app: SimulatedApp) =>
+  Object.values(app.training.splits.getRecords()).flatMap(({ entity }) =>
+    isTombstone(entity) ? [] : entity,
+  );
+export const pickExerciseId = ({ app, random }: OperationContext) =>
+  random.pickItem(['bench-press', 'barbell-row', ...listExercises(app).map(({ id }) => id)]);
+
+export function pickWorkout({ app, random }: OperationContext, status?: Workout['status']) {
+  const workouts = Object.values(app.training.workouts.getRecords())
+    .flatMap(({ entity }) => getSavedWorkout(entity) ?? [])
+    .sort((left, right) => right.startedAt - left.startedAt);
+  // Few candidates, so that two devices often edit the same workout.
+  return pickIfAny(
+    random,
+    workouts.filter((workout) => workout.status === (status ?? workout.status)).slice(0, 3),
+  );
+}
