@@ -42,6 +42,7 @@ const server = await startDevServer({
   config: {
     host: DEV_HOST,
     port: Number(DEV_API_PORT),
+    appLinkPrefix: `${appUrl}/`,
     corsOrigins: [appUrl, `http://127.0.0.1:${DEV_APP_PORT}`],
   },
   onMail: ({ to, subject, text }) => console.log(`Mail to ${to}: ${subject}\n${text}`),

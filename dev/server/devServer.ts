@@ -36,6 +36,8 @@ export const DEV_ENVIRONMENT = {
   MAIL_FROM: 'Rackmates <no-reply@rackmates.test>',
   OPERATOR_NAME: 'Rackmates Development',
   OPERATOR_EMAIL: 'operator@rackmates.test',
+  PUBLIC_URL: 'http://127.0.0.1',
+  TRUSTED_PROXIES: 'none',
   HOST: '127.0.0.1',
   PORT: '0',
   LOG_LEVEL: 'error',
@@ -59,9 +61,12 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const runJobs = (): Promise<void> => runJobsNow(listScheduledJobs(app.services));
   registerDevRoutes(app.http, { clock, inbox, runJobs });
   await options.extendApp?.(app);
+  const url = await app.http.listen({ host: config.host, port: config.port });
+  // With port 0, the origin is known only after listening.
+  config.publicUrl = options.config?.publicUrl ?? url;
   return {
     ...app,
-    url: await app.http.listen({ host: config.host, port: config.port }),
+    url,
     clock,
     inbox,
     runJobs,

@@ -5,12 +5,18 @@ import type { Mail } from '@rackmates/server/infrastructure/mailer';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 
+export const LINK_PATTERN = /https?:\/\/\S+/g;
+
 export interface MailInbox {
   smtpUrl: string;
   /** Oldest first. */
   mails: Mail[];
   /** Returns the six-digit code in the newest mail to `address`. */
   findLatestCode: (address: string) => string | undefined;
+  /** Returns the sign-in link in the newest mail to `address`. */
+  findLatestLink: (address: string) => string | undefined;
+  /** The server refuses these recipients permanently. */
+  unknownAddresses: Set<string>;
   /** While set, the server refuses every mail. */
   setFailing: (isFailing: boolean) => void;
   close: () => Promise<void>;
@@ -19,11 +25,14 @@ export interface MailInbox {
 /** Starts an SMTP server on loopback that keeps every mail in memory. */
 export async function startMailInbox(onMail?: (mail: Mail) => void): Promise<MailInbox> {
   const mails: Mail[] = [];
+  const unknownAddresses = new Set<string>();
   let shouldFail = false;
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo: ({ address }, _, callback) =>
+      callback(unknownAddresses.has(address) ? new Error('No such mailbox') : null),
     onData(stream, { envelope }, callback) {
       buffer(stream)
         .then(async (content) => {
@@ -40,11 +49,14 @@ export async function startMailInbox(onMail?: (mail: Mail) => void): Promise<Mai
   server.on('error', () => undefined);
   const listener = server.listen(0, '127.0.0.1');
   await once(listener, 'listening');
+  const findLatestMatch = (address: string, pattern: RegExp): string | undefined =>
+    mails.findLast(({ to }) => to === address)?.text.match(pattern)?.[0];
   return {
     smtpUrl: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
     mails,
-    findLatestCode: (address) =>
-      mails.findLast(({ to }) => to === address)?.text.match(/\b\d{6}\b/)?.[0],
+    unknownAddresses,
+    findLatestCode: (address) => findLatestMatch(address, /\b\d{6}\b/),
+    findLatestLink: (address) => findLatestMatch(address, LINK_PATTERN),
     setFailing(isFailing) {
       shouldFail = isFailing;
     },

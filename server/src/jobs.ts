@@ -21,5 +21,6 @@ export function listScheduledJobs({
     { name: 'erase-deleted-accounts', cron: EVERY_MINUTE, run: accounts.eraseDeletedAccounts },
     { name: 'delete-unreferenced-media', cron: EVERY_HOUR, run: media.deleteUnreferencedMedia },
     { name: 'delete-expired-codes', cron: EVERY_HOUR, run: auth.deleteExpiredCodes },
+    { name: 'delete-expired-sessions', cron: EVERY_HOUR, run: auth.deleteExpiredSessions },
   ];
 }

@@ -128,8 +128,8 @@ test.each([
   expect(await listTablesContaining(pool, [text])).toEqual([]);
 });
 
-test('the hash of the address remains only as an expiring rate-limit key', async () => {
-  expect(await listTablesContaining(pool, [hashSecret(author.email)])).toEqual(['rate_limits']);
+test('no table holds the hash of the address', async () => {
+  expect(await listTablesContaining(pool, [hashSecret(author.email)])).toEqual([]);
 });
 
 test("the media directory holds only another user's files", async () => {

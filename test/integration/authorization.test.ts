@@ -15,7 +15,7 @@ import {
 } from './support/scenario';
 import { createSnapshot } from './support/snapshot';
 
-/** These need no session and return no user's data. Deletion by code has its own tests. */
+/** These need no session and return no user's data. Codes and links have their own tests. */
 const ROUTES_OUTSIDE_ROUTER = [
   'OPTIONS *',
   'GET /openapi.json',
@@ -27,6 +27,8 @@ const ROUTES_OUTSIDE_ROUTER = [
   'GET /delete-account',
   'POST /delete-account',
   'POST /delete-account/confirm',
+  'POST /delete-account/link',
+  'GET /sign-in-link',
 ];
 
 const httpRouteNames: string[] = [];
@@ -40,8 +42,11 @@ const scenario = await createScenario(await createScenarioCrew(server));
 const restoreSnapshot = await createSnapshot(server);
 
 async function readServerState() {
+  const rowsByTable = await readAllRows(pool);
   return {
-    ...(await readAllRows(pool)),
+    ...rowsByTable,
+    // A refused request is still a use of its session.
+    sessions: rowsByTable.sessions.map((row) => row.replace(/"last_used_at": ?"[^"]+"/, '')).sort(),
     rate_limits: [],
     fileNames: await readdir(config.mediaDirectory),
   };

@@ -34,6 +34,12 @@ describe.each(listFixtureVersions())('the migrated database of version %s', (ver
 
   afterAll(() => server.close());
 
+  test('lists the session as a device that was last used at the upgrade', async () => {
+    const [device] = (await user.request(authRoutes.listDevices)).devices;
+    expect(device).toMatchObject({ name: null, isCurrent: true });
+    expect(device.lastUsedAt).toBeGreaterThan(Date.now() - HOUR_MS);
+  });
+
   test('has the account, with its password, block, items and report', async () => {
     const body = { email: user.email, password: 'rackmates' };
     expect(await user.request(authRoutes.signIn, { body })).toMatchObject({

@@ -101,7 +101,9 @@ test('without configuration the server exits and names every required variable',
     'OPERATOR_EMAIL',
     'OPERATOR_NAME',
     'PORT',
+    'PUBLIC_URL',
     'SMTP_URL',
+    'TRUSTED_PROXIES',
   ]);
 });
 

@@ -4,7 +4,7 @@ import {
   DELETE_CONFIRMATION,
   type ProfileChanges,
 } from '@rackmates/core/models/accounts';
-import { authRoutes, type SignUp } from '@rackmates/core/models/auth';
+import { authRoutes, type LinkCredentials, type SignUp } from '@rackmates/core/models/auth';
 import { bootstrapRoutes, type Bootstrap } from '@rackmates/core/models/bootstrap';
 import type { AccountBootstrap, User } from '@rackmates/core/models/users';
 import type { ApiClient } from '@rackmates/mobile/src/services/apiClient';
@@ -26,6 +26,23 @@ export function createAnonymousClient(serverUrl: string): ApiClient {
 export async function requestCode({ url, inbox }: MailingServer, email: string): Promise<string> {
   await createAnonymousClient(url).request(authRoutes.requestCode, { body: { email } });
   return inbox.findLatestCode(email)!;
+}
+
+export function findLinkCredentials({ inbox }: MailingServer, email: string): LinkCredentials {
+  return Object.fromEntries(new URL(inbox.findLatestLink(email)!).searchParams) as LinkCredentials;
+}
+
+export async function requestLink(server: MailingServer, email: string): Promise<LinkCredentials> {
+  await requestCode(server, email);
+  return findLinkCredentials(server, email);
+}
+
+/** Returns the error code, or else the response's `status`, or else "success". */
+export function getOutcome(response: Promise<object>): Promise<string> {
+  return response.then(
+    ({ status = 'success' }: { status?: string }) => status,
+    ({ code }: { code: string }) => code,
+  );
 }
 
 async function verifyEmail(server: MailingServer, email: string) {

@@ -5,12 +5,16 @@ import { accountBootstrapSchema, userParamsSchema, userSchema } from './users';
 
 export const DELETE_CONFIRMATION = 'DELETE';
 
+/** Followed by a screen's path, it opens the installed app. */
+export const APP_LINK_PREFIX = 'rackmates://';
+
 /** Pages that the server renders for a browser. */
 export const PAGE_PATHS = {
   terms: '/terms',
   privacy: '/privacy',
   contact: '/contact',
   deleteAccount: '/delete-account',
+  signInLink: '/sign-in-link',
 } as const;
 
 export const newDisplayNameSchema = createSharedTextSchema(userSchema.shape.displayName);

@@ -1,3 +1,4 @@
+import { MIN_PASSWORD_AGE_DAYS } from '@rackmates/core/models/auth';
 import { ApiError, type ErrorCode } from '@rackmates/core/models/errors';
 import {
   MAX_ACTIVE_CHALLENGES,
@@ -21,6 +22,9 @@ export const USER_MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string> = {
   wrong_code: 'Wrong code. Check it and try again.',
   expired_code: 'That code has expired. Ask for a new one.',
   wrong_credentials: 'Wrong e-mail or password.',
+  wrong_current_code: 'That code is wrong or has expired. Check it, or ask for a new one.',
+  password_too_recent: `Your password is less than ${MIN_PASSWORD_AGE_DAYS} days old. Use a code to your current address, or try again later.`,
+  email_taken: 'That address already has a Rackmates account.',
   account_suspended: 'This account has been suspended.',
   account_deleted: 'Your account has been deleted.',
   mail_unavailable: "We couldn't send the e-mail. Try again in a moment.",

@@ -35,36 +35,46 @@ function getOutcome(result: Promise<unknown>): Promise<AttemptOutcome> {
   );
 }
 
-/** Counts attempts per 15 minutes in PostgreSQL, exactly across nodes. Call it outside transactions. */
-export function createAttemptLimiter(
+function createScopeLimiter(
   pool: Pool,
-  { name, countedOutcomes, maxPerSubject, maxPerIpAddress }: AttemptLimits,
-): LimitAttempt {
-  function createScopeLimiter(scope: string, maxCount: number): LimitAttempt<string> {
-    const description = `${name} per ${scope}`;
-    const limiter = new RateLimiterPostgres({
-      storeClient: pool,
-      storeType: 'pool',
-      tableName: 'rate_limits',
-      tableCreated: true,
-      keyPrefix: description,
-      points: maxCount,
-      duration: WINDOW_SEC,
-    });
-    const consumeQuota = createQuota(limiter, description);
-    return async (key, attempt) => {
-      // Counting first and refunding afterwards keeps concurrent attempts within the limit.
-      await consumeQuota(hashSecret(key));
-      const result = attempt();
-      if (!countedOutcomes.includes(await getOutcome(result))) {
-        await limiter.reward(hashSecret(key));
-      }
-      return result;
-    };
-  }
+  { name, countedOutcomes }: Pick<AttemptLimits, 'name' | 'countedOutcomes'>,
+  scope: string,
+  maxCount: number,
+): LimitAttempt<string> {
+  const description = `${name} per ${scope}`;
+  const limiter = new RateLimiterPostgres({
+    storeClient: pool,
+    storeType: 'pool',
+    tableName: 'rate_limits',
+    tableCreated: true,
+    keyPrefix: description,
+    points: maxCount,
+    duration: WINDOW_SEC,
+  });
+  const consumeQuota = createQuota(limiter, description);
+  return async (key, attempt) => {
+    // Counting first and refunding afterwards keeps concurrent attempts within the limit.
+    await consumeQuota(hashSecret(key));
+    const result = attempt();
+    if (!countedOutcomes.includes(await getOutcome(result))) {
+      await limiter.reward(hashSecret(key));
+    }
+    return result;
+  };
+}
 
-  const limitBySubject = createScopeLimiter('account', maxPerSubject);
-  const limitByIpAddress = createScopeLimiter('IP address', maxPerIpAddress);
+/** As `createAttemptLimiter`, for attempts whose subject is limited elsewhere. */
+export function createIpAddressLimiter(
+  pool: Pool,
+  limits: Omit<AttemptLimits, 'maxPerSubject'>,
+): LimitAttempt<string> {
+  return createScopeLimiter(pool, limits, 'IP address', limits.maxPerIpAddress);
+}
+
+/** Counts attempts per 15 minutes in PostgreSQL, exactly across nodes. Call it outside transactions. */
+export function createAttemptLimiter(pool: Pool, limits: AttemptLimits): LimitAttempt {
+  const limitBySubject = createScopeLimiter(pool, limits, 'account', limits.maxPerSubject);
+  const limitByIpAddress = createIpAddressLimiter(pool, limits);
   return ({ subject, ipAddress }, attempt) =>
     limitByIpAddress(ipAddress, () => limitBySubject(subject, attempt));
 }

@@ -1,14 +1,45 @@
+import { APP_LINK_PREFIX } from '@rackmates/core/models/accounts';
 import { MAX_MESSAGES_PER_MINUTE, MAX_REQUESTS_PER_MINUTE } from '@rackmates/core/models/limits';
 import { z } from 'zod';
+import { isLoopbackUrl } from './loopback';
+
+const NO_PROXIES = 'none';
+const PROXIES_ERROR = `must be "${NO_PROXIES}", or IP addresses and CIDR ranges separated by commas`;
+const PUBLIC_URL_ERROR = 'must be an https:// origin without a path; http:// is for loopback only';
 
 const listSchema = z
   .string()
   .default('')
   .transform((text) => text.split(/[\s,]+/).filter(Boolean));
 
+const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
+const trustedProxiesSchema = z
+  .string({ error: PROXIES_ERROR })
+  .trim()
+  .transform((text) => (text === NO_PROXIES ? [] : text.split(/[\s,]+/)))
+  .refine(
+    (proxies) => proxies.every((proxy) => proxyAddressSchema.safeParse(proxy).success),
+    PROXIES_ERROR,
+  );
+
+const publicUrlSchema = z
+  .url({ protocol: /^https?$/, error: PUBLIC_URL_ERROR })
+  .transform((text) => new URL(text))
+  .pipe(
+    z
+      .instanceof(URL)
+      .refine(
+        ({ href, origin, protocol }) =>
+          href === `${origin}/` && (protocol === 'https:' || isLoopbackUrl(href)),
+        PUBLIC_URL_ERROR,
+      ),
+  );
+
 const environmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
+  PUBLIC_URL: publicUrlSchema,
   MAIL_FROM: z.string().min(3),
   OPERATOR_NAME: z.string().min(1),
   OPERATOR_EMAIL: z.email(),
@@ -25,7 +56,7 @@ const environmentSchema = z.object({
   REDIS_URL: z.url({ protocol: /^rediss?$/ }).optional(),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   CORS_ORIGINS: listSchema,
-  TRUSTED_PROXIES: listSchema,
+  TRUSTED_PROXIES: trustedProxiesSchema,
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 
@@ -55,7 +86,12 @@ const ADMISSION_TIMEOUT_MS = 10_000;
 export interface Config extends DatabaseTimeouts {
   databaseUrl: string;
   databasePoolSize: number;
+  /** The origin of the links that the server hands out, without a trailing slash. */
+  publicUrl: string;
+  /** Followed by a screen's path, it opens the app from one of the server's pages. */
+  appLinkPrefix: string;
   smtpUrl: string;
+  isSmtpTlsRequired: boolean;
   mailFrom: string;
   operatorName: string;
   operatorEmail: string;
@@ -83,7 +119,10 @@ export function parseConfig(environment: Record<string, string | undefined>): Co
   return {
     databaseUrl: data.DATABASE_URL,
     databasePoolSize: data.DATABASE_POOL_SIZE,
+    publicUrl: data.PUBLIC_URL.origin,
+    appLinkPrefix: APP_LINK_PREFIX,
     smtpUrl: data.SMTP_URL,
+    isSmtpTlsRequired: !isLoopbackUrl(data.SMTP_URL),
     mailFrom: data.MAIL_FROM,
     operatorName: data.OPERATOR_NAME,
     operatorEmail: data.OPERATOR_EMAIL,

@@ -49,7 +49,7 @@ export async function createInfrastructure(
     database,
     runTransaction: createTransactionRunner(database, realtime.emitEvent, logger),
     realtime,
-    mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
+    mailer: createSmtpMailer(config),
     mediaStorage,
   };
 }

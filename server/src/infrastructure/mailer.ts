@@ -1,6 +1,8 @@
 import { createTransport } from 'nodemailer';
+import type { Config } from './config';
 
-const SMTP_TIMEOUT_MS = 8000;
+/** Below the app's request timeout, so that the user sees `mail_unavailable`. */
+const SMTP_TIMEOUT_MS = 10_000;
 
 export interface Mail {
   to: string;
@@ -12,16 +14,27 @@ export interface Mailer {
   sendMail: (mail: Mail) => Promise<void>;
 }
 
-export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
-  const transport = createTransport({
-    url: smtpUrl,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
-  });
+export interface SmtpError extends Error {
+  code?: string;
+  command?: string;
+  responseCode?: number;
+}
+
+/** Whether the SMTP server refused the recipient permanently. */
+export function isRecipientRejected({ command, responseCode = 0 }: SmtpError): boolean {
+  return command === 'RCPT TO' && responseCode >= 500;
+}
+
+/** `timeoutMs` bounds the whole exchange; an idle timeout would restart with every received byte. */
+export function createSmtpMailer(
+  config: Pick<Config, 'smtpUrl' | 'isSmtpTlsRequired' | 'mailFrom'>,
+  timeoutMs: number = SMTP_TIMEOUT_MS,
+): Mailer {
+  const transport = createTransport({ url: config.smtpUrl, requireTLS: config.isSmtpTlsRequired });
   return {
     async sendMail(mail) {
-      await transport.sendMail({ ...mail, from });
+      const signal = AbortSignal.timeout(timeoutMs);
+      await transport.sendMail({ ...mail, from: config.mailFrom, signal });
     },
   };
 }

@@ -36,7 +36,10 @@ function collectPageErrors(page: Page, serverUrl: string, pageErrors: string[]):
 /** Each test has its own server and database, and fails on a console error or a request to another host. */
 export const test = baseTest.extend<Fixtures>({
   server: async ({}, provide) => {
-    const server = await startTestServer({ extendApp: serveWebExport });
+    const server = await startTestServer({
+      extendApp: serveWebExport,
+      config: { appLinkPrefix: '/' },
+    });
     await provide(server);
     await server.close();
   },

@@ -3,9 +3,9 @@ import { abuseReportRoutes, type ReportTarget } from '@rackmates/core/models/abu
 import { accountRoutes } from '@rackmates/core/models/accounts';
 import { authRoutes } from '@rackmates/core/models/auth';
 import { bootstrapRoutes } from '@rackmates/core/models/bootstrap';
-import { generateEmail, prepareSignUp, requestCode } from '../../support/accounts';
+import { generateEmail, prepareSignUp, requestCode, requestLink } from '../../support/accounts';
 import { CREW, defineCase, EVERYONE, SIGNED_IN } from './requestCase';
-import type { Scenario } from './scenario';
+import { PRIVATE_TEXT, type Scenario } from './scenario';
 
 export const CASE_PASSWORD = 'correct horse';
 
@@ -31,6 +31,10 @@ export const ACCOUNT_CASES = [
   defineCase(authRoutes.resetPassword, EVERYONE, async (scenario) => ({
     body: { ...(await createCodeCredentials(scenario)), password: CASE_PASSWORD },
   })),
+  defineCase(authRoutes.verifyLink, EVERYONE, async ({ server }) => {
+    const link = await requestLink(server, (await server.createUser()).email);
+    return { body: { ...link, password: CASE_PASSWORD, deviceName: 'iPhone' } };
+  }),
   defineCase(authRoutes.signUp, EVERYONE, async ({ server }) => ({
     body: { ...(await prepareSignUp(server, generateEmail())), password: CASE_PASSWORD },
   })),
@@ -46,6 +50,21 @@ export const ACCOUNT_CASES = [
       code: await requestCode(server, actor.email),
     },
   })),
+  defineCase(authRoutes.changeEmail, SIGNED_IN, async ({ server }, actor) => {
+    const email = generateEmail();
+    const { user } = await actor.request(accountRoutes.getAccount);
+    const [code, currentCode] = await Promise.all(
+      [email, user.email].map((address) => requestCode(server, address)),
+    );
+    return { body: { email, code, currentCode } };
+  }),
+  defineCase(authRoutes.listDevices, SIGNED_IN),
+  defineCase(authRoutes.signOutDevice, SIGNED_IN, async ({ server, users }) => {
+    const { auth, database } = server.services;
+    await auth.createSession(database, users.author.id, PRIVATE_TEXT);
+    const { devices } = await users.author.request(authRoutes.listDevices);
+    return { params: { deviceId: devices.find(({ name }) => name === PRIVATE_TEXT)!.id } };
+  }),
 
   defineCase(bootstrapRoutes.getBootstrap, SIGNED_IN),
   defineCase(accountRoutes.getAccount, SIGNED_IN),

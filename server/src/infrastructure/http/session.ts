@@ -5,8 +5,13 @@ export interface Session {
   userId: string;
 }
 
+export interface AuthenticatedSession extends Session {
+  /** Whether a connection that outlives its request must authenticate its token again. */
+  isStale: () => boolean;
+}
+
 /** Rejects with `unauthorized` or `account_deleted` unless `token` belongs to a user's session. */
-export type AuthenticateToken = (token: string) => Promise<Session>;
+export type AuthenticateToken = (token: string) => Promise<AuthenticatedSession>;
 
 /** The app answers this error by erasing the account's data on the device. */
 export function createAccountDeletedError(): ApiError {

@@ -11,7 +11,7 @@ import type { ServerEventName, ServerEvents } from '@rackmates/core/models/serve
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 import { createBusyError, type Admission } from '../admission';
 import { convertToApiError, createSizeError } from '../http/errors';
-import type { AuthenticateToken, Session } from '../http/session';
+import type { AuthenticatedSession, AuthenticateToken, Session } from '../http/session';
 import { createInputParser } from '../http/validation';
 import type { Logger } from '../logger';
 import type { ConsumeQuota } from '../quotas';
@@ -54,7 +54,12 @@ export interface Realtime {
   io: Server;
 }
 
-type SessionSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Session>;
+type SessionSocket = Socket<
+  DefaultEventsMap,
+  DefaultEventsMap,
+  DefaultEventsMap,
+  AuthenticatedSession
+>;
 type EventHandler = (payload: unknown, session: Session, admission: Admission) => Promise<unknown>;
 
 function getToken(socket: SessionSocket): string {
@@ -72,22 +77,25 @@ function measurePayloadBytes(payload: unknown): number {
 }
 
 export function createRealtime(logger: Logger): Realtime {
-  const io = new Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Session>({
-    transports: ['websocket'],
-    serveClient: false,
-    maxHttpBufferSize: MAX_FRAME_BYTES,
-  });
+  const io = new Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, AuthenticatedSession>(
+    {
+      transports: ['websocket'],
+      serveClient: false,
+      maxHttpBufferSize: MAX_FRAME_BYTES,
+    },
+  );
   const clientEvents: ClientEventDefinition[] = [];
   const handlersByName = new Map<unknown, EventHandler>();
 
   async function dispatchEvent(
-    session: Session,
+    getSession: () => Promise<Session>,
     name: unknown,
     payload: unknown,
     consumeRequestQuota: ConsumeQuota,
     admission: Admission,
   ): Promise<Acknowledgement<unknown>> {
     try {
+      const session = await getSession();
       await consumeRequestQuota(session.userId);
       const handleEvent = handlersByName.get(name);
       if (!handleEvent) throw new ApiError('not_found', 'No client event has that name');
@@ -124,12 +132,15 @@ export function createRealtime(logger: Logger): Realtime {
     },
 
     attachServer(httpServer, authenticateToken, consumeRequestQuota, admission) {
-      function authenticateSocket(socket: SessionSocket): Promise<Session> {
+      function authenticateSocket(
+        socket: SessionSocket,
+        workload: 'handshake' | 'authentication' = 'handshake',
+      ): Promise<AuthenticatedSession> {
         const token = getToken(socket);
-        return admission.runWithPermit('handshake', token, () => authenticateToken(token));
+        return admission.runWithPermit(workload, token, () => authenticateToken(token));
       }
 
-      async function admitSocket(socket: SessionSocket): Promise<Session> {
+      async function admitSocket(socket: SessionSocket): Promise<AuthenticatedSession> {
         const session = await authenticateSocket(socket);
         await consumeRequestQuota(session.userId);
         const socketCount = io.sockets.adapter.rooms.get(getUserRoom(session.userId))?.size ?? 0;
@@ -159,11 +170,16 @@ export function createRealtime(logger: Logger): Realtime {
         // A revocation between the first check and the join above found no socket to disconnect.
         authenticateSocket(socket).catch(() => socket.conn.close());
         announceReconnectWindow(socket, io.engine.clientsCount);
+        const getSession = async (): Promise<Session> => {
+          if (socket.data.isStale())
+            socket.data = await authenticateSocket(socket, 'authentication');
+          return socket.data;
+        };
         socket.onAny((name: unknown, ...eventArguments: unknown[]) => {
           const acknowledge = eventArguments.pop();
           if (typeof acknowledge !== 'function') return;
           void dispatchEvent(
-            socket.data,
+            getSession,
             name,
             eventArguments[0],
             consumeRequestQuota,

@@ -1,8 +1,13 @@
 import formBody from '@fastify/formbody';
-import { PAGE_PATHS } from '@rackmates/core/models/accounts';
-import { authRoutes, codeCredentialsSchema } from '@rackmates/core/models/auth';
+import { DELETE_CONFIRMATION, PAGE_PATHS } from '@rackmates/core/models/accounts';
+import {
+  authRoutes,
+  codeCredentialsSchema,
+  linkCredentialsSchema,
+  type LinkCredentials,
+} from '@rackmates/core/models/auth';
 import type { ErrorCode } from '@rackmates/core/models/errors';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, RouteOptions } from 'fastify';
 import { z } from 'zod';
 import { convertToApiError } from '../../infrastructure/http/errors';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
@@ -14,11 +19,16 @@ import {
   renderResultPage,
 } from './pages/deletionPages';
 import { renderContactPage, renderPrivacyPage, renderTermsPage } from './pages/legalPages';
+import { LINK_DELETION_PATH, renderLinkErrorPage, renderLinkPage } from './pages/linkPages';
 import type { AccountsService } from './service';
 
 const HTML_CONTENT_TYPE = 'text/html; charset=utf-8';
 
-const typedEmailSchema = z.object({ email: z.string().max(1000) }).catch({ email: '' });
+const echoedTextSchema = z.string().max(1000).catch('');
+/** The fields that a refused form keeps, valid or not. */
+const echoedFieldsSchema = z
+  .object({ email: echoedTextSchema, linkToken: echoedTextSchema.default('') })
+  .catch({ email: '', linkToken: '' });
 
 interface PageDependencies extends Pick<Infrastructure, 'config' | 'pool'> {
   accounts: AccountsService;
@@ -29,7 +39,7 @@ interface Form<Values> {
   path: string;
   schema: z.ZodType<Values>;
   /** Shows the form again after a failure. */
-  renderForm: (email: string, errorCode: ErrorCode) => string;
+  renderForm: (fields: z.infer<typeof echoedFieldsSchema>, errorCode: ErrorCode) => string;
   /** Returns the next page. */
   submitForm: (values: Values, ipAddress: string) => Promise<string>;
 }
@@ -38,17 +48,24 @@ function addPage(app: FastifyInstance, path: string, html: string): void {
   app.get(path, { schema: { hide: true } }, (_, reply) => reply.type(HTML_CONTENT_TYPE).send(html));
 }
 
+function createErrorHandler(
+  renderErrorPage: (errorCode: ErrorCode, body: unknown) => string,
+): RouteOptions['errorHandler'] {
+  return (error, { body, log }, reply) => {
+    const { status, code } = convertToApiError(error, log);
+    void reply.status(status).type(HTML_CONTENT_TYPE).send(renderErrorPage(code, body));
+  };
+}
+
 function addForm<Values>(app: FastifyInstance, form: Form<Values>): void {
   app.post(form.path, {
     schema: { hide: true, body: form.schema },
     async handler({ body, ip }, reply) {
       return reply.type(HTML_CONTENT_TYPE).send(await form.submitForm(body as Values, ip));
     },
-    errorHandler(error, { body, log }, reply) {
-      const { status, code } = convertToApiError(error, log);
-      const html = form.renderForm(typedEmailSchema.parse(body).email, code);
-      void reply.status(status).type(HTML_CONTENT_TYPE).send(html);
-    },
+    errorHandler: createErrorHandler((errorCode, body) =>
+      form.renderForm(echoedFieldsSchema.parse(body), errorCode),
+    ),
   });
 }
 
@@ -56,7 +73,7 @@ export function registerPageRoutes(
   app: FastifyInstance,
   { accounts, auth, config, pool }: PageDependencies,
 ): void {
-  const { limitCodeRequest, limitCodeAttempt } = createAuthAttemptLimits(pool);
+  const { limitCodeAttempt } = createAuthAttemptLimits(pool);
 
   // A plugin scope of their own keeps the API from accepting form bodies.
   void app.register(async (pages) => {
@@ -69,9 +86,9 @@ export function registerPageRoutes(
     addForm(pages, {
       path: PAGE_PATHS.deleteAccount,
       schema: authRoutes.requestCode.body,
-      renderForm: renderEmailPage,
+      renderForm: ({ email }, errorCode) => renderEmailPage(email, errorCode),
       async submitForm({ email }, ipAddress) {
-        await limitCodeRequest({ subject: email, ipAddress }, () => auth.sendCode(email));
+        await auth.requestCode(email, ipAddress);
         return renderCodePage(email);
       },
     });
@@ -79,11 +96,34 @@ export function registerPageRoutes(
     addForm(pages, {
       path: CONFIRM_DELETION_PATH,
       schema: codeCredentialsSchema,
-      renderForm: renderCodePage,
+      renderForm: ({ email }, errorCode) => renderCodePage(email, errorCode),
       submitForm: (credentials, ipAddress) =>
-        limitCodeAttempt({ subject: credentials.email, ipAddress }, () =>
-          accounts.deleteAccountWithCode(credentials),
-        ).then(renderResultPage),
+        limitCodeAttempt(ipAddress, () => accounts.deleteAccountWithCode(credentials)).then(
+          renderResultPage,
+        ),
+    });
+
+    // Mail scanners fetch links, so this request consumes nothing.
+    pages.get(PAGE_PATHS.signInLink, {
+      schema: { hide: true, querystring: linkCredentialsSchema },
+      async handler({ query }, reply) {
+        const credentials = query as LinkCredentials;
+        await auth.verifyLink(credentials);
+        return reply
+          .type(HTML_CONTENT_TYPE)
+          .send(renderLinkPage(config.appLinkPrefix, credentials));
+      },
+      errorHandler: createErrorHandler(renderLinkErrorPage),
+    });
+
+    addForm(pages, {
+      path: LINK_DELETION_PATH,
+      schema: linkCredentialsSchema.extend({
+        confirmation: z.string().trim().pipe(z.literal(DELETE_CONFIRMATION)),
+      }),
+      renderForm: (fields, errorCode) => renderLinkPage(config.appLinkPrefix, fields, errorCode),
+      submitForm: (credentials) =>
+        accounts.deleteAccountWithCode(credentials).then(renderResultPage),
     });
   });
 }

@@ -1,5 +1,5 @@
 import type { ProfileChanges } from '@rackmates/core/models/accounts';
-import type { CodeCredentials } from '@rackmates/core/models/auth';
+import type { EmailCredentials } from '@rackmates/core/models/auth';
 import { ApiError } from '@rackmates/core/models/errors';
 import { publicUserSchema, type AccountBootstrap, type User } from '@rackmates/core/models/users';
 import type { Transaction } from '../../infrastructure/database/transaction';
@@ -20,7 +20,7 @@ export interface AccountsService extends Pick<AccountErasure, 'eraseDeletedAccou
   unblockUser: (userId: string, blockedId: string) => Promise<AccountBootstrap>;
   deleteAccount: (userId: string) => Promise<void>;
   /** Returns whether the verified address had an account. */
-  deleteAccountWithCode: (credentials: CodeCredentials) => Promise<boolean>;
+  deleteAccountWithCode: (credentials: EmailCredentials) => Promise<boolean>;
   /** For the operator. A suspended account keeps its data, and loses sign-in and crew ownership. */
   setSuspended: (key: UserKey, isSuspended: boolean) => Promise<User>;
 }
@@ -117,8 +117,9 @@ export function createAccountsService(dependencies: AccountsDependencies): Accou
         deleteLockedUser(transaction, await users.lockUser(transaction, userId)),
       ),
 
-    async deleteAccountWithCode({ email, code }) {
-      await auth.consumeCode({ email, code });
+    async deleteAccountWithCode(credentials) {
+      const { email } = credentials;
+      await auth.consumeCredentials(credentials);
       return runTransaction(async (transaction) => {
         const account = await users.lockAccount(transaction, { email });
         if (account) await deleteLockedUser(transaction, account.user);

@@ -1,28 +1,25 @@
 import type { Pool } from 'pg';
-import { createAttemptLimiter, type LimitAttempt } from '../../infrastructure/attemptLimiter';
+import {
+  createAttemptLimiter,
+  createIpAddressLimiter,
+  type LimitAttempt,
+} from '../../infrastructure/attemptLimiter';
 
 interface AuthAttemptLimits {
-  limitCodeRequest: LimitAttempt;
-  limitCodeAttempt: LimitAttempt;
+  /** By IP address; `addressBudgets.ts` has the limit per e-mail address. */
+  limitCodeAttempt: LimitAttempt<string>;
   limitPasswordAttempt: LimitAttempt;
 }
 
 /**
  * The counts are in PostgreSQL, so the API and the deletion page share them. The limits per IP
- * address allow for many users behind one NAT gateway.
+ * address allow for many users behind one NAT gateway. A link token cannot be guessed and has no limit.
  */
 export function createAuthAttemptLimits(pool: Pool): AuthAttemptLimits {
   return {
-    limitCodeRequest: createAttemptLimiter(pool, {
-      name: 'code requests',
-      countedOutcomes: ['success'],
-      maxPerSubject: 5,
-      maxPerIpAddress: 200,
-    }),
-    limitCodeAttempt: createAttemptLimiter(pool, {
+    limitCodeAttempt: createIpAddressLimiter(pool, {
       name: 'failed codes',
-      countedOutcomes: ['wrong_code', 'expired_code'],
-      maxPerSubject: 50,
+      countedOutcomes: ['wrong_code'],
       maxPerIpAddress: 300,
     }),
     limitPasswordAttempt: createAttemptLimiter(pool, {

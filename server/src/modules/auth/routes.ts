@@ -1,4 +1,5 @@
 import { authRoutes } from '@rackmates/core/models/auth';
+import type { User } from '@rackmates/core/models/users';
 import type { Router } from '../../infrastructure/http/router';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { UsersService } from '../users/service';
@@ -13,25 +14,20 @@ export function registerAuthRoutes(
   { addRoute }: Router,
   { auth, database, pool, users }: AuthRouteDependencies,
 ): void {
-  const { limitCodeRequest, limitCodeAttempt, limitPasswordAttempt } =
-    createAuthAttemptLimits(pool);
+  const { limitCodeAttempt, limitPasswordAttempt } = createAuthAttemptLimits(pool);
 
   addRoute(authRoutes.requestCode, async ({ body: { email }, request }) => {
-    await limitCodeRequest({ subject: email, ipAddress: request.ip }, () => auth.sendCode(email));
+    await auth.requestCode(email, request.ip);
     return {};
   });
 
-  addRoute(authRoutes.verifyCode, ({ body, request }) =>
-    limitCodeAttempt({ subject: body.email, ipAddress: request.ip }, () =>
-      auth.signInWithCode(body),
-    ),
-  );
+  for (const route of [authRoutes.verifyCode, authRoutes.resetPassword]) {
+    addRoute(route, ({ body, request }) =>
+      limitCodeAttempt(request.ip, () => auth.signInWithEmail(body)),
+    );
+  }
 
-  addRoute(authRoutes.resetPassword, ({ body, request }) =>
-    limitCodeAttempt({ subject: body.email, ipAddress: request.ip }, () =>
-      auth.signInWithCode(body, body.password),
-    ),
-  );
+  addRoute(authRoutes.verifyLink, ({ body }) => auth.signInWithEmail(body));
 
   addRoute(authRoutes.signUp, ({ body }) => auth.signUp(body));
 
@@ -43,10 +39,27 @@ export function registerAuthRoutes(
 
   addRoute(authRoutes.changePassword, async ({ userId, sessionId, body, request }) => {
     const user = await users.getUser(database, userId);
-    const limitAttempt = body.code === undefined ? limitPasswordAttempt : limitCodeAttempt;
-    return limitAttempt({ subject: user.email, ipAddress: request.ip }, () =>
-      auth.changePassword(user, sessionId, body),
-    );
+    const changePassword = (): Promise<User> => auth.changePassword(user, sessionId, body);
+    if (body.linkToken) return changePassword();
+    return body.code
+      ? limitCodeAttempt(request.ip, changePassword)
+      : limitPasswordAttempt({ subject: user.email, ipAddress: request.ip }, changePassword);
+  });
+
+  // The subject is userId, so that an attack on an address cannot keep its owner from leaving it.
+  addRoute(authRoutes.changeEmail, ({ userId, body, request }) =>
+    limitPasswordAttempt({ subject: userId, ipAddress: request.ip }, () =>
+      limitCodeAttempt(request.ip, () => auth.changeEmail(userId, body)),
+    ),
+  );
+
+  addRoute(authRoutes.listDevices, async ({ userId, sessionId }) => ({
+    devices: await auth.listDevices(userId, sessionId),
+  }));
+
+  addRoute(authRoutes.signOutDevice, async ({ userId, params }) => {
+    await auth.revokeDevice(userId, params.deviceId);
+    return {};
   });
 
   addRoute(authRoutes.signOut, async ({ body }) => {

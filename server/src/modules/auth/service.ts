@@ -1,5 +1,5 @@
 import type {
-  CodeCredentials,
+  EmailCredentials,
   PasswordChange,
   PasswordCredentials,
   SignedIn,
@@ -10,8 +10,13 @@ import { ApiError } from '@rackmates/core/models/errors';
 import type { User } from '@rackmates/core/models/users';
 import type { Database } from '../../infrastructure/database/database';
 import type { Transaction } from '../../infrastructure/database/transaction';
-import type { Infrastructure } from '../../infrastructure/infrastructure';
-import type { NewUser, UserAccount, UserKey, UsersService } from '../users/service';
+import type { NewUser, UserAccount, UserKey } from '../users/service';
+import {
+  createCodeRequester,
+  type CodeRequestDependencies,
+  type RequestCode,
+} from './codeRequests';
+import { createEmailChanger, type ChangeEmail } from './emailChange';
 import {
   createEmailVerification,
   type EmailVerification,
@@ -24,18 +29,19 @@ export { createAuthAttemptLimits } from './attemptLimits';
 
 export interface AuthService
   extends
-    Omit<Sessions, 'revokeUserSessions' | 'disconnectUser'>,
-    Pick<EmailVerification, 'sendCode' | 'consumeCode' | 'deleteExpiredCodes'> {
+    Omit<Sessions, 'revokeUserSessions' | 'anonymizeUserSessions'>,
+    Pick<EmailVerification, 'verifyLink' | 'consumeCredentials' | 'deleteExpiredCodes'> {
+  requestCode: RequestCode;
+  changeEmail: ChangeEmail;
   /** Creates an account for an address that the caller has verified. */
   createAccount: (database: Database, user: NewUser, password: string | null) => Promise<User>;
   /** A repeated call signs in to the account that the first one created. */
   signUp: (signUp: SignUp) => Promise<SignedIn>;
-  /** With `newPassword`, also replaces the password and revokes every earlier session. */
-  signInWithCode: (
-    credentials: CodeCredentials,
-    newPassword?: string,
+  /** With `password`, also replaces the password and revokes every earlier session. */
+  signInWithEmail: (
+    request: EmailCredentials & { password?: string; deviceName?: string },
   ) => Promise<VerificationResult>;
-  signInWithPassword: (credentials: PasswordCredentials) => Promise<SignedIn>;
+  signInWithPassword: (request: PasswordCredentials & { deviceName?: string }) => Promise<SignedIn>;
   changePassword: (user: User, keptSessionId: string, change: PasswordChange) => Promise<User>;
   /** Invalidates the user's sessions, code and sign-up token, and closes their sockets. */
   revokeCredentials: (transaction: Transaction, user: User) => Promise<void>;
@@ -43,33 +49,31 @@ export interface AuthService
   applyAccountDeletion: (transaction: Transaction, user: User) => Promise<void>;
 }
 
-interface AuthDependencies
-  extends
-    EmailVerificationDependencies,
-    SessionDependencies,
-    Pick<Infrastructure, 'runTransaction'> {
-  users: UsersService;
-}
+type AuthDependencies = CodeRequestDependencies &
+  EmailVerificationDependencies &
+  SessionDependencies;
 
 function createWrongCredentialsError(): ApiError {
   return new ApiError('wrong_credentials', 'email and password match no account');
 }
 
 export function createAuthService(dependencies: AuthDependencies): AuthService {
-  const { database, runTransaction, users } = dependencies;
-  const { disconnectUser, revokeUserSessions, ...sessions } = createSessions(dependencies);
-  const { createSignUpToken, lockSignUpToken, deleteVerifications, ...codes } =
-    createEmailVerification(dependencies);
+  const { clock, database, runTransaction, users } = dependencies;
+  const { anonymizeUserSessions, revokeUserSessions, ...sessions } = createSessions(dependencies);
+  const verification = createEmailVerification(dependencies);
+  const { consumeCredentials, createSignUpToken, deleteVerifications, lockSignUpToken } =
+    verification;
 
   const createAccount: AuthService['createAccount'] = async (database, user, password) =>
     users.createUser(database, user, password && (await hashPassword(password)));
 
   async function startSession(
     transaction: Transaction,
-    { user, isSuspended }: Omit<UserAccount, 'passwordHash'>,
+    { user, isSuspended }: Pick<UserAccount, 'user' | 'isSuspended'>,
+    deviceName: string | undefined,
   ): Promise<SignedIn> {
     if (isSuspended) throw new ApiError('account_suspended', 'The operator suspended the account');
-    const token = await sessions.createSession(transaction.database, user.id);
+    const token = await sessions.createSession(transaction.database, user.id, deviceName);
     return { status: 'signedIn', user, token };
   }
 
@@ -79,7 +83,7 @@ export function createAuthService(dependencies: AuthDependencies): AuthService {
     keptSessionId: string | null = null,
   ): Promise<void> {
     await revokeUserSessions(transaction, user.id, keptSessionId);
-    await deleteVerifications(transaction, user.email);
+    await verification.revokeCodes(transaction, user.email);
   }
 
   async function replacePassword(
@@ -89,7 +93,10 @@ export function createAuthService(dependencies: AuthDependencies): AuthService {
     keptSessionId?: string,
   ): Promise<User> {
     await revokeCredentials(transaction, user, keptSessionId);
-    return users.updateUser(transaction, user.id, { passwordHash });
+    return users.updateUser(transaction, user.id, {
+      passwordHash,
+      passwordSetAt: new Date(clock.now()),
+    });
   }
 
   /** Runs `work` on the locked account if `password` is its password. Hashing holds no connection. */
@@ -110,55 +117,76 @@ export function createAuthService(dependencies: AuthDependencies): AuthService {
 
   return {
     ...sessions,
-    ...codes,
+    consumeCredentials,
+    verifyLink: verification.verifyLink,
+    deleteExpiredCodes: verification.deleteExpiredCodes,
+    requestCode: createCodeRequester(dependencies, verification),
+    changeEmail: createEmailChanger(dependencies, verification),
     createAccount,
     revokeCredentials,
 
     async applyAccountDeletion(transaction, user) {
-      await disconnectUser(transaction, user.id);
+      await anonymizeUserSessions(transaction, user.id);
       await deleteVerifications(transaction, user.email);
     },
 
-    signUp: ({ email, signUpToken, password, displayName, unit, bodyweightKg, timeZone }) =>
+    signUp: ({
+      email,
+      signUpToken,
+      password,
+      displayName,
+      unit,
+      bodyweightKg,
+      timeZone,
+      deviceName,
+    }) =>
       runTransaction(async (transaction) => {
         await lockSignUpToken(transaction, email, signUpToken);
         const existingAccount = await users.lockAccount(transaction, { email });
-        if (existingAccount) return startSession(transaction, existingAccount);
+        if (existingAccount) return startSession(transaction, existingAccount, deviceName);
         const newUser = { email, displayName, unit, bodyweightKg, timeZone };
         const user = await createAccount(transaction.database, newUser, password);
-        return startSession(transaction, { user, isSuspended: false });
+        return startSession(transaction, { user, isSuspended: false }, deviceName);
       }),
 
-    async signInWithCode({ email, code }, newPassword) {
-      await codes.consumeCode({ email, code });
-      const passwordHash = newPassword && (await hashPassword(newPassword));
+    async signInWithEmail({ password, deviceName, ...credentials }) {
+      const { email } = credentials;
+      await consumeCredentials(credentials);
+      const passwordHash = password && (await hashPassword(password));
       return runTransaction(async (transaction): Promise<VerificationResult> => {
         const account = await users.lockAccount(transaction, { email });
         if (!account) {
           return { status: 'noAccount', signUpToken: await createSignUpToken(transaction, email) };
         }
+        // Only a reset revokes links: a stolen session could otherwise repeat a password change
+        // to keep the owner out.
+        if (passwordHash) await verification.revokeLinks(transaction, email);
         const user = passwordHash
           ? await replacePassword(transaction, account.user, passwordHash)
           : account.user;
-        return startSession(transaction, { ...account, user });
+        return startSession(transaction, { ...account, user }, deviceName);
       });
     },
 
-    signInWithPassword: ({ email, password }) => runWithPassword({ email }, password, startSession),
+    signInWithPassword: ({ email, password, deviceName }) =>
+      runWithPassword({ email }, password, (transaction, account) =>
+        startSession(transaction, account, deviceName),
+      ),
 
     async changePassword({ id: userId, email, hasPassword }, keptSessionId, change) {
-      const { password, currentPassword = '', code } = change;
+      const { password, currentPassword = '', code, linkToken } = change;
+      const credentials = linkToken ? { email, linkToken } : code && { email, code };
       const passwordHash = await hashPassword(password);
-      if (hasPassword && code === undefined) {
+      if (hasPassword && !credentials) {
         return runWithPassword({ id: userId }, currentPassword, (transaction, { user }) =>
           replacePassword(transaction, user, passwordHash, keptSessionId),
         );
       }
-      if (code !== undefined) await codes.consumeCode({ email, code });
+      if (credentials) await consumeCredentials(credentials);
       return runTransaction(async (transaction) => {
         const user = await users.lockUser(transaction, userId);
         // Another session may have set the first password in the meantime.
-        if (user.hasPassword && code === undefined) throw createWrongCredentialsError();
+        if (user.hasPassword && !credentials) throw createWrongCredentialsError();
         return replacePassword(transaction, user, passwordHash, keptSessionId);
       });
     },

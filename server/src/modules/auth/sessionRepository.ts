@@ -1,6 +1,11 @@
-import type { Insertable } from 'kysely';
+import type { SignedInDevice } from '@rackmates/core/models/auth';
+import type { Insertable, Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import type { Sessions } from '../../infrastructure/database/schema';
+
+const MAX_LISTED_DEVICES = 100;
+
+const listIds = (rows: { id: string }[]): string[] => rows.map((row) => row.id);
 
 export async function insertSession(
   database: Database,
@@ -12,43 +17,89 @@ export async function insertSession(
 export function findSession(
   database: Database,
   tokenHash: string,
-): Promise<Pick<Sessions, 'id' | 'userId'> | undefined> {
+): Promise<Pick<Selectable<Sessions>, 'id' | 'userId' | 'lastUsedAt'> | undefined> {
   return database
     .selectFrom('sessions')
-    .select(['id', 'userId'])
+    .select(['id', 'userId', 'lastUsedAt'])
     .where('tokenHash', '=', tokenHash)
     .executeTakeFirst();
 }
 
-export async function detachUserSessions(database: Database, userId: string): Promise<string[]> {
+export async function recordSessionUse(
+  database: Database,
+  sessionId: string,
+  lastUsedAt: Date,
+): Promise<void> {
+  await database.updateTable('sessions').set({ lastUsedAt }).where('id', '=', sessionId).execute();
+}
+
+export async function listDevices(
+  database: Database,
+  { userId, sessionId }: { userId: string; sessionId: string },
+  idleCutoff: Date,
+): Promise<SignedInDevice[]> {
   const rows = await database
+    .selectFrom('sessions')
+    .select(['id', 'deviceId', 'deviceName', 'createdAt', 'lastUsedAt'])
+    .where('userId', '=', userId)
+    .where('lastUsedAt', '>', idleCutoff)
+    .orderBy((builder) => builder('id', '=', sessionId), 'desc')
+    .orderBy('lastUsedAt', 'desc')
+    .limit(MAX_LISTED_DEVICES)
+    .execute();
+  return rows.map((row) => ({
+    id: row.deviceId,
+    name: row.deviceName,
+    signedInAt: row.createdAt.getTime(),
+    lastUsedAt: row.lastUsedAt.getTime(),
+    isCurrent: row.id === sessionId,
+  }));
+}
+
+/** This function and those below return the ids of the sessions that they affect. */
+export function anonymizeUserSessions(database: Database, userId: string): Promise<string[]> {
+  return database
     .updateTable('sessions')
-    .set({ userId: null })
+    .set({ userId: null, deviceName: null })
     .where('userId', '=', userId)
     .returning('id')
-    .execute();
-  return rows.map((row) => row.id);
+    .execute()
+    .then(listIds);
 }
 
-export async function deleteSession(database: Database, sessionId: string): Promise<boolean> {
-  const { numDeletedRows } = await database
+export function deleteSession(
+  database: Database,
+  key: { id: string } | { userId: string; deviceId: string },
+): Promise<string[]> {
+  return database
     .deleteFrom('sessions')
-    .where('id', '=', sessionId)
-    .executeTakeFirst();
-  return numDeletedRows > 0;
+    .where((builder) => builder.and(key))
+    .returning('id')
+    .execute()
+    .then(listIds);
 }
 
-/** Returns the ids of the deleted sessions. */
-export async function deleteUserSessions(
+export function deleteUserSessions(
   database: Database,
   userId: string,
   keptSessionId: string | null,
 ): Promise<string[]> {
-  const rows = await database
+  return database
     .deleteFrom('sessions')
     .where('userId', '=', userId)
     .where('id', 'is distinct from', keptSessionId)
     .returning('id')
-    .execute();
-  return rows.map((row) => row.id);
+    .execute()
+    .then(listIds);
+}
+
+/** The sessions of deleted accounts stay, so that a device erases its data however late it connects. */
+export function deleteIdleSessions(database: Database, idleCutoff: Date): Promise<string[]> {
+  return database
+    .deleteFrom('sessions')
+    .where('userId', 'is not', null)
+    .where('lastUsedAt', '<=', idleCutoff)
+    .returning('id')
+    .execute()
+    .then(listIds);
 }

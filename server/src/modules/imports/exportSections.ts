@@ -98,6 +98,13 @@ export function openSections(
       database.selectFrom('userBlocks').select('blockedId').where('blockerId', '=', userId),
       ['blockedId'],
     ),
+    sessions: readBatches(
+      database
+        .selectFrom('sessions')
+        .select(['deviceId', 'deviceName', 'createdAt', 'lastUsedAt'])
+        .where('userId', '=', userId),
+      ['deviceId'],
+    ),
     abuseReports: readBatches(
       database
         .selectFrom('abuseReports')

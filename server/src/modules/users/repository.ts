@@ -8,6 +8,7 @@ import type { UserBlocks, Users } from '../../infrastructure/database/schema';
 export interface UserAccount {
   user: User;
   passwordHash: string | null;
+  passwordSetAt: number | undefined;
   isSuspended: boolean;
 }
 
@@ -72,6 +73,7 @@ export async function findAccount(
     row && {
       user: mapUserRow(row),
       passwordHash: row.passwordHash,
+      passwordSetAt: row.passwordSetAt?.getTime(),
       isSuspended: row.suspendedAt !== null,
     }
   );

@@ -19,8 +19,9 @@ export type UserAccount = repository.UserAccount;
 export type UserKey = repository.UserKey;
 export type NewUser = Pick<User, 'email' | 'displayName' | 'unit' | 'bodyweightKg' | 'timeZone'>;
 export type UserChanges = Partial<
-  Omit<User, 'id' | 'email' | 'hasPassword' | 'createdAt' | 'revision'> & {
+  Omit<User, 'id' | 'hasPassword' | 'createdAt' | 'revision'> & {
     passwordHash: string;
+    passwordSetAt: Date;
     suspendedAt: Date | null;
   }
 >;
@@ -65,6 +66,7 @@ export function createUsersService({ clock }: Pick<Infrastructure, 'clock'>): Us
       const user = await repository.insertUser(database, {
         ...newUser,
         passwordHash,
+        passwordSetAt: passwordHash === null ? null : new Date(clock.now()),
         restDefaultSec: DEFAULT_REST_SEC,
         equipped: DEFAULT_EQUIPPED,
         createdAt: new Date(clock.now()),

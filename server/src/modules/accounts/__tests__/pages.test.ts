@@ -1,6 +1,7 @@
 import { accountRoutes } from '@rackmates/core/models/accounts';
+import { authRoutes } from '@rackmates/core/models/auth';
 import { afterAll, expect, test } from 'vitest';
-import { getWrongCode, requestCode } from '../../../../../test/support/accounts';
+import { getWrongCode, requestCode, requestLink } from '../../../../../test/support/accounts';
 import { startTestServer } from '../../../../../test/support/testServer';
 
 const server = await startTestServer({ config: { operatorName: 'Iron & <Chalk> Ltd' } });
@@ -61,7 +62,7 @@ test('the deletion page reveals a missing account only after the code', async ()
   expect(await fetchPage('/delete-account', { email })).toEqual(pageWithoutAccount);
 });
 
-test.each(['/delete-account', '/delete-account/confirm'])(
+test.each(['/delete-account', '/delete-account/confirm', '/delete-account/link'])(
   '%s keeps an invalid address as text',
   async (path) => {
     expect(await fetchPage(path, { email: '"><b>maya' })).toEqual(
@@ -75,6 +76,39 @@ test('the deletion page and the API share the limit on code requests', async () 
   for (let index = 0; index < 5; index += 1) await requestCode(server, email);
   expect(await fetchPage('/delete-account', { email })).toEqual(
     buildExpectedPage(429, 'Too many tries'),
+  );
+});
+
+test('opening a mailed link starts no session and leaves it valid for a confirmed deletion', async () => {
+  const { email, request } = await server.createUser();
+  const link = await requestLink(server, email);
+  const path = server.inbox.findLatestLink(email).replace(server.url, '');
+  const appLink = `rackmates://email-link?email=${encodeURIComponent(email)}&amp;linkToken=${link.linkToken}`;
+  expect([await fetchPage(path), await fetchPage(path)]).toEqual(
+    Array(2).fill(buildExpectedPage(200, `href="${appLink}"`)),
+  );
+  expect(await fetchPage('/delete-account/link', { ...link, confirmation: '' })).toEqual(
+    buildExpectedPage(400, `value="${link.linkToken}"`),
+  );
+  expect((await request(authRoutes.listDevices)).devices).toHaveLength(1);
+  expect(await fetchPage('/delete-account/link', { ...link, confirmation: 'DELETE' })).toEqual(
+    buildExpectedPage(200, 'has been deleted'),
+  );
+  await expect(request(accountRoutes.getAccount)).rejects.toMatchObject({
+    code: 'account_deleted',
+  });
+  expect(await fetchPage(path)).toEqual(buildExpectedPage(400, 'This link has expired'));
+});
+
+test("another address's link deletes nothing, and a truncated link says so", async () => {
+  const { email, request } = await server.createUser();
+  const { linkToken } = await requestLink(server, 'other@rackmates.test');
+  expect(
+    await fetchPage('/delete-account/link', { email, linkToken, confirmation: 'DELETE' }),
+  ).toEqual(buildExpectedPage(400, 'This link has expired'));
+  expect((await request(accountRoutes.getAccount)).user.email).toBe(email);
+  expect(await fetchPage(`/sign-in-link?email=${email}`)).toEqual(
+    buildExpectedPage(400, 'Part of the link is missing'),
   );
 });
 

@@ -6,14 +6,17 @@ import { renderPage } from './layout';
 
 export const CONFIRM_DELETION_PATH = `${PAGE_PATHS.deleteAccount}/confirm`;
 
+export const DELETION_SUMMARY_HTML = /* html */ `<p>This erases your workouts, splits, records, cards, photos and messages. You leave your crews, and your posts there show “Deleted user”.</p>
+<p>To keep a copy, first export your data from Settings in the app.</p>`;
+
 const MESSAGES_BY_ERROR_CODE: Partial<Record<ErrorCode, string>> = {
   wrong_code: 'Wrong code. Check it and try again.',
-  expired_code: 'That code has expired. Ask for a new one.',
-  rate_limited: 'Too many tries. Wait 15 minutes and try again.',
+  expired_code: 'That code has expired. Open the link in the e-mail, or ask for a new code.',
+  rate_limited: 'Too many tries. Open the link in our latest e-mail instead.',
   mail_unavailable: "We couldn't send the e-mail. Try again in a moment.",
 };
 
-function renderError(errorCode: ErrorCode | undefined, invalidInputMessage: string): string {
+export function renderError(errorCode: ErrorCode | undefined, invalidInputMessage: string): string {
   if (!errorCode) return '';
   const messages = { ...MESSAGES_BY_ERROR_CODE, invalid_input: invalidInputMessage };
   return `<p role="alert">${messages[errorCode] ?? 'Something went wrong. Try again.'}</p>`;
@@ -22,8 +25,7 @@ function renderError(errorCode: ErrorCode | undefined, invalidInputMessage: stri
 export function renderEmailPage(email: string, errorCode?: ErrorCode): string {
   return renderPage(
     'Delete your account',
-    /* html */ `<p>This erases your workouts, splits, records, cards, photos and messages. You leave your crews, and your posts there show “Deleted user”.</p>
-<p>To keep a copy, first export your data from Settings in the app.</p>
+    /* html */ `${DELETION_SUMMARY_HTML}
 <form method="post" action="${PAGE_PATHS.deleteAccount}">
 <label for="email">E-mail</label>
 <input id="email" name="email" type="email" autocomplete="email" required value="${escapeHtml(email)}">

@@ -15,9 +15,11 @@ nav { display: flex; flex-wrap: wrap; gap: 0 1rem; margin-top: 2rem; border-top:
 nav a { padding: 0.75rem 0; }
 form { display: grid; gap: 0.5rem; margin-top: 1.5rem; padding: 1rem; border-radius: 20px; background: #27323a; }
 label { font-weight: 700; }
-input, button { box-sizing: border-box; width: 100%; min-height: 52px; padding: 0 1rem; border: 0; border-radius: 14px; font: inherit; }
+input, button, .button { box-sizing: border-box; width: 100%; min-height: 52px; padding: 0 1rem; border: 0; border-radius: 14px; font: inherit; }
 input { background: #34414b; color: inherit; }
-button { margin-top: 0.5rem; background: #ffa53d; color: #1c242b; font-weight: 700; cursor: pointer; }
+button, .button { margin-top: 0.5rem; background: #ffa53d; color: #1c242b; font-weight: 700; cursor: pointer; }
+.button { display: grid; place-items: center; margin: 1.5rem 0 1rem; text-decoration: none; }
+summary { padding: 0.75rem 0; color: #b4c0c8; cursor: pointer; }
 button.destructive { background: #ff8a8f; }
 [role='alert'] { margin: 0; color: #ff8a8f; }
 `;

@@ -1,10 +1,11 @@
 import { authRoutes } from '@rackmates/core/models/auth';
-import { MINUTE_MS } from '@rackmates/core/rules/calendar';
+import { DAY_MS, MINUTE_MS } from '@rackmates/core/rules/calendar';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import {
   createAnonymousClient,
   deleteAccount,
   generateEmail,
+  getOutcome,
   getWrongCode,
   prepareSignUp,
   requestCode,
@@ -19,12 +20,8 @@ const { request } = createAnonymousClient(server.url);
 
 const sendSignUp = (body) => request(authRoutes.signUp, { body });
 
-/** Returns the result's status, or the error code. */
 const verifyCode = (email: string, code: string) =>
-  request(authRoutes.verifyCode, { body: { email, code } }).then(
-    ({ status }) => status,
-    (error) => error.code,
-  );
+  getOutcome(request(authRoutes.verifyCode, { body: { email, code } }));
 
 describe('codes', () => {
   test('an address is trimmed and case-insensitive', async () => {
@@ -45,7 +42,7 @@ describe('codes', () => {
       return [
         resultWithoutCode,
         await verifyCode(email, getWrongCode(code)),
-        `${subject}${text}`.replaceAll(code, ''),
+        `${subject}${text}`.replace(server.inbox.findLatestLink(email), '').replaceAll(code, ''),
       ];
     };
     const responses = await observeResponses((await server.createUser()).email);
@@ -125,10 +122,10 @@ describe('codes', () => {
     expect(await listTablesContaining(server.services.pool, secrets)).toEqual([]);
   });
 
-  test('the cleanup job deletes only expired codes and sign-up tokens', async () => {
+  test('the cleanup job deletes expired sign-up tokens, and codes a day after their expiry', async () => {
     await prepareSignUp(server, generateEmail());
     await requestCode(server, generateEmail());
-    server.clock.advanceTime(60 * MINUTE_MS);
+    server.clock.advanceTime(DAY_MS + 10 * MINUTE_MS);
     await requestCode(server, generateEmail());
     await server.runJobs();
     const rowsByTable = await readAllRows(server.services.pool);

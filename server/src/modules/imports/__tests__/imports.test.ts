@@ -202,10 +202,5 @@ test("the JSON export has a section per table of user data, and no credential or
   const omittedTables = rows
     .map(({ name }) => name)
     .filter((name) => !sectionNames.includes(name.replaceAll('_', '')));
-  expect(omittedTables).toEqual([
-    'field_change_logs',
-    'history_revisions',
-    'history_summaries',
-    'sessions',
-  ]);
+  expect(omittedTables).toEqual(['field_change_logs', 'history_revisions', 'history_summaries']);
 });
