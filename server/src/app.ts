@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { createAdmission } from './infrastructure/admission';
+import { requireAppVersion } from './infrastructure/http/appVersion';
 import { addDefaultHeaders } from './infrastructure/http/defaultHeaders';
 import { registerHealthRoutes } from './infrastructure/http/healthRoutes';
 import { createHttpServer } from './infrastructure/http/httpServer';
@@ -27,6 +28,7 @@ export async function buildApp(infrastructure: Infrastructure): Promise<App> {
   const http = await createHttpServer(config, logger);
   const router = createRouter(http, authenticateToken, consumeRequestQuota, admission);
   addDefaultHeaders(http, clock);
+  if (config.minAppVersion) requireAppVersion(http, realtime.io, config.minAppVersion);
   registerHealthRoutes(http, infrastructure);
   router.addPublicScope((scope) => registerPageRoutes(scope, services));
   registerApiRoutes(router, services);

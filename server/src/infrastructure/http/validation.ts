@@ -1,7 +1,7 @@
-import { ApiError } from '@rackmates/core/models/errors';
+import { ApiError, OFFENSIVE_TEXT_ISSUE } from '@rackmates/core/models/errors';
 import { z } from 'zod';
 
-/** Returns a parser that throws `invalid_input`, naming the first invalid field under `inputName`. */
+/** Returns a parser that throws `ApiError`, naming the first invalid field under `inputName`. */
 export function createInputParser<Schema extends z.ZodType>(
   schema: Schema,
   inputName: string,
@@ -11,6 +11,7 @@ export function createInputParser<Schema extends z.ZodType>(
     const result = compiledSchema.safeParse(input);
     if (result.success) return result.data;
     const { path = [], message = 'is invalid' } = result.error.issues[0] ?? {};
-    throw new ApiError('invalid_input', `${[inputName, ...path].join('.')}: ${message}`);
+    const code = message === OFFENSIVE_TEXT_ISSUE ? 'offensive_text' : 'invalid_input';
+    throw new ApiError(code, `${[inputName, ...path].join('.')}: ${message}`);
   };
 }

@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, rm } from 'node:fs/promises';
+import { trainingRoutes } from '@rackmates/core/models/training';
+import { SECOND_MS } from '@rackmates/core/rules/calendar';
+import { afterAll, expect, test } from 'vitest';
+import { startTestServer } from '../../../../test/support/testServer';
+
+const server = await startTestServer({ config: { minAppVersion: '1.10.0', logLevel: 'silent' } });
+afterAll(server.close);
+const user = await server.createUser();
+
+function sendRequest(path: string, version?: string, { method = 'GET', token = user.token } = {}) {
+  const headers = { authorization: `Bearer ${token}`, ...(version && { 'x-app-version': version }) };
+  return fetch(server.url + path, { method, headers });
+}
+
+test.each(['/v1/bootstrap', '/v1/unknown', '/terms', '/health/live'])(
+  "%s forbids caching and states the server's time",
+  async (path) => {
+    const sentAt = server.clock.now();
+    const { headers } = await sendRequest(path);
+    expect(headers.get('cache-control')).toBe('no-store');
+    expect(Number(headers.get('x-server-time'))).toBeGreaterThanOrEqual(sentAt);
+    expect(Number(headers.get('x-server-time'))).toBeLessThanOrEqual(server.clock.now());
+  },
+);
+
+test.each([
+  ['1.9.3', 426],
+  ['1.10.0', 200],
+  ['2.0.0', 200],
+  [undefined, 200],
+  ['my script', 200],
+])('with a minimum of 1.10.0, version %s gets status %i', async (version, expectedStatus) => {
+  expect((await sendRequest('/v1/bootstrap', version)).status).toBe(expectedStatus);
+});
+
+test('an outdated app can still delete its account', async () => {
+  const { token } = await server.createUser();
+  const options = { method: 'DELETE', token };
+  expect((await sendRequest('/v1/account?confirmation=DELETE', '1.0.0', options)).status).toBe(200);
+});
+
+test('a write that omits a field of an exercise or its settings leaves it unchanged', async () => {
+  const params = { exerciseId: randomUUID() };
+  const saveExercise = (body) => user.request(trainingRoutes.saveCustomExercise, { params, body });
+  const saveSettings = (body) =>
+    user.request(trainingRoutes.saveExercisePreference, { params, body });
+  await expect(saveExercise({ name: 'Sled', updatedAt: 1 })).rejects.toMatchObject({
+    code: 'invalid_input',
+  });
+  const fields = { barType: 'body', trackingType: 'timed', muscleGroup: 'quads', isArchived: true };
+  await saveExercise({ ...fields, name: 'Sled', isMain: false, updatedAt: 1, revision: 0 });
+  expect(await saveExercise({ name: 'Sled drag', updatedAt: 2 })).toMatchObject({
+    ...fields,
+    name: 'Sled drag',
+  });
+  await saveSettings({ restSec: 120, barWeightKg: 15, updatedAt: 1 });
+  expect(await saveSettings({ restSec: null, updatedAt: 2 })).toMatchObject({
+    restSec: null,
+    barWeightKg: 15,
+  });
+});
+
+test('/health/ready fails for as long as media cannot be written', async () => {
+  const { mediaDirectory } = server.services.config;
+  async function getReadiness() {
+    server.clock.advanceTime(SECOND_MS);
+    return (await sendRequest('/health/ready')).status;
+  }
+  expect(await getReadiness()).toBe(200);
+  await rm(mediaDirectory, { recursive: true });
+  expect(await getReadiness()).toBe(503);
+  expect((await sendRequest('/health/live')).status).toBe(200);
+  await mkdir(mediaDirectory);
+  expect(await getReadiness()).toBe(200);
+});
