@@ -1,4 +1,6 @@
 import type { AppServices } from '@rackmates/mobile/src/services/appServices';
+import { APP_VERSION } from '@rackmates/mobile/src/services/appVersion';
+import { createServerClock } from '@rackmates/mobile/src/services/serverClock';
 import { createServerConnection } from '@rackmates/mobile/src/services/serverConnection';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
@@ -14,12 +16,13 @@ import { onScreenWatchGateway } from './standIns/onScreenWatchGateway';
 import { recordingHealthStore } from './standIns/recordingHealthStore';
 import { tesseractTextRecognizer } from './standIns/tesseractTextRecognizer';
 
-const connection = createServerConnection(SERVER_URL);
+const clock = createServerClock(offsetClock, AsyncStorage);
+const connection = createServerConnection(SERVER_URL, { appVersion: APP_VERSION, clock });
 
 /** The app's services for a browser: the real server, and a stand-in for each phone feature. */
 export const devServices: AppServices = {
   ...connection,
-  clock: offsetClock,
+  clock,
   generateId: randomUUID,
   keyValueStorage: AsyncStorage,
   tokenStore: browserTokenStore,

@@ -56,7 +56,10 @@ test('a caption is filtered, and the workout is not', async () => {
   });
 });
 
-test.each([SLUR_TEXT, ZERO_WIDTH_TEXT])('the stored name %j stays readable', async (displayName) => {
-  const { account } = await getBootstrap(await server.createUser({ displayName }));
-  expect(account.user.displayName).toBe(displayName);
-});
+test.each([SLUR_TEXT, ZERO_WIDTH_TEXT])(
+  'the stored name %j stays readable',
+  async (displayName) => {
+    const { account } = await getBootstrap(await server.createUser({ displayName }));
+    expect(account.user.displayName).toBe(displayName);
+  },
+);

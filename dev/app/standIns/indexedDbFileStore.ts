@@ -1,6 +1,8 @@
 import type { FileStore } from '@rackmates/mobile/src/services/device/fileStore';
 import { del, get, keys, set } from 'idb-keyval';
 
+const temporaryUris: string[] = [];
+
 export const indexedDbFileStore: FileStore = {
   saveFile: async (fileName, sourceUri) => set(fileName, await (await fetch(sourceUri)).blob()),
   getFileUri: async (fileName) => URL.createObjectURL((await get<Blob>(fileName)) ?? new Blob()),
@@ -8,5 +10,13 @@ export const indexedDbFileStore: FileStore = {
   deleteFile: (fileName) => del(fileName),
   listFileNames: () => keys<string>(),
   readText: async (uri) => (await fetch(uri)).text(),
-  writeTemporaryText: (_, text) => Promise.resolve(URL.createObjectURL(new Blob([text]))),
+  writeTemporaryText(_, text) {
+    const uri = URL.createObjectURL(new Blob([text]));
+    temporaryUris.push(uri);
+    return Promise.resolve(uri);
+  },
+  clearTemporaryFiles() {
+    for (const uri of temporaryUris.splice(0)) URL.revokeObjectURL(uri);
+    return Promise.resolve();
+  },
 };

@@ -1,5 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import type { FileStore } from '../services/device/fileStore';
+
+/** Still in use on Android: the app's unpacked fonts and sounds, and the emptied image cache. */
+const RETAINED_CACHE_ENTRY = /^(ExponentAsset-|image_manager_disk_cache)/;
 
 function getDirectory(): Directory {
   const directory = new Directory(Paths.document, 'files');
@@ -17,6 +21,17 @@ async function findFile(fileName: string): Promise<File | null> {
   return file.exists ? file : null;
 }
 
+function clearDirectory(directory: Directory): void {
+  for (const entry of directory.exists ? directory.list() : []) {
+    try {
+      if (!RETAINED_CACHE_ENTRY.test(entry.name)) entry.delete();
+    } catch (error) {
+      // The system protects some entries of its own.
+      console.warn(`Deleting ${entry.name} failed`, error);
+    }
+  }
+}
+
 export const documentFileStore: FileStore = {
   saveFile: async (fileName, sourceUri) =>
     new File(sourceUri).copy(await openFile(fileName), { overwrite: true }),
@@ -30,5 +45,11 @@ export const documentFileStore: FileStore = {
     file.create({ overwrite: true });
     await file.write(text);
     return file.uri;
+  },
+  async clearTemporaryFiles() {
+    await Promise.allSettled([Image.clearMemoryCache(), Image.clearDiskCache()]);
+    clearDirectory(Paths.cache);
+    // On iOS, captured views and picked documents are written here.
+    clearDirectory(new Directory(Paths.document.parentDirectory, 'tmp'));
   },
 };

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import type { AppServices } from '../services/appServices';
+import { APP_VERSION } from '../services/appVersion';
+import { createServerClock } from '../services/serverClock';
 import { createServerConnection } from '../services/serverConnection';
 import { documentFileStore } from './documentFileStore';
 import { expoLocalNotifications } from './expoLocalNotifications';
@@ -9,15 +11,20 @@ import { netInfoNetworkMonitor } from './netInfoNetworkMonitor';
 import { platformAdapters } from './platformAdapters';
 import { secureTokenStore } from './secureTokenStore';
 import { createSocketPushGateway } from './socketPushGateway';
+import { createSystemClock } from './systemClock';
 import { systemShareGateway } from './systemShareGateway';
 
 export function createProductionServices(serverUrl: string | undefined): AppServices {
   if (!serverUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is built');
-  const connection = createServerConnection(serverUrl.replace(/\/$/, ''));
+  const clock = createServerClock(createSystemClock(), AsyncStorage);
+  const connection = createServerConnection(serverUrl.replace(/\/$/, ''), {
+    appVersion: APP_VERSION,
+    clock,
+  });
   return {
     ...connection,
     ...platformAdapters,
-    clock: { now: () => Date.now() },
+    clock,
     generateId: randomUUID,
     keyValueStorage: AsyncStorage,
     tokenStore: secureTokenStore,

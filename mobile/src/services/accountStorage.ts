@@ -13,7 +13,7 @@ export interface StorageStatus {
 
 /** One user's stored values. They are loaded once, and each is validated when it is read. */
 export interface AccountStorage extends Omit<StorageWriter, 'writeText'> {
-  /** An unreadable value reads as `undefined`. It is reported, and kept until the user discards it. */
+  /** An unreadable value reads as `undefined`. Unless it is a cache, it is reported and kept. */
   readValue: <Value>(key: string, schema: z.ZodType<Value>) => Value | undefined;
   /** Never rejects: a failed write is reported and retried. */
   writeValue: (key: string, value: unknown) => Promise<void>;
@@ -30,6 +30,10 @@ interface StoredEntry {
   text: string | null;
   isVerified: boolean;
 }
+
+/** Copies of server data that the next bootstrap replaces, so an unreadable one is discarded. */
+const CACHE_KEY_PATTERN =
+  /^(thread:.*|blockedUsers|crews|inventory|lastTime|recentCards|records|weeks)$/;
 
 const getAccountPrefix = (userId: string): string => `${userId}:`;
 
@@ -79,6 +83,7 @@ export async function openAccountStorage(
     const entry = entriesByKey.get(key);
     if (!entry) return;
     entriesByKey.delete(key);
+    if (CACHE_KEY_PATTERN.test(key)) return void writeText(entry.deviceKey, null);
     nextDeviceKeys.set(key, `${entry.deviceKey}~`);
     statusStore.setState({ unreadableCount: unreadableDeviceKeys.push(entry.deviceKey) });
   }

@@ -1,7 +1,16 @@
-import type { RouteDefinition, RouteInput, RouteResponse } from '@rackmates/core/models/api';
-import { ApiError, errorBodySchema, isSessionErrorCode } from '@rackmates/core/models/errors';
+import {
+  APP_VERSION_HEADER,
+  SERVER_TIME_HEADER,
+  type RouteDefinition,
+  type RouteInput,
+  type RouteResponse,
+} from '@rackmates/core/models/api';
+import { ApiError, isSessionErrorCode } from '@rackmates/core/models/errors';
+import { serializeForServer } from '@rackmates/core/models/unknownValues';
+import type { ClientContext } from './clientContext';
 import type { Credentials } from './credentials';
 import { NetworkError } from './networkError';
+import { parseErrorResponse, parseResponse, parseRetryAfterMs } from './responseParsing';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
@@ -35,6 +44,7 @@ export function createApiClient(
   baseUrl: string,
   credentials: Credentials,
   fetchResponse: typeof fetch = fetch,
+  { appVersion, clock, setUpgradeRequired }: ClientContext = {},
 ): ApiClient {
   function buildUrl(path: string, { params = {}, query = {} }: RequestParts = {}): string {
     const pathname = path.replace(/:(\w+)/g, (_, name: string) =>
@@ -56,20 +66,28 @@ export function createApiClient(
   async function fetchJson(
     { method, path }: RouteDefinition,
     { body, formData, timeoutMs = DEFAULT_TIMEOUT_MS, ...urlParts }: RequestParts & RequestOptions,
-  ): Promise<{ isOk: boolean; json: unknown }> {
+  ): Promise<{ response: Response; json: unknown }> {
     const controller = new AbortController();
     const timeout = setTimeout(() => controller.abort(), timeoutMs);
+    const finishSample = clock?.startSample();
     try {
       const response = await fetchResponse(buildUrl(path, urlParts), {
         method,
         headers: {
           ...getAuthHeaders(),
+          ...(appVersion && { [APP_VERSION_HEADER]: appVersion }),
           ...(body !== undefined && { 'content-type': 'application/json' }),
         },
-        body: formData ?? JSON.stringify(body),
+        body: body === undefined ? formData : serializeForServer(body),
         signal: controller.signal,
       });
-      return { isOk: response.ok, json: (await response.json()) as unknown };
+      const serverTime = Number(response.headers.get(SERVER_TIME_HEADER));
+      if (serverTime > 0) finishSample?.(serverTime);
+      // A proxy's error page is no JSON, but its status and headers still count.
+      const json: unknown = await (response.ok
+        ? response.json()
+        : response.json().catch(() => null));
+      return { response, json };
     } catch (cause) {
       throw new NetworkError(`${method} ${path} received no JSON response`, { cause });
     } finally {
@@ -82,14 +100,20 @@ export function createApiClient(
     getAuthHeaders,
     async request(route, ...[input]) {
       const token = credentials.getToken();
-      const { isOk, json } = await fetchJson(route, input ?? {});
-      if (isOk) return json as RouteResponse<typeof route>;
-      const { data: errorBody } = errorBodySchema.safeParse(json);
-      if (!errorBody)
-        throw new NetworkError(`${route.method} ${route.path} received an unknown error`);
-      if (isSessionErrorCode(errorBody.code))
-        credentials.reportRejectedToken(token, errorBody.code);
-      throw new ApiError(errorBody.code, errorBody.message);
+      const requestName = `${route.method} ${route.path}`;
+      const { response, json } = await fetchJson(route, input ?? {});
+      if (response.ok)
+        return parseResponse<(typeof route)['response']>(requestName, route.response, json);
+      const details = {
+        status: response.status,
+        retryAfterMs: parseRetryAfterMs(response.headers),
+      };
+      const error = parseErrorResponse(requestName, json, details);
+      if (error instanceof ApiError) {
+        if (isSessionErrorCode(error.code)) credentials.reportRejectedToken(token, error.code);
+        if (error.code === 'upgrade_required') setUpgradeRequired?.(true);
+      }
+      throw error;
     },
   };
 }

@@ -1,4 +1,3 @@
-import type { Clock } from './device/clock';
 import type { FileStore } from './device/fileStore';
 import type { HealthStore } from './device/healthStore';
 import type { KeyValueStorage } from './device/keyValueStorage';
@@ -9,11 +8,12 @@ import type { ShareGateway } from './device/shareGateway';
 import type { TextRecognizer } from './device/textRecognizer';
 import type { TokenStore } from './device/tokenStore';
 import type { WatchGateway } from './device/watchGateway';
+import type { ServerClock } from './serverClock';
 import type { ServerConnection } from './serverConnection';
 
 /** What an entry point hands to `App`. */
 export interface AppServices extends ServerConnection {
-  clock: Clock;
+  clock: ServerClock;
   /** Returns a random lower-case UUID. */
   generateId: () => string;
   keyValueStorage: KeyValueStorage;
@@ -39,7 +39,16 @@ export function getServices(): AppServices {
   return installedServices;
 }
 
-/** The current time in milliseconds since the Unix epoch. Use it instead of `Date.now`. */
+/** The server's time in milliseconds since the Unix epoch. Use it instead of `Date.now`. */
 export function getNow(): number {
   return getServices().clock.now();
+}
+
+/** The system's alarms, the health store and the watch go by the phone's own clock. */
+export function convertToDeviceTime(time: number): number {
+  return time - getServices().clock.getOffsetMs();
+}
+
+export function convertFromDeviceTime(deviceTime: number): number {
+  return deviceTime + getServices().clock.getOffsetMs();
 }

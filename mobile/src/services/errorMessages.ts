@@ -1,15 +1,20 @@
 import { MIN_PASSWORD_AGE_DAYS } from '@rackmates/core/models/auth';
-import { ApiError, type ErrorCode } from '@rackmates/core/models/errors';
+import { ApiError, OFFENSIVE_TEXT_ISSUE, type ErrorCode } from '@rackmates/core/models/errors';
 import {
   MAX_ACTIVE_CHALLENGES,
   MAX_CREW_MEMBERS,
   MAX_CREWS_PER_USER,
 } from '@rackmates/core/models/limits';
 import { NetworkError } from './networkError';
+import { UnsupportedResponseError } from './responseParsing';
+
+export const UNSUPPORTED_CONTENT_MESSAGE = 'Update Rackmates to see this';
 
 export const USER_MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string> = {
   invalid_input: "Something you entered isn't allowed. Check it and try again.",
   timestamp_in_future: "That time is in the future. Check your phone's date and time.",
+  offensive_text: "Slurs aren't allowed on Rackmates. Change the wording.",
+  upgrade_required: 'Update Rackmates to continue.',
   unauthorized: 'Sign in again to continue.',
   forbidden: "You don't have permission to do that.",
   not_found: "This isn't available any more.",
@@ -44,7 +49,15 @@ export const USER_MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string> = {
 
 /** Returns the text that the user sees for a failure; never the technical message. */
 export function getErrorMessage(error: unknown): string {
+  if (error instanceof UnsupportedResponseError) return UNSUPPORTED_CONTENT_MESSAGE;
   if (error instanceof NetworkError)
     return "Can't reach Rackmates. Check your connection and try again.";
   return USER_MESSAGE_BY_ERROR_CODE[error instanceof ApiError ? error.code : 'internal_error'];
+}
+
+/** Returns the user's text for a schema issue: the content filter's own, or else `invalidMessage`. */
+export function getIssueMessage(issue: { message?: string }, invalidMessage: string): string {
+  return issue.message === OFFENSIVE_TEXT_ISSUE
+    ? USER_MESSAGE_BY_ERROR_CODE.offensive_text
+    : invalidMessage;
 }

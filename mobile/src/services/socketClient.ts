@@ -4,13 +4,20 @@ import type {
   ClientEventPayload,
   ClientEventResponse,
 } from '@rackmates/core/models/api';
-import { ApiError, isSessionErrorCode } from '@rackmates/core/models/errors';
-import type { ServerEventName, ServerEvents } from '@rackmates/core/models/serverEvents';
+import { isSessionErrorCode } from '@rackmates/core/models/errors';
+import {
+  serverEventSchemas,
+  type ServerEventName,
+  type ServerEvents,
+} from '@rackmates/core/models/serverEvents';
+import { parseTolerantly } from '@rackmates/core/models/tolerantParsing';
 import { io, type Socket } from 'socket.io-client';
 import { createEmitter, type Subscribe, type Unsubscribe } from '../utils/emitter';
 import { computeRetryDelayMs } from './backoff';
+import type { ClientContext } from './clientContext';
 import type { Credentials } from './credentials';
 import { NetworkError } from './networkError';
+import { parseErrorResponse, parseResponse } from './responseParsing';
 
 export interface SocketClient {
   /** Connects now, and reconnects with backoff until `disconnect`. */
@@ -37,10 +44,14 @@ interface SocketTiming {
 
 const DEFAULT_TIMING: SocketTiming = { timeoutMs: 10_000, getRetryDelayMs: computeRetryDelayMs };
 
+const isServerEventName = (name: string): name is ServerEventName =>
+  Object.hasOwn(serverEventSchemas, name);
+
 export function createSocketClient(
   baseUrl: string,
   credentials: Credentials,
   { timeoutMs, getRetryDelayMs }: SocketTiming = DEFAULT_TIMING,
+  { appVersion, setUpgradeRequired }: ClientContext = {},
 ): SocketClient {
   const connectionChanges = createEmitter<boolean>();
   const serverEvents = createEmitter<{ name: string; payload: unknown }>();
@@ -61,12 +72,18 @@ export function createSocketClient(
     connectionChanges.emit(false);
   }
 
+  // An event that this version cannot read counts as lost, which the next fetch repairs.
+  function receiveEvent(name: string, payload: unknown): void {
+    const result = isServerEventName(name) && parseTolerantly(serverEventSchemas[name], payload);
+    if (result) serverEvents.emit({ name, payload: result.value });
+  }
+
   // Each attempt has its own socket, so that no packet is carried over to a later connection.
   function openSocket(): void {
     closeSocket();
     const token = credentials.getToken();
     socket = io(baseUrl, {
-      auth: { token },
+      auth: { token, appVersion },
       transports: ['websocket'],
       forceNew: true,
       reconnection: false,
@@ -74,14 +91,16 @@ export function createSocketClient(
     })
       .on('connect', () => {
         failureCount = 0;
+        setUpgradeRequired?.(false);
         connectionChanges.emit(true);
       })
       .on('connect_error', ({ message }) => {
         scheduleReconnect();
+        if (message === 'upgrade_required') setUpgradeRequired?.(true);
         if (isSessionErrorCode(message)) credentials.reportRejectedToken(token, message);
       })
       .on('disconnect', scheduleReconnect)
-      .onAny((name: string, payload: unknown) => serverEvents.emit({ name, payload }));
+      .onAny(receiveEvent);
   }
 
   return {
@@ -106,9 +125,14 @@ export function createSocketClient(
         .emitWithAck(event.name, payload)
         .catch((cause: unknown) => {
           throw new NetworkError(`${event.name} was not acknowledged`, { cause });
-        })) as Acknowledgement<ClientEventResponse<typeof event>>;
-      if ('data' in acknowledgement) return acknowledgement.data;
-      throw new ApiError(acknowledgement.error.code, acknowledgement.error.message);
+        })) as Acknowledgement<unknown>;
+      if ('data' in acknowledgement)
+        return parseResponse<(typeof event)['response']>(
+          event.name,
+          event.response,
+          acknowledgement.data,
+        );
+      throw parseErrorResponse(event.name, acknowledgement.error, acknowledgement.error);
     },
   };
 }

@@ -1,3 +1,5 @@
+import { parseTolerantly } from '@rackmates/core/models/tolerantParsing';
+import { mentionsUnknownValues, restoreUnknownValues } from '@rackmates/core/models/unknownValues';
 import type { z } from 'zod';
 
 /** Converts the value of `key` to the next schema version. */
@@ -6,19 +8,14 @@ type StorageMigration = (key: string, value: unknown) => unknown;
 /** Append one whenever a stored shape changes; the entry at index `n` upgrades version `n + 1`. */
 const MIGRATIONS: readonly StorageMigration[] = [];
 
-const LIMIT_ISSUE_CODES = ['too_big', 'too_small', 'custom'];
-
-/** A value past an input limit stays readable, so that the user can correct what the server refused. */
-function hasShape<Value>(value: unknown, schema: z.ZodType<Value>): value is Value {
-  const issues = schema.safeParse(value).error?.issues ?? [];
-  return issues.every(({ code }) => LIMIT_ISSUE_CODES.includes(code));
-}
-
 export function encodeStoredValue(value: unknown): string {
   return JSON.stringify({ schemaVersion: MIGRATIONS.length + 1, value });
 }
 
-/** Returns `undefined` for text that is damaged, lacks the shape of `schema` or has a newer version. */
+/**
+ * Returns `undefined` for text that is damaged, lacks the shape of `schema` or has a newer version.
+ * A value past an input limit stays readable, so that the user can correct what the server refused.
+ */
 export function decodeStoredValue<Value>(
   key: string,
   text: string,
@@ -31,7 +28,11 @@ export function decodeStoredValue<Value>(
     const migratedValue = migrations
       .slice(schemaVersion - 1)
       .reduce((older, migrate) => migrate(key, older), value);
-    return hasShape(migratedValue, schema) ? migratedValue : undefined;
+    // An updated app may know the values that an older one could only keep.
+    if (mentionsUnknownValues(text))
+      return parseTolerantly(schema, restoreUnknownValues(migratedValue))?.value;
+    const result = parseTolerantly(schema, migratedValue);
+    return result?.isComplete ? result.value : undefined;
   } catch {
     return undefined;
   }

@@ -1,12 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import { jest } from '@jest/globals';
-import type { AppServices } from '@rackmates/mobile/src/services/appServices';
 import { createApiClient } from '@rackmates/mobile/src/services/apiClient';
+import type { AppServices } from '@rackmates/mobile/src/services/appServices';
 import { createCredentials } from '@rackmates/mobile/src/services/credentials';
 import { NetworkError } from '@rackmates/mobile/src/services/networkError';
+import { createServerClock } from '@rackmates/mobile/src/services/serverClock';
 import { createEmitter } from '@rackmates/mobile/src/utils/emitter';
-import { createFakePushGateway } from '../../../dev/app/standIns/fakePushGateway';
+import { randomUUID } from 'node:crypto';
+import { createStore } from 'zustand/vanilla';
 import { fakeLocalNotifications } from '../../../dev/app/standIns/fakeLocalNotifications';
+import { createFakePushGateway } from '../../../dev/app/standIns/fakePushGateway';
 import { onScreenWatchGateway } from '../../../dev/app/standIns/onScreenWatchGateway';
 import { recordingHealthStore } from '../../../dev/app/standIns/recordingHealthStore';
 import { createMemoryStorage } from '../../fakes/memoryStorage';
@@ -18,6 +20,7 @@ function createOfflineConnection() {
   const serverEvents = createEmitter<[string, unknown]>();
   return {
     credentials,
+    upgradeStatusStore: createStore(() => ({ isUpgradeRequired: false })),
     apiClient: createApiClient('http://server.test', credentials, () =>
       Promise.reject(new Error('offline')),
     ),
@@ -41,7 +44,10 @@ export function createTestServices(overrides: Partial<AppServices> = {}) {
   let token: string | null = null;
   return {
     ...connection,
-    clock: { now: () => Date.now() },
+    clock: createServerClock(
+      { now: () => Date.now(), getMonotonicTime: () => Date.now(), getAwakePeriodId: () => null },
+      createMemoryStorage(),
+    ),
     generateId: randomUUID,
     keyValueStorage: createMemoryStorage(),
     tokenStore: {
@@ -58,6 +64,7 @@ export function createTestServices(overrides: Partial<AppServices> = {}) {
       listFileNames: async () => [...uriByFileName.keys()],
       readText: jest.fn(),
       writeTemporaryText: jest.fn(),
+      clearTemporaryFiles: jest.fn(async () => {}),
     },
     shareGateway: { shareFile: jest.fn(async () => {}), shareText: jest.fn(async () => {}) },
     textRecognizer: {},

@@ -1,8 +1,8 @@
 import { userSchema, type User } from '@rackmates/core/models/users';
 import {
+  closeStorage,
   removeAllData,
   removeSyncedData,
-  UNFINISHED_WORK_KEYS,
   type LocalAccount,
 } from '../../services/accountCleanup';
 import { openAccountStorage, type AccountStorage } from '../../services/accountStorage';
@@ -11,6 +11,7 @@ import { setSession } from '../../stores/account/accountSession';
 import { resetAccountStores } from '../../stores/account/accountStore';
 import { applyUser, useAuthStore, type CloseReason } from '../../stores/account/authStore';
 import { createAccountSession } from '../../stores/account/createAccountSession';
+import { listImportFileNames } from '../import/importUpload';
 import { startFeatures } from './startFeatures';
 
 const SIGNED_IN_USER_ID_KEY = 'signedInUserId';
@@ -95,9 +96,10 @@ export async function endAccountSession(reason: CloseReason): Promise<void> {
   const account = latestAccount;
   // A deletion also erases what an earlier close kept.
   if (!account || (!stopOpenSession && reason !== 'accountDeleted')) return;
+  const draftFileNames = listImportFileNames();
   await endSession(reason);
   if (reason === 'accountDeleted') return removeAllData(account);
-  // The user did not choose to leave, so what they were typing waits for their next sign-in.
-  const keptKeys = reason === 'sessionExpired' ? Object.values(UNFINISHED_WORK_KEYS) : [];
-  await removeSyncedData(account, keptKeys);
+  // The user did not choose to leave, so everything waits for their next sign-in.
+  if (reason === 'sessionExpired') return closeStorage(account);
+  await removeSyncedData(account, draftFileNames);
 }

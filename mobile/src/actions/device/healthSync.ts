@@ -4,7 +4,7 @@ import { SECOND_MS } from '@rackmates/core/rules/calendar';
 import { z } from 'zod';
 import { shallow } from 'zustand/shallow';
 import { UNFINISHED_WORK_KEYS } from '../../services/accountCleanup';
-import { getServices } from '../../services/appServices';
+import { convertToDeviceTime, getNow, getServices } from '../../services/appServices';
 import { computeRetryDelayMs } from '../../services/backoff';
 import type { HealthSession } from '../../services/device/healthStore';
 import { ignoreNotFound } from '../../services/requestErrors';
@@ -14,7 +14,7 @@ import { createAccountStore } from '../../stores/account/accountStore';
 import { getCurrentUser } from '../../stores/account/authStore';
 import { updateProfile } from '../../stores/account/profileUpdates';
 import { confirmAction } from '../../stores/overlays/dialogStore';
-import { showToast } from '../../stores/overlays/toastStore';
+import { showErrorToast, showToast } from '../../stores/overlays/toastStore';
 import {
   onWorkoutChange,
   useWorkoutsStore,
@@ -60,6 +60,19 @@ function createHealthSession(workout: Workout | null): HealthSession | null {
   };
 }
 
+async function reportMissingPermission({ title }: HealthSession): Promise<void> {
+  const { name, getStatus } = getServices().healthStore;
+  if ((await getStatus()) !== 'notPermitted') return;
+  showToast({
+    message: `${title} isn't in ${name} yet, because access is off.`,
+    isError: true,
+    action: {
+      label: 'Allow',
+      onPress: () => void setHealthSyncEnabled(true).catch(showErrorToast),
+    },
+  });
+}
+
 function queueWrite({ workoutId, previous, current, origin }: WorkoutChange): void {
   // A workout that is merely downloaded was written by the device that logged it.
   if (!getCurrentUser().healthSync || (origin === 'server' && !previous)) return;
@@ -69,6 +82,7 @@ function queueWrite({ workoutId, previous, current, origin }: WorkoutChange): vo
   usePendingWritesStore.setState(({ writes }) => ({
     writes: [...writes.filter((write) => write.workoutId !== workoutId), { workoutId, session }],
   }));
+  if (session && origin !== 'server') reportMissingPermission(session).catch(console.warn);
 }
 
 /** A snapshot omits old workouts and those deleted on another device alike; the server knows which. */
@@ -80,6 +94,17 @@ async function checkEvictedWorkout(workout: Workout): Promise<void> {
   queueWrite({ ...params, previous: workout, current, origin: 'server' });
 }
 
+/** A health store refuses a session that ends in the future by the phone's clock. */
+function fitToDeviceClock(session: HealthSession): HealthSession {
+  const { startedAt, endedAt } = session;
+  if (endedAt <= convertToDeviceTime(getNow())) return session;
+  return {
+    ...session,
+    startedAt: convertToDeviceTime(startedAt),
+    endedAt: convertToDeviceTime(endedAt),
+  };
+}
+
 /** Resolves whether the write is settled, as opposed to due for a retry. */
 async function attemptWrite(write: PendingWrite): Promise<boolean> {
   const { healthStore } = getServices();
@@ -87,7 +112,9 @@ async function attemptWrite(write: PendingWrite): Promise<boolean> {
   const attemptCount = (attemptCounts.get(write) ?? 0) + 1;
   attemptCounts.set(write, attemptCount);
   try {
-    await (session ? healthStore.saveSession(session) : healthStore.deleteSession(workoutId));
+    await (session
+      ? healthStore.saveSession(fitToDeviceClock(session))
+      : healthStore.deleteSession(workoutId));
   } catch (error) {
     if (healthStore.isRetryable(error))
       return !session && attemptCount >= MAX_DELETION_ATTEMPT_COUNT;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DEVICE_SETTING_KEYS } from '../../services/accountCleanup';
 import { getServices } from '../../services/appServices';
 import { createAccountStore } from '../../stores/account/accountStore';
 import { confirmAction } from '../../stores/overlays/dialogStore';
@@ -7,7 +8,7 @@ import { confirmOpenSystemSettings } from './systemSettings';
 const usePromptStore = createAccountStore(
   { hasPrompted: false, hasOfferedExactScheduling: false },
   {
-    key: 'notificationPrompt',
+    key: DEVICE_SETTING_KEYS.notificationPrompt,
     schema: z.object({ hasPrompted: z.boolean(), hasOfferedExactScheduling: z.boolean() }),
   },
 );

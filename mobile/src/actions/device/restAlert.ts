@@ -1,4 +1,4 @@
-import { getNow, getServices } from '../../services/appServices';
+import { convertToDeviceTime, getNow, getServices } from '../../services/appServices';
 import type { AccountSession } from '../../stores/account/accountSession';
 import { useRestStore } from '../../stores/workout/restStore';
 import { isAppInBackground } from '../../utils/appState';
@@ -20,7 +20,7 @@ function updateRestAlert(): void {
       title: 'Rest is over',
       body: 'Time for your next set.',
       path: 'workout',
-      triggerAt: timer.endsAt,
+      triggerAt: convertToDeviceTime(timer.endsAt),
     })
     .catch(console.warn);
 }

@@ -16,7 +16,13 @@ function getStoredFileName({ importId }: ImportJob): string {
   return `${getCurrentUser().id}-import-${importId}.csv`;
 }
 
-/** Sign-out clears the job, which keeps the remaining batches out of the next account. */
+/** Returns the file of the import that is running or was interrupted. */
+export function listImportFileNames(): string[] {
+  const { job } = useImportJobStore.getState();
+  return job ? [getStoredFileName(job)] : [];
+}
+
+/** Sign-out unloads the job, which keeps the remaining batches out of the next account. */
 function isCurrentJob({ importId }: ImportJob): boolean {
   return useImportJobStore.getState().job?.importId === importId;
 }

@@ -1,5 +1,6 @@
 import { reconstructRows } from '@rackmates/core/import/plan/pageLayout';
 import { z } from 'zod';
+import { DEVICE_SETTING_KEYS } from '../../services/accountCleanup';
 import { getServices } from '../../services/appServices';
 import { createAccountStore } from '../../stores/account/accountStore';
 import { showDialog } from '../../stores/overlays/dialogStore';
@@ -17,7 +18,7 @@ export const usePlanInputStore = createAccountStore<{ step: PlanInputStep }>({ s
 const useScanStore = createAccountStore(
   { hasMetricsConsent: false, isPickerOpen: false },
   {
-    key: 'planScan',
+    key: DEVICE_SETTING_KEYS.planScan,
     schema: z.object({ hasMetricsConsent: z.boolean(), isPickerOpen: z.boolean() }),
   },
 );

@@ -9,7 +9,7 @@ const EXPANDED_LINE_COUNT = 4;
 
 /** Takes one line until it is focused, which leaves the rest of the screen to the card. */
 export function CaptionField({ editor }: { editor: CardEditorState }): ReactElement {
-  const { decoration, isValid, updateDecoration } = editor;
+  const { captionError, decoration, isValid, updateDecoration } = editor;
   const [isFocused, setIsFocused] = useState(false);
   const isExpanded = isFocused || !isValid;
   return (
@@ -26,7 +26,7 @@ export function CaptionField({ editor }: { editor: CardEditorState }): ReactElem
       onFocus={() => setIsFocused(true)}
       onBlur={() => setIsFocused(false)}
       characterLimit={isExpanded ? MAX_CAPTION_LENGTH : undefined}
-      error={isValid ? undefined : `Use up to ${MAX_CAPTION_LENGTH} characters.`}
+      error={captionError}
       style={styles.input}
     />
   );

@@ -1,9 +1,16 @@
-import { cardDecorationSchema, type Card, type CardDecoration } from '@rackmates/core/models/cards';
+import {
+  cardDecorationSchema,
+  newCaptionSchema,
+  type Card,
+  type CardDecoration,
+} from '@rackmates/core/models/cards';
+import { MAX_CAPTION_LENGTH } from '@rackmates/core/models/limits';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { pickPhoto, recoverPickedPhoto, type PhotoSource } from '../../actions/device/photoPicker';
 import { useLeaveGuard } from '../../hooks/ui/useLeaveGuard';
 import { goBack } from '../../navigation/routes/navigation';
+import { getIssueMessage } from '../../services/errorMessages';
 import { getSession } from '../../stores/account/accountSession';
 import { useCardsStore } from '../../stores/cards/cardsStore';
 import { confirmDiscardChanges } from '../../stores/overlays/dialogStore';
@@ -20,6 +27,7 @@ export interface CardEditorState {
   decoration: CardDecoration;
   hasChanges: boolean;
   isValid: boolean;
+  captionError: string | undefined;
   isSelfiePending: boolean;
   updateDecoration: (changes: Partial<CardDecoration>) => void;
   pickSelfie: (source: PhotoSource) => Promise<void>;
@@ -74,10 +82,13 @@ export function useCardEditor(card: Card): CardEditorState {
   );
   useEffect(() => void recoverSelfie().catch(showErrorToast), []);
 
+  const captionIssue = newCaptionSchema.safeParse(decoration.caption).error?.issues[0];
   return {
     decoration,
+    captionError:
+      captionIssue && getIssueMessage(captionIssue, `Use up to ${MAX_CAPTION_LENGTH} characters.`),
     hasChanges: isChangedDecoration(card, draft),
-    isValid: cardDecorationSchema.safeParse(decoration).success,
+    isValid: !captionIssue && cardDecorationSchema.safeParse(decoration).success,
     isSelfiePending,
     updateDecoration: useCallback(
       (changes) => getSession().cardSync.updateDraft(card, changes),

@@ -1,17 +1,23 @@
 import { challengeRoutes } from '@rackmates/core/models/challenges';
+import { hasUnknownValue } from '@rackmates/core/models/unknownValues';
 import type { ReactElement } from 'react';
 import { useApiQuery } from '../../hooks/sync/useApiQuery';
 import { openScreen } from '../../navigation/routes/navigation';
-import { Button, EmptyState, QueryState } from '../ui';
+import { UNSUPPORTED_CONTENT_MESSAGE } from '../../services/errorMessages';
+import { Button, EmptyState, Notice, QueryState } from '../ui';
 import { ChallengeList } from './ChallengeList';
 
 export function OpenChallenges(): ReactElement {
   const query = useApiQuery(challengeRoutes.listOpenChallenges, {});
+  const notice =
+    query.data && hasUnknownValue(query.data, 'challenges') ? (
+      <Notice icon="system-update" message={`${UNSUPPORTED_CONTENT_MESSAGE} challenge`} />
+    ) : null;
   return (
     <QueryState query={query}>
       {({ challenges }) =>
-        challenges.length > 0 ? (
-          <ChallengeList challenges={challenges} />
+        challenges.length > 0 || notice ? (
+          <ChallengeList challenges={challenges} ListFooterComponent={notice} />
         ) : (
           <EmptyState
             icon="emoji-events"

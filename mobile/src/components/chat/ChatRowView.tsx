@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { ChatRow } from '../../services/chat/chatRows';
 import { DaySeparator, UnreadMarker } from './DividerRows';
-import { DeletedMessageRow, OutgoingMessageRow, TextMessageRow } from './MessageRows';
+import { OutgoingMessageRow, PlaceholderRow, TextMessageRow } from './MessageRows';
 import { PostRow } from './PostRow';
 
 interface ChatRowViewProps {
@@ -21,7 +21,8 @@ export function ChatRowView({ row, onOpenActions }: ChatRowViewProps): ReactElem
     case 'outgoing':
       return <OutgoingMessageRow {...row} onOpenActions={onOpenActions} />;
     case 'deleted':
-      return <DeletedMessageRow {...row} />;
+    case 'unsupported':
+      return <PlaceholderRow {...row} />;
     case 'post':
       return <PostRow message={row.message} post={row.post} onOpenActions={onOpenActions} />;
   }

@@ -1,7 +1,10 @@
 import { MAX_MESSAGE_LENGTH } from '@rackmates/core/models/limits';
 import { countCodePoints } from '@rackmates/core/models/primitives';
-import type { ReactElement } from 'react';
+import { containsSlur } from '@rackmates/core/rules/slurs';
+import { hasVisibleCharacter } from '@rackmates/core/rules/visibleText';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { USER_MESSAGE_BY_ERROR_CODE } from '../../services/errorMessages';
 import {
   sendMessageDraft,
   setMessageDraft,
@@ -32,6 +35,7 @@ export function Composer({ threadId, recipientName, onSend }: ComposerProps): Re
   const colors = usePalette();
   const styles = useStyles();
   const draft = useMessageDraft(threadId);
+  const [refusedDraft, setRefusedDraft] = useState<string | null>(null);
   const length = countCodePoints(draft.trim());
   const excessLength = length - MAX_MESSAGE_LENGTH;
   return (
@@ -40,6 +44,11 @@ export function Composer({ threadId, recipientName, onSend }: ComposerProps): Re
         <FieldError>
           A message holds up to {formatInteger(MAX_MESSAGE_LENGTH)} characters. Remove{' '}
           {formatCount(excessLength, 'character')}.
+        </FieldError>
+      )}
+      {draft === refusedDraft && (
+        <FieldError>
+          {USER_MESSAGE_BY_ERROR_CODE[containsSlur(draft) ? 'offensive_text' : 'invalid_input']}
         </FieldError>
       )}
       <Row gap="sm" align="flex-end">
@@ -66,12 +75,9 @@ export function Composer({ threadId, recipientName, onSend }: ComposerProps): Re
         </View>
         <Touchable
           aria-label="Send"
-          disabled={length === 0 || excessLength > 0}
+          disabled={!hasVisibleCharacter(draft) || excessLength > 0}
           isRepeatable
-          onPress={() => {
-            sendMessageDraft(threadId);
-            onSend();
-          }}
+          onPress={() => (sendMessageDraft(threadId) ? onSend() : setRefusedDraft(draft))}
           style={[layoutStyles.centered, styles.sendButton]}
         >
           <Icon name="arrow-upward" color="onAccent" />

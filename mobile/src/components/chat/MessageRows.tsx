@@ -4,9 +4,13 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { GroupPosition } from '../../services/chat/chatRows';
 import type { OutgoingMessage } from '../../services/chat/chatState';
-import { USER_MESSAGE_BY_ERROR_CODE } from '../../services/errorMessages';
+import {
+  UNSUPPORTED_CONTENT_MESSAGE,
+  USER_MESSAGE_BY_ERROR_CODE,
+} from '../../services/errorMessages';
 import { getSession } from '../../stores/account/accountSession';
 import { useCurrentUser, useCurrentUserId } from '../../stores/account/authStore';
+import { editFailedMessage } from '../../stores/chat/messageDraftsStore';
 import { defineStyles, layoutStyles, radii, sizes, spacing } from '../../theme';
 import { formatTime } from '../../utils/format';
 import { DELETED_USER_NAME } from '../../utils/userNames';
@@ -52,11 +56,13 @@ export const TextMessageRow = memo(function TextMessageRow({
 });
 
 export const OutgoingMessageRow = memo(function OutgoingMessageRow({
-  message: { id, body, errorCode },
+  message,
   isGroupStart,
   onOpenActions,
 }: MessageRowProps<OutgoingMessage>): ReactElement {
   const styles = useStyles();
+  const { id, body, errorCode } = message;
+  const isTextRefused = errorCode === 'offensive_text';
   const viewer = useCurrentUser();
   const status = errorCode ? (
     <Icon name="error-outline" size={sizes.iconSmall} color="error" />
@@ -88,10 +94,12 @@ export const OutgoingMessageRow = memo(function OutgoingMessageRow({
             Not sent. {USER_MESSAGE_BY_ERROR_CODE[errorCode]}
           </Text>
           <Button
-            label="Retry"
+            label={isTextRefused ? 'Edit' : 'Retry'}
             variant="link"
             size="medium"
-            onPress={() => getSession().chatClient.retryMessage(id)}
+            onPress={() =>
+              isTextRefused ? editFailedMessage(message) : getSession().chatClient.retryMessage(id)
+            }
           />
         </Row>
       )}
@@ -99,12 +107,18 @@ export const OutgoingMessageRow = memo(function OutgoingMessageRow({
   );
 });
 
-/** Stands in for a message that a user deleted, or whose sender deleted their account. */
-export const DeletedMessageRow = memo(function DeletedMessageRow({
+const PLACEHOLDERS = {
+  deleted: { icon: 'block', text: 'Message deleted' },
+  unsupported: { icon: 'system-update', text: UNSUPPORTED_CONTENT_MESSAGE },
+} as const;
+
+/** Stands in for a message that was deleted, alone or with its account, or that needs a newer app. */
+export const PlaceholderRow = memo(function PlaceholderRow({
+  type,
   message,
   isGroupStart,
   isGroupEnd,
-}: Omit<MessageRowProps<Message>, 'onOpenActions'>): ReactElement {
+}: GroupPosition & { type: keyof typeof PLACEHOLDERS; message: Message }): ReactElement {
   const styles = useStyles();
   const isOwn = useCurrentUserId() === message.senderId;
   const sender = useMessageSender(message);
@@ -119,9 +133,9 @@ export const DeletedMessageRow = memo(function DeletedMessageRow({
             </Text>
           )}
           <Row gap="xs">
-            <Icon name="block" size={sizes.iconSmall} color="textSecondary" />
+            <Icon name={PLACEHOLDERS[type].icon} size={sizes.iconSmall} color="textSecondary" />
             <Text color="textSecondary" style={layoutStyles.shrink}>
-              Message deleted
+              {PLACEHOLDERS[type].text}
             </Text>
           </Row>
         </View>

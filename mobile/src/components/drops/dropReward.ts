@@ -4,6 +4,7 @@ import {
   type Rarity,
 } from '@rackmates/core/catalog/cosmetics';
 import type { Drop } from '@rackmates/core/models/drops';
+import { UNSUPPORTED_CONTENT_MESSAGE } from '../../services/errorMessages';
 import { KIND_LABELS, RARITY_LABELS } from '../cosmetics/cosmeticLabels';
 
 export interface DropReward {
@@ -21,7 +22,7 @@ export function getDropReward({ itemId, badgeTier }: Drop): DropReward {
   }
   const item = findCosmeticItem(itemId);
   if (!item)
-    return { rarity: 'common', title: 'Something new', caption: 'Update the app to see it' };
+    return { rarity: 'common', title: 'Something new', caption: UNSUPPORTED_CONTENT_MESSAGE };
   const caption = `${RARITY_LABELS[item.rarity]} ${KIND_LABELS[item.kind]}`;
   return { item, rarity: item.rarity, title: item.name, caption };
 }

@@ -1,3 +1,4 @@
+import { newDisplayNameSchema } from '@rackmates/core/models/accounts';
 import { passwordSchema } from '@rackmates/core/models/auth';
 import { unitSchema, type Unit } from '@rackmates/core/models/primitives';
 import { userSchema } from '@rackmates/core/models/users';
@@ -14,7 +15,7 @@ export function parseBodyweightKg({ bodyweight, unit }: BodyweightInput): number
   return bodyweight.trim() === '' ? null : convertToKg(parseDecimal(bodyweight) ?? NaN, unit);
 }
 
-export const displayNameFormSchema = userSchema.pick({ displayName: true });
+export const displayNameFormSchema = z.object({ displayName: newDisplayNameSchema });
 
 export const bodyweightFormSchema = z
   .object({ bodyweight: z.string(), unit: unitSchema })

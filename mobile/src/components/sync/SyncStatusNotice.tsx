@@ -22,6 +22,9 @@ function summarizeStatus(status: SyncStatus, isOffline: boolean): StatusSummary 
     return { message: `${formatCount(failedCount, 'change')} couldn't sync`, isError: true };
   }
   if (unreadableCount > 0) return { message: "Some saved data can't be read", isError: true };
+  if (status.isUpgradeRequired) {
+    return { message: 'Update Rackmates to sync. You can keep logging.', isError: false };
+  }
   if (items.length === 0 || !(isOffline || isRetrying)) return null;
   const message = `${formatCount(items.length, 'change')} saved, waiting to sync`;
   return { message, isError: false };

@@ -5,6 +5,7 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
+import { getIssueMessage } from '../../services/errorMessages';
 import { TextField, type TextFieldProps } from './TextField';
 
 interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
@@ -32,7 +33,9 @@ export function FormTextField<Values extends FieldValues, Output>({
       value={value}
       onChangeText={onChange}
       onBlur={onBlur}
-      error={error && (error.type === 'server' ? error.message : invalidMessage)}
+      error={
+        error && (error.type === 'server' ? error.message : getIssueMessage(error, invalidMessage))
+      }
     />
   );
 }

@@ -1,4 +1,5 @@
 import type { PublicUser } from '@rackmates/core/models/users';
+import { findInitial } from '@rackmates/core/rules/visibleText';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useMemberColor } from '../../hooks/crews/useMemberColor';
@@ -23,7 +24,7 @@ export function Avatar({ user, size = 'medium', isLive }: AvatarProps): ReactEle
   const styles = useStyles();
   const { diameter, textVariant } = SIZES[size];
   const backgroundColor = useMemberColor(user?.id ?? null);
-  const [initial = '?'] = Array.from(user?.displayName ?? '');
+  const initial = findInitial(user?.displayName ?? '') ?? '?';
   return (
     <View
       aria-hidden
@@ -35,7 +36,7 @@ export function Avatar({ user, size = 'medium', isLive }: AvatarProps): ReactEle
     >
       {isLive && <View style={styles.liveRing} />}
       <Text variant={textVariant} color="onAccent" allowFontScaling={false}>
-        {initial.toUpperCase()}
+        {initial}
       </Text>
     </View>
   );

@@ -24,7 +24,7 @@ async function launchApp(services: AppServices): Promise<LaunchStatus> {
   // Without its fonts or theme the app is still usable, so only `restoreAccount` can fail the launch.
   const [, account] = await Promise.allSettled([
     loadFonts(FONTS),
-    restoreAccount(),
+    services.clock.restoreOffset().then(restoreAccount),
     restoreAppearance(),
   ]);
   if (account.status === 'fulfilled') return 'ready';

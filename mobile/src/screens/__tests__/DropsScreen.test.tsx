@@ -61,7 +61,7 @@ test('with reduced motion the reward appears without a build-up', async () => {
 
 test('an item from a newer catalogue asks for an update instead of showing its id', async () => {
   await openDropWith('badge-unknown', { isReducedMotion: true });
-  expect(screen.getByText('Update the app to see it')).toBeOnTheScreen();
+  expect(screen.getByText('Update Rackmates to see this')).toBeOnTheScreen();
 });
 
 test('before the first download, the starter items are not shown as the inventory', async () => {

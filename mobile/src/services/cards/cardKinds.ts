@@ -1,4 +1,5 @@
 import { cardDecorationSchema, cardRoutes, type CardState } from '@rackmates/core/models/cards';
+import { ApiError } from '@rackmates/core/models/errors';
 import { editTimesSchema, idSchema, timestampSchema } from '@rackmates/core/models/primitives';
 import { z } from 'zod';
 import type { ApiClient } from '../apiClient';
@@ -35,6 +36,16 @@ interface CardKindOptions {
 
 export function createCardKind(options: CardKindOptions): EntityKind<CardChange, CardState | null> {
   const { apiClient, mediaFiles, onCardSaved } = options;
+
+  /** A refused caption fails its change, which stays editable, and does not hold back the stats. */
+  async function postStatsAfterRefusal(cardId: string, error: unknown): Promise<never> {
+    if (error instanceof ApiError && error.code === 'offensive_text') {
+      const body = { decoration: null, updatedAt: 0 };
+      await apiClient.request(cardRoutes.postCard, { params: { cardId }, body });
+    }
+    throw error;
+  }
+
   return {
     name: CARD_KIND,
     queue: 'media',
@@ -56,7 +67,9 @@ export function createCardKind(options: CardKindOptions): EntityKind<CardChange,
         body: { decoration, updatedAt, editTimes },
       });
       // If the workout is gone, the change fails only when it has a decoration.
-      return decoration ? response : response.catch(ignoreNotFound);
+      return response.catch(
+        decoration ? (error) => postStatsAfterRefusal(id, error) : ignoreNotFound,
+      );
     },
     onAcknowledged(card) {
       if (card) onCardSaved(card);

@@ -1,4 +1,9 @@
-import type { Message, Post, Thread } from '@rackmates/core/models/messages';
+import {
+  isMessageUnsupported,
+  type Message,
+  type Post,
+  type Thread,
+} from '@rackmates/core/models/messages';
 import { MINUTE_MS } from '@rackmates/core/rules/calendar';
 import type { OutgoingMessage } from './chatState';
 
@@ -11,7 +16,8 @@ export interface GroupPosition {
 }
 
 type MessageEntry =
-  | { type: 'text' | 'deleted'; message: Message }
+  | { type: 'text'; message: Message }
+  | { type: 'deleted' | 'unsupported'; message: Message }
   | { type: 'post'; message: Message; post: Post }
   | { type: 'outgoing'; message: OutgoingMessage };
 
@@ -48,6 +54,7 @@ export function isRowLoaded(
 }
 
 function createEntry(message: Message): MessageEntry {
+  if (isMessageUnsupported(message)) return { type: 'unsupported', message };
   if (message.post) return { type: 'post', message, post: message.post };
   return { type: message.status === 'visible' ? 'text' : 'deleted', message };
 }

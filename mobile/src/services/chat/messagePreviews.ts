@@ -1,4 +1,5 @@
-import type { Message, Post } from '@rackmates/core/models/messages';
+import { isMessageUnsupported, type Message, type Post } from '@rackmates/core/models/messages';
+import { UNSUPPORTED_CONTENT_MESSAGE } from '../errorMessages';
 
 const STREAK_PREVIEWS = {
   met: 'Weekly goal met',
@@ -27,11 +28,17 @@ function describePost(post: Post): string {
   }
 }
 
+/** A queued message has only its content. */
+type PreviewedMessage = Message | Pick<Message, 'body' | 'post'>;
+
+function describeContent(message: PreviewedMessage): string {
+  if ('status' in message && isMessageUnsupported(message)) return UNSUPPORTED_CONTENT_MESSAGE;
+  const { body, post } = message;
+  return post ? describePost(post) : (body?.replace(/\s+/g, ' ') ?? 'Message deleted');
+}
+
 /** One line for a thread list or a notification: "Sam: Save me a rack". */
-export function describeMessage(
-  { body, post }: Pick<Message, 'body' | 'post'>,
-  senderName?: string,
-): string {
-  const text = post ? describePost(post) : (body?.replace(/\s+/g, ' ') ?? 'Message deleted');
+export function describeMessage(message: PreviewedMessage, senderName?: string): string {
+  const text = describeContent(message);
   return senderName === undefined ? text : `${senderName}: ${text}`;
 }

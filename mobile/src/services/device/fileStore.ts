@@ -13,4 +13,6 @@ export interface FileStore {
   readText: (uri: string) => Promise<string>;
   /** Writes a file for `ShareGateway.shareFile`, and returns its URI. */
   writeTemporaryText: (fileName: string, text: string) => Promise<string>;
+  /** Deletes exports, picked files, and cached images and responses. Saved files stay. */
+  clearTemporaryFiles: () => Promise<void>;
 }

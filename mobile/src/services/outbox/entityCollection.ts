@@ -29,7 +29,7 @@ interface CollectionContext {
   isStopped: () => boolean;
 }
 
-const RETRIED_CLIENT_STATUSES = [401, 408, 429];
+const RETRIED_CLIENT_STATUSES = [401, 408, 426, 429];
 
 function isPermanentError(error: unknown): error is ApiError {
   return (

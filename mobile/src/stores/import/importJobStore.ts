@@ -3,6 +3,7 @@ import type { HistoryExercise } from '@rackmates/core/import/history/exercises';
 import { DECIMAL_SEPARATORS } from '@rackmates/core/import/history/numbers';
 import { unitSchema } from '@rackmates/core/models/primitives';
 import { z } from 'zod';
+import { UNFINISHED_WORK_KEYS } from '../../services/accountCleanup';
 import { createAccountStore } from '../account/accountStore';
 
 /** With the stored file, everything needed to parse it to the same workouts again. */
@@ -27,7 +28,7 @@ export type ImportJob = z.infer<typeof importJobSchema>;
 /** The upload that is running or was interrupted. */
 export const useImportJobStore = createAccountStore<{ job: ImportJob | null }>(
   { job: null },
-  { key: 'importJob', schema: z.object({ job: importJobSchema.nullable() }) },
+  { key: UNFINISHED_WORK_KEYS.importJob, schema: z.object({ job: importJobSchema.nullable() }) },
 );
 
 export function getMappingKey({ exerciseId, draft }: HistoryExercise): string {

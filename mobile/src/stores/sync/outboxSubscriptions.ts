@@ -25,6 +25,7 @@ export function startOutbox(session: AccountSession): void {
     getServices().networkMonitor.onNetworkChange((hasNetwork) => hasNetwork && flushOutbox()),
   );
   session.onStop(() => clearTimeout(startTimer));
+  mirrorStatus(session, getServices().upgradeStatusStore);
   mirrorStatus(session, outbox.statusStore);
   mirrorStatus(session, session.storage.statusStore);
 }

@@ -4,7 +4,12 @@ import {
   type WatchContext,
 } from '@rackmates/core/models/watch';
 import { z } from 'zod';
-import { getServices } from '../../services/appServices';
+import { DEVICE_SETTING_KEYS } from '../../services/accountCleanup';
+import {
+  convertFromDeviceTime,
+  convertToDeviceTime,
+  getServices,
+} from '../../services/appServices';
 import type { AccountSession } from '../account/accountSession';
 import { createAccountStore } from '../account/accountStore';
 import { useAuthStore } from '../account/authStore';
@@ -25,17 +30,18 @@ const watchStateSchema = z.object({
 
 export const useWatchStore = createAccountStore<z.infer<typeof watchStateSchema>>(
   { isEnabled: false, handledCommandIds: [] },
-  { key: 'watch', schema: watchStateSchema },
+  { key: DEVICE_SETTING_KEYS.watch, schema: watchStateSchema },
 );
 
 function sendContext(isEnabled: boolean): void {
   const workout = isEnabled ? getActiveWorkout() : undefined;
+  const { timer } = useRestStore.getState();
   const idleStatus: WatchContext['status'] = isEnabled ? 'idle' : 'disabled';
   getServices().watchGateway.sendContext({
     protocolVersion: WATCH_PROTOCOL_VERSION,
     status: workout ? 'active' : idleStatus,
     remainingSets: workout ? listRemainingWatchSets(workout) : [],
-    restEndsAt: (workout && useRestStore.getState().timer?.endsAt) ?? 0,
+    restEndsAt: workout && timer ? convertToDeviceTime(timer.endsAt) : 0,
     handledCommandIds: useWatchStore.getState().handledCommandIds,
   });
 }
@@ -44,7 +50,7 @@ function handleCommand(payload: unknown): void {
   const { data: command } = watchCommandSchema.safeParse(payload);
   const { isEnabled, handledCommandIds } = useWatchStore.getState();
   if (!command || !isEnabled || handledCommandIds.includes(command.commandId)) return;
-  applyWatchTick(command);
+  applyWatchTick({ ...command, completedAt: convertFromDeviceTime(command.completedAt) });
   useWatchStore.setState({
     handledCommandIds: [...handledCommandIds, command.commandId].slice(-MAX_HANDLED_COMMAND_COUNT),
   });

@@ -1,6 +1,7 @@
 import { listGoalReminders, type GoalReminder } from '@rackmates/core/rules/goalReminders';
 import { z } from 'zod';
-import { getNow, getServices } from '../../services/appServices';
+import { DEVICE_SETTING_KEYS } from '../../services/accountCleanup';
+import { convertToDeviceTime, getNow, getServices } from '../../services/appServices';
 import { replaceGoalReminders } from '../../services/goalReminders';
 import { coalesceRuns } from '../../utils/coalesceRuns';
 import { getDeviceTimeZone } from '../../utils/timeZone';
@@ -13,7 +14,7 @@ import { useWeeksStore } from './weeksStore';
 /** A setting of this device, like the notification permission that it depends on. */
 export const useGoalReminderStore = createAccountStore(
   { isEnabled: false },
-  { key: 'goalReminder', schema: z.object({ isEnabled: z.boolean() }) },
+  { key: DEVICE_SETTING_KEYS.goalReminder, schema: z.object({ isEnabled: z.boolean() }) },
 );
 
 const isReminderEnabled = (): boolean => useGoalReminderStore.getState().isEnabled;
@@ -25,7 +26,7 @@ function listUpcomingReminders(): GoalReminder[] {
     workouts: useWorkoutsStore.getState().finishedWorkouts,
     now: getNow(),
     timeZone: getDeviceTimeZone(),
-  });
+  }).map((reminder) => ({ ...reminder, triggerAt: convertToDeviceTime(reminder.triggerAt) }));
 }
 
 const rescheduleReminders = coalesceRuns(() =>

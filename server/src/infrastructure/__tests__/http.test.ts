@@ -1,4 +1,5 @@
 import { afterAll, expect, test } from 'vitest';
+import { buildUser } from '../../../../test/factories/users';
 import { getBootstrap } from '../../../../test/support/accounts';
 import { startTestServer } from '../../../../test/support/testServer';
 
@@ -45,7 +46,7 @@ test('an event is emitted after commit, only to its recipients, and not after a 
   );
   const emitInTransaction = (userIds, displayName, error?) =>
     server.services.runTransaction(async ({ emitEvent }) => {
-      emitEvent(userIds, 'user:update', { displayName });
+      emitEvent(userIds, 'user:update', { ...buildUser(), displayName });
       if (error) throw error;
     });
   await expect(emitInTransaction([user.id], 'rolled back', new Error('rollback'))).rejects.toThrow(
