@@ -13,6 +13,7 @@ export function buildWeekStatus(crew: Crew, overrides: Partial<WeekStatus> = {})
     weeklyGoal: crew.weeklyGoal,
     goalChanges: [],
     streakWeeks: crew.streakWeeks,
+    endedStreak: null,
     openWeekStart: WEEK_START,
     previousWeeklyGoal: null,
     closesAt: Date.parse('2027-01-11'),
@@ -30,6 +31,7 @@ export function buildDrop(overrides: Partial<Drop> = {}): Drop {
   return {
     id: randomUUID(),
     crewId: null,
+    isSolo: false,
     weekStart: WEEK_START,
     status: 'ready',
     itemId: null,

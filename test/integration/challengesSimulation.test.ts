@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Challenge, ChallengeInput } from '@rackmates/core/models/challenges';
-import { addDays, getLocalDate, MINUTE_MS } from '@rackmates/core/rules/calendar';
+import type { ErrorCode } from '@rackmates/core/models/errors';
+import { addDays, getLocalDate } from '@rackmates/core/rules/calendar';
 import { expect, onTestFinished, test } from 'vitest';
 import { buildChallengeInput } from '../support/challenges';
 import {
@@ -9,15 +10,29 @@ import {
   type CrewSimulation,
 } from '../support/crewSimulation';
 import { listCrewPosts } from '../support/messages';
+import type { TestUser } from '../support/testUser';
+import { formatDate, roundScore } from './support/challengeScoresReferenceModel';
 import {
+  abortChallenge,
   ChallengesReferenceModel,
-  findMidnight,
-  roundScore,
+  getResult,
   type ExpectedResult,
+  type ModelChallenge,
 } from './support/challengesReferenceModel';
 
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);
 const WEEK_COUNT = 52;
+
+/** Expects the refusal `expectedCode`, or success for `null`, and returns whether it succeeded. */
+async function expectOutcome(command: Promise<Challenge>, expectedCode: ErrorCode | null): Promise<boolean> {
+  await (expectedCode ? expect(command).rejects.toMatchObject({ code: expectedCode }) : command);
+  return expectedCode === null;
+}
+
+function formatTerms(challenge: ChallengeInput & { creatorId: string }): string {
+  const { crewId, type, startDate, endDate, creatorId, opponentId } = challenge;
+  return [crewId, type, startDate, endDate, ...[creatorId, opponentId].sort()].join();
+}
 
 function createChallengeActions(
   { server, random, crews }: CrewSimulation,
@@ -28,19 +43,11 @@ function createChallengeActions(
     services: { challenges },
   } = server;
 
-  /** Expects a refusal exactly when the model has 3 active challenges, and returns whether it succeeded. */
-  async function expectSlotCheck(
-    crewId: string,
-    command: () => Promise<Challenge>,
-  ): Promise<boolean> {
-    const isFull =
-      model.listChallenges('active', clock.now()).filter((active) => active.crewId === crewId)
-        .length >= 3;
-    await (isFull
-      ? expect(command()).rejects.toMatchObject({ code: 'challenge_limit_reached' })
-      : command());
-    return !isFull;
-  }
+  const getSlotError = (crewId: string): ErrorCode | null =>
+    model.hasFreeSlot(crewId) ? null : 'challenge_limit_reached';
+  const listMembers = ({ crewId }: ModelChallenge): TestUser[] => crews.find(({ id }) => id === crewId)!.members;
+  const findLatestActive = (): ModelChallenge | undefined =>
+    model.challenges.filter(({ status }) => status === 'active').at(-1);
 
   async function createChallenge(): Promise<void> {
     const { id: crewId, members } = random.pickItem(crews);
@@ -63,39 +70,49 @@ function createChallengeActions(
       exerciseId: type === 'lift_gain' ? 'squat' : null,
       target: type === 'crew_goal' ? 1 + random.nextInt(3) : null,
     });
-    if (!(await expectSlotCheck(crewId, () => challenges.createChallenge(creatorId, id, input)))) {
-      return;
+    const isDuplicate = model.challenges.some(
+      (other) => other.status === 'pending' && formatTerms(other) === formatTerms({ ...input, creatorId }),
+    );
+    const expectedCode = isDuplicate ? 'conflict' : getSlotError(crewId);
+    if (await expectOutcome(challenges.createChallenge(creatorId, id, input), expectedCode)) {
+      model.addChallenge(id, creatorId, input, createdAt);
     }
-    const startsAt = Math.max(createdAt, findMidnight(startDate, timeZone, 'start'));
-    model.challenges.push({
-      ...input,
-      id,
-      creatorId,
-      createdAt,
-      startsAt,
-      endsAt: findMidnight(input.endDate, timeZone, 'end'),
-    });
   }
 
   async function answerInvitation(): Promise<void> {
-    const [invitation] = model.listChallenges('pending', clock.now());
+    const invitation = model.challenges.find(({ status }) => status === 'pending');
     if (!invitation?.opponentId) return;
     const { id, crewId, opponentId } = invitation;
     if (random.nextInt(6) === 0) {
       await challenges.declineChallenge(opponentId, id);
-      invitation.isWithdrawn = true;
-    } else if (await expectSlotCheck(crewId, () => challenges.acceptChallenge(opponentId, id))) {
-      invitation.acceptedAt = clock.now();
+      abortChallenge(invitation, 'declined');
+    } else if (await expectOutcome(challenges.acceptChallenge(opponentId, id), getSlotError(crewId))) {
+      model.acceptChallenge(invitation, clock.now());
     }
   }
 
+  async function joinChallenge(): Promise<void> {
+    for (const challenge of model.challenges) {
+      if (challenge.status !== 'active' || challenge.scope !== 'crew') continue;
+      const user = listMembers(challenge).find(({ id }) => !challenge.scoresByUserId.has(id));
+      if (!user) continue;
+      await challenges.joinChallenge(user.id, challenge.id);
+      model.enterUsers(challenge, [user.id], clock.now());
+    }
+  }
+
+  /** A crew challenge's creator or the owner may until its first day ends, a 1v1's creator until it starts. */
   async function cancelChallenge(): Promise<void> {
-    const upcoming = model
-      .listChallenges('active', clock.now())
-      .find(({ startsAt, scope }) => scope === '1v1' && startsAt > clock.now());
-    if (!upcoming) return;
-    await challenges.cancelChallenge(upcoming.creatorId, upcoming.id);
-    upcoming.isWithdrawn = true;
+    const challenge = findLatestActive();
+    if (!challenge) return;
+    const { id, scope, creatorId, startDate, hasFirstDayBegun } = challenge;
+    const user = random.pickItem(listMembers(challenge));
+    const isAllowed = user.id === creatorId || (scope === 'crew' && user === listMembers(challenge)[0]);
+    const isLate = scope === 'crew' ? formatDate(clock.now(), user.timeZone) > startDate : hasFirstDayBegun;
+    const expectedCode = isAllowed ? (isLate ? 'challenge_closed' : null) : 'forbidden';
+    if (await expectOutcome(challenges.cancelChallenge(user.id, id), expectedCode)) {
+      abortChallenge(challenge, 'declined');
+    }
   }
 
   return [
@@ -105,6 +122,7 @@ function createChallengeActions(
     answerInvitation,
     answerInvitation,
     answerInvitation,
+    joinChallenge,
     cancelChallenge,
   ];
 }
@@ -125,17 +143,20 @@ test(
   { timeout: 600_000 },
   async () => {
     const simulation = await startCrewSimulation(SEED);
-    const { server, random, crews } = simulation;
+    const { server, random, users, crews } = simulation;
     onTestFinished(server.close);
-    const model = new ChallengesReferenceModel();
+    const model = new ChallengesReferenceModel(users);
     const actions = createChallengeActions(simulation, model);
 
     await runCrewSimulation(simulation, WEEK_COUNT, async (event, now) => {
+      model.advanceTo(now);
       model.applyEvent(event, now);
-      server.clock.advanceTime(MINUTE_MS);
+      model.advanceTo(now);
       if (random.nextInt(3) === 0) await random.pickItem(actions)();
+      model.advanceTo(now);
     });
     await server.runJobs();
+    model.advanceTo(server.clock.now());
 
     const closeReasons = new Set<Challenge['closeReason']>();
     for (const { id: crewId, members } of crews) {
@@ -146,7 +167,7 @@ test(
       for (const modelChallenge of model.challenges.filter(
         (challenge) => challenge.crewId === crewId,
       )) {
-        const expected = model.getResult(modelChallenge, server.clock.now());
+        const expected = getResult(modelChallenge);
         const challenge = await server.services.challenges.getChallenge(
           member.id,
           modelChallenge.id,

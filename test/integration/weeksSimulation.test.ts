@@ -24,7 +24,8 @@ test(
       const expectedWeeks = model.listClosedWeeks(crewId);
       const weeks = await listClosedWeeks(owner, crewId);
       expect(
-        weeks.map(({ weekStart, weeklyGoal, streakWeeks, closedAt, progress }) => ({
+        weeks.map(({ outcome, weekStart, weeklyGoal, streakWeeks, closedAt, progress }) => ({
+          outcome,
           weekStart,
           weeklyGoal,
           streakWeeks,
@@ -44,7 +45,7 @@ test(
     const dropKeys = drops.map(
       ({ userId, weekStart, crewId }) => `${userId} ${weekStart} ${crewId}`,
     );
-    expect(dropKeys.sort()).toEqual([...model.dropKeys].sort());
+    expect(dropKeys.sort()).toEqual(model.listDropKeys().sort());
     expect(observedOutcomes).toEqual(new Set(['met', 'missed', 'waiting', 'restored']));
   },
 );

@@ -39,7 +39,7 @@ export function createChallenge(
   });
 }
 
-function createRequester(routeName: `${'get' | 'accept' | 'decline' | 'cancel'}Challenge`) {
+function createRequester(routeName: `${'get' | 'accept' | 'decline' | 'join' | 'cancel'}Challenge`) {
   return (user: TestUser, challengeId: string): Promise<Challenge> =>
     user.request(challengeRoutes[routeName], { params: { challengeId } });
 }
@@ -47,4 +47,5 @@ function createRequester(routeName: `${'get' | 'accept' | 'decline' | 'cancel'}C
 export const getChallenge = createRequester('getChallenge');
 export const acceptChallenge = createRequester('acceptChallenge');
 export const declineChallenge = createRequester('declineChallenge');
+export const joinChallenge = createRequester('joinChallenge');
 export const cancelChallenge = createRequester('cancelChallenge');

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Workout } from '@rackmates/core/models/workouts';
+import type { SetEntry, Workout } from '@rackmates/core/models/workouts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@rackmates/core/rules/calendar';
 import { createSeededRandom, type SeededRandom } from '../../dev/seed/seededRandom';
 import type { AdjustableClock } from '../../dev/server/adjustableClock';
@@ -45,6 +45,8 @@ export interface CrewSimulation {
   crews: SimulatedCrew[];
 }
 
+type WorkoutPeriod = Pick<Workout, 'startedAt' | 'endedAt' | 'lastActivityAt'>;
+
 /** `null` means that the action did not apply. */
 type Action = () => Promise<SimulationEvent | null>;
 
@@ -67,6 +69,15 @@ export async function startCrewSimulation(seed: number): Promise<CrewSimulation>
 
 function createCrewActions({ server: { services }, random, users, crews }: CrewSimulation) {
   const pickGoal = (): number => random.pickItem([1, 1, 2, 3]);
+  let latestDeparture: { crew: SimulatedCrew; user: TestUser } | undefined;
+
+  async function addMember(crew: SimulatedCrew, user: TestUser): Promise<SimulationEvent | null> {
+    if (crew.members.length > INITIAL_MEMBER_COUNT || crew.members.includes(user)) return null;
+    await services.crews.joinCrew(user.id, crew.code);
+    crew.members.push(user);
+    return { type: 'joined', crewId: crew.id, userId: user.id };
+  }
+
   return {
     async createCrew() {
       const owner = random.pickItem(users);
@@ -78,19 +89,17 @@ function createCrewActions({ server: { services }, random, users, crews }: CrewS
       crews.push({ id, code, members: [owner] });
       return { type: 'crewCreated', crewId: id, userId: owner.id, weeklyGoal };
     },
-    async joinCrew(crew = random.pickItem(crews)) {
-      if (crew.members.length > INITIAL_MEMBER_COUNT) return null;
-      const user = random.pickItem(users.filter((candidate) => !crew.members.includes(candidate)));
-      await services.crews.joinCrew(user.id, crew.code);
-      crew.members.push(user);
-      return { type: 'joined', crewId: crew.id, userId: user.id };
-    },
+    joinCrew: (crew = random.pickItem(crews)) =>
+      addMember(crew, random.pickItem(users.filter((user) => !crew.members.includes(user)))),
+    rejoinCrew: () =>
+      latestDeparture ? addMember(latestDeparture.crew, latestDeparture.user) : Promise.resolve(null),
     async leaveCrew() {
       const crew = random.pickItem(crews);
       if (crew.members.length === 1) return null;
       const user = random.pickItem(crew.members);
       await services.crews.leaveCrew(user.id, crew.id);
       crew.members = crew.members.filter((member) => member !== user);
+      latestDeparture = { crew, user };
       return { type: 'left', crewId: crew.id, userId: user.id };
     },
     async editGoal() {
@@ -105,15 +114,19 @@ function createCrewActions({ server: { services }, random, users, crews }: CrewS
 function createUserActions({ server: { services, clock }, random, users }: CrewSimulation) {
   const syncedWorkouts: { userId: string; workout: Workout }[] = [];
 
-  function pickPeriod(delayMs: number): Pick<Workout, 'startedAt' | 'endedAt' | 'lastActivityAt'> {
+  function pickPeriod(delayMs: number): WorkoutPeriod {
     const startedAt = clock.now() - HOUR_MS - delayMs;
     // Nine minutes are too short to count.
-    const endedAt = startedAt + (random.nextInt(16) === 0 ? 9 : 10) * MINUTE_MS;
+    const endedAt = startedAt + (random.nextInt(16) === 0 ? 9 : random.pickItem([10, 59])) * MINUTE_MS;
     return { startedAt, endedAt, lastActivityAt: endedAt };
   }
 
-  function pickBlocks(): Workout['blocks'] {
-    const pickSet = () => [60 + 2.5 * random.nextInt(17), 5] as const;
+  function pickBlocks({ startedAt, lastActivityAt }: WorkoutPeriod): Workout['blocks'] {
+    const pickSet = (): Partial<SetEntry> => ({
+      weightKg: 60 + 2.5 * random.nextInt(17),
+      reps: 5,
+      completedAt: startedAt + random.nextInt(lastActivityAt - startedAt),
+    });
     const block = buildBlock('squat', [pickSet(), pickSet()]);
     // Two sets are too few to count.
     return random.nextInt(16) === 0 ? [block] : [block, buildBlock('low-bar-squat', [pickSet()])];
@@ -127,10 +140,8 @@ function createUserActions({ server: { services, clock }, random, users }: CrewS
 
   function syncNewWorkout(delayMs: number): Promise<SimulationEvent> {
     const { id, timeZone } = random.pickItem(users);
-    return syncWorkout(
-      id,
-      buildWorkout({ ...pickPeriod(delayMs), timeZone, blocks: pickBlocks() }),
-    );
+    const period = pickPeriod(delayMs);
+    return syncWorkout(id, buildWorkout({ ...period, timeZone, blocks: pickBlocks(period) }));
   }
 
   const takeRecentWorkout = () => syncedWorkouts.splice(-1 - random.nextInt(20), 1).at(0);
@@ -195,7 +206,8 @@ export async function runCrewSimulation(
     [userActions.deleteWorkout, 8],
     [userActions.changeTimeZone, 2],
     [crewActions.joinCrew, 10],
-    [crewActions.leaveCrew, 10],
+    [crewActions.rejoinCrew, 6],
+    [crewActions.leaveCrew, 16],
     [crewActions.editGoal, 16],
     [jobActions.runJobs, 170],
     [jobActions.startDowntime, 1],

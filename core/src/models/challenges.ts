@@ -12,7 +12,7 @@ export const MAX_CHALLENGE_TARGET = 2 * MAX_CHALLENGE_DAYS;
 
 export const CHALLENGE_EXERCISE_IDS = MAIN_LIFTS.map((lift) => EXERCISE_IDS_BY_MAIN_LIFT[lift][0]);
 
-/** What the creator chooses. Both dates are in the creator's time zone and belong to the challenge. */
+/** What the creator chooses. Both dates belong to the challenge, in each participant's own time zone. */
 const challengeTermsSchema = z.object({
   type: z.enum(['most_workouts', 'lift_gain', 'crew_goal']),
   scope: z.enum(['crew', '1v1']),
@@ -93,8 +93,11 @@ const challengeSchema = challengeTermsSchema.extend({
   status: z.enum(['pending', 'active', 'declined', 'finished']),
   hasStarted: z.boolean(),
   createdAt: timestampSchema,
-  /** The scoring window; `endsAt` is exclusive. */
+  /** When the opponent accepted a 1v1. */
+  acceptedAt: timestampSchema.nullable(),
+  /** When the first day begins for the first participant, and not before creation or acceptance. */
   startsAt: timestampSchema,
+  /** When the last day has ended for every participant. */
   endsAt: timestampSchema,
   closedAt: timestampSchema.nullable(),
   closeReason: closeReasonSchema.nullable(),
@@ -156,7 +159,7 @@ export const challengeRoutes = {
   createChallenge: defineRoute({
     method: 'PUT',
     path: '/v1/challenges/:challengeId',
-    summary: 'Create a crew challenge or a 1v1 invitation',
+    summary: 'Create a crew challenge or a 1v1 invitation, or replace one that can be cancelled',
     params: challengeParamsSchema,
     body: challengeInputSchema,
     response: challengeSchema,
@@ -175,10 +178,17 @@ export const challengeRoutes = {
     params: challengeParamsSchema,
     response: challengeSchema,
   }),
+  joinChallenge: defineRoute({
+    method: 'POST',
+    path: '/v1/challenges/:challengeId/join',
+    summary: 'Take part in a crew goal that started before the user joined the crew',
+    params: challengeParamsSchema,
+    response: challengeSchema,
+  }),
   cancelChallenge: defineRoute({
     method: 'POST',
     path: '/v1/challenges/:challengeId/cancel',
-    summary: 'Cancel a challenge that has not started, as its creator or after they left',
+    summary: 'Cancel a crew challenge until its first day ends, or a 1v1 until it starts',
     params: challengeParamsSchema,
     response: challengeSchema,
   }),

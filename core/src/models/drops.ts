@@ -12,6 +12,8 @@ const dropSchema = z.object({
   id: idSchema,
   /** `null` after the crew was deleted. */
   crewId: idSchema.nullable(),
+  /** The one drop of the week that the user's one-member crews give together. */
+  isSolo: z.boolean().default(false),
   weekStart: localDateSchema,
   status: z.enum(['ready', 'opened']),
   /** An opened drop has either `itemId` or, when every item was owned, `badgeTier`. */

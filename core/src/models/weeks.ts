@@ -33,6 +33,11 @@ export type WeekMember = z.infer<typeof weekMemberSchema>;
 export const weekStatusSchema = goalScheduleSchema.extend({
   crewId: idSchema,
   streakWeeks: countSchema,
+  /** The latest streak and the missed week that ended it; `null` while one runs, and before the first. */
+  endedStreak: z
+    .object({ streakWeeks: countSchema, missedWeekStart: localDateSchema })
+    .nullable()
+    .default(null),
   /** The earliest week that has not closed. */
   openWeekStart: localDateSchema,
   /** The goal of the last closed week, which a member who joined or moved west may still be in. */
@@ -44,7 +49,10 @@ export const weekStatusSchema = goalScheduleSchema.extend({
 });
 export type WeekStatus = z.infer<typeof weekStatusSchema>;
 
-/** `waiting` is a week with fewer than two members, which leaves the streak unchanged. */
+/**
+ * `waiting` leaves the streak unchanged: the week had fewer than two members, and so no `progress`,
+ * or it was a first week in which fewer than two reached the goal.
+ */
 const weekOutcomeSchema = z.enum(['met', 'missed', 'waiting']);
 export type WeekOutcome = z.infer<typeof weekOutcomeSchema>;
 

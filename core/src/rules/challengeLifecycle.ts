@@ -6,15 +6,29 @@ const INVITATION_TIMEOUT_HOURS = 48;
 /** After the end, a workout that started in the window revises the result for this long. */
 export const REVISION_PERIOD_MS = 24 * HOUR_MS;
 
+/** Returns the period that covers the dates in all of `timeZones` (at least one), from `minStartTime` on. */
 export function getChallengeWindow(
   { startDate, endDate }: Pick<ChallengeTerms, 'startDate' | 'endDate'>,
-  timeZone: string,
-  createdAt: number,
+  timeZones: readonly string[],
+  minStartTime: number,
 ): Pick<ChallengeState, 'startsAt' | 'endsAt'> {
+  const listMidnights = (date: string): number[] =>
+    timeZones.map((timeZone) => getStartOfDay(date, timeZone));
   return {
-    startsAt: Math.max(getStartOfDay(startDate, timeZone), createdAt),
-    endsAt: getStartOfDay(addDays(endDate, 1), timeZone),
+    startsAt: Math.max(Math.min(...listMidnights(startDate)), minStartTime),
+    endsAt: Math.max(...listMidnights(addDays(endDate, 1)), minStartTime),
   };
+}
+
+/** Fits an open challenge to its participants' `timeZones`. A start that has passed stays. */
+export function rescheduleChallenge<State extends ChallengeState>(
+  challenge: State,
+  timeZones: readonly string[],
+  now: number,
+): State {
+  if (challenge.closedAt !== null || timeZones.length === 0) return challenge;
+  const { startsAt, endsAt } = getChallengeWindow(challenge, timeZones, now);
+  return { ...challenge, endsAt, ...(now < challenge.startsAt && { startsAt }) };
 }
 
 export function getInvitationExpiry({ createdAt, endsAt }: ChallengeState): number {
@@ -28,21 +42,27 @@ export function getNextTransitionTime(challenge: ChallengeState): number | null 
   return challenge.hasStarted ? challenge.endsAt : challenge.startsAt;
 }
 
-/** Whether a change to a participant's workouts still changes their entry. */
-export function isChallengeRevisable(
-  { closeReason, endsAt }: ChallengeState,
-  now: number,
-): boolean {
-  return (
-    (closeReason === null || closeReason === 'window_ended') && now < endsAt + REVISION_PERIOD_MS
-  );
+/** Returns the time from which no change to a participant's workouts changes their entry. */
+export function getFinalResultTime({ closeReason, closedAt, endsAt }: ChallengeState): number {
+  if (closedAt === null) return Infinity;
+  if (closeReason === 'goal_reached') return endsAt;
+  return closeReason === 'window_ended' ? closedAt + REVISION_PERIOD_MS : closedAt;
 }
 
-export function closeChallenge(
-  challenge: ChallengeState,
+/** Whether the challenge closed as a reached crew goal that its entries no longer reach. */
+export function isCrewGoalUndone(challenge: ChallengeState): boolean {
+  return challenge.closeReason === 'goal_reached' && !isCrewGoalReached(challenge);
+}
+
+export function reopenChallenge<State extends ChallengeState>(challenge: State): State {
+  return { ...challenge, status: 'active', closeReason: null, closedAt: null };
+}
+
+export function closeChallenge<State extends ChallengeState>(
+  challenge: State,
   closeReason: ChallengeCloseReason,
   closedAt: number,
-): ChallengeState {
+): State {
   const isDeclined = challenge.status === 'pending' || closeReason === 'cancelled';
   return { ...challenge, status: isDeclined ? 'declined' : 'finished', closeReason, closedAt };
 }
@@ -51,7 +71,7 @@ export function closeChallenge(
  * Applies every transition that is due at `now`. A timed transition is dated when it became due,
  * so the result does not depend on when or how often this runs.
  */
-export function advanceChallenge(challenge: ChallengeState, now: number): ChallengeState {
+export function advanceChallenge<State extends ChallengeState>(challenge: State, now: number): State {
   if (challenge.status === 'pending') {
     const expiresAt = getInvitationExpiry(challenge);
     return now < expiresAt ? challenge : closeChallenge(challenge, 'expired', expiresAt);

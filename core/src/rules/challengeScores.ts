@@ -1,17 +1,30 @@
 import type { Challenge, ChallengeEntry, ChallengeState, RankedEntry } from '../models/challenges';
-import { DAY_MS } from './calendar';
-import { WEIGHT_TOLERANCE_KG } from './workoutStats';
+import { unitSchema } from '../models/primitives';
+import { getDisplayWeight } from './units';
 
-/** A lift gain is measured from the best e1rm in this period before the start. */
-export const BASELINE_PERIOD_MS = 90 * DAY_MS;
-
-/** The tolerance is far below one workout, so it serves counts as well as weights. */
-function isHigherScore(score: number, otherScore: number): boolean {
-  return score - otherScore > WEIGHT_TOLERANCE_KG;
+/** Whether any user sees the two as the same gain. Different workout counts never are. */
+function isDisplayedAsEqual(score: number, otherScore: number): boolean {
+  return unitSchema.options.some(
+    (unit) => getDisplayWeight(score, unit, 1) === getDisplayWeight(otherScore, unit, 1),
+  );
 }
 
-function computeScore({ baseline, current }: ChallengeEntry): number {
-  return isHigherScore(current, baseline) ? current - baseline : 0;
+function computeGain({ baseline, current }: ChallengeEntry): number {
+  const gain = Math.max(0, current - baseline);
+  return isDisplayedAsEqual(gain, 0) ? 0 : gain;
+}
+
+/** Tied gains all score the highest of them, so that a tie is displayed as one in both units. */
+function getScore(gain: number, ascendingGains: readonly number[]): number {
+  return ascendingGains.reduce(
+    (score, other) => (other > score && isDisplayedAsEqual(other, score) ? other : score),
+    gain,
+  );
+}
+
+/** Omits deleted accounts. */
+export function listParticipantIds({ entries }: ChallengeState): string[] {
+  return entries.flatMap(({ user }) => user?.id ?? []);
 }
 
 export function isParticipant({ entries }: ChallengeState, userId: string): boolean {
@@ -41,10 +54,11 @@ function compareEntries(left: RankedEntry, right: RankedEntry): number {
 
 /** Sorts the entries best first and marks the winners of a finished challenge. */
 export function rankChallenge(challenge: ChallengeState): Challenge {
-  const scores = challenge.entries.map(computeScore);
+  const gains = challenge.entries.map(computeGain).sort((left, right) => left - right);
+  const scores = gains.map((gain) => getScore(gain, gains));
   const entries = challenge.entries.map((entry): RankedEntry => {
-    const score = computeScore(entry);
-    const position = 1 + scores.filter((otherScore) => isHigherScore(otherScore, score)).length;
+    const score = getScore(computeGain(entry), gains);
+    const position = 1 + scores.filter((otherScore) => otherScore > score).length;
     return { ...entry, score, position, isWinner: isWinningEntry(challenge, score, position) };
   });
   return { ...challenge, entries: entries.sort(compareEntries) };

@@ -1,10 +1,12 @@
 import type { Crew, CrewMember } from '../models/crews';
-import type { GoalChange, GoalSchedule, WeekStatus } from '../models/weeks';
+import type { GoalChange, GoalSchedule, WeekOutcome, WeekStatus } from '../models/weeks';
 import { getWeekStartOfDate } from './calendar';
+import { getWeekOutcome } from './streaks';
 import {
   advanceGoalSchedule,
   countDaysLeft,
   getWorkoutCount,
+  isFirstWeek,
   MIN_CREW_MEMBERS,
   selectRequiredMembers,
 } from './weeks';
@@ -27,7 +29,11 @@ export interface CrewWeek {
   goalChanges: GoalChange[];
   pendingGoal: number | null;
   streakWeeks: number;
+  endedStreak: WeekStatus['endedStreak'];
   isWaitingForMember: boolean;
+  isFirstWeek: boolean;
+  /** The outcome if the week closed with the current counts. */
+  outcome: WeekOutcome;
   /** The viewer's week has rolled over, and the crew's previous week has not closed yet. */
   isPreviousWeekOpen: boolean;
   viewer: MemberProgress;
@@ -72,6 +78,10 @@ export function summarizeCrewWeek(
   });
   const viewer = members.find(({ user }) => user.id === viewerId);
   if (!viewer) return null;
+  const results = {
+    isFirstWeek: isFirstWeek(status.members, weekStart),
+    progress: members.filter(({ isRequired }) => isRequired),
+  };
 
   return {
     crew,
@@ -81,7 +91,10 @@ export function summarizeCrewWeek(
     goalChanges,
     pendingGoal: goalChanges.at(-1)?.weeklyGoal ?? null,
     streakWeeks: status.streakWeeks,
+    endedStreak: status.endedStreak,
     isWaitingForMember: members.length < MIN_CREW_MEMBERS,
+    isFirstWeek: results.isFirstWeek,
+    outcome: getWeekOutcome(results),
     isPreviousWeekOpen: status.openWeekStart < weekStart,
     viewer,
     members: [viewer, ...members.filter((member) => member !== viewer)],

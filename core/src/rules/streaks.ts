@@ -1,13 +1,22 @@
 import type { WeekOutcome, WeekProgress } from '../models/weeks';
 import { DAY_MS } from './calendar';
+import { MIN_CREW_MEMBERS } from './weeks';
 
 /** A workout still counts for its week when it syncs this long after the week closed. */
 export const LATE_SYNC_WINDOW_MS = 7 * DAY_MS;
 
-/** `progress` has one entry per required member. */
-export function getWeekOutcome(progress: readonly Pick<WeekProgress, 'isMet'>[]): WeekOutcome {
+interface WeekResults {
+  /** No member had had a full week. */
+  isFirstWeek: boolean;
+  /** One entry per required member. */
+  progress: readonly Pick<WeekProgress, 'isMet'>[];
+}
+
+export function getWeekOutcome({ isFirstWeek, progress }: WeekResults): WeekOutcome {
   if (progress.length === 0) return 'waiting';
-  return progress.every(({ isMet }) => isMet) ? 'met' : 'missed';
+  const metCount = progress.filter(({ isMet }) => isMet).length;
+  if (isFirstWeek) return metCount >= MIN_CREW_MEMBERS ? 'met' : 'waiting';
+  return metCount === progress.length ? 'met' : 'missed';
 }
 
 /** Returns the streak after a week with `outcome`. */

@@ -6,8 +6,9 @@ import { isCountedWorkout } from './workoutStats';
 export const DAYS_PER_WEEK = 7;
 /** A smaller crew is waiting for a second member. */
 export const MIN_CREW_MEMBERS = 2;
-/** UTC−12; the sign of an `Etc` zone is inverted. */
-const WESTERNMOST_TIME_ZONE = 'Etc/GMT+12';
+/** UTC−12 and UTC+14; the sign of an `Etc` zone is inverted. */
+export const WESTERNMOST_TIME_ZONE = 'Etc/GMT+12';
+export const EASTERNMOST_TIME_ZONE = 'Etc/GMT-14';
 
 type MembershipStart = Pick<WeekMember, 'firstRequiredWeekStart'>;
 
@@ -20,9 +21,19 @@ export function getWeekEnd(weekStart: string): string {
   return addDays(weekStart, DAYS_PER_WEEK - 1);
 }
 
-/** Returns the first week that starts after `joinedAt` in the member's `timeZone`. */
-export function getFirstRequiredWeekStart(joinedAt: number, timeZone: string): string {
-  return addWeeks(getWeekStart(joinedAt, timeZone), 1);
+/**
+ * Returns the first week that starts after `joinedAt` in the member's `timeZone`. A member who
+ * rejoins in the week in which they left continues `formerMembership`.
+ */
+export function getFirstRequiredWeekStart(
+  joinedAt: number,
+  timeZone: string,
+  formerMembership?: MembershipStart & { leftAt: Date | number },
+): string {
+  const weekStart = getWeekStart(joinedAt, timeZone);
+  return formerMembership && getWeekStart(formerMembership.leftAt, timeZone) === weekStart
+    ? formerMembership.firstRequiredWeekStart
+    : addWeeks(weekStart, 1);
 }
 
 /** Returns the earliest week that any time zone is still in. */
@@ -76,8 +87,17 @@ export function hasJoinedByWeekEnd(member: MembershipStart, weekStart: string): 
   return member.firstRequiredWeekStart <= addWeeks(weekStart, 1);
 }
 
+function hasFullWeek(member: MembershipStart, weekStart: string): boolean {
+  return member.firstRequiredWeekStart <= weekStart;
+}
+
+/** Whether no member joined before the week started. */
+export function isFirstWeek(members: readonly MembershipStart[], weekStart: string): boolean {
+  return !members.some((member) => hasFullWeek(member, weekStart));
+}
+
 /**
- * Returns the members who must meet the goal; none while the crew waits for a second member.
+ * Returns the members whose workouts decide the week; none while the crew waits for a second member.
  * Members who joined after the week are ignored, so a delayed close gives the same result.
  */
 export function selectRequiredMembers<Member extends MembershipStart>(
@@ -86,8 +106,8 @@ export function selectRequiredMembers<Member extends MembershipStart>(
 ): Member[] {
   const members = currentMembers.filter((member) => hasJoinedByWeekEnd(member, weekStart));
   if (members.length < MIN_CREW_MEMBERS) return [];
-  const fullWeekMembers = members.filter((member) => member.firstRequiredWeekStart <= weekStart);
-  return fullWeekMembers.length > 0 ? fullWeekMembers : members;
+  if (isFirstWeek(members, weekStart)) return members;
+  return members.filter((member) => hasFullWeek(member, weekStart));
 }
 
 export function getWorkoutCount({ progress }: WeekMember, weekStart: string): number {

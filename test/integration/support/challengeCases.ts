@@ -44,6 +44,9 @@ export const CHALLENGE_CASES = [
     }),
     { variant: 'an opponent outside the crew' },
   ),
+  defineCase(challengeRoutes.joinChallenge, CREW, ({ crewChallengeId }) => ({
+    params: { challengeId: crewChallengeId },
+  })),
   defineCase(challengeRoutes.acceptChallenge, ['member'], buildInvitationInput),
   defineCase(challengeRoutes.declineChallenge, ['member'], buildInvitationInput),
   defineCase(challengeRoutes.cancelChallenge, AUTHOR, buildInvitationInput),

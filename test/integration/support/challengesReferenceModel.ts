@@ -1,206 +1,196 @@
-import type { ChallengeInput } from '@rackmates/core/models/challenges';
+import type { Challenge, ChallengeInput } from '@rackmates/core/models/challenges';
+import type { Workout } from '@rackmates/core/models/workouts';
 import type { SimulationEvent } from '../../support/crewSimulation';
+import { computeScore, DAY_MS, findMidnight, formatDate, type ScoringTerms } from './challengeScoresReferenceModel';
 
-const QUARTER_HOUR_MS = 900_000;
-const DAY_MS = 86_400_000;
-
-/** From `from`, inclusive, to `to`, which is `Infinity` until the period ends. */
-interface Period {
-  userId: string;
-  from: number;
-  to: number;
-}
-
-export interface ModelChallenge extends ChallengeInput {
-  id: string;
+export interface ModelChallenge extends ScoringTerms, Pick<Challenge, 'id' | 'status' | 'createdAt' | 'endsAt'> {
   creatorId: string;
-  createdAt: number;
-  startsAt: number;
-  endsAt: number;
-  acceptedAt?: number;
-  isWithdrawn?: boolean;
+  hasFirstDayBegun: boolean;
+  hasFinishedEarly: boolean;
+  /** From this time on no workout changes the result. */
+  finalAt: number;
+  scoresByUserId: Map<string, number>;
 }
 
-export interface ExpectedResult {
-  status: 'pending' | 'active' | 'declined' | 'finished';
+export interface ExpectedResult extends Pick<Challenge, 'status'> {
   /** Empty for a declined challenge. */
   scoresByUserId: Record<string, number>;
   winnerIds: string[];
 }
 
-/** Finds midnight by stepping through time, so that it shares no arithmetic with the server. */
-export function findMidnight(date: string, timeZone: string, edge: 'start' | 'end'): number {
-  const { format } = new Intl.DateTimeFormat('sv-SE', { timeZone });
-  let time = Date.parse(date) - DAY_MS;
-  while (edge === 'start' ? format(time) < date : format(time) <= date) time += QUARTER_HOUR_MS;
-  return time;
+const isOpen = ({ status }: ModelChallenge): boolean => status === 'pending' || status === 'active';
+
+function isGoalReached({ target, scoresByUserId }: ModelChallenge): boolean {
+  return target !== null && scoresByUserId.size > 0 && Math.min(...scoresByUserId.values()) >= target;
 }
 
-export const roundScore = (score: number): number => Math.round(score * 1000) / 1000;
+/** Ends a challenge at once and with no winner. */
+export function abortChallenge(challenge: ModelChallenge, status: 'declined' | 'finished'): void {
+  Object.assign(challenge, { status, finalAt: -Infinity });
+}
+
+export function getResult(challenge: ModelChallenge): ExpectedResult {
+  const { status, target, finalAt } = challenge;
+  const scores = status === 'declined' ? [] : [...challenge.scoresByUserId];
+  const bestScore = Math.max(...challenge.scoresByUserId.values());
+  const winnerIds = scores
+    .filter(() => status === 'finished' && finalAt > -Infinity)
+    .filter(([, score]) => (target === null ? score > 0 && score === bestScore : isGoalReached(challenge)))
+    .map(([userId]) => userId);
+  return { status, scoresByUserId: Object.fromEntries(scores), winnerIds: winnerIds.sort() };
+}
 
 /**
- * Derives each result from the complete history, whereas the server updates stored entries event by
- * event. It never learns when jobs ran, so agreement shows that results do not depend on them.
+ * The life of a challenge as the app states it to users, with no code from core or the server. It
+ * ignores job runs, so agreement shows that results do not depend on them.
  */
 export class ChallengesReferenceModel {
   readonly challenges: ModelChallenge[] = [];
-  private readonly memberships: (Period & { crewId: string })[] = [];
-  /** The period is the time during which the server held this version of the workout. */
-  private readonly workouts: (Period & {
-    id: string;
-    startedAt: number;
-    isCounted: boolean;
-    e1rmKg: number;
-  })[] = [];
+  private readonly timeZones: Map<string, string>;
+  private readonly memberIdsByCrewId = new Map<string, Set<string>>();
+  private readonly workoutsById = new Map<string, Workout & { userId: string }>();
+
+  constructor(users: { id: string; timeZone: string }[]) {
+    this.timeZones = new Map(users.map(({ id, timeZone }) => [id, timeZone]));
+  }
+
+  /** Call before each event or action, and after one that changes a challenge. */
+  advanceTo(now: number): void {
+    for (const challenge of this.challenges.filter(isOpen)) {
+      const { status, startDate, createdAt, endsAt } = challenge;
+      challenge.hasFirstDayBegun ||= this.listTimeZones(challenge).some(
+        (timeZone) => formatDate(now, timeZone) >= startDate,
+      );
+      if (status === 'pending') {
+        if (now >= Math.min(createdAt + 2 * DAY_MS, endsAt)) abortChallenge(challenge, 'declined');
+      } else if (now >= endsAt) {
+        Object.assign(challenge, { status: 'finished', finalAt: endsAt + DAY_MS });
+      } else if (challenge.hasFirstDayBegun && isGoalReached(challenge)) {
+        Object.assign(challenge, { status: 'finished', finalAt: endsAt, hasFinishedEarly: true });
+      }
+    }
+  }
+
+  hasFreeSlot(crewId: string): boolean {
+    return this.challenges.filter((other) => other.crewId === crewId && other.status === 'active').length < 3;
+  }
+
+  addChallenge(id: string, creatorId: string, input: ChallengeInput, now: number): void {
+    const { crewId, opponentId } = input;
+    const challenge: ModelChallenge = {
+      ...input,
+      id,
+      creatorId,
+      status: opponentId ? 'pending' : 'active',
+      createdAt: now,
+      openedAt: opponentId ? Infinity : now,
+      endsAt: Infinity,
+      finalAt: Infinity,
+      hasFirstDayBegun: false,
+      hasFinishedEarly: false,
+      scoresByUserId: new Map(),
+    };
+    this.challenges.push(challenge);
+    this.enterUsers(challenge, opponentId ? [creatorId, opponentId] : this.getMemberIds(crewId), now);
+  }
+
+  acceptChallenge(challenge: ModelChallenge, now: number): void {
+    Object.assign(challenge, { status: 'active', openedAt: now });
+    this.enterUsers(challenge, [...challenge.scoresByUserId.keys()], now);
+  }
+
+  enterUsers(challenge: ModelChallenge, userIds: Iterable<string>, now: number): void {
+    for (const userId of userIds) this.updateScore(challenge, userId);
+    this.updateEnd(challenge, now);
+  }
 
   applyEvent(event: SimulationEvent, now: number): void {
-    if (event.type === 'crewCreated' || event.type === 'joined') {
-      this.memberships.push({
-        crewId: event.crewId,
-        userId: event.userId,
-        from: now,
-        to: Infinity,
-      });
-    } else if (event.type === 'left') {
-      this.listMembers(event.crewId, now).find(({ userId }) => userId === event.userId)!.to = now;
-    } else if (event.type === 'workoutSynced') {
-      const { id, startedAt, endedAt, blocks } = event.workout;
-      this.endWorkoutPeriod(id, now);
-      const sets = blocks.flatMap((block) => block.sets);
-      const e1rmKg = Math.max(...sets.map(({ weightKg, reps }) => (weightKg * (30 + reps)) / 30));
-      this.workouts.push({
-        id,
-        userId: event.userId,
-        from: now,
-        to: Infinity,
-        startedAt,
-        isCounted: sets.length >= 3 && endedAt! - startedAt >= 600_000,
-        e1rmKg,
-      });
-    } else if (event.type === 'workoutDeleted') {
-      this.endWorkoutPeriod(event.workout.id, now);
+    switch (event.type) {
+      case 'crewCreated':
+        return void this.memberIdsByCrewId.set(event.crewId, new Set([event.userId]));
+      case 'joined':
+        return this.addMember(event.crewId, event.userId, now);
+      case 'left':
+        return this.removeMember(event.crewId, event.userId, now);
+      case 'timeZoneChanged':
+        this.timeZones.set(event.userId, event.timeZone);
+        return this.challenges.filter(isOpen).forEach((challenge) => this.updateEnd(challenge, now));
+      case 'workoutSynced':
+        this.workoutsById.set(event.workout.id, { ...event.workout, userId: event.userId });
+        return this.applyWorkoutChange(event.userId, now);
+      case 'workoutDeleted':
+        this.workoutsById.delete(event.workout.id);
+        return this.applyWorkoutChange(event.userId, now);
+      case 'goalEdited':
+      case 'jobsRan':
     }
   }
 
-  listChallenges(status: ExpectedResult['status'], now: number): ModelChallenge[] {
-    return this.challenges.filter(
-      (challenge) => challenge.endsAt > now && this.getResult(challenge, now).status === status,
-    );
+  private getMemberIds(crewId: string): Set<string> {
+    return this.memberIdsByCrewId.get(crewId)!;
   }
 
-  getResult(challenge: ModelChallenge, now: number): ExpectedResult {
-    const { crewId, creatorId, opponentId, createdAt, startsAt, endsAt, acceptedAt } = challenge;
-    const lastOpenTime = Math.min(now, endsAt - 1);
-    if (challenge.isWithdrawn) return { status: 'declined', scoresByUserId: {}, winnerIds: [] };
-    if (opponentId === null) {
-      return this.getCrewResult(challenge, this.listMembers(crewId, Math.min(now, startsAt)), now);
+  private listOpenChallenges(crewId: string): ModelChallenge[] {
+    return this.challenges.filter((challenge) => challenge.crewId === crewId && isOpen(challenge));
+  }
+
+  private listTimeZones({ scoresByUserId }: ModelChallenge): string[] {
+    return [...scoresByUserId.keys()].map((userId) => this.timeZones.get(userId)!);
+  }
+
+  private updateScore(challenge: ModelChallenge, userId: string): void {
+    const workouts = [...this.workoutsById.values()].filter((workout) => workout.userId === userId);
+    challenge.scoresByUserId.set(userId, computeScore(challenge, workouts));
+  }
+
+  /** A challenge ends when its last day has ended for all who take part. */
+  private updateEnd(challenge: ModelChallenge, now: number): void {
+    const midnights = this.listTimeZones(challenge).map((timeZone) => findMidnight(challenge.endDate, timeZone, 'end'));
+    if (midnights.length > 0) challenge.endsAt = Math.max(now, ...midnights);
+  }
+
+  /** A new member takes part in the crew's challenges, but in a running crew goal only by choice. */
+  private addMember(crewId: string, userId: string, now: number): void {
+    this.getMemberIds(crewId).add(userId);
+    for (const challenge of this.listOpenChallenges(crewId)) {
+      const isOptional = challenge.type === 'crew_goal' && challenge.hasFirstDayBegun;
+      if (challenge.scope === 'crew' && !isOptional) this.enterUsers(challenge, [userId], now);
     }
+  }
 
-    const rivals = this.listMembers(crewId, createdAt).filter(({ userId }) =>
-      [creatorId, opponentId].includes(userId),
-    );
-    const leftAt = Math.min(...rivals.map(({ to }) => to));
-    if (acceptedAt === undefined) {
-      return now >= Math.min(createdAt + 2 * DAY_MS, endsAt, leftAt)
-        ? { status: 'declined', scoresByUserId: {}, winnerIds: [] }
-        : {
-            status: 'pending',
-            scoresByUserId: this.getScores(challenge, rivals, now),
-            winnerIds: [],
-          };
+  private removeMember(crewId: string, userId: string, now: number): void {
+    this.getMemberIds(crewId).delete(userId);
+    for (const challenge of this.listOpenChallenges(crewId)) {
+      if (challenge.scope === 'crew') this.removeFormerMembers(challenge, now);
+      else if (challenge.scoresByUserId.has(userId)) {
+        abortChallenge(challenge, challenge.status === 'pending' ? 'declined' : 'finished');
+      }
     }
-    return leftAt <= lastOpenTime
-      ? {
-          status: 'finished',
-          scoresByUserId: this.getScores(challenge, rivals, leftAt),
-          winnerIds: [],
-        }
-      : this.getCrewResult(challenge, rivals, now);
   }
 
-  private endWorkoutPeriod(workoutId: string, now: number): void {
-    const workout = this.workouts.find(({ id, to }) => id === workoutId && to === Infinity);
-    if (workout) workout.to = now;
-  }
-
-  private getCrewResult(
-    challenge: ModelChallenge,
-    participants: Period[],
-    now: number,
-  ): ExpectedResult {
-    const { startsAt, endsAt, target } = challenge;
-    const getScoresAt = (time: number): Record<string, number> =>
-      this.getScores(
-        challenge,
-        participants.filter(({ to }) => to > Math.min(time, endsAt - 1)),
-        time,
-      );
-    const isGoalReachedAt = (time: number): boolean => {
-      const scores = target === null ? [] : Object.values(getScoresAt(time));
-      return scores.length > 0 && scores.every((score) => score >= target!);
-    };
-    const goalTime = [...this.workouts, ...participants]
-      .flatMap(({ from, to }) => [from, to])
-      .filter((time) => time >= startsAt && time < endsAt)
-      .sort((left, right) => left - right)
-      .find(isGoalReachedAt);
-
-    const scoresByUserId = getScoresAt(goalTime ?? now);
-    if (goalTime === undefined && now < endsAt) {
-      return { status: 'active', scoresByUserId, winnerIds: [] };
+  private removeFormerMembers(challenge: ModelChallenge, now: number): void {
+    for (const userId of challenge.scoresByUserId.keys()) {
+      if (!this.getMemberIds(challenge.crewId).has(userId)) challenge.scoresByUserId.delete(userId);
     }
-    const bestScore = Math.max(...Object.values(scoresByUserId));
-    const winnerIds = Object.keys(scoresByUserId).filter((userId) =>
-      target === null
-        ? bestScore > 0 && scoresByUserId[userId] === bestScore
-        : isGoalReachedAt(goalTime ?? now),
-    );
-    return { status: 'finished', scoresByUserId, winnerIds: winnerIds.sort() };
+    this.updateEnd(challenge, now);
   }
 
-  private listMembers(crewId: string, time: number): Period[] {
-    return this.memberships.filter(
-      (period) => period.crewId === crewId && period.from <= time && time < period.to,
+  private applyWorkoutChange(userId: string, now: number): void {
+    const challenges = this.challenges.filter(
+      ({ crewId, finalAt, scoresByUserId }) =>
+        now < finalAt && scoresByUserId.has(userId) && this.getMemberIds(crewId).has(userId),
     );
-  }
-
-  private getScores(
-    challenge: ModelChallenge,
-    participants: Period[],
-    time: number,
-  ): Record<string, number> {
-    return Object.fromEntries(
-      participants.map(({ userId }) => [userId, this.getScore(challenge, userId, time)]),
-    );
-  }
-
-  private getScore(
-    { type, crewId, startsAt, endsAt }: ModelChallenge,
-    userId: string,
-    time: number,
-  ): number {
-    const ownWorkouts = this.workouts.filter((workout) => workout.userId === userId);
-    // After the end, only a change that a member makes within a day revises the score.
-    const revisionTimes = ownWorkouts
-      .flatMap(({ from, to }) => [from, to])
-      .filter((changedAt) => changedAt >= endsAt && changedAt < endsAt + DAY_MS)
-      .filter((changedAt) =>
-        this.listMembers(crewId, changedAt).some((member) => member.userId === userId),
-      );
-    const cutoff = Math.min(time, Math.max(endsAt - 1, ...revisionTimes));
-    const workouts = ownWorkouts
-      .filter(({ from, to, startedAt }) => from <= cutoff && cutoff < to && startedAt < endsAt)
-      .sort((left, right) => left.startedAt - right.startedAt);
-    const inWindow = workouts.filter(({ startedAt }) => startedAt >= startsAt);
-    if (type !== 'lift_gain') return inWindow.filter(({ isCounted }) => isCounted).length;
-
-    const before = workouts.filter(
-      ({ startedAt }) => startedAt < startsAt && startedAt >= startsAt - 90 * DAY_MS,
-    );
-    const getBest = (list: typeof workouts): number =>
-      Math.max(0, ...list.map(({ e1rmKg }) => e1rmKg));
-    return roundScore(
-      Math.max(0, getBest(inWindow) - getBest(before.length > 0 ? before : inWindow.slice(0, 1))),
-    );
+    for (const challenge of challenges) this.updateScore(challenge, userId);
+    this.advanceTo(now);
+    const undoneGoals = challenges
+      .filter((challenge) => challenge.hasFinishedEarly && !isGoalReached(challenge))
+      .sort((left, right) => left.endsAt - right.endsAt);
+    // A crew goal that loses its deciding workout reopens, or ends as not reached if no slot is free.
+    for (const challenge of undoneGoals) {
+      Object.assign(challenge, { hasFinishedEarly: false, finalAt: now + DAY_MS });
+      if (!this.hasFreeSlot(challenge.crewId)) continue;
+      Object.assign(challenge, { status: 'active', finalAt: Infinity });
+      this.removeFormerMembers(challenge, now);
+    }
   }
 }

@@ -9,11 +9,20 @@ interface ModelWeek {
   index: number;
   goal: number;
   closedAt: number;
+  isFirstWeek: boolean;
   isMetByUserId: Map<string, boolean>;
+}
+
+interface ModelDrop {
+  userId: string;
+  week: number;
+  crewId: string;
+  isSolo: boolean;
 }
 
 interface ModelCrew {
   joinWeeksByUserId: Map<string, number>;
+  departuresByUserId: Map<string, { joinWeek: number; leftAt: number }>;
   goalEdits: { fromWeek: number; goal: number }[];
   openWeek: number;
   closedWeeks: ModelWeek[];
@@ -32,9 +41,20 @@ function getGoal(crew: ModelCrew, week: number): number {
   return crew.goalEdits.filter(({ fromWeek }) => fromWeek <= week).at(-1)!.goal;
 }
 
+/** A first week needs any two at the goal and cannot be missed; any other needs every required member. */
+function getOutcome({ isFirstWeek, isMetByUserId }: ModelWeek): 'met' | 'missed' | 'waiting' {
+  const results = [...isMetByUserId.values()];
+  if (results.length === 0) return 'waiting';
+  if (isFirstWeek) return results.filter(Boolean).length >= 2 ? 'met' : 'waiting';
+  return results.includes(false) ? 'missed' : 'met';
+}
+
+function listWeekMembers(crew: ModelCrew, week: number): [userId: string, joinWeek: number][] {
+  return [...crew.joinWeeksByUserId].filter(([, joinWeek]) => joinWeek <= week);
+}
+
 export class WeeksReferenceModel {
-  /** `userId weekStart crewId` */
-  readonly dropKeys = new Set<string>();
+  private readonly drops: ModelDrop[] = [];
   private readonly crews = new Map<string, ModelCrew>();
   private readonly workouts = new Map<string, { userId: string; week: number }>();
   private readonly timeZones: Map<string, string>;
@@ -43,12 +63,19 @@ export class WeeksReferenceModel {
     this.timeZones = new Map(users.map(({ id, timeZone }) => [id, timeZone]));
   }
 
+  /** `userId weekStart crewId` */
+  listDropKeys(): string[] {
+    return this.drops.map(({ userId, week, crewId }) => `${userId} ${formatWeekStart(week)} ${crewId}`);
+  }
+
   listClosedWeeks(crewId: string) {
     let streakWeeks = 0;
-    return this.crews.get(crewId)!.closedWeeks.map(({ index, goal, closedAt, isMetByUserId }) => {
-      const results = [...isMetByUserId.values()];
-      if (results.length > 0) streakWeeks = results.includes(false) ? 0 : streakWeeks + 1;
+    return this.crews.get(crewId)!.closedWeeks.map((week) => {
+      const { index, goal, closedAt, isMetByUserId } = week;
+      const outcome = getOutcome(week);
+      if (outcome !== 'waiting') streakWeeks = outcome === 'met' ? streakWeeks + 1 : 0;
       return {
+        outcome,
         weekStart: formatWeekStart(index),
         weeklyGoal: goal,
         streakWeeks,
@@ -63,18 +90,20 @@ export class WeeksReferenceModel {
       case 'crewCreated':
         this.crews.set(event.crewId, {
           joinWeeksByUserId: new Map(),
+          departuresByUserId: new Map(),
           goalEdits: [{ fromWeek: 0, goal: event.weeklyGoal }],
           openWeek: this.getUserWeek(event.userId, now),
           closedWeeks: [],
         });
         return this.applyEvent({ ...event, type: 'joined' }, now);
-      case 'joined': {
-        const week = this.getUserWeek(event.userId, now);
-        this.crews.get(event.crewId)!.joinWeeksByUserId.set(event.userId, week);
-        return this.creditWeek(event.crewId, event.userId, week, now);
+      case 'joined':
+        return this.addMember(event.crewId, event.userId, now);
+      case 'left': {
+        const { joinWeeksByUserId, departuresByUserId } = this.crews.get(event.crewId)!;
+        const joinWeek = joinWeeksByUserId.get(event.userId)!;
+        departuresByUserId.set(event.userId, { joinWeek, leftAt: now });
+        return void joinWeeksByUserId.delete(event.userId);
       }
-      case 'left':
-        return void this.crews.get(event.crewId)!.joinWeeksByUserId.delete(event.userId);
       case 'goalEdited': {
         const crew = this.crews.get(event.crewId)!;
         const fromWeek = Math.max(...this.listMemberWeeks(crew, now)) + 1;
@@ -90,7 +119,7 @@ export class WeeksReferenceModel {
         }
         const week = getWeekIndex(workout.startedAt, workout.timeZone);
         this.workouts.set(workout.id, { userId, week });
-        return this.crews.forEach((_, crewId) => this.creditWeek(crewId, userId, week, now));
+        return this.creditWeek([...this.crews.keys()], userId, week, now);
       }
       case 'workoutDeleted':
         return void this.workouts.delete(event.workout.id);
@@ -113,16 +142,45 @@ export class WeeksReferenceModel {
     ).length;
   }
 
-  private creditWeek(crewId: string, userId: string, week: number, now: number): void {
-    const crew = this.crews.get(crewId)!;
-    const joinWeek = crew.joinWeeksByUserId.get(userId);
-    const closedWeek = crew.closedWeeks.find(({ index }) => index === week);
-    const wasRequired = closedWeek?.isMetByUserId.has(userId);
-    if (joinWeek === undefined || (week < joinWeek && !wasRequired)) return;
-    if (closedWeek && now - closedWeek.closedAt > 7 * DAY_MS) return;
-    if (this.countWorkouts(userId, week) < (closedWeek?.goal ?? getGoal(crew, week))) return;
-    this.dropKeys.add(`${userId} ${formatWeekStart(week)} ${crewId}`);
-    if (wasRequired) closedWeek?.isMetByUserId.set(userId, true);
+  private addMember(crewId: string, userId: string, now: number): void {
+    const { joinWeeksByUserId, departuresByUserId } = this.crews.get(crewId)!;
+    const week = this.getUserWeek(userId, now);
+    // Leaving and rejoining within a week is as if the member had stayed.
+    const departure = departuresByUserId.get(userId);
+    const hasLeftThisWeek = departure && this.getUserWeek(userId, departure.leftAt) === week;
+    joinWeeksByUserId.set(userId, hasLeftThisWeek ? departure.joinWeek : week);
+    this.creditWeek([crewId], userId, week, now);
+    if (joinWeeksByUserId.size !== 2) return;
+    // The other member is no longer alone, in this week and in the next, which they may have begun.
+    const [firstMemberId] = joinWeeksByUserId.keys();
+    for (const sharedWeek of [week, week + 1]) {
+      this.creditWeek([...this.crews.keys()], firstMemberId!, sharedWeek, now);
+    }
+  }
+
+  private creditWeek(crewIds: string[], userId: string, week: number, now: number): void {
+    const earnedDrops = crewIds.sort().flatMap((crewId) => {
+      const crew = this.crews.get(crewId)!;
+      const joinWeek = crew.joinWeeksByUserId.get(userId);
+      const closedWeek = crew.closedWeeks.find(({ index }) => index === week);
+      const wasRequired = closedWeek?.isMetByUserId.has(userId);
+      if (joinWeek === undefined || (week < joinWeek && !wasRequired)) return [];
+      if (closedWeek && now - closedWeek.closedAt > 7 * DAY_MS) return [];
+      if (this.countWorkouts(userId, week) < (closedWeek?.goal ?? getGoal(crew, week))) return [];
+      if (wasRequired) closedWeek?.isMetByUserId.set(userId, true);
+      const isSolo = closedWeek ? closedWeek.isMetByUserId.size === 0 : listWeekMembers(crew, week).length < 2;
+      return { userId, week, crewId, isSolo };
+    });
+    const realCrewsFirst = earnedDrops.sort((left, right) => Number(left.isSolo) - Number(right.isSolo));
+    for (const drop of realCrewsFirst) this.grantDrop(drop);
+  }
+
+  /** Each crew gives one drop a week, and all one-member crews together give one. */
+  private grantDrop(drop: ModelDrop): void {
+    const weekDrops = this.drops.filter(({ userId, week }) => userId === drop.userId && week === drop.week);
+    const crewDrop = weekDrops.find(({ crewId }) => crewId === drop.crewId);
+    if (crewDrop) crewDrop.isSolo &&= drop.isSolo;
+    else if (!drop.isSolo || !weekDrops.some(({ isSolo }) => isSolo)) this.drops.push(drop);
   }
 
   private closeEndedWeeks(crew: ModelCrew, now: number): void {
@@ -130,14 +188,15 @@ export class WeeksReferenceModel {
     for (; crew.openWeek < earliestMemberWeek; crew.openWeek += 1) {
       const index = crew.openWeek;
       const goal = getGoal(crew, index);
-      const members = [...crew.joinWeeksByUserId].filter(([, joinWeek]) => joinWeek <= index);
+      const members = listWeekMembers(crew, index);
       let required = members.filter(([, joinWeek]) => joinWeek < index);
-      if (required.length === 0) required = members;
+      const isFirstWeek = required.length === 0;
+      if (isFirstWeek) required = members;
       if (members.length < 2) required = [];
       const isMetByUserId = new Map(
         required.map(([userId]) => [userId, this.countWorkouts(userId, index) >= goal]),
       );
-      crew.closedWeeks.push({ index, goal, closedAt: now, isMetByUserId });
+      crew.closedWeeks.push({ index, goal, closedAt: now, isFirstWeek, isMetByUserId });
     }
   }
 }

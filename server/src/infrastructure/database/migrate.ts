@@ -15,6 +15,7 @@ import imports from './migrations/0010_imports';
 import abuseReports from './migrations/0011_abuse_reports';
 import mergeState from './migrations/0012_merge_state';
 import posts from './migrations/0013_posts';
+import weeksAndChallenges from './migrations/0014_weeks_and_challenges';
 import signIn from './migrations/0015_sign_in';
 import isolation from './migrations/0016_isolation';
 import reportRetention from './migrations/0017_report_retention';
@@ -35,6 +36,7 @@ const STATEMENTS_BY_MIGRATION_NAME: Record<string, string> = {
   '0011_abuse_reports': abuseReports,
   '0012_merge_state': mergeState,
   '0013_posts': posts,
+  '0014_weeks_and_challenges': weeksAndChallenges,
   '0015_sign_in': signIn,
   '0016_isolation': isolation,
   '0017_report_retention': reportRetention,

@@ -95,6 +95,7 @@ export function createAccountsService(dependencies: AccountsDependencies): Accou
         }
         if (user.timeZone !== previous.timeZone) {
           await weeks.applyTimeZoneChange(transaction, { user, crewIds });
+          await challenges.applyTimeZoneChange(transaction, { user, crewIds });
         }
         return user;
       }),

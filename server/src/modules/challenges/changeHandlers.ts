@@ -1,8 +1,10 @@
-import type { ChallengeCloseReason, ChallengeState } from '@rackmates/core/models/challenges';
+import { hasFreeSlot, isEnteredByNewMembers } from '@rackmates/core/rules/challengeActions';
 import {
   advanceChallenge,
   closeChallenge,
-  isChallengeRevisable,
+  getFinalResultTime,
+  isCrewGoalUndone,
+  reopenChallenge,
 } from '@rackmates/core/rules/challengeLifecycle';
 import { isParticipant } from '@rackmates/core/rules/challengeScores';
 import type { Transaction } from '../../infrastructure/database/transaction';
@@ -10,14 +12,16 @@ import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { HistoryChange, LockedUser, MembershipChange, WorkoutChange } from '../changes';
 import type { MembershipsService } from '../memberships/service';
 import type { ChallengeWriter } from './challengeWriter';
-import * as entryRepository from './entryRepository';
-import * as repository from './repository';
+import { deleteFormerMemberEntries } from './entryRepository';
+import { scoreEntries } from './entryScoring';
+import { getChallenge, listOpenChallenges, type StoredChallenge } from './repository';
 
 /** Updates challenges in the transaction of another module's change. */
 export interface ChallengeChangeHandlers {
   applyWorkoutChange: (transaction: Transaction, change: WorkoutChange) => Promise<void>;
   applyHistoryChange: (transaction: Transaction, change: HistoryChange) => Promise<void>;
   applyMembershipChange: (transaction: Transaction, change: MembershipChange) => Promise<void>;
+  applyTimeZoneChange: (transaction: Transaction, lockedUser: LockedUser) => Promise<void>;
   /** The blocker must be locked. */
   applyUserBlock: (transaction: Transaction, blockerId: string, blockedId: string) => Promise<void>;
 }
@@ -26,42 +30,35 @@ interface ChangeHandlerDependencies extends Pick<Infrastructure, 'clock'> {
   memberships: MembershipsService;
 }
 
-interface EntryUpdate {
-  challenges: readonly ChallengeState[];
-  userId: string;
-  now: number;
-  writeEntries: typeof entryRepository.scoreEntries;
-}
-
 export function createChangeHandlers(
   { clock, memberships }: ChangeHandlerDependencies,
-  { advanceCrews, saveChallenge }: ChallengeWriter,
+  { advanceCrews, saveChallenge, saveParticipants }: ChallengeWriter,
 ): ChallengeChangeHandlers {
-  async function updateEntries(
+  /** Returns the challenges of the crews in which the user takes part, unless their result is final. */
+  async function listEnteredChallenges(
     transaction: Transaction,
-    { challenges, userId, now, writeEntries }: EntryUpdate,
-  ): Promise<void> {
-    if (challenges.length === 0) return;
-    const previousById = new Map(challenges.map((challenge) => [challenge.id, challenge]));
-    const challengeIds = [...previousById.keys()];
-    await writeEntries(transaction.database, { challengeIds, userIds: [userId] });
-    for (const challenge of await repository.listChallenges(transaction.database, challengeIds)) {
-      await saveChallenge(
-        transaction,
-        previousById.get(challenge.id) ?? null,
-        advanceChallenge(challenge, now),
-      );
-    }
+    crewIds: readonly string[],
+    userId: string,
+    now: number,
+  ): Promise<StoredChallenge[]> {
+    return (await advanceCrews(transaction, crewIds, now)).filter(
+      (challenge) => isParticipant(challenge, userId) && now < getFinalResultTime(challenge),
+    );
   }
 
-  async function closeChallenges(
+  /** Reopens the crew goal, or ends it as not reached when its slot has been taken. */
+  async function revokeCrewGoal(
     transaction: Transaction,
-    challenges: readonly ChallengeState[],
-    closeReason: ChallengeCloseReason,
+    previous: StoredChallenge,
+    rescored: StoredChallenge,
     now: number,
   ): Promise<void> {
-    for (const challenge of challenges) {
-      await saveChallenge(transaction, challenge, closeChallenge(challenge, closeReason, now));
+    const reopened = reopenChallenge({ ...rescored, reopenCount: rescored.reopenCount + 1 });
+    if (hasFreeSlot(await listOpenChallenges(transaction.database, [previous.crewId]))) {
+      await deleteFormerMemberEntries(transaction.database, previous);
+      await saveParticipants(transaction, previous, now, reopened);
+    } else {
+      await saveChallenge(transaction, previous, closeChallenge(reopened, 'window_ended', now));
     }
   }
 
@@ -70,11 +67,17 @@ export function createChangeHandlers(
     { user, crewIds }: LockedUser,
   ): Promise<void> {
     const now = clock.now();
-    const challenges = (await advanceCrews(transaction, crewIds, now)).filter(
-      (challenge) => isParticipant(challenge, user.id) && isChallengeRevisable(challenge, now),
-    );
-    const writeEntries = entryRepository.scoreEntries;
-    await updateEntries(transaction, { challenges, userId: user.id, now, writeEntries });
+    const undoneGoals: [previous: StoredChallenge, rescored: StoredChallenge][] = [];
+    for (const previous of await listEnteredChallenges(transaction, crewIds, user.id, now)) {
+      await scoreEntries(transaction.database, previous, [user.id]);
+      const rescored = await getChallenge(transaction.database, previous.id);
+      if (isCrewGoalUndone(rescored)) undoneGoals.push([previous, rescored]);
+      else await saveChallenge(transaction, previous, advanceChallenge(rescored, now));
+    }
+    // Last, since the same change can free a slot by reaching another crew goal.
+    for (const [previous, rescored] of undoneGoals) {
+      await revokeCrewGoal(transaction, previous, rescored, now);
+    }
   }
 
   async function addParticipant(
@@ -82,11 +85,11 @@ export function createChangeHandlers(
     { crewId, userId }: MembershipChange,
   ): Promise<void> {
     const now = clock.now();
-    const challenges = (await advanceCrews(transaction, [crewId], now)).filter(
-      ({ scope, status, hasStarted }) => scope === 'crew' && status === 'active' && !hasStarted,
-    );
-    const writeEntries = entryRepository.insertScoredEntries;
-    await updateEntries(transaction, { challenges, userId, now, writeEntries });
+    const challenges = await advanceCrews(transaction, [crewId], now);
+    for (const challenge of challenges.filter(isEnteredByNewMembers)) {
+      await scoreEntries(transaction.database, challenge, [userId]);
+      await saveParticipants(transaction, challenge, now);
+    }
   }
 
   async function removeParticipant(
@@ -94,14 +97,15 @@ export function createChangeHandlers(
     { crewId, userId }: MembershipChange,
   ): Promise<void> {
     const now = clock.now();
-    const openChallenges = (await advanceCrews(transaction, [crewId], now)).filter(
-      (challenge) => challenge.closedAt === null && isParticipant(challenge, userId),
-    );
-    const oneVersusOneChallenges = openChallenges.filter(({ scope }) => scope === '1v1');
-    await closeChallenges(transaction, oneVersusOneChallenges, 'participant_left', now);
-    const challenges = openChallenges.filter(({ scope }) => scope === 'crew');
-    const writeEntries = entryRepository.deleteEntries;
-    await updateEntries(transaction, { challenges, userId, now, writeEntries });
+    const challenges = await listEnteredChallenges(transaction, [crewId], userId, now);
+    for (const challenge of challenges.filter(({ closedAt }) => closedAt === null)) {
+      if (challenge.scope === '1v1') {
+        await saveChallenge(transaction, challenge, closeChallenge(challenge, 'participant_left', now));
+      } else {
+        await deleteFormerMemberEntries(transaction.database, challenge);
+        await saveParticipants(transaction, challenge, now);
+      }
+    }
   }
 
   return {
@@ -113,16 +117,20 @@ export function createChangeHandlers(
         ? addParticipant(transaction, change)
         : removeParticipant(transaction, change),
 
+    async applyTimeZoneChange(transaction, { user, crewIds }) {
+      const now = clock.now();
+      for (const challenge of await listEnteredChallenges(transaction, crewIds, user.id, now)) {
+        await saveParticipants(transaction, challenge, now);
+      }
+    },
+
     async applyUserBlock(transaction, blockerId, blockedId) {
       const crewIds = await memberships.lockUserCrews(transaction, blockerId);
       const now = clock.now();
-      const invitations = (await advanceCrews(transaction, crewIds, now)).filter(
-        (challenge) =>
-          challenge.status === 'pending' &&
-          isParticipant(challenge, blockerId) &&
-          isParticipant(challenge, blockedId),
-      );
-      await closeChallenges(transaction, invitations, 'declined', now);
+      for (const challenge of await listEnteredChallenges(transaction, crewIds, blockerId, now)) {
+        if (challenge.status !== 'pending' || !isParticipant(challenge, blockedId)) continue;
+        await saveChallenge(transaction, challenge, closeChallenge(challenge, 'declined', now));
+      }
     },
   };
 }

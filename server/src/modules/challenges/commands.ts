@@ -1,14 +1,18 @@
-import type { Challenge, ChallengeInput, ChallengeState } from '@rackmates/core/models/challenges';
+import type { Challenge, ChallengeInput } from '@rackmates/core/models/challenges';
+import type { User } from '@rackmates/core/models/users';
 import {
   acceptInvitation,
   assertChallengeAllowed,
+  assertChallengeCancellable,
+  assertChallengeJoinable,
   cancelChallenge,
   declineInvitation,
+  isSameChallenge,
   type ChallengeAction,
   type ChallengeActionContext,
 } from '@rackmates/core/rules/challengeActions';
 import { advanceChallenge, getChallengeWindow } from '@rackmates/core/rules/challengeLifecycle';
-import { rankChallenge } from '@rackmates/core/rules/challengeScores';
+import { isParticipant, listParticipantIds, rankChallenge } from '@rackmates/core/rules/challengeScores';
 import type { Database } from '../../infrastructure/database/database';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
@@ -16,13 +20,22 @@ import { createNotFoundError } from '../errors';
 import type { MembershipsService } from '../memberships/service';
 import type { UsersService } from '../users/service';
 import type { ChallengeWriter } from './challengeWriter';
-import * as entryRepository from './entryRepository';
+import { listTimeZones } from './entryRepository';
+import { scoreEntries } from './entryScoring';
 import * as repository from './repository';
+import type { StoredChallenge } from './repository';
 
 type ChallengeCommand = (userId: string, challengeId: string) => Promise<Challenge>;
 
+type ChallengeChange = (
+  transaction: Transaction,
+  challenge: StoredChallenge,
+  context: ChallengeActionContext,
+) => Promise<StoredChallenge>;
+
 /** Each command is idempotent, so that a client can repeat it after a lost response. */
 export interface ChallengeCommands {
+  /** A repeated `challengeId` with other terms replaces the challenge, as long as it can be cancelled. */
   createChallenge: (
     userId: string,
     challengeId: string,
@@ -30,6 +43,7 @@ export interface ChallengeCommands {
   ) => Promise<Challenge>;
   acceptChallenge: ChallengeCommand;
   declineChallenge: ChallengeCommand;
+  joinChallenge: ChallengeCommand;
   cancelChallenge: ChallengeCommand;
 }
 
@@ -41,42 +55,36 @@ export interface ChallengeCommandDependencies extends Pick<
   users: UsersService;
 }
 
-async function getChallenge(database: Database, challengeId: string): Promise<ChallengeState> {
-  const [challenge] = await repository.listChallenges(database, [challengeId]);
-  if (!challenge) throw createNotFoundError('challengeId', challengeId);
-  return challenge;
-}
-
 /** Rejects with `not_found` unless the user is a member of the challenge's crew. */
 export async function getChallengeAsMember(
   memberships: MembershipsService,
   database: Database,
   userId: string,
   challengeId: string,
-): Promise<ChallengeState> {
-  const challenge = await getChallenge(database, challengeId);
+): Promise<StoredChallenge> {
+  const challenge = await repository.getChallenge(database, challengeId);
   if (await memberships.findRole(database, challenge.crewId, userId)) return challenge;
   throw createNotFoundError('challengeId', challengeId);
 }
 
 export function createChallengeCommands(
   { clock, memberships, runTransaction, users }: ChallengeCommandDependencies,
-  { advanceCrews, saveChallenge }: ChallengeWriter,
+  { advanceCrews, deleteChallenge, saveChallenge, saveParticipants }: ChallengeWriter,
 ): ChallengeCommands {
   /** The crew lock serializes concurrent commands, which keeps the crew within MAX_ACTIVE_CHALLENGES. */
   async function lockCrewChallenges(
     transaction: Transaction,
-    userId: string,
+    user: User,
     crewId: string,
   ): Promise<ChallengeActionContext> {
-    const user = await users.lockUser(transaction, userId);
     await memberships.lockCrews(transaction, [crewId]);
-    await memberships.assertCrewMember(transaction.database, crewId, userId);
+    const role = await memberships.findRole(transaction.database, crewId, user.id);
+    if (!role) throw createNotFoundError('crewId', crewId);
     const now = clock.now();
-    return { user, now, crewChallenges: await advanceCrews(transaction, [crewId], now) };
+    return { user: { ...user, isCrewOwner: role === 'owner' }, now, crewChallenges: await advanceCrews(transaction, [crewId], now) };
   }
 
-  async function listParticipantIds(
+  async function listInitialParticipantIds(
     database: Database,
     userId: string,
     { crewId, opponentId }: ChallengeInput,
@@ -89,58 +97,91 @@ export function createChallengeCommands(
 
   async function insertChallenge(
     transaction: Transaction,
-    id: string,
-    input: ChallengeInput,
-    context: ChallengeActionContext,
-  ): Promise<ChallengeState> {
+    user: User,
+    input: ChallengeInput & Pick<StoredChallenge, 'id' | 'replacementCount'>,
+  ): Promise<StoredChallenge> {
     const { database } = transaction;
-    const { user, now } = context;
+    const context = await lockCrewChallenges(transaction, user, input.crewId);
+    const { now } = context;
     assertChallengeAllowed(input, context);
-    const userIds = await listParticipantIds(database, user.id, input);
+    const userIds = await listInitialParticipantIds(database, user.id, input);
     const isInserted = await repository.insertChallenge(database, {
       ...input,
-      ...getChallengeWindow(input, user.timeZone, now),
-      id,
+      ...getChallengeWindow(input, await listTimeZones(database, userIds), now),
       creatorId: user.id,
       createdAt: now,
       status: input.scope === '1v1' ? 'pending' : 'active',
     });
-    if (!isInserted) throw createNotFoundError('challengeId', id);
-    await entryRepository.insertScoredEntries(database, { challengeIds: [id], userIds });
-    const challenge = advanceChallenge(await getChallenge(database, id), now);
-    await saveChallenge(transaction, null, challenge);
-    return challenge;
+    if (!isInserted) throw createNotFoundError('challengeId', input.id);
+    await scoreEntries(database, await repository.getChallenge(database, input.id), userIds);
+    const challenge = await repository.getChallenge(database, input.id);
+    return saveChallenge(transaction, null, advanceChallenge(challenge, now));
   }
 
-  function createCommand(applyAction: ChallengeAction): ChallengeCommand {
+  async function repeatCreation(
+    transaction: Transaction,
+    user: User,
+    { id, crewId, creator }: StoredChallenge,
+    input: ChallengeInput,
+  ): Promise<StoredChallenge> {
+    if (creator?.id !== user.id) throw createNotFoundError('challengeId', id);
+    await memberships.lockCrews(transaction, [crewId, input.crewId]);
+    const context = await lockCrewChallenges(transaction, user, crewId);
+    const existing = await repository.getChallenge(transaction.database, id);
+    if (isSameChallenge(existing, input, user.id)) return existing;
+    assertChallengeCancellable(existing, context);
+    await deleteChallenge(transaction, existing);
+    const replacementCount = existing.replacementCount + 1;
+    return insertChallenge(transaction, user, { ...input, id, replacementCount });
+  }
+
+  function createCommand(applyChange: ChallengeChange): ChallengeCommand {
     return (userId, challengeId) =>
       runTransaction(async (transaction) => {
         const { database } = transaction;
         const { crewId } = await getChallengeAsMember(memberships, database, userId, challengeId);
-        const context = await lockCrewChallenges(transaction, userId, crewId);
+        const user = await users.lockUser(transaction, userId);
+        const context = await lockCrewChallenges(transaction, user, crewId);
         // The challenge may have changed before the lock was granted.
-        const previous = await getChallenge(database, challengeId);
-        const current = applyAction(previous, context);
-        await saveChallenge(transaction, previous, current);
-        return rankChallenge(current);
+        const challenge = await repository.getChallenge(database, challengeId);
+        if (challenge.crewId !== crewId) throw createNotFoundError('challengeId', challengeId);
+        return rankChallenge(await applyChange(transaction, challenge, context));
       });
   }
 
+  function createClosingCommand(applyAction: ChallengeAction): ChallengeCommand {
+    return createCommand((transaction, challenge, context) =>
+      saveChallenge(transaction, challenge, applyAction(challenge, context)),
+    );
+  }
+
   return {
-    createChallenge: (userId, challengeId, input) =>
+    createChallenge: (userId, id, input) =>
       runTransaction(async (transaction) => {
-        const context = await lockCrewChallenges(transaction, userId, input.crewId);
-        const [existing] = await repository.listChallenges(transaction.database, [challengeId]);
-        if (existing && (existing.creator?.id !== userId || existing.crewId !== input.crewId)) {
-          throw createNotFoundError('challengeId', challengeId);
-        }
+        const user = await users.lockUser(transaction, userId);
+        const [existing] = await repository.listChallenges(transaction.database, [id]);
         return rankChallenge(
-          existing ?? (await insertChallenge(transaction, challengeId, input, context)),
+          existing
+            ? await repeatCreation(transaction, user, existing, input)
+            : await insertChallenge(transaction, user, { ...input, id, replacementCount: 0 }),
         );
       }),
 
-    acceptChallenge: createCommand(acceptInvitation),
-    declineChallenge: createCommand(declineInvitation),
-    cancelChallenge: createCommand(cancelChallenge),
+    acceptChallenge: createCommand(async (transaction, challenge, context) => {
+      const accepted = acceptInvitation(challenge, context);
+      // The baseline of a lift gain ends at the acceptance.
+      await scoreEntries(transaction.database, accepted, listParticipantIds(accepted));
+      return saveParticipants(transaction, challenge, context.now, accepted);
+    }),
+
+    joinChallenge: createCommand(async (transaction, challenge, { user, now }) => {
+      if (isParticipant(challenge, user.id)) return challenge;
+      assertChallengeJoinable(challenge);
+      await scoreEntries(transaction.database, challenge, [user.id]);
+      return saveParticipants(transaction, challenge, now);
+    }),
+
+    declineChallenge: createClosingCommand(declineInvitation),
+    cancelChallenge: createClosingCommand(cancelChallenge),
   };
 }

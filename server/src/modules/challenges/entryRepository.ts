@@ -1,88 +1,57 @@
-import { EXERCISE_IDS_BY_MAIN_LIFT } from '@rackmates/core/catalog/mainLifts';
-import { BASELINE_PERIOD_MS } from '@rackmates/core/rules/challengeScores';
-import { sql } from 'kysely';
+import type { ChallengeEntry, ChallengeState } from '@rackmates/core/models/challenges';
 import type { Database } from '../../infrastructure/database/database';
+import { matchAnyValue } from '../../infrastructure/database/expressions';
 
-/** Selects the entry of each of these users in each of these challenges. */
-interface EntrySelection {
-  challengeIds: readonly string[];
-  userIds: readonly string[];
+export interface EntryValues extends Pick<ChallengeEntry, 'baseline' | 'current'> {
+  userId: string;
 }
 
-/** The variants that count toward a lift's rank also count toward its gain. */
-const VARIANT_IDS_BY_EXERCISE_ID = JSON.stringify(
-  Object.fromEntries(Object.values(EXERCISE_IDS_BY_MAIN_LIFT).map((ids) => [ids[0], ids])),
-);
-
-const COUNTED_WORKOUTS = sql`
-  SELECT 0 AS baseline, count(*) AS current
-  FROM workouts workout
-  WHERE workout.user_id = entry.user_id AND workout.status = 'finished' AND workout.is_counted
-    AND workout.started_at >= challenge.starts_at AND workout.started_at < challenge.ends_at`;
-
-/** Imported workouts feed the baseline, but no value inside the window. A workout has one row per variant. */
-const LIFT_VALUES = sql`
-  SELECT
-    coalesce(
-      max(e1rm_kg) FILTER (WHERE started_at < challenge.starts_at),
-      (array_agg(e1rm_kg ORDER BY started_at, workout_id, e1rm_kg DESC) FILTER (WHERE is_scoring))[1],
-      0
-    ) AS baseline,
-    coalesce(max(e1rm_kg) FILTER (WHERE is_scoring), 0) AS current
-  FROM (
-    SELECT performance.workout_id, performance.started_at, performance.best_e1rm_kg AS e1rm_kg,
-      performance.started_at >= challenge.starts_at
-        AND (SELECT import_id IS NULL FROM workouts WHERE id = performance.workout_id) AS is_scoring
-    FROM exercise_performances performance
-    WHERE performance.user_id = entry.user_id AND performance.best_e1rm_kg IS NOT NULL
-      AND performance.exercise_id = ANY(ARRAY(
-        SELECT jsonb_array_elements_text(${VARIANT_IDS_BY_EXERCISE_ID}::jsonb -> challenge.exercise_id)
-      ))
-      AND performance.started_at >= challenge.starts_at - ${BASELINE_PERIOD_MS} * interval '1 millisecond'
-      AND performance.started_at < challenge.ends_at
-  ) performances`;
-
-/** Recomputes the entries from their users' workouts. */
-export async function scoreEntries(
+export async function upsertEntries(
   database: Database,
-  { challengeIds, userIds }: EntrySelection,
+  challengeId: string,
+  entries: readonly EntryValues[],
 ): Promise<void> {
-  await sql`
-    UPDATE challenge_entries entry
-    SET (baseline, current) = (
-      SELECT * FROM (${COUNTED_WORKOUTS}) counts WHERE challenge.type <> 'lift_gain'
-      UNION ALL
-      SELECT * FROM (${LIFT_VALUES}) lifts WHERE challenge.type = 'lift_gain'
-    )
-    FROM challenges challenge
-    WHERE challenge.id = entry.challenge_id
-      AND entry.challenge_id = ANY(${challengeIds}) AND entry.user_id = ANY(${userIds})
-  `.execute(database);
-}
-
-export async function insertScoredEntries(
-  database: Database,
-  selection: EntrySelection,
-): Promise<void> {
-  const { challengeIds, userIds } = selection;
   await database
     .insertInto('challengeEntries')
-    .values(
-      challengeIds.flatMap((challengeId) => userIds.map((userId) => ({ challengeId, userId }))),
+    .values(entries.map((entry) => ({ ...entry, challengeId })))
+    .onConflict((conflict) =>
+      conflict.columns(['challengeId', 'userId']).doUpdateSet((builder) => ({
+        baseline: builder.ref('excluded.baseline'),
+        current: builder.ref('excluded.current'),
+      })),
     )
     .execute();
-  await scoreEntries(database, selection);
 }
 
-export async function deleteEntries(
+export async function deleteFormerMemberEntries(
   database: Database,
-  { challengeIds, userIds }: EntrySelection,
+  { id, crewId }: Pick<ChallengeState, 'id' | 'crewId'>,
 ): Promise<void> {
   await database
     .deleteFrom('challengeEntries')
-    .where('challengeId', 'in', challengeIds)
-    .where('userId', 'in', userIds)
+    .where('challengeId', '=', id)
+    .where((builder) =>
+      builder.not(
+        builder.exists(
+          builder
+            .selectFrom('memberships')
+            .select('role')
+            .where('crewId', '=', crewId)
+            .whereRef('memberships.userId', '=', 'challengeEntries.userId'),
+        ),
+      ),
+    )
     .execute();
+}
+
+export async function listTimeZones(database: Database, userIds: readonly string[]): Promise<string[]> {
+  const rows = await database
+    .selectFrom('users')
+    .select('timeZone')
+    .distinct()
+    .where('id', '=', matchAnyValue(userIds))
+    .execute();
+  return rows.map(({ timeZone }) => timeZone);
 }
 
 export async function listParticipationCrewIds(

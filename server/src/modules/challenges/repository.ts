@@ -1,4 +1,6 @@
 import type { ChallengeInput, ChallengeState } from '@rackmates/core/models/challenges';
+import { MAX_CHALLENGE_DAYS } from '@rackmates/core/models/limits';
+import { DAY_MS } from '@rackmates/core/rules/calendar';
 import {
   getNextTransitionTime,
   REVISION_PERIOD_MS,
@@ -8,6 +10,17 @@ import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../infrastructure/database/database';
 import { matchAnyValue } from '../../infrastructure/database/expressions';
 import type { DB } from '../../infrastructure/database/schema';
+import { createNotFoundError } from '../errors';
+
+/** Time zones lengthen a window by less than two days. */
+const MAX_WINDOW_MS = (MAX_CHALLENGE_DAYS + 2) * DAY_MS;
+
+export interface StoredChallenge extends ChallengeState {
+  /** How often the creator replaced the terms. */
+  replacementCount: number;
+  /** How often a reached crew goal lost its deciding workout. */
+  reopenCount: number;
+}
 
 function selectParticipant(userId: Expression<string | null>) {
   return jsonObjectFrom(
@@ -52,13 +65,14 @@ function mapParticipant(user: { id: string; name: string } | null): ChallengeSta
 
 async function loadChallenges(
   query: ReturnType<typeof selectChallenges>,
-): Promise<ChallengeState[]> {
+): Promise<StoredChallenge[]> {
   return (await query.execute()).map((row) => ({
     ...row,
     creator: mapParticipant(row.creator),
     opponent: mapParticipant(row.opponent),
     entries: row.entries.map((entry) => ({ ...entry, user: mapParticipant(entry.user) })),
     createdAt: row.createdAt.getTime(),
+    acceptedAt: row.acceptedAt?.getTime() ?? null,
     startsAt: row.startsAt.getTime(),
     endsAt: row.endsAt.getTime(),
     closedAt: row.closedAt?.getTime() ?? null,
@@ -68,14 +82,20 @@ async function loadChallenges(
 export function listChallenges(
   database: Database,
   challengeIds: readonly string[],
-): Promise<ChallengeState[]> {
+): Promise<StoredChallenge[]> {
   return loadChallenges(selectChallenges(database).where('id', '=', matchAnyValue(challengeIds)));
+}
+
+export async function getChallenge(database: Database, challengeId: string): Promise<StoredChallenge> {
+  const [challenge] = await listChallenges(database, [challengeId]);
+  if (!challenge) throw createNotFoundError('challengeId', challengeId);
+  return challenge;
 }
 
 export function listOpenChallenges(
   database: Database,
   crewIds: readonly string[],
-): Promise<ChallengeState[]> {
+): Promise<StoredChallenge[]> {
   return loadChallenges(selectCrewChallenges(database, crewIds).where('closedAt', 'is', null));
 }
 
@@ -83,7 +103,7 @@ export function listInvitations(
   database: Database,
   opponentId: string,
   now: number,
-): Promise<ChallengeState[]> {
+): Promise<StoredChallenge[]> {
   return loadChallenges(
     selectChallenges(database)
       .where('opponentId', '=', opponentId)
@@ -93,21 +113,22 @@ export function listInvitations(
   );
 }
 
-/** Returns the open challenges, and those that ended recently enough for a revision. */
+/** Returns the open challenges, and those whose result is not final. */
 export function listCurrentChallenges(
   database: Database,
   crewIds: readonly string[],
   now: number,
-): Promise<ChallengeState[]> {
+): Promise<StoredChallenge[]> {
   return loadChallenges(
     selectCrewChallenges(database, crewIds).where((builder) =>
-      builder('closedAt', 'is', null).or(
-        builder('closedAt', '>', new Date(now - REVISION_PERIOD_MS)).and(
-          'closeReason',
-          '=',
-          'window_ended',
-        ),
-      ),
+      builder.or([
+        builder('closedAt', 'is', null),
+        builder('closeReason', '=', 'window_ended').and('closedAt', '>', new Date(now - REVISION_PERIOD_MS)),
+        // The bound on closedAt lets the index skip the crew's older results.
+        builder('closeReason', '=', 'goal_reached')
+          .and('closedAt', '>', new Date(now - MAX_WINDOW_MS))
+          .and('endsAt', '>', new Date(now)),
+      ]),
     ),
   );
 }
@@ -117,7 +138,7 @@ export function listClosedChallenges(
   database: Database,
   userId: string,
   { afterId, limit }: { afterId: string | undefined; limit: number },
-): Promise<ChallengeState[]> {
+): Promise<StoredChallenge[]> {
   const cursor = database
     .selectFrom('challenges')
     .select(['closedAt', 'id'])
@@ -175,7 +196,7 @@ export async function listDueCrewIds(
 }
 
 type NewChallenge = ChallengeInput &
-  Pick<ChallengeState, 'id' | 'status' | 'createdAt' | 'startsAt' | 'endsAt'> & {
+  Pick<StoredChallenge, 'id' | 'status' | 'createdAt' | 'startsAt' | 'endsAt' | 'replacementCount'> & {
     creatorId: string;
   };
 
@@ -200,20 +221,31 @@ export async function insertChallenge(
   return row !== undefined;
 }
 
+export async function deleteChallenge(database: Database, challengeId: string): Promise<void> {
+  await database.deleteFrom('challenges').where('id', '=', challengeId).execute();
+}
+
+function convertToDate(timestamp: number | null): Date | null {
+  return timestamp === null ? null : new Date(timestamp);
+}
+
 export async function updateLifecycle(
   database: Database,
-  challenge: ChallengeState,
+  challenge: StoredChallenge,
 ): Promise<void> {
-  const { id, status, hasStarted, closeReason, closedAt } = challenge;
-  const nextTransitionAt = getNextTransitionTime(challenge);
+  const { id, status, hasStarted, closeReason, reopenCount } = challenge;
   await database
     .updateTable('challenges')
     .set({
       status,
       hasStarted,
       closeReason,
-      closedAt: closedAt === null ? null : new Date(closedAt),
-      nextTransitionAt: nextTransitionAt === null ? null : new Date(nextTransitionAt),
+      reopenCount,
+      startsAt: new Date(challenge.startsAt),
+      endsAt: new Date(challenge.endsAt),
+      acceptedAt: convertToDate(challenge.acceptedAt),
+      closedAt: convertToDate(challenge.closedAt),
+      nextTransitionAt: convertToDate(getNextTransitionTime(challenge)),
     })
     .where('id', '=', id)
     .execute();

@@ -27,6 +27,9 @@ export function registerChallengesRoutes(
   addRoute(challengeRoutes.declineChallenge, ({ userId, params }) =>
     challenges.declineChallenge(userId, params.challengeId),
   );
+  addRoute(challengeRoutes.joinChallenge, ({ userId, params }) =>
+    challenges.joinChallenge(userId, params.challengeId),
+  );
   addRoute(challengeRoutes.cancelChallenge, ({ userId, params }) =>
     challenges.cancelChallenge(userId, params.challengeId),
   );

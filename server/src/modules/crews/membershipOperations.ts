@@ -69,12 +69,13 @@ export function createMembershipOperations(
       throw new ApiError('crew_full', `A crew has at most ${MAX_CREW_MEMBERS} members`);
     }
     const now = clock.now();
+    const formerMembership = await repository.deleteFormerMembership(database, crewId, user.id);
     await repository.insertMembership(database, {
       crewId,
       userId: user.id,
       role,
       joinedAt: new Date(now),
-      firstRequiredWeekStart: getFirstRequiredWeekStart(now, user.timeZone),
+      firstRequiredWeekStart: getFirstRequiredWeekStart(now, user.timeZone, formerMembership),
     });
   }
 

@@ -1,9 +1,9 @@
 import type { Crew, CrewMember } from '@rackmates/core/models/crews';
 import type { PublicUser } from '@rackmates/core/models/users';
-import { sql, type Insertable } from 'kysely';
+import { sql, type Insertable, type Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import { convertToEpochMs, publicUserFields } from '../../infrastructure/database/expressions';
-import type { Crews, Memberships } from '../../infrastructure/database/schema';
+import type { Crews, FormerMemberships, Memberships } from '../../infrastructure/database/schema';
 import { disableStatementTimeout } from '../../infrastructure/database/timeouts';
 
 const MAX_FORMER_MEMBERS = 200;
@@ -84,11 +84,18 @@ export async function insertMembership(
   membership: Insertable<Memberships>,
 ): Promise<void> {
   await database.insertInto('memberships').values(membership).execute();
-  await database
+}
+
+export function deleteFormerMembership(
+  database: Database,
+  crewId: string,
+  userId: string,
+): Promise<Selectable<FormerMemberships> | undefined> {
+  return database
     .deleteFrom('formerMemberships')
-    .where('crewId', '=', membership.crewId)
-    .where('userId', '=', membership.userId)
-    .execute();
+    .where((builder) => builder.and({ crewId, userId }))
+    .returningAll()
+    .executeTakeFirst();
 }
 
 /** Returns the role that the user had, or `undefined` when they were not a member. */
@@ -102,11 +109,12 @@ export async function deleteMembership(
     .deleteFrom('memberships')
     .where('crewId', '=', crewId)
     .where('userId', '=', userId)
-    .returning('role')
+    .returning(['role', 'firstRequiredWeekStart'])
     .executeTakeFirst();
   if (!membership) return undefined;
-  await database.insertInto('formerMemberships').values({ crewId, userId, leftAt }).execute();
-  return membership.role;
+  const { role, firstRequiredWeekStart } = membership;
+  await database.insertInto('formerMemberships').values({ crewId, userId, leftAt, firstRequiredWeekStart }).execute();
+  return role;
 }
 
 /** Makes the longest-standing member the owner, and a suspended one only when there is no other. */

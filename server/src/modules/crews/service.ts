@@ -13,7 +13,7 @@ import * as repository from './repository';
 
 export interface CrewsService {
   listCrews: (userId: string) => Promise<Crew[]>;
-  /** A repeated `crewId` returns the owner's existing crew. */
+  /** A repeated `crewId` gives the owner's existing crew the name and goal of `crew`. */
   createCrew: (userId: string, crewId: string, crew: NewCrew) => Promise<Crew>;
   joinCrew: (userId: string, typedCode: string) => Promise<Crew>;
   renameCrew: (ownerId: string, crewId: string, name: string) => Promise<Crew>;
@@ -34,6 +34,8 @@ interface CrewsDependencies
   extends MembershipDependencies, Pick<Infrastructure, 'database' | 'random' | 'runTransaction'> {
   users: UsersService;
 }
+
+type CrewChange = (transaction: Transaction) => Promise<void>;
 
 async function getCrew(database: Database, crewId: string, userId: string): Promise<Crew> {
   const crew = (await repository.listCrews(database, userId)).find(({ id }) => id === crewId);
@@ -66,21 +68,24 @@ export function createCrewsService(dependencies: CrewsDependencies): CrewsServic
     return crewId;
   }
 
-  function runAsOwner(
+  async function changeCrewAsOwner(
+    transaction: Transaction,
     ownerId: string,
     crewId: string,
-    changeCrew: (transaction: Transaction) => Promise<void>,
+    changeCrew: CrewChange,
   ): Promise<Crew> {
-    return runTransaction(async (transaction) => {
-      await users.lockUser(transaction, ownerId);
-      await memberships.lockCrews(transaction, [crewId]);
-      await memberships.assertCrewOwner(transaction.database, crewId, ownerId);
-      await changeCrew(transaction);
-      const crew = await getCrew(transaction.database, crewId, ownerId);
-      const memberIds = crew.members.map(({ id }) => id);
-      transaction.emitEvent(memberIds, 'crew:update', { crewId });
-      return crew;
-    });
+    await users.lockUser(transaction, ownerId);
+    await memberships.lockCrews(transaction, [crewId]);
+    await memberships.assertCrewOwner(transaction.database, crewId, ownerId);
+    await changeCrew(transaction);
+    const crew = await getCrew(transaction.database, crewId, ownerId);
+    const memberIds = crew.members.map(({ id }) => id);
+    transaction.emitEvent(memberIds, 'crew:update', { crewId });
+    return crew;
+  }
+
+  function runAsOwner(ownerId: string, crewId: string, changeCrew: CrewChange): Promise<Crew> {
+    return runTransaction((transaction) => changeCrewAsOwner(transaction, ownerId, crewId, changeCrew));
   }
 
   return {
@@ -97,7 +102,13 @@ export function createCrewsService(dependencies: CrewsDependencies): CrewsServic
         }
         const crew = await getCrew(database, crewId, userId);
         if (crew.ownerId !== userId) throw createNotFoundError('crewId', crewId);
-        return crew;
+        const isCorrected = crew.name !== name || crew.weeklyGoal !== weeklyGoal;
+        if (!isCorrected) return crew;
+        return changeCrewAsOwner(transaction, userId, crewId, async () => {
+          await repository.updateCrew(database, crewId, { name });
+          if (crew.weeklyGoal === weeklyGoal) return;
+          await dependencies.weeks.correctCrewGoal(transaction, crewId, weeklyGoal);
+        });
       }),
 
     joinCrew: (userId, typedCode) =>

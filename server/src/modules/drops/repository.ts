@@ -1,4 +1,5 @@
 import type { Drop } from '@rackmates/core/models/drops';
+import type { DropGrants } from '@rackmates/core/rules/drops';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 
@@ -10,7 +11,7 @@ export type DropReward = Pick<Drop, 'itemId' | 'badgeTier'>;
 function selectDrops(database: Database, userId: string) {
   return database
     .selectFrom('drops')
-    .select(['id', 'crewId', 'weekStart', 'itemId', 'badgeTier'])
+    .select(['id', 'crewId', 'isSolo', 'weekStart', 'itemId', 'badgeTier'])
     .select(
       sql<Drop['status']>`CASE WHEN opened_at IS NULL THEN 'ready' ELSE 'opened' END`.as('status'),
     )
@@ -63,16 +64,24 @@ export function listCurrentDrops(
     .execute();
 }
 
-export async function insertDrops(
+export async function saveDropGrants(
   database: Database,
   userId: string,
   weekStart: string,
-  crewIds: readonly string[],
+  { newDrops, grownCrewIds }: DropGrants,
 ): Promise<void> {
   const revision = sql<number>`${selectRevision(userId)} + 1`;
+  for (const crewId of grownCrewIds) {
+    await database
+      .updateTable('drops')
+      .set({ isSolo: false, revision })
+      .where((builder) => builder.and({ userId, weekStart, crewId }))
+      .execute();
+  }
+  if (newDrops.length === 0) return;
   await database
     .insertInto('drops')
-    .values(crewIds.map((crewId) => ({ userId, weekStart, crewId, revision })))
+    .values(newDrops.map((source) => ({ ...source, userId, weekStart, revision })))
     .execute();
 }
 

@@ -5,9 +5,8 @@ import type {
   Inventory,
   OpenedDrop,
 } from '@rackmates/core/models/drops';
-import { MAX_DROPS_PER_WEEK } from '@rackmates/core/models/limits';
 import { equippedSchema, publicUserSchema, type User } from '@rackmates/core/models/users';
-import { drawItem } from '@rackmates/core/rules/drops';
+import { drawItem, selectDropGrants, type DropSource } from '@rackmates/core/rules/drops';
 import { getEarliestCurrentWeekStart } from '@rackmates/core/rules/weeks';
 import type { Database } from '../../infrastructure/database/database';
 import type { Transaction } from '../../infrastructure/database/transaction';
@@ -19,12 +18,12 @@ import type { UserChanges, UsersService } from '../users/service';
 import * as repository from './repository';
 
 export interface DropsService {
-  /** Gives a locked user one drop per crew for the week, up to `MAX_DROPS_PER_WEEK`. Idempotent. */
+  /** Gives a locked user one drop per crew for the week, within the weekly limits. Idempotent. */
   grantDrops: (
     transaction: Transaction,
     userId: string,
     weekStart: string,
-    crewIds: readonly string[],
+    sources: readonly DropSource[],
   ) => Promise<void>;
   openDrop: (userId: string, dropId: string) => Promise<OpenedDrop>;
   equipItems: (userId: string, changes: EquippedChanges) => Promise<User>;
@@ -93,14 +92,12 @@ export function createDropsService(dependencies: DropsDependencies): DropsServic
   }
 
   return {
-    async grantDrops(transaction, userId, weekStart, crewIds) {
-      if (crewIds.length === 0) return;
+    async grantDrops(transaction, userId, weekStart, sources) {
+      if (sources.length === 0) return;
       const earnedDrops = await repository.listWeekDrops(transaction.database, userId, weekStart);
-      const newCrewIds = crewIds
-        .filter((crewId) => !earnedDrops.some((drop) => drop.crewId === crewId))
-        .slice(0, MAX_DROPS_PER_WEEK - earnedDrops.length);
-      if (newCrewIds.length === 0) return;
-      await repository.insertDrops(transaction.database, userId, weekStart, newCrewIds);
+      const grants = selectDropGrants(earnedDrops, sources);
+      if (grants.newDrops.length === 0 && grants.grownCrewIds.length === 0) return;
+      await repository.saveDropGrants(transaction.database, userId, weekStart, grants);
       await publishInventory(transaction, userId);
     },
 

@@ -5,6 +5,7 @@ import { matchAnyValue } from '../../infrastructure/database/expressions';
 
 export interface StoredWeek extends Omit<ClosedWeek, 'outcome' | 'closedAt'> {
   crewId: string;
+  isFirstWeek: boolean;
   closedAt: Date;
 }
 
@@ -63,11 +64,12 @@ export async function insertWeeks(database: Database, weeks: readonly StoredWeek
   await database
     .insertInto('closedWeeks')
     .values(
-      weeks.map(({ crewId, weekStart, weeklyGoal, streakWeeks, closedAt }) => ({
+      weeks.map(({ crewId, weekStart, weeklyGoal, streakWeeks, isFirstWeek, closedAt }) => ({
         crewId,
         weekStart,
         weeklyGoal,
         streakWeeks,
+        isFirstWeek,
         closedAt,
       })),
     )

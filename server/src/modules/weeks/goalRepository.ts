@@ -3,6 +3,7 @@ import { getEarliestCurrentWeekStart } from '@rackmates/core/rules/weeks';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import { matchAnyValue } from '../../infrastructure/database/expressions';
+import { createNotFoundError } from '../errors';
 
 interface GoalMember extends WeekMember {
   timeZone: string;
@@ -42,6 +43,15 @@ const previousWeeklyGoalColumn = sql<number | null>`(
   WHERE (crew_id, week_start) = (crew_goals.crew_id, crew_goals.open_week_start - 7)
 )`.as('previousWeeklyGoal');
 
+/** The latest week with a streak, unless it is the last closed week, whose streak is the current one. */
+const endedStreakColumn = sql<WeekStatus['endedStreak']>`(
+  SELECT CASE WHEN week_start < crew_goals.open_week_start - 7
+    THEN json_build_object('streakWeeks', streak_weeks, 'missedWeekStart', week_start + 7) END
+  FROM closed_weeks
+  WHERE crew_id = crew_goals.crew_id AND streak_weeks > 0
+  ORDER BY week_start DESC LIMIT 1
+)`.as('endedStreak');
+
 export function listCrewGoals(
   database: Database,
   crewIds: readonly string[],
@@ -50,16 +60,26 @@ export function listCrewGoals(
   return database
     .selectFrom('crewGoals')
     .select(['crewId', 'weeklyGoal', 'goalChanges', 'streakWeeks', 'openWeekStart', 'revision'])
-    .select([previousWeeklyGoalColumn, selectMembers(now).as('members')])
+    .select([previousWeeklyGoalColumn, endedStreakColumn, selectMembers(now).as('members')])
     .where('crewId', '=', matchAnyValue(crewIds))
     .orderBy('crewId')
     .$castTo<CrewGoal>()
     .execute();
 }
 
+export async function getCrewGoal(
+  database: Database,
+  crewId: string,
+  now: number,
+): Promise<CrewGoal> {
+  const [goal] = await listCrewGoals(database, [crewId], now);
+  if (!goal) throw createNotFoundError('crewId', crewId);
+  return goal;
+}
+
 export async function upsertCrewGoals(
   database: Database,
-  statuses: readonly Omit<WeekStatus, 'members' | 'previousWeeklyGoal'>[],
+  statuses: readonly Omit<WeekStatus, 'members' | 'previousWeeklyGoal' | 'endedStreak'>[],
 ): Promise<void> {
   await database
     .insertInto('crewGoals')

@@ -1,5 +1,6 @@
+import type { DropSource } from '@rackmates/core/rules/drops';
 import { advanceStreak, getWeekOutcome, LATE_SYNC_WINDOW_MS } from '@rackmates/core/rules/streaks';
-import { addWeeks, advanceGoalSchedule, hasJoinedByWeekEnd } from '@rackmates/core/rules/weeks';
+import { addWeeks, advanceGoalSchedule, hasJoinedByWeekEnd, selectRequiredMembers } from '@rackmates/core/rules/weeks';
 import type { Database } from '../../infrastructure/database/database';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
@@ -12,7 +13,7 @@ import {
   updateStreak,
   type StoredWeek,
 } from './closedWeekRepository';
-import { countWeekWorkouts, type CrewGoal } from './goalRepository';
+import { countWeekWorkouts, getCrewGoal, type CrewGoal } from './goalRepository';
 import { createStreakPostDraft } from './streakPosts';
 
 export interface MemberWeekDependencies extends Pick<Infrastructure, 'clock'> {
@@ -29,10 +30,21 @@ interface MemberCount extends MemberWeek {
   workoutCount: number;
 }
 
+/** One crew's state for the member's week. */
+interface CrewWeekState {
+  goal: CrewGoal;
+  closedWeek: StoredWeek | undefined;
+}
+
+interface MemberWeekState {
+  count: MemberCount;
+  /** The crews in which the week still accepts workouts. */
+  states: CrewWeekState[];
+}
+
 /** The week before a crew's first never closes, but a member further west can join during it. */
 function isAcceptingWorkouts(
-  goal: CrewGoal,
-  closedWeek: StoredWeek | undefined,
+  { goal, closedWeek }: CrewWeekState,
   weekStart: string,
   now: number,
 ): boolean {
@@ -42,8 +54,7 @@ function isAcceptingWorkouts(
 }
 
 function hasEarnedDrop(
-  goal: CrewGoal,
-  closedWeek: StoredWeek | undefined,
+  { goal, closedWeek }: CrewWeekState,
   { userId, weekStart, workoutCount }: MemberCount,
 ): boolean {
   const { weeklyGoal } = closedWeek ?? advanceGoalSchedule(goal, weekStart);
@@ -54,6 +65,15 @@ function hasEarnedDrop(
     // A member who has left and rejoined since has a later join date, but still has their row.
     (closedWeek?.progress ?? []).some((entry) => entry.userId === userId);
   return wasMember && workoutCount >= weeklyGoal;
+}
+
+function listDropSources(states: readonly CrewWeekState[], count: MemberCount): DropSource[] {
+  return states
+    .filter((state) => hasEarnedDrop(state, count))
+    .map(({ goal, closedWeek }) => {
+      const members = closedWeek?.progress ?? selectRequiredMembers(goal.members, count.weekStart);
+      return { crewId: goal.crewId, isSolo: members.length === 0 };
+    });
 }
 
 /** Raises the member's stored count, and never lowers it. Returns whether the week became met. */
@@ -67,7 +87,7 @@ async function reviseClosedWeek(
   const revisedEntry = { userId, workoutCount, isMet: workoutCount >= week.weeklyGoal };
   await updateProgress(database, week, revisedEntry);
   const progress = week.progress.map((entry) => (entry === storedEntry ? revisedEntry : entry));
-  return !storedEntry.isMet && getWeekOutcome(progress) === 'met';
+  return getWeekOutcome(week) !== 'met' && getWeekOutcome({ ...week, progress }) === 'met';
 }
 
 /** Derives the streak of `revisedWeek` and every later week again, and returns the current one. */
@@ -81,14 +101,14 @@ async function recomputeStreak(database: Database, revisedWeek: StoredWeek): Pro
     streakWeeks =
       week.weekStart === previousWeek.weekStart
         ? week.streakWeeks
-        : advanceStreak(streakWeeks, getWeekOutcome(week.progress));
+        : advanceStreak(streakWeeks, getWeekOutcome(week));
     if (streakWeeks !== week.streakWeeks) await updateStreak(database, week, streakWeeks);
   }
   return streakWeeks;
 }
 
 async function restoreStreak(
-  { messages }: MemberWeekDependencies,
+  { clock, messages }: MemberWeekDependencies,
   transaction: Transaction,
   goal: CrewGoal,
   revisedWeek: StoredWeek,
@@ -101,7 +121,37 @@ async function restoreStreak(
     streakWeeks,
   });
   await messages.upsertCrewPosts(transaction, [draft]);
-  return { ...goal, streakWeeks };
+  // Read again, since endedStreak derives from the revised weeks.
+  return { ...(await getCrewGoal(transaction.database, goal.crewId, clock.now())), streakWeeks };
+}
+
+async function readMemberWeek(
+  database: Database,
+  goals: readonly CrewGoal[],
+  { userId, weekStart }: MemberWeek,
+  now: number,
+): Promise<MemberWeekState> {
+  const workoutCount = await countWeekWorkouts(database, userId, weekStart);
+  const crewIds = goals.map(({ crewId }) => crewId);
+  const closedWeeks = goals.some(({ openWeekStart }) => weekStart < openWeekStart)
+    ? await listWeeksOfCrews(database, crewIds, weekStart)
+    : [];
+  const states = goals
+    .map((goal) => ({ goal, closedWeek: closedWeeks.find(({ crewId }) => crewId === goal.crewId) }))
+    .filter((state) => isAcceptingWorkouts(state, weekStart, now));
+  return { count: { userId, weekStart, workoutCount }, states };
+}
+
+/** Grants the drops that a locked user has earned in one week. Their crews need not be locked. */
+export async function grantWeekDrops(
+  { clock, drops }: MemberWeekDependencies,
+  transaction: Transaction,
+  goals: readonly CrewGoal[],
+  memberWeek: MemberWeek,
+): Promise<MemberWeekState> {
+  const { count, states } = await readMemberWeek(transaction.database, goals, memberWeek, clock.now());
+  await drops.grantDrops(transaction, count.userId, count.weekStart, listDropSources(states, count));
+  return { count, states };
 }
 
 /**
@@ -112,26 +162,14 @@ export async function evaluateMemberWeek(
   dependencies: MemberWeekDependencies,
   transaction: Transaction,
   goals: readonly CrewGoal[],
-  { userId, weekStart }: MemberWeek,
+  memberWeek: MemberWeek,
 ): Promise<CrewGoal[]> {
-  const { database } = transaction;
-  const workoutCount = await countWeekWorkouts(database, userId, weekStart);
-  const count = { userId, weekStart, workoutCount };
-  const crewIds = goals.map(({ crewId }) => crewId);
-  const closedWeeks = goals.some(({ openWeekStart }) => weekStart < openWeekStart)
-    ? await listWeeksOfCrews(database, crewIds, weekStart)
-    : [];
-
-  const evaluatedGoals = [...goals];
-  const dropCrewIds: string[] = [];
-  for (const [index, goal] of goals.entries()) {
-    const closedWeek = closedWeeks.find(({ crewId }) => crewId === goal.crewId);
-    if (!isAcceptingWorkouts(goal, closedWeek, weekStart, dependencies.clock.now())) continue;
-    if (hasEarnedDrop(goal, closedWeek, count)) dropCrewIds.push(goal.crewId);
-    if (closedWeek && (await reviseClosedWeek(database, closedWeek, count))) {
-      evaluatedGoals[index] = await restoreStreak(dependencies, transaction, goal, closedWeek);
+  const { count, states } = await grantWeekDrops(dependencies, transaction, goals, memberWeek);
+  const goalsByCrewId = new Map(goals.map((goal) => [goal.crewId, goal]));
+  for (const { goal, closedWeek } of states) {
+    if (closedWeek && (await reviseClosedWeek(transaction.database, closedWeek, count))) {
+      goalsByCrewId.set(goal.crewId, await restoreStreak(dependencies, transaction, goal, closedWeek));
     }
   }
-  await dependencies.drops.grantDrops(transaction, userId, weekStart, dropCrewIds);
-  return evaluatedGoals;
+  return [...goalsByCrewId.values()];
 }

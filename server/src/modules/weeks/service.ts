@@ -1,6 +1,6 @@
 import type { Page } from '@rackmates/core/models/pages';
 import type { User } from '@rackmates/core/models/users';
-import type { ClosedWeek, WeeksBootstrap, WeekStatus } from '@rackmates/core/models/weeks';
+import type { ClosedWeek, WeekMember, WeeksBootstrap, WeekStatus } from '@rackmates/core/models/weeks';
 import { getWeekStart } from '@rackmates/core/rules/calendar';
 import { getWeekOutcome } from '@rackmates/core/rules/streaks';
 import {
@@ -12,12 +12,11 @@ import {
 import type { Database } from '../../infrastructure/database/database';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { LockedUser, MembershipChange, WorkoutChange } from '../changes';
-import { createNotFoundError } from '../errors';
 import { buildPage } from '../pages';
 import type { UsersService } from '../users/service';
 import { listWeeksBefore } from './closedWeekRepository';
-import { getOwnerTimeZone, listCrewGoals, upsertCrewGoals, type CrewGoal } from './goalRepository';
-import { evaluateMemberWeek, type MemberWeekDependencies } from './memberWeek';
+import { getCrewGoal, getOwnerTimeZone, listCrewGoals, upsertCrewGoals, type CrewGoal } from './goalRepository';
+import { evaluateMemberWeek, grantWeekDrops, type MemberWeekDependencies } from './memberWeek';
 import { closeDueWeeks, type WeekCloseDependencies } from './weekClose';
 import { convertToWeekStatus, listTimeZones, publishCrewGoals } from './weekStatus';
 
@@ -26,6 +25,8 @@ const PAGE_SIZE = 20;
 export interface WeeksService {
   /** Call after the owner's membership is inserted, and before `applyMembershipChange`. */
   createCrewGoal: (transaction: Transaction, crewId: string, weeklyGoal: number) => Promise<void>;
+  /** Replaces the goal that a locked crew was created with, at once while nobody else depends on it. */
+  correctCrewGoal: (transaction: Transaction, crewId: string, weeklyGoal: number) => Promise<void>;
   applyWorkoutChange: (transaction: Transaction, change: WorkoutChange) => Promise<void>;
   applyMembershipChange: (transaction: Transaction, change: MembershipChange) => Promise<void>;
   applyTimeZoneChange: (transaction: Transaction, lockedUser: LockedUser) => Promise<void>;
@@ -44,10 +45,44 @@ interface WeeksDependencies extends MemberWeekDependencies, WeekCloseDependencie
 export function createWeeksService(dependencies: WeeksDependencies): WeeksService {
   const { clock, memberships, runTransaction, users } = dependencies;
 
-  async function getCrewGoal(database: Database, crewId: string): Promise<CrewGoal> {
-    const [goal] = await listCrewGoals(database, [crewId], clock.now());
-    if (!goal) throw createNotFoundError('crewId', crewId);
-    return goal;
+  /** A crew that gains its second member gives the first a drop of its own, outside the solo limit. */
+  async function grantFirstMemberDrops(
+    transaction: Transaction,
+    { userId, progress }: WeekMember,
+    joinWeekStart: string,
+  ): Promise<void> {
+    const sharedWeeks = progress.filter(({ weekStart }) => weekStart >= joinWeekStart);
+    if (sharedWeeks.length === 0) return;
+    // This follows the crew's lock, so it can deadlock with the user's own request, which is retried.
+    await users.lockUser(transaction, userId);
+    const crewIds = await memberships.listCrewIds(transaction.database, userId);
+    const goals = await listCrewGoals(transaction.database, crewIds, clock.now());
+    for (const { weekStart } of sharedWeeks) {
+      await grantWeekDrops(dependencies, transaction, goals, { userId, weekStart });
+    }
+  }
+
+  /** Credits the current week of `userId`, if they are a member, and publishes the goal. */
+  async function creditCurrentWeek(
+    transaction: Transaction,
+    goal: CrewGoal,
+    userId: string,
+  ): Promise<void> {
+    const member = goal.members.find((candidate) => candidate.userId === userId);
+    if (!member) return publishCrewGoals(transaction, [goal]);
+    const weekStart = getWeekStart(clock.now(), member.timeZone);
+    const goals = await evaluateMemberWeek(dependencies, transaction, [goal], { userId, weekStart });
+    const [firstMember, ...laterMembers] = goal.members.filter((other) => other !== member);
+    if (firstMember && laterMembers.length === 0) {
+      await grantFirstMemberDrops(transaction, firstMember, weekStart);
+    }
+    await publishCrewGoals(transaction, goals);
+  }
+
+  function scheduleGoal(transaction: Transaction, goal: CrewGoal, weeklyGoal: number): Promise<void> {
+    const effectiveWeekStart = getEffectiveWeekStart(clock.now(), listTimeZones(goal));
+    const schedule = scheduleGoalChange(goal, { effectiveWeekStart, weeklyGoal });
+    return publishCrewGoals(transaction, [{ ...goal, ...schedule }]);
   }
 
   return {
@@ -68,6 +103,14 @@ export function createWeeksService(dependencies: WeeksDependencies): WeeksServic
       ]);
     },
 
+    async correctCrewGoal(transaction, crewId, weeklyGoal) {
+      const goal = await getCrewGoal(transaction.database, crewId, clock.now());
+      const [owner, ...otherMembers] = goal.members;
+      const isNewCrew = owner && otherMembers.length === 0 && goal.previousWeeklyGoal === null;
+      if (!isNewCrew) return scheduleGoal(transaction, goal, weeklyGoal);
+      await creditCurrentWeek(transaction, { ...goal, weeklyGoal, goalChanges: [] }, owner.userId);
+    },
+
     async applyWorkoutChange(transaction, { user, crewIds, previous, current }) {
       const weekStart = current && getCountedWeekStart(current);
       const previousWeekStart = previous && getCountedWeekStart(previous);
@@ -81,13 +124,8 @@ export function createWeeksService(dependencies: WeeksDependencies): WeeksServic
     },
 
     async applyMembershipChange(transaction, { crewId, userId }) {
-      let goals = await listCrewGoals(transaction.database, [crewId], clock.now());
-      const joinedMember = goals[0]?.members.find((member) => member.userId === userId);
-      if (joinedMember) {
-        const weekStart = getWeekStart(clock.now(), joinedMember.timeZone);
-        goals = await evaluateMemberWeek(dependencies, transaction, goals, { userId, weekStart });
-      }
-      await publishCrewGoals(transaction, goals);
+      const goal = await getCrewGoal(transaction.database, crewId, clock.now());
+      await creditCurrentWeek(transaction, goal, userId);
     },
 
     async applyTimeZoneChange(transaction, { crewIds }) {
@@ -100,18 +138,16 @@ export function createWeeksService(dependencies: WeeksDependencies): WeeksServic
         await users.lockUser(transaction, userId);
         await memberships.lockCrews(transaction, [crewId]);
         await memberships.assertCrewOwner(transaction.database, crewId, userId);
-        const goal = await getCrewGoal(transaction.database, crewId);
-        const effectiveWeekStart = getEffectiveWeekStart(clock.now(), listTimeZones(goal));
-        const schedule = scheduleGoalChange(goal, { effectiveWeekStart, weeklyGoal });
-        await publishCrewGoals(transaction, [{ ...goal, ...schedule }]);
-        return convertToWeekStatus(await getCrewGoal(transaction.database, crewId));
+        const goal = await getCrewGoal(transaction.database, crewId, clock.now());
+        await scheduleGoal(transaction, goal, weeklyGoal);
+        return convertToWeekStatus(await getCrewGoal(transaction.database, crewId, clock.now()));
       }),
 
     closeDueWeeks: () => closeDueWeeks(dependencies),
 
     async getWeekStatus(userId, crewId) {
       await memberships.assertCrewMember(dependencies.database, crewId, userId);
-      return convertToWeekStatus(await getCrewGoal(dependencies.database, crewId));
+      return convertToWeekStatus(await getCrewGoal(dependencies.database, crewId, clock.now()));
     },
 
     async listClosedWeeks(userId, crewId, cursor) {
@@ -123,7 +159,7 @@ export function createWeeksService(dependencies: WeeksDependencies): WeeksServic
       });
       const weeks = storedWeeks.map((week) => ({
         ...week,
-        outcome: getWeekOutcome(week.progress),
+        outcome: getWeekOutcome(week),
         closedAt: week.closedAt.getTime(),
       }));
       return buildPage(weeks, PAGE_SIZE, ({ weekStart }) => weekStart);

@@ -4,6 +4,7 @@ import {
   addWeeks,
   advanceGoalSchedule,
   getWorkoutCount,
+  isFirstWeek,
   selectRequiredMembers,
 } from '@rackmates/core/rules/weeks';
 import type { Database } from '../../infrastructure/database/database';
@@ -39,14 +40,24 @@ function evaluateOpenWeek(goal: CrewGoal, now: number): StoredWeek {
     const workoutCount = getWorkoutCount(member, weekStart);
     return { userId: member.userId, workoutCount, isMet: workoutCount >= weeklyGoal };
   });
-  const streakWeeks = advanceStreak(goal.streakWeeks, getWeekOutcome(progress));
-  return { crewId, weekStart, weeklyGoal, streakWeeks, progress, closedAt: new Date(now) };
+  const results = { isFirstWeek: isFirstWeek(goal.members, weekStart), progress };
+  const streakWeeks = advanceStreak(goal.streakWeeks, getWeekOutcome(results));
+  return { ...results, crewId, weekStart, weeklyGoal, streakWeeks, closedAt: new Date(now) };
+}
+
+function getEndedStreak(
+  { streakWeeks, endedStreak }: CrewGoal,
+  week: StoredWeek,
+): CrewGoal['endedStreak'] {
+  if (week.streakWeeks > 0) return null;
+  return streakWeeks > 0 ? { streakWeeks, missedWeekStart: week.weekStart } : endedStreak;
 }
 
 function openNextWeek(
   goal: CrewGoal,
-  { weekStart, weeklyGoal, streakWeeks }: StoredWeek,
+  week: StoredWeek,
 ): CrewGoal {
+  const { weekStart, weeklyGoal, streakWeeks } = week;
   const openWeekStart = addWeeks(weekStart, 1);
   return {
     ...goal,
@@ -54,14 +65,15 @@ function openNextWeek(
     openWeekStart,
     previousWeeklyGoal: weeklyGoal,
     streakWeeks,
+    endedStreak: getEndedStreak(goal, week),
   };
 }
 
-/** Returns `null` for a waiting crew, and for an inactive one that had no streak to lose. */
+/** Returns `null` for a waiting week, and for an inactive crew that had no streak to lose. */
 function createClosePostDraft(goal: CrewGoal, week: StoredWeek): CrewPostDraft | null {
   const { weekStart, streakWeeks, progress } = week;
   const previousStreakWeeks = goal.streakWeeks;
-  const outcome = getWeekOutcome(progress);
+  const outcome = getWeekOutcome(week);
   const hasWorkouts = progress.some(({ workoutCount }) => workoutCount > 0);
   if (outcome === 'waiting' || (!hasWorkouts && previousStreakWeeks === 0)) return null;
   return createStreakPostDraft(goal.crewId, {

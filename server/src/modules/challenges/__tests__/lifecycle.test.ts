@@ -1,6 +1,7 @@
 import { challengeRoutes, type ChallengeInput } from '@rackmates/core/models/challenges';
-import { DAY_MS, HOUR_MS } from '@rackmates/core/rules/calendar';
+import { addDays, DAY_MS, HOUR_MS } from '@rackmates/core/rules/calendar';
 import { afterAll, expect, test } from 'vitest';
+import { updateProfile } from '../../../../../test/support/accounts';
 import {
   acceptChallenge,
   cancelChallenge,
@@ -8,7 +9,7 @@ import {
   declineChallenge,
   getChallenge,
 } from '../../../../../test/support/challenges';
-import { joinCrew } from '../../../../../test/support/crews';
+import { createCrew, joinCrew, leaveCrew } from '../../../../../test/support/crews';
 import { startTestServer } from '../../../../../test/support/testServer';
 import { createScenario, END_TIME } from './scenario';
 
@@ -16,24 +17,24 @@ const server = await startTestServer();
 afterAll(server.close);
 const { advanceDueChallenges } = server.services.challenges;
 
-test("the window covers whole days in the creator's zone and never opens before creation", async () => {
-  const { crew } = await createScenario(server);
+test('a challenge runs from the first midnight of any participant to the last, and follows their zones', async () => {
+  const { alex, crew } = await createScenario(server);
   const creator = await server.createUser({ timeZone: 'Europe/Berlin' });
   await joinCrew(creator, crew);
-
-  const today = await createChallenge(creator, crew.id);
-  expect(today).toMatchObject({
-    hasStarted: true,
-    startsAt: today.createdAt,
-    endsAt: END_TIME - HOUR_MS,
-  });
-  expect(
-    await createChallenge(creator, crew.id, { startDate: '2027-03-28', endDate: '2027-03-28' }),
-  ).toMatchObject({
+  const challenge = await createChallenge(creator, crew.id, { startDate: '2027-03-28', endDate: '2027-03-28' });
+  expect(challenge).toMatchObject({
     hasStarted: false,
-    startsAt: Date.parse('2027-03-27T23:00:00Z'),
-    endsAt: Date.parse('2027-03-28T22:00:00Z'),
+    startsAt: Date.parse('2027-03-28T00:00+01:00'),
+    endsAt: Date.parse('2027-03-29T00:00Z'),
   });
+
+  await updateProfile(creator, { timeZone: 'America/Los_Angeles' });
+  expect(await getChallenge(alex, challenge.id)).toMatchObject({
+    startsAt: Date.parse('2027-03-28T00:00Z'),
+    endsAt: Date.parse('2027-03-29T00:00-07:00'),
+  });
+  await leaveCrew(creator, crew.id);
+  expect((await getChallenge(alex, challenge.id)).endsAt).toBe(challenge.endsAt);
 });
 
 test('createChallenge names the field of each invalid input', async () => {
@@ -62,6 +63,40 @@ test('a repeated create posts once, and another user cannot reuse the id', async
     code: 'not_found',
   });
   expect((await listPosts()).map(({ phase }) => phase)).toEqual(['created', 'started']);
+});
+
+test('a repeated create with corrected input replaces the challenge and its posts', async () => {
+  const { alex, jo, crew, listPosts } = await createScenario(server);
+  const { id } = await createChallenge(alex, crew.id);
+  await createChallenge(alex, crew.id, { opponentId: jo.id, endDate: '2027-01-08' }, id);
+  expect((await alex.request(challengeRoutes.listOpenChallenges)).challenges).toMatchObject([
+    { id, status: 'pending', endDate: '2027-01-08', entries: { length: 2 } },
+  ]);
+  expect(await listPosts()).toMatchObject([{ phase: 'created', terms: { scope: '1v1' } }]);
+
+  const otherCrew = await createCrew(alex, [jo]);
+  await createChallenge(alex, otherCrew.id, { opponentId: jo.id }, id);
+  expect(await listPosts()).toEqual([]);
+  expect((await acceptChallenge(jo, id)).crewId).toBe(otherCrew.id);
+});
+
+test('a correction is refused, and changes nothing, when it is invalid or the 1v1 has started', async () => {
+  const { alex, jo, crew } = await createScenario(server);
+  const { id } = await createChallenge(alex, crew.id, { opponentId: jo.id });
+  await expect(createChallenge(alex, crew.id, { startDate: '2027-01-01' }, id)).rejects.toThrow('startDate');
+  const accepted = await acceptChallenge(jo, id);
+  await expect(createChallenge(alex, crew.id, {}, id)).rejects.toMatchObject({ code: 'challenge_closed' });
+  expect(await getChallenge(alex, id)).toEqual(accepted);
+});
+
+test('a second identical pending 1v1 is refused from either of the two', async () => {
+  const { alex, jo, crew } = await createScenario(server);
+  const { id } = await createChallenge(alex, crew.id, { opponentId: jo.id });
+  const conflict = { code: 'conflict' };
+  await expect(createChallenge(alex, crew.id, { opponentId: jo.id })).rejects.toMatchObject(conflict);
+  await expect(createChallenge(jo, crew.id, { opponentId: alex.id })).rejects.toMatchObject(conflict);
+  await declineChallenge(jo, id);
+  expect((await createChallenge(alex, crew.id, { opponentId: jo.id })).status).toBe('pending');
 });
 
 test('only the opponent answers an invitation, and only its two users have it in their list', async () => {
@@ -99,19 +134,27 @@ test('an invitation expires after 48 h or at its end date, before any job has ru
   expect((await listPosts()).map(({ closeReason }) => closeReason)).toEqual(['expired', 'expired']);
 });
 
-test('only the creator cancels, and only before the start', async () => {
-  const { alex, jo, crew } = await createScenario(server);
-  const first = await createChallenge(alex, crew.id, { startDate: '2027-01-07' });
-  const second = await createChallenge(alex, crew.id, { startDate: '2027-01-07' });
-  await expect(cancelChallenge(jo, first.id)).rejects.toMatchObject({ code: 'forbidden' });
-  expect(await cancelChallenge(alex, first.id)).toMatchObject({
-    status: 'declined',
-    closeReason: 'cancelled',
-  });
-  server.clock.advanceTime(DAY_MS);
-  await expect(cancelChallenge(alex, second.id)).rejects.toMatchObject({
-    code: 'challenge_closed',
-  });
+test('the creator or the owner cancels a crew challenge until its first day ends', async () => {
+  const { alex, jo, sam, crew, listPosts } = await createScenario(server);
+  server.clock.setTime('2027-01-06T23:50Z');
+  for (const user of [jo, alex]) {
+    const { id } = await createChallenge(jo, crew.id);
+    await expect(cancelChallenge(sam, id)).rejects.toMatchObject({ code: 'forbidden' });
+    expect((await cancelChallenge(user, id)).status).toBe('declined');
+  }
+  expect(await listPosts()).toMatchObject(Array(2).fill({ phase: 'created', closeReason: 'cancelled' }));
+
+  const { id } = await createChallenge(jo, crew.id);
+  server.clock.setTime('2027-01-07T00:00Z');
+  await expect(cancelChallenge(jo, id)).rejects.toMatchObject({ code: 'challenge_closed' });
+});
+
+test('only its creator cancels a 1v1, and only before it starts', async () => {
+  const { alex, jo, sam, crew } = await createScenario(server);
+  const { id } = await createChallenge(jo, crew.id, { opponentId: sam.id });
+  await expect(cancelChallenge(alex, id)).rejects.toMatchObject({ code: 'forbidden' });
+  await acceptChallenge(sam, id);
+  await expect(cancelChallenge(jo, id)).rejects.toMatchObject({ code: 'challenge_closed' });
 });
 
 test('concurrent creates and accepts leave exactly 3 active challenges, and an ended one frees its slot', async () => {
@@ -145,11 +188,11 @@ test('concurrent job runs after downtime post the start and the result once', as
 test('listClosedChallenges pages through equal closing times without a gap or a repeat', async () => {
   const { alex, jo, sam, crew } = await createScenario(server);
   const challenges = await Promise.all(
-    Array.from({ length: 23 }, () =>
-      createChallenge(alex, crew.id, { opponentId: jo.id, endDate: '2027-01-06' }),
+    Array.from({ length: 23 }, (_, index) =>
+      createChallenge(alex, crew.id, { opponentId: jo.id, endDate: addDays('2027-01-06', index) }),
     ),
   );
-  server.clock.advanceTime(DAY_MS);
+  await leaveCrew(alex, crew.id);
 
   const firstPage = await jo.request(challengeRoutes.listClosedChallenges, { query: {} });
   const secondPage = await jo.request(challengeRoutes.listClosedChallenges, {

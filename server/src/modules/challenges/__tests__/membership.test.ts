@@ -7,6 +7,7 @@ import {
   cancelChallenge,
   createChallenge,
   getChallenge,
+  joinChallenge,
 } from '../../../../../test/support/challenges';
 import { joinCrew, leaveCrew, removeMember } from '../../../../../test/support/crews';
 import { startTestServer } from '../../../../../test/support/testServer';
@@ -15,18 +16,45 @@ import { createScenario, END_TIME } from './scenario';
 const server = await startTestServer();
 afterAll(server.close);
 
-test('the participants are the members at the start, without any job run', async () => {
-  const { alex, jo, crew, listStandings } = await createScenario(server);
-  const { id } = await createChallenge(alex, crew.id, { startDate: '2027-01-07' });
-  await joinCrew(await server.createUser({ displayName: 'Early' }), crew);
+test('a member who joins during a crew challenge takes part with their workouts of its dates', async () => {
+  const { alex, jo, crew, logWorkout, listStandings } = await createScenario(server);
+  const { id } = await createChallenge(alex, crew.id);
+  const newMember = await server.createUser({ displayName: 'Maya' });
   server.clock.advanceTime(DAY_MS);
-  await joinCrew(await server.createUser({ displayName: 'Late' }), crew);
+  for (const user of [newMember, jo]) await logWorkout(user);
+  await joinCrew(newMember, crew);
   await leaveCrew(jo, crew.id);
   await joinCrew(jo, crew);
-  expect(await listStandings(id)).toEqual(['Alex 0', 'Early 0', 'Sam 0']);
+  expect(await listStandings(id)).toEqual(['Jo 1', 'Maya 1', 'Alex 0', 'Sam 0']);
 });
 
-test('any member can cancel an upcoming crew challenge whose creator was removed or deleted', async () => {
+test('a member who joins during a crew goal takes part only if they choose to', async () => {
+  const { alex, crew, logWorkout, listStandings } = await createScenario(server);
+  const { id } = await createChallenge(alex, crew.id, { type: 'crew_goal', target: 2, startDate: '2027-01-07' });
+  await joinCrew(await server.createUser({ displayName: 'Early' }), crew);
+  server.clock.advanceTime(DAY_MS);
+  const newMember = await server.createUser({ displayName: 'Late' });
+  await joinCrew(newMember, crew);
+  await logWorkout(newMember);
+  expect(await listStandings(id)).toEqual(['Alex 0', 'Early 0', 'Jo 0', 'Sam 0']);
+
+  await Promise.all([joinChallenge(newMember, id), joinChallenge(newMember, id)]);
+  expect(await listStandings(id)).toEqual(['Late 1', 'Alex 0', 'Early 0', 'Jo 0', 'Sam 0']);
+});
+
+test('nobody can join a 1v1 or a finished challenge', async () => {
+  const { alex, jo, sam, crew } = await createScenario(server);
+  const invitation = await createChallenge(alex, crew.id, { opponentId: jo.id });
+  await expect(joinChallenge(sam, invitation.id)).rejects.toMatchObject({ code: 'forbidden' });
+
+  const { id } = await createChallenge(alex, crew.id);
+  server.clock.setTime(END_TIME);
+  const newMember = await server.createUser();
+  await joinCrew(newMember, crew);
+  await expect(joinChallenge(newMember, id)).rejects.toMatchObject({ code: 'challenge_closed' });
+});
+
+test('the owner can cancel an upcoming crew challenge whose creator was removed or deleted', async () => {
   const { alex, jo, sam, crew } = await createScenario(server);
   const challenges = await Promise.all(
     [jo, sam].map((creator) => createChallenge(creator, crew.id, { startDate: '2027-04-01' })),

@@ -4,7 +4,8 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@rackmates/core/rules/calendar';
 import { afterAll, expect, test } from 'vitest';
 import { TEST_START_TIME } from '../../../../../test/factories/time';
 import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
-import { createChallenge, getChallenge } from '../../../../../test/support/challenges';
+import { updateProfile } from '../../../../../test/support/accounts';
+import { acceptChallenge, createChallenge, getChallenge } from '../../../../../test/support/challenges';
 import { recordServerEvents } from '../../../../../test/support/serverEvents';
 import { startTestServer } from '../../../../../test/support/testServer';
 import { deleteWorkout, editSet, saveWorkout } from '../../../../../test/support/workouts';
@@ -24,12 +25,51 @@ test('most_workouts scores only counted workouts that started in the window, and
   const { alex, jo, sam, crew, logWorkout, listStandings } = await createScenario(server);
   const { id } = await createChallenge(alex, crew.id);
   await logWorkout(alex);
-  await logWorkout(sam, { startedAt: TEST_START_TIME - MINUTE_MS });
+  await logWorkout(sam, { startedAt: Date.parse('2027-01-05T23:59Z') });
   await logWorkout(sam, { blocks: [buildBlock('squat', [{}, {}])] });
   server.clock.setTime(END_TIME - MINUTE_MS);
   await logWorkout(jo);
   await logWorkout(sam, { startedAt: END_TIME });
   expect(await listStandings(id)).toEqual(['Alex 1 winner', 'Jo 1 winner', 'Sam 0']);
+});
+
+test('a morning workout on the first day scores in a challenge created at noon', async () => {
+  const { alex, crew, logWorkout, listStandings } = await createScenario(server);
+  await logWorkout(alex, { startedAt: Date.parse('2027-01-06T07:00Z') });
+  const { id } = await createChallenge(alex, crew.id);
+  expect(await listStandings(id)).toEqual(['Alex 1', 'Jo 0', 'Sam 0']);
+});
+
+test('a crew-mate nine hours west scores on the dates shown, and the end waits for their last day', async () => {
+  const { alex, jo, crew, logWorkout, listStandings } = await createScenario(server);
+  const timeZone = 'America/Anchorage';
+  await updateProfile(jo, { timeZone });
+  const { id } = await createChallenge(alex, crew.id, { startDate: '2027-01-08', endDate: '2027-01-09' });
+  server.clock.setTime('2027-01-07T18:00-09:00');
+  await logWorkout(jo, { timeZone });
+  expect(await listStandings(id)).toContain('Jo 0');
+
+  server.clock.setTime('2027-01-09T20:00-09:00');
+  await logWorkout(jo, { timeZone });
+  await logWorkout(alex);
+  expect(await listStandings(id)).toEqual(['Jo 1', 'Alex 0', 'Sam 0']);
+  server.clock.setTime('2027-01-10T00:00-09:00');
+  expect(await listStandings(id)).toContain('Jo 1 winner');
+});
+
+test('accepting a 1v1 in mid-workout and lifting 110×5 after a best of 100×5 gains 11.7 kg', async () => {
+  const { alex, jo, crew, logWorkout, listStandings } = await createScenario(server);
+  const { id } = await createChallenge(alex, crew.id, { ...SQUAT_GAIN, opponentId: jo.id });
+  for (const weightKg of [60, 90]) await logWorkout(alex, buildSquatFields(weightKg));
+  const startedAt = server.clock.now();
+  server.clock.advanceTime(20 * MINUTE_MS);
+  await acceptChallenge(jo, id);
+  const sets = [
+    { weightKg: 100, reps: 5, completedAt: startedAt + 10 * MINUTE_MS },
+    { weightKg: 110, reps: 5, completedAt: startedAt + 30 * MINUTE_MS },
+  ];
+  await logWorkout(jo, { startedAt, blocks: [buildBlock('squat', sets)] });
+  expect(await listStandings(id)).toEqual(['Jo 11.67', 'Alex 0']);
 });
 
 test('a late sync revises the result and its post for 24 h, and not afterwards', async () => {

@@ -168,3 +168,18 @@ describe('leaveCrew', () => {
     expect(rows).toEqual([]);
   });
 });
+
+test('a repeated create applies corrected input to the same crew', async () => {
+  const owner = await server.createUser();
+  const params = { crewId: randomUUID() };
+  const putCrew = (name: string, weeklyGoal: number) =>
+    owner.request(crewRoutes.createCrew, { params, body: { name, weeklyGoal } });
+  const { code } = await putCrew('Dawn Ptrol', 3);
+  await putCrew('Dawn Patrol', 4);
+  expect(await owner.request(crewRoutes.listCrews)).toMatchObject([
+    { code, name: 'Dawn Patrol', weeklyGoal: 4, pendingGoal: null },
+  ]);
+
+  await joinCrew(await server.createUser(), { code });
+  expect(await putCrew('Dawn Patrol', 1)).toMatchObject({ weeklyGoal: 4, pendingGoal: 1 });
+});

@@ -1,4 +1,5 @@
 import { STARTER_ITEM_IDS } from '@rackmates/core/catalog/cosmetics';
+import type { Crew } from '@rackmates/core/models/crews';
 import { dropRoutes, type EquippedChanges } from '@rackmates/core/models/drops';
 import { DEFAULT_EQUIPPED } from '@rackmates/core/models/users';
 import { afterAll, expect, test } from 'vitest';
@@ -21,12 +22,16 @@ const WEEK_START = '2027-01-04';
 const server = await startTestServer({ standIns: { random: createSeededRandom(5) } });
 afterAll(server.close);
 
+async function joinNewCrew(user: TestUser): Promise<Crew> {
+  return createCrew(await server.createUser(), [user], { weeklyGoal: 1 });
+}
+
 /** Returns a user with one ready drop from each of `crewCount` crews. */
 async function createUserWithDrops(
   crewCount: number,
 ): Promise<{ user: TestUser; dropIds: string[] }> {
   const user = await server.createUser();
-  for (let index = 0; index < crewCount; index += 1) await createCrew(user, [], { weeklyGoal: 1 });
+  for (let index = 0; index < crewCount; index += 1) await joinNewCrew(user);
   await saveCountedWorkout(user, WEEK_START);
   return { user, dropIds: (await listDrops(user)).map(({ id }) => id) };
 }
@@ -62,13 +67,30 @@ test('joining grants the drop, and leaving and rejoining grants no second one', 
   expect(await listDrops(user)).toMatchObject([{ id: drop!.id, status: 'opened' }]);
 });
 
-test('a user earns at most 5 drops a week, also from crews that were deleted', async () => {
+test('a user earns at most 5 drops a week, also from crews that they left', async () => {
   const { user } = await createUserWithDrops(0);
-  for (let index = 0; index < 7; index += 1) {
-    const crew = await createCrew(user, [], { weeklyGoal: 1 });
-    await leaveCrew(user, crew.id);
+  for (let index = 0; index < 7; index += 1) await leaveCrew(user, (await joinNewCrew(user)).id);
+  expect(await listDrops(user)).toHaveLength(5);
+});
+
+test('one-member crews, kept or deleted, give one drop together, and a real crew still gives its own', async () => {
+  const { user } = await createUserWithDrops(0);
+  for (let index = 0; index < 5; index += 1) {
+    const soloCrew = await createCrew(user, [], { weeklyGoal: 1 });
+    if (index < 3) await leaveCrew(user, soloCrew.id);
   }
-  expect((await listDrops(user)).map(({ crewId }) => crewId)).toEqual(Array(5).fill(null));
+  expect(await listDrops(user)).toMatchObject([{ crewId: null }]);
+  const crew = await joinNewCrew(user);
+  expect(new Set((await listDrops(user)).map(({ crewId }) => crewId))).toEqual(new Set([null, crew.id]));
+});
+
+test.each([0, 1])('a friend who joins one-member crew %d of two gives its founder a second drop', async (crewIndex) => {
+  const { user } = await createUserWithDrops(0);
+  const createSoloCrew = (): Promise<Crew> => createCrew(user, [], { weeklyGoal: 1 });
+  const crews = [await createSoloCrew(), await createSoloCrew()];
+  expect(await listDrops(user)).toHaveLength(1);
+  await joinCrew(await server.createUser(), crews[crewIndex]!);
+  expect(await listDrops(user)).toHaveLength(2);
 });
 
 test('concurrent opens of one drop return the same item and grant it once', async () => {

@@ -3,9 +3,11 @@ import { afterAll, beforeEach, expect, test } from 'vitest';
 import { TEST_START_TIME } from '../../../../../test/factories/time';
 import { buildWorkout } from '../../../../../test/factories/workouts';
 import { joinCrew } from '../../../../../test/support/crews';
+import { recordServerEvents } from '../../../../../test/support/serverEvents';
 import { startTestServer } from '../../../../../test/support/testServer';
 import {
   closeWeeksAt,
+  getWeekStatus,
   listClosedWeeks,
   listDrops,
   saveCountedWorkout,
@@ -109,4 +111,15 @@ test('a workout from the week before joining earns no drop', async () => {
   await joinCrew(newMember, crew);
   await saveCountedWorkout(newMember, WEEK_1);
   expect(await listDrops(newMember)).toEqual([]);
+});
+
+test('the status names the streak that a missed week ended, until the streak is restored', async () => {
+  const { crew, member } = await createCrewWithMissingWorkout();
+  const statuses = await recordServerEvents(member, 'week:update');
+  const endedStreak = { streakWeeks: 1, missedWeekStart: WEEK_2 };
+  await closeWeeksAt(server, WEEK_3);
+  expect((await getWeekStatus(member, crew.id)).endedStreak).toEqual(endedStreak);
+
+  await saveCountedWorkout(member, WEEK_2);
+  await expect.poll(() => statuses.map((status) => status.endedStreak)).toEqual([endedStreak, null]);
 });

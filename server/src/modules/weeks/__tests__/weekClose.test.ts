@@ -51,10 +51,10 @@ test('closeDueWeeks resets streakWeeks when one member is below weeklyGoal', asy
   expect((await listStreakPosts())[1]).toMatchObject({ outcome: 'missed', previousStreakWeeks: 1 });
 });
 
-test("a crew's first week is not met without workouts, and an inactive crew gets no post", async () => {
+test('an inactive crew gets no post', async () => {
   const { listOutcomes, listStreakPosts } = await createCrewOfTwo(server);
-  await closeWeeksAt(server, WEEK_2);
-  expect(await listOutcomes()).toEqual(['missed']);
+  await closeWeeksAt(server, WEEK_3);
+  expect(await listOutcomes()).toEqual(['waiting', 'missed']);
   expect(await listStreakPosts()).toEqual([]);
 });
 
@@ -88,7 +88,7 @@ test("a week closes only when Sunday has ended in every member's time zone", asy
   await closeWeeksAt(server, '2027-01-11T10:50Z');
   expect(await listOutcomes()).toEqual([]);
   await closeWeeksAt(server, '2027-01-11T11:00Z');
-  expect(await listOutcomes()).toEqual(['missed']);
+  expect(await listOutcomes()).toEqual(['waiting']);
 });
 
 test('closesAt follows time zone changes and departures', async () => {
@@ -130,7 +130,7 @@ test('weeks missed during downtime close in order, once, under concurrent runs',
     [WEEK_3, 0],
     [WEEK_4, 1],
   ]);
-  expect(await youngerCrew.listOutcomes()).toEqual(['missed']);
+  expect(await youngerCrew.listOutcomes()).toEqual(['waiting']);
 });
 
 test("a workout from Sunday 23:50 to Monday 00:20 delays the close and counts once, in Sunday's week", async () => {
@@ -170,7 +170,7 @@ test.each([
     }),
   );
   await closeWeeksAt(server, '2027-01-11T00:10Z');
-  expect(await listOutcomes()).toEqual(['missed']);
+  expect(await listOutcomes()).toEqual(['waiting']);
 });
 
 test('the streak rises when two members meet the goal and the third deletes the account', async () => {
@@ -185,10 +185,11 @@ test('the streak rises when two members meet the goal and the third deletes the 
 
 test('account deletion removes the user id from a closed week and keeps its outcome', async () => {
   const { crew, owner, member } = await createCrewOfTwo(server);
-  await closeWeeksAt(server, WEEK_2);
+  await closeWeeksAt(server, WEEK_3);
   await server.services.accounts.deleteAccount(member.id);
-  await saveCountedWorkout(owner, WEEK_1);
+  await saveCountedWorkout(owner, WEEK_2);
   expect(await listClosedWeeks(owner, crew.id)).toMatchObject([
+    { outcome: 'waiting' },
     {
       outcome: 'missed',
       progress: [
@@ -213,14 +214,14 @@ test('a crew that fails to close is logged, delays no other crew, and closes on 
   await closeWeeksAt(server, WEEK_2);
   await sql`ALTER TABLE closed_weeks DROP CONSTRAINT injected_failure`.execute(database);
   expect(await failingCrew.listOutcomes()).toEqual([]);
-  expect(await otherCrew.listOutcomes()).toEqual(['missed']);
+  expect(await otherCrew.listOutcomes()).toEqual(['waiting']);
   expect(logError).toHaveBeenCalledExactlyOnceWith(
     expect.objectContaining({ crewId }),
     'week close failed',
   );
 
   await closeWeeksAt(server, WEEK_2);
-  expect(await failingCrew.listOutcomes()).toEqual(['missed']);
+  expect(await failingCrew.listOutcomes()).toEqual(['waiting']);
 });
 
 test('a run with nothing due is one query', async () => {
