@@ -3,11 +3,12 @@ import { challengeRoutes } from '@rackmates/core/models/challenges';
 import { DAY_MS, HOUR_MS } from '@rackmates/core/rules/calendar';
 import { buildWorkout } from '../factories/workouts';
 import { createChallenge, getChallenge } from '../support/challenges';
-import { createCrew } from '../support/crews';
+import { createCrew, joinCrew } from '../support/crews';
 import type { TestServer } from '../support/testServer';
 import { saveWorkout } from '../support/workouts';
 import { getMessageList } from './support/chat';
 import { expect, test } from './support/fixtures';
+import { expectScreenWithText } from './support/screenChecks';
 import { getButton } from './support/workout';
 
 const getRadio = (page: Page, name: string): Locator => page.getByRole('radio', { name });
@@ -124,4 +125,26 @@ test('with 3 active challenges, Accept explains the limit and Decline still work
   await getButton(page, 'Decline').click();
   await getButton(page, 'Decline challenge').click();
   await expect.poll(async () => (await getChallenge(jo, id)).closeReason).toBe('declined');
+});
+
+test('a new member takes part in a running crew goal, which the owner cancels on its first day', async ({
+  server,
+  openApp,
+}) => {
+  const { jo, maya, crew } = await createScenario(server);
+  const { id } = await createChallenge(maya, crew.id, { type: 'crew_goal', target: 3 });
+  const sam = await server.createUser({ displayName: 'Sam' });
+  await saveWorkout(sam, buildWorkout());
+  await joinCrew(sam, crew);
+  const page = await openApp(sam, `/challenges/${id}`);
+  await expectScreenWithText(page, 'challenge-optional', 'This goal started before you joined');
+  await expect(getButton(page, 'Cancel challenge')).toBeHidden();
+  await getButton(page, 'Take part').click();
+  await getButton(page, 'Count me in').click();
+  await expect(page.getByRole('listitem').first()).toHaveText(/You1\/3$/);
+
+  const ownerPage = await openApp(jo, `/challenges/${id}`);
+  await getButton(ownerPage, 'Cancel challenge').click();
+  await getButton(ownerPage, 'Yes, cancel it').click();
+  await expect(getVisibleText(page, 'Dawn Patrol · Cancelled')).toBeVisible();
 });

@@ -13,7 +13,7 @@ import {
 } from '../support/weeks';
 import { saveWorkout } from '../support/workouts';
 import { failRequests, setOffline } from './support/device';
-import { test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { expectScreenWithText } from './support/screenChecks';
 import { getButton } from './support/workout';
 
@@ -79,7 +79,16 @@ test('the goal, past weeks and drops are finished screens', async ({ server, ope
   await createCrew(alex, [], { name: 'Lunch Lifters', weeklyGoal: 14 });
   await updateWeeklyGoal(alex, crew.id, 4);
   await grantAllItemsExcept(server, alex.id, ['badge-crown']);
+  const blocks = [buildBlock('squat', [[60, 5]])];
+  for (const date of ['2027-01-04T10:00Z', '2027-01-05T18:00Z']) {
+    await saveWorkout(alex, buildWorkout({ startedAt: Date.parse(date), blocks }));
+  }
   const page = await openApp(alex);
+  await expect(
+    getButton(page, "Monday: trained, but it doesn't count towards the goal"),
+  ).toBeVisible();
+  await expect(getButton(page, 'Tuesday: trained')).toBeVisible();
+  await expect(getButton(page, 'Streak ended')).toBeVisible();
   await expectScreenWithText(page, 'goal-met', `Waiting on ${LONG_NAME}`);
   await pressButton(page, 'switch crew');
   await expectScreenWithText(page, 'crew-switcher', 'Lunch Lifters');
@@ -91,7 +100,12 @@ test('the goal, past weeks and drops are finished screens', async ({ server, ope
   await expectScreenWithText(page, 'drops-revealed', 'Epic badge');
 
   await page.goto(`/crews/${crew.id}/weeks`);
-  await expectScreenWithText(page, 'weeks', 'Missed');
+  await expect(page.getByRole('heading', { name: 'Streak ended' })).toBeVisible();
+  await expectScreenWithText(
+    page,
+    'weeks',
+    'The goal was missed for 28 Dec – 3 Jan, after a run of 1 week.',
+  );
   await pressButton(page, 'Missed');
   await expectScreenWithText(page, 'missed-week', 'Add past workout');
   await page.goto(`/crews/${crew.id}/settings`);

@@ -24,7 +24,10 @@ const SEED = Number(process.env.SIMULATION_SEED ?? 1);
 const WEEK_COUNT = 52;
 
 /** Expects the refusal `expectedCode`, or success for `null`, and returns whether it succeeded. */
-async function expectOutcome(command: Promise<Challenge>, expectedCode: ErrorCode | null): Promise<boolean> {
+async function expectOutcome(
+  command: Promise<Challenge>,
+  expectedCode: ErrorCode | null,
+): Promise<boolean> {
   await (expectedCode ? expect(command).rejects.toMatchObject({ code: expectedCode }) : command);
   return expectedCode === null;
 }
@@ -45,7 +48,8 @@ function createChallengeActions(
 
   const getSlotError = (crewId: string): ErrorCode | null =>
     model.hasFreeSlot(crewId) ? null : 'challenge_limit_reached';
-  const listMembers = ({ crewId }: ModelChallenge): TestUser[] => crews.find(({ id }) => id === crewId)!.members;
+  const listMembers = ({ crewId }: ModelChallenge): TestUser[] =>
+    crews.find(({ id }) => id === crewId)!.members;
   const findLatestActive = (): ModelChallenge | undefined =>
     model.challenges.filter(({ status }) => status === 'active').at(-1);
 
@@ -71,7 +75,8 @@ function createChallengeActions(
       target: type === 'crew_goal' ? 1 + random.nextInt(3) : null,
     });
     const isDuplicate = model.challenges.some(
-      (other) => other.status === 'pending' && formatTerms(other) === formatTerms({ ...input, creatorId }),
+      (other) =>
+        other.status === 'pending' && formatTerms(other) === formatTerms({ ...input, creatorId }),
     );
     const expectedCode = isDuplicate ? 'conflict' : getSlotError(crewId);
     if (await expectOutcome(challenges.createChallenge(creatorId, id, input), expectedCode)) {
@@ -86,7 +91,9 @@ function createChallengeActions(
     if (random.nextInt(6) === 0) {
       await challenges.declineChallenge(opponentId, id);
       abortChallenge(invitation, 'declined');
-    } else if (await expectOutcome(challenges.acceptChallenge(opponentId, id), getSlotError(crewId))) {
+    } else if (
+      await expectOutcome(challenges.acceptChallenge(opponentId, id), getSlotError(crewId))
+    ) {
       model.acceptChallenge(invitation, clock.now());
     }
   }
@@ -107,8 +114,10 @@ function createChallengeActions(
     if (!challenge) return;
     const { id, scope, creatorId, startDate, hasFirstDayBegun } = challenge;
     const user = random.pickItem(listMembers(challenge));
-    const isAllowed = user.id === creatorId || (scope === 'crew' && user === listMembers(challenge)[0]);
-    const isLate = scope === 'crew' ? formatDate(clock.now(), user.timeZone) > startDate : hasFirstDayBegun;
+    const isAllowed =
+      user.id === creatorId || (scope === 'crew' && user === listMembers(challenge)[0]);
+    const isLate =
+      scope === 'crew' ? formatDate(clock.now(), user.timeZone) > startDate : hasFirstDayBegun;
     const expectedCode = isAllowed ? (isLate ? 'challenge_closed' : null) : 'forbidden';
     if (await expectOutcome(challenges.cancelChallenge(user.id, id), expectedCode)) {
       abortChallenge(challenge, 'declined');

@@ -39,7 +39,9 @@ export function createChallenge(
   });
 }
 
-function createRequester(routeName: `${'get' | 'accept' | 'decline' | 'join' | 'cancel'}Challenge`) {
+function createRequester(
+  routeName: `${'get' | 'accept' | 'decline' | 'join' | 'cancel'}Challenge`,
+) {
   return (user: TestUser, challengeId: string): Promise<Challenge> =>
     user.request(challengeRoutes[routeName], { params: { challengeId } });
 }

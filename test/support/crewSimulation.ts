@@ -92,7 +92,9 @@ function createCrewActions({ server: { services }, random, users, crews }: CrewS
     joinCrew: (crew = random.pickItem(crews)) =>
       addMember(crew, random.pickItem(users.filter((user) => !crew.members.includes(user)))),
     rejoinCrew: () =>
-      latestDeparture ? addMember(latestDeparture.crew, latestDeparture.user) : Promise.resolve(null),
+      latestDeparture
+        ? addMember(latestDeparture.crew, latestDeparture.user)
+        : Promise.resolve(null),
     async leaveCrew() {
       const crew = random.pickItem(crews);
       if (crew.members.length === 1) return null;
@@ -117,7 +119,8 @@ function createUserActions({ server: { services, clock }, random, users }: CrewS
   function pickPeriod(delayMs: number): WorkoutPeriod {
     const startedAt = clock.now() - HOUR_MS - delayMs;
     // Nine minutes are too short to count.
-    const endedAt = startedAt + (random.nextInt(16) === 0 ? 9 : random.pickItem([10, 59])) * MINUTE_MS;
+    const endedAt =
+      startedAt + (random.nextInt(16) === 0 ? 9 : random.pickItem([10, 59])) * MINUTE_MS;
     return { startedAt, endedAt, lastActivityAt: endedAt };
   }
 

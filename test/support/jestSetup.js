@@ -17,3 +17,6 @@ const logWarning = console.warn;
 console.warn = (message, ...details) => {
   if (!String(message).startsWith('[Reanimated] Dependencies')) logWarning(message, ...details);
 };
+
+// The preset's mock lacks the DOM methods of a native view.
+require('react-native').ScrollView.prototype.contains = () => false;

@@ -28,7 +28,15 @@ export type ChallengeAction = <State extends ChallengeState>(
   context: ChallengeActionContext,
 ) => State;
 
-const INPUT_FIELDS = ['crewId', 'type', 'scope', 'exerciseId', 'target', 'startDate', 'endDate'] as const;
+const INPUT_FIELDS = [
+  'crewId',
+  'type',
+  'scope',
+  'exerciseId',
+  'target',
+  'startDate',
+  'endDate',
+] as const;
 
 /** Whether `input` from `userId` describes `challenge`. A 1v1 is the same whoever of the two sent it. */
 export function isSameChallenge(
@@ -166,7 +174,10 @@ export const declineInvitation: ChallengeAction = (challenge, context) => {
 
 export const cancelChallenge: ChallengeAction = (challenge, context) => {
   if (!hasCancelPermission(challenge, context.user)) {
-    throw new ApiError('forbidden', "The user must be the challenge's creator or, when scope is crew, the crew's owner");
+    throw new ApiError(
+      'forbidden',
+      "The user must be the challenge's creator or, when scope is crew, the crew's owner",
+    );
   }
   if (challenge.status === 'declined') return challenge;
   assertChallengeCancellable(challenge, context);

@@ -71,7 +71,10 @@ export function closeChallenge<State extends ChallengeState>(
  * Applies every transition that is due at `now`. A timed transition is dated when it became due,
  * so the result does not depend on when or how often this runs.
  */
-export function advanceChallenge<State extends ChallengeState>(challenge: State, now: number): State {
+export function advanceChallenge<State extends ChallengeState>(
+  challenge: State,
+  now: number,
+): State {
   if (challenge.status === 'pending') {
     const expiresAt = getInvitationExpiry(challenge);
     return now < expiresAt ? challenge : closeChallenge(challenge, 'expired', expiresAt);

@@ -75,5 +75,7 @@ export function getWeekDrop(drops: readonly Drop[], week: CrewWeek): WeekDrop {
   const drop = weekDrops.find(({ crewId }) => crewId === week.crew.id);
   if (drop) return drop;
   const isSolo = !week.members.some(({ isRequired }) => isRequired);
-  return { status: findDropLimit(weekDrops, isSolo) ?? (week.viewer.isMet ? 'unsynced' : 'locked') };
+  return {
+    status: findDropLimit(weekDrops, isSolo) ?? (week.viewer.isMet ? 'unsynced' : 'locked'),
+  };
 }

@@ -13,7 +13,7 @@ import { createCrew } from '../stores/crews/crewMutations';
 const DEFAULT_WEEKLY_GOAL = 3;
 
 export function CreateCrewScreen(): ReactElement {
-  // One id for every attempt, so that a retry after a lost response creates no second crew.
+  // One id for every attempt, so that a retry after a lost response corrects the first crew.
   const [crewId] = useState(getServices().generateId);
   const form = useForm({
     resolver: zodResolver(newCrewSchema),

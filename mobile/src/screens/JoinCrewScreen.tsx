@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { crewRoutes } from '@rackmates/core/models/crews';
+import { normalizeCrewCode } from '@rackmates/core/rules/crewCodes';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { CREW_CODE_FIELD } from '../components/crews/crewFields';
@@ -8,6 +9,7 @@ import { FormTextField, Screen, ScreenHeader, SubmitButton, Text } from '../comp
 import { useFormSubmit } from '../hooks/ui/useFormSubmit';
 import type { ScreenProps } from '../navigation/routes/screenParams';
 import { joinCrew } from '../stores/crews/crewMutations';
+import { useCrews } from '../stores/crews/crewsStore';
 
 export function JoinCrewScreen({ params }: ScreenProps<'JoinCrew'>): ReactElement {
   const form = useForm({
@@ -15,7 +17,17 @@ export function JoinCrewScreen({ params }: ScreenProps<'JoinCrew'>): ReactElemen
     defaultValues: { code: params?.code ?? '' },
   });
   const enterCrew = useEnterCrew();
-  const submit = useFormSubmit(form, ({ code }) => joinCrew(code).then(enterCrew), {
+  const crews = useCrews();
+
+  async function submitCode(
+    { code }: { code: string },
+    unconfirmedValues: readonly unknown[],
+  ): Promise<void> {
+    const knownCrew = crews.find((crew) => crew.code === normalizeCrewCode(code));
+    const hasEarlierAttemptJoined = knownCrew && unconfirmedValues.length > 0;
+    enterCrew(hasEarlierAttemptJoined ? knownCrew : await joinCrew(code));
+  }
+  const submit = useFormSubmit(form, submitCode, {
     crew_code_not_found: 'code',
     already_member: 'code',
     crew_full: 'code',

@@ -8,7 +8,7 @@ import {
 } from '@rackmates/core/models/challenges';
 import type { Unit } from '@rackmates/core/models/primitives';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@rackmates/core/rules/calendar';
-import { getInvitationExpiry } from '@rackmates/core/rules/challengeLifecycle';
+import { getChallengeWindow, getInvitationExpiry } from '@rackmates/core/rules/challengeLifecycle';
 import { formatCount, formatOneRepMax, formatShortDate } from './format';
 import { DELETED_USER_NAME } from './userNames';
 
@@ -16,7 +16,7 @@ const MAX_LISTED_NAMES = 3;
 
 const DECLINE_TEXTS: Partial<Record<ChallengeCloseReason, string>> = {
   expired: 'The invitation got no answer in time',
-  cancelled: 'Cancelled before the start',
+  cancelled: 'Called off',
   participant_left: 'One of the two left the crew',
 };
 
@@ -63,19 +63,29 @@ export function getParticipantName(user: Participant, viewerId: string): string 
   return user?.id === viewerId ? 'You' : (user?.displayName ?? DELETED_USER_NAME);
 }
 
-export function describeChallengeStatus(challenge: Challenge, now: number): string {
-  const { status, hasStarted, startsAt, endsAt, closedAt, closeReason } = challenge;
+/** Counts down the viewer's own days, which can begin later and end earlier than another participant's. */
+function describeTimeLeft(challenge: Challenge, timeZone: string, now: number): string {
+  const { startsAt, endsAt } = getChallengeWindow(challenge, [timeZone], 0);
+  if (now < startsAt) return `Starts in ${formatTimeLeft(startsAt - now)}`;
+  if (now < endsAt) return `${formatTimeLeft(Math.min(endsAt, challenge.endsAt) - now)} left`;
+  return `Result in ${formatTimeLeft(challenge.endsAt - now)}`;
+}
+
+export function describeChallengeStatus(
+  challenge: Challenge,
+  timeZone: string,
+  now: number,
+): string {
+  const { status, endsAt, closedAt, closeReason } = challenge;
   switch (status) {
     case 'pending':
       return `Expires in ${formatTimeLeft(getInvitationExpiry(challenge) - now)}`;
     case 'active':
-      return hasStarted
-        ? `${formatTimeLeft(endsAt - now)} left`
-        : `Starts in ${formatTimeLeft(startsAt - now)}`;
+      return describeTimeLeft(challenge, timeZone, now);
     case 'declined':
       return closeReason === 'cancelled' ? 'Cancelled' : 'Declined';
     case 'finished':
-      return `Finished ${formatShortDate(closeReason === 'window_ended' ? challenge.endDate : (closedAt ?? now), now)}`;
+      return `Finished ${formatShortDate(closedAt === endsAt ? challenge.endDate : (closedAt ?? now), now)}`;
   }
 }
 

@@ -1,4 +1,4 @@
-import type { ClosedWeek, StreakPost } from '@rackmates/core/models/weeks';
+import type { ClosedWeek, StreakPost, WeekStatus } from '@rackmates/core/models/weeks';
 import type { CrewWeek } from '@rackmates/core/rules/crewWeek';
 import { getWeekEnd } from '@rackmates/core/rules/weeks';
 import dayjs from 'dayjs';
@@ -6,7 +6,15 @@ import { formatCount, formatShortDate } from './format';
 
 /** "6-week streak" */
 export function formatStreak(streakWeeks: number): string {
-  return streakWeeks > 0 ? `${streakWeeks}-week streak` : 'No streak yet';
+  return `${streakWeeks}-week streak`;
+}
+
+/** "6-week streak", "Streak ended", "No streak yet" */
+export function describeStreak(
+  status: Pick<WeekStatus, 'streakWeeks' | 'endedStreak'> | undefined,
+): string {
+  if (status && status.streakWeeks > 0) return formatStreak(status.streakWeeks);
+  return status?.endedStreak ? 'Streak ended' : 'No streak yet';
 }
 
 /** "4 days left" */
@@ -20,6 +28,16 @@ export function formatWeekRange(weekStart: string, now: number): string {
   const monday = dayjs(weekStart);
   const startText = monday.format(monday.isSame(weekEnd, 'month') ? 'D' : 'D MMM');
   return `${startText} – ${formatShortDate(weekEnd, now)}`;
+}
+
+/** Says what ended the last streak, if none is running, and what this week needs. */
+export function explainStreak(week: CrewWeek, now: number): string {
+  const { streakWeeks, endedStreak, isFirstWeek, members, weeklyGoal } = week;
+  const subject = isFirstWeek && members.length > 2 ? 'two of you log' : 'everyone logs';
+  const condition = `when ${subject} ${formatCount(weeklyGoal, 'workout')} by Sunday night.`;
+  if (!endedStreak) return `${streakWeeks > 0 ? 'Grows' : 'Starts'} ${condition}`;
+  const weekRange = formatWeekRange(endedStreak.missedWeekStart, now);
+  return `The goal was missed for ${weekRange}, after a run of ${formatCount(endedStreak.streakWeeks, 'week')}. A new streak starts ${condition}`;
 }
 
 /** "One more opens your drop" */
@@ -40,12 +58,16 @@ export function describeCrewProgress({
   viewer,
   members,
   isWaitingForMember,
+  isFirstWeek,
+  outcome,
 }: CrewWeek): string | null {
   if (isWaitingForMember) return null;
+  if (outcome === 'met') return viewer.isMet ? 'Streak is safe' : null;
   const unmetMembers = members.filter(({ isRequired, isMet }) => isRequired && !isMet);
   const lastMember = unmetMembers.length === 1 ? unmetMembers[0] : undefined;
   if (!viewer.isMet) return lastMember === viewer ? 'Waiting on you' : null;
-  if (unmetMembers.length === 0) return 'Streak is safe';
+  if (unmetMembers.length === 0) return null;
+  if (isFirstWeek && !lastMember) return 'Waiting on one more';
   return `Waiting on ${lastMember?.user.displayName ?? `${unmetMembers.length} others`}`;
 }
 
@@ -78,9 +100,11 @@ export function describeStreakPost(post: StreakPost, now: number): string {
 /** "Missed · 3 of 4 reached 3 workouts" */
 export function describeClosedWeek({ outcome, progress, weeklyGoal }: ClosedWeek): string {
   const metCount = progress.filter(({ isMet }) => isMet).length;
+  const goalText = formatCount(weeklyGoal, 'workout');
+  const reachedText = `${metCount} of ${progress.length} reached ${goalText}`;
   return {
-    met: `Met · ${formatCount(weeklyGoal, 'workout')} each`,
-    missed: `Missed · ${metCount} of ${progress.length} reached ${formatCount(weeklyGoal, 'workout')}`,
-    waiting: 'Paused · only one member',
+    met: `Met · ${metCount === progress.length ? `${goalText} each` : reachedText}`,
+    missed: `Missed · ${reachedText}`,
+    waiting: progress.length > 0 ? `First week · ${reachedText}` : 'Paused · only one member',
   }[outcome];
 }

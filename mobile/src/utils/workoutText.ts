@@ -39,6 +39,6 @@ export function explainUncountedWorkout(workout: Workout): string | null {
       `${formatCount(MIN_COUNTED_DONE_SETS, 'set')} (this one has ${doneSetCount})`,
   ].filter(Boolean);
   return requirements.length > 0
-    ? `To count towards goals and challenges, a workout needs at least ${requirements.join(' and ')}.`
+    ? `To count towards goals, a workout needs at least ${requirements.join(' and ')}. Its sets still count for records and lift gains.`
     : null;
 }

@@ -71,3 +71,15 @@ export async function failRequests(page: Page, url: string | RegExp): Promise<vo
     route.fulfill({ status: 500, json: { code: 'internal_error', message: 'Injected failure' } }),
   );
 }
+
+/** Lets the next request that matches `url` reach the server, and drops its response. */
+export async function dropNextResponse(page: Page, url: string | RegExp): Promise<void> {
+  await page.route(
+    url,
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+}

@@ -22,7 +22,8 @@ export function formatDate(time: number, timeZone: string): string {
 
 /** Finds midnight by stepping through time, so that it shares no arithmetic with the server. */
 export function findMidnight(date: string, timeZone: string, edge: 'start' | 'end'): number {
-  const isBefore = (localDate: string): boolean => (edge === 'start' ? localDate < date : localDate <= date);
+  const isBefore = (localDate: string): boolean =>
+    edge === 'start' ? localDate < date : localDate <= date;
   let time = Date.parse(date) - DAY_MS;
   while (isBefore(formatDate(time, timeZone))) time += QUARTER_HOUR_MS;
   return time;

@@ -1,9 +1,16 @@
 import type { Challenge, ChallengeInput } from '@rackmates/core/models/challenges';
 import type { Workout } from '@rackmates/core/models/workouts';
 import type { SimulationEvent } from '../../support/crewSimulation';
-import { computeScore, DAY_MS, findMidnight, formatDate, type ScoringTerms } from './challengeScoresReferenceModel';
+import {
+  computeScore,
+  DAY_MS,
+  findMidnight,
+  formatDate,
+  type ScoringTerms,
+} from './challengeScoresReferenceModel';
 
-export interface ModelChallenge extends ScoringTerms, Pick<Challenge, 'id' | 'status' | 'createdAt' | 'endsAt'> {
+export interface ModelChallenge
+  extends ScoringTerms, Pick<Challenge, 'id' | 'status' | 'createdAt' | 'endsAt'> {
   creatorId: string;
   hasFirstDayBegun: boolean;
   hasFinishedEarly: boolean;
@@ -21,7 +28,9 @@ export interface ExpectedResult extends Pick<Challenge, 'status'> {
 const isOpen = ({ status }: ModelChallenge): boolean => status === 'pending' || status === 'active';
 
 function isGoalReached({ target, scoresByUserId }: ModelChallenge): boolean {
-  return target !== null && scoresByUserId.size > 0 && Math.min(...scoresByUserId.values()) >= target;
+  return (
+    target !== null && scoresByUserId.size > 0 && Math.min(...scoresByUserId.values()) >= target
+  );
 }
 
 /** Ends a challenge at once and with no winner. */
@@ -35,7 +44,9 @@ export function getResult(challenge: ModelChallenge): ExpectedResult {
   const bestScore = Math.max(...challenge.scoresByUserId.values());
   const winnerIds = scores
     .filter(() => status === 'finished' && finalAt > -Infinity)
-    .filter(([, score]) => (target === null ? score > 0 && score === bestScore : isGoalReached(challenge)))
+    .filter(([, score]) =>
+      target === null ? score > 0 && score === bestScore : isGoalReached(challenge),
+    )
     .map(([userId]) => userId);
   return { status, scoresByUserId: Object.fromEntries(scores), winnerIds: winnerIds.sort() };
 }
@@ -72,7 +83,10 @@ export class ChallengesReferenceModel {
   }
 
   hasFreeSlot(crewId: string): boolean {
-    return this.challenges.filter((other) => other.crewId === crewId && other.status === 'active').length < 3;
+    return (
+      this.challenges.filter((other) => other.crewId === crewId && other.status === 'active')
+        .length < 3
+    );
   }
 
   addChallenge(id: string, creatorId: string, input: ChallengeInput, now: number): void {
@@ -91,7 +105,11 @@ export class ChallengesReferenceModel {
       scoresByUserId: new Map(),
     };
     this.challenges.push(challenge);
-    this.enterUsers(challenge, opponentId ? [creatorId, opponentId] : this.getMemberIds(crewId), now);
+    this.enterUsers(
+      challenge,
+      opponentId ? [creatorId, opponentId] : this.getMemberIds(crewId),
+      now,
+    );
   }
 
   acceptChallenge(challenge: ModelChallenge, now: number): void {
@@ -114,7 +132,9 @@ export class ChallengesReferenceModel {
         return this.removeMember(event.crewId, event.userId, now);
       case 'timeZoneChanged':
         this.timeZones.set(event.userId, event.timeZone);
-        return this.challenges.filter(isOpen).forEach((challenge) => this.updateEnd(challenge, now));
+        return this.challenges
+          .filter(isOpen)
+          .forEach((challenge) => this.updateEnd(challenge, now));
       case 'workoutSynced':
         this.workoutsById.set(event.workout.id, { ...event.workout, userId: event.userId });
         return this.applyWorkoutChange(event.userId, now);
@@ -145,7 +165,9 @@ export class ChallengesReferenceModel {
 
   /** A challenge ends when its last day has ended for all who take part. */
   private updateEnd(challenge: ModelChallenge, now: number): void {
-    const midnights = this.listTimeZones(challenge).map((timeZone) => findMidnight(challenge.endDate, timeZone, 'end'));
+    const midnights = this.listTimeZones(challenge).map((timeZone) =>
+      findMidnight(challenge.endDate, timeZone, 'end'),
+    );
     if (midnights.length > 0) challenge.endsAt = Math.max(now, ...midnights);
   }
 

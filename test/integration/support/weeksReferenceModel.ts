@@ -65,7 +65,9 @@ export class WeeksReferenceModel {
 
   /** `userId weekStart crewId` */
   listDropKeys(): string[] {
-    return this.drops.map(({ userId, week, crewId }) => `${userId} ${formatWeekStart(week)} ${crewId}`);
+    return this.drops.map(
+      ({ userId, week, crewId }) => `${userId} ${formatWeekStart(week)} ${crewId}`,
+    );
   }
 
   listClosedWeeks(crewId: string) {
@@ -168,16 +170,22 @@ export class WeeksReferenceModel {
       if (closedWeek && now - closedWeek.closedAt > 7 * DAY_MS) return [];
       if (this.countWorkouts(userId, week) < (closedWeek?.goal ?? getGoal(crew, week))) return [];
       if (wasRequired) closedWeek?.isMetByUserId.set(userId, true);
-      const isSolo = closedWeek ? closedWeek.isMetByUserId.size === 0 : listWeekMembers(crew, week).length < 2;
+      const isSolo = closedWeek
+        ? closedWeek.isMetByUserId.size === 0
+        : listWeekMembers(crew, week).length < 2;
       return { userId, week, crewId, isSolo };
     });
-    const realCrewsFirst = earnedDrops.sort((left, right) => Number(left.isSolo) - Number(right.isSolo));
+    const realCrewsFirst = earnedDrops.sort(
+      (left, right) => Number(left.isSolo) - Number(right.isSolo),
+    );
     for (const drop of realCrewsFirst) this.grantDrop(drop);
   }
 
   /** Each crew gives one drop a week, and all one-member crews together give one. */
   private grantDrop(drop: ModelDrop): void {
-    const weekDrops = this.drops.filter(({ userId, week }) => userId === drop.userId && week === drop.week);
+    const weekDrops = this.drops.filter(
+      ({ userId, week }) => userId === drop.userId && week === drop.week,
+    );
     const crewDrop = weekDrops.find(({ crewId }) => crewId === drop.crewId);
     if (crewDrop) crewDrop.isSolo &&= drop.isSolo;
     else if (!drop.isSolo || !weekDrops.some(({ isSolo }) => isSolo)) this.drops.push(drop);

@@ -33,10 +33,15 @@ test.each([
   { gainsKg: [11.74, 11.66], display: '+11.7 kg each', expectedPositions: [1, 1] },
   { gainsKg: [11.66, 11.64], display: '+25.7 lb each', expectedPositions: [1, 1] },
   { gainsKg: [11.7, 11.6], display: '+11.7 and +11.6 kg', expectedPositions: [1, 2] },
-])('gains that display as $display get positions $expectedPositions', ({ gainsKg, expectedPositions }) => {
-  const { entries } = rankChallenge(buildFinishedGain(gainsKg.map((gainKg) => [100, 100 + gainKg])));
-  expect(entries.map(({ position }) => position)).toEqual(expectedPositions);
-});
+])(
+  'gains that display as $display get positions $expectedPositions',
+  ({ gainsKg, expectedPositions }) => {
+    const { entries } = rankChallenge(
+      buildFinishedGain(gainsKg.map((gainKg) => [100, 100 + gainKg])),
+    );
+    expect(entries.map(({ position }) => position)).toEqual(expectedPositions);
+  },
+);
 
 test('a loss or a gain that displays as +0 kg scores 0, and then nobody wins', () => {
   const { entries } = rankChallenge(

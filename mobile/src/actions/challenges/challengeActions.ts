@@ -9,7 +9,7 @@ import { confirmAction } from '../../stores/overlays/dialogStore';
 
 /** Also refetches after a refusal, which usually means that the challenge changed in the meantime. */
 function sendCommand(
-  routeName: 'acceptChallenge' | 'declineChallenge' | 'cancelChallenge',
+  routeName: `${'accept' | 'decline' | 'join' | 'cancel'}Challenge`,
   challengeId: string,
 ): Promise<Challenge> {
   return getServices()
@@ -37,10 +37,20 @@ export async function confirmDeclineChallenge(challengeId: string): Promise<void
   if (isConfirmed) await sendCommand('declineChallenge', challengeId);
 }
 
+export async function confirmJoinChallenge(challengeId: string): Promise<void> {
+  const isConfirmed = await confirmAction({
+    title: 'Take part in this goal?',
+    message: "The crew then only gets there if you do too, and you can't drop out.",
+    confirmLabel: 'Count me in',
+    cancelLabel: 'Not yet',
+  });
+  if (isConfirmed) await sendCommand('joinChallenge', challengeId);
+}
+
 export async function confirmCancelChallenge(challengeId: string): Promise<void> {
   const isConfirmed = await confirmAction({
     title: 'Cancel this challenge?',
-    message: "It won't start, and the crew chat will show it as cancelled.",
+    message: 'Nobody wins it, and the crew chat will show it as called off.',
     confirmLabel: 'Yes, cancel it',
     cancelLabel: 'Keep it',
     isDestructive: true,

@@ -7,7 +7,6 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { defineStyles, layoutStyles, radii, sizes } from '../../theme';
 import { Column, FieldError, FieldLabel, Row, Text } from '../ui';
 
@@ -37,7 +36,6 @@ export function CodeField<Values extends FieldValues, Output>({
   const errorText =
     error &&
     (error.type === 'server' ? error.message : `Enter the ${EMAIL_CODE_LENGTH}-digit code.`);
-  useAnnouncement(errorText);
 
   function changeCode(text: string): void {
     const digits = text.replace(/\D/g, '').slice(0, EMAIL_CODE_LENGTH);
@@ -81,7 +79,7 @@ export function CodeField<Values extends FieldValues, Output>({
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>
-      {error && <FieldError>{errorText}</FieldError>}
+      {errorText && <FieldError>{errorText}</FieldError>}
     </Column>
   );
 }

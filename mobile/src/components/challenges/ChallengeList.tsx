@@ -22,9 +22,9 @@ function ChallengeCard({ challenge }: { challenge: Challenge }): ReactElement {
   return (
     <Card onPress={() => openScreen('ChallengeDetail', { challengeId: challenge.id })}>
       <ChallengeSummary challenge={challenge} titleVariant="heading" />
-      {challenge.hasStarted && challenge.type !== 'crew_goal' && (
-        <Leaderboard challenge={challenge} isSummary />
-      )}
+      {challenge.hasStarted &&
+        challenge.status !== 'declined' &&
+        challenge.type !== 'crew_goal' && <Leaderboard challenge={challenge} isSummary />}
     </Card>
   );
 }

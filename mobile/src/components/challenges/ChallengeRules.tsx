@@ -1,7 +1,7 @@
 import type { Challenge } from '@rackmates/core/models/challenges';
 import { DAY_MS, MINUTE_MS } from '@rackmates/core/rules/calendar';
-import { isChallengeRevisable, REVISION_PERIOD_MS } from '@rackmates/core/rules/challengeLifecycle';
-import { BASELINE_PERIOD_MS } from '@rackmates/core/rules/challengeScores';
+import { getFinalResultTime } from '@rackmates/core/rules/challengeLifecycle';
+import { BASELINE_PERIOD_MS } from '@rackmates/core/rules/liftGain';
 import {
   MIN_COUNTED_DONE_SETS,
   MIN_COUNTED_DURATION_SEC,
@@ -29,26 +29,26 @@ const SCORING_TEXTS: Record<Challenge['type'], { title: string; subtitle: string
   },
   lift_gain: {
     title: 'The biggest rise in estimated max wins',
-    subtitle: `You start from your best of the ${BASELINE_PERIOD_MS / DAY_MS} days before, or else from your first session. Ties share the win.`,
+    subtitle: `Every set you tick once it's on scores, however short the workout. You start from your best of the ${BASELINE_PERIOD_MS / DAY_MS} days before, or else from your first session. Ties share the win.`,
   },
 };
 
 export function ChallengeRules({ challenge }: { challenge: Challenge }): ReactElement {
   const now = useNow(MINUTE_MS);
-  const revisionTimeLeft = formatTimeLeft(challenge.endsAt + REVISION_PERIOD_MS - now);
+  const revisionTimeLeftMs = getFinalResultTime(challenge) - now;
   return (
     <>
-      {challenge.status === 'finished' && isChallengeRevisable(challenge, now) && (
+      {challenge.closeReason === 'window_ended' && revisionTimeLeftMs > 0 && (
         <Notice
           icon="schedule"
-          message={`Final in ${revisionTimeLeft}. Until then, a workout that started in time and syncs late still counts.`}
+          message={`Final in ${formatTimeLeft(revisionTimeLeftMs)}. Until then, a workout that started in time and syncs late still counts.`}
         />
       )}
       <ListSection title="How it works">
         <ListRow
           icon="event"
           title={formatChallengeDates(challenge, now)}
-          subtitle={formatChallengeDuration(challenge)}
+          subtitle={`${formatChallengeDuration(challenge)}, in each lifter's own time zone`}
         />
         <ListRow icon="flag" {...SCORING_TEXTS[challenge.type]} />
       </ListSection>

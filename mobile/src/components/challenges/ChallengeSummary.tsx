@@ -4,7 +4,7 @@ import { countEntriesAtTarget } from '@rackmates/core/rules/challengeScores';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNow } from '../../hooks/time/useNow';
-import { useCurrentUserId } from '../../stores/account/authStore';
+import { useCurrentUser, useCurrentUserId } from '../../stores/account/authStore';
 import { useCrew } from '../../stores/crews/crewsStore';
 import { layoutStyles, usePalette } from '../../theme';
 import {
@@ -62,7 +62,12 @@ export function ChallengeSummary({ challenge, titleVariant }: ChallengeSummaryPr
   const { scope, target, entries, creator, opponent } = challenge;
   const viewerId = useCurrentUserId();
   const crewName = useCrew(challenge.crewId)?.name ?? 'Crew';
-  const statusText = describeChallengeStatus(challenge, useNow(MINUTE_MS));
+  const statusText = describeChallengeStatus(
+    challenge,
+    useCurrentUser().timeZone,
+    useNow(MINUTE_MS),
+  );
+  const hasScores = challenge.hasStarted && challenge.status !== 'declined';
   const rivalNames = [creator, opponent].map((user) => getParticipantName(user, viewerId));
   return (
     <>
@@ -74,7 +79,7 @@ export function ChallengeSummary({ challenge, titleVariant }: ChallengeSummaryPr
           <Text variant={titleVariant} style={layoutStyles.fill}>
             {getChallengeTitle(challenge)}
           </Text>
-          {target !== null && challenge.hasStarted && (
+          {target !== null && hasScores && (
             <Text
               variant="caption"
               color="textSecondary"
@@ -82,9 +87,7 @@ export function ChallengeSummary({ challenge, titleVariant }: ChallengeSummaryPr
           )}
         </Row>
       </Column>
-      {target !== null && challenge.hasStarted && (
-        <CrewGoalProgress challenge={challenge} target={target} />
-      )}
+      {target !== null && hasScores && <CrewGoalProgress challenge={challenge} target={target} />}
       <OutcomePill challenge={challenge} />
     </>
   );

@@ -6,6 +6,7 @@ import {
   acceptChallenge,
   confirmDeclineChallenge,
 } from '../../actions/challenges/challengeActions';
+import { useLocalDate } from '../../hooks/time/useLocalDate';
 import { useNow } from '../../hooks/time/useNow';
 import { openScreen } from '../../navigation/routes/navigation';
 import { layoutStyles } from '../../theme';
@@ -56,10 +57,9 @@ interface InvitationCardProps {
 }
 
 export function InvitationCard({ challenge, opensOnAccept }: InvitationCardProps): ReactElement {
-  const { id, creator, startsAt, startDate } = challenge;
+  const { id, creator, startDate } = challenge;
   const now = useNow(MINUTE_MS);
-  const startText =
-    startsAt > challenge.createdAt ? ` from ${formatShortDate(startDate, now)}` : '';
+  const startText = startDate > useLocalDate() ? ` from ${formatShortDate(startDate, now)}` : '';
   const timeLeft = formatTimeLeft(getInvitationExpiry(challenge) - now);
   const openChallenge = (): void => openScreen('ChallengeDetail', { challengeId: id });
   return (

@@ -17,6 +17,12 @@ import { getNow, getServices } from '../../services/appServices';
 import { getCurrentUser } from '../../stores/account/authStore';
 import { useWeeksStore } from '../../stores/weeks/weeksStore';
 
+const MESSAGES_BY_ERROR_CODE = {
+  conflict: 'The same 1v1 is already waiting for an answer.',
+  challenge_closed:
+    'Your first try went through and can no longer be changed. Find it in Challenges.',
+};
+
 export interface ChallengeFieldsProps {
   values: ChallengeInput;
   errors: FieldErrors<ChallengeInput>;
@@ -84,7 +90,7 @@ export function useChallengeForm(
   crewId: string,
   opponentId: string | null,
 ): { fields: ChallengeFieldsProps; submit: FormSubmit } {
-  // One id per form, so that submitting again after a lost response creates no second challenge.
+  // One id per form, so that submitting again after a lost response corrects the first challenge.
   const [challengeId] = useState(getServices().generateId);
   const navigation = useNavigation();
   const form = useForm({
@@ -95,7 +101,7 @@ export function useChallengeForm(
   const values = useWatch({ control, compute: (currentValues) => currentValues });
   const { errors } = useFormState({ control });
 
-  const submit = useFormSubmit(form, async (input) => {
+  async function sendChallenge(input: ChallengeInput): Promise<void> {
     // Midnight may have passed while the form was open.
     const today = getCreatorDate();
     await createChallenge(challengeId, {
@@ -107,7 +113,8 @@ export function useChallengeForm(
     // Replacing the modal would show the challenge without the tab bar.
     goBack();
     openScreen('ChallengeDetail', { challengeId });
-  });
+  }
+  const submit = useFormSubmit(form, sendChallenge, {}, MESSAGES_BY_ERROR_CODE);
 
   return {
     submit,

@@ -42,8 +42,7 @@ export function Composer({ threadId, recipientName, onSend }: ComposerProps): Re
     <Column gap="xs">
       {excessLength > 0 && (
         <FieldError>
-          A message holds up to {formatInteger(MAX_MESSAGE_LENGTH)} characters. Remove{' '}
-          {formatCount(excessLength, 'character')}.
+          {`A message holds up to ${formatInteger(MAX_MESSAGE_LENGTH)} characters. Remove ${formatCount(excessLength, 'character')}.`}
         </FieldError>
       )}
       {draft === refusedDraft && (

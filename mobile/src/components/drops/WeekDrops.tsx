@@ -33,6 +33,12 @@ function describeWeekDrop(
         title: 'More on Monday',
         detail: `You've earned this week's ${MAX_DROPS_PER_WEEK} drops`,
       };
+    case 'soloLimitReached':
+      return {
+        icon: 'group-add',
+        title: 'Invite a friend for this drop',
+        detail: 'Crews with only you in them share one drop a week',
+      };
     default:
       return {
         icon: 'check',

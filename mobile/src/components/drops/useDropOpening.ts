@@ -1,6 +1,7 @@
 import type { Drop, Inventory } from '@rackmates/core/models/drops';
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { isOutcomeUnknown } from '../../services/requestErrors';
 import { openDrop, useDropsStore } from '../../stores/drops/dropsStore';
 
 interface DropOpening {
@@ -26,14 +27,15 @@ export function useDropOpening(onReveal: (drop: Drop) => void): DropOpening {
   }
 
   async function startOpening(dropId: string): Promise<void> {
-    setInventorySnapshot(currentInventory);
+    setInventorySnapshot(inventorySnapshot ?? currentInventory);
     try {
       const isReducedMotion = await AccessibilityInfo.isReduceMotionEnabled();
       const drop = await openDrop(dropId);
       setOpenedDrop(drop);
       if (isReducedMotion) revealDrop(drop);
     } catch (error) {
-      setInventorySnapshot(null);
+      // The drop stays on screen if the server may have opened it, so that a retry reveals its reward.
+      if (!isOutcomeUnknown(error)) setInventorySnapshot(null);
       throw error;
     }
   }

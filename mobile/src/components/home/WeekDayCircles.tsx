@@ -1,5 +1,6 @@
 import type { Workout } from '@rackmates/core/models/workouts';
 import { addDays, getLocalDate, getWeekStartOfDate } from '@rackmates/core/rules/calendar';
+import { isCountedWorkout } from '@rackmates/core/rules/workoutStats';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { openWorkout } from '../../actions/workout/openWorkout';
@@ -21,24 +22,30 @@ const WEEKDAY_NAMES = [
 interface DayCircleProps {
   weekdayName: string;
   isToday: boolean;
-  /** The day's latest finished workout. */
+  /** The day's latest counted workout, or else its latest finished one. */
   workout: Workout | undefined;
 }
 
 function DayCircle({ weekdayName, isToday, workout }: DayCircleProps): ReactElement {
   const styles = useStyles();
-  const label = `${weekdayName}${isToday ? ', today' : ''}: ${workout ? 'trained' : 'no workout'}`;
+  const isCounted = workout !== undefined && isCountedWorkout(workout);
+  const workoutText = isCounted ? 'trained' : "trained, but it doesn't count towards the goal";
+  const label = `${weekdayName}${isToday ? ', today' : ''}: ${workout ? workoutText : 'no workout'}`;
   const circle = (
     <View
       style={[
         layoutStyles.centered,
         styles.circle,
-        isToday && styles.today,
         workout && styles.trained,
+        isToday && styles.today,
+        isCounted && styles.counted,
       ]}
     >
       {workout ? (
-        <Icon name="check" color="onAccent" />
+        <Icon
+          name={isCounted ? 'check' : 'remove'}
+          color={isCounted ? 'onAccent' : 'textSecondary'}
+        />
       ) : (
         <Text variant="captionBold" color={isToday ? 'text' : 'textSecondary'}>
           {weekdayName.charAt(0)}
@@ -74,12 +81,13 @@ export function WeekDayCircles(): ReactElement {
     <Row justify="space-between" style={styles.week}>
       {WEEKDAY_NAMES.map((weekdayName, weekdayIndex) => {
         const date = addDays(weekStart, weekdayIndex);
+        const workouts = finishedWorkouts.filter((_, index) => workoutDates[index] === date);
         return (
           <DayCircle
             key={weekdayName}
             weekdayName={weekdayName}
             isToday={date === today}
-            workout={finishedWorkouts[workoutDates.indexOf(date)]}
+            workout={workouts.find(isCountedWorkout) ?? workouts[0]}
           />
         );
       })}
@@ -99,5 +107,6 @@ const useStyles = defineStyles((colors) => ({
     borderColor: colors.raised,
   },
   today: { borderColor: colors.accent },
-  trained: { borderColor: colors.accent, backgroundColor: colors.accent },
+  trained: { backgroundColor: colors.raised },
+  counted: { borderColor: colors.accent, backgroundColor: colors.accent },
 }));

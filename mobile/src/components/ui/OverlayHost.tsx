@@ -4,6 +4,7 @@ import { useDialogStore } from '../../stores/overlays/dialogStore';
 import { useSheetStore } from '../../stores/overlays/sheetStore';
 import { layoutStyles } from '../../theme';
 import { DialogHost } from './DialogHost';
+import { DoubleTapBlocker } from './DoubleTapBlocker';
 import { ErrorBoundary } from './ErrorBoundary';
 import { ToastHost } from './ToastHost';
 
@@ -27,6 +28,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
       <SheetHost />
       <DialogHost />
       <ToastHost />
+      <DoubleTapBlocker />
     </>
   );
 }

@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useFocusedInputScroll } from '../../hooks/ui/useFocusedInputScroll';
+import { useFormScroll } from '../../hooks/ui/useFormScroll';
 import { defineStyles, layoutStyles, spacing } from '../../theme';
 import { KeyboardSafeView } from './KeyboardSafeView';
 
@@ -24,7 +24,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const scrollViewRef = useFocusedInputScroll();
+  const scrollViewRef = useFormScroll();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   return (
     <View

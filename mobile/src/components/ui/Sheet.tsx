@@ -4,7 +4,8 @@ import { use, useEffect, useId, useLayoutEffect, type ReactElement, type ReactNo
 import { Keyboard, Pressable, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBack } from '../../hooks/ui/useAndroidBack';
-import { useFocusedInputScroll } from '../../hooks/ui/useFocusedInputScroll';
+import { useFormScroll } from '../../hooks/ui/useFormScroll';
+import { usePressGuard } from '../../hooks/ui/usePressGuard';
 import { removeSheet, setSheet } from '../../stores/overlays/sheetStore';
 import { defineStyles, layoutStyles, radii, sizes, spacing } from '../../theme';
 import { Deferred } from './Deferred';
@@ -46,7 +47,8 @@ function SheetFrame({
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const scrollViewRef = useFocusedInputScroll();
+  const scrollViewRef = useFormScroll();
+  const backdropGuard = usePressGuard(onClose);
   useAndroidBack(onClose);
   return (
     <View
@@ -61,7 +63,7 @@ function SheetFrame({
         <Pressable
           role="button"
           aria-label="Dismiss"
-          onPress={onClose}
+          onPress={backdropGuard.handlePress}
           style={[StyleSheet.absoluteFill, styles.backdrop]}
         />
       )}

@@ -31,7 +31,6 @@ export function StepButton({ label, direction, onStep, style }: StepButtonProps)
     <Touchable
       aria-label={`${direction > 0 ? 'Increase' : 'Decrease'} ${label}`}
       isRepeatable
-      ignoresTapThrough
       delayLongPress={REPEAT_DELAY_MS}
       onPress={() => onStep(direction)}
       onLongPress={() => {

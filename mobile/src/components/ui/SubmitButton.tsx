@@ -13,7 +13,7 @@ export function SubmitButton({ submit, ...props }: SubmitButtonProps): ReactElem
   return (
     <>
       {errorMessage !== undefined && <Notice tone="error" message={errorMessage} />}
-      <Button {...props} isRepeatable isLoading={isSubmitting} onPress={submitForm} />
+      <Button {...props} isLoading={isSubmitting} onPress={submitForm} />
     </>
   );
 }

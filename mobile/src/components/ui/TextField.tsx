@@ -1,17 +1,8 @@
 import { countCodePoints } from '@rackmates/core/models/primitives';
 import { useState, type ComponentRef, type ReactElement, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
-import {
-  defineStyles,
-  layoutStyles,
-  radii,
-  sizes,
-  spacing,
-  textVariants,
-  usePalette,
-} from '../../theme';
-import { FieldLabel } from './FieldText';
+import { defineStyles, radii, sizes, spacing, textVariants, usePalette } from '../../theme';
+import { FieldError, FieldLabel } from './FieldText';
 import { Column, Row } from './Flex';
 import { MAX_FONT_SCALE, Text } from './Text';
 
@@ -40,7 +31,6 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = countCodePoints(props.value ?? '');
   const message = error ?? hint;
-  useAnnouncement(error);
   return (
     <Column gap="xs">
       {!isLabelHidden && <FieldLabel>{label}</FieldLabel>}
@@ -69,14 +59,15 @@ export function TextField({
       />
       {(message !== undefined || characterLimit !== undefined) && (
         <Row gap="sm" align="flex-start">
-          <Text
-            role={error ? 'alert' : undefined}
-            variant="caption"
-            color={error ? 'error' : 'textSecondary'}
-            style={layoutStyles.fill}
-          >
-            {message}
-          </Text>
+          <Column fill>
+            {error ? (
+              <FieldError>{error}</FieldError>
+            ) : (
+              <Text variant="caption" color="textSecondary">
+                {hint}
+              </Text>
+            )}
+          </Column>
           {characterLimit !== undefined && (
             <Text
               variant="caption"

@@ -24,12 +24,11 @@ export interface TouchableProps
 export function Touchable({
   onPress,
   isRepeatable,
-  ignoresTapThrough,
   style,
   children,
   ...props
 }: TouchableProps): ReactElement {
-  const { handlePress, isPending } = usePressGuard(onPress, { isRepeatable, ignoresTapThrough });
+  const { handlePress, isPending } = usePressGuard(onPress, { isRepeatable });
   return (
     <Pressable
       role="button"

@@ -18,7 +18,7 @@ interface ClosedWeekRowProps {
 }
 
 export function ClosedWeekRow({ week, onPress }: ClosedWeekRowProps): ReactElement {
-  const hasResults = week.outcome !== 'waiting';
+  const hasResults = week.progress.length > 0;
   return (
     <Card onPress={hasResults ? onPress : undefined} style={styles.card}>
       <ListRow

@@ -20,7 +20,7 @@ export function ClosedWeekSheet({ week, onClose }: ClosedWeekSheetProps): ReactE
   const viewerId = useCurrentUserId();
   const now = getNow();
   const deadline = week.closedAt + LATE_SYNC_WINDOW_MS;
-  const isRestorable = week.outcome === 'missed' && now < deadline;
+  const isRestorable = week.outcome !== 'met' && now < deadline;
   const hasViewerMissed = week.progress.some(({ userId, isMet }) => userId === viewerId && !isMet);
 
   function addPastWorkout(): void {
@@ -31,6 +31,11 @@ export function ClosedWeekSheet({ week, onClose }: ClosedWeekSheetProps): ReactE
   return (
     <Sheet title={formatWeekRange(week.weekStart, now)} onClose={onClose}>
       <Text color="textSecondary">{describeClosedWeek(week)}</Text>
+      {week.outcome === 'waiting' && (
+        <Text color="textSecondary">
+          A first week is met when two of you reach the goal. It can&apos;t be missed.
+        </Text>
+      )}
       {week.progress.map(({ userId, workoutCount }, index) => (
         <MemberProgressRow
           key={userId ?? index}

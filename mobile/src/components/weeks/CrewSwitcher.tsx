@@ -6,14 +6,14 @@ import { useCrews } from '../../stores/crews/crewsStore';
 import { selectCrew, useWeeksStore } from '../../stores/weeks/weeksStore';
 import { layoutStyles, sizes, spacing } from '../../theme';
 import { formatCount } from '../../utils/format';
-import { formatStreak } from '../../utils/weekText';
+import { describeStreak } from '../../utils/weekText';
 import { ActionSheet, Icon, Text, Touchable } from '../ui';
 
 function CrewSheet({ crewId, onClose }: { crewId: string; onClose: () => void }): ReactElement {
   const statuses = useWeeksStore((state) => state.statuses);
   const actions = useCrews().map(({ id, name, members }) => ({
     title: name,
-    subtitle: `${formatCount(members.length, 'member')} · ${formatStreak(statuses[id]?.streakWeeks ?? 0)}`,
+    subtitle: `${formatCount(members.length, 'member')} · ${describeStreak(statuses[id])}`,
     isSelected: id === crewId,
     onPress: () => selectCrew(id),
   }));

@@ -3,11 +3,11 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { getNow } from '../../services/appServices';
 import { defineStyles, radii, spacing } from '../../theme';
-import { formatCount } from '../../utils/format';
 import {
   describeGoalChanges,
+  describeStreak,
+  explainStreak,
   formatDaysLeft,
-  formatStreak,
   formatWeekRange,
 } from '../../utils/weekText';
 import { Card, Column, Icon, Notice, Row, Text } from '../ui';
@@ -29,11 +29,10 @@ function StreakCard({ week }: { week: CrewWeek }): ReactElement {
         </View>
         <Column fill>
           <Text role="heading" variant="title">
-            {formatStreak(week.streakWeeks)}
+            {describeStreak(week)}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {hasStreak ? 'Grows' : 'Starts'} when everyone logs{' '}
-            {formatCount(week.weeklyGoal, 'workout')} by Sunday night.
+            {explainStreak(week, getNow())}
           </Text>
         </Column>
       </Row>

@@ -4,7 +4,7 @@ import { openScreen } from '../../navigation/routes/navigation';
 import { useSelectedCrewId, useWeeksStore } from '../../stores/weeks/weeksStore';
 import { sizes } from '../../theme';
 import { formatCount } from '../../utils/format';
-import { formatStreak } from '../../utils/weekText';
+import { describeStreak } from '../../utils/weekText';
 import { Pill, Touchable } from '../ui';
 
 /** Above this scale the full label would truncate the title beside it. */
@@ -14,10 +14,11 @@ const MAX_FULL_LABEL_FONT_SCALE = 1.2;
 export function StreakPill({ crewId }: { crewId?: string }): ReactElement | null {
   const selectedCrewId = useSelectedCrewId();
   const shownCrewId = crewId ?? selectedCrewId;
-  const streakWeeks = useWeeksStore(({ statuses }) => statuses[shownCrewId ?? '']?.streakWeeks);
+  const status = useWeeksStore(({ statuses }) => statuses[shownCrewId ?? '']);
   const { fontScale } = useWindowDimensions();
   const isCompact = crewId !== undefined || fontScale > MAX_FULL_LABEL_FONT_SCALE;
-  if (!shownCrewId || streakWeeks === undefined) return null;
+  if (!shownCrewId || !status) return null;
+  const { streakWeeks } = status;
   return (
     <Touchable
       aria-label={isCompact ? `Streak: ${formatCount(streakWeeks, 'week')}` : undefined}
@@ -28,7 +29,7 @@ export function StreakPill({ crewId }: { crewId?: string }): ReactElement | null
       <Pill
         icon="local-fire-department"
         tone={streakWeeks > 0 ? 'accent' : undefined}
-        label={isCompact ? String(streakWeeks) : formatStreak(streakWeeks)}
+        label={isCompact ? String(streakWeeks) : describeStreak(status)}
       />
     </Touchable>
   );

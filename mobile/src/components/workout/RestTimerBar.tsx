@@ -43,7 +43,7 @@ interface RestButtonProps extends Omit<TouchableProps, 'children'> {
 function RestButton({ label, color, ...props }: RestButtonProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable ignoresTapThrough {...props} style={[layoutStyles.centered, styles.button]}>
+    <Touchable {...props} style={[layoutStyles.centered, styles.button]}>
       <Text variant="bodyBold" color={color} maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}>
         {label}
       </Text>

@@ -21,7 +21,6 @@ export function SetCheckbox({ editor, setId, label, isDone }: SetCheckboxProps):
       role="checkbox"
       aria-label={label}
       aria-checked={isDone}
-      ignoresTapThrough
       onPress={() => changeSetDone(editor, setId, !isDone)}
       style={[
         layoutStyles.centered,

@@ -1,10 +1,15 @@
-import { useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 import { logUnexpectedError } from '../../services/requestErrors';
+import {
+  blockTapArea,
+  DOUBLE_TAP_INTERVAL_MS,
+  setLatestTap,
+  type TapArea,
+} from '../../stores/overlays/tapStore';
 import { showErrorToast } from '../../stores/overlays/toastStore';
 
-const DOUBLE_TAP_INTERVAL_MS = 300;
-const DOUBLE_TAP_RADIUS = 16;
+const DOUBLE_TAP_RADIUS = 32;
 
 /** A returned promise keeps the control busy, and its rejection is shown as a toast. */
 export type PressHandler = () => unknown;
@@ -12,11 +17,6 @@ export type PressHandler = () => unknown;
 export interface PressGuardOptions {
   /** Every tap acts, as on a keypad or stepper. */
   isRepeatable?: boolean;
-  /**
-   * For a control that changes data without asking. It ignores the rest of a double tap on another
-   * control, such as the button of a sheet that covered it.
-   */
-  ignoresTapThrough?: boolean;
 }
 
 interface PressGuard {
@@ -26,47 +26,47 @@ interface PressGuard {
 
 interface Press {
   time: number;
-  x: number;
-  y: number;
+  area: TapArea | null;
 }
 
-/** The latest accepted press on any control. */
-let latestPress: Press | undefined;
-
-function recordPress(press: Press): void {
-  latestPress = press;
-}
-
-function isWithinDoubleTapInterval(press: Press, earlierPress: Press | undefined): boolean {
-  // Touches and screen reader actions can be stamped by different clocks.
-  return Math.abs(press.time - (earlierPress?.time ?? Infinity)) < DOUBLE_TAP_INTERVAL_MS;
-}
-
-function isTapThrough(press: Press, ownLatestPress: Press | undefined): boolean {
-  const { x, y } = press;
+/** Stays inside the control, so that a quick tap on its neighbour acts. */
+function getTapArea({
+  nativeEvent,
+  currentTarget,
+}: Partial<GestureResponderEvent>): TapArea | null {
   // A press by keyboard or screen reader has no position.
-  if (!latestPress || latestPress === ownLatestPress || !x) return false;
-  const distance = Math.hypot(x - latestPress.x, y - latestPress.y);
-  return isWithinDoubleTapInterval(press, latestPress) && distance < DOUBLE_TAP_RADIUS;
+  if (!nativeEvent?.pageX || !currentTarget || typeof currentTarget === 'number') return null;
+  const { pageX, pageY } = nativeEvent;
+  const bounds = currentTarget.getBoundingClientRect();
+  return {
+    left: Math.max(bounds.left, pageX - DOUBLE_TAP_RADIUS),
+    top: Math.max(bounds.top, pageY - DOUBLE_TAP_RADIUS),
+    right: Math.min(bounds.right, pageX + DOUBLE_TAP_RADIUS),
+    bottom: Math.min(bounds.bottom, pageY + DOUBLE_TAP_RADIUS),
+  };
 }
 
-/** Ignores the second tap of a double tap, unless `isRepeatable`, and any tap while `onPress` is pending. */
+/**
+ * Ignores any tap while `onPress` is pending. The second tap of a double tap reaches nothing that the
+ * first revealed, and reaches the control itself only if `isRepeatable`.
+ */
 export function usePressGuard(
   onPress: PressHandler | undefined,
-  { isRepeatable, ignoresTapThrough }: PressGuardOptions = {},
+  { isRepeatable }: PressGuardOptions = {},
 ): PressGuard {
-  const ownLatestPress = useRef<Press>(undefined);
+  const latestPress = useRef<Press>({ time: Infinity, area: null });
   const [isPending, setIsPending] = useState(false);
+  // A repeatable control can be removed by its own tap.
+  useLayoutEffect(() => () => blockTapArea(latestPress.current.area), []);
 
-  function handlePress(event?: Partial<GestureResponderEvent>): void {
-    const { pageX: x = 0, pageY: y = 0 } = event?.nativeEvent ?? {};
+  function handlePress(event: Partial<GestureResponderEvent> = {}): void {
     // The time of the touch itself, since the first tap's work can delay the handling of the second.
-    const press = { time: event?.timeStamp || performance.now(), x, y };
-    const isDoubleTap = isWithinDoubleTapInterval(press, ownLatestPress.current);
+    const time = event.timeStamp || performance.now();
+    // Touches and screen reader actions can be stamped by different clocks.
+    const isDoubleTap = Math.abs(time - latestPress.current.time) < DOUBLE_TAP_INTERVAL_MS;
     if (isPending || (isDoubleTap && !isRepeatable)) return;
-    if (ignoresTapThrough && isTapThrough(press, ownLatestPress.current)) return;
-    ownLatestPress.current = press;
-    recordPress(press);
+    latestPress.current = { time, area: getTapArea(event) };
+    setLatestTap(latestPress.current.area, !isRepeatable);
     const result = onPress?.();
     if (!(result instanceof Promise)) return;
     setIsPending(true);

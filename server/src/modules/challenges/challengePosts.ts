@@ -1,7 +1,4 @@
-import type {
-  ChallengePostContent,
-  Participant,
-} from '@rackmates/core/models/challenges';
+import type { ChallengePostContent, Participant } from '@rackmates/core/models/challenges';
 import { rankChallenge } from '@rackmates/core/rules/challengeScores';
 import type { PostDraft } from '../messages/service';
 import type { StoredChallenge } from './repository';

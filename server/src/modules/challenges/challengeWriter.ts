@@ -79,7 +79,11 @@ export function createChallengeWriter({
     );
   }
 
-  const saveChallenge: ChallengeWriter['saveChallenge'] = async (transaction, previous, current) => {
+  const saveChallenge: ChallengeWriter['saveChallenge'] = async (
+    transaction,
+    previous,
+    current,
+  ) => {
     if (isDeepStrictEqual(previous, current)) return current;
     if (!isDeepStrictEqual({ ...previous, entries: current.entries }, current)) {
       await repository.updateLifecycle(transaction.database, current);
@@ -95,7 +99,11 @@ export function createChallengeWriter({
     async saveParticipants(transaction, previous, now, current = previous) {
       const stored = await repository.getChallenge(transaction.database, current.id);
       const timeZones = await listTimeZones(transaction.database, listParticipantIds(stored));
-      const rescheduled = rescheduleChallenge({ ...current, entries: stored.entries }, timeZones, now);
+      const rescheduled = rescheduleChallenge(
+        { ...current, entries: stored.entries },
+        timeZones,
+        now,
+      );
       return saveChallenge(transaction, previous, advanceChallenge(rescheduled, now));
     },
 
@@ -107,7 +115,11 @@ export function createChallengeWriter({
     async advanceCrews(transaction, crewIds, now) {
       if (crewIds.length === 0) return [];
       const challenges: StoredChallenge[] = [];
-      for (const stored of await repository.listCurrentChallenges(transaction.database, crewIds, now)) {
+      for (const stored of await repository.listCurrentChallenges(
+        transaction.database,
+        crewIds,
+        now,
+      )) {
         challenges.push(await saveChallenge(transaction, stored, advanceChallenge(stored, now)));
       }
       return challenges;

@@ -100,7 +100,11 @@ export function createChangeHandlers(
     const challenges = await listEnteredChallenges(transaction, [crewId], userId, now);
     for (const challenge of challenges.filter(({ closedAt }) => closedAt === null)) {
       if (challenge.scope === '1v1') {
-        await saveChallenge(transaction, challenge, closeChallenge(challenge, 'participant_left', now));
+        await saveChallenge(
+          transaction,
+          challenge,
+          closeChallenge(challenge, 'participant_left', now),
+        );
       } else {
         await deleteFormerMemberEntries(transaction.database, challenge);
         await saveParticipants(transaction, challenge, now);

@@ -12,7 +12,11 @@ import {
   type ChallengeActionContext,
 } from '@rackmates/core/rules/challengeActions';
 import { advanceChallenge, getChallengeWindow } from '@rackmates/core/rules/challengeLifecycle';
-import { isParticipant, listParticipantIds, rankChallenge } from '@rackmates/core/rules/challengeScores';
+import {
+  isParticipant,
+  listParticipantIds,
+  rankChallenge,
+} from '@rackmates/core/rules/challengeScores';
 import type { Database } from '../../infrastructure/database/database';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
@@ -81,7 +85,11 @@ export function createChallengeCommands(
     const role = await memberships.findRole(transaction.database, crewId, user.id);
     if (!role) throw createNotFoundError('crewId', crewId);
     const now = clock.now();
-    return { user: { ...user, isCrewOwner: role === 'owner' }, now, crewChallenges: await advanceCrews(transaction, [crewId], now) };
+    return {
+      user: { ...user, isCrewOwner: role === 'owner' },
+      now,
+      crewChallenges: await advanceCrews(transaction, [crewId], now),
+    };
   }
 
   async function listInitialParticipantIds(

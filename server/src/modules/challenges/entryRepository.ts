@@ -44,7 +44,10 @@ export async function deleteFormerMemberEntries(
     .execute();
 }
 
-export async function listTimeZones(database: Database, userIds: readonly string[]): Promise<string[]> {
+export async function listTimeZones(
+  database: Database,
+  userIds: readonly string[],
+): Promise<string[]> {
   const rows = await database
     .selectFrom('users')
     .select('timeZone')

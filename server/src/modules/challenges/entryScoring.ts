@@ -11,7 +11,10 @@ import { countWorkouts, listLiftPerformances, type LiftPerformance } from './sco
 function listTickedLifts(performance: LiftPerformance): TickedLift[] {
   const { workoutId, exerciseId, timeZone, importId, bestE1rmKg, blocks } = performance;
   const source = { workoutId, timeZone, isImported: importId !== null };
-  const period = { startedAt: performance.startedAt.getTime(), endedAt: performance.endedAt.getTime() };
+  const period = {
+    startedAt: performance.startedAt.getTime(),
+    endedAt: performance.endedAt.getTime(),
+  };
   if (!blocks) return [{ ...source, tickedAt: period.startedAt, e1rmKg: bestE1rmKg }];
   return (groupDoneSetsByExercise({ blocks }).get(exerciseId) ?? []).flatMap((set) => {
     const e1rmKg = getRecordValues(set, 'weighted').e1rm;

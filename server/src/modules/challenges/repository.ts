@@ -86,7 +86,10 @@ export function listChallenges(
   return loadChallenges(selectChallenges(database).where('id', '=', matchAnyValue(challengeIds)));
 }
 
-export async function getChallenge(database: Database, challengeId: string): Promise<StoredChallenge> {
+export async function getChallenge(
+  database: Database,
+  challengeId: string,
+): Promise<StoredChallenge> {
   const [challenge] = await listChallenges(database, [challengeId]);
   if (!challenge) throw createNotFoundError('challengeId', challengeId);
   return challenge;
@@ -123,7 +126,11 @@ export function listCurrentChallenges(
     selectCrewChallenges(database, crewIds).where((builder) =>
       builder.or([
         builder('closedAt', 'is', null),
-        builder('closeReason', '=', 'window_ended').and('closedAt', '>', new Date(now - REVISION_PERIOD_MS)),
+        builder('closeReason', '=', 'window_ended').and(
+          'closedAt',
+          '>',
+          new Date(now - REVISION_PERIOD_MS),
+        ),
         // The bound on closedAt lets the index skip the crew's older results.
         builder('closeReason', '=', 'goal_reached')
           .and('closedAt', '>', new Date(now - MAX_WINDOW_MS))
@@ -196,7 +203,10 @@ export async function listDueCrewIds(
 }
 
 type NewChallenge = ChallengeInput &
-  Pick<StoredChallenge, 'id' | 'status' | 'createdAt' | 'startsAt' | 'endsAt' | 'replacementCount'> & {
+  Pick<
+    StoredChallenge,
+    'id' | 'status' | 'createdAt' | 'startsAt' | 'endsAt' | 'replacementCount'
+  > & {
     creatorId: string;
   };
 

@@ -113,7 +113,10 @@ export async function deleteMembership(
     .executeTakeFirst();
   if (!membership) return undefined;
   const { role, firstRequiredWeekStart } = membership;
-  await database.insertInto('formerMemberships').values({ crewId, userId, leftAt, firstRequiredWeekStart }).execute();
+  await database
+    .insertInto('formerMemberships')
+    .values({ crewId, userId, leftAt, firstRequiredWeekStart })
+    .execute();
   return role;
 }
 

@@ -85,7 +85,9 @@ export function createCrewsService(dependencies: CrewsDependencies): CrewsServic
   }
 
   function runAsOwner(ownerId: string, crewId: string, changeCrew: CrewChange): Promise<Crew> {
-    return runTransaction((transaction) => changeCrewAsOwner(transaction, ownerId, crewId, changeCrew));
+    return runTransaction((transaction) =>
+      changeCrewAsOwner(transaction, ownerId, crewId, changeCrew),
+    );
   }
 
   return {

@@ -1,6 +1,11 @@
 import type { DropSource } from '@rackmates/core/rules/drops';
 import { advanceStreak, getWeekOutcome, LATE_SYNC_WINDOW_MS } from '@rackmates/core/rules/streaks';
-import { addWeeks, advanceGoalSchedule, hasJoinedByWeekEnd, selectRequiredMembers } from '@rackmates/core/rules/weeks';
+import {
+  addWeeks,
+  advanceGoalSchedule,
+  hasJoinedByWeekEnd,
+  selectRequiredMembers,
+} from '@rackmates/core/rules/weeks';
 import type { Database } from '../../infrastructure/database/database';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
@@ -149,8 +154,18 @@ export async function grantWeekDrops(
   goals: readonly CrewGoal[],
   memberWeek: MemberWeek,
 ): Promise<MemberWeekState> {
-  const { count, states } = await readMemberWeek(transaction.database, goals, memberWeek, clock.now());
-  await drops.grantDrops(transaction, count.userId, count.weekStart, listDropSources(states, count));
+  const { count, states } = await readMemberWeek(
+    transaction.database,
+    goals,
+    memberWeek,
+    clock.now(),
+  );
+  await drops.grantDrops(
+    transaction,
+    count.userId,
+    count.weekStart,
+    listDropSources(states, count),
+  );
   return { count, states };
 }
 
@@ -168,7 +183,10 @@ export async function evaluateMemberWeek(
   const goalsByCrewId = new Map(goals.map((goal) => [goal.crewId, goal]));
   for (const { goal, closedWeek } of states) {
     if (closedWeek && (await reviseClosedWeek(transaction.database, closedWeek, count))) {
-      goalsByCrewId.set(goal.crewId, await restoreStreak(dependencies, transaction, goal, closedWeek));
+      goalsByCrewId.set(
+        goal.crewId,
+        await restoreStreak(dependencies, transaction, goal, closedWeek),
+      );
     }
   }
   return [...goalsByCrewId.values()];

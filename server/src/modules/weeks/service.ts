@@ -1,6 +1,11 @@
 import type { Page } from '@rackmates/core/models/pages';
 import type { User } from '@rackmates/core/models/users';
-import type { ClosedWeek, WeekMember, WeeksBootstrap, WeekStatus } from '@rackmates/core/models/weeks';
+import type {
+  ClosedWeek,
+  WeekMember,
+  WeeksBootstrap,
+  WeekStatus,
+} from '@rackmates/core/models/weeks';
 import { getWeekStart } from '@rackmates/core/rules/calendar';
 import { getWeekOutcome } from '@rackmates/core/rules/streaks';
 import {
@@ -15,7 +20,13 @@ import type { LockedUser, MembershipChange, WorkoutChange } from '../changes';
 import { buildPage } from '../pages';
 import type { UsersService } from '../users/service';
 import { listWeeksBefore } from './closedWeekRepository';
-import { getCrewGoal, getOwnerTimeZone, listCrewGoals, upsertCrewGoals, type CrewGoal } from './goalRepository';
+import {
+  getCrewGoal,
+  getOwnerTimeZone,
+  listCrewGoals,
+  upsertCrewGoals,
+  type CrewGoal,
+} from './goalRepository';
 import { evaluateMemberWeek, grantWeekDrops, type MemberWeekDependencies } from './memberWeek';
 import { closeDueWeeks, type WeekCloseDependencies } from './weekClose';
 import { convertToWeekStatus, listTimeZones, publishCrewGoals } from './weekStatus';
@@ -71,7 +82,10 @@ export function createWeeksService(dependencies: WeeksDependencies): WeeksServic
     const member = goal.members.find((candidate) => candidate.userId === userId);
     if (!member) return publishCrewGoals(transaction, [goal]);
     const weekStart = getWeekStart(clock.now(), member.timeZone);
-    const goals = await evaluateMemberWeek(dependencies, transaction, [goal], { userId, weekStart });
+    const goals = await evaluateMemberWeek(dependencies, transaction, [goal], {
+      userId,
+      weekStart,
+    });
     const [firstMember, ...laterMembers] = goal.members.filter((other) => other !== member);
     if (firstMember && laterMembers.length === 0) {
       await grantFirstMemberDrops(transaction, firstMember, weekStart);
@@ -79,7 +93,11 @@ export function createWeeksService(dependencies: WeeksDependencies): WeeksServic
     await publishCrewGoals(transaction, goals);
   }
 
-  function scheduleGoal(transaction: Transaction, goal: CrewGoal, weeklyGoal: number): Promise<void> {
+  function scheduleGoal(
+    transaction: Transaction,
+    goal: CrewGoal,
+    weeklyGoal: number,
+  ): Promise<void> {
     const effectiveWeekStart = getEffectiveWeekStart(clock.now(), listTimeZones(goal));
     const schedule = scheduleGoalChange(goal, { effectiveWeekStart, weeklyGoal });
     return publishCrewGoals(transaction, [{ ...goal, ...schedule }]);

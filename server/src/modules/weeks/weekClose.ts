@@ -53,10 +53,7 @@ function getEndedStreak(
   return streakWeeks > 0 ? { streakWeeks, missedWeekStart: week.weekStart } : endedStreak;
 }
 
-function openNextWeek(
-  goal: CrewGoal,
-  week: StoredWeek,
-): CrewGoal {
+function openNextWeek(goal: CrewGoal, week: StoredWeek): CrewGoal {
   const { weekStart, weeklyGoal, streakWeeks } = week;
   const openWeekStart = addWeeks(weekStart, 1);
   return {

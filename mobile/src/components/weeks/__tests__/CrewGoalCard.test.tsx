@@ -42,6 +42,21 @@ test('the last member below the goal is told that the crew waits on them', async
   expect(screen.getByText('Waiting on you')).toBeOnTheScreen();
 });
 
+test('in a first week, the streak is safe once any two members are at the goal', async () => {
+  const status = await renderCard({ weeklyGoal: 1 });
+  const progress = [{ weekStart: status.openWeekStart, workoutCount: 1 }];
+  const [member, ...others] = status.members.map((entry) => ({
+    ...entry,
+    firstRequiredWeekStart: '2027-01-11',
+  }));
+  await act(() => applyWeekStatus({ ...status, members: [member!, ...others], revision: 2 }));
+  expect(await screen.findByText('Waiting on one more')).toBeOnTheScreen();
+  await act(() =>
+    applyWeekStatus({ ...status, members: [{ ...member!, progress }, ...others], revision: 3 }),
+  );
+  expect(await screen.findByText('Streak is safe')).toBeOnTheScreen();
+});
+
 test('offline, the ring rolls over to the pending goal on Monday', async () => {
   await renderCard({ goalChanges: [{ effectiveWeekStart: '2027-01-11', weeklyGoal: 5 }] });
   expect(getRing()).toHaveTextContent('1/3');

@@ -21,7 +21,10 @@ test('a challenge runs from the first midnight of any participant to the last, a
   const { alex, crew } = await createScenario(server);
   const creator = await server.createUser({ timeZone: 'Europe/Berlin' });
   await joinCrew(creator, crew);
-  const challenge = await createChallenge(creator, crew.id, { startDate: '2027-03-28', endDate: '2027-03-28' });
+  const challenge = await createChallenge(creator, crew.id, {
+    startDate: '2027-03-28',
+    endDate: '2027-03-28',
+  });
   expect(challenge).toMatchObject({
     hasStarted: false,
     startsAt: Date.parse('2027-03-28T00:00+01:00'),
@@ -83,9 +86,13 @@ test('a repeated create with corrected input replaces the challenge and its post
 test('a correction is refused, and changes nothing, when it is invalid or the 1v1 has started', async () => {
   const { alex, jo, crew } = await createScenario(server);
   const { id } = await createChallenge(alex, crew.id, { opponentId: jo.id });
-  await expect(createChallenge(alex, crew.id, { startDate: '2027-01-01' }, id)).rejects.toThrow('startDate');
+  await expect(createChallenge(alex, crew.id, { startDate: '2027-01-01' }, id)).rejects.toThrow(
+    'startDate',
+  );
   const accepted = await acceptChallenge(jo, id);
-  await expect(createChallenge(alex, crew.id, {}, id)).rejects.toMatchObject({ code: 'challenge_closed' });
+  await expect(createChallenge(alex, crew.id, {}, id)).rejects.toMatchObject({
+    code: 'challenge_closed',
+  });
   expect(await getChallenge(alex, id)).toEqual(accepted);
 });
 
@@ -93,8 +100,12 @@ test('a second identical pending 1v1 is refused from either of the two', async (
   const { alex, jo, crew } = await createScenario(server);
   const { id } = await createChallenge(alex, crew.id, { opponentId: jo.id });
   const conflict = { code: 'conflict' };
-  await expect(createChallenge(alex, crew.id, { opponentId: jo.id })).rejects.toMatchObject(conflict);
-  await expect(createChallenge(jo, crew.id, { opponentId: alex.id })).rejects.toMatchObject(conflict);
+  await expect(createChallenge(alex, crew.id, { opponentId: jo.id })).rejects.toMatchObject(
+    conflict,
+  );
+  await expect(createChallenge(jo, crew.id, { opponentId: alex.id })).rejects.toMatchObject(
+    conflict,
+  );
   await declineChallenge(jo, id);
   expect((await createChallenge(alex, crew.id, { opponentId: jo.id })).status).toBe('pending');
 });
@@ -142,7 +153,9 @@ test('the creator or the owner cancels a crew challenge until its first day ends
     await expect(cancelChallenge(sam, id)).rejects.toMatchObject({ code: 'forbidden' });
     expect((await cancelChallenge(user, id)).status).toBe('declined');
   }
-  expect(await listPosts()).toMatchObject(Array(2).fill({ phase: 'created', closeReason: 'cancelled' }));
+  expect(await listPosts()).toMatchObject(
+    Array(2).fill({ phase: 'created', closeReason: 'cancelled' }),
+  );
 
   const { id } = await createChallenge(jo, crew.id);
   server.clock.setTime('2027-01-07T00:00Z');

@@ -30,7 +30,11 @@ test('a member who joins during a crew challenge takes part with their workouts 
 
 test('a member who joins during a crew goal takes part only if they choose to', async () => {
   const { alex, crew, logWorkout, listStandings } = await createScenario(server);
-  const { id } = await createChallenge(alex, crew.id, { type: 'crew_goal', target: 2, startDate: '2027-01-07' });
+  const { id } = await createChallenge(alex, crew.id, {
+    type: 'crew_goal',
+    target: 2,
+    startDate: '2027-01-07',
+  });
   await joinCrew(await server.createUser({ displayName: 'Early' }), crew);
   server.clock.advanceTime(DAY_MS);
   const newMember = await server.createUser({ displayName: 'Late' });

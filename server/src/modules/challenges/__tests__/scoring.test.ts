@@ -5,7 +5,11 @@ import { afterAll, expect, test } from 'vitest';
 import { TEST_START_TIME } from '../../../../../test/factories/time';
 import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
 import { updateProfile } from '../../../../../test/support/accounts';
-import { acceptChallenge, createChallenge, getChallenge } from '../../../../../test/support/challenges';
+import {
+  acceptChallenge,
+  createChallenge,
+  getChallenge,
+} from '../../../../../test/support/challenges';
 import { recordServerEvents } from '../../../../../test/support/serverEvents';
 import { startTestServer } from '../../../../../test/support/testServer';
 import { deleteWorkout, editSet, saveWorkout } from '../../../../../test/support/workouts';
@@ -44,7 +48,10 @@ test('a crew-mate nine hours west scores on the dates shown, and the end waits f
   const { alex, jo, crew, logWorkout, listStandings } = await createScenario(server);
   const timeZone = 'America/Anchorage';
   await updateProfile(jo, { timeZone });
-  const { id } = await createChallenge(alex, crew.id, { startDate: '2027-01-08', endDate: '2027-01-09' });
+  const { id } = await createChallenge(alex, crew.id, {
+    startDate: '2027-01-08',
+    endDate: '2027-01-09',
+  });
   server.clock.setTime('2027-01-07T18:00-09:00');
   await logWorkout(jo, { timeZone });
   expect(await listStandings(id)).toContain('Jo 0');

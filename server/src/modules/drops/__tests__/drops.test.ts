@@ -81,17 +81,22 @@ test('one-member crews, kept or deleted, give one drop together, and a real crew
   }
   expect(await listDrops(user)).toMatchObject([{ crewId: null }]);
   const crew = await joinNewCrew(user);
-  expect(new Set((await listDrops(user)).map(({ crewId }) => crewId))).toEqual(new Set([null, crew.id]));
+  expect(new Set((await listDrops(user)).map(({ crewId }) => crewId))).toEqual(
+    new Set([null, crew.id]),
+  );
 });
 
-test.each([0, 1])('a friend who joins one-member crew %d of two gives its founder a second drop', async (crewIndex) => {
-  const { user } = await createUserWithDrops(0);
-  const createSoloCrew = (): Promise<Crew> => createCrew(user, [], { weeklyGoal: 1 });
-  const crews = [await createSoloCrew(), await createSoloCrew()];
-  expect(await listDrops(user)).toHaveLength(1);
-  await joinCrew(await server.createUser(), crews[crewIndex]!);
-  expect(await listDrops(user)).toHaveLength(2);
-});
+test.each([0, 1])(
+  'a friend who joins one-member crew %d of two gives its founder a second drop',
+  async (crewIndex) => {
+    const { user } = await createUserWithDrops(0);
+    const createSoloCrew = (): Promise<Crew> => createCrew(user, [], { weeklyGoal: 1 });
+    const crews = [await createSoloCrew(), await createSoloCrew()];
+    expect(await listDrops(user)).toHaveLength(1);
+    await joinCrew(await server.createUser(), crews[crewIndex]!);
+    expect(await listDrops(user)).toHaveLength(2);
+  },
+);
 
 test('concurrent opens of one drop return the same item and grant it once', async () => {
   const { user, dropIds } = await createUserWithDrops(1);

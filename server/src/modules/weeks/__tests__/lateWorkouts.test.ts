@@ -121,5 +121,7 @@ test('the status names the streak that a missed week ended, until the streak is 
   expect((await getWeekStatus(member, crew.id)).endedStreak).toEqual(endedStreak);
 
   await saveCountedWorkout(member, WEEK_2);
-  await expect.poll(() => statuses.map((status) => status.endedStreak)).toEqual([endedStreak, null]);
+  await expect
+    .poll(() => statuses.map((status) => status.endedStreak))
+    .toEqual([endedStreak, null]);
 });

@@ -20,7 +20,8 @@ test('a first week is met by two founders although a friend joins on Sunday', as
 });
 
 test('a first week with one member at the goal is neither met nor missed, until a second syncs', async () => {
-  const { crew, owner, member, getStreak, listOutcomes, listStreakPosts } = await createCrewOfTwo(server);
+  const { crew, owner, member, getStreak, listOutcomes, listStreakPosts } =
+    await createCrewOfTwo(server);
   const friend = await server.createUser();
   await joinCrew(friend, crew);
   await saveCountedWorkout(owner, WEEK_1);

@@ -1,0 +1,50 @@
+import {
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DOUBLE_TAP_INTERVAL_MS, setLatestTap, useTapStore } from '../../stores/overlays/tapStore';
+
+/**
+ * Covers the position of the latest tap, so that the second tap of a double tap reaches nothing
+ * that the first revealed: no control, text field or backdrop. A tap anywhere else acts at once.
+ */
+export function DoubleTapBlocker(): ReactElement {
+  const { area, isBlocked } = useTapStore();
+  const hostRef = useRef<ComponentRef<typeof View>>(null);
+  const [origin, setOrigin] = useState({ left: 0, top: 0 });
+
+  useLayoutEffect(() => {
+    if (area && isBlocked && hostRef.current) setOrigin(hostRef.current.getBoundingClientRect());
+  }, [area, isBlocked]);
+  // The interval starts once the tap's result has rendered, so that a slow render does not use it up.
+  useEffect(() => {
+    if (!area) return;
+    const timeout = setTimeout(() => setLatestTap(null), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timeout);
+  }, [area]);
+
+  return (
+    <View ref={hostRef} aria-hidden style={[StyleSheet.absoluteFill, styles.host]}>
+      {area && isBlocked && (
+        <View
+          testID="double-tap-blocker"
+          collapsable={false}
+          style={{
+            position: 'absolute',
+            left: area.left - origin.left,
+            top: area.top - origin.top,
+            width: area.right - area.left,
+            height: area.bottom - area.top,
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ host: { pointerEvents: 'box-none' } });

@@ -1,0 +1,28 @@
+import { create } from 'zustand';
+
+export const DOUBLE_TAP_INTERVAL_MS = 300;
+
+/** In the coordinates of the window. */
+export interface TapArea {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
+interface TapState {
+  /** Where the second tap of a double tap would land, for as long as one can follow. */
+  area: TapArea | null;
+  isBlocked: boolean;
+}
+
+export const useTapStore = create<TapState>(() => ({ area: null, isBlocked: false }));
+
+export function setLatestTap(area: TapArea | null, isBlocked = false): void {
+  useTapStore.setState({ area, isBlocked });
+}
+
+/** Has no effect once another tap has followed, or `DOUBLE_TAP_INTERVAL_MS` has passed. */
+export function blockTapArea(area: TapArea | null): void {
+  if (area && area === useTapStore.getState().area) setLatestTap(area, true);
+}
