@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGES = [
   '@gorhom',
   '@shopify/flash-list',
   '@kingstinct',
+  'kysely/',
 ];
 
 const createProject = (platform) => ({

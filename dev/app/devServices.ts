@@ -6,6 +6,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { SERVER_URL } from './devServerClient';
 import { browserNetworkMonitor } from './standIns/browserNetworkMonitor';
+import { browserSqliteDriver } from './standIns/browserSqliteDriver';
 import { browserTokenStore } from './standIns/browserTokenStore';
 import { downloadShareGateway } from './standIns/downloadShareGateway';
 import { fakeLocalNotifications } from './standIns/fakeLocalNotifications';
@@ -25,6 +26,7 @@ export const devServices: AppServices = {
   clock,
   generateId: randomUUID,
   keyValueStorage: AsyncStorage,
+  sqliteDriver: browserSqliteDriver,
   tokenStore: browserTokenStore,
   networkMonitor: browserNetworkMonitor,
   fileStore: indexedDbFileStore,

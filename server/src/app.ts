@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { createAdmission } from './infrastructure/admission';
+import { addEpochCheck } from './infrastructure/databaseEpoch';
 import { requireAppVersion } from './infrastructure/http/appVersion';
 import { addDefaultHeaders } from './infrastructure/http/defaultHeaders';
 import { registerHealthRoutes } from './infrastructure/http/healthRoutes';
@@ -21,7 +22,7 @@ export interface App {
 export async function buildApp(infrastructure: Infrastructure): Promise<App> {
   const { clock, config, logger, pool, realtime } = infrastructure;
   const services = createServices(infrastructure);
-  const { authenticateToken } = services.auth;
+  const authenticateToken = addEpochCheck(services.auth.authenticateToken, infrastructure);
   const consumeRequestQuota = createMinuteQuota(config.maxRequestsPerMinute, 'requests');
   const admission = createAdmission(config.admissionTimeoutMs);
 

@@ -67,6 +67,14 @@ const COMMANDS: OperatorCommand[] = [
     run: async ({ accounts }, operand) =>
       `Reinstated user ${(await accounts.setSuspended(parseUserKey(operand), false)).id}`,
   },
+  {
+    syntax: ['delete-account', 'ID'],
+    description: 'Delete an account that a restore brought back',
+    run: async ({ accounts }, userId) =>
+      (await accounts.deleteAccountByKey({ id: parseId(userId) }))
+        ? `Deleted user ${userId}`
+        : `User ${userId} has no account`,
+  },
 ];
 
 const USAGE = [

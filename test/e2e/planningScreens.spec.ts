@@ -66,6 +66,6 @@ test('plan import, history import and export are finished screens', async ({ ser
 
   await page.goto('/export');
   await setOffline(page, true);
-  await expect(page.getByText('Exports need a connection.')).toBeVisible();
+  await expect(page.getByText('all your data needs a connection.')).toBeVisible();
   await expectFinishedScreen(page, 'export-offline');
 });

@@ -75,9 +75,6 @@ test('the profile screens are finished with a long history and long names, also 
   await failRequests(page, PROFILE_URLS);
   await page.goto('/compare');
   await expectScreenWithText(page, 'compare-error', "Couldn't load this");
-  await page.goto('/profile');
-  await selectSection(page, 'History');
-  await expectScreenWithText(page, 'history-error', "Couldn't load everything");
   await page.goto(`/users/${mate.id}`);
   await expectScreenWithText(page, 'member-error', "Couldn't load this");
   await page.unrouteAll();
@@ -89,9 +86,12 @@ test('the profile screens are finished with a long history and long names, also 
   await expectScreenWithText(page, 'compare-offline', "You're offline");
   await page.goto(`/users/${mate.id}`);
   await expectScreenWithText(page, 'member-offline', "You're offline");
-  await page.goto('/exercises/bench-press');
-  await expectScreenWithText(page, 'exercise-offline', 'some workouts may be missing');
-  await page.goto('/profile');
-  await selectSection(page, 'History');
-  await expectScreenWithText(page, 'history-offline', 'some workouts may be missing');
+
+  const newPhone = await openApp(user, '/profile');
+  await failRequests(newPhone, /workout-changes/);
+  await selectSection(newPhone, 'History');
+  await expectScreenWithText(newPhone, 'history-error', "Couldn't load everything");
+  await setOffline(newPhone, true);
+  await newPhone.goto('/exercises/bench-press');
+  await expectScreenWithText(newPhone, 'exercise-offline', 'some workouts may be missing');
 });

@@ -21,7 +21,7 @@ import { readDeviceStorage } from './deviceFixture';
 
 /** Every key that the app stores, without its ids. */
 const KEY_KINDS = [
-  ...['signedInUserId', 'signedOutSession', 'user', 'bootstrap', 'blockedUsers'],
+  ...['signedInUserId', 'signedOutSession', 'user', 'bootstrap', 'databaseEpoch', 'blockedUsers'],
   ...['crews', 'thread', 'messageDrafts', 'weeks', 'inventory', 'goalReminder'],
   ...['lastTime', 'restTimer', 'workoutDrafts', 'records', 'comparison', 'recentCards'],
   ...['importJob', 'planDraft', 'planScan', 'planText'],

@@ -65,4 +65,7 @@ export type EventPayloads<Schemas extends Record<string, z.ZodType>> = {
   [Name in keyof Schemas]: z.infer<Schemas[Name]>;
 };
 
+/** Carries the bootstrap's `databaseEpoch`. A request with another one gets `database_restored`. */
+export const DATABASE_EPOCH_HEADER = 'x-database-epoch';
+
 export const emptyResponseSchema = z.object({});

@@ -9,6 +9,8 @@ import { accountBootstrapSchema } from './users';
 import { weeksBootstrapSchema } from './weeks';
 
 const bootstrapSchema = z.object({
+  /** Changes when the database is restored from a backup. Revisions compare within one epoch only. */
+  databaseEpoch: z.string(),
   account: accountBootstrapSchema,
   training: trainingBootstrapSchema,
   records: recordsBootstrapSchema,

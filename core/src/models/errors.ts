@@ -10,6 +10,7 @@ export const ERROR_STATUS_BY_CODE = {
   not_found: 404,
   conflict: 409,
   limit_exceeded: 409,
+  database_restored: 412,
   payload_too_large: 413,
   upgrade_required: 426,
   rate_limited: 429,

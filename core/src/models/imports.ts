@@ -52,6 +52,13 @@ const importBatchSchema = importHeaderSchema.extend({
 });
 export type ImportBatch = z.infer<typeof importBatchSchema>;
 
+const restoredBatchSchema = importHeaderSchema.extend({
+  workouts: z
+    .array(workoutSchema.refine(({ status }) => status === 'finished', 'must be finished'))
+    .max(MAX_WORKOUTS_PER_BATCH),
+});
+export type RestoredBatch = z.infer<typeof restoredBatchSchema>;
+
 const historyImportSchema = importHeaderSchema.extend({
   id: idSchema,
   /** The workouts that the import has added, duplicates excluded. */
@@ -76,6 +83,15 @@ export const importRoutes = {
     workload: 'bulk',
     params: importParamsSchema,
     body: importBatchSchema,
+    response: historyImportSchema,
+  }),
+  restoreWorkouts: defineRoute({
+    method: 'POST',
+    path: '/v1/imports/:importId/restored-workouts',
+    summary: 'Add the workouts that a database restore removed from an import, under their old ids',
+    workload: 'bulk',
+    params: importParamsSchema,
+    body: restoredBatchSchema,
     response: historyImportSchema,
   }),
   undoImport: defineRoute({

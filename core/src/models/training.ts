@@ -13,6 +13,10 @@ import { setTypeSchema, setValuesSchema, workoutSchema } from './workouts';
 /** A history snapshot holds at least this many of the latest finished workouts. */
 export const MIN_RECENT_WORKOUTS = 20;
 
+// These bound the last-time numbers that a device holds in memory.
+export const MAX_PERFORMANCES = 2500;
+export const PERFORMANCES_PER_KEY = 2;
+
 /** What remains of a deleted split or workout, so that a late retry does not recreate it. */
 export const tombstoneSchema = z.object({
   id: idSchema,

@@ -149,7 +149,9 @@ export function mergeFields<Entity extends Versioned>(
 ): { entity: Entity; log: FieldChange[] } {
   const { editTimes, updatedAt } = copy;
   const revision = copy.revision || stored.revision;
-  if (!editTimes && revision >= stored.revision && updatedAt <= stored.updatedAt) {
+  // A copy that is ahead of the stored version has edits that a restored database lacks.
+  const isAhead = revision > stored.revision && log.length > 0;
+  if (!editTimes && !isAhead && revision >= stored.revision && updatedAt <= stored.updatedAt) {
     return { entity: stored, log };
   }
   const indexByPath = (changes: FieldChange[]): Map<string, FieldChange> =>

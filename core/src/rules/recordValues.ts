@@ -1,7 +1,7 @@
 import type { TrackingType } from '../models/exercises';
 import type { SetValues } from '../models/workouts';
 
-const MAX_EPLEY_REPS = 12;
+export const MAX_EPLEY_REPS = 12;
 
 export const RECORD_TYPES = ['e1rm', 'weight', 'reps'] as const;
 export type RecordType = (typeof RECORD_TYPES)[number];

@@ -1,11 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { Paths } from 'expo-file-system';
 import type { AppServices } from '../services/appServices';
 import { APP_VERSION } from '../services/appVersion';
 import { createServerClock } from '../services/serverClock';
 import { createServerConnection } from '../services/serverConnection';
 import { documentFileStore } from './documentFileStore';
 import { expoLocalNotifications } from './expoLocalNotifications';
+import { createExpoSqliteDriver } from './expoSqliteDriver';
 import { mlKitTextRecognizer } from './mlKitTextRecognizer';
 import { netInfoNetworkMonitor } from './netInfoNetworkMonitor';
 import { platformAdapters } from './platformAdapters';
@@ -27,6 +29,8 @@ export function createProductionServices(serverUrl: string | undefined): AppServ
     clock,
     generateId: randomUUID,
     keyValueStorage: AsyncStorage,
+    // The cache directory is the one that iOS leaves out of backups.
+    sqliteDriver: createExpoSqliteDriver(() => Paths.cache.uri),
     tokenStore: secureTokenStore,
     networkMonitor: netInfoNetworkMonitor,
     fileStore: documentFileStore,

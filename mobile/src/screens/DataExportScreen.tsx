@@ -8,7 +8,10 @@ export function DataExportScreen(): ReactElement {
   return (
     <Screen header={<ScreenHeader title="Export" />}>
       {isOffline && (
-        <Notice icon="cloud-off" message="You're offline. Exports need a connection." />
+        <Notice
+          icon="cloud-off"
+          message="You're offline. Exporting all your data needs a connection."
+        />
       )}
       <Card>
         <Text role="heading" variant="heading">

@@ -10,9 +10,11 @@ import {
   ScreenHeader,
 } from '../components/ui';
 import { PastWorkoutEditor } from '../components/workout/past/PastWorkoutEditor';
+import { useHistoryQuery } from '../hooks/history/useHistoryQuery';
 import { useApiQuery } from '../hooks/sync/useApiQuery';
 import { replaceScreen } from '../navigation/routes/navigation';
 import type { ScreenProps } from '../navigation/routes/screenParams';
+import { getWorkoutDetail } from '../services/history/reads/workoutReads';
 import { useWorkout } from '../stores/workout/workoutsStore';
 
 function WorkoutInProgressState(): ReactElement {
@@ -25,12 +27,14 @@ function WorkoutInProgressState(): ReactElement {
 
 /** Takes the device's copy, else a fresh one from the server, and keeps it for the whole edit. */
 function StoredWorkoutLoader({ workoutId }: { workoutId: string }): ReactElement {
-  const localWorkout = useWorkout(workoutId);
+  const { data: detail, isFetching: isReading } = useHistoryQuery(getWorkoutDetail, workoutId);
+  const storedWorkout = detail?.status === 'finished' && !isReading ? detail.workout : undefined;
+  const localWorkout = useWorkout(workoutId) ?? storedWorkout;
   const [workout, setWorkout] = useState(localWorkout);
   const query = useApiQuery(
     trainingRoutes.getWorkout,
     { params: { workoutId } },
-    { isEnabled: !workout },
+    { isEnabled: !workout && !localWorkout && !isReading },
   );
   const loadedWorkout =
     localWorkout ?? (query.isSuccess && !query.isFetching ? query.data : undefined);

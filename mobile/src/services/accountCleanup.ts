@@ -1,8 +1,10 @@
 import { eraseAccountStorage, type AccountStorage } from './accountStorage';
 import type { FileStore } from './device/fileStore';
 import type { KeyValueStorage } from './device/keyValueStorage';
+import type { HistoryReplica } from './history/historyReplica';
 import type { Outbox } from './outbox/outbox';
-import { listUnsyncedKeys } from './outbox/recordStorage';
+import { getRecordKey, listUnsyncedKeys } from './outbox/recordStorage';
+import { HISTORY_RECOVERY, requeueSyncedRecords } from './outbox/recovery';
 
 /** The stores outside the outbox that hold work which exists nowhere else. */
 export const UNFINISHED_WORK_KEYS = {
@@ -26,6 +28,7 @@ export interface LocalAccount {
   userId: string;
   storage: AccountStorage;
   outbox: Outbox;
+  replica: Pick<HistoryReplica, 'eraseReplica'>;
   keyValueStorage: KeyValueStorage;
   fileStore: Pick<FileStore, 'listFileNames' | 'deleteFile' | 'clearTemporaryFiles'>;
 }
@@ -47,21 +50,33 @@ export async function closeStorage({ storage }: LocalAccount): Promise<void> {
   storage.stopWrites();
 }
 
+function listSyncedKeys(storage: AccountStorage): string[] {
+  const keptKeys = new Set([
+    ...listUnsyncedKeys(storage),
+    ...Object.values({ ...UNFINISHED_WORK_KEYS, ...DEVICE_SETTING_KEYS }),
+  ]);
+  return storage.listKeys('').filter((key) => !keptKeys.has(key));
+}
+
+/** For a server that was restored from a backup: queues every entity again and removes every cache. */
+export function resetSyncedData(storage: AccountStorage): void {
+  requeueSyncedRecords(storage);
+  for (const key of listSyncedKeys(storage)) void storage.removeValue(key);
+}
+
 /** Removes what the server can restore. Drafts, unsynced entities, their files and settings stay. */
 export async function removeSyncedData(
   account: LocalAccount,
   draftFileNames: readonly string[] = [],
 ): Promise<void> {
   const { storage, outbox } = account;
-  const keptKeys = new Set([
-    ...listUnsyncedKeys(storage),
-    ...Object.values({ ...UNFINISHED_WORK_KEYS, ...DEVICE_SETTING_KEYS }),
-  ]);
-  const keys = storage.listKeys('').filter((key) => !keptKeys.has(key));
-  await Promise.all(keys.map(storage.removeValue));
+  await Promise.all(listSyncedKeys(storage).map(storage.removeValue));
   // The freed space gives an unsynced entity whose write failed a last chance.
   await closeStorage(account);
   await deleteFilesExcept(account, [...outbox.listFileNames(), ...draftFileNames]);
+  // Until a recovery has ended, the replica can hold the only copy of a workout.
+  const isRecovering = listUnsyncedKeys(storage).includes(getRecordKey(HISTORY_RECOVERY));
+  if (!isRecovering) await account.replica.eraseReplica();
 }
 
 /** Also works after `removeSyncedData`. */
@@ -69,4 +84,5 @@ export async function removeAllData(account: LocalAccount): Promise<void> {
   account.storage.stopWrites();
   await eraseAccountStorage(account.keyValueStorage, account.userId);
   await deleteFilesExcept(account, []);
+  await account.replica.eraseReplica();
 }

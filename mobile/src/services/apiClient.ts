@@ -1,11 +1,12 @@
 import {
   APP_VERSION_HEADER,
+  DATABASE_EPOCH_HEADER,
   SERVER_TIME_HEADER,
   type RouteDefinition,
   type RouteInput,
   type RouteResponse,
 } from '@rackmates/core/models/api';
-import { ApiError, isSessionErrorCode } from '@rackmates/core/models/errors';
+import { ApiError, ERROR_STATUS_BY_CODE, isSessionErrorCode } from '@rackmates/core/models/errors';
 import { serializeForServer } from '@rackmates/core/models/unknownValues';
 import type { ClientContext } from './clientContext';
 import type { Credentials } from './credentials';
@@ -67,6 +68,7 @@ export function createApiClient(
     { method, path }: RouteDefinition,
     { body, formData, timeoutMs = DEFAULT_TIMEOUT_MS, ...urlParts }: RequestParts & RequestOptions,
   ): Promise<{ response: Response; json: unknown }> {
+    const epoch = credentials.getDatabaseEpoch();
     const controller = new AbortController();
     const timeout = setTimeout(() => controller.abort(), timeoutMs);
     const finishSample = clock?.startSample();
@@ -76,11 +78,14 @@ export function createApiClient(
         headers: {
           ...getAuthHeaders(),
           ...(appVersion && { [APP_VERSION_HEADER]: appVersion }),
+          ...(epoch && { [DATABASE_EPOCH_HEADER]: epoch }),
           ...(body !== undefined && { 'content-type': 'application/json' }),
         },
         body: body === undefined ? formData : serializeForServer(body),
         signal: controller.signal,
       });
+      if (response.status === ERROR_STATUS_BY_CODE.database_restored)
+        credentials.reportRejectedEpoch(epoch);
       const serverTime = Number(response.headers.get(SERVER_TIME_HEADER));
       if (serverTime > 0) finishSample?.(serverTime);
       // A proxy's error page is no JSON, but its status and headers still count.

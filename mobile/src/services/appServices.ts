@@ -5,6 +5,7 @@ import type { LocalNotificationGateway } from './device/localNotificationGateway
 import type { NetworkMonitor } from './device/networkMonitor';
 import type { PushGateway } from './device/pushGateway';
 import type { ShareGateway } from './device/shareGateway';
+import type { SqliteDriver } from './device/sqliteDriver';
 import type { TextRecognizer } from './device/textRecognizer';
 import type { TokenStore } from './device/tokenStore';
 import type { WatchGateway } from './device/watchGateway';
@@ -17,6 +18,7 @@ export interface AppServices extends ServerConnection {
   /** Returns a random lower-case UUID. */
   generateId: () => string;
   keyValueStorage: KeyValueStorage;
+  sqliteDriver: SqliteDriver;
   tokenStore: TokenStore;
   networkMonitor: NetworkMonitor;
   fileStore: FileStore;

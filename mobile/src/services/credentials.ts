@@ -8,12 +8,28 @@ export interface Credentials {
   /** Ignored unless `token` is still the current one, since a response can outlive its session. */
   reportRejectedToken: (token: string | null, errorCode: SessionErrorCode) => void;
   onTokenRejected: Subscribe<SessionErrorCode>;
+  /** Empty while it is unknown. */
+  getDatabaseEpoch: () => string;
+  setDatabaseEpoch: (epoch: string) => void;
+  /** For `database_restored`. Ignored unless `epoch` is still the current one. */
+  reportRejectedEpoch: (epoch: string) => void;
+  onEpochRejected: Subscribe<void>;
 }
 
 export function createCredentials(initialToken: string | null = null): Credentials {
   let currentToken = initialToken;
   const rejections = createEmitter<SessionErrorCode>();
+  let databaseEpoch = '';
+  const epochRejections = createEmitter();
   return {
+    getDatabaseEpoch: () => databaseEpoch,
+    setDatabaseEpoch(epoch) {
+      databaseEpoch = epoch;
+    },
+    reportRejectedEpoch(epoch) {
+      if (epoch && epoch === databaseEpoch) epochRejections.emit();
+    },
+    onEpochRejected: epochRejections.subscribe,
     getToken: () => currentToken,
     setToken(token) {
       currentToken = token;

@@ -1,4 +1,3 @@
-import { formatHistoryCsv } from '@rackmates/core/import/historyExport';
 import type { ExerciseLookup } from '@rackmates/core/models/exercises';
 import { exportRoutes } from '@rackmates/core/models/exports';
 import type { Page } from '@rackmates/core/models/pages';
@@ -41,10 +40,6 @@ async function fetchWorkouts(context: ExportContext): Promise<Workout[]> {
   return [...workouts.filter(({ id }) => !changedIds.has(id)), ...unsyncedWorkouts].sort(
     (left, right) => left.startedAt - right.startedAt,
   );
-}
-
-export async function buildCsvExport(context: ExportContext): Promise<string> {
-  return formatHistoryCsv(await fetchWorkouts(context), context.getExercise, context.unit);
 }
 
 export async function buildJsonExport(context: ExportContext): Promise<string> {

@@ -20,6 +20,7 @@ export const USER_MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string> = {
   not_found: "This isn't available any more.",
   conflict: 'This changed in the meantime. Take another look and try again.',
   limit_exceeded: "You've reached the limit for this. Remove one and try again.",
+  database_restored: 'Rackmates is catching up with the server. Try again in a moment.',
   payload_too_large: "That's too much to send at once.",
   rate_limited: 'Too many tries. Wait a few minutes and try again.',
   internal_error: 'Something went wrong. Try again.',

@@ -82,8 +82,9 @@ export function createSocketClient(
   function openSocket(): void {
     closeSocket();
     const token = credentials.getToken();
+    const databaseEpoch = credentials.getDatabaseEpoch();
     socket = io(baseUrl, {
-      auth: { token, appVersion },
+      auth: { token, appVersion, databaseEpoch },
       transports: ['websocket'],
       forceNew: true,
       reconnection: false,
@@ -97,6 +98,7 @@ export function createSocketClient(
       .on('connect_error', ({ message }) => {
         scheduleReconnect();
         if (message === 'upgrade_required') setUpgradeRequired?.(true);
+        if (message === 'database_restored') credentials.reportRejectedEpoch(databaseEpoch);
         if (isSessionErrorCode(message)) credentials.reportRejectedToken(token, message);
       })
       .on('disconnect', scheduleReconnect)

@@ -163,6 +163,14 @@ export const TRAINING_CASES = [
     ({ importId }) => ({ params: { importId }, body: buildImportBatch() }),
     AUTHOR_ID,
   ),
+  defineCase(importRoutes.restoreWorkouts, AUTHOR, ({ importId }) => ({
+    params: { importId },
+    body: {
+      fileName: 'strong.csv',
+      source: 'strong',
+      workouts: [buildWorkout({ startedAt: TEST_START_TIME - randomInt(100, 1e6) * MINUTE_MS })],
+    },
+  })),
   defineCase(importRoutes.undoImport, AUTHOR, ({ importId }) => ({ params: { importId } })),
 
   defineCase(exportRoutes.exportAccount, SIGNED_IN),

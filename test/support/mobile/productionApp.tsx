@@ -29,6 +29,16 @@ jest.mock('expo-secure-store', () => ({
   async setItemAsync() {},
   async deleteItemAsync() {},
 }));
+jest.mock('expo-sqlite', () => {
+  const driver = require('../../fakes/memorySqlite').createMemorySqlite();
+  return {
+    deleteDatabaseAsync: driver.deleteDatabase,
+    async openDatabaseAsync(fileName) {
+      const { executeStatement, closeConnection } = await driver.openDatabase(fileName);
+      return { getAllAsync: executeStatement, closeAsync: closeConnection };
+    },
+  };
+});
 jest.mock('react-native-nitro-modules', () => ({
   NitroModules: { createHybridObject: () => new Proxy({}, { get: () => () => undefined }) },
 }));

@@ -11,6 +11,7 @@ import { fakeLocalNotifications } from '../../../dev/app/standIns/fakeLocalNotif
 import { createFakePushGateway } from '../../../dev/app/standIns/fakePushGateway';
 import { onScreenWatchGateway } from '../../../dev/app/standIns/onScreenWatchGateway';
 import { recordingHealthStore } from '../../../dev/app/standIns/recordingHealthStore';
+import { createMemorySqlite } from '../../fakes/memorySqlite';
 import { createMemoryStorage } from '../../fakes/memoryStorage';
 
 /** A server connection that is offline until a test replaces `apiClient.request` or emits an event. */
@@ -50,6 +51,7 @@ export function createTestServices(overrides: Partial<AppServices> = {}) {
     ),
     generateId: randomUUID,
     keyValueStorage: createMemoryStorage(),
+    sqliteDriver: createMemorySqlite(),
     tokenStore: {
       readToken: async () => token,
       writeToken: async (newToken) => void (token = newToken),

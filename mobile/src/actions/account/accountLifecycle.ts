@@ -3,13 +3,19 @@ import {
   closeStorage,
   removeAllData,
   removeSyncedData,
+  resetSyncedData,
   type LocalAccount,
 } from '../../services/accountCleanup';
 import { openAccountStorage, type AccountStorage } from '../../services/accountStorage';
 import { getServices } from '../../services/appServices';
 import { setSession } from '../../stores/account/accountSession';
 import { resetAccountStores } from '../../stores/account/accountStore';
-import { applyUser, useAuthStore, type CloseReason } from '../../stores/account/authStore';
+import {
+  applyUser,
+  getCurrentUser,
+  useAuthStore,
+  type CloseReason,
+} from '../../stores/account/authStore';
 import { createAccountSession } from '../../stores/account/createAccountSession';
 import { listImportFileNames } from '../import/importUpload';
 import { startFeatures } from './startFeatures';
@@ -39,11 +45,29 @@ function startAccount(user: User, storage: AccountStorage): void {
       if (state.user !== previous.user) void storage.writeValue(USER_KEY, state.user);
     }),
   );
+  session.onStop(getServices().credentials.onEpochRejected(() => restartAfterRestore(storage)));
   session.onBootstrap(({ account }) => applyUser(account.user));
   startFeatures(session);
   const { fileStore, keyValueStorage } = getServices();
-  latestAccount = { userId: user.id, storage, outbox: session.outbox, fileStore, keyValueStorage };
+  latestAccount = {
+    userId: user.id,
+    storage,
+    outbox: session.outbox,
+    replica: session.history.replica,
+    fileStore,
+    keyValueStorage,
+  };
   useAuthStore.setState({ status: 'signedIn', closeReason: null });
+}
+
+/** No revision from before the server's restore is valid any more, so nothing in memory is kept. */
+function restartAfterRestore(storage: AccountStorage): void {
+  stopOpenSession?.();
+  resetSyncedData(storage);
+  const user = { ...getCurrentUser(), revision: 0 };
+  void storage.writeValue(USER_KEY, user);
+  startAccount(user, storage);
+  useAuthStore.setState(({ restartCount }) => ({ restartCount: restartCount + 1 }));
 }
 
 /** Signs in from device storage alone, so that the app starts without a network. */

@@ -5,8 +5,8 @@ import { startChallenges } from '../../stores/challenges/subscriptions';
 import { startChat } from '../../stores/chat/subscriptions';
 import { startCrews } from '../../stores/crews/subscriptions';
 import { startDrops } from '../../stores/drops/subscriptions';
+import { startHistory } from '../../stores/history/subscriptions';
 import { startLiveWorkouts } from '../../stores/live/subscriptions';
-import { startRecords } from '../../stores/records/subscriptions';
 import { startConnection } from '../../stores/sync/connection';
 import { startOutbox } from '../../stores/sync/outboxSubscriptions';
 import { startWatchSync } from '../../stores/watch/watchSync';
@@ -31,7 +31,7 @@ export function startFeatures(session: AccountSession): void {
   startCards(session);
   reopenCardDraft(session);
   startChallenges(session);
-  startRecords(session);
+  startHistory(session);
   startWeeks(session);
   startDrops(session);
   startRestAlert(session);

@@ -1,10 +1,10 @@
 import dayjs from 'dayjs';
 import { getNow, getServices } from '../../services/appServices';
-import { buildCsvExport, buildJsonExport } from '../../services/dataExport';
+import { buildJsonExport } from '../../services/dataExport';
 import { getCurrentUser } from '../../stores/account/authStore';
 import { getExercise } from '../../stores/exercises/exercisesStore';
-import { refreshBootstrap } from '../../stores/sync/bootstrapStore';
 import { useWorkoutsStore } from '../../stores/workout/workoutsStore';
+import { buildCsvExport } from './csvExport';
 
 const EXPORT_FORMATS = {
   csv: { baseName: 'rackmates-workouts', mimeType: 'text/csv', buildText: buildCsvExport },
@@ -14,8 +14,6 @@ const EXPORT_FORMATS = {
 export async function shareDataExport(format: keyof typeof EXPORT_FORMATS): Promise<void> {
   const { baseName, mimeType, buildText } = EXPORT_FORMATS[format];
   const { apiClient, fileStore, shareGateway } = getServices();
-  // The file must name the custom exercises that another device created.
-  await refreshBootstrap();
   const now = getNow();
   const { unit } = getCurrentUser();
   const text = await buildText({

@@ -1,17 +1,21 @@
 import { cardRoutes, EMPTY_DECORATION, type Card } from '@rackmates/core/models/cards';
+import type { PersonalRecord } from '@rackmates/core/models/records';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { computeCardStats, listCardBlocks } from '@rackmates/core/rules/cardStats';
+import { listRecordSetIds } from '@rackmates/core/rules/records';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { useHistoryQuery } from '../../hooks/history/useHistoryQuery';
 import { useApiQuery } from '../../hooks/sync/useApiQuery';
 import { useIsWorkoutUnsynced } from '../../hooks/sync/useIsWorkoutUnsynced';
 import { resolveCardState, selectCardSources } from '../../services/cards/cardState';
+import { getWorkoutDetail } from '../../services/history/reads/workoutReads';
 import { isNotFoundError } from '../../services/requestErrors';
 import { useCurrentUser } from '../../stores/account/authStore';
 import { useCardsStore } from '../../stores/cards/cardsStore';
 import { getExercise } from '../../stores/exercises/exercisesStore';
 import { getWorkoutPrs } from '../../stores/records/recordsStore';
-import { useWorkout, useWorkoutsStore } from '../../stores/workout/workoutsStore';
+import { useWorkout } from '../../stores/workout/workoutsStore';
 
 export interface CardQuery {
   data: Card | undefined;
@@ -21,16 +25,12 @@ export interface CardQuery {
   refetch: () => unknown;
 }
 
-/** `syncedCard` supplies the PR marks, because the device lacks the records before an old workout. */
 function buildCardContent(
   workout: Workout,
   author: Card['author'],
-  syncedCard: Card | undefined,
+  prs: readonly PersonalRecord[],
 ): Pick<Card, 'author' | 'stats' | 'note' | 'blocks'> {
-  const syncedSets = syncedCard?.blocks.flatMap(({ sets }) => sets);
-  const recordSetIds =
-    syncedSets?.filter(({ isRecord }) => isRecord).map(({ id }) => id) ??
-    getWorkoutPrs(workout).map(({ setId }) => setId);
+  const recordSetIds = listRecordSetIds(prs, workout.id);
   return {
     author,
     stats: computeCardStats(workout, getExercise, recordSetIds),
@@ -40,34 +40,31 @@ function buildCardContent(
 }
 
 /**
- * Reads a card from the server, overlaid with what this device holds, so that the user's own cards
- * work offline. Unless `requiresDecoration`, a held workout whose card is unknown shows its stats alone.
+ * Reads an own card from the device, and any other from the server. Unless `requiresDecoration`,
+ * an own workout whose card is unknown shows its stats alone.
  */
 export function useCard(cardId: string, { requiresDecoration = false } = {}): CardQuery {
   const user = useCurrentUser();
-  const workout = useWorkout(cardId);
-  const isUnsynced = useIsWorkoutUnsynced(cardId);
-  const {
-    data: cachedCard,
-    error,
-    refetch,
-  } = useApiQuery(cardRoutes.getCard, { params: { cardId } }, { isEnabled: !isUnsynced });
-  const isWorkoutDeleted = useWorkoutsStore(({ deletedWorkoutIds }) =>
-    deletedWorkoutIds.includes(cardId),
-  );
-  const isRemoved = isWorkoutDeleted || isNotFoundError(error);
-  const fetchedCard = isRemoved ? undefined : cachedCard;
+  const { data: detail, isPending: isReading } = useHistoryQuery(getWorkoutDetail, cardId);
+  const stored = detail?.status === 'finished' ? detail : undefined;
+  // A recent workout is in memory too, so that Finish shows its card without waiting for SQLite.
+  const workout = useWorkout(cardId) ?? stored?.workout;
+  const isEnabled = !useIsWorkoutUnsynced(cardId) && !stored?.card;
+  const query = useApiQuery(cardRoutes.getCard, { params: { cardId } }, { isEnabled });
+  const isRemoved = detail?.status === 'deleted' || (!stored && isNotFoundError(query.error));
+  const fetchedCard = isRemoved ? undefined : query.data;
   const state = useCardsStore(
-    useShallow((cards) => resolveCardState(cardId, selectCardSources(cards, cardId), fetchedCard)),
+    useShallow((cards) =>
+      resolveCardState(cardId, selectCardSources(cards, cardId), stored?.card ?? fetchedCard),
+    ),
   );
 
-  // The device's workout follows every edit, whereas `fetchedCard` can predate the latest one.
   const content = useMemo(
     () =>
       workout?.status === 'finished'
-        ? buildCardContent(workout, user, isUnsynced ? undefined : fetchedCard)
+        ? buildCardContent(workout, user, stored?.prs ?? getWorkoutPrs(workout))
         : fetchedCard,
-    [fetchedCard, isUnsynced, user, workout],
+    [fetchedCard, stored, user, workout],
   );
   const data = useMemo((): Card | undefined => {
     if (!content || (!state && requiresDecoration)) return undefined;
@@ -83,5 +80,5 @@ export function useCard(cardId: string, { requiresDecoration = false } = {}): Ca
     };
   }, [cardId, content, requiresDecoration, state, workout]);
 
-  return { data, isRemoved, error, refetch };
+  return { data, isRemoved, error: isReading ? null : query.error, refetch: query.refetch };
 }

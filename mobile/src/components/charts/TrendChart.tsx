@@ -1,5 +1,5 @@
 import type { TrendPoint } from '@rackmates/core/models/profiles';
-import type { RecordType } from '@rackmates/core/rules/recordValues';
+import { MAX_EPLEY_REPS, type RecordType } from '@rackmates/core/rules/recordValues';
 import { getDisplayWeight } from '@rackmates/core/rules/units';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
@@ -77,7 +77,7 @@ export function TrendChart(props: TrendChartProps): ReactElement {
             <Text variant="bodyBold">Nothing in this period</Text>
             {type === 'e1rm' && (
               <Text variant="caption" color="textSecondary" align="center">
-                A set of up to 12 reps starts the graph.
+                A set of up to {MAX_EPLEY_REPS} reps starts the graph.
               </Text>
             )}
           </Column>
@@ -88,7 +88,7 @@ export function TrendChart(props: TrendChartProps): ReactElement {
 
   const layout = computeTrendLayout(allPoints, width);
   const describePoint = (point: TrendPoint | undefined): string => {
-    if (!point) return isLoading ? 'Loading' : 'No sets';
+    if (!point) return isLoading ? 'Loading' : `No sets of up to ${MAX_EPLEY_REPS} reps`;
     const valueText = type === 'reps' ? formatCount(point.value, 'rep') : `${point.value} ${unit}`;
     return `${valueText} · ${formatShortDate(point.startedAt, getNow())}`;
   };

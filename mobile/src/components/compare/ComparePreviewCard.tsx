@@ -10,7 +10,7 @@ import { useComparison } from './useComparison';
 export function ComparePreviewCard({ mate }: { mate: PublicUser }): ReactElement {
   const comparison = useComparison(mate, DEFAULT_TREND_RANGE);
   const { ownPoints, query } = comparison;
-  const hasPoints = ownPoints.length > 0 || Boolean(query.data?.matePoints.length);
+  const hasPoints = Boolean(ownPoints?.length || query.data?.matePoints.length);
   return (
     <Card onPress={() => openScreen('Compare')}>
       <Row>

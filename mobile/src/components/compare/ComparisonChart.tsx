@@ -12,7 +12,7 @@ interface ComparisonChartProps extends LiftComparison {
 export function ComparisonChart(props: ComparisonChartProps): ReactElement {
   const colors = usePalette();
   const { mate, ownPoints, query, isInteractive } = props;
-  const ownSeries: TrendSeries = { label: 'You', color: colors.accent, points: ownPoints };
+  const ownSeries: TrendSeries = { label: 'You', color: colors.accent, points: ownPoints ?? [] };
   const mateSeries: TrendSeries = {
     label: mate.displayName,
     color: useMemberColor(mate.id),
@@ -24,7 +24,7 @@ export function ComparisonChart(props: ComparisonChartProps): ReactElement {
       type="e1rm"
       // An unavailable series is left out, because an empty one would read as "No sets".
       series={query.isLoadingError ? [ownSeries] : [ownSeries, mateSeries]}
-      isLoading={query.isPending}
+      isLoading={query.isPending || !ownPoints}
       isInteractive={isInteractive}
     />
   );

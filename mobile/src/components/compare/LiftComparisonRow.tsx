@@ -19,7 +19,7 @@ interface LiftComparisonRowProps {
 }
 
 function describeRank({ e1rmKg, tier }: Rank, unit: Unit): string {
-  return e1rmKg > 0 ? `${formatOneRepMax(e1rmKg, unit)}, ${getTierName(tier)}` : 'no sets';
+  return e1rmKg > 0 ? `${formatOneRepMax(e1rmKg, unit)}, ${getTierName(tier)}` : 'no estimated max';
 }
 
 interface RankSummaryProps {

@@ -8,7 +8,7 @@ import {
 } from '@rackmates/core/models/profiles';
 import type { PublicUser } from '@rackmates/core/models/users';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useOwnTrend } from '../../hooks/history/useHistory';
+import { useOwnTrend } from '../../hooks/history/useOwnTrend';
 import { useOwnRanks } from '../../hooks/history/useRecords';
 import { useApiQuery } from '../../hooks/sync/useApiQuery';
 import { useComparisonStore } from '../../stores/compare/comparisonStore';
@@ -18,7 +18,8 @@ import { useBlockedUserIds } from '../../stores/safety/blockedUsersStore';
 export interface LiftComparison {
   mate: PublicUser;
   lift: MainLift;
-  ownPoints: TrendPoint[];
+  /** `undefined` while they are read. */
+  ownPoints: TrendPoint[] | undefined;
   query: UseQueryResult<Comparison>;
 }
 
@@ -49,7 +50,6 @@ export function useComparison(mate: PublicUser, range: TrendRange): LiftComparis
     params: { userId: mate.id },
     query: { lift, range },
   });
-  const exerciseIds = EXERCISE_IDS_BY_MAIN_LIFT[lift];
-  const ownPoints = useOwnTrend(query.data?.ownPoints, { exerciseIds, type: 'e1rm', range });
+  const { data: ownPoints } = useOwnTrend(EXERCISE_IDS_BY_MAIN_LIFT[lift], 'e1rm', range);
   return { mate, lift, ownPoints, query };
 }

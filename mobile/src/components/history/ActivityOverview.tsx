@@ -3,14 +3,14 @@ import { computeWeekVolumes } from '@rackmates/core/rules/history';
 import dayjs from 'dayjs';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useActivity } from '../../hooks/history/useHistory';
+import { useHistoryQuery } from '../../hooks/history/useHistoryQuery';
 import { useLocalDate } from '../../hooks/time/useLocalDate';
+import { listActivity } from '../../services/history/reads/workoutReads';
 import { spacing } from '../../theme';
 import { Card, MonthCalendar } from '../ui';
-import { PartialHistoryNotice } from './PartialHistoryNotice';
 import { WeeklyVolumeCard } from './WeeklyVolumeCard';
 
-/** A month touches at most six weeks, so one request serves the calendar and the bars. */
+/** A month touches at most six weeks, so one read serves the calendar and the bars. */
 const WEEK_COUNT = 6;
 
 interface ActivityOverviewProps {
@@ -27,7 +27,7 @@ export function ActivityOverview(props: ActivityOverviewProps): ReactElement {
   const lastDate = monthEnd < today ? monthEnd : today;
   const toDate = addDays(lastDate, 6 - getWeekdayIndex(lastDate));
   const fromDate = addDays(toDate, 1 - 7 * WEEK_COUNT);
-  const { entries, query } = useActivity(fromDate, toDate);
+  const { data: entries = [] } = useHistoryQuery(listActivity, { fromDate, toDate });
   return (
     <>
       <Card style={styles.calendar}>
@@ -39,9 +39,6 @@ export function ActivityOverview(props: ActivityOverviewProps): ReactElement {
           onChangeMonth={setMonth}
           onSelectDate={(date) => onSelectDate(date === selectedDate ? undefined : date)}
         />
-        {query.isLoadingError && (
-          <PartialHistoryNotice error={query.error} onRetry={() => query.refetch()} />
-        )}
       </Card>
       {/* The workouts of a selected day go directly below the calendar. */}
       {!selectedDate && (

@@ -1,17 +1,20 @@
 import type { Exercise } from '@rackmates/core/models/exercises';
 import type { ReactElement } from 'react';
-import { useExerciseSessions } from '../../hooks/history/useHistory';
+import { usePagedHistoryQuery } from '../../hooks/history/useHistoryQuery';
 import { openScreen } from '../../navigation/routes/navigation';
 import { getNow } from '../../services/appServices';
+import { listExerciseSessions } from '../../services/history/reads/exerciseReads';
 import { formatRelativeDate } from '../../utils/format';
 import { Card, Column, EmptyState, Text } from '../ui';
 import { DoneSetRow } from './DoneSetRow';
+import { HistoryDownloadNotice } from './HistoryDownloadNotice';
 import { PagedWorkoutList } from './PagedWorkoutList';
 
 export function ExerciseSessionList({ exercise }: { exercise: Exercise }): ReactElement {
   return (
     <PagedWorkoutList
-      {...useExerciseSessions(exercise.id)}
+      query={usePagedHistoryQuery(listExerciseSessions, exercise.id)}
+      footer={<HistoryDownloadNotice />}
       emptyState={
         <EmptyState
           icon="history"

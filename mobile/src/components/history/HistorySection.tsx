@@ -1,18 +1,22 @@
 import { useState, type ReactElement } from 'react';
-import { useHistoryEntries } from '../../hooks/history/useHistory';
+import { usePagedHistoryQuery } from '../../hooks/history/useHistoryQuery';
 import { openScreen } from '../../navigation/routes/navigation';
 import { getNow } from '../../services/appServices';
+import { listHistoryEntries } from '../../services/history/reads/workoutReads';
 import { formatDate } from '../../utils/format';
 import { Button, EmptyState, Row, Text } from '../ui';
 import { ActivityOverview } from './ActivityOverview';
+import { HistoryDownloadNotice } from './HistoryDownloadNotice';
 import { HistoryEntryCard } from './HistoryEntryCard';
 import { PagedWorkoutList } from './PagedWorkoutList';
 
 export function HistorySection(): ReactElement {
   const [selectedDate, setSelectedDate] = useState<string>();
-  const entries = useHistoryEntries(selectedDate);
+  const range = selectedDate ? { fromDate: selectedDate, toDate: selectedDate } : null;
+  const query = usePagedHistoryQuery(listHistoryEntries, range);
   const header = (
     <>
+      <HistoryDownloadNotice />
       <ActivityOverview selectedDate={selectedDate} onSelectDate={setSelectedDate} />
       <Row justify="space-between" wrap>
         <Text role="heading" variant="heading">
@@ -44,7 +48,7 @@ export function HistorySection(): ReactElement {
   );
   return (
     <PagedWorkoutList
-      {...entries}
+      query={query}
       header={header}
       emptyState={emptyState}
       renderItem={(entry) => <HistoryEntryCard {...entry} />}

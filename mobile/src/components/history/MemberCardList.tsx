@@ -10,7 +10,6 @@ export function MemberCardList({ userId }: { userId: string }): ReactElement {
   return (
     <PagedWorkoutList
       query={query}
-      items={query.data ?? []}
       renderItem={(entry) => <HistoryEntryCard {...entry} />}
       emptyState={
         <EmptyState

@@ -7,7 +7,7 @@ interface PartialHistoryNoticeProps {
   onRetry: () => unknown;
 }
 
-/** Accompanies a list, calendar or graph that a failed request left with only the device's workouts. */
+/** Accompanies a list, calendar or graph that a failed request left incomplete. */
 export function PartialHistoryNotice({ error, onRetry }: PartialHistoryNoticeProps): ReactElement {
   const cause = error instanceof NetworkError ? "You're offline" : "Couldn't load everything";
   return (

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useOwnRanks, useWorkoutCount } from '../../hooks/history/useRecords';
+import { useStandingRecords, useOwnRanks, useWorkoutCount } from '../../hooks/history/useRecords';
 import { openScreen } from '../../navigation/routes/navigation';
 import { useCurrentUser } from '../../stores/account/authStore';
 import { getRankedExerciseId } from '../../stores/records/recordsStore';
@@ -61,12 +61,14 @@ function ProfileLinks(): ReactElement {
 
 export function OwnRanksSection(): ReactElement {
   const ranks = useOwnRanks();
+  const records = useStandingRecords();
   const workoutCount = useWorkoutCount();
   return (
     <>
       {workoutCount === 0 && <ImportOfferCard />}
       <RankGrid
         ranks={ranks}
+        records={records}
         renderFooter={(rank) => <NextTierProgress rank={rank} />}
         onSelectLift={(lift) =>
           openScreen('ExerciseDetail', { exerciseId: getRankedExerciseId(lift) })

@@ -1,12 +1,11 @@
-import { profileRoutes, type TrendRange } from '@rackmates/core/models/profiles';
+import type { TrendRange } from '@rackmates/core/models/profiles';
 import type { RecordType } from '@rackmates/core/rules/recordValues';
-import { useMemo, useState, type ReactElement } from 'react';
-import { useOwnTrend } from '../../hooks/history/useHistory';
-import { useApiQuery } from '../../hooks/sync/useApiQuery';
+import { useState, type ReactElement } from 'react';
+import { useOwnTrend } from '../../hooks/history/useOwnTrend';
 import { usePalette } from '../../theme';
 import { TrendChart } from '../charts/TrendChart';
 import { TrendRangeChips } from '../charts/TrendRangeChips';
-import { PartialHistoryNotice } from '../history/PartialHistoryNotice';
+import { HistoryDownloadNotice } from '../history/HistoryDownloadNotice';
 import { Card, ChipGroup } from '../ui';
 import { RECORD_TYPE_LABELS } from './recordLabels';
 
@@ -21,12 +20,7 @@ export function ExerciseTrendCard({ exerciseId, types }: ExerciseTrendCardProps)
   const [selectedType, setSelectedType] = useState<RecordType>();
   const [range, setRange] = useState<TrendRange>('all');
   const type = types.find((candidate) => candidate === selectedType) ?? types[0] ?? 'e1rm';
-  const query = useApiQuery(profileRoutes.getExerciseTrend, {
-    params: { exerciseId },
-    query: { type, range },
-  });
-  const exerciseIds = useMemo(() => [exerciseId], [exerciseId]);
-  const points = useOwnTrend(query.data, { exerciseIds, type, range });
+  const { data: points = [], isPending } = useOwnTrend([exerciseId], type, range);
   return (
     <Card>
       {types.length > 1 && (
@@ -40,12 +34,10 @@ export function ExerciseTrendCard({ exerciseId, types }: ExerciseTrendCardProps)
       <TrendChart
         type={type}
         series={[{ label: RECORD_TYPE_LABELS[type], color: colors.accent, points }]}
-        isLoading={query.isPending}
+        isLoading={isPending}
       />
       <TrendRangeChips value={range} onChange={setRange} />
-      {query.isLoadingError && (
-        <PartialHistoryNotice error={query.error} onRetry={() => query.refetch()} />
-      )}
+      <HistoryDownloadNotice />
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { MAIN_LIFTS } from '@rackmates/core/catalog/mainLifts';
 import type { MainLift } from '@rackmates/core/models/exercises';
-import type { Rank } from '@rackmates/core/models/records';
+import type { PersonalRecord, Rank } from '@rackmates/core/models/records';
 import { getLiftRank } from '@rackmates/core/rules/ranks';
 import { getDisplayWeight } from '@rackmates/core/rules/units';
 import type { ReactElement, ReactNode } from 'react';
@@ -10,15 +10,22 @@ import { sizes, spacing, useScheme } from '../../theme';
 import { getTierColor } from '../../theme/rankColors';
 import { Card, Column, Row, Text } from '../ui';
 import { RankEmblem } from './RankEmblem';
-import { getLiftName, getTierName } from './recordLabels';
+import { explainMissingMax, getLiftName, getTierName } from './recordLabels';
 
 interface RankGridProps {
   ranks: readonly Rank[];
+  /** The current records that `ranks` follow from. */
+  records: readonly PersonalRecord[];
   onSelectLift: (lift: MainLift) => void;
   renderFooter?: (rank: Rank) => ReactNode;
 }
 
-export function RankGrid({ ranks, onSelectLift, renderFooter }: RankGridProps): ReactElement {
+export function RankGrid({
+  ranks,
+  records,
+  onSelectLift,
+  renderFooter,
+}: RankGridProps): ReactElement {
   const scheme = useScheme();
   const unit = useUnit();
   return (
@@ -48,7 +55,7 @@ export function RankGrid({ ranks, onSelectLift, renderFooter }: RankGridProps): 
               </Text>
             </Row>
           ) : (
-            <Text color="textSecondary">No sets yet</Text>
+            <Text color="textSecondary">{explainMissingMax(records, rank.lift)}</Text>
           )}
           {renderFooter?.(rank)}
         </Card>

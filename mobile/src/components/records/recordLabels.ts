@@ -1,8 +1,8 @@
-import { EXERCISE_IDS_BY_MAIN_LIFT } from '@rackmates/core/catalog/mainLifts';
+import { EXERCISE_IDS_BY_MAIN_LIFT, findMainLift } from '@rackmates/core/catalog/mainLifts';
 import type { MainLift, TrackingType } from '@rackmates/core/models/exercises';
 import type { Unit } from '@rackmates/core/models/primitives';
 import type { PersonalRecord } from '@rackmates/core/models/records';
-import type { RecordType } from '@rackmates/core/rules/recordValues';
+import { MAX_EPLEY_REPS, type RecordType } from '@rackmates/core/rules/recordValues';
 import { getExercise } from '../../stores/exercises/exercisesStore';
 import { formatCount, formatOneRepMax, formatSet, formatWeight } from '../../utils/format';
 
@@ -34,4 +34,13 @@ export function formatRecordSet(
   unit: Unit,
 ): string {
   return formatSet({ weightKg, reps, durationSec: null }, trackingType, unit);
+}
+
+/** Returns why `lift` has no estimated max. */
+export function explainMissingMax(records: readonly PersonalRecord[], lift: MainLift): string {
+  const types = records
+    .filter(({ exerciseId }) => findMainLift(exerciseId) === lift)
+    .map(({ type }) => type);
+  if (types.includes('weight')) return `Needs a set of ${MAX_EPLEY_REPS} reps or fewer`;
+  return types.includes('reps') ? 'Needs a set with weight' : 'No sets yet';
 }

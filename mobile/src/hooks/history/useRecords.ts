@@ -1,18 +1,14 @@
 import type { PersonalRecord, Rank } from '@rackmates/core/models/records';
 import { computeRanks, listRankUps } from '@rackmates/core/rules/ranks';
 import { computeRecordProgression, isStandingRecord } from '@rackmates/core/rules/records';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 import { useCurrentUser } from '../../stores/account/authStore';
-import {
-  getRecordCandidates,
-  getWorkoutCount,
-  getWorkoutPrs,
-  subscribeToRecords,
-} from '../../stores/records/recordsStore';
+import { useHistorySummary, useStoredRecordsStore } from '../../stores/history/summaryStore';
+import { getWorkoutPrs } from '../../stores/records/recordsStore';
 import { getWorkout } from '../../stores/workout/workoutsStore';
 
 export function useStandingRecords(): PersonalRecord[] {
-  const candidates = useSyncExternalStore(subscribeToRecords, getRecordCandidates);
+  const candidates = useHistorySummary(({ recordCandidates }) => recordCandidates);
   return useMemo(() => computeRecordProgression(candidates).filter(isStandingRecord), [candidates]);
 }
 
@@ -23,7 +19,7 @@ export function useOwnRanks(): Rank[] {
 }
 
 export function useWorkoutCount(): number {
-  return useSyncExternalStore(subscribeToRecords, getWorkoutCount);
+  return useStoredRecordsStore(({ workoutCount }) => workoutCount);
 }
 
 interface WorkoutAchievements {
@@ -34,8 +30,8 @@ interface WorkoutAchievements {
 /** `workoutId` is a finished workout that the device holds. */
 export function useWorkoutAchievements(workoutId: string): WorkoutAchievements {
   const { bodyweightKg } = useCurrentUser();
-  const candidates = useSyncExternalStore(subscribeToRecords, getRecordCandidates);
-  const prs = useSyncExternalStore(subscribeToRecords, () => {
+  const candidates = useHistorySummary(({ recordCandidates }) => recordCandidates);
+  const prs = useHistorySummary(() => {
     const workout = getWorkout(workoutId);
     return workout && getWorkoutPrs(workout);
   });

@@ -27,6 +27,8 @@ const DOCUMENT_TITLE = { enabled: false };
 export function RootNavigator(): ReactElement {
   const scheme = useScheme();
   const isSignedIn = useAuthStore(({ status }) => status === 'signedIn');
+  // Screens hold on to the clients of the session in which they were mounted.
+  const restartCount = useAuthStore((state) => state.restartCount);
   useEffect(() => preloadLibraries(), []);
   useEffect(openDeferredLink, [isSignedIn]);
   useEffect(() => getServices().localNotifications.onNotificationOpened(openPath), []);
@@ -40,6 +42,7 @@ export function RootNavigator(): ReactElement {
       onReady={openDeferredLink}
     >
       <Stack.Navigator
+        key={restartCount}
         initialRouteName={isSignedIn ? 'Tabs' : 'Welcome'}
         screenOptions={STACK_OPTIONS}
       >

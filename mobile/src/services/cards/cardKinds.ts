@@ -3,6 +3,7 @@ import { ApiError } from '@rackmates/core/models/errors';
 import { editTimesSchema, idSchema, timestampSchema } from '@rackmates/core/models/primitives';
 import { z } from 'zod';
 import type { ApiClient } from '../apiClient';
+import { HISTORY_RECOVERY } from '../outbox/recovery';
 import type { EntityKind } from '../outbox/types';
 import { ignoreNotFound } from '../requestErrors';
 import { getWorkoutReference } from '../training/workoutKind';
@@ -51,7 +52,7 @@ export function createCardKind(options: CardKindOptions): EntityKind<CardChange,
     queue: 'media',
     schema: cardChangeSchema,
     describeEntity: ({ isDeletion }) => (isDeletion ? 'Deleted card' : 'Workout card'),
-    listDependencies: ({ id }) => [getWorkoutReference(id)],
+    listDependencies: ({ id }) => [getWorkoutReference(id), HISTORY_RECOVERY],
     listFileNames: ({ decoration }) =>
       decoration?.selfieMediaId ? [mediaFiles.getFileName(decoration.selfieMediaId)] : [],
     async sendEntity({ id, decoration, updatedAt, editTimes, isDeletion }) {

@@ -29,9 +29,9 @@ interface CollectionContext {
   isStopped: () => boolean;
 }
 
-const RETRIED_CLIENT_STATUSES = [401, 408, 426, 429];
+const RETRIED_CLIENT_STATUSES = [401, 408, 412, 426, 429];
 
-function isPermanentError(error: unknown): error is ApiError {
+export function isPermanentError(error: unknown): error is ApiError {
   return (
     error instanceof ApiError &&
     error.status < 500 &&

@@ -34,10 +34,14 @@ export function readRecords<Entity extends Identified>(
   return records;
 }
 
+export function listRecordKeys(storage: AccountStorage): string[] {
+  return storage.listKeys(RECORD_KEY_PREFIX);
+}
+
 /** Returns the keys of the draft, pending and failed entities of every kind, registered or not. */
 export function listUnsyncedKeys(storage: AccountStorage): string[] {
   const recordSchema = z.object({ sync: syncStateSchema });
-  return storage
-    .listKeys(RECORD_KEY_PREFIX)
-    .filter((key) => storage.readValue(key, recordSchema)?.sync.status !== 'synced');
+  return listRecordKeys(storage).filter(
+    (key) => storage.readValue(key, recordSchema)?.sync.status !== 'synced',
+  );
 }

@@ -1,3 +1,5 @@
+import { isTombstone } from '@rackmates/core/models/training';
+import { createEmitter, type Subscribe } from '../../utils/emitter';
 import type { Outbox } from './outbox';
 import type { EntityCollection, EntityKind, EntityRecord, Identified } from './types';
 
@@ -13,6 +15,8 @@ export interface ReplicaKind<Entity extends Revisioned> extends Omit<
   sendEntity: (entity: Entity, serverCopy: Entity | undefined) => Promise<Entity>;
   /** Returns what to store and queue when `entity` replaces `record`. By default it is `entity`. */
   prepareSave?: (entity: Entity, record: EntityRecord<Entity> | undefined) => Entity;
+  /** By default a tombstone stays, so that its deletion can be repeated on a restored server. */
+  evictsTombstones?: boolean;
   /** Returns a value equal to `serverCopy` that reuses the unchanged parts of `entity`. */
   shareStructure?: (entity: Entity, serverCopy: Entity) => Entity;
 }
@@ -26,6 +30,8 @@ export interface Replica<Entity> extends Pick<
   applyServerCopies: (serverCopies: readonly Entity[]) => void;
   /** As `applyServerCopies`, and evicts the other entities that were written up to `revision`. */
   applySnapshot: (serverCopies: readonly Entity[], revision: number) => void;
+  /** Emits the server's answer to each change, before the record changes. */
+  onAcknowledged: Subscribe<Entity>;
 }
 
 export function createReplica<Entity extends Revisioned>(
@@ -34,10 +40,13 @@ export function createReplica<Entity extends Revisioned>(
 ): Replica<Entity> {
   /** The latest known server copy of each unsynced entity. */
   const shadowCopies = new Map<string, Entity>();
+  const acknowledgements = createEmitter<Entity>();
   let snapshot = { ids: new Set<string>(), revision: -1 };
 
-  const isEvicted = ({ id, revision }: Entity): boolean =>
-    revision <= snapshot.revision && !snapshot.ids.has(id);
+  const isEvicted = (entity: Entity): boolean =>
+    entity.revision <= snapshot.revision &&
+    !snapshot.ids.has(entity.id) &&
+    (kind.evictsTombstones || !isTombstone(entity));
 
   function updateShadowCopy(serverCopy: Entity): void {
     const { revision = -1 } = shadowCopies.get(serverCopy.id) ?? {};
@@ -59,7 +68,10 @@ export function createReplica<Entity extends Revisioned>(
       if (shadowCopies.get(entity.id) === baseCopy) shadowCopies.delete(entity.id);
       return response;
     },
-    onAcknowledged: updateShadowCopy,
+    onAcknowledged(serverCopy) {
+      updateShadowCopy(serverCopy);
+      acknowledgements.emit(serverCopy);
+    },
     getSyncedEntity(entity) {
       const serverCopy = takeShadowCopy(entity.id);
       return serverCopy && shareStructure(entity, serverCopy);
@@ -86,6 +98,7 @@ export function createReplica<Entity extends Revisioned>(
   return {
     getRecords: collection.getRecords,
     observeRecords: collection.observeRecords,
+    onAcknowledged: acknowledgements.subscribe,
     saveEntity(entity) {
       const record = collection.getRecords()[entity.id];
       if (record?.sync.status === 'synced') updateShadowCopy(record.entity);

@@ -15,6 +15,7 @@ import {
 import { findSet } from '@rackmates/core/rules/workoutProgress';
 import { z } from 'zod';
 import type { ApiClient } from '../apiClient';
+import { HISTORY_RECOVERY } from '../outbox/recovery';
 import type { ReplicaKind } from '../outbox/replica';
 import type { EntityReference } from '../outbox/types';
 import { ignoreNotFound } from '../requestErrors';
@@ -104,7 +105,13 @@ export function createWorkoutKind(apiClient: ApiClient): ReplicaKind<WorkoutEnti
       const workout = getSavedWorkout(entity);
       return workout ? `Workout: ${workout.name}` : 'Deleted workout';
     },
-    listDependencies: (entity) => unwrapWorkout(entity)?.blocks.map(getExerciseReference) ?? [],
+    // The history replica keeps them.
+    evictsTombstones: true,
+    listDependencies(entity) {
+      const workout = unwrapWorkout(entity);
+      const exercises = workout?.blocks.map(getExerciseReference) ?? [];
+      return workout?.importId ? [...exercises, HISTORY_RECOVERY] : exercises;
+    },
     sendEntity(entity, serverCopy) {
       const params = { workoutId: entity.id };
       if (isTombstone(entity)) return sendDeletion(apiClient, entity);

@@ -4,6 +4,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { AccountStorage } from '../../services/accountStorage';
 import type { CardSync } from '../../services/cards/cardSync';
 import type { ChatClient } from '../../services/chat/chatClient';
+import type { HistorySync } from '../../services/history/historySync';
 import type { Outbox } from '../../services/outbox/outbox';
 import type { TrainingSync } from '../../services/training/trainingSync';
 
@@ -14,6 +15,9 @@ export interface AccountSession {
   outbox: Outbox;
   training: TrainingSync;
   cardSync: CardSync;
+  history: HistorySync;
+  /** Caches the reads of `history`, in memory only. */
+  historyQueryClient: QueryClient;
   chatClient: ChatClient;
   queryClient: QueryClient;
   onBootstrap: (listener: (bootstrap: Bootstrap) => void) => void;

@@ -11,12 +11,15 @@ interface AuthState {
   user: User | null;
   /** Why the session ended, if it did since the app started. */
   closeReason: CloseReason | null;
+  /** How often the session was replaced while the user stayed signed in. */
+  restartCount: number;
 }
 
 export const useAuthStore = create<AuthState>(() => ({
   status: 'restoring',
   user: null,
   closeReason: null,
+  restartCount: 0,
 }));
 
 function selectUser({ user }: AuthState): User {

@@ -1,16 +1,20 @@
+import { QueryClient } from '@tanstack/react-query';
 import type { AccountStorage } from '../../services/accountStorage';
 import { getNow, getServices } from '../../services/appServices';
 import { computeRetryDelayMs } from '../../services/backoff';
 import { createCardSync } from '../../services/cards/cardSync';
 import { createChatClient } from '../../services/chat/chatClient';
+import { createEpochTracker } from '../../services/databaseEpoch';
+import { createHistorySync } from '../../services/history/historySync';
 import { createOutbox } from '../../services/outbox/outbox';
 import { createQueryClient } from '../../services/queryClient';
 import { createTrainingSync } from '../../services/training/trainingSync';
 import { subscribeToAppState } from '../../utils/appState';
 import { useChatStore } from '../chat/chatStore';
+import { getExercise } from '../exercises/exercisesStore';
+import { storePerformances } from '../history/summaryStore';
 import { getBlockedUserIds } from '../safety/blockedUsersStore';
 import { onBootstrap, refreshBootstrap } from '../sync/bootstrapStore';
-import { storePerformances } from '../workout/lastTimeStore';
 import type { AccountSession } from './accountSession';
 
 /** Restores the account's entities from `storage`. Nothing is sent until the features start. */
@@ -28,6 +32,18 @@ export function createAccountSession(userId: string, storage: AccountStorage): A
     // Without a connection, the bootstrap that follows the next one does the same.
     requestBootstrap: () => void refreshBootstrap().catch(() => undefined),
   });
+  const cardSync = createCardSync(dependencies);
+  const { getEpoch, setEpoch } = createEpochTracker(storage, services.credentials);
+  const history = createHistorySync({
+    ...dependencies,
+    training,
+    cards: cardSync,
+    getEpoch,
+    getExercise,
+  });
+  const historyQueryClient = new QueryClient({
+    defaultOptions: { queries: { networkMode: 'always', retry: false, staleTime: Infinity } },
+  });
   const chatClient = createChatClient({
     ...dependencies,
     store: useChatStore,
@@ -37,6 +53,9 @@ export function createAccountSession(userId: string, storage: AccountStorage): A
 
   const cleanUps = [
     chatClient.stopClient,
+    onBootstrap(({ databaseEpoch }) => setEpoch(databaseEpoch)),
+    () => void history.stopSync().catch(console.error),
+    () => historyQueryClient.clear(),
     training.stopSync,
     outbox.stopQueues,
     () => queryClient.clear(),
@@ -47,7 +66,9 @@ export function createAccountSession(userId: string, storage: AccountStorage): A
     storage,
     outbox,
     training,
-    cardSync: createCardSync(dependencies),
+    cardSync,
+    history,
+    historyQueryClient,
     chatClient,
     queryClient,
     onBootstrap: (listener) => onStop(onBootstrap(listener)),

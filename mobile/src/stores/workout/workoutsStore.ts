@@ -1,19 +1,15 @@
 import type { Workout } from '@rackmates/core/models/workouts';
-import { closeAtLastActivity } from '@rackmates/core/rules/autoFinish';
 import { shallow } from 'zustand/shallow';
 import type { EntityRecords } from '../../services/outbox/types';
-import {
-  getSavedWorkout,
-  isAutoFinishRequest,
-  type WorkoutEntity,
-} from '../../services/training/workoutKind';
+import { getVisibleWorkout } from '../../services/training/visibleWorkout';
+import { getSavedWorkout, type WorkoutEntity } from '../../services/training/workoutKind';
 import { createEmitter } from '../../utils/emitter';
 import { getSession } from '../account/accountSession';
 import { createAccountStore } from '../account/accountStore';
 
 /** Each field keeps its identity until its content changes, so a tick leaves the last three alone. */
 interface WorkoutsState {
-  /** The active, recent and unsynced workouts. Older ones are on the server only. */
+  /** The active, recent and unsynced workouts. Older ones are in the history replica. */
   workoutsById: Readonly<Record<string, Workout>>;
   /** Latest activity first. There are several after two devices each started one offline. */
   activeWorkoutIds: readonly string[];
@@ -63,16 +59,6 @@ export function saveWorkout(workout: Workout): void {
 /** Discards an active workout or deletes a finished one, which the device need not hold. */
 export function deleteWorkout(workoutId: string): void {
   getSession().training.deleteWorkout(workoutId);
-}
-
-const autoFinishPreviews = new WeakMap<WorkoutEntity, Workout>();
-
-/** Until the server has decided on an idle workout, the app shows the likely outcome. */
-function getVisibleWorkout(entity: WorkoutEntity): Workout | null {
-  if (!isAutoFinishRequest(entity)) return getSavedWorkout(entity);
-  const preview = autoFinishPreviews.get(entity) ?? closeAtLastActivity(entity.idleWorkout);
-  autoFinishPreviews.set(entity, preview);
-  return getSavedWorkout(preview);
 }
 
 function deriveState(records: EntityRecords<WorkoutEntity>, state: WorkoutsState): WorkoutsState {

@@ -1,5 +1,10 @@
 import type { Readable } from 'node:stream';
-import type { RouteDefinition, RouteInput, RouteResponse } from '@rackmates/core/models/api';
+import {
+  DATABASE_EPOCH_HEADER,
+  type RouteDefinition,
+  type RouteInput,
+  type RouteResponse,
+} from '@rackmates/core/models/api';
 import { errorBodySchema } from '@rackmates/core/models/errors';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Admission } from '../admission';
@@ -39,7 +44,9 @@ export function createRouter(
   function createUserHooks({ method, workload }: RouteDefinition): AdmissionHooks {
     return createAdmissionHooks(async (request) => {
       const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-      const session = await runWithPermit('authentication', token, () => authenticateToken(token));
+      const session = await runWithPermit('authentication', token, () =>
+        authenticateToken(token, request.headers[DATABASE_EPOCH_HEADER]),
+      );
       await consumeRequestQuota(session.userId);
       request.setDecorator('session', session);
       return acquirePermit(workload ?? (method === 'GET' ? 'read' : 'write'), session.userId);

@@ -11,7 +11,10 @@ export interface AuthenticatedSession extends Session {
 }
 
 /** Rejects with `unauthorized` or `account_deleted` unless `token` belongs to a user's session. */
-export type AuthenticateToken = (token: string) => Promise<AuthenticatedSession>;
+export type AuthenticateToken = (
+  token: string,
+  databaseEpoch?: unknown,
+) => Promise<AuthenticatedSession>;
 
 /** The app answers this error by erasing the account's data on the device. */
 export function createAccountDeletedError(): ApiError {

@@ -137,7 +137,9 @@ export function createRealtime(logger: Logger): Realtime {
         workload: 'handshake' | 'authentication' = 'handshake',
       ): Promise<AuthenticatedSession> {
         const token = getToken(socket);
-        return admission.runWithPermit(workload, token, () => authenticateToken(token));
+        return admission.runWithPermit(workload, token, () =>
+          authenticateToken(token, socket.handshake.auth.databaseEpoch),
+        );
       }
 
       async function admitSocket(socket: SessionSocket): Promise<AuthenticatedSession> {

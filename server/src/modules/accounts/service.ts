@@ -21,6 +21,8 @@ export interface AccountsService extends Pick<AccountErasure, 'eraseDeletedAccou
   deleteAccount: (userId: string) => Promise<void>;
   /** Returns whether the verified address had an account. */
   deleteAccountWithCode: (credentials: EmailCredentials) => Promise<boolean>;
+  /** For the operator. Returns whether the account existed. */
+  deleteAccountByKey: (key: UserKey) => Promise<boolean>;
   /** For the operator. A suspended account keeps its data, and loses sign-in and crew ownership. */
   setSuspended: (key: UserKey, isSuspended: boolean) => Promise<User>;
 }
@@ -75,10 +77,23 @@ export function createAccountsService(dependencies: AccountsDependencies): Accou
     await messages.closeDirectThreads(transaction, user.id);
     await challenges.anonymizeUser(transaction, user.id);
     await users.markUserDeleted(transaction.database, user.id);
+    // The restore guide finds the deletions that a backup lacks by this line.
+    transaction.runAfterCommit(() =>
+      dependencies.logger.warn({ deletedUserId: user.id }, 'account deleted'),
+    );
     transaction.runAfterCommit(() => eraseAccount(user.id));
   }
 
+  function deleteAccountByKey(key: UserKey): Promise<boolean> {
+    return runTransaction(async (transaction) => {
+      const account = await users.lockAccount(transaction, key);
+      if (account) await deleteLockedUser(transaction, account.user);
+      return account !== undefined;
+    });
+  }
+
   return {
+    deleteAccountByKey,
     eraseDeletedAccounts,
 
     getAccount: async (userId) =>
@@ -119,13 +134,8 @@ export function createAccountsService(dependencies: AccountsDependencies): Accou
       ),
 
     async deleteAccountWithCode(credentials) {
-      const { email } = credentials;
       await auth.consumeCredentials(credentials);
-      return runTransaction(async (transaction) => {
-        const account = await users.lockAccount(transaction, { email });
-        if (account) await deleteLockedUser(transaction, account.user);
-        return account !== undefined;
-      });
+      return deleteAccountByKey({ email: credentials.email });
     },
 
     setSuspended: (key, isSuspended) =>

@@ -1,5 +1,6 @@
 import type { Bootstrap } from '@rackmates/core/models/bootstrap';
 import { runInSnapshot } from '../../infrastructure/database/transaction';
+import { readDatabaseEpoch } from '../../infrastructure/databaseEpoch';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { CrewsService } from '../crews/service';
 import type { DropsService } from '../drops/service';
@@ -27,11 +28,13 @@ export function createBootstrapService(dependencies: BootstrapDependencies): Boo
   const { database, crews, drops, messages, personalRecords, users, weeks, workouts } =
     dependencies;
   return {
-    // One snapshot, so that the sections agree with each other.
-    getBootstrap: (userId) =>
-      runInSnapshot(database, async (snapshot) => {
+    async getBootstrap(userId) {
+      const databaseEpoch = await readDatabaseEpoch(database);
+      // One snapshot, so that the sections agree with each other.
+      return runInSnapshot(database, async (snapshot) => {
         const user = await users.getUser(snapshot, userId);
         return {
+          databaseEpoch,
           account: await users.getBootstrap(snapshot, user),
           training: await workouts.getBootstrap(snapshot, user),
           records: await personalRecords.getBootstrap(snapshot, user),
@@ -40,6 +43,7 @@ export function createBootstrapService(dependencies: BootstrapDependencies): Boo
           weeks: await weeks.getBootstrap(snapshot, user),
           drops: await drops.getBootstrap(snapshot, user),
         };
-      }),
+      });
+    },
   };
 }

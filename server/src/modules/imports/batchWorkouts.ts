@@ -4,10 +4,15 @@ import type { CustomExerciseDraft } from '@rackmates/core/models/exercises';
 import type { ImportBatch, ImportedWorkout } from '@rackmates/core/models/imports';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { convertToLocalTime, HOUR_MS } from '@rackmates/core/rules/calendar';
+import { applyClientCopy } from '@rackmates/core/rules/workoutReconciliation';
 import type { Database } from '../../infrastructure/database/database';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { ExercisesService } from '../exercises/service';
-import { listWorkoutIdentities, type WorkoutIdentity } from './importRepository';
+import {
+  listStoredWorkoutIds,
+  listWorkoutIdentities,
+  type WorkoutIdentity,
+} from './importRepository';
 
 /** One local time denotes instants up to this far apart, from UTC+14 to UTC-12. */
 const MAX_ZONE_DIFFERENCE_MS = 26 * HOUR_MS;
@@ -23,11 +28,12 @@ function getIdentityKey({ name, startedAt, timeZone }: WorkoutIdentity): string 
 }
 
 /** Drops the workouts whose local start time and name the user or an earlier entry already has. */
-export async function removeDuplicates(
+export async function removeDuplicates<Entry extends WorkoutIdentity>(
   database: Database,
   userId: string,
-  workouts: readonly ImportedWorkout[],
-): Promise<ImportedWorkout[]> {
+  workouts: readonly Entry[],
+): Promise<Entry[]> {
+  if (workouts.length === 0) return [];
   const startTimes = workouts.map(({ startedAt }) => startedAt);
   const storedWorkouts = await listWorkoutIdentities(
     database,
@@ -42,6 +48,21 @@ export async function removeDuplicates(
     knownKeys.add(key);
     return isNew;
   });
+}
+
+/** Returns the workouts whose ids are neither stored nor repeated, normalised as any client's copy is. */
+export async function selectLostWorkouts(
+  database: Database,
+  importId: string,
+  workouts: readonly Workout[],
+): Promise<Workout[]> {
+  const workoutsById = new Map(workouts.map((workout) => [workout.id, workout]));
+  for (const id of await listStoredWorkoutIds(database, [...workoutsById.keys()]))
+    workoutsById.delete(id);
+  return [...workoutsById.values()].map((copy) => ({
+    ...applyClientCopy(undefined, { ...copy, importId: null }).workout,
+    importId,
+  }));
 }
 
 /** Resolves only the exercises that `batch.workouts` use, so a batch of duplicates creates none. */

@@ -2,6 +2,7 @@ import type { HistoryImport } from '@rackmates/core/models/imports';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { sql, type Insertable, type Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
+import { matchAnyValue } from '../../infrastructure/database/expressions';
 import type { Imports } from '../../infrastructure/database/schema';
 
 const MAX_LISTED_IMPORTS = 50;
@@ -73,6 +74,18 @@ export async function listImports(database: Database, userId: string): Promise<H
     .limit(MAX_LISTED_IMPORTS)
     .execute();
   return rows.map(mapImportRow);
+}
+
+export async function listStoredWorkoutIds(
+  database: Database,
+  workoutIds: readonly string[],
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('workouts')
+    .select('id')
+    .where('id', '=', matchAnyValue(workoutIds))
+    .execute();
+  return rows.map(({ id }) => id);
 }
 
 export async function listWorkoutIdentities(

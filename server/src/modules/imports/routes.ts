@@ -11,6 +11,9 @@ export function registerImportsRoutes(
   addRoute(importRoutes.importBatch, ({ userId, params, body }) =>
     imports.importBatch(userId, params.importId, body),
   );
+  addRoute(importRoutes.restoreWorkouts, ({ userId, params, body }) =>
+    imports.restoreWorkouts(userId, params.importId, body),
+  );
   addRoute(importRoutes.undoImport, async ({ userId, params }) => {
     await imports.undoImport(userId, params.importId);
     return {};

@@ -1,16 +1,23 @@
 import type { Readable } from 'node:stream';
 import { ApiError } from '@rackmates/core/models/errors';
 import type { ExportedRow } from '@rackmates/core/models/exports';
-import type { HistoryImport, ImportBatch } from '@rackmates/core/models/imports';
+import type { HistoryImport, ImportBatch, RestoredBatch } from '@rackmates/core/models/imports';
 import type { Page } from '@rackmates/core/models/pages';
 import type { Workout } from '@rackmates/core/models/workouts';
+import { listExerciseIds } from '@rackmates/core/rules/workoutStats';
+import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import { createNotFoundError } from '../errors';
 import type { ExercisesService } from '../exercises/service';
 import type { UsersService } from '../users/service';
 import type { WorkoutsService } from '../workouts/service';
 import { streamAccountExport } from './accountExport';
-import { buildWorkout, removeDuplicates, resolveExercises } from './batchWorkouts';
+import {
+  buildWorkout,
+  removeDuplicates,
+  resolveExercises,
+  selectLostWorkouts,
+} from './batchWorkouts';
 import * as exportRepository from './exportRepository';
 import * as repository from './importRepository';
 
@@ -18,6 +25,12 @@ export interface ImportsService {
   listImports: (userId: string) => Promise<HistoryImport[]>;
   /** Idempotent: a repeated batch consists of duplicates. Rejects with `conflict` after an undo. */
   importBatch: (userId: string, importId: string, batch: ImportBatch) => Promise<HistoryImport>;
+  /** As `importBatch`, for workouts that a device downloaded before the database lost them. */
+  restoreWorkouts: (
+    userId: string,
+    importId: string,
+    batch: RestoredBatch,
+  ) => Promise<HistoryImport>;
   undoImport: (userId: string, importId: string) => Promise<void>;
   exportAccount: (userId: string) => Promise<Readable>;
   exportWorkouts: (
@@ -40,35 +53,58 @@ export function createImportsService(dependencies: ImportsDependencies): Imports
   const { exercises, users, workouts } = dependencies;
   const { clock, database, runTransaction } = dependencies;
 
+  function addWorkouts(
+    userId: string,
+    importId: string,
+    { fileName, source }: Pick<ImportBatch, 'fileName' | 'source'>,
+    prepareWorkouts: (
+      transaction: Transaction,
+    ) => Promise<{ newWorkouts: Workout[]; addedIds: string[] }>,
+  ): Promise<HistoryImport> {
+    return runTransaction(async (transaction) => {
+      const user = await users.lockUser(transaction, userId);
+      const createdAt = new Date(clock.now());
+      const values = { id: importId, userId, fileName, source, createdAt };
+      const stored = await repository.ensureImport(transaction.database, values);
+      if (stored.userId !== userId) throw createNotFoundError('importId', importId);
+      if (stored.isUndone) throw new ApiError('conflict', `importId ${importId} was undone`);
+
+      const { newWorkouts, addedIds } = await prepareWorkouts(transaction);
+      await workouts.insertImportedWorkouts(transaction, userId, newWorkouts);
+      await workouts.propagateImportChange(transaction, user, {
+        exerciseIds: listExerciseIds(newWorkouts),
+        since: Math.min(...newWorkouts.map(({ startedAt }) => startedAt)),
+        workouts: newWorkouts,
+        workoutCountDelta: newWorkouts.length,
+      });
+      return repository.addBatchTotals(
+        transaction.database,
+        importId,
+        newWorkouts.length,
+        addedIds,
+      );
+    });
+  }
+
   return {
     listImports: (userId) => repository.listImports(database, userId),
 
     importBatch: (userId, importId, batch) =>
-      runTransaction(async (transaction) => {
-        const user = await users.lockUser(transaction, userId);
-        const stored = await repository.ensureImport(transaction.database, {
-          id: importId,
-          userId,
-          fileName: batch.fileName,
-          source: batch.source,
-          createdAt: new Date(clock.now()),
-        });
-        if (stored.userId !== userId) throw createNotFoundError('importId', importId);
-        if (stored.isUndone) throw new ApiError('conflict', `importId ${importId} was undone`);
-
+      addWorkouts(userId, importId, batch, async (transaction) => {
         const entries = await removeDuplicates(transaction.database, userId, batch.workouts);
         const newBatch = { ...batch, workouts: entries };
         const resolved = await resolveExercises(exercises, transaction, userId, newBatch);
         const newWorkouts = entries.map((entry) => buildWorkout(entry, importId, resolved));
-        await workouts.insertImportedWorkouts(transaction, userId, newWorkouts);
-        await workouts.propagateImportChange(transaction, user, {
-          exerciseIds: [...new Set(resolved.idsByIndex.values())],
-          since: Math.min(...entries.map(({ startedAt }) => startedAt)),
-          workouts: newWorkouts,
-          workoutCountDelta: entries.length,
-        });
-        const { addedIds } = resolved;
-        return repository.addBatchTotals(transaction.database, importId, entries.length, addedIds);
+        return { newWorkouts, addedIds: resolved.addedIds };
+      }),
+
+    restoreWorkouts: (userId, importId, batch) =>
+      addWorkouts(userId, importId, batch, async ({ database }) => {
+        const lostWorkouts = await selectLostWorkouts(database, importId, batch.workouts);
+        return {
+          newWorkouts: await removeDuplicates(database, userId, lostWorkouts),
+          addedIds: [],
+        };
       }),
 
     undoImport: (userId, importId) =>

@@ -1,4 +1,9 @@
-import { MIN_RECENT_WORKOUTS, type ExercisePerformance } from '@rackmates/core/models/training';
+import {
+  MAX_PERFORMANCES,
+  MIN_RECENT_WORKOUTS,
+  PERFORMANCES_PER_KEY,
+  type ExercisePerformance,
+} from '@rackmates/core/models/training';
 import type { Workout, WorkoutStatus } from '@rackmates/core/models/workouts';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
@@ -8,8 +13,6 @@ import { mapWorkoutRow } from './rows';
 // These bound the device's working set.
 const MAX_ACTIVE_WORKOUTS = 10;
 const MAX_RECENT_WORKOUTS = 60;
-const MAX_PERFORMANCES = 2500;
-const PERFORMANCES_PER_KEY = 2;
 const MAX_WORKOUT_BYTES = 2_000_000;
 const MAX_PERFORMANCE_BYTES = 1_500_000;
 

@@ -6,7 +6,7 @@ import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts
 import { openTestAccount } from '../../../../../test/support/mobile/testAccount';
 import { editSet } from '../../../../../test/support/workouts';
 import { getExercise } from '../../../stores/exercises/exercisesStore';
-import { applyRecords } from '../../../stores/records/recordsStore';
+import { storeServerRecords } from '../../../stores/history/summaryStore';
 import { deleteWorkout, saveWorkout } from '../../../stores/workout/workoutsStore';
 import { useIsRecordSet } from '../useIsRecordSet';
 
@@ -18,7 +18,7 @@ function applyServerHistory(revision: number, workouts: Workout[]): void {
   const candidates = workouts.flatMap((workout) => listRecordCandidates(workout, getExercise));
   const records = computeRecordProgression(candidates);
   const recentWorkoutIds = workouts.map(({ id }) => id);
-  applyRecords({
+  storeServerRecords({
     revision,
     records,
     workoutCount: workouts.length,

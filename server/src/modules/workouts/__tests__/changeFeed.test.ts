@@ -1,9 +1,14 @@
 import { changeFeedRoutes, type WorkoutChangePage } from '@rackmates/core/models/changeFeeds';
 import { importRoutes } from '@rackmates/core/models/imports';
+import {
+  MAX_BLOCKS_PER_WORKOUT,
+  MAX_NOTE_LENGTH,
+  MAX_PAGE_BYTES,
+} from '@rackmates/core/models/limits';
 import { isTombstone } from '@rackmates/core/models/training';
 import { afterAll, expect, test } from 'vitest';
 import { buildStrongCsv } from '../../../../../test/factories/history';
-import { buildWorkout } from '../../../../../test/factories/workouts';
+import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
 import { deleteCard, postCard } from '../../../../../test/support/cards';
 import { importHistory } from '../../../../../test/support/history';
 import { startTestServer } from '../../../../../test/support/testServer';
@@ -52,6 +57,20 @@ test('an import batch is paged within its revision, and its undo leaves a tombst
   const tombstones = laterPages.flatMap(({ items }) => items).filter(isTombstone);
   expect(new Set(tombstones.map(({ id }) => id))).toEqual(importedIds);
   expect(laterPages[0]?.imports).toMatchObject([{ id: importId, isUndone: true }]);
+});
+
+test('a page of large workouts ends once it reaches MAX_PAGE_BYTES', async () => {
+  const user = await server.createUser();
+  const buildLargeBlock = () =>
+    buildBlock('bench-press', [{}], { note: '力'.repeat(MAX_NOTE_LENGTH) });
+  const buildLargeWorkout = () =>
+    buildWorkout({ blocks: Array.from({ length: MAX_BLOCKS_PER_WORKOUT }, buildLargeBlock) });
+  const pageSize = Math.ceil(
+    MAX_PAGE_BYTES / Buffer.byteLength(JSON.stringify(buildLargeWorkout())),
+  );
+  for (let index = 0; index < pageSize + 1; index += 1)
+    await saveWorkout(user, buildLargeWorkout());
+  expect((await listPages(user)).map(({ items }) => items.length)).toEqual([pageSize, 1]);
 });
 
 test('the card feed lists each card that changed after a revision', async () => {

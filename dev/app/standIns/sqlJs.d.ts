@@ -1,0 +1,4 @@
+declare module 'sql.js/dist/sql-wasm-browser.wasm' {
+  const url: string;
+  export default url;
+}

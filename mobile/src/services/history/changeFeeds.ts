@@ -1,0 +1,114 @@
+import {
+  changeFeedRoutes,
+  type ChangePage,
+  type ChangeQuery,
+} from '@rackmates/core/models/changeFeeds';
+import type { ApiClient } from '../apiClient';
+import type { HistoryOperation, HistoryReplica } from './historyReplica';
+import { storeEntities, type HistoryContext } from './historyWriter';
+import { removeProvisionalRecords } from './indexing/recordIndex';
+import type { EntitiesByKind, FeedRow, HistoryKind } from './schema';
+import { replaceRows } from './statements';
+
+type FetchPage = (
+  apiClient: ApiClient,
+  query: ChangeQuery,
+  epoch: string,
+) => Promise<ChangePage<unknown> & { storeItems: HistoryOperation<boolean> }>;
+
+function storeCopies<Kind extends HistoryKind>(
+  context: HistoryContext,
+  kind: Kind,
+  entities: readonly EntitiesByKind[Kind][],
+  epoch: string,
+): Promise<boolean> {
+  return storeEntities(context, kind, {
+    serverCopies: entities.map((entity) => ({ entity, epoch })),
+  });
+}
+
+const PAGE_FETCHERS = {
+  async workout({ request }, query, epoch) {
+    const page = await request(changeFeedRoutes.listWorkoutChanges, { query });
+    // An import changes once, when it is undone.
+    const imports = page.imports.map((state) => ({ ...state, revision: Number(state.isUndone) }));
+    const isFirstDownloadComplete = query.afterRevision === 0 && !page.nextCursor;
+    return {
+      ...page,
+      async storeItems(context) {
+        await storeCopies(context, 'import', imports, epoch);
+        const hasChanges = await storeCopies(context, 'workout', page.items, epoch);
+        if (isFirstDownloadComplete) await removeProvisionalRecords(context.database);
+        return hasChanges || isFirstDownloadComplete;
+      },
+    };
+  },
+  async card({ request }, query, epoch) {
+    const page = await request(changeFeedRoutes.listCardChanges, { query });
+    return { ...page, storeItems: (context) => storeCopies(context, 'card', page.items, epoch) };
+  },
+} satisfies Partial<Record<HistoryKind, FetchPage>>;
+
+type FeedKind = keyof typeof PAGE_FETCHERS;
+export const FEED_KINDS = Object.keys(PAGE_FETCHERS) as FeedKind[];
+
+/** A feed starts again in each epoch. */
+export async function readFeed(
+  { database }: HistoryContext,
+  kind: FeedKind,
+  epoch: string,
+): Promise<FeedRow> {
+  const row = await database
+    .selectFrom('feeds')
+    .selectAll()
+    .where((builder) => builder.and({ kind, epoch }))
+    .executeTakeFirst();
+  return (
+    row ?? {
+      kind,
+      epoch,
+      revision: null,
+      cursor: null,
+      targetRevision: null,
+      downloadedCount: 0,
+      remainingCount: 0,
+    }
+  );
+}
+
+function advanceFeed(feed: FeedRow, page: ChangePage<unknown>): FeedRow {
+  const { nextCursor: cursor, remainingCount } = page;
+  const targetRevision = feed.targetRevision ?? page.revision;
+  const downloadedCount = feed.downloadedCount + page.items.length;
+  return cursor
+    ? { ...feed, cursor, remainingCount, targetRevision, downloadedCount }
+    : {
+        ...feed,
+        cursor,
+        remainingCount,
+        targetRevision: null,
+        downloadedCount: 0,
+        revision: targetRevision,
+      };
+}
+
+/** Stores the next page together with the position after it, and resolves whether more follow. */
+export async function downloadPage(
+  replica: HistoryReplica,
+  apiClient: ApiClient,
+  kind: FeedKind,
+  epoch: string,
+): Promise<boolean> {
+  const feed = await replica.runRead((context) => readFeed(context, kind, epoch));
+  const query = { afterRevision: feed.revision ?? 0, cursor: feed.cursor ?? undefined };
+  const page = await PAGE_FETCHERS[kind](apiClient, query, epoch);
+  const nextFeed = advanceFeed(feed, page);
+  await replica.runWrite(async (context) => {
+    const { revision, cursor } = await readFeed(context, kind, epoch);
+    // The database was emptied during the request, which also started another download.
+    if (revision !== feed.revision || cursor !== feed.cursor) return false;
+    await replaceRows(context.database, 'feeds', [nextFeed]);
+    return page.storeItems(context);
+  });
+  return nextFeed.cursor !== null || nextFeed.revision !== page.revision;
+}

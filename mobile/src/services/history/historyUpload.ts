@@ -1,0 +1,91 @@
+import { cardRoutes, type CardState } from '@rackmates/core/models/cards';
+import { ApiError } from '@rackmates/core/models/errors';
+import { importRoutes } from '@rackmates/core/models/imports';
+import { MAX_JSON_BODY_BYTES } from '@rackmates/core/models/limits';
+import { createTombstone, trainingRoutes } from '@rackmates/core/models/training';
+import type { Workout } from '@rackmates/core/models/workouts';
+import { createMediaFiles, type MediaFilesOptions } from '../cards/mediaFiles';
+import { isPermanentError } from '../outbox/entityCollection';
+import { ignoreNotFound } from '../requestErrors';
+import type { TrainingSync } from '../training/trainingSync';
+import { createWorkoutKind } from '../training/workoutKind';
+import { getHistoryVersion } from './localSources';
+import type { EntitiesByKind, HistoryKind } from './schema';
+
+export interface UploadOptions extends MediaFilesOptions {
+  training: Pick<TrainingSync, 'workouts'>;
+}
+
+type ImportVersion = EntitiesByKind['import'];
+
+/** Adds the workouts that the server lacks to their import, unless that was undone. */
+export async function uploadImportedWorkouts(
+  options: UploadOptions,
+  state: ImportVersion,
+  workouts: Workout[],
+): Promise<void> {
+  const body = { fileName: state.fileName, source: state.source, workouts };
+  const byteCount = new TextEncoder().encode(JSON.stringify(body)).length;
+  if (byteCount > MAX_JSON_BODY_BYTES && workouts.length > 1) {
+    const middleIndex = Math.floor(workouts.length / 2);
+    await uploadImportedWorkouts(options, state, workouts.slice(0, middleIndex));
+    return uploadImportedWorkouts(options, state, workouts.slice(middleIndex));
+  }
+  await options.apiClient
+    .request(importRoutes.restoreWorkouts, { params: { importId: state.id }, body })
+    .catch((error: unknown) => {
+      if (!(error instanceof ApiError && error.code === 'conflict')) throw error;
+    });
+}
+
+async function sendCard(
+  options: UploadOptions,
+  { id, status, decoration, updatedAt }: CardState,
+): Promise<CardState> {
+  const { request } = options.apiClient;
+  const params = { cardId: id };
+  if (status === 'deleted') return request(cardRoutes.deleteCard, { params });
+  const postCard = (selfieMediaId: string | null): Promise<CardState> =>
+    request(cardRoutes.postCard, {
+      params,
+      body: { decoration: { ...decoration, selfieMediaId }, updatedAt },
+    });
+  if (!decoration.selfieMediaId) return postCard(null);
+  await createMediaFiles(options).uploadFile(decoration.selfieMediaId);
+  // The device keeps only its latest selfies, so an older one may exist nowhere.
+  return (await postCard(decoration.selfieMediaId).catch(ignoreNotFound)) ?? postCard(null);
+}
+
+type UploadEntity<Entity> = (options: UploadOptions, entity: Entity) => Promise<Entity>;
+
+/** Each sends a version that the server may have lost, and resolves the one that it holds afterwards. */
+export const UPLOADERS: { [Kind in HistoryKind]: UploadEntity<EntitiesByKind[Kind]> } = {
+  async import(options, state) {
+    await uploadImportedWorkouts(options, state, []);
+    if (state.isUndone) {
+      await options.apiClient.request(importRoutes.undoImport, { params: { importId: state.id } });
+    }
+    return state;
+  },
+
+  async workout({ apiClient, training }, version) {
+    try {
+      return getHistoryVersion(await createWorkoutKind(apiClient).sendEntity(version, undefined));
+    } catch (error) {
+      if (!isPermanentError(error)) throw error;
+      // The outbox keeps a refused workout and shows it to the user.
+      training.workouts.saveEntity(version);
+      const params = { workoutId: version.id };
+      const stored = await apiClient
+        .request(trainingRoutes.getWorkout, { params })
+        .catch(ignoreNotFound);
+      return getHistoryVersion(stored ?? createTombstone({ ...version, revision: 0 }));
+    }
+  },
+
+  card: (options, card) =>
+    sendCard(options, card).catch((error: unknown) => {
+      if (!isPermanentError(error)) throw error;
+      return { ...card, revision: 0 };
+    }),
+};

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import type { AccountStorage } from '../accountStorage';
+import { getRecordKey, listRecordKeys, listUnsyncedKeys } from './recordStorage';
+import type { EntityReference, SyncState } from './types';
+
+/** Queued while the history in SQLite may hold versions that the server lost. */
+export const HISTORY_RECOVERY: EntityReference = { kind: 'historyRecovery', id: 'history' };
+
+/** Precedes every change that was already queued. */
+const REQUEUED: SyncState = { status: 'pending', sequence: 0 };
+
+/**
+ * For a server that was restored from a backup: queues every synced entity of every kind again,
+ * and the history. Sending is idempotent, so what the server still has stays as it is. The outbox
+ * must be stopped.
+ */
+export function requeueSyncedRecords(storage: AccountStorage): void {
+  const unsyncedKeys = new Set(listUnsyncedKeys(storage));
+  for (const key of listRecordKeys(storage).filter((key) => !unsyncedKeys.has(key))) {
+    const record = storage.readValue(key, z.object({ entity: z.unknown() }));
+    void storage.writeValue(key, { ...record, sync: REQUEUED });
+  }
+  const entity = { id: HISTORY_RECOVERY.id };
+  void storage.writeValue(getRecordKey(HISTORY_RECOVERY), { entity, sync: REQUEUED });
+}

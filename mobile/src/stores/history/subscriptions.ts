@@ -1,0 +1,128 @@
+import { profileRoutes } from '@rackmates/core/models/profiles';
+import { recordRoutes, type RecordsBootstrap } from '@rackmates/core/models/records';
+import { getServices } from '../../services/appServices';
+import { addProvisionalRecords } from '../../services/history/indexing/recordIndex';
+import {
+  countWorkouts,
+  listLatestPerformances,
+  listRecentRecords,
+} from '../../services/history/reads/summaryReads';
+import { createRetryingTask } from '../../services/retryingTask';
+import type { AccountSession } from '../account/accountSession';
+import { useSplitsStore } from '../splits/splitsStore';
+import { invalidateRoutes } from '../sync/queries';
+import {
+  storePerformances,
+  storeRecords,
+  storeServerRecords,
+  useStoredRecordsStore,
+} from './summaryStore';
+
+/** Leaves the JavaScript thread to the first screen and tap. A screen's first read ends the delay. */
+const BACKGROUND_START_DELAY_MS = 1500;
+
+/** Returns the function that starts deriving the summary from the replica. */
+function connectSummary(session: AccountSession): () => void {
+  const { replica, statusStore } = session.history;
+  let serverRevision = 0;
+  let changeCount = 0;
+  let isStopped = false;
+
+  const reportServerRecords = replica.addLocalSource(({ database }) =>
+    addProvisionalRecords(database, useStoredRecordsStore.getState().records),
+  );
+
+  function applyServerRecords(records: RecordsBootstrap): void {
+    const previousState = useStoredRecordsStore.getState();
+    if (!isStopped) storeServerRecords(records);
+    if (useStoredRecordsStore.getState() !== previousState) reportServerRecords();
+  }
+
+  const downloadTask = createRetryingTask(async () =>
+    applyServerRecords(await getServices().apiClient.request(recordRoutes.getRecords)),
+  );
+
+  const deriveTask = createRetryingTask(async () => {
+    const initialChangeCount = changeCount;
+    const { progress, workoutRevision } = statusStore.getState();
+    const isComplete = (): boolean => progress === null && workoutRevision >= serverRevision;
+    const dayIds = useSplitsStore.getState().splits.flatMap(({ days }) => days.map(({ id }) => id));
+    const { workoutCount, summary } = await replica.runRead(async (context) => ({
+      workoutCount: await countWorkouts(context),
+      summary: isComplete() && {
+        performances: await listLatestPerformances(context, dayIds),
+        records: await listRecentRecords(context),
+      },
+    }));
+    if (isStopped || changeCount !== initialChangeCount) return;
+    if (summary && isComplete()) {
+      storePerformances(summary.performances);
+      storeRecords({ records: summary.records, workoutCount });
+    } else if (
+      workoutRevision < 0 &&
+      workoutCount > useStoredRecordsStore.getState().workoutCount
+    ) {
+      useStoredRecordsStore.setState({ workoutCount });
+    }
+  });
+
+  session.onBootstrap(({ records, training }) => {
+    serverRevision = training.history.revision;
+    applyServerRecords(records);
+  });
+  session.onServerEvent('history:update', ({ revision }) => {
+    serverRevision = revision;
+    downloadTask.requestRun();
+  });
+  session.onStop(() => {
+    isStopped = true;
+    downloadTask.stopRuns();
+    deriveTask.stopRuns();
+  });
+
+  return () => {
+    statusStore.subscribe((status, previous) => {
+      if (
+        status.workoutRevision !== previous.workoutRevision ||
+        status.progress !== previous.progress
+      )
+        deriveTask.requestRun();
+    });
+    replica.onChange(() => {
+      changeCount += 1;
+      deriveTask.requestRun();
+    });
+    deriveTask.requestRun();
+  };
+}
+
+export function startHistory(session: AccountSession): void {
+  const { history, historyQueryClient: queryClient } = session;
+  const startDerivingSummary = connectSummary(session);
+
+  history.replica.onChange(() => {
+    queryClient.removeQueries({ type: 'inactive', fetchStatus: 'idle' });
+    // Invalidation alone joins a first read that is under way, whose result may predate the change.
+    void queryClient.cancelQueries().then(() => queryClient.invalidateQueries());
+  });
+
+  session.onServerEvent('history:update', () => invalidateRoutes(profileRoutes.getProfile));
+
+  function startBackgroundWork(): void {
+    cancelStart();
+    const downloadChanges = (): void => void history.downloadChanges();
+    startDerivingSummary();
+    session.onBootstrap(downloadChanges);
+    downloadChanges();
+  }
+
+  const startTimer = setTimeout(startBackgroundWork, BACKGROUND_START_DELAY_MS);
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ query }) => {
+    if (query.state.status === 'success') startBackgroundWork();
+  });
+  function cancelStart(): void {
+    clearTimeout(startTimer);
+    unsubscribe();
+  }
+  session.onStop(cancelStart);
+}

@@ -1,0 +1,211 @@
+import { randomUUID } from 'node:crypto';
+import { findCatalogExercise as getExercise } from '@rackmates/core/catalog/exercises';
+import { createTombstone } from '@rackmates/core/models/training';
+import type { Workout } from '@rackmates/core/models/workouts';
+import { DAY_MS } from '@rackmates/core/rules/calendar';
+import { computeRecordProgression, listRecordCandidates } from '@rackmates/core/rules/records';
+import { createHistoryReplica } from '@rackmates/mobile/src/services/history/historyReplica';
+import { storeEntities } from '@rackmates/mobile/src/services/history/historyWriter';
+import {
+  addProvisionalRecords,
+  parseRecord,
+  removeProvisionalRecords,
+} from '@rackmates/mobile/src/services/history/indexing/recordIndex';
+import { WORKOUT_TABLES } from '@rackmates/mobile/src/services/history/indexing/workoutRows';
+import {
+  getTrend,
+  listRecentWorkouts,
+  listRepMaxes,
+} from '@rackmates/mobile/src/services/history/reads/exerciseReads';
+import {
+  listExerciseTotals,
+  listTotals,
+} from '@rackmates/mobile/src/services/history/reads/totalsReads';
+import {
+  getWorkoutDetail,
+  searchHistoryEntries,
+} from '@rackmates/mobile/src/services/history/reads/workoutReads';
+import type { EntitiesByKind } from '@rackmates/mobile/src/services/history/schema';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { TEST_START_TIME } from '../factories/time';
+import { buildBlock, buildWorkout, type SetSpecification } from '../factories/workouts';
+import { createMemorySqlite } from '../fakes/memorySqlite';
+
+const exerciseId = 'bench-press';
+
+function openReplica(sqliteDriver = createMemorySqlite()) {
+  const { runRead, runWrite } = createHistoryReplica({ userId: 'user', sqliteDriver, getExercise });
+  return {
+    runRead,
+    storeWorkouts: (...entities: EntitiesByKind['workout'][]) =>
+      runWrite((context) =>
+        storeEntities(context, 'workout', {
+          serverCopies: entities.map((entity) => ({ entity, epoch: '' })),
+        }),
+      ),
+    readTables: () =>
+      runRead(({ database }) =>
+        Promise.all(
+          ['records', 'totals', ...WORKOUT_TABLES].map(async (table) => {
+            const rows = await database.selectFrom(table).selectAll().execute();
+            return new Set(table === 'records' ? rows.map(parseRecord) : rows);
+          }),
+        ),
+      ),
+  };
+}
+
+function buildWorkoutOn(
+  date: string,
+  sets: SetSpecification[],
+  overrides: Partial<Workout> = {},
+): Workout {
+  return buildWorkout({
+    startedAt: Date.parse(date),
+    blocks: [buildBlock(exerciseId, sets)],
+    ...overrides,
+  });
+}
+
+test('after any edits, the tables equal those that a new index version derives from the final log', async () => {
+  const setArbitrary = fc.tuple(
+    fc.constantFrom(0, 20.4117, 60, 62.5),
+    fc.constantFrom(0, 5, 8, 15),
+  );
+  const editArbitrary = fc.record({
+    workoutIndex: fc.nat(5),
+    ageDays: fc.nat(9),
+    sets: fc.option(fc.array(setArbitrary, { maxLength: 3 })),
+  });
+  const batchesArbitrary = fc.array(fc.array(editArbitrary, { maxLength: 3 }), {
+    minLength: 8,
+    maxLength: 16,
+  });
+  await fc.assert(
+    fc.asyncProperty(batchesArbitrary, async (batches) => {
+      const ids = Array.from({ length: 6 }, () => randomUUID()).sort();
+      const sqliteDriver = createMemorySqlite();
+      const replica = openReplica(sqliteDriver);
+      const workoutsById = new Map<string, Workout>();
+      let revision = 0;
+      for (const edits of batches) {
+        const versions = edits.map(({ workoutIndex, ageDays, sets }) => {
+          const key = { id: ids[workoutIndex], revision: (revision += 1) };
+          const startedAt = TEST_START_TIME - ageDays * DAY_MS;
+          if (sets)
+            workoutsById.set(
+              key.id,
+              buildWorkout({ ...key, startedAt, blocks: [buildBlock('pull-up', sets)] }),
+            );
+          else workoutsById.delete(key.id);
+          return workoutsById.get(key.id) ?? createTombstone(key);
+        });
+        await replica.storeWorkouts(...versions);
+      }
+
+      const tables = await replica.readTables();
+      const candidates = [...workoutsById.values()].flatMap((workout) =>
+        listRecordCandidates(workout, getExercise),
+      );
+      expect(tables[0]).toEqual(new Set(computeRecordProgression(candidates)));
+      sqliteDriver.databasesByFileName.forEach((database) =>
+        database.run('PRAGMA user_version = 999'),
+      );
+      expect(await openReplica(sqliteDriver).readTables()).toEqual(tables);
+    }),
+    { seed: 1, numRuns: 25 },
+  );
+});
+
+test('totals are kept per period and exercise, by the local date, with warm-ups counted apart', async () => {
+  const { storeWorkouts, runRead } = openReplica();
+  await storeWorkouts(
+    buildWorkoutOn('2026-12-30', [{ type: 'warmup', weightKg: 20, reps: 10 }, [100, 5]]),
+    buildWorkoutOn('2026-12-31T20:00Z', [[50, 10]], { timeZone: 'Asia/Tokyo' }),
+  );
+  const range = { fromDate: '2026-01-01', toDate: '2027-12-31' };
+  expect(
+    await runRead((context) => listTotals(context, { ...range, period: 'year' })),
+  ).toMatchObject([
+    { startDate: '2026-01-01', workoutCount: 1, volumeKg: 700, repCount: 15, durationSec: 2700 },
+    { startDate: '2027-01-01', workoutCount: 1, volumeKg: 500, repCount: 10, durationSec: 2700 },
+  ]);
+  expect(
+    await runRead((context) => listExerciseTotals(context, { ...range, period: 'week' })),
+  ).toMatchObject([
+    { startDate: '2026-12-28', exerciseId, workoutCount: 2, setCount: 3, workingSetCount: 2 },
+  ]);
+});
+
+test('rep maxes name the first workout with the heaviest set, and recent workouts follow the split day', async () => {
+  const { storeWorkouts, runRead } = openReplica();
+  const splitDayId = randomUUID();
+  const first = buildWorkoutOn(
+    '2026-12-01',
+    [
+      [100, 5],
+      [80, 8],
+    ],
+    { splitDayId },
+  );
+  const second = buildWorkoutOn('2026-12-02', [
+    [100, 5],
+    [85, 8],
+  ]);
+  await storeWorkouts(second, first);
+  expect(await runRead((context) => listRepMaxes(context, exerciseId))).toMatchObject([
+    { reps: 5, weightKg: 100, workoutId: first.id },
+    { reps: 8, weightKg: 85, workoutId: second.id },
+  ]);
+  const filter = { exerciseId, workoutCount: 5 };
+  expect(await runRead((context) => listRecentWorkouts(context, filter))).toEqual([first, second]);
+  expect(
+    await runRead((context) => listRecentWorkouts(context, { ...filter, splitDayId })),
+  ).toEqual([first]);
+});
+
+test.each([
+  ['ben', ['Push day']],
+  ['DAY', ['Leg day', 'Push day']],
+  ['squat knee', ['Leg day']],
+  ['zurich', ['Leg day']],
+  ['bench knee', []],
+  ["%' OR 1 --", []],
+])('a search for %s finds %j', async (text, expectedNames) => {
+  const { storeWorkouts, runRead } = openReplica();
+  const blocks = [buildBlock('squat', [{}], { note: 'Knees out' })];
+  await storeWorkouts(
+    buildWorkoutOn('2026-12-01', [{}]),
+    buildWorkoutOn('2026-12-02', [], { name: 'Leg day', note: 'In Zürich', blocks }),
+  );
+  const { items } = await runRead((context) => searchHistoryEntries(context, text));
+  expect(items.map(({ stats }) => stats.name)).toEqual(expectedNames);
+});
+
+test('six recent workouts and one that is 400 days old give seven points', async () => {
+  const { storeWorkouts, runRead } = openReplica();
+  await storeWorkouts(
+    ...[400, 11, 9, 7, 5, 3, 1].map((ageDays) =>
+      buildWorkout({ startedAt: TEST_START_TIME - ageDays * DAY_MS }),
+    ),
+  );
+  const filter = { exerciseIds: [exerciseId], type: 'e1rm', since: 0 } as const;
+  expect(await runRead((context) => getTrend(context, filter))).toHaveLength(7);
+});
+
+test('a record that is not downloaded yet prevents a PR mark, until a complete download lacks it', async () => {
+  const { storeWorkouts, runRead } = openReplica();
+  const workout = buildWorkoutOn('2026-12-02', [[70, 15]]);
+  await storeWorkouts(buildWorkoutOn('2026-12-01', [[60, 15]]), workout);
+  const records = listRecordCandidates(buildWorkoutOn('2020-01-01', [[100, 15]]), getExercise);
+  await runRead(({ database }) => addProvisionalRecords(database, records));
+  expect(await runRead((context) => getWorkoutDetail(context, workout.id))).toMatchObject({
+    prs: [],
+  });
+
+  await runRead(({ database }) => removeProvisionalRecords(database));
+  expect(await runRead((context) => getWorkoutDetail(context, workout.id))).toMatchObject({
+    prs: [{ value: 70, previousValue: 60 }],
+  });
+});

@@ -1,0 +1,160 @@
+import { importRoutes } from '@rackmates/core/models/imports';
+import { exportRoutes } from '@rackmates/core/models/exports';
+import { createTombstone, trainingRoutes } from '@rackmates/core/models/training';
+import { DAY_MS } from '@rackmates/core/rules/calendar';
+import { listAllWorkouts } from '@rackmates/mobile/src/services/history/reads/workoutReads';
+import { createLogger } from '@rackmates/server/infrastructure/logger';
+import { runOperatorCommand } from '@rackmates/server/operatorCommands';
+import { expect, onTestFinished, test } from 'vitest';
+import { buildStrongCsv } from '../factories/history';
+import { TEST_START_TIME } from '../factories/time';
+import { buildCustomExercise, buildSplit, buildSplitDay } from '../factories/training';
+import { buildBlock, buildWorkout } from '../factories/workouts';
+import { deleteAccount, getBootstrap } from '../support/accounts';
+import { deleteCard, getCard, postCard, uploadMedia } from '../support/cards';
+import { createCrew } from '../support/crews';
+import { importHistory } from '../support/history';
+import { startHistoryDevice } from '../support/historyDevice';
+import { listCrewPosts } from '../support/messages';
+import { startRestorableServer } from '../support/restorableServer';
+import type { TestUser } from '../support/testUser';
+import {
+  deleteWorkout,
+  editSet,
+  saveCustomExercise,
+  saveSplit,
+  saveWorkout,
+} from '../support/workouts';
+
+function logWorkout(user: TestUser, ageDays: number, weightKg = 40, exerciseId = 'bench-press') {
+  const blocks = [buildBlock(exerciseId, [[weightKg, 5]])];
+  return saveWorkout(user, buildWorkout({ startedAt: TEST_START_TIME - ageDays * DAY_MS, blocks }));
+}
+
+function importWorkouts(user: TestUser, workoutCount: number, ageDays: number) {
+  return importHistory(
+    user,
+    buildStrongCsv({ workoutCount, endTime: TEST_START_TIME - ageDays * DAY_MS }),
+  );
+}
+
+const undoImport = (user: TestUser, { id }: { id: string }) =>
+  user.request(importRoutes.undoImport, { params: { importId: id } });
+
+const indexContent = (entities: readonly { id: string }[]) =>
+  Object.fromEntries(
+    entities.map((entity) => [entity.id, { ...entity, revision: 0, createdAt: 0 }]),
+  );
+
+async function listWorkouts(user: TestUser, cursor?: string): Promise<{ id: string }[]> {
+  const { items, nextCursor } = await user.request(exportRoutes.exportWorkouts, {
+    query: { cursor },
+  });
+  return nextCursor ? [...items, ...(await listWorkouts(user, nextCursor))] : items;
+}
+
+async function readAccount(user: TestUser) {
+  const { training } = await getBootstrap(user);
+  return {
+    workouts: indexContent(await listWorkouts(user)),
+    activeWorkouts: indexContent(
+      training.history.workouts.filter(({ status }) => status === 'active'),
+    ),
+    imports: indexContent(await user.request(importRoutes.listImports)),
+    splits: indexContent(training.splits.splits),
+    customExercises: indexContent(training.customExercises),
+    exercisePreferences: indexContent(training.exercisePreferences),
+  };
+}
+
+test('phones upload what a restored server lacks, after its revisions have overtaken theirs', async () => {
+  const server = await startRestorableServer();
+  onTestFinished(server.close);
+  const user = await server.createUser();
+  const crew = await createCrew(user, []);
+  await importWorkouts(user, 25, 10);
+  const earlierImport = await importWorkouts(user, 3, 900);
+  const [edited, deleted, uncarded] = [
+    await logWorkout(user, 100),
+    await logWorkout(user, 101),
+    await logWorkout(user, 102),
+  ];
+  const posted = await logWorkout(user, 3, 150);
+  for (const { id } of [uncarded, posted]) await postCard(user, id);
+  const [split, deletedSplit] = [
+    await saveSplit(user, buildSplit()),
+    await saveSplit(user, buildSplit()),
+  ];
+  await server.createBackup();
+
+  const shortLived = await logWorkout(user, 2.5);
+  const shortLivedImport = await importWorkouts(user, 3, 800);
+  const staleDevice = await startHistoryDevice(server.url, user);
+  await staleDevice.syncDevice();
+  const exercise = await saveCustomExercise(user, buildCustomExercise());
+  await user.request(trainingRoutes.saveExercisePreference, {
+    params: { exerciseId: exercise.id },
+    body: { restSec: 45, weightStepKg: null, barWeightKg: null, updatedAt: 1, revision: 0 },
+  });
+  const oldWorkout = await logWorkout(user, 200, 30, exercise.id);
+  const newWorkout = await logWorkout(user, 2, 160);
+  await postCard(user, oldWorkout.id, { caption: 'Old', selfieMediaId: await uploadMedia(user) });
+  await postCard(user, newWorkout.id, { caption: 'New' });
+  await deleteCard(user, uncarded.id);
+  await saveWorkout(user, editSet(edited, { reps: 9 }));
+  await saveWorkout(user, buildWorkout({ status: 'active' }));
+  for (const { id } of [deleted, shortLived]) await deleteWorkout(user, id);
+  for (const undone of [earlierImport, shortLivedImport]) await undoImport(user, undone);
+  await importWorkouts(user, 105, 4.5);
+  await saveSplit(user, { ...split, days: [buildSplitDay('Own', [exercise.id])], updatedAt: 5 });
+  const device = await startHistoryDevice(server.url, user);
+  device.training.splits.saveEntity(createTombstone(deletedSplit));
+  await device.syncDevice();
+  const expectedAccount = await readAccount(user);
+  const { revision: lostRevision } = (await getBootstrap(user)).training.history;
+
+  await server.restoreBackup();
+  let laterWorkout = await logWorkout(user, 1);
+  while (laterWorkout.revision <= lostRevision) {
+    laterWorkout = await saveWorkout(
+      user,
+      editSet(laterWorkout, { reps: 1 + (laterWorkout.revision % 4) }),
+    );
+  }
+  Object.assign(expectedAccount.workouts, indexContent([laterWorkout]));
+  for (const { syncDevice, prepareRecovery, disk } of [device, staleDevice]) {
+    await expect(syncDevice()).rejects.toMatchObject({ code: 'database_restored' });
+    await prepareRecovery();
+    const restarted = await startHistoryDevice(server.url, user, disk);
+    await restarted.syncDevice();
+    await restarted.syncDevice();
+    expect(restarted.outbox.statusStore.getState().items).toEqual([]);
+    expect(await readAccount(user)).toEqual(expectedAccount);
+    expect(indexContent(await restarted.readHistory(listAllWorkouts))).toEqual(
+      expectedAccount.workouts,
+    );
+  }
+
+  const listPostedIds = async (kind: 'card' | 'pr') =>
+    (await listCrewPosts(user, crew.id, kind)).map(({ refId }) => refId).sort();
+  expect(await listPostedIds('card')).toEqual([posted.id, oldWorkout.id, newWorkout.id].sort());
+  expect(await listPostedIds('pr')).toEqual([posted.id, newWorkout.id].sort());
+  expect((await getCard(user, oldWorkout.id)).decoration).toMatchObject({ caption: 'Old' });
+  expect((await getCard(user, uncarded.id)).status).toBe('deleted');
+});
+
+test('the log names each deleted account, so that the operator can delete it again', async () => {
+  let log = '';
+  const logger = createLogger('warn', { write: (line) => void (log += line) });
+  const server = await startRestorableServer({ standIns: { logger } });
+  onTestFinished(server.close);
+  const user = await server.createUser();
+  await server.createBackup();
+  await deleteAccount(user);
+  await server.restoreBackup();
+
+  const command = ['delete-account', /"deletedUserId":"([^"]*)/.exec(log)[1]];
+  expect(await runOperatorCommand(server.getServices(), command)).toBe(`Deleted user ${user.id}`);
+  await expect(getBootstrap(user)).rejects.toMatchObject({ code: 'account_deleted' });
+  expect(await runOperatorCommand(server.getServices(), command)).toContain('has no account');
+});
