@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { EMPTY_DECORATION } from '@rackmates/core/models/cards';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
 import { openAccountStorage } from '@rackmates/mobile/src/services/accountStorage';
@@ -6,6 +5,7 @@ import { createApiClient } from '@rackmates/mobile/src/services/apiClient';
 import { createCardSync, type CardSync } from '@rackmates/mobile/src/services/cards/cardSync';
 import { createCredentials } from '@rackmates/mobile/src/services/credentials';
 import { createOutbox } from '@rackmates/mobile/src/services/outbox/outbox';
+import { randomUUID } from 'node:crypto';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { buildPhoto } from '../factories/images';
 import { buildWorkout } from '../factories/workouts';
@@ -125,4 +125,23 @@ test('posting the stats of a workout that another device deleted is not a failur
   cardSync.postStats(card.id);
   await outbox.flushQueues();
   expect(outbox.statusStore.getState().items).toEqual([]);
+});
+
+test('a refused caption posts the stats, and stays on the device until it is corrected', async () => {
+  const { user, card, startApp } = await createDevice();
+  const { cardSync, outbox } = await startApp();
+  cardSync.postCard(card, { ...EMPTY_DECORATION, caption: 'so retarded' });
+  await outbox.flushQueues();
+  expect(await getCard(user, card.id)).toMatchObject({
+    status: 'posted',
+    decoration: { caption: '' },
+  });
+  expect(cardSync.store.getState().changes[card.id]).toMatchObject({
+    entity: { decoration: { caption: 'so retarded' } },
+    sync: { errorCode: 'offensive_text' },
+  });
+
+  cardSync.postCard(card, { ...EMPTY_DECORATION, caption: 'so heavy' });
+  await outbox.flushQueues();
+  expect((await getCard(user, card.id)).decoration.caption).toBe('so heavy');
 });

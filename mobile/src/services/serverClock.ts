@@ -41,8 +41,8 @@ export function createServerClock(device: DeviceClock, storage: KeyValueStorage)
   let saved = { offsetMs, deviceTime: reading.time };
   let totalShiftMs = 0;
   let latestSampleAt: number | null = null;
-  /** The forward jumps since the latest sample that were taken for sleep. */
-  let presumedSleeps: { endedAt: number; durationMs: number }[] = [];
+  /** The jumps since the latest sample, newest first, in which sleep may have had a part. */
+  let uncertainJumps: { endedAt: number; jumpMs: number }[] = [];
 
   function saveOffset(): void {
     const isStale = offsetMs !== 0 && reading.time - saved.deviceTime >= SAVE_INTERVAL_MS;
@@ -60,7 +60,7 @@ export function createServerClock(device: DeviceClock, storage: KeyValueStorage)
       const wasAwake = awakePeriodId !== null && awakePeriodId === previous.awakePeriodId;
       if (Math.abs(jumpMs - offsetMs) <= TOLERANCE_MS) offsetMs = 0;
       else if (jumpMs < 0 || wasAwake) offsetMs -= jumpMs;
-      else presumedSleeps.unshift({ endedAt: time + offsetMs, durationMs: jumpMs });
+      if (!wasAwake) uncertainJumps.unshift({ endedAt: time + offsetMs, jumpMs });
     }
     saveOffset();
     return time + offsetMs;
@@ -68,12 +68,12 @@ export function createServerClock(device: DeviceClock, storage: KeyValueStorage)
 
   function applySample(serverTime: number, sentAt: number): void {
     const errorMs = serverTime - clampValue(serverTime, sentAt, getCurrentTime());
-    // If the app is ahead, a jump that was long enough was the clock being set.
-    const jump = presumedSleeps.find(
-      ({ durationMs }) => errorMs < 0 && durationMs + errorMs >= -TOLERANCE_MS,
+    // A clock that was set forward passes for sleep, and one that was set back hides any sleep.
+    const jump = uncertainJumps.find(({ jumpMs }) =>
+      errorMs < 0 ? jumpMs + errorMs >= -TOLERANCE_MS : jumpMs < 0,
     );
     const since = jump?.endedAt ?? latestSampleAt;
-    presumedSleeps = [];
+    uncertainJumps = [];
     latestSampleAt = serverTime;
     if (Math.abs(errorMs) <= TOLERANCE_MS) return;
     const shiftMs = Math.abs(offsetMs + errorMs) <= TOLERANCE_MS ? -offsetMs : errorMs;

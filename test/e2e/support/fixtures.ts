@@ -1,4 +1,5 @@
-import { expect, test as baseTest, type BrowserContextOptions, type Page } from '@playwright/test';
+import { test as baseTest, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import type { App } from '@rackmates/server/app';
 import { startTestServer, type TestServer } from '../../support/testServer';
 import type { TestUser } from '../../support/testUser';
 import { createDevice } from './device';
@@ -33,11 +34,19 @@ function collectPageErrors(page: Page, serverUrl: string, pageErrors: string[]):
   });
 }
 
+/** Responses wait for it, so that no app sees the server's clock ahead of its device's. */
+let clockAdvance: Promise<unknown> = Promise.resolve();
+
+async function extendApp(app: App): Promise<void> {
+  app.http.addHook('onSend', async () => void (await clockAdvance));
+  await serveWebExport(app);
+}
+
 /** Each test has its own server and database, and fails on a console error or a request to another host. */
 export const test = baseTest.extend<Fixtures>({
   server: async ({}, provide) => {
     const server = await startTestServer({
-      extendApp: serveWebExport,
+      extendApp,
       config: { appLinkPrefix: '/' },
     });
     await provide(server);
@@ -65,8 +74,11 @@ export const test = baseTest.extend<Fixtures>({
   advanceTime: ({ server, pages }, provide) =>
     provide(async (durationMs) => {
       server.clock.advanceTime(durationMs);
-      for (const page of pages.filter((openPage) => !openPage.isClosed())) {
-        await syncDeviceClock(page, server.clock);
+      const openPages = pages.filter((page) => !page.isClosed());
+      const clockSyncs = openPages.map((page) => syncDeviceClock(page, server.clock));
+      clockAdvance = Promise.allSettled(clockSyncs);
+      await Promise.all(clockSyncs);
+      for (const page of openPages) {
       }
     }),
 });

@@ -83,6 +83,7 @@ export function untickSet(workout: Workout, setId: string, now: number): Workout
 /** Changes only the status and the end; sets that are not done remain. */
 export function finishWorkout(workout: Workout, finishedAt: number, now: number): Workout {
   // The clock may have moved back, or be behind that of the device that logged the sets.
-  const endedAt = Math.max(workout.startedAt, workout.lastActivityAt, finishedAt);
+  const tickTimes = workout.blocks.flatMap(({ sets }) => sets.map((set) => set.completedAt ?? 0));
+  const endedAt = Math.max(workout.startedAt, ...tickTimes, finishedAt);
   return applyChanges(workout, { status: 'finished', endedAt }, now);
 }

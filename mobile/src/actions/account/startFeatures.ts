@@ -11,6 +11,7 @@ import { startConnection } from '../../stores/sync/connection';
 import { startOutbox } from '../../stores/sync/outboxSubscriptions';
 import { startWatchSync } from '../../stores/watch/watchSync';
 import { startWeeks } from '../../stores/weeks/subscriptions';
+import { startClockCorrections } from '../../stores/workout/clockCorrections';
 import { startRestCountdown } from '../../stores/workout/restCountdown';
 import { startTraining } from '../../stores/workout/subscriptions';
 import { reopenCardDraft } from '../cards/reopenCardDraft';
@@ -24,6 +25,7 @@ export function startFeatures(session: AccountSession): void {
   startTraining(session);
   startAccountSync(session);
   startRestCountdown(session);
+  startClockCorrections(session);
   observeConcurrentWorkouts(session);
   startLiveWorkouts(session);
   startCrews(session);

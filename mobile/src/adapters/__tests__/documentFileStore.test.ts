@@ -1,4 +1,5 @@
 import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { documentFileStore } from '../documentFileStore';
 
 // jest-expo backs expo-file-system with the in-memory native module that the library publishes.
@@ -34,4 +35,18 @@ test('saveFile rejects when the system has cleared the source', async () => {
     documentFileStore.saveFile('user-lost.jpg', `${Paths.cache.uri}missing.jpg`),
   ).rejects.toThrow();
   expect(await documentFileStore.listFileNames()).toEqual([]);
+});
+
+test('clearTemporaryFiles removes exports, picked files and cached images, and keeps saved files', async () => {
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+  const exportUri = await documentFileStore.writeTemporaryText('rackmates-data.json', '{}');
+  const pickedFile = new File(Paths.cache, 'ImagePicker', 'photo.jpg');
+  pickedFile.create({ intermediates: true });
+  await documentFileStore.saveFile('user-draft.jpg', pickedFile.uri);
+
+  await documentFileStore.clearTemporaryFiles();
+
+  expect([new File(exportUri).exists, pickedFile.exists]).toEqual([false, false]);
+  expect(clearDiskCache).toHaveBeenCalledTimes(1);
+  expect(await documentFileStore.listFileNames()).toEqual(['user-draft.jpg']);
 });

@@ -105,7 +105,10 @@ export function useCardEditor(card: Card): CardEditorState {
     },
 
     postCard() {
-      getSession().cardSync.postCard(card, cardDecorationSchema.parse(decoration));
+      getSession().cardSync.postCard(card, {
+        ...decoration,
+        ...cardDecorationSchema.parse(decoration),
+      });
       const isOffline = useConnectionStore.getState().status === 'offline';
       const confirmation = card.status === 'draft' ? 'Card posted' : 'Card saved';
       showToast({

@@ -1,4 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
+import { parseTolerantly, withFallback } from '@rackmates/core/models/tolerantParsing';
 import { z } from 'zod';
 import { createMemoryStorage } from '../../../../test/fakes/memoryStorage';
 import { eraseAccountStorage, openAccountStorage } from '../accountStorage';
@@ -100,4 +101,23 @@ test('decodeStoredValue applies the migrations after the stored version, in orde
   const decodeVersion = (schemaVersion: number) =>
     decodeStoredValue('key', JSON.stringify({ schemaVersion, value: 'a' }), z.string(), migrations);
   expect([1, 2, 3, 4].map(decodeVersion)).toEqual(['abc', 'ac', 'a', undefined]);
+});
+
+test('the unreadable copies of a cached thread are discarded without a report', async () => {
+  const texts = new Map(
+    ['alex:thread:1', 'alex:thread:1~'].map((key) => [key, encodeStoredValue('poll')]),
+  );
+  const storage = await openAccountStorage(createMemoryStorage(texts), 'alex');
+  expect(storage.readValue('thread:1', countSchema)).toBeUndefined();
+  await storage.writeValue('thread:1', 3);
+  expect([...texts.keys()]).toEqual(['alex:thread:1']);
+  expect(storage.statusStore.getState().unreadableCount).toBe(0);
+});
+
+test('an updated app reads the value that its predecessor stored without knowing it', () => {
+  const oldSchema = z.object({ kind: withFallback(z.enum(['text']), 'text') });
+  const text = encodeStoredValue(parseTolerantly(oldSchema, { kind: 'poll' })?.value);
+  expect(decodeStoredValue('key', text, oldSchema)).toMatchObject({ kind: 'text' });
+  const newSchema = z.object({ kind: z.enum(['text', 'poll']) });
+  expect(decodeStoredValue('key', text, newSchema)).toEqual({ kind: 'poll' });
 });

@@ -1,13 +1,19 @@
-import { findCatalogExercise } from '@rackmates/core/catalog/exercises';
 import type { CustomExercise } from '@rackmates/core/models/exercises';
+import { idSchema } from '@rackmates/core/models/primitives';
 import type { Replica } from '../outbox/replica';
 import type { Identified } from '../outbox/types';
 
-/** Stands in for a custom exercise that the device lacks. Any stored version outranks it. */
+const isCustomExerciseId = (id: string): boolean => idSchema.safeParse(id).success;
+
+/** A catalogue id spells its exercise's name. */
+const formatCatalogId = (id: string): string =>
+  id.replace(/-/g, ' ').replace(/\b[a-z]/g, (letter) => letter.toUpperCase());
+
+/** Stands in for an exercise that the device lacks. Any stored version outranks it. */
 export function createFallbackExercise(id: string): CustomExercise {
   return {
     id,
-    name: 'Custom exercise',
+    name: isCustomExerciseId(id) ? 'Custom exercise' : formatCatalogId(id),
     isMain: false,
     barType: 'machine',
     trackingType: 'weighted',
@@ -24,7 +30,7 @@ export function restoreMissingExercises(
   exercises: readonly Identified[],
 ): void {
   for (const { id } of exercises) {
-    if (!customExercises.getRecords()[id] && !findCatalogExercise(id)) {
+    if (!customExercises.getRecords()[id] && isCustomExerciseId(id)) {
       customExercises.saveEntity(createFallbackExercise(id));
     }
   }

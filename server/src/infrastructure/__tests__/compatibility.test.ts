@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@rackmates/core/rules/calendar';
+import { createServerConnection } from '@rackmates/mobile/src/services/serverConnection';
 import { mkdir, rm } from 'node:fs/promises';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { startTestServer } from '../../../../test/support/testServer';
 
 const server = await startTestServer({ config: { minAppVersion: '1.10.0', logLevel: 'silent' } });
@@ -34,6 +35,17 @@ test.each([
   ['my script', 200],
 ])('with a minimum of 1.10.0, version %s gets status %i', async (version, expectedStatus) => {
   expect((await sendRequest('/v1/bootstrap', version)).status).toBe(expectedStatus);
+});
+
+test("an outdated app's socket is refused, and the app learns why", async () => {
+  const { credentials, socketClient, upgradeStatusStore } = createServerConnection(server.url, {
+    appVersion: '1.2.0',
+  });
+  onTestFinished(socketClient.disconnect);
+  credentials.setToken(user.token);
+  socketClient.connect();
+  await expect.poll(upgradeStatusStore.getState).toEqual({ isUpgradeRequired: true });
+  expect(socketClient.isConnected()).toBe(false);
 });
 
 test('an outdated app can still delete its account', async () => {

@@ -10,6 +10,7 @@ import { createMemoryStorage } from '../../../../../test/fakes/memoryStorage';
 import { openTestAccount } from '../../../../../test/support/mobile/testAccount';
 import { getCurrentUser } from '../../../stores/account/authStore';
 import { closeDialog, useDialogStore } from '../../../stores/overlays/dialogStore';
+import { useToastStore } from '../../../stores/overlays/toastStore';
 import {
   applyWorkoutRecords,
   deleteWorkout,
@@ -97,4 +98,16 @@ test('of two workouts that leave the device, only the one that the server delete
   };
   applyWorkoutRecords({}, {});
   expect(await readRecorder()).toEqual({ titles: ['Old'], writeCount: 3 });
+});
+
+test('Finish after the permission was withdrawn shows a notice, whose action writes the workout', async () => {
+  await openTestAccount({}, user);
+  useHealthRecorder.setState({ isPermitted: false });
+  saveWorkout(buildWorkout());
+  await jest.advanceTimersByTimeAsync(0);
+  const { message, action } = useToastStore.getState().toast;
+  expect(message).toBe("Push day isn't in Apple Health yet, because access is off.");
+  useHealthRecorder.setState({ isPermitted: true });
+  action.onPress();
+  expect(await readRecorder()).toEqual({ titles: ['Push day'], writeCount: 1 });
 });
