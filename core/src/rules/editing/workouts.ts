@@ -82,8 +82,10 @@ export function untickSet(workout: Workout, setId: string, now: number): Workout
 
 /** Changes only the status and the end; sets that are not done remain. */
 export function finishWorkout(workout: Workout, finishedAt: number, now: number): Workout {
-  // The clock may have moved back, or be behind that of the device that logged the sets.
   const tickTimes = workout.blocks.flatMap(({ sets }) => sets.map((set) => set.completedAt ?? 0));
-  const endedAt = Math.max(workout.startedAt, ...tickTimes, finishedAt);
+  const earliestEnd = Math.max(workout.startedAt, ...tickTimes);
+  // The clock may have moved back, or be behind that of the device that logged the sets.
+  const endedAt =
+    finishedAt >= earliestEnd ? finishedAt : Math.max(earliestEnd, workout.lastActivityAt);
   return applyChanges(workout, { status: 'finished', endedAt }, now);
 }
