@@ -10,7 +10,7 @@ import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { buildPhoto } from '../factories/images';
 import { buildWorkout } from '../factories/workouts';
 import { createMemoryStorage } from '../fakes/memoryStorage';
-import { fetchMedia, getCard } from '../support/cards';
+import { fetchMedia, getCard, postCard, uploadMedia } from '../support/cards';
 import { startTestServer } from '../support/testServer';
 import { deleteWorkout, saveWorkout } from '../support/workouts';
 
@@ -79,6 +79,26 @@ test('a selfie that the server cleaned up before its card arrived is uploaded ag
 
   expect(await getCard(user, card.id)).toMatchObject({ decoration: { selfieMediaId } });
   expect((await fetchMedia(server.url, user, selfieMediaId)).status).toBe(200);
+});
+
+test('a caption edited offline keeps the selfie that another device replaced meanwhile', async () => {
+  const { user, card, startApp, postSelfie } = await createDevice();
+  const { cardSync, outbox } = await startApp();
+  await postSelfie(cardSync);
+  await outbox.flushQueues();
+  const seenCard = await getCard(user, card.id);
+  cardSync.updateDraft(seenCard, { caption: 'Edited' });
+  const selfieMediaId = await uploadMedia(user);
+  await postCard(user, card.id, { selfieMediaId }, seenCard.updatedAt + 60_000);
+
+  cardSync.postCard(seenCard, { ...seenCard.decoration, caption: 'Edited' });
+  await outbox.flushQueues();
+
+  expect(outbox.statusStore.getState().items).toEqual([]);
+  expect((await getCard(user, card.id)).decoration).toMatchObject({
+    selfieMediaId,
+    caption: 'Edited',
+  });
 });
 
 test('a discarded edit of a queued card neither replaces it nor leaves the device', async () => {

@@ -29,7 +29,6 @@ export interface FieldChange {
 type ChooseIncoming = (path: string, storedValue: unknown, incomingValue: unknown) => boolean;
 
 const VERSION_FIELDS = ['id', 'updatedAt', 'revision', 'editTimes'];
-const MAX_LOG_LENGTH = 200_000;
 
 function isElementList(value: unknown): value is Element[] {
   return (
@@ -127,16 +126,6 @@ export function applyEdits<Value extends object>(
   return mergeObjects('', base, edited, (path) => path in editTimes);
 }
 
-/** Drops the oldest changes beyond `MAX_LOG_LENGTH` characters of JSON. */
-function truncateLog(changes: FieldChange[]): FieldChange[] {
-  let remainingLength = JSON.stringify(changes).length;
-  return changes.filter((change) => {
-    const isKept = remainingLength <= MAX_LOG_LENGTH;
-    remainingLength -= JSON.stringify(change).length + 1;
-    return isKept;
-  });
-}
-
 /**
  * Applies what `copy` changed, and the later edit where two devices changed one field. The changes
  * are those in its `editTimes`, or else its differences from the version at its `revision`. A copy
@@ -192,6 +181,6 @@ export function mergeFields<Entity extends Versioned>(
       merged === stored && updatedAt <= stored.updatedAt
         ? stored
         : { ...merged, updatedAt: getNextUpdatedAt(stored.updatedAt, updatedAt) },
-    log: changes.length > 0 ? truncateLog([...log, ...changes]) : log,
+    log: changes.length > 0 ? [...log, ...changes] : log,
   };
 }

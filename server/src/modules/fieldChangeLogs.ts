@@ -9,6 +9,24 @@ export interface LogKey {
   entityId: string;
 }
 
+/** In characters of JSON. The log of a split holds about 1,000 edits. */
+const MAX_LOG_LENGTH_BY_KIND: Record<LogKey['entityKind'], number> = {
+  split: 200_000,
+  card: 20_000,
+  customExercise: 10_000,
+  exercisePreference: 10_000,
+};
+
+/** Drops the oldest changes beyond `maxLength`. */
+function truncateLog(changes: FieldChange[], maxLength: number): FieldChange[] {
+  let remainingLength = JSON.stringify(changes).length;
+  return changes.filter((change) => {
+    const isKept = remainingLength <= maxLength;
+    remainingLength -= JSON.stringify(change).length + 1;
+    return isKept;
+  });
+}
+
 export async function listFieldChanges(database: Database, key: LogKey): Promise<FieldChange[]> {
   const row = await database
     .selectFrom('fieldChangeLogs')
@@ -33,7 +51,7 @@ export async function mergeLoggedCopy<Entity extends Versioned>(
     copy,
   );
   if (log !== storedLog) {
-    const changes = JSON.stringify(log);
+    const changes = JSON.stringify(truncateLog(log, MAX_LOG_LENGTH_BY_KIND[key.entityKind]));
     await database
       .insertInto('fieldChangeLogs')
       .values({ ...key, changes })

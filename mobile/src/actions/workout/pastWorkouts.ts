@@ -1,12 +1,14 @@
 import type { Workout } from '@rackmates/core/models/workouts';
 import { convertFromLocalTime, HOUR_MS, MINUTE_MS } from '@rackmates/core/rules/calendar';
 import { createWorkout, finishWorkout } from '@rackmates/core/rules/editing/workouts';
+import { listTickIds } from '@rackmates/core/rules/ticks';
 import { countDoneSets } from '@rackmates/core/rules/workoutStats';
 import { getNow } from '../../services/appServices';
+import { getSession } from '../../stores/account/accountSession';
 import { confirmAction } from '../../stores/overlays/dialogStore';
 import { showToast } from '../../stores/overlays/toastStore';
 import { createEditContext } from '../../stores/workout/activeWorkout';
-import { deleteWorkout, saveWorkout, useWorkoutsStore } from '../../stores/workout/workoutsStore';
+import { deleteWorkout, useWorkoutsStore } from '../../stores/workout/workoutsStore';
 import { getDeviceTimeZone } from '../../utils/timeZone';
 
 const DEFAULT_END_HOUR = 19;
@@ -27,30 +29,35 @@ export function createPastWorkout(date?: string): Workout {
   return finishWorkout(workout, endedAt, context.now);
 }
 
-function findValidationMessage(workout: Workout, storedEndedAt: number | null): string | null {
-  if (useWorkoutsStore.getState().deletedWorkoutIds.includes(workout.id)) {
+function findValidationMessage(workout: Workout, baseWorkout: Workout): string | null {
+  const baseTickIds = new Set(listTickIds(baseWorkout));
+  const hasNewTicks = listTickIds(workout).some((id) => !baseTickIds.has(id));
+  if (!hasNewTicks && useWorkoutsStore.getState().deletedWorkoutIds.includes(workout.id)) {
     return 'This workout was deleted on another device.';
   }
   if (countDoneSets(workout) === 0) return 'Log at least one set to save this workout.';
   // The stored end may be ahead of this device's clock when another device finished the workout.
-  const isInFuture = (workout.endedAt ?? 0) > Math.max(getNow(), storedEndedAt ?? 0);
+  const isInFuture = (workout.endedAt ?? 0) > Math.max(getNow(), baseWorkout.endedAt ?? 0);
   return isInFuture ? "A workout can't end in the future. Change its start or duration." : null;
 }
 
 /** Returns `false`, after telling the user why, when `draft` is no valid finished workout. */
 export function savePastWorkout(draft: Workout, baseWorkout: Workout): boolean {
-  const message = findValidationMessage(draft, baseWorkout.endedAt);
+  const message = findValidationMessage(draft, baseWorkout);
   if (message) {
     showToast({ message, isError: true });
     return false;
   }
-  if (draft !== baseWorkout) saveWorkout(draft);
+  if (draft !== baseWorkout) getSession().training.saveUnseenTicks(draft);
   showToast({ message: 'Workout saved' });
   return true;
 }
 
 /** Resolves whether the user confirmed and the finished workout was deleted. */
-export async function confirmDeleteWorkout(workoutId: string): Promise<boolean> {
+export async function confirmDeleteWorkout(
+  workoutId: string,
+  seenCopy?: Workout,
+): Promise<boolean> {
   const isConfirmed = await confirmAction({
     title: 'Delete this workout?',
     message: "Its sets, card and records go too. This can't be undone.",
@@ -58,7 +65,7 @@ export async function confirmDeleteWorkout(workoutId: string): Promise<boolean> 
     isDestructive: true,
   });
   if (!isConfirmed) return false;
-  deleteWorkout(workoutId);
+  deleteWorkout(workoutId, seenCopy);
   showToast({ message: 'Workout deleted' });
   return true;
 }

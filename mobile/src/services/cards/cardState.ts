@@ -1,5 +1,10 @@
-import { EMPTY_DECORATION, type CardState } from '@rackmates/core/models/cards';
+import {
+  EMPTY_DECORATION,
+  type CardDecoration,
+  type CardState,
+} from '@rackmates/core/models/cards';
 import { applyEdits } from '@rackmates/core/rules/fieldMerge';
+import { reuseIfEqual } from '@rackmates/core/rules/structure';
 import type { CardChange } from './cardKinds';
 import type { CardSyncState } from './cardSync';
 
@@ -19,6 +24,23 @@ export function selectCardSources(
     change: changes[cardId]?.entity,
     hasDraft: cardId in drafts,
   };
+}
+
+/** By the edited decoration, then by the stored one. */
+const decorationPreviews = new WeakMap<CardDecoration, WeakMap<CardDecoration, CardDecoration>>();
+
+/** An unchanged result keeps its identity, because store selectors call this. */
+function previewDecoration(
+  stored: CardDecoration,
+  edited: CardDecoration,
+  editTimes: CardChange['editTimes'],
+): CardDecoration {
+  if (!editTimes) return edited;
+  const previews = decorationPreviews.get(edited) ?? new WeakMap<CardDecoration, CardDecoration>();
+  const preview =
+    previews.get(stored) ?? reuseIfEqual(edited, applyEdits(stored, edited, editTimes));
+  decorationPreviews.set(edited, previews.set(stored, preview));
+  return preview;
 }
 
 /** Returns the card as it will be once the device has synced, or `undefined` when no source has it. */
@@ -43,9 +65,7 @@ export function resolveCardState(
   return {
     ...card,
     status: 'posted',
-    decoration: change.editTimes
-      ? applyEdits(decoration, change.decoration, change.editTimes)
-      : change.decoration,
+    decoration: previewDecoration(decoration, change.decoration, change.editTimes),
     updatedAt: Math.max(updatedAt, change.updatedAt),
   };
 }

@@ -4,13 +4,20 @@ import { isIdleWorkout } from '@rackmates/core/rules/autoFinish';
 import { listTickIds } from '@rackmates/core/rules/ticks';
 import { mergeWorkouts } from '@rackmates/core/rules/workoutMerge';
 import type { Replica } from '../outbox/replica';
-import { getSavedWorkout, isAutoFinishRequest, type WorkoutEntity } from './workoutKind';
+import {
+  getSavedWorkout,
+  isAutoFinishRequest,
+  unwrapWorkout,
+  type WorkoutEntity,
+} from './workoutKind';
 
 export interface WorkoutCommands {
   /** Merges `workout` into the held copy, so that a late save undoes no edit or deletion. */
   saveWorkout: (workout: Workout) => void;
-  /** Discards an active workout or deletes a finished one, which the device need not hold. */
-  deleteWorkout: (workoutId: string) => void;
+  /** As `saveWorkout`, for a copy with new ticks, which also outlast a discard or a synced deletion. */
+  saveUnseenTicks: (workout: Workout) => void;
+  /** Discards an active workout or deletes a finished one. `seenCopy` defaults to the held copy. */
+  deleteWorkout: (workoutId: string, seenCopy?: Workout) => void;
   /** Asks the server to finish or discard each workout that is idle as far as the device knows. */
   autoFinishIdleWorkouts: (now: number) => void;
 }
@@ -30,8 +37,16 @@ export function createWorkoutCommands(workouts: Replica<WorkoutEntity>): Workout
       if (base) workouts.saveEntity(mergeWorkouts(base, workout));
     },
 
-    deleteWorkout(workoutId) {
-      const workout = getSavedWorkout(workouts.getRecords()[workoutId]?.entity);
+    saveUnseenTicks(workout) {
+      const { entity = workout, sync } = workouts.getRecords()[workout.id] ?? {};
+      const held = unwrapWorkout(entity) ?? (sync?.status === 'synced' ? workout : null);
+      if (!held) return;
+      const base: Workout = held.status === 'discarded' ? { ...held, status: 'active' } : held;
+      workouts.saveEntity(mergeWorkouts(base, workout));
+    },
+
+    deleteWorkout(workoutId, seenCopy) {
+      const workout = seenCopy ?? getSavedWorkout(workouts.getRecords()[workoutId]?.entity);
       workouts.saveEntity(
         workout ? createRemoval(workout) : createTombstone({ id: workoutId, revision: 0 }),
       );

@@ -43,7 +43,7 @@ export function isAutoFinishRequest(entity: WorkoutEntity): entity is AutoFinish
   return 'idleWorkout' in entity;
 }
 
-function unwrapWorkout(entity: WorkoutEntity | undefined): Workout | null {
+export function unwrapWorkout(entity: WorkoutEntity | undefined): Workout | null {
   if (!entity || isTombstone(entity)) return null;
   return isAutoFinishRequest(entity) ? entity.idleWorkout : entity;
 }

@@ -16,7 +16,8 @@ import { useAuthStore } from '../account/authStore';
 import { useExercisesStore } from '../exercises/exercisesStore';
 import { getActiveWorkout } from '../workout/activeWorkout';
 import { useRestStore } from '../workout/restStore';
-import { useWorkoutsStore } from '../workout/workoutsStore';
+import { onWorkoutChange, useWorkoutsStore } from '../workout/workoutsStore';
+import { retainRemovedSets } from './removedSets';
 import { listRemainingWatchSets } from './watchSets';
 import { applyWatchTick, retainIdleWorkout } from './watchTicks';
 
@@ -82,6 +83,9 @@ export function startWatchSync(session: AccountSession): void {
       if (event.type === 'command') handleCommand(event.payload);
       handleStateChange();
     }),
+  );
+  session.onStop(
+    onWorkoutChange((change) => useWatchStore.getState().isEnabled && retainRemovedSets(change)),
   );
   session.onForeground(handleStateChange);
   session.onStop(() => {

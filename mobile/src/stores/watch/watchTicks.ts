@@ -11,6 +11,7 @@ import { getSession } from '../account/accountSession';
 import { createAccountStore } from '../account/accountStore';
 import { findActiveWorkout, markSetDone } from '../workout/activeWorkout';
 import { saveWorkout, useWorkoutsStore } from '../workout/workoutsStore';
+import { findCopyBeforeRemoval } from './removedSets';
 
 /** Auto-finish runs when the app opens, just before the system delivers the watch's queued ticks. */
 const useIdleCopyStore = createAccountStore<{ idleCopy: Workout | null }>(
@@ -38,11 +39,15 @@ function findIdleCopy(setId: string): Workout | undefined {
   return hasUnsyncedEdit || findActiveWorkout(idleCopy.id) ? undefined : idleCopy;
 }
 
+function tickCopy(copy: Workout, setId: string, reportedAt: number, now: number): Workout {
+  const completedAt = clampValue(reportedAt, copy.startedAt, now);
+  return recordActivity(completeSet(copy, setId, completedAt, now), completedAt);
+}
+
 /** The server treats the copy like that of an offline device: it moves the end, or undoes a discard. */
 function tickIdleCopy(idleCopy: Workout, setId: string, reportedAt: number): void {
   const now = getNow();
-  const completedAt = clampValue(reportedAt, idleCopy.startedAt, now);
-  const workout = recordActivity(completeSet(idleCopy, setId, completedAt, now), completedAt);
+  const workout = tickCopy(idleCopy, setId, reportedAt, now);
   const { id, revision } = workout;
   useIdleCopyStore.setState({ idleCopy: workout });
   getSession().training.workouts.saveEntity(
@@ -63,6 +68,12 @@ export function applyWatchTick({ setId, completedAt }: WatchCommand): void {
   const reportedAt = Math.round(completedAt);
   const idleCopy = findIdleCopy(setId);
   if (idleCopy) return tickIdleCopy(idleCopy, setId, reportedAt);
+  const earlierCopy = findCopyBeforeRemoval(setId, reportedAt);
+  if (earlierCopy) {
+    return getSession().training.saveUnseenTicks(
+      tickCopy(earlierCopy, setId, reportedAt, getNow()),
+    );
+  }
   markSetDone(setId, reportedAt);
   tickFinishedWorkout(setId, reportedAt);
 }

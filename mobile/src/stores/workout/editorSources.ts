@@ -1,5 +1,6 @@
 import { workoutSchema, type Workout } from '@rackmates/core/models/workouts';
 import { recordActivity } from '@rackmates/core/rules/editing/workouts';
+import { addImpliedTombstones } from '@rackmates/core/rules/tickReceipts';
 import { mergeWorkouts } from '@rackmates/core/rules/workoutMerge';
 import { z } from 'zod';
 import { UNFINISHED_WORK_KEYS } from '../../services/accountCleanup';
@@ -30,7 +31,10 @@ const useWorkoutDraftsStore = createAccountStore<Record<string, Workout>>(
 export function createDraftSource(draftKey: string, baseWorkout: Workout): WorkoutSource {
   const draft = useWorkoutDraftsStore.getState()[draftKey] ?? baseWorkout;
   // A resumed draft shows what has synced since, so that the user does not enter those sets again.
-  let workout = draft.id === baseWorkout.id ? mergeWorkouts(baseWorkout, draft) : draft;
+  let workout =
+    draft.id === baseWorkout.id
+      ? mergeWorkouts(baseWorkout, addImpliedTombstones({ workout: baseWorkout }, draft))
+      : draft;
   return {
     getWorkout: () => workout,
     saveWorkout(editedWorkout) {

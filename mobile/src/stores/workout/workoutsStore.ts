@@ -57,8 +57,8 @@ export function saveWorkout(workout: Workout): void {
 }
 
 /** Discards an active workout or deletes a finished one, which the device need not hold. */
-export function deleteWorkout(workoutId: string): void {
-  getSession().training.deleteWorkout(workoutId);
+export function deleteWorkout(workoutId: string, seenCopy?: Workout): void {
+  getSession().training.deleteWorkout(workoutId, seenCopy);
 }
 
 function deriveState(records: EntityRecords<WorkoutEntity>, state: WorkoutsState): WorkoutsState {

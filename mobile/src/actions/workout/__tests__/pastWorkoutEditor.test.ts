@@ -1,5 +1,6 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import { MAX_TOMBSTONES_PER_WORKOUT } from '@rackmates/core/models/limits';
+import { createTombstone } from '@rackmates/core/models/training';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { getLocalDate } from '@rackmates/core/rules/calendar';
 import { countDoneSets } from '@rackmates/core/rules/workoutStats';
@@ -7,6 +8,7 @@ import { TEST_START_TIME } from '../../../../../test/factories/time';
 import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
 import { openTestAccount } from '../../../../../test/support/mobile/testAccount';
 import { navigationRef } from '../../../navigation/routes/navigation';
+import { getSession } from '../../../stores/account/accountSession';
 import { getExercise } from '../../../stores/exercises/exercisesStore';
 import { useToastStore } from '../../../stores/overlays/toastStore';
 import {
@@ -19,7 +21,7 @@ import { deleteWorkout } from '../../../stores/workout/workoutsStore';
 import { useExercisePickerStore } from '../../exercises/pickExercises';
 import { replaceWithPickedExercise } from '../blockActions';
 import { createPastWorkout, savePastWorkout } from '../pastWorkouts';
-import { changeSet, deleteSetWithUndo } from '../setActions';
+import { addSetToBlock, changeSet, deleteSetWithUndo } from '../setActions';
 
 const workout = buildWorkout();
 const block = workout.blocks[0]!;
@@ -75,6 +77,21 @@ test('Save reports that the workout was deleted during the edit', () => {
   deleteWorkout(workout.id);
   expect(savePastWorkout(editor.getState().workout, workout)).toBe(false);
   expect(useToastStore.getState().toast?.message).toContain('was deleted');
+});
+
+test('Save keeps a set that was added while another device deleted the workout', () => {
+  const editor = openEditor(workout);
+  addSetToBlock(editor, block.id);
+  const { training, outbox } = getSession();
+  training.workouts.applyServerCopies([createTombstone({ id: workout.id, revision: 9 })]);
+  expect(savePastWorkout(editor.getState().workout, workout)).toBe(true);
+  expect(outbox.statusStore.getState().items).toMatchObject([{ description: 'Workout: Push day' }]);
+});
+
+test('a resumed draft that names only the id of a deleted set keeps it deleted', () => {
+  const blocks = [{ ...block, sets: block.sets.slice(1) }];
+  openEditor(workout).source.saveWorkout({ ...workout, blocks, deletedIds: [setId] });
+  expect(formatBlocks(openEditor(workout))).toEqual(['bench-press 8,8']);
 });
 
 test('createPastWorkout starts on the given date and never ends in the future', () => {

@@ -44,7 +44,7 @@ export function PastWorkoutEditor({
   }
 
   async function handleDelete(): Promise<void> {
-    if (await confirmDeleteWorkout(baseWorkout.id)) closeEditor();
+    if (await confirmDeleteWorkout(baseWorkout.id, baseWorkout)) closeEditor();
   }
 
   return (

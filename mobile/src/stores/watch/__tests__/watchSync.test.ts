@@ -1,5 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@rackmates/core/rules/calendar';
 import { randomUUID } from 'node:crypto';
+import { deleteBlock, updateBlocks } from '@rackmates/core/rules/editing/blocks';
+import { listTicks } from '@rackmates/core/rules/ticks';
 import { TEST_START_TIME } from '../../../../../test/factories/time';
 import { buildUser } from '../../../../../test/factories/users';
 import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
@@ -9,7 +11,7 @@ import { endAccountSession } from '../../../actions/account/accountLifecycle';
 import { createEmitter } from '../../../utils/emitter';
 import { getSession } from '../../account/accountSession';
 import { markSetNotDone } from '../../workout/activeWorkout';
-import { getWorkout, saveWorkout } from '../../workout/workoutsStore';
+import { deleteWorkout, getWorkout, saveWorkout } from '../../workout/workoutsStore';
 import { useWatchStore } from '../watchSync';
 
 const OPEN_SET = { weightKg: 100, reps: 5, done: false };
@@ -137,6 +139,32 @@ describe.each([
       ]);
     },
   );
+});
+
+describe.each([
+  ['deleted', (workout) => saveWorkout(deleteBlock(workout, workout.blocks[0].id))],
+  [
+    'replaced',
+    (workout) =>
+      saveWorkout(updateBlocks(workout, [workout.blocks[0].id], { exerciseId: 'dip' }, Date.now())),
+  ],
+  ['discarded', (workout) => deleteWorkout(workout.id)],
+])('ticks that arrive after the phone %s their exercise', (_, removeSets) => {
+  test.each([true, false])('stay squats; server has answered: %s', async (hasAnswered) => {
+    const { server, workoutId, buildCommand, deliverCommand } = await startWatchedWorkout();
+    const { outbox } = getSession();
+    await outbox.flushQueues();
+    removeSets(getWorkout(workoutId));
+    if (hasAnswered) await outbox.flushQueues();
+    [buildCommand(0, 120), buildCommand(1, 30)].forEach(deliverCommand);
+    await outbox.flushQueues();
+
+    const ticks = server.listWorkouts().flatMap(listTicks);
+    expect(ticks.map(({ block, set }) => `${block.exerciseId} ${set.weightKg}`)).toEqual([
+      'squat 100',
+      'squat 100',
+    ]);
+  });
 });
 
 test('malformed commands, other protocol versions and commands while disabled change nothing', async () => {
