@@ -2,6 +2,7 @@ import { BAR_TYPE_BY_EQUIPMENT, listNamedEquipment } from '../catalog/equipment'
 import type { CatalogExercise } from '../catalog/exercises';
 import { tokenizeName } from '../catalog/nameTokens';
 import type { BarType, CustomExerciseDraft, TrackingType } from '../models/exercises';
+import { tracksMeasure } from '../rules/tracking';
 import { matchExercise } from './exerciseMatching';
 
 const MAX_BASE_NAME_TOKEN_COUNT = 3;
@@ -23,7 +24,10 @@ function inferTrackingType(
   baseExercise?: CatalogExercise,
 ): TrackingType {
   if (tokens.includes('assisted')) return 'assisted';
-  if (tokens.includes('hold') || baseExercise?.trackingType === 'timed') return 'timed';
+  if (tokens.includes('hold')) return 'timed';
+  if (baseExercise && !tracksMeasure(baseExercise.trackingType, 'reps')) {
+    return baseExercise.trackingType;
+  }
   return barType === 'body' ? 'bodyweight' : 'weighted';
 }
 

@@ -12,7 +12,7 @@ export type BatchContent = Pick<ImportBatch, 'exercises' | 'workouts'>;
 const ENVELOPE_BYTES = 1000;
 const WORKOUT_BYTES = 200;
 const BLOCK_BYTES = 70;
-const SET_BYTES = 150;
+const SET_BYTES = 190;
 const EXERCISE_BYTES = 700;
 /** An escape such as \u0001. */
 const BYTES_PER_CHARACTER = 6;

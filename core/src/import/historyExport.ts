@@ -31,6 +31,7 @@ const HEADER = [
   'Tracking',
   'Muscle Group',
   'Time Zone',
+  'Distance (m)',
 ] as const;
 
 type CsvRow = Partial<Record<(typeof HEADER)[number], string | number | null>>;
@@ -61,6 +62,7 @@ function buildSetCells(set: SetEntry, unit: Unit): CsvRow {
     'Weight Unit': isExact ? unit : 'kg',
     Reps: set.reps,
     Seconds: set.durationSec,
+    'Distance (m)': set.distanceM,
     RPE: set.rpe,
     Done: set.done ? 'yes' : 'no',
   };

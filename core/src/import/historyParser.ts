@@ -86,7 +86,8 @@ function resolveExercises(
   const usagesByKey = new Map<string, { index: number; block: BlockGroup; sets: ImportedSet[] }>();
   const convertBlock = (block: BlockGroup): ParsedBlock => {
     const { exerciseName, note, supersetGroup, sets, cells } = block;
-    const key = `${getCell(cells, table.indexByColumn.catalogId)}:${exerciseName}`;
+    const { catalogId, trackingType } = table.indexByColumn;
+    const key = `${getCell(cells, catalogId) || getCell(cells, trackingType)}:${exerciseName}`;
     const usage = usagesByKey.get(key) ?? { index: usagesByKey.size, block, sets: [] };
     usagesByKey.set(key, usage);
     usage.sets.push(...sets);

@@ -24,8 +24,9 @@ export const barTypeSchema = withFallback(
 );
 export type BarType = z.infer<typeof barTypeSchema>;
 
+/** `rules/tracking.ts` describes what each type records. */
 export const trackingTypeSchema = withFallback(
-  z.enum(['weighted', 'bodyweight', 'assisted', 'timed']),
+  z.enum(['weighted', 'bodyweight', 'assisted', 'timed', 'distance', 'weightedDistance']),
   'weighted',
 );
 export type TrackingType = z.infer<typeof trackingTypeSchema>;
@@ -85,6 +86,9 @@ export const exercisePreferenceSchema = z.object({
   restSec: createIntegerSchema(0, MAX_REST_SEC).nullable(),
   weightStepKg: createNumberSchema(0.01, 100).nullable(),
   barWeightKg: createNumberSchema(0, 100).nullable(),
+  /** The step and the bar while the user's unit is lb. An omitted one keeps its stored value. */
+  weightStepLb: createNumberSchema(0.01, 225).optional(),
+  barWeightLb: createNumberSchema(0, 225).optional(),
   updatedAt: timestampSchema,
   revision: revisionSchema,
 });

@@ -2,18 +2,21 @@ import { z } from 'zod';
 import { exerciseSchema } from './exercises';
 import { MAX_BLOCKS_PER_WORKOUT, MAX_SETS_PER_WORKOUT } from './limits';
 import { createIntegerSchema, idSchema, nameSchema } from './primitives';
-import { repsSchema, setDurationSchema, supersetGroupSchema } from './workouts';
+import { repsSchema, setDistanceSchema, setDurationSchema, setTypeSchema, supersetGroupSchema } from './workouts';
 
 const setCountSchema = createIntegerSchema(0, MAX_SETS_PER_WORKOUT);
 
 const templateItemSchema = z.object({
   exercise: exerciseSchema,
-  /** Excludes warm-ups. An omitted count is taken from last time. */
+  /** Excludes warm-ups and drop sets. An omitted count is taken from last time. */
   setCount: setCountSchema.optional(),
   warmupSetCount: setCountSchema.optional(),
+  /** The type of each set in order. It takes precedence over the counts. */
+  setTypes: z.array(setTypeSchema).max(MAX_SETS_PER_WORKOUT).optional(),
   /** Targets, which apply when the user has no last-time numbers. */
   reps: repsSchema.nullish(),
   durationSec: setDurationSchema.nullish(),
+  distanceM: setDistanceSchema.nullish(),
   supersetGroup: supersetGroupSchema.nullish(),
 });
 export type TemplateItem = z.infer<typeof templateItemSchema>;

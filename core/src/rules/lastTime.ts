@@ -1,25 +1,33 @@
 import type { ExercisePerformance, PerformedSet } from '../models/training';
-import type { Workout } from '../models/workouts';
+import type { SetEntry, Workout } from '../models/workouts';
+import { assignSetSlots } from './workoutProgress';
+
+function listPerformedSets(sets: readonly SetEntry[]): PerformedSet[] {
+  const hasSkippedSet = sets.some(({ done }) => !done);
+  return assignSetSlots(sets)
+    .filter(({ set }) => set.done)
+    .map(({ set: { type, weightKg, reps, durationSec, distanceM }, setNumber, dropNumber }) => ({
+      type,
+      weightKg,
+      reps,
+      durationSec,
+      ...(typeof distanceM === 'number' && { distanceM }),
+      ...(hasSkippedSet && { slot: { setNumber, dropNumber } }),
+    }));
+}
 
 /** Returns one performance per exercise with a done set, and none unless the workout is finished. */
 export function listPerformances(workout: Workout): ExercisePerformance[] {
   if (workout.status !== 'finished') return [];
   const blocksByExerciseId = new Map<string, PerformedSet[][]>();
   for (const { exerciseId, sets } of workout.blocks) {
-    const doneSets = sets
-      .filter((set) => set.done)
-      .map(({ type, weightKg, reps, durationSec }) => ({ type, weightKg, reps, durationSec }));
-    if (doneSets.length === 0) continue;
-    blocksByExerciseId.set(exerciseId, [...(blocksByExerciseId.get(exerciseId) ?? []), doneSets]);
+    const earlierBlocks = blocksByExerciseId.get(exerciseId) ?? [];
+    blocksByExerciseId.set(exerciseId, [...earlierBlocks, listPerformedSets(sets)]);
   }
   const { id: workoutId, splitDayId, startedAt } = workout;
-  return [...blocksByExerciseId].map(([exerciseId, blocks]) => ({
-    exerciseId,
-    workoutId,
-    splitDayId,
-    startedAt,
-    blocks,
-  }));
+  return [...blocksByExerciseId]
+    .filter(([, blocks]) => blocks.some(({ length }) => length > 0))
+    .map(([exerciseId, blocks]) => ({ exerciseId, workoutId, splitDayId, startedAt, blocks }));
 }
 
 /** Returns the exercise's latest performance on the split day, else its latest on any day. */

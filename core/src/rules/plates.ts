@@ -6,8 +6,6 @@ export const PLATE_WEIGHTS: Record<Unit, readonly number[]> = {
   lb: [45, 35, 25, 10, 5, 2.5],
 };
 
-export const DEFAULT_BAR_WEIGHTS: Record<Unit, number> = { kg: 20, lb: 45 };
-
 /** Weights are in `unit`. */
 export interface PlateLoadInput {
   targetWeight: number;

@@ -1,5 +1,6 @@
 import type { TrackingType } from '../models/exercises';
 import type { SetValues } from '../models/workouts';
+import { TRACKING_DEFINITIONS } from './tracking';
 
 export const MAX_EPLEY_REPS = 12;
 
@@ -17,7 +18,7 @@ export function estimateOneRepMax(weightKg: number, reps: number): number | null
 }
 
 export function hasRecords(trackingType: TrackingType): boolean {
-  return trackingType === 'weighted' || trackingType === 'bodyweight';
+  return TRACKING_DEFINITIONS[trackingType].hasRecords;
 }
 
 /** Returns the values with which one done set competes for records. */

@@ -2,9 +2,9 @@ import type { Exercise } from '../models/exercises';
 import { MAX_DAYS_PER_SPLIT, MAX_ITEMS_PER_SPLIT_DAY, MAX_NAME_LENGTH } from '../models/limits';
 import type { SplitDay, SplitItem } from '../models/splits';
 import { normalizeTargets, type SplitTargets } from './splitTargets';
+import { isSupersetWithNext, listSupersetMoves, type SupersetMember } from './supersets';
 
 type GenerateId = () => string;
-type SupersetMember = Pick<SplitItem, 'supersetGroup'>;
 
 /** Shortens a generated or recognised name to `MAX_NAME_LENGTH` code points. */
 export function truncateName(name: string): string {
@@ -111,11 +111,6 @@ export function assignSupersetGroups<Item extends SupersetMember>(
   });
 }
 
-export function isSupersetWithNext(items: readonly SupersetMember[], index: number): boolean {
-  const supersetGroup = items[index]?.supersetGroup ?? null;
-  return supersetGroup !== null && supersetGroup === items[index + 1]?.supersetGroup;
-}
-
 export function setSupersetWithNext(
   items: readonly SplitItem[],
   itemId: string,
@@ -127,15 +122,10 @@ export function setSupersetWithNext(
   return assignSupersetGroups(items, linksToPrevious);
 }
 
-/** Returns "A1", "A2", "B1" and so on by item index, and `null` for an item in no superset. */
-export function listSupersetLabels(items: readonly SupersetMember[]): (string | null)[] {
-  const groups = items.map(({ supersetGroup }) => supersetGroup);
-  const sharedGroups = [...new Set(groups)].filter(
-    (group) => group !== null && groups.indexOf(group) !== groups.lastIndexOf(group),
+/** Moves an item together with its superset. */
+export function moveItem(items: readonly SplitItem[], itemId: string, index: number): SplitItem[] {
+  return listSupersetMoves(items, itemId, index).reduce(
+    (movedItems, move) => moveElement(movedItems, move.id, move.index),
+    [...items],
   );
-  return groups.map((group, index) => {
-    if (!sharedGroups.includes(group)) return null;
-    const letter = String.fromCharCode('A'.charCodeAt(0) + sharedGroups.indexOf(group));
-    return `${letter}${groups.slice(0, index + 1).filter((other) => other === group).length}`;
-  });
 }

@@ -31,8 +31,8 @@ export function createDayTemplate(
     items: items.map((item) => {
       const exercise = getExercise(item.exerciseId);
       // A custom exercise can change its trackingType after it was added to the split.
-      const { sets, reps, durationSec } = normalizeTargets(item, exercise.trackingType);
-      return { exercise, setCount: sets, reps, durationSec, supersetGroup: item.supersetGroup };
+      const { sets, reps, durationSec, distanceM } = normalizeTargets(item, exercise.trackingType);
+      return { exercise, setCount: sets, reps, durationSec, distanceM, supersetGroup: item.supersetGroup };
     }),
   };
 }

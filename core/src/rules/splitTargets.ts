@@ -1,37 +1,48 @@
 import type { TrackingType } from '../models/exercises';
 import { MAX_REPS, MAX_SET_DURATION_SEC, MAX_SETS_PER_SPLIT_ITEM } from '../models/limits';
 import type { SplitItem } from '../models/splits';
+import { TRACKING_DEFINITIONS, type Measure } from './tracking';
 
-export const DEFAULT_SET_COUNT = 3;
-export const DEFAULT_REPS = 10;
-export const DEFAULT_DURATION_SEC = 30;
 const DEFAULT_REP_RANGE_WIDTH = 2;
 const MIN_DURATION_SEC = 5;
 
-export type SplitTargets = Pick<SplitItem, 'sets' | 'reps' | 'maxReps' | 'durationSec'>;
+export type SplitTargets = Pick<SplitItem, 'sets' | 'maxReps' | Measure>;
+/** The targets whose step does not depend on the user's unit. */
+export type CountedTarget = Exclude<keyof SplitTargets, 'distanceM'>;
 
 export function clampTarget(value: number, max: number): number {
   return Math.min(max, Math.max(1, Math.round(value)));
 }
 
-/** Returns valid targets for `trackingType`: a time or reps, with a default for a missing value. */
+/** Returns valid targets with one measure of `trackingType`, and a default for a missing value. */
 export function normalizeTargets(
-  { sets = DEFAULT_SET_COUNT, reps, maxReps, durationSec }: Partial<SplitTargets>,
+  targets: Partial<SplitTargets>,
   trackingType: TrackingType,
 ): SplitTargets {
-  const setCount = clampTarget(sets, MAX_SETS_PER_SPLIT_ITEM);
-  if (trackingType === 'timed') {
-    const targetSec = clampTarget(durationSec || DEFAULT_DURATION_SEC, MAX_SET_DURATION_SEC);
-    return { sets: setCount, reps: 0, maxReps: null, durationSec: targetSec };
+  const { measures, defaultMeasure, defaultTargets } = TRACKING_DEFINITIONS[trackingType];
+  const measure = measures.find((candidate) => targets[candidate]) ?? defaultMeasure;
+  const value = targets[measure] || defaultTargets[measure];
+  const sets = clampTarget(targets.sets ?? defaultTargets.sets, MAX_SETS_PER_SPLIT_ITEM);
+  // A stored distance is cleared by `null`, since an omitted field stays unchanged.
+  const distanceM = targets.distanceM === undefined ? undefined : null;
+  const emptyTargets = { sets, reps: 0, maxReps: null, durationSec: null, distanceM };
+  if (measure === 'distanceM') return { ...emptyTargets, distanceM: value };
+  if (measure === 'durationSec') {
+    return { ...emptyTargets, durationSec: clampTarget(value, MAX_SET_DURATION_SEC) };
   }
-  const lowerBound = clampTarget(reps || DEFAULT_REPS, MAX_REPS);
-  const upperBound = clampTarget(maxReps ?? 0, MAX_REPS);
-  return {
-    sets: setCount,
-    reps: lowerBound,
-    maxReps: upperBound > lowerBound ? upperBound : null,
-    durationSec: null,
-  };
+  const reps = clampTarget(value, MAX_REPS);
+  const upperBound = clampTarget(targets.maxReps ?? 0, MAX_REPS);
+  return { ...emptyTargets, reps, maxReps: upperBound > reps ? upperBound : null };
+}
+
+/** Replaces the target with the default one of `measure`. */
+export function setTargetMeasure(
+  { sets }: SplitTargets,
+  measure: Measure,
+  trackingType: TrackingType,
+): SplitTargets {
+  const value = TRACKING_DEFINITIONS[trackingType].defaultTargets[measure];
+  return normalizeTargets({ sets, distanceM: null, [measure]: value }, trackingType);
 }
 
 export function setRepRange(targets: SplitTargets, hasRange: boolean): SplitTargets {
@@ -52,7 +63,7 @@ function stepDuration(durationSec: number, direction: -1 | 1): number {
 /** Moves one target by a step. The other bound of a rep range is adjusted to keep the range valid. */
 export function stepTarget(
   targets: SplitTargets,
-  field: keyof SplitTargets,
+  field: CountedTarget,
   direction: -1 | 1,
 ): SplitTargets {
   const value = targets[field] ?? 0;

@@ -1,4 +1,5 @@
-import type { SetEntry, WorkoutBlock } from '../models/workouts';
+import type { SetEntry, SetType, WorkoutBlock } from '../models/workouts';
+import { groupBySuperset } from './supersets';
 import type { WorkoutBlocks } from './workoutStats';
 
 export interface SetLocation {
@@ -6,14 +7,24 @@ export interface SetLocation {
   set: SetEntry;
 }
 
-/** Warm-ups and working sets are numbered separately, from 1. */
-export interface SetPosition {
+/** Warm-ups and working sets are numbered separately, from 1. A drop set has the number of the set before it. */
+export interface SetSlot {
   isWarmup: boolean;
   setNumber: number;
+  /** From 1 for the drop sets that follow a set, and 0 for the set itself. */
+  dropNumber: number;
+}
+
+export interface SetPosition extends SetSlot {
   setCount: number;
 }
 
 export const isWarmupSet = ({ type }: Pick<SetEntry, 'type'>): boolean => type === 'warmup';
+
+/** Warm-ups and drop sets are part of a plan, whereas failure is an outcome. */
+export function getPlannedType({ type }: Pick<SetEntry, 'type'>): SetType {
+  return type === 'failure' ? 'normal' : type;
+}
 
 export function countSets({ blocks }: WorkoutBlocks): number {
   return blocks.reduce((count, { sets }) => count + sets.length, 0);
@@ -31,25 +42,32 @@ export function findSet({ blocks }: WorkoutBlocks, setId: string): SetLocation |
   return undefined;
 }
 
-export function getSetPosition({ block, set }: SetLocation): SetPosition {
-  const isWarmup = isWarmupSet(set);
-  const siblings = block.sets.filter((sibling) => isWarmupSet(sibling) === isWarmup);
-  return { isWarmup, setNumber: siblings.indexOf(set) + 1, setCount: siblings.length };
+/** Returns each of `sets` with its slot. A drop set that follows no working set is set 1. */
+export function assignSetSlots<Set extends Pick<SetEntry, 'type'>>(
+  sets: readonly Set[],
+): (SetSlot & { set: Set })[] {
+  let [warmupCount, setNumber, dropNumber] = [0, 0, 0];
+  return sets.map((set) => {
+    if (isWarmupSet(set)) {
+      warmupCount += 1;
+      return { set, isWarmup: true, setNumber: warmupCount, dropNumber: 0 };
+    }
+    dropNumber = set.type === 'dropSet' && setNumber > 0 ? dropNumber + 1 : 0;
+    if (dropNumber === 0) setNumber += 1;
+    return { set, isWarmup: false, setNumber, dropNumber };
+  });
 }
 
-/** Returns the blocks that are performed together: each superset, and each other block alone. */
-function groupBlocks({ blocks }: WorkoutBlocks): WorkoutBlock[][] {
-  const blocksByGroup = new Map<number | string, WorkoutBlock[]>();
-  for (const block of blocks) {
-    const groupKey = block.supersetGroup ?? block.id;
-    blocksByGroup.set(groupKey, [...(blocksByGroup.get(groupKey) ?? []), block]);
-  }
-  return [...blocksByGroup.values()];
+export function getSetPosition({ block, set }: SetLocation): SetPosition {
+  const isWarmup = isWarmupSet(set);
+  const slots = assignSetSlots(block.sets).filter((slot) => slot.isWarmup === isWarmup);
+  const { setNumber = 0, dropNumber = 0 } = slots.find((slot) => slot.set === set) ?? {};
+  return { isWarmup, setNumber, dropNumber, setCount: slots.at(-1)?.setNumber ?? 0 };
 }
 
 /** A group with one block left is no superset. */
 export function listSupersets(workout: WorkoutBlocks): WorkoutBlock[][] {
-  return groupBlocks(workout).filter((group) => group.length > 1);
+  return groupBySuperset(workout.blocks).filter((group) => group.length > 1);
 }
 
 /** Round n of a group holds working set n of each block, with the drop sets that follow it. */
@@ -72,7 +90,7 @@ function listGroupRounds(group: readonly WorkoutBlock[]): SetLocation[][] {
 
 /** Returns every set in the order of performance. The sets of one round have no rest between them. */
 export function listRounds(workout: WorkoutBlocks): SetLocation[][] {
-  return groupBlocks(workout).flatMap(listGroupRounds);
+  return groupBySuperset(workout.blocks).flatMap(listGroupRounds);
 }
 
 /** Whether every set in the round of `setId` is done, which is when rest begins. */

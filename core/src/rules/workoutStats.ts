@@ -1,6 +1,7 @@
 import type { ExerciseLookup, TrackingType } from '../models/exercises';
 import type { SetEntry, SetValues, Workout } from '../models/workouts';
 import { SECOND_MS } from './calendar';
+import { getSetMeasure, getSignedWeightKg, TRACKING_DEFINITIONS, type SetField } from './tracking';
 
 export const MIN_COUNTED_DURATION_SEC = 600;
 export const MIN_COUNTED_DONE_SETS = 3;
@@ -8,11 +9,6 @@ export const MIN_COUNTED_DONE_SETS = 3;
 export const WEIGHT_TOLERANCE_KG = 0.005;
 
 export type WorkoutBlocks = Pick<Workout, 'blocks'>;
-
-/** Assistance is not load. */
-function getLoadKg(set: SetValues, trackingType: TrackingType): number {
-  return trackingType === 'assisted' ? 0 : set.weightKg;
-}
 
 /** Merges the blocks of each exercise, in order of first appearance. Omits exercises with no done set. */
 export function groupDoneSetsByExercise({ blocks }: WorkoutBlocks): Map<string, SetEntry[]> {
@@ -34,12 +30,13 @@ export function countDoneSets({ blocks }: WorkoutBlocks): number {
   return blocks.reduce((count, { sets }) => count + sets.filter((set) => set.done).length, 0);
 }
 
+/** Assistance is not load. */
 export function computeVolumeKg({ blocks }: WorkoutBlocks, getExercise: ExerciseLookup): number {
   let volumeKg = 0;
   for (const { exerciseId, sets } of blocks) {
     const { trackingType } = getExercise(exerciseId);
     for (const set of sets) {
-      if (set.done) volumeKg += getLoadKg(set, trackingType) * set.reps;
+      if (set.done) volumeKg += Math.max(0, getSignedWeightKg(set, trackingType)) * set.reps;
     }
   }
   return volumeKg;
@@ -63,20 +60,23 @@ export function isCountedWorkout(workout: Workout): boolean {
   );
 }
 
-/** Returns the heaviest set with a rep, ties going to more reps; for a timed exercise, the longest. */
+/** A higher score is better: less assistance, and less time over a distance. */
+function getFieldScore(set: SetValues, field: SetField, trackingType: TrackingType): number {
+  if (field === 'weightKg') return getSignedWeightKg(set, trackingType);
+  if (field === 'durationSec' && set.distanceM) return -(set.durationSec || Number.MAX_VALUE);
+  return set[field] ?? 0;
+}
+
+/** Returns the best set by the type's `ranking`. A set of 0 reps is never the top set. */
 export function findTopSet<Set extends SetValues>(
   doneSets: readonly Set[],
   trackingType: TrackingType,
 ): Set | null {
-  const isTimed = trackingType === 'timed';
-  const compareSets = (left: Set, right: Set): number => {
-    const loadDifferenceKg = getLoadKg(left, trackingType) - getLoadKg(right, trackingType);
-    if (isTimed) return (left.durationSec ?? 0) - (right.durationSec ?? 0) || loadDifferenceKg;
-    return Math.abs(loadDifferenceKg) > WEIGHT_TOLERANCE_KG
-      ? loadDifferenceKg
-      : left.reps - right.reps;
-  };
+  const compareSets = (left: Set, right: Set): number =>
+    TRACKING_DEFINITIONS[trackingType].ranking
+      .map((field) => getFieldScore(left, field, trackingType) - getFieldScore(right, field, trackingType))
+      .find((difference) => Math.abs(difference) > WEIGHT_TOLERANCE_KG) ?? 0;
   return doneSets
-    .filter((set) => isTimed || set.reps > 0)
+    .filter((set) => set.reps > 0 || getSetMeasure(trackingType, set) !== 'reps')
     .reduce<Set | null>((top, set) => (!top || compareSets(set, top) > 0 ? set : top), null);
 }

@@ -37,7 +37,8 @@ describe('findCatalogExercise', () => {
     ['pull-up', 'Pull-up', 'body', 'bodyweight'],
     ['assisted-dip', 'Assisted Dip', 'machine', 'assisted'],
     ['plank', 'Plank', 'body', 'timed'],
-    ['farmers-carry', "Farmer's Carry", 'dumbbell', 'timed'],
+    ['farmers-carry', "Farmer's Carry", 'dumbbell', 'weightedDistance'],
+    ['rowing-machine', 'Rowing Machine', 'machine', 'distance'],
   ])('resolves %s', (exerciseId, name, barType, trackingType) => {
     expect(findCatalogExercise(exerciseId)).toMatchObject({ name, barType, trackingType });
   });

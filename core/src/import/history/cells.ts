@@ -71,6 +71,8 @@ export interface CellReaders {
   readTimeZone: CellReader<string>;
   getTimestampReader: (timeZone: string) => CellReader<number | null>;
   getWeightKgReader: (unitText: string) => CellReader<number | null>;
+  /** Takes the row's unit cell, and falls back to the header's unit and then the default one. */
+  readWeightUnit: (unitText: string, ambiguousText: string) => Unit;
   readNumber: CellReader<number | null>;
   readReps: CellReader<number | null>;
   readRpe: CellReader<number | null>;
@@ -133,14 +135,17 @@ function parseUnit(text: string): Unit {
   return /^(lbs?|pounds?)$/i.test(text) ? 'lb' : rejectCell('unknown_unit', text);
 }
 
+function resolveUnit(unitText: string, cellText: string, { defaultUnit }: CellOptions): Unit {
+  if (unitText) return parseUnit(unitText);
+  return defaultUnit ?? rejectCell({ optionName: 'defaultUnit' }, cellText);
+}
+
 /** The sign is kept, because some sources write assistance as a negative weight. */
 function parseWeightKg(text: string, columnUnit: string, options: CellOptions): number {
   const [, numberText = text, cellUnit] = WEIGHT_WITH_UNIT.exec(text) ?? [];
   const weight = parseNumber(numberText, options.getDecimalSeparator);
   if (weight === 0) return 0;
-  const unitText = cellUnit || columnUnit || options.defaultUnit;
-  if (!unitText) rejectCell({ optionName: 'defaultUnit' }, text);
-  const weightKg = convertToKg(weight, parseUnit(unitText));
+  const weightKg = convertToKg(weight, resolveUnit(cellUnit || columnUnit, text, options));
   return Math.abs(weightKg) <= MAX_WEIGHT_KG ? weightKg : rejectCell('weight_out_of_range', text);
 }
 
@@ -170,10 +175,11 @@ export function createCellReaders(table: HistoryTable, givenOptions: HistoryOpti
     getDecimalSeparator: memoizeValue(
       () =>
         givenOptions.decimalSeparator ??
-        detectDecimalSeparator(listColumnTexts(table, ['weight', 'reps', 'rpe'])),
+        detectDecimalSeparator(listColumnTexts(table, ['weight', 'reps', 'rpe', 'distance'])),
     ),
   };
   const parseFileNumber = (text: string): number => parseNumber(text, options.getDecimalSeparator);
+  const getColumnUnit = (unitText: string): string => unitText.trim() || (table.unitByColumn.weight ?? '');
   const [parseName, parseNote] =
     table.source === 'rackmates'
       ? [unescapeFormula, unescapeFormula]
@@ -192,9 +198,11 @@ export function createCellReaders(table: HistoryTable, givenOptions: HistoryOpti
       createOptionalReader((text) => parseTimestamp(text, { ...options, timeZone })),
     ),
     getWeightKgReader: memoizeReader((unitText) => {
-      const columnUnit = unitText.trim() || (table.unitByColumn.weight ?? '');
+      const columnUnit = getColumnUnit(unitText);
       return createOptionalReader((text) => parseWeightKg(text, columnUnit, options));
     }),
+    readWeightUnit: (unitText, ambiguousText) =>
+      resolveUnit(getColumnUnit(unitText), ambiguousText, options),
     readNumber: createOptionalReader(parseFileNumber),
     readReps: createOptionalReader(
       createValidator(repsSchema, 'reps_out_of_range', parseFileNumber),

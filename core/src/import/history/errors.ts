@@ -15,6 +15,7 @@ export type SkipReason =
   | 'unknown_set_type'
   | 'weight_out_of_range'
   | 'reps_out_of_range'
+  | 'distance_out_of_range'
   | 'rpe_out_of_range'
   | 'no_set'
   | 'workout_too_large';

@@ -7,6 +7,7 @@ import {
   type TrackingType,
 } from '../../models/exercises';
 import type { HistorySource, ImportedSet } from '../../models/imports';
+import { getSetMeasure, tracksMeasure } from '../../rules/tracking';
 import { inferExerciseDraft } from '../exerciseInference';
 import { matchExercise } from '../exerciseMatching';
 import type { Column, Layout } from './columns';
@@ -38,18 +39,21 @@ function inferTrackingType(
 ): TrackingType {
   const hasWeight = sets.some(({ weightKg }) => weightKg > 0);
   const hasDuration = sets.some(({ durationSec }) => durationSec);
-  if (sets.every(({ reps }) => reps === 0) && (hasDuration || !hasWeight)) return 'timed';
+  if (sets.every(({ reps }) => reps === 0)) {
+    if (sets.some(({ distanceM }) => distanceM)) return hasWeight ? 'weightedDistance' : 'distance';
+    if (hasDuration || !hasWeight) return 'timed';
+  }
   if (suggestedType === 'assisted' || suggestedType === 'bodyweight') return suggestedType;
   return hasWeight ? 'weighted' : 'bodyweight';
 }
 
-/** A timed exercise displays no reps, and any other displays no time. */
+/** Whether every set has a measure, but none that the exercise tracks. */
 function conflictsWithSets(
   { trackingType }: CatalogExercise,
   sets: readonly ImportedSet[],
 ): boolean {
-  const isConflicting = ({ reps, durationSec }: ImportedSet): boolean =>
-    trackingType === 'timed' ? reps > 0 && !durationSec : reps === 0 && Boolean(durationSec);
+  const isConflicting = (set: ImportedSet): boolean =>
+    !tracksMeasure(trackingType, getSetMeasure(trackingType, set));
   return sets.length > 0 && sets.every(isConflicting);
 }
 

@@ -59,8 +59,7 @@ function addRowToWorkout(workout: WorkoutGroup, row: HistoryRow, tableRow: Table
   if (hasNoBlockSlot || (row.set && workout.setCount === MAX_SETS_PER_WORKOUT)) {
     rejectCell('workout_too_large', row.exerciseName);
   }
-  const distanceNote = row.distance && `Set ${block.sets.length + 1} distance: ${row.distance}`;
-  const blockNote = appendNote(appendNote(block.note, row.note), distanceNote);
+  const blockNote = appendNote(block.note, row.note);
 
   // Nothing is changed before the last call that can reject the row.
   workout.note = appendNote(workout.note, row.workout.note);

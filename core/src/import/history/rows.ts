@@ -4,6 +4,7 @@ import type { SetType } from '../../models/workouts';
 import { DAY_MS, SECOND_MS } from '../../rules/calendar';
 import { createCellReaders, type CellReaders, type HistoryOptions, type RowType } from './cells';
 import type { Layout } from './columns';
+import { inferDistanceUnit, parseDistanceM } from './distances';
 import { rejectCell } from './errors';
 import type { HistoryTable, TableRow } from './table';
 
@@ -21,8 +22,6 @@ export interface HistoryRow {
   setNumber: number | null;
   supersetGroup: number | null;
   note: string;
-  /** With its unit; empty when the row has none. */
-  distance: string;
   /** `null` for a row that holds only a note. */
   set: ImportedSet | null;
 }
@@ -64,16 +63,30 @@ function readWorkout(
   };
 }
 
+function convertDistance(
+  distance: number,
+  cells: Cells,
+  { indexByColumn, unitByColumn, readers }: RowContext,
+  set: ImportedSet,
+): number {
+  const unitText = getCell(cells, indexByColumn.distanceUnit).trim() || unitByColumn.distance;
+  if (unitText) return parseDistanceM(distance, unitText);
+  const weightUnit = readers.readWeightUnit(getCell(cells, indexByColumn.weightUnit), String(distance));
+  return parseDistanceM(distance, inferDistanceUnit(distance, set, weightUnit));
+}
+
 function readSet(
   cells: Cells,
-  { indexByColumn, readers }: RowContext,
-  { workout, exerciseName, distance }: HistoryRow,
+  context: RowContext,
+  { workout, exerciseName }: HistoryRow,
   type: SetType,
 ): ImportedSet {
+  const { indexByColumn, readers } = context;
   const weightText = getCell(cells, indexByColumn.weight);
   const weightKg = readers.getWeightKgReader(getCell(cells, indexByColumn.weightUnit))(weightText);
   const reps = readers.readReps(getCell(cells, indexByColumn.reps));
   const durationSec = readers.readSetDurationSec(getCell(cells, indexByColumn.setDuration));
+  const distance = readers.readNumber(getCell(cells, indexByColumn.distance));
   if ((reps ?? durationSec) === null && !distance) rejectCell('no_set', exerciseName);
   if ((weightKg ?? 0) < 0 && !tokenizeName(exerciseName).includes('assisted')) {
     rejectCell('weight_out_of_range', weightText);
@@ -84,19 +97,15 @@ function readSet(
 
   const set: ImportedSet = { weightKg: Math.abs(weightKg ?? 0), reps: reps ?? 0 };
   if (type !== 'normal') set.type = type;
-  // Only a Rackmates export, which has the done column, distinguishes 0 seconds from no duration.
+  // Only a Rackmates export, which has the done column, distinguishes 0 from no duration or distance.
   if (durationSec || (durationSec === 0 && doneText)) set.durationSec = durationSec;
+  if (distance || (distance === 0 && doneText)) {
+set.distanceM = convertDistance(distance, cells, context, set);
+}
   if (rpe !== null) set.rpe = rpe;
   if (doneText && /^\s*(no|false|0)\s*$/i.test(doneText)) set.done = false;
   if (completedText) set.completedAt = readers.getTimestampReader(workout.timeZone)(completedText);
   return set;
-}
-
-function readDistance(cells: Cells, { indexByColumn, unitByColumn, readers }: RowContext): string {
-  const distance = readers.readNumber(getCell(cells, indexByColumn.distance));
-  if (!distance) return '';
-  const unit = getCell(cells, indexByColumn.distanceUnit).trim() || unitByColumn.distance;
-  return unit ? `${distance} ${unit}` : String(distance);
 }
 
 function readRowType(cells: Cells, { indexByColumn, readers, source }: RowContext): RowType {
@@ -138,7 +147,6 @@ export function createRowReader(
       setNumber: Number.isNaN(setNumber) ? null : setNumber,
       supersetGroup: readers.readSupersetGroup(getCell(cells, indexByColumn.supersetGroup)),
       note: readers.readNote(getCell(cells, indexByColumn.note)),
-      distance: readDistance(cells, context),
       set: null,
     };
     if (type !== 'note') row.set = readSet(cells, context, row, type);

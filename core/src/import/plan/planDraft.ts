@@ -4,6 +4,7 @@ import { MAX_DAYS_PER_SPLIT, MAX_ITEMS_PER_SPLIT_DAY } from '../../models/limits
 import type { PlanAnnotations, PlanDraft } from '../../models/planDrafts';
 import type { SplitDay, SplitItem } from '../../models/splits';
 import { createSplitItem, truncateName } from '../../rules/splitEditing';
+import { tracksMeasure } from '../../rules/tracking';
 import { inferExerciseDraft } from '../exerciseInference';
 import { getExerciseNameKey } from '../exerciseMatching';
 import type { PlanItem } from './days';
@@ -43,7 +44,9 @@ function createItemConverter(
       findCatalogExercise(exerciseId ?? '') ?? exercisesByNameKey.get(getExerciseNameKey(name));
     if (knownExercise) return knownExercise;
     const exercise: Exercise = { ...inferExerciseDraft(name), id: generateId(), isMain: false };
-    if (durationSec !== null) exercise.trackingType = 'timed';
+    if (durationSec !== null && !tracksMeasure(exercise.trackingType, 'durationSec')) {
+exercise.trackingType = 'timed';
+}
     exercisesByNameKey.set(getExerciseNameKey(name), exercise);
     annotations.newExercisesById[exercise.id] = exercise;
     return exercise;

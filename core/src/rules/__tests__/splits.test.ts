@@ -6,13 +6,13 @@ import {
   createSplitItem,
   getNewDayName,
   insertItems,
-  listSupersetLabels,
   moveElement,
   setSupersetWithNext,
   truncateName,
 } from '../splitEditing';
 import { createDayTemplate, findNextDay } from '../splitRotation';
 import { normalizeTargets, setRepRange, stepTarget } from '../splitTargets';
+import { listSupersetLabels } from '../supersets';
 
 describe('findNextDay', () => {
   const days = [

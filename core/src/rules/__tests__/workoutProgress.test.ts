@@ -29,10 +29,10 @@ test('a superset alternates its exercises after the warm-ups, and rests after ea
   ).toBe('pull-up W1/1, rest, dip 1/2, pull-up 1/1, rest, dip 2/2, rest, plank 1/1, rest');
 });
 
-test('a drop set follows its set without rest', () => {
+test('a drop set follows its set without rest, under the same number', () => {
   expect(
     performWorkout([buildBlock('dip', [PENDING, { ...PENDING, type: 'dropSet' }, PENDING])]),
-  ).toEqual(['dip 1/3', 'dip 2/3', 'rest', 'dip 3/3', 'rest']);
+  ).toEqual(['dip 1/2', 'dip 1/2', 'rest', 'dip 2/2', 'rest']);
 });
 
 test('findCurrentSet continues after the latest tick, then returns to skipped sets', () => {

@@ -1,47 +1,77 @@
-import { MAX_REPS, MAX_SET_DURATION_SEC, MAX_WEIGHT_KG } from '../../models/limits';
+import type { TrackingType } from '../../models/exercises';
+import { MAX_REPS, MAX_SET_DISTANCE_M, MAX_SET_DURATION_SEC, MAX_WEIGHT_KG } from '../../models/limits';
 import type { Unit } from '../../models/primitives';
 import type { SetValues } from '../../models/workouts';
-import { convertToKg, getDisplayWeight, parseDecimal } from '../units';
+import { TRACKING_DEFINITIONS, type SetField } from '../tracking';
+import { convertToKg, convertToMeters, getDisplayDistance, getDisplayWeight, parseDecimal, type DistanceUnit } from '../units';
 
-export type SetField = Exclude<keyof SetValues, 'distanceM'>;
+/** The units in which one user enters the sets of one exercise. */
+export interface InputUnits {
+  unit: Unit;
+  distanceUnit: DistanceUnit;
+}
 
-export const DEFAULT_WEIGHT_STEPS: Record<Unit, number> = { kg: 2.5, lb: 5 };
 const DURATION_STEP_SEC = 5;
+export const DISTANCE_STEPS: Record<DistanceUnit, number> = { m: 5, yd: 5, ft: 10, km: 0.1, mi: 0.1 };
 
 export const MAX_FIELD_VALUES: Record<SetField, number> = {
   weightKg: MAX_WEIGHT_KG,
   reps: MAX_REPS,
   durationSec: MAX_SET_DURATION_SEC,
+  distanceM: MAX_SET_DISTANCE_M,
 };
 
 const TYPED_TEXT_PATTERNS: Record<SetField, RegExp> = {
   weightKg: /^\d*(?:[.,]\d{0,2})?$/,
   reps: /^\d*$/,
   durationSec: /^\d*$/,
+  distanceM: /^\d*(?:[.,]\d{0,3})?$/,
 };
 
-/** Returns the size of one step, in `unit` for a weight. `weightStepKg` is the user's preference. */
-export function getFieldStep(field: SetField, unit: Unit, weightStepKg: number | null): number {
-  if (field !== 'weightKg') return field === 'reps' ? 1 : DURATION_STEP_SEC;
-  return weightStepKg === null ? DEFAULT_WEIGHT_STEPS[unit] : getDisplayWeight(weightStepKg, unit);
+export function acceptsDecimals(field: SetField): boolean {
+  return TYPED_TEXT_PATTERNS[field].test('0.5');
 }
 
-/** Returns the stored value after a signed `step`. A weight steps from its displayed number, so errors never add up. */
-export function stepFieldValue(set: SetValues, field: SetField, step: number, unit: Unit): number {
-  const value =
-    field === 'weightKg'
-      ? convertToKg(Math.round((getDisplayWeight(set.weightKg, unit) + step) * 100) / 100, unit)
-      : (set[field] ?? 0) + step;
-  return Math.min(MAX_FIELD_VALUES[field], Math.max(0, value));
+export function getInputUnits(trackingType: TrackingType, unit: Unit): InputUnits {
+  return { unit, distanceUnit: TRACKING_DEFINITIONS[trackingType].distanceUnits[unit] };
+}
+
+/** Returns a field's number in the user's units. */
+export function getDisplayValue(set: Partial<SetValues>, field: SetField, units: InputUnits): number {
+  const value = set[field] ?? 0;
+  if (field === 'distanceM') return getDisplayDistance(value, units.distanceUnit);
+  return field === 'weightKg' ? getDisplayWeight(value, units.unit) : value;
+}
+
+function convertToStoredValue(value: number, field: SetField, units: InputUnits): number {
+  if (field === 'distanceM') return convertToMeters(value, units.distanceUnit);
+  return field === 'weightKg' ? convertToKg(value, units.unit) : value;
+}
+
+/** Returns the size of one step in the user's units, as `weightStep` is. */
+export function getFieldStep(field: SetField, units: InputUnits, weightStep: number): number {
+  const distanceM = DISTANCE_STEPS[units.distanceUnit];
+  return { weightKg: weightStep, reps: 1, durationSec: DURATION_STEP_SEC, distanceM }[field];
+}
+
+/** Returns the stored value after a signed `step` from the displayed number, so errors never add up. */
+export function stepFieldValue(
+  set: Partial<SetValues>,
+  field: SetField,
+  step: number,
+  units: InputUnits,
+): number {
+  const value = Math.round((getDisplayValue(set, field, units) + step) * 1000) / 1000;
+  return Math.min(MAX_FIELD_VALUES[field], Math.max(0, convertToStoredValue(value, field, units)));
 }
 
 /**
  * Returns the stored value of typed text, which may exceed `MAX_FIELD_VALUES`, or `null` for
  * malformed text. Empty text is 0. The digits of a duration fill h:mm:ss from the right.
  */
-export function parseFieldText(text: string, field: SetField, unit: Unit): number | null {
+export function parseFieldText(text: string, field: SetField, units: InputUnits): number | null {
   if (!TYPED_TEXT_PATTERNS[field].test(text)) return null;
   const value = parseDecimal(text) ?? 0;
-  if (field !== 'durationSec') return field === 'weightKg' ? convertToKg(value, unit) : value;
+  if (field !== 'durationSec') return convertToStoredValue(value, field, units);
   return Math.floor(value / 10_000) * 3600 + (Math.floor(value / 100) % 100) * 60 + (value % 100);
 }

@@ -1,8 +1,10 @@
+import type { Exercise } from '../../models/exercises';
 import type { PerformedSet } from '../../models/training';
-import type { SetEntry, SetValues, Workout, WorkoutBlock } from '../../models/workouts';
-import { findLastTimeSet, pickSetValues } from '../prefill';
+import type { SetEntry, Workout, WorkoutBlock } from '../../models/workouts';
+import { buildValueChanges, findLastTimeSet, getTargetValues, pickSetValues } from '../prefill';
 import { getTickId, listTicks } from '../ticks';
-import { isWarmupSet } from '../workoutProgress';
+import { TRACKING_DEFINITIONS, type Measure } from '../tracking';
+import { assignSetSlots, isWarmupSet } from '../workoutProgress';
 import { applyChanges, getInitialOrder, insertEntry, mapEntries } from './entries';
 
 export interface EditContext {
@@ -12,7 +14,7 @@ export interface EditContext {
 
 export type SetChanges = Partial<Omit<SetEntry, 'id' | 'order' | 'updatedAt'>>;
 
-/** A set that is added to a finished workout is done from the start. */
+/** In a finished workout a set starts done, unless it has no weight and so may hold only defaults. */
 export function createSet(
   values: PerformedSet,
   index: number,
@@ -25,7 +27,7 @@ export function createSet(
     order: getInitialOrder(index),
     type: values.type,
     rpe: null,
-    done: status === 'finished',
+    done: status === 'finished' && values.weightKg > 0,
     completedAt: null,
     updatedAt: now,
   };
@@ -80,23 +82,43 @@ interface NewSet {
   block: WorkoutBlock;
   isWarmup: boolean;
   lastTimeSets: readonly PerformedSet[];
-  targetValues: SetValues;
+  exercise: Exercise;
 }
 
-/** A working set repeats the previous one. A warm-up copies last time's warm-up, before the working sets. */
+/** A working set repeats the previous one that is no drop set. A warm-up copies last time's warm-up, before the working sets. */
 export function addSet(
   workout: Workout,
-  { block, isWarmup, lastTimeSets, targetValues }: NewSet,
+  { block, isWarmup, lastTimeSets, exercise }: NewSet,
   context: EditContext,
 ): Workout {
-  const siblings = block.sets.filter((set) => isWarmupSet(set) === isWarmup);
-  const lastTimeSet = findLastTimeSet(lastTimeSets, { isWarmup, setNumber: siblings.length + 1 });
-  const values = isWarmup ? (lastTimeSet ?? siblings.at(-1)) : (siblings.at(-1) ?? lastTimeSet);
+  const previous = assignSetSlots(block.sets).findLast(
+    (slot) => slot.isWarmup === isWarmup && slot.dropNumber === 0,
+  );
+  const setNumber = (previous?.setNumber ?? 0) + 1;
+  const lastTimeSet = findLastTimeSet(lastTimeSets, { isWarmup, setNumber, dropNumber: 0 });
+  const source = isWarmup ? (lastTimeSet ?? previous?.set) : (previous?.set ?? lastTimeSet);
   const firstWorkingIndex = block.sets.findIndex((set) => !isWarmupSet(set));
   const index = isWarmup && firstWorkingIndex >= 0 ? firstWorkingIndex : block.sets.length;
   const type = isWarmup ? 'warmup' : 'normal';
-  const set = createSet({ ...(values ?? targetValues), type }, index, workout, context);
-  return insertSet(workout, block.id, index, set, context.now);
+  // The block's own rows decide between distance and time.
+  const { durationSec, distanceM } = block.sets.at(-1) ?? {};
+  const values = getTargetValues({ exercise, durationSec, distanceM }, source);
+  const set = createSet({ ...values, type }, index, workout, context);
+  const done = workout.status === 'finished' && (previous?.set.done ?? set.done);
+  return insertSet(workout, block.id, index, { ...set, done }, context.now);
+}
+
+/** Gives the block's sets that are not done the fields of `exercise`, with `measure` where it has a choice. */
+export function convertPendingSets(
+  workout: Workout,
+  { blockId, exercise, measure }: { blockId: string; exercise: Exercise; measure?: Measure },
+  now: number,
+): Workout {
+  const { defaultTargets } = TRACKING_DEFINITIONS[exercise.trackingType];
+  const item = { exercise, ...(measure && { [measure]: defaultTargets[measure] }) };
+  const convertSet = (set: SetEntry): SetEntry =>
+    set.done ? set : applyChanges(set, buildValueChanges(getTargetValues(item, set)), now);
+  return mapBlockSets(workout, ({ id, sets }) => (id === blockId ? mapEntries(sets, convertSet) : sets));
 }
 
 export function deleteSets(workout: Workout, setIds: readonly string[]): Workout {

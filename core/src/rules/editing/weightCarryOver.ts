@@ -1,5 +1,5 @@
 import type { SetEntry, Workout } from '../../models/workouts';
-import { findSet } from '../workoutProgress';
+import { findSet, getPlannedType } from '../workoutProgress';
 import { WEIGHT_TOLERANCE_KG } from '../workoutStats';
 import { updateSets } from './sets';
 
@@ -9,7 +9,7 @@ import { updateSets } from './sets';
  */
 export type WeightEdits = ReadonlyMap<string, readonly string[]>;
 
-/** Sets a weight, and carries it to the following untouched sets that had the same weight. */
+/** Sets a weight, and carries it to the following untouched sets of its kind that had the same weight. */
 export function changeSetWeight(
   workout: Workout,
   { setId, weightKg }: { setId: string; weightKg: number },
@@ -21,6 +21,7 @@ export function changeSetWeight(
   const { block, set } = location;
   const isCarryOverTarget = (laterSet: SetEntry): boolean =>
     !laterSet.done &&
+    getPlannedType(laterSet) === getPlannedType(set) &&
     !weightEdits.has(laterSet.id) &&
     !weightEdits.get(setId)?.includes(laterSet.id) &&
     Math.abs(laterSet.weightKg - set.weightKg) <= WEIGHT_TOLERANCE_KG;

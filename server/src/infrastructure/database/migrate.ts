@@ -20,6 +20,7 @@ import signIn from './migrations/0015_sign_in';
 import isolation from './migrations/0016_isolation';
 import reportRetention from './migrations/0017_report_retention';
 import changeFeed from './migrations/0018_change_feed';
+import tracking from './migrations/0019_tracking';
 
 /** A released migration never changes; a schema change adds the next number. */
 const STATEMENTS_BY_MIGRATION_NAME: Record<string, string> = {
@@ -41,6 +42,7 @@ const STATEMENTS_BY_MIGRATION_NAME: Record<string, string> = {
   '0016_isolation': isolation,
   '0017_report_retention': reportRetention,
   '0018_change_feed': changeFeed,
+  '0019_tracking': tracking,
 };
 
 const migrations = Object.fromEntries(

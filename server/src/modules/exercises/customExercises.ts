@@ -5,6 +5,7 @@ import type { CustomExercise, CustomExerciseDraft } from '@rackmates/core/models
 import { MAX_CUSTOM_EXERCISES } from '@rackmates/core/models/limits';
 import type { Edited } from '@rackmates/core/models/primitives';
 import { getNextUpdatedAt } from '@rackmates/core/rules/timestamps';
+import { areTrackingTypesCompatible } from '@rackmates/core/rules/tracking';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import { createNotFoundError } from '../errors';
 import { mergeLoggedCopy } from '../fieldChangeLogs';
@@ -42,7 +43,7 @@ export async function saveCustomExercise(
   const exercise = await mergeLoggedCopy(database, logKey, stored, copy);
   if (exercise === stored) return stored;
   // The tracking type decides what the numbers of past sets mean, so it is fixed once there are any.
-  const isPerformed = stored && (await repository.hasPerformance(database, userId, stored.id));
+  const isPerformed = stored && (await repository.hasDoneSet(database, userId, stored.id));
   const { trackingType } = isPerformed ? stored : exercise;
   const [written] = await writeExercises(transaction, userId, [{ ...exercise, trackingType }]);
   if (!written) throw createNotFoundError('exerciseId', exercise.id);
@@ -56,12 +57,19 @@ export async function ensureCustomExercises(
   now: number,
 ): Promise<CustomExercise[]> {
   const storedExercises = await repository.listCustomExercises(transaction.database, userId);
-  const exercisesByNameKey = new Map(
-    storedExercises.map((exercise) => [getExerciseNameKey(exercise.name), exercise]),
-  );
+  const exercisesByNameKey = new Map<string, CustomExercise[]>();
+  const indexExercise = (exercise: CustomExercise): void => {
+    const nameKey = getExerciseNameKey(exercise.name);
+    exercisesByNameKey.set(nameKey, [...(exercisesByNameKey.get(nameKey) ?? []), exercise]);
+  };
+  storedExercises.forEach(indexExercise);
   const exercises = drafts.map((draft) => {
-    const nameKey = getExerciseNameKey(draft.name);
-    const exercise = exercisesByNameKey.get(nameKey) ?? {
+    const candidates = exercisesByNameKey.get(getExerciseNameKey(draft.name)) ?? [];
+    const match =
+      candidates.find(({ trackingType }) => trackingType === draft.trackingType) ??
+      candidates.find(({ trackingType }) => areTrackingTypesCompatible(trackingType, draft.trackingType));
+    if (match) return match;
+    const exercise: CustomExercise = {
       ...draft,
       id: randomUUID(),
       isMain: false,
@@ -69,7 +77,7 @@ export async function ensureCustomExercises(
       updatedAt: 0,
       revision: 0,
     };
-    exercisesByNameKey.set(nameKey, exercise);
+    indexExercise(exercise);
     return exercise;
   });
   const writtenExercises = await writeExercises(

@@ -27,6 +27,8 @@ function mapPreferenceRow(row: Selectable<ExercisePreferences>): ExercisePrefere
     restSec: row.restSec,
     weightStepKg: row.weightStepKg,
     barWeightKg: row.barWeightKg,
+    weightStepLb: row.weightStepLb ?? undefined,
+    barWeightLb: row.barWeightLb ?? undefined,
     updatedAt: row.updatedAt.getTime(),
     revision: row.revision,
   };
@@ -98,16 +100,24 @@ export async function upsertCustomExercises(
   return rows.map(mapExerciseRow);
 }
 
-export async function hasPerformance(
+/** Whether a finished or an active workout has a done set of the exercise. */
+export async function hasDoneSet(
   database: Database,
   userId: string,
   exerciseId: string,
 ): Promise<boolean> {
+  const activeWorkouts = database
+    .selectFrom('workouts')
+    .select('id as workoutId')
+    .where('userId', '=', userId)
+    .where('status', '=', 'active')
+    .where('blocks', '@>', JSON.stringify([{ exerciseId, sets: [{ done: true }] }]));
   const row = await database
     .selectFrom('exercisePerformances')
     .select('workoutId')
     .where('userId', '=', userId)
     .where('exerciseId', '=', exerciseId)
+    .unionAll(activeWorkouts)
     .limit(1)
     .executeTakeFirst();
   return row !== undefined;

@@ -33,7 +33,7 @@ export interface ExercisesService {
   ) => Promise<{ exercise: CustomExercise; isRenamed: boolean }>;
   /** Returns the stored preference, which stays as it is unless `preference` is newer. */
   savePreference: (userId: string, preference: ExercisePreference) => Promise<ExercisePreference>;
-  /** Returns an exercise per draft, reusing and restoring one with the same name. Lock the user first. */
+  /** Returns an exercise per draft, reusing and restoring a compatible one with the same name. Lock the user first. */
   ensureCustomExercises: (
     transaction: Transaction,
     userId: string,

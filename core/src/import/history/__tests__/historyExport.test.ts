@@ -46,6 +46,7 @@ const setArbitrary = fc.record({
   ),
   reps: fc.nat(100),
   durationSec: fc.option(fc.nat(86_400)),
+  distanceM: fc.option(fc.double({ min: 0, max: 1_000_000, noNaN: true }), { nil: undefined }),
   rpe: fc.option(fc.double({ min: 1, max: 10, noNaN: true })),
   done: fc.boolean(),
   completedAt: fc.option(timestampArbitrary),

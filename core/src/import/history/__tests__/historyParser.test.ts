@@ -99,10 +99,10 @@ test('Strong set types, notes, RPE and a duration of days are kept', () => {
   expect(history.restTimerRowCount).toBe(1);
 });
 
-test('a note row and a cardio distance become block notes', () => {
+test('a note row becomes a block note, and a cardio row keeps its distance', () => {
   expect(listBlocks(parseFixture('strong-semicolon-quoted.csv'))).toMatchObject([
     { note: 'Pause each rep', sets: [{ reps: 5 }, { type: 'dropSet' }] },
-    { note: 'Set 1 distance: 2000 meters', sets: [{ durationSec: 720 }] },
+    { note: '', sets: [{ durationSec: 720, distanceM: 2000 }] },
   ]);
 });
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { buildCustomExercise } from '../../../../../test/factories/training';
 import { planDraftSchema, type PlanDraft } from '../../../models/planDrafts';
-import { listSupersetLabels } from '../../../rules/splitEditing';
+import { listSupersetLabels } from '../../../rules/supersets';
 import { appendPlanPage, EMPTY_PLAN_DRAFT } from '../planDraft';
 import { parsePlanLines } from '../planParser';
 import { assignLineToDay, assignLineToExercise } from '../planReview';

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
+import { findCatalogExercise } from '../../../catalog/exercises';
 import { workoutSchema, type Workout } from '../../../models/workouts';
 import { mergeWorkouts } from '../../workoutMerge';
 import {
@@ -18,6 +19,7 @@ import { completeSet, finishWorkout, truncateBlocks, untickSet } from '../workou
 
 const NOW = 5000;
 const context = { now: NOW, generateId: randomUUID };
+const exercise = findCatalogExercise('bench-press')!;
 const targetValues = { type: 'normal', weightKg: 0, reps: 12, durationSec: null } as const;
 
 const workout = buildWorkout({
@@ -91,7 +93,7 @@ test('addSet repeats the previous working set, and puts a warm-up first', () => 
   const lastTimeSets = [{ type: 'warmup', weightKg: 40, reps: 10, durationSec: null } as const];
   const addBenchSet = (isWarmup: boolean): string | undefined =>
     formatBlocks(
-      addSet(workout, { block: bench, isWarmup, lastTimeSets, targetValues }, context),
+      addSet(workout, { block: bench, isWarmup, lastTimeSets, exercise }, context),
     )[0];
   expect(addBenchSet(false)).toBe('bench-press 80×8,85×5,85×5');
   expect(addBenchSet(true)).toBe('bench-press 40×10,80×8,85×5');
@@ -167,7 +169,7 @@ test('any sequence of insertions and moves leaves a valid workout sorted by orde
         result = addBlocks(result, [block], context, index);
       } else {
         const isWarmup = operation === 'warmup';
-        result = addSet(result, { block, isWarmup, lastTimeSets: [], targetValues }, context);
+        result = addSet(result, { block, isWarmup, lastTimeSets: [], exercise }, context);
       }
     }
     for (const entries of [result.blocks, ...result.blocks.map((block) => block.sets)]) {

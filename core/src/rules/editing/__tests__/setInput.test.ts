@@ -1,7 +1,10 @@
 import { expect, test } from 'vitest';
 import { buildSet } from '../../../../../test/factories/workouts';
 import { convertToKg, getDisplayWeight } from '../../units';
-import { getFieldStep, parseFieldText, stepFieldValue } from '../setInput';
+import { getInputUnits, parseFieldText, stepFieldValue } from '../setInput';
+
+const METRIC = getInputUnits('distance', 'kg');
+const IMPERIAL = getInputUnits('distance', 'lb');
 
 test.each([
   ['65,5', 'weightKg', 65.5],
@@ -17,30 +20,31 @@ test.each([
   ['90', 'durationSec', 90],
   ['130', 'durationSec', 90],
   ['10005', 'durationSec', 3605],
+  ['21,097', 'distanceM', 21_097],
+  ['1.0001', 'distanceM', null],
 ] as const)('parseFieldText reads "%s" as %s %s', (text, field, expectedValue) => {
-  expect(parseFieldText(text, field, 'kg')).toBe(expectedValue);
+  expect(parseFieldText(text, field, METRIC)).toBe(expectedValue);
 });
 
 test('a weight typed in lb reads back unchanged', () => {
-  expect(getDisplayWeight(parseFieldText('90', 'weightKg', 'lb')!, 'lb')).toBe(90);
+  expect(getDisplayWeight(parseFieldText('90', 'weightKg', IMPERIAL)!, 'lb')).toBe(90);
 });
 
-test('getFieldStep prefers the weight step of the exercise', () => {
-  expect(getFieldStep('weightKg', 'kg', null)).toBe(2.5);
-  expect(getFieldStep('weightKg', 'lb', null)).toBe(5);
-  expect(getFieldStep('weightKg', 'lb', convertToKg(2.5, 'lb'))).toBe(2.5);
+test('a converted value steps from the number that the user sees', () => {
+  expect(stepFieldValue({ weightKg: 207.5 }, 'weightKg', 5, IMPERIAL)).toBe(convertToKg(462.5, 'lb'));
+  expect(stepFieldValue({ distanceM: 1609.344 }, 'distanceM', 0.1, METRIC)).toBe(1710);
 });
 
 test('stepFieldValue accumulates no conversion error', () => {
   let set = buildSet({ weightKg: 0 });
   for (let stepCount = 0; stepCount < 63; stepCount += 1) {
-    set = { ...set, weightKg: stepFieldValue(set, 'weightKg', 5, 'lb') };
+    set = { ...set, weightKg: stepFieldValue(set, 'weightKg', 5, IMPERIAL) };
   }
   expect(set.weightKg).toBe(convertToKg(315, 'lb'));
 });
 
 test('stepFieldValue stays within the limits', () => {
-  expect(stepFieldValue(buildSet({ weightKg: 1 }), 'weightKg', -2.5, 'kg')).toBe(0);
-  expect(stepFieldValue(buildSet({ weightKg: 999 }), 'weightKg', 5, 'lb')).toBe(1000);
-  expect(stepFieldValue(buildSet({ reps: 100 }), 'reps', 1, 'kg')).toBe(100);
+  expect(stepFieldValue(buildSet({ weightKg: 1 }), 'weightKg', -2.5, METRIC)).toBe(0);
+  expect(stepFieldValue(buildSet({ weightKg: 999 }), 'weightKg', 5, IMPERIAL)).toBe(1000);
+  expect(stepFieldValue(buildSet({ reps: 100 }), 'reps', 1, METRIC)).toBe(100);
 });

@@ -105,3 +105,40 @@ test('a preference belongs to one user and keeps its newest version', async () =
     { id: 'bench-press', restSec: 180, revision: 1 },
   ]);
 });
+
+test.each([
+  [true, 'weighted'],
+  [false, 'distance'],
+])('with done %s in an active workout, a change of trackingType gives %s', async (done, expectedType) => {
+  const user = await server.createUser();
+  const exercise = await saveCustomExercise(user, buildCustomExercise({ trackingType: 'weighted' }));
+  const blocks = [buildBlock('squat'), buildBlock(exercise.id, [{ done }])];
+  await saveWorkout(user, buildWorkout({ status: 'active', blocks }));
+
+  const saved = await saveCustomExercise(user, { ...exercise, trackingType: 'distance', updatedAt: 2 });
+
+  expect(saved.trackingType).toBe(expectedType);
+});
+
+test('ensureCustomExercises does not reuse a name whose exercise tracks something else', async () => {
+  const user = await server.createUser();
+  await saveCustomExercise(user, buildCustomExercise({ name: 'Yoke', trackingType: 'timed' }));
+
+  const [created] = await ensureExercises(user, ['Yoke']);
+
+  expect(created?.trackingType).toBe('weighted');
+  expect(await ensureExercises(user, ['Yoke'])).toEqual([created]);
+});
+
+test('a preference without the lb fields keeps the stored ones', async () => {
+  const user = await server.createUser();
+  const preference = await savePreference(user, 'squat', 60, 1);
+  await user.request(trainingRoutes.saveExercisePreference, {
+    params: { exerciseId: 'squat' },
+    body: { ...preference, barWeightLb: 35, weightStepLb: 2.5, updatedAt: 2 },
+  });
+
+  await savePreference(user, 'squat', 120, 3);
+
+  expect((await getTraining(user)).exercisePreferences).toMatchObject([{ restSec: 120, barWeightLb: 35, weightStepLb: 2.5 }]);
+});
