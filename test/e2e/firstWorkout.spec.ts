@@ -80,8 +80,8 @@ test("two new accounts form a crew, log a push day and see each other's card arr
 
   const alexCard = getMessageList(mayaPage).getByRole('button', { name: 'First push day' });
   await expect(alexCard).toHaveAccessibleName(/Alex .* Push day .* 9,392 lb Volume 16 Sets/);
-  await expect(alexCard).toHaveAccessibleName(/Bench Press 176.37×6/);
+  await expect(alexCard).toHaveAccessibleName(/Bench Press 176.4×6/);
   const mayaCard = getMessageList(alexPage).getByRole('button', { name: 'Short on time' });
   await expect(mayaCard).toHaveAccessibleName(/Maya .* Push day .* 1,633 kg Volume 7 Sets/);
-  await expect(mayaCard).toHaveAccessibleName(/Bench Press 43.09×6 Overhead Press 24.95×8/);
+  await expect(mayaCard).toHaveAccessibleName(/Bench Press 43.1×6 Overhead Press 24.9×8/);
 });

@@ -40,11 +40,11 @@ test("acceptance 07: Join gives B a workout with A's exercises", async ({ server
   await expect(getSetField(getSetRow(samPage, 'Squat', 1), 'weight')).toHaveText('80');
 
   await expect(samPage.getByRole('group', { name: "Maya's latest Squat set" })).toContainText(
-    '11.34×8',
+    '11.3×8',
   );
   await tickSet(samPage, 'Squat', 1);
   await expect(mayaPage.getByRole('group', { name: "Sam's latest Squat set" })).toContainText(
-    '176.37×5',
+    '176.4×5',
   );
 
   await getButton(samPage, 'Minimise').click();

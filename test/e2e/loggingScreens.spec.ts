@@ -53,7 +53,7 @@ test('past and empty workouts in lb are finished screens', async ({ server, open
   const user = await server.createUser({ unit: 'lb' });
   const { id } = await saveYesterdaysWorkout(user, buildVariedBlocks());
   const page = await openApp(user, `/past-workout/${id}`);
-  await expect(getSetField(getSetRow(page, 'Bench Press', 1), 'weight')).toHaveText('225.97');
+  await expect(getSetField(getSetRow(page, 'Bench Press', 1), 'weight')).toHaveText('226');
   await expectFinishedScreen(page, 'past-workout');
   await expectFinishedSheet(page, 'past-workout-time', 'Duration');
 

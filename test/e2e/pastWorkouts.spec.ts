@@ -1,6 +1,8 @@
 import { trainingRoutes } from '@rackmates/core/models/training';
+import { createCrew } from '../support/crews';
 import { getWorkout } from '../support/workouts';
 import { expect, test } from './support/fixtures';
+import { expectFinishedScreen } from './support/screenChecks';
 import {
   addExercises,
   getButton,
@@ -97,4 +99,28 @@ test('closing asks before it discards changes, and the workout can be deleted', 
   await expect
     .poll(() => getWorkout(user, id).catch((error: unknown) => error))
     .toMatchObject({ code: 'not_found' });
+});
+
+test('a workout added on a calendar day leaves out its untouched row, and its post shows the date', async ({
+  server,
+  openApp,
+}) => {
+  const user = await server.createUser();
+  const crew = await createCrew(user);
+  const page = await openApp(user, '/profile');
+  await page.getByRole('radio', { name: 'History' }).click();
+  await page.getByRole('button', { name: /\b4 January/ }).click();
+  await expectFinishedScreen(page, 'history-day');
+  await getButton(page, 'Add past workout').click();
+  await addExercises(page, 'Squat', 'Deadlift');
+  await getButton(getSetRow(page, 'Squat', 1), 'Increase weight').click();
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('alertdialog')).toContainText('1 set is not ticked');
+  await getButton(page, 'Save workout').click();
+  await expect(page.getByText('Workout saved')).toBeVisible();
+
+  await page.goto(`/crews/${crew.id}`);
+  const post = page.getByRole('button', { name: /Mon 4 Jan.*Squat 2.5×8/ });
+  await expect(post).toBeVisible();
+  await expect(post).not.toContainText('Deadlift');
 });

@@ -44,7 +44,7 @@ test("a rank shows its progress in the user's unit and opens a graph on a true t
   await expect(dots).toHaveCount(2);
 
   await getRadio(page, 'History').click();
-  await expect(page.getByRole('button', { name: /^Yesterday/ })).toContainText('165.35×6PR');
+  await expect(page.getByRole('button', { name: /^Yesterday/ })).toContainText('165.3×6PR');
 });
 
 test('history pages through old workouts, filters by day and follows another device', async ({

@@ -186,7 +186,7 @@ test('90 lb reads back as 90 on another device, and lb plates are used', async (
   await expect(page.getByText('45, 5, 2.5', { exact: true })).toBeVisible();
 });
 
-test('100 kg is 220.46 lb and then 100 kg again, with no record', async ({ server, openApp }) => {
+test('100 kg is 220.5 lb and then 100 kg again, with no record', async ({ server, openApp }) => {
   const user = await server.createUser();
   await saveYesterdaysWorkout(user, [buildBlock('bench-press', [[100, 5]])]);
   await saveSplit(user, buildSplit());
@@ -194,8 +194,8 @@ test('100 kg is 220.46 lb and then 100 kg again, with no record', async ({ serve
   const page = await openApp(user);
   await getButton(page, 'Start').click();
   const row = getSetRow(page, 'Bench Press', 1);
-  await expect(getSetField(row, 'weight')).toHaveText('220.46');
-  await logSet(page, 'Bench Press', 1, [220.46, 5]);
+  await expect(getSetField(row, 'weight')).toHaveText('220.5');
+  await logSet(page, 'Bench Press', 1, [220.5, 5]);
 
   await user.request(accountRoutes.updateProfile, { body: { unit: 'kg' } });
   await page.reload();
@@ -207,7 +207,7 @@ test('100 kg is 220.46 lb and then 100 kg again, with no record', async ({ serve
   await expect(recordMarks).toHaveAccessibleName(/^Options for set 2/);
 });
 
-test('a timed set takes its time from the keypad or the stopwatch', async ({
+test('a timed set takes its time from the keypad or a stopwatch that outlasts Minimise and a restart', async ({
   server,
   openApp,
   advanceTime,
@@ -221,7 +221,14 @@ test('a timed set takes its time from the keypad or the stopwatch', async ({
   await expect(timeField).toHaveText('1:30');
 
   await getButton(page, 'Time it').click();
+  await getButton(page, 'Minimise').click();
+  const workoutBar = page.getByRole('button', { name: 'Open workout in progress' });
+  await expect(workoutBar).toContainText('Timing');
   await advanceTime(180_000);
+  await page.reload();
+  await workoutBar.click();
+  await timeField.click();
+  await expect(page.getByRole('button', { name: /^Stop 3:/ })).toBeVisible();
   await getButton(page, 'Done').click();
   await expect(timeField).toHaveText(/^3:\d\d$/);
   await expect

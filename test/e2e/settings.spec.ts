@@ -30,7 +30,7 @@ test('settings changed offline survive a restart and then reach another device',
   await getButtonContaining(page, 'Save').click();
 
   await page.reload();
-  await expect(getButtonContaining(page, 'Bodyweight')).toContainText('220.46 lb');
+  await expect(getButtonContaining(page, 'Bodyweight')).toContainText('220.5 lb');
   await expect(getButtonContaining(page, 'Sync')).toContainText('1 waiting');
   await setOffline(page, false);
   await expect(getButtonContaining(otherPage, 'Rest timer')).toContainText('1:45');

@@ -118,7 +118,7 @@ test('days and exercises can be renamed, reordered, replaced and deleted', async
   await expect(getNextDayButton(page, 'Next in My split: Lower')).toBeVisible();
 });
 
-test('a starter split becomes active only on request, and deleting it restores the other', async ({
+test('a starter split becomes active at once, and deleting the active split restores the other', async ({
   server,
   openApp,
 }) => {
@@ -131,15 +131,17 @@ test('a starter split becomes active only on request, and deleting it restores t
   await getButton(page, 'Start with this split').click();
   await expect(page.getByLabel('Split name')).toHaveValue('Push Pull Legs');
   await getButton(page, 'Back').click();
-  await expect(getGroup(page, 'Old split')).toContainText('Active');
+  await expect(getGroup(page, 'Push Pull Legs')).toContainText('Active');
 
-  await page.getByRole('button', { name: '3 days · 15 exercises' }).click();
+  await getGroup(page, 'Old split')
+    .getByRole('button', { name: /days? · / })
+    .click();
   await getButton(page, 'Make this my active split').click();
-  await getNextDayButton(page, 'Next in Push Pull Legs: Push day').click();
+  await page.getByRole('button', { name: /Next in Old split/ }).click();
   await getButton(page, 'All splits').click();
-  await chooseMenuAction(page, 'Push Pull Legs', 'Delete split');
+  await chooseMenuAction(page, 'Old split', 'Delete split');
   await getButton(page.getByRole('alertdialog'), 'Delete split').click();
-  await expect(page.getByRole('group')).toHaveText([/^ActiveOld split/]);
+  await expect(page.getByRole('group')).toHaveText([/^ActivePush Pull Legs/]);
 });
 
 test('leaving an untouched builder creates no split', async ({ server, openApp }) => {

@@ -141,6 +141,7 @@ test('a past workout added from a missed week is dated in that week and restores
   await page.getByRole('button', { name: 'Missed · 1 of 2' }).click();
   await getButton(page, 'Add past workout').click();
   await addExercises(page, 'Bench Press', 'Squat');
+  await logSet(page, 'Bench Press', 1, [60, 8]);
   await logSet(page, 'Squat', 1, [100, 5]);
   await getButton(page, 'Add set to Squat').click();
   await getButton(page, 'Save').click();

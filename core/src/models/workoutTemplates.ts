@@ -2,7 +2,13 @@ import { z } from 'zod';
 import { exerciseSchema } from './exercises';
 import { MAX_BLOCKS_PER_WORKOUT, MAX_SETS_PER_WORKOUT } from './limits';
 import { createIntegerSchema, idSchema, nameSchema } from './primitives';
-import { repsSchema, setDistanceSchema, setDurationSchema, setTypeSchema, supersetGroupSchema } from './workouts';
+import {
+  repsSchema,
+  setDistanceSchema,
+  setDurationSchema,
+  setTypeSchema,
+  supersetGroupSchema,
+} from './workouts';
 
 const setCountSchema = createIntegerSchema(0, MAX_SETS_PER_WORKOUT);
 

@@ -96,7 +96,8 @@ function planSetTypes(item: TemplateItem, lastTime: readonly SlottedSet[]): SetT
     warmupSetCount = countSlots(lastTime, true),
     setCount = countSlots(lastTime, false) || defaultTargets.sets,
   } = item;
-  const repeatType = (type: SetType, length: number): SetType[] => Array.from({ length }, () => type);
+  const repeatType = (type: SetType, length: number): SetType[] =>
+    Array.from({ length }, () => type);
   const countDropSets = (setNumber: number): number =>
     lastTime.findLast((slot) => !slot.isWarmup && slot.setNumber === setNumber)?.dropNumber ?? 0;
   return [

@@ -1,7 +1,8 @@
 import { ApiError } from '../models/errors';
 import { splitSchema, type Split, type SplitDay } from '../models/splits';
-import { assignSupersetGroups, isSupersetWithNext } from './splitEditing';
+import { assignSupersetGroups } from './splitEditing';
 import { isEqualJson } from './structure';
+import { isSupersetWithNext } from './supersets';
 
 /** One device may raise `reps` past the other's `maxReps`, or separate the other's superset. */
 function repairDay(day: SplitDay): SplitDay {

@@ -32,7 +32,14 @@ export function createDayTemplate(
       const exercise = getExercise(item.exerciseId);
       // A custom exercise can change its trackingType after it was added to the split.
       const { sets, reps, durationSec, distanceM } = normalizeTargets(item, exercise.trackingType);
-      return { exercise, setCount: sets, reps, durationSec, distanceM, supersetGroup: item.supersetGroup };
+      return {
+        exercise,
+        setCount: sets,
+        reps,
+        durationSec,
+        distanceM,
+        supersetGroup: item.supersetGroup,
+      };
     }),
   };
 }

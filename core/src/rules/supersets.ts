@@ -39,7 +39,9 @@ export function listSupersetMoves(
   id: string,
   index: number,
 ): { id: string; index: number }[] {
-  const groups = groupBySuperset(members.map((member, memberIndex) => ({ ...member, memberIndex })));
+  const groups = groupBySuperset(
+    members.map((member, memberIndex) => ({ ...member, memberIndex })),
+  );
   const source = groups.find((group) => group.some((member) => member.id === id));
   const target = groups.find((group) => group.some(({ memberIndex }) => memberIndex === index));
   if (!source || !target) return [];
@@ -47,5 +49,8 @@ export function listSupersetMoves(
   const targetIndexes = target.map(({ memberIndex }) => memberIndex);
   return groups.indexOf(source) < groups.indexOf(target)
     ? source.map((member) => ({ id: member.id, index: Math.max(...targetIndexes) }))
-    : source.map((member, offset) => ({ id: member.id, index: Math.min(...targetIndexes) + offset }));
+    : source.map((member, offset) => ({
+        id: member.id,
+        index: Math.min(...targetIndexes) + offset,
+      }));
 }

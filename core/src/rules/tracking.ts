@@ -82,7 +82,10 @@ export function findMeasure(
   values: Partial<SetValues>,
 ): Measure | undefined {
   const { measures } = TRACKING_DEFINITIONS[trackingType];
-  return measures.find((measure) => values[measure]) ?? measures.find((measure) => hasMeasure(values, measure));
+  return (
+    measures.find((measure) => values[measure]) ??
+    measures.find((measure) => hasMeasure(values, measure))
+  );
 }
 
 /** A set that was done under another tracking type keeps the measure with which it was logged. */

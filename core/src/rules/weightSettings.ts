@@ -18,12 +18,17 @@ function readValues(
   setting: WeightSetting,
 ): { kg: number | null; lb: number | undefined } {
   const kg = preference[`${setting}Kg`];
-  if (kg !== null && !isExactWeight(kg, 'kg')) return { kg: null, lb: getDisplayWeight(kg, 'lb', 2) };
+  if (kg !== null && !isExactWeight(kg, 'kg'))
+    return { kg: null, lb: getDisplayWeight(kg, 'lb', 2) };
   return { kg, lb: preference[`${setting}Lb`] ?? (kg === 0 ? 0 : undefined) };
 }
 
 /** Returns the setting's value in `unit`. */
-export function getWeightSetting(preference: WeightPreference, setting: WeightSetting, unit: Unit): number {
+export function getWeightSetting(
+  preference: WeightPreference,
+  setting: WeightSetting,
+  unit: Unit,
+): number {
   return readValues(preference, setting)[unit] ?? DEFAULT_VALUES[setting][unit];
 }
 

@@ -74,7 +74,10 @@ export function findTopSet<Set extends SetValues>(
 ): Set | null {
   const compareSets = (left: Set, right: Set): number =>
     TRACKING_DEFINITIONS[trackingType].ranking
-      .map((field) => getFieldScore(left, field, trackingType) - getFieldScore(right, field, trackingType))
+      .map(
+        (field) =>
+          getFieldScore(left, field, trackingType) - getFieldScore(right, field, trackingType),
+      )
       .find((difference) => Math.abs(difference) > WEIGHT_TOLERANCE_KG) ?? 0;
   return doneSets
     .filter((set) => set.reps > 0 || getSetMeasure(trackingType, set) !== 'reps')

@@ -69,11 +69,12 @@ export function SplitBuilderScreen({ params }: ScreenProps<'SplitBuilder'>): Rea
       )}
       {isBlank && (
         <StarterSplitList
-          onSelect={(starter) =>
+          onSelect={(starter) => {
             updateContent(({ name }) =>
               name === DEFAULT_SPLIT_NAME ? starter : { days: starter.days },
-            )
-          }
+            );
+            activateSplit(split.id);
+          }}
         />
       )}
     </Screen>

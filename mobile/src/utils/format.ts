@@ -1,7 +1,13 @@
 import type { TrackingType } from '@rackmates/core/models/exercises';
 import type { Unit } from '@rackmates/core/models/primitives';
 import type { SetValues } from '@rackmates/core/models/workouts';
-import { getDisplayWeight } from '@rackmates/core/rules/units';
+import { getInputUnits } from '@rackmates/core/rules/editing/setInput';
+import {
+  getSetMeasure,
+  TRACKING_DEFINITIONS,
+  type WeightRole,
+} from '@rackmates/core/rules/tracking';
+import { computePaceSec, getDisplayDistance, getDisplayWeight } from '@rackmates/core/rules/units';
 import dayjs from 'dayjs';
 
 /** "6,420" */
@@ -46,16 +52,37 @@ export function formatDuration(totalSec: number): string {
   return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ');
 }
 
-/** "60×8", "+10×6" for added load, "−30×8" for assistance, "12 reps", "0:45" */
-export function formatSet(
-  { weightKg, reps, durationSec }: SetValues,
-  trackingType: TrackingType,
-  unit: Unit,
-): string {
-  if (trackingType === 'timed') return formatTimer(durationSec ?? 0);
-  if (weightKg === 0) return formatCount(reps, 'rep');
-  const sign = { weighted: '', bodyweight: '+', assisted: '−' }[trackingType];
-  return `${sign}${getDisplayWeight(weightKg, unit)}×${reps}`;
+/** "5 km", "3.11 mi", "20 m". Less than a kilometre is given in metres. */
+export function formatDistance(distanceM: number, trackingType: TrackingType, unit: Unit): string {
+  const { distanceUnit } = getInputUnits(trackingType, unit);
+  const displayUnit = distanceUnit === 'km' && distanceM < 1000 ? 'm' : distanceUnit;
+  return `${getDisplayDistance(distanceM, displayUnit)} ${displayUnit}`;
+}
+
+/** "5:00 /km", "8:03 /mi", or `null` for a set that has no pace. */
+export function formatPace(set: SetValues, trackingType: TrackingType, unit: Unit): string | null {
+  const { distanceUnits, hasPace } = TRACKING_DEFINITIONS[trackingType];
+  const paceSec = hasPace ? computePaceSec(set, distanceUnits[unit]) : null;
+  return paceSec === null ? null : `${formatTimer(paceSec)} /${distanceUnits[unit]}`;
+}
+
+const WEIGHT_SIGNS: Record<WeightRole, string> = { load: '', added: '+', assistance: '−' };
+export const SET_VALUE_SEPARATOR = ' · ';
+
+/** "60×8", "+10×6" for added load, "−30×8" for assistance, "12 reps", "40 kg · 0:45", "5 km · 25:00" */
+export function formatSet(set: SetValues, trackingType: TrackingType, unit: Unit): string {
+  const { weightKg, reps, durationSec, distanceM } = set;
+  if (getSetMeasure(trackingType, set) === 'reps') {
+    if (weightKg === 0) return formatCount(reps, 'rep');
+    const sign = WEIGHT_SIGNS[TRACKING_DEFINITIONS[trackingType].weightRole ?? 'load'];
+    return `${sign}${getDisplayWeight(weightKg, unit)}×${reps}`;
+  }
+  const valueTexts = [
+    weightKg && formatWeight(weightKg, unit),
+    distanceM && formatDistance(distanceM, trackingType, unit),
+    durationSec && formatTimer(durationSec),
+  ];
+  return valueTexts.filter(Boolean).join(SET_VALUE_SEPARATOR) || formatTimer(0);
 }
 
 /** "07:42" */

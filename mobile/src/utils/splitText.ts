@@ -1,6 +1,8 @@
+import type { TrackingType } from '@rackmates/core/models/exercises';
+import type { Unit } from '@rackmates/core/models/primitives';
 import type { SplitDay } from '@rackmates/core/models/splits';
 import type { SplitTargets } from '@rackmates/core/rules/splitTargets';
-import { formatCount, formatDuration, formatTimer } from './format';
+import { formatCount, formatDistance, formatDuration, formatTimer } from './format';
 
 const MAX_LISTED_NAME_COUNT = 3;
 
@@ -11,8 +13,13 @@ export function formatTargetDuration(durationSec: number): string {
     : formatDuration(durationSec);
 }
 
-/** "3 × 8", "3 × 8–12", "3 × 45 s" */
-export function formatTargets({ sets, reps, maxReps, durationSec }: SplitTargets): string {
+/** "3 × 8", "3 × 8–12", "3 × 45 s", "3 × 20 m" */
+export function formatTargets(
+  { sets, reps, maxReps, durationSec, distanceM }: SplitTargets,
+  trackingType: TrackingType,
+  unit: Unit,
+): string {
+  if (distanceM) return `${sets} × ${formatDistance(distanceM, trackingType, unit)}`;
   if (durationSec !== null) return `${sets} × ${formatTargetDuration(durationSec)}`;
   return `${sets} × ${reps}${maxReps === null ? '' : `–${maxReps}`}`;
 }

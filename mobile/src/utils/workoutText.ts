@@ -1,5 +1,5 @@
 import type { Workout } from '@rackmates/core/models/workouts';
-import type { SetPosition } from '@rackmates/core/rules/workoutProgress';
+import type { SetSlot } from '@rackmates/core/rules/workoutProgress';
 import {
   countDoneSets,
   getDurationSec,
@@ -9,12 +9,14 @@ import {
 import dayjs from 'dayjs';
 import { formatCount, formatDuration, formatTimer } from './format';
 
-/** "set 2", "warm-up 1" */
+/** "set 2", "set 2 drop 1", "warm-up 1" */
 export function formatSetName({
   isWarmup,
   setNumber,
-}: Pick<SetPosition, 'isWarmup' | 'setNumber'>): string {
-  return `${isWarmup ? 'warm-up' : 'set'} ${setNumber}`;
+  dropNumber = 0,
+}: Omit<SetSlot, 'dropNumber'> & Partial<SetSlot>): string {
+  const setName = `${isWarmup ? 'warm-up' : 'set'} ${setNumber}`;
+  return dropNumber > 0 ? `${setName} drop ${dropNumber}` : setName;
 }
 
 /** "1:30", "Off" */

@@ -10,7 +10,10 @@ export function getSetRow(page: Page, exerciseName: string, setNumber: number): 
   return page.getByRole('group', { name: `${exerciseName} set ${setNumber}`, exact: true });
 }
 
-export function getSetField(row: Locator, fieldName: 'weight' | 'reps' | 'time'): Locator {
+export function getSetField(
+  row: Locator,
+  fieldName: 'weight' | 'reps' | 'time' | 'distance',
+): Locator {
   return row.getByRole('button', { name: `Edit ${fieldName}` });
 }
 

@@ -179,7 +179,8 @@ export function createCellReaders(table: HistoryTable, givenOptions: HistoryOpti
     ),
   };
   const parseFileNumber = (text: string): number => parseNumber(text, options.getDecimalSeparator);
-  const getColumnUnit = (unitText: string): string => unitText.trim() || (table.unitByColumn.weight ?? '');
+  const getColumnUnit = (unitText: string): string =>
+    unitText.trim() || (table.unitByColumn.weight ?? '');
   const [parseName, parseNote] =
     table.source === 'rackmates'
       ? [unescapeFormula, unescapeFormula]

@@ -33,7 +33,8 @@ export function inferDistanceUnit(
 /** Throws `CellError` for an unknown `unitText` or a distance out of range. */
 export function parseDistanceM(distance: number, unitText: string): number {
   const [, unit] =
-    UNIT_PATTERNS.find(([pattern]) => pattern.test(unitText)) ?? rejectCell('unknown_unit', unitText);
+    UNIT_PATTERNS.find(([pattern]) => pattern.test(unitText)) ??
+    rejectCell('unknown_unit', unitText);
   const distanceM = unit === 'm' ? distance : convertToMeters(distance, unit);
   return distanceM >= 0 && distanceM <= MAX_SET_DISTANCE_M
     ? distanceM

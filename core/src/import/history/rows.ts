@@ -71,7 +71,10 @@ function convertDistance(
 ): number {
   const unitText = getCell(cells, indexByColumn.distanceUnit).trim() || unitByColumn.distance;
   if (unitText) return parseDistanceM(distance, unitText);
-  const weightUnit = readers.readWeightUnit(getCell(cells, indexByColumn.weightUnit), String(distance));
+  const weightUnit = readers.readWeightUnit(
+    getCell(cells, indexByColumn.weightUnit),
+    String(distance),
+  );
   return parseDistanceM(distance, inferDistanceUnit(distance, set, weightUnit));
 }
 
@@ -100,8 +103,8 @@ function readSet(
   // Only a Rackmates export, which has the done column, distinguishes 0 from no duration or distance.
   if (durationSec || (durationSec === 0 && doneText)) set.durationSec = durationSec;
   if (distance || (distance === 0 && doneText)) {
-set.distanceM = convertDistance(distance, cells, context, set);
-}
+    set.distanceM = convertDistance(distance, cells, context, set);
+  }
   if (rpe !== null) set.rpe = rpe;
   if (doneText && /^\s*(no|false|0)\s*$/i.test(doneText)) set.done = false;
   if (completedText) set.completedAt = readers.getTimestampReader(workout.timeZone)(completedText);

@@ -45,8 +45,8 @@ function createItemConverter(
     if (knownExercise) return knownExercise;
     const exercise: Exercise = { ...inferExerciseDraft(name), id: generateId(), isMain: false };
     if (durationSec !== null && !tracksMeasure(exercise.trackingType, 'durationSec')) {
-exercise.trackingType = 'timed';
-}
+      exercise.trackingType = 'timed';
+    }
     exercisesByNameKey.set(getExerciseNameKey(name), exercise);
     annotations.newExercisesById[exercise.id] = exercise;
     return exercise;

@@ -1,13 +1,11 @@
 import type { Exercise } from '../../models/exercises';
 import { MAX_REPS, MAX_SET_DURATION_SEC, MAX_SETS_PER_SPLIT_ITEM } from '../../models/limits';
-import {
-  clampTarget,
-  type SplitTargets,
-} from '../../rules/splitTargets';
+import { clampTarget, type SplitTargets } from '../../rules/splitTargets';
 import { TRACKING_DEFINITIONS, tracksMeasure } from '../../rules/tracking';
 import type { Scheme } from './scheme';
 
-const { sets: DEFAULT_SET_COUNT, reps: DEFAULT_REPS } = TRACKING_DEFINITIONS.weighted.defaultTargets;
+const { sets: DEFAULT_SET_COUNT, reps: DEFAULT_REPS } =
+  TRACKING_DEFINITIONS.weighted.defaultTargets;
 
 export interface PlanTargets extends SplitTargets {
   /** A value is a default, was limited, or is one of several readings. */
@@ -33,7 +31,8 @@ export function resolveTargets(prescription: Prescription, roundCount: number | 
   const scheme = reinterpretUnitlessLoad(prescription);
   const { exercise } = prescription;
   const target = scheme?.target?.kind === 'F' ? null : scheme?.target;
-  const isTimedExercise = exercise !== undefined && tracksMeasure(exercise.trackingType, 'durationSec');
+  const isTimedExercise =
+    exercise !== undefined && tracksMeasure(exercise.trackingType, 'durationSec');
   const isTimed = target?.kind === 'T' || (target?.kind === 'n' && isTimedExercise);
   const setCount = scheme?.setCount ?? roundCount ?? (target?.kind === 'T' ? 1 : null);
   const sets = clampTarget(setCount ?? (target ? 1 : DEFAULT_SET_COUNT), MAX_SETS_PER_SPLIT_ITEM);

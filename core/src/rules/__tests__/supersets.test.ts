@@ -5,12 +5,18 @@ import { createSplitItem, moveItem } from '../splitEditing';
 import { groupBySuperset, type SupersetMember } from '../supersets';
 import { isRoundComplete } from '../workoutProgress';
 
-const members = Object.entries({ a: 0, b: 0, c: null, d: 1, e: 1, f: 1 }).map(([id, supersetGroup]) => ({ id, supersetGroup }));
-const items = members.map((member) => createSplitItem(member.id, { id: 'dip', trackingType: 'bodyweight' }, member));
+const members = Object.entries({ a: 0, b: 0, c: null, d: 1, e: 1, f: 1 }).map(
+  ([id, supersetGroup]) => ({ id, supersetGroup }),
+);
+const items = members.map((member) =>
+  createSplitItem(member.id, { id: 'dip', trackingType: 'bodyweight' }, member),
+);
 const workout = buildWorkout({ blocks: members.map((member) => buildBlock('dip', [], member)) });
 
 function formatGroups(entries: readonly (SupersetMember & { id: string })[]): string {
-  return groupBySuperset(entries).map((group) => group.map(({ id }) => id).join('')).join(' ');
+  return groupBySuperset(entries)
+    .map((group) => group.map(({ id }) => id).join(''))
+    .join(' ');
 }
 
 test.each([
@@ -31,6 +37,8 @@ test('unlinking the middle of a superset keeps the others together', () => {
 });
 
 test('a stored link between exercises that are not adjacent suppresses no rest', () => {
-  const blocks = [0, null, 0].map((supersetGroup, index) => buildBlock('dip', [{ done: index === 0 }], { supersetGroup }));
+  const blocks = [0, null, 0].map((supersetGroup, index) =>
+    buildBlock('dip', [{ done: index === 0 }], { supersetGroup }),
+  );
   expect(isRoundComplete({ blocks }, blocks[0]!.sets[0]!.id)).toBe(true);
 });

@@ -4,7 +4,12 @@ import type { TrackingType } from '../../models/exercises';
 import { canMoveSets, getSetFields } from '../tracking';
 import { findTopSet } from '../workoutStats';
 
-const buildEffort = (weightKg: number, durationSec: number | null, distanceM?: number) => ({ weightKg, reps: 0, durationSec, distanceM });
+const buildEffort = (weightKg: number, durationSec: number | null, distanceM?: number) => ({
+  weightKg,
+  reps: 0,
+  durationSec,
+  distanceM,
+});
 
 test.each<[TrackingType, SetSpecification, string[]]>([
   ['weighted', [60, 0], ['weightKg', 'reps']],
@@ -32,8 +37,27 @@ test.each<[SetSpecification, TrackingType, TrackingType, boolean]>([
 });
 
 test.each<[string, TrackingType, SetSpecification[], number]>([
-  ['the least assisted', 'assisted', [[40, 8], [30, 8], [20, 8]], 2],
-  ['the fastest of the longest', 'distance', [buildEffort(0, null, 5000), buildEffort(0, 1600, 5000), buildEffort(0, 1500, 5000), buildEffort(0, 200, 1000)], 2],
+  [
+    'the least assisted',
+    'assisted',
+    [
+      [40, 8],
+      [30, 8],
+      [20, 8],
+    ],
+    2,
+  ],
+  [
+    'the fastest of the longest',
+    'distance',
+    [
+      buildEffort(0, null, 5000),
+      buildEffort(0, 1600, 5000),
+      buildEffort(0, 1500, 5000),
+      buildEffort(0, 200, 1000),
+    ],
+    2,
+  ],
   ['the longest without a distance', 'distance', [buildEffort(0, 600), buildEffort(0, 900)], 1],
   ['the heaviest', 'weightedDistance', [buildEffort(40, null, 40), buildEffort(50, null, 20)], 1],
 ])('the top set is %s for %s', (_, trackingType, specifications, expectedIndex) => {

@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { computePaceSec, convertToKg, getDisplayDistance, getDisplayWeight, parseDecimal } from '../units';
+import {
+  computePaceSec,
+  convertToKg,
+  getDisplayDistance,
+  getDisplayWeight,
+  parseDecimal,
+} from '../units';
 
 test.each([
   ['65,5', 65.5],

@@ -11,9 +11,15 @@ const readSetting = (preference: Preference, setting: WeightSetting) => ({
 });
 
 test('a step chosen in one unit leaves the default of the other', () => {
-  const preference = { ...defaults, ...buildWeightSettingChanges(defaults, 'weightStep', 'lb', 10) };
+  const preference = {
+    ...defaults,
+    ...buildWeightSettingChanges(defaults, 'weightStep', 'lb', 10),
+  };
   expect(readSetting(preference, 'weightStep')).toEqual({ kg: 2.5, lb: 10 });
-  expect(readSetting({ ...defaults, weightStepKg: 1.25 }, 'weightStep')).toEqual({ kg: 1.25, lb: 5 });
+  expect(readSetting({ ...defaults, weightStepKg: 1.25 }, 'weightStep')).toEqual({
+    kg: 1.25,
+    lb: 5,
+  });
 });
 
 test('a 35 lb bar stored in kg applies only to lb, also after a kg bar is chosen', () => {

@@ -4,7 +4,12 @@ import { listSupersets } from '../workoutProgress';
 import { moveBlock, updateBlocks } from './blocks';
 
 /** Moves a block together with its superset. */
-export function reorderBlock(workout: Workout, blockId: string, index: number, now: number): Workout {
+export function reorderBlock(
+  workout: Workout,
+  blockId: string,
+  index: number,
+  now: number,
+): Workout {
   return listSupersetMoves(workout.blocks, blockId, index).reduce(
     (movedWorkout, move) => moveBlock(movedWorkout, move.id, move.index, now),
     workout,

@@ -1,6 +1,6 @@
 import type { PerformedSet } from '../../models/training';
 import type { Workout, WorkoutBlock } from '../../models/workouts';
-import { pickSetValues } from '../prefill';
+import { buildValueChanges } from '../prefill';
 import { getMovedTickId, listTickIds } from '../ticks';
 import { findBlock } from '../workoutProgress';
 import { applyChanges, insertEntry, mapEntries } from './entries';
@@ -120,7 +120,7 @@ export function replaceExercise(
     const nextSets = block.sets.map((set, index) =>
       set.done
         ? applyChanges(set, { tickId: getMovedTickId({ block, set }, exerciseId) }, now)
-        : applyChanges(set, pickSetValues(sets[index] ?? set), now),
+        : applyChanges(set, buildValueChanges(sets[index] ?? set), now),
     );
     const nextWorkout = addTombstones(workout, listTickIds({ blocks: [block] }));
     return mapBlockSets(updateBlocks(nextWorkout, [block.id], { exerciseId }, now), (candidate) =>

@@ -1,9 +1,21 @@
 import type { TrackingType } from '../../models/exercises';
-import { MAX_REPS, MAX_SET_DISTANCE_M, MAX_SET_DURATION_SEC, MAX_WEIGHT_KG } from '../../models/limits';
+import {
+  MAX_REPS,
+  MAX_SET_DISTANCE_M,
+  MAX_SET_DURATION_SEC,
+  MAX_WEIGHT_KG,
+} from '../../models/limits';
 import type { Unit } from '../../models/primitives';
 import type { SetValues } from '../../models/workouts';
 import { TRACKING_DEFINITIONS, type SetField } from '../tracking';
-import { convertToKg, convertToMeters, getDisplayDistance, getDisplayWeight, parseDecimal, type DistanceUnit } from '../units';
+import {
+  convertToKg,
+  convertToMeters,
+  getDisplayDistance,
+  getDisplayWeight,
+  parseDecimal,
+  type DistanceUnit,
+} from '../units';
 
 /** The units in which one user enters the sets of one exercise. */
 export interface InputUnits {
@@ -12,7 +24,13 @@ export interface InputUnits {
 }
 
 const DURATION_STEP_SEC = 5;
-export const DISTANCE_STEPS: Record<DistanceUnit, number> = { m: 5, yd: 5, ft: 10, km: 0.1, mi: 0.1 };
+export const DISTANCE_STEPS: Record<DistanceUnit, number> = {
+  m: 5,
+  yd: 5,
+  ft: 10,
+  km: 0.1,
+  mi: 0.1,
+};
 
 export const MAX_FIELD_VALUES: Record<SetField, number> = {
   weightKg: MAX_WEIGHT_KG,
@@ -37,7 +55,11 @@ export function getInputUnits(trackingType: TrackingType, unit: Unit): InputUnit
 }
 
 /** Returns a field's number in the user's units. */
-export function getDisplayValue(set: Partial<SetValues>, field: SetField, units: InputUnits): number {
+export function getDisplayValue(
+  set: Partial<SetValues>,
+  field: SetField,
+  units: InputUnits,
+): number {
   const value = set[field] ?? 0;
   if (field === 'distanceM') return getDisplayDistance(value, units.distanceUnit);
   return field === 'weightKg' ? getDisplayWeight(value, units.unit) : value;

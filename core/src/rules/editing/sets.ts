@@ -118,7 +118,9 @@ export function convertPendingSets(
   const item = { exercise, ...(measure && { [measure]: defaultTargets[measure] }) };
   const convertSet = (set: SetEntry): SetEntry =>
     set.done ? set : applyChanges(set, buildValueChanges(getTargetValues(item, set)), now);
-  return mapBlockSets(workout, ({ id, sets }) => (id === blockId ? mapEntries(sets, convertSet) : sets));
+  return mapBlockSets(workout, ({ id, sets }) =>
+    id === blockId ? mapEntries(sets, convertSet) : sets,
+  );
 }
 
 export function deleteSets(workout: Workout, setIds: readonly string[]): Workout {

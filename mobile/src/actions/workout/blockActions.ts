@@ -8,8 +8,8 @@ import {
   restoreBlock,
 } from '@rackmates/core/rules/editing/blocks';
 import { createTemplateItem, prefillSets } from '@rackmates/core/rules/prefill';
+import { canMoveSets } from '@rackmates/core/rules/tracking';
 import { findBlock } from '@rackmates/core/rules/workoutProgress';
-import { countDoneSets } from '@rackmates/core/rules/workoutStats';
 import { getExercise } from '../../stores/exercises/exercisesStore';
 import { showDialog } from '../../stores/overlays/dialogStore';
 import { showToast } from '../../stores/overlays/toastStore';
@@ -22,8 +22,8 @@ import { applyEdit } from './applyEdit';
 export async function addPickedExercises(editor: WorkoutEditor): Promise<void> {
   const maxCount = MAX_BLOCKS_PER_WORKOUT - editor.getState().workout.blocks.length;
   const exercises = await pickExercises({ maxCount });
-  // Every set of a past workout is done, so it gets one set instead of several that may be untrue.
-  const counts = editor.isActive ? {} : { setCount: 1, warmupSetCount: 0 };
+  // A set of a past workout can start done, so it gets one set instead of several that may be untrue.
+  const counts = editor.isActive ? {} : { setTypes: ['normal' as const] };
   const items = exercises.map((exercise) => ({ exercise, ...counts }));
   applyEdit(editor, (workout, context) =>
     addBlocks(workout, prefillBlocks(workout, items), context),
@@ -50,19 +50,19 @@ async function chooseDoneSetHandling(
   block: WorkoutBlock,
   exercise: Exercise,
 ): Promise<'move' | 'keep' | null> {
-  const doneSetCount = countDoneSets({ blocks: [block] });
-  if (doneSetCount === 0) return 'move';
+  const doneSets = block.sets.filter(({ done }) => done);
+  if (doneSets.length === 0) return 'move';
   const previous = getExercise(block.exerciseId);
-  const canMove = (previous.trackingType === 'timed') === (exercise.trackingType === 'timed');
+  const canMove = canMoveSets(doneSets, previous.trackingType, exercise.trackingType);
   if (!isActive) {
     if (canMove) return 'move';
-    const message = `One is timed and the other counts reps. Add ${exercise.name} instead.`;
+    const message = `These numbers would mean something else for ${exercise.name}. Add it as another exercise instead.`;
     showToast({ message, isError: true });
     return null;
   }
   if (!canMove) return 'keep';
   return showDialog({
-    title: `You've logged ${formatCount(doneSetCount, 'set')}`,
+    title: `You've logged ${formatCount(doneSets.length, 'set')}`,
     actions: [
       { label: `Keep as ${previous.name}`, value: 'keep' },
       { label: `Move to ${exercise.name}`, value: 'move', variant: 'secondary' },

@@ -2,6 +2,7 @@ import type { Workout } from '@rackmates/core/models/workouts';
 import { convertFromLocalTime, HOUR_MS, MINUTE_MS } from '@rackmates/core/rules/calendar';
 import { createWorkout, finishWorkout } from '@rackmates/core/rules/editing/workouts';
 import { listTickIds } from '@rackmates/core/rules/ticks';
+import { findSet } from '@rackmates/core/rules/workoutProgress';
 import { countDoneSets } from '@rackmates/core/rules/workoutStats';
 import { getNow } from '../../services/appServices';
 import { getSession } from '../../stores/account/accountSession';
@@ -9,6 +10,7 @@ import { confirmAction } from '../../stores/overlays/dialogStore';
 import { showToast } from '../../stores/overlays/toastStore';
 import { createEditContext } from '../../stores/workout/activeWorkout';
 import { deleteWorkout, useWorkoutsStore } from '../../stores/workout/workoutsStore';
+import { formatCount } from '../../utils/format';
 import { getDeviceTimeZone } from '../../utils/timeZone';
 
 const DEFAULT_END_HOUR = 19;
@@ -39,6 +41,20 @@ function findValidationMessage(workout: Workout, baseWorkout: Workout): string |
   // The stored end may be ahead of this device's clock when another device finished the workout.
   const isInFuture = (workout.endedAt ?? 0) > Math.max(getNow(), baseWorkout.endedAt ?? 0);
   return isInFuture ? "A workout can't end in the future. Change its start or duration." : null;
+}
+
+/** Asks before rows that were added, but neither filled in nor ticked, are left out of `draft`. */
+export async function confirmUntickedSets(draft: Workout, baseWorkout: Workout): Promise<boolean> {
+  const untickedSets = draft.blocks.flatMap(({ sets }) =>
+    sets.filter(({ id, done }) => !done && !findSet(baseWorkout, id)),
+  );
+  if (untickedSets.length === 0 || findValidationMessage(draft, baseWorkout)) return true;
+  return confirmAction({
+    title: 'Save workout?',
+    message: `${formatCount(untickedSets.length, 'set is', 'sets are')} not ticked and will be left out.`,
+    confirmLabel: 'Save workout',
+    cancelLabel: 'Keep editing',
+  });
 }
 
 /** Returns `false`, after telling the user why, when `draft` is no valid finished workout. */

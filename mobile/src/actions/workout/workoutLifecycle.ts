@@ -19,6 +19,7 @@ import {
   createEditContext,
   findActiveWorkout,
   listActiveWorkouts,
+  stopRunningStopwatch,
 } from '../../stores/workout/activeWorkout';
 import { prefillBlocks } from '../../stores/workout/workoutPrefill';
 import { deleteWorkout, saveWorkout } from '../../stores/workout/workoutsStore';
@@ -149,6 +150,7 @@ export async function confirmFinishWorkout(workoutId: string): Promise<void> {
   if (!workout) return;
   if (countDoneSets(workout) === 0) return confirmDiscardWorkout(workoutId);
   const isConfirmed = await confirmIncompleteWorkout(workout);
+  if (isConfirmed) stopRunningStopwatch();
   const latestWorkout = findActiveWorkout(workoutId);
   if (!isConfirmed || !latestWorkout) return;
   dismissToast();

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useUnit } from '../../stores/account/authStore';
 import { radii, spacing, usePalette } from '../../theme';
-import { formatSet } from '../../utils/format';
+import { formatPace, formatSet } from '../../utils/format';
 import { CardText } from './CardText';
 
 /** The set is drawn at up to this multiple of the display size. */
@@ -19,7 +19,9 @@ interface CardHighlightViewProps {
 export function CardHighlightView({ highlight, scale }: CardHighlightViewProps): ReactElement {
   const colors = usePalette();
   const { name, set, trackingType, isRecord } = highlight;
-  const setText = formatSet(set, trackingType, useUnit());
+  const unit = useUnit();
+  const setText = formatSet(set, trackingType, unit);
+  const paceText = formatPace(set, trackingType, unit);
   const magnification = Math.min(MAX_MAGNIFICATION, CHARACTERS_PER_LINE / setText.length);
   const labelStyle = {
     paddingVertical: spacing.xs * scale,
@@ -42,7 +44,7 @@ export function CardHighlightView({ highlight, scale }: CardHighlightViewProps):
         {setText}
       </CardText>
       <CardText scale={scale} variant="heading" numberOfLines={1} style={styles.name}>
-        {name}
+        {paceText ? `${name} · ${paceText}` : name}
       </CardText>
     </View>
   );

@@ -1,14 +1,15 @@
 import { cardRoutes, type CardPostContent } from '@rackmates/core/models/cards';
 import { createCardTemplate } from '@rackmates/core/rules/cardStats';
+import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { startWorkout } from '../../actions/workout/workoutLifecycle';
 import { openScreen } from '../../navigation/routes/navigation';
-import { getServices } from '../../services/appServices';
+import { getNow, getServices } from '../../services/appServices';
 import { usePublicUser } from '../../stores/crews/crewsStore';
 import { sizes, spacing } from '../../theme';
-import { formatTime } from '../../utils/format';
+import { formatDate, formatTime } from '../../utils/format';
 import { FORMER_MEMBER_NAME } from '../../utils/userNames';
 import { Button, Card, Text, Touchable } from '../ui';
 import { CardCanvas } from './CardCanvas';
@@ -46,6 +47,8 @@ export function CardPost({
   const authorName = usePublicUser(senderId)?.displayName ?? FORMER_MEMBER_NAME;
   const width = Math.min(MAX_POST_WIDTH, useSafeAreaFrame().width - ROW_INSET);
   const hasArtwork = decoration.selfieMediaId !== null || decoration.stickers.length > 0;
+  const isPostedSameDay = dayjs(createdAt).isSame(stats.date, 'day');
+  const timeText = isPostedSameDay ? formatTime(createdAt) : formatDate(stats.date, getNow());
   return (
     <Card style={[styles.post, { width }]}>
       <Touchable
@@ -64,7 +67,7 @@ export function CardPost({
           <View style={styles.section}>
             <CardStatsView
               stats={stats}
-              overline={`${authorName} · ${formatTime(createdAt)}`}
+              overline={`${authorName} · ${timeText}`}
               maxRowCount={stats.exercises.length}
             />
             <SongChip song={decoration} />

@@ -63,7 +63,7 @@ export function TrendChart(props: TrendChartProps): ReactElement {
   const convertPoint = (point: TrendPoint): TrendPoint =>
     type === 'reps'
       ? point
-      : { ...point, value: getDisplayWeight(point.value, unit, type === 'e1rm' ? 1 : 2) };
+      : { ...point, value: getDisplayWeight(point.value, unit, type === 'e1rm' ? 1 : undefined) };
   const series = props.series.map((line) => ({ ...line, points: line.points.map(convertPoint) }));
   const allPoints = series.flatMap(({ points }) => points);
   if (allPoints.length === 0) {

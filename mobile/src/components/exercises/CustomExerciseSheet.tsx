@@ -1,27 +1,22 @@
 import { inferExerciseDraft } from '@rackmates/core/import/exerciseInference';
-import type {
-  CustomExercise,
-  CustomExerciseDraft,
-  TrackingType,
-} from '@rackmates/core/models/exercises';
+import type { CustomExercise, CustomExerciseDraft } from '@rackmates/core/models/exercises';
 import { MAX_NAME_LENGTH } from '@rackmates/core/models/limits';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useSheetDismissal } from '../../hooks/ui/useSheetDismissal';
 import { updateCustomExercise } from '../../stores/exercises/exercisesStore';
 import { showToast } from '../../stores/overlays/toastStore';
+import { hasUnfinishedDoneSet } from '../../stores/workout/exerciseTracking';
 import { Button, ChipGroup, Column, FormTextField, Sheet, Text } from '../ui';
-import { BAR_TYPE_LABELS, createChipOptions, MUSCLE_GROUP_LABELS } from './exerciseLabels';
+import {
+  BAR_TYPE_LABELS,
+  createChipOptions,
+  MUSCLE_GROUP_LABELS,
+  TRACKING_TYPE_LABELS,
+} from './exerciseLabels';
 import type { ExerciseFilter } from './pickerRows';
 import { useCustomExerciseForm } from './useCustomExerciseForm';
 import { useRecentExerciseIds } from './useRecentExerciseIds';
-
-const TRACKING_TYPE_LABELS: Record<TrackingType, string> = {
-  weighted: 'Weight and reps',
-  bodyweight: 'Reps and added weight',
-  assisted: 'Reps and assistance',
-  timed: 'Time',
-};
 
 interface ChoiceFieldProps {
   control: Control<CustomExerciseDraft>;
@@ -115,7 +110,11 @@ export function CustomExerciseSheet({
         name="trackingType"
         label="What you log"
         labels={TRACKING_TYPE_LABELS}
-        lockReason={hasHistory ? "This can't change once you've logged sets." : undefined}
+        lockReason={
+          hasHistory || (exercise && hasUnfinishedDoneSet(exercise.id))
+            ? "This can't change once you've logged sets."
+            : undefined
+        }
       />
       <ChoiceField
         control={control}

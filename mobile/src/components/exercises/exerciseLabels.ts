@@ -1,6 +1,11 @@
 import type { Equipment } from '@rackmates/core/catalog/equipment';
 import { findCatalogExercise } from '@rackmates/core/catalog/exercises';
-import type { BarType, Exercise, MuscleGroup } from '@rackmates/core/models/exercises';
+import type {
+  BarType,
+  Exercise,
+  MuscleGroup,
+  TrackingType,
+} from '@rackmates/core/models/exercises';
 import type { ChipOption } from '../ui';
 
 export const MUSCLE_GROUP_LABELS: Record<MuscleGroup, string> = {
@@ -27,6 +32,15 @@ export const BAR_TYPE_LABELS: Record<BarType, string> = {
   body: 'Bodyweight',
 };
 
+export const TRACKING_TYPE_LABELS: Record<TrackingType, string> = {
+  weighted: 'Weight and reps',
+  bodyweight: 'Reps and added weight',
+  assisted: 'Reps and assistance',
+  timed: 'Time',
+  distance: 'Distance and time',
+  weightedDistance: 'Weight and distance',
+};
+
 const EQUIPMENT_LABELS: Record<Equipment, string> = {
   barbell: 'Barbell',
   ezBar: 'EZ bar',
@@ -49,9 +63,11 @@ export function createChipOptions<Value extends string>(
   return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
 }
 
-/** "Chest · Barbell" */
-export function describeExercise({ id, muscleGroup, barType }: Exercise): string {
+/** "Chest · Barbell". A custom exercise adds what it tracks if that is unusual, since two can share a name. */
+export function describeExercise({ id, muscleGroup, barType, trackingType }: Exercise): string {
   const equipment = findCatalogExercise(id)?.equipment;
   const equipmentLabel = equipment ? EQUIPMENT_LABELS[equipment] : BAR_TYPE_LABELS[barType];
-  return `${MUSCLE_GROUP_LABELS[muscleGroup]} · ${equipmentLabel}`;
+  const isUsualType = trackingType === (barType === 'body' ? 'bodyweight' : 'weighted');
+  const trackingLabels = equipment || isUsualType ? [] : [TRACKING_TYPE_LABELS[trackingType]];
+  return [MUSCLE_GROUP_LABELS[muscleGroup], equipmentLabel, ...trackingLabels].join(' · ');
 }

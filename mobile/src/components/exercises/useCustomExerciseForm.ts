@@ -11,6 +11,7 @@ import {
   listCustomExercises,
   updateCustomExercise,
 } from '../../stores/exercises/exercisesStore';
+import { convertActiveSets } from '../../stores/workout/exerciseTracking';
 
 const draftSchema = customExerciseSchema.pick({
   name: true,
@@ -61,6 +62,7 @@ export function useCustomExerciseForm({
     }
     if (!exercise) return onSaved(createCustomExercise(draft));
     updateCustomExercise(exercise.id, draft);
+    if (draft.trackingType !== exercise.trackingType) convertActiveSets({ ...exercise, ...draft });
     onSaved();
   });
   return { control, isDirty: formState.isDirty, submitForm };

@@ -4,7 +4,7 @@ import { getRecordValues } from '@rackmates/core/rules/recordValues';
 import type { ReactElement } from 'react';
 import { useUnit } from '../../stores/account/authStore';
 import { layoutStyles } from '../../theme';
-import { formatOneRepMax, formatSet } from '../../utils/format';
+import { formatOneRepMax, formatPace, formatSet } from '../../utils/format';
 import { Row, Text } from '../ui';
 import { SET_TYPES } from '../workout/setTypes';
 
@@ -16,7 +16,11 @@ interface DoneSetRowProps {
 export function DoneSetRow({ set, trackingType }: DoneSetRowProps): ReactElement {
   const unit = useUnit();
   const { e1rm } = getRecordValues(set, trackingType);
-  const details = [set.type !== 'normal' && SET_TYPES[set.type].label, set.rpe && `RPE ${set.rpe}`];
+  const details = [
+    formatPace(set, trackingType, unit),
+    set.type !== 'normal' && SET_TYPES[set.type].label,
+    set.rpe && `RPE ${set.rpe}`,
+  ];
   return (
     <Row gap="sm">
       <Text variant="bodyBold">{formatSet(set, trackingType, unit)}</Text>

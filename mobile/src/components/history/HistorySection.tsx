@@ -22,22 +22,25 @@ export function HistorySection(): ReactElement {
         <Text role="heading" variant="heading">
           {selectedDate ? formatDate(selectedDate, getNow()) : 'Workouts'}
         </Text>
-        {selectedDate ? (
-          <Button
-            label="Show all"
-            variant="tonal"
-            size="pill"
-            onPress={() => setSelectedDate(undefined)}
-          />
-        ) : (
+        <Row gap="sm" wrap>
+          {selectedDate && (
+            <Button
+              label="Show all"
+              variant="tonal"
+              size="pill"
+              onPress={() => setSelectedDate(undefined)}
+            />
+          )}
           <Button
             label="Add past workout"
             icon="add"
             variant="tonal"
             size="pill"
-            onPress={() => openScreen('PastWorkout')}
+            onPress={() =>
+              openScreen('PastWorkout', selectedDate ? { date: selectedDate } : undefined)
+            }
           />
-        )}
+        </Row>
       </Row>
     </>
   );

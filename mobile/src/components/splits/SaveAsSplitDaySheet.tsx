@@ -21,11 +21,12 @@ function createDay({ name, items }: WorkoutTemplate): SplitDay {
     name,
     items: items
       .slice(0, MAX_ITEMS_PER_SPLIT_DAY)
-      .map(({ exercise, setCount, reps, durationSec, supersetGroup }) =>
+      .map(({ exercise, setCount, reps, durationSec, distanceM, supersetGroup }) =>
         createSplitItem(generateId(), findOrCreateExercise(exercise), {
           sets: setCount,
           reps: reps ?? undefined,
           durationSec,
+          distanceM,
           supersetGroup,
         }),
       ),

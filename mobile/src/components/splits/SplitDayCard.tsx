@@ -1,12 +1,8 @@
 import { MAX_ITEMS_PER_SPLIT_DAY } from '@rackmates/core/models/limits';
 import type { PlanAnnotations } from '@rackmates/core/models/planDrafts';
 import type { SplitDay } from '@rackmates/core/models/splits';
-import {
-  createSplitItem,
-  insertItems,
-  listSupersetLabels,
-  updateDayItems,
-} from '@rackmates/core/rules/splitEditing';
+import { createSplitItem, insertItems, updateDayItems } from '@rackmates/core/rules/splitEditing';
+import { listSupersetLabels } from '@rackmates/core/rules/supersets';
 import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { pickExercises } from '../../actions/exercises/pickExercises';

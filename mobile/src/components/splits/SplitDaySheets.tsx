@@ -5,6 +5,7 @@ import {
   copyDay,
   insertDay,
   moveElement,
+  moveItem,
   removeElement,
   truncateName,
   updateDayItems,
@@ -112,7 +113,7 @@ export function SplitDaySheets(props: SplitDaySheetsProps): ReactElement {
           }))}
           onMove={(itemId, index) =>
             updateDays((storedDays) =>
-              updateDayItems(storedDays, day.id, (items) => moveElement(items, itemId, index)),
+              updateDayItems(storedDays, day.id, (items) => moveItem(items, itemId, index)),
             )
           }
           onClose={onClose}

@@ -3,6 +3,7 @@ import type { ItemAnnotation } from '@rackmates/core/models/planDrafts';
 import type { SplitItem } from '@rackmates/core/models/splits';
 import { normalizeTargets } from '@rackmates/core/rules/splitTargets';
 import { memo, type ReactElement } from 'react';
+import { useUnit } from '../../stores/account/authStore';
 import { useExercise } from '../../stores/exercises/exercisesStore';
 import { defineStyles, layoutStyles, sizes, spacing } from '../../theme';
 import { formatTargets } from '../../utils/splitText';
@@ -26,7 +27,7 @@ export const SplitItemRow = memo(function SplitItemRow({
   const styles = useStyles();
   const storedExercise = useExercise(item.exerciseId);
   const { name, trackingType } = newExercise ?? storedExercise;
-  const targets = formatTargets(normalizeTargets(item, trackingType));
+  const targets = formatTargets(normalizeTargets(item, trackingType), trackingType, useUnit());
   const flags = [
     newExercise && 'New exercise',
     annotation?.needsReview && 'Check sets and reps',

@@ -3,13 +3,13 @@ import type { SplitDay, SplitItem } from '@rackmates/core/models/splits';
 import {
   createSplitItem,
   insertItems,
-  isSupersetWithNext,
   removeElement,
   setSupersetWithNext,
   updateDayItems,
   updateElement,
 } from '@rackmates/core/rules/splitEditing';
 import { normalizeTargets } from '@rackmates/core/rules/splitTargets';
+import { isSupersetWithNext } from '@rackmates/core/rules/supersets';
 import type { ReactElement } from 'react';
 import { pickExercises } from '../../actions/exercises/pickExercises';
 import { showToast } from '../../stores/overlays/toastStore';
@@ -80,6 +80,7 @@ export function SplitItemSheet({
       {annotation && <Notice message={describeSource(annotation, newExercise !== undefined)} />}
       <Column>
         <TargetSteppers
+          trackingType={exercise.trackingType}
           targets={normalizeTargets(item, exercise.trackingType)}
           onChange={(targets) => updateItem((storedItem) => ({ ...storedItem, ...targets }))}
         />

@@ -3,11 +3,13 @@ import { View } from 'react-native';
 import { openScreen } from '../../navigation/routes/navigation';
 import { getActiveWorkout } from '../../stores/workout/activeWorkout';
 import { useRestCountdownStore } from '../../stores/workout/restStore';
+import { useStopwatchStore } from '../../stores/workout/stopwatchStore';
 import { useWorkoutsStore } from '../../stores/workout/workoutsStore';
 import { defineStyles, radii, sizes, spacing } from '../../theme';
 import { formatTimer } from '../../utils/format';
 import { Column, Icon, Pill, Text, Touchable } from '../ui';
 import { ElapsedTime } from './ElapsedTime';
+import { useElapsedText } from './useElapsedText';
 
 function RestPill(): ReactElement | null {
   const remainingSec = useRestCountdownStore((countdown) => countdown.remainingSec);
@@ -15,11 +17,16 @@ function RestPill(): ReactElement | null {
   return <Pill tone="accent" icon="timer" label={`Rest ${formatTimer(remainingSec)}`} />;
 }
 
+function StopwatchPill({ startedAt }: { startedAt: number }): ReactElement {
+  return <Pill tone="accent" icon="timer" label={`Timing ${useElapsedText(startedAt)}`} />;
+}
+
 /** The minimised workout, above the tabs. */
 export function ActiveWorkoutBar(): ReactElement | null {
   const styles = useStyles();
   const name = useWorkoutsStore(() => getActiveWorkout()?.name);
   const startedAt = useWorkoutsStore(() => getActiveWorkout()?.startedAt);
+  const stopwatch = useStopwatchStore((state) => state.stopwatch);
   if (name === undefined || startedAt === undefined) return null;
   return (
     <Touchable onPress={() => openScreen('ActiveWorkout')} style={styles.bar}>
@@ -34,7 +41,7 @@ export function ActiveWorkoutBar(): ReactElement | null {
           <ElapsedTime startedAt={startedAt} />
         </Text>
       </Column>
-      <RestPill />
+      {stopwatch ? <StopwatchPill startedAt={stopwatch.startedAt} /> : <RestPill />}
     </Touchable>
   );
 }

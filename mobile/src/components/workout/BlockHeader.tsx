@@ -1,8 +1,9 @@
-import type { Exercise } from '@rackmates/core/models/exercises';
+import { getSetFields } from '@rackmates/core/rules/tracking';
 import { findBlock } from '@rackmates/core/rules/workoutProgress';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
 import { openScreen } from '../../navigation/routes/navigation';
 import { useUnit } from '../../stores/account/authStore';
 import { useExercise, useExercisePreference } from '../../stores/exercises/exercisesStore';
@@ -11,7 +12,7 @@ import { openSheet, type WorkoutEditor } from '../../stores/workout/editor';
 import type { HeaderItem } from '../../stores/workout/editorListItems';
 import { layoutStyles, sizes, spacing } from '../../theme';
 import { formatTimer } from '../../utils/format';
-import { formatWeightUnit, getCountField, SET_FIELD_LABELS } from '../../utils/setFields';
+import { formatFieldUnit } from '../../utils/setFields';
 import { IconButton, Row, Text, Touchable } from '../ui';
 import { NoteButton } from './NoteButton';
 import { columnStyles, MAX_TABLE_FONT_SCALE } from './setTableLayout';
@@ -36,15 +37,16 @@ function useBlockTargets({ editor, item }: BlockHeaderProps): string[] {
   ];
 }
 
-function ColumnHeaders({
-  exercise,
-  hasLastTime,
-}: {
-  exercise: Exercise;
-  hasLastTime: boolean;
-}): ReactElement {
+function ColumnHeaders({ editor, item }: BlockHeaderProps): ReactElement {
   const unit = useUnit();
-  const countField = getCountField(exercise);
+  const exercise = useExercise(item.exerciseId);
+  // The last row has the block's current measure, where earlier ones were done with another.
+  const [firstField, secondField] = useStore(
+    editor,
+    useShallow(({ workout }) =>
+      getSetFields(exercise.trackingType, findBlock(workout, item.blockId)?.sets.at(-1)),
+    ),
+  );
   const renderHeader = (text: string, style: StyleProp<TextStyle>): ReactElement => (
     <Text
       variant="overline"
@@ -61,10 +63,10 @@ function ColumnHeaders({
     <View style={[columnStyles.row, styles.columnHeaders]}>
       <Row justify="center" style={styles.labelHeaders}>
         {renderHeader('Set', columnStyles.setNumber)}
-        {hasLastTime && renderHeader('Last', columnStyles.lastTime)}
+        {editor.isActive && renderHeader('Last', columnStyles.lastTime)}
       </Row>
-      {renderHeader(formatWeightUnit(exercise, unit), columnStyles.weightKg)}
-      {renderHeader(SET_FIELD_LABELS[countField], columnStyles[countField])}
+      {renderHeader(formatFieldUnit(firstField, exercise, unit), columnStyles[firstField])}
+      {renderHeader(formatFieldUnit(secondField, exercise, unit), columnStyles[secondField])}
       <View style={columnStyles.checkbox} />
     </View>
   );
@@ -107,7 +109,7 @@ export function BlockHeader({ editor, item }: BlockHeaderProps): ReactElement {
       {note ? (
         <NoteButton note={note} onPress={() => openSheet(editor, { type: 'blockNote', blockId })} />
       ) : null}
-      <ColumnHeaders exercise={exercise} hasLastTime={editor.isActive} />
+      <ColumnHeaders editor={editor} item={item} />
     </>
   );
 }

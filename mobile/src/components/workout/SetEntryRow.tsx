@@ -1,4 +1,5 @@
-import type { SetField } from '@rackmates/core/rules/editing/setInput';
+import { getInputUnits } from '@rackmates/core/rules/editing/setInput';
+import { getSetFields, type SetField } from '@rackmates/core/rules/tracking';
 import { findBlock } from '@rackmates/core/rules/workoutProgress';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -8,7 +9,7 @@ import { useExercise } from '../../stores/exercises/exercisesStore';
 import type { WorkoutEditor } from '../../stores/workout/editor';
 import type { SetItem } from '../../stores/workout/editorListItems';
 import { defineStyles, radii, sizes } from '../../theme';
-import { formatFieldValue, getCountField } from '../../utils/setFields';
+import { formatFieldValue } from '../../utils/setFields';
 import { formatSetName } from '../../utils/workoutText';
 import { SetCheckbox } from './SetCheckbox';
 import { SetFieldStepper } from './SetFieldStepper';
@@ -27,17 +28,17 @@ export function SetEntryRow({ editor, item }: SetEntryRowProps): ReactElement | 
     findBlock(workout, blockId)?.sets.find(({ id }) => id === setId),
   );
   const exercise = useExercise(item.exerciseId);
-  const unit = useUnit();
+  const units = getInputUnits(exercise.trackingType, useUnit());
   if (!set) return null;
 
   const label = `${exercise.name} ${formatSetName(item)}`;
   const renderField = (field: SetField): ReactElement => (
-    <View style={[columnStyles[field], styles.field, !set.done && styles.pendingField]}>
+    <View key={field} style={[columnStyles[field], styles.field, !set.done && styles.pendingField]}>
       <SetFieldStepper
         editor={editor}
         setId={setId}
         field={field}
-        valueText={formatFieldValue(set, field, unit)}
+        valueText={formatFieldValue(set, field, units)}
       />
     </View>
   );
@@ -54,8 +55,7 @@ export function SetEntryRow({ editor, item }: SetEntryRowProps): ReactElement | 
         type={set.type}
         rpe={set.rpe}
       />
-      {renderField('weightKg')}
-      {renderField(getCountField(exercise))}
+      {getSetFields(exercise.trackingType, set).map(renderField)}
       <SetCheckbox
         key={setId}
         editor={editor}

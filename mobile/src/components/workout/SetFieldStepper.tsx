@@ -1,16 +1,19 @@
-import type { SetField } from '@rackmates/core/rules/editing/setInput';
+import type { SetField } from '@rackmates/core/rules/tracking';
 import { memo, use } from 'react';
 import { useStore } from 'zustand';
 import { stepSetField } from '../../actions/workout/setActions';
 import { openSheet, type WorkoutEditor } from '../../stores/workout/editor';
+import { useStopwatchStart } from '../../stores/workout/stopwatchStore';
 import { defineStyles, layoutStyles, radii, type TextVariant } from '../../theme';
 import { SET_FIELD_LABELS } from '../../utils/setFields';
 import { StepButton, Text, Touchable, type StepDirection } from '../ui';
+import { ElapsedTime } from './ElapsedTime';
 import { MAX_TABLE_FONT_SCALE, SetTableLayoutContext, valueStyles } from './setTableLayout';
 
 /** The number of characters that fit at full size. */
 const MAX_VALUE_LENGTHS: Record<SetField, { regular: number; compact: number }> = {
   weightKg: { regular: 5, compact: 3 },
+  distanceM: { regular: 5, compact: 3 },
   reps: { regular: 2, compact: 2 },
   durationSec: { regular: 4, compact: 3 },
 };
@@ -41,6 +44,8 @@ export const SetFieldStepper = memo(function SetFieldStepper({
     editor,
     ({ sheet }) => sheet?.type === 'keypad' && sheet.setId === setId && sheet.field === field,
   );
+  const startedAt = useStopwatchStart(setId);
+  const isTiming = field === 'durationSec' && startedAt !== undefined;
   const label = SET_FIELD_LABELS[field];
   const stepValue = (direction: StepDirection): void =>
     stepSetField(editor, setId, field, direction);
@@ -48,17 +53,18 @@ export const SetFieldStepper = memo(function SetFieldStepper({
     <>
       <StepButton label={label} direction={-1} onStep={stepValue} style={layoutStyles.fill} />
       <Touchable
-        aria-label={`Edit ${label}, ${valueText}`}
+        aria-label={`Edit ${label}, ${isTiming ? 'stopwatch running' : valueText}`}
         onPress={() => openSheet(editor, { type: 'keypad', setId, field })}
         style={[layoutStyles.centered, valueStyles[field], isFocused && styles.focused]}
       >
         <Text
           variant={getValueVariant(valueText, field, isCompact)}
+          color={isTiming ? 'accent' : 'text'}
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
         >
-          {valueText}
+          {isTiming ? <ElapsedTime startedAt={startedAt} /> : valueText}
         </Text>
       </Touchable>
       <StepButton label={label} direction={1} onStep={stepValue} style={layoutStyles.fill} />

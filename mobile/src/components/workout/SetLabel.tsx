@@ -6,7 +6,7 @@ import { useUnit } from '../../stores/account/authStore';
 import { openSheet, type WorkoutEditor } from '../../stores/workout/editor';
 import type { SetItem } from '../../stores/workout/editorListItems';
 import { layoutStyles, sizes } from '../../theme';
-import { formatSet } from '../../utils/format';
+import { formatSet, SET_VALUE_SEPARATOR } from '../../utils/format';
 import { formatSetName } from '../../utils/workoutText';
 import { Icon, Text, Touchable } from '../ui';
 import { columnStyles, MAX_TABLE_FONT_SCALE } from './setTableLayout';
@@ -18,7 +18,9 @@ const MAX_CAPTION_LENGTH = 5;
 const MAX_LINE_LENGTH = 7;
 
 const wrapLongText = (text: string): string =>
-  text.length > MAX_LINE_LENGTH ? text.replace('×', '\n×') : text;
+  text.length > MAX_LINE_LENGTH
+    ? text.replace('×', '\n×').replaceAll(SET_VALUE_SEPARATOR, '\n')
+    : text;
 
 function LastTimeText({ text }: { text: string }): ReactElement {
   return (

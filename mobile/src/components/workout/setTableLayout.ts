@@ -22,6 +22,7 @@ export const SetTableLayoutContext = createContext(REGULAR_LAYOUT);
 export const valueStyles = StyleSheet.create({
   weightKg: { flex: 1.6 },
   durationSec: { flex: 1.6 },
+  distanceM: { flex: 1.6 },
   reps: { flex: 1 },
 });
 
@@ -35,6 +36,7 @@ export const columnStyles = StyleSheet.create({
   lastTime: { width: 48 },
   weightKg: { flex: 2 + valueStyles.weightKg.flex, minWidth: 0 },
   durationSec: { flex: 2 + valueStyles.durationSec.flex, minWidth: 0 },
+  distanceM: { flex: 2 + valueStyles.distanceM.flex, minWidth: 0 },
   reps: { flex: 2 + valueStyles.reps.flex, minWidth: 0 },
   checkbox: { width: sizes.touchTarget },
 });

@@ -9,11 +9,17 @@ import type {
 } from '@rackmates/core/models/exercises';
 import { MAX_CUSTOM_EXERCISES } from '@rackmates/core/models/limits';
 import { getNextUpdatedAt } from '@rackmates/core/rules/timestamps';
+import {
+  buildWeightSettingChanges,
+  getWeightSetting,
+  type WeightSetting,
+} from '@rackmates/core/rules/weightSettings';
 import { useShallow } from 'zustand/shallow';
 import { getNow, getServices } from '../../services/appServices';
 import { createFallbackExercise } from '../../services/training/repairs';
 import { getSession } from '../account/accountSession';
 import { createAccountStore } from '../account/accountStore';
+import { getCurrentUser, useUnit } from '../account/authStore';
 
 interface ExercisesState {
   /** Archived ones included. */
@@ -77,7 +83,7 @@ export function createCustomExercise(draft: CustomExerciseDraft): CustomExercise
   return exercise;
 }
 
-/** The server keeps the `trackingType` of an exercise that a finished workout contains. */
+/** The server keeps the `trackingType` of an exercise that has a done set. */
 export function updateCustomExercise(
   exerciseId: string,
   changes: Partial<CustomExerciseDraft & Pick<CustomExercise, 'isArchived'>>,
@@ -88,12 +94,15 @@ export function updateCustomExercise(
   getSession().training.customExercises.saveEntity({ ...exercise, ...changes, updatedAt });
 }
 
-/** Returns the user's own version of anyone's exercise: itself, one with the same name, or a new copy. */
+/** Returns the user's own version of anyone's exercise: itself, one with the same name and tracking type, or a new copy. */
 export function findOrCreateExercise(exercise: Exercise): Exercise {
   const knownExercise = findExercise(exercise.id);
   if (knownExercise) return knownExercise;
   const nameKey = getExerciseNameKey(exercise.name);
-  const match = listCustomExercises().find(({ name }) => getExerciseNameKey(name) === nameKey);
+  const match = listCustomExercises().find(
+    ({ name, trackingType }) =>
+      trackingType === exercise.trackingType && getExerciseNameKey(name) === nameKey,
+  );
   if (match?.isArchived) updateCustomExercise(match.id, { isArchived: false });
   return match ?? createCustomExercise(exercise);
 }
@@ -116,4 +125,22 @@ export function updateExercisePreference(
     ...changes,
     updatedAt: getNextUpdatedAt(preference?.updatedAt ?? 0, getNow()),
   });
+}
+
+/** Returns the exercise's bar weight or weight step in the user's unit. */
+export function useWeightSetting(exerciseId: string, setting: WeightSetting): number {
+  return getWeightSetting(useExercisePreference(exerciseId), setting, useUnit());
+}
+
+/** `value` is in the user's unit, and applies only to it. */
+export function updateWeightSetting(
+  exerciseId: string,
+  setting: WeightSetting,
+  value: number,
+): void {
+  const preference = getExercisePreference(exerciseId);
+  updateExercisePreference(
+    exerciseId,
+    buildWeightSettingChanges(preference, setting, getCurrentUser().unit, value),
+  );
 }

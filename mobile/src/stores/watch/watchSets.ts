@@ -6,7 +6,7 @@ import {
   listRounds,
   type SetLocation,
 } from '@rackmates/core/rules/workoutProgress';
-import { formatSet } from '../../utils/format';
+import { formatPace, formatSet } from '../../utils/format';
 import { getCurrentUser } from '../account/authStore';
 import { getExercise } from '../exercises/exercisesStore';
 import { getRestSec } from '../workout/activeWorkout';
@@ -18,12 +18,15 @@ function createWatchSet(location: SetLocation, endsRound: boolean): WatchSet {
   const { block, set } = location;
   const { unit } = getCurrentUser();
   const { name, trackingType } = getExercise(block.exerciseId);
-  const { isWarmup, setNumber, setCount } = getSetPosition(location);
+  const { isWarmup, setNumber, dropNumber, setCount } = getSetPosition(location);
+  const setLabel = `${isWarmup ? 'Warm-up' : 'Set'} ${setNumber} of ${setCount}`;
+  const paceLabel = formatPace(set, trackingType, unit);
   return {
     setId: set.id,
     exerciseName: name,
-    setLabel: `${isWarmup ? 'Warm-up' : 'Set'} ${setNumber} of ${setCount}`,
+    setLabel: dropNumber > 0 ? `${setLabel}, drop ${dropNumber}` : setLabel,
     valueLabel: formatSet(set, trackingType, unit).replace('×', ` ${unit} × `),
+    ...(paceLabel && { paceLabel }),
     restSec: endsRound ? getRestSec(block.exerciseId) : 0,
   };
 }

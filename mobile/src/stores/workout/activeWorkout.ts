@@ -1,13 +1,17 @@
+import { MAX_SET_DURATION_SEC } from '@rackmates/core/models/limits';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { SECOND_MS } from '@rackmates/core/rules/calendar';
-import type { EditContext } from '@rackmates/core/rules/editing/sets';
+import { updateSets, type EditContext } from '@rackmates/core/rules/editing/sets';
 import { completeSet, recordActivity, untickSet } from '@rackmates/core/rules/editing/workouts';
+import { TRACKING_DEFINITIONS } from '@rackmates/core/rules/tracking';
 import { findSet, isRoundComplete, type SetLocation } from '@rackmates/core/rules/workoutProgress';
+import { getDurationSec } from '@rackmates/core/rules/workoutStats';
 import { getNow, getServices } from '../../services/appServices';
 import { clampValue } from '../../utils/clampValue';
 import { getCurrentUser } from '../account/authStore';
-import { getExercisePreference } from '../exercises/exercisesStore';
+import { getExercise, getExercisePreference } from '../exercises/exercisesStore';
 import { startRest, stopRest, useRestStore } from './restStore';
+import { cancelStopwatch, useStopwatchStore } from './stopwatchStore';
 import { getWorkout, saveWorkout, useWorkoutsStore } from './workoutsStore';
 
 export function createEditContext(): EditContext {
@@ -43,8 +47,54 @@ export function getRestSec(exerciseId: string): number {
   return getExercisePreference(exerciseId).restSec ?? getCurrentUser().restDefaultSec;
 }
 
+/** Ends the stopwatch of `setId`, and saves its time to the set. */
+export function stopStopwatch(setId: string, endedAt = getNow()): void {
+  const { stopwatch } = useStopwatchStore.getState();
+  if (stopwatch?.setId !== setId) return;
+  cancelStopwatch(setId);
+  const workout = findActiveSet(setId)?.workout;
+  const durationSec = Math.min(MAX_SET_DURATION_SEC, getDurationSec({ ...stopwatch, endedAt }));
+  if (!workout || durationSec === 0) return;
+  saveWorkout(recordActivity(updateSets(workout, [setId], { durationSec }, getNow()), endedAt));
+}
+
+export function stopRunningStopwatch(): void {
+  const { stopwatch } = useStopwatchStore.getState();
+  if (stopwatch) stopStopwatch(stopwatch.setId);
+}
+
+/** One set is timed at a time, so a stopwatch that is running stops first. */
+export function startStopwatch(setId: string): void {
+  stopRunningStopwatch();
+  const set = findActiveSet(setId)?.set;
+  if (!set) return;
+  const initialSet = { durationSec: set.durationSec, done: set.done };
+  useStopwatchStore.setState({ stopwatch: { setId, startedAt: getNow(), initialSet } });
+}
+
+/** Whether a run, ride or hike is being timed, which can outlast the idle limit of a workout. */
+export function isTimingDistance(): boolean {
+  const { stopwatch } = useStopwatchStore.getState();
+  const block = stopwatch && findActiveSet(stopwatch.setId)?.block;
+  if (!block) return false;
+  const { hasPace } = TRACKING_DEFINITIONS[getExercise(block.exerciseId).trackingType];
+  return hasPace && getDurationSec({ ...stopwatch, endedAt: getNow() }) < MAX_SET_DURATION_SEC;
+}
+
+/** Cancels a stopwatch whose set is gone, or was ticked or given a time on another device. */
+export function cancelSupersededStopwatch(): void {
+  const { stopwatch } = useStopwatchStore.getState();
+  if (!stopwatch) return;
+  const { setId, initialSet } = stopwatch;
+  const set = findActiveSet(setId)?.set;
+  if (set?.durationSec !== initialSet.durationSec || (set.done && !initialSet.done)) {
+    cancelStopwatch(setId);
+  }
+}
+
 /** Ticks a set and starts its rest. A repeated call, or a set of no active workout, changes nothing. */
 export function markSetDone(setId: string, reportedAt = getNow()): void {
+  stopStopwatch(setId, Math.min(Math.round(reportedAt), getNow()));
   const location = findActiveSet(setId);
   if (!location || location.set.done) return;
   const now = getNow();

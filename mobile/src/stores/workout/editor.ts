@@ -1,6 +1,6 @@
 import type { Workout } from '@rackmates/core/models/workouts';
-import type { SetField } from '@rackmates/core/rules/editing/setInput';
 import type { WeightEdits } from '@rackmates/core/rules/editing/weightCarryOver';
+import type { SetField } from '@rackmates/core/rules/tracking';
 import { findCurrentSet } from '@rackmates/core/rules/workoutProgress';
 import { createStore, type StoreApi } from 'zustand';
 import type { Unsubscribe } from '../../utils/emitter';

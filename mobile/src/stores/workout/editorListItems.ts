@@ -1,6 +1,6 @@
 import type { Workout, WorkoutBlock } from '@rackmates/core/models/workouts';
 import { countOccurrences } from '@rackmates/core/rules/prefill';
-import { getSetPosition, listSupersets } from '@rackmates/core/rules/workoutProgress';
+import { assignSetSlots, listSupersets, type SetSlot } from '@rackmates/core/rules/workoutProgress';
 
 export interface BlockReference {
   blockId: string;
@@ -14,10 +14,8 @@ export interface HeaderItem extends BlockReference {
   supersetNumber: number | null;
 }
 
-export interface SetItem extends BlockReference {
+export interface SetItem extends BlockReference, SetSlot {
   setId: string;
-  isWarmup: boolean;
-  setNumber: number;
 }
 
 /** Each set is its own item, so that the list also virtualizes a block of hundreds of sets. */
@@ -35,9 +33,8 @@ export function createListItems(workout: Workout): ListItem[] {
     const reference = { blockId, exerciseId, occurrenceIndex };
     const supersetNumber = supersets.findIndex((blocks) => blocks.includes(block)) + 1 || null;
     const isInSuperset = supersetNumber !== null;
-    const setItems = block.sets.map((set): ListItem => {
-      const { isWarmup, setNumber } = getSetPosition({ block, set });
-      const props = { ...reference, setId: set.id, isWarmup, setNumber };
+    const setItems = assignSetSlots(block.sets).map(({ set, ...slot }): ListItem => {
+      const props = { ...reference, ...slot, setId: set.id };
       return { type: 'set', key: set.id, isInSuperset, props };
     });
     return [

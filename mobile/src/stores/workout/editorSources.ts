@@ -45,6 +45,10 @@ export function createDraftSource(draftKey: string, baseWorkout: Workout): Worko
   };
 }
 
+export function listWorkoutDrafts(): Workout[] {
+  return Object.values(useWorkoutDraftsStore.getState());
+}
+
 export function hasWorkoutDraft(draftKey: string): boolean {
   return draftKey in useWorkoutDraftsStore.getState();
 }

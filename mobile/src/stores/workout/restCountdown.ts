@@ -3,6 +3,7 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 import { getNow } from '../../services/appServices';
 import type { AccountSession } from '../account/accountSession';
+import { cancelSupersededStopwatch } from './activeWorkout';
 import { stopRest, useRestCountdownStore, useRestStore } from './restStore';
 import { useWorkoutsStore } from './workoutsStore';
 
@@ -45,5 +46,7 @@ function stopOrphanedRest(): void {
 export function startRestCountdown(session: AccountSession): void {
   stopOrphanedRest();
   session.onStop(useWorkoutsStore.subscribe(stopOrphanedRest));
+  cancelSupersededStopwatch();
+  session.onStop(useWorkoutsStore.subscribe(cancelSupersededStopwatch));
   runRestCountdown(session);
 }

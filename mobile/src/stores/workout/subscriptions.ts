@@ -4,6 +4,7 @@ import { type TrainingSync } from '../../services/training/trainingSync';
 import type { AccountSession } from '../account/accountSession';
 import { useExercisesStore } from '../exercises/exercisesStore';
 import { applySplitRecords } from '../splits/splitsStore';
+import { isTimingDistance } from './activeWorkout';
 import { applyWorkoutRecords } from './workoutsStore';
 
 function extractEntities<Entity>(records: EntityRecords<Entity>): Record<string, Entity> {
@@ -30,7 +31,9 @@ export function startTraining(session: AccountSession): void {
   const { training } = session;
   connectStores(training);
 
-  const autoFinishIdleWorkouts = (): void => training.autoFinishIdleWorkouts(getNow());
+  const autoFinishIdleWorkouts = (): void => {
+    if (!isTimingDistance()) training.autoFinishIdleWorkouts(getNow());
+  };
   autoFinishIdleWorkouts();
   session.onForeground(autoFinishIdleWorkouts);
   session.onBootstrap((bootstrap) => {

@@ -67,7 +67,9 @@ export async function ensureCustomExercises(
     const candidates = exercisesByNameKey.get(getExerciseNameKey(draft.name)) ?? [];
     const match =
       candidates.find(({ trackingType }) => trackingType === draft.trackingType) ??
-      candidates.find(({ trackingType }) => areTrackingTypesCompatible(trackingType, draft.trackingType));
+      candidates.find(({ trackingType }) =>
+        areTrackingTypesCompatible(trackingType, draft.trackingType),
+      );
     if (match) return match;
     const exercise: CustomExercise = {
       ...draft,

@@ -19,14 +19,18 @@ test.each<[string, string, Unit, string, number]>([
   [HEVY.replace('_km', '_miles'), 'Cycling,normal,,,10,1800', 'kg', 'cycling', 16_093.44],
   [FITNOTES, 'Swimming,Cardio,,,100,yd,0:02:00', 'kg', 'swimming', 91.44],
 ])('under %s, the row %s in %s is %s over %d m', (header, row, unit, exerciseId, distanceM) => {
-  expect(parseRow(header, row, unit).workouts).toMatchObject([{ blocks: [{ exerciseId, sets: [{ distanceM }] }] }]);
+  expect(parseRow(header, row, unit).workouts).toMatchObject([
+    { blocks: [{ exerciseId, sets: [{ distanceM }] }] },
+  ]);
 });
 
 test.each([
   ['Kayak,normal,,,4,1800', 'distance'],
   ['Yoke,normal,200,,0.02,', 'weightedDistance'],
 ])('the unmatched row %s makes a %s exercise', (row, trackingType) => {
-  expect(parseRow(HEVY, row).exercises).toMatchObject([{ exerciseId: null, draft: { trackingType } }]);
+  expect(parseRow(HEVY, row).exercises).toMatchObject([
+    { exerciseId: null, draft: { trackingType } },
+  ]);
 });
 
 test.each([
@@ -34,5 +38,7 @@ test.each([
   ['-1,km', 'distance_out_of_range'],
   ['4,furlongs', 'unknown_unit'],
 ])('the distance %s is skipped as %s', (cells, reason) => {
-  expect(parseRow(FITNOTES, `Running,Cardio,,,${cells},0:20:00`).skippedRows).toMatchObject([{ reason }]);
+  expect(parseRow(FITNOTES, `Running,Cardio,,,${cells},0:20:00`).skippedRows).toMatchObject([
+    { reason },
+  ]);
 });

@@ -92,9 +92,7 @@ test('an edit sorts after the previous version after the clock moved back', () =
 test('addSet repeats the previous working set, and puts a warm-up first', () => {
   const lastTimeSets = [{ type: 'warmup', weightKg: 40, reps: 10, durationSec: null } as const];
   const addBenchSet = (isWarmup: boolean): string | undefined =>
-    formatBlocks(
-      addSet(workout, { block: bench, isWarmup, lastTimeSets, exercise }, context),
-    )[0];
+    formatBlocks(addSet(workout, { block: bench, isWarmup, lastTimeSets, exercise }, context))[0];
   expect(addBenchSet(false)).toBe('bench-press 80×8,85×5,85×5');
   expect(addBenchSet(true)).toBe('bench-press 40×10,80×8,85×5');
 });

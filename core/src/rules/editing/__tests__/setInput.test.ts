@@ -31,7 +31,9 @@ test('a weight typed in lb reads back unchanged', () => {
 });
 
 test('a converted value steps from the number that the user sees', () => {
-  expect(stepFieldValue({ weightKg: 207.5 }, 'weightKg', 5, IMPERIAL)).toBe(convertToKg(462.5, 'lb'));
+  expect(stepFieldValue({ weightKg: 207.5 }, 'weightKg', 5, IMPERIAL)).toBe(
+    convertToKg(462.5, 'lb'),
+  );
   expect(stepFieldValue({ distanceM: 1609.344 }, 'distanceM', 0.1, METRIC)).toBe(1710);
 });
 

@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { buildBlock, buildWorkout, type SetSpecification } from '../../../../../test/factories/workouts';
+import {
+  buildBlock,
+  buildWorkout,
+  type SetSpecification,
+} from '../../../../../test/factories/workouts';
 import { findCatalogExercise } from '../../../catalog/exercises';
 import type { SetEntry, WorkoutStatus } from '../../../models/workouts';
 import { addSet, convertPendingSets } from '../sets';
@@ -10,7 +14,12 @@ const context = { now: 5000, generateId: randomUUID };
 
 function appendSet(status: WorkoutStatus, exerciseId: string, sets: SetSpecification[]): SetEntry {
   const block = buildBlock(exerciseId, sets);
-  const newSet = { block, isWarmup: false, lastTimeSets: [], exercise: findCatalogExercise(exerciseId)! };
+  const newSet = {
+    block,
+    isWarmup: false,
+    lastTimeSets: [],
+    exercise: findCatalogExercise(exerciseId)!,
+  };
   return addSet(buildWorkout({ status, blocks: [block] }), newSet, context).blocks[0]!.sets.at(-1)!;
 }
 
@@ -20,7 +29,10 @@ test.each([
   ['a drop set', 3, [0, 0, 0, 40, 0, 40]],
 ])('the weight of %s carries only to sets of its kind', (_, setIndex, expectedWeights) => {
   const types = ['warmup', 'warmup', 'normal', 'dropSet', 'failure', 'dropSet'] as const;
-  const block = buildBlock('squat', types.map((type) => ({ type, weightKg: 0, done: false })));
+  const block = buildBlock(
+    'squat',
+    types.map((type) => ({ type, weightKg: 0, done: false })),
+  );
   const change = { setId: block.sets[setIndex]!.id, weightKg: 40 };
   const { workout } = changeSetWeight(buildWorkout({ blocks: [block] }), change, new Map(), 2);
   expect(workout.blocks[0]!.sets.map(({ weightKg }) => weightKg)).toEqual(expectedWeights);
@@ -46,7 +58,9 @@ test('convertPendingSets changes the measure of the sets that are not done', () 
   const block = buildBlock('farmers-carry', [carry, { ...carry, done: false }]);
   const exercise = findCatalogExercise('farmers-carry')!;
   const conversion = { blockId: block.id, exercise, measure: 'durationSec' } as const;
-  expect(convertPendingSets(buildWorkout({ blocks: [block] }), conversion, 2).blocks[0]!.sets).toMatchObject([
+  expect(
+    convertPendingSets(buildWorkout({ blocks: [block] }), conversion, 2).blocks[0]!.sets,
+  ).toMatchObject([
     { weightKg: 40, distanceM: 25, durationSec: null },
     { weightKg: 40, distanceM: null, durationSec: 30 },
   ]);

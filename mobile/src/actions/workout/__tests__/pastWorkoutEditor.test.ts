@@ -45,6 +45,7 @@ beforeEach(async () => void (await openTestAccount()));
 test.each([
   ['squat', 'squat 8,8,8'],
   ['plank', 'bench-press 8,8,8'],
+  ['assisted-dip', 'bench-press 8,8,8'],
 ])('replacing bench press with %s adds no done set', async (exerciseId, expectedBlock) => {
   jest.spyOn(navigationRef, 'dispatch').mockReturnValueOnce();
   const editor = openEditor(workout);

@@ -1,14 +1,11 @@
 import type { Unit } from '@rackmates/core/models/primitives';
-import { DEFAULT_BAR_WEIGHTS } from '@rackmates/core/rules/plates';
-import { convertToKg } from '@rackmates/core/rules/units';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useUnit } from '../../../stores/account/authStore';
-import { updateExercisePreference } from '../../../stores/exercises/exercisesStore';
+import { updateWeightSetting, useWeightSetting } from '../../../stores/exercises/exercisesStore';
 import { Button } from '../../ui';
 import { OptionGrid } from '../OptionGrid';
 import { getSetTableLayout } from '../setTableLayout';
-import { useBarWeight } from './useBarWeight';
 
 const BAR_WEIGHTS: Record<Unit, readonly number[]> = {
   kg: [0, 5, 7.5, 10, 15, 20, 25, 30],
@@ -23,7 +20,7 @@ interface BarButtonProps {
 
 export function BarButton({ exerciseId, isExpanded, onPress }: BarButtonProps): ReactElement {
   const unit = useUnit();
-  const barWeight = useBarWeight(exerciseId);
+  const barWeight = useWeightSetting(exerciseId, 'barWeight');
   const { isCompact } = getSetTableLayout(useWindowDimensions().width);
   const icon = isExpanded ? 'expand-less' : 'expand-more';
   return (
@@ -53,10 +50,7 @@ export function BarOptions({
   }));
 
   function selectBar(barWeight: number): void {
-    // The default is stored as null, so that it follows a change of unit.
-    const barWeightKg =
-      barWeight === DEFAULT_BAR_WEIGHTS[unit] ? null : convertToKg(barWeight, unit);
-    updateExercisePreference(exerciseId, { barWeightKg });
+    updateWeightSetting(exerciseId, 'barWeight', barWeight);
     onSelect();
   }
 
@@ -65,7 +59,7 @@ export function BarOptions({
       label="Bar"
       options={options}
       columnCount={options.length / 2}
-      value={useBarWeight(exerciseId)}
+      value={useWeightSetting(exerciseId, 'barWeight')}
       onChange={selectBar}
     />
   );

@@ -1,22 +1,20 @@
 import {
+  acceptsDecimals,
   getFieldStep,
+  getInputUnits,
   MAX_FIELD_VALUES,
-  type SetField,
 } from '@rackmates/core/rules/editing/setInput';
+import { getSetFields, type SetField } from '@rackmates/core/rules/tracking';
 import { getSetPosition, type SetLocation } from '@rackmates/core/rules/workoutProgress';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { changeSetDone, stepSetField } from '../../../actions/workout/setActions';
 import { useUnit } from '../../../stores/account/authStore';
-import { useExercise, useExercisePreference } from '../../../stores/exercises/exercisesStore';
+import { useExercise, useWeightSetting } from '../../../stores/exercises/exercisesStore';
 import { closeSheet, openSheet, type WorkoutEditor } from '../../../stores/workout/editor';
 import { spacing } from '../../../theme';
-import {
-  formatFieldValue,
-  formatWeightUnit,
-  getCountField,
-  SET_FIELD_LABELS,
-} from '../../../utils/setFields';
+import { formatPace } from '../../../utils/format';
+import { formatFieldUnit, formatFieldValue, SET_FIELD_LABELS } from '../../../utils/setFields';
 import { formatSetName } from '../../../utils/workoutText';
 import { Button, Column, IconButton, Row, Text } from '../../ui';
 import { BarButton } from './BarPicker';
@@ -34,22 +32,27 @@ interface KeypadProps extends SetLocation {
 export function Keypad({ editor, block, set, field }: KeypadProps): ReactElement {
   const unit = useUnit();
   const exercise = useExercise(block.exerciseId);
-  const step = getFieldStep(field, unit, useExercisePreference(exercise.id).weightStepKg);
+  const units = getInputUnits(exercise.trackingType, unit);
+  const step = getFieldStep(field, units, useWeightSetting(exercise.id, 'weightStep'));
   const { typedText, isPastLimit, replaceText, pressKey } = useKeypadInput(editor, set, field);
   const isBarbell = exercise.barType === 'barbell';
   const [panelState, setPanelState] = useState<'closed' | 'open' | 'bar'>(
     isBarbell ? 'open' : 'closed',
   );
 
-  const isWeight = field === 'weightKg';
-  const hasPlates = isBarbell && isWeight;
+  const [, lastField] = getSetFields(exercise.trackingType, set);
+  const hasPlates = isBarbell && field === 'weightKg';
   const platesPanelType = panelState === 'bar' ? 'bar' : 'plates';
-  const valueText = formatFieldValue(set, field, unit);
+  const valueText = formatFieldValue(set, field, units);
+  const titleParts = [
+    exercise.name,
+    formatSetName(getSetPosition({ block, set })),
+    formatPace(set, exercise.trackingType, unit),
+  ];
 
   function advanceField(): void {
-    if (isWeight)
-      openSheet(editor, { type: 'keypad', setId: set.id, field: getCountField(exercise) });
-    else changeSetDone(editor, set.id, true);
+    if (field === lastField) changeSetDone(editor, set.id, true);
+    else openSheet(editor, { type: 'keypad', setId: set.id, field: lastField });
   }
 
   return (
@@ -57,18 +60,18 @@ export function Keypad({ editor, block, set, field }: KeypadProps): ReactElement
       <Column>
         {isPastLimit ? (
           <Text role="alert" variant="overline" color="error">
-            Max {formatFieldValue(MAX_FIELD_VALUES, field, unit)}
+            Max {formatFieldValue(MAX_FIELD_VALUES, field, units)}
           </Text>
         ) : (
           <Text variant="overline" color="accent" numberOfLines={1} ellipsizeMode="middle">
-            {exercise.name} · {formatSetName(getSetPosition({ block, set }))}
+            {titleParts.filter(Boolean).join(' · ')}
           </Text>
         )}
         <Row>
           <KeypadValue
             label={SET_FIELD_LABELS[field]}
             text={field === 'durationSec' ? valueText : (typedText ?? valueText)}
-            unitText={isWeight ? formatWeightUnit(exercise, unit) : SET_FIELD_LABELS[field]}
+            unitText={formatFieldUnit(field, exercise, unit)}
             onChangeText={replaceText}
           />
           {hasPlates && (
@@ -78,9 +81,7 @@ export function Keypad({ editor, block, set, field }: KeypadProps): ReactElement
               onPress={() => setPanelState(panelState === 'bar' ? 'open' : 'bar')}
             />
           )}
-          {field === 'durationSec' && editor.isActive && (
-            <StopwatchButton key={set.id} editor={editor} setId={set.id} />
-          )}
+          {field === 'durationSec' && editor.isActive && <StopwatchButton setId={set.id} />}
           <IconButton
             icon="keyboard-hide"
             label="Close keypad"
@@ -99,7 +100,7 @@ export function Keypad({ editor, block, set, field }: KeypadProps): ReactElement
           onSelectBar={() => setPanelState('open')}
         />
       )}
-      <KeypadKeys hasDecimals={isWeight} onPressKey={pressKey}>
+      <KeypadKeys hasDecimals={acceptsDecimals(field)} onPressKey={pressKey}>
         <KeypadKey label={`+${step}`} onPress={() => stepSetField(editor, set.id, field, 1)} />
         <KeypadKey label={`−${step}`} onPress={() => stepSetField(editor, set.id, field, -1)} />
         <KeypadKey
@@ -110,7 +111,7 @@ export function Keypad({ editor, block, set, field }: KeypadProps): ReactElement
         />
         {/* A double tap on Next must not tick the set; a tap that follows a typed digit is never one. */}
         <Button
-          label={isWeight ? 'Next' : 'Done'}
+          label={field === lastField ? 'Done' : 'Next'}
           size="medium"
           isRepeatable={typedText !== null}
           onPress={advanceField}

@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { changeSet } from '../../../actions/workout/setActions';
 import { useUnit } from '../../../stores/account/authStore';
+import { useWeightSetting } from '../../../stores/exercises/exercisesStore';
 import type { WorkoutEditor } from '../../../stores/workout/editor';
 import { defineStyles, radii, spacing } from '../../../theme';
 import { RpeOptions } from '../RpeOptions';
 import { BARBELL_DRAWING_HEIGHT } from './BarbellDrawing';
 import { BarOptions } from './BarPicker';
 import { PlateLoadView } from './PlateLoadView';
-import { useBarWeight } from './useBarWeight';
 
 type PanelType = 'plates' | 'bar' | 'rpe';
 
@@ -32,7 +32,7 @@ export function KeypadPanel({
 }: KeypadPanelProps): ReactElement {
   const styles = useStyles();
   const unit = useUnit();
-  const barWeight = useBarWeight(exerciseId);
+  const barWeight = useWeightSetting(exerciseId, 'barWeight');
   return (
     <View style={[styles.panel, type !== 'plates' && styles.options]}>
       {type === 'plates' && (

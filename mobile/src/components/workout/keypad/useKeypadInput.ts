@@ -1,15 +1,11 @@
 import type { SetEntry } from '@rackmates/core/models/workouts';
-import {
-  MAX_FIELD_VALUES,
-  parseFieldText,
-  type SetField,
-} from '@rackmates/core/rules/editing/setInput';
+import { MAX_FIELD_VALUES, parseFieldText } from '@rackmates/core/rules/editing/setInput';
+import type { SetField } from '@rackmates/core/rules/tracking';
 import { findSet } from '@rackmates/core/rules/workoutProgress';
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import { useMemo } from 'react';
 import { createStore, useStore } from 'zustand';
-import { changeSetField } from '../../../actions/workout/setActions';
-import { getCurrentUser } from '../../../stores/account/authStore';
+import { changeSetField, getExerciseUnits } from '../../../actions/workout/setActions';
 import type { WorkoutEditor } from '../../../stores/workout/editor';
 
 interface KeypadInput {
@@ -41,7 +37,8 @@ function createKeypadInput(editor: WorkoutEditor, setId: string, field: SetField
       .replaceAll(':', '')
       .replace(/^0+(?=\d)/, '')
       .replace(/^[.,]/, '0$&');
-    const value = parseFieldText(text, field, getCurrentUser().unit);
+    const block = findSet(editor.getState().workout, setId)?.block;
+    const value = block ? parseFieldText(text, field, getExerciseUnits(block.exerciseId)) : null;
     if (value === null) return;
     if (value > MAX_FIELD_VALUES[field]) {
       store.setState({ isPastLimit: true });

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import {
   confirmDeleteWorkout,
+  confirmUntickedSets,
   createPastWorkout,
   savePastWorkout,
 } from '../../../actions/workout/pastWorkouts';
@@ -39,7 +40,8 @@ export function PastWorkoutEditor({
     goBack();
   }
 
-  function handleSave(): void {
+  async function handleSave(): Promise<void> {
+    if (!(await confirmUntickedSets(editor.getState().workout, baseWorkout))) return;
     if (savePastWorkout(editor.getState().workout, baseWorkout)) closeEditor();
   }
 

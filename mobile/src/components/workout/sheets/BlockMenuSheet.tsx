@@ -1,5 +1,8 @@
 import type { Workout, WorkoutBlock } from '@rackmates/core/models/workouts';
-import { linkSuperset, updateBlocks } from '@rackmates/core/rules/editing/blocks';
+import { unlinkBlock } from '@rackmates/core/rules/editing/blockOrder';
+import { linkSuperset } from '@rackmates/core/rules/editing/blocks';
+import { convertPendingSets } from '@rackmates/core/rules/editing/sets';
+import { getSetFields, TRACKING_DEFINITIONS } from '@rackmates/core/rules/tracking';
 import { listSupersets } from '@rackmates/core/rules/workoutProgress';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
@@ -12,6 +15,7 @@ import { addSetToBlock } from '../../../actions/workout/setActions';
 import { openScreen } from '../../../navigation/routes/navigation';
 import { getExercise } from '../../../stores/exercises/exercisesStore';
 import { closeSheet, openSheet, type WorkoutEditor } from '../../../stores/workout/editor';
+import { SET_FIELD_LABELS } from '../../../utils/setFields';
 import { ActionSheet, type SheetAction } from '../../ui';
 
 interface BlockMenuSheetProps {
@@ -38,12 +42,27 @@ function listSupersetActions(
     superset !== undefined && {
       title: 'Remove from superset',
       icon: 'link-off',
-      onPress: () =>
-        applyEdit(editor, (workout, { now }) =>
-          updateBlocks(workout, [block.id], { supersetGroup: null }, now),
-        ),
+      onPress: () => applyEdit(editor, (workout, { now }) => unlinkBlock(workout, block.id, now)),
     },
   ];
+}
+
+/** Offers each measure of the exercise that the remaining rows do not show. */
+function listMeasureActions({ editor, block }: BlockMenuSheetProps): SheetAction[] {
+  const exercise = getExercise(block.exerciseId);
+  const pendingSet = block.sets.find(({ done }) => !done);
+  if (!pendingSet) return [];
+  const fields = getSetFields(exercise.trackingType, pendingSet);
+  return TRACKING_DEFINITIONS[exercise.trackingType].measures
+    .filter((measure) => !fields.includes(measure))
+    .map((measure) => ({
+      title: `Log ${SET_FIELD_LABELS[measure]} instead`,
+      icon: 'straighten',
+      onPress: () =>
+        applyEdit(editor, (workout, { now }) =>
+          convertPendingSets(workout, { blockId: block.id, exercise, measure }, now),
+        ),
+    }));
 }
 
 export function BlockMenuSheet({ editor, block }: BlockMenuSheetProps): ReactElement {
@@ -69,6 +88,7 @@ export function BlockMenuSheet({ editor, block }: BlockMenuSheetProps): ReactEle
           icon: 'tune',
           onPress: () => openSheet(editor, { type: 'exerciseSettings', blockId }),
         },
+        ...listMeasureActions({ editor, block }),
         ...listSupersetActions({ editor, block }, workout),
         {
           title: 'History and records',

@@ -1,12 +1,12 @@
 import type { Unit } from '@rackmates/core/models/primitives';
-import { DEFAULT_WEIGHT_STEPS, getFieldStep } from '@rackmates/core/rules/editing/setInput';
-import { convertToKg } from '@rackmates/core/rules/units';
 import type { ReactElement } from 'react';
 import { useCurrentUser } from '../../../stores/account/authStore';
 import {
   updateExercisePreference,
+  updateWeightSetting,
   useExercise,
   useExercisePreference,
+  useWeightSetting,
 } from '../../../stores/exercises/exercisesStore';
 import { closeSheet, type WorkoutEditor } from '../../../stores/workout/editor';
 import { Button, FormSection, Sheet, Text } from '../../ui';
@@ -23,7 +23,7 @@ interface ExerciseSettingsSheetProps {
   exerciseId: string;
 }
 
-/** A default is stored as `null`, so that it follows later changes in Settings. */
+/** The default rest time is stored as `null`, so that it follows later changes in Settings. */
 export function ExerciseSettingsSheet({
   editor,
   exerciseId,
@@ -32,15 +32,11 @@ export function ExerciseSettingsSheet({
   const { unit, restDefaultSec } = useCurrentUser();
   const preference = useExercisePreference(exerciseId);
   const restSec = preference.restSec ?? restDefaultSec;
+  const weightStep = useWeightSetting(exerciseId, 'weightStep');
   const stepOptions = WEIGHT_STEPS[unit].map((value) => ({ value, label: `${value} ${unit}` }));
 
   function changeRestTime(nextSec: number): void {
     updateExercisePreference(exerciseId, { restSec: nextSec === restDefaultSec ? null : nextSec });
-  }
-
-  function selectWeightStep(step: number): void {
-    const weightStepKg = step === DEFAULT_WEIGHT_STEPS[unit] ? null : convertToKg(step, unit);
-    updateExercisePreference(exerciseId, { weightStepKg });
   }
 
   return (
@@ -56,8 +52,8 @@ export function ExerciseSettingsSheet({
           label="Weight step"
           options={stepOptions}
           columnCount={stepOptions.length / 2}
-          value={getFieldStep('weightKg', unit, preference.weightStepKg)}
-          onChange={selectWeightStep}
+          value={weightStep}
+          onChange={(step) => updateWeightSetting(exerciseId, 'weightStep', step)}
         />
       </FormSection>
       <Button label="Done" onPress={() => closeSheet(editor)} />

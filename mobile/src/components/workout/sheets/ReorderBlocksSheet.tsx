@@ -1,4 +1,4 @@
-import { moveBlock } from '@rackmates/core/rules/editing/blocks';
+import { reorderBlock } from '@rackmates/core/rules/editing/blockOrder';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { applyEdit } from '../../../actions/workout/applyEdit';
@@ -13,7 +13,7 @@ export function ReorderBlocksSheet({ editor }: { editor: WorkoutEditor }): React
       title="Reorder exercises"
       rows={blocks.map(({ id, exerciseId }) => ({ id, name: getExercise(exerciseId).name }))}
       onMove={(blockId, index) =>
-        applyEdit(editor, (workout, { now }) => moveBlock(workout, blockId, index, now))
+        applyEdit(editor, (workout, { now }) => reorderBlock(workout, blockId, index, now))
       }
       onClose={() => closeSheet(editor)}
     />

@@ -1,6 +1,6 @@
 import { setTypeSchema } from '@rackmates/core/models/workouts';
 import type { SetChanges } from '@rackmates/core/rules/editing/sets';
-import { pickSetValues } from '@rackmates/core/rules/prefill';
+import { buildValueChanges } from '@rackmates/core/rules/prefill';
 import { findSet } from '@rackmates/core/rules/workoutProgress';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
@@ -48,7 +48,7 @@ export function SetMenuSheet({ editor, item }: SetMenuSheetProps): ReactElement 
           title: "Use last time's numbers",
           icon: 'history',
           value: formatSet(lastTimeSet, exercise.trackingType, unit),
-          onPress: () => applyChoice(pickSetValues(lastTimeSet)),
+          onPress: () => applyChoice(buildValueChanges(lastTimeSet)),
         },
         {
           title: 'Delete set',

@@ -109,16 +109,26 @@ test('a preference belongs to one user and keeps its newest version', async () =
 test.each([
   [true, 'weighted'],
   [false, 'distance'],
-])('with done %s in an active workout, a change of trackingType gives %s', async (done, expectedType) => {
-  const user = await server.createUser();
-  const exercise = await saveCustomExercise(user, buildCustomExercise({ trackingType: 'weighted' }));
-  const blocks = [buildBlock('squat'), buildBlock(exercise.id, [{ done }])];
-  await saveWorkout(user, buildWorkout({ status: 'active', blocks }));
+])(
+  'with done %s in an active workout, a change of trackingType gives %s',
+  async (done, expectedType) => {
+    const user = await server.createUser();
+    const exercise = await saveCustomExercise(
+      user,
+      buildCustomExercise({ trackingType: 'weighted' }),
+    );
+    const blocks = [buildBlock('squat'), buildBlock(exercise.id, [{ done }])];
+    await saveWorkout(user, buildWorkout({ status: 'active', blocks }));
 
-  const saved = await saveCustomExercise(user, { ...exercise, trackingType: 'distance', updatedAt: 2 });
+    const saved = await saveCustomExercise(user, {
+      ...exercise,
+      trackingType: 'distance',
+      updatedAt: 2,
+    });
 
-  expect(saved.trackingType).toBe(expectedType);
-});
+    expect(saved.trackingType).toBe(expectedType);
+  },
+);
 
 test('ensureCustomExercises does not reuse a name whose exercise tracks something else', async () => {
   const user = await server.createUser();
@@ -140,5 +150,7 @@ test('a preference without the lb fields keeps the stored ones', async () => {
 
   await savePreference(user, 'squat', 120, 3);
 
-  expect((await getTraining(user)).exercisePreferences).toMatchObject([{ restSec: 120, barWeightLb: 35, weightStepLb: 2.5 }]);
+  expect((await getTraining(user)).exercisePreferences).toMatchObject([
+    { restSec: 120, barWeightLb: 35, weightStepLb: 2.5 },
+  ]);
 });
