@@ -10,10 +10,11 @@ import {
   Text,
 } from '../components/ui';
 import { Avatar } from '../components/users/Avatar';
-import { useBlockedUsersStore } from '../stores/safety/blockedUsersStore';
+import { blockedUsersQuery } from '../stores/safety/blockedUsersStore';
+import { useWorkingSet } from '../stores/sync/workingSetQuery';
 
 export function BlockedUsersScreen(): ReactElement {
-  const blockedUsers = useBlockedUsersStore((state) => state.blockedUsers);
+  const blockedUsers = useWorkingSet(blockedUsersQuery, (state) => state.blockedUsers);
   return (
     <Screen header={<ScreenHeader title="Blocked people" />}>
       {blockedUsers.length === 0 ? (

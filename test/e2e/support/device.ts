@@ -36,6 +36,8 @@ export async function createDevice(
   contextOptions?: BrowserContextOptions,
 ): Promise<Page> {
   const storedValues = {
+    // Lets a test switch the theme with `emulateMedia`.
+    appearance: 'system',
     [CLOCK_OFFSET_KEY]: String(server.clock.getOffsetMs()),
     ...(user && {
       [TOKEN_KEY]: user.token,
@@ -48,6 +50,7 @@ export async function createDevice(
     ...PHONE_CONTEXT_OPTIONS,
     ...(user && { timezoneId: user.timeZone }),
     baseURL: server.url,
+    colorScheme: 'dark',
     storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
     ...contextOptions,
   });

@@ -1,14 +1,14 @@
-import { join } from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { join } from 'node:path';
 import { getButton } from './workout';
 
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 
-async function listSeriousViolations(page: Page): Promise<string[]> {
+async function listSeriousViolations(page: Page, runOnly?: string[]): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
+    .options({ resultTypes: ['violations'], runOnly })
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -37,10 +37,14 @@ async function saveScreenshot(page: Page, name: string): Promise<void> {
   if (!directory) return;
   // Sheets and lists lay out again a few frames after a resize.
   await page.waitForTimeout(400);
-  await page.screenshot({ path: join(directory, `${name}-${page.viewportSize()?.width}.png`) });
+  for (const colorScheme of ['light', 'dark'] as const) {
+    await page.emulateMedia({ colorScheme });
+    const fileName = `${name}-${page.viewportSize()?.width}-${colorScheme}.png`;
+    await page.screenshot({ path: join(directory, fileName) });
+  }
 }
 
-/** Checks the visible screen for accessibility and for fit at 320 px. `SCREENSHOT_DIRECTORY` also saves it. */
+/** Checks the visible screen for accessibility in both themes and for fit at 320 px. `SCREENSHOT_DIRECTORY` also saves it. */
 export async function expectFinishedScreen(page: Page, name: string): Promise<void> {
   const viewport = page.viewportSize() ?? NARROW_VIEWPORT;
   await saveScreenshot(page, name);
@@ -48,6 +52,11 @@ export async function expectFinishedScreen(page: Page, name: string): Promise<vo
   await page.setViewportSize(NARROW_VIEWPORT);
   await saveScreenshot(page, name);
   await expect.poll(() => listClippedControls(page), `clipped controls of ${name}`).toEqual([]);
+  await page.emulateMedia({ colorScheme: 'light' });
+  await expect
+    .poll(() => listSeriousViolations(page, ['color-contrast']), `light contrast of ${name}`)
+    .toEqual([]);
+  await page.emulateMedia({ colorScheme: 'dark' });
   await page.setViewportSize(viewport);
 }
 

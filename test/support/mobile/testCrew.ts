@@ -1,6 +1,6 @@
 import type { Message } from '@rackmates/core/models/messages';
 import { getSession } from '@rackmates/mobile/src/stores/account/accountSession';
-import { useCrewsStore } from '@rackmates/mobile/src/stores/crews/crewsStore';
+import { crewsQuery } from '@rackmates/mobile/src/stores/crews/crewsStore';
 import { buildCrew, buildCrewMember } from '../../factories/crews';
 import { buildMessage, buildThread } from '../../factories/messages';
 import { openTestAccount } from './testAccount';
@@ -11,7 +11,7 @@ export async function openTestCrew() {
   const owner = buildCrewMember({ id: user.id, displayName: user.displayName, role: 'owner' });
   const maya = buildCrewMember({ displayName: 'Maya' });
   const crew = buildCrew({ members: [owner, maya] });
-  useCrewsStore.setState({ crews: [crew] });
+  crewsQuery.updateData(() => ({ crews: [crew] }));
   await getSession().chatClient.applyBootstrap({ threads: [buildThread({ id: crew.id })] });
   let sequence = 0;
 

@@ -8,6 +8,7 @@ import {
 } from '../../services/accountCleanup';
 import { openAccountStorage, type AccountStorage } from '../../services/accountStorage';
 import { getServices } from '../../services/appServices';
+import { migrateStorageKeys } from '../../services/storageKeyMigrations';
 import { setSession } from '../../stores/account/accountSession';
 import { resetAccountStores } from '../../stores/account/accountStore';
 import {
@@ -27,6 +28,7 @@ let latestAccount: LocalAccount | null = null;
 let stopOpenSession: (() => void) | null = null;
 
 function startAccount(user: User, storage: AccountStorage): void {
+  migrateStorageKeys(storage);
   useAuthStore.setState({ user });
   resetAccountStores(storage);
   const session = createAccountSession(user.id, storage);

@@ -28,13 +28,13 @@ export function startFeatures(session: AccountSession): void {
   startClockCorrections(session);
   observeConcurrentWorkouts(session);
   startLiveWorkouts(session);
+  startWeeks(session);
   startCrews(session);
   startChat(session);
   startCards(session);
   reopenCardDraft(session);
   startChallenges(session);
   startHistory(session);
-  startWeeks(session);
   startDrops(session);
   startRestAlert(session);
   startHealthSync(session);

@@ -1,9 +1,7 @@
-import { accountRoutes } from '@rackmates/core/models/accounts';
 import { type PublicUser } from '@rackmates/core/models/users';
-import { getServices } from '../../services/appServices';
 import { confirmAction } from '../../stores/overlays/dialogStore';
 import { showToast } from '../../stores/overlays/toastStore';
-import { applyBlockedUsers } from '../../stores/safety/blockedUsersStore';
+import { setUserBlocked } from '../../stores/safety/blockedUsersStore';
 
 type NamedUser = Pick<PublicUser, 'id' | 'displayName'>;
 
@@ -17,14 +15,12 @@ export async function confirmBlockUser({ id, displayName }: NamedUser): Promise<
     isDestructive: true,
   });
   if (!isConfirmed) return false;
-  const { apiClient } = getServices();
-  applyBlockedUsers(await apiClient.request(accountRoutes.blockUser, { params: { userId: id } }));
+  await setUserBlocked(id, true);
   showToast({ message: `${displayName} is blocked` });
   return true;
 }
 
 export async function unblockUser({ id, displayName }: NamedUser): Promise<void> {
-  const { apiClient } = getServices();
-  applyBlockedUsers(await apiClient.request(accountRoutes.unblockUser, { params: { userId: id } }));
+  await setUserBlocked(id, false);
   showToast({ message: `${displayName} is unblocked` });
 }

@@ -15,7 +15,7 @@ import { useFormSubmit, type FormSubmit } from '../../hooks/ui/useFormSubmit';
 import { goBack, openScreen } from '../../navigation/routes/navigation';
 import { getNow, getServices } from '../../services/appServices';
 import { getCurrentUser } from '../../stores/account/authStore';
-import { useWeeksStore } from '../../stores/weeks/weeksStore';
+import { weeksQuery } from '../../stores/weeks/weeksStore';
 
 const MESSAGES_BY_ERROR_CODE = {
   conflict: 'The same 1v1 is already waiting for an answer.',
@@ -36,7 +36,7 @@ export function getCreatorDate(): string {
 
 /** The workouts that the crew's weekly goal adds up to over the challenge's duration. */
 function getDefaultTarget(values: ChallengeInput): number {
-  const weeklyGoal = useWeeksStore.getState().statuses[values.crewId]?.weeklyGoal ?? 1;
+  const weeklyGoal = weeksQuery.getData().statuses[values.crewId]?.weeklyGoal ?? 1;
   return Math.ceil((weeklyGoal * countChallengeDays(values)) / DAYS_PER_WEEK);
 }
 

@@ -1,9 +1,11 @@
 import { listCosmeticItems, type CosmeticItem } from '@rackmates/core/catalog/cosmetics';
 import { useShallow } from 'zustand/react/shallow';
-import { useDropsStore } from '../../stores/drops/dropsStore';
+import { inventoryQuery } from '../../stores/drops/dropsStore';
+import { useWorkingSet } from '../../stores/sync/workingSetQuery';
 
 export function useUnlockedReactions(): CosmeticItem<'reaction'>[] {
-  return useDropsStore(
+  return useWorkingSet(
+    inventoryQuery,
     useShallow(({ ownedItemIds }) =>
       listCosmeticItems('reaction').filter(({ id }) => ownedItemIds.includes(id)),
     ),

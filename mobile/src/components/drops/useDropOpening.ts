@@ -2,7 +2,8 @@ import type { Drop, Inventory } from '@rackmates/core/models/drops';
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { isOutcomeUnknown } from '../../services/requestErrors';
-import { openDrop, useDropsStore } from '../../stores/drops/dropsStore';
+import { inventoryQuery, openDrop } from '../../stores/drops/dropsStore';
+import { useWorkingSet } from '../../stores/sync/workingSetQuery';
 
 interface DropOpening {
   /** A snapshot from `startOpening` until `revealDrop`, so that the reward is not listed early. */
@@ -17,7 +18,7 @@ interface DropOpening {
 
 /** Steps a drop through the request, the build-up and the reveal. Reduced motion skips the build-up. */
 export function useDropOpening(onReveal: (drop: Drop) => void): DropOpening {
-  const currentInventory = useDropsStore();
+  const currentInventory = useWorkingSet(inventoryQuery, (data) => data);
   const [inventorySnapshot, setInventorySnapshot] = useState<Inventory | null>(null);
   const [openedDrop, setOpenedDrop] = useState<Drop | null>(null);
 

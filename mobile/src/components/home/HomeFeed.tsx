@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useAccountDataStatus } from '../../hooks/sync/useAccountDataStatus';
 import { useCurrentUser } from '../../stores/account/authStore';
-import { useCrewsStore } from '../../stores/crews/crewsStore';
+import { crewsQuery } from '../../stores/crews/crewsStore';
 import { useSplitsStore } from '../../stores/splits/splitsStore';
+import { useWorkingSet } from '../../stores/sync/workingSetQuery';
 import { useWorkoutsStore } from '../../stores/workout/workoutsStore';
 import { PendingInvitations } from '../challenges/PendingInvitations';
 import { ReadyDropCard } from '../drops/ReadyDropCard';
@@ -25,7 +26,7 @@ function WelcomeState(): ReactElement {
 /** The scrolling part of Home, below the week. */
 export function HomeFeed(): ReactElement {
   const dataStatus = useAccountDataStatus();
-  const hasCrews = useCrewsStore(({ crews }) => crews.length > 0);
+  const hasCrews = useWorkingSet(crewsQuery, ({ crews }) => crews.length > 0);
   const hasSplits = useSplitsStore(({ splits }) => splits.length > 0);
   const hasWorkouts = useWorkoutsStore(
     ({ finishedWorkouts, activeWorkoutIds }) =>

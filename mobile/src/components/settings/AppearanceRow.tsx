@@ -29,6 +29,7 @@ export function AppearanceRow(): ReactElement {
           title="Theme"
           actions={(Object.keys(OPTIONS) as AppearanceSetting[]).map((option) => ({
             ...OPTIONS[option],
+            isSelected: option === appearance,
             onPress: () => saveAppearance(option),
           }))}
           onClose={() => setIsChoosing(false)}

@@ -2,7 +2,8 @@ import type { CrewWeek } from '@rackmates/core/rules/crewWeek';
 import { getWeekDrop } from '@rackmates/core/rules/drops';
 import type { ReactElement } from 'react';
 import { useCrewWeek } from '../../hooks/crews/useCrewWeek';
-import { useDropsStore } from '../../stores/drops/dropsStore';
+import { inventoryQuery } from '../../stores/drops/dropsStore';
+import { useWorkingSet } from '../../stores/sync/workingSetQuery';
 import { useSelectedCrewId } from '../../stores/weeks/weeksStore';
 import {
   describeCrewProgress,
@@ -18,7 +19,8 @@ import { SecondMemberNotice } from './SecondMemberNotice';
 
 function CrewWeekCard({ week }: { week: CrewWeek }): ReactElement {
   const { crew, viewer } = week;
-  const isDropAvailable = useDropsStore(
+  const isDropAvailable = useWorkingSet(
+    inventoryQuery,
     ({ drops }) => getWeekDrop(drops, week).status === 'locked',
   );
   const crewProgress = describeCrewProgress(week);

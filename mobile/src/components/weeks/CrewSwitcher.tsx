@@ -3,14 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { openScreen } from '../../navigation/routes/navigation';
 import { useCrews } from '../../stores/crews/crewsStore';
-import { selectCrew, useWeeksStore } from '../../stores/weeks/weeksStore';
+import { useWorkingSet } from '../../stores/sync/workingSetQuery';
+import { selectCrew, weeksQuery } from '../../stores/weeks/weeksStore';
 import { layoutStyles, sizes, spacing } from '../../theme';
 import { formatCount } from '../../utils/format';
 import { describeStreak } from '../../utils/weekText';
 import { ActionSheet, Icon, Text, Touchable } from '../ui';
 
 function CrewSheet({ crewId, onClose }: { crewId: string; onClose: () => void }): ReactElement {
-  const statuses = useWeeksStore((state) => state.statuses);
+  const statuses = useWorkingSet(weeksQuery, (state) => state.statuses);
   const actions = useCrews().map(({ id, name, members }) => ({
     title: name,
     subtitle: `${formatCount(members.length, 'member')} · ${describeStreak(statuses[id])}`,

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { openScreen } from '../../navigation/routes/navigation';
-import { useSelectedCrewId, useWeeksStore } from '../../stores/weeks/weeksStore';
+import { useWorkingSet } from '../../stores/sync/workingSetQuery';
+import { useSelectedCrewId, weeksQuery } from '../../stores/weeks/weeksStore';
 import { sizes } from '../../theme';
 import { formatCount } from '../../utils/format';
 import { describeStreak } from '../../utils/weekText';
@@ -14,7 +15,7 @@ const MAX_FULL_LABEL_FONT_SCALE = 1.2;
 export function StreakPill({ crewId }: { crewId?: string }): ReactElement | null {
   const selectedCrewId = useSelectedCrewId();
   const shownCrewId = crewId ?? selectedCrewId;
-  const status = useWeeksStore(({ statuses }) => statuses[shownCrewId ?? '']);
+  const status = useWorkingSet(weeksQuery, ({ statuses }) => statuses[shownCrewId ?? '']);
   const { fontScale } = useWindowDimensions();
   const isCompact = crewId !== undefined || fontScale > MAX_FULL_LABEL_FONT_SCALE;
   if (!shownCrewId || !status) return null;

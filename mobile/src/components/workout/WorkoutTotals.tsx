@@ -5,9 +5,10 @@ import { useStore } from 'zustand';
 import { LIVE_STATUS_INTERVAL_MS } from '../../hooks/live/useLiveWorkouts';
 import { useNow } from '../../hooks/time/useNow';
 import { useUnit } from '../../stores/account/authStore';
-import { useCrewsStore } from '../../stores/crews/crewsStore';
+import { crewsQuery } from '../../stores/crews/crewsStore';
 import { getExercise } from '../../stores/exercises/exercisesStore';
 import { useIsOffline } from '../../stores/sync/connectionStore';
+import { useWorkingSet } from '../../stores/sync/workingSetQuery';
 import type { WorkoutEditor } from '../../stores/workout/editor';
 import { formatCount, formatVolume } from '../../utils/format';
 import { LiveDot } from '../live/LiveDot';
@@ -17,7 +18,7 @@ import { ElapsedTime } from './ElapsedTime';
 function LiveStatus({ editor }: { editor: WorkoutEditor }): ReactNode {
   const now = useNow(LIVE_STATUS_INTERVAL_MS);
   const isLive = useStore(editor, ({ workout }) => isWorkoutLive(workout, now));
-  const hasCrewMates = useCrewsStore(({ crews }) =>
+  const hasCrewMates = useWorkingSet(crewsQuery, ({ crews }) =>
     crews.some(({ members }) => members.length > 1),
   );
   if (useIsOffline()) return ' · Offline';

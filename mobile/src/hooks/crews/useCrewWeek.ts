@@ -4,14 +4,15 @@ import { countWeekWorkouts } from '@rackmates/core/rules/weeks';
 import { useMemo } from 'react';
 import { useCurrentUserId } from '../../stores/account/authStore';
 import { useCrew } from '../../stores/crews/crewsStore';
-import { useWeeksStore } from '../../stores/weeks/weeksStore';
+import { useWorkingSet } from '../../stores/sync/workingSetQuery';
+import { weeksQuery } from '../../stores/weeks/weeksStore';
 import { useWorkoutsStore } from '../../stores/workout/workoutsStore';
 import { useLocalDate } from '../time/useLocalDate';
 
 /** Works offline. Returns `null` unless the user is in the crew and its status has arrived. */
 export function useCrewWeek(crewId: string | null): CrewWeek | null {
   const crew = useCrew(crewId);
-  const status = useWeeksStore(({ statuses }) => statuses[crewId ?? '']);
+  const status = useWorkingSet(weeksQuery, ({ statuses }) => statuses[crewId ?? '']);
   const workouts = useWorkoutsStore((state) => state.finishedWorkouts);
   const userId = useCurrentUserId();
   const localDate = useLocalDate();

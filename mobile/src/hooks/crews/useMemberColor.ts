@@ -1,6 +1,7 @@
 import type { Crew } from '@rackmates/core/models/crews';
 import { useAuthStore } from '../../stores/account/authStore';
-import { useCrewsStore } from '../../stores/crews/crewsStore';
+import { crewsQuery } from '../../stores/crews/crewsStore';
+import { useWorkingSet } from '../../stores/sync/workingSetQuery';
 import { memberColors, usePalette, useScheme } from '../../theme';
 
 /** Crew-mates are numbered in order of appearance, so that no two in a small crew share a colour. */
@@ -14,7 +15,9 @@ export function useMemberColor(userId: string | null): string {
   const colors = usePalette();
   const mateColors = memberColors[useScheme()];
   const viewerId = useAuthStore(({ user }) => user?.id);
-  const index = useCrewsStore(({ crews }) => getMemberIndex(crews, viewerId, userId ?? ''));
+  const index = useWorkingSet(crewsQuery, ({ crews }) =>
+    getMemberIndex(crews, viewerId, userId ?? ''),
+  );
   if (userId === viewerId) return colors.accent;
   return mateColors[index % mateColors.length] ?? colors.textSecondary;
 }

@@ -1,20 +1,29 @@
 import type { RouteDefinition, RouteInput, RouteResponse } from '@rackmates/core/models/api';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { z } from 'zod';
 import { getServices } from '../../services/appServices';
+import { getRouteStorageKey } from '../../services/queryClient';
 import { getSession } from '../../stores/account/accountSession';
 
-/** Reads a route through react-query, under the key `[route.path, input]`. */
+/** Reads a route under the key `[route.path, input]`. The stored response shows at once, offline too. */
 export function useApiQuery<Route extends RouteDefinition>(
   route: Route,
   input: RouteInput<Route>,
   { isEnabled = true }: { isEnabled?: boolean } = {},
 ): UseQueryResult<RouteResponse<Route>> {
+  const { queryClient, storage } = getSession();
+  const queryKey = [route.path, input];
+  const storageKey = getRouteStorageKey(queryKey);
   return useQuery(
     {
-      queryKey: [route.path, input],
+      queryKey,
       queryFn: () => getServices().apiClient.request(route, ...([input] as never)),
       enabled: isEnabled,
+      initialData: () =>
+        storage.readValue(storageKey, route.response as z.ZodType<RouteResponse<Route>>),
+      initialDataUpdatedAt: 0,
+      meta: { storageKey },
     },
-    getSession().queryClient,
+    queryClient,
   );
 }

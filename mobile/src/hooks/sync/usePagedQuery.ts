@@ -3,20 +3,24 @@ import type { Page } from '@rackmates/core/models/pages';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { z } from 'zod';
 import { getServices } from '../../services/appServices';
+import { getRouteStorageKey } from '../../services/queryClient';
 import { getSession } from '../../stores/account/accountSession';
 
 function flattenPages<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
   return pages.flatMap(({ items }) => items);
 }
 
-/** Reads a route that pages by `query.cursor`. `data` holds the items of every loaded page. */
+/** Reads a route that pages by `query.cursor`. `data` holds the items of every loaded page; the first is stored. */
 export function usePagedQuery<Route extends RouteDefinition, Item>(
   route: Route & { response: z.ZodType<Page<Item>> },
   input: RouteInput<Route> & { query: object },
 ): UseInfiniteQueryResult<Item[]> {
+  const { queryClient, storage } = getSession();
+  const queryKey = [route.path, input];
+  const storageKey = getRouteStorageKey(queryKey);
   return useInfiniteQuery(
     {
-      queryKey: [route.path, input],
+      queryKey,
       initialPageParam: undefined as string | undefined,
       queryFn: ({ pageParam: cursor }) => {
         const pageInput = { ...input, query: { ...input.query, cursor } };
@@ -24,7 +28,13 @@ export function usePagedQuery<Route extends RouteDefinition, Item>(
       },
       getNextPageParam: ({ nextCursor }: Page<Item>) => nextCursor,
       select: flattenPages,
+      initialData: () => {
+        const firstPage = storage.readValue<Page<Item>>(storageKey, route.response);
+        return firstPage && { pages: [firstPage], pageParams: [undefined] };
+      },
+      initialDataUpdatedAt: 0,
+      meta: { storageKey, selectStoredValue: ({ pages }: { pages: Page<Item>[] }) => pages[0] },
     },
-    getSession().queryClient,
+    queryClient,
   );
 }

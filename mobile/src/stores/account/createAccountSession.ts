@@ -49,7 +49,7 @@ export function createAccountSession(userId: string, storage: AccountStorage): A
     store: useChatStore,
     isUserBlocked: (id) => getBlockedUserIds().has(id),
   });
-  const queryClient = createQueryClient();
+  const { queryClient, stopQueries } = createQueryClient(storage);
 
   const cleanUps = [
     chatClient.stopClient,
@@ -58,7 +58,7 @@ export function createAccountSession(userId: string, storage: AccountStorage): A
     () => historyQueryClient.clear(),
     training.stopSync,
     outbox.stopQueues,
-    () => queryClient.clear(),
+    stopQueries,
   ];
   const onStop = (cleanUp: () => void): void => void cleanUps.unshift(cleanUp);
   return {

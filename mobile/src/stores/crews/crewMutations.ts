@@ -1,54 +1,13 @@
 import { crewRoutes, type Crew, type NewCrew } from '@rackmates/core/models/crews';
 import { getServices } from '../../services/appServices';
-import { createEmitter } from '../../utils/emitter';
-import { useBootstrapStore } from '../sync/bootstrapStore';
-import { getCrews, useCrewsStore } from './crewsStore';
+import { crewsQuery } from './crewsStore';
 
-/** Counts the changes that this device received, so that a response that predates one is detected. */
-let changeCount = 0;
-let changeCountAtBootstrap = 0;
-
-const invalidations = createEmitter();
-export const onCrewsInvalidated = invalidations.subscribe;
-
-export function invalidateCrews(): void {
-  changeCount += 1;
-  invalidations.emit();
-}
-
-export async function fetchCrews(): Promise<void> {
-  const { apiClient, credentials } = getServices();
-  const token = credentials.getToken();
-  const changeCountAtRequest = changeCount;
-  const crews = await apiClient.request(crewRoutes.listCrews);
-  if (token !== credentials.getToken()) return;
-  if (changeCount === changeCountAtRequest) useCrewsStore.setState({ crews });
-  else invalidateCrews();
-}
-
-export function updateCrews(getNextCrews: (crews: Crew[]) => Crew[]): void {
-  changeCount += 1;
-  useCrewsStore.setState({ crews: getNextCrews(getCrews()) });
-}
-
-export function applyBootstrapCrews(crews: Crew[]): void {
-  const mayBeStale = changeCount !== changeCountAtBootstrap;
-  if (!mayBeStale || !useBootstrapStore.getState().hasLoaded) useCrewsStore.setState({ crews });
-  if (mayBeStale) invalidateCrews();
-  changeCountAtBootstrap = changeCount;
-}
-
-async function storeCrewResponse(response: Promise<Crew>): Promise<Crew> {
-  const { credentials } = getServices();
-  const token = credentials.getToken();
-  const crew = await response;
-  if (token !== credentials.getToken()) return crew;
-  updateCrews((crews) =>
-    crews.some(({ id }) => id === crew.id)
+function storeCrewResponse(response: Promise<Crew>): Promise<Crew> {
+  return crewsQuery.applyMutation(response, ({ crews }, crew) => ({
+    crews: crews.some(({ id }) => id === crew.id)
       ? crews.map((storedCrew) => (storedCrew.id === crew.id ? crew : storedCrew))
       : [...crews, crew],
-  );
-  return crew;
+  }));
 }
 
 export function createCrew(crewId: string, body: NewCrew): Promise<Crew> {
@@ -77,6 +36,8 @@ export function removeMember(crewId: string, userId: string): Promise<Crew> {
 }
 
 export async function leaveCrew(crewId: string): Promise<void> {
-  await getServices().apiClient.request(crewRoutes.leaveCrew, { params: { crewId } });
-  updateCrews((crews) => crews.filter(({ id }) => id !== crewId));
+  await crewsQuery.applyMutation(
+    getServices().apiClient.request(crewRoutes.leaveCrew, { params: { crewId } }),
+    ({ crews }) => ({ crews: crews.filter(({ id }) => id !== crewId) }),
+  );
 }

@@ -1,23 +1,25 @@
-import { crewSchema, type Crew } from '@rackmates/core/models/crews';
+import { crewRoutes, crewSchema, type Crew } from '@rackmates/core/models/crews';
 import type { PublicUser } from '@rackmates/core/models/users';
 import { useMemo } from 'react';
 import { z } from 'zod';
-import { createAccountStore } from '../account/accountStore';
+import { getServices } from '../../services/appServices';
 import { useAuthStore, useCurrentUserId } from '../account/authStore';
-
-const crewsStateSchema = z.object({ crews: z.array(crewSchema) });
+import { defineWorkingSetQuery, useWorkingSet } from '../sync/workingSetQuery';
 
 /** The user's crews, in the order in which they were joined. */
-export const useCrewsStore = createAccountStore<z.infer<typeof crewsStateSchema>>(
-  { crews: [] },
-  { key: 'crews', schema: crewsStateSchema },
-);
+export const crewsQuery = defineWorkingSetQuery({
+  storageKey: 'crews',
+  schema: z.object({ crews: z.array(crewSchema) }),
+  emptyData: { crews: [] },
+  selectFromBootstrap: ({ crews }) => ({ crews }),
+  fetchData: async () => ({ crews: await getServices().apiClient.request(crewRoutes.listCrews) }),
+});
 
-export const getCrews = (): Crew[] => useCrewsStore.getState().crews;
-export const useCrews = (): Crew[] => useCrewsStore(({ crews }) => crews);
+export const getCrews = (): Crew[] => crewsQuery.getData().crews;
+export const useCrews = (): Crew[] => useWorkingSet(crewsQuery, ({ crews }) => crews);
 
 export function useCrew(crewId: string | null | undefined): Crew | undefined {
-  return useCrewsStore(({ crews }) => crews.find(({ id }) => id === crewId));
+  return useWorkingSet(crewsQuery, ({ crews }) => crews.find(({ id }) => id === crewId));
 }
 
 /** Finds a current or former member of any of `crews`. */
@@ -44,6 +46,6 @@ export function useCrewMates(): PublicUser[] {
 /** Returns the signed-in user, a crew-mate, or someone who left one of the user's crews. */
 export function usePublicUser(userId: string | null): PublicUser | undefined {
   const viewer = useAuthStore(({ user }) => (user?.id === userId ? user : undefined));
-  const member = useCrewsStore(({ crews }) => findPublicUser(crews, userId));
+  const member = useWorkingSet(crewsQuery, ({ crews }) => findPublicUser(crews, userId));
   return viewer ?? member;
 }

@@ -1,14 +1,7 @@
 import type { Crew } from '@rackmates/core/models/crews';
 import type { PublicUser } from '@rackmates/core/models/users';
-import { createRetryingTask } from '../../services/retryingTask';
 import type { AccountSession } from '../account/accountSession';
-import {
-  applyBootstrapCrews,
-  fetchCrews,
-  invalidateCrews,
-  onCrewsInvalidated,
-  updateCrews,
-} from './crewMutations';
+import { crewsQuery } from './crewsStore';
 
 function replaceMember(crew: Crew, user: PublicUser): Crew {
   return {
@@ -20,12 +13,11 @@ function replaceMember(crew: Crew, user: PublicUser): Crew {
 }
 
 export function startCrews(session: AccountSession): void {
-  const fetchTask = createRetryingTask(fetchCrews);
-  session.onStop(fetchTask.stopRuns);
-  session.onStop(onCrewsInvalidated(() => void fetchTask.runNow()));
-  session.onBootstrap(({ crews }) => applyBootstrapCrews(crews));
-  session.onServerEvent('crew:update', invalidateCrews);
+  crewsQuery.followBootstraps(session);
+  session.onServerEvent('crew:update', crewsQuery.refetchData);
   session.onServerEvent('user:update', (user) =>
-    updateCrews((crews) => crews.map((crew) => replaceMember(crew, user))),
+    crewsQuery.updateData(({ crews }) => ({
+      crews: crews.map((crew) => replaceMember(crew, user)),
+    })),
   );
 }

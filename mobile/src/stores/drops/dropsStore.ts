@@ -7,27 +7,33 @@ import {
   type Inventory,
 } from '@rackmates/core/models/drops';
 import { getServices } from '../../services/appServices';
-import { createAccountStore } from '../account/accountStore';
-import { applyUser, getCurrentUser } from '../account/authStore';
+import { selectLatestRevision } from '../../utils/revisions';
+import { applyUser } from '../account/authStore';
+import { defineWorkingSetQuery, useWorkingSet } from '../sync/workingSetQuery';
 
-export const useDropsStore = createAccountStore<Inventory>(
-  { drops: [], ownedItemIds: [...STARTER_ITEM_IDS], revision: 0 },
-  { key: 'inventory', schema: inventorySchema },
-);
+export const inventoryQuery = defineWorkingSetQuery<Inventory>({
+  storageKey: 'inventory',
+  schema: inventorySchema,
+  emptyData: { drops: [], ownedItemIds: [...STARTER_ITEM_IDS], revision: 0 },
+  selectFromBootstrap: ({ drops }) => drops.inventory,
+  fetchData: () => getServices().apiClient.request(dropRoutes.getInventory),
+});
 
 export const useReadyDropCount = (): number =>
-  useDropsStore(({ drops }) => drops.filter(({ status }) => status === 'ready').length);
+  useWorkingSet(
+    inventoryQuery,
+    ({ drops }) => drops.filter(({ status }) => status === 'ready').length,
+  );
 
-/** Applies a server copy of the inventory, unless it is older than the one held. */
 export function applyInventory(inventory: Inventory): void {
-  if (inventory.revision >= useDropsStore.getState().revision) useDropsStore.setState(inventory);
+  inventoryQuery.updateData((storedInventory) => selectLatestRevision(storedInventory, inventory));
 }
 
 export async function openDrop(dropId: string): Promise<Drop> {
-  const { drop, inventory, user } = await getServices().apiClient.request(dropRoutes.openDrop, {
-    params: { dropId },
-  });
-  if (user.id === getCurrentUser().id) applyInventory(inventory);
+  const { drop, user } = await inventoryQuery.applyMutation(
+    getServices().apiClient.request(dropRoutes.openDrop, { params: { dropId } }),
+    (storedInventory, { inventory }) => selectLatestRevision(storedInventory, inventory),
+  );
   applyUser(user);
   return drop;
 }

@@ -1,7 +1,7 @@
 import type { AccountSession } from '../account/accountSession';
-import { applyInventory } from './dropsStore';
+import { applyInventory, inventoryQuery } from './dropsStore';
 
 export function startDrops(session: AccountSession): void {
-  session.onBootstrap(({ drops }) => applyInventory(drops.inventory));
+  inventoryQuery.followBootstraps(session);
   session.onServerEvent('drop:update', applyInventory);
 }

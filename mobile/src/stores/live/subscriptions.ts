@@ -1,7 +1,7 @@
 import { getServices } from '../../services/appServices';
 import { coalesceRuns } from '../../utils/coalesceRuns';
 import type { AccountSession } from '../account/accountSession';
-import { getCrews, useCrewsStore } from '../crews/crewsStore';
+import { crewsQuery, getCrews } from '../crews/crewsStore';
 import { applyLiveWorkout, endLiveWorkout, refreshLiveWorkouts } from './liveWorkoutsStore';
 
 const getMembersKey = (): string =>
@@ -23,7 +23,7 @@ export function startLiveWorkouts(session: AccountSession): void {
   session.onConnectionChange(requestRefresh);
   session.onForeground(requestRefresh);
   session.onStop(
-    useCrewsStore.subscribe(() => {
+    crewsQuery.subscribe(() => {
       if (membersKey === getMembersKey()) return;
       membersKey = getMembersKey();
       requestRefresh();

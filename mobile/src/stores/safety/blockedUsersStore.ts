@@ -1,35 +1,53 @@
+import { accountRoutes } from '@rackmates/core/models/accounts';
 import { publicUserSchema, type AccountBootstrap } from '@rackmates/core/models/users';
 import { z } from 'zod';
 import { useShallow } from 'zustand/react/shallow';
 import { shallow } from 'zustand/shallow';
+import { getServices } from '../../services/appServices';
 import type { Unsubscribe } from '../../utils/emitter';
-import { createAccountStore } from '../account/accountStore';
-import { getCurrentUser } from '../account/authStore';
+import { selectLatestRevision } from '../../utils/revisions';
+import { applyUser } from '../account/authStore';
+import { defineWorkingSetQuery, useWorkingSet } from '../sync/workingSetQuery';
 
 const stateSchema = z.object({ blockedUsers: z.array(publicUserSchema), revision: z.number() });
 type BlockedUsersState = z.infer<typeof stateSchema>;
 
-export const useBlockedUsersStore = createAccountStore<BlockedUsersState>(
-  { blockedUsers: [], revision: 0 },
-  { key: 'blockedUsers', schema: stateSchema },
-);
+const selectBlockedUsers = ({ user, blockedUsers }: AccountBootstrap): BlockedUsersState => ({
+  blockedUsers,
+  revision: user.revision,
+});
+
+/** Its route also returns the profile, so a refetch refreshes both. */
+export const blockedUsersQuery = defineWorkingSetQuery<BlockedUsersState>({
+  storageKey: 'blockedUsers',
+  schema: stateSchema,
+  emptyData: { blockedUsers: [], revision: 0 },
+  selectFromBootstrap: ({ account }) => selectBlockedUsers(account),
+  async fetchData() {
+    const account = await getServices().apiClient.request(accountRoutes.getAccount);
+    applyUser(account.user);
+    return selectBlockedUsers(account);
+  },
+});
+
+export async function setUserBlocked(userId: string, isBlocked: boolean): Promise<void> {
+  const route = isBlocked ? accountRoutes.blockUser : accountRoutes.unblockUser;
+  await blockedUsersQuery.applyMutation(
+    getServices().apiClient.request(route, { params: { userId } }),
+    (state, account) => selectLatestRevision(state, selectBlockedUsers(account)),
+  );
+}
 
 const selectIds = ({ blockedUsers }: BlockedUsersState): ReadonlySet<string> =>
   new Set(blockedUsers.map(({ id }) => id));
 
 export const useBlockedUserIds = (): ReadonlySet<string> =>
-  useBlockedUsersStore(useShallow(selectIds));
+  useWorkingSet(blockedUsersQuery, useShallow(selectIds));
 
-export const getBlockedUserIds = (): ReadonlySet<string> =>
-  selectIds(useBlockedUsersStore.getState());
+export const getBlockedUserIds = (): ReadonlySet<string> => selectIds(blockedUsersQuery.getData());
 
 export function onBlockedUsersChange(listener: () => void): Unsubscribe {
-  return useBlockedUsersStore.subscribe((state, previous) => {
+  return blockedUsersQuery.subscribe((state, previous) => {
     if (!shallow(selectIds(state), selectIds(previous))) listener();
   });
-}
-
-export function applyBlockedUsers({ user, blockedUsers }: AccountBootstrap): void {
-  if (user.id === getCurrentUser().id && user.revision >= useBlockedUsersStore.getState().revision)
-    useBlockedUsersStore.setState({ blockedUsers, revision: user.revision });
 }

@@ -14,6 +14,9 @@ export const useBootstrapStore = createAccountStore(
 /** Not persisted, so that each start of the app begins with the loading state. */
 export const useBootstrapFailureStore = createAccountStore({ hasFailed: false });
 
+const requests = createEmitter();
+export const onBootstrapRequest = requests.subscribe;
+
 const bootstraps = createEmitter<Bootstrap>();
 export const onBootstrap = bootstraps.subscribe;
 
@@ -22,6 +25,7 @@ export const refreshBootstrap = coalesceRuns(async () => {
   const { apiClient, credentials } = getServices();
   const token = credentials.getToken();
   if (!token) return;
+  requests.emit();
   const bootstrap = await apiClient
     .request(bootstrapRoutes.getBootstrap)
     .catch((error: unknown) => {

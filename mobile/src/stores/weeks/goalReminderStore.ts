@@ -7,9 +7,9 @@ import { coalesceRuns } from '../../utils/coalesceRuns';
 import { getDeviceTimeZone } from '../../utils/timeZone';
 import type { AccountSession } from '../account/accountSession';
 import { createAccountStore } from '../account/accountStore';
-import { getCrews, useCrewsStore } from '../crews/crewsStore';
+import { crewsQuery, getCrews } from '../crews/crewsStore';
 import { useWorkoutsStore } from '../workout/workoutsStore';
-import { useWeeksStore } from './weeksStore';
+import { weeksQuery } from './weeksStore';
 
 /** A setting of this device, like the notification permission that it depends on. */
 export const useGoalReminderStore = createAccountStore(
@@ -20,7 +20,7 @@ export const useGoalReminderStore = createAccountStore(
 const isReminderEnabled = (): boolean => useGoalReminderStore.getState().isEnabled;
 
 function listUpcomingReminders(): GoalReminder[] {
-  const { statuses } = useWeeksStore.getState();
+  const { statuses } = weeksQuery.getData();
   return listGoalReminders({
     schedules: getCrews().flatMap(({ id }) => statuses[id] ?? []),
     workouts: useWorkoutsStore.getState().finishedWorkouts,
@@ -43,8 +43,8 @@ function rescheduleEnabledReminders(): void {
 /** Reschedules the notifications whenever the setting, a goal or the user's workouts change. */
 export function startGoalReminders(session: AccountSession): void {
   session.onStop(useGoalReminderStore.subscribe(() => void rescheduleReminders()));
-  session.onStop(useCrewsStore.subscribe(rescheduleEnabledReminders));
-  session.onStop(useWeeksStore.subscribe(rescheduleEnabledReminders));
+  session.onStop(crewsQuery.subscribe(rescheduleEnabledReminders));
+  session.onStop(weeksQuery.subscribe(rescheduleEnabledReminders));
   session.onStop(
     useWorkoutsStore.subscribe((state, previous) => {
       if (state.finishedWorkouts !== previous.finishedWorkouts) rescheduleEnabledReminders();

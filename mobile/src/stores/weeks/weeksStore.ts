@@ -1,55 +1,69 @@
 import { weekRoutes, weekStatusSchema, type WeekStatus } from '@rackmates/core/models/weeks';
 import { z } from 'zod';
 import { getServices } from '../../services/appServices';
-import { omitKey } from '../../utils/omitKey';
+import { ignoreNotFound } from '../../services/requestErrors';
+import { selectLatestRevision } from '../../utils/revisions';
 import { createAccountStore } from '../account/accountStore';
-import { getCurrentUser } from '../account/authStore';
-import { useCrewsStore } from '../crews/crewsStore';
+import { crewsQuery, getCrews } from '../crews/crewsStore';
+import { defineWorkingSetQuery, useWorkingSet } from '../sync/workingSetQuery';
 
-const weeksStateSchema = z.object({
-  /** By crew id. */
-  statuses: z.record(z.string(), weekStatusSchema),
-  selectedCrewId: z.string().nullable(),
+/** `statuses` is keyed by crew id. */
+const weeksSchema = z.object({ statuses: z.record(z.string(), weekStatusSchema) });
+type Weeks = z.infer<typeof weeksSchema>;
+
+const NO_WEEKS: Weeks = { statuses: {} };
+
+function addStatus({ statuses }: Weeks, status: WeekStatus): Weeks {
+  const { crewId } = status;
+  return { statuses: { ...statuses, [crewId]: selectLatestRevision(statuses[crewId], status) } };
+}
+
+async function fetchWeeks(): Promise<Weeks> {
+  const { apiClient } = getServices();
+  const statuses = await Promise.all(
+    getCrews().map(({ id }) =>
+      apiClient.request(weekRoutes.getWeekStatus, { params: { crewId: id } }).catch(ignoreNotFound),
+    ),
+  );
+  const weeks = statuses.filter((status) => status !== null).reduce(addStatus, NO_WEEKS);
+  // A crew that arrived during the requests keeps its status.
+  return { statuses: { ...weeksQuery.getData().statuses, ...weeks.statuses } };
+}
+
+export const weeksQuery = defineWorkingSetQuery<Weeks>({
+  storageKey: 'weeks',
+  schema: weeksSchema,
+  emptyData: NO_WEEKS,
+  selectFromBootstrap: ({ weeks }) => weeks.statuses.reduce(addStatus, NO_WEEKS),
+  fetchData: fetchWeeks,
 });
 
-export const useWeeksStore = createAccountStore<z.infer<typeof weeksStateSchema>>(
-  { statuses: {}, selectedCrewId: null },
-  { key: 'weeks', schema: weeksStateSchema },
+const useSelectedCrewStore = createAccountStore<{ selectedCrewId: string | null }>(
+  { selectedCrewId: null },
+  { key: 'selectedCrew', schema: z.object({ selectedCrewId: z.string().nullable() }) },
 );
 
 /** Returns the last selected crew while the user is in it, else their first; `null` without a crew. */
 export function useSelectedCrewId(): string | null {
-  const selectedCrewId = useWeeksStore((state) => state.selectedCrewId);
-  return useCrewsStore(
+  const selectedCrewId = useSelectedCrewStore((state) => state.selectedCrewId);
+  return useWorkingSet(
+    crewsQuery,
     ({ crews }) => (crews.find(({ id }) => id === selectedCrewId) ?? crews[0])?.id ?? null,
   );
 }
 
 export function selectCrew(crewId: string): void {
-  useWeeksStore.setState({ selectedCrewId: crewId });
+  useSelectedCrewStore.setState({ selectedCrewId: crewId });
 }
 
-/** Ignores a status that is no newer than the one held, or that was requested by another account. */
 export function applyWeekStatus(status: WeekStatus): void {
-  const { statuses } = useWeeksStore.getState();
-  const isMember = status.members.some(({ userId }) => userId === getCurrentUser().id);
-  if (isMember && status.revision > (statuses[status.crewId]?.revision ?? 0)) {
-    useWeeksStore.setState({ statuses: { ...statuses, [status.crewId]: status } });
-  }
-}
-
-export function removeWeekStatus(crewId: string): void {
-  useWeeksStore.setState(({ statuses }) => ({
-    statuses: omitKey(statuses, crewId),
-  }));
-}
-
-export async function fetchWeekStatus(crewId: string): Promise<void> {
-  const input = { params: { crewId } };
-  applyWeekStatus(await getServices().apiClient.request(weekRoutes.getWeekStatus, input));
+  weeksQuery.updateData((weeks) => addStatus(weeks, status));
 }
 
 export async function updateWeeklyGoal(crewId: string, weeklyGoal: number): Promise<void> {
   const input = { params: { crewId }, body: { weeklyGoal } };
-  applyWeekStatus(await getServices().apiClient.request(weekRoutes.updateWeeklyGoal, input));
+  await weeksQuery.applyMutation(
+    getServices().apiClient.request(weekRoutes.updateWeeklyGoal, input),
+    addStatus,
+  );
 }

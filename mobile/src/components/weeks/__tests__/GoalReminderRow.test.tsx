@@ -10,7 +10,7 @@ import { renderWithProviders } from '../../../../../test/support/mobile/renderWi
 import { openTestAccount } from '../../../../../test/support/mobile/testAccount';
 import { endAccountSession } from '../../../actions/account/accountLifecycle';
 import type { NotificationPermission } from '../../../services/device/localNotificationGateway';
-import { useCrewsStore } from '../../../stores/crews/crewsStore';
+import { crewsQuery } from '../../../stores/crews/crewsStore';
 import { applyWeekStatus } from '../../../stores/weeks/weeksStore';
 import { saveWorkout } from '../../../stores/workout/workoutsStore';
 import { getDeviceTimeZone } from '../../../utils/timeZone';
@@ -43,7 +43,7 @@ async function renderRow(permission: NotificationPermission = 'granted'): Promis
   };
   const { user } = await openTestAccount({ localNotifications });
   const crew = buildCrew({ members: [buildCrewMember({ id: user.id })] });
-  useCrewsStore.setState({ crews: [crew] });
+  crewsQuery.updateData(() => ({ crews: [crew] }));
   applyWeekStatus(buildWeekStatus(crew));
   await renderWithProviders(<GoalReminderRow />);
 }
@@ -69,7 +69,7 @@ test('the reminder moves with each workout, and is cancelled once the goal is me
 
 test.each([
   ['turning the switch off', toggleReminder],
-  ['leaving the crew', () => useCrewsStore.setState({ crews: [] })],
+  ['leaving the crew', () => crewsQuery.updateData(() => ({ crews: [] }))],
   ['signing out', () => endAccountSession('signOut')],
 ])('%s cancels the reminders', async (_, action) => {
   await renderRow();

@@ -2,7 +2,7 @@ import { accountRoutes } from '@rackmates/core/models/accounts';
 import { openTestAccount } from '../../../../../test/support/mobile/testAccount';
 import { startAccountSession } from '../../../actions/account/accountLifecycle';
 import { signOut } from '../../../actions/account/sessionActions';
-import { applyBlockedUsers, getBlockedUserIds } from '../../safety/blockedUsersStore';
+import { getBlockedUserIds, setUserBlocked } from '../../safety/blockedUsersStore';
 import { useSyncStatusStore } from '../../sync/syncStatusStore';
 import { getSession } from '../accountSession';
 import { applyUser, getCurrentUser } from '../authStore';
@@ -50,11 +50,16 @@ test('an unsynced change survives sign-out for its own account only', async () =
   expect(getCurrentUser().unit).toBe('lb');
 });
 
-test('a list of blocked users that is older, or of another account, is ignored', async () => {
-  const { user } = await openTestAccount();
-  const otherUser = { ...user, id: OTHER_USER_ID, revision: 9 };
-  applyBlockedUsers({ user: { ...user, revision: 3 }, blockedUsers: [otherUser] });
-  applyBlockedUsers({ user: { ...user, revision: 2 }, blockedUsers: [] });
-  applyBlockedUsers({ user: otherUser, blockedUsers: [] });
+test('an older list of blocked users is ignored', async () => {
+  const { services, user } = await openTestAccount();
+  jest
+    .spyOn(services.apiClient, 'request')
+    .mockResolvedValueOnce({
+      user: { ...user, revision: 3 },
+      blockedUsers: [{ ...user, id: OTHER_USER_ID }],
+    })
+    .mockResolvedValueOnce({ user: { ...user, revision: 2 }, blockedUsers: [] });
+  await setUserBlocked(OTHER_USER_ID, true);
+  await setUserBlocked(OTHER_USER_ID, false);
   expect([...getBlockedUserIds()]).toEqual([OTHER_USER_ID]);
 });

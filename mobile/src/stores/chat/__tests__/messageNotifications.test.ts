@@ -5,7 +5,7 @@ import { emitTestNotification } from '../../../../../dev/app/standIns/fakePushGa
 import { buildWorkout } from '../../../../../test/factories/workouts';
 import { openTestCrew } from '../../../../../test/support/mobile/testCrew';
 import { endAccountSession } from '../../../actions/account/accountLifecycle';
-import { useBlockedUsersStore } from '../../safety/blockedUsersStore';
+import { blockedUsersQuery } from '../../safety/blockedUsersStore';
 import { saveWorkout } from '../../workout/workoutsStore';
 import { suppressThreadNotifications, useMessageBannerStore } from '../messageNotifications';
 
@@ -67,9 +67,9 @@ test('nothing is raised for own messages, blocked users, or open and muted threa
   const { services, crew, user, maya, receiveMessage } = await openTestCrew();
   receiveMessage({ senderId: user.id });
 
-  useBlockedUsersStore.setState({ blockedUsers: [maya] });
+  blockedUsersQuery.updateData(() => ({ blockedUsers: [maya] }));
   receiveMessage();
-  useBlockedUsersStore.setState({ blockedUsers: [] });
+  blockedUsersQuery.updateData(() => ({ blockedUsers: [] }));
 
   const endSuppression = suppressThreadNotifications(crew.id);
   receiveMessage();

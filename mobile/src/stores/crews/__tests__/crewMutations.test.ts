@@ -1,29 +1,17 @@
 import { crewRoutes } from '@rackmates/core/models/crews';
 import { buildCrew } from '../../../../../test/factories/crews';
+import { buildUser } from '../../../../../test/factories/users';
 import { openTestCrew } from '../../../../../test/support/mobile/testCrew';
-import { endAccountSession } from '../../../actions/account/accountLifecycle';
-import { useBootstrapStore } from '../../sync/bootstrapStore';
-import { applyBootstrapCrews, joinCrew } from '../crewMutations';
+import { endAccountSession, startAccountSession } from '../../../actions/account/accountLifecycle';
+import { joinCrew } from '../crewMutations';
 import { getCrews } from '../crewsStore';
 
-test('a bootstrap that predates a join does not remove the crew', async () => {
-  const { services, crew } = await openTestCrew();
-  useBootstrapStore.setState({ hasLoaded: true });
-  const joinedCrew = buildCrew();
-  jest.spyOn(services.apiClient, 'request').mockResolvedValueOnce(joinedCrew);
-  await joinCrew(joinedCrew.code);
-
-  applyBootstrapCrews([crew]);
-  expect(getCrews()).toEqual([crew, joinedCrew]);
-  applyBootstrapCrews([joinedCrew]);
-  expect(getCrews()).toEqual([joinedCrew]);
-});
-
-test('a response that arrives after sign-out is not stored', async () => {
+test('a response that arrives after sign-out reaches no other account', async () => {
   const { services } = await openTestCrew();
   jest.spyOn(services.apiClient, 'request').mockImplementationOnce(async () => {
     await Promise.resolve();
     await endAccountSession('signOut');
+    await startAccountSession({ token: 'other-token', user: buildUser() });
     return buildCrew();
   });
   await joinCrew('ABC234');
