@@ -1,5 +1,5 @@
+import type { VerificationResult } from '@rackmates/core/models/auth';
 import { useState, type ReactElement } from 'react';
-import { verifyCode } from '../actions/account/signIn';
 import { CodeForm } from '../components/auth/CodeForm';
 import { RedirectToWelcome } from '../components/auth/RedirectToWelcome';
 import { Button, EmptyState, Screen } from '../components/ui';
@@ -13,14 +13,12 @@ export function EmailCodeScreen({ params: { purpose } }: ScreenProps<'EmailCode'
   const [hasNoAccount, setHasNoAccount] = useState(false);
   if (codeEmail === null) return <RedirectToWelcome />;
 
-  const submitCode = async (code: string, newPassword?: string): Promise<void> => {
-    const status = await verifyCode(codeEmail, code, newPassword);
+  const showResult = (status: VerificationResult['status']): void => {
     if (status === 'noAccount') {
       return purpose === 'sign-up' ? replaceScreen('ProfileSetup') : setHasNoAccount(true);
     }
     if (purpose === 'sign-up')
       showToast({ message: "You already had an account, so you're signed in." });
-    if (purpose === 'reset-password') showToast({ message: 'Password saved' });
   };
 
   if (!hasNoAccount) {
@@ -28,7 +26,7 @@ export function EmailCodeScreen({ params: { purpose } }: ScreenProps<'EmailCode'
       <CodeForm
         email={codeEmail}
         asksForPassword={purpose === 'reset-password'}
-        onSubmit={submitCode}
+        onVerified={showResult}
       />
     );
   }

@@ -8,16 +8,11 @@ import { startCodeEntry } from '../actions/account/startCodeEntry';
 import { AuthScreen } from '../components/auth/AuthScreen';
 import { EmailField } from '../components/auth/EmailField';
 import { PasswordField } from '../components/auth/PasswordField';
-import { Button, ChipGroup, SubmitButton, type ChipOption } from '../components/ui';
+import { SIGN_IN_METHOD_OPTIONS, type SignInMethod } from '../components/auth/signInMethods';
+import { Button, ChipGroup, SubmitButton } from '../components/ui';
 import { useFormSubmit } from '../hooks/ui/useFormSubmit';
 import { openScreen } from '../navigation/routes/navigation';
 
-type SignInMethod = 'code' | 'password';
-
-const METHOD_OPTIONS: ChipOption<SignInMethod>[] = [
-  { value: 'code', label: 'With a code' },
-  { value: 'password', label: 'With a password' },
-];
 const codeRequestSchema = passwordCredentialsSchema.extend({ password: z.string() });
 
 export function SignInScreen(): ReactElement {
@@ -32,6 +27,7 @@ export function SignInScreen(): ReactElement {
     (values) =>
       usesPassword ? signInWithPassword(values) : startCodeEntry(values.email, 'sign-in'),
     { wrong_credentials: 'password' },
+    { rate_limited: 'Too many wrong passwords were tried. Sign in with a code instead.' },
   );
   return (
     <AuthScreen
@@ -41,7 +37,7 @@ export function SignInScreen(): ReactElement {
     >
       <ChipGroup
         label="Sign-in method"
-        options={METHOD_OPTIONS}
+        options={SIGN_IN_METHOD_OPTIONS}
         value={method}
         onChange={setMethod}
       />

@@ -1,10 +1,12 @@
 import { accountRoutes, DELETE_CONFIRMATION } from '@rackmates/core/models/accounts';
-import { authRoutes, type PasswordChange } from '@rackmates/core/models/auth';
+import { authRoutes, type EmailChange, type PasswordChange } from '@rackmates/core/models/auth';
 import { getServices } from '../../services/appServices';
 import { queueSessionRevocation } from '../../services/sessionRevocation';
 import { applyUser } from '../../stores/account/authStore';
+import { confirmAction } from '../../stores/overlays/dialogStore';
 import { showToast } from '../../stores/overlays/toastStore';
 import { endAccountSession } from './accountLifecycle';
+import { retryWithPasswords, type UnconfirmedPasswords } from './passwordRetry';
 
 /** Needs no network: `useSessionRevocation` tells the server as soon as it can. */
 export async function signOut(): Promise<void> {
@@ -14,9 +16,36 @@ export async function signOut(): Promise<void> {
   await endAccountSession('signOut');
 }
 
-export async function changePassword(body: PasswordChange): Promise<void> {
+/** Returns whether the user confirmed. */
+export async function confirmDeviceSignOut(deviceId: string, deviceName: string): Promise<boolean> {
+  const isConfirmed = await confirmAction({
+    title: `Sign out ${deviceName}?`,
+    message: "Anything it hasn't synced stays on it until you sign in there again.",
+    confirmLabel: 'Sign out',
+  });
+  if (isConfirmed)
+    await getServices().apiClient.request(authRoutes.signOutDevice, { params: { deviceId } });
+  return isConfirmed;
+}
+
+export async function sendPasswordChange(body: PasswordChange): Promise<void> {
   applyUser(await getServices().apiClient.request(authRoutes.changePassword, { body }));
+}
+
+export async function changePassword(
+  change: PasswordChange,
+  unconfirmedPasswords: UnconfirmedPasswords,
+): Promise<void> {
+  const { password } = change;
+  await retryWithPasswords(sendPasswordChange(change), unconfirmedPasswords, (currentPassword) =>
+    sendPasswordChange({ password, currentPassword }),
+  );
   showToast({ message: 'Password saved' });
+}
+
+export async function changeEmail(body: EmailChange): Promise<void> {
+  applyUser(await getServices().apiClient.request(authRoutes.changeEmail, { body }));
+  showToast({ message: 'E-mail saved' });
 }
 
 /** After a lost response, the next request or socket connection fails with `account_deleted`. */

@@ -1,44 +1,92 @@
 import {
   authRoutes,
+  type EmailCredentials,
   type PasswordCredentials,
   type SignedIn,
   type SignUp,
   type VerificationResult,
 } from '@rackmates/core/models/auth';
+import { ApiError } from '@rackmates/core/models/errors';
 import { getServices } from '../../services/appServices';
 import { useSignInStore } from '../../stores/account/signInStore';
+import { showToast } from '../../stores/overlays/toastStore';
+import { getDeviceName } from '../../utils/deviceName';
 import { getDeviceTimeZone } from '../../utils/timeZone';
 import { startAccountSession } from './accountLifecycle';
+import { retryWithPasswords, type UnconfirmedPasswords } from './passwordRetry';
+import { sendPasswordChange } from './sessionActions';
 
 async function completeSignIn(response: SignedIn): Promise<void> {
   await startAccountSession(response);
   useSignInStore.setState(useSignInStore.getInitialState());
 }
 
-export async function requestCode(email: string): Promise<void> {
-  await getServices().apiClient.request(authRoutes.requestCode, { body: { email } });
+/** Returns whether a mail was sent. A spent budget is no failure, because an earlier mail is still valid. */
+export async function requestCode(email: string): Promise<boolean> {
+  try {
+    await getServices().apiClient.request(authRoutes.requestCode, { body: { email } });
+    return true;
+  } catch (error) {
+    if (!(error instanceof ApiError) || error.code !== 'rate_limited') throw error;
+    showToast({ message: 'Too many codes for now. Use our latest e-mail, or wait a few minutes.' });
+    return false;
+  }
 }
 
-/** With `password`, also replaces the password of the account. */
-export async function verifyCode(
-  email: string,
-  code: string,
-  password?: string,
+function sendVerification(
+  credentials: EmailCredentials,
+  password: string | undefined,
+): Promise<VerificationResult> {
+  const { request } = getServices().apiClient;
+  const body = { ...credentials, deviceName: getDeviceName() };
+  if ('linkToken' in body) return request(authRoutes.verifyLink, { body: { ...body, password } });
+  return password === undefined
+    ? request(authRoutes.verifyCode, { body })
+    : request(authRoutes.resetPassword, { body: { ...body, password } });
+}
+
+/** Signs in, or stores the sign-up token of an address that has no account. */
+export async function verifyEmail(
+  credentials: EmailCredentials,
+  newPassword?: string,
 ): Promise<VerificationResult['status']> {
-  const { apiClient } = getServices();
-  const result = await (password === undefined
-    ? apiClient.request(authRoutes.verifyCode, { body: { email, code } })
-    : apiClient.request(authRoutes.resetPassword, { body: { email, code, password } }));
+  const result = await sendVerification(credentials, newPassword);
   if (result.status === 'signedIn') await completeSignIn(result);
-  else useSignInStore.setState({ signUpToken: result.signUpToken });
+  else useSignInStore.setState({ codeEmail: credentials.email, signUpToken: result.signUpToken });
   return result.status;
 }
 
-export async function signInWithPassword(body: PasswordCredentials): Promise<void> {
+/** As `verifyEmail`, and replaces the password of the account. */
+export async function resetPassword(
+  credentials: EmailCredentials,
+  password: string,
+  unconfirmedPasswords: UnconfirmedPasswords,
+): Promise<VerificationResult['status']> {
+  async function resetWithPassword(currentPassword: string): Promise<'signedIn'> {
+    await signInWithPassword({ email: credentials.email, password: currentPassword });
+    if (currentPassword === password) return 'signedIn';
+    await sendPasswordChange({ password, currentPassword }).catch((error: unknown) => {
+      // Signing in has closed the form that would show the failure.
+      showToast({ message: 'Your password may still be the one you entered first.' });
+      throw error;
+    });
+    return 'signedIn';
+  }
+  const status = await retryWithPasswords(
+    verifyEmail(credentials, password),
+    unconfirmedPasswords,
+    resetWithPassword,
+  );
+  if (status === 'signedIn') showToast({ message: 'Password saved' });
+  return status;
+}
+
+export async function signInWithPassword(credentials: PasswordCredentials): Promise<void> {
+  const body = { ...credentials, deviceName: getDeviceName() };
   await completeSignIn(await getServices().apiClient.request(authRoutes.signIn, { body }));
 }
 
 export async function signUp(values: Omit<SignUp, 'timeZone'>): Promise<void> {
-  const body = { ...values, timeZone: getDeviceTimeZone() };
+  const body = { ...values, timeZone: getDeviceTimeZone(), deviceName: getDeviceName() };
   await completeSignIn(await getServices().apiClient.request(authRoutes.signUp, { body }));
 }

@@ -1,6 +1,6 @@
+import { APP_LINK_PREFIX } from '@rackmates/core/models/accounts';
 import type { Crew } from '@rackmates/core/models/crews';
 import { setStringAsync } from 'expo-clipboard';
-import { LINK_PREFIX } from '../../navigation/routes/screenParams';
 import { getServices } from '../../services/appServices';
 import { showToast } from '../../stores/overlays/toastStore';
 
@@ -11,6 +11,6 @@ export async function copyInviteCode({ code }: Crew): Promise<void> {
 
 export function shareInviteCode({ name, code }: Crew): Promise<void> {
   return getServices().shareGateway.shareText(
-    `Join ${name} on Rackmates with the code ${code}: ${LINK_PREFIX}join/${code}`,
+    `Join ${name} on Rackmates with the code ${code}: ${APP_LINK_PREFIX}join/${code}`,
   );
 }

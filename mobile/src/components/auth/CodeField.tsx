@@ -10,11 +10,11 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { defineStyles, layoutStyles, radii, sizes } from '../../theme';
 import { Column, FieldError, FieldLabel, Row, Text } from '../ui';
 
-const LABEL = 'Code';
-
 interface CodeFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
+  label?: string;
+  autoFocus?: boolean;
   /** Called when the last digit is entered. */
   onComplete: () => void;
 }
@@ -23,6 +23,8 @@ interface CodeFieldProps<Values extends FieldValues, Output> {
 export function CodeField<Values extends FieldValues, Output>({
   control,
   name,
+  label = 'Code',
+  autoFocus = true,
   onComplete,
 }: CodeFieldProps<Values, Output>): ReactElement {
   const styles = useStyles();
@@ -46,7 +48,7 @@ export function CodeField<Values extends FieldValues, Output>({
 
   return (
     <Column gap="xs">
-      <FieldLabel>{LABEL}</FieldLabel>
+      <FieldLabel>{label}</FieldLabel>
       <View>
         <Row aria-hidden gap="sm">
           {Array.from({ length: EMAIL_CODE_LENGTH }, (_, index) => (
@@ -65,7 +67,7 @@ export function CodeField<Values extends FieldValues, Output>({
         </Row>
         <TextInput
           ref={ref}
-          aria-label={LABEL}
+          aria-label={label}
           value={code}
           onChangeText={changeCode}
           onSubmitEditing={onComplete}
@@ -74,7 +76,7 @@ export function CodeField<Values extends FieldValues, Output>({
           inputMode="numeric"
           autoComplete="one-time-code"
           keyboardAppearance="dark"
-          autoFocus
+          autoFocus={autoFocus}
           caretHidden
           style={[StyleSheet.absoluteFill, styles.input]}
         />

@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { startCodeEntry } from '../../actions/account/startCodeEntry';
 import { useFormSubmit } from '../../hooks/ui/useFormSubmit';
-import type { CodePurpose } from '../../navigation/routes/screenParams';
+import type { CodePurpose } from '../../stores/account/signInStore';
 import { SubmitButton } from '../ui';
 import { AuthScreen } from './AuthScreen';
 import { EmailField } from './EmailField';

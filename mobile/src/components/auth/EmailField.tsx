@@ -9,6 +9,16 @@ import {
 import { useSignInStore } from '../../stores/account/signInStore';
 import { TextField } from '../ui';
 
+export const INVALID_EMAIL_MESSAGE = 'Enter an e-mail address, like you@example.com.';
+export const EMAIL_INPUT_PROPS = {
+  placeholder: 'you@example.com',
+  inputMode: 'email',
+  autoComplete: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  autoFocus: true,
+} as const;
+
 interface EmailFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
@@ -32,19 +42,14 @@ export function EmailField<Values extends FieldValues, Output>({
     <TextField
       ref={ref}
       label="E-mail"
-      placeholder="you@example.com"
+      {...EMAIL_INPUT_PROPS}
       value={value}
       onChangeText={(typedEmail) => {
         useSignInStore.setState({ typedEmail });
         onChange(typedEmail);
       }}
       onSubmitEditing={onSubmitEditing}
-      error={fieldState.invalid ? 'Enter an e-mail address, like you@example.com.' : undefined}
-      inputMode="email"
-      autoComplete="email"
-      autoCapitalize="none"
-      autoCorrect={false}
-      autoFocus
+      error={fieldState.invalid ? INVALID_EMAIL_MESSAGE : undefined}
     />
   );
 }

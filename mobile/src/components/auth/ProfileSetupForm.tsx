@@ -1,17 +1,21 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { SignUp } from '@rackmates/core/models/auth';
+import { ApiError } from '@rackmates/core/models/errors';
 import { MIN_PASSWORD_LENGTH } from '@rackmates/core/models/limits';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { signUp } from '../../actions/account/signIn';
 import { useFormSubmit } from '../../hooks/ui/useFormSubmit';
+import { useSignInStore } from '../../stores/account/signInStore';
 import { confirmAction } from '../../stores/overlays/dialogStore';
 import { BodyweightField, DisplayNameField, UnitChips } from '../settings/ProfileFields';
 import { parseBodyweightKg, profileSetupFormSchema } from '../settings/profileFormSchemas';
-import { Column, FieldLabel, SubmitButton } from '../ui';
+import { Column, FieldLabel, Notice, SubmitButton } from '../ui';
 import { AuthScreen } from './AuthScreen';
+import { CodeForm } from './CodeForm';
 import { PasswordField } from './PasswordField';
+import { ResendCodeButton } from './ResendCodeButton';
 import { TermsCheckbox } from './TermsCheckbox';
 
 function useLeaveConfirmation(isEnabled: boolean): void {
@@ -32,6 +36,11 @@ function useLeaveConfirmation(isEnabled: boolean): void {
 export function ProfileSetupForm(
   verification: Pick<SignUp, 'email' | 'signUpToken'>,
 ): ReactElement {
+  const { email } = verification;
+  // A new code or link replaces an expired token, while this form keeps what was typed.
+  const signUpToken = useSignInStore((state) => state.signUpToken ?? verification.signUpToken);
+  const [renewal, setRenewal] = useState({ expiredToken: '', isCodeSent: false });
+  const isExpired = renewal.expiredToken === signUpToken;
   const form = useForm({
     resolver: zodResolver(profileSetupFormSchema),
     defaultValues: {
@@ -51,15 +60,35 @@ export function ProfileSetupForm(
   });
   const submit = useFormSubmit(form, (values) =>
     signUp({
-      ...verification,
+      email,
+      signUpToken,
       displayName: values.displayName,
       unit: values.unit,
       bodyweightKg: parseBodyweightKg(values),
       password: values.password || null,
       hasAcceptedTerms: true,
+    }).catch((error: unknown) => {
+      if (!(error instanceof ApiError) || error.code !== 'expired_code') throw error;
+      setRenewal({ expiredToken: signUpToken, isCodeSent: false });
     }),
   );
-  const footer = (
+
+  if (isExpired && renewal.isCodeSent) {
+    return <CodeForm email={email} asksForPassword={false} />;
+  }
+  const footer = isExpired ? (
+    <>
+      <Notice
+        tone="error"
+        message="That code has expired. Ask for a new one; what you typed is kept."
+      />
+      <ResendCodeButton
+        email={email}
+        isMainAction
+        onSent={() => setRenewal({ ...renewal, isCodeSent: true })}
+      />
+    </>
+  ) : (
     <>
       <TermsCheckbox
         isChecked={terms.value}

@@ -6,18 +6,26 @@ import { Button } from '../ui';
 interface ResendCodeButtonProps {
   email: string;
   label?: string;
+  isMainAction?: boolean;
   onSent: () => void;
 }
 
 export function ResendCodeButton({
   email,
   label = 'Send a new code',
+  isMainAction,
   onSent,
 }: ResendCodeButtonProps): ReactElement {
   async function resendCode(): Promise<void> {
-    await requestCode(email);
+    const isSent = await requestCode(email);
     onSent();
-    showToast({ message: `Code sent to ${email}` });
+    if (isSent) showToast({ message: `Code sent to ${email}` });
   }
-  return <Button label={label} variant="link" size="medium" onPress={resendCode} />;
+  return (
+    <Button
+      label={label}
+      {...(!isMainAction && { variant: 'link', size: 'medium' })}
+      onPress={resendCode}
+    />
+  );
 }

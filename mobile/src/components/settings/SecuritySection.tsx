@@ -14,6 +14,12 @@ export function SecuritySection(): ReactElement {
         title={hasPassword ? 'Change password' : 'Set a password'}
         onPress={() => openScreen('ChangePassword')}
       />
+      <ListRow icon="mail" title="Change e-mail" onPress={() => openScreen('ChangeEmail')} />
+      <ListRow
+        icon="devices"
+        title="Signed-in devices"
+        onPress={() => openScreen('SignedInDevices')}
+      />
       <ListRow
         icon="block"
         title="Blocked people"

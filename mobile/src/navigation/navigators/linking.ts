@@ -1,3 +1,4 @@
+import { APP_LINK_PREFIX } from '@rackmates/core/models/accounts';
 import {
   findFocusedRoute,
   getPathFromState,
@@ -7,7 +8,7 @@ import {
 } from '@react-navigation/native';
 import { useAuthStore } from '../../stores/account/authStore';
 import { createOpenAction, navigationRef } from '../routes/navigation';
-import { LINK_PREFIX, type ScreenName } from '../routes/screenParams';
+import type { ScreenName } from '../routes/screenParams';
 import { TABS } from '../routes/tabs';
 import { SCREEN_NAMES, screenDefinitions } from './screenTable';
 
@@ -29,7 +30,9 @@ function resolvePath(path: string): LinkedRoute | undefined {
   const route = getStateFromPath(path, flatConfig)?.routes[0];
   if (!route) return undefined;
   const isSignedIn = useAuthStore.getState().status === 'signedIn';
-  const needsSignIn = screenDefinitions[route.name as ScreenName].placement !== 'auth';
+  const { placement, signedInScreen } = screenDefinitions[route.name as ScreenName];
+  if (isSignedIn && signedInScreen) return { name: signedInScreen, params: route.params };
+  const needsSignIn = placement !== 'auth';
   if (needsSignIn && !isSignedIn) deferredRoute = route;
   return needsSignIn === isSignedIn ? { name: route.name, params: route.params } : undefined;
 }
@@ -49,7 +52,7 @@ function buildNestedState(route: LinkedRoute): LinkState {
 }
 
 export const linking: LinkingOptions<ParamListBase> = {
-  prefixes: [LINK_PREFIX],
+  prefixes: [APP_LINK_PREFIX],
   getStateFromPath(path) {
     const route = resolvePath(path);
     return route && buildNestedState(route);

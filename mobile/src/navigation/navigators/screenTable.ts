@@ -1,3 +1,4 @@
+import { EMAIL_LINK_APP_PATH } from '@rackmates/core/models/auth';
 import type { ComponentType } from 'react';
 import { ActiveWorkoutScreen } from '../../screens/ActiveWorkoutScreen';
 import { BlockedUsersScreen } from '../../screens/BlockedUsersScreen';
@@ -5,6 +6,7 @@ import { CardDetailScreen } from '../../screens/CardDetailScreen';
 import { CardEditorScreen } from '../../screens/CardEditorScreen';
 import { ChallengeDetailScreen } from '../../screens/ChallengeDetailScreen';
 import { ChallengesScreen } from '../../screens/ChallengesScreen';
+import { ChangeEmailScreen } from '../../screens/ChangeEmailScreen';
 import { ChangePasswordScreen } from '../../screens/ChangePasswordScreen';
 import { CompareScreen } from '../../screens/CompareScreen';
 import { CreateAccountScreen } from '../../screens/CreateAccountScreen';
@@ -12,13 +14,14 @@ import { CreateChallengeScreen } from '../../screens/CreateChallengeScreen';
 import { CreateCrewScreen } from '../../screens/CreateCrewScreen';
 import { CrewChatScreen } from '../../screens/CrewChatScreen';
 import { CrewSettingsScreen } from '../../screens/CrewSettingsScreen';
-import { CrewWeeksScreen } from '../../screens/CrewWeeksScreen';
 import { CrewsScreen } from '../../screens/CrewsScreen';
+import { CrewWeeksScreen } from '../../screens/CrewWeeksScreen';
 import { DataExportScreen } from '../../screens/DataExportScreen';
 import { DeleteAccountScreen } from '../../screens/DeleteAccountScreen';
 import { DirectChatScreen } from '../../screens/DirectChatScreen';
 import { DropsScreen } from '../../screens/DropsScreen';
 import { EmailCodeScreen } from '../../screens/EmailCodeScreen';
+import { EmailLinkScreen } from '../../screens/EmailLinkScreen';
 import { ExerciseDetailScreen } from '../../screens/ExerciseDetailScreen';
 import { ExercisePickerScreen } from '../../screens/ExercisePickerScreen';
 import { HistoryImportScreen } from '../../screens/HistoryImportScreen';
@@ -31,6 +34,8 @@ import { ProfileScreen } from '../../screens/ProfileScreen';
 import { ProfileSetupScreen } from '../../screens/ProfileSetupScreen';
 import { ResetPasswordScreen } from '../../screens/ResetPasswordScreen';
 import { SettingsScreen } from '../../screens/SettingsScreen';
+import { SignedInDevicesScreen } from '../../screens/SignedInDevicesScreen';
+import { SignedInLinkScreen } from '../../screens/SignedInLinkScreen';
 import { SignInScreen } from '../../screens/SignInScreen';
 import { SplitBuilderScreen } from '../../screens/SplitBuilderScreen';
 import { SplitsScreen } from '../../screens/SplitsScreen';
@@ -49,6 +54,8 @@ interface ScreenDefinition<Name extends ScreenName> {
   /** The deep link, as in `rackmates://<path>`. */
   path: string;
   placement: ScreenPlacement;
+  /** What the deep link of an `auth` screen opens for a signed-in user, with the same parameters. */
+  signedInScreen?: ScreenName;
   /** A function, so that inline requires evaluate the screen's module when it is first shown. */
   getScreen: () => ComponentType<ScreenProps<Name>>;
 }
@@ -142,12 +149,33 @@ export const screenDefinitions: { [Name in ScreenName]: ScreenDefinition<Name> }
     getScreen: () => ResetPasswordScreen,
   },
   EmailCode: { path: 'code/:purpose', placement: 'auth', getScreen: () => EmailCodeScreen },
+  EmailLink: {
+    path: EMAIL_LINK_APP_PATH,
+    placement: 'auth',
+    signedInScreen: 'SignedInLink',
+    getScreen: () => EmailLinkScreen,
+  },
   ProfileSetup: { path: 'set-up-profile', placement: 'auth', getScreen: () => ProfileSetupScreen },
   Settings: { path: 'settings', placement: 'ProfileTab', getScreen: () => SettingsScreen },
   ChangePassword: {
     path: 'settings/password',
     placement: 'fullScreen',
     getScreen: () => ChangePasswordScreen,
+  },
+  ChangeEmail: {
+    path: 'settings/email',
+    placement: 'fullScreen',
+    getScreen: () => ChangeEmailScreen,
+  },
+  SignedInDevices: {
+    path: 'settings/devices',
+    placement: 'ProfileTab',
+    getScreen: () => SignedInDevicesScreen,
+  },
+  SignedInLink: {
+    path: 'settings/email-link',
+    placement: 'fullScreen',
+    getScreen: () => SignedInLinkScreen,
   },
   BlockedUsers: {
     path: 'settings/blocked',

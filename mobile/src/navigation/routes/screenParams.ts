@@ -1,4 +1,5 @@
-export type CodePurpose = 'sign-up' | 'sign-in' | 'reset-password';
+import type { LinkCredentials } from '@rackmates/core/models/auth';
+import type { CodePurpose } from '../../stores/account/signInStore';
 
 /** The parameters of every screen. They are strings, since each is part of the screen's deep link. */
 export interface ScreenParams {
@@ -44,9 +45,13 @@ export interface ScreenParams {
   SignIn: undefined;
   ResetPassword: undefined;
   EmailCode: { purpose: CodePurpose };
+  EmailLink: Partial<LinkCredentials> | undefined;
   ProfileSetup: undefined;
   Settings: undefined;
-  ChangePassword: undefined;
+  ChangePassword: { linkToken: string } | undefined;
+  ChangeEmail: undefined;
+  SignedInDevices: undefined;
+  SignedInLink: Partial<LinkCredentials> | undefined;
   BlockedUsers: undefined;
   DeleteAccount: undefined;
 }
@@ -56,5 +61,3 @@ export type ScreenName = keyof ScreenParams;
 export interface ScreenProps<Name extends ScreenName> {
   params: ScreenParams[Name];
 }
-
-export const LINK_PREFIX = 'rackmates://';

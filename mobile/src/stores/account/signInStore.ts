@@ -1,10 +1,13 @@
 import { create } from 'zustand';
 
+export type CodePurpose = 'sign-up' | 'sign-in' | 'reset-password';
+
 interface SignInState {
   /** The address as last typed, so that it follows the user between screens. */
   typedEmail: string;
   /** The address to which the latest code was sent. */
   codeEmail: string | null;
+  codePurpose: CodePurpose | null;
   signUpToken: string | null;
 }
 
@@ -12,5 +15,6 @@ interface SignInState {
 export const useSignInStore = create<SignInState>(() => ({
   typedEmail: '',
   codeEmail: null,
+  codePurpose: null,
   signUpToken: null,
 }));
