@@ -10,6 +10,7 @@ export function listScheduledJobs({
   auth,
   cards,
   challenges,
+  imports,
   media,
   weeks,
 }: Services): ScheduledJob[] {
@@ -19,6 +20,7 @@ export function listScheduledJobs({
     { name: 'post-expired-drafts', cron: EVERY_MINUTE, run: cards.postExpiredDrafts },
     { name: 'mail-pending-reports', cron: EVERY_MINUTE, run: abuseReports.mailPendingReports },
     { name: 'erase-deleted-accounts', cron: EVERY_MINUTE, run: accounts.eraseDeletedAccounts },
+    { name: 'resume-import-undos', cron: EVERY_MINUTE, run: imports.resumeImportUndos },
     { name: 'delete-unreferenced-media', cron: EVERY_HOUR, run: media.deleteUnreferencedMedia },
     { name: 'delete-expired-codes', cron: EVERY_HOUR, run: auth.deleteExpiredCodes },
     { name: 'delete-expired-sessions', cron: EVERY_HOUR, run: auth.deleteExpiredSessions },

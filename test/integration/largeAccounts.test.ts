@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { changeFeedRoutes } from '@rackmates/core/models/changeFeeds';
 import { exportRoutes } from '@rackmates/core/models/exports';
 import type { Page } from '@rackmates/core/models/pages';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
@@ -27,7 +28,7 @@ const active = [5, 6, 7].map((dayCount) =>
 for (const workout of [...finished, ...active]) await saveWorkout(user, workout);
 
 const { id: threadId } = await createCrew(user, []);
-const messageIds = Array.from({ length: 70 }, () => randomUUID());
+const messageIds = Array.from({ length: 105 }, () => randomUUID());
 for (const id of messageIds) {
   server.clock.advanceTime(1);
   await server.services.messages.sendMessage(user.id, { id, threadId, body: LARGEST_NOTE });
@@ -53,6 +54,13 @@ test.each([
   expect(pages).toEqual(expected.map(({ id }) => [id]));
 });
 
+test('the change feed returns workouts of 900 kB one a page', async () => {
+  const pages = await listPages((cursor) =>
+    user.request(changeFeedRoutes.listWorkoutChanges, { query: { cursor, afterRevision: 0 } }),
+  );
+  expect(pages).toEqual(finished.toReversed().map(({ id }) => [id]));
+});
+
 test('messages of 8 kB shorten chat and export pages, and none is skipped', async () => {
   const [thread] = (await getBootstrap(user)).chat.threads;
   expect(listIds(thread.messages)).toEqual(messageIds.slice(-7));
@@ -60,7 +68,7 @@ test('messages of 8 kB shorten chat and export pages, and none is skipped', asyn
   const pages = await listPages((cursor) =>
     user.request(exportRoutes.exportMessages, { query: { cursor } }),
   );
-  expect(pages).toEqual([messageIds.slice(0, 66), messageIds.slice(66)]);
+  expect(pages).toEqual([messageIds.slice(0, 100), messageIds.slice(100)]);
 });
 
 test('the account export is streamed, and holds each row of several batches once', async () => {

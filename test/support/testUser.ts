@@ -12,6 +12,7 @@ export type TestUserOptions = Partial<NewUser> & { password?: string };
 export interface TestUser extends User {
   token: string;
   request: ApiClient['request'];
+  openStream: ApiClient['openStream'];
   socketClient: SocketClient;
   /** Resolves once the socket is connected. */
   connectSocket: () => Promise<SocketClient>;
@@ -25,6 +26,7 @@ export function connectTestUser(serverUrl: string, user: User, token: string): T
     ...user,
     token,
     request: apiClient.request,
+    openStream: apiClient.openStream,
     socketClient,
     connectSocket: () =>
       new Promise((resolve) => {

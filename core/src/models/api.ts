@@ -10,7 +10,7 @@ export const SERVER_TIME_HEADER = 'x-server-time';
  * The server limits how much of each kind of work runs at once, per user and per node.
  *
  * - `read`, `write`: a few short statements.
- * - `sync`: a working set, which every client fetches after it connects.
+ * - `sync`: what every client fetches after it connects.
  * - `bulk`: a write whose cost grows with its body or with the account.
  * - `export`: a page or a stream of the user's whole data.
  * - `upload`: a body of several megabytes.

@@ -28,6 +28,8 @@ export const ERROR_STATUS_BY_CODE = {
   mail_unavailable: 503,
 
   exercise_not_found: 400,
+  active_workout_limit_reached: 409,
+  workout_storage_full: 409,
 
   crew_code_not_found: 404,
   already_member: 409,
@@ -38,6 +40,7 @@ export const ERROR_STATUS_BY_CODE = {
 
   invalid_image: 400,
   image_too_large: 413,
+  photo_storage_full: 409,
 
   item_not_owned: 403,
   challenge_limit_reached: 409,

@@ -46,7 +46,7 @@ export const MAX_IMAGE_BYTES = 10 * BYTES_PER_MEGABYTE;
 export const MAX_IMAGE_PIXELS = 25_000_000;
 export const MAX_HISTORY_FILE_BYTES = 25 * BYTES_PER_MEGABYTE;
 /** A page ends with the item that reaches this size. */
-export const MAX_PAGE_BYTES = BYTES_PER_MEGABYTE / 2;
+export const MAX_PAGE_BYTES = 800_000;
 
 // Quotas per account.
 export const MAX_ACTIVE_WORKOUTS = 50;

@@ -10,10 +10,12 @@ export const indexedDbFileStore: FileStore = {
   deleteFile: (fileName) => del(fileName),
   listFileNames: () => keys<string>(),
   readText: async (uri) => (await fetch(uri)).text(),
-  writeTemporaryText(_, text) {
-    const uri = URL.createObjectURL(new Blob([text]));
+  async writeTemporaryText(_, text) {
+    const pieces: string[] = [];
+    for await (const piece of typeof text === 'string' ? [text] : text) pieces.push(piece);
+    const uri = URL.createObjectURL(new Blob(pieces));
     temporaryUris.push(uri);
-    return Promise.resolve(uri);
+    return uri;
   },
   clearTemporaryFiles() {
     for (const uri of temporaryUris.splice(0)) URL.revokeObjectURL(uri);

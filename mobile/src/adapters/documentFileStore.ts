@@ -43,7 +43,9 @@ export const documentFileStore: FileStore = {
   async writeTemporaryText(fileName, text) {
     const file = new File(Paths.cache, fileName);
     file.create({ overwrite: true });
-    await file.write(text);
+    for await (const piece of typeof text === 'string' ? [text] : text) {
+      await file.write(piece, { append: true });
+    }
     return file.uri;
   },
   async clearTemporaryFiles() {

@@ -12,6 +12,7 @@ import type { ClientContext } from './clientContext';
 import type { Credentials } from './credentials';
 import { NetworkError } from './networkError';
 import { parseErrorResponse, parseResponse, parseRetryAfterMs } from './responseParsing';
+import { readResponseChunks } from './responseStream';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
@@ -31,12 +32,18 @@ type RequestArguments<Route extends RouteDefinition> = keyof RouteInput<Route> e
   ? [input?: RequestOptions]
   : [input: RouteInput<Route> & RequestOptions];
 
+type ReadBody<Body> = (response: Response) => Body | Promise<Body>;
+
+const getRequestName = ({ method, path }: RouteDefinition): string => `${method} ${path}`;
+
 export interface ApiClient {
   /** Rejects with `ApiError` when the server refuses, and with `NetworkError` when it does not answer. */
   request: <Route extends RouteDefinition>(
     route: Route,
     ...input: RequestArguments<Route>
   ) => Promise<RouteResponse<Route>>;
+  /** As `request`, for a route without input whose response is too large to hold at once. */
+  openStream: (route: RouteDefinition) => Promise<AsyncIterable<Uint8Array>>;
   buildUrl: (path: string, parts?: RequestParts) => string;
   getAuthHeaders: () => Record<string, string>;
 }
@@ -64,10 +71,11 @@ export function createApiClient(
     return token ? { authorization: `Bearer ${token}` } : {};
   }
 
-  async function fetchJson(
+  async function fetchContent(
     { method, path }: RouteDefinition,
     { body, formData, timeoutMs = DEFAULT_TIMEOUT_MS, ...urlParts }: RequestParts & RequestOptions,
-  ): Promise<{ response: Response; json: unknown }> {
+    readBody: ReadBody<unknown>,
+  ): Promise<{ response: Response; content: unknown }> {
     const epoch = credentials.getDatabaseEpoch();
     const controller = new AbortController();
     const timeout = setTimeout(() => controller.abort(), timeoutMs);
@@ -89,10 +97,10 @@ export function createApiClient(
       const serverTime = Number(response.headers.get(SERVER_TIME_HEADER));
       if (serverTime > 0) finishSample?.(serverTime);
       // A proxy's error page is no JSON, but its status and headers still count.
-      const json: unknown = await (response.ok
-        ? response.json()
+      const content: unknown = await (response.ok
+        ? readBody(response)
         : response.json().catch(() => null));
-      return { response, json };
+      return { response, content };
     } catch (cause) {
       throw new NetworkError(`${method} ${path} received no JSON response`, { cause });
     } finally {
@@ -100,25 +108,34 @@ export function createApiClient(
     }
   }
 
+  async function sendRequest<Body>(
+    route: RouteDefinition,
+    input: RequestParts & RequestOptions,
+    readBody: ReadBody<Body>,
+  ): Promise<Body> {
+    const token = credentials.getToken();
+    const { response, content } = await fetchContent(route, input, readBody);
+    if (response.ok) return content as Body;
+    const details = {
+      status: response.status,
+      retryAfterMs: parseRetryAfterMs(response.headers),
+    };
+    const error = parseErrorResponse(getRequestName(route), content, details);
+    if (error instanceof ApiError) {
+      if (isSessionErrorCode(error.code)) credentials.reportRejectedToken(token, error.code);
+      if (error.code === 'upgrade_required') setUpgradeRequired?.(true);
+    }
+    throw error;
+  }
+
   return {
     buildUrl,
     getAuthHeaders,
     async request(route, ...[input]) {
-      const token = credentials.getToken();
-      const requestName = `${route.method} ${route.path}`;
-      const { response, json } = await fetchJson(route, input ?? {});
-      if (response.ok)
-        return parseResponse<(typeof route)['response']>(requestName, route.response, json);
-      const details = {
-        status: response.status,
-        retryAfterMs: parseRetryAfterMs(response.headers),
-      };
-      const error = parseErrorResponse(requestName, json, details);
-      if (error instanceof ApiError) {
-        if (isSessionErrorCode(error.code)) credentials.reportRejectedToken(token, error.code);
-        if (error.code === 'upgrade_required') setUpgradeRequired?.(true);
-      }
-      throw error;
+      const json = await sendRequest<unknown>(route, input ?? {}, (response) => response.json());
+      return parseResponse<(typeof route)['response']>(getRequestName(route), route.response, json);
     },
+    openStream: (route) =>
+      sendRequest(route, {}, (response) => readResponseChunks(response, DEFAULT_TIMEOUT_MS)),
   };
 }

@@ -2,6 +2,7 @@ import { MIN_PASSWORD_AGE_DAYS } from '@rackmates/core/models/auth';
 import { ApiError, OFFENSIVE_TEXT_ISSUE, type ErrorCode } from '@rackmates/core/models/errors';
 import {
   MAX_ACTIVE_CHALLENGES,
+  MAX_ACTIVE_WORKOUTS,
   MAX_CREW_MEMBERS,
   MAX_CREWS_PER_USER,
 } from '@rackmates/core/models/limits';
@@ -35,6 +36,9 @@ export const USER_MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string> = {
   account_deleted: 'Your account has been deleted.',
   mail_unavailable: "We couldn't send the e-mail. Try again in a moment.",
   exercise_not_found: "One of the exercises isn't in your account.",
+  active_workout_limit_reached: `Your account has ${MAX_ACTIVE_WORKOUTS} unfinished workouts. This one stays on your phone, and syncs when you finish it.`,
+  workout_storage_full:
+    'Your workouts have filled your 500 MB of storage. This stays on your phone. Delete some workouts and try again.',
   crew_code_not_found: 'Code not found',
   already_member: "You're already in this crew.",
   crew_full: `This crew is full. A crew holds up to ${MAX_CREW_MEMBERS} people.`,
@@ -43,6 +47,8 @@ export const USER_MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string> = {
   user_blocked: "You can't contact this person.",
   invalid_image: "That file isn't a photo we can use. Choose another.",
   image_too_large: 'That photo is too large. The limit is 10 MB and 25 megapixels.',
+  photo_storage_full:
+    'Your photos have filled your 10 GB of storage. This one stays on your phone. Delete some cards and try again.',
   item_not_owned: "You haven't unlocked this yet.",
   challenge_limit_reached: `A crew can run ${MAX_ACTIVE_CHALLENGES} challenges at a time. Wait for one to finish.`,
   challenge_closed: 'This challenge can no longer be changed.',

@@ -6,6 +6,7 @@ import {
   type QueryKey,
 } from '@tanstack/react-query';
 import type { AccountStorage } from './accountStorage';
+import { computeServerDelayMs, shouldRetryBusyRequest } from './backoff';
 
 const ROUTE_KEY_PREFIX = 'query:';
 /** Start-up reads every stored value, so the responses that stay readable offline are bounded. */
@@ -68,14 +69,18 @@ function persistUpdate(
   evictResponses(queryClient, storage);
 }
 
-/** One account's shared data. A failed read shows its retry state at once. */
+/** One account's shared data. A failed read shows its retry state at once, unless the server is busy. */
 export function createQueryClient(storage: AccountStorage): {
   queryClient: QueryClient;
   stopQueries: () => void;
 } {
   const queryClient = new QueryClient({
     defaultOptions: {
-      queries: { networkMode: 'always', retry: false },
+      queries: {
+        networkMode: 'always',
+        retry: shouldRetryBusyRequest,
+        retryDelay: (_, error) => computeServerDelayMs(error),
+      },
       mutations: { networkMode: 'always' },
     },
   });

@@ -1,12 +1,15 @@
 import { coalesceRuns } from '../utils/coalesceRuns';
-import { computeRetryDelayMs } from './backoff';
+import { computeRetryDelayMs, computeServerDelayMs } from './backoff';
 
 export type GetRetryDelayMs = (failureCount: number) => number;
 
 export interface RetryingTask {
   /** Runs the task, unless a retry is already scheduled. */
   requestRun: () => void;
-  /** Runs the task without waiting for a scheduled retry. Resolves after that run, failed or not. */
+  /**
+   * Runs the task without waiting for a scheduled retry, and resolves after that run, failed or not.
+   * Within the server's `Retry-After` it resolves at once, and the task runs when that has passed.
+   */
   runNow: () => Promise<void>;
   stopRuns: () => void;
 }
@@ -20,19 +23,30 @@ export function createRetryingTask(
   let isStopped = false;
   let shouldSkipDelay = false;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let serverDelayTimer: ReturnType<typeof setTimeout> | undefined;
 
   const runTask = coalesceRuns(async () => {
-    if (isStopped || (failureCount > 0 && !shouldSkipDelay)) return;
+    if (isStopped || serverDelayTimer !== undefined || (failureCount > 0 && !shouldSkipDelay))
+      return;
     shouldSkipDelay = false;
     clearTimeout(retryTimer);
     try {
       await task(resetBackoff);
       resetBackoff();
-    } catch {
+    } catch (error) {
       failureCount += 1;
-      if (!isStopped) retryTimer = setTimeout(() => void runNow(), getRetryDelayMs(failureCount));
+      if (!isStopped) scheduleRetry(computeServerDelayMs(error));
     }
   });
+
+  function scheduleRetry(serverDelayMs: number): void {
+    retryTimer = setTimeout(() => void runNow(), getRetryDelayMs(failureCount));
+    if (serverDelayMs === 0) return;
+    serverDelayTimer = setTimeout(() => {
+      serverDelayTimer = undefined;
+      void runTask();
+    }, serverDelayMs);
+  }
 
   function resetBackoff(): void {
     failureCount = 0;
@@ -49,6 +63,7 @@ export function createRetryingTask(
     stopRuns() {
       isStopped = true;
       clearTimeout(retryTimer);
+      clearTimeout(serverDelayTimer);
     },
   };
 }

@@ -4,7 +4,7 @@ import type {
   ClientEventPayload,
   ClientEventResponse,
 } from '@rackmates/core/models/api';
-import { isSessionErrorCode } from '@rackmates/core/models/errors';
+import { isSessionErrorCode, type ErrorDetails } from '@rackmates/core/models/errors';
 import {
   serverEventSchemas,
   type ServerEventName,
@@ -13,7 +13,7 @@ import {
 import { parseTolerantly } from '@rackmates/core/models/tolerantParsing';
 import { io, type Socket } from 'socket.io-client';
 import { createEmitter, type Subscribe, type Unsubscribe } from '../utils/emitter';
-import { computeRetryDelayMs } from './backoff';
+import { addRetryJitter, computeRetryDelayMs } from './backoff';
 import type { ClientContext } from './clientContext';
 import type { Credentials } from './credentials';
 import { NetworkError } from './networkError';
@@ -57,7 +57,14 @@ export function createSocketClient(
   const serverEvents = createEmitter<{ name: string; payload: unknown }>();
   let socket: Socket | null = null;
   let failureCount = 0;
+  let reconnectWindowMs = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  const onServerEvent: SocketClient['onServerEvent'] = (name, listener) =>
+    serverEvents.subscribe((event) => {
+      if (event.name === name) listener(event.payload as ServerEvents[typeof name]);
+    });
+  onServerEvent('reconnect:window', ({ windowMs }) => (reconnectWindowMs = windowMs));
 
   function closeSocket(): void {
     clearTimeout(retryTimer);
@@ -65,10 +72,10 @@ export function createSocketClient(
     socket = null;
   }
 
-  function scheduleReconnect(): void {
+  function scheduleReconnect(minDelayMs: number): void {
     closeSocket();
     failureCount += 1;
-    retryTimer = setTimeout(openSocket, getRetryDelayMs(failureCount));
+    retryTimer = setTimeout(openSocket, Math.max(minDelayMs, getRetryDelayMs(failureCount)));
     connectionChanges.emit(false);
   }
 
@@ -92,16 +99,20 @@ export function createSocketClient(
     })
       .on('connect', () => {
         failureCount = 0;
+        reconnectWindowMs = 0;
         setUpgradeRequired?.(false);
         connectionChanges.emit(true);
       })
-      .on('connect_error', ({ message }) => {
-        scheduleReconnect();
+      .on('connect_error', ({ message, data }: Error & { data?: ErrorDetails }) => {
+        scheduleReconnect(addRetryJitter(data?.retryAfterMs));
         if (message === 'upgrade_required') setUpgradeRequired?.(true);
         if (message === 'database_restored') credentials.reportRejectedEpoch(databaseEpoch);
         if (isSessionErrorCode(message)) credentials.reportRejectedToken(token, message);
       })
-      .on('disconnect', scheduleReconnect)
+      // A ping timeout points to this phone's network, which disconnects no other client.
+      .on('disconnect', (reason) =>
+        scheduleReconnect(reason === 'ping timeout' ? 0 : Math.random() * reconnectWindowMs),
+      )
       .onAny(receiveEvent);
   }
 
@@ -116,10 +127,7 @@ export function createSocketClient(
     },
     isConnected: () => socket?.connected ?? false,
     onConnectionChange: connectionChanges.subscribe,
-    onServerEvent: (name, listener) =>
-      serverEvents.subscribe((event) => {
-        if (event.name === name) listener(event.payload as ServerEvents[typeof name]);
-      }),
+    onServerEvent,
     async sendEvent(event, payload) {
       if (!socket?.connected) throw new NetworkError(`${event.name} needs a connected socket`);
       const acknowledgement = (await socket

@@ -1,5 +1,10 @@
 import { APP_LINK_PREFIX } from '@rackmates/core/models/accounts';
-import { MAX_MESSAGES_PER_MINUTE, MAX_REQUESTS_PER_MINUTE } from '@rackmates/core/models/limits';
+import {
+  MAX_MESSAGES_PER_MINUTE,
+  MAX_PHOTO_STORAGE_BYTES,
+  MAX_REQUESTS_PER_MINUTE,
+  MAX_WORKOUT_STORAGE_BYTES,
+} from '@rackmates/core/models/limits';
 import { z } from 'zod';
 import { isLoopbackUrl } from './loopback';
 
@@ -107,6 +112,8 @@ export interface Config extends DatabaseTimeouts {
   logLevel: string;
   maxRequestsPerMinute: number;
   maxMessagesPerMinute: number;
+  maxWorkoutStorageBytes: number;
+  maxPhotoStorageBytes: number;
   admissionTimeoutMs: number;
 }
 
@@ -139,6 +146,8 @@ export function parseConfig(environment: Record<string, string | undefined>): Co
     logLevel: data.LOG_LEVEL,
     maxRequestsPerMinute: MAX_REQUESTS_PER_MINUTE,
     maxMessagesPerMinute: MAX_MESSAGES_PER_MINUTE,
+    maxWorkoutStorageBytes: MAX_WORKOUT_STORAGE_BYTES,
+    maxPhotoStorageBytes: MAX_PHOTO_STORAGE_BYTES,
     admissionTimeoutMs: ADMISSION_TIMEOUT_MS,
     ...DATABASE_TIMEOUTS,
   };

@@ -3,6 +3,7 @@ import { parseHistoryCsv, type ParsedHistory } from '@rackmates/core/import/hist
 import { importRoutes } from '@rackmates/core/models/imports';
 import { MINUTE_MS } from '@rackmates/core/rules/calendar';
 import { getServices } from '../../services/appServices';
+import { retryWhileBusy } from '../../services/backoff';
 import { getCurrentUser } from '../../stores/account/authStore';
 import { setImportFlow } from '../../stores/import/importFlowStore';
 import { getMappedId, useImportJobStore, type ImportJob } from '../../stores/import/importJobStore';
@@ -38,12 +39,15 @@ async function uploadBatches(job: ImportJob, history: ParsedHistory): Promise<vo
   const exercises = history.exercises.map((entry) => getMappedId(mapping, entry) ?? entry.draft);
   let { uploadedCount } = job;
   for (const batch of buildImportBatches(history.workouts.slice(uploadedCount), exercises)) {
-    const result = await getServices().apiClient.request(importRoutes.importBatch, {
+    const input = {
       params: { importId },
       body: { ...batch, fileName, source: history.source },
       timeoutMs: BATCH_TIMEOUT_MS,
-    });
-    if (!isCurrentJob(job)) return;
+    };
+    const result = await retryWhileBusy(async () =>
+      isCurrentJob(job) ? getServices().apiClient.request(importRoutes.importBatch, input) : null,
+    );
+    if (!result || !isCurrentJob(job)) return;
     uploadedCount += batch.workouts.length;
     if (uploadedCount < history.workouts.length) {
       useImportJobStore.setState({ job: { ...job, uploadedCount } });
@@ -92,10 +96,8 @@ export async function resumeImport(job: ImportJob): Promise<void> {
 }
 
 export async function undoImport(importId: string): Promise<void> {
-  await getServices().apiClient.request(importRoutes.undoImport, {
-    params: { importId },
-    timeoutMs: BATCH_TIMEOUT_MS,
-  });
+  const input = { params: { importId }, timeoutMs: BATCH_TIMEOUT_MS };
+  await retryWhileBusy(() => getServices().apiClient.request(importRoutes.undoImport, input));
   invalidateRoutes(importRoutes.listImports);
   const { job } = useImportJobStore.getState();
   if (job?.importId === importId) await closeImportJob(job);

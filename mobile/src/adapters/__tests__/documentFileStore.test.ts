@@ -30,6 +30,15 @@ test('writeTemporaryText replaces an earlier export of the same name', async () 
   ).toBe('Übung');
 });
 
+test('writeTemporaryText writes each piece before it asks for the next', async () => {
+  async function* generatePieces(): AsyncGenerator<string> {
+    yield 'Übung';
+    yield `, after ${await new File(Paths.cache, 'data.json').text()}`;
+  }
+  const uri = await documentFileStore.writeTemporaryText('data.json', generatePieces());
+  expect(await documentFileStore.readText(uri)).toBe('Übung, after Übung');
+});
+
 test('saveFile rejects when the system has cleared the source', async () => {
   await expect(
     documentFileStore.saveFile('user-lost.jpg', `${Paths.cache.uri}missing.jpg`),

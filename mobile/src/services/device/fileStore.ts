@@ -12,7 +12,7 @@ export interface FileStore {
   /** Reads a picked document as UTF-8. */
   readText: (uri: string) => Promise<string>;
   /** Writes a file for `ShareGateway.shareFile`, and returns its URI. */
-  writeTemporaryText: (fileName: string, text: string) => Promise<string>;
+  writeTemporaryText: (fileName: string, text: string | AsyncIterable<string>) => Promise<string>;
   /** Deletes exports, picked files, and cached images and responses. Saved files stay. */
   clearTemporaryFiles: () => Promise<void>;
 }

@@ -2,7 +2,7 @@ import type { Bootstrap } from '@rackmates/core/models/bootstrap';
 import type { Query } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import type { z } from 'zod';
-import { computeRetryDelayMs } from '../../services/backoff';
+import { computeRetryDelayMs, computeServerDelayMs } from '../../services/backoff';
 import type { Unsubscribe } from '../../utils/emitter';
 import { getSession, type AccountSession } from '../account/accountSession';
 import { onBootstrapRequest, useBootstrapStore } from './bootstrapStore';
@@ -52,7 +52,8 @@ export function defineWorkingSetQuery<Data>({
       gcTime: Infinity,
       // Sign-out clears the cache, which ends the retries.
       retry: () => queryClient.getQueryState([storageKey]) !== undefined,
-      retryDelay: (retryIndex) => computeRetryDelayMs(retryIndex + 1),
+      retryDelay: (retryIndex, error) =>
+        Math.max(computeRetryDelayMs(retryIndex + 1), computeServerDelayMs(error)),
       meta: { storageKey, isWorkingSet: true },
     });
     queriesBySession.set(session, query);

@@ -1,4 +1,5 @@
 import { EMPTY_DECORATION, type CardInput } from '@rackmates/core/models/cards';
+import { mapInBatches, WORKOUT_DOCUMENT_BATCH_SIZE } from '../../infrastructure/database/batches';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import {
   deleteFieldChanges,
@@ -124,7 +125,10 @@ export function createCardWriter(dependencies: CardWriterDependencies): CardWrit
   const refreshPosts: CardWriter['refreshPosts'] = async (transaction, authorId, cards) => {
     const postedCards = cards.filter(({ status }) => status === 'posted');
     if (postedCards.length === 0) return;
-    await messages.updatePosts(transaction, await buildPosts(transaction, authorId, postedCards));
+    const posts = await mapInBatches(postedCards, WORKOUT_DOCUMENT_BATCH_SIZE, (batch) =>
+      buildPosts(transaction, authorId, batch),
+    );
+    await messages.updatePosts(transaction, posts);
     await notifyReaders(transaction, authorId, postedCards);
   };
 

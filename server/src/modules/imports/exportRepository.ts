@@ -7,6 +7,7 @@ import { buildCursorCondition, getWorkoutCursor, readBoundedPage } from '../page
 
 const WORKOUT_PAGE_SIZE = 200;
 const MESSAGE_PAGE_SIZE = 2000;
+const INTERNAL_COLUMNS = ['byteCount', 'feedRevision', 'tickLog'];
 
 export interface WorkoutExportQuery {
   cursor?: string;
@@ -16,7 +17,7 @@ export interface WorkoutExportQuery {
 export function mapExportedRow(row: object): ExportedRow {
   return Object.fromEntries(
     Object.entries(row)
-      .filter(([column]) => column !== 'byteCount')
+      .filter(([column]) => !INTERNAL_COLUMNS.includes(column))
       .map(([column, value]: [string, unknown]) => [
         column,
         value instanceof Date ? value.getTime() : value,

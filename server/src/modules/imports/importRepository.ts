@@ -57,11 +57,42 @@ export function markImportUndone(
 ): Promise<{ addedExerciseIds: string[] } | undefined> {
   return database
     .updateTable('imports')
-    .set({ isUndone: true, workoutCount: 0 })
+    .set({ isUndone: true })
     .where('id', '=', importId)
     .where('userId', '=', userId)
     .returning('addedExerciseIds')
     .executeTakeFirst();
+}
+
+export async function resetWorkoutCount(database: Database, importId: string): Promise<void> {
+  await database
+    .updateTable('imports')
+    .set({ workoutCount: 0 })
+    .where('id', '=', importId)
+    .execute();
+}
+
+export function listIncompleteUndos(database: Database): Promise<{ id: string; userId: string }[]> {
+  return database
+    .selectFrom('imports')
+    .select(['id', 'userId'])
+    .where('isUndone', '=', true)
+    .where('workoutCount', '>', 0)
+    .execute();
+}
+
+/** Newest first, since records are recomputed from the earliest changed workout on. */
+export async function listImportedWorkoutIds(
+  database: Database,
+  importId: string,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('workouts')
+    .select('id')
+    .where('importId', '=', importId)
+    .orderBy('startedAt', 'desc')
+    .execute();
+  return rows.map(({ id }) => id);
 }
 
 export async function listImports(database: Database, userId: string): Promise<HistoryImport[]> {
@@ -105,10 +136,10 @@ export async function listWorkoutIdentities(
   return rows.map((row) => ({ ...row, startedAt: row.startedAt.getTime() }));
 }
 
-/** Returns the exercises and the earliest start of the import's remaining workouts. */
-export function getImportExtent(
+/** Returns the exercises and the earliest start of the finished workouts among `workoutIds`. */
+export function getWorkoutsExtent(
   database: Database,
-  importId: string,
+  workoutIds: readonly string[],
 ): Promise<{ exerciseIds: string[]; since: Date; workoutCount: number }> {
   return database
     .selectFrom('workouts')
@@ -120,7 +151,7 @@ export function getImportExtent(
       sql<Date>`coalesce(min(workouts.started_at), 'epoch')`.as('since'),
       sql<number>`count(DISTINCT workouts.id)`.as('workoutCount'),
     ])
-    .where('importId', '=', importId)
+    .where('workouts.id', '=', matchAnyValue(workoutIds))
     .where('status', '=', 'finished')
     .executeTakeFirstOrThrow();
 }

@@ -8,9 +8,6 @@ import { listExerciseIds } from '@rackmates/core/rules/workoutStats';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import { createNotFoundError } from '../errors';
-import type { ExercisesService } from '../exercises/service';
-import type { UsersService } from '../users/service';
-import type { WorkoutsService } from '../workouts/service';
 import { streamAccountExport } from './accountExport';
 import {
   buildWorkout,
@@ -20,8 +17,9 @@ import {
 } from './batchWorkouts';
 import * as exportRepository from './exportRepository';
 import * as repository from './importRepository';
+import { createImportUndo, type ImportUndo, type ImportUndoDependencies } from './importUndo';
 
-export interface ImportsService {
+export interface ImportsService extends ImportUndo {
   listImports: (userId: string) => Promise<HistoryImport[]>;
   /** Idempotent: a repeated batch consists of duplicates. Rejects with `conflict` after an undo. */
   importBatch: (userId: string, importId: string, batch: ImportBatch) => Promise<HistoryImport>;
@@ -31,7 +29,6 @@ export interface ImportsService {
     importId: string,
     batch: RestoredBatch,
   ) => Promise<HistoryImport>;
-  undoImport: (userId: string, importId: string) => Promise<void>;
   exportAccount: (userId: string) => Promise<Readable>;
   exportWorkouts: (
     userId: string,
@@ -40,14 +37,7 @@ export interface ImportsService {
   exportMessages: (userId: string, cursor?: string) => Promise<Page<ExportedRow>>;
 }
 
-interface ImportsDependencies extends Pick<
-  Infrastructure,
-  'clock' | 'database' | 'runTransaction'
-> {
-  exercises: ExercisesService;
-  users: UsersService;
-  workouts: WorkoutsService;
-}
+type ImportsDependencies = ImportUndoDependencies & Pick<Infrastructure, 'clock'>;
 
 export function createImportsService(dependencies: ImportsDependencies): ImportsService {
   const { exercises, users, workouts } = dependencies;
@@ -87,6 +77,8 @@ export function createImportsService(dependencies: ImportsDependencies): Imports
   }
 
   return {
+    ...createImportUndo(dependencies),
+
     listImports: (userId) => repository.listImports(database, userId),
 
     importBatch: (userId, importId, batch) =>
@@ -105,28 +97,6 @@ export function createImportsService(dependencies: ImportsDependencies): Imports
           newWorkouts: await removeDuplicates(database, userId, lostWorkouts),
           addedIds: [],
         };
-      }),
-
-    undoImport: (userId, importId) =>
-      runTransaction(async (transaction) => {
-        const user = await users.lockUser(transaction, userId);
-        const undone = await repository.markImportUndone(transaction.database, userId, importId);
-        if (!undone) throw createNotFoundError('importId', importId);
-
-        const extent = await repository.getImportExtent(transaction.database, importId);
-        await workouts.deleteImportedWorkouts(transaction, userId, importId);
-        await workouts.propagateImportChange(transaction, user, {
-          exerciseIds: extent.exerciseIds,
-          since: extent.since.getTime(),
-          workouts: [],
-          workoutCountDelta: -extent.workoutCount,
-        });
-        const unusedIds = await repository.listUnusedExerciseIds(
-          transaction.database,
-          userId,
-          undone.addedExerciseIds,
-        );
-        await exercises.archiveCustomExercises(transaction, userId, unusedIds);
       }),
 
     exportAccount: async (userId) =>

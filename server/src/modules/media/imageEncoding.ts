@@ -7,6 +7,8 @@ import sharp from 'sharp';
 const MAX_EDGE_PX: Record<MediaSize, number> = { full: 1920, thumbnail: 800 };
 const JPEG_QUALITY = 82;
 
+// No image is processed twice, so the cache would only keep uploads in memory.
+sharp.cache(false);
 // Untrusted input reaches only these three decoders; SVG in particular can reference other resources.
 sharp.block({ operation: ['VipsForeignLoad'] });
 sharp.unblock({

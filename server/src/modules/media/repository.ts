@@ -14,11 +14,11 @@ export function findMedia(database: Database, mediaId: string): Promise<MediaRow
 /** Inserts the row or renews its upload time. Returns nothing when the id is another user's. */
 export function upsertMedia(
   database: Database,
-  { id, userId, uploadedAt }: Pick<MediaRow, 'id' | 'userId' | 'uploadedAt'>,
+  { id, userId, uploadedAt, byteCount }: Omit<MediaRow, 'isAttached' | 'isStored'>,
 ): Promise<MediaRow | undefined> {
   return database
     .insertInto('media')
-    .values({ id, userId, uploadedAt })
+    .values({ id, userId, uploadedAt, byteCount })
     .onConflict((conflict) =>
       conflict.column('id').doUpdateSet({ uploadedAt }).where('media.userId', '=', userId),
     )

@@ -12,6 +12,7 @@ import { createNotFoundError } from '../errors';
 import type { MembershipsService } from '../memberships/service';
 import type { UsersService } from '../users/service';
 import { encodeImageSizes } from './imageEncoding';
+import { assertPhotoQuota } from './quota';
 import * as repository from './repository';
 
 /** How long an upload is kept while no card refers to it. */
@@ -41,7 +42,7 @@ export interface MediaService {
 
 interface MediaDependencies extends Pick<
   Infrastructure,
-  'clock' | 'database' | 'logger' | 'mediaStorage' | 'runTransaction'
+  'clock' | 'config' | 'database' | 'logger' | 'mediaStorage' | 'runTransaction'
 > {
   memberships: MembershipsService;
   users: UsersService;
@@ -57,7 +58,7 @@ function buildMediaResponse(id: string): Media {
 }
 
 export function createMediaService(dependencies: MediaDependencies): MediaService {
-  const { clock, database, logger, mediaStorage, memberships, runTransaction, users } =
+  const { clock, config, database, logger, mediaStorage, memberships, runTransaction, users } =
     dependencies;
 
   async function deleteFiles(mediaIds: readonly string[]): Promise<void> {
@@ -104,7 +105,15 @@ export function createMediaService(dependencies: MediaDependencies): MediaServic
         );
         transaction.runAfterCommit(() => deleteFiles(evictedIds));
         const uploadedAt = new Date(clock.now());
-        return repository.upsertMedia(transaction.database, { id: mediaId, userId, uploadedAt });
+        const byteCount = images.full.length + images.thumbnail.length;
+        const row = await repository.upsertMedia(transaction.database, {
+          id: mediaId,
+          userId,
+          uploadedAt,
+          byteCount,
+        });
+        await assertPhotoQuota(transaction.database, userId, config.maxPhotoStorageBytes);
+        return row;
       });
       if (!media) throw createNotFoundError('mediaId', mediaId);
       if (!media.isStored) await storeFiles(mediaId, images);

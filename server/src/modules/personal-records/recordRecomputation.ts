@@ -5,7 +5,9 @@ import {
   listRecordCandidates,
   type CandidateValue,
   type RecordCandidate,
+  type RecordWorkout,
 } from '@rackmates/core/rules/records';
+import { mapInBatches, WORKOUT_DOCUMENT_BATCH_SIZE } from '../../infrastructure/database/batches';
 import type { Database } from '../../infrastructure/database/database';
 import type { HistoryChange } from '../changes';
 import * as repository from './recordRepository';
@@ -36,13 +38,22 @@ async function loadCandidates(
     values.filter((value) => !storedKeys.has(getRecordKey(value))).map((value) => value.workoutId),
   );
   for (const { id } of workouts) missingIds.delete(id);
-  const loadedWorkouts = await repository.listWorkoutBlocks(database, [...missingIds]);
   const scopedIds = new Set(exerciseIds);
-  const candidates = [...workouts, ...loadedWorkouts].flatMap((workout) => {
+  function listScopedCandidates(workout: RecordWorkout): RecordCandidate[] {
     const blocks = workout.blocks.filter(({ exerciseId }) => scopedIds.has(exerciseId));
     return listRecordCandidates({ ...workout, blocks }, getExercise);
-  });
-  return indexRecords([...storedRecords, ...candidates]);
+  }
+  const loadedCandidates = await mapInBatches(
+    [...missingIds],
+    WORKOUT_DOCUMENT_BATCH_SIZE,
+    async (workoutIds) =>
+      (await repository.listWorkoutBlocks(database, workoutIds)).flatMap(listScopedCandidates),
+  );
+  return indexRecords([
+    ...storedRecords,
+    ...workouts.flatMap(listScopedCandidates),
+    ...loadedCandidates,
+  ]);
 }
 
 /** Rewrites the progression from `scope.since` on, so the cost is independent of the earlier history. */

@@ -1,6 +1,6 @@
 import type { Split, SplitDay } from '@rackmates/core/models/splits';
 import { createTombstone, isTombstone, type Tombstone } from '@rackmates/core/models/training';
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import type { Splits } from '../../infrastructure/database/schema';
 
@@ -30,12 +30,15 @@ export async function listSplits(database: Database, userId: string): Promise<Sp
   return rows.map(mapSplitRow);
 }
 
-export async function countSplits(database: Database, userId: string): Promise<number> {
-  const { splitCount } = await selectSplits(database, userId)
+export function measureSplits(
+  database: Database,
+  userId: string,
+): Promise<{ splitCount: number; byteCount: number }> {
+  return selectSplits(database, userId)
     .select((builder) => builder.fn.countAll<number>().as('splitCount'))
+    .select(sql<number>`coalesce(sum(octet_length(days::text)), 0)`.as('byteCount'))
     .where('isDeleted', '=', false)
     .executeTakeFirstOrThrow();
-  return splitCount;
 }
 
 export async function findSplit(

@@ -1,5 +1,5 @@
 import { ApiError } from '@rackmates/core/models/errors';
-import { MAX_SPLITS_PER_USER } from '@rackmates/core/models/limits';
+import { MAX_SPLIT_STORAGE_BYTES, MAX_SPLITS_PER_USER } from '@rackmates/core/models/limits';
 import type { Edited } from '@rackmates/core/models/primitives';
 import type { Split } from '@rackmates/core/models/splits';
 import {
@@ -48,7 +48,15 @@ async function writeSplit<Entity extends Split | Tombstone>(
   if (!(await repository.upsertSplit(database, userId, written))) {
     throw createNotFoundError('splitId', split.id);
   }
-  if ((await repository.countSplits(database, userId)) > MAX_SPLITS_PER_USER) {
+  const { splitCount, byteCount } = await repository.measureSplits(database, userId);
+  // The bootstrap holds every split.
+  if (byteCount > MAX_SPLIT_STORAGE_BYTES && !isTombstone(split)) {
+    throw new ApiError(
+      'limit_exceeded',
+      `A user's splits can take at most ${MAX_SPLIT_STORAGE_BYTES} bytes`,
+    );
+  }
+  if (splitCount > MAX_SPLITS_PER_USER) {
     throw new ApiError('limit_exceeded', `A user can have at most ${MAX_SPLITS_PER_USER} splits`);
   }
   emitEvent([userId], 'split:update', written);

@@ -3,6 +3,7 @@ import { createTombstone } from '@rackmates/core/models/training';
 import type { Database } from '../../infrastructure/database/database';
 import { matchAnyValue } from '../../infrastructure/database/expressions';
 import { buildChangeCondition, buildChangePage, MAX_CHANGES_PER_PAGE } from '../changeFeeds';
+import { readBoundedRows } from '../pages';
 import { mapWorkoutRow } from './rows';
 import { getHistoryRevision } from './snapshotRepository';
 
@@ -19,12 +20,8 @@ export async function listWorkoutChanges(
   const { changeCount } = await changes
     .select(({ fn }) => fn.countAll<number>().as('changeCount'))
     .executeTakeFirstOrThrow();
-  const rows = await changes
-    .selectAll()
-    .orderBy('feedRevision', 'desc')
-    .orderBy('id', 'desc')
-    .limit(MAX_CHANGES_PER_PAGE)
-    .execute();
+  const latestFirst = changes.selectAll().orderBy('feedRevision', 'desc').orderBy('id', 'desc');
+  const { rows } = await readBoundedRows(snapshot, latestFirst, { maxCount: MAX_CHANGES_PER_PAGE });
   const items = rows.map((row) =>
     row.status === 'finished'
       ? mapWorkoutRow(row)

@@ -13,6 +13,7 @@ import type { ExercisesService } from '../exercises/service';
 import type { MembershipsService } from '../memberships/service';
 import { insertPerformances } from './performanceRepository';
 import { propagateHistoryChange, type PropagationDependencies } from './propagation';
+import { assertImportQuota } from './quotas';
 import * as repository from './repository';
 import { buildPerformanceRows, buildWorkoutRow } from './rows';
 
@@ -28,6 +29,7 @@ export interface ImportedWorkouts {
     transaction: Transaction,
     userId: string,
     importId: string,
+    workoutIds: readonly string[],
   ) => Promise<void>;
   /** The crews are locked only here, so that their chats do not wait for the bulk write. */
   propagateImportChange: (
@@ -38,7 +40,7 @@ export interface ImportedWorkouts {
 }
 
 interface ImportedWorkoutsDependencies
-  extends PropagationDependencies, Pick<Infrastructure, 'clock'> {
+  extends PropagationDependencies, Pick<Infrastructure, 'clock' | 'config'> {
   exercises: Pick<ExercisesService, 'loadExerciseLookup'>;
   memberships: Pick<MembershipsService, 'lockUserCrews'>;
 }
@@ -52,7 +54,7 @@ async function publishHistoryChange(transaction: Transaction, userId: string): P
 export function createImportedWorkouts(
   dependencies: ImportedWorkoutsDependencies,
 ): ImportedWorkouts {
-  const { clock, exercises, memberships } = dependencies;
+  const { clock, config, exercises, memberships } = dependencies;
   return {
     async insertImportedWorkouts(transaction, userId, workouts) {
       if (workouts.length === 0) return;
@@ -69,13 +71,14 @@ export function createImportedWorkouts(
         revision,
       }));
       await repository.insertWorkouts(database, workoutRows);
+      await assertImportQuota(database, userId, workouts, config.maxWorkoutStorageBytes);
       await insertPerformances(
         database,
         workouts.flatMap((workout) => buildPerformanceRows(userId, workout, getExercise)),
       );
     },
 
-    async deleteImportedWorkouts(transaction, userId, importId) {
+    async deleteImportedWorkouts(transaction, userId, importId, workoutIds) {
       const { database } = transaction;
       const revision = await publishHistoryChange(transaction, userId);
       // Without a record of what was seen, the tombstone ignores every later copy.
@@ -83,7 +86,7 @@ export function createImportedWorkouts(
       const tombstone = { ...emptied, workout: { ...emptied.workout, revision } };
       const getExercise = await exercises.loadExerciseLookup(database, userId, []);
       const row = buildWorkoutRow(userId, tombstone, getExercise);
-      await repository.replaceImportedWorkouts(database, row);
+      await repository.replaceImportedWorkouts(database, row, workoutIds);
     },
 
     async propagateImportChange(transaction, user, extent) {

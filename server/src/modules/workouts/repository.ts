@@ -1,6 +1,8 @@
 import type { StoredWorkout } from '@rackmates/core/rules/workoutRemoval';
 import { sql, type InsertObject } from 'kysely';
+import { splitIntoBatches } from '../../infrastructure/database/batches';
 import type { Database } from '../../infrastructure/database/database';
+import { matchAnyValue } from '../../infrastructure/database/expressions';
 import type { DB } from '../../infrastructure/database/schema';
 import { mapStoredWorkoutRow, type WorkoutRow } from './rows';
 
@@ -52,8 +54,7 @@ export async function insertWorkouts(
   database: Database,
   rows: readonly InsertObject<DB, 'workouts'>[],
 ): Promise<void> {
-  for (let startIndex = 0; startIndex < rows.length; startIndex += MAX_ROWS_PER_INSERT) {
-    const batch = rows.slice(startIndex, startIndex + MAX_ROWS_PER_INSERT);
+  for (const batch of splitIntoBatches(rows, MAX_ROWS_PER_INSERT)) {
     await database.insertInto('workouts').values(batch).execute();
   }
 }
@@ -79,16 +80,18 @@ export async function deletePerformances(database: Database, workoutId: string):
   await database.deleteFrom('exercisePerformances').where('workoutId', '=', workoutId).execute();
 }
 
-/** Overwrites each workout of `tombstone.importId` with `tombstone`, and deletes its performances. */
+/** Overwrites the `workoutIds` of `tombstone.importId` with `tombstone`, and deletes their performances. */
 export async function replaceImportedWorkouts(
   database: Database,
   tombstone: WorkoutRow,
+  workoutIds: readonly string[],
 ): Promise<void> {
   await database
     .with('replaced', (builder) =>
       builder
         .updateTable('workouts')
         .set({ ...tombstone, id: undefined })
+        .where('id', '=', matchAnyValue(workoutIds))
         .where('importId', '=', tombstone.importId)
         .where('userId', '=', tombstone.userId)
         .returning('id'),

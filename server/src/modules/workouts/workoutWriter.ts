@@ -13,6 +13,7 @@ import type { LiveWorkoutsService } from '../live-workouts/service';
 import type { MembershipsService } from '../memberships/service';
 import type { UsersService } from '../users/service';
 import { propagateWorkoutChange, type PropagationDependencies } from './propagation';
+import { assertWorkoutQuotas } from './quotas';
 import * as repository from './repository';
 import { buildWorkoutRow } from './rows';
 import * as preparedRepository from './preparedRepository';
@@ -20,7 +21,7 @@ import * as preparedRepository from './preparedRepository';
 export interface WorkoutWriterDependencies
   extends
     PropagationDependencies,
-    Pick<Infrastructure, 'database' | 'pool' | 'realtime' | 'runTransaction'> {
+    Pick<Infrastructure, 'config' | 'database' | 'pool' | 'realtime' | 'runTransaction'> {
   exercises: Pick<ExercisesService, 'loadExerciseLookup'>;
   liveWorkouts: Pick<LiveWorkoutsService, 'publishWorkout'>;
   memberships: Pick<MembershipsService, 'lockUserCrews'>;
@@ -47,7 +48,7 @@ export function writeWorkout(
   updateWorkout: UpdateWorkout,
   { isDeletion = false } = {},
 ): Promise<Workout> {
-  const { exercises, liveWorkouts, memberships, runTransaction, users } = dependencies;
+  const { config, exercises, liveWorkouts, memberships, runTransaction, users } = dependencies;
   return runTransaction(async (transaction) => {
     const { database, emitEvent } = transaction;
     const user = await users.lockUser(transaction, userId);
@@ -67,6 +68,8 @@ export function writeWorkout(
     const row = buildWorkoutRow(userId, written, getExercise);
     const recipients = await repository.upsertWorkout(database, row);
     if (!recipients) throw createNotFoundError('workoutId', workoutId);
+    const versions = { previous: stored?.workout, current: workout };
+    await assertWorkoutQuotas(database, userId, versions, config.maxWorkoutStorageBytes);
     notifyOwner(emitEvent, userId, workout);
 
     const current = findFinishedVersion(workout);

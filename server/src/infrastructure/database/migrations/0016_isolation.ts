@@ -15,6 +15,7 @@ ALTER TABLE media ADD COLUMN byte_count integer NOT NULL DEFAULT 0;
 -- Approximate sizes as JSON, which bound pages and quotas without reading the documents.
 ALTER TABLE workouts ADD COLUMN byte_count integer NOT NULL GENERATED ALWAYS AS (
   500 + octet_length(blocks::text) + octet_length(note) + 39 * cardinality(deleted_ids)
+    + octet_length(tick_log::text)
 ) STORED;
 ALTER TABLE exercise_performances ADD COLUMN byte_count integer NOT NULL
   GENERATED ALWAYS AS (octet_length(performed_blocks::text)) STORED;

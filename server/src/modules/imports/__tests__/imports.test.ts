@@ -1,15 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import { findCatalogExercise } from '@rackmates/core/catalog/exercises';
+import { formatHistoryCsv } from '@rackmates/core/import/historyExport';
 import type { Exercise } from '@rackmates/core/models/exercises';
 import { exportRoutes } from '@rackmates/core/models/exports';
 import { importRoutes, type ImportBatch } from '@rackmates/core/models/imports';
+import type { Workout } from '@rackmates/core/models/workouts';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
-import {
-  buildCsvExport,
-  buildJsonExport,
-  type ExportContext,
-} from '@rackmates/mobile/src/services/dataExport';
-import { afterAll, expect, test } from 'vitest';
+import { generateJsonExport } from '@rackmates/mobile/src/services/jsonExport';
+import { randomUUID } from 'node:crypto';
+import { json as readJson, text as readText } from 'node:stream/consumers';
+import { afterAll, expect, test, vi } from 'vitest';
 import { buildStrongCsv } from '../../../../../test/factories/history';
 import { TEST_START_TIME } from '../../../../../test/factories/time';
 import {
@@ -36,6 +35,7 @@ const server = await startTestServer();
 afterAll(server.close);
 
 const CSV_TEXT = buildStrongCsv({ workoutCount: 4 });
+const JSON_EXPORT_DEFAULTS = { now: TEST_START_TIME, unsyncedWorkouts: [], deletedWorkoutIds: [] };
 
 const listWorkouts = async (user: TestUser) => (await getBootstrap(user)).training.history.workouts;
 const listCustomExercises = async (user: TestUser) =>
@@ -43,18 +43,14 @@ const listCustomExercises = async (user: TestUser) =>
 const undoImport = (user: TestUser, importId: string) =>
   user.request(importRoutes.undoImport, { params: { importId } });
 
-async function createExportContext(user: TestUser): Promise<ExportContext> {
+async function exportCsv(user: TestUser): Promise<string> {
   const customExercises = await listCustomExercises(user);
-  return {
-    apiClient: user,
-    getExercise: (exerciseId) =>
-      (findCatalogExercise(exerciseId) ??
-        customExercises.find(({ id }) => id === exerciseId)) as Exercise,
-    unit: 'kg',
-    now: TEST_START_TIME,
-    unsyncedWorkouts: [],
-    deletedWorkoutIds: [],
-  };
+  const getExercise = (exerciseId: string) =>
+    (findCatalogExercise(exerciseId) ??
+      customExercises.find(({ id }) => id === exerciseId)) as Exercise;
+  const pieces = generateJsonExport({ ...JSON_EXPORT_DEFAULTS, apiClient: user });
+  const { workouts } = (await readJson(pieces)) as { workouts: Workout[] };
+  return formatHistoryCsv(workouts, getExercise, 'kg');
 }
 
 test('an import feeds last-time numbers, records and ranks, and neither posts nor earns a drop', async () => {
@@ -122,6 +118,23 @@ test('undo wins over sets that another device added, also to a workout deleted b
   expect(await listWorkouts(user)).toEqual([]);
 });
 
+test('an undo that fails after its first batch stays listed, and the job completes it', async () => {
+  const user = await server.createUser();
+  const { id } = await importHistory(user, buildStrongCsv({ workoutCount: 260 }));
+  const { imports, workouts } = server.services;
+  const { deleteImportedWorkouts } = workouts;
+  vi.spyOn(workouts, 'deleteImportedWorkouts')
+    .mockImplementationOnce(deleteImportedWorkouts)
+    .mockRejectedValueOnce(new Error('Injected failure'));
+  await expect(imports.undoImport(user.id, id)).rejects.toThrow('Injected failure');
+  expect((await getProfile(user)).workoutCount).toBe(10);
+  expect(await user.request(importRoutes.listImports)).toMatchObject([{ id }]);
+
+  await server.runJobs();
+  expect(await getProfile(user)).toMatchObject({ workoutCount: 0, records: [] });
+  expect(await user.request(importRoutes.listImports)).toEqual([]);
+});
+
 test('undo keeps a custom exercise that a split uses', async () => {
   const user = await server.createUser();
   const { id } = await importHistory(user, CSV_TEXT);
@@ -167,12 +180,12 @@ test('a CSV export adds nothing to its own account and reproduces itself in anot
   const custom = await saveCustomExercise(user, buildCustomExercise({ name: '=Keg, "full"' }));
   const blocks = [buildBlock(custom.id, [{ rpe: 8.5 }, { done: false }], { note: '-2 s\npause' })];
   await saveWorkout(user, buildWorkout({ blocks, timeZone: 'Asia/Kathmandu' }));
-  const csvText = await buildCsvExport(await createExportContext(user));
+  const csvText = await exportCsv(user);
 
   expect((await importHistory(user, csvText)).workoutCount).toBe(0);
   const otherUser = await server.createUser({ timeZone: 'America/Denver' });
   expect((await importHistory(otherUser, csvText)).workoutCount).toBe(206);
-  expect(await buildCsvExport(await createExportContext(otherUser))).toBe(csvText);
+  expect(await exportCsv(otherUser)).toBe(csvText);
 });
 
 test("the JSON export has a section per table of user data, and no credential or crew-mate's text", async () => {
@@ -183,7 +196,9 @@ test("the JSON export has a section per table of user data, and no credential or
   await sendMessage(mate, crew.id, 'Foreign text');
   await saveWorkout(user, buildWorkout({ note: 'Synced' }));
   const unsyncedWorkouts = [buildWorkout({ note: 'Unsynced' })];
-  const text = await buildJsonExport({ ...(await createExportContext(user)), unsyncedWorkouts });
+  const text = await readText(
+    generateJsonExport({ ...JSON_EXPORT_DEFAULTS, apiClient: user, unsyncedWorkouts }),
+  );
   const data = JSON.parse(text) as object;
 
   expect(data).toMatchObject({
@@ -203,4 +218,39 @@ test("the JSON export has a section per table of user data, and no credential or
     .map(({ name }) => name)
     .filter((name) => !sectionNames.includes(name.replaceAll('_', '')));
   expect(omittedTables).toEqual(['field_change_logs', 'history_revisions', 'history_summaries']);
+});
+
+test('the JSON export has each section whole, and orders unsynced workouts among those of several pages', async () => {
+  const user = await server.createUser();
+  await importHistory(user, buildStrongCsv({ workoutCount: 205 }));
+  await saveWorkout(user, buildWorkout({ status: 'active', note: '"],💪' }));
+  const [{ id: deletedId = '' } = {}] = (await listWorkouts(user)).filter(
+    ({ importId }) => importId,
+  );
+  const unsyncedWorkouts = [0, 9000, 20].map((dayCount) =>
+    buildWorkout({ startedAt: TEST_START_TIME - dayCount * DAY_MS }),
+  );
+  const context = { ...JSON_EXPORT_DEFAULTS, unsyncedWorkouts, deletedWorkoutIds: [deletedId] };
+  const { workouts, ...data } = (await readJson(
+    generateJsonExport({ ...context, apiClient: user }),
+  )) as {
+    workouts: { startedAt: number }[];
+  };
+
+  const account = await user.request(exportRoutes.exportAccount);
+  const header = { formatVersion: 1, exportedAt: TEST_START_TIME };
+  expect(data).toEqual({ ...header, user: account.user, messages: [], ...account.sections });
+  const startTimes = workouts.map(({ startedAt }) => startedAt);
+  expect(startTimes).toHaveLength(207);
+  expect(startTimes).toEqual(startTimes.toSorted((left, right) => left - right));
+});
+
+test('the JSON export fails when the download ends early', async () => {
+  const user = await server.createUser();
+  const openStream = async () => new Blob(['{"user":{},"sections":{"ranks":[]']).stream();
+  const pieces = generateJsonExport({
+    ...JSON_EXPORT_DEFAULTS,
+    apiClient: { ...user, openStream },
+  });
+  await expect(readText(pieces)).rejects.toThrow('ended before its JSON did');
 });

@@ -1,0 +1,85 @@
+import { ApiError } from '@rackmates/core/models/errors';
+import { MAX_ACTIVE_WORKOUTS } from '@rackmates/core/models/limits';
+import type { Workout } from '@rackmates/core/models/workouts';
+import { sql } from 'kysely';
+import type { Database } from '../../infrastructure/database/database';
+
+function measureContentBytes({ blocks = [], note = '' }: Partial<Workout> = {}): number {
+  return Buffer.byteLength(JSON.stringify([blocks, note]));
+}
+
+/**
+ * Adds the size of `workouts`, which are already written, to an upper bound, and measures the history
+ * only when that bound passes `maxBytes`. A deletion therefore needs no accounting.
+ */
+async function chargeWorkoutBytes(
+  database: Database,
+  userId: string,
+  workouts: readonly Workout[],
+  maxBytes: number,
+): Promise<number> {
+  const update = database
+    .updateTable('historyRevisions')
+    .where('userId', '=', userId)
+    .returning('chargedByteCount');
+  const workoutIds = workouts.map(({ id }) => id);
+  const addedByteCount = sql<number>`(SELECT sum(byte_count) FROM workouts WHERE id = ANY(${workoutIds}))`;
+  const { chargedByteCount } = await update
+    .set((builder) => ({ chargedByteCount: builder('chargedByteCount', '+', addedByteCount) }))
+    .executeTakeFirstOrThrow();
+  if (chargedByteCount !== null && chargedByteCount <= maxBytes) return chargedByteCount;
+  const measured = await update
+    .set({
+      chargedByteCount: sql`(SELECT sum(byte_count) FROM workouts WHERE user_id = ${userId})`,
+    })
+    .executeTakeFirstOrThrow();
+  return measured.chargedByteCount ?? 0;
+}
+
+function createStorageError(maxBytes: number): ApiError {
+  return new ApiError(
+    'workout_storage_full',
+    `A user's workouts can take at most ${maxBytes} bytes`,
+  );
+}
+
+/** Call it under the user's lock, after inserting `workouts`. */
+export async function assertImportQuota(
+  database: Database,
+  userId: string,
+  workouts: readonly Workout[],
+  maxBytes: number,
+): Promise<void> {
+  const byteCount = await chargeWorkoutBytes(database, userId, workouts, maxBytes);
+  if (byteCount > maxBytes) throw createStorageError(maxBytes);
+}
+
+async function assertActiveWorkoutQuota(database: Database, userId: string): Promise<void> {
+  const { activeCount } = await database
+    .selectFrom('workouts')
+    .select((builder) => builder.fn.countAll<number>().as('activeCount'))
+    .where((builder) => builder.and({ userId, status: 'active' }))
+    .executeTakeFirstOrThrow();
+  if (activeCount > MAX_ACTIVE_WORKOUTS) {
+    const message = `A user can have at most ${MAX_ACTIVE_WORKOUTS} active workouts`;
+    throw new ApiError('active_workout_limit_reached', message);
+  }
+}
+
+/**
+ * Call it under the user's lock, after writing `current`. A workout that was already active can
+ * always be continued and finished, and any workout can be shortened or deleted.
+ */
+export async function assertWorkoutQuotas(
+  database: Database,
+  userId: string,
+  { previous, current }: { previous: Workout | undefined; current: Workout },
+  maxBytes: number,
+): Promise<void> {
+  const byteCount = await chargeWorkoutBytes(database, userId, [current], maxBytes);
+  if (previous?.status === 'active') return;
+  if (current.status === 'active') await assertActiveWorkoutQuota(database, userId);
+  if (byteCount > maxBytes && measureContentBytes(current) > measureContentBytes(previous)) {
+    throw createStorageError(maxBytes);
+  }
+}
