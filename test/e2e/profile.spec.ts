@@ -98,7 +98,7 @@ test('Compare shows crew-mates with one point and with none', async ({ server, o
   await getButton(page, 'Jo').click();
   await getButton(page.getByRole('dialog'), 'Maya').click();
   await expect(getGraph(page)).toHaveAccessibleName(/Maya: No sets of up to 12 reps$/);
-  await getRadio(page, 'You: no sets Squat Maya: no sets').click();
+  await getRadio(page, 'You: no estimated max Squat Maya: no estimated max').click();
   await expect(page.getByText('Nothing in this period').filter({ visible: true })).toHaveCount(1);
 });
 

@@ -13,6 +13,9 @@ import {
 
 const DAMAGE_MESSAGE = /malformed|not a database|no such (table|column)/i;
 
+/** Another version of the app may have dropped fields that this one reads. */
+const DOWNLOAD_AGAIN_SCRIPT = 'DELETE FROM feeds; UPDATE entities SET revision = revision - 1';
+
 /** Shared between sessions, so that one has closed or deleted its file before the next opens it. */
 const latestTaskByDriver = new WeakMap<SqliteDriver, Promise<unknown>>();
 
@@ -49,7 +52,7 @@ async function migrateDatabase(
   const version = rows[0]?.userVersion;
   if (version === INDEX_VERSION) return;
   await database.transaction().execute(async (transaction) => {
-    if (version === 0) await executeScript(transaction, SOURCE_SCHEMA);
+    await executeScript(transaction, version === 0 ? SOURCE_SCHEMA : DOWNLOAD_AGAIN_SCRIPT);
     const tables = await sql<{ name: string }>`
       SELECT name FROM sqlite_master WHERE type = 'table' AND name NOT IN (${sql.join(SOURCE_TABLE_NAMES)})
     `.execute(transaction);

@@ -94,7 +94,10 @@ CREATE TABLE feeds (
   target_revision INTEGER, downloaded_count INTEGER NOT NULL, remaining_count INTEGER NOT NULL
 )`;
 
-/** Raise it when a table below, or a rule that fills one, changes. Devices then derive them again. */
+/**
+ * Raise it when an entity gains a field, or when a table below or a rule that fills one changes.
+ * Devices then derive the tables again at once, and repeat the download in the background.
+ */
 export const INDEX_VERSION = 1;
 
 export const INDEX_SCHEMA = /* sql */ `
