@@ -1,8 +1,10 @@
 import { createExpoSqliteDriver } from '@rackmates/mobile/src/adapters/expoSqliteDriver';
-import type { SqliteDriver } from '@rackmates/mobile/src/services/device/sqliteDriver';
+import type { SqliteConnection, SqliteDriver } from '@rackmates/mobile/src/services/device/sqliteDriver';
 // Starts the download of the engine, which a phone has installed, before the tab can go offline.
 import 'expo-sqlite';
 import { createMemorySqliteDriver } from './memorySqliteDriver';
+
+const MARKER_FILE_NAME = 'sqlite-initialized';
 
 const fileDriver = createExpoSqliteDriver();
 const memoryDriver = createMemorySqliteDriver(async () => {
@@ -12,12 +14,27 @@ const memoryDriver = createMemorySqliteDriver(async () => {
 });
 
 /**
+ * expo-sqlite allocates its files once, and can never write if a reload interrupted that. Its files
+ * are therefore discarded unless an earlier open left the marker.
+ */
+async function openFileDatabase(fileName: string): Promise<SqliteConnection> {
+  const root = await navigator.storage.getDirectory();
+  const entryNames = await Array.fromAsync(root.keys());
+  if (!entryNames.includes(MARKER_FILE_NAME)) {
+    await Promise.all(entryNames.map((name) => root.removeEntry(name, { recursive: true })));
+  }
+  const connection = await fileDriver.openDatabase(fileName);
+  await root.getFileHandle(MARKER_FILE_NAME, { create: true });
+  return connection;
+}
+
+/**
  * expo-sqlite's files belong to one tab, and a private window may have none. Any other tab keeps
  * its history in memory and downloads it after each reload.
  */
 export const browserSqliteDriver: SqliteDriver = {
   openDatabase: (fileName) =>
-    fileDriver.openDatabase(fileName).catch(() => memoryDriver.openDatabase(fileName)),
+    openFileDatabase(fileName).catch(() => memoryDriver.openDatabase(fileName)),
   async deleteDatabase(fileName) {
     await Promise.allSettled(
       [fileDriver, memoryDriver].map((driver) => driver.deleteDatabase(fileName)),

@@ -44,10 +44,12 @@ async function executeScript(database: HistoryDatabase, script: string): Promise
   for (const statement of script.split(';')) await sql.raw(statement).execute(database);
 }
 
-async function migrateDatabase(
+async function prepareDatabase(
   database: HistoryDatabase,
   getExercise: ExerciseLookup,
 ): Promise<void> {
+  // A large statement would otherwise need a temporary directory, which Android does not provide.
+  await sql`PRAGMA temp_store = MEMORY`.execute(database);
   const { rows } = await sql<{ userVersion: number }>`PRAGMA user_version`.execute(database);
   const version = rows[0]?.userVersion;
   if (version === INDEX_VERSION) return;
@@ -68,7 +70,7 @@ export function createDatabaseFile(
 ): DatabaseFile {
   const fileName = `${userId}.db`;
   let database: HistoryDatabase | undefined;
-  let isMigrated = false;
+  let isPrepared = false;
   let isClosed = false;
 
   function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
@@ -94,15 +96,15 @@ export function createDatabaseFile(
 
   async function attemptOperation<Result>(operation: Operation<Result>): Promise<Result> {
     database ??= await connectDatabase();
-    if (!isMigrated) await migrateDatabase(database, getExercise);
-    isMigrated = true;
+    if (!isPrepared) await prepareDatabase(database, getExercise);
+    isPrepared = true;
     return operation(database);
   }
 
   async function disconnectDatabase(): Promise<void> {
     const connectedDatabase = database;
     database = undefined;
-    isMigrated = false;
+    isPrepared = false;
     await connectedDatabase?.destroy();
   }
 
