@@ -1,9 +1,14 @@
 import { createExpoSqliteDriver } from '@rackmates/mobile/src/adapters/expoSqliteDriver';
-import type { SqliteConnection, SqliteDriver } from '@rackmates/mobile/src/services/device/sqliteDriver';
+import type {
+  SqliteConnection,
+  SqliteDriver,
+} from '@rackmates/mobile/src/services/device/sqliteDriver';
 // Starts the download of the engine, which a phone has installed, before the tab can go offline.
 import 'expo-sqlite';
 import { createMemorySqliteDriver } from './memorySqliteDriver';
 
+const MAX_ATTEMPT_COUNT = 8;
+const RETRY_DELAY_MS = 250;
 const MARKER_FILE_NAME = 'sqlite-initialized';
 
 const fileDriver = createExpoSqliteDriver();
@@ -12,6 +17,17 @@ const memoryDriver = createMemorySqliteDriver(async () => {
   const { default: wasmUrl } = await import('sql.js/dist/sql-wasm-browser.wasm');
   return loadEngine({ locateFile: () => wasmUrl });
 });
+
+/** After a reload, the previous page's worker can hold the files a little longer. */
+async function openWithRetry(fileName: string, attemptCount = 1): Promise<SqliteConnection> {
+  try {
+    return await fileDriver.openDatabase(fileName);
+  } catch (error) {
+    if (attemptCount === MAX_ATTEMPT_COUNT) throw error;
+    await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS));
+    return openWithRetry(fileName, attemptCount + 1);
+  }
+}
 
 /**
  * expo-sqlite allocates its files once, and can never write if a reload interrupted that. Its files
@@ -23,7 +39,7 @@ async function openFileDatabase(fileName: string): Promise<SqliteConnection> {
   if (!entryNames.includes(MARKER_FILE_NAME)) {
     await Promise.all(entryNames.map((name) => root.removeEntry(name, { recursive: true })));
   }
-  const connection = await fileDriver.openDatabase(fileName);
+  const connection = await openWithRetry(fileName);
   await root.getFileHandle(MARKER_FILE_NAME, { create: true });
   return connection;
 }
