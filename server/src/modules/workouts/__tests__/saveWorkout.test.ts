@@ -4,6 +4,7 @@ import type { Workout } from '@rackmates/core/models/workouts';
 import { DAY_MS, HOUR_MS } from '@rackmates/core/rules/calendar';
 import { convertToKg, getDisplayWeight } from '@rackmates/core/rules/units';
 import { extractWorkoutDelta } from '@rackmates/core/rules/workoutMerge';
+import { sql } from 'kysely';
 import { afterAll, describe, expect, test } from 'vitest';
 import { TEST_START_TIME } from '../../../../../test/factories/time';
 import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
@@ -201,6 +202,20 @@ describe('saveWorkoutDelta', () => {
     expect(await sendDelta({ ...workout, revision }, tickSet(workout, 2))).toEqual({
       revision: null,
     });
+  });
+
+  test('changes no indexed column, so that the update can be heap-only', async () => {
+    const workout = await saveWorkout(user, buildActiveWorkout());
+    const readIndexedValues = () =>
+      sql`SELECT key, value FROM workouts, jsonb_each(to_jsonb(workouts))
+        WHERE id = ${workout.id} AND EXISTS (
+          SELECT FROM pg_indexes WHERE tablename = 'workouts' AND indexdef ~ ('\\m' || key || '\\M')
+        ) ORDER BY key`.execute(server.services.database);
+    const { rows: expectedRows } = await readIndexedValues();
+    await sendDelta(workout, tickSet(workout, 0));
+
+    expect(expectedRows).toContainEqual({ key: 'status', value: 'active' });
+    expect((await readIndexedValues()).rows).toEqual(expectedRows);
   });
 
   test('completes while the user and their crew are locked', async () => {
