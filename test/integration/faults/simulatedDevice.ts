@@ -31,6 +31,7 @@ function mountDisk(storage: KeyValueStorage, fileNames: Set<string>, faults: Fau
       getFileUri: async (fileName) => fileName,
       getFileBlob: async (fileName) => (fileNames.has(fileName) ? photo : null),
       listFileNames: async () => [...fileNames],
+      clearTemporaryFiles: async () => {},
     },
   };
   return { disk, crashSignal: crash.signal };
