@@ -2,8 +2,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import type { FileStore } from '../services/device/fileStore';
 
-/** Still in use on Android: the app's unpacked fonts and sounds, and the emptied image cache. */
-const RETAINED_CACHE_ENTRY = /^(ExponentAsset-|image_manager_disk_cache)/;
+/** Unpacked fonts and sounds stay in use, and the image cache and the databases erase themselves. */
+const RETAINED_CACHE_ENTRY = /^(ExponentAsset-|image_manager_disk_cache)|\.db(-\w+)?$/;
 
 function getDirectory(): Directory {
   const directory = new Directory(Paths.document, 'files');

@@ -1,9 +1,11 @@
 import { challengeRoutes } from '@rackmates/core/models/challenges';
 import { hasUnknownValue } from '@rackmates/core/models/unknownValues';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useApiQuery } from '../../hooks/sync/useApiQuery';
 import { openScreen } from '../../navigation/routes/navigation';
 import { UNSUPPORTED_CONTENT_MESSAGE } from '../../services/errorMessages';
+import { spacing } from '../../theme';
 import { Button, EmptyState, Notice, QueryState } from '../ui';
 import { ChallengeList } from './ChallengeList';
 
@@ -11,7 +13,9 @@ export function OpenChallenges(): ReactElement {
   const query = useApiQuery(challengeRoutes.listOpenChallenges, {});
   const notice =
     query.data && hasUnknownValue(query.data, 'challenges') ? (
-      <Notice icon="system-update" message={`${UNSUPPORTED_CONTENT_MESSAGE} challenge`} />
+      <View style={styles.notice}>
+        <Notice icon="system-update" message={`${UNSUPPORTED_CONTENT_MESSAGE} challenge`} />
+      </View>
     ) : null;
   return (
     <QueryState query={query}>
@@ -35,3 +39,5 @@ export function OpenChallenges(): ReactElement {
     </QueryState>
   );
 }
+
+const styles = StyleSheet.create({ notice: { paddingHorizontal: spacing.lg } });

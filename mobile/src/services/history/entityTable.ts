@@ -1,4 +1,8 @@
+import { cardStateSchema } from '@rackmates/core/models/cards';
+import { parseTolerantly } from '@rackmates/core/models/tolerantParsing';
 import { isTombstone } from '@rackmates/core/models/training';
+import { mentionsUnknownValues, restoreUnknownValues } from '@rackmates/core/models/unknownValues';
+import { workoutSchema } from '@rackmates/core/models/workouts';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { sql, type RawBuilder } from 'kysely';
 import type { Revisioned } from '../outbox/replica';
@@ -29,7 +33,14 @@ export interface VisibleChange<Entity> {
   current: Entity | undefined;
 }
 
-const parseEntity = (json: string | null): unknown => (json ? JSON.parse(json) : undefined);
+function parseEntity(json: string | null): unknown {
+  if (!json) return undefined;
+  const entity: unknown = JSON.parse(json);
+  if (!mentionsUnknownValues(json)) return entity;
+  // An updated app may know the values that an older one could only keep.
+  const schema = workoutSchema.or(cardStateSchema);
+  return parseTolerantly(schema, restoreUnknownValues(entity))?.value ?? entity;
+}
 
 function hasEqualContent(left: Revisioned | undefined, right: Revisioned | undefined): boolean {
   if (!left || !right) return left === right;

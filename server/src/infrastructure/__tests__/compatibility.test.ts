@@ -1,3 +1,4 @@
+import { accountRoutes } from '@rackmates/core/models/accounts';
 import { SECOND_MS } from '@rackmates/core/rules/calendar';
 import { createServerConnection } from '@rackmates/mobile/src/services/serverConnection';
 import { mkdir, rm } from 'node:fs/promises';
@@ -52,6 +53,16 @@ test('an outdated app can still delete its account', async () => {
   const { token } = await server.createUser();
   const options = { method: 'DELETE', token };
   expect((await sendRequest('/v1/account?confirmation=DELETE', '1.0.0', options)).status).toBe(200);
+});
+
+test('a profile write leaves omitted fields unchanged and ignores unknown ones', async () => {
+  const updateProfile = (body) => user.request(accountRoutes.updateProfile, { body });
+  await updateProfile({ bodyweightKg: 82, healthSync: true });
+  expect(await updateProfile({ restDefaultSec: 120, heightCm: 180 })).toMatchObject({
+    bodyweightKg: 82,
+    healthSync: true,
+    restDefaultSec: 120,
+  });
 });
 
 test('/health/ready fails for as long as media cannot be written', async () => {
