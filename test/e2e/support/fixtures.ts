@@ -78,8 +78,6 @@ export const test = baseTest.extend<Fixtures>({
       const clockSyncs = openPages.map((page) => syncDeviceClock(page, server.clock));
       clockAdvance = Promise.allSettled(clockSyncs);
       await Promise.all(clockSyncs);
-      for (const page of openPages) {
-      }
     }),
 });
 
