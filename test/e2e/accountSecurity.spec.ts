@@ -4,6 +4,7 @@ import { DAY_MS, HOUR_MS } from '@rackmates/core/rules/calendar';
 import { getOutcome, getWrongCode, requestCode as requestCodeFromApi } from '../support/accounts';
 import type { TestServer } from '../support/testServer';
 import { getCodeField, requestCode } from './support/accounts';
+import { openDeepLink } from './support/deepLinks';
 import { expect, test } from './support/fixtures';
 import { expectScreenWithText } from './support/screenChecks';
 import { getButton } from './support/workout';
@@ -15,9 +16,10 @@ const getField = (page: Page, name: string) => page.getByRole('textbox', { name,
 const expectHome = (page: Page) =>
   expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
 
+/** Delivers the link to the running app, as a phone does. */
 async function openLatestLink(page: Page, { inbox }: TestServer): Promise<void> {
-  await page.goto(inbox.findLatestLink(email));
-  await page.getByRole('link', { name: 'Open Rackmates' }).click();
+  await expect(page.getByRole('heading').first()).toBeVisible();
+  await openDeepLink(page, `/email-link${new URL(inbox.findLatestLink(email)).search}`);
 }
 
 /** Presses the button; the server handles the request, and its response is lost. */
@@ -68,7 +70,7 @@ test('the link signs in when others have spent the budgets, and a lost device is
   expect(await getOutcome(lostPhone.request(authRoutes.listDevices))).toBe('unauthorized');
 });
 
-test('Save password and Delete my account can be repeated after a lost response', async ({
+test('Save password can be repeated after a lost response, and Delete my account after a failure', async ({
   server,
   openApp,
 }) => {
