@@ -18,7 +18,7 @@ export function HistorySection(): ReactElement {
     <>
       <HistoryDownloadNotice />
       <ActivityOverview selectedDate={selectedDate} onSelectDate={setSelectedDate} />
-      <Row justify="space-between" wrap>
+      <Row justify="space-between" gap="sm" wrap>
         <Text role="heading" variant="heading">
           {selectedDate ? formatDate(selectedDate, getNow()) : 'Workouts'}
         </Text>

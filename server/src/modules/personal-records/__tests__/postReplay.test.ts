@@ -54,7 +54,7 @@ function replayLog(log: Log): string[] {
       .filter((other) => other.exerciseId === workout.exerciseId);
     const isPr = (['e1rm', 'weightKg'] as const).some((field) => {
       const best = Math.max(0, ...earlier.map((other) => other[field]));
-      return best > 0 && workout[field] > best + 0.005;
+      return best > 0 && workout[field] > best + 0.07;
     });
     return isPr ? `${workout.id} pr ${workout.weightKg}×${workout.reps}` : [];
   });
