@@ -6,7 +6,7 @@ import { createCardSync, type CardSync } from '@rackmates/mobile/src/services/ca
 import { createCredentials } from '@rackmates/mobile/src/services/credentials';
 import { createOutbox } from '@rackmates/mobile/src/services/outbox/outbox';
 import { randomUUID } from 'node:crypto';
-import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { buildPhoto } from '../factories/images';
 import { buildWorkout } from '../factories/workouts';
 import { createMemoryStorage } from '../fakes/memoryStorage';
@@ -136,6 +136,21 @@ test('a refused selfie fails the card with the reason and keeps its file', async
     { status: 'failed', errorCode: 'invalid_image' },
   ]);
   expect(files.size).toBe(1);
+});
+
+test('a selfie past the photo quota stays on the device, and is posted once there is room', async () => {
+  const { user, card, startApp, postSelfie } = await createDevice();
+  const { cardSync, outbox } = await startApp();
+  const quota = vi.spyOn(server.services.config, 'maxPhotoStorageBytes', 'get').mockReturnValue(0);
+  const selfieMediaId = await postSelfie(cardSync);
+  await outbox.flushQueues();
+  quota.mockRestore();
+  const { items } = outbox.statusStore.getState();
+  expect(items).toMatchObject([{ status: 'failed', errorCode: 'photo_storage_full' }]);
+
+  outbox.retryItem(items[0]);
+  await outbox.flushQueues();
+  expect((await getCard(user, card.id)).decoration.selfieMediaId).toBe(selfieMediaId);
 });
 
 test('posting the stats of a workout that another device deleted is not a failure', async () => {

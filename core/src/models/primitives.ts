@@ -8,7 +8,11 @@ const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
 const MAX_TIMESTAMP = Date.UTC(9000, 0, 1);
 
 export function countCodePoints(text: string): number {
-  return Array.from(text).length;
+  let count = 0;
+  for (let index = 0; index < text.length; count += 1) {
+    index += (text.codePointAt(index) ?? 0) > 0xffff ? 2 : 1;
+  }
+  return count;
 }
 
 function isLengthInRange(text: string, minLength: number, maxLength: number): boolean {

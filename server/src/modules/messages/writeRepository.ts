@@ -142,29 +142,24 @@ export async function anonymizeMessages(
   messageIds: readonly string[],
 ): Promise<void> {
   await sql`
-    WITH saved AS (
-      UPDATE messages SET revision = numbered.revision
-      FROM (
-        SELECT involved.id, last_sequence + row_number() OVER (PARTITION BY thread_id) AS revision
-        FROM messages AS involved JOIN threads ON threads.id = involved.thread_id
-        WHERE involved.id = ANY(${messageIds})
-      ) AS numbered
-      WHERE messages.id = numbered.id
-      RETURNING thread_id, messages.revision
-    )
-    ${advanceThreads}`.execute(database);
-  await database
-    .deleteFrom('messageReactions')
-    .where('userId', '=', userId)
-    .where('messageId', '=', matchAnyValue(messageIds))
-    .execute();
-  await sql`
-    WITH emptied AS (
-      UPDATE messages SET
+    WITH numbered AS (
+      SELECT messages.id, sender_id IS NOT DISTINCT FROM ${userId}::uuid AS is_own,
+        last_sequence + row_number() OVER (PARTITION BY thread_id) AS revision
+      FROM messages JOIN threads ON threads.id = messages.thread_id
+      WHERE messages.id = ANY(${messageIds})
+    ), emptied AS (
+      UPDATE messages SET revision = numbered.revision,
         status = CASE status WHEN 'retracted' THEN status ELSE 'anonymized' END,
         sender_id = NULL, body = NULL, post = NULL, ref_id = NULL, ref_key = NULL
-      WHERE id = ANY(${messageIds}) AND sender_id = ${userId}
-      RETURNING id
-    )
-    DELETE FROM message_reactions USING emptied WHERE message_id = emptied.id`.execute(database);
+      FROM numbered WHERE messages.id = numbered.id AND is_own
+      RETURNING thread_id, messages.revision
+    ), reacted AS (
+      UPDATE messages SET revision = numbered.revision
+      FROM numbered WHERE messages.id = numbered.id AND NOT is_own
+      RETURNING thread_id, messages.revision
+    ), removed_reactions AS (
+      DELETE FROM message_reactions USING numbered
+      WHERE message_id = numbered.id AND (is_own OR user_id = ${userId})
+    ), saved AS (TABLE emptied UNION ALL TABLE reacted)
+    ${advanceThreads}`.execute(database);
 }
