@@ -25,6 +25,16 @@ test('a double tap adds one set and ticks a set once, and a later tap acts again
   await expect(row.getByRole('checkbox')).toBeChecked();
   await row.getByRole('checkbox').click();
   await expect(row.getByRole('checkbox')).not.toBeChecked();
+
+  // Done closes the keypad, and the rest timer with its Skip button replaces it.
+  await getSetField(row, 'reps').click();
+  await getButton(getKeypad(page), '8').click();
+  await getButton(getKeypad(page), 'Done').dblclick();
+  await expect(page.getByRole('timer')).toBeVisible();
+  await getButton(page, 'Finish').dblclick();
+  await expect(page.getByRole('alertdialog')).toContainText(
+    'Its sets still count for records and lift gains.',
+  );
 });
 
 test('quick taps on one key, on adjacent keys and on successive sets all act', async ({

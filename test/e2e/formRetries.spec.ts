@@ -26,7 +26,7 @@ test('after a lost response, Create crew and Create challenge apply corrected in
     { name: 'Dawn Patrol', weeklyGoal: 4 },
   ]);
 
-  await page.getByRole('tab', { name: 'Challenges' }).click();
+  await page.goto('/challenges');
   await getButton(page, 'Start a challenge').click();
   await dropNextResponse(page, /\/v1\/challenges\/[\da-f-]{36}$/);
   await getButton(page, 'Create challenge').click();

@@ -52,7 +52,8 @@ async function logCountedWorkout(
   for (const setNumber of [1, 2, 3]) await tickSet(page, 'Bench Press', setNumber);
   await advanceTime(12 * MINUTE_MS);
   await finishWorkout(page);
-  await getButton(page, 'Post').click();
+  // The second tap must not reach the tab bar.
+  await getButton(page, 'Post').dblclick();
 }
 
 for (const { crewAge, hasStreak, initialStreak, expectedStreak } of [
@@ -144,7 +145,7 @@ test('a past workout added from a missed week is dated in that week and restores
   await logSet(page, 'Bench Press', 1, [60, 8]);
   await logSet(page, 'Squat', 1, [100, 5]);
   await getButton(page, 'Add set to Squat').click();
-  await getButton(page, 'Save').click();
+  await getButton(page, 'Save').dblclick();
   await expect(page.getByRole('heading', { name: '2-week streak' })).toBeVisible();
 });
 
