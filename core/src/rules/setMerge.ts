@@ -42,11 +42,9 @@ function inheritOmittedFields(versions: readonly PlacedSet[]): PlacedSet[] {
     );
   }
   return versions.map((version) => {
-    const {
-      tickId: _,
-      untickCount: __,
-      ...fields
-    } = rowsByKey.get(getRowKey(version)) ?? version.set;
+    const row = rowsByKey.get(getRowKey(version)) ?? version.set;
+    if (row === version.set) return version;
+    const { tickId: _, untickCount: __, ...fields } = row;
     return { ...version, set: { ...fields, ...version.set } };
   });
 }

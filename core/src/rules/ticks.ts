@@ -28,8 +28,16 @@ export function deriveId(...parts: (string | number | null)[]): string {
   return digits.replace(/(.{8})(.{4}).(.{3}).(.{3})/, '$1-$2-8$3-8$4-');
 }
 
-export function getTickId({ block, set }: PlacedSet): string {
-  return set.tickId ?? deriveId(set.id, set.untickCount ?? 0, set.completedAt, block.exerciseId);
+/** Every tick merges the whole workout, whose other sets keep their identity. */
+const derivedTickIds = new WeakMap<SetEntry, { exerciseId: string; tickId: string }>();
+
+export function getTickId({ block: { exerciseId }, set }: PlacedSet): string {
+  if (set.tickId) return set.tickId;
+  const cached = derivedTickIds.get(set);
+  if (cached?.exerciseId === exerciseId) return cached.tickId;
+  const tickId = deriveId(set.id, set.untickCount ?? 0, set.completedAt, exerciseId);
+  derivedTickIds.set(set, { exerciseId, tickId });
+  return tickId;
 }
 
 /** The set id that a tick takes when a merge cannot leave it in its own row. */
