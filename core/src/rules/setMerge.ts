@@ -45,7 +45,12 @@ function inheritOmittedFields(versions: readonly PlacedSet[]): PlacedSet[] {
     const row = rowsByKey.get(getRowKey(version)) ?? version.set;
     if (row === version.set) return version;
     const { tickId: _, untickCount: __, ...fields } = row;
-    return { ...version, set: { ...fields, ...version.set } };
+    const values = Object.entries(fields).filter(
+      ([field, value]) => value !== null && !(field in version.set),
+    );
+    return values.length > 0
+      ? { ...version, set: { ...Object.fromEntries(values), ...version.set } }
+      : version;
   });
 }
 
@@ -80,8 +85,9 @@ function mergePendingSets(
     if (set.done || deletedIds.has(set.id) || deletedIds.has(block.id)) continue;
     const known = rowsBySetId.get(set.id) ?? version;
     const difference = getToggleCount(version) - getToggleCount(known);
-    if (difference < 0) continue;
-    rowsBySetId.set(set.id, { block, set: difference > 0 ? set : mergeVersions(known.set, set) });
+    const [older, newer] = difference > 0 ? [known.set, set] : [set, known.set];
+    const merged = difference === 0 ? mergeVersions(known.set, set) : { ...older, ...newer };
+    rowsBySetId.set(set.id, { block: difference < 0 ? known.block : block, set: merged });
   }
   return rowsBySetId;
 }

@@ -90,7 +90,7 @@ export async function createDevice(
     async replaceSession(signIn: (app: SimulatedApp) => Promise<string>): Promise<void> {
       const app = await openApp();
       app.stopApp();
-      await removeSyncedData(app);
+      await removeSyncedData({ ...app, replica: { eraseReplica: async () => {} } });
       token = await signIn(app);
       appProcess = await startProcess();
     },
