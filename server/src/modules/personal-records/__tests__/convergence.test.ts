@@ -138,7 +138,7 @@ test('stored records, ranks and posts equal a recomputation after any sequence o
       await runOperation(operation);
     }
 
-    const history = (await imports.exportWorkouts(user.id)).items.toReversed();
+    const history = (await imports.exportWorkouts(user.id, {})).items.toReversed();
     const expectedRecords = computeExpectedRecords(history);
     const rows = await database
       .selectFrom('personalRecords')
