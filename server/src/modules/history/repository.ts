@@ -7,7 +7,6 @@ import {
   type HistoryWorkout,
   type TrendFilter,
 } from '@rackmates/core/rules/history';
-import type { RecordType } from '@rackmates/core/rules/recordValues';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import type { Workouts } from '../../infrastructure/database/schema';
