@@ -24,6 +24,15 @@ export const MAX_SPLITS_PER_USER = 50;
 export const MAX_DAYS_PER_SPLIT = 31;
 export const MAX_ITEMS_PER_SPLIT_DAY = 50;
 export const MAX_SETS_PER_SPLIT_ITEM = 50;
+export const MAX_WEEKS_PER_SPLIT = 16;
+export const MAX_SET_GROUPS_PER_WEEK = 20;
+export const MIN_LOAD_PERCENT = 1;
+export const MAX_LOAD_PERCENT = 150;
+export const MAX_TRAINING_MAXES_PER_SPLIT = 200;
+export const MAX_INCREMENT = { kg: 50, lb: 100 };
+export const MAX_FAILURE_LIMIT = 5;
+export const MAX_PROGRESSION_STAGES = 6;
+export const MAX_REP_TABLE_ROWS = 6;
 export const MAX_CUSTOM_EXERCISES = 2000;
 
 export const MAX_CREW_NAME_LENGTH = 30;

@@ -8,7 +8,13 @@ import {
 } from './limits';
 import { editTimesSchema, idSchema, revisionSchema, timestampSchema } from './primitives';
 import { splitSchema } from './splits';
-import { setTypeSchema, setValuesSchema, workoutSchema } from './workouts';
+import {
+  blockPlanSchema,
+  setTargetSchema,
+  setTypeSchema,
+  setValuesSchema,
+  workoutSchema,
+} from './workouts';
 
 /** A history snapshot holds at least this many of the latest finished workouts. */
 export const MIN_RECENT_WORKOUTS = 20;
@@ -35,6 +41,7 @@ export function isTombstone(entity: object): entity is Tombstone {
 
 const performedSetSchema = setValuesSchema.extend({
   type: setTypeSchema,
+  target: setTargetSchema.nullish(),
   /** Present in a block with a skipped set, where the list order does not give it. */
   slot: z.object({ setNumber: z.number().int(), dropNumber: z.number().int() }).optional(),
 });
@@ -48,6 +55,8 @@ export const exercisePerformanceSchema = z.object({
   startedAt: timestampSchema,
   /** One list for each block of the exercise; that of a skipped block is empty. */
   blocks: z.array(z.array(performedSetSchema)),
+  /** The plan of each block. Absent when no block has one. */
+  plans: z.array(blockPlanSchema.nullable()).optional(),
 });
 export type ExercisePerformance = z.infer<typeof exercisePerformanceSchema>;
 

@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { exerciseIdSchema } from './exercises';
 import {
   MAX_BLOCKS_PER_WORKOUT,
+  MAX_LOAD_PERCENT,
+  MAX_PROGRESSION_STAGES,
   MAX_REPS,
   MAX_SET_DISTANCE_M,
   MAX_SET_DURATION_SEC,
@@ -9,6 +11,7 @@ import {
   MAX_TOMBSTONES_PER_WORKOUT,
   MAX_WEIGHT_KG,
   MERGED_WORKOUT_LIMIT_FACTOR,
+  MIN_LOAD_PERCENT,
 } from './limits';
 import {
   createIntegerSchema,
@@ -20,6 +23,7 @@ import {
   timestampSchema,
   timeZoneSchema,
 } from './primitives';
+import { cycleSchema, optionalReasonSchema } from './progression';
 import { withFallback } from './tolerantParsing';
 
 export const weightKgSchema = createNumberSchema(0, MAX_WEIGHT_KG);
@@ -50,11 +54,56 @@ export const setValuesSchema = z.object({
 });
 export type SetValues = z.infer<typeof setValuesSchema>;
 
+const rpeSchema = createNumberSchema(1, 10);
+const percentSchema = createNumberSchema(MIN_LOAD_PERCENT, MAX_LOAD_PERCENT);
+
+const setLoadSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('fixed'), weightKg: weightKgSchema }),
+  z.object({ type: z.literal('trainingMax'), percent: percentSchema }),
+  /** Of the heaviest working set of the item that is not itself such a percentage. */
+  z.object({ type: z.literal('topSet'), percent: percentSchema }),
+]);
+export type SetLoad = z.infer<typeof setLoadSchema>;
+
+/** What the plan asks of one set. */
+export const setTargetSchema = z.object({
+  /** The minimum; 0 for a time or a distance. */
+  reps: repsSchema,
+  maxReps: repsSchema.nullish(),
+  durationSec: setDurationSchema.nullish(),
+  maxDurationSec: setDurationSchema.nullish(),
+  distanceM: setDistanceSchema.nullish(),
+  /** As many reps as possible. */
+  isAmrap: z.boolean().optional(),
+  /** Its reps are looked up in the table of a `trainingMaxReps` rule. */
+  isTestSet: z.boolean().optional(),
+  rpe: rpeSchema.nullish(),
+  /** Without a load, the weight follows from the log. */
+  load: withFallback(setLoadSchema.nullish(), null),
+  /** The weight that `load` came to when the workout started. */
+  weightKg: weightKgSchema.optional(),
+});
+export type SetTarget = z.infer<typeof setTargetSchema>;
+
+/** The split item that a block was started from, and what it asked for then. */
+export const blockPlanSchema = z.object({
+  itemId: idSchema,
+  /** The planned working sets. Deleting a row does not lower it. */
+  setCount: createIntegerSchema(0, MAX_SETS_PER_WORKOUT),
+  weekId: idSchema.optional(),
+  cycle: cycleSchema,
+  stageIndex: createIntegerSchema(0, MAX_PROGRESSION_STAGES - 1).optional(),
+  trainingMaxKg: weightKgSchema.optional(),
+  reason: optionalReasonSchema,
+});
+export type BlockPlan = z.infer<typeof blockPlanSchema>;
+
 export const setEntrySchema = setValuesSchema.extend({
   id: idSchema,
   order: orderSchema,
   type: setTypeSchema,
-  rpe: createNumberSchema(1, 10).nullable(),
+  rpe: rpeSchema.nullable(),
+  target: setTargetSchema.nullish(),
   done: z.boolean(),
   /** How often the set was unticked; absent means 0. */
   untickCount: createIntegerSchema(1, 1_000_000).optional(),
@@ -71,6 +120,7 @@ export const workoutBlockSchema = z.object({
   exerciseId: exerciseIdSchema,
   note: noteSchema,
   supersetGroup: supersetGroupSchema.nullable(),
+  plan: blockPlanSchema.nullish(),
   /** Covers the block's own fields; each set has its own. */
   updatedAt: timestampSchema,
   sets: z.array(setEntrySchema).max(MERGED_WORKOUT_LIMIT_FACTOR * MAX_SETS_PER_WORKOUT),

@@ -80,9 +80,11 @@ function mergeObjects<Value extends object>(
   for (const [field, value] of Object.entries(incoming as Fields)) {
     if (value === undefined || VERSION_FIELDS.includes(field)) continue;
     const [path, storedValue] = [pathPrefix + field, merged[field]];
-    const isList = isElementList(storedValue) && isElementList(value);
-    if (isList && storedValue.length + value.length > 0) {
-      merged[field] = mergeElements(path, storedValue, value, chooseIncoming);
+    // An absent list is empty, so that two devices can each add its first element.
+    const storedList = storedValue ?? [];
+    const isList = isElementList(storedList) && isElementList(value);
+    if (isList && storedList.length + value.length > 0) {
+      merged[field] = mergeElements(path, storedList, value, chooseIncoming);
     } else if (chooseIncoming(path, storedValue ?? null, value)) {
       merged[field] = value;
     }

@@ -1,33 +1,53 @@
 import type { ExercisePerformance, PerformedSet } from '../models/training';
-import type { SetEntry, Workout } from '../models/workouts';
+import type { BlockPlan, SetEntry, Workout, WorkoutBlock } from '../models/workouts';
 import { assignSetSlots } from './workoutProgress';
 
 function listPerformedSets(sets: readonly SetEntry[]): PerformedSet[] {
   const hasSkippedSet = sets.some(({ done }) => !done);
   return assignSetSlots(sets)
     .filter(({ set }) => set.done)
-    .map(({ set: { type, weightKg, reps, durationSec, distanceM }, setNumber, dropNumber }) => ({
-      type,
-      weightKg,
-      reps,
-      durationSec,
-      ...(typeof distanceM === 'number' && { distanceM }),
-      ...(hasSkippedSet && { slot: { setNumber, dropNumber } }),
-    }));
+    .map(
+      ({
+        set: { type, weightKg, reps, durationSec, distanceM, target },
+        setNumber,
+        dropNumber,
+      }) => ({
+        type,
+        weightKg,
+        reps,
+        durationSec,
+        ...(typeof distanceM === 'number' && { distanceM }),
+        ...(target && { target }),
+        ...(hasSkippedSet && { slot: { setNumber, dropNumber } }),
+      }),
+    );
+}
+
+function omitReason({ reason: _, ...plan }: BlockPlan): BlockPlan {
+  return plan;
 }
 
 /** Returns one performance per exercise with a done set, and none unless the workout is finished. */
 export function listPerformances(workout: Workout): ExercisePerformance[] {
   if (workout.status !== 'finished') return [];
-  const blocksByExerciseId = new Map<string, PerformedSet[][]>();
-  for (const { exerciseId, sets } of workout.blocks) {
-    const earlierBlocks = blocksByExerciseId.get(exerciseId) ?? [];
-    blocksByExerciseId.set(exerciseId, [...earlierBlocks, listPerformedSets(sets)]);
+  const blocksByExerciseId = new Map<string, WorkoutBlock[]>();
+  for (const block of workout.blocks) {
+    const earlierBlocks = blocksByExerciseId.get(block.exerciseId) ?? [];
+    blocksByExerciseId.set(block.exerciseId, [...earlierBlocks, block]);
   }
   const { id: workoutId, splitDayId, startedAt } = workout;
   return [...blocksByExerciseId]
-    .filter(([, blocks]) => blocks.some(({ length }) => length > 0))
-    .map(([exerciseId, blocks]) => ({ exerciseId, workoutId, splitDayId, startedAt, blocks }));
+    .map(([exerciseId, blocks]) => ({
+      exerciseId,
+      workoutId,
+      splitDayId,
+      startedAt,
+      blocks: blocks.map(({ sets }) => listPerformedSets(sets)),
+      ...(blocks.some(({ plan }) => plan) && {
+        plans: blocks.map(({ plan }) => (plan ? omitReason(plan) : null)),
+      }),
+    }))
+    .filter(({ blocks }) => blocks.some(({ length }) => length > 0));
 }
 
 /** Returns the exercise's latest performance on the split day, else its latest on any day. */

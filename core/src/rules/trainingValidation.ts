@@ -8,6 +8,7 @@ import {
 import type { Split } from '../models/splits';
 import type { Workout } from '../models/workouts';
 import { findExceededLimit } from './editing/workouts';
+import { listItems } from './programmes';
 import { assertClientTimestamp } from './timestamps';
 
 function assertUniqueIds(subject: string, entries: readonly { id: string }[]): void {
@@ -72,8 +73,15 @@ export function assertWorkoutTimestamps(workout: Workout, now: number): void {
   }
 }
 
-export function assertValidSplit({ activatedAt, updatedAt, days }: Split, now: number): void {
+export function assertValidSplit(split: Split, now: number): void {
+  const { activatedAt, updatedAt, days, weeks = [], trainingMaxes = [], chosenPosition } = split;
+  const items = listItems(split);
   assertClientTimestamp('activatedAt', activatedAt, now);
   assertClientTimestamp('updatedAt', updatedAt, now);
-  assertUniqueIds('Days and items', [...days, ...days.flatMap(({ items }) => items)]);
+  assertUniqueIds('Days and items', [...days, ...items]);
+  assertUniqueIds('Weeks', weeks);
+  assertUniqueIds('Training maxes', trainingMaxes);
+  for (const { setGroups = [] } of items) assertUniqueIds('Set groups', setGroups);
+  for (const { setAt } of trainingMaxes) assertClientTimestamp('trainingMaxes.setAt', setAt, now);
+  assertClientTimestamp('chosenPosition.setAt', chosenPosition?.setAt ?? 0, now);
 }

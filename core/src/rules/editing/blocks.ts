@@ -1,5 +1,5 @@
 import type { PerformedSet } from '../../models/training';
-import type { Workout, WorkoutBlock } from '../../models/workouts';
+import type { BlockPlan, Workout, WorkoutBlock } from '../../models/workouts';
 import { buildValueChanges } from '../prefill';
 import { getMovedTickId, listTickIds } from '../ticks';
 import { findBlock } from '../workoutProgress';
@@ -16,10 +16,11 @@ import {
 export interface NewBlock {
   exerciseId: string;
   supersetGroup: number | null;
+  plan?: BlockPlan | null;
   sets: readonly PerformedSet[];
 }
 
-type BlockChanges = Partial<Pick<WorkoutBlock, 'exerciseId' | 'note' | 'supersetGroup'>>;
+type BlockChanges = Partial<Pick<WorkoutBlock, 'exerciseId' | 'note' | 'supersetGroup' | 'plan'>>;
 
 function insertBlock(workout: Workout, index: number, block: WorkoutBlock, now: number): Workout {
   const { blocks } = workout;
@@ -32,13 +33,14 @@ export function addBlocks(
   context: EditContext,
   index = workout.blocks.length,
 ): Workout {
-  return newBlocks.reduce((nextWorkout, { exerciseId, supersetGroup, sets }, offset) => {
+  return newBlocks.reduce((nextWorkout, { exerciseId, supersetGroup, plan, sets }, offset) => {
     const block: WorkoutBlock = {
       id: context.generateId(),
       order: 0,
       exerciseId,
       note: '',
       supersetGroup,
+      ...(plan && { plan }),
       updatedAt: 0,
       sets: sets.map((values, setIndex) => createSet(values, setIndex, workout, context)),
     };

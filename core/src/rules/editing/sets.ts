@@ -27,6 +27,7 @@ export function createSet(
     order: getInitialOrder(index),
     type: values.type,
     rpe: null,
+    ...(values.target && { target: values.target }),
     done: status === 'finished' && values.weightKg > 0,
     completedAt: null,
     updatedAt: now,

@@ -13,6 +13,7 @@ import {
   type Tombstone,
 } from '@rackmates/core/models/training';
 import { recordEdits, type Versioned } from '@rackmates/core/rules/fieldMerge';
+import { listExerciseIds } from '@rackmates/core/rules/programmes';
 import { z } from 'zod';
 import type { ApiClient } from '../apiClient';
 import type { ReplicaKind } from '../outbox/replica';
@@ -71,7 +72,9 @@ export function createSplitKind({ request }: ApiClient): ReplicaKind<Split | Tom
     prepareSave: (split, record) => (isTombstone(split) ? split : addEditTimes(split, record)),
     describeEntity: (split) => (isTombstone(split) ? 'Deleted split' : `Split: ${split.name}`),
     listDependencies: (split) =>
-      isTombstone(split) ? [] : split.days.flatMap(({ items }) => items.map(getExerciseReference)),
+      isTombstone(split)
+        ? []
+        : listExerciseIds(split).map((exerciseId) => getExerciseReference({ exerciseId })),
     sendEntity(split) {
       const params = { splitId: split.id };
       return isTombstone(split)

@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import { Migrator, type Migration } from 'kysely/migration';
 import type { Database } from './database';
-import { runWithoutTimeouts } from './timeouts';
 import users from './migrations/0001_users';
 import training from './migrations/0002_training';
 import crews from './migrations/0003_crews';
@@ -21,6 +20,8 @@ import isolation from './migrations/0016_isolation';
 import reportRetention from './migrations/0017_report_retention';
 import changeFeed from './migrations/0018_change_feed';
 import tracking from './migrations/0019_tracking';
+import programmes from './migrations/0020_programmes';
+import { runWithoutTimeouts } from './timeouts';
 
 /** A released migration never changes; a schema change adds the next number. */
 const STATEMENTS_BY_MIGRATION_NAME: Record<string, string> = {
@@ -43,6 +44,7 @@ const STATEMENTS_BY_MIGRATION_NAME: Record<string, string> = {
   '0017_report_retention': reportRetention,
   '0018_change_feed': changeFeed,
   '0019_tracking': tracking,
+  '0020_programmes': programmes,
 };
 
 const migrations = Object.fromEntries(

@@ -4,13 +4,24 @@ import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import type { Splits } from '../../infrastructure/database/schema';
 
-const TOMBSTONE_CONTENT = { name: '', days: [], activatedAt: 0, updatedAt: 0 };
+const TOMBSTONE_CONTENT: Omit<Split, 'id' | 'revision'> = {
+  name: '',
+  days: [],
+  activatedAt: 0,
+  updatedAt: 0,
+};
+
+const serializeOptional = (value: object | null | undefined): string | null =>
+  value ? JSON.stringify(value) : null;
 
 function mapSplitRow(row: Selectable<Splits>): Split {
   return {
     id: row.id,
     name: row.name,
     days: row.days as SplitDay[],
+    weeks: (row.weeks ?? undefined) as Split['weeks'],
+    trainingMaxes: (row.trainingMaxes ?? undefined) as Split['trainingMaxes'],
+    chosenPosition: (row.chosenPosition ?? undefined) as Split['chosenPosition'],
     activatedAt: row.activatedAt.getTime(),
     updatedAt: row.updatedAt.getTime(),
     revision: row.revision,
@@ -36,7 +47,11 @@ export function measureSplits(
 ): Promise<{ splitCount: number; byteCount: number }> {
   return selectSplits(database, userId)
     .select((builder) => builder.fn.countAll<number>().as('splitCount'))
-    .select(sql<number>`coalesce(sum(octet_length(days::text)), 0)`.as('byteCount'))
+    .select(
+      sql<number>`coalesce(sum(octet_length(concat(days, weeks, training_maxes))), 0)`.as(
+        'byteCount',
+      ),
+    )
     .where('isDeleted', '=', false)
     .executeTakeFirstOrThrow();
 }
@@ -70,6 +85,9 @@ export async function upsertSplit(
   const values = {
     name: content.name,
     days: JSON.stringify(content.days),
+    weeks: serializeOptional(content.weeks),
+    trainingMaxes: serializeOptional(content.trainingMaxes),
+    chosenPosition: serializeOptional(content.chosenPosition),
     activatedAt: new Date(content.activatedAt),
     updatedAt: new Date(content.updatedAt),
     isDeleted: isTombstone(split),

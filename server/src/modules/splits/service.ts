@@ -8,6 +8,7 @@ import {
   type SplitsSnapshot,
   type Tombstone,
 } from '@rackmates/core/models/training';
+import { listExerciseIds } from '@rackmates/core/rules/programmes';
 import { repairMergedSplit } from '@rackmates/core/rules/splitMerge';
 import { assertValidSplit } from '@rackmates/core/rules/trainingValidation';
 import type { Database } from '../../infrastructure/database/database';
@@ -75,10 +76,7 @@ export function createSplitsService(dependencies: SplitsDependencies): SplitsSer
         const logKey = getLogKey(userId, split.id);
         const merged = await mergeLoggedCopy(transaction.database, logKey, stored, split);
         if (merged === stored) return stored;
-        const exerciseIds = merged.days.flatMap(({ items }) =>
-          items.map((item) => item.exerciseId),
-        );
-        await exercises.loadExerciseLookup(transaction.database, userId, exerciseIds);
+        await exercises.loadExerciseLookup(transaction.database, userId, listExerciseIds(merged));
         return writeSplit(
           transaction,
           userId,

@@ -72,7 +72,7 @@ export function buildPerformanceRows(
   getExercise: ExerciseLookup,
 ): PerformanceRow[] {
   const startedAt = new Date(workout.startedAt);
-  return listPerformances(workout).map(({ workoutId, exerciseId, splitDayId, blocks }) => {
+  return listPerformances(workout).map(({ workoutId, exerciseId, splitDayId, blocks, plans }) => {
     const best = getBestRecordValues(blocks.flat(), getExercise(exerciseId).trackingType);
     return {
       workoutId,
@@ -85,6 +85,7 @@ export function buildPerformanceRows(
       bestWeightReps: getMaxRepsAtWeight(blocks.flat(), best.weight),
       bestReps: best.reps,
       performedBlocks: JSON.stringify(blocks),
+      blockPlans: plans && JSON.stringify(plans),
     };
   });
 }
