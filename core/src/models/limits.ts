@@ -35,6 +35,15 @@ export const MAX_PROGRESSION_STAGES = 6;
 export const MAX_REP_TABLE_ROWS = 6;
 export const MAX_CUSTOM_EXERCISES = 2000;
 
+export const MAX_GYMS_PER_USER = 20;
+export const MAX_BARS_PER_GYM = 12;
+export const MAX_PLATE_SIZES_PER_GYM = 20;
+export const MAX_PLATE_PAIRS = 20;
+export const MAX_DUMBBELLS_PER_GYM = 100;
+/** Of one bar, plate or dumbbell, in the gym's unit. */
+export const MIN_EQUIPMENT_WEIGHT = 0.1;
+export const MAX_EQUIPMENT_WEIGHT = 200;
+
 export const MAX_CREW_NAME_LENGTH = 30;
 export const MAX_CREW_MEMBERS = 30;
 export const MAX_CREWS_PER_USER = 5;

@@ -63,3 +63,9 @@ export function parseDecimal(text: string): number | null {
   const normalizedText = text.trim().replace(',', '.');
   return /^(?:\d+(?:\.\d*)?|\.\d+)$/.test(normalizedText) ? Number(normalizedText) : null;
 }
+
+export function convertWeight(weight: number, sourceUnit: Unit, targetUnit: Unit): number {
+  return sourceUnit === targetUnit
+    ? weight
+    : convertFromKg(convertToKg(weight, sourceUnit), targetUnit);
+}

@@ -5,7 +5,7 @@ import { getDisplayWeight, isExactWeight } from './units';
 /** A setting of an exercise that has its own value in each unit, since the equipment differs. */
 export type WeightSetting = 'barWeight' | 'weightStep';
 
-type WeightPreference = Pick<ExercisePreference, `${WeightSetting}${'Kg' | 'Lb'}`>;
+export type WeightPreference = Pick<ExercisePreference, `${WeightSetting}${'Kg' | 'Lb'}`>;
 
 const DEFAULT_VALUES: Record<WeightSetting, Record<Unit, number>> = {
   barWeight: { kg: 20, lb: 45 },

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { computePlateLoad, DEFAULT_BAR_WEIGHTS, PLATE_WEIGHTS } from '../plates';
+import { computePlateLoad, PLATE_WEIGHTS } from '../plates';
 import { convertFromKg, convertToKg } from '../units';
 
 test.each([
@@ -29,7 +29,7 @@ test('computePlateLoad leaves less than a pair of the lightest plates unloaded',
     fc.constantFrom('kg', 'lb'),
     (targetHundredths, unit) => {
       const targetWeight = targetHundredths / 100;
-      const barWeight = DEFAULT_BAR_WEIGHTS[unit];
+      const barWeight = { kg: 20, lb: 45 }[unit];
       const { platesPerSide, loadedWeight } = computePlateLoad({ targetWeight, barWeight, unit });
       expect(platesPerSide.reduce((sum, plate) => sum + 2 * plate, barWeight)).toBe(loadedWeight);
       expect(targetWeight - loadedWeight).toBeGreaterThanOrEqual(0);
