@@ -1,5 +1,9 @@
 import { messageRoutes } from '@rackmates/core/models/messages';
+import { buildWorkout } from '../factories/workouts';
+import { postCard } from '../support/cards';
+import { leaveCrew } from '../support/crews';
 import { listMessages, sendMessage } from '../support/messages';
+import { saveWorkout } from '../support/workouts';
 import {
   getBanner,
   getComposer,
@@ -11,6 +15,7 @@ import {
 } from './support/chat';
 import { expect, test } from './support/chatFixtures';
 import { setOffline } from './support/device';
+import { expectScreenWithText } from './support/screenChecks';
 
 test('a message, its reaction and its deletion reach the other member', async ({
   alex,
@@ -44,7 +49,7 @@ test('a message, its reaction and its deletion reach the other member', async ({
   await expect(received).toBeHidden();
 });
 
-test('messages queued offline survive a restart and send in order, once', async ({
+test('messages queued offline survive a restart and send in order, once, unless deleted', async ({
   alex,
   maya,
   crew,
@@ -57,7 +62,9 @@ test('messages queued offline survive a restart and send in order, once', async 
 
   await setOffline(page, true);
   await expect(page.getByText('Offline. Messages will send later.')).toBeVisible();
-  for (const body of ['One', 'Two', 'Three']) await typeAndSend(page, body);
+  for (const body of ['One', 'Oops', 'Two', 'Three']) await typeAndSend(page, body);
+  await openMessageActions(getMessage(page, 'You: Oops'));
+  await page.getByRole('button', { name: 'Delete message' }).click();
   await getComposer(page).fill('A draft');
   await page.reload();
   await expect(page.getByRole('img', { name: 'Waiting to send' })).toHaveCount(3);
@@ -124,4 +131,26 @@ test('an unread message raises a banner and a badge, unless the chat is open or 
     body: { isMuted: false },
   });
   await expect(crewsTab).toContainText('1');
+});
+
+test("a former member's posts offer only actions that work", async ({
+  alex,
+  maya,
+  crew,
+  openApp,
+}) => {
+  await postCard(maya, (await saveWorkout(maya, buildWorkout())).id);
+  const page = await openApp(alex, `/crews/${crew.id}`);
+  const startButton = page.getByRole('button', { name: 'Do this workout' });
+  await expect(startButton).toBeVisible();
+  await leaveCrew(maya, crew.id);
+  await expect(startButton).toBeHidden();
+  await expectScreenWithText(page, 'chat-former-member', 'Maya has left the crew.');
+  await getMessageList(page)
+    .getByRole('button', { name: /Push day/ })
+    .click();
+  await page.getByRole('dialog').getByRole('checkbox', { name: 'Fire' }).click();
+  await expect(page.getByRole('checkbox', { name: 'Fire, 1' })).toBeChecked();
+  await page.getByRole('button', { name: /Maya reached Silver/ }).click();
+  await expect(page.getByRole('button', { name: 'Block Maya' })).toBeVisible();
 });

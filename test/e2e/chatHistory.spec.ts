@@ -1,7 +1,7 @@
-import { MESSAGE_PAGE_SIZE } from '@rackmates/core/models/messages';
-import { accountRoutes } from '@rackmates/core/models/accounts';
-import { DAY_MS } from '@rackmates/core/rules/calendar';
 import type { Locator, Page } from '@playwright/test';
+import { accountRoutes } from '@rackmates/core/models/accounts';
+import { MESSAGE_PAGE_SIZE, messageRoutes } from '@rackmates/core/models/messages';
+import { DAY_MS } from '@rackmates/core/rules/calendar';
 import { sendMessage, sendNumberedMessages } from '../support/messages';
 import { getMessage, getMessageList, typeAndSend } from './support/chat';
 import { expect, test } from './support/chatFixtures';
@@ -50,7 +50,7 @@ test('an older page loads without moving the messages on screen', async ({
   await expect(jumpButton).toBeHidden();
 });
 
-test('a chat opens at its first unread message, and a send jumps to the end', async ({
+test('a chat opens at its first unread message and reads what it shows, and a send jumps to the end', async ({
   server,
   alex,
   maya,
@@ -60,16 +60,28 @@ test('a chat opens at its first unread message, and a send jumps to the end', as
 }) => {
   await sendMessage(alex, crew.id, 'Night all');
   await advanceTime(DAY_MS);
-  await sendNumberedMessages(server, maya.id, crew.id, 27);
+  await sendNumberedMessages(server, maya.id, crew.id, 25);
   const page = await openApp(alex, `/crews/${crew.id}`);
   await expect(page.getByRole('heading', { name: 'New messages' })).toBeInViewport();
   await expect(getMessage(page, 'Maya: Message 1')).toBeInViewport();
-  await expect(page.getByRole('button', { name: 'Jump to latest' })).toBeVisible();
+  const countUnread = async () =>
+    (await alex.request(messageRoutes.getThread, { params: { threadId: crew.id } })).unreadSequences
+      .length;
+  await expect.poll(countUnread).toBeLessThan(25);
+  const unreadCount = await countUnread();
+  await expect(getButton(page, `Jump to latest, ${unreadCount} unread`)).toBeVisible();
+  await expect(getMessage(page, `Maya: Message ${25 - unreadCount}`)).toBeInViewport({
+    ratio: 0.5,
+  });
+  await expect(getMessage(page, `Maya: Message ${26 - unreadCount}`)).not.toBeInViewport({
+    ratio: 1,
+  });
 
   await scrollUpTo(page, page.getByRole('heading', { name: 'Yesterday' }));
   await expect(page.getByRole('heading', { name: 'Today' })).toBeInViewport();
   await typeAndSend(page, 'Caught up');
   await expect(getMessage(page, 'You: Caught up')).toBeInViewport({ ratio: 1 });
+  await expect.poll(countUnread).toBe(0);
 });
 
 for (const unreadCount of [MESSAGE_PAGE_SIZE, 95]) {
@@ -97,7 +109,7 @@ for (const unreadCount of [MESSAGE_PAGE_SIZE, 95]) {
     await expect(getMessage(page, 'Maya: Message 1')).toBeInViewport({ ratio: 1 });
     await expect(jumpButton).toBeHidden();
 
-    await getButton(page, 'Jump to latest').click();
+    await page.getByRole('button', { name: /^Jump to latest, \d+ unread/ }).click();
     await expect(latestMessage).toBeInViewport({ ratio: 1 });
   });
 }
@@ -114,12 +126,16 @@ test('the chat follows a burst of messages, and reloads after a long gap', async
   await expect(getMessage(page, 'Maya: Start')).toBeVisible();
   await sendNumberedMessages(server, maya.id, crew.id, 50);
   await expect(getMessage(page, 'Maya: Message 50')).toBeInViewport({ ratio: 1 });
+  await typeAndSend(page, 'Back later');
+  await expect(page.getByRole('img', { name: 'Waiting to send' })).toBeHidden();
 
   await setOffline(page, true);
   await expect(page.getByText('Offline. Messages will send later.')).toBeVisible();
   await sendNumberedMessages(server, maya.id, crew.id, 300);
   await setOffline(page, false);
   await expect(getMessage(page, 'Maya: Message 300')).toBeInViewport({ ratio: 1 });
+  await getButton(page, 'Mark all as read').click();
+  await expect(getButton(page, 'Jump to first unread')).toBeHidden();
 });
 
 test('history loads past pages that hold only messages of a blocked user', async ({

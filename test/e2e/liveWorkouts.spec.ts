@@ -7,6 +7,7 @@ import { listCrewPosts } from '../support/messages';
 import { saveCustomExercise } from '../support/workouts';
 import { setOffline } from './support/device';
 import { expect, test } from './support/fixtures';
+import { expectScreenWithText } from './support/screenChecks';
 import {
   addExercises,
   finishWorkout,
@@ -102,4 +103,37 @@ test('Join asks to end the active workout, and copies a custom exercise', async 
   await expect(lifterPage.getByRole('group', { name: "Alex's latest Keg toss set" })).toContainText(
     'No sets yet',
   );
+});
+
+test('a joiner receives each exercise once as it is added, and the starter sees no Joined', async ({
+  server,
+  openApp,
+}) => {
+  const maya = await server.createUser({ displayName: 'Maya' });
+  const sam = await server.createUser({ displayName: 'Sam' });
+  await createCrew(maya, [sam]);
+  await saveYesterdaysWorkout(sam, [buildBlock('squat', [[80, 5]])]);
+  const [mayaPage, samPage] = [await openApp(maya), await openApp(sam)];
+  const getSets = (name: string) => samPage.getByRole('checkbox', { name });
+  await startEmptyWorkout(mayaPage);
+  await getButton(samPage, 'Join Maya').click();
+  await expect(samPage.getByText("They'll appear here as they're added.")).toBeVisible();
+  await addExercises(mayaPage, 'Squat');
+  await expect(getSetField(getSetRow(samPage, 'Squat', 1), 'weight')).toHaveText('80');
+
+  await getButton(samPage, 'Options for Squat').click();
+  await getButton(samPage, 'Delete exercise').click();
+  await addExercises(samPage, 'Bench Press');
+  await setOffline(samPage, true);
+  await addExercises(mayaPage, 'Bench Press', 'Deadlift');
+  await samPage.reload();
+  await setOffline(samPage, false);
+  await expect(getSets('Deadlift')).toHaveCount(3);
+  await expect(getSets('Bench Press')).toHaveCount(3);
+  await expect(getSets('Squat')).toHaveCount(0);
+
+  await getButton(mayaPage, 'Minimise').click();
+  const strip = mayaPage.getByRole('region', { name: 'Lifting now' });
+  await expect(strip.getByRole('button')).toHaveText(['With you']);
+  await expectScreenWithText(mayaPage, 'live-strip-starter', 'With you');
 });

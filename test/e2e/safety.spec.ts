@@ -4,6 +4,7 @@ import { getDirectThreadId } from '@rackmates/core/rules/threadIds';
 import { sendMessage } from '../support/messages';
 import { getBanner, getMessage, listMessageLabels, openMessageActions } from './support/chat';
 import { expect, test } from './support/chatFixtures';
+import { expectScreenWithText } from './support/screenChecks';
 import { getButton } from './support/workout';
 
 test('a reported message reaches the operator', async ({ alex, maya, crew, server, openApp }) => {
@@ -25,16 +26,33 @@ test('a reported message reaches the operator', async ({ alex, maya, crew, serve
   ]);
 });
 
-test('a blocked person is listed and can be unblocked', async ({ alex, maya, openApp }) => {
+test('a blocked person is listed, and can be reported with a message and unblocked', async ({
+  alex,
+  maya,
+  crew,
+  server,
+  openApp,
+}) => {
+  for (const body of ['Threat', 'Hello', 'Anyone in?']) await sendMessage(maya, crew.id, body);
   await alex.request(accountRoutes.blockUser, { params: { userId: maya.id } });
   const page = await openApp(alex, '/settings');
   await page.getByRole('button', { name: 'Blocked people' }).click();
+  await expectScreenWithText(page, 'blocked-people-report', 'Tap the flag');
+  await getButton(page, 'Report Maya').click();
+  await expect(page.getByRole('radio', { name: 'Anyone in?' })).toBeChecked();
+  await expectScreenWithText(page, 'report-blocked-person', 'Which message?');
+  await getButton(page, 'Show earlier messages').click();
+  await page.getByRole('radio', { name: 'Threat' }).click();
+  await page.getByRole('radio', { name: 'Violence' }).click();
+  await getButton(page, 'Send report').click();
+  await expect.poll(() => server.inbox.mails[0]?.text).toContain('> Threat');
   await getButton(page, 'Unblock Maya').click();
   await expect(page.getByRole('heading', { name: 'Nobody is blocked' })).toBeVisible();
   expect((await alex.request(accountRoutes.getAccount)).blockedUsers).toEqual([]);
 });
 
-test("blocking from a message hides the sender's messages", async ({
+test("blocking from a message hides the sender's messages and offers to report it", async ({
+  server,
   alex,
   maya,
   crew,
@@ -44,8 +62,12 @@ test("blocking from a message hides the sender's messages", async ({
   const page = await openApp(alex, `/crews/${crew.id}`);
   const sheet = await openMessageActions(getMessage(page, 'Maya: Rude'));
   await sheet.getByRole('button', { name: 'Block Maya' }).click();
-  await page.getByRole('button', { name: 'Block', exact: true }).click();
-  await expect(page.getByText('Maya is blocked')).toBeVisible();
+  await expectScreenWithText(page, 'block-dialog', 'Block and report');
+  await getButton(page, 'Block and report').click();
+  await expect(page.getByRole('radio', { name: 'Rude' })).toBeChecked();
+  await page.getByRole('radio', { name: 'Harassment' }).click();
+  await getButton(page, 'Send report').click();
+  await expect.poll(() => server.inbox.mails[0]?.text).toContain('> Rude');
 
   await sendMessage(maya, crew.id, 'Still rude');
   await sendMessage(alex, crew.id, 'Quiet here');

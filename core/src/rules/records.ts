@@ -92,7 +92,7 @@ export function isPr({ previousValue }: ProgressionFields): boolean {
   return previousValue !== null;
 }
 
-export function isStandingRecord({ supersededAt }: ProgressionFields): boolean {
+export function isCurrentRecord({ supersededAt }: ProgressionFields): boolean {
   return supersededAt === null;
 }
 

@@ -3,14 +3,17 @@ import { unblockUser } from '../actions/safety/blocking';
 import {
   Button,
   EmptyState,
+  IconButton,
   ListRow,
   ListSection,
+  Row,
   Screen,
   ScreenHeader,
   Text,
 } from '../components/ui';
 import { Avatar } from '../components/users/Avatar';
 import { blockedUsersQuery } from '../stores/safety/blockedUsersStore';
+import { openUserReport } from '../stores/safety/userReportStore';
 import { useWorkingSet } from '../stores/sync/workingSetQuery';
 
 export function BlockedUsersScreen(): ReactElement {
@@ -27,6 +30,7 @@ export function BlockedUsersScreen(): ReactElement {
         <>
           <Text color="textSecondary">
             Their posts are hidden from you, and neither of you can message or challenge the other.
+            Tap the flag to report someone.
           </Text>
           <ListSection>
             {blockedUsers.map((user) => (
@@ -35,13 +39,21 @@ export function BlockedUsersScreen(): ReactElement {
                 title={user.displayName}
                 leading={<Avatar user={user} />}
                 trailing={
-                  <Button
-                    label="Unblock"
-                    aria-label={`Unblock ${user.displayName}`}
-                    variant="tonal"
-                    size="pill"
-                    onPress={() => unblockUser(user)}
-                  />
+                  <Row gap="xs">
+                    <IconButton
+                      icon="flag"
+                      label={`Report ${user.displayName}`}
+                      color="textSecondary"
+                      onPress={() => openUserReport({ userId: user.id })}
+                    />
+                    <Button
+                      label="Unblock"
+                      aria-label={`Unblock ${user.displayName}`}
+                      variant="tonal"
+                      size="pill"
+                      onPress={() => unblockUser(user)}
+                    />
+                  </Row>
                 }
               />
             ))}

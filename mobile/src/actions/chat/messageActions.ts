@@ -27,13 +27,17 @@ export function listTextActions(body: string): SheetAction[] {
   ];
 }
 
-/** A queued message may already have reached the server, so only a refused one can be discarded. */
-export function listFailureActions({ id, errorCode }: OutgoingMessage): SheetAction[] {
-  if (!errorCode) return [];
+export function listOutgoingActions({ id, errorCode }: OutgoingMessage): SheetAction[] {
   const { retryMessage, discardMessage } = getSession().chatClient;
+  const deletion = {
+    icon: 'delete',
+    isDestructive: true,
+    onPress: () => discardMessage(id),
+  } as const;
+  if (!errorCode) return [{ ...deletion, title: 'Delete message' }];
   return [
     { icon: 'refresh', title: 'Retry', onPress: () => retryMessage(id) },
-    { icon: 'delete', title: 'Discard', isDestructive: true, onPress: () => discardMessage(id) },
+    { ...deletion, title: 'Discard' },
   ];
 }
 

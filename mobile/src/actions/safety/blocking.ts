@@ -1,23 +1,30 @@
+import type { Message } from '@rackmates/core/models/messages';
 import { type PublicUser } from '@rackmates/core/models/users';
-import { confirmAction } from '../../stores/overlays/dialogStore';
+import { showDialog } from '../../stores/overlays/dialogStore';
 import { showToast } from '../../stores/overlays/toastStore';
 import { setUserBlocked } from '../../stores/safety/blockedUsersStore';
+import { openUserReport } from '../../stores/safety/userReportStore';
 
 type NamedUser = Pick<PublicUser, 'id' | 'displayName'>;
 
-/** Asks first, and resolves whether the user was blocked. */
-export async function confirmBlockUser({ id, displayName }: NamedUser): Promise<boolean> {
-  const isConfirmed = await confirmAction({
+/** Asks first. A block hides `message`, so the dialog also offers to report it. */
+export async function confirmBlockUser(
+  { id, displayName }: NamedUser,
+  message?: Message,
+): Promise<void> {
+  const choice = await showDialog({
     title: `Block ${displayName}?`,
     message:
       "You won't see their posts, and neither of you can message or challenge the other. They aren't notified.",
-    confirmLabel: 'Block',
-    isDestructive: true,
+    actions: [
+      { label: 'Block', value: 'block', variant: 'destructive' },
+      { label: 'Block and report', value: 'report', variant: 'secondary' },
+    ],
   });
-  if (!isConfirmed) return false;
+  if (choice === null) return;
   await setUserBlocked(id, true);
-  showToast({ message: `${displayName} is blocked` });
-  return true;
+  if (choice === 'report') openUserReport({ userId: id, message });
+  else showToast({ message: `${displayName} is blocked` });
 }
 
 export async function unblockUser({ id, displayName }: NamedUser): Promise<void> {

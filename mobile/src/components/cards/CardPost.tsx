@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { startWorkout } from '../../actions/workout/workoutLifecycle';
+import { useIsSelfOrCrewMate } from '../../hooks/crews/useIsSelfOrCrewMate';
 import { openScreen } from '../../navigation/routes/navigation';
 import { getNow, getServices } from '../../services/appServices';
 import { usePublicUser } from '../../stores/crews/crewsStore';
@@ -46,14 +47,17 @@ export function CardPost({
   const { stats, decoration } = post;
   const authorName = usePublicUser(senderId)?.displayName ?? FORMER_MEMBER_NAME;
   const width = Math.min(MAX_POST_WIDTH, useSafeAreaFrame().width - ROW_INSET);
-  const hasArtwork = decoration.selfieMediaId !== null || decoration.stickers.length > 0;
   const isPostedSameDay = dayjs(createdAt).isSame(stats.date, 'day');
   const timeText = isPostedSameDay ? formatTime(createdAt) : formatDate(stats.date, getNow());
+  // The server gives a former member's whole card and selfie to nobody in this crew.
+  const isReadable = useIsSelfOrCrewMate(senderId);
+  const hasArtwork =
+    isReadable && (decoration.selfieMediaId !== null || decoration.stickers.length > 0);
   return (
     <Card style={[styles.post, { width }]}>
       <Touchable
-        accessibilityHint="Opens the workout card"
-        onPress={() => openScreen('CardDetail', { cardId: refId })}
+        accessibilityHint={isReadable ? 'Opens the workout card' : 'Opens the message options'}
+        onPress={isReadable ? () => openScreen('CardDetail', { cardId: refId }) : onLongPress}
         onLongPress={onLongPress}
       >
         {hasArtwork ? (
@@ -79,13 +83,19 @@ export function CardPost({
           </Text>
         )}
       </Touchable>
-      <Button
-        label="Do this workout"
-        variant="tonal"
-        size="medium"
-        style={styles.action}
-        onPress={() => startCardWorkout(refId)}
-      />
+      {isReadable ? (
+        <Button
+          label="Do this workout"
+          variant="tonal"
+          size="medium"
+          style={styles.action}
+          onPress={() => startCardWorkout(refId)}
+        />
+      ) : (
+        <Text variant="caption" color="textSecondary" style={styles.action}>
+          {authorName} has left the crew.
+        </Text>
+      )}
     </Card>
   );
 }

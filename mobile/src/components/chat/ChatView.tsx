@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { getSession } from '../../stores/account/accountSession';
 import { useThread } from '../../stores/chat/chatStore';
 import { useIsOffline } from '../../stores/sync/connectionStore';
 import { radii, spacing } from '../../theme';
@@ -33,13 +34,18 @@ export function ChatView({
   readOnlyNotice,
 }: ChatViewProps): ReactElement {
   const scroll = useChatScroll();
-  const { isAtLatest, jumpToLatest } = scroll;
+  const { isAtLatest } = scroll;
   const [selectedMessageId, setSelectedMessageId] = useState<string | null>(null);
   const [reportedMessageId, setReportedMessageId] = useState<string | null>(null);
   const isOffline = useIsOffline();
   const hasOlderMessages = Boolean(useThread(threadId)?.olderCursor);
-  const firstUnreadSequence = useThreadReading(threadId, isAtLatest);
-  const rows = useChatRows(threadId, firstUnreadSequence);
+  const { markerSequence, isMarkerSkipped, reportVisibleRows } = useThreadReading(threadId, scroll);
+  const rows = useChatRows(threadId, markerSequence);
+
+  function jumpToLatest(): void {
+    scroll.jumpToLatest();
+    getSession().chatClient.markThreadRead(threadId);
+  }
 
   const footer = (
     <>
@@ -63,12 +69,13 @@ export function ChatView({
               threadId={threadId}
               rows={rows}
               onOpenActions={setSelectedMessageId}
+              onVisibleRowsChange={reportVisibleRows}
               scroll={scroll}
             />
-            {firstUnreadSequence !== undefined && (
+            {isMarkerSkipped && markerSequence !== undefined && (
               <JumpToUnreadButton
                 threadId={threadId}
-                firstUnreadSequence={firstUnreadSequence}
+                firstUnreadSequence={markerSequence}
                 onMarkerLoaded={scroll.jumpToUnreadMarker}
               />
             )}

@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { openScreen } from '../../navigation/routes/navigation';
 import { getSession } from '../../stores/account/accountSession';
 import { useThread } from '../../stores/chat/chatStore';
+import { openUserReport } from '../../stores/safety/userReportStore';
 import { createBlockAction } from '../safety/createBlockAction';
-import { ReportSheet } from '../safety/ReportSheet';
 import { ActionSheet, IconButton } from '../ui';
 import { chatStyles } from './chatLayout';
 
@@ -22,20 +22,19 @@ export function DirectChatMenu({
   isBlocked,
 }: DirectChatMenuProps): ReactElement {
   const isMuted = useThread(threadId)?.isMuted;
-  const [openSheet, setOpenSheet] = useState<'menu' | 'report' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <IconButton
         icon="more-vert"
         label="Chat options"
         style={chatStyles.menuButton}
-        onPress={() => setOpenSheet('menu')}
+        onPress={() => setIsOpen(true)}
       />
-      {openSheet === 'menu' && (
+      {isOpen && (
         <ActionSheet
           title={peer.displayName}
-          onClose={closeSheet}
+          onClose={() => setIsOpen(false)}
           actions={[
             isCrewMate && {
               icon: 'person',
@@ -47,13 +46,10 @@ export function DirectChatMenu({
               title: isMuted ? 'Unmute chat' : 'Mute chat',
               onPress: () => getSession().chatClient.setThreadMuted(threadId, !isMuted),
             },
-            { icon: 'flag', title: 'Report', onPress: () => setOpenSheet('report') },
+            { icon: 'flag', title: 'Report', onPress: () => openUserReport({ userId: peer.id }) },
             createBlockAction(peer, isBlocked),
           ]}
         />
-      )}
-      {openSheet === 'report' && (
-        <ReportSheet target={{ type: 'user', id: peer.id }} onClose={closeSheet} />
       )}
     </>
   );

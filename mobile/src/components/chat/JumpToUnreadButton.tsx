@@ -1,10 +1,11 @@
 import type { Thread } from '@rackmates/core/models/messages';
 import type { ReactElement } from 'react';
 import { isRowLoaded } from '../../services/chat/chatRows';
-import { loadOlderPagesUntil, useThread } from '../../stores/chat/chatStore';
+import { getSession } from '../../stores/account/accountSession';
+import { loadOlderPagesUntil } from '../../stores/chat/chatStore';
 import { useBlockedUserIds } from '../../stores/safety/blockedUsersStore';
-import { defineStyles, spacing } from '../../theme';
-import { Button } from '../ui';
+import { defineStyles, radii, spacing } from '../../theme';
+import { Button, IconButton, Row } from '../ui';
 
 interface JumpToUnreadButtonProps {
   threadId: string;
@@ -12,36 +13,43 @@ interface JumpToUnreadButtonProps {
   onMarkerLoaded: () => void;
 }
 
-/** Shown while the unread marker precedes the loaded pages. A tap loads the pages up to it. */
+/** A tap loads the pages up to the unread marker. */
 export function JumpToUnreadButton({
   threadId,
   firstUnreadSequence,
   onMarkerLoaded,
-}: JumpToUnreadButtonProps): ReactElement | null {
+}: JumpToUnreadButtonProps): ReactElement {
   const styles = useStyles();
-  const thread = useThread(threadId);
   const blockedUserIds = useBlockedUserIds();
-  const includesMarker = (loadedThread: Thread): boolean =>
-    isRowLoaded(loadedThread, firstUnreadSequence, blockedUserIds);
-  if (!thread || includesMarker(thread)) return null;
+  const includesMarker = (thread: Thread): boolean =>
+    isRowLoaded(thread, firstUnreadSequence, blockedUserIds);
   return (
-    <Button
-      label="Jump to first unread"
-      icon="keyboard-double-arrow-up"
-      variant="tonal"
-      size="pill"
-      onPress={() => loadOlderPagesUntil(threadId, includesMarker).then(onMarkerLoaded)}
-      style={styles.button}
-    />
+    <Row style={styles.bar}>
+      <Button
+        label="Jump to first unread"
+        icon="keyboard-double-arrow-up"
+        variant="tonal"
+        size="pill"
+        onPress={() => loadOlderPagesUntil(threadId, includesMarker).then(onMarkerLoaded)}
+      />
+      <IconButton
+        icon="done-all"
+        label="Mark all as read"
+        color="textSecondary"
+        onPress={() => getSession().chatClient.markThreadRead(threadId)}
+      />
+    </Row>
   );
 }
 
 const useStyles = defineStyles((colors) => ({
-  button: {
+  bar: {
     position: 'absolute',
     top: spacing.sm,
     alignSelf: 'center',
+    borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.outline,
+    backgroundColor: colors.raised,
   },
 }));

@@ -2,7 +2,7 @@ import type { Message } from '@rackmates/core/models/messages';
 import type { ReactElement } from 'react';
 import {
   confirmDeleteMessage,
-  listFailureActions,
+  listOutgoingActions,
   listTextActions,
 } from '../../actions/chat/messageActions';
 import { confirmBlockUser } from '../../actions/safety/blocking';
@@ -43,7 +43,7 @@ function StoredMessageSheet({
         isFromOtherUser && {
           icon: 'block',
           title: `Block ${sender.displayName}`,
-          onPress: () => confirmBlockUser(sender),
+          onPress: () => confirmBlockUser(sender, message),
         },
         (isOwn || isCrewOwner) && {
           icon: 'delete',
@@ -75,7 +75,7 @@ export function MessageActionsSheet({
   return (
     <ActionSheet
       title={outgoing.errorCode ? 'Not sent' : 'Waiting to send'}
-      actions={[...listTextActions(outgoing.body), ...listFailureActions(outgoing)]}
+      actions={[...listTextActions(outgoing.body), ...listOutgoingActions(outgoing)]}
       onClose={options.onClose}
     />
   );

@@ -1,5 +1,5 @@
 import type { ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import type { ChatRow } from '../../services/chat/chatRows';
 import { spacing } from '../../theme';
@@ -10,11 +10,15 @@ import type { ChatScroll } from './useChatScroll';
 import { useOlderMessages } from './useOlderMessages';
 
 const CHAT_POSITIONING = { startRenderingFromBottom: true };
+/** A row is visible when all of it is on screen, or its visible part covers this share of the list. */
+const VIEWABILITY = { viewAreaCoveragePercentThreshold: 4, minimumViewTime: 0 };
+const ROW_LAYOUT_DELAY_MS = 100;
 
 interface MessageListProps {
   threadId: string;
   rows: ChatRow[];
   onOpenActions: (messageId: string) => void;
+  onVisibleRowsChange: (rows: ChatRow[]) => void;
   scroll: ChatScroll;
 }
 
@@ -26,6 +30,7 @@ export function MessageList({
   threadId,
   rows,
   onOpenActions,
+  onVisibleRowsChange,
   scroll,
 }: MessageListProps): ReactElement {
   const olderMessages = useOlderMessages(threadId, rows.length === 0);
@@ -34,6 +39,12 @@ export function MessageList({
     ({ item }) => <ChatRowView row={item} onOpenActions={onOpenActions} />,
     [onOpenActions],
   );
+  const { recomputeVisibleRows } = scroll;
+  // FlashList reports only changed indices, and misses rows that appear without a scroll.
+  useEffect(() => {
+    const timer = setTimeout(recomputeVisibleRows, ROW_LAYOUT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [recomputeVisibleRows, rows]);
   return (
     <List
       {...scroll.listProps}
@@ -47,6 +58,10 @@ export function MessageList({
       onLoad={markerIndex < 0 ? scroll.jumpToLatest : undefined}
       maintainVisibleContentPosition={CHAT_POSITIONING}
       ListHeaderComponent={<OlderMessagesHeader {...olderMessages} />}
+      viewabilityConfig={VIEWABILITY}
+      onViewableItemsChanged={({ viewableItems }) =>
+        onVisibleRowsChange(viewableItems.map(({ item }) => item))
+      }
       onStartReached={olderMessages.loadPage}
       onStartReachedThreshold={0.5}
       // In a browser `keyboardDismissMode` also blurs the composer when a new message scrolls the list.

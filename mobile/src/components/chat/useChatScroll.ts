@@ -1,5 +1,5 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type Ref } from 'react';
+import { useCallback, useRef, useState, type Ref } from 'react';
 import type { NativeScrollEvent } from 'react-native';
 import type { ChatRow } from '../../services/chat/chatRows';
 
@@ -8,10 +8,13 @@ const END_THRESHOLD = 0.04;
 const INITIAL_SCROLL = { offset: 0, contentHeight: 0 };
 
 export interface ChatScroll {
+  /** Also true while the list is opening, before its position is known. */
   isAtLatest: boolean;
+  isOpening: boolean;
   jumpToLatest: () => void;
   /** Changes `listKey`. The remounted list opens at the marker without measuring the rows between. */
   jumpToUnreadMarker: () => void;
+  recomputeVisibleRows: () => void;
   listKey: number;
   listProps: Partial<FlashListProps<ChatRow>> & { ref: Ref<FlashListRef<ChatRow>> };
 }
@@ -25,6 +28,7 @@ export function useChatScroll(): ChatScroll {
   const previousScroll = useRef(INITIAL_SCROLL);
   const [position, setPosition] = useState<'opening' | 'latest' | 'earlier'>('opening');
   const [listKey, setListKey] = useState(0);
+  const recomputeVisibleRows = useCallback(() => listRef.current?.recomputeViewableItems(), []);
 
   function scrollToEnd(): void {
     listRef.current?.scrollToEnd({ animated: false });
@@ -52,6 +56,7 @@ export function useChatScroll(): ChatScroll {
 
   return {
     isAtLatest: position !== 'earlier',
+    isOpening: position === 'opening',
     jumpToLatest() {
       setPosition('latest');
       scrollToEnd();
@@ -61,6 +66,7 @@ export function useChatScroll(): ChatScroll {
       setPosition('opening');
       setListKey((key) => key + 1);
     },
+    recomputeVisibleRows,
     listKey,
     listProps: {
       ref: listRef,

@@ -36,8 +36,11 @@ export function LiveWorkoutCard({ userId, width }: LiveWorkoutCardProps): ReactE
   const now = useNow(LIVE_STATUS_INTERVAL_MS);
   const user = usePublicUser(userId);
   const workout = useLiveWorkoutsStore(({ workoutsByUserId }) => workoutsByUserId[userId]);
-  const hasJoined = useWorkoutsStore(() =>
+  const isInGroup = useWorkoutsStore(() =>
     listActiveWorkouts().some((ownWorkout) => getWorkoutGroupId(ownWorkout) === workout?.groupId),
+  );
+  const isStarter = useWorkoutsStore(({ activeWorkoutIds }) =>
+    activeWorkoutIds.some((id) => id === workout?.groupId),
   );
   if (!user || !workout) return null;
   return (
@@ -51,9 +54,9 @@ export function LiveWorkoutCard({ userId, width }: LiveWorkoutCardProps): ReactE
           {formatProgress(workout, now)}
         </Text>
       </Column>
-      {hasJoined ? (
+      {isInGroup ? (
         <Button
-          label="Joined"
+          label={isStarter ? 'With you' : 'Joined'}
           variant="tonal"
           size="pill"
           onPress={() => openScreen('ActiveWorkout')}

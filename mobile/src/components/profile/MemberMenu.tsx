@@ -1,29 +1,25 @@
 import type { PublicUser } from '@rackmates/core/models/users';
 import { useState, type ReactElement } from 'react';
 import { useBlockedUserIds } from '../../stores/safety/blockedUsersStore';
+import { openUserReport } from '../../stores/safety/userReportStore';
 import { createBlockAction } from '../safety/createBlockAction';
-import { ReportSheet } from '../safety/ReportSheet';
 import { ActionSheet, IconButton } from '../ui';
 
 export function MemberMenu({ user }: { user: PublicUser }): ReactElement {
-  const [openSheet, setOpenSheet] = useState<'menu' | 'report' | null>(null);
+  const [isOpen, setIsOpen] = useState(false);
   const isBlocked = useBlockedUserIds().has(user.id);
-  const closeSheet = (): void => setOpenSheet(null);
   return (
     <>
-      <IconButton icon="more-vert" label="More options" onPress={() => setOpenSheet('menu')} />
-      {openSheet === 'menu' && (
+      <IconButton icon="more-vert" label="More options" onPress={() => setIsOpen(true)} />
+      {isOpen && (
         <ActionSheet
           title={user.displayName}
-          onClose={closeSheet}
+          onClose={() => setIsOpen(false)}
           actions={[
-            { title: 'Report', icon: 'flag', onPress: () => setOpenSheet('report') },
+            { title: 'Report', icon: 'flag', onPress: () => openUserReport({ userId: user.id }) },
             !isBlocked && createBlockAction(user, isBlocked),
           ]}
         />
-      )}
-      {openSheet === 'report' && (
-        <ReportSheet target={{ type: 'user', id: user.id }} onClose={closeSheet} />
       )}
     </>
   );

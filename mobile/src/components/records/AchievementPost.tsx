@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsSelfOrCrewMate } from '../../hooks/crews/useIsSelfOrCrewMate';
 import { openScreen } from '../../navigation/routes/navigation';
 import { useCurrentUserId } from '../../stores/account/authStore';
 import { usePublicUser } from '../../stores/crews/crewsStore';
@@ -28,12 +29,17 @@ export function AchievementPost(props: AchievementPostProps): ReactElement {
     props;
   const sender = usePublicUser(senderId);
   const isOwn = useCurrentUserId() === senderId;
+  const isProfileReadable = useIsSelfOrCrewMate(senderId);
   const openDetail = (): void => {
     if (isOwn) openScreen('ExerciseDetail', { exerciseId: getExerciseId() });
     else if (senderId) openScreen('MemberProfile', { userId: senderId });
   };
   return (
-    <Touchable onPress={openDetail} onLongPress={onLongPress} style={styles.target}>
+    <Touchable
+      onPress={isProfileReadable ? openDetail : onLongPress}
+      onLongPress={onLongPress}
+      style={styles.target}
+    >
       <Row gap="sm" style={[styles.pill, { backgroundColor }]}>
         {icon}
         <Text variant="captionBold" style={[layoutStyles.shrink, { color }]}>

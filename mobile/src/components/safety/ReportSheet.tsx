@@ -6,7 +6,7 @@ import {
   type AbuseReport,
   type ReportTarget,
 } from '@rackmates/core/models/abuseReports';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useFormSubmit } from '../../hooks/ui/useFormSubmit';
 import { useSheetDismissal } from '../../hooks/ui/useSheetDismissal';
@@ -41,9 +41,11 @@ const REASON_OPTIONS: ChipOption<AbuseReport['reason']>[] = [
 interface ReportSheetProps {
   target: ReportTarget;
   onClose: () => void;
+  /** Shown below the reasons; it may change `target`. */
+  children?: ReactNode;
 }
 
-export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement {
+export function ReportSheet({ target, onClose, children }: ReportSheetProps): ReactElement {
   // One id for every attempt, so that a retry files no second report.
   const [reportId] = useState(() => getServices().generateId());
   const form = useForm({
@@ -51,7 +53,8 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement
     defaultValues: { target, details: '' },
   });
   const { field: reason, fieldState } = useController({ control: form.control, name: 'reason' });
-  const submit = useFormSubmit(form, async (body) => {
+  const submit = useFormSubmit(form, async (values) => {
+    const body = { ...values, target };
     const { apiClient } = getServices();
     await apiClient.request(abuseReportRoutes.createReport, { params: { reportId }, body });
     onClose();
@@ -74,6 +77,7 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement
         onChange={reason.onChange}
       />
       {fieldState.invalid && <FieldError>Choose a reason.</FieldError>}
+      {children}
       <FormTextField
         control={form.control}
         name="details"

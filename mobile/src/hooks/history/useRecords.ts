@@ -1,6 +1,6 @@
 import type { PersonalRecord, Rank } from '@rackmates/core/models/records';
 import { computeRanks, listRankUps } from '@rackmates/core/rules/ranks';
-import { computeRecordProgression, isStandingRecord } from '@rackmates/core/rules/records';
+import { computeRecordProgression, isCurrentRecord } from '@rackmates/core/rules/records';
 import { useMemo } from 'react';
 import { useCurrentUser } from '../../stores/account/authStore';
 import { useHistorySummary, useStoredRecordsStore } from '../../stores/history/summaryStore';
@@ -9,7 +9,7 @@ import { getWorkout } from '../../stores/workout/workoutsStore';
 
 export function useStandingRecords(): PersonalRecord[] {
   const candidates = useHistorySummary(({ recordCandidates }) => recordCandidates);
-  return useMemo(() => computeRecordProgression(candidates).filter(isStandingRecord), [candidates]);
+  return useMemo(() => computeRecordProgression(candidates).filter(isCurrentRecord), [candidates]);
 }
 
 export function useOwnRanks(): Rank[] {

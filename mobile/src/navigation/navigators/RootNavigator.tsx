@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { MessageBannerHost } from '../../components/chat/MessageBannerHost';
+import { UserReportHost } from '../../components/safety/UserReportHost';
 import { getServices } from '../../services/appServices';
 import { useAuthStore } from '../../stores/account/authStore';
 import { palettes, useScheme, type Palette } from '../../theme';
@@ -51,6 +52,7 @@ export function RootNavigator(): ReactElement {
           isSignedIn ? placement !== 'auth' && !findTabStartingWith(name) : placement === 'auth',
         )}
       </Stack.Navigator>
+      {isSignedIn && <UserReportHost />}
       {isSignedIn && <MessageBannerHost onOpenPath={openPath} />}
     </NavigationContainer>
   );

@@ -14,6 +14,7 @@ import type { Outbox } from '../outbox/outbox';
 import type { GetRetryDelayMs } from '../retryingTask';
 import type { SocketClient } from '../socketClient';
 import { INITIAL_CHAT_STATE, type ChatStore } from './chatState';
+import { createMessageDeletionQueue } from './messageDeletionQueue';
 import { createMessageQueue, type QueuedMessage } from './messageQueue';
 import { createReactionSender } from './reactionSender';
 import { createReadMarkers } from './readMarkers';
@@ -29,11 +30,13 @@ export interface ChatClient {
   /** Catches the thread up, and keeps its older pages until the returned function is called. */
   openThread: (threadId: string) => Unsubscribe;
   loadOlderMessages: (threadId: string) => Promise<void>;
-  markThreadRead: (threadId: string) => void;
+  /** Marks the messages up to `maxSequence` as read; by default all. */
+  markThreadRead: (threadId: string, maxSequence?: number) => void;
   setThreadMuted: (threadId: string, isMuted: boolean) => Promise<void>;
   /** Stores the message at once; the outbox sends it. */
   sendMessage: (message: QueuedMessage) => void;
   retryMessage: (messageId: string) => void;
+  /** Removes an outgoing message, and deletes it on the server if a send did arrive. */
   discardMessage: (messageId: string) => void;
   deleteMessage: (messageId: string) => Promise<void>;
   setReaction: (messageId: string, reactionId: string, isActive: boolean) => Promise<void>;
@@ -67,6 +70,7 @@ export function createChatClient({
   const threadSync = createThreadSync({ apiClient, cache, isCountedSender, getRetryDelayMs });
   const readMarkers = createReadMarkers(apiClient, cache, getRetryDelayMs);
   const queue = createMessageQueue({ outbox, socketClient, store, threadSync });
+  const deletionQueue = createMessageDeletionQueue(outbox, apiClient, threadSync.receiveMessage);
   const sendReaction = createReactionSender(apiClient, store, threadSync.receiveMessage);
 
   function receiveSettings(threadId: string, settings: ThreadSettings): void {
@@ -76,6 +80,7 @@ export function createChatClient({
   const { onServerEvent } = socketClient;
   const subscriptions = [
     ...MESSAGE_CHANGE_EVENTS.map((name) => onServerEvent(name, threadSync.receiveMessage)),
+    onServerEvent('message:new', deletionQueue.repeatDeletion),
     onServerEvent('thread:update', ({ threadId }) => void threadSync.catchUpThread(threadId)),
     onServerEvent('thread:settings', (settings) => receiveSettings(settings.threadId, settings)),
     onServerEvent('user:update', (peer) =>
@@ -101,7 +106,10 @@ export function createChatClient({
     },
     sendMessage: queue.saveEntity,
     retryMessage: queue.retryEntity,
-    discardMessage: queue.discardEntity,
+    discardMessage(messageId) {
+      deletionQueue.queueDeletion(messageId);
+      queue.discardEntity(messageId);
+    },
     deleteMessage: (messageId) =>
       apiClient
         .request(messageRoutes.deleteMessage, { params: { messageId } })

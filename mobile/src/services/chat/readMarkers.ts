@@ -9,7 +9,7 @@ import { advanceReadMarker } from './threadUpdates';
 const UPLOAD_DELAY_MS = 1000;
 
 export interface ReadMarkers {
-  markThreadRead: (threadId: string) => void;
+  markThreadRead: (threadId: string, maxSequence?: number) => void;
   /** Uploads each marker that is ahead of the server's, as after reading offline and restarting. */
   reconcileMarkers: (snapshots: readonly Thread[]) => void;
   stopUploads: () => void;
@@ -44,10 +44,11 @@ export function createReadMarkers(
   }
 
   return {
-    markThreadRead(threadId) {
+    markThreadRead(threadId, maxSequence = Infinity) {
       const thread = cache.getThread(threadId);
       if (!thread) return;
-      cache.saveThread(advanceReadMarker(thread, thread.unreadSequences.at(-1) ?? 0));
+      const readSequences = thread.unreadSequences.filter((sequence) => sequence <= maxSequence);
+      cache.saveThread(advanceReadMarker(thread, readSequences.at(-1) ?? 0));
       uploadMarkerIfAheadOf(thread);
     },
     reconcileMarkers: (snapshots) => snapshots.forEach(uploadMarkerIfAheadOf),

@@ -1,4 +1,4 @@
-import type { Message } from '@rackmates/core/models/messages';
+import type { Message, Thread } from '@rackmates/core/models/messages';
 import { getServices } from '../../services/appServices';
 import { describeMessage } from '../../services/chat/messagePreviews';
 import type { PushNotification } from '../../services/device/pushGateway';
@@ -16,6 +16,8 @@ export const useMessageBannerStore = createAccountStore<{ banner: PushNotificati
 });
 
 const visibleThreadIds = new Set<string>();
+/** The message that each thread's banner or notification shows. */
+const notifiedSequencesByThreadId = new Map<string, number>();
 
 const getNotificationId = (threadId: string): string => `thread:${threadId}`;
 
@@ -32,6 +34,7 @@ function isSilenced({ threadId, senderId, post }: Message): boolean {
 
 export function createMessageNotification(message: Message): PushNotification | null {
   if (isSilenced(message)) return null;
+  notifiedSequencesByThreadId.set(message.threadId, message.sequence);
   const id = getNotificationId(message.threadId);
   const crew = getCrews().find((candidate) => candidate.id === message.threadId);
   const sender = findPublicUser(getCrews(), message.senderId);
@@ -63,9 +66,36 @@ export function dismissMessageBanner(): void {
 }
 
 function cancelThreadNotifications(threadId: string): void {
+  notifiedSequencesByThreadId.delete(threadId);
   const id = getNotificationId(threadId);
   if (useMessageBannerStore.getState().banner?.id === id) dismissMessageBanner();
   getServices().localNotifications.cancelNotification(id).catch(console.warn);
+}
+
+function isNoLongerUnread(thread: Thread, sequence: number): boolean {
+  const isReceived =
+    thread.lastSequence >= sequence ||
+    thread.messages.some((message) => message.sequence === sequence);
+  return isReceived && !thread.unreadSequences.includes(sequence);
+}
+
+/** Withdraws a notification when its message is deleted, hidden, or read on any device. */
+export function observeNotifiedMessages(): Unsubscribe {
+  notifiedSequencesByThreadId.clear();
+  // A notification from before this launch shows its thread's newest unread message.
+  for (const { id, unreadSequences } of Object.values(useChatStore.getState().threadsById)) {
+    const sequence = unreadSequences.at(-1);
+    if (sequence !== undefined) notifiedSequencesByThreadId.set(id, sequence);
+  }
+  return useChatStore.subscribe(({ threadsById }, previous) => {
+    for (const [threadId, sequence] of notifiedSequencesByThreadId) {
+      const thread = threadsById[threadId];
+      const isOutdated = thread
+        ? isNoLongerUnread(thread, sequence)
+        : threadId in previous.threadsById;
+      if (isOutdated) cancelThreadNotifications(threadId);
+    }
+  });
 }
 
 /** Keeps message text from staying on the lock screen after sign-out. */

@@ -5,6 +5,7 @@ import { refreshBootstrap } from '../sync/bootstrapStore';
 import {
   cancelMessageNotifications,
   createMessageNotification,
+  observeNotifiedMessages,
   presentNotification,
 } from './messageNotifications';
 
@@ -13,6 +14,7 @@ export function startChat(session: AccountSession): void {
   session.onBootstrap(({ chat }) => void session.chatClient.applyBootstrap(chat));
   // Unread messages may precede the stored page, so only the server can recount them.
   session.onStop(onBlockedUsersChange(() => void refreshBootstrap().catch(() => undefined)));
+  session.onStop(observeNotifiedMessages());
   session.onStop(cancelMessageNotifications);
   session.onStop(pushGateway.onMessage(presentNotification));
   session.onStop(pushGateway.register(createMessageNotification));

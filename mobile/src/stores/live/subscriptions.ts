@@ -1,8 +1,15 @@
 import { getServices } from '../../services/appServices';
+import { logUnexpectedError } from '../../services/requestErrors';
 import { coalesceRuns } from '../../utils/coalesceRuns';
 import type { AccountSession } from '../account/accountSession';
 import { crewsQuery, getCrews } from '../crews/crewsStore';
-import { applyLiveWorkout, endLiveWorkout, refreshLiveWorkouts } from './liveWorkoutsStore';
+import { copyAddedExercises } from './joinedWorkoutStore';
+import {
+  applyLiveWorkout,
+  endLiveWorkout,
+  refreshLiveWorkouts,
+  useLiveWorkoutsStore,
+} from './liveWorkoutsStore';
 
 const getMembersKey = (): string =>
   getCrews()
@@ -11,6 +18,7 @@ const getMembersKey = (): string =>
 
 export function startLiveWorkouts(session: AccountSession): void {
   const runRefresh = coalesceRuns(refreshLiveWorkouts);
+  const runCopy = coalesceRuns(copyAddedExercises);
   let membersKey = getMembersKey();
 
   function requestRefresh(): void {
@@ -22,6 +30,8 @@ export function startLiveWorkouts(session: AccountSession): void {
   session.onServerEvent('live:end', ({ workoutId }) => endLiveWorkout(workoutId));
   session.onConnectionChange(requestRefresh);
   session.onForeground(requestRefresh);
+  // After a failure, the joined lifter's next update repeats the copy.
+  session.onStop(useLiveWorkoutsStore.subscribe(() => void runCopy().catch(logUnexpectedError)));
   session.onStop(
     crewsQuery.subscribe(() => {
       if (membersKey === getMembersKey()) return;

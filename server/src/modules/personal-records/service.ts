@@ -2,7 +2,7 @@ import { findMainLift } from '@rackmates/core/catalog/mainLifts';
 import type { PersonalRecord, RecordsBootstrap } from '@rackmates/core/models/records';
 import { MIN_RECENT_WORKOUTS } from '@rackmates/core/models/training';
 import type { User } from '@rackmates/core/models/users';
-import { isStandingRecord } from '@rackmates/core/rules/records';
+import { isCurrentRecord } from '@rackmates/core/rules/records';
 import type { Database } from '../../infrastructure/database/database';
 import { runInSnapshot, type Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
@@ -43,7 +43,7 @@ async function readRecordsSnapshot(snapshot: Database, userId: string): Promise<
     recentWorkoutIds: await repository.listWorkoutIdsSince(snapshot, userId, since),
     recentSince: since,
     // The device derives the remaining records from the recent workouts that it holds.
-    records: records.filter((record) => isStandingRecord(record) || record.achievedAt <= since),
+    records: records.filter((record) => isCurrentRecord(record) || record.achievedAt <= since),
   };
 }
 

@@ -7,6 +7,7 @@ import { openTestCrew } from '../../../../../test/support/mobile/testCrew';
 import { endAccountSession } from '../../../actions/account/accountLifecycle';
 import { blockedUsersQuery } from '../../safety/blockedUsersStore';
 import { saveWorkout } from '../../workout/workoutsStore';
+import { useChatStore } from '../chatStore';
 import { suppressThreadNotifications, useMessageBannerStore } from '../messageNotifications';
 
 const getBanner = () => useMessageBannerStore.getState().banner;
@@ -90,3 +91,21 @@ test('the fake gateway emits test notifications until sign-out', async () => {
   emitTestNotification();
   expect(getBanner()).toBeNull();
 });
+
+test.each(['active', 'background'] as const)(
+  'in the %s state a notification goes when its own message is deleted',
+  async (appState) => {
+    const { services, crew, receiveMessage } = await openTestCrew();
+    AppState.currentState = appState;
+    receiveMessage({ body: 'First' });
+    receiveMessage({ body: 'Second' });
+    const getShownText = () => (getBanner() ?? useFakeNotifications.getState()[0])?.body;
+    const [first, second] = useChatStore.getState().threadsById[crew.id].messages;
+    const deletion = { status: 'deleted', body: null };
+
+    services.emitServerEvent('message:delete', { ...first, ...deletion, revision: 3 });
+    expect(getShownText()).toBe('Maya: Second');
+    services.emitServerEvent('message:delete', { ...second, ...deletion, revision: 4 });
+    expect(getShownText()).toBeUndefined();
+  },
+);
