@@ -57,6 +57,14 @@ test('a new phone shows the progress of its download, and then has the whole his
   const download = page.waitForEvent('download');
   await getButton(page, 'Export CSV').click();
   expect(await readFile(await (await download).path(), 'utf8')).toContain('Meet day');
+
+  await page.goto(`/cards/${oldWorkout.id}`);
+  await getButton(page, 'Card options').click();
+  await getButton(page, 'Delete workout').click();
+  await expect(page.getByText('Delete this workout?')).toBeVisible();
+  await getButton(page, 'Delete workout').click();
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await expect(page.getByText('124 workouts')).toBeVisible();
 });
 
 test('a second tab, which cannot open the database files, has the whole history too', async ({

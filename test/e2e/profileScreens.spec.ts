@@ -72,26 +72,30 @@ test('the profile screens are finished with a long history and long names, also 
   await expectScreenWithText(page, 'compare', 'Estimated max');
   await expectFinishedSheet(page, 'compare-crew-mate-picker', mate.displayName);
 
-  await failRequests(page, PROFILE_URLS);
-  await page.goto('/compare');
-  await expectScreenWithText(page, 'compare-error', "Couldn't load this");
-  await page.goto(`/users/${mate.id}`);
-  await expectScreenWithText(page, 'member-error', "Couldn't load this");
-  await page.unrouteAll();
-  await getButton(page, 'Try again').click();
-  await expect(getButton(page, 'Compare')).toBeVisible();
-
-  await setOffline(page, true);
-  await page.goto('/compare');
-  await expectScreenWithText(page, 'compare-offline', "You're offline");
-  await page.goto(`/users/${mate.id}`);
-  await expectScreenWithText(page, 'member-offline', "You're offline");
-
-  const newPhone = await openApp(user, '/profile');
+  // Only a phone without stored copies reaches these states.
+  const newPhone = await openApp(user, '/health/live');
+  await failRequests(newPhone, PROFILE_URLS);
   await failRequests(newPhone, /workout-changes/);
+  await newPhone.goto('/compare');
+  await expectScreenWithText(newPhone, 'compare-error', "Couldn't load this");
+  await newPhone.goto('/profile');
   await selectSection(newPhone, 'History');
   await expectScreenWithText(newPhone, 'history-error', "Couldn't load everything");
+
   await setOffline(newPhone, true);
+  await newPhone.unrouteAll();
+  await newPhone.goto('/compare');
+  await expectScreenWithText(newPhone, 'compare-offline', "You're offline");
+  await newPhone.goto(`/users/${mate.id}`);
+  await expectScreenWithText(newPhone, 'member-offline', "You're offline");
   await newPhone.goto('/exercises/bench-press');
   await expectScreenWithText(newPhone, 'exercise-offline', 'some workouts may be missing');
+
+  await failRequests(newPhone, PROFILE_URLS);
+  await setOffline(newPhone, false);
+  await newPhone.goto(`/users/${mate.id}`);
+  await expectScreenWithText(newPhone, 'member-error', "Couldn't load this");
+  await newPhone.unrouteAll();
+  await getButton(newPhone, 'Try again').click();
+  await expect(getButton(newPhone, 'Compare')).toBeVisible();
 });

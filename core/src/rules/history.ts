@@ -46,12 +46,12 @@ export function getTrendStart(range: TrendRange, now: number): number {
   return Math.max(0, now - DAY_COUNT_BY_RANGE[range] * DAY_MS);
 }
 
-export function buildTrendPoint({ workoutId, achievedAt, value }: CandidateValue): TrendPoint {
+function buildTrendPoint({ workoutId, achievedAt, value }: CandidateValue): TrendPoint {
   return { workoutId, startedAt: achievedAt, value };
 }
 
 /** Returns the highest point of each workout, oldest first. */
-export function mergeTrendPoints(points: readonly TrendPoint[]): TrendPoint[] {
+function mergeTrendPoints(points: readonly TrendPoint[]): TrendPoint[] {
   const ascendingPoints = [...points].sort((left, right) => left.value - right.value);
   const pointsByWorkoutId = new Map(ascendingPoints.map((point) => [point.workoutId, point]));
   return [...pointsByWorkoutId.values()].sort((left, right) => left.startedAt - right.startedAt);

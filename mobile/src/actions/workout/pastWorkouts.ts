@@ -5,11 +5,13 @@ import { listTickIds } from '@rackmates/core/rules/ticks';
 import { findSet } from '@rackmates/core/rules/workoutProgress';
 import { countDoneSets } from '@rackmates/core/rules/workoutStats';
 import { getNow } from '../../services/appServices';
+import { getWorkoutDetail } from '../../services/history/reads/workoutReads';
 import { getSession } from '../../stores/account/accountSession';
+import { readHistory } from '../../stores/history/historyReads';
 import { confirmAction } from '../../stores/overlays/dialogStore';
 import { showToast } from '../../stores/overlays/toastStore';
 import { createEditContext } from '../../stores/workout/activeWorkout';
-import { deleteWorkout, useWorkoutsStore } from '../../stores/workout/workoutsStore';
+import { deleteWorkout, getWorkout, useWorkoutsStore } from '../../stores/workout/workoutsStore';
 import { formatCount } from '../../utils/format';
 import { getDeviceTimeZone } from '../../utils/timeZone';
 
@@ -69,11 +71,21 @@ export function savePastWorkout(draft: Workout, baseWorkout: Workout): boolean {
   return true;
 }
 
+/** Resolves `undefined` when the device has no readable copy. */
+async function findDeviceCopy(workoutId: string): Promise<Workout | undefined> {
+  const recentWorkout = getWorkout(workoutId);
+  if (recentWorkout) return recentWorkout;
+  const detail = await readHistory(getWorkoutDetail, workoutId).catch(() => undefined);
+  return detail?.status === 'finished' ? detail.workout : undefined;
+}
+
 /** Resolves whether the user confirmed and the finished workout was deleted. */
 export async function confirmDeleteWorkout(
   workoutId: string,
   seenCopy?: Workout,
 ): Promise<boolean> {
+  // A set that arrives while the dialog is open is unseen.
+  const shownCopy = seenCopy ?? findDeviceCopy(workoutId);
   const isConfirmed = await confirmAction({
     title: 'Delete this workout?',
     message: "Its sets, card and records go too. This can't be undone.",
@@ -81,7 +93,7 @@ export async function confirmDeleteWorkout(
     isDestructive: true,
   });
   if (!isConfirmed) return false;
-  deleteWorkout(workoutId, seenCopy);
+  deleteWorkout(workoutId, await shownCopy);
   showToast({ message: 'Workout deleted' });
   return true;
 }
