@@ -1,10 +1,12 @@
 import { z } from 'zod';
-import { MAX_REST_SEC } from './limits';
+import { MAX_PINNED_NOTE_LENGTH, MAX_REST_SEC } from './limits';
 import {
   createIntegerSchema,
   createNumberSchema,
+  createTextSchema,
   idSchema,
   nameSchema,
+  noteSchema,
   revisionSchema,
   timestampSchema,
 } from './primitives';
@@ -52,6 +54,32 @@ export const muscleGroupSchema = withFallback(
 );
 export type MuscleGroup = z.infer<typeof muscleGroupSchema>;
 
+/** Finer than `MuscleGroup`, which only files an exercise in the picker. */
+export const muscleSchema = z.enum([
+  'chest',
+  'back',
+  'traps',
+  'lowerBack',
+  'shoulders',
+  'biceps',
+  'triceps',
+  'forearms',
+  'abs',
+  'obliques',
+  'quads',
+  'hamstrings',
+  'glutes',
+  'adductors',
+  'calves',
+  'shins',
+  'neck',
+]);
+export type Muscle = z.infer<typeof muscleSchema>;
+
+const muscleListSchema = z.array(muscleSchema).max(muscleSchema.options.length);
+
+export const pinnedNoteSchema = createTextSchema(0, MAX_PINNED_NOTE_LENGTH);
+
 /** The fields that catalogue and custom exercises share. */
 export const exerciseSchema = z.object({
   id: exerciseIdSchema,
@@ -66,10 +94,20 @@ export type Exercise = z.infer<typeof exerciseSchema>;
 /** Resolves an id that a stored workout or split refers to. */
 export type ExerciseLookup = (exerciseId: string) => Exercise;
 
+/** Only the owner sees these. An omitted field keeps its stored value, and `null` clears it. */
+export const customExerciseGuideSchema = z.object({
+  /** Without any, the exercise counts for the muscles of its `muscleGroup`. */
+  primaryMuscles: muscleListSchema.nullish(),
+  secondaryMuscles: muscleListSchema.nullish(),
+  note: noteSchema.nullish(),
+});
+export type CustomExerciseGuide = z.infer<typeof customExerciseGuideSchema>;
+
 /** Workouts keep referring to a custom exercise, so it is archived instead of deleted. */
 export const customExerciseSchema = exerciseSchema.extend({
   id: idSchema,
   isMain: z.literal(false),
+  ...customExerciseGuideSchema.shape,
   isArchived: z.boolean(),
   updatedAt: timestampSchema,
   revision: revisionSchema,
@@ -89,6 +127,8 @@ export const exercisePreferenceSchema = z.object({
   /** The step and the bar while the user's unit is lb. An omitted one keeps its stored value. */
   weightStepLb: createNumberSchema(0.01, 225).optional(),
   barWeightLb: createNumberSchema(0, 225).optional(),
+  /** Shown in every workout. An omitted one keeps its stored value, and `null` clears it. */
+  pinnedNote: pinnedNoteSchema.nullish(),
   updatedAt: timestampSchema,
   revision: revisionSchema,
 });

@@ -10,6 +10,7 @@ export const MAX_BODYWEIGHT_KG = 400;
 /** Exercise, split, day and workout names. */
 export const MAX_NAME_LENGTH = 100;
 export const MAX_NOTE_LENGTH = 2000;
+export const MAX_PINNED_NOTE_LENGTH = 200;
 export const MAX_WEIGHT_KG = 1000;
 export const MAX_REPS = 100;
 export const MAX_SET_DURATION_SEC = 86_400;

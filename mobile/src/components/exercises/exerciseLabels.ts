@@ -3,6 +3,7 @@ import { findCatalogExercise } from '@rackmates/core/catalog/exercises';
 import type {
   BarType,
   Exercise,
+  Muscle,
   MuscleGroup,
   TrackingType,
 } from '@rackmates/core/models/exercises';
@@ -23,6 +24,26 @@ export const MUSCLE_GROUP_LABELS: Record<MuscleGroup, string> = {
   fullBody: 'Full body',
   cardio: 'Cardio',
   other: 'Other',
+};
+
+export const MUSCLE_LABELS: Record<Muscle, string> = {
+  chest: 'Chest',
+  back: 'Back',
+  traps: 'Traps',
+  lowerBack: 'Lower back',
+  shoulders: 'Shoulders',
+  biceps: 'Biceps',
+  triceps: 'Triceps',
+  forearms: 'Forearms',
+  abs: 'Abs',
+  obliques: 'Obliques',
+  quads: 'Quads',
+  hamstrings: 'Hamstrings',
+  glutes: 'Glutes',
+  adductors: 'Inner thighs',
+  calves: 'Calves',
+  shins: 'Shins',
+  neck: 'Neck',
 };
 
 export const BAR_TYPE_LABELS: Record<BarType, string> = {

@@ -21,6 +21,7 @@ import reportRetention from './migrations/0017_report_retention';
 import changeFeed from './migrations/0018_change_feed';
 import tracking from './migrations/0019_tracking';
 import programmes from './migrations/0020_programmes';
+import exerciseGuides from './migrations/0022_exercise_guides';
 import { runWithoutTimeouts } from './timeouts';
 
 /** A released migration never changes; a schema change adds the next number. */
@@ -45,6 +46,7 @@ const STATEMENTS_BY_MIGRATION_NAME: Record<string, string> = {
   '0018_change_feed': changeFeed,
   '0019_tracking': tracking,
   '0020_programmes': programmes,
+  '0022_exercise_guides': exerciseGuides,
 };
 
 const migrations = Object.fromEntries(

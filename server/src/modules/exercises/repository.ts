@@ -1,6 +1,7 @@
 import type {
   CustomExercise,
   ExercisePreference,
+  Muscle,
   MuscleGroup,
 } from '@rackmates/core/models/exercises';
 import type { Selectable } from 'kysely';
@@ -15,6 +16,9 @@ function mapExerciseRow(row: Selectable<CustomExercises>): CustomExercise {
     barType: row.barType,
     trackingType: row.trackingType,
     muscleGroup: row.muscleGroup as MuscleGroup,
+    primaryMuscles: (row.primaryMuscles as Muscle[] | null) ?? undefined,
+    secondaryMuscles: (row.secondaryMuscles as Muscle[] | null) ?? undefined,
+    note: row.note ?? undefined,
     isArchived: row.isArchived,
     updatedAt: row.updatedAt.getTime(),
     revision: row.revision,
@@ -29,6 +33,7 @@ function mapPreferenceRow(row: Selectable<ExercisePreferences>): ExercisePrefere
     barWeightKg: row.barWeightKg,
     weightStepLb: row.weightStepLb ?? undefined,
     barWeightLb: row.barWeightLb ?? undefined,
+    pinnedNote: row.pinnedNote ?? undefined,
     updatedAt: row.updatedAt.getTime(),
     revision: row.revision,
   };
@@ -70,15 +75,18 @@ export async function upsertCustomExercises(
   const rows = await database
     .insertInto('customExercises')
     .values(
-      exercises.map(({ id, name, barType, trackingType, muscleGroup, isArchived, updatedAt }) => ({
-        id,
+      exercises.map((exercise) => ({
+        id: exercise.id,
         userId,
-        name,
-        barType,
-        trackingType,
-        muscleGroup,
-        isArchived,
-        updatedAt: new Date(updatedAt),
+        name: exercise.name,
+        barType: exercise.barType,
+        trackingType: exercise.trackingType,
+        muscleGroup: exercise.muscleGroup,
+        primaryMuscles: exercise.primaryMuscles,
+        secondaryMuscles: exercise.secondaryMuscles,
+        note: exercise.note,
+        isArchived: exercise.isArchived,
+        updatedAt: new Date(exercise.updatedAt),
       })),
     )
     .onConflict((conflict) =>
@@ -89,6 +97,9 @@ export async function upsertCustomExercises(
           barType: builder.ref('excluded.barType'),
           trackingType: builder.ref('excluded.trackingType'),
           muscleGroup: builder.ref('excluded.muscleGroup'),
+          primaryMuscles: builder.ref('excluded.primaryMuscles'),
+          secondaryMuscles: builder.ref('excluded.secondaryMuscles'),
+          note: builder.ref('excluded.note'),
           isArchived: builder.ref('excluded.isArchived'),
           updatedAt: builder.ref('excluded.updatedAt'),
           revision: builder('customExercises.revision', '+', 1),

@@ -1,10 +1,11 @@
 import { findCatalogExercise } from '@rackmates/core/catalog/exercises';
 import { ApiError } from '@rackmates/core/models/errors';
-import type {
-  CustomExercise,
-  CustomExerciseDraft,
-  ExerciseLookup,
-  ExercisePreference,
+import {
+  exerciseSchema,
+  type CustomExercise,
+  type CustomExerciseDraft,
+  type ExerciseLookup,
+  type ExercisePreference,
 } from '@rackmates/core/models/exercises';
 import { idSchema } from '@rackmates/core/models/primitives';
 import { assertClientTimestamp } from '@rackmates/core/rules/timestamps';
@@ -57,7 +58,10 @@ async function loadExerciseLookup(
     ownerId,
     uncataloguedIds.filter((id) => idSchema.safeParse(id).success),
   );
-  const exercisesById = new Map(exercises.map((exercise) => [exercise.id, exercise]));
+  // Callers show these exercises to other users, so parsing drops the owner's private fields.
+  const exercisesById = new Map(
+    exercises.map((exercise) => [exercise.id, exerciseSchema.parse(exercise)]),
+  );
   const getExercise: ExerciseLookup = (exerciseId) => {
     const exercise = findCatalogExercise(exerciseId) ?? exercisesById.get(exerciseId);
     if (exercise) return exercise;
