@@ -1,10 +1,5 @@
 import type { Message } from '@rackmates/core/models/messages';
 import type { ReactElement } from 'react';
-import {
-  confirmDeleteMessage,
-  listOutgoingActions,
-  listTextActions,
-} from '../../actions/chat/messageActions';
 import { confirmBlockUser } from '../../actions/safety/blocking';
 import { describeMessage } from '../../services/chat/messagePreviews';
 import { useCurrentUserId } from '../../stores/account/authStore';
@@ -12,6 +7,7 @@ import { useChatStore, useThread } from '../../stores/chat/chatStore';
 import { useCrew } from '../../stores/crews/crewsStore';
 import { formatTime } from '../../utils/format';
 import { ActionSheet, Text } from '../ui';
+import { confirmDeleteMessage, listOutgoingActions, listTextActions } from './messageActions';
 import { ReactionPicker } from './ReactionPicker';
 import { useMessageSender } from './useMessageSender';
 

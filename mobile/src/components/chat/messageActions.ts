@@ -1,11 +1,11 @@
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
-import type { SheetAction } from '../../components/ui';
 import type { OutgoingMessage } from '../../services/chat/chatState';
 import { getSession } from '../../stores/account/accountSession';
 import { confirmAction } from '../../stores/overlays/dialogStore';
 import { showToast } from '../../stores/overlays/toastStore';
 import { findLinks } from '../../utils/links';
+import type { SheetAction } from '../ui';
 
 const MAX_LINK_ACTIONS = 3;
 
