@@ -80,7 +80,12 @@ global.IS_REACT_ACT_ENVIRONMENT = false;
 const fetchInNode = runInThisContext('fetch');
 global.fetch = async (url, { method, headers, body }) => {
   const response = await fetchInNode(url, { method, headers, body });
-  return { ok: response.ok, json: async () => JSON.parse(await response.text()) };
+  return {
+    ok: response.ok,
+    status: response.status,
+    headers: response.headers,
+    json: async () => JSON.parse(await response.text()),
+  };
 };
 
 const logError = jest.spyOn(console, 'error');
