@@ -15,14 +15,14 @@ export function listScheduledJobs({
   weeks,
 }: Services): ScheduledJob[] {
   return [
-    { name: 'close-weeks', cron: EVERY_MINUTE, run: weeks.closeDueWeeks },
-    { name: 'advance-challenges', cron: EVERY_MINUTE, run: challenges.advanceDueChallenges },
-    { name: 'post-expired-drafts', cron: EVERY_MINUTE, run: cards.postExpiredDrafts },
-    { name: 'mail-pending-reports', cron: EVERY_MINUTE, run: abuseReports.mailPendingReports },
-    { name: 'erase-deleted-accounts', cron: EVERY_MINUTE, run: accounts.eraseDeletedAccounts },
-    { name: 'resume-import-undos', cron: EVERY_MINUTE, run: imports.resumeImportUndos },
-    { name: 'delete-unreferenced-media', cron: EVERY_HOUR, run: media.deleteUnreferencedMedia },
-    { name: 'delete-expired-codes', cron: EVERY_HOUR, run: auth.deleteExpiredCodes },
-    { name: 'delete-expired-sessions', cron: EVERY_HOUR, run: auth.deleteExpiredSessions },
+    { name: 'close-weeks', cron: EVERY_MINUTE, runJob: weeks.closeDueWeeks },
+    { name: 'advance-challenges', cron: EVERY_MINUTE, runJob: challenges.advanceDueChallenges },
+    { name: 'post-expired-drafts', cron: EVERY_MINUTE, runJob: cards.postExpiredDrafts },
+    { name: 'mail-pending-reports', cron: EVERY_MINUTE, runJob: abuseReports.mailPendingReports },
+    { name: 'erase-deleted-accounts', cron: EVERY_MINUTE, runJob: accounts.eraseDeletedAccounts },
+    { name: 'resume-import-undos', cron: EVERY_MINUTE, runJob: imports.resumeImportUndos },
+    { name: 'delete-unreferenced-media', cron: EVERY_HOUR, runJob: media.deleteUnreferencedMedia },
+    { name: 'delete-expired-codes', cron: EVERY_HOUR, runJob: auth.deleteExpiredCodes },
+    { name: 'delete-expired-sessions', cron: EVERY_HOUR, runJob: auth.deleteExpiredSessions },
   ];
 }

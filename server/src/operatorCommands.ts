@@ -10,7 +10,7 @@ interface OperatorCommand {
   syntax: string[];
   description: string;
   /** Returns the text to print. */
-  run: (services: Services, operand: string) => Promise<string>;
+  runCommand: (services: Services, operand: string) => Promise<string>;
 }
 
 const parseId = createInputParser(idSchema, 'ID');
@@ -24,13 +24,13 @@ const COMMANDS: OperatorCommand[] = [
   {
     syntax: ['reports'],
     description: 'List the oldest unresolved reports',
-    run: async ({ abuseReports }) =>
+    runCommand: async ({ abuseReports }) =>
       (await abuseReports.listOpenReports()).join('\n\n---\n\n') || 'No unresolved reports',
   },
   {
     syntax: ['resolve', 'ID'],
     description: 'Mark a report as resolved',
-    async run({ abuseReports }, reportId) {
+    async runCommand({ abuseReports }, reportId) {
       await abuseReports.resolveReport(parseId(reportId));
       return `Resolved report ${reportId}`;
     },
@@ -38,7 +38,7 @@ const COMMANDS: OperatorCommand[] = [
   {
     syntax: ['remove-message', 'ID'],
     description: 'Delete a message or post',
-    async run({ messages, runTransaction }, messageId) {
+    async runCommand({ messages, runTransaction }, messageId) {
       await runTransaction((transaction) =>
         messages.deleteMessageAsOperator(transaction, parseId(messageId)),
       );
@@ -48,7 +48,7 @@ const COMMANDS: OperatorCommand[] = [
   {
     syntax: ['remove-card', 'ID'],
     description: 'Delete a card with its posts and photos',
-    async run({ cards, runTransaction }, cardId) {
+    async runCommand({ cards, runTransaction }, cardId) {
       await runTransaction((transaction) =>
         cards.deleteCardAsOperator(transaction, parseId(cardId)),
       );
@@ -58,19 +58,19 @@ const COMMANDS: OperatorCommand[] = [
   {
     syntax: ['suspend', 'ID|EMAIL'],
     description: 'Sign a user out everywhere and refuse their sign-ins',
-    run: async ({ accounts }, operand) =>
+    runCommand: async ({ accounts }, operand) =>
       `Suspended user ${(await accounts.setSuspended(parseUserKey(operand), true)).id}`,
   },
   {
     syntax: ['reinstate', 'ID|EMAIL'],
     description: 'End a suspension',
-    run: async ({ accounts }, operand) =>
+    runCommand: async ({ accounts }, operand) =>
       `Reinstated user ${(await accounts.setSuspended(parseUserKey(operand), false)).id}`,
   },
   {
     syntax: ['delete-account', 'ID'],
     description: 'Delete an account that a restore brought back',
-    run: async ({ accounts }, userId) =>
+    runCommand: async ({ accounts }, userId) =>
       (await accounts.deleteAccountByKey({ id: parseId(userId) }))
         ? `Deleted user ${userId}`
         : `User ${userId} has no account`,
@@ -92,5 +92,5 @@ export async function runOperatorCommand(
     ({ syntax }) => syntax[0] === name && syntax.length === commandArguments.length,
   );
   if (!command) throw new ApiError('invalid_input', USAGE);
-  return command.run(services, operand);
+  return command.runCommand(services, operand);
 }

@@ -35,10 +35,10 @@ const { config, pool } = server.services;
 
 const crew = await createScenarioCrew(server);
 const { crewId } = crew;
-const { author, member, owner, stranger } = crew.users;
+const { author, member, owner, nonMember } = crew.users;
 const soloCrew = await createCrew(author, [], { name: SHARED_TEXT });
 const ownedCrew = await createCrew(author, [member, owner]);
-const leftCrew = await createCrew(stranger, [author], { weeklyGoal: 1 });
+const leftCrew = await createCrew(nonMember, [author], { weeklyGoal: 1 });
 const scenario = await createScenario(crew);
 const memberMediaId = await uploadMedia(member);
 
@@ -80,7 +80,7 @@ async function addOutcomes(): Promise<void> {
     startDate = '2027-01-06',
   ) => (await createChallenge(creator, challengeCrewId, { opponentId, startDate })).id;
   await acceptChallenge(member, scenario.invitationId);
-  await acceptChallenge(author, await inviteOpponent(stranger, leftCrew.id, author));
+  await acceptChallenge(author, await inviteOpponent(nonMember, leftCrew.id, author));
   await declineChallenge(author, await inviteOpponent(member, ownedCrew.id, author));
   await postCard(
     author,
@@ -165,7 +165,7 @@ test('closed weeks and finished challenges keep their outcomes', async () => {
 
 test('ownership is transferred, and every remaining user can still load the app', async () => {
   expect((await findCrew(member, ownedCrew.id)).ownerId).toBe(member.id);
-  for (const user of [member, owner, stranger]) {
+  for (const user of [member, owner, nonMember]) {
     expect(JSON.stringify(await getBootstrap(user))).not.toContain(author.id);
   }
 });

@@ -4,7 +4,7 @@ import { afterAll, expect, test } from 'vitest';
 import { readAllRows } from '../support/databaseScan';
 import { startTestServer } from '../support/testServer';
 import { getDefinitionName, sendRawRequest } from './support/rawRequests';
-import { CREW, EVERYONE, type RequestCase, type Role } from './support/requestCase';
+import { CREW, ALL_ROLES, type RequestCase, type Role } from './support/requestCase';
 import { REQUEST_CASES } from './support/requestTable';
 import {
   AUTHOR_BODYWEIGHT_KG,
@@ -74,7 +74,7 @@ function listHiddenTexts(role: Role): string[] {
 
 async function checkRequest(requestCase: RequestCase, role: Role): Promise<void> {
   const actor = scenario.users[role];
-  const input = await requestCase.buildInput(scenario, actor ?? scenario.users.stranger);
+  const input = await requestCase.buildInput(scenario, actor ?? scenario.users.nonMember);
   const stateBefore = await readServerState();
   const { status, text } = await sendRawRequest(
     server.url,
@@ -118,7 +118,7 @@ for (const requestCase of REQUEST_CASES) {
   const { title, allowedRoles, isSingleUse } = requestCase;
   test(`${title} is allowed for [${allowedRoles.join(', ')}]`, async () => {
     await restoreSnapshot();
-    for (const role of EVERYONE.filter((candidate) => !allowedRoles.includes(candidate))) {
+    for (const role of ALL_ROLES.filter((candidate) => !allowedRoles.includes(candidate))) {
       await checkRequest(requestCase, role);
     }
     for (const role of allowedRoles) {

@@ -51,14 +51,14 @@ async function readAllRoutes(
 
 test('events reach only crew-mates, without e-mail, notes or bodyweight', async () => {
   const crew = await createScenarioCrew(server);
-  const { stranger, formerMember, owner } = crew.users;
-  const recorders = await Promise.all([stranger, formerMember, owner].map(recordEvents));
+  const { nonMember, formerMember, owner } = crew.users;
+  const recorders = await Promise.all([nonMember, formerMember, owner].map(recordEvents));
   const { directMessage } = await createScenario(crew);
-  const [strangerEvents, formerMemberEvents, ownerEvents] = await Promise.all(
+  const [nonMemberEvents, formerMemberEvents, ownerEvents] = await Promise.all(
     recorders.map((listEvents) => listEvents()),
   );
 
-  expect([strangerEvents, formerMemberEvents]).toEqual([[], []]);
+  expect([nonMemberEvents, formerMemberEvents]).toEqual([[], []]);
   expect(ownerEvents.map(({ name }) => name)).toEqual(
     expect.arrayContaining([
       'user:update',

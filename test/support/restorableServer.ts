@@ -33,7 +33,7 @@ export async function startRestorableServer(overrides: Partial<DevServerOptions>
     },
     async restoreBackup() {
       await server.close();
-      await database.drop();
+      await database.dropDatabase();
       await createDatabaseIfMissing(database.name);
       await runCommand('pg_restore', [
         '--no-owner',
@@ -52,7 +52,7 @@ export async function startRestorableServer(overrides: Partial<DevServerOptions>
     },
     async close() {
       await server.close();
-      await database.drop();
+      await database.dropDatabase();
       await rm(directory, { recursive: true });
     },
   };

@@ -9,7 +9,7 @@ import {
 export interface TestDatabase {
   name: string;
   url: string;
-  drop: () => Promise<void>;
+  dropDatabase: () => Promise<void>;
 }
 
 const generateDatabaseName = (): string => `rackmates_test_${randomBytes(6).toString('hex')}`;
@@ -27,5 +27,5 @@ export async function createTestDatabase(): Promise<TestDatabase> {
   const name = generateDatabaseName();
   const templateName = process.env.TEST_TEMPLATE_DATABASE;
   await (templateName ? createDatabaseIfMissing(name, templateName) : prepareDatabase(name));
-  return { name, url: getDatabaseUrl(name), drop: () => dropDatabase(name) };
+  return { name, url: getDatabaseUrl(name), dropDatabase: () => dropDatabase(name) };
 }

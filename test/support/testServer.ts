@@ -29,7 +29,7 @@ export async function startTestServer(
     async close() {
       for (const user of users) user.socketClient.disconnect();
       await server.close();
-      await database.drop();
+      await database.dropDatabase();
       await rm(mediaDirectory, { recursive: true, force: true });
     },
   };

@@ -76,7 +76,7 @@ function removePendingSets(workout: Workout): Workout {
   return applyTombstones(workout, pendingIds);
 }
 
-/** Adds what a second removal had seen. A deletion outranks a discard. */
+/** Adds what a second removal had seen. A deletion takes precedence over a discard. */
 function extendRemoval(stored: StoredWorkout, addition: Removal): StoredWorkout {
   if (!stored.removal) return stored;
   const { type, wasFinished, deletedIds, tickIds } = stored.removal;

@@ -5,7 +5,7 @@ import type { Logger } from './logger';
 export interface ScheduledJob {
   name: string;
   cron: string;
-  run: () => Promise<void>;
+  runJob: () => Promise<void>;
 }
 
 /** Runs `jobs` on their schedules, each on one node at a time. Returns a function that stops them. */
@@ -17,11 +17,11 @@ export async function startJobScheduler(
   const boss = new PgBoss({ connectionString: databaseUrl, max: 2 });
   boss.on('error', (error) => logger.error({ err: error }, 'job scheduler failed'));
   await boss.start();
-  for (const { name, cron, run } of jobs) {
+  for (const { name, cron, runJob } of jobs) {
     await boss.createQueue(name, { policy: 'stately' });
     await boss.schedule(name, cron);
     await boss.work(name, () =>
-      run().catch((error: unknown) => logger.error({ err: error, job: name }, 'job failed')),
+      runJob().catch((error: unknown) => logger.error({ err: error, job: name }, 'job failed')),
     );
     // Runs the work that became due during downtime, before the next scheduled run.
     await boss.send(name);
@@ -30,5 +30,5 @@ export async function startJobScheduler(
 }
 
 export async function runJobsNow(jobs: readonly ScheduledJob[]): Promise<void> {
-  for (const job of jobs) await job.run();
+  for (const job of jobs) await job.runJob();
 }

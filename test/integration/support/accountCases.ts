@@ -4,7 +4,7 @@ import { accountRoutes } from '@rackmates/core/models/accounts';
 import { authRoutes } from '@rackmates/core/models/auth';
 import { bootstrapRoutes } from '@rackmates/core/models/bootstrap';
 import { generateEmail, prepareSignUp, requestCode, requestLink } from '../../support/accounts';
-import { CREW, defineCase, EVERYONE, SIGNED_IN } from './requestCase';
+import { CREW, defineCase, ALL_ROLES, SIGNED_IN } from './requestCase';
 import { PRIVATE_TEXT, type Scenario } from './scenario';
 
 export const CASE_PASSWORD = 'correct horse';
@@ -24,25 +24,25 @@ function buildReportInput(type: ReportTarget['type'], id: string, reportId = ran
 const { createReport } = abuseReportRoutes;
 
 export const ACCOUNT_CASES = [
-  defineCase(authRoutes.requestCode, EVERYONE, () => ({ body: { email: generateEmail() } })),
-  defineCase(authRoutes.verifyCode, EVERYONE, async (scenario) => ({
+  defineCase(authRoutes.requestCode, ALL_ROLES, () => ({ body: { email: generateEmail() } })),
+  defineCase(authRoutes.verifyCode, ALL_ROLES, async (scenario) => ({
     body: await createCodeCredentials(scenario),
   })),
-  defineCase(authRoutes.resetPassword, EVERYONE, async (scenario) => ({
+  defineCase(authRoutes.resetPassword, ALL_ROLES, async (scenario) => ({
     body: { ...(await createCodeCredentials(scenario)), password: CASE_PASSWORD },
   })),
-  defineCase(authRoutes.verifyLink, EVERYONE, async ({ server }) => {
+  defineCase(authRoutes.verifyLink, ALL_ROLES, async ({ server }) => {
     const link = await requestLink(server, (await server.createUser()).email);
     return { body: { ...link, password: CASE_PASSWORD, deviceName: 'iPhone' } };
   }),
-  defineCase(authRoutes.signUp, EVERYONE, async ({ server }) => ({
+  defineCase(authRoutes.signUp, ALL_ROLES, async ({ server }) => ({
     body: { ...(await prepareSignUp(server, generateEmail())), password: CASE_PASSWORD },
   })),
-  defineCase(authRoutes.signIn, EVERYONE, async ({ server }) => {
+  defineCase(authRoutes.signIn, ALL_ROLES, async ({ server }) => {
     const { email } = await server.createUser({ password: CASE_PASSWORD });
     return { body: { email, password: CASE_PASSWORD } };
   }),
-  defineCase(authRoutes.signOut, EVERYONE, () => ({ body: { sessionId: randomUUID() } })),
+  defineCase(authRoutes.signOut, ALL_ROLES, () => ({ body: { sessionId: randomUUID() } })),
   defineCase(authRoutes.changePassword, SIGNED_IN, async ({ server }, actor) => ({
     body: {
       password: CASE_PASSWORD,

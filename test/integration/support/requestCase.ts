@@ -6,8 +6,8 @@ export type Role = 'anonymous' | keyof Scenario['users'];
 
 export const AUTHOR: Role[] = ['author'];
 export const CREW: Role[] = ['member', 'owner', 'author'];
-export const SIGNED_IN: Role[] = ['stranger', 'formerMember', ...CREW];
-export const EVERYONE: Role[] = ['anonymous', ...SIGNED_IN];
+export const SIGNED_IN: Role[] = ['nonMember', 'formerMember', ...CREW];
+export const ALL_ROLES: Role[] = ['anonymous', ...SIGNED_IN];
 
 interface CaseOptions {
   /** Distinguishes several cases of one route. */

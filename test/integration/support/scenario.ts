@@ -78,8 +78,8 @@ export function buildImportBatch(startedAt = TEST_START_TIME - 30 * DAY_MS): Imp
 
 /** `author` is a plain member, so that the crew's owner is tested against another user's data too. */
 export async function createScenarioCrew(server: TestServer) {
-  const [stranger, formerMember, member, owner, author] = await Promise.all([
-    ...['Stranger', 'Former member', 'Member', 'Owner'].map((displayName) =>
+  const [nonMember, formerMember, member, owner, author] = await Promise.all([
+    ...['Non-member', 'Former member', 'Member', 'Owner'].map((displayName) =>
       server.createUser({ displayName }),
     ),
     server.createUser({
@@ -89,7 +89,7 @@ export async function createScenarioCrew(server: TestServer) {
   ]);
   const { id: crewId } = await createCrew(owner, [member, formerMember, author], { weeklyGoal: 1 });
   await removeMember(owner, crewId, formerMember.id);
-  return { server, crewId, users: { stranger, formerMember, member, owner, author } };
+  return { server, crewId, users: { nonMember, formerMember, member, owner, author } };
 }
 
 async function addTrainingData(author: TestUser, now: number) {

@@ -20,8 +20,8 @@ export interface Token {
 const NUMBER = String.raw`\d+(?:\.\d+|,\d{1,2}(?= ?(?:kg|lb)))?`;
 const RANGE = String.raw`${NUMBER}(?: ?(?:-|~|to) ?${NUMBER})?`;
 /** A spaced dash before a load or a long time separates two fields: `3×8 - 60 kg`. */
-const TIGHT_RANGE = String.raw`${NUMBER}(?:(?:-|~| to )${NUMBER})?`;
-const TIME_RANGE = String.raw`(?:[2-9]\d - \d\d|${TIGHT_RANGE})`;
+const UNSPACED_RANGE = String.raw`${NUMBER}(?:(?:-|~| to )${NUMBER})?`;
+const TIME_RANGE = String.raw`(?:[2-9]\d - \d\d|${UNSPACED_RANGE})`;
 const WORD_END = String.raw`(?!\p{L})`;
 const SECONDS = String.raw`(?:seconds?|secs?|seg|sek|s|"|”|′′)${WORD_END}`;
 const MINUTES = String.raw`(?:minut[eo]s?|mins?|'|’|′)${WORD_END}`;
@@ -44,7 +44,7 @@ const TOKEN_RULES: readonly TokenRule[] = [
   ],
   [
     'A',
-    String.raw`(?:@ ?)?(?:(?:rpe|rir):? ?${RANGE}|${TIGHT_RANGE} ?(?:rpe|rir)${NO_VALUE_AFTER})`,
+    String.raw`(?:@ ?)?(?:(?:rpe|rir):? ?${RANGE}|${UNSPACED_RANGE} ?(?:rpe|rir)${NO_VALUE_AFTER})`,
   ],
   ['A', String.raw`tempo:? ?\d[-\d×x:./]{2,}|\d[-\d×x:./]{2,} tempo${NO_VALUE_AFTER}(?! \p{L})`],
   ['A', String.raw`(?:of )?(?:\d+ ?rm|tm|training max)\b`],
@@ -54,12 +54,12 @@ const TOKEN_RULES: readonly TokenRule[] = [
     'w',
     String.raw`\d+(?:-\d+)?(?:°|[- ]?(?:deg(?:rees?)?|ct|count|inch|board|way)\b)|1(?:[- ]arm|-leg)\b|(?<!×)21'?s\b|^90[-/]90\b`,
   ],
-  ['L', String.raw`\+?${TIGHT_RANGE} ?${LOAD_UNIT}|bwt?(?=×)`],
+  ['L', String.raw`\+?${UNSPACED_RANGE} ?${LOAD_UNIT}|bwt?(?=×)`],
   ['S', String.raw`${RANGE} ?${SETS}|sets ?[:=]? ?${RANGE}(?![\d×])`],
   ['R', String.raw`${RANGE}\+? ?${REPS}|reps ?[:=]? ?${RANGE}(?![\d×])`],
   ['T', String.raw`${TIME_RANGE} ?${SECONDS}|(?=\d)${CLOCK}`],
   ['T', String.raw`${TIME_RANGE} ?${MINUTES}`, 60],
-  ['F', String.raw`${TIGHT_RANGE} ?(?:k|k?m|met(?:er|re)s?|yds?|yards?|ft|feet|miles?|cals?)\b`],
+  ['F', String.raw`${UNSPACED_RANGE} ?(?:k|k?m|met(?:er|re)s?|yds?|yards?|ft|feet|miles?|cals?)\b`],
   [
     'F',
     String.raw`(?:amrap|amap|max(?: reps| time| hold)?(?! effort)|(?:(?:to|until|till?) )?fail(?:ure)?|f)${WORD_END}`,

@@ -80,7 +80,7 @@ export function createEntityCollection<Entity extends Identified, Response>(
 
   async function sendRecord(record: EntityRecord<Entity>): Promise<void> {
     const { entity } = record;
-    // The answer to an older version says nothing about an edit made while it was in flight.
+    // The response to an older version does not acknowledge an edit made while it was in flight.
     const isCurrent = (): boolean => records[entity.id] === record;
     try {
       const response = await kind.sendEntity(entity);

@@ -9,7 +9,7 @@ const isCustomExerciseId = (id: string): boolean => idSchema.safeParse(id).succe
 const formatCatalogId = (id: string): string =>
   id.replace(/-/g, ' ').replace(/\b[a-z]/g, (letter) => letter.toUpperCase());
 
-/** Stands in for an exercise that the device lacks. Any stored version outranks it. */
+/** Replaces an exercise that the device lacks. Any stored version takes precedence. */
 export function createFallbackExercise(id: string): CustomExercise {
   return {
     id,

@@ -8,7 +8,7 @@ import type { Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import type { CustomExercises, ExercisePreferences } from '../../infrastructure/database/schema';
 
-function mapExerciseRow(row: Selectable<CustomExercises>): CustomExercise {
+function convertRowToCustomExercise(row: Selectable<CustomExercises>): CustomExercise {
   return {
     id: row.id,
     name: row.name,
@@ -54,7 +54,7 @@ export async function listCustomExercises(
   if (exerciseIds?.length === 0) return [];
   const query = database.selectFrom('customExercises').selectAll().where('userId', '=', userId);
   const rows = await (exerciseIds ? query.where('id', 'in', exerciseIds) : query).execute();
-  return rows.map(mapExerciseRow);
+  return rows.map(convertRowToCustomExercise);
 }
 
 export async function countCustomExercises(database: Database, userId: string): Promise<number> {
@@ -108,7 +108,7 @@ export async function upsertCustomExercises(
     )
     .returningAll()
     .execute();
-  return rows.map(mapExerciseRow);
+  return rows.map(convertRowToCustomExercise);
 }
 
 /** Whether a finished or an active workout has a done set of the exercise. */

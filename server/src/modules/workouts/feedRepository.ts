@@ -4,7 +4,7 @@ import type { Database } from '../../infrastructure/database/database';
 import { matchAnyValue } from '../../infrastructure/database/expressions';
 import { buildChangeCondition, buildChangePage, MAX_CHANGES_PER_PAGE } from '../changeFeeds';
 import { readBoundedRows } from '../pages';
-import { mapWorkoutRow } from './rows';
+import { convertRowToWorkout } from './rows';
 import { getHistoryRevision } from './snapshotRepository';
 
 /** `snapshot` must come from `runInSnapshot`, so that the revision and the count match the rows. */
@@ -24,7 +24,7 @@ export async function listWorkoutChanges(
   const { rows } = await readBoundedRows(snapshot, latestFirst, { maxCount: MAX_CHANGES_PER_PAGE });
   const items = rows.map((row) =>
     row.status === 'finished'
-      ? mapWorkoutRow(row)
+      ? convertRowToWorkout(row)
       : { ...createTombstone(row), importId: row.importId },
   );
   const imports = await snapshot

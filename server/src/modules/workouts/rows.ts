@@ -16,7 +16,7 @@ import type { ExercisePerformances, Workouts } from '../../infrastructure/databa
 export type WorkoutRow = Omit<Selectable<Workouts>, 'byteCount' | 'feedRevision'>;
 export type PerformanceRow = Insertable<ExercisePerformances>;
 
-export function mapWorkoutRow(row: WorkoutRow): Workout {
+export function convertRowToWorkout(row: WorkoutRow): Workout {
   return {
     id: row.id,
     name: row.name,
@@ -39,7 +39,7 @@ export function mapWorkoutRow(row: WorkoutRow): Workout {
 
 export function mapStoredWorkoutRow(row: WorkoutRow): StoredWorkout {
   const tickLog = row.tickLog as Pick<StoredWorkout, 'receipts' | 'removal'>;
-  return { ...tickLog, workout: mapWorkoutRow(row), isAutoClosed: row.isAutoClosed };
+  return { ...tickLog, workout: convertRowToWorkout(row), isAutoClosed: row.isAutoClosed };
 }
 
 export function buildWorkoutRow(

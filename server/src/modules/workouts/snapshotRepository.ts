@@ -8,7 +8,7 @@ import type { Workout, WorkoutStatus } from '@rackmates/core/models/workouts';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import { readBoundedRows } from '../pages';
-import { mapWorkoutRow } from './rows';
+import { convertRowToWorkout } from './rows';
 
 // These bound the device's working set.
 const MAX_ACTIVE_WORKOUTS = 10;
@@ -62,7 +62,7 @@ export async function listSnapshotWorkouts(
     maxCount: MAX_ACTIVE_WORKOUTS + MAX_RECENT_WORKOUTS + includedIds.length,
     maxBytes: MAX_WORKOUT_BYTES,
   });
-  return rows.map(mapWorkoutRow).sort((left, right) => right.startedAt - left.startedAt);
+  return rows.map(convertRowToWorkout).sort((left, right) => right.startedAt - left.startedAt);
 }
 
 /**

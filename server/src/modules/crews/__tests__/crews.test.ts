@@ -43,14 +43,14 @@ describe('createCrew', () => {
 
   test("refuses the id of another user's crew and the id of a direct thread", async () => {
     const { crew, maya, sam } = await createCrewOfThree();
-    const stranger = await server.createUser();
+    const nonMember = await server.createUser();
     const body = { name: 'Iron', weeklyGoal: 3 };
     const directThreadId = getDirectThreadId(maya.id, sam.id);
     expect(
       await listErrorCodes([
-        stranger.request(crewRoutes.createCrew, { params: { crewId: crew.id }, body }),
+        nonMember.request(crewRoutes.createCrew, { params: { crewId: crew.id }, body }),
         maya.request(crewRoutes.createCrew, { params: { crewId: crew.id }, body }),
-        stranger.request(crewRoutes.createCrew, { params: { crewId: directThreadId }, body }),
+        nonMember.request(crewRoutes.createCrew, { params: { crewId: directThreadId }, body }),
       ]),
     ).toEqual(['not_found', 'not_found', 'invalid_input']);
   });

@@ -53,13 +53,13 @@ test('trackingType can change only until a finished workout has the exercise', a
 });
 
 test('another user can neither edit nor use a custom exercise', async () => {
-  const [owner, stranger] = [await server.createUser(), await server.createUser()];
+  const [owner, nonMember] = [await server.createUser(), await server.createUser()];
   const exercise = await saveCustomExercise(owner, buildCustomExercise());
 
   const results = await Promise.allSettled([
-    saveCustomExercise(stranger, { ...exercise, updatedAt: 9 }),
-    saveWorkout(stranger, buildWorkout({ blocks: [buildBlock(exercise.id)] })),
-    savePreference(stranger, exercise.id, 60, 1),
+    saveCustomExercise(nonMember, { ...exercise, updatedAt: 9 }),
+    saveWorkout(nonMember, buildWorkout({ blocks: [buildBlock(exercise.id)] })),
+    savePreference(nonMember, exercise.id, 60, 1),
   ]);
 
   expect(results).toMatchObject(

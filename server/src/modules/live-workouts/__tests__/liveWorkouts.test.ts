@@ -91,7 +91,7 @@ test('the template has custom exercises, set counts and the first workout of the
   });
 });
 
-test('a stranger and a former member can neither list nor join a live workout', async () => {
+test('a non-member and a former member can neither list nor join a live workout', async () => {
   const { lifter, viewer, crew } = await createCrewMates();
   const { id } = await saveWorkout(lifter, buildActiveWorkout(0));
   await leaveCrew(viewer, crew.id);

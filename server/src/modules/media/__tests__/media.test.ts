@@ -48,7 +48,7 @@ test('a rotated photo with GPS data is served upright and without metadata in bo
 });
 
 test('only the author, and current crew-mates once it is on a card, can fetch an image', async () => {
-  const [author, mate, stranger] = await Promise.all([
+  const [author, mate, nonMember] = await Promise.all([
     server.createUser(),
     server.createUser(),
     server.createUser(),
@@ -57,7 +57,7 @@ test('only the author, and current crew-mates once it is on a card, can fetch an
   const selfieMediaId = await uploadMedia(author);
   const listStatuses = (): Promise<number[]> =>
     Promise.all(
-      [author, mate, stranger, { token: '' }].map(
+      [author, mate, nonMember, { token: '' }].map(
         async (user) => (await fetchMedia(server.url, user, selfieMediaId)).status,
       ),
     );

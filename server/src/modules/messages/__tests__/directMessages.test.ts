@@ -45,9 +45,9 @@ test("the crew's owner cannot read, write or delete in the thread of two members
 
 test('a thread starts only with a crew-mate', async () => {
   const { alex } = await createCrewMates();
-  const stranger = await server.createUser();
+  const nonMember = await server.createUser();
   const results = await Promise.allSettled([
-    sendMessage(stranger, getDirectThreadId(stranger.id, alex.id), 'Hi'),
+    sendMessage(nonMember, getDirectThreadId(nonMember.id, alex.id), 'Hi'),
     sendMessage(alex, getDirectThreadId(alex.id, alex.id), 'Hi'),
   ]);
   expect(results).toMatchObject([

@@ -63,13 +63,13 @@ test.each([
 });
 
 test('another user can neither replace nor delete a split', async () => {
-  const [owner, stranger] = [await server.createUser(), await server.createUser()];
+  const [owner, nonMember] = [await server.createUser(), await server.createUser()];
   const split = buildSplit();
   const saved = await saveSplit(owner, split);
 
-  await expect(saveSplit(stranger, { ...split, updatedAt: 9 })).rejects.toMatchObject({
+  await expect(saveSplit(nonMember, { ...split, updatedAt: 9 })).rejects.toMatchObject({
     code: 'not_found',
   });
-  await expect(deleteSplit(stranger, split.id)).rejects.toMatchObject({ code: 'not_found' });
+  await expect(deleteSplit(nonMember, split.id)).rejects.toMatchObject({ code: 'not_found' });
   expect((await getSnapshot(owner)).splits).toEqual([saved]);
 });

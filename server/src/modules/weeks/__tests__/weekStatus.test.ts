@@ -93,11 +93,13 @@ test('a goal edit does not apply to a week that one member has begun', async () 
 
 test('only the owner edits the goal, and only members read the weeks', async () => {
   const { crew, member } = await createCrewOfTwo(server);
-  const stranger = await server.createUser();
+  const nonMember = await server.createUser();
   await expect(updateWeeklyGoal(member, crew.id, 2)).rejects.toMatchObject({ code: 'forbidden' });
-  await expect(updateWeeklyGoal(stranger, crew.id, 2)).rejects.toMatchObject({ code: 'not_found' });
-  await expect(getWeekStatus(stranger, crew.id)).rejects.toMatchObject({ code: 'not_found' });
-  await expect(listClosedWeeks(stranger, crew.id)).rejects.toMatchObject({ code: 'not_found' });
+  await expect(updateWeeklyGoal(nonMember, crew.id, 2)).rejects.toMatchObject({
+    code: 'not_found',
+  });
+  await expect(getWeekStatus(nonMember, crew.id)).rejects.toMatchObject({ code: 'not_found' });
+  await expect(listClosedWeeks(nonMember, crew.id)).rejects.toMatchObject({ code: 'not_found' });
 });
 
 test.each([0, 15, 2.5])('weeklyGoal %d is refused with the limit', async (weeklyGoal) => {

@@ -172,12 +172,12 @@ describe('saveWorkout', () => {
 
   test("refuses every request for another user's workout and leaves it unchanged", async () => {
     const workout = await saveWorkout(user, buildActiveWorkout());
-    const stranger = await server.createUser();
+    const nonMember = await server.createUser();
     const results = await Promise.allSettled([
-      getWorkout(stranger, workout.id),
-      saveWorkout(stranger, finishWorkout(workout)),
-      sendDelta(workout, tickSet(workout, 0), stranger),
-      deleteWorkout(stranger, workout.id),
+      getWorkout(nonMember, workout.id),
+      saveWorkout(nonMember, finishWorkout(workout)),
+      sendDelta(workout, tickSet(workout, 0), nonMember),
+      deleteWorkout(nonMember, workout.id),
     ]);
     expect(results).toMatchObject(Array(4).fill({ reason: { code: 'not_found' } }));
     expect(await getWorkout(user, workout.id)).toEqual(workout);
