@@ -16,7 +16,7 @@ const SERVER_LAYERS = [
   ['accounts', 'imports', 'bootstrap', 'abuse-reports'],
   ['workouts', 'crews'],
   ['weeks', 'challenges', 'cards', 'live-workouts', 'history', 'profiles'],
-  ['personal-records', 'drops', 'splits', 'auth'],
+  ['personal-records', 'drops', 'splits', 'personal-entities', 'auth'],
   ['messages', 'media'],
   ['users', 'memberships', 'exercises', 'cosmetics'],
 ];

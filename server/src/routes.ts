@@ -13,6 +13,7 @@ import { registerImportsRoutes } from './modules/imports/routes';
 import { registerLiveWorkoutsRoutes } from './modules/live-workouts/routes';
 import { registerMediaRoutes } from './modules/media/routes';
 import { registerMessagesRoutes } from './modules/messages/routes';
+import { registerPersonalEntitiesRoutes } from './modules/personal-entities/routes';
 import { registerPersonalRecordsRoutes } from './modules/personal-records/routes';
 import { registerProfilesRoutes } from './modules/profiles/routes';
 import { registerSplitsRoutes } from './modules/splits/routes';
@@ -36,6 +37,7 @@ export function registerApiRoutes(router: Router, services: Services): void {
   registerLiveWorkoutsRoutes(router, services);
   registerMediaRoutes(router, services);
   registerMessagesRoutes(router, services);
+  registerPersonalEntitiesRoutes(router, services);
   registerPersonalRecordsRoutes(router, services);
   registerProfilesRoutes(router, services);
   registerSplitsRoutes(router, services);

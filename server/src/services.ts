@@ -22,6 +22,10 @@ import { createMediaService, type MediaService } from './modules/media/service';
 import { createMembershipsService, type MembershipsService } from './modules/memberships/service';
 import { createMessagesService, type MessagesService } from './modules/messages/service';
 import {
+  createPersonalEntitiesService,
+  type PersonalEntitiesService,
+} from './modules/personal-entities/service';
+import {
   createPersonalRecordsService,
   type PersonalRecordsService,
 } from './modules/personal-records/service';
@@ -48,6 +52,7 @@ export interface Services extends Infrastructure {
   media: MediaService;
   memberships: MembershipsService;
   messages: MessagesService;
+  personalEntities: PersonalEntitiesService;
   personalRecords: PersonalRecordsService;
   profiles: ProfilesService;
   splits: SplitsService;
@@ -75,6 +80,7 @@ export function createServices(infrastructure: Infrastructure): Services {
     personalRecords: createPersonalRecordsService(layer5),
     drops: createDropsService(layer5),
     splits: createSplitsService(layer5),
+    personalEntities: createPersonalEntitiesService(layer5),
     auth: createAuthService(layer5),
   };
   const layer3 = {

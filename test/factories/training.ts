@@ -1,7 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import type { CustomExercise } from '@rackmates/core/models/exercises';
+import type { Gym } from '@rackmates/core/models/gyms';
 import type { Split, SplitDay } from '@rackmates/core/models/splits';
 import type { TrainingBootstrap } from '@rackmates/core/models/training';
+import { createGymDraft } from '@rackmates/core/rules/gyms';
+import { randomUUID } from 'node:crypto';
 
 export const EMPTY_TRAINING_BOOTSTRAP: TrainingBootstrap = {
   customExercises: [],
@@ -47,6 +49,17 @@ export function buildSplit(overrides: Partial<Split> = {}): Split {
     id: randomUUID(),
     name: 'My split',
     days: [buildSplitDay()],
+    activatedAt: 1,
+    updatedAt: 1,
+    revision: 0,
+    ...overrides,
+  };
+}
+
+export function buildGym(overrides: Partial<Gym> = {}): Gym {
+  return {
+    ...createGymDraft('My gym', overrides.unit ?? 'kg'),
+    id: randomUUID(),
     activatedAt: 1,
     updatedAt: 1,
     revision: 0,

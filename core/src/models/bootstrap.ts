@@ -3,6 +3,7 @@ import { defineRoute } from './api';
 import { crewSchema } from './crews';
 import { dropsBootstrapSchema } from './drops';
 import { chatBootstrapSchema } from './messages';
+import { personalEntitiesBootstrapSchema } from './personalEntities';
 import { recordsBootstrapSchema } from './records';
 import { trainingBootstrapSchema } from './training';
 import { accountBootstrapSchema } from './users';
@@ -13,6 +14,7 @@ const bootstrapSchema = z.object({
   databaseEpoch: z.string(),
   account: accountBootstrapSchema,
   training: trainingBootstrapSchema,
+  personalEntities: personalEntitiesBootstrapSchema,
   records: recordsBootstrapSchema,
   crews: z.array(crewSchema),
   chat: chatBootstrapSchema,

@@ -6,6 +6,7 @@ import { crewEventSchemas } from './crews';
 import { dropEventSchemas } from './drops';
 import { liveWorkoutEventSchemas } from './liveWorkouts';
 import { messageEventSchemas } from './messages';
+import { personalEntityEventSchemas } from './personalEntities';
 import { trainingEventSchemas } from './training';
 import { userEventSchemas } from './users';
 import { weekEventSchemas } from './weeks';
@@ -18,6 +19,7 @@ export const serverEventSchemas = {
   ...dropEventSchemas,
   ...liveWorkoutEventSchemas,
   ...messageEventSchemas,
+  ...personalEntityEventSchemas,
   ...trainingEventSchemas,
   ...userEventSchemas,
   ...weekEventSchemas,

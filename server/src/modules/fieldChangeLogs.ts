@@ -1,3 +1,7 @@
+import {
+  mapPersonalEntityKinds,
+  type PersonalEntityKind,
+} from '@rackmates/core/models/personalEntities';
 import type { Edited } from '@rackmates/core/models/primitives';
 import { mergeFields, type FieldChange, type Versioned } from '@rackmates/core/rules/fieldMerge';
 import type { Database } from '../infrastructure/database/database';
@@ -5,7 +9,7 @@ import type { Database } from '../infrastructure/database/database';
 /** The caller holds the lock of `userId`. */
 export interface LogKey {
   userId: string;
-  entityKind: 'split' | 'card' | 'customExercise' | 'exercisePreference';
+  entityKind: 'split' | 'card' | 'customExercise' | 'exercisePreference' | PersonalEntityKind;
   entityId: string;
 }
 
@@ -15,6 +19,7 @@ const MAX_LOG_LENGTH_BY_KIND: Record<LogKey['entityKind'], number> = {
   card: 20_000,
   customExercise: 10_000,
   exercisePreference: 10_000,
+  ...mapPersonalEntityKinds(() => 20_000),
 };
 
 /** Drops the oldest changes beyond `maxLength`. */

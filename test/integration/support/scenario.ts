@@ -1,13 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import { cardRoutes } from '@rackmates/core/models/cards';
 import { dropRoutes } from '@rackmates/core/models/drops';
 import { importRoutes, type ImportBatch } from '@rackmates/core/models/imports';
 import { messageRoutes } from '@rackmates/core/models/messages';
+import { PERSONAL_ENTITIES } from '@rackmates/core/models/personalEntities';
 import { trainingRoutes } from '@rackmates/core/models/training';
 import { DAY_MS, HOUR_MS } from '@rackmates/core/rules/calendar';
 import { getDirectThreadId } from '@rackmates/core/rules/threadIds';
+import { randomUUID } from 'node:crypto';
 import { TEST_START_TIME } from '../../factories/time';
-import { buildCustomExercise, buildSplit, buildSplitDay } from '../../factories/training';
+import { buildCustomExercise, buildGym, buildSplit, buildSplitDay } from '../../factories/training';
 import { buildBlock, buildWorkout } from '../../factories/workouts';
 import { updateProfile } from '../../support/accounts';
 import { postCard, uploadMedia } from '../../support/cards';
@@ -108,6 +109,8 @@ async function addTrainingData(author: TestUser, now: number) {
     days: [buildSplitDay(PRIVATE_TEXT, [exercise.id])],
   });
   await saveSplit(author, split);
+  const gym = buildGym({ name: PRIVATE_TEXT });
+  await author.request(PERSONAL_ENTITIES.gym.saveRoute, { params: { id: gym.id }, body: gym });
   const saveAnnotatedWorkout = (overrides) => {
     const blocks = ['bench-press', exercise.id].map((exerciseId) =>
       buildBlock(exerciseId, undefined, { note: PRIVATE_TEXT }),
@@ -121,6 +124,7 @@ async function addTrainingData(author: TestUser, now: number) {
     importId,
     exercise,
     split,
+    gym,
     workout: await saveAnnotatedWorkout({
       startedAt: now - 3 * HOUR_MS,
       splitDayId: split.days[0].id,

@@ -1,14 +1,15 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { changeFeedRoutes } from '@rackmates/core/models/changeFeeds';
 import { exportRoutes } from '@rackmates/core/models/exports';
 import { importRoutes } from '@rackmates/core/models/imports';
-import { changeFeedRoutes } from '@rackmates/core/models/changeFeeds';
 import { liveWorkoutRoutes } from '@rackmates/core/models/liveWorkouts';
+import { PERSONAL_ENTITIES } from '@rackmates/core/models/personalEntities';
 import { profileRoutes } from '@rackmates/core/models/profiles';
 import { recordRoutes } from '@rackmates/core/models/records';
 import { trainingRoutes } from '@rackmates/core/models/training';
 import { MINUTE_MS } from '@rackmates/core/rules/calendar';
+import { randomInt, randomUUID } from 'node:crypto';
 import { TEST_START_TIME } from '../../factories/time';
-import { buildCustomExercise, buildSplit, buildSplitDay } from '../../factories/training';
+import { buildCustomExercise, buildGym, buildSplit, buildSplitDay } from '../../factories/training';
 import { buildBlock, buildWorkout } from '../../factories/workouts';
 import { editSet } from '../../support/workouts';
 import { AUTHOR, CREW, defineCase, SIGNED_IN } from './requestCase';
@@ -114,6 +115,15 @@ export const TRAINING_CASES = [
     ({ exercise }) => ({ params: { exerciseId: exercise.id }, body: EXERCISE_PREFERENCE }),
     AUTHOR_EXERCISE,
   ),
+
+  // An id belongs to one user's collection, so the author's id addresses another gym of anyone else.
+  defineCase(PERSONAL_ENTITIES.gym.saveRoute, SIGNED_IN, ({ gym }) => {
+    const { id, ...body } = buildGym({ id: gym.id });
+    return { params: { id }, body };
+  }),
+  defineCase(PERSONAL_ENTITIES.gym.deleteRoute, SIGNED_IN, ({ gym }) => ({
+    params: { id: gym.id },
+  })),
 
   defineCase(liveWorkoutRoutes.listLiveWorkouts, SIGNED_IN),
   defineCase(liveWorkoutRoutes.getLiveWorkoutTemplate, ['member', 'owner'], ({ liveWorkout }) => ({

@@ -9,6 +9,7 @@ import { startHistory } from '../../stores/history/subscriptions';
 import { startLiveWorkouts } from '../../stores/live/subscriptions';
 import { startConnection } from '../../stores/sync/connection';
 import { startOutbox } from '../../stores/sync/outboxSubscriptions';
+import { startPersonalEntities } from '../../stores/sync/personalEntitiesStore';
 import { startWatchSync } from '../../stores/watch/watchSync';
 import { startWeeks } from '../../stores/weeks/subscriptions';
 import { startClockCorrections } from '../../stores/workout/clockCorrections';
@@ -23,6 +24,7 @@ import { observeConcurrentWorkouts } from '../workout/concurrentWorkouts';
 export function startFeatures(session: AccountSession): void {
   startOutbox(session);
   startTraining(session);
+  startPersonalEntities(session);
   startAccountSync(session);
   startRestCountdown(session);
   startClockCorrections(session);

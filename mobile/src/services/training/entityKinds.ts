@@ -4,6 +4,11 @@ import {
   type CustomExercise,
   type ExercisePreference,
 } from '@rackmates/core/models/exercises';
+import {
+  PERSONAL_ENTITIES,
+  type PersonalEntityBase,
+  type PersonalEntityKind,
+} from '@rackmates/core/models/personalEntities';
 import { editTimesSchema, type Edited } from '@rackmates/core/models/primitives';
 import { splitSchema, type Split } from '@rackmates/core/models/splits';
 import {
@@ -80,6 +85,29 @@ export function createSplitKind({ request }: ApiClient): ReplicaKind<Split | Tom
       return isTombstone(split)
         ? request(trainingRoutes.deleteSplit, { params })
         : request(trainingRoutes.saveSplit, { params, body: split });
+    },
+  };
+}
+
+export function createPersonalEntityKind(
+  { request }: ApiClient,
+  kind: PersonalEntityKind,
+): ReplicaKind<PersonalEntityBase | Tombstone> {
+  const { label, storedSchema, saveRoute, deleteRoute } = PERSONAL_ENTITIES[kind];
+  return {
+    name: kind,
+    queue: 'training',
+    schema: storedSchema,
+    prepareSave: (entity, record) => (isTombstone(entity) ? entity : addEditTimes(entity, record)),
+    describeEntity(entity) {
+      if (isTombstone(entity)) return `Deleted ${label.toLowerCase()}`;
+      return 'name' in entity ? `${label}: ${String(entity.name)}` : label;
+    },
+    sendEntity(entity) {
+      const params = { id: entity.id };
+      return isTombstone(entity)
+        ? request(deleteRoute, { params })
+        : request(saveRoute, { params, body: entity });
     },
   };
 }

@@ -1,10 +1,21 @@
 import type { CustomExercise, ExercisePreference } from '@rackmates/core/models/exercises';
+import {
+  mapPersonalEntityKinds,
+  PERSONAL_ENTITY_KINDS,
+  type PersonalEntityBase,
+  type PersonalEntityKind,
+} from '@rackmates/core/models/personalEntities';
 import type { Split } from '@rackmates/core/models/splits';
 import type { Tombstone, TrainingBootstrap } from '@rackmates/core/models/training';
 import type { Outbox } from '../outbox/outbox';
 import { createReplica, type Replica, type ReplicaKind, type Revisioned } from '../outbox/replica';
 import type { SocketClient } from '../socketClient';
-import { createCustomExerciseKind, createPreferenceKind, createSplitKind } from './entityKinds';
+import {
+  createCustomExerciseKind,
+  createPersonalEntityKind,
+  createPreferenceKind,
+  createSplitKind,
+} from './entityKinds';
 import { rebaseFutureTimestamps, restoreMissingExercises } from './repairs';
 import { createWorkoutCommands, type WorkoutCommands } from './workoutCommands';
 import { createWorkoutDownloader, type WorkoutDownloaderOptions } from './workoutDownloader';
@@ -16,6 +27,7 @@ export interface TrainingSync extends WorkoutCommands {
   exercisePreferences: Replica<ExercisePreference>;
   splits: Replica<Split | Tombstone>;
   workouts: Replica<WorkoutEntity>;
+  personalEntities: Record<PersonalEntityKind, Replica<PersonalEntityBase | Tombstone>>;
   applyBootstrap: (bootstrap: TrainingBootstrap) => void;
   stopSync: () => void;
 }
@@ -46,6 +58,9 @@ export function createTrainingSync(options: TrainingSyncOptions): TrainingSync {
     exercisePreferences: registerReplica(createPreferenceKind(apiClient)),
     splits: registerReplica(createSplitKind(apiClient)),
     workouts: registerReplica(createWorkoutKind(apiClient)),
+    personalEntities: mapPersonalEntityKinds((kind) =>
+      registerReplica(createPersonalEntityKind(apiClient, kind)),
+    ),
   };
   const { customExercises, exercisePreferences, splits, workouts } = replicas;
   const downloader = createWorkoutDownloader(workouts, options);
@@ -60,6 +75,11 @@ export function createTrainingSync(options: TrainingSyncOptions): TrainingSync {
     onServerEvent('workout:update', downloader.handleWorkoutUpdate),
     onServerEvent('workout:delete', (tombstone) => workouts.applyServerCopies([tombstone])),
     onServerEvent('history:update', downloader.handleHistoryUpdate),
+    ...PERSONAL_ENTITY_KINDS.map((kind) =>
+      onServerEvent(`${kind}:update`, (entity) =>
+        replicas.personalEntities[kind].applyServerCopies([entity]),
+      ),
+    ),
   ];
 
   return {

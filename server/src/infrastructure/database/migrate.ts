@@ -21,6 +21,7 @@ import reportRetention from './migrations/0017_report_retention';
 import changeFeed from './migrations/0018_change_feed';
 import tracking from './migrations/0019_tracking';
 import programmes from './migrations/0020_programmes';
+import personalEntities from './migrations/0021_personal_entities';
 import exerciseGuides from './migrations/0022_exercise_guides';
 import { runWithoutTimeouts } from './timeouts';
 
@@ -46,6 +47,7 @@ const STATEMENTS_BY_MIGRATION_NAME: Record<string, string> = {
   '0018_change_feed': changeFeed,
   '0019_tracking': tracking,
   '0020_programmes': programmes,
+  '0021_personal_entities': personalEntities,
   '0022_exercise_guides': exerciseGuides,
 };
 

@@ -5,6 +5,7 @@ import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { CrewsService } from '../crews/service';
 import type { DropsService } from '../drops/service';
 import type { MessagesService } from '../messages/service';
+import type { PersonalEntitiesService } from '../personal-entities/service';
 import type { PersonalRecordsService } from '../personal-records/service';
 import type { UsersService } from '../users/service';
 import type { WeeksService } from '../weeks/service';
@@ -18,6 +19,7 @@ interface BootstrapDependencies extends Pick<Infrastructure, 'database'> {
   crews: CrewsService;
   drops: DropsService;
   messages: MessagesService;
+  personalEntities: PersonalEntitiesService;
   personalRecords: PersonalRecordsService;
   users: UsersService;
   weeks: WeeksService;
@@ -25,8 +27,17 @@ interface BootstrapDependencies extends Pick<Infrastructure, 'database'> {
 }
 
 export function createBootstrapService(dependencies: BootstrapDependencies): BootstrapService {
-  const { database, crews, drops, messages, personalRecords, users, weeks, workouts } =
-    dependencies;
+  const {
+    database,
+    crews,
+    drops,
+    messages,
+    personalEntities,
+    personalRecords,
+    users,
+    weeks,
+    workouts,
+  } = dependencies;
   return {
     async getBootstrap(userId) {
       const databaseEpoch = await readDatabaseEpoch(database);
@@ -37,6 +48,7 @@ export function createBootstrapService(dependencies: BootstrapDependencies): Boo
           databaseEpoch,
           account: await users.getBootstrap(snapshot, user),
           training: await workouts.getBootstrap(snapshot, user),
+          personalEntities: await personalEntities.getBootstrap(snapshot, userId),
           records: await personalRecords.getBootstrap(snapshot, user),
           crews: await crews.getBootstrap(snapshot, user),
           chat: await messages.getBootstrap(snapshot, user),

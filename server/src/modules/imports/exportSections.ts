@@ -1,4 +1,8 @@
 import type { ExportedRow } from '@rackmates/core/models/exports';
+import {
+  PERSONAL_ENTITY_KINDS,
+  type PersonalEntityKind,
+} from '@rackmates/core/models/personalEntities';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import type { DB } from '../../infrastructure/database/schema';
@@ -57,6 +61,15 @@ export function openSections(
       database.selectFrom(table).selectAll().where('userId', '=', userId),
       KEY_COLUMNS_BY_TABLE[table],
     );
+  const readPersonalEntities = (kind: PersonalEntityKind) =>
+    readBatches(
+      database
+        .selectFrom('personalEntities')
+        .select(['id', 'content'])
+        .where((builder) => builder.and({ userId, kind }))
+        .where('content', 'is not', null),
+      ['id'],
+    );
   const ownedTables = Object.keys(KEY_COLUMNS_BY_TABLE) as OwnedTable[];
   const enteredChallengeIds = database
     .selectFrom('challengeEntries')
@@ -66,6 +79,9 @@ export function openSections(
     .union(database.selectFrom('challenges').select('id').where('opponentId', '=', userId));
   return {
     ...Object.fromEntries(ownedTables.map((table) => [table, readOwned(table)])),
+    ...Object.fromEntries(
+      PERSONAL_ENTITY_KINDS.map((kind) => [`${kind}s`, readPersonalEntities(kind)]),
+    ),
     splits: readBatches(
       database
         .selectFrom('splits')

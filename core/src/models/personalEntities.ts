@@ -1,0 +1,100 @@
+/**
+ * Small entities that only their owner reads. An entry in `PERSONAL_ENTITIES` gives a kind its two
+ * routes, its event, a bootstrap section, an export section and a replica in the app's outbox.
+ */
+import { z } from 'zod';
+import { defineRoute, type RouteDefinition } from './api';
+import { gymSchema } from './gyms';
+import { MAX_GYMS_PER_USER } from './limits';
+import { editTimesSchema, idSchema, revisionSchema, type Edited } from './primitives';
+import { tombstoneSchema, type Tombstone } from './training';
+
+export interface PersonalEntityBase {
+  id: string;
+  updatedAt: number;
+  revision: number;
+}
+
+interface PersonalEntityOptions<Entity> {
+  /** The user's word for one entity. */
+  label: string;
+  path: RouteDefinition['path'];
+  /** Must bound the entity's size. A field named `…At` is a time that is not in the future. */
+  schema: z.ZodObject & z.ZodType<Entity>;
+  /** Per user. The bootstrap holds all of them. */
+  maxCount: number;
+}
+
+function definePersonalEntity<Entity extends PersonalEntityBase>(
+  options: PersonalEntityOptions<Entity>,
+) {
+  const { label, schema, maxCount } = options;
+  const path = `${options.path}/:id` as const;
+  const params = z.object({ id: idSchema });
+  const storedSchema: z.ZodType<PersonalEntityBase | Tombstone> = z.union([
+    tombstoneSchema,
+    schema,
+  ]);
+  const body: z.ZodType = schema.omit({ id: true }).extend(editTimesSchema.shape);
+  return {
+    label,
+    maxCount,
+    schema: schema as z.ZodType<Entity>,
+    storedSchema,
+    saveRoute: defineRoute({
+      method: 'PUT',
+      path,
+      summary: `Merge a copy of a ${label.toLowerCase()} into the stored one, unless that is deleted`,
+      params,
+      body: body as z.ZodType<Edited<Omit<PersonalEntityBase, 'id'>>>,
+      response: storedSchema,
+    }),
+    deleteRoute: defineRoute({
+      method: 'DELETE',
+      path,
+      summary: `Delete a ${label.toLowerCase()}`,
+      params,
+      response: tombstoneSchema,
+    }),
+  };
+}
+
+/** A key is stored on the server and on devices, so renaming it needs migrations. */
+export const PERSONAL_ENTITIES = {
+  gym: definePersonalEntity({
+    label: 'Gym',
+    path: '/v1/gyms',
+    schema: gymSchema,
+    maxCount: MAX_GYMS_PER_USER,
+  }),
+};
+
+export type PersonalEntityKind = keyof typeof PERSONAL_ENTITIES;
+export type PersonalEntity<Kind extends PersonalEntityKind> = z.infer<
+  (typeof PERSONAL_ENTITIES)[Kind]['schema']
+>;
+
+export const PERSONAL_ENTITY_KINDS = Object.keys(PERSONAL_ENTITIES) as PersonalEntityKind[];
+
+export function mapPersonalEntityKinds<Value>(
+  getValue: (kind: PersonalEntityKind) => Value,
+): Record<PersonalEntityKind, Value> {
+  const entries = PERSONAL_ENTITY_KINDS.map((kind) => [kind, getValue(kind)]);
+  return Object.fromEntries(entries) as Record<PersonalEntityKind, Value>;
+}
+
+/** For each kind, its entities and the latest revision of any of them, deleted ones included. */
+export const personalEntitiesBootstrapSchema = z.object(
+  mapPersonalEntityKinds((kind) =>
+    z.object({
+      revision: revisionSchema,
+      entities: z.array<z.ZodType<PersonalEntityBase>>(PERSONAL_ENTITIES[kind].schema),
+    }),
+  ),
+);
+export type PersonalEntitiesBootstrap = z.infer<typeof personalEntitiesBootstrapSchema>;
+
+/** Sent to the owner's devices only. */
+export const personalEntityEventSchemas = Object.fromEntries(
+  PERSONAL_ENTITY_KINDS.map((kind) => [`${kind}:update`, PERSONAL_ENTITIES[kind].storedSchema]),
+) as Record<`${PersonalEntityKind}:update`, z.ZodType<PersonalEntityBase | Tombstone>>;

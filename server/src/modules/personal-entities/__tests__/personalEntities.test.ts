@@ -1,0 +1,96 @@
+import { exportRoutes } from '@rackmates/core/models/exports';
+import type { Gym } from '@rackmates/core/models/gyms';
+import { MAX_GYMS_PER_USER } from '@rackmates/core/models/limits';
+import { PERSONAL_ENTITIES } from '@rackmates/core/models/personalEntities';
+import type { Edited } from '@rackmates/core/models/primitives';
+import { DAY_MS } from '@rackmates/core/rules/calendar';
+import { afterAll, expect, test } from 'vitest';
+import { TEST_START_TIME } from '../../../../../test/factories/time';
+import { buildGym } from '../../../../../test/factories/training';
+import { getBootstrap } from '../../../../../test/support/accounts';
+import { startTestServer } from '../../../../../test/support/testServer';
+import type { TestUser } from '../../../../../test/support/testUser';
+
+const server = await startTestServer();
+afterAll(server.close);
+
+const { saveRoute, deleteRoute } = PERSONAL_ENTITIES.gym;
+const listGyms = async (user: TestUser) => (await getBootstrap(user)).personalEntities.gym.entities;
+const saveGym = (user: TestUser, { id, ...body }: Edited<Gym>) =>
+  user.request(saveRoute, { params: { id }, body });
+const deleteGym = (user: TestUser, id: string) => user.request(deleteRoute, { params: { id } });
+
+test.each([
+  ['earlier', [0, 1, 0]],
+  ['later', [1, 0, 1]],
+])('a gym keeps the edits of two devices when the %s one arrives first', async (_, order) => {
+  const user = await server.createUser();
+  const gym = (await saveGym(user, buildGym())) as Gym;
+  const copies: Edited<Gym>[] = [
+    { ...gym, name: 'Garage', updatedAt: 10, editTimes: { name: 10 } },
+    { ...gym, dumbbellWeights: [], updatedAt: 20, editTimes: { dumbbellWeights: 20 } },
+  ];
+
+  for (const index of order) await saveGym(user, copies[index]!);
+
+  expect(await listGyms(user)).toMatchObject([
+    { name: 'Garage', dumbbellWeights: [], plates: gym.plates },
+  ]);
+});
+
+test('a deleted gym stays deleted, also when the deletion arrives first', async () => {
+  const user = await server.createUser();
+  const [saved, unsaved] = [buildGym(), buildGym()];
+  await saveGym(user, saved);
+
+  for (const gym of [saved, unsaved]) {
+    const tombstone = await deleteGym(user, gym.id);
+    expect(await saveGym(user, { ...gym, updatedAt: 9 })).toEqual(tombstone);
+    expect(await deleteGym(user, gym.id)).toEqual(tombstone);
+  }
+  expect(await listGyms(user)).toEqual([]);
+});
+
+test("requests with the id of another user's gym neither read nor change it", async () => {
+  const [owner, stranger] = [await server.createUser(), await server.createUser()];
+  const gym = await saveGym(owner, buildGym({ name: 'Garage', updatedAt: 5 }));
+
+  expect(await saveGym(stranger, buildGym({ id: gym.id }))).toMatchObject({ name: 'My gym' });
+  await deleteGym(stranger, gym.id);
+
+  expect(await listGyms(owner)).toEqual([gym]);
+});
+
+test('concurrent saves cannot exceed maxCount, and a deletion frees a slot', async () => {
+  const user = await server.createUser();
+  const results = await Promise.allSettled(
+    Array.from({ length: MAX_GYMS_PER_USER + 1 }, () => saveGym(user, buildGym())),
+  );
+  expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([
+    { reason: { code: 'limit_exceeded' } },
+  ]);
+
+  await deleteGym(user, (await listGyms(user))[0]!.id);
+  await saveGym(user, buildGym());
+  expect(await listGyms(user)).toHaveLength(MAX_GYMS_PER_USER);
+});
+
+test('the account export holds each gym that is not deleted', async () => {
+  const user = await server.createUser();
+  const gym = buildGym({ name: 'Garage' });
+  await saveGym(user, gym);
+  await deleteGym(user, (await saveGym(user, buildGym())).id);
+
+  expect((await user.request(exportRoutes.exportAccount)).sections.gyms).toMatchObject([
+    { id: gym.id, content: { name: 'Garage', unit: 'kg', plates: gym.plates } },
+  ]);
+});
+
+test.each([
+  ['invalid_input', { plates: [{ weight: 0, pairCount: 1 }] }],
+  ['invalid_input', { plates: [{ weight: 20, pairCount: 1.5 }] }],
+  ['timestamp_in_future', { activatedAt: TEST_START_TIME + 2 * DAY_MS }],
+])('saveEntity refuses with %s: %j', async (code, overrides) => {
+  const user = await server.createUser();
+  await expect(saveGym(user, buildGym(overrides))).rejects.toMatchObject({ code });
+});
