@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { startWorkout } from '../actions/workout/workoutLifecycle';
-import { Button, Deferred, EmptyState, Screen, ScreenHeader } from '../components/ui';
+import { Button, EmptyState, Screen, ScreenHeader } from '../components/ui';
 import { ActiveWorkoutEditor } from '../components/workout/ActiveWorkoutEditor';
-import { ElapsedTime } from '../components/workout/ElapsedTime';
 import { getWorkout, useWorkoutsStore } from '../stores/workout/workoutsStore';
 
 /** Stays on one workout while it is active, even when one from another device has later activity. */
@@ -18,20 +17,7 @@ function useShownWorkoutId(): string | undefined {
 export function ActiveWorkoutScreen(): ReactElement {
   const workoutId = useShownWorkoutId();
   const workout = workoutId && getWorkout(workoutId);
-  if (workout) {
-    const header = (
-      <ScreenHeader
-        title={workout.name}
-        subtitle={<ElapsedTime startedAt={workout.startedAt} />}
-        backButton="minimize"
-      />
-    );
-    return (
-      <Deferred fallback={<Screen header={header} />}>
-        <ActiveWorkoutEditor key={workout.id} initialWorkout={workout} />
-      </Deferred>
-    );
-  }
+  if (workout) return <ActiveWorkoutEditor key={workout.id} initialWorkout={workout} />;
   return (
     <Screen header={<ScreenHeader title="Workout" backButton="close" />}>
       <EmptyState

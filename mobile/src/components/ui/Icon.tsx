@@ -1,6 +1,8 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import { memo, type ComponentProps, type ReactElement } from 'react';
-import { sizes, usePalette, type ColorName } from '../../theme';
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, Text, type TextStyle } from 'react-native';
+import { sizes, type ColorName } from '../../theme';
+import { useColorStyles } from './Text';
 
 export type IconName = ComponentProps<typeof MaterialIcons>['name'];
 
@@ -10,12 +12,23 @@ interface IconProps {
   color?: ColorName;
 }
 
-/** Decorative: the enclosing control carries the label. */
-export const Icon = memo(function Icon({
-  name,
-  size = sizes.icon,
-  color = 'text',
-}: IconProps): ReactElement {
-  const colors = usePalette();
-  return <MaterialIcons aria-hidden name={name} size={size} color={colors[color]} />;
-});
+const stylesBySize: Record<number, TextStyle> = {};
+
+function getGlyphStyle(fontSize: number): TextStyle {
+  return (stylesBySize[fontSize] ??= StyleSheet.create({
+    glyph: { fontFamily: MaterialIcons.getFontFamily(), fontSize, userSelect: 'none' },
+  }).glyph);
+}
+
+/**
+ * Decorative: the enclosing control carries the label. The font is loaded at launch, so the glyph is
+ * plain text, without the font check that the icon set's own component makes on every mount.
+ */
+export function Icon({ name, size = sizes.icon, color = 'text' }: IconProps): ReactElement {
+  const colorStyles = useColorStyles();
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[getGlyphStyle(size), colorStyles[color]]}>
+      {String.fromCodePoint(Number(MaterialIcons.glyphMap[name]))}
+    </Text>
+  );
+}

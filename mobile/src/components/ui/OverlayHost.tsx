@@ -9,20 +9,18 @@ import { ErrorBoundary } from './ErrorBoundary';
 import { ToastHost } from './ToastHost';
 
 function SheetHost(): ReactNode {
-  return Object.entries(useSheetStore()).map(([id, { content }]) => (
+  return Object.entries(useSheetStore()).map(([id, content]) => (
     <ErrorBoundary key={id}>{content}</ErrorBoundary>
   ));
 }
 
-/** Draws sheets, the dialog and the toast above `children`, which a modal one hides from screen readers. */
+/** Draws sheets, the dialog and the toast above `children`, which a sheet or dialog hides from screen readers. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
-  const hasModalSheet = useSheetStore((sheets) =>
-    Object.values(sheets).some(({ isModal }) => isModal),
-  );
+  const hasSheet = useSheetStore((sheets) => Object.keys(sheets).length > 0);
   const hasDialog = useDialogStore(({ dialog }) => dialog !== null);
   return (
     <>
-      <View aria-hidden={hasModalSheet || hasDialog} collapsable={false} style={layoutStyles.fill}>
+      <View aria-hidden={hasSheet || hasDialog} collapsable={false} style={layoutStyles.fill}>
         {children}
       </View>
       <SheetHost />

@@ -18,15 +18,18 @@ export interface StepButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function StepButton({ label, direction, onStep, style }: StepButtonProps): ReactElement {
-  const [isHeld, setIsHeld] = useState(false);
-  const repeatStep = useEffectEvent(() => onStep(direction));
+/** Mounted only while the button is held, so that an idle button has no effect to run. */
+function StepRepeater({ onStep }: { onStep: () => void }): null {
+  const repeatStep = useEffectEvent(onStep);
   useEffect(() => {
-    if (!isHeld) return;
     const interval = setInterval(() => repeatStep(), REPEAT_INTERVAL_MS);
     return () => clearInterval(interval);
-  }, [isHeld]);
+  }, []);
+  return null;
+}
 
+export function StepButton({ label, direction, onStep, style }: StepButtonProps): ReactElement {
+  const [isHeld, setIsHeld] = useState(false);
   return (
     <Touchable
       aria-label={`${direction > 0 ? 'Increase' : 'Decrease'} ${label}`}
@@ -43,6 +46,7 @@ export function StepButton({ label, direction, onStep, style }: StepButtonProps)
       <Text aria-hidden color="textSecondary" allowFontScaling={false} style={styles.sign}>
         {direction > 0 ? '+' : '−'}
       </Text>
+      {isHeld && <StepRepeater onStep={() => onStep(direction)} />}
     </Touchable>
   );
 }

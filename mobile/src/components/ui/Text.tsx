@@ -33,7 +33,7 @@ export function Text({
 }
 
 const variantStyles = StyleSheet.create(textVariants);
-const useColorStyles = defineStyles((colors) =>
+export const useColorStyles = defineStyles((colors) =>
   Object.fromEntries(
     Object.entries(colors).map(([name, color]): [string, TextStyle] => [name, { color }]),
   ),

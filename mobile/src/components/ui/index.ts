@@ -1,4 +1,5 @@
 export { ActionSheet, type SheetAction } from './ActionSheet';
+export { AfterPaint } from './AfterPaint';
 export { Button } from './Button';
 export { Card } from './Card';
 export { ChipGroup, type ChipOption } from './ChipGroup';

@@ -9,6 +9,7 @@ import {
 import { closeSheet } from '../../stores/workout/editor';
 import { createActiveWorkoutSource } from '../../stores/workout/editorSources';
 import { Button, Screen, ScreenHeader } from '../ui';
+import { KeypadSheet } from './keypad/KeypadSheet';
 import { useWorkoutEditor } from './useWorkoutEditor';
 import { WorkoutList } from './WorkoutList';
 import { WorkoutStatusOverlay } from './WorkoutStatusOverlay';
@@ -53,7 +54,8 @@ export function ActiveWorkoutEditor({ initialWorkout }: { initialWorkout: Workou
         />
       </Screen>
 
-      <WorkoutStatusOverlay workoutId={workoutId} />
+      <WorkoutStatusOverlay editor={editor} />
+      <KeypadSheet editor={editor} />
     </>
   );
 }

@@ -1,19 +1,22 @@
+import type { Exercise } from '@rackmates/core/models/exercises';
 import { getWorkoutGroupId } from '@rackmates/core/rules/liveWorkouts';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { addSetToBlock } from '../../actions/workout/setActions';
-import { useExercise } from '../../stores/exercises/exercisesStore';
 import type { WorkoutEditor } from '../../stores/workout/editor';
-import type { BlockReference } from '../../stores/workout/editorListItems';
 import { PartnerSets } from '../live/PartnerSets';
 import { Button } from '../ui';
 
 interface BlockFooterProps {
   editor: WorkoutEditor;
-  item: BlockReference;
+  blockId: string;
+  exercise: Exercise;
 }
 
-export function BlockFooter({ editor, item }: BlockFooterProps): ReactElement {
-  const exercise = useExercise(item.exerciseId);
+export const BlockFooter = memo(function BlockFooter({
+  editor,
+  blockId,
+  exercise,
+}: BlockFooterProps) {
   return (
     <>
       {editor.isActive && (
@@ -24,8 +27,8 @@ export function BlockFooter({ editor, item }: BlockFooterProps): ReactElement {
         aria-label={`Add set to ${exercise.name}`}
         variant="link"
         size="medium"
-        onPress={() => addSetToBlock(editor, item.blockId)}
+        onPress={() => addSetToBlock(editor, blockId)}
       />
     </>
   );
-}
+});

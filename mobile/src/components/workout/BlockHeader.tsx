@@ -1,35 +1,32 @@
-import { getSetFields } from '@rackmates/core/rules/tracking';
-import { findBlock } from '@rackmates/core/rules/workoutProgress';
-import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/shallow';
+import type { Exercise } from '@rackmates/core/models/exercises';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { openScreen } from '../../navigation/routes/navigation';
-import { useUnit } from '../../stores/account/authStore';
-import { useExercise, useExercisePreference } from '../../stores/exercises/exercisesStore';
+import { useExercisePreference } from '../../stores/exercises/exercisesStore';
 import { useSplits } from '../../stores/splits/splitsStore';
 import { openSheet, type WorkoutEditor } from '../../stores/workout/editor';
-import type { HeaderItem } from '../../stores/workout/editorListItems';
 import { layoutStyles, sizes, spacing } from '../../theme';
 import { formatTimer } from '../../utils/format';
-import { formatFieldUnit } from '../../utils/setFields';
 import { IconButton, Row, Text, Touchable } from '../ui';
 import { NoteButton } from './NoteButton';
-import { columnStyles, MAX_TABLE_FONT_SCALE } from './setTableLayout';
 
 interface BlockHeaderProps {
   editor: WorkoutEditor;
-  item: HeaderItem;
+  blockId: string;
+  exercise: Exercise;
+  occurrenceIndex: number;
+  supersetNumber: number | null;
+  note: string;
 }
 
 /** Returns the split's rep range and the exercise's own rest time, where they exist. */
-function useBlockTargets({ editor, item }: BlockHeaderProps): string[] {
+function useBlockTargets({ editor, exercise, occurrenceIndex }: BlockHeaderProps): string[] {
   const { splitDayId } = editor.getState().workout;
-  const { restSec } = useExercisePreference(item.exerciseId);
+  const { restSec } = useExercisePreference(exercise.id);
   const splitItem = useSplits()
     .flatMap(({ days }) => days)
     .find(({ id }) => id === splitDayId)
-    ?.items.filter(({ exerciseId }) => exerciseId === item.exerciseId)[item.occurrenceIndex];
+    ?.items.filter(({ exerciseId }) => exerciseId === exercise.id)[occurrenceIndex];
   if (!editor.isActive) return [];
   return [
     ...(splitItem?.maxReps ? [`${splitItem.reps}–${splitItem.maxReps} reps`] : []),
@@ -37,68 +34,33 @@ function useBlockTargets({ editor, item }: BlockHeaderProps): string[] {
   ];
 }
 
-function ColumnHeaders({ editor, item }: BlockHeaderProps): ReactElement {
-  const unit = useUnit();
-  const exercise = useExercise(item.exerciseId);
-  // The last row has the block's current measure, where earlier ones were done with another.
-  const [firstField, secondField] = useStore(
-    editor,
-    useShallow(({ workout }) =>
-      getSetFields(exercise.trackingType, findBlock(workout, item.blockId)?.sets.at(-1)),
-    ),
-  );
-  const renderHeader = (text: string, style: StyleProp<TextStyle>): ReactElement => (
-    <Text
-      variant="overline"
-      color="textSecondary"
-      align="center"
-      numberOfLines={1}
-      maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
-      style={style}
-    >
-      {text}
-    </Text>
-  );
-  return (
-    <View style={[columnStyles.row, styles.columnHeaders]}>
-      <Row justify="center" style={styles.labelHeaders}>
-        {renderHeader('Set', columnStyles.setNumber)}
-        {editor.isActive && renderHeader('Last', columnStyles.lastTime)}
-      </Row>
-      {renderHeader(formatFieldUnit(firstField, exercise, unit), columnStyles[firstField])}
-      {renderHeader(formatFieldUnit(secondField, exercise, unit), columnStyles[secondField])}
-      <View style={columnStyles.checkbox} />
-    </View>
-  );
-}
-
-export function BlockHeader({ editor, item }: BlockHeaderProps): ReactElement {
-  const { blockId, exerciseId, supersetNumber } = item;
-  const exercise = useExercise(exerciseId);
-  const note = useStore(editor, ({ workout }) => findBlock(workout, blockId)?.note);
-  const targets = useBlockTargets({ editor, item });
+export const BlockHeader = memo(function BlockHeader(props: BlockHeaderProps) {
+  const { editor, blockId, exercise, supersetNumber, note } = props;
+  const targets = useBlockTargets(props);
   return (
     <>
       <Row>
         <Touchable
           accessibilityHint="Opens history and records"
-          onPress={() => openScreen('ExerciseDetail', { exerciseId })}
-          style={[layoutStyles.fill, styles.title]}
+          onPress={() => openScreen('ExerciseDetail', { exerciseId: exercise.id })}
+          style={styles.titleButton}
         >
-          <Text role="heading" variant="heading" numberOfLines={2}>
-            {exercise.name}
-          </Text>
-          {(supersetNumber !== null || targets.length > 0) && (
-            <Text variant="caption" color="textSecondary">
-              {supersetNumber !== null && (
-                <Text variant="captionBold" color="reward">
-                  Superset {supersetNumber}
-                  {targets.length > 0 && ' · '}
-                </Text>
-              )}
-              {targets.join(' · ')}
+          <View style={layoutStyles.fill}>
+            <Text role="heading" variant="heading" numberOfLines={2}>
+              {exercise.name}
             </Text>
-          )}
+            {(supersetNumber !== null || targets.length > 0) && (
+              <Text variant="caption" color="textSecondary">
+                {supersetNumber !== null && (
+                  <Text variant="captionBold" color="reward">
+                    Superset {supersetNumber}
+                    {targets.length > 0 && ' · '}
+                  </Text>
+                )}
+                {targets.join(' · ')}
+              </Text>
+            )}
+          </View>
         </Touchable>
         <IconButton
           icon="more-horiz"
@@ -109,18 +71,18 @@ export function BlockHeader({ editor, item }: BlockHeaderProps): ReactElement {
       {note ? (
         <NoteButton note={note} onPress={() => openSheet(editor, { type: 'blockNote', blockId })} />
       ) : null}
-      <ColumnHeaders editor={editor} item={item} />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  title: {
-    justifyContent: 'center',
-    minHeight: sizes.touchTarget,
+  titleButton: {
+    ...layoutStyles.fill,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.header,
     paddingLeft: spacing.sm,
     paddingVertical: spacing.sm,
   },
-  columnHeaders: { paddingBottom: spacing.xs },
-  labelHeaders: { minWidth: sizes.touchTarget },
 });

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shiftRestEnd, stopRest, useRestCountdownStore } from '../../stores/workout/restStore';
@@ -8,7 +8,7 @@ import { Column, Row, Text, Touchable } from '../ui';
 import type { TouchableProps } from '../ui/Touchable';
 import { MAX_TABLE_FONT_SCALE } from './setTableLayout';
 
-export const REST_BAR_HEIGHT = 84;
+export const REST_BAR_HEIGHT = 104;
 const ADJUSTMENT_SEC = 15;
 
 function RestProgress(): ReactElement {
@@ -63,7 +63,8 @@ function AdjustmentButton({ changeSec }: { changeSec: number }): ReactElement {
   );
 }
 
-export function RestTimerBar(): ReactElement | null {
+/** `children` are shown above the countdown, and are mounted only during a rest. */
+export function RestTimerBar({ children }: { children?: ReactNode }): ReactElement | null {
   const styles = useStyles();
   const isResting = useRestCountdownStore(({ remainingSec }) => remainingSec > 0);
   // The tick is painted before the bar mounts.
@@ -77,17 +78,20 @@ export function RestTimerBar(): ReactElement | null {
       style={[styles.bar, { marginBottom: -bottom, paddingBottom: bottom }]}
     >
       <RestProgress />
-      <Row gap="xs" style={styles.content}>
-        <Column fill>
-          <Text variant="overline" color="accent">
-            Rest
-          </Text>
-          <RestCountdown />
-        </Column>
-        <AdjustmentButton changeSec={-ADJUSTMENT_SEC} />
-        <AdjustmentButton changeSec={ADJUSTMENT_SEC} />
-        <RestButton label="Skip" color="accent" onPress={stopRest} />
-      </Row>
+      <View style={styles.content}>
+        {children}
+        <Row gap="sm">
+          <Column fill>
+            <Text variant="overline" color="accent">
+              Rest
+            </Text>
+            <RestCountdown />
+          </Column>
+          <AdjustmentButton changeSec={-ADJUSTMENT_SEC} />
+          <AdjustmentButton changeSec={ADJUSTMENT_SEC} />
+          <RestButton label="Skip" color="accent" onPress={stopRest} />
+        </Row>
+      </View>
     </View>
   );
 }
@@ -100,7 +104,7 @@ const useStyles = defineStyles((colors) => ({
   },
   progress: { height: spacing.xs, marginTop: -spacing.xs, backgroundColor: colors.accent },
   content: {
-    minHeight: REST_BAR_HEIGHT,
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },

@@ -1,47 +1,44 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
-import { changeSetDone } from '../../actions/workout/setActions';
-import type { WorkoutEditor } from '../../stores/workout/editor';
-import { defineStyles, layoutStyles, radii, sizes } from '../../theme';
+import { defineStyles, layoutStyles, radii, sizes, type ColorName } from '../../theme';
 import { Icon, Touchable } from '../ui';
-import { columnStyles } from './setTableLayout';
+
+export type SetStatus = 'pending' | 'current' | 'done';
+
+const ICON_COLORS: Record<SetStatus, ColorName> = {
+  pending: 'textSecondary',
+  current: 'accent',
+  done: 'onAccent',
+};
 
 interface SetCheckboxProps {
-  editor: WorkoutEditor;
-  setId: string;
   label: string;
-  isDone: boolean;
+  status: SetStatus;
+  onPress: () => void;
 }
 
-export function SetCheckbox({ editor, setId, label, isDone }: SetCheckboxProps): ReactElement {
+export function SetCheckbox({ label, status, onPress }: SetCheckboxProps): ReactElement {
   const styles = useStyles();
-  const isCurrent = useStore(editor, ({ currentSetId }) => currentSetId === setId);
   return (
     <Touchable
       role="checkbox"
       aria-label={label}
-      aria-checked={isDone}
-      onPress={() => changeSetDone(editor, setId, !isDone)}
-      style={[
-        layoutStyles.centered,
-        columnStyles.checkbox,
-        styles.box,
-        isCurrent && styles.current,
-        isDone && styles.done,
-      ]}
+      aria-checked={status === 'done'}
+      onPress={onPress}
+      style={[styles.box, styles[status]]}
     >
-      {isDone && <Icon name="check" color="onAccent" />}
+      <Icon name="check" color={ICON_COLORS[status]} />
     </Touchable>
   );
 }
 
 const useStyles = defineStyles((colors) => ({
   box: {
+    ...layoutStyles.centered,
+    width: sizes.touchTarget,
     height: sizes.touchTarget,
     borderRadius: radii.md,
-    borderWidth: 2,
-    borderColor: colors.outline,
   },
-  current: { borderColor: colors.accent },
-  done: { borderColor: colors.success, backgroundColor: colors.success },
+  pending: { backgroundColor: colors.raised },
+  current: { borderWidth: 2, borderColor: colors.accent, backgroundColor: colors.accentTint },
+  done: { backgroundColor: colors.success },
 }));

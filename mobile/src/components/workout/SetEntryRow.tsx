@@ -1,75 +1,102 @@
+import type { Exercise } from '@rackmates/core/models/exercises';
+import type { Unit } from '@rackmates/core/models/primitives';
+import type { SetEntry } from '@rackmates/core/models/workouts';
 import { getInputUnits } from '@rackmates/core/rules/editing/setInput';
 import { getSetFields, type SetField } from '@rackmates/core/rules/tracking';
-import { findBlock } from '@rackmates/core/rules/workoutProgress';
-import type { ReactElement } from 'react';
+import { memo, use } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
-import { useUnit } from '../../stores/account/authStore';
-import { useExercise } from '../../stores/exercises/exercisesStore';
+import { changeSetDone } from '../../actions/workout/setActions';
 import type { WorkoutEditor } from '../../stores/workout/editor';
-import type { SetItem } from '../../stores/workout/editorListItems';
 import { defineStyles, radii, sizes } from '../../theme';
 import { formatFieldValue } from '../../utils/setFields';
-import { formatSetName } from '../../utils/workoutText';
-import { SetCheckbox } from './SetCheckbox';
+import { SetCheckbox, type SetStatus } from './SetCheckbox';
 import { SetFieldStepper } from './SetFieldStepper';
 import { SetLabel } from './SetLabel';
-import { columnStyles } from './setTableLayout';
+import { SetTableLayoutContext } from './setTableLayout';
+import { useScrollTargetRef } from './useWorkoutListScroll';
 
 interface SetEntryRowProps {
   editor: WorkoutEditor;
-  item: SetItem;
+  exercise: Exercise;
+  unit: Unit;
+  set: SetEntry;
+  setNumber: number;
+  /** "set 2", "warm-up 1" */
+  setName: string;
+  lastTimeText: string | undefined;
+  isCurrent: boolean;
+  isRecord: boolean;
+  /** The field that the keypad is editing. */
+  focusedField: SetField | undefined;
 }
 
-export function SetEntryRow({ editor, item }: SetEntryRowProps): ReactElement | null {
+/** Subscribes to no store: its block passes it values that stay equal until the row changes. */
+export const SetEntryRow = memo(function SetEntryRow({
+  editor,
+  exercise,
+  unit,
+  set,
+  setNumber,
+  setName,
+  lastTimeText,
+  isCurrent,
+  isRecord,
+  focusedField,
+}: SetEntryRowProps) {
   const styles = useStyles();
-  const { blockId, setId } = item;
-  const set = useStore(editor, ({ workout }) =>
-    findBlock(workout, blockId)?.sets.find(({ id }) => id === setId),
-  );
-  const exercise = useExercise(item.exerciseId);
-  const units = getInputUnits(exercise.trackingType, useUnit());
-  if (!set) return null;
-
-  const label = `${exercise.name} ${formatSetName(item)}`;
-  const renderField = (field: SetField): ReactElement => (
-    <View key={field} style={[columnStyles[field], styles.field, !set.done && styles.pendingField]}>
-      <SetFieldStepper
-        editor={editor}
-        setId={setId}
-        field={field}
-        valueText={formatFieldValue(set, field, units)}
-      />
-    </View>
-  );
+  const { columnStyles } = use(SetTableLayoutContext);
+  const rowRef = useScrollTargetRef(set.id);
+  const units = getInputUnits(exercise.trackingType, unit);
+  const fields = getSetFields(exercise.trackingType, set);
+  const label = `${exercise.name} ${setName}`;
+  const undoneStatus: SetStatus = isCurrent ? 'current' : 'pending';
+  const status = set.done ? 'done' : undoneStatus;
   return (
     <View
+      ref={rowRef}
       role="group"
       aria-label={label}
-      style={[columnStyles.row, styles.row, set.done && styles.doneRow]}
+      style={[columnStyles.row, styles.row, styles[status]]}
     >
       <SetLabel
         editor={editor}
-        item={item}
-        trackingType={exercise.trackingType}
+        setId={set.id}
+        setNumber={setNumber}
+        setName={setName}
         type={set.type}
         rpe={set.rpe}
+        lastTimeText={lastTimeText}
+        isRecord={isRecord}
       />
-      {getSetFields(exercise.trackingType, set).map(renderField)}
+      {fields.map((field) => (
+        <View
+          key={field}
+          style={[columnStyles[field], styles.field, isCurrent && styles.currentField]}
+        >
+          <SetFieldStepper
+            editor={editor}
+            setId={set.id}
+            field={field}
+            valueText={formatFieldValue(set, field, units)}
+            isNarrow={fields[1] !== 'reps'}
+            isFocused={field === focusedField}
+          />
+        </View>
+      ))}
       <SetCheckbox
-        key={setId}
-        editor={editor}
-        setId={setId}
         label={`${label} done`}
-        isDone={set.done}
+        status={status}
+        onPress={() => changeSetDone(editor, set.id, !set.done)}
       />
     </View>
   );
-}
+});
 
 const useStyles = defineStyles((colors) => ({
-  row: { marginVertical: 1, paddingVertical: 2, borderRadius: radii.md },
-  doneRow: { backgroundColor: colors.successTint },
-  field: { flexDirection: 'row', minHeight: sizes.touchTarget },
-  pendingField: { borderRadius: radii.sm, backgroundColor: colors.raised },
+  row: { marginBottom: 2, padding: 2, borderWidth: 1, borderRadius: radii.md + 2 },
+  pending: { borderColor: colors.card },
+  current: { borderColor: colors.accent, backgroundColor: colors.raised },
+  done: { borderColor: colors.successTint, backgroundColor: colors.successTint },
+  field: { flexDirection: 'row', minHeight: sizes.touchTarget, borderRadius: radii.sm },
+  currentField: { backgroundColor: colors.card },
 }));

@@ -1,6 +1,5 @@
 import type { SetField } from '@rackmates/core/rules/tracking';
-import { memo, use } from 'react';
-import { useStore } from 'zustand';
+import { memo, use, type ReactElement } from 'react';
 import { stepSetField } from '../../actions/workout/setActions';
 import { openSheet, type WorkoutEditor } from '../../stores/workout/editor';
 import { useStopwatchStart } from '../../stores/workout/stopwatchStore';
@@ -8,71 +7,78 @@ import { defineStyles, layoutStyles, radii, type TextVariant } from '../../theme
 import { SET_FIELD_LABELS } from '../../utils/setFields';
 import { StepButton, Text, Touchable, type StepDirection } from '../ui';
 import { ElapsedTime } from './ElapsedTime';
-import { MAX_TABLE_FONT_SCALE, SetTableLayoutContext, valueStyles } from './setTableLayout';
+import { MAX_TABLE_FONT_SCALE, SetTableLayoutContext } from './setTableLayout';
 
 /** The number of characters that fit at full size. */
-const MAX_VALUE_LENGTHS: Record<SetField, { regular: number; compact: number }> = {
-  weightKg: { regular: 5, compact: 3 },
-  distanceM: { regular: 5, compact: 3 },
-  reps: { regular: 2, compact: 2 },
-  durationSec: { regular: 4, compact: 3 },
-};
+const MAX_VALUE_LENGTH = 5;
+const MAX_REPS_LENGTH = 3;
 
-function getValueVariant({ length }: string, field: SetField, isCompact: boolean): TextVariant {
-  const excessLength = length - MAX_VALUE_LENGTHS[field][isCompact ? 'compact' : 'regular'];
-  if (excessLength <= 0) return 'heading';
-  return excessLength === 1 ? 'bodyBold' : 'captionBold';
-}
-
-interface SetFieldStepperProps {
+interface SetFieldProps {
   editor: WorkoutEditor;
   setId: string;
   field: SetField;
   valueText: string;
+  /** The row's other field is as wide as this one. */
+  isNarrow: boolean;
+  isFocused: boolean;
+}
+
+function getValueVariant(
+  { valueText, field, isNarrow }: SetFieldProps,
+  isCompact: boolean,
+): TextVariant {
+  const maxLength = field === 'reps' ? MAX_REPS_LENGTH : MAX_VALUE_LENGTH;
+  const excessLength = valueText.length - maxLength + Number(isNarrow) + Number(isCompact);
+  if (excessLength <= 0) return 'heading';
+  return excessLength === 1 ? 'bodyBold' : 'captionBold';
+}
+
+function ValueButton(props: SetFieldProps & { stopwatchStartedAt?: number }): ReactElement {
+  const { editor, setId, field, valueText, isFocused, stopwatchStartedAt } = props;
+  const styles = useStyles();
+  const { isCompact } = use(SetTableLayoutContext);
+  const isTiming = stopwatchStartedAt !== undefined;
+  return (
+    <Touchable
+      aria-label={`Edit ${SET_FIELD_LABELS[field]}, ${isTiming ? 'stopwatch running' : valueText}`}
+      onPress={() => openSheet(editor, { type: 'keypad', setId, field })}
+      style={[styles.value, isFocused && styles.focused]}
+    >
+      <Text
+        variant={getValueVariant(props, isCompact)}
+        color={isTiming ? 'accent' : 'text'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
+      >
+        {isTiming ? <ElapsedTime startedAt={stopwatchStartedAt} /> : valueText}
+      </Text>
+    </Touchable>
+  );
+}
+
+function DurationButton(props: SetFieldProps): ReactElement {
+  return <ValueButton {...props} stopwatchStartedAt={useStopwatchStart(props.setId)} />;
 }
 
 /** The row draws the surface, so that a tick, which changes it, does not re-render these controls. */
-export const SetFieldStepper = memo(function SetFieldStepper({
-  editor,
-  setId,
-  field,
-  valueText,
-}: SetFieldStepperProps) {
-  const styles = useStyles();
-  const { isCompact } = use(SetTableLayoutContext);
-  const isFocused = useStore(
-    editor,
-    ({ sheet }) => sheet?.type === 'keypad' && sheet.setId === setId && sheet.field === field,
-  );
-  const startedAt = useStopwatchStart(setId);
-  const isTiming = field === 'durationSec' && startedAt !== undefined;
+export const SetFieldStepper = memo(function SetFieldStepper(props: SetFieldProps) {
+  const { editor, setId, field } = props;
+  const { stepButton } = use(SetTableLayoutContext).columnStyles;
   const label = SET_FIELD_LABELS[field];
   const stepValue = (direction: StepDirection): void =>
     stepSetField(editor, setId, field, direction);
   return (
     <>
-      <StepButton label={label} direction={-1} onStep={stepValue} style={layoutStyles.fill} />
-      <Touchable
-        aria-label={`Edit ${label}, ${isTiming ? 'stopwatch running' : valueText}`}
-        onPress={() => openSheet(editor, { type: 'keypad', setId, field })}
-        style={[layoutStyles.centered, valueStyles[field], isFocused && styles.focused]}
-      >
-        <Text
-          variant={getValueVariant(valueText, field, isCompact)}
-          color={isTiming ? 'accent' : 'text'}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
-        >
-          {isTiming ? <ElapsedTime startedAt={startedAt} /> : valueText}
-        </Text>
-      </Touchable>
-      <StepButton label={label} direction={1} onStep={stepValue} style={layoutStyles.fill} />
+      <StepButton label={label} direction={-1} onStep={stepValue} style={stepButton} />
+      {field === 'durationSec' ? <DurationButton {...props} /> : <ValueButton {...props} />}
+      <StepButton label={label} direction={1} onStep={stepValue} style={stepButton} />
     </>
   );
 });
 
 const useStyles = defineStyles((colors) => ({
+  value: { ...layoutStyles.fill, ...layoutStyles.centered },
   focused: {
     borderRadius: radii.sm,
     outlineStyle: 'solid',

@@ -1,110 +1,92 @@
-import type { TrackingType } from '@rackmates/core/models/exercises';
 import type { SetType } from '@rackmates/core/models/workouts';
-import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useUnit } from '../../stores/account/authStore';
+import { memo, use } from 'react';
+import { StyleSheet } from 'react-native';
 import { openSheet, type WorkoutEditor } from '../../stores/workout/editor';
-import type { SetItem } from '../../stores/workout/editorListItems';
-import { layoutStyles, sizes } from '../../theme';
-import { formatSet, SET_VALUE_SEPARATOR } from '../../utils/format';
-import { formatSetName } from '../../utils/workoutText';
+import { sizes } from '../../theme';
+import { SET_VALUE_SEPARATOR } from '../../utils/format';
 import { Icon, Text, Touchable } from '../ui';
-import { columnStyles, MAX_TABLE_FONT_SCALE } from './setTableLayout';
+import { MAX_TABLE_FONT_SCALE, SetTableLayoutContext } from './setTableLayout';
 import { SET_TYPES } from './setTypes';
-import { useIsRecordSet } from './useIsRecordSet';
-import { useLastTimeSet } from './useLastTimeSet';
 
-const MAX_CAPTION_LENGTH = 5;
-const MAX_LINE_LENGTH = 7;
-
-const wrapLongText = (text: string): string =>
-  text.length > MAX_LINE_LENGTH
-    ? text.replace('×', '\n×').replaceAll(SET_VALUE_SEPARATOR, '\n')
-    : text;
-
-function LastTimeText({ text }: { text: string }): ReactElement {
-  return (
-    <Text
-      variant={text.length > MAX_CAPTION_LENGTH ? 'small' : 'caption'}
-      color="textSecondary"
-      align="center"
-      allowFontScaling={text.length < MAX_LINE_LENGTH}
-      maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
-      style={columnStyles.lastTime}
-    >
-      {text}
-    </Text>
-  );
-}
+/** The number of characters that fit in the column at the caption size. */
+const MAX_CAPTION_LENGTH = 7;
 
 interface SetLabelProps {
   editor: WorkoutEditor;
-  item: SetItem;
-  trackingType: TrackingType;
+  setId: string;
+  setNumber: number;
+  setName: string;
   type: SetType;
   rpe: number | null;
+  lastTimeText: string | undefined;
+  isRecord: boolean;
 }
 
-/** The set's number, type or record mark, and last time's numbers. It opens the set's menu. */
+/** The set's number or type and its marks, above last time's numbers. It opens the set's menu. */
 export const SetLabel = memo(function SetLabel({
   editor,
-  item,
-  trackingType,
+  setId,
+  setNumber,
+  setName,
   type,
   rpe,
+  lastTimeText,
+  isRecord,
 }: SetLabelProps) {
-  const unit = useUnit();
-  const isRecord = useIsRecordSet(editor.getState().workout.id, item.setId) && editor.isActive;
-  const lastTimeSet = useLastTimeSet(editor, item);
-  const lastTimeText = lastTimeSet && wrapLongText(formatSet(lastTimeSet, trackingType, unit));
+  const { columnStyles } = use(SetTableLayoutContext);
+  const lastTimeLines = lastTimeText?.replaceAll(SET_VALUE_SEPARATOR, '\n');
   const { label, letter, color } = SET_TYPES[type];
   // Contains the visible text in order, which voice control requires.
   const description = [
-    `Options for ${formatSetName(item)}`,
-    letter && !item.isWarmup && label,
+    `Options for ${setName}`,
+    letter && type !== 'warmup' && label,
     letter,
     rpe !== null && `@${rpe}`,
-    lastTimeText && `${lastTimeText} last time`,
+    lastTimeLines && `${lastTimeLines} last time`,
     isRecord && 'personal record',
   ];
   return (
     <Touchable
       aria-label={description.filter(Boolean).join(', ')}
-      onPress={() => openSheet(editor, { type: 'setMenu', setId: item.setId })}
-      style={styles.button}
+      onPress={() => openSheet(editor, { type: 'setMenu', setId })}
+      style={[columnStyles.label, styles.button]}
     >
-      <View style={[layoutStyles.centered, columnStyles.setNumber]}>
+      <Text
+        variant="bodyBold"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
+        style={styles.number}
+      >
         {isRecord ? (
-          <Icon name="emoji-events" size={sizes.iconMedium} color="accent" />
+          <Icon name="emoji-events" size={sizes.iconSmall} color="accent" />
         ) : (
-          <Text
-            variant="bodyBold"
-            color={color}
-            maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
-            style={styles.text}
-          >
-            {letter ?? item.setNumber}
-          </Text>
+          (letter ?? setNumber)
         )}
         {rpe !== null && (
-          <Text variant="small" color="textSecondary" allowFontScaling={false} style={styles.text}>
-            @{rpe}
+          <Text variant="smallBold" color="textSecondary" allowFontScaling={false}>
+            {` @${rpe}`}
           </Text>
         )}
-      </View>
-      {editor.isActive && <LastTimeText text={lastTimeText ?? '–'} />}
+      </Text>
+      {lastTimeLines !== undefined && (
+        <Text
+          variant={lastTimeLines.length > MAX_CAPTION_LENGTH ? 'small' : 'caption'}
+          color="textSecondary"
+          allowFontScaling={lastTimeLines.length < MAX_CAPTION_LENGTH}
+          maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
+          style={styles.lastTime}
+        >
+          {lastTimeLines}
+        </Text>
+      )}
     </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
-  button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    minWidth: sizes.touchTarget,
-    minHeight: sizes.touchTarget,
-  },
-  // Wider than its column, so that "@8.5" and three digits stay on one line.
-  text: { width: sizes.avatar, textAlign: 'center' },
+  button: { justifyContent: 'center', minHeight: sizes.touchTarget },
+  // Fixed, so that the record mark moves nothing when it appears.
+  number: { height: sizes.icon },
+  lastTime: { fontVariant: ['proportional-nums'] },
 });

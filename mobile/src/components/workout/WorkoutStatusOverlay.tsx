@@ -2,10 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { resolveOtherWorkouts } from '../../actions/workout/workoutLifecycle';
+import type { WorkoutEditor } from '../../stores/workout/editor';
 import { useWorkoutsStore } from '../../stores/workout/workoutsStore';
 import { spacing } from '../../theme';
 import { SyncStatusNotice } from '../sync/SyncStatusNotice';
 import { Button, Notice } from '../ui';
+import { NextSetLine } from './NextSetLine';
 import { RestTimerBar } from './RestTimerBar';
 
 function OtherWorkoutNotice({ workoutId }: { workoutId: string }): ReactElement | null {
@@ -24,14 +26,16 @@ function OtherWorkoutNotice({ workoutId }: { workoutId: string }): ReactElement 
 }
 
 /** The notices and the rest bar. They are drawn over the list, so that their appearance moves no row. */
-export function WorkoutStatusOverlay({ workoutId }: { workoutId: string }): ReactElement {
+export function WorkoutStatusOverlay({ editor }: { editor: WorkoutEditor }): ReactElement {
   return (
     <View style={[styles.overlay, { paddingBottom: useSafeAreaInsets().bottom }]}>
       <View style={styles.notices}>
         <SyncStatusNotice showsErrorsOnly />
-        <OtherWorkoutNotice workoutId={workoutId} />
+        <OtherWorkoutNotice workoutId={editor.getState().workout.id} />
       </View>
-      <RestTimerBar />
+      <RestTimerBar>
+        <NextSetLine editor={editor} />
+      </RestTimerBar>
     </View>
   );
 }

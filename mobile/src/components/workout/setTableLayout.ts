@@ -1,42 +1,53 @@
 import { createContext } from 'react';
-import { StyleSheet } from 'react-native';
-import { sizes, spacing } from '../../theme';
-
-interface SetTableLayout {
-  /** Long values take a smaller size sooner. */
-  isCompact: boolean;
-  screenPadding: number;
-}
-
-const REGULAR_LAYOUT: SetTableLayout = { isCompact: false, screenPadding: spacing.sm };
-const COMPACT_LAYOUT: SetTableLayout = { isCompact: true, screenPadding: spacing.xs };
-const MIN_REGULAR_WIDTH = 360;
-
-export function getSetTableLayout(windowWidth: number): SetTableLayout {
-  return windowWidth < MIN_REGULAR_WIDTH ? COMPACT_LAYOUT : REGULAR_LAYOUT;
-}
-
-export const SetTableLayoutContext = createContext(REGULAR_LAYOUT);
-
-/** The width of each value relative to a step button, so that the buttons grow with the screen. */
-export const valueStyles = StyleSheet.create({
-  weightKg: { flex: 1.6 },
-  durationSec: { flex: 1.6 },
-  distanceM: { flex: 1.6 },
-  reps: { flex: 1 },
-});
+import { StyleSheet, type ViewStyle } from 'react-native';
+import { spacing } from '../../theme';
 
 /** The fixed columns cannot grow with the text. */
 export const MAX_TABLE_FONT_SCALE = 1.15;
 
-/** Shared by the column headers and the rows. */
-export const columnStyles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  setNumber: { width: 26 },
-  lastTime: { width: 48 },
-  weightKg: { flex: 2 + valueStyles.weightKg.flex, minWidth: 0 },
-  durationSec: { flex: 2 + valueStyles.durationSec.flex, minWidth: 0 },
-  distanceM: { flex: 2 + valueStyles.distanceM.flex, minWidth: 0 },
-  reps: { flex: 2 + valueStyles.reps.flex, minWidth: 0 },
-  checkbox: { width: sizes.touchTarget },
-});
+/** With the gap below it. Wrapped last-time text makes a row taller. */
+export const MIN_SET_ROW_HEIGHT = 52;
+
+interface ColumnWidths {
+  screenPadding: number;
+  label: number;
+  stepButton: number;
+}
+
+function createSetTableLayout(widths: ColumnWidths, isCompact: boolean) {
+  const createFieldStyle = (flexGrow: number): ViewStyle => ({
+    flexGrow,
+    flexBasis: 2 * widths.stepButton,
+    minWidth: 0,
+  });
+  return {
+    /** Long values take a smaller size sooner. */
+    isCompact,
+    /** Shared by the column headers and the rows. */
+    columnStyles: StyleSheet.create({
+      table: { paddingTop: spacing.xs, paddingHorizontal: widths.screenPadding },
+      row: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+      label: { width: widths.label, paddingLeft: widths.screenPadding - 2 },
+      weightKg: createFieldStyle(1.6),
+      durationSec: createFieldStyle(1.6),
+      distanceM: createFieldStyle(1.6),
+      reps: createFieldStyle(1),
+      stepButton: { width: widths.stepButton },
+    }),
+  };
+}
+
+type SetTableLayout = ReturnType<typeof createSetTableLayout>;
+
+const WIDE_LAYOUT = createSetTableLayout({ screenPadding: 8, label: 68, stepButton: 36 }, false);
+const MEDIUM_LAYOUT = createSetTableLayout({ screenPadding: 8, label: 64, stepButton: 30 }, false);
+const COMPACT_LAYOUT = createSetTableLayout({ screenPadding: 4, label: 58, stepButton: 26 }, true);
+const MIN_WIDE_WIDTH = 390;
+const MIN_MEDIUM_WIDTH = 360;
+
+export function getSetTableLayout(windowWidth: number): SetTableLayout {
+  if (windowWidth >= MIN_WIDE_WIDTH) return WIDE_LAYOUT;
+  return windowWidth >= MIN_MEDIUM_WIDTH ? MEDIUM_LAYOUT : COMPACT_LAYOUT;
+}
+
+export const SetTableLayoutContext = createContext(WIDE_LAYOUT);

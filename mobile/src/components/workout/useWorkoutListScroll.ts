@@ -1,52 +1,88 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useState, type RefObject } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { findSet } from '@rackmates/core/rules/workoutProgress';
+import {
+  createContext,
+  use,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ComponentRef,
+  type RefCallback,
+  type RefObject,
+} from 'react';
+import { AccessibilityInfo, type HostInstance, type ScrollView } from 'react-native';
 import type { WorkoutEditor } from '../../stores/workout/editor';
-import type { ListItem } from '../../stores/workout/editorListItems';
 
-/** The number of items that fit below the first one on a small screen. */
-const VISIBLE_ITEM_COUNT = 6;
+type ScrollViewElement = ComponentRef<typeof ScrollView>;
+/** The mounted block cards and set rows, by id. */
+type ScrollTargets = Map<string, HostInstance>;
 
-/** Returns the current block's header, or a later item when the current set would be out of view. */
-function findInitialScrollIndex(editor: WorkoutEditor): number | undefined {
-  const { currentSetId, listItems } = editor.getState();
-  const setIndex = listItems.findIndex(({ key }) => key === currentSetId);
-  if (setIndex <= VISIBLE_ITEM_COUNT) return undefined;
-  const headerIndex = listItems.findIndex(({ key }) => key === listItems[setIndex]?.props.blockId);
-  return Math.max(headerIndex, setIndex - VISIBLE_ITEM_COUNT);
+/** The number of sets that fit below a block's header on a small screen. */
+const VISIBLE_SET_COUNT = 6;
+
+export const ScrollTargetsContext = createContext<ScrollTargets | null>(null);
+
+export function useScrollTargetRef(id: string): RefCallback<HostInstance> {
+  const scrollTargets = use(ScrollTargetsContext);
+  return (element) => {
+    if (element) scrollTargets?.set(id, element);
+    else scrollTargets?.delete(id);
+  };
+}
+
+/** Returns the id of the current block, or of a later row when the current set would be out of view. */
+export function findInitialScrollTarget(editor: WorkoutEditor): string | undefined {
+  const { currentSetId, workout } = editor.getState();
+  const location = currentSetId === null ? undefined : findSet(workout, currentSetId);
+  if (!location) return undefined;
+  const { block, set } = location;
+  const topSet = block.sets[block.sets.indexOf(set) - VISIBLE_SET_COUNT];
+  return topSet?.id ?? (block === workout.blocks[0] ? undefined : block.id);
+}
+
+function scrollToTop(scrollView: ScrollViewElement, target: HostInstance): void {
+  const y = target.getBoundingClientRect().top - scrollView.getBoundingClientRect().top;
+  scrollView.scrollTo({ y, animated: false });
 }
 
 async function scrollAboveKeypad(
-  list: FlashListRef<ListItem>,
-  index: number,
+  scrollView: ScrollViewElement,
+  row: HostInstance,
   keypadHeight: number,
 ): Promise<void> {
-  const layout = list.getLayout(index);
-  if (!layout) return;
-  const rowBottom = list.getFirstItemOffset() + layout.y + layout.height;
-  const offset = rowBottom - Math.max(layout.height, list.getWindowSize().height - keypadHeight);
-  if (offset <= list.getAbsoluteLastScrollOffset()) return;
-  list.scrollToOffset({ offset, animated: !(await AccessibilityInfo.isReduceMotionEnabled()) });
+  const rowBounds = row.getBoundingClientRect();
+  const { top, bottom } = scrollView.getBoundingClientRect();
+  const distance = Math.min(rowBounds.top - top, rowBounds.bottom - (bottom - keypadHeight));
+  if (distance <= 0) return;
+  const y = scrollView.scrollTop + distance;
+  scrollView.scrollTo({ y, animated: !(await AccessibilityInfo.isReduceMotionEnabled()) });
 }
 
-/** Keeps the edited row above the keypad. Returns the index at which a resumed workout opens. */
-export function useWorkoutListScroll(
-  editor: WorkoutEditor,
-  listRef: RefObject<FlashListRef<ListItem> | null>,
-): number | undefined {
-  const [initialScrollIndex] = useState(() => findInitialScrollIndex(editor));
+/** Opens a resumed workout at its current set, and keeps the edited row above the keypad. */
+export function useWorkoutListScroll(editor: WorkoutEditor): {
+  scrollViewRef: RefObject<ScrollViewElement | null>;
+  scrollTargets: ScrollTargets;
+} {
+  const scrollViewRef = useRef<ScrollViewElement>(null);
+  const [scrollTargets] = useState<ScrollTargets>(() => new Map());
+  useLayoutEffect(() => {
+    const targetId = findInitialScrollTarget(editor);
+    const target = targetId && scrollTargets.get(targetId);
+    if (target && scrollViewRef.current) scrollToTop(scrollViewRef.current, target);
+  }, [editor, scrollTargets]);
   useEffect(
     () =>
-      editor.subscribe(({ sheet, keypadHeight, listItems }, previous) => {
+      editor.subscribe(({ sheet, keypadHeight }, previous) => {
         if (sheet?.type !== 'keypad') return;
         if (sheet === previous.sheet && keypadHeight === previous.keypadHeight) return;
-        const index = listItems.findIndex(({ key }) => key === sheet.setId);
         // The footer has to grow to the keypad's height before the list can scroll that far.
         requestAnimationFrame(() => {
-          if (listRef.current) void scrollAboveKeypad(listRef.current, index, keypadHeight);
+          const row = scrollTargets.get(sheet.setId);
+          if (row && scrollViewRef.current)
+            void scrollAboveKeypad(scrollViewRef.current, row, keypadHeight);
         });
       }),
-    [editor, listRef],
+    [editor, scrollTargets],
   );
-  return initialScrollIndex;
+  return { scrollViewRef, scrollTargets };
 }

@@ -1,3 +1,5 @@
+import { usePreloadStore } from '../../stores/overlays/preloadStore';
+
 /** Leaves time for the deferred content of the first screen. */
 const START_DELAY_MS = 300;
 /** Short enough that a tap during the preload is answered in the next frame. */
@@ -34,7 +36,8 @@ export function preloadLibraries(): () => void {
   let timeout = setTimeout(runTimeSlice, START_DELAY_MS);
   function runTimeSlice(): void {
     const deadline = performance.now() + TIME_SLICE_MS;
-    while (performance.now() < deadline) if (remainingExports.next().done) return;
+    while (performance.now() < deadline)
+      if (remainingExports.next().done) return usePreloadStore.setState({ isComplete: true });
     timeout = setTimeout(runTimeSlice);
   }
   return () => clearTimeout(timeout);

@@ -2,15 +2,10 @@ import type { ReactNode } from 'react';
 import { create } from 'zustand';
 import { omitKey } from '../../utils/omitKey';
 
-interface OpenSheet {
-  content: ReactNode;
-  isModal: boolean;
-}
-
 /** The open sheets by id, in the order in which they were opened. */
-export const useSheetStore = create<Record<string, OpenSheet>>(() => ({}));
+export const useSheetStore = create<Record<string, ReactNode>>(() => ({}));
 
-export function setSheet(id: string, sheet: OpenSheet): void {
+export function setSheet(id: string, sheet: ReactNode): void {
   useSheetStore.setState({ [id]: sheet });
 }
 

@@ -4,7 +4,6 @@ import type { SetField } from '@rackmates/core/rules/tracking';
 import { findCurrentSet } from '@rackmates/core/rules/workoutProgress';
 import { createStore, type StoreApi } from 'zustand';
 import type { Unsubscribe } from '../../utils/emitter';
-import { createListItems, hasSameListItems, type ListItem } from './editorListItems';
 
 /** Where the edited workout is kept: the workouts store while active, else a draft. */
 export interface WorkoutSource {
@@ -20,9 +19,8 @@ export type EditorSheet =
   | { type: 'blockMenu' | 'blockNote' | 'exerciseSettings'; blockId: string }
   | { type: 'reorder' | 'details' };
 
-interface EditorState {
+export interface EditorState {
   workout: Workout;
-  listItems: ListItem[];
   currentSetId: string | null;
   weightEdits: WeightEdits;
   sheet: EditorSheet | null;
@@ -44,7 +42,6 @@ function getCurrentSetId(workout: Workout): string | null {
 export function createWorkoutEditor(workout: Workout, source: WorkoutSource): WorkoutEditor {
   const store = createStore<EditorState>(() => ({
     workout,
-    listItems: createListItems(workout),
     currentSetId: getCurrentSetId(workout),
     weightEdits: new Map(),
     sheet: null,
@@ -57,13 +54,8 @@ export function createWorkoutEditor(workout: Workout, source: WorkoutSource): Wo
 export function connectEditor(editor: WorkoutEditor): Unsubscribe {
   function readSource(): void {
     const workout = editor.source.getWorkout();
-    const { workout: previous, listItems } = editor.getState();
-    if (!workout || workout === previous) return;
-    editor.setState({
-      workout,
-      listItems: hasSameListItems(previous, workout) ? listItems : createListItems(workout),
-      currentSetId: getCurrentSetId(workout),
-    });
+    if (!workout || workout === editor.getState().workout) return;
+    editor.setState({ workout, currentSetId: getCurrentSetId(workout) });
   }
   readSource();
   return editor.source.subscribe(readSource);

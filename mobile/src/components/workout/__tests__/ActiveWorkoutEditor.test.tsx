@@ -1,5 +1,4 @@
 import { expect, jest, test } from '@jest/globals';
-import '@shopify/flash-list/jestSetup';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { TEST_START_TIME } from '../../../../../test/factories/time';
 import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
@@ -44,11 +43,13 @@ async function renderRestingWorkout(): Promise<void> {
   await tickSet('Bench Press set 1 done');
 }
 
-test("a tick re-renders its own row, the next set's checkbox and the volume", async () => {
+test('a tick re-renders the frames and checkboxes of its own row and the next, and no stepper', async () => {
   await renderRestingWorkout();
   expect(await listRenderedAreas(() => tickSet('Bench Press set 2 done'))).toEqual([
+    'screen',
     'Bench Press set 2',
     'Bench Press set 2 done',
+    'Bench Press set 3',
     'Bench Press set 3 done',
   ]);
   expect(screen.getByText(/960 kg/)).toBeOnTheScreen();

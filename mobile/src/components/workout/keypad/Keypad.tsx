@@ -1,128 +1,72 @@
-import {
-  acceptsDecimals,
-  getFieldStep,
-  getInputUnits,
-  MAX_FIELD_VALUES,
-} from '@rackmates/core/rules/editing/setInput';
-import { getSetFields, type SetField } from '@rackmates/core/rules/tracking';
-import { getSetPosition, type SetLocation } from '@rackmates/core/rules/workoutProgress';
+import { acceptsDecimals } from '@rackmates/core/rules/editing/setInput';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { changeSetDone, stepSetField } from '../../../actions/workout/setActions';
-import { useUnit } from '../../../stores/account/authStore';
-import { useExercise, useWeightSetting } from '../../../stores/exercises/exercisesStore';
-import { closeSheet, openSheet, type WorkoutEditor } from '../../../stores/workout/editor';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { getExercise } from '../../../stores/exercises/exercisesStore';
+import { closeSheet, type WorkoutEditor } from '../../../stores/workout/editor';
 import { spacing } from '../../../theme';
-import { formatPace } from '../../../utils/format';
-import { formatFieldUnit, formatFieldValue, SET_FIELD_LABELS } from '../../../utils/setFields';
-import { formatSetName } from '../../../utils/workoutText';
-import { Button, Column, IconButton, Row, Text } from '../../ui';
-import { BarButton } from './BarPicker';
-import { KeypadKey, KeypadKeys } from './KeypadKeys';
-import { KeypadPanel } from './KeypadPanel';
-import { KeypadValue } from './KeypadValue';
-import { StopwatchButton } from './StopwatchButton';
-import { useKeypadInput } from './useKeypadInput';
+import { KeypadActionKeys } from './KeypadActionKeys';
+import { KeypadDisplay } from './KeypadDisplay';
+import { KeypadKeys } from './KeypadKeys';
+import type { PanelState } from './keypadFieldProps';
+import { useKeypadInput, type KeypadTarget } from './useKeypadInput';
 
-interface KeypadProps extends SetLocation {
-  editor: WorkoutEditor;
-  field: SetField;
+/** The panel starts open for a barbell. The user's choice lasts until the keypad leaves the block. */
+function usePanelState(
+  target: KeypadTarget | undefined,
+  isBarbell: boolean,
+): [PanelState, (state: PanelState) => void] {
+  const blockId = target?.block.id;
+  const [choice, setChoice] = useState<{ blockId?: string; state: PanelState }>();
+  if (choice && choice.blockId !== blockId) setChoice(undefined);
+  const defaultState = isBarbell ? 'open' : 'closed';
+  return [choice?.state ?? defaultState, (state) => setChoice({ blockId, state })];
 }
 
-export function Keypad({ editor, block, set, field }: KeypadProps): ReactElement {
-  const unit = useUnit();
-  const exercise = useExercise(block.exerciseId);
-  const units = getInputUnits(exercise.trackingType, unit);
-  const step = getFieldStep(field, units, useWeightSetting(exercise.id, 'weightStep'));
-  const { typedText, isPastLimit, replaceText, pressKey } = useKeypadInput(editor, set, field);
-  const isBarbell = exercise.barType === 'barbell';
-  const [panelState, setPanelState] = useState<'closed' | 'open' | 'bar'>(
-    isBarbell ? 'open' : 'closed',
-  );
+interface KeypadProps {
+  editor: WorkoutEditor;
+  onChangeHeight: (height: number) => void;
+}
 
-  const [, lastField] = getSetFields(exercise.trackingType, set);
-  const hasPlates = isBarbell && field === 'weightKg';
-  const platesPanelType = panelState === 'bar' ? 'bar' : 'plates';
-  const valueText = formatFieldValue(set, field, units);
-  const titleParts = [
-    exercise.name,
-    formatSetName(getSetPosition({ block, set })),
-    formatPace(set, exercise.trackingType, unit),
-  ];
-
-  function advanceField(): void {
-    if (field === lastField) changeSetDone(editor, set.id, true);
-    else openSheet(editor, { type: 'keypad', setId: set.id, field: lastField });
-  }
-
+/** The number keys stay mounted while the keypad is closed. */
+export function Keypad({ editor, onChangeHeight }: KeypadProps): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const { target, typedText, isPastLimit, replaceText, pressKey } = useKeypadInput(editor);
+  const exercise = target && getExercise(target.block.exerciseId);
+  const isBarbell = exercise?.barType === 'barbell';
+  const [panelState, setPanelState] = usePanelState(target, isBarbell);
+  const fieldProps = target &&
+    exercise && {
+      editor,
+      target,
+      exercise,
+      typedText,
+      hasPlates: isBarbell && target.field === 'weightKg',
+      panelState,
+      onChangePanelState: setPanelState,
+    };
   return (
-    <>
-      <Column>
-        {isPastLimit ? (
-          <Text role="alert" variant="overline" color="error">
-            Max {formatFieldValue(MAX_FIELD_VALUES, field, units)}
-          </Text>
-        ) : (
-          <Text variant="overline" color="accent" numberOfLines={1} ellipsizeMode="middle">
-            {titleParts.filter(Boolean).join(' · ')}
-          </Text>
-        )}
-        <Row>
-          <KeypadValue
-            label={SET_FIELD_LABELS[field]}
-            text={field === 'durationSec' ? valueText : (typedText ?? valueText)}
-            unitText={formatFieldUnit(field, exercise, unit)}
-            onChangeText={replaceText}
-          />
-          {hasPlates && (
-            <BarButton
-              exerciseId={exercise.id}
-              isExpanded={panelState === 'bar'}
-              onPress={() => setPanelState(panelState === 'bar' ? 'open' : 'bar')}
-            />
-          )}
-          {field === 'durationSec' && editor.isActive && <StopwatchButton setId={set.id} />}
-          <IconButton
-            icon="keyboard-hide"
-            label="Close keypad"
-            color="textSecondary"
-            onPress={() => closeSheet(editor)}
-            style={styles.closeButton}
-          />
-        </Row>
-      </Column>
-      {panelState !== 'closed' && (
-        <KeypadPanel
-          editor={editor}
-          exerciseId={exercise.id}
-          set={set}
-          type={hasPlates ? platesPanelType : 'rpe'}
-          onSelectBar={() => setPanelState('open')}
-        />
+    <View
+      role="dialog"
+      aria-label="Keypad"
+      collapsable={false}
+      onAccessibilityEscape={() => closeSheet(editor)}
+      onLayout={({ nativeEvent: { layout } }) => {
+        if (layout.height > 0) onChangeHeight(layout.height);
+      }}
+      style={[styles.keypad, { paddingBottom: bottom + spacing.lg }, !target && styles.closed]}
+    >
+      {fieldProps && (
+        <KeypadDisplay {...fieldProps} isPastLimit={isPastLimit} onChangeText={replaceText} />
       )}
-      <KeypadKeys hasDecimals={acceptsDecimals(field)} onPressKey={pressKey}>
-        <KeypadKey label={`+${step}`} onPress={() => stepSetField(editor, set.id, field, 1)} />
-        <KeypadKey label={`−${step}`} onPress={() => stepSetField(editor, set.id, field, -1)} />
-        <KeypadKey
-          label={hasPlates ? 'Plates' : 'RPE'}
-          color="accent"
-          aria-expanded={panelState !== 'closed'}
-          onPress={() => setPanelState(panelState === 'closed' ? 'open' : 'closed')}
-        />
-        {/* A double tap on Next must not tick the set; a tap that follows a typed digit is never one. */}
-        <Button
-          label={field === lastField ? 'Done' : 'Next'}
-          size="medium"
-          isRepeatable={typedText !== null}
-          onPress={advanceField}
-          style={styles.nextKey}
-        />
+      <KeypadKeys hasDecimals={!target || acceptsDecimals(target.field)} onPressKey={pressKey}>
+        {fieldProps && <KeypadActionKeys {...fieldProps} />}
       </KeypadKeys>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  closeButton: { marginRight: -spacing.sm },
-  nextKey: { flex: 1, paddingHorizontal: 0, paddingVertical: 0 },
+  keypad: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  closed: { display: 'none' },
 });

@@ -25,6 +25,11 @@ const SHORT_WINDOW_HEIGHT = 700;
 
 const getDecimalSeparator = (): string => (getLocales()[0].decimalSeparator === ',' ? ',' : '.');
 
+export function getKeysHeight(windowHeight: number): number {
+  const keyHeight = windowHeight < SHORT_WINDOW_HEIGHT ? sizes.touchTarget : sizes.button;
+  return ROW_COUNT * (keyHeight + KEY_GAP) - KEY_GAP;
+}
+
 interface KeypadKeyProps extends Omit<TouchableProps, 'children'> {
   label: string;
   variant?: TextVariant;
@@ -94,10 +99,9 @@ export function KeypadKeys({
   ...numberKeysProps
 }: NumberKeysProps & { children: ReactNode }): ReactElement {
   const styles = useStyles();
-  const keyHeight =
-    useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? sizes.touchTarget : sizes.button;
+  const height = getKeysHeight(useWindowDimensions().height);
   return (
-    <Row style={[styles.keys, { height: ROW_COUNT * (keyHeight + KEY_GAP) - KEY_GAP }]}>
+    <Row style={[styles.keys, { height }]}>
       <NumberKeys {...numberKeysProps} />
       <Column fill style={styles.actionKeys}>
         {children}

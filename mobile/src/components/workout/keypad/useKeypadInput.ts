@@ -1,14 +1,23 @@
 import type { SetEntry } from '@rackmates/core/models/workouts';
 import { MAX_FIELD_VALUES, parseFieldText } from '@rackmates/core/rules/editing/setInput';
 import type { SetField } from '@rackmates/core/rules/tracking';
-import { findSet } from '@rackmates/core/rules/workoutProgress';
+import { findSet, type SetLocation } from '@rackmates/core/rules/workoutProgress';
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
-import { useMemo } from 'react';
+import { useState } from 'react';
 import { createStore, useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
 import { changeSetField, getExerciseUnits } from '../../../actions/workout/setActions';
-import type { WorkoutEditor } from '../../../stores/workout/editor';
+import type { EditorSheet, EditorState, WorkoutEditor } from '../../../stores/workout/editor';
+
+export interface KeypadTarget extends SetLocation {
+  field: SetField;
+  /** A new object each time that a field is opened. */
+  sheet: EditorSheet;
+}
 
 interface KeypadInput {
+  /** `undefined` while the keypad is closed, and once its set has been deleted elsewhere. */
+  target: KeypadTarget | undefined;
   /** `null` until the first key, which replaces the value, and again after a step. */
   typedText: string | null;
   /** The latest key was refused, since it would have exceeded the field's limit. */
@@ -18,57 +27,66 @@ interface KeypadInput {
   pressKey: (character: string | null) => void;
 }
 
-/** The text applies only while the set still has the `value` that it gave. */
-interface TypingState {
-  text: string;
-  value: number | undefined;
-  isPastLimit: boolean;
+/** Applies only while `sheet` is open and its set still has `value`. */
+interface TypingState extends Pick<KeypadInput, 'typedText' | 'isPastLimit'> {
+  sheet: EditorSheet | null;
+  value: SetEntry[SetField];
 }
 
-function createKeypadInput(editor: WorkoutEditor, setId: string, field: SetField) {
-  const store = createStore<TypingState>(() => ({
-    text: '',
-    value: undefined,
-    isPastLimit: false,
-  }));
+const INITIAL_STATE: TypingState = {
+  sheet: null,
+  value: null,
+  typedText: null,
+  isPastLimit: false,
+};
+
+export function findKeypadTarget({ workout, sheet }: EditorState): KeypadTarget | undefined {
+  if (sheet?.type !== 'keypad') return undefined;
+  const location = findSet(workout, sheet.setId);
+  return location && { ...location, field: sheet.field, sheet };
+}
+
+function getTargetState(state: TypingState, target: KeypadTarget | undefined): TypingState {
+  const isCurrent = state.sheet === target?.sheet && state.value === target.set[target.field];
+  return isCurrent ? state : INITIAL_STATE;
+}
+
+function createKeypadInput(editor: WorkoutEditor) {
+  const store = createStore(() => INITIAL_STATE);
 
   function replaceText(rawText: string): void {
+    const target = findKeypadTarget(editor.getState());
+    if (!target) return;
+    const { block, set, field, sheet } = target;
     const text = rawText
       .replaceAll(':', '')
       .replace(/^0+(?=\d)/, '')
       .replace(/^[.,]/, '0$&');
-    const block = findSet(editor.getState().workout, setId)?.block;
-    const value = block ? parseFieldText(text, field, getExerciseUnits(block.exerciseId)) : null;
+    const value = parseFieldText(text, field, getExerciseUnits(block.exerciseId));
     if (value === null) return;
     if (value > MAX_FIELD_VALUES[field]) {
-      store.setState({ isPastLimit: true });
+      const { typedText } = getTargetState(store.getState(), target);
+      store.setState({ sheet, value: set[field], typedText, isPastLimit: true });
       return void notificationAsync(NotificationFeedbackType.Error);
     }
-    store.setState({ text, value, isPastLimit: false });
-    changeSetField(editor, setId, field, value);
+    store.setState({ sheet, value, typedText: text, isPastLimit: false });
+    changeSetField(editor, set.id, field, value);
   }
 
   function pressKey(character: string | null): void {
-    const { text, value } = store.getState();
-    const currentText = findSet(editor.getState().workout, setId)?.set[field] === value ? text : '';
+    const target = findKeypadTarget(editor.getState());
+    const text = getTargetState(store.getState(), target).typedText ?? '';
     void selectionAsync();
-    replaceText(character === null ? currentText.slice(0, -1) : currentText + character);
+    replaceText(character === null ? text.slice(0, -1) : text + character);
   }
 
   return { store, replaceText, pressKey };
 }
 
 /** Saves the value after every key, so that no way of leaving the keypad loses it. */
-export function useKeypadInput(editor: WorkoutEditor, set: SetEntry, field: SetField): KeypadInput {
-  const { store, ...actions } = useMemo(
-    () => createKeypadInput(editor, set.id, field),
-    [editor, set.id, field],
-  );
-  const { text, value, isPastLimit } = useStore(store);
-  const isTyping = set[field] === value;
-  return {
-    ...actions,
-    typedText: isTyping ? text : null,
-    isPastLimit: isPastLimit && (isTyping || value === undefined),
-  };
+export function useKeypadInput(editor: WorkoutEditor): KeypadInput {
+  const [{ store, ...actions }] = useState(() => createKeypadInput(editor));
+  const target = useStore(editor, useShallow(findKeypadTarget));
+  const { typedText, isPastLimit } = getTargetState(useStore(store), target);
+  return { ...actions, target, typedText, isPastLimit };
 }

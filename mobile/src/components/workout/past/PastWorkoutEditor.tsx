@@ -10,6 +10,7 @@ import {
 import { goBack } from '../../../navigation/routes/navigation';
 import { createDraftSource, removeWorkoutDraft } from '../../../stores/workout/editorSources';
 import { Button, Screen, ScreenHeader } from '../../ui';
+import { KeypadSheet } from '../keypad/KeypadSheet';
 import { useDraftLeaveGuard } from '../useDraftLeaveGuard';
 import { useWorkoutEditor } from '../useWorkoutEditor';
 import { WorkoutList } from '../WorkoutList';
@@ -50,23 +51,30 @@ export function PastWorkoutEditor({
   }
 
   return (
-    <Screen
-      isScrollable={false}
-      header={
-        <ScreenHeader title={name} subtitle={<WorkoutTotals editor={editor} />} backButton="close">
-          <Button label="Save" size="pill" onPress={handleSave} />
-        </ScreenHeader>
-      }
-    >
-      <WorkoutList
-        editor={editor}
-        header={<WorkoutSchedule editor={editor} />}
-        removeButton={
-          storedWorkout && (
-            <Button label="Delete workout" variant="plain" size="medium" onPress={handleDelete} />
-          )
+    <>
+      <Screen
+        isScrollable={false}
+        header={
+          <ScreenHeader
+            title={name}
+            subtitle={<WorkoutTotals editor={editor} />}
+            backButton="close"
+          >
+            <Button label="Save" size="pill" onPress={handleSave} />
+          </ScreenHeader>
         }
-      />
-    </Screen>
+      >
+        <WorkoutList
+          editor={editor}
+          header={<WorkoutSchedule editor={editor} />}
+          removeButton={
+            storedWorkout && (
+              <Button label="Delete workout" variant="plain" size="medium" onPress={handleDelete} />
+            )
+          }
+        />
+      </Screen>
+      <KeypadSheet editor={editor} />
+    </>
   );
 }

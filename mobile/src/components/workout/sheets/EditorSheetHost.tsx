@@ -1,9 +1,8 @@
-import { findBlock } from '@rackmates/core/rules/workoutProgress';
+import { findBlock, findSet } from '@rackmates/core/rules/workoutProgress';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
 import type { WorkoutEditor } from '../../../stores/workout/editor';
-import type { SetItem } from '../../../stores/workout/editorListItems';
-import { KeypadSheet } from '../keypad/KeypadSheet';
 import { BlockMenuSheet } from './BlockMenuSheet';
 import { BlockNoteSheet } from './BlockNoteSheet';
 import { ExerciseSettingsSheet } from './ExerciseSettingsSheet';
@@ -11,22 +10,21 @@ import { ReorderBlocksSheet } from './ReorderBlocksSheet';
 import { SetMenuSheet } from './SetMenuSheet';
 import { WorkoutDetailsSheet } from './WorkoutDetailsSheet';
 
-/** Renders the editor's open sheet. One whose set or block was deleted elsewhere disappears. */
+/** Renders the editor's open sheet, except the keypad. One whose set or block was deleted elsewhere disappears. */
 export function EditorSheetHost({ editor }: { editor: WorkoutEditor }): ReactNode {
   const sheet = useStore(editor, (state) => state.sheet);
   const block = useStore(editor, ({ workout }) =>
     sheet && 'blockId' in sheet ? findBlock(workout, sheet.blockId) : undefined,
   );
-  const setItem = useStore(editor, ({ listItems }): SetItem | undefined => {
-    const item =
-      sheet && 'setId' in sheet ? listItems.find(({ key }) => key === sheet.setId) : null;
-    return item?.type === 'set' ? item.props : undefined;
-  });
+  const setLocation = useStore(
+    editor,
+    useShallow(({ workout }) =>
+      sheet?.type === 'setMenu' ? findSet(workout, sheet.setId) : undefined,
+    ),
+  );
   switch (sheet?.type) {
-    case 'keypad':
-      return setItem && <KeypadSheet editor={editor} />;
     case 'setMenu':
-      return setItem && <SetMenuSheet editor={editor} item={setItem} />;
+      return setLocation && <SetMenuSheet editor={editor} {...setLocation} />;
     case 'blockMenu':
       return block && <BlockMenuSheet editor={editor} block={block} />;
     case 'blockNote':
@@ -37,6 +35,7 @@ export function EditorSheetHost({ editor }: { editor: WorkoutEditor }): ReactNod
       return <ReorderBlocksSheet editor={editor} />;
     case 'details':
       return <WorkoutDetailsSheet editor={editor} />;
+    case 'keypad':
     case undefined:
       return null;
   }

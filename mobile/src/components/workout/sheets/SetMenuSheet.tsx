@@ -1,47 +1,45 @@
 import { setTypeSchema } from '@rackmates/core/models/workouts';
 import type { SetChanges } from '@rackmates/core/rules/editing/sets';
-import { buildValueChanges } from '@rackmates/core/rules/prefill';
-import { findSet } from '@rackmates/core/rules/workoutProgress';
+import { buildValueChanges, findLastTimeSet } from '@rackmates/core/rules/prefill';
+import { getSetPosition, type SetLocation } from '@rackmates/core/rules/workoutProgress';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 import { changeSet, deleteSetWithUndo } from '../../../actions/workout/setActions';
 import { useUnit } from '../../../stores/account/authStore';
 import { useExercise } from '../../../stores/exercises/exercisesStore';
 import { closeSheet, type WorkoutEditor } from '../../../stores/workout/editor';
-import type { SetItem } from '../../../stores/workout/editorListItems';
+import { getLastTimeSets } from '../../../stores/workout/workoutPrefill';
 import { formatSet } from '../../../utils/format';
 import { formatSetName } from '../../../utils/workoutText';
 import { ActionSheet, FormSection } from '../../ui';
 import { OptionGrid } from '../OptionGrid';
 import { RpeOptions } from '../RpeOptions';
 import { SET_TYPES } from '../setTypes';
-import { useLastTimeSet } from '../useLastTimeSet';
 
 const TYPE_OPTIONS = setTypeSchema.options.map((value) => ({
   value,
   label: SET_TYPES[value].label,
 }));
 
-interface SetMenuSheetProps {
+interface SetMenuSheetProps extends SetLocation {
   editor: WorkoutEditor;
-  item: SetItem;
 }
 
-export function SetMenuSheet({ editor, item }: SetMenuSheetProps): ReactElement | null {
-  const set = useStore(editor, ({ workout }) => findSet(workout, item.setId)?.set);
-  const exercise = useExercise(item.exerciseId);
-  const lastTimeSet = useLastTimeSet(editor, item);
+export function SetMenuSheet({ editor, block, set }: SetMenuSheetProps): ReactElement {
+  const exercise = useExercise(block.exerciseId);
   const unit = useUnit();
-  if (!set) return null;
+  const position = getSetPosition({ block, set });
+  const { workout } = editor.getState();
+  const lastTimeSets = getLastTimeSets(workout, exercise.id, workout.blocks.indexOf(block));
+  const lastTimeSet = editor.isActive ? findLastTimeSet(lastTimeSets, position) : undefined;
 
   function applyChoice(changes: SetChanges): void {
     closeSheet(editor);
-    changeSet(editor, item.setId, changes);
+    changeSet(editor, set.id, changes);
   }
 
   return (
     <ActionSheet
-      title={`${exercise.name}, ${formatSetName(item)}`}
+      title={`${exercise.name}, ${formatSetName(position)}`}
       onClose={() => closeSheet(editor)}
       actions={[
         lastTimeSet !== undefined && {
