@@ -5,7 +5,7 @@ import type { TestUser } from '../../support/testUser';
 import { PHONE_CONTEXT_OPTIONS } from './browser';
 import { loadWebExportFromDisk } from './webExport';
 
-interface DeviceServer {
+export interface DeviceServer {
   url: string;
   clock: { getOffsetMs: () => number };
 }
@@ -28,13 +28,11 @@ function separatePresses(): void {
   }
 }
 
-/** Returns a blank page in a new browser context, whose storage is as after `user` signed in. */
-export async function createDevice(
-  browser: Browser,
+/** Returns the entries of local storage as they are after `user` signed in. */
+export function listStoredValues(
   server: DeviceServer,
   user?: TestUser,
-  contextOptions?: BrowserContextOptions,
-): Promise<Page> {
+): { name: string; value: string }[] {
   const storedValues = {
     // Lets a test switch the theme with `emulateMedia`.
     appearance: 'system',
@@ -45,12 +43,28 @@ export async function createDevice(
       [`${user.id}:user`]: JSON.stringify({ schemaVersion: 1, value: userSchema.parse(user) }),
     }),
   };
-  const localStorage = Object.entries(storedValues).map(([name, value]) => ({ name, value }));
-  const context = await browser.newContext({
+  return Object.entries(storedValues).map(([name, value]) => ({ name, value }));
+}
+
+export function getDeviceOptions(server: DeviceServer, user?: TestUser): BrowserContextOptions {
+  return {
     ...PHONE_CONTEXT_OPTIONS,
     ...(user && { timezoneId: user.timeZone }),
     baseURL: server.url,
     colorScheme: 'dark',
+  };
+}
+
+/** Returns a blank page in a new browser context, whose storage is as after `user` signed in. */
+export async function createDevice(
+  browser: Browser,
+  server: DeviceServer,
+  user?: TestUser,
+  contextOptions?: BrowserContextOptions,
+): Promise<Page> {
+  const localStorage = listStoredValues(server, user);
+  const context = await browser.newContext({
+    ...getDeviceOptions(server, user),
     storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
     ...contextOptions,
   });
