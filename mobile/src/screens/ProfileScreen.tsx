@@ -3,11 +3,12 @@ import { HistorySection } from '../components/history/HistorySection';
 import { OwnProfileHeader } from '../components/profile/OwnProfileHeader';
 import { OwnRanksSection } from '../components/profile/OwnRanksSection';
 import { OwnRecordsSection } from '../components/profile/OwnRecordsSection';
+import { ProgressSection } from '../components/progress/ProgressSection';
 import { FirstDownloadState } from '../components/sync/FirstDownloadState';
 import { Screen, SectionChips } from '../components/ui';
 import { useAccountDataStatus } from '../hooks/sync/useAccountDataStatus';
 
-const SECTIONS = ['Ranks', 'Records', 'History'] as const;
+const SECTIONS = ['Ranks', 'Progress', 'Records', 'History'] as const;
 type Section = (typeof SECTIONS)[number];
 
 const SectionContent = memo(function SectionContent({
@@ -18,6 +19,7 @@ const SectionContent = memo(function SectionContent({
   const hasLoaded = useAccountDataStatus() === 'loaded';
   if (section === 'History') return <HistorySection />;
   if (!hasLoaded) return <FirstDownloadState subject="Your ranks and records" />;
+  if (section === 'Progress') return <ProgressSection />;
   return section === 'Ranks' ? <OwnRanksSection /> : <OwnRecordsSection />;
 });
 
@@ -32,7 +34,7 @@ export function ProfileScreen(): ReactElement {
     </>
   );
   return (
-    <Screen header={header} isScrollable={section === 'Ranks'}>
+    <Screen header={header} isScrollable={section === 'Ranks' || section === 'Progress'}>
       {section && <SectionContent section={section} />}
     </Screen>
   );

@@ -45,3 +45,9 @@ export function computeTimeTicks(startTime: number, endTime: number): TimeTick[]
   }
   return [];
 }
+
+/** "940", "1250", "28k", "1.5M" */
+export function formatAxisNumber(value: number): string {
+  if (value >= 1_000_000) return `${value / 1_000_000}M`;
+  return value >= 10_000 ? `${value / 1000}k` : String(value);
+}
