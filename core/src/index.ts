@@ -3,6 +3,7 @@ export { parseHistoryCsv } from './import/historyParser';
 export { parsePlanLines } from './import/plan/planParser';
 export { getWeekStart } from './rules/calendar';
 export { computePlateLoad } from './rules/plates';
+export { getNextLoad } from './rules/progression/nextLoad';
 export { getRankTier } from './rules/ranks';
 export { estimateOneRepMax } from './rules/recordValues';
 export { convertFromKg, convertToKg } from './rules/units';

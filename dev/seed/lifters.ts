@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
-import { createStarterDays, STARTER_SPLITS } from '@rackmates/core/catalog/starterSplits';
+import { createStarterProgramme, STARTER_SPLITS } from '@rackmates/core/catalog/starterSplits';
 import type { SplitDay } from '@rackmates/core/models/splits';
 import type { User } from '@rackmates/core/models/users';
 import type { Services } from '@rackmates/server/services';
+import { randomUUID } from 'node:crypto';
 import { getTestEmail, TEST_PASSWORD, type TestUserName } from './testLogins';
 
 interface LifterProfile extends Pick<User, 'unit' | 'bodyweightKg'> {
@@ -29,7 +29,7 @@ export async function createLifter(
   displayName: TestUserName,
   timeZone: string,
 ): Promise<Lifter> {
-  const { auth, clock, database, exercises, splits } = services;
+  const { auth, clock, database, splits } = services;
   const profile = PROFILES[displayName];
   const { unit, bodyweightKg } = profile;
   const user = await auth.createAccount(
@@ -40,14 +40,7 @@ export async function createLifter(
 
   const starter = STARTER_SPLITS.find(({ name }) => name === 'Push Pull Legs');
   if (!starter) throw new Error('STARTER_SPLITS has no split named Push Pull Legs');
-  const exerciseIds = Object.values(starter.itemsByDayName)
-    .flat()
-    .map(([exerciseId]) => exerciseId);
-  const days = createStarterDays(
-    starter,
-    await exercises.loadExerciseLookup(database, user.id, exerciseIds),
-    randomUUID,
-  );
+  const { days } = createStarterProgramme(starter, randomUUID);
   await splits.saveSplit(user.id, {
     id: randomUUID(),
     name: starter.name,

@@ -51,6 +51,8 @@ const EXPECTED_TEXTS: Record<ScreenName, string | RegExp> = {
   Home: '6-week streak',
   Splits: 'Push Pull Legs',
   SplitBuilder: 'Bench Press',
+  SplitOverview: 'Bench Press',
+  SplitWeights: 'Your weights',
   PlanImport: 'Take a photo',
   ExercisePicker: 'Deadlift',
   Profile: 'Platinum',

@@ -3,6 +3,7 @@ import { importRoutes } from '@rackmates/core/models/imports';
 import { profileRoutes } from '@rackmates/core/models/profiles';
 import { trainingRoutes } from '@rackmates/core/models/training';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
+import { listHistoryDepths } from '@rackmates/core/rules/progression/itemSessions';
 import {
   getTrend,
   listExerciseSessions,
@@ -75,7 +76,7 @@ async function readDeviceHistory({ readHistory }: HistoryDevice) {
     activity: new Set(await readHistory(listActivity, DATE_RANGE)),
     sessions: listSessions.response.parse(await readHistory(listExerciseSessions, exerciseId)),
     trend: await readHistory(getTrend, { exerciseIds: [exerciseId], type: 'e1rm', since: 0 }),
-    performances: new Set(await readHistory(listLatestPerformances, [SPLIT.days[0].id])),
+    performances: new Set(await readHistory(listLatestPerformances, listHistoryDepths([SPLIT]))),
   };
 }
 

@@ -1,139 +1,110 @@
-import type { ExerciseLookup } from '../models/exercises';
-import type { SplitDay } from '../models/splits';
-import { createSplitItem } from '../rules/splitEditing';
+import type { Programme, SplitItem, SplitWeek } from '../models/splits';
+import { replaceSetGroups } from '../rules/setGroupEditing';
+import type {
+  Experience,
+  StarterEquipment,
+  StarterGroup,
+  StarterItem,
+  StarterSplit,
+} from './starters/definition';
+import { BARBELL_3X5, BARBELL_5X5, GREYSKULL, GZCLP } from './starters/linearPlans';
+import { NSUNS, WAVE_531, WAVE_531_VOLUME, WEEKLY } from './starters/percentagePlans';
+import {
+  BODYWEIGHT,
+  DUMBBELLS,
+  FULL_BODY,
+  PUSH_PULL_LEGS,
+  UPPER_LOWER,
+} from './starters/rangePlans';
 
-/** `target` is reps, or seconds for a timed exercise. */
-type StarterItem = readonly [exerciseId: string, sets: number, target: number, maxReps?: number];
+export const LONG_REST_SEC = 180;
 
-export interface StarterSplit {
-  name: string;
-  description: string;
-  itemsByDayName: Readonly<Record<string, readonly StarterItem[]>>;
-}
-
-export const STARTER_SPLITS: readonly StarterSplit[] = [
-  {
-    name: 'Full Body',
-    description: '3 days a week. The best start for new lifters.',
-    itemsByDayName: {
-      'Full body A': [
-        ['squat', 3, 5],
-        ['bench-press', 3, 8],
-        ['seated-cable-row', 3, 10],
-        ['lateral-raise', 2, 12, 15],
-        ['plank', 3, 30],
-      ],
-      'Full body B': [
-        ['deadlift', 2, 5],
-        ['overhead-press', 3, 8],
-        ['lat-pulldown', 3, 10],
-        ['lunge', 2, 10],
-        ['dumbbell-curl', 2, 10, 12],
-      ],
-      'Full body C': [
-        ['leg-press', 3, 10],
-        ['incline-dumbbell-press', 3, 10],
-        ['dumbbell-row', 3, 10],
-        ['lying-leg-curl', 2, 10, 12],
-        ['triceps-pushdown', 2, 10, 12],
-      ],
-    },
-  },
-  {
-    name: 'Push Pull Legs',
-    description: '3 to 6 days a week. A classic for size.',
-    itemsByDayName: {
-      'Push day': [
-        ['bench-press', 4, 6, 8],
-        ['overhead-press', 3, 8, 10],
-        ['dip', 3, 8, 12],
-        ['lateral-raise', 3, 12, 15],
-        ['triceps-pushdown', 3, 10, 12],
-      ],
-      'Pull day': [
-        ['deadlift', 2, 5],
-        ['pull-up', 3, 6, 10],
-        ['barbell-row', 3, 8, 10],
-        ['face-pull', 3, 12, 15],
-        ['dumbbell-curl', 3, 10, 12],
-      ],
-      'Leg day': [
-        ['squat', 4, 6, 8],
-        ['romanian-deadlift', 3, 8, 10],
-        ['leg-press', 3, 10, 12],
-        ['seated-leg-curl', 3, 10, 12],
-        ['standing-calf-raise', 4, 10, 15],
-      ],
-    },
-  },
-  {
-    name: 'Upper Lower',
-    description: '4 days a week. Heavy days and volume days.',
-    itemsByDayName: {
-      'Upper heavy': [
-        ['bench-press', 4, 4, 6],
-        ['barbell-row', 4, 6, 8],
-        ['overhead-press', 3, 6, 8],
-        ['chin-up', 3, 6, 8],
-        ['skull-crusher', 2, 8, 10],
-      ],
-      'Lower heavy': [
-        ['squat', 4, 4, 6],
-        ['deadlift', 2, 3, 5],
-        ['lying-leg-curl', 3, 8, 10],
-        ['standing-calf-raise', 3, 8, 12],
-        ['hanging-leg-raise', 3, 10],
-      ],
-      'Upper volume': [
-        ['incline-dumbbell-press', 3, 8, 12],
-        ['lat-pulldown', 3, 10, 12],
-        ['cable-fly', 3, 12, 15],
-        ['chest-supported-row', 3, 10, 12],
-        ['lateral-raise', 3, 12, 20],
-        ['hammer-curl', 3, 10, 12],
-      ],
-      'Lower volume': [
-        ['hack-squat', 3, 8, 12],
-        ['romanian-deadlift', 3, 8, 12],
-        ['bulgarian-split-squat', 2, 10, 12],
-        ['hip-thrust', 3, 10, 12],
-        ['seated-calf-raise', 3, 12, 20],
-      ],
-    },
-  },
-  {
-    name: 'Barbell 5×5',
-    description: '3 days a week. Two workouts in turn.',
-    itemsByDayName: {
-      'Workout A': [
-        ['squat', 5, 5],
-        ['bench-press', 5, 5],
-        ['barbell-row', 5, 5],
-      ],
-      'Workout B': [
-        ['squat', 5, 5],
-        ['overhead-press', 5, 5],
-        ['deadlift', 1, 5],
-      ],
-    },
-  },
+/** The ones that the builder lists before the user asks for more. */
+export const BASIC_STARTER_SPLITS: readonly StarterSplit[] = [
+  FULL_BODY,
+  PUSH_PULL_LEGS,
+  UPPER_LOWER,
+  BARBELL_5X5,
 ];
 
-export function createStarterDays(
-  { itemsByDayName }: StarterSplit,
-  getExercise: ExerciseLookup,
+export const STARTER_SPLITS: readonly StarterSplit[] = [
+  ...BASIC_STARTER_SPLITS,
+  BARBELL_3X5,
+  GREYSKULL,
+  DUMBBELLS,
+  BODYWEIGHT,
+  GZCLP,
+  WEEKLY,
+  WAVE_531,
+  WAVE_531_VOLUME,
+  NSUNS,
+];
+
+function createStarterItem(
+  { groups, groupsByWeek = {}, isHeavy: _, ...fields }: StarterItem,
+  weeks: readonly SplitWeek[],
   generateId: () => string,
-): SplitDay[] {
-  return Object.entries(itemsByDayName).map(([name, items]) => ({
+): SplitItem {
+  const addId = (group: StarterGroup): StarterGroup & { id: string } => ({
+    ...group,
     id: generateId(),
-    name,
-    items: items.map(([exerciseId, sets, target, maxReps]) =>
-      createSplitItem(generateId(), getExercise(exerciseId), {
-        sets,
-        reps: target,
-        durationSec: target,
-        maxReps,
-      }),
-    ),
+  });
+  const emptyItem = {
+    id: generateId(),
+    sets: 1,
+    reps: 1,
+    maxReps: null,
+    durationSec: null,
+    supersetGroup: null,
+  };
+  let item = replaceSetGroups({ ...emptyItem, ...fields }, null, groups.map(addId));
+  for (const { id, name } of weeks) {
+    const weekGroups = groupsByWeek[name];
+    if (weekGroups?.length === 0)
+      item = { ...item, skippedWeekIds: [...(item.skippedWeekIds ?? []), id] };
+    else if (weekGroups) item = replaceSetGroups(item, id, weekGroups.map(addId));
+  }
+  return item;
+}
+
+export function createStarterProgramme(
+  { name, weekNames = [], itemsByDayName }: StarterSplit,
+  generateId: () => string,
+  { hasLongRests = false }: { hasLongRests?: boolean } = {},
+): Programme {
+  const weeks = weekNames.map((weekName) => ({ id: generateId(), name: weekName }));
+  const days = Object.entries(itemsByDayName).map(([dayName, items]) => ({
+    id: generateId(),
+    name: dayName,
+    items: items.map((item) => ({
+      ...createStarterItem(item, weeks, generateId),
+      ...(hasLongRests && item.isHeavy && { restSec: LONG_REST_SEC }),
+    })),
   }));
+  return { name, weeks, days };
+}
+
+/** `null` for a question that was skipped. */
+export interface StarterAnswers {
+  experience: Experience | null;
+  daysPerWeek: number | null;
+  equipment: StarterEquipment | null;
+}
+
+/** Equipment is a requirement, and experience matters more than days. A skipped question takes the commonest answer. */
+export function recommendStarterSplit(answers: StarterAnswers): StarterSplit {
+  const equipment = answers.equipment ?? 'gym';
+  const isPossible = (starter: StarterSplit): boolean =>
+    starter.equipment === equipment || (equipment === 'gym' && starter.equipment === 'barbell');
+  const hasExperience = ({ experience }: StarterSplit): number =>
+    Number(experience.includes(answers.experience ?? 'beginner'));
+  const getDayDistance = ({ daysPerWeek }: StarterSplit): number =>
+    Math.min(...daysPerWeek.map((dayCount) => Math.abs(dayCount - (answers.daysPerWeek ?? 3))));
+  const [starter = FULL_BODY] = STARTER_SPLITS.filter(isPossible).sort(
+    (left, right) =>
+      hasExperience(right) - hasExperience(left) ||
+      getDayDistance(left) - getDayDistance(right) ||
+      left.experience.length - right.experience.length,
+  );
+  return starter;
 }

@@ -83,6 +83,7 @@ export const doneSetSchema = setEntrySchema
     done: true,
     untickCount: true,
     tickId: true,
+    target: true,
     completedAt: true,
     updatedAt: true,
   })

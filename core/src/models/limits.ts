@@ -31,6 +31,7 @@ export const MIN_LOAD_PERCENT = 1;
 export const MAX_LOAD_PERCENT = 150;
 export const MAX_TRAINING_MAXES_PER_SPLIT = 200;
 export const MAX_INCREMENT = { kg: 50, lb: 100 };
+export const MAX_DELOAD_PERCENT = 50;
 export const MAX_FAILURE_LIMIT = 5;
 export const MAX_PROGRESSION_STAGES = 6;
 export const MAX_REP_TABLE_ROWS = 6;

@@ -1,12 +1,15 @@
 import { z } from 'zod';
 import {
+  MAX_DELOAD_PERCENT,
   MAX_FAILURE_LIMIT,
   MAX_INCREMENT,
+  MAX_LOAD_PERCENT,
   MAX_PROGRESSION_STAGES,
   MAX_REP_TABLE_ROWS,
   MAX_REPS,
   MAX_SETS_PER_SPLIT_ITEM,
   MAX_WEIGHT_KG,
+  MIN_LOAD_PERCENT,
 } from './limits';
 import { createIntegerSchema, createNumberSchema } from './primitives';
 import { withFallback } from './tolerantParsing';
@@ -31,7 +34,7 @@ export const progressionRuleSchema = z.discriminatedUnion('type', [
     type: z.literal('linear'),
     increment: incrementSchema,
     failureLimit: createIntegerSchema(1, MAX_FAILURE_LIMIT),
-    deloadPercent: createNumberSchema(0, 50),
+    deloadPercent: createNumberSchema(0, MAX_DELOAD_PERCENT),
     /** This many reps in the last set double the increment. */
     doubleIncrementReps: createIntegerSchema(1, MAX_REPS).optional(),
   }),
@@ -42,7 +45,7 @@ export const progressionRuleSchema = z.discriminatedUnion('type', [
     type: z.literal('stages'),
     increment: incrementSchema,
     stages: z.array(stageSchema).min(1).max(MAX_PROGRESSION_STAGES),
-    resetPercent: createNumberSchema(1, 150),
+    resetPercent: createNumberSchema(MIN_LOAD_PERCENT, MAX_LOAD_PERCENT),
   }),
   z.object({ type: z.literal('trainingMaxCycle'), increment: incrementSchema }),
   /** The row with the highest `minReps` that the test set reached applies. */
@@ -87,5 +90,7 @@ export type LoadReason = z.infer<typeof loadReasonSchema>;
 export const optionalRuleSchema = withFallback(progressionRuleSchema.nullish(), null);
 export const optionalReasonSchema = withFallback(loadReasonSchema.nullish(), null);
 
+export const MAX_CYCLE = 1_000_000;
+
 /** Counts the passes through all of a split's weeks, from 1. */
-export const cycleSchema = createIntegerSchema(1, 1_000_000);
+export const cycleSchema = createIntegerSchema(1, MAX_CYCLE);

@@ -72,7 +72,7 @@ export type SplitsSnapshot = z.infer<typeof splitsSnapshotSchema>;
 const historySnapshotSchema = snapshotSchema.extend({
   /** The active and the recent workouts, and the latest one of each split. */
   workouts: z.array(workoutSchema),
-  /** The latest two per exercise, and per exercise and split day; the second replaces a deleted first. */
+  /** The latest two per exercise, and per exercise and split day as many as its progression reads. */
   performances: z.array(exercisePerformanceSchema),
 });
 export type HistorySnapshot = z.infer<typeof historySnapshotSchema>;

@@ -35,7 +35,7 @@ export function listDoneSets(
 ): DoneSet[] {
   return sets
     .filter(({ done }) => done)
-    .map((set) => ({ ...set, isRecord: recordSetIds.includes(set.id) }));
+    .map(({ target: _, ...set }) => ({ ...set, isRecord: recordSetIds.includes(set.id) }));
 }
 
 /** Returns at most `maxCount` exercises in their order. Those with a PR are the last to be left out. */

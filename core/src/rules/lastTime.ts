@@ -50,11 +50,11 @@ export function listPerformances(workout: Workout): ExercisePerformance[] {
     .filter(({ blocks }) => blocks.some(({ length }) => length > 0));
 }
 
-/** Returns the exercise's latest performance on the split day, else its latest on any day. */
+/** Returns the exercise's latest performance on one of `splitDayIds`, else its latest on any day. */
 export function findLastPerformance(
   performances: readonly ExercisePerformance[],
   exerciseId: string,
-  splitDayId: string | null,
+  splitDayIds: readonly string[],
 ): ExercisePerformance | undefined {
   const latestFirst = performances
     .filter((performance) => performance.exerciseId === exerciseId)
@@ -63,6 +63,6 @@ export function findLastPerformance(
         right.startedAt - left.startedAt || (left.workoutId < right.workoutId ? 1 : -1),
     );
   const isSameDay = (performance: ExercisePerformance): boolean =>
-    splitDayId !== null && performance.splitDayId === splitDayId;
+    performance.splitDayId !== null && splitDayIds.includes(performance.splitDayId);
   return latestFirst.find(isSameDay) ?? latestFirst[0];
 }

@@ -28,7 +28,7 @@ export function listExerciseIds(programme: Pick<Programme, 'days'>): string[] {
   return [...new Set(ids)];
 }
 
-function removeItemWeights({ startWeightKg: _, ...item }: SplitItem): SplitItem {
+export function removeItemWeights({ startWeightKg: _, ...item }: SplitItem): SplitItem {
   const setGroups = item.setGroups?.map((group) =>
     group.load?.type === 'fixed' ? { ...group, load: null } : group,
   );

@@ -1,6 +1,7 @@
 import type { Exercise } from '../models/exercises';
 import { MAX_DAYS_PER_SPLIT, MAX_ITEMS_PER_SPLIT_DAY, MAX_NAME_LENGTH } from '../models/limits';
 import type { SplitDay, SplitItem } from '../models/splits';
+import type { TemplateItem } from '../models/workoutTemplates';
 import { normalizeTargets, type SplitTargets } from './splitTargets';
 import { isSupersetWithNext, listSupersetMoves, type SupersetMember } from './supersets';
 
@@ -71,6 +72,19 @@ export function updateDayItems(
   return updateElement(days, dayId, (day) => ({ ...day, items: update(day.items) }));
 }
 
+export function updateItems(
+  days: readonly SplitDay[],
+  itemIds: readonly string[],
+  update: (item: SplitItem) => SplitItem,
+): SplitDay[] {
+  const isUpdated = ({ id }: SplitItem): boolean => itemIds.includes(id);
+  return days.map((day) =>
+    day.items.some(isUpdated)
+      ? { ...day, items: day.items.map((item) => (isUpdated(item) ? update(item) : item)) }
+      : day,
+  );
+}
+
 export function createSplitItem(
   id: string,
   exercise: Pick<Exercise, 'id' | 'trackingType'>,
@@ -82,6 +96,17 @@ export function createSplitItem(
     ...normalizeTargets(targets, exercise.trackingType),
     supersetGroup,
   };
+}
+
+export function createItemFromTemplate(id: string, templateItem: TemplateItem): SplitItem {
+  const { exercise, setCount, reps, durationSec, distanceM, supersetGroup } = templateItem;
+  return createSplitItem(id, exercise, {
+    sets: setCount,
+    reps: reps ?? undefined,
+    durationSec,
+    distanceM,
+    supersetGroup,
+  });
 }
 
 /** Returns "Day N" for the next position, skipping names that `days` already has. */

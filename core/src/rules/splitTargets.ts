@@ -51,7 +51,7 @@ export function setRepRange(targets: SplitTargets, hasRange: boolean): SplitTarg
   return { ...targets, reps: Math.min(targets.reps, maxReps - 1), maxReps };
 }
 
-function stepDuration(durationSec: number, direction: -1 | 1): number {
+export function stepDuration(durationSec: number, direction: -1 | 1): number {
   // The step is that of the interval being crossed, so that a step up and a step down cancel out.
   const intervalSec = durationSec + direction / 2;
   const stepSec = intervalSec < 60 ? 5 : intervalSec < 180 ? 15 : 60;

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { ImportPlanRow } from '../components/splits/ImportPlanRow';
+import { MissingSplitScreen } from '../components/splits/MissingSplitScreen';
 import { NameField } from '../components/splits/NameField';
 import { SplitDaysEditor } from '../components/splits/SplitDaysEditor';
+import { SplitWeeksRow } from '../components/splits/SplitWeeksRow';
 import { StarterSplitList } from '../components/splits/StarterSplitList';
 import { DEFAULT_SPLIT_NAME, useSplitBuilder } from '../components/splits/useSplitBuilder';
-import { AccountEmptyState } from '../components/sync/AccountEmptyState';
 import { Button, Deferred, ListSection, Screen, ScreenHeader } from '../components/ui';
 import { goBack, openScreen } from '../navigation/routes/navigation';
 import type { ScreenProps } from '../navigation/routes/screenParams';
@@ -23,32 +24,11 @@ function BuilderFooter({ splitId }: { splitId: string }): ReactElement {
   );
 }
 
-function MissingSplitState(): ReactElement {
-  return (
-    <AccountEmptyState
-      subject="This split"
-      icon="event-busy"
-      title="Split not found"
-      message="It may have been deleted on another device."
-    >
-      <Button label="Go back" variant="secondary" onPress={goBack} />
-    </AccountEmptyState>
-  );
-}
-
 export function SplitBuilderScreen({ params }: ScreenProps<'SplitBuilder'>): ReactElement {
   const { split, updateContent, updateDays } = useSplitBuilder(params?.splitId);
-  const header = (
-    <ScreenHeader title="Split builder" subtitle={split && 'Changes save as you go'} />
-  );
-  if (!split) {
-    return (
-      <Screen header={header}>
-        <MissingSplitState />
-      </Screen>
-    );
-  }
+  if (!split) return <MissingSplitScreen title="Split builder" />;
 
+  const header = <ScreenHeader title="Split builder" subtitle="Changes save as you go" />;
   const hasItems = split.days.some(({ items }) => items.length > 0);
   const isBlank = !hasItems && split.days.length <= 1;
   return (
@@ -60,8 +40,9 @@ export function SplitBuilderScreen({ params }: ScreenProps<'SplitBuilder'>): Rea
         onChangeName={(name) => updateContent(() => ({ name }))}
       />
       <Deferred>
-        <SplitDaysEditor days={split.days} updateDays={updateDays} />
+        <SplitDaysEditor days={split.days} weeks={split.weeks} updateDays={updateDays} />
       </Deferred>
+      {hasItems && <SplitWeeksRow programme={split} updateContent={updateContent} />}
       {isBlank && (
         <ListSection title="Already have a plan?">
           <ImportPlanRow />
@@ -71,7 +52,7 @@ export function SplitBuilderScreen({ params }: ScreenProps<'SplitBuilder'>): Rea
         <StarterSplitList
           onSelect={(starter) => {
             updateContent(({ name }) =>
-              name === DEFAULT_SPLIT_NAME ? starter : { days: starter.days },
+              name === DEFAULT_SPLIT_NAME ? starter : { ...starter, name },
             );
             activateSplit(split.id);
           }}

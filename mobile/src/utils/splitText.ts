@@ -1,8 +1,5 @@
-import type { TrackingType } from '@rackmates/core/models/exercises';
-import type { Unit } from '@rackmates/core/models/primitives';
 import type { SplitDay } from '@rackmates/core/models/splits';
-import type { SplitTargets } from '@rackmates/core/rules/splitTargets';
-import { formatCount, formatDistance, formatDuration, formatTimer } from './format';
+import { formatCount, formatDuration, formatTimer } from './format';
 
 const MAX_LISTED_NAME_COUNT = 3;
 
@@ -11,17 +8,6 @@ export function formatTargetDuration(durationSec: number): string {
   return durationSec > 60 && durationSec % 60 > 0
     ? formatTimer(durationSec)
     : formatDuration(durationSec);
-}
-
-/** "3 × 8", "3 × 8–12", "3 × 45 s", "3 × 20 m" */
-export function formatTargets(
-  { sets, reps, maxReps, durationSec, distanceM }: SplitTargets,
-  trackingType: TrackingType,
-  unit: Unit,
-): string {
-  if (distanceM) return `${sets} × ${formatDistance(distanceM, trackingType, unit)}`;
-  if (durationSec !== null) return `${sets} × ${formatTargetDuration(durationSec)}`;
-  return `${sets} × ${reps}${maxReps === null ? '' : `–${maxReps}`}`;
 }
 
 /** "Bench Press, Overhead Press, Dip and 2 more" */

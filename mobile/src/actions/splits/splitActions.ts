@@ -1,12 +1,18 @@
 import { MAX_SPLITS_PER_USER } from '@rackmates/core/models/limits';
-import type { Split } from '@rackmates/core/models/splits';
-import { copyDay, truncateName } from '@rackmates/core/rules/splitEditing';
+import type { Programme, Split, SplitPosition } from '@rackmates/core/models/splits';
+import { copyProgramme } from '@rackmates/core/rules/programmes';
+import {
+  applyStartingWeights,
+  listStartingWeights,
+} from '@rackmates/core/rules/progression/startingWeights';
+import { truncateName } from '@rackmates/core/rules/splitEditing';
 import { getNow, getServices } from '../../services/appServices';
 import { confirmAction } from '../../stores/overlays/dialogStore';
 import { showToast } from '../../stores/overlays/toastStore';
+import { getNextPosition, getProgressionContext } from '../../stores/splits/progression';
 import { deleteSplit, getSplit, saveSplit, useSplitsStore } from '../../stores/splits/splitsStore';
 
-export type SplitContent = Pick<Split, 'name' | 'days'>;
+export type SplitContent = Programme & Pick<Split, 'trainingMaxes' | 'chosenPosition'>;
 
 /** Returns `false`, and shows an error toast, when the account already has `MAX_SPLITS_PER_USER` splits. */
 export function checkSplitLimit(): boolean {
@@ -21,11 +27,14 @@ export function checkSplitLimit(): boolean {
 }
 
 /** Returns `false` at the limit. The split is active only when it is the account's first. */
-export function createSplit(splitId: string, { name, days }: SplitContent): boolean {
+export function createSplit(
+  splitId: string,
+  { name, weeks, days, trainingMaxes, chosenPosition }: SplitContent,
+): boolean {
   if (!checkSplitLimit()) return false;
   const [activeSplit] = useSplitsStore.getState().splits;
   const activatedAt = activeSplit ? Math.max(0, activeSplit.activatedAt - 1) : getNow();
-  saveSplit({ id: splitId, name, days, activatedAt });
+  saveSplit({ id: splitId, name, weeks, days, trainingMaxes, chosenPosition, activatedAt });
   return true;
 }
 
@@ -38,12 +47,20 @@ export function updateSplit(
   if (split) saveSplit({ ...split, ...update(split) });
 }
 
-export function duplicateSplit({ name, days }: SplitContent): void {
+/** Makes `position` the next one, on every device. */
+export function jumpToPosition(splitId: string, position: SplitPosition): void {
+  updateSplit(splitId, () => ({ chosenPosition: { ...position, setAt: getNow() } }));
+}
+
+/** The copy starts from the training maxes that the original has reached. */
+export function duplicateSplit(split: Split): void {
   const { generateId } = getServices();
-  createSplit(generateId(), {
-    name: truncateName(`${name} copy`),
-    days: days.map((day) => copyDay(day, generateId)),
-  });
+  const copy = { ...copyProgramme(split, generateId), name: truncateName(`${split.name} copy`) };
+  const position = getNextPosition(split) ?? { weekId: null, cycle: 1 };
+  const trainingMaxes = listStartingWeights(getProgressionContext(), split, position).filter(
+    ({ kind, isProposal }) => kind === 'trainingMax' && !isProposal,
+  );
+  createSplit(generateId(), applyStartingWeights(copy, trainingMaxes, getNow()));
 }
 
 export async function confirmDeleteSplit({ id, name }: Split): Promise<void> {

@@ -1,7 +1,7 @@
 import type { Workout } from '@rackmates/core/models/workouts';
 import type { WorkoutTemplate } from '@rackmates/core/models/workoutTemplates';
 import { isIdleWorkout } from '@rackmates/core/rules/autoFinish';
-import { addBlocks } from '@rackmates/core/rules/editing/blocks';
+import { addBlocks, type NewBlock } from '@rackmates/core/rules/editing/blocks';
 import {
   createWorkout,
   finishWorkout,
@@ -15,6 +15,7 @@ import { getNow } from '../../services/appServices';
 import { postCardStats } from '../../stores/cards/cardsStore';
 import { confirmAction, showDialog } from '../../stores/overlays/dialogStore';
 import { dismissToast } from '../../stores/overlays/toastStore';
+import { useSplitOfferStore } from '../../stores/splits/splitOfferStore';
 import {
   createEditContext,
   findActiveWorkout,
@@ -74,8 +75,11 @@ async function promptToEndWorkout(
   return choice !== null;
 }
 
-/** Starts a workout, an empty one without `template`, and opens it. An active workout must end first. */
-export async function startWorkout(template?: WorkoutTemplate): Promise<void> {
+/** Starts and opens a workout. An active one must end first, so `buildBlocks` sees its sets in the history. */
+export async function startWorkoutWithBlocks(
+  fields: Omit<WorkoutTemplate, 'items'>,
+  buildBlocks: (workout: Workout) => NewBlock[],
+): Promise<void> {
   for (const { id } of listActiveWorkouts()) {
     const hasEnded = await promptToEndWorkout(id, {
       title: 'Workout in progress',
@@ -84,11 +88,16 @@ export async function startWorkout(template?: WorkoutTemplate): Promise<void> {
     if (!hasEnded) return;
   }
   const context = createEditContext();
-  const fields = template ?? { name: getDefaultWorkoutName(context.now) };
   const workout = createWorkout(fields, getDeviceTimeZone(), context);
-  const newBlocks = truncateBlocks(prefillBlocks(workout, template?.items ?? []));
+  const newBlocks = truncateBlocks(buildBlocks(workout));
   saveWorkout(addBlocks(workout, newBlocks, context));
   openScreen('ActiveWorkout');
+}
+
+/** Starts a workout with last time's numbers, or an empty one without `template`. */
+export function startWorkout(template?: WorkoutTemplate): Promise<void> {
+  const fields = template ?? { name: getDefaultWorkoutName(getNow()) };
+  return startWorkoutWithBlocks(fields, (workout) => prefillBlocks(workout, template?.items ?? []));
 }
 
 /** After two devices each started a workout, asks to end each one other than `keptWorkoutId`. */
@@ -155,5 +164,6 @@ export async function confirmFinishWorkout(workoutId: string): Promise<void> {
   if (!isConfirmed || !latestWorkout) return;
   dismissToast();
   saveWorkout(finishWorkoutNow(latestWorkout));
+  useSplitOfferStore.setState({ workoutId });
   replaceScreen('CardEditor', { cardId: workoutId });
 }

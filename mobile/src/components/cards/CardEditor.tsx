@@ -6,6 +6,7 @@ import { useCrews } from '../../stores/crews/crewsStore';
 import { spacing } from '../../theme';
 import { createPlacedSticker } from '../../utils/cardGeometry';
 import { FinishCelebration } from '../records/FinishCelebration';
+import { SaveAsSplitDayButton, SplitUpdateOffer } from '../splits/SplitUpdateOffer';
 import { Button, Column, Row, Screen, ScreenHeader, Text } from '../ui';
 import { CaptionField } from './CaptionField';
 import { CardCanvas } from './CardCanvas';
@@ -99,6 +100,7 @@ export function CardEditor({ card }: { card: Card }): ReactElement {
           </>
         }
       >
+        <SplitUpdateOffer workoutId={card.id} />
         {isCelebrating && <FinishCelebration workoutId={card.id} />}
         <CardCanvas
           card={editedCard}
@@ -110,6 +112,7 @@ export function CardEditor({ card }: { card: Card }): ReactElement {
             )
           }
         />
+        {isNewCard && <SaveAsSplitDayButton card={card} />}
       </Screen>
     </>
   );

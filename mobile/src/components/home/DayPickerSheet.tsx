@@ -1,59 +1,83 @@
-import type { Split, SplitDay } from '@rackmates/core/models/splits';
-import type { ReactElement } from 'react';
+import type { Split, SplitPosition } from '@rackmates/core/models/splits';
+import { listPositionItems } from '@rackmates/core/rules/splitRotation';
+import { isEqualJson } from '@rackmates/core/rules/structure';
+import { useState, type ReactElement } from 'react';
 import { openScreen } from '../../navigation/routes/navigation';
 import { getExercise } from '../../stores/exercises/exercisesStore';
 import { layoutStyles } from '../../theme';
-import { formatDayTotals, formatNameList } from '../../utils/splitText';
+import { formatWeekdays, joinParts } from '../../utils/planText';
+import { formatNameList } from '../../utils/splitText';
+import { WeekChips } from '../splits/WeekChips';
 import { Button, Column, Icon, ListRow, Row, Sheet, Touchable } from '../ui';
 
 interface DayPickerSheetProps {
   split: Split;
-  selectedDay: SplitDay;
-  nextDay: SplitDay;
-  onSelect: (dayId: string) => void;
+  selectedPosition: SplitPosition;
+  nextPosition: SplitPosition;
+  onSelect: (position: SplitPosition) => void;
   onClose: () => void;
 }
 
 export function DayPickerSheet({
   split,
-  selectedDay,
-  nextDay,
+  selectedPosition,
+  nextPosition,
   onSelect,
   onClose,
 }: DayPickerSheetProps): ReactElement {
+  const [weekId, setWeekId] = useState(selectedPosition.weekId);
   const createClosingHandler = (action: () => void) => (): void => {
     onClose();
     action();
   };
   return (
     <Sheet title={split.name} onClose={onClose}>
+      <WeekChips
+        weeks={split.weeks}
+        nextWeekId={nextPosition.weekId}
+        value={weekId}
+        onChange={setWeekId}
+      />
       <Column role="radiogroup" aria-label="Day to train">
-        {split.days.map((day) => (
-          <Touchable
-            key={day.id}
-            role="radio"
-            aria-checked={day === selectedDay}
-            disabled={day.items.length === 0}
-            onPress={createClosingHandler(() => onSelect(day.id))}
-          >
-            <ListRow
-              title={day.name}
-              subtitle={
-                formatNameList(day.items.map(({ exerciseId }) => getExercise(exerciseId).name)) ||
-                formatDayTotals(day)
-              }
-              leading={
-                day === selectedDay ? (
-                  <Icon name="radio-button-checked" color="accent" />
-                ) : (
-                  <Icon name="radio-button-unchecked" color="textSecondary" />
-                )
-              }
-              value={day === nextDay ? 'Next' : undefined}
-            />
-          </Touchable>
-        ))}
+        {split.days.map((day) => {
+          const position = { dayId: day.id, weekId, cycle: nextPosition.cycle };
+          const names = listPositionItems(split, position).map(
+            ({ exerciseId }) => getExercise(exerciseId).name,
+          );
+          const isSelected = isEqualJson(position, selectedPosition);
+          return (
+            <Touchable
+              key={day.id}
+              role="radio"
+              aria-checked={isSelected}
+              disabled={names.length === 0}
+              onPress={createClosingHandler(() => onSelect(position))}
+            >
+              <ListRow
+                title={day.name}
+                subtitle={joinParts(
+                  formatWeekdays(day.weekdays),
+                  formatNameList([...new Set(names)]) || 'No exercises yet',
+                )}
+                leading={
+                  isSelected ? (
+                    <Icon name="radio-button-checked" color="accent" />
+                  ) : (
+                    <Icon name="radio-button-unchecked" color="textSecondary" />
+                  )
+                }
+                value={isEqualJson(position, nextPosition) ? 'Next' : undefined}
+              />
+            </Touchable>
+          );
+        })}
       </Column>
+      <Button
+        label="See the plan"
+        variant="tonal"
+        size="medium"
+        onPress={createClosingHandler(() => openScreen('SplitOverview', { splitId: split.id }))}
+      />
       <Row gap="sm">
         <Button
           label="Edit split"

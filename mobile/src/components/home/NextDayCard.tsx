@@ -1,28 +1,31 @@
-import type { Split } from '@rackmates/core/models/splits';
-import { createDayTemplate, findNextDay } from '@rackmates/core/rules/splitRotation';
+import type { Split, SplitPosition } from '@rackmates/core/models/splits';
+import { findDay, hasPosition, listPositionItems } from '@rackmates/core/rules/splitRotation';
+import { isEqualJson } from '@rackmates/core/rules/structure';
 import { useState, type ReactElement } from 'react';
-import { startWorkout } from '../../actions/workout/workoutLifecycle';
+import { startSplitDay } from '../../actions/splits/startSplitDay';
+import { useNextPosition } from '../../hooks/splits/useNextPosition';
 import { openScreen } from '../../navigation/routes/navigation';
 import { getExercise, useExercisesStore } from '../../stores/exercises/exercisesStore';
-import { useWorkoutsStore } from '../../stores/workout/workoutsStore';
+import { formatWeek, formatWeekdays, joinParts } from '../../utils/planText';
 import { formatNameList } from '../../utils/splitText';
 import { DayPickerSheet } from './DayPickerSheet';
 import { HeroCard } from './HeroCard';
 
 /** A day chosen instead of the next one lasts until a workout starts, which unmounts the card. */
 export function NextDayCard({ split }: { split: Split }): ReactElement {
-  const [selectedDayId, setSelectedDayId] = useState<string | null>(null);
+  const [selection, setSelection] = useState<SplitPosition | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const nextDay = useWorkoutsStore(({ finishedWorkouts }) =>
-    findNextDay(split.days, finishedWorkouts),
+  const nextPosition = useNextPosition(split);
+  const position = selection && hasPosition(split, selection) ? selection : nextPosition;
+  const day = findDay(split, position?.dayId ?? null);
+  const exerciseIds = new Set(
+    position && listPositionItems(split, position).map(({ exerciseId }) => exerciseId),
   );
-  const day =
-    split.days.find(({ id, items }) => id === selectedDayId && items.length > 0) ?? nextDay;
-  const summary = useExercisesStore(() =>
-    formatNameList(day?.items.map(({ exerciseId }) => getExercise(exerciseId).name) ?? []),
+  const exerciseNames = useExercisesStore(() =>
+    formatNameList([...exerciseIds].map((id) => getExercise(id).name)),
   );
 
-  if (!day || !nextDay) {
+  if (!day || !position || !nextPosition) {
     return (
       <HeroCard
         overline="Your split"
@@ -40,22 +43,26 @@ export function NextDayCard({ split }: { split: Split }): ReactElement {
   return (
     <>
       <HeroCard
-        overline={day === nextDay ? `Next in ${split.name}` : split.name}
+        overline={isEqualJson(position, nextPosition) ? `Next in ${split.name}` : split.name}
         title={day.name}
-        summary={summary}
+        summary={joinParts(
+          formatWeek(split, position.weekId),
+          formatWeekdays(day.weekdays),
+          exerciseNames,
+        )}
         details={{ label: 'Choose another day', onPress: () => setIsPickerOpen(true) }}
         action={{
           label: 'Start',
           icon: 'play-arrow',
-          onPress: () => startWorkout(createDayTemplate(day, getExercise)),
+          onPress: () => startSplitDay(split.id, position),
         }}
       />
       {isPickerOpen && (
         <DayPickerSheet
           split={split}
-          selectedDay={day}
-          nextDay={nextDay}
-          onSelect={setSelectedDayId}
+          selectedPosition={position}
+          nextPosition={nextPosition}
+          onSelect={setSelection}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -1,7 +1,7 @@
 import { MAX_DAYS_PER_SPLIT, MAX_ITEMS_PER_SPLIT_DAY } from '@rackmates/core/models/limits';
 import type { Split, SplitDay } from '@rackmates/core/models/splits';
 import type { WorkoutTemplate } from '@rackmates/core/models/workoutTemplates';
-import { createSplitItem, insertDay } from '@rackmates/core/rules/splitEditing';
+import { createItemFromTemplate, insertDay } from '@rackmates/core/rules/splitEditing';
 import type { ReactElement } from 'react';
 import { checkSplitLimit, createSplit, updateSplit } from '../../actions/splits/splitActions';
 import { openScreen } from '../../navigation/routes/navigation';
@@ -21,13 +21,10 @@ function createDay({ name, items }: WorkoutTemplate): SplitDay {
     name,
     items: items
       .slice(0, MAX_ITEMS_PER_SPLIT_DAY)
-      .map(({ exercise, setCount, reps, durationSec, distanceM, supersetGroup }) =>
-        createSplitItem(generateId(), findOrCreateExercise(exercise), {
-          sets: setCount,
-          reps: reps ?? undefined,
-          durationSec,
-          distanceM,
-          supersetGroup,
+      .map((item) =>
+        createItemFromTemplate(generateId(), {
+          ...item,
+          exercise: findOrCreateExercise(item.exercise),
         }),
       ),
   };

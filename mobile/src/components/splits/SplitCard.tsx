@@ -53,6 +53,11 @@ export const SplitCard = memo(function SplitCard({
               icon: 'check-circle-outline',
               onPress: () => activateSplit(split.id),
             },
+            {
+              title: 'See the plan',
+              icon: 'event-note',
+              onPress: () => openScreen('SplitOverview', { splitId: split.id }),
+            },
             { title: 'Edit split', icon: 'edit', onPress: openBuilder },
             {
               title: 'Duplicate split',

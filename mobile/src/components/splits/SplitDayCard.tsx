@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { pickExercises } from '../../actions/exercises/pickExercises';
 import { getServices } from '../../services/appServices';
 import { defineStyles, layoutStyles, spacing } from '../../theme';
+import { formatWeekdays, joinParts } from '../../utils/planText';
 import { formatDayTotals } from '../../utils/splitText';
 import { Button, Card, Column, Icon, IconButton, Row, Text, Touchable } from '../ui';
 import { SplitItemRow } from './SplitItemRow';
@@ -59,7 +60,7 @@ export const SplitDayCard = memo(function SplitDayCard({
           <Column fill>
             <Text variant="heading">{day.name}</Text>
             <Text variant="caption" color="textSecondary">
-              {formatDayTotals(day)}
+              {joinParts(formatWeekdays(day.weekdays), formatDayTotals(day))}
             </Text>
           </Column>
           <Icon name={isExpanded ? 'expand-less' : 'expand-more'} color="textSecondary" />

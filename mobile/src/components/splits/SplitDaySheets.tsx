@@ -15,12 +15,13 @@ import type { ReactElement } from 'react';
 import { getServices } from '../../services/appServices';
 import { confirmAction } from '../../stores/overlays/dialogStore';
 import { formatCount } from '../../utils/format';
-import { ActionSheet, Button, ReorderSheet, Sheet } from '../ui';
+import { WEEKDAY_NAMES } from '../../utils/planText';
+import { ActionSheet, Button, Column, ReorderSheet, Sheet, SwitchRow, Text } from '../ui';
 import { getItemExercise } from './itemExercise';
 import { NameField } from './NameField';
 import type { DaysUpdater } from './useSplitBuilder';
 
-export type DaySheetKind = 'menu' | 'rename' | 'reorderItems' | 'reorderDays';
+export type DaySheetKind = 'menu' | 'rename' | 'weekdays' | 'reorderItems' | 'reorderDays';
 
 interface SplitDaySheetsProps {
   kind: DaySheetKind;
@@ -59,6 +60,7 @@ function DayMenu({ day, days, updateDays, onOpen, onClose }: SplitDaySheetsProps
       onClose={onClose}
       actions={[
         { title: 'Rename day', icon: 'edit', onPress: () => onOpen('rename') },
+        { title: 'Tie to weekdays', icon: 'today', onPress: () => onOpen('weekdays') },
         day.items.length > 1 && {
           title: 'Reorder exercises',
           icon: 'swap-vert',
@@ -77,6 +79,33 @@ function DayMenu({ day, days, updateDays, onOpen, onClose }: SplitDaySheetsProps
         { title: 'Delete day', icon: 'delete-outline', isDestructive: true, onPress: deleteDay },
       ]}
     />
+  );
+}
+
+function WeekdaysSheet({ day, updateDays, onClose }: SplitDaySheetsProps): ReactElement {
+  function changeWeekday(weekday: number, isOn: boolean): void {
+    const otherWeekdays = (day.weekdays ?? []).filter((other) => other !== weekday);
+    const weekdays = isOn ? [...otherWeekdays, weekday].sort() : otherWeekdays;
+    updateDays((days) => updateElement(days, day.id, (storedDay) => ({ ...storedDay, weekdays })));
+  }
+
+  return (
+    <Sheet title={day.name} onClose={onClose}>
+      <Text variant="caption" color="textSecondary">
+        Home offers it on these weekdays. With none, it comes up in turn.
+      </Text>
+      <Column>
+        {WEEKDAY_NAMES.map((name, index) => (
+          <SwitchRow
+            key={name}
+            title={name}
+            isOn={day.weekdays?.includes(index + 1) ?? false}
+            onChange={(isOn) => changeWeekday(index + 1, isOn)}
+          />
+        ))}
+      </Column>
+      <Button label="Done" onPress={onClose} />
+    </Sheet>
   );
 }
 
@@ -103,6 +132,8 @@ export function SplitDaySheets(props: SplitDaySheetsProps): ReactElement {
           <Button label="Done" onPress={onClose} />
         </Sheet>
       );
+    case 'weekdays':
+      return <WeekdaysSheet {...props} />;
     case 'reorderItems':
       return (
         <ReorderSheet

@@ -1,10 +1,11 @@
 import { MAX_DAYS_PER_SPLIT } from '@rackmates/core/models/limits';
 import type { PlanAnnotations } from '@rackmates/core/models/planDrafts';
-import type { SplitDay } from '@rackmates/core/models/splits';
+import type { SplitDay, SplitWeek } from '@rackmates/core/models/splits';
 import { getNewDayName, insertDay } from '@rackmates/core/rules/splitEditing';
 import { useCallback, useState, type ReactElement } from 'react';
 import { getServices } from '../../services/appServices';
 import { Button, Notice } from '../ui';
+import { ItemPlanSheet } from './plan/ItemPlanSheet';
 import { SplitDayCard } from './SplitDayCard';
 import { SplitDaySheets, type DaySheetKind } from './SplitDaySheets';
 import { SplitItemSheet } from './SplitItemSheet';
@@ -13,10 +14,12 @@ import type { DaysUpdater } from './useSplitBuilder';
 /** Later days of a long split open collapsed, which bounds the rows of the first render. */
 const MAX_INITIAL_ROW_COUNT = 40;
 
-type OpenSheet = { kind: 'item'; itemId: string } | { kind: DaySheetKind; dayId: string };
+type OpenSheet =
+  { kind: 'item'; isDetailed?: boolean; itemId: string } | { kind: DaySheetKind; dayId: string };
 
 interface SplitDaysEditorProps {
   days: readonly SplitDay[];
+  weeks?: readonly SplitWeek[];
   updateDays: DaysUpdater;
   annotations?: PlanAnnotations;
   onItemReviewed?: (itemId: string) => void;
@@ -24,6 +27,7 @@ interface SplitDaysEditorProps {
 
 export function SplitDaysEditor({
   days,
+  weeks = [],
   updateDays,
   annotations,
   onItemReviewed,
@@ -64,17 +68,16 @@ export function SplitDaysEditor({
       setSheet(null);
       onItemReviewed?.(itemId);
     };
-    return (
-      day &&
-      item && (
-        <SplitItemSheet
-          day={day}
-          item={item}
-          annotations={annotations}
-          updateDays={updateDays}
-          onClose={closeItem}
-        />
-      )
+    if (!day || !item) return undefined;
+    const sheetProps = { item, annotations, updateDays, onClose: closeItem };
+    return openSheet.isDetailed ? (
+      <ItemPlanSheet {...sheetProps} days={days} weeks={weeks} />
+    ) : (
+      <SplitItemSheet
+        {...sheetProps}
+        day={day}
+        onOpenDetails={() => setSheet({ ...openSheet, isDetailed: true })}
+      />
     );
   }
 

@@ -1,13 +1,15 @@
 import type { Exercise } from '@rackmates/core/models/exercises';
 import type { ItemAnnotation } from '@rackmates/core/models/planDrafts';
 import type { SplitItem } from '@rackmates/core/models/splits';
-import { normalizeTargets } from '@rackmates/core/rules/splitTargets';
 import { memo, type ReactElement } from 'react';
 import { useUnit } from '../../stores/account/authStore';
 import { useExercise } from '../../stores/exercises/exercisesStore';
 import { defineStyles, layoutStyles, sizes, spacing } from '../../theme';
-import { formatTargets } from '../../utils/splitText';
+import { formatItemTargets, formatLoads, joinParts } from '../../utils/planText';
 import { Column, Row, Text, Touchable } from '../ui';
+
+/** Longer targets go below the name. */
+const MAX_INLINE_TARGETS_LENGTH = 14;
 
 interface SplitItemRowProps {
   item: SplitItem;
@@ -27,7 +29,17 @@ export const SplitItemRow = memo(function SplitItemRow({
   const styles = useStyles();
   const storedExercise = useExercise(item.exerciseId);
   const { name, trackingType } = newExercise ?? storedExercise;
-  const targets = formatTargets(normalizeTargets(item, trackingType), trackingType, useUnit());
+  const unit = useUnit();
+  const targets = formatItemTargets(item, trackingType, unit);
+  const hasLongTargets = targets.length > MAX_INLINE_TARGETS_LENGTH;
+  const { setGroups = [], skippedWeekIds = [] } = item;
+  const details = joinParts(
+    formatLoads(
+      setGroups.filter(({ isWarmup }) => !isWarmup),
+      unit,
+    ),
+    (skippedWeekIds.length > 0 || setGroups.some(({ weekId }) => weekId)) && 'Varies by week',
+  );
   const flags = [
     newExercise && 'New exercise',
     annotation?.needsReview && 'Check sets and reps',
@@ -37,7 +49,7 @@ export const SplitItemRow = memo(function SplitItemRow({
     .join(', ');
   return (
     <Touchable
-      aria-label={annotation ? `${label}. ${annotation.sourceText}` : label}
+      aria-label={[label, details, annotation?.sourceText].filter(Boolean).join('. ')}
       onPress={() => onPress(item.id)}
       style={styles.row}
     >
@@ -52,9 +64,14 @@ export const SplitItemRow = memo(function SplitItemRow({
             {name}
           </Text>
           <Text variant="bodyBold" color={annotation?.needsReview ? 'accent' : 'textSecondary'}>
-            {targets}
+            {!hasLongTargets && targets}
           </Text>
         </Row>
+        {(hasLongTargets || details !== '') && (
+          <Text variant="caption" color="textSecondary">
+            {joinParts(hasLongTargets && targets, details)}
+          </Text>
+        )}
         {flags.length > 0 && (
           <Text variant="captionBold" color="accent">
             {flags.join(' · ')}

@@ -1,7 +1,7 @@
 import type { ItemAnnotation, PlanAnnotations } from '@rackmates/core/models/planDrafts';
 import type { SplitDay, SplitItem } from '@rackmates/core/models/splits';
+import { replaceItemExercise } from '@rackmates/core/rules/setGroupEditing';
 import {
-  createSplitItem,
   insertItems,
   removeElement,
   setSupersetWithNext,
@@ -12,9 +12,11 @@ import { normalizeTargets } from '@rackmates/core/rules/splitTargets';
 import { isSupersetWithNext } from '@rackmates/core/rules/supersets';
 import type { ReactElement } from 'react';
 import { pickExercises } from '../../actions/exercises/pickExercises';
+import { useUnit } from '../../stores/account/authStore';
 import { showToast } from '../../stores/overlays/toastStore';
 import { layoutStyles } from '../../theme';
-import { Button, Column, Notice, Row, Sheet, SwitchRow } from '../ui';
+import { formatItemTargets } from '../../utils/planText';
+import { Button, Column, ListRow, Notice, Row, Sheet, SwitchRow } from '../ui';
 import { getItemExercise } from './itemExercise';
 import { TargetSteppers } from './TargetSteppers';
 import type { DaysUpdater } from './useSplitBuilder';
@@ -24,6 +26,7 @@ interface SplitItemSheetProps {
   item: SplitItem;
   annotations: PlanAnnotations | undefined;
   updateDays: DaysUpdater;
+  onOpenDetails: () => void;
   onClose: () => void;
 }
 
@@ -39,12 +42,15 @@ export function SplitItemSheet({
   item,
   annotations,
   updateDays,
+  onOpenDetails,
   onClose,
 }: SplitItemSheetProps): ReactElement {
   const annotation = annotations?.itemsById[item.id];
   const exercise = getItemExercise(item, annotations);
   const newExercise = annotations?.newExercisesById[item.exerciseId];
   const itemIndex = day.items.indexOf(item);
+  const unit = useUnit();
+  const isSimple = !item.setGroups?.length && item.rule?.type !== 'stages';
   const nextItem = day.items[itemIndex + 1];
 
   const updateItems = (update: (items: SplitItem[]) => SplitItem[]): void =>
@@ -59,7 +65,7 @@ export function SplitItemSheet({
       maxCount: 1,
       initialQuery: newExercise?.name,
     });
-    if (replacement) updateItem((storedItem) => createSplitItem(item.id, replacement, storedItem));
+    if (replacement) updateItem((storedItem) => replaceItemExercise(storedItem, replacement));
   }
 
   function removeItem(): void {
@@ -79,11 +85,13 @@ export function SplitItemSheet({
     <Sheet title={exercise.name} onClose={onClose}>
       {annotation && <Notice message={describeSource(annotation, newExercise !== undefined)} />}
       <Column>
-        <TargetSteppers
-          trackingType={exercise.trackingType}
-          targets={normalizeTargets(item, exercise.trackingType)}
-          onChange={(targets) => updateItem((storedItem) => ({ ...storedItem, ...targets }))}
-        />
+        {isSimple && (
+          <TargetSteppers
+            trackingType={exercise.trackingType}
+            targets={normalizeTargets(item, exercise.trackingType)}
+            onChange={(targets) => updateItem((storedItem) => ({ ...storedItem, ...targets }))}
+          />
+        )}
         {nextItem && (
           <SwitchRow
             title="Superset"
@@ -92,6 +100,15 @@ export function SplitItemSheet({
             onChange={(isOn) => updateItems((items) => setSupersetWithNext(items, item.id, isOn))}
           />
         )}
+        <ListRow
+          title="More options"
+          subtitle={
+            isSimple
+              ? 'Different sets, progression, rest and a note'
+              : formatItemTargets(item, exercise.trackingType, unit)
+          }
+          onPress={onOpenDetails}
+        />
       </Column>
       <Row gap="sm">
         <Button

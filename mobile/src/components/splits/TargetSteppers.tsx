@@ -32,7 +32,7 @@ interface TargetStepperProps {
   onStep: (direction: StepDirection) => void;
 }
 
-function TargetStepper({ label, ...stepperProps }: TargetStepperProps): ReactElement {
+export function TargetStepper({ label, ...stepperProps }: TargetStepperProps): ReactElement {
   return (
     <Row gap="md" style={styles.row}>
       <Text variant="bodyBold" style={layoutStyles.fill}>

@@ -5,7 +5,7 @@ import { getExercise } from '../../stores/exercises/exercisesStore';
 
 /** An item of an imported plan can refer to an exercise that is not in the account yet. */
 export function getItemExercise(
-  { exerciseId }: SplitItem,
+  { exerciseId }: Pick<SplitItem, 'exerciseId'>,
   annotations: PlanAnnotations | undefined,
 ): Exercise {
   return annotations?.newExercisesById[exerciseId] ?? getExercise(exerciseId);

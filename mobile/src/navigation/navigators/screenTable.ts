@@ -38,7 +38,9 @@ import { SignedInDevicesScreen } from '../../screens/SignedInDevicesScreen';
 import { SignedInLinkScreen } from '../../screens/SignedInLinkScreen';
 import { SignInScreen } from '../../screens/SignInScreen';
 import { SplitBuilderScreen } from '../../screens/SplitBuilderScreen';
+import { SplitOverviewScreen } from '../../screens/SplitOverviewScreen';
 import { SplitsScreen } from '../../screens/SplitsScreen';
+import { SplitWeightsScreen } from '../../screens/SplitWeightsScreen';
 import { SyncStatusScreen } from '../../screens/SyncStatusScreen';
 import { WelcomeScreen } from '../../screens/WelcomeScreen';
 import type { ScreenName, ScreenProps } from '../routes/screenParams';
@@ -67,6 +69,16 @@ export const screenDefinitions: { [Name in ScreenName]: ScreenDefinition<Name> }
     path: 'split-builder/:splitId?',
     placement: 'fullScreen',
     getScreen: () => SplitBuilderScreen,
+  },
+  SplitOverview: {
+    path: 'splits/:splitId',
+    placement: 'fullScreen',
+    getScreen: () => SplitOverviewScreen,
+  },
+  SplitWeights: {
+    path: 'splits/:splitId/weights',
+    placement: 'fullScreen',
+    getScreen: () => SplitWeightsScreen,
   },
   PlanImport: { path: 'import-plan', placement: 'fullScreen', getScreen: () => PlanImportScreen },
   ExercisePicker: { path: 'exercises', placement: 'modal', getScreen: () => ExercisePickerScreen },

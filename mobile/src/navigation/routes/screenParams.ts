@@ -7,6 +7,9 @@ export interface ScreenParams {
   Splits: undefined;
   /** Without `splitId` it builds a new split. */
   SplitBuilder: { splitId?: string } | undefined;
+  SplitOverview: { splitId: string };
+  /** With `dayId`, it goes on to start that day. */
+  SplitWeights: { splitId: string; dayId?: string; weekId?: string };
   PlanImport: undefined;
   ExercisePicker: undefined;
 

@@ -54,12 +54,13 @@ export interface HistoryTables {
   /** Every exercise ever indexed, with the tracking type that its rows were derived from. */
   exercises: { id: string; trackingType: TrackingType };
   workouts: WorkoutKey & { date: string; volumeKg: number };
-  /** `blocks` and `recordCandidates` are JSON. */
+  /** `blocks`, `plans` and `recordCandidates` are JSON. */
   performances: WorkoutKey &
     RecordValues & {
       exerciseId: string;
       splitDayId: string | null;
       blocks: string;
+      plans: string | null;
       recordCandidates: string;
     };
   /** The heaviest set per workout, exercise and rep count. */
@@ -98,7 +99,7 @@ CREATE TABLE feeds (
  * Raise it when an entity gains a field, or when a table below or a rule that fills one changes.
  * Devices then derive the tables again at once, and repeat the download in the background.
  */
-export const INDEX_VERSION = 1;
+export const INDEX_VERSION = 2;
 
 export const INDEX_SCHEMA = /* sql */ `
 CREATE TABLE exercises (id TEXT PRIMARY KEY, tracking_type TEXT NOT NULL) WITHOUT ROWID;
@@ -113,7 +114,7 @@ CREATE INDEX workouts_by_date ON workouts (date);
 CREATE TABLE performances (
   workout_id TEXT NOT NULL, exercise_id TEXT NOT NULL, started_at INTEGER NOT NULL,
   split_day_id TEXT, e1rm REAL, weight REAL, reps INTEGER, blocks TEXT NOT NULL,
-  record_candidates TEXT NOT NULL
+  plans TEXT, record_candidates TEXT NOT NULL
 );
 CREATE INDEX performances_by_workout ON performances (workout_id);
 CREATE INDEX performances_by_exercise ON performances (exercise_id, started_at, workout_id);

@@ -1,5 +1,7 @@
 import { profileRoutes } from '@rackmates/core/models/profiles';
 import { recordRoutes, type RecordsBootstrap } from '@rackmates/core/models/records';
+import { listHistoryDepths } from '@rackmates/core/rules/progression/itemSessions';
+import { isEqualJson } from '@rackmates/core/rules/structure';
 import { getServices } from '../../services/appServices';
 import { addProvisionalRecords } from '../../services/history/indexing/recordIndex';
 import {
@@ -46,11 +48,11 @@ function connectSummary(session: AccountSession): () => void {
     const initialChangeCount = changeCount;
     const { progress, workoutRevision } = statusStore.getState();
     const isComplete = (): boolean => progress === null && workoutRevision >= serverRevision;
-    const dayIds = useSplitsStore.getState().splits.flatMap(({ days }) => days.map(({ id }) => id));
+    const depths = listHistoryDepths(useSplitsStore.getState().splits);
     const { workoutCount, summary } = await replica.runRead(async (context) => ({
       workoutCount: await countWorkouts(context),
       summary: isComplete() && {
-        performances: await listLatestPerformances(context, dayIds),
+        performances: await listLatestPerformances(context, depths),
         records: await listRecentRecords(context),
       },
     }));
@@ -88,6 +90,12 @@ function connectSummary(session: AccountSession): () => void {
       )
         deriveTask.requestRun();
     });
+    session.onStop(
+      useSplitsStore.subscribe(({ splits }, previous) => {
+        if (!isEqualJson(listHistoryDepths(splits), listHistoryDepths(previous.splits)))
+          deriveTask.requestRun();
+      }),
+    );
     replica.onChange(() => {
       changeCount += 1;
       deriveTask.requestRun();

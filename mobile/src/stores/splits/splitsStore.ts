@@ -1,5 +1,7 @@
-import type { Split } from '@rackmates/core/models/splits';
+import type { Split, SplitItem } from '@rackmates/core/models/splits';
 import { createTombstone, isTombstone, type Tombstone } from '@rackmates/core/models/training';
+import type { WorkoutBlock } from '@rackmates/core/models/workouts';
+import { listItems } from '@rackmates/core/rules/programmes';
 import { getNextUpdatedAt } from '@rackmates/core/rules/timestamps';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { getNow } from '../../services/appServices';
@@ -19,6 +21,34 @@ export function getSplit(splitId: string): Split | undefined {
 
 export function useSplit(splitId: string): Split | undefined {
   return useSplitsStore(() => getSplit(splitId));
+}
+
+export interface PlannedItem {
+  split: Split;
+  item: SplitItem;
+}
+
+const itemIndexes = new WeakMap<readonly Split[], Map<string, PlannedItem>>();
+
+/** Returns the item that `block` was started from, unless one of the two has changed its exercise. */
+export function findPlannedItem({
+  plan,
+  exerciseId,
+}: Pick<WorkoutBlock, 'plan' | 'exerciseId'>): PlannedItem | undefined {
+  if (!plan) return undefined;
+  const { splits } = useSplitsStore.getState();
+  const itemsById =
+    itemIndexes.get(splits) ??
+    new Map(splits.flatMap((split) => listItems(split).map((item) => [item.id, { split, item }])));
+  itemIndexes.set(splits, itemsById);
+  const plannedItem = itemsById.get(plan.itemId);
+  return plannedItem?.item.exerciseId === exerciseId ? plannedItem : undefined;
+}
+
+export function usePlannedItem(
+  block: Pick<WorkoutBlock, 'plan' | 'exerciseId'>,
+): PlannedItem | undefined {
+  return useSplitsStore(() => findPlannedItem(block));
 }
 
 /** Stores the split at once, with a new `updatedAt`, and queues it. A deleted split stays deleted. */

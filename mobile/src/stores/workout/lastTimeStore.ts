@@ -1,13 +1,16 @@
 import type { PerformedSet } from '@rackmates/core/models/training';
 import { findLastPerformance } from '@rackmates/core/rules/lastTime';
+import { listLinkedDayIds } from '@rackmates/core/rules/progression/itemSessions';
 import { getHistorySummary, useHistorySummary, type HistorySummary } from '../history/summaryStore';
+import { useSplitsStore } from '../splits/splitsStore';
 
 const NO_BLOCKS: PerformedSet[][] = [];
 
 /** Returns last time's done sets, one list for each block of the exercise; empty without history. */
 export function getLastTimeBlocks(exerciseId: string, splitDayId: string | null): PerformedSet[][] {
   const { performances } = getHistorySummary();
-  return findLastPerformance(performances, exerciseId, splitDayId)?.blocks ?? NO_BLOCKS;
+  const dayIds = listLinkedDayIds(useSplitsStore.getState().splits, splitDayId, exerciseId);
+  return findLastPerformance(performances, exerciseId, dayIds)?.blocks ?? NO_BLOCKS;
 }
 
 export function useLastTimeBlocks(exerciseId: string, splitDayId: string | null): PerformedSet[][] {

@@ -1,6 +1,7 @@
 import type { Split } from '@rackmates/core/models/splits';
 import type { ExercisePerformance, HistorySnapshot } from '@rackmates/core/models/training';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
+import { listHistoryDepths } from '@rackmates/core/rules/progression/itemSessions';
 import type { Database } from '../../infrastructure/database/database';
 import * as snapshotRepository from './snapshotRepository';
 
@@ -23,8 +24,11 @@ export async function readHistorySnapshot(
   splits: readonly Split[],
   now: number,
 ): Promise<HistorySnapshot> {
-  const dayIds = splits.flatMap(({ days }) => days.map(({ id }) => id));
-  const performances = await snapshotRepository.listLatestPerformances(snapshot, userId, dayIds);
+  const performances = await snapshotRepository.listLatestPerformances(
+    snapshot,
+    userId,
+    listHistoryDepths(splits),
+  );
   const latestFirst = performances.toSorted((left, right) => right.startedAt - left.startedAt);
   return {
     revision: await snapshotRepository.getHistoryRevision(snapshot, userId),

@@ -5,6 +5,7 @@ import {
   type ExercisePerformance,
 } from '@rackmates/core/models/training';
 import type { Workout, WorkoutStatus } from '@rackmates/core/models/workouts';
+import type { HistoryDepth } from '@rackmates/core/rules/progression/itemSessions';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import { readBoundedRows } from '../pages';
@@ -66,13 +67,13 @@ export async function listSnapshotWorkouts(
 }
 
 /**
- * Returns the latest performances of each exercise, and of each exercise on each of `splitDayIds`.
+ * Returns the latest performances of each exercise, and of each exercise on each day of `depths`.
  * The recursive terms skip from one exercise to the next in an index, so history length is irrelevant.
  */
 export async function listLatestPerformances(
   database: Database,
   userId: string,
-  splitDayIds: readonly string[],
+  depths: readonly HistoryDepth[],
 ): Promise<ExercisePerformance[]> {
   const isOwn = sql`performance.user_id = ${userId}`;
   const isOwnOnDay = sql`${isOwn} AND performance.split_day_id = key.split_day_id`;
@@ -80,32 +81,34 @@ export async function listLatestPerformances(
     SELECT min(performance.exercise_id) FROM exercise_performances performance
     WHERE ${condition} AND performance.exercise_id > key.exercise_id
   )`;
-  const selectLatest = (condition: typeof isOwn) => sql`(
+  const selectLatest = (condition: typeof isOwn, rowCount: typeof isOwn | number) => sql`(
     SELECT performance.*, row_number() OVER (ORDER BY started_at DESC, workout_id DESC) AS recency
     FROM exercise_performances performance
     WHERE ${condition} AND performance.exercise_id = key.exercise_id
-    ORDER BY started_at DESC, workout_id DESC LIMIT ${PERFORMANCES_PER_KEY}
+    ORDER BY started_at DESC, workout_id DESC LIMIT ${rowCount}
   )`;
   const { rows } = await sql<Omit<ExercisePerformance, 'startedAt'> & { startedAt: Date }>`
     WITH RECURSIVE exercise_keys (exercise_id) AS (
       SELECT ''::text
       UNION ALL
       SELECT ${selectNextExerciseId(isOwn)} FROM exercise_keys key WHERE exercise_id IS NOT NULL
-    ), day_keys (split_day_id, exercise_id) AS (
-      SELECT unnest(${splitDayIds}::uuid[]), ''::text
+    ), day_keys (split_day_id, row_count, exercise_id) AS (
+      SELECT unnest(${depths.map(({ splitDayId }) => splitDayId)}::uuid[]),
+        unnest(${depths.map(({ performanceCount }) => performanceCount)}::integer[]), ''::text
       UNION ALL
-      SELECT split_day_id, ${selectNextExerciseId(isOwnOnDay)}
+      SELECT split_day_id, row_count, ${selectNextExerciseId(isOwnOnDay)}
       FROM day_keys key WHERE exercise_id IS NOT NULL
     ), candidates AS (
       SELECT latest.*, 2 * recency AS priority
-      FROM exercise_keys key, LATERAL ${selectLatest(isOwn)} latest
+      FROM exercise_keys key, LATERAL ${selectLatest(isOwn, PERFORMANCES_PER_KEY)} latest
       UNION ALL
       SELECT latest.*, 2 * recency + 1
-      FROM day_keys key, LATERAL ${selectLatest(isOwnOnDay)} latest
+      FROM day_keys key, LATERAL ${selectLatest(isOwnOnDay, sql`key.row_count`)} latest
     )
-    SELECT exercise_id, workout_id, split_day_id, started_at, performed_blocks AS blocks
+    SELECT exercise_id, workout_id, split_day_id, started_at, performed_blocks AS blocks,
+      block_plans AS plans
     FROM (
-      SELECT *, sum(byte_count) OVER (
+      SELECT *, sum(byte_count + coalesce(octet_length(block_plans::text), 0)) OVER (
         ORDER BY priority, started_at DESC, workout_id DESC, exercise_id
       ) AS total_byte_count
       FROM (
@@ -117,5 +120,9 @@ export async function listLatestPerformances(
     ORDER BY priority, started_at DESC, workout_id DESC, exercise_id
     LIMIT ${MAX_PERFORMANCES}
   `.execute(database);
-  return rows.map((row) => ({ ...row, startedAt: row.startedAt.getTime() }));
+  return rows.map(({ plans, ...row }) => ({
+    ...row,
+    startedAt: row.startedAt.getTime(),
+    ...(plans && { plans }),
+  }));
 }

@@ -41,6 +41,7 @@ export function buildWorkoutRows(workout: Workout, getExercise: ExerciseLookup):
       exerciseId,
       splitDayId,
       blocks: JSON.stringify(performance.blocks),
+      plans: performance.plans ? JSON.stringify(performance.plans) : null,
       recordCandidates: JSON.stringify(
         candidates.filter((candidate) => candidate.exerciseId === exerciseId),
         STORED_CANDIDATE_FIELDS,

@@ -1,44 +1,57 @@
 import type { PersonalRecord } from '@rackmates/core/models/records';
 import {
+  MAX_PERFORMANCES,
   MIN_RECENT_WORKOUTS,
   PERFORMANCES_PER_KEY,
-  MAX_PERFORMANCES,
   type ExercisePerformance,
 } from '@rackmates/core/models/training';
+import type { HistoryDepth } from '@rackmates/core/rules/progression/itemSessions';
 import { sql } from 'kysely';
 import type { HistoryContext } from '../historyWriter';
 import { parseRecord } from '../indexing/recordIndex';
 import { ALL_EXERCISES, END_OF_TIME } from '../schema';
 
-/** Returns the latest performances of each exercise, and of each exercise on each of `splitDayIds`. */
+type PerformanceRow = Omit<ExercisePerformance, 'blocks' | 'plans'> & {
+  blocks: string;
+  plans: string | null;
+};
+
+/** Returns the latest performances of each exercise, and of each exercise on each day of `depths`. */
 export async function listLatestPerformances(
   { database }: HistoryContext,
-  splitDayIds: readonly string[],
+  depths: readonly HistoryDepth[],
 ): Promise<ExercisePerformance[]> {
   const latestFirst = sql`ORDER BY started_at DESC, workout_id DESC`;
-  const { rows } = await sql<Omit<ExercisePerformance, 'blocks'> & { blocks: string }>`
-    WITH RECURSIVE day_keys (day_id, id) AS (
-      SELECT value, '' FROM json_each(${JSON.stringify(splitDayIds)})
+  // SQLite's LIMIT cannot refer to a column, so each distinct depth has its own term.
+  const dayTerms = [...new Set(depths.map(({ performanceCount }) => performanceCount))].map(
+    (rowCount) => sql`UNION ALL
+      SELECT latest.rowid FROM day_keys CROSS JOIN performances latest
+      WHERE row_count = ${rowCount} AND latest.rowid IN (
+        SELECT rowid FROM performances WHERE split_day_id = day_id AND exercise_id = id
+        ${latestFirst} LIMIT ${rowCount})`,
+  );
+  const { rows } = await sql<PerformanceRow>`
+    WITH RECURSIVE day_keys (day_id, row_count, id) AS (
+      SELECT value ->> 'splitDayId', value ->> 'performanceCount', ''
+      FROM json_each(${JSON.stringify(depths)})
       UNION ALL
-      SELECT day_id, (
+      SELECT day_id, row_count, (
         SELECT min(exercise_id) FROM performances WHERE split_day_id = day_id AND exercise_id > id
       ) FROM day_keys WHERE id IS NOT NULL
     )
-    SELECT exercise_id, workout_id, split_day_id, started_at, blocks FROM performances
+    SELECT exercise_id, workout_id, split_day_id, started_at, blocks, plans FROM performances
     WHERE rowid IN (
       SELECT latest.rowid FROM exercises CROSS JOIN performances latest WHERE latest.rowid IN (
         SELECT rowid FROM performances WHERE exercise_id = id
         ${latestFirst} LIMIT ${PERFORMANCES_PER_KEY})
-      UNION ALL
-      SELECT latest.rowid FROM day_keys CROSS JOIN performances latest WHERE latest.rowid IN (
-        SELECT rowid FROM performances WHERE split_day_id = day_id AND exercise_id = id
-        ${latestFirst} LIMIT ${PERFORMANCES_PER_KEY})
+      ${sql.join(dayTerms, sql` `)}
     )
     ${latestFirst}, exercise_id LIMIT ${MAX_PERFORMANCES}
   `.execute(database);
-  return rows.map((row) => ({
+  return rows.map(({ plans, ...row }) => ({
     ...row,
     blocks: JSON.parse(row.blocks) as ExercisePerformance['blocks'],
+    ...(plans && { plans: JSON.parse(plans) as ExercisePerformance['plans'] }),
   }));
 }
 

@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { trainingRoutes } from '@rackmates/core/models/training';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { DAY_MS, HOUR_MS } from '@rackmates/core/rules/calendar';
 import { findLastPerformance } from '@rackmates/core/rules/lastTime';
+import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { TEST_START_TIME } from '../../../../../test/factories/time';
 import { buildSplit, buildSplitDay } from '../../../../../test/factories/training';
@@ -32,7 +32,8 @@ function buildBenchWorkout(dayCount: number, weightKg: number, overrides: Partia
 
 async function getLastBenchWeightKg(user: TestUser, splitDayId: string | null = null) {
   const { performances } = await getSnapshot(user);
-  return findLastPerformance(performances, 'bench-press', splitDayId)?.blocks[0]?.[0]?.weightKg;
+  return findLastPerformance(performances, 'bench-press', splitDayId ? [splitDayId] : [])
+    ?.blocks[0]?.[0]?.weightKg;
 }
 
 async function importWorkouts(user: TestUser, workouts: Workout[]): Promise<string> {

@@ -1,0 +1,39 @@
+import type { Split, SplitPosition } from '@rackmates/core/models/splits';
+import { getTrainingMaxExerciseId, usesTrainingMax } from '@rackmates/core/rules/programmes';
+import { prescribeDay } from '@rackmates/core/rules/progression/prescription';
+import { findTrainingMax } from '@rackmates/core/rules/progression/trainingMaxes';
+import { findDay, listPositionItems } from '@rackmates/core/rules/splitRotation';
+import { openScreen } from '../../navigation/routes/navigation';
+import { getNextPosition, getProgressionContext } from '../../stores/splits/progression';
+import { getSplit } from '../../stores/splits/splitsStore';
+import { startWorkoutWithBlocks } from '../workout/workoutLifecycle';
+
+/** Returns the exercises whose training max the day needs and the user has not given yet. */
+export function listMissingTrainingMaxes(split: Split, position: SplitPosition): string[] {
+  const context = getProgressionContext();
+  return listPositionItems(split, position)
+    .filter(usesTrainingMax)
+    .map(getTrainingMaxExerciseId)
+    .filter((exerciseId) => !findTrainingMax(context, split, exerciseId, position.cycle));
+}
+
+/** Starts the day at `chosenPosition`, else the next one. A missing training max is asked for first. */
+export async function startSplitDay(
+  splitId: string,
+  chosenPosition?: SplitPosition,
+): Promise<void> {
+  const split = getSplit(splitId);
+  const position = split && (chosenPosition ?? getNextPosition(split));
+  const day = position && findDay(split, position.dayId);
+  if (!day) return;
+  if (listMissingTrainingMaxes(split, position).length > 0) {
+    return openScreen('SplitWeights', {
+      splitId,
+      dayId: day.id,
+      weekId: position.weekId ?? undefined,
+    });
+  }
+  await startWorkoutWithBlocks({ name: day.name, splitDayId: day.id }, () =>
+    prescribeDay(getProgressionContext(), split, position),
+  );
+}
