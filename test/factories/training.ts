@@ -1,6 +1,6 @@
 import type { CustomExercise } from '@rackmates/core/models/exercises';
 import type { Gym } from '@rackmates/core/models/gyms';
-import type { Split, SplitDay } from '@rackmates/core/models/splits';
+import type { SetGroup, Split, SplitDay, SplitItem } from '@rackmates/core/models/splits';
 import type { TrainingBootstrap } from '@rackmates/core/models/training';
 import { createGymDraft } from '@rackmates/core/rules/gyms';
 import { randomUUID } from 'node:crypto';
@@ -27,20 +27,29 @@ export function buildCustomExercise(overrides: Partial<CustomExercise> = {}): Cu
   };
 }
 
-/** Each exercise has a target of 3 sets of 8. */
+/** By default 3 sets of 8. */
+export function buildSplitItem(overrides: Partial<SplitItem> = {}): SplitItem {
+  return {
+    id: randomUUID(),
+    exerciseId: 'bench-press',
+    sets: 3,
+    reps: 8,
+    maxReps: null,
+    durationSec: null,
+    supersetGroup: null,
+    ...overrides,
+  };
+}
+
+export function buildSetGroup(overrides: Partial<SetGroup> = {}): SetGroup {
+  return { id: randomUUID(), count: 1, reps: 5, ...overrides };
+}
+
 export function buildSplitDay(name = 'Push', exerciseIds = ['bench-press']): SplitDay {
   return {
     id: randomUUID(),
     name,
-    items: exerciseIds.map((exerciseId) => ({
-      id: randomUUID(),
-      exerciseId,
-      sets: 3,
-      reps: 8,
-      maxReps: null,
-      durationSec: null,
-      supersetGroup: null,
-    })),
+    items: exerciseIds.map((exerciseId) => buildSplitItem({ exerciseId })),
   };
 }
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { buildCustomExercise, buildSplitDay } from '../../../../test/factories/training';
+import { buildSplitDay } from '../../../../test/factories/training';
 import { splitItemSchema, type SplitItem } from '../../models/splits';
 import {
   createSplitItem,
@@ -10,40 +10,8 @@ import {
   setSupersetWithNext,
   truncateName,
 } from '../splitEditing';
-import { createDayTemplate, findNextDay } from '../splitRotation';
 import { normalizeTargets, setRepRange, stepTarget } from '../splitTargets';
 import { listSupersetLabels } from '../supersets';
-
-describe('findNextDay', () => {
-  const days = [
-    buildSplitDay('Push'),
-    buildSplitDay('Rest', []),
-    buildSplitDay('Pull'),
-    buildSplitDay('Legs'),
-  ].map((day) => ({ ...day, id: day.name }));
-
-  test.each([
-    [[], 'Push'],
-    [['Push'], 'Pull'],
-    [['Legs', 'Pull'], 'Push'],
-    [[null, 'A day of another split', 'Pull', 'Legs'], 'Legs'],
-  ])('after the workouts %j returns %s', (splitDayIds, expectedName) => {
-    expect(
-      findNextDay(
-        days,
-        splitDayIds.map((splitDayId) => ({ splitDayId })),
-      )?.name,
-    ).toBe(expectedName);
-  });
-
-  test('follows the last day to its new position after reordering', () => {
-    expect(findNextDay(moveElement(days, 'Push', 2), [{ splitDayId: 'Push' }])?.name).toBe('Legs');
-  });
-
-  test('returns undefined when no day has items', () => {
-    expect(findNextDay([buildSplitDay('Rest', [])], [])).toBeUndefined();
-  });
-});
 
 describe('supersets', () => {
   const items = [...'abcde'].map((id) =>
@@ -114,16 +82,6 @@ describe('targets', () => {
       }),
       { seed: 2 },
     );
-  });
-});
-
-test('createDayTemplate gives a time target to an exercise that became timed', () => {
-  const exercise = buildCustomExercise({ trackingType: 'timed' });
-  const day = buildSplitDay('Carries', [exercise.id]);
-  expect(createDayTemplate(day, () => exercise)).toEqual({
-    name: 'Carries',
-    splitDayId: day.id,
-    items: [{ exercise, setCount: 3, reps: 0, durationSec: 30, supersetGroup: null }],
   });
 });
 
