@@ -113,7 +113,7 @@ test("a block shows the split's rep range and uses its own weight step", async (
   await saveSplit(user, buildSplit({ days: [day] }));
   const page = await openApp(user);
   await getButton(page, 'Start').click();
-  await expect(page.getByText('8–12 reps')).toBeVisible();
+  await expect(page.getByText('× 8–12')).toBeVisible();
   await getButton(page, 'Options for Bench Press').click();
   await getButton(page, 'Rest time and weight step').click();
   await page.getByRole('radio', { name: '1.25 kg' }).click();

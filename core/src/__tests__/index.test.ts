@@ -9,6 +9,13 @@ test('the stable formula exports keep their signatures', () => {
     platesPerSide: [25, 15],
     loadedWeight: 100,
   });
+  expect(
+    core.getNextLoad({
+      rule: { type: 'double', increment: 2.5, maxReps: 10 },
+      sessions: [{ targetSetCount: 1, targetReps: 6, sets: [{ weight: 50, reps: 10 }] }],
+      weightStep: 2.5,
+    }),
+  ).toMatchObject({ weight: 52.5, stageIndex: 0 });
   expect(core.getWeekStart(new Date('2027-01-10T23:08:00Z'), 'Europe/Berlin')).toBe('2027-01-11');
   expect(core.getRankTier({ lift: 'bench', e1rmKg: 100, bodyweightKg: null })).toBe(4);
 });

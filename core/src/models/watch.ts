@@ -15,6 +15,8 @@ export const watchSetSchema = z.object({
   exerciseName: z.string(),
   setLabel: z.string(),
   valueLabel: z.string(),
+  /** Present for a set that a split planned. */
+  targetLabel: z.string().optional(),
   /** Present for a distance with a time. */
   paceLabel: z.string().optional(),
   /** The rest that follows the set; 0 inside a superset round. */

@@ -52,6 +52,7 @@ export function WatchSection(): ReactElement {
               {currentSet.setLabel}
             </Text>
             <Text variant="heading">{currentSet.valueLabel}</Text>
+            {currentSet.targetLabel && <Text variant="caption">{currentSet.targetLabel}</Text>}
             {currentSet.paceLabel && <Text variant="caption">{currentSet.paceLabel}</Text>}
             <RestCountdown key={restEndsAt} endsAt={restEndsAt} />
             <Button

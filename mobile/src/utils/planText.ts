@@ -3,9 +3,10 @@ import type { Unit } from '@rackmates/core/models/primitives';
 import type { LoadReason, ProgressionRule, Stage } from '@rackmates/core/models/progression';
 import type { Programme, SplitItem } from '@rackmates/core/models/splits';
 import type { PerformedSet } from '@rackmates/core/models/training';
-import type { SetTarget } from '@rackmates/core/models/workouts';
+import type { SetTarget, WorkoutBlock } from '@rackmates/core/models/workouts';
 import { listWorkingSets } from '@rackmates/core/rules/progression/itemSessions';
 import { listItemTargets } from '@rackmates/core/rules/progression/itemTargets';
+import { isEqualJson } from '@rackmates/core/rules/structure';
 import { getDisplayWeight } from '@rackmates/core/rules/units';
 import { formatCount, formatDistance, formatWeight } from './format';
 import { formatTargetDuration } from './splitText';
@@ -47,11 +48,16 @@ function formatTarget(target: SetTarget, trackingType: TrackingType, unit: Unit)
   return bounds.filter(Boolean).join('–') + (isAmrap ? '+' : '');
 }
 
-/** Counts each run of equal texts. A final "+" continues the run, as in 5 × 3+. */
-function listRuns(texts: readonly string[]): { text: string; count: number }[] {
+/** Counts each run of equal texts and loads. A final "+" continues the run, as in 5 × 3+. */
+function listRuns(
+  texts: readonly string[],
+  targets: readonly SetTarget[],
+): { text: string; count: number }[] {
   const runs: ReturnType<typeof listRuns> = [];
-  texts.forEach((text) => {
-    const continuesRun = runs.at(-1)?.text === text.replace(/\+$/, '');
+  texts.forEach((text, index) => {
+    const continuesRun =
+      runs.at(-1)?.text === text.replace(/\+$/, '') &&
+      isEqualJson(targets[index - 1]?.load, targets[index]?.load);
     runs.push({ text, count: 1 + ((continuesRun ? runs.pop()?.count : 0) ?? 0) });
   });
   return runs;
@@ -63,7 +69,8 @@ export function formatTargetList(
   trackingType: TrackingType,
   unit: Unit,
 ): string {
-  return listRuns(targets.map((target) => formatTarget(target, trackingType, unit)))
+  const texts = targets.map((target) => formatTarget(target, trackingType, unit));
+  return listRuns(texts, targets)
     .map(({ text, count }, _, { length }) =>
       count > 1 || length === 1 ? `${count} × ${text}` : text,
     )
@@ -87,7 +94,7 @@ export function formatPercents(
 }
 
 /** "RPE 7–8", or "" without any. */
-export function formatRpes(targets: readonly SetTarget[]): string {
+function formatRpes(targets: readonly SetTarget[]): string {
   const rpes = targets.flatMap(({ rpe }) => rpe ?? []);
   return rpes.length > 0 ? `RPE ${formatRange(rpes)}` : '';
 }
@@ -110,6 +117,21 @@ export function listWorkingTargets(sets: readonly PerformedSet[]): SetTarget[] {
   return listWorkingSets(sets).flatMap(({ target }) => target ?? []);
 }
 
+/** "3 × 8–10", "5 · 3 · 1+ at 75–95% of 125 kg" */
+export function formatBlockTargets(
+  { sets, plan }: WorkoutBlock,
+  trackingType: TrackingType,
+  unit: Unit,
+): string {
+  const targets = listWorkingTargets(sets);
+  const percents = formatPercents(targets);
+  const loadText =
+    percents && plan?.trainingMaxKg
+      ? ` at ${percents} of ${formatWeight(plan.trainingMaxKg, unit)}`
+      : '';
+  return joinParts(formatTargetList(targets, trackingType, unit) + loadText, formatRpes(targets));
+}
+
 /** "5 × 10 at 62.5", "87.5×3 · 100×3 · 112.5×3+" */
 export function formatPlannedSets(
   sets: readonly PerformedSet[],
@@ -123,6 +145,7 @@ export function formatPlannedSets(
   }
   return listRuns(
     targets.map((target, index) => `${weights[index]}×${formatTarget(target, trackingType, unit)}`),
+    targets,
   )
     .map(({ text, count }) => (count > 1 ? `${count} sets of ${text}` : text))
     .join(' · ');

@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import type { Unit } from '../../models/primitives';
 import type { SetEntry, WorkoutBlock } from '../../models/workouts';
 import { listItems } from '../../rules/programmes';
-import { performSets, SimulatedLifter } from '../../rules/progression/__tests__/simulatedLifter';
+import { performSets, SimulatedLifter } from '../../../../test/support/simulatedLifter';
 import { getDisplayWeight } from '../../rules/units';
 import { findCatalogExercise } from '../exercises';
 import { createStarterProgramme, recommendStarterSplit, STARTER_SPLITS } from '../starterSplits';

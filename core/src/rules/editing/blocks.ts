@@ -1,5 +1,5 @@
 import type { PerformedSet } from '../../models/training';
-import type { BlockPlan, Workout, WorkoutBlock } from '../../models/workouts';
+import type { BlockPlan, SetEntry, Workout, WorkoutBlock } from '../../models/workouts';
 import { buildValueChanges } from '../prefill';
 import { getMovedTickId, listTickIds } from '../ticks';
 import { findBlock } from '../workoutProgress';
@@ -111,22 +111,41 @@ interface Replacement {
   shouldMoveDoneSets: boolean;
 }
 
+/** The plan's reps also apply to another exercise that counts reps. Its loads do not. */
+function carryTarget(
+  values: PerformedSet,
+  { target }: Pick<SetEntry, 'target'> = {},
+): PerformedSet {
+  if (!target) return values;
+  const { load: _, weightKg: __, ...repTarget } = target;
+  return values.reps > 0 && target.reps > 0
+    ? { ...values, reps: target.reps, target: repTarget }
+    : { ...values, target: null };
+}
+
 /** Sets that are not done take the new exercise's values. Done sets keep theirs. */
 export function replaceExercise(
   workout: Workout,
-  { block, exerciseId, sets, shouldMoveDoneSets }: Replacement,
+  { block, exerciseId, sets: newValues, shouldMoveDoneSets }: Replacement,
   context: EditContext,
 ): Workout {
   const { now } = context;
+  const sets = newValues.map((values, index) => carryTarget(values, block.sets[index]));
   if (shouldMoveDoneSets) {
     const nextSets = block.sets.map((set, index) =>
       set.done
         ? applyChanges(set, { tickId: getMovedTickId({ block, set }, exerciseId) }, now)
-        : applyChanges(set, buildValueChanges(sets[index] ?? set), now),
+        : applyChanges(
+            set,
+            { ...buildValueChanges(sets[index] ?? set), target: sets[index]?.target },
+            now,
+          ),
     );
+    const plan = block.plan && { ...block.plan, trainingMaxKg: undefined, reason: null };
     const nextWorkout = addTombstones(workout, listTickIds({ blocks: [block] }));
-    return mapBlockSets(updateBlocks(nextWorkout, [block.id], { exerciseId }, now), (candidate) =>
-      candidate.id === block.id ? nextSets : candidate.sets,
+    return mapBlockSets(
+      updateBlocks(nextWorkout, [block.id], { exerciseId, plan }, now),
+      (candidate) => (candidate.id === block.id ? nextSets : candidate.sets),
     );
   }
   const remainingSetIds = block.sets.filter((set) => !set.done).map(({ id }) => id);

@@ -158,9 +158,13 @@ function getFirstLoad(context: ProgressionContext, history: ItemHistory): ItemLo
 function offerIncrease(context: ProgressionContext, history: ItemHistory): ItemLoad {
   const { item, targets, lastTimeSets } = history;
   const sets = listUnloadedSets(lastTimeSets);
+  const { trackingType } = context.getExercise(item.exerciseId);
   const isMade = targets.every((target, index) => {
     const { reps = 0, weightKg = 0 } = sets[index] ?? {};
-    return weightKg > 0 && reps >= getMaxReps(target);
+    return (
+      getSignedWeightKg({ reps, weightKg, durationSec: null }, trackingType) > 0 &&
+      reps >= getMaxReps(target)
+    );
   });
   const increment = context.getAvailableLoads(item.exerciseId).weightStep;
   const sessions = [{ item, startedAt: 0, plan: null, sets: sets.slice(0, 1) }];

@@ -2,12 +2,13 @@
 import type { TrackingType } from '../../models/exercises';
 import { MAX_WEIGHT_KG } from '../../models/limits';
 import type { LoadReason, Stage } from '../../models/progression';
-import type { BlockPlan, Workout, WorkoutBlock } from '../../models/workouts';
+import type { BlockPlan, SetEntry, Workout, WorkoutBlock } from '../../models/workouts';
 import { updateBlocks } from '../editing/blocks';
 import { insertEntry } from '../editing/entries';
 import { createSet, deleteSets, mapBlockSets, updateSets, type EditContext } from '../editing/sets';
 import { listSetTargets } from '../setGroups';
 import { TRACKING_DEFINITIONS } from '../tracking';
+import { findSet } from '../workoutProgress';
 import type { ProgressionContext } from './context';
 import { listWorkingSets } from './itemSessions';
 import { resolveLoads } from './prescription';
@@ -28,6 +29,14 @@ function updatePlan(
   return plan ? updateBlocks(workout, [id], { plan: { ...plan, ...changes } }, now) : workout;
 }
 
+function storeSets(workout: Workout, sets: readonly SetEntry[], now: number): Workout {
+  return sets.reduce(
+    (next, { id, weightKg, reps, target }) =>
+      updateSets(next, [id], { weightKg, reps, target }, now),
+    workout,
+  );
+}
+
 /** Stores the pending sets of `block`, after recalculating those whose load is a percentage. */
 function applyPendingSets(
   context: ProgressionContext,
@@ -36,13 +45,36 @@ function applyPendingSets(
   trainingMaxKg: number | undefined,
   now: number,
 ): Workout {
-  return resolveLoads(context, block.exerciseId, block.sets, trainingMaxKg)
-    .filter(({ done, target }) => !done && target?.load?.type !== 'fixed')
-    .reduce(
-      (next, { id, weightKg, reps, target }) =>
-        updateSets(next, [id], { weightKg, reps, target }, now),
-      workout,
-    );
+  const sets = resolveLoads(context, block.exerciseId, block.sets, trainingMaxKg);
+  return storeSets(
+    workout,
+    sets.filter(({ done, target }) => !done && target?.load?.type !== 'fixed'),
+    now,
+  );
+}
+
+/** After the user changed the weight of `setId`, moves the sets that are a percentage of the top set. */
+export function followTopSet(
+  context: ProgressionContext,
+  workout: Workout,
+  setId: string,
+  now: number,
+): Workout {
+  const isDependent = ({ target }: SetEntry): boolean => target?.load?.type === 'topSet';
+  const location = findSet(workout, setId);
+  if (!location?.block.sets.some(isDependent) || isDependent(location.set)) return workout;
+  const { exerciseId, sets } = location.block;
+  // A set that has left its planned weight was changed by the user.
+  const untouchedIds = sets
+    .filter((set) => isDependent(set) && !set.done && set.weightKg === set.target?.weightKg)
+    .map(({ id }) => id);
+  return storeSets(
+    workout,
+    resolveLoads(context, exerciseId, sets, undefined).filter(({ id }) =>
+      untouchedIds.includes(id),
+    ),
+    now,
+  );
 }
 
 export function canRevertChange(reason: LoadReason): boolean {

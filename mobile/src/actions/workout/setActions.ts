@@ -13,6 +13,7 @@ import {
 } from '@rackmates/core/rules/editing/sets';
 import { changeSetWeight } from '@rackmates/core/rules/editing/weightCarryOver';
 import { completeSet, untickSet } from '@rackmates/core/rules/editing/workouts';
+import { followTopSet } from '@rackmates/core/rules/progression/overrides';
 import type { SetField } from '@rackmates/core/rules/tracking';
 import { getWeightSetting } from '@rackmates/core/rules/weightSettings';
 import { findBlock, findSet } from '@rackmates/core/rules/workoutProgress';
@@ -20,6 +21,7 @@ import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
 import { getCurrentUser } from '../../stores/account/authStore';
 import { getExercise, getExercisePreference } from '../../stores/exercises/exercisesStore';
 import { showToast } from '../../stores/overlays/toastStore';
+import { getProgressionContext } from '../../stores/splits/progression';
 import { markSetDone, markSetNotDone, stopStopwatch } from '../../stores/workout/activeWorkout';
 import { closeSheet, type WorkoutEditor } from '../../stores/workout/editor';
 import { cancelStopwatch } from '../../stores/workout/stopwatchStore';
@@ -45,7 +47,7 @@ function changeWeight(editor: WorkoutEditor, setId: string, weightKg: number): v
       now,
     );
     editor.setState({ weightEdits: result.weightEdits });
-    return result.workout;
+    return followTopSet(getProgressionContext(), result.workout, setId, now);
   });
 }
 

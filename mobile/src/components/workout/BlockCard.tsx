@@ -11,6 +11,7 @@ import type { WorkoutEditor } from '../../stores/workout/editor';
 import { useLastTimeBlocks } from '../../stores/workout/lastTimeStore';
 import { defineStyles, radii, spacing } from '../../theme';
 import { formatSet } from '../../utils/format';
+import { formatBlockTargets } from '../../utils/planText';
 import { formatSetName } from '../../utils/workoutText';
 import { BlockFooter } from './BlockFooter';
 import { BlockHeader } from './BlockHeader';
@@ -62,7 +63,8 @@ export const BlockCard = memo(function BlockCard({
         editor={editor}
         blockId={block.id}
         exercise={exercise}
-        occurrenceIndex={occurrenceIndex}
+        plan={block.plan}
+        targetText={formatBlockTargets(block, exercise.trackingType, unit)}
         supersetNumber={supersetNumber}
         note={block.note}
       />

@@ -1,42 +1,42 @@
 import type { Exercise } from '@rackmates/core/models/exercises';
+import type { WorkoutBlock } from '@rackmates/core/models/workouts';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { toggleWeightChange } from '../../actions/workout/planOverrides';
 import { openScreen } from '../../navigation/routes/navigation';
+import { useUnit } from '../../stores/account/authStore';
 import { useExercisePreference } from '../../stores/exercises/exercisesStore';
-import { useSplits } from '../../stores/splits/splitsStore';
+import { usePlannedItem } from '../../stores/splits/splitsStore';
 import { openSheet, type WorkoutEditor } from '../../stores/workout/editor';
 import { layoutStyles, sizes, spacing } from '../../theme';
-import { formatTimer } from '../../utils/format';
-import { IconButton, Row, Text, Touchable } from '../ui';
+import { formatTimer, formatWeight } from '../../utils/format';
+import { formatReason, joinParts } from '../../utils/planText';
+import { Button, IconButton, Row, Text, Touchable } from '../ui';
 import { NoteButton } from './NoteButton';
 
 interface BlockHeaderProps {
   editor: WorkoutEditor;
   blockId: string;
   exercise: Exercise;
-  occurrenceIndex: number;
+  plan: WorkoutBlock['plan'];
+  targetText: string;
   supersetNumber: number | null;
   note: string;
 }
 
-/** Returns the split's rep range and the exercise's own rest time, where they exist. */
-function useBlockTargets({ editor, exercise, occurrenceIndex }: BlockHeaderProps): string[] {
-  const { splitDayId } = editor.getState().workout;
-  const { restSec } = useExercisePreference(exercise.id);
-  const splitItem = useSplits()
-    .flatMap(({ days }) => days)
-    .find(({ id }) => id === splitDayId)
-    ?.items.filter(({ exerciseId }) => exerciseId === exercise.id)[occurrenceIndex];
-  if (!editor.isActive) return [];
-  return [
-    ...(splitItem?.maxReps ? [`${splitItem.reps}–${splitItem.maxReps} reps`] : []),
-    ...(restSec ? [`${formatTimer(restSec)} rest`] : []),
-  ];
-}
-
 export const BlockHeader = memo(function BlockHeader(props: BlockHeaderProps) {
   const { editor, blockId, exercise, supersetNumber, note } = props;
-  const targets = useBlockTargets(props);
+  const unit = useUnit();
+  // A past workout shows its stored targets alone.
+  const plan = editor.isActive ? props.plan : null;
+  const item = usePlannedItem({ plan, exerciseId: exercise.id })?.item;
+  const preference = useExercisePreference(exercise.id);
+  const restSec = item?.restSec ?? preference.restSec ?? 0;
+  const targets = joinParts(
+    props.targetText,
+    editor.isActive && restSec > 0 && `${formatTimer(restSec)} rest`,
+  );
+  const reason = plan?.reason;
   return (
     <>
       <Row>
@@ -49,19 +49,34 @@ export const BlockHeader = memo(function BlockHeader(props: BlockHeaderProps) {
             <Text role="heading" variant="heading" numberOfLines={2}>
               {exercise.name}
             </Text>
-            {(supersetNumber !== null || targets.length > 0) && (
+            {(supersetNumber !== null || targets !== '') && (
               <Text variant="caption" color="textSecondary">
                 {supersetNumber !== null && (
                   <Text variant="captionBold" color="reward">
                     Superset {supersetNumber}
-                    {targets.length > 0 && ' · '}
+                    {targets && ' · '}
                   </Text>
                 )}
-                {targets.join(' · ')}
+                {targets}
+                {reason && ' · '}
+                {reason && (
+                  <Text variant="caption" color={reason.changeKg > 0 ? 'success' : 'textSecondary'}>
+                    {formatReason(reason, unit)}
+                  </Text>
+                )}
               </Text>
             )}
+            {item?.note ? <Text variant="caption">{item.note}</Text> : null}
           </View>
         </Touchable>
+        {reason?.type === 'increaseOffered' && (
+          <Button
+            label={`+${formatWeight(reason.changeKg, unit)}`}
+            variant="tonal"
+            size="pill"
+            onPress={() => toggleWeightChange(editor, blockId)}
+          />
+        )}
         <IconButton
           icon="more-horiz"
           label={`Options for ${exercise.name}`}

@@ -65,6 +65,7 @@ export const SetEntryRow = memo(function SetEntryRow({
         setName={setName}
         type={set.type}
         rpe={set.rpe}
+        isAmrap={set.target?.isAmrap ?? false}
         lastTimeText={lastTimeText}
         isRecord={isRecord}
       />

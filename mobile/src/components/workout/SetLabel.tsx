@@ -18,6 +18,7 @@ interface SetLabelProps {
   setName: string;
   type: SetType;
   rpe: number | null;
+  isAmrap: boolean;
   lastTimeText: string | undefined;
   isRecord: boolean;
 }
@@ -30,6 +31,7 @@ export const SetLabel = memo(function SetLabel({
   setName,
   type,
   rpe,
+  isAmrap,
   lastTimeText,
   isRecord,
 }: SetLabelProps) {
@@ -41,7 +43,7 @@ export const SetLabel = memo(function SetLabel({
     `Options for ${setName}`,
     letter && type !== 'warmup' && label,
     letter,
-    rpe !== null && `@${rpe}`,
+    rpe !== null ? `@${rpe}` : isAmrap && 'max reps',
     lastTimeLines && `${lastTimeLines} last time`,
     isRecord && 'personal record',
   ];
@@ -62,6 +64,11 @@ export const SetLabel = memo(function SetLabel({
           <Icon name="emoji-events" size={sizes.iconSmall} color="accent" />
         ) : (
           (letter ?? setNumber)
+        )}
+        {rpe === null && isAmrap && (
+          <Text variant="smallBold" color="accent" allowFontScaling={false}>
+            {' MAX'}
+          </Text>
         )}
         {rpe !== null && (
           <Text variant="smallBold" color="textSecondary" allowFontScaling={false}>

@@ -1,4 +1,5 @@
 import { isWorkoutLive } from '@rackmates/core/rules/liveWorkouts';
+import { findDay, findWorkoutPosition } from '@rackmates/core/rules/splitRotation';
 import { computeVolumeKg, countDoneSets } from '@rackmates/core/rules/workoutStats';
 import type { ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
@@ -7,10 +8,12 @@ import { useNow } from '../../hooks/time/useNow';
 import { useUnit } from '../../stores/account/authStore';
 import { crewsQuery } from '../../stores/crews/crewsStore';
 import { getExercise } from '../../stores/exercises/exercisesStore';
+import { useSplits } from '../../stores/splits/splitsStore';
 import { useIsOffline } from '../../stores/sync/connectionStore';
 import { useWorkingSet } from '../../stores/sync/workingSetQuery';
 import type { WorkoutEditor } from '../../stores/workout/editor';
 import { formatCount, formatVolume } from '../../utils/format';
+import { formatWeek } from '../../utils/planText';
 import { LiveDot } from '../live/LiveDot';
 import { Text } from '../ui';
 import { ElapsedTime } from './ElapsedTime';
@@ -49,11 +52,18 @@ function DoneSetCount({ editor }: { editor: WorkoutEditor }): string {
 /** The header's subtitle. Each figure re-renders alone. */
 export function WorkoutTotals({ editor }: { editor: WorkoutEditor }): ReactElement {
   const startedAt = useStore(editor, ({ workout }) => workout.startedAt);
+  const weekId = useStore(editor, ({ workout }) => findWorkoutPosition(workout)?.weekId);
+  const split = useSplits().find((candidate) =>
+    findDay(candidate, editor.getState().workout.splitDayId),
+  );
+  const weekText = split && formatWeek(split, weekId);
+  // The line has room for the week or the volume.
   return (
     <>
+      {weekText && `${weekText} · `}
       {editor.isActive ? <ElapsedTime startedAt={startedAt} /> : <DoneSetCount editor={editor} />}
-      {' · '}
-      <TotalVolume editor={editor} />
+      {!weekText && ' · '}
+      {!weekText && <TotalVolume editor={editor} />}
       {editor.isActive && <LiveStatus editor={editor} />}
     </>
   );

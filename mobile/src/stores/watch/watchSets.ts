@@ -7,6 +7,7 @@ import {
   type SetLocation,
 } from '@rackmates/core/rules/workoutProgress';
 import { formatPace, formatSet } from '../../utils/format';
+import { formatSetTarget } from '../../utils/planText';
 import { getCurrentUser } from '../account/authStore';
 import { getExercise } from '../exercises/exercisesStore';
 import { getRestSec } from '../workout/activeWorkout';
@@ -26,8 +27,11 @@ function createWatchSet(location: SetLocation, endsRound: boolean): WatchSet {
     exerciseName: name,
     setLabel: dropNumber > 0 ? `${setLabel}, drop ${dropNumber}` : setLabel,
     valueLabel: formatSet(set, trackingType, unit).replace('×', ` ${unit} × `),
+    ...(set.target && {
+      targetLabel: `Target: ${formatSetTarget(set.target, trackingType, unit)}`,
+    }),
     ...(paceLabel && { paceLabel }),
-    restSec: endsRound ? getRestSec(block.exerciseId) : 0,
+    restSec: endsRound ? getRestSec(block) : 0,
   };
 }
 

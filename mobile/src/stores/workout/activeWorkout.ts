@@ -1,5 +1,5 @@
 import { MAX_SET_DURATION_SEC } from '@rackmates/core/models/limits';
-import type { Workout } from '@rackmates/core/models/workouts';
+import type { Workout, WorkoutBlock } from '@rackmates/core/models/workouts';
 import { SECOND_MS } from '@rackmates/core/rules/calendar';
 import { updateSets, type EditContext } from '@rackmates/core/rules/editing/sets';
 import { completeSet, recordActivity, untickSet } from '@rackmates/core/rules/editing/workouts';
@@ -10,6 +10,7 @@ import { getNow, getServices } from '../../services/appServices';
 import { clampValue } from '../../utils/clampValue';
 import { getCurrentUser } from '../account/authStore';
 import { getExercise, getExercisePreference } from '../exercises/exercisesStore';
+import { findPlannedItem } from '../splits/splitsStore';
 import { startRest, stopRest, useRestStore } from './restStore';
 import { cancelStopwatch, useStopwatchStore } from './stopwatchStore';
 import { getWorkout, saveWorkout, useWorkoutsStore } from './workoutsStore';
@@ -43,8 +44,12 @@ function findActiveSet(setId: string): (SetLocation & { workout: Workout }) | un
   return undefined;
 }
 
-export function getRestSec(exerciseId: string): number {
-  return getExercisePreference(exerciseId).restSec ?? getCurrentUser().restDefaultSec;
+export function getRestSec(block: WorkoutBlock): number {
+  return (
+    findPlannedItem(block)?.item.restSec ??
+    getExercisePreference(block.exerciseId).restSec ??
+    getCurrentUser().restDefaultSec
+  );
 }
 
 /** Ends the stopwatch of `setId`, and saves its time to the set. */
@@ -107,7 +112,7 @@ export function markSetDone(setId: string, reportedAt = getNow()): void {
   const restStartedAt = useRestStore.getState().timer?.startedAt ?? 0;
   if (completedAt < restStartedAt && restStartedAt <= now) return;
   if (!isRoundComplete(workout, setId)) return stopRest();
-  const endsAt = completedAt + getRestSec(location.block.exerciseId) * SECOND_MS;
+  const endsAt = completedAt + getRestSec(location.block) * SECOND_MS;
   startRest({ workoutId: workout.id, setId, startedAt: completedAt, endsAt });
 }
 

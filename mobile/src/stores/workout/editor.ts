@@ -16,7 +16,10 @@ export interface WorkoutSource {
 export type EditorSheet =
   | { type: 'keypad'; setId: string; field: SetField }
   | { type: 'setMenu'; setId: string }
-  | { type: 'blockMenu' | 'blockNote' | 'exerciseSettings'; blockId: string }
+  | {
+      type: 'blockMenu' | 'blockNote' | 'exerciseSettings' | 'trainingMax' | 'stage';
+      blockId: string;
+    }
   | { type: 'reorder' | 'details' };
 
 export interface EditorState {

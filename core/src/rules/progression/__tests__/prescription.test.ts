@@ -12,7 +12,7 @@ import { changeBlockStage, changeBlockTrainingMax, toggleLoadChange } from '../o
 import { prescribeDay } from '../prescription';
 import { DEFAULT_RULES } from '../ruleDefaults';
 import { listStartingWeights } from '../startingWeights';
-import { performSets, SimulatedLifter } from './simulatedLifter';
+import { performSets, SimulatedLifter } from '../../../../../test/support/simulatedLifter';
 
 const { linear, double, stages, trainingMaxCycle, trainingMaxReps } = DEFAULT_RULES;
 

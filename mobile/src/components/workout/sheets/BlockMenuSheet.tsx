@@ -17,6 +17,7 @@ import { getExercise } from '../../../stores/exercises/exercisesStore';
 import { closeSheet, openSheet, type WorkoutEditor } from '../../../stores/workout/editor';
 import { SET_FIELD_LABELS } from '../../../utils/setFields';
 import { ActionSheet, type SheetAction } from '../../ui';
+import { listPlanActions } from './BlockPlanSheets';
 
 interface BlockMenuSheetProps {
   editor: WorkoutEditor;
@@ -73,6 +74,7 @@ export function BlockMenuSheet({ editor, block }: BlockMenuSheetProps): ReactEle
       title={getExercise(exerciseId).name}
       onClose={() => closeSheet(editor)}
       actions={[
+        ...listPlanActions({ editor, block }),
         {
           title: 'Add warm-up set',
           icon: 'whatshot',

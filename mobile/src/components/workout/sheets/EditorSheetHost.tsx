@@ -5,6 +5,7 @@ import { useShallow } from 'zustand/shallow';
 import type { WorkoutEditor } from '../../../stores/workout/editor';
 import { BlockMenuSheet } from './BlockMenuSheet';
 import { BlockNoteSheet } from './BlockNoteSheet';
+import { StageSheet, TrainingMaxSheet } from './BlockPlanSheets';
 import { ExerciseSettingsSheet } from './ExerciseSettingsSheet';
 import { ReorderBlocksSheet } from './ReorderBlocksSheet';
 import { SetMenuSheet } from './SetMenuSheet';
@@ -30,7 +31,11 @@ export function EditorSheetHost({ editor }: { editor: WorkoutEditor }): ReactNod
     case 'blockNote':
       return block && <BlockNoteSheet editor={editor} block={block} />;
     case 'exerciseSettings':
-      return block && <ExerciseSettingsSheet editor={editor} exerciseId={block.exerciseId} />;
+      return block && <ExerciseSettingsSheet editor={editor} block={block} />;
+    case 'trainingMax':
+      return block && <TrainingMaxSheet editor={editor} block={block} />;
+    case 'stage':
+      return block && <StageSheet editor={editor} block={block} />;
     case 'reorder':
       return <ReorderBlocksSheet editor={editor} />;
     case 'details':

@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@rackmates/core/rules/calendar';
-import { randomUUID } from 'node:crypto';
 import { deleteBlock, updateBlocks } from '@rackmates/core/rules/editing/blocks';
 import { listTicks } from '@rackmates/core/rules/ticks';
+import { randomUUID } from 'node:crypto';
 import { TEST_START_TIME } from '../../../../../test/factories/time';
 import { buildUser } from '../../../../../test/factories/users';
 import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
@@ -196,5 +196,22 @@ test('the context gives the weight and time of a carry, a drop set, and the pace
     { setLabel: 'Set 1 of 1', valueLabel: '88.2 lb · 0:30' },
     { setLabel: 'Set 1 of 1, drop 1', valueLabel: '44.1 lb · 0:30' },
     { valueLabel: '3.11 mi · 25:00', paceLabel: '8:03 /mi' },
+  ]);
+});
+
+test("the context gives a planned set's target", async () => {
+  const targets = [
+    { reps: 3, isAmrap: true },
+    { reps: 8, maxReps: 12, rpe: 8 },
+  ];
+  const { getContext } = await startWatchedWorkout([
+    buildBlock(
+      'squat',
+      targets.map((target) => ({ done: false, target })),
+    ),
+  ]);
+  expect((await getContext()).remainingSets).toMatchObject([
+    { targetLabel: 'Target: 3 or more' },
+    { targetLabel: 'Target: 8–12 reps · RPE 8' },
   ]);
 });

@@ -1,26 +1,26 @@
 import { randomUUID } from 'node:crypto';
-import { findCatalogExercise } from '../../../catalog/exercises';
-import { exerciseSchema } from '../../../models/exercises';
-import type { Unit } from '../../../models/primitives';
-import { splitSchema, type Programme, type Split } from '../../../models/splits';
-import type { ExercisePerformance } from '../../../models/training';
+import { findCatalogExercise } from '@rackmates/core/catalog/exercises';
+import { exerciseSchema } from '@rackmates/core/models/exercises';
+import type { Unit } from '@rackmates/core/models/primitives';
+import { splitSchema, type Programme, type Split } from '@rackmates/core/models/splits';
+import type { ExercisePerformance } from '@rackmates/core/models/training';
 import {
   workoutSchema,
   type SetEntry,
   type Workout,
   type WorkoutBlock,
-} from '../../../models/workouts';
-import { computeAvailableLoads } from '../../availableLoads';
-import { DAY_MS, getLocalDate } from '../../calendar';
-import { addBlocks } from '../../editing/blocks';
-import { createWorkout, finishWorkout } from '../../editing/workouts';
-import { listPerformances } from '../../lastTime';
-import { findNextPosition } from '../../splitRotation';
-import { convertToKg, getDisplayWeight } from '../../units';
-import type { ProgressionContext } from '../context';
-import { listHistoryDepths, listWorkingSets } from '../itemSessions';
-import { prescribeDay } from '../prescription';
-import { enterTrainingMax } from '../trainingMaxes';
+} from '@rackmates/core/models/workouts';
+import { computeAvailableLoads } from '@rackmates/core/rules/availableLoads';
+import { DAY_MS, getLocalDate } from '@rackmates/core/rules/calendar';
+import { addBlocks } from '@rackmates/core/rules/editing/blocks';
+import { createWorkout, finishWorkout } from '@rackmates/core/rules/editing/workouts';
+import { listPerformances } from '@rackmates/core/rules/lastTime';
+import { findNextPosition } from '@rackmates/core/rules/splitRotation';
+import { convertToKg, getDisplayWeight } from '@rackmates/core/rules/units';
+import type { ProgressionContext } from '@rackmates/core/rules/progression/context';
+import { listHistoryDepths, listWorkingSets } from '@rackmates/core/rules/progression/itemSessions';
+import { prescribeDay } from '@rackmates/core/rules/progression/prescription';
+import { enterTrainingMax } from '@rackmates/core/rules/progression/trainingMaxes';
 
 /** Returns the block as it was performed. */
 export type PerformBlock = (block: WorkoutBlock, blockIndex: number) => WorkoutBlock;
