@@ -25,7 +25,10 @@ afterAll(server.close);
 
 async function createUserWithProgramme() {
   const user = await server.createUser();
-  const split = (await saveSplit(user, buildSplit(createStarterProgramme(WAVE_531, randomUUID)))) as Split;
+  const split = (await saveSplit(
+    user,
+    buildSplit(createStarterProgramme(WAVE_531, randomUUID)),
+  )) as Split;
   return { user, split };
 }
 
@@ -33,29 +36,42 @@ test.each([
   { starter: BARBELL_5X5, missedIndexes: [10, 12, 14], expectedReason: 'deload' },
   { starter: GZCLP, missedIndexes: [0, 4, 12], expectedReason: 'stageReset' },
   { starter: WAVE_531, missedIndexes: [0], expectedReason: 'cycleFailure' },
-])('a new phone plans $starter.name as the whole log does, before and after its download', async ({ starter, missedIndexes, expectedReason }) => {
-  const user = await server.createUser();
-  const lifter = new SimulatedLifter(createStarterProgramme(starter, randomUUID));
-  lifter.now -= 20 * DAY_MS;
-  for (const id of ['squat', 'bench-press', 'deadlift', 'overhead-press']) lifter.setTrainingMax(id, 100);
-  const { split } = lifter;
-  await saveSplit(user, split);
-  for (let index = 0; index < 16; index += 1) {
-    await saveWorkout(user, lifter.logWorkout((block) => performSets(block, missedIndexes.includes(index) ? { reps: 0 } : {})));
-  }
-  const snapshot = await user.request(trainingRoutes.getHistorySnapshot);
-  const device = await startHistoryDevice(server.url, user);
-  await device.syncDevice();
-  const position = findNextPosition(split, snapshot.workouts, '2027-01-04')!;
-  const [expectedBlocks, ...results] = [
-    lifter.workouts.flatMap(listPerformances),
-    snapshot.performances,
-    await device.readHistory(listLatestPerformances, listHistoryDepths([split])),
-  ].map((performances) => prescribeDay({ ...lifter.getContext(), performances }, split, position));
-  expect(expectedBlocks.map(({ plan }) => plan.reason?.type)).toContain(expectedReason);
-  expect(results).toEqual([expectedBlocks, expectedBlocks]);
-  expect(JSON.stringify(await postCard(user, lifter.workouts[0].id))).not.toMatch(/"(target|plan)"/);
-});
+])(
+  'a new phone plans $starter.name as the whole log does, before and after its download',
+  async ({ starter, missedIndexes, expectedReason }) => {
+    const user = await server.createUser();
+    const lifter = new SimulatedLifter(createStarterProgramme(starter, randomUUID));
+    lifter.now -= 20 * DAY_MS;
+    for (const id of ['squat', 'bench-press', 'deadlift', 'overhead-press'])
+      lifter.setTrainingMax(id, 100);
+    const { split } = lifter;
+    await saveSplit(user, split);
+    for (let index = 0; index < 16; index += 1) {
+      await saveWorkout(
+        user,
+        lifter.logWorkout((block) =>
+          performSets(block, missedIndexes.includes(index) ? { reps: 0 } : {}),
+        ),
+      );
+    }
+    const snapshot = await user.request(trainingRoutes.getHistorySnapshot);
+    const device = await startHistoryDevice(server.url, user);
+    await device.syncDevice();
+    const position = findNextPosition(split, snapshot.workouts, '2027-01-04')!;
+    const [expectedBlocks, ...results] = [
+      lifter.workouts.flatMap(listPerformances),
+      snapshot.performances,
+      await device.readHistory(listLatestPerformances, listHistoryDepths([split])),
+    ].map((performances) =>
+      prescribeDay({ ...lifter.getContext(), performances }, split, position),
+    );
+    expect(expectedBlocks.map(({ plan }) => plan.reason?.type)).toContain(expectedReason);
+    expect(results).toEqual([expectedBlocks, expectedBlocks]);
+    expect(JSON.stringify(await postCard(user, lifter.workouts[0].id))).not.toMatch(
+      /"(target|plan)"/,
+    );
+  },
+);
 
 test("two devices keep each other's training maxes and set group fields", async () => {
   const { user, split } = await createUserWithProgramme();
@@ -68,15 +84,25 @@ test("two devices keep each other's training maxes and set group fields", async 
   }
   await sendEdit('squat', { reps: 8 }, 20);
   const merged = await sendEdit('deadlift', { rpe: 7 }, 10);
-  expect(merged.trainingMaxes?.map(({ exerciseId }) => exerciseId).sort()).toEqual(['deadlift', 'squat']);
+  expect(merged.trainingMaxes?.map(({ exerciseId }) => exerciseId).sort()).toEqual([
+    'deadlift',
+    'squat',
+  ]);
   expect(merged.days[0].items[0].setGroups?.[0]).toMatchObject({ reps: 8, rpe: 7 });
 });
 
 test('a client that knows only the simple form keeps the programme', async () => {
   const { user, split } = await createUserWithProgramme();
-  const knownFields = 'id name days items exerciseId sets reps maxReps durationSec supersetGroup activatedAt revision'.split(' ');
+  const knownFields =
+    'id name days items exerciseId sets reps maxReps durationSec supersetGroup activatedAt revision'.split(
+      ' ',
+    );
   const copy = JSON.parse(JSON.stringify(split, knownFields)) as Split;
-  expect(await saveSplit(user, { ...copy, name: 'Winter', updatedAt: 10 })).toMatchObject({ name: 'Winter', weeks: split.weeks, days: split.days });
+  expect(await saveSplit(user, { ...copy, name: 'Winter', updatedAt: 10 })).toMatchObject({
+    name: 'Winter',
+    weeks: split.weeks,
+    days: split.days,
+  });
 });
 
 test.each([0, 151])('a load of %i percent is refused', async (percent) => {

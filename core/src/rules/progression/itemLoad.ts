@@ -16,6 +16,9 @@ import {
 import { isTargetMade, listWorkingSets, type ItemSession } from './itemSessions';
 import { getNextLoad, type LoadRule, type LoadSession, type NextLoad } from './nextLoad';
 
+/** Without a rule or an earlier target, last time's weight stays unless its estimate is below this share. */
+const MIN_KEPT_WEIGHT_RATIO = 0.9;
+
 export interface ItemLoad {
   /** `lastWeightKg` is what the set's row held last time. */
   getWeightKg: (target: SetTarget, lastWeightKg: number) => number;
@@ -132,6 +135,9 @@ function estimateLoad(
   const fitsSource = (target: SetTarget): boolean =>
     target.reps === source.target?.reps || (reps >= target.reps && reps <= getMaxReps(target));
   if (targets.some(fitsSource) && !source.target?.load) return undefined;
+  const isLiftable = (target: SetTarget): boolean =>
+    scaleByEstimatedMax(1, reps, target.reps) >= MIN_KEPT_WEIGHT_RATIO;
+  if (!item.rule && !source.target && targets.every(isLiftable)) return undefined;
   return {
     getWeightKg: (target) =>
       roundWeightKg(
@@ -148,7 +154,7 @@ function getFirstLoad(context: ProgressionContext, history: ItemHistory): ItemLo
   const { startWeightKg, exerciseId } = history.item;
   if (typeof startWeightKg === 'number') return { getWeightKg: () => startWeightKg };
   if (listWorkingSets(history.lastTimeSets).length > 0) {
-    return estimateLoad(context, history) ?? LAST_TIME_LOAD;
+    return estimateLoad(context, history) ?? offerIncrease(context, history);
   }
   const barKg = getMinWeightKg(context, exerciseId);
   return { getWeightKg: () => barKg, ...(barKg > 0 && { reason: { type: 'bar', changeKg: 0 } }) };
@@ -163,7 +169,7 @@ function offerIncrease(context: ProgressionContext, history: ItemHistory): ItemL
     const { reps = 0, weightKg = 0 } = sets[index] ?? {};
     return (
       getSignedWeightKg({ reps, weightKg, durationSec: null }, trackingType) > 0 &&
-      reps >= getMaxReps(target)
+      reps >= Math.max(1, getMaxReps(target))
     );
   });
   const increment = context.getAvailableLoads(item.exerciseId).weightStep;

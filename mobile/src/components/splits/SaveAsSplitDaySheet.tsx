@@ -19,14 +19,12 @@ function createDay({ name, items }: WorkoutTemplate): SplitDay {
   return {
     id: generateId(),
     name,
-    items: items
-      .slice(0, MAX_ITEMS_PER_SPLIT_DAY)
-      .map((item) =>
-        createItemFromTemplate(generateId(), {
-          ...item,
-          exercise: findOrCreateExercise(item.exercise),
-        }),
-      ),
+    items: items.slice(0, MAX_ITEMS_PER_SPLIT_DAY).map((item) =>
+      createItemFromTemplate(generateId(), {
+        ...item,
+        exercise: findOrCreateExercise(item.exercise),
+      }),
+    ),
   };
 }
 

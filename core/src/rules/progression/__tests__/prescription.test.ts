@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { buildSetGroup, buildSplitItem } from '../../../../../test/factories/training';
 import { buildBlock, buildSet, buildWorkout } from '../../../../../test/factories/workouts';
+import { performSets, SimulatedLifter } from '../../../../../test/support/simulatedLifter';
 import { WAVE_531_VOLUME, WEEKLY } from '../../../catalog/starters/percentagePlans';
 import { createStarterProgramme } from '../../../catalog/starterSplits';
 import type { SetGroup, SplitItem } from '../../../models/splits';
@@ -12,7 +13,6 @@ import { changeBlockStage, changeBlockTrainingMax, toggleLoadChange } from '../o
 import { prescribeDay } from '../prescription';
 import { DEFAULT_RULES } from '../ruleDefaults';
 import { listStartingWeights } from '../startingWeights';
-import { performSets, SimulatedLifter } from '../../../../../test/support/simulatedLifter';
 
 const { linear, double, stages, trainingMaxCycle, trainingMaxReps } = DEFAULT_RULES;
 
@@ -53,7 +53,11 @@ describe('the first session', () => {
   });
 
   test("scales last time's 8, 8, 7 to each item's own target", () => {
-    const lifter = createLifter({}, { sets: 2, reps: 10 }, { sets: 1, startWeightKg: 42.5 });
+    const lifter = createLifter(
+      { rule: linear },
+      { sets: 2, reps: 10, rule: linear },
+      { sets: 1, startWeightKg: 42.5 },
+    );
     addHistory(
       lifter,
       buildBlock('squat', [
@@ -106,6 +110,12 @@ describe('an item without a rule', () => {
       '70×8',
     ]);
     expect(block.plan?.reason).toBeUndefined();
+  });
+
+  test('keeps the weight of a set without a target, unless it is far too heavy', () => {
+    const lifter = createLifter({ sets: 1, reps: 8 }, { sets: 1, reps: 12 });
+    addHistory(lifter, buildBlock('squat', [[100, 5]]));
+    expect(lifter.listNextSets()).toEqual(['100×8', '82.5×12']);
   });
 
   test('offers one step once all reps were made, which can be taken and reverted', () => {
