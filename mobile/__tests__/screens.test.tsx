@@ -32,9 +32,13 @@ const EXPECTED_TEXTS: Record<ScreenName, string | RegExp> = {
   SignIn: 'Welcome back',
   ResetPassword: 'Reset your password',
   EmailCode: 'new@example.com',
+  EmailLink: 'Continue on this phone?',
   ProfileSetup: 'Set up your profile',
   Settings: 'alex@rackmates.test',
   ChangePassword: 'Save password',
+  ChangeEmail: 'New e-mail',
+  SignedInDevices: 'Other devices',
+  SignedInLink: "You're already signed in",
   BlockedUsers: 'Nobody is blocked',
   DeleteAccount: 'Delete my account',
   CardEditor: 'Deadlift',
@@ -67,6 +71,8 @@ const EXPECTED_TEXTS: Record<ScreenName, string | RegExp> = {
   ActiveWorkout: 'Start empty workout',
   PastWorkout: 'Deadlift',
 };
+
+const QUERY_PARAMETERS = { EmailLink: { email: 'new@example.com', linkToken: 'a'.repeat(43) } };
 
 /** @gorhom/bottom-sheet logs these under the test renderer. */
 const EXPECTED_WARNING = /scrollable node handle|\[Reanimated\] Dependencies/;
@@ -109,6 +115,7 @@ async function showScreen(name: ScreenName) {
     key,
     parameterValues[key],
   ]);
+  parameters.push(...Object.entries(QUERY_PARAMETERS[name] ?? {}));
   // Unmounts the previous screen, which keeps the tree small.
   if (!isAuthScreen(name))
     await act(async () => navigationRef.resetRoot({ routes: [{ name: 'Tabs' }] }));
@@ -116,6 +123,7 @@ async function showScreen(name: ScreenName) {
 }
 
 async function expectScreen(name: ScreenName) {
+  expect(EXPECTED_TEXTS).toHaveProperty(name);
   await showScreen(name);
   await screen.findAllByText(EXPECTED_TEXTS[name]);
   if (!isAuthScreen(name))

@@ -133,6 +133,7 @@ test.each(['body', 'undeclaredField'])(
     expect((await socket.emitWithAck('message:send', oversizedMessage)).error).toEqual({
       code: 'payload_too_large',
       message: 'payload must be at most 1048576 bytes',
+      status: 413,
     });
     expect((await socket.emitWithAck('message:send', message)).data.body).toBe('Hello');
   },

@@ -4,7 +4,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@rackmates/core/rules/calendar';
 import { createSeededRandom, type SeededRandom } from '../../dev/seed/seededRandom';
 import type { AdjustableClock } from '../../dev/server/adjustableClock';
 import { buildBlock, buildWorkout } from '../factories/workouts';
-import { startTestServer, type TestServer } from './testServer';
+import { renewSession, startTestServer, type TestServer } from './testServer';
 import type { TestUser } from './testUser';
 
 /** UTC−11 to UTC+14, with DST in both hemispheres and offsets that are not whole hours. */
@@ -233,4 +233,5 @@ export async function runCrewSimulation(
     clock.advanceTime(random.nextInt(MAX_STEP_MS));
     await performAction(random.pickItem(actions));
   }
+  for (const user of simulation.users) await renewSession(simulation.server, user);
 }

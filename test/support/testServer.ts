@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { startDevServer, type DevServer, type DevServerOptions } from '../../dev/server/devServer';
 import { TEST_START_TIME } from '../factories/time';
 import { createTestDatabase } from './templateDatabase';
-import { createTestUser, type TestUser, type TestUserOptions } from './testUser';
+import { connectTestUser, createTestUser, type TestUser, type TestUserOptions } from './testUser';
 
 export interface TestServer extends DevServer {
   createUser: (options?: TestUserOptions) => Promise<TestUser>;
@@ -33,4 +33,10 @@ export async function startTestServer(
       await rm(mediaDirectory, { recursive: true, force: true });
     },
   };
+}
+
+/** Gives `user` a new session, for a test whose clock has passed the idle limit of the old one. */
+export async function renewSession({ services, url }: TestServer, user: TestUser): Promise<void> {
+  const token = await services.auth.createSession(services.database, user.id);
+  Object.assign(user, connectTestUser(url, user, token));
 }

@@ -54,7 +54,7 @@ test('an unknown set type reads as normal, and survives an edit of the reps', ()
 
 test('renaming an exercise keeps its unknown tracking type, bar and muscle group', () => {
   const exercise = buildCustomExercise({
-    trackingType: 'distance',
+    trackingType: 'calories',
     barType: 'sled',
     muscleGroup: 'neck',
   });

@@ -211,15 +211,14 @@ test("the owner deletes any message with its reactions, and a member not another
   ]);
 });
 
-test("anonymizeUser empties the user's messages and removes their reactions", async () => {
+test("eraseUserMessages empties the user's messages and removes their reactions", async () => {
   const { owner, maya, params, threadId } = await createChat();
   const { id: messageId } = await sendMessage(owner, threadId, 'Stays');
   await sendMessage(maya, threadId, 'Goes');
   await maya.request(messageRoutes.addReaction, {
     params: { messageId, reactionId: 'reaction-fire' },
   });
-  const { messages, runTransaction } = server.services;
-  await runTransaction((transaction) => messages.anonymizeUser(transaction, maya.id));
+  await server.services.messages.eraseUserMessages(maya.id);
   expect(
     await owner.request(messageRoutes.listChanges, { params, query: { after: 3 } }),
   ).toMatchObject({ lastSequence: 5, messages: { length: 2 } });

@@ -5,7 +5,7 @@ import { TEST_START_TIME } from '../../../../../test/factories/time';
 import { buildWorkout } from '../../../../../test/factories/workouts';
 import { updateProfile } from '../../../../../test/support/accounts';
 import { findCrew, joinCrew, leaveCrew } from '../../../../../test/support/crews';
-import { startTestServer } from '../../../../../test/support/testServer';
+import { renewSession, startTestServer } from '../../../../../test/support/testServer';
 import {
   closeWeeksAt,
   getWeekStatus,
@@ -241,6 +241,7 @@ test('a run with nothing due is one query', async () => {
 test('listClosedWeeks pages through every week once', async () => {
   const { crew, owner } = await createCrewOfTwo(server);
   await closeWeeksAt(server, addWeeks(WEEK_1, 40));
+  await renewSession(server, owner);
   expect((await listClosedWeeks(owner, crew.id)).map(({ weekStart }) => weekStart)).toEqual(
     Array.from({ length: 40 }, (_, index) => addWeeks(WEEK_1, index)),
   );

@@ -110,7 +110,7 @@ test('removing an import restores the earlier numbers, and a late edit recreates
   const [imported] = (await getSnapshot(user)).workouts;
 
   await server.services.runTransaction((transaction) =>
-    server.services.workouts.deleteImportedWorkouts(transaction, user.id, importId),
+    server.services.workouts.deleteImportedWorkouts(transaction, user.id, importId, [imported!.id]),
   );
   const lateEdit = await saveWorkout(user, editSet(imported!, { reps: 9 }));
 
