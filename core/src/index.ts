@@ -6,4 +6,5 @@ export { computePlateLoad } from './rules/plates';
 export { getNextLoad } from './rules/progression/nextLoad';
 export { getRankTier } from './rules/ranks';
 export { estimateOneRepMax } from './rules/recordValues';
+export { suggestSets } from './rules/suggestions/suggestSets';
 export { convertFromKg, convertToKg } from './rules/units';
