@@ -4,6 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary, ErrorState, OverlayHost } from './src/components/ui';
+import { SheetRestBanner } from './src/components/workout/RestBanner';
 import { useAppLaunch } from './src/hooks/account/useAppLaunch';
 import { RootNavigator } from './src/navigation/navigators/RootNavigator';
 import type { AppServices } from './src/services/appServices';
@@ -35,6 +36,7 @@ export function App({ services }: { services: AppServices }): ReactElement {
               <RootNavigator />
             </OverlayHost>
           )}
+          <SheetRestBanner />
         </ErrorBoundary>
       </SafeAreaProvider>
     </SchemeContext>

@@ -1,3 +1,4 @@
+import { expoSoundPlayer } from '@rackmates/mobile/src/adapters/expoSoundPlayer';
 import type { AppServices } from '@rackmates/mobile/src/services/appServices';
 import { APP_VERSION } from '@rackmates/mobile/src/services/appVersion';
 import { createServerClock } from '@rackmates/mobile/src/services/serverClock';
@@ -31,6 +32,7 @@ export const devServices: AppServices = {
   networkMonitor: browserNetworkMonitor,
   fileStore: indexedDbFileStore,
   shareGateway: downloadShareGateway,
+  soundPlayer: expoSoundPlayer,
   textRecognizer: tesseractTextRecognizer,
   healthStore: recordingHealthStore,
   watchGateway: onScreenWatchGateway,

@@ -1,9 +1,9 @@
+import { PAGE_PATHS } from '@rackmates/core/models/accounts';
 import { execFile } from 'node:child_process';
 import { cp, glob, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
-import { PAGE_PATHS } from '@rackmates/core/models/accounts';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 const API_URL = 'https://api.rackmates.example';
@@ -95,6 +95,7 @@ test('the Android manifest requests only the permissions in use, and handles the
   ).toEqual([
     'CAMERA',
     'INTERNET',
+    'MODIFY_AUDIO_SETTINGS',
     'POST_NOTIFICATIONS',
     'SCHEDULE_EXACT_ALARM',
     'VIBRATE',

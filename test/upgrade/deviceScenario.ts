@@ -25,10 +25,10 @@ const KEY_KINDS = [
   ...['crews', 'thread', 'messageDrafts', 'weeks', 'inventory', 'goalReminder'],
   ...['lastTime', 'restTimer', 'workoutDrafts', 'records', 'comparison', 'recentCards'],
   ...['importJob', 'planDraft', 'planScan', 'planText'],
-  ...['healthWrites', 'notificationPrompt', 'watch', 'watchIdleCopy'],
+  ...['healthWrites', 'notificationPrompt', 'restSound', 'watch', 'watchIdleCopy'],
   ...['entity:workout', 'entity:split', 'entity:customExercise', 'entity:exercisePreference'],
   ...['entity:card', 'entity:cardDraft', 'entity:storyImage'],
-  ...['entity:message', 'entity:profileUpdate'],
+  ...['entity:message', 'entity:profileUpdate', 'entity:gym'],
 ];
 const ID_SEGMENT = /^[\da-f-]{36}:|:[\da-f-]{36}$/g;
 
@@ -58,6 +58,7 @@ async function enableDeviceSettings(page: Page): Promise<void> {
     await toggleSwitch(page, name);
     await page.getByRole('switch', { name, checked: true }).waitFor();
   }
+  await toggleSwitch(page, 'End-of-rest sound');
 }
 
 /** Closes the scenario's week, and lets the app auto-finish the scenario's active workout. */
@@ -120,6 +121,14 @@ async function queueProfileUpdate(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Pending name' }).waitFor();
 }
 
+async function queueGym(page: Page): Promise<void> {
+  await page.goto('/gyms');
+  await getButton(page, 'Add a gym').click();
+  await page.getByLabel('Gym name').fill('Garage');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Rename gym').waitFor();
+}
+
 async function queueMessage(page: Page, { crewId }: Scenario): Promise<void> {
   await page.goto(`/crews/${crewId}`);
   await typeAndSend(page, 'Queued message');
@@ -168,6 +177,7 @@ const STEPS = [
   editPostedCard,
   disconnectAfterSync,
   queueProfileUpdate,
+  queueGym,
   queueMessage,
   queueFinishedWorkout,
   startRestCountdown,

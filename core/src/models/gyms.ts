@@ -31,7 +31,7 @@ export const optionalEquipmentSchema = z.enum([
 ] satisfies Equipment[]);
 export type OptionalEquipment = z.infer<typeof optionalEquipmentSchema>;
 
-const equipmentWeightSchema = createNumberSchema(MIN_EQUIPMENT_WEIGHT, MAX_EQUIPMENT_WEIGHT);
+export const equipmentWeightSchema = createNumberSchema(MIN_EQUIPMENT_WEIGHT, MAX_EQUIPMENT_WEIGHT);
 
 const platePairsSchema = z.object({
   weight: equipmentWeightSchema,
@@ -56,10 +56,4 @@ export const gymSchema = z.object({
 export type Gym = z.infer<typeof gymSchema>;
 
 /** The fields of a gym that its owner edits. */
-export const gymDraftSchema = gymSchema.omit({
-  id: true,
-  activatedAt: true,
-  updatedAt: true,
-  revision: true,
-});
-export type GymDraft = z.infer<typeof gymDraftSchema>;
+export type GymDraft = Omit<Gym, 'id' | 'activatedAt' | 'updatedAt' | 'revision'>;

@@ -38,7 +38,7 @@ export const MAX_REP_TABLE_ROWS = 6;
 export const MAX_CUSTOM_EXERCISES = 2000;
 
 export const MAX_GYMS_PER_USER = 20;
-export const MAX_BARS_PER_GYM = 12;
+export const MAX_BARS_PER_GYM = 7;
 export const MAX_PLATE_SIZES_PER_GYM = 20;
 export const MAX_PLATE_PAIRS = 20;
 export const MAX_DUMBBELLS_PER_GYM = 100;

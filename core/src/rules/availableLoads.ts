@@ -3,9 +3,15 @@ import type { Exercise } from '../models/exercises';
 import type { GymDraft } from '../models/gyms';
 import { MAX_WEIGHT_KG } from '../models/limits';
 import type { Unit } from '../models/primitives';
-import { hasEquipment } from './gyms';
-import { listPlateLoads } from './plates';
-import { convertFromKg, convertWeight } from './units';
+import { hasEquipment, mergeWeights } from './gyms';
+import { listPlateLoads, type PlateLoadInput } from './plates';
+import {
+  convertFromKg,
+  convertToKg,
+  convertWeight,
+  getDisplayWeight,
+  isExactWeight,
+} from './units';
 import { getWeightSetting, type WeightPreference } from './weightSettings';
 
 /** The loads that one exercise can have, in the user's unit. */
@@ -27,9 +33,6 @@ export interface LoadContext {
 
 /** Above the floating-point error of a percentage or a unit conversion. */
 const TOLERANCE = 1e-6;
-
-const sortWeights = (weights: readonly number[]): number[] =>
-  [...weights].sort((left, right) => left - right);
 
 /** `weights` is ascending and not empty. */
 function findNearestWeight(weights: readonly number[], target: number): number {
@@ -65,7 +68,7 @@ export function findAdjacentLoad(
 export function getBarWeight({ preference, unit, gym }: Omit<LoadContext, 'exercise'>): number {
   const barWeight = getWeightSetting(preference, 'barWeight', gym?.unit ?? unit);
   if (barWeight === 0 || !gym?.barWeights.length) return barWeight;
-  return findNearestWeight(sortWeights(gym.barWeights), barWeight);
+  return findNearestWeight(mergeWeights(gym.barWeights), barWeight);
 }
 
 /** Returns no load for an exercise whose equipment the gym does not list by weight. */
@@ -76,7 +79,7 @@ function listGymLoads(context: LoadContext, gym: GymDraft): number[] {
     return listPlateLoads(getBarWeight(context), gym.plates, maxWeight);
   }
   const equipment = findCatalogExercise(id)?.equipment ?? barType;
-  return equipment === 'dumbbell' ? sortWeights(gym.dumbbellWeights) : [];
+  return equipment === 'dumbbell' ? mergeWeights(gym.dumbbellWeights) : [];
 }
 
 export function computeAvailableLoads(context: LoadContext): AvailableLoads {
@@ -88,4 +91,39 @@ export function computeAvailableLoads(context: LoadContext): AvailableLoads {
   if (weights.length > 0) return { weightStep, minWeight: weights[0], weights };
   const minWeight = exercise.barType === 'barbell' ? getBarWeight({ preference, unit }) : 0;
   return { weightStep, minWeight };
+}
+
+/**
+ * Returns the gym's load one step from `weight`: the next dumbbell, or on a bar the nearest to a
+ * whole step. Outside the gym's loads, and without a gym, there is none.
+ */
+export function stepGymLoad(
+  weight: number,
+  direction: 1 | -1,
+  loads: AvailableLoads,
+  barType: Exercise['barType'],
+): number | undefined {
+  if (!loads.weights?.some((load) => load > weight - TOLERANCE)) return undefined;
+  const adjacentLoad = findAdjacentLoad(weight, direction, loads);
+  if (adjacentLoad === undefined || barType !== 'barbell') return adjacentLoad;
+  const steppedLoad = roundLoad(weight + direction * loads.weightStep, loads);
+  return (steppedLoad - adjacentLoad) * direction > 0 ? steppedLoad : adjacentLoad;
+}
+
+/** Returns the plate calculator's input for a set, in the gym's unit if there is a gym. */
+export function buildPlateLoadInput(
+  weightKg: number,
+  context: Omit<LoadContext, 'exercise'>,
+): PlateLoadInput {
+  const { gym } = context;
+  const unit = gym?.unit ?? context.unit;
+  // 61.2 kg is how 135 lb is displayed, although it is slightly less.
+  const isRetyped = unit !== context.unit && !isExactWeight(weightKg, unit);
+  const maxWeightKg = weightKg + (isRetyped ? convertToKg(0.05, context.unit) : 0);
+  return {
+    targetWeight: getDisplayWeight(maxWeightKg, unit),
+    barWeight: getBarWeight(context),
+    unit,
+    plates: gym && hasEquipment(gym, 'barbell') ? gym.plates : undefined,
+  };
 }

@@ -1,5 +1,6 @@
 import type { Equipment } from '../catalog/equipment';
-import { optionalEquipmentSchema, type Gym, type GymDraft } from '../models/gyms';
+import { optionalEquipmentSchema, type Gym, type GymDraft, type PlatePairs } from '../models/gyms';
+import { MAX_PLATE_PAIRS, MAX_PLATE_SIZES_PER_GYM } from '../models/limits';
 import type { Unit } from '../models/primitives';
 import { PLATE_WEIGHTS } from './plates';
 
@@ -41,4 +42,24 @@ export function hasEquipment(gym: GymDraft | undefined, equipment: Equipment): b
   if (equipment === 'dumbbell') return gym.dumbbellWeights.length > 0;
   if (equipment === 'plate') return gym.plates.some(({ pairCount }) => pairCount > 0);
   return gym.equipment.includes(equipment);
+}
+
+/** Returns the distinct weights of `lists` in ascending order. */
+export function mergeWeights(...lists: (readonly number[])[]): number[] {
+  return [...new Set(lists.flat())].sort((left, right) => left - right);
+}
+
+/** `change` may be negative. A size without pairs stays listed until a new size needs its entry. */
+export function addPlatePairs(
+  plates: readonly PlatePairs[],
+  weight: number,
+  change: number,
+): PlatePairs[] {
+  const storedCount = plates.find((plate) => plate.weight === weight)?.pairCount ?? 0;
+  const pairCount = Math.min(MAX_PLATE_PAIRS, Math.max(0, storedCount + change));
+  const otherPlates = plates.filter((plate) => plate.weight !== weight);
+  return otherPlates
+    .filter((plate) => plate.pairCount > 0 || otherPlates.length < MAX_PLATE_SIZES_PER_GYM)
+    .concat({ weight, pairCount })
+    .sort((left, right) => right.weight - left.weight);
 }

@@ -6,6 +6,8 @@ export interface WarmupSet {
   reps: number;
 }
 
+const TOLERANCE = 0.01;
+
 const RAMP_STEPS = [
   { percent: 40, reps: 5 },
   { percent: 60, reps: 3 },
@@ -13,7 +15,7 @@ const RAMP_STEPS = [
 ];
 
 /** Returns one set for each step of the ramp, also where steps round to the same load. */
-export function listRampSteps(workingWeight: number, loads: AvailableLoads): WarmupSet[] {
+function listRampSteps(workingWeight: number, loads: AvailableLoads): WarmupSet[] {
   return RAMP_STEPS.map(({ percent, reps }) => ({
     weight: Math.min(workingWeight, roundLoad((workingWeight * percent) / 100, loads)),
     reps,
@@ -24,6 +26,26 @@ export function listRampSteps(workingWeight: number, loads: AvailableLoads): War
 export function buildWarmupRamp(workingWeight: number, loads: AvailableLoads): WarmupSet[] {
   return listRampSteps(workingWeight, loads).filter(
     ({ weight }, index, steps) =>
-      weight > (steps[index - 1]?.weight ?? 0) && weight < workingWeight - 0.01,
+      weight > (steps[index - 1]?.weight ?? 0) && weight < workingWeight - TOLERANCE,
   );
+}
+
+/**
+ * Returns the weights of `warmups` for `workingWeight`, or `undefined` unless each is a step of the
+ * ramp to `previousWeight`. Reps identify a step among several with one load, or else the index does.
+ */
+export function rescaleWarmupRamp(
+  warmups: readonly WarmupSet[],
+  { previousWeight, workingWeight }: { previousWeight: number; workingWeight: number },
+  loads: AvailableLoads,
+): number[] | undefined {
+  const previousSteps = listRampSteps(previousWeight, loads);
+  const steps = listRampSteps(workingWeight, loads);
+  const weights = warmups.flatMap(({ weight, reps }, index) => {
+    const stepIndex = [steps.findIndex((step) => step.reps === reps), index].find(
+      (candidate) => Math.abs((previousSteps[candidate]?.weight ?? NaN) - weight) < TOLERANCE,
+    );
+    return steps[stepIndex ?? -1]?.weight ?? [];
+  });
+  return weights.length === warmups.length ? weights : undefined;
 }

@@ -11,6 +11,12 @@ const { AndroidImportance, SchedulableTriggerInputTypes } = Notifications;
 
 const ANDROID_CHANNELS: Record<NotificationChannel, Notifications.NotificationChannelInput> = {
   rest: { name: 'Rest timer', importance: AndroidImportance.HIGH, enableVibrate: true },
+  silentRest: {
+    name: 'Rest timer without sound',
+    importance: AndroidImportance.HIGH,
+    enableVibrate: true,
+    sound: null,
+  },
   messages: { name: 'Messages', importance: AndroidImportance.HIGH },
   reminders: { name: 'Goal reminders', importance: AndroidImportance.DEFAULT },
 };
@@ -36,7 +42,7 @@ function createTrigger(
 ): Notifications.NotificationTriggerInput {
   if (triggerAt === null) return { channelId };
   // Android's battery policies can defer any other kind of alarm by minutes.
-  const delivery = channelId === 'rest' ? 'alarmClock' : 'bestEffort';
+  const delivery = channelId === 'rest' || channelId === 'silentRest' ? 'alarmClock' : 'bestEffort';
   return { type: SchedulableTriggerInputTypes.DATE, date: triggerAt, channelId, delivery };
 }
 
@@ -65,7 +71,7 @@ export const expoLocalNotifications: LocalNotificationGateway = {
       await createChannel(channel);
       await Notifications.scheduleNotificationAsync({
         identifier: id,
-        content: { title, body, sound: true, data: { path } },
+        content: { title, body, sound: channel !== 'silentRest', data: { path } },
         trigger: createTrigger(channel, triggerAt),
       });
     }),

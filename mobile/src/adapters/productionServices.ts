@@ -7,6 +7,7 @@ import { createServerClock } from '../services/serverClock';
 import { createServerConnection } from '../services/serverConnection';
 import { documentFileStore } from './documentFileStore';
 import { expoLocalNotifications } from './expoLocalNotifications';
+import { expoSoundPlayer } from './expoSoundPlayer';
 import { createExpoSqliteDriver } from './expoSqliteDriver';
 import { mlKitTextRecognizer } from './mlKitTextRecognizer';
 import { netInfoNetworkMonitor } from './netInfoNetworkMonitor';
@@ -35,6 +36,7 @@ export function createProductionServices(serverUrl: string | undefined): AppServ
     networkMonitor: netInfoNetworkMonitor,
     fileStore: documentFileStore,
     shareGateway: systemShareGateway,
+    soundPlayer: expoSoundPlayer,
     textRecognizer: mlKitTextRecognizer,
     localNotifications: expoLocalNotifications,
     pushGateway: createSocketPushGateway(connection.socketClient),

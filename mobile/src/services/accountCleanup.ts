@@ -21,6 +21,7 @@ export const DEVICE_SETTING_KEYS = {
   goalReminder: 'goalReminder',
   notificationPrompt: 'notificationPrompt',
   planScan: 'planScan',
+  restSound: 'restSound',
   watch: 'watch',
 };
 

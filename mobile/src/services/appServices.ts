@@ -5,6 +5,7 @@ import type { LocalNotificationGateway } from './device/localNotificationGateway
 import type { NetworkMonitor } from './device/networkMonitor';
 import type { PushGateway } from './device/pushGateway';
 import type { ShareGateway } from './device/shareGateway';
+import type { SoundPlayer } from './device/soundPlayer';
 import type { SqliteDriver } from './device/sqliteDriver';
 import type { TextRecognizer } from './device/textRecognizer';
 import type { TokenStore } from './device/tokenStore';
@@ -23,6 +24,7 @@ export interface AppServices extends ServerConnection {
   networkMonitor: NetworkMonitor;
   fileStore: FileStore;
   shareGateway: ShareGateway;
+  soundPlayer: SoundPlayer;
   textRecognizer: TextRecognizer;
   healthStore: HealthStore;
   watchGateway: WatchGateway;

@@ -6,6 +6,10 @@ jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/src'));
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('expo-audio', () => ({
+  createAudioPlayer: () => ({ play() {}, async seekTo() {} }),
+  async setAudioModeAsync() {},
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-notifications', () => {
   const grantPermission = async () => ({ granted: true });

@@ -69,6 +69,7 @@ export function createTestServices(overrides: Partial<AppServices> = {}) {
       clearTemporaryFiles: jest.fn(async () => {}),
     },
     shareGateway: { shareFile: jest.fn(async () => {}), shareText: jest.fn(async () => {}) },
+    soundPlayer: { playRestSound: jest.fn(async () => {}) },
     textRecognizer: {},
     healthStore: recordingHealthStore,
     watchGateway: onScreenWatchGateway,

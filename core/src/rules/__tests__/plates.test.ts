@@ -44,3 +44,65 @@ test('computePlateLoad rejects a targetWeight that is not finite', () => {
     'targetWeight and barWeight must be finite, received Infinity and 20',
   );
 });
+
+test.each([
+  [60, { 15: 1, 10: 2 }, [10, 10], 'exact'],
+  [69, { 15: 1, 10: 2 }, [10, 10], 'nearestLower'],
+  [200, { 15: 1, 10: 2 }, [15, 10, 10], 'nearestLower'],
+  [80, { 25: 1, 15: 2, 2.5: 2 }, [25, 2.5, 2.5], 'exact'],
+  [20.25, { 20: 0, 0.125: 1 }, [0.125], 'exact'],
+  [60, {}, [], 'nearestLower'],
+])(
+  'computePlateLoad loads %d kg from the pairs %j',
+  (targetWeight, pairs, platesPerSide, status) => {
+    const plates = Object.entries<number>(pairs).map(([weight, pairCount]) => ({
+      weight: Number(weight),
+      pairCount,
+    }));
+    expect(computePlateLoad({ targetWeight, barWeight: 20, unit: 'kg', plates })).toMatchObject({
+      platesPerSide,
+      status,
+    });
+  },
+);
+
+test('computePlateLoad with plates equals an exhaustive search', () => {
+  const plateArbitrary = fc.record({
+    weight: fc.constantFrom(25, 20, 15, 10, 7.5, 5, 2, 1.25, 0.5),
+    pairCount: fc.integer({ min: 0, max: 3 }),
+  });
+  const property = fc.property(
+    fc.array(plateArbitrary, { maxLength: 5 }),
+    fc.integer({ min: 20, max: 200 }),
+    (plates, targetWeight) => {
+      const getTotal = (side: number[]) => side.reduce((sum, plate) => sum + 2 * plate, 20);
+      const [expectedPlates] = plates
+        .reduce<number[][]>(
+          (sides, { weight, pairCount }) =>
+            sides.flatMap((side) =>
+              Array.from({ length: pairCount + 1 }, (_, count) =>
+                side.concat(Array<number>(count).fill(weight)).sort((left, right) => right - left),
+              ),
+            ),
+          [[]],
+        )
+        .filter((side) => getTotal(side) <= targetWeight)
+        .sort(
+          (left, right) =>
+            getTotal(right) - getTotal(left) ||
+            (right.map((plate, index) => plate - (left[index] ?? 0)).find(Boolean) ?? 0),
+        );
+      expect(
+        computePlateLoad({ targetWeight, barWeight: 20, unit: 'kg', plates }).platesPerSide,
+      ).toEqual(expectedPlates);
+    },
+  );
+  fc.assert(property, { seed: 1, numRuns: 300 });
+});
+
+test('computePlateLoad rejects a negative plate', () => {
+  const plates = [{ weight: -5, pairCount: 1 }];
+  expect(() => computePlateLoad({ targetWeight: 60, barWeight: 20, unit: 'kg', plates })).toThrow(
+    'received -5 and 1',
+  );
+});

@@ -67,7 +67,7 @@ export function updateSets(
   );
 }
 
-function insertSet(
+export function insertSet(
   workout: Workout,
   blockId: string,
   index: number,

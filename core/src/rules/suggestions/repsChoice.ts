@@ -17,7 +17,7 @@ const getReps = ({ reps }: SetNumbers): number => reps;
 const getSetChange = (set: PastSet) => set.previous && set.reps - set.previous.reps;
 
 /** Returns the reps at `weight` that equal `set` by Epley's formula. */
-function estimateReps(set: SetNumbers, weight: number): number {
+export function estimateReps(set: SetNumbers, weight: number): number {
   if (weight === 0 || set.weight === 0) return set.reps;
   return Math.max(1, ((30 + set.reps) * set.weight) / weight - 30);
 }

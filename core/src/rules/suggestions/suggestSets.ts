@@ -10,7 +10,7 @@ import { buildRepsChoice } from './repsChoice';
 import { countEditTaps } from './tapCounts';
 import { buildWeightChoice } from './weightChoice';
 
-export const MAX_SUGGESTIONS = 3;
+const MAX_SUGGESTIONS = 3;
 const MAX_WEIGHT_COUNT = 8;
 const MAX_OUTCOME_COUNT = 50;
 /** Of the likeliest weight's probability. */

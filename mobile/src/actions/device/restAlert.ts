@@ -1,5 +1,6 @@
 import { convertToDeviceTime, getNow, getServices } from '../../services/appServices';
 import type { AccountSession } from '../../stores/account/accountSession';
+import { useRestSoundStore } from '../../stores/settings/restSoundStore';
 import { useRestStore } from '../../stores/workout/restStore';
 import { isAppInBackground } from '../../utils/appState';
 import { offerExactSchedulingOnce, requestNotificationsOnce } from './notificationPermission';
@@ -16,7 +17,7 @@ function updateRestAlert(): void {
   getServices()
     .localNotifications.scheduleNotification({
       id: NOTIFICATION_ID,
-      channel: 'rest',
+      channel: useRestSoundStore.getState().isEnabled ? 'rest' : 'silentRest',
       title: 'Rest is over',
       body: 'Time for your next set.',
       path: 'workout',
@@ -42,6 +43,7 @@ export function startRestAlert(session: AccountSession): void {
       void permissions.catch(console.warn).then(updateRestAlert);
     }),
   );
+  session.onStop(useRestSoundStore.subscribe(updateRestAlert));
   session.onForeground(updateRestAlert);
   session.onStop(cancelRestAlert);
 }

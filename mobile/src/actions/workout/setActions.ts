@@ -1,3 +1,4 @@
+import { stepGymLoad } from '@rackmates/core/rules/availableLoads';
 import {
   getFieldStep,
   getInputUnits,
@@ -11,15 +12,18 @@ import {
   updateSets,
   type SetChanges,
 } from '@rackmates/core/rules/editing/sets';
-import { changeSetWeight } from '@rackmates/core/rules/editing/weightCarryOver';
+import { changeSetValue, type ValueChange } from '@rackmates/core/rules/editing/valueCarryOver';
+import { addWarmupRamp, updateWarmupRamp } from '@rackmates/core/rules/editing/warmupRamp';
 import { completeSet, untickSet } from '@rackmates/core/rules/editing/workouts';
 import { followTopSet } from '@rackmates/core/rules/progression/overrides';
+import type { SuggestedValues } from '@rackmates/core/rules/suggestions/nextSet';
 import type { SetField } from '@rackmates/core/rules/tracking';
-import { getWeightSetting } from '@rackmates/core/rules/weightSettings';
-import { findBlock, findSet } from '@rackmates/core/rules/workoutProgress';
+import { convertFromKg, convertToKg } from '@rackmates/core/rules/units';
+import { findBlock, findSet, isWarmupSet } from '@rackmates/core/rules/workoutProgress';
 import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
 import { getCurrentUser } from '../../stores/account/authStore';
-import { getExercise, getExercisePreference } from '../../stores/exercises/exercisesStore';
+import { getExercise } from '../../stores/exercises/exercisesStore';
+import { getAvailableLoads } from '../../stores/gyms/gymsStore';
 import { showToast } from '../../stores/overlays/toastStore';
 import { getProgressionContext } from '../../stores/splits/progression';
 import { markSetDone, markSetNotDone, stopStopwatch } from '../../stores/workout/activeWorkout';
@@ -38,16 +42,26 @@ export function changeSet(editor: WorkoutEditor, setId: string, changes: SetChan
   applyEdit(editor, (workout, { now }) => updateSets(workout, [setId], changes, now));
 }
 
-function changeWeight(editor: WorkoutEditor, setId: string, weightKg: number): void {
-  applyEdit(editor, (workout, { now }) => {
-    const result = changeSetWeight(
-      workout,
-      { setId, weightKg },
-      editor.getState().weightEdits,
+function changeCarriedValue(editor: WorkoutEditor, change: ValueChange): void {
+  applyEdit(editor, (previousWorkout, { now }) => {
+    const { workout: changedWorkout, valueEdits } = changeSetValue(
+      previousWorkout,
+      change,
+      editor.getState().valueEdits,
       now,
     );
-    editor.setState({ weightEdits: result.weightEdits });
-    return followTopSet(getProgressionContext(), result.workout, setId, now);
+    editor.setState({ valueEdits });
+    if (change.field === 'reps') return changedWorkout;
+    const workout = followTopSet(getProgressionContext(), changedWorkout, change.setId, now);
+    const previousBlock = findSet(previousWorkout, change.setId)?.block;
+    if (!previousBlock?.sets.some(isWarmupSet)) return workout;
+    const rampUpdate = {
+      previousBlock,
+      isEdited: (setId: string) => valueEdits.weightKg.has(setId),
+      unit: getCurrentUser().unit,
+      loads: getAvailableLoads(previousBlock.exerciseId),
+    };
+    return updateWarmupRamp(workout, rampUpdate, now);
   });
 }
 
@@ -58,10 +72,19 @@ export function changeSetField(
   field: SetField,
   value: number,
 ): void {
-  if (field === 'weightKg') changeWeight(editor, setId, value);
+  if (field === 'weightKg' || field === 'reps') changeCarriedValue(editor, { setId, field, value });
   else changeSet(editor, setId, { [field]: value });
   if (!editor.isActive)
     applyEdit(editor, (workout, { now }) => completeSet(workout, setId, null, now));
+}
+
+/** Enters the values that differ from the set's, as the keypad would. */
+export function fillSet(editor: WorkoutEditor, setId: string, values: SuggestedValues): void {
+  const set = findSet(editor.getState().workout, setId)?.set;
+  for (const field of ['weightKg', 'reps'] as const) {
+    if (set?.[field] !== values[field]) changeSetField(editor, setId, field, values[field]);
+  }
+  void selectionAsync();
 }
 
 export function stepSetField(
@@ -74,9 +97,14 @@ export function stepSetField(
   if (!location) return;
   const { exerciseId } = location.block;
   const units = getExerciseUnits(exerciseId);
-  const weightStep = getWeightSetting(getExercisePreference(exerciseId), 'weightStep', units.unit);
-  const step = direction * getFieldStep(field, units, weightStep);
-  const value = stepFieldValue(location.set, field, step, units);
+  const loads = getAvailableLoads(exerciseId);
+  const weight = convertFromKg(location.set.weightKg, units.unit);
+  const gymLoad = stepGymLoad(weight, direction, loads, getExercise(exerciseId).barType);
+  const step = direction * getFieldStep(field, units, loads.weightStep);
+  const value =
+    field === 'weightKg' && gymLoad !== undefined
+      ? convertToKg(gymLoad, units.unit)
+      : stepFieldValue(location.set, field, step, units);
   if (value === location.set[field]) return;
   changeSetField(editor, setId, field, value);
   void selectionAsync();
@@ -109,6 +137,20 @@ export function addSetToBlock(
     const lastTimeSets = getLastTimeSets(workout, block.exerciseId, workout.blocks.indexOf(block));
     const exercise = getExercise(block.exerciseId);
     return addSet(workout, { block, isWarmup, lastTimeSets, exercise }, context);
+  });
+}
+
+export function addWarmupsToBlock(
+  editor: WorkoutEditor,
+  blockId: string,
+  exerciseId: string,
+): void {
+  const settings = { blockId, unit: getCurrentUser().unit, loads: getAvailableLoads(exerciseId) };
+  applyEdit(editor, (workout, context) => {
+    const nextWorkout = addWarmupRamp(workout, settings, context);
+    if (nextWorkout === workout)
+      showToast({ message: "There's no lighter weight to warm up with." });
+    return nextWorkout;
   });
 }
 

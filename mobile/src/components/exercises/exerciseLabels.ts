@@ -62,7 +62,7 @@ export const TRACKING_TYPE_LABELS: Record<TrackingType, string> = {
   weightedDistance: 'Weight and distance',
 };
 
-const EQUIPMENT_LABELS: Record<Equipment, string> = {
+export const EQUIPMENT_LABELS: Record<Equipment, string> = {
   barbell: 'Barbell',
   ezBar: 'EZ bar',
   trapBar: 'Trap bar',

@@ -1,8 +1,11 @@
 import { useState, type ReactElement } from 'react';
+import { openScreen } from '../../navigation/routes/navigation';
 import { useCurrentUser } from '../../stores/account/authStore';
 import { updateProfile } from '../../stores/account/profileUpdates';
+import { useCurrentGym } from '../../stores/gyms/gymsStore';
+import { useRestSoundStore } from '../../stores/settings/restSoundStore';
 import { formatRestTime } from '../../utils/workoutText';
-import { Button, ChipGroup, ListRow, Sheet, Text } from '../ui';
+import { Button, ChipGroup, ListRow, Sheet, SwitchRow, Text } from '../ui';
 import { RestTimeStepper } from '../workout/RestTimeStepper';
 import { UnitChips } from './ProfileFields';
 
@@ -38,6 +41,8 @@ function RestDefaultSheet({ onClose }: { onClose: () => void }): ReactElement {
 
 export function TrainingRows(): ReactElement {
   const { unit, restDefaultSec } = useCurrentUser();
+  const gym = useCurrentGym();
+  const isSoundEnabled = useRestSoundStore(({ isEnabled }) => isEnabled);
   const [isEditingRest, setIsEditingRest] = useState(false);
   return (
     <>
@@ -51,6 +56,19 @@ export function TrainingRows(): ReactElement {
         title="Rest timer"
         value={formatRestTime(restDefaultSec)}
         onPress={() => setIsEditingRest(true)}
+      />
+      <SwitchRow
+        icon="volume-up"
+        title="End-of-rest sound"
+        subtitle="A short chime over your music"
+        isOn={isSoundEnabled}
+        onChange={(isEnabled) => useRestSoundStore.setState({ isEnabled })}
+      />
+      <ListRow
+        icon="place"
+        title="Gym equipment"
+        value={gym?.name ?? 'Standard'}
+        onPress={() => openScreen('Gyms')}
       />
       {isEditingRest && <RestDefaultSheet onClose={() => setIsEditingRest(false)} />}
     </>

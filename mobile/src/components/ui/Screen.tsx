@@ -1,10 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormScroll } from '../../hooks/ui/useFormScroll';
 import { defineStyles, layoutStyles, spacing } from '../../theme';
 import { KeyboardSafeView } from './KeyboardSafeView';
+
+/** What a screen that covers the tabs shows above its header. */
+export const ScreenBannerContext = createContext<ReactNode>(null);
 
 interface ScreenProps {
   header?: ReactNode;
@@ -26,6 +29,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const scrollViewRef = useFormScroll();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const banner = use(ScreenBannerContext);
   return (
     <View
       style={[
@@ -34,6 +38,7 @@ export function Screen({
       ]}
     >
       <KeyboardSafeView>
+        {!isAboveTabBar && banner}
         {header}
         {isScrollable ? (
           <ScrollView

@@ -1,4 +1,5 @@
 import type { WorkoutBlock } from '@rackmates/core/models/workouts';
+import { canAddWarmupRamp } from '@rackmates/core/rules/editing/warmupRamp';
 import { findLastTimeSet, selectLastTimeSets } from '@rackmates/core/rules/prefill';
 import { getSetFields } from '@rackmates/core/rules/tracking';
 import { assignSetSlots } from '@rackmates/core/rules/workoutProgress';
@@ -93,7 +94,12 @@ export const BlockCard = memo(function BlockCard({
           />
         );
       })}
-      <BlockFooter editor={editor} blockId={block.id} exercise={exercise} />
+      <BlockFooter
+        canAddWarmups={editor.isActive && canAddWarmupRamp(block, exercise)}
+        editor={editor}
+        blockId={block.id}
+        exercise={exercise}
+      />
     </View>
   );
 });

@@ -1,16 +1,23 @@
 import { findSet } from '@rackmates/core/rules/workoutProgress';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useUnit } from '../../stores/account/authStore';
 import { getExercise } from '../../stores/exercises/exercisesStore';
 import type { WorkoutEditor } from '../../stores/workout/editor';
+import { layoutStyles } from '../../theme';
 import { formatSet } from '../../utils/format';
 import { formatSetTarget } from '../../utils/planText';
-import { Text } from '../ui';
+import { Row, Text } from '../ui';
 import { MAX_TABLE_FONT_SCALE } from './setTableLayout';
 
-/** "Next: Squat, 5 reps" */
-export function NextSetLine({ editor }: { editor: WorkoutEditor }): ReactElement {
+interface NextSetLineProps {
+  editor: WorkoutEditor;
+  hint?: string;
+}
+
+/** "Next: Squat, 5 reps", or "Next: Squat, 3 or more. 7 reps is a record." */
+export function NextSetLine({ editor, hint }: NextSetLineProps): ReactElement {
   const unit = useUnit();
   const text = useStore(editor, ({ workout, currentSetId }) => {
     const location = currentSetId === null ? undefined : findSet(workout, currentSetId);
@@ -21,8 +28,27 @@ export function NextSetLine({ editor }: { editor: WorkoutEditor }): ReactElement
     return `Next: ${name}, ${formatSet({ ...location.set, weightKg: 0 }, trackingType, unit)}`;
   });
   return (
-    <Text variant="captionBold" numberOfLines={1} maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}>
-      {text}
-    </Text>
+    <Row gap="xs">
+      <Text
+        variant="captionBold"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
+        style={layoutStyles.shrink}
+      >
+        {hint === undefined ? text : `${text}.`}
+      </Text>
+      {hint !== undefined && (
+        <Text
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
+          style={styles.hint}
+        >
+          {hint}
+        </Text>
+      )}
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({ hint: { flexShrink: 0 } });

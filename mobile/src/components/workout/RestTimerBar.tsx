@@ -1,14 +1,23 @@
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { shiftRestEnd, stopRest, useRestCountdownStore } from '../../stores/workout/restStore';
-import { defineStyles, layoutStyles, radii, sizes, spacing, type ColorName } from '../../theme';
+import type { WorkoutEditor } from '../../stores/workout/editor';
+import {
+  shiftRestEnd,
+  stopRest,
+  useIsResting,
+  useRestCountdownStore,
+} from '../../stores/workout/restStore';
+import { defineStyles, spacing } from '../../theme';
 import { formatTimer } from '../../utils/format';
-import { Column, Row, Text, Touchable } from '../ui';
-import type { TouchableProps } from '../ui/Touchable';
+import { Column, Row, Text } from '../ui';
+import { BottomBarButton } from './BottomBarButton';
+import { NextSetLine } from './NextSetLine';
+import { SetSuggestions } from './SetSuggestions';
 import { MAX_TABLE_FONT_SCALE } from './setTableLayout';
+import { useSuggestedRow } from './useSuggestedRow';
 
-export const REST_BAR_HEIGHT = 104;
+export const REST_BAR_HEIGHT = 156;
 const ADJUSTMENT_SEC = 15;
 
 function RestProgress(): ReactElement {
@@ -23,38 +32,21 @@ function RestCountdown(): ReactElement {
   const remainingSec = useRestCountdownStore((countdown) => countdown.remainingSec);
   return (
     <Text
-      role="timer"
+      role={remainingSec > 0 ? 'timer' : undefined}
       variant="display"
       numberOfLines={1}
       adjustsFontSizeToFit
       maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
     >
-      {formatTimer(remainingSec)}
+      {remainingSec > 0 ? formatTimer(remainingSec) : 'Ready'}
     </Text>
-  );
-}
-
-interface RestButtonProps extends Omit<TouchableProps, 'children'> {
-  label: string;
-  color?: ColorName;
-}
-
-/** Its text scales less than a `Button`'s, which would leave the countdown no room. */
-function RestButton({ label, color, ...props }: RestButtonProps): ReactElement {
-  const styles = useStyles();
-  return (
-    <Touchable {...props} style={[layoutStyles.centered, styles.button]}>
-      <Text variant="bodyBold" color={color} maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}>
-        {label}
-      </Text>
-    </Touchable>
   );
 }
 
 function AdjustmentButton({ changeSec }: { changeSec: number }): ReactElement {
   const label = `${changeSec > 0 ? '+' : '−'}${Math.abs(changeSec)}`;
   return (
-    <RestButton
+    <BottomBarButton
       label={label}
       aria-label={`${label} seconds`}
       isRepeatable
@@ -63,34 +55,52 @@ function AdjustmentButton({ changeSec }: { changeSec: number }): ReactElement {
   );
 }
 
-/** `children` are shown above the countdown, and are mounted only during a rest. */
-export function RestTimerBar({ children }: { children?: ReactNode }): ReactElement | null {
+function RestRow({ isResting }: { isResting: boolean }): ReactElement {
+  return (
+    <Row gap="sm">
+      <Column fill>
+        <Text variant="overline" color="accent">
+          {isResting ? 'Rest' : 'Rest is over'}
+        </Text>
+        <RestCountdown />
+      </Column>
+      {isResting && (
+        <>
+          <AdjustmentButton changeSec={-ADJUSTMENT_SEC} />
+          <AdjustmentButton changeSec={ADJUSTMENT_SEC} />
+          <BottomBarButton label="Skip" color="accent" onPress={stopRest} />
+        </>
+      )}
+    </Row>
+  );
+}
+
+/** The next set, its suggestions and the rest timer. A set is entered after the rest, so suggestions outlast it. */
+export function RestTimerBar({ editor }: { editor: WorkoutEditor }): ReactElement | null {
   const styles = useStyles();
-  const isResting = useRestCountdownStore(({ remainingSec }) => remainingSec > 0);
+  const { row, applySuggestion } = useSuggestedRow(editor);
+  const isTimerRunning = useIsResting();
   // The tick is painted before the bar mounts.
-  const isShown = useDeferredValue(isResting) && isResting;
+  const isResting = useDeferredValue(isTimerRunning) && isTimerRunning;
+  // The timer's row stays after a rest, so that the chips above it do not move.
+  const [hasRested, setHasRested] = useState(false);
+  if (isResting && !hasRested) setHasRested(true);
   const { bottom } = useSafeAreaInsets();
-  if (!isShown) return null;
+  if (!isResting && !row) return null;
   return (
     <View
       role="region"
-      aria-label="Rest timer"
+      aria-label={isResting ? 'Rest timer' : 'Next set'}
       style={[styles.bar, { marginBottom: -bottom, paddingBottom: bottom }]}
     >
       <RestProgress />
       <View style={styles.content}>
-        {children}
-        <Row gap="sm">
-          <Column fill>
-            <Text variant="overline" color="accent">
-              Rest
-            </Text>
-            <RestCountdown />
-          </Column>
-          <AdjustmentButton changeSec={-ADJUSTMENT_SEC} />
-          <AdjustmentButton changeSec={ADJUSTMENT_SEC} />
-          <RestButton label="Skip" color="accent" onPress={stopRest} />
-        </Row>
+        {row ? (
+          <SetSuggestions editor={editor} row={row} onSelect={applySuggestion} />
+        ) : (
+          <NextSetLine editor={editor} />
+        )}
+        {hasRested && <RestRow isResting={isResting} />}
       </View>
     </View>
   );
@@ -107,12 +117,5 @@ const useStyles = defineStyles((colors) => ({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
-  },
-  button: {
-    minWidth: sizes.button,
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.md,
-    backgroundColor: colors.raised,
   },
 }));

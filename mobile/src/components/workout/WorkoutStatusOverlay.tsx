@@ -7,7 +7,6 @@ import { useWorkoutsStore } from '../../stores/workout/workoutsStore';
 import { spacing } from '../../theme';
 import { SyncStatusNotice } from '../sync/SyncStatusNotice';
 import { Button, Notice } from '../ui';
-import { NextSetLine } from './NextSetLine';
 import { RestTimerBar } from './RestTimerBar';
 
 function OtherWorkoutNotice({ workoutId }: { workoutId: string }): ReactElement | null {
@@ -33,9 +32,7 @@ export function WorkoutStatusOverlay({ editor }: { editor: WorkoutEditor }): Rea
         <SyncStatusNotice showsErrorsOnly />
         <OtherWorkoutNotice workoutId={editor.getState().workout.id} />
       </View>
-      <RestTimerBar>
-        <NextSetLine editor={editor} />
-      </RestTimerBar>
+      <RestTimerBar editor={editor} />
     </View>
   );
 }

@@ -12,7 +12,8 @@ import { useSplits } from '../../stores/splits/splitsStore';
 import { useIsOffline } from '../../stores/sync/connectionStore';
 import { useWorkingSet } from '../../stores/sync/workingSetQuery';
 import type { WorkoutEditor } from '../../stores/workout/editor';
-import { formatCount, formatVolume } from '../../utils/format';
+import { useRestCountdownStore } from '../../stores/workout/restStore';
+import { formatCount, formatTimer, formatVolume } from '../../utils/format';
 import { formatWeek } from '../../utils/planText';
 import { LiveDot } from '../live/LiveDot';
 import { Text } from '../ui';
@@ -49,6 +50,14 @@ function DoneSetCount({ editor }: { editor: WorkoutEditor }): string {
   );
 }
 
+/** The keypad covers the rest timer's bar. */
+function KeypadRestTime({ editor }: { editor: WorkoutEditor }): ReactNode {
+  const isKeypadOpen = useStore(editor, ({ sheet }) => sheet?.type === 'keypad');
+  const remainingSec = useRestCountdownStore((state) => (isKeypadOpen ? state.remainingSec : 0));
+  if (remainingSec === 0) return null;
+  return <Text variant="captionBold" color="accent">{`Rest ${formatTimer(remainingSec)} · `}</Text>;
+}
+
 /** The header's subtitle. Each figure re-renders alone. */
 export function WorkoutTotals({ editor }: { editor: WorkoutEditor }): ReactElement {
   const startedAt = useStore(editor, ({ workout }) => workout.startedAt);
@@ -60,6 +69,7 @@ export function WorkoutTotals({ editor }: { editor: WorkoutEditor }): ReactEleme
   // The line has room for the week or the volume.
   return (
     <>
+      {editor.isActive && <KeypadRestTime editor={editor} />}
       {weekText && `${weekText} · `}
       {editor.isActive ? <ElapsedTime startedAt={startedAt} /> : <DoneSetCount editor={editor} />}
       {!weekText && ' · '}

@@ -24,6 +24,8 @@ import { EmailCodeScreen } from '../../screens/EmailCodeScreen';
 import { EmailLinkScreen } from '../../screens/EmailLinkScreen';
 import { ExerciseDetailScreen } from '../../screens/ExerciseDetailScreen';
 import { ExercisePickerScreen } from '../../screens/ExercisePickerScreen';
+import { GymScreen } from '../../screens/GymScreen';
+import { GymsScreen } from '../../screens/GymsScreen';
 import { HistoryImportScreen } from '../../screens/HistoryImportScreen';
 import { HomeScreen } from '../../screens/HomeScreen';
 import { JoinCrewScreen } from '../../screens/JoinCrewScreen';
@@ -189,6 +191,8 @@ export const screenDefinitions: { [Name in ScreenName]: ScreenDefinition<Name> }
     placement: 'fullScreen',
     getScreen: () => SignedInLinkScreen,
   },
+  Gyms: { path: 'gyms', placement: 'ProfileTab', getScreen: () => GymsScreen },
+  Gym: { path: 'gyms/:gymId', placement: 'ProfileTab', getScreen: () => GymScreen },
   BlockedUsers: {
     path: 'settings/blocked',
     placement: 'ProfileTab',

@@ -5,6 +5,8 @@ import {
 } from '@react-navigation/native-stack';
 import { createElement, type ReactElement } from 'react';
 import { ErrorBoundary } from '../../components/ui';
+import { ScreenBannerContext } from '../../components/ui/Screen';
+import { RestBanner } from '../../components/workout/RestBanner';
 import type { ScreenName, ScreenParams } from '../routes/screenParams';
 import { SCREEN_NAMES, screenDefinitions, type ScreenPlacement } from './screenTable';
 
@@ -26,8 +28,14 @@ function renderScreen<Name extends ScreenName>(
   return createElement(screenDefinitions[name].getScreen(), { params });
 }
 
+const REST_BANNER = <RestBanner />;
+
 function ScreenHost({ route }: { route: RouteProp<StackParams, ScreenName> }): ReactElement {
-  return <ErrorBoundary>{renderScreen(route.name, route.params)}</ErrorBoundary>;
+  return (
+    <ScreenBannerContext value={route.name === 'ActiveWorkout' ? null : REST_BANNER}>
+      <ErrorBoundary>{renderScreen(route.name, route.params)}</ErrorBoundary>
+    </ScreenBannerContext>
+  );
 }
 
 const getScreenId = ({ params }: { params?: object }): string => JSON.stringify(params ?? {});

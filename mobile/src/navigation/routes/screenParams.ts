@@ -55,6 +55,8 @@ export interface ScreenParams {
   ChangeEmail: undefined;
   SignedInDevices: undefined;
   SignedInLink: Partial<LinkCredentials> | undefined;
+  Gyms: undefined;
+  Gym: { gymId: string };
   BlockedUsers: undefined;
   DeleteAccount: undefined;
 }

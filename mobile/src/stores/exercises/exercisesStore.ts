@@ -8,6 +8,7 @@ import type {
   ExercisePreference,
 } from '@rackmates/core/models/exercises';
 import { MAX_CUSTOM_EXERCISES } from '@rackmates/core/models/limits';
+import type { Unit } from '@rackmates/core/models/primitives';
 import { getNextUpdatedAt } from '@rackmates/core/rules/timestamps';
 import {
   buildWeightSettingChanges,
@@ -132,15 +133,13 @@ export function useWeightSetting(exerciseId: string, setting: WeightSetting): nu
   return getWeightSetting(useExercisePreference(exerciseId), setting, useUnit());
 }
 
-/** `value` is in the user's unit, and applies only to it. */
+/** `value` is in `unit`, and applies only to it. */
 export function updateWeightSetting(
   exerciseId: string,
   setting: WeightSetting,
   value: number,
+  unit: Unit = getCurrentUser().unit,
 ): void {
   const preference = getExercisePreference(exerciseId);
-  updateExercisePreference(
-    exerciseId,
-    buildWeightSettingChanges(preference, setting, getCurrentUser().unit, value),
-  );
+  updateExercisePreference(exerciseId, buildWeightSettingChanges(preference, setting, unit, value));
 }

@@ -1,5 +1,9 @@
 import type { Gym } from '@rackmates/core/models/gyms';
-import { computeAvailableLoads, type AvailableLoads } from '@rackmates/core/rules/availableLoads';
+import {
+  computeAvailableLoads,
+  type AvailableLoads,
+  type LoadContext,
+} from '@rackmates/core/rules/availableLoads';
 import { findCurrentGym } from '@rackmates/core/rules/gyms';
 import { getNextUpdatedAt } from '@rackmates/core/rules/timestamps';
 import { useMemo } from 'react';
@@ -44,13 +48,15 @@ export function getAvailableLoads(exerciseId: string): AvailableLoads {
   });
 }
 
-export function useAvailableLoads(exerciseId: string): AvailableLoads {
+export function useLoadContext(exerciseId: string): LoadContext {
   const exercise = useExercise(exerciseId);
   const preference = useExercisePreference(exerciseId);
   const unit = useUnit();
   const gym = useCurrentGym();
-  return useMemo(
-    () => computeAvailableLoads({ exercise, preference, unit, gym }),
-    [exercise, preference, unit, gym],
-  );
+  return useMemo(() => ({ exercise, preference, unit, gym }), [exercise, preference, unit, gym]);
+}
+
+export function useAvailableLoads(exerciseId: string): AvailableLoads {
+  const context = useLoadContext(exerciseId);
+  return useMemo(() => computeAvailableLoads(context), [context]);
 }

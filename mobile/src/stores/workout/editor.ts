@@ -1,5 +1,5 @@
 import type { Workout } from '@rackmates/core/models/workouts';
-import type { WeightEdits } from '@rackmates/core/rules/editing/weightCarryOver';
+import { NO_VALUE_EDITS, type ValueEdits } from '@rackmates/core/rules/editing/valueCarryOver';
 import type { SetField } from '@rackmates/core/rules/tracking';
 import { findCurrentSet } from '@rackmates/core/rules/workoutProgress';
 import { createStore, type StoreApi } from 'zustand';
@@ -25,7 +25,7 @@ export type EditorSheet =
 export interface EditorState {
   workout: Workout;
   currentSetId: string | null;
-  weightEdits: WeightEdits;
+  valueEdits: ValueEdits;
   sheet: EditorSheet | null;
   /** As last measured; 0 before the keypad first opens. */
   keypadHeight: number;
@@ -46,7 +46,7 @@ export function createWorkoutEditor(workout: Workout, source: WorkoutSource): Wo
   const store = createStore<EditorState>(() => ({
     workout,
     currentSetId: getCurrentSetId(workout),
-    weightEdits: new Map(),
+    valueEdits: NO_VALUE_EDITS,
     sheet: null,
     keypadHeight: 0,
   }));

@@ -1,14 +1,16 @@
 import { SECOND_MS } from '@rackmates/core/rules/calendar';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
-import { getNow } from '../../services/appServices';
+import { getNow, getServices } from '../../services/appServices';
+import { isAppInBackground } from '../../utils/appState';
 import type { AccountSession } from '../account/accountSession';
+import { useRestSoundStore } from '../settings/restSoundStore';
 import { cancelSupersededStopwatch } from './activeWorkout';
 import { stopRest, useRestCountdownStore, useRestStore } from './restStore';
 import { useWorkoutsStore } from './workoutsStore';
 
-/** Rest that ended longer ago, while the app was suspended or closed, ends without a haptic. */
-const MAX_HAPTIC_DELAY_MS = 2 * SECOND_MS;
+/** Rest that ended longer ago, while the app was suspended or closed, ends without a haptic or a sound. */
+const MAX_ALERT_DELAY_MS = 2 * SECOND_MS;
 
 function runRestCountdown(session: AccountSession): void {
   let timeout: ReturnType<typeof setTimeout> | undefined;
@@ -27,8 +29,12 @@ function runRestCountdown(session: AccountSession): void {
       return;
     }
     stopRest();
-    if (-remainingMs > MAX_HAPTIC_DELAY_MS) return;
+    if (-remainingMs > MAX_ALERT_DELAY_MS) return;
     void notificationAsync(NotificationFeedbackType.Warning);
+    // In the background the notification makes the sound.
+    if (useRestSoundStore.getState().isEnabled && !isAppInBackground()) {
+      getServices().soundPlayer.playRestSound().catch(console.warn);
+    }
     AccessibilityInfo.announceForAccessibility('Rest is over');
   }
 

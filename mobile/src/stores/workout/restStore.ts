@@ -24,6 +24,10 @@ export const useRestStore = createAccountStore<{ timer: RestTimer | null }>(
 /** Changes every second, so it is kept apart from the persisted timer. */
 export const useRestCountdownStore = createAccountStore({ remainingSec: 0, totalSec: 0 });
 
+export function useIsResting(): boolean {
+  return useRestCountdownStore(({ remainingSec }) => remainingSec > 0);
+}
+
 export function stopRest(): void {
   if (useRestStore.getState().timer) useRestStore.setState({ timer: null });
 }

@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
 import { findCatalogExercise } from '../../../catalog/exercises';
@@ -14,7 +14,7 @@ import {
   restoreBlock,
 } from '../blocks';
 import { addSet, deleteSets, restoreSet, updateSets } from '../sets';
-import { changeSetWeight } from '../weightCarryOver';
+import { changeSetValue, NO_VALUE_EDITS } from '../valueCarryOver';
 import { completeSet, finishWorkout, truncateBlocks, untickSet } from '../workouts';
 
 const NOW = 5000;
@@ -55,10 +55,10 @@ test('completeSet updates its set only, and shares every other object', () => {
 });
 
 const carryWeight = (source: Workout, now: number): Workout =>
-  changeSetWeight(
+  changeSetValue(
     updateSets(source, [doneSet.id], { weightKg: pendingSet.weightKg }, now),
-    { setId: doneSet.id, weightKg: 90 },
-    new Map(),
+    { setId: doneSet.id, field: 'weightKg', value: 90 },
+    NO_VALUE_EDITS,
     now,
   ).workout;
 

@@ -8,7 +8,7 @@ import {
 import { findCatalogExercise } from '../../../catalog/exercises';
 import type { SetEntry, WorkoutStatus } from '../../../models/workouts';
 import { addSet, convertPendingSets } from '../sets';
-import { changeSetWeight } from '../weightCarryOver';
+import { changeSetValue, NO_VALUE_EDITS } from '../valueCarryOver';
 
 const context = { now: 5000, generateId: randomUUID };
 
@@ -33,8 +33,8 @@ test.each([
     'squat',
     types.map((type) => ({ type, weightKg: 0, done: false })),
   );
-  const change = { setId: block.sets[setIndex]!.id, weightKg: 40 };
-  const { workout } = changeSetWeight(buildWorkout({ blocks: [block] }), change, new Map(), 2);
+  const change = { setId: block.sets[setIndex]!.id, field: 'weightKg', value: 40 } as const;
+  const { workout } = changeSetValue(buildWorkout({ blocks: [block] }), change, NO_VALUE_EDITS, 2);
   expect(workout.blocks[0]!.sets.map(({ weightKg }) => weightKg)).toEqual(expectedWeights);
 });
 

@@ -6,7 +6,9 @@ import {
 import { TEST_START_TIME } from '../../../../../test/factories/time';
 import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
 import { openTestAccount } from '../../../../../test/support/mobile/testAccount';
+import { getServices } from '../../../services/appServices';
 import { closeDialog, useDialogStore } from '../../../stores/overlays/dialogStore';
+import { useRestSoundStore } from '../../../stores/settings/restSoundStore';
 import { markSetDone } from '../../../stores/workout/activeWorkout';
 import { shiftRestEnd, stopRest } from '../../../stores/workout/restStore';
 import { deleteWorkout, getWorkout, saveWorkout } from '../../../stores/workout/workoutsStore';
@@ -90,3 +92,22 @@ test.each([
     expect(await listAlertOffsetsSec()).toEqual(expectedOffsetsSec);
   },
 );
+
+test.each([
+  ['ends', () => {}, 1],
+  ['is skipped', stopRest, 0],
+  ['ends with the sound off', () => useRestSoundStore.setState({ isEnabled: false }), 0],
+  ['ends in the background', () => (AppState.currentState = 'background'), 0],
+])('the app plays the expected sounds when a rest %s', async (_, prepare, expectedCount) => {
+  await startScheduledRest();
+  prepare();
+  await jest.advanceTimersByTimeAsync(90_000);
+  expect(getServices().soundPlayer.playRestSound).toHaveBeenCalledTimes(expectedCount);
+});
+
+test('turning the sound off silences the scheduled alert', async () => {
+  await startScheduledRest();
+  useRestSoundStore.setState({ isEnabled: false });
+  await jest.advanceTimersByTimeAsync(0);
+  expect(useFakeNotifications.getState()).toMatchObject([{ channel: 'silentRest' }]);
+});

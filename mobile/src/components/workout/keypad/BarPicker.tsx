@@ -1,16 +1,32 @@
 import type { Unit } from '@rackmates/core/models/primitives';
+import { getBarWeight } from '@rackmates/core/rules/availableLoads';
+import { mergeWeights } from '@rackmates/core/rules/gyms';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useUnit } from '../../../stores/account/authStore';
-import { updateWeightSetting, useWeightSetting } from '../../../stores/exercises/exercisesStore';
+import { updateWeightSetting } from '../../../stores/exercises/exercisesStore';
+import { useLoadContext } from '../../../stores/gyms/gymsStore';
 import { Button } from '../../ui';
 import { OptionGrid } from '../OptionGrid';
 import { getSetTableLayout } from '../setTableLayout';
 
+const MAX_COLUMN_COUNT = 4;
 const BAR_WEIGHTS: Record<Unit, readonly number[]> = {
   kg: [0, 5, 7.5, 10, 15, 20, 25, 30],
   lb: [0, 15, 25, 35, 45, 55, 60, 65],
 };
+
+/** Returns the exercise's bar and the choice of bars, in the current gym's unit. */
+function useBars(exerciseId: string): {
+  unit: Unit;
+  barWeight: number;
+  barWeights: readonly number[];
+} {
+  const context = useLoadContext(exerciseId);
+  const { gym } = context;
+  const unit = gym?.unit ?? context.unit;
+  const barWeights = gym?.barWeights.length ? mergeWeights([0], gym.barWeights) : BAR_WEIGHTS[unit];
+  return { unit, barWeight: getBarWeight(context), barWeights };
+}
 
 interface BarButtonProps {
   exerciseId: string;
@@ -19,8 +35,7 @@ interface BarButtonProps {
 }
 
 export function BarButton({ exerciseId, isExpanded, onPress }: BarButtonProps): ReactElement {
-  const unit = useUnit();
-  const barWeight = useWeightSetting(exerciseId, 'barWeight');
+  const { unit, barWeight } = useBars(exerciseId);
   const { isCompact } = getSetTableLayout(useWindowDimensions().width);
   const icon = isExpanded ? 'expand-less' : 'expand-more';
   return (
@@ -43,14 +58,14 @@ export function BarOptions({
   exerciseId: string;
   onSelect: () => void;
 }): ReactElement {
-  const unit = useUnit();
-  const options = BAR_WEIGHTS[unit].map((value) => ({
+  const { unit, barWeight, barWeights } = useBars(exerciseId);
+  const options = barWeights.map((value) => ({
     value,
     label: value === 0 ? 'No bar' : `${value} ${unit}`,
   }));
 
-  function selectBar(barWeight: number): void {
-    updateWeightSetting(exerciseId, 'barWeight', barWeight);
+  function selectBar(weight: number): void {
+    updateWeightSetting(exerciseId, 'barWeight', weight, unit);
     onSelect();
   }
 
@@ -58,8 +73,8 @@ export function BarOptions({
     <OptionGrid
       label="Bar"
       options={options}
-      columnCount={options.length / 2}
-      value={useWeightSetting(exerciseId, 'barWeight')}
+      columnCount={Math.min(options.length, MAX_COLUMN_COUNT)}
+      value={barWeight}
       onChange={selectBar}
     />
   );

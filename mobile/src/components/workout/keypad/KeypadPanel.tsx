@@ -1,10 +1,9 @@
 import type { SetEntry } from '@rackmates/core/models/workouts';
-import { getDisplayWeight } from '@rackmates/core/rules/units';
+import { buildPlateLoadInput } from '@rackmates/core/rules/availableLoads';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { changeSet } from '../../../actions/workout/setActions';
-import { useUnit } from '../../../stores/account/authStore';
-import { useWeightSetting } from '../../../stores/exercises/exercisesStore';
+import { useLoadContext } from '../../../stores/gyms/gymsStore';
 import type { WorkoutEditor } from '../../../stores/workout/editor';
 import { defineStyles, radii, spacing } from '../../../theme';
 import { RpeOptions } from '../RpeOptions';
@@ -31,17 +30,10 @@ export function KeypadPanel({
   onSelectBar,
 }: KeypadPanelProps): ReactElement {
   const styles = useStyles();
-  const unit = useUnit();
-  const barWeight = useWeightSetting(exerciseId, 'barWeight');
+  const loadContext = useLoadContext(exerciseId);
   return (
     <View style={[styles.panel, type !== 'plates' && styles.options]}>
-      {type === 'plates' && (
-        <PlateLoadView
-          targetWeight={getDisplayWeight(set.weightKg, unit)}
-          barWeight={barWeight}
-          unit={unit}
-        />
-      )}
+      {type === 'plates' && <PlateLoadView {...buildPlateLoadInput(set.weightKg, loadContext)} />}
       {type === 'bar' && <BarOptions exerciseId={exerciseId} onSelect={onSelectBar} />}
       {type === 'rpe' && (
         <RpeOptions value={set.rpe} onChange={(rpe) => changeSet(editor, set.id, { rpe })} />

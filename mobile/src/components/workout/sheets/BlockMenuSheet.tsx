@@ -14,6 +14,7 @@ import {
 import { addSetToBlock } from '../../../actions/workout/setActions';
 import { openScreen } from '../../../navigation/routes/navigation';
 import { getExercise } from '../../../stores/exercises/exercisesStore';
+import { usePersonalEntities } from '../../../stores/sync/personalEntitiesStore';
 import { closeSheet, openSheet, type WorkoutEditor } from '../../../stores/workout/editor';
 import { SET_FIELD_LABELS } from '../../../utils/setFields';
 import { ActionSheet, type SheetAction } from '../../ui';
@@ -68,6 +69,7 @@ function listMeasureActions({ editor, block }: BlockMenuSheetProps): SheetAction
 
 export function BlockMenuSheet({ editor, block }: BlockMenuSheetProps): ReactElement {
   const workout = useStore(editor, (state) => state.workout);
+  const hasGym = usePersonalEntities('gym').length > 0;
   const { id: blockId, exerciseId } = block;
   return (
     <ActionSheet
@@ -90,6 +92,7 @@ export function BlockMenuSheet({ editor, block }: BlockMenuSheetProps): ReactEle
           icon: 'tune',
           onPress: () => openSheet(editor, { type: 'exerciseSettings', blockId }),
         },
+        hasGym && { title: 'Change gym', icon: 'place', onPress: () => openScreen('Gyms') },
         ...listMeasureActions({ editor, block }),
         ...listSupersetActions({ editor, block }, workout),
         {

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
-import { changeSetWeight, type WeightEdits } from '../weightCarryOver';
+import { changeSetValue, NO_VALUE_EDITS } from '../valueCarryOver';
 
 function applyWeightChanges(
   weights: number[],
@@ -11,10 +11,10 @@ function applyWeightChanges(
     'bench-press',
     weights.map((weightKg, index) => ({ weightKg, done: index === doneSetIndex })),
   );
-  let state = { workout: buildWorkout({ blocks: [block] }), weightEdits: new Map() as WeightEdits };
+  let state = { workout: buildWorkout({ blocks: [block] }), valueEdits: NO_VALUE_EDITS };
   for (const [setIndex, weightKg] of changes) {
-    const change = { setId: block.sets[setIndex]!.id, weightKg };
-    state = changeSetWeight(state.workout, change, state.weightEdits, 10);
+    const change = { setId: block.sets[setIndex]!.id, field: 'weightKg', value: weightKg } as const;
+    state = changeSetValue(state.workout, change, state.valueEdits, 10);
   }
   return state.workout.blocks[0]!.sets.map((set) => set.weightKg);
 }
@@ -51,4 +51,29 @@ test('typing through the weight of a later set leaves that set unchanged', () =>
       ],
     ),
   ).toEqual([100, 100, 10]);
+});
+
+test('reps carry to the later untouched sets with the same target, whatever their weight', () => {
+  const target = { reps: 5 };
+  const sets = [{}, { weightKg: 90 }, {}, { target: { reps: 5, isAmrap: true } }, { done: true }];
+  const block = buildBlock(
+    'squat',
+    sets.map((set) => ({ reps: 5, target, done: false, ...set })),
+  );
+  const changes = [
+    [1, 'weightKg', 95],
+    [2, 'reps', 5],
+    [0, 'reps', 6],
+  ] as const;
+  const { workout } = changes.reduce(
+    (state, [index, field, value]) =>
+      changeSetValue(
+        state.workout,
+        { setId: block.sets[index]!.id, field, value },
+        state.valueEdits,
+        10,
+      ),
+    { workout: buildWorkout({ blocks: [block] }), valueEdits: NO_VALUE_EDITS },
+  );
+  expect(workout.blocks[0]!.sets.map(({ reps }) => reps)).toEqual([6, 6, 5, 5, 5]);
 });

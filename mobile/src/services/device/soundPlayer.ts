@@ -1,0 +1,4 @@
+export interface SoundPlayer {
+  /** Plays over the audio of other apps, without pausing it. */
+  playRestSound: () => Promise<void>;
+}
