@@ -12,6 +12,7 @@ import { runInThisContext } from 'node:vm';
 import { Dimensions } from 'react-native';
 import { getTestEmail, TEST_PASSWORD } from '../../dev/seed/testLogins';
 import { TEST_START_TIME } from '../../test/factories/time';
+import { buildGym } from '../../test/factories/training';
 import { loadProductionApp } from '../../test/support/mobile/productionApp';
 import { endAccountSession } from '../src/actions/account/accountLifecycle';
 import { signInWithPassword } from '../src/actions/account/signIn';
@@ -23,6 +24,7 @@ import { useSignInStore } from '../src/stores/account/signInStore';
 import { getCrews } from '../src/stores/crews/crewsStore';
 import { useSheetStore } from '../src/stores/overlays/sheetStore';
 import { useSplitsStore } from '../src/stores/splits/splitsStore';
+import { createPersonalEntity } from '../src/stores/sync/personalEntitiesStore';
 import { useWorkoutsStore } from '../src/stores/workout/workoutsStore';
 
 /** Text that each screen shows once it has the seeded data. */
@@ -39,6 +41,8 @@ const EXPECTED_TEXTS: Record<ScreenName, string | RegExp> = {
   ChangeEmail: 'New e-mail',
   SignedInDevices: 'Other devices',
   SignedInLink: "You're already signed in",
+  Gyms: 'Garage',
+  Gym: 'Add a plate size',
   BlockedUsers: 'Nobody is blocked',
   DeleteAccount: 'Delete my account',
   CardEditor: 'Deadlift',
@@ -163,8 +167,11 @@ describe('signed in', () => {
     const [workout] = useWorkoutsStore.getState().finishedWorkouts;
     await showScreen('Challenges');
     await pressText('Most workouts');
+    const gym = buildGym({ name: 'Garage', activatedAt: null });
+    await act(async () => createPersonalEntity('gym', gym.id, gym));
     Object.assign(parameterValues, navigationRef.getCurrentRoute().params, {
       crewId: crew.id,
+      gymId: gym.id,
       userId: crew.members.find(({ displayName }) => displayName === 'Jo').id,
       cardId: workout.id,
       workoutId: workout.id,

@@ -1,5 +1,6 @@
 import type { Exercise } from '../../models/exercises';
 import type { Unit } from '../../models/primitives';
+import type { PerformedSet } from '../../models/training';
 import type { Workout, WorkoutBlock } from '../../models/workouts';
 import type { AvailableLoads } from '../availableLoads';
 import { TRACKING_DEFINITIONS, tracksMeasure } from '../tracking';
@@ -14,7 +15,7 @@ interface RampSettings {
 }
 
 /** The ramp leads to the first working set. */
-function getWorkingWeight({ sets }: WorkoutBlock, unit: Unit): number {
+function getWorkingWeight(sets: readonly PerformedSet[], unit: Unit): number {
   return convertFromKg(sets.find((set) => !isWarmupSet(set))?.weightKg ?? 0, unit);
 }
 
@@ -23,7 +24,7 @@ export function canAddWarmupRamp(block: WorkoutBlock, { trackingType }: Exercise
   return (
     TRACKING_DEFINITIONS[trackingType].weightRole === 'load' &&
     tracksMeasure(trackingType, 'reps') &&
-    getWorkingWeight(block, 'kg') > 0 &&
+    getWorkingWeight(block.sets, 'kg') > 0 &&
     !block.sets.some((set) => set.done || isWarmupSet(set))
   );
 }
@@ -36,7 +37,7 @@ export function addWarmupRamp(
 ): Workout {
   const block = findBlock(workout, blockId);
   if (!block || block.sets.some(isWarmupSet)) return workout;
-  return buildWarmupRamp(getWorkingWeight(block, unit), loads).reduce(
+  return buildWarmupRamp(getWorkingWeight(block.sets, unit), loads).reduce(
     (nextWorkout, { weight, reps }, index) => {
       const values = { weightKg: convertToKg(weight, unit), reps, durationSec: null };
       const set = createSet({ ...values, type: 'warmup' }, index, workout, context);
@@ -44,6 +45,27 @@ export function addWarmupRamp(
     },
     workout,
   );
+}
+
+/** Where the warm-ups of `sets` are the ramp to the weight of `previousSets`, moves them to that of `sets`. */
+export function rescaleWarmupSets<Set extends PerformedSet>(
+  sets: readonly Set[],
+  previousSets: readonly PerformedSet[],
+  { unit, loads }: RampSettings,
+): Set[] {
+  const warmups = sets.filter(isWarmupSet);
+  const weights = rescaleWarmupRamp(
+    warmups.map(({ weightKg, reps }) => ({ weight: convertFromKg(weightKg, unit), reps })),
+    {
+      previousWeight: getWorkingWeight(previousSets, unit),
+      workingWeight: getWorkingWeight(sets, unit),
+    },
+    loads,
+  );
+  return sets.map((set) => {
+    const weight = weights?.[warmups.indexOf(set)];
+    return weight === undefined ? set : { ...set, weightKg: convertToKg(weight, unit) };
+  });
 }
 
 interface RampUpdate extends RampSettings {
@@ -61,18 +83,8 @@ export function updateWarmupRamp(
 ): Workout {
   const block = findBlock(workout, previousBlock.id);
   if (!block || block.sets.some((set) => set.done && isWarmupSet(set))) return workout;
-  const warmups = block.sets.filter((set) => isWarmupSet(set) && !isEdited(set.id));
-  const weights = rescaleWarmupRamp(
-    warmups.map(({ weightKg, reps }) => ({ weight: convertFromKg(weightKg, unit), reps })),
-    {
-      previousWeight: getWorkingWeight(previousBlock, unit),
-      workingWeight: getWorkingWeight(block, unit),
-    },
-    loads,
-  );
-  return warmups.reduce((nextWorkout, { id }, index) => {
-    const weight = weights?.[index];
-    if (weight === undefined) return nextWorkout;
-    return updateSets(nextWorkout, [id], { weightKg: convertToKg(weight, unit) }, now);
-  }, workout);
+  const sets = block.sets.filter((set) => !isWarmupSet(set) || !isEdited(set.id));
+  return rescaleWarmupSets(sets, previousBlock.sets, { unit, loads })
+    .filter(isWarmupSet)
+    .reduce((result, { id, weightKg }) => updateSets(result, [id], { weightKg }, now), workout);
 }

@@ -63,7 +63,6 @@ export function suggestNextSet(input: NextSetInput): SuggestedValues[] {
   const isWeightFixed =
     input.isWeightEdited || Boolean(set.target && (set.target.load ?? isWeightNew));
   const isWeightAllowed = (weight: number): boolean =>
-    !isWeightFixed &&
     convertToKg(weight, unit) <= MAX_WEIGHT_KG &&
     (!loads.weights || Math.abs(roundLoad(weight, loads) - weight) < DISPLAY_TOLERANCE);
   const latestAmrapSet = sessions
@@ -78,6 +77,7 @@ export function suggestNextSet(input: NextSetInput): SuggestedValues[] {
         currentSet,
         weightStep: loads.weightStep,
         isWeightAllowed,
+        isWeightFixed,
       });
   return suggestions.map(({ weight, reps }) => ({
     weightKg: weight === currentSet.weight ? set.weightKg : convertToKg(weight, unit),

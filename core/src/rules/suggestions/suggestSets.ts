@@ -19,6 +19,8 @@ const MIN_WEIGHT_SHARE = 0.01;
 interface SuggestionOptions {
   /** By default every weight is. That of `currentSet` always is. */
   isWeightAllowed?: (weight: number) => boolean;
+  /** Suggests only the likeliest reps at the weight of `currentSet`. */
+  isWeightFixed?: boolean;
 }
 
 interface Outcome extends SetNumbers {
@@ -28,11 +30,14 @@ interface Outcome extends SetNumbers {
 /** Returns the likeliest values of the next set, likeliest first. */
 function predictOutcomes(
   context: SuggestionContext,
-  { isWeightAllowed = () => true }: SuggestionOptions,
+  { isWeightAllowed = () => true, isWeightFixed }: SuggestionOptions,
 ): Outcome[] {
   const isFirstSet = !context.previous;
   const weights = rankCandidates(buildWeightChoice(context), WEIGHT_COEFFICIENTS, isFirstSet)
-    .filter(({ value }) => value === context.currentSet.weight || isWeightAllowed(value))
+    .filter(
+      ({ value }) =>
+        value === context.currentSet.weight || (!isWeightFixed && isWeightAllowed(value)),
+    )
     .slice(0, MAX_WEIGHT_COUNT);
   return weights
     .filter(({ probability }) => probability >= MIN_WEIGHT_SHARE * (weights[0]?.probability ?? 0))
@@ -75,7 +80,7 @@ function minimizeExpectedTaps(
     const best = remaining[expectedTapCounts.indexOf(Math.min(...expectedTapCounts))];
     selected = best ? [...others, best] : others;
   }
-  return selected.map(({ set: { weight, reps } }) => ({ weight, reps }));
+  return selected.map(({ set }) => set);
 }
 
 /**
@@ -85,7 +90,11 @@ function minimizeExpectedTaps(
 export function suggestSets(input: SuggestionInput & SuggestionOptions): SetNumbers[] {
   const context = buildContext(input);
   if (!context.previous && context.pastSets.length === 0) return [];
-  return minimizeExpectedTaps(predictOutcomes(context, input), context).sort(
-    (left, right) => left.weight - right.weight || left.reps - right.reps,
-  );
+  const outcomes = predictOutcomes(context, input);
+  const sets = input.isWeightFixed
+    ? outcomes.filter(({ reps }) => reps !== context.currentSet.reps).slice(0, MAX_SUGGESTIONS)
+    : minimizeExpectedTaps(outcomes, context);
+  return sets
+    .map(({ weight, reps }) => ({ weight, reps }))
+    .sort((left, right) => left.weight - right.weight || left.reps - right.reps);
 }

@@ -16,13 +16,15 @@ import {
   deletePersonalEntity,
   updatePersonalEntity,
 } from '../../stores/sync/personalEntitiesStore';
+import { runAfterPaint } from '../../utils/runAfterPaint';
 
 /** Creates a gym with typical equipment, makes it the current one and opens it. */
 export function addGym(name: string, unit: Unit): void {
   const gymId = getServices().generateId();
   createPersonalEntity('gym', gymId, { ...createGymDraft(name, unit), activatedAt: null });
   selectGym(gymId);
-  openScreen('Gym', { gymId });
+  // A sheet that is still open when its screen is covered asks to discard its form.
+  runAfterPaint(() => openScreen('Gym', { gymId }));
 }
 
 export async function confirmDeleteGym({ id, name }: Gym): Promise<void> {

@@ -89,7 +89,7 @@ export const SetSuggestions = memo(function SetSuggestions({
             key={index}
             label={label}
             tag={isRecord ? 'PR' : undefined}
-            aria-label={`Use ${label}${isRecord ? ', a record' : ''}`}
+            accessibilityHint="Fills in your next set"
             onPress={() => onSelect(values)}
             style={styles.chip}
           />

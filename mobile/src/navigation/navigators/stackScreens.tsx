@@ -28,11 +28,12 @@ function renderScreen<Name extends ScreenName>(
   return createElement(screenDefinitions[name].getScreen(), { params });
 }
 
+const SCREENS_WITH_REST_TIMER: ScreenName[] = ['ActiveWorkout', 'CrewChat', 'DirectChat'];
 const REST_BANNER = <RestBanner />;
 
 function ScreenHost({ route }: { route: RouteProp<StackParams, ScreenName> }): ReactElement {
   return (
-    <ScreenBannerContext value={route.name === 'ActiveWorkout' ? null : REST_BANNER}>
+    <ScreenBannerContext value={SCREENS_WITH_REST_TIMER.includes(route.name) ? null : REST_BANNER}>
       <ErrorBoundary>{renderScreen(route.name, route.params)}</ErrorBoundary>
     </ScreenBannerContext>
   );
