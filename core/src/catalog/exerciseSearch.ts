@@ -39,6 +39,11 @@ function getSearchDocument(exercise: Exercise): SearchDocument {
   return document;
 }
 
+/** Indexes one exercise in each step, so that the first search does not have to. */
+export function* buildSearchIndex(exercises: readonly Exercise[]): Generator<unknown> {
+  for (const exercise of exercises) yield getSearchDocument(exercise);
+}
+
 const matchesPrefix: TermMatcher = (term, queryWord) => term.startsWith(queryWord);
 
 /** Allows one wrong, extra, missing or transposed character in `queryWord`. */

@@ -3,17 +3,13 @@ import type { ReactElement } from 'react';
 import { CardEditor } from '../components/cards/CardEditor';
 import { UnavailableCard } from '../components/cards/UnavailableCard';
 import { useCard } from '../components/cards/useCard';
-import { Deferred, Screen, ScreenHeader } from '../components/ui';
+import { Screen, ScreenHeader } from '../components/ui';
 import { goBack } from '../navigation/routes/navigation';
 import type { ScreenProps } from '../navigation/routes/screenParams';
 import { getSession } from '../stores/account/accountSession';
 import { useCurrentUserId } from '../stores/account/authStore';
 
-const renderHeader = (onBack: () => void): ReactElement => (
-  <ScreenHeader title="Your card" backButton="close" onBack={onBack} />
-);
-
-function CardEditorContent({ cardId }: { cardId: string }): ReactElement {
+export function CardEditorScreen({ params: { cardId } }: ScreenProps<'CardEditor'>): ReactElement {
   const query = useCard(cardId, { requiresDecoration: true });
   const userId = useCurrentUserId();
   const card = query.data;
@@ -26,16 +22,8 @@ function CardEditorContent({ cardId }: { cardId: string }): ReactElement {
 
   if (card?.author.id === userId && isCardAvailable(card)) return <CardEditor card={card} />;
   return (
-    <Screen header={renderHeader(closeScreen)}>
+    <Screen header={<ScreenHeader title="Your card" backButton="close" onBack={closeScreen} />}>
       <UnavailableCard query={query} />
     </Screen>
-  );
-}
-
-export function CardEditorScreen({ params }: ScreenProps<'CardEditor'>): ReactElement {
-  return (
-    <Deferred fallback={<Screen header={renderHeader(goBack)} />}>
-      <CardEditorContent cardId={params.cardId} />
-    </Deferred>
   );
 }

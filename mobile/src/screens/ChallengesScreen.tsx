@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ClosedChallenges } from '../components/challenges/ClosedChallenges';
 import { OpenChallenges } from '../components/challenges/OpenChallenges';
 import { CrewRequiredState } from '../components/crews/CrewRequiredState';
-import { Button, ChipGroup, Deferred, Screen, ScreenHeader } from '../components/ui';
+import { Button, ChipGroup, Screen, ScreenHeader } from '../components/ui';
 import { openScreen } from '../navigation/routes/navigation';
 import { useCrews } from '../stores/crews/crewsStore';
 import { useIsOffline } from '../stores/sync/connectionStore';
@@ -41,7 +41,7 @@ export function ChallengesScreen(): ReactElement {
           onChange={setSection}
         />
       </View>
-      <Deferred>{section === 'active' ? <OpenChallenges /> : <ClosedChallenges />}</Deferred>
+      {section === 'active' ? <OpenChallenges /> : <ClosedChallenges />}
     </Screen>
   );
 }

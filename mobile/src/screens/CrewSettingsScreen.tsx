@@ -4,7 +4,7 @@ import { CrewDetailsSection } from '../components/crews/CrewDetailsSection';
 import { InviteCard } from '../components/crews/InviteCard';
 import { MemberList } from '../components/crews/MemberList';
 import { UnavailableScreen } from '../components/crews/UnavailableScreen';
-import { Deferred, ListRow, ListSection, Screen, ScreenHeader } from '../components/ui';
+import { ListRow, ListSection, Screen, ScreenHeader } from '../components/ui';
 import type { ScreenProps } from '../navigation/routes/screenParams';
 import { useCrew } from '../stores/crews/crewsStore';
 
@@ -13,21 +13,19 @@ export function CrewSettingsScreen({ params }: ScreenProps<'CrewSettings'>): Rea
   if (!crew) return <UnavailableScreen feature="crew" />;
   return (
     <Screen header={<ScreenHeader title="Crew settings" subtitle={crew.name} />}>
-      <Deferred>
-        <InviteCard crew={crew} />
-        <CrewDetailsSection crew={crew} />
+      <InviteCard crew={crew} />
+      <CrewDetailsSection crew={crew} />
 
-        <MemberList crew={crew} />
-        <ListSection>
-          <ListRow
-            icon="logout"
-            title="Leave crew"
-            isDestructive
-            trailing={null}
-            onPress={() => confirmLeaveCrew(crew)}
-          />
-        </ListSection>
-      </Deferred>
+      <MemberList crew={crew} />
+      <ListSection>
+        <ListRow
+          icon="logout"
+          title="Leave crew"
+          isDestructive
+          trailing={null}
+          onPress={() => confirmLeaveCrew(crew)}
+        />
+      </ListSection>
     </Screen>
   );
 }

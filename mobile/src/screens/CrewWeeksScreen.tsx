@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { UnavailableScreen } from '../components/crews/UnavailableScreen';
-import { Deferred, Screen, ScreenHeader } from '../components/ui';
+import { Screen, ScreenHeader } from '../components/ui';
 import { WeekHistoryList } from '../components/weeks/WeekHistoryList';
 import { useCrewWeek } from '../hooks/crews/useCrewWeek';
 import type { ScreenProps } from '../navigation/routes/screenParams';
@@ -13,9 +13,7 @@ export function CrewWeeksScreen({ params }: ScreenProps<'CrewWeeks'>): ReactElem
       isScrollable={false}
       header={<ScreenHeader title="Crew streak" subtitle={week.crew.name} />}
     >
-      <Deferred>
-        <WeekHistoryList week={week} />
-      </Deferred>
+      <WeekHistoryList week={week} />
     </Screen>
   );
 }

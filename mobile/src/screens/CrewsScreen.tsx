@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { DirectThreadList } from '../components/chat/DirectThreadList';
 import { CrewCard } from '../components/crews/CrewCard';
 import { AccountEmptyState } from '../components/sync/AccountEmptyState';
-import { Button, Deferred, Notice, Row, Screen, ScreenHeader } from '../components/ui';
+import { Button, Notice, Row, Screen, ScreenHeader } from '../components/ui';
 import { openScreen } from '../navigation/routes/navigation';
 import { useCrews } from '../stores/crews/crewsStore';
 import { useIsOffline } from '../stores/sync/connectionStore';
@@ -43,10 +43,9 @@ export function CrewsScreen(): ReactElement {
       {hasCrews && isOffline && (
         <Notice icon="cloud-off" message="You're offline. You can still read and write messages." />
       )}
-      <Deferred>
-        {hasCrews ? crews.map((crew) => <CrewCard key={crew.id} crew={crew} />) : <NoCrewsState />}
-        <DirectThreadList />
-      </Deferred>
+
+      {hasCrews ? crews.map((crew) => <CrewCard key={crew.id} crew={crew} />) : <NoCrewsState />}
+      <DirectThreadList />
     </Screen>
   );
 }

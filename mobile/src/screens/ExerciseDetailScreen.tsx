@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { describeExercise } from '../components/exercises/exerciseLabels';
 import { ExerciseSessionList } from '../components/history/ExerciseSessionList';
 import { ExerciseProgress } from '../components/records/ExerciseProgress';
-import { Deferred, Screen, ScreenHeader, SectionChips } from '../components/ui';
+import { Screen, ScreenHeader, SectionChips } from '../components/ui';
 import type { ScreenProps } from '../navigation/routes/screenParams';
 import { useExercise } from '../stores/exercises/exercisesStore';
 
@@ -22,13 +22,11 @@ export function ExerciseDetailScreen({ params }: ScreenProps<'ExerciseDetail'>):
   );
   return (
     <Screen header={header} isScrollable={isProgressShown}>
-      <Deferred>
-        {isProgressShown ? (
-          <ExerciseProgress exercise={exercise} />
-        ) : (
-          <ExerciseSessionList exercise={exercise} />
-        )}
-      </Deferred>
+      {isProgressShown ? (
+        <ExerciseProgress exercise={exercise} />
+      ) : (
+        <ExerciseSessionList exercise={exercise} />
+      )}
     </Screen>
   );
 }

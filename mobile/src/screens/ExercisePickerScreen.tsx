@@ -1,5 +1,5 @@
 import type { CustomExercise } from '@rackmates/core/models/exercises';
-import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { CustomExerciseSheet } from '../components/exercises/CustomExerciseSheet';
 import { ExerciseFilterBar } from '../components/exercises/ExerciseFilterBar';
 import { ExerciseList } from '../components/exercises/ExerciseList';
@@ -13,8 +13,6 @@ const EMPTY_FILTER: ExerciseFilter = { query: '', muscleGroup: null, barType: nu
 export function ExercisePickerScreen(): ReactElement {
   const { options, selectedIds, selectExercise, confirmSelection } = useExerciseSelection();
   const [filter, setFilter] = useState({ ...EMPTY_FILTER, query: options?.initialQuery ?? '' });
-  // The first frame has no list, so the screen opens and typing paints before the rows render.
-  const deferredFilter = useDeferredValue<ExerciseFilter | null>(filter, null);
   const [editedExercise, setEditedExercise] = useState<CustomExercise | 'new' | null>(null);
   const openNewExercise = useCallback(() => setEditedExercise('new'), []);
   const selectedCount = selectedIds?.length ?? 0;
@@ -54,15 +52,14 @@ export function ExercisePickerScreen(): ReactElement {
       }
     >
       <ExerciseFilterBar filter={filter} onChange={setFilter} />
-      {deferredFilter && (
-        <ExerciseList
-          filter={deferredFilter}
-          selectedIds={selectedIds}
-          onPressExercise={selectExercise}
-          onEditExercise={setEditedExercise}
-          onCreateExercise={openNewExercise}
-        />
-      )}
+
+      <ExerciseList
+        filter={filter}
+        selectedIds={selectedIds}
+        onPressExercise={selectExercise}
+        onEditExercise={setEditedExercise}
+        onCreateExercise={openNewExercise}
+      />
       {editedExercise && (
         <CustomExerciseSheet
           exercise={editedExercise === 'new' ? undefined : editedExercise}

@@ -7,7 +7,7 @@ import { ProfileSection } from '../components/settings/ProfileSection';
 import { SecuritySection } from '../components/settings/SecuritySection';
 import { SignOutRow } from '../components/settings/SignOutRow';
 import { TrainingRows } from '../components/settings/TrainingRows';
-import { Deferred, ListRow, ListSection, Screen, ScreenHeader } from '../components/ui';
+import { ListRow, ListSection, Screen, ScreenHeader } from '../components/ui';
 import { GoalReminderRow } from '../components/weeks/GoalReminderRow';
 import { openScreen } from '../navigation/routes/navigation';
 
@@ -19,32 +19,31 @@ export function SettingsScreen(): ReactElement {
         <TrainingRows />
         <GoalReminderRow />
       </ListSection>
-      <Deferred>
-        <ListSection title="This phone">
-          <AppearanceRow />
-          <DeviceSettingsRows />
-        </ListSection>
-        <DataSection />
-        <SecuritySection />
-        <ListSection title="About">
-          <ListRow icon="description" title="Terms" onPress={() => openServerPage('terms')} />
-          <ListRow
-            icon="privacy-tip"
-            title="Privacy policy"
-            onPress={() => openServerPage('privacy')}
-          />
-          <ListRow icon="mail" title="Contact us" onPress={() => openServerPage('contact')} />
-        </ListSection>
-        <ListSection title="Account">
-          <SignOutRow />
-          <ListRow
-            icon="delete-forever"
-            title="Delete account"
-            isDestructive
-            onPress={() => openScreen('DeleteAccount')}
-          />
-        </ListSection>
-      </Deferred>
+
+      <ListSection title="This phone">
+        <AppearanceRow />
+        <DeviceSettingsRows />
+      </ListSection>
+      <DataSection />
+      <SecuritySection />
+      <ListSection title="About">
+        <ListRow icon="description" title="Terms" onPress={() => openServerPage('terms')} />
+        <ListRow
+          icon="privacy-tip"
+          title="Privacy policy"
+          onPress={() => openServerPage('privacy')}
+        />
+        <ListRow icon="mail" title="Contact us" onPress={() => openServerPage('contact')} />
+      </ListSection>
+      <ListSection title="Account">
+        <SignOutRow />
+        <ListRow
+          icon="delete-forever"
+          title="Delete account"
+          isDestructive
+          onPress={() => openScreen('DeleteAccount')}
+        />
+      </ListSection>
     </Screen>
   );
 }

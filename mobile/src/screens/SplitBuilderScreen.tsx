@@ -6,7 +6,7 @@ import { SplitDaysEditor } from '../components/splits/SplitDaysEditor';
 import { SplitWeeksRow } from '../components/splits/SplitWeeksRow';
 import { StarterSplitList } from '../components/splits/StarterSplitList';
 import { DEFAULT_SPLIT_NAME, useSplitBuilder } from '../components/splits/useSplitBuilder';
-import { Button, Deferred, ListSection, Screen, ScreenHeader } from '../components/ui';
+import { Button, ListSection, Screen, ScreenHeader } from '../components/ui';
 import { goBack, openScreen } from '../navigation/routes/navigation';
 import type { ScreenProps } from '../navigation/routes/screenParams';
 import { activateSplit, useActiveSplit } from '../stores/splits/splitsStore';
@@ -39,9 +39,9 @@ export function SplitBuilderScreen({ params }: ScreenProps<'SplitBuilder'>): Rea
         defaultName={DEFAULT_SPLIT_NAME}
         onChangeName={(name) => updateContent(() => ({ name }))}
       />
-      <Deferred>
+      
         <SplitDaysEditor days={split.days} weeks={split.weeks} updateDays={updateDays} />
-      </Deferred>
+      
       {hasItems && <SplitWeeksRow programme={split} updateContent={updateContent} />}
       {isBlank && (
         <ListSection title="Already have a plan?">

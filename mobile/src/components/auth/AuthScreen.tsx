@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { goBack } from '../../navigation/routes/navigation';
 import { sizes, spacing } from '../../theme';
-import { Column, Deferred, IconButton, Logo, Row, Screen, Text } from '../ui';
+import { Column, IconButton, Logo, Row, Screen, Text } from '../ui';
 
 interface AuthScreenProps {
   title: string;
@@ -28,7 +28,7 @@ export function AuthScreen({ title, message, footer, children }: AuthScreenProps
           </Text>
           <Text color="textSecondary">{message}</Text>
         </Column>
-        <Deferred>{children}</Deferred>
+        {children}
       </Column>
     </Screen>
   );

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useApiQuery } from '../../hooks/sync/useApiQuery';
 import { USER_MESSAGE_BY_ERROR_CODE } from '../../services/errorMessages';
 import { useCrew } from '../../stores/crews/crewsStore';
-import { Deferred, Notice, Screen, ScreenHeader, SubmitButton } from '../ui';
+import { Notice, Screen, ScreenHeader, SubmitButton } from '../ui';
 import { ChallengeDateFields } from './ChallengeDateFields';
 import { ChallengeScopeFields } from './ChallengeScopeFields';
 import { ChallengeTypeFields } from './ChallengeTypeFields';
@@ -40,10 +40,9 @@ export function ChallengeForm({
       }
     >
       <ChallengeTypeFields {...fields} />
-      <Deferred>
-        <ChallengeScopeFields {...fields} crew={crew} />
-        <ChallengeDateFields {...fields} />
-      </Deferred>
+
+      <ChallengeScopeFields {...fields} crew={crew} />
+      <ChallengeDateFields {...fields} />
     </Screen>
   );
 }

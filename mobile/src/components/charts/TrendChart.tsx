@@ -4,6 +4,7 @@ import { getDisplayWeight } from '@rackmates/core/rules/units';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { useViewWidth } from '../../hooks/ui/useViewWidth';
 import { getNow } from '../../services/appServices';
 import { useUnit } from '../../stores/account/authStore';
 import { layoutStyles, sizes } from '../../theme';
@@ -57,7 +58,7 @@ function SeriesLegend({
 export function TrendChart(props: TrendChartProps): ReactElement {
   const { type, isLoading, isInteractive = true } = props;
   const unit = useUnit();
-  const [width, setWidth] = useState(0);
+  const { width, measuredViewProps } = useViewWidth();
   const [focusX, setFocusX] = useState<number | null>(null);
 
   const convertPoint = (point: TrendPoint): TrendPoint =>
@@ -68,7 +69,7 @@ export function TrendChart(props: TrendChartProps): ReactElement {
   const allPoints = series.flatMap(({ points }) => points);
   if (allPoints.length === 0) {
     return (
-      <View style={[styles.chart, layoutStyles.centered]}>
+      <View {...measuredViewProps} style={[styles.chart, layoutStyles.centered]}>
         {isLoading ? (
           <LoadingState />
         ) : (
@@ -112,7 +113,7 @@ export function TrendChart(props: TrendChartProps): ReactElement {
         accessible
         role="img"
         aria-label={`Graph. ${series.map(describeSeries).join('. ')}`}
-        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        {...measuredViewProps}
         onStartShouldSetResponder={() => isInteractive}
         onResponderGrant={moveFocus}
         onResponderMove={moveFocus}

@@ -5,7 +5,7 @@ import { useThread } from '../../stores/chat/chatStore';
 import { useIsOffline } from '../../stores/sync/connectionStore';
 import { radii, spacing } from '../../theme';
 import { ReportSheet } from '../safety/ReportSheet';
-import { Column, Deferred, Notice, Screen } from '../ui';
+import { Column, Notice, Screen } from '../ui';
 import { ActiveWorkoutBar } from '../workout/ActiveWorkoutBar';
 import { Composer } from './Composer';
 import { JumpToLatestButton } from './JumpToLatestButton';
@@ -62,25 +62,23 @@ export function ChatView({
         <ActiveWorkoutBar />
       </View>
       {rows.length > 0 || hasOlderMessages ? (
-        <Deferred>
-          <Column fill>
-            <MessageList
-              key={scroll.listKey}
+        <Column fill>
+          <MessageList
+            key={scroll.listKey}
+            threadId={threadId}
+            rows={rows}
+            onOpenActions={setSelectedMessageId}
+            onVisibleRowsChange={reportVisibleRows}
+            scroll={scroll}
+          />
+          {isMarkerSkipped && markerSequence !== undefined && (
+            <JumpToUnreadButton
               threadId={threadId}
-              rows={rows}
-              onOpenActions={setSelectedMessageId}
-              onVisibleRowsChange={reportVisibleRows}
-              scroll={scroll}
+              firstUnreadSequence={markerSequence}
+              onMarkerLoaded={scroll.jumpToUnreadMarker}
             />
-            {isMarkerSkipped && markerSequence !== undefined && (
-              <JumpToUnreadButton
-                threadId={threadId}
-                firstUnreadSequence={markerSequence}
-                onMarkerLoaded={scroll.jumpToUnreadMarker}
-              />
-            )}
-          </Column>
-        </Deferred>
+          )}
+        </Column>
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyState}>
           {emptyState}

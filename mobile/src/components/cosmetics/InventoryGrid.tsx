@@ -3,7 +3,7 @@ import {
   type CosmeticItem,
   type CosmeticKind,
 } from '@rackmates/core/catalog/cosmetics';
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentUser } from '../../stores/account/authStore';
 import { spacing } from '../../theme';
@@ -52,13 +52,12 @@ interface InventoryGridProps extends ItemTilesProps {
   onChangeKind: (kind: CosmeticKind) => void;
 }
 
-/** The items of one kind, owned ones first. The tiles render after the tap has been painted. */
+/** The items of one kind, owned ones first. */
 export const InventoryGrid = memo(function InventoryGrid({
   ownedItemIds,
   kind,
   onChangeKind,
 }: InventoryGridProps): ReactElement {
-  const deferredKind = useDeferredValue<CosmeticKind | null>(kind, null);
   return (
     <Column gap="sm">
       <ChipGroup
@@ -68,14 +67,14 @@ export const InventoryGrid = memo(function InventoryGrid({
         value={kind}
         onChange={onChangeKind}
       />
-      {deferredKind === 'reaction' ? (
+      {kind === 'reaction' ? (
         <Text variant="caption" color="textSecondary">
           Press and hold a message to react with any of yours.
         </Text>
       ) : (
         <OwnBubblePreview />
       )}
-      {deferredKind && <ItemTiles ownedItemIds={ownedItemIds} kind={deferredKind} />}
+      <ItemTiles ownedItemIds={ownedItemIds} kind={kind} />
     </Column>
   );
 });

@@ -1,16 +1,21 @@
+import { listCatalogExercises } from '@rackmates/core/catalog/exercises';
+import { buildSearchIndex } from '@rackmates/core/catalog/exerciseSearch';
 import type { CustomExercise, Exercise } from '@rackmates/core/models/exercises';
 import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useCustomExercises } from '../../stores/exercises/exercisesStore';
 import { spacing } from '../../theme';
+import { runInTimeSlices } from '../../utils/runInTimeSlices';
 import { Button, EmptyState, List, NO_SCROLL_ANCHORING, Text } from '../ui';
 import { ExerciseRow } from './ExerciseRow';
 import { buildPickerRows, type ExerciseFilter, type PickerRow } from './pickerRows';
 import { useRecentExerciseIds } from './useRecentExerciseIds';
 
-/** Two rows past the viewport; each search renders every drawn row again. */
-const DRAW_DISTANCE = 110;
+/** One row past the viewport; each search renders every drawn row again. */
+const DRAW_DISTANCE = 55;
+/** Lets the list be painted first. */
+const INDEXING_DELAY_MS = 100;
 
 interface ExerciseListProps {
   filter: ExerciseFilter;
@@ -35,7 +40,11 @@ export const ExerciseList = memo(function ExerciseList({
     [filter, customExercises, recentIds],
   );
   const listRef = useRef<FlashListRef<PickerRow>>(null);
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [filter]);
+  useEffect(() => runInTimeSlices(buildSearchIndex(listCatalogExercises()), INDEXING_DELAY_MS), []);
+  useEffect(() => {
+    if (listRef.current?.getAbsoluteLastScrollOffset())
+      listRef.current.scrollToTop({ animated: false });
+  }, [filter]);
 
   return (
     <List

@@ -2,7 +2,7 @@ import type { CustomExercise, Exercise } from '@rackmates/core/models/exercises'
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { defineStyles, layoutStyles, radii, sizes, spacing } from '../../theme';
-import { Icon, IconButton, ListRow, Row, Touchable } from '../ui';
+import { Icon, IconButton, Text, Touchable } from '../ui';
 import { describeExercise } from './exerciseLabels';
 
 interface ExerciseRowProps {
@@ -21,9 +21,10 @@ export const ExerciseRow = memo(function ExerciseRow({
 }: ExerciseRowProps): ReactElement {
   const styles = useStyles();
   const isSelectable = isSelected !== undefined;
+  const isCustom = 'isArchived' in exercise;
   const description = describeExercise(exercise);
   return (
-    <Row style={isSelected && styles.selectedRow}>
+    <>
       <Touchable
         role={isSelectable ? 'checkbox' : 'button'}
         aria-label={`${exercise.name}, ${description}`}
@@ -31,21 +32,21 @@ export const ExerciseRow = memo(function ExerciseRow({
         // The list recycles this row for other exercises, whose first tap must not count as a second.
         isRepeatable={isSelectable}
         onPress={() => onPress(exercise)}
-        style={[layoutStyles.fill, styles.content]}
+        style={[styles.button, isCustom && styles.customButton, isSelected && styles.selected]}
       >
-        <ListRow
-          title={exercise.name}
-          subtitle={description}
-          leading={
-            isSelectable && (
-              <View style={[layoutStyles.centered, styles.checkbox, isSelected && styles.checked]}>
-                {isSelected && <Icon name="check" size={sizes.iconSmall} color="onAccent" />}
-              </View>
-            )
-          }
-        />
+        {isSelectable && (
+          <View style={[layoutStyles.centered, styles.checkbox, isSelected && styles.checked]}>
+            {isSelected && <Icon name="check" size={sizes.iconSmall} color="onAccent" />}
+          </View>
+        )}
+        <View style={layoutStyles.fill}>
+          <Text variant="bodyBold">{exercise.name}</Text>
+          <Text variant="caption" color="textSecondary">
+            {description}
+          </Text>
+        </View>
       </Touchable>
-      {'isArchived' in exercise && (
+      {isCustom && (
         <IconButton
           icon="edit"
           label={`Edit ${exercise.name}`}
@@ -54,13 +55,21 @@ export const ExerciseRow = memo(function ExerciseRow({
           style={styles.editButton}
         />
       )}
-    </Row>
+    </>
   );
 });
 
 const useStyles = defineStyles((colors) => ({
-  selectedRow: { backgroundColor: colors.card },
-  content: { paddingHorizontal: spacing.lg },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  customButton: { paddingRight: sizes.touchTarget + spacing.lg },
+  selected: { backgroundColor: colors.card },
   checkbox: {
     width: sizes.icon,
     height: sizes.icon,
@@ -69,5 +78,5 @@ const useStyles = defineStyles((colors) => ({
     borderColor: colors.outline,
   },
   checked: { borderColor: colors.accent, backgroundColor: colors.accent },
-  editButton: { marginRight: spacing.sm },
+  editButton: { position: 'absolute', top: spacing.xs, right: spacing.sm },
 }));

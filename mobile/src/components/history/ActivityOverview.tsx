@@ -1,3 +1,4 @@
+import type { ActivityEntry } from '@rackmates/core/models/profiles';
 import { addDays, getWeekdayIndex } from '@rackmates/core/rules/calendar';
 import { computeWeekVolumes } from '@rackmates/core/rules/history';
 import dayjs from 'dayjs';
@@ -18,16 +19,22 @@ interface ActivityOverviewProps {
   onSelectDate: (date: string | undefined) => void;
 }
 
-/** The month calendar, and the volume of the weeks up to the end of that month. */
-export function ActivityOverview(props: ActivityOverviewProps): ReactElement {
-  const { selectedDate, onSelectDate } = props;
+export function useMonthActivity(month: string): { entries: ActivityEntry[]; fromDate: string } {
   const today = useLocalDate();
-  const [month, setMonth] = useState(today.slice(0, 7));
   const monthEnd = `${month}-${dayjs(`${month}-01`).daysInMonth()}`;
   const lastDate = monthEnd < today ? monthEnd : today;
   const toDate = addDays(lastDate, 6 - getWeekdayIndex(lastDate));
   const fromDate = addDays(toDate, 1 - 7 * WEEK_COUNT);
   const { data: entries = [] } = useHistoryQuery(listActivity, { fromDate, toDate });
+  return { entries, fromDate };
+}
+
+/** The month calendar, and the volume of the weeks up to the end of that month. */
+export function ActivityOverview(props: ActivityOverviewProps): ReactElement {
+  const { selectedDate, onSelectDate } = props;
+  const today = useLocalDate();
+  const [month, setMonth] = useState(today.slice(0, 7));
+  const { entries, fromDate } = useMonthActivity(month);
   return (
     <>
       <Card style={styles.calendar}>

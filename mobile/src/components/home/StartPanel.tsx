@@ -1,4 +1,5 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { startWorkout } from '../../actions/workout/workoutLifecycle';
 import { useAccountDataStatus } from '../../hooks/sync/useAccountDataStatus';
@@ -29,8 +30,10 @@ function ResumeCard(): ReactElement {
 /** Pinned to the bottom of Home, so that starting never takes a scroll. */
 export function StartPanel(): ReactElement {
   const activeWorkoutId = useActiveWorkoutId();
-  // The new workout is painted before this panel changes beneath it.
-  const canResume = useDeferredValue(activeWorkoutId) && activeWorkoutId;
+  const navigation = use(NavigationContext);
+  // A new workout, or a finished one's card, is painted before this panel changes beneath it.
+  const canResume =
+    useDeferredValue(activeWorkoutId) && (activeWorkoutId || navigation?.isFocused() === false);
   const split = useActiveSplit();
   const isLoading = useAccountDataStatus() === 'loading';
   if (canResume) return <ResumeCard />;

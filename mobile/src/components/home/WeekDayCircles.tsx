@@ -1,7 +1,7 @@
 import type { Workout } from '@rackmates/core/models/workouts';
 import { addDays, getLocalDate, getWeekStartOfDate } from '@rackmates/core/rules/calendar';
 import { isCountedWorkout } from '@rackmates/core/rules/workoutStats';
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { openWorkout } from '../../actions/workout/openWorkout';
 import { useLocalDate } from '../../hooks/time/useLocalDate';
@@ -69,10 +69,13 @@ function DayCircle({ weekdayName, isToday, workout }: DayCircleProps): ReactElem
 }
 
 /** Monday to Sunday in every locale. A workout marks the day of its local start. */
-export function WeekDayCircles(): ReactElement {
+const DayCircles = memo(function DayCircles({
+  finishedWorkouts,
+}: {
+  finishedWorkouts: readonly Workout[];
+}) {
   const styles = useStyles();
   const today = useLocalDate();
-  const finishedWorkouts = useWorkoutsStore((state) => state.finishedWorkouts);
   const weekStart = getWeekStartOfDate(today);
   const workoutDates = finishedWorkouts.map((workout) =>
     getLocalDate(workout.startedAt, workout.timeZone),
@@ -93,6 +96,12 @@ export function WeekDayCircles(): ReactElement {
       })}
     </Row>
   );
+});
+
+export function WeekDayCircles(): ReactElement {
+  // A finished workout's card is painted before the week changes beneath it.
+  const workouts = useDeferredValue(useWorkoutsStore((state) => state.finishedWorkouts));
+  return <DayCircles finishedWorkouts={workouts} />;
 }
 
 const useStyles = defineStyles((colors) => ({

@@ -1,13 +1,7 @@
-import {
-  useEffect,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type ComponentRef,
-  type ReactElement,
-} from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DOUBLE_TAP_INTERVAL_MS, setLatestTap, useTapStore } from '../../stores/overlays/tapStore';
+import { runAfterPaint } from '../../utils/runAfterPaint';
 
 /**
  * Covers the position of the latest tap, so that the second tap of a double tap reaches nothing
@@ -18,9 +12,15 @@ export function DoubleTapBlocker(): ReactElement {
   const hostRef = useRef<ComponentRef<typeof View>>(null);
   const [origin, setOrigin] = useState({ left: 0, top: 0 });
 
-  useLayoutEffect(() => {
-    if (area && isBlocked && hostRef.current) setOrigin(hostRef.current.getBoundingClientRect());
-  }, [area, isBlocked]);
+  const { width, height } = useWindowDimensions();
+  // Measured ahead of the tap, whose render it would otherwise lay out twice.
+  useEffect(
+    () =>
+      runAfterPaint(() =>
+        hostRef.current?.measure((_x, _y, _width, _height, left, top) => setOrigin({ left, top })),
+      ),
+    [width, height],
+  );
   // The interval starts once the tap's result has rendered, so that a slow render does not use it up.
   useEffect(() => {
     if (!area) return;

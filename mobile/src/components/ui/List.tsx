@@ -8,6 +8,9 @@ export const NO_SCROLL_ANCHORING = { disabled: true };
 /** How far beyond the viewport rows are mounted. */
 const DRAW_DISTANCE = 200;
 
+/** Every row that may be visible. The default of 2 takes a render and layout pass for each pair. */
+const LIST_OVERRIDES = { initialDrawBatchSize: 20 };
+
 type ListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
 
 /** A layout event can arrive after its row has moved or gone, and FlashList throws on the stale index. */
@@ -24,5 +27,12 @@ function ListCell({ onLayout, ...props }: ViewProps): ReactElement {
 
 /** A recycling list that fills its parent. */
 export function List<Item>(props: ListProps<Item>): ReactElement {
-  return <FlashList drawDistance={DRAW_DISTANCE} CellRendererComponent={ListCell} {...props} />;
+  return (
+    <FlashList
+      drawDistance={DRAW_DISTANCE}
+      overrideProps={LIST_OVERRIDES}
+      CellRendererComponent={ListCell}
+      {...props}
+    />
+  );
 }

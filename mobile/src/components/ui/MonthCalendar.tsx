@@ -2,13 +2,15 @@ import { addDays, getWeekdayIndex } from '@rackmates/core/rules/calendar';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { defineStyles, layoutStyles, radii, sizes } from '../../theme';
+import { defineStyles, layoutStyles, sizes } from '../../theme';
 import { Row } from './Flex';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'] as const;
+/** Keeps a day's circle inside its cell. */
+const MAX_DAY_FONT_SCALE = 1.2;
 
 /** Dates are `YYYY-MM-DD` and months `YYYY-MM`. */
 interface MonthCalendarProps {
@@ -94,21 +96,15 @@ export function MonthCalendar({
               onPress={() => onSelectDate(date)}
               style={[layoutStyles.centered, styles.cell]}
             >
-              <View
-                style={[
-                  layoutStyles.centered,
-                  styles.day,
-                  isMarked && styles.marked,
-                  isSelected && styles.selected,
-                ]}
+              <Text
+                variant={isMarked || isSelected ? 'captionBold' : 'caption'}
+                color={isSelected ? 'onAccent' : 'text'}
+                align="center"
+                maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
+                style={[styles.day, isMarked && styles.marked, isSelected && styles.selected]}
               >
-                <Text
-                  variant={isMarked || isSelected ? 'captionBold' : 'caption'}
-                  color={isSelected ? 'onAccent' : 'text'}
-                >
-                  {index + 1}
-                </Text>
-              </View>
+                {index + 1}
+              </Text>
             </Touchable>
           );
         })}
@@ -120,7 +116,18 @@ export function MonthCalendar({
 const useStyles = defineStyles((colors) => ({
   // Slightly under a seventh, so that rounding never wraps the last column.
   cell: { width: '14.28%', height: sizes.touchTarget },
-  day: { width: sizes.avatar, height: sizes.avatar, borderRadius: radii.pill },
-  marked: { borderWidth: 1, borderColor: colors.accent, backgroundColor: colors.accentTint },
+  day: {
+    width: sizes.avatar,
+    padding: 1,
+    lineHeight: sizes.avatar - 2,
+    borderRadius: sizes.avatar / 2,
+    overflow: 'hidden',
+  },
+  marked: {
+    padding: 0,
+    borderWidth: 1,
+    borderColor: colors.accent,
+    backgroundColor: colors.accentTint,
+  },
   selected: { backgroundColor: colors.accent },
 }));

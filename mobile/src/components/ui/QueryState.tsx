@@ -1,20 +1,25 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../services/errorMessages';
 import { NetworkError } from '../../services/networkError';
-import { spacing, usePalette } from '../../theme';
+import { sizes, spacing, usePalette } from '../../theme';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
+/** A read from the device ends sooner, and then shows no spinner that would only flash. */
+const SPINNER_DELAY_MS = 250;
+
 export function LoadingState(): ReactElement {
   const colors = usePalette();
+  const [hasSpinner, setHasSpinner] = useState(false);
+  useEffect(() => {
+    const timeout = setTimeout(() => setHasSpinner(true), SPINNER_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
   return (
-    <ActivityIndicator
-      aria-label="Loading"
-      size="large"
-      color={colors.accent}
-      style={styles.loading}
-    />
+    <View accessible role="progressbar" aria-label="Loading" style={styles.loading}>
+      {hasSpinner && <ActivityIndicator aria-hidden size="large" color={colors.accent} />}
+    </View>
   );
 }
 
@@ -50,4 +55,6 @@ export function QueryState<Data>({
   return error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />;
 }
 
-const styles = StyleSheet.create({ loading: { flexGrow: 1, padding: spacing.xxl } });
+const styles = StyleSheet.create({
+  loading: { flexGrow: 1, justifyContent: 'center', minHeight: sizes.avatar + 2 * spacing.xxl },
+});

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { defineStyles, radii, sizes, type TextVariant } from '../../theme';
 import { StepButton, type StepButtonProps } from './StepButton';
 import { Text } from './Text';
 
 const MAX_VALUE_FONT_SCALE = 1.2;
 
-interface StepperProps extends Omit<StepButtonProps, 'direction'> {
+interface StepperProps extends Omit<StepButtonProps, 'direction' | 'style'> {
+  style?: StyleProp<ViewStyle>;
   valueText: string;
   valueVariant?: TextVariant;
 }
@@ -40,10 +41,11 @@ export function Stepper({
 const useStyles = defineStyles((colors) => ({
   stepper: {
     flexDirection: 'row',
+    alignItems: 'center',
     minHeight: sizes.touchTarget,
     borderRadius: radii.sm,
     backgroundColor: colors.raised,
   },
   button: { width: sizes.touchTarget },
-  value: { flexGrow: 1, flexShrink: 1, minWidth: sizes.icon, alignSelf: 'center' },
+  value: { flexGrow: 1, flexShrink: 1, minWidth: sizes.icon },
 }));

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { openScreen } from '../../navigation/routes/navigation';
 import { getActiveWorkout } from '../../stores/workout/activeWorkout';
@@ -12,7 +12,9 @@ import { ElapsedTime } from './ElapsedTime';
 import { useElapsedText } from './useElapsedText';
 
 function RestPill(): ReactElement | null {
-  const remainingSec = useRestCountdownStore((countdown) => countdown.remainingSec);
+  const remainingSec = useDeferredValue(
+    useRestCountdownStore((countdown) => countdown.remainingSec),
+  );
   if (remainingSec === 0) return null;
   return <Pill tone="accent" icon="timer" label={`Rest ${formatTimer(remainingSec)}`} />;
 }
@@ -27,7 +29,9 @@ export function ActiveWorkoutBar(): ReactElement | null {
   const name = useWorkoutsStore(() => getActiveWorkout()?.name);
   const startedAt = useWorkoutsStore(() => getActiveWorkout()?.startedAt);
   const stopwatch = useStopwatchStore((state) => state.stopwatch);
-  if (name === undefined || startedAt === undefined) return null;
+  // The new workout is painted before this bar mounts beneath it.
+  const isShown = useDeferredValue(name !== undefined);
+  if (!isShown || name === undefined || startedAt === undefined) return null;
   return (
     <Touchable onPress={() => openScreen('ActiveWorkout')} style={styles.bar}>
       <View accessible role="img" aria-label="Open workout in progress">

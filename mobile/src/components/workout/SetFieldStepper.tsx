@@ -3,9 +3,9 @@ import { memo, use, type ReactElement } from 'react';
 import { stepSetField } from '../../actions/workout/setActions';
 import { openSheet, type WorkoutEditor } from '../../stores/workout/editor';
 import { useStopwatchStart } from '../../stores/workout/stopwatchStore';
-import { defineStyles, layoutStyles, radii, type TextVariant } from '../../theme';
+import { defineStyles, layoutStyles, radii, sizes, type TextVariant } from '../../theme';
 import { SET_FIELD_LABELS } from '../../utils/setFields';
-import { StepButton, Text, Touchable, type StepDirection } from '../ui';
+import { StepButton, TextButton, type StepDirection } from '../ui';
 import { ElapsedTime } from './ElapsedTime';
 import { MAX_TABLE_FONT_SCALE, SetTableLayoutContext } from './setTableLayout';
 
@@ -39,21 +39,18 @@ function ValueButton(props: SetFieldProps & { stopwatchStartedAt?: number }): Re
   const { isCompact } = use(SetTableLayoutContext);
   const isTiming = stopwatchStartedAt !== undefined;
   return (
-    <Touchable
+    <TextButton
       aria-label={`Edit ${SET_FIELD_LABELS[field]}, ${isTiming ? 'stopwatch running' : valueText}`}
       onPress={() => openSheet(editor, { type: 'keypad', setId, field })}
       style={[styles.value, isFocused && styles.focused]}
+      variant={getValueVariant(props, isCompact)}
+      color={isTiming ? 'accent' : 'text'}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
     >
-      <Text
-        variant={getValueVariant(props, isCompact)}
-        color={isTiming ? 'accent' : 'text'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
-      >
-        {isTiming ? <ElapsedTime startedAt={stopwatchStartedAt} /> : valueText}
-      </Text>
-    </Touchable>
+      {isTiming ? <ElapsedTime startedAt={stopwatchStartedAt} /> : valueText}
+    </TextButton>
   );
 }
 
@@ -78,7 +75,11 @@ export const SetFieldStepper = memo(function SetFieldStepper(props: SetFieldProp
 });
 
 const useStyles = defineStyles((colors) => ({
-  value: { ...layoutStyles.fill, ...layoutStyles.centered },
+  value: {
+    ...layoutStyles.fill,
+    lineHeight: sizes.icon,
+    paddingVertical: (sizes.touchTarget - sizes.icon) / 2,
+  },
   focused: {
     borderRadius: radii.sm,
     outlineStyle: 'solid',

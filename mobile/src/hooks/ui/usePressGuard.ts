@@ -10,6 +10,7 @@ import {
 import { showErrorToast } from '../../stores/overlays/toastStore';
 
 const DOUBLE_TAP_RADIUS = 32;
+const UNSETTLED = Symbol('unsettled');
 
 /** A returned promise keeps the control busy, and its rejection is shown as a toast. */
 export type PressHandler = () => unknown;
@@ -46,6 +47,21 @@ function getTapArea({
   };
 }
 
+/** An async handler that had nothing to wait for is never pending, which spares two renders. */
+async function trackResult(
+  result: Promise<unknown>,
+  setIsPending: (isPending: boolean) => void,
+): Promise<void> {
+  try {
+    if ((await Promise.race([result, Promise.resolve(UNSETTLED)])) !== UNSETTLED) return;
+    setIsPending(true);
+    await result.finally(() => setIsPending(false));
+  } catch (error) {
+    logUnexpectedError(error);
+    showErrorToast(error);
+  }
+}
+
 /**
  * Ignores any tap while `onPress` is pending. The second tap of a double tap reaches nothing that the
  * first revealed, and reaches the control itself only if `isRepeatable`.
@@ -68,14 +84,7 @@ export function usePressGuard(
     latestPress.current = { time, area: getTapArea(event) };
     setLatestTap(latestPress.current.area, !isRepeatable);
     const result = onPress?.();
-    if (!(result instanceof Promise)) return;
-    setIsPending(true);
-    result
-      .catch((error: unknown) => {
-        logUnexpectedError(error);
-        showErrorToast(error);
-      })
-      .finally(() => setIsPending(false));
+    if (result instanceof Promise) void trackResult(result, setIsPending);
   }
 
   return { handlePress, isPending };

@@ -1,17 +1,19 @@
+import { getHistorySummary } from '../../stores/history/summaryStore';
 import { usePreloadStore } from '../../stores/overlays/preloadStore';
+import { runInTimeSlices } from '../../utils/runInTimeSlices';
 
-/** Leaves time for the deferred content of the first screen. */
-const START_DELAY_MS = 300;
-/** Short enough that a tap during the preload is answered in the next frame. */
-const TIME_SLICE_MS = 8;
+/** Lets the first screen be painted. */
+const SUMMARY_DELAY_MS = 100;
+/** A tap on Start right after launch needs none of the libraries, and must not wait for one. */
+const LIBRARY_DELAY_MS = 1000;
 
-/** In the order in which a lifter needs them: the set table, the tick, the keypad, then the rest. */
+/** In the order in which a lifter needs them: the tick, the keypad, the picker, then the rest. */
 const LIBRARY_LOADERS: (() => unknown)[] = [
-  (): unknown => require('@shopify/flash-list'),
   (): unknown => require('expo-haptics'),
   (): unknown => require('react-native-reanimated'),
   (): unknown => require('react-native-gesture-handler'),
   (): unknown => require('@gorhom/bottom-sheet'),
+  (): unknown => require('@shopify/flash-list'),
   (): unknown => require('react-native-svg'),
   (): unknown => require('react-hook-form'),
   (): unknown => require('@hookform/resolvers/zod'),
@@ -25,20 +27,18 @@ function* readExports(): Generator<unknown> {
     // The app uses no Legacy export of the gesture handler, and reading one logs a deprecation warning.
     for (const name of Object.keys(library)) if (!name.startsWith('Legacy')) yield library[name];
   }
+  usePreloadStore.setState({ isComplete: true });
 }
 
 /**
- * Evaluates the libraries that the first screen does not use, in time slices, so that neither
- * start-up nor a later tap pays for them. Returns a function that cancels the remaining work.
+ * Reads the last-time numbers that Start needs, then evaluates the libraries that the first screen
+ * does not use, so that neither start-up nor a tap pays for them. Returns a function that cancels it.
  */
 export function preloadLibraries(): () => void {
-  const remainingExports = readExports();
-  let timeout = setTimeout(runTimeSlice, START_DELAY_MS);
-  function runTimeSlice(): void {
-    const deadline = performance.now() + TIME_SLICE_MS;
-    while (performance.now() < deadline)
-      if (remainingExports.next().done) return usePreloadStore.setState({ isComplete: true });
-    timeout = setTimeout(runTimeSlice);
-  }
-  return () => clearTimeout(timeout);
+  const summaryTimeout = setTimeout(getHistorySummary, SUMMARY_DELAY_MS);
+  const cancelEvaluation = runInTimeSlices(readExports(), LIBRARY_DELAY_MS);
+  return () => {
+    clearTimeout(summaryTimeout);
+    cancelEvaluation();
+  };
 }

@@ -1,5 +1,5 @@
 import { STICKER_IDS, type StickerId } from '@rackmates/core/catalog/stickers';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../../theme';
 import { Row, Sheet, Touchable } from '../../ui';
@@ -15,12 +15,10 @@ interface StickerPickerSheetProps {
 }
 
 export function StickerPickerSheet({ onSelect, onClose }: StickerPickerSheetProps): ReactElement {
-  // The sheet starts to open before the artwork is drawn.
-  const stickerIds = useDeferredValue<readonly StickerId[]>(STICKER_IDS, []);
   return (
     <Sheet title="Stickers" onClose={onClose}>
-      <Row wrap style={styles.grid}>
-        {stickerIds.map((stickerId) => (
+      <Row wrap>
+        {STICKER_IDS.map((stickerId) => (
           <Touchable
             key={stickerId}
             aria-label={STICKER_DESIGNS[stickerId].name}
@@ -39,7 +37,6 @@ export function StickerPickerSheet({ onSelect, onClose }: StickerPickerSheetProp
 }
 
 const styles = StyleSheet.create({
-  grid: { height: Math.ceil(STICKER_IDS.length / COLUMN_COUNT) * CELL_HEIGHT },
   cell: {
     width: `${100 / COLUMN_COUNT}%`,
     height: CELL_HEIGHT,

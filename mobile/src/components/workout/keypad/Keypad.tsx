@@ -28,13 +28,13 @@ interface KeypadProps {
   onChangeHeight: (height: number) => void;
 }
 
-/** The number keys stay mounted while the keypad is closed. */
+/** Stays mounted while closed, so that opening it only changes its text. */
 export function Keypad({ editor, onChangeHeight }: KeypadProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
-  const { target, typedText, isPastLimit, replaceText, pressKey } = useKeypadInput(editor);
+  const { isOpen, target, typedText, isPastLimit, replaceText, pressKey } = useKeypadInput(editor);
   const exercise = target && getExercise(target.block.exerciseId);
   const isBarbell = exercise?.barType === 'barbell';
-  const [panelState, setPanelState] = usePanelState(target, isBarbell);
+  const [panelState, setPanelState] = usePanelState(isOpen ? target : undefined, isBarbell);
   const fieldProps = target &&
     exercise && {
       editor,
@@ -54,10 +54,15 @@ export function Keypad({ editor, onChangeHeight }: KeypadProps): ReactElement {
       onLayout={({ nativeEvent: { layout } }) => {
         if (layout.height > 0) onChangeHeight(layout.height);
       }}
-      style={[styles.keypad, { paddingBottom: bottom + spacing.lg }, !target && styles.closed]}
+      style={[styles.keypad, { paddingBottom: bottom + spacing.lg }, !isOpen && styles.closed]}
     >
       {fieldProps && (
-        <KeypadDisplay {...fieldProps} isPastLimit={isPastLimit} onChangeText={replaceText} />
+        <KeypadDisplay
+          {...fieldProps}
+          isOpen={isOpen}
+          isPastLimit={isPastLimit}
+          onChangeText={replaceText}
+        />
       )}
       <KeypadKeys hasDecimals={!target || acceptsDecimals(target.field)} onPressKey={pressKey}>
         {fieldProps && <KeypadActionKeys {...fieldProps} />}

@@ -17,6 +17,7 @@ import { KeypadValue } from './KeypadValue';
 import { StopwatchButton } from './StopwatchButton';
 
 interface KeypadDisplayProps extends KeypadFieldProps {
+  isOpen: boolean;
   isPastLimit: boolean;
   onChangeText: (text: string) => void;
 }
@@ -30,6 +31,7 @@ export function KeypadDisplay({
   hasPlates,
   panelState,
   onChangePanelState,
+  isOpen,
   isPastLimit,
   onChangeText,
 }: KeypadDisplayProps): ReactElement {
@@ -37,7 +39,7 @@ export function KeypadDisplay({
   const unit = useUnit();
   const units = getInputUnits(exercise.trackingType, unit);
   const closeKeypad = (): void => closeSheet(editor);
-  useAndroidBack(closeKeypad);
+  useAndroidBack(closeKeypad, { isEnabled: isOpen });
 
   const platesPanelType = panelState === 'bar' ? 'bar' : 'plates';
   const valueText = formatFieldValue(set, field, units);
@@ -55,7 +57,7 @@ export function KeypadDisplay({
           </Text>
         ) : (
           <Text variant="overline" color="accent" numberOfLines={1} ellipsizeMode="middle">
-            {titleParts.filter(Boolean).join(' · ')}
+            {isOpen && titleParts.filter(Boolean).join(' · ')}
           </Text>
         )}
         <Row>

@@ -5,7 +5,7 @@ import type { KeypadTarget } from './useKeypadInput';
 /** `bar` shows the choice of bars in place of the plates. */
 export type PanelState = 'closed' | 'open' | 'bar';
 
-/** The props of the parts that exist only while the keypad is open. */
+/** The props of the parts that depend on the edited field. */
 export interface KeypadFieldProps {
   editor: WorkoutEditor;
   target: KeypadTarget;

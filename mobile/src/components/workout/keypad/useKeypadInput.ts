@@ -16,7 +16,8 @@ export interface KeypadTarget extends SetLocation {
 }
 
 interface KeypadInput {
-  /** `undefined` while the keypad is closed, and once its set has been deleted elsewhere. */
+  isOpen: boolean;
+  /** A closed keypad keeps its latest target. */
   target: KeypadTarget | undefined;
   /** `null` until the first key, which replaces the value, and again after a step. */
   typedText: string | null;
@@ -40,10 +41,22 @@ const INITIAL_STATE: TypingState = {
   isPastLimit: false,
 };
 
-export function findKeypadTarget({ workout, sheet }: EditorState): KeypadTarget | undefined {
+export function findKeypadTarget({
+  workout,
+  sheet,
+}: Pick<EditorState, 'workout' | 'sheet'>): KeypadTarget | undefined {
   if (sheet?.type !== 'keypad') return undefined;
   const location = findSet(workout, sheet.setId);
   return location && { ...location, field: sheet.field, sheet };
+}
+
+/** Gives a keypad that has not been opened yet the same parts as an open one. */
+function findDefaultTarget({ workout, currentSetId }: EditorState): KeypadTarget | undefined {
+  if (currentSetId === null) return undefined;
+  return findKeypadTarget({
+    workout,
+    sheet: { type: 'keypad', setId: currentSetId, field: 'weightKg' },
+  });
 }
 
 function getTargetState(state: TypingState, target: KeypadTarget | undefined): TypingState {
@@ -86,7 +99,9 @@ function createKeypadInput(editor: WorkoutEditor) {
 /** Saves the value after every key, so that no way of leaving the keypad loses it. */
 export function useKeypadInput(editor: WorkoutEditor): KeypadInput {
   const [{ store, ...actions }] = useState(() => createKeypadInput(editor));
-  const target = useStore(editor, useShallow(findKeypadTarget));
+  const openTarget = useStore(editor, useShallow(findKeypadTarget));
+  const [target, setTarget] = useState(() => findDefaultTarget(editor.getState()));
+  if (openTarget && openTarget !== target) setTarget(openTarget);
   const { typedText, isPastLimit } = getTargetState(useStore(store), target);
-  return { ...actions, target, typedText, isPastLimit };
+  return { ...actions, isOpen: openTarget !== undefined, target, typedText, isPastLimit };
 }
