@@ -1,11 +1,12 @@
-import { memo, useDeferredValue, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
+import { HistoryPrefetcher } from '../components/history/HistoryPrefetcher';
 import { HistorySection } from '../components/history/HistorySection';
 import { OwnProfileHeader } from '../components/profile/OwnProfileHeader';
 import { OwnRanksSection } from '../components/profile/OwnRanksSection';
 import { OwnRecordsSection } from '../components/profile/OwnRecordsSection';
 import { ProgressSection } from '../components/progress/ProgressSection';
 import { FirstDownloadState } from '../components/sync/FirstDownloadState';
-import { Screen, SectionChips } from '../components/ui';
+import { AfterPaint, Screen, SectionChips } from '../components/ui';
 import { useAccountDataStatus } from '../hooks/sync/useAccountDataStatus';
 
 const SECTIONS = ['Ranks', 'Progress', 'Records', 'History'] as const;
@@ -24,18 +25,19 @@ const SectionContent = memo(function SectionContent({
 });
 
 export function ProfileScreen(): ReactElement {
-  const [selectedSection, setSelectedSection] = useState<Section>('Ranks');
-  // The tab or chip responds to a tap before the section's modules are evaluated and rendered.
-  const section = useDeferredValue<Section | null>(selectedSection, null);
+  const [section, setSection] = useState<Section>('Ranks');
   const header = (
     <>
       <OwnProfileHeader />
-      <SectionChips sections={SECTIONS} value={selectedSection} onChange={setSelectedSection} />
+      <SectionChips sections={SECTIONS} value={section} onChange={setSection} />
+      <AfterPaint>
+        <HistoryPrefetcher />
+      </AfterPaint>
     </>
   );
   return (
     <Screen header={header} isScrollable={section === 'Ranks' || section === 'Progress'}>
-      {section && <SectionContent section={section} />}
+      <SectionContent section={section} />
     </Screen>
   );
 }

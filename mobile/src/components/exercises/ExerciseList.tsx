@@ -3,17 +3,18 @@ import { buildSearchIndex } from '@rackmates/core/catalog/exerciseSearch';
 import type { CustomExercise, Exercise } from '@rackmates/core/models/exercises';
 import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { useCustomExercises } from '../../stores/exercises/exercisesStore';
 import { spacing } from '../../theme';
 import { runInTimeSlices } from '../../utils/runInTimeSlices';
-import { Button, EmptyState, List, NO_SCROLL_ANCHORING, Text } from '../ui';
+import { Button, EagerList, EmptyState, NO_SCROLL_ANCHORING, Text } from '../ui';
 import { ExerciseRow } from './ExerciseRow';
 import { buildPickerRows, type ExerciseFilter, type PickerRow } from './pickerRows';
 import { useRecentExerciseIds } from './useRecentExerciseIds';
 
-/** One row past the viewport; each search renders every drawn row again. */
-const DRAW_DISTANCE = 55;
+const MIN_ROW_HEIGHT = 55;
+/** The header and the filter bar. */
+const HEIGHT_ABOVE_LIST = 160;
 /** Lets the list be painted first. */
 const INDEXING_DELAY_MS = 100;
 
@@ -33,6 +34,7 @@ export const ExerciseList = memo(function ExerciseList({
   onEditExercise,
   onCreateExercise,
 }: ExerciseListProps): ReactElement {
+  const { height } = useWindowDimensions();
   const customExercises = useCustomExercises();
   const recentIds = useRecentExerciseIds();
   const rows = useMemo(
@@ -47,16 +49,16 @@ export const ExerciseList = memo(function ExerciseList({
   }, [filter]);
 
   return (
-    <List
+    <EagerList
       ref={listRef}
       data={rows}
-      drawDistance={DRAW_DISTANCE}
+      eagerRowCount={Math.ceil((height - HEIGHT_ABOVE_LIST) / MIN_ROW_HEIGHT)}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       onScrollBeginDrag={() => Keyboard.dismiss()}
       keyboardShouldPersistTaps="handled"
-      renderItem={({ item: row }) =>
+      renderRow={(row) =>
         row.kind === 'heading' ? (
           <Text role="heading" variant="overline" color="accent" style={styles.heading}>
             {row.title}

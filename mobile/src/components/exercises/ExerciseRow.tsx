@@ -2,7 +2,7 @@ import type { CustomExercise, Exercise } from '@rackmates/core/models/exercises'
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { defineStyles, layoutStyles, radii, sizes, spacing } from '../../theme';
-import { Icon, IconButton, Text, Touchable } from '../ui';
+import { Icon, IconButton, Row, Text, Touchable } from '../ui';
 import { describeExercise } from './exerciseLabels';
 
 interface ExerciseRowProps {
@@ -23,39 +23,41 @@ export const ExerciseRow = memo(function ExerciseRow({
   const isSelectable = isSelected !== undefined;
   const isCustom = 'isArchived' in exercise;
   const description = describeExercise(exercise);
-  return (
-    <>
-      <Touchable
-        role={isSelectable ? 'checkbox' : 'button'}
-        aria-label={`${exercise.name}, ${description}`}
-        aria-checked={isSelected}
-        // The list recycles this row for other exercises, whose first tap must not count as a second.
-        isRepeatable={isSelectable}
-        onPress={() => onPress(exercise)}
-        style={[styles.button, isCustom && styles.customButton, isSelected && styles.selected]}
-      >
-        {isSelectable && (
-          <View style={[layoutStyles.centered, styles.checkbox, isSelected && styles.checked]}>
-            {isSelected && <Icon name="check" size={sizes.iconSmall} color="onAccent" />}
-          </View>
-        )}
-        <View style={layoutStyles.fill}>
-          <Text variant="bodyBold">{exercise.name}</Text>
-          <Text variant="caption" color="textSecondary">
-            {description}
-          </Text>
+  const button = (
+    <Touchable
+      role={isSelectable ? 'checkbox' : 'button'}
+      aria-label={`${exercise.name}, ${description}`}
+      aria-checked={isSelected}
+      // The list recycles this row for other exercises, whose first tap must not count as a second.
+      isRepeatable={isSelectable}
+      onPress={() => onPress(exercise)}
+      style={[styles.button, isCustom && layoutStyles.fill, isSelected && styles.selected]}
+    >
+      {isSelectable && (
+        <View style={[layoutStyles.centered, styles.checkbox, isSelected && styles.checked]}>
+          {isSelected && <Icon name="check" size={sizes.iconSmall} color="onAccent" />}
         </View>
-      </Touchable>
-      {isCustom && (
-        <IconButton
-          icon="edit"
-          label={`Edit ${exercise.name}`}
-          color="textSecondary"
-          onPress={() => onEdit(exercise)}
-          style={styles.editButton}
-        />
       )}
-    </>
+      <View style={layoutStyles.fill}>
+        <Text variant="bodyBold">{exercise.name}</Text>
+        <Text variant="caption" color="textSecondary">
+          {description}
+        </Text>
+      </View>
+    </Touchable>
+  );
+  if (!isCustom) return button;
+  return (
+    <Row style={isSelected && styles.selected}>
+      {button}
+      <IconButton
+        icon="edit"
+        label={`Edit ${exercise.name}`}
+        color="textSecondary"
+        onPress={() => onEdit(exercise)}
+        style={styles.editButton}
+      />
+    </Row>
   );
 });
 
@@ -68,7 +70,6 @@ const useStyles = defineStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  customButton: { paddingRight: sizes.touchTarget + spacing.lg },
   selected: { backgroundColor: colors.card },
   checkbox: {
     width: sizes.icon,
@@ -78,5 +79,5 @@ const useStyles = defineStyles((colors) => ({
     borderColor: colors.outline,
   },
   checked: { borderColor: colors.accent, backgroundColor: colors.accent },
-  editButton: { position: 'absolute', top: spacing.xs, right: spacing.sm },
+  editButton: { marginRight: spacing.sm },
 }));

@@ -7,7 +7,7 @@ import { openScreen } from '../../navigation/routes/navigation';
 import { getNow } from '../../services/appServices';
 import { useUnit } from '../../stores/account/authStore';
 import { formatShortDate } from '../../utils/format';
-import { EmptyState, ListRow, ListSection, Text } from '../ui';
+import { AfterPaint, EmptyState, ListRow, ListSection, Text } from '../ui';
 import { ExerciseTrendCard } from './ExerciseTrendCard';
 import { RankLadderCard } from './RankLadderCard';
 import { formatRecordSet, formatRecordValue, RECORD_TYPE_LABELS } from './recordLabels';
@@ -49,7 +49,9 @@ export function ExerciseProgress({ exercise }: { exercise: Exercise }): ReactEle
           </ListSection>
         </>
       )}
-      {lift && <RankLadderCard lift={lift} />}
+      <AfterPaint isNeeded={records.length === 0}>
+        {lift && <RankLadderCard lift={lift} />}
+      </AfterPaint>
     </>
   );
 }

@@ -2,14 +2,15 @@ import type { Unit } from '@rackmates/core/models/primitives';
 import type { PersonalRecord } from '@rackmates/core/models/records';
 import { groupRecords, type RecordGroup } from '@rackmates/core/rules/records';
 import type { ReactElement } from 'react';
-import Animated, { FadeInDown, ZoomIn } from 'react-native-reanimated';
+import { View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useWorkoutAchievements } from '../../hooks/history/useRecords';
 import { useUnit } from '../../stores/account/authStore';
 import { useExercise } from '../../stores/exercises/exercisesStore';
 import { layoutStyles, sizes, useScheme } from '../../theme';
 import { getTierColor } from '../../theme/rankColors';
 import { formatCount } from '../../utils/format';
-import { Card, Column, Icon, Row, Text } from '../ui';
+import { AfterPaint, Card, Column, Icon, Row, Text } from '../ui';
 import { RankEmblem } from './RankEmblem';
 import {
   formatRecordSet,
@@ -22,7 +23,17 @@ import {
 /** Keeps the card below the celebration in view. */
 const MAX_LISTED_EXERCISES = 3;
 // Layout animations follow the system's reduced-motion setting by default.
-const EMBLEM_ANIMATION = ZoomIn.delay(300);
+const EMBLEM_ANIMATION = ZoomIn.delay(200);
+
+function ZoomingEmblem({ size, children }: { size: number; children: ReactElement }): ReactElement {
+  return (
+    <View style={{ width: size, height: size }}>
+      <AfterPaint>
+        <Animated.View entering={EMBLEM_ANIMATION}>{children}</Animated.View>
+      </AfterPaint>
+    </View>
+  );
+}
 
 /** "Est. max +13.3 kg" */
 function describeGain({ type, value, previousValue }: PersonalRecord, unit: Unit): string {
@@ -60,38 +71,36 @@ export function FinishCelebration({ workoutId }: { workoutId: string }): ReactEl
   ].filter(Boolean);
   if (titleParts.length === 0) return null;
   return (
-    <Animated.View entering={FadeInDown}>
-      <Card isHighlighted role="region" aria-label="Achievements">
-        <Row gap="sm">
-          <Animated.View entering={EMBLEM_ANIMATION}>
-            <Icon name="emoji-events" color="accent" />
-          </Animated.View>
-          <Text role="heading" variant="heading" style={layoutStyles.fill}>
-            {titleParts.join(' · ')}
+    <Card isHighlighted role="region" aria-label="Achievements">
+      <Row gap="sm">
+        <ZoomingEmblem size={sizes.icon}>
+          <Icon name="emoji-events" color="accent" />
+        </ZoomingEmblem>
+        <Text role="heading" variant="heading" style={layoutStyles.fill}>
+          {titleParts.join(' · ')}
+        </Text>
+      </Row>
+      {rankUps.map(({ lift, tier }) => (
+        <Row key={lift} gap="md">
+          <ZoomingEmblem size={sizes.avatar}>
+            <RankEmblem tier={tier} size={sizes.avatar} />
+          </ZoomingEmblem>
+          <Text
+            variant="bodyBold"
+            style={[layoutStyles.fill, { color: getTierColor(tier, scheme) }]}
+          >
+            {getTierName(tier)} in {getLiftName(lift)}
           </Text>
         </Row>
-        {rankUps.map(({ lift, tier }) => (
-          <Row key={lift} gap="md">
-            <Animated.View entering={EMBLEM_ANIMATION}>
-              <RankEmblem tier={tier} size={sizes.avatar} />
-            </Animated.View>
-            <Text
-              variant="bodyBold"
-              style={[layoutStyles.fill, { color: getTierColor(tier, scheme) }]}
-            >
-              {getTierName(tier)} in {getLiftName(lift)}
-            </Text>
-          </Row>
-        ))}
-        {groups.slice(0, MAX_LISTED_EXERCISES).map(([exerciseId, group]) => (
-          <RecordGain key={exerciseId} {...group} />
-        ))}
-        {groups.length > MAX_LISTED_EXERCISES && (
-          <Text variant="caption" color="textSecondary">
-            and {groups.length - MAX_LISTED_EXERCISES} more
-          </Text>
-        )}
-      </Card>
-    </Animated.View>
+      ))}
+      {groups.slice(0, MAX_LISTED_EXERCISES).map(([exerciseId, group]) => (
+        <RecordGain key={exerciseId} {...group} />
+      ))}
+      {groups.length > MAX_LISTED_EXERCISES && (
+        <Text variant="caption" color="textSecondary">
+          and {groups.length - MAX_LISTED_EXERCISES} more
+        </Text>
+      )}
+    </Card>
   );
 }

@@ -3,15 +3,27 @@ import type { Exercise } from '@rackmates/core/models/exercises';
 import type { PersonalRecord } from '@rackmates/core/models/records';
 import { groupRecords, type RecordGroup } from '@rackmates/core/rules/records';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getNow } from '../../services/appServices';
 import { useUnit } from '../../stores/account/authStore';
 import { spacing } from '../../theme';
 import { formatShortDate } from '../../utils/format';
-import { Card, Column, EmptyState, List, NO_SCROLL_ANCHORING, Row, Text, TextField } from '../ui';
+import {
+  Card,
+  Column,
+  EagerList,
+  EmptyState,
+  NO_SCROLL_ANCHORING,
+  Row,
+  Text,
+  TextField,
+} from '../ui';
 import { formatRecordSet, formatRecordValue, RECORD_TYPE_LABELS } from './recordLabels';
 
 const MIN_SEARCHABLE_COUNT = 8;
+const MIN_ROW_HEIGHT = 76;
+/** The profile's header and the tab bar. */
+const HEIGHT_AROUND_LIST = 240;
 
 interface RecordListProps {
   /** Standing records. */
@@ -66,6 +78,7 @@ export function RecordList({
   exercises,
   onSelectExercise,
 }: RecordListProps): ReactElement {
+  const { height } = useWindowDimensions();
   const [searchText, setSearchText] = useState('');
   const rows = useMemo(() => {
     const groups = groupRecords(records, ({ exerciseId }) => exerciseId);
@@ -94,11 +107,12 @@ export function RecordList({
           />
         </View>
       )}
-      <List
+      <EagerList
+        eagerRowCount={Math.ceil((height - HEIGHT_AROUND_LIST) / MIN_ROW_HEIGHT)}
         tabIndex={0}
         data={searchText.trim() ? searchExercises(rows, searchText) : rows}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
+        renderRow={(item) => (
           <ExerciseRecordsCard
             {...item}
             onPress={onSelectExercise && (() => onSelectExercise(item.id))}

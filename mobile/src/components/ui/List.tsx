@@ -11,7 +11,7 @@ const DRAW_DISTANCE = 200;
 /** Every row that may be visible. The default of 2 takes a render and layout pass for each pair. */
 const LIST_OVERRIDES = { initialDrawBatchSize: 20 };
 
-type ListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
+export type ListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
 
 /** A layout event can arrive after its row has moved or gone, and FlashList throws on the stale index. */
 function ListCell({ onLayout, ...props }: ViewProps): ReactElement {

@@ -5,6 +5,7 @@ export { Card } from './Card';
 export { ChipGroup, type ChipOption } from './ChipGroup';
 export { CountBadge } from './CountBadge';
 export { DatePickerSheet } from './DatePickerSheet';
+export { EagerList } from './EagerList';
 export { EmptyState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';
 export { FieldError, FieldLabel } from './FieldText';

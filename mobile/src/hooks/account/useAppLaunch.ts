@@ -21,15 +21,17 @@ type LaunchStatus = 'loading' | 'ready' | 'failed';
 
 async function launchApp(services: AppServices): Promise<LaunchStatus> {
   installServices(services);
-  // Without its fonts or theme the app is still usable, so only `restoreAccount` can fail the launch.
-  const [, account] = await Promise.allSettled([
-    loadFonts(FONTS),
-    services.clock.restoreOffset().then(restoreAccount),
-    restoreAppearance(),
-  ]);
-  if (account.status === 'fulfilled') return 'ready';
-  console.error(account.reason);
-  return 'failed';
+  // Without its fonts or theme the app is still usable. They load first, so that the first screen
+  // renders as soon as the account is restored, ahead of the network work that the account starts.
+  await Promise.allSettled([loadFonts(FONTS), restoreAppearance()]);
+  try {
+    await services.clock.restoreOffset();
+    await restoreAccount();
+    return 'ready';
+  } catch (error) {
+    console.error(error);
+    return 'failed';
+  }
 }
 
 /** Restores the account, its unfinished workout included, while the splash screen is shown. */

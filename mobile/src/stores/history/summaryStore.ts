@@ -3,6 +3,7 @@ import {
   exercisePerformanceSchema,
   type ExercisePerformance,
 } from '@rackmates/core/models/training';
+import type { Workout } from '@rackmates/core/models/workouts';
 import { listPerformances } from '@rackmates/core/rules/lastTime';
 import { listRecordCandidates, type RecordCandidate } from '@rackmates/core/rules/records';
 import { replaceEqualDeep } from '@tanstack/react-query';
@@ -67,6 +68,23 @@ export function storeServerRecords({ revision, ...records }: RecordsBootstrap): 
   storeRecords(records);
 }
 
+const summariesByWorkout = new WeakMap<Workout, HistorySummary & { exercises: unknown }>();
+
+/** Cached, so that finishing a workout does not summarise the other recent ones again. */
+function summarizeWorkout(workout: Workout): HistorySummary {
+  const exercises = useExercisesStore.getState().customExercisesById;
+  let summary = summariesByWorkout.get(workout);
+  if (summary?.exercises !== exercises) {
+    summary = {
+      exercises,
+      performances: listPerformances(workout),
+      recordCandidates: listRecordCandidates(workout, getExercise),
+    };
+    summariesByWorkout.set(workout, summary);
+  }
+  return summary;
+}
+
 let cache: { inputs: unknown[]; summary: HistorySummary } | undefined;
 
 /** A workout counts from the moment that it is saved. No input changes on a tick. */
@@ -80,11 +98,15 @@ export function getHistorySummary(): HistorySummary {
 
   const heldIds = new Set([...deletedWorkoutIds, ...finishedWorkouts.map(({ id }) => id)]);
   const isOlder = ({ workoutId }: { workoutId: string }): boolean => !heldIds.has(workoutId);
+  const recentSummaries = finishedWorkouts.map(summarizeWorkout);
   const summary = {
-    performances: [...performances.filter(isOlder), ...finishedWorkouts.flatMap(listPerformances)],
+    performances: [
+      ...performances.filter(isOlder),
+      ...recentSummaries.flatMap((recent) => recent.performances),
+    ],
     recordCandidates: [
       ...records.filter(isOlder),
-      ...finishedWorkouts.flatMap((workout) => listRecordCandidates(workout, getExercise)),
+      ...recentSummaries.flatMap((recent) => recent.recordCandidates),
     ],
   };
   cache = { inputs, summary };
