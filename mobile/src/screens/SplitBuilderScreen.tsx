@@ -39,9 +39,9 @@ export function SplitBuilderScreen({ params }: ScreenProps<'SplitBuilder'>): Rea
         defaultName={DEFAULT_SPLIT_NAME}
         onChangeName={(name) => updateContent(() => ({ name }))}
       />
-      
-        <SplitDaysEditor days={split.days} weeks={split.weeks} updateDays={updateDays} />
-      
+
+      <SplitDaysEditor days={split.days} weeks={split.weeks} updateDays={updateDays} />
+
       {hasItems && <SplitWeeksRow programme={split} updateContent={updateContent} />}
       {isBlank && (
         <ListSection title="Already have a plan?">
