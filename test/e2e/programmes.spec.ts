@@ -153,7 +153,10 @@ test('a plain split offers an increase and an update, and progresses once it has
   await expect(otherPage.getByText(/^1:4\d$/)).toBeVisible();
 });
 
-test('three questions recommend a starter split', async ({ server, openApp }) => {
+test('three questions recommend a starter split, whose items take every other rule', async ({
+  server,
+  openApp,
+}) => {
   const page = await openApp(await server.createUser(), '/split-builder');
   await page.getByRole('button', { name: 'Help me choose' }).click();
   await page.getByRole('radio', { name: 'Dumbbells' }).click();
@@ -161,4 +164,34 @@ test('three questions recommend a starter split', async ({ server, openApp }) =>
   await getButton(page, 'Show my split').click();
   await getButton(page, 'Start with this split').click();
   await expect(page.getByLabel('Split name')).toHaveValue('Dumbbells Only');
+
+  async function openRule(itemName: string, ruleName: string): Promise<void> {
+    await page.getByRole('button', { name: `${itemName}, ` }).click();
+    await page.getByRole('button', { name: 'More options' }).click();
+    await page.getByRole('radio', { name: ruleName }).click();
+  }
+  await openRule('Dumbbell Romanian Deadlift', 'Stages');
+  await getButton(getGroup(page, 'stage 2'), 'Decrease sets').click();
+  await getButton(page, 'Remove stage 3').click();
+  await expectFinishedScreen(page, 'item-stages');
+  await closeSheet(page);
+  await openRule('Dumbbell Shoulder Press', 'Training max by reps');
+  await getGroup(page, 'Set group 1').getByRole('button').click();
+  await page.getByRole('radio', { name: '% of training max' }).click();
+  await page.getByRole('switch', { name: 'Test set' }).click();
+  await closeSheet(page);
+  await chooseMenuAction(page, 'Workout B', 'Tie to weekdays');
+  await page.getByRole('switch', { name: 'Wednesday' }).click();
+  await closeSheet(page);
+  await getButton(page, 'Done').click();
+
+  await getButton(page, 'Start').click();
+  await page.getByLabel('Dumbbell Shoulder Press (kg)').fill('20');
+  await getButton(page, 'Start Workout B').click();
+  await expectWeight(page, 'Dumbbell Shoulder Press', 1, '15');
+  await chooseMenuAction(page, 'Dumbbell Romanian Deadlift', 'Change stage');
+  await getButton(page, '5 × 2+').click();
+  await expect(getSetField(getSetRow(page, 'Dumbbell Romanian Deadlift', 5), 'reps')).toHaveText(
+    '2',
+  );
 });

@@ -1,7 +1,11 @@
-import type { Programme, SplitItem } from '../models/splits';
+import type { Programme, SplitDay, SplitItem } from '../models/splits';
 import { copyDay } from './splitEditing';
 
-export function listItems({ days }: Pick<Programme, 'days'>): SplitItem[] {
+interface ProgrammeDays {
+  days: readonly SplitDay[];
+}
+
+export function listItems({ days }: ProgrammeDays): SplitItem[] {
   return days.flatMap(({ items }) => items);
 }
 
@@ -15,12 +19,12 @@ export function usesTrainingMax({ setGroups = [] }: SplitItem): boolean {
 }
 
 /** Returns the exercises that need a training max, in order of first use. */
-export function listTrainingMaxExerciseIds(programme: Pick<Programme, 'days'>): string[] {
+export function listTrainingMaxExerciseIds(programme: ProgrammeDays): string[] {
   return [...new Set(listItems(programme).filter(usesTrainingMax).map(getTrainingMaxExerciseId))];
 }
 
 /** Returns every exercise that the programme refers to. */
-export function listExerciseIds(programme: Pick<Programme, 'days'>): string[] {
+export function listExerciseIds(programme: ProgrammeDays): string[] {
   const ids = listItems(programme).flatMap((item) => [
     item.exerciseId,
     getTrainingMaxExerciseId(item),

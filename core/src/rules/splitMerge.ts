@@ -1,14 +1,17 @@
 import { ApiError } from '../models/errors';
 import { splitSchema, type Split, type SplitDay } from '../models/splits';
+import { applySetGroups } from './setGroups';
 import { assignSupersetGroups } from './splitEditing';
 import { isEqualJson } from './structure';
 import { isSupersetWithNext } from './supersets';
 
-/** One device may raise `reps` past the other's `maxReps`, or separate the other's superset. */
+/** One device may raise `reps` past the other's `maxReps`, outdate its summary of set groups, or separate the other's superset. */
 function repairDay(day: SplitDay): SplitDay {
-  const items = day.items.map((item) =>
-    item.maxReps !== null && item.maxReps <= item.reps ? { ...item, maxReps: null } : item,
-  );
+  const items = day.items
+    .map((item) => (item.setGroups ? applySetGroups(item, item.setGroups) : item))
+    .map((item) =>
+      item.maxReps !== null && item.maxReps <= item.reps ? { ...item, maxReps: null } : item,
+    );
   const linksToPrevious = items.map((_, index) => isSupersetWithNext(items, index - 1));
   return { ...day, items: assignSupersetGroups(items, linksToPrevious) };
 }

@@ -11,7 +11,15 @@ import { listMissingTrainingMaxes, startSplitDay } from '../actions/splits/start
 import { DraftErrorContext, useDraftErrors } from '../components/splits/draftErrors';
 import { MissingSplitScreen } from '../components/splits/MissingSplitScreen';
 import { WeightField } from '../components/splits/NumberField';
-import { Button, EmptyState, FormSection, Screen, ScreenHeader, Text } from '../components/ui';
+import {
+  Button,
+  Column,
+  EmptyState,
+  FormSection,
+  Screen,
+  ScreenHeader,
+  Text,
+} from '../components/ui';
 import { useNextPosition } from '../hooks/splits/useNextPosition';
 import { goBack } from '../navigation/routes/navigation';
 import type { ScreenProps } from '../navigation/routes/screenParams';
@@ -106,7 +114,9 @@ function SplitWeights({
               <Text variant="caption" color="textSecondary">
                 {message}
               </Text>
-              {weights.filter((weight) => weight.kind === kind).map(renderField)}
+              <Column gap="lg">
+                {weights.filter((weight) => weight.kind === kind).map(renderField)}
+              </Column>
             </FormSection>
           ),
         )}

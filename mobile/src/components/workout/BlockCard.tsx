@@ -65,6 +65,7 @@ export const BlockCard = memo(function BlockCard({
         blockId={block.id}
         exercise={exercise}
         plan={block.plan}
+        hasPendingSets={block.sets.some(({ done }) => !done)}
         targetText={formatBlockTargets(block, exercise.trackingType, unit)}
         supersetNumber={supersetNumber}
         note={block.note}

@@ -20,6 +20,7 @@ interface BlockHeaderProps {
   exercise: Exercise;
   plan: WorkoutBlock['plan'];
   targetText: string;
+  hasPendingSets: boolean;
   supersetNumber: number | null;
   note: string;
 }
@@ -74,6 +75,7 @@ export const BlockHeader = memo(function BlockHeader(props: BlockHeaderProps) {
             label={`+${formatWeight(reason.changeKg, unit)}`}
             variant="tonal"
             size="pill"
+            disabled={!props.hasPendingSets}
             onPress={() => toggleWeightChange(editor, blockId)}
           />
         )}

@@ -7,7 +7,9 @@ import { WAVE_531_VOLUME, WEEKLY } from '../../../catalog/starters/percentagePla
 import { createStarterProgramme } from '../../../catalog/starterSplits';
 import type { SetGroup, SplitItem } from '../../../models/splits';
 import type { WorkoutBlock } from '../../../models/workouts';
+import { replaceExercise } from '../../editing/blocks';
 import { extractProgramme } from '../../programmes';
+import { removeWeek } from '../../setGroupEditing';
 import { compareWithDay } from '../../splitUpdates';
 import { changeBlockStage, changeBlockTrainingMax, toggleLoadChange } from '../overrides';
 import { prescribeDay } from '../prescription';
@@ -333,4 +335,32 @@ describe('compareWithDay', () => {
       { exerciseId: 'chin-up', sets: 3, reps: 8 },
     ]);
   });
+});
+
+test("a replaced exercise keeps the plan's reps, and moves no training max", () => {
+  const lifter = createLifter({ setGroups: [buildPercentGroup(100)], rule: trainingMaxCycle });
+  lifter.setTrainingMax('squat', 100);
+  const workout = lifter.startWorkout();
+  const replacement = {
+    block: workout.blocks[0],
+    exerciseId: 'leg-press',
+    sets: [buildSet({ weightKg: 150, reps: 12 })],
+    shouldMoveDoneSets: true,
+  };
+  const { blocks } = lifter.logWorkout(
+    undefined,
+    replaceExercise(workout, replacement, { now: lifter.now, generateId: randomUUID }),
+  );
+  expect(blocks[0].sets[0]).toEqual(
+    expect.objectContaining({ weightKg: 150, reps: 3, target: { reps: 3 } }),
+  );
+  expect(lifter.listNextSets()).toEqual(['100×3']);
+});
+
+test('removeWeek takes its set groups with it, and renumbers the later weeks', () => {
+  const programme = createStarterProgramme(WAVE_531_VOLUME, randomUUID);
+  const weekId = programme.weeks?.[1].id ?? '';
+  const { weeks, days } = removeWeek(programme, weekId);
+  expect(weeks?.map(({ name }) => name)).toEqual(['Week 1', 'Week 2', 'Deload']);
+  expect(JSON.stringify(days)).not.toContain(weekId);
 });

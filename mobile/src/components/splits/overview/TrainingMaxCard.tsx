@@ -45,7 +45,7 @@ export function TrainingMaxCard({
             <Text variant="heading">
               {trainingMax ? getDisplayWeight(trainingMax.weightKg, context.unit) : '–'}
             </Text>
-            <Text variant="caption" color="textSecondary">
+            <Text variant="small" color="textSecondary">
               {context.getExercise(exerciseId).name}
             </Text>
           </Column>
@@ -62,5 +62,5 @@ export function TrainingMaxCard({
 
 const styles = StyleSheet.create({
   entries: { rowGap: spacing.sm },
-  entry: { width: '25%', minWidth: 76, paddingRight: spacing.xs },
+  entry: { width: '25%', paddingRight: spacing.sm },
 });

@@ -140,7 +140,7 @@ export function ItemPlanSheet({
         {tracksMeasure(trackingType, 'reps') && (
           <ProgressionSection
             item={item}
-            days={[...days]}
+            days={days}
             annotations={annotations}
             updateDays={updateDays}
             onChange={changeItem}

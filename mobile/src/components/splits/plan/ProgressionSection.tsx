@@ -7,6 +7,7 @@ import {
   listTrainingMaxExerciseIds,
   usesTrainingMax,
 } from '@rackmates/core/rules/programmes';
+import { listItemTargets } from '@rackmates/core/rules/progression/itemTargets';
 import { DEFAULT_RULES } from '@rackmates/core/rules/progression/ruleDefaults';
 import { setSharedProgress } from '@rackmates/core/rules/setGroupEditing';
 import type { ReactElement } from 'react';
@@ -33,6 +34,10 @@ const RULE_DESCRIPTIONS: Record<ProgressionRule['type'] | 'manual', string> = {
 
 function findMissingSetup(item: SplitItem): string | undefined {
   const type = item.rule?.type;
+  const hasOnlyLoads = listItemTargets(item, 'weighted', null).working.every(({ load }) => load);
+  if ((type === 'linear' || type === 'double') && hasOnlyLoads) {
+    return 'Give at least one set the weight “From last time”.';
+  }
   if (type !== 'trainingMaxCycle' && type !== 'trainingMaxReps') return undefined;
   if (!usesTrainingMax(item)) return 'Give at least one set a weight of “% of training max”.';
   const lacksTestSet =
@@ -42,7 +47,7 @@ function findMissingSetup(item: SplitItem): string | undefined {
 
 interface ProgressionSectionProps {
   item: SplitItem;
-  days: SplitDay[];
+  days: readonly SplitDay[];
   annotations: PlanAnnotations | undefined;
   updateDays: DaysUpdater;
   onChange: (changes: Partial<SplitItem>) => void;
