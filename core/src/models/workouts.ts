@@ -94,6 +94,8 @@ export const blockPlanSchema = z.object({
   cycle: cycleSchema,
   stageIndex: createIntegerSchema(0, MAX_PROGRESSION_STAGES - 1).optional(),
   trainingMaxKg: weightKgSchema.optional(),
+  /** Present when `trainingMaxKg` is that of another exercise. */
+  trainingMaxExerciseId: exerciseIdSchema.optional(),
   reason: optionalReasonSchema,
 });
 export type BlockPlan = z.infer<typeof blockPlanSchema>;

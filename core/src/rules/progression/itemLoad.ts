@@ -125,8 +125,9 @@ function estimateLoad(
   addedKg = 0,
 ): ItemLoad | undefined {
   const { item, targets, sessions, lastTimeSets } = history;
-  const candidates =
-    sessions.length > 0 ? listUnloadedSets(lastTimeSets) : listWorkingSets(lastTimeSets);
+  const sets = sessions.length > 0 ? listUnloadedSets(lastTimeSets) : listWorkingSets(lastTimeSets);
+  // A set that was added beyond the plan does not change its target.
+  const candidates = sets.some(({ target }) => target) ? sets.filter(({ target }) => target) : sets;
   const [source] = candidates
     .filter(({ reps, weightKg }) => reps > 0 && weightKg > 0)
     .sort((left, right) => right.weightKg - left.weightKg || right.reps - left.reps);
@@ -195,11 +196,13 @@ export function getItemLoad(context: ProgressionContext, history: ItemHistory): 
   const rule = buildLoadRule(context, item, maxReps);
   const next = rule && runLoadRule(context, history, rule);
   const changeKg = next ? convertToKg(next.weight - next.previousWeight, unit) : 0;
-  // A session without a plan has no stored target to differ from, and a new stage keeps the weight.
+  // A new stage keeps the weight. A session without a plan is taken to have had today's target,
+  // unless it would fail a first stage that it did not attempt.
   const plan = sessions.at(-1)?.plan;
-  const isStaged = rule?.type === 'stages' && plan?.stageIndex !== undefined;
-  const estimate =
-    plan && !isStaged && estimateLoad(context, history, next?.reason === 'success' ? changeKg : 0);
+  const isSuccess = next?.reason === 'success';
+  const canTargetDiffer =
+    rule?.type === 'stages' ? plan?.stageIndex === undefined && (plan || !isSuccess) : plan;
+  const estimate = canTargetDiffer && estimateLoad(context, history, isSuccess ? changeKg : 0);
   if (estimate) return estimate;
   if (!next) return offerIncrease(context, history);
 

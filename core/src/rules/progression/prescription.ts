@@ -75,7 +75,7 @@ export function prescribeItem(
   item: SplitItem,
 ): PlannedBlock {
   const { dayId, weekId, cycle } = position;
-  const { exerciseId } = item;
+  const { exerciseId, trainingMaxExerciseId } = item;
   const exercise = context.getExercise(exerciseId);
   const dayItems = listPositionItems(split, position);
   const occurrenceIndex = countOccurrences(dayItems.slice(0, dayItems.indexOf(item)), exerciseId);
@@ -143,6 +143,7 @@ export function prescribeItem(
       ...(weekId && { weekId }),
       ...(item.rule?.type === 'stages' && { stageIndex }),
       ...(trainingMax && { trainingMaxKg: trainingMax.weightKg }),
+      ...(trainingMax && trainingMaxExerciseId && { trainingMaxExerciseId }),
       ...(reason && { reason }),
     },
   };

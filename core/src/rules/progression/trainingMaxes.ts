@@ -81,7 +81,9 @@ export function findTrainingMax(
   const entered = split.trainingMaxes?.find((entry) => entry.exerciseId === exerciseId);
   const items = listItems(split).filter((item) => getTrainingMaxExerciseId(item) === exerciseId);
   const allSessions = listItemSessions(context.performances, split, items).filter(
-    ({ plan }) => plan?.trainingMaxKg !== undefined,
+    ({ item, plan }) =>
+      plan?.trainingMaxKg !== undefined &&
+      (plan.trainingMaxExerciseId ?? item.exerciseId) === exerciseId,
   );
   const sessions = allSessions.filter(({ startedAt }) => startedAt >= (entered?.setAt ?? 0));
   const latest = sessions.at(-1);

@@ -152,6 +152,20 @@ describe('a rule for the weight', () => {
     expect(lifter.listNextSets()).toEqual(['102.5×5']);
   });
 
+  test('ignores a heavy single after the planned sets', () => {
+    const lifter = createLifter({ sets: 1, rule: linear, startWeightKg: 100 });
+    lifter.logWorkout((block) =>
+      performSets({ ...block, sets: [...block.sets, buildSet({ weightKg: 110, reps: 1 })] }),
+    );
+    expect(lifter.listNextSets()).toEqual(['102.5×5']);
+  });
+
+  test('begins stages at the first, whatever the item had before', () => {
+    const lifter = createLifter({ rule: stages });
+    addHistory(lifter, buildBlock('squat'), lifter.split.days[0].id);
+    expect(lifter.listNextSets()).toEqual(['70×3 70×3 70×3 70×3 70×3+']);
+  });
+
   test('counts a deleted row as a failure', () => {
     const lifter = createLifter({ sets: 2, rule: linear, startWeightKg: 100 });
     lifter.logWorkout((block) => performSets({ ...block, sets: block.sets.slice(1) }));
@@ -252,6 +266,16 @@ describe('a training max', () => {
     lifter.unit = 'lb';
     lifter.setTrainingMax('squat', 225);
     expect(lifter.listNextSets()).toEqual(['155×3 180×3 190×3 200×3']);
+  });
+
+  test('is unaffected by sessions that an item did under its own max', () => {
+    const setGroups = [buildPercentGroup(100)];
+    const lifter = createLifter({ setGroups }, { exerciseId: 'front-squat', setGroups });
+    lifter.setTrainingMax('squat', 100);
+    lifter.setTrainingMax('front-squat', 70);
+    lifter.logWorkout();
+    lifter.split.days[0].items[1].trainingMaxExerciseId = 'squat';
+    expect(lifter.listNextSets()).toEqual(['100×3', '100×3']);
   });
 
   test('stays after a cycle with a lighter weight, and restarts from an entered value', () => {
