@@ -29,7 +29,7 @@ const stageSchema = z.object({
 });
 export type Stage = z.infer<typeof stageSchema>;
 
-export const progressionRuleSchema = z.discriminatedUnion('type', [
+const progressionRuleSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('linear'),
     increment: incrementSchema,
@@ -64,7 +64,7 @@ export type RuleOfType<Type extends ProgressionRule['type']> = Extract<
 >;
 
 /** Why the app chose a weight. It is shown to the user, and no rule reads it. */
-export const loadReasonSchema = z.object({
+const loadReasonSchema = z.object({
   type: z.enum([
     'bar',
     'estimated',
