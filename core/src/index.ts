@@ -1,4 +1,5 @@
 /** The stable exports. Workspaces import everything else by path, as `@rackmates/core/rules/units`. */
+export { getExerciseGuide } from './guides/exerciseGuide';
 export { parseHistoryCsv } from './import/historyParser';
 export { parsePlanLines } from './import/plan/planParser';
 export { getWeekStart } from './rules/calendar';

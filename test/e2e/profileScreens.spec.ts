@@ -1,5 +1,5 @@
-import { profileRoutes } from '@rackmates/core/models/profiles';
 import type { Page } from '@playwright/test';
+import { profileRoutes } from '@rackmates/core/models/profiles';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
 import { buildStrongCsv } from '../factories/history';
 import { TEST_START_TIME } from '../factories/time';
@@ -29,6 +29,7 @@ test('the profile screens are finished without data', async ({ server, openApp }
   await selectSection(page, 'History');
   await expectScreenWithText(page, 'history-empty', 'No workouts yet');
   await page.goto('/exercises/bench-press');
+  await selectSection(page, 'Progress');
   await expectScreenWithText(page, 'exercise-empty', 'No records yet');
   await page.goto('/compare');
   await expectScreenWithText(page, 'compare-empty', 'Nobody to compare with yet');

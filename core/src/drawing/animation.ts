@@ -4,11 +4,18 @@ import { cos } from './vectors';
 /** Interpolates every number of two values with the same structure. An omitted number is 0. */
 function interpolateValue(from: unknown, to: unknown, ratio: number): unknown {
   if (from === to) return from;
-  if (typeof (from ?? to) === 'number') return Number(from ?? 0) * (1 - ratio) + Number(to ?? 0) * ratio;
+  if (typeof (from ?? to) === 'number')
+    return Number(from ?? 0) * (1 - ratio) + Number(to ?? 0) * ratio;
   if (typeof from !== 'object' || typeof to !== 'object') return from ?? to;
   const [start, end] = [from as Record<string, unknown>, to as Record<string, unknown>];
-  if (Array.isArray(from)) return from.map((value, index) => interpolateValue(value, end[index], ratio));
-  return Object.fromEntries(Object.keys({ ...start, ...end }).map((key) => [key, interpolateValue(start[key], end[key], ratio)]));
+  if (Array.isArray(from))
+    return from.map((value, index) => interpolateValue(value, end[index], ratio));
+  return Object.fromEntries(
+    Object.keys({ ...start, ...end }).map((key) => [
+      key,
+      interpolateValue(start[key], end[key], ratio),
+    ]),
+  );
 }
 
 /** Constraints are interpolated instead of joints, so every pose in between satisfies them too. */

@@ -1,11 +1,26 @@
 import type { ExerciseMuscles } from '../guides/muscles';
 import type { Muscle } from '../models/exercises';
-import { HEAD_SHAPES, SEGMENT_SHAPES, type CrossSection, type LimbSegment, type SegmentShape } from './anatomy';
+import {
+  HEAD_SHAPES,
+  SEGMENT_SHAPES,
+  type CrossSection,
+  type LimbSegment,
+  type SegmentShape,
+} from './anatomy';
 import type { EquipmentPaint, Side, View } from './illustration';
 import { outlineCurve, outlineLine, type Outline } from './outlines';
 import { getDepth, projectVector } from './projection';
 import { BONE_LENGTHS, SPINE_LENGTH, type Skeleton } from './skeleton';
-import { addScaled, getDirection, getDistance, getDotProduct, offsetPoint, translatePoint, type Point, type Vector } from './vectors';
+import {
+  addScaled,
+  getDirection,
+  getDistance,
+  getDotProduct,
+  offsetPoint,
+  translatePoint,
+  type Point,
+  type Vector,
+} from './vectors';
 
 export type Paint = EquipmentPaint | 'body' | 'farBody' | 'hair' | keyof ExerciseMuscles;
 
@@ -30,24 +45,46 @@ const HALF_TRUNK_DEPTH = 10;
 /** How far behind the chest a limb must be for the trunk to cover it. */
 const OCCLUSION_DEPTH = 14;
 
-function findMusclePaint({ primary, secondary }: ExerciseMuscles, muscle: Muscle): Paint | undefined {
+function findMusclePaint(
+  { primary, secondary }: ExerciseMuscles,
+  muscle: Muscle,
+): Paint | undefined {
   if (primary.includes(muscle)) return 'primary';
   return secondary.includes(muscle) ? 'secondary' : undefined;
 }
 
-function drawSegment({ sections, patches }: SegmentShape, muscles: ExerciseMuscles, locatePoint: (distance: number, across: number) => Point): Shape[] {
+function drawSegment(
+  { sections, patches }: SegmentShape,
+  muscles: ExerciseMuscles,
+  locatePoint: (distance: number, across: number) => Point,
+): Shape[] {
   const traceEdge = (range: readonly CrossSection[], ratio: number): Point[] =>
-    range.map(([distance, front, back]) => locatePoint(distance, ratio * (ratio > 0 ? front : back)));
+    range.map(([distance, front, back]) =>
+      locatePoint(distance, ratio * (ratio > 0 ? front : back)),
+    );
   const outlineBand = (range: readonly CrossSection[], from: number, to: number): Outline =>
     outlineCurve([...traceEdge(range, to), ...traceEdge(range, from).reverse()]);
   const drawPatches = (paint: keyof ExerciseMuscles): Shape[] =>
     patches
       .filter(([muscle]) => muscles[paint].includes(muscle))
-      .map(([, firstIndex, lastIndex, from, to]) => ({ ...outlineBand(sections.slice(firstIndex, lastIndex + 1), from, to), paint }));
-  return [{ ...outlineBand(sections, -1, 1), paint: 'body' }, ...drawPatches('secondary'), ...drawPatches('primary')];
+      .map(([, firstIndex, lastIndex, from, to]) => ({
+        ...outlineBand(sections.slice(firstIndex, lastIndex + 1), from, to),
+        paint,
+      }));
+  return [
+    { ...outlineBand(sections, -1, 1), paint: 'body' },
+    ...drawPatches('secondary'),
+    ...drawPatches('primary'),
+  ];
 }
 
-function drawBone({ view, muscles }: Figure, side: Side, segment: LimbSegment, from: Vector, to: Vector): Shape[] {
+function drawBone(
+  { view, muscles }: Figure,
+  side: Side,
+  segment: LimbSegment,
+  from: Vector,
+  to: Vector,
+): Shape[] {
   const [start, end] = [projectVector(from, view), projectVector(to, view)];
   const axis = getDirection(start, end);
   const length = BONE_LENGTHS[segment];
@@ -66,7 +103,10 @@ function drawArm(figure: Figure, side: Side): Shape[] {
   return [
     ...drawBone(figure, side, 'upperArm', shoulder, elbow),
     ...drawBone(figure, side, 'forearm', elbow, wrist),
-    { ...outlineLine(projectVector(palm, figure.view), projectVector(hand, figure.view), 4), paint: 'body' },
+    {
+      ...outlineLine(projectVector(palm, figure.view), projectVector(hand, figure.view), 4),
+      paint: 'body',
+    },
   ];
 }
 
@@ -75,7 +115,11 @@ function outlineFoot({ skeleton, view }: Figure, side: Side): Outline {
   const ankle = projectVector(joints.ankle, view);
   const ball = projectVector(joints.ball, view);
   if (view !== 'side') {
-    return outlineLine(translatePoint(ankle, 0, -2), translatePoint(ball, side === 'near' ? 5 : -5, 3.8), 3.8);
+    return outlineLine(
+      translatePoint(ankle, 0, -2),
+      translatePoint(ball, side === 'near' ? 5 : -5, 3.8),
+      3.8,
+    );
   }
   const toe = projectVector(joints.toe, view);
   const [instep, toeAxis] = [getDirection(ankle, ball), getDirection(ball, toe)];
@@ -106,13 +150,24 @@ function drawTrunk({ skeleton, view, muscles }: Figure): Shape[] {
   return drawSegment(SEGMENT_SHAPES[view].trunk, muscles, (distance, across) => {
     const fromWaist = distance - BONE_LENGTHS.lowerSpine;
     const frame = fromWaist > 0 ? chest : pelvis;
-    const center = addScaled(waist, frame.up, fromWaist + (distance >= SPINE_LENGTH ? shrug * 0.7 : 0));
+    const center = addScaled(
+      waist,
+      frame.up,
+      fromWaist + (distance >= SPINE_LENGTH ? shrug * 0.7 : 0),
+    );
     const axisName = view === 'side' ? 'forward' : 'lateral';
     const otherFrame = fromWaist === 0 ? chest : frame;
-    const edge = projectVector(addScaled(addScaled(center, frame[axisName], across / 2), otherFrame[axisName], across / 2), view);
+    const edge = projectVector(
+      addScaled(addScaled(center, frame[axisName], across / 2), otherFrame[axisName], across / 2),
+      view,
+    );
     if (view === 'side') return edge;
     // A trunk that leans towards the viewer shows its depth in place of its length.
-    return translatePoint(edge, 0, frame.up[0] ** 2 * HALF_TRUNK_DEPTH * ((2 * distance) / SPINE_LENGTH - 1));
+    return translatePoint(
+      edge,
+      0,
+      frame.up[0] ** 2 * HALF_TRUNK_DEPTH * ((2 * distance) / SPINE_LENGTH - 1),
+    );
   });
 }
 
@@ -123,7 +178,10 @@ function drawHeadAndTrunk(figure: Figure): Shape[] {
   const outlineHead = (points: readonly Point[]): Outline =>
     outlineCurve(points.map(([up, forward]) => offsetPoint(center, [x, y], forward, up)));
   return [
-    { ...outlineLine(projectVector(skeleton.chest.origin, view), center, 4.6), paint: findMusclePaint(muscles, 'neck') ?? 'body' },
+    {
+      ...outlineLine(projectVector(skeleton.chest.origin, view), center, 4.6),
+      paint: findMusclePaint(muscles, 'neck') ?? 'body',
+    },
     ...drawTrunk(figure),
     { ...outlineHead(HEAD_SHAPES[view].head), paint: 'body' },
     { ...outlineHead(HEAD_SHAPES[view].hair), paint: 'hair' },
@@ -150,7 +208,8 @@ export function drawFigure(skeleton: Skeleton, view: View, muscles: ExerciseMusc
   const figure = { skeleton, view, muscles };
   if (view === 'side') return drawFromSide(figure);
   const legs = [...drawLeg(figure, 'far'), ...drawLeg(figure, 'near')];
-  const areLegsBehind = getDepth(skeleton.near.knee, view) < getDepth(skeleton.chest.origin, view) - OCCLUSION_DEPTH;
+  const areLegsBehind =
+    getDepth(skeleton.near.knee, view) < getDepth(skeleton.chest.origin, view) - OCCLUSION_DEPTH;
   return {
     back: areLegsBehind ? legs : [],
     middle: [...drawHeadAndTrunk(figure), ...(areLegsBehind ? [] : legs)],

@@ -58,7 +58,8 @@ export interface Pose {
   footPitch?: number;
 }
 
-export type JointName = 'shoulder' | 'elbow' | 'wrist' | 'hand' | 'hip' | 'knee' | 'ankle' | 'ball' | 'toe';
+export type JointName =
+  'shoulder' | 'elbow' | 'wrist' | 'hand' | 'hip' | 'knee' | 'ankle' | 'ball' | 'toe';
 export type Side = 'near' | 'far';
 
 /** A point that moves with a joint. */

@@ -14,16 +14,28 @@ export interface Outline {
 }
 
 const roundCoordinate = (value: number): number => Math.round(value * 10) / 10;
-const formatPoint = (point: Point): string => `${roundCoordinate(point[0])} ${roundCoordinate(-point[1])}`;
+const formatPoint = (point: Point): string =>
+  `${roundCoordinate(point[0])} ${roundCoordinate(-point[1])}`;
 
 function getBounds(points: readonly Point[], margin = 0): Bounds {
   const xValues = points.map((point) => point[0]);
   const yValues = points.map((point) => point[1]);
-  return { left: Math.min(...xValues) - margin, right: Math.max(...xValues) + margin, bottom: Math.min(...yValues) - margin, top: Math.max(...yValues) + margin };
+  return {
+    left: Math.min(...xValues) - margin,
+    right: Math.max(...xValues) + margin,
+    bottom: Math.min(...yValues) - margin,
+    top: Math.max(...yValues) + margin,
+  };
 }
 
 export function mergeBounds(outlines: readonly Outline[], margin: number): Bounds {
-  return getBounds(outlines.flatMap(({ bounds }): Point[] => [[bounds.left, bounds.bottom], [bounds.right, bounds.top]]), margin);
+  return getBounds(
+    outlines.flatMap(({ bounds }): Point[] => [
+      [bounds.left, bounds.bottom],
+      [bounds.right, bounds.top],
+    ]),
+    margin,
+  );
 }
 
 function listEdges(points: readonly Point[]): [Point, Point][] {
@@ -32,7 +44,10 @@ function listEdges(points: readonly Point[]): [Point, Point][] {
 
 /** A smooth curve that has `points` as its control points. */
 export function outlineCurve(points: readonly Point[]): Outline {
-  const signedArea = listEdges(points).reduce((sum, [from, to]) => sum + from[0] * to[1] - to[0] * from[1], 0);
+  const signedArea = listEdges(points).reduce(
+    (sum, [from, to]) => sum + from[0] * to[1] - to[0] * from[1],
+    0,
+  );
   let end = '';
   let curves = '';
   for (const [from, to] of listEdges(signedArea > 0 ? [...points].reverse() : points)) {
@@ -42,9 +57,19 @@ export function outlineCurve(points: readonly Point[]): Outline {
   return { path: `M${end}${curves}Z`, bounds: getBounds(points) };
 }
 
-export function outlineLine(from: Point, to: Point, radius: number, hasSquareEnds = false): Outline {
+export function outlineLine(
+  from: Point,
+  to: Point,
+  radius: number,
+  hasSquareEnds = false,
+): Outline {
   const axis = getDirection(from, to);
-  const corners = [offsetPoint(from, axis, 0, radius), offsetPoint(to, axis, 0, radius), offsetPoint(to, axis, 0, -radius), offsetPoint(from, axis, 0, -radius)];
+  const corners = [
+    offsetPoint(from, axis, 0, radius),
+    offsetPoint(to, axis, 0, radius),
+    offsetPoint(to, axis, 0, -radius),
+    offsetPoint(from, axis, 0, -radius),
+  ];
   const [first, second, third, fourth] = corners.map(formatPoint);
   // SVG scales up a radius that is too small, which gives an exact semicircle despite rounding.
   const cap = hasSquareEnds ? 'L' : 'A0.5 0.5 0 0 1 ';

@@ -4,7 +4,15 @@ import { findIllustration } from './findIllustration';
 import { STANDING_FRONTAL, swingLimb } from './poses';
 import { drawThumbnail, type Picture } from './scene';
 
-const POSTERIOR_MUSCLES: readonly (Muscle | undefined)[] = ['back', 'traps', 'lowerBack', 'triceps', 'hamstrings', 'glutes', 'calves'];
+const POSTERIOR_MUSCLES: readonly (Muscle | undefined)[] = [
+  'back',
+  'traps',
+  'lowerBack',
+  'triceps',
+  'hamstrings',
+  'glutes',
+  'calves',
+];
 
 const thumbnailsByKey = new Map<string, Picture>();
 
@@ -13,7 +21,11 @@ function createThumbnail(exerciseId: string, muscles: ExerciseMuscles): Picture 
   const pose = illustration?.poses[illustration.thumbnailIndex];
   if (illustration && pose) return drawThumbnail(illustration, pose, muscles);
   const view = POSTERIOR_MUSCLES.includes(muscles.primary[0]) ? 'back' : 'front';
-  return drawThumbnail({ view, equipment: [] }, { ...STANDING_FRONTAL, arm: swingLimb(0, 0, 18) }, muscles);
+  return drawThumbnail(
+    { view, equipment: [] },
+    { ...STANDING_FRONTAL, arm: swingLimb(0, 0, 18) },
+    muscles,
+  );
 }
 
 /** Returns a pose of the exercise, or else a standing figure that shows its muscles. Results are cached. */

@@ -26,7 +26,10 @@ export function getDirection(from: Point, to: Point): Point {
 
 /** Moves `origin` along the unit vector `axis`, and `across` it anticlockwise. */
 export function offsetPoint(origin: Point, axis: Point, along: number, across = 0): Point {
-  return [origin[0] + axis[0] * along - axis[1] * across, origin[1] + axis[1] * along + axis[0] * across];
+  return [
+    origin[0] + axis[0] * along - axis[1] * across,
+    origin[1] + axis[1] * along + axis[0] * across,
+  ];
 }
 
 export function translatePoint(origin: Point, x: number, y: number): Point {
@@ -34,7 +37,11 @@ export function translatePoint(origin: Point, x: number, y: number): Point {
 }
 
 export function addScaled(origin: Vector, vector: Vector, scale: number): Vector {
-  return [origin[0] + vector[0] * scale, origin[1] + vector[1] * scale, origin[2] + vector[2] * scale];
+  return [
+    origin[0] + vector[0] * scale,
+    origin[1] + vector[1] * scale,
+    origin[2] + vector[2] * scale,
+  ];
 }
 
 export function getDotProduct(left: Vector, right: Vector): number {

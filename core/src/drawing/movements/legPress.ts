@@ -1,9 +1,22 @@
 import type { Part, Pose } from '../illustration';
-import { createBeam, createFrame, createGrip, createLoad, createPad, createPlate, followJoint } from '../parts';
+import {
+  createBeam,
+  createFrame,
+  createGrip,
+  createLoad,
+  createPad,
+  createPlate,
+  followJoint,
+} from '../parts';
 import { placeHip, reachPoint } from '../poses';
 import { createTrunkPad } from '../stations';
 
-export const LEG_PRESS_POSE: Pose = { trunk: placeHip(0, 40, -56), arm: reachPoint([4, 36], 28), leg: reachPoint([58, 98]), footPitch: -135 };
+export const LEG_PRESS_POSE: Pose = {
+  trunk: placeHip(0, 40, -56),
+  arm: reachPoint([4, 36], 28),
+  leg: reachPoint([58, 98]),
+  footPitch: -135,
+};
 
 /** A 45-degree sled, whose platform follows the ball of the near foot. */
 export function createLegPress(): Part[] {

@@ -7,6 +7,8 @@ export interface ExercisePickerOptions {
   /** The size limit of the selection. With 1, a single tap picks and closes. */
   maxCount?: number;
   initialQuery?: string;
+  /** Lists the alternatives to this exercise first. */
+  replacedExerciseId?: string;
 }
 
 interface ExercisePickerRequest extends ExercisePickerOptions {

@@ -74,7 +74,11 @@ export async function replaceWithPickedExercise(
   editor: WorkoutEditor,
   blockId: string,
 ): Promise<void> {
-  const [exercise] = await pickExercises({ title: 'Replace exercise', maxCount: 1 });
+  const [exercise] = await pickExercises({
+    title: 'Replace exercise',
+    maxCount: 1,
+    replacedExerciseId: findBlock(editor.getState().workout, blockId)?.exerciseId,
+  });
   const replacedBlock = findBlock(editor.getState().workout, blockId);
   if (!exercise || !replacedBlock || exercise.id === replacedBlock.exerciseId) return;
   const doneSetHandling = await chooseDoneSetHandling(editor, replacedBlock, exercise);

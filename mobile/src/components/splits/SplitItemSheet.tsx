@@ -64,6 +64,7 @@ export function SplitItemSheet({
       title: 'Replace exercise',
       maxCount: 1,
       initialQuery: newExercise?.name,
+      replacedExerciseId: item.exerciseId,
     });
     if (replacement) updateItem((storedItem) => replaceItemExercise(storedItem, replacement));
   }

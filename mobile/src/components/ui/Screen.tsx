@@ -15,6 +15,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** `false` leaves scrolling and padding to the content, such as a FlashList. */
   isScrollable?: boolean;
+  /** The content starts from the top again when this changes. */
+  contentKey?: string;
   children?: ReactNode;
 }
 
@@ -23,6 +25,7 @@ export function Screen({
   header,
   footer,
   isScrollable = true,
+  contentKey,
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
@@ -42,6 +45,7 @@ export function Screen({
         {header}
         {isScrollable ? (
           <ScrollView
+            key={contentKey}
             ref={scrollViewRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"

@@ -11,6 +11,7 @@ import { openSheet, type WorkoutEditor } from '../../stores/workout/editor';
 import { layoutStyles, sizes, spacing } from '../../theme';
 import { formatTimer, formatWeight } from '../../utils/format';
 import { formatReason, joinParts } from '../../utils/planText';
+import { ExerciseThumbnail } from '../guides/ExerciseThumbnail';
 import { Button, IconButton, Row, Text, Touchable } from '../ui';
 import { NoteButton } from './NoteButton';
 
@@ -41,6 +42,7 @@ export const BlockHeader = memo(function BlockHeader(props: BlockHeaderProps) {
   return (
     <>
       <Row>
+        <ExerciseThumbnail exercise={exercise} style={styles.thumbnail} />
         <Touchable
           accessibilityHint="Opens history and records"
           onPress={() => openScreen('ExerciseDetail', { exerciseId: exercise.id })}
@@ -85,6 +87,13 @@ export const BlockHeader = memo(function BlockHeader(props: BlockHeaderProps) {
           onPress={() => openSheet(editor, { type: 'blockMenu', blockId })}
         />
       </Row>
+      {preference.pinnedNote ? (
+        <NoteButton
+          isPinned
+          note={preference.pinnedNote}
+          onPress={() => openSheet(editor, { type: 'pinnedNote', blockId })}
+        />
+      ) : null}
       {note ? (
         <NoteButton note={note} onPress={() => openSheet(editor, { type: 'blockNote', blockId })} />
       ) : null}
@@ -93,6 +102,7 @@ export const BlockHeader = memo(function BlockHeader(props: BlockHeaderProps) {
 });
 
 const styles = StyleSheet.create({
+  thumbnail: { marginLeft: spacing.sm },
   titleButton: {
     ...layoutStyles.fill,
     flexDirection: 'row',

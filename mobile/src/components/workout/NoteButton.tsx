@@ -5,10 +5,20 @@ import { Icon, Text, Touchable } from '../ui';
 
 const MAX_LINE_COUNT = 3;
 
-export function NoteButton({ note, onPress }: { note: string; onPress: () => void }): ReactElement {
+interface NoteButtonProps {
+  note: string;
+  isPinned?: boolean;
+  onPress: () => void;
+}
+
+export function NoteButton({ note, isPinned, onPress }: NoteButtonProps): ReactElement {
   return (
-    <Touchable aria-label={`Edit note, ${note}`} onPress={onPress} style={styles.button}>
-      <Icon name="notes" size={sizes.iconSmall} color="textSecondary" />
+    <Touchable
+      aria-label={`Edit ${isPinned ? 'pinned note' : 'note'}, ${note}`}
+      onPress={onPress}
+      style={styles.button}
+    >
+      <Icon name={isPinned ? 'push-pin' : 'notes'} size={sizes.iconSmall} color="textSecondary" />
       <Text
         variant="caption"
         color="textSecondary"

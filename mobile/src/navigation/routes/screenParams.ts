@@ -34,7 +34,8 @@ export interface ScreenParams {
   Profile: undefined;
   MemberProfile: { userId: string };
   Compare: { userId?: string } | undefined;
-  ExerciseDetail: { exerciseId: string };
+  /** Without `section` it opens on the guide only for an exercise that has no history. */
+  ExerciseDetail: { exerciseId: string; section?: 'guide' };
   HistoryImport: undefined;
   DataExport: undefined;
 

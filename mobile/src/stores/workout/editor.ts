@@ -17,7 +17,7 @@ export type EditorSheet =
   | { type: 'keypad'; setId: string; field: SetField }
   | { type: 'setMenu'; setId: string }
   | {
-      type: 'blockMenu' | 'blockNote' | 'exerciseSettings' | 'trainingMax' | 'stage';
+      type: 'blockMenu' | 'blockNote' | 'pinnedNote' | 'exerciseSettings' | 'trainingMax' | 'stage';
       blockId: string;
     }
   | { type: 'reorder' | 'details' };

@@ -16,6 +16,7 @@ import {
   formatWeekdays,
   listWorkingTargets,
 } from '../../../utils/planText';
+import { ExerciseThumbnail } from '../../guides/ExerciseThumbnail';
 import { ActionSheet, Card, Column, IconButton, Pill, Row, Text } from '../../ui';
 
 interface OverviewDayCardProps {
@@ -39,6 +40,7 @@ function OverviewItemRow({
   const hasWeights = !usesTrainingMax(item) || plan.trainingMaxKg !== undefined;
   return (
     <Row gap="md">
+      <ExerciseThumbnail exercise={exercise} />
       <Column fill>
         <Text variant="bodyBold">{exercise.name}</Text>
         <Text variant="caption" color="textSecondary">

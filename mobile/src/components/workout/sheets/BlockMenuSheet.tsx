@@ -88,6 +88,11 @@ export function BlockMenuSheet({ editor, block }: BlockMenuSheetProps): ReactEle
           onPress: () => openSheet(editor, { type: 'blockNote', blockId }),
         },
         {
+          title: 'Note for every workout',
+          icon: 'push-pin',
+          onPress: () => openSheet(editor, { type: 'pinnedNote', blockId }),
+        },
+        {
           title: 'Rest time and weight step',
           icon: 'tune',
           onPress: () => openSheet(editor, { type: 'exerciseSettings', blockId }),

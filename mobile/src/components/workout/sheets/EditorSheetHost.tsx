@@ -2,7 +2,8 @@ import { findBlock, findSet } from '@rackmates/core/rules/workoutProgress';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
-import type { WorkoutEditor } from '../../../stores/workout/editor';
+import { closeSheet, type WorkoutEditor } from '../../../stores/workout/editor';
+import { PinnedNoteSheet } from '../../guides/PinnedNoteSheet';
 import { BlockMenuSheet } from './BlockMenuSheet';
 import { BlockNoteSheet } from './BlockNoteSheet';
 import { StageSheet, TrainingMaxSheet } from './BlockPlanSheets';
@@ -30,6 +31,12 @@ export function EditorSheetHost({ editor }: { editor: WorkoutEditor }): ReactNod
       return block && <BlockMenuSheet editor={editor} block={block} />;
     case 'blockNote':
       return block && <BlockNoteSheet editor={editor} block={block} />;
+    case 'pinnedNote':
+      return (
+        block && (
+          <PinnedNoteSheet exerciseId={block.exerciseId} onClose={() => closeSheet(editor)} />
+        )
+      );
     case 'exerciseSettings':
       return block && <ExerciseSettingsSheet editor={editor} block={block} />;
     case 'trainingMax':

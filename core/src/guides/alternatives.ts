@@ -1,0 +1,92 @@
+import type { Equipment } from '../catalog/equipment';
+import {
+  findCatalogExercise,
+  listCatalogExercises,
+  type CatalogExercise,
+} from '../catalog/exercises';
+import type { BarType, Exercise } from '../models/exercises';
+import type { GymDraft } from '../models/gyms';
+import { hasEquipment } from '../rules/gyms';
+import type { Movement } from './movementGroups';
+import { findMovementGroup, getExerciseMuscles } from './muscles';
+
+export interface Alternatives<Candidate> {
+  sameMovement: Candidate[];
+  /** Another movement for the exercise's main muscle. */
+  sameMuscles: Candidate[];
+}
+
+/** A custom exercise needs any one of these. */
+const EQUIPMENT_BY_BAR_TYPE: Record<BarType, readonly Equipment[]> = {
+  barbell: ['barbell'],
+  dumbbell: ['dumbbell', 'kettlebell'],
+  machine: ['machine', 'cable'],
+  body: ['bodyweight'],
+};
+/** These are not chosen for a muscle, so only another of their kind replaces one. */
+const UNTARGETED_MOVEMENTS: readonly (Movement | undefined)[] = [
+  'cardio',
+  'conditioning',
+  'mobility',
+];
+const OTHER_GROUP_PENALTY = 3.5;
+
+function isAvailable({ id, barType }: Exercise, gym: GymDraft | undefined): boolean {
+  const equipment = findCatalogExercise(id)?.equipment;
+  return (equipment ? [equipment] : EQUIPMENT_BY_BAR_TYPE[barType]).some((kind) =>
+    hasEquipment(gym, kind),
+  );
+}
+
+function findMovement({ id, muscleGroup }: Exercise): Movement | undefined {
+  return muscleGroup === 'cardio' ? 'cardio' : findMovementGroup(id)?.movement;
+}
+
+/** Lower is closer. A usual exercise with slightly different muscles precedes a rare variation. */
+function getRank({ id }: Exercise, replacedExercise: Exercise): number {
+  const group = findMovementGroup(id);
+  const penalty = group === findMovementGroup(replacedExercise.id) ? 0 : OTHER_GROUP_PENALTY;
+  return (group?.exerciseIds.indexOf(id) ?? 0) + penalty;
+}
+
+/** Returns the `candidates` that can replace `exercise` at `gym`, the closest first. */
+export function findAlternatives<Candidate extends Exercise>(
+  exercise: Exercise,
+  candidates: readonly Candidate[],
+  gym: GymDraft | undefined,
+): Alternatives<Candidate> {
+  const movement = findMovement(exercise);
+  const isUntargeted = UNTARGETED_MOVEMENTS.includes(movement);
+  const { primary } = getExerciseMuscles(exercise);
+  const alternatives: Alternatives<Candidate> = { sameMovement: [], sameMuscles: [] };
+  for (const candidate of candidates) {
+    if (candidate.id === exercise.id || !isAvailable(candidate, gym)) continue;
+    const candidateMovement = findMovement(candidate);
+    const candidateMuscles = getExerciseMuscles(candidate).primary;
+    if (movement && candidateMovement === movement) {
+      if (isUntargeted || candidateMuscles.some((muscle) => primary.includes(muscle)))
+        alternatives.sameMovement.push(candidate);
+    } else if (!isUntargeted && !UNTARGETED_MOVEMENTS.includes(candidateMovement)) {
+      if (candidateMuscles.some((muscle) => muscle === primary[0]))
+        alternatives.sameMuscles.push(candidate);
+    }
+  }
+  alternatives.sameMovement.sort(
+    (left, right) => getRank(left, exercise) - getRank(right, exercise),
+  );
+  return alternatives;
+}
+
+/** Returns the closest exercise of the same movement for each other kind of equipment at `gym`. */
+export function listEquipmentAlternatives(
+  exercise: CatalogExercise,
+  gym: GymDraft | undefined,
+): CatalogExercise[] {
+  const candidates = listCatalogExercises().filter(
+    ({ equipment }) => equipment !== exercise.equipment,
+  );
+  return findAlternatives(exercise, candidates, gym).sameMovement.filter(
+    (candidate, _, all) =>
+      all.find(({ equipment }) => equipment === candidate.equipment) === candidate,
+  );
+}
