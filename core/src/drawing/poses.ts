@@ -163,3 +163,12 @@ export function createIllustration(
 export function addPause(illustration: Illustration): Illustration {
   return { ...illustration, poses: [...illustration.poses, ...illustration.poses.slice(-1)] };
 }
+
+export function reversePoses(illustration: Illustration): Illustration {
+  const { poses, thumbnailIndex } = illustration;
+  return {
+    ...illustration,
+    poses: [...poses].reverse(),
+    thumbnailIndex: poses.length - 1 - thumbnailIndex,
+  };
+}

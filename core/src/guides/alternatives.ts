@@ -33,6 +33,8 @@ const OTHER_GROUP_PENALTY = 3.5;
 
 function isAvailable({ id, barType }: Exercise, gym: GymDraft | undefined): boolean {
   const equipment = findCatalogExercise(id)?.equipment;
+  // A gym cannot list a sled or a log, so it is not assumed to have one.
+  if (equipment === 'other') return gym === undefined;
   return (equipment ? [equipment] : EQUIPMENT_BY_BAR_TYPE[barType]).some((kind) =>
     hasEquipment(gym, kind),
   );

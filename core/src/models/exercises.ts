@@ -76,7 +76,7 @@ export const muscleSchema = z.enum([
 ]);
 export type Muscle = z.infer<typeof muscleSchema>;
 
-const muscleListSchema = z.array(muscleSchema).max(muscleSchema.options.length);
+export const muscleListSchema = z.array(muscleSchema).max(muscleSchema.options.length);
 
 export const pinnedNoteSchema = createTextSchema(0, MAX_PINNED_NOTE_LENGTH);
 

@@ -29,6 +29,7 @@ export const EXERCISE_PREFERENCE = {
   restSec: 120,
   weightStepKg: 1.25,
   barWeightKg: 15,
+  pinnedNote: PRIVATE_TEXT,
   updatedAt: 1,
   revision: 0,
 };
@@ -99,7 +100,10 @@ async function addTrainingData(author: TestUser, now: number) {
     params: { importId },
     body: buildImportBatch(),
   });
-  const exercise = await saveCustomExercise(author, buildCustomExercise({ name: SHARED_TEXT }));
+  const exercise = await saveCustomExercise(
+    author,
+    buildCustomExercise({ name: SHARED_TEXT, note: PRIVATE_TEXT, primaryMuscles: ['chest'] }),
+  );
   await author.request(trainingRoutes.saveExercisePreference, {
     params: { exerciseId: exercise.id },
     body: EXERCISE_PREFERENCE,

@@ -192,7 +192,7 @@ test('no joint jumps between two frames, or from the last frame to the first', (
             ),
           ),
         ),
-    18,
+    12,
   );
 
   expect(violations).toEqual({});

@@ -42,6 +42,7 @@ import {
   placeShoulder,
   plantFoot,
   reachPoint,
+  reversePoses,
   swingLimb,
 } from '../poses';
 import {
@@ -355,6 +356,8 @@ export const BACK_ILLUSTRATIONS: IllustrationTable = {
   'chin-up': () => illustratePullUp(18, [0.6, -1, 0.1]),
   'neutral-grip-pull-up': () =>
     illustratePullUp(22, [0.6, -1, 0.2], undefined, [createGrip([-11, 222], [11, 222])]),
+  'negative-pull-up': () =>
+    reversePoses(illustratePullUp(28, ELBOWS_DOWN, swingLimb(14, -70), [createBox(-4, 38, 55)])),
   'assisted-pull-up': () =>
     illustratePullUp(30, ELBOWS_DOWN, swingLimb(4, -90), createKneePad(222)),
   'assisted-chin-up': () =>

@@ -15,11 +15,11 @@ import {
   TRACKING_TYPE_LABELS,
 } from './exerciseLabels';
 import type { ExerciseFilter } from './pickerRows';
-import { useCustomExerciseForm } from './useCustomExerciseForm';
+import { useCustomExerciseForm, type CustomExerciseValues } from './useCustomExerciseForm';
 import { useRecentExerciseIds } from './useRecentExerciseIds';
 
 interface ChoiceFieldProps {
-  control: Control<CustomExerciseDraft>;
+  control: Control<CustomExerciseValues>;
   name: 'barType' | 'trackingType' | 'muscleGroup';
   label: string;
   labels: Record<string, string>;
@@ -48,7 +48,11 @@ function ChoiceField({ control, name, label, labels, lockReason }: ChoiceFieldPr
   );
 }
 
-function createDefaultDraft({ query, muscleGroup, barType }: ExerciseFilter): CustomExerciseDraft {
+function createDefaultDraft({
+  query = '',
+  muscleGroup,
+  barType,
+}: Partial<ExerciseFilter> = {}): CustomExerciseDraft {
   const draft = inferExerciseDraft(query.trim());
   return {
     ...draft,
@@ -68,8 +72,8 @@ function toggleArchived({ id, name, isArchived }: CustomExercise): void {
 interface CustomExerciseSheetProps {
   /** `undefined` creates an exercise, whose first values come from `filter`. */
   exercise: CustomExercise | undefined;
-  filter: ExerciseFilter;
-  onCreated: (exercise: CustomExercise) => void;
+  filter?: ExerciseFilter;
+  onCreated?: (exercise: CustomExercise) => void;
   onClose: () => void;
 }
 
@@ -85,7 +89,7 @@ export function CustomExerciseSheet({
     defaultValues: exercise ?? createDefaultDraft(filter),
     onSaved(createdExercise) {
       onClose();
-      if (createdExercise) onCreated(createdExercise);
+      if (createdExercise) onCreated?.(createdExercise);
     },
   });
   const { sheetKey, dismissSheet } = useSheetDismissal(isDirty, onClose);

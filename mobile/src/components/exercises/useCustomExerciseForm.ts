@@ -1,11 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { listCatalogExercises } from '@rackmates/core/catalog/exercises';
 import {
-  customExerciseSchema,
+  customExerciseDraftSchema,
+  muscleListSchema,
   type CustomExercise,
   type CustomExerciseDraft,
 } from '@rackmates/core/models/exercises';
+import { noteSchema } from '@rackmates/core/models/primitives';
 import { useForm, type Control } from 'react-hook-form';
+import type { z } from 'zod';
 import {
   createCustomExercise,
   listCustomExercises,
@@ -13,12 +16,12 @@ import {
 } from '../../stores/exercises/exercisesStore';
 import { convertActiveSets } from '../../stores/workout/exerciseTracking';
 
-const draftSchema = customExerciseSchema.pick({
-  name: true,
-  barType: true,
-  trackingType: true,
-  muscleGroup: true,
+const formSchema = customExerciseDraftSchema.extend({
+  primaryMuscles: muscleListSchema,
+  secondaryMuscles: muscleListSchema,
+  note: noteSchema,
 });
+export type CustomExerciseValues = z.infer<typeof formSchema>;
 
 interface CustomExerciseFormOptions {
   /** `undefined` creates an exercise. */
@@ -28,7 +31,7 @@ interface CustomExerciseFormOptions {
 }
 
 interface CustomExerciseForm {
-  control: Control<CustomExerciseDraft>;
+  control: Control<CustomExerciseValues>;
   isDirty: boolean;
   submitForm: () => Promise<void>;
 }
@@ -48,11 +51,23 @@ export function useCustomExerciseForm({
   defaultValues,
   onSaved,
 }: CustomExerciseFormOptions): CustomExerciseForm {
-  const { control, formState, handleSubmit, setError } = useForm<CustomExerciseDraft>({
-    resolver: zodResolver(draftSchema),
-    defaultValues,
+  const { control, formState, handleSubmit, setError } = useForm<CustomExerciseValues>({
+    resolver: zodResolver(formSchema),
+    defaultValues: {
+      ...defaultValues,
+      primaryMuscles: exercise?.primaryMuscles ?? [],
+      secondaryMuscles: exercise?.secondaryMuscles ?? [],
+      note: exercise?.note ?? '',
+    },
   });
-  const submitForm = handleSubmit((draft) => {
+  const submitForm = handleSubmit(({ primaryMuscles, secondaryMuscles, note, ...values }) => {
+    // `null` equals an absent value, so a field that stays empty is no edit in the merge.
+    const draft = {
+      ...values,
+      primaryMuscles: primaryMuscles.length > 0 ? primaryMuscles : null,
+      secondaryMuscles: secondaryMuscles.length > 0 ? secondaryMuscles : null,
+      note: note.trim() || null,
+    };
     if (isNameTaken(draft.name, exercise)) {
       return setError(
         'name',

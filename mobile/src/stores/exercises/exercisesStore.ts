@@ -4,6 +4,7 @@ import { ApiError } from '@rackmates/core/models/errors';
 import type {
   CustomExercise,
   CustomExerciseDraft,
+  CustomExerciseGuide,
   Exercise,
   ExercisePreference,
 } from '@rackmates/core/models/exercises';
@@ -64,17 +65,23 @@ export function useCustomExercises(): CustomExercise[] {
 }
 
 /** Throws `limit_exceeded` at `MAX_CUSTOM_EXERCISES`. */
-export function createCustomExercise(draft: CustomExerciseDraft): CustomExercise {
+export function createCustomExercise(
+  draft: CustomExerciseDraft & CustomExerciseGuide,
+): CustomExercise {
   if (listCustomExercises().length >= MAX_CUSTOM_EXERCISES) {
     throw new ApiError('limit_exceeded', `At most ${MAX_CUSTOM_EXERCISES} custom exercises`);
   }
-  const { name, barType, trackingType, muscleGroup } = draft;
+  const { name, barType, trackingType, muscleGroup, primaryMuscles, secondaryMuscles, note } =
+    draft;
   const exercise: CustomExercise = {
     id: getServices().generateId(),
     name,
     barType,
     trackingType,
     muscleGroup,
+    primaryMuscles,
+    secondaryMuscles,
+    note,
     isMain: false,
     isArchived: false,
     updatedAt: getNow(),
@@ -87,7 +94,7 @@ export function createCustomExercise(draft: CustomExerciseDraft): CustomExercise
 /** The server keeps the `trackingType` of an exercise that has a done set. */
 export function updateCustomExercise(
   exerciseId: string,
-  changes: Partial<CustomExerciseDraft & Pick<CustomExercise, 'isArchived'>>,
+  changes: Partial<CustomExerciseDraft & CustomExerciseGuide & Pick<CustomExercise, 'isArchived'>>,
 ): void {
   const exercise = findCustomExercise(exerciseId);
   if (!exercise) return;

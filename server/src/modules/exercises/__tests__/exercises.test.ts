@@ -154,3 +154,49 @@ test('a preference without the lb fields keeps the stored ones', async () => {
     { restSec: 120, barWeightLb: 35, weightStepLb: 2.5 },
   ]);
 });
+
+test("a custom exercise's muscles and note survive a copy that omits them, and null clears them", async () => {
+  const user = await server.createUser();
+  const exercise = buildCustomExercise();
+  const guide = {
+    primaryMuscles: ['quads'],
+    secondaryMuscles: ['abs', 'traps'],
+    note: 'Short steps',
+  };
+  await saveCustomExercise(user, { ...exercise, ...guide });
+
+  await saveCustomExercise(user, { ...exercise, name: 'Yoke', updatedAt: 2, revision: 1 });
+  expect((await getTraining(user)).customExercises).toMatchObject([{ name: 'Yoke', ...guide }]);
+
+  const cleared = await saveCustomExercise(user, {
+    ...exercise,
+    note: null,
+    secondaryMuscles: null,
+    updatedAt: 3,
+    revision: 2,
+  });
+  expect([cleared.primaryMuscles, cleared.secondaryMuscles, cleared.note]).toEqual([
+    ['quads'],
+    undefined,
+    undefined,
+  ]);
+});
+
+test("a pinned note survives another device's change of the rest time, until null clears it", async () => {
+  const user = await server.createUser();
+  const savePinnedNote = (preference: object, pinnedNote: string | null, updatedAt: number) =>
+    user.request(trainingRoutes.saveExercisePreference, {
+      params: { exerciseId: 'squat' },
+      body: { ...preference, pinnedNote, updatedAt },
+    });
+  await savePinnedNote(await savePreference(user, 'squat', 60, 1), 'Pins at 7', 2);
+
+  const merged = await savePreference(user, 'squat', 120, 3);
+  expect(merged).toMatchObject({ restSec: 120, pinnedNote: 'Pins at 7' });
+
+  await expect(savePinnedNote(merged, 'a'.repeat(201), 4)).rejects.toMatchObject({
+    code: 'invalid_input',
+  });
+  await savePinnedNote(merged, null, 5);
+  expect((await getTraining(user)).exercisePreferences[0]).not.toHaveProperty('pinnedNote');
+});
