@@ -192,7 +192,7 @@ export const SEGMENT_SHAPES: Record<View, Record<LimbSegment | 'trunk', SegmentS
       sections: UPPER_ARM,
       patches: [
         ['biceps', 2, 6, 0.2, 1],
-        ['triceps', 2, 6, -0.8, 0.8],
+        ['triceps', 2, 6, -0.9, 0.9],
         ['shoulders', 0, 3, -1, 1],
       ],
     },

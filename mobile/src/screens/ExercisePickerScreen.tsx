@@ -55,6 +55,7 @@ export function ExercisePickerScreen(): ReactElement {
 
       <ExerciseList
         filter={filter}
+        replacedExerciseId={options?.replacedExerciseId}
         selectedIds={selectedIds}
         onPressExercise={selectExercise}
         onEditExercise={setEditedExercise}

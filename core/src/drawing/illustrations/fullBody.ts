@@ -19,7 +19,7 @@ import { type Vector, translatePoint } from '../vectors';
 const ELBOWS_HIGH: Vector = [-0.5, -0.1, 1];
 const ELBOWS_FORWARD: Vector = [1, -0.6, 0.3];
 const ELBOWS_BACK: Vector = [-1, 0, 0.4];
-const ELBOWS_THROUGH: Vector = [1, -0.6, -0.4];
+const ELBOWS_THROUGH: Vector = [0.9, -0.8, -0.4];
 const ON_TOES = { trunk: placeHip(4, 97, -6), leg: plantFoot(0, 0, 30), shrug: 4 };
 const CLEAN_FROM_FLOOR = { trunk: DEADLIFT_START, arm: reachPoint([9, 22.8], 28, ELBOWS_BACK) };
 const CLEAN_FROM_HANG = {
@@ -28,7 +28,7 @@ const CLEAN_FROM_HANG = {
 };
 const CLEAN_EXTENSION = { ...ON_TOES, arm: reachPoint([16, 108], 28, ELBOWS_BACK) };
 const POWER_CATCH = { trunk: placeHip(-14, 76, 12), arm: reachPoint([7, 129], 28, ELBOWS_THROUGH) };
-const SQUAT_CATCH = { trunk: UPRIGHT_SQUAT_BOTTOM, arm: reachPoint([10, 90], 28, ELBOWS_THROUGH) };
+const SQUAT_CATCH = { trunk: UPRIGHT_SQUAT_BOTTOM, arm: reachPoint([12, 91], 28, ELBOWS_THROUGH) };
 
 function illustrateOlympicLift(...poses: Partial<Pose>[]): Illustration {
   return createIllustration(STANDING, poses, [createBarbell(PLATE_RADIUS)]);

@@ -8,6 +8,7 @@ import { updateCustomExercise } from '../../stores/exercises/exercisesStore';
 import { showToast } from '../../stores/overlays/toastStore';
 import { hasUnfinishedDoneSet } from '../../stores/workout/exerciseTracking';
 import { Button, ChipGroup, Column, FormTextField, Sheet, Text } from '../ui';
+import { CustomGuideFields } from './CustomGuideFields';
 import {
   BAR_TYPE_LABELS,
   createChipOptions,
@@ -126,6 +127,7 @@ export function CustomExerciseSheet({
         label="Muscle group"
         labels={MUSCLE_GROUP_LABELS}
       />
+      <CustomGuideFields control={control} />
       <Button label="Save exercise" onPress={submitForm} />
       {exercise && (
         <Button

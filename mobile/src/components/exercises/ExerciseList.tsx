@@ -4,7 +4,8 @@ import type { CustomExercise, Exercise } from '@rackmates/core/models/exercises'
 import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
-import { useCustomExercises } from '../../stores/exercises/exercisesStore';
+import { getExercise, useCustomExercises } from '../../stores/exercises/exercisesStore';
+import { useCurrentGym } from '../../stores/gyms/gymsStore';
 import { spacing } from '../../theme';
 import { runInTimeSlices } from '../../utils/runInTimeSlices';
 import { Button, EagerList, EmptyState, NO_SCROLL_ANCHORING, Text } from '../ui';
@@ -20,6 +21,7 @@ const INDEXING_DELAY_MS = 100;
 
 interface ExerciseListProps {
   filter: ExerciseFilter;
+  replacedExerciseId: string | undefined;
   /** `undefined` when a tap acts at once instead of selecting. */
   selectedIds: readonly string[] | undefined;
   onPressExercise: (exercise: Exercise) => void;
@@ -29,6 +31,7 @@ interface ExerciseListProps {
 
 export const ExerciseList = memo(function ExerciseList({
   filter,
+  replacedExerciseId,
   selectedIds,
   onPressExercise,
   onEditExercise,
@@ -37,9 +40,16 @@ export const ExerciseList = memo(function ExerciseList({
   const { height } = useWindowDimensions();
   const customExercises = useCustomExercises();
   const recentIds = useRecentExerciseIds();
+  const gym = useCurrentGym();
   const rows = useMemo(
-    () => buildPickerRows(filter, customExercises, recentIds),
-    [filter, customExercises, recentIds],
+    () =>
+      buildPickerRows(
+        filter,
+        customExercises,
+        recentIds,
+        replacedExerciseId ? { exercise: getExercise(replacedExerciseId), gym } : undefined,
+      ),
+    [filter, customExercises, recentIds, replacedExerciseId, gym],
   );
   const listRef = useRef<FlashListRef<PickerRow>>(null);
   useEffect(() => runInTimeSlices(buildSearchIndex(listCatalogExercises()), INDEXING_DELAY_MS), []);

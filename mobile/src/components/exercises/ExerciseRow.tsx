@@ -2,6 +2,7 @@ import type { CustomExercise, Exercise } from '@rackmates/core/models/exercises'
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { defineStyles, layoutStyles, radii, sizes, spacing } from '../../theme';
+import { ExerciseThumbnail } from '../guides/ExerciseThumbnail';
 import { Icon, IconButton, Row, Text, Touchable } from '../ui';
 import { describeExercise } from './exerciseLabels';
 
@@ -23,51 +24,53 @@ export const ExerciseRow = memo(function ExerciseRow({
   const isSelectable = isSelected !== undefined;
   const isCustom = 'isArchived' in exercise;
   const description = describeExercise(exercise);
-  const button = (
-    <Touchable
-      role={isSelectable ? 'checkbox' : 'button'}
-      aria-label={`${exercise.name}, ${description}`}
-      aria-checked={isSelected}
-      // The list recycles this row for other exercises, whose first tap must not count as a second.
-      isRepeatable={isSelectable}
-      onPress={() => onPress(exercise)}
-      style={[styles.button, isCustom && layoutStyles.fill, isSelected && styles.selected]}
-    >
-      {isSelectable && (
-        <View style={[layoutStyles.centered, styles.checkbox, isSelected && styles.checked]}>
-          {isSelected && <Icon name="check" size={sizes.iconSmall} color="onAccent" />}
-        </View>
-      )}
-      <View style={layoutStyles.fill}>
-        <Text variant="bodyBold">{exercise.name}</Text>
-        <Text variant="caption" color="textSecondary">
-          {description}
-        </Text>
-      </View>
-    </Touchable>
-  );
-  if (!isCustom) return button;
   return (
-    <Row style={isSelected && styles.selected}>
-      {button}
-      <IconButton
-        icon="edit"
-        label={`Edit ${exercise.name}`}
-        color="textSecondary"
-        onPress={() => onEdit(exercise)}
-        style={styles.editButton}
-      />
+    <Row style={[styles.row, isSelected && styles.selected]}>
+      <ExerciseThumbnail exercise={exercise} />
+      <Touchable
+        role={isSelectable ? 'checkbox' : 'button'}
+        aria-label={`${exercise.name}, ${description}`}
+        aria-checked={isSelected}
+        // The list recycles this row for other exercises, whose first tap must not count as a second.
+        isRepeatable={isSelectable}
+        onPress={() => onPress(exercise)}
+        style={styles.button}
+      >
+        <View style={layoutStyles.fill}>
+          <Text variant="bodyBold">{exercise.name}</Text>
+          <Text variant="caption" color="textSecondary">
+            {description}
+          </Text>
+        </View>
+        {isSelectable && (
+          <View style={[layoutStyles.centered, styles.checkbox, isSelected && styles.checked]}>
+            {isSelected && <Icon name="check" size={sizes.iconSmall} color="onAccent" />}
+          </View>
+        )}
+      </Touchable>
+      {isCustom && (
+        <IconButton
+          icon="edit"
+          label={`Edit ${exercise.name}`}
+          color="textSecondary"
+          onPress={() => onEdit(exercise)}
+          style={styles.editButton}
+        />
+      )}
     </Row>
   );
 });
 
 const useStyles = defineStyles((colors) => ({
+  row: { paddingLeft: spacing.lg },
   button: {
+    ...layoutStyles.fill,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.button,
-    paddingHorizontal: spacing.lg,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.lg,
     paddingVertical: spacing.sm,
   },
   selected: { backgroundColor: colors.card },

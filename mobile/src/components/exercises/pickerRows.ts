@@ -1,14 +1,17 @@
 import { listCatalogExercises } from '@rackmates/core/catalog/exercises';
 import { searchExercises } from '@rackmates/core/catalog/exerciseSearch';
+import { findAlternatives } from '@rackmates/core/guides/alternatives';
 import type {
   BarType,
   CustomExercise,
   Exercise,
   MuscleGroup,
 } from '@rackmates/core/models/exercises';
+import type { Gym } from '@rackmates/core/models/gyms';
 import { createChipOptions, MUSCLE_GROUP_LABELS } from './exerciseLabels';
 
 const MAX_RECENT_ROW_COUNT = 12;
+const MAX_ALTERNATIVE_ROW_COUNT = 8;
 /** On Android, `localeCompare` constructs a collator for every comparison. */
 const NAME_COLLATOR = new Intl.Collator();
 /** Listed first until the user has a history. */
@@ -46,11 +49,36 @@ function createSection(title: string | null, exercises: readonly Exercise[]): Pi
   return title && rows.length > 0 ? [{ kind: 'heading', key: title, title }, ...rows] : rows;
 }
 
+interface Replacement {
+  exercise: Exercise;
+  gym: Gym | undefined;
+}
+
+/** Within each section, the exercises that the user has done come first. */
+function createAlternativeSections(
+  { exercise, gym }: Replacement,
+  candidates: readonly Exercise[],
+  recentIds: readonly string[],
+): PickerRow[] {
+  const { sameMovement, sameMuscles } = findAlternatives(exercise, candidates, gym);
+  const getPriority = ({ id }: Exercise): number => Number(recentIds.includes(id));
+  const selectExercises = (exercises: Exercise[]): Exercise[] =>
+    exercises
+      .sort((left, right) => getPriority(right) - getPriority(left))
+      .slice(0, MAX_ALTERNATIVE_ROW_COUNT);
+  const suffix = gym ? ` at ${gym.name}` : '';
+  return [
+    ...createSection(`Same movement${suffix}`, selectExercises(sameMovement)),
+    ...createSection(`Same muscles${suffix}`, selectExercises(sameMuscles)),
+  ];
+}
+
 /** Lists each exercise at most once: by relevance with a query, otherwise in sections. */
 export function buildPickerRows(
   { query, muscleGroup, barType }: ExerciseFilter,
   customExercises: readonly CustomExercise[],
   recentIds: readonly string[],
+  replacement?: Replacement,
 ): PickerRow[] {
   const matchesFilter = (exercise: Exercise): boolean =>
     (muscleGroup === null || exercise.muscleGroup === muscleGroup) &&
@@ -70,12 +98,20 @@ export function buildPickerRows(
     ];
   }
 
-  const exercisesById = new Map(exercises.map((exercise) => [exercise.id, exercise]));
+  const alternativeRows = replacement
+    ? createAlternativeSections(replacement, exercises, recentIds)
+    : [];
+  const isNotAlternative = ({ id }: Exercise): boolean =>
+    !alternativeRows.some(({ key }) => key === id);
+  const exercisesById = new Map(
+    exercises.filter(isNotAlternative).map((exercise) => [exercise.id, exercise]),
+  );
   const hasHistory = recentIds.length > 0;
   const leadingExercises: Exercise[] = (hasHistory ? recentIds : POPULAR_EXERCISE_IDS)
     .flatMap((exerciseId) => exercisesById.get(exerciseId) ?? [])
     .slice(0, MAX_RECENT_ROW_COUNT);
-  const isNotLeading = (exercise: Exercise): boolean => !leadingExercises.includes(exercise);
+  const isNotLeading = (exercise: Exercise): boolean =>
+    isNotAlternative(exercise) && !leadingExercises.includes(exercise);
   const otherCatalogExercises = catalogExercises.filter(isNotLeading);
   return [
     ...createSection(hasHistory ? 'Recent' : 'Popular', leadingExercises),

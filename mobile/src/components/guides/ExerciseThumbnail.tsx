@@ -2,7 +2,7 @@ import { getThumbnail } from '@rackmates/core/drawing/thumbnails';
 import { getExerciseMuscles } from '@rackmates/core/guides/muscles';
 import type { Exercise } from '@rackmates/core/models/exercises';
 import { memo, type ReactElement } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { openScreen } from '../../navigation/routes/navigation';
 import { defineStyles, radii, sizes } from '../../theme';
 import { AfterPaint, Touchable } from '../ui';
@@ -13,27 +13,32 @@ interface ExerciseThumbnailProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function ThumbnailPicture({ exercise }: { exercise: Exercise }): ReactElement {
-  return <PictureView picture={getThumbnail(exercise.id, getExerciseMuscles(exercise))} />;
+function ThumbnailButton({ exercise }: { exercise: Exercise }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={`How to do ${exercise.name}`}
+      onPress={() => openScreen('ExerciseDetail', { exerciseId: exercise.id, section: 'guide' })}
+      style={[styles.tile, styles.button]}
+    >
+      <PictureView picture={getThumbnail(exercise.id, getExerciseMuscles(exercise))} />
+    </Touchable>
+  );
 }
 
-/** A button that opens the guide over the current screen. Its drawing never delays a first paint. */
+/** Opens the guide over the current screen. Until its screen has painted, it is one empty view. */
 export const ExerciseThumbnail = memo(function ExerciseThumbnail({
   exercise,
   style,
 }: ExerciseThumbnailProps) {
   const styles = useStyles();
   return (
-    <Touchable
-      aria-label={`How to do ${exercise.name}`}
-      onPress={() => openScreen('ExerciseDetail', { exerciseId: exercise.id, section: 'guide' })}
-      style={[styles.tile, style]}
-    >
+    <View style={[styles.tile, style]}>
       {/* The key defers the drawing again when a list recycles the row. */}
       <AfterPaint key={exercise.id}>
-        <ThumbnailPicture exercise={exercise} />
+        <ThumbnailButton exercise={exercise} />
       </AfterPaint>
-    </Touchable>
+    </View>
   );
 });
 
@@ -41,10 +46,8 @@ const useStyles = defineStyles((colors) => ({
   tile: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
-    overflow: 'hidden',
     borderRadius: radii.sm,
-    borderWidth: 1,
-    borderColor: colors.raised,
     backgroundColor: colors.screen,
   },
+  button: { overflow: 'hidden', borderWidth: 1, borderColor: colors.raised },
 }));

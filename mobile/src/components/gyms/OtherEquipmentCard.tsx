@@ -2,7 +2,7 @@ import { optionalEquipmentSchema, type Gym } from '@rackmates/core/models/gyms';
 import type { ReactElement } from 'react';
 import { updatePersonalEntity } from '../../stores/sync/personalEntitiesStore';
 import { EQUIPMENT_LABELS } from '../exercises/exerciseLabels';
-import { CheckboxChips } from './CheckboxChips';
+import { CheckboxChips } from '../ui';
 import { EquipmentCard } from './EquipmentCard';
 
 const OPTIONS = optionalEquipmentSchema.options.map((value) => ({

@@ -2,8 +2,7 @@ import type { Gym } from '@rackmates/core/models/gyms';
 import { createGymDraft, mergeWeights } from '@rackmates/core/rules/gyms';
 import { useState, type ReactElement } from 'react';
 import { changeEquipment } from '../../actions/gyms/gymActions';
-import { Button, Row } from '../ui';
-import { CheckboxChips } from './CheckboxChips';
+import { Button, CheckboxChips, Row } from '../ui';
 import { AddWeightButton, EquipmentCard } from './EquipmentCard';
 import { DumbbellRangeSheet } from './WeightSheets';
 

@@ -2,6 +2,7 @@ export { ActionSheet, type SheetAction } from './ActionSheet';
 export { AfterPaint } from './AfterPaint';
 export { Button } from './Button';
 export { Card } from './Card';
+export { CheckboxChips } from './CheckboxChips';
 export { ChipGroup, type ChipOption } from './ChipGroup';
 export { CountBadge } from './CountBadge';
 export { DatePickerSheet } from './DatePickerSheet';

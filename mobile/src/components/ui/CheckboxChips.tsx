@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../theme';
-import { Pill, Row, Touchable, type ChipOption } from '../ui';
+import type { ChipOption } from './ChipGroup';
+import { Row } from './Flex';
+import { Pill } from './Pill';
+import { Touchable } from './Touchable';
 
 interface CheckboxChipsProps<Value> {
   options: readonly ChipOption<Value>[];
