@@ -12,6 +12,7 @@ export function listScheduledJobs({
   challenges,
   imports,
   media,
+  messages,
   weeks,
 }: Services): ScheduledJob[] {
   return [
@@ -20,6 +21,7 @@ export function listScheduledJobs({
     { name: 'post-expired-drafts', cron: EVERY_MINUTE, runJob: cards.postExpiredDrafts },
     { name: 'mail-pending-reports', cron: EVERY_MINUTE, runJob: abuseReports.mailPendingReports },
     { name: 'erase-deleted-accounts', cron: EVERY_MINUTE, runJob: accounts.eraseDeletedAccounts },
+    { name: 'erase-deleted-threads', cron: EVERY_HOUR, runJob: messages.eraseDeletedThreads },
     { name: 'resume-import-undos', cron: EVERY_MINUTE, runJob: imports.resumeImportUndos },
     { name: 'delete-unreferenced-media', cron: EVERY_HOUR, runJob: media.deleteUnreferencedMedia },
     { name: 'delete-expired-codes', cron: EVERY_HOUR, runJob: auth.deleteExpiredCodes },

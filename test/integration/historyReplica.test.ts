@@ -19,7 +19,7 @@ import {
   listHistoryEntries,
 } from '@rackmates/mobile/src/services/history/reads/workoutReads';
 import loadEngine from 'sql.js';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import { buildStrongCsv } from '../factories/history';
 import { TEST_START_TIME } from '../factories/time';
 import { buildCustomExercise, buildSplit } from '../factories/training';
@@ -188,4 +188,29 @@ test('assistance is no volume, also when the workout arrives before its custom e
   await device.syncDevice();
   expect(await device.readHistory(listActivity, DATE_RANGE)).toMatchObject([{ volumeKg: 0 }]);
   expect(await device.readHistory(listRecentRecords)).toEqual([]);
+});
+
+test('a workout that this version cannot read is downloaded after an update of the app', async () => {
+  const user = await server.createUser();
+  for (const ageDays of [1, 2]) await saveWorkout(user, buildBenchWorkout(ageDays, 100));
+  const { history, readHistory } = await startHistoryDevice(server.url, user);
+  const fetchResponse = fetch;
+  const fetchSpy = vi.spyOn(globalThis, 'fetch').mockImplementation(async (...request) => {
+    const text = await (await fetchResponse(...request)).text();
+    return new Response(text.replace('"status":"finished"', '"status":"archived"'));
+  });
+  await history.downloadChanges();
+  fetchSpy.mockRestore();
+  await history.downloadChanges();
+  expect(await readHistory(countWorkouts)).toBe(1);
+
+  await readHistory(({ database }) =>
+    database
+      .updateTable('feeds')
+      .set({ skippedByVersion: '0.9.0' })
+      .where('skippedByVersion', 'is not', null)
+      .execute(),
+  );
+  await history.downloadChanges();
+  expect(await readHistory(countWorkouts)).toBe(2);
 });

@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { trainingRoutes } from '@rackmates/core/models/training';
 import { extractWorkoutDelta } from '@rackmates/core/rules/workoutMerge';
+import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { buildStrongCsv } from '../factories/history';
 import { buildLargeWorkout, LARGEST_NOTE } from '../factories/largeWorkouts';
@@ -66,6 +66,15 @@ test('a workout that was started within the quota can be continued and finished 
   expect(revision).toBe(active.revision + 1);
   const finished = buildWorkout({ id, blocks: [], note: LARGEST_NOTE });
   expect((await saveWorkout(user, finished)).status).toBe('finished');
+});
+
+test('past the storage quota an empty workout cannot be started, since it could then grow', async () => {
+  const user = await server.createUser();
+  const startEmptyWorkout = () => saveWorkout(user, buildWorkout({ status: 'active', blocks: [] }));
+  const { id } = await startEmptyWorkout();
+  await saveWorkout(user, buildLargeWorkout());
+  await saveWorkout(user, buildLargeWorkout({ id }));
+  await expect(startEmptyWorkout()).rejects.toMatchObject({ code: 'workout_storage_full' });
 });
 
 test('a photo past the quota is refused until a card with a photo is deleted', async () => {

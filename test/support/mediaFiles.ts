@@ -1,6 +1,6 @@
-import { Readable } from 'node:stream';
 import type { MediaStorage } from '@rackmates/server/infrastructure/mediaStorage';
+import { Readable } from 'node:stream';
 
-export function listMediaFileNames(mediaStorage: MediaStorage): Promise<string[]> {
-  return Readable.from(mediaStorage.scanFileNames()).toArray() as Promise<string[]>;
+export function listMediaFileNames(mediaStorage: MediaStorage, prefix = ''): Promise<string[]> {
+  return Readable.from(mediaStorage.scanFileNames(prefix)).toArray() as Promise<string[]>;
 }

@@ -1,12 +1,12 @@
-import { randomBytes, randomUUID } from 'node:crypto';
 import type { MediaStorage } from '@rackmates/server/infrastructure/mediaStorage';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { listMediaFileNames } from './mediaFiles';
 
 /** Declares the tests that every implementation of `MediaStorage` passes. */
 export function testMediaStorageContract(storage: MediaStorage): void {
   const listFiles = async (prefix: string): Promise<string[]> =>
-    (await listMediaFileNames(storage)).filter((name) => name.startsWith(prefix)).sort();
+    (await listMediaFileNames(storage, prefix)).sort();
 
   test('a file reads back byte for byte, and a second write replaces it', async () => {
     const fileName = `${randomUUID()}.full.jpg`;

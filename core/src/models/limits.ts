@@ -64,6 +64,7 @@ const BYTES_PER_MEGABYTE = 1024 * 1024;
 export const MAX_JSON_BODY_BYTES = BYTES_PER_MEGABYTE;
 export const MAX_IMAGE_BYTES = 10 * BYTES_PER_MEGABYTE;
 export const MAX_IMAGE_PIXELS = 25_000_000;
+export const MAX_IMAGE_EDGE_PX = 16_384;
 export const MAX_HISTORY_FILE_BYTES = 25 * BYTES_PER_MEGABYTE;
 /** A page ends with the item that reaches this size. */
 export const MAX_PAGE_BYTES = 800_000;

@@ -2,15 +2,15 @@ import {
   DataSet,
   englishDataset,
   englishRecommendedTransformers,
+  parseRawPattern,
   RegExpMatcher,
-  type EnglishProfaneWord,
 } from 'obscenity';
 
 /**
  * The slurs among obscenity's phrases, each with the endings that inflect it. Its other phrases are
  * swearing, and "abo", "negro" and "spastic" are also ordinary words.
  */
-const ENDING_BY_SLUR: Partial<Record<EnglishProfaneWord, RegExp>> = {
+const ENDING_BY_SLUR: Record<string, RegExp> = {
   abeed: /^s?$/,
   africoon: /^s?$/,
   arabush: /^(im|es)?$/,
@@ -24,6 +24,22 @@ const ENDING_BY_SLUR: Partial<Record<EnglishProfaneWord, RegExp>> = {
   retard: /^(s|ed)?$/,
   tranny: /^s?$/,
 };
+
+/** Common slurs that obscenity lacks. Each also matches its plural. */
+const ADDED_SLURS = [
+  'gook',
+  'paki',
+  'raghead',
+  'shemale',
+  'spic',
+  'towelhead',
+  'tranie',
+  'wetback',
+];
+const PLURAL_ENDING = /^s?$/;
+
+/** No ordinary word starts with these, so they also count in a compound. */
+const UNAMBIGUOUS_PREFIX = /^(nigger|faggot)/i;
 
 /** With an initial capital these are people and places: Kike García, Greg Dyke, Offa's Dyke. */
 const PROPER_NAMES = ['Abeed', 'Dyke', 'Dykes', 'Kike'];
@@ -45,14 +61,20 @@ const ORDINARY_PHRASES = [
   'off the fags',
   'faggots and peas',
   'along the dyke',
+  'spic and span',
 ];
 
 const WORD_CHARACTERS = /^[\p{L}\p{M}\p{N}]*/u;
 const DIGIT_LETTERS: Record<string, string> = { 0: 'o', 1: 'i', 3: 'e', 5: 's', 7: 't' };
 
-const slurs = new DataSet<{ originalWord: EnglishProfaneWord }>()
+const slurs = new DataSet<{ originalWord: string }>()
   .addAll(englishDataset)
   .removePhrasesIf(({ metadata }) => !metadata || !(metadata.originalWord in ENDING_BY_SLUR));
+for (const originalWord of ADDED_SLURS) {
+  slurs.addPhrase((phrase) =>
+    phrase.setMetadata({ originalWord }).addPattern(parseRawPattern(originalWord)),
+  );
+}
 const { blacklistedTerms, whitelistedTerms = [] } = slurs.build();
 const matcher = new RegExpMatcher({
   ...englishRecommendedTransformers,
@@ -71,9 +93,7 @@ function readEnding(stem: string, followingText: string): string {
   return letters.join('');
 }
 
-/** Whether a whole word of `text` is a slur, also when it is spelled with look-alike characters. */
-export function containsSlur(text: string): boolean {
-  const visibleText = text.normalize('NFKC').replace(/[\p{Cf}\p{Mn}]/gu, '');
+function hasSlurWord(visibleText: string): boolean {
   return matcher.getAllMatches(visibleText).some((match) => {
     const stem = visibleText.slice(match.startIndex, match.endIndex + 1);
     const ending = readEnding(stem, visibleText.slice(match.endIndex + 1));
@@ -82,6 +102,16 @@ export function containsSlur(text: string): boolean {
     // A postcode or crew code such as N16 is not a disguised word.
     const isCode = stem.length <= 3 && /\d$/.test(stem) && ending.length <= 1;
     if (!slur || !isWordStart || isCode || PROPER_NAMES.includes(stem + ending)) return false;
-    return ENDING_BY_SLUR[slur]?.test(ending);
+    return (
+      (ENDING_BY_SLUR[slur] ?? PLURAL_ENDING).test(ending) ||
+      UNAMBIGUOUS_PREFIX.test(visibleText.slice(match.startIndex))
+    );
   });
+}
+
+/** Whether a word of `text` is a slur, also with look-alike characters or in a CamelCase name. */
+export function containsSlur(text: string): boolean {
+  const visibleText = text.normalize('NFKC').replace(/[\p{Cf}\p{Mn}]/gu, '');
+  const splitText = visibleText.replace(/([a-z]{2})(?=[A-Z][a-z]{2})/g, '$1 ');
+  return [...new Set([visibleText, splitText])].some(hasSlurWord);
 }

@@ -9,8 +9,8 @@ export interface MediaStorage {
   readFile: (fileName: string) => Promise<Buffer>;
   /** Succeeds when the file does not exist. */
   deleteFile: (fileName: string) => Promise<void>;
-  /** Yields every name, in no particular order, without holding all of them in memory. */
-  scanFileNames: () => AsyncIterable<string>;
+  /** Yields the names that start with `prefix`, in any order, without holding them all in memory. */
+  scanFileNames: (prefix: string) => AsyncIterable<string>;
 }
 
 export function createDirectoryMediaStorage(directory: string): MediaStorage {
@@ -27,8 +27,9 @@ export function createDirectoryMediaStorage(directory: string): MediaStorage {
     },
     readFile: (fileName) => readFile(join(directory, fileName)),
     deleteFile: (fileName) => rm(join(directory, fileName), { force: true }),
-    async *scanFileNames() {
-      for await (const { name } of await opendir(directory)) yield name;
+    async *scanFileNames(prefix) {
+      for await (const { name } of await opendir(directory))
+        if (name.startsWith(prefix)) yield name;
     },
   };
 }

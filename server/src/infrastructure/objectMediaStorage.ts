@@ -29,8 +29,8 @@ export async function createObjectMediaStorage(config: ObjectStoreConfig): Promi
     async deleteFile(fileName) {
       await client.deleteObject({ Bucket, Key: fileName });
     },
-    async *scanFileNames() {
-      for await (const { Contents = [] } of paginateListObjectsV2({ client }, { Bucket })) {
+    async *scanFileNames(Prefix) {
+      for await (const { Contents = [] } of paginateListObjectsV2({ client }, { Bucket, Prefix })) {
         yield* Contents.flatMap(({ Key }) => Key ?? []);
       }
     },

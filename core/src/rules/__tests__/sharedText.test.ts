@@ -19,6 +19,12 @@ test.each([
   'you kike',
   'DYKE',
   'chinks',
+  'BigNigga',
+  'TheRetardCrew',
+  'faggotcrew',
+  'trannies',
+  'Paki',
+  'wetbacks',
 ])('%j contains a slur', (text) => {
   expect(containsSlur(text)).toBe(true);
 });
@@ -35,6 +41,8 @@ test.each([
   'a chink in the armour',
   'out for a fag break',
   'flame retardant',
+  'Spicy spices from Pakistan, spic and span, gobbledygook and a wet back',
+  'BigNigel, VanDyke and McFagan',
   'je suis en retard',
   'Scunthorpe Barbell',
   'F45 in N16',

@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { usePagedQuery } from '../../hooks/sync/usePagedQuery';
 import { Button, EmptyState, QueryState } from '../ui';
 import { ChallengeList } from './ChallengeList';
+import { UnsupportedChallengeNotice } from './UnsupportedChallengeNotice';
 
 export function ClosedChallenges(): ReactElement {
   const query = usePagedQuery(challengeRoutes.listClosedChallenges, { query: {} });
-  const { hasNextPage, isFetching, fetchNextPage } = query;
+  const { hasNextPage, hasUnknownItems, isFetching, fetchNextPage } = query;
 
   function loadNextPage(): void {
     if (hasNextPage && !isFetching) void fetchNextPage();
@@ -15,19 +16,22 @@ export function ClosedChallenges(): ReactElement {
   return (
     <QueryState query={query}>
       {(challenges) =>
-        challenges.length > 0 ? (
+        challenges.length > 0 || hasUnknownItems ? (
           <ChallengeList
             challenges={challenges}
             onEndReached={loadNextPage}
             ListFooterComponent={
-              hasNextPage ? (
-                <Button
-                  label="Show earlier challenges"
-                  variant="plain"
-                  isLoading={isFetching}
-                  onPress={loadNextPage}
-                />
-              ) : null
+              <>
+                {hasUnknownItems && <UnsupportedChallengeNotice />}
+                {hasNextPage && (
+                  <Button
+                    label="Show earlier challenges"
+                    variant="plain"
+                    isLoading={isFetching}
+                    onPress={loadNextPage}
+                  />
+                )}
+              </>
             }
           />
         ) : (

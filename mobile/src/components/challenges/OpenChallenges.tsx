@@ -1,22 +1,16 @@
 import { challengeRoutes } from '@rackmates/core/models/challenges';
 import { hasUnknownValue } from '@rackmates/core/models/unknownValues';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useApiQuery } from '../../hooks/sync/useApiQuery';
 import { openScreen } from '../../navigation/routes/navigation';
-import { UNSUPPORTED_CONTENT_MESSAGE } from '../../services/errorMessages';
-import { spacing } from '../../theme';
-import { Button, EmptyState, Notice, QueryState } from '../ui';
+import { Button, EmptyState, QueryState } from '../ui';
 import { ChallengeList } from './ChallengeList';
+import { UnsupportedChallengeNotice } from './UnsupportedChallengeNotice';
 
 export function OpenChallenges(): ReactElement {
   const query = useApiQuery(challengeRoutes.listOpenChallenges, {});
   const notice =
-    query.data && hasUnknownValue(query.data, 'challenges') ? (
-      <View style={styles.notice}>
-        <Notice icon="system-update" message={`${UNSUPPORTED_CONTENT_MESSAGE} challenge`} />
-      </View>
-    ) : null;
+    query.data && hasUnknownValue(query.data, 'challenges') ? <UnsupportedChallengeNotice /> : null;
   return (
     <QueryState query={query}>
       {({ challenges }) =>
@@ -39,5 +33,3 @@ export function OpenChallenges(): ReactElement {
     </QueryState>
   );
 }
-
-const styles = StyleSheet.create({ notice: { paddingHorizontal: spacing.lg } });

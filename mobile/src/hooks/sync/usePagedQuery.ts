@@ -1,5 +1,6 @@
 import type { RouteDefinition, RouteInput } from '@rackmates/core/models/api';
 import type { Page } from '@rackmates/core/models/pages';
+import { hasUnknownValue } from '@rackmates/core/models/unknownValues';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { z } from 'zod';
 import { getServices } from '../../services/appServices';
@@ -14,11 +15,11 @@ function flattenPages<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
 export function usePagedQuery<Route extends RouteDefinition, Item>(
   route: Route & { response: z.ZodType<Page<Item>> },
   input: RouteInput<Route> & { query: object },
-): UseInfiniteQueryResult<Item[]> {
+): UseInfiniteQueryResult<Item[]> & { hasUnknownItems: boolean } {
   const { queryClient, storage } = getSession();
   const queryKey = [route.path, input];
   const storageKey = getRouteStorageKey(queryKey);
-  return useInfiniteQuery(
+  const query = useInfiniteQuery(
     {
       queryKey,
       initialPageParam: undefined as string | undefined,
@@ -37,4 +38,6 @@ export function usePagedQuery<Route extends RouteDefinition, Item>(
     },
     queryClient,
   );
+  const { pages = [] } = queryClient.getQueryData<{ pages: Page<Item>[] }>(queryKey) ?? {};
+  return { ...query, hasUnknownItems: pages.some((page) => hasUnknownValue(page, 'items')) };
 }

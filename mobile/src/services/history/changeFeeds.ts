@@ -3,7 +3,9 @@ import {
   type ChangePage,
   type ChangeQuery,
 } from '@rackmates/core/models/changeFeeds';
+import { hasUnknownValue } from '@rackmates/core/models/unknownValues';
 import type { ApiClient } from '../apiClient';
+import { APP_VERSION } from '../appVersion';
 import type { HistoryOperation, HistoryReplica } from './historyReplica';
 import { storeEntities, type HistoryContext } from './historyWriter';
 import { removeProvisionalRecords } from './indexing/recordIndex';
@@ -52,7 +54,7 @@ const PAGE_FETCHERS = {
 type FeedKind = keyof typeof PAGE_FETCHERS;
 export const FEED_KINDS = Object.keys(PAGE_FETCHERS) as FeedKind[];
 
-/** A feed starts again in each epoch. */
+/** A feed starts again in each epoch, and after an update of an app that skipped one of its items. */
 export async function readFeed(
   { database }: HistoryContext,
   kind: FeedKind,
@@ -63,27 +65,29 @@ export async function readFeed(
     .selectAll()
     .where((builder) => builder.and({ kind, epoch }))
     .executeTakeFirst();
-  return (
-    row ?? {
-      kind,
-      epoch,
-      revision: null,
-      cursor: null,
-      targetRevision: null,
-      downloadedCount: 0,
-      remainingCount: 0,
-    }
-  );
+  if (row && (row.skippedByVersion ?? APP_VERSION) === APP_VERSION) return row;
+  return {
+    kind,
+    epoch,
+    revision: null,
+    skippedByVersion: null,
+    cursor: null,
+    targetRevision: null,
+    downloadedCount: 0,
+    remainingCount: 0,
+  };
 }
 
 function advanceFeed(feed: FeedRow, page: ChangePage<unknown>): FeedRow {
   const { nextCursor: cursor, remainingCount } = page;
+  const skippedByVersion = hasUnknownValue(page, 'items') ? APP_VERSION : feed.skippedByVersion;
   const targetRevision = feed.targetRevision ?? page.revision;
   const downloadedCount = feed.downloadedCount + page.items.length;
   return cursor
-    ? { ...feed, cursor, remainingCount, targetRevision, downloadedCount }
+    ? { ...feed, skippedByVersion, cursor, remainingCount, targetRevision, downloadedCount }
     : {
         ...feed,
+        skippedByVersion,
         cursor,
         remainingCount,
         targetRevision: null,

@@ -31,6 +31,8 @@ export interface FeedRow {
   epoch: string;
   /** Every change up to this revision is stored; `null` until the first download is complete. */
   revision: number | null;
+  /** The app version that could not read an item. Any other version repeats the download. */
+  skippedByVersion: string | null;
   /** The remaining columns describe a download that is under way. */
   cursor: string | null;
   targetRevision: number | null;
@@ -91,7 +93,7 @@ CREATE INDEX entities_pending ON entities (kind, id) WHERE pending IS NOT NULL;
 CREATE INDEX entities_by_epoch ON entities (epoch, kind, id) WHERE synced IS NOT NULL;
 
 CREATE TABLE feeds (
-  kind TEXT PRIMARY KEY, epoch TEXT NOT NULL, revision INTEGER, cursor TEXT,
+  kind TEXT PRIMARY KEY, epoch TEXT NOT NULL, revision INTEGER, skipped_by_version TEXT, cursor TEXT,
   target_revision INTEGER, downloaded_count INTEGER NOT NULL, remaining_count INTEGER NOT NULL
 )`;
 

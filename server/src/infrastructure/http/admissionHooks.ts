@@ -1,19 +1,19 @@
-import { Readable } from 'node:stream';
 import { ApiError } from '@rackmates/core/models/errors';
 import type {
   FastifyReply,
   FastifyRequest,
-  onRequestAsyncHookHandler,
   onSendHookHandler,
   preHandlerHookHandler,
 } from 'fastify';
+import { Readable } from 'node:stream';
 import type { Permit } from '../admission';
 
 /** A client that stops sending its body or reading its response loses its connection and permit. */
 const TRANSFER_IDLE_TIMEOUT_MS = 20_000;
 
 export interface AdmissionHooks {
-  onRequest: onRequestAsyncHookHandler;
+  /** An `onRequest` hook, so that a waiting request costs no memory, or the first `preHandler`. */
+  admitRequest: (request: FastifyRequest, reply: FastifyReply) => Promise<void>;
   preHandler: preHandlerHookHandler;
   onSend: onSendHookHandler;
 }
@@ -32,7 +32,7 @@ function assertConnected({ socket }: FastifyRequest): void {
  * nothing by disconnecting or by leaving responses unread.
  */
 function trackHandler(
-  { socket }: FastifyRequest,
+  { socket, raw: request }: FastifyRequest,
   { raw: response }: FastifyReply,
   permit: Permit,
 ): HandlerTracker {
@@ -48,12 +48,14 @@ function trackHandler(
   socket.on('close', handleClose);
   response.on('close', handleClose);
   if (socket.destroyed) handleClose();
-  socket.setTimeout(TRANSFER_IDLE_TIMEOUT_MS);
+  // An upload's handler reads the body itself, so it can be running while the client is idle.
+  response.setTimeout(TRANSFER_IDLE_TIMEOUT_MS, () => {
+    if (!isRunning || !request.complete) socket.destroy();
+  });
 
   return {
     markStarted() {
       isRunning = true;
-      socket.setTimeout(0);
     },
     markEnded(payload) {
       isRunning = false;
@@ -64,13 +66,12 @@ function trackHandler(
   };
 }
 
-/** `acquirePermit` runs before the body is read, so a waiting or refused request costs no memory. */
 export function createAdmissionHooks(
   acquirePermit: (request: FastifyRequest) => Promise<Permit>,
 ): AdmissionHooks {
   const trackersByRequest = new WeakMap<FastifyRequest, HandlerTracker>();
   return {
-    async onRequest(request, reply) {
+    async admitRequest(request, reply) {
       trackersByRequest.set(request, trackHandler(request, reply, await acquirePermit(request)));
       assertConnected(request);
     },

@@ -23,7 +23,11 @@ const REQUEST_TIMEOUT_MS = 120_000;
 const PREFLIGHT_MAX_AGE_SEC = 7200;
 
 function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
-  const { status, code, message, retryAfterMs } = convertToApiError(error, request.log);
+  const { status, code, message, retryAfterMs } = convertToApiError(
+    error,
+    request.log,
+    request.routeOptions.bodyLimit,
+  );
   if (status === 429 || status === 503) {
     reply.header('retry-after', Math.ceil((retryAfterMs ?? RETRY_AFTER_MS) / 1000));
   }

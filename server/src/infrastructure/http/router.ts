@@ -1,4 +1,3 @@
-import type { Readable } from 'node:stream';
 import {
   DATABASE_EPOCH_HEADER,
   type RouteDefinition,
@@ -6,10 +5,12 @@ import {
   type RouteResponse,
 } from '@rackmates/core/models/api';
 import { errorBodySchema } from '@rackmates/core/models/errors';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
+import type { Readable } from 'node:stream';
 import type { Admission } from '../admission';
 import type { ConsumeQuota } from '../quotas';
-import { createAdmissionHooks, type AdmissionHooks } from './admissionHooks';
+import { createAdmissionHooks } from './admissionHooks';
+import { getPublicRequestKeys, MAX_PUBLIC_BODY_BYTES } from './publicRequests';
 import type { AuthenticateToken, Session } from './session';
 
 type RouteContext<Route extends RouteDefinition> = RouteInput<Route> &
@@ -41,8 +42,8 @@ export function createRouter(
   const routes: RouteDefinition[] = [];
   app.decorateRequest('session', null);
 
-  function createUserHooks({ method, workload }: RouteDefinition): AdmissionHooks {
-    return createAdmissionHooks(async (request) => {
+  function createUserOptions({ method, workload }: RouteDefinition): RouteShorthandOptions {
+    const { admitRequest, ...hooks } = createAdmissionHooks(async (request) => {
       const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
       const session = await runWithPermit('authentication', token, () =>
         authenticateToken(token, request.headers[DATABASE_EPOCH_HEADER]),
@@ -51,20 +52,25 @@ export function createRouter(
       request.setDecorator('session', session);
       return acquirePermit(workload ?? (method === 'GET' ? 'read' : 'write'), session.userId);
     });
+    return { onRequest: admitRequest, ...hooks };
   }
 
-  const publicHooks = createAdmissionHooks(async ({ ip }) => {
-    await consumeRequestQuota(ip);
-    return acquirePermit('anonymous', ip);
+  const publicHooks = createAdmissionHooks(async (request) => {
+    const { quotaKey, admissionKey } = getPublicRequestKeys(request);
+    await consumeRequestQuota(quotaKey);
+    return acquirePermit('anonymous', admissionKey);
   });
+  const publicOptions: RouteShorthandOptions = {
+    bodyLimit: MAX_PUBLIC_BODY_BYTES,
+    preHandler: [publicHooks.admitRequest, publicHooks.preHandler],
+    onSend: publicHooks.onSend,
+  };
 
   return {
     routes,
     addPublicScope(registerRoutes) {
       void app.register((scope, _, done) => {
-        scope.addHook('onRequest', publicHooks.onRequest);
-        scope.addHook('preHandler', publicHooks.preHandler);
-        scope.addHook('onSend', publicHooks.onSend);
+        scope.addHook('onRoute', (options) => void Object.assign(options, publicOptions));
         registerRoutes(scope);
         done();
       });
@@ -83,7 +89,7 @@ export function createRouter(
           ...(route.body && { body: route.body }),
           response: { 200: route.response, default: errorBodySchema },
         },
-        ...(route.isPublic ? publicHooks : createUserHooks(route)),
+        ...(route.isPublic ? publicOptions : createUserOptions(route)),
         handler(request, reply) {
           const { params, query, body } = request;
           const session = request.getDecorator<Session | null>('session');

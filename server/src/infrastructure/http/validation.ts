@@ -1,6 +1,54 @@
 import { ApiError, OFFENSIVE_TEXT_ISSUE } from '@rackmates/core/models/errors';
 import { z } from 'zod';
 
+/** zod refuses a longer list by its length alone. */
+const MAX_SEARCHED_ITEMS = 20_000;
+
+interface InputPart {
+  schema: z.core.$ZodType;
+  value: unknown;
+  path: PropertyKey[];
+}
+
+function* iterateChildren({ schema, value, path }: InputPart): Generator<InputPart> {
+  if (typeof value !== 'object' || value === null) return;
+  if (
+    schema instanceof z.ZodOptional ||
+    schema instanceof z.ZodNullable ||
+    schema instanceof z.ZodDefault
+  ) {
+    yield { schema: schema.unwrap(), value, path };
+  } else if (Array.isArray(value)) {
+    if (!(schema instanceof z.ZodArray)) return;
+    for (const [index, item] of (value as unknown[]).slice(0, MAX_SEARCHED_ITEMS).entries()) {
+      yield { schema: schema.element, value: item, path: [...path, index] };
+    }
+  } else if (schema instanceof z.ZodObject) {
+    for (const [key, fieldSchema] of Object.entries<z.core.$ZodType>(schema.shape)) {
+      yield {
+        schema: fieldSchema,
+        value: (value as Record<string, unknown>)[key],
+        path: [...path, key],
+      };
+    }
+  } else if (schema instanceof z.ZodRecord) {
+    for (const entry of Object.entries(value))
+      yield { schema, value: Object.fromEntries([entry]), path };
+  }
+}
+
+/**
+ * Returns the innermost part that holds the first issue. Parsing all of an invalid input would
+ * collect every issue, of which a body of 600 kB can have two million.
+ */
+function findInvalidPart(part: InputPart): InputPart {
+  for (const child of iterateChildren(part)) {
+    if (z.validate(child.schema, child.value)) continue;
+    return child.schema === part.schema ? child : findInvalidPart(child);
+  }
+  return part;
+}
+
 /** Returns a parser that throws `ApiError`, naming the first invalid field under `inputName`. */
 export function createInputParser<Schema extends z.ZodType>(
   schema: Schema,
@@ -8,10 +56,11 @@ export function createInputParser<Schema extends z.ZodType>(
 ): (input: unknown) => z.infer<Schema> {
   const compiledSchema = z.compile(schema);
   return (input) => {
-    const result = compiledSchema.safeParse(input);
-    if (result.success) return result.data;
-    const { path = [], message = 'is invalid' } = result.error.issues[0] ?? {};
+    if (z.validate(compiledSchema, input)) return compiledSchema.parse(input);
+    const part = findInvalidPart({ schema, value: input, path: [inputName] });
+    const { path = [], message = 'is invalid' } =
+      z.safeParse(part.schema, part.value).error?.issues[0] ?? {};
     const code = message === OFFENSIVE_TEXT_ISSUE ? 'offensive_text' : 'invalid_input';
-    throw new ApiError(code, `${[inputName, ...path].join('.')}: ${message}`);
+    throw new ApiError(code, `${[...part.path, ...path].join('.')}: ${message}`);
   };
 }

@@ -1,4 +1,3 @@
-import type { Server as HttpServer } from 'node:http';
 import type {
   Acknowledgement,
   ClientEventDefinition,
@@ -8,6 +7,7 @@ import type {
 import { ApiError } from '@rackmates/core/models/errors';
 import { MAX_JSON_BODY_BYTES, MAX_SOCKETS_PER_USER } from '@rackmates/core/models/limits';
 import type { ServerEventName, ServerEvents } from '@rackmates/core/models/serverEvents';
+import type { Server as HttpServer } from 'node:http';
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 import { createBusyError, type Admission } from '../admission';
 import { convertToApiError, createSizeError } from '../http/errors';
@@ -15,14 +15,15 @@ import type { AuthenticatedSession, AuthenticateToken, Session } from '../http/s
 import { createInputParser } from '../http/validation';
 import type { Logger } from '../logger';
 import type { ConsumeQuota } from '../quotas';
+import { HANDSHAKE_TIMEOUT_MS, limitPendingConnections } from './pendingConnections';
 import { announceReconnectWindow } from './reconnectWindow';
 import { getSessionRoom, getUserRoom } from './rooms';
 
 /**
- * A WebSocket frame is buffered whole before it can be answered. Up to this size an oversized event
+ * A WebSocket frame is buffered and parsed whole before it can be answered. Up to this size an oversized event
  * is refused with `payload_too_large`; a larger frame closes its socket with status 1009.
  */
-export const MAX_FRAME_BYTES = 8 * MAX_JSON_BODY_BYTES;
+export const MAX_FRAME_BYTES = 2 * MAX_JSON_BODY_BYTES;
 
 export type EmitEvent = <Name extends ServerEventName>(
   userIds: readonly string[],
@@ -81,6 +82,7 @@ export function createRealtime(logger: Logger): Realtime {
     {
       transports: ['websocket'],
       serveClient: false,
+      connectTimeout: HANDSHAKE_TIMEOUT_MS,
       maxHttpBufferSize: MAX_FRAME_BYTES,
     },
   );
@@ -99,7 +101,8 @@ export function createRealtime(logger: Logger): Realtime {
       await consumeRequestQuota(session.userId);
       const handleEvent = handlersByName.get(name);
       if (!handleEvent) throw new ApiError('not_found', 'No client event has that name');
-      if (measurePayloadBytes(payload) > MAX_JSON_BODY_BYTES) throw createSizeError('payload');
+      if (measurePayloadBytes(payload) > MAX_JSON_BODY_BYTES)
+        throw createSizeError('payload', MAX_JSON_BODY_BYTES);
       return { data: await handleEvent(payload, session, admission) };
     } catch (error) {
       const { code, message, status, retryAfterMs } = convertToApiError(error, logger);
@@ -154,6 +157,7 @@ export function createRealtime(logger: Logger): Realtime {
       }
 
       io.attach(httpServer);
+      limitPendingConnections(io);
       io.use((socket, next) => {
         admitSocket(socket).then(
           (session) => {

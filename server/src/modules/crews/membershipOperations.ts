@@ -47,7 +47,10 @@ export function createMembershipOperations(
     transaction.emitEvent([userId, ...memberIds], 'crew:update', { crewId });
     // Chat access changes first, so that the posts below reach exactly the current members.
     await messages.applyMembershipChange(transaction, change);
-    if (memberIds.length === 0) return repository.deleteCrew(transaction.database, crewId);
+    if (memberIds.length === 0) {
+      await messages.deleteCrewThread(transaction, crewId);
+      return repository.deleteCrew(transaction.database, crewId);
+    }
     await weeks.applyMembershipChange(transaction, change);
     await challenges.applyMembershipChange(transaction, change);
   }

@@ -4,7 +4,6 @@ import { sql, type Insertable, type Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import { convertToEpochMs, publicUserFields } from '../../infrastructure/database/expressions';
 import type { Crews, FormerMemberships, Memberships } from '../../infrastructure/database/schema';
-import { disableStatementTimeout } from '../../infrastructure/database/timeouts';
 
 const MAX_FORMER_MEMBERS = 200;
 
@@ -75,7 +74,6 @@ export async function updateCrew(
 }
 
 export async function deleteCrew(database: Database, crewId: string): Promise<void> {
-  await disableStatementTimeout(database);
   await database.deleteFrom('crews').where('id', '=', crewId).execute();
 }
 

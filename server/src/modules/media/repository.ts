@@ -80,15 +80,23 @@ export function deleteUserMedia(
     .then(listIds);
 }
 
-export async function deleteUnattachedMedia(
+export function deleteUnattachedMedia(
   database: Database,
   uploadedBefore: Date,
-): Promise<void> {
-  await database
-    .deleteFrom('media')
+  maxCount: number,
+): Promise<string[]> {
+  const expiredIds = database
+    .selectFrom('media')
+    .select('id')
     .where((builder) => builder.not(builder.ref('isAttached')))
     .where('uploadedAt', '<', uploadedBefore)
-    .execute();
+    .forUpdate();
+  return database
+    .deleteFrom('media')
+    .where('id', 'in', expiredIds.limit(maxCount))
+    .returning('id')
+    .execute()
+    .then(listIds);
 }
 
 /** Keeps `mediaId` and the user's `keptCount` newest other uploads that no card refers to. */

@@ -5,7 +5,8 @@ import {
   type MediaSize,
 } from '@rackmates/core/models/media';
 import { idSchema } from '@rackmates/core/models/primitives';
-import { DAY_MS } from '@rackmates/core/rules/calendar';
+import { DAY_MS, HOUR_MS } from '@rackmates/core/rules/calendar';
+import { runInBatches } from '../../infrastructure/database/batches';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import { createNotFoundError } from '../errors';
@@ -51,6 +52,11 @@ interface MediaDependencies extends Pick<
 const getFileName = (mediaId: string, size: MediaSize): string => `${mediaId}.${size}.jpg`;
 const getMediaId = (fileName: string): string => fileName.slice(0, fileName.indexOf('.'));
 const isMediaFile = (fileName: string): boolean => idSchema.safeParse(getMediaId(fileName)).success;
+
+/** The first two hexadecimal digits of the ids that are scanned in this hour. */
+function getScanPrefix(now: number): string {
+  return (Math.floor(now / HOUR_MS) % 256).toString(16).padStart(2, '0');
+}
 
 function buildMediaResponse(id: string): Media {
   const url = mediaRoutes.getMedia.path.replace(':mediaId', id);
@@ -151,14 +157,20 @@ export function createMediaService(dependencies: MediaDependencies): MediaServic
       return mediaIds.length;
     },
 
-    // Scanning the storage also deletes the files that a crash after a commit left behind.
     async deleteUnreferencedMedia() {
-      await repository.deleteUnattachedMedia(
-        database,
-        new Date(clock.now() - UNATTACHED_MEDIA_TTL_MS),
-      );
+      const uploadedBefore = new Date(clock.now() - UNATTACHED_MEDIA_TTL_MS);
+      await runInBatches(runTransaction, async ({ database: connection, runAfterCommit }) => {
+        const mediaIds = await repository.deleteUnattachedMedia(
+          connection,
+          uploadedBefore,
+          CLEANUP_BATCH_SIZE,
+        );
+        runAfterCommit(() => deleteFiles(mediaIds));
+        return mediaIds.length;
+      });
+      // The scan finds the files that a failure after a commit left behind.
       const batch: string[] = [];
-      for await (const fileName of mediaStorage.scanFileNames()) {
+      for await (const fileName of mediaStorage.scanFileNames(getScanPrefix(clock.now()))) {
         if (isMediaFile(fileName)) batch.push(fileName);
         if (batch.length === CLEANUP_BATCH_SIZE) await deleteOrphanFiles(batch.splice(0));
       }

@@ -5,6 +5,7 @@ import {
 } from './messageOperations';
 import { createPostOperations, type PostOperations } from './posts';
 import { createSendOperations, type SendDependencies, type SendOperations } from './sending';
+import { createThreadErasure, type ThreadErasure } from './threadErasure';
 import { applyMembershipChange } from './threadMembers';
 import { createThreadOperations, type ThreadOperations } from './threads';
 import { createUserErasure, type UserErasure } from './userErasure';
@@ -12,7 +13,13 @@ import { createUserErasure, type UserErasure } from './userErasure';
 export type { CrewPostDraft, PostDraft } from './posts';
 
 export interface MessagesService
-  extends MessageOperations, PostOperations, SendOperations, ThreadOperations, UserErasure {
+  extends
+    MessageOperations,
+    PostOperations,
+    SendOperations,
+    ThreadErasure,
+    ThreadOperations,
+    UserErasure {
   applyMembershipChange: typeof applyMembershipChange;
 }
 
@@ -23,6 +30,7 @@ export function createMessagesService(
     ...createMessageOperations(dependencies),
     ...createPostOperations(dependencies),
     ...createSendOperations(dependencies),
+    ...createThreadErasure(dependencies),
     ...createThreadOperations(dependencies),
     ...createUserErasure(dependencies),
     applyMembershipChange,

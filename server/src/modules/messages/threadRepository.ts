@@ -1,3 +1,4 @@
+import { ApiError } from '@rackmates/core/models/errors';
 import type { ThreadSettings, ThreadSettingsChanges } from '@rackmates/core/models/messages';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
@@ -48,12 +49,17 @@ export async function addThreadMembers(
     .insertInto('threads')
     .values({ ...thread, memberIds: [...userIds] })
     .onConflict((conflict) =>
-      conflict.column('id').doUpdateSet({
-        memberIds: sql`ARRAY(SELECT DISTINCT unnest(threads.member_ids || excluded.member_ids))`,
-      }),
+      conflict
+        .column('id')
+        .doUpdateSet({
+          memberIds: sql`ARRAY(SELECT DISTINCT unnest(threads.member_ids || excluded.member_ids))`,
+        })
+        .where('threads.isDeleted', '=', false),
     )
     .returning('lastSequence')
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(
+      () => new ApiError('conflict', `threadId ${thread.id} is being deleted`),
+    );
   await database
     .insertInto('threadMembers')
     .values(
@@ -100,4 +106,44 @@ export function updateThreadSettings(
     .where('userId', '=', userId)
     .returning(['lastReadSequence', 'isMuted', 'settingsRevision'])
     .executeTakeFirst();
+}
+
+export async function markThreadDeleted(database: Database, threadId: string): Promise<void> {
+  await database
+    .updateTable('threads')
+    .set({ crewId: null, isDeleted: true })
+    .where('id', '=', threadId)
+    .execute();
+}
+
+function selectDeletedThreads(database: Database) {
+  return database
+    .selectFrom('threads')
+    .select('id')
+    .where((builder) => builder.ref('isDeleted'));
+}
+
+export function listDeletedThreads(database: Database): Promise<{ id: string }[]> {
+  return selectDeletedThreads(database).execute();
+}
+
+/** Deletes messages of a thread that is marked as deleted, and then the thread. Returns their number. */
+export async function eraseThreadBatch(
+  database: Database,
+  threadId: string,
+  maxCount: number,
+): Promise<number> {
+  const thread = await selectDeletedThreads(database)
+    .where('id', '=', threadId)
+    .forUpdate()
+    .executeTakeFirst();
+  if (!thread) return 0;
+  const messageIds = database.selectFrom('messages').select('id').where('threadId', '=', threadId);
+  const { numDeletedRows } = await database
+    .deleteFrom('messages')
+    .where('id', 'in', messageIds.limit(maxCount))
+    .executeTakeFirst();
+  if (numDeletedRows < maxCount)
+    await database.deleteFrom('threads').where('id', '=', threadId).execute();
+  return Number(numDeletedRows);
 }

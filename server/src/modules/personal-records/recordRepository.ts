@@ -2,7 +2,7 @@ import type { PersonalRecord, RecordsBootstrap } from '@rackmates/core/models/re
 import type { WorkoutBlock } from '@rackmates/core/models/workouts';
 import type { CandidateValue, RecordWorkout } from '@rackmates/core/rules/records';
 import { RECORD_TYPES } from '@rackmates/core/rules/recordValues';
-import { sql, type Selectable } from 'kysely';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import { matchAnyValue } from '../../infrastructure/database/expressions';
 import type { PersonalRecords } from '../../infrastructure/database/schema';
@@ -100,19 +100,36 @@ export async function deleteRecords(
   `.execute(database);
 }
 
-/** Returns the best values of the exercises in every workout that started at or after `since`. */
+/** Far above the tolerance within which more reps at a lower weight replace a record's set. */
+const CANDIDATE_WEIGHT_MARGIN_KG = 1;
+
+/** The best value of `column` in the exercise's earlier workouts among the selected rows. */
+function selectEarlierBest(column: string): RawBuilder<number> {
+  return sql`coalesce(max(${sql.ref(column)}::float8) OVER (
+    PARTITION BY exercise_id ORDER BY started_at GROUPS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING
+  ), '-infinity')`;
+}
+
+/** Returns the best values of the exercises in each workout since `since` that can hold a record. */
 export async function listCandidateValues(
   database: Database,
   userId: string,
   { since, exerciseIds }: Required<RecordFilter>,
 ): Promise<CandidateValue[]> {
-  const rows = await database
+  const isCandidate = sql<boolean>`${sql.ref('bestE1rmKg')} > ${selectEarlierBest('bestE1rmKg')}
+    OR best_reps > ${selectEarlierBest('bestReps')}
+    OR best_weight_kg + ${CANDIDATE_WEIGHT_MARGIN_KG} > ${selectEarlierBest('bestWeightKg')}`;
+  const performances = database
     .selectFrom('exercisePerformances')
     .select(['exerciseId', 'workoutId', 'startedAt', 'bestE1rmKg', 'bestWeightKg', 'bestReps'])
-    .select('bestWeightReps as reps')
+    .select(['bestWeightReps as reps', isCandidate.as('isCandidate')])
     .where('userId', '=', userId)
     .where('exerciseId', '=', matchAnyValue(exerciseIds))
-    .where('startedAt', '>=', new Date(since))
+    .where('startedAt', '>=', new Date(since));
+  const rows = await database
+    .selectFrom(performances.as('performance'))
+    .selectAll()
+    .where('isCandidate', '=', true)
     .execute();
   return rows.flatMap(({ exerciseId, workoutId, startedAt, reps, ...values }) =>
     RECORD_TYPES.flatMap((type) => {

@@ -79,7 +79,10 @@ export async function assertWorkoutQuotas(
   const byteCount = await chargeWorkoutBytes(database, userId, [current], maxBytes);
   if (previous?.status === 'active') return;
   if (current.status === 'active') await assertActiveWorkoutQuota(database, userId);
-  if (byteCount > maxBytes && measureContentBytes(current) > measureContentBytes(previous)) {
+  if (byteCount <= maxBytes) return;
+  // An empty workout is refused too, because once active it could grow without a check.
+  const isNew = current.status !== 'discarded' && (!previous || previous.status === 'discarded');
+  if (isNew || measureContentBytes(current) > measureContentBytes(previous)) {
     throw createStorageError(maxBytes);
   }
 }

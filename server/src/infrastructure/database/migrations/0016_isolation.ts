@@ -3,6 +3,10 @@ export default /* sql */ `
 ALTER TABLE users ADD COLUMN is_deleted boolean NOT NULL DEFAULT false;
 CREATE INDEX ON users (id) WHERE is_deleted;
 
+-- The thread of a deleted crew remains, without a crew or members, until its messages are erased.
+ALTER TABLE threads ADD COLUMN is_deleted boolean NOT NULL DEFAULT false;
+CREATE INDEX ON threads (id) WHERE is_deleted;
+
 -- An undo resets workout_count after its last batch.
 CREATE INDEX ON imports (id) WHERE is_undone AND workout_count > 0;
 

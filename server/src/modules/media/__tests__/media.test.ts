@@ -1,17 +1,17 @@
-import { randomUUID } from 'node:crypto';
 import { MAX_IMAGE_BYTES } from '@rackmates/core/models/limits';
 import { DAY_MS, HOUR_MS } from '@rackmates/core/rules/calendar';
+import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { afterAll, expect, test, vi } from 'vitest';
 import { buildPhoto } from '../../../../../test/factories/images';
 import { buildWorkout } from '../../../../../test/factories/workouts';
 import { fetchMedia, postCard, uploadMedia } from '../../../../../test/support/cards';
 import { createCrew, leaveCrew } from '../../../../../test/support/crews';
+import { listMediaFileNames } from '../../../../../test/support/mediaFiles';
 import { startTestServer } from '../../../../../test/support/testServer';
 import type { TestUser } from '../../../../../test/support/testUser';
 import { saveWorkout } from '../../../../../test/support/workouts';
 import { createMediaService } from '../service';
-import { listMediaFileNames } from '../../../../../test/support/mediaFiles';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -95,6 +95,12 @@ test.each<[string, string, () => Buffer | Promise<Buffer>]>([
   ],
   ['more than 10 MB', 'image_too_large', () => Buffer.alloc(MAX_IMAGE_BYTES + 1)],
   ['more than 25 megapixels', 'image_too_large', () => buildPhoto(5001, 5000).jpeg().toBuffer()],
+  ['an edge of 16,385 pixels', 'image_too_large', () => buildPhoto(16_385, 2).png().toBuffer()],
+  [
+    'more than 12.5 progressive megapixels',
+    'image_too_large',
+    () => buildPhoto(5001, 2500).jpeg({ progressive: true }).toBuffer(),
+  ],
 ])('an upload of %s is refused with %s and stores nothing', async (_, code, createContent) => {
   const mediaId = randomUUID();
   await expect(
@@ -137,7 +143,7 @@ test('an upload whose file write failed is not served, and succeeds when it is r
   expect((await fetchMedia(server.url, user, mediaId)).status).toBe(200);
 });
 
-test('deleteUnreferencedMedia removes day-old unattached uploads and files without a row', async () => {
+test('deleteUnreferencedMedia removes day-old unattached uploads at once, and files without a row in 256 hourly runs', async () => {
   const user = await server.createUser();
   const [attachedId, unattachedId, orphanId] = [
     await uploadMedia(user),
@@ -150,6 +156,12 @@ test('deleteUnreferencedMedia removes day-old unattached uploads and files witho
   const recentId = await uploadMedia(user);
 
   await media.deleteUnreferencedMedia();
+  expect(await countFiles(unattachedId)).toBe(0);
+  for (let hourCount = 1; hourCount < 256; hourCount += 1) {
+    server.clock.advanceTime(-HOUR_MS);
+    await media.deleteUnreferencedMedia();
+  }
+  server.clock.advanceTime(255 * HOUR_MS);
 
   expect(await Promise.all([attachedId, unattachedId, orphanId, recentId].map(countFiles))).toEqual(
     [2, 0, 0, 2],
