@@ -13,6 +13,8 @@ import {
   type FastifyRequest,
 } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import type { IncomingMessage } from 'node:http';
+import { Writable } from 'node:stream';
 import { z } from 'zod';
 import { RETRY_AFTER_MS } from '../admission';
 import type { Config } from '../config';
@@ -21,6 +23,12 @@ import { createInputParser } from './validation';
 
 const REQUEST_TIMEOUT_MS = 120_000;
 const PREFLIGHT_MAX_AGE_SEC = 7200;
+
+/** Reads one chunk per turn of the event loop. Node would drain 2 MB per refused upload in each turn. */
+function discardUnreadBody(request: IncomingMessage): void {
+  if (request.complete || request.readableFlowing !== null) return;
+  request.pipe(new Writable({ write: (_chunk, _encoding, done) => void setImmediate(done) }));
+}
 
 function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
   const { status, code, message, retryAfterMs } = convertToApiError(
@@ -31,6 +39,7 @@ function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply)
   if (status === 429 || status === 503) {
     reply.header('retry-after', Math.ceil((retryAfterMs ?? RETRY_AFTER_MS) / 1000));
   }
+  discardUnreadBody(request.raw);
   void reply.status(status).type('application/json').send({ code, message });
 }
 

@@ -3,6 +3,8 @@ import { z } from 'zod';
 
 /** zod refuses a longer list by its length alone. */
 const MAX_SEARCHED_ITEMS = 20_000;
+/** More than the `editTimes` of real paths that fit in a body. */
+const MAX_OBJECT_FIELDS = 10_000;
 
 interface InputPart {
   schema: z.core.$ZodType;
@@ -31,10 +33,21 @@ function* iterateChildren({ schema, value, path }: InputPart): Generator<InputPa
         path: [...path, key],
       };
     }
-  } else if (schema instanceof z.ZodRecord) {
-    for (const entry of Object.entries(value))
-      yield { schema, value: Object.fromEntries([entry]), path };
   }
+}
+
+/** zod validates every entry of a record, also after an invalid one. */
+function hasOversizedObject(input: unknown): boolean {
+  const pendingValues = [input];
+  while (pendingValues.length > 0) {
+    const value = pendingValues.pop();
+    if (typeof value !== 'object' || value === null) continue;
+    if (ArrayBuffer.isView(value)) continue;
+    const children: unknown[] = Array.isArray(value) ? value : Object.values(value);
+    if (children !== value && children.length > MAX_OBJECT_FIELDS) return true;
+    for (const child of children) if (typeof child === 'object') pendingValues.push(child);
+  }
+  return false;
 }
 
 /**
@@ -43,8 +56,7 @@ function* iterateChildren({ schema, value, path }: InputPart): Generator<InputPa
  */
 function findInvalidPart(part: InputPart): InputPart {
   for (const child of iterateChildren(part)) {
-    if (z.validate(child.schema, child.value)) continue;
-    return child.schema === part.schema ? child : findInvalidPart(child);
+    if (!z.validate(child.schema, child.value)) return findInvalidPart(child);
   }
   return part;
 }
@@ -56,6 +68,11 @@ export function createInputParser<Schema extends z.ZodType>(
 ): (input: unknown) => z.infer<Schema> {
   const compiledSchema = z.compile(schema);
   return (input) => {
+    if (hasOversizedObject(input))
+      throw new ApiError(
+        'invalid_input',
+        `${inputName}: an object must have at most ${MAX_OBJECT_FIELDS} fields`,
+      );
     if (z.validate(compiledSchema, input)) return compiledSchema.parse(input);
     const part = findInvalidPart({ schema, value: input, path: [inputName] });
     const { path = [], message = 'is invalid' } =
