@@ -1,10 +1,12 @@
 import { cardRoutes, type CardDecoration } from '@rackmates/core/models/cards';
 import type { Split } from '@rackmates/core/models/splits';
 import { trainingRoutes } from '@rackmates/core/models/training';
+import { applyChanges } from '@rackmates/core/rules/editing/entries';
+import { finishWorkout } from '@rackmates/core/rules/editing/workouts';
 import { afterAll, describe, expect, test } from 'vitest';
 import { buildCustomExercise, buildSplit, buildSplitDay } from '../factories/training';
-import { fetchMedia, postCard, uploadMedia } from '../support/cards';
 import { buildWorkout } from '../factories/workouts';
+import { fetchMedia, postCard, uploadMedia } from '../support/cards';
 import { startTestServer } from '../support/testServer';
 import { saveCustomExercise, saveSplit, saveWorkout } from '../support/workouts';
 
@@ -37,6 +39,16 @@ describe.each(['earlier', 'later'])('when the %s edit arrives first', (first) =>
       (edit, updatedAt) => saveSplit(user, { ...split, ...edit, updatedAt }),
     );
     expect(merged).toMatchObject({ days, name: 'Winter', activatedAt: 20 });
+  });
+
+  test('a workout keeps a note and is finished', async () => {
+    const workout = await saveWorkout(user, buildWorkout({ status: 'active' }));
+    const now = server.clock.now();
+    const merged = await sendEdits(
+      [applyChanges(workout, { note: 'Slept badly' }, now - 1), finishWorkout(workout, now, now)],
+      (copy) => saveWorkout(user, copy),
+    );
+    expect(merged).toMatchObject({ note: 'Slept badly', status: 'finished', endedAt: now });
   });
 
   test('a card keeps a new selfie and a new caption', async () => {
@@ -81,4 +93,13 @@ test('a card edit with no revision and a replaced selfie keeps the new selfie', 
   await postCard(user, id, { ...decoration, selfieMediaId }, 10);
   const merged = await postCard(user, id, { ...decoration, caption: 'Second' }, 20);
   expect(merged.decoration).toMatchObject({ selfieMediaId, caption: 'Second' });
+});
+
+test('a client that always sends revision 0 adds and removes days, and a retry undoes nothing', async () => {
+  const split = buildSplit();
+  const extended = { ...split, days: [...split.days, buildSplitDay('Pull')], updatedAt: 10 };
+  await saveSplit(user, split);
+  expect(await saveSplit(user, extended)).toMatchObject({ days: extended.days });
+  await saveSplit(user, { ...split, updatedAt: 20 });
+  expect(await saveSplit(user, extended)).toMatchObject({ days: split.days });
 });

@@ -116,6 +116,19 @@ export const setEntrySchema = setValuesSchema.extend({
 });
 export type SetEntry = z.infer<typeof setEntrySchema>;
 
+/** When each field of a workout or block last changed; see `rules/fieldTimes.ts`. */
+export const fieldTimesSchema = z
+  .object({
+    name: timestampSchema,
+    note: timestampSchema,
+    status: timestampSchema,
+    order: timestampSchema,
+    exerciseId: timestampSchema,
+    supersetGroup: timestampSchema,
+    others: timestampSchema,
+  })
+  .partial();
+
 export const workoutBlockSchema = z.object({
   id: idSchema,
   order: orderSchema,
@@ -125,6 +138,7 @@ export const workoutBlockSchema = z.object({
   plan: blockPlanSchema.nullish(),
   /** Covers the block's own fields; each set has its own. */
   updatedAt: timestampSchema,
+  fieldTimes: fieldTimesSchema.optional(),
   sets: z.array(setEntrySchema).max(MERGED_WORKOUT_LIMIT_FACTOR * MAX_SETS_PER_WORKOUT),
 });
 export type WorkoutBlock = z.infer<typeof workoutBlockSchema>;
@@ -151,6 +165,7 @@ export const workoutSchema = z.object({
   importId: idSchema.nullable(),
   /** Covers the workout's own fields; each block and set has its own. */
   updatedAt: timestampSchema,
+  fieldTimes: fieldTimesSchema.optional(),
   blocks: z.array(workoutBlockSchema).max(MERGED_WORKOUT_LIMIT_FACTOR * MAX_BLOCKS_PER_WORKOUT),
   /** Tombstones of blocks, sets and ticks. Undo restores an entry under a new id. */
   deletedIds: z.array(idSchema).max(MERGED_WORKOUT_LIMIT_FACTOR * MAX_TOMBSTONES_PER_WORKOUT),

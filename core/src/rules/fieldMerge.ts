@@ -1,5 +1,6 @@
 import { idSchema, type Edited } from '../models/primitives';
 import { indexById, isEqualJson, reuseIfEqual } from './structure';
+import { deriveId } from './ticks';
 import { getNextUpdatedAt } from './timestamps';
 
 /**
@@ -22,6 +23,7 @@ export interface FieldChange {
   /** The revision that the edit replaced. A copy at or below it has not seen the edit. */
   baseRevision: number;
   editedAt: number;
+  /** As `hashTexts` returns it. */
   previousValue?: unknown;
 }
 
@@ -105,6 +107,25 @@ function isEqualValue(left: unknown, right: unknown): boolean {
   );
 }
 
+/** The log only compares values, so it keeps no text that its author replaced. Ids stay readable. */
+function hashTexts(value: unknown): unknown {
+  return JSON.parse(JSON.stringify(value), (_, part: unknown) =>
+    typeof part === 'string' && !idSchema.safeParse(part).success ? deriveId(part) : part,
+  );
+}
+
+/** Returns the time of the latest edit inside each element or list, by its path. */
+function indexInnerEditTimes(edits: readonly (readonly [string, number])[]): Map<string, number> {
+  const timesByPath = new Map<string, number>();
+  for (const [path, editedAt] of edits) {
+    for (const { index } of path.matchAll(/\//g)) {
+      const parentPath = path.slice(0, index);
+      timesByPath.set(parentPath, Math.max(editedAt, timesByPath.get(parentPath) ?? 0));
+    }
+  }
+  return timesByPath;
+}
+
 /** Returns the `editTimes` of `previous`, with `editedAt` for each path that `next` changes. */
 export function recordEdits(
   previous: Edited<object>,
@@ -131,7 +152,8 @@ export function applyEdits<Value extends object>(
 /**
  * Applies what `copy` changed, and the later edit where two devices changed one field. The changes
  * are those in its `editTimes`, or else its differences from the version at its `revision`. A copy
- * with neither replaces an older stored version as a whole. Unchanged results keep their identity.
+ * with neither replaces an older stored version as a whole. An edit inside an element outranks an
+ * earlier removal of it. Unchanged results keep their identity.
  */
 export function mergeFields<Entity extends Versioned>(
   stored: Entity,
@@ -155,19 +177,31 @@ export function mergeFields<Entity extends Versioned>(
 
   function inferEditTime(path: string, storedValue: unknown, value: unknown): number | undefined {
     const unseenChange = firstUnseenChanges.get(path);
-    if (isEqualValue(unseenChange ? unseenChange.previousValue : storedValue, value)) return;
+    const isUnchanged = unseenChange
+      ? isEqualValue(unseenChange.previousValue, hashTexts(value))
+      : isEqualValue(storedValue, value);
+    if (isUnchanged) return;
     if (isBaseKnown) return updatedAt;
     // The log does not reach back to the copy, which may never have had an element that it lacks.
     const isRemoval = value === false && isElementPath(path);
     return isRemoval || (value !== true && updatedAt <= stored.updatedAt) ? undefined : updatedAt;
   }
 
+  const copyInnerTimes = indexInnerEditTimes(Object.entries(editTimes ?? {}));
+  const storedInnerTimes = indexInnerEditTimes(log.map(({ path, editedAt }) => [path, editedAt]));
   const changes: FieldChange[] = [];
   const acceptEdit: ChooseIncoming = (path, previousValue, value) => {
     const editTime = editTimes ? editTimes[path] : inferEditTime(path, previousValue, value);
-    const editedAt = Math.min(editTime ?? 0, updatedAt);
+    const innerEditTime = value === true && !previousValue ? copyInnerTimes.get(path) : undefined;
+    const editedAt = Math.min(Math.max(editTime ?? 0, innerEditTime ?? 0), updatedAt);
     if (editedAt <= (latestChanges.get(path)?.editedAt ?? 0)) return false;
-    const change = { path, previousValue, editedAt, baseRevision: stored.revision };
+    if (value === false && editedAt < (storedInnerTimes.get(path) ?? 0)) return false;
+    const change = {
+      path,
+      previousValue: hashTexts(previousValue),
+      editedAt,
+      baseRevision: stored.revision,
+    };
     changes.push(change);
     latestChanges.set(path, change);
     return true;

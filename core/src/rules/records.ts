@@ -2,10 +2,7 @@ import type { ExerciseLookup } from '../models/exercises';
 import type { PersonalRecord } from '../models/records';
 import type { Workout } from '../models/workouts';
 import { getRecordValues, RECORD_TYPES, type RecordType } from './recordValues';
-import { groupDoneSetsByExercise } from './workoutStats';
-
-/** Retyping a converted weight as displayed changes it by up to 0.05 kg, and its e1rm by 1.4 times that. */
-const RECORD_TOLERANCE_KG = 0.07;
+import { groupDoneSetsByExercise, WEIGHT_TOLERANCE_KG } from './workoutStats';
 
 export type RecordWorkout = Pick<Workout, 'id' | 'startedAt' | 'blocks'>;
 
@@ -53,7 +50,7 @@ function compareChronologically(left: CandidateValue, right: CandidateValue): nu
 function hasMoreRepsAtWeight(candidate: CandidateValue, record: CandidateValue): boolean {
   return (
     candidate.type === 'weight' &&
-    candidate.value >= record.value - RECORD_TOLERANCE_KG &&
+    candidate.value >= record.value - WEIGHT_TOLERANCE_KG &&
     candidate.reps > record.reps
   );
 }
@@ -71,7 +68,7 @@ export function computeRecordProgression<Candidate extends CandidateValue>(
   for (const candidate of [...candidates].sort(compareChronologically)) {
     const standing = standingByExerciseId.get(candidate.exerciseId) ?? {};
     const previous = standing[candidate.type];
-    const isHigher = !previous || candidate.value > previous.value + RECORD_TOLERANCE_KG;
+    const isHigher = !previous || candidate.value > previous.value + WEIGHT_TOLERANCE_KG;
     if (!isHigher && !hasMoreRepsAtWeight(candidate, previous)) continue;
     // The first added load beats the zero load of an earlier workout.
     const isFirstLoad =

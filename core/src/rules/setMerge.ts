@@ -23,10 +23,7 @@ interface MergeState {
 const SYNC_FIELDS = ['order', 'untickCount', 'tickId', 'completedAt', 'updatedAt'];
 
 /** The newer version wins, `incoming` on a tie. A field that it omits keeps the other's value. */
-export function mergeVersions<Entry extends { updatedAt: number }>(
-  base: Entry | undefined,
-  incoming: Entry,
-): Entry {
+function mergeVersions(base: SetEntry | undefined, incoming: SetEntry): SetEntry {
   if (!base || base === incoming) return incoming;
   return incoming.updatedAt >= base.updatedAt ? { ...base, ...incoming } : { ...incoming, ...base };
 }

@@ -1,4 +1,5 @@
 import type { SetEntry, Workout, WorkoutBlock } from '../models/workouts';
+import { getFieldTime } from './fieldTimes';
 import { indexById, isEqualJson } from './structure';
 import {
   deriveId,
@@ -96,8 +97,8 @@ function identifyTicks(stored: ReceivedWorkout, copy: Workout): WorkoutBlock[] {
 function moveSeenTicks(block: WorkoutBlock, seenTicks: readonly PlacedSet[]): WorkoutBlock {
   const setsById = indexById(block.sets);
   for (const tick of seenTicks) {
-    const { id, exerciseId, updatedAt } = tick.block;
-    if (id !== block.id || exerciseId === block.exerciseId || updatedAt > block.updatedAt) continue;
+    if (tick.block.id !== block.id || tick.block.exerciseId === block.exerciseId) continue;
+    if (getFieldTime(tick.block, 'exerciseId') > getFieldTime(block, 'exerciseId')) continue;
     const set = setsById.get(tick.set.id) ?? tick.set;
     if (!hasSameTickFields(tick.set, set)) continue;
     setsById.set(set.id, { ...set, tickId: getMovedTickId(tick, block.exerciseId) });

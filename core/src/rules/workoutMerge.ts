@@ -1,5 +1,6 @@
 import type { SetEntry, Workout, WorkoutBlock, WorkoutStatus } from '../models/workouts';
-import { mergeSets, mergeVersions } from './setMerge';
+import { getFieldTimes, mergeByFieldTimes } from './fieldTimes';
+import { mergeSets } from './setMerge';
 import { indexById, reuseIfEqual } from './structure';
 import { getTickId, listPlacedSets, listTicks } from './ticks';
 
@@ -31,18 +32,26 @@ export function shareBlocks(baseBlocks: WorkoutBlock[], blocks: WorkoutBlock[]):
   return reuseIfEqual(baseBlocks, sharedBlocks);
 }
 
+/** A copy with an earlier status contributes only the name and note that it is known to have changed. */
+function mergeOwnFields(base: Workout, incoming: Workout): Workout {
+  const precedence = STATUS_PRECEDENCE[incoming.status] - STATUS_PRECEDENCE[base.status];
+  if (precedence === 0) return mergeByFieldTimes(base, incoming);
+  const [earlier, later] = precedence > 0 ? [base, incoming] : [incoming, base];
+  const { others: _, status: __, ...editTimes } = getFieldTimes(earlier);
+  return mergeByFieldTimes(earlier, later, editTimes);
+}
+
 /**
- * Merges two copies of one workout. Each block and set takes its newer version, `incoming` on a
- * tie. Only a tombstone removes one, and a done set leaves only with the tombstone of its tick. The
- * workout's own fields come from the copy with the later status, then from the newer one. Whatever
- * is unchanged keeps its identity in `base`.
+ * Merges two copies of one workout. Each set, and each field of a block or of the workout, takes its
+ * newer version, `incoming` on a tie. Only a tombstone removes a block or set, and a done set leaves
+ * only with the tombstone of its tick. Whatever is unchanged keeps its identity in `base`.
  */
 export function mergeWorkouts(base: Workout, incoming: Workout): Workout {
   const copies = [base, incoming];
   const deletedIds = new Set(copies.flatMap(listTombstones));
   const blocksById = new Map<string, WorkoutBlock>();
   for (const block of copies.flatMap(({ blocks }) => blocks)) {
-    blocksById.set(block.id, mergeVersions(blocksById.get(block.id), block));
+    blocksById.set(block.id, mergeByFieldTimes(blocksById.get(block.id) ?? block, block));
   }
   const placedSets = mergeSets(copies.flatMap(listPlacedSets), { blocksById, deletedIds });
   const blocks = [...blocksById.values()]
@@ -52,11 +61,8 @@ export function mergeWorkouts(base: Workout, incoming: Workout): Workout {
       return { ...block, sets: blockSets.map(({ set }) => set).sort(compareEntries) };
     })
     .sort(compareEntries);
-  const precedence =
-    STATUS_PRECEDENCE[incoming.status] - STATUS_PRECEDENCE[base.status] ||
-    incoming.updatedAt - base.updatedAt;
   return reuseIfEqual(base, {
-    ...(precedence >= 0 ? { ...base, ...incoming } : { ...incoming, ...base }),
+    ...mergeOwnFields(base, incoming),
     lastActivityAt: Math.max(base.lastActivityAt, incoming.lastActivityAt),
     revision: Math.max(base.revision, incoming.revision),
     blocks: shareBlocks(base.blocks, blocks),

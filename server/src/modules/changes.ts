@@ -1,6 +1,10 @@
 import type { Exercise, ExerciseLookup } from '@rackmates/core/models/exercises';
 import type { User } from '@rackmates/core/models/users';
 import type { Workout } from '@rackmates/core/models/workouts';
+import { DAY_MS } from '@rackmates/core/rules/calendar';
+
+/** An older workout or bodyweight entry gets no new post. */
+export const MAX_NEW_POST_AGE_MS = 7 * DAY_MS;
 
 /** The acting user and their crews, all locked by the current transaction. */
 export interface LockedUser {

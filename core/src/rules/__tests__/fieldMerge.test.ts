@@ -103,3 +103,25 @@ test("repairMergedSplit drops a rep range that the other device's reps exceed", 
   const { days } = repairMergedSplit(receiveCopies(copies), copies);
   expect(days[0]!.items[0]).toMatchObject({ reps: 12, maxReps: null });
 });
+
+test.each([
+  [10, 20, ['Pull']],
+  [20, 10, ['Push', 'Pull']],
+])(
+  'an edit in a day at %i and its deletion at %i leave %j, in either order and after retries',
+  (editedAt, deletedAt, expectedNames) => {
+    const edited = applyEdit(BASE, editFirstItem({ sets: 5 }), editedAt);
+    const deleted = applyEdit(BASE, () => ({ days: [PULL_DAY] }), deletedAt);
+    const expectedDays = edited.days.filter(({ name }) => expectedNames.includes(name));
+    expect(receiveCopies([edited, deleted, edited, deleted]).days).toEqual(expectedDays);
+    expect(receiveCopies([deleted, edited, deleted, edited]).days).toEqual(expectedDays);
+  },
+);
+
+test('the log holds no text that was replaced', () => {
+  const stored = { caption: 'Regretted', song: { title: 'Regretted' }, updatedAt: 1, revision: 1 };
+  const copy = { ...stored, caption: '', song: { title: 'Other' }, updatedAt: 2 };
+  const { log } = mergeFields(stored, [], copy);
+  expect(log).toHaveLength(2);
+  expect(JSON.stringify(log)).not.toContain('Regretted');
+});

@@ -37,8 +37,8 @@ export function shiftWorkoutTimes(
   const endedAt = workout.endedAt === null ? null : shiftTime(workout.endedAt);
   const lastActivityAt = shiftTime(workout.lastActivityAt);
   return applyChanges(
-    resetRefusedVersion(workout),
-    { blocks, startedAt, endedAt, lastActivityAt },
+    resetRefusedVersion(blocks === workout.blocks ? workout : { ...workout, blocks }),
+    { startedAt, endedAt, lastActivityAt },
     now,
   );
 }

@@ -1,4 +1,5 @@
 import { MAX_ORDER } from '../../models/workouts';
+import { recordFieldTimes } from '../fieldTimes';
 import { getNextUpdatedAt } from '../timestamps';
 
 const ORDER_GAP = 1000;
@@ -10,17 +11,30 @@ interface Entry {
   updatedAt: number;
 }
 
+/** A set is merged as a whole, and an entity whose `updatedAt` is 0 has no earlier version. */
+function createVersion<Entity extends { updatedAt: number }>(
+  entity: Entity,
+  changes: object,
+  now: number,
+): Entity {
+  const updatedAt = getNextUpdatedAt(entity.updatedAt, now);
+  const version = { ...entity, ...changes, updatedAt };
+  return ('blocks' in entity || 'sets' in entity) && entity.updatedAt > 0
+    ? { ...version, fieldTimes: recordFieldTimes(entity, Object.keys(changes), updatedAt) }
+    : version;
+}
+
 /** Returns `entity` itself when `changes` alters nothing, so that it neither re-renders nor syncs. */
 export function applyChanges<Entity extends { updatedAt: number }>(
   entity: Entity,
   changes: Partial<NoInfer<Entity>>,
   now: number,
 ): Entity {
-  const isChanged = (Object.keys(changes) as (keyof Entity)[]).some(
-    (key) => changes[key] !== entity[key],
+  const differences = Object.entries(changes).filter(
+    ([field, value]) => value !== entity[field as keyof Entity],
   );
-  return isChanged
-    ? { ...entity, ...changes, updatedAt: getNextUpdatedAt(entity.updatedAt, now) }
+  return differences.length > 0
+    ? createVersion(entity, Object.fromEntries(differences), now)
     : entity;
 }
 
@@ -42,11 +56,7 @@ export function insertEntry<Value extends Entry>(
   entry: Value,
   now: number,
 ): Value[] {
-  const setOrder = (value: Value, order: number): Value => ({
-    ...value,
-    order,
-    updatedAt: getNextUpdatedAt(value.updatedAt, now),
-  });
+  const setOrder = (value: Value, order: number): Value => createVersion(value, { order }, now);
   const lowerOrder = entries[index - 1]?.order ?? 0;
   const upperOrder = entries[index]?.order ?? Math.min(MAX_ORDER, lowerOrder + 2 * ORDER_GAP);
   const order = Math.floor((lowerOrder + upperOrder) / 2);

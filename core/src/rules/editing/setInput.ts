@@ -23,6 +23,11 @@ export interface InputUnits {
   distanceUnit: DistanceUnit;
 }
 
+export interface InputContext extends InputUnits {
+  /** Entering the number that one of these displays as gives that weight, and so no false PR. */
+  loggedWeightsKg?: readonly number[];
+}
+
 const DURATION_STEP_SEC = 5;
 export const DISTANCE_STEPS: Record<DistanceUnit, number> = {
   m: 5,
@@ -65,9 +70,20 @@ export function getDisplayValue(
   return field === 'weightKg' ? getDisplayWeight(value, units.unit) : value;
 }
 
-function convertToStoredValue(value: number, field: SetField, units: InputUnits): number {
+function convertToStoredWeight(
+  weight: number,
+  { unit, loggedWeightsKg = [] }: InputContext,
+): number {
+  const weightKg = convertToKg(weight, unit);
+  if (weight === 0 || loggedWeightsKg.includes(weightKg)) return weightKg;
+  return (
+    loggedWeightsKg.find((loggedKg) => getDisplayWeight(loggedKg, unit) === weight) ?? weightKg
+  );
+}
+
+function convertToStoredValue(value: number, field: SetField, units: InputContext): number {
   if (field === 'distanceM') return convertToMeters(value, units.distanceUnit);
-  return field === 'weightKg' ? convertToKg(value, units.unit) : value;
+  return field === 'weightKg' ? convertToStoredWeight(value, units) : value;
 }
 
 /** Returns the size of one step in the user's units, as `weightStep` is. */
@@ -81,7 +97,7 @@ export function stepFieldValue(
   set: Partial<SetValues>,
   field: SetField,
   step: number,
-  units: InputUnits,
+  units: InputContext,
 ): number {
   const value = Math.round((getDisplayValue(set, field, units) + step) * 1000) / 1000;
   return Math.min(MAX_FIELD_VALUES[field], Math.max(0, convertToStoredValue(value, field, units)));
@@ -91,7 +107,7 @@ export function stepFieldValue(
  * Returns the stored value of typed text, which may exceed `MAX_FIELD_VALUES`, or `null` for
  * malformed text. Empty text is 0. The digits of a duration fill h:mm:ss from the right.
  */
-export function parseFieldText(text: string, field: SetField, units: InputUnits): number | null {
+export function parseFieldText(text: string, field: SetField, units: InputContext): number | null {
   if (!TYPED_TEXT_PATTERNS[field].test(text)) return null;
   const value = parseDecimal(text) ?? 0;
   if (field !== 'durationSec') return convertToStoredValue(value, field, units);

@@ -3,6 +3,7 @@ import {
   getFieldStep,
   getInputUnits,
   stepFieldValue,
+  type InputContext,
   type InputUnits,
 } from '@rackmates/core/rules/editing/setInput';
 import {
@@ -24,6 +25,7 @@ import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
 import { getCurrentUser } from '../../stores/account/authStore';
 import { getExercise } from '../../stores/exercises/exercisesStore';
 import { getAvailableLoads } from '../../stores/gyms/gymsStore';
+import { getHistorySummary } from '../../stores/history/summaryStore';
 import { showToast } from '../../stores/overlays/toastStore';
 import { getProgressionContext } from '../../stores/splits/progression';
 import { markSetDone, markSetNotDone, stopStopwatch } from '../../stores/workout/activeWorkout';
@@ -34,6 +36,17 @@ import { applyEdit } from './applyEdit';
 
 export function getExerciseUnits(exerciseId: string): InputUnits {
   return getInputUnits(getExercise(exerciseId).trackingType, getCurrentUser().unit);
+}
+
+export function getInputContext(exerciseId: string): InputContext {
+  const { recordCandidates, performances } = getHistorySummary();
+  const isOfExercise = (entry: { exerciseId: string }): boolean => entry.exerciseId === exerciseId;
+  const loggedSets = [
+    ...recordCandidates.filter(isOfExercise),
+    ...performances.filter(isOfExercise).flatMap(({ blocks }) => blocks.flat()),
+  ];
+  const loggedWeightsKg = loggedSets.map(({ weightKg }) => weightKg);
+  return { ...getExerciseUnits(exerciseId), loggedWeightsKg };
 }
 
 /** A time that the user enters replaces the set's running stopwatch. */
@@ -96,7 +109,7 @@ export function stepSetField(
   const location = findSet(editor.getState().workout, setId);
   if (!location) return;
   const { exerciseId } = location.block;
-  const units = getExerciseUnits(exerciseId);
+  const units = getInputContext(exerciseId);
   const loads = getAvailableLoads(exerciseId);
   const weight = convertFromKg(location.set.weightKg, units.unit);
   const gymLoad = stepGymLoad(weight, direction, loads, getExercise(exerciseId).barType);

@@ -95,6 +95,24 @@ export async function listImportedWorkoutIds(
   return rows.map(({ id }) => id);
 }
 
+/** Returns the import's workouts that held a record at any time from `since` on. */
+export async function listRecordWorkoutIds(
+  database: Database,
+  userId: string,
+  importId: string,
+  since: number,
+): Promise<Set<string>> {
+  const rows = await database
+    .selectFrom('personalRecords')
+    .innerJoin('workouts', 'workouts.id', 'personalRecords.workoutId')
+    .select('workouts.id')
+    .where('personalRecords.userId', '=', userId)
+    .where(sql`coalesce(superseded_at, 'infinity')`, '>=', new Date(since))
+    .where('importId', '=', importId)
+    .execute();
+  return new Set(rows.map(({ id }) => id));
+}
+
 export async function listImports(database: Database, userId: string): Promise<HistoryImport[]> {
   const rows = await database
     .selectFrom('imports')

@@ -1,5 +1,6 @@
 import { splitIntoBatches } from '../../infrastructure/database/batches';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
+import { MAX_NEW_POST_AGE_MS } from '../changes';
 import { createNotFoundError } from '../errors';
 import type { ExercisesService } from '../exercises/service';
 import type { UsersService } from '../users/service';
@@ -17,7 +18,7 @@ export interface ImportUndo {
 
 export interface ImportUndoDependencies extends Pick<
   Infrastructure,
-  'database' | 'logger' | 'runTransaction'
+  'clock' | 'database' | 'logger' | 'runTransaction'
 > {
   exercises: ExercisesService;
   users: UsersService;
@@ -25,7 +26,7 @@ export interface ImportUndoDependencies extends Pick<
 }
 
 export function createImportUndo(dependencies: ImportUndoDependencies): ImportUndo {
-  const { database, logger, runTransaction, exercises, users, workouts } = dependencies;
+  const { clock, database, logger, runTransaction, exercises, users, workouts } = dependencies;
 
   /** Records and challenges match the log after every batch. */
   function deleteBatch(userId: string, importId: string, workoutIds: string[]): Promise<void> {
@@ -51,9 +52,14 @@ export function createImportUndo(dependencies: ImportUndoDependencies): ImportUn
     if (!undone) throw createNotFoundError('importId', importId);
 
     const workoutIds = await repository.listImportedWorkoutIds(database, importId);
-    for (const batch of splitIntoBatches(workoutIds, UNDO_BATCH_SIZE)) {
+    const since = clock.now() - MAX_NEW_POST_AGE_MS;
+    const recordIds = await repository.listRecordWorkoutIds(database, userId, importId, since);
+    const otherIds = workoutIds.filter((id) => !recordIds.has(id));
+    for (const batch of splitIntoBatches(otherIds, UNDO_BATCH_SIZE)) {
       await deleteBatch(userId, importId, batch);
     }
+    // Recent posts depend only on these, so no batch announces a PR that a later one retracts.
+    if (recordIds.size > 0) await deleteBatch(userId, importId, [...recordIds]);
     await runTransaction(async (transaction) => {
       await users.lockUser(transaction, userId);
       const unusedIds = await repository.listUnusedExerciseIds(

@@ -1,12 +1,11 @@
-import type { Readable } from 'node:stream';
 import { ApiError } from '@rackmates/core/models/errors';
 import type { ExportedRow } from '@rackmates/core/models/exports';
 import type { HistoryImport, ImportBatch, RestoredBatch } from '@rackmates/core/models/imports';
 import type { Page } from '@rackmates/core/models/pages';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { listExerciseIds } from '@rackmates/core/rules/workoutStats';
+import type { Readable } from 'node:stream';
 import type { Transaction } from '../../infrastructure/database/transaction';
-import type { Infrastructure } from '../../infrastructure/infrastructure';
 import { createNotFoundError } from '../errors';
 import { streamAccountExport } from './accountExport';
 import {
@@ -37,9 +36,7 @@ export interface ImportsService extends ImportUndo {
   exportMessages: (userId: string, cursor?: string) => Promise<Page<ExportedRow>>;
 }
 
-type ImportsDependencies = ImportUndoDependencies & Pick<Infrastructure, 'clock'>;
-
-export function createImportsService(dependencies: ImportsDependencies): ImportsService {
+export function createImportsService(dependencies: ImportUndoDependencies): ImportsService {
   const { exercises, users, workouts } = dependencies;
   const { clock, database, runTransaction } = dependencies;
 

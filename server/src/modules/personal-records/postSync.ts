@@ -1,13 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
-import { DAY_MS } from '@rackmates/core/rules/calendar';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
-import type { LockedUser } from '../changes';
+import { MAX_NEW_POST_AGE_MS, type LockedUser } from '../changes';
 import type { MessagesService, PostDraft } from '../messages/service';
 import { listLoggedWorkoutIdsSince } from './recordRepository';
-
-/** An older workout or bodyweight entry gets no new post. */
-const MAX_NEW_POST_AGE_MS = 7 * DAY_MS;
 
 export interface PostSyncDependencies extends Pick<Infrastructure, 'clock'> {
   messages: Pick<MessagesService, 'createPosts' | 'retractPosts' | 'updatePosts'>;

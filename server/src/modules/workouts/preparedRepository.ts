@@ -24,6 +24,7 @@ const ACCESS_BY_FIELD: Record<keyof WorkoutRow, 'update' | 'select' | 'none'> = 
   blocks: 'update',
   deletedIds: 'update',
   updatedAt: 'update',
+  fieldTimes: 'update',
   revision: 'update',
   localDate: 'update',
   weekStart: 'update',

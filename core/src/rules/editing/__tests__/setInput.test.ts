@@ -50,3 +50,13 @@ test('stepFieldValue stays within the limits', () => {
   expect(stepFieldValue(buildSet({ weightKg: 999 }), 'weightKg', 5, IMPERIAL)).toBe(1000);
   expect(stepFieldValue(buildSet({ reps: 100 }), 'reps', 1, METRIC)).toBe(100);
 });
+
+test('a logged weight that is typed or stepped to as displayed keeps its stored value', () => {
+  const context = { ...IMPERIAL, loggedWeightsKg: [100] };
+  const heavierSet = { weightKg: convertToKg(225.5, 'lb') };
+  expect(parseFieldText('220.5', 'weightKg', context)).toBe(100);
+  expect(stepFieldValue(heavierSet, 'weightKg', -5, context)).toBe(100);
+  expect(parseFieldText('220.6', 'weightKg', context)).toBe(convertToKg(220.6, 'lb'));
+  const loggedWeightsKg = [convertToKg(220.5, 'lb'), 100];
+  expect(parseFieldText('100', 'weightKg', { ...METRIC, loggedWeightsKg })).toBe(100);
+});

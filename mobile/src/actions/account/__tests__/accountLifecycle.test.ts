@@ -1,12 +1,16 @@
 import { buildWorkout } from '../../../../../test/factories/workouts';
 import { createMemoryStorage } from '../../../../../test/fakes/memoryStorage';
 import { openTestAccount } from '../../../../../test/support/mobile/testAccount';
+import { createApiClient } from '../../../services/apiClient';
+import { createCredentials } from '../../../services/credentials';
 import { getSession } from '../../../stores/account/accountSession';
+import { useAuthStore } from '../../../stores/account/authStore';
 import { setMessageDraft } from '../../../stores/chat/messageDraftsStore';
 import { useWatchStore } from '../../../stores/watch/watchSync';
 import { useGoalReminderStore } from '../../../stores/weeks/goalReminderStore';
 import { createDraftSource } from '../../../stores/workout/editorSources';
 import { endAccountSession } from '../accountLifecycle';
+import { deleteAccount } from '../sessionActions';
 
 const KEPT_ITEMS = ['Half a message', 'Half a workout', 'Half a plan', 'Queued for health'];
 
@@ -46,4 +50,37 @@ test('the watch and reminder switches return with their user only', async () => 
   await endAccountSession('signOut');
   await openTestAccount({ keyValueStorage }, user);
   expect(readSwitches()).toEqual([true, true]);
+});
+
+test('repeating deleteAccount after a lost response erases the device and reports the deletion', async () => {
+  const textsByKey = new Map();
+  const credentials = createCredentials();
+  const fetchResponse = jest.fn().mockRejectedValue(new Error('connection reset'));
+  const apiClient = createApiClient('http://server.test', credentials, fetchResponse);
+  await openTestAccount({
+    credentials,
+    apiClient,
+    keyValueStorage: createMemoryStorage(textsByKey),
+  });
+  setMessageDraft('thread', 'Half a message');
+  await expect(deleteAccount()).rejects.toThrow('received no JSON response');
+
+  const json = () => Promise.resolve({ code: 'account_deleted', message: 'deleted' });
+  fetchResponse.mockResolvedValue({ ok: false, status: 401, headers: new Headers(), json });
+  await expect(deleteAccount()).rejects.toMatchObject({ code: 'account_deleted' });
+  await jest.advanceTimersByTimeAsync(0);
+  expect(useAuthStore.getState().closeReason).toBe('accountDeleted');
+  expect([...textsByKey.values()].join()).not.toContain('Half a message');
+});
+
+test("a restored server removes each chat's cache with its read marker, and keeps a draft", async () => {
+  const textsByKey = new Map();
+  const { services } = await openTestAccount({ keyValueStorage: createMemoryStorage(textsByKey) });
+  setMessageDraft('thread', 'Half a message');
+  await getSession().storage.writeValue('thread:crew', { lastReadSequence: 90 });
+  services.credentials.setDatabaseEpoch('before');
+  services.credentials.reportRejectedEpoch('before');
+  await jest.advanceTimersByTimeAsync(0);
+  expect([...textsByKey.values()].join()).toContain('Half a message');
+  expect([...textsByKey.values()].join()).not.toContain('lastReadSequence');
 });

@@ -6,7 +6,7 @@ import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'exp
 import { useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
-import { changeSetField, getExerciseUnits } from '../../../actions/workout/setActions';
+import { changeSetField, getInputContext } from '../../../actions/workout/setActions';
 import type { EditorSheet, EditorState, WorkoutEditor } from '../../../stores/workout/editor';
 
 export interface KeypadTarget extends SetLocation {
@@ -75,7 +75,7 @@ function createKeypadInput(editor: WorkoutEditor) {
       .replaceAll(':', '')
       .replace(/^0+(?=\d)/, '')
       .replace(/^[.,]/, '0$&');
-    const value = parseFieldText(text, field, getExerciseUnits(block.exerciseId));
+    const value = parseFieldText(text, field, getInputContext(block.exerciseId));
     if (value === null) return;
     if (value > MAX_FIELD_VALUES[field]) {
       const { typedText } = getTargetState(store.getState(), target);

@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@rackmates/core/rules/calendar';
 import { finishWorkout } from '@rackmates/core/rules/editing/workouts';
+import { assertWorkoutTimestamps } from '@rackmates/core/rules/trainingValidation';
 import { mergeWorkouts } from '@rackmates/core/rules/workoutMerge';
 import { TEST_START_TIME } from '../../../../../test/factories/time';
 import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
@@ -9,7 +10,7 @@ import { getNow } from '../../../services/appServices';
 import { createServerClock } from '../../../services/serverClock';
 import { getActiveWorkout, markSetDone } from '../activeWorkout';
 import { useRestStore } from '../restStore';
-import { saveWorkout } from '../workoutsStore';
+import { getWorkout, saveWorkout } from '../workoutsStore';
 
 /** A phone whose monotonic clock stands still during sleep, as on iOS and Android. */
 function createPhone(errorMin: number) {
@@ -113,6 +114,36 @@ describe.each([35, -35])(
         expect(blocks[0].sets.map(({ done }) => done)).toEqual([true, true]);
       },
     );
+  },
+);
+
+test.each([
+  [35, 'before the first response'],
+  [48 * 60, 'before the first response'],
+  [35, 'in the background'],
+  [48 * 60, 'in the background'],
+])(
+  'a workout finished offline keeps its 40 minutes when the clock was set %i minutes ahead %s',
+  async (errorMin, moment) => {
+    const isSetInBackground = moment === 'in the background';
+    const phone = createPhone(isSetInBackground ? 0 : errorMin);
+    await openTestAccount({ clock: phone.clock });
+    if (isSetInBackground) phone.receiveResponse();
+    const setIds = startWorkout();
+    phone.elapse(10);
+    markSetDone(setIds[0]);
+    phone.state.errorMin = errorMin;
+    phone.elapse(30, true);
+    markSetDone(setIds[1]);
+    const finishedWorkout = finishWorkout(getActiveWorkout(), getNow(), getNow());
+    saveWorkout(finishedWorkout);
+    phone.elapse(5);
+    phone.receiveResponse();
+
+    const workout = getWorkout(finishedWorkout.id);
+    const endedAt = TEST_START_TIME + 40 * MINUTE_MS;
+    expect(workout).toMatchObject({ startedAt: TEST_START_TIME, endedAt });
+    expect(() => assertWorkoutTimestamps(workout, phone.state.trueTime)).not.toThrow();
   },
 );
 

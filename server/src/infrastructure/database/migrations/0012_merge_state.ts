@@ -3,6 +3,9 @@ export default /* sql */ `
 -- workout without the latter is final. Not indexed, since every tick changes it.
 ALTER TABLE workouts ADD COLUMN tick_log jsonb NOT NULL DEFAULT '{}';
 
+-- When each of the workout's own fields last changed. NULL means updated_at for all of them.
+ALTER TABLE workouts ADD COLUMN field_times jsonb;
+
 -- The recent edits of one split, card, custom exercise or exercise preference.
 CREATE TABLE field_change_logs (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

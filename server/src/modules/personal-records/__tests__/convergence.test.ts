@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
 import { getRankTier } from '@rackmates/core/rules/ranks';
 import fc from 'fast-check';
+import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { TEST_START_TIME } from '../../../../../test/factories/time';
 import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
@@ -28,7 +28,7 @@ const contentArbitrary = fc.record({
   exerciseId: fc.constantFrom(...EXERCISE_IDS),
   sets: fc.array(
     fc.record({
-      weightKg: fc.constantFrom(0, 70, 80, 100, 100.04, 100.08, 180),
+      weightKg: fc.constantFrom(0, 70, 80, 100, 100.003, 100.006, 180),
       reps: fc.constantFrom(0, 1, 5, 10, 13),
     }),
     { minLength: 2, maxLength: 2 },
@@ -114,8 +114,8 @@ function computeExpectedRecords(history: Workout[]) {
         const reps = Math.max(0, ...sets.map((set) => (set.weightKg === value ? set.reps : 0)));
         const record = steps.at(-1);
         const gain = value - (record?.value ?? 0);
-        const hasMoreReps = type === 'weight' && record && gain >= -0.07 && reps > record.reps;
-        if (gain > 0.07 || hasMoreReps) steps.push({ workoutId, value, reps });
+        const hasMoreReps = type === 'weight' && record && gain >= -0.005 && reps > record.reps;
+        if (gain > 0.005 || hasMoreReps) steps.push({ workoutId, value, reps });
       }
       return steps.map((step) => ({
         workoutId: step.workoutId,

@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { messageRoutes } from '@rackmates/core/models/messages';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { HOUR_MS, MINUTE_MS } from '@rackmates/core/rules/calendar';
 import fc from 'fast-check';
+import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
 import { listCrewPosts } from '../../../../../test/support/messages';
@@ -54,7 +54,7 @@ function replayLog(log: Log): string[] {
       .filter((other) => other.exerciseId === workout.exerciseId);
     const isPr = (['e1rm', 'weightKg'] as const).some((field) => {
       const best = Math.max(0, ...earlier.map((other) => other[field]));
-      return best > 0 && workout[field] > best + 0.07;
+      return best > 0 && workout[field] > best + 0.005;
     });
     return isPr ? `${workout.id} pr ${workout.weightKg}×${workout.reps}` : [];
   });

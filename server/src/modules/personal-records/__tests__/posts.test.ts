@@ -18,6 +18,7 @@ import {
   listCrewPosts,
   listMessages,
   recordMessageEvents,
+  sendNumberedMessages,
 } from '../../../../../test/support/messages';
 import { startTestServer } from '../../../../../test/support/testServer';
 import {
@@ -69,6 +70,23 @@ describe('PR posts', () => {
     await finishWorkout(0, firstSet, exerciseId);
     await finishWorkout(1, secondSet, exerciseId);
     expect(await listPrs()).toEqual(expected);
+  });
+
+  test('undoing an import of several batches announces no PR that the final log lacks', async () => {
+    const { user, mate, crew, finishWorkout } = await createLifter(server);
+    const rows = Array.from({ length: 251 }, (_, index) => {
+      const date = new Date(server.clock.now() - (300 - index) * DAY_MS).toISOString().slice(0, 10);
+      return `${date},Barbell Row,${index === 0 ? 40 : 120},5`;
+    });
+    const { id } = await importHistory(
+      user,
+      ['Date,Exercise,Weight (kg),Reps', ...rows].join('\n'),
+    );
+    await finishWorkout(4, [80, 5], 'barbell-row');
+    const events = await recordMessageEvents(mate);
+    await user.request(importRoutes.undoImport, { params: { importId: id } });
+    await sendNumberedMessages(server, user.id, crew.id, 1);
+    await expect.poll(() => events.map(({ message }) => message.kind)).toEqual(['text']);
   });
 
   test('two blocks of one exercise give one post', async () => {
@@ -343,5 +361,15 @@ describe('rank posts', () => {
     expect(await listPostedTiers()).toEqual([3, 4]);
     await deleteWorkout(user, workout.id);
     expect(await listPostedTiers()).toEqual([]);
+  });
+
+  test('a mistyped correction has its own 24 hours to be corrected', async () => {
+    const { finishWorkout, setBodyweight, listPostedTiers } = await createLifter(server);
+    await finishWorkout(4, [50, 5]);
+    server.clock.advanceTime(23 * HOUR_MS);
+    await setBodyweight(28);
+    server.clock.advanceTime(2 * HOUR_MS);
+    await setBodyweight(82);
+    expect(await listPostedTiers()).toEqual([1]);
   });
 });
