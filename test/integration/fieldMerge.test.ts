@@ -6,6 +6,7 @@ import { finishWorkout } from '@rackmates/core/rules/editing/workouts';
 import { afterAll, describe, expect, test } from 'vitest';
 import { buildCustomExercise, buildSplit, buildSplitDay } from '../factories/training';
 import { buildWorkout } from '../factories/workouts';
+import { updateProfile } from '../support/accounts';
 import { fetchMedia, postCard, uploadMedia } from '../support/cards';
 import { startTestServer } from '../support/testServer';
 import { saveCustomExercise, saveSplit, saveWorkout } from '../support/workouts';
@@ -102,4 +103,16 @@ test('a client that always sends revision 0 adds and removes days, and a retry u
   expect(await saveSplit(user, extended)).toMatchObject({ days: extended.days });
   await saveSplit(user, { ...split, updatedAt: 20 });
   expect(await saveSplit(user, extended)).toMatchObject({ days: split.days });
+});
+
+test('of the profiles that a restore lost, the latest returns and undoes no later change', async () => {
+  const owner = await server.createUser();
+  await updateProfile(owner, { displayName: 'Older', lostRevision: 7 });
+  await updateProfile(owner, { displayName: 'Latest', unit: 'kg', lostRevision: 8 });
+  await updateProfile(owner, { unit: 'lb' });
+  await updateProfile(owner, { displayName: 'Latest', unit: 'kg', lostRevision: 8 });
+  expect(await updateProfile(owner, { displayName: 'Older', lostRevision: 7 })).toMatchObject({
+    displayName: 'Latest',
+    unit: 'lb',
+  });
 });

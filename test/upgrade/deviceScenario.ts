@@ -2,7 +2,7 @@ import { expect, type Browser, type Page } from '@playwright/test';
 import { DAY_MS, MINUTE_MS } from '@rackmates/core/rules/calendar';
 import { signOut, verifyEmail } from '../e2e/support/accounts';
 import { addSticker, chooseSelfieFile, shareToStory } from '../e2e/support/cards';
-import { getComposer, typeAndSend } from '../e2e/support/chat';
+import { getComposer, getMessage, openMessageActions, typeAndSend } from '../e2e/support/chat';
 import { openDeepLink } from '../e2e/support/deepLinks';
 import { createDevice, setOffline } from '../e2e/support/device';
 import { syncDeviceClock } from '../e2e/support/deviceClock';
@@ -12,25 +12,33 @@ import {
   addExercises,
   finishWorkout,
   getButton,
+  getSetField,
+  getSetRow,
   logSet,
   startEmptyWorkout,
 } from '../e2e/support/workout';
 import { buildPhoto } from '../factories/images';
+import { buildBlock, buildWorkout } from '../factories/workouts';
 import type { Scenario } from '../integration/support/scenario';
+import { getBootstrap } from '../support/accounts';
+import { createCrew, leaveCrew } from '../support/crews';
+import { deleteWorkout, saveWorkout } from '../support/workouts';
 import { readDeviceStorage } from './deviceFixture';
 
-/** Every key that the app stores, without its ids. */
+/** Every key that the app stores, without its ids, except the marker of a running restore. */
 const KEY_KINDS = [
   ...['signedInUserId', 'signedOutSession', 'user', 'bootstrap', 'databaseEpoch', 'blockedUsers'],
   ...['crews', 'thread', 'messageDrafts', 'weeks', 'inventory', 'goalReminder'],
   ...['lastTime', 'restTimer', 'workoutDrafts', 'records', 'comparison', 'recentCards'],
   ...['importJob', 'planDraft', 'planScan', 'planText'],
   ...['healthWrites', 'notificationPrompt', 'restSound', 'watch', 'watchIdleCopy'],
+  ...['appearance', 'serverClock', 'query', 'selectedCrew'],
+  ...['joinedWorkout', 'stopwatch', 'watchRemovals'],
   ...['entity:workout', 'entity:split', 'entity:customExercise', 'entity:exercisePreference'],
   ...['entity:card', 'entity:cardDraft', 'entity:storyImage'],
-  ...['entity:message', 'entity:profileUpdate', 'entity:gym'],
+  ...['entity:message', 'entity:messageDeletion', 'entity:profileUpdate', 'entity:gym'],
 ];
-const ID_SEGMENT = /^[\da-f-]{36}:|:[\da-f-]{36}$/g;
+const ID_SEGMENT = /^[\da-f-]{36}:|:[\da-f-]{36}$|(?<=query):.*/g;
 
 const HISTORY_CSV = 'Date,Exercise,Weight (kg),Reps\n2026-11-02,Deadlift,140,5\n';
 /** Wide enough to dock the dev panel beside the app. */
@@ -41,6 +49,11 @@ const toggleSwitch = (page: Page, name: string) => page.getByRole('switch', { na
 async function advanceTime(page: Page, { server }: Scenario, durationMs: number): Promise<void> {
   server.clock.advanceTime(durationMs);
   await syncDeviceClock(page, server.clock);
+}
+
+async function waitForSync(page: Page): Promise<void> {
+  await page.goto('/sync');
+  await page.getByText('Everything is synced').waitFor();
 }
 
 async function signInWithPendingRevocation(page: Page, { server, users }: Scenario): Promise<void> {
@@ -69,6 +82,38 @@ async function reopenNextWeek(page: Page, scenario: Scenario): Promise<void> {
   await page.reload();
   await getButton(page, 'Start').waitFor();
   await scenario.server.runJobs();
+}
+
+async function measureClockOffset(page: Page, { server }: Scenario): Promise<void> {
+  server.clock.advanceTime(MINUTE_MS);
+  await page.reload();
+  await page.waitForFunction(() => localStorage.getItem('serverClock'));
+}
+
+async function switchCrew(page: Page, { users }: Scenario): Promise<void> {
+  const { id } = await createCrew(users.author, [], { name: 'Second crew' });
+  await page.goto('/');
+  await page.getByRole('button', { name: /switch crew$/ }).click();
+  await page.getByRole('dialog').getByText('Dawn Patrol').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await leaveCrew(users.author, id);
+}
+
+/** Times a set of a joined workout, which another device then discards. */
+async function joinWorkout(page: Page, { server, users }: Scenario): Promise<void> {
+  const blocks = [buildBlock('plank', [{ done: false, reps: 0, durationSec: 30 }])];
+  const startedAt = server.clock.now();
+  await saveWorkout(users.member, buildWorkout({ status: 'active', startedAt, blocks }));
+  await page.goto('/');
+  await getButton(page, `Join ${users.member.displayName}`).click();
+  await getSetField(getSetRow(page, 'Plank', 1), 'time').click();
+  await getButton(page, 'Time it').click();
+  await waitForSync(page);
+  const { workouts } = (await getBootstrap(users.author)).training.history;
+  await page.goto('/');
+  await getButton(page, 'Resume').waitFor();
+  await deleteWorkout(users.author, workouts.find(({ status }) => status === 'active')!.id);
+  await getButton(page, 'Start').waitFor();
 }
 
 async function chooseComparison(page: Page, { users }: Scenario): Promise<void> {
@@ -108,8 +153,7 @@ async function editPostedCard(page: Page, { card }: Scenario): Promise<void> {
 }
 
 async function disconnectAfterSync(page: Page): Promise<void> {
-  await page.goto('/sync');
-  await page.getByText('Everything is synced').waitFor();
+  await waitForSync(page);
   await setOffline(page, true);
 }
 
@@ -131,7 +175,9 @@ async function queueGym(page: Page): Promise<void> {
 
 async function queueMessage(page: Page, { crewId }: Scenario): Promise<void> {
   await page.goto(`/crews/${crewId}`);
-  await typeAndSend(page, 'Queued message');
+  for (const body of ['Queued message', 'Deleted message']) await typeAndSend(page, body);
+  await openMessageActions(getMessage(page, 'You: Deleted message'));
+  await getButton(page, 'Delete message').click();
   await getComposer(page).fill('Draft message');
 }
 
@@ -170,6 +216,9 @@ const STEPS = [
   signInWithPendingRevocation,
   enableDeviceSettings,
   reopenNextWeek,
+  measureClockOffset,
+  switchCrew,
+  joinWorkout,
   chooseComparison,
   draftPlan,
   pauseHistoryImport,

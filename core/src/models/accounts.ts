@@ -1,9 +1,13 @@
 import { z } from 'zod';
 import { defineRoute, emptyResponseSchema } from './api';
+import { revisionSchema } from './primitives';
 import { createSharedTextSchema } from './sharedText';
 import { accountBootstrapSchema, userParamsSchema, userSchema } from './users';
 
 export const DELETE_CONFIRMATION = 'DELETE';
+
+/** Leaves room for later revisions in a 32-bit column. */
+const MAX_LOST_REVISION = 1_000_000_000;
 
 /** Followed by a screen's path, it opens the installed app. */
 export const APP_LINK_PREFIX = 'rackmates://';
@@ -31,6 +35,12 @@ export const profileChangesSchema = userSchema
   .partial();
 export type ProfileChanges = z.infer<typeof profileChangesSchema>;
 
+export const profileUpdateSchema = profileChangesSchema.extend({
+  /** After a restore: the revision that had these values. They apply only if the stored one is lower. */
+  lostRevision: revisionSchema.max(MAX_LOST_REVISION).optional(),
+});
+export type ProfileUpdate = z.infer<typeof profileUpdateSchema>;
+
 export const accountRoutes = {
   getAccount: defineRoute({
     method: 'GET',
@@ -42,7 +52,7 @@ export const accountRoutes = {
     method: 'PATCH',
     path: '/v1/account',
     summary: 'Change the given fields of the profile',
-    body: profileChangesSchema,
+    body: profileUpdateSchema,
     response: userSchema,
   }),
   deleteAccount: defineRoute({

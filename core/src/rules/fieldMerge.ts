@@ -149,6 +149,12 @@ export function applyEdits<Value extends object>(
   return mergeObjects('', base, edited, (path) => path in editTimes);
 }
 
+/** A restored database issues its revisions again, but no copy includes an edit that is later than it. */
+function getBaseRevision(copy: Versioned, log: readonly FieldChange[]): number {
+  const laterChange = log.find(({ editedAt }) => editedAt > copy.updatedAt);
+  return Math.min(copy.revision, laterChange?.baseRevision ?? Infinity);
+}
+
 /**
  * Applies what `copy` changed, and the later edit where two devices changed one field. The changes
  * are those in its `editTimes`, or else its differences from the version at its `revision`. A copy
@@ -161,7 +167,7 @@ export function mergeFields<Entity extends Versioned>(
   copy: Edited<Entity>,
 ): { entity: Entity; log: FieldChange[] } {
   const { editTimes, updatedAt } = copy;
-  const revision = copy.revision || stored.revision;
+  const revision = copy.revision > 0 ? getBaseRevision(copy, log) : stored.revision;
   // A copy that is ahead of the stored version has edits that a restored database lacks.
   const isAhead = revision > stored.revision && log.length > 0;
   if (!editTimes && !isAhead && revision >= stored.revision && updatedAt <= stored.updatedAt) {

@@ -125,3 +125,17 @@ test('the log holds no text that was replaced', () => {
   expect(log).toHaveLength(2);
   expect(JSON.stringify(log)).not.toContain('Regretted');
 });
+
+test.each([2, 3, 4])(
+  'a version that a restore lost at revision %i joins the edits that another device made since',
+  (revision) => {
+    const lostCopy = { ...BASE, ...addDay(BASE), updatedAt: 10, revision };
+    const renamed = applyEdit(BASE, () => ({ name: 'Renamed' }), 20);
+    const activated = applyEdit(renamed, () => ({ activatedAt: 30 }), 30);
+    expect(getContent(receiveCopies([renamed, activated, lostCopy]))).toEqual({
+      name: 'Renamed',
+      activatedAt: 30,
+      days: [PUSH_DAY, PULL_DAY, LEG_DAY],
+    });
+  },
+);

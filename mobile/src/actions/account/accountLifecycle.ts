@@ -8,6 +8,7 @@ import {
 } from '../../services/accountCleanup';
 import { openAccountStorage, type AccountStorage } from '../../services/accountStorage';
 import { getServices } from '../../services/appServices';
+import { requeueProfile } from '../../services/outbox/recovery';
 import { migrateStorageKeys } from '../../services/storageKeyMigrations';
 import { setSession } from '../../stores/account/accountSession';
 import { resetAccountStores } from '../../stores/account/accountStore';
@@ -66,6 +67,7 @@ function startAccount(user: User, storage: AccountStorage): void {
 function restartAfterRestore(storage: AccountStorage): void {
   stopOpenSession?.();
   resetSyncedData(storage);
+  requeueProfile(storage, getCurrentUser());
   const user = { ...getCurrentUser(), revision: 0 };
   void storage.writeValue(USER_KEY, user);
   startAccount(user, storage);
@@ -97,6 +99,9 @@ export async function startAccountSession({
 }): Promise<void> {
   const { credentials, keyValueStorage, tokenStore } = getServices();
   const storage = await openAccountStorage(keyValueStorage, user.id);
+  const previousUser = storage.readValue(USER_KEY, userSchema);
+  // Only a restore lowers a revision, and it can end the session before the app has noticed it.
+  if (previousUser && previousUser.revision > user.revision) requeueProfile(storage, previousUser);
   await storage.writeValue(USER_KEY, user);
   // An interruption must never pair one user's token with another user's data.
   await keyValueStorage.removeItem(SIGNED_IN_USER_ID_KEY);

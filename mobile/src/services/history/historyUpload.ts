@@ -40,7 +40,7 @@ export async function uploadImportedWorkouts(
 
 async function sendCard(
   options: UploadOptions,
-  { id, status, decoration, updatedAt }: CardState,
+  { id, status, decoration, updatedAt, revision }: CardState,
 ): Promise<CardState> {
   const { request } = options.apiClient;
   const params = { cardId: id };
@@ -48,7 +48,7 @@ async function sendCard(
   const postCard = (selfieMediaId: string | null): Promise<CardState> =>
     request(cardRoutes.postCard, {
       params,
-      body: { decoration: { ...decoration, selfieMediaId }, updatedAt },
+      body: { decoration: { ...decoration, selfieMediaId }, updatedAt, revision },
     });
   if (!decoration.selfieMediaId) return postCard(null);
   await createMediaFiles(options).uploadFile(decoration.selfieMediaId);

@@ -1,3 +1,5 @@
+import type { ProfileUpdate } from '@rackmates/core/models/accounts';
+import type { User } from '@rackmates/core/models/users';
 import { z } from 'zod';
 import type { AccountStorage } from '../accountStorage';
 import { getRecordKey, listRecordKeys, listUnsyncedKeys } from './recordStorage';
@@ -5,6 +7,9 @@ import type { EntityReference, SyncState } from './types';
 
 /** Queued while the history in SQLite may hold versions that the server lost. */
 export const HISTORY_RECOVERY: EntityReference = { kind: 'historyRecovery', id: 'history' };
+
+export const PROFILE_UPDATE_KIND = 'profileUpdate';
+const PROFILE_RECOVERY: EntityReference = { kind: PROFILE_UPDATE_KIND, id: 'recovery' };
 
 /** Precedes every change that was already queued. */
 const REQUEUED: SyncState = { status: 'pending', sequence: 0 };
@@ -22,4 +27,14 @@ export function requeueSyncedRecords(storage: AccountStorage): void {
   }
   const entity = { id: HISTORY_RECOVERY.id };
   void storage.writeValue(getRecordKey(HISTORY_RECOVERY), { entity, sync: REQUEUED });
+}
+
+/** Queues the profile as the device knew it before the restore, once. The outbox must be stopped. */
+export function requeueProfile(storage: AccountStorage, user: User): void {
+  const key = getRecordKey(PROFILE_RECOVERY);
+  if (listRecordKeys(storage).includes(key)) return;
+  const { displayName, unit, bodyweightKg, restDefaultSec, healthSync, revision } = user;
+  const profile = { displayName, unit, bodyweightKg, restDefaultSec, healthSync };
+  const changes: ProfileUpdate = { ...profile, lostRevision: revision };
+  void storage.writeValue(key, { entity: { id: PROFILE_RECOVERY.id, changes }, sync: REQUEUED });
 }

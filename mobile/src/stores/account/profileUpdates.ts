@@ -1,21 +1,22 @@
 import {
   accountRoutes,
-  profileChangesSchema,
+  profileUpdateSchema,
   type ProfileChanges,
 } from '@rackmates/core/models/accounts';
 import type { User } from '@rackmates/core/models/users';
 import { z } from 'zod';
 import { shallow } from 'zustand/shallow';
 import { getServices } from '../../services/appServices';
+import { PROFILE_UPDATE_KIND } from '../../services/outbox/recovery';
 import type { EntityCollection } from '../../services/outbox/types';
 import { getDeviceTimeZone } from '../../utils/timeZone';
 import type { AccountSession } from './accountSession';
 import { getSession } from './accountSession';
 import { applyUser, getCurrentUser, useAuthStore } from './authStore';
 
-const profileUpdateSchema = z.object({ id: z.string(), changes: profileChangesSchema });
+const queuedUpdateSchema = z.object({ id: z.string(), changes: profileUpdateSchema });
 
-let profileUpdates: EntityCollection<z.infer<typeof profileUpdateSchema>> | undefined;
+let profileUpdates: EntityCollection<z.infer<typeof queuedUpdateSchema>> | undefined;
 
 function getPendingChanges(): ProfileChanges | undefined {
   return profileUpdates?.getRecords()[getCurrentUser().id]?.entity.changes;
@@ -46,9 +47,9 @@ export async function syncTimeZone(): Promise<void> {
 /** Keeps the current user equal to the server's copy with the unsynced changes on top. */
 export function startProfileSync(session: AccountSession, refreshUser: () => void): void {
   profileUpdates = getSession().outbox.registerKind({
-    name: 'profileUpdate',
+    name: PROFILE_UPDATE_KIND,
     queue: 'training',
-    schema: profileUpdateSchema,
+    schema: queuedUpdateSchema,
     describeEntity: () => 'Settings',
     sendEntity: ({ changes }) => sendChanges(changes),
     onAcknowledged: applyUser,

@@ -1,4 +1,4 @@
-import type { ProfileChanges } from '@rackmates/core/models/accounts';
+import type { ProfileUpdate } from '@rackmates/core/models/accounts';
 import type { EmailCredentials } from '@rackmates/core/models/auth';
 import { ApiError } from '@rackmates/core/models/errors';
 import { publicUserSchema, type AccountBootstrap, type User } from '@rackmates/core/models/users';
@@ -9,13 +9,13 @@ import type { ChallengesService } from '../challenges/service';
 import type { CrewsService } from '../crews/service';
 import type { MembershipsService } from '../memberships/service';
 import type { PersonalRecordsService } from '../personal-records/service';
-import type { UserKey } from '../users/service';
+import type { UserChanges, UserKey } from '../users/service';
 import type { WeeksService } from '../weeks/service';
 import { createAccountErasure, type AccountErasure, type ErasureDependencies } from './erasure';
 
 export interface AccountsService extends Pick<AccountErasure, 'eraseDeletedAccounts'> {
   getAccount: (userId: string) => Promise<AccountBootstrap>;
-  updateProfile: (userId: string, changes: ProfileChanges) => Promise<User>;
+  updateProfile: (userId: string, update: ProfileUpdate) => Promise<User>;
   blockUser: (userId: string, blockedId: string) => Promise<AccountBootstrap>;
   unblockUser: (userId: string, blockedId: string) => Promise<AccountBootstrap>;
   deleteAccount: (userId: string) => Promise<void>;
@@ -45,7 +45,7 @@ export function createAccountsService(dependencies: AccountsDependencies): Accou
   async function saveUser(
     transaction: Transaction,
     previous: User,
-    changes: ProfileChanges,
+    changes: UserChanges,
   ): Promise<User> {
     const user = await users.updateUser(transaction, previous.id, changes);
     const crewMateIds =
@@ -99,11 +99,13 @@ export function createAccountsService(dependencies: AccountsDependencies): Accou
     getAccount: async (userId) =>
       users.getBootstrap(database, await users.getUser(database, userId)),
 
-    updateProfile: (userId, changes) =>
+    updateProfile: (userId, { lostRevision, ...changes }) =>
       runTransaction(async (transaction) => {
         const previous = await users.lockUser(transaction, userId);
+        const revision = lostRevision ?? previous.revision + 1;
+        if (revision <= previous.revision) return previous;
         const crewIds = await memberships.lockUserCrews(transaction, userId);
-        const user = await saveUser(transaction, previous, changes);
+        const user = await saveUser(transaction, previous, { ...changes, revision });
         if (user.bodyweightKg !== previous.bodyweightKg) {
           const since = await users.logBodyweight(transaction, user);
           await personalRecords.applyBodyweightChange(transaction, { user, crewIds }, since);

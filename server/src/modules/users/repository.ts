@@ -52,7 +52,7 @@ export async function updateUser(
 ): Promise<User> {
   const row = await database
     .updateTable('users')
-    .set((builder) => ({ ...values, revision: builder('revision', '+', 1) }))
+    .set((builder) => ({ revision: builder('revision', '+', 1), ...values }))
     .where('id', '=', userId)
     .returningAll()
     .executeTakeFirstOrThrow();

@@ -19,7 +19,7 @@ export type UserAccount = repository.UserAccount;
 export type UserKey = repository.UserKey;
 export type NewUser = Pick<User, 'email' | 'displayName' | 'unit' | 'bodyweightKg' | 'timeZone'>;
 export type UserChanges = Partial<
-  Omit<User, 'id' | 'hasPassword' | 'createdAt' | 'revision'> & {
+  Omit<User, 'id' | 'hasPassword' | 'createdAt'> & {
     passwordHash: string;
     passwordSetAt: Date;
     suspendedAt: Date | null;
@@ -35,7 +35,7 @@ export interface UsersService {
   findAccount: (database: Database, key: UserKey) => Promise<UserAccount | undefined>;
   /** As `findAccount`, and takes the lock of `lockUser`. */
   lockAccount: (transaction: Transaction, key: UserKey) => Promise<UserAccount | undefined>;
-  /** Increments the revision, also when `changes` is empty. */
+  /** Increments the revision unless `changes` sets it, also when `changes` is empty. */
   updateUser: (transaction: Transaction, userId: string, changes: UserChanges) => Promise<User>;
   /** Writes `user.bodyweightKg` to the log. Returns the earliest time whose bodyweight can have changed. */
   logBodyweight: (transaction: Transaction, user: User) => Promise<number>;

@@ -1,3 +1,5 @@
+import { accountRoutes } from '@rackmates/core/models/accounts';
+import { buildUser } from '../../../../../test/factories/users';
 import { buildWorkout } from '../../../../../test/factories/workouts';
 import { createMemoryStorage } from '../../../../../test/fakes/memoryStorage';
 import { openTestAccount } from '../../../../../test/support/mobile/testAccount';
@@ -83,4 +85,20 @@ test("a restored server removes each chat's cache with its read marker, and keep
   await jest.advanceTimersByTimeAsync(0);
   expect([...textsByKey.values()].join()).toContain('Half a message');
   expect([...textsByKey.values()].join()).not.toContain('lastReadSequence');
+});
+
+test('the profile is sent again after a sign-in to a restored server that lacks it', async () => {
+  const keyValueStorage = createMemoryStorage();
+  const user = buildUser({ displayName: 'Latest', revision: 9 });
+  await openTestAccount({ keyValueStorage }, user);
+  await endAccountSession('sessionExpired');
+  const restoredUser = { ...user, displayName: 'Backup', revision: 4 };
+  const { services } = await openTestAccount({ keyValueStorage }, restoredUser);
+  const request = jest.spyOn(services.apiClient, 'request');
+  services.credentials.setDatabaseEpoch('before');
+  services.credentials.reportRejectedEpoch('before');
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(request).toHaveBeenCalledWith(accountRoutes.updateProfile, {
+    body: expect.objectContaining({ displayName: 'Latest', lostRevision: 9 }),
+  });
 });

@@ -71,6 +71,7 @@ test('a restored server queues synced entities again, and sign-out then keeps th
   expect(getSession().outbox.statusStore.getState().items).toMatchObject([
     { kind: 'split', status: 'pending' },
     { kind: 'historyRecovery', status: 'pending' },
+    { kind: 'profileUpdate', status: 'pending' },
   ]);
 
   await endAccountSession('signOut');

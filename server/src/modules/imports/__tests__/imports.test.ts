@@ -120,14 +120,14 @@ test('undo wins over sets that another device added, also to a workout deleted b
 
 test('an undo that fails after its first batch stays listed, and the job completes it', async () => {
   const user = await server.createUser();
-  const { id } = await importHistory(user, buildStrongCsv({ workoutCount: 260 }));
+  const { id } = await importHistory(user, buildStrongCsv({ workoutCount: 280 }));
   const { imports, workouts } = server.services;
   const { deleteImportedWorkouts } = workouts;
   vi.spyOn(workouts, 'deleteImportedWorkouts')
     .mockImplementationOnce(deleteImportedWorkouts)
     .mockRejectedValueOnce(new Error('Injected failure'));
   await expect(imports.undoImport(user.id, id)).rejects.toThrow('Injected failure');
-  expect((await getProfile(user)).workoutCount).toBe(10);
+  expect((await getProfile(user)).workoutCount).toBe(30);
   expect(await user.request(importRoutes.listImports)).toMatchObject([{ id }]);
 
   await server.runJobs();
