@@ -139,3 +139,8 @@ test.each([2, 3, 4])(
     });
   },
 );
+
+test('a merge past the limit of days is refused instead of dropping a day', () => {
+  const days = Array.from({ length: 32 }, (_, index) => buildSplitDay(`Day ${index}`));
+  expect(() => repairMergedSplit({ ...BASE, days }, [])).toThrow(/split\.days.*31/);
+});

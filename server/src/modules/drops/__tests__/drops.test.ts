@@ -4,6 +4,7 @@ import { dropRoutes, type EquippedChanges } from '@rackmates/core/models/drops';
 import { DEFAULT_EQUIPPED } from '@rackmates/core/models/users';
 import { afterAll, expect, test } from 'vitest';
 import { createSeededRandom } from '../../../../../dev/seed/seededRandom';
+import { buildWorkout } from '../../../../../test/factories/workouts';
 import { createCrew, joinCrew, leaveCrew } from '../../../../../test/support/crews';
 import { recordServerEvents } from '../../../../../test/support/serverEvents';
 import { startTestServer } from '../../../../../test/support/testServer';
@@ -15,6 +16,7 @@ import {
   openDrop,
   saveCountedWorkout,
 } from '../../../../../test/support/weeks';
+import { saveWorkout } from '../../../../../test/support/workouts';
 import { createDropsService } from '../service';
 
 const WEEK_START = '2027-01-04';
@@ -97,6 +99,18 @@ test.each([0, 1])(
     expect(await listDrops(user)).toHaveLength(2);
   },
 );
+
+test("a second member's join and the founder's concurrent workouts all succeed, with one more drop", async () => {
+  const { user } = await createUserWithDrops(0);
+  await createCrew(user, [], { weeklyGoal: 1 });
+  const crew = await createCrew(user, [], { weeklyGoal: 1 });
+  const friend = await server.createUser();
+  await Promise.all([
+    joinCrew(friend, crew),
+    ...[1, 2, 3].map(() => saveWorkout(user, buildWorkout())),
+  ]);
+  expect(await listDrops(user)).toHaveLength(2);
+});
 
 test('concurrent opens of one drop return the same item and grant it once', async () => {
   const { user, dropIds } = await createUserWithDrops(1);
