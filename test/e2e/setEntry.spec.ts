@@ -235,3 +235,36 @@ test('a timed set takes its time from the keypad or a stopwatch that outlasts Mi
     .poll(async () => (await getWorkout(user, id)).blocks[0]!.sets[0]!.durationSec)
     .toBeGreaterThanOrEqual(180);
 });
+
+test('a long workout resumes at its current set, with wide steppers and a keypad that reopens after a drag', async ({
+  server,
+  openApp,
+}) => {
+  const user = await server.createUser();
+  await saveActiveWorkout(user, [
+    buildBlock('bench-press', Array(20).fill([60, 8])),
+    buildBlock('squat', Array(30).fill({ done: false })),
+  ]);
+  const page = await openApp(user, '/workout');
+  const row = getSetRow(page, 'Squat', 1);
+  await expect(row).toBeInViewport({ ratio: 1 });
+  await expect(getSetRow(page, 'Squat', 30)).toBeAttached();
+  const stepperBox = (await getButton(row, 'Increase reps').boundingBox())!;
+  expect(stepperBox.width).toBeGreaterThanOrEqual(36);
+  expect(stepperBox.height).toBeGreaterThanOrEqual(44);
+
+  await getSetField(row, 'weight').click();
+  await expect(getButton(getKeypad(page), 'Next')).toBeInViewport({ ratio: 1 });
+  const keypadBox = (await getKeypad(page).boundingBox())!;
+  const handleX = keypadBox.width / 2;
+  await page.mouse.move(handleX, keypadBox.y - 14);
+  await page.mouse.down();
+  await page.mouse.move(handleX, keypadBox.y + keypadBox.height - 10, { steps: 10 });
+  await page.mouse.up();
+  await expect(getKeypad(page)).toBeHidden();
+
+  await getSetField(row, 'reps').click();
+  await expect(getButton(getKeypad(page), 'Done')).toBeInViewport({ ratio: 1 });
+  await pressKeys(page, '7');
+  await expect(getSetField(row, 'reps')).toHaveText('7');
+});

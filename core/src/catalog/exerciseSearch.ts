@@ -17,6 +17,8 @@ interface SearchDocument {
   /** The display name, then the aliases. */
   names: NameTerms[];
   categoryTerms: string[];
+  /** Distinct. One pass over them rules out most exercises. */
+  allTerms: string[];
 }
 
 type TermMatcher = (term: string, queryWord: string) => boolean;
@@ -27,13 +29,13 @@ function getSearchDocument(exercise: Exercise): SearchDocument {
   let document = documentsByExercise.get(exercise);
   if (!document) {
     const { aliases = [], equipment = exercise.barType } = findCatalogExercise(exercise.id) ?? {};
-    document = {
-      names: [exercise.name, ...aliases].map((name) => {
-        const tokens = tokenizeName(name);
-        return { tokens, terms: [...tokens, ...splitNameWords(name)] };
-      }),
-      categoryTerms: [equipment.toLowerCase(), ...tokenizeName(exercise.muscleGroup)],
-    };
+    const names = [exercise.name, ...aliases].map((name) => {
+      const tokens = tokenizeName(name);
+      return { tokens, terms: [...tokens, ...splitNameWords(name)] };
+    });
+    const categoryTerms = [equipment.toLowerCase(), ...tokenizeName(exercise.muscleGroup)];
+    const allTerms = [...new Set([...names.flatMap(({ terms }) => terms), ...categoryTerms])];
+    document = { names, categoryTerms, allTerms };
     documentsByExercise.set(exercise, document);
   }
   return document;
@@ -66,10 +68,10 @@ function createRanker(query: string, matchesTerm: TermMatcher) {
   const queryTokens = tokenizeName(query);
   // A partly typed word can look like an abbreviation or a stop word, so both readings are tried.
   const queryReadings = [queryTokens, splitNameWords(query)].filter((words) => words.length > 0);
+  const hasMatch = (terms: readonly string[], word: string): boolean =>
+    terms.some((term) => matchesTerm(term, word));
   const matchesTerms = (terms: readonly string[]): boolean =>
-    queryReadings.some((words) =>
-      words.every((word) => terms.some((term) => matchesTerm(term, word))),
-    );
+    queryReadings.some((words) => words.every((word) => hasMatch(terms, word)));
   const isExactMatch = ({ tokens }: NameTerms): boolean =>
     tokens.length === queryTokens.length && tokens.every((token) => queryTokens.includes(token));
 
@@ -77,7 +79,8 @@ function createRanker(query: string, matchesTerm: TermMatcher) {
     if (queryReadings.length === 0) {
       return exercise.name.includes(query) ? MATCH_RANKS.name : undefined;
     }
-    const { names, categoryTerms } = getSearchDocument(exercise);
+    const { names, categoryTerms, allTerms } = getSearchDocument(exercise);
+    if (!matchesTerms(allTerms)) return undefined;
     const nameIndex = names.findIndex(({ terms }) => matchesTerms(terms));
     if (nameIndex >= 0) {
       if (names.some(isExactMatch)) return MATCH_RANKS.exact;

@@ -5,7 +5,7 @@ import { hasVisibleCharacter } from '../rules/visibleText';
 import { OFFENSIVE_TEXT_ISSUE } from './errors';
 
 export function refuseSlurs(textSchema: z.ZodString): z.ZodString {
-  return textSchema.refine((text) => text === '' || !containsSlur(text), OFFENSIVE_TEXT_ISSUE);
+  return textSchema.refine((text) => !containsSlur(text), OFFENSIVE_TEXT_ISSUE);
 }
 
 export function createSharedTextSchema(textSchema: z.ZodString): z.ZodString {

@@ -82,7 +82,10 @@ export function useCardEditor(card: Card): CardEditorState {
   );
   useEffect(() => void recoverSelfie().catch(showErrorToast), []);
 
-  const captionIssue = newCaptionSchema.safeParse(decoration.caption).error?.issues[0];
+  const captionIssue =
+    decoration.caption === ''
+      ? undefined
+      : newCaptionSchema.safeParse(decoration.caption).error?.issues[0];
   return {
     decoration,
     captionError:

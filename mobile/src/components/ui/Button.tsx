@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDialogStore } from '../../stores/overlays/dialogStore';
 import {
   brandGradient,
@@ -9,10 +9,10 @@ import {
   radii,
   sizes,
   spacing,
-  usePalette,
   type ColorName,
 } from '../../theme';
 import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -43,10 +43,15 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
 }
 
 /** An action that waits for the user's answer is not loading. */
-function PendingIndicator({ color }: { color: ColorName }): ReactElement | null {
-  const colors = usePalette();
+function PendingIndicator({
+  color,
+  children,
+}: {
+  color: ColorName;
+  children: ReactNode;
+}): ReactNode {
   const hasDialog = useDialogStore(({ dialog }) => dialog !== null);
-  return hasDialog ? null : <ActivityIndicator aria-hidden color={colors[color]} />;
+  return hasDialog ? children : <Spinner color={color}>{children}</Spinner>;
 }
 
 export function Button({
@@ -60,6 +65,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const variantStyles = useVariantStyles();
   const color = CONTENT_COLORS[variant];
+  const iconView = icon && <Icon name={icon} size={sizes.iconMedium} color={color} />;
   return (
     <Touchable
       {...props}
@@ -77,9 +83,9 @@ export function Button({
             />
           )}
           {isPending || isLoading ? (
-            <PendingIndicator color={color} />
+            <PendingIndicator color={color}>{iconView}</PendingIndicator>
           ) : (
-            icon && <Icon name={icon} size={sizes.iconMedium} color={color} />
+            iconView
           )}
           <Text variant="bodyBold" color={color} align="center" style={layoutStyles.shrink}>
             {label}

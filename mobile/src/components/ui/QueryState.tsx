@@ -1,24 +1,16 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../services/errorMessages';
 import { NetworkError } from '../../services/networkError';
-import { sizes, spacing, usePalette } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
-
-/** A read from the device ends sooner, and then shows no spinner that would only flash. */
-const SPINNER_DELAY_MS = 250;
+import { Spinner } from './Spinner';
 
 export function LoadingState(): ReactElement {
-  const colors = usePalette();
-  const [hasSpinner, setHasSpinner] = useState(false);
-  useEffect(() => {
-    const timeout = setTimeout(() => setHasSpinner(true), SPINNER_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, []);
   return (
     <View accessible role="progressbar" aria-label="Loading" style={styles.loading}>
-      {hasSpinner && <ActivityIndicator aria-hidden size="large" color={colors.accent} />}
+      <Spinner size="large" color="accent" />
     </View>
   );
 }

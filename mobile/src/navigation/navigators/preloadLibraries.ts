@@ -3,9 +3,27 @@ import { usePreloadStore } from '../../stores/overlays/preloadStore';
 import { runInTimeSlices } from '../../utils/runInTimeSlices';
 
 /** Lets the first screen be painted. */
-const SUMMARY_DELAY_MS = 100;
+const WORKOUT_DELAY_MS = 100;
 /** A tap on Start right after launch needs none of the libraries, and must not wait for one. */
 const LIBRARY_DELAY_MS = 1000;
+
+const WORKOUT_LOADERS: (() => unknown)[] = [
+  (): unknown => getHistorySummary(),
+  (): unknown => require('../../actions/workout/workoutLifecycle'),
+  (): unknown => require('../../components/workout/ActiveWorkoutEditor'),
+  (): unknown => require('../../components/workout/setTableLayout'),
+  (): unknown => require('../../components/workout/WorkoutList'),
+  (): unknown => require('../../components/workout/WorkoutStatusOverlay'),
+  (): unknown => require('../../components/workout/BlockCard'),
+  (): unknown => require('../../components/workout/BlockHeader'),
+  (): unknown => require('../../components/workout/ColumnHeaders'),
+  (): unknown => require('../../components/workout/SetEntryRow'),
+  (): unknown => require('../../components/workout/SetLabel'),
+  (): unknown => require('../../components/workout/SetFieldStepper'),
+  (): unknown => require('../../components/ui/StepButton'),
+  (): unknown => require('../../components/ui/TextButton'),
+  (): unknown => require('expo-keep-awake'),
+];
 
 /** In the order in which a lifter needs them: the tick, the keypad, the picker, then the rest. */
 const LIBRARY_LOADERS: (() => unknown)[] = [
@@ -20,6 +38,10 @@ const LIBRARY_LOADERS: (() => unknown)[] = [
   (): unknown => require('@rackmates/core/models/auth'),
 ];
 
+function* prepareWorkout(): Generator<unknown> {
+  for (const loadPart of WORKOUT_LOADERS) yield loadPart();
+}
+
 /** With inline requires, a library evaluates the module of an export only when the export is read. */
 function* readExports(): Generator<unknown> {
   for (const loadLibrary of LIBRARY_LOADERS) {
@@ -31,14 +53,14 @@ function* readExports(): Generator<unknown> {
 }
 
 /**
- * Reads the last-time numbers that Start needs, then evaluates the libraries that the first screen
+ * Loads the last-time numbers and modules that Start needs, then the libraries that the first screen
  * does not use, so that neither start-up nor a tap pays for them. Returns a function that cancels it.
  */
 export function preloadLibraries(): () => void {
-  const summaryTimeout = setTimeout(getHistorySummary, SUMMARY_DELAY_MS);
+  const cancelPreparation = runInTimeSlices(prepareWorkout(), WORKOUT_DELAY_MS);
   const cancelEvaluation = runInTimeSlices(readExports(), LIBRARY_DELAY_MS);
   return () => {
-    clearTimeout(summaryTimeout);
+    cancelPreparation();
     cancelEvaluation();
   };
 }
