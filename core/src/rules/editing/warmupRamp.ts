@@ -53,7 +53,7 @@ export function rescaleWarmupSets<Set extends PerformedSet>(
   previousSets: readonly PerformedSet[],
   { unit, loads }: RampSettings,
 ): Set[] {
-  const warmups = sets.filter(isWarmupSet);
+  const warmups = sets.filter((set) => isWarmupSet(set) && !set.target?.load);
   const weights = rescaleWarmupRamp(
     warmups.map(({ weightKg, reps }) => ({ weight: convertFromKg(weightKg, unit), reps })),
     {

@@ -4,6 +4,7 @@ import type { SplitItem, SplitPosition } from '../../models/splits';
 import type { PerformedSet } from '../../models/training';
 import type { BlockPlan } from '../../models/workouts';
 import type { NewBlock } from '../editing/blocks';
+import { rescaleWarmupSets } from '../editing/warmupRamp';
 import { findLastPerformance } from '../lastTime';
 import { countOccurrences, getTargetValues, prefillSets, selectLastTimeSets } from '../prefill';
 import { getTrainingMaxExerciseId, usesTrainingMax } from '../programmes';
@@ -130,12 +131,16 @@ export function prescribeItem(
       weightKg: isWorking ? load.getWeightKg(target, set.weightKg) : set.weightKg,
     };
   });
+  const sets = resolveLoads(context, exerciseId, targetedSets, trainingMax?.weightKg).map(
+    (set, index) => applyTarget(exercise, lastSets[index] ?? set, set),
+  );
   return {
     exerciseId,
     supersetGroup: item.supersetGroup,
-    sets: resolveLoads(context, exerciseId, targetedSets, trainingMax?.weightKg).map((set, index) =>
-      applyTarget(exercise, lastSets[index] ?? set, set),
-    ),
+    sets: rescaleWarmupSets(sets, lastSets, {
+      unit: context.unit,
+      loads: context.getAvailableLoads(exerciseId),
+    }),
     plan: {
       itemId: item.id,
       setCount: Math.min(working.length, MAX_SETS_PER_WORKOUT),

@@ -6,9 +6,11 @@ export type Feature = (candidate: number) => number;
 export interface Choice {
   candidates: number[];
   features: Record<string, Feature>;
+  /** Selects one of each feature's coefficients. */
+  caseIndex: number;
 }
 
-/** By feature: the coefficient for a session's first set, and that for its later sets. */
+/** By feature name and case index. */
 export type Coefficients = Record<string, readonly number[]>;
 
 /** Keeps a few old votes from counting as much as many recent ones. */
@@ -45,6 +47,10 @@ export function countVotes<Voter>(
     Math.sqrt((votesByHundredths.get(Math.round(candidate * 100)) ?? 0) / total);
 }
 
+export function computeMean(values: readonly number[]): number | undefined {
+  return values.length > 0 ? values.reduce((sum, value) => sum + value) / values.length : undefined;
+}
+
 export function computeSoftmax(scores: readonly number[]): number[] {
   const maxScore = Math.max(...scores);
   const exponentials = scores.map((score) => Math.exp(score - maxScore));
@@ -54,13 +60,12 @@ export function computeSoftmax(scores: readonly number[]): number[] {
 
 /** Returns the candidates, likeliest first. */
 export function rankCandidates(
-  { candidates, features }: Choice,
+  { candidates, features, caseIndex }: Choice,
   coefficients: Coefficients,
-  isFirstSet: boolean,
 ): { value: number; probability: number }[] {
   const terms = Object.entries(features).map(([name, feature]) => ({
     feature,
-    coefficient: coefficients[name]?.[isFirstSet ? 0 : 1] ?? 0,
+    coefficient: coefficients[name]?.[caseIndex] ?? 0,
   }));
   const probabilities = computeSoftmax(
     candidates.map((value) =>

@@ -1,5 +1,6 @@
 import { MAX_REPS } from '../../models/limits';
 import {
+  computeMean,
   countVotes,
   getRecency,
   matchValue,
@@ -13,6 +14,7 @@ import type { PastSet, SetNumbers, SuggestionContext } from './context';
 const COMMON_REPS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 14, 15, 16, 20];
 const REP_CHANGES = [-5, -3, -2, -1, 0, 1, 2, 3, 5];
 
+const isIrregular = (reps: number): boolean => reps % 2 !== 0 && reps % 5 !== 0;
 const getReps = ({ reps }: SetNumbers): number => reps;
 const getSetChange = (set: PastSet) => set.previous && set.reps - set.previous.reps;
 
@@ -25,10 +27,6 @@ export function estimateReps(set: SetNumbers, weight: number): number {
 function measureDistance(reference: number | undefined): Feature {
   return (reps) =>
     reference === undefined ? 0 : Math.log1p(Math.abs(reps - reference) / (1 + 0.2 * reference));
-}
-
-function computeMean(values: readonly number[]): number | undefined {
-  return values.length > 0 ? values.reduce((sum, value) => sum + value) / values.length : undefined;
 }
 
 /** Describes the choice of the next set's reps, given its `weight`. */
@@ -56,6 +54,20 @@ export function buildRepsChoice(context: SuggestionContext, weight: number): Cho
     weighByRecency,
   );
   const usage = countVotes(pastSets, getReps, weighByRecency);
+  const changeSizes = [
+    ...doneSets.slice(1).map(({ reps }, index) => reps - (doneSets[index]?.reps ?? reps)),
+    ...pastSets.slice(0, 30).flatMap((set) => (set.lastTime ? set.reps - set.lastTime.reps : [])),
+  ].map(Math.abs);
+  const usualChange = computeMean([1, 1, ...changeSizes]) ?? 1;
+  const oddShare =
+    computeMean([
+      0.4,
+      ...[...doneSets, ...pastSets.slice(0, 30)].map(({ reps }) => Number(isIrregular(reps))),
+    ]) ?? 0;
+  const meanSetChange =
+    computeMean(
+      sameDirectionSets.slice(0, 10).map((set) => set.reps - (getBase(set) ?? set).reps),
+    ) ?? 0;
   const applyToChange =
     (feature: Feature): Feature =>
     (reps) =>
@@ -72,6 +84,8 @@ export function buildRepsChoice(context: SuggestionContext, weight: number): Cho
     isUsed: (reps) => Math.sign(usage(reps)),
     isEven: (reps) => Number(reps % 2 === 0),
     isMultipleOfFive: (reps) => Number(reps % 5 === 0),
+    irregularityByHabit: (reps) => Number(isIrregular(reps)) * Math.log(oddShare),
+    logUsageVotes: (reps) => Math.log(usage(reps) + 1 / (2 + pastSets.length)) / 2,
     usageVotes: usage,
     similarUsageVotes: countVotes(
       pastSets,
@@ -95,6 +109,10 @@ export function buildRepsChoice(context: SuggestionContext, weight: number): Cho
     direction: applyToChange(Math.sign),
     directionByWeight: applyToChange((change) => Math.sign(change) * direction),
     isAboveLastTime: (reps) => Number(reps > lastTimeReps && lastTimeDirection <= 0),
+    distanceByHabit: applyToChange((change) => Math.log1p(Math.abs(change) / usualChange)),
+    distanceFromUsualChange: measureDistance(Math.max(1, base.reps + meanSetChange)),
+    distanceFromTodayMean: measureDistance(computeMean(doneSets.map(getReps))),
+    distanceFromRecentMean: measureDistance(computeMean(pastSets.slice(0, 20).map(getReps))),
     distanceFromBase: measureDistance(base.reps),
     distanceAtSameWeight: measureDistance(direction === 0 ? base.reps : undefined),
     distanceAboveBase: (reps) =>
@@ -111,5 +129,10 @@ export function buildRepsChoice(context: SuggestionContext, weight: number): Cho
     ...[...pastSets, ...doneSets].map(getReps),
     ...[base, currentSet].flatMap(({ reps }) => REP_CHANGES.map((change) => reps + change)),
   ]);
-  return { candidates: [...candidates].filter((reps) => reps >= 1 && reps <= MAX_REPS), features };
+  return {
+    candidates: [...candidates].filter((reps) => reps >= 1 && reps <= MAX_REPS),
+    features,
+    // A lighter, equal or heavier weight, in a first set and then in a later one.
+    caseIndex: (previous ? 4 : 1) + direction,
+  };
 }

@@ -32,8 +32,7 @@ function predictOutcomes(
   context: SuggestionContext,
   { isWeightAllowed = () => true, isWeightFixed }: SuggestionOptions,
 ): Outcome[] {
-  const isFirstSet = !context.previous;
-  const weights = rankCandidates(buildWeightChoice(context), WEIGHT_COEFFICIENTS, isFirstSet)
+  const weights = rankCandidates(buildWeightChoice(context), WEIGHT_COEFFICIENTS)
     .filter(
       ({ value }) =>
         value === context.currentSet.weight || (!isWeightFixed && isWeightAllowed(value)),
@@ -42,9 +41,11 @@ function predictOutcomes(
   return weights
     .filter(({ probability }) => probability >= MIN_WEIGHT_SHARE * (weights[0]?.probability ?? 0))
     .flatMap(({ value: weight, probability }) =>
-      rankCandidates(buildRepsChoice(context, weight), REPS_COEFFICIENTS, isFirstSet).map(
-        (reps) => ({ weight, reps: reps.value, probability: probability * reps.probability }),
-      ),
+      rankCandidates(buildRepsChoice(context, weight), REPS_COEFFICIENTS).map((reps) => ({
+        weight,
+        reps: reps.value,
+        probability: probability * reps.probability,
+      })),
     )
     .sort((left, right) => right.probability - left.probability)
     .slice(0, MAX_OUTCOME_COUNT);

@@ -1,4 +1,5 @@
 import {
+  computeMean,
   countVotes,
   getRecency,
   matchValue,
@@ -9,7 +10,7 @@ import {
 } from './choiceModel';
 import { roundWeight, type PastSet, type SetNumbers, type SuggestionContext } from './context';
 
-const STEP_COUNTS = [-4, -2, -1, 0, 0.5, 1, 2, 3, 4];
+const STEP_COUNTS = [-4, -2, -1, 0, 1, 2, 3, 4];
 
 const getWeight = ({ weight }: SetNumbers): number => weight;
 const getSetChange = (set: PastSet) => set.previous && set.weight - set.previous.weight;
@@ -21,11 +22,13 @@ function listCandidates(context: SuggestionContext, baseWeight: number): number[
   const changes = pastSets
     .filter(({ sessionAge }) => sessionAge < 6)
     .flatMap((set) => [getSetChange(set) ?? 0, getSessionChange(set) ?? 0]);
+  const usesSmallerSteps = [...pastSets, ...doneSets].some(({ weight }) => weight % weightStep > 0);
+  const stepCounts = usesSmallerSteps ? [...STEP_COUNTS, 0.5] : STEP_COUNTS;
   const weights = [
     ...[...pastSets, ...doneSets].map(getWeight),
     ...changes.map((change) => baseWeight + change),
     ...[baseWeight, currentSet.weight].flatMap((weight) =>
-      STEP_COUNTS.map((stepCount) => weight + stepCount * weightStep),
+      stepCounts.map((stepCount) => weight + stepCount * weightStep),
     ),
   ];
   return [...new Set(weights.map(roundWeight))].filter((weight) => weight >= 0);
@@ -44,7 +47,7 @@ export function buildWeightChoice(context: SuggestionContext): Choice {
   const todayChange = base.weight - (doneSets.at(-2) ?? base).weight;
   const shiftedWeight = base.weight + ((lastTime && getSetChange(lastTime)) ?? 0);
   const recentSets = [base, ...pastSets.slice(0, 12)];
-  const usualReps = recentSets.reduce((sum, { reps }) => sum + reps, 0) / recentSets.length;
+  const usualReps = computeMean(recentSets.map(({ reps }) => reps)) ?? 0;
   const repSurplus = Math.tanh((3 * (base.reps - usualReps)) / (usualReps + 1));
   const hasLostReps = Number(base.reps < (doneSets.at(-2)?.reps ?? 0));
   const hadLostReps = Number((latestSets.at(-1)?.reps ?? 0) < (latestSets[0]?.reps ?? 0));
@@ -61,6 +64,11 @@ export function buildWeightChoice(context: SuggestionContext): Choice {
     (feature: Feature): Feature =>
     (weight) =>
       feature(Math.sign(weight - base.weight));
+  const getChange = previous ? getSetChange : getSessionChange;
+  const changes = pastSets.slice(0, 40).flatMap((set) => getChange(set) ?? []);
+  const usualChange =
+    computeMean([weightStep, todayChange, ...changes].filter(Boolean).map(Math.abs)) ?? weightStep;
+  const lastTimeDirection = Math.sign(base.weight - (lastTime?.previous ?? base).weight);
   const usage = countVotes(pastSets, getWeight, weighByRecency);
 
   const features: Choice['features'] = {
@@ -107,11 +115,21 @@ export function buildWeightChoice(context: SuggestionContext): Choice {
         weighBySimilarity,
       ),
     ),
-    direction: applyToDirection((direction) => direction),
-    keepsDirection: applyToDirection(
-      matchValue(todayChange === 0 ? undefined : Math.sign(todayChange)),
+    directionVotes: applyToDirection(
+      countVotes(pastSets, (set) => getSign(getChange(set)), weighByRecency),
     ),
-    staysUnchanged: matchValue(doneSets.length > 1 && todayChange === 0 ? base.weight : undefined),
+    directionByLastTime: applyToDirection((direction) => direction * lastTimeDirection),
+    directionAtTop: applyToDirection((direction) => direction * Number(base.weight >= topWeight)),
+    dropByRepSurplus: applyToDirection((direction) => Math.min(0, direction) * repSurplus),
+    isUnusedBelowMax: (weight) =>
+      Number(usage(weight) === 0 && weight < maxWeight) * Math.log10(1 + pastSets.length),
+    distanceFromUsualChange: applyToChange(
+      (change) => change && Math.abs(Math.log(Math.abs(change) / usualChange)),
+    ),
+    distanceFromSlotMean: measureDistance(
+      computeMean(slotSets.slice(0, 4).map(getWeight)) ?? base.weight,
+    ),
+    direction: applyToDirection((direction) => direction),
     staysAtTop: matchValue(base.weight >= topWeight ? base.weight : undefined),
     staysAtZero: matchValue(base.weight === 0 ? 0 : undefined),
     directionByRepSurplus: applyToDirection((direction) => direction * repSurplus),
@@ -124,5 +142,7 @@ export function buildWeightChoice(context: SuggestionContext): Choice {
     distanceFromLastTop: measureDistance(topWeight),
     distanceAboveMax: (weight) => measureDistance(maxWeight)(Math.max(weight, maxWeight)),
   };
-  return { candidates: listCandidates(context, base.weight), features };
+  // The first set, the second, and a later one after a lighter, equal or heavier weight.
+  const caseIndex = doneSets.length < 2 ? doneSets.length : 3 + Math.sign(todayChange);
+  return { candidates: listCandidates(context, base.weight), features, caseIndex };
 }

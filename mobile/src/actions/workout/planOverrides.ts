@@ -14,6 +14,7 @@ import { findPlannedItem, type PlannedItem } from '../../stores/splits/splitsSto
 import type { WorkoutEditor } from '../../stores/workout/editor';
 import { updateSplit } from '../splits/splitActions';
 import { applyEdit } from './applyEdit';
+import { updateWarmups } from './warmupActions';
 
 function editBlock(
   editor: WorkoutEditor,
@@ -28,7 +29,12 @@ function editBlock(
 
 export function toggleWeightChange(editor: WorkoutEditor, blockId: string): void {
   editBlock(editor, blockId, (workout, block, { now }) =>
-    toggleLoadChange(getProgressionContext(), workout, block, now),
+    updateWarmups(
+      editor,
+      toggleLoadChange(getProgressionContext(), workout, block, now),
+      block,
+      now,
+    ),
   );
 }
 
@@ -67,7 +73,12 @@ export function changeTrainingMax(
       .filter(isAffected)
       .reduce(
         (next, block) =>
-          changeBlockTrainingMax(getProgressionContext(), next, block, weightKg, now),
+          updateWarmups(
+            editor,
+            changeBlockTrainingMax(getProgressionContext(), next, block, weightKg, now),
+            block,
+            now,
+          ),
         workout,
       ),
   );

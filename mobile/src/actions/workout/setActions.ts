@@ -14,13 +14,12 @@ import {
   type SetChanges,
 } from '@rackmates/core/rules/editing/sets';
 import { changeSetValue, type ValueChange } from '@rackmates/core/rules/editing/valueCarryOver';
-import { addWarmupRamp, updateWarmupRamp } from '@rackmates/core/rules/editing/warmupRamp';
 import { completeSet, untickSet } from '@rackmates/core/rules/editing/workouts';
 import { followTopSet } from '@rackmates/core/rules/progression/overrides';
 import type { SuggestedValues } from '@rackmates/core/rules/suggestions/nextSet';
 import type { SetField } from '@rackmates/core/rules/tracking';
 import { convertFromKg, convertToKg } from '@rackmates/core/rules/units';
-import { findBlock, findSet, isWarmupSet } from '@rackmates/core/rules/workoutProgress';
+import { findBlock, findSet } from '@rackmates/core/rules/workoutProgress';
 import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
 import { getCurrentUser } from '../../stores/account/authStore';
 import { getExercise } from '../../stores/exercises/exercisesStore';
@@ -33,6 +32,7 @@ import { closeSheet, type WorkoutEditor } from '../../stores/workout/editor';
 import { cancelStopwatch } from '../../stores/workout/stopwatchStore';
 import { getLastTimeSets } from '../../stores/workout/workoutPrefill';
 import { applyEdit } from './applyEdit';
+import { updateWarmups } from './warmupActions';
 
 export function getExerciseUnits(exerciseId: string): InputUnits {
   return getInputUnits(getExercise(exerciseId).trackingType, getCurrentUser().unit);
@@ -67,14 +67,7 @@ function changeCarriedValue(editor: WorkoutEditor, change: ValueChange): void {
     if (change.field === 'reps') return changedWorkout;
     const workout = followTopSet(getProgressionContext(), changedWorkout, change.setId, now);
     const previousBlock = findSet(previousWorkout, change.setId)?.block;
-    if (!previousBlock?.sets.some(isWarmupSet)) return workout;
-    const rampUpdate = {
-      previousBlock,
-      isEdited: (setId: string) => valueEdits.weightKg.has(setId),
-      unit: getCurrentUser().unit,
-      loads: getAvailableLoads(previousBlock.exerciseId),
-    };
-    return updateWarmupRamp(workout, rampUpdate, now);
+    return previousBlock ? updateWarmups(editor, workout, previousBlock, now) : workout;
   });
 }
 
@@ -150,20 +143,6 @@ export function addSetToBlock(
     const lastTimeSets = getLastTimeSets(workout, block.exerciseId, workout.blocks.indexOf(block));
     const exercise = getExercise(block.exerciseId);
     return addSet(workout, { block, isWarmup, lastTimeSets, exercise }, context);
-  });
-}
-
-export function addWarmupsToBlock(
-  editor: WorkoutEditor,
-  blockId: string,
-  exerciseId: string,
-): void {
-  const settings = { blockId, unit: getCurrentUser().unit, loads: getAvailableLoads(exerciseId) };
-  applyEdit(editor, (workout, context) => {
-    const nextWorkout = addWarmupRamp(workout, settings, context);
-    if (nextWorkout === workout)
-      showToast({ message: "There's no lighter weight to warm up with." });
-    return nextWorkout;
   });
 }
 

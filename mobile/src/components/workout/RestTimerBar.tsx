@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { WorkoutEditor } from '../../stores/workout/editor';
@@ -55,7 +55,7 @@ function AdjustmentButton({ changeSec }: { changeSec: number }): ReactElement {
   );
 }
 
-function RestRow({ isResting }: { isResting: boolean }): ReactElement {
+const RestRow = memo(function RestRow({ isResting }: { isResting: boolean }) {
   return (
     <Row gap="sm">
       <Column fill>
@@ -73,7 +73,7 @@ function RestRow({ isResting }: { isResting: boolean }): ReactElement {
       )}
     </Row>
   );
-}
+});
 
 /** The next set, its suggestions and the rest timer. A set is entered after the rest, so suggestions outlast it. */
 export function RestTimerBar({ editor }: { editor: WorkoutEditor }): ReactElement | null {

@@ -388,3 +388,15 @@ test('removeWeek takes its set groups with it, and renumbers the later weeks', (
   expect(weeks?.map(({ name }) => name)).toEqual(['Week 1', 'Week 2', 'Deload']);
   expect(JSON.stringify(days)).not.toContain(weekId);
 });
+
+test("last time's warm-up ramp rises with the working weight", () => {
+  const lifter = createLifter({ sets: 1, rule: linear });
+  const sets = [
+    { type: 'warmup', weightKg: 60, reps: 3 },
+    { type: 'warmup', weightKg: 80, reps: 2 },
+    [100, 5],
+  ] as const;
+  addHistory(lifter, buildBlock('squat', sets), lifter.split.days[0].id);
+  const [block] = lifter.startWorkout().blocks;
+  expect(block.sets.map(({ weightKg }) => weightKg)).toEqual([62.5, 82.5, 102.5]);
+});
