@@ -37,7 +37,7 @@ test('a thumbnail opens the guide offline, and Back returns to the same place', 
     .last();
   await expect(barPath).not.toHaveAttribute('d', (await barPath.getAttribute('d'))!);
   await getButton(page, 'Pause animation').click();
-  await getButton(page, 'Add your note').click();
+  await page.getByRole('button', { name: /^Your note/ }).click();
   await page.getByRole('textbox', { name: 'Pinned note' }).fill('Straps from 90 kg');
   await getButton(page, 'Done').click();
   await expectScreenWithText(page, 'guide', 'Watch for: a rounded back. Go less deep instead.');

@@ -10,7 +10,7 @@ import {
 import type { EquipmentPaint, Side, View } from './illustration';
 import { outlineCurve, outlineLine, type Outline } from './outlines';
 import { getDepth, projectVector } from './projection';
-import { BONE_LENGTHS, SPINE_LENGTH, type Skeleton } from './skeleton';
+import { BONE_LENGTHS, SPINE_LENGTH, type Frame, type Skeleton } from './skeleton';
 import {
   addScaled,
   getDirection,
@@ -147,6 +147,8 @@ function drawLeg(figure: Figure, side: Side): Shape[] {
 function drawTrunk({ skeleton, view, muscles }: Figure): Shape[] {
   const { pelvis, waist, chest, near } = skeleton;
   const shrug = getDotProduct(addScaled(near.shoulder, chest.origin, -1), chest.up);
+  const getWidthAxis = ({ up, lateral }: Frame): Vector =>
+    view === 'side' ? [up[1], -up[0], 0] : lateral;
   return drawSegment(SEGMENT_SHAPES[view].trunk, muscles, (distance, across) => {
     const fromWaist = distance - BONE_LENGTHS.lowerSpine;
     const frame = fromWaist > 0 ? chest : pelvis;
@@ -155,12 +157,10 @@ function drawTrunk({ skeleton, view, muscles }: Figure): Shape[] {
       frame.up,
       fromWaist + (distance >= SPINE_LENGTH ? shrug * 0.7 : 0),
     );
-    const axisName = view === 'side' ? 'forward' : 'lateral';
+    // The waist bisects the bend.
     const otherFrame = fromWaist === 0 ? chest : frame;
-    const edge = projectVector(
-      addScaled(addScaled(center, frame[axisName], across / 2), otherFrame[axisName], across / 2),
-      view,
-    );
+    const axis = addScaled(getWidthAxis(frame), getWidthAxis(otherFrame), 1);
+    const edge = projectVector(addScaled(center, axis, across / 2), view);
     if (view === 'side') return edge;
     // A trunk that leans towards the viewer shows its depth in place of its length.
     return translatePoint(

@@ -114,6 +114,7 @@ export function buildPickerRows(
     isNotAlternative(exercise) && !leadingExercises.includes(exercise);
   const otherCatalogExercises = catalogExercises.filter(isNotLeading);
   return [
+    ...alternativeRows,
     ...createSection(hasHistory ? 'Recent' : 'Popular', leadingExercises),
     ...createSection('Your exercises', activeExercises.filter(isNotLeading)),
     ...createChipOptions(MUSCLE_GROUP_LABELS).flatMap(({ value, label }) =>
