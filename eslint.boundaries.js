@@ -15,7 +15,7 @@ const APP_LAYERS = [
 const SERVER_LAYERS = [
   ['accounts', 'imports', 'bootstrap', 'abuse-reports'],
   ['workouts', 'crews'],
-  ['weeks', 'challenges', 'cards', 'live-workouts', 'history', 'profiles'],
+  ['weeks', 'challenges', 'cards', 'live-workouts', 'history', 'measurements', 'profiles'],
   ['personal-records', 'drops', 'splits', 'personal-entities', 'auth'],
   ['messages', 'media'],
   ['users', 'memberships', 'exercises', 'cosmetics'],

@@ -11,6 +11,7 @@ import { registerExercisesRoutes } from './modules/exercises/routes';
 import { registerHistoryRoutes } from './modules/history/routes';
 import { registerImportsRoutes } from './modules/imports/routes';
 import { registerLiveWorkoutsRoutes } from './modules/live-workouts/routes';
+import { registerMeasurementsRoutes } from './modules/measurements/routes';
 import { registerMediaRoutes } from './modules/media/routes';
 import { registerMessagesRoutes } from './modules/messages/routes';
 import { registerPersonalEntitiesRoutes } from './modules/personal-entities/routes';
@@ -35,6 +36,7 @@ export function registerApiRoutes(router: Router, services: Services): void {
   registerHistoryRoutes(router, services);
   registerImportsRoutes(router, services);
   registerLiveWorkoutsRoutes(router, services);
+  registerMeasurementsRoutes(router, services);
   registerMediaRoutes(router, services);
   registerMessagesRoutes(router, services);
   registerPersonalEntitiesRoutes(router, services);

@@ -18,6 +18,10 @@ import {
   createLiveWorkoutsService,
   type LiveWorkoutsService,
 } from './modules/live-workouts/service';
+import {
+  createMeasurementsService,
+  type MeasurementsService,
+} from './modules/measurements/service';
 import { createMediaService, type MediaService } from './modules/media/service';
 import { createMembershipsService, type MembershipsService } from './modules/memberships/service';
 import { createMessagesService, type MessagesService } from './modules/messages/service';
@@ -49,6 +53,7 @@ export interface Services extends Infrastructure {
   history: HistoryService;
   imports: ImportsService;
   liveWorkouts: LiveWorkoutsService;
+  measurements: MeasurementsService;
   media: MediaService;
   memberships: MembershipsService;
   messages: MessagesService;
@@ -90,6 +95,7 @@ export function createServices(infrastructure: Infrastructure): Services {
     cards: createCardsService(layer4),
     liveWorkouts: createLiveWorkoutsService(layer4),
     history: createHistoryService(layer4),
+    measurements: createMeasurementsService(layer4),
     profiles: createProfilesService(layer4),
   };
   const layer2 = {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineRoute } from './api';
 import { cardStateSchema } from './cards';
 import { importHeaderSchema } from './imports';
+import { measurementSchema } from './measurements';
 import { workoutPageQuerySchema } from './pages';
 import { idSchema, revisionSchema } from './primitives';
 import { tombstoneSchema } from './training';
@@ -45,6 +46,19 @@ export const changeFeedRoutes = {
     workload: 'sync',
     query: changeQuerySchema,
     response: workoutChangePageSchema,
+  }),
+  listMeasurementChanges: defineRoute({
+    method: 'GET',
+    path: '/v1/history/measurement-changes',
+    summary: "List the user's bodyweights and body measurements, latest change first",
+    workload: 'sync',
+    query: changeQuerySchema.extend({
+      cursor: z
+        .string()
+        .regex(/^\d{1,9}$/, 'must be a nextCursor value')
+        .optional(),
+    }),
+    response: changePageSchema.extend({ items: z.array(measurementSchema) }),
   }),
   listCardChanges: defineRoute({
     method: 'GET',

@@ -37,6 +37,14 @@ export const MAX_PROGRESSION_STAGES = 6;
 export const MAX_REP_TABLE_ROWS = 6;
 export const MAX_CUSTOM_EXERCISES = 2000;
 
+export const MIN_CIRCUMFERENCE_CM = 10;
+export const MAX_CIRCUMFERENCE_CM = 300;
+export const MIN_BODY_FAT_PERCENT = 2;
+export const MAX_BODY_FAT_PERCENT = 75;
+export const MAX_MEASUREMENTS_PER_REQUEST = 500;
+export const MAX_GOALS_PER_USER = 50;
+export const MAX_PROGRESS_PHOTOS_PER_USER = 500;
+
 export const MAX_GYMS_PER_USER = 20;
 export const MAX_BARS_PER_GYM = 7;
 export const MAX_PLATE_SIZES_PER_GYM = 20;

@@ -4,9 +4,11 @@
  */
 import { z } from 'zod';
 import { defineRoute, type RouteDefinition } from './api';
+import { goalSchema } from './goals';
 import { gymSchema } from './gyms';
-import { MAX_GYMS_PER_USER } from './limits';
+import { MAX_GOALS_PER_USER, MAX_GYMS_PER_USER, MAX_PROGRESS_PHOTOS_PER_USER } from './limits';
 import { editTimesSchema, idSchema, revisionSchema, type Edited } from './primitives';
+import { progressPhotoSchema } from './progressPhotos';
 import { tombstoneSchema, type Tombstone } from './training';
 
 export interface PersonalEntityBase {
@@ -23,12 +25,14 @@ interface PersonalEntityOptions<Entity> {
   schema: z.ZodObject & z.ZodType<Entity>;
   /** Per user. The bootstrap holds all of them. */
   maxCount: number;
+  /** The entity has the id of an uploaded image, which is private and is deleted with it. */
+  hasImage?: boolean;
 }
 
 function definePersonalEntity<Entity extends PersonalEntityBase>(
   options: PersonalEntityOptions<Entity>,
 ) {
-  const { label, schema, maxCount } = options;
+  const { label, schema, maxCount, hasImage = false } = options;
   const path = `${options.path}/:id` as const;
   const params = z.object({ id: idSchema });
   const storedSchema: z.ZodType<PersonalEntityBase | Tombstone> = z.union([
@@ -39,6 +43,7 @@ function definePersonalEntity<Entity extends PersonalEntityBase>(
   return {
     label,
     maxCount,
+    hasImage,
     schema: schema as z.ZodType<Entity>,
     storedSchema,
     saveRoute: defineRoute({
@@ -61,6 +66,19 @@ function definePersonalEntity<Entity extends PersonalEntityBase>(
 
 /** A key is stored on the server and on devices, so renaming it needs migrations. */
 export const PERSONAL_ENTITIES = {
+  goal: definePersonalEntity({
+    label: 'Goal',
+    path: '/v1/goals',
+    schema: goalSchema,
+    maxCount: MAX_GOALS_PER_USER,
+  }),
+  progressPhoto: definePersonalEntity({
+    label: 'Progress photo',
+    path: '/v1/progress-photos',
+    schema: progressPhotoSchema,
+    maxCount: MAX_PROGRESS_PHOTOS_PER_USER,
+    hasImage: true,
+  }),
   gym: definePersonalEntity({
     label: 'Gym',
     path: '/v1/gyms',

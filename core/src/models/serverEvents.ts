@@ -5,6 +5,7 @@ import { challengeEventSchemas } from './challenges';
 import { crewEventSchemas } from './crews';
 import { dropEventSchemas } from './drops';
 import { liveWorkoutEventSchemas } from './liveWorkouts';
+import { measurementEventSchemas } from './measurements';
 import { messageEventSchemas } from './messages';
 import { personalEntityEventSchemas } from './personalEntities';
 import { trainingEventSchemas } from './training';
@@ -18,6 +19,7 @@ export const serverEventSchemas = {
   ...crewEventSchemas,
   ...dropEventSchemas,
   ...liveWorkoutEventSchemas,
+  ...measurementEventSchemas,
   ...messageEventSchemas,
   ...personalEntityEventSchemas,
   ...trainingEventSchemas,

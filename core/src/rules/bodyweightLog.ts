@@ -1,4 +1,5 @@
-import { DAY_MS } from './calendar';
+import type { MeasurementChange } from '../models/measurements';
+import { DAY_MS, getLocalDate, getStartOfDay } from './calendar';
 
 const CORRECTION_WINDOW_MS = DAY_MS;
 
@@ -25,4 +26,9 @@ export function getInitialBodyweightKg(
 ): number | null {
   const isInitial = firstEntry && isBodyweightCorrection(signedUpAt, firstEntry.measuredAt);
   return isInitial ? firstEntry.weightKg : null;
+}
+
+/** A weigh-in applies from when it was entered, or from the start of its day if it is backdated. */
+export function getWeighInTime({ date, updatedAt }: MeasurementChange, timeZone: string): number {
+  return getLocalDate(updatedAt, timeZone) === date ? updatedAt : getStartOfDay(date, timeZone);
 }

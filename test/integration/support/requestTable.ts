@@ -1,4 +1,5 @@
 import { ACCOUNT_CASES } from './accountCases';
+import { BODY_CASES } from './bodyCases';
 import { CARD_CASES } from './cardCases';
 import { CHALLENGE_CASES } from './challengeCases';
 import { CREW_CASES } from './crewCases';
@@ -9,6 +10,7 @@ export const REQUEST_CASES = [
   ...ACCOUNT_CASES,
   ...TRAINING_CASES,
   ...CREW_CASES,
+  ...BODY_CASES,
   ...CARD_CASES,
   ...CHALLENGE_CASES,
 ];

@@ -11,6 +11,7 @@ import { TEST_START_TIME } from '../../factories/time';
 import { buildCustomExercise, buildGym, buildSplit, buildSplitDay } from '../../factories/training';
 import { buildBlock, buildWorkout } from '../../factories/workouts';
 import { updateProfile } from '../../support/accounts';
+import { addProgressPhoto, saveGoal, saveMeasurement } from '../../support/body';
 import { postCard, uploadMedia } from '../../support/cards';
 import { createChallenge } from '../../support/challenges';
 import { createCrew, removeMember } from '../../support/crews';
@@ -23,6 +24,7 @@ import { saveCustomExercise, saveSplit, saveWorkout } from '../../support/workou
 export const SHARED_TEXT = 'SharedMarker';
 /** In the author's e-mail address, notes and other texts that only the author may read. */
 export const PRIVATE_TEXT = 'privatemarker';
+/** Also the value of the author's measurement and goal. */
 export const AUTHOR_BODYWEIGHT_KG = 83.217;
 
 export const EXERCISE_PREFERENCE = {
@@ -139,6 +141,14 @@ async function addTrainingData(author: TestUser, now: number) {
   };
 }
 
+async function addBodyData(author: TestUser) {
+  await saveMeasurement(author, { metric: 'waist', value: AUTHOR_BODYWEIGHT_KG });
+  return {
+    goal: await saveGoal(author, { targetValue: AUTHOR_BODYWEIGHT_KG }),
+    progressPhoto: await addProgressPhoto(author),
+  };
+}
+
 async function addCard(author: TestUser, cardId: string) {
   const [selfieMediaId, storyMediaId, unusedMediaId] = await Promise.all(
     [1, 2, 3].map(() => uploadMedia(author)),
@@ -183,6 +193,7 @@ export async function createScenario(crew: ScenarioCrew) {
     ...crew,
     ...conversations,
     ...trainingData,
+    ...(await addBodyData(author)),
     ...(await addCard(author, trainingData.workout.id)),
   };
 }

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useSheetDismissal } from '../../hooks/ui/useSheetDismissal';
 import { useCurrentUser } from '../../stores/account/authStore';
 import { updateProfile } from '../../stores/account/profileUpdates';
+import { saveCurrentBodyweight } from '../../stores/body/measurements';
 import { Button, Sheet } from '../ui';
 import { BodyweightField, DisplayNameField } from './ProfileFields';
 import {
@@ -49,8 +50,7 @@ export function BodyweightSheet({ onClose }: ProfileSheetProps): ReactElement {
   });
   const saveBodyweight = handleSubmit((values) => {
     // Saving the rounded text unchanged would alter the stored value.
-    if (values.bodyweight !== bodyweight)
-      updateProfile({ bodyweightKg: parseBodyweightKg(values) });
+    if (values.bodyweight !== bodyweight) saveCurrentBodyweight(parseBodyweightKg(values));
     onClose();
   });
   const { sheetKey, dismissSheet } = useSheetDismissal(formState.isDirty, onClose);

@@ -49,6 +49,13 @@ const PAGE_FETCHERS = {
     const page = await request(changeFeedRoutes.listCardChanges, { query });
     return { ...page, storeItems: (context) => storeCopies(context, 'card', page.items, epoch) };
   },
+  async measurement({ request }, query, epoch) {
+    const page = await request(changeFeedRoutes.listMeasurementChanges, { query });
+    return {
+      ...page,
+      storeItems: (context) => storeCopies(context, 'measurement', page.items, epoch),
+    };
+  },
 } satisfies Partial<Record<HistoryKind, FetchPage>>;
 
 type FeedKind = keyof typeof PAGE_FETCHERS;

@@ -15,6 +15,7 @@ import { recoverHistory } from './historyRecovery';
 import { createHistoryReplica, type HistoryReplica } from './historyReplica';
 import type { HistoryContext } from './historyWriter';
 import { connectLocalSources, type LocalSources } from './localSources';
+import { createMeasurementQueue, type MeasurementQueue } from './measurementQueue';
 import type { FeedRow } from './schema';
 
 export interface DownloadStatus {
@@ -29,6 +30,7 @@ export interface DownloadStatus {
 /** Keeps the replica up to date with the device's own changes and with the server's. */
 export interface HistorySync {
   replica: HistoryReplica;
+  measurements: MeasurementQueue;
   statusStore: StoreApi<DownloadStatus>;
   /** Resolves when the replica is up to date or an attempt has failed, which is then retried. */
   downloadChanges: () => Promise<void>;
@@ -126,6 +128,7 @@ export function createHistorySync(options: HistorySyncOptions): HistorySync {
   );
   const subscriptions = [
     replica.onEmptied(task.requestRun),
+    socketClient.onServerEvent('measurements:update', task.requestRun),
     socketClient.onServerEvent('history:update', task.requestRun),
     socketClient.onServerEvent(
       'card:update',
@@ -135,6 +138,7 @@ export function createHistorySync(options: HistorySyncOptions): HistorySync {
 
   return {
     replica,
+    measurements: createMeasurementQueue(replica, options),
     statusStore,
     downloadChanges: task.runNow,
     stopSync() {

@@ -2,6 +2,7 @@ import { cardRoutes, type CardState } from '@rackmates/core/models/cards';
 import { ApiError } from '@rackmates/core/models/errors';
 import { importRoutes } from '@rackmates/core/models/imports';
 import { MAX_JSON_BODY_BYTES } from '@rackmates/core/models/limits';
+import { measurementRoutes } from '@rackmates/core/models/measurements';
 import { createTombstone, trainingRoutes } from '@rackmates/core/models/training';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { createMediaFiles, type MediaFilesOptions } from '../cards/mediaFiles';
@@ -56,6 +57,12 @@ async function sendCard(
   return (await postCard(decoration.selfieMediaId).catch(ignoreNotFound)) ?? postCard(null);
 }
 
+/** Without a revision, the server's next version replaces it. */
+function keepRefusedVersion<Entity>(version: Entity, error: unknown): Entity {
+  if (!isPermanentError(error)) throw error;
+  return { ...version, revision: 0 };
+}
+
 type UploadEntity<Entity> = (options: UploadOptions, entity: Entity) => Promise<Entity>;
 
 /** Each sends a version that the server may have lost, and resolves the one that it holds afterwards. */
@@ -67,6 +74,14 @@ export const UPLOADERS: { [Kind in HistoryKind]: UploadEntity<EntitiesByKind[Kin
     }
     return state;
   },
+
+  measurement: ({ apiClient }, measurement) =>
+    apiClient
+      .request(measurementRoutes.saveMeasurements, { body: { changes: [measurement] } })
+      .then(
+        ({ measurements }) => measurements[0] ?? measurement,
+        (error: unknown) => keepRefusedVersion(measurement, error),
+      ),
 
   async workout({ apiClient, training }, version) {
     try {
@@ -84,8 +99,5 @@ export const UPLOADERS: { [Kind in HistoryKind]: UploadEntity<EntitiesByKind[Kin
   },
 
   card: (options, card) =>
-    sendCard(options, card).catch((error: unknown) => {
-      if (!isPermanentError(error)) throw error;
-      return { ...card, revision: 0 };
-    }),
+    sendCard(options, card).catch((error: unknown) => keepRefusedVersion(card, error)),
 };

@@ -1,6 +1,7 @@
 import type { CardState } from '@rackmates/core/models/cards';
 import type { ImportState } from '@rackmates/core/models/changeFeeds';
 import type { TrackingType } from '@rackmates/core/models/exercises';
+import type { Measurement } from '@rackmates/core/models/measurements';
 import type { Tombstone } from '@rackmates/core/models/training';
 import type { Workout } from '@rackmates/core/models/workouts';
 import type { RecordType, RecordValues } from '@rackmates/core/rules/recordValues';
@@ -10,6 +11,7 @@ import type { Kysely } from 'kysely';
 export interface EntitiesByKind {
   workout: Workout | (Tombstone & { importId?: string | null; deletedIds?: string[] });
   card: CardState;
+  measurement: Measurement;
   import: ImportState & { revision: number };
 }
 export type HistoryKind = keyof EntitiesByKind;

@@ -34,7 +34,9 @@ export function requeueProfile(storage: AccountStorage, user: User): void {
   const key = getRecordKey(PROFILE_RECOVERY);
   if (listRecordKeys(storage).includes(key)) return;
   const { displayName, unit, bodyweightKg, restDefaultSec, healthSync, revision } = user;
-  const profile = { displayName, unit, bodyweightKg, restDefaultSec, healthSync };
+  // A bodyweight returns with the history's measurements; only its removal is not among them.
+  const removal = bodyweightKg === null && { bodyweightKg };
+  const profile = { displayName, unit, restDefaultSec, healthSync, ...removal };
   const changes: ProfileUpdate = { ...profile, lostRevision: revision };
   void storage.writeValue(key, { entity: { id: PROFILE_RECOVERY.id, changes }, sync: REQUEUED });
 }

@@ -9,6 +9,7 @@ import { shallow } from 'zustand/shallow';
 import { getServices } from '../../services/appServices';
 import { PROFILE_UPDATE_KIND } from '../../services/outbox/recovery';
 import type { EntityCollection } from '../../services/outbox/types';
+import { omitKey } from '../../utils/omitKey';
 import { getDeviceTimeZone } from '../../utils/timeZone';
 import type { AccountSession } from './accountSession';
 import { getSession } from './accountSession';
@@ -39,6 +40,18 @@ export function updateProfile(changes: ProfileChanges): void {
   });
 }
 
+/** Shows the latest weight of the log, which the server derives once the log has synced. */
+export function applyLoggedBodyweight(bodyweightKg: number | null): void {
+  const changes = getPendingChanges();
+  if (changes?.bodyweightKg !== undefined) {
+    profileUpdates?.saveEntity({
+      id: getCurrentUser().id,
+      changes: omitKey(changes, 'bodyweightKg'),
+    });
+  }
+  useAuthStore.setState({ user: { ...getCurrentUser(), bodyweightKg } });
+}
+
 export async function syncTimeZone(): Promise<void> {
   const timeZone = getDeviceTimeZone();
   if (timeZone !== getCurrentUser().timeZone) applyUser(await sendChanges({ timeZone }));
@@ -46,6 +59,12 @@ export async function syncTimeZone(): Promise<void> {
 
 /** Keeps the current user equal to the server's copy with the unsynced changes on top. */
 export function startProfileSync(session: AccountSession, refreshUser: () => void): void {
+  function reloadUser(): void {
+    // Without a revision, the server's copy replaces the values that were set on the device.
+    useAuthStore.setState({ user: { ...getCurrentUser(), revision: 0 } });
+    refreshUser();
+  }
+
   profileUpdates = getSession().outbox.registerKind({
     name: PROFILE_UPDATE_KIND,
     queue: 'training',
@@ -53,12 +72,9 @@ export function startProfileSync(session: AccountSession, refreshUser: () => voi
     describeEntity: () => 'Settings',
     sendEntity: ({ changes }) => sendChanges(changes),
     onAcknowledged: applyUser,
-    onDiscarded() {
-      // Without a revision, the server's copy replaces the discarded values.
-      useAuthStore.setState({ user: { ...getCurrentUser(), revision: 0 } });
-      refreshUser();
-    },
+    onDiscarded: reloadUser,
   });
+  session.onStop(session.history.measurements.onEmptied(reloadUser));
   session.onStop(profileUpdates.observeRecords(overlayPendingChanges));
   session.onStop(useAuthStore.subscribe(overlayPendingChanges));
 }

@@ -18,6 +18,7 @@ const KEY_COLUMNS_BY_TABLE = {
   exercisePreferences: ['exerciseId'],
   personalRecords: ['workoutId', 'exerciseId', 'type'],
   bodyweightEntries: ['id'],
+  bodyMeasurements: ['metric', 'date'],
   ranks: ['lift'],
   rankAnnouncements: ['refId', 'lift'],
   cards: ['id'],

@@ -14,7 +14,12 @@ export function findMedia(database: Database, mediaId: string): Promise<MediaRow
 /** Inserts the row or renews its upload time. Returns nothing when the id is another user's. */
 export function upsertMedia(
   database: Database,
-  { id, userId, uploadedAt, byteCount }: Omit<MediaRow, 'isAttached' | 'isStored'>,
+  {
+    id,
+    userId,
+    uploadedAt,
+    byteCount,
+  }: Pick<MediaRow, 'id' | 'userId' | 'uploadedAt' | 'byteCount'>,
 ): Promise<MediaRow | undefined> {
   return database
     .insertInto('media')
@@ -48,6 +53,10 @@ export async function markMediaAttached(
     .where((builder) => builder.and({ id: mediaId, userId, isStored: true, isAttached: false }))
     .executeTakeFirst();
   return numUpdatedRows > 0;
+}
+
+export async function markMediaPrivate(database: Database, mediaId: string): Promise<void> {
+  await database.updateTable('media').set({ isPrivate: true }).where('id', '=', mediaId).execute();
 }
 
 export function listExistingIds(

@@ -36,6 +36,8 @@ export interface MediaService {
     previousId: string | null,
     nextId: string | null,
   ) => Promise<void>;
+  /** Keeps the upload `mediaId` as an image that only its owner reads. */
+  attachPrivateMedia: (transaction: Transaction, userId: string, mediaId: string) => Promise<void>;
   /** Returns the number of deleted images. */
   deleteUserMedia: (transaction: Transaction, userId: string, maxCount: number) => Promise<number>;
   deleteUnreferencedMedia: () => Promise<void>;
@@ -128,6 +130,8 @@ export function createMediaService(dependencies: MediaDependencies): MediaServic
 
     async readMedia(viewerId, mediaId, size) {
       const media = await repository.findMedia(database, mediaId);
+      if (media?.isPrivate && media.userId !== viewerId)
+        throw createNotFoundError('mediaId', mediaId);
       const isReadable =
         media?.isStored &&
         (media.isAttached || media.userId === viewerId) &&
@@ -149,6 +153,13 @@ export function createMediaService(dependencies: MediaDependencies): MediaServic
       if (!previousId) return;
       await repository.deleteMedia(transaction.database, previousId);
       transaction.runAfterCommit(() => deleteFiles([previousId]));
+    },
+
+    async attachPrivateMedia(transaction, userId, mediaId) {
+      if (!(await repository.markMediaAttached(transaction.database, userId, mediaId))) {
+        throw createNotFoundError('mediaId', mediaId);
+      }
+      await repository.markMediaPrivate(transaction.database, mediaId);
     },
 
     async deleteUserMedia(transaction, userId, maxCount) {

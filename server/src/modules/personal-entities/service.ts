@@ -12,6 +12,7 @@ import type { Database } from '../../infrastructure/database/database';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import { deleteFieldChanges, mergeLoggedCopy, type LogKey } from '../fieldChangeLogs';
+import type { MediaService } from '../media/service';
 import type { UsersService } from '../users/service';
 import * as repository from './repository';
 
@@ -27,6 +28,7 @@ export interface PersonalEntitiesService {
 }
 
 interface PersonalEntitiesDependencies extends Pick<Infrastructure, 'clock' | 'runTransaction'> {
+  media: Pick<MediaService, 'attachPrivateMedia' | 'replaceMedia'>;
   users: Pick<UsersService, 'lockUser'>;
 }
 
@@ -53,6 +55,7 @@ async function writeEntity<Entity extends PersonalEntityBase | Tombstone>(
 
 export function createPersonalEntitiesService({
   clock,
+  media,
   runTransaction,
   users,
 }: PersonalEntitiesDependencies): PersonalEntitiesService {
@@ -64,13 +67,14 @@ export function createPersonalEntitiesService({
         assertValidTimestamps(copy, clock.now());
         const stored = await repository.findEntity(database, key, copy.id);
         if (stored && isTombstone(stored)) return stored;
-        const { maxCount } = PERSONAL_ENTITIES[key.kind];
+        const { maxCount, hasImage } = PERSONAL_ENTITIES[key.kind];
         if (!stored && (await repository.countEntities(database, key)) >= maxCount) {
           throw new ApiError(
             'limit_exceeded',
             `A user can have at most ${maxCount} entities of kind ${key.kind}`,
           );
         }
+        if (!stored && hasImage) await media.attachPrivateMedia(transaction, key.userId, copy.id);
         const merged = await mergeLoggedCopy(database, getLogKey(key, copy.id), stored, copy);
         return merged === stored ? stored : writeEntity(transaction, key, merged);
       }),
@@ -80,6 +84,8 @@ export function createPersonalEntitiesService({
         await users.lockUser(transaction, key.userId);
         const stored = await repository.findEntity(transaction.database, key, id);
         if (stored && isTombstone(stored)) return stored;
+        if (stored && PERSONAL_ENTITIES[key.kind].hasImage)
+          await media.replaceMedia(transaction, key.userId, id, null);
         await deleteFieldChanges(transaction.database, getLogKey(key, id));
         return writeEntity(transaction, key, createTombstone({ id, revision: 0 }));
       }),

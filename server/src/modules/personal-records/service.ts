@@ -20,7 +20,7 @@ export interface PersonalRecordsService {
   /** The bodyweight log changed from `since` on, and `lockedUser` has its latest weight. */
   applyBodyweightChange: (
     transaction: Transaction,
-    lockedUser: LockedUser,
+    lockedUser: LockedUser & { isImport?: boolean },
     since: number,
   ) => Promise<void>;
   applyExerciseRename: (transaction: Transaction, rename: ExerciseRename) => Promise<void>;
@@ -77,7 +77,7 @@ export function createPersonalRecordsService(
     },
 
     applyBodyweightChange: (transaction, lockedUser, since) =>
-      recomputeRanks(dependencies, transaction, { ...lockedUser, since, isImport: false }),
+      recomputeRanks(dependencies, transaction, { isImport: false, ...lockedUser, since }),
 
     async applyExerciseRename(transaction, { userId, exercise }) {
       const filter = { since: 0, exerciseIds: [exercise.id] };

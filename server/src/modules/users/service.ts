@@ -12,7 +12,7 @@ import type { Transaction } from '../../infrastructure/database/transaction';
 import { createAccountDeletedError } from '../../infrastructure/http/session';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import { createNotFoundError } from '../errors';
-import { listBodyweightEntries, saveCurrentBodyweight } from './bodyweightRepository';
+import { listBodyweightEntries, saveCurrentBodyweight, saveWeighIns } from './bodyweightRepository';
 import * as repository from './repository';
 
 export type UserAccount = repository.UserAccount;
@@ -39,6 +39,7 @@ export interface UsersService {
   updateUser: (transaction: Transaction, userId: string, changes: UserChanges) => Promise<User>;
   /** Writes `user.bodyweightKg` to the log. Returns the earliest time whose bodyweight can have changed. */
   logBodyweight: (transaction: Transaction, user: User) => Promise<number>;
+  saveWeighIns: typeof saveWeighIns;
   listBodyweightEntries: typeof listBodyweightEntries;
   /** From then on, the functions above treat the account as missing. */
   markUserDeleted: (database: Database, userId: string) => Promise<void>;
@@ -72,7 +73,7 @@ export function createUsersService({ clock }: Pick<Infrastructure, 'clock'>): Us
         createdAt: new Date(clock.now()),
       });
       if (user.bodyweightKg !== null) {
-        await saveCurrentBodyweight(database, user.id, user.bodyweightKg, user.createdAt);
+        await saveCurrentBodyweight(database, user, user.createdAt);
       }
       return user;
     },
@@ -89,9 +90,9 @@ export function createUsersService({ clock }: Pick<Infrastructure, 'clock'>): Us
 
     updateUser: ({ database }, userId, changes) => repository.updateUser(database, userId, changes),
 
-    logBodyweight: ({ database }, user) =>
-      saveCurrentBodyweight(database, user.id, user.bodyweightKg, clock.now()),
+    logBodyweight: ({ database }, user) => saveCurrentBodyweight(database, user, clock.now()),
 
+    saveWeighIns,
     listBodyweightEntries,
     markUserDeleted: repository.markUserDeleted,
     listDeletedUserIds: repository.listDeletedUserIds,

@@ -1,0 +1,44 @@
+import { metricSchema, type Measurement, type Metric } from '@rackmates/core/models/measurements';
+import { getMeasurementId } from '@rackmates/core/rules/measurementMerge';
+import { sql } from 'kysely';
+import type { HistoryContext } from '../historyWriter';
+import type { HistoryDatabase } from '../schema';
+
+export type LoggedMeasurement = Measurement & { value: number };
+
+const VISIBLE_JSON = sql<string>`coalesce(pending, synced)`;
+
+function selectLatest(database: HistoryDatabase, metric: Metric) {
+  return database
+    .selectFrom('entities')
+    .select(VISIBLE_JSON.as('json'))
+    .where('kind', '=', 'measurement')
+    .where('id', '>', getMeasurementId({ metric, date: '0000' }))
+    .where('id', '<', getMeasurementId({ metric, date: '9999' }))
+    .where(sql`json_extract(${VISIBLE_JSON}, '$.value')`, 'is not', null)
+    .orderBy('id', 'desc');
+}
+
+/** Returns the latest `maxCount` values of `metric`, or all of them, oldest first. */
+export async function listMeasurements(
+  { database }: HistoryContext,
+  metric: Metric,
+  maxCount = -1,
+): Promise<LoggedMeasurement[]> {
+  const rows = await selectLatest(database, metric).limit(maxCount).execute();
+  return rows.map(({ json }) => JSON.parse(json) as LoggedMeasurement).reverse();
+}
+
+/** Returns the latest value of each metric that has one. */
+export async function listLatestMeasurements({
+  database,
+}: HistoryContext): Promise<LoggedMeasurement[]> {
+  const row = await database
+    .selectNoFrom(
+      metricSchema.options.map((metric) => selectLatest(database, metric).limit(1).as(metric)),
+    )
+    .executeTakeFirstOrThrow();
+  return Object.values(row).flatMap((json) =>
+    json ? (JSON.parse(json) as LoggedMeasurement) : [],
+  );
+}
