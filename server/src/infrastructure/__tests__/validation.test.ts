@@ -15,9 +15,15 @@ test('a workout of 200,000 empty sets is refused at its first invalid field', ()
 test('the items after an invalid one are not examined', () => {
   const isPositive = vi.fn((count: number) => count > 0);
   const countSchema = z.number().refine(isPositive, { error: 'must be positive', abort: true });
-  const schema = z.object({ lists: z.array(z.array(countSchema)).nullish() });
+  const schema = z.discriminatedUnion('type', [
+    z.object({ type: z.literal('none') }),
+    z.object({ type: z.literal('counts'), lists: z.array(z.array(countSchema)).nullish() }),
+  ]);
   expect(() =>
-    createInputParser(schema, 'body')({ lists: Array(100).fill(Array(100).fill(-1)) }),
+    createInputParser(
+      schema,
+      'body',
+    )({ type: 'counts', lists: Array(100).fill(Array(100).fill(-1)) }),
   ).toThrow('body.lists.0.0: must be positive');
   expect(isPositive.mock.calls.length).toBeLessThan(20);
 });

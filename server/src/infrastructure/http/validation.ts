@@ -25,6 +25,16 @@ function* iterateChildren({ schema, value, path }: InputPart): Generator<InputPa
     for (const [index, item] of (value as unknown[]).slice(0, MAX_SEARCHED_ITEMS).entries()) {
       yield { schema: schema.element, value: item, path: [...path, index] };
     }
+  } else if (schema instanceof z.ZodDiscriminatedUnion) {
+    const { discriminator } = schema.def;
+    const tag = (value as Record<string, unknown>)[discriminator];
+    for (const option of schema.options) {
+      if (
+        option instanceof z.ZodObject &&
+        z.validate(option.shape[discriminator] as z.core.$ZodType, tag)
+      )
+        yield { schema: option, value, path };
+    }
   } else if (schema instanceof z.ZodObject) {
     for (const [key, fieldSchema] of Object.entries<z.core.$ZodType>(schema.shape)) {
       yield {
