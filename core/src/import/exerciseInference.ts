@@ -18,6 +18,11 @@ function findBaseExercise(tokens: readonly string[]): CatalogExercise | undefine
   return undefined;
 }
 
+/** Whether some words of `text` name a catalogue exercise. */
+export function mentionsExercise(text: string): boolean {
+  return findBaseExercise(tokenizeName(text)) !== undefined;
+}
+
 function inferTrackingType(
   tokens: readonly string[],
   barType: BarType,

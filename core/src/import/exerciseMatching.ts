@@ -1,5 +1,8 @@
 import { listCatalogExercises, type CatalogExercise } from '../catalog/exercises';
-import { tokenizeName } from '../catalog/nameTokens';
+import { splitNameWords, tokenizeName } from '../catalog/nameTokens';
+
+/** Distinguishes two custom exercises, although `tokenizeName` drops it or loses its order. */
+const QUALIFIER = /\b(?:weighted|no \S+|\S+ to \S+)/g;
 
 let exercisesByNameKey: Map<string, CatalogExercise> | undefined;
 
@@ -7,10 +10,11 @@ function joinTokens(tokens: readonly string[]): string {
   return [...new Set(tokens)].sort().join(' ');
 }
 
-/** Two names denote the same exercise when their keys are equal. */
+/** Two names denote the same custom exercise when their keys are equal. */
 export function getExerciseNameKey(name: string): string {
+  const qualifiers = splitNameWords(name).join(' ').match(QUALIFIER) ?? [];
   // A name of only symbols or stop words has no tokens and must not equal every other such name.
-  return joinTokens(tokenizeName(name)) || name.trim().toLowerCase();
+  return joinTokens([...tokenizeName(name), ...qualifiers]) || name.trim().toLowerCase();
 }
 
 /** Returns the key of the name and of each alias, with and without the exercise's equipment. */
@@ -30,5 +34,5 @@ export function matchExercise(name: string): CatalogExercise | undefined {
       listExerciseNameKeys(exercise).map((nameKey) => [nameKey, exercise] as const),
     ),
   );
-  return exercisesByNameKey.get(getExerciseNameKey(name));
+  return exercisesByNameKey.get(joinTokens(tokenizeName(name)));
 }

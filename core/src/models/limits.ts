@@ -74,6 +74,13 @@ export const MAX_IMAGE_BYTES = 10 * BYTES_PER_MEGABYTE;
 export const MAX_IMAGE_PIXELS = 25_000_000;
 export const MAX_IMAGE_EDGE_PX = 16_384;
 export const MAX_HISTORY_FILE_BYTES = 25 * BYTES_PER_MEGABYTE;
+export const MAX_UNPACKED_FILE_BYTES = 50 * BYTES_PER_MEGABYTE;
+/** Applies to a file's lines, and again to the sets that they describe. */
+export const MAX_IMPORT_ROWS = 400_000;
+export const MAX_IMPORT_COLUMNS = 200;
+export const MAX_IMPORT_CELLS = 6_000_000;
+export const MAX_PLAN_LINES = 3000;
+export const MAX_PLAN_TEXT_LENGTH = 100_000;
 /** A page ends with the item that reaches this size. */
 export const MAX_PAGE_BYTES = 800_000;
 

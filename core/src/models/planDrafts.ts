@@ -7,6 +7,8 @@ import { splitSchema } from './splits';
 const itemAnnotationSchema = z.object({
   sourceText: z.string(),
   needsReview: z.boolean(),
+  /** The item was written for certain weeks, so it is absent from a week that a later page adds. */
+  hasWeeks: z.boolean().optional(),
 });
 export type ItemAnnotation = z.infer<typeof itemAnnotationSchema>;
 
@@ -29,6 +31,11 @@ export type PendingLine = z.infer<typeof pendingLineSchema>;
 /** An imported plan under review. It stays on the device until it is saved as a split. */
 export const planDraftSchema = z.object({
   name: nameSchema,
+  weeks: splitSchema.shape.weeks,
+  /** The only week so far. It joins `weeks` when a later page has another. */
+  soleWeek: splitSchema.shape.weeks.unwrap().element.optional(),
+  /** The weeks under whose heading the last page ended. */
+  openWeekNames: z.array(z.string()).optional(),
   days: splitSchema.shape.days,
   annotations: planAnnotationsSchema,
   unmatchedLines: z.array(pendingLineSchema),

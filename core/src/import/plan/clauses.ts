@@ -1,10 +1,15 @@
+import { mentionsExercise } from '../exerciseInference';
+import { matchExercise } from '../exerciseMatching';
 import {
   hasOnlySetDescriptors,
+  isAdvice,
   isPlausibleName,
   resolveFirstAlternative,
   resolveName,
   type ExerciseName,
 } from './names';
+import { extractNotes } from './notes';
+import { readPrescription, type Prescription } from './prescription';
 import { parseScheme, type Scheme } from './scheme';
 import { tokenizeLine, type Token } from './tokenizer';
 
@@ -16,11 +21,26 @@ const NAME_SEPARATOR = new RegExp(
   'i',
 );
 
-/** One exercise of a line. */
-export interface Clause extends ExerciseName {
-  scheme: Scheme | null;
-  /** It forms a superset with the clause before it. */
+/** The words that can stand between a scheme and its load. */
+const LOAD_PREPOSITION = /^\W*(?:with|w|using|con|com|mit|avec)\W*$/i;
+const PRICE = /[£$€]|\d[.,]\d\d(?: [A-Z])?$/;
+
+interface ListedName extends ExerciseName {
+  /** It forms a superset with the name before it. */
   isSuperset: boolean;
+}
+
+interface QuantifiedName extends ListedName {
+  scheme: Scheme | null;
+  quantities: Token[];
+}
+
+/** One exercise of a line. */
+export interface Clause extends QuantifiedName {
+  prescription: Prescription;
+  note: string;
+  /** Present when the line gives its sets week by week. */
+  weeks?: { name: string; prescription: Prescription }[];
 }
 
 /** A run of words, and the run of quantities after it. */
@@ -30,6 +50,7 @@ interface Phrase {
 }
 
 const isQuantity = ({ kind }: Token): boolean => !'w,/+'.includes(kind);
+const isRestOrEffort = ({ role }: Token): boolean => role === 'rest' || role === 'effort';
 const hasSetCount = (tokens: readonly Token[]): boolean => Boolean(parseScheme(tokens)?.setCount);
 
 /** Text that only describes sets joins the quantities around it: `1×5, then back-off 3×8`. */
@@ -74,11 +95,23 @@ function joinNumberedName(phrases: Phrase[], lineText: string): Phrase[] {
   ];
 }
 
-/** Numbers in brackets are a remark when the scheme stands outside them: `3×8 (2 s pause)`. */
-function removeNumericRemarks(text: string): string {
-  const textWithoutRemarks = text.replace(/ ?[([][^()[\]]*[)\]]/g, (remark) =>
-    tokenizeLine(remark).some(isQuantity) ? '' : remark,
-  );
+/** Replaces a remark with spaces, apart from the rest, effort or load that it states. */
+function maskRemark(remark: string): string {
+  const tokens = tokenizeLine(remark);
+  if (!tokens.some(isQuantity)) return remark;
+  const words = tokens.filter(({ kind }) => kind === 'w').map(({ text }) => text);
+  const hasOnlyModifiers =
+    hasOnlySetDescriptors(words.join(' ').replace(/^on (?:the )?/, '')) &&
+    tokens.every(({ kind, value }) => 'wAL,/'.includes(kind) || (kind === 'F' && !value));
+  return tokens
+    .filter((token) => isRestOrEffort(token) || (hasOnlyModifiers && isQuantity(token)))
+    .reduce((masked, { startIndex, text }) => masked.padEnd(startIndex) + text, '')
+    .padEnd(remark.length);
+}
+
+/** Numbers in brackets are a remark when the scheme stands outside them: `3×8 (2 s pause)`. Indexes stay valid. */
+function maskNumericRemarks(text: string): string {
+  const textWithoutRemarks = text.replace(/[([][^()[\]]*[)\]]/g, maskRemark);
   if (textWithoutRemarks === text) return text;
   const scheme = parseScheme(tokenizeLine(textWithoutRemarks));
   return scheme?.setCount && scheme.target ? textWithoutRemarks : text;
@@ -111,7 +144,7 @@ function pairNamesWithQuantities(phrases: Phrase[]): Phrase[] {
 }
 
 /** Splits `Curl + Pushdown` and `Squat, Bench, Row`, but not `Clean and jerk` or `Squat, Hatfield`. */
-function splitNames(text: string, isFirstPhrase: boolean): Omit<Clause, 'scheme'>[] {
+function splitNames(text: string, isFirstPhrase: boolean): ListedName[] {
   const isNamedSuperset = /super ?set\W*$/i.test(text);
   const parts = (isNamedSuperset ? text.replaceAll('/', '+') : text).split(NAME_SEPARATOR);
   const names = parts.flatMap((part, index) =>
@@ -138,7 +171,13 @@ function splitNames(text: string, isFirstPhrase: boolean): Omit<Clause, 'scheme'
   return isList ? names : [wholeName];
 }
 
-function parsePhrase({ text, quantities }: Phrase, isFirstPhrase: boolean): Clause[] {
+/** `Row 2000 m` is not the barbell row. */
+function resolveCardioName(name: ListedName, scheme: Scheme | null): ListedName {
+  const isRowing = scheme?.target?.role === 'distance' && /^rows?$/i.test(name.identifyingText.trim());
+  return isRowing ? { ...name, exercise: matchExercise('rowing machine') } : name;
+}
+
+function parsePhrase({ text, quantities }: Phrase, isFirstPhrase: boolean): QuantifiedName[] {
   const scheme = parseScheme(quantities);
   if (!isFirstPhrase && /^\W*or\b|^ ?[([]/i.test(text)) return [];
   // After a scheme, the words up to the next separator are a remark on it: `3×8 slow, Row 3×10`.
@@ -158,38 +197,58 @@ function parsePhrase({ text, quantities }: Phrase, isFirstPhrase: boolean): Clau
         exercise !== undefined ||
         ((hasFullScheme || hasRepCount || isNameList) && isPlausibleName(exerciseName)),
     )
-    .map((name) => ({ ...name, scheme }));
+    .map((name) => ({ ...resolveCardioName(name, scheme), scheme, quantities }));
+}
+
+function listQuantifiedNames(lineText: string): QuantifiedName[] {
+  const phrases = pairNamesWithQuantities(joinNumberedName(splitPhrases(lineText), lineText));
+  const names: QuantifiedName[] = [];
+  for (const [index, phrase] of phrases.entries()) {
+    const [firstName, ...otherNames] = parsePhrase(phrase, index === 0);
+    if (!firstName && index === 0) return [];
+    if (!firstName) {
+      // As in `3×8 slow, rest 90 s`. The names of one phrase share the array.
+      const hasLoad = LOAD_PREPOSITION.test(phrase.text);
+      const modifiers = phrase.quantities.filter(
+        (token) => isRestOrEffort(token) || token.role === 'at' || (hasLoad && token.kind === 'L'),
+      );
+      if (!hasSetCount(phrase.quantities)) names.at(-1)?.quantities.push(...modifiers);
+      continue;
+    }
+    const followsOperator = TRAILING_SUPERSET_OPERATOR.test(phrases[index - 1]?.text ?? '');
+    names.push({ ...firstName, isSuperset: firstName.isSuperset || followsOperator }, ...otherNames);
+  }
+  return names;
 }
 
 /** Returns the exercises of a line in the notation of `normalizeNotation`, or none for other text. */
 export function parseClauses(text: string): Clause[] {
-  const lineText = removeNumericRemarks(text);
-  const phrases = pairNamesWithQuantities(joinNumberedName(splitPhrases(lineText), lineText));
-  const clauses: Clause[] = [];
-  for (const [index, phrase] of phrases.entries()) {
-    const [firstClause, ...otherClauses] = parsePhrase(phrase, index === 0);
-    if (!firstClause && index === 0) return [];
-    if (!firstClause) continue;
-    const followsOperator = TRAILING_SUPERSET_OPERATOR.test(phrases[index - 1]?.text ?? '');
-    clauses.push(
-      { ...firstClause, isSuperset: firstClause.isSuperset || followsOperator },
-      ...otherClauses,
-    );
-  }
-  return clauses;
+  const names = listQuantifiedNames(maskNumericRemarks(text));
+  if (names.length === 0) return [];
+  const hasSets = names.some(({ scheme }) => scheme?.setCount || /[RTF]/.test(scheme?.target?.kind ?? ''));
+  if (!hasSets && isAdvice(text)) return [];
+  if (PRICE.test(text) && !names.some(({ exercise }) => exercise)) return [];
+  const clauses = names.map((name) => ({
+    ...name,
+    prescription: readPrescription(name.quantities, name),
+  }));
+  const notes = extractNotes(text, clauses);
+  return clauses.map((clause, index) => ({ ...clause, note: notes[index] ?? '' }));
 }
 
-/** Whether `text` has sets or reps but no name, and so continues the line before it. */
+/** Returns a clause for a line that is only a name outside the catalogue, such as `Jefferson curl`. */
+export function parseCustomName(text: string): Clause | undefined {
+  if (/\d/.test(text) || !isPlausibleName(text) || isAdvice(text) || !mentionsExercise(text)) return undefined;
+  const name = { ...resolveFirstAlternative(text), prescription: readPrescription([]) };
+  const [note = ''] = extractNotes(text, [name]);
+  return { ...name, isSuperset: false, scheme: null, quantities: [], note };
+}
+
+/** Whether `text` has sets, reps, a load or a rest time but no name, and so continues the line before it. */
 export function isSchemeOnly(text: string): boolean {
-  const phrases = splitPhrases(removeNumericRemarks(text));
+  const phrases = splitPhrases(maskNumericRemarks(text));
   const [firstPhrase] = phrases;
-  if (
-    !firstPhrase ||
-    !hasOnlySetDescriptors(firstPhrase.text) ||
-    !parseScheme(firstPhrase.quantities)
-  ) {
-    return false;
-  }
+  if (!firstPhrase?.quantities.length || !hasOnlySetDescriptors(firstPhrase.text)) return false;
   // A remark may follow the scheme after punctuation: `3×8, slow on the way down`.
   return phrases.every(
     ({ text: words }) =>

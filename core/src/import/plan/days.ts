@@ -1,23 +1,10 @@
 import { splitNameWords } from '../../catalog/nameTokens';
-import { assignSupersetGroups } from '../../rules/splitEditing';
 import { findDayOrdinal, isPeriodLine, type HeadingKind } from './headings';
 import { cleanLine } from './normalization';
 import type { Statement } from './statements';
-import { resolveTargets, type PlanTargets } from './targets';
 
 /** Muscles that plans append to a day more often than they give them one. */
 const ACCESSORY_SECTION = /^(?:abs|core|calves|forearms|cardio|conditioning)$/i;
-
-export interface PlanItem extends PlanTargets {
-  /** The name as written. */
-  exerciseName: string;
-  /** `null` without a catalogue match. */
-  exerciseId: string | null;
-  supersetGroup: number | null;
-  /** The input line, or lines, that the item was read from. */
-  sourceText: string;
-  lineIndex: number;
-}
 
 /** The statements from one day's heading up to the next. */
 export interface DayBlock {
@@ -101,35 +88,3 @@ export function groupStatementsByDay(statements: readonly Statement[]): DayBlock
   return blocks;
 }
 
-export function listBlockItems({ statements }: DayBlock): PlanItem[] {
-  const items: PlanItem[] = [];
-  const linksToPrevious: boolean[] = [];
-  let group: { startIndex: number; size: number; roundCount: number | null } | undefined;
-  let previousLabel: string | undefined;
-  for (const statement of statements) {
-    if (statement.kind === 'group') {
-      group = { ...statement, startIndex: items.length };
-    } else if (statement.kind !== 'items') {
-      if (group && items.length > group.startIndex) group = undefined;
-    } else {
-      const label = statement.supersetLabel?.toLowerCase();
-      for (const clause of statement.clauses) {
-        if (group && items.length >= group.startIndex + group.size) group = undefined;
-        const continuesGroup = group !== undefined && items.length > group.startIndex;
-        linksToPrevious.push(
-          clause.isSuperset || continuesGroup || (label !== undefined && label === previousLabel),
-        );
-        items.push({
-          exerciseName: clause.exerciseName,
-          exerciseId: clause.exercise?.id ?? null,
-          ...resolveTargets(clause, group?.roundCount ?? null),
-          supersetGroup: null,
-          sourceText: statement.lines.map(({ text }) => text.trim()).join('\n'),
-          lineIndex: statement.lines[0].lineIndex,
-        });
-      }
-      previousLabel = label;
-    }
-  }
-  return assignSupersetGroups(items, linksToPrevious);
-}

@@ -5,7 +5,8 @@ import { NUMBER_WORD_PATTERN } from './normalization';
 const MAX_HEADING_WORD_COUNT = 10;
 const WEEKDAY_PREFIXES = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
 
-const WEEK = String.raw`(?:weeks?|wk|phase|block|cycle|month|woche|semana|semaine) ?#?(?:\d+(?: ?- ?\d+)?|(?:${NUMBER_WORD_PATTERN}|[a-d])\b)`;
+export const WEEK_WORD_PATTERN = 'weeks?|wks?|wochen?|semanas?|semaines?|settimana';
+const WEEK = String.raw`(?:${WEEK_WORD_PATTERN}|phase|block|cycle|month) ?#?(?:\d+(?: ?- ?\d+)?|(?:${NUMBER_WORD_PATTERN}|[a-d])\b)`;
 const NUMBERED_DAY = String.raw`(?:day|workout|session|training|tag|d[ií]a|jour|treino|giorno)(?:[ #-]*\d{1,2}(?![\d×])|[ -]+(?:${NUMBER_WORD_PATTERN}|[a-g]\d?|[ivx]{1,3})\b)|w\d+ ?d\d+`;
 const WEEKDAY = String.raw`(?:(?:mon|tues|wednes|thurs|fri|satur|sun)days?|lunes|martes|mi[eé]rcoles|jueves|viernes|s[aá]bado|domingo|segunda|ter[cç]a|quarta|quinta|sexta|montag|dienstag|mittwoch|donnerstag|freitag|samstag|sonntag|lundi|mardi|mercredi|jeudi|vendredi|samedi|dimanche)\b`;
 const SHORT_WEEKDAY = String.raw`(?:mon|tues?|weds?|thu(?:rs?)?|fri|sat|sun)\b`;
@@ -20,7 +21,7 @@ const DAY_MARKER = new RegExp(
 );
 const LEADING_SHORT_WEEKDAY = new RegExp(`^${SHORT_WEEKDAY}`, 'i');
 const STRUCTURAL_LINE = new RegExp(
-  String.raw`^(?:${WEEK}[^×]{0,30}|(?:date:? )?(?:${DATE})|${SECTION_PATTERN}(?: \((?:[^)×]*|(?:all )?[-\d×]+)\))?|page \d+(?: of \d+)?|notes?|rest|off):?$`,
+  String.raw`^(?:${WEEK}[^×]{0,50}|(?:date:? )?(?:${DATE})|${SECTION_PATTERN}(?: \([^)×]*\))?|page \d+(?: of \d+)?|notes?|rest|off):?$`,
   'i',
 );
 const PERIOD_LINE = new RegExp(String.raw`^(?:${WEEK}|(?:date:? )?(?:${DATE}))`, 'i');
@@ -66,7 +67,10 @@ export function findHeadingKind(text: string): HeadingKind | undefined {
   const topicWords = words.filter((word) => !MODIFIER_WORDS.has(word) && !/^\d$/.test(word));
   if (/×/.test(text.replace(/\(.*\)/, '')) || matchExercise(text)) return undefined;
   if (topicWords.length === 0 || !topicWords.every(hasOnlyMuscleWords)) return undefined;
-  return topicWords.some((word) => SESSION_WORDS.has(word)) ? 'day' : 'muscle';
+  const sessionWords = topicWords.filter(
+    (word, index) => SESSION_WORDS.has(word) && !/^(?:upper|lower) back$/.test(`${word} ${topicWords[index + 1]}`),
+  );
+  return sessionWords.length > 0 ? 'day' : 'muscle';
 }
 
 /** Whether the line is a week, a date, a page number or a section label. */

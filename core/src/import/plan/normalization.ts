@@ -11,9 +11,13 @@ const DIGIT_BY_LETTER: Record<string, string> = { O: '0', o: '0', I: '1', l: '1'
 const MISREAD_PRODUCT =
   /(\d[\dOo]* ?|\b[Il][\dO] ?|\b[SIl])[xX×] ?([\dOoIlSB]{1,2}[\dOo]?)(-[\dOoIlSB]{1,2})?(?=[sS]?\b)/g;
 
+const TICK_BOX = /[☐☑☒□▢◻⬜○◯❏❑]\uFE0F?|\[ ?\]/g;
+/** A printed plan has a box to tick for each set. */
+const TICK_BOX_ROW = new RegExp(String.raw`(?:(?:${TICK_BOX.source})\s*){2,}`, 'g');
+
 const restoreDigits = (text: string): string =>
   text.replace(/[OoIlSB]/g, (letter) => DIGIT_BY_LETTER[letter] ?? letter);
-const convertNumberWord = (word: string): string =>
+export const convertNumberWord = (word: string): string =>
   String(NUMBER_WORDS.indexOf(word.toLowerCase()) + 1);
 
 const NUMBER_WORD_BEFORE_UNIT = new RegExp(
@@ -30,9 +34,10 @@ export function cleanLine(line: string): string {
   return line
     .replace(/^\s*(?:[①-⑳]|\d\uFE0F?\u20E3)/, '')
     .replace(
-      /!\[[^\]]*\]\([^)]*\)|\[([^\]]*)\]\([^) ]*[#/.][^) ]*\)|https?:\/\/[^\s)|]+|<\/?[a-z]+ ?\/?>/g,
+      /!\[[^\]]*\]\([^)]*\)|\[([^\]]*)\]\([^) ]*[#/.][^) ]*\)|https?:\/\/[^\s)|]+|<\/?[a-z]+\d? ?\/?>|\[\^\d+\]/g,
       ' $1',
     )
+    .replace(TICK_BOX_ROW, (boxes) => ` ${boxes.match(TICK_BOX)?.length} sets `)
     .normalize('NFKC')
     .replace(/[✕✖⨯╳]/g, '×')
     .replace(/[‐-―−〜]/g, '-')
@@ -71,5 +76,5 @@ export function normalizeNotation(text: string): string {
     )
     .replace(/(^|[ (])[xх] ?(?=\d)/gi, '$1×')
     .replace(/(\d) ?x\b/gi, '$1×')
-    .replace(/\d+(?:-\d+){2,}/g, (repList) => repList.replaceAll('-', '/'));
+    .replace(/(?<!tempo:? ?|[\d-])\d+(?:-\d+){2,}(?![\d-]| tempo)/gi, (repList) => repList.replaceAll('-', '/'));
 }

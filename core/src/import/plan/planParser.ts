@@ -1,16 +1,23 @@
-import { groupStatementsByDay, listBlockItems, type DayBlock, type PlanItem } from './days';
+import { assertWithinLimit } from '../limits';
+import { unstackDayColumns } from './dayColumns';
+import { groupStatementsByDay, type DayBlock } from './days';
+import { listBlockItems, type PlanItem } from './items';
 import { isPlanTitle, isRestDay } from './headings';
 import { cleanLine } from './normalization';
 import { parseStatements, type Statement } from './statements';
-import { unstackDayColumns } from './tables';
+import { CELL_DELIMITER } from './tableHeaders';
+import { findWeekScopes } from './weekScopes';
 
 /** A longer line is listed as unmatched, which bounds the cost of the patterns. */
 const MAX_LINE_LENGTH = 1000;
+const MIN_LIKELY_ITEM_SHARE = 0.4;
 
 export interface PlanDay {
   name: string;
   /** `false` when no day, week or date heading separates the exercises from a previous page. */
   hasHeading: boolean;
+  /** `false` when `name` is generated. */
+  isNamed: boolean;
   items: PlanItem[];
 }
 
@@ -26,7 +33,10 @@ interface PlanLine {
 
 export interface ParsedPlan {
   title: string | null;
+  /** As written: a day that recurs under several week headings is listed for each. */
   days: PlanDay[];
+  /** The weeks of the last week heading, which continue on the next page. */
+  openWeekNames: string[];
   unmatchedLines: string[];
   /** Accounts for every line that is not blank. */
   lines: PlanLine[];
@@ -59,15 +69,19 @@ function findTitle(statements: readonly Statement[]): Statement | undefined {
 }
 
 function getOutcome(statement: Statement, block: DayBlock): PlanLine['outcome'] {
-  if (statement.kind === 'structure') return 'skipped';
+  if (statement.kind === 'scheme') return 'used';
+  if (statement.kind === 'structure') return statement.sharedPrescription ? 'used' : 'skipped';
   if (statement.kind !== 'unmatched' && block.hasItems) return 'used';
   const isRestHeading =
     statement.kind === 'heading' && block.statements.some(({ lines }) => isRestDay(lines[0].text));
   return isRestHeading ? 'skipped' : 'unmatched';
 }
 
-/** Parses a written training plan, one line per element of `inputLines`. */
+/** Parses a written training plan, one line per element of `inputLines`. Throws `ImportFileError` past a limit. */
 export function parsePlanLines(inputLines: readonly string[]): ParsedPlan {
+  assertWithinLimit('planLines', inputLines.length);
+  assertWithinLimit('planLength', inputLines.reduce((length, line) => length + line.trimEnd().length, 0));
+  for (const line of inputLines) assertWithinLimit('columns', line.trimEnd().split(CELL_DELIMITER).length);
   const sourceLines = inputLines.map((text, lineIndex) => ({ text, lineIndex }));
   const statements = parseStatements(
     unstackDayColumns(sourceLines.filter(({ text }) => text.length <= MAX_LINE_LENGTH)),
@@ -80,15 +94,19 @@ export function parsePlanLines(inputLines: readonly string[]): ParsedPlan {
     .filter(({ text }) => text.length > MAX_LINE_LENGTH)
     .map((line): PlanLine => ({ ...line, outcome: 'unmatched', dayIndex: null }));
   if (titleLine) lines.push({ ...titleLine, outcome: 'used', dayIndex: null });
-  for (const block of groupStatementsByDay(
-    statements.filter((statement) => statement !== titleStatement),
-  )) {
+  const blocks = groupStatementsByDay(statements.filter((statement) => statement !== titleStatement));
+  const { weekNamesByStatement, openWeekNames } = findWeekScopes(blocks);
+  // A scheme above the first day applies to every day.
+  const preamble = [titleStatement, ...(blocks[0]?.hasItems ? [] : (blocks[0]?.statements ?? []))];
+  const planPrescription = preamble.findLast((statement) => statement?.sharedPrescription)?.sharedPrescription;
+  for (const block of blocks) {
     const dayIndex = block.hasItems ? days.length : null;
     if (block.hasItems) {
       days.push({
         name: block.name ?? `Day ${days.length + 1}`,
         hasHeading: block.name !== null || days.length > 0,
-        items: listBlockItems(block),
+        isNamed: block.name !== null,
+        items: listBlockItems(block, { planPrescription, weekNamesByStatement }),
       });
     }
     for (const statement of block.statements) {
@@ -103,9 +121,18 @@ export function parsePlanLines(inputLines: readonly string[]): ParsedPlan {
   return {
     title: titleLine ? cleanLine(titleLine.text) : null,
     days,
+    openWeekNames,
     unmatchedLines: nonBlankLines
       .filter(({ outcome }) => outcome === 'unmatched')
       .map(({ text }) => text),
     lines: nonBlankLines,
   };
+}
+
+/** Whether recognised text is a plan, as opposed to a letter or a receipt with a line that resembles an exercise. */
+export function isLikelyPlan({ days, unmatchedLines }: ParsedPlan): boolean {
+  const items = days.flatMap((day) => day.items);
+  if (items.some(({ exerciseId, needsReview }) => exerciseId && !needsReview)) return true;
+  const likelyItems = items.filter(({ exerciseId, needsReview }) => exerciseId ?? !needsReview);
+  return likelyItems.length / (items.length + unmatchedLines.length) >= MIN_LIKELY_ITEM_SHARE;
 }

@@ -3,7 +3,6 @@ import { MAX_DAYS_PER_SPLIT, MAX_ITEMS_PER_SPLIT_DAY } from '../../models/limits
 import type { PendingLine, PlanDraft } from '../../models/planDrafts';
 import type { SplitDay } from '../../models/splits';
 import {
-  createSplitItem,
   getNewDayName,
   insertDay,
   insertItems,
@@ -12,7 +11,9 @@ import {
   updateDayItems,
 } from '../../rules/splitEditing';
 import { cleanLine, normalizeNotation } from './normalization';
-import { parseScheme } from './scheme';
+import { createDraftItem, type ItemContext } from './draftItems';
+import { joinNotes } from './notes';
+import { readPrescription } from './prescription';
 import { resolveTargets } from './targets';
 import { tokenizeLine } from './tokenizer';
 
@@ -30,18 +31,17 @@ export function assignLineToExercise(
   draft: PlanDraft,
   line: PendingLine,
   { exercise, dayId }: { exercise: Exercise; dayId: string | null },
-  generateId: () => string,
+  { generateId, unit }: ItemContext,
 ): PlanDraft {
   const day = draft.days.find(({ id }) => id === dayId);
   if (day ? day.items.length >= MAX_ITEMS_PER_SPLIT_DAY : draft.days.length >= MAX_DAYS_PER_SPLIT) {
     return draft;
   }
-  const scheme = parseScheme(tokenizeLine(normalizeNotation(truncateName(cleanLine(line.text)))));
-  const { needsReview, ...targets } = resolveTargets(
-    { scheme, exercise, exerciseName: exercise.name },
-    null,
-  );
-  const item = createSplitItem(generateId(), exercise, targets);
+  const tokens = tokenizeLine(normalizeNotation(truncateName(cleanLine(line.text))));
+  const prescription = readPrescription(tokens, { exercise, exerciseName: exercise.name });
+  const { needsReview, lostTexts, ...targets } = resolveTargets(prescription, exercise);
+  const content = { ...targets, note: joinNotes(lostTexts), supersetGroup: null };
+  const item = createDraftItem(content, exercise, { generateId, unit });
   const itemsById = {
     ...draft.annotations.itemsById,
     [item.id]: { sourceText: line.text, needsReview },

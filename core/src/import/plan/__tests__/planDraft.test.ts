@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { buildCustomExercise } from '../../../../../test/factories/training';
 import { planDraftSchema, type PlanDraft } from '../../../models/planDrafts';
+import { isItemInWeek, listSetGroups } from '../../../rules/setGroups';
 import { listSupersetLabels } from '../../../rules/supersets';
 import { appendPlanPage, EMPTY_PLAN_DRAFT } from '../planDraft';
 import { parsePlanLines } from '../planParser';
@@ -9,8 +10,9 @@ import { assignLineToDay, assignLineToExercise } from '../planReview';
 
 const customExercise = buildCustomExercise({ name: 'Atlas stone' });
 
+const context = { generateId: randomUUID, customExercises: [customExercise], unit: 'lb' } as const;
+
 function createDraft(...pages: string[][]): PlanDraft {
-  const context = { generateId: randomUUID, customExercises: [customExercise] };
   return planDraftSchema.parse(
     pages.reduce(
       (draft, lines) => appendPlanPage(draft, parsePlanLines(lines), context),
@@ -74,6 +76,76 @@ describe('appendPlanPage', () => {
   });
 });
 
+describe('loads', () => {
+  const listLoads = (...lines: string[]) =>
+    createDraft(lines).days[0]?.items.map(({ setGroups }) => setGroups?.[0]?.load);
+
+  test("a weight without a unit is in the plan's unit, else in the user's", () => {
+    expect(listLoads('Squat 3x5x100', 'Dips 3x8')).toEqual([{ type: 'fixed', weightKg: 45.359237 }, undefined]);
+    expect(listLoads('Squat 3x5x100', 'Bench 3x5 60kg')?.[0]).toEqual({ type: 'fixed', weightKg: 100 });
+  });
+
+  test('a timed exercise, its weighted form and a carry become three exercises', () => {
+    const draft = createDraft(['Spanish Squat 3x45s', 'Weighted Spanish Squat 3x12 20kg', 'Keg lug 3x30m']);
+    expect(Object.values(draft.annotations.newExercisesById).map(({ trackingType }) => trackingType)).toEqual([
+      'timed',
+      'weighted',
+      'weightedDistance',
+    ]);
+    expect(draft.days[0]?.items).toMatchObject([{ durationSec: 45 }, { reps: 12 }, { distanceM: 30 }]);
+  });
+});
+
+describe('weeks', () => {
+  /** What the lifter does in each week. */
+  function summarizeWeeks({ weeks = [], days }: PlanDraft): string[] {
+    return weeks.flatMap((week) =>
+      days.map((day) => {
+        const items = day.items
+          .filter((item) => isItemInWeek(item, week.id))
+          .map((item) => {
+            const groups = listSetGroups(item, week.id).map(({ count, reps }) => `${count}x${reps}`);
+            return `${item.exerciseId} ${groups.join(',')}`;
+          });
+        return `${week.name} [${day.name}] ${items.join('; ')}`;
+      }),
+    );
+  }
+  const FIRST_WEEK = ['Week 1', 'Day 1', 'Squat 3x5', 'Dips 3x8', 'Day 2', 'Bench 3x5'];
+  const SECOND_WEEK = ['Week 2', 'Day 1', 'Squat 5/3/1', 'Shrugs 2x9', 'Day 2', 'Bench 3x5'];
+
+  test.each<[string, string[][]]>([
+    ['headings', [[...FIRST_WEEK, ...SECOND_WEEK]]],
+    ['headings from the second week on', [[...FIRST_WEEK.slice(1), ...SECOND_WEEK]]],
+    ['a page each', [FIRST_WEEK, SECOND_WEEK]],
+    ['pages that end inside a week', [FIRST_WEEK.slice(0, 4), [...FIRST_WEEK.slice(4), ...SECOND_WEEK]]],
+    ['day labels', [['W1D1', 'Squat 3x5', 'Dips 3x8', 'W1D2', 'Bench 3x5', 'Week 2 Day 1', 'Squat 5/3/1', 'Shrugs 2x9', 'Week 2, Day 2', 'Bench 3x5']]],
+    ['columns', [['Day,Exercise,Week 1,Week 2', '1,Squat,3x5,5/3/1', ',Dips,3x8,', ',Shrugs,-,2x9', '2,Bench,3x5,3x5']]],
+  ])('weeks written as %s give one split of two days', (_, pages) => {
+    expect(summarizeWeeks(createDraft(...pages))).toEqual([
+      'Week 1 [Day 1] squat 3x5; dip 3x8',
+      'Week 1 [Day 2] bench-press 3x5',
+      'Week 2 [Day 1] squat 1x5,1x3,1x1; barbell-shrug 2x9',
+      'Week 2 [Day 2] bench-press 3x5',
+    ]);
+  });
+
+  test('a range gives each of its weeks, and a remark stays in the name', () => {
+    expect(summarizeWeeks(createDraft(['Weeks 1-2', 'Squat 3x5', 'Week 3 (deload)', 'Squat 2x5']))).toEqual([
+      'Week 1 [Day 1] squat 3x5',
+      'Week 2 [Day 1] squat 3x5',
+      'Week 3: deload [Day 1] squat 2x5',
+    ]);
+  });
+
+  test('the exercises of a 17th week are listed as unmatched', () => {
+    const lines = Array.from({ length: 17 }, (_, index) => [`Week ${index + 1}`, 'Legs', `Squat 3x${index + 1}`]);
+    const { weeks, days, unmatchedLines } = createDraft(lines.flat());
+    expect([weeks?.length, days.length]).toEqual([16, 1]);
+    expect(unmatchedLines).toMatchObject([{ text: 'Squat 3x17' }]);
+  });
+});
+
 describe('assigning an unmatched line', () => {
   const draft = createDraft([
     'Monday',
@@ -87,7 +159,7 @@ describe('assigning an unmatched line', () => {
 
   test('assignLineToExercise inserts the exercise where the line stood, with its scheme', () => {
     const target = { exercise: customExercise, dayId: exerciseLine!.dayId };
-    const { days, unmatchedLines } = assignLineToExercise(draft, exerciseLine!, target, randomUUID);
+    const { days, unmatchedLines } = assignLineToExercise(draft, exerciseLine!, target, context);
     expect(days[0]?.items[2]).toMatchObject({ exerciseId: customExercise.id, sets: 4, reps: 2 });
     expect(unmatchedLines).toEqual([headingLine]);
   });

@@ -329,7 +329,6 @@ describe('titles', () => {
 describe('unmatched lines', () => {
   test.each([
     'Rest two minutes between sets',
-    'Rest 90s',
     'If you fail 5x3, go to 6x2',
     'Add 2.5 kg each session',
     'Drink water',
