@@ -10,6 +10,7 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
   '@kingstinct',
   'kysely/',
+  'ensure-string',
 ];
 
 const createProject = (platform) => ({

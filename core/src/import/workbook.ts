@@ -8,6 +8,11 @@ const CELL_OR_ROW_ADDRESS = /<(?:\w{1,20}:)?(?:c|row)\s[^<>]{0,200}?\br=["']([A-
 /** Above the digits that a spreadsheet shows, and below those of its rounding errors. */
 const SIGNIFICANT_DIGIT_COUNT = 14;
 
+export interface FileSheet {
+  name: string;
+  text: string;
+}
+
 /** The reader allocates every cell up to the last address, so a small file can describe a huge grid. */
 function countGridCells(sheetXml: string): number {
   let rowCount = 0;
@@ -55,13 +60,15 @@ function formatCell(value: unknown): string {
 }
 
 /** Returns each sheet that has data as tab-separated text. */
-export async function readWorkbookTexts(bytes: Uint8Array): Promise<string[]> {
+export async function readWorkbookSheets(bytes: Uint8Array): Promise<FileSheet[]> {
   try {
     const sheets = await readXlsxFile(unpackWorkbook(bytes));
     return sheets
       .filter(({ data }) => data.length > 0)
-      .map(({ data }) => data.map((cells) => cells.map(formatCell)))
-      .map((rows) => Papa.unparse(rows, { delimiter: '\t', newline: '\n' }));
+      .map(({ sheet, data }) => {
+        const rows = data.map((cells) => cells.map(formatCell));
+        return { name: sheet, text: Papa.unparse(rows, { delimiter: '\t', newline: '\n' }) };
+      });
   } catch (error) {
     if (error instanceof ImportFileError) throw error;
     throw new ImportFileError('unreadable', `bytes are not an .xlsx workbook: ${String(error)}`);

@@ -9,7 +9,7 @@ export const indexedDbFileStore: FileStore = {
   getFileBlob: async (fileName) => (await get<Blob>(fileName)) ?? null,
   deleteFile: (fileName) => del(fileName),
   listFileNames: () => keys<string>(),
-  readText: async (uri) => (await fetch(uri)).text(),
+  readBytes: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
   async writeTemporaryText(_, text) {
     const pieces: string[] = [];
     for await (const piece of typeof text === 'string' ? [text] : text) pieces.push(piece);

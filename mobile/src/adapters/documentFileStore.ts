@@ -39,7 +39,7 @@ export const documentFileStore: FileStore = {
   getFileBlob: findFile,
   deleteFile: async (fileName) => (await findFile(fileName))?.delete(),
   listFileNames: async () => (await openDirectory()).list().map(({ name }) => name),
-  readText: (uri) => new File(uri).text(),
+  readBytes: (uri) => new File(uri).bytes(),
   async writeTemporaryText(fileName, text) {
     const file = new File(Paths.cache, fileName);
     file.create({ overwrite: true });

@@ -64,7 +64,7 @@ export function createTestServices(overrides: Partial<AppServices> = {}) {
       getFileBlob: async (fileName) => (uriByFileName.has(fileName) ? new Blob([fileName]) : null),
       deleteFile: async (fileName) => void uriByFileName.delete(fileName),
       listFileNames: async () => [...uriByFileName.keys()],
-      readText: jest.fn(),
+      readBytes: jest.fn(),
       writeTemporaryText: jest.fn(),
       clearTemporaryFiles: jest.fn(async () => {}),
     },

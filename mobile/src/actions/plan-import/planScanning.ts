@@ -1,4 +1,5 @@
 import { reconstructRows } from '@rackmates/core/import/plan/pageLayout';
+import { isLikelyPlan, parsePlanLines } from '@rackmates/core/import/plan/planParser';
 import { z } from 'zod';
 import { DEVICE_SETTING_KEYS } from '../../services/accountCleanup';
 import { getServices } from '../../services/appServices';
@@ -16,10 +17,14 @@ export type PlanInputStep = 'idle' | 'typing' | 'scanning' | 'unreadable';
 export const usePlanInputStore = createAccountStore<{ step: PlanInputStep }>({ step: 'idle' });
 
 const useScanStore = createAccountStore(
-  { hasMetricsConsent: false, isPickerOpen: false },
+  { hasMetricsConsent: false, isPickerOpen: false, replacesLastPage: false },
   {
     key: DEVICE_SETTING_KEYS.planScan,
-    schema: z.object({ hasMetricsConsent: z.boolean(), isPickerOpen: z.boolean() }),
+    schema: z.object({
+      hasMetricsConsent: z.boolean(),
+      isPickerOpen: z.boolean(),
+      replacesLastPage: z.boolean().default(false),
+    }),
   },
 );
 
@@ -47,15 +52,24 @@ async function requestMetricsConsent(): Promise<boolean> {
 async function scanPhoto(photoUri: string): Promise<void> {
   setPlanInputStep('scanning');
   const scanningState = usePlanInputStore.getState();
-  const lines = await getServices()
+  const plan = await getServices()
     .textRecognizer.recognizeLines(photoUri)
-    .catch((error: unknown) => {
-      console.warn('Text recognition failed', error);
-      return [];
-    });
+    .then((lines) => parsePlanLines(reconstructRows(lines)))
+    .catch((error: unknown) => console.warn('Text recognition failed', error));
   // A cancelled scan, or one from before a sign-out, must not reach the draft.
   if (usePlanInputStore.getState() !== scanningState) return;
-  setPlanInputStep(addPlanPage(reconstructRows(lines)) ? 'idle' : 'unreadable');
+  if (!plan || !isLikelyPlan(plan)) return setPlanInputStep('unreadable');
+  addPlanPage(plan, isReplacingLastPage());
+  setPlanInputStep('idle');
+}
+
+/** Whether the next page, from any source, takes the place of the draft's last one. */
+export function isReplacingLastPage(): boolean {
+  return useScanStore.getState().replacesLastPage;
+}
+
+export function setReplacingLastPage(replacesLastPage: boolean): void {
+  useScanStore.setState({ replacesLastPage });
 }
 
 export async function scanPlanPage(source: PhotoSource): Promise<void> {

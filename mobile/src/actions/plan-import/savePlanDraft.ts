@@ -6,7 +6,7 @@ import { activateSplit } from '../../stores/splits/splitsStore';
 import { checkSplitLimit, createSplit } from '../splits/splitActions';
 
 /** Saves the draft as the active split, with the new exercises that it still uses. Returns `false` at the limit. */
-export function savePlanDraft({ name, days, annotations }: PlanDraft): boolean {
+export function savePlanDraft({ name, weeks, days, annotations }: PlanDraft): boolean {
   if (!checkSplitLimit()) return false;
   const savedDays = days.map((day) => ({
     ...day,
@@ -16,7 +16,7 @@ export function savePlanDraft({ name, days, annotations }: PlanDraft): boolean {
     }),
   }));
   const splitId = getServices().generateId();
-  createSplit(splitId, { name, days: savedDays });
+  createSplit(splitId, { name, weeks, days: savedDays });
   activateSplit(splitId);
   discardPlanDraft();
   return true;

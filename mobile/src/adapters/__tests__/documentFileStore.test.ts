@@ -4,6 +4,9 @@ import { documentFileStore } from '../documentFileStore';
 
 // jest-expo backs expo-file-system with the in-memory native module that the library publishes.
 
+const readText = async (uri: string): Promise<string> =>
+  new TextDecoder().decode(await documentFileStore.readBytes(uri));
+
 test('a saved file outlives its source in the cache, until it is deleted', async () => {
   const source = new File(await documentFileStore.writeTemporaryText('picked.jpg', 'pixels'));
   await documentFileStore.saveFile('user-selfie.jpg', source.uri);
@@ -11,7 +14,7 @@ test('a saved file outlives its source in the cache, until it is deleted', async
 
   const uri = await documentFileStore.getFileUri('user-selfie.jpg');
   expect(uri).toContain(Paths.document.uri);
-  expect(await documentFileStore.readText(uri)).toBe('pixels');
+  expect(await readText(uri)).toBe('pixels');
   expect(await documentFileStore.listFileNames()).toEqual(['user-selfie.jpg']);
   // expo/fetch accepts only such a file as a form part.
   expect(await documentFileStore.getFileBlob('user-selfie.jpg')).toBeInstanceOf(File);
@@ -23,11 +26,9 @@ test('a saved file outlives its source in the cache, until it is deleted', async
 
 test('writeTemporaryText replaces an earlier export of the same name', async () => {
   await documentFileStore.writeTemporaryText('workouts.csv', 'a longer first export');
-  expect(
-    await documentFileStore.readText(
-      await documentFileStore.writeTemporaryText('workouts.csv', 'Übung'),
-    ),
-  ).toBe('Übung');
+  expect(await readText(await documentFileStore.writeTemporaryText('workouts.csv', 'Übung'))).toBe(
+    'Übung',
+  );
 });
 
 test('writeTemporaryText writes each piece before it asks for the next', async () => {
@@ -36,7 +37,7 @@ test('writeTemporaryText writes each piece before it asks for the next', async (
     yield `, after ${await new File(Paths.cache, 'data.json').text()}`;
   }
   const uri = await documentFileStore.writeTemporaryText('data.json', generatePieces());
-  expect(await documentFileStore.readText(uri)).toBe('Übung, after Übung');
+  expect(await readText(uri)).toBe('Übung, after Übung');
 });
 
 test('saveFile rejects when the system has cleared the source', async () => {

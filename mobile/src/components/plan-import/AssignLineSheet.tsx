@@ -5,6 +5,7 @@ import type { SplitDay } from '@rackmates/core/models/splits';
 import { useState, type ReactElement } from 'react';
 import { pickExercises } from '../../actions/exercises/pickExercises';
 import { getServices } from '../../services/appServices';
+import { useUnit } from '../../stores/account/authStore';
 import { updatePlanDraft } from '../../stores/plan-import/planImportStore';
 import { ActionSheet, ChipGroup, Column, Notice, Text } from '../ui';
 
@@ -25,6 +26,7 @@ export function AssignLineSheet({ line, days, onClose }: AssignLineSheetProps): 
   const canAddDay = days.length < MAX_DAYS_PER_SPLIT;
   const canAddItem = dayId !== null || canAddDay;
   const { generateId } = getServices();
+  const unit = useUnit();
 
   async function assignExercise(): Promise<void> {
     const [exercise] = await pickExercises({
@@ -34,7 +36,7 @@ export function AssignLineSheet({ line, days, onClose }: AssignLineSheetProps): 
     });
     if (exercise)
       updatePlanDraft((draft) =>
-        assignLineToExercise(draft, line, { exercise, dayId }, generateId),
+        assignLineToExercise(draft, line, { exercise, dayId }, { generateId, unit }),
       );
   }
 

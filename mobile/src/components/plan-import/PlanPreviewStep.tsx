@@ -2,7 +2,6 @@ import { DEFAULT_PLAN_NAME } from '@rackmates/core/import/plan/planDraft';
 import { markItemReviewed } from '@rackmates/core/import/plan/planReview';
 import type { PlanDraft } from '@rackmates/core/models/planDrafts';
 import { useState, type ReactElement } from 'react';
-import { scanPlanPage, setPlanInputStep } from '../../actions/plan-import/planScanning';
 import { savePlanDraft } from '../../actions/plan-import/savePlanDraft';
 import { openScreen } from '../../navigation/routes/navigation';
 import { confirmAction } from '../../stores/overlays/dialogStore';
@@ -13,7 +12,8 @@ import { formatSplitTotals } from '../../utils/splitText';
 import { NameField } from '../splits/NameField';
 import { SplitDaysEditor } from '../splits/SplitDaysEditor';
 import type { DaysUpdater } from '../splits/useSplitBuilder';
-import { ActionSheet, Button, IconButton, Screen, ScreenHeader, Text } from '../ui';
+import { Button, Column, IconButton, Row, Screen, ScreenHeader, Text } from '../ui';
+import { PlanSourceSheet, type PageMode } from './PlanSourceSheet';
 import { UnmatchedLinesCard } from './UnmatchedLinesCard';
 
 const updateDays: DaysUpdater = (update) =>
@@ -45,7 +45,7 @@ async function confirmDiscard(): Promise<void> {
 
 export function PlanPreviewStep({ draft }: { draft: PlanDraft }): ReactElement {
   const { name, days, annotations, unmatchedLines, skippedLines } = draft;
-  const [isAddingPage, setIsAddingPage] = useState(false);
+  const [pageMode, setPageMode] = useState<PageMode | null>(null);
   return (
     <Screen
       header={
@@ -54,11 +54,16 @@ export function PlanPreviewStep({ draft }: { draft: PlanDraft }): ReactElement {
         </ScreenHeader>
       }
       footer={
-        <Button
-          label="Save split"
-          disabled={days.every(({ items }) => items.length === 0)}
-          onPress={() => confirmSave(draft)}
-        />
+        <Row gap="sm">
+          <Button label="Retake" variant="secondary" onPress={() => setPageMode('retake')} />
+          <Column fill>
+            <Button
+              label="Save split"
+              disabled={days.every(({ items }) => items.length === 0)}
+              onPress={() => confirmSave(draft)}
+            />
+          </Column>
+        </Row>
       }
     >
       <NameField
@@ -85,32 +90,14 @@ export function PlanPreviewStep({ draft }: { draft: PlanDraft }): ReactElement {
         icon="note-add"
         variant="secondary"
         size="medium"
-        onPress={() => setIsAddingPage(true)}
+        onPress={() => setPageMode('add')}
       />
       {skippedLines.length > 0 && (
         <Text variant="caption" color="textSecondary">
           Left out, since a split has no use for them: {skippedLines.join(' · ')}
         </Text>
       )}
-      {isAddingPage && (
-        <ActionSheet
-          title="Add another page"
-          onClose={() => setIsAddingPage(false)}
-          actions={[
-            { title: 'Take a photo', icon: 'photo-camera', onPress: () => scanPlanPage('camera') },
-            {
-              title: 'Choose from library',
-              icon: 'photo-library',
-              onPress: () => scanPlanPage('library'),
-            },
-            {
-              title: 'Type or paste it',
-              icon: 'keyboard',
-              onPress: () => setPlanInputStep('typing'),
-            },
-          ]}
-        />
-      )}
+      {pageMode && <PlanSourceSheet mode={pageMode} onClose={() => setPageMode(null)} />}
     </Screen>
   );
 }

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { scanPlanPage, setPlanInputStep } from '../../actions/plan-import/planScanning';
+import { choosePlanFile } from '../../actions/plan-import/planTexts';
 import { Button, Column, EmptyState, Screen, ScreenHeader, Text } from '../ui';
 import { PlanIllustration } from './PlanIllustration';
 import { PLAN_IMPORT_TITLE, PlanStepHeader } from './PlanStepHeader';
 
-/** The choice of a source, at first and after a photo without readable text. */
+/** The choice of a source, at first and after a photo that shows no plan. */
 export function PlanSourceStep({ isRetry }: { isRetry: boolean }): ReactElement {
   return (
     <Screen
@@ -23,6 +24,13 @@ export function PlanSourceStep({ isRetry }: { isRetry: boolean }): ReactElement 
             variant="secondary"
             size="medium"
             onPress={() => scanPlanPage('library')}
+          />
+          <Button
+            label="Choose a file"
+            icon="upload-file"
+            variant="secondary"
+            size="medium"
+            onPress={choosePlanFile}
           />
           <Button
             label="Type or paste it"
@@ -46,7 +54,8 @@ export function PlanSourceStep({ isRetry }: { isRetry: boolean }): ReactElement 
             Snap your plan
           </Text>
           <Text color="textSecondary" align="center">
-            A notebook page, a printout or a screenshot. You check everything before saving.
+            A notebook page, a printout, a screenshot or a spreadsheet. You check everything before
+            saving.
           </Text>
           <PlanIllustration />
         </Column>

@@ -1,15 +1,12 @@
-import { countCodePoints } from '@rackmates/core/models/primitives';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { setPlanInputStep } from '../../actions/plan-import/planScanning';
-import { addPlanPage, usePlanTextStore } from '../../stores/plan-import/planImportStore';
+import { addPlanTexts } from '../../actions/plan-import/planTexts';
+import { usePlanTextStore } from '../../stores/plan-import/planImportStore';
 import { layoutStyles, sizes, spacing } from '../../theme';
-import { formatInteger } from '../../utils/format';
 import { waitForPaint } from '../../utils/waitForPaint';
 import { Button, Screen, TextField } from '../ui';
 import { PlanStepHeader } from './PlanStepHeader';
 
-const MAX_PLAN_TEXT_LENGTH = 50_000;
 const EXAMPLE_TEXT = 'Push day\nBench 3x8\nOHP 3x8-10\n\nPull day\nDeadlift 1x5';
 /** The height of the field's label and message. */
 const FIELD_CHROME_HEIGHT = sizes.touchTarget * 2;
@@ -21,17 +18,10 @@ export function PlanTypingStep(): ReactElement {
   const [availableHeight, setAvailableHeight] = useState(0);
 
   async function readPlan(): Promise<void> {
-    if (countCodePoints(text) > MAX_PLAN_TEXT_LENGTH) {
-      return setError(
-        `That's over ${formatInteger(MAX_PLAN_TEXT_LENGTH)} characters. Add it in parts.`,
-      );
-    }
     await waitForPaint();
-    if (!addPlanPage(text.split(/\r\n|[\n\r\u2028\u2029]/))) {
-      return setError('Add at least one exercise, such as Bench 3x8.');
-    }
-    usePlanTextStore.setState({ text: '' });
-    setPlanInputStep('idle');
+    const errorMessage = addPlanTexts([text]);
+    setError(errorMessage);
+    if (!errorMessage) usePlanTextStore.setState({ text: '' });
   }
 
   return (

@@ -9,8 +9,7 @@ export interface FileStore {
   /** Succeeds when the file does not exist. */
   deleteFile: (fileName: string) => Promise<void>;
   listFileNames: () => Promise<string[]>;
-  /** Reads a picked document as UTF-8. */
-  readText: (uri: string) => Promise<string>;
+  readBytes: (uri: string) => Promise<Uint8Array>;
   /** Writes a file for `ShareGateway.shareFile`, and returns its URI. */
   writeTemporaryText: (fileName: string, text: string | AsyncIterable<string>) => Promise<string>;
   /** Deletes exports, picked files, and cached images and responses. Saved files stay. */

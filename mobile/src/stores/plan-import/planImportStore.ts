@@ -1,16 +1,25 @@
 import { appendPlanPage, EMPTY_PLAN_DRAFT } from '@rackmates/core/import/plan/planDraft';
-import { parsePlanLines } from '@rackmates/core/import/plan/planParser';
+import type { ParsedPlan } from '@rackmates/core/import/plan/planParser';
 import { planDraftSchema, type PlanDraft } from '@rackmates/core/models/planDrafts';
 import { z } from 'zod';
 import { UNFINISHED_WORK_KEYS } from '../../services/accountCleanup';
 import { getServices } from '../../services/appServices';
 import { createAccountStore } from '../account/accountStore';
+import { getCurrentUser } from '../account/authStore';
 import { listCustomExercises } from '../exercises/exercisesStore';
 
+const planDraftStateSchema = z.object({
+  draft: planDraftSchema.nullable(),
+  /** The draft as it was before its last page, to which a retake returns. */
+  previousDraft: planDraftSchema.nullish(),
+  /** The user has not changed the draft since its last page. */
+  isUnedited: z.boolean().optional(),
+});
+
 /** Both stores persist, so that a review or typed text survives leaving the screen and a restart. */
-export const usePlanDraftStore = createAccountStore<{ draft: PlanDraft | null }>(
+export const usePlanDraftStore = createAccountStore<z.infer<typeof planDraftStateSchema>>(
   { draft: null },
-  { key: UNFINISHED_WORK_KEYS.planDraft, schema: z.object({ draft: planDraftSchema.nullable() }) },
+  { key: UNFINISHED_WORK_KEYS.planDraft, schema: planDraftStateSchema },
 );
 export const usePlanTextStore = createAccountStore(
   { text: '' },
@@ -18,21 +27,23 @@ export const usePlanTextStore = createAccountStore(
 );
 
 export function updatePlanDraft(update: (draft: PlanDraft) => PlanDraft): void {
-  usePlanDraftStore.setState(({ draft }) => ({ draft: draft && update(draft) }));
+  usePlanDraftStore.setState(({ draft }) => ({ draft: draft && update(draft), isUnedited: false }));
 }
 
 export function discardPlanDraft(): void {
-  usePlanDraftStore.setState({ draft: null });
+  usePlanDraftStore.setState({ draft: null }, true);
 }
 
-/** Adds a page to the draft. Returns `false` when it has no exercise and no line to assign. */
-export function addPlanPage(lines: readonly string[]): boolean {
-  const plan = parsePlanLines(lines);
-  if (plan.days.length === 0 && !plan.unmatchedLines.some((line) => /\p{L}{3}/u.test(line)))
-    return false;
-  const context = { generateId: getServices().generateId, customExercises: listCustomExercises() };
-  usePlanDraftStore.setState(({ draft }) => ({
-    draft: appendPlanPage(draft ?? EMPTY_PLAN_DRAFT, plan, context),
-  }));
-  return true;
+/** Adds `plan` to the draft as a new page, or in place of the last one. */
+export function addPlanPage(plan: ParsedPlan, replacesLastPage = false): void {
+  const context = {
+    generateId: getServices().generateId,
+    customExercises: listCustomExercises(),
+    unit: getCurrentUser().unit,
+  };
+  usePlanDraftStore.setState((state) => {
+    const previousDraft = replacesLastPage ? state.previousDraft : state.draft;
+    const draft = appendPlanPage(previousDraft ?? EMPTY_PLAN_DRAFT, plan, context);
+    return { draft, previousDraft, isUnedited: true };
+  });
 }
