@@ -1,17 +1,15 @@
 import type { HistorySource, ImportedBlock, ImportedSet, ImportedWorkout } from '../models/imports';
-import type { HistoryOptions } from './history/cells';
-import { CellError, HistoryAmbiguityError, type SkipReason } from './history/errors';
+import type { HistoryOptions } from '../models/importOptions';
+import { isLayoutRecognized, listMissingRoles, type HistoryColumn } from './history/columns';
 import { buildHistoryExercise, type HistoryExercise } from './history/exercises';
-import { addRow, type BlockGroup, type WorkoutGroup } from './history/grouping';
-import { createRowReader, getCell } from './history/rows';
+import type { BlockGroup, WorkoutGroup } from './history/grouping';
+import { findSessionTimes } from './history/sessions';
 import { readHistoryTable, type HistoryTable } from './history/table';
+import { readTableRows, type TableReport } from './history/tableReading';
+import { assertWithinLimit } from './limits';
+import { runTask, type Task } from './tasks';
 
-export interface SkippedRow {
-  lineNumber: number;
-  reason: SkipReason;
-  /** The text that caused the skip; empty when no single cell did. */
-  value: string;
-}
+const SOURCES_WITH_SET_TIMES: readonly HistorySource[] = ['fitbod', 'other'];
 
 interface ParsedBlock extends ImportedBlock {
   exerciseName: string;
@@ -19,63 +17,18 @@ interface ParsedBlock extends ImportedBlock {
   exerciseId: string | null;
 }
 
-interface ParsedWorkout extends ImportedWorkout {
+export interface ParsedWorkout extends ImportedWorkout {
   blocks: ParsedBlock[];
 }
 
-export interface ParsedHistory {
+export interface ParsedHistory extends TableReport {
   source: HistorySource;
+  /** How each column was read. */
+  columns: HistoryColumn[];
   /** Oldest first. */
   workouts: ParsedWorkout[];
   /** Indexed by the `exerciseIndex` of the blocks. */
   exercises: HistoryExercise[];
-  skippedRows: SkippedRow[];
-  /** These rows hold no training data, so they are counted instead of listed. */
-  restTimerRowCount: number;
-}
-
-interface GroupedRows extends Pick<ParsedHistory, 'skippedRows' | 'restTimerRowCount'> {
-  groups: WorkoutGroup[];
-}
-
-function hasDoneSet({ blocks }: WorkoutGroup): boolean {
-  return blocks.some(({ sets }) => sets.some((set) => set.done !== false));
-}
-
-function convertToSkippedRow(error: unknown, lineNumber: number): SkippedRow {
-  if (!(error instanceof CellError)) throw error;
-  const { problem, value } = error;
-  if (typeof problem === 'string') return { lineNumber, reason: problem, value };
-  throw new HistoryAmbiguityError(problem.optionName, lineNumber, value);
-}
-
-function groupRows(table: HistoryTable, options: HistoryOptions): GroupedRows {
-  const readRow = createRowReader(table, options);
-  const workoutsByStart = new Map<number, Map<string, WorkoutGroup>>();
-  const skippedRows: SkippedRow[] = [];
-  let restTimerRowCount = 0;
-  for (const tableRow of table.rows) {
-    try {
-      const row = readRow(tableRow);
-      if (row) addRow(workoutsByStart, row, tableRow);
-      else restTimerRowCount += 1;
-    } catch (error) {
-      skippedRows.push(convertToSkippedRow(error, tableRow.lineNumber));
-    }
-  }
-  const groups = [...workoutsByStart.values()].flatMap((workoutsByName) => [
-    ...workoutsByName.values(),
-  ]);
-  for (const { lineNumbers, name } of groups.filter((group) => !hasDoneSet(group))) {
-    for (const lineNumber of lineNumbers) {
-      skippedRows.push({ lineNumber, reason: 'no_set', value: name });
-    }
-  }
-  return {
-    groups: groups.filter(hasDoneSet).sort((left, right) => left.startedAt - right.startedAt),
-    skippedRows: skippedRows.sort((left, right) => left.lineNumber - right.lineNumber),
-    restTimerRowCount,
-  };
 }
 
 /** Collects the distinct exercises, whose fields can be inferred only once all their sets are known. */
@@ -85,11 +38,10 @@ function resolveExercises(
 ): Pick<ParsedHistory, 'workouts' | 'exercises'> {
   const usagesByKey = new Map<string, { index: number; block: BlockGroup; sets: ImportedSet[] }>();
   const convertBlock = (block: BlockGroup): ParsedBlock => {
-    const { exerciseName, note, supersetGroup, sets, cells } = block;
-    const { catalogId, trackingType } = table.indexByColumn;
-    const key = `${getCell(cells, catalogId) || getCell(cells, trackingType)}:${exerciseName}`;
+    const { exerciseName, note, supersetGroup, sets, texts } = block;
+    const key = `${texts.catalogId || texts.trackingType}:${exerciseName}`;
     const usage = usagesByKey.get(key) ?? { index: usagesByKey.size, block, sets: [] };
-    usagesByKey.set(key, usage);
+    assertWithinLimit('exercises', usagesByKey.set(key, usage).size);
     usage.sets.push(...sets);
     return {
       exerciseName,
@@ -109,7 +61,7 @@ function resolveExercises(
     blocks: blocks.map(convertBlock),
   }));
   const exercises = [...usagesByKey.values()].map(({ block, sets }) =>
-    buildHistoryExercise(table, block.exerciseName, block.cells, sets),
+    buildHistoryExercise(table.source, block.exerciseName, block.texts, sets),
   );
   for (const block of workouts.flatMap(({ blocks }) => blocks)) {
     block.exerciseId = exercises[block.exerciseIndex]?.exerciseId ?? null;
@@ -117,16 +69,27 @@ function resolveExercises(
   return { workouts, exercises };
 }
 
-/** Throws `HistoryAmbiguityError` when the table has two readings that `options` does not decide. */
-export function parseHistoryTable(table: HistoryTable, options: HistoryOptions): ParsedHistory {
-  const { groups, ...rowReport } = groupRows(table, options);
-  return { source: table.source, ...resolveExercises(table, groups), ...rowReport };
+/**
+ * Throws `HistoryAmbiguityError` when the table has two readings that `options` does not decide,
+ * and `ImportFileError` past a limit. A layout that needs `options.columnRoles` gives no workouts,
+ * and a skipped row with the reason `unknown_layout`.
+ */
+export function* parseHistoryTable(detectedTable: HistoryTable, options: HistoryOptions): Task<ParsedHistory> {
+  const { columnRoles } = options;
+  const columns = detectedTable.columns.map((column, index) =>
+    columnRoles ? { ...column, role: columnRoles[index] ?? null } : column,
+  );
+  const isReadable = columnRoles ? listMissingRoles(columnRoles).length === 0 : isLayoutRecognized(columns);
+  const table = { source: detectedTable.source, columns, rows: isReadable ? detectedTable.rows : [] };
+  let result = yield* readTableRows(table, options);
+  const sessionsByTime = SOURCES_WITH_SET_TIMES.includes(table.source) ? findSessionTimes(result.groups) : undefined;
+  if (sessionsByTime?.size) result = yield* readTableRows(table, options, sessionsByTime);
+  const { groups, ...report } = result;
+  if (!isReadable) report.skippedRows.push({ lineNumber: 1, reason: 'unknown_layout', value: '' });
+  return { source: table.source, columns, ...resolveExercises(table, groups), ...report };
 }
 
-/** Reads an export of Strong, Hevy, FitNotes or Rackmates. Throws as `parseHistoryTable` does. */
+/** Reads an app's export or a home-made sheet. Throws as `parseHistoryTable` does. */
 export function parseHistoryCsv(text: string, options: HistoryOptions): ParsedHistory {
-  const table = readHistoryTable(text);
-  if (table) return parseHistoryTable(table, options);
-  const skippedRows: SkippedRow[] = [{ lineNumber: 1, reason: 'unknown_layout', value: '' }];
-  return { source: 'other', workouts: [], exercises: [], skippedRows, restTimerRowCount: 0 };
+  return runTask(parseHistoryTable(runTask(readHistoryTable(text)), options));
 }

@@ -1,4 +1,5 @@
 import {
+  MAX_CUSTOM_EXERCISES,
   MAX_HISTORY_FILE_BYTES,
   MAX_IMPORT_CELLS,
   MAX_IMPORT_COLUMNS,
@@ -14,6 +15,7 @@ export const IMPORT_LIMITS = {
   rows: MAX_IMPORT_ROWS,
   columns: MAX_IMPORT_COLUMNS,
   cells: MAX_IMPORT_CELLS,
+  exercises: MAX_CUSTOM_EXERCISES,
   planLines: MAX_PLAN_LINES,
   planLength: MAX_PLAN_TEXT_LENGTH,
 };

@@ -9,7 +9,7 @@ import { setEntrySchema, workoutBlockSchema, workoutSchema } from './workouts';
 export const MAX_WORKOUTS_PER_BATCH = 250;
 
 const historySourceSchema = withFallback(
-  z.enum(['rackmates', 'hevy', 'strong', 'fitnotes', 'other']),
+  z.enum(['rackmates', 'hevy', 'strong', 'fitnotes', 'fitbod', 'jefit', 'stronglifts', 'liftosaur', 'repcount', 'lyfta', 'alphaProgression', 'progression', 'other']),
   'other',
 );
 export type HistorySource = z.infer<typeof historySourceSchema>;

@@ -33,6 +33,7 @@ export function getImportFileMessage(code: ImportFileError['code']): string {
     rows: `That file has over ${limit} rows or sets. Import it in parts.`,
     columns: `That's over ${limit} columns. Remove the ones you don't need.`,
     cells: `That file has over ${limit} cells. Import it in parts.`,
+    exercises: `That file has over ${limit} different exercises. Check that it is a workout history.`,
     planLines: `That's over ${limit} lines. Add it in parts.`,
     planLength: `That's over ${limit} characters. Add it in parts.`,
   };

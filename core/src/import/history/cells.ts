@@ -1,67 +1,65 @@
 import type { z } from 'zod';
-import { MAX_WEIGHT_KG } from '../../models/limits';
+import { MAX_BODYWEIGHT_KG, MAX_WEIGHT_KG, MIN_BODYWEIGHT_KG } from '../../models/limits';
 import { nameSchema, noteSchema, timestampSchema, type Unit } from '../../models/primitives';
 import {
   repsSchema,
   setDurationSchema,
   setEntrySchema,
   supersetGroupSchema,
-  type SetType,
 } from '../../models/workouts';
 import { convertFromLocalTime, isValidTimeZone } from '../../rules/calendar';
 import { convertToKg } from '../../rules/units';
-import { normalizeLabel } from './columns';
-import { detectDateOrder, parseDateTime, type DateOrder, type GetDateOrder } from './dates';
-import { rejectCell, type SkipReason } from './errors';
+import type { TrackingType } from '../../models/exercises';
+import type { ColumnRole, HistoryOptions } from '../../models/importOptions';
+import { matchExercise } from '../exerciseMatching';
+import { qualifyExerciseName } from './equipment';
+import { normalizeLabel } from './labels';
+import { parseRowType, type RowType } from './rowTypes';
+import { detectDateOrder, parseDateTime, type GetDateOrder } from './dates';
+import { CellError, rejectCell, type SkipReason } from './errors';
 import {
   detectDecimalSeparator,
   parseDurationSec,
   parseNumber,
-  type DecimalSeparator,
   type GetDecimalSeparator,
 } from './numbers';
 import { listColumnTexts, type HistoryTable } from './table';
-
-export interface HistoryOptions {
-  /** The unit of weights for which the file states none. */
-  defaultUnit?: Unit;
-  /** The zone of times for which the file states none. */
-  timeZone: string;
-  /** Decides dates such as 01/02/2024. */
-  dateOrder?: DateOrder;
-  /** Decides numbers such as 1.234. */
-  decimalSeparator?: DecimalSeparator;
-  /** Rows with a later time are skipped. */
-  maxTimestamp?: number;
-}
 
 interface CellOptions extends HistoryOptions {
   getDateOrder: GetDateOrder;
   getDecimalSeparator: GetDecimalSeparator;
 }
 
-export type RowType = SetType | 'note' | 'restTimer';
-
 /** A spreadsheet evaluates a cell that starts like this. The apostrophe that prevents it is escaped too. */
 export const FORMULA_START = /^[=+\-@\t\r']/;
 
 /** `NaN` and `#N/A` mean that a value was lost, so they are invalid rather than missing. */
-const MISSING_VALUE = /^(?:|[-–—]|null|none)$/i;
-const WEIGHT_WITH_UNIT = /^(.*\d)\s*([a-z]{1,10})$/i;
-
-const ROW_TYPE_PATTERNS: readonly [RegExp, RowType][] = [
-  [/^(\d|$|normal$)/, 'normal'],
-  [/^(w|warm ?up)$/, 'warmup'],
-  [/^(d|drop ?set)$/, 'dropSet'],
-  [/^(f|failure)$/, 'failure'],
-  [/^note$/, 'note'],
-  [/^rest timer$/, 'restTimer'],
-];
+const MISSING_VALUE = /^(?:|[-–—]|null|none|n\/?a)$/i;
+const WEIGHT_WITH_UNIT = /^(.*\d)\s*(\p{L}{1,10}|#)\.?$/iu;
+/** Any added or assisting weight follows it, as in `BW+10`. */
+const BODYWEIGHT_PREFIX = /^(?:bwt?|body ?(?:weight|wt)?|eigengewicht|körpergewicht|peso corporal|pdc) ?(?=$|[+-])/i;
+/** Words after a number that do not change it. */
+const NUMBER_SUFFIX = /(?: ?reps?)?(?: (?:each|ea|per)(?: (?:side|leg|arm|hand))?\.?)?$/i;
+const MAX_VALUE_LENGTH = 100;
+const MAX_RPE = 10;
+const SECONDS_PER_UNIT: Readonly<Record<string, number>> = { s: 1, m: 60, min: 60, h: 3600 };
+/** In a sheet, a workout's duration without a unit is in minutes up to this value. */
+const MAX_BARE_WORKOUT_MINUTES = 300;
+/** Bounds the memory of a reader in a file whose values never repeat. */
+const MAX_MEMOIZED_TEXT_COUNT = 50_000;
 
 type CellReader<Value> = (text: string) => Value;
 
 /** Each reader returns a valid value or throws `CellError`. An empty cell gives `null` where the type allows it. */
 export interface CellReaders {
+  /** Reports a cell that `readCell` rejects, and returns `null` for it and for an empty one. */
+  readOptionalCell: <Value>(readCell: CellReader<Value>, text: string) => Value | null;
+  reportIgnoredCell: (reason: SkipReason, value: string) => void;
+  /** The unit in the label of the role's first column. */
+  getColumnUnit: (role: ColumnRole) => string | undefined;
+  getExerciseNameReader: (equipmentText: string) => CellReader<string>;
+  /** The tracking type of the catalogue exercise with this name. */
+  readTrackingType: CellReader<TrackingType | null>;
   readName: CellReader<string>;
   /** Equal for the spellings of a name that differ only in case or punctuation. */
   readNameKey: CellReader<string>;
@@ -71,11 +69,13 @@ export interface CellReaders {
   readTimeZone: CellReader<string>;
   getTimestampReader: (timeZone: string) => CellReader<number | null>;
   getWeightKgReader: (unitText: string) => CellReader<number | null>;
+  getBodyweightKgReader: (unitText: string) => CellReader<number | null>;
   /** Takes the row's unit cell, and falls back to the header's unit and then the default one. */
   readWeightUnit: (unitText: string, ambiguousText: string) => Unit;
   readNumber: CellReader<number | null>;
   readReps: CellReader<number | null>;
   readRpe: CellReader<number | null>;
+  readRirAsRpe: CellReader<number | null>;
   readSupersetGroup: CellReader<number | null>;
   readSetDurationSec: CellReader<number | null>;
   readWorkoutDurationSec: CellReader<number | null>;
@@ -88,6 +88,7 @@ function memoizeReader<Value>(readCell: CellReader<Value>): CellReader<Value> {
     let value = valuesByText.get(text);
     if (value === undefined) {
       value = readCell(text);
+      if (valuesByText.size >= MAX_MEMOIZED_TEXT_COUNT) valuesByText.clear();
       valuesByText.set(text, value);
     }
     return value;
@@ -101,7 +102,7 @@ function memoizeValue<Value>(computeValue: () => Value): () => Value {
 
 function createOptionalReader<Value>(readCell: CellReader<Value>): CellReader<Value | null> {
   return memoizeReader((text) => {
-    const normalizedText = text.normalize('NFKC').trim();
+    const normalizedText = text.trim().slice(0, MAX_VALUE_LENGTH).normalize('NFKC');
     return MISSING_VALUE.test(normalizedText) ? null : readCell(normalizedText);
   });
 }
@@ -131,8 +132,8 @@ function normalizeNote(text: string): string {
 }
 
 function parseUnit(text: string): Unit {
-  if (/^(kgs?|kilo\w*)$/i.test(text)) return 'kg';
-  return /^(lbs?|pounds?)$/i.test(text) ? 'lb' : rejectCell('unknown_unit', text);
+  if (/^(kgs?|kilo\w*|кг|公斤)$/i.test(text)) return 'kg';
+  return /^(lbs?|pounds?|#|磅)$/i.test(text) ? 'lb' : rejectCell('unknown_unit', text);
 }
 
 function resolveUnit(unitText: string, cellText: string, { defaultUnit }: CellOptions): Unit {
@@ -142,7 +143,8 @@ function resolveUnit(unitText: string, cellText: string, { defaultUnit }: CellOp
 
 /** The sign is kept, because some sources write assistance as a negative weight. */
 function parseWeightKg(text: string, columnUnit: string, options: CellOptions): number {
-  const [, numberText = text, cellUnit] = WEIGHT_WITH_UNIT.exec(text) ?? [];
+  const loadText = text.replace(BODYWEIGHT_PREFIX, '').replace(NUMBER_SUFFIX, '') || '0';
+  const [, numberText = loadText, cellUnit] = WEIGHT_WITH_UNIT.exec(loadText) ?? [];
   const weight = parseNumber(numberText, options.getDecimalSeparator);
   if (weight === 0) return 0;
   const weightKg = convertToKg(weight, resolveUnit(cellUnit || columnUnit, text, options));
@@ -159,13 +161,29 @@ function parseTimestamp(text: string, options: CellOptions): number {
   return timestamp;
 }
 
-function parseRowType(text: string): RowType | null {
-  const label = normalizeLabel(text) || text.trim();
-  const [, rowType] = ROW_TYPE_PATTERNS.find(([pattern]) => pattern.test(label)) ?? [];
-  return rowType ?? null;
+function parseBodyweightKg(text: string, columnUnit: string, options: CellOptions): number | null {
+  const weightKg = parseWeightKg(text, columnUnit, options);
+  if (weightKg === 0) return null;
+  return weightKg >= MIN_BODYWEIGHT_KG && weightKg <= MAX_BODYWEIGHT_KG ? weightKg : rejectCell('bodyweight_out_of_range', text);
 }
 
-export function createCellReaders(table: HistoryTable, givenOptions: HistoryOptions): CellReaders {
+/** Pads 45.123 to 45.1230 where the file's other numbers show that it is no grouped integer. */
+function padFraction(text: string, { getDecimalSeparator }: CellOptions): string {
+  const separator = /^\d+([.,])\d{3}$/.exec(text)?.[1];
+  return separator && separator === getDecimalSeparator() ? `${text}0` : text;
+}
+
+/** A sheet writes 75 minutes as `75` or `1:15`, which are seconds in an app's export. */
+function parseSheetDurationSec(text: string): number {
+  if (/^0?[0-4]:\d\d$/.test(text)) return parseDurationSec(`${text}:00`);
+  return parseDurationSec(text, parseFloat(text) <= MAX_BARE_WORKOUT_MINUTES && !/\d{3}$/.test(text.slice(1)) ? 60 : 1);
+}
+
+export function createCellReaders(
+  table: HistoryTable,
+  givenOptions: HistoryOptions,
+  reportIgnoredCell: CellReaders['reportIgnoredCell'],
+): CellReaders {
   const options: CellOptions = {
     ...givenOptions,
     getDateOrder: memoizeValue(
@@ -175,22 +193,51 @@ export function createCellReaders(table: HistoryTable, givenOptions: HistoryOpti
     getDecimalSeparator: memoizeValue(
       () =>
         givenOptions.decimalSeparator ??
-        detectDecimalSeparator(listColumnTexts(table, ['weight', 'reps', 'rpe', 'distance'])),
+        detectDecimalSeparator(listColumnTexts(table, ['weight', 'rpe', 'distance', 'bodyweight', ...(table.source === 'other' ? [] : ['reps' as const])])),
     ),
   };
   const parseFileNumber = (text: string): number => parseNumber(text, options.getDecimalSeparator);
-  const getColumnUnit = (unitText: string): string =>
-    unitText.trim() || (table.unitByColumn.weight ?? '');
+  const getColumnUnit = (role: ColumnRole): string | undefined =>
+    table.columns.find((column) => column.role === role)?.unit;
+  const getWeightUnit = (unitText: string): string => unitText.trim() || (getColumnUnit('weight') ?? '');
+  const setUnitSec = SECONDS_PER_UNIT[getColumnUnit('setDuration') ?? ''];
+  const workoutUnitSec = SECONDS_PER_UNIT[getColumnUnit('workoutDuration') ?? ''];
   const [parseName, parseNote] =
     table.source === 'rackmates'
       ? [unescapeFormula, unescapeFormula]
       : [normalizeName, normalizeNote];
 
+  const parseReps = (text: string): number => {
+    const reps = parseFileNumber(text.replace(NUMBER_SUFFIX, ''));
+    // People write a last rep that stalled as a half.
+    if (table.source !== 'other' || reps % 1 !== 0.5) return reps;
+    reportIgnoredCell('partial_rep', text);
+    return Math.floor(reps);
+  };
+  const readName = memoizeReader(createValidator(nameSchema, 'invalid_name', parseName));
+
   return {
-    readName: memoizeReader(createValidator(nameSchema, 'invalid_name', parseName)),
+    readOptionalCell(readCell, text) {
+      try {
+        return text ? readCell(text) : null;
+      } catch (error) {
+        if (!(error instanceof CellError) || typeof error.problem !== 'string') throw error;
+        reportIgnoredCell(error.problem, error.value);
+        return null;
+      }
+    },
+    reportIgnoredCell,
+    getColumnUnit,
+    readName,
+    getExerciseNameReader: memoizeReader((equipmentText) =>
+      equipmentText && table.source !== 'rackmates'
+        ? memoizeReader((name) => readName(qualifyExerciseName(readName(name), equipmentText.slice(0, MAX_VALUE_LENGTH))))
+        : readName,
+    ),
+    readTrackingType: memoizeReader((name) => matchExercise(name)?.trackingType ?? null),
     readNameKey: memoizeReader((name) => normalizeLabel(name) || name),
     readNote: memoizeReader(createValidator(noteSchema, 'invalid_note', parseNote)),
-    readRowType: memoizeReader(parseRowType),
+    readRowType: memoizeReader((text) => parseRowType(MISSING_VALUE.test(text.trim()) ? '' : text)),
     readTimeZone: memoizeReader((text) => {
       const timeZone = text.trim() || options.timeZone;
       return isValidTimeZone(timeZone) ? timeZone : rejectCell('invalid_date', timeZone);
@@ -199,14 +246,18 @@ export function createCellReaders(table: HistoryTable, givenOptions: HistoryOpti
       createOptionalReader((text) => parseTimestamp(text, { ...options, timeZone })),
     ),
     getWeightKgReader: memoizeReader((unitText) => {
-      const columnUnit = getColumnUnit(unitText);
+      const columnUnit = getWeightUnit(unitText);
       return createOptionalReader((text) => parseWeightKg(text, columnUnit, options));
     }),
+    getBodyweightKgReader: memoizeReader((unitText) => {
+      const columnUnit = getColumnUnit('bodyweight') ?? getWeightUnit(unitText);
+      return createOptionalReader((text) => parseBodyweightKg(text, columnUnit, options));
+    }),
     readWeightUnit: (unitText, ambiguousText) =>
-      resolveUnit(getColumnUnit(unitText), ambiguousText, options),
+      resolveUnit(getWeightUnit(unitText), ambiguousText, options),
     readNumber: createOptionalReader(parseFileNumber),
     readReps: createOptionalReader(
-      createValidator(repsSchema, 'reps_out_of_range', parseFileNumber),
+      createValidator(repsSchema, 'reps_out_of_range', parseReps),
     ),
     readRpe: createOptionalReader(
       createValidator(
@@ -215,12 +266,19 @@ export function createCellReaders(table: HistoryTable, givenOptions: HistoryOpti
         (text) => parseFileNumber(text) || null,
       ),
     ),
+    readRirAsRpe: createOptionalReader(
+      createValidator(setEntrySchema.shape.rpe, 'rpe_out_of_range', (text) => MAX_RPE - parseFileNumber(text)),
+    ),
     readSupersetGroup: createOptionalReader(
-      createValidator(supersetGroupSchema, 'invalid_number', parseFileNumber),
+      createValidator(supersetGroupSchema, 'invalid_number', (text) =>
+        /^[a-h]\d?$/i.test(text) ? parseInt(text.charAt(0), 36) : parseFileNumber(text),
+      ),
     ),
     readSetDurationSec: createOptionalReader(
-      createValidator(setDurationSchema, 'invalid_duration', parseDurationSec),
+      createValidator(setDurationSchema, 'invalid_duration', (text) => parseDurationSec(padFraction(text, options), setUnitSec)),
     ),
-    readWorkoutDurationSec: createOptionalReader(parseDurationSec),
+    readWorkoutDurationSec: createOptionalReader((text) =>
+      table.source === 'other' && !workoutUnitSec ? parseSheetDurationSec(text) : parseDurationSec(text, workoutUnitSec),
+    ),
   };
 }

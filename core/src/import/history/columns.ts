@@ -1,118 +1,90 @@
-import type { HistorySource } from '../../models/imports';
+import type { ColumnRole } from '../../models/importOptions';
+import { decideRole } from './columnValues';
+import type { TableRow } from './csv';
+import { matchLabel, type LabelMatch } from './labels';
+import type { SourceDefinition } from './sources';
 
-/** The header spellings of every source, as `normalizeLabel` returns them. */
-const ALIASES_BY_COLUMN = {
-  startedAt: ['date', 'start time', 'datum', 'fecha', 'data'],
-  endedAt: ['end time'],
-  timeZone: ['time zone'],
-  workoutName: ['workout name', 'workout title', 'title', 'nom de l entrainement'],
-  workoutDuration: ['duration', 'duration sec', 'workout duration', 'dauer', 'duree'],
-  workoutNote: ['workout notes', 'description', 'workout notizen', 'notes d entrainement'],
-  blockNumber: ['exercise order'],
-  exerciseName: [
-    'exercise name',
-    'exercise title',
-    'exercise',
-    'name der ubung',
-    'nom de l exercice',
-  ],
-  catalogId: ['catalogue id'],
-  barType: ['equipment'],
-  trackingType: ['tracking'],
-  muscleGroup: ['muscle group', 'category'],
-  supersetGroup: ['superset', 'superset id'],
-  note: ['notes', 'exercise notes', 'comment', 'notizen'],
-  setOrder: ['set order', 'set index', 'reihenfolge festlegen', 'ordre de la serie'],
-  setType: ['set type'],
-  weight: ['weight', 'kg', 'kgs', 'lb', 'lbs', 'gewicht', 'poids'],
-  /** The weight in the other unit, where a header has both. */
-  secondWeight: [],
-  weightUnit: ['weight unit', 'unit'],
-  reps: ['reps', 'repetitions', 'wiederh', 'wiederholungen'],
-  rpe: ['rpe'],
-  distance: ['distance', 'km', 'mi', 'miles', 'entfernung'],
-  distanceUnit: ['distance unit'],
-  setDuration: ['seconds', 'duration seconds', 'time', 'sekunden', 'secondes'],
-  done: ['done'],
-  completedAt: ['completed at'],
-} satisfies Record<string, string[]>;
+const SAMPLE_COUNT = 3;
+const MAX_SAMPLE_LENGTH = 40;
+/** The rows whose values decide an ambiguous label and give the samples. */
+const INSPECTED_ROW_COUNT = 500;
+/** Apps write these in the columns that a row does not use. */
+const EMPTY_VALUE = /^\s*(?:0(?:[.,]0+)?|-|n\/?a|null|false)?\s*$/i;
+const JOINED_ROLES: readonly ColumnRole[] = ['note', 'workoutNote'];
 
-export type Column = keyof typeof ALIASES_BY_COLUMN;
-
-const REQUIRED_COLUMNS: readonly Column[] = ['startedAt', 'exerciseName', 'weight', 'reps'];
-
-/** The first of these columns that a header has identifies its source. */
-const SOURCE_COLUMNS: readonly [Column, HistorySource][] = [
-  ['catalogId', 'rackmates'],
-  ['setType', 'hevy'],
-  ['setOrder', 'strong'],
-  ['muscleGroup', 'fitnotes'],
-];
-
-const STRONG_HEADERS = ['RPE', 'Notes,Workout Notes,RPE'].map((lastLabels) =>
-  `Date,Workout Name,Duration,Exercise Name,Set Order,Weight,Reps,Distance,Seconds,${lastLabels}`.split(
-    ',',
-  ),
-);
-/** A row of `STRONG_HEADERS`, joined by tabs, up to its seconds. */
-const STRONG_ROW =
-  /^\d{4}-\d\d-\d\d [^\t]+\t[^\t]*\t\d+ ?\p{L}[^\t]*\t[^\t]+\t[^\t]+(?:\t[-\d.,]+){4}\t/u;
-
-const UNIT_SUFFIX = /(?:^| )(kgs?|lbs?|km|mi|miles|meters|m)$/;
-
-const COLUMNS_BY_ALIAS = new Map(
-  Object.entries(ALIASES_BY_COLUMN).flatMap(([column, aliases]) =>
-    aliases.map((alias: string) => [alias.replaceAll(' ', ''), column as Column] as const),
-  ),
-);
-
-export interface Layout {
-  source: HistorySource;
-  columnCount: number;
-  indexByColumn: Partial<Record<Column, number>>;
-  /** The units that the header states, as in `Weight (kg)`. */
-  unitByColumn: Partial<Record<Column, string>>;
+export interface HistoryColumn {
+  label: string;
+  /** `null` for a column that is not used. */
+  role: ColumnRole | null;
+  /** The unit that the label states. */
+  unit: string | undefined;
+  /** The first distinct values; empty for a column without data. */
+  samples: string[];
 }
 
-/** Returns lower-case words without diacritics, separated by single spaces. */
-export function normalizeLabel(label: string): string {
-  return label
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .replace(/[^\p{L}\d]+/gu, ' ')
-    .trim();
+/** Returns the roles that are still needed before a row can be read. */
+export function listMissingRoles(roles: readonly (ColumnRole | null | undefined)[]): ColumnRole[] {
+  const hasMeasure = roles.includes('setDuration') || roles.includes('distance');
+  const requiredRoles: ColumnRole[] = ['startedAt', 'exerciseName', ...(hasMeasure ? [] : ['reps' as const])];
+  return requiredRoles.filter((role) => !roles.includes(role));
 }
 
-function findColumn(label: string): Column | undefined {
-  return COLUMNS_BY_ALIAS.get(label.replaceAll(' ', ''));
+/** Whether the roles can be used without asking. An unused column of numbers may be the weight or the reps. */
+export function isLayoutRecognized(columns: readonly HistoryColumn[]): boolean {
+  const roles = columns.map(({ role }) => role);
+  const hasUnusedNumbers = columns.some(({ role, samples }) => !role && samples.some((text) => /^\d/.test(text)));
+  return listMissingRoles(roles).length === 0 && (!hasUnusedNumbers || (roles.includes('weight') && roles.includes('reps')));
 }
 
-/** Returns `null` unless `cells` is the header of a history file. */
-export function recognizeLayout(cells: readonly string[]): Layout | null {
-  const indexByColumn: Layout['indexByColumn'] = {};
-  const unitByColumn: Layout['unitByColumn'] = {};
-  cells.map(normalizeLabel).forEach((label, index) => {
-    const unit = UNIT_SUFFIX.exec(label)?.[1];
-    let column = findColumn(label) ?? findColumn(label.replace(UNIT_SUFFIX, ''));
-    if (column === 'weight' && unit && unitByColumn.weight) column = 'secondWeight';
-    if (!column || column in indexByColumn) return;
-    indexByColumn[column] = index;
-    unitByColumn[column] = unit;
+export function listSamples(rows: readonly TableRow[], index: number): string[] {
+  const samples = new Set<string>();
+  let previousText = '';
+  for (let rowIndex = 0; rowIndex < rows.length; rowIndex += 1) {
+    const text = rows[rowIndex]?.cells[index];
+    if (text && text !== previousText) {
+      previousText = text;
+      const sample = text.trim().slice(0, MAX_SAMPLE_LENGTH);
+      if (!EMPTY_VALUE.test(sample)) samples.add(sample);
+    }
+    if (samples.size >= (rowIndex < INSPECTED_ROW_COUNT ? SAMPLE_COUNT : 1)) break;
+  }
+  return [...samples];
+}
+
+/** Whether `other` takes the role from `match`. Repeated and numbered labels are further sets or exercises. */
+function isSupersededBy(match: LabelMatch, other: LabelMatch, isOtherEarlier: boolean): boolean {
+  // Beside a column for each set, these hold totals or targets.
+  if (other.isNumbered && other.role === 'reps' && !match.isNumbered) {
+    if (match.role === 'reps' || match.role === 'setCount') return true;
+  }
+  if (other.role !== match.role || match.isNumbered || JOINED_ROLES.includes(match.role)) return false;
+  if (other.isNumbered || other.rank !== match.rank) return other.isNumbered || other.rank < match.rank;
+  return isOtherEarlier && other.key !== match.key;
+}
+
+/** `labels` are as written, and `knownLabels` in a language that `matchLabel` knows. */
+export function detectColumns(
+  labels: readonly string[],
+  knownLabels: readonly string[],
+  rows: readonly TableRow[],
+  { rolesByKey }: SourceDefinition,
+): HistoryColumn[] {
+  const labelMatches = knownLabels.map(matchLabel);
+  const inspectedRows = rows.slice(0, INSPECTED_ROW_COUNT);
+  const matches = labelMatches.map((match, index) => {
+    const role = match && (rolesByKey?.[match.key] ?? decideRole(index, labelMatches, inspectedRows));
+    // A role that only the values suggest ranks below every label that names it.
+    return match && role ? { ...match, role, rank: role === match.role ? match.rank : Infinity } : undefined;
   });
-  if (!REQUIRED_COLUMNS.every((column) => column in indexByColumn)) return null;
-  const source = SOURCE_COLUMNS.find(([column]) => column in indexByColumn)?.[1] ?? 'other';
-  return { source, columnCount: cells.length, indexByColumn, unitByColumn };
-}
-
-/** Strong translates its header but keeps the column order, so the first row identifies the layout. */
-export function recognizeTranslatedLayout(
-  headerCells: readonly string[],
-  rowCells: readonly string[],
-): Layout | null {
-  const labels = STRONG_HEADERS.find(({ length }) => length === headerCells.length);
-  const isHeader = headerCells.every((cell) => /^\D+$/.test(cell));
-  return labels && isHeader && STRONG_ROW.test(rowCells.join('\t'))
-    ? recognizeLayout(labels)
-    : null;
+  return labels.map((label, index) => {
+    const match = matches[index];
+    const isUsed =
+      match && !matches.some((other, otherIndex) => other && other !== match && isSupersededBy(match, other, otherIndex < index));
+    return {
+      label: label.trim().slice(0, MAX_SAMPLE_LENGTH) || `Column ${index + 1}`,
+      role: isUsed ? match.role : null,
+      unit: match?.unit ?? /(?<![a-z])(kg|lb)s?(?![a-z])/i.exec(label)?.[1]?.toLowerCase(),
+      samples: listSamples(rows, index),
+    };
+  });
 }

@@ -1,9 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../rules/calendar';
-import { normalizeLabel } from './columns';
+import type { DateOrder } from '../../models/importOptions';
+import { normalizeLabel } from './labels';
 import { rejectCell } from './errors';
-
-export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
-export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** Called only for a date whose order is not evident. */
 export type GetDateOrder = () => DateOrder | undefined;
@@ -36,7 +34,23 @@ const TIME_OF_DAY =
 const YEAR_LAST_DATE = /^\D*(\d{1,2})([./ -]) ?(\d{1,2})\2 ?\d{2}/;
 const SPREADSHEET_SERIAL = /^\d{5}(?:[.,]\d+)?$/;
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
+const UNIX_TIME = /^\d{10}(\d{3})?(?:\.\d+)?$/;
+const DATE_SHAPE = /(?<![\d.,])(?:\d{4}[-/.]\d\d?[-/.]\d|\d\d?([-/.])\d\d?\1\d\d|\d\d?[-. ]{1,2}\p{L}{3,9}[-., ]{1,2}\d\d)|^\p{L}{3,9}\.? \d\d?, \d{4}|^20\d{6}$/u;
 const MAX_DATE_LENGTH = 80;
+
+/** Whether `text` has the shape of a date, which says nothing about its validity. */
+export function isDateText(text: string): boolean {
+  return text.length <= MAX_DATE_LENGTH && DATE_SHAPE.test(text.trim());
+}
+
+/** Whether `text` is a time without a date. */
+export function isTimeOfDay(text: string): boolean {
+  return text.length <= MAX_DATE_LENGTH && TIME_OF_DAY.exec(text.trim())?.[0] === text.trim();
+}
+
+export function replaceTimeOfDay(dateText: string, timeText: string): string {
+  return `${dateText.replace(TIME_OF_DAY, '').trim()} ${timeText.trim()}`;
+}
 
 /** Returns the order that the dates prove, if any. A date written with dots has the day first. */
 export function detectDateOrder(texts: readonly string[]): DateOrder | undefined {
@@ -69,6 +83,7 @@ function splitDate(dateText: string, getDateOrder: GetDateOrder): number[] {
 
 /** Returns NaN for a date that does not exist. */
 function parseDate(dateText: string, getDateOrder: GetDateOrder): number {
+  if (/^\d{5} *$/.test(dateText)) return SPREADSHEET_EPOCH + Number(dateText) * DAY_MS;
   const [year = NaN, month = NaN, day = NaN] = splitDate(dateText, getDateOrder);
   const date = new Date(Date.UTC(year < 100 ? 2000 + year : year, month - 1, day));
   return date.getUTCMonth() === month - 1 && date.getUTCDate() === day ? date.getTime() : NaN;
@@ -93,6 +108,8 @@ function getOffsetMs(timeMatch: RegExpExecArray): number | null {
 /** A date without a time is placed at noon, which is on that date in most time zones. */
 export function parseDateTime(text: string, getDateOrder: GetDateOrder): DateTime {
   if (text.length > MAX_DATE_LENGTH) rejectCell('invalid_date', text);
+  const unixMatch = UNIX_TIME.exec(text);
+  if (unixMatch) return { localTime: Math.round(Number(text) * (unixMatch[1] ? 1 : SECOND_MS)), offsetMs: 0 };
   if (SPREADSHEET_SERIAL.test(text)) {
     const dayCount = Number(text.replace(',', '.'));
     const elapsedMs = (Number.isInteger(dayCount) ? dayCount + 0.5 : dayCount) * DAY_MS;

@@ -3,15 +3,8 @@ import type { Unit } from '../../models/primitives';
 import type { SetValues } from '../../models/workouts';
 import { TRACKING_DEFINITIONS } from '../../rules/tracking';
 import { convertToMeters, type DistanceUnit } from '../../rules/units';
+import { findDistanceUnit } from '../distanceUnits';
 import { rejectCell } from './errors';
-
-const UNIT_PATTERNS: readonly [RegExp, DistanceUnit][] = [
-  [/^(m|met(er|re)s?)\.?$/i, 'm'],
-  [/^(kms?|kilomet(er|re)s?)\.?$/i, 'km'],
-  [/^(mi|miles?)\.?$/i, 'mi'],
-  [/^(yds?|yards?)\.?$/i, 'yd'],
-  [/^(ft|feet|foot)\.?$/i, 'ft'],
-];
 
 /** Above these, a number without a unit cannot be in km or miles. */
 const MAX_LONG_UNITS_PER_SEC = 0.025;
@@ -32,9 +25,7 @@ export function inferDistanceUnit(
 
 /** Throws `CellError` for an unknown `unitText` or a distance out of range. */
 export function parseDistanceM(distance: number, unitText: string): number {
-  const [, unit] =
-    UNIT_PATTERNS.find(([pattern]) => pattern.test(unitText)) ??
-    rejectCell('unknown_unit', unitText);
+  const unit = findDistanceUnit(unitText) ?? rejectCell('unknown_unit', unitText);
   const distanceM = unit === 'm' ? distance : convertToMeters(distance, unit);
   return distanceM >= 0 && distanceM <= MAX_SET_DISTANCE_M
     ? distanceM

@@ -9,6 +9,7 @@ export type SkipReason =
   | 'future_date'
   | 'invalid_duration'
   | 'invalid_number'
+  | 'invalid_set_count'
   | 'invalid_name'
   | 'invalid_note'
   | 'unknown_unit'
@@ -17,6 +18,8 @@ export type SkipReason =
   | 'reps_out_of_range'
   | 'distance_out_of_range'
   | 'rpe_out_of_range'
+  | 'bodyweight_out_of_range'
+  | 'partial_rep'
   | 'no_set'
   | 'workout_too_large';
 

@@ -10,8 +10,7 @@ import type { HistorySource, ImportedSet } from '../../models/imports';
 import { getSetMeasure, tracksMeasure } from '../../rules/tracking';
 import { inferExerciseDraft } from '../exerciseInference';
 import { matchExercise } from '../exerciseMatching';
-import type { Column, Layout } from './columns';
-import { getCell } from './rows';
+import type { RowTexts } from './shapes';
 
 /** Strong lists it beside "Chest Fly (Dumbbell)". */
 const STRONG_MACHINE_FLY_NAME = 'Chest Fly';
@@ -72,27 +71,25 @@ function matchLoggedExercise(
   return exercise && conflictsWithSets(exercise, sets) ? undefined : exercise;
 }
 
-/** `cells` is a row of the exercise, and `sets` are all of its sets. */
+/** `texts` is a row of the exercise, and `sets` are all of its sets. */
 export function buildHistoryExercise(
-  { source, indexByColumn }: Layout,
+  source: HistorySource,
   name: string,
-  cells: readonly string[],
+  texts: RowTexts,
   sets: readonly ImportedSet[],
 ): HistoryExercise {
   // A Rackmates export names the catalogue entry, so a custom exercise with a catalogue name stays custom.
   const match =
     source === 'rackmates'
-      ? findCatalogExercise(getCell(cells, indexByColumn.catalogId).trim())
+      ? findCatalogExercise(texts.catalogId.trim())
       : matchLoggedExercise(source, name, sets);
   const suggested = inferExerciseDraft(name);
-  const readOption = <Option extends string>(column: Column, options: readonly Option[]) =>
-    findOption(options, getCell(cells, indexByColumn[column]));
   const draft = {
     name,
-    barType: readOption('barType', barTypeSchema.options) ?? suggested.barType,
-    muscleGroup: readOption('muscleGroup', muscleGroupSchema.options) ?? suggested.muscleGroup,
+    barType: findOption(barTypeSchema.options, texts.equipment) ?? suggested.barType,
+    muscleGroup: findOption(muscleGroupSchema.options, texts.muscleGroup) ?? suggested.muscleGroup,
     trackingType:
-      readOption('trackingType', trackingTypeSchema.options) ??
+      findOption(trackingTypeSchema.options, texts.trackingType) ??
       inferTrackingType(suggested.trackingType, sets),
   };
   return { exerciseId: match?.id ?? null, draft, setCount: sets.length };

@@ -3,15 +3,15 @@ import { MAX_BLOCKS_PER_WORKOUT, MAX_NOTE_LENGTH, MAX_SETS_PER_WORKOUT } from '.
 import { countCodePoints } from '../../models/primitives';
 import { rejectCell } from './errors';
 import type { HistoryRow } from './rows';
-import type { TableRow } from './table';
+import type { RowTexts } from './shapes';
 
 export interface BlockGroup extends Omit<ImportedBlock, 'exerciseIndex'> {
   exerciseName: string;
   exerciseKey: string;
   blockNumber: number | null;
   setNumbers: number[];
-  /** The cells of the block's first row. */
-  cells: readonly string[];
+  /** The block's first row. */
+  texts: RowTexts;
 }
 
 export type WorkoutGroup = HistoryRow['workout'] & {
@@ -20,12 +20,19 @@ export type WorkoutGroup = HistoryRow['workout'] & {
   lineNumbers: number[];
 };
 
-/** Sources repeat a note on every row, so text that is already present is not added again. */
+export interface WorkoutGroups {
+  groups: WorkoutGroup[];
+  /** The latest workout of each start, name and key. */
+  openGroupsByKey: Map<string, WorkoutGroup>;
+  /** Spares the lookup for consecutive rows of one workout. */
+  last?: { row: HistoryRow; key: string };
+}
+
+/** Sources repeat a note on every row, so text that is already present is not added again, nor text past the limit. */
 function appendNote(note: string, text: string): string {
   if (!text || note === text || `\n${note}\n`.includes(`\n${text}\n`)) return note;
   const joinedNote = note ? `${note}\n${text}` : text;
-  if (countCodePoints(joinedNote) > MAX_NOTE_LENGTH) rejectCell('invalid_note', text);
-  return joinedNote;
+  return countCodePoints(joinedNote) > MAX_NOTE_LENGTH ? note : joinedNote;
 }
 
 /**
@@ -43,7 +50,7 @@ function findOpenBlock(blocks: readonly BlockGroup[], row: HistoryRow): BlockGro
   return isOpeningRow && block.setNumbers.length > 0 && block !== blocks.at(-1) ? undefined : block;
 }
 
-function addRowToWorkout(workout: WorkoutGroup, row: HistoryRow, tableRow: TableRow): void {
+function addRowToWorkout(workout: WorkoutGroup, row: HistoryRow, lineNumber: number): void {
   const openBlock = findOpenBlock(workout.blocks, row);
   const block = openBlock ?? {
     exerciseName: row.exerciseName,
@@ -53,38 +60,47 @@ function addRowToWorkout(workout: WorkoutGroup, row: HistoryRow, tableRow: Table
     note: '',
     sets: [],
     setNumbers: [],
-    cells: tableRow.cells,
+    texts: row.texts,
   };
   const hasNoBlockSlot = !openBlock && workout.blocks.length === MAX_BLOCKS_PER_WORKOUT;
   if (hasNoBlockSlot || (row.set && workout.setCount === MAX_SETS_PER_WORKOUT)) {
     rejectCell('workout_too_large', row.exerciseName);
   }
-  const blockNote = appendNote(block.note, row.note);
-
-  // Nothing is changed before the last call that can reject the row.
   workout.note = appendNote(workout.note, row.workout.note);
-  workout.lineNumbers.push(tableRow.lineNumber);
-  block.note = blockNote;
+  // Without an end time, a workout ends with its last set.
+  const hasEnd = row.workout.endedAt > row.workout.startedAt || row.texts.endedAt !== '';
+  workout.endedAt = Math.max(workout.endedAt, hasEnd ? row.workout.endedAt : (row.set?.completedAt ?? 0));
+  workout.lineNumbers.push(lineNumber);
+  block.note = appendNote(block.note, row.note);
   if (!openBlock) workout.blocks.push(block);
-  if (row.setNumber !== null) block.setNumbers.push(row.setNumber);
+  // A sheet can list the newest set first.
+  const isReversed = row.setNumber !== null && block.setNumbers[0] === row.setNumber + 1;
+  if (row.setNumber !== null) block.setNumbers[isReversed ? 'unshift' : 'push'](row.setNumber);
   if (row.set) {
-    block.sets.push(row.set);
+    block.sets[isReversed ? 'unshift' : 'push'](row.set);
     workout.setCount += 1;
   }
 }
 
-/** A workout is one start time and name. Throws `CellError` when the row would exceed a limit. */
-export function addRow(
-  workoutsByStart: Map<number, Map<string, WorkoutGroup>>,
-  row: HistoryRow,
-  tableRow: TableRow,
-): void {
-  const { startedAt, name } = row.workout;
-  const workoutsByName = workoutsByStart.get(startedAt) ?? new Map<string, WorkoutGroup>();
-  let workout = workoutsByName.get(name);
-  if (!workout) {
-    workout = { ...row.workout, blocks: [], setCount: 0, lineNumbers: [] };
-    workoutsByStart.set(startedAt, workoutsByName.set(name, workout));
+/** Whether the workout already has a row at this exercise and set number. */
+function hasPosition({ blocks }: WorkoutGroup, { blockNumber, setNumber }: HistoryRow): boolean {
+  const block = blockNumber === null ? undefined : blocks.find((other) => other.blockNumber === blockNumber);
+  return block !== undefined && (setNumber === null || block.sets.length === 0 || block.setNumbers.includes(setNumber));
+}
+
+/**
+ * A workout is one start time, name and key. With `hasUniquePositions`, a repeated exercise and set
+ * number starts another. Throws `CellError` when the row would exceed a limit.
+ */
+export function addRow(workouts: WorkoutGroups, row: HistoryRow, lineNumber: number, hasUniquePositions: boolean): void {
+  if (workouts.last?.row.workout !== row.workout || workouts.last.row.workoutKey !== row.workoutKey) {
+    workouts.last = { row, key: `${row.workout.startedAt}\n${row.workoutKey.trim()}\n${row.workout.name}` };
   }
-  addRowToWorkout(workout, row, tableRow);
+  let workout = workouts.openGroupsByKey.get(workouts.last.key);
+  if (!workout || (hasUniquePositions && hasPosition(workout, row))) {
+    workout = { ...row.workout, blocks: [], setCount: 0, lineNumbers: [] };
+    workouts.groups.push(workout);
+    workouts.openGroupsByKey.set(workouts.last.key, workout);
+  }
+  addRowToWorkout(workout, row, lineNumber);
 }

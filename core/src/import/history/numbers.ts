@@ -1,7 +1,7 @@
+import type { DecimalSeparator } from '../../models/importOptions';
 import { rejectCell } from './errors';
 
-export const DECIMAL_SEPARATORS = ['.', ','] as const;
-export type DecimalSeparator = (typeof DECIMAL_SEPARATORS)[number];
+const DECIMAL_SEPARATORS: readonly DecimalSeparator[] = ['.', ','];
 
 /** Called only for a number such as 1.234. */
 export type GetDecimalSeparator = () => DecimalSeparator | undefined;
@@ -11,6 +11,7 @@ const AMBIGUOUS_NUMBER = /^[12][.,]\d{3}$/;
 const PLAIN_NUMBER = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?$/i;
 const DURATION_PART = /(\d+(?:[.,]\d+)?) ?(\p{L}+)\.?,? ?/gu;
 const MAX_DURATION_LENGTH = 40;
+const MAX_NUMBER_LENGTH = 40;
 
 /** The German "Std" precedes the pattern for seconds, which it also matches. A Nordic "t" is hours, a German "T" days. */
 const DURATION_UNITS: readonly [RegExp, number][] = [
@@ -24,6 +25,7 @@ const DURATION_UNITS: readonly [RegExp, number][] = [
 /** Returns the separator that the unambiguous numbers among `texts` use, if they agree on one. */
 export function detectDecimalSeparator(texts: readonly string[]): DecimalSeparator | undefined {
   const numberTexts = texts
+    .filter(({ length }) => length <= MAX_NUMBER_LENGTH)
     .map((text) => text.replace(/[^\d.,]/g, ''))
     .filter((text) => !AMBIGUOUS_NUMBER.test(text));
   const separators = DECIMAL_SEPARATORS.filter((separator) =>
@@ -44,10 +46,13 @@ export function parseNumber(text: string, getDecimalSeparator: GetDecimalSeparat
   return PLAIN_NUMBER.test(digits) ? Number(digits) : rejectCell('invalid_number', text);
 }
 
-/** Reads `2h 38m`, `1h 2min`, `55s`, `0:01:15`, `1:15` or a number of seconds. */
-export function parseDurationSec(text: string): number {
+/** Reads `2h 38m`, `1h 2min`, `55s`, `0:01:15`, `1:15`, `1:15 hr` or a number of `unitSec` seconds. */
+export function parseDurationSec(text: string, unitSec = 1): number {
   if (text.length > MAX_DURATION_LENGTH) rejectCell('invalid_duration', text);
-  // No source writes milliseconds, so three digits after a separator are a group of thousands.
+  if (unitSec > 1 && /^\d+(?:[.,]\d+)?$/.test(text)) return Math.round(Number(text.replace(',', '.')) * unitSec);
+  const [, clock, clockUnit = ''] = /^(\d+:\d\d) ?(h|hrs?|std|mins?)\.?$/i.exec(text) ?? [];
+  if (clock) return parseDurationSec(/^m/i.test(clockUnit) ? clock : `${clock}:00`);
+  // Three digits after a separator are a group of thousands.
   const clockText = text.replace(/^([1-9]\d{0,2})[.,\s'’](\d{3})\b/, '$1$2').replace(',', '.');
   if (/^\d+(?::\d\d?){0,2}(?:\.\d+)?$/.test(clockText)) {
     return Math.round(clockText.split(':').reduce((sum, part) => sum * 60 + Number(part), 0));

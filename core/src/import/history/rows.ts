@@ -1,20 +1,31 @@
 import { tokenizeName } from '../../catalog/nameTokens';
-import type { ImportedSet, ImportedWorkout } from '../../models/imports';
+import type { HistorySource, ImportedSet } from '../../models/imports';
 import type { SetType } from '../../models/workouts';
-import { DAY_MS, SECOND_MS } from '../../rules/calendar';
-import { createCellReaders, type CellReaders, type HistoryOptions, type RowType } from './cells';
-import type { Layout } from './columns';
+import type { CellReaders } from './cells';
 import { inferDistanceUnit, parseDistanceM } from './distances';
 import { rejectCell } from './errors';
-import type { HistoryTable, TableRow } from './table';
+import type { RowType } from './rowTypes';
+import type { RowTexts } from './shapes';
+import { readLaterTimestamp, type RowWorkout } from './workoutCells';
 
-const DEFAULT_WORKOUT_NAME = 'Workout';
-/** A workout that was finished late has a duration of days, but not of years. */
-const MAX_WORKOUT_DURATION_MS = 3650 * DAY_MS;
+/** These write a hold's seconds where the reps belong. */
+const SOURCES_WITH_SECONDS_AS_REPS: readonly HistorySource[] = ['stronglifts', 'jefit', 'other'];
+/** In any other source, a row of zeros is a set that was not done. */
+const SOURCES_WITH_EMPTY_SETS: readonly HistorySource[] = ['rackmates', 'strong', 'hevy', 'fitnotes'];
+/** Beside a cardio exercise in a sheet, a time without a unit is in minutes up to this value. */
+const MAX_BARE_CARDIO_MINUTES = 180;
 
-/** One row of any source, validated. */
+const TIME_IN_REPS = /\d(?::\d| ?(?:s|secs?|seconds?|mins?|minutes?)\s*$)/i;
+const DISTANCE_WITH_UNIT = /^\s*([\d.,]{1,20}) ?([a-z]{1,10})\s*$/i;
+const TRUE_VALUE = /^\s*(?:true|yes|y|x|1|wahr|ja|s[ií]|sim|oui|vrai|verdadero|w|warm ?-?up)\s*$/i;
+const NOT_DONE_VALUE = /^\s*(?:no?|false|0|skip(?:ped)?|not[ _]?(?:started|done|completed)|pending|planned|to ?do|incomplete|missed)\s*$/i;
+const TOTAL_LABEL = /^(?:(?:sub|grand )?totals?|summe|gesamt)$/;
+
+/** One set of any source, validated. */
 export interface HistoryRow {
-  workout: Omit<ImportedWorkout, 'blocks'>;
+  workout: RowWorkout;
+  /** Tells apart workouts with the same start and name. */
+  workoutKey: string;
   exerciseName: string;
   exerciseKey: string;
   blockNumber: number | null;
@@ -24,135 +35,115 @@ export interface HistoryRow {
   note: string;
   /** `null` for a row that holds only a note. */
   set: ImportedSet | null;
+  texts: RowTexts;
 }
 
-interface RowContext extends Layout {
+export interface RowContext {
+  source: HistorySource;
   readers: CellReaders;
-  maxTimestamp: number;
 }
 
-type Cells = readonly string[];
-
-/** Returns the empty string for a column that the layout or the row lacks. */
-export function getCell(cells: Cells, index: number | undefined): string {
-  return index === undefined ? '' : (cells[index] ?? '');
-}
-
-function readWorkout(
-  cells: Cells,
-  { indexByColumn, readers, maxTimestamp }: RowContext,
-): HistoryRow['workout'] {
-  const timeZone = readers.readTimeZone(getCell(cells, indexByColumn.timeZone));
-  const readTimestamp = readers.getTimestampReader(timeZone);
-  const startText = getCell(cells, indexByColumn.startedAt);
-  const startedAt = readTimestamp(startText) ?? rejectCell('invalid_date', startText);
-  const durationText = getCell(cells, indexByColumn.workoutDuration);
-  const durationMs = (readers.readWorkoutDurationSec(durationText) ?? 0) * SECOND_MS;
-  if (durationMs > Math.min(MAX_WORKOUT_DURATION_MS, maxTimestamp - startedAt)) {
-    rejectCell('invalid_duration', durationText);
-  }
-  const endedAt = readTimestamp(getCell(cells, indexByColumn.endedAt)) ?? startedAt + durationMs;
-  const nameText = getCell(cells, indexByColumn.workoutName);
-  return {
-    name: nameText.trim() ? readers.readName(nameText) : DEFAULT_WORKOUT_NAME,
-    note: readers.readNote(getCell(cells, indexByColumn.workoutNote)),
-    startedAt,
-    // A local end time can precede the start when DST ended in between.
-    endedAt: Math.max(startedAt, endedAt),
-    timeZone,
-  };
-}
-
-function convertDistance(
-  distance: number,
-  cells: Cells,
-  { indexByColumn, unitByColumn, readers }: RowContext,
-  set: ImportedSet,
-): number {
-  const unitText = getCell(cells, indexByColumn.distanceUnit).trim() || unitByColumn.distance;
+function readDistanceM(text: string, texts: RowTexts, set: ImportedSet, readers: CellReaders): number | null {
+  const [, numberText = text, cellUnit] = DISTANCE_WITH_UNIT.exec(text) ?? [];
+  const distance = readers.readNumber(numberText);
+  if (!distance) return distance;
+  const unitText = cellUnit || texts.distanceUnit.trim() || readers.getColumnUnit('distance');
   if (unitText) return parseDistanceM(distance, unitText);
-  const weightUnit = readers.readWeightUnit(
-    getCell(cells, indexByColumn.weightUnit),
-    String(distance),
-  );
+  const weightUnit = readers.readWeightUnit(texts.weightUnit, String(distance));
   return parseDistanceM(distance, inferDistanceUnit(distance, set, weightUnit));
 }
 
-function readSet(
-  cells: Cells,
-  context: RowContext,
-  { workout, exerciseName }: HistoryRow,
-  type: SetType,
-): ImportedSet {
-  const { indexByColumn, readers } = context;
-  const weightText = getCell(cells, indexByColumn.weight);
-  const weightKg = readers.getWeightKgReader(getCell(cells, indexByColumn.weightUnit))(weightText);
-  const reps = readers.readReps(getCell(cells, indexByColumn.reps));
-  const durationSec = readers.readSetDurationSec(getCell(cells, indexByColumn.setDuration));
-  const distance = readers.readNumber(getCell(cells, indexByColumn.distance));
-  if ((reps ?? durationSec) === null && !distance) rejectCell('no_set', exerciseName);
-  if ((weightKg ?? 0) < 0 && !tokenizeName(exerciseName).includes('assisted')) {
-    rejectCell('weight_out_of_range', weightText);
+/** Moves a time from the reps cell to its own, and gives a cardio time its unit. */
+function relocateTime(texts: RowTexts, exerciseName: string, { source, readers }: RowContext): RowTexts {
+  if (!SOURCES_WITH_SECONDS_AS_REPS.includes(source)) return texts;
+  const trackingType = readers.readTrackingType(exerciseName);
+  if (TIME_IN_REPS.test(texts.reps)) return { ...texts, reps: '', setDuration: texts.reps };
+  if (trackingType === 'timed' && Number(texts.reps) > 1 && !/[1-9]/.test(texts.setDuration)) {
+    return { ...texts, reps: '', setDuration: `${texts.reps.trim()} s` };
   }
-  const rpe = readers.readRpe(getCell(cells, indexByColumn.rpe));
-  const completedText = getCell(cells, indexByColumn.completedAt);
-  const doneText = getCell(cells, indexByColumn.done);
+  const isBareCardioTime = source === 'other' && trackingType === 'distance' && !readers.getColumnUnit('setDuration');
+  const minutes = isBareCardioTime ? Number(texts.setDuration) : 0;
+  return minutes > 0 && minutes <= MAX_BARE_CARDIO_MINUTES ? { ...texts, setDuration: `${minutes} min` } : texts;
+}
 
-  const set: ImportedSet = { weightKg: Math.abs(weightKg ?? 0), reps: reps ?? 0 };
-  if (type !== 'normal') set.type = type;
-  // Only a Rackmates export, which has the done column, distinguishes 0 from no duration or distance.
-  if (durationSec || (durationSec === 0 && doneText)) set.durationSec = durationSec;
-  if (distance || (distance === 0 && doneText)) {
-    set.distanceM = convertDistance(distance, cells, context, set);
+/** The weight keeps its sign. */
+function readSetValues(texts: RowTexts, { source, readers }: RowContext): ImportedSet {
+  const weightKg = readers.getWeightKgReader(texts.weightUnit)(texts.weight);
+  const reps = readers.readReps(texts.reps);
+  const set: ImportedSet = { weightKg: weightKg ?? 0, reps: reps ?? 0 };
+  // A time or distance is optional only beside reps.
+  const readCell: CellReaders['readOptionalCell'] = reps ? readers.readOptionalCell : (read, text) => read(text);
+  // Only a Rackmates export distinguishes 0 from no duration or distance.
+  const keepsZero = source === 'rackmates';
+  const durationSec = readCell(readers.readSetDurationSec, texts.setDuration);
+  if (durationSec || (durationSec === 0 && keepsZero)) set.durationSec = durationSec;
+  if (texts.distance && (keepsZero || texts.distance !== '0')) {
+    const distanceM = readCell((text) => readDistanceM(text, texts, set, readers), texts.distance);
+    if (distanceM || (distanceM === 0 && keepsZero)) set.distanceM = distanceM;
   }
+  if (reps || durationSec || set.distanceM) return set;
+  const isFailedSet = (reps ?? durationSec) !== null && (weightKg || SOURCES_WITH_EMPTY_SETS.includes(source));
+  return isFailedSet ? set : rejectCell('no_set', texts.exerciseName.trim());
+}
+
+function readSet(row: HistoryRow, type: SetType, context: RowContext): ImportedSet {
+  const { texts, workout, exerciseName } = row;
+  const { readers } = context;
+  const set = readSetValues(relocateTime(texts, exerciseName, context), context);
+  if (type !== 'normal') set.type = type;
+  const rpe = readers.readOptionalCell(readers.readRpe, texts.rpe) ?? readers.readOptionalCell(readers.readRirAsRpe, texts.rir);
   if (rpe !== null) set.rpe = rpe;
-  if (doneText && /^\s*(no|false|0)\s*$/i.test(doneText)) set.done = false;
-  if (completedText) set.completedAt = readers.getTimestampReader(workout.timeZone)(completedText);
+  if (texts.done && NOT_DONE_VALUE.test(texts.done)) set.done = false;
+  if (texts.completedAt) set.completedAt = readLaterTimestamp(texts.completedAt, texts.startedAt, workout, readers);
   return set;
 }
 
-function readRowType(cells: Cells, { indexByColumn, readers, source }: RowContext): RowType {
-  const label = getCell(cells, indexByColumn.setType) || getCell(cells, indexByColumn.setOrder);
+function readRowType(texts: RowTexts, { readers, source }: RowContext): RowType {
+  if (texts.isWarmup && TRUE_VALUE.test(texts.isWarmup)) return 'warmup';
+  const label = texts.setType || texts.setOrder;
   const rowType = readers.readRowType(label);
   if (rowType) return rowType;
   // Strong translates "Rest Timer" and "Note". Unlike a set, they are words on a row without reps.
-  const isTranslatedLabel =
-    source === 'strong' &&
-    label.trim().length > 1 &&
-    !readers.readNumber(getCell(cells, indexByColumn.reps));
-  if (!isTranslatedLabel) rejectCell('unknown_set_type', label);
-  return readers.readSetDurationSec(getCell(cells, indexByColumn.setDuration))
-    ? 'restTimer'
-    : 'note';
+  if (source === 'strong' && label.trim().length > 1 && !readers.readNumber(texts.reps)) {
+    return readers.readSetDurationSec(texts.setDuration) ? 'restTimer' : 'note';
+  }
+  readers.reportIgnoredCell('unknown_set_type', label);
+  return 'normal';
 }
 
-/** The reader returns `null` for a rest timer row, and throws `CellError` for one that it cannot import. */
-export function createRowReader(
-  table: HistoryTable,
-  options: HistoryOptions,
-): (tableRow: TableRow) => HistoryRow | null {
-  const { indexByColumn } = table;
-  const readers = createCellReaders(table, options);
-  const context = { ...table, readers, maxTimestamp: options.maxTimestamp ?? Infinity };
-  return ({ cells, defect }) => {
-    if (defect) rejectCell(defect, '');
-    const workout = readWorkout(cells, context);
-    const orderText = getCell(cells, indexByColumn.setOrder);
-    const type = readRowType(cells, context);
-    if (type === 'restTimer') return null;
-    const setNumber = parseInt(orderText, 10);
-    const exerciseName = readers.readName(getCell(cells, indexByColumn.exerciseName));
-    const row: HistoryRow = {
-      workout,
-      exerciseName,
-      exerciseKey: readers.readNameKey(exerciseName),
-      blockNumber: readers.readNumber(getCell(cells, indexByColumn.blockNumber)),
-      setNumber: Number.isNaN(setNumber) ? null : setNumber,
-      supersetGroup: readers.readSupersetGroup(getCell(cells, indexByColumn.supersetGroup)),
-      note: readers.readNote(getCell(cells, indexByColumn.note)),
-      set: null,
-    };
-    if (type !== 'note') row.set = readSet(cells, context, row, type);
-    return row;
+/** A negative weight is assistance, which is an exercise of its own. */
+function getAssistedName({ exerciseName, texts }: HistoryRow, readers: CellReaders): string {
+  if (tokenizeName(exerciseName).includes('assisted')) return exerciseName;
+  const name = `${exerciseName} (Assisted)`;
+  return readers.readTrackingType(name) ? name : rejectCell('weight_out_of_range', texts.weight);
+}
+
+/** Returns `null` for a rest timer row, and throws `CellError` for one that cannot be imported. */
+export function readRow(texts: RowTexts, workout: RowWorkout, context: RowContext): HistoryRow | null {
+  const { readers } = context;
+  const { readOptionalCell } = readers;
+  const type = readRowType(texts, context);
+  if (type === 'restTimer') return null;
+  const setNumber = parseInt(texts.setOrder, 10);
+  const exerciseName = readers.getExerciseNameReader(texts.equipment)(texts.exerciseName);
+  const row: HistoryRow = {
+    workout,
+    workoutKey: texts.workoutKey,
+    exerciseName,
+    exerciseKey: readers.readNameKey(exerciseName),
+    blockNumber: readOptionalCell(readers.readNumber, texts.blockNumber),
+    setNumber: Number.isNaN(setNumber) ? null : setNumber,
+    supersetGroup: readOptionalCell(readers.readSupersetGroup, texts.supersetGroup),
+    note: readOptionalCell(readers.readNote, texts.note) ?? '',
+    set: null,
+    texts,
   };
+  if (context.source === 'other' && TOTAL_LABEL.test(row.exerciseKey)) rejectCell('no_set', exerciseName);
+  if (type !== 'note') row.set = readSet(row, type, context);
+  if (row.set && row.set.weightKg < 0) {
+    row.set.weightKg *= -1;
+    row.exerciseName = getAssistedName(row, readers);
+    row.exerciseKey = readers.readNameKey(row.exerciseName);
+  }
+  return row;
 }

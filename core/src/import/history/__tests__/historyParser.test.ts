@@ -5,7 +5,7 @@ import { describe, expect, test } from 'vitest';
 import { importRoutes } from '../../../models/imports';
 import { buildImportBatches } from '../../historyBatches';
 import { parseHistoryCsv, type ParsedHistory } from '../../historyParser';
-import type { HistoryOptions } from '../cells';
+import type { HistoryOptions } from '../../../models/importOptions';
 
 const OPTIONS: HistoryOptions = { defaultUnit: 'kg', timeZone: 'UTC' };
 const HEADER = 'Date;Workout Name;Duration;Exercise Name;Set Order;Weight;Reps;Notes';
