@@ -1,14 +1,17 @@
-import type { HistorySource, ImportedBlock, ImportedSet, ImportedWorkout } from '../models/imports';
 import type { HistoryOptions } from '../models/importOptions';
+import type { HistorySource, ImportedBlock, ImportedSet, ImportedWorkout } from '../models/imports';
 import { isLayoutRecognized, listMissingRoles, type HistoryColumn } from './history/columns';
+import { HistoryAmbiguityError } from './history/errors';
 import { buildHistoryExercise, type HistoryExercise } from './history/exercises';
 import type { BlockGroup, WorkoutGroup } from './history/grouping';
 import { findSessionTimes } from './history/sessions';
 import { readHistoryTable, type HistoryTable } from './history/table';
 import { readTableRows, type TableReport } from './history/tableReading';
-import { assertWithinLimit } from './limits';
+import { assertWithinLimit, ImportFileError } from './limits';
 import { runTask, type Task } from './tasks';
 
+const PREVIEW_ROW_COUNT = 100;
+const FIRST_ANSWERS = { defaultUnit: 'kg', dateOrder: 'dayFirst', decimalSeparator: '.' } as const;
 const SOURCES_WITH_SET_TIMES: readonly HistorySource[] = ['fitbod', 'other'];
 
 interface ParsedBlock extends ImportedBlock {
@@ -74,19 +77,46 @@ function resolveExercises(
  * and `ImportFileError` past a limit. A layout that needs `options.columnRoles` gives no workouts,
  * and a skipped row with the reason `unknown_layout`.
  */
-export function* parseHistoryTable(detectedTable: HistoryTable, options: HistoryOptions): Task<ParsedHistory> {
+export function* parseHistoryTable(
+  detectedTable: HistoryTable,
+  options: HistoryOptions,
+): Task<ParsedHistory> {
   const { columnRoles } = options;
   const columns = detectedTable.columns.map((column, index) =>
     columnRoles ? { ...column, role: columnRoles[index] ?? null } : column,
   );
-  const isReadable = columnRoles ? listMissingRoles(columnRoles).length === 0 : isLayoutRecognized(columns);
-  const table = { source: detectedTable.source, columns, rows: isReadable ? detectedTable.rows : [] };
+  const isReadable = columnRoles
+    ? listMissingRoles(columnRoles).length === 0
+    : isLayoutRecognized(columns);
+  const table = {
+    source: detectedTable.source,
+    columns,
+    rows: isReadable ? detectedTable.rows : [],
+  };
   let result = yield* readTableRows(table, options);
-  const sessionsByTime = SOURCES_WITH_SET_TIMES.includes(table.source) ? findSessionTimes(result.groups) : undefined;
+  const sessionsByTime = SOURCES_WITH_SET_TIMES.includes(table.source)
+    ? findSessionTimes(result.groups)
+    : undefined;
   if (sessionsByTime?.size) result = yield* readTableRows(table, options, sessionsByTime);
   const { groups, ...report } = result;
   if (!isReadable) report.skippedRows.push({ lineNumber: 1, reason: 'unknown_layout', value: '' });
   return { source: table.source, columns, ...resolveExercises(table, groups), ...report };
+}
+
+/** Parses the start of `table` for a live preview, in which an open question takes its first answer. */
+export function parseFirstRows(table: HistoryTable, options: HistoryOptions): ParsedHistory {
+  try {
+    return runTask(
+      parseHistoryTable({ ...table, rows: table.rows.slice(0, PREVIEW_ROW_COUNT) }, options),
+    );
+  } catch (error) {
+    if (error instanceof ImportFileError) return parseFirstRows({ ...table, rows: [] }, options);
+    if (!(error instanceof HistoryAmbiguityError)) throw error;
+    return parseFirstRows(table, {
+      ...options,
+      [error.optionName]: FIRST_ANSWERS[error.optionName],
+    });
+  }
 }
 
 /** Reads an app's export or a home-made sheet. Throws as `parseHistoryTable` does. */

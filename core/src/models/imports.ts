@@ -9,7 +9,21 @@ import { setEntrySchema, workoutBlockSchema, workoutSchema } from './workouts';
 export const MAX_WORKOUTS_PER_BATCH = 250;
 
 const historySourceSchema = withFallback(
-  z.enum(['rackmates', 'hevy', 'strong', 'fitnotes', 'fitbod', 'jefit', 'stronglifts', 'liftosaur', 'repcount', 'lyfta', 'alphaProgression', 'progression', 'other']),
+  z.enum([
+    'rackmates',
+    'hevy',
+    'strong',
+    'fitnotes',
+    'fitbod',
+    'jefit',
+    'stronglifts',
+    'liftosaur',
+    'repcount',
+    'lyfta',
+    'alphaProgression',
+    'progression',
+    'other',
+  ]),
   'other',
 );
 export type HistorySource = z.infer<typeof historySourceSchema>;
@@ -79,7 +93,7 @@ export const importRoutes = {
   importBatch: defineRoute({
     method: 'POST',
     path: '/v1/imports/:importId/batches',
-    summary: 'Add workouts to an import, skipping those whose local start time and name exist',
+    summary: 'Add workouts to an import, skipping those that the user already has',
     workload: 'bulk',
     params: importParamsSchema,
     body: importBatchSchema,

@@ -10,6 +10,11 @@ import { getServices } from './appServices';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 
+interface ImportFile {
+  uri: string;
+  size?: number;
+}
+
 /** Rejects with `ImportFileError`, and before reading anything when `size` is past the limit. */
 export async function readImportFile({
   uri,
@@ -20,6 +25,22 @@ export async function readImportFile({
 }): Promise<FileSheet[]> {
   assertWithinLimit('fileBytes', size);
   return readFileSheets(await getServices().fileStore.readBytes(uri));
+}
+
+/** Joins the sheets that start with the same header, as one for each month does. */
+export async function readHistorySheets(file: ImportFile): Promise<FileSheet[]> {
+  const sheetsByHeader = new Map<string | undefined, FileSheet>();
+  for (const sheet of await readImportFile(file)) {
+    const [header] = sheet.text.split('\n', 1);
+    const first = sheetsByHeader.get(header);
+    sheetsByHeader.set(
+      header?.trim() ? header : sheet.name,
+      first
+        ? { name: `${first.name}, ${sheet.name}`, text: `${first.text}\n${sheet.text}` }
+        : sheet,
+    );
+  }
+  return [...sheetsByHeader.values()];
 }
 
 export function getImportFileMessage(code: ImportFileError['code']): string {

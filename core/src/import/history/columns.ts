@@ -11,6 +11,7 @@ const INSPECTED_ROW_COUNT = 500;
 /** Apps write these in the columns that a row does not use. */
 const EMPTY_VALUE = /^\s*(?:0(?:[.,]0+)?|-|n\/?a|null|false)?\s*$/i;
 const JOINED_ROLES: readonly ColumnRole[] = ['note', 'workoutNote'];
+const PER_SET_ROLES: readonly ColumnRole[] = ['reps', 'weight', 'rpe'];
 
 export interface HistoryColumn {
   label: string;
@@ -25,15 +26,37 @@ export interface HistoryColumn {
 /** Returns the roles that are still needed before a row can be read. */
 export function listMissingRoles(roles: readonly (ColumnRole | null | undefined)[]): ColumnRole[] {
   const hasMeasure = roles.includes('setDuration') || roles.includes('distance');
-  const requiredRoles: ColumnRole[] = ['startedAt', 'exerciseName', ...(hasMeasure ? [] : ['reps' as const])];
+  const requiredRoles: ColumnRole[] = [
+    'startedAt',
+    'exerciseName',
+    ...(hasMeasure ? [] : ['reps' as const]),
+  ];
   return requiredRoles.filter((role) => !roles.includes(role));
+}
+
+/** Gives the column at `index` a role, and takes it from any other column unless several can have it. */
+export function assignColumnRole(
+  roles: readonly (ColumnRole | null)[],
+  index: number,
+  role: ColumnRole | null,
+): (ColumnRole | null)[] {
+  const isRepeatable = role !== null && [...JOINED_ROLES, ...PER_SET_ROLES].includes(role);
+  return roles.map((other, otherIndex) => {
+    if (otherIndex === index) return role;
+    return other === role && !isRepeatable ? null : other;
+  });
 }
 
 /** Whether the roles can be used without asking. An unused column of numbers may be the weight or the reps. */
 export function isLayoutRecognized(columns: readonly HistoryColumn[]): boolean {
   const roles = columns.map(({ role }) => role);
-  const hasUnusedNumbers = columns.some(({ role, samples }) => !role && samples.some((text) => /^\d/.test(text)));
-  return listMissingRoles(roles).length === 0 && (!hasUnusedNumbers || (roles.includes('weight') && roles.includes('reps')));
+  const hasUnusedNumbers = columns.some(
+    ({ role, samples }) => !role && samples.some((text) => /^\d/.test(text)),
+  );
+  return (
+    listMissingRoles(roles).length === 0 &&
+    (!hasUnusedNumbers || (roles.includes('weight') && roles.includes('reps')))
+  );
 }
 
 export function listSamples(rows: readonly TableRow[], index: number): string[] {
@@ -57,8 +80,10 @@ function isSupersededBy(match: LabelMatch, other: LabelMatch, isOtherEarlier: bo
   if (other.isNumbered && other.role === 'reps' && !match.isNumbered) {
     if (match.role === 'reps' || match.role === 'setCount') return true;
   }
-  if (other.role !== match.role || match.isNumbered || JOINED_ROLES.includes(match.role)) return false;
-  if (other.isNumbered || other.rank !== match.rank) return other.isNumbered || other.rank < match.rank;
+  if (other.role !== match.role || match.isNumbered || JOINED_ROLES.includes(match.role))
+    return false;
+  if (other.isNumbered || other.rank !== match.rank)
+    return other.isNumbered || other.rank < match.rank;
   return isOtherEarlier && other.key !== match.key;
 }
 
@@ -72,14 +97,21 @@ export function detectColumns(
   const labelMatches = knownLabels.map(matchLabel);
   const inspectedRows = rows.slice(0, INSPECTED_ROW_COUNT);
   const matches = labelMatches.map((match, index) => {
-    const role = match && (rolesByKey?.[match.key] ?? decideRole(index, labelMatches, inspectedRows));
+    const role =
+      match && (rolesByKey?.[match.key] ?? decideRole(index, labelMatches, inspectedRows));
     // A role that only the values suggest ranks below every label that names it.
-    return match && role ? { ...match, role, rank: role === match.role ? match.rank : Infinity } : undefined;
+    return match && role
+      ? { ...match, role, rank: role === match.role ? match.rank : Infinity }
+      : undefined;
   });
   return labels.map((label, index) => {
     const match = matches[index];
     const isUsed =
-      match && !matches.some((other, otherIndex) => other && other !== match && isSupersededBy(match, other, otherIndex < index));
+      match &&
+      !matches.some(
+        (other, otherIndex) =>
+          other && other !== match && isSupersededBy(match, other, otherIndex < index),
+      );
     return {
       label: label.trim().slice(0, MAX_SAMPLE_LENGTH) || `Column ${index + 1}`,
       role: isUsed ? match.role : null,

@@ -1,14 +1,18 @@
+import { readHistoryTable } from '@rackmates/core/import/history/table';
 import { buildImportBatches } from '@rackmates/core/import/historyBatches';
-import { parseHistoryCsv, type ParsedHistory } from '@rackmates/core/import/historyParser';
+import { parseHistoryTable, type ParsedHistory } from '@rackmates/core/import/historyParser';
+import { listRecentRoutines } from '@rackmates/core/import/routines';
 import { importRoutes } from '@rackmates/core/models/imports';
 import { MINUTE_MS } from '@rackmates/core/rules/calendar';
 import { getServices } from '../../services/appServices';
 import { retryWhileBusy } from '../../services/backoff';
+import { readHistorySheets } from '../../services/importFiles';
 import { getCurrentUser } from '../../stores/account/authStore';
 import { setImportFlow } from '../../stores/import/importFlowStore';
 import { getMappedId, useImportJobStore, type ImportJob } from '../../stores/import/importJobStore';
 import { showToast } from '../../stores/overlays/toastStore';
 import { invalidateRoutes } from '../../stores/sync/queries';
+import { runInSlices } from '../../utils/runInSlices';
 
 /** A batch can be a megabyte on a slow uplink. */
 const BATCH_TIMEOUT_MS = MINUTE_MS;
@@ -52,7 +56,13 @@ async function uploadBatches(job: ImportJob, history: ParsedHistory): Promise<vo
     if (uploadedCount < history.workouts.length) {
       useImportJobStore.setState({ job: { ...job, uploadedCount } });
     } else {
-      setImportFlow({ step: 'done', result, duplicateCount: workoutCount - result.workoutCount });
+      setImportFlow({
+        step: 'done',
+        result,
+        duplicateCount: workoutCount - result.workoutCount,
+        routines: listRecentRoutines(history.workouts),
+        exercises,
+      });
     }
   }
   await closeImportJob(job);
@@ -85,8 +95,11 @@ export async function startImport(
 
 export async function resumeImport(job: ImportJob): Promise<void> {
   const { fileStore } = getServices();
-  const text = await fileStore.readText(await fileStore.getFileUri(getStoredFileName(job)));
-  const history = parseHistoryCsv(text, job.options);
+  const sheets = await readHistorySheets({
+    uri: await fileStore.getFileUri(getStoredFileName(job)),
+  });
+  const table = await runInSlices(readHistoryTable(sheets[job.sheetIndex ?? 0]?.text ?? ''));
+  const history = await runInSlices(parseHistoryTable(table, job.options));
   // uploadedCount is an index into the workouts, so it is valid for the same parse result only.
   if (history.workouts.length !== job.workoutCount) {
     setImportFlow({ step: 'start', fileErrorCode: 'not_resumable' });

@@ -2,7 +2,7 @@ import type { AmbiguityOption } from '@rackmates/core/import/history/errors';
 import type { ParsedHistory } from '@rackmates/core/import/historyParser';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
-import { updateImportOptions } from '../../stores/import/importFlowStore';
+import { updateImportOptions } from '../../actions/import/historyFile';
 import type { ImportJob } from '../../stores/import/importJobStore';
 import { formatCount } from '../../utils/format';
 import { Card, ChipGroup, Column, Text } from '../ui';
@@ -17,11 +17,14 @@ const OPTION_NAMES = Object.keys(AMBIGUITY_QUESTIONS) as AmbiguityOption[];
 
 /** The file's totals, and the user's answers about it, which can still be changed. */
 export function HistoryFileCard({ history, options }: HistoryFileCardProps): ReactElement {
-  const { source, workouts, exercises, restTimerRowCount } = history;
+  const { source, workouts, exercises, columns, restTimerRowCount } = history;
   const setCount = exercises.reduce((count, exercise) => count + exercise.setCount, 0);
   const dates = [...workouts.slice(0, 1), ...workouts.slice(-1)].map(({ startedAt }) =>
     dayjs(startedAt).format('D MMM YYYY'),
   );
+  const unusedLabels = columns
+    .filter(({ role, samples }) => !role && samples.length > 0)
+    .map(({ label }) => label);
   return (
     <Card>
       <Column>
@@ -47,6 +50,11 @@ export function HistoryFileCard({ history, options }: HistoryFileCardProps): Rea
           onChange={(value) => updateImportOptions({ [optionName]: value })}
         />
       ))}
+      {unusedLabels.length > 0 && (
+        <Text variant="caption" color="textSecondary">
+          Columns not used: {unusedLabels.join(', ')}.
+        </Text>
+      )}
       {restTimerRowCount > 0 && (
         <Text variant="caption" color="textSecondary">
           {formatCount(restTimerRowCount, 'rest timer row')} left out.

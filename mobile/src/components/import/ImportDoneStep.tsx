@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { confirmUndoImport } from '../../actions/import/confirmUndoImport';
+import { createRoutineSplit } from '../../actions/import/routineSplit';
 import { replaceScreen } from '../../navigation/routes/navigation';
 import type { ImportFlow } from '../../stores/import/importFlowStore';
 import { formatCount } from '../../utils/format';
@@ -8,8 +9,11 @@ import { Button, EmptyState } from '../ui';
 export function ImportDoneStep({
   result,
   duplicateCount,
+  routines,
+  exercises,
 }: Extract<ImportFlow, { step: 'done' }>): ReactElement {
   const hasWorkouts = result.workoutCount > 0;
+  const offersSplit = hasWorkouts && routines.length > 0;
   const sentences = [
     duplicateCount > 0 && `You already had ${formatCount(duplicateCount, 'workout')} in this file.`,
     hasWorkouts && 'Your records, ranks and graphs are up to date. Nothing was posted to a crew.',
@@ -22,7 +26,17 @@ export function ImportDoneStep({
       }
       message={sentences.filter(Boolean).join(' ')}
     >
-      <Button label="See my profile" onPress={() => replaceScreen('Profile')} />
+      {offersSplit && (
+        <Button
+          label="Build a split from my routines"
+          onPress={() => createRoutineSplit(routines, exercises)}
+        />
+      )}
+      <Button
+        label="See my profile"
+        variant={offersSplit ? 'secondary' : 'primary'}
+        onPress={() => replaceScreen('Profile')}
+      />
       {hasWorkouts && (
         <Button label="Undo import" variant="plain" onPress={() => confirmUndoImport(result)} />
       )}

@@ -1,19 +1,26 @@
+import type { HistoryColumn } from '@rackmates/core/import/history/columns';
 import type { HistoryExercise } from '@rackmates/core/import/history/exercises';
-import type { SkippedRow } from '@rackmates/core/import/historyParser';
+import type { SkippedRow } from '@rackmates/core/import/history/tableReading';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { openColumnEditor } from '../../actions/import/historyFile';
 import { startImport } from '../../actions/import/importUpload';
 import { getExercise } from '../../stores/exercises/exercisesStore';
 import { resetImportFlow, type ImportFlow } from '../../stores/import/importFlowStore';
-import { getMappedId, getMappingKey } from '../../stores/import/importJobStore';
+import { getMappedId } from '../../stores/import/importJobStore';
 import { spacing } from '../../theme';
 import { formatCount } from '../../utils/format';
 import { Button, ChipGroup, Column, List, ListRow, Screen, Text } from '../ui';
+import { ColumnRow } from './ColumnRow';
 import { ExerciseMappingSheet } from './ExerciseMappingSheet';
+import { FirstWorkoutCard } from './FirstWorkoutCard';
 import { HistoryFileCard } from './HistoryFileCard';
 import { SKIP_REASON_MESSAGES } from './importLabels';
+import { SheetChips } from './SheetChips';
 
 type ImportPreviewStepProps = Extract<ImportFlow, { step: 'preview' }> & { header: ReactElement };
+
+type PreviewItem = HistoryExercise | HistoryColumn | SkippedRow;
 
 const MAX_QUOTED_LENGTH = 60;
 
@@ -35,12 +42,39 @@ export function ImportPreviewStep({
   history,
   job,
   fileUri,
+  sheets,
 }: ImportPreviewStepProps): ReactElement {
-  const { workouts, skippedRows } = history;
-  const [section, setSection] = useState(workouts.length > 0 ? 'exercises' : 'skipped');
+  const { workouts, columns, skippedRows, ignoredCells } = history;
+  const [sectionName, setSectionName] = useState(workouts.length > 0 ? 'exercises' : 'skipped');
   const [editedExercise, setEditedExercise] = useState<HistoryExercise | null>(null);
   const exercises = useMemo(() => [...history.exercises].sort(compareForReview), [history]);
-  const isSkippedShown = section === 'skipped' && skippedRows.length > 0;
+  const sections = [
+    {
+      value: 'exercises',
+      label: 'Exercises',
+      items: exercises,
+      hint: 'Tap an exercise to change its match.',
+    },
+    {
+      value: 'columns',
+      label: 'Columns',
+      items: columns,
+      hint: 'Tap a column to change how it is read.',
+    },
+    {
+      value: 'skipped',
+      label: formatCount(skippedRows.length, 'skipped row'),
+      items: skippedRows,
+      hint: "These rows won't be imported.",
+    },
+    {
+      value: 'ignored',
+      label: `${formatCount(ignoredCells.length, 'value')} left out`,
+      items: ignoredCells,
+      hint: 'The rest of each row is imported.',
+    },
+  ].filter(({ items }) => items.length > 0);
+  const section = sections.find(({ value }) => value === sectionName) ?? sections[0];
 
   const renderExercise = (exercise: HistoryExercise): ReactElement => {
     const mappedId = getMappedId(job.mapping, exercise);
@@ -54,25 +88,28 @@ export function ImportPreviewStep({
       />
     );
   };
+  const renderItem = (item: PreviewItem): ReactElement => {
+    if ('reason' in item) return <SkippedRowItem {...item} />;
+    return 'samples' in item ? (
+      <ColumnRow column={item} onPress={openColumnEditor} />
+    ) : (
+      renderExercise(item)
+    );
+  };
   const listHeader = (
     <Column gap="sm">
+      <SheetChips sheets={sheets} job={job} />
       <HistoryFileCard history={history} options={job.options} />
-      {skippedRows.length > 0 && (
-        <ChipGroup
-          label="Section"
-          options={[
-            { value: 'exercises', label: 'Exercises' },
-            { value: 'skipped', label: formatCount(skippedRows.length, 'skipped row') },
-          ]}
-          value={section}
-          onChange={setSection}
-        />
-      )}
-      {!isSkippedShown && exercises.length > 0 && (
-        <Text variant="caption" color="textSecondary" style={styles.hint}>
-          Tap an exercise to change its match.
-        </Text>
-      )}
+      <FirstWorkoutCard history={history} mapping={job.mapping} />
+      <ChipGroup
+        label="Section"
+        options={sections}
+        value={section?.value ?? ''}
+        onChange={setSectionName}
+      />
+      <Text variant="caption" color="textSecondary" style={styles.hint}>
+        {section?.hint}
+      </Text>
     </Column>
   );
   const footer =
@@ -86,13 +123,11 @@ export function ImportPreviewStep({
     );
   return (
     <Screen header={header} footer={footer} isScrollable={false}>
-      <List<HistoryExercise | SkippedRow>
-        data={isSkippedShown ? skippedRows : exercises}
+      <List<PreviewItem>
+        data={section?.items ?? []}
         extraData={job.mapping}
-        keyExtractor={(item) => ('reason' in item ? String(item.lineNumber) : getMappingKey(item))}
-        renderItem={({ item }) =>
-          'reason' in item ? <SkippedRowItem {...item} /> : renderExercise(item)
-        }
+        keyExtractor={(_, index) => `${section?.value}:${index}`}
+        renderItem={({ item }) => renderItem(item)}
         ListHeaderComponent={listHeader}
         contentContainerStyle={styles.content}
       />

@@ -1,6 +1,6 @@
 import type { HistoryAmbiguityError } from '@rackmates/core/import/history/errors';
 import type { ReactElement } from 'react';
-import { updateImportOptions } from '../../stores/import/importFlowStore';
+import { updateImportOptions } from '../../actions/import/historyFile';
 import { Button, EmptyState } from '../ui';
 import { AMBIGUITY_QUESTIONS } from './importLabels';
 

@@ -1,18 +1,12 @@
-import { getDocumentAsync } from 'expo-document-picker';
 import type { ReactElement } from 'react';
+import { chooseHistoryFile } from '../../actions/import/historyFile';
 import { getErrorMessage } from '../../services/errorMessages';
-import { openHistoryFile, type ImportFlow } from '../../stores/import/importFlowStore';
+import type { ImportFlow } from '../../stores/import/importFlowStore';
 import { useImportJobStore } from '../../stores/import/importJobStore';
 import { Button, Card, ListRow, ListSection, Notice, Text } from '../ui';
-import { FILE_ERROR_MESSAGES } from './importLabels';
+import { getFileErrorMessage } from './importLabels';
 import { ImportProgress } from './ImportProgress';
 import { PastImports } from './PastImports';
-
-async function pickHistoryFile(): Promise<void> {
-  // File providers report several MIME types for CSV, so the picker does not filter by type.
-  const { assets } = await getDocumentAsync();
-  if (assets?.[0]) await openHistoryFile(assets[0]);
-}
 
 export function ImportStartStep({
   fileErrorCode,
@@ -37,14 +31,22 @@ export function ImportStartStep({
           Your past workouts fill in your records, ranks and graphs. You see a preview first, and
           nothing is posted to a crew.
         </Text>
-        {fileErrorCode && <Notice tone="error" message={FILE_ERROR_MESSAGES[fileErrorCode]} />}
-        <Button label="Choose CSV file" icon="upload-file" onPress={pickHistoryFile} />
+        {fileErrorCode && <Notice tone="error" message={getFileErrorMessage(fileErrorCode)} />}
+        <Button label="Choose CSV or Excel file" icon="upload-file" onPress={chooseHistoryFile} />
       </Card>
       <PastImports />
       <ListSection title="Where to get the file">
         <ListRow title="Strong" subtitle="In Settings, choose to export your workouts." />
         <ListRow title="Hevy" subtitle="In Settings, open Export & Import Data." />
         <ListRow title="FitNotes" subtitle="In Settings, open Spreadsheet Export." />
+        <ListRow
+          title="Another app"
+          subtitle="Look for a CSV export in its settings. Fitbod, JEFIT, StrongLifts, Liftosaur, RepCount, Lyfta, Alpha Progression and Progression are recognised."
+        />
+        <ListRow
+          title="Your own spreadsheet"
+          subtitle="Any columns will do: you can say what each one is."
+        />
       </ListSection>
     </>
   );

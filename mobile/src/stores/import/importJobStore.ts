@@ -1,7 +1,5 @@
-import { DATE_ORDERS } from '@rackmates/core/import/history/dates';
 import type { HistoryExercise } from '@rackmates/core/import/history/exercises';
-import { DECIMAL_SEPARATORS } from '@rackmates/core/import/history/numbers';
-import { unitSchema } from '@rackmates/core/models/primitives';
+import { historyOptionsSchema } from '@rackmates/core/models/importOptions';
 import { z } from 'zod';
 import { UNFINISHED_WORK_KEYS } from '../../services/accountCleanup';
 import { createAccountStore } from '../account/accountStore';
@@ -10,13 +8,8 @@ import { createAccountStore } from '../account/accountStore';
 const importJobSchema = z.object({
   importId: z.string(),
   fileName: z.string(),
-  options: z.object({
-    timeZone: z.string(),
-    maxTimestamp: z.number(),
-    defaultUnit: unitSchema.optional(),
-    dateOrder: z.enum(DATE_ORDERS).optional(),
-    decimalSeparator: z.enum(DECIMAL_SEPARATORS).optional(),
-  }),
+  sheetIndex: z.number().optional(),
+  options: historyOptionsSchema,
   /** The user's changes to the matches, by `getMappingKey`. `null` keeps a custom exercise. */
   mapping: z.record(z.string(), z.string().nullable()),
   workoutCount: z.number(),

@@ -23,6 +23,7 @@ import tracking from './migrations/0019_tracking';
 import programmes from './migrations/0020_programmes';
 import personalEntities from './migrations/0021_personal_entities';
 import exerciseGuides from './migrations/0022_exercise_guides';
+import historySources from './migrations/0023_history_sources';
 import measurements from './migrations/0025_measurements';
 import { runWithoutTimeouts } from './timeouts';
 
@@ -50,6 +51,7 @@ const STATEMENTS_BY_MIGRATION_NAME: Record<string, string> = {
   '0020_programmes': programmes,
   '0021_personal_entities': personalEntities,
   '0022_exercise_guides': exerciseGuides,
+  '0023_history_sources': historySources,
   '0025_measurements': measurements,
 };
 

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { getExerciseNameKey } from '@rackmates/core/import/exerciseMatching';
 import { ApiError } from '@rackmates/core/models/errors';
 import type { CustomExercise, CustomExerciseDraft } from '@rackmates/core/models/exercises';
@@ -6,6 +5,7 @@ import { MAX_CUSTOM_EXERCISES } from '@rackmates/core/models/limits';
 import type { Edited } from '@rackmates/core/models/primitives';
 import { getNextUpdatedAt } from '@rackmates/core/rules/timestamps';
 import { areTrackingTypesCompatible } from '@rackmates/core/rules/tracking';
+import { randomUUID } from 'node:crypto';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import { createNotFoundError } from '../errors';
 import { mergeLoggedCopy } from '../fieldChangeLogs';
@@ -54,17 +54,20 @@ export async function ensureCustomExercises(
   transaction: Transaction,
   userId: string,
   drafts: readonly CustomExerciseDraft[],
+  isExactMatch: boolean,
   now: number,
 ): Promise<CustomExercise[]> {
+  const getKey = ({ name, barType, trackingType }: CustomExerciseDraft): string =>
+    isExactMatch ? [name, barType, trackingType].join() : getExerciseNameKey(name);
   const storedExercises = await repository.listCustomExercises(transaction.database, userId);
   const exercisesByNameKey = new Map<string, CustomExercise[]>();
   const indexExercise = (exercise: CustomExercise): void => {
-    const nameKey = getExerciseNameKey(exercise.name);
+    const nameKey = getKey(exercise);
     exercisesByNameKey.set(nameKey, [...(exercisesByNameKey.get(nameKey) ?? []), exercise]);
   };
   storedExercises.forEach(indexExercise);
   const exercises = drafts.map((draft) => {
-    const candidates = exercisesByNameKey.get(getExerciseNameKey(draft.name)) ?? [];
+    const candidates = exercisesByNameKey.get(getKey(draft)) ?? [];
     const match =
       candidates.find(({ trackingType }) => trackingType === draft.trackingType) ??
       candidates.find(({ trackingType }) =>

@@ -39,6 +39,8 @@ export interface ExercisesService {
     transaction: Transaction,
     userId: string,
     drafts: readonly CustomExerciseDraft[],
+    /** Keeps apart drafts whose names are only similar. */
+    isExactMatch: boolean,
   ) => Promise<CustomExercise[]>;
   archiveCustomExercises: (
     transaction: Transaction,

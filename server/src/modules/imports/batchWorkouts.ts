@@ -1,53 +1,18 @@
-import { randomUUID } from 'node:crypto';
 import { ApiError } from '@rackmates/core/models/errors';
 import type { CustomExerciseDraft } from '@rackmates/core/models/exercises';
 import type { ImportBatch, ImportedWorkout } from '@rackmates/core/models/imports';
 import type { Workout } from '@rackmates/core/models/workouts';
-import { convertToLocalTime, HOUR_MS } from '@rackmates/core/rules/calendar';
 import { applyClientCopy } from '@rackmates/core/rules/workoutReconciliation';
+import { randomUUID } from 'node:crypto';
 import type { Database } from '../../infrastructure/database/database';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { ExercisesService } from '../exercises/service';
-import {
-  listStoredWorkoutIds,
-  listWorkoutIdentities,
-  type WorkoutIdentity,
-} from './importRepository';
-
-/** One local time denotes instants up to this far apart, from UTC+14 to UTC-12. */
-const MAX_ZONE_DIFFERENCE_MS = 26 * HOUR_MS;
+import { listStoredWorkoutIds } from './importRepository';
 
 interface ResolvedExercises {
   idsByIndex: Map<number, string>;
   /** The custom exercises that were created or restored from the archive. */
   addedIds: string[];
-}
-
-function getIdentityKey({ name, startedAt, timeZone }: WorkoutIdentity): string {
-  return `${convertToLocalTime(startedAt, timeZone)}:${name}`;
-}
-
-/** Drops the workouts whose local start time and name the user or an earlier entry already has. */
-export async function removeDuplicates<Entry extends WorkoutIdentity>(
-  database: Database,
-  userId: string,
-  workouts: readonly Entry[],
-): Promise<Entry[]> {
-  if (workouts.length === 0) return [];
-  const startTimes = workouts.map(({ startedAt }) => startedAt);
-  const storedWorkouts = await listWorkoutIdentities(
-    database,
-    userId,
-    Math.min(...startTimes) - MAX_ZONE_DIFFERENCE_MS,
-    Math.max(...startTimes) + MAX_ZONE_DIFFERENCE_MS,
-  );
-  const knownKeys = new Set(storedWorkouts.map(getIdentityKey));
-  return workouts.filter((workout) => {
-    const key = getIdentityKey(workout);
-    const isNew = !knownKeys.has(key);
-    knownKeys.add(key);
-    return isNew;
-  });
 }
 
 /** Returns the workouts whose ids are neither stored nor repeated, normalised as any client's copy is. */
@@ -85,7 +50,8 @@ export async function resolveExercises(
 
   const previous = await exercises.listCustomExercises(transaction.database, userId);
   const listedIds = new Set(previous.filter(({ isArchived }) => !isArchived).map(({ id }) => id));
-  const ensured = await exercises.ensureCustomExercises(transaction, userId, drafts);
+  const isOwnExport = batch.source === 'rackmates';
+  const ensured = await exercises.ensureCustomExercises(transaction, userId, drafts, isOwnExport);
   [...draftsByIndex.keys()].forEach((exerciseIndex, draftIndex) => {
     const exercise = ensured[draftIndex];
     if (exercise) idsByIndex.set(exerciseIndex, exercise.id);

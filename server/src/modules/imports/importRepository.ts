@@ -1,13 +1,12 @@
+import type { WorkoutIdentity } from '@rackmates/core/import/duplicates';
 import type { HistoryImport } from '@rackmates/core/models/imports';
-import type { Workout } from '@rackmates/core/models/workouts';
+import type { Workout, WorkoutBlock } from '@rackmates/core/models/workouts';
 import { sql, type Insertable, type Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import { matchAnyValue } from '../../infrastructure/database/expressions';
 import type { Imports } from '../../infrastructure/database/schema';
 
 const MAX_LISTED_IMPORTS = 50;
-
-export type WorkoutIdentity = Pick<Workout, 'name' | 'startedAt' | 'timeZone'>;
 
 function mapImportRow(row: Selectable<Imports>): HistoryImport {
   const { id, fileName, source, workoutCount, createdAt } = row;
@@ -137,21 +136,39 @@ export async function listStoredWorkoutIds(
   return rows.map(({ id }) => id);
 }
 
+/** Returns the finished workouts that start from `marginMs` before the first of `startTimes` to as long after the last. */
 export async function listWorkoutIdentities(
   database: Database,
   userId: string,
-  minStartedAt: number,
-  maxStartedAt: number,
-): Promise<WorkoutIdentity[]> {
+  startTimes: readonly number[],
+  marginMs: number,
+): Promise<(WorkoutIdentity & Pick<Workout, 'id' | 'importId'>)[]> {
+  if (startTimes.length === 0) return [];
   const rows = await database
     .selectFrom('workouts')
-    .select(['name', 'startedAt', 'timeZone'])
+    .select(['id', 'importId', 'name', 'startedAt', 'endedAt', 'timeZone'])
     .where('userId', '=', userId)
     .where('status', '=', 'finished')
-    .where('startedAt', '>=', new Date(minStartedAt))
-    .where('startedAt', '<=', new Date(maxStartedAt))
+    .where('startedAt', '>=', new Date(Math.min(...startTimes) - marginMs))
+    .where('startedAt', '<=', new Date(Math.max(...startTimes) + marginMs))
     .execute();
-  return rows.map((row) => ({ ...row, startedAt: row.startedAt.getTime() }));
+  return rows.map((row) => ({
+    ...row,
+    startedAt: row.startedAt.getTime(),
+    endedAt: row.endedAt?.getTime() ?? null,
+  }));
+}
+
+export async function listWorkoutBlocks(
+  database: Database,
+  workoutIds: readonly string[],
+): Promise<Map<string, WorkoutBlock[]>> {
+  const rows = await database
+    .selectFrom('workouts')
+    .select(['id', 'blocks'])
+    .where('id', '=', matchAnyValue(workoutIds))
+    .execute();
+  return new Map(rows.map(({ id, blocks }) => [id, blocks as WorkoutBlock[]]));
 }
 
 /** Returns the exercises and the earliest start of the finished workouts among `workoutIds`. */

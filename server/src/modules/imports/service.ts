@@ -8,12 +8,8 @@ import type { Readable } from 'node:stream';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import { createNotFoundError } from '../errors';
 import { streamAccountExport } from './accountExport';
-import {
-  buildWorkout,
-  removeDuplicates,
-  resolveExercises,
-  selectLostWorkouts,
-} from './batchWorkouts';
+import { buildWorkout, resolveExercises, selectLostWorkouts } from './batchWorkouts';
+import { removeDuplicates } from './duplicates';
 import * as exportRepository from './exportRepository';
 import * as repository from './importRepository';
 import { createImportUndo, type ImportUndo, type ImportUndoDependencies } from './importUndo';
@@ -80,7 +76,12 @@ export function createImportsService(dependencies: ImportUndoDependencies): Impo
 
     importBatch: (userId, importId, batch) =>
       addWorkouts(userId, importId, batch, async (transaction) => {
-        const entries = await removeDuplicates(transaction.database, userId, batch.workouts);
+        const entries = await removeDuplicates(
+          transaction.database,
+          { userId, importId },
+          batch.workouts,
+          ({ exerciseIndex }) => batch.exercises[exerciseIndex],
+        );
         const newBatch = { ...batch, workouts: entries };
         const resolved = await resolveExercises(exercises, transaction, userId, newBatch);
         const newWorkouts = entries.map((entry) => buildWorkout(entry, importId, resolved));
@@ -91,7 +92,12 @@ export function createImportsService(dependencies: ImportUndoDependencies): Impo
       addWorkouts(userId, importId, batch, async ({ database }) => {
         const lostWorkouts = await selectLostWorkouts(database, importId, batch.workouts);
         return {
-          newWorkouts: await removeDuplicates(database, userId, lostWorkouts),
+          newWorkouts: await removeDuplicates(
+            database,
+            { userId, importId },
+            lostWorkouts,
+            ({ exerciseId }) => exerciseId,
+          ),
           addedIds: [],
         };
       }),
