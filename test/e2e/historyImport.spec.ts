@@ -1,13 +1,15 @@
-import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 import { buildStrongCsv } from '../factories/history';
+import { buildWorkbook } from '../factories/workbooks';
 import { buildWorkout } from '../factories/workouts';
 import { getProfile } from '../support/history';
 import { saveWorkout } from '../support/workouts';
 import { getExerciseRow } from './support/exercisePicker';
 import { expect, test } from './support/fixtures';
 import { chooseHistoryFile } from './support/historyImport';
-import { getButton } from './support/workout';
+import { getGroup, getNextDayButton } from './support/splits';
+import { getButton, getSetField, getSetRow } from './support/workout';
 
 const AMBIGUOUS_CSV = [
   'Date,Workout Name,Exercise Name,Set Order,Weight,Reps',
@@ -96,4 +98,53 @@ test('both exports download, and importing the CSV adds nothing', async ({ serve
   await chooseHistoryFile(page, csvText, 'rackmates.csv');
   await getButton(page, 'Import 1 workout').click();
   await expect(getHeading(page, 'Nothing new')).toBeVisible();
+});
+
+test('the columns of an unknown workbook are matched and corrected, and its routines become a split', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(await server.createUser(), '/import-history');
+  const assignColumn = async (label: string, role: string | RegExp): Promise<void> => {
+    await page.getByRole('button', { name: label }).click();
+    await page.getByRole('dialog').getByRole('button', { name: role, exact: true }).click();
+  };
+  const rows = [
+    ['When', 'What', 'Heavy (kg)', 'Count', 'Rounds', 'Scale (kg)'],
+    [new Date('2026-03-02'), 'Squat', 100, 5, 3, 81.5],
+    ['', 'Keg toss', 20, 8, 2, ''],
+    [new Date('2026-03-04'), 'Bench', 60, 8, 3, ''],
+  ];
+  //SHOT start
+  await chooseHistoryFile(page, buildWorkbook({ Log: rows }), 'log.xlsx');
+  await expect(page.getByText('Still needed: Date, Exercise, Reps')).toBeVisible();
+  //SHOT columns-empty
+  await assignColumn('When', 'Date');
+  await assignColumn('What', 'Exercise');
+  await assignColumn('Count', /^Reps Also/);
+  await expect(getGroup(page, 'First workout')).toContainText('Squat5 reps');
+  await assignColumn('Heavy', 'Weight');
+  await expect(getGroup(page, 'First workout')).toContainText('Squat100×5');
+  //SHOT columns
+  await getButton(page, 'Continue').click();
+
+  await expect(page.getByText('Columns not used: Rounds, Scale (kg).')).toBeVisible();
+  //SHOT preview
+  await page.getByRole('radio', { name: 'Columns' }).click();
+  await page.getByRole('button', { name: 'When' }).click();
+  await assignColumn('Rounds', /^Number of sets/);
+  await assignColumn('Scale', 'Bodyweight');
+  await getButton(page, 'Continue').click();
+  await expect(page.getByText('8 sets · 3 exercises')).toBeVisible();
+  await getButton(page, 'Import 2 workouts').click();
+  await expect(getHeading(page, '2 workouts imported')).toBeVisible();
+  //SHOT done
+
+  await getButton(page, 'Build a split from my routines').click();
+  await expect(getNextDayButton(page, 'Next in My routines: Day 1')).toContainText(
+    'Squat, Keg toss',
+  );
+  await getButton(page, 'Start').click();
+  await expect(getSetField(getSetRow(page, 'Squat', 3), 'weight')).toHaveText('100');
+  await expect(getSetField(getSetRow(page, 'Keg toss', 2), 'weight')).toHaveText('20');
 });

@@ -1,3 +1,4 @@
+import { buildWorkbook } from '../factories/workbooks';
 import { getExerciseRow } from './support/exercisePicker';
 import { expect, test } from './support/fixtures';
 import { choosePlanPhoto, renderPlanPhoto } from './support/planPhotos';
@@ -42,11 +43,8 @@ test('a tilted photo of a two-column plan is imported, corrected, saved and star
     'Incline Dumbbell Press, 3 × 8–10',
     'Plank, 3 × 45 s',
   ]);
-  await expectDayItems(page, 'Day 2: Pull', [
-    'Deadlift, 3 × 5',
-    'Seated Cable Row, 4 × 12',
-    'Hammer Curl, 3 × 12',
-  ]);
+  await expectDayItems(page, 'Day 2: Pull', ['Deadlift, 3 × 5', 'Seated Cable Row, 4 × 12']);
+  await expect(page.getByRole('button', { name: 'Hammer Curl, 12 · 10 · 8' })).toBeVisible();
   await expect(getGroup(page, 'Day 2: Pull')).toContainText('Cable row 4 sets of 12');
 
   await page.getByRole('textbox', { name: 'Split name' }).fill('Coach plan');
@@ -57,10 +55,13 @@ test('a tilted photo of a two-column plan is imported, corrected, saved and star
   await expect(getSetRow(page, 'Pec Deck', 1)).toBeVisible();
 });
 
-test('a photo without text offers a retake', async ({ browser, server, openApp }) => {
+test('a photo of a receipt offers a retake', async ({ browser, server, openApp }) => {
   test.slow();
   const page = await openApp(await server.createUser(), '/import-plan');
-  await choosePlanPhoto(page, await renderPlanPhoto(browser, [], 0));
+  await choosePlanPhoto(
+    page,
+    await renderPlanPhoto(browser, [['Corner Shop', 'Bananas x4', 'Milk 1.10', 'Thank you']], 0),
+  );
   await expect(page.getByRole('heading', { name: "Couldn't read this plan" })).toBeVisible(
     OCR_TIMEOUT,
   );
@@ -76,7 +77,7 @@ test('a pasted plan of two pages keeps its corrections across a restart and crea
     'Winter plan',
     'Monday',
     'Jefferson curl 3x8',
-    'Dips 3xF',
+    'Dips 3 sets',
     'The big one',
     'Sqaut 5x5',
     'Rest two minutes between sets',
@@ -86,7 +87,7 @@ test('a pasted plan of two pages keeps its corrections across a restart and crea
   await getButton(page, 'Sqaut, 5 × 5, New exercise. Sqaut 5x5').click();
   await getButton(page, 'Replace').click();
   await getExerciseRow(page, 'Squat').click();
-  await getButton(page, 'Dip, 3 × 10, Check sets and reps. Dips 3xF').click();
+  await getButton(page, 'Dip, 3 × 10, Check sets and reps. Dips 3 sets').click();
   await getButton(page, 'Increase reps').click();
   await closeSheet(page);
   await getButton(page, 'Add another page').click();
@@ -108,4 +109,35 @@ test('a pasted plan of two pages keeps its corrections across a restart and crea
   await expect(page.getByRole('button', { name: /^Edit / })).toHaveAccessibleName(
     'Edit Jefferson curl',
   );
+});
+
+test('a retake from a workbook replaces the plan, and its weeks, loads and notes reach the workout', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(await server.createUser(), '/import-plan');
+  await typePlan(page, ['Push', 'Dips 3x8']);
+  await getButton(page, 'Retake').click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Choose a file').click();
+  const workbook = buildWorkbook({
+    About: [['Written by your coach']],
+    Legs: [
+      ['Exercise', 'Week 1', 'Week 2', 'Rest', 'Notes'],
+      ['Squat', '3x5+ @ 100kg', '5/3/1 @ 110kg', '3 min', 'Belt on'],
+      ['Farmers walk', '4x40m', '4x40m', '', ''],
+    ],
+  });
+  await (
+    await fileChooser
+  ).setFiles({ name: 'plan.xlsx', mimeType: 'application/zip', buffer: Buffer.from(workbook) });
+
+  await expectDayItems(page, 'Legs', ['Squat, 3 × 5+', "Farmer's Carry, 4 × 40 m"]);
+  await expect(getGroup(page, 'Push')).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Weeks Week 1, Week 2' })).toBeVisible();
+  //SHOT plan-preview
+  await getButton(page, 'Save split').click();
+  await getButton(page, 'Start').click();
+  await expect(getSetField(getSetRow(page, 'Squat', 1), 'weight')).toHaveText('100');
+  await expect(page.getByText('Belt on')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import type { HistoryOptions } from '../models/importOptions';
 import type { HistorySource, ImportedBlock, ImportedSet, ImportedWorkout } from '../models/imports';
-import { isLayoutRecognized, listMissingRoles, type HistoryColumn } from './history/columns';
+import { applyColumnRoles, isLayoutRecognized, listMissingRoles } from './history/columns';
 import { HistoryAmbiguityError } from './history/errors';
 import { buildHistoryExercise, type HistoryExercise } from './history/exercises';
 import type { BlockGroup, WorkoutGroup } from './history/grouping';
@@ -26,8 +26,6 @@ export interface ParsedWorkout extends ImportedWorkout {
 
 export interface ParsedHistory extends TableReport {
   source: HistorySource;
-  /** How each column was read. */
-  columns: HistoryColumn[];
   /** Oldest first. */
   workouts: ParsedWorkout[];
   /** Indexed by the `exerciseIndex` of the blocks. */
@@ -82,9 +80,7 @@ export function* parseHistoryTable(
   options: HistoryOptions,
 ): Task<ParsedHistory> {
   const { columnRoles } = options;
-  const columns = detectedTable.columns.map((column, index) =>
-    columnRoles ? { ...column, role: columnRoles[index] ?? null } : column,
-  );
+  const columns = applyColumnRoles(detectedTable.columns, columnRoles);
   const isReadable = columnRoles
     ? listMissingRoles(columnRoles).length === 0
     : isLayoutRecognized(columns);
@@ -100,7 +96,7 @@ export function* parseHistoryTable(
   if (sessionsByTime?.size) result = yield* readTableRows(table, options, sessionsByTime);
   const { groups, ...report } = result;
   if (!isReadable) report.skippedRows.push({ lineNumber: 1, reason: 'unknown_layout', value: '' });
-  return { source: table.source, columns, ...resolveExercises(table, groups), ...report };
+  return { source: table.source, ...resolveExercises(table, groups), ...report };
 }
 
 /** Parses the start of `table` for a live preview, in which an open question takes its first answer. */

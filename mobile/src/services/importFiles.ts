@@ -16,13 +16,7 @@ interface ImportFile {
 }
 
 /** Rejects with `ImportFileError`, and before reading anything when `size` is past the limit. */
-export async function readImportFile({
-  uri,
-  size = 0,
-}: {
-  uri: string;
-  size?: number;
-}): Promise<FileSheet[]> {
+export async function readImportFile({ uri, size = 0 }: ImportFile): Promise<FileSheet[]> {
   assertWithinLimit('fileBytes', size);
   return readFileSheets(await getServices().fileStore.readBytes(uri));
 }

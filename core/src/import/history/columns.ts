@@ -34,6 +34,15 @@ export function listMissingRoles(roles: readonly (ColumnRole | null | undefined)
   return requiredRoles.filter((role) => !roles.includes(role));
 }
 
+export function applyColumnRoles(
+  columns: HistoryColumn[],
+  roles?: readonly (ColumnRole | null)[],
+): HistoryColumn[] {
+  return roles
+    ? columns.map((column, index) => ({ ...column, role: roles[index] ?? null }))
+    : columns;
+}
+
 /** Gives the column at `index` a role, and takes it from any other column unless several can have it. */
 export function assignColumnRole(
   roles: readonly (ColumnRole | null)[],

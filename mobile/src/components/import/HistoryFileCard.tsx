@@ -1,3 +1,4 @@
+import type { HistoryColumn } from '@rackmates/core/import/history/columns';
 import type { AmbiguityOption } from '@rackmates/core/import/history/errors';
 import type { ParsedHistory } from '@rackmates/core/import/historyParser';
 import dayjs from 'dayjs';
@@ -10,14 +11,15 @@ import { AMBIGUITY_QUESTIONS, HISTORY_SOURCE_LABELS } from './importLabels';
 
 interface HistoryFileCardProps {
   history: ParsedHistory;
+  columns: readonly HistoryColumn[];
   options: ImportJob['options'];
 }
 
 const OPTION_NAMES = Object.keys(AMBIGUITY_QUESTIONS) as AmbiguityOption[];
 
 /** The file's totals, and the user's answers about it, which can still be changed. */
-export function HistoryFileCard({ history, options }: HistoryFileCardProps): ReactElement {
-  const { source, workouts, exercises, columns, restTimerRowCount } = history;
+export function HistoryFileCard({ history, columns, options }: HistoryFileCardProps): ReactElement {
+  const { source, workouts, exercises, restTimerRowCount } = history;
   const setCount = exercises.reduce((count, exercise) => count + exercise.setCount, 0);
   const dates = [...workouts.slice(0, 1), ...workouts.slice(-1)].map(({ startedAt }) =>
     dayjs(startedAt).format('D MMM YYYY'),

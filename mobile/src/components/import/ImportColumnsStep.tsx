@@ -1,4 +1,8 @@
-import { assignColumnRole, listMissingRoles } from '@rackmates/core/import/history/columns';
+import {
+  applyColumnRoles,
+  assignColumnRole,
+  listMissingRoles,
+} from '@rackmates/core/import/history/columns';
 import { parseFirstRows } from '@rackmates/core/import/historyParser';
 import { useMemo, useState, type ReactElement } from 'react';
 import { updateImportOptions } from '../../actions/import/historyFile';
@@ -28,9 +32,10 @@ export function ImportColumnsStep({
     () => parseFirstRows(table, { defaultUnit: unit, ...job.options, columnRoles }),
     [table, unit, job.options, columnRoles],
   );
+  const columns = applyColumnRoles(table.columns, columnRoles);
   const missingLabels = listMissingRoles(columnRoles).map((role) => COLUMN_ROLE_LABELS[role]);
   const [skippedRow] = history.skippedRows;
-  const editedColumn = history.columns[editedIndex];
+  const editedColumn = columns[editedIndex];
   const goBack = (): void => setImportFlow(previousFlow ?? { step: 'start' });
   useAndroidBack(goBack);
   return (
@@ -54,7 +59,7 @@ export function ImportColumnsStep({
       <SheetChips sheets={sheets} job={job} />
       <Text color="textSecondary">Tap a column to say what it holds.</Text>
       <ListSection>
-        {history.columns.map((column, index) => (
+        {columns.map((column, index) => (
           <ColumnRow key={index} column={column} onPress={() => setEditedIndex(index)} />
         ))}
       </ListSection>

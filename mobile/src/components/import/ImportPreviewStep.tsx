@@ -1,4 +1,4 @@
-import type { HistoryColumn } from '@rackmates/core/import/history/columns';
+import { applyColumnRoles, type HistoryColumn } from '@rackmates/core/import/history/columns';
 import type { HistoryExercise } from '@rackmates/core/import/history/exercises';
 import type { SkippedRow } from '@rackmates/core/import/history/tableReading';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -43,8 +43,10 @@ export function ImportPreviewStep({
   job,
   fileUri,
   sheets,
+  table,
 }: ImportPreviewStepProps): ReactElement {
-  const { workouts, columns, skippedRows, ignoredCells } = history;
+  const { workouts, skippedRows, ignoredCells } = history;
+  const columns = applyColumnRoles(table.columns, job.options.columnRoles);
   const [sectionName, setSectionName] = useState(workouts.length > 0 ? 'exercises' : 'skipped');
   const [editedExercise, setEditedExercise] = useState<HistoryExercise | null>(null);
   const exercises = useMemo(() => [...history.exercises].sort(compareForReview), [history]);
@@ -99,7 +101,7 @@ export function ImportPreviewStep({
   const listHeader = (
     <Column gap="sm">
       <SheetChips sheets={sheets} job={job} />
-      <HistoryFileCard history={history} options={job.options} />
+      <HistoryFileCard history={history} columns={columns} options={job.options} />
       <FirstWorkoutCard history={history} mapping={job.mapping} />
       <ChipGroup
         label="Section"

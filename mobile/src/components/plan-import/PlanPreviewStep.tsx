@@ -11,6 +11,7 @@ import { formatCount } from '../../utils/format';
 import { formatSplitTotals } from '../../utils/splitText';
 import { NameField } from '../splits/NameField';
 import { SplitDaysEditor } from '../splits/SplitDaysEditor';
+import { SplitWeeksRow } from '../splits/SplitWeeksRow';
 import type { DaysUpdater } from '../splits/useSplitBuilder';
 import { Button, Column, IconButton, Row, Screen, ScreenHeader, Text } from '../ui';
 import { PlanSourceSheet, type PageMode } from './PlanSourceSheet';
@@ -44,7 +45,7 @@ async function confirmDiscard(): Promise<void> {
 }
 
 export function PlanPreviewStep({ draft }: { draft: PlanDraft }): ReactElement {
-  const { name, days, annotations, unmatchedLines, skippedLines } = draft;
+  const { name, weeks, days, annotations, unmatchedLines, skippedLines } = draft;
   const [pageMode, setPageMode] = useState<PageMode | null>(null);
   return (
     <Screen
@@ -77,8 +78,17 @@ export function PlanPreviewStep({ draft }: { draft: PlanDraft }): ReactElement {
       {unmatchedLines.length > 0 && (
         <UnmatchedLinesCard days={days} unmatchedLines={unmatchedLines} />
       )}
+      {weeks && (
+        <SplitWeeksRow
+          programme={draft}
+          updateContent={(update) =>
+            updatePlanDraft((storedDraft) => ({ ...storedDraft, ...update(storedDraft) }))
+          }
+        />
+      )}
       <SplitDaysEditor
         days={days}
+        weeks={weeks}
         updateDays={updateDays}
         annotations={annotations}
         onItemReviewed={(itemId) =>

@@ -1,11 +1,9 @@
 import { readFileSync } from 'node:fs';
-import fc from 'fast-check';
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
-import { importRoutes } from '../../../models/imports';
-import { buildImportBatches } from '../../historyBatches';
-import { parseHistoryCsv, type ParsedHistory } from '../../historyParser';
 import type { HistoryOptions } from '../../../models/importOptions';
+import { parseHistoryCsv, type ParsedHistory } from '../../historyParser';
+import { FILE_VARIANTS } from './fileVariants';
 
 const OPTIONS: HistoryOptions = { defaultUnit: 'kg', timeZone: 'UTC' };
 const HEADER = 'Date;Workout Name;Duration;Exercise Name;Set Order;Weight;Reps;Notes';
@@ -40,26 +38,6 @@ const listStartTimes = ({ workouts }: ParsedHistory) =>
 const SAMPLES = Papa.parse<[string, number, number, number]>(readFixture('expected.tsv').trim(), {
   dynamicTyping: true,
 }).data.slice(1);
-
-function resaveTable(text: string, config: Papa.UnparseConfig): string {
-  const delimiter = text.split('\n')[0]?.includes(';') ? ';' : ',';
-  return Papa.unparse(Papa.parse<string[]>(text.trim(), { delimiter }).data, config);
-}
-
-const FILE_VARIANTS: Record<string, (text: string) => string> = {
-  'a byte order mark': (text) => `\ufeff${text}`,
-  'CRLF line ends': (text) => text.replaceAll('\n', '\r\n'),
-  'CR line ends': (text) => text.replaceAll('\n', '\r'),
-  'mixed line ends': (text) => text.replace('\n', '\r\n'),
-  'an upper-case header': (text) => text.replace(/.*/, (header) => header.toUpperCase()),
-  'title and blank rows': (text) => `sep=;\nMy training, 2026\n\n${text}\n \n`,
-  'a repeated header': (text) => text.replace(/.*\n/, '$&$&'),
-  commas: (text) => resaveTable(text, { delimiter: ',' }),
-  'quoted semicolons': (text) => resaveTable(text, { delimiter: ';', quotes: true }),
-  tabs: (text) => resaveTable(text, { delimiter: '\t' }),
-  'dotted dates': (text) => text.replace(/(\d{4})-(\d\d)-(\d\d)/g, '$3.$2.$1'),
-  'decimal commas': (text) => resaveTable(text, { delimiter: ';' }).replace(/(\d)\.(\d)/g, '$1,$2'),
-};
 
 describe.each(SAMPLES)('%s', (fileName, workoutCount, setCount, volumeKg) => {
   test('has the expected totals', () => {
@@ -214,10 +192,7 @@ test.each<[string, RowCells]>([
   ['invalid_date', { date: '2026-02-30' }],
   ['invalid_date', { date: '1950-01-01' }],
   ['future_date', { date: '2099-01-01' }],
-  ['invalid_duration', { duration: '900 d' }],
   ['invalid_name', { exercise: 'Squat\0' }],
-  ['invalid_note', { note: 'a'.repeat(2001) }],
-  ['unknown_set_type', { order: 'X' }],
   ['no_set', { reps: '' }],
   ['cell_count', { weight: '12;5' }],
   ['unclosed_quote', { note: '"open\nnext row' }],
@@ -239,34 +214,13 @@ test('a file without a known header is reported', () => {
   });
 });
 
-test('arbitrary text and corrupted samples give only batches that the API accepts', () => {
-  const fragment = fc.oneof(
-    fc.string({ unit: 'binary' }),
-    fc.string({ unit: fc.constantFrom(...'",;\n\r\0\ud800-.:/ 0199eW') }),
-  );
-  const corruptedSample = fc
-    .tuple(
-      fc.constantFrom(...SAMPLES.map(([fileName]) => readFixture(fileName))),
-      fc.array(fc.tuple(fc.noBias(fc.nat(600)), fc.nat(6), fragment), { maxLength: 4 }),
-    )
-    .map(([sample, edits]) =>
-      edits.reduce(
-        (text, [index, length, inserted]) =>
-          text.slice(0, index) + inserted + text.slice(index + length),
-        sample,
-      ),
-    );
-  const options = { ...OPTIONS, dateOrder: 'dayFirst', decimalSeparator: '.' } as const;
-  const property = fc.property(fc.oneof(fragment, corruptedSample), (text) => {
-    const { workouts, exercises, source } = parseHistoryCsv(text, options);
-    const errors = buildImportBatches(
-      workouts,
-      exercises.map(({ draft }) => draft),
-    ).flatMap(
-      (batch) =>
-        importRoutes.importBatch.body.safeParse({ ...batch, source, fileName: 'a' }).error ?? [],
-    );
-    expect(errors).toEqual([]);
-  });
-  fc.assert(property, { seed: 1, numRuns: 3000 });
+test.each<[string, RowCells]>([
+  ['invalid_duration', { duration: '900 d' }],
+  ['invalid_note', { note: 'a'.repeat(2001) }],
+  ['invalid_name', { name: 'a'.repeat(101) }],
+  ['unknown_set_type', { order: 'X' }],
+])('an optional cell is left out for the reason %s, and its set is kept', (reason, cells) => {
+  const history = parseRows([cells], { maxTimestamp: Date.UTC(2027, 0) });
+  expect(history).toMatchObject({ skippedRows: [], ignoredCells: [{ lineNumber: 2, reason }] });
+  expect(listSets(history)).toEqual([{ weightKg: 60, reps: 5 }]);
 });

@@ -32,10 +32,11 @@ describe('Strong', () => {
     });
   });
 
-  test('lists a set with an unknown label instead of counting it as a rest timer', () => {
-    expect(parseStrongRows('Squat,Cluster,100,5,0,30').skippedRows).toEqual([
-      { lineNumber: 2, reason: 'unknown_set_type', value: 'Cluster' },
-    ]);
+  test('keeps a set with an unknown label instead of counting it as a rest timer', () => {
+    expect(parseStrongRows('Squat,Cluster,100,5,0,30')).toMatchObject({
+      blocks: [{ sets: [{ weightKg: 100, reps: 5 }] }],
+      ignoredCells: [{ lineNumber: 2, reason: 'unknown_set_type', value: 'Cluster' }],
+    });
   });
 
   test('keeps one block when the case of its name changes', () => {
