@@ -67,7 +67,7 @@ const EXPECTED_TEXTS: Record<ScreenName, string | RegExp> = {
   MemberProfile: 'Platinum',
   Compare: 'Platinum',
   ExerciseDetail: /kg to Platinum/,
-  HistoryImport: 'Choose CSV file',
+  HistoryImport: 'Choose CSV or Excel file',
   DataExport: 'Export CSV',
   Drops: 'Open drop',
   CrewWeeks: /^28 Dec/,

@@ -8,6 +8,7 @@ import { saveWorkout } from '../support/workouts';
 import { getExerciseRow } from './support/exercisePicker';
 import { expect, test } from './support/fixtures';
 import { chooseHistoryFile } from './support/historyImport';
+import { expectFinishedScreen } from './support/screenChecks';
 import { getGroup, getNextDayButton } from './support/splits';
 import { getButton, getSetField, getSetRow } from './support/workout';
 
@@ -115,21 +116,20 @@ test('the columns of an unknown workbook are matched and corrected, and its rout
     ['', 'Keg toss', 20, 8, 2, ''],
     [new Date('2026-03-04'), 'Bench', 60, 8, 3, ''],
   ];
-  //SHOT start
   await chooseHistoryFile(page, buildWorkbook({ Log: rows }), 'log.xlsx');
   await expect(page.getByText('Still needed: Date, Exercise, Reps')).toBeVisible();
-  //SHOT columns-empty
+  await expectFinishedScreen(page, 'import-columns-empty');
   await assignColumn('When', 'Date');
   await assignColumn('What', 'Exercise');
   await assignColumn('Count', /^Reps Also/);
   await expect(getGroup(page, 'First workout')).toContainText('Squat5 reps');
   await assignColumn('Heavy', 'Weight');
   await expect(getGroup(page, 'First workout')).toContainText('Squat100×5');
-  //SHOT columns
+  await expectFinishedScreen(page, 'import-columns');
   await getButton(page, 'Continue').click();
 
   await expect(page.getByText('Columns not used: Rounds, Scale (kg).')).toBeVisible();
-  //SHOT preview
+  await expectFinishedScreen(page, 'import-sheet-preview');
   await page.getByRole('radio', { name: 'Columns' }).click();
   await page.getByRole('button', { name: 'When' }).click();
   await assignColumn('Rounds', /^Number of sets/);
@@ -138,7 +138,7 @@ test('the columns of an unknown workbook are matched and corrected, and its rout
   await expect(page.getByText('8 sets · 3 exercises')).toBeVisible();
   await getButton(page, 'Import 2 workouts').click();
   await expect(getHeading(page, '2 workouts imported')).toBeVisible();
-  //SHOT done
+  await expectFinishedScreen(page, 'import-routines');
 
   await getButton(page, 'Build a split from my routines').click();
   await expect(getNextDayButton(page, 'Next in My routines: Day 1')).toContainText(

@@ -82,7 +82,7 @@ export const ENGLISH_VOCABULARY: Vocabulary = {
   woodchop: ['wood chop', 'woodchopper', 'wood chopper'],
   hyperextension: ['hyper extension'],
   tbar: ['t bar'],
-  low: ['low to high'],
+  low: ['low to high', 'down to up'],
   high: ['high to low'],
 };
 

@@ -24,7 +24,8 @@ export interface ComparedWorkout extends WorkoutIdentity {
   isSameImport?: boolean;
 }
 
-const getLocalTime = ({ startedAt, timeZone }: WorkoutIdentity): number => convertToLocalTime(startedAt, timeZone);
+const getLocalTime = ({ startedAt, timeZone }: WorkoutIdentity): number =>
+  convertToLocalTime(startedAt, timeZone);
 const isSamePeriod = (left: number, right: number, periodMs: number): boolean =>
   Math.floor(left / periodMs) === Math.floor(right / periodMs);
 
@@ -40,7 +41,11 @@ export function listDuplicateCandidates<Stored extends WorkoutIdentity>(
       Math.min(Math.abs(localTime - entryTime), Math.abs(workout.startedAt - entry.startedAt)) +
       Number(workout.name !== entry.name);
     return stored
-      .filter((other) => isSamePeriod(other.localTime, entryTime, DAY_MS) || getDistanceMs(other) <= MAX_START_DIFFERENCE_MS)
+      .filter(
+        (other) =>
+          isSamePeriod(other.localTime, entryTime, DAY_MS) ||
+          getDistanceMs(other) <= MAX_START_DIFFERENCE_MS,
+      )
       .sort((left, right) => getDistanceMs(left) - getDistanceMs(right))
       .slice(0, MAX_CANDIDATE_COUNT)
       .map(({ workout }) => workout);
@@ -48,7 +53,10 @@ export function listDuplicateCandidates<Stored extends WorkoutIdentity>(
 }
 
 /** Returns the share of the larger list that has an equal set in the other. Apps name exercises differently, so only values count. */
-function computeSetOverlap(leftSets: readonly ComparedSet[], rightSets: readonly ComparedSet[]): number {
+function computeSetOverlap(
+  leftSets: readonly ComparedSet[],
+  rightSets: readonly ComparedSet[],
+): number {
   const getAmount = ({ reps, durationSec }: ComparedSet): number => reps || -(durationSec ?? 0);
   const compareSets = (left: ComparedSet, right: ComparedSet): number =>
     getAmount(left) - getAmount(right) || left.weightKg - right.weightKg;
@@ -70,21 +78,30 @@ function computeSetOverlap(leftSets: readonly ComparedSet[], rightSets: readonly
 /** Returns 0 for different workouts, and a higher number the more two records of one workout agree. */
 function scoreMatch(entry: ComparedWorkout, stored: ComparedWorkout): number {
   const [entryTime, storedTime] = [getLocalTime(entry), getLocalTime(stored)];
-  const differenceMs = Math.min(Math.abs(entryTime - storedTime), Math.abs(entry.startedAt - stored.startedAt));
+  const differenceMs = Math.min(
+    Math.abs(entryTime - storedTime),
+    Math.abs(entry.startedAt - stored.startedAt),
+  );
   // A file without times puts every workout at noon.
   const hasTimes = [entryTime, storedTime].every((time) => time % DAY_MS !== DAY_MS / 2);
   const hasSameName = entry.name === stored.name;
-  const sharesExercise = entry.exerciseIds.some((id) => id !== null && stored.exerciseIds.includes(id));
-  const mayShareExercise = sharesExercise || [...entry.exerciseIds, ...stored.exerciseIds].includes(null);
+  const sharesExercise = entry.exerciseIds.some(
+    (id) => id !== null && stored.exerciseIds.includes(id),
+  );
+  const mayShareExercise =
+    sharesExercise || [...entry.exerciseIds, ...stored.exerciseIds].includes(null);
   const overlap = mayShareExercise ? computeSetOverlap(entry.sets, stored.sets) : 0;
   const hasSameSets = overlap >= MIN_SET_OVERLAP;
   const hasSameStart = differenceMs < MINUTE_MS;
 
   let isMatch: boolean;
   if (stored.isSameImport) {
-    isMatch = differenceMs === 0 && entry.endedAt === stored.endedAt && (hasSameName || hasSameSets);
+    isMatch =
+      differenceMs === 0 && entry.endedAt === stored.endedAt && (hasSameName || hasSameSets);
   } else if (hasSameStart) {
-    isMatch = hasSameSets || (hasTimes ? hasSameName || sharesExercise : hasSameName && (sharesExercise || overlap > 0));
+    isMatch =
+      hasSameSets ||
+      (hasTimes ? hasSameName || sharesExercise : hasSameName && (sharesExercise || overlap > 0));
   } else {
     const mayDifferInTime = !hasTimes || entry.sets.length >= MIN_DISTINCTIVE_SET_COUNT;
     isMatch = hasSameSets && (mayDifferInTime || differenceMs <= MAX_START_DIFFERENCE_MS);
@@ -98,7 +115,13 @@ export function findDuplicateIndexes(
   candidatesByEntry: readonly (readonly ComparedWorkout[])[],
 ): Set<number> {
   const pairs = entries
-    .flatMap((entry, index) => (candidatesByEntry[index] ?? []).map((stored) => ({ index, stored, score: scoreMatch(entry, stored) })))
+    .flatMap((entry, index) =>
+      (candidatesByEntry[index] ?? []).map((stored) => ({
+        index,
+        stored,
+        score: scoreMatch(entry, stored),
+      })),
+    )
     .filter(({ score }) => score > 0)
     .sort((left, right) => right.score - left.score);
   const duplicateIndexes = new Set<number>();

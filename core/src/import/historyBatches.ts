@@ -13,6 +13,7 @@ const ENVELOPE_BYTES = 1000;
 const WORKOUT_BYTES = 200;
 const BLOCK_BYTES = 70;
 const SET_BYTES = 190;
+const SET_FIELD_BYTES = 40;
 const EXERCISE_BYTES = 700;
 /** An escape such as \u0001. */
 const BYTES_PER_CHARACTER = 6;
@@ -24,7 +25,10 @@ function estimateBytes(workout: ImportedWorkout, knownIndexes: ReadonlySet<numbe
       BLOCK_BYTES +
       (knownIndexes.has(exerciseIndex) ? 0 : EXERCISE_BYTES) +
       note.length * BYTES_PER_CHARACTER +
-      sets.length * SET_BYTES,
+      sets.reduce(
+        (sum, set) => sum + Math.min(SET_BYTES, Object.keys(set).length * SET_FIELD_BYTES),
+        0,
+      ),
     WORKOUT_BYTES + (workout.name.length + workout.note.length) * BYTES_PER_CHARACTER,
   );
 }

@@ -35,6 +35,9 @@ export class ImportFileError extends Error {
 export function assertWithinLimit(limitName: ImportLimitName, count: number): void {
   const limit = IMPORT_LIMITS[limitName];
   if (count > limit) {
-    throw new ImportFileError(limitName, `${limitName} must be at most ${limit}, received ${count}`);
+    throw new ImportFileError(
+      limitName,
+      `${limitName} must be at most ${limit}, received ${count}`,
+    );
   }
 }

@@ -12,13 +12,18 @@ const MAX_ROUTINE_COUNT = 7;
 /** The share of their exercises that two workouts of one routine have in common, without and with a common name. */
 const MIN_OVERLAP = { unnamed: 0.6, named: 0.25 };
 /** Apps give such a name to a workout that was not started from a routine. */
-const GENERATED_NAME = /^(?:(?:early |late )?(?:morning|midday|afternoon|evening|night) )?workout\W*$/i;
+const GENERATED_NAME =
+  /^(?:(?:early |late )?(?:morning|midday|afternoon|evening|night) )?workout\W*$/i;
 
 function isSameRoutine(left: ImportedWorkout, right: ImportedWorkout): boolean {
   const isNamed = !GENERATED_NAME.test(left.name) && !GENERATED_NAME.test(right.name);
-  const [leftIndexes, rightIndexes] = [left, right].map(({ blocks }) => new Set(blocks.map((block) => block.exerciseIndex)));
+  const [leftIndexes, rightIndexes] = [left, right].map(
+    ({ blocks }) => new Set(blocks.map((block) => block.exerciseIndex)),
+  );
   const allIndexes = new Set([...(leftIndexes ?? []), ...(rightIndexes ?? [])]);
-  const overlap = [...allIndexes].filter((index) => leftIndexes?.has(index) && rightIndexes?.has(index)).length / allIndexes.size;
+  const overlap =
+    [...allIndexes].filter((index) => leftIndexes?.has(index) && rightIndexes?.has(index)).length /
+    allIndexes.size;
   return overlap >= MIN_OVERLAP[isNamed && left.name === right.name ? 'named' : 'unnamed'];
 }
 
@@ -48,15 +53,32 @@ export function createRoutineDays(
   generateId: () => string,
 ): SplitDay[] {
   const createItems = ({ exerciseIndex, sets, supersetGroup }: ImportedBlock): SplitItem[] => {
-    const workingSets = sets.filter(({ type, done }) => done !== false && type !== 'warmup' && type !== 'dropSet');
-    const medianSet = workingSets.sort((left, right) => left.reps - right.reps)[Math.floor(workingSets.length / 2)];
+    const workingSets = sets.filter(
+      ({ type, done }) => done !== false && type !== 'warmup' && type !== 'dropSet',
+    );
+    const medianSet = workingSets.sort((left, right) => left.reps - right.reps)[
+      Math.floor(workingSets.length / 2)
+    ];
     const exercise = medianSet && getExercise(exerciseIndex);
-    return exercise ? [createSplitItem(generateId(), exercise, { ...medianSet, sets: workingSets.length, supersetGroup })] : [];
+    return exercise
+      ? [
+          createSplitItem(generateId(), exercise, {
+            ...medianSet,
+            sets: workingSets.length,
+            supersetGroup,
+          }),
+        ]
+      : [];
   };
   const days: SplitDay[] = [];
   for (const { name, blocks } of routines) {
     const items = blocks.flatMap(createItems).slice(0, MAX_ITEMS_PER_SPLIT_DAY);
-    if (items.length > 0) days.push({ id: generateId(), name: GENERATED_NAME.test(name) ? getNewDayName(days) : name, items });
+    if (items.length > 0)
+      days.push({
+        id: generateId(),
+        name: GENERATED_NAME.test(name) ? getNewDayName(days) : name,
+        items,
+      });
   }
   return days;
 }

@@ -33,9 +33,10 @@ function countGridCells(sheetXml: string): number {
 function unpackWorkbook(bytes: Uint8Array): Uint8Array {
   let unpackedBytes = 0;
   const entries = unzipSync(bytes, {
-    filter: ({ name, originalSize }) => {
+    filter: ({ name, size, originalSize }) => {
       const isXml = /\.(?:xml|rels)$/.test(name);
-      if (isXml) assertWithinLimit('unpackedBytes', (unpackedBytes += originalSize));
+      if (isXml)
+        assertWithinLimit('unpackedBytes', (unpackedBytes += Math.max(size, originalSize)));
       return isXml;
     },
   });

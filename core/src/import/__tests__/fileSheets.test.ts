@@ -1,3 +1,4 @@
+import { unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { buildWorkbook } from '../../../../test/factories/workbooks';
 import { readFileSheets } from '../fileSheets';
@@ -23,7 +24,7 @@ test('a sheet that unpacks to over a megabyte is read whole', async () => {
 });
 
 function declareUnpackedBytes(archive: Uint8Array, byteCount: number): Uint8Array {
-  const bytes = Buffer.from(archive);
+  const bytes = Buffer.from(zipSync(unzipSync(archive), { level: 0 }));
   bytes.writeUInt32LE(byteCount, bytes.indexOf('PK\x01\x02') + 24);
   return bytes;
 }
@@ -31,7 +32,7 @@ function declareUnpackedBytes(archive: Uint8Array, byteCount: number): Uint8Arra
 test.each([
   ['unreadable', Buffer.from('PK\x03\x04 truncated')],
   ['unreadable', Buffer.from('%PDF-1.7')],
-  ['unreadable', Buffer.from([0xff, 0xd8, 0xff, 0xe0, 0, 0x10])],
+  ['unreadable', Buffer.from([0xff, 0xd8, 0xff, 0xe0, 0, 0x10, 0, 1, 0, 0])],
   ['fileBytes', new Uint8Array(26 * 1024 * 1024)],
   ['unpackedBytes', declareUnpackedBytes(buildWorkbook({ Log: [['a']] }), 2 ** 30)],
   ['rows', buildWorkbook({ Log: '<row r="1000000"><c r="A1000000"><v>1</v></c></row>' })],

@@ -37,7 +37,8 @@ export const FORMULA_START = /^[=+\-@\t\r']/;
 const MISSING_VALUE = /^(?:|[-–—]|null|none|n\/?a)$/i;
 const WEIGHT_WITH_UNIT = /^(.*\d)\s*(\p{L}{1,10}|#)\.?$/iu;
 /** Any added or assisting weight follows it, as in `BW+10`. */
-const BODYWEIGHT_PREFIX = /^(?:bwt?|body ?(?:weight|wt)?|eigengewicht|körpergewicht|peso corporal|pdc) ?(?=$|[+-])/i;
+const BODYWEIGHT_PREFIX =
+  /^(?:bwt?|body ?(?:weight|wt)?|eigengewicht|körpergewicht|peso corporal|pdc) ?(?=$|[+-])/i;
 /** Words after a number that do not change it. */
 const NUMBER_SUFFIX = /(?: ?reps?)?(?: (?:each|ea|per)(?: (?:side|leg|arm|hand))?\.?)?$/i;
 const MAX_VALUE_LENGTH = 100;
@@ -164,7 +165,9 @@ function parseTimestamp(text: string, options: CellOptions): number {
 function parseBodyweightKg(text: string, columnUnit: string, options: CellOptions): number | null {
   const weightKg = parseWeightKg(text, columnUnit, options);
   if (weightKg === 0) return null;
-  return weightKg >= MIN_BODYWEIGHT_KG && weightKg <= MAX_BODYWEIGHT_KG ? weightKg : rejectCell('bodyweight_out_of_range', text);
+  return weightKg >= MIN_BODYWEIGHT_KG && weightKg <= MAX_BODYWEIGHT_KG
+    ? weightKg
+    : rejectCell('bodyweight_out_of_range', text);
 }
 
 /** Pads 45.123 to 45.1230 where the file's other numbers show that it is no grouped integer. */
@@ -176,7 +179,10 @@ function padFraction(text: string, { getDecimalSeparator }: CellOptions): string
 /** A sheet writes 75 minutes as `75` or `1:15`, which are seconds in an app's export. */
 function parseSheetDurationSec(text: string): number {
   if (/^0?[0-4]:\d\d$/.test(text)) return parseDurationSec(`${text}:00`);
-  return parseDurationSec(text, parseFloat(text) <= MAX_BARE_WORKOUT_MINUTES && !/\d{3}$/.test(text.slice(1)) ? 60 : 1);
+  return parseDurationSec(
+    text,
+    parseFloat(text) <= MAX_BARE_WORKOUT_MINUTES && !/\d{3}$/.test(text.slice(1)) ? 60 : 1,
+  );
 }
 
 export function createCellReaders(
@@ -193,13 +199,22 @@ export function createCellReaders(
     getDecimalSeparator: memoizeValue(
       () =>
         givenOptions.decimalSeparator ??
-        detectDecimalSeparator(listColumnTexts(table, ['weight', 'rpe', 'distance', 'bodyweight', ...(table.source === 'other' ? [] : ['reps' as const])])),
+        detectDecimalSeparator(
+          listColumnTexts(table, [
+            'weight',
+            'rpe',
+            'distance',
+            'bodyweight',
+            ...(table.source === 'other' ? [] : ['reps' as const]),
+          ]),
+        ),
     ),
   };
   const parseFileNumber = (text: string): number => parseNumber(text, options.getDecimalSeparator);
   const getColumnUnit = (role: ColumnRole): string | undefined =>
     table.columns.find((column) => column.role === role)?.unit;
-  const getWeightUnit = (unitText: string): string => unitText.trim() || (getColumnUnit('weight') ?? '');
+  const getWeightUnit = (unitText: string): string =>
+    unitText.trim() || (getColumnUnit('weight') ?? '');
   const setUnitSec = SECONDS_PER_UNIT[getColumnUnit('setDuration') ?? ''];
   const workoutUnitSec = SECONDS_PER_UNIT[getColumnUnit('workoutDuration') ?? ''];
   const [parseName, parseNote] =
@@ -231,7 +246,9 @@ export function createCellReaders(
     readName,
     getExerciseNameReader: memoizeReader((equipmentText) =>
       equipmentText && table.source !== 'rackmates'
-        ? memoizeReader((name) => readName(qualifyExerciseName(readName(name), equipmentText.slice(0, MAX_VALUE_LENGTH))))
+        ? memoizeReader((name) =>
+            readName(qualifyExerciseName(readName(name), equipmentText.slice(0, MAX_VALUE_LENGTH))),
+          )
         : readName,
     ),
     readTrackingType: memoizeReader((name) => matchExercise(name)?.trackingType ?? null),
@@ -256,9 +273,7 @@ export function createCellReaders(
     readWeightUnit: (unitText, ambiguousText) =>
       resolveUnit(getWeightUnit(unitText), ambiguousText, options),
     readNumber: createOptionalReader(parseFileNumber),
-    readReps: createOptionalReader(
-      createValidator(repsSchema, 'reps_out_of_range', parseReps),
-    ),
+    readReps: createOptionalReader(createValidator(repsSchema, 'reps_out_of_range', parseReps)),
     readRpe: createOptionalReader(
       createValidator(
         setEntrySchema.shape.rpe,
@@ -267,7 +282,11 @@ export function createCellReaders(
       ),
     ),
     readRirAsRpe: createOptionalReader(
-      createValidator(setEntrySchema.shape.rpe, 'rpe_out_of_range', (text) => MAX_RPE - parseFileNumber(text)),
+      createValidator(
+        setEntrySchema.shape.rpe,
+        'rpe_out_of_range',
+        (text) => MAX_RPE - parseFileNumber(text),
+      ),
     ),
     readSupersetGroup: createOptionalReader(
       createValidator(supersetGroupSchema, 'invalid_number', (text) =>
@@ -275,10 +294,14 @@ export function createCellReaders(
       ),
     ),
     readSetDurationSec: createOptionalReader(
-      createValidator(setDurationSchema, 'invalid_duration', (text) => parseDurationSec(padFraction(text, options), setUnitSec)),
+      createValidator(setDurationSchema, 'invalid_duration', (text) =>
+        parseDurationSec(padFraction(text, options), setUnitSec),
+      ),
     ),
     readWorkoutDurationSec: createOptionalReader((text) =>
-      table.source === 'other' && !workoutUnitSec ? parseSheetDurationSec(text) : parseDurationSec(text, workoutUnitSec),
+      table.source === 'other' && !workoutUnitSec
+        ? parseSheetDurationSec(text)
+        : parseDurationSec(text, workoutUnitSec),
     ),
   };
 }

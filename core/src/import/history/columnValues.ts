@@ -1,4 +1,6 @@
 import type { ColumnRole } from '../../models/importOptions';
+import { MAX_NAME_LENGTH } from '../../models/limits';
+import { matchExercise } from '../exerciseMatching';
 import type { TableRow } from './csv';
 import { isDateText, isTimeOfDay } from './dates';
 import type { LabelMatch } from './labels';
@@ -12,20 +14,30 @@ interface Value {
   hasReps: boolean;
 }
 
-function isMajority<Element>(elements: readonly Element[], predicate: (element: Element) => boolean): boolean {
+function isMajority<Element>(
+  elements: readonly Element[],
+  predicate: (element: Element) => boolean,
+): boolean {
   return elements.filter(predicate).length * 2 > elements.length;
 }
 
 function groupTexts(values: readonly Value[], getKey: (value: Value) => string): string[][] {
   const textsByKey = new Map<string, string[]>();
-  for (const value of values) textsByKey.set(getKey(value), [...(textsByKey.get(getKey(value)) ?? []), value.text]);
+  for (const value of values)
+    textsByKey.set(getKey(value), [...(textsByKey.get(getKey(value)) ?? []), value.text]);
   return [...textsByKey.values()];
 }
 
-function listValues(index: number, matches: readonly (LabelMatch | undefined)[], rows: readonly TableRow[]): Value[] {
-  const findIndex = (role: ColumnRole): number => matches.findIndex((match) => match?.role === role);
+function listValues(
+  index: number,
+  matches: readonly (LabelMatch | undefined)[],
+  rows: readonly TableRow[],
+): Value[] {
+  const findIndex = (role: ColumnRole): number =>
+    matches.findIndex((match) => match?.role === role);
   const [dateIndex, repsIndex] = [findIndex('startedAt'), findIndex('reps')];
-  const exerciseIndex = findIndex('exerciseName') < 0 ? findIndex('workoutName') : findIndex('exerciseName');
+  const exerciseIndex =
+    findIndex('exerciseName') < 0 ? findIndex('workoutName') : findIndex('exerciseName');
   let date = '';
   let exercise = '';
   return rows.flatMap(({ cells }) => {
@@ -44,14 +56,21 @@ function decideSetsRole(values: readonly Value[]): ColumnRole {
     const numbers = texts.map((text) => Number(/\d+/.exec(text)?.[0] ?? 1));
     return Math.min(...numbers) <= 1 && Math.max(...numbers) <= new Set(numbers).size;
   };
-  const informativeGroups = groups.filter((texts) => texts.some((text) => !/^1(?:[.,]0+)?$/.test(text)));
+  const informativeGroups = groups.filter((texts) =>
+    texts.some((text) => !/^1(?:[.,]0+)?$/.test(text)),
+  );
   return isMajority(informativeGroups, isNumbered) ? 'setOrder' : 'setCount';
 }
 
 /** A workout's duration stands beside its lifts and is the same on all of its rows. */
 function decideDurationRole(values: readonly Value[]): ColumnRole {
-  const isConstant = isMajority(groupTexts(values, ({ date }) => date), (texts) => new Set(texts).size === 1);
-  return isConstant && isMajority(values, ({ hasReps }) => hasReps) ? 'workoutDuration' : 'setDuration';
+  const isConstant = isMajority(
+    groupTexts(values, ({ date }) => date),
+    (texts) => new Set(texts).size === 1,
+  );
+  return isConstant && isMajority(values, ({ hasReps }) => hasReps)
+    ? 'workoutDuration'
+    : 'setDuration';
 }
 
 function decideTimeRole(values: readonly Value[]): ColumnRole {
@@ -70,16 +89,24 @@ export function decideRole(
   const getValues = (): Value[] => listValues(index, matches, rows);
   const getNonZeroValues = (): Value[] => getValues().filter(({ text }) => /[1-9]/.test(text));
   const hasMostly = (predicate: (text: string) => boolean): boolean =>
-    isMajority(rows.flatMap(({ cells }) => cells[index]?.trim() || []), predicate);
+    isMajority(
+      rows.flatMap(({ cells }) => cells[index]?.trim() || []),
+      predicate,
+    );
   switch (role) {
     case 'startedAt':
       return hasMostly(isTimeOfDay) ? 'startTime' : role;
     case 'startTime':
-      return hasMostly(isTimeOfDay) || matches.some((match) => match?.role === 'startedAt') ? role : 'startedAt';
+      return hasMostly(isTimeOfDay) || matches.some((match) => match?.role === 'startedAt')
+        ? role
+        : 'startedAt';
     case 'workoutName':
       if (hasMostly(isDateText)) return 'startedAt';
       if (!/name|title/.test(key) && hasMostly((text) => /^\d+$/.test(text))) return 'workoutKey';
-      return matches.some((match) => match?.role === 'exerciseName') || !/^(?:workout)?(?:name)?$/.test(key) ? role : 'exerciseName';
+      return !matches.some((match) => match?.role === 'exerciseName') &&
+        hasMostly((text) => matchExercise(text.slice(0, MAX_NAME_LENGTH)) !== undefined)
+        ? 'exerciseName'
+        : role;
     case 'setCount':
       return decideSetsRole(getValues());
     case 'setType':

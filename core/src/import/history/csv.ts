@@ -26,17 +26,25 @@ export function splitLine(line: string, delimiter: string): string[] {
 /** Returns the first delimiter that occurs in at least half as many lines as any other. */
 export function guessDelimiter(lines: readonly string[]): string {
   const unquotedLines = lines.map((line) => line.replace(/"[^"]*"/g, ''));
-  const counts = DELIMITERS.map((delimiter) => unquotedLines.filter((line) => line.includes(delimiter)).length);
+  const counts = DELIMITERS.map(
+    (delimiter) => unquotedLines.filter((line) => line.includes(delimiter)).length,
+  );
   return DELIMITERS[counts.findIndex((count) => count * 2 >= Math.max(...counts))] ?? ',';
 }
 
 function assertSeparatorCount(text: string, separator: string, limitName: ImportLimitName): void {
   if (text.length <= IMPORT_LIMITS[limitName]) return;
   let count = 0;
-  for (let index = text.indexOf(separator); index >= 0; index = text.indexOf(separator, index + 1)) {
+  for (
+    let index = text.indexOf(separator);
+    index >= 0;
+    index = text.indexOf(separator, index + 1)
+  ) {
     assertWithinLimit(limitName, (count += 1));
   }
 }
+
+const isFilled = (cell: string): boolean => cell.trim() !== '';
 
 function countLines(cells: readonly string[], newline: string): number {
   let lineCount = 1;
@@ -47,7 +55,11 @@ function countLines(cells: readonly string[], newline: string): number {
 }
 
 /** Returns the rows that are not blank. Throws `ImportFileError` past a limit. */
-export function* splitRows(text: string, format: CsvFormat, firstLineNumber: number): Task<TableRow[]> {
+export function* splitRows(
+  text: string,
+  format: CsvFormat,
+  firstLineNumber: number,
+): Task<TableRow[]> {
   const { delimiter, newline } = format;
   assertSeparatorCount(text, newline, 'rows');
   assertSeparatorCount(text, delimiter, 'cells');
@@ -63,7 +75,10 @@ export function* splitRows(text: string, format: CsvFormat, firstLineNumber: num
       offset = text.indexOf(newline, offset) + 1 || text.length;
       continue;
     }
-    const { data, errors } = Papa.parse<string[]>(window.slice(0, chunkLength), { delimiter, newline });
+    const { data, errors } = Papa.parse<string[]>(window.slice(0, chunkLength), {
+      delimiter,
+      newline,
+    });
     // The chunk ended inside a quoted cell, so its last row is read with the next chunk.
     if (!isLastChunk && data.length > 1 && errors.at(-1)?.code === 'MissingQuotes') {
       for (let count = countLines(data.pop() ?? [], newline); count > 0; count -= 1) {
@@ -73,11 +88,11 @@ export function* splitRows(text: string, format: CsvFormat, firstLineNumber: num
     const misquotedRowIndexes = new Set(errors.map(({ row }) => row));
     data.forEach((cells, rowIndex) => {
       const lineCount = countLines(cells, newline);
-      const filledCount = cells.findLastIndex((cell) => cell !== '' && cell.trim() !== '') + 1;
-      assertWithinLimit('columns', filledCount);
+      if (cells.length > IMPORT_LIMITS.columns)
+        assertWithinLimit('columns', cells.findLastIndex(isFilled) + 1);
       // A stray quote that runs past its line has consumed the rows after it.
       const defect = lineCount > 1 && misquotedRowIndexes.has(rowIndex) ? 'unclosed_quote' : null;
-      if (filledCount > 0) rows.push({ lineNumber, cells, defect });
+      if (cells.some(isFilled)) rows.push({ lineNumber, cells, defect });
       lineNumber += lineCount;
     });
     offset += Math.max(0, chunkLength) + 1;

@@ -1,7 +1,7 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../rules/calendar';
 import type { DateOrder } from '../../models/importOptions';
-import { normalizeLabel } from './labels';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../rules/calendar';
 import { rejectCell } from './errors';
+import { normalizeLabel } from './labels';
 
 /** Called only for a date whose order is not evident. */
 export type GetDateOrder = () => DateOrder | undefined;
@@ -35,7 +35,8 @@ const YEAR_LAST_DATE = /^\D*(\d{1,2})([./ -]) ?(\d{1,2})\2 ?\d{2}/;
 const SPREADSHEET_SERIAL = /^\d{5}(?:[.,]\d+)?$/;
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
 const UNIX_TIME = /^\d{10}(\d{3})?(?:\.\d+)?$/;
-const DATE_SHAPE = /(?<![\d.,])(?:\d{4}[-/.]\d\d?[-/.]\d|\d\d?([-/.])\d\d?\1\d\d|\d\d?[-. ]{1,2}\p{L}{3,9}[-., ]{1,2}\d\d)|^\p{L}{3,9}\.? \d\d?, \d{4}|^20\d{6}$/u;
+const DATE_SHAPE =
+  /(?<![\d.,])(?:\d{4}[-/.]\d\d?[-/.]\d|\d\d?([-/.])\d\d?\1\d\d|\d\d?[-. ]{1,2}\p{L}{3,9}[-., ]{1,2}\d\d)|^\p{L}{3,9}\.? \d\d?, \d{4}|^20\d{6}$/u;
 const MAX_DATE_LENGTH = 80;
 
 /** Whether `text` has the shape of a date, which says nothing about its validity. */
@@ -63,7 +64,7 @@ export function detectDateOrder(texts: readonly string[]): DateOrder | undefined
 
 /** Returns `[year, month, day]`, or fewer numbers when `dateText` is not a date. */
 function splitDate(dateText: string, getDateOrder: GetDateOrder): number[] {
-  const label = normalizeLabel(dateText).replace(/^(\d{4})(\d{2})(\d{2})/, '$1 $2 $3');
+  const label = normalizeLabel(dateText).replace(/^(\d{4})(\d{2})(\d{2})(?: 0$)?/, '$1 $2 $3');
   const numbers = (label.match(/\d+/g) ?? []).map(Number);
   const [first = 0, second = 0, third = 0] = numbers;
   const isYearFirst = first > 31;
@@ -109,7 +110,8 @@ function getOffsetMs(timeMatch: RegExpExecArray): number | null {
 export function parseDateTime(text: string, getDateOrder: GetDateOrder): DateTime {
   if (text.length > MAX_DATE_LENGTH) rejectCell('invalid_date', text);
   const unixMatch = UNIX_TIME.exec(text);
-  if (unixMatch) return { localTime: Math.round(Number(text) * (unixMatch[1] ? 1 : SECOND_MS)), offsetMs: 0 };
+  if (unixMatch)
+    return { localTime: Math.round(Number(text) * (unixMatch[1] ? 1 : SECOND_MS)), offsetMs: 0 };
   if (SPREADSHEET_SERIAL.test(text)) {
     const dayCount = Number(text.replace(',', '.'));
     const elapsedMs = (Number.isInteger(dayCount) ? dayCount + 0.5 : dayCount) * DAY_MS;

@@ -15,7 +15,8 @@ export function qualifyExerciseName(name: string, equipmentText: string): string
   const qualifiedName = `${name.trim()} (${equipment})`;
   const exercise = matchExercise(name);
   const qualifiedExercise = matchExercise(qualifiedName);
-  if (!exercise || qualifiedExercise) return exercise && exercise === qualifiedExercise ? name : qualifiedName;
+  if (!exercise || qualifiedExercise)
+    return exercise && exercise === qualifiedExercise ? name : qualifiedName;
   // A lat pulldown on a "machine" or a pull-up on a "bar" is the usual one. A main lift sets a rank, so it must match exactly.
   const isUsual = listNamedEquipment(equipmentTokens).every(
     (named) => named === 'machine' && BAR_TYPE_BY_EQUIPMENT[named] === exercise.barType,

@@ -24,6 +24,20 @@ export interface HistoryExercise {
   setCount: number;
 }
 
+export type ExerciseTexts = Pick<
+  RowTexts,
+  'catalogId' | 'equipment' | 'muscleGroup' | 'trackingType'
+>;
+
+export function pickExerciseTexts({
+  catalogId,
+  equipment,
+  muscleGroup,
+  trackingType,
+}: RowTexts): ExerciseTexts {
+  return { catalogId, equipment, muscleGroup, trackingType };
+}
+
 function findOption<Option extends string>(
   options: readonly Option[],
   text: string,
@@ -75,7 +89,7 @@ function matchLoggedExercise(
 export function buildHistoryExercise(
   source: HistorySource,
   name: string,
-  texts: RowTexts,
+  texts: ExerciseTexts,
   sets: readonly ImportedSet[],
 ): HistoryExercise {
   // A Rackmates export names the catalogue entry, so a custom exercise with a catalogue name stays custom.

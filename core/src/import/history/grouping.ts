@@ -2,16 +2,16 @@ import type { ImportedBlock } from '../../models/imports';
 import { MAX_BLOCKS_PER_WORKOUT, MAX_NOTE_LENGTH, MAX_SETS_PER_WORKOUT } from '../../models/limits';
 import { countCodePoints } from '../../models/primitives';
 import { rejectCell } from './errors';
+import { pickExerciseTexts, type ExerciseTexts } from './exercises';
+import { normalizeLabel } from './labels';
 import type { HistoryRow } from './rows';
-import type { RowTexts } from './shapes';
 
 export interface BlockGroup extends Omit<ImportedBlock, 'exerciseIndex'> {
   exerciseName: string;
   exerciseKey: string;
   blockNumber: number | null;
   setNumbers: number[];
-  /** The block's first row. */
-  texts: RowTexts;
+  texts: ExerciseTexts;
 }
 
 export type WorkoutGroup = HistoryRow['workout'] & {
@@ -60,7 +60,7 @@ function addRowToWorkout(workout: WorkoutGroup, row: HistoryRow, lineNumber: num
     note: '',
     sets: [],
     setNumbers: [],
-    texts: row.texts,
+    texts: pickExerciseTexts(row.texts),
   };
   const hasNoBlockSlot = !openBlock && workout.blocks.length === MAX_BLOCKS_PER_WORKOUT;
   if (hasNoBlockSlot || (row.set && workout.setCount === MAX_SETS_PER_WORKOUT)) {
@@ -69,7 +69,10 @@ function addRowToWorkout(workout: WorkoutGroup, row: HistoryRow, lineNumber: num
   workout.note = appendNote(workout.note, row.workout.note);
   // Without an end time, a workout ends with its last set.
   const hasEnd = row.workout.endedAt > row.workout.startedAt || row.texts.endedAt !== '';
-  workout.endedAt = Math.max(workout.endedAt, hasEnd ? row.workout.endedAt : (row.set?.completedAt ?? 0));
+  workout.endedAt = Math.max(
+    workout.endedAt,
+    hasEnd ? row.workout.endedAt : (row.set?.completedAt ?? 0),
+  );
   workout.lineNumbers.push(lineNumber);
   block.note = appendNote(block.note, row.note);
   if (!openBlock) workout.blocks.push(block);
@@ -84,17 +87,32 @@ function addRowToWorkout(workout: WorkoutGroup, row: HistoryRow, lineNumber: num
 
 /** Whether the workout already has a row at this exercise and set number. */
 function hasPosition({ blocks }: WorkoutGroup, { blockNumber, setNumber }: HistoryRow): boolean {
-  const block = blockNumber === null ? undefined : blocks.find((other) => other.blockNumber === blockNumber);
-  return block !== undefined && (setNumber === null || block.sets.length === 0 || block.setNumbers.includes(setNumber));
+  const block =
+    blockNumber === null ? undefined : blocks.find((other) => other.blockNumber === blockNumber);
+  return (
+    block !== undefined &&
+    (setNumber === null || block.sets.length === 0 || block.setNumbers.includes(setNumber))
+  );
 }
 
 /**
  * A workout is one start time, name and key. With `hasUniquePositions`, a repeated exercise and set
  * number starts another. Throws `CellError` when the row would exceed a limit.
  */
-export function addRow(workouts: WorkoutGroups, row: HistoryRow, lineNumber: number, hasUniquePositions: boolean): void {
-  if (workouts.last?.row.workout !== row.workout || workouts.last.row.workoutKey !== row.workoutKey) {
-    workouts.last = { row, key: `${row.workout.startedAt}\n${row.workoutKey.trim()}\n${row.workout.name}` };
+export function addRow(
+  workouts: WorkoutGroups,
+  row: HistoryRow,
+  lineNumber: number,
+  hasUniquePositions: boolean,
+): void {
+  if (
+    workouts.last?.row.workout !== row.workout ||
+    workouts.last.row.workoutKey !== row.workoutKey
+  ) {
+    workouts.last = {
+      row,
+      key: `${row.workout.startedAt}\n${row.workoutKey.trim()}\n${normalizeLabel(row.workout.name) || row.workout.name}`,
+    };
   }
   let workout = workouts.openGroupsByKey.get(workouts.last.key);
   if (!workout || (hasUniquePositions && hasPosition(workout, row))) {

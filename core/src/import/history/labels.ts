@@ -10,21 +10,26 @@ const ALIASES_BY_ROLE: Record<ColumnRole, string> = {
   workoutKey: 'workout id, session id, workout number, session number',
   workoutName:
     'workout name, workout title, session name, routine name, day name, title, nom de l entrainement, workout, session, routine, workout type, session type, day type, split, training, entrenamiento, rutina, treino, seance, allenamento, тренировка, name, workout day, day, dia, tag, jour',
-  workoutDuration: 'workout duration, session duration, workout time, duration, dauer, duree, duracion, duracao, durata',
+  workoutDuration:
+    'workout duration, session duration, workout time, duration, dauer, duree, duracion, duracao, durata',
   workoutNote:
     'workout notes, workout comments, session notes, session comments, workout description, description, journal notes, workout notizen, notes d entrainement',
-  bodyweight: 'body weight, bw, korpergewicht, peso corporal, peso corporeo, poids de corps, poids du corps, вес тела, 体重',
+  bodyweight:
+    'body weight, bw, korpergewicht, peso corporal, peso corporeo, poids de corps, poids du corps, вес тела, 体重',
   blockNumber: 'exercise order',
   exerciseName:
     'exercise name, exercise title, exercises, excercise, lift name, lift, movement name, movement, name der ubung, ubung, uebung, nom de l exercice, exercice, nombre del ejercicio, ejercicio, exercicio, esercizio, oefening, ovning, øvelse, cwiczenie, egzersiz, hareket, упражнение, 动作, 種目, 운동, exercise type, activity',
   catalogId: 'catalogue id',
   equipment: 'equipment, implement, gerat, equipo, equipamento, materiel',
   trackingType: 'tracking',
-  muscleGroup: 'muscle group, muscle, body part, category, categories, muskelgruppe, grupo muscular',
+  muscleGroup:
+    'muscle group, muscle, body part, category, categories, muskelgruppe, grupo muscular',
   supersetGroup: 'superset, superset id',
   note: 'notes, exercise notes, set notes, comments, set comments, remarks, notizen, notiz, kommentar, notas, comentarios, observaciones, observacoes, commentaires, заметки, 备注, メモ',
-  setOrder: 'set order, set index, set number, set num, set no, set nr, reihenfolge festlegen, ordre de la serie',
-  setCount: 'sets, set count, number of sets, num sets, no of sets, sets completed, satze, satz, series, serier, подходы, подход, 组数, セット数, セット, 세트',
+  setOrder:
+    'set order, set index, set number, set num, set no, set nr, reihenfolge festlegen, ordre de la serie',
+  setCount:
+    'sets, set count, number of sets, num sets, no of sets, sets completed, satze, satz, series, serier, подходы, подход, 组数, セット数, セット, 세트',
   setType: 'set type, type',
   isWarmup: 'is warmup, is warmup set, warmup',
   weight:
@@ -35,7 +40,8 @@ const ALIASES_BY_ROLE: Record<ColumnRole, string> = {
   rir: 'rir, reps in reserve',
   distance: 'distance, entfernung, distanz, distancia, distanza',
   distanceUnit: 'distance unit',
-  setDuration: 'set duration, completed set time, completed set timer, sets x time, sets time, hold time, hold, sekunden, secondes, segundos, time, zeit, tiempo, temps',
+  setDuration:
+    'set duration, completed set time, completed set timer, sets x time, sets time, hold time, hold, sekunden, secondes, segundos, time, zeit, tiempo, temps',
   done: 'done, completed, is completed, status',
   completedAt: 'completed at, completed reps time, set timestamp',
 };
@@ -83,16 +89,22 @@ export function getLabelKey(label: string): string {
 
 const MATCHES_BY_KEY = new Map(
   Object.entries(ALIASES_BY_ROLE).flatMap(([role, aliases]) =>
-    aliases.split(', ').map((alias, rank) => [getLabelKey(alias), { role: role as ColumnRole, rank }] as const),
+    aliases
+      .split(', ')
+      .map((alias, rank) => [getLabelKey(alias), { role: role as ColumnRole, rank }] as const),
   ),
 );
 
 function matchWords(label: string): LabelMatch | undefined {
-  const words = normalizeLabel(label.replace(/([a-z])([A-Z])/g, '$1 $2').replace(/\d+/g, ' $& ')).split(' ');
+  const words = normalizeLabel(
+    label.replace(/([a-z])([A-Z])/g, '$1 $2').replace(/\d+/g, ' $& '),
+  ).split(' ');
   const isNumbered = words.some((word) => /^\d\d?$/.test(word));
   const unitWord = words.findLast((word) => UNITS.some(([, pattern]) => pattern.test(word)));
   const [unit, , unitRole] = UNITS.find(([, pattern]) => pattern.test(unitWord ?? '')) ?? [];
-  const nameWords = words.filter((word) => word !== unitWord && word !== 'in' && !/^\d\d?$/.test(word));
+  const nameWords = words.filter(
+    (word) => word !== unitWord && word !== 'in' && !/^\d\d?$/.test(word),
+  );
   // `Set 2` holds a set, and `Set 2 weight` one of its values.
   const isSetColumn = isNumbered && /^(?:set|satz|serie)$/.test(nameWords[0] ?? '');
   const key = getLabelKey(nameWords.slice(isSetColumn ? 1 : 0).join(' '));
@@ -105,7 +117,7 @@ function matchWords(label: string): LabelMatch | undefined {
 
 export function matchLabel(label: string): LabelMatch | undefined {
   if (label.length > MAX_LABEL_LENGTH) return undefined;
-  const text = label.replace(/#(?!\s*\d)/, ' number ');
+  const text = label.normalize('NFKC').replace(/#(?!\s*\d)/, ' number ');
   // A percentage is never a weight.
   if (text.includes('%')) return undefined;
   const match = matchWords(text);

@@ -49,7 +49,8 @@ export function parseNumber(text: string, getDecimalSeparator: GetDecimalSeparat
 /** Reads `2h 38m`, `1h 2min`, `55s`, `0:01:15`, `1:15`, `1:15 hr` or a number of `unitSec` seconds. */
 export function parseDurationSec(text: string, unitSec = 1): number {
   if (text.length > MAX_DURATION_LENGTH) rejectCell('invalid_duration', text);
-  if (unitSec > 1 && /^\d+(?:[.,]\d+)?$/.test(text)) return Math.round(Number(text.replace(',', '.')) * unitSec);
+  if (unitSec > 1 && /^\d+(?:[.,]\d+)?$/.test(text))
+    return Math.round(Number(text.replace(',', '.')) * unitSec);
   const [, clock, clockUnit = ''] = /^(\d+:\d\d) ?(h|hrs?|std|mins?)\.?$/i.exec(text) ?? [];
   if (clock) return parseDurationSec(/^m/i.test(clockUnit) ? clock : `${clock}:00`);
   // Three digits after a separator are a group of thousands.

@@ -15,8 +15,11 @@ export function joinSplitName(cells: string[], roles: Roles): void {
 /** Joins a last column of notes whose delimiters are not quoted. A letter there shows that no earlier cell has shifted. */
 export function joinSplitNote(cells: string[], roles: Roles): void {
   const noteIndex = roles.length - 1;
-  if (cells.length > roles.length && roles[noteIndex] === 'note' && /\p{L}/u.test(cells[noteIndex] ?? '')) {
+  if (
+    cells.length > roles.length &&
+    roles[noteIndex] === 'note' &&
+    /\p{L}/u.test(cells[noteIndex] ?? '')
+  ) {
     cells.push(cells.splice(noteIndex).join(','));
   }
 }
-

@@ -11,14 +11,21 @@ import { readLaterTimestamp, type RowWorkout } from './workoutCells';
 /** These write a hold's seconds where the reps belong. */
 const SOURCES_WITH_SECONDS_AS_REPS: readonly HistorySource[] = ['stronglifts', 'jefit', 'other'];
 /** In any other source, a row of zeros is a set that was not done. */
-const SOURCES_WITH_EMPTY_SETS: readonly HistorySource[] = ['rackmates', 'strong', 'hevy', 'fitnotes'];
+const SOURCES_WITH_EMPTY_SETS: readonly HistorySource[] = [
+  'rackmates',
+  'strong',
+  'hevy',
+  'fitnotes',
+];
 /** Beside a cardio exercise in a sheet, a time without a unit is in minutes up to this value. */
 const MAX_BARE_CARDIO_MINUTES = 180;
 
 const TIME_IN_REPS = /\d(?::\d| ?(?:s|secs?|seconds?|mins?|minutes?)\s*$)/i;
+const DISTANCE_IN_REPS = /\d ?(?:km|mi|yds?|yards|ft|met(?:er|re)s)\s*$/i;
 const DISTANCE_WITH_UNIT = /^\s*([\d.,]{1,20}) ?([a-z]{1,10})\s*$/i;
 const TRUE_VALUE = /^\s*(?:true|yes|y|x|1|wahr|ja|s[ií]|sim|oui|vrai|verdadero|w|warm ?-?up)\s*$/i;
-const NOT_DONE_VALUE = /^\s*(?:no?|false|0|skip(?:ped)?|not[ _]?(?:started|done|completed)|pending|planned|to ?do|incomplete|missed)\s*$/i;
+const NOT_DONE_VALUE =
+  /^\s*(?:no?|false|0|skip(?:ped)?|not[ _]?(?:started|done|completed)|pending|planned|to ?do|incomplete|missed)\s*$/i;
 const TOTAL_LABEL = /^(?:(?:sub|grand )?totals?|summe|gesamt)$/;
 
 /** One set of any source, validated. */
@@ -43,7 +50,12 @@ export interface RowContext {
   readers: CellReaders;
 }
 
-function readDistanceM(text: string, texts: RowTexts, set: ImportedSet, readers: CellReaders): number | null {
+function readDistanceM(
+  text: string,
+  texts: RowTexts,
+  set: ImportedSet,
+  readers: CellReaders,
+): number | null {
   const [, numberText = text, cellUnit] = DISTANCE_WITH_UNIT.exec(text) ?? [];
   const distance = readers.readNumber(numberText);
   if (!distance) return distance;
@@ -53,17 +65,26 @@ function readDistanceM(text: string, texts: RowTexts, set: ImportedSet, readers:
   return parseDistanceM(distance, inferDistanceUnit(distance, set, weightUnit));
 }
 
-/** Moves a time from the reps cell to its own, and gives a cardio time its unit. */
-function relocateTime(texts: RowTexts, exerciseName: string, { source, readers }: RowContext): RowTexts {
+/** Moves a time or distance from the reps cell to its own, and gives a cardio time its unit. */
+function relocateMeasure(
+  texts: RowTexts,
+  exerciseName: string,
+  { source, readers }: RowContext,
+): RowTexts {
   if (!SOURCES_WITH_SECONDS_AS_REPS.includes(source)) return texts;
   const trackingType = readers.readTrackingType(exerciseName);
   if (TIME_IN_REPS.test(texts.reps)) return { ...texts, reps: '', setDuration: texts.reps };
+  if (DISTANCE_IN_REPS.test(texts.reps) && trackingType !== 'timed')
+    return { ...texts, reps: '', distance: texts.reps };
   if (trackingType === 'timed' && Number(texts.reps) > 1 && !/[1-9]/.test(texts.setDuration)) {
     return { ...texts, reps: '', setDuration: `${texts.reps.trim()} s` };
   }
-  const isBareCardioTime = source === 'other' && trackingType === 'distance' && !readers.getColumnUnit('setDuration');
+  const isBareCardioTime =
+    source === 'other' && trackingType === 'distance' && !readers.getColumnUnit('setDuration');
   const minutes = isBareCardioTime ? Number(texts.setDuration) : 0;
-  return minutes > 0 && minutes <= MAX_BARE_CARDIO_MINUTES ? { ...texts, setDuration: `${minutes} min` } : texts;
+  return minutes > 0 && minutes <= MAX_BARE_CARDIO_MINUTES
+    ? { ...texts, setDuration: `${minutes} min` }
+    : texts;
 }
 
 /** The weight keeps its sign. */
@@ -72,7 +93,9 @@ function readSetValues(texts: RowTexts, { source, readers }: RowContext): Import
   const reps = readers.readReps(texts.reps);
   const set: ImportedSet = { weightKg: weightKg ?? 0, reps: reps ?? 0 };
   // A time or distance is optional only beside reps.
-  const readCell: CellReaders['readOptionalCell'] = reps ? readers.readOptionalCell : (read, text) => read(text);
+  const readCell: CellReaders['readOptionalCell'] = reps
+    ? readers.readOptionalCell
+    : (read, text) => read(text);
   // Only a Rackmates export distinguishes 0 from no duration or distance.
   const keepsZero = source === 'rackmates';
   const durationSec = readCell(readers.readSetDurationSec, texts.setDuration);
@@ -82,19 +105,23 @@ function readSetValues(texts: RowTexts, { source, readers }: RowContext): Import
     if (distanceM || (distanceM === 0 && keepsZero)) set.distanceM = distanceM;
   }
   if (reps || durationSec || set.distanceM) return set;
-  const isFailedSet = (reps ?? durationSec) !== null && (weightKg || SOURCES_WITH_EMPTY_SETS.includes(source));
+  const isFailedSet =
+    (reps ?? durationSec) !== null && (weightKg || SOURCES_WITH_EMPTY_SETS.includes(source));
   return isFailedSet ? set : rejectCell('no_set', texts.exerciseName.trim());
 }
 
 function readSet(row: HistoryRow, type: SetType, context: RowContext): ImportedSet {
   const { texts, workout, exerciseName } = row;
   const { readers } = context;
-  const set = readSetValues(relocateTime(texts, exerciseName, context), context);
+  const set = readSetValues(relocateMeasure(texts, exerciseName, context), context);
   if (type !== 'normal') set.type = type;
-  const rpe = readers.readOptionalCell(readers.readRpe, texts.rpe) ?? readers.readOptionalCell(readers.readRirAsRpe, texts.rir);
+  const rpe =
+    readers.readOptionalCell(readers.readRpe, texts.rpe) ??
+    readers.readOptionalCell(readers.readRirAsRpe, texts.rir);
   if (rpe !== null) set.rpe = rpe;
   if (texts.done && NOT_DONE_VALUE.test(texts.done)) set.done = false;
-  if (texts.completedAt) set.completedAt = readLaterTimestamp(texts.completedAt, texts.startedAt, workout, readers);
+  if (texts.completedAt)
+    set.completedAt = readLaterTimestamp(texts.completedAt, texts.startedAt, workout, readers);
   return set;
 }
 
@@ -119,7 +146,11 @@ function getAssistedName({ exerciseName, texts }: HistoryRow, readers: CellReade
 }
 
 /** Returns `null` for a rest timer row, and throws `CellError` for one that cannot be imported. */
-export function readRow(texts: RowTexts, workout: RowWorkout, context: RowContext): HistoryRow | null {
+export function readRow(
+  texts: RowTexts,
+  workout: RowWorkout,
+  context: RowContext,
+): HistoryRow | null {
   const { readers } = context;
   const { readOptionalCell } = readers;
   const type = readRowType(texts, context);
@@ -138,7 +169,8 @@ export function readRow(texts: RowTexts, workout: RowWorkout, context: RowContex
     set: null,
     texts,
   };
-  if (context.source === 'other' && TOTAL_LABEL.test(row.exerciseKey)) rejectCell('no_set', exerciseName);
+  if (context.source === 'other' && TOTAL_LABEL.test(row.exerciseKey))
+    rejectCell('no_set', exerciseName);
   if (type !== 'note') row.set = readSet(row, type, context);
   if (row.set && row.set.weightKg < 0) {
     row.set.weightKg *= -1;

@@ -13,7 +13,9 @@ export type SessionTimes = Pick<RowWorkout, 'startedAt' | 'endedAt'>;
 export function findSessionTimes(groups: readonly WorkoutGroup[]): Map<number, SessionTimes> {
   const sessionsByTime = new Map<number, SessionTimes>();
   const liftGroups = groups.filter(({ blocks }) => blocks.some(({ sets }) => sets[0]?.reps));
-  const fragments = liftGroups.filter(({ blocks, startedAt, endedAt }) => blocks.length === 1 && endedAt === startedAt);
+  const fragments = liftGroups.filter(
+    ({ blocks, startedAt, endedAt }) => blocks.length === 1 && endedAt === startedAt,
+  );
   if (fragments.length * 2 <= liftGroups.length) return sessionsByTime;
 
   let session: SessionTimes | undefined;

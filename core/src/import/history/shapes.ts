@@ -7,11 +7,30 @@ import type { HistoryTable } from './table';
 /** The text of each role for one set; empty where the file has none. */
 export type RowTexts = Record<ColumnRole, string>;
 
-const EMPTY_TEXTS = Object.fromEntries(columnRoleSchema.options.map((role) => [role, ''])) as RowTexts;
+const EMPTY_TEXTS = Object.fromEntries(
+  columnRoleSchema.options.map((role) => [role, '']),
+) as RowTexts;
 /** In a row with several exercises, a column with one of these roles belongs to the exercise on its left. */
-const EXERCISE_ROLES: readonly ColumnRole[] = ['exerciseName', 'equipment', 'muscleGroup', 'setCount', 'weight', 'reps', 'rpe', 'rir', 'setDuration', 'distance', 'note'];
+const EXERCISE_ROLES: readonly ColumnRole[] = [
+  'exerciseName',
+  'equipment',
+  'muscleGroup',
+  'setCount',
+  'weight',
+  'reps',
+  'rpe',
+  'rir',
+  'setDuration',
+  'distance',
+  'note',
+];
 /** A sheet may state these on a workout's first row only. */
-const WORKOUT_ROLES: readonly ColumnRole[] = ['startedAt', 'startTime', 'workoutKey', 'workoutName'];
+const WORKOUT_ROLES: readonly ColumnRole[] = [
+  'startedAt',
+  'startTime',
+  'workoutKey',
+  'workoutName',
+];
 
 interface IndexedColumn {
   role: ColumnRole;
@@ -42,17 +61,22 @@ function mergeTexts(role: ColumnRole, text: string, otherText: string): string {
   return isWeight && countFractionDigits(otherText) < countFractionDigits(text) ? otherText : text;
 }
 
-function createCellCopier(columns: readonly IndexedColumn[], allColumns: readonly IndexedColumn[]): CellCopier {
+function createCellCopier(
+  columns: readonly IndexedColumn[],
+  allColumns: readonly IndexedColumn[],
+): CellCopier {
   const steps = columns.map((column) => ({
     ...column,
     isRepeated: columns.find(({ role }) => role === column.role) !== column,
     // The readers know the unit of each role's first column only.
-    unit: allColumns.find(({ role }) => role === column.role)?.unit === column.unit ? undefined : column.unit,
+    unit:
+      allColumns.find(({ role }) => role === column.role)?.unit === column.unit
+        ? undefined
+        : column.unit,
   }));
   return (cells, texts) => {
     for (const { role, index, unit, isRepeated } of steps) {
-      const cell = cells[index];
-      if (!cell) continue;
+      const cell = cells[index] ?? '';
       const text = unit && /\d$/.test(cell.trim()) ? `${cell} ${unit}` : cell;
       texts[role] = isRepeated ? mergeTexts(role, texts[role], text) : text;
     }
@@ -60,54 +84,98 @@ function createCellCopier(columns: readonly IndexedColumn[], allColumns: readonl
   };
 }
 
-function createExerciseShape(columns: readonly IndexedColumn[], allColumns: readonly IndexedColumn[]): ExerciseShape {
-  const listColumns = (role: ColumnRole): IndexedColumn[] => columns.filter((column) => column.role === role);
+function createExerciseShape(
+  columns: readonly IndexedColumn[],
+  allColumns: readonly IndexedColumn[],
+): ExerciseShape {
+  const listColumns = (role: ColumnRole): IndexedColumn[] =>
+    columns.filter((column) => column.role === role);
   const setCount = listColumns('reps').length;
   const setColumnLists = (setCount > 1 ? EXERCISE_ROLES : [])
     .map(listColumns)
     .filter((list) => list.length > 1 && list.every(({ unit }) => unit === list[0]?.unit));
   const setColumns = setColumnLists.flat();
   return {
-    copyCells: createCellCopier(columns.filter((column) => !setColumns.includes(column)), allColumns),
+    copyCells: createCellCopier(
+      columns.filter((column) => !setColumns.includes(column)),
+      allColumns,
+    ),
     setCopiers: Array.from({ length: setCount > 1 ? setCount : 0 }, (_, setIndex) =>
-      createCellCopier(setColumnLists.flatMap((list) => list[setIndex] ?? []), allColumns),
+      createCellCopier(
+        setColumnLists.flatMap((list) => list[setIndex] ?? []),
+        allColumns,
+      ),
     ),
   };
 }
 
 function listExerciseShapes(tableColumns: readonly HistoryColumn[]): ExerciseShape[] {
-  const columns = tableColumns.flatMap(({ role, unit }, index) => (role ? { role, unit, index } : []));
-  const startIndexes = columns.filter(({ role }) => role === 'exerciseName').map(({ index }) => index);
+  const columns = tableColumns.flatMap(({ role, unit }, index) =>
+    role ? { role, unit, index } : [],
+  );
+  const startIndexes = columns
+    .filter(({ role }) => role === 'exerciseName')
+    .map(({ index }) => index);
   const [firstIndex = 0] = startIndexes;
   return startIndexes.map((startIndex, exerciseIndex) => {
     const endIndex = startIndexes[exerciseIndex + 1] ?? Infinity;
     const ownColumns = columns.filter(
-      ({ role, index }) => index < firstIndex || (index >= startIndex && index < endIndex) || !EXERCISE_ROLES.includes(role),
+      ({ role, index }) =>
+        index < firstIndex ||
+        (index >= startIndex && index < endIndex) ||
+        !EXERCISE_ROLES.includes(role),
     );
     return createExerciseShape(ownColumns, columns);
   });
 }
 
-function expandSetColumns(cells: readonly string[], texts: RowTexts, setCopiers: readonly CellCopier[]): RowTexts[] {
+function expandSetColumns(
+  cells: readonly string[],
+  texts: RowTexts,
+  setCopiers: readonly CellCopier[],
+): RowTexts[] {
+  // An unused column is blank or has 0 reps. A weight without reps is kept, so that it is reported.
+  const isUsed = ({ reps, weight, setDuration }: RowTexts): boolean =>
+    /[1-9]/.test(reps) ||
+    (setDuration !== texts.setDuration && /[1-9]/.test(setDuration)) ||
+    (weight !== texts.weight && /[1-9]/.test(weight) && !/[-0]/.test(reps));
   const sets = setCopiers
     .map((copyCells) => copyCells(cells, { ...texts }))
-    .filter(({ reps, setDuration }) => /[1-9]/.test(setDuration === texts.setDuration ? reps : reps + setDuration))
-    .flatMap((setTexts) => parseSetCell(setTexts.reps).map((set) => ({ ...setTexts, ...set })));
+    .filter(isUsed)
+    .flatMap((setTexts) =>
+      setTexts.weight.trim()
+        ? setTexts
+        : parseSetCell(setTexts.reps).map((set) => ({ ...setTexts, ...set })),
+    );
   if (sets.length > 0) return sets;
-  return /[1-9]/.test(texts.setDuration + texts.distance) ? [texts] : rejectCell('no_set', texts.exerciseName);
+  return /[1-9]/.test(texts.setDuration + texts.distance)
+    ? [texts]
+    : rejectCell('no_set', texts.exerciseName);
 }
 
-function expandSets(cells: readonly string[], texts: RowTexts, { setCopiers }: ExerciseShape): RowTexts[] {
+function expandSets(
+  cells: readonly string[],
+  texts: RowTexts,
+  { setCopiers }: ExerciseShape,
+): RowTexts[] {
   // As in `3×0:45`, which any reps cells only repeat.
   if (/\d ?[x×/] ?\d/.test(texts.setDuration)) {
-    return parseSetList(texts.setDuration, '').map(({ reps }) => ({ ...texts, reps: '', setDuration: reps }));
+    return parseSetList(texts.setDuration, '', true).map(({ reps }) => ({
+      ...texts,
+      reps: '',
+      setDuration: reps,
+    }));
   }
   if (setCopiers.length > 0) return expandSetColumns(cells, texts, setCopiers);
   // A numbered row is one set, also where the file repeats the count beside it.
   if (texts.setOrder.trim() || (!texts.setCount && isSingleValue(texts.reps))) return [texts];
-  const sets = parseSetList(texts.reps, texts.setCount);
+  const sets = parseSetList(texts.reps, texts.setCount, texts.weight.trim() !== '');
   const weights = splitWeightList(texts.weight, sets.length);
-  return sets.map(({ reps, weight }, index) => ({ ...texts, reps, weight: weight ?? weights[index] ?? texts.weight }));
+  return sets.map(({ reps, weight }, index) => ({
+    ...texts,
+    reps,
+    weight: weight ?? weights[index] ?? texts.weight,
+  }));
 }
 
 /** Gives a row the date, workout and exercise that it leaves blank because the row above has them. */
@@ -124,17 +192,26 @@ function fillDown(texts: RowTexts, previous: RowTexts): void {
 
 /**
  * Returns a function for each exercise that a row can hold, which gives the texts of each of its sets
- * or throws `CellError`. Call them with the rows in order.
+ * or throws `CellError`. Call them with the rows in order. A result is overwritten by the next call.
  */
-export function createRowExpanders({ source, columns }: HistoryTable): ((cells: readonly string[]) => RowTexts[])[] {
+export function createRowExpanders({
+  source,
+  columns,
+}: HistoryTable): ((cells: readonly string[]) => RowTexts[])[] {
   const hasSetLists = source === 'other' || columns.some(({ role }) => role === 'setCount');
-  let previous = EMPTY_TEXTS;
-  return listExerciseShapes(columns).map((shape, _, shapes) => (cells) => {
-    const texts = shape.copyCells(cells, { ...EMPTY_TEXTS });
-    if (shapes.length > 1 && !texts.exerciseName.trim()) return [];
-    if (source === 'other') fillDown(texts, previous);
-    previous = texts;
-    const isExpandable = (hasSetLists || shape.setCopiers.length > 0) && texts.exerciseName !== '';
-    return isExpandable ? expandSets(cells, texts, shape) : [texts];
+  const previous = { ...EMPTY_TEXTS };
+  return listExerciseShapes(columns).map((shape, _, shapes) => {
+    const texts = { ...EMPTY_TEXTS };
+    const singleSet = [texts];
+    const isExpandable = hasSetLists || shape.setCopiers.length > 0;
+    return (cells) => {
+      shape.copyCells(cells, texts);
+      if (shapes.length > 1 && !texts.exerciseName.trim()) return [];
+      if (source === 'other') {
+        fillDown(texts, previous);
+        Object.assign(previous, texts);
+      }
+      return isExpandable && texts.exerciseName ? expandSets(cells, texts, shape) : singleSet;
+    };
   });
 }

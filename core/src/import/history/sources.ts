@@ -11,19 +11,45 @@ export interface SourceDefinition {
   hasUnquotedNames?: boolean;
 }
 
-const STRONG = { source: 'strong', rolesByKey: { duration: 'workoutDuration', dauer: 'workoutDuration', duree: 'workoutDuration' } } as const;
-const STRONGLIFTS = { source: 'stronglifts', rolesByKey: { note: 'workoutNote', duration: 'workoutDuration' } } as const;
+const STRONG = {
+  source: 'strong',
+  rolesByKey: { duration: 'workoutDuration', dauer: 'workoutDuration', duree: 'workoutDuration' },
+} as const;
+const STRONGLIFTS = {
+  source: 'stronglifts',
+  rolesByKey: { note: 'workoutNote', duration: 'workoutDuration' },
+} as const;
 const FITNOTES = { source: 'fitnotes', rolesByKey: { time: 'setDuration' } } as const;
 
 /** The first definition that matches applies. */
 const SOURCE_DEFINITIONS: readonly SourceDefinition[] = [
   { source: 'rackmates', labels: ['Catalogue ID'] },
-  { source: 'hevy', labels: ['exercise_title', 'set_type'], rolesByKey: { duration: 'setDuration' } },
-  { source: 'fitbod', labels: ['isWarmup', 'Incline', 'Resistance'], rolesByKey: { duration: 'setDuration' } },
+  {
+    source: 'hevy',
+    labels: ['exercise_title', 'set_type'],
+    rolesByKey: { duration: 'setDuration' },
+  },
+  {
+    source: 'fitbod',
+    labels: ['isWarmup', 'Incline', 'Resistance'],
+    rolesByKey: { duration: 'setDuration' },
+  },
   { source: 'liftosaur', labels: ['Workout DateTime', 'Completed Reps'] },
-  { source: 'repcount', labels: ['Workout Start', 'Workout End'], rolesByKey: { duration: 'setDuration' } },
-  { source: 'lyfta', labels: ['Title', 'Duration', 'Exercise', 'Set Type'], rolesByKey: { duration: 'workoutDuration', time: 'setDuration' } },
-  { source: 'progression', labels: ['Set Timestamp', 'Session Duration (s)'], rolesByKey: { time: 'startTime' } },
+  {
+    source: 'repcount',
+    labels: ['Workout Start', 'Workout End'],
+    rolesByKey: { duration: 'setDuration' },
+  },
+  {
+    source: 'lyfta',
+    labels: ['Title', 'Duration', 'Exercise', 'Set Type'],
+    rolesByKey: { duration: 'workoutDuration', time: 'setDuration' },
+  },
+  {
+    source: 'progression',
+    labels: ['Set Timestamp', 'Session Duration (s)'],
+    rolesByKey: { time: 'startTime' },
+  },
   { ...STRONGLIFTS, labels: ['Program Name', 'Set 1 (Reps)'] },
   { ...STRONGLIFTS, labels: ['Exercise 1', 'Weight (LB)', 'Set 1'] },
   { ...STRONG, labels: ['Set Order', 'Exercise Name'] },
@@ -34,7 +60,9 @@ const SOURCE_DEFINITIONS: readonly SourceDefinition[] = [
 ];
 
 const STRONG_HEADERS = ['RPE', 'Notes,Workout Notes,RPE'].map((lastLabels) =>
-  `Date,Workout Name,Duration,Exercise Name,Set Order,Weight,Reps,Distance,Seconds,${lastLabels}`.split(','),
+  `Date,Workout Name,Duration,Exercise Name,Set Order,Weight,Reps,Distance,Seconds,${lastLabels}`.split(
+    ',',
+  ),
 );
 /** A row of `STRONG_HEADERS`, joined by tabs, up to its seconds. */
 const STRONG_ROW =
@@ -42,12 +70,17 @@ const STRONG_ROW =
 
 export function identifySource(labels: readonly string[]): SourceDefinition {
   const keys = new Set(labels.map(getLabelKey));
-  const definition = SOURCE_DEFINITIONS.find((entry) => entry.labels.every((label) => keys.has(getLabelKey(label))));
+  const definition = SOURCE_DEFINITIONS.find((entry) =>
+    entry.labels.every((label) => keys.has(getLabelKey(label))),
+  );
   return definition ?? { source: 'other', labels: [] };
 }
 
 /** Strong translates its header but keeps the column order, so the first row identifies the English labels. */
-export function findStrongLabels(headerCells: readonly string[], rowCells: readonly string[]): string[] | undefined {
+export function findStrongLabels(
+  headerCells: readonly string[],
+  rowCells: readonly string[],
+): string[] | undefined {
   const labels = STRONG_HEADERS.find(({ length }) => length === headerCells.length);
   const isHeader = headerCells.every((cell) => /^\D+$/.test(cell));
   return labels && isHeader && STRONG_ROW.test(rowCells.join('\t')) ? labels : undefined;

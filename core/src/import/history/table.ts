@@ -44,25 +44,40 @@ function findHeader(lines: readonly string[]): Header | undefined {
       if (cells.some((cell) => cell.trim().toLowerCase() === 'belongsys')) return undefined;
       const knownLabels = findStrongLabels(cells, splitLine(lines[lineIndex + 1] ?? '', delimiter));
       const roles = cells.map((cell) => matchLabel(cell)?.role);
-      const isHeader = HEADER_ROLES.every((options) => options.some((role) => roles.includes(role)));
+      const isHeader = HEADER_ROLES.every((options) =>
+        options.some((role) => roles.includes(role)),
+      );
       if (knownLabels || isHeader) return { lineIndex, delimiter, knownLabels };
     }
   }
   return undefined;
 }
 
-function buildConvertedTable({ source, labels, rows: convertedRows }: ConvertedTable): HistoryTable {
+function buildConvertedTable({
+  source,
+  labels,
+  rows: convertedRows,
+}: ConvertedTable): HistoryTable {
   const roles = Object.keys(labels) as ColumnRole[];
   const rows = convertedRows.map(({ lineNumber, cells }) => ({
     lineNumber,
     cells: roles.map((role) => cells[role] ?? ''),
     defect: null,
   }));
-  const columns = roles.map((role, index) => ({ label: labels[role] ?? '', role, unit: undefined, samples: listSamples(rows, index) }));
+  const columns = roles.map((role, index) => ({
+    label: labels[role] ?? '',
+    role,
+    unit: undefined,
+    samples: listSamples(rows, index),
+  }));
   return { source, columns, rows };
 }
 
-function buildTable(labels: readonly string[], bodyRows: readonly TableRow[], knownLabels = labels): HistoryTable {
+function buildTable(
+  labels: readonly string[],
+  bodyRows: readonly TableRow[],
+  knownLabels = labels,
+): HistoryTable {
   const labelIndex = labels.findIndex((label) => label.trim());
   const firstLabel = labels[labelIndex]?.trim();
   const isRepeatedHeader = ({ cells }: TableRow): boolean =>
@@ -85,7 +100,10 @@ function buildTable(labels: readonly string[], bodyRows: readonly TableRow[], kn
 function buildUnknownTable(rows: readonly TableRow[]): HistoryTable {
   const firstRows = rows.slice(0, MAX_HEADER_LINE_NUMBER);
   const counts = firstRows.map(({ cells }) => cells.filter((cell) => cell.trim()).length);
-  const headerIndex = Math.max(0, counts.findIndex((count) => count * 3 >= Math.max(...counts) * 2));
+  const headerIndex = Math.max(
+    0,
+    counts.findIndex((count) => count * 3 >= Math.max(...counts) * 2),
+  );
   const cells = rows[headerIndex]?.cells ?? [];
   if (!cells.some(isDateText)) return buildTable(cells, rows.slice(headerIndex + 1));
   const columnCount = Math.max(...firstRows.map((row) => row.cells.length));
@@ -94,7 +112,9 @@ function buildUnknownTable(rows: readonly TableRow[]): HistoryTable {
 
 /** Splits `text` into rows and detects the role of each column. Throws `ImportFileError` past a limit. */
 export function* readHistoryTable(text: string): Task<HistoryTable> {
-  const lines = (text.slice(0, HEADER_SEARCH_LENGTH).match(/[^\r\n]*(?:\r{0,2}\n|\r|$)/g) ?? []).slice(0, MAX_HEADER_LINE_NUMBER);
+  const lines = (
+    text.slice(0, HEADER_SEARCH_LENGTH).match(/[^\r\n]*(?:\r{0,2}\n|\r|$)/g) ?? []
+  ).slice(0, MAX_HEADER_LINE_NUMBER);
   const header = findHeader(lines);
   const { lineIndex, delimiter } = header ?? { lineIndex: 0, delimiter: guessDelimiter(lines) };
   const newline = lines[lineIndex]?.endsWith('\r') ? '\r' : '\n';
@@ -106,7 +126,10 @@ export function* readHistoryTable(text: string): Task<HistoryTable> {
 }
 
 /** Returns the distinct texts of the columns that have one of `roles`. */
-export function listColumnTexts({ columns, rows }: HistoryTable, roles: readonly ColumnRole[]): string[] {
+export function listColumnTexts(
+  { columns, rows }: HistoryTable,
+  roles: readonly ColumnRole[],
+): string[] {
   const texts = new Set<string>();
   for (const [index, { role }] of columns.entries()) {
     if (!role || !roles.includes(role)) continue;

@@ -73,7 +73,9 @@ export function* readTableRows(
 
   function addSet(texts: RowTexts): void {
     const workout = readWorkout(texts);
-    const bodyweightKg = texts.bodyweight && readers.readOptionalCell(readers.getBodyweightKgReader(texts.weightUnit), texts.bodyweight);
+    const bodyweightKg =
+      texts.bodyweight &&
+      readers.readOptionalCell(readers.getBodyweightKgReader(texts.weightUnit), texts.bodyweight);
     if (bodyweightKg) bodyweightsByWorkout.set(workout, bodyweightKg);
     if (isHeadingRow(texts)) return;
     const sessionTimes = sessionsByTime?.get(workout.startedAt);
@@ -112,13 +114,19 @@ export function* readTableRows(
   }
 
   for (const { lineNumbers, name } of workouts.groups.filter((group) => !hasDoneSet(group))) {
-    for (const number of new Set(lineNumbers)) skippedRows.push({ lineNumber: number, reason: 'no_set', value: name });
+    for (const number of new Set(lineNumbers))
+      skippedRows.push({ lineNumber: number, reason: 'no_set', value: name });
   }
   const bodyweightsByDate = new Map(
-    [...bodyweightsByWorkout].map(([{ startedAt, timeZone }, weightKg]) => [getLocalDate(startedAt, timeZone), weightKg]),
+    [...bodyweightsByWorkout].map(([{ startedAt, timeZone }, weightKg]) => [
+      getLocalDate(startedAt, timeZone),
+      weightKg,
+    ]),
   );
   return {
-    groups: workouts.groups.filter(hasDoneSet).sort((left, right) => left.startedAt - right.startedAt),
+    groups: workouts.groups
+      .filter(hasDoneSet)
+      .sort((left, right) => left.startedAt - right.startedAt),
     skippedRows: skippedRows.sort((left, right) => left.lineNumber - right.lineNumber),
     ignoredCells: [...ignoredCellsByKey.values()],
     restTimerRowCount,

@@ -29,7 +29,9 @@ function readWorkout(texts: RowTexts, readers: CellReaders, maxTimestamp: number
   const timeZone = readers.readTimeZone(texts.timeZone);
   const readTimestamp = readers.getTimestampReader(timeZone);
   const date = readTimestamp(texts.startedAt) ?? rejectCell('invalid_date', texts.startedAt);
-  const startText = isTimeOfDay(texts.startTime) ? replaceTimeOfDay(texts.startedAt, texts.startTime) : texts.startTime;
+  const startText = isTimeOfDay(texts.startTime)
+    ? replaceTimeOfDay(texts.startedAt, texts.startTime)
+    : texts.startTime;
   const startedAt = readOptionalCell(readTimestamp, startText) ?? date;
   const readDurationMs = (text: string): number => {
     const durationMs = (readers.readWorkoutDurationSec(text) ?? 0) * SECOND_MS;
@@ -40,7 +42,9 @@ function readWorkout(texts: RowTexts, readers: CellReaders, maxTimestamp: number
     readLaterTimestamp(texts.endedAt, texts.startedAt, { startedAt, timeZone }, readers) ??
     startedAt + (readOptionalCell(readDurationMs, texts.workoutDuration) ?? 0);
   return {
-    name: (texts.workoutName.trim() && readOptionalCell(readers.readName, texts.workoutName)) || DEFAULT_WORKOUT_NAME,
+    name:
+      (texts.workoutName.trim() && readOptionalCell(readers.readName, texts.workoutName)) ||
+      DEFAULT_WORKOUT_NAME,
     note: readOptionalCell(readers.readNote, texts.workoutNote) ?? '',
     startedAt,
     // A local end time can precede the start when DST ended in between.
@@ -62,11 +66,14 @@ function hasSameWorkoutCells(left: RowTexts, right: RowTexts): boolean {
 }
 
 /** The reader throws `CellError` for a row without a readable date. Consecutive rows of a workout are read once. */
-export function createWorkoutReader(readers: CellReaders, maxTimestamp = Infinity): (texts: RowTexts) => RowWorkout {
+export function createWorkoutReader(
+  readers: CellReaders,
+  maxTimestamp = Infinity,
+): (texts: RowTexts) => RowWorkout {
   let last: { texts: RowTexts; workout: RowWorkout } | undefined;
   return (texts) => {
     if (!last || !hasSameWorkoutCells(last.texts, texts)) {
-      last = { texts, workout: readWorkout(texts, readers, maxTimestamp) };
+      last = { texts: { ...texts }, workout: readWorkout(texts, readers, maxTimestamp) };
     }
     return last.workout;
   };

@@ -23,6 +23,7 @@ const NAME_SEPARATOR = new RegExp(
 
 /** The words that can stand between a scheme and its load. */
 const LOAD_PREPOSITION = /^\W*(?:with|w|using|con|com|mit|avec)\W*$/i;
+const MAX_REMARK_WORD_COUNT = 3;
 const PRICE = /[£$€]|\d[.,]\d\d(?: [A-Z])?$/;
 
 interface ListedName extends ExerciseName {
@@ -173,7 +174,8 @@ function splitNames(text: string, isFirstPhrase: boolean): ListedName[] {
 
 /** `Row 2000 m` is not the barbell row. */
 function resolveCardioName(name: ListedName, scheme: Scheme | null): ListedName {
-  const isRowing = scheme?.target?.role === 'distance' && /^rows?$/i.test(name.identifyingText.trim());
+  const isRowing =
+    scheme?.target?.role === 'distance' && /^rows?$/i.test(name.identifyingText.trim());
   return isRowing ? { ...name, exercise: matchExercise('rowing machine') } : name;
 }
 
@@ -190,12 +192,14 @@ function parsePhrase({ text, quantities }: Phrase, isFirstPhrase: boolean): Quan
   const hasFullScheme = Boolean(scheme?.setCount) && (isFirstPhrase || scheme?.target !== null);
   const hasRepCount =
     isFirstPhrase && (scheme?.target?.kind === 'R' || quantities[0]?.kind === 'x');
+  const isTimedRow = isFirstPhrase && scheme?.target?.kind === 'T' && mentionsExercise(text);
   const isNameList = names.filter(({ exercise }) => exercise).length > 1;
   return names
     .filter(
       ({ exercise, exerciseName }) =>
         exercise !== undefined ||
-        ((hasFullScheme || hasRepCount || isNameList) && isPlausibleName(exerciseName)),
+        ((hasFullScheme || hasRepCount || isTimedRow || isNameList) &&
+          isPlausibleName(exerciseName)),
     )
     .map((name) => ({ ...resolveCardioName(name, scheme), scheme, quantities }));
 }
@@ -216,16 +220,32 @@ function listQuantifiedNames(lineText: string): QuantifiedName[] {
       continue;
     }
     const followsOperator = TRAILING_SUPERSET_OPERATOR.test(phrases[index - 1]?.text ?? '');
-    names.push({ ...firstName, isSuperset: firstName.isSuperset || followsOperator }, ...otherNames);
+    names.push(
+      { ...firstName, isSuperset: firstName.isSuperset || followsOperator },
+      ...otherNames,
+    );
   }
   return names;
+}
+
+/** Whether a clause is prose around a number: it names no exercise, and words follow a doubtful scheme. */
+function isSentence({ exercise, exerciseName, scheme, note }: Clause): boolean {
+  const hasClearScheme = scheme?.setCount && scheme.target && !scheme.isAmbiguous;
+  return (
+    !exercise &&
+    !hasClearScheme &&
+    note.split(' ').length > MAX_REMARK_WORD_COUNT &&
+    !mentionsExercise(exerciseName)
+  );
 }
 
 /** Returns the exercises of a line in the notation of `normalizeNotation`, or none for other text. */
 export function parseClauses(text: string): Clause[] {
   const names = listQuantifiedNames(maskNumericRemarks(text));
   if (names.length === 0) return [];
-  const hasSets = names.some(({ scheme }) => scheme?.setCount || /[RTF]/.test(scheme?.target?.kind ?? ''));
+  const hasSets = names.some(
+    ({ scheme }) => scheme?.setCount || /[RTF]/.test(scheme?.target?.kind ?? ''),
+  );
   if (!hasSets && isAdvice(text)) return [];
   if (PRICE.test(text) && !names.some(({ exercise }) => exercise)) return [];
   const clauses = names.map((name) => ({
@@ -233,12 +253,14 @@ export function parseClauses(text: string): Clause[] {
     prescription: readPrescription(name.quantities, name),
   }));
   const notes = extractNotes(text, clauses);
-  return clauses.map((clause, index) => ({ ...clause, note: notes[index] ?? '' }));
+  const notedClauses = clauses.map((clause, index) => ({ ...clause, note: notes[index] ?? '' }));
+  return notedClauses.every(isSentence) ? [] : notedClauses;
 }
 
 /** Returns a clause for a line that is only a name outside the catalogue, such as `Jefferson curl`. */
 export function parseCustomName(text: string): Clause | undefined {
-  if (/\d/.test(text) || !isPlausibleName(text) || isAdvice(text) || !mentionsExercise(text)) return undefined;
+  if (/\d/.test(text) || !isPlausibleName(text) || isAdvice(text) || !mentionsExercise(text))
+    return undefined;
   const name = { ...resolveFirstAlternative(text), prescription: readPrescription([]) };
   const [note = ''] = extractNotes(text, [name]);
   return { ...name, isSuperset: false, scheme: null, quantities: [], note };

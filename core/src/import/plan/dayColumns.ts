@@ -44,9 +44,15 @@ export function unstackDayColumns(lines: readonly SourceLine[]): SourceLine[] {
     const cellsByRow = rows.map(({ text }) => splitCells(text, CELL_DELIMITER));
     return cellIndexes.flatMap((cellIndex, dayIndex) =>
       rows.flatMap(({ lineIndex }, rowIndex) => {
-        const cells = cellsByRow[rowIndex]?.slice(dayIndex === 0 ? 0 : cellIndex, cellIndexes[dayIndex + 1]);
+        const cells = cellsByRow[rowIndex]?.slice(
+          dayIndex === 0 ? 0 : cellIndex,
+          cellIndexes[dayIndex + 1],
+        );
         if (!cells?.length) return [];
-        return cells.join('\t').split(LINE_BREAK_TAG).map((text) => ({ lineIndex, text }));
+        return cells
+          .join('\t')
+          .split(LINE_BREAK_TAG)
+          .map((text) => ({ lineIndex, text }));
       }),
     );
   });

@@ -87,4 +87,3 @@ export function groupStatementsByDay(statements: readonly Statement[]): DayBlock
   }
   return blocks;
 }
-

@@ -1,5 +1,10 @@
 import type { Exercise } from '../../models/exercises';
-import { MAX_DAYS_PER_SPLIT, MAX_ITEMS_PER_SPLIT_DAY, MAX_JSON_BODY_BYTES, MAX_WEEKS_PER_SPLIT } from '../../models/limits';
+import {
+  MAX_DAYS_PER_SPLIT,
+  MAX_ITEMS_PER_SPLIT_DAY,
+  MAX_JSON_BODY_BYTES,
+  MAX_WEEKS_PER_SPLIT,
+} from '../../models/limits';
 import type { PlanAnnotations, PlanDraft } from '../../models/planDrafts';
 import type { SplitDay, SplitWeek } from '../../models/splits';
 import { isItemInWeek } from '../../rules/setGroups';
@@ -33,7 +38,11 @@ export class DraftBuilder {
     const newExercisesById = { ...annotations.newExercisesById };
     this.annotations = { itemsById: { ...annotations.itemsById }, newExercisesById };
     this.context = context;
-    this.resolveExercise = createExerciseResolver(newExercisesById, context.customExercises, context.generateId);
+    this.resolveExercise = createExerciseResolver(
+      newExercisesById,
+      context.customExercises,
+      context.generateId,
+    );
     this.jsonLength = JSON.stringify(days).length;
   }
 
@@ -68,18 +77,26 @@ export class DraftBuilder {
     const exerciseIds = new Set(items.map(({ exerciseId }) => exerciseId));
     return (
       freeDays.find((day) => day.name.toLowerCase() === name.toLowerCase()) ??
-      freeDays.find((day) => findDayOrdinal(day.name) === ordinal && exerciseIds.has(day.items[0]?.exerciseId ?? ''))
+      freeDays.find(
+        (day) =>
+          findDayOrdinal(day.name) === ordinal && exerciseIds.has(day.items[0]?.exerciseId ?? ''),
+      )
     );
   }
 
   /** Returns the day that receives the items of `planDay`, or `undefined` past the limit. */
   openDay(planDay: PlanDay): SplitDay | undefined {
     const weekLabel = this.weeks.length > 0 ? findWeekLabel(planDay.name) : undefined;
-    const nameWithoutWeek = weekLabel && `${weekLabel.textBefore} ${weekLabel.textAfter}`.trim().replace(/^d(?=\d)/i, 'Day ');
+    const nameWithoutWeek =
+      weekLabel &&
+      `${weekLabel.textBefore} ${weekLabel.textAfter}`.trim().replace(/^d(?=\d)/i, 'Day ');
     const name = truncateName(nameWithoutWeek || planDay.name);
     // A page that starts without a heading continues the last day of the page before it.
-    let day = this.findRecurringDay(name, planDay) ?? (planDay.hasHeading ? undefined : this.days.at(-1));
-    const hasKnownWeek = planDay.items.some(({ weeks }) => !weeks[0] || this.findWeek(weeks[0].name));
+    let day =
+      this.findRecurringDay(name, planDay) ?? (planDay.hasHeading ? undefined : this.days.at(-1));
+    const hasKnownWeek = planDay.items.some(
+      ({ weeks }) => !weeks[0] || this.findWeek(weeks[0].name),
+    );
     if (!day && hasKnownWeek && this.days.length < MAX_DAYS_PER_SPLIT) {
       day = { id: this.context.generateId(), name, items: [] };
       this.days.push(day);
@@ -87,14 +104,22 @@ export class DraftBuilder {
     return day;
   }
 
-  private addOccurrence(day: SplitDay, planItem: PlanItem, week: SplitWeek | null): string | undefined {
+  private addOccurrence(
+    day: SplitDay,
+    planItem: PlanItem,
+    week: SplitWeek | null,
+  ): string | undefined {
     if (this.jsonLength > MAX_DAYS_JSON_LENGTH) return undefined;
     const isDayFull = day.items.length >= MAX_ITEMS_PER_SPLIT_DAY;
     if (isDayFull && !week) return undefined;
     const exercise = this.resolveExercise(planItem);
     // An item of another week is reused only where that keeps this week's order.
-    const startIndex = week ? day.items.findLastIndex((item) => isItemInWeek(item, week.id)) + 1 : day.items.length;
-    const storedItem = day.items.slice(startIndex).find(({ exerciseId }) => exerciseId === exercise.id);
+    const startIndex = week
+      ? day.items.findLastIndex((item) => isItemInWeek(item, week.id)) + 1
+      : day.items.length;
+    const storedItem = day.items
+      .slice(startIndex)
+      .find(({ exerciseId }) => exerciseId === exercise.id);
     if (!storedItem && isDayFull) return undefined;
 
     const item =
@@ -104,7 +129,8 @@ export class DraftBuilder {
     if (storedItem) {
       day.items[day.items.indexOf(storedItem)] = item;
     } else {
-      if (week) item.skippedWeekIds = this.weeks.filter((other) => other !== week).map(({ id }) => id);
+      if (week)
+        item.skippedWeekIds = this.weeks.filter((other) => other !== week).map(({ id }) => id);
       day.items.splice(startIndex, 0, item);
     }
     this.jsonLength += JSON.stringify(item).length - JSON.stringify(storedItem ?? '').length;

@@ -16,7 +16,8 @@ function getMeasure({ distanceM, durationSec }: PlanItem): Measure {
 
 function inferTrackingType({ distanceM, durationSec, groups }: PlanItem): TrackingType {
   const hasLoad = groups.some(({ load }) => load);
-  if (distanceM) return hasLoad || distanceM < MIN_CARDIO_DISTANCE_M ? 'weightedDistance' : 'distance';
+  if (distanceM)
+    return hasLoad || distanceM < MIN_CARDIO_DISTANCE_M ? 'weightedDistance' : 'distance';
   return durationSec ? 'timed' : hasLoad ? 'weighted' : 'bodyweight';
 }
 
@@ -41,7 +42,8 @@ export function createExerciseResolver(
     const fitsItem = ({ trackingType }: Exercise): boolean =>
       tracksMeasure(trackingType, measure) || (measure === 'reps' && needsReview);
     const knownExercise =
-      findCatalogExercise(exerciseId ?? '') ?? exercisesByNameKey.get(getExerciseNameKey(name))?.find(fitsItem);
+      findCatalogExercise(exerciseId ?? '') ??
+      exercisesByNameKey.get(getExerciseNameKey(name))?.find(fitsItem);
     if (knownExercise) return knownExercise;
     const exercise: Exercise = { ...inferExerciseDraft(name), id: generateId(), isMain: false };
     if (!fitsItem(exercise)) exercise.trackingType = inferTrackingType(item);

@@ -24,10 +24,16 @@ function convertGroups(
   { generateId, unit }: ItemContext,
 ): SetGroup[] {
   return groups.map(({ load, ...group }) => {
-    const { sets: count, ...target } = normalizeTargets({ ...group, sets: group.count }, trackingType);
+    const { sets: count, ...target } = normalizeTargets(
+      { ...group, sets: group.count },
+      trackingType,
+    );
     const setGroup: SetGroup = { id: generateId(), ...group, ...target, count };
     if (load) {
-      setGroup.load = load.type === 'fixed' ? { type: 'fixed', weightKg: convertToKg(load.weight, load.unit ?? unit) } : load;
+      setGroup.load =
+        load.type === 'fixed'
+          ? { type: 'fixed', weightKg: convertToKg(load.weight, load.unit ?? unit) }
+          : load;
     }
     return setGroup;
   });
@@ -40,12 +46,19 @@ export function createDraftItem(
   context: ItemContext,
 ): SplitItem {
   const item: SplitItem = {
-    ...createSplitItem(context.generateId(), exercise, { ...groups[0], sets: groups[0]?.count, supersetGroup }),
+    ...createSplitItem(context.generateId(), exercise, {
+      ...groups[0],
+      sets: groups[0]?.count,
+      supersetGroup,
+    }),
     ...(note && { note }),
     ...(restSec !== null && { restSec }),
   };
   const isSimple =
-    groups.length === 1 && !groups.some(({ load, rpe, isAmrap, maxDurationSec }) => load ?? rpe ?? isAmrap ?? maxDurationSec);
+    groups.length === 1 &&
+    !groups.some(
+      ({ load, rpe, isAmrap, maxDurationSec }) => load ?? rpe ?? isAmrap ?? maxDurationSec,
+    );
   return isSimple ? item : applySetGroups(item, convertGroups(groups, exercise, context));
 }
 
@@ -67,12 +80,21 @@ export function addItemWeek(
     ...item,
     skippedWeekIds: item.skippedWeekIds?.filter((weekId) => weekId !== week.id),
     ...(commonRestSec !== null && { restSec: commonRestSec }),
-    ...(weekNote && { note: joinNotes([...noteLines, `${getWeekKey(week.name)}: ${weekNote}`], '\n') }),
+    ...(weekNote && {
+      note: joinNotes([...noteLines, `${getWeekKey(week.name)}: ${weekNote}`], '\n'),
+    }),
   };
   const commonGroups = listSetGroups(item, null);
-  const weekGroups = convertGroups(groups, exercise, context).map((group) => ({ ...group, weekId: week.id }));
-  const getKey = (setGroups: SetGroup[]): string => JSON.stringify(setGroups.flatMap(listSetTargets));
+  const weekGroups = convertGroups(groups, exercise, context).map((group) => ({
+    ...group,
+    weekId: week.id,
+  }));
+  const getKey = (setGroups: SetGroup[]): string =>
+    JSON.stringify(setGroups.flatMap(listSetTargets));
   return getKey(weekGroups) === getKey(commonGroups)
     ? includedItem
-    : applySetGroups(includedItem, [...(item.setGroups?.length ? item.setGroups : commonGroups), ...weekGroups]);
+    : applySetGroups(includedItem, [
+        ...(item.setGroups?.length ? item.setGroups : commonGroups),
+        ...weekGroups,
+      ]);
 }

@@ -21,7 +21,7 @@ const DAY_MARKER = new RegExp(
 );
 const LEADING_SHORT_WEEKDAY = new RegExp(`^${SHORT_WEEKDAY}`, 'i');
 const STRUCTURAL_LINE = new RegExp(
-  String.raw`^(?:${WEEK}[^×]{0,50}|(?:date:? )?(?:${DATE})|${SECTION_PATTERN}(?: \([^)×]*\))?|page \d+(?: of \d+)?|notes?|rest|off):?$`,
+  String.raw`^(?:${WEEK}[^×]{0,50}(?<![a-z]\.)|(?:date:? )?(?:${DATE})|${SECTION_PATTERN}(?: \([^)×]*\))?|page \d+(?: of \d+)?|notes?|rest|off):?$`,
   'i',
 );
 const PERIOD_LINE = new RegExp(String.raw`^(?:${WEEK}|(?:date:? )?(?:${DATE}))`, 'i');
@@ -68,7 +68,8 @@ export function findHeadingKind(text: string): HeadingKind | undefined {
   if (/×/.test(text.replace(/\(.*\)/, '')) || matchExercise(text)) return undefined;
   if (topicWords.length === 0 || !topicWords.every(hasOnlyMuscleWords)) return undefined;
   const sessionWords = topicWords.filter(
-    (word, index) => SESSION_WORDS.has(word) && !/^(?:upper|lower) back$/.test(`${word} ${topicWords[index + 1]}`),
+    (word, index) =>
+      SESSION_WORDS.has(word) && !/^(?:upper|lower) back$/.test(`${word} ${topicWords[index + 1]}`),
   );
   return sessionWords.length > 0 ? 'day' : 'muscle';
 }

@@ -46,8 +46,10 @@ function createItem(
 ): PlanItem {
   const { lostTexts, ...targets } = resolveTargets(prescription, exercise, defaults);
   const weeks =
-    clause.weeks?.map((week) => ({ name: week.name, ...resolveTargets(week.prescription, exercise, defaults) })) ??
-    weekNames.map((name) => ({ name, ...targets }));
+    clause.weeks?.map((week) => ({
+      name: week.name,
+      ...resolveTargets(week.prescription, exercise, defaults),
+    })) ?? weekNames.map((name) => ({ name, ...targets }));
   return {
     exerciseName,
     exerciseId: exercise?.id ?? null,
@@ -83,10 +85,16 @@ export function listBlockItems(
   for (const statement of statements) {
     const { kind, sharedPrescription: prescription } = statement;
     if (kind === 'group') {
-      group = { ...statement, prescription, startIndex: items.length, indent: getIndent(statement) };
+      group = {
+        ...statement,
+        prescription,
+        startIndex: items.length,
+        indent: getIndent(statement),
+      };
     } else if (kind !== 'items') {
       if (group && items.length > group.startIndex) group = undefined;
-      if (kind !== 'unmatched' && /\p{L}/u.test(statement.lines[0].text)) sectionPrescription = prescription;
+      if (kind !== 'unmatched' && /\p{L}/u.test(statement.lines[0].text))
+        sectionPrescription = prescription;
     } else {
       const label = statement.supersetLabel?.toLowerCase();
       for (const clause of statement.clauses) {

@@ -23,7 +23,8 @@ const SUPERSET_LABEL = /^(?:([a-h])\d|(\d{1,2})[a-d])\b ?[-:.)]? ?(?=.)/i;
 /** Captures the words before the kind of group, as in `Arm superset`, and the kind. */
 const GROUP_LABEL =
   /^((?:[\p{L}&/]+ ){0,3}?)(super[- ]?set|ss|tri[- ]?set|giant set|circuit)\b(?: #?[a-z\d]\b(?! ?(?:×|sets|rounds|-\d)))?[-: ]*/iu;
-const ROUND_COUNT = /^(?:repeat |do )?(\d+)(?:-\d+)? (?:rounds|times)(?: of)?:?$/i;
+const ROUND_COUNT =
+  /^(?:repeat |do |complete )?(\d+)(?:-\d+)? (?:rounds|times)(?: of)?(?:[.:]?$|[.,] rest\b)/i;
 /** A scheme for the exercises below: `all 3×10`, or `3×10 each`. */
 const SHARED_SCHEME =
   /(?:^|[-,:( ]+)(?:(?:do )?(?:all|everything|(?:each|every) (?=exercise))(?: ?exercises?| lifts)?(?: are| for| at)?:? (\d[^()]*)|(\d[^():]*?) (?:each|for all|for everything|on everything)(?: exercises?)?)\)?[.:]?$/i;
@@ -47,7 +48,8 @@ function parseGroup(text: string): LineContent | undefined {
   const roundCount = ROUND_COUNT.exec(text)?.[1];
   if (roundCount) return { kind: 'group', size: Infinity, roundCount: Number(roundCount) };
   const [label, prefix = '', groupName = ''] = GROUP_LABEL.exec(text) ?? [];
-  if (!label || mentionsExercise(prefix) || findHeadingKind(prefix) === 'numberedDay') return undefined;
+  if (!label || mentionsExercise(prefix) || findHeadingKind(prefix) === 'numberedDay')
+    return undefined;
   if (prefix && !isPlausibleName(prefix)) return undefined;
   const remainingText = text.slice(label.length);
   const clauses = parseClauses(remainingText.replace(/ \/ (?=\D)/g, ' + '));
@@ -60,7 +62,8 @@ function parseGroup(text: string): LineContent | undefined {
     };
   }
   const scheme = parseScheme(tokenizeLine(remainingText));
-  if (remainingText && !scheme && !findHeadingKind(remainingText.replace(/[()]/g, ''))) return undefined;
+  if (remainingText && !scheme && !findHeadingKind(remainingText.replace(/[()]/g, '')))
+    return undefined;
   const size = /^s/i.test(groupName) ? 2 : /^t/i.test(groupName) ? 3 : Infinity;
   const bareCount = scheme?.target?.kind === 'n' ? scheme.target.value : null;
   return {
@@ -103,7 +106,9 @@ function parseInlineDay(text: string): LineContent | undefined {
 function findFullPrescription(text: string): Prescription | undefined {
   const tokens = tokenizeLine(normalizeNotation(text));
   // The numbers before the scheme belong to a heading, as in `Day 2 - Heavy 5×5`.
-  const startIndex = tokens.findIndex(({ kind }, index) => kind === 'S' || tokens[index + 1]?.kind === 'x');
+  const startIndex = tokens.findIndex(
+    ({ kind }, index) => kind === 'S' || tokens[index + 1]?.kind === 'x',
+  );
   const schemeTokens = startIndex < 0 ? [] : tokens.slice(startIndex);
   const scheme = parseScheme(schemeTokens);
   return scheme?.setCount && scheme.target ? readPrescription(schemeTokens) : undefined;
@@ -115,7 +120,8 @@ function parseSharedScheme(cleanText: string, isMarkedAsHeading: boolean): LineC
   const match = explicitMatch ?? BRACKETED_SCHEME.exec(cleanText);
   const schemeText = match?.[1] ?? match?.[2] ?? '';
   const sharedPrescription = findFullPrescription(schemeText);
-  if (!match || !sharedPrescription || !isSchemeOnly(normalizeNotation(schemeText))) return undefined;
+  if (!match || !sharedPrescription || !isSchemeOnly(normalizeNotation(schemeText)))
+    return undefined;
   const name = cleanText.slice(0, match.index);
   // Alone on a line, `3×10 each` continues the exercise above it.
   if (!name) return /each$/i.test(cleanText) ? undefined : { kind: 'scheme', sharedPrescription };
@@ -163,7 +169,9 @@ export function parseRow({ nameText, schemes, note, dayName }: TableRow): LineCo
       return weekClause ? result.weekNames.map((name) => ({ ...weekClause, name })) : [];
     });
     const hasOneNote = weeks.every((week) => week.note === clause.note);
-    const notes = hasOneNote ? [clause.note] : weeks.map((week) => week.note && `${getWeekKey(week.name)}: ${week.note}`);
+    const notes = hasOneNote
+      ? [clause.note]
+      : weeks.map((week) => week.note && `${getWeekKey(week.name)}: ${week.note}`);
     return { ...clause, note: joinNotes([...notes, note]), ...(weeks.length > 0 && { weeks }) };
   });
   return { ...content, clauses, dayName: dayName ?? content.dayName };

@@ -1,4 +1,9 @@
-import { MAX_LOAD_PERCENT, MAX_REST_SEC, MAX_WEIGHT_KG, MIN_LOAD_PERCENT } from '../../models/limits';
+import {
+  MAX_LOAD_PERCENT,
+  MAX_REST_SEC,
+  MAX_WEIGHT_KG,
+  MIN_LOAD_PERCENT,
+} from '../../models/limits';
 import type { Unit } from '../../models/primitives';
 import type { SetLoad } from '../../models/workouts';
 import { convertToKg } from '../../rules/units';
@@ -12,8 +17,7 @@ const MAX_BARE_REST_MINUTES = 10;
 
 /** A weight's `unit` is `null` when the line states none. */
 export type PlanLoad =
-  | Exclude<SetLoad, { type: 'fixed' }>
-  | { type: 'fixed'; weight: number; unit: Unit | null };
+  Exclude<SetLoad, { type: 'fixed' }> | { type: 'fixed'; weight: number; unit: Unit | null };
 
 export function findLoadUnit(text: string): Unit | '%' | null {
   if (text.includes('%')) return '%';

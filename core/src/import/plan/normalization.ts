@@ -76,5 +76,7 @@ export function normalizeNotation(text: string): string {
     )
     .replace(/(^|[ (])[xх] ?(?=\d)/gi, '$1×')
     .replace(/(\d) ?x\b/gi, '$1×')
-    .replace(/(?<!tempo:? ?|[\d-])\d+(?:-\d+){2,}(?![\d-]| tempo)/gi, (repList) => repList.replaceAll('-', '/'));
+    .replace(/(?<!tempo:? ?|[\d-])\d{1,3}(?:-\d+){2,}(?![\d-]| tempo)/gi, (repList) =>
+      repList.replaceAll('-', '/'),
+    );
 }

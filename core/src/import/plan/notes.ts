@@ -20,14 +20,17 @@ export function joinNotes(notes: readonly (string | undefined)[], separator = ',
 
 function cleanFragment(fragment: string): string {
   const text = fragment.replace(/^ *\/ ?(?=(?:side|leg|arm|hand|way|direction)\b)/i, 'per ');
-  const content = /(?:[+@~] ?(?=\d))?[\p{L}\p{N}](?:.*[\p{L}\p{M}\p{N}%°"'’”])?/u.exec(text)?.[0] ?? '';
+  const content =
+    /(?:[+@~] ?(?=\d))?[\p{L}\p{N}](?:.*[\p{L}\p{M}\p{N}%°"'’”])?/u.exec(text)?.[0] ?? '';
   return ONLY_CONNECTIVES.test(content) ? '' : content.replace(TRAILING_CONNECTIVE, '');
 }
 
 /** Returns, for each clause, the parts of `text` that neither its name nor its prescription expresses. */
 export function extractNotes(text: string, clauses: readonly NotedClause[]): string[] {
   const characters = text.replace(/[()[\]]/g, MASK).split('');
-  for (const { startIndex, endIndex } of clauses.flatMap(({ prescription }) => prescription.usedTokens)) {
+  for (const { startIndex, endIndex } of clauses.flatMap(
+    ({ prescription }) => prescription.usedTokens,
+  )) {
     characters.fill(MASK, startIndex, endIndex);
   }
   const words = [...characters.join('').matchAll(WORD)];
@@ -35,7 +38,9 @@ export function extractNotes(text: string, clauses: readonly NotedClause[]): str
   const startIndexes = clauses.map(({ identifyingText }) => {
     let startIndex: number | undefined;
     for (const nameWord of identifyingText.match(WORD) ?? []) {
-      const wordIndex = words.findIndex(([word], index) => index >= nextWordIndex && word === nameWord);
+      const wordIndex = words.findIndex(
+        ([word], index) => index >= nextWordIndex && word === nameWord,
+      );
       const index = words[wordIndex]?.index;
       if (index === undefined) continue;
       characters.fill(MASK, index, index + nameWord.length);
@@ -45,9 +50,14 @@ export function extractNotes(text: string, clauses: readonly NotedClause[]): str
     return startIndex ?? text.length;
   });
   // A number before the first name is the line's index in a list.
-  const maskedText = characters.join('').replace(/^\d+ (?=\n)/, (index) => MASK.repeat(index.length));
+  const maskedText = characters
+    .join('')
+    .replace(/^\d+ (?=\n)/, (index) => MASK.repeat(index.length));
   return clauses.map(({ prescription: { setCountRange } }, index) => {
-    const clauseText = maskedText.slice(index === 0 ? 0 : startIndexes[index], startIndexes[index + 1]);
+    const clauseText = maskedText.slice(
+      index === 0 ? 0 : startIndexes[index],
+      startIndexes[index + 1],
+    );
     return joinNotes([
       setCountRange && `${setCountRange.value}-${setCountRange.maxValue} sets`,
       ...clauseText.split(MASK).map(cleanFragment),

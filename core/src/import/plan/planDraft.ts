@@ -24,18 +24,24 @@ function listWeekNames(days: readonly PlanDay[]): string[] {
 /** Returns the unit of the weights that state one, if they agree. */
 function findPlanUnit({ days }: ParsedPlan): Unit | undefined {
   const groups = days.flatMap(({ items }) => items).flatMap((item) => item.groups);
-  const [unit, otherUnit] = new Set(groups.flatMap(({ load }) => (load?.type === 'fixed' && load.unit) || []));
+  const [unit, otherUnit] = new Set(
+    groups.flatMap(({ load }) => (load?.type === 'fixed' && load.unit) || []),
+  );
   return otherUnit ? undefined : unit;
 }
 
 /** The exercises above a page's first week heading belong to the last week of the page before, or to week 1. */
 function assignOpenWeeks(plan: ParsedPlan, previousWeekNames: readonly string[] = []): PlanDay[] {
-  const startsAtSecondWeek = plan.openWeekNames.length > 0 && getWeekKey(listWeekNames(plan.days)[0] ?? '') === 'Week 2';
-  const weekNames = previousWeekNames.length === 0 && startsAtSecondWeek ? ['Week 1'] : previousWeekNames;
+  const startsAtSecondWeek =
+    plan.openWeekNames.length > 0 && getWeekKey(listWeekNames(plan.days)[0] ?? '') === 'Week 2';
+  const weekNames =
+    previousWeekNames.length === 0 && startsAtSecondWeek ? ['Week 1'] : previousWeekNames;
   return plan.days.map((day) => ({
     ...day,
     items: day.items.map((item) =>
-      item.weeks.length > 0 ? item : { ...item, weeks: weekNames.map((name) => ({ name, groups: item.groups })) },
+      item.weeks.length > 0
+        ? item
+        : { ...item, weeks: weekNames.map((name) => ({ name, groups: item.groups })) },
     ),
   }));
 }
@@ -43,11 +49,17 @@ function assignOpenWeeks(plan: ParsedPlan, previousWeekNames: readonly string[] 
 /** A table's first row can lack a week, so numbered weeks are not taken in order of appearance. */
 function sortWeekNames(names: string[]): string[] {
   const getNumber = (name: string): number => Number(/^Week (\d+)/.exec(name)?.[1]);
-  return names.every(getNumber) ? names.sort((left, right) => getNumber(left) - getNumber(right)) : names;
+  return names.every(getNumber)
+    ? names.sort((left, right) => getNumber(left) - getNumber(right))
+    : names;
 }
 
 /** Adds one page to the draft. Exercises past a split's limits are listed as unmatched lines. */
-export function appendPlanPage(draft: PlanDraft, plan: ParsedPlan, context: DraftContext): PlanDraft {
+export function appendPlanPage(
+  draft: PlanDraft,
+  plan: ParsedPlan,
+  context: DraftContext,
+): PlanDraft {
   const builder = new DraftBuilder(draft, { ...context, unit: findPlanUnit(plan) ?? context.unit });
   const planDays = assignOpenWeeks(plan, draft.openWeekNames);
   for (const weekName of sortWeekNames(listWeekNames(planDays))) builder.addWeek(weekName);
@@ -55,9 +67,11 @@ export function appendPlanPage(draft: PlanDraft, plan: ParsedPlan, context: Draf
   const overflowTextsByLine = new Map<number, string>();
   const placements = planDays.map((planDay) => {
     const day = builder.openDay(planDay);
-    const firstSupersetGroup = Math.max(-1, ...(day?.items ?? []).map((item) => item.supersetGroup ?? -1)) + 1;
+    const firstSupersetGroup =
+      Math.max(-1, ...(day?.items ?? []).map((item) => item.supersetGroup ?? -1)) + 1;
     const items = planDay.items.map((item) => {
-      const supersetGroup = item.supersetGroup === null ? null : firstSupersetGroup + item.supersetGroup;
+      const supersetGroup =
+        item.supersetGroup === null ? null : firstSupersetGroup + item.supersetGroup;
       const itemIds = day ? builder.addItem(day, { ...item, supersetGroup }) : [undefined];
       if (itemIds.includes(undefined)) overflowTextsByLine.set(item.lineIndex, item.sourceText);
       return { lineIndex: item.lineIndex, id: itemIds[0] };
@@ -70,10 +84,18 @@ export function appendPlanPage(draft: PlanDraft, plan: ParsedPlan, context: Draf
     .map(({ text, lineIndex, dayIndex }): Omit<PendingLine, 'id'> => {
       const placement = placements[dayIndex ?? -1];
       const nextItem = placement?.items.find((item) => item.lineIndex > lineIndex);
-      return { text: text.trim(), dayId: placement?.dayId ?? null, nextItemId: nextItem?.id ?? null };
+      return {
+        text: text.trim(),
+        dayId: placement?.dayId ?? null,
+        nextItemId: nextItem?.id ?? null,
+      };
     })
-    .concat([...overflowTextsByLine.values()].map((text) => ({ text, dayId: null, nextItemId: null })));
-  const skippedLines = plan.lines.filter(({ outcome }) => outcome === 'skipped').map(({ text }) => cleanLine(text));
+    .concat(
+      [...overflowTextsByLine.values()].map((text) => ({ text, dayId: null, nextItemId: null })),
+    );
+  const skippedLines = plan.lines
+    .filter(({ outcome }) => outcome === 'skipped')
+    .map(({ text }) => cleanLine(text));
 
   const title = truncateName(plan.title ?? '');
   const name = draft.name === DEFAULT_PLAN_NAME && title ? title : draft.name;
@@ -87,7 +109,10 @@ export function appendPlanPage(draft: PlanDraft, plan: ParsedPlan, context: Draf
     openWeekNames: plan.openWeekNames.length > 0 ? plan.openWeekNames : draft.openWeekNames,
     days,
     annotations,
-    unmatchedLines: [...draft.unmatchedLines, ...unmatchedLines.map((line) => ({ ...line, id: context.generateId() }))],
+    unmatchedLines: [
+      ...draft.unmatchedLines,
+      ...unmatchedLines.map((line) => ({ ...line, id: context.generateId() })),
+    ],
     skippedLines: [...new Set([...draft.skippedLines, ...skippedLines])].filter(
       (text) => text && !(hasWeeks && findWeekLabel(text)),
     ),

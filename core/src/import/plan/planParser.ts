@@ -80,8 +80,12 @@ function getOutcome(statement: Statement, block: DayBlock): PlanLine['outcome'] 
 /** Parses a written training plan, one line per element of `inputLines`. Throws `ImportFileError` past a limit. */
 export function parsePlanLines(inputLines: readonly string[]): ParsedPlan {
   assertWithinLimit('planLines', inputLines.length);
-  assertWithinLimit('planLength', inputLines.reduce((length, line) => length + line.trimEnd().length, 0));
-  for (const line of inputLines) assertWithinLimit('columns', line.trimEnd().split(CELL_DELIMITER).length);
+  assertWithinLimit(
+    'planLength',
+    inputLines.reduce((length, line) => length + line.trimEnd().length, 0),
+  );
+  for (const line of inputLines)
+    assertWithinLimit('columns', line.trimEnd().split(CELL_DELIMITER).length);
   const sourceLines = inputLines.map((text, lineIndex) => ({ text, lineIndex }));
   const statements = parseStatements(
     unstackDayColumns(sourceLines.filter(({ text }) => text.length <= MAX_LINE_LENGTH)),
@@ -94,11 +98,15 @@ export function parsePlanLines(inputLines: readonly string[]): ParsedPlan {
     .filter(({ text }) => text.length > MAX_LINE_LENGTH)
     .map((line): PlanLine => ({ ...line, outcome: 'unmatched', dayIndex: null }));
   if (titleLine) lines.push({ ...titleLine, outcome: 'used', dayIndex: null });
-  const blocks = groupStatementsByDay(statements.filter((statement) => statement !== titleStatement));
+  const blocks = groupStatementsByDay(
+    statements.filter((statement) => statement !== titleStatement),
+  );
   const { weekNamesByStatement, openWeekNames } = findWeekScopes(blocks);
   // A scheme above the first day applies to every day.
   const preamble = [titleStatement, ...(blocks[0]?.hasItems ? [] : (blocks[0]?.statements ?? []))];
-  const planPrescription = preamble.findLast((statement) => statement?.sharedPrescription)?.sharedPrescription;
+  const planPrescription = preamble.findLast(
+    (statement) => statement?.sharedPrescription,
+  )?.sharedPrescription;
   for (const block of blocks) {
     const dayIndex = block.hasItems ? days.length : null;
     if (block.hasItems) {

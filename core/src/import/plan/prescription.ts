@@ -35,7 +35,9 @@ interface ModifiedTerm extends SchemeTerm {
 }
 
 function listTermTokens({ sets, countToken, loadToken }: SchemeTerm): Token[] {
-  return [countToken, loadToken, ...sets.map(({ target }) => target)].flatMap((token) => token ?? []);
+  return [countToken, loadToken, ...sets.map(({ target }) => target)].flatMap(
+    (token) => token ?? [],
+  );
 }
 
 /** Reads `Push-ups 25×3` and `Plank 60×3` as 3 sets. */
@@ -62,7 +64,9 @@ function assignModifiers(terms: readonly SchemeTerm[], tokens: readonly Token[])
     const term = termsByToken.get(token);
     if (!term) currentTerm?.modifiers.push(token);
     else if (currentTerm && term !== currentTerm) {
-      const separatorIndex = currentTerm.modifiers.findLastIndex(({ kind }) => ',/+'.includes(kind));
+      const separatorIndex = currentTerm.modifiers.findLastIndex(({ kind }) =>
+        ',/+'.includes(kind),
+      );
       if (separatorIndex >= 0) term.modifiers = currentTerm.modifiers.splice(separatorIndex);
       currentTerm = term;
     }
@@ -100,7 +104,8 @@ function applyValues(
   const isPerSet = tokens.length > 1 && tokens.length === setCount;
   const values = tokens.slice(0, isPerSet ? setCount : 1).map((token) => {
     const value = readValue(token);
-    if (value && token.maxValue === null && (isPerSet || tokens.length === 1)) usedTokens.push(token);
+    if (value && token.maxValue === null && (isPerSet || tokens.length === 1))
+      usedTokens.push(token);
     return value;
   });
   if (!isPerSet) return groups.map((group) => ({ ...group, ...values[0] }));
@@ -115,10 +120,16 @@ function applyValues(
     .map((group, index) => ({ ...group, ...values[index] }));
 }
 
-function readTermGroups(term: ModifiedTerm, name: NamedExercise, usedTokens: Token[]): WrittenGroup[] {
+function readTermGroups(
+  term: ModifiedTerm,
+  name: NamedExercise,
+  usedTokens: Token[],
+): WrittenGroup[] {
   const { sets, modifiers, loadToken } = term;
   const amrapToken = modifiers.find(({ kind, value }) => kind === 'F' && value === 0);
-  const baseToken = modifiers.find(({ role }) => role === 'topSetBase' || role === 'trainingMaxBase');
+  const baseToken = modifiers.find(
+    ({ role }) => role === 'topSetBase' || role === 'trainingMaxBase',
+  );
   usedTokens.push(
     ...listTermTokens(term).filter((token) => token !== loadToken || token.value === 0),
     ...modifiers.filter((token) => token === baseToken || /^amr?ap$/i.test(token.text)),

@@ -167,7 +167,12 @@ export function parseScheme(tokens: readonly Token[]): Scheme | null {
   if (terms.length === 0) {
     const target = schemeTokens.find(({ kind }) => 'nRTF'.includes(kind));
     if (!target) return null;
-    return { setCount: null, target, terms: [createProduct(undefined, target)], isAmbiguous: false };
+    return {
+      setCount: null,
+      target,
+      terms: [createProduct(undefined, target)],
+      isAmbiguous: false,
+    };
   }
   const sets = terms.flatMap((term) => term.sets);
   return {

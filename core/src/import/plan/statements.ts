@@ -20,7 +20,10 @@ function readSchemeLine({ text }: SourceLine): TableRow['schemes'][number] {
   const schemeText = removeItemLabel(text);
   const weekLabel = findWeekLabel(schemeText);
   return weekLabel && !weekLabel.textBefore
-    ? { text: weekLabel.textAfter.replace(/^(\(\D*\)):? (.*)/, '$2 $1'), weekNames: weekLabel.names }
+    ? {
+        text: weekLabel.textAfter.replace(/^(\(\D*\)):? (.*)/, '$2 $1'),
+        weekNames: weekLabel.names,
+      }
     : { text: schemeText, weekNames: [] };
 }
 
@@ -30,22 +33,29 @@ function appendScheme(statement: Statement, line: SourceLine): Statement | undef
   if (statement.kind === 'structure' || statement.kind === 'group') return undefined;
   if (!isSchemeOnly(normalizeNotation(readSchemeLine(line).text))) return undefined;
   const lines: Statement['lines'] = [...statement.lines, line];
-  if (lines.reduce((length, { text }) => length + text.length, 0) > MAX_STATEMENT_LENGTH) return undefined;
+  if (lines.reduce((length, { text }) => length + text.length, 0) > MAX_STATEMENT_LENGTH)
+    return undefined;
   const schemes = lines.slice(1).map(readSchemeLine);
   const weekSchemes = schemes.filter(({ weekNames }) => weekNames.length > 0);
-  const commonTexts = schemes.filter(({ weekNames }) => weekNames.length === 0).map(({ text }) => text);
+  const commonTexts = schemes
+    .filter(({ weekNames }) => weekNames.length === 0)
+    .map(({ text }) => text);
   const content = parseRow({
     nameText: cleanLine(lines[0].text),
     note: '',
     schemes:
       weekSchemes.length > 0
-        ? weekSchemes.map((scheme) => ({ ...scheme, text: [scheme.text, ...commonTexts].join(', ') }))
+        ? weekSchemes.map((scheme) => ({
+            ...scheme,
+            text: [scheme.text, ...commonTexts].join(', '),
+          }))
         : [{ text: commonTexts.join(', '), weekNames: [] }],
   });
   if (content?.kind !== 'items') return undefined;
   // The sets under `Monday: Squat` are squats, and those under `Monday: Strength` are not an exercise.
   const [clause] = content.clauses;
-  const namesExercise = content.dayName && (clause?.exercise ?? clause?.prescription.groups[0]?.load);
+  const namesExercise =
+    content.dayName && (clause?.exercise ?? clause?.prescription.groups[0]?.load);
   const isDay = statement.kind === 'heading' && isDayHeading(statement.headingKind);
   return isDay && !namesExercise ? undefined : { ...content, lines };
 }
@@ -73,10 +83,22 @@ function convertDayTitle(statement: Statement, nextStatement: Statement | undefi
   return { kind: 'heading', name, headingKind: findHeadingKind(dayName) ?? 'day', lines };
 }
 
+/** Whether `statement` is only the Markdown heading of the exercise that follows it. */
+function isRepeatedBy(statement: Statement, nextStatement: Statement | undefined): boolean {
+  if (statement.kind !== 'items' || nextStatement?.kind !== 'items') return false;
+  const nextExercise = nextStatement.clauses[0]?.exercise;
+  return (
+    statement.lines[0].text.startsWith('#') &&
+    statement.clauses.every(({ scheme, exercise }) => !scheme && exercise === nextExercise)
+  );
+}
+
 /** Corrects the statements whose meaning depends on the ones around them. */
 function applyContext(statements: readonly Statement[]): Statement[] {
   const contents = statements.filter(({ kind }) => kind === 'items' || kind === 'heading');
-  const nextByStatement = new Map(contents.map((statement, index) => [statement, contents[index + 1]]));
+  const nextByStatement = new Map(
+    contents.map((statement, index) => [statement, contents[index + 1]]),
+  );
   let isInAdvice = false;
   let hasSharedScheme = false;
   return statements.map((statement): Statement => {
@@ -87,9 +109,15 @@ function applyContext(statements: readonly Statement[]): Statement[] {
       hasSharedScheme = sharedPrescription !== undefined;
     }
     if (kind !== 'items' && ADVICE_HEADING.test(cleanLine(text))) isInAdvice = true;
-    const clause = hasSharedScheme && !isInAdvice && kind === 'unmatched' && parseCustomName(removeItemLabel(text));
+    const clause =
+      hasSharedScheme &&
+      !isInAdvice &&
+      kind === 'unmatched' &&
+      parseCustomName(removeItemLabel(text));
     if (clause) return { kind: 'items', clauses: [clause], lines };
     if (hasSets(statement) || (kind === 'items' && statement.dayName)) isInAdvice = false;
+    if (isRepeatedBy(statement, nextByStatement.get(statement)))
+      return { kind: 'structure', lines };
     return isInAdvice && kind === 'items'
       ? { kind: 'unmatched', lines }
       : convertDayTitle(statement, nextByStatement.get(statement));
@@ -106,9 +134,15 @@ export function parseStatements(lines: readonly SourceLine[]): Statement[] {
     tableHeader = header ?? tableHeader;
     const content: LineContent = header ? { kind: 'structure' } : parseLine(line.text, tableHeader);
     const previousStatement = statements[previousIndex];
-    const isAfterRow = tableHeader?.delimiter && previousStatement?.lines[0].text.trim().split(tableHeader.delimiter)[1] !== undefined;
+    const isAfterRow =
+      tableHeader?.delimiter &&
+      previousStatement?.lines[0].text.trim().split(tableHeader.delimiter)[1] !== undefined;
     const extendedStatement =
-      previousStatement && !header && mayBeScheme(content, line) && !isAfterRow && appendScheme(previousStatement, line);
+      previousStatement &&
+      !header &&
+      mayBeScheme(content, line) &&
+      !isAfterRow &&
+      appendScheme(previousStatement, line);
     if (extendedStatement) {
       statements[previousIndex] = extendedStatement;
       continue;

@@ -25,13 +25,19 @@ const COLUMN_PATTERNS: readonly (readonly [ColumnRole, string])[] = [
   ['weekScheme', String.raw`(?:${WEEK_WORD_PATTERN}|w) ?\d+(?: ?[-–] ?\d+)?`],
   ['scheme', String.raw`(?:${SETS}) ?(?:[x×/&]|and) ?(?:${REPS})|scheme|prescription|volume`],
   ['number', 'warm[- ]?up sets|tempo'],
-  ['load', String.raw`weight|load|kg|lbs?|intensity|percent(?:age)?|% ?(?:of )?(?:1 ?rm|tm)?|peso|carga|gewicht|poids|charge`],
+  [
+    'load',
+    String.raw`weight|load|kg|lbs?|intensity|percent(?:age)?|% ?(?:of )?(?:1 ?rm|tm)?|peso|carga|gewicht|poids|charge`,
+  ],
   ['rest', 'rest(?: time| period)?|descanso|repos|recupero|pause'],
   ['rpe', 'rpe'],
   ['rir', 'rir'],
   ['sets', String.raw`(?:(?:work(?:ing)?|target|# of|no\.? of) )?(?:${SETS})`],
   ['reps', String.raw`(?:target )?(?:${REPS})(?: range| goal| target| ?/ ?(?:time|duration))?`],
-  ['exercise', '(?:exercises?|movements?|lifts?)(?: name)?|name|ejercicios?|exerc[ií]cios?|esercizio?|übung(?:en)?|exercices?'],
+  [
+    'exercise',
+    '(?:exercises?|movements?|lifts?)(?: name)?|name|ejercicios?|exerc[ií]cios?|esercizio?|übung(?:en)?|exercices?',
+  ],
   ['week', WEEK_WORD_PATTERN],
   ['day', 'day|workout|session|d[ií]a|tag|jour|treino|giorno'],
   ['index', '#|no|order'],
@@ -43,6 +49,7 @@ const COLUMN_NAME = new RegExp(
   'gi',
 );
 export const CELL_DELIMITER = /[\t|]/;
+const MAX_LABEL_WORD_COUNT = 5;
 const COLUMN_GAP = / {2,}/;
 
 export interface TableColumn {
@@ -69,11 +76,17 @@ export function splitCells(line: string, delimiter: string | RegExp): string[] {
   const quotedCells: string[] = [];
   return line
     .replace(/^ *\|?|\| *$/g, '')
-    .replace(/(?<=^|[,;\t])"((?:[^"]|"")*)"/g, (_, cell: string) => `\0${quotedCells.push(cell) - 1}\0`)
+    .replace(
+      /(?<=^|[,;\t])"((?:[^"]|"")*)"/g,
+      (_, cell: string) => `\0${quotedCells.push(cell) - 1}\0`,
+    )
     .split(delimiter)
     .map((cell) =>
       cell
-        .replace(/\0(\d+)\0/g, (_, index: string) => quotedCells[Number(index)]?.replaceAll('""', '"') ?? '')
+        .replace(
+          /\0(\d+)\0/g,
+          (_, index: string) => quotedCells[Number(index)]?.replaceAll('""', '"') ?? '',
+        )
         .trim(),
     );
 }
@@ -94,17 +107,31 @@ export function parseTableHeader(line: string): TableHeader | undefined {
   // Delimiters show where a column with an unknown name is; single spaces do not.
   if ((delimiter ? /\d/ : /[\p{L}\d]/u).test(otherText)) return undefined;
   const columns = delimiter
-    ? splitCells(text, delimiter).map((label): TableColumn => ({ role: findColumns(label)[0]?.role ?? 'text', label }))
+    ? splitCells(text, delimiter).map((label): TableColumn => ({
+        role: findColumns(label)[0]?.role ?? 'text',
+        label,
+      }))
     : findColumns(text);
   const findColumn = (role: ColumnRole) => columns.findLast((column) => column.role === role);
-  const hasScheme = findColumn('scheme') ?? findColumn('weekScheme') ?? (findColumn('sets') && findColumn('reps'));
+  const hasScheme =
+    findColumn('scheme') ??
+    findColumn('weekScheme') ??
+    ((findColumn('sets') ?? findColumn('exercise')) && findColumn('reps'));
   const labelCount = columns.filter(({ label }) => label).length;
-  if (!hasScheme || labelCount < 2) return undefined;
+  const isSentence = columns.some(
+    ({ label }) => removeBrackets(label).split(' ').length > MAX_LABEL_WORD_COUNT,
+  );
+  if (!hasScheme || labelCount < 2 || isSentence) return undefined;
   if (!findColumn('exercise')) {
     // `Week 1, Monday` is a heading.
-    if (columns.filter(({ role }) => /cheme|sets/.test(role)).length === 1 && findColumn('weekScheme')) return undefined;
+    if (
+      columns.filter(({ role }) => /cheme|sets/.test(role)).length === 1 &&
+      findColumn('weekScheme')
+    )
+      return undefined;
     // Without a name column, "Workout" or an unknown column holds the exercises.
-    const nameColumn = (/workout/i.test(text) && findColumn('day')) || columns.find(({ role }) => role === 'text');
+    const nameColumn =
+      (/workout/i.test(text) && findColumn('day')) || columns.find(({ role }) => role === 'text');
     if (nameColumn) nameColumn.role = 'exercise';
     else if (columns[0]?.role === 'weekScheme') columns.unshift({ role: 'exercise', label: '' });
   }

@@ -41,8 +41,12 @@ function formatModifier(cell: Cell): string | undefined {
   const { role, label, text } = cell;
   if (!MODIFIER_ROLES.includes(role) || !/\d/.test(text)) return undefined;
   const isBare = BARE_NUMBERS.test(text);
-  let modifier = /rpe|rir|rest/i.test(text) || findLoadUnit(text) ? text : `${role.length === 3 ? role.toUpperCase() : role} ${text}`;
-  if (isBare && role === 'load') modifier = formatBareLoad({ ...cell, text: text.replace(/^(\d+),(\d\d?)$/, '$1.$2') });
+  let modifier =
+    /rpe|rir|rest/i.test(text) || findLoadUnit(text)
+      ? text
+      : `${role.length === 3 ? role.toUpperCase() : role} ${text}`;
+  if (isBare && role === 'load')
+    modifier = formatBareLoad({ ...cell, text: text.replace(/^(\d+),(\d\d?)$/, '$1.$2') });
   if (isBare && role === 'rest') modifier += /min|sec|\bs\b/i.exec(label)?.[0] ?? '';
   const kinds = joinTokenKinds(tokenizeLine(normalizeNotation(modifier)));
   return /^[AL](?:[AL]|[,/][nL])*$/.test(kinds) ? modifier : undefined;
@@ -58,30 +62,44 @@ function formatWeekScheme(cell: Cell, rowScheme: string): string {
 }
 
 function readCells(cells: readonly Cell[]): TableRow | undefined {
-  const getText = (role: ColumnRole): string => cells.find((cell) => cell.role === role)?.text ?? '';
+  const getText = (role: ColumnRole): string =>
+    cells.find((cell) => cell.role === role)?.text ?? '';
   const rowScheme = getText('sets')
     ? formatScheme(getText('sets'), getText('reps'))
-    : getText('scheme') || getText('reps');
+    : getText('scheme') || getText('reps').replace(/^\d+(?:-\d+)?$/, '$& reps');
   const weekCells = cells.filter(({ role }) => role === 'weekScheme');
   const weekText = getText('week');
   const schemes = weekCells.some(({ text }) => text)
     ? weekCells.map((cell) => {
         const weekLabel = findWeekLabel(cleanLine(cell.label));
-        return { text: formatWeekScheme(cell, rowScheme), weekNames: weekLabel ? listHeadingWeekNames(weekLabel) : [] };
+        return {
+          text: formatWeekScheme(cell, rowScheme),
+          weekNames: weekLabel ? listHeadingWeekNames(weekLabel) : [],
+        };
       })
-    : [{ text: rowScheme, weekNames: (findWeekLabel(weekText) ?? findWeekLabel(`Week ${weekText}`))?.names ?? [] }];
+    : [
+        {
+          text: rowScheme,
+          weekNames: (findWeekLabel(weekText) ?? findWeekLabel(`Week ${weekText}`))?.names ?? [],
+        },
+      ];
   if (!/\p{L}{2}/u.test(getText('exercise')) || !schemes.some(({ text }) => text)) return undefined;
 
   const modifiers = cells.map(formatModifier);
   const notes = cells
     .filter(({ role, text }, index) => text && !modifiers[index] && NOTE_ROLES.includes(role))
-    .map(({ role, label, text }) => (role === 'note' || !cleanLine(label) ? text : `${cleanLine(label)}: ${text}`));
+    .map(({ role, label, text }) =>
+      role === 'note' || !cleanLine(label) ? text : `${cleanLine(label)}: ${text}`,
+    );
   const dayTexts = cells.filter(({ role, text }) => role === 'day' && text).map(({ text }) => text);
   return {
     nameText: [getText('index'), getText('exercise')].filter(Boolean).join(': '),
     schemes: schemes
       .filter(({ text }) => text)
-      .map((scheme) => ({ ...scheme, text: [scheme.text, ...modifiers].filter(Boolean).join(' ') })),
+      .map((scheme) => ({
+        ...scheme,
+        text: [scheme.text, ...modifiers].filter(Boolean).join(' '),
+      })),
     note: joinNotes(notes),
     dayName: dayTexts.join(': ').replace(/^\d+(?=:|$)/, 'Day $&') || undefined,
   };
@@ -93,8 +111,14 @@ function cleanCell(text: string, role: ColumnRole): string {
   return (/^\+(?=\d)|^-(?=\d+%)/.exec(text)?.[0] ?? '') + cleanLine(text);
 }
 
-function readDelimitedRow(texts: readonly string[], columns: readonly TableColumn[]): TableRow | undefined {
-  const cells = columns.map((column, index) => ({ ...column, text: cleanCell(texts[index] ?? '', column.role) }));
+function readDelimitedRow(
+  texts: readonly string[],
+  columns: readonly TableColumn[],
+): TableRow | undefined {
+  const cells = columns.map((column, index) => ({
+    ...column,
+    text: cleanCell(texts[index] ?? '', column.role),
+  }));
   // Recognised rows omit their empty cells, which shifts the cells after them.
   const hasTarget = cells.some(({ role, text }) => text && /cheme|reps/.test(role));
   return texts.length >= columns.length || hasTarget ? readCells(cells) : undefined;
@@ -103,7 +127,8 @@ function readDelimitedRow(texts: readonly string[], columns: readonly TableColum
 /** Assigns the row's numbers to the numeric columns in order, or its schemes to the weeks. */
 function readSpacedRow(line: string, columns: readonly TableColumn[]): TableRow | undefined {
   const cleanText = cleanLine(line);
-  const labelPattern = columns[0]?.role === 'index' ? /^[a-z]?\d+[a-z]?\W+/i : /^(?:[a-z]\d\W+|\d+[a-z]?[.)] )/i;
+  const labelPattern =
+    columns[0]?.role === 'index' ? /^[a-z]?\d+[a-z]?\W+/i : /^(?:[a-z]\d\W+|\d+[a-z]?[.)] )/i;
   const label = labelPattern.exec(cleanText)?.[0] ?? '';
   const text = normalizeNotation(cleanText.slice(label.length));
   const tokens = tokenizeLine(text);
@@ -112,10 +137,16 @@ function readSpacedRow(line: string, columns: readonly TableColumn[]): TableRow 
   const values = tokens.slice(nameTokenCount).filter(({ kind }) => 'nSRTLF'.includes(kind));
   const firstWord = tokens.find(({ kind }) => kind === 'w');
   if (!firstWord || values.length < 2) return undefined;
-  const nameEndIndex = values.find(({ startIndex }) => startIndex > firstWord.startIndex)?.startIndex;
+  const nameEndIndex = values.find(
+    ({ startIndex }) => startIndex > firstWord.startIndex,
+  )?.startIndex;
   const readValues = (valueColumns: readonly TableColumn[], texts: readonly string[], note = '') =>
     readCells([
-      { role: 'exercise', label: '', text: label + text.slice(firstWord.startIndex, nameEndIndex).trim() },
+      {
+        role: 'exercise',
+        label: '',
+        text: label + text.slice(firstWord.startIndex, nameEndIndex).trim(),
+      },
       ...valueColumns.map((column, index) => ({ ...column, text: texts[index] ?? '' })),
       { role: 'note', label: '', text: note },
     ]);
@@ -138,7 +169,13 @@ function readSpacedRow(line: string, columns: readonly TableColumn[]): TableRow 
 }
 
 /** Returns `undefined` for a line that is not a row of the table. */
-export function parseTableRow(line: string, { columns, delimiter }: TableHeader): TableRow | undefined {
+export function parseTableRow(
+  line: string,
+  { columns, delimiter }: TableHeader,
+): TableRow | undefined {
   const texts = delimiter ? splitCells(line, delimiter) : [];
-  return (texts.length > 1 ? readDelimitedRow(texts, columns) : undefined) ?? readSpacedRow(line, columns);
+  return (
+    (texts.length > 1 ? readDelimitedRow(texts, columns) : undefined) ??
+    readSpacedRow(line, columns)
+  );
 }

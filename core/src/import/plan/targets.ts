@@ -48,7 +48,8 @@ interface Quantity {
 function readDistance({ text, value, maxValue }: Token, exercise?: Exercise): Quantity {
   const unitText = /[a-z]+$/i.exec(text)?.[0] ?? '';
   const trackingType = exercise?.trackingType;
-  const isMinutes = trackingType === 'timed' || (trackingType === 'distance' && value < MIN_CARDIO_METERS);
+  const isMinutes =
+    trackingType === 'timed' || (trackingType === 'distance' && value < MIN_CARDIO_METERS);
   if (unitText === 'm' && isMinutes) {
     return { measure: 'durationSec', value: value * 60, maxValue: maxValue && maxValue * 60 };
   }
@@ -69,7 +70,8 @@ function resolveGroup(
   { count: writtenCount, target, isAmrap, load, rpe }: WrittenGroup,
   exercise: Exercise | undefined,
 ): { groups: PlanGroup[]; isExact: boolean; lostText?: string } {
-  const { defaultMeasure, defaultTargets } = TRACKING_DEFINITIONS[exercise?.trackingType ?? 'weighted'];
+  const { defaultMeasure, defaultTargets } =
+    TRACKING_DEFINITIONS[exercise?.trackingType ?? 'weighted'];
   const written = readQuantity(target, exercise);
   const isTracked = written && (!exercise || tracksMeasure(exercise.trackingType, written.measure));
   const { measure, ...quantity } = isTracked
@@ -77,10 +79,16 @@ function resolveGroup(
     : { measure: defaultMeasure, value: defaultTargets[defaultMeasure], maxValue: null };
   const limit = MAX_VALUE_BY_MEASURE[measure];
   const value =
-    measure === 'distanceM' ? Math.min(limit, quantity.value || 1) : clampTarget(quantity.value, limit);
+    measure === 'distanceM'
+      ? Math.min(limit, quantity.value || 1)
+      : clampTarget(quantity.value, limit);
   const maxValue = clampTarget(quantity.maxValue ?? 0, limit);
-  const setCount = writtenCount ?? (written && target?.kind !== 'n' && measure !== 'reps' ? 1 : null);
-  const count = clampTarget(setCount ?? (written ? 1 : defaultTargets.sets), MAX_SETS_PER_SPLIT_ITEM);
+  const setCount =
+    writtenCount ?? (written && target?.kind !== 'n' && measure !== 'reps' ? 1 : null);
+  const count = clampTarget(
+    setCount ?? (written ? 1 : defaultTargets.sets),
+    MAX_SETS_PER_SPLIT_ITEM,
+  );
   const isOpenEnded = target?.kind === 'F' && target.value === 0 && measure === 'reps';
   const group: PlanGroup = {
     count,
@@ -105,8 +113,10 @@ function applyDefaults({ groups }: Prescription, defaults: TargetDefaults): Writ
   const defaultGroups = defaults.prescription?.groups ?? [];
   return groups.flatMap((group) => {
     const count = group.count ?? defaults.roundCount ?? null;
-    const inheritedGroups = count === null && !group.target ? defaultGroups : defaultGroups.slice(0, 1);
-    if (inheritedGroups.length === 0 || (count !== null && group.target)) return { ...group, count };
+    const inheritedGroups =
+      count === null && !group.target ? defaultGroups : defaultGroups.slice(0, 1);
+    if (inheritedGroups.length === 0 || (count !== null && group.target))
+      return { ...group, count };
     return inheritedGroups.map((inherited) => ({
       count: count ?? inherited.count,
       target: group.target ?? inherited.target,
@@ -118,7 +128,11 @@ function applyDefaults({ groups }: Prescription, defaults: TargetDefaults): Writ
 }
 
 /** Reads `3×5, 1×AMRAP` as `3×5, 1×5+`. */
-function inheritMinimumReps(group: WrittenGroup, index: number, groups: readonly WrittenGroup[]): WrittenGroup {
+function inheritMinimumReps(
+  group: WrittenGroup,
+  index: number,
+  groups: readonly WrittenGroup[],
+): WrittenGroup {
   const target = groups[index - 1]?.target;
   const isOpenEnded = group.count === 1 && group.target?.kind === 'F' && group.target.value === 0;
   return isOpenEnded && target?.value ? { ...group, target, isAmrap: true } : group;
@@ -126,7 +140,8 @@ function inheritMinimumReps(group: WrittenGroup, index: number, groups: readonly
 
 /** Joins neighbours that differ only in their count, and drops the sets past an item's limits. */
 function compactGroups(groups: readonly PlanGroup[]): PlanGroup[] {
-  const getKey = (group: PlanGroup): string => JSON.stringify({ ...group, count: 0, isAmrap: undefined });
+  const getKey = (group: PlanGroup): string =>
+    JSON.stringify({ ...group, count: 0, isAmrap: undefined });
   const compacted: PlanGroup[] = [];
   let freeSetCount = MAX_SETS_PER_SPLIT_ITEM;
   for (const group of groups) {

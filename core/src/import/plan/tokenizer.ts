@@ -42,10 +42,19 @@ const BETWEEN_SETS = String.raw`(?: between sets)?`;
 const PERIOD = String.raw`(?:week|wk|session|workout|cycle)\b`;
 const NO_VALUE_AFTER = String.raw`\b(?!:? ?\d)`;
 
-type TokenRule = readonly [kind: TokenKind, pattern: string, options?: { role?: TokenRole; multiplier?: number }];
+type TokenRule = readonly [
+  kind: TokenKind,
+  pattern: string,
+  options?: { role?: TokenRole; multiplier?: number },
+];
 
 /** The first rule that matches at an index applies. Any other character is skipped. */
 const TOKEN_RULES: readonly TokenRule[] = [
+  // A date, a number in the thousands, or the number of a label.
+  [
+    'w',
+    String.raw`\d{4}-\d\d-\d\d|(?<=, )20[2-4]\d\b|\d\d?,\d00(?:-\d\d?,\d00)?\b(?! ?(?:×|${LOAD_UNIT}))|(?:zone|exercise|level) \d\b(?! ?×| ${SETS})`,
+  ],
   [
     'A',
     String.raw`${REST}(?: for| time)?:? ?~?(?:${REST_TIME}|${RANGE}(?![\d×]))${BETWEEN_SETS}|(?!${NUMBER} - )${REST_TIME} (?:of )?${REST}${NO_VALUE_AFTER}${BETWEEN_SETS}`,
@@ -66,18 +75,29 @@ const TOKEN_RULES: readonly TokenRule[] = [
   ['A', String.raw`(?:of )?(?:your )?(?:\d+ ?rm|(?<=% ?(?:of )?(?:your )?)max)\b`],
   ['w', String.raw`\+?${UNSPACED_RANGE} ?${LOAD_UNIT} ?(?:/ ?|(?:per|each|every|a) )${PERIOD}`],
   ['A', String.raw`(?:/|(?:each|per|ea\.?) )${SIDE}|/ ${SIDE}(?! \p{L})|(?:each|ea|e/s)\b`],
-  ['A', String.raw`(?:@|at\b) ?~?${UNSPACED_RANGE}(?!\.?\d| ?×| ?(?:mph|kph|km|rpm|bpm|rm|${SECONDS}|${MINUTES})|[:°])(?: ?${LOAD_UNIT})?`, { role: 'at' }],
+  [
+    'A',
+    String.raw`(?:@|at\b) ?~?${UNSPACED_RANGE}(?!\.?\d| ?×| ?(?:mph|kph|km|rpm|bpm|rm|${SECONDS}|${MINUTES})|[:°])(?: ?${LOAD_UNIT})?`,
+    { role: 'at' },
+  ],
   [
     'w',
     String.raw`\d+(?:-\d+)?(?:°|[- ]?(?:deg(?:rees?)?|ct|count|inch|board|way)\b)|1(?:[- ]arm|-leg)\b|(?<!×)21'?s\b|^90[-/]90\b`,
   ],
-  ['L', String.raw`(?:weight|load):? ?\+?${UNSPACED_RANGE}(?!\.?\d| ?×| ?${SETS}| ?${REPS})(?: ?${LOAD_UNIT})?`],
+  [
+    'L',
+    String.raw`(?:weight|load):? ?\+?${UNSPACED_RANGE}(?!\.?\d| ?×| ?${SETS}| ?${REPS})(?: ?${LOAD_UNIT})?`,
+  ],
   ['L', String.raw`\+?${UNSPACED_RANGE} ?${LOAD_UNIT}|(?<![\d%])-[12]?\d(?:\.\d)?%|bwt?(?=×)`],
   ['S', String.raw`${RANGE} ?${SETS}|sets ?[:=]? ?${RANGE}(?![\d×])`],
   ['R', String.raw`${RANGE}\+? ?${REPS}|reps ?[:=]? ?${RANGE}(?![\d×])`],
   ['T', String.raw`${TIME_RANGE} ?${SECONDS}|(?=\d)${CLOCK}`],
   ['T', String.raw`${TIME_RANGE} ?${MINUTES}`, { multiplier: 60 }],
-  ['F', String.raw`${UNSPACED_RANGE} ?(?:k|k?m|met(?:er|re)s?|yds?|yards?|ft|feet|mi|miles?)\b(?!/h)`, { role: 'distance' }],
+  [
+    'F',
+    String.raw`${UNSPACED_RANGE} ?(?:k|k?m|met(?:er|re)s?|yds?|yards?|ft|feet|mi|miles?)\b(?!/h)`,
+    { role: 'distance' },
+  ],
   ['F', String.raw`${UNSPACED_RANGE} ?cals?\b`],
   [
     'F',
@@ -114,7 +134,14 @@ function readToken(text: string, startIndex: number): Token | undefined {
     regex.lastIndex = startIndex;
     const match = regex.exec(text);
     if (match) {
-      return { kind, role, text: match[0], startIndex, endIndex: regex.lastIndex, ...parseBounds(match[0], multiplier) };
+      return {
+        kind,
+        role,
+        text: match[0],
+        startIndex,
+        endIndex: regex.lastIndex,
+        ...parseBounds(match[0], multiplier),
+      };
     }
   }
   return undefined;

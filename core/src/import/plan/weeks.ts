@@ -24,7 +24,8 @@ export function findWeekLabel(text: string): WeekLabel | undefined {
   return {
     names: Array.from(
       { length: weekCount > 1 ? weekCount : 1 },
-      (_, index) => `Week ${Number.isNaN(firstNumber) ? firstText.toUpperCase() : firstNumber + index}`,
+      (_, index) =>
+        `Week ${Number.isNaN(firstNumber) ? firstText.toUpperCase() : firstNumber + index}`,
     ),
     textBefore: text.slice(0, match.index).replace(/[-:,( ]+$/, ''),
     textAfter: text.slice(match.index + match[0].length).replace(/^[-:,.)/ ]+/, ''),

@@ -19,10 +19,14 @@ const LABELS: ConvertedCells = {
   distance: 'KM or MI',
 };
 
-const isSetHeader = ({ cells }: TableRow): boolean => cells[0]?.trim() === '#' && matchLabel(cells[1] ?? '') !== undefined;
+const isSetHeader = ({ cells }: TableRow): boolean =>
+  cells[0]?.trim() === '#' && matchLabel(cells[1] ?? '') !== undefined;
 const splitParts = (text: string): string[] => text.split('·').map((part) => part.trim());
 
-function readSetCells(cells: readonly string[], columns: readonly (LabelMatch | undefined)[]): ConvertedCells {
+function readSetCells(
+  cells: readonly string[],
+  columns: readonly (LabelMatch | undefined)[],
+): ConvertedCells {
   const setCells: ConvertedCells = {};
   for (const [index, column] of columns.entries()) {
     const text = cells[index] ?? '';
@@ -34,7 +38,9 @@ function readSetCells(cells: readonly string[], columns: readonly (LabelMatch | 
 }
 
 /** The file has a line per workout, then a line and a small table per exercise. */
-export function convertAlphaProgression(tableRows: readonly TableRow[]): ConvertedTable | undefined {
+export function convertAlphaProgression(
+  tableRows: readonly TableRow[],
+): ConvertedTable | undefined {
   if (!tableRows.some(isSetHeader)) return undefined;
   const rows: ConvertedTable['rows'] = [];
   let workout: ConvertedCells = {};
@@ -51,17 +57,23 @@ export function convertAlphaProgression(tableRows: readonly TableRow[]): Convert
     const [, blockNumber, description] = /^(\d+)\.\s(.+)/.exec(firstText) ?? [];
     if (isSetHeader(row)) {
       columns = cells.map(matchLabel);
-    } else if (/^\d{1,3}(?:[.,]0+)?$/.test(firstText) && dateIndex < 0) {
+    } else if (secondText && !description && dateIndex < 0) {
       const setCells = readSetCells(cells, columns);
       // A set that was not done has dashes.
-      if (exercise && Object.keys(setCells).length > 0) addSet({ ...setCells, setOrder: firstText });
+      if (exercise && Object.keys(setCells).length > 0)
+        addSet({ ...setCells, setOrder: firstText });
     } else if (dateIndex >= 0) {
       const [workoutName] = splitParts(dateIndex > 0 ? firstText : previousText);
       workout = { workoutName, startedAt: cells[dateIndex], workoutDuration: cells[dateIndex + 1] };
     } else if (description) {
       const [exerciseName, equipment = ''] = splitParts(description);
       const supersetGroup = /supers(?:et|atz) (\d+)/i.exec(description)?.[1];
-      exercise = { exerciseName, equipment: /\d/.test(equipment) ? '' : equipment, blockNumber, supersetGroup };
+      exercise = {
+        exerciseName,
+        equipment: /\d/.test(equipment) ? '' : equipment,
+        blockNumber,
+        supersetGroup,
+      };
       for (const [label, weight, reps] of secondText.split('<br>').map(splitParts)) {
         if (label && reps) addSet({ setOrder: 'W', weight, reps: /\d+/.exec(reps)?.[0] });
       }

@@ -1,8 +1,8 @@
 import { DAY_MS, SECOND_MS } from '../../../rules/calendar';
 import { convertFromKg } from '../../../rules/units';
+import { assertWithinLimit } from '../../limits';
 import type { TableRow } from '../csv';
 import type { ConvertedCells, ConvertedTable } from './convertedTable';
-import { assertWithinLimit } from '../../limits';
 
 /** The relative difference within which two weights are the same. */
 const WEIGHT_TOLERANCE = 0.02;
@@ -29,11 +29,14 @@ interface SectionRecord {
   getField: (label: string) => string;
 }
 
-/** Returns the records under each header that has `label`. Every header of the file has `_id`. */
+/** Returns the records under each header that has `label`. Every header of the file has `_id` or `row_id`. */
 function listRecords(rows: readonly TableRow[], label: string): SectionRecord[] {
   let labels: string[] = [];
   return rows.flatMap(({ lineNumber, cells }) => {
-    if (cells[0]?.trim().startsWith('###') || cells.some((cell) => cell.length < 6 && cell.trim().toLowerCase() === '_id')) {
+    if (
+      cells[0]?.trim().startsWith('###') ||
+      cells.some((cell) => /^\s*(?:row)?_id\s*$/i.test(cell))
+    ) {
       labels = cells.map((cell) => cell.trim().toLowerCase());
       return [];
     }
@@ -43,14 +46,20 @@ function listRecords(rows: readonly TableRow[], label: string): SectionRecord[] 
   });
 }
 
-function indexRecords(records: readonly SectionRecord[], ...labels: string[]): Map<string, SectionRecord> {
+function indexRecords(
+  records: readonly SectionRecord[],
+  ...labels: string[]
+): Map<string, SectionRecord> {
   return new Map(records.map((record) => [labels.map(record.getField).join(), record]));
 }
 
 /** A session that was entered afterwards has the time of entry, so only the log's date is right. */
 function readTimes(date: string, session: SectionRecord | undefined): ConvertedCells {
-  const [startedAt = '', endedAt = ''] = session ? ['starttime', 'endtime'].map(session.getField) : [];
-  const isOnOtherDate = Math.abs(Number(startedAt) * SECOND_MS - Date.parse(`${date}T12:00Z`)) > DAY_MS;
+  const [startedAt = '', endedAt = ''] = session
+    ? ['starttime', 'endtime'].map(session.getField)
+    : [];
+  const isOnOtherDate =
+    Math.abs(Number(startedAt) * SECOND_MS - Date.parse(`${date}T12:00Z`)) > DAY_MS;
   if (!Number(startedAt) || isOnOtherDate) return { startedAt: date };
   return { startedAt, endedAt: Number(endedAt) ? endedAt : '' };
 }
@@ -58,7 +67,9 @@ function readTimes(date: string, session: SectionRecord | undefined): ConvertedC
 /** The unit setting can have changed since a log was written, which its weight in pounds reveals. */
 function findLogUnit(weight: number, weightLb: number): string | undefined {
   return (['lb', 'kg'] as const).find(
-    (unit) => Math.abs(weightLb / (unit === 'kg' ? convertFromKg(weight, 'lb') : weight) - 1) < WEIGHT_TOLERANCE,
+    (unit) =>
+      Math.abs(weightLb / (unit === 'kg' ? convertFromKg(weight, 'lb') : weight) - 1) <
+      WEIGHT_TOLERANCE,
   );
 }
 
@@ -68,7 +79,11 @@ export function convertJefit(rows: readonly TableRow[]): ConvertedTable | undefi
   const weightUnit = listRecords(rows, 'mass')[0]?.getField('mass');
   const sessionsById = indexRecords(listRecords(rows, 'starttime'), '_id');
   const daysById = indexRecords(listRecords(rows, 'package'), '_id');
-  const setsByPosition = indexRecords(listRecords(rows, 'set_index'), 'exercise_log_id', 'set_index');
+  const setsByPosition = indexRecords(
+    listRecords(rows, 'set_index'),
+    'exercise_log_id',
+    'set_index',
+  );
   const notesByLog = indexRecords(listRecords(rows, 'mynote'), 'mydate', 'eid', 'belongsys');
 
   let setCount = 0;

@@ -81,18 +81,30 @@ describe('loads', () => {
     createDraft(lines).days[0]?.items.map(({ setGroups }) => setGroups?.[0]?.load);
 
   test("a weight without a unit is in the plan's unit, else in the user's", () => {
-    expect(listLoads('Squat 3x5x100', 'Dips 3x8')).toEqual([{ type: 'fixed', weightKg: 45.359237 }, undefined]);
-    expect(listLoads('Squat 3x5x100', 'Bench 3x5 60kg')?.[0]).toEqual({ type: 'fixed', weightKg: 100 });
+    expect(listLoads('Squat 3x5x100', 'Dips 3x8')).toEqual([
+      { type: 'fixed', weightKg: 45.359237 },
+      undefined,
+    ]);
+    expect(listLoads('Squat 3x5x100', 'Bench 3x5 60kg')?.[0]).toEqual({
+      type: 'fixed',
+      weightKg: 100,
+    });
   });
 
   test('a timed exercise, its weighted form and a carry become three exercises', () => {
-    const draft = createDraft(['Spanish Squat 3x45s', 'Weighted Spanish Squat 3x12 20kg', 'Keg lug 3x30m']);
-    expect(Object.values(draft.annotations.newExercisesById).map(({ trackingType }) => trackingType)).toEqual([
-      'timed',
-      'weighted',
-      'weightedDistance',
+    const draft = createDraft([
+      'Spanish Squat 3x45s',
+      'Weighted Spanish Squat 3x12 20kg',
+      'Keg lug 3x30m',
     ]);
-    expect(draft.days[0]?.items).toMatchObject([{ durationSec: 45 }, { reps: 12 }, { distanceM: 30 }]);
+    expect(
+      Object.values(draft.annotations.newExercisesById).map(({ trackingType }) => trackingType),
+    ).toEqual(['timed', 'weighted', 'weightedDistance']);
+    expect(draft.days[0]?.items).toMatchObject([
+      { durationSec: 45 },
+      { reps: 12 },
+      { distanceM: 30 },
+    ]);
   });
 });
 
@@ -104,7 +116,9 @@ describe('weeks', () => {
         const items = day.items
           .filter((item) => isItemInWeek(item, week.id))
           .map((item) => {
-            const groups = listSetGroups(item, week.id).map(({ count, reps }) => `${count}x${reps}`);
+            const groups = listSetGroups(item, week.id).map(
+              ({ count, reps }) => `${count}x${reps}`,
+            );
             return `${item.exerciseId} ${groups.join(',')}`;
           });
         return `${week.name} [${day.name}] ${items.join('; ')}`;
@@ -118,9 +132,39 @@ describe('weeks', () => {
     ['headings', [[...FIRST_WEEK, ...SECOND_WEEK]]],
     ['headings from the second week on', [[...FIRST_WEEK.slice(1), ...SECOND_WEEK]]],
     ['a page each', [FIRST_WEEK, SECOND_WEEK]],
-    ['pages that end inside a week', [FIRST_WEEK.slice(0, 4), [...FIRST_WEEK.slice(4), ...SECOND_WEEK]]],
-    ['day labels', [['W1D1', 'Squat 3x5', 'Dips 3x8', 'W1D2', 'Bench 3x5', 'Week 2 Day 1', 'Squat 5/3/1', 'Shrugs 2x9', 'Week 2, Day 2', 'Bench 3x5']]],
-    ['columns', [['Day,Exercise,Week 1,Week 2', '1,Squat,3x5,5/3/1', ',Dips,3x8,', ',Shrugs,-,2x9', '2,Bench,3x5,3x5']]],
+    [
+      'pages that end inside a week',
+      [FIRST_WEEK.slice(0, 4), [...FIRST_WEEK.slice(4), ...SECOND_WEEK]],
+    ],
+    [
+      'day labels',
+      [
+        [
+          'W1D1',
+          'Squat 3x5',
+          'Dips 3x8',
+          'W1D2',
+          'Bench 3x5',
+          'Week 2 Day 1',
+          'Squat 5/3/1',
+          'Shrugs 2x9',
+          'Week 2, Day 2',
+          'Bench 3x5',
+        ],
+      ],
+    ],
+    [
+      'columns',
+      [
+        [
+          'Day,Exercise,Week 1,Week 2',
+          '1,Squat,3x5,5/3/1',
+          ',Dips,3x8,',
+          ',Shrugs,-,2x9',
+          '2,Bench,3x5,3x5',
+        ],
+      ],
+    ],
   ])('weeks written as %s give one split of two days', (_, pages) => {
     expect(summarizeWeeks(createDraft(...pages))).toEqual([
       'Week 1 [Day 1] squat 3x5; dip 3x8',
@@ -131,7 +175,9 @@ describe('weeks', () => {
   });
 
   test('a range gives each of its weeks, and a remark stays in the name', () => {
-    expect(summarizeWeeks(createDraft(['Weeks 1-2', 'Squat 3x5', 'Week 3 (deload)', 'Squat 2x5']))).toEqual([
+    expect(
+      summarizeWeeks(createDraft(['Weeks 1-2', 'Squat 3x5', 'Week 3 (deload)', 'Squat 2x5'])),
+    ).toEqual([
       'Week 1 [Day 1] squat 3x5',
       'Week 2 [Day 1] squat 3x5',
       'Week 3: deload [Day 1] squat 2x5',
@@ -139,7 +185,11 @@ describe('weeks', () => {
   });
 
   test('the exercises of a 17th week are listed as unmatched', () => {
-    const lines = Array.from({ length: 17 }, (_, index) => [`Week ${index + 1}`, 'Legs', `Squat 3x${index + 1}`]);
+    const lines = Array.from({ length: 17 }, (_, index) => [
+      `Week ${index + 1}`,
+      'Legs',
+      `Squat 3x${index + 1}`,
+    ]);
     const { weeks, days, unmatchedLines } = createDraft(lines.flat());
     expect([weeks?.length, days.length]).toEqual([16, 1]);
     expect(unmatchedLines).toMatchObject([{ text: 'Squat 3x17' }]);

@@ -20,7 +20,9 @@ test.each([
   ['columns', `${'Mon\t'.repeat(240)}\na\tb`],
   ['planLength', 'Squat 5x5 '.repeat(10_001)],
 ])('a plan past the limit %s is refused', (code, text) => {
-  expect(() => createDraft(text)).toThrow(expect.objectContaining({ name: 'ImportFileError', code }));
+  expect(() => createDraft(text)).toThrow(
+    expect.objectContaining({ name: 'ImportFileError', code }),
+  );
 });
 
 test('50 long lines give a draft of under 100 kB that lists each line once', () => {
@@ -33,7 +35,20 @@ test('a mutated plan gives a valid draft', () => {
   const samples = readdirSync(PLAN_DIRECTORY).map(
     (fileName) => readFileSync(new URL(fileName, PLAN_DIRECTORY), 'utf8').split('>>>')[0] ?? '',
   );
-  const fragments = ['\nWeek 2\n', '\nWeeks 1-99\n', ' @ 999%', ' -29%', 'x0', ' 0m', ' 9999999km', ' RIR 40', ' rest 999 min', '☐☐', ' all 3x10', '/1'.repeat(60)];
+  const fragments = [
+    '\nWeek 2\n',
+    '\nWeeks 1-99\n',
+    ' @ 999%',
+    ' -29%',
+    'x0',
+    ' 0m',
+    ' 9999999km',
+    ' RIR 40',
+    ' rest 999 min',
+    '☐☐',
+    ' all 3x10',
+    '/1'.repeat(60),
+  ];
   const property = fc.property(createMutationArbitrary(samples, fragments), (text) => {
     expect(planDraftSchema.safeParse(createDraft(text)).error).toBeUndefined();
   });

@@ -64,6 +64,8 @@ test.each(
     'Exercise\tSets\tReps\t%1RM\nSquat\t3\t5\t0.775': '3x5 77.5%',
     'Exercise Weight Sets Reps Rest\nLeg press 140 4 12 90': '4x12 140 rest 90',
     'Exercise | Sets | Reps\nSquat | ☐ ☐ ☐ ☐ | 8': '4x8',
+    'Do 4 rounds. Rest well.\nExercise | Reps\nSandbag toss | 8': '4x8',
+    '## Face pull\nName: Face pull\n2x15': '2x15',
     'Squat 8 reps ☐☐☐☐': '4x8',
     'Lift | Week 1 | Week 2 | Week 3\nSquat | 3x5 @ 70% | 5/3/1 | -':
       'Week 1: 3x5 70% | Week 2: 1x5, 1x3, 1x1',
@@ -113,6 +115,9 @@ test.each([
   'Film every heavy set of squats, deadlifts and rows',
   'Tips:\nDeadlift - straps allowed',
   'Bananas 4 x 0.25',
+  'Agreed with Sam on 2026-10-14',
+  'Calories: 1,800-2,100 a day',
+  'Target roughly 12 hard sets for each muscle group',
 ])('%j adds no exercise and no sets', (text) => {
   const { days } = parseText(`Dips 3x8\n${text}`);
   expect(days.flatMap(({ items }) => items)).toMatchObject([{ exerciseId: 'dip', sets: 3 }]);
@@ -125,8 +130,9 @@ describe('isLikelyPlan', () => {
     '',
   ])('rejects %j', (text) => expect(isLikelyPlan(parseText(text))).toBe(false));
 
-  test.each(['Bench 3x8\nsome\nsmudged\nlines', 'Push\nBench\nDips\nFlyes', 'Жим лёжа 3х8\nПрисед 5х5'])(
-    'accepts %j',
-    (text) => expect(isLikelyPlan(parseText(text))).toBe(true),
-  );
+  test.each([
+    'Bench 3x8\nsome\nsmudged\nlines',
+    'Push\nBench\nDips\nFlyes',
+    'Жим лёжа 3х8\nПрисед 5х5',
+  ])('accepts %j', (text) => expect(isLikelyPlan(parseText(text))).toBe(true));
 });
