@@ -13,9 +13,10 @@ export interface Outline {
   bounds: Bounds;
 }
 
-const roundCoordinate = (value: number): number => Math.round(value * 10) / 10;
+/** Paths are in whole millimetres, since integers are cheaper than fractions to format and parse. */
+export const convertToPathUnits = (centimetres: number): number => Math.round(centimetres * 10);
 const formatPoint = (point: Point): string =>
-  `${roundCoordinate(point[0])} ${roundCoordinate(-point[1])}`;
+  `${convertToPathUnits(point[0])} ${convertToPathUnits(-point[1])}`;
 
 function getBounds(points: readonly Point[], margin = 0): Bounds {
   const xValues = points.map((point) => point[0]);
@@ -72,7 +73,7 @@ export function outlineLine(
   ];
   const [first, second, third, fourth] = corners.map(formatPoint);
   // SVG scales up a radius that is too small, which gives an exact semicircle despite rounding.
-  const cap = hasSquareEnds ? 'L' : 'A0.5 0.5 0 0 1 ';
+  const cap = hasSquareEnds ? 'L' : 'A5 5 0 0 1 ';
   return {
     path: `M${first}L${second}${cap}${third}L${fourth}${cap}${first}Z`,
     bounds: hasSquareEnds ? getBounds(corners) : getBounds([from, to], radius),

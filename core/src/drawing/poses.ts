@@ -86,12 +86,14 @@ export function hangArm(x: number, z = 20): Limb {
   return { kind: 'hang', x, z };
 }
 
+export interface LeverArc {
+  pivot: Point;
+  start: ArcPoint;
+  end: ArcPoint;
+}
+
 /** Returns the arc of a lever's end; its pivot is `offset` to the left of the line of travel. */
-export function fitLever(
-  from: Point,
-  to: Point,
-  offset: number,
-): { pivot: Point; start: ArcPoint; end: ArcPoint } {
+export function fitLever(from: Point, to: Point, offset: number): LeverArc {
   const pivot = offsetPoint(from, getDirection(from, to), getDistance(from, to) / 2, offset);
   const start = {
     origin: pivot,

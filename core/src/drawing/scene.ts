@@ -3,7 +3,7 @@ import type { Muscle } from '../models/exercises';
 import { getPoseAt } from './animation';
 import { drawFigure, type Paint, type Shape } from './figure';
 import type { Anchor, Illustration, JointName, Part, Pose, View } from './illustration';
-import { mergeBounds, outlineLine, type Bounds } from './outlines';
+import { convertToPathUnits, mergeBounds, outlineLine, type Bounds } from './outlines';
 import { projectVector } from './projection';
 import { solveSkeleton, type Skeleton } from './skeleton';
 import { getDirection, offsetPoint, translatePoint, type Point } from './vectors';
@@ -160,5 +160,5 @@ export function drawThumbnail(
 }
 
 export function formatViewBox({ left, right, bottom, top }: Bounds): string {
-  return [left, -top, right - left, top - bottom].map((value) => value.toFixed(1)).join(' ');
+  return [left, -top, right - left, top - bottom].map(convertToPathUnits).join(' ');
 }

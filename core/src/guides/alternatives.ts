@@ -45,10 +45,13 @@ function findMovement({ id, muscleGroup }: Exercise): Movement | undefined {
 }
 
 /** Lower is closer. A usual exercise with slightly different muscles precedes a rare variation. */
-function getRank({ id }: Exercise, replacedExercise: Exercise): number {
-  const group = findMovementGroup(id);
-  const penalty = group === findMovementGroup(replacedExercise.id) ? 0 : OTHER_GROUP_PENALTY;
-  return (group?.exerciseIds.indexOf(id) ?? 0) + penalty;
+function getRank({ id, muscleGroup }: Exercise, replacedExercise: Exercise): number {
+  const groupIndex = findMovementGroup(replacedExercise.id)?.exerciseIds.indexOf(id) ?? -1;
+  if (groupIndex >= 0) return groupIndex;
+  // The catalogue lists each muscle group's most common exercises first.
+  const catalog = listCatalogExercises();
+  const firstIndex = catalog.findIndex((exercise) => exercise.muscleGroup === muscleGroup);
+  return catalog.findIndex((exercise) => exercise.id === id) - firstIndex + OTHER_GROUP_PENALTY;
 }
 
 /** Returns the `candidates` that can replace `exercise` at `gym`, the closest first. */

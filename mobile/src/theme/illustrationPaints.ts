@@ -5,6 +5,7 @@ interface PaintStyle {
   fill: string;
   fillOpacity?: number;
   stroke?: string;
+  /** Millimetres of the scene. */
   strokeWidth?: number;
 }
 
@@ -17,7 +18,7 @@ function createPaints(scheme: Scheme, colors: FigureColors): Record<Paint, Paint
   const { screen, info } = palettes[scheme];
   return {
     // An outline in the background's colour separates overlapping limbs.
-    body: { fill: colors.body, stroke: screen, strokeWidth: 0.9 },
+    body: { fill: colors.body, stroke: screen, strokeWidth: 9 },
     farBody: { fill: colors.farBody },
     hair: { fill: colors.hair },
     primary: { fill: colors.primary },
@@ -26,7 +27,7 @@ function createPaints(scheme: Scheme, colors: FigureColors): Record<Paint, Paint
     pad: { fill: colors.pad },
     cable: { fill: info },
     load: { fill: info },
-    plate: { fill: info, fillOpacity: 0.25, stroke: info, strokeWidth: 2.4 },
+    plate: { fill: info, fillOpacity: 0.25, stroke: info, strokeWidth: 24 },
   };
 }
 

@@ -29,11 +29,11 @@ export function illustrateRun(equipment: Part[], floorY = 0): Illustration {
   const [leading, trailing] = [swingLimb(48, 4), swingLimb(-24, -62)];
   const [forward, backward] = [swingLimb(28, 125), swingLimb(-48, 45)];
   return createIllustration(
-    { ...STANDING, trunk: placeHip(0, floorY + 97, 9) },
+    { ...STANDING, trunk: placeHip(0, floorY + 99, 9) },
     [
       { leg: leading, farLeg: trailing, arm: backward, farArm: forward },
       {
-        trunk: placeHip(0, floorY + 96, 9),
+        trunk: placeHip(0, floorY + 98.5, 9),
         leg: swingLimb(18, 0),
         farLeg: swingLimb(22, -88),
         arm: swingLimb(-10, 85),

@@ -11,11 +11,11 @@ import {
 } from '../parts';
 import {
   LYING_ON_BENCH,
+  type LeverArc,
   SEATED,
   STANDING,
   STRAIGHT_LEG_LENGTH,
   createIllustration,
-  fitLever,
   getTrunkPoint,
   pivotBody,
   placeHip,
@@ -145,7 +145,7 @@ export function createKneePad(towerHeight: number): Part[] {
 /** A seated machine whose handles swing about a pivot; see `fitLever`. */
 export function illustrateLeverMachine(
   trunk: Trunk,
-  lever: ReturnType<typeof fitLever>,
+  lever: LeverArc,
   pole: Vector,
   towerX: number,
   parts: Part[] = createChair(trunk),

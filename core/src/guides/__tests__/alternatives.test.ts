@@ -69,3 +69,13 @@ test('a guide offers one alternative for each other kind of equipment', () => {
     'smith-machine-romanian-deadlift',
   ]);
 });
+
+test('an advanced skill is the last alternative of its movement', () => {
+  const { sameMovement } = findAlternatives(
+    getExercise('lat-pulldown'),
+    listCatalogExercises(),
+    DUMBBELL_GYM,
+  );
+
+  expect([sameMovement[0]?.id, sameMovement.at(-1)?.id]).toEqual(['pull-up', 'muscle-up']);
+});
