@@ -1,13 +1,10 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import type { SqliteConnection, SqliteDriver } from '../services/device/sqliteDriver';
+import { createCachingConnection } from './statementCache';
 
 export function createExpoSqliteDriver(getDirectory?: () => string): SqliteDriver {
   async function openDatabase(fileName: string): Promise<SqliteConnection> {
-    const database = await openDatabaseAsync(fileName, {}, getDirectory?.());
-    return {
-      executeStatement: (statement, parameters) => database.getAllAsync(statement, [...parameters]),
-      closeConnection: () => database.closeAsync(),
-    };
+    return createCachingConnection(await openDatabaseAsync(fileName, {}, getDirectory?.()));
   }
 
   return {
