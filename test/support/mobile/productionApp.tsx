@@ -39,7 +39,13 @@ jest.mock('expo-sqlite', () => {
     deleteDatabaseAsync: driver.deleteDatabase,
     async openDatabaseAsync(fileName) {
       const { executeStatement, closeConnection } = await driver.openDatabase(fileName);
-      return { getAllAsync: executeStatement, closeAsync: closeConnection };
+      const prepareAsync = async (text) => ({
+        executeAsync: async (parameters) => ({
+          getAllAsync: () => executeStatement(text, parameters),
+        }),
+        async finalizeAsync() {},
+      });
+      return { prepareAsync, closeAsync: closeConnection };
     },
   };
 });
