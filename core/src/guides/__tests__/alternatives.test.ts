@@ -54,7 +54,7 @@ test('cardio and lifts do not replace each other', () => {
   const candidates = ['swimming', 'cycling', 'leg-extension'].map(getExercise);
 
   expect(findAlternatives(getExercise('running'), candidates, undefined)).toMatchObject({
-    sameMovement: [{ id: 'swimming' }, { id: 'cycling' }],
+    sameMovement: [{ id: 'cycling' }, { id: 'swimming' }],
     sameMuscles: [],
   });
   expect(findAlternatives(getExercise('squat'), candidates, undefined)).toMatchObject({
