@@ -17,7 +17,8 @@ const SERVER_LAYERS = [
   ['workouts', 'crews'],
   ['weeks', 'challenges', 'cards', 'live-workouts', 'history', 'measurements', 'profiles'],
   ['personal-records', 'drops', 'splits', 'personal-entities', 'auth'],
-  ['messages', 'media'],
+  ['messages'],
+  ['media'],
   ['users', 'memberships', 'exercises', 'cosmetics'],
 ];
 

@@ -68,17 +68,17 @@ export interface Services extends Infrastructure {
 
 /** Each layer receives only the layers below it, so the compiler rejects an upward dependency. */
 export function createServices(infrastructure: Infrastructure): Services {
-  const layer6 = {
+  const layer7 = {
     ...infrastructure,
     users: createUsersService(infrastructure),
     memberships: createMembershipsService(),
     exercises: createExercisesService(infrastructure),
     cosmetics: createCosmeticsService(),
   };
+  const layer6 = { ...layer7, media: createMediaService(layer7) };
   const layer5 = {
     ...layer6,
     messages: createMessagesService(layer6),
-    media: createMediaService(layer6),
   };
   const layer4 = {
     ...layer5,

@@ -30,7 +30,7 @@ test('a message, its reaction and its deletion reach the other member', async ({
 
   const received = getMessage(alexPage, 'Maya: <b>7 am</b> tomorrow?');
   const sheet = await openMessageActions(received);
-  await expect(sheet.getByRole('checkbox')).toHaveText(['🔥', '💪', '👏']);
+  await expect(sheet.getByRole('checkbox')).toHaveText(['🔥', '💪', '👏', '👍', '❤️']);
   await sheet.getByRole('checkbox', { name: 'Fire' }).click();
   await mayaPage.getByRole('checkbox', { name: 'Fire, 1' }).click();
   await expect(alexPage.getByRole('checkbox', { name: 'Fire, 2' })).toBeChecked();

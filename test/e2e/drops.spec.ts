@@ -26,7 +26,7 @@ test("a drop's item can be equipped, and shows in a crew-mate's chat", async ({
   await saveCountedWorkout(alex, WEEK_START);
   await getButton(page, 'Open drop').click();
   await expect(page.getByRole('heading', { name: 'Lagoon' })).toBeVisible();
-  await expect(page.getByText('60 of 60 collected')).toBeVisible();
+  await expect(page.getByText('62 of 62 collected')).toBeVisible();
   await getButton(page, 'Equip').click();
   await expect(page.getByRole('switch', { name: 'Lagoon' })).toBeChecked();
   await expect(bubble).toHaveCSS('background-color', 'rgb(17, 73, 78)');

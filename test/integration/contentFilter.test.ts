@@ -1,13 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import { accountRoutes } from '@rackmates/core/models/accounts';
 import { authRoutes } from '@rackmates/core/models/auth';
 import { crewRoutes } from '@rackmates/core/models/crews';
+import { messageRoutes } from '@rackmates/core/models/messages';
+import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { buildWorkout } from '../factories/workouts';
 import { getBootstrap } from '../support/accounts';
-import { postCard } from '../support/cards';
+import { postCard, uploadMedia } from '../support/cards';
 import { createCrew } from '../support/crews';
-import { sendMessage } from '../support/messages';
+import { sendContent, sendMessage } from '../support/messages';
 import { startTestServer } from '../support/testServer';
 import { saveWorkout } from '../support/workouts';
 
@@ -30,6 +31,13 @@ const WRITES: Record<string, (text: string) => Promise<unknown>> = {
   'changed crew name': (name) =>
     user.request(crewRoutes.renameCrew, { params: { crewId }, body: { name } }),
   message: (body) => sendMessage(user, crewId, body),
+  'photo caption': async (body) =>
+    sendContent(user, crewId, { body, mediaIds: [await uploadMedia(user)] }),
+  'message edit': async (body) =>
+    user.request(messageRoutes.editMessage, {
+      params: { messageId: (await sendMessage(user, crewId, 'Hi')).id },
+      body: { body, editedAt: server.clock.now() },
+    }),
 };
 
 test.each(Object.entries(WRITES))(

@@ -1,12 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import {
   MESSAGE_CHANGE_EVENTS,
   messageRoutes,
   sendMessageEvent,
   type Message,
   type MessageChangeEvent,
+  type NewMessage,
   type Post,
 } from '@rackmates/core/models/messages';
+import { randomUUID } from 'node:crypto';
 import type { TestServer } from './testServer';
 import type { TestUser } from './testUser';
 
@@ -23,6 +24,21 @@ export async function sendMessage(
 ): Promise<Message> {
   const socketClient = await sender.connectSocket();
   return socketClient.sendEvent(sendMessageEvent, { id, threadId, body });
+}
+
+/** Sends a message with a quote, photos or mentions. */
+export async function sendContent(
+  sender: TestUser,
+  threadId: string,
+  content: Partial<NewMessage>,
+): Promise<Message> {
+  const socketClient = await sender.connectSocket();
+  return socketClient.sendEvent(sendMessageEvent, {
+    id: randomUUID(),
+    threadId,
+    body: '',
+    ...content,
+  });
 }
 
 /** Returns the whole thread, oldest first, placeholders of deleted messages included. */

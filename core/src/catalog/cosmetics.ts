@@ -62,6 +62,8 @@ export const COSMETIC_ITEMS = [
   { id: 'reaction-fire', kind: 'reaction', name: 'Fire', rarity: 'common', emoji: '🔥' },
   { id: 'reaction-flex', kind: 'reaction', name: 'Flex', rarity: 'common', emoji: '💪' },
   { id: 'reaction-clap', kind: 'reaction', name: 'Clap', rarity: 'common', emoji: '👏' },
+  { id: 'reaction-thumbs-up', kind: 'reaction', name: 'Thumbs up', rarity: 'common', emoji: '👍' },
+  { id: 'reaction-love', kind: 'reaction', name: 'Love', rarity: 'common', emoji: '❤️' },
   { id: 'reaction-laugh', kind: 'reaction', name: 'Laugh', rarity: 'common', emoji: '😂' },
   { id: 'reaction-eyes', kind: 'reaction', name: 'Eyes', rarity: 'common', emoji: '👀' },
   { id: 'reaction-hundred', kind: 'reaction', name: 'Hundred', rarity: 'common', emoji: '💯' },
@@ -91,6 +93,8 @@ export const STARTER_ITEM_IDS: readonly string[] = [
   'reaction-fire',
   'reaction-flex',
   'reaction-clap',
+  'reaction-thumbs-up',
+  'reaction-love',
 ];
 
 const itemsById = new Map<string, CosmeticItem>(COSMETIC_ITEMS.map((item) => [item.id, item]));

@@ -23,7 +23,7 @@ export const mediaRoutes = {
   getMedia: defineRoute({
     method: 'GET',
     path: '/v1/media/:mediaId',
-    summary: "Get an own image, or one on a crew-mate's card, as image/jpeg",
+    summary: 'Get an own image, or one that is shared with the user, as image/jpeg',
     params: mediaParamsSchema,
     query: z.object({ size: mediaSizeSchema.optional() }),
     response: z.string().meta({ contentMediaType: 'image/jpeg' }),

@@ -1,18 +1,33 @@
 import { z } from 'zod';
-import { defineClientEvent, defineRoute } from './api';
+import { hasVisibleCharacter } from '../rules/visibleText';
+import { defineClientEvent, defineRoute, emptyResponseSchema } from './api';
 import { cardPostSchema } from './cards';
 import { challengePostSchema } from './challenges';
 import { cosmeticItemIdSchema } from './drops';
-import { MAX_MESSAGE_LENGTH } from './limits';
-import { createTextSchema, idSchema, revisionSchema, timestampSchema } from './primitives';
+import {
+  MAX_MENTIONS_PER_MESSAGE,
+  MAX_MESSAGE_LENGTH,
+  MAX_PHOTOS_PER_MESSAGE,
+  MAX_SEARCH_TEXT_LENGTH,
+} from './limits';
+import {
+  createIntegerSchema,
+  createTextSchema,
+  idSchema,
+  revisionSchema,
+  timestampSchema,
+} from './primitives';
 import { rankPostSchema, recordPostSchema } from './records';
-import { createSharedTextSchema } from './sharedText';
+import { refuseSlurs } from './sharedText';
 import { withFallback } from './tolerantParsing';
 import { hasUnknownValue } from './unknownValues';
 import { publicUserSchema, userParamsSchema } from './users';
 import { streakPostSchema } from './weeks';
 
 export const MESSAGE_PAGE_SIZE = 30;
+export const SEARCH_PAGE_SIZE = 20;
+/** A card lists and counts its latest replies in each crew up to this number. */
+export const MAX_LISTED_REPLIES = 100;
 /** Unread messages are counted up to this number, which the app shows as "99+". */
 export const MAX_UNREAD_COUNT = 100;
 /** A client that is further behind receives the newest page in place of the changes. */
@@ -35,7 +50,15 @@ const sequenceQuerySchema = z.coerce.number().pipe(sequenceSchema);
 const reactionSchema = z.object({ userId: idSchema, reactionId: z.string() });
 export type Reaction = z.infer<typeof reactionSchema>;
 
-const messageSchema = z.object({
+/** The range of `body`, in UTF-16 code units, that holds "@" and the user's name. */
+const mentionSchema = z.object({
+  userId: idSchema,
+  offset: createIntegerSchema(0, 2 * MAX_MESSAGE_LENGTH),
+  length: createIntegerSchema(2, 2 * MAX_MESSAGE_LENGTH),
+});
+export type Mention = z.infer<typeof mentionSchema>;
+
+const baseMessageSchema = z.object({
   id: idSchema,
   threadId: idSchema,
   /** The sequence number of the message's creation, which orders the thread. */
@@ -50,12 +73,37 @@ const messageSchema = z.object({
    * a post is not true, and `anonymized` when its sender deletes their account.
    */
   status: withFallback(z.enum(['visible', 'deleted', 'retracted', 'anonymized']), 'visible'),
+  /** Empty for photos without a caption. */
   body: z.string().nullable(),
+  mediaIds: z.array(idSchema).optional(),
   post: withFallback(postSchema.nullable(), null),
   refId: idSchema.nullable(),
   refKey: z.string().nullable(),
   reactions: z.array(reactionSchema),
   createdAt: timestampSchema,
+});
+
+/** The current state of the message that a reply refers to. */
+const quoteSchema = baseMessageSchema.pick({
+  sequence: true,
+  revision: true,
+  senderId: true,
+  status: true,
+  body: true,
+  post: true,
+  mediaIds: true,
+});
+export type Quote = z.infer<typeof quoteSchema>;
+
+/** Each optional field is absent while it would be empty or false. */
+const messageSchema = baseMessageSchema.extend({
+  mentions: z.array(mentionSchema).optional(),
+  replyToId: idSchema.optional(),
+  replyTo: quoteSchema.optional(),
+  /** For a card, the sender of each of its latest visible replies, newest first. */
+  replySenderIds: z.array(idSchema).optional(),
+  editedAt: timestampSchema.optional(),
+  isPinned: z.boolean().optional(),
 });
 export type Message = z.infer<typeof messageSchema>;
 
@@ -67,10 +115,31 @@ export function isMessageUnsupported(message: Message): boolean {
   return hasUnknownValue(message, 'kind', 'status', 'post');
 }
 
+const messageTextSchema = z.object({
+  /** May be empty only in a message with photos. */
+  body: refuseSlurs(
+    createTextSchema(0, MAX_MESSAGE_LENGTH).refine(
+      (body) => body === '' || hasVisibleCharacter(body),
+      'must have a visible character',
+    ),
+  ),
+  /** In ascending `offset`. A mention of a user outside the thread becomes plain text. */
+  mentions: z.array(mentionSchema).max(MAX_MENTIONS_PER_MESSAGE).optional(),
+});
+export type MessageText = z.infer<typeof messageTextSchema>;
+
+/** Replaces the text and its mentions, unless the message has an edit with a later `editedAt`. */
+export const messageEditSchema = messageTextSchema.extend({ editedAt: timestampSchema });
+export type MessageEdit = z.infer<typeof messageEditSchema>;
+
 export const newMessageSchema = z.object({
   id: idSchema,
   threadId: idSchema,
-  body: createSharedTextSchema(createTextSchema(1, MAX_MESSAGE_LENGTH)),
+  ...messageTextSchema.shape,
+  /** A message of the same thread. */
+  replyToId: idSchema.nullish(),
+  /** The sender's uploads that nothing refers to yet. */
+  mediaIds: z.array(idSchema).max(MAX_PHOTOS_PER_MESSAGE).optional(),
 });
 export type NewMessage = z.infer<typeof newMessageSchema>;
 
@@ -83,6 +152,23 @@ const messagePageSchema = z.object({
   lastSequence: sequenceSchema,
 });
 export type MessagePage = z.infer<typeof messagePageSchema>;
+
+const newerPageSchema = messagePageSchema.omit({ olderCursor: true }).extend({
+  /** The `after` of the following page; `null` at the end of the thread. */
+  newerCursor: sequenceSchema.nullable(),
+});
+export type NewerPage = z.infer<typeof newerPageSchema>;
+
+const searchPageSchema = z.object({
+  /** Newest first. */
+  items: z.array(messageSchema),
+  nextCursor: z.string().nullable(),
+});
+export type SearchPage = z.infer<typeof searchPageSchema>;
+
+/** A card's post in one crew, with its latest replies, oldest first. */
+const discussionSchema = z.object({ message: messageSchema, replies: z.array(messageSchema) });
+export type Discussion = z.infer<typeof discussionSchema>;
 
 const threadSettingsSchema = z.object({
   lastReadSequence: sequenceSchema,
@@ -102,6 +188,7 @@ export const threadSchema = z.object({
   peer: publicUserSchema.nullable(),
   /** The `sequence` of the newest unread messages, ascending. Unlike a count, it merges idempotently. */
   unreadSequences: z.array(sequenceSchema),
+  pinnedMessage: messageSchema.optional(),
   ...threadSettingsSchema.shape,
   ...messagePageSchema.shape,
 });
@@ -150,6 +237,35 @@ export const messageRoutes = {
     query: z.object({ before: sequenceQuerySchema.optional() }),
     response: messagePageSchema,
   }),
+  listNewerMessages: defineRoute({
+    method: 'GET',
+    path: '/v1/threads/:threadId/newer-messages',
+    summary: 'Get the page of messages that follows a sequence number',
+    params: threadParamsSchema,
+    query: z.object({ after: sequenceQuerySchema }),
+    response: newerPageSchema,
+  }),
+  searchMessages: defineRoute({
+    method: 'GET',
+    path: '/v1/threads/:threadId/search',
+    summary: 'List the messages in which each word of a text starts a word, newest first',
+    params: threadParamsSchema,
+    query: z.object({
+      text: createTextSchema(1, MAX_SEARCH_TEXT_LENGTH),
+      cursor: z
+        .string()
+        .regex(/^\d{1,9}$/, 'must be the nextCursor of a page')
+        .optional(),
+    }),
+    response: searchPageSchema,
+  }),
+  listCardDiscussions: defineRoute({
+    method: 'GET',
+    path: '/v1/cards/:cardId/discussions',
+    summary: "List a card's posts in the user's crews, with their reactions and replies",
+    params: z.object({ cardId: idSchema }),
+    response: z.object({ discussions: z.array(discussionSchema) }),
+  }),
   listChanges: defineRoute({
     method: 'GET',
     path: '/v1/threads/:threadId/changes',
@@ -164,6 +280,28 @@ export const messageRoutes = {
     summary: "List one sender's latest texts and cards in the user's threads, newest first",
     params: userParamsSchema,
     response: z.object({ messages: z.array(messageSchema) }),
+  }),
+  editMessage: defineRoute({
+    method: 'PATCH',
+    path: '/v1/messages/:messageId',
+    summary: 'Edit the text or caption of an own message',
+    params: messageParamsSchema,
+    body: messageEditSchema,
+    response: messageSchema,
+  }),
+  pinMessage: defineRoute({
+    method: 'PUT',
+    path: '/v1/messages/:messageId/pin',
+    summary: "Pin a message in place of its thread's pinned one",
+    params: messageParamsSchema,
+    response: messageSchema,
+  }),
+  unpinMessage: defineRoute({
+    method: 'DELETE',
+    path: '/v1/messages/:messageId/pin',
+    summary: 'Unpin a message',
+    params: messageParamsSchema,
+    response: messageSchema,
   }),
   deleteMessage: defineRoute({
     method: 'DELETE',
@@ -195,6 +333,14 @@ export const sendMessageEvent = defineClientEvent({
   response: messageSchema,
 });
 
+/** A client repeats it every few seconds while its user types. Nothing is stored. */
+export const sendTypingEvent = defineClientEvent({
+  name: 'typing:send',
+  workload: 'read',
+  payload: threadParamsSchema,
+  response: emptyResponseSchema,
+});
+
 /** Each of these events carries the whole message after the change. */
 export const MESSAGE_CHANGE_EVENTS = [
   'message:new',
@@ -209,6 +355,7 @@ export const messageEventSchemas = {
   'message:update': messageSchema,
   'message:delete': messageSchema,
   reaction: messageSchema,
+  'typing:update': threadParamsSchema.extend({ userId: idSchema }),
   /** The thread changed in bulk, or the user gained or lost access to it. */
   'thread:update': threadParamsSchema,
   /** Sent to the devices of the user whose settings changed. */

@@ -1,8 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { crewRoutes } from '@rackmates/core/models/crews';
 import { dropRoutes } from '@rackmates/core/models/drops';
-import { messageRoutes, sendMessageEvent } from '@rackmates/core/models/messages';
+import { mediaRoutes } from '@rackmates/core/models/media';
+import { messageRoutes, sendMessageEvent, sendTypingEvent } from '@rackmates/core/models/messages';
 import { weekRoutes } from '@rackmates/core/models/weeks';
+import { randomUUID } from 'node:crypto';
 import { createCrew } from '../../support/crews';
 import { AUTHOR, CREW, defineCase, SIGNED_IN, type RequestCase, type Role } from './requestCase';
 
@@ -17,6 +18,45 @@ function defineThreadCases(
     defineThreadCase(sendMessageEvent, ({ threadId }) => ({
       body: { id: randomUUID(), threadId, body: 'Hi' },
     })),
+    defineCase(
+      sendMessageEvent,
+      memberRoles,
+      (scenario) => ({
+        body: {
+          id: randomUUID(),
+          threadId: scenario[variant].threadId,
+          body: '@Member hi',
+          mentions: [{ userId: scenario.users.member.id, offset: 0, length: 7 }],
+          replyToId: scenario[variant].id,
+          mediaIds: [],
+        },
+      }),
+      { variant: `a reply to ${variant}` },
+    ),
+    defineThreadCase(sendTypingEvent, ({ threadId }) => ({ body: { threadId } })),
+    defineThreadCase(mediaRoutes.getMedia, ({ mediaIds }) => ({
+      params: { mediaId: mediaIds[0] },
+    })),
+    defineThreadCase(messageRoutes.listNewerMessages, ({ threadId }) => ({
+      params: { threadId },
+      query: { after: 0 },
+    })),
+    defineThreadCase(messageRoutes.searchMessages, ({ threadId }) => ({
+      params: { threadId },
+      query: { text: 'shared', cursor: '1000' },
+    })),
+    ...[messageRoutes.pinMessage, messageRoutes.unpinMessage].map((route) =>
+      defineThreadCase(route, ({ id }) => ({ params: { messageId: id } })),
+    ),
+    defineCase(
+      messageRoutes.editMessage,
+      AUTHOR,
+      (scenario) => ({
+        params: { messageId: scenario[variant].id },
+        body: { body: 'Edited', mentions: [], editedAt: scenario.server.clock.now() },
+      }),
+      { variant },
+    ),
     defineThreadCase(messageRoutes.getThread, ({ threadId }) => ({ params: { threadId } })),
     defineThreadCase(messageRoutes.listMessages, ({ threadId }) => ({
       params: { threadId },
@@ -78,6 +118,9 @@ export const CREW_CASES = [
     ({ crewMessage: { id, threadId } }) => ({ body: { id, threadId, body: 'Hi' } }),
     { variant: "the author's id" },
   ),
+  defineCase(messageRoutes.listCardDiscussions, SIGNED_IN, ({ card }) => ({
+    params: { cardId: card.id },
+  })),
   defineCase(messageRoutes.listSenderMessages, SIGNED_IN, ({ users }) => ({
     params: { userId: users.author.id },
   })),

@@ -15,7 +15,7 @@ import { addProgressPhoto, saveGoal, saveMeasurement } from '../../support/body'
 import { postCard, uploadMedia } from '../../support/cards';
 import { createChallenge } from '../../support/challenges';
 import { createCrew, removeMember } from '../../support/crews';
-import { sendMessage } from '../../support/messages';
+import { sendContent } from '../../support/messages';
 import type { TestServer } from '../../support/testServer';
 import type { TestUser } from '../../support/testUser';
 import { saveCustomExercise, saveSplit, saveWorkout } from '../../support/workouts';
@@ -167,13 +167,18 @@ async function addCard(author: TestUser, cardId: string) {
 }
 
 async function addConversations({ crewId, users: { author, member } }: ScenarioCrew) {
-  const { id: messageId } = await sendMessage(member, crewId, 'Who is in tonight?');
+  const { id: messageId } = await sendContent(member, crewId, {
+    body: '@you in tonight?',
+    mentions: [{ userId: author.id, offset: 0, length: 4 }],
+  });
+  const sendPhoto = async (threadId: string) =>
+    sendContent(author, threadId, { body: SHARED_TEXT, mediaIds: [await uploadMedia(author)] });
   await author.request(messageRoutes.addReaction, {
     params: { messageId, reactionId: 'reaction-fire' },
   });
   return {
-    crewMessage: await sendMessage(author, crewId, SHARED_TEXT),
-    directMessage: await sendMessage(author, getDirectThreadId(author.id, member.id), SHARED_TEXT),
+    crewMessage: await sendPhoto(crewId),
+    directMessage: await sendPhoto(getDirectThreadId(author.id, member.id)),
     crewChallengeId: (await createChallenge(author, crewId)).id,
     invitationId: (await createChallenge(author, crewId, { opponentId: member.id })).id,
   };

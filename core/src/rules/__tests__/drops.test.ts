@@ -30,10 +30,12 @@ test('the catalogue has at least 48 items with distinct valid ids, names and emo
   expect(new Set(reactions.map(({ emoji }) => emoji)).size).toBe(reactions.length);
 });
 
-test('the starter items are one colour, one border and three reactions', () => {
+test('the starter items are one colour, one border and five reactions', () => {
   expect(STARTER_ITEM_IDS.map((id) => findCosmeticItem(id)?.kind)).toEqual([
     'color',
     'border',
+    'reaction',
+    'reaction',
     'reaction',
     'reaction',
     'reaction',

@@ -43,7 +43,7 @@ test.each([
     await openDropWith(itemId, { isReducedMotion: false });
     await act(() => jest.advanceTimersByTimeAsync(buildUpMs - 1));
     expect(screen.queryByText(name)).toBeNull();
-    expect(screen.getByText('5 of 60 collected')).toBeOnTheScreen();
+    expect(screen.getByText('7 of 62 collected')).toBeOnTheScreen();
     expect(selectionAsync).toHaveBeenCalledTimes(pulseCount);
 
     await act(() => jest.advanceTimersByTimeAsync(1));
@@ -69,5 +69,5 @@ test('before the first download, the starter items are not shown as the inventor
   useBootstrapStore.setState({ hasLoaded: false });
   await renderWithProviders(<DropsScreen />);
   expect(screen.getByRole('heading', { name: 'Drops' })).toBeOnTheScreen();
-  expect(screen.queryByText('5 of 60 collected')).toBeNull();
+  expect(screen.queryByText('7 of 62 collected')).toBeNull();
 });

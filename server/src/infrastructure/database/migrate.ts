@@ -25,6 +25,7 @@ import personalEntities from './migrations/0021_personal_entities';
 import exerciseGuides from './migrations/0022_exercise_guides';
 import historySources from './migrations/0023_history_sources';
 import measurements from './migrations/0025_measurements';
+import conversation from './migrations/0026_conversation';
 import { runWithoutTimeouts } from './timeouts';
 
 /** A released migration never changes; a schema change adds the next number. */
@@ -53,6 +54,7 @@ const STATEMENTS_BY_MIGRATION_NAME: Record<string, string> = {
   '0022_exercise_guides': exerciseGuides,
   '0023_history_sources': historySources,
   '0025_measurements': measurements,
+  '0026_conversation': conversation,
 };
 
 const migrations = Object.fromEntries(

@@ -31,7 +31,8 @@ function formatCard({ stats, decoration }: Omit<CardPostContent, 'kind'>): strin
     .join('\n');
 }
 
-function formatMessage({ body, post }: Message): string {
+function formatMessage({ body, post, mediaIds }: Message): string {
+  if (mediaIds) return [...mediaIds.map((id) => `Photo id: ${id}`), `Caption: ${body}`].join('\n');
   if (post === null) return body ?? 'The message was deleted before the report.';
   return post.kind === 'card' ? formatCard(post) : JSON.stringify(post);
 }

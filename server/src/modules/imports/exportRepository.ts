@@ -51,6 +51,7 @@ export async function listMessages(
   const query = database
     .selectFrom('messages')
     .select(['id', 'threadId', 'kind', 'body', 'post', 'refId', 'createdAt'])
+    .select(['replyToId', 'mediaIds', 'editedAt'])
     .select(messageByteCount.as('byteCount'))
     .where('senderId', '=', userId)
     .where('status', '=', 'visible')

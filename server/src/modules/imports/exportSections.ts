@@ -26,6 +26,7 @@ const KEY_COLUMNS_BY_TABLE = {
   formerMemberships: ['crewId'],
   threadMembers: ['threadId'],
   messageReactions: ['messageId', 'reactionId'],
+  messageMentions: ['messageId', 'textOffset'],
   weekProgress: ['crewId', 'weekStart'],
   drops: ['id'],
   ownedItems: ['itemId'],

@@ -15,6 +15,8 @@ import type { UsersService } from '../users/service';
 import { encodeImageSizes } from './imageEncoding';
 import { assertPhotoQuota } from './quota';
 import * as repository from './repository';
+import { createThreadMediaOperations, type ThreadMediaOperations } from './threadMedia';
+import { isThreadMember } from './threadMediaRepository';
 
 /** How long an upload is kept while no card refers to it. */
 const UNATTACHED_MEDIA_TTL_MS = DAY_MS;
@@ -24,7 +26,7 @@ const CLEANUP_BATCH_SIZE = 5000;
 /** Leaves most connections to an object store for other users' requests. */
 const MAX_CONCURRENT_DELETIONS = 8;
 
-export interface MediaService {
+export interface MediaService extends ThreadMediaOperations {
   /** The content of an id never changes: a repeated upload keeps the first image. */
   uploadMedia: (userId: string, mediaId: string, content: Buffer) => Promise<Media>;
   /** Crew-mates can read an image only while a card refers to it. */
@@ -101,6 +103,8 @@ export function createMediaService(dependencies: MediaDependencies): MediaServic
   }
 
   return {
+    ...createThreadMediaOperations(runTransaction, deleteFiles),
+
     async uploadMedia(userId, mediaId, content) {
       const images = await encodeImageSizes(content);
       const media = await runTransaction(async (transaction) => {
@@ -135,7 +139,9 @@ export function createMediaService(dependencies: MediaDependencies): MediaServic
       const isReadable =
         media?.isStored &&
         (media.isAttached || media.userId === viewerId) &&
-        (await memberships.isSelfOrCrewMate(database, viewerId, media.userId));
+        (media.threadId && media.userId !== viewerId
+          ? await isThreadMember(database, media.threadId, viewerId)
+          : await memberships.isSelfOrCrewMate(database, viewerId, media.userId));
       if (!isReadable) throw createNotFoundError('mediaId', mediaId);
       return mediaStorage.readFile(getFileName(mediaId, size)).catch(async (error: unknown) => {
         // The image may have been deleted since its row was read.

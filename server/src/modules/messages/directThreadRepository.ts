@@ -10,6 +10,11 @@ function selectDirectThreadIds(database: Database, userId: string) {
     .where('threads.crewId', 'is', null);
 }
 
+export async function listDirectThreadIds(database: Database, userId: string): Promise<string[]> {
+  const rows = await selectDirectThreadIds(database, userId).execute();
+  return rows.map(({ threadId }) => threadId);
+}
+
 /** Returns the removed peers. The user's own `thread_members` rows remain, and mark the threads for deletion. */
 export async function closeDirectThreads(
   database: Database,

@@ -11,12 +11,29 @@ export interface MessageChange {
   isRestorable?: boolean;
 }
 
+const NO_CONVERSATION_FIELDS = {
+  mediaIds: undefined,
+  mentions: undefined,
+  replyToId: undefined,
+  replyTo: undefined,
+  editedAt: undefined,
+  isPinned: undefined,
+} satisfies Partial<Message>;
+
 /** A `deleted` post keeps its key, which stops it from being posted again; a `retracted` one frees it. */
 export function createRemoval(message: Message, status: 'deleted' | 'retracted'): MessageChange {
   const key = status === 'retracted' && { refId: null, refKey: null };
   return {
     event: 'message:delete',
-    message: { ...message, ...key, status, body: null, post: null, reactions: [] },
+    message: {
+      ...message,
+      ...NO_CONVERSATION_FIELDS,
+      ...key,
+      status,
+      body: null,
+      post: null,
+      reactions: [],
+    },
   };
 }
 

@@ -6,10 +6,19 @@ import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { CosmeticsService } from '../cosmetics/service';
 import { createNotFoundError } from '../errors';
-import { createRemoval, saveChanges, type MessageChange } from './messageChanges';
+import type { MediaService } from '../media/service';
+import {
+  lockMessage,
+  lockMessageAsMember,
+  lockWritableMessage,
+  saveChange,
+  type LockedMessage,
+} from './lockedMessages';
+import { createRemoval } from './messageChanges';
+import { releaseReferences } from './messageReferences';
 import { findMessage } from './readRepository';
-import { assertThreadWritable, type ThreadAccessDependencies } from './threadAccess';
-import { findLastSequence, lockThreads, type LockedThread } from './threadRepository';
+import { type ThreadAccessDependencies } from './threadAccess';
+import { findLastSequence } from './threadRepository';
 import { deleteReaction, finalizeRetractions, insertReaction } from './writeRepository';
 
 export interface MessageOperations {
@@ -24,45 +33,11 @@ export interface MessageOperations {
 export interface MessageOperationDependencies
   extends ThreadAccessDependencies, Pick<Infrastructure, 'runTransaction'> {
   cosmetics: CosmeticsService;
-}
-
-interface LockedMessage {
-  thread: LockedThread;
-  message: Message;
-}
-
-async function lockMessage({ database }: Transaction, messageId: string): Promise<LockedMessage> {
-  const threadId = (await findMessage(database, messageId))?.threadId;
-  const [thread] = threadId ? await lockThreads(database, [threadId]) : [];
-  // The message may have changed before the lock was granted.
-  const message = thread && (await findMessage(database, messageId));
-  if (!thread || !message) throw createNotFoundError('messageId', messageId);
-  return { thread, message };
-}
-
-async function lockMessageAsMember(
-  transaction: Transaction,
-  messageId: string,
-  userId: string,
-): Promise<LockedMessage> {
-  const lockedMessage = await lockMessage(transaction, messageId);
-  if (!lockedMessage.thread.memberIds.includes(userId)) {
-    throw createNotFoundError('messageId', messageId);
-  }
-  return lockedMessage;
-}
-
-/** Returns the message after `change`, or as it is when there is none. */
-async function saveChange(
-  transaction: Transaction,
-  { thread, message }: LockedMessage,
-  change: MessageChange | null,
-): Promise<Message> {
-  const [savedMessage = message] = await saveChanges(transaction, [thread], change ? [change] : []);
-  return savedMessage;
+  media: MediaService;
 }
 
 async function saveDeletion(
+  media: MediaService,
   transaction: Transaction,
   lockedMessage: LockedMessage,
 ): Promise<Message> {
@@ -71,7 +46,9 @@ async function saveDeletion(
     await finalizeRetractions(transaction.database, { id: message.id });
   }
   const change = message.status === 'visible' ? createRemoval(message, 'deleted') : null;
-  return saveChange(transaction, lockedMessage, change);
+  const deletedMessage = await saveChange(transaction, lockedMessage, change);
+  await releaseReferences(media, transaction, message);
+  return deletedMessage;
 }
 
 async function saveReaction(
@@ -93,7 +70,7 @@ async function saveReaction(
 export function createMessageOperations(
   dependencies: MessageOperationDependencies,
 ): MessageOperations {
-  const { cosmetics, memberships, runTransaction, users } = dependencies;
+  const { cosmetics, media, memberships, runTransaction } = dependencies;
   return {
     async getMessage(database, userId, messageId) {
       const message = await findMessage(database, messageId);
@@ -114,19 +91,22 @@ export function createMessageOperations(
             "The user must be the message's sender or the crew's owner",
           );
         }
-        return saveDeletion(transaction, lockedMessage);
+        return saveDeletion(media, transaction, lockedMessage);
       }),
 
     deleteMessageAsOperator: async (transaction, messageId) =>
-      saveDeletion(transaction, await lockMessage(transaction, messageId)),
+      saveDeletion(media, transaction, await lockMessage(transaction, messageId)),
 
     changeReaction: (messageId, change) =>
       runTransaction(async (transaction) => {
         const { database } = transaction;
         const { userId, reactionId, isActive } = change;
-        await users.lockUser(transaction, userId);
-        const lockedMessage = await lockMessageAsMember(transaction, messageId, userId);
-        await assertThreadWritable(dependencies, database, lockedMessage.thread.id, userId);
+        const lockedMessage = await lockWritableMessage(
+          dependencies,
+          transaction,
+          messageId,
+          userId,
+        );
         if (isActive) await cosmetics.assertOwnsItem(database, userId, 'reaction', reactionId);
         return saveReaction(transaction, lockedMessage, change);
       }),

@@ -14,6 +14,7 @@ import {
   messageByteCount,
   publicUserFields,
 } from '../../infrastructure/database/expressions';
+import { conversationFields, quoteByteCount } from './conversationFields';
 
 /** Identifies a post within a thread. */
 export interface PostKey {
@@ -25,7 +26,7 @@ export interface PostKey {
 }
 
 /** The current `messages` row as a `Message`. */
-const messageJson = sql<Message>`json_build_object(
+const messageJson = sql<Message>`${conversationFields} || jsonb_build_object(
   'id', messages.id, 'threadId', messages.thread_id, 'sequence', messages.sequence,
   'revision', messages.revision, 'senderId', messages.sender_id, 'kind', messages.kind,
   'status', messages.status, 'body', messages.body, 'post', messages.post,
@@ -35,6 +36,10 @@ const messageJson = sql<Message>`json_build_object(
     SELECT json_build_object('userId', user_id, 'reactionId', reaction_id)
     FROM message_reactions WHERE message_id = messages.id ORDER BY message_revision
   )
+)`;
+
+const pinnedMessageJson = sql<Message | null>`(
+  SELECT ${messageJson} FROM messages WHERE thread_id = threads.id AND is_pinned AND status = 'visible'
 )`;
 
 const peerJson = sql<PublicUser | null>`(
@@ -75,7 +80,7 @@ function selectPageMessages(before?: number): RawBuilder<(Message | null)[]> {
   // Given a constant inner limit and a short average thread, the planner would read and sort even a
   // long thread whole. With a subquery as the limit it keeps the ordered index scan.
   return sql`to_json(ARRAY(
-    SELECT CASE WHEN coalesce(sum(${messageByteCount}) OVER (
+    SELECT CASE WHEN coalesce(sum(${messageByteCount} + ${quoteByteCount}) OVER (
       ORDER BY sequence DESC ROWS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING
     ), 0) < ${sql.lit(MAX_MESSAGE_PAGE_BYTES)} THEN ${messageJson} END
     FROM (
@@ -96,11 +101,18 @@ function mapPageRow(row: PageRow<MessagePage>): MessagePage {
   return { messages, olderCursor: olderCursor ?? null, lastSequence: row.lastSequence };
 }
 
-function mapThreadRow(row: PageRow<Thread>): Thread {
-  return { ...row, ...mapPageRow(row), unreadSequences: row.unreadSequences.reverse() };
+type ThreadRow = Omit<PageRow<Thread>, 'pinnedMessage'> & { pinnedMessage: Message | null };
+
+function mapThreadRow({ pinnedMessage, ...row }: ThreadRow): Thread {
+  return {
+    ...row,
+    ...mapPageRow(row),
+    ...(pinnedMessage && { pinnedMessage }),
+    unreadSequences: row.unreadSequences.reverse(),
+  };
 }
 
-function selectMemberThreads(database: Database, userId: string) {
+export function selectMemberThreads(database: Database, userId: string) {
   return database
     .selectFrom('threadMembers')
     .innerJoin('threads', 'threads.id', 'threadMembers.threadId')
@@ -115,6 +127,7 @@ function selectThreads(database: Database, userId: string) {
     'isMuted',
     'settingsRevision',
     peerJson.as('peer'),
+    pinnedMessageJson.as('pinnedMessage'),
     unreadSequences.as('unreadSequences'),
     selectPageMessages().as('messages'),
   ]);
@@ -159,7 +172,7 @@ export async function findMessagePage(
   return row && mapPageRow(row);
 }
 
-function selectMessages(database: Database) {
+export function selectMessages(database: Database) {
   return database.selectFrom('messages').select(messageJson.as('message'));
 }
 

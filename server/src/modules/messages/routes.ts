@@ -1,4 +1,4 @@
-import { messageRoutes, sendMessageEvent } from '@rackmates/core/models/messages';
+import { messageRoutes, sendMessageEvent, sendTypingEvent } from '@rackmates/core/models/messages';
 import type { Router } from '../../infrastructure/http/router';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import { createMinuteQuota } from '../../infrastructure/quotas';
@@ -13,10 +13,19 @@ export function registerMessagesRoutes(
   { config, messages, realtime }: MessagesRouteDependencies,
 ): void {
   const consumeMessageQuota = createMinuteQuota(config.maxMessagesPerMinute, 'messages per user');
+  const consumeTypingQuota = createMinuteQuota(
+    config.maxMessagesPerMinute,
+    'typing signals per user',
+  );
 
   realtime.addClientEvent(sendMessageEvent, async (message, { userId }) => {
     await consumeMessageQuota(userId);
     return messages.sendMessage(userId, message);
+  });
+  realtime.addClientEvent(sendTypingEvent, async ({ threadId }, { userId }) => {
+    await consumeTypingQuota(userId);
+    await messages.sendTypingSignal(userId, threadId);
+    return {};
   });
 
   addRoute(messageRoutes.getThread, ({ userId, params }) =>
@@ -34,6 +43,25 @@ export function registerMessagesRoutes(
   addRoute(messageRoutes.listSenderMessages, async ({ userId, params }) => ({
     messages: await messages.listSenderMessages(userId, params.userId),
   }));
+  addRoute(messageRoutes.listNewerMessages, ({ userId, params, query }) =>
+    messages.listNewerMessages(userId, params.threadId, query.after),
+  );
+  addRoute(messageRoutes.searchMessages, ({ userId, params, query }) =>
+    messages.searchMessages(userId, params.threadId, query),
+  );
+  addRoute(messageRoutes.listCardDiscussions, async ({ userId, params }) => ({
+    discussions: await messages.listCardDiscussions(userId, params.cardId),
+  }));
+  addRoute(messageRoutes.editMessage, async ({ userId, params, body }) => {
+    await consumeMessageQuota(userId);
+    return messages.editMessage(userId, params.messageId, body);
+  });
+  addRoute(messageRoutes.pinMessage, ({ userId, params }) =>
+    messages.setMessagePinned(userId, params.messageId, true),
+  );
+  addRoute(messageRoutes.unpinMessage, ({ userId, params }) =>
+    messages.setMessagePinned(userId, params.messageId, false),
+  );
   addRoute(messageRoutes.deleteMessage, ({ userId, params }) =>
     messages.deleteMessage(userId, params.messageId),
   );

@@ -1,26 +1,60 @@
 import type { Message, NewMessage } from '@rackmates/core/models/messages';
+import { assertValidContent, createQuote } from '@rackmates/core/rules/messageContent';
 import { getDirectPeerId, getThreadType } from '@rackmates/core/rules/threadIds';
+import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import { createNotFoundError } from '../errors';
+import type { MediaService } from '../media/service';
+import { insertMentions } from './conversationRepository';
+import { saveChanges, type MessageChange } from './messageChanges';
+import { filterMentions, publishReplyChange } from './messageReferences';
 import { findMessage } from './readRepository';
 import {
   assertThreadWritable,
   requireThreadAccess,
   type ThreadAccessDependencies,
 } from './threadAccess';
-import { addThreadMembers, findLastSequence } from './threadRepository';
+import { addThreadMembers, findLastSequence, findMemberIds, lockThreads } from './threadRepository';
 import { insertTextMessage } from './writeRepository';
 
 export interface SendOperations {
   /** A repeated id returns the stored message in its current state, and emits nothing. */
   sendMessage: (senderId: string, message: NewMessage) => Promise<Message>;
+  sendTypingSignal: (userId: string, threadId: string) => Promise<void>;
 }
 
 export type SendDependencies = ThreadAccessDependencies &
-  Pick<Infrastructure, 'clock' | 'database' | 'pool' | 'realtime' | 'runTransaction'>;
+  Pick<Infrastructure, 'clock' | 'database' | 'pool' | 'realtime' | 'runTransaction'> & {
+    media: MediaService;
+  };
+
+function createTextMessage(
+  { id, threadId, body }: NewMessage,
+  senderId: string,
+  createdAt: number,
+): MessageChange['message'] {
+  return {
+    id,
+    threadId,
+    senderId,
+    kind: 'text',
+    status: 'visible',
+    body,
+    post: null,
+    refId: null,
+    refKey: null,
+    reactions: [],
+    createdAt,
+  };
+}
+
+function hasReferences({ replyToId, mediaIds = [], mentions = [] }: NewMessage): boolean {
+  return Boolean(replyToId) || mediaIds.length > 0 || mentions.length > 0;
+}
 
 export function createSendOperations(dependencies: SendDependencies): SendOperations {
-  const { clock, database, memberships, pool, realtime, runTransaction, users } = dependencies;
+  const { clock, database, media, memberships, pool, realtime, runTransaction, users } =
+    dependencies;
 
   function createDirectThread(senderId: string, threadId: string): Promise<void> {
     const peerId = getDirectPeerId(threadId, senderId);
@@ -56,30 +90,79 @@ export function createSendOperations(dependencies: SendDependencies): SendOperat
     return message;
   }
 
+  /** Takes one statement. Returns `undefined` when the id exists or the sender is not a member. */
+  async function insertPlainMessage(
+    senderId: string,
+    newMessage: NewMessage,
+  ): Promise<Message | undefined> {
+    const createdAt = clock.now();
+    const inserted = await insertTextMessage(pool, newMessage, senderId, new Date(createdAt));
+    if (!inserted) return undefined;
+    const { sequence, memberIds } = inserted;
+    const message = {
+      ...createTextMessage(newMessage, senderId, createdAt),
+      sequence,
+      revision: sequence,
+    };
+    realtime.emitEvent(memberIds, 'message:new', message);
+    return message;
+  }
+
+  /** As `insertPlainMessage`, for a message with a quote, photos or mentions. */
+  async function insertMessageWithReferences(
+    transaction: Transaction,
+    senderId: string,
+    newMessage: NewMessage,
+  ): Promise<Message | undefined> {
+    const { id, threadId, replyToId, mediaIds = [] } = newMessage;
+    await users.lockUser(transaction, senderId);
+    const [thread] = await lockThreads(transaction.database, [threadId]);
+    if (!thread?.memberIds.includes(senderId)) return undefined;
+    if (await findMessage(transaction.database, id)) return undefined;
+
+    const message = createTextMessage(newMessage, senderId, clock.now());
+    message.mentions = filterMentions(thread, newMessage.mentions);
+    if (replyToId) {
+      const original = await findMessage(transaction.database, replyToId);
+      if (original?.threadId !== threadId) throw createNotFoundError('replyToId', replyToId);
+      message.replyToId = replyToId;
+      message.replyTo = createQuote(original);
+    }
+    if (mediaIds.length > 0) {
+      await media.attachMessageMedia(transaction, senderId, threadId, mediaIds);
+      message.mediaIds = mediaIds;
+    }
+    const [savedMessage] = await saveChanges(
+      transaction,
+      [thread],
+      [{ event: 'message:new', message }],
+    );
+    if (message.mentions) await insertMentions(transaction.database, id, message.mentions);
+    if (savedMessage) await publishReplyChange(transaction, savedMessage);
+    return savedMessage;
+  }
+
   return {
     async sendMessage(senderId, newMessage) {
-      const { id, threadId, body } = newMessage;
-      if (getThreadType(threadId) === 'dm') await prepareDirectThread(senderId, newMessage);
-      const createdAt = clock.now();
-      const inserted = await insertTextMessage(pool, newMessage, senderId, new Date(createdAt));
-      if (!inserted) return getSentMessage(senderId, newMessage);
-      const message: Message = {
-        id,
+      assertValidContent(newMessage, newMessage.mediaIds);
+      if (getThreadType(newMessage.threadId) === 'dm')
+        await prepareDirectThread(senderId, newMessage);
+      const message = hasReferences(newMessage)
+        ? await runTransaction((transaction) =>
+            insertMessageWithReferences(transaction, senderId, newMessage),
+          )
+        : await insertPlainMessage(senderId, newMessage);
+      return message ?? getSentMessage(senderId, newMessage);
+    },
+
+    async sendTypingSignal(userId, threadId) {
+      const memberIds = requireThreadAccess(
+        await findMemberIds(database, threadId, userId),
         threadId,
-        sequence: inserted.sequence,
-        revision: inserted.sequence,
-        senderId,
-        kind: 'text',
-        status: 'visible',
-        body,
-        post: null,
-        refId: null,
-        refKey: null,
-        reactions: [],
-        createdAt,
-      };
-      realtime.emitEvent(inserted.memberIds, 'message:new', message);
-      return message;
+      );
+      await assertThreadWritable(dependencies, database, threadId, userId);
+      const recipientIds = memberIds.filter((memberId) => memberId !== userId);
+      realtime.emitEvent(recipientIds, 'typing:update', { threadId, userId });
     },
   };
 }

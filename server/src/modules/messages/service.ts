@@ -3,6 +3,8 @@ import {
   type MessageOperationDependencies,
   type MessageOperations,
 } from './messageOperations';
+import { createMessageQueries, type MessageQueries } from './messageQueries';
+import { createMessageUpdates, type MessageUpdates } from './messageUpdates';
 import { createPostOperations, type PostOperations } from './posts';
 import { createSendOperations, type SendDependencies, type SendOperations } from './sending';
 import { createThreadErasure, type ThreadErasure } from './threadErasure';
@@ -15,6 +17,8 @@ export type { CrewPostDraft, PostDraft } from './posts';
 export interface MessagesService
   extends
     MessageOperations,
+    MessageQueries,
+    MessageUpdates,
     PostOperations,
     SendOperations,
     ThreadErasure,
@@ -28,6 +32,8 @@ export function createMessagesService(
 ): MessagesService {
   return {
     ...createMessageOperations(dependencies),
+    ...createMessageQueries(dependencies),
+    ...createMessageUpdates(dependencies),
     ...createPostOperations(dependencies),
     ...createSendOperations(dependencies),
     ...createThreadErasure(dependencies),

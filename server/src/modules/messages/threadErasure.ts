@@ -1,6 +1,7 @@
 import { runInBatches } from '../../infrastructure/database/batches';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
+import type { MediaService } from '../media/service';
 import * as repository from './threadRepository';
 
 const DELETION_BATCH_SIZE = 2000;
@@ -14,9 +15,11 @@ export interface ThreadErasure {
 
 export function createThreadErasure({
   database,
+  media,
   runTransaction,
-}: Pick<Infrastructure, 'database' | 'runTransaction'>): ThreadErasure {
+}: Pick<Infrastructure, 'database' | 'runTransaction'> & { media: MediaService }): ThreadErasure {
   async function eraseThread(threadId: string): Promise<void> {
+    await media.eraseThreadMedia([threadId]);
     await runInBatches(runTransaction, (transaction) =>
       repository.eraseThreadBatch(transaction.database, threadId, DELETION_BATCH_SIZE),
     );

@@ -24,19 +24,35 @@ export function lockThreads(
     .execute();
 }
 
+function findMemberThread(
+  database: Database,
+  threadId: string,
+  userId: string,
+): Promise<Omit<LockedThread, 'id'> | undefined> {
+  return database
+    .selectFrom('threads')
+    .select(['lastSequence', 'memberIds'])
+    .where('id', '=', threadId)
+    .where((builder) => builder(builder.val(userId), '=', builder.fn.any('memberIds')))
+    .executeTakeFirst();
+}
+
 /** Returns `undefined` unless the user is a member of the thread. */
 export async function findLastSequence(
   database: Database,
   threadId: string,
   userId: string,
 ): Promise<number | undefined> {
-  const thread = await database
-    .selectFrom('threads')
-    .select('lastSequence')
-    .where('id', '=', threadId)
-    .where((builder) => builder(builder.val(userId), '=', builder.fn.any('memberIds')))
-    .executeTakeFirst();
-  return thread?.lastSequence;
+  return (await findMemberThread(database, threadId, userId))?.lastSequence;
+}
+
+/** Returns `undefined` unless the user is a member of the thread. */
+export async function findMemberIds(
+  database: Database,
+  threadId: string,
+  userId: string,
+): Promise<string[] | undefined> {
+  return (await findMemberThread(database, threadId, userId))?.memberIds;
 }
 
 /** Creates the thread if it is missing. Earlier messages count as read for the new members. */

@@ -1,6 +1,7 @@
 import { runInBatches } from '../../infrastructure/database/batches';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
+import type { MediaService } from '../media/service';
 import * as directThreadRepository from './directThreadRepository';
 import { lockThreads } from './threadRepository';
 import { anonymizeMessages, listMessagesInvolving } from './writeRepository';
@@ -18,9 +19,12 @@ export interface UserErasure {
 
 export function createUserErasure({
   database,
+  media,
   realtime,
   runTransaction,
-}: Pick<Infrastructure, 'database' | 'realtime' | 'runTransaction'>): UserErasure {
+}: Pick<Infrastructure, 'database' | 'realtime' | 'runTransaction'> & {
+  media: MediaService;
+}): UserErasure {
   /** Notifies each thread once, because its members reload it on every notification. */
   async function anonymizeCrewMessages(userId: string): Promise<void> {
     const memberIdsByThreadId = new Map<string, string[]>();
@@ -32,7 +36,10 @@ export function createUserErasure({
         for (const { id, memberIds } of await lockThreads(connection, threadIds)) {
           memberIdsByThreadId.set(id, memberIds);
         }
-        const messageIds = messages.map(({ id }) => id);
+        // An original gets a new revision too, since it loses a reply.
+        const messageIds = messages.flatMap(({ id, replyToId }) =>
+          replyToId ? [id, replyToId] : id,
+        );
         await anonymizeMessages(connection, userId, messageIds);
         return messages.length;
       });
@@ -52,6 +59,9 @@ export function createUserErasure({
     },
 
     async eraseUserMessages(userId) {
+      await media.eraseThreadMedia(
+        await directThreadRepository.listDirectThreadIds(database, userId),
+      );
       await runInBatches(runTransaction, ({ database: connection }) =>
         directThreadRepository.deleteDirectMessages(connection, userId, DELETION_BATCH_SIZE),
       );

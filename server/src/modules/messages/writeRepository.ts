@@ -53,19 +53,25 @@ export async function upsertMessages(
     WITH saved AS (
       INSERT INTO messages (
         id, thread_id, sequence, revision, sender_id, kind, status, body, post, ref_id, ref_key,
+        reply_to_id, media_ids, edited_at, is_pinned,
         is_restorable, created_at
       )
       SELECT id, "threadId", sequence, revision, "senderId", kind, status, body, post, "refId",
-        "refKey", "isRestorable", to_timestamp("createdAt" / 1000)
+        "refKey", "replyToId", "mediaIds", to_timestamp("editedAt" / 1000), "isPinned" IS TRUE,
+        "isRestorable", to_timestamp("createdAt" / 1000)
       FROM jsonb_to_recordset(${JSON.stringify(messages)}) AS message (
         id uuid, "threadId" uuid, sequence integer, revision integer, "senderId" uuid,
         kind message_kind, status message_status, body text, post jsonb, "refId" uuid,
+        "replyToId" uuid, "mediaIds" uuid[], "editedAt" numeric, "isPinned" boolean,
         "refKey" text, "isRestorable" boolean, "createdAt" numeric
       )
       ON CONFLICT (id) DO UPDATE SET
         revision = excluded.revision, status = excluded.status, body = excluded.body,
         post = excluded.post, ref_id = excluded.ref_id, ref_key = excluded.ref_key,
+        reply_to_id = excluded.reply_to_id, media_ids = excluded.media_ids,
+        edited_at = excluded.edited_at, is_pinned = excluded.is_pinned,
         is_restorable = excluded.is_restorable
+      WHERE messages.thread_id = excluded.thread_id
       RETURNING thread_id, revision
     )
     ${advanceThreads}`.execute(database);
@@ -118,24 +124,27 @@ export async function deleteAllReactions(
     .execute();
 }
 
-/** Returns up to `maxCount` of the messages that a user sent, or else of those that they reacted to. */
+/** Returns up to `maxCount` of the messages that a user sent, or else of those with their reaction or mention. */
 export async function listMessagesInvolving(
   database: Database,
   userId: string,
   maxCount: number,
-): Promise<Pick<Message, 'id' | 'threadId'>[]> {
-  const messages = database.selectFrom('messages').select(['id', 'threadId']);
+): Promise<{ id: string; threadId: string; replyToId: string | null }[]> {
+  const messages = database.selectFrom('messages').select(['id', 'threadId', 'replyToId']);
   const sentMessages = await messages.where('senderId', '=', userId).limit(maxCount).execute();
   if (sentMessages.length > 0) return sentMessages;
-  const reactedIds = database
+  const involvedIds = database
     .selectFrom('messageReactions')
     .select('messageId')
     .where('userId', '=', userId)
+    .unionAll(
+      database.selectFrom('messageMentions').select('messageId').where('userId', '=', userId),
+    )
     .limit(maxCount);
-  return messages.where('id', 'in', reactedIds).execute();
+  return messages.where('id', 'in', involvedIds).execute();
 }
 
-/** Of `messageIds`, empties the user's own and removes their reactions. The threads must be locked. */
+/** Of `messageIds`, empties the user's own and removes their reactions and mentions. The threads must be locked. */
 export async function anonymizeMessages(
   database: Database,
   userId: string,
@@ -150,7 +159,8 @@ export async function anonymizeMessages(
     ), emptied AS (
       UPDATE messages SET revision = numbered.revision,
         status = CASE status WHEN 'retracted' THEN status ELSE 'anonymized' END,
-        sender_id = NULL, body = NULL, post = NULL, ref_id = NULL, ref_key = NULL
+        sender_id = NULL, body = NULL, post = NULL, ref_id = NULL, ref_key = NULL,
+        reply_to_id = NULL, media_ids = NULL, edited_at = NULL, is_pinned = false
       FROM numbered WHERE messages.id = numbered.id AND is_own
       RETURNING thread_id, messages.revision
     ), reacted AS (
@@ -159,6 +169,9 @@ export async function anonymizeMessages(
       RETURNING thread_id, messages.revision
     ), removed_reactions AS (
       DELETE FROM message_reactions USING numbered
+      WHERE message_id = numbered.id AND (is_own OR user_id = ${userId})
+    ), removed_mentions AS (
+      DELETE FROM message_mentions USING numbered
       WHERE message_id = numbered.id AND (is_own OR user_id = ${userId})
     ), saved AS (TABLE emptied UNION ALL TABLE reacted)
     ${advanceThreads}`.execute(database);
