@@ -68,6 +68,9 @@ const EXPECTED_TEXTS: Record<ScreenName, string | RegExp> = {
   Compare: 'Platinum',
   ExerciseDetail: /kg to Platinum/,
   HistoryImport: 'Choose CSV or Excel file',
+  Muscles: 'Working sets',
+  Consistency: /^You trained on/,
+  Recap: 'Share to story',
   DataExport: 'Export CSV',
   Drops: 'Open drop',
   CrewWeeks: /^28 Dec/,
@@ -105,7 +108,11 @@ const logWarning = jest.spyOn(console, 'warn').mockImplementation(() => {});
 const serverProcess = fork(require.resolve('../../test/support/mobile/seededServerProcess'), {
   execArgv: ['--import', 'tsx'],
 });
-const parameterValues: Record<string, string> = { purpose: 'sign-up', exerciseId: 'squat' };
+const parameterValues: Record<string, string> = {
+  purpose: 'sign-up',
+  exerciseId: 'squat',
+  recapId: '2026',
+};
 
 const isAuthScreen = (name: ScreenName) => screenDefinitions[name].placement === 'auth';
 const countOpenSheets = () => Object.keys(useSheetStore.getState()).length;

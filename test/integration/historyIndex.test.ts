@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { findCatalogExercise as getExercise } from '@rackmates/core/catalog/exercises';
 import { createTombstone } from '@rackmates/core/models/training';
 import type { Workout } from '@rackmates/core/models/workouts';
@@ -12,11 +11,15 @@ import {
   removeProvisionalRecords,
 } from '@rackmates/mobile/src/services/history/indexing/recordIndex';
 import { WORKOUT_TABLES } from '@rackmates/mobile/src/services/history/indexing/workoutRows';
+import { getExerciseBests } from '@rackmates/mobile/src/services/history/reads/bestReads';
 import {
+  getMetricGraph,
   getTrend,
   listRecentWorkouts,
   listRepMaxes,
 } from '@rackmates/mobile/src/services/history/reads/exerciseReads';
+import { getRecap } from '@rackmates/mobile/src/services/history/reads/recapReads';
+import { listLiftProgress } from '@rackmates/mobile/src/services/history/reads/strengthReads';
 import {
   listExerciseTotals,
   listTotals,
@@ -27,6 +30,7 @@ import {
 } from '@rackmates/mobile/src/services/history/reads/workoutReads';
 import type { EntitiesByKind } from '@rackmates/mobile/src/services/history/schema';
 import fc from 'fast-check';
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { TEST_START_TIME } from '../factories/time';
 import { buildBlock, buildWorkout, type SetSpecification } from '../factories/workouts';
@@ -208,4 +212,93 @@ test('a record that is not downloaded yet prevents a PR mark, until a complete d
   expect(await runRead((context) => getWorkoutDetail(context, workout.id))).toMatchObject({
     prs: [{ value: 70, previousValue: 60 }],
   });
+});
+
+test('a workout whose heaviest set is above 12 reps is drawn apart from the e1rm line only', async () => {
+  const { storeWorkouts, runRead } = openReplica();
+  await storeWorkouts(
+    buildWorkoutOn('2026-12-01', [[105, 9]]),
+    buildWorkoutOn('2026-12-08', [
+      [80, 5],
+      [92.5, 5],
+      [105, 13],
+    ]),
+  );
+  const readGraph = (type: string) =>
+    runRead((context) => getMetricGraph(context, { exerciseIds: [exerciseId], type, since: 0 }));
+  expect(await readGraph('e1rm')).toMatchObject({
+    linePoints: [{ value: 136.5 }],
+    highRepPoints: [{ value: 147, weight: 105, weightReps: 13 }],
+  });
+  expect(await readGraph('sessionVolume')).toMatchObject({
+    linePoints: [{ value: 945 }, { value: 2227.5 }],
+    highRepPoints: [],
+  });
+  expect((await readGraph('totalReps')).linePoints).toMatchObject([{ value: 9 }, { value: 23 }]);
+});
+
+test('bests name their first workout, ignore later ones on request, and follow a deletion', async () => {
+  const { storeWorkouts, runRead } = openReplica();
+  const first = buildWorkoutOn('2026-12-01', [
+    [100, 5],
+    [50, 12],
+  ]);
+  const last = buildWorkoutOn('2026-12-08', [[100, 8]]);
+  await storeWorkouts(first, buildWorkoutOn('2026-12-04', [[60, 10]]), last);
+  const readBests = (endTime?: number) =>
+    runRead((context) => getExerciseBests(context, exerciseId, endTime));
+  expect((await readBests()).bests).toMatchObject([
+    { metric: 'setVolume', value: 800, workoutId: last.id },
+    { metric: 'sessionVolume', value: 1100, workoutId: first.id },
+  ]);
+  const earlierBests = await readBests(last.startedAt);
+  expect(earlierBests.bests[0]).toMatchObject({
+    workoutId: first.id,
+    set: { weightKg: 50, reps: 12 },
+  });
+  await storeWorkouts(createTombstone({ id: last.id, revision: 1 }));
+  expect(await readBests()).toEqual(earlierBests);
+});
+
+test('strength lists main and pinned lifts, and the most frequent ones for a lifter without a main lift', async () => {
+  const { storeWorkouts, runRead } = openReplica();
+  const readLifts = (pinnedIds: string[]) =>
+    runRead((context) => listLiftProgress(context, pinnedIds, { since: 0, now: TEST_START_TIME }));
+  await storeWorkouts(
+    ...Array.from({ length: 100 }, (_, index) =>
+      buildWorkout({
+        startedAt: TEST_START_TIME - 7 * index * DAY_MS,
+        blocks: [buildBlock('leg-press', [[199 - index, 6]])],
+      }),
+    ),
+  );
+  expect(await readLifts([])).toMatchObject([
+    { exerciseId: 'leg-press', change: { percent: expect.closeTo(99) } },
+  ]);
+  await storeWorkouts(buildWorkout());
+  expect(await readLifts([])).toMatchObject([{ exerciseId }]);
+  expect(await readLifts(['leg-press'])).toMatchObject([
+    { exerciseId },
+    { exerciseId: 'leg-press' },
+  ]);
+});
+
+test("a recap holds its month's totals, PRs and closing records, and nothing of the next month", async () => {
+  const { storeWorkouts, runRead } = openReplica();
+  await storeWorkouts(
+    buildWorkoutOn('2026-11-30', [[50, 6]]),
+    buildWorkoutOn('2026-12-01', [[60, 6]]),
+    buildWorkoutOn('2026-12-31', [[75, 6]]),
+    buildWorkoutOn('2026-12-31T20:00Z', [[100, 6]], { timeZone: 'Asia/Tokyo' }),
+  );
+  expect(await runRead((context) => getRecap(context, '2026-12'))).toMatchObject({
+    totals: { workoutCount: 2, volumeKg: 810 },
+    previousTotals: { workoutCount: 1 },
+    prCount: 2,
+    headlineRecords: [{ weightKg: 75 }],
+    initialRecords: [{ value: 60 }],
+    finalRecords: [{ value: 90 }],
+    favoriteExercise: { exerciseId, workingSetCount: 2 },
+  });
+  expect(await runRead((context) => getRecap(context, '2026-10'))).toBeNull();
 });

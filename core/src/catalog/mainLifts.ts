@@ -9,6 +9,7 @@ export const EXERCISE_IDS_BY_MAIN_LIFT: Record<MainLift, readonly [string, ...st
 };
 
 export const MAIN_LIFTS = Object.keys(EXERCISE_IDS_BY_MAIN_LIFT) as MainLift[];
+export const MAIN_LIFT_EXERCISE_IDS = Object.values(EXERCISE_IDS_BY_MAIN_LIFT).flat();
 
 export function findMainLift(exerciseId: string): MainLift | undefined {
   return MAIN_LIFTS.find((lift) => EXERCISE_IDS_BY_MAIN_LIFT[lift].includes(exerciseId));

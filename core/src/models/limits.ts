@@ -45,6 +45,10 @@ export const MAX_MEASUREMENTS_PER_REQUEST = 500;
 export const MAX_GOALS_PER_USER = 50;
 export const MAX_PROGRESS_PHOTOS_PER_USER = 500;
 
+export const MAX_PINNED_LIFTS = 12;
+/** One for each week in which the personal goal was changed. */
+export const MAX_WEEKLY_GOALS_PER_USER = 500;
+
 export const MAX_GYMS_PER_USER = 20;
 export const MAX_BARS_PER_GYM = 7;
 export const MAX_PLATE_SIZES_PER_GYM = 20;

@@ -6,9 +6,16 @@ import { z } from 'zod';
 import { defineRoute, type RouteDefinition } from './api';
 import { goalSchema } from './goals';
 import { gymSchema } from './gyms';
-import { MAX_GOALS_PER_USER, MAX_GYMS_PER_USER, MAX_PROGRESS_PHOTOS_PER_USER } from './limits';
+import {
+  MAX_GOALS_PER_USER,
+  MAX_GYMS_PER_USER,
+  MAX_PINNED_LIFTS,
+  MAX_WEEKLY_GOALS_PER_USER,
+  MAX_PROGRESS_PHOTOS_PER_USER,
+} from './limits';
 import { editTimesSchema, idSchema, revisionSchema, type Edited } from './primitives';
 import { progressPhotoSchema } from './progressPhotos';
+import { pinnedLiftSchema, weeklyGoalSchema } from './progress';
 import { tombstoneSchema, type Tombstone } from './training';
 
 export interface PersonalEntityBase {
@@ -78,6 +85,18 @@ export const PERSONAL_ENTITIES = {
     schema: progressPhotoSchema,
     maxCount: MAX_PROGRESS_PHOTOS_PER_USER,
     hasImage: true,
+  }),
+  pinnedLift: definePersonalEntity({
+    label: 'Pinned lift',
+    path: '/v1/pinned-lifts',
+    schema: pinnedLiftSchema,
+    maxCount: MAX_PINNED_LIFTS,
+  }),
+  weeklyGoal: definePersonalEntity({
+    label: 'Weekly goal',
+    path: '/v1/weekly-goals',
+    schema: weeklyGoalSchema,
+    maxCount: MAX_WEEKLY_GOALS_PER_USER,
   }),
   gym: definePersonalEntity({
     label: 'Gym',

@@ -66,6 +66,14 @@ const comparisonSchema = z.object({
 });
 export type Comparison = z.infer<typeof comparisonSchema>;
 
+/** The user's workouts in one month that were joined with those of one crew-mate. */
+const partnerMonthSchema = z.object({
+  startDate: localDateSchema,
+  userId: idSchema,
+  workoutCount: z.number().int(),
+});
+export type PartnerMonth = z.infer<typeof partnerMonthSchema>;
+
 const exerciseParamsSchema = z.object({ exerciseId: exerciseIdSchema });
 
 export const profileRoutes = {
@@ -103,6 +111,12 @@ export const profileRoutes = {
         `must span at most ${MAX_ACTIVITY_DAYS} days`,
       ),
     response: z.array(activityEntrySchema),
+  }),
+  listPartnerMonths: defineRoute({
+    method: 'GET',
+    path: '/v1/history/partners',
+    summary: "Count the user's joined workouts by month and crew-mate, newest first",
+    response: z.array(partnerMonthSchema),
   }),
   listExerciseSessions: defineRoute({
     method: 'GET',

@@ -8,6 +8,7 @@ import type {
 } from '../models/profiles';
 import type { PersonalRecord } from '../models/records';
 import type { Workout } from '../models/workouts';
+import type { Metric } from '../statistics/metrics';
 import { DAY_MS, getLocalDate } from './calendar';
 import { computeCardStats, listDoneSets, type CardWorkout } from './cardStats';
 import { listRecordSetIds, type CandidateValue } from './records';
@@ -33,6 +34,8 @@ export interface TrendFilter {
   exerciseIds: readonly string[];
   type: RecordType;
   since: number;
+  /** Leaves out the workouts whose heaviest set has too many reps for an e1rm. */
+  omitsHighRepSessions?: boolean;
 }
 
 const DAY_COUNT_BY_RANGE: Record<TrendRange, number> = {
@@ -51,7 +54,7 @@ function buildTrendPoint({ workoutId, achievedAt, value }: CandidateValue): Tren
 }
 
 /** Returns the highest point of each workout, oldest first. */
-function mergeTrendPoints(points: readonly TrendPoint[]): TrendPoint[] {
+export function mergeTrendPoints<Point extends TrendPoint>(points: readonly Point[]): Point[] {
   const ascendingPoints = [...points].sort((left, right) => left.value - right.value);
   const pointsByWorkoutId = new Map(ascendingPoints.map((point) => [point.workoutId, point]));
   return [...pointsByWorkoutId.values()].sort((left, right) => left.startedAt - right.startedAt);
@@ -61,7 +64,7 @@ function mergeTrendPoints(points: readonly TrendPoint[]): TrendPoint[] {
 export function buildTrend(
   sampledPoints: readonly TrendPoint[],
   currentRecords: readonly PersonalRecord[],
-  { type, since }: TrendFilter,
+  { type, since }: { type: Metric; since: number },
 ): TrendPoint[] {
   const peaks = currentRecords.filter(
     (record) => record.type === type && record.achievedAt >= since,

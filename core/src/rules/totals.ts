@@ -1,6 +1,7 @@
 import type { ExerciseLookup } from '../models/exercises';
 import type { Workout } from '../models/workouts';
-import { getWeekStartOfDate } from './calendar';
+import { countsTowardPersonalGoal } from '../statistics/personalGoal';
+import { addDays, getWeekStartOfDate } from './calendar';
 import { computeVolumeKg, getDurationSec } from './workoutStats';
 
 export const PERIODS = ['day', 'week', 'month', 'year'] as const;
@@ -8,6 +9,8 @@ export type Period = (typeof PERIODS)[number];
 
 export const EMPTY_TOTALS = {
   workoutCount: 0,
+  /** The workouts that count toward the personal weekly goal. */
+  goalWorkoutCount: 0,
   durationSec: 0,
   setCount: 0,
   /** Done sets other than warm-ups. */
@@ -25,10 +28,30 @@ export function getPeriodStart(period: Period, date: string): string {
   return period === 'month' ? `${date.slice(0, 7)}-01` : `${date.slice(0, 4)}-01-01`;
 }
 
+export function addPeriods(period: Period, startDate: string, periodCount: number): string {
+  if (period === 'day' || period === 'week')
+    return addDays(startDate, periodCount * (period === 'week' ? 7 : 1));
+  const date = new Date(startDate);
+  date.setUTCMonth(date.getUTCMonth() + periodCount * (period === 'year' ? 12 : 1));
+  return date.toISOString().slice(0, 10);
+}
+
+export function getPeriodEnd(period: Period, startDate: string): string {
+  return addDays(addPeriods(period, startDate, 1), -1);
+}
+
+/** Returns the first dates of `periodCount` consecutive periods, the last of which contains `date`. */
+export function listPeriodStarts(period: Period, date: string, periodCount: number): string[] {
+  return Array.from({ length: periodCount }, (_, index) =>
+    addPeriods(period, getPeriodStart(period, date), index + 1 - periodCount),
+  );
+}
+
 export function computeTotals(workout: Workout, getExercise: ExerciseLookup): Totals {
   const doneSets = workout.blocks.flatMap(({ sets }) => sets.filter(({ done }) => done));
   return {
     workoutCount: 1,
+    goalWorkoutCount: Number(countsTowardPersonalGoal(workout)),
     durationSec: getDurationSec(workout),
     setCount: doneSets.length,
     workingSetCount: doneSets.filter(({ type }) => type !== 'warmup').length,

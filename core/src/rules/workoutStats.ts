@@ -61,7 +61,7 @@ export function isCountedWorkout(workout: Workout): boolean {
 }
 
 /** A higher score is better: less assistance, and less time over a distance. */
-function getFieldScore(set: SetValues, field: SetField, trackingType: TrackingType): number {
+export function getFieldScore(set: SetValues, field: SetField, trackingType: TrackingType): number {
   if (field === 'weightKg') return getSignedWeightKg(set, trackingType);
   if (field === 'durationSec' && set.distanceM) return -(set.durationSec || Number.MAX_VALUE);
   return set[field] ?? 0;

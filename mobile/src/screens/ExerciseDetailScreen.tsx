@@ -1,4 +1,3 @@
-import { hasRecords } from '@rackmates/core/rules/recordValues';
 import { useState, type ReactElement } from 'react';
 import { describeExercise } from '../components/exercises/exerciseLabels';
 import { ExerciseGuideView } from '../components/guides/ExerciseGuideView';
@@ -9,21 +8,19 @@ import type { ScreenProps } from '../navigation/routes/screenParams';
 import { useExercise } from '../stores/exercises/exercisesStore';
 import { usePerformances } from '../stores/workout/lastTimeStore';
 
-type Section = 'How to' | 'Progress' | 'History';
+const SECTIONS = ['How to', 'Progress', 'History'] as const;
+type Section = (typeof SECTIONS)[number];
 
 export function ExerciseDetailScreen({ params }: ScreenProps<'ExerciseDetail'>): ReactElement {
   const exercise = useExercise(params.exerciseId);
   const hasHistory = usePerformances().some(({ exerciseId }) => exerciseId === exercise.id);
-  const hasProgress = hasRecords(exercise.trackingType);
-  const sections = hasProgress
-    ? (['How to', 'Progress', 'History'] as const)
-    : (['How to', 'History'] as const);
   const [chosenSection, setChosenSection] = useState<Section>();
-  const section = chosenSection ?? sections[hasHistory && params.section !== 'guide' ? 1 : 0];
+  const section =
+    chosenSection ?? (hasHistory && params.section !== 'guide' ? 'Progress' : 'How to');
   const header = (
     <>
       <ScreenHeader title={exercise.name} subtitle={describeExercise(exercise)} />
-      <SectionChips<Section> sections={sections} value={section} onChange={setChosenSection} />
+      <SectionChips<Section> sections={SECTIONS} value={section} onChange={setChosenSection} />
     </>
   );
   return (

@@ -4,6 +4,7 @@ import { HistorySection } from '../components/history/HistorySection';
 import { OwnProfileHeader } from '../components/profile/OwnProfileHeader';
 import { OwnRanksSection } from '../components/profile/OwnRanksSection';
 import { OwnRecordsSection } from '../components/profile/OwnRecordsSection';
+import { ProgressPrefetcher } from '../components/progress/ProgressPrefetcher';
 import { ProgressSection } from '../components/progress/ProgressSection';
 import { FirstDownloadState } from '../components/sync/FirstDownloadState';
 import { AfterPaint, Screen, SectionChips } from '../components/ui';
@@ -32,6 +33,7 @@ export function ProfileScreen(): ReactElement {
       <SectionChips sections={SECTIONS} value={section} onChange={setSection} />
       <AfterPaint>
         <HistoryPrefetcher />
+        <ProgressPrefetcher />
       </AfterPaint>
     </>
   );

@@ -2,6 +2,7 @@ import type { TrackingType } from '@rackmates/core/models/exercises';
 import type { Unit } from '@rackmates/core/models/primitives';
 import type { SetValues } from '@rackmates/core/models/workouts';
 import { getInputUnits } from '@rackmates/core/rules/editing/setInput';
+import type { Totals } from '@rackmates/core/rules/totals';
 import {
   getSetMeasure,
   TRACKING_DEFINITIONS,
@@ -50,6 +51,19 @@ export function formatDuration(totalSec: number): string {
   const hours = Math.floor(totalSec / 3600);
   const minutes = Math.floor(totalSec / 60) % 60;
   return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ');
+}
+
+/** "58 min · 6,420 kg · 18 sets" */
+export function formatTotals(
+  { durationSec, volumeKg, setCount }: Pick<Totals, 'durationSec' | 'volumeKg' | 'setCount'>,
+  unit: Unit,
+): string {
+  const texts = [
+    durationSec > 0 && formatDuration(durationSec),
+    volumeKg > 0 && formatVolume(volumeKg, unit),
+    formatCount(setCount, 'set'),
+  ];
+  return texts.filter(Boolean).join(' · ');
 }
 
 /** "5 km", "3.11 mi", "20 m". Less than a kilometre is given in metres. */

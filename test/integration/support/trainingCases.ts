@@ -130,6 +130,19 @@ export const TRAINING_CASES = [
     params: { workoutId: liveWorkout.id },
   })),
 
+  ...(
+    [
+      [PERSONAL_ENTITIES.pinnedLift, { exerciseId: 'pull-up' }],
+      [PERSONAL_ENTITIES.weeklyGoal, { weekStart: '2027-01-04', workoutCount: 4 }],
+    ] as const
+  ).flatMap(([{ saveRoute, deleteRoute }, fields]) => [
+    defineCase(saveRoute, SIGNED_IN, ({ gym }) => ({
+      params: { id: gym.id },
+      body: { ...fields, updatedAt: TEST_START_TIME, revision: 0 },
+    })),
+    defineCase(deleteRoute, SIGNED_IN, ({ gym }) => ({ params: { id: gym.id } })),
+  ]),
+
   defineCase(recordRoutes.getRecords, SIGNED_IN),
   defineCase(profileRoutes.getProfile, CREW, (scenario) => ({ params: getAuthorParams(scenario) })),
   defineCase(profileRoutes.listHistory, CREW, (scenario) => ({
@@ -146,6 +159,7 @@ export const TRAINING_CASES = [
     params: getAuthorParams(scenario),
     query: { lift: 'bench', range: 'all' },
   })),
+  defineCase(profileRoutes.listPartnerMonths, SIGNED_IN),
   defineCase(profileRoutes.listActivity, SIGNED_IN, () => ({
     query: { fromDate: '2026-12-01', toDate: '2027-01-31' },
   })),

@@ -2,10 +2,11 @@ import type { StickerId } from '@rackmates/core/catalog/stickers';
 import type { Card } from '@rackmates/core/models/cards';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useWorkoutAchievements } from '../../hooks/history/useRecords';
 import { useCrews } from '../../stores/crews/crewsStore';
 import { spacing } from '../../theme';
 import { createPlacedSticker } from '../../utils/cardGeometry';
-import { FinishCelebration } from '../records/FinishCelebration';
+import { FinishCelebration, getCelebrationHeight } from '../records/FinishCelebration';
 import { SaveAsSplitDayButton, SplitUpdateOffer } from '../splits/SplitUpdateOffer';
 import { Button, Column, Row, Screen, ScreenHeader, Text } from '../ui';
 import { CaptionField } from './CaptionField';
@@ -47,7 +48,10 @@ export function CardEditor({ card }: { card: Card }): ReactElement {
   const [selectedIndex, setSelectedIndex] = useState(NO_SELECTION);
   const { storyImage, shareStory } = useStorySharing();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const cardWidth = useCardWidth(CONTROLS_HEIGHT);
+  const achievements = useWorkoutAchievements(card.id);
+  const cardWidth = useCardWidth(
+    CONTROLS_HEIGHT + (isCelebrating ? getCelebrationHeight(achievements) : 0),
+  );
   const isReady = isValid && !editor.isSelfiePending;
 
   // As a draft, the story image of unposted changes is not uploaded.
@@ -101,7 +105,7 @@ export function CardEditor({ card }: { card: Card }): ReactElement {
         }
       >
         <SplitUpdateOffer workoutId={card.id} />
-        {isCelebrating && <FinishCelebration workoutId={card.id} />}
+        {isCelebrating && <FinishCelebration workoutId={card.id} achievements={achievements} />}
         <CardCanvas
           card={editedCard}
           authorName={card.author.displayName}

@@ -1,8 +1,7 @@
 import type { Card } from '@rackmates/core/models/cards';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
-import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
-import { captureRef } from 'react-native-view-shot';
+import { StyleSheet, View } from 'react-native';
 import { NetworkError } from '../../services/networkError';
 import { defineStyles, layoutStyles, spacing, usePalette } from '../../theme';
 import { getCardBackdrop } from '../../theme/cardColors';
@@ -10,18 +9,9 @@ import { CARD_ASPECT_RATIO } from '../../utils/cardGeometry';
 import { Logo, Row } from '../ui';
 import { CardCanvas } from './CardCanvas';
 import { CardText } from './CardText';
+import { captureStory, STORY_SCALE, STORY_SIZE, STORY_VERTICAL_INSET } from './storyCapture';
 
-const STORY_SIZE_PX = { width: 1080, height: 1920 };
-// One device pixel per image pixel, so that the capture is not resampled.
-const STORY_SIZE = {
-  width: STORY_SIZE_PX.width / PixelRatio.get(),
-  height: STORY_SIZE_PX.height / PixelRatio.get(),
-};
-const DESIGN_WIDTH = 450;
-const SCALE = STORY_SIZE.width / DESIGN_WIDTH;
-const MAX_CARD_WIDTH = 380 * SCALE;
-/** Story viewers cover the top and bottom of the image with their own controls. */
-const VERTICAL_INSET = 88 * SCALE;
+const MAX_CARD_WIDTH = 380 * STORY_SCALE;
 const MAX_LARGE_CAPTION_LENGTH = 100;
 const MAX_CAPTION_PARAGRAPHS = 4;
 
@@ -29,14 +19,6 @@ export interface StoryCapture {
   card: Card;
   onCapture: (fileUri: string) => void;
   onError: (error: unknown) => void;
-}
-
-async function captureStory(view: Parameters<typeof captureRef>[0]): Promise<string> {
-  const options = { format: 'jpg', quality: 0.92 } as const;
-  // iOS takes points and returns a bare path; Android takes pixels and returns a URI.
-  return Platform.OS === 'ios'
-    ? `file://${await captureRef(view, { ...options, ...STORY_SIZE })}`
-    : captureRef(view, { ...options, ...STORY_SIZE_PX });
 }
 
 /** Joins the lines of a caption that has too many to leave room for the card. */
@@ -85,7 +67,7 @@ export function StoryImage({ card, onCapture, onError }: StoryCapture): ReactEle
         </View>
         {caption !== '' && (
           <CardText
-            scale={SCALE}
+            scale={STORY_SCALE}
             variant={caption.length > MAX_LARGE_CAPTION_LENGTH ? 'caption' : 'heading'}
             align="center"
             style={styles.caption}
@@ -94,8 +76,8 @@ export function StoryImage({ card, onCapture, onError }: StoryCapture): ReactEle
           </CardText>
         )}
         <Row style={styles.mark}>
-          <Logo size={spacing.xl * SCALE} />
-          <CardText scale={SCALE} variant="bodyBold">
+          <Logo size={spacing.xl * STORY_SCALE} />
+          <CardText scale={STORY_SCALE} variant="bodyBold">
             Rackmates
           </CardText>
         </Row>
@@ -108,12 +90,12 @@ const useStyles = defineStyles((colors) => ({
   clip: { overflow: 'hidden', pointerEvents: 'none' },
   story: {
     ...STORY_SIZE,
-    gap: spacing.lg * SCALE,
-    paddingVertical: VERTICAL_INSET,
+    gap: spacing.lg * STORY_SCALE,
+    paddingVertical: STORY_VERTICAL_INSET,
     backgroundColor: colors.card,
   },
   // Shrinks until the whole caption fits.
   cardFrame: { flexShrink: 1, width: MAX_CARD_WIDTH, height: MAX_CARD_WIDTH / CARD_ASPECT_RATIO },
   caption: { width: MAX_CARD_WIDTH },
-  mark: { gap: spacing.sm * SCALE },
+  mark: { gap: spacing.sm * STORY_SCALE },
 }));

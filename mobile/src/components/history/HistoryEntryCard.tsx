@@ -7,13 +7,7 @@ import { openScreen } from '../../navigation/routes/navigation';
 import { getNow } from '../../services/appServices';
 import { useUnit } from '../../stores/account/authStore';
 import { layoutStyles, radii } from '../../theme';
-import {
-  formatCount,
-  formatDuration,
-  formatRelativeDate,
-  formatSet,
-  formatVolume,
-} from '../../utils/format';
+import { formatRelativeDate, formatSet, formatTotals } from '../../utils/format';
 import { MediaImage } from '../cards/MediaImage';
 import { Card, Column, Row, Text } from '../ui';
 
@@ -28,11 +22,6 @@ export const HistoryEntryCard = memo(function HistoryEntryCard({
   const unit = useUnit();
   const isUnsynced = useIsWorkoutUnsynced(workoutId);
   const hiddenCount = stats.exerciseCount - MAX_LISTED_EXERCISES;
-  const totals = [
-    stats.durationSec > 0 && formatDuration(stats.durationSec),
-    stats.volumeKg > 0 && formatVolume(stats.volumeKg, unit),
-    formatCount(stats.setCount, 'set'),
-  ];
   return (
     <Card onPress={() => openScreen('CardDetail', { cardId: workoutId })}>
       <Row gap="md">
@@ -45,7 +34,7 @@ export const HistoryEntryCard = memo(function HistoryEntryCard({
             {stats.name}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {totals.filter(Boolean).join(' · ')}
+            {formatTotals(stats, unit)}
           </Text>
         </Column>
         {card?.selfieMediaId ? (

@@ -1,34 +1,70 @@
+import { getPeriodEnd } from '@rackmates/core/rules/totals';
 import { useState, type ReactElement } from 'react';
 import { usePagedHistoryQuery } from '../../hooks/history/useHistoryQuery';
 import { openScreen } from '../../navigation/routes/navigation';
 import { getNow } from '../../services/appServices';
 import { listHistoryEntries } from '../../services/history/reads/workoutReads';
 import { formatDate } from '../../utils/format';
+import { describePeriod } from '../progress/periodLabels';
 import { Button, EmptyState, Row, Text } from '../ui';
 import { ActivityOverview } from './ActivityOverview';
 import { HistoryDownloadNotice } from './HistoryDownloadNotice';
 import { HistoryEntryCard } from './HistoryEntryCard';
+import { HistorySearch } from './HistorySearch';
 import { PagedWorkoutList } from './PagedWorkoutList';
 
+interface Selection {
+  period: 'day' | 'month';
+  startDate: string;
+}
+
+function describeSelection({ period, startDate }: Selection): string {
+  return period === 'day' ? formatDate(startDate, getNow()) : describePeriod(period, startDate);
+}
+
+const EMPTY_STATES = {
+  day: { icon: 'self-improvement', title: 'Rest day', message: 'No workout on this day.' },
+  month: { icon: 'event-busy', title: 'A quiet month', message: 'No workout in this month.' },
+  all: { icon: 'history', title: 'No workouts yet', message: 'Finish one and it shows up here.' },
+} as const;
+
 export function HistorySection(): ReactElement {
-  const [selectedDate, setSelectedDate] = useState<string>();
-  const range = selectedDate ? { fromDate: selectedDate, toDate: selectedDate } : null;
+  const [selection, setSelection] = useState<Selection | null>(null);
+  const [isSearching, setIsSearching] = useState(false);
+  const range = selection && {
+    fromDate: selection.startDate,
+    toDate: getPeriodEnd(selection.period, selection.startDate),
+  };
   const query = usePagedHistoryQuery(listHistoryEntries, range);
+  if (isSearching) return <HistorySearch onClose={() => setIsSearching(false)} />;
+
+  const month = selection?.startDate.slice(0, 7);
+  const selectedDate = selection?.period === 'day' ? selection.startDate : undefined;
+  const selectMonth = (nextMonth = month): void =>
+    setSelection({ period: 'month', startDate: `${nextMonth}-01` });
   const header = (
     <>
       <HistoryDownloadNotice />
-      <ActivityOverview selectedDate={selectedDate} onSelectDate={setSelectedDate} />
+      <ActivityOverview
+        month={month}
+        selectedDate={selectedDate}
+        onSelectMonth={selectMonth}
+        onSelectDate={(startDate) =>
+          startDate ? setSelection({ period: 'day', startDate }) : selectMonth()
+        }
+        onSearch={() => setIsSearching(true)}
+      />
       <Row justify="space-between" gap="sm" wrap>
         <Text role="heading" variant="heading">
-          {selectedDate ? formatDate(selectedDate, getNow()) : 'Workouts'}
+          {selection ? describeSelection(selection) : 'Workouts'}
         </Text>
         <Row gap="sm" wrap>
-          {selectedDate && (
+          {selection && (
             <Button
               label="Show all"
               variant="tonal"
               size="pill"
-              onPress={() => setSelectedDate(undefined)}
+              onPress={() => setSelection(null)}
             />
           )}
           <Button
@@ -44,16 +80,11 @@ export function HistorySection(): ReactElement {
       </Row>
     </>
   );
-  const emptyState = selectedDate ? (
-    <EmptyState icon="self-improvement" title="Rest day" message="No workout on this day." />
-  ) : (
-    <EmptyState icon="history" title="No workouts yet" message="Finish one and it shows up here." />
-  );
   return (
     <PagedWorkoutList
       query={query}
       header={header}
-      emptyState={emptyState}
+      emptyState={<EmptyState {...EMPTY_STATES[selection?.period ?? 'all']} />}
       renderItem={(entry) => <HistoryEntryCard {...entry} />}
     />
   );

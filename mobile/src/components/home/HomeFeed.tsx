@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useAccountDataStatus } from '../../hooks/sync/useAccountDataStatus';
+import { openScreen } from '../../navigation/routes/navigation';
 import { useCurrentUser } from '../../stores/account/authStore';
 import { crewsQuery } from '../../stores/crews/crewsStore';
 import { useSplitsStore } from '../../stores/splits/splitsStore';
@@ -8,8 +9,9 @@ import { useWorkoutsStore } from '../../stores/workout/workoutsStore';
 import { PendingInvitations } from '../challenges/PendingInvitations';
 import { ReadyDropCard } from '../drops/ReadyDropCard';
 import { LiveStrip } from '../live/LiveStrip';
+import { PersonalGoalSummary } from '../progress/PersonalGoalSummary';
 import { FirstDownloadState } from '../sync/FirstDownloadState';
-import { EmptyState } from '../ui';
+import { Card, EmptyState } from '../ui';
 import { CrewGoalCard } from '../weeks/CrewGoalCard';
 import { RecentWorkouts } from './RecentWorkouts';
 
@@ -32,6 +34,7 @@ export function HomeFeed(): ReactElement {
     ({ finishedWorkouts, activeWorkoutIds }) =>
       finishedWorkouts.length + activeWorkoutIds.length > 0,
   );
+  const hasTrained = useWorkoutsStore(({ finishedWorkouts }) => finishedWorkouts.length > 0);
 
   if (dataStatus !== 'loaded') {
     return (
@@ -49,6 +52,11 @@ export function HomeFeed(): ReactElement {
     <>
       {!hasCrews && !hasSplits && !hasWorkouts && <WelcomeState />}
       <ReadyDropCard />
+      {!hasCrews && hasTrained && (
+        <Card onPress={() => openScreen('Consistency')}>
+          <PersonalGoalSummary />
+        </Card>
+      )}
       <CrewGoalCard />
       <LiveStrip />
       <PendingInvitations />

@@ -1,10 +1,12 @@
 import type { Workout } from '@rackmates/core/models/workouts';
 import { addDays, getLocalDate, getWeekStartOfDate } from '@rackmates/core/rules/calendar';
 import { isCountedWorkout } from '@rackmates/core/rules/workoutStats';
+import { countsTowardPersonalGoal } from '@rackmates/core/statistics/personalGoal';
 import { memo, useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { openWorkout } from '../../actions/workout/openWorkout';
 import { useLocalDate } from '../../hooks/time/useLocalDate';
+import { useCrews } from '../../stores/crews/crewsStore';
 import { useWorkoutsStore } from '../../stores/workout/workoutsStore';
 import { defineStyles, layoutStyles, radii, sizes, spacing } from '../../theme';
 import { Icon, Row, Text, Touchable } from '../ui';
@@ -24,11 +26,11 @@ interface DayCircleProps {
   isToday: boolean;
   /** The day's latest counted workout, or else its latest finished one. */
   workout: Workout | undefined;
+  isCounted: boolean;
 }
 
-function DayCircle({ weekdayName, isToday, workout }: DayCircleProps): ReactElement {
+function DayCircle({ weekdayName, isToday, workout, isCounted }: DayCircleProps): ReactElement {
   const styles = useStyles();
-  const isCounted = workout !== undefined && isCountedWorkout(workout);
   const workoutText = isCounted ? 'trained' : "trained, but it doesn't count towards the goal";
   const label = `${weekdayName}${isToday ? ', today' : ''}: ${workout ? workoutText : 'no workout'}`;
   const circle = (
@@ -76,6 +78,7 @@ const DayCircles = memo(function DayCircles({
 }) {
   const styles = useStyles();
   const today = useLocalDate();
+  const countsTowardGoal = useCrews().length > 0 ? isCountedWorkout : countsTowardPersonalGoal;
   const weekStart = getWeekStartOfDate(today);
   const workoutDates = finishedWorkouts.map((workout) =>
     getLocalDate(workout.startedAt, workout.timeZone),
@@ -90,7 +93,8 @@ const DayCircles = memo(function DayCircles({
             key={weekdayName}
             weekdayName={weekdayName}
             isToday={date === today}
-            workout={workouts.find(isCountedWorkout) ?? workouts[0]}
+            workout={workouts.find(countsTowardGoal) ?? workouts[0]}
+            isCounted={workouts.some(countsTowardGoal)}
           />
         );
       })}

@@ -4,6 +4,9 @@ import { Row } from './Flex';
 import { Pill } from './Pill';
 import { Touchable } from './Touchable';
 
+/** More chips than this need `fill` to stay in one row on a narrow phone. */
+export const MAX_UNFILLED_CHIP_COUNT = 3;
+
 export interface ChipOption<Value> {
   value: Value;
   label: string;
@@ -29,7 +32,12 @@ export function ChipGroup<Value extends string | number | null>({
 }: ChipGroupProps<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <Row role="radiogroup" aria-label={label} wrap style={styles.group}>
+    <Row
+      role="radiogroup"
+      aria-label={label}
+      wrap
+      style={[styles.group, fill && options.length > MAX_UNFILLED_CHIP_COUNT && styles.denseGroup]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -55,6 +63,7 @@ export function ChipGroup<Value extends string | number | null>({
 
 const useStyles = defineStyles((colors) => ({
   group: { columnGap: spacing.sm },
+  denseGroup: { columnGap: spacing.xs },
   chip: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
   pill: { minWidth: sizes.touchTarget, justifyContent: 'center' },
   fillChip: { flexGrow: 1 },

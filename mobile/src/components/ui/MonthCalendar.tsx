@@ -1,9 +1,10 @@
 import { addDays, getWeekdayIndex } from '@rackmates/core/rules/calendar';
 import dayjs from 'dayjs';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { defineStyles, layoutStyles, sizes } from '../../theme';
 import { Row } from './Flex';
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -22,6 +23,10 @@ interface MonthCalendarProps {
   markedDates?: ReadonlySet<string>;
   minDate?: string;
   maxDate?: string;
+  /** Makes the month's name a button. */
+  onPressTitle?: () => void;
+  /** Follows the month's controls. */
+  headerAction?: ReactNode;
 }
 
 /** Weeks start on Monday in every locale, as the crew's week does. */
@@ -33,6 +38,8 @@ export function MonthCalendar({
   markedDates,
   minDate = '1970-01-02',
   maxDate = '8999-12-31',
+  onPressTitle,
+  headerAction,
 }: MonthCalendarProps): ReactElement {
   const styles = useStyles();
   const firstDate = `${month}-01`;
@@ -41,6 +48,11 @@ export function MonthCalendar({
   );
   const previousDate = addDays(firstDate, -1);
   const nextDate = addDays(firstDate, dates.length);
+  const title = (
+    <Text variant="bodyBold" align="center" style={layoutStyles.shrink}>
+      {dayjs(firstDate).format('MMMM YYYY')}
+    </Text>
+  );
   return (
     <View>
       <Row>
@@ -51,9 +63,18 @@ export function MonthCalendar({
           disabled={previousDate < minDate}
           onPress={() => onChangeMonth(previousDate.slice(0, 7))}
         />
-        <Text variant="bodyBold" align="center" style={layoutStyles.fill}>
-          {dayjs(firstDate).format('MMMM YYYY')}
-        </Text>
+        {onPressTitle ? (
+          <Touchable
+            accessibilityHint="Chooses a month and year"
+            onPress={onPressTitle}
+            style={[layoutStyles.centered, styles.title]}
+          >
+            {title}
+            <Icon name="expand-more" size={sizes.iconMedium} color="accent" />
+          </Touchable>
+        ) : (
+          <View style={[layoutStyles.centered, styles.title]}>{title}</View>
+        )}
         <IconButton
           icon="chevron-right"
           label="Next month"
@@ -61,6 +82,7 @@ export function MonthCalendar({
           disabled={nextDate > maxDate}
           onPress={() => onChangeMonth(nextDate.slice(0, 7))}
         />
+        {headerAction}
       </Row>
       <Row aria-hidden>
         {WEEKDAY_INITIALS.map((initial, index) => (
@@ -114,6 +136,7 @@ export function MonthCalendar({
 }
 
 const useStyles = defineStyles((colors) => ({
+  title: { flex: 1, flexDirection: 'row', minHeight: sizes.touchTarget },
   // Slightly under a seventh, so that rounding never wraps the last column.
   cell: { width: '14.28%', height: sizes.touchTarget },
   day: {

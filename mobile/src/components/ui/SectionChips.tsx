@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
-import { ChipGroup } from './ChipGroup';
+import { ChipGroup, MAX_UNFILLED_CHIP_COUNT } from './ChipGroup';
 
 interface SectionChipsProps<Section> {
   /** Each section is named by its label. */
@@ -18,7 +18,12 @@ export function SectionChips<Section extends string>({
   const options = sections.map((section) => ({ value: section, label: section }));
   return (
     <View style={styles.container}>
-      <ChipGroup label="Section" options={options} {...props} />
+      <ChipGroup
+        label="Section"
+        options={options}
+        fill={options.length > MAX_UNFILLED_CHIP_COUNT}
+        {...props}
+      />
     </View>
   );
 }

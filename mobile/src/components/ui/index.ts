@@ -3,7 +3,7 @@ export { AfterPaint } from './AfterPaint';
 export { Button } from './Button';
 export { Card } from './Card';
 export { CheckboxChips } from './CheckboxChips';
-export { ChipGroup, type ChipOption } from './ChipGroup';
+export { ChipGroup, MAX_UNFILLED_CHIP_COUNT, type ChipOption } from './ChipGroup';
 export { CountBadge } from './CountBadge';
 export { DatePickerSheet } from './DatePickerSheet';
 export { EagerList } from './EagerList';

@@ -18,6 +18,7 @@ import { BlockFooter } from './BlockFooter';
 import { BlockHeader } from './BlockHeader';
 import { ColumnHeaders } from './ColumnHeaders';
 import { SetEntryRow } from './SetEntryRow';
+import type { RecordMark } from './useRecordMarks';
 import { useScrollTargetRef } from './useWorkoutListScroll';
 
 interface BlockCardProps {
@@ -27,7 +28,7 @@ interface BlockCardProps {
   occurrenceIndex: number;
   /** From 1; `null` outside a superset. */
   supersetNumber: number | null;
-  recordSetIds: ReadonlySet<string>;
+  recordMarks: ReadonlyMap<string, RecordMark>;
   /** Fewer than the block has while the list is still mounting. */
   mountedSetCount: number;
 }
@@ -38,7 +39,7 @@ export const BlockCard = memo(function BlockCard({
   block,
   occurrenceIndex,
   supersetNumber,
-  recordSetIds,
+  recordMarks,
   mountedSetCount,
 }: BlockCardProps) {
   const styles = useStyles();
@@ -90,7 +91,7 @@ export const BlockCard = memo(function BlockCard({
             setName={formatSetName(slot)}
             lastTimeText={lastTimeSet && formatSet(lastTimeSet, exercise.trackingType, unit)}
             isCurrent={set.id === currentSetId}
-            isRecord={editor.isActive && recordSetIds.has(set.id)}
+            recordMark={editor.isActive ? recordMarks.get(set.id) : undefined}
             focusedField={set.id === keypadTarget?.setId ? keypadTarget.field : undefined}
           />
         );

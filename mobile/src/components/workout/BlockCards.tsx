@@ -3,8 +3,9 @@ import { countSets, listSupersets } from '@rackmates/core/rules/workoutProgress'
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { WorkoutEditor } from '../../stores/workout/editor';
+import { EarlierBestsLoader } from '../records/EarlierBestsLoader';
 import { BlockCard } from './BlockCard';
-import { useRecordSetIds } from './useRecordSetIds';
+import { useRecordMarks } from './useRecordMarks';
 
 interface BlockCardsProps {
   editor: WorkoutEditor;
@@ -14,9 +15,9 @@ interface BlockCardsProps {
 /** The blocks that hold the first `mountedSetCount` sets. */
 export function BlockCards({ editor, mountedSetCount }: BlockCardsProps): ReactNode {
   const workout = useStore(editor, (state) => state.workout);
-  const recordSetIds = useRecordSetIds(workout.id);
+  const recordMarks = useRecordMarks(workout.id);
   const supersets = listSupersets(workout);
-  return workout.blocks.map((block, blockIndex) => {
+  const cards = workout.blocks.map((block, blockIndex) => {
     const earlierBlocks = workout.blocks.slice(0, blockIndex);
     const remainingSetCount = mountedSetCount - countSets({ blocks: earlierBlocks });
     return (
@@ -27,10 +28,16 @@ export function BlockCards({ editor, mountedSetCount }: BlockCardsProps): ReactN
           block={block}
           occurrenceIndex={countOccurrences(earlierBlocks, block.exerciseId)}
           supersetNumber={supersets.findIndex((blocks) => blocks.includes(block)) + 1 || null}
-          recordSetIds={recordSetIds}
+          recordMarks={recordMarks}
           mountedSetCount={Math.min(remainingSetCount, block.sets.length)}
         />
       )
     );
   });
+  return (
+    <>
+      {cards}
+      {editor.isActive && <EarlierBestsLoader workout={workout} />}
+    </>
+  );
 }

@@ -13,6 +13,7 @@ import { SetCheckbox, type SetStatus } from './SetCheckbox';
 import { SetFieldStepper } from './SetFieldStepper';
 import { SetLabel } from './SetLabel';
 import { SetTableLayoutContext } from './setTableLayout';
+import type { RecordMark } from './useRecordMarks';
 import { useScrollTargetRef } from './useWorkoutListScroll';
 
 interface SetEntryRowProps {
@@ -25,7 +26,7 @@ interface SetEntryRowProps {
   setName: string;
   lastTimeText: string | undefined;
   isCurrent: boolean;
-  isRecord: boolean;
+  recordMark: RecordMark | undefined;
   /** The field that the keypad is editing. */
   focusedField: SetField | undefined;
 }
@@ -40,7 +41,7 @@ export const SetEntryRow = memo(function SetEntryRow({
   setName,
   lastTimeText,
   isCurrent,
-  isRecord,
+  recordMark,
   focusedField,
 }: SetEntryRowProps) {
   const styles = useStyles();
@@ -67,7 +68,7 @@ export const SetEntryRow = memo(function SetEntryRow({
         rpe={set.rpe}
         isAmrap={set.target?.isAmrap ?? false}
         lastTimeText={lastTimeText}
-        isRecord={isRecord}
+        recordMark={recordMark}
       />
       {fields.map((field) => (
         <View

@@ -7,9 +7,15 @@ import { SET_VALUE_SEPARATOR } from '../../utils/format';
 import { Icon, Text, Touchable } from '../ui';
 import { MAX_TABLE_FONT_SCALE, SetTableLayoutContext } from './setTableLayout';
 import { SET_TYPES } from './setTypes';
+import type { RecordMark } from './useRecordMarks';
 
 /** The number of characters that fit in the column at the caption size. */
 const MAX_CAPTION_LENGTH = 7;
+
+const RECORD_MARKS = {
+  pr: { icon: 'emoji-events', label: 'personal record' },
+  best: { icon: 'star', label: 'new best' },
+} as const;
 
 interface SetLabelProps {
   editor: WorkoutEditor;
@@ -20,7 +26,7 @@ interface SetLabelProps {
   rpe: number | null;
   isAmrap: boolean;
   lastTimeText: string | undefined;
-  isRecord: boolean;
+  recordMark: RecordMark | undefined;
 }
 
 /** The set's number or type and its marks, above last time's numbers. It opens the set's menu. */
@@ -33,7 +39,7 @@ export const SetLabel = memo(function SetLabel({
   rpe,
   isAmrap,
   lastTimeText,
-  isRecord,
+  recordMark,
 }: SetLabelProps) {
   const { columnStyles } = use(SetTableLayoutContext);
   const lastTimeLines = lastTimeText?.replaceAll(SET_VALUE_SEPARATOR, '\n');
@@ -45,7 +51,7 @@ export const SetLabel = memo(function SetLabel({
     letter,
     rpe !== null ? `@${rpe}` : isAmrap && 'max reps',
     lastTimeLines && `${lastTimeLines} last time`,
-    isRecord && 'personal record',
+    recordMark && RECORD_MARKS[recordMark].label,
   ];
   return (
     <Touchable
@@ -60,8 +66,8 @@ export const SetLabel = memo(function SetLabel({
         maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
         style={styles.number}
       >
-        {isRecord ? (
-          <Icon name="emoji-events" size={sizes.iconSmall} color="accent" />
+        {recordMark ? (
+          <Icon name={RECORD_MARKS[recordMark].icon} size={sizes.iconSmall} color="accent" />
         ) : (
           (letter ?? setNumber)
         )}

@@ -13,5 +13,10 @@ export function useOwnTrend(
   range: TrendRange,
 ): UseQueryResult<TrendPoint[]> {
   const since = getTrendStart(range, Date.parse(useLocalDate()));
-  return useHistoryQuery(getTrend, { exerciseIds, type, since });
+  return useHistoryQuery(getTrend, {
+    exerciseIds,
+    type,
+    since,
+    omitsHighRepSessions: type === 'e1rm',
+  });
 }

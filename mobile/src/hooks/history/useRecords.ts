@@ -22,7 +22,7 @@ export function useWorkoutCount(): number {
   return useStoredRecordsStore(({ workoutCount }) => workoutCount);
 }
 
-interface WorkoutAchievements {
+export interface WorkoutAchievements {
   prs: PersonalRecord[];
   rankUps: Rank[];
 }

@@ -9,6 +9,7 @@ import { ChallengesScreen } from '../../screens/ChallengesScreen';
 import { ChangeEmailScreen } from '../../screens/ChangeEmailScreen';
 import { ChangePasswordScreen } from '../../screens/ChangePasswordScreen';
 import { CompareScreen } from '../../screens/CompareScreen';
+import { ConsistencyScreen } from '../../screens/ConsistencyScreen';
 import { CreateAccountScreen } from '../../screens/CreateAccountScreen';
 import { CreateChallengeScreen } from '../../screens/CreateChallengeScreen';
 import { CreateCrewScreen } from '../../screens/CreateCrewScreen';
@@ -30,10 +31,12 @@ import { HistoryImportScreen } from '../../screens/HistoryImportScreen';
 import { HomeScreen } from '../../screens/HomeScreen';
 import { JoinCrewScreen } from '../../screens/JoinCrewScreen';
 import { MemberProfileScreen } from '../../screens/MemberProfileScreen';
+import { MusclesScreen } from '../../screens/MusclesScreen';
 import { PastWorkoutScreen } from '../../screens/PastWorkoutScreen';
 import { PlanImportScreen } from '../../screens/PlanImportScreen';
 import { ProfileScreen } from '../../screens/ProfileScreen';
 import { ProfileSetupScreen } from '../../screens/ProfileSetupScreen';
+import { RecapScreen } from '../../screens/RecapScreen';
 import { ResetPasswordScreen } from '../../screens/ResetPasswordScreen';
 import { SettingsScreen } from '../../screens/SettingsScreen';
 import { SignedInDevicesScreen } from '../../screens/SignedInDevicesScreen';
@@ -134,6 +137,13 @@ export const screenDefinitions: { [Name in ScreenName]: ScreenDefinition<Name> }
     placement: 'ProfileTab',
     getScreen: () => ExerciseDetailScreen,
   },
+  Muscles: { path: 'progress/muscles', placement: 'ProfileTab', getScreen: () => MusclesScreen },
+  Consistency: {
+    path: 'progress/consistency',
+    placement: 'ProfileTab',
+    getScreen: () => ConsistencyScreen,
+  },
+  Recap: { path: 'recaps/:recapId', placement: 'modal', getScreen: () => RecapScreen },
   HistoryImport: {
     path: 'import-history',
     placement: 'ProfileTab',

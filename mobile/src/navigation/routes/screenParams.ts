@@ -36,6 +36,10 @@ export interface ScreenParams {
   Compare: { userId?: string } | undefined;
   /** Without `section` it opens on the guide only for an exercise that has no history. */
   ExerciseDetail: { exerciseId: string; section?: 'guide' };
+  Muscles: undefined;
+  Consistency: undefined;
+  /** `recapId` is `YYYY` or `YYYY-MM`. */
+  Recap: { recapId: string };
   HistoryImport: undefined;
   DataExport: undefined;
 

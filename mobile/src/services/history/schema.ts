@@ -2,10 +2,12 @@ import type { CardState } from '@rackmates/core/models/cards';
 import type { ImportState } from '@rackmates/core/models/changeFeeds';
 import type { TrackingType } from '@rackmates/core/models/exercises';
 import type { Measurement } from '@rackmates/core/models/measurements';
+import type { PartnerMonth } from '@rackmates/core/models/profiles';
 import type { Tombstone } from '@rackmates/core/models/training';
 import type { Workout } from '@rackmates/core/models/workouts';
-import type { RecordType, RecordValues } from '@rackmates/core/rules/recordValues';
+import type { RecordType } from '@rackmates/core/rules/recordValues';
 import type { Period, Totals } from '@rackmates/core/rules/totals';
+import type { SessionMetrics } from '@rackmates/core/statistics/metrics';
 import type { Kysely } from 'kysely';
 
 export interface EntitiesByKind {
@@ -60,7 +62,7 @@ export interface HistoryTables {
   workouts: WorkoutKey & { date: string; volumeKg: number };
   /** `blocks`, `plans` and `recordCandidates` are JSON. */
   performances: WorkoutKey &
-    RecordValues & {
+    SessionMetrics & {
       exerciseId: string;
       splitDayId: string | null;
       blocks: string;
@@ -77,6 +79,8 @@ export interface HistoryTables {
     validUntil: number;
     record: string;
   };
+  /** Downloaded, and not derived. */
+  partnerMonths: PartnerMonth;
   totals: Totals & { period: Period; startDate: string; exerciseId: string };
 }
 
@@ -103,7 +107,7 @@ CREATE TABLE feeds (
  * Raise it when an entity gains a field, or when a table below or a rule that fills one changes.
  * Devices then derive the tables again at once, and repeat the download in the background.
  */
-export const INDEX_VERSION = 2;
+export const INDEX_VERSION = 3;
 
 export const INDEX_SCHEMA = /* sql */ `
 CREATE TABLE exercises (id TEXT PRIMARY KEY, tracking_type TEXT NOT NULL) WITHOUT ROWID;
@@ -117,7 +121,9 @@ CREATE INDEX workouts_by_date ON workouts (date);
 
 CREATE TABLE performances (
   workout_id TEXT NOT NULL, exercise_id TEXT NOT NULL, started_at INTEGER NOT NULL,
-  split_day_id TEXT, e1rm REAL, weight REAL, reps INTEGER, blocks TEXT NOT NULL,
+  split_day_id TEXT, e1rm REAL, weight REAL, reps INTEGER, weight_reps INTEGER NOT NULL,
+  plotted_max REAL, total_reps INTEGER, set_volume REAL, session_volume REAL, duration INTEGER,
+  distance REAL, pace REAL, assistance REAL, blocks TEXT NOT NULL,
   plans TEXT, record_candidates TEXT NOT NULL
 );
 CREATE INDEX performances_by_workout ON performances (workout_id);
@@ -125,6 +131,18 @@ CREATE INDEX performances_by_exercise ON performances (exercise_id, started_at, 
 CREATE INDEX performances_by_split_day
   ON performances (split_day_id, exercise_id, started_at, workout_id)
   WHERE split_day_id IS NOT NULL;
+CREATE INDEX performances_by_set_volume ON performances (exercise_id, set_volume DESC, started_at)
+  WHERE set_volume IS NOT NULL;
+CREATE INDEX performances_by_session_volume ON performances (exercise_id, session_volume DESC, started_at)
+  WHERE session_volume IS NOT NULL;
+CREATE INDEX performances_by_duration ON performances (exercise_id, duration DESC, started_at)
+  WHERE duration IS NOT NULL;
+CREATE INDEX performances_by_distance ON performances (exercise_id, distance DESC, started_at)
+  WHERE distance IS NOT NULL;
+CREATE INDEX performances_by_pace ON performances (exercise_id, pace, started_at)
+  WHERE pace IS NOT NULL;
+CREATE INDEX performances_by_assistance ON performances (exercise_id, assistance, started_at)
+  WHERE assistance IS NOT NULL;
 
 CREATE TABLE rep_maxes (
   workout_id TEXT NOT NULL, exercise_id TEXT NOT NULL, reps INTEGER NOT NULL,
@@ -146,11 +164,18 @@ CREATE TABLE records (
 );
 CREATE INDEX records_by_validity ON records (valid_until, exercise_id);
 CREATE INDEX records_by_start ON records (started_at);
+CREATE INDEX records_of_e1rm ON records (exercise_id, started_at, valid_until) WHERE type = 'e1rm';
+
+CREATE TABLE partner_months (
+  start_date TEXT NOT NULL, user_id TEXT NOT NULL, workout_count INTEGER NOT NULL,
+  PRIMARY KEY (start_date, user_id)
+) WITHOUT ROWID;
 
 CREATE TABLE totals (
   period TEXT NOT NULL, start_date TEXT NOT NULL, exercise_id TEXT NOT NULL,
   workout_count INTEGER NOT NULL, duration_sec INTEGER NOT NULL, set_count INTEGER NOT NULL,
   working_set_count INTEGER NOT NULL, rep_count INTEGER NOT NULL, volume_kg REAL NOT NULL,
+  goal_workout_count INTEGER NOT NULL,
   PRIMARY KEY (period, start_date, exercise_id)
 ) WITHOUT ROWID;
 CREATE INDEX totals_by_exercise ON totals (exercise_id, period, start_date)`;

@@ -2,7 +2,7 @@ import { sql, type InsertObject, type RawBuilder } from 'kysely';
 import type { HistoryDatabase, HistoryTables } from './schema';
 
 /** Keeps a statement below SQLite's limit of 32,766 parameters. */
-const MAX_ROWS_PER_INSERT = 2000;
+const MAX_ROWS_PER_INSERT = 1000;
 
 /** The operand of `IN`, as one parameter. */
 export function buildValueList(values: Iterable<string>): RawBuilder<string> {

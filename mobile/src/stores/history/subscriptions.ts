@@ -4,6 +4,7 @@ import { listHistoryDepths } from '@rackmates/core/rules/progression/itemSession
 import { isEqualJson } from '@rackmates/core/rules/structure';
 import { getServices } from '../../services/appServices';
 import { addProvisionalRecords } from '../../services/history/indexing/recordIndex';
+import { downloadPartners } from '../../services/history/partnerDownload';
 import {
   countWorkouts,
   listLatestPerformances,
@@ -11,6 +12,7 @@ import {
 } from '../../services/history/reads/summaryReads';
 import { createRetryingTask } from '../../services/retryingTask';
 import type { AccountSession } from '../account/accountSession';
+import { getCrews } from '../crews/crewsStore';
 import { useSplitsStore } from '../splits/splitsStore';
 import { invalidateRoutes } from '../sync/queries';
 import {
@@ -104,9 +106,20 @@ function connectSummary(session: AccountSession): () => void {
   };
 }
 
+function connectPartners(session: AccountSession): void {
+  const { replica, statusStore } = session.history;
+  const task = createRetryingTask(() => downloadPartners(replica, getServices().apiClient));
+  const unsubscribe = statusStore.subscribe(({ workoutRevision }, previous) => {
+    if (workoutRevision !== previous.workoutRevision && getCrews().length > 0) task.requestRun();
+  });
+  session.onStop(unsubscribe);
+  session.onStop(task.stopRuns);
+}
+
 export function startHistory(session: AccountSession): void {
   const { history, historyQueryClient: queryClient } = session;
   const startDerivingSummary = connectSummary(session);
+  connectPartners(session);
 
   history.replica.onChange(() => {
     queryClient.removeQueries({ type: 'inactive', fetchStatus: 'idle' });

@@ -24,6 +24,7 @@ import programmes from './migrations/0020_programmes';
 import personalEntities from './migrations/0021_personal_entities';
 import exerciseGuides from './migrations/0022_exercise_guides';
 import historySources from './migrations/0023_history_sources';
+import trainingPartners from './migrations/0024_training_partners';
 import measurements from './migrations/0025_measurements';
 import conversation from './migrations/0026_conversation';
 import { runWithoutTimeouts } from './timeouts';
@@ -53,6 +54,7 @@ const STATEMENTS_BY_MIGRATION_NAME: Record<string, string> = {
   '0021_personal_entities': personalEntities,
   '0022_exercise_guides': exerciseGuides,
   '0023_history_sources': historySources,
+  '0024_training_partners': trainingPartners,
   '0025_measurements': measurements,
   '0026_conversation': conversation,
 };

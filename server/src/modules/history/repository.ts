@@ -1,5 +1,10 @@
 import type { Page } from '@rackmates/core/models/pages';
-import type { ActivityEntry, HistoryEntry, TrendPoint } from '@rackmates/core/models/profiles';
+import type {
+  ActivityEntry,
+  HistoryEntry,
+  PartnerMonth,
+  TrendPoint,
+} from '@rackmates/core/models/profiles';
 import type { WorkoutBlock } from '@rackmates/core/models/workouts';
 import { addDays } from '@rackmates/core/rules/calendar';
 import {
@@ -7,6 +12,7 @@ import {
   type HistoryWorkout,
   type TrendFilter,
 } from '@rackmates/core/rules/history';
+import { MAX_EPLEY_REPS } from '@rackmates/core/rules/recordValues';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import type { Workouts } from '../../infrastructure/database/schema';
@@ -14,6 +20,7 @@ import { buildCursorCondition, getWorkoutCursor, readBoundedPage } from '../page
 import { PERFORMANCE_COLUMN_BY_RECORD_TYPE } from '../performanceColumns';
 
 const PAGE_SIZE = 20;
+const MAX_PARTNER_MONTHS = 2000;
 
 const WORKOUT_COLUMNS = [
   'workouts.id',
@@ -114,13 +121,14 @@ export async function listActivity(
 export async function sampleTrendPoints(
   database: Database,
   userId: string,
-  { exerciseIds, type, since }: TrendFilter,
+  { exerciseIds, type, since, omitsHighRepSessions }: TrendFilter,
 ): Promise<TrendPoint[]> {
   const { latestCount, bucketCount, samplesPerBucket } = TREND_SAMPLING;
   const valueColumn = sql.ref(PERFORMANCE_COLUMN_BY_RECORD_TYPE[type]);
   const selectPoints = sql`
     SELECT workout_id, started_at, ${valueColumn} AS value FROM exercise_performances
-    WHERE user_id = ${userId} AND exercise_id = span.id AND ${valueColumn} IS NOT NULL`;
+    WHERE user_id = ${userId} AND exercise_id = span.id AND ${valueColumn} IS NOT NULL
+      ${omitsHighRepSessions ? sql`AND best_weight_reps <= ${MAX_EPLEY_REPS}` : sql``}`;
   const { rows } = await sql<Omit<TrendPoint, 'startedAt'> & { startedAt: Date }>`
     WITH span AS MATERIALIZED (
       SELECT exercise.id, first_at, make_interval(
@@ -144,4 +152,33 @@ export async function sampleTrendPoints(
     ) AS best
   `.execute(database);
   return rows.map((row) => ({ ...row, startedAt: row.startedAt.getTime() }));
+}
+
+/** A partner's workout counts while it is still active, so that the first to finish sees it too. */
+export async function listPartnerMonths(
+  database: Database,
+  userId: string,
+  crewMateIds: readonly string[],
+): Promise<PartnerMonth[]> {
+  const userIds = sql`${[userId, ...crewMateIds]}::uuid[]`;
+  const { rows } = await sql<PartnerMonth>`
+    WITH joined AS (
+      SELECT joined_workout_id AS group_id, id, user_id, status, local_date FROM workouts
+      WHERE user_id = ANY(${userIds}) AND joined_workout_id IS NOT NULL
+    ), members AS (
+      SELECT * FROM joined
+      UNION ALL
+      SELECT id, id, user_id, status, local_date FROM workouts
+      WHERE id = ANY(ARRAY(SELECT DISTINCT group_id FROM joined))
+    ), partners AS (
+      SELECT DISTINCT group_id, user_id FROM members
+      WHERE user_id = ANY(${userIds}) AND user_id <> ${userId} AND status <> 'discarded'
+    )
+    SELECT to_char(own.local_date, 'YYYY-MM') || '-01' AS start_date, partners.user_id,
+      count(DISTINCT own.id)::integer AS workout_count
+    FROM members own JOIN partners USING (group_id)
+    WHERE own.user_id = ${userId} AND own.status = 'finished'
+    GROUP BY 1, 2 ORDER BY 1 DESC, 2 LIMIT ${MAX_PARTNER_MONTHS}
+  `.execute(database);
+  return rows;
 }

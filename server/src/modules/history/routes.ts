@@ -9,6 +9,9 @@ export function registerHistoryRoutes(
   addRoute(profileRoutes.listHistory, (input) => history.listHistory(input.userId, input));
   addRoute(profileRoutes.getComparison, (input) => history.getComparison(input.userId, input));
   addRoute(profileRoutes.listActivity, (input) => history.listActivity(input.userId, input));
+  addRoute(profileRoutes.listPartnerMonths, (input) =>
+    history.listPartnerMonths(input.userId, input),
+  );
   addRoute(profileRoutes.listExerciseSessions, (input) =>
     history.listExerciseSessions(input.userId, input),
   );

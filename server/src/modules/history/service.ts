@@ -62,6 +62,7 @@ export function createHistoryService(dependencies: HistoryDependencies): History
       const filter: TrendFilter = {
         exerciseIds: EXERCISE_IDS_BY_MAIN_LIFT[lift],
         type: 'e1rm',
+        omitsHighRepSessions: true,
         since: getTrendStart(range, clock.now()),
       };
       return {
@@ -71,6 +72,11 @@ export function createHistoryService(dependencies: HistoryDependencies): History
     },
 
     listActivity: (userId, { query }) => repository.listActivity(database, userId, query),
+
+    async listPartnerMonths(userId) {
+      const crewMateIds = await memberships.listCrewMateIds(database, userId);
+      return repository.listPartnerMonths(database, userId, crewMateIds);
+    },
 
     async listExerciseSessions(userId, { params: { exerciseId }, query: { cursor } }) {
       const page = await repository.listExerciseWorkouts(database, userId, exerciseId, cursor);

@@ -4,8 +4,9 @@ import type { Workout } from '@rackmates/core/models/workouts';
 import { getLocalDate } from '@rackmates/core/rules/calendar';
 import { listPerformances } from '@rackmates/core/rules/lastTime';
 import { listRecordCandidates } from '@rackmates/core/rules/records';
-import { getBestRecordValues, getRecordValues } from '@rackmates/core/rules/recordValues';
+import { getRecordValues } from '@rackmates/core/rules/recordValues';
 import { computeVolumeKg, groupDoneSetsByExercise } from '@rackmates/core/rules/workoutStats';
+import { computeSessionMetrics } from '@rackmates/core/statistics/metrics';
 import type { HistoryTables } from '../schema';
 
 /** The tables in which each row derives from one workout. */
@@ -37,7 +38,7 @@ export function buildWorkoutRows(workout: Workout, getExercise: ExerciseLookup):
     ],
     performances: listPerformances(workout).map(({ exerciseId, splitDayId, ...performance }) => ({
       ...key,
-      ...getBestRecordValues(performance.blocks.flat(), getExercise(exerciseId).trackingType),
+      ...computeSessionMetrics(performance.blocks.flat(), getExercise(exerciseId).trackingType),
       exerciseId,
       splitDayId,
       blocks: JSON.stringify(performance.blocks),

@@ -1,12 +1,20 @@
 import type { Page } from '@rackmates/core/models/pages';
 import type { ExerciseSession, TrendPoint } from '@rackmates/core/models/profiles';
+import type { PersonalRecord } from '@rackmates/core/models/records';
 import type { Workout } from '@rackmates/core/models/workouts';
 import {
   buildExerciseSession,
   buildTrend,
+  mergeTrendPoints,
   TREND_SAMPLING,
   type TrendFilter,
 } from '@rackmates/core/rules/history';
+import {
+  isHighRepSession,
+  isLowerBetter,
+  type Metric,
+  type SessionMetrics,
+} from '@rackmates/core/statistics/metrics';
 import { sql } from 'kysely';
 import type { HistoryContext } from '../historyWriter';
 import { parseRecord } from '../indexing/recordIndex';
@@ -56,6 +64,7 @@ export async function listRecentWorkouts(
 export async function listRepMaxes(
   { database }: HistoryContext,
   exerciseId: string,
+  endTime: number = END_OF_TIME,
 ): Promise<HistoryTables['repMaxes'][]> {
   const { rows } = await sql<HistoryTables['repMaxes']>`
     WITH RECURSIVE rep_counts (rep_count) AS (
@@ -67,6 +76,7 @@ export async function listRepMaxes(
     SELECT rep_maxes.* FROM rep_counts CROSS JOIN rep_maxes
     WHERE exercise_id = ${exerciseId} AND reps = rep_count AND workout_id = (
       SELECT workout_id FROM rep_maxes WHERE exercise_id = ${exerciseId} AND reps = rep_count
+        AND started_at < ${endTime}
       ORDER BY weight_kg DESC, started_at LIMIT 1
     )
     ORDER BY rep_count
@@ -74,17 +84,21 @@ export async function listRepMaxes(
   return rows;
 }
 
-/** Returns the points that `TREND_SAMPLING` describes, oldest first. */
-export async function getTrend(
+type SampledPoint = TrendPoint & Pick<SessionMetrics, 'weight' | 'weightReps'>;
+type MetricFilter = Pick<TrendFilter, 'exerciseIds' | 'since'> & { type: Metric };
+
+/** Reads the points that `TREND_SAMPLING` describes. A workout can occur twice. */
+async function sampleTrend(
   { database }: HistoryContext,
-  filter: TrendFilter,
-): Promise<TrendPoint[]> {
-  const { exerciseIds, type, since } = filter;
+  { exerciseIds, type, since }: MetricFilter,
+  column: keyof SessionMetrics,
+): Promise<{ points: SampledPoint[]; records: PersonalRecord[] }> {
   const { latestCount, bucketCount, samplesPerBucket } = TREND_SAMPLING;
-  const value = sql.ref(type);
+  const value = sql.ref(column);
+  const bestFirst = isLowerBetter(type) ? sql`ASC` : sql`DESC`;
   const inRange = sql`performances WHERE exercise_id = exercise.value AND started_at >= ${since}`;
   const withValue = sql`performances WHERE exercise_id = span.id AND ${value} IS NOT NULL`;
-  const { rows: points } = await sql<TrendPoint>`
+  const { rows: points } = await sql<SampledPoint>`
     WITH RECURSIVE bounds AS MATERIALIZED (
       SELECT exercise.value AS id, (SELECT min(started_at) FROM ${inRange}) AS first_at,
         (SELECT max(started_at) FROM ${inRange}) AS last_at
@@ -95,19 +109,21 @@ export async function getTrend(
     ), buckets (bucket) AS (
       SELECT 1 UNION ALL SELECT bucket + 1 FROM buckets WHERE bucket < ${bucketCount}
     )
-    SELECT workout_id, started_at, ${value} AS value FROM span CROSS JOIN performances
+    SELECT workout_id, started_at, weight, weight_reps, ${value} AS value
+    FROM span CROSS JOIN performances
     WHERE performances.rowid IN (
       SELECT rowid FROM ${withValue} AND started_at >= first_at
       ORDER BY started_at DESC LIMIT ${latestCount}
     )
     UNION ALL
-    SELECT workout_id, started_at, ${value} FROM span CROSS JOIN buckets CROSS JOIN performances
+    SELECT workout_id, started_at, weight, weight_reps, ${value}
+    FROM span CROSS JOIN buckets CROSS JOIN performances
     WHERE performances.rowid = (
       SELECT row_id FROM (
         SELECT rowid AS row_id, started_at, ${value} FROM ${withValue}
           AND started_at >= first_at + width * (bucket - 1) AND started_at < first_at + width * bucket
         ORDER BY started_at DESC LIMIT ${samplesPerBucket}
-      ) ORDER BY ${value} DESC, started_at DESC LIMIT 1
+      ) ORDER BY ${value} ${bestFirst}, started_at DESC LIMIT 1
     )
   `.execute(database);
   const recordRows = await database
@@ -116,5 +132,39 @@ export async function getTrend(
     .where('validUntil', '=', END_OF_TIME)
     .where('exerciseId', 'in', buildValueList(exerciseIds))
     .execute();
-  return buildTrend(points, recordRows.map(parseRecord), filter);
+  return { points, records: recordRows.map(parseRecord) };
+}
+
+const omitHighRepSessions = (points: readonly SampledPoint[]): SampledPoint[] =>
+  points.filter((point) => !isHighRepSession(point));
+
+/** The points are oldest first. */
+export async function getTrend(
+  context: HistoryContext,
+  filter: TrendFilter,
+): Promise<TrendPoint[]> {
+  const { points, records } = await sampleTrend(context, filter, filter.type);
+  return buildTrend(
+    filter.omitsHighRepSessions ? omitHighRepSessions(points) : points,
+    records,
+    filter,
+  ).map(({ workoutId, startedAt, value }) => ({ workoutId, startedAt, value }));
+}
+
+/** As `getTrend` for any metric. Only an e1rm graph has `highRepPoints`, which its line omits. */
+export async function getMetricGraph(
+  context: HistoryContext,
+  filter: MetricFilter,
+): Promise<{ linePoints: TrendPoint[]; highRepPoints: SampledPoint[] }> {
+  const isEstimate = filter.type === 'e1rm';
+  const { points, records } = await sampleTrend(
+    context,
+    filter,
+    isEstimate ? 'plottedMax' : filter.type,
+  );
+  const highRepPoints = isEstimate ? mergeTrendPoints(points.filter(isHighRepSession)) : [];
+  const linePoints = buildTrend(points, records, filter).filter(
+    (point) => !highRepPoints.some(({ workoutId }) => workoutId === point.workoutId),
+  );
+  return { linePoints, highRepPoints };
 }

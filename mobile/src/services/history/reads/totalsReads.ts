@@ -1,4 +1,11 @@
-import type { Period } from '@rackmates/core/rules/totals';
+import { listPeriodStarts, type Period } from '@rackmates/core/rules/totals';
+import {
+  computeMuscleSets,
+  USUAL_WEEK_COUNT,
+  type MuscleSets,
+} from '@rackmates/core/statistics/muscleSets';
+import type { LifetimeTotals } from '@rackmates/core/statistics/workoutComparison';
+import { sql } from 'kysely';
 import type { HistoryContext } from '../historyWriter';
 import { ALL_EXERCISES, type HistoryTables } from '../schema';
 import type { DateRange } from './workoutReads';
@@ -35,4 +42,52 @@ export function listExerciseTotals(
   filter: TotalsFilter & { period: Exclude<Period, 'day'> },
 ): Promise<PeriodTotals[]> {
   return selectTotals(context, filter).where('exerciseId', '<>', ALL_EXERCISES).execute();
+}
+
+/** Returns the working sets per muscle in the week of `weekStart` and in those that define the usual. */
+export async function listMuscleSets(
+  context: HistoryContext,
+  weekStart: string,
+): Promise<MuscleSets[]> {
+  const weekStarts = listPeriodStarts('week', weekStart, USUAL_WEEK_COUNT + 1);
+  const [fromDate = weekStart] = weekStarts;
+  const rows = await listExerciseTotals(context, { period: 'week', fromDate, toDate: weekStart });
+  return computeMuscleSets(rows, weekStarts, context.getExercise);
+}
+
+/** Returns, by week start, the number of workouts that count toward the personal goal. */
+export async function getGoalWorkoutCounts({
+  database,
+}: HistoryContext): Promise<Record<string, number>> {
+  const { json } = await database
+    .selectFrom('totals')
+    .select(sql<string>`json_group_object(start_date, goal_workout_count)`.as('json'))
+    .where((builder) => builder.and({ exerciseId: ALL_EXERCISES, period: 'week' }))
+    .executeTakeFirstOrThrow();
+  return JSON.parse(json) as Record<string, number>;
+}
+
+/** Returns `null` for a workout that is not stored. */
+export async function getLifetimeTotals(
+  { database }: HistoryContext,
+  workoutId: string,
+): Promise<LifetimeTotals | null> {
+  const years = sql`totals WHERE exercise_id = ${ALL_EXERCISES} AND period = 'year'`;
+  const laterWorkouts = sql`workouts WHERE started_at > workout.started_at`;
+  const { rows } = await sql<LifetimeTotals>`
+    SELECT volume_kg AS workout_volume_kg,
+      (SELECT total(workout_count) FROM ${years}) - (SELECT count(*) FROM ${laterWorkouts}) AS workout_count,
+      (SELECT total(volume_kg) FROM ${years}) - (SELECT total(volume_kg) FROM ${laterWorkouts}) AS volume_kg
+    FROM workouts workout WHERE workout_id = ${workoutId}
+  `.execute(database);
+  return rows[0] ?? null;
+}
+
+export async function listWorkoutYears(context: HistoryContext): Promise<string[]> {
+  const rows = await listTotals(context, {
+    period: 'year',
+    fromDate: '0001-01-01',
+    toDate: '9999-01-01',
+  });
+  return rows.map(({ startDate }) => startDate.slice(0, 4));
 }

@@ -129,3 +129,31 @@ test('a device receives the standing record and the one before its recent workou
   expect(summary.recentWorkoutIds).toHaveLength(20);
   expect(new Set(records.map(({ value }) => value))).toEqual(new Set([5, 6, 25]));
 });
+
+test('training partners are the crew-mates of a joined workout, for its host and for each joiner', async () => {
+  const [host, first, second] = await Promise.all([1, 2, 3].map(() => server.createUser()));
+  const crew = await createCrew(host, [first, second]);
+  const { id: joinedWorkoutId } = await saveWorkout(host, buildWorkout());
+  await saveWorkout(host, buildWorkout());
+  await saveWorkout(first, buildWorkout({ joinedWorkoutId }));
+  await saveWorkout(second, buildWorkout({ joinedWorkoutId, status: 'active' }));
+  const listPartners = async (user: TestUser) =>
+    new Set(await user.request(profileRoutes.listPartnerMonths));
+  const buildRows = (...users: TestUser[]) =>
+    new Set(users.map(({ id }) => ({ startDate: '2027-01-01', userId: id, workoutCount: 1 })));
+
+  expect(await listPartners(host)).toEqual(buildRows(first, second));
+  expect(await listPartners(first)).toEqual(buildRows(host, second));
+  expect(await listPartners(second)).toEqual(buildRows());
+  await leaveCrew(first, crew.id);
+  expect(await listPartners(host)).toEqual(buildRows(second));
+  expect(await listPartners(first)).toEqual(buildRows());
+});
+
+test('a comparison omits a workout whose heaviest set is above 12 reps', async () => {
+  const user = await server.createUser();
+  const blocks = [buildBlock('bench-press', [{ weightKg: 40 }, { reps: 13 }])];
+  await saveWorkout(user, buildWorkout({ startedAt: TEST_START_TIME - DAY_MS }));
+  await saveWorkout(user, buildWorkout({ blocks }));
+  expect((await getComparison(user, user.id)).matePoints).toMatchObject([{ value: 76 }]);
+});

@@ -8,7 +8,7 @@ import { editSet } from '../../../../../test/support/workouts';
 import { getExercise } from '../../../stores/exercises/exercisesStore';
 import { storeServerRecords } from '../../../stores/history/summaryStore';
 import { deleteWorkout, saveWorkout } from '../../../stores/workout/workoutsStore';
-import { useRecordSetIds } from '../useRecordSetIds';
+import { useRecordMarks } from '../useRecordMarks';
 
 function buildSession(startedAt: number, weightKg: number): Workout {
   return buildWorkout({ startedAt, blocks: [buildBlock('bench-press', [[weightKg, 5]])] });
@@ -36,7 +36,7 @@ const ACTIVE_WORKOUT = buildWorkout({
 async function renderFirstSet(): Promise<boolean[]> {
   const results: boolean[] = [];
   const setId = ACTIVE_WORKOUT.blocks[0]?.sets[0]?.id ?? '';
-  await renderHook(() => results.push(useRecordSetIds(ACTIVE_WORKOUT.id).has(setId)));
+  await renderHook(() => results.push(useRecordMarks(ACTIVE_WORKOUT.id).has(setId)));
   return results;
 }
 

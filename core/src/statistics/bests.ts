@@ -1,0 +1,104 @@
+import type { ExerciseLookup, TrackingType } from '../models/exercises';
+import type { SetEntry } from '../models/workouts';
+import { getRecordValues } from '../rules/recordValues';
+import { groupDoneSetsByExercise, type WorkoutBlocks } from '../rules/workoutStats';
+import { findBestSet, getSetValue, isImprovement, type BestMetric } from './metrics';
+
+export const MAX_RECORD_REPS = 20;
+
+interface RepMax {
+  reps: number;
+  weightKg: number;
+}
+
+export interface ExerciseBests {
+  /** The heaviest set of each rep count. */
+  repMaxes: readonly RepMax[];
+  bests: readonly { metric: BestMetric; value: number }[];
+}
+
+export type BestsByExerciseId = Readonly<Record<string, ExerciseBests>>;
+
+export interface NewBest {
+  exerciseId: string;
+  /** `weight` is the best weight for at least the set's reps. */
+  metric: BestMetric | 'weight';
+  value: number;
+  set: SetEntry;
+}
+
+/** Returns the heaviest set of at least `minReps` reps, and of those the one with the most reps. */
+export function findRepRecord<Set extends RepMax>(
+  sets: readonly Set[],
+  minReps: number,
+): Set | undefined {
+  let best: Set | undefined;
+  for (const set of sets) {
+    if (set.reps < minReps) continue;
+    if (!best || (set.weightKg - best.weightKg || set.reps - best.reps) > 0) best = set;
+  }
+  return best;
+}
+
+/** Returns an entry for each rep count from 1 to `MAX_RECORD_REPS` that a set has reached. */
+export function listRepRecords<Set extends RepMax>(
+  sets: readonly Set[],
+): { minReps: number; set: Set }[] {
+  return Array.from({ length: MAX_RECORD_REPS }, (_, index) => index + 1).flatMap((minReps) => {
+    const set = findRepRecord(sets, minReps);
+    return set ? { minReps, set } : [];
+  });
+}
+
+export const getRecordReps = ({ reps }: RepMax): number => Math.min(reps, MAX_RECORD_REPS);
+
+/** More reps than ever count only with at least the weight of the longest earlier set. */
+function beatsRepRecord(set: RepMax, repMaxes: readonly RepMax[]): boolean {
+  const record = findRepRecord(repMaxes, getRecordReps(set));
+  if (record) return isImprovement('weight', set.weightKg, record.weightKg);
+  const longestSet = findRepRecord(repMaxes, Math.max(...repMaxes.map(({ reps }) => reps)));
+  return longestSet !== undefined && !isImprovement('weight', longestSet.weightKg, set.weightKg);
+}
+
+/** The set is the one that takes the session past `previousValue`. */
+function findSessionVolumeBest(
+  sets: readonly SetEntry[],
+  trackingType: TrackingType,
+  previousValue: number,
+): { set: SetEntry; value: number } | undefined {
+  let value = 0;
+  let passingSet: SetEntry | undefined;
+  for (const set of sets) {
+    value += getSetValue('setVolume', set, trackingType) ?? 0;
+    if (set.type !== 'warmup' && isImprovement('sessionVolume', value, previousValue))
+      passingSet ??= set;
+  }
+  return passingSet && { set: passingSet, value };
+}
+
+/** Returns what `workout` improves on `earlierBests`. A first value or a warm-up is not a new best. */
+export function listNewBests(
+  workout: WorkoutBlocks,
+  getExercise: ExerciseLookup,
+  earlierBests: BestsByExerciseId,
+): NewBest[] {
+  return [...groupDoneSetsByExercise(workout)].flatMap(([exerciseId, sets]) => {
+    const { repMaxes = [], bests = [] } = earlierBests[exerciseId] ?? {};
+    const { trackingType } = getExercise(exerciseId);
+    const loadedSets = sets.filter((set) => getRecordValues(set, trackingType).weight !== null);
+    const repBests = loadedSets
+      .filter((set) => beatsRepRecord(set, repMaxes))
+      .filter((set) => findRepRecord(loadedSets, getRecordReps(set)) === set)
+      .map((set): NewBest => ({ exerciseId, metric: 'weight', value: set.weightKg, set }));
+    const otherBests = bests.flatMap(({ metric, value: previousValue }): NewBest[] => {
+      const best =
+        metric === 'sessionVolume'
+          ? findSessionVolumeBest(sets, trackingType, previousValue)
+          : findBestSet(metric, sets, trackingType);
+      return best && isImprovement(metric, best.value, previousValue)
+        ? [{ exerciseId, metric, ...best }]
+        : [];
+    });
+    return [...repBests, ...otherBests].filter(({ set }) => set.type !== 'warmup');
+  });
+}

@@ -1,0 +1,106 @@
+import type { TrackingType } from '../models/exercises';
+import type { SetValues } from '../models/workouts';
+import {
+  estimateOneRepMax,
+  getBestRecordValues,
+  getMaxRepsAtWeight,
+  hasRecords,
+  MAX_EPLEY_REPS,
+  type RecordType,
+} from '../rules/recordValues';
+import { TRACKING_DEFINITIONS, tracksMeasure } from '../rules/tracking';
+import { WEIGHT_TOLERANCE_KG } from '../rules/workoutStats';
+
+const SET_METRICS = ['setVolume', 'duration', 'distance', 'pace', 'assistance'] as const;
+export type SetMetric = (typeof SET_METRICS)[number];
+
+/** The metrics that have a best, which is marked but never posted. */
+export const BEST_METRICS = [...SET_METRICS, 'sessionVolume'] as const;
+export type BestMetric = (typeof BEST_METRICS)[number];
+
+/** Values are in kg, seconds, metres, and seconds per km. */
+export type Metric = RecordType | BestMetric | 'totalReps';
+
+/** One exercise in one workout. A metric that does not apply is `null`. */
+export interface SessionMetrics extends Record<Metric, number | null> {
+  /** The most reps at `weight`. */
+  weightReps: number;
+  /** The position on the e1rm graph, where a heaviest set above `MAX_EPLEY_REPS` counts as that many. */
+  plottedMax: number | null;
+}
+
+export function isLowerBetter(metric: Metric): boolean {
+  return metric === 'pace' || metric === 'assistance';
+}
+
+export function isImprovement(metric: Metric, value: number, previousValue: number): boolean {
+  return (
+    (isLowerBetter(metric) ? previousValue - value : value - previousValue) > WEIGHT_TOLERANCE_KG
+  );
+}
+
+export function getSetValue(
+  metric: SetMetric,
+  { weightKg, reps, durationSec, distanceM }: SetValues,
+  trackingType: TrackingType,
+): number | null {
+  const { hasPace, weightRole } = TRACKING_DEFINITIONS[trackingType];
+  switch (metric) {
+    case 'setVolume':
+      return (hasRecords(trackingType) && weightKg * reps) || null;
+    case 'duration':
+      return (tracksMeasure(trackingType, 'durationSec') && durationSec) || null;
+    case 'distance':
+      return (tracksMeasure(trackingType, 'distanceM') && distanceM) || null;
+    case 'pace':
+      return hasPace && durationSec && distanceM ? (1000 * durationSec) / distanceM : null;
+    case 'assistance':
+      return weightRole === 'assistance' && reps > 0 ? weightKg : null;
+  }
+}
+
+/** Returns the first of the best sets. */
+export function findBestSet<Set extends SetValues>(
+  metric: SetMetric,
+  doneSets: readonly Set[],
+  trackingType: TrackingType,
+): { set: Set; value: number } | undefined {
+  const sign = isLowerBetter(metric) ? -1 : 1;
+  let best: { set: Set; value: number } | undefined;
+  for (const set of doneSets) {
+    const value = getSetValue(metric, set, trackingType);
+    if (value !== null && (!best || sign * value > sign * best.value)) best = { set, value };
+  }
+  return best;
+}
+
+/** The e1rm of such a session omits its heaviest set, and so understates it. */
+export function isHighRepSession({ weightReps }: Pick<SessionMetrics, 'weightReps'>): boolean {
+  return weightReps > MAX_EPLEY_REPS;
+}
+
+export function computeSessionMetrics(
+  doneSets: readonly SetValues[],
+  trackingType: TrackingType,
+): SessionMetrics {
+  const recordValues = getBestRecordValues(doneSets, trackingType);
+  const weightReps = getMaxRepsAtWeight(doneSets, recordValues.weight);
+  const sumValues = (getValue: (set: SetValues) => number | null): number | null =>
+    doneSets.reduce((sum, set) => sum + (getValue(set) ?? 0), 0) || null;
+  const setValues = Object.fromEntries(
+    SET_METRICS.map((metric) => [
+      metric,
+      findBestSet(metric, doneSets, trackingType)?.value ?? null,
+    ]),
+  ) as Record<SetMetric, number | null>;
+  return {
+    ...recordValues,
+    ...setValues,
+    sessionVolume: sumValues((set) => getSetValue('setVolume', set, trackingType)),
+    totalReps: sumValues(({ reps }) => reps),
+    weightReps,
+    plottedMax: isHighRepSession({ weightReps })
+      ? estimateOneRepMax(recordValues.weight ?? 0, MAX_EPLEY_REPS)
+      : recordValues.e1rm,
+  };
+}

@@ -1,0 +1,153 @@
+import type { Exercise, TrackingType } from '../models/exercises';
+import { DAY_MS } from '../rules/calendar';
+import { isHighRepSession, isImprovement, isLowerBetter, type SessionMetrics } from './metrics';
+
+/** Strength is the best of this time span, so that a light day or a deload is not a loss. */
+export const STRENGTH_WINDOW_MS = 28 * DAY_MS;
+export const STALL_WEEK_COUNT = 6;
+export const STALL_WINDOW_MS = STALL_WEEK_COUNT * 7 * DAY_MS;
+const MIN_STALL_SESSION_COUNT = 4;
+export const SPARKLINE_BUCKET_COUNT = 10;
+
+export const STRENGTH_METRICS = [
+  'e1rm',
+  'weight',
+  'reps',
+  'assistance',
+  'duration',
+  'distance',
+] as const;
+type StrengthMetric = (typeof STRENGTH_METRICS)[number];
+
+/** A lift is measured by the first of these that it has at both ends of the period. */
+const METRICS_BY_TRACKING_TYPE: Record<TrackingType, readonly StrengthMetric[]> = {
+  weighted: ['e1rm', 'weight', 'reps'],
+  bodyweight: ['weight', 'reps'],
+  assisted: ['assistance'],
+  timed: ['duration'],
+  distance: ['distance', 'duration'],
+  weightedDistance: ['distance', 'duration'],
+};
+
+export interface LiftSession extends Pick<SessionMetrics, StrengthMetric | 'weightReps'> {
+  startedAt: number;
+}
+
+export interface LiftProgress {
+  exerciseId: string;
+  metric: StrengthMetric;
+  /** Whether `value` is a whole load, so that its percentage is one of strength. */
+  isLoad: boolean;
+  value: number;
+  /** `null` with a single session. `percent` is `null` for a change from 0. */
+  change: { difference: number; percent: number | null; direction: 1 | 0 | -1 } | null;
+  isStalled: boolean;
+  /** The best values of equal parts of the period, oldest first. */
+  sparkline: number[];
+}
+
+function getValue(session: LiftSession, metric: StrengthMetric): number | null {
+  return metric === 'e1rm' && isHighRepSession(session) ? null : session[metric];
+}
+
+function findBestValue(sessions: readonly LiftSession[], metric: StrengthMetric): number | null {
+  const values = sessions.flatMap((session) => getValue(session, metric) ?? []);
+  if (values.length === 0) return null;
+  return isLowerBetter(metric) ? Math.min(...values) : Math.max(...values);
+}
+
+function selectSessions(
+  sessions: readonly LiftSession[],
+  startTime: number,
+  endTime = Infinity,
+): LiftSession[] {
+  return sessions.filter(({ startedAt }) => startedAt >= startTime && startedAt < endTime);
+}
+
+function selectLatestWindow(sessions: readonly LiftSession[]): LiftSession[] {
+  return selectSessions(sessions, (sessions.at(-1)?.startedAt ?? 0) - STRENGTH_WINDOW_MS);
+}
+
+/** A heavier top set, or more reps above the e1rm's limit, is progress that `metric` can miss. */
+function hasStalled(
+  sessions: readonly LiftSession[],
+  metric: StrengthMetric,
+  now: number,
+): boolean {
+  const recent = selectSessions(sessions, now - STALL_WINDOW_MS);
+  const earlier = selectSessions(sessions, now - 2 * STALL_WINDOW_MS, now - STALL_WINDOW_MS);
+  const value = findBestValue(recent, metric);
+  const previousValue = findBestValue(earlier, metric);
+  if (recent.length < MIN_STALL_SESSION_COUNT || value === null || previousValue === null)
+    return false;
+  const previousWeight = findBestValue(earlier, 'weight') ?? 0;
+  const getTopReps = (candidates: readonly LiftSession[]): number =>
+    Math.max(
+      ...candidates.map(({ weight, weightReps }) => (weight === previousWeight ? weightReps : 0)),
+    );
+  return (
+    !isImprovement(metric, value, previousValue) &&
+    !isImprovement('weight', findBestValue(recent, 'weight') ?? 0, previousWeight) &&
+    getTopReps(recent) <= getTopReps(earlier)
+  );
+}
+
+function computeSparkline(sessions: readonly LiftSession[], metric: StrengthMetric): number[] {
+  const startTime = sessions[0]?.startedAt ?? 0;
+  const widthMs = ((sessions.at(-1)?.startedAt ?? 0) + 1 - startTime) / SPARKLINE_BUCKET_COUNT;
+  return Array.from({ length: SPARKLINE_BUCKET_COUNT }, (_, index) =>
+    selectSessions(sessions, startTime + index * widthMs, startTime + (index + 1) * widthMs),
+  ).flatMap((bucket) => findBestValue(bucket, metric) ?? []);
+}
+
+function computeChange(
+  metric: StrengthMetric,
+  value: number,
+  baseline: number,
+): LiftProgress['change'] {
+  const isBetter = isImprovement(metric, value, baseline);
+  if (!isBetter && !isImprovement(metric, baseline, value))
+    return { difference: 0, percent: 0, direction: 0 };
+  const difference = value - baseline;
+  const percent = baseline > 0 ? (100 * difference) / baseline : null;
+  return { difference, percent, direction: isBetter ? 1 : -1 };
+}
+
+/**
+ * Compares the latest strength with that before `since`, or else with the first session after it.
+ * `sessions` are oldest first. Returns `null` when none is in the period.
+ */
+export function computeLiftProgress(
+  { id: exerciseId, trackingType }: Pick<Exercise, 'id' | 'trackingType'>,
+  sessions: readonly LiftSession[],
+  { since, now }: { since: number; now: number },
+): LiftProgress | null {
+  const periodSessions = selectSessions(sessions, since);
+  const latestSessions = selectLatestWindow(periodSessions);
+  const firstWindowEnd = (periodSessions[0]?.startedAt ?? 0) + STRENGTH_WINDOW_MS;
+  const firstSessions = selectSessions(periodSessions.slice(0, -1), since, firstWindowEnd);
+  const candidates = METRICS_BY_TRACKING_TYPE[trackingType].flatMap((metric) => {
+    const value = findBestValue(latestSessions, metric);
+    if (value === null) return [];
+    const baseline =
+      findBestValue(selectSessions(sessions, since - STRENGTH_WINDOW_MS, since), metric) ??
+      firstSessions.flatMap((session) => getValue(session, metric) ?? [])[0];
+    return {
+      exerciseId,
+      metric,
+      isLoad: trackingType === 'weighted' && metric !== 'reps',
+      value,
+      change: baseline === undefined ? null : computeChange(metric, value, baseline),
+      isStalled: hasStalled(sessions, metric, now),
+      sparkline: computeSparkline(periodSessions, metric),
+    };
+  });
+  return candidates.find(({ change }) => change) ?? candidates[0] ?? null;
+}
+
+/** Returns the mean change of the loads in whole percent, or `null` when none has a change. */
+export function computeStrengthPercent(lifts: readonly LiftProgress[]): number | null {
+  const percents = lifts.flatMap(({ isLoad, change }) => (isLoad ? (change?.percent ?? []) : []));
+  if (percents.length === 0) return null;
+  return Math.round(percents.reduce((sum, percent) => sum + percent) / percents.length);
+}

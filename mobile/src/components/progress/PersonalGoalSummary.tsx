@@ -1,0 +1,61 @@
+import { getWeekStart, getWeekStartOfDate } from '@rackmates/core/rules/calendar';
+import { countDaysLeft } from '@rackmates/core/rules/weeks';
+import {
+  computePersonalStreak,
+  countsTowardPersonalGoal,
+  createGoalLookup,
+} from '@rackmates/core/statistics/personalGoal';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { useHistoryQuery } from '../../hooks/history/useHistoryQuery';
+import { useIsHistoryComplete } from '../../hooks/history/useIsHistoryComplete';
+import { useLocalDate } from '../../hooks/time/useLocalDate';
+import { getGoalWorkoutCounts } from '../../services/history/reads/totalsReads';
+import { usePersonalEntities } from '../../stores/sync/personalEntitiesStore';
+import { useWorkoutsStore } from '../../stores/workout/workoutsStore';
+import { formatCount } from '../../utils/format';
+import { formatDaysLeft, formatStreak } from '../../utils/weekText';
+import { Column, Row, Text } from '../ui';
+import { GoalRing } from '../weeks/GoalRing';
+
+/** " · 6-week streak", inside a `Text`. */
+export function StreakSuffix({ weekStart }: { weekStart: string }): ReactNode {
+  const { data: workoutCounts = {} } = useHistoryQuery(getGoalWorkoutCounts);
+  const streakWeeks = computePersonalStreak(
+    workoutCounts,
+    usePersonalEntities('weeklyGoal'),
+    weekStart,
+  );
+  return streakWeeks > 0 && ` · ${formatStreak(streakWeeks)}`;
+}
+
+/** The user's own week. The ring needs no SQLite read, so Home shows it at start-up. */
+export function PersonalGoalSummary(): ReactElement {
+  const today = useLocalDate();
+  const weekStart = getWeekStartOfDate(today);
+  const weeklyGoal = createGoalLookup(usePersonalEntities('weeklyGoal'))(weekStart);
+  const workouts = useDeferredValue(useWorkoutsStore((state) => state.finishedWorkouts));
+  const workoutCount = workouts.filter(
+    (workout) =>
+      countsTowardPersonalGoal(workout) &&
+      getWeekStart(workout.startedAt, workout.timeZone) === weekStart,
+  ).length;
+  return (
+    <Row gap="lg">
+      <GoalRing workoutCount={workoutCount} weeklyGoal={weeklyGoal} />
+      <Column fill gap="xs">
+        <Text variant="overline" color="accent">
+          Your goal
+        </Text>
+        <Text variant="heading">
+          {workoutCount >= weeklyGoal
+            ? 'Goal met'
+            : `${formatCount(weeklyGoal - workoutCount, 'workout')} to go`}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {formatDaysLeft(countDaysLeft(today))}
+          {useIsHistoryComplete() && <StreakSuffix weekStart={weekStart} />}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
