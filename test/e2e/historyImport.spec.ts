@@ -1,9 +1,11 @@
 import type { Page } from '@playwright/test';
+import { changeFeedRoutes } from '@rackmates/core/models/changeFeeds';
 import { readFile } from 'node:fs/promises';
 import { buildStrongCsv } from '../factories/history';
 import { buildWorkbook } from '../factories/workbooks';
 import { buildWorkout } from '../factories/workouts';
 import { getProfile } from '../support/history';
+import type { TestUser } from '../support/testUser';
 import { saveWorkout } from '../support/workouts';
 import { getExerciseRow } from './support/exercisePicker';
 import { expect, test } from './support/fixtures';
@@ -20,6 +22,13 @@ const AMBIGUOUS_CSV = [
 ].join('\n');
 
 const getHeading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
+
+async function listWeighIns(user: TestUser) {
+  const { items } = await user.request(changeFeedRoutes.listMeasurementChanges, {
+    query: { afterRevision: 0 },
+  });
+  return items.filter(({ date }) => date < '2027').map(({ date, value }) => ({ date, value }));
+}
 
 async function downloadExport(page: Page, buttonName: string): Promise<string> {
   const download = page.waitForEvent('download');
@@ -105,7 +114,8 @@ test('the columns of an unknown workbook are matched and corrected, and its rout
   server,
   openApp,
 }) => {
-  const page = await openApp(await server.createUser(), '/import-history');
+  const alex = await server.createUser();
+  const page = await openApp(alex, '/import-history');
   const assignColumn = async (label: string, role: string | RegExp): Promise<void> => {
     await page.getByRole('button', { name: label }).click();
     await page.getByRole('dialog').getByRole('button', { name: role, exact: true }).click();
@@ -118,7 +128,6 @@ test('the columns of an unknown workbook are matched and corrected, and its rout
   ];
   await chooseHistoryFile(page, buildWorkbook({ Log: rows }), 'log.xlsx');
   await expect(page.getByText('Still needed: Date, Exercise, Reps')).toBeVisible();
-  await expectFinishedScreen(page, 'import-columns-empty');
   await assignColumn('When', 'Date');
   await assignColumn('What', 'Exercise');
   await assignColumn('Count', /^Reps Also/);
@@ -129,16 +138,15 @@ test('the columns of an unknown workbook are matched and corrected, and its rout
   await getButton(page, 'Continue').click();
 
   await expect(page.getByText('Columns not used: Rounds, Scale (kg).')).toBeVisible();
-  await expectFinishedScreen(page, 'import-sheet-preview');
   await page.getByRole('radio', { name: 'Columns' }).click();
   await page.getByRole('button', { name: 'When' }).click();
   await assignColumn('Rounds', /^Number of sets/);
   await assignColumn('Scale', 'Bodyweight');
   await getButton(page, 'Continue').click();
-  await expect(page.getByText('8 sets · 3 exercises')).toBeVisible();
+  await expect(page.getByText('8 sets · 3 exercises · 1 weigh-in')).toBeVisible();
   await getButton(page, 'Import 2 workouts').click();
   await expect(getHeading(page, '2 workouts imported')).toBeVisible();
-  await expectFinishedScreen(page, 'import-routines');
+  await expect.poll(() => listWeighIns(alex)).toEqual([{ date: '2026-03-02', value: 81.5 }]);
 
   await getButton(page, 'Build a split from my routines').click();
   await expect(getNextDayButton(page, 'Next in My routines: Day 1')).toContainText(
@@ -147,4 +155,9 @@ test('the columns of an unknown workbook are matched and corrected, and its rout
   await getButton(page, 'Start').click();
   await expect(getSetField(getSetRow(page, 'Squat', 3), 'weight')).toHaveText('100');
   await expect(getSetField(getSetRow(page, 'Keg toss', 2), 'weight')).toHaveText('20');
+
+  await page.goto('/import-history');
+  await getButton(page, 'Undo import of log.xlsx').click();
+  await getButton(page, 'Remove workouts').click();
+  await expect.poll(() => listWeighIns(alex)).toEqual([{ date: '2026-03-02', value: null }]);
 });

@@ -8,14 +8,15 @@ export function getMeasurementId({
   return `${metric}:${date}`;
 }
 
-/** The later change wins. A repeated one and an imported one replace nothing. */
+/** The later change wins. A repeated one replaces nothing, and an imported value only the undo of an import. */
 export function shouldReplaceMeasurement(
   stored: MeasurementChange | undefined,
   change: MeasurementChange,
 ): boolean {
   if (!stored) return true;
   if (change.updatedAt !== stored.updatedAt) return change.updatedAt > stored.updatedAt;
-  return change.updatedAt !== IMPORTED_UPDATED_AT && change.value !== stored.value;
+  if (change.value === stored.value) return false;
+  return change.updatedAt !== IMPORTED_UPDATED_AT || change.value === null || stored.value === null;
 }
 
 /** Returns the winning change for each measurement id. */

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
-import { MAX_BODYWEIGHT_KG, MAX_WEIGHT_KG, MIN_BODYWEIGHT_KG } from '../../models/limits';
+import type { TrackingType } from '../../models/exercises';
+import type { ColumnRole, HistoryOptions } from '../../models/importOptions';
 import { nameSchema, noteSchema, timestampSchema, type Unit } from '../../models/primitives';
 import {
   repsSchema,
@@ -7,23 +8,25 @@ import {
   setEntrySchema,
   supersetGroupSchema,
 } from '../../models/workouts';
-import { convertFromLocalTime, isValidTimeZone } from '../../rules/calendar';
-import { convertToKg } from '../../rules/units';
-import type { TrackingType } from '../../models/exercises';
-import type { ColumnRole, HistoryOptions } from '../../models/importOptions';
+import { isValidTimeZone } from '../../rules/calendar';
 import { matchExercise } from '../exerciseMatching';
-import { qualifyExerciseName } from './equipment';
-import { normalizeLabel } from './labels';
-import { parseRowType, type RowType } from './rowTypes';
 import { detectDateOrder, parseDateTime, type GetDateOrder } from './dates';
+import { qualifyExerciseName } from './equipment';
 import { CellError, rejectCell, type SkipReason } from './errors';
+import { normalizeLabel } from './labels';
+import { createLocalTimeConverter } from './localTimes';
 import {
   detectDecimalSeparator,
+  NUMBER_SUFFIX,
+  padFraction,
   parseDurationSec,
   parseNumber,
+  parseSheetDurationSec,
   type GetDecimalSeparator,
 } from './numbers';
+import { parseRowType, type RowType } from './rowTypes';
 import { listColumnTexts, type HistoryTable } from './table';
+import { parseBodyweightKg, parseWeightKg, resolveUnit } from './weights';
 
 interface CellOptions extends HistoryOptions {
   getDateOrder: GetDateOrder;
@@ -35,17 +38,9 @@ export const FORMULA_START = /^[=+\-@\t\r']/;
 
 /** `NaN` and `#N/A` mean that a value was lost, so they are invalid rather than missing. */
 const MISSING_VALUE = /^(?:|[-–—]|null|none|n\/?a)$/i;
-const WEIGHT_WITH_UNIT = /^(.*\d)\s*(\p{L}{1,10}|#)\.?$/iu;
-/** Any added or assisting weight follows it, as in `BW+10`. */
-const BODYWEIGHT_PREFIX =
-  /^(?:bwt?|body ?(?:weight|wt)?|eigengewicht|körpergewicht|peso corporal|pdc) ?(?=$|[+-])/i;
-/** Words after a number that do not change it. */
-const NUMBER_SUFFIX = /(?: ?reps?)?(?: (?:each|ea|per)(?: (?:side|leg|arm|hand))?\.?)?$/i;
 const MAX_VALUE_LENGTH = 100;
 const MAX_RPE = 10;
 const SECONDS_PER_UNIT: Readonly<Record<string, number>> = { s: 1, m: 60, min: 60, h: 3600 };
-/** In a sheet, a workout's duration without a unit is in minutes up to this value. */
-const MAX_BARE_WORKOUT_MINUTES = 300;
 /** Bounds the memory of a reader in a file whose values never repeat. */
 const MAX_MEMOIZED_TEXT_COUNT = 50_000;
 
@@ -132,57 +127,17 @@ function normalizeNote(text: string): string {
   return text.replace(/\\n|\r\n?/g, '\n').trim();
 }
 
-function parseUnit(text: string): Unit {
-  if (/^(kgs?|kilo\w*|кг|公斤)$/i.test(text)) return 'kg';
-  return /^(lbs?|pounds?|#|磅)$/i.test(text) ? 'lb' : rejectCell('unknown_unit', text);
-}
-
-function resolveUnit(unitText: string, cellText: string, { defaultUnit }: CellOptions): Unit {
-  if (unitText) return parseUnit(unitText);
-  return defaultUnit ?? rejectCell({ optionName: 'defaultUnit' }, cellText);
-}
-
-/** The sign is kept, because some sources write assistance as a negative weight. */
-function parseWeightKg(text: string, columnUnit: string, options: CellOptions): number {
-  const loadText = text.replace(BODYWEIGHT_PREFIX, '').replace(NUMBER_SUFFIX, '') || '0';
-  const [, numberText = loadText, cellUnit] = WEIGHT_WITH_UNIT.exec(loadText) ?? [];
-  const weight = parseNumber(numberText, options.getDecimalSeparator);
-  if (weight === 0) return 0;
-  const weightKg = convertToKg(weight, resolveUnit(cellUnit || columnUnit, text, options));
-  return Math.abs(weightKg) <= MAX_WEIGHT_KG ? weightKg : rejectCell('weight_out_of_range', text);
-}
-
-function parseTimestamp(text: string, options: CellOptions): number {
+function parseTimestamp(
+  text: string,
+  options: CellOptions,
+  convertLocalTime: (localTime: number) => number,
+): number {
   const { localTime, offsetMs } = parseDateTime(text, options.getDateOrder);
   if (!timestampSchema.safeParse(Math.abs(localTime)).success) rejectCell('invalid_date', text);
-  const timestamp =
-    offsetMs === null ? convertFromLocalTime(localTime, options.timeZone) : localTime - offsetMs;
+  const timestamp = offsetMs === null ? convertLocalTime(localTime) : localTime - offsetMs;
   if (!timestampSchema.safeParse(timestamp).success) rejectCell('invalid_date', text);
   if (timestamp > (options.maxTimestamp ?? Infinity)) rejectCell('future_date', text);
   return timestamp;
-}
-
-function parseBodyweightKg(text: string, columnUnit: string, options: CellOptions): number | null {
-  const weightKg = parseWeightKg(text, columnUnit, options);
-  if (weightKg === 0) return null;
-  return weightKg >= MIN_BODYWEIGHT_KG && weightKg <= MAX_BODYWEIGHT_KG
-    ? weightKg
-    : rejectCell('bodyweight_out_of_range', text);
-}
-
-/** Pads 45.123 to 45.1230 where the file's other numbers show that it is no grouped integer. */
-function padFraction(text: string, { getDecimalSeparator }: CellOptions): string {
-  const separator = /^\d+([.,])\d{3}$/.exec(text)?.[1];
-  return separator && separator === getDecimalSeparator() ? `${text}0` : text;
-}
-
-/** A sheet writes 75 minutes as `75` or `1:15`, which are seconds in an app's export. */
-function parseSheetDurationSec(text: string): number {
-  if (/^0?[0-4]:\d\d$/.test(text)) return parseDurationSec(`${text}:00`);
-  return parseDurationSec(
-    text,
-    parseFloat(text) <= MAX_BARE_WORKOUT_MINUTES && !/\d{3}$/.test(text.slice(1)) ? 60 : 1,
-  );
 }
 
 export function createCellReaders(
@@ -259,9 +214,10 @@ export function createCellReaders(
       const timeZone = text.trim() || options.timeZone;
       return isValidTimeZone(timeZone) ? timeZone : rejectCell('invalid_date', timeZone);
     }),
-    getTimestampReader: memoizeReader((timeZone) =>
-      createOptionalReader((text) => parseTimestamp(text, { ...options, timeZone })),
-    ),
+    getTimestampReader: memoizeReader((timeZone) => {
+      const convertLocalTime = createLocalTimeConverter(timeZone);
+      return createOptionalReader((text) => parseTimestamp(text, options, convertLocalTime));
+    }),
     getWeightKgReader: memoizeReader((unitText) => {
       const columnUnit = getWeightUnit(unitText);
       return createOptionalReader((text) => parseWeightKg(text, columnUnit, options));
@@ -295,7 +251,7 @@ export function createCellReaders(
     ),
     readSetDurationSec: createOptionalReader(
       createValidator(setDurationSchema, 'invalid_duration', (text) =>
-        parseDurationSec(padFraction(text, options), setUnitSec),
+        parseDurationSec(padFraction(text, options.getDecimalSeparator), setUnitSec),
       ),
     ),
     readWorkoutDurationSec: createOptionalReader((text) =>

@@ -12,6 +12,10 @@ const PLAIN_NUMBER = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?$/i;
 const DURATION_PART = /(\d+(?:[.,]\d+)?) ?(\p{L}+)\.?,? ?/gu;
 const MAX_DURATION_LENGTH = 40;
 const MAX_NUMBER_LENGTH = 40;
+/** In a sheet, a workout's duration without a unit is in minutes up to this value. */
+const MAX_BARE_WORKOUT_MINUTES = 300;
+/** Words after a number that do not change it. */
+export const NUMBER_SUFFIX = /(?: ?reps?)?(?: (?:each|ea|per)(?: (?:side|leg|arm|hand))?\.?)?$/i;
 
 /** The German "Std" precedes the pattern for seconds, which it also matches. A Nordic "t" is hours, a German "T" days. */
 const DURATION_UNITS: readonly [RegExp, number][] = [
@@ -68,4 +72,19 @@ export function parseDurationSec(text: string, unitSec = 1): number {
     });
   if (remainder !== '' || Number.isNaN(totalSec)) rejectCell('invalid_duration', text);
   return Math.round(totalSec);
+}
+
+/** Pads 45.123 to 45.1230 where the file's other numbers show that it is no grouped integer. */
+export function padFraction(text: string, getDecimalSeparator: GetDecimalSeparator): string {
+  const separator = /^\d+([.,])\d{3}$/.exec(text)?.[1];
+  return separator && separator === getDecimalSeparator() ? `${text}0` : text;
+}
+
+/** A sheet writes 75 minutes as `75` or `1:15`, which are seconds in an app's export. */
+export function parseSheetDurationSec(text: string): number {
+  if (/^0?[0-4]:\d\d$/.test(text)) return parseDurationSec(`${text}:00`);
+  return parseDurationSec(
+    text,
+    parseFloat(text) <= MAX_BARE_WORKOUT_MINUTES && !/\d{3}$/.test(text.slice(1)) ? 60 : 1,
+  );
 }

@@ -136,7 +136,8 @@ export class DraftBuilder {
     this.jsonLength += JSON.stringify(item).length - JSON.stringify(storedItem ?? '').length;
     const annotation = this.annotations.itemsById[item.id];
     this.annotations.itemsById[item.id] = {
-      sourceText: annotation?.sourceText ?? truncateName(planItem.sourceText),
+      sourceText:
+        annotation?.sourceText ?? truncateName(planItem.sourceText.replace(/\t+/g, ' · ')),
       needsReview: planItem.needsReview || Boolean(annotation?.needsReview),
       ...(week && { hasWeeks: true }),
     };

@@ -1,8 +1,8 @@
 import { assertWithinLimit } from '../limits';
 import { unstackDayColumns } from './dayColumns';
 import { groupStatementsByDay, type DayBlock } from './days';
-import { listBlockItems, type PlanItem } from './items';
 import { isPlanTitle, isRestDay } from './headings';
+import { listBlockItems, type PlanItem } from './items';
 import { cleanLine } from './normalization';
 import { parseStatements, type Statement } from './statements';
 import { CELL_DELIMITER } from './tableHeaders';
@@ -87,9 +87,11 @@ export function parsePlanLines(inputLines: readonly string[]): ParsedPlan {
   for (const line of inputLines)
     assertWithinLimit('columns', line.trimEnd().split(CELL_DELIMITER).length);
   const sourceLines = inputLines.map((text, lineIndex) => ({ text, lineIndex }));
-  const statements = parseStatements(
-    unstackDayColumns(sourceLines.filter(({ text }) => text.length <= MAX_LINE_LENGTH)),
+  const unstackedLines = unstackDayColumns(
+    sourceLines.filter(({ text }) => text.length <= MAX_LINE_LENGTH),
   );
+  assertWithinLimit('planLines', unstackedLines.length);
+  const statements = parseStatements(unstackedLines);
   const titleStatement = findTitle(statements);
   const titleLine = titleStatement?.lines[0];
 

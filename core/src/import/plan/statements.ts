@@ -10,6 +10,7 @@ import { findWeekLabel } from './weeks';
 /** Bounds the lines that are parsed again each time a set is appended to an exercise. */
 const MAX_LINES_PER_STATEMENT = 30;
 const MAX_STATEMENT_LENGTH = 1000;
+const TABLE_RULE = /^[\s|:]*---[\s|:-]*$/;
 const ADVICE_HEADING = /^(?:\S+ ){0,2}(?:tips?|notes?|cues?|progression|rules|guidelines):?$/i;
 
 /** A line, or an exercise with the lines that hold its sets. */
@@ -101,9 +102,16 @@ function applyContext(statements: readonly Statement[]): Statement[] {
   );
   let isInAdvice = false;
   let hasSharedScheme = false;
-  return statements.map((statement): Statement => {
+  let isInOverview = false;
+  return statements.map((statement, index): Statement => {
     const { kind, lines, sharedPrescription } = statement;
     const [{ text }] = lines;
+    // A Markdown table without a column for sets lists muscles or goals, whose numbers are no scheme.
+    if (TABLE_RULE.test(text))
+      isInOverview = !parseTableHeader(statements[index - 1]?.lines[0].text ?? '');
+    isInOverview &&= text.includes('|');
+    if (isInOverview && kind === 'items' && !/\d ?[x×*]|set|rep|sec|min/i.test(text))
+      return { kind: 'unmatched', lines };
     if (kind !== 'items' && kind !== 'unmatched' && /\p{L}/u.test(text)) {
       isInAdvice = false;
       hasSharedScheme = sharedPrescription !== undefined;

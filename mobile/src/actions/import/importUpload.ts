@@ -8,6 +8,7 @@ import { getServices } from '../../services/appServices';
 import { retryWhileBusy } from '../../services/backoff';
 import { readHistorySheets } from '../../services/importFiles';
 import { getCurrentUser } from '../../stores/account/authStore';
+import { importWeighIns, undoWeighIns } from '../../stores/import/importedWeighIns';
 import { setImportFlow } from '../../stores/import/importFlowStore';
 import { getMappedId, useImportJobStore, type ImportJob } from '../../stores/import/importJobStore';
 import { showToast } from '../../stores/overlays/toastStore';
@@ -56,6 +57,8 @@ async function uploadBatches(job: ImportJob, history: ParsedHistory): Promise<vo
     if (uploadedCount < history.workouts.length) {
       useImportJobStore.setState({ job: { ...job, uploadedCount } });
     } else {
+      await importWeighIns(importId, history.bodyweights);
+      if (!isCurrentJob(job)) return;
       setImportFlow({
         step: 'done',
         result,
@@ -112,6 +115,7 @@ export async function undoImport(importId: string): Promise<void> {
   const input = { params: { importId }, timeoutMs: BATCH_TIMEOUT_MS };
   await retryWhileBusy(() => getServices().apiClient.request(importRoutes.undoImport, input));
   invalidateRoutes(importRoutes.listImports);
+  await undoWeighIns(importId);
   const { job } = useImportJobStore.getState();
   if (job?.importId === importId) await closeImportJob(job);
 }

@@ -19,7 +19,7 @@ const OPTION_NAMES = Object.keys(AMBIGUITY_QUESTIONS) as AmbiguityOption[];
 
 /** The file's totals, and the user's answers about it, which can still be changed. */
 export function HistoryFileCard({ history, columns, options }: HistoryFileCardProps): ReactElement {
-  const { source, workouts, exercises, restTimerRowCount } = history;
+  const { source, workouts, exercises, bodyweights, restTimerRowCount } = history;
   const setCount = exercises.reduce((count, exercise) => count + exercise.setCount, 0);
   const dates = [...workouts.slice(0, 1), ...workouts.slice(-1)].map(({ startedAt }) =>
     dayjs(startedAt).format('D MMM YYYY'),
@@ -38,6 +38,7 @@ export function HistoryFileCard({ history, columns, options }: HistoryFileCardPr
         </Text>
         <Text>
           {formatCount(setCount, 'set')} · {formatCount(exercises.length, 'exercise')}
+          {bodyweights.length > 0 && ` · ${formatCount(bodyweights.length, 'weigh-in')}`}
         </Text>
         <Text color="textSecondary">
           {[...new Set(dates)].join(' to ') || 'This file has no sets to import.'}

@@ -58,3 +58,12 @@ export function importMeasurements(inputs: readonly MeasurementInput[]): Promise
       .filter(({ date, value }) => value !== null && date <= today),
   );
 }
+
+/** Undoes `importMeasurements`. A value that the user has logged since stays. */
+export function removeImportedMeasurements(
+  inputs: readonly Omit<MeasurementInput, 'value'>[],
+): Promise<void> {
+  return queueChanges(
+    inputs.map((input) => ({ ...input, value: null, updatedAt: IMPORTED_UPDATED_AT })),
+  );
+}

@@ -1,6 +1,6 @@
+import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
-import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { planDraftSchema, type PlanDraft } from '../../../models/planDrafts';
 import { createMutationArbitrary } from '../../__tests__/mutations';
@@ -17,6 +17,7 @@ function createDraft(text: string): PlanDraft {
 
 test.each([
   ['planLines', `${'Mon\t'.repeat(240)}\n${'a\t\n'.repeat(10_000)}`],
+  ['planLines', `${'Mon\t'.repeat(100)}\n${`${'a\t'.repeat(100)}\n`.repeat(100)}`],
   ['columns', `${'Mon\t'.repeat(240)}\na\tb`],
   ['planLength', 'Squat 5x5 '.repeat(10_001)],
 ])('a plan past the limit %s is refused', (code, text) => {

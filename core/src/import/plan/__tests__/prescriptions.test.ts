@@ -115,6 +115,7 @@ test.each([
   'Film every heavy set of squats, deadlifts and rows',
   'Tips:\nDeadlift - straps allowed',
   'Bananas 4 x 0.25',
+  '| Muscle | Trained by | Days |\n|---|---|---|\n| Lats | Pull-ups | 2, 5 |',
   'Agreed with Sam on 2026-10-14',
   'Calories: 1,800-2,100 a day',
   'Target roughly 12 hard sets for each muscle group',
