@@ -7,6 +7,11 @@ import { withFallback } from './tolerantParsing';
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
 const MAX_TIMESTAMP = Date.UTC(9000, 0, 1);
 
+const storableTextCheck = z.refine<string>((text) => !UNSTORABLE_CHARACTER.test(text), {
+  error: 'must not contain a NUL character or a lone surrogate',
+});
+const integerCheck = z.int();
+
 export function countCodePoints(text: string): number {
   let count = 0;
   for (let index = 0; index < text.length; count += 1) {
@@ -30,13 +35,13 @@ export function createTextSchema(
   baseSchema: z.ZodString = z.string().trim(),
 ): z.ZodString {
   return baseSchema
-    .refine((text) => isLengthInRange(text, minLength, maxLength), {
-      error: `must have ${minLength} to ${maxLength} characters`,
-      abort: true,
-    })
-    .refine((text) => !UNSTORABLE_CHARACTER.test(text), {
-      error: 'must not contain a NUL character or a lone surrogate',
-    })
+    .check(
+      z.refine((text) => isLengthInRange(text, minLength, maxLength), {
+        error: `must have ${minLength} to ${maxLength} characters`,
+        abort: true,
+      }),
+      storableTextCheck,
+    )
     .meta({ minLength, maxLength });
 }
 
@@ -47,19 +52,15 @@ function createRangeError(kind: string, min: number, max: number) {
   };
 }
 
+// Each chained call would copy the schema, and the app builds hundreds of them while it starts.
 export function createIntegerSchema(min: number, max: number): z.ZodNumber {
   return z
     .number(createRangeError('an integer', min, max))
-    .int()
-    .min(min)
-    .max(max);
+    .check(integerCheck, z.gte(min), z.lte(max));
 }
 
 export function createNumberSchema(min: number, max: number): z.ZodNumber {
-  return z
-    .number(createRangeError('a number', min, max))
-    .min(min)
-    .max(max);
+  return z.number(createRangeError('a number', min, max)).check(z.gte(min), z.lte(max));
 }
 
 /** Lower case only, so that ids compare equal in JavaScript exactly when they do in PostgreSQL. */

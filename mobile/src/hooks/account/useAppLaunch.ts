@@ -21,9 +21,8 @@ type LaunchStatus = 'loading' | 'ready' | 'failed';
 
 async function launchApp(services: AppServices): Promise<LaunchStatus> {
   installServices(services);
-  // Without its fonts or theme the app is still usable. They load first, so that the first screen
-  // renders as soon as the account is restored, ahead of the network work that the account starts.
-  await Promise.allSettled([loadFonts(FONTS), restoreAppearance()]);
+  // Without its fonts or theme the app is still usable.
+  const appearance = Promise.allSettled([loadFonts(FONTS), restoreAppearance()]);
   try {
     await services.clock.restoreOffset();
     await restoreAccount();
@@ -31,6 +30,8 @@ async function launchApp(services: AppServices): Promise<LaunchStatus> {
   } catch (error) {
     console.error(error);
     return 'failed';
+  } finally {
+    await appearance;
   }
 }
 

@@ -54,6 +54,8 @@ function buildNestedState(route: LinkedRoute): LinkState {
 export const linking: LinkingOptions<ParamListBase> = {
   prefixes: [APP_LINK_PREFIX],
   getStateFromPath(path) {
+    // The root shows the first screen anyway, and matching it would compile every screen's pattern.
+    if (path === '/' && !navigationRef.isReady()) return undefined;
     const route = resolvePath(path);
     return route && buildNestedState(route);
   },
