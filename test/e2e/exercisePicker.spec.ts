@@ -50,7 +50,7 @@ test('a search without a result leads to a custom exercise, which cannot repeat 
   await page.getByLabel('Exercise name').fill('Yoke carry');
   await getButton(page, 'Dismiss').click({ position: { x: 5, y: 5 } });
   await getButton(page, 'Keep editing').click();
-  await page.getByRole('radio', { name: 'Time' }).click();
+  await page.getByRole('radio', { name: 'Time', exact: true }).click();
   await getButton(page, 'Save exercise').click();
   await getButton(page, 'Add 1 exercise').click();
 

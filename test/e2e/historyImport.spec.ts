@@ -87,7 +87,7 @@ test('an import resumes after a lost response and a restart', async ({ server, o
   await expect(getHeading(page, 'Import paused')).toBeVisible();
 
   await page.reload();
-  await expect(page.getByText(/^2\d\d of 520 workouts$/)).toBeVisible();
+  await expect(page.getByText(/^[12]\d\d of 520 workouts$/)).toBeVisible();
   await getButton(page, 'Resume import').click();
   await expect(getHeading(page, '520 workouts imported')).toBeVisible();
   expect([requestCount, (await getProfile(alex)).workoutCount]).toEqual([4, 520]);

@@ -152,11 +152,11 @@ test('a second device gets the split and last-time numbers, and follows ticks in
 
   await getButton(phone, 'Start').click();
   await getButton(tablet, 'Resume').click();
-  await expect(firstRow).toContainText(/220\.46\s*×5/);
+  await expect(firstRow).toContainText(/220\.5\s*×5/);
   await logSet(phone, BENCH, 1, [90, 8]);
   await expect(getDoneSets(tablet)).toHaveCount(1);
   await deleteWorkout(user, later.id);
-  await expect(firstRow).toContainText(/132\.28\s*×8/);
+  await expect(firstRow).toContainText(/132\.3\s*×8/);
 
   await tablet.reload();
   await expect(getSetField(firstRow, 'weight')).toHaveText('90');

@@ -129,7 +129,8 @@ test('one exercise twice stays two blocks with their own numbers, and posts one 
   const user = await server.createUser();
   const crew = await createCrew(user, [await server.createUser()]);
   const day = buildSplitDay('Press', ['overhead-press', 'overhead-press']);
-  day.items[1]!.sets = 5;
+  Object.assign(day.items[0]!, { sets: 3, reps: 5 });
+  Object.assign(day.items[1]!, { sets: 5, reps: 10 });
   await saveSplit(user, buildSplit({ days: [day] }));
   await saveYesterdaysWorkout(user, [
     buildBlock('overhead-press', Array(3).fill([50, 5])),

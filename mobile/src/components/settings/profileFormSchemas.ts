@@ -23,8 +23,11 @@ export const bodyweightFormSchema = z
     path: ['bodyweight'],
   });
 
-export const profileSetupFormSchema = bodyweightFormSchema.safeExtend({
-  ...displayNameFormSchema.shape,
-  password: passwordSchema.or(z.literal('')),
-  hasAcceptedTerms: z.boolean().refine((hasAccepted) => hasAccepted),
-});
+/** An intersection, so that an invalid name does not suppress the bodyweight's refinement. */
+export const profileSetupFormSchema = bodyweightFormSchema.and(
+  z.object({
+    ...displayNameFormSchema.shape,
+    password: passwordSchema.or(z.literal('')),
+    hasAcceptedTerms: z.boolean().refine((hasAccepted) => hasAccepted),
+  }),
+);
