@@ -41,6 +41,10 @@ const EXPECTED_TEXTS: Record<ScreenName, string | RegExp> = {
   ChangeEmail: 'New e-mail',
   SignedInDevices: 'Other devices',
   SignedInLink: "You're already signed in",
+  Body: 'Log bodyweight',
+  Measurement: 'Log waist',
+  Goals: 'New goal',
+  GoalEditor: 'Save goal',
   Gyms: 'Garage',
   Gym: 'Add a plate size',
   BlockedUsers: 'Nobody is blocked',
@@ -178,6 +182,7 @@ describe('signed in', () => {
     await act(async () => createPersonalEntity('gym', gym.id, gym));
     Object.assign(parameterValues, navigationRef.getCurrentRoute().params, {
       crewId: crew.id,
+      metric: 'waist',
       gymId: gym.id,
       userId: crew.members.find(({ displayName }) => displayName === 'Jo').id,
       cardId: workout.id,

@@ -17,6 +17,8 @@ export const goalSchema = z.object({
   type: z.enum(['lift', 'reps', 'bodyweight']),
   /** `null` for a bodyweight goal. */
   exerciseId: exerciseIdSchema.nullable(),
+  /** The sets of a `reps` goal count from this weight on. */
+  minWeightKg: createNumberSchema(0, MAX_WEIGHT_KG).nullish(),
   targetValue: goalValueSchema,
   /** The value on `startDate`. For bodyweight it decides between gaining and losing. */
   startValue: goalValueSchema,

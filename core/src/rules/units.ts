@@ -16,11 +16,11 @@ export function convertFromKg(weightKg: number, unit: Unit): number {
   return unit === 'lb' ? weightKg / KG_PER_LB : weightKg;
 }
 
-function roundToDecimals(value: number, decimalCount: number): number {
+export function roundToDecimals(value: number, decimalCount: number): number {
   return Math.round(value * 10 ** decimalCount) / 10 ** decimalCount;
 }
 
-function hasAtMostDecimals(value: number, decimalCount: number): boolean {
+export function hasAtMostDecimals(value: number, decimalCount: number): boolean {
   return Math.abs(roundToDecimals(value, decimalCount) - value) < CONVERSION_TOLERANCE;
 }
 

@@ -1,5 +1,6 @@
 import type { AccountSession } from '../../stores/account/accountSession';
 import { startAccountSync } from '../../stores/account/subscriptions';
+import { startProgressPhotos } from '../../stores/body/progressPhotos';
 import { startCards } from '../../stores/cards/subscriptions';
 import { startChallenges } from '../../stores/challenges/subscriptions';
 import { startChat } from '../../stores/chat/subscriptions';
@@ -25,6 +26,7 @@ export function startFeatures(session: AccountSession): void {
   startOutbox(session);
   startTraining(session);
   startPersonalEntities(session);
+  startProgressPhotos(session);
   startAccountSync(session);
   startRestCountdown(session);
   startClockCorrections(session);

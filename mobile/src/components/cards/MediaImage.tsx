@@ -6,14 +6,19 @@ import { getServices } from '../../services/appServices';
 import { getSession } from '../../stores/account/accountSession';
 import { useIsOffline } from '../../stores/sync/connectionStore';
 
-interface MediaImageProps extends Pick<ImageProps, 'style' | 'onDisplay' | 'onError'> {
+interface MediaImageProps extends Pick<
+  ImageProps,
+  'accessibilityLabel' | 'contentFit' | 'style' | 'onDisplay' | 'onError'
+> {
   mediaId: string;
   size: MediaSize;
 }
 
 /** Prefers the device's own copy. The token travels in a header, so no URL or log ever holds it. */
 async function resolveImageSource(mediaId: string, size: MediaSize): Promise<ImageSource> {
-  const fileUri = await getSession().cardSync.findFileUri(mediaId);
+  const { cardSync, training } = getSession();
+  const fileUri =
+    (await cardSync.findFileUri(mediaId)) ?? (await training.photoFiles.findFileUri(mediaId));
   if (fileUri) return { uri: fileUri };
   const { buildUrl, getAuthHeaders } = getServices().apiClient;
   return {

@@ -7,8 +7,7 @@ import { addGym } from '../../actions/gyms/gymActions';
 import { useUnit } from '../../stores/account/authStore';
 import { updatePersonalEntity } from '../../stores/sync/personalEntitiesStore';
 import { UnitChips } from '../settings/ProfileFields';
-import { FormTextField, ListRow } from '../ui';
-import { GymFormSheet } from './GymFormSheet';
+import { FormTextField, ListRow, SaveFormSheet } from '../ui';
 
 const formSchema = gymSchema.pick({ name: true, unit: true });
 
@@ -25,7 +24,7 @@ export function GymNameSheet({ gym, onClose }: GymNameSheetProps): ReactElement 
   });
   const { value, onChange } = useController({ control: form.control, name: 'unit' }).field;
   return (
-    <GymFormSheet
+    <SaveFormSheet
       title={gym ? 'Rename gym' : 'New gym'}
       form={form}
       onSave={({ name, unit }) =>
@@ -46,6 +45,6 @@ export function GymNameSheet({ gym, onClose }: GymNameSheetProps): ReactElement 
           trailing={<UnitChips value={value} onChange={onChange} />}
         />
       )}
-    </GymFormSheet>
+    </SaveFormSheet>
   );
 }

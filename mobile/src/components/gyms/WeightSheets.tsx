@@ -11,8 +11,7 @@ import { parseDecimal } from '@rackmates/core/rules/units';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { FormTextField } from '../ui';
-import { GymFormSheet } from './GymFormSheet';
+import { FormTextField, SaveFormSheet } from '../ui';
 
 const WEIGHT_FIELD = {
   inputMode: 'decimal',
@@ -47,14 +46,14 @@ export function WeightSheet({
 }: WeightSheetProps<number> & { title: string }): ReactElement {
   const form = useForm({ resolver: zodResolver(weightFormSchema), defaultValues: { weight: '' } });
   return (
-    <GymFormSheet {...props} form={form} onSave={({ weight }) => onSave(weight)}>
+    <SaveFormSheet {...props} form={form} onSave={({ weight }) => onSave(weight)}>
       <FormTextField
         {...WEIGHT_FIELD}
         control={form.control}
         name="weight"
         label={`Weight (${unit})`}
       />
-    </GymFormSheet>
+    </SaveFormSheet>
   );
 }
 
@@ -75,7 +74,7 @@ export function DumbbellRangeSheet({
   });
   const field = { ...WEIGHT_FIELD, control: form.control };
   return (
-    <GymFormSheet
+    <SaveFormSheet
       title="Dumbbell rack"
       form={form}
       onSave={({ minWeight, maxWeight, step }) =>
@@ -96,6 +95,6 @@ export function DumbbellRangeSheet({
         label={`In steps of (${unit})`}
         invalidMessage={`Enter a step that gives up to ${MAX_DUMBBELLS_PER_GYM} dumbbells.`}
       />
-    </GymFormSheet>
+    </SaveFormSheet>
   );
 }

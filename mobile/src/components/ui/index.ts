@@ -26,6 +26,7 @@ export { Pill } from './Pill';
 export { ProgressBar } from './ProgressBar';
 export { ErrorState, LoadingState, QueryState } from './QueryState';
 export { ReorderSheet } from './ReorderSheet';
+export { SaveFormSheet } from './SaveFormSheet';
 export { Screen } from './Screen';
 export { ScreenHeader } from './ScreenHeader';
 export { SectionChips } from './SectionChips';

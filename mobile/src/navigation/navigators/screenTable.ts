@@ -2,6 +2,7 @@ import { EMAIL_LINK_APP_PATH } from '@rackmates/core/models/auth';
 import type { ComponentType } from 'react';
 import { ActiveWorkoutScreen } from '../../screens/ActiveWorkoutScreen';
 import { BlockedUsersScreen } from '../../screens/BlockedUsersScreen';
+import { BodyScreen } from '../../screens/BodyScreen';
 import { CardDetailScreen } from '../../screens/CardDetailScreen';
 import { CardEditorScreen } from '../../screens/CardEditorScreen';
 import { ChallengeDetailScreen } from '../../screens/ChallengeDetailScreen';
@@ -25,11 +26,14 @@ import { EmailCodeScreen } from '../../screens/EmailCodeScreen';
 import { EmailLinkScreen } from '../../screens/EmailLinkScreen';
 import { ExerciseDetailScreen } from '../../screens/ExerciseDetailScreen';
 import { ExercisePickerScreen } from '../../screens/ExercisePickerScreen';
+import { GoalEditorScreen } from '../../screens/GoalEditorScreen';
+import { GoalsScreen } from '../../screens/GoalsScreen';
 import { GymScreen } from '../../screens/GymScreen';
 import { GymsScreen } from '../../screens/GymsScreen';
 import { HistoryImportScreen } from '../../screens/HistoryImportScreen';
 import { HomeScreen } from '../../screens/HomeScreen';
 import { JoinCrewScreen } from '../../screens/JoinCrewScreen';
+import { MeasurementScreen } from '../../screens/MeasurementScreen';
 import { MemberProfileScreen } from '../../screens/MemberProfileScreen';
 import { MusclesScreen } from '../../screens/MusclesScreen';
 import { PastWorkoutScreen } from '../../screens/PastWorkoutScreen';
@@ -201,6 +205,14 @@ export const screenDefinitions: { [Name in ScreenName]: ScreenDefinition<Name> }
     placement: 'fullScreen',
     getScreen: () => SignedInLinkScreen,
   },
+  Body: { path: 'body', placement: 'ProfileTab', getScreen: () => BodyScreen },
+  Measurement: {
+    path: 'body/:metric',
+    placement: 'ProfileTab',
+    getScreen: () => MeasurementScreen,
+  },
+  Goals: { path: 'goals', placement: 'ProfileTab', getScreen: () => GoalsScreen },
+  GoalEditor: { path: 'goals/edit', placement: 'ProfileTab', getScreen: () => GoalEditorScreen },
   Gyms: { path: 'gyms', placement: 'ProfileTab', getScreen: () => GymsScreen },
   Gym: { path: 'gyms/:gymId', placement: 'ProfileTab', getScreen: () => GymScreen },
   BlockedUsers: {

@@ -60,6 +60,10 @@ export interface ScreenParams {
   ChangeEmail: undefined;
   SignedInDevices: undefined;
   SignedInLink: Partial<LinkCredentials> | undefined;
+  Body: undefined;
+  Measurement: { metric: string };
+  Goals: undefined;
+  GoalEditor: { goalId?: string } | undefined;
   Gyms: undefined;
   Gym: { gymId: string };
   BlockedUsers: undefined;

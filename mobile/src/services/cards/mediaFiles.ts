@@ -17,8 +17,12 @@ export interface MediaFilesOptions {
 /** The device's copies of selfies and story images, by media id. */
 export interface MediaFiles {
   getFileName: (mediaId: string) => string;
-  /** Copies the image in under a new media id. The file is safe from clean-up until `onSaved` has run. */
-  saveFile: (sourceUri: string, onSaved: (mediaId: string) => void) => Promise<void>;
+  /** Copies the image in under `mediaId` or a new id. The file is safe from clean-up until `onSaved` has run. */
+  saveFile: (
+    sourceUri: string,
+    onSaved: (mediaId: string) => void,
+    mediaId?: string,
+  ) => Promise<void>;
   /** Resolves `null` when the device has no copy. */
   findFileUri: (mediaId: string) => Promise<string | null>;
   /** Does nothing when the device has no copy. */
@@ -26,21 +30,18 @@ export interface MediaFiles {
   deleteFilesExcept: (listKeptFileNames: () => string[]) => Promise<void>;
 }
 
-export function createMediaFiles({
-  userId,
-  apiClient,
-  fileStore,
-  generateId,
-}: MediaFilesOptions): MediaFiles {
-  const fileNamePrefix = `${userId}-media-`;
+export function createMediaFiles(
+  { userId, apiClient, fileStore, generateId }: MediaFilesOptions,
+  category = 'media',
+): MediaFiles {
+  const fileNamePrefix = `${userId}-${category}-`;
   const savingFileNames = new Set<string>();
   const getFileName = (mediaId: string): string => `${fileNamePrefix}${mediaId}.jpg`;
 
   return {
     getFileName,
 
-    async saveFile(sourceUri, onSaved) {
-      const mediaId = generateId();
+    async saveFile(sourceUri, onSaved, mediaId = generateId()) {
       const fileName = getFileName(mediaId);
       savingFileNames.add(fileName);
       try {

@@ -21,6 +21,7 @@ import { recordEdits, type Versioned } from '@rackmates/core/rules/fieldMerge';
 import { listExerciseIds } from '@rackmates/core/rules/programmes';
 import { z } from 'zod';
 import type { ApiClient } from '../apiClient';
+import type { MediaFiles } from '../cards/mediaFiles';
 import type { ReplicaKind } from '../outbox/replica';
 import type { EntityRecord, EntityReference } from '../outbox/types';
 
@@ -92,8 +93,9 @@ export function createSplitKind({ request }: ApiClient): ReplicaKind<Split | Tom
 export function createPersonalEntityKind(
   { request }: ApiClient,
   kind: PersonalEntityKind,
+  photoFiles: MediaFiles,
 ): ReplicaKind<PersonalEntityBase | Tombstone> {
-  const { label, storedSchema, saveRoute, deleteRoute } = PERSONAL_ENTITIES[kind];
+  const { label, hasImage, storedSchema, saveRoute, deleteRoute } = PERSONAL_ENTITIES[kind];
   return {
     name: kind,
     queue: 'training',
@@ -103,11 +105,14 @@ export function createPersonalEntityKind(
       if (isTombstone(entity)) return `Deleted ${label.toLowerCase()}`;
       return 'name' in entity ? `${label}: ${String(entity.name)}` : label;
     },
-    sendEntity(entity) {
+    listFileNames: (entity) =>
+      hasImage && !isTombstone(entity) ? [photoFiles.getFileName(entity.id)] : [],
+    async sendEntity(entity) {
       const params = { id: entity.id };
-      return isTombstone(entity)
-        ? request(deleteRoute, { params })
-        : request(saveRoute, { params, body: entity });
+      if (isTombstone(entity)) return request(deleteRoute, { params });
+      // The upload is part of every attempt, because the server removes one that nothing refers to.
+      if (hasImage) await photoFiles.uploadFile(entity.id);
+      return request(saveRoute, { params, body: entity });
     },
   };
 }

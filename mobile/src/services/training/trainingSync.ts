@@ -7,6 +7,7 @@ import {
 } from '@rackmates/core/models/personalEntities';
 import type { Split } from '@rackmates/core/models/splits';
 import type { Tombstone, TrainingBootstrap } from '@rackmates/core/models/training';
+import { createMediaFiles, type MediaFiles, type MediaFilesOptions } from '../cards/mediaFiles';
 import type { Outbox } from '../outbox/outbox';
 import { createReplica, type Replica, type ReplicaKind, type Revisioned } from '../outbox/replica';
 import type { SocketClient } from '../socketClient';
@@ -28,11 +29,13 @@ export interface TrainingSync extends WorkoutCommands {
   splits: Replica<Split | Tombstone>;
   workouts: Replica<WorkoutEntity>;
   personalEntities: Record<PersonalEntityKind, Replica<PersonalEntityBase | Tombstone>>;
+  /** The images of personal entities. */
+  photoFiles: MediaFiles;
   applyBootstrap: (bootstrap: TrainingBootstrap) => void;
   stopSync: () => void;
 }
 
-interface TrainingSyncOptions extends WorkoutDownloaderOptions {
+interface TrainingSyncOptions extends WorkoutDownloaderOptions, MediaFilesOptions {
   outbox: Outbox;
   getNow: () => number;
   socketClient: Pick<SocketClient, 'onServerEvent'>;
@@ -53,13 +56,14 @@ export function createTrainingSync(options: TrainingSyncOptions): TrainingSync {
       },
     });
 
+  const photoFiles = createMediaFiles(options, 'progress');
   const replicas = {
     customExercises: registerReplica(createCustomExerciseKind(apiClient)),
     exercisePreferences: registerReplica(createPreferenceKind(apiClient)),
     splits: registerReplica(createSplitKind(apiClient)),
     workouts: registerReplica(createWorkoutKind(apiClient)),
     personalEntities: mapPersonalEntityKinds((kind) =>
-      registerReplica(createPersonalEntityKind(apiClient, kind)),
+      registerReplica(createPersonalEntityKind(apiClient, kind, photoFiles)),
     ),
   };
   const { customExercises, exercisePreferences, splits, workouts } = replicas;
@@ -84,6 +88,7 @@ export function createTrainingSync(options: TrainingSyncOptions): TrainingSync {
 
   return {
     ...replicas,
+    photoFiles,
     ...createWorkoutCommands(workouts),
     applyBootstrap(bootstrap) {
       customExercises.applyServerCopies(bootstrap.customExercises);

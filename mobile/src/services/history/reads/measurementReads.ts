@@ -8,12 +8,16 @@ export type LoggedMeasurement = Measurement & { value: number };
 
 const VISIBLE_JSON = sql<string>`coalesce(pending, synced)`;
 
-function selectLatest(database: HistoryDatabase, metric: Metric) {
+function parseRows(rows: readonly { json: string }[]): LoggedMeasurement[] {
+  return rows.map(({ json }) => JSON.parse(json) as LoggedMeasurement).reverse();
+}
+
+function selectLatest(database: HistoryDatabase, metric: Metric, minDate = '0000') {
   return database
     .selectFrom('entities')
     .select(VISIBLE_JSON.as('json'))
     .where('kind', '=', 'measurement')
-    .where('id', '>', getMeasurementId({ metric, date: '0000' }))
+    .where('id', '>=', getMeasurementId({ metric, date: minDate }))
     .where('id', '<', getMeasurementId({ metric, date: '9999' }))
     .where(sql`json_extract(${VISIBLE_JSON}, '$.value')`, 'is not', null)
     .orderBy('id', 'desc');
@@ -25,8 +29,16 @@ export async function listMeasurements(
   metric: Metric,
   maxCount = -1,
 ): Promise<LoggedMeasurement[]> {
-  const rows = await selectLatest(database, metric).limit(maxCount).execute();
-  return rows.map(({ json }) => JSON.parse(json) as LoggedMeasurement).reverse();
+  return parseRows(await selectLatest(database, metric).limit(maxCount).execute());
+}
+
+/** Returns the values of `metric` from `date` on, oldest first. */
+export async function listMeasurementsSince(
+  { database }: HistoryContext,
+  metric: Metric,
+  date: string,
+): Promise<LoggedMeasurement[]> {
+  return parseRows(await selectLatest(database, metric, date).execute());
 }
 
 /** Returns the latest value of each metric that has one. */

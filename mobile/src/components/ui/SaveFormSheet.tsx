@@ -2,9 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useFormSubmit } from '../../hooks/ui/useFormSubmit';
 import { useSheetDismissal } from '../../hooks/ui/useSheetDismissal';
-import { Sheet, SubmitButton } from '../ui';
+import { Sheet } from './Sheet';
+import { SubmitButton } from './SubmitButton';
 
-interface GymFormSheetProps<Values extends FieldValues, Output> {
+interface SaveFormSheetProps<Values extends FieldValues, Output> {
   title: string;
   form: UseFormReturn<Values, unknown, Output>;
   onSave: (values: Output) => void;
@@ -12,13 +13,13 @@ interface GymFormSheetProps<Values extends FieldValues, Output> {
   children: ReactNode;
 }
 
-export function GymFormSheet<Values extends FieldValues, Output>({
+export function SaveFormSheet<Values extends FieldValues, Output>({
   title,
   form,
   onSave,
   onClose,
   children,
-}: GymFormSheetProps<Values, Output>): ReactElement {
+}: SaveFormSheetProps<Values, Output>): ReactElement {
   const submit = useFormSubmit(form, (values) => Promise.resolve(onSave(values)).then(onClose));
   const { isDirty } = useFormState({ control: form.control });
   const { sheetKey, dismissSheet } = useSheetDismissal(isDirty, onClose);
