@@ -1,8 +1,9 @@
-import { importRoutes } from '@rackmates/core/models/imports';
 import { exportRoutes } from '@rackmates/core/models/exports';
+import { importRoutes } from '@rackmates/core/models/imports';
 import { createTombstone, trainingRoutes } from '@rackmates/core/models/training';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
-import { listAllWorkouts } from '@rackmates/mobile/src/services/history/reads/workoutReads';
+import { listWorkouts } from '@rackmates/mobile/src/services/history/reads/workoutPages';
+import { listAllWorkoutIds } from '@rackmates/mobile/src/services/history/reads/workoutReads';
 import { createLogger } from '@rackmates/server/infrastructure/logger';
 import { runOperatorCommand } from '@rackmates/server/operatorCommands';
 import { expect, onTestFinished, test } from 'vitest';
@@ -130,7 +131,8 @@ test('phones upload what a restored server lacks, after its revisions have overt
     await restarted.syncDevice();
     expect(restarted.outbox.statusStore.getState().items).toEqual([]);
     expect(await readAccount(user)).toEqual(expectedAccount);
-    expect(indexContent(await restarted.readHistory(listAllWorkouts))).toEqual(
+    const workoutIds = await restarted.readHistory(listAllWorkoutIds);
+    expect(indexContent(await restarted.readHistory(listWorkouts, workoutIds))).toEqual(
       expectedAccount.workouts,
     );
   }

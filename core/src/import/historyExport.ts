@@ -108,8 +108,8 @@ function formatCell(value: CsvRow[keyof CsvRow]): string {
   return typeof value === 'number' ? String(value).replace(/^\d\.\d{3}$/, '$&0') : (value ?? '');
 }
 
-/** Writes one row per set. `parseHistoryCsv` reads every value back unchanged. */
-export function formatHistoryCsv(
+/** Writes one row per set, each after a line break, to append to the text of `formatHistoryCsv`. */
+export function formatHistoryCsvRows(
   workouts: readonly ExportedWorkout[],
   getExercise: ExerciseLookup,
   unit: Unit,
@@ -117,6 +117,11 @@ export function formatHistoryCsv(
   const rows = workouts
     .flatMap((workout) => buildWorkoutRows(workout, getExercise, unit))
     .map((row) => HEADER.map((column) => formatCell(row[column])));
+  return rows.length > 0 ? `\r\n${Papa.unparse(rows, { escapeFormulae: FORMULA_START })}` : '';
+}
+
+/** Writes the header and the rows. The history parser reads every value back unchanged. */
+export function formatHistoryCsv(...input: Parameters<typeof formatHistoryCsvRows>): string {
   // Excel reads a file as UTF-8 only when it starts with a byte order mark.
-  return Papa.BYTE_ORDER_MARK + Papa.unparse([HEADER, ...rows], { escapeFormulae: FORMULA_START });
+  return Papa.BYTE_ORDER_MARK + Papa.unparse([HEADER]) + formatHistoryCsvRows(...input);
 }

@@ -4,6 +4,9 @@ import { createPageSchema, workoutPageQuerySchema } from './pages';
 import { userSchema } from './users';
 import { workoutSchema } from './workouts';
 
+/** Of the app's JSON export. Added sections and fields do not raise it. */
+export const EXPORT_FORMAT_VERSION = 1;
+
 /** A database row with camel-case keys. Times are epoch milliseconds. */
 const exportedRowSchema = z.record(z.string(), z.unknown());
 export type ExportedRow = z.infer<typeof exportedRowSchema>;

@@ -8,7 +8,7 @@ export type ThreadType = 'crew' | 'dm';
 
 const UUID_VERSION_INDEX = 14;
 
-function xorIds(id: string, otherId: string): string {
+export function xorIds(id: string, otherId: string): string {
   return id.replace(/[0-9a-f]/g, (digit, index: number) =>
     (parseInt(digit, 16) ^ parseInt(otherId.charAt(index), 16)).toString(16),
   );

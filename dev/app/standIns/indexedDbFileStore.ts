@@ -1,4 +1,4 @@
-import type { FileStore } from '@rackmates/mobile/src/services/device/fileStore';
+import { FILE_CHUNK_BYTES, type FileStore } from '@rackmates/mobile/src/services/device/fileStore';
 import { del, get, keys, set } from 'idb-keyval';
 
 const temporaryUris: string[] = [];
@@ -10,6 +10,11 @@ export const indexedDbFileStore: FileStore = {
   deleteFile: (fileName) => del(fileName),
   listFileNames: () => keys<string>(),
   readBytes: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
+  async *readChunks(uri) {
+    const blob = await (await fetch(uri)).blob();
+    for (let offset = 0; offset < blob.size; offset += FILE_CHUNK_BYTES)
+      yield new Uint8Array(await blob.slice(offset, offset + FILE_CHUNK_BYTES).arrayBuffer());
+  },
   async writeTemporaryText(_, text) {
     const pieces: string[] = [];
     for await (const piece of typeof text === 'string' ? [text] : text) pieces.push(piece);

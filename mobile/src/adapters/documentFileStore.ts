@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
-import type { FileStore } from '../services/device/fileStore';
+import { FILE_CHUNK_BYTES, type FileStore } from '../services/device/fileStore';
 
 /** Unpacked fonts and sounds stay in use, and the image cache and the databases erase themselves. */
 const RETAINED_CACHE_ENTRY = /^(ExponentAsset-|image_manager_disk_cache)|\.db(-\w+)?$/;
@@ -40,6 +40,15 @@ export const documentFileStore: FileStore = {
   deleteFile: async (fileName) => (await findFile(fileName))?.delete(),
   listFileNames: async () => (await openDirectory()).list().map(({ name }) => name),
   readBytes: (uri) => new File(uri).bytes(),
+  async *readChunks(uri) {
+    const handle = new File(uri).open();
+    try {
+      let chunk = await handle.readBytes(FILE_CHUNK_BYTES);
+      for (; chunk.length > 0; chunk = await handle.readBytes(FILE_CHUNK_BYTES)) yield chunk;
+    } finally {
+      handle.close();
+    }
+  },
   async writeTemporaryText(fileName, text) {
     const file = new File(Paths.cache, fileName);
     file.create({ overwrite: true });

@@ -28,8 +28,9 @@ export function DataExportScreen(): ReactElement {
           All your data
         </Text>
         <Text color="textSecondary">
-          Your account, workouts, splits, records, cards, messages, challenges and drops. It lists
-          your photos but doesn&apos;t contain them.
+          Your account, workouts, splits, records, measurements, progress photos, goals, cards,
+          messages, challenges and drops. Other photos are only listed. A new account can import
+          your training from it.
         </Text>
         <Button
           label="Export JSON"

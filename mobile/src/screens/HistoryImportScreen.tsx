@@ -1,4 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
+import { AccountImportStep } from '../components/import/AccountImportStep';
 import { ImportColumnsStep } from '../components/import/ImportColumnsStep';
 import { ImportDoneStep } from '../components/import/ImportDoneStep';
 import { ImportPreviewStep } from '../components/import/ImportPreviewStep';
@@ -7,11 +8,15 @@ import { ImportQuestionStep } from '../components/import/ImportQuestionStep';
 import { ImportReadingStep } from '../components/import/ImportReadingStep';
 import { ImportStartStep } from '../components/import/ImportStartStep';
 import { Screen, ScreenHeader } from '../components/ui';
+import { resetAccountImport, useAccountImportStore } from '../stores/import/accountImportStore';
 import { resetImportFlow, useImportFlowStore } from '../stores/import/importFlowStore';
 
 export function HistoryImportScreen(): ReactElement {
   const flow = useImportFlowStore();
+  const accountFlow = useAccountImportStore((state) => state.flow);
   useEffect(() => resetImportFlow, []);
+  useEffect(() => resetAccountImport, []);
+  if (accountFlow) return <AccountImportStep flow={accountFlow} />;
   const header = (
     <ScreenHeader
       title="Import history"

@@ -1,4 +1,4 @@
-import { exportRoutes } from '@rackmates/core/models/exports';
+import { EXPORT_FORMAT_VERSION, exportRoutes } from '@rackmates/core/models/exports';
 import type { Page } from '@rackmates/core/models/pages';
 import { serializeForServer } from '@rackmates/core/models/unknownValues';
 import type { Workout } from '@rackmates/core/models/workouts';
@@ -7,8 +7,6 @@ import { JSONParser } from '@streamparser/json';
 import type { ApiClient } from './apiClient';
 import { retryWhileBusy } from './backoff';
 import { NetworkError } from './networkError';
-
-const FORMAT_VERSION = 1;
 
 export interface JsonExportContext {
   apiClient: Pick<ApiClient, 'request' | 'openStream'>;
@@ -80,7 +78,7 @@ async function* generateAccountMembers({ apiClient }: JsonExportContext): AsyncG
 /** Yields the text of the file in pieces, so that its size is not limited by the phone's memory. */
 export async function* generateJsonExport(context: JsonExportContext): AsyncGenerator<string> {
   const { apiClient, now } = context;
-  yield `{"formatVersion":${FORMAT_VERSION},"exportedAt":${now}`;
+  yield `{"formatVersion":${EXPORT_FORMAT_VERSION},"exportedAt":${now}`;
   yield* generateAccountMembers(context);
   yield ',\n"workouts":';
   yield* generateJsonArray(fetchWorkouts(context), serializeForServer);

@@ -17,7 +17,7 @@ interface PhotoRequest {
 }
 
 /** A picked file may be HEIC, rotated, and carry a GPS position; re-encoding removes all three. */
-async function encodePhoto(uri: string, maxEdgePx: number): Promise<string> {
+export async function encodePhoto(uri: string, maxEdgePx: number): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   // The picker's own dimensions can be zero or ignore the orientation.
   const original = await context.renderAsync();

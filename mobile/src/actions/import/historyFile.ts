@@ -19,6 +19,7 @@ import { runInSlices } from '../../utils/runInSlices';
 import { getDeviceTimeZone } from '../../utils/timeZone';
 import { waitForPaint } from '../../utils/waitForPaint';
 import { pickDocument } from '../device/documentPicker';
+import { isAccountFile, openAccountFile } from './accountFile';
 
 /** Admits today's workout in a file that has no times, and stays within the server's limit. */
 const MAX_FUTURE_MS = DAY_MS / 2;
@@ -74,6 +75,7 @@ async function parseOpenFile(
 export async function chooseHistoryFile(): Promise<void> {
   const file = await pickDocument();
   if (!file) return;
+  if (isAccountFile(file)) return openAccountFile(file);
   await advanceFlow(async (runTask) => {
     const sheets = await readHistorySheets(file);
     // The first sheet with a known layout, or else the longest.

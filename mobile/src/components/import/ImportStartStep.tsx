@@ -33,6 +33,7 @@ export function ImportStartStep({
         </Text>
         {fileErrorCode && <Notice tone="error" message={getFileErrorMessage(fileErrorCode)} />}
         <Button label="Choose CSV or Excel file" icon="upload-file" onPress={chooseHistoryFile} />
+        <Button label="Restore a JSON export" variant="plain" onPress={chooseHistoryFile} />
       </Card>
       <PastImports />
       <ListSection title="Where to get the file">

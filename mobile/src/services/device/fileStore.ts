@@ -1,3 +1,6 @@
+/** Small enough to be parsed between two frames or touches. */
+export const FILE_CHUNK_BYTES = 128 * 1024;
+
 /** Files that survive a restart, addressed by name because the app's directory moves on an update. */
 export interface FileStore {
   /** Copies a temporary file in. Start `fileName` with the user id; account deletion removes by that prefix. */
@@ -10,6 +13,8 @@ export interface FileStore {
   deleteFile: (fileName: string) => Promise<void>;
   listFileNames: () => Promise<string[]>;
   readBytes: (uri: string) => Promise<Uint8Array>;
+  /** Reads a picked document of any size, a bounded piece at a time. */
+  readChunks: (uri: string) => AsyncIterable<Uint8Array>;
   /** Writes a file for `ShareGateway.shareFile`, and returns its URI. */
   writeTemporaryText: (fileName: string, text: string | AsyncIterable<string>) => Promise<string>;
   /** Deletes exports, picked files, and cached images and responses. Saved files stay. */

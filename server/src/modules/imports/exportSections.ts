@@ -1,3 +1,4 @@
+import { ApiError } from '@rackmates/core/models/errors';
 import type { ExportedRow } from '@rackmates/core/models/exports';
 import {
   PERSONAL_ENTITY_KINDS,
@@ -53,10 +54,29 @@ async function* readBatches<Schema, Table extends keyof Schema, Row extends obje
   }
 }
 
+export type ReadImage = (mediaId: string) => Promise<Buffer>;
+
+/** One image per batch. An image that was deleted since its row was read is left out. */
+async function* readImages(
+  batches: AsyncIterable<ExportedRow[]>,
+  readImage: ReadImage,
+): AsyncGenerator<ExportedRow[]> {
+  for await (const rows of batches) {
+    for (const { id } of rows) {
+      try {
+        yield [{ id, jpegBase64: (await readImage(id as string)).toString('base64') }];
+      } catch (error) {
+        if (!(error instanceof ApiError && error.code === 'not_found')) throw error;
+      }
+    }
+  }
+}
+
 /** A section runs its queries as it is iterated. None selects a credential or another user's text. */
 export function openSections(
   database: Database,
   userId: string,
+  readImage: ReadImage,
 ): Record<string, AsyncIterable<ExportedRow[]>> {
   const readOwned = (table: OwnedTable) =>
     readBatches(
@@ -84,6 +104,7 @@ export function openSections(
     ...Object.fromEntries(
       PERSONAL_ENTITY_KINDS.map((kind) => [`${kind}s`, readPersonalEntities(kind)]),
     ),
+    progressPhotoImages: readImages(readPersonalEntities('progressPhoto'), readImage),
     splits: readBatches(
       database
         .selectFrom('splits')

@@ -7,6 +7,7 @@ import { listExerciseIds } from '@rackmates/core/rules/workoutStats';
 import type { Readable } from 'node:stream';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import { createNotFoundError } from '../errors';
+import type { MediaService } from '../media/service';
 import { streamAccountExport } from './accountExport';
 import { buildWorkout, resolveExercises, selectLostWorkouts } from './batchWorkouts';
 import { removeDuplicates } from './duplicates';
@@ -32,7 +33,9 @@ export interface ImportsService extends ImportUndo {
   exportMessages: (userId: string, cursor?: string) => Promise<Page<ExportedRow>>;
 }
 
-export function createImportsService(dependencies: ImportUndoDependencies): ImportsService {
+export function createImportsService(
+  dependencies: ImportUndoDependencies & { media: Pick<MediaService, 'readMedia'> },
+): ImportsService {
   const { exercises, users, workouts } = dependencies;
   const { clock, database, runTransaction } = dependencies;
 
@@ -103,7 +106,9 @@ export function createImportsService(dependencies: ImportUndoDependencies): Impo
       }),
 
     exportAccount: async (userId) =>
-      streamAccountExport(database, await users.getUser(database, userId)),
+      streamAccountExport(database, await users.getUser(database, userId), (mediaId) =>
+        dependencies.media.readMedia(userId, mediaId, 'full'),
+      ),
     exportWorkouts: (userId, query) => exportRepository.listWorkouts(database, userId, query),
     exportMessages: (userId, cursor) => exportRepository.listMessages(database, userId, cursor),
   };

@@ -8,13 +8,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { listEntities } from '../entityTable';
 import type { HistoryContext } from '../historyWriter';
 import { isWorkout } from '../indexing/workoutIndex';
-import {
-  buildPageClause,
-  listPrs,
-  listWorkouts,
-  readWorkoutPage,
-  type WorkoutKey,
-} from './workoutPages';
+import { buildPageClause, listPrs, readWorkoutPage, type WorkoutKey } from './workoutPages';
 import { buildSearchQuery } from './workoutSearch';
 
 /** Both dates are included. */
@@ -87,15 +81,12 @@ export async function getWorkoutDetail(
 }
 
 /** Returns every workout, oldest first. */
-export async function listAllWorkouts(context: HistoryContext): Promise<Workout[]> {
+export async function listAllWorkoutIds(context: HistoryContext): Promise<string[]> {
   const rows = await context.database
     .selectFrom('workouts')
     .select('workoutId')
     .orderBy('startedAt')
     .orderBy('workoutId')
     .execute();
-  return listWorkouts(
-    context,
-    rows.map(({ workoutId }) => workoutId),
-  );
+  return rows.map(({ workoutId }) => workoutId);
 }

@@ -1,0 +1,116 @@
+import {
+  exportedImageSchema,
+  exportedWorkoutSchema,
+  parseEntry,
+  type ExportContents,
+  type ExportEntry,
+} from '@rackmates/core/import/account/exportContents';
+import { createIdMapping, mapContentIds, mapWorkoutIds } from '@rackmates/core/import/account/idMapping';
+import { importRoutes, MAX_WORKOUTS_PER_BATCH } from '@rackmates/core/models/imports';
+import { MAX_JSON_BODY_BYTES } from '@rackmates/core/models/limits';
+import { PERSONAL_ENTITIES, PERSONAL_ENTITY_KINDS } from '@rackmates/core/models/personalEntities';
+import type { ProgressPhoto } from '@rackmates/core/models/progressPhotos';
+import { trainingRoutes } from '@rackmates/core/models/training';
+import type { Workout } from '@rackmates/core/models/workouts';
+import { MINUTE_MS } from '@rackmates/core/rules/calendar';
+import type { ApiClient } from '../apiClient';
+import { retryWhileBusy } from '../backoff';
+import type { Replica } from '../outbox/replica';
+import type { Identified } from '../outbox/types';
+import type { TrainingSync } from '../training/trainingSync';
+
+const MAX_BATCH_BYTES = 0.9 * MAX_JSON_BODY_BYTES;
+
+interface AccountImportOptions {
+  userId: string;
+  apiClient: ApiClient;
+  /** Must hold the account's current entities. */
+  training: TrainingSync;
+  importId: string;
+  fileName: string;
+  addPhoto: (photo: ProgressPhoto, jpegBase64: string) => Promise<void>;
+  /** Throws to end the import before its next request. */
+  assertActive: () => void;
+}
+
+function listMissing<Entity extends Identified>(
+  replica: Pick<Replica<unknown>, 'getRecords'>,
+  entities: readonly Entity[],
+): Entity[] {
+  return entities.filter(({ id }) => !replica.getRecords()[id]);
+}
+
+function sendRequest<Result>(options: AccountImportOptions, request: () => Promise<Result>): Promise<Result> {
+  return retryWhileBusy(() => {
+    options.assertActive();
+    return request();
+  });
+}
+
+/** Exercises bypass the outbox, because the server needs them before the workouts. */
+async function addEntities(options: AccountImportOptions, contents: ExportContents): Promise<void> {
+  const { customExercises, exercisePreferences, splits, personalEntities } = options.training;
+  for (const { id, ...body } of listMissing(customExercises, contents.customExercises)) {
+    const input = { params: { exerciseId: id }, body };
+    customExercises.applyServerCopies([
+      await sendRequest(options, () => options.apiClient.request(trainingRoutes.saveCustomExercise, input)),
+    ]);
+  }
+  listMissing(exercisePreferences, contents.exercisePreferences).forEach(exercisePreferences.saveEntity);
+  listMissing(splits, contents.splits).forEach(splits.saveEntity);
+  for (const kind of PERSONAL_ENTITY_KINDS.filter((name) => !PERSONAL_ENTITIES[name].hasImage)) {
+    const replica = personalEntities[kind];
+    listMissing(replica, contents.personalEntities[kind]).forEach(replica.saveEntity);
+  }
+}
+
+/**
+ * Adds the entities, workouts and photos that the account lacks, and replaces none. `entries` reads
+ * the file of `contents` again. Resolves the number of workouts that the import has added.
+ */
+export async function importAccount(
+  options: AccountImportOptions,
+  contents: ExportContents,
+  entries: AsyncIterable<ExportEntry>,
+): Promise<number> {
+  const { userId, apiClient, training, importId, fileName } = options;
+  const ownExercises = Object.values(training.customExercises.getRecords()).map(({ entity }) => entity);
+  const mapId = createIdMapping(contents, userId, ownExercises);
+  const copies = mapContentIds(contents, mapId);
+  await addEntities(options, copies);
+  const photos = listMissing(
+    training.personalEntities.progressPhoto,
+    copies.personalEntities.progressPhoto as ProgressPhoto[],
+  );
+
+  const batch: Workout[] = [];
+  let batchByteCount = 0;
+  let addedWorkoutCount = 0;
+
+  async function sendBatch(): Promise<void> {
+    if (batch.length === 0) return;
+    const body = { fileName, source: 'rackmates' as const, workouts: batch.splice(0) };
+    const input = { params: { importId }, body, timeoutMs: MINUTE_MS };
+    const result = await sendRequest(options, () => apiClient.request(importRoutes.restoreWorkouts, input));
+    addedWorkoutCount = result.workoutCount;
+    batchByteCount = 0;
+  }
+
+  for await (const entry of entries) {
+    if (entry.section === 'workouts') {
+      const workout = mapWorkoutIds(parseEntry(exportedWorkoutSchema, entry), mapId, importId);
+      const byteCount = new TextEncoder().encode(JSON.stringify(workout)).length;
+      if (batch.length === MAX_WORKOUTS_PER_BATCH || batchByteCount + byteCount > MAX_BATCH_BYTES)
+        await sendBatch();
+      batch.push(workout);
+      batchByteCount += byteCount;
+    } else if (entry.section === 'progressPhotoImages') {
+      const { id, jpegBase64 } = parseEntry(exportedImageSchema, entry);
+      const photoId = mapId(id);
+      const photo = photos.find((candidate) => candidate.id === photoId);
+      if (photo) await options.addPhoto(photo, jpegBase64);
+    }
+  }
+  await sendBatch();
+  return addedWorkoutCount;
+}

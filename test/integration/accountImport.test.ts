@@ -1,0 +1,178 @@
+import { collectExportContents } from '@rackmates/core/import/account/exportContents';
+import { exportRoutes } from '@rackmates/core/models/exports';
+import { importRoutes } from '@rackmates/core/models/imports';
+import { DAY_MS } from '@rackmates/core/rules/calendar';
+import { importAccount } from '@rackmates/mobile/src/services/accountImport/accountImport';
+import { readExportEntries } from '@rackmates/mobile/src/services/accountImport/exportReader';
+import { generateJsonExport } from '@rackmates/mobile/src/services/jsonExport';
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import sharp from 'sharp';
+import { afterAll, expect, test } from 'vitest';
+import { TEST_START_TIME } from '../factories/time';
+import { buildCustomExercise } from '../factories/training';
+import { buildWorkout } from '../factories/workouts';
+import { getBootstrap } from '../support/accounts';
+import { saveGoal } from '../support/body';
+import { startHistoryDevice } from '../support/historyDevice';
+import { startTestServer } from '../support/testServer';
+import type { TestUser } from '../support/testUser';
+import { saveCustomExercise } from '../support/workouts';
+import {
+  AUTHOR_BODYWEIGHT_KG,
+  createScenario,
+  createScenarioCrew,
+  PRIVATE_TEXT,
+} from './support/scenario';
+
+/** Small and odd, so that chunks end inside characters and numbers. */
+const CHUNK_BYTES = 1021;
+
+const server = await startTestServer();
+afterAll(() => server.close());
+
+const scenario = await createScenario(await createScenarioCrew(server));
+const { author } = scenario.users;
+await saveGoal(author, { exerciseId: scenario.exercise.id, targetValue: 70 });
+let exportText = '';
+for await (const piece of generateJsonExport({
+  apiClient: author,
+  now: TEST_START_TIME,
+  unsyncedWorkouts: [],
+  deletedWorkoutIds: [],
+}))
+  exportText += piece;
+const firstVersionText = await readFile(
+  new URL('../fixtures/exports/1.0.0.json', import.meta.url),
+  'utf8',
+);
+
+async function* splitIntoChunks(text: string): AsyncGenerator<Uint8Array> {
+  const bytes = new TextEncoder().encode(text);
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES)
+    yield bytes.slice(offset, offset + CHUNK_BYTES);
+}
+
+const readEntries = (text: string) => readExportEntries(splitIntoChunks(text), () => undefined);
+
+async function importText(user: TestUser, text: string, importId = randomUUID()) {
+  const device = await startHistoryDevice(server.url, user);
+  await device.syncDevice();
+  const images: Buffer[] = [];
+  const contents = await collectExportContents(readEntries(text));
+  const options = {
+    ...device,
+    importId,
+    fileName: 'export.json',
+    assertActive: () => undefined,
+    addPhoto: async (_, jpegBase64: string) => void images.push(Buffer.from(jpegBase64, 'base64')),
+  };
+  const addedCount = await importAccount(options, contents, readEntries(text));
+  await device.syncDevice();
+  expect(device.outbox.statusStore.getState().items).toEqual([]);
+  return { addedCount, contents, images };
+}
+
+const listWorkouts = async (user: TestUser) =>
+  (await user.request(exportRoutes.exportWorkouts, { query: {} })).items;
+
+const describeWorkout = ({ name, note, startedAt, endedAt, blocks }) => ({
+  name,
+  note,
+  startedAt,
+  endedAt,
+  blocks: blocks.map((block) => ({ note: block.note, sets: block.sets })),
+});
+
+test('an export is copied into a new account once, while its own account stays whole', async () => {
+  const originalWorkouts = await listWorkouts(author);
+  const user = await server.createUser();
+
+  const { addedCount, contents, images } = await importText(user, exportText);
+  expect(addedCount).toBe(3);
+  expect((await importText(user, exportText)).addedCount).toBe(0);
+  expect((await importText(author, exportText)).addedCount).toBe(0);
+
+  const workouts = await listWorkouts(user);
+  expect(workouts.map(describeWorkout)).toEqual(originalWorkouts.map(describeWorkout));
+  expect(await listWorkouts(author)).toEqual(originalWorkouts);
+  expect((await getBootstrap(author)).training.splits.splits).toHaveLength(1);
+
+  const { training, personalEntities } = await getBootstrap(user);
+  expect(training.customExercises).toHaveLength(2);
+  const exerciseId = training.customExercises.find(({ note }) => note === PRIVATE_TEXT).id;
+  expect(training.exercisePreferences).toMatchObject([
+    { id: exerciseId, restSec: 120, pinnedNote: PRIVATE_TEXT },
+  ]);
+  const { splitDayId, blocks } = workouts.find((workout) => workout.splitDayId);
+  expect(blocks[1].exerciseId).toBe(exerciseId);
+  expect(training.splits.splits).toMatchObject([
+    { days: [{ id: splitDayId, items: [{ exerciseId }] }] },
+  ]);
+  expect(personalEntities.gym.entities).toMatchObject([{ name: PRIVATE_TEXT }]);
+  expect(personalEntities.goal.entities.map((goal) => goal.exerciseId).sort()).toEqual(
+    ['bench-press', exerciseId].sort(),
+  );
+  expect(contents.measurements).toMatchObject([
+    { metric: 'bodyweight', date: '2027-01-06', value: AUTHOR_BODYWEIGHT_KG },
+    { metric: 'waist', date: '2027-01-06', value: AUTHOR_BODYWEIGHT_KG },
+  ]);
+  expect(await Promise.all(images.map((image) => sharp(image).metadata()))).toMatchObject([
+    { format: 'jpeg' },
+  ]);
+});
+
+test("version 1.0.0's export imports, and imports again after an undo", async () => {
+  const expected = JSON.parse(firstVersionText);
+  const user = await server.createUser();
+  const importId = randomUUID();
+  await importText(user, firstVersionText, importId);
+  await user.request(importRoutes.undoImport, { params: { importId } });
+  const { contents } = await importText(user, firstVersionText);
+
+  expect(contents.user).toMatchObject({ unit: 'kg', bodyweightKg: 83.217 });
+  expect((await listWorkouts(user)).reverse().map(describeWorkout)).toMatchObject(
+    expected.workouts.map(describeWorkout),
+  );
+  const { training } = await getBootstrap(user);
+  const listNames = (entities: { name: string }[]) => entities.map(({ name }) => name).sort();
+  expect(listNames(training.splits.splits)).toEqual(listNames(expected.splits));
+  expect(listNames(training.customExercises)).toEqual(listNames(expected.customExercises));
+  expect(training.exercisePreferences).toHaveLength(expected.exercisePreferences.length);
+});
+
+test('a custom exercise that the user already has is reused', async () => {
+  const user = await server.createUser();
+  const own = await saveCustomExercise(user, buildCustomExercise({ name: scenario.exercise.name }));
+  await importText(user, exportText);
+  const { training } = await getBootstrap(user);
+  expect(training.customExercises).toHaveLength(2);
+  expect(training.splits.splits[0].days[0].items[0].exerciseId).toBe(own.id);
+});
+
+test('workouts that exceed one request are sent in several', async () => {
+  const workouts = Array.from({ length: 260 }, (_, index) =>
+    buildWorkout({ startedAt: TEST_START_TIME - (300 - index) * DAY_MS, note: '💪'.repeat(1000) }),
+  );
+  const text = JSON.stringify({ ...JSON.parse(firstVersionText), workouts });
+  const user = await server.createUser();
+  expect((await importText(user, text)).addedCount).toBe(260);
+  expect((await listWorkouts(user))[0].note).toBe(workouts[0].note);
+});
+
+test.each([
+  ['an empty file', () => '', 'not_export'],
+  ['a CSV file', () => 'Date,Exercise\n', 'not_export'],
+  ["another app's JSON", () => '{"workouts":[{"title":"Push"}]}', 'not_export'],
+  ['an array', () => '[1,2]', 'not_export'],
+  [
+    'a newer format',
+    () => exportText.replace('"formatVersion":1', '"formatVersion":2'),
+    'newer_version',
+  ],
+  ['a truncated export', () => exportText.slice(0, -10), 'damaged'],
+  ['a negative rep count', () => exportText.replace('"reps":5', '"reps":-5'), 'damaged'],
+  ['an oversized entry', () => `{"formatVersion":1,${' '.repeat(9e6)}"user":{}}`, 'damaged'],
+])('%s is refused before anything is imported', async (_, getText, code) => {
+  await expect(collectExportContents(readEntries(getText()))).rejects.toMatchObject({ code });
+});
