@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 import { addDays, DAY_MS } from '@rackmates/core/rules/calendar';
 import { TEST_START_DATE } from '../factories/body';
-import { buildPhoto } from '../factories/images';
 import { TEST_START_TIME } from '../factories/time';
 import { buildBlock, buildWorkout } from '../factories/workouts';
 import { getBootstrap } from '../support/accounts';
 import { addProgressPhoto, getMeasurementValues, saveMeasurement } from '../support/body';
 import { saveWorkout } from '../support/workouts';
+import { chooseProgressPhoto } from './support/body';
 import { setOffline } from './support/device';
 import { expect, test } from './support/fixtures';
 import { expectScreenWithText } from './support/screenChecks';
@@ -46,10 +46,7 @@ test('weight, measurements and photos are logged offline and sync', async ({ ser
   await expect(todayRow).toBeVisible();
 
   await page.getByText('Photos', { exact: true }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Library').click();
-  const buffer = await buildPhoto().jpeg().toBuffer();
-  await (await fileChooser).setFiles({ name: 'front.jpg', mimeType: 'image/jpeg', buffer });
+  await chooseProgressPhoto(page);
   await page.getByRole('button', { name: 'Progress photo of 6 Jan' }).click();
   await getButton(page, 'Change date').click();
   await page.getByRole('dialog').getByText('4', { exact: true }).click();
@@ -78,7 +75,10 @@ test('weight, measurements and photos are logged offline and sync', async ({ ser
   await expect(page.getByRole('button', { name: /Bodyweight/ })).toContainText('180 lb');
 });
 
-test('a goal shows its progress and a projected date', async ({ server, openApp }) => {
+test('a goal shows a projected date, and both tiles follow their logs', async ({
+  server,
+  openApp,
+}) => {
   const user = await server.createUser({ bodyweightKg: 80.4 });
   await saveMeasurement(user, { date: '2026-12-23', value: 81 });
   for (const [index, weightKg] of [95, 92.5, 90, 87.5].entries()) {
@@ -103,4 +103,11 @@ test('a goal shows its progress and a projected date', async ({ server, openApp 
   await expect(goalTile).toContainText('5 kg to go');
   await goalTile.scrollIntoViewIfNeeded();
   await expectScreenWithText(page, 'body-tiles', '−0.3 kg a week · private');
+
+  await setOffline(page, true);
+  await page.getByRole('button', { name: /Bodyweight 80.4 kg/ }).click();
+  await page.getByRole('button', { name: /Today/ }).click();
+  await getButton(page, 'Delete entry').click();
+  await getButton(page, 'Back').click();
+  await expect(page.getByRole('button', { name: /Bodyweight 81 kg/ })).toBeVisible();
 });

@@ -171,7 +171,7 @@ test.each([
     'newer_version',
   ],
   ['a truncated export', () => exportText.slice(0, -10), 'damaged'],
-  ['a negative rep count', () => exportText.replace('"reps":5', '"reps":-5'), 'damaged'],
+  ['a negative rep count', () => exportText.replaceAll('"reps":5', '"reps":-5'), 'damaged'],
   ['an oversized entry', () => `{"formatVersion":1,${' '.repeat(9e6)}"user":{}}`, 'damaged'],
 ])('%s is refused before anything is imported', async (_, getText, code) => {
   await expect(collectExportContents(readEntries(getText()))).rejects.toMatchObject({ code });

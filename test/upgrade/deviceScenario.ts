@@ -1,6 +1,7 @@
 import { expect, type Browser, type Page } from '@playwright/test';
 import { DAY_MS, MINUTE_MS } from '@rackmates/core/rules/calendar';
 import { signOut, verifyEmail } from '../e2e/support/accounts';
+import { chooseProgressPhoto } from '../e2e/support/body';
 import { addSticker, chooseSelfieFile, shareToStory } from '../e2e/support/cards';
 import { getComposer, getMessage, openMessageActions, typeAndSend } from '../e2e/support/chat';
 import { openDeepLink } from '../e2e/support/deepLinks';
@@ -35,6 +36,7 @@ const KEY_KINDS = [
   ...['appearance', 'serverClock', 'query', 'selectedCrew'],
   ...['joinedWorkout', 'stopwatch', 'watchRemovals'],
   ...['entity:workout', 'entity:split', 'entity:customExercise', 'entity:exercisePreference'],
+  ...['entity:measurements', 'entity:progressPhoto', 'entity:goal'],
   ...['entity:card', 'entity:cardDraft', 'entity:storyImage'],
   ...['entity:message', 'entity:messageDeletion', 'entity:profileUpdate', 'entity:gym'],
 ];
@@ -173,6 +175,22 @@ async function queueGym(page: Page): Promise<void> {
   await getButton(page, 'Rename gym').waitFor();
 }
 
+async function queueBodyData(page: Page): Promise<void> {
+  await page.goto('/goals');
+  await getButton(page, 'New goal').click();
+  await page.getByLabel('Target in').fill('300');
+  await getButton(page, 'Save goal').click();
+  await getButton(page, 'New goal').waitFor();
+
+  await page.goto('/body');
+  await getButton(page, 'Log bodyweight').click();
+  await page.getByRole('textbox', { name: 'Bodyweight' }).fill('84');
+  await getButton(page, 'Save').click();
+  await page.getByText('Photos', { exact: true }).click();
+  await chooseProgressPhoto(page);
+  await page.getByText('Side by side', { exact: true }).waitFor();
+}
+
 async function queueMessage(page: Page, { crewId }: Scenario): Promise<void> {
   await page.goto(`/crews/${crewId}`);
   for (const body of ['Queued message', 'Deleted message']) await typeAndSend(page, body);
@@ -227,6 +245,7 @@ const STEPS = [
   disconnectAfterSync,
   queueProfileUpdate,
   queueGym,
+  queueBodyData,
   queueMessage,
   queueFinishedWorkout,
   startRestCountdown,

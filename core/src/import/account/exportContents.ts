@@ -7,7 +7,11 @@ import {
   type ExercisePreference,
 } from '../../models/exercises';
 import { EXPORT_FORMAT_VERSION } from '../../models/exports';
-import { IMPORTED_UPDATED_AT, measurementChangeSchema, type MeasurementChange } from '../../models/measurements';
+import {
+  IMPORTED_UPDATED_AT,
+  measurementChangeSchema,
+  type MeasurementChange,
+} from '../../models/measurements';
 import {
   mapPersonalEntityKinds,
   PERSONAL_ENTITIES,
@@ -36,7 +40,12 @@ export interface ExportEntry {
 }
 
 const rowSchema = z.record(z.string(), z.unknown());
-const exportedUserSchema = userSchema.pick({ id: true, unit: true, restDefaultSec: true, bodyweightKg: true });
+const exportedUserSchema = userSchema.pick({
+  id: true,
+  unit: true,
+  restDefaultSec: true,
+  bodyweightKg: true,
+});
 export const exportedWorkoutSchema = workoutSchema.extend({ status: z.literal('finished') });
 export const exportedImageSchema = z.object({ id: idSchema, jpegBase64: z.string() });
 
@@ -52,7 +61,10 @@ export interface ExportContents {
   measurements: MeasurementChange[];
 }
 
-export function parseEntry<Value>(schema: z.ZodType<Value>, { section, value }: ExportEntry): Value {
+export function parseEntry<Value>(
+  schema: z.ZodType<Value>,
+  { section, value }: ExportEntry,
+): Value {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
   const [issue] = result.error.issues;
@@ -68,7 +80,9 @@ function parseRow<Value>(
   const row = parseEntry(rowSchema, entry);
   const { shape } = schema as unknown as z.ZodObject<Record<string, z.ZodType>>;
   const columns = Object.entries(shape).flatMap(([key, fieldSchema]) =>
-    key in row && (row[key] !== null || fieldSchema.safeParse(null).success) ? [[key, row[key]] as const] : [],
+    key in row && (row[key] !== null || fieldSchema.safeParse(null).success)
+      ? [[key, row[key]] as const]
+      : [],
   );
   const value = Object.assign(Object.fromEntries(columns), getFields(row), { revision: 0 });
   return parseEntry(schema, { ...entry, value });
@@ -86,17 +100,26 @@ function addEntry(contents: Omit<ExportContents, 'user'>, entry: ExportEntry): v
       contents.imageCount += 1;
       break;
     case 'customExercises':
-      contents.customExercises.push(parseRow(customExerciseSchema, entry, () => ({ isMain: false })));
+      contents.customExercises.push(
+        parseRow(customExerciseSchema, entry, () => ({ isMain: false })),
+      );
       break;
     case 'exercisePreferences':
-      contents.exercisePreferences.push(parseRow(exercisePreferenceSchema, entry, (row) => ({ id: row.exerciseId })));
+      contents.exercisePreferences.push(
+        parseRow(exercisePreferenceSchema, entry, (row) => ({ id: row.exerciseId })),
+      );
       break;
     case 'splits':
       contents.splits.push(parseRow(splitSchema, entry));
       break;
     case 'bodyweightEntries':
     case 'bodyMeasurements': {
-      const { metric = 'bodyweight', date, weightKg, value = weightKg } = parseEntry(rowSchema, entry);
+      const {
+        metric = 'bodyweight',
+        date,
+        weightKg,
+        value = weightKg,
+      } = parseEntry(rowSchema, entry);
       // An inferred entry has no date, and a deleted one no value.
       if (!date || value === null) break;
       const change = { metric, date, value, updatedAt };
@@ -107,13 +130,17 @@ function addEntry(contents: Omit<ExportContents, 'user'>, entry: ExportEntry): v
       const kind = PERSONAL_ENTITY_KINDS.find((name) => `${name}s` === entry.section);
       if (!kind) break;
       const { schema } = PERSONAL_ENTITIES[kind];
-      contents.personalEntities[kind].push(parseRow<PersonalEntityBase>(schema, entry, (row) => row.content));
+      contents.personalEntities[kind].push(
+        parseRow<PersonalEntityBase>(schema, entry, (row) => row.content),
+      );
     }
   }
 }
 
 /** Validates the whole file, so that a bad one imports nothing. Rejects with `AccountFileError`. */
-export async function collectExportContents(entries: AsyncIterable<ExportEntry>): Promise<ExportContents> {
+export async function collectExportContents(
+  entries: AsyncIterable<ExportEntry>,
+): Promise<ExportContents> {
   const contents: Omit<ExportContents, 'user'> = {
     workoutCount: 0,
     imageCount: 0,
@@ -138,6 +165,7 @@ export async function collectExportContents(entries: AsyncIterable<ExportEntry>)
   } catch (error) {
     if (hasVersion || !(error instanceof AccountFileError)) throw error;
   }
-  if (!hasVersion || !user) throw new AccountFileError('not_export', 'formatVersion or user is missing');
+  if (!hasVersion || !user)
+    throw new AccountFileError('not_export', 'formatVersion or user is missing');
   return { ...contents, user };
 }

@@ -35,11 +35,16 @@ export function createIdMapping(
 }
 
 function mapIdFields<Value>(value: Value, mapId: MapId, fieldName = ''): Value {
-  if (typeof value === 'string') return (ID_FIELD_NAME.test(fieldName) ? mapId(value) : value) as Value;
-  if (Array.isArray(value)) return value.map((item: unknown) => mapIdFields(item, mapId, fieldName)) as Value;
+  if (typeof value === 'string')
+    return (ID_FIELD_NAME.test(fieldName) ? mapId(value) : value) as Value;
+  if (Array.isArray(value))
+    return value.map((item: unknown) => mapIdFields(item, mapId, fieldName)) as Value;
   if (typeof value !== 'object' || value === null) return value;
   return Object.fromEntries(
-    Object.entries(value).map(([key, field]: [string, unknown]) => [key, mapIdFields(field, mapId, key)]),
+    Object.entries(value).map(([key, field]: [string, unknown]) => [
+      key,
+      mapIdFields(field, mapId, key),
+    ]),
   ) as Value;
 }
 

@@ -1,4 +1,7 @@
-import { AccountFileError, collectExportContents } from '@rackmates/core/import/account/exportContents';
+import {
+  AccountFileError,
+  collectExportContents,
+} from '@rackmates/core/import/account/exportContents';
 import { importRoutes } from '@rackmates/core/models/imports';
 import { truncateName } from '@rackmates/core/rules/splitEditing';
 import { importAccount } from '../../services/accountImport/accountImport';
@@ -9,7 +12,12 @@ import { getCurrentUser } from '../../stores/account/authStore';
 import { updateProfile } from '../../stores/account/profileUpdates';
 import { importMeasurements, saveCurrentBodyweight } from '../../stores/body/measurements';
 import { addProgressPhoto, PROGRESS_PHOTO_EDGE_PX } from '../../stores/body/progressPhotos';
-import { useAccountImportStore, type AccountFile, type AccountImportFlow, type AccountImportJob } from '../../stores/import/accountImportStore';
+import {
+  useAccountImportStore,
+  type AccountFile,
+  type AccountImportFlow,
+  type AccountImportJob,
+} from '../../stores/import/accountImportStore';
 import { showToast } from '../../stores/overlays/toastStore';
 import { refreshBootstrap } from '../../stores/sync/bootstrapStore';
 import { invalidateRoutes } from '../../stores/sync/queries';
@@ -47,7 +55,8 @@ export async function openAccountFile(file: AccountFile): Promise<void> {
     showFlow({ step: 'preview', job: { importId: getServices().generateId(), file, contents } });
   } catch (error) {
     if (!isActive()) return;
-    if (error instanceof AccountFileError) return showFlow({ step: 'refused', errorCode: error.code });
+    if (error instanceof AccountFileError)
+      return showFlow({ step: 'refused', errorCode: error.code });
     showFlow(null);
     throw error;
   }
@@ -69,7 +78,10 @@ export async function startAccountImport(job: AccountImportJob): Promise<void> {
         apiClient: getServices().apiClient,
         fileName: truncateName(file.name),
         async addPhoto({ id, date }, jpegBase64) {
-          const uri = await encodePhoto(`data:image/jpeg;base64,${jpegBase64}`, PROGRESS_PHOTO_EDGE_PX);
+          const uri = await encodePhoto(
+            `data:image/jpeg;base64,${jpegBase64}`,
+            PROGRESS_PHOTO_EDGE_PX,
+          );
           assertActive();
           await addProgressPhoto(uri, date, id);
         },

@@ -1,5 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
+import { FILE_CHUNK_BYTES } from '../../services/device/fileStore';
 import { documentFileStore } from '../documentFileStore';
 
 // jest-expo backs expo-file-system with the in-memory native module that the library publishes.
@@ -38,6 +39,14 @@ test('writeTemporaryText writes each piece before it asks for the next', async (
   }
   const uri = await documentFileStore.writeTemporaryText('data.json', generatePieces());
   expect(await readText(uri)).toBe('Übung, after Übung');
+});
+
+test('readChunks yields the whole file in bounded pieces', async () => {
+  const text = 'x'.repeat(FILE_CHUNK_BYTES + 5);
+  const uri = await documentFileStore.writeTemporaryText('data.json', text);
+  const chunkLengths: number[] = [];
+  for await (const chunk of documentFileStore.readChunks(uri)) chunkLengths.push(chunk.length);
+  expect(chunkLengths).toEqual([FILE_CHUNK_BYTES, 5]);
 });
 
 test('saveFile rejects when the system has cleared the source', async () => {

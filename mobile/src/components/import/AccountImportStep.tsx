@@ -3,13 +3,30 @@ import type { ReactElement } from 'react';
 import { startAccountImport } from '../../actions/import/accountFile';
 import { replaceScreen } from '../../navigation/routes/navigation';
 import { getErrorMessage } from '../../services/errorMessages';
-import { resetAccountImport, useAccountImportStore, type AccountImportFlow, type AccountImportJob } from '../../stores/import/accountImportStore';
+import {
+  resetAccountImport,
+  useAccountImportStore,
+  type AccountImportFlow,
+  type AccountImportJob,
+} from '../../stores/import/accountImportStore';
 import { formatCount, formatInteger, formatTimer } from '../../utils/format';
-import { Button, Card, EmptyState, ListRow, ListSection, Notice, ProgressBar, Screen, ScreenHeader, Text } from '../ui';
+import {
+  Button,
+  Card,
+  EmptyState,
+  ListRow,
+  ListSection,
+  Notice,
+  ProgressBar,
+  Screen,
+  ScreenHeader,
+  Text,
+} from '../ui';
 
 const FILE_ERROR_MESSAGES: Record<AccountFileError['code'], string> = {
   not_export: "That JSON file isn't a Rackmates export. From another app, choose its CSV export.",
-  newer_version: 'A newer version of Rackmates made that file. Update the app, then choose it again.',
+  newer_version:
+    'A newer version of Rackmates made that file. Update the app, then choose it again.',
   damaged: 'That export is incomplete or damaged. Export your data again, and choose the new file.',
 };
 
@@ -44,7 +61,10 @@ function ContentsPreview({ contents }: AccountImportJob): ReactElement {
           .map(([title, count]) => (
             <ListRow key={title} title={title} value={formatInteger(count)} />
           ))}
-        <ListRow title="Settings" value={`${user.unit} · ${formatTimer(user.restDefaultSec)} rest`} />
+        <ListRow
+          title="Settings"
+          value={`${user.unit} · ${formatTimer(user.restDefaultSec)} rest`}
+        />
       </ListSection>
       <Text variant="caption" color="textSecondary">
         These settings replace yours. Everything else that you have stays as it is, and nothing is
@@ -68,7 +88,10 @@ export function AccountImportStep({ flow }: { flow: AccountImportFlow }): ReactE
         flow.step === 'preview' && (
           <>
             {flow.error ? <Notice tone="error" message={getErrorMessage(flow.error)} /> : null}
-            <Button label={flow.error ? 'Resume import' : 'Import everything'} onPress={() => startAccountImport(flow.job)} />
+            <Button
+              label={flow.error ? 'Resume import' : 'Import everything'}
+              onPress={() => startAccountImport(flow.job)}
+            />
           </>
         )
       }
@@ -77,7 +100,11 @@ export function AccountImportStep({ flow }: { flow: AccountImportFlow }): ReactE
       {flow.step === 'importing' && <FileProgress title="Importing" />}
       {flow.step === 'preview' && <ContentsPreview {...flow.job} />}
       {flow.step === 'refused' && (
-        <EmptyState icon="error-outline" title="Nothing was imported" message={FILE_ERROR_MESSAGES[flow.errorCode]}>
+        <EmptyState
+          icon="error-outline"
+          title="Nothing was imported"
+          message={FILE_ERROR_MESSAGES[flow.errorCode]}
+        >
           <Button label="Start again" onPress={resetAccountImport} />
         </EmptyState>
       )}

@@ -5,7 +5,11 @@ import {
   type ExportContents,
   type ExportEntry,
 } from '@rackmates/core/import/account/exportContents';
-import { createIdMapping, mapContentIds, mapWorkoutIds } from '@rackmates/core/import/account/idMapping';
+import {
+  createIdMapping,
+  mapContentIds,
+  mapWorkoutIds,
+} from '@rackmates/core/import/account/idMapping';
 import { importRoutes, MAX_WORKOUTS_PER_BATCH } from '@rackmates/core/models/imports';
 import { MAX_JSON_BODY_BYTES } from '@rackmates/core/models/limits';
 import { PERSONAL_ENTITIES, PERSONAL_ENTITY_KINDS } from '@rackmates/core/models/personalEntities';
@@ -40,7 +44,10 @@ function listMissing<Entity extends Identified>(
   return entities.filter(({ id }) => !replica.getRecords()[id]);
 }
 
-function sendRequest<Result>(options: AccountImportOptions, request: () => Promise<Result>): Promise<Result> {
+function sendRequest<Result>(
+  options: AccountImportOptions,
+  request: () => Promise<Result>,
+): Promise<Result> {
   return retryWhileBusy(() => {
     options.assertActive();
     return request();
@@ -53,10 +60,14 @@ async function addEntities(options: AccountImportOptions, contents: ExportConten
   for (const { id, ...body } of listMissing(customExercises, contents.customExercises)) {
     const input = { params: { exerciseId: id }, body };
     customExercises.applyServerCopies([
-      await sendRequest(options, () => options.apiClient.request(trainingRoutes.saveCustomExercise, input)),
+      await sendRequest(options, () =>
+        options.apiClient.request(trainingRoutes.saveCustomExercise, input),
+      ),
     ]);
   }
-  listMissing(exercisePreferences, contents.exercisePreferences).forEach(exercisePreferences.saveEntity);
+  listMissing(exercisePreferences, contents.exercisePreferences).forEach(
+    exercisePreferences.saveEntity,
+  );
   listMissing(splits, contents.splits).forEach(splits.saveEntity);
   for (const kind of PERSONAL_ENTITY_KINDS.filter((name) => !PERSONAL_ENTITIES[name].hasImage)) {
     const replica = personalEntities[kind];
@@ -74,7 +85,9 @@ export async function importAccount(
   entries: AsyncIterable<ExportEntry>,
 ): Promise<number> {
   const { userId, apiClient, training, importId, fileName } = options;
-  const ownExercises = Object.values(training.customExercises.getRecords()).map(({ entity }) => entity);
+  const ownExercises = Object.values(training.customExercises.getRecords()).map(
+    ({ entity }) => entity,
+  );
   const mapId = createIdMapping(contents, userId, ownExercises);
   const copies = mapContentIds(contents, mapId);
   await addEntities(options, copies);
@@ -91,7 +104,9 @@ export async function importAccount(
     if (batch.length === 0) return;
     const body = { fileName, source: 'rackmates' as const, workouts: batch.splice(0) };
     const input = { params: { importId }, body, timeoutMs: MINUTE_MS };
-    const result = await sendRequest(options, () => apiClient.request(importRoutes.restoreWorkouts, input));
+    const result = await sendRequest(options, () =>
+      apiClient.request(importRoutes.restoreWorkouts, input),
+    );
     addedWorkoutCount = result.workoutCount;
     batchByteCount = 0;
   }

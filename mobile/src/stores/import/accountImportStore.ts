@@ -1,4 +1,7 @@
-import type { AccountFileError, ExportContents } from '@rackmates/core/import/account/exportContents';
+import type {
+  AccountFileError,
+  ExportContents,
+} from '@rackmates/core/import/account/exportContents';
 import { createAccountStore } from '../account/accountStore';
 
 export interface AccountFile {

@@ -61,6 +61,7 @@ export function renderPrivacyPage(operator: Operator): string {
 <ul>
 <li><strong>Account:</strong> e-mail address, display name, time zone, settings, blocked people, when you signed up and signed in, and your bodyweight if you give it. For each signed-in device we keep its model, system version and last use; it is signed out after 180 days without use. Passwords, sign-in codes and session tokens are stored only as hashes.</li>
 <li><strong>Training:</strong> splits, exercises, the equipment of your gyms, workouts with their time zone and notes, and the records and ranks that follow from them. Of a history file that you import we keep the workouts and the file's name.</li>
+<li><strong>Body:</strong> the weigh-ins, body measurements, progress photos and goals that you add. No other user sees them.</li>
 <li><strong>Crews:</strong> current and past memberships, messages and how far you have read, reactions, cards with their selfies and story images, challenges and drops. Location and other metadata are removed from photos.</li>
 <li><strong>Safety:</strong> reports, with a copy of the reported text, which are also e-mailed to us. A report that you made, with what you wrote in it, stays after you delete your account but is no longer linked to you. To limit abuse we count some requests under a hash of the IP address and of the e-mail address or account, and delete those counts within two hours. Our logs hold no addresses and no message text. They hold the random id of a deleted account, so that we can delete it again if we restore a backup.</li>
 </ul>
