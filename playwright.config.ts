@@ -5,7 +5,7 @@ export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: './test/support/templateDatabase.ts',
   fullyParallel: true,
-  workers: 2,
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   // A test that passes only on a retry is listed as flaky.
   retries: process.env.CI ? 2 : 0,

@@ -9,6 +9,13 @@ const API_URL = 'https://api.rackmates.example';
 const ANALYTICS_PACKAGE =
   /node_modules\/(@[^/]+\/)?[^/]*(analytics|amplitude|appsflyer|bugsnag|datadog|firebase|insights|mixpanel|posthog|segment|sentry)/i;
 
+const HERMESC_DIRECTORY = {
+  'darwin-arm64': 'osx-bin',
+  'darwin-x64': 'osx-bin',
+  'linux-x64': 'linux64-bin',
+}[`${process.platform}-${process.arch}`];
+const HERMES_MAGIC_NUMBER = 'c61fbc03c103191f';
+
 const outputDirectory = await mkdtemp(join(tmpdir(), 'rackmates-export-'));
 
 beforeAll(async () => {
@@ -39,11 +46,12 @@ describe.each([
   ['ios', ['react-native-healthkit', 'react-native-watch-connectivity']],
   ['android', ['react-native-health-connect']],
 ])('the production bundle for %s', (platform, expectedLibraries) => {
-  async function readOutput(extension: string) {
+  async function findOutput(extension: string) {
     const directory = join(outputDirectory, '_expo/static/js', platform);
     const fileName = (await readdir(directory)).find((name) => name.endsWith(extension));
-    return readFile(join(directory, fileName), 'utf8');
+    return join(directory, fileName);
   }
+  const readOutput = async (extension: string) => readFile(await findOutput(extension), 'utf8');
   const listSources = async (): Promise<string[]> =>
     JSON.parse(await readOutput('.map')).sections.flatMap(({ map }) => map.sources);
 
@@ -66,6 +74,19 @@ describe.each([
         [],
     );
     expect(new Set(deviceLibraries)).toEqual(new Set(expectedLibraries));
+  });
+
+  // hermes-compiler has no binary for Linux on Arm.
+  test.runIf(HERMESC_DIRECTORY)('compiles to Hermes bytecode', async () => {
+    const bytecodePath = join(outputDirectory, `${platform}.hbc`);
+    await promisify(execFile)(`node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORY}/hermesc`, [
+      '-emit-binary',
+      '-w',
+      '-out',
+      bytecodePath,
+      await findOutput('.js'),
+    ]);
+    expect((await readFile(bytecodePath)).toString('hex', 0, 8)).toBe(HERMES_MAGIC_NUMBER);
   });
 
   test('has the configured server address and no test login', async () => {
