@@ -29,13 +29,13 @@ test("a drop's item can be equipped, and shows in a crew-mate's chat", async ({
   await expect(page.getByText('62 of 62 collected')).toBeVisible();
   await getButton(page, 'Equip').click();
   await expect(page.getByRole('switch', { name: 'Lagoon' })).toBeChecked();
-  await expect(bubble).toHaveCSS('background-color', 'rgb(17, 73, 78)');
+  await expect(bubble).toHaveCSS('background-image', /rgb\(15, 79, 76\)/);
   await getButton(page, 'Done').click();
   await expect(page.getByText('Opened: Lagoon')).toBeVisible();
 
   await page.getByRole('radio', { name: 'Borders' }).click();
   await page.getByRole('switch', { name: 'Stitched' }).click();
-  await expect(bubble).toHaveCSS('border-top-style', 'dashed');
+  await expect(mayaPage.getByTestId('border-ornament')).toHaveCSS('border-top-style', 'dashed');
   await page.getByRole('radio', { name: 'Badges' }).click();
   await page.getByRole('switch', { name: 'Crown' }).click();
   await expect(bubble.getByLabel('Crown badge')).toBeVisible();

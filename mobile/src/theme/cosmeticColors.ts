@@ -20,22 +20,58 @@ export interface ChatColor {
   mateFill: Fill;
 }
 
-function createSolidColor(accent: string, mateFill: string): ChatColor {
-  return { accent, ownFill: accent, mateFill };
-}
-
 const CHAT_COLORS: Record<CosmeticItem<'color'>['id'], ChatColor> = {
-  'color-amber': createSolidColor(colors.accent, colors.accentTint),
-  'color-lagoon': createSolidColor('#5EDCD2', '#11494E'),
-  'color-glacier': createSolidColor('#7CC4FF', '#1C4064'),
-  'color-clover': createSolidColor('#62D97E', '#1C4B30'),
-  'color-coral': createSolidColor('#FF8F7E', '#5C2622'),
-  'color-lemon': createSolidColor('#FFE566', '#4F4710'),
-  'color-steel': createSolidColor('#A9BACB', '#36424F'),
-  'color-orchid': createSolidColor('#C9A7FF', '#43306E'),
-  'color-flamingo': createSolidColor('#FF9ED2', '#612348'),
-  'color-volt': createSolidColor('#C6FF3D', '#2F4400'),
-  'color-chalk': createSolidColor('#FFFFFF', '#5A5C5E'),
+  'color-amber': { accent: colors.accent, ownFill: colors.accent, mateFill: colors.accentTint },
+  'color-lagoon': {
+    accent: '#6FE6DA',
+    ownFill: ['#8AF0DF', '#3CC4D6'],
+    mateFill: ['#0F4F4C', '#123F58'],
+  },
+  'color-glacier': {
+    accent: '#9AD2FF',
+    ownFill: ['#C4E8FF', '#6FB4FF'],
+    mateFill: ['#1A466B', '#23356B'],
+  },
+  'color-clover': {
+    accent: '#7FE596',
+    ownFill: ['#A5EE8A', '#45CC88'],
+    mateFill: ['#1F4F2C', '#10463F'],
+  },
+  'color-coral': {
+    accent: '#FFA999',
+    ownFill: ['#FFB896', '#FF7F86'],
+    mateFill: ['#6B2F24', '#62223C'],
+  },
+  'color-lemon': {
+    accent: '#FFE566',
+    ownFill: ['#FFF59E', '#FFD23F'],
+    mateFill: ['#634A06', '#57300F'],
+  },
+  'color-steel': {
+    accent: '#C3D1DF',
+    ownFill: ['#E2EAF2', '#9FB2C6', '#C9D6E3'],
+    mateFill: ['#43525F', '#2C3845', '#3A4858'],
+  },
+  'color-orchid': {
+    accent: '#D6BBFF',
+    ownFill: ['#EBCBFF', '#C39BFF', '#9FA4FF'],
+    mateFill: ['#552F78', '#40307A', '#2A3170'],
+  },
+  'color-flamingo': {
+    accent: '#FFB0DA',
+    ownFill: ['#FFCDB8', '#FF9ED2', '#F582E0'],
+    mateFill: ['#732A42', '#68204F', '#4C2266'],
+  },
+  'color-volt': {
+    accent: '#D2FF66',
+    ownFill: ['#F0FF7A', '#BDF73A', '#5FE88A'],
+    mateFill: ['#365C06', '#1A4A20', '#0E3A36'],
+  },
+  'color-chalk': {
+    accent: '#FFFFFF',
+    ownFill: ['#FFFFFF', '#DDD5F7', '#C4E6F2'],
+    mateFill: ['#5C5C7C', '#47516E', '#38586A'],
+  },
   'color-sunset': {
     accent: '#FFC27A',
     ownFill: ['#FFD45E', '#FF8F6B', '#FF7AC0'],
@@ -76,6 +112,9 @@ export function getChatColor(colorId: string, scheme: Scheme): ChatColor {
 }
 
 export const borderGradients = {
+  leather: ['#B9773F', '#7A4522'],
+  wood: ['#F0C88A', '#C98F4A', '#E3B26E', '#B0763A'],
+  steel: ['#F2F6FA', '#8496A8', '#DCE5EE', '#66788A'],
   gilded: ['#FFF3B8', '#D99A1C', '#FFE27A', '#A86A0C', '#FFF3B8'],
   prism: ['#FF6B8B', '#FFD45E', '#5EDC9A', '#5EB8FF', '#C98BFF'],
 } as const satisfies Record<string, GradientStops>;

@@ -2,9 +2,10 @@ import type { Equipped } from '@rackmates/core/models/users';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { defineStyles, radii, spacing, usePalette, useScheme } from '../../theme';
+import { defineStyles, spacing, useScheme } from '../../theme';
 import { getChatColor, type Fill } from '../../theme/cosmeticColors';
-import { getBubbleBorder } from './bubbleBorders';
+import { BorderOrnaments, KnurlTexture } from './BorderArtwork';
+import { buildBubbleBorder, getCornerStyle } from './bubbleBorders';
 
 const GRADIENT_START = { x: 0, y: 0 };
 const GRADIENT_END = { x: 1, y: 1 };
@@ -39,46 +40,49 @@ interface ChatBubbleFrameProps {
   children: ReactNode;
 }
 
-/** A bubble in the sender's colour and border: one view, or two for a framed border. */
+/** A bubble in the sender's colour and border: a single view when the border is plain. */
 export function ChatBubbleFrame({
   equipped,
   isOwn,
   style,
   children,
 }: ChatBubbleFrameProps): ReactElement {
-  const scheme = useScheme();
-  const colors = usePalette();
   const styles = useStyles();
-  const { accent, ownFill, mateFill } = getChatColor(equipped.color, scheme);
-  const { frame, hasGlow, style: borderStyle } = getBubbleBorder(equipped.border);
-  const borderColor = isOwn ? colors.text : accent;
+  const { ownFill, mateFill } = getChatColor(equipped.color, useScheme());
+  const border = buildBubbleBorder(equipped.border, equipped.color);
+  const rim = border?.rim;
   const bubble = (
     <FilledView
       testID="chat-bubble"
       fill={isOwn ? ownFill : mateFill}
-      style={[
-        styles.bubble,
-        { borderColor },
-        borderStyle,
-        hasGlow && { boxShadow: `0 0 10px 2px ${accent}` },
-        frame?.gradient && styles.insideGradient,
-        !frame && style,
-      ]}
+      style={[styles.bubble, getCornerStyle(border), rim && styles.insideRim, !border && style]}
     >
       {children}
     </FilledView>
   );
-  return frame ? (
-    <FilledView fill={frame.gradient} style={[frame.style, { borderColor }, style]}>
-      {bubble}
-    </FilledView>
-  ) : (
-    bubble
+  if (!border) return bubble;
+  const outerCornerStyle = getCornerStyle(border, rim?.width);
+  return (
+    <View style={[outerCornerStyle, border.wrapperStyle, style]}>
+      {rim ? (
+        <FilledView
+          fill={rim.gradient}
+          style={[styles.rim, outerCornerStyle, { padding: rim.width }]}
+        >
+          {rim.isKnurled && <KnurlTexture />}
+          {bubble}
+        </FilledView>
+      ) : (
+        bubble
+      )}
+      <BorderOrnaments border={border} />
+    </View>
   );
 }
 
 const useStyles = defineStyles((colors) => ({
-  bubble: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radii.lg },
-  // Separates the frame from a fill of a similar hue.
-  insideGradient: { borderWidth: 1.5, borderColor: colors.screen },
+  bubble: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  rim: { overflow: 'hidden' },
+  // Separates the rim from a fill of a similar hue.
+  insideRim: { borderWidth: 1, borderColor: colors.screen },
 }));

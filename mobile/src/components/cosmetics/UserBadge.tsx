@@ -11,7 +11,7 @@ interface UserBadgeProps {
 }
 
 /** The user's equipped badge, with its tier once they have one. */
-export function UserBadge({ user, size = sizes.iconSmall }: UserBadgeProps): ReactElement | null {
+export function UserBadge({ user, size = sizes.iconMedium }: UserBadgeProps): ReactElement | null {
   const badge = findCosmeticItem(user.equipped.badge ?? '', 'badge');
   if (!badge) return null;
   const hasTier = user.badgeTier > 0;

@@ -25,6 +25,11 @@ export const useReadyDropCount = (): number =>
     ({ drops }) => drops.filter(({ status }) => status === 'ready').length,
   );
 
+export const useHasOpenedDrop = (): boolean =>
+  useWorkingSet(inventoryQuery, ({ ownedItemIds }) =>
+    ownedItemIds.some((itemId) => !STARTER_ITEM_IDS.includes(itemId)),
+  );
+
 export function applyInventory(inventory: Inventory): void {
   inventoryQuery.updateData((storedInventory) => selectLatestRevision(storedInventory, inventory));
 }
