@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { findCosmeticItem } from '@rackmates/core/catalog/cosmetics';
 import { STICKER_IDS } from '@rackmates/core/catalog/stickers';
 import { EMPTY_DECORATION } from '@rackmates/core/models/cards';
 import type { Services } from '@rackmates/server/services';
+import { randomUUID } from 'node:crypto';
 import type { SeededRandom } from './seededRandom';
 
 const CAPTIONS = [
@@ -36,7 +36,7 @@ export async function postSampleCard(
     // The left side of a card without a selfie shows its best set.
     stickers: [0.14, 0.36].map((y) => ({
       id: random.pickItem(STICKER_IDS),
-      x: 0.76 + random.nextFloat() / 10,
+      x: 0.8 + random.nextFloat() / 20,
       y,
       scale: 1,
       rotation: 0,

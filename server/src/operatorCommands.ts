@@ -56,6 +56,22 @@ const COMMANDS: OperatorCommand[] = [
     },
   },
   {
+    syntax: ['remove-user-picture', 'ID'],
+    description: "Delete a user's profile picture",
+    async runCommand({ accounts }, userId) {
+      await accounts.setPicture(parseId(userId), null);
+      return `Removed the picture of user ${userId}`;
+    },
+  },
+  {
+    syntax: ['remove-crew-picture', 'ID'],
+    description: "Delete a crew's picture",
+    async runCommand({ crews }, crewId) {
+      await crews.deletePictureAsOperator(parseId(crewId));
+      return `Removed the picture of crew ${crewId}`;
+    },
+  },
+  {
     syntax: ['suspend', 'ID|EMAIL'],
     description: 'Sign a user out everywhere and refuse their sign-ins',
     runCommand: async ({ accounts }, operand) =>
@@ -79,7 +95,7 @@ const COMMANDS: OperatorCommand[] = [
 
 const USAGE = [
   'Usage: npm run operator -- COMMAND\n',
-  ...COMMANDS.map(({ syntax, description }) => `  ${syntax.join(' ').padEnd(22)}${description}`),
+  ...COMMANDS.map(({ syntax, description }) => `  ${syntax.join(' ').padEnd(24)}${description}`),
 ].join('\n');
 
 /** Returns the text to print. Rejects with `ApiError` for a wrong argument. */

@@ -1,8 +1,11 @@
 import { readFile } from 'node:fs/promises';
+import { buildPhoto } from '../factories/images';
 import { createCrew, findCrew } from '../support/crews';
 import { sendMessage } from '../support/messages';
 import { getMessage } from './support/chat';
+import { openDeepLink } from './support/deepLinks';
 import { expect, test } from './support/fixtures';
+import { expectFinishedScreen, expectScreenWithText } from './support/screenChecks';
 import { getButton } from './support/workout';
 
 test('acceptance 05: entering the code joins the crew, and a wrong code is not found', async ({
@@ -32,7 +35,7 @@ test('acceptance 05: entering the code joins the crew, and a wrong code is not f
   await expect(getButton(alexPage, 'Maya')).toBeVisible();
 });
 
-test('the code is copied and shared, and its link opens Join filled in', async ({
+test('the code is copied and shared, and its page, link and pasted text each open Join filled in', async ({
   server,
   openApp,
 }) => {
@@ -46,10 +49,73 @@ test('the code is copied and shared, and its link opens Join filled in', async (
   const download = page.waitForEvent('download');
   await getButton(page, 'Share').click();
   const invitation = await readFile(await (await download).path(), 'utf8');
-  const [, linkPath] = invitation.split('rackmates:/');
+  const linkPath = `/invite/${crew.inviteToken}`;
+  expect(invitation).toContain(`${server.url}${linkPath}`);
 
   const mayaPage = await openApp(await server.createUser({ displayName: 'Maya' }), linkPath);
-  await expect(mayaPage.getByLabel('Invite code')).toHaveValue(crew.code);
+  const codeField = mayaPage.getByLabel('Invite code');
+  await expectScreenWithText(mayaPage, 'invitation-page', 'Join Dawn Patrol');
+  await mayaPage.getByRole('link', { name: 'Open Rackmates' }).click();
+  await expect(codeField).toHaveValue(crew.code);
+
+  await codeField.fill(`${server.url}/invite/${'0'.repeat(32)}`);
+  await expect(mayaPage.getByRole('alert')).toHaveText('Code not found');
+  await codeField.fill(invitation);
+  await expect(codeField).toHaveValue(crew.code);
+  await expect(mayaPage.getByRole('alert')).toBeHidden();
+  await expectScreenWithText(mayaPage, 'join-preview', '1 member · 3 workouts a week each');
+
+  // A universal link gives the app the path of the server's page.
+  await codeField.clear();
+  await openDeepLink(mayaPage, linkPath);
+  await expect(codeField.last()).toHaveValue(crew.code);
+  await getButton(mayaPage, 'Join crew').click();
+  await expect(mayaPage.getByRole('textbox', { name: 'Message Dawn Patrol' })).toBeVisible();
+  await openDeepLink(mayaPage, '/sign-in-link?email=maya%40rackmates.test&linkToken=token');
+  await expect(mayaPage).toHaveURL(/settings\/email-link.*linkToken=token/);
+});
+
+test("one crew's tab shows pictures, distinct names, messages, the week and what is next", async ({
+  server,
+  openApp,
+}) => {
+  const firstSam = await server.createUser({ displayName: 'Sam' });
+  const secondSam = await server.createUser({ displayName: 'Sam' });
+  const maya = await server.createUser({ displayName: 'Maya' });
+  const crew = await createCrew(firstSam, [secondSam, maya]);
+  await sendMessage(maya, crew.id, 'Legs tomorrow at six?');
+  await sendMessage(firstSam, crew.id, 'Count me in');
+  await sendMessage(secondSam, crew.id, 'Me too');
+  const mayaPage = await openApp(maya, '/crews');
+  for (const text of ['Sam (2): Me too', 'Sam: Count me in', '3 workouts to meet your goal']) {
+    await expect(mayaPage.getByText(text)).toBeVisible();
+  }
+  await expect(mayaPage.getByLabel('Sam (2), 0 of 3')).toBeVisible();
+
+  const page = await openApp(firstSam, '/settings');
+  const photo = {
+    name: 'me.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await buildPhoto().jpeg().toBuffer(),
+  };
+  async function choosePicture(title: string): Promise<void> {
+    await getButton(page, title).click();
+    const fileChooser = page.waitForEvent('filechooser');
+    await getButton(page, 'Choose from library').click();
+    await (await fileChooser).setFiles(photo);
+  }
+  const pictures = mayaPage.getByRole('button', { name: 'Dawn Patrol' }).locator('img');
+  await choosePicture('Profile picture');
+  await expect(pictures).toHaveCount(1);
+  await page.goto(`/crews/${crew.id}/settings`);
+  await choosePicture('Crew picture');
+  await expect(pictures).toHaveCount(2);
+  await expectFinishedScreen(mayaPage, 'one-crew');
+  await expectScreenWithText(page, 'crew-qr-code', 'Friends can scan this');
+
+  await getButton(page, 'Crew picture').click();
+  await getButton(page, 'Remove picture').click();
+  await expect(pictures).toHaveCount(1);
 });
 
 test('the owner renames the crew, regenerates the code and removes a member', async ({

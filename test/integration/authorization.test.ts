@@ -29,6 +29,9 @@ const ROUTES_OUTSIDE_ROUTER = [
   'POST /delete-account/confirm',
   'POST /delete-account/link',
   'GET /sign-in-link',
+  'GET /invite/:token',
+  'GET /.well-known/apple-app-site-association',
+  'GET /.well-known/assetlinks.json',
 ];
 
 const httpRouteNames: string[] = [];

@@ -70,6 +70,10 @@ describe.each(listFixtureVersions())('the migrated database of version %s', (ver
     });
   });
 
+  test('gives the crew an invite token', () => {
+    expect(bootstrap.crews[0]?.inviteToken).toMatch(/^[0-9a-f]{32}$/);
+  });
+
   test('has the crew chat, and a card with its selfie', async () => {
     const messages = await listMessages(user, crewId);
     expect(messages[0]).toMatchObject({

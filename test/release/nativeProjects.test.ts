@@ -1,4 +1,4 @@
-import { PAGE_PATHS } from '@rackmates/core/models/accounts';
+import { INVITATION_PATH, PAGE_PATHS } from '@rackmates/core/models/accounts';
 import { execFile } from 'node:child_process';
 import { cp, glob, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -45,10 +45,25 @@ beforeAll(async () => {
 });
 afterAll(() => rm(workspaceDirectory, { recursive: true, force: true }));
 
-test('the only iOS entitlement is HealthKit', async () => {
+test('the only iOS entitlements are the associated domain and HealthKit', async () => {
   const entitlements = await readProjectFile('ios/Rackmates/Rackmates.entitlements');
   expect(listMatches(entitlements, /<key>(.+?)<\/key>/g)).toEqual([
+    'com.apple.developer.associated-domains',
     'com.apple.developer.healthkit',
+  ]);
+  expect(entitlements).toContain('<string>applinks:api.rackmates.example</string>');
+});
+
+test("Android verifies and opens the server's invitation and sign-in links only", async () => {
+  const manifest = await readProjectFile(ANDROID_MANIFEST_PATH);
+  const [filter] = listMatches(
+    manifest,
+    /<intent-filter android:autoVerify="true"(.+?)<\/intent-filter>/gs,
+  );
+  expect(filter).toContain('android:scheme="https" android:host="api.rackmates.example"');
+  expect(listMatches(filter, /android:path\w*="(.+?)"/g)).toEqual([
+    INVITATION_PATH.replace(':token', ''),
+    PAGE_PATHS.signInLink,
   ]);
 });
 

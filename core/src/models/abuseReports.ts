@@ -4,7 +4,10 @@ import { createTextSchema, idSchema } from './primitives';
 
 export const MAX_REPORT_DETAILS_LENGTH = 1000;
 
-const reportTargetSchema = z.object({ type: z.enum(['message', 'card', 'user']), id: idSchema });
+const reportTargetSchema = z.object({
+  type: z.enum(['message', 'card', 'user', 'crew']),
+  id: idSchema,
+});
 export type ReportTarget = z.infer<typeof reportTargetSchema>;
 
 export const abuseReportSchema = z.object({
@@ -18,7 +21,7 @@ export const abuseReportRoutes = {
   createReport: defineRoute({
     method: 'PUT',
     path: '/v1/reports/:reportId',
-    summary: 'Report a message, a card or a user to the operator',
+    summary: 'Report a message, a card, a user or a crew to the operator',
     params: z.object({ reportId: idSchema }),
     body: abuseReportSchema,
     response: emptyResponseSchema,

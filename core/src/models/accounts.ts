@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineRoute, emptyResponseSchema } from './api';
 import { revisionSchema } from './primitives';
 import { createSharedTextSchema } from './sharedText';
-import { accountBootstrapSchema, userParamsSchema, userSchema } from './users';
+import { accountBootstrapSchema, pictureInputSchema, userParamsSchema, userSchema } from './users';
 
 export const DELETE_CONFIRMATION = 'DELETE';
 
@@ -20,6 +20,8 @@ export const PAGE_PATHS = {
   deleteAccount: '/delete-account',
   signInLink: '/sign-in-link',
 } as const;
+
+export const INVITATION_PATH = '/invite/:token';
 
 export const newDisplayNameSchema = createSharedTextSchema(userSchema.shape.displayName);
 
@@ -53,6 +55,13 @@ export const accountRoutes = {
     path: '/v1/account',
     summary: 'Change the given fields of the profile',
     body: profileUpdateSchema,
+    response: userSchema,
+  }),
+  setPicture: defineRoute({
+    method: 'PUT',
+    path: '/v1/account/picture',
+    summary: 'Make an upload the profile picture, or remove the picture',
+    body: pictureInputSchema,
     response: userSchema,
   }),
   deleteAccount: defineRoute({

@@ -13,6 +13,7 @@ import {
   timestampSchema,
 } from './primitives';
 import { refuseSlurs } from './sharedText';
+import { withFallback } from './tolerantParsing';
 import { publicUserSchema } from './users';
 import { setEntrySchema, setValuesSchema, workoutBlockSchema } from './workouts';
 
@@ -36,11 +37,25 @@ export const songSchema = z.object({
 });
 export type Song = z.infer<typeof songSchema>;
 
+export const backdropIdSchema = z.enum([
+  'plate',
+  'waves',
+  'sunrise',
+  'night',
+  'summit',
+  'track',
+  'knurl',
+  'pulse',
+]);
+export type BackdropId = z.infer<typeof backdropIdSchema>;
+
 /** What the author adds to the stats. Later stickers cover earlier ones. */
 export const cardDecorationSchema = songSchema.extend({
   selfieMediaId: idSchema.nullable(),
   stickers: z.array(placedStickerSchema).max(MAX_STICKERS_PER_CARD),
   caption: createTextSchema(0, MAX_CAPTION_LENGTH),
+  /** Without it, the card's id selects the backdrop. */
+  backdropId: withFallback(backdropIdSchema, 'plate').optional(),
 });
 export type CardDecoration = z.infer<typeof cardDecorationSchema>;
 

@@ -5,9 +5,9 @@ import { MAX_CREW_NAME_LENGTH, MAX_WEEKLY_GOAL, MIN_WEEKLY_GOAL } from './limits
 import { createIntegerSchema, createTextSchema, idSchema, timestampSchema } from './primitives';
 import { createSharedTextSchema } from './sharedText';
 import { withFallback } from './tolerantParsing';
-import { publicUserSchema } from './users';
+import { pictureInputSchema, publicUserSchema } from './users';
 
-/** Allows for the spaces and hyphens that code entry ignores. */
+/** Fits an invite token, or a code with the spaces and hyphens that entry ignores. */
 const MAX_TYPED_CODE_LENGTH = 32;
 
 export const weeklyGoalSchema = createIntegerSchema(MIN_WEEKLY_GOAL, MAX_WEEKLY_GOAL);
@@ -22,6 +22,10 @@ export const crewSchema = z.object({
   id: idSchema,
   name: createTextSchema(1, MAX_CREW_NAME_LENGTH),
   code: z.string(),
+  /** The secret in the invitation link. It is replaced together with `code`. */
+  inviteToken: z.string().optional(),
+  /** A media id, readable by the members. */
+  pictureId: idSchema.nullable().optional(),
   ownerId: idSchema,
   weeklyGoal: weeklyGoalSchema,
   pendingGoal: weeklyGoalSchema.nullable(),
@@ -39,6 +43,14 @@ export const newCrewSchema = z.object({
   weeklyGoal: weeklyGoalSchema,
 });
 export type NewCrew = z.infer<typeof newCrewSchema>;
+
+/** All that the holder of an invitation learns before joining. */
+const crewPreviewSchema = crewSchema
+  .pick({ name: true, code: true, weeklyGoal: true })
+  .extend({ memberCount: z.number().int() });
+export type CrewPreview = z.infer<typeof crewPreviewSchema>;
+
+const invitationSchema = z.object({ code: createTextSchema(1, MAX_TYPED_CODE_LENGTH) });
 
 export const crewParamsSchema = z.object({ crewId: idSchema });
 
@@ -62,8 +74,23 @@ export const crewRoutes = {
   joinCrew: defineRoute({
     method: 'POST',
     path: '/v1/crews/join',
-    summary: 'Join a crew by its invite code',
-    body: z.object({ code: createTextSchema(1, MAX_TYPED_CODE_LENGTH) }),
+    summary: 'Join a crew by its invite code or token',
+    body: invitationSchema,
+    response: crewSchema,
+  }),
+  previewCrew: defineRoute({
+    method: 'POST',
+    path: '/v1/crews/preview',
+    summary: "Get a crew's name, size and goal by its invite code or token",
+    body: invitationSchema,
+    response: crewPreviewSchema,
+  }),
+  setCrewPicture: defineRoute({
+    method: 'PUT',
+    path: '/v1/crews/:crewId/picture',
+    summary: "Make an upload the crew's picture, or remove the picture (owner only)",
+    params: crewParamsSchema,
+    body: pictureInputSchema,
     response: crewSchema,
   }),
   renameCrew: defineRoute({
@@ -77,7 +104,7 @@ export const crewRoutes = {
   regenerateCode: defineRoute({
     method: 'POST',
     path: '/v1/crews/:crewId/code',
-    summary: 'Replace the invite code (owner only)',
+    summary: 'Replace the invite code and token (owner only)',
     params: crewParamsSchema,
     response: crewSchema,
   }),

@@ -40,6 +40,8 @@ export const publicUserSchema = z.object({
   equipped: equippedSchema,
   /** The number of drops opened after every item was owned. */
   badgeTier: z.number().int(),
+  /** A media id, readable by the user and their current crew-mates. */
+  pictureId: idSchema.nullable().optional(),
 });
 export type PublicUser = z.infer<typeof publicUserSchema>;
 
@@ -62,6 +64,9 @@ export const accountBootstrapSchema = z.object({
   blockedUsers: z.array(publicUserSchema),
 });
 export type AccountBootstrap = z.infer<typeof accountBootstrapSchema>;
+
+/** `null` removes the picture. */
+export const pictureInputSchema = z.object({ mediaId: idSchema.nullable() });
 
 export const userParamsSchema = z.object({ userId: idSchema });
 

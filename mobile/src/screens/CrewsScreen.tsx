@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { DirectThreadList } from '../components/chat/DirectThreadList';
 import { CrewCard } from '../components/crews/CrewCard';
+import { CrewOutlook } from '../components/crews/CrewOutlook';
+import { EarlierMessages } from '../components/crews/EarlierMessages';
 import { AccountEmptyState } from '../components/sync/AccountEmptyState';
 import { Button, Notice, Row, Screen, ScreenHeader } from '../components/ui';
 import { openScreen } from '../navigation/routes/navigation';
@@ -28,6 +30,7 @@ export function CrewsScreen(): ReactElement {
   const crews = useCrews();
   const isOffline = useIsOffline();
   const hasCrews = crews.length > 0;
+  const onlyCrew = crews.length === 1 ? crews[0] : undefined;
   const header = (
     <ScreenHeader title="Crews" backButton="none">
       {hasCrews && (
@@ -44,8 +47,17 @@ export function CrewsScreen(): ReactElement {
         <Notice icon="cloud-off" message="You're offline. You can still read and write messages." />
       )}
 
-      {hasCrews ? crews.map((crew) => <CrewCard key={crew.id} crew={crew} />) : <NoCrewsState />}
+      {hasCrews ? (
+        crews.map((crew) => (
+          <CrewCard key={crew.id} crew={crew}>
+            {onlyCrew && <EarlierMessages threadId={crew.id} />}
+          </CrewCard>
+        ))
+      ) : (
+        <NoCrewsState />
+      )}
       <DirectThreadList />
+      {onlyCrew && <CrewOutlook crewId={onlyCrew.id} />}
     </Screen>
   );
 }

@@ -69,7 +69,7 @@ const CHAT_COLORS: Record<CosmeticItem<'color'>['id'], ChatColor> = {
   },
   'color-chalk': {
     accent: '#FFFFFF',
-    ownFill: ['#FFFFFF', '#DDD5F7', '#C4E6F2'],
+    ownFill: ['#D3CAF5', '#FFFFFF', '#B0DBEE'],
     mateFill: ['#5C5C7C', '#47516E', '#38586A'],
   },
   'color-sunset': {

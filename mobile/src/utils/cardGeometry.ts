@@ -13,13 +13,13 @@ export const DEGREES_PER_RADIAN = 180 / Math.PI;
 
 const STICKER_WIDTH_FRACTION = 0.3;
 
-/** New stickers take these in turn. The first ones are clear of the song, highlight, stats and face. */
+/** New stickers take these in turn. All are clear of the highlight, and the first ones of the song, stats and face. */
 const START_POSITIONS = [
-  { x: 0.81, y: 0.24, rotation: 8 },
-  { x: 0.8, y: 0.46, rotation: -6 },
-  { x: 0.2, y: 0.3, rotation: -8 },
-  { x: 0.5, y: 0.19, rotation: 4 },
-  { x: 0.5, y: 0.41, rotation: 0 },
+  { x: 0.83, y: 0.24, rotation: 8 },
+  { x: 0.83, y: 0.46, rotation: -6 },
+  { x: 0.56, y: 0.1, rotation: -8 },
+  { x: 0.84, y: 0.11, rotation: 4 },
+  { x: 0.82, y: 0.35, rotation: 0 },
 ] as const;
 
 interface Point {

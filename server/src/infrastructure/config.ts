@@ -56,6 +56,21 @@ const environmentSchema = z.object({
     .string()
     .regex(/^\d+\.\d+\.\d+$/, 'must be a version such as 1.2.0')
     .optional(),
+  APP_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
+  PLAY_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
+  APPLE_APP_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}\.[\w.-]+$/, 'must be the team id, a dot and the bundle identifier')
+    .optional(),
+  ANDROID_PACKAGE: z.string().default('app.rackmates'),
+  ANDROID_CERT_FINGERPRINTS: listSchema.pipe(
+    z.array(
+      z
+        .string()
+        .toUpperCase()
+        .regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/, 'must be SHA-256 fingerprints with colons'),
+    ),
+  ),
   HOST: z.string().min(1),
   PORT: z.coerce.number().int().min(0).max(65_535),
   REDIS_URL: z.url({ protocol: /^rediss?$/ }).optional(),
@@ -95,6 +110,11 @@ export interface Config extends DatabaseTimeouts {
   publicUrl: string;
   /** Followed by a screen's path, it opens the app from one of the server's pages. */
   appLinkPrefix: string;
+  appStoreUrl: string | undefined;
+  playStoreUrl: string | undefined;
+  appleAppId: string | undefined;
+  androidPackage: string;
+  androidCertFingerprints: string[];
   smtpUrl: string;
   isSmtpTlsRequired: boolean;
   mailFrom: string;
@@ -128,6 +148,11 @@ export function parseConfig(environment: Record<string, string | undefined>): Co
     databasePoolSize: data.DATABASE_POOL_SIZE,
     publicUrl: data.PUBLIC_URL.origin,
     appLinkPrefix: APP_LINK_PREFIX,
+    appStoreUrl: data.APP_STORE_URL,
+    playStoreUrl: data.PLAY_STORE_URL,
+    appleAppId: data.APPLE_APP_ID,
+    androidPackage: data.ANDROID_PACKAGE,
+    androidCertFingerprints: data.ANDROID_CERT_FINGERPRINTS,
     smtpUrl: data.SMTP_URL,
     isSmtpTlsRequired: !isLoopbackUrl(data.SMTP_URL),
     mailFrom: data.MAIL_FROM,

@@ -1,9 +1,11 @@
+import { accountRoutes } from '@rackmates/core/models/accounts';
 import { crewRoutes } from '@rackmates/core/models/crews';
 import { dropRoutes } from '@rackmates/core/models/drops';
 import { mediaRoutes } from '@rackmates/core/models/media';
 import { messageRoutes, sendMessageEvent, sendTypingEvent } from '@rackmates/core/models/messages';
 import { weekRoutes } from '@rackmates/core/models/weeks';
 import { randomUUID } from 'node:crypto';
+import { uploadMedia } from '../../support/cards';
 import { createCrew } from '../../support/crews';
 import { AUTHOR, CREW, defineCase, SIGNED_IN, type RequestCase, type Role } from './requestCase';
 
@@ -96,10 +98,19 @@ export const CREW_CASES = [
     ({ crewId }) => ({ params: { crewId }, body: { name: 'Night Shift', weeklyGoal: 3 } }),
     { variant: "the owner's id" },
   ),
-  defineCase(crewRoutes.joinCrew, SIGNED_IN, async ({ server }) => {
-    const { code } = await createCrew(await server.createUser());
-    return { body: { code } };
-  }),
+  ...[crewRoutes.joinCrew, crewRoutes.previewCrew].map((route) =>
+    defineCase(route, SIGNED_IN, async ({ server }) => {
+      const { code } = await createCrew(await server.createUser());
+      return { body: { code } };
+    }),
+  ),
+  defineCase(crewRoutes.setCrewPicture, ['owner'], async ({ crewId, users }) => ({
+    params: { crewId },
+    body: { mediaId: await uploadMedia(users.owner) },
+  })),
+  defineCase(accountRoutes.setPicture, AUTHOR, async ({ users }) => ({
+    body: { mediaId: await uploadMedia(users.author) },
+  })),
   defineCase(crewRoutes.renameCrew, ['owner'], ({ crewId }) => ({
     params: { crewId },
     body: { name: 'Night Shift' },

@@ -1,4 +1,4 @@
-import { APP_LINK_PREFIX } from '@rackmates/core/models/accounts';
+import { INVITATION_PATH } from '@rackmates/core/models/accounts';
 import type { Crew } from '@rackmates/core/models/crews';
 import { setStringAsync } from 'expo-clipboard';
 import { getServices } from '../../services/appServices';
@@ -9,8 +9,16 @@ export async function copyInviteCode({ code }: Crew): Promise<void> {
   showToast({ message: 'Code copied' });
 }
 
-export function shareInviteCode({ name, code }: Crew): Promise<void> {
-  return getServices().shareGateway.shareText(
-    `Join ${name} on Rackmates with the code ${code}: ${APP_LINK_PREFIX}join/${code}`,
+/** Returns `undefined` until the crew's token has been downloaded. */
+export function findInviteUrl({ inviteToken }: Crew): string | undefined {
+  return (
+    inviteToken &&
+    getServices().apiClient.buildUrl(INVITATION_PATH, { params: { token: inviteToken } })
   );
+}
+
+export function shareInviteCode(crew: Crew): Promise<void> {
+  const inviteUrl = findInviteUrl(crew);
+  const text = `Join ${crew.name} on Rackmates with the code ${crew.code}`;
+  return getServices().shareGateway.shareText(inviteUrl ? `${text}: ${inviteUrl}` : text);
 }

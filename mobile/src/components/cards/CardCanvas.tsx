@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getNow } from '../../services/appServices';
 import { layoutStyles, radii, SchemeContext, spacing } from '../../theme';
-import { cardColors } from '../../theme/cardColors';
+import { cardColors, getBackdropId } from '../../theme/cardColors';
 import { CARD_ASPECT_RATIO, CARD_DESIGN_WIDTH } from '../../utils/cardGeometry';
 import { formatDate } from '../../utils/format';
 import { CardBackdrop } from './CardBackdrop';
@@ -37,6 +37,7 @@ export function CardCanvas(props: CardCanvasProps): ReactElement {
   const { card, authorName, width, selfieSize = 'full', stickerLayer } = props;
   const { stats } = card;
   const { selfieMediaId, stickers } = card.decoration;
+  const highlight = selfieMediaId === null ? stats.highlight : null;
   const scale = width / CARD_DESIGN_WIDTH;
   const borderRadius = radii.xl * scale;
   const padding = spacing.lg * scale;
@@ -48,7 +49,7 @@ export function CardCanvas(props: CardCanvasProps): ReactElement {
         style={[styles.canvas, { width, height: width / CARD_ASPECT_RATIO, borderRadius }]}
       >
         <View style={StyleSheet.absoluteFill}>
-          <CardBackdrop cardId={card.id} width={width} />
+          <CardBackdrop backdropId={getBackdropId(card)} width={width} />
         </View>
         {selfieMediaId !== null && (
           <MediaImage
@@ -72,11 +73,15 @@ export function CardCanvas(props: CardCanvasProps): ReactElement {
             scale={scale}
           />
         </LinearGradient>
-        <View style={[layoutStyles.fill, { padding, paddingBottom: 0 }]}>
+        <View
+          style={[
+            layoutStyles.fill,
+            highlight && styles.aboveStickers,
+            { padding, paddingBottom: 0 },
+          ]}
+        >
           <SongChip song={card.decoration} scale={scale} />
-          {selfieMediaId === null && stats.highlight && (
-            <CardHighlightView highlight={stats.highlight} scale={scale} />
-          )}
+          {highlight && <CardHighlightView highlight={highlight} scale={scale} />}
         </View>
         {stickerLayer ?? <StickerLayer stickers={stickers} cardWidth={width} />}
       </View>
@@ -85,6 +90,7 @@ export function CardCanvas(props: CardCanvasProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  aboveStickers: { zIndex: 1, pointerEvents: 'none' },
   canvas: {
     alignSelf: 'center',
     // The stats come first, so that the highlight above them is drawn over their fade.

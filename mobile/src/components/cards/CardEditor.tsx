@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useWorkoutAchievements } from '../../hooks/history/useRecords';
 import { useCrews } from '../../stores/crews/crewsStore';
 import { spacing } from '../../theme';
+import { getBackdropId } from '../../theme/cardColors';
 import { createPlacedSticker } from '../../utils/cardGeometry';
 import { FinishCelebration, getCelebrationHeight } from '../records/FinishCelebration';
 import { SaveAsSplitDayButton, SplitUpdateOffer } from '../splits/SplitUpdateOffer';
@@ -83,7 +84,11 @@ export function CardEditor({ card }: { card: Card }): ReactElement {
             <CaptionField editor={editor} />
             {/* The caption needs the room while the keyboard is open. */}
             <Column gap="sm" style={isKeyboardVisible && styles.hidden}>
-              <DecorationTools editor={editor} onAddSticker={addSticker} />
+              <DecorationTools
+                editor={editor}
+                backdropId={getBackdropId(editedCard)}
+                onAddSticker={addSticker}
+              />
               {isNewCard && <PostingHint />}
             </Column>
             <Row gap="sm">

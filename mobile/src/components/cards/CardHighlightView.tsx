@@ -3,13 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useUnit } from '../../stores/account/authStore';
 import { radii, spacing, usePalette } from '../../theme';
-import { formatPace, formatSet } from '../../utils/format';
+import { formatPace } from '../../utils/format';
 import { CardText } from './CardText';
-
-/** The set is drawn at up to this multiple of the display size. */
-const MAX_MAGNIFICATION = 2;
-/** The number of characters at the display size that fit across a card. */
-const CHARACTERS_PER_LINE = 13;
+import { layOutHighlight, SUFFIX_SCALE } from './highlightText';
 
 interface CardHighlightViewProps {
   highlight: CardHighlight;
@@ -20,9 +16,8 @@ export function CardHighlightView({ highlight, scale }: CardHighlightViewProps):
   const colors = usePalette();
   const { name, set, trackingType, isRecord } = highlight;
   const unit = useUnit();
-  const setText = formatSet(set, trackingType, unit);
+  const { value, suffix, magnification } = layOutHighlight(highlight, unit);
   const paceText = formatPace(set, trackingType, unit);
-  const magnification = Math.min(MAX_MAGNIFICATION, CHARACTERS_PER_LINE / setText.length);
   const labelStyle = {
     paddingVertical: spacing.xs * scale,
     paddingHorizontal: spacing.sm * scale,
@@ -37,11 +32,19 @@ export function CardHighlightView({ highlight, scale }: CardHighlightViewProps):
         </CardText>
       </View>
       <CardText
+        testID="card-highlight"
         scale={scale * magnification}
         variant="display"
         style={{ marginVertical: -spacing.xs * scale }}
       >
-        {setText}
+        {value}
+        <CardText
+          scale={scale * magnification * SUFFIX_SCALE}
+          variant="display"
+          style={styles.suffix}
+        >
+          {suffix}
+        </CardText>
       </CardText>
       <CardText scale={scale} variant="heading" numberOfLines={1} style={styles.name}>
         {paceText ? `${name} · ${paceText}` : name}
@@ -52,5 +55,7 @@ export function CardHighlightView({ highlight, scale }: CardHighlightViewProps):
 
 const styles = StyleSheet.create({
   highlight: { flex: 1, justifyContent: 'center', alignItems: 'flex-start' },
+  // On Android, a nested text's line height would apply to the whole line.
+  suffix: { lineHeight: undefined },
   name: { maxWidth: '100%' },
 });

@@ -1,28 +1,35 @@
 import type { StickerId } from '@rackmates/core/catalog/stickers';
+import type { BackdropId } from '@rackmates/core/models/cards';
 import { MAX_STICKERS_PER_CARD } from '@rackmates/core/models/limits';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { showToast } from '../../stores/overlays/toastStore';
-import { spacing } from '../../theme';
-import { ActionSheet, Button, Row } from '../ui';
+import { ActionSheet, Row } from '../ui';
+import { BackdropSheet } from './BackdropSheet';
 import { SongSheet } from './SongSheet';
 import { StickerPickerSheet } from './stickers/StickerPickerSheet';
+import { ToolButton } from './ToolButton';
 import type { CardEditorState } from './useCardEditor';
 
 const TOOLS = [
   { label: 'Selfie', icon: 'photo-camera' },
   { label: 'Stickers', icon: 'emoji-emotions' },
   { label: 'Song', icon: 'music-note' },
+  { label: 'Backdrop', icon: 'palette' },
 ] as const;
 
 type ToolLabel = (typeof TOOLS)[number]['label'];
 
 interface DecorationToolsProps {
   editor: CardEditorState;
+  backdropId: BackdropId;
   onAddSticker: (stickerId: StickerId) => void;
 }
 
-export function DecorationTools({ editor, onAddSticker }: DecorationToolsProps): ReactElement {
+export function DecorationTools({
+  editor,
+  backdropId,
+  onAddSticker,
+}: DecorationToolsProps): ReactElement {
   const { decoration, pickSelfie, updateDecoration } = editor;
   const [activeTool, setActiveTool] = useState<ToolLabel | null>(null);
   const closeTool = (): void => setActiveTool(null);
@@ -37,15 +44,12 @@ export function DecorationTools({ editor, onAddSticker }: DecorationToolsProps):
   }
 
   return (
-    <Row gap="sm" wrap>
+    <Row gap="sm">
       {TOOLS.map((tool) => (
-        <Button
+        <ToolButton
           key={tool.label}
           {...tool}
-          variant="secondary"
-          size="medium"
           isLoading={tool.label === 'Selfie' && editor.isSelfiePending}
-          style={styles.tool}
           onPress={() => openTool(tool.label)}
         />
       ))}
@@ -75,10 +79,14 @@ export function DecorationTools({ editor, onAddSticker }: DecorationToolsProps):
       {activeTool === 'Song' && (
         <SongSheet song={decoration} onChange={updateDecoration} onClose={closeTool} />
       )}
+      {activeTool === 'Backdrop' && (
+        <BackdropSheet
+          selectedId={backdropId}
+          hasSelfie={decoration.selfieMediaId !== null}
+          onSelect={(selectedId) => updateDecoration({ backdropId: selectedId })}
+          onClose={closeTool}
+        />
+      )}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  tool: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.sm },
-});

@@ -4,7 +4,7 @@ import { useEffect, useRef, useState, type ComponentRef, type ReactElement } fro
 import { StyleSheet, View } from 'react-native';
 import { NetworkError } from '../../services/networkError';
 import { defineStyles, layoutStyles, spacing, usePalette } from '../../theme';
-import { getCardBackdrop } from '../../theme/cardColors';
+import { backdropColors, getBackdropId } from '../../theme/cardColors';
 import { CARD_ASPECT_RATIO } from '../../utils/cardGeometry';
 import { Logo, Row } from '../ui';
 import { CardCanvas } from './CardCanvas';
@@ -31,7 +31,7 @@ function limitLineBreaks(caption: string): string {
 export function StoryImage({ card, onCapture, onError }: StoryCapture): ReactElement {
   const colors = usePalette();
   const styles = useStyles();
-  const { base, lowerGlow } = getCardBackdrop(card.id);
+  const { base, lowerGlow } = backdropColors[getBackdropId(card)];
   const caption = limitLineBreaks(card.decoration.caption);
   const viewRef = useRef<ComponentRef<typeof View>>(null);
   const [cardHeight, setCardHeight] = useState(0);

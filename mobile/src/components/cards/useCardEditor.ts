@@ -49,7 +49,7 @@ function closeDraft({ id, status }: Card): void {
 async function confirmDiscardDraft(card: Card): Promise<boolean> {
   const isConfirmed = await confirmDiscardChanges(
     card.status === 'draft'
-      ? 'Your card will show the stats alone, without your selfie, stickers, caption or song.'
+      ? 'Your card will show the stats alone, without your selfie, stickers, caption, song or backdrop.'
       : 'Your card stays as it was.',
   );
   if (isConfirmed) closeDraft(card);

@@ -15,7 +15,7 @@ function BubblePreview({ item }: { item: CosmeticItem<'color' | 'border'> }): Re
   return (
     <ChatBubbleFrame equipped={{ ...DEFAULT_EQUIPPED, color, [item.kind]: item.id }} isOwn={isOwn}>
       <Text color={isOwn ? 'ink' : 'text'} allowFontScaling={false} style={styles.sample}>
-        Hey
+        Hi
       </Text>
     </ChatBubbleFrame>
   );

@@ -1,5 +1,5 @@
 import type { Crew, CrewMember } from '@rackmates/core/models/crews';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLiveUserIds } from '../../hooks/live/useLiveWorkouts';
 import { openScreen } from '../../navigation/routes/navigation';
@@ -7,8 +7,9 @@ import { defineStyles, layoutStyles, radii, spacing } from '../../theme';
 import { formatCount } from '../../utils/format';
 import { ThreadSummary } from '../chat/ThreadSummary';
 import { LiveDot } from '../live/LiveDot';
-import { Card, Row, Text } from '../ui';
+import { Card, Column, Row, Text } from '../ui';
 import { Avatar } from '../users/Avatar';
+import { CrewAvatar } from './CrewAvatar';
 import { useCrewSummary } from './useCrewSummary';
 
 const MAX_AVATAR_COUNT = 3;
@@ -19,7 +20,13 @@ function describeLiveMembers([first, ...others]: CrewMember[]): string | null {
   return `${first.displayName} and ${formatCount(others.length, 'other')} are lifting`;
 }
 
-export function CrewCard({ crew }: { crew: Crew }): ReactElement {
+interface CrewCardProps {
+  crew: Crew;
+  /** Shown below the last message. */
+  children?: ReactNode;
+}
+
+export function CrewCard({ crew, children }: CrewCardProps): ReactElement {
   const styles = useStyles();
   const summary = useCrewSummary(crew);
   const liveUserIds = useLiveUserIds(crew.id);
@@ -28,7 +35,13 @@ export function CrewCard({ crew }: { crew: Crew }): ReactElement {
   const shownMembers = [...new Set([...liveMembers, ...crew.members])].slice(0, MAX_AVATAR_COUNT);
   return (
     <Card onPress={() => openScreen('CrewChat', { crewId: crew.id })}>
-      <ThreadSummary threadId={crew.id} title={crew.name} titleVariant="heading" />
+      <Row gap="md">
+        <CrewAvatar crew={crew} size="large" />
+        <Column fill>
+          <ThreadSummary threadId={crew.id} title={crew.name} titleVariant="heading" />
+        </Column>
+      </Row>
+      {children}
       <Row gap="lg" style={styles.footer}>
         <Row>
           {shownMembers.map((member) => (

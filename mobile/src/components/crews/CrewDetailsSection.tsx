@@ -4,8 +4,11 @@ import { confirmRegenerateCode } from '../../actions/crews/crewDialogs';
 import { getSession } from '../../stores/account/accountSession';
 import { useCurrentUserId } from '../../stores/account/authStore';
 import { useThread } from '../../stores/chat/chatStore';
+import { setCrewPicture } from '../../stores/crews/crewMutations';
 import { ListRow, ListSection, SwitchRow } from '../ui';
+import { PictureRow } from '../users/PictureRow';
 import { WeeklyGoalRow } from '../weeks/WeeklyGoalRow';
+import { CrewAvatar } from './CrewAvatar';
 import { RenameCrewSheet } from './RenameCrewSheet';
 
 export function CrewDetailsSection({ crew }: { crew: Crew }): ReactElement {
@@ -16,6 +19,14 @@ export function CrewDetailsSection({ crew }: { crew: Crew }): ReactElement {
     <ListSection>
       {isOwner && (
         <ListRow icon="edit" title="Name" value={crew.name} onPress={() => setIsRenaming(true)} />
+      )}
+      {isOwner && (
+        <PictureRow
+          title="Crew picture"
+          avatar={<CrewAvatar crew={crew} />}
+          hasPicture={Boolean(crew.pictureId)}
+          onChange={(mediaId) => setCrewPicture(crew.id, mediaId)}
+        />
       )}
       <WeeklyGoalRow crewId={crew.id} />
       {isOwner && (

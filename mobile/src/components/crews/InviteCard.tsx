@@ -1,13 +1,19 @@
 import type { Crew } from '@rackmates/core/models/crews';
 import { MAX_CREW_MEMBERS } from '@rackmates/core/models/limits';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { copyInviteCode, shareInviteCode } from '../../actions/crews/inviteCodeActions';
 import { USER_MESSAGE_BY_ERROR_CODE } from '../../services/errorMessages';
 import { layoutStyles } from '../../theme';
 import { Button, Card, Column, Row, Text } from '../ui';
 import { crewCodeStyles } from './crewFields';
 
-export function InviteCard({ crew }: { crew: Crew }): ReactElement {
+interface InviteCardProps {
+  crew: Crew;
+  /** Shown below the code. */
+  children?: ReactNode;
+}
+
+export function InviteCard({ crew, children }: InviteCardProps): ReactElement {
   return (
     <Card>
       <Column gap="xs">
@@ -23,6 +29,7 @@ export function InviteCard({ crew }: { crew: Crew }): ReactElement {
           </Text>
         )}
       </Column>
+      {children}
       <Row gap="sm">
         <Button
           label="Copy"

@@ -25,7 +25,7 @@ export const CREW_CODE_FIELD = {
   name: 'code',
   label: 'Invite code',
   invalidMessage: `Enter the ${CREW_CODE_LENGTH}-character code.`,
-  hint: `${CREW_CODE_LENGTH} letters and numbers`,
+  hint: `${CREW_CODE_LENGTH} letters and numbers, or paste an invitation`,
   autoCapitalize: 'characters',
   autoComplete: 'off',
   autoCorrect: false,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layoutStyles, SchemeContext, sizes, spacing } from '../../theme';
-import { cardColors, getCardBackdrop } from '../../theme/cardColors';
+import { backdropColors, cardColors, getBackdropIdAt } from '../../theme/cardColors';
 import { CardBackdrop } from '../cards/CardBackdrop';
 import { CardText } from '../cards/CardText';
 import { RankEmblem } from '../records/RankEmblem';
@@ -31,7 +31,7 @@ export function RecapPageView(props: RecapPageViewProps): ReactElement {
     width / DESIGN_SIZE.width,
     (height - 2 * verticalInset) / DESIGN_SIZE.height,
   );
-  const backdropId = String(pageIndex);
+  const backdropId = getBackdropIdAt(pageIndex);
   const padding = spacing.xl * scale;
   const gap = spacing.sm * scale;
   const headlineScale = page.headline.length > MAX_LARGE_HEADLINE_LENGTH ? 1 : LARGE_HEADLINE_SCALE;
@@ -43,11 +43,11 @@ export function RecapPageView(props: RecapPageViewProps): ReactElement {
           height,
           padding,
           paddingVertical: padding + verticalInset,
-          backgroundColor: getCardBackdrop(backdropId).base,
+          backgroundColor: backdropColors[backdropId].base,
         }}
       >
         <View style={StyleSheet.absoluteFill}>
-          <CardBackdrop cardId={backdropId} width={width} />
+          <CardBackdrop backdropId={backdropId} width={width} />
         </View>
         <Column fill justify="flex-end" style={{ gap, paddingBottom: padding }}>
           <CardText scale={scale} variant="overline">

@@ -27,6 +27,7 @@ const TITLES_BY_TARGET_TYPE: Record<ReportTarget['type'], string> = {
   message: 'Report message',
   card: 'Report card',
   user: 'Report person',
+  crew: 'Report crew',
 };
 
 const REASON_OPTIONS: ChipOption<AbuseReport['reason']>[] = [

@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from 'react';
+import { setProfilePicture } from '../../actions/account/pictures';
 import { useCurrentUser } from '../../stores/account/authStore';
 import { defineStyles, spacing } from '../../theme';
 import { formatWeight } from '../../utils/format';
 import { Column, ListRow, ListSection, Row, Text } from '../ui';
 import { Avatar } from '../users/Avatar';
+import { PictureRow } from '../users/PictureRow';
 import { BodyweightSheet, DisplayNameSheet } from './ProfileSheets';
 
 export function ProfileSection(): ReactElement {
@@ -22,6 +24,11 @@ export function ProfileSection(): ReactElement {
           </Text>
         </Column>
       </Row>
+      <PictureRow
+        title="Profile picture"
+        hasPicture={Boolean(user.pictureId)}
+        onChange={setProfilePicture}
+      />
       <ListRow
         icon="badge"
         title="Name"

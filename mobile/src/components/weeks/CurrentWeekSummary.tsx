@@ -40,7 +40,15 @@ function StreakCard({ week }: { week: CrewWeek }): ReactElement {
   );
 }
 
-function MemberProgressCard({ week }: { week: CrewWeek }): ReactElement {
+interface MemberProgressCardProps {
+  week: CrewWeek;
+  maxRowCount?: number;
+}
+
+export function MemberProgressCard({
+  week,
+  maxRowCount = Infinity,
+}: MemberProgressCardProps): ReactElement {
   return (
     <Card>
       <Column>
@@ -51,7 +59,7 @@ function MemberProgressCard({ week }: { week: CrewWeek }): ReactElement {
           {week.metCount} of {week.members.length} at goal
         </Text>
       </Column>
-      {week.members.map(({ user, workoutCount, isRequired }) => (
+      {week.members.slice(0, maxRowCount).map(({ user, workoutCount, isRequired }) => (
         <MemberProgressRow
           key={user.id}
           userId={user.id}
@@ -60,6 +68,11 @@ function MemberProgressCard({ week }: { week: CrewWeek }): ReactElement {
           note={isRequired || week.isWaitingForMember ? undefined : 'Joins the streak on Monday'}
         />
       ))}
+      {week.members.length > maxRowCount && (
+        <Text variant="caption" color="textSecondary">
+          and {week.members.length - maxRowCount} more
+        </Text>
+      )}
     </Card>
   );
 }

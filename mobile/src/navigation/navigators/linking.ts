@@ -1,4 +1,4 @@
-import { APP_LINK_PREFIX } from '@rackmates/core/models/accounts';
+import { APP_LINK_PREFIX, INVITATION_PATH, PAGE_PATHS } from '@rackmates/core/models/accounts';
 import {
   findFocusedRoute,
   getPathFromState,
@@ -18,9 +18,20 @@ interface LinkedRoute {
   params?: object;
 }
 
+/** The server's pages that the system opens in the app. */
+const PAGE_ALIASES: Partial<Record<ScreenName, string[]>> = {
+  JoinCrew: [INVITATION_PATH.replace(':token', ':code').slice(1)],
+  EmailLink: [PAGE_PATHS.signInLink.slice(1)],
+};
+
 /** A path names one screen, whichever stack shows it. */
 const flatConfig = {
-  screens: Object.fromEntries(SCREEN_NAMES.map((name) => [name, screenDefinitions[name].path])),
+  screens: Object.fromEntries(
+    SCREEN_NAMES.map((name) => [
+      name,
+      { path: screenDefinitions[name].path, alias: PAGE_ALIASES[name] ?? [] },
+    ]),
+  ),
 };
 
 /** A link that arrived before its screen could be shown, such as an invitation before sign-up. */
@@ -52,7 +63,8 @@ function buildNestedState(route: LinkedRoute): LinkState {
 }
 
 export const linking: LinkingOptions<ParamListBase> = {
-  prefixes: [APP_LINK_PREFIX],
+  // The system delivers https links only for the host that the build is associated with.
+  prefixes: [APP_LINK_PREFIX, 'https://*'],
   getStateFromPath(path) {
     // The root shows the first screen anyway, and matching it would compile every screen's pattern.
     if (path === '/' && !navigationRef.isReady()) return undefined;

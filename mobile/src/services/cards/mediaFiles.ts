@@ -1,8 +1,6 @@
-import { mediaRoutes } from '@rackmates/core/models/media';
 import type { ApiClient } from '../apiClient';
 import type { FileStore } from '../device/fileStore';
-
-const UPLOAD_TIMEOUT_MS = 90_000;
+import { uploadMediaFile } from '../mediaUpload';
 
 export interface MediaFilesOptions {
   userId: string;
@@ -57,17 +55,8 @@ export function createMediaFiles(
       return (await fileStore.getFileBlob(fileName)) && fileStore.getFileUri(fileName);
     },
 
-    async uploadFile(mediaId) {
-      const file = await fileStore.getFileBlob(getFileName(mediaId));
-      if (!file) return;
-      const formData = new FormData();
-      formData.append('file', file);
-      await apiClient.request(mediaRoutes.uploadMedia, {
-        params: { mediaId },
-        formData,
-        timeoutMs: UPLOAD_TIMEOUT_MS,
-      });
-    },
+    uploadFile: (mediaId) =>
+      uploadMediaFile({ apiClient, fileStore }, mediaId, getFileName(mediaId)),
 
     async deleteFilesExcept(listKeptFileNames) {
       const fileNames = await fileStore.listFileNames();

@@ -25,6 +25,13 @@ export function renameCrew(crewId: string, name: string): Promise<Crew> {
   return storeCrewResponse(request(crewRoutes.renameCrew, { params: { crewId }, body: { name } }));
 }
 
+export function setCrewPicture(crewId: string, mediaId: string | null): Promise<Crew> {
+  const { request } = getServices().apiClient;
+  return storeCrewResponse(
+    request(crewRoutes.setCrewPicture, { params: { crewId }, body: { mediaId } }),
+  );
+}
+
 export function regenerateCode(crewId: string): Promise<Crew> {
   const { request } = getServices().apiClient;
   return storeCrewResponse(request(crewRoutes.regenerateCode, { params: { crewId } }));

@@ -1,5 +1,6 @@
 import { crewRoutes, crewSchema, type Crew } from '@rackmates/core/models/crews';
 import type { PublicUser } from '@rackmates/core/models/users';
+import { disambiguateMemberNames } from '@rackmates/core/rules/memberNames';
 import { useMemo } from 'react';
 import { z } from 'zod';
 import { getServices } from '../../services/appServices';
@@ -15,19 +16,32 @@ export const crewsQuery = defineWorkingSetQuery({
   fetchData: async () => ({ crews: await getServices().apiClient.request(crewRoutes.listCrews) }),
 });
 
-export const getCrews = (): Crew[] => crewsQuery.getData().crews;
-export const useCrews = (): Crew[] => useWorkingSet(crewsQuery, ({ crews }) => crews);
+const displayedCrewsCache = new WeakMap<Crew[], Crew[]>();
+
+/** Gives every member a distinct name. The result keeps its identity, because store selectors call this. */
+function getDisplayedCrews(crews: Crew[]): Crew[] {
+  const displayedCrews = displayedCrewsCache.get(crews) ?? disambiguateMemberNames(crews);
+  displayedCrewsCache.set(crews, displayedCrews);
+  return displayedCrews;
+}
+
+export const getCrews = (): Crew[] => getDisplayedCrews(crewsQuery.getData().crews);
+export const useCrews = (): Crew[] =>
+  useWorkingSet(crewsQuery, ({ crews }) => getDisplayedCrews(crews));
 
 export function useCrew(crewId: string | null | undefined): Crew | undefined {
-  return useWorkingSet(crewsQuery, ({ crews }) => crews.find(({ id }) => id === crewId));
+  return useWorkingSet(crewsQuery, ({ crews }) =>
+    getDisplayedCrews(crews).find(({ id }) => id === crewId),
+  );
 }
 
 /** Finds a current or former member of any of `crews`. */
 export function findPublicUser(crews: Crew[], userId: string | null): PublicUser | undefined {
   const hasUserId = ({ id }: PublicUser): boolean => id === userId;
+  const displayedCrews = getDisplayedCrews(crews);
   return (
-    crews.flatMap(({ members }) => members).find(hasUserId) ??
-    crews.flatMap(({ formerMembers }) => formerMembers).find(hasUserId)
+    displayedCrews.flatMap(({ members }) => members).find(hasUserId) ??
+    displayedCrews.flatMap(({ formerMembers }) => formerMembers).find(hasUserId)
   );
 }
 

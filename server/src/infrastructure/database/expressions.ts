@@ -2,7 +2,8 @@ import { sql, type RawBuilder } from 'kysely';
 
 /** The arguments with which `json_build_object` gives the current `users` row as a `PublicUser`. */
 export const publicUserFields = sql`
-  'id', users.id, 'displayName', display_name, 'equipped', equipped, 'badgeTier', badge_tier`;
+  'id', users.id, 'displayName', display_name, 'equipped', equipped, 'badgeTier', badge_tier,
+  'pictureId', users.picture_id`;
 
 /** The operand of `= ANY`. Unlike `IN`, it takes one parameter and accepts an empty list. */
 export function matchAnyValue(values: readonly string[]): RawBuilder<string> {

@@ -27,6 +27,7 @@ import historySources from './migrations/0023_history_sources';
 import trainingPartners from './migrations/0024_training_partners';
 import measurements from './migrations/0025_measurements';
 import conversation from './migrations/0026_conversation';
+import invitationsAndPictures from './migrations/0027_invitations_and_pictures';
 import { runWithoutTimeouts } from './timeouts';
 
 /** A released migration never changes; a schema change adds the next number. */
@@ -57,6 +58,7 @@ const STATEMENTS_BY_MIGRATION_NAME: Record<string, string> = {
   '0024_training_partners': trainingPartners,
   '0025_measurements': measurements,
   '0026_conversation': conversation,
+  '0027_invitations_and_pictures': invitationsAndPictures,
 };
 
 const migrations = Object.fromEntries(

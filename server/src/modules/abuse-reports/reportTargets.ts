@@ -3,12 +3,14 @@ import type { CardPostContent } from '@rackmates/core/models/cards';
 import type { Message } from '@rackmates/core/models/messages';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { CardsService } from '../cards/service';
+import type { CrewsService } from '../crews/service';
 import { createNotFoundError } from '../errors';
 import type { MessagesService } from '../messages/service';
 import type { UsersService } from '../users/service';
 
 export interface ReportTargetDependencies extends Pick<Infrastructure, 'database'> {
   cards: CardsService;
+  crews: CrewsService;
   messages: MessagesService;
   users: UsersService;
 }
@@ -37,8 +39,28 @@ function formatMessage({ body, post, mediaIds }: Message): string {
   return post.kind === 'card' ? formatCard(post) : JSON.stringify(post);
 }
 
+function formatIdentity(name: string, pictureId: string | null | undefined): string {
+  return pictureId ? `${name}\nPhoto id: ${pictureId}` : name;
+}
+
+/** The reported user is the member who uploaded the picture, or else the owner. */
+async function findCrewContent(
+  crews: CrewsService,
+  reporterId: string,
+  crewId: string,
+): Promise<ReportedContent | null> {
+  const crew = (await crews.listCrews(reporterId)).find(({ id }) => id === crewId);
+  if (!crew) return null;
+  const uploaderId = await crews.findPictureUploaderId(crewId);
+  const uploader = crew.members.find(({ id }) => id === uploaderId && id !== reporterId);
+  return {
+    reportedUserId: uploader?.id ?? crew.ownerId,
+    targetText: formatIdentity(crew.name, crew.pictureId),
+  };
+}
+
 async function findContent(
-  { cards, database, messages, users }: ReportTargetDependencies,
+  { cards, crews, database, messages, users }: ReportTargetDependencies,
   reporterId: string,
   { type, id }: ReportTarget,
 ): Promise<ReportedContent | null> {
@@ -52,10 +74,14 @@ async function findContent(
       if (message.senderId === null) return null;
       return { reportedUserId: message.senderId, targetText: formatMessage(message) };
     }
+    case 'crew':
+      return findCrewContent(crews, reporterId, id);
     case 'user': {
       await users.assertContact(database, reporterId, id);
       const [user] = await users.listPublicUsers(database, [id]);
-      return user ? { reportedUserId: id, targetText: user.displayName } : null;
+      return user
+        ? { reportedUserId: id, targetText: formatIdentity(user.displayName, user.pictureId) }
+        : null;
     }
   }
 }

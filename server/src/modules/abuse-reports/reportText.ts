@@ -1,5 +1,12 @@
 import type { StoredReport } from './repository';
 
+const REMOVAL_COMMANDS: Record<StoredReport['targetType'], string> = {
+  message: 'remove-message',
+  card: 'remove-card',
+  user: 'remove-user-picture',
+  crew: 'remove-crew-picture',
+};
+
 /** Quotes every line, so that a user's text cannot be mistaken for an operator command. */
 function quoteText(text: string): string {
   return text
@@ -12,7 +19,7 @@ function quoteText(text: string): string {
 export function formatReport(report: StoredReport): string {
   const { id, targetType, targetId, reportedUserId } = report;
   const commands = [
-    ...(targetType === 'user' ? [] : [`remove-${targetType} ${targetId}`]),
+    `${REMOVAL_COMMANDS[targetType]} ${targetId}`,
     `suspend ${reportedUserId}`,
     `resolve ${id}`,
   ];

@@ -1,5 +1,5 @@
 import formBody from '@fastify/formbody';
-import { DELETE_CONFIRMATION, PAGE_PATHS } from '@rackmates/core/models/accounts';
+import { DELETE_CONFIRMATION, INVITATION_PATH, PAGE_PATHS } from '@rackmates/core/models/accounts';
 import {
   authRoutes,
   codeCredentialsSchema,
@@ -7,17 +7,21 @@ import {
   type LinkCredentials,
 } from '@rackmates/core/models/auth';
 import type { ErrorCode } from '@rackmates/core/models/errors';
+import { isInviteToken } from '@rackmates/core/rules/crewCodes';
 import type { FastifyInstance, RouteOptions } from 'fastify';
 import { z } from 'zod';
 import { convertToApiError } from '../../infrastructure/http/errors';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import { createAuthAttemptLimits, type AuthService } from '../auth/service';
+import type { CrewsService } from '../crews/service';
+import { buildAssociationFiles } from './pages/associationFiles';
 import {
   CONFIRM_DELETION_PATH,
   renderCodePage,
   renderEmailPage,
   renderResultPage,
 } from './pages/deletionPages';
+import { renderInvitationErrorPage, renderInvitationPage } from './pages/invitationPages';
 import { renderContactPage, renderPrivacyPage, renderTermsPage } from './pages/legalPages';
 import { LINK_DELETION_PATH, renderLinkErrorPage, renderLinkPage } from './pages/linkPages';
 import type { AccountsService } from './service';
@@ -33,6 +37,7 @@ const echoedFieldsSchema = z
 interface PageDependencies extends Pick<Infrastructure, 'config' | 'pool'> {
   accounts: AccountsService;
   auth: AuthService;
+  crews: CrewsService;
 }
 
 interface Form<Values> {
@@ -71,7 +76,7 @@ function addForm<Values>(app: FastifyInstance, form: Form<Values>): void {
 
 export function registerPageRoutes(
   app: FastifyInstance,
-  { accounts, auth, config, pool }: PageDependencies,
+  { accounts, auth, config, crews, pool }: PageDependencies,
 ): void {
   const { limitCodeAttempt } = createAuthAttemptLimits(pool);
 
@@ -101,6 +106,23 @@ export function registerPageRoutes(
         limitCodeAttempt(ipAddress, () => accounts.deleteAccountWithCode(credentials)).then(
           renderResultPage,
         ),
+    });
+
+    for (const [path, content] of Object.entries(buildAssociationFiles(config))) {
+      pages.get(path, { schema: { hide: true } }, (_, reply) => reply.send(content));
+    }
+
+    // The page needs no account, so it accepts only tokens, which cannot be guessed, and no codes.
+    pages.get(INVITATION_PATH, {
+      schema: { hide: true, params: z.object({ token: z.string().refine(isInviteToken) }) },
+      async handler({ params }, reply) {
+        const preview = await crews.previewCrew((params as { token: string }).token);
+        return reply
+          .type(HTML_CONTENT_TYPE)
+          .header('x-robots-tag', 'noindex')
+          .send(renderInvitationPage(config, preview));
+      },
+      errorHandler: createErrorHandler(renderInvitationErrorPage),
     });
 
     // Mail scanners fetch links, so this request consumes nothing.

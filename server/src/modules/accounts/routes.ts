@@ -10,6 +10,10 @@ export function registerAccountsRoutes(
 
   addRoute(accountRoutes.updateProfile, ({ userId, body }) => accounts.updateProfile(userId, body));
 
+  addRoute(accountRoutes.setPicture, ({ userId, body }) =>
+    accounts.setPicture(userId, body.mediaId),
+  );
+
   addRoute(accountRoutes.blockUser, ({ userId, params }) =>
     accounts.blockUser(userId, params.userId),
   );

@@ -16,6 +16,8 @@ import { createAccountErasure, type AccountErasure, type ErasureDependencies } f
 export interface AccountsService extends Pick<AccountErasure, 'eraseDeletedAccounts'> {
   getAccount: (userId: string) => Promise<AccountBootstrap>;
   updateProfile: (userId: string, update: ProfileUpdate) => Promise<User>;
+  /** Deletes the previous picture. */
+  setPicture: (userId: string, pictureId: string | null) => Promise<User>;
   blockUser: (userId: string, blockedId: string) => Promise<AccountBootstrap>;
   unblockUser: (userId: string, blockedId: string) => Promise<AccountBootstrap>;
   deleteAccount: (userId: string) => Promise<void>;
@@ -41,7 +43,7 @@ export function createAccountsService(dependencies: AccountsDependencies): Accou
   const { memberships, messages, personalRecords, users, weeks } = dependencies;
   const { eraseAccount, eraseDeletedAccounts } = createAccountErasure(dependencies);
 
-  /** Crew-mates are notified only of a new `displayName`, so that they cannot observe a private change. */
+  /** Crew-mates are notified only of a new name or picture, so that they cannot observe a private change. */
   async function saveUser(
     transaction: Transaction,
     previous: User,
@@ -49,7 +51,7 @@ export function createAccountsService(dependencies: AccountsDependencies): Accou
   ): Promise<User> {
     const user = await users.updateUser(transaction, previous.id, changes);
     const crewMateIds =
-      user.displayName === previous.displayName
+      user.displayName === previous.displayName && user.pictureId === previous.pictureId
         ? []
         : await memberships.listCrewMateIds(transaction.database, user.id);
     transaction.emitEvent([user.id, ...crewMateIds], 'user:update', publicUserSchema.parse(user));
@@ -115,6 +117,18 @@ export function createAccountsService(dependencies: AccountsDependencies): Accou
           await challenges.applyTimeZoneChange(transaction, { user, crewIds });
         }
         return user;
+      }),
+
+    setPicture: (userId, pictureId) =>
+      runTransaction(async (transaction) => {
+        const user = await users.lockUser(transaction, userId);
+        await dependencies.media.replaceMedia(
+          transaction,
+          userId,
+          user.pictureId ?? null,
+          pictureId,
+        );
+        return saveUser(transaction, user, { pictureId });
       }),
 
     blockUser: (userId, blockedId) =>

@@ -1,4 +1,4 @@
-import type { CardState, PlacedSticker } from '@rackmates/core/models/cards';
+import type { BackdropId, CardState, PlacedSticker } from '@rackmates/core/models/cards';
 import type { ChangePage, ChangeQuery } from '@rackmates/core/models/changeFeeds';
 import type { WorkoutBlock } from '@rackmates/core/models/workouts';
 import type { CardWorkout } from '@rackmates/core/rules/cardStats';
@@ -25,6 +25,7 @@ function mapCardRow(row: Selectable<Cards>): StoredCard {
   const { id, userId, status, storyMediaId, revision } = row;
   const { selfieMediaId, caption, songTitle, songArtist } = row;
   const stickers = row.stickers as PlacedSticker[];
+  const backdrop = row.backdropId !== null && { backdropId: row.backdropId as BackdropId };
   return {
     id,
     userId,
@@ -32,7 +33,7 @@ function mapCardRow(row: Selectable<Cards>): StoredCard {
     storyMediaId,
     revision,
     updatedAt: row.updatedAt.getTime(),
-    decoration: { selfieMediaId, stickers, caption, songTitle, songArtist },
+    decoration: { selfieMediaId, stickers, caption, songTitle, songArtist, ...backdrop },
   };
 }
 
@@ -113,6 +114,7 @@ export async function updateCard(
     .updateTable('cards')
     .set({
       ...decoration,
+      backdropId: decoration.backdropId ?? null,
       stickers: JSON.stringify(decoration.stickers),
       status,
       storyMediaId,

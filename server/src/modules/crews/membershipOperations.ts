@@ -8,13 +8,16 @@ import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { ChallengesService } from '../challenges/service';
 import type { MembershipChange } from '../changes';
 import { createNotFoundError } from '../errors';
+import type { MediaService } from '../media/service';
 import type { MembershipsService } from '../memberships/service';
 import type { MessagesService } from '../messages/service';
 import type { WeeksService } from '../weeks/service';
+import { deleteCrewPicture } from './pictures';
 import * as repository from './repository';
 
 export interface MembershipDependencies extends Pick<Infrastructure, 'clock'> {
   challenges: ChallengesService;
+  media: MediaService;
   memberships: MembershipsService;
   messages: MessagesService;
   weeks: WeeksService;
@@ -49,6 +52,7 @@ export function createMembershipOperations(
     await messages.applyMembershipChange(transaction, change);
     if (memberIds.length === 0) {
       await messages.deleteCrewThread(transaction, crewId);
+      await deleteCrewPicture(dependencies.media, transaction, crewId);
       return repository.deleteCrew(transaction.database, crewId);
     }
     await weeks.applyMembershipChange(transaction, change);

@@ -1,5 +1,6 @@
-import type { Crew, CrewMember } from '@rackmates/core/models/crews';
+import type { Crew, CrewMember, CrewPreview } from '@rackmates/core/models/crews';
 import type { PublicUser } from '@rackmates/core/models/users';
+import { isInviteToken } from '@rackmates/core/rules/crewCodes';
 import { sql, type Insertable, type Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import { convertToEpochMs, publicUserFields } from '../../infrastructure/database/expressions';
@@ -33,7 +34,7 @@ export async function listCrews(database: Database, userId: string): Promise<Cre
       join.onRef('owner.crewId', '=', 'crews.id').on('owner.role', '=', 'owner'),
     )
     .select(['crews.id', 'name', 'code', 'crews.createdAt', 'owner.userId as ownerId'])
-    .select(['weeklyGoal', 'pendingGoal', 'streakWeeks'])
+    .select(['weeklyGoal', 'pendingGoal', 'streakWeeks', 'inviteToken', 'crews.pictureId'])
     .select([membersJson.as('members'), formerMembersJson.as('formerMembers')])
     .where('viewer.userId', '=', userId)
     .orderBy('viewer.joinedAt')
@@ -42,16 +43,56 @@ export async function listCrews(database: Database, userId: string): Promise<Cre
   return rows.map((row) => ({ ...row, createdAt: row.createdAt.getTime() }));
 }
 
+/** `inviteKey` is a normalized code or an invite token. */
+function selectInvitingCrew(database: Database, inviteKey: string) {
+  return database
+    .selectFrom('crews')
+    .where(isInviteToken(inviteKey) ? 'inviteToken' : 'code', '=', inviteKey);
+}
+
 export async function findCrewIdByCode(
   database: Database,
-  code: string,
+  inviteKey: string,
 ): Promise<string | undefined> {
-  const crew = await database
-    .selectFrom('crews')
-    .select('id')
-    .where('code', '=', code)
+  return (await selectInvitingCrew(database, inviteKey).select('id').executeTakeFirst())?.id;
+}
+
+export function findCrewPreview(
+  database: Database,
+  inviteKey: string,
+): Promise<CrewPreview | undefined> {
+  return selectInvitingCrew(database, inviteKey)
+    .innerJoin('crewGoals', 'crewGoals.crewId', 'crews.id')
+    .select(['name', 'code', 'weeklyGoal'])
+    .select(
+      sql<number>`(SELECT count(*) FROM memberships WHERE crew_id = crews.id)`.as('memberCount'),
+    )
     .executeTakeFirst();
-  return crew?.id;
+}
+
+export function findCrewPicture(
+  database: Database,
+  crewId: string,
+): Promise<{ id: string; userId: string } | undefined> {
+  return database
+    .selectFrom('crews')
+    .innerJoin('media', 'media.id', 'crews.pictureId')
+    .select(['media.id', 'media.userId'])
+    .where('crews.id', '=', crewId)
+    .executeTakeFirst();
+}
+
+/** Stores `code` and a new random invite token. */
+export async function replaceInvitation(
+  database: Database,
+  crewId: string,
+  code: string,
+): Promise<void> {
+  await database
+    .updateTable('crews')
+    .set({ code, inviteToken: sql`DEFAULT` })
+    .where('id', '=', crewId)
+    .execute();
 }
 
 /** Returns `false` when the id exists. */
@@ -68,7 +109,7 @@ export async function insertCrew(database: Database, crew: Insertable<Crews>): P
 export async function updateCrew(
   database: Database,
   crewId: string,
-  changes: { name: string } | { code: string },
+  changes: { name: string } | { pictureId: string | null },
 ): Promise<void> {
   await database.updateTable('crews').set(changes).where('id', '=', crewId).execute();
 }

@@ -24,6 +24,14 @@ export function registerCrewsRoutes(
       crews.joinCrew(userId, body.code),
     ),
   );
+  addRoute(crewRoutes.previewCrew, ({ userId, body, request }) =>
+    limitJoinAttempt({ subject: userId, ipAddress: request.ip }, () =>
+      crews.previewCrew(body.code),
+    ),
+  );
+  addRoute(crewRoutes.setCrewPicture, ({ userId, params, body }) =>
+    crews.setPicture(userId, params.crewId, body.mediaId),
+  );
   addRoute(crewRoutes.renameCrew, ({ userId, params, body }) =>
     crews.renameCrew(userId, params.crewId, body.name),
   );

@@ -1,7 +1,7 @@
-import type { Crew, NewCrew } from '@rackmates/core/models/crews';
+import type { Crew, CrewPreview, NewCrew } from '@rackmates/core/models/crews';
 import { ApiError } from '@rackmates/core/models/errors';
 import type { User } from '@rackmates/core/models/users';
-import { generateCrewCode, normalizeCrewCode } from '@rackmates/core/rules/crewCodes';
+import { extractInviteKey, generateCrewCode } from '@rackmates/core/rules/crewCodes';
 import type { Database } from '../../infrastructure/database/database';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
@@ -9,6 +9,7 @@ import type { LockedUser } from '../changes';
 import { createNotFoundError } from '../errors';
 import type { UsersService } from '../users/service';
 import { createMembershipOperations, type MembershipDependencies } from './membershipOperations';
+import { deleteCrewPicture } from './pictures';
 import * as repository from './repository';
 
 export interface CrewsService {
@@ -16,6 +17,11 @@ export interface CrewsService {
   /** A repeated `crewId` gives the owner's existing crew the name and goal of `crew`. */
   createCrew: (userId: string, crewId: string, crew: NewCrew) => Promise<Crew>;
   joinCrew: (userId: string, typedCode: string) => Promise<Crew>;
+  previewCrew: (typedCode: string) => Promise<CrewPreview>;
+  /** Deletes the previous picture. */
+  setPicture: (ownerId: string, crewId: string, pictureId: string | null) => Promise<Crew>;
+  deletePictureAsOperator: (crewId: string) => Promise<void>;
+  findPictureUploaderId: (crewId: string) => Promise<string | undefined>;
   renameCrew: (ownerId: string, crewId: string, name: string) => Promise<Crew>;
   regenerateCode: (ownerId: string, crewId: string) => Promise<Crew>;
   /** Also regenerates the code, so that the removed member cannot rejoin with it. */
@@ -37,6 +43,9 @@ interface CrewsDependencies
 
 type CrewChange = (transaction: Transaction) => Promise<void>;
 
+const createUnknownCodeError = (): ApiError =>
+  new ApiError('crew_code_not_found', 'No crew has this code');
+
 async function getCrew(database: Database, crewId: string, userId: string): Promise<Crew> {
   const crew = (await repository.listCrews(database, userId)).find(({ id }) => id === crewId);
   if (!crew) throw createNotFoundError('crewId', crewId);
@@ -44,7 +53,7 @@ async function getCrew(database: Database, crewId: string, userId: string): Prom
 }
 
 export function createCrewsService(dependencies: CrewsDependencies): CrewsService {
-  const { memberships, random, runTransaction, users } = dependencies;
+  const { media, memberships, random, runTransaction, users } = dependencies;
   const { addMember, addOwner, endMembership } = createMembershipOperations(dependencies);
 
   async function generateUnusedCode(database: Database): Promise<string> {
@@ -55,7 +64,7 @@ export function createCrewsService(dependencies: CrewsDependencies): CrewsServic
   }
 
   async function regenerateCode({ database }: Transaction, crewId: string): Promise<void> {
-    await repository.updateCrew(database, crewId, { code: await generateUnusedCode(database) });
+    await repository.replaceInvitation(database, crewId, await generateUnusedCode(database));
   }
 
   async function lockCrewByCode(transaction: Transaction, code: string): Promise<string> {
@@ -63,7 +72,7 @@ export function createCrewsService(dependencies: CrewsDependencies): CrewsServic
     if (crewId) await memberships.lockCrews(transaction, [crewId]);
     // The code may have been replaced, or the crew deleted, before the lock was granted.
     if (!crewId || crewId !== (await repository.findCrewIdByCode(transaction.database, code))) {
-      throw new ApiError('crew_code_not_found', 'No crew has this code');
+      throw createUnknownCodeError();
     }
     return crewId;
   }
@@ -116,10 +125,38 @@ export function createCrewsService(dependencies: CrewsDependencies): CrewsServic
     joinCrew: (userId, typedCode) =>
       runTransaction(async (transaction) => {
         const user = await users.lockUser(transaction, userId);
-        const crewId = await lockCrewByCode(transaction, normalizeCrewCode(typedCode));
+        const crewId = await lockCrewByCode(transaction, extractInviteKey(typedCode));
         await addMember(transaction, crewId, user);
         return getCrew(transaction.database, crewId, userId);
       }),
+
+    async previewCrew(typedCode) {
+      const preview = await repository.findCrewPreview(
+        dependencies.database,
+        extractInviteKey(typedCode),
+      );
+      if (!preview) throw createUnknownCodeError();
+      return preview;
+    },
+
+    setPicture: (ownerId, crewId, pictureId) =>
+      runAsOwner(ownerId, crewId, async (transaction) => {
+        const previous = await repository.findCrewPicture(transaction.database, crewId);
+        await media.replaceMedia(transaction, ownerId, previous?.id ?? null, pictureId);
+        await repository.updateCrew(transaction.database, crewId, { pictureId });
+      }),
+
+    deletePictureAsOperator: (crewId) =>
+      runTransaction(async (transaction) => {
+        await memberships.lockCrews(transaction, [crewId]);
+        const memberIds = await memberships.listMemberIds(transaction.database, crewId);
+        if (memberIds.length === 0) throw createNotFoundError('crewId', crewId);
+        await deleteCrewPicture(media, transaction, crewId);
+        transaction.emitEvent(memberIds, 'crew:update', { crewId });
+      }),
+
+    findPictureUploaderId: async (crewId) =>
+      (await repository.findCrewPicture(dependencies.database, crewId))?.userId,
 
     renameCrew: (ownerId, crewId, name) =>
       runAsOwner(ownerId, crewId, ({ database }) =>

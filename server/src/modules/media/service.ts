@@ -12,6 +12,7 @@ import type { Infrastructure } from '../../infrastructure/infrastructure';
 import { createNotFoundError } from '../errors';
 import type { MembershipsService } from '../memberships/service';
 import type { UsersService } from '../users/service';
+import { findCrewPictureAccess } from './crewPictureAccess';
 import { encodeImageSizes } from './imageEncoding';
 import { assertPhotoQuota } from './quota';
 import * as repository from './repository';
@@ -141,7 +142,8 @@ export function createMediaService(dependencies: MediaDependencies): MediaServic
         (media.isAttached || media.userId === viewerId) &&
         (media.threadId && media.userId !== viewerId
           ? await isThreadMember(database, media.threadId, viewerId)
-          : await memberships.isSelfOrCrewMate(database, viewerId, media.userId));
+          : ((await findCrewPictureAccess(database, viewerId, mediaId)) ??
+            (await memberships.isSelfOrCrewMate(database, viewerId, media.userId))));
       if (!isReadable) throw createNotFoundError('mediaId', mediaId);
       return mediaStorage.readFile(getFileName(mediaId, size)).catch(async (error: unknown) => {
         // The image may have been deleted since its row was read.

@@ -20,6 +20,7 @@ function mapUserRow(row: Selectable<Users>): User {
     displayName: row.displayName,
     equipped: row.equipped as Equipped,
     badgeTier: row.badgeTier,
+    pictureId: row.pictureId,
     email: row.email,
     unit: row.unit,
     bodyweightKg: row.bodyweightKg,
@@ -35,7 +36,7 @@ function mapUserRow(row: Selectable<Users>): User {
 function selectPublicUsers(database: Database) {
   return database
     .selectFrom('users')
-    .select(['id', 'displayName', 'equipped', 'badgeTier'])
+    .select(['id', 'displayName', 'equipped', 'badgeTier', 'pictureId'])
     .$castTo<PublicUser>();
 }
 
@@ -86,6 +87,7 @@ export async function markUserDeleted(database: Database, userId: string): Promi
     email: userId,
     passwordHash: null,
     displayName: 'Deleted user',
+    pictureId: null,
     bodyweightKg: null,
   });
 }

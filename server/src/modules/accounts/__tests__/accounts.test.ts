@@ -62,7 +62,15 @@ describe('updateProfile', () => {
     await updateProfile(user, { displayName: 'Alexandra' });
     await expect
       .poll(() => events)
-      .toEqual([{ id: user.id, displayName: 'Alexandra', equipped: user.equipped, badgeTier: 0 }]);
+      .toEqual([
+        {
+          id: user.id,
+          displayName: 'Alexandra',
+          equipped: user.equipped,
+          badgeTier: 0,
+          pictureId: null,
+        },
+      ]);
   });
 
   test('a bodyweight change recomputes tiers', async () => {

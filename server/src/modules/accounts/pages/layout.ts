@@ -19,6 +19,9 @@ input, button, .button { box-sizing: border-box; width: 100%; min-height: 52px; 
 input { background: #34414b; color: inherit; }
 button, .button { margin-top: 0.5rem; background: #ffa53d; color: #1c242b; font-weight: 700; cursor: pointer; }
 .button { display: grid; place-items: center; margin: 1.5rem 0 1rem; text-decoration: none; }
+.button.secondary { margin: 0.75rem 0; background: #34414b; color: #fbf6ea; }
+.code { padding: 1rem; border-radius: 20px; background: #27323a; text-align: center; }
+.code strong { display: block; font-size: 2.25rem; letter-spacing: 0.25rem; user-select: all; }
 summary { padding: 0.75rem 0; color: #b4c0c8; cursor: pointer; }
 button.destructive { background: #ff8a8f; }
 [role='alert'] { margin: 0; color: #ff8a8f; }

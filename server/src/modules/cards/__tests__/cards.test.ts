@@ -5,6 +5,7 @@ import { TEST_START_TIME } from '../../../../../test/factories/time';
 import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
 import { deleteCard, getCard, postCard, uploadMedia } from '../../../../../test/support/cards';
 import { createCrew, leaveCrew } from '../../../../../test/support/crews';
+import { listMediaFileNames } from '../../../../../test/support/mediaFiles';
 import { listCrewPosts } from '../../../../../test/support/messages';
 import { startTestServer } from '../../../../../test/support/testServer';
 import {
@@ -14,7 +15,6 @@ import {
   getWorkout,
   saveWorkout,
 } from '../../../../../test/support/workouts';
-import { listMediaFileNames } from '../../../../../test/support/mediaFiles';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -209,4 +209,13 @@ test('a story image is kept for the version it shows and removed by the next edi
   await saveStoryImage(updatedAt);
   await postCard(author, cardId, { caption: 'Second' }, updatedAt + 1);
   expect(await isStored(mediaId)).toBe(false);
+});
+
+test('a chosen backdrop reaches the post, and survives an edit that omits it', async () => {
+  const { author, cardId, listPosts } = await createScenario();
+  await postCard(author, cardId, { backdropId: 'night' });
+  await postCard(author, cardId, { caption: 'Late one' }, TEST_START_TIME + 1);
+  expect(await listPosts()).toMatchObject([
+    { decoration: { backdropId: 'night', caption: 'Late one' } },
+  ]);
 });

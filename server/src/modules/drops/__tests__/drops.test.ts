@@ -163,7 +163,7 @@ test('equipItems changes only the given kinds and sends the public user to crew-
   const equipped = { ...DEFAULT_EQUIPPED, color: 'color-lagoon', badge: 'badge-bolt' };
   await expect
     .poll(() => updates)
-    .toEqual([{ id: user.id, displayName: 'Alex', equipped, badgeTier: 0 }]);
+    .toEqual([{ id: user.id, displayName: 'Alex', equipped, badgeTier: 0, pictureId: null }]);
   expect((await equipItems(user, { badge: null })).equipped).toEqual({ ...equipped, badge: null });
 });
 

@@ -1,0 +1,69 @@
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { pickAndUploadPicture } from '../../actions/account/pictures';
+import type { PhotoSource } from '../../actions/device/photoPicker';
+import { usePalette } from '../../theme';
+import { ActionSheet, ListRow } from '../ui';
+
+interface PictureRowProps {
+  title: string;
+  /** Replaces the chevron. */
+  avatar?: ReactElement;
+  hasPicture: boolean;
+  /** Receives an upload's id, or `null` to remove the picture. */
+  onChange: (mediaId: string | null) => Promise<unknown>;
+}
+
+/** The setting for a profile or crew picture. */
+export function PictureRow({ title, avatar, hasPicture, onChange }: PictureRowProps): ReactElement {
+  const colors = usePalette();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const [isSaving, setIsSaving] = useState(false);
+
+  async function replacePicture(source: PhotoSource): Promise<void> {
+    setIsSaving(true);
+    try {
+      const mediaId = await pickAndUploadPicture(source);
+      if (mediaId) await onChange(mediaId);
+    } finally {
+      setIsSaving(false);
+    }
+  }
+
+  return (
+    <>
+      <ListRow
+        icon="photo-camera"
+        title={title}
+        trailing={
+          isSaving ? <ActivityIndicator aria-label="Saving" color={colors.accent} /> : avatar
+        }
+        onPress={() => setIsChoosing(!isSaving)}
+      />
+      {isChoosing && (
+        <ActionSheet
+          title={title}
+          onClose={() => setIsChoosing(false)}
+          actions={[
+            {
+              title: 'Take a photo',
+              icon: 'photo-camera',
+              onPress: () => replacePicture('camera'),
+            },
+            {
+              title: 'Choose from library',
+              icon: 'photo-library',
+              onPress: () => replacePicture('library'),
+            },
+            hasPicture && {
+              title: 'Remove picture',
+              icon: 'delete-outline',
+              isDestructive: true,
+              onPress: () => onChange(null),
+            },
+          ]}
+        />
+      )}
+    </>
+  );
+}
