@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWorkoutCount } from '../../hooks/history/useRecords';
+import { BodyTiles } from '../body/BodyTiles';
 import { HistoryDownloadNotice } from '../history/HistoryDownloadNotice';
 import { RecapLink } from '../recap/RecapLink';
 import { AfterPaint, EmptyState } from '../ui';
@@ -26,6 +27,7 @@ export function ProgressSection(): ReactElement {
           message="Finish a workout to see how your lifts move and what each muscle gets."
         />
       )}
+      {isLoaded && <BodyTiles />}
       {hasTrained && isLoaded && (
         <AfterPaint>
           <ConsistencyCard />
