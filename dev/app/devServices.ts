@@ -13,6 +13,7 @@ import { downloadShareGateway } from './standIns/downloadShareGateway';
 import { fakeLocalNotifications } from './standIns/fakeLocalNotifications';
 import { createFakePushGateway } from './standIns/fakePushGateway';
 import { indexedDbFileStore } from './standIns/indexedDbFileStore';
+import { manualBackgroundScheduler } from './standIns/manualBackgroundScheduler';
 import { offsetClock } from './standIns/offsetClock';
 import { onScreenWatchGateway } from './standIns/onScreenWatchGateway';
 import { recordingHealthStore } from './standIns/recordingHealthStore';
@@ -38,4 +39,5 @@ export const devServices: AppServices = {
   watchGateway: onScreenWatchGateway,
   localNotifications: fakeLocalNotifications,
   pushGateway: createFakePushGateway(connection.socketClient),
+  backgroundScheduler: manualBackgroundScheduler,
 };

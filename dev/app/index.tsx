@@ -1,4 +1,5 @@
 import { App } from '@rackmates/mobile/App';
+import { runBackgroundSync } from '@rackmates/mobile/src/actions/account/backgroundSync';
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 import './coveredScreens.css';
@@ -10,6 +11,8 @@ import { syncClockOffset } from './standIns/offsetClock';
 const refreshClock = (): void => void syncClockOffset().catch(() => undefined);
 window.addEventListener('focus', refreshClock);
 refreshClock();
+
+devServices.backgroundScheduler.defineTask(() => runBackgroundSync(devServices));
 
 function DevApp(): ReactElement {
   return (

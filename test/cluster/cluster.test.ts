@@ -48,9 +48,10 @@ async function createCrewAcross(crewNodes: ClusterProcess[]) {
   return { users, crewId: (await createCrew(users[0], users.slice(1))).id };
 }
 
+/** Leaves out notices, which may still be on their way from the crew's creation. */
 function recordEvents({ socketClient }: TestUser, name): unknown[] {
   const payloads = [];
-  socketClient.onServerEvent(name, (payload) => payloads.push(payload));
+  socketClient.onServerEvent(name, (payload) => payload.notice ?? payloads.push(payload));
   return payloads;
 }
 
@@ -63,7 +64,7 @@ function recordConnectionChanges({ socketClient }: TestUser): boolean[] {
 /** Follows a thread as the app does: by its events, and by a fetch after each reconnect. */
 function followThread(user: TestUser, threadId: string): () => (string | null)[] {
   const bodies = [];
-  const applyMessage = ({ sequence, body }) => (bodies[sequence] = body);
+  const applyMessage = ({ sequence, body, notice }) => notice ?? (bodies[sequence] = body);
   for (const name of MESSAGE_CHANGE_EVENTS) user.socketClient.onServerEvent(name, applyMessage);
   user.socketClient.onConnectionChange(async (isConnected) => {
     if (isConnected) (await listMessages(user, threadId).catch(() => [])).forEach(applyMessage);

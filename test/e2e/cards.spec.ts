@@ -5,6 +5,7 @@ import { TEST_START_TIME } from '../factories/time';
 import { buildBlock, buildWorkout } from '../factories/workouts';
 import { deleteCard, getCard, postCard } from '../support/cards';
 import { createCrew } from '../support/crews';
+import { listMediaFileNames } from '../support/mediaFiles';
 import type { TestServer } from '../support/testServer';
 import { editSet, getWorkout, saveWorkout } from '../support/workouts';
 import {
@@ -29,7 +30,6 @@ import {
   logSet,
   startEmptyWorkout,
 } from './support/workout';
-import { listMediaFileNames } from '../support/mediaFiles';
 
 /** Jo has finished a workout whose card is not posted yet, and shares a crew with Maya. */
 async function createScenario(server: TestServer) {
@@ -40,6 +40,7 @@ async function createScenario(server: TestServer) {
   return { jo, maya, cardId, editorPath: `/cards/${cardId}/edit`, chatPath: `/crews/${crew.id}` };
 }
 
+const getThumbnail = (page: Page) => getMessageList(page).getByRole('img', { name: 'Gym selfie' });
 const getSelfie = (page: Page) => getCardCanvas(page).getByRole('img', { name: 'Gym selfie' });
 
 /** The server stores two sizes of each image. */
@@ -71,10 +72,10 @@ test('acceptance 06: a posted card appears in crew chat with exercises, top sets
   await getButton(page, 'Post').click();
 
   const post = getMessageList(chatPage).getByRole('button', { name: 'Three plates and change.' });
-  await expect(post).toHaveAccessibleName(/Maya .* 4\d min Duration 1,620 kg Volume 3 Sets/);
-  await expect(post).toHaveAccessibleName(
-    /Deadlift 160×3 Barbell Row 80×8 Heavy Morning · The Plates/,
-  );
+  await expect(post).toHaveAccessibleName(/Maya .* 4\d min · 1,620 kg · 3 sets/);
+  await expect(post).toHaveAccessibleName(/Deadlift 160×3 Barbell Row 80×8/);
+  await post.click();
+  await expect(getCardCanvas(chatPage)).toContainText('Heavy Morning · The Plates');
 });
 
 test("a crew-mate sees the author's photo and sticker layout, and starts the workout with their own numbers", async ({
@@ -103,8 +104,8 @@ test("a crew-mate sees the author's photo and sticker layout, and starts the wor
   await getButton(page, 'Post').click();
 
   const matePage = await openApp(maya, chatPath, { viewport: { width: 320, height: 700 } });
-  await expect(getSelfie(matePage)).toHaveJSProperty('naturalHeight', 800);
-  await getCardCanvas(matePage).click();
+  await expect(getThumbnail(matePage)).toHaveJSProperty('naturalHeight', 800);
+  await getThumbnail(matePage).click();
   await expect(getSelfie(matePage)).toHaveJSProperty('naturalHeight', 1600);
   const layout = await getStickerLayout(matePage, 'Flame');
   for (const key of ['x', 'y', 'width'] as const)
@@ -208,7 +209,7 @@ test('an offline draft reopens after a restart, and its failed upload is retried
   await page.unroute('**/v1/media/*');
 
   const matePage = await openApp(maya, chatPath);
-  await expect(getSelfie(matePage)).toHaveJSProperty('naturalHeight', 800);
+  await expect(getThumbnail(matePage)).toHaveJSProperty('naturalHeight', 800);
   await expect(getMessageList(matePage).getByText('From the basement')).toHaveCount(1);
 });
 

@@ -151,6 +151,7 @@ test("a former member's posts offer only actions that work", async ({
     .click();
   await page.getByRole('dialog').getByRole('checkbox', { name: 'Fire' }).click();
   await expect(page.getByRole('checkbox', { name: 'Fire, 1' })).toBeChecked();
+  await page.getByRole('button', { name: 'Now Silver' }).click();
   await page.getByRole('button', { name: /Maya reached Silver/ }).click();
   await expect(page.getByRole('button', { name: 'Block Maya' })).toBeVisible();
 });

@@ -79,9 +79,9 @@ test("two new accounts form a crew, log a push day and see each other's card arr
   await postCardAndOpenChat(mayaPage, 'Short on time');
 
   const alexCard = getMessageList(mayaPage).getByRole('button', { name: 'First push day' });
-  await expect(alexCard).toHaveAccessibleName(/Alex .* Push day .* 9,392 lb Volume 16 Sets/);
+  await expect(alexCard).toHaveAccessibleName(/Alex .* Push day .* 9,392 lb · 16 sets/);
   await expect(alexCard).toHaveAccessibleName(/Bench Press 176.4×6/);
   const mayaCard = getMessageList(alexPage).getByRole('button', { name: 'Short on time' });
-  await expect(mayaCard).toHaveAccessibleName(/Maya .* Push day .* 1,633 kg Volume 7 Sets/);
+  await expect(mayaCard).toHaveAccessibleName(/Maya .* Push day .* 1,633 kg · 7 sets/);
   await expect(mayaCard).toHaveAccessibleName(/Bench Press 43.1×6 Overhead Press 24.9×8/);
 });

@@ -53,6 +53,7 @@ test('acceptance 09: beating the best e1rm posts one PR message', async ({ serve
 
   await getButton(page, 'Post').click();
   await expect.poll(() => listCrewPosts(maya, crew.id, 'card')).toHaveLength(1);
+  await chat.getByRole('button', { name: 'Bench Press record · now Gold' }).click();
   await expect(chat.getByText('Alex set a new Bench Press record: 80×5 (kg)')).toHaveCount(1);
   expect(await listCrewPosts(maya, crew.id, 'pr')).toHaveLength(1);
 });

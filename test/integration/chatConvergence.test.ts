@@ -1,13 +1,13 @@
-import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { messageRoutes } from '@rackmates/core/models/messages';
 import { NetworkError } from '@rackmates/mobile/src/services/networkError';
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { createSeededRandom, type SeededRandom } from '../../dev/seed/seededRandom';
 import { getBootstrap } from '../support/accounts';
 import { startChatDevice, type Interceptor } from '../support/chatDevice';
 import { createCrew } from '../support/crews';
-import { listMessages } from '../support/messages';
+import { listAllMessages } from '../support/messages';
 import { startTestServer } from '../support/testServer';
 import type { TestUser } from '../support/testUser';
 
@@ -85,7 +85,7 @@ async function runRandomOperation(client: Client, threadId: string, random: Seed
   if (percentile < 52) return client.setThreadOpen(percentile < 50);
   if (percentile < 58) return chat.loadOlderMessages(threadId);
   if (percentile < 60) return chat.markThreadRead(threadId);
-  if (!message) return;
+  if (!message || message.notice) return;
   if (percentile < 75 && message.senderId === user.id) return chat.deleteMessage(message.id);
   return chat.setReaction(message.id, reactionId, percentile < 92);
 }
@@ -115,11 +115,13 @@ test.each([1, 2, 3])(
       await expect.poll(() => chat.store.getState().outgoingMessages).toEqual([]);
     }
 
-    const expectedMessages = await listMessages(users[0]!, threadId);
+    const expectedMessages = await listAllMessages(users[0]!, threadId);
     expect(expectedMessages.some(({ status }) => status === 'deleted')).toBe(true);
     expect(expectedMessages.some(({ reactions }) => reactions.length > 0)).toBe(true);
     for (const { user, chat, sentIds, getThread } of clients) {
-      const ownMessages = expectedMessages.filter(({ senderId }) => senderId === user.id);
+      const ownMessages = expectedMessages.filter(
+        ({ senderId, notice }) => senderId === user.id && !notice,
+      );
       expect(ownMessages.map(({ id }) => id)).toEqual(sentIds);
 
       const getServerThread = () => user.request(messageRoutes.getThread, { params: { threadId } });

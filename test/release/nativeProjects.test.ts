@@ -67,7 +67,7 @@ test("Android verifies and opens the server's invitation and sign-in links only"
   ]);
 });
 
-test('Info.plist has the URL scheme, our own text for each permission and no background mode', async () => {
+test('Info.plist has the URL scheme, our own text for each permission and the background task', async () => {
   const plist = await readProjectFile('ios/Rackmates/Info.plist');
   const expectedNames = ['Camera', 'HealthShare', 'HealthUpdate', 'PhotoLibrary'];
   expect(listMatches(plist, /<key>NS(\w+)UsageDescription<\/key>\s*<string>Rackmates /g)).toEqual(
@@ -78,7 +78,12 @@ test('Info.plist has the URL scheme, our own text for each permission and no bac
     expectedNames,
   );
   expect(plist).toContain('<string>rackmates</string>');
-  expect(plist).not.toContain('UIBackgroundModes');
+  const [backgroundModes] = listMatches(plist, /<key>UIBackgroundModes<\/key>(.*?)<\/array>/gs);
+  expect(listMatches(backgroundModes, /<string>(.+)<\/string>/g).sort()).toEqual([
+    'fetch',
+    'processing',
+  ]);
+  expect(plist).toContain('com.expo.modules.backgroundtask.processing');
 });
 
 test('the Xcode project embeds the watch app as a companion', async () => {

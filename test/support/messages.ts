@@ -41,8 +41,8 @@ export async function sendContent(
   });
 }
 
-/** Returns the whole thread, oldest first, placeholders of deleted messages included. */
-export async function listMessages(
+/** Returns the whole thread, oldest first, with notices and placeholders of deleted messages. */
+export async function listAllMessages(
   user: TestUser,
   threadId: string,
   before?: number,
@@ -52,7 +52,12 @@ export async function listMessages(
     query: { before },
   });
   if (olderCursor === null) return messages;
-  return [...(await listMessages(user, threadId, olderCursor)), ...messages];
+  return [...(await listAllMessages(user, threadId, olderCursor)), ...messages];
+}
+
+/** As `listAllMessages`, without notices. */
+export async function listMessages(user: TestUser, threadId: string): Promise<Message[]> {
+  return (await listAllMessages(user, threadId)).filter(({ notice }) => !notice);
 }
 
 /** Returns the crew's visible posts, oldest first; with `kind`, only those of that kind. */
@@ -72,12 +77,12 @@ export interface RecordedMessageEvent {
   message: Message;
 }
 
-/** Connects the user, and returns an array to which each message event is appended. */
+/** Connects the user, and returns an array to which each message event but a notice is appended. */
 export async function recordMessageEvents(user: TestUser): Promise<RecordedMessageEvent[]> {
   const socketClient = await user.connectSocket();
   const events: RecordedMessageEvent[] = [];
   for (const name of MESSAGE_CHANGE_EVENTS) {
-    socketClient.onServerEvent(name, (message) => events.push({ name, message }));
+    socketClient.onServerEvent(name, (message) => message.notice ?? events.push({ name, message }));
   }
   return events;
 }

@@ -32,7 +32,14 @@ const KEY_KINDS = [
   ...['crews', 'thread', 'messageDrafts', 'weeks', 'inventory', 'goalReminder'],
   ...['lastTime', 'restTimer', 'workoutDrafts', 'records', 'comparison', 'recentCards'],
   ...['importJob', 'planDraft', 'planScan', 'planText'],
-  ...['healthWrites', 'notificationPrompt', 'restSound', 'watch', 'watchIdleCopy'],
+  ...[
+    'healthWrites',
+    'notificationKinds',
+    'notificationPrompt',
+    'restSound',
+    'watch',
+    'watchIdleCopy',
+  ],
   ...['appearance', 'serverClock', 'query', 'selectedCrew'],
   ...['joinedWorkout', 'stopwatch', 'watchRemovals'],
   ...['entity:workout', 'entity:split', 'entity:customExercise', 'entity:exercisePreference'],
@@ -74,6 +81,7 @@ async function enableDeviceSettings(page: Page): Promise<void> {
     await page.getByRole('switch', { name, checked: true }).waitFor();
   }
   await toggleSwitch(page, 'End-of-rest sound');
+  await toggleSwitch(page, 'Other crew messages');
 }
 
 /** Closes the scenario's week, and lets the app auto-finish the scenario's active workout. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineRoute } from './api';
-import { crewSchema } from './crews';
+import { crewRemovalSchema, crewSchema } from './crews';
 import { dropsBootstrapSchema } from './drops';
 import { chatBootstrapSchema } from './messages';
 import { personalEntitiesBootstrapSchema } from './personalEntities';
@@ -17,6 +17,8 @@ const bootstrapSchema = z.object({
   personalEntities: personalEntitiesBootstrapSchema,
   records: recordsBootstrapSchema,
   crews: z.array(crewSchema),
+  /** Those of the last 30 days, newest first. */
+  crewRemovals: z.array(crewRemovalSchema).optional(),
   chat: chatBootstrapSchema,
   weeks: weeksBootstrapSchema,
   drops: dropsBootstrapSchema,

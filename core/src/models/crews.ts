@@ -52,6 +52,14 @@ export type CrewPreview = z.infer<typeof crewPreviewSchema>;
 
 const invitationSchema = z.object({ code: createTextSchema(1, MAX_TYPED_CODE_LENGTH) });
 
+/** The owner removed the user from a crew, which had this name at the time. */
+export const crewRemovalSchema = z.object({
+  crewId: idSchema,
+  crewName: z.string(),
+  removedAt: timestampSchema,
+});
+export type CrewRemoval = z.infer<typeof crewRemovalSchema>;
+
 export const crewParamsSchema = z.object({ crewId: idSchema });
 
 export const crewRoutes = {
@@ -127,4 +135,6 @@ export const crewRoutes = {
 export const crewEventSchemas = {
   /** The crew's details or members changed. A user who has just left receives it too. */
   'crew:update': crewParamsSchema,
+  /** Sent to the removed member only. */
+  'crew:removal': crewRemovalSchema,
 };

@@ -10,6 +10,7 @@ import {
   MAX_PHOTOS_PER_MESSAGE,
   MAX_SEARCH_TEXT_LENGTH,
 } from './limits';
+import { noticeSchema } from './notices';
 import {
   createIntegerSchema,
   createTextSchema,
@@ -104,6 +105,10 @@ const messageSchema = baseMessageSchema.extend({
   replySenderIds: z.array(idSchema).optional(),
   editedAt: timestampSchema.optional(),
   isPinned: z.boolean().optional(),
+  /** Set on a `text` message that the server wrote. A client that cannot read it shows `body`. */
+  notice: withFallback(noticeSchema.optional(), undefined),
+  /** The crew's owner deleted another member's message. */
+  isRemovedByOwner: z.boolean().optional(),
 });
 export type Message = z.infer<typeof messageSchema>;
 

@@ -2,6 +2,7 @@ import { ListRow, ListSection } from '@rackmates/mobile/src/components/ui';
 import type { ReactElement } from 'react';
 import { openFakeNotification, useFakeNotifications } from '../standIns/fakeLocalNotifications';
 import { emitTestNotification } from '../standIns/fakePushGateway';
+import { runBackgroundTask } from '../standIns/manualBackgroundScheduler';
 
 export function NotificationSection(): ReactElement {
   return (
@@ -11,6 +12,12 @@ export function NotificationSection(): ReactElement {
         title="Test notification"
         trailing={null}
         onPress={emitTestNotification}
+      />
+      <ListRow
+        icon="sync"
+        title="Run background task"
+        trailing={null}
+        onPress={runBackgroundTask}
       />
       {useFakeNotifications().map((notification) => (
         <ListRow

@@ -12,7 +12,7 @@ const testNotifications = createEmitter<PushNotification>();
 export function createFakePushGateway(socketClient: SocketClient): PushGateway {
   const gateway = createSocketPushGateway(socketClient);
   return {
-    register: gateway.register,
+    ...gateway,
     onMessage(listener) {
       const subscriptions = [gateway.onMessage(listener), testNotifications.subscribe(listener)];
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());

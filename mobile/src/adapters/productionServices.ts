@@ -6,6 +6,7 @@ import { APP_VERSION } from '../services/appVersion';
 import { createServerClock } from '../services/serverClock';
 import { createServerConnection } from '../services/serverConnection';
 import { documentFileStore } from './documentFileStore';
+import { expoBackgroundScheduler } from './expoBackgroundScheduler';
 import { expoLocalNotifications } from './expoLocalNotifications';
 import { expoSoundPlayer } from './expoSoundPlayer';
 import { createExpoSqliteDriver } from './expoSqliteDriver';
@@ -40,5 +41,6 @@ export function createProductionServices(serverUrl: string | undefined): AppServ
     textRecognizer: mlKitTextRecognizer,
     localNotifications: expoLocalNotifications,
     pushGateway: createSocketPushGateway(connection.socketClient),
+    backgroundScheduler: expoBackgroundScheduler,
   };
 }

@@ -2,7 +2,7 @@ import type { PushGateway, PushNotification } from '../services/device/pushGatew
 import type { SocketClient } from '../services/socketClient';
 import { createEmitter } from '../utils/emitter';
 
-/** Uses the app's own socket and no push vendor, so a closed app receives nothing. */
+/** Uses the app's own socket and no push vendor, so a closed app depends on the background task. */
 export function createSocketPushGateway(
   socketClient: Pick<SocketClient, 'onServerEvent'>,
 ): PushGateway {
@@ -13,6 +13,7 @@ export function createSocketPushGateway(
         const notification = createNotification(message);
         if (notification) notifications.emit(notification);
       }),
+    deliverNotification: notifications.emit,
     onMessage: notifications.subscribe,
   };
 }

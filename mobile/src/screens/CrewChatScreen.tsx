@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ChatFilter } from '../components/chat/ChatFilter';
 import { ChatView } from '../components/chat/ChatView';
 import { CrewChatEmptyState } from '../components/crews/CrewChatEmptyState';
 import { CrewChatHeader } from '../components/crews/CrewChatHeader';
@@ -13,7 +14,12 @@ export function CrewChatScreen({ params }: ScreenProps<'CrewChat'>): ReactElemen
     <ChatView
       threadId={crew.id}
       recipientName={crew.name}
-      header={<CrewChatHeader crew={crew} />}
+      header={
+        <>
+          <CrewChatHeader crew={crew} />
+          <ChatFilter threadId={crew.id} />
+        </>
+      }
       emptyState={<CrewChatEmptyState crew={crew} />}
     />
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { DirectThreadList } from '../components/chat/DirectThreadList';
 import { CrewCard } from '../components/crews/CrewCard';
 import { CrewOutlook } from '../components/crews/CrewOutlook';
+import { CrewRemovalNotices } from '../components/crews/CrewRemovalNotices';
 import { EarlierMessages } from '../components/crews/EarlierMessages';
 import { AccountEmptyState } from '../components/sync/AccountEmptyState';
 import { Button, Notice, Row, Screen, ScreenHeader } from '../components/ui';
@@ -43,6 +44,7 @@ export function CrewsScreen(): ReactElement {
   );
   return (
     <Screen header={header}>
+      <CrewRemovalNotices />
       {hasCrews && isOffline && (
         <Notice icon="cloud-off" message="You're offline. You can still read and write messages." />
       )}

@@ -3,6 +3,7 @@ import { openServerPage } from '../actions/account/openServerPage';
 import { AppearanceRow } from '../components/settings/AppearanceRow';
 import { DataSection } from '../components/settings/DataSection';
 import { DeviceSettingsRows } from '../components/settings/DeviceSettingsRows';
+import { NotificationKindsSection } from '../components/settings/NotificationKindsSection';
 import { ProfileSection } from '../components/settings/ProfileSection';
 import { SecuritySection } from '../components/settings/SecuritySection';
 import { SignOutRow } from '../components/settings/SignOutRow';
@@ -24,6 +25,7 @@ export function SettingsScreen(): ReactElement {
         <AppearanceRow />
         <DeviceSettingsRows />
       </ListSection>
+      <NotificationKindsSection />
       <DataSection />
       <SecuritySection />
       <ListSection title="About">

@@ -19,6 +19,7 @@ export const UNFINISHED_WORK_KEYS = {
 /** The user's choices that apply to this phone only. */
 export const DEVICE_SETTING_KEYS = {
   goalReminder: 'goalReminder',
+  notificationKinds: 'notificationKinds',
   notificationPrompt: 'notificationPrompt',
   planScan: 'planScan',
   restSound: 'restSound',

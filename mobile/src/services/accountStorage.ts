@@ -33,7 +33,7 @@ interface StoredEntry {
 
 /** Copies of server data that the next bootstrap replaces, so an unreadable one is discarded. */
 const CACHE_KEY_PATTERN =
-  /^(thread:.*|query:.*|blockedUsers|crews|inventory|lastTime|recentCards|records|weeks)$/;
+  /^(thread:.*|query:.*|blockedUsers|crewRemovals|crews|inventory|lastTime|notificationLog|recentCards|records|weeks)$/;
 
 const getAccountPrefix = (userId: string): string => `${userId}:`;
 

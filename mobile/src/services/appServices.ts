@@ -1,3 +1,4 @@
+import type { BackgroundScheduler } from './device/backgroundScheduler';
 import type { FileStore } from './device/fileStore';
 import type { HealthStore } from './device/healthStore';
 import type { KeyValueStorage } from './device/keyValueStorage';
@@ -30,6 +31,7 @@ export interface AppServices extends ServerConnection {
   watchGateway: WatchGateway;
   localNotifications: LocalNotificationGateway;
   pushGateway: PushGateway;
+  backgroundScheduler: BackgroundScheduler;
 }
 
 let installedServices: AppServices | undefined;

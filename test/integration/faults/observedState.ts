@@ -24,7 +24,7 @@ export async function readServerValues(database: Database): Promise<Map<string, 
       UNION ALL SELECT 'split ' || id, name FROM splits WHERE NOT is_deleted
       UNION ALL SELECT 'day ' || (entry ->> 'id'), entry ->> 'name'
         FROM splits, jsonb_array_elements(days) entry
-      UNION ALL SELECT 'message ' || id, body FROM messages WHERE kind = 'text'
+      UNION ALL SELECT 'message ' || id, body FROM messages WHERE kind = 'text' AND notice IS NULL
     ) facts (key, value) GROUP BY key
   `.execute(database);
   return new Map(rows.map(({ key, value }) => [key, value]));

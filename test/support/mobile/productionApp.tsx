@@ -10,6 +10,11 @@ jest.mock('expo-audio', () => ({
   createAudioPlayer: () => ({ play() {}, async seekTo() {} }),
   async setAudioModeAsync() {},
 }));
+jest.mock('expo-background-task', () => ({
+  async registerTaskAsync() {},
+  async unregisterTaskAsync() {},
+}));
+jest.mock('expo-task-manager', () => ({ defineTask() {} }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-notifications', () => {
   const grantPermission = async () => ({ granted: true });

@@ -9,6 +9,7 @@ import { randomUUID } from 'node:crypto';
 import { createStore } from 'zustand/vanilla';
 import { fakeLocalNotifications } from '../../../dev/app/standIns/fakeLocalNotifications';
 import { createFakePushGateway } from '../../../dev/app/standIns/fakePushGateway';
+import { manualBackgroundScheduler } from '../../../dev/app/standIns/manualBackgroundScheduler';
 import { onScreenWatchGateway } from '../../../dev/app/standIns/onScreenWatchGateway';
 import { recordingHealthStore } from '../../../dev/app/standIns/recordingHealthStore';
 import { createMemorySqlite } from '../../fakes/memorySqlite';
@@ -75,6 +76,7 @@ export function createTestServices(overrides: Partial<AppServices> = {}) {
     watchGateway: onScreenWatchGateway,
     localNotifications: fakeLocalNotifications,
     pushGateway: createFakePushGateway(connection.socketClient),
+    backgroundScheduler: manualBackgroundScheduler,
     ...overrides,
   };
 }

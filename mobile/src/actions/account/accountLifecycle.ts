@@ -19,6 +19,7 @@ import {
   type CloseReason,
 } from '../../stores/account/authStore';
 import { createAccountSession } from '../../stores/account/createAccountSession';
+import { coalesceRuns } from '../../utils/coalesceRuns';
 import { listImportFileNames } from '../import/importUpload';
 import { startFeatures } from './startFeatures';
 
@@ -74,8 +75,11 @@ function restartAfterRestore(storage: AccountStorage): void {
   useAuthStore.setState(({ restartCount }) => ({ restartCount: restartCount + 1 }));
 }
 
-/** Signs in from device storage alone, so that the app starts without a network. */
-export async function restoreAccount(): Promise<void> {
+/**
+ * Signs in from device storage alone, so that the app starts without a network. Concurrent calls, from
+ * the app and the background task, open one session.
+ */
+export const restoreAccount = coalesceRuns(async () => {
   // Android recreates the activity, and iOS the scene, in the same JavaScript runtime.
   if (stopOpenSession) return;
   const { credentials, keyValueStorage, tokenStore } = getServices();
@@ -87,7 +91,7 @@ export async function restoreAccount(): Promise<void> {
   if (!storage || !user) return useAuthStore.setState({ status: 'signedOut' });
   credentials.setToken(token);
   startAccount(user, storage);
-}
+});
 
 /** Completes a sign-in with the server's response. */
 export async function startAccountSession({

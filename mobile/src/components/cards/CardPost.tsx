@@ -1,27 +1,36 @@
-import { cardRoutes, type CardPostContent } from '@rackmates/core/models/cards';
-import { createCardTemplate } from '@rackmates/core/rules/cardStats';
+import { cardRoutes, type CardPostContent, type CardStats } from '@rackmates/core/models/cards';
+import type { Unit } from '@rackmates/core/models/primitives';
+import { createCardTemplate, selectCardExercises } from '@rackmates/core/rules/cardStats';
 import dayjs from 'dayjs';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { startWorkout } from '../../actions/workout/workoutLifecycle';
 import { useIsSelfOrCrewMate } from '../../hooks/crews/useIsSelfOrCrewMate';
 import { openScreen } from '../../navigation/routes/navigation';
 import { getNow, getServices } from '../../services/appServices';
+import { useUnit } from '../../stores/account/authStore';
 import { usePublicUser } from '../../stores/crews/crewsStore';
-import { sizes, spacing } from '../../theme';
-import { formatDate, formatTime } from '../../utils/format';
+import { layoutStyles, sizes, spacing } from '../../theme';
+import { clampValue } from '../../utils/clampValue';
+import {
+  formatCount,
+  formatDate,
+  formatDuration,
+  formatTime,
+  formatVolume,
+} from '../../utils/format';
 import { FORMER_MEMBER_NAME } from '../../utils/userNames';
-import { Button, Card, Text, Touchable } from '../ui';
-import { CardCanvas } from './CardCanvas';
-import { CardStatsView } from './CardStatsView';
-import { SongChip } from './SongChip';
+import { SenderName } from '../cosmetics/SenderName';
+import { Card, Column, Row, Text, Touchable } from '../ui';
+import { CardExerciseRow } from './CardStatsView';
+import { CardThumbnail } from './CardThumbnail';
 
-const MAX_POST_WIDTH = 320;
-/** Holds a full caption of prose; only one with many line breaks is cut. */
-const MAX_CAPTION_LINES = 12;
-/** The chat's side padding and the avatar beside the post. */
-const ROW_INSET = 2 * spacing.lg + sizes.avatar + spacing.sm;
+const MAX_POST_WIDTH = 360;
+const MAX_SCREEN_SHARE = 1 / 3;
+const MAX_EXERCISE_ROWS = 3;
+/** The heights of a post's parts at the default text size. `base` is the header and the action row. */
+const HEIGHTS = { base: 122, line: 21, footer: 45 };
 
 interface CardPostProps {
   post: CardPostContent;
@@ -29,6 +38,8 @@ interface CardPostProps {
   senderId: string | null;
   createdAt: number;
   onLongPress?: () => void;
+  /** A footer of one row. */
+  children?: ReactNode;
 }
 
 /** A post lists only some exercises and no sets, so the whole card is fetched. */
@@ -37,71 +48,112 @@ async function startCardWorkout(cardId: string): Promise<void> {
   await startWorkout(createCardTemplate(card));
 }
 
+/** Bodyweight training has no volume, and an import may have no duration. */
+function formatTotals({ durationSec, volumeKg, setCount }: CardStats, unit: Unit): string {
+  return [
+    durationSec > 0 && formatDuration(durationSec),
+    volumeKg > 0 && formatVolume(volumeKg, unit),
+    formatCount(setCount, 'set'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** Divides the lines that fit in `MAX_SCREEN_SHARE` between the exercises and the caption. */
+function allocateLines(
+  screenHeight: number,
+  { hasCaption, hasFooter }: { hasCaption: boolean; hasFooter: boolean },
+): { exerciseRowCount: number; captionLineCount: number } {
+  const fixedHeight = HEIGHTS.base + (hasFooter ? HEIGHTS.footer : 0);
+  const lineCount = Math.floor((screenHeight * MAX_SCREEN_SHARE - fixedHeight) / HEIGHTS.line);
+  const exerciseRowCount = clampValue(lineCount - Number(hasCaption), 1, MAX_EXERCISE_ROWS);
+  return { exerciseRowCount, captionLineCount: Math.max(1, lineCount - exerciseRowCount) };
+}
+
+/** The summary of a card in a chat. */
 export function CardPost({
   post,
   refId,
   senderId,
   createdAt,
   onLongPress,
+  children,
 }: CardPostProps): ReactElement {
   const { stats, decoration } = post;
-  const authorName = usePublicUser(senderId)?.displayName ?? FORMER_MEMBER_NAME;
-  const width = Math.min(MAX_POST_WIDTH, useSafeAreaFrame().width - ROW_INSET);
+  const unit = useUnit();
+  const author = usePublicUser(senderId);
   const isPostedSameDay = dayjs(createdAt).isSame(stats.date, 'day');
   const timeText = isPostedSameDay ? formatTime(createdAt) : formatDate(stats.date, getNow());
   // The server gives a former member's whole card and selfie to nobody in this crew.
   const isReadable = useIsSelfOrCrewMate(senderId);
-  const hasArtwork =
-    isReadable && (decoration.selfieMediaId !== null || decoration.stickers.length > 0);
+  const hasCaption = decoration.caption !== '';
+  const { exerciseRowCount, captionLineCount } = allocateLines(useSafeAreaFrame().height, {
+    hasCaption,
+    hasFooter: Boolean(children),
+  });
+  const exercises = selectCardExercises(stats.exercises, exerciseRowCount);
+  const hiddenCount = stats.exerciseCount - exercises.length;
   return (
-    <Card style={[styles.post, { width }]}>
+    <Card testID="card-post" style={styles.post}>
       <Touchable
         accessibilityHint={isReadable ? 'Opens the workout card' : 'Opens the message options'}
         onPress={isReadable ? () => openScreen('CardDetail', { cardId: refId }) : onLongPress}
         onLongPress={onLongPress}
       >
-        {hasArtwork ? (
-          <CardCanvas
-            card={{ id: refId, stats, decoration }}
-            authorName={authorName}
-            width={width}
-            selfieSize="thumbnail"
-          />
-        ) : (
-          <View style={styles.section}>
-            <CardStatsView
-              stats={stats}
-              overline={`${authorName} · ${timeText}`}
-              maxRowCount={stats.exercises.length}
-            />
-            <SongChip song={decoration} />
-          </View>
-        )}
-        {decoration.caption !== '' && (
-          <Text numberOfLines={MAX_CAPTION_LINES} style={styles.section}>
+        <Row gap="sm" align="flex-start" style={styles.header}>
+          <Column fill>
+            <Row gap="sm">
+              <View style={layoutStyles.shrink}>
+                <SenderName sender={author} />
+              </View>
+              <Text variant="small" color="textSecondary">
+                {timeText}
+              </Text>
+            </Row>
+            <Text variant="heading" numberOfLines={1}>
+              {stats.name}
+            </Text>
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {formatTotals(stats, unit)}
+            </Text>
+          </Column>
+          {isReadable && <CardThumbnail cardId={refId} decoration={decoration} />}
+        </Row>
+        {exercises.map((exercise) => (
+          <CardExerciseRow key={exercise.id} exercise={exercise} />
+        ))}
+        {hasCaption && (
+          <Text color="textSecondary" numberOfLines={captionLineCount}>
             {decoration.caption}
           </Text>
         )}
       </Touchable>
-      {isReadable ? (
-        <Button
-          label="Do this workout"
-          variant="tonal"
-          size="medium"
-          style={styles.action}
-          onPress={() => startCardWorkout(refId)}
-        />
-      ) : (
-        <Text variant="caption" color="textSecondary" style={styles.action}>
-          {authorName} has left the crew.
+      <Row gap="sm" justify="space-between" style={styles.action}>
+        <Text variant="captionBold" color="textSecondary">
+          {hiddenCount > 0 && `${hiddenCount} more`}
         </Text>
-      )}
+        {isReadable ? (
+          <Touchable
+            onPress={() => startCardWorkout(refId)}
+            style={[layoutStyles.centered, layoutStyles.shrink, styles.action]}
+          >
+            <Text variant="captionBold" color="accent">
+              Do this workout
+            </Text>
+          </Touchable>
+        ) : (
+          <Text variant="caption" color="textSecondary" style={layoutStyles.shrink}>
+            {author?.displayName ?? FORMER_MEMBER_NAME} has left the crew.
+          </Text>
+        )}
+      </Row>
+      {children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  post: { maxWidth: '100%', gap: 0, padding: 0, overflow: 'hidden' },
-  section: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.md },
-  action: { margin: spacing.md },
+  post: { maxWidth: MAX_POST_WIDTH, gap: 0, paddingVertical: 0, paddingHorizontal: spacing.md },
+  header: { paddingTop: spacing.md, paddingBottom: spacing.xs },
+  action: { minHeight: sizes.touchTarget },
 });

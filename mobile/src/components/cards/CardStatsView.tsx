@@ -23,8 +23,7 @@ interface CardStatsViewProps {
   stats: CardStats;
   overline: string;
   maxRowCount: number;
-  /** Set on a drawn card; a chat post leaves it out. */
-  scale?: number;
+  scale: number;
 }
 
 /** Bodyweight training has no volume and an import may have no duration; the exercise count replaces them. */
@@ -40,7 +39,7 @@ function listTotals(stats: CardStats, unit: Unit): { label: string; value: strin
     .slice(0, TOTAL_COUNT);
 }
 
-function CardExerciseRow({
+export function CardExerciseRow({
   exercise,
   scale,
 }: {
@@ -74,12 +73,12 @@ export const CardStatsView = memo(function CardStatsView({
 }: CardStatsViewProps): ReactElement {
   const styles = useStyles();
   const unit = useUnit();
-  const gap = spacing.sm * (scale ?? 1);
+  const gap = spacing.sm * scale;
   // The "more" line takes a row, so it never stands for a single exercise.
   const rowCount = stats.exerciseCount > maxRowCount ? maxRowCount - 1 : maxRowCount;
   const exercises = selectCardExercises(stats.exercises, rowCount);
   const hiddenCount = stats.exerciseCount - exercises.length;
-  const nameVariant = scale && stats.name.length <= MAX_TITLE_LENGTH ? 'title' : 'heading';
+  const nameVariant = stats.name.length <= MAX_TITLE_LENGTH ? 'title' : 'heading';
   return (
     <View style={{ gap }}>
       <View>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { ChatRow } from '../../services/chat/chatRows';
 import { DaySeparator, UnreadMarker } from './DividerRows';
 import { OutgoingMessageRow, PlaceholderRow, TextMessageRow } from './MessageRows';
+import { NoticeRow } from './NoticeRow';
 import { PostRow } from './PostRow';
 
 interface ChatRowViewProps {
@@ -23,7 +24,16 @@ export function ChatRowView({ row, onOpenActions }: ChatRowViewProps): ReactElem
     case 'deleted':
     case 'unsupported':
       return <PlaceholderRow {...row} />;
+    case 'notice':
+      return <NoticeRow message={row.message} />;
     case 'post':
-      return <PostRow message={row.message} post={row.post} onOpenActions={onOpenActions} />;
+      return (
+        <PostRow
+          message={row.message}
+          post={row.post}
+          attachments={row.attachments}
+          onOpenActions={onOpenActions}
+        />
+      );
   }
 }

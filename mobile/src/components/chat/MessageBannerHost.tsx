@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   dismissMessageBanner,
   useMessageBannerStore,
-} from '../../stores/chat/messageNotifications';
+} from '../../stores/notifications/presentation';
 import { defineStyles, layoutStyles, radii, spacing } from '../../theme';
 import { Column, Icon, IconButton, Row, Text, Touchable } from '../ui';
 

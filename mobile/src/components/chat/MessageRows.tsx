@@ -4,6 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { GroupPosition } from '../../services/chat/chatRows';
 import type { OutgoingMessage } from '../../services/chat/chatState';
+import { REMOVED_BY_OWNER_TEXT } from '../../services/chat/messagePreviews';
 import {
   UNSUPPORTED_CONTENT_MESSAGE,
   USER_MESSAGE_BY_ERROR_CODE,
@@ -135,7 +136,7 @@ export const PlaceholderRow = memo(function PlaceholderRow({
           <Row gap="xs">
             <Icon name={PLACEHOLDERS[type].icon} size={sizes.iconSmall} color="textSecondary" />
             <Text color="textSecondary" style={layoutStyles.shrink}>
-              {PLACEHOLDERS[type].text}
+              {message.isRemovedByOwner ? REMOVED_BY_OWNER_TEXT : PLACEHOLDERS[type].text}
             </Text>
           </Row>
         </View>

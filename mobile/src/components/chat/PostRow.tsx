@@ -1,6 +1,7 @@
 import type { Message, Post } from '@rackmates/core/models/messages';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { usePublicUser } from '../../stores/crews/crewsStore';
 import { layoutStyles, spacing } from '../../theme';
 import { CardPost } from '../cards/CardPost';
@@ -10,15 +11,17 @@ import { RecordPost } from '../records/RecordPost';
 import { Row } from '../ui';
 import { Avatar } from '../users/Avatar';
 import { StreakPost } from '../weeks/StreakPost';
+import { CardAchievements } from './CardAchievements';
 import { ReactionChips } from './ReactionChips';
 
 interface PostRowProps {
   message: Message;
   post: Post;
+  attachments?: readonly Message[];
   onOpenActions: (messageId: string) => void;
 }
 
-function PostContent({ message, post, onOpenActions }: PostRowProps): ReactElement {
+function PostContent({ message, post, attachments, onOpenActions }: PostRowProps): ReactElement {
   const { id, refId, senderId, createdAt } = message;
   const sender = usePublicUser(senderId);
   const props = { refId: refId ?? '', senderId, createdAt, onLongPress: () => onOpenActions(id) };
@@ -28,7 +31,24 @@ function PostContent({ message, post, onOpenActions }: PostRowProps): ReactEleme
         <Row gap="sm" align="flex-end">
           <Avatar user={sender ?? null} />
           <View style={layoutStyles.fill}>
-            <CardPost {...props} post={post} />
+            <CardPost {...props} post={post}>
+              {attachments && (
+                <CardAchievements
+                  cardMessageId={id}
+                  messages={attachments}
+                  renderMessage={(attachment) =>
+                    attachment.post && (
+                      <PostRow
+                        key={attachment.id}
+                        message={attachment}
+                        post={attachment.post}
+                        onOpenActions={onOpenActions}
+                      />
+                    )
+                  }
+                />
+              )}
+            </CardPost>
           </View>
         </Row>
       );
@@ -43,6 +63,14 @@ function PostContent({ message, post, onOpenActions }: PostRowProps): ReactEleme
   }
 }
 
+/** `attachments` is rebuilt with the rows, but its messages keep their identity. */
+function arePropsEqual(
+  { attachments: previousAttachments, ...previous }: PostRowProps,
+  { attachments, ...next }: PostRowProps,
+): boolean {
+  return shallow(previous, next) && shallow(previousAttachments, attachments);
+}
+
 export const PostRow = memo(function PostRow(props: PostRowProps): ReactElement {
   const { message, post } = props;
   return (
@@ -53,7 +81,7 @@ export const PostRow = memo(function PostRow(props: PostRowProps): ReactElement 
       <ReactionChips message={message} alignment={post.kind === 'card' ? 'start' : 'center'} />
     </View>
   );
-});
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   post: { paddingTop: spacing.xs, paddingBottom: spacing.xs / 2 },

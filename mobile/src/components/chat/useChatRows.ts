@@ -2,11 +2,13 @@ import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { buildChatRows, type ChatRow } from '../../services/chat/chatRows';
 import { useCurrentUserId } from '../../stores/account/authStore';
+import { useIsConversationOnly } from '../../stores/chat/chatFilterStore';
 import { useChatStore } from '../../stores/chat/chatStore';
 import { useBlockedUserIds } from '../../stores/safety/blockedUsersStore';
 
 export function useChatRows(threadId: string, firstUnreadSequence: number | undefined): ChatRow[] {
   const viewerId = useCurrentUserId();
+  const isConversationOnly = useIsConversationOnly(threadId);
   const blockedUserIds = useBlockedUserIds();
   const thread = useChatStore(
     useShallow(({ threadsById: { [threadId]: stored } }) =>
@@ -20,7 +22,14 @@ export function useChatRows(threadId: string, firstUnreadSequence: number | unde
   );
   return useMemo(
     () =>
-      buildChatRows({ thread, outgoingMessages, viewerId, blockedUserIds, firstUnreadSequence }),
-    [thread, outgoingMessages, viewerId, blockedUserIds, firstUnreadSequence],
+      buildChatRows({
+        thread,
+        outgoingMessages,
+        viewerId,
+        blockedUserIds,
+        firstUnreadSequence,
+        isConversationOnly,
+      }),
+    [thread, outgoingMessages, viewerId, blockedUserIds, firstUnreadSequence, isConversationOnly],
   );
 }

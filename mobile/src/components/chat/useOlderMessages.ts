@@ -1,8 +1,10 @@
 import { MESSAGE_PAGE_SIZE, type Thread } from '@rackmates/core/models/messages';
+import { isConversationMessage } from '@rackmates/core/rules/notices';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { isMessageShown } from '../../services/chat/chatRows';
 import { getSession } from '../../stores/account/accountSession';
+import { isConversationOnly } from '../../stores/chat/chatFilterStore';
 import { loadOlderPagesUntil, useChatStore } from '../../stores/chat/chatStore';
 import { getBlockedUserIds } from '../../stores/safety/blockedUsersStore';
 
@@ -13,11 +15,15 @@ export interface OlderMessages {
   loadPage: () => void;
 }
 
-/** A page may hold little but messages of blocked users, so one load can take several. */
+/** A page may hold little but hidden messages, so one load can take several. */
 function loadOlderRows(threadId: string): Promise<void> {
   const blockedUserIds = getBlockedUserIds();
   const countRows = (thread: Thread | undefined): number =>
-    thread?.messages.filter((message) => isMessageShown(message, blockedUserIds)).length ?? 0;
+    thread?.messages.filter(
+      (message) =>
+        isMessageShown(message, blockedUserIds) &&
+        (!isConversationOnly(threadId) || isConversationMessage(message)),
+    ).length ?? 0;
   const expectedRowCount =
     countRows(useChatStore.getState().threadsById[threadId]) + MIN_NEW_ROW_COUNT;
   return loadOlderPagesUntil(threadId, (thread) => countRows(thread) >= expectedRowCount);

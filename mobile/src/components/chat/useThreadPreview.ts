@@ -30,6 +30,9 @@ export function useThreadPreview(threadId: string): ThreadPreview {
   }
   if (!message) return { text: 'No messages yet', timestamp: null };
   const otherName = getThreadType(threadId) === 'crew' ? sender?.displayName : undefined;
-  const text = describeMessage(message, message.senderId === viewerId ? 'You' : otherName);
+  const text = describeMessage(
+    message,
+    message.senderId === viewerId && !message.notice ? 'You' : otherName,
+  );
   return { text, timestamp: message.createdAt };
 }

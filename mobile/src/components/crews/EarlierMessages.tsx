@@ -12,7 +12,8 @@ const MAX_MESSAGE_COUNT = 3;
 
 function MessageLine({ message }: { message: Message }): ReactElement {
   const sender = usePublicUser(message.senderId);
-  const senderName = useCurrentUserId() === sender?.id ? 'You' : sender?.displayName;
+  const senderName =
+    useCurrentUserId() === sender?.id && !message.notice ? 'You' : sender?.displayName;
   return (
     <Text variant="caption" numberOfLines={1}>
       {describeMessage(message, senderName)}

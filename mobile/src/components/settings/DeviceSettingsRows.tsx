@@ -65,12 +65,12 @@ function NotificationRows(): ReactElement {
       <ListRow
         icon="notifications"
         title="Notifications"
-        subtitle="Rest alerts, and messages while the app is running"
+        subtitle="Rest alerts, messages and invitations"
         value={permission && (isGranted ? 'On' : 'Off')}
         onPress={() =>
           isGranted
             ? Linking.openSettings()
-            : ensureNotificationsAllowed('hear when your rest is over').finally(
+            : ensureNotificationsAllowed('get rest alerts and messages').finally(
                 refreshDeviceStatuses,
               )
         }

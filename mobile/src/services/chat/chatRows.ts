@@ -5,6 +5,7 @@ import {
   type Thread,
 } from '@rackmates/core/models/messages';
 import { MINUTE_MS } from '@rackmates/core/rules/calendar';
+import { isConversationMessage } from '@rackmates/core/rules/notices';
 import type { OutgoingMessage } from './chatState';
 
 /** Consecutive bubbles of one sender form a group unless they are further apart than this. */
@@ -18,7 +19,14 @@ export interface GroupPosition {
 type MessageEntry =
   | { type: 'text'; message: Message }
   | { type: 'deleted' | 'unsupported'; message: Message }
-  | { type: 'post'; message: Message; post: Post }
+  | { type: 'notice'; message: Message }
+  | {
+      type: 'post';
+      message: Message;
+      post: Post;
+      /** The PR and rank messages of a card's workout, which have no row of their own. */
+      attachments?: Message[];
+    }
   | { type: 'outgoing'; message: OutgoingMessage };
 
 export type ChatRow = { id: string } & (
@@ -32,6 +40,8 @@ interface ChatRowsInput {
   blockedUserIds: ReadonlySet<string>;
   /** The `sequence` of the message above which the unread marker is drawn. */
   firstUnreadSequence: number | undefined;
+  /** Leaves out posts and notices. */
+  isConversationOnly?: boolean;
 }
 
 export function isMessageShown(message: Message, blockedUserIds: ReadonlySet<string>): boolean {
@@ -55,20 +65,46 @@ export function isRowLoaded(
 
 function createEntry(message: Message): MessageEntry {
   if (isMessageUnsupported(message)) return { type: 'unsupported', message };
+  if (message.notice) return { type: 'notice', message };
   if (message.post) return { type: 'post', message, post: message.post };
   return { type: message.status === 'visible' ? 'text' : 'deleted', message };
 }
 
-function listEntries({ thread, outgoingMessages, blockedUserIds }: ChatRowsInput): MessageEntry[] {
+/** Moves each PR and rank post into the entry of its workout's card, if there is one. */
+function attachAchievements(entries: readonly MessageEntry[]): MessageEntry[] {
+  const cardsByWorkoutId = new Map(
+    entries.flatMap((entry) =>
+      entry.type === 'post' && entry.post.kind === 'card' ? [[entry.message.refId, entry]] : [],
+    ),
+  );
+  const remainingEntries: MessageEntry[] = [];
+  for (const entry of entries) {
+    const isAchievement = entry.type === 'post' && ['pr', 'rank'].includes(entry.post.kind);
+    const card = isAchievement && cardsByWorkoutId.get(entry.message.refId);
+    if (card) (card.attachments ??= []).push(entry.message);
+    else remainingEntries.push(entry);
+  }
+  return remainingEntries;
+}
+
+function listEntries(input: ChatRowsInput): MessageEntry[] {
+  const { thread, outgoingMessages, blockedUserIds, isConversationOnly } = input;
   const messages = thread?.messages ?? [];
+  const shownMessages = messages.filter(
+    (message) =>
+      isMessageShown(message, blockedUserIds) &&
+      (!isConversationOnly || isConversationMessage(message)),
+  );
   return [
-    ...messages.filter((message) => isMessageShown(message, blockedUserIds)).map(createEntry),
+    ...attachAchievements(shownMessages.map(createEntry)),
     ...outgoingMessages
       // A message whose acknowledgement was lost is both stored and still queued.
       .filter(({ id }) => !messages.some((message) => message.id === id))
       .map((message): MessageEntry => ({ type: 'outgoing', message })),
   ];
 }
+
+const isBubble = ({ type }: MessageEntry): boolean => type !== 'post' && type !== 'notice';
 
 function isSameDay(earlier: MessageEntry, later: MessageEntry): boolean {
   const getDay = ({ message }: MessageEntry): number =>
@@ -86,7 +122,7 @@ export function buildChatRows(input: ChatRowsInput): ChatRow[] {
     entry.type !== 'outgoing' && entry.message.sequence === firstUnreadSequence;
 
   function isSameGroup(earlier?: MessageEntry, later?: MessageEntry): boolean {
-    if (!earlier || !later || earlier.type === 'post' || later.type === 'post') return false;
+    if (!earlier || !later || !isBubble(earlier) || !isBubble(later)) return false;
     return (
       getSenderId(earlier) === getSenderId(later) &&
       later.message.createdAt - earlier.message.createdAt <= MAX_GROUP_INTERVAL_MS &&
@@ -99,7 +135,9 @@ export function buildChatRows(input: ChatRowsInput): ChatRow[] {
     const previous = entries[index - 1];
     // A row's height depends on its predecessor. Until that is loaded the row is left out, so that
     // an older page resizes nothing on screen.
-    if (!previous && thread?.olderCursor && entry.type !== 'outgoing') return [];
+    const isOldestEntry = !previous && thread && entry.type !== 'outgoing';
+    if (isOldestEntry && !isRowLoaded(thread, entry.message.sequence, input.blockedUserIds))
+      return [];
     const { id, createdAt } = entry.message;
     const rows: ChatRow[] = [];
     if (!previous || !isSameDay(previous, entry)) {
@@ -110,4 +148,12 @@ export function buildChatRows(input: ChatRowsInput): ChatRow[] {
     const isGroupEnd = !isSameGroup(entry, entries[index + 1]);
     return [...rows, { ...entry, id, isGroupStart, isGroupEnd }];
   });
+}
+
+/** Returns the index of the row that shows a message, alone or attached to a card; else -1. */
+export function findRowIndex(rows: readonly ChatRow[], messageId: string): number {
+  const hasMessageId = ({ id }: { id: string }): boolean => id === messageId;
+  return rows.findIndex(
+    (row) => hasMessageId(row) || (row.type === 'post' && row.attachments?.some(hasMessageId)),
+  );
 }

@@ -1,5 +1,9 @@
 import { isMessageUnsupported, type Message, type Post } from '@rackmates/core/models/messages';
+import { describeNotice } from '@rackmates/core/rules/notices';
+import { DELETED_USER_NAME, FORMER_MEMBER_NAME } from '../../utils/userNames';
 import { UNSUPPORTED_CONTENT_MESSAGE } from '../errorMessages';
+
+export const REMOVED_BY_OWNER_TEXT = 'Removed by the crew owner';
 
 const STREAK_PREVIEWS = {
   met: 'Weekly goal met',
@@ -33,12 +37,17 @@ type PreviewedMessage = Message | Pick<Message, 'body' | 'post'>;
 
 function describeContent(message: PreviewedMessage): string {
   if ('status' in message && isMessageUnsupported(message)) return UNSUPPORTED_CONTENT_MESSAGE;
+  if ('status' in message && message.isRemovedByOwner) return REMOVED_BY_OWNER_TEXT;
   const { body, post } = message;
   return post ? describePost(post) : (body?.replace(/\s+/g, ' ') ?? 'Message deleted');
 }
 
 /** One line for a thread list or a notification: "Sam: Save me a rack". */
 export function describeMessage(message: PreviewedMessage, senderName?: string): string {
+  if ('status' in message && message.notice) {
+    const fallbackName = message.senderId === null ? DELETED_USER_NAME : FORMER_MEMBER_NAME;
+    return `${senderName ?? fallbackName} ${describeNotice(message.notice)}`;
+  }
   const text = describeContent(message);
   return senderName === undefined ? text : `${senderName}: ${text}`;
 }

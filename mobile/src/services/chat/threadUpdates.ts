@@ -10,6 +10,7 @@ import {
   type Thread,
   type ThreadSettings,
 } from '@rackmates/core/models/messages';
+import { isConversationMessage } from '@rackmates/core/rules/notices';
 
 /** Whether messages from `senderId` count as unread. */
 export type IsCountedSender = (senderId: string | null) => boolean;
@@ -36,8 +37,10 @@ export function applyChanges(
 
   const mergedMessages = mergeMessages(thread.messages, changedMessages);
   const unreadSequences = new Set(thread.unreadSequences);
-  for (const { sequence, status, senderId } of mergedMessages.filter(isUnapplied)) {
-    if (sequence > thread.lastReadSequence && status === 'visible' && isCountedSender(senderId)) {
+  for (const message of mergedMessages.filter(isUnapplied)) {
+    const { sequence, status, senderId } = message;
+    const isCounted = isConversationMessage(message) && isCountedSender(senderId);
+    if (sequence > thread.lastReadSequence && status === 'visible' && isCounted) {
       unreadSequences.add(sequence);
     } else {
       unreadSequences.delete(sequence);

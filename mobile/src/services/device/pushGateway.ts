@@ -2,7 +2,13 @@ import type { Message } from '@rackmates/core/models/messages';
 import type { Subscribe, Unsubscribe } from '../../utils/emitter';
 import type { LocalNotification } from './localNotificationGateway';
 
-export type PushNotification = Pick<LocalNotification, 'id' | 'title' | 'body' | 'path'>;
+export interface PushNotification extends Pick<
+  LocalNotification,
+  'id' | 'title' | 'body' | 'path'
+> {
+  /** The background task found it, so there may be no screen to show a banner on. */
+  isFromBackgroundTask?: boolean;
+}
 
 export interface PushGateway {
   /**
@@ -10,5 +16,7 @@ export interface PushGateway {
    * `createNotification` returns `null` for a message that must raise none.
    */
   register: (createNotification: (message: Message) => PushNotification | null) => Unsubscribe;
+  /** Delivers a notification for an item that the app fetched. */
+  deliverNotification: (notification: PushNotification) => void;
   onMessage: Subscribe<PushNotification>;
 }

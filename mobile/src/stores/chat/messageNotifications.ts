@@ -1,19 +1,18 @@
 import type { Message, Thread } from '@rackmates/core/models/messages';
-import { getServices } from '../../services/appServices';
+import { isAddressedTo } from '@rackmates/core/rules/mentions';
+import { isConversationMessage } from '@rackmates/core/rules/notices';
+import { getThreadType } from '@rackmates/core/rules/threadIds';
 import { describeMessage } from '../../services/chat/messagePreviews';
 import type { PushNotification } from '../../services/device/pushGateway';
 import { isAppInBackground } from '../../utils/appState';
 import type { Unsubscribe } from '../../utils/emitter';
-import { createAccountStore } from '../account/accountStore';
 import { getCurrentUser } from '../account/authStore';
 import { findPublicUser, getCrews } from '../crews/crewsStore';
+import { isMessageHandled, markMessagesHandled } from '../notifications/notificationLog';
+import { withdrawNotification } from '../notifications/presentation';
 import { getBlockedUserIds } from '../safety/blockedUsersStore';
-import { getActiveWorkout } from '../workout/activeWorkout';
+import { useNotificationKindsStore } from '../settings/notificationKindsStore';
 import { useChatStore } from './chatStore';
-
-export const useMessageBannerStore = createAccountStore<{ banner: PushNotification | null }>({
-  banner: null,
-});
 
 const visibleThreadIds = new Set<string>();
 /** The message that each thread's banner or notification shows. */
@@ -21,55 +20,54 @@ const notifiedSequencesByThreadId = new Map<string, number>();
 
 const getNotificationId = (threadId: string): string => `thread:${threadId}`;
 
-function isSilenced({ threadId, senderId, post }: Message): boolean {
+/** A mention or a reply gets through mute. */
+function isKindEnabled(message: Message, thread: Thread | undefined): boolean {
+  const { directMessages, mentions, crewMessages } = useNotificationKindsStore.getState();
+  if (mentions && isAddressedTo(message, getCurrentUser().id)) return true;
+  if (thread?.isMuted) return false;
+  return getThreadType(message.threadId) === 'dm' ? directMessages : crewMessages;
+}
+
+function isSilenced(message: Message, thread: Thread | undefined): boolean {
+  const { threadId, senderId, sequence } = message;
   return (
+    !isConversationMessage(message) ||
     senderId === getCurrentUser().id ||
     (senderId !== null && getBlockedUserIds().has(senderId)) ||
-    // A crew-mate's Finish is a burst of posts, whose banners would cover the workout's header.
-    (post !== null && getActiveWorkout() !== undefined) ||
     (visibleThreadIds.has(threadId) && !isAppInBackground()) ||
-    useChatStore.getState().threadsById[threadId]?.isMuted === true
+    !isKindEnabled(message, thread) ||
+    isMessageHandled(threadId, sequence)
   );
 }
 
+/** Returns a message's notification at most once. */
 export function createMessageNotification(message: Message): PushNotification | null {
-  if (isSilenced(message)) return null;
-  notifiedSequencesByThreadId.set(message.threadId, message.sequence);
-  const id = getNotificationId(message.threadId);
-  const crew = getCrews().find((candidate) => candidate.id === message.threadId);
-  const sender = findPublicUser(getCrews(), message.senderId);
-  if (crew) {
-    const body = describeMessage(message, sender?.displayName);
-    return { id, title: crew.name, body, path: `crews/${crew.id}` };
-  }
-  if (!sender) return null;
-  const body = describeMessage(message);
-  return { id, title: sender.displayName, body, path: `messages/${sender.id}` };
-}
-
-export function presentNotification(notification: PushNotification): void {
-  if (isAppInBackground()) {
-    getServices()
-      .localNotifications.scheduleNotification({
-        ...notification,
-        channel: 'messages',
-        triggerAt: null,
-      })
-      .catch(console.warn);
-  } else {
-    useMessageBannerStore.setState({ banner: notification });
-  }
-}
-
-export function dismissMessageBanner(): void {
-  useMessageBannerStore.setState({ banner: null });
+  const { threadId, senderId, sequence } = message;
+  const thread = useChatStore.getState().threadsById[threadId];
+  if (isSilenced(message, thread)) return null;
+  const crew = getCrews().find(({ id }) => id === threadId);
+  const sender = findPublicUser(getCrews(), senderId) ?? thread?.peer;
+  const content =
+    getThreadType(threadId) === 'crew'
+      ? crew && {
+          title: crew.name,
+          body: describeMessage(message, sender?.displayName),
+          path: `crews/${crew.id}`,
+        }
+      : sender && {
+          title: sender.displayName,
+          body: describeMessage(message),
+          path: `messages/${sender.id}`,
+        };
+  if (!content) return null;
+  markMessagesHandled(threadId, [sequence]);
+  notifiedSequencesByThreadId.set(threadId, sequence);
+  return { ...content, id: getNotificationId(threadId) };
 }
 
 function cancelThreadNotifications(threadId: string): void {
   notifiedSequencesByThreadId.delete(threadId);
-  const id = getNotificationId(threadId);
-  if (useMessageBannerStore.getState().banner?.id === id) dismissMessageBanner();
-  getServices().localNotifications.cancelNotification(id).catch(console.warn);
+  withdrawNotification(getNotificationId(threadId));
 }
 
 function isNoLongerUnread(thread: Thread, sequence: number): boolean {

@@ -6,7 +6,6 @@ import {
   cancelMessageNotifications,
   createMessageNotification,
   observeNotifiedMessages,
-  presentNotification,
 } from './messageNotifications';
 
 export function startChat(session: AccountSession): void {
@@ -16,6 +15,5 @@ export function startChat(session: AccountSession): void {
   session.onStop(onBlockedUsersChange(() => void refreshBootstrap().catch(() => undefined)));
   session.onStop(observeNotifiedMessages());
   session.onStop(cancelMessageNotifications);
-  session.onStop(pushGateway.onMessage(presentNotification));
   session.onStop(pushGateway.register(createMessageNotification));
 }

@@ -28,6 +28,7 @@ import trainingPartners from './migrations/0024_training_partners';
 import measurements from './migrations/0025_measurements';
 import conversation from './migrations/0026_conversation';
 import invitationsAndPictures from './migrations/0027_invitations_and_pictures';
+import notices from './migrations/0028_notices';
 import { runWithoutTimeouts } from './timeouts';
 
 /** A released migration never changes; a schema change adds the next number. */
@@ -59,6 +60,7 @@ const STATEMENTS_BY_MIGRATION_NAME: Record<string, string> = {
   '0025_measurements': measurements,
   '0026_conversation': conversation,
   '0027_invitations_and_pictures': invitationsAndPictures,
+  '0028_notices': notices,
 };
 
 const migrations = Object.fromEntries(

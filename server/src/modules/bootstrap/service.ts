@@ -51,6 +51,7 @@ export function createBootstrapService(dependencies: BootstrapDependencies): Boo
           personalEntities: await personalEntities.getBootstrap(snapshot, userId),
           records: await personalRecords.getBootstrap(snapshot, user),
           crews: await crews.getBootstrap(snapshot, user),
+          crewRemovals: await crews.listRemovals(snapshot, user.id),
           chat: await messages.getBootstrap(snapshot, user),
           weeks: await weeks.getBootstrap(snapshot, user),
           drops: await drops.getBootstrap(snapshot, user),

@@ -13,6 +13,7 @@ import type { MembershipsService } from '../memberships/service';
 import type { MessagesService } from '../messages/service';
 import type { WeeksService } from '../weeks/service';
 import { deleteCrewPicture } from './pictures';
+import { markRemoved } from './removalRepository';
 import * as repository from './repository';
 
 export interface MembershipDependencies extends Pick<Infrastructure, 'clock'> {
@@ -32,7 +33,13 @@ interface MembershipOperations {
     weeklyGoal: number,
   ) => Promise<void>;
   addMember: (transaction: Transaction, crewId: string, user: User) => Promise<void>;
-  endMembership: (transaction: Transaction, crewId: string, userId: string) => Promise<void>;
+  endMembership: (
+    transaction: Transaction,
+    crewId: string,
+    userId: string,
+    reason?: 'left' | 'removed',
+  ) => Promise<void>;
+  replaceOwner: (transaction: Transaction, crewId: string, ownerId: string) => Promise<void>;
 }
 
 export function createMembershipOperations(
@@ -86,6 +93,14 @@ export function createMembershipOperations(
     });
   }
 
+  function postOwnerNotice(
+    transaction: Transaction,
+    crewId: string,
+    userId: string,
+  ): Promise<void> {
+    return messages.postNotice(transaction, { crewId, userId }, { type: 'ownerChanged' });
+  }
+
   return {
     async addOwner(transaction, crewId, user, weeklyGoal) {
       await insertMembership(transaction, crewId, user, 'owner');
@@ -96,9 +111,10 @@ export function createMembershipOperations(
     async addMember(transaction, crewId, user) {
       await insertMembership(transaction, crewId, user, 'member');
       await applyMembershipChange(transaction, { type: 'joined', crewId, userId: user.id });
+      await messages.postNotice(transaction, { crewId, userId: user.id }, { type: 'joined' });
     },
 
-    async endMembership(transaction, crewId, userId) {
+    async endMembership(transaction, crewId, userId, reason = 'left') {
       const { database } = transaction;
       const role = await repository.deleteMembership(
         database,
@@ -107,8 +123,26 @@ export function createMembershipOperations(
         new Date(clock.now()),
       );
       if (!role) throw createNotFoundError('userId', userId);
-      if (role === 'owner') await repository.reassignOwner(database, crewId);
+      const successorId =
+        role === 'owner' ? await repository.reassignOwner(database, crewId) : undefined;
       await applyMembershipChange(transaction, { type: 'left', crewId, userId });
+      const isCrewDeleted = role === 'owner' && successorId === undefined;
+      if (isCrewDeleted) return;
+      await messages.postNotice(transaction, { crewId, userId }, { type: reason });
+      if (successorId) await postOwnerNotice(transaction, crewId, successorId);
+      if (reason === 'removed') {
+        transaction.emitEvent(
+          [userId],
+          'crew:removal',
+          await markRemoved(database, crewId, userId),
+        );
+      }
+    },
+
+    async replaceOwner(transaction, crewId, ownerId) {
+      const successorId = await repository.reassignOwner(transaction.database, crewId);
+      if (successorId && successorId !== ownerId)
+        await postOwnerNotice(transaction, crewId, successorId);
     },
   };
 }

@@ -159,8 +159,14 @@ export async function deleteMembership(
   return role;
 }
 
-/** Makes the longest-standing member the owner, and a suspended one only when there is no other. */
-export async function reassignOwner(database: Database, crewId: string): Promise<void> {
+/**
+ * Makes the longest-standing member the owner, and a suspended one only when there is no other.
+ * Returns the owner's id, unless the crew is empty.
+ */
+export async function reassignOwner(
+  database: Database,
+  crewId: string,
+): Promise<string | undefined> {
   const successorId = database
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
@@ -172,5 +178,10 @@ export async function reassignOwner(database: Database, crewId: string): Promise
     .limit(1);
   const crewUpdate = database.updateTable('memberships').where('crewId', '=', crewId);
   await crewUpdate.set({ role: 'member' }).where('role', '=', 'owner').execute();
-  await crewUpdate.set({ role: 'owner' }).where('userId', '=', successorId).execute();
+  const owner = await crewUpdate
+    .set({ role: 'owner' })
+    .where('userId', '=', successorId)
+    .returning('userId')
+    .executeTakeFirst();
+  return owner?.userId;
 }

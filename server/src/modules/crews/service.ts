@@ -1,6 +1,7 @@
-import type { Crew, CrewPreview, NewCrew } from '@rackmates/core/models/crews';
+import type { Crew, CrewPreview, CrewRemoval, NewCrew } from '@rackmates/core/models/crews';
 import { ApiError } from '@rackmates/core/models/errors';
 import type { User } from '@rackmates/core/models/users';
+import { DAY_MS } from '@rackmates/core/rules/calendar';
 import { extractInviteKey, generateCrewCode } from '@rackmates/core/rules/crewCodes';
 import type { Database } from '../../infrastructure/database/database';
 import type { Transaction } from '../../infrastructure/database/transaction';
@@ -10,6 +11,7 @@ import { createNotFoundError } from '../errors';
 import type { UsersService } from '../users/service';
 import { createMembershipOperations, type MembershipDependencies } from './membershipOperations';
 import { deleteCrewPicture } from './pictures';
+import { listRemovals } from './removalRepository';
 import * as repository from './repository';
 
 export interface CrewsService {
@@ -33,6 +35,7 @@ export interface CrewsService {
    * that they cannot rejoin with a new account. The user remains a member.
    */
   applySuspension: (transaction: Transaction, lockedUser: LockedUser) => Promise<void>;
+  listRemovals: (database: Database, userId: string) => Promise<CrewRemoval[]>;
   getBootstrap: (database: Database, user: User) => Promise<Crew[]>;
 }
 
@@ -40,6 +43,8 @@ interface CrewsDependencies
   extends MembershipDependencies, Pick<Infrastructure, 'database' | 'random' | 'runTransaction'> {
   users: UsersService;
 }
+
+const MAX_REMOVAL_AGE_MS = 30 * DAY_MS;
 
 type CrewChange = (transaction: Transaction) => Promise<void>;
 
@@ -54,7 +59,8 @@ async function getCrew(database: Database, crewId: string, userId: string): Prom
 
 export function createCrewsService(dependencies: CrewsDependencies): CrewsService {
   const { media, memberships, random, runTransaction, users } = dependencies;
-  const { addMember, addOwner, endMembership } = createMembershipOperations(dependencies);
+  const { addMember, addOwner, endMembership, replaceOwner } =
+    createMembershipOperations(dependencies);
 
   async function generateUnusedCode(database: Database): Promise<string> {
     const code = generateCrewCode(random.nextInt);
@@ -171,7 +177,7 @@ export function createCrewsService(dependencies: CrewsDependencies): CrewsServic
         if (memberId === ownerId) {
           throw new ApiError('invalid_input', 'userId must differ from the id of the owner');
         }
-        await endMembership(transaction, crewId, memberId);
+        await endMembership(transaction, crewId, memberId, 'removed');
         await regenerateCode(transaction, crewId);
       }),
 
@@ -191,11 +197,14 @@ export function createCrewsService(dependencies: CrewsDependencies): CrewsServic
       const { database, emitEvent } = transaction;
       for (const crewId of crewIds) {
         const role = await memberships.findRole(database, crewId, user.id);
-        if (role === 'owner') await repository.reassignOwner(database, crewId);
+        if (role === 'owner') await replaceOwner(transaction, crewId, user.id);
         await regenerateCode(transaction, crewId);
         emitEvent(await memberships.listMemberIds(database, crewId), 'crew:update', { crewId });
       }
     },
+
+    listRemovals: (database, userId) =>
+      listRemovals(database, userId, new Date(dependencies.clock.now() - MAX_REMOVAL_AGE_MS)),
 
     getBootstrap: (database, user) => repository.listCrews(database, user.id),
   };

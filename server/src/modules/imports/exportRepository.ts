@@ -55,6 +55,7 @@ export async function listMessages(
     .select(messageByteCount.as('byteCount'))
     .where('senderId', '=', userId)
     .where('status', '=', 'visible')
+    .where('notice', 'is', null)
     .where(buildCursorCondition('createdAt', 'id', cursor, 'asc'))
     .orderBy('createdAt')
     .orderBy('id');

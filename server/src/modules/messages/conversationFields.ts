@@ -12,6 +12,8 @@ export const conversationFields = sql`jsonb_strip_nulls(jsonb_build_object(
   'mediaIds', messages.media_ids,
   'editedAt', ${convertToEpochMs('messages.editedAt')},
   'isPinned', nullif(messages.is_pinned, false),
+  'notice', messages.notice,
+  'isRemovedByOwner', nullif(messages.is_removed_by_owner, false),
   'mentions', (
     SELECT jsonb_agg(
       jsonb_build_object('userId', user_id, 'offset', text_offset, 'length', text_length)

@@ -1,3 +1,4 @@
+import { ApiError } from '@rackmates/core/models/errors';
 import type { Message } from '@rackmates/core/models/messages';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import { createNotFoundError } from '../errors';
@@ -31,6 +32,9 @@ export async function lockMessageAsMember(
   const lockedMessage = await lockMessage(transaction, messageId);
   if (!lockedMessage.thread.memberIds.includes(userId)) {
     throw createNotFoundError('messageId', messageId);
+  }
+  if (lockedMessage.message.notice) {
+    throw new ApiError('forbidden', `messageId ${messageId} is a notice, which cannot be changed`);
   }
   return lockedMessage;
 }

@@ -40,12 +40,14 @@ async function saveDeletion(
   media: MediaService,
   transaction: Transaction,
   lockedMessage: LockedMessage,
+  attribution: Pick<Message, 'isRemovedByOwner'> = {},
 ): Promise<Message> {
   const { message } = lockedMessage;
   if (message.status === 'retracted') {
     await finalizeRetractions(transaction.database, { id: message.id });
   }
-  const change = message.status === 'visible' ? createRemoval(message, 'deleted') : null;
+  const change =
+    message.status === 'visible' ? createRemoval({ ...message, ...attribution }, 'deleted') : null;
   const deletedMessage = await saveChange(transaction, lockedMessage, change);
   await releaseReferences(media, transaction, message);
   return deletedMessage;
@@ -91,7 +93,8 @@ export function createMessageOperations(
             "The user must be the message's sender or the crew's owner",
           );
         }
-        return saveDeletion(media, transaction, lockedMessage);
+        const attribution = senderId === userId ? {} : { isRemovedByOwner: true };
+        return saveDeletion(media, transaction, lockedMessage, attribution);
       }),
 
     deleteMessageAsOperator: async (transaction, messageId) =>

@@ -59,6 +59,7 @@ const unreadSequences = sql<number[]>`ARRAY(
       thread_members.last_read_sequence,
       threads.last_sequence - ${sql.lit(MAX_UNREAD_SEQUENCE_RANGE)}
     )
+    AND kind = 'text' AND notice IS NULL
     AND status = 'visible' AND sender_id IS DISTINCT FROM thread_members.user_id
     AND (sender_id IS NULL OR sender_id NOT IN (
       SELECT blocked_id FROM user_blocks WHERE blocker_id = thread_members.user_id
@@ -209,6 +210,7 @@ export async function listSenderMessages(
     .where('threadId', 'in', selectMemberThreads(database, viewerId).select('id'))
     .where('status', '=', 'visible')
     .where('kind', 'in', ['text', 'card'])
+    .where('notice', 'is', null)
     .orderBy('createdAt', 'desc')
     .orderBy('sequence', 'desc')
     .limit(maxCount)

@@ -30,19 +30,19 @@ export function selectMatchingIds({
     SELECT string_agg(quote_literal(term) || ':*', ' & ')::tsquery
     FROM unnest(list_search_terms(${threadId}, ${text})) AS term
   )`;
-  const isReadable = sql`thread_id = ${threadId} AND sender_id <> ALL (ARRAY(
+  const isReadable = sql`thread_id = ${threadId} AND notice IS NULL AND sender_id <> ALL (ARRAY(
     SELECT blocked_id FROM user_blocks WHERE blocker_id = ${viewerId}
   ))`;
   // OFFSET 0 keeps the outer conditions out of a subquery, which leaves each one a single usable index.
   return sql`(
     SELECT id FROM (
-      SELECT id, thread_id, sender_id, search_terms FROM messages
+      SELECT id, thread_id, sender_id, notice, search_terms FROM messages
       WHERE thread_id = ${threadId} AND sequence < ${before} AND sequence >= ${minScannedSequence}
       ORDER BY sequence DESC LIMIT (SELECT ${sql.lit(SCANNED_SEQUENCE_RANGE)}) OFFSET 0
     ) AS latest WHERE ${isMatch} AND ${isReadable}
   ) UNION ALL (
     SELECT id FROM (
-      SELECT id, thread_id, sender_id, sequence FROM messages WHERE ${isMatch} OFFSET 0
+      SELECT id, thread_id, sender_id, notice, sequence FROM messages WHERE ${isMatch} OFFSET 0
     ) AS indexed WHERE sequence < ${minScannedSequence} AND ${isReadable}
     ORDER BY sequence DESC LIMIT ${maxCount}
   ) LIMIT ${maxCount}`;

@@ -5,6 +5,7 @@ import {
 } from './messageOperations';
 import { createMessageQueries, type MessageQueries } from './messageQueries';
 import { createMessageUpdates, type MessageUpdates } from './messageUpdates';
+import { createNoticeOperations, type NoticeOperations } from './notices';
 import { createPostOperations, type PostOperations } from './posts';
 import { createSendOperations, type SendDependencies, type SendOperations } from './sending';
 import { createThreadErasure, type ThreadErasure } from './threadErasure';
@@ -19,6 +20,7 @@ export interface MessagesService
     MessageOperations,
     MessageQueries,
     MessageUpdates,
+    NoticeOperations,
     PostOperations,
     SendOperations,
     ThreadErasure,
@@ -34,6 +36,7 @@ export function createMessagesService(
     ...createMessageOperations(dependencies),
     ...createMessageQueries(dependencies),
     ...createMessageUpdates(dependencies),
+    ...createNoticeOperations(dependencies),
     ...createPostOperations(dependencies),
     ...createSendOperations(dependencies),
     ...createThreadErasure(dependencies),

@@ -54,23 +54,24 @@ export async function upsertMessages(
       INSERT INTO messages (
         id, thread_id, sequence, revision, sender_id, kind, status, body, post, ref_id, ref_key,
         reply_to_id, media_ids, edited_at, is_pinned,
-        is_restorable, created_at
+        notice, is_removed_by_owner, is_restorable, created_at
       )
       SELECT id, "threadId", sequence, revision, "senderId", kind, status, body, post, "refId",
         "refKey", "replyToId", "mediaIds", to_timestamp("editedAt" / 1000), "isPinned" IS TRUE,
-        "isRestorable", to_timestamp("createdAt" / 1000)
+        notice, "isRemovedByOwner" IS TRUE, "isRestorable", to_timestamp("createdAt" / 1000)
       FROM jsonb_to_recordset(${JSON.stringify(messages)}) AS message (
         id uuid, "threadId" uuid, sequence integer, revision integer, "senderId" uuid,
         kind message_kind, status message_status, body text, post jsonb, "refId" uuid,
         "replyToId" uuid, "mediaIds" uuid[], "editedAt" numeric, "isPinned" boolean,
-        "refKey" text, "isRestorable" boolean, "createdAt" numeric
+        "refKey" text, notice jsonb, "isRemovedByOwner" boolean,
+        "isRestorable" boolean, "createdAt" numeric
       )
       ON CONFLICT (id) DO UPDATE SET
         revision = excluded.revision, status = excluded.status, body = excluded.body,
         post = excluded.post, ref_id = excluded.ref_id, ref_key = excluded.ref_key,
         reply_to_id = excluded.reply_to_id, media_ids = excluded.media_ids,
         edited_at = excluded.edited_at, is_pinned = excluded.is_pinned,
-        is_restorable = excluded.is_restorable
+        is_removed_by_owner = excluded.is_removed_by_owner, is_restorable = excluded.is_restorable
       WHERE messages.thread_id = excluded.thread_id
       RETURNING thread_id, revision
     )

@@ -158,6 +158,10 @@ export function createWeeksService(dependencies: WeeksDependencies): WeeksServic
         await memberships.assertCrewOwner(transaction.database, crewId, userId);
         const goal = await getCrewGoal(transaction.database, crewId, clock.now());
         await scheduleGoal(transaction, goal, weeklyGoal);
+        if (weeklyGoal !== (goal.goalChanges.at(-1) ?? goal).weeklyGoal) {
+          const notice = { type: 'goalChanged', weeklyGoal } as const;
+          await dependencies.messages.postNotice(transaction, { crewId, userId }, notice);
+        }
         return convertToWeekStatus(await getCrewGoal(transaction.database, crewId, clock.now()));
       }),
 

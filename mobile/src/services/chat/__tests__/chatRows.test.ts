@@ -9,12 +9,18 @@ interface RowOptions {
   olderCursor?: number | null;
   outgoingMessages?: OutgoingMessage[];
   firstUnreadSequence?: number;
+  isConversationOnly?: boolean;
 }
 
 /** Returns the row types, with brackets around each group. */
 function describeRows(
   messageFields: Partial<Message>[],
-  { olderCursor = null, outgoingMessages = [], firstUnreadSequence }: RowOptions = {},
+  {
+    olderCursor = null,
+    outgoingMessages = [],
+    firstUnreadSequence,
+    isConversationOnly,
+  }: RowOptions = {},
 ): string {
   const messages = messageFields.map((fields, index) =>
     buildMessage({ sequence: index + 1, senderId: 'maya', ...fields }),
@@ -23,12 +29,13 @@ function describeRows(
     thread: { messages, olderCursor },
     outgoingMessages,
     firstUnreadSequence,
+    isConversationOnly,
     viewerId: 'viewer',
     blockedUserIds: new Set(['blocked']),
   })
     .map((row) =>
       'message' in row
-        ? `${row.isGroupStart ? '[' : ''}${row.type}${row.isGroupEnd ? ']' : ''}`
+        ? `${row.isGroupStart ? '[' : ''}${row.type}${'+'.repeat(row.attachments?.length ?? 0)}${row.isGroupEnd ? ']' : ''}`
         : row.type,
     )
     .join(' ');
@@ -75,4 +82,36 @@ test('queued messages come last, without a duplicate of one that is already stor
   expect(describeRows([{ id: 'stored', senderId: 'viewer' }], { outgoingMessages })).toBe(
     'day [text outgoing]',
   );
+});
+
+const buildPost = (kind: string, refId: string) => ({ kind, refId, body: null, post: { kind } });
+
+test("PR and rank posts attach to their workout's card, before or after it", () => {
+  expect(
+    describeRows([
+      buildPost('pr', 'push'),
+      {},
+      buildPost('card', 'push'),
+      buildPost('rank', 'push'),
+      buildPost('card', 'pull'),
+    ]),
+  ).toBe('day [text] [post++] [post]');
+});
+
+test('a PR post stands alone when its card is missing or deleted', () => {
+  const deletedCard = { ...buildPost('card', 'push'), status: 'deleted', post: null };
+  expect(describeRows([buildPost('pr', 'pull'), buildPost('pr', 'push'), deletedCard])).toBe(
+    'day [post] [post] [deleted]',
+  );
+});
+
+test('the conversation filter hides posts and notices, and keeps the only text of a page', () => {
+  const messages = [
+    buildPost('card', 'push'),
+    { notice: { type: 'joined' } },
+    {},
+    buildPost('pr', 'pull'),
+  ];
+  expect(describeRows(messages)).toBe('day [post] [notice] [text] [post]');
+  expect(describeRows(messages, { isConversationOnly: true, olderCursor: 1 })).toBe('day [text]');
 });

@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import {
   MAX_CATCH_UP_CHANGES,
   MAX_UNREAD_COUNT,
   messageRoutes,
 } from '@rackmates/core/models/messages';
+import { randomUUID } from 'node:crypto';
 import { afterAll, describe, expect, test } from 'vitest';
 import {
   createCrew,
@@ -24,6 +24,7 @@ import { startTestServer } from '../../../../../test/support/testServer';
 const server = await startTestServer();
 afterAll(server.close);
 
+/** The notices of the two members who join take sequence numbers 1 and 2. */
 async function createChat() {
   const owner = await server.createUser({ displayName: 'Alex' });
   const maya = await server.createUser({ displayName: 'Maya' });
@@ -37,7 +38,7 @@ describe('sendMessage', () => {
     const { owner, maya, threadId } = await createChat();
     const events = await recordMessageEvents(maya);
     const message = await sendMessage(owner, threadId, ' <b>7 am</b> 💪 ');
-    expect(message).toMatchObject({ sequence: 1, senderId: owner.id, body: '<b>7 am</b> 💪' });
+    expect(message).toMatchObject({ sequence: 3, senderId: owner.id, body: '<b>7 am</b> 💪' });
     await expect.poll(() => events).toEqual([{ name: 'message:new', message }]);
     expect(await listMessages(maya, threadId)).toEqual([message]);
   });
@@ -60,7 +61,7 @@ describe('sendMessage', () => {
     const senders = Array.from({ length: 10 }, () => [owner, maya, sam]).flat();
     await Promise.all(senders.map((sender) => sendMessage(sender, threadId, 'Go')));
     expect((await listMessages(owner, threadId)).map(({ sequence }) => sequence)).toEqual(
-      senders.map((_, index) => index + 1),
+      senders.map((_, index) => index + 3),
     );
   });
 
@@ -108,7 +109,7 @@ describe('history', () => {
     const newMember = await server.createUser();
     await joinCrew(newMember, crew);
     expect(await newMember.request(messageRoutes.getThread, { params })).toMatchObject({
-      olderCursor: 31,
+      olderCursor: 34,
       unreadSequences: [],
     });
     expect((await listMessages(newMember, threadId)).map(({ body }) => body)).toEqual(bodies);
@@ -134,9 +135,9 @@ describe('history', () => {
     }
     await sendMessage(owner, threadId, 'New');
     expect(
-      await maya.request(messageRoutes.listChanges, { params, query: { after: 3 } }),
+      await maya.request(messageRoutes.listChanges, { params, query: { after: 5 } }),
     ).toMatchObject({
-      lastSequence: 7,
+      lastSequence: 9,
       messages: [
         { id: second.id, status: 'deleted' },
         {
@@ -169,12 +170,12 @@ test('unread messages exclude own and deleted ones, and the read marker only adv
   const updateSettings = (body: { lastReadSequence?: number; isMuted?: boolean }) =>
     maya.request(messageRoutes.updateThreadSettings, { params, body });
 
-  await updateSettings({ lastReadSequence: 1 });
+  await updateSettings({ lastReadSequence: 3 });
   await updateSettings({ lastReadSequence: 0, isMuted: true });
 
-  expect((await maya.request(messageRoutes.getThread, { params })).unreadSequences).toEqual([2, 3]);
+  expect((await maya.request(messageRoutes.getThread, { params })).unreadSequences).toEqual([4, 5]);
   expect(await updateSettings({ lastReadSequence: 999 })).toEqual({
-    lastReadSequence: 6,
+    lastReadSequence: 8,
     isMuted: true,
     settingsRevision: 3,
   });
@@ -186,7 +187,7 @@ test('a reaction is idempotent, removable, and refused unless owned', async () =
   const params = { messageId, reactionId: 'reaction-fire' };
   await maya.request(messageRoutes.addReaction, { params });
   expect(await maya.request(messageRoutes.addReaction, { params })).toMatchObject({
-    revision: 2,
+    revision: 4,
     reactions: [{ userId: maya.id, reactionId: 'reaction-fire' }],
   });
   expect((await owner.request(messageRoutes.removeReaction, { params })).reactions).toHaveLength(1);
@@ -207,7 +208,7 @@ test("the owner deletes any message with its reactions, and a member not another
   });
   await owner.request(messageRoutes.deleteMessage, { params });
   expect(await listMessages(sam, threadId)).toMatchObject([
-    { status: 'deleted', body: null, reactions: [] },
+    { status: 'deleted', body: null, reactions: [], isRemovedByOwner: true },
   ]);
 });
 
@@ -220,8 +221,8 @@ test("eraseUserMessages empties the user's messages and removes their reactions"
   });
   await server.services.messages.eraseUserMessages(maya.id);
   expect(
-    await owner.request(messageRoutes.listChanges, { params, query: { after: 3 } }),
-  ).toMatchObject({ lastSequence: 5, messages: { length: 2 } });
+    await owner.request(messageRoutes.listChanges, { params, query: { after: 5 } }),
+  ).toMatchObject({ lastSequence: 8, messages: { length: 3 } });
   expect(await listMessages(owner, threadId)).toMatchObject([
     { body: 'Stays', reactions: [] },
     { status: 'anonymized', senderId: null, body: null },

@@ -85,5 +85,5 @@ test("a block stops messages both ways, and the blocked user's posts are not unr
   await sendMessage(alex, crew.id, 'Hidden');
   await sendMessage(owner, crew.id, 'Shown');
   const thread = await maya.request(messageRoutes.getThread, { params: { threadId: crew.id } });
-  expect(thread.unreadSequences).toEqual([2]);
+  expect(thread.unreadSequences).toEqual([4]);
 });

@@ -1,0 +1,9 @@
+import { z } from 'zod';
+import { weeklyGoalSchema } from './crews';
+
+/** A change to a crew. The sender of its message is the member whom it concerns. */
+export const noticeSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.enum(['joined', 'left', 'removed', 'ownerChanged']) }),
+  z.object({ type: z.literal('goalChanged'), weeklyGoal: weeklyGoalSchema }),
+]);
+export type CrewNotice = z.infer<typeof noticeSchema>;
