@@ -22,7 +22,7 @@ test('a thumbnail opens the guide offline, and Back returns to the same place', 
   openApp,
 }) => {
   const user = await server.createUser();
-  const gym = buildGym({ name: 'Garage', equipment: [] });
+  const gym = buildGym({ name: 'Garage', equipment: ['pullUpBar'] });
   await user.request(PERSONAL_ENTITIES.gym.saveRoute, { params: { id: gym.id }, body: gym });
   await saveYesterdaysWorkout(user, [buildBlock('romanian-deadlift')]);
   await saveActiveWorkout(user, [buildPendingBlock('romanian-deadlift')]);

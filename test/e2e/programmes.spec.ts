@@ -133,6 +133,8 @@ test('a plain split offers an increase and an update, and progresses once it has
   await otherPage.getByRole('radio', { name: '% of top set' }).click();
   await otherPage.getByLabel('Percentage').fill('151');
   await expect(otherPage.getByRole('alert')).toHaveText('Enter a percentage from 1 to 150.');
+  await getButton(otherPage, 'Dismiss').click({ position: { x: 8, y: 8 } });
+  await getButton(otherPage, 'Keep editing').click();
   await expect(otherPage.getByLabel('Percentage')).toHaveValue('151');
   await expectFinishedScreen(otherPage, 'item-set-groups');
   await otherPage.getByLabel('Percentage').fill('80');

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { BARBELL_5X5, GZCLP } from '@rackmates/core/catalog/starters/linearPlans';
 import { WAVE_531 } from '@rackmates/core/catalog/starters/percentagePlans';
 import { createStarterProgramme } from '@rackmates/core/catalog/starterSplits';
@@ -7,17 +6,20 @@ import { trainingRoutes } from '@rackmates/core/models/training';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
 import { recordEdits } from '@rackmates/core/rules/fieldMerge';
 import { listPerformances } from '@rackmates/core/rules/lastTime';
-import { performSets, SimulatedLifter } from '../support/simulatedLifter';
 import { listHistoryDepths } from '@rackmates/core/rules/progression/itemSessions';
 import { prescribeDay } from '@rackmates/core/rules/progression/prescription';
+import { DEFAULT_RULES } from '@rackmates/core/rules/progression/ruleDefaults';
 import { enterTrainingMax } from '@rackmates/core/rules/progression/trainingMaxes';
 import { findNextPosition } from '@rackmates/core/rules/splitRotation';
+import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { listLatestPerformances } from '../../mobile/src/services/history/reads/summaryReads';
-import { buildSplit } from '../factories/training';
+import { buildSplit, buildSplitDay } from '../factories/training';
 import { postCard } from '../support/cards';
 import { startHistoryDevice } from '../support/historyDevice';
+import { performSets, SimulatedLifter } from '../support/simulatedLifter';
 import { startTestServer } from '../support/testServer';
+import type { TestUser } from '../support/testUser';
 import { saveSplit, saveWorkout } from '../support/workouts';
 
 const server = await startTestServer();
@@ -32,6 +34,39 @@ async function createUserWithProgramme() {
   return { user, split };
 }
 
+/** Returns the next day as planned from the whole log, the server's snapshot and a phone's replica. */
+async function prescribeFromEachSource(user: TestUser, lifter: SimulatedLifter) {
+  const { split } = lifter;
+  const snapshot = await user.request(trainingRoutes.getHistorySnapshot);
+  const device = await startHistoryDevice(server.url, user);
+  await device.syncDevice();
+  const position = findNextPosition(split, snapshot.workouts, '2027-01-04')!;
+  return [
+    lifter.workouts.flatMap(listPerformances),
+    snapshot.performances,
+    await device.readHistory(listLatestPerformances, listHistoryDepths([split])),
+  ].map((performances) => prescribeDay({ ...lifter.getContext(), performances }, split, position));
+}
+
+test("the second of a day's two squat items continues after 25 workouts without it", async () => {
+  const user = await server.createUser();
+  const day = buildSplitDay('Squat day', ['squat', 'squat']);
+  for (const item of day.items)
+    Object.assign(item, { rule: DEFAULT_RULES.linear, startWeightKg: 60 });
+  const lifter = new SimulatedLifter({ name: 'Squats', days: [day] });
+  lifter.now -= 30 * DAY_MS;
+  await saveSplit(user, lifter.split);
+  await saveWorkout(user, lifter.logWorkout());
+  for (let count = 0; count < 25; count += 1) {
+    await saveWorkout(
+      user,
+      lifter.logWorkout((block, index) => (index === 0 ? performSets(block) : block)),
+    );
+  }
+  for (const blocks of await prescribeFromEachSource(user, lifter))
+    expect(blocks.map(({ sets }) => sets[0].weightKg)).toEqual([125, 62.5]);
+});
+
 test.each([
   { starter: BARBELL_5X5, missedIndexes: [10, 12, 14], expectedReason: 'deload' },
   { starter: GZCLP, missedIndexes: [0, 4, 12], expectedReason: 'stageReset' },
@@ -44,8 +79,7 @@ test.each([
     lifter.now -= 20 * DAY_MS;
     for (const id of ['squat', 'bench-press', 'deadlift', 'overhead-press'])
       lifter.setTrainingMax(id, 100);
-    const { split } = lifter;
-    await saveSplit(user, split);
+    await saveSplit(user, lifter.split);
     for (let index = 0; index < 16; index += 1) {
       await saveWorkout(
         user,
@@ -54,17 +88,7 @@ test.each([
         ),
       );
     }
-    const snapshot = await user.request(trainingRoutes.getHistorySnapshot);
-    const device = await startHistoryDevice(server.url, user);
-    await device.syncDevice();
-    const position = findNextPosition(split, snapshot.workouts, '2027-01-04')!;
-    const [expectedBlocks, ...results] = [
-      lifter.workouts.flatMap(listPerformances),
-      snapshot.performances,
-      await device.readHistory(listLatestPerformances, listHistoryDepths([split])),
-    ].map((performances) =>
-      prescribeDay({ ...lifter.getContext(), performances }, split, position),
-    );
+    const [expectedBlocks, ...results] = await prescribeFromEachSource(user, lifter);
     expect(expectedBlocks.map(({ plan }) => plan.reason?.type)).toContain(expectedReason);
     expect(results).toEqual([expectedBlocks, expectedBlocks]);
     expect(JSON.stringify(await postCard(user, lifter.workouts[0].id))).not.toMatch(

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { findCatalogExercise } from '@rackmates/core/catalog/exercises';
 import { exerciseSchema } from '@rackmates/core/models/exercises';
 import type { Unit } from '@rackmates/core/models/primitives';
@@ -15,12 +14,13 @@ import { DAY_MS, getLocalDate } from '@rackmates/core/rules/calendar';
 import { addBlocks } from '@rackmates/core/rules/editing/blocks';
 import { createWorkout, finishWorkout } from '@rackmates/core/rules/editing/workouts';
 import { listPerformances } from '@rackmates/core/rules/lastTime';
-import { findNextPosition } from '@rackmates/core/rules/splitRotation';
-import { convertToKg, getDisplayWeight } from '@rackmates/core/rules/units';
 import type { ProgressionContext } from '@rackmates/core/rules/progression/context';
 import { listHistoryDepths, listWorkingSets } from '@rackmates/core/rules/progression/itemSessions';
 import { prescribeDay } from '@rackmates/core/rules/progression/prescription';
 import { enterTrainingMax } from '@rackmates/core/rules/progression/trainingMaxes';
+import { findNextPosition } from '@rackmates/core/rules/splitRotation';
+import { convertToKg, getDisplayWeight } from '@rackmates/core/rules/units';
+import { randomUUID } from 'node:crypto';
 
 /** Returns the block as it was performed. */
 export type PerformBlock = (block: WorkoutBlock, blockIndex: number) => WorkoutBlock;
@@ -63,12 +63,21 @@ export class SimulatedLifter {
   listBoundedPerformances(): ExercisePerformance[] {
     const depths = listHistoryDepths([this.split]);
     const countsByKey = new Map<string, number>();
-    return this.workouts.flatMap(listPerformances).filter(({ splitDayId, exerciseId }) => {
-      const count = (countsByKey.get(splitDayId + exerciseId) ?? 0) + 1;
-      countsByKey.set(splitDayId + exerciseId, count);
-      return (
-        count <= (depths.find((depth) => depth.splitDayId === splitDayId)?.performanceCount ?? 2)
-      );
+    return this.workouts.flatMap(listPerformances).filter((performance) => {
+      const { splitDayId, exerciseId, blocks, plans } = performance;
+      const depth = depths.find((candidate) => candidate.splitDayId === splitDayId);
+      const itemKeys = depth?.repeatedExerciseIds.includes(exerciseId)
+        ? blocks.flatMap(({ length }, index) =>
+            length > 0 ? (plans?.[index]?.itemId ?? index) : [],
+          )
+        : [''];
+      const counts = itemKeys.map((itemKey) => {
+        const key = `${splitDayId} ${exerciseId} ${itemKey}`;
+        const count = (countsByKey.get(key) ?? 0) + 1;
+        countsByKey.set(key, count);
+        return count;
+      });
+      return Math.min(...counts) <= (depth?.performanceCount ?? 2);
     });
   }
 

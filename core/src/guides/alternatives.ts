@@ -30,11 +30,15 @@ const UNTARGETED_MOVEMENTS: readonly (Movement | undefined)[] = [
   'mobility',
 ];
 const OTHER_GROUP_PENALTY = 3.5;
+/** Matches the ids of the bodyweight exercises that hang from a bar. */
+const HANGING_ID_PATTERN = /pull-up|chin-up|muscle-up|hang|toes-to-bar|knees-to-elbows|lever/;
 
 function isAvailable({ id, barType }: Exercise, gym: GymDraft | undefined): boolean {
   const equipment = findCatalogExercise(id)?.equipment;
   // A gym cannot list a sled or a log, so it is not assumed to have one.
   if (equipment === 'other') return gym === undefined;
+  if (gym && equipment === 'bodyweight' && HANGING_ID_PATTERN.test(id))
+    return gym.equipment.includes('pullUpBar');
   return (equipment ? [equipment] : EQUIPMENT_BY_BAR_TYPE[barType]).some((kind) =>
     hasEquipment(gym, kind),
   );

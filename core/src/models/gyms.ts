@@ -28,7 +28,8 @@ export const optionalEquipmentSchema = z.enum([
   'kettlebell',
   'landmine',
   'band',
-] satisfies Equipment[]);
+  'pullUpBar',
+] satisfies (Equipment | 'pullUpBar')[]);
 export type OptionalEquipment = z.infer<typeof optionalEquipmentSchema>;
 
 export const equipmentWeightSchema = createNumberSchema(MIN_EQUIPMENT_WEIGHT, MAX_EQUIPMENT_WEIGHT);

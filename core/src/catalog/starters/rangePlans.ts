@@ -155,13 +155,15 @@ export const BODYWEIGHT: StarterSplit = {
   equipment: 'bodyweight',
   itemsByDayName: {
     'Whole body': [
-      defineBodyweightItem('negative-pull-up', 3, 5, 8, 'Harder: Pull-Up.'),
+      defineBodyweightItem('negative-pull-up', 3, 5, 8, 'Harder: Pull-up.'),
       defineBodyweightItem('bodyweight-squat', 3, 5, 8, 'Harder: a lunge, then Pistol Squat.'),
       defineBodyweightItem('bench-dip', 3, 5, 8, 'Harder: Dip.'),
       defineBodyweightItem('single-leg-glute-bridge', 3, 5, 8, 'Harder: Nordic Curl.'),
       defineBodyweightItem('inverted-row', 3, 5, 8, 'Harder: raise your feet.'),
-      defineBodyweightItem('push-up', 3, 5, 8, 'Harder: Diamond Push-Up.'),
+      defineBodyweightItem('push-up', 3, 5, 8, 'Harder: Diamond Push-up.'),
       defineTimedItem('plank', 3, 30),
+      defineTimedItem('side-plank', 3, 30),
+      defineBodyweightItem('superman', 3, 8, 12, 'Harder: Back Extension.'),
     ],
   },
 };

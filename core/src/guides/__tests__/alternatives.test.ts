@@ -39,6 +39,18 @@ test("alternatives use only the gym's equipment", () => {
   expect(new Set(equipment)).toEqual(new Set(['dumbbell', 'bodyweight']));
 });
 
+test.each(['lat-pulldown', 'cable-crunch'])(
+  'a gym without a pull-up bar offers no hanging exercise for %s',
+  (exerciseId) => {
+    const candidates = ['pull-up', 'chin-up', 'hanging-leg-raise', 'toes-to-bar'].map(getExercise);
+
+    expect(findAlternatives(getExercise(exerciseId), candidates, DUMBBELL_GYM)).toEqual({
+      sameMovement: [],
+      sameMuscles: [],
+    });
+  },
+);
+
 test('a custom exercise replaces, and is replaced by, exercises for its main muscle', () => {
   const machineLift = buildCustomExercise({ muscleGroup: 'calves', barType: 'machine' });
   const calfRaise = getExercise('standing-calf-raise');
@@ -71,11 +83,10 @@ test('a guide offers one alternative for each other kind of equipment', () => {
 });
 
 test('an advanced skill is the last alternative of its movement', () => {
-  const { sameMovement } = findAlternatives(
-    getExercise('lat-pulldown'),
-    listCatalogExercises(),
-    DUMBBELL_GYM,
-  );
+  const { sameMovement } = findAlternatives(getExercise('lat-pulldown'), listCatalogExercises(), {
+    ...DUMBBELL_GYM,
+    equipment: ['pullUpBar'],
+  });
 
   expect([sameMovement[0]?.id, sameMovement.at(-1)?.id]).toEqual(['pull-up', 'muscle-up']);
 });

@@ -16,9 +16,6 @@ import {
 import { isTargetMade, listWorkingSets, type ItemSession } from './itemSessions';
 import { getNextLoad, type LoadRule, type LoadSession, type NextLoad } from './nextLoad';
 
-/** Without a rule or an earlier target, last time's weight stays unless its estimate is below this share. */
-const MIN_KEPT_WEIGHT_RATIO = 0.9;
-
 export interface ItemLoad {
   /** `lastWeightKg` is what the set's row held last time. */
   getWeightKg: (target: SetTarget, lastWeightKg: number) => number;
@@ -136,9 +133,6 @@ function estimateLoad(
   const fitsSource = (target: SetTarget): boolean =>
     target.reps === source.target?.reps || (reps >= target.reps && reps <= getMaxReps(target));
   if (targets.some(fitsSource) && !source.target?.load) return undefined;
-  const isLiftable = (target: SetTarget): boolean =>
-    scaleByEstimatedMax(1, reps, target.reps) >= MIN_KEPT_WEIGHT_RATIO;
-  if (!item.rule && !source.target && targets.every(isLiftable)) return undefined;
   return {
     getWeightKg: (target) =>
       roundWeightKg(

@@ -11,8 +11,6 @@ import { getPlannedType } from '../workoutProgress';
 
 /** A set counts from this share of its planned weight, which allows for other plates. */
 const MIN_PLANNED_WEIGHT_RATIO = 0.95;
-/** One of a day's two items of an exercise keeps its state through this many workouts without it. */
-const MAX_SKIPPED_SESSIONS = 12;
 
 /** What was done of one split item in one finished workout. */
 export interface ItemSession {
@@ -101,22 +99,30 @@ export interface HistoryDepth {
   splitDayId: string;
   /** How many of the latest performances of each exercise on that day progression reads. */
   performanceCount: number;
+  /** The day has several items of each, so `performanceCount` applies to every item separately. */
+  repeatedExerciseIds: string[];
+}
+
+/** Returns how many of the item's latest sessions its next one depends on. */
+export function getSessionDepth({ weeks = [] }: Programme, { rule }: SplitItem): number {
+  const weekCount = Math.max(1, weeks.length);
+  if (rule?.type === 'trainingMaxCycle') return 2 * weekCount;
+  return Math.max(weekCount, rule?.type === 'linear' ? rule.failureLimit : 1);
 }
 
 /** Each block stores the stage, cycle and training max that it was done under, which bounds the depth. */
 export function listHistoryDepths(splits: readonly Programme[]): HistoryDepth[] {
-  return splits.flatMap(({ days, weeks = [] }) =>
-    days.map(({ id, items }) => {
-      const failureLimits = items.map(({ rule }) =>
-        rule?.type === 'linear' ? rule.failureLimit : 1,
-      );
-      const hasRepeatedExercise =
-        new Set(items.map(({ exerciseId }) => exerciseId)).size < items.length;
-      const earlierCount =
-        Math.max(1, weeks.length, ...failureLimits) -
-        1 +
-        (hasRepeatedExercise ? MAX_SKIPPED_SESSIONS : 0);
-      return { splitDayId: id, performanceCount: PERFORMANCES_PER_KEY + earlierCount };
+  return splits.flatMap((split) =>
+    split.days.map(({ id, items }) => {
+      const sessionDepth = Math.max(1, ...items.map((item) => getSessionDepth(split, item)));
+      const repeatedIds = items
+        .map(({ exerciseId }) => exerciseId)
+        .filter((exerciseId, index, exerciseIds) => exerciseIds.indexOf(exerciseId) < index);
+      return {
+        splitDayId: id,
+        performanceCount: PERFORMANCES_PER_KEY + sessionDepth - 1,
+        repeatedExerciseIds: [...new Set(repeatedIds)],
+      };
     }),
   );
 }

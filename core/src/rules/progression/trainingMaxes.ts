@@ -6,7 +6,13 @@ import { getBestRecordValues } from '../recordValues';
 import { deriveId } from '../ticks';
 import { convertToKg } from '../units';
 import { roundWeightKg, scaleByEstimatedMax, type ProgressionContext } from './context';
-import { isTargetMade, listItemSessions, listWorkingSets, type ItemSession } from './itemSessions';
+import {
+  getSessionDepth,
+  isTargetMade,
+  listItemSessions,
+  listWorkingSets,
+  type ItemSession,
+} from './itemSessions';
 
 const PROPOSED_MAX_RATIO = 0.9;
 const PROPOSAL_PERFORMANCE_COUNT = 4;
@@ -55,6 +61,26 @@ function applyCycleRule(
     : raiseTrainingMax(context, latest, undefined, { type: 'cycleFailure' });
 }
 
+/** Returns another max for the cycle of `latest`, if an edit has reversed the result of the cycle before. */
+function reviseCycleResult(
+  context: ProgressionContext,
+  programme: Programme,
+  sessions: readonly ItemSession[],
+  { previous, latest }: Record<'previous' | 'latest', ItemSession>,
+): CurrentTrainingMax | undefined {
+  const cycles = [previous.plan?.cycle, latest.plan?.cycle];
+  const cycleSessions = sessions.filter(({ plan }) => cycles.includes(plan?.cycle));
+  // Repeated days can push the start of the previous cycle beyond the history depth.
+  const exceedsDepth = ({ item }: ItemSession): boolean =>
+    cycleSessions.filter((session) => session.item === item).length >
+    getSessionDepth(programme, item);
+  if (cycleSessions.filter(({ item }) => item.rule?.type === 'trainingMaxCycle').some(exceedsDepth))
+    return undefined;
+  const result = applyCycleRule(context, sessions, previous);
+  const isRaised = (weightKg = 0): boolean => weightKg > (previous.plan?.trainingMaxKg ?? 0);
+  return isRaised(result?.weightKg) === isRaised(latest.plan?.trainingMaxKg) ? undefined : result;
+}
+
 function applyRepsRule(
   context: ProgressionContext,
   session: ItemSession,
@@ -96,7 +122,13 @@ export function findTrainingMax(
     if (result)
       return session.startedAt === latest.startedAt ? result : { weightKg: result.weightKg };
   }
-  return { weightKg: latest.plan.trainingMaxKg ?? 0 };
+  const latestCycle = latest.plan.cycle;
+  const previous = sessions.findLast(({ plan }) => plan?.cycle !== latestCycle);
+  const revised =
+    previous?.plan && previous.plan.cycle < latestCycle
+      ? reviseCycleResult(context, split, allSessions, { previous, latest })
+      : undefined;
+  return revised ?? { weightKg: latest.plan.trainingMaxKg ?? 0 };
 }
 
 /** Returns 90% of the recent estimated max, or less where a set of the programme would exceed that max. */

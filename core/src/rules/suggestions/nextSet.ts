@@ -62,7 +62,9 @@ export function suggestNextSet(input: NextSetInput): SuggestedValues[] {
   );
   const isWeightFixed =
     input.isWeightEdited || Boolean(set.target && (set.target.load ?? isWeightNew));
+  const minWeight = (loads.minWeight ?? 0) - DISPLAY_TOLERANCE;
   const isWeightAllowed = (weight: number): boolean =>
+    weight >= (currentSet.weight < minWeight ? 0 : minWeight) &&
     convertToKg(weight, unit) <= MAX_WEIGHT_KG &&
     (!loads.weights || Math.abs(roundLoad(weight, loads) - weight) < DISPLAY_TOLERANCE);
   const latestAmrapSet = sessions
@@ -78,6 +80,7 @@ export function suggestNextSet(input: NextSetInput): SuggestedValues[] {
         weightStep: loads.weightStep,
         isWeightAllowed,
         isWeightFixed,
+        plannedReps: set.target ?? undefined,
       });
   return suggestions.map(({ weight, reps }) => ({
     weightKg: weight === currentSet.weight ? set.weightKg : convertToKg(weight, unit),

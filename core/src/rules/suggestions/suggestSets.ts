@@ -1,3 +1,4 @@
+import type { SetTarget } from '../../models/workouts';
 import { rankCandidates } from './choiceModel';
 import { REPS_COEFFICIENTS, WEIGHT_COEFFICIENTS } from './coefficients';
 import {
@@ -21,6 +22,8 @@ interface SuggestionOptions {
   isWeightAllowed?: (weight: number) => boolean;
   /** Suggests only the likeliest reps at the weight of `currentSet`. */
   isWeightFixed?: boolean;
+  /** Any weight but that of `currentSet` is suggested only with these reps. */
+  plannedReps?: Pick<SetTarget, 'reps' | 'maxReps'>;
 }
 
 interface Outcome extends SetNumbers {
@@ -30,8 +33,12 @@ interface Outcome extends SetNumbers {
 /** Returns the likeliest values of the next set, likeliest first. */
 function predictOutcomes(
   context: SuggestionContext,
-  { isWeightAllowed = () => true, isWeightFixed }: SuggestionOptions,
+  { isWeightAllowed = () => true, isWeightFixed, plannedReps }: SuggestionOptions,
 ): Outcome[] {
+  const followsPlan = ({ weight, reps }: SetNumbers): boolean =>
+    !plannedReps ||
+    weight === context.currentSet.weight ||
+    (reps >= plannedReps.reps && reps <= (plannedReps.maxReps ?? plannedReps.reps));
   const weights = rankCandidates(buildWeightChoice(context), WEIGHT_COEFFICIENTS)
     .filter(
       ({ value }) =>
@@ -47,6 +54,7 @@ function predictOutcomes(
         probability: probability * reps.probability,
       })),
     )
+    .filter(followsPlan)
     .sort((left, right) => right.probability - left.probability)
     .slice(0, MAX_OUTCOME_COUNT);
 }

@@ -5,10 +5,8 @@ import { EQUIPMENT_LABELS } from '../exercises/exerciseLabels';
 import { CheckboxChips } from '../ui';
 import { EquipmentCard } from './EquipmentCard';
 
-const OPTIONS = optionalEquipmentSchema.options.map((value) => ({
-  value,
-  label: EQUIPMENT_LABELS[value],
-}));
+const LABELS = { ...EQUIPMENT_LABELS, pullUpBar: 'Pull-up bar' };
+const OPTIONS = optionalEquipmentSchema.options.map((value) => ({ value, label: LABELS[value] }));
 
 export function OtherEquipmentCard({ gym }: { gym: Gym }): ReactElement {
   return (

@@ -16,10 +16,12 @@ interface SheetProps {
   title: string;
   /** The caller stops rendering the sheet. */
   onClose: () => void;
+  /** Off while `onClose` may leave the sheet open with its content's state. */
+  canDragToClose?: boolean;
   children: ReactNode;
 }
 
-function SheetFrame({ title, onClose, children }: SheetProps): ReactElement {
+function SheetFrame({ title, onClose, canDragToClose = true, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const scrollViewRef = useFormScroll();
@@ -42,7 +44,11 @@ function SheetFrame({ title, onClose, children }: SheetProps): ReactElement {
       />
       <KeyboardSafeView style={styles.passThrough}>
         <View style={[layoutStyles.fill, styles.passThrough]}>
-          <SheetSurface topInset={insets.top + spacing.xl} onClose={onClose}>
+          <SheetSurface
+            topInset={insets.top + spacing.xl}
+            enablePanDownToClose={canDragToClose}
+            onClose={onClose}
+          >
             <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
               <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
                 <Text role="heading" variant="heading">

@@ -1,5 +1,6 @@
 import {
   MAX_PERFORMANCES,
+  MAX_SCANNED_PERFORMANCES,
   MIN_RECENT_WORKOUTS,
   PERFORMANCES_PER_KEY,
   type ExercisePerformance,
@@ -87,6 +88,9 @@ export async function listLatestPerformances(
     WHERE ${condition} AND performance.exercise_id = key.exercise_id
     ORDER BY started_at DESC, workout_id DESC LIMIT ${rowCount}
   )`;
+  const repeatedKeys = depths.flatMap((depth) =>
+    depth.repeatedExerciseIds.map((exerciseId) => ({ ...depth, exerciseId })),
+  );
   const { rows } = await sql<Omit<ExercisePerformance, 'startedAt'> & { startedAt: Date }>`
     WITH RECURSIVE exercise_keys (exercise_id) AS (
       SELECT ''::text
@@ -98,12 +102,33 @@ export async function listLatestPerformances(
       UNION ALL
       SELECT split_day_id, row_count, ${selectNextExerciseId(isOwnOnDay)}
       FROM day_keys key WHERE exercise_id IS NOT NULL
+    ), item_sessions AS (
+      SELECT workout_id, key.exercise_id, row_count, row_number() OVER (
+        PARTITION BY key.split_day_id, key.exercise_id,
+          coalesce(block_plans -> block_index ->> 'itemId', block_index::text)
+        ORDER BY recency
+      ) AS recency
+      FROM unnest(
+          ${repeatedKeys.map(({ splitDayId }) => splitDayId)}::uuid[],
+          ${repeatedKeys.map(({ performanceCount }) => performanceCount)}::integer[],
+          ${repeatedKeys.map(({ exerciseId }) => exerciseId)}::text[]
+        ) key (split_day_id, row_count, exercise_id),
+        LATERAL ${selectLatest(isOwnOnDay, MAX_SCANNED_PERFORMANCES)} latest,
+        LATERAL unnest(ARRAY(
+          SELECT ordinality::integer - 1 FROM jsonb_array_elements(performed_blocks) WITH ORDINALITY
+          WHERE value <> '[]'
+        )) block_index
     ), candidates AS (
       SELECT latest.*, 2 * recency AS priority
       FROM exercise_keys key, LATERAL ${selectLatest(isOwn, PERFORMANCES_PER_KEY)} latest
       UNION ALL
       SELECT latest.*, 2 * recency + 1
       FROM day_keys key, LATERAL ${selectLatest(isOwnOnDay, sql`key.row_count`)} latest
+      UNION ALL
+      SELECT performance.*, recency, 2 * recency + 1
+      FROM item_sessions session JOIN exercise_performances performance
+        ON performance.workout_id = session.workout_id AND performance.exercise_id = session.exercise_id
+      WHERE recency <= row_count
     )
     SELECT exercise_id, workout_id, split_day_id, started_at, performed_blocks AS blocks,
       block_plans AS plans

@@ -114,10 +114,10 @@ describe('an item without a rule', () => {
     expect(block.plan?.reason).toBeUndefined();
   });
 
-  test('keeps the weight of a set without a target, unless it is far too heavy', () => {
+  test('scales a set from outside its day to its own target', () => {
     const lifter = createLifter({ sets: 1, reps: 8 }, { sets: 1, reps: 12 });
     addHistory(lifter, buildBlock('squat', [[100, 5]]));
-    expect(lifter.listNextSets()).toEqual(['100×8', '82.5×12']);
+    expect(lifter.listNextSets()).toEqual(['92.5×8', '82.5×12']);
   });
 
   test('offers one step once all reps were made, which can be taken and reverted', () => {
@@ -308,6 +308,82 @@ describe('a training max', () => {
     lifter.setTrainingMax('squat', 100);
     lifter.logWorkout(liftWeight(100, reps));
     expect(lifter.listNextSets()).toEqual([`${expectedKg}×1`]);
+  });
+});
+
+describe('a change to an older workout', () => {
+  /** Squats once a week at 100% of a training max of 100, in cycles of three weeks. */
+  function createCycleLifter(...repsByWorkout: number[]): SimulatedLifter {
+    const lifter = createLifter({ setGroups: [buildPercentGroup(100)], rule: trainingMaxCycle });
+    lifter.split.weeks = ['A', 'B', 'C'].map((name) => ({ id: randomUUID(), name }));
+    lifter.setTrainingMax('squat', 100);
+    for (const reps of repsByWorkout) lifter.logWorkout((block) => performSets(block, { reps }));
+    return lifter;
+  }
+  function editFirstSet({ workouts }: SimulatedLifter, reps: number): void {
+    workouts[workouts.length - 1].blocks[0].sets[0].reps = reps;
+  }
+
+  test('cancels a deload when one of its failures was a typo', () => {
+    const lifter = createLifter({ sets: 1, rule: linear });
+    for (let count = 0; count < 3; count += 1) lifter.logWorkout(liftWeight(100, 4));
+    expect(lifter.listNextSets()).toEqual(['90×5']);
+    editFirstSet(lifter, 5);
+    expect(lifter.listNextSets()).toEqual(['100×5']);
+  });
+
+  test('leaves the stage and the weight that were lifted since', () => {
+    const lifter = createLifter({ rule: stages });
+    lifter.logWorkout(liftWeight(100, 2));
+    lifter.logWorkout();
+    editFirstSet(lifter, 3);
+    expect(lifter.listNextSets()).toEqual([`${'102.5×2 '.repeat(5)}102.5×2+`]);
+  });
+
+  test('raises the max of a cycle under way, and the next cycle continues from it', () => {
+    const lifter = createCycleLifter(2, 3, 3, 3);
+    expect(lifter.listNextSets()).toEqual(['100×3']);
+    editFirstSet(lifter, 3);
+    const texts = [1, 2, 3, 4].map(() => lifter.formatSets(lifter.logWorkout().blocks[0]));
+    expect(texts).toEqual(['102.5×3', '102.5×3', '105×3', '105×3']);
+  });
+
+  test('raises that max when the missed workout is deleted', () => {
+    const lifter = createCycleLifter(2, 3, 3, 3, 3);
+    lifter.workouts.pop();
+    expect(lifter.listNextSets()).toEqual(['102.5×3']);
+  });
+
+  test('takes back an increase that was not earned, unless the user has entered it', () => {
+    const lifter = createCycleLifter(3, 3, 3, 3);
+    editFirstSet(lifter, 2);
+    expect(lifter.listNextSets()).toEqual(['100×3']);
+    lifter.setTrainingMax('squat', 102.5);
+    lifter.logWorkout();
+    expect(lifter.listNextSets()).toEqual(['102.5×3']);
+  });
+
+  test('is not assumed when a repeated week pushes a miss beyond the history depth', () => {
+    const lifter = createCycleLifter(2, 3, 3);
+    const { days, weeks } = lifter.split;
+    for (let count = 0; count < 8; count += 1) {
+      const position = { dayId: days[0].id, weekId: weeks![0].id, cycle: 2 };
+      lifter.split.chosenPosition = { ...position, setAt: lifter.now };
+      lifter.logWorkout();
+      expect(lifter.listNextSets()).toEqual(['100×3']);
+    }
+  });
+
+  test('follows a corrected test set after another item has used the max', () => {
+    const lifter = createLifter(
+      { setGroups: [buildPercentGroup(100, { reps: 1, isTestSet: true })], rule: trainingMaxReps },
+      { setGroups: [buildPercentGroup(100)] },
+    );
+    lifter.setTrainingMax('squat', 100);
+    lifter.logWorkout();
+    lifter.logWorkout((block, index) => (index === 1 ? performSets(block) : block));
+    editFirstSet(lifter, 4);
+    expect(lifter.listNextSets()).toEqual(['105×1', '105×3']);
   });
 });
 

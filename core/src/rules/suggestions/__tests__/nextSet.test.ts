@@ -58,6 +58,14 @@ test('a weight that the gym cannot load is not suggested', () => {
   expect(listWeights({ ...input, loads: { weightStep: 2.5, weights: [80] } })).toEqual([80]);
 });
 
+test("a beginner's second set is offered nothing below the bar, and other weights for the plan's reps", () => {
+  const set = { weightKg: 20, reps: 5, target: { reps: 5 } };
+  const input = { ...buildInput([], [set, set]), loads: { weightStep: 2.5, minWeight: 20 } };
+  const otherWeights = suggestNextSet(input).filter(({ weightKg }) => weightKg !== 20);
+  expect(otherWeights).not.toEqual([]);
+  expect(otherWeights.filter(({ weightKg, reps }) => weightKg < 20 || reps !== 5)).toEqual([]);
+});
+
 test.each([
   [100, [], 6],
   [95, [], 7],

@@ -9,6 +9,7 @@ import { deriveId } from '@rackmates/core/rules/ticks';
 import { tracksMeasure } from '@rackmates/core/rules/tracking';
 import { useState, type ReactElement } from 'react';
 import { useCurrentUser } from '../../../stores/account/authStore';
+import { confirmDiscardChanges } from '../../../stores/overlays/dialogStore';
 import {
   Button,
   ChipGroup,
@@ -94,8 +95,16 @@ export function ItemPlanSheet({
     changeItem({ skippedWeekIds: skippedWeeks.map(({ id }) => id) });
   }
 
+  async function confirmDismissal(): Promise<void> {
+    if (await confirmDiscardChanges('Only the entry with an error is lost.')) onClose();
+  }
+
   return (
-    <Sheet title={name} onClose={onClose}>
+    <Sheet
+      title={name}
+      canDragToClose={!hasError}
+      onClose={hasError ? () => void confirmDismissal() : onClose}
+    >
       <DraftErrorContext value={changeErrorCount}>
         <FormSection title="Sets">
           {weeks.length > 0 && (

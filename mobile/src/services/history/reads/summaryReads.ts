@@ -1,6 +1,7 @@
 import type { PersonalRecord } from '@rackmates/core/models/records';
 import {
   MAX_PERFORMANCES,
+  MAX_SCANNED_PERFORMANCES,
   MIN_RECENT_WORKOUTS,
   PERFORMANCES_PER_KEY,
   type ExercisePerformance,
@@ -38,6 +39,17 @@ export async function listLatestPerformances(
       SELECT day_id, row_count, (
         SELECT min(exercise_id) FROM performances WHERE split_day_id = day_id AND exercise_id > id
       ) FROM day_keys WHERE id IS NOT NULL
+    ), item_sessions (row_id, row_count, recency) AS (
+      SELECT latest.rowid, day.value ->> 'performanceCount', row_number() OVER (
+        PARTITION BY split_day_id, exercise_id, coalesce(plans -> block.key ->> 'itemId', block.key)
+        ${latestFirst})
+      FROM json_each(${JSON.stringify(depths)}) day
+        CROSS JOIN json_each(day.value, '$.repeatedExerciseIds') exercise
+        CROSS JOIN performances latest CROSS JOIN json_each(blocks) block
+      WHERE block.value <> '[]' AND latest.rowid IN (
+        SELECT rowid FROM performances
+        WHERE split_day_id = day.value ->> 'splitDayId' AND exercise_id = exercise.value
+        ${latestFirst} LIMIT ${MAX_SCANNED_PERFORMANCES})
     )
     SELECT exercise_id, workout_id, split_day_id, started_at, blocks, plans FROM performances
     WHERE rowid IN (
@@ -45,6 +57,7 @@ export async function listLatestPerformances(
         SELECT rowid FROM performances WHERE exercise_id = id
         ${latestFirst} LIMIT ${PERFORMANCES_PER_KEY})
       ${sql.join(dayTerms, sql` `)}
+      UNION ALL SELECT row_id FROM item_sessions WHERE recency <= row_count
     )
     ${latestFirst}, exercise_id LIMIT ${MAX_PERFORMANCES}
   `.execute(database);
