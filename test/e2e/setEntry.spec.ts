@@ -63,7 +63,7 @@ test('acceptance 04: 100 kg on a 20 kg bar shows 25, 15 for each side', async ({
 test('logging takes the specified number of taps', async ({ server, openApp }) => {
   const user = await server.createUser();
   const day = buildSplitDay('Push', ['bench-press', 'overhead-press']);
-  day.items[1]!.sets = 4;
+  Object.assign(day.items[1]!, { sets: 4, reps: 5 });
   await saveSplit(user, buildSplit({ days: [day] }));
   await saveYesterdaysWorkout(user, [
     buildBlock(),
@@ -189,7 +189,9 @@ test('90 lb reads back as 90 on another device, and lb plates are used', async (
 test('100 kg is 220.5 lb and then 100 kg again, with no record', async ({ server, openApp }) => {
   const user = await server.createUser();
   await saveYesterdaysWorkout(user, [buildBlock('bench-press', [[100, 5]])]);
-  await saveSplit(user, buildSplit());
+  const day = buildSplitDay('Push', ['bench-press']);
+  day.items[0]!.reps = 5;
+  await saveSplit(user, buildSplit({ days: [day] }));
   await user.request(accountRoutes.updateProfile, { body: { unit: 'lb' } });
   const page = await openApp(user);
   await getButton(page, 'Start').click();

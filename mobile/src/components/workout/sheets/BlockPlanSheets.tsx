@@ -6,6 +6,7 @@ import {
   changeTrainingMax,
   toggleWeightChange,
 } from '../../../actions/workout/planOverrides';
+import { useSheetDismissal } from '../../../hooks/ui/useSheetDismissal';
 import { findPlannedItem, usePlannedItem } from '../../../stores/splits/splitsStore';
 import { closeSheet, openSheet, type WorkoutEditor } from '../../../stores/workout/editor';
 import { formatStage } from '../../../utils/planText';
@@ -63,6 +64,8 @@ export function TrainingMaxSheet({ editor, block }: BlockPlanSheetProps): ReactE
   const plannedItem = usePlannedItem(block);
   const [weightKg, setWeightKg] = useState(block.plan?.trainingMaxKg ?? 0);
   const [hasError, changeErrorCount] = useDraftErrors();
+  const isDirty = weightKg !== block.plan?.trainingMaxKg;
+  const { sheetKey, dismissSheet } = useSheetDismissal(isDirty, () => closeSheet(editor));
 
   function saveTrainingMax(): void {
     if (plannedItem) changeTrainingMax(editor, plannedItem, weightKg);
@@ -70,7 +73,7 @@ export function TrainingMaxSheet({ editor, block }: BlockPlanSheetProps): ReactE
   }
 
   return (
-    <Sheet title="Change training max" onClose={() => closeSheet(editor)}>
+    <Sheet key={sheetKey} title="Change training max" onClose={dismissSheet}>
       <DraftErrorContext value={changeErrorCount}>
         <WeightField
           label="Training max"
