@@ -68,7 +68,7 @@ export const TRAINING_CASES = [
     { variant: "references to the author's data" },
   ),
   defineCase(trainingRoutes.getHistorySnapshot, SIGNED_IN),
-  ...Object.values(changeFeedRoutes).map((route) =>
+  ...[changeFeedRoutes.listWorkoutChanges, changeFeedRoutes.listCardChanges].map((route) =>
     defineCase(route, SIGNED_IN, (scenario) => ({
       query: { ...getCursorQuery(scenario), afterRevision: 0 },
     })),
