@@ -9,7 +9,7 @@ import {
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { runInThisContext } from 'node:vm';
-import { Dimensions } from 'react-native';
+import { Dimensions, ScrollView, View } from 'react-native';
 import { getTestEmail, TEST_PASSWORD } from '../../dev/seed/testLogins';
 import { TEST_START_TIME } from '../../test/factories/time';
 import { buildGym } from '../../test/factories/training';
@@ -38,7 +38,7 @@ const EXPECTED_TEXTS: Record<ScreenName, string | RegExp> = {
   ProfileSetup: 'Set up your profile',
   Settings: 'alex@rackmates.test',
   ChangePassword: 'Save password',
-  ChangeEmail: 'New e-mail',
+  ChangeEmail: /^Send code/,
   SignedInDevices: 'Other devices',
   SignedInLink: "You're already signed in",
   Body: 'Log bodyweight',
@@ -91,6 +91,9 @@ const EXPECTED_WARNING = /scrollable node handle|\[Reanimated\] Dependencies/;
 jest.useRealTimers();
 // The preset's fontScale of 2 would select the layouts for large text.
 Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
+// The preset's host components lack the layout methods of the real ones.
+for (const { prototype } of [View, ScrollView])
+  prototype.getBoundingClientRect = () => ({ top: 0, bottom: 0 });
 configure({ asyncUtilTimeout: 60_000 });
 // Responses and socket events update the screens at any time.
 global.IS_REACT_ACT_ENVIRONMENT = false;
@@ -203,12 +206,19 @@ describe('signed in', () => {
     ['DirectChat', 'Felt like one more was there'],
     ['SplitBuilder', 'Bench Press'],
     ['ExercisePicker', 'New'],
-    ['PastWorkout', '147.5'],
   ])('%s opens a sheet from %s, and closes it when another screen opens', async (name, text) => {
     await showScreen(name);
     await pressText(text);
     await waitFor(() => expect(countOpenSheets()).toBe(1));
     await act(async () => openScreen('ActiveWorkout'));
     await waitFor(() => expect(countOpenSheets()).toBe(0));
+  });
+
+  test('PastWorkout opens the keypad from a weight, and hides it when another screen opens', async () => {
+    await showScreen('PastWorkout');
+    await pressText('147.5');
+    await screen.findByLabelText('Close keypad');
+    await act(async () => openScreen('ActiveWorkout'));
+    await waitFor(() => expect(screen.queryByLabelText('Close keypad')).toBeNull());
   });
 });
