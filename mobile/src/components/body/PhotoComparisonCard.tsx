@@ -26,7 +26,7 @@ export function PhotoComparisonCard({
           {dayCount === 0 ? 'The same day' : `${formatCount(dayCount, 'day')} apart`}
         </Text>
       </Column>
-      <Row align="flex-start">
+      <Row gap="sm" align="flex-start">
         {[left, right].map((photo, index) => {
           const weighIn = weighIns.filter(({ date }) => date <= photo.date).at(-1);
           return (

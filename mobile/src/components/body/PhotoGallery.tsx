@@ -36,7 +36,7 @@ function AddPhotoButtons({ photoCount }: { photoCount: number }): ReactElement {
     );
   }
   return (
-    <Row>
+    <Row gap="sm">
       <Button
         label="Library"
         variant="secondary"

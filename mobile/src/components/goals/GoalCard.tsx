@@ -35,7 +35,7 @@ export function GoalCard({ goal, progress }: TrackedGoal): ReactElement {
         />
       </Row>
       <ProgressBar label="Goal progress" progress={progress.fraction} color={colors[tone]} />
-      <Row>
+      <Row gap="sm">
         <Text variant="caption" color="textSecondary" style={layoutStyles.fill}>
           From {formatGoalValue(goal.type, goal.startValue, unit)}, now{' '}
           {formatGoalValue(goal.type, progress.currentValue, unit)}
