@@ -1,7 +1,7 @@
-import { mkdir } from 'node:fs/promises';
 import { chromium, type Page } from '@playwright/test';
 import { authRoutes } from '@rackmates/core/models/auth';
 import { MINUTE_MS } from '@rackmates/core/rules/calendar';
+import { mkdir } from 'node:fs/promises';
 import sharp from 'sharp';
 import { getLaunchOptions } from '../../test/e2e/support/browser';
 import { typeAndSend } from '../../test/e2e/support/chat';
@@ -42,7 +42,7 @@ try {
   const page = await createDevice(browser, server, alex, { deviceScaleFactor: 1.5 });
 
   await page.goto('/crews');
-  await page.getByRole('button', { name: 'Dawn Patrol' }).click();
+  await page.getByRole('button', { name: 'Dawn Patrol' }).first().click();
   await typeAndSend(page, "You're on. Save me a rack");
   await saveScreenshot(page, 'crew-chat');
 

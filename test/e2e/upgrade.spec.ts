@@ -38,7 +38,7 @@ async function expectSettings(page: Page): Promise<void> {
 
 async function expectChat(page: Page): Promise<void> {
   await openDeepLink(page, '/crews');
-  await page.getByRole('button', { name: 'Dawn Patrol' }).click();
+  await page.getByRole('button', { name: 'Dawn Patrol' }).first().click();
   await expect(getMessageList(page).getByText('Queued message')).toBeVisible();
   await expect(getComposer(page)).toHaveValue('Draft message');
 }

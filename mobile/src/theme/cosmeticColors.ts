@@ -111,6 +111,8 @@ export function getChatColor(colorId: string, scheme: Scheme): ChatColor {
   };
 }
 
+export const borderColors = { highlight: '#FFFFFF', shadow: '#241038', rubber: '#5B6975' } as const;
+
 export const borderGradients = {
   leather: ['#B9773F', '#7A4522'],
   wood: ['#F0C88A', '#C98F4A', '#E3B26E', '#B0763A'],

@@ -3,6 +3,7 @@ import type { ViewStyle } from 'react-native';
 import { radii } from '../../theme';
 import {
   badgeColors,
+  borderColors,
   borderGradients,
   getChatColor,
   type GradientStops,
@@ -23,11 +24,10 @@ export interface BubbleBorder {
 
 const { leather, wood, steel, gilded, prism } = borderGradients;
 const SIDES = ['left', 'right'] as const;
-const RUBBER_COLOR = '#5B6975';
 
 function createGloss(tint: string): GradientStops {
-  const shade = mixColors(tint, '#241038', 0.42);
-  return [mixColors(tint, '#FFFFFF', 0.55), shade, tint, shade];
+  const shade = mixColors(tint, borderColors.shadow, 0.42);
+  return [mixColors(tint, borderColors.highlight, 0.55), shade, tint, shade];
 }
 
 /** A line along the middle of a rim. */
@@ -56,7 +56,14 @@ const RIVETS = ['top', 'bottom'].flatMap((edge) =>
 );
 
 const PLATFORM: ViewStyle[] = [
-  { left: 0, right: 0, bottom: 0, height: 8, borderRadius: 4, backgroundColor: RUBBER_COLOR },
+  {
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: 8,
+    borderRadius: 4,
+    backgroundColor: borderColors.rubber,
+  },
   {
     left: '24%',
     right: '24%',
@@ -135,7 +142,10 @@ const BORDER_BUILDERS: Record<
     ornaments: [createInlay(8, 2, badgeColors.cream)],
   }),
   'border-neon': (tint) => ({
-    rim: { gradient: ['#FFFFFF', mixColors(tint, '#FFFFFF', 0.6)], width: 2.5 },
+    rim: {
+      gradient: [borderColors.highlight, mixColors(tint, borderColors.highlight, 0.6)],
+      width: 2.5,
+    },
     wrapperStyle: { boxShadow: `0 0 2px 2px ${tint}, 0 0 12px 3px ${tint}` },
   }),
   'border-gilded': () => ({

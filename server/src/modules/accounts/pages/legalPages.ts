@@ -70,7 +70,7 @@ export function renderPrivacyPage(operator: Operator): string {
 <p>Messages are not end-to-end encrypted; we read those that are reported. The companies that host our servers and deliver our e-mail process data only on our behalf.</p>
 <h2>On your phone</h2>
 <p>The app keeps your workouts and recent messages, so that it works offline. Signing out removes them, along with exports and cached photos. It keeps changes that have not synced yet, your drafts and this phone's settings.</p>
-<p>The camera and photo library are used only when you add a picture, a selfie or scan a plan. If you turn on health sync, finished workouts are written to Apple Health or Health Connect; nothing is read from there or sent to us. A paired watch receives your current set and rest timer directly from the phone.</p>
+<p>The camera and photo library are used only when you add a picture or a selfie, or scan a plan. If you turn on health sync, finished workouts are written to Apple Health or Health Connect; nothing is read from there or sent to us. A paired watch receives your current set and rest timer directly from the phone.</p>
 <h2>Scanning a plan</h2>
 <p>A photo of a plan is read on your phone by Google ML Kit. The photo and its recognised text are not sent to Google or to us. On iPhone, ML Kit sends Google usage metrics, such as the device model and how long recognition took, and this cannot be turned off. The app asks for your consent before the first scan, and you can type or paste the plan instead. On Android the component that sends these metrics is removed.</p>
 <h2>Your rights</h2>
