@@ -2,7 +2,7 @@ import { exportRoutes } from '@rackmates/core/models/exports';
 import { importRoutes } from '@rackmates/core/models/imports';
 import { createTombstone, trainingRoutes } from '@rackmates/core/models/training';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
-import { listWorkouts } from '@rackmates/mobile/src/services/history/reads/workoutPages';
+import { listWorkouts as listReplicaWorkouts } from '@rackmates/mobile/src/services/history/reads/workoutPages';
 import { listAllWorkoutIds } from '@rackmates/mobile/src/services/history/reads/workoutReads';
 import { createLogger } from '@rackmates/server/infrastructure/logger';
 import { runOperatorCommand } from '@rackmates/server/operatorCommands';
@@ -132,7 +132,7 @@ test('phones upload what a restored server lacks, after its revisions have overt
     expect(restarted.outbox.statusStore.getState().items).toEqual([]);
     expect(await readAccount(user)).toEqual(expectedAccount);
     const workoutIds = await restarted.readHistory(listAllWorkoutIds);
-    expect(indexContent(await restarted.readHistory(listWorkouts, workoutIds))).toEqual(
+    expect(indexContent(await restarted.readHistory(listReplicaWorkouts, workoutIds))).toEqual(
       expectedAccount.workouts,
     );
   }

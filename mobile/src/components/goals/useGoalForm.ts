@@ -7,11 +7,11 @@ import { findCurrentValue } from '@rackmates/core/rules/goalProgress';
 import { hasRecords } from '@rackmates/core/rules/recordValues';
 import { convertToKg, getDisplayWeight, parseDecimal } from '@rackmates/core/rules/units';
 import { useRef, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { useHistoryQuery } from '../../hooks/history/useHistoryQuery';
 import { useLocalDate } from '../../hooks/time/useLocalDate';
-import { useFormSubmit } from '../../hooks/ui/useFormSubmit';
+import { useFormSubmit, type FormSubmit } from '../../hooks/ui/useFormSubmit';
 import { useLeaveGuard } from '../../hooks/ui/useLeaveGuard';
 import { goBack } from '../../navigation/routes/navigation';
 import { getServices } from '../../services/appServices';
@@ -73,8 +73,15 @@ function getInitialFields(goal: Goal | undefined, unit: Unit): GoalFields {
   };
 }
 
+interface GoalForm {
+  form: UseFormReturn<GoalFields>;
+  fields: GoalFields;
+  submit: FormSubmit;
+  currentValue: number | null;
+}
+
 /** Creates a goal, or changes the target and the date of `goal`. */
-export function useGoalForm(goal: Goal | undefined) {
+export function useGoalForm(goal: Goal | undefined): GoalForm {
   const { unit, bodyweightKg } = useCurrentUser();
   const today = useLocalDate();
   const [newGoalId] = useState(getServices().generateId);
