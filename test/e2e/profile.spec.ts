@@ -97,7 +97,7 @@ test('Compare shows crew-mates with one point and with none', async ({ server, o
   );
   await getButton(page, 'Jo').click();
   await getButton(page.getByRole('dialog'), 'Maya').click();
-  await expect(getGraph(page)).toHaveAccessibleName(/Maya: No sets of up to 12 reps$/);
+  await expect(getGraph(page)).toHaveAccessibleName(/Maya: No sets in this period$/);
   await getRadio(page, 'You: no estimated max Squat Maya: no estimated max').click();
   await expect(page.getByText('Nothing in this period').filter({ visible: true })).toHaveCount(1);
 });
@@ -111,7 +111,7 @@ test('a lifter with only sumo deadlifts gets that lift in Compare and behind the
   await saveWorkout(alex, buildWorkout({ blocks: [buildBlock('sumo-deadlift', [[100, 6]])] }));
   const page = await openApp(alex, '/profile');
   await expect(getGraph(page)).toHaveAccessibleName(
-    'Graph. You: 120 kg · 6 Jan. Jo: No sets of up to 12 reps',
+    'Graph. You: 120 kg · 6 Jan. Jo: No sets in this period',
   );
   await page.getByRole('button', { name: /^Deadlift Silver/ }).click();
   await expect(page).toHaveURL('/exercises/sumo-deadlift');

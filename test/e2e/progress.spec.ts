@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
-import { DAY_MS } from '@rackmates/core/rules/calendar';
+import { DAY_MS, MINUTE_MS } from '@rackmates/core/rules/calendar';
 import sharp from 'sharp';
 import { TEST_START_TIME } from '../factories/time';
+import { buildSplit, buildSplitDay } from '../factories/training';
 import { buildBlock, buildWorkout } from '../factories/workouts';
 import { createCrew } from '../support/crews';
 import type { TestUser } from '../support/testUser';
-import { saveWorkout } from '../support/workouts';
+import { saveSplit, saveWorkout } from '../support/workouts';
 import { getCardCanvas, shareToStory } from './support/cards';
 import { setOffline } from './support/device';
 import { getExerciseRow } from './support/exercisePicker';
@@ -70,7 +71,7 @@ test('Progress and its recaps work offline, and pins and the weekly goal reach a
   await getButton(page, 'Back').click();
 
   await pressButton(page, /^Your December/);
-  for (const name of ['5 workouts', '5 records', 'Ranks held', 'Squat']) {
+  for (const name of ['5 workouts', '5 records', 'Your ranks', 'Squat']) {
     await expect(page.getByRole('heading', { name })).toBeVisible();
     await getButton(page, 'Next page').click();
   }
@@ -176,4 +177,56 @@ test('a first workout is marked and gives Home a ring, and History is picked by 
   await getButton(page, 'Search history').click();
   await page.getByRole('textbox', { name: 'Search history' }).fill('bench sore');
   await expect(entries).toHaveText([/^Tue 18 Aug 2026/]);
+});
+
+test("the card stays in view beside a record and the split's offer, and Compare shows 13 reps", async ({
+  server,
+  openApp,
+}) => {
+  const alex = await server.createUser();
+  const maya = await server.createUser({ displayName: 'Maya' });
+  await createCrew(alex, [maya]);
+  const day = buildSplitDay('Push', ['bench-press']);
+  await saveSplit(alex, buildSplit({ days: [day] }));
+  for (const [user, ageDays, reps] of [
+    [alex, 14, 6],
+    [alex, 7, 8],
+    [maya, 10, 5],
+    [maya, 3, 15],
+  ] as const) {
+    const blocks = [buildBlock('bench-press', [[60, reps]])];
+    await saveWorkout(
+      user,
+      buildWorkout({ startedAt: TEST_START_TIME - ageDays * DAY_MS, blocks }),
+    );
+  }
+  await saveWorkout(
+    alex,
+    buildWorkout({
+      status: 'active',
+      splitDayId: day.id,
+      startedAt: TEST_START_TIME - 20 * MINUTE_MS,
+      lastActivityAt: TEST_START_TIME,
+      blocks: ['bench-press', 'leg-press', 'lat-pulldown'].map((id) =>
+        buildBlock(id, [[65, 13], {}, {}]),
+      ),
+    }),
+  );
+  const page = await openApp(alex, '/workout');
+  await finishWorkout(page);
+  await expect(page.getByRole('region', { name: 'Achievements' })).toBeVisible();
+  await expectScreenWithText(page, 'finish-split-offer', 'Keep 2 changes for next time?');
+  await expect(getCardCanvas(page)).toBeInViewport({ ratio: 0.99 });
+  await getButton(page, 'Update split').click();
+  await expect(page.getByText('Leg Press added, Lat Pulldown added?')).toBeVisible();
+  await getButton(page, 'Keep changes').click();
+  await expect(page.getByText('Push updated')).toBeVisible();
+  await getButton(page, 'Post').click();
+
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await pressButton(page, /^Compare with Maya/);
+  await expect(page.getByRole('img', { name: /^Graph/ })).toHaveAccessibleName(
+    'Graph. You: from 72 kg · 23 Dec 2026 to 65×13 · 6 Jan. Maya: from 70 kg · 27 Dec 2026 to 60×15 · 3 Jan',
+  );
+  await expectScreenWithText(page, 'compare-high-reps', '60×15 · 3 Jan');
 });

@@ -14,13 +14,13 @@ import { WORKOUT_TABLES } from '@rackmates/mobile/src/services/history/indexing/
 import { getExerciseBests } from '@rackmates/mobile/src/services/history/reads/bestReads';
 import {
   getMetricGraph,
-  getTrend,
   listRecentWorkouts,
   listRepMaxes,
 } from '@rackmates/mobile/src/services/history/reads/exerciseReads';
 import { getRecap } from '@rackmates/mobile/src/services/history/reads/recapReads';
 import { listLiftProgress } from '@rackmates/mobile/src/services/history/reads/strengthReads';
 import {
+  getPersonalStreak,
   listExerciseTotals,
   listTotals,
 } from '@rackmates/mobile/src/services/history/reads/totalsReads';
@@ -46,6 +46,22 @@ function openReplica(sqliteDriver = createMemorySqlite()) {
       runWrite((context) =>
         storeEntities(context, 'workout', {
           serverCopies: entities.map((entity) => ({ entity, epoch: '' })),
+        }),
+      ),
+    storeWeighIns: (valuesByDate: Record<string, number | null>) =>
+      runWrite((context) =>
+        storeEntities(context, 'measurement', {
+          serverCopies: Object.entries(valuesByDate).map(([date, value]) => ({
+            entity: {
+              id: `bodyweight:${date}`,
+              metric: 'bodyweight',
+              date,
+              value,
+              updatedAt: 1,
+              revision: 1,
+            },
+            epoch: '',
+          })),
         }),
       ),
     readTables: () =>
@@ -195,7 +211,7 @@ test('six recent workouts and one that is 400 days old give seven points', async
     ),
   );
   const filter = { exerciseIds: [exerciseId], type: 'e1rm', since: 0 } as const;
-  expect(await runRead((context) => getTrend(context, filter))).toHaveLength(7);
+  expect((await runRead((context) => getMetricGraph(context, filter))).linePoints).toHaveLength(7);
 });
 
 test('a record that is not downloaded yet prevents a PR mark, until a complete download lacks it', async () => {
@@ -301,4 +317,64 @@ test("a recap holds its month's totals, PRs and closing records, and nothing of 
     favoriteExercise: { exerciseId, workingSetCount: 2 },
   });
   expect(await runRead((context) => getRecap(context, '2026-10'))).toBeNull();
+});
+
+test('a recap has the bodyweights of its own period, or the first that was logged after it', async () => {
+  const { storeWorkouts, storeWeighIns, runRead } = openReplica();
+  await storeWorkouts(
+    buildWorkoutOn('2026-06-01', [[50, 6]]),
+    buildWorkoutOn('2026-12-01', [[60, 6]]),
+  );
+  async function readBodyweights(recapId: string) {
+    const recap = await runRead((context) => getRecap(context, recapId));
+    return [recap.initialBodyweightKg, recap.finalBodyweightKg];
+  }
+  expect(await readBodyweights('2026-12')).toEqual([null, null]);
+  await storeWeighIns({
+    '2026-11-01': 70,
+    '2026-11-30': 72,
+    '2026-12-30': 74,
+    '2026-12-31': null,
+    '2027-01-01': 90,
+  });
+  expect(await readBodyweights('2026-12')).toEqual([72, 74]);
+  expect(await readBodyweights('2026-06')).toEqual([70, 70]);
+});
+
+test('a streak of over a year is counted whole, and ends at a deleted workout', async () => {
+  const { storeWorkouts, runRead } = openReplica();
+  const workouts = Array.from({ length: 60 }, (_, index) =>
+    buildWorkout({
+      startedAt: TEST_START_TIME - 7 * (index + 1) * DAY_MS,
+      blocks: [buildBlock(exerciseId, [{}, {}, {}])],
+    }),
+  );
+  const goal = { weekStart: '2027-01-04', workoutCount: 1, updatedAt: 1 };
+  const readStreak = () => runRead((context) => getPersonalStreak(context, [goal], goal.weekStart));
+  await storeWorkouts(...workouts);
+  expect(await readStreak()).toBe(60);
+  await storeWorkouts(createTombstone({ id: workouts[5].id, revision: 1 }));
+  expect(await readStreak()).toBe(5);
+});
+
+test("a run's bests come from different workouts, and a set without a time has no pace", async () => {
+  const { storeWorkouts, runRead } = openReplica();
+  const runs = [
+    [5000, 1500],
+    [10_000, 3300],
+    [12_000, null],
+    [null, 3600],
+  ];
+  await storeWorkouts(
+    ...runs.map(([distanceM, durationSec]) =>
+      buildWorkout({
+        blocks: [buildBlock('running', [{ weightKg: 0, reps: 0, distanceM, durationSec }])],
+      }),
+    ),
+  );
+  expect((await runRead((context) => getExerciseBests(context, 'running'))).bests).toMatchObject([
+    { metric: 'duration', value: 3600 },
+    { metric: 'distance', value: 12_000 },
+    { metric: 'pace', value: 300, set: { distanceM: 5000 } },
+  ]);
 });

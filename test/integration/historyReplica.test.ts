@@ -5,7 +5,7 @@ import { trainingRoutes } from '@rackmates/core/models/training';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
 import { listHistoryDepths } from '@rackmates/core/rules/progression/itemSessions';
 import {
-  getTrend,
+  getMetricGraph,
   listExerciseSessions,
 } from '@rackmates/mobile/src/services/history/reads/exerciseReads';
 import {
@@ -75,7 +75,9 @@ async function readDeviceHistory({ readHistory }: HistoryDevice) {
     records: new Set(records.filter(({ supersededAt }) => supersededAt === null)),
     activity: new Set(await readHistory(listActivity, DATE_RANGE)),
     sessions: listSessions.response.parse(await readHistory(listExerciseSessions, exerciseId)),
-    trend: await readHistory(getTrend, { exerciseIds: [exerciseId], type: 'e1rm', since: 0 }),
+    trend: (
+      await readHistory(getMetricGraph, { exerciseIds: [exerciseId], type: 'e1rm', since: 0 })
+    ).linePoints,
     performances: new Set(await readHistory(listLatestPerformances, listHistoryDepths([SPLIT]))),
   };
 }

@@ -60,9 +60,18 @@ const trendPointSchema = z.object({
 });
 export type TrendPoint = z.infer<typeof trendPointSchema>;
 
+/** A workout's point with its heaviest set. */
+const topSetPointSchema = trendPointSchema.extend({
+  weight: z.number().nullable(),
+  weightReps: z.number().int(),
+});
+export type TopSetPoint = z.infer<typeof topSetPointSchema>;
+
 const comparisonSchema = z.object({
   ownPoints: z.array(trendPointSchema),
   matePoints: z.array(trendPointSchema),
+  /** The workouts whose heaviest set is above 12 reps, valued as if it had 12. */
+  mateHighRepPoints: z.array(topSetPointSchema).optional(),
 });
 export type Comparison = z.infer<typeof comparisonSchema>;
 

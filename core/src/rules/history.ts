@@ -3,12 +3,13 @@ import type {
   ActivityEntry,
   ExerciseSession,
   HistoryEntry,
+  TopSetPoint,
   TrendPoint,
   TrendRange,
 } from '../models/profiles';
 import type { PersonalRecord } from '../models/records';
 import type { Workout } from '../models/workouts';
-import type { Metric } from '../statistics/metrics';
+import { isHighRepSession, type Metric } from '../statistics/metrics';
 import { DAY_MS, getLocalDate } from './calendar';
 import { computeCardStats, listDoneSets, type CardWorkout } from './cardStats';
 import { listRecordSetIds, type CandidateValue } from './records';
@@ -34,8 +35,12 @@ export interface TrendFilter {
   exerciseIds: readonly string[];
   type: RecordType;
   since: number;
-  /** Leaves out the workouts whose heaviest set has too many reps for an e1rm. */
-  omitsHighRepSessions?: boolean;
+}
+
+/** Both lists are oldest first. */
+export interface MetricGraph {
+  linePoints: TrendPoint[];
+  highRepPoints: TopSetPoint[];
 }
 
 const DAY_COUNT_BY_RANGE: Record<TrendRange, number> = {
@@ -54,7 +59,7 @@ function buildTrendPoint({ workoutId, achievedAt, value }: CandidateValue): Tren
 }
 
 /** Returns the highest point of each workout, oldest first. */
-export function mergeTrendPoints<Point extends TrendPoint>(points: readonly Point[]): Point[] {
+function mergeTrendPoints<Point extends TrendPoint>(points: readonly Point[]): Point[] {
   const ascendingPoints = [...points].sort((left, right) => left.value - right.value);
   const pointsByWorkoutId = new Map(ascendingPoints.map((point) => [point.workoutId, point]));
   return [...pointsByWorkoutId.values()].sort((left, right) => left.startedAt - right.startedAt);
@@ -69,7 +74,23 @@ export function buildTrend(
   const peaks = currentRecords.filter(
     (record) => record.type === type && record.achievedAt >= since,
   );
-  return mergeTrendPoints([...sampledPoints, ...peaks.map(buildTrendPoint)]);
+  return mergeTrendPoints([...sampledPoints, ...peaks.map(buildTrendPoint)]).map(
+    ({ workoutId, startedAt, value }) => ({ workoutId, startedAt, value }),
+  );
+}
+
+/** As `buildTrend`, but an e1rm line omits the workouts whose heaviest set has no estimate. */
+export function buildMetricGraph(
+  sampledPoints: readonly TopSetPoint[],
+  currentRecords: readonly PersonalRecord[],
+  filter: { type: Metric; since: number },
+): MetricGraph {
+  const highRepPoints =
+    filter.type === 'e1rm' ? mergeTrendPoints(sampledPoints.filter(isHighRepSession)) : [];
+  const linePoints = buildTrend(sampledPoints, currentRecords, filter).filter(
+    (point) => !highRepPoints.some(({ workoutId }) => workoutId === point.workoutId),
+  );
+  return { linePoints, highRepPoints };
 }
 
 /** `prs` may include those of other workouts. */

@@ -1,5 +1,5 @@
 import type { ExerciseLookup, TrackingType } from '../models/exercises';
-import type { SetEntry } from '../models/workouts';
+import type { SetEntry, SetValues } from '../models/workouts';
 import { getRecordValues } from '../rules/recordValues';
 import { groupDoneSetsByExercise, type WorkoutBlocks } from '../rules/workoutStats';
 import { findBestSet, getSetValue, isImprovement, type BestMetric } from './metrics';
@@ -11,10 +11,17 @@ interface RepMax {
   weightKg: number;
 }
 
+interface EarlierBest {
+  metric: BestMetric;
+  value: number;
+  /** Absent for a whole session. */
+  set?: SetValues;
+}
+
 export interface ExerciseBests {
   /** The heaviest set of each rep count. */
   repMaxes: readonly RepMax[];
-  bests: readonly { metric: BestMetric; value: number }[];
+  bests: readonly EarlierBest[];
 }
 
 export type BestsByExerciseId = Readonly<Record<string, ExerciseBests>>;
@@ -76,6 +83,15 @@ function findSessionVolumeBest(
   return passingSet && { set: passingSet, value };
 }
 
+/** A longer time over no more distance is only slower. */
+function beatsBest({ set, value }: Pick<NewBest, 'set' | 'value'>, earlier: EarlierBest): boolean {
+  const isOnlySlower =
+    earlier.metric === 'duration' &&
+    set.distanceM &&
+    !isImprovement('distance', set.distanceM, earlier.set?.distanceM ?? 0);
+  return !isOnlySlower && isImprovement(earlier.metric, value, earlier.value);
+}
+
 /** Returns what `workout` improves on `earlierBests`. A first value or a warm-up is not a new best. */
 export function listNewBests(
   workout: WorkoutBlocks,
@@ -90,14 +106,13 @@ export function listNewBests(
       .filter((set) => beatsRepRecord(set, repMaxes))
       .filter((set) => findRepRecord(loadedSets, getRecordReps(set)) === set)
       .map((set): NewBest => ({ exerciseId, metric: 'weight', value: set.weightKg, set }));
-    const otherBests = bests.flatMap(({ metric, value: previousValue }): NewBest[] => {
+    const otherBests = bests.flatMap((earlier): NewBest[] => {
+      const { metric } = earlier;
       const best =
         metric === 'sessionVolume'
-          ? findSessionVolumeBest(sets, trackingType, previousValue)
+          ? findSessionVolumeBest(sets, trackingType, earlier.value)
           : findBestSet(metric, sets, trackingType);
-      return best && isImprovement(metric, best.value, previousValue)
-        ? [{ exerciseId, metric, ...best }]
-        : [];
+      return best && beatsBest(best, earlier) ? [{ exerciseId, metric, ...best }] : [];
     });
     return [...repBests, ...otherBests].filter(({ set }) => set.type !== 'warmup');
   });

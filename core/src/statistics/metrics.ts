@@ -23,7 +23,7 @@ export type Metric = RecordType | BestMetric | 'totalReps';
 
 /** One exercise in one workout. A metric that does not apply is `null`. */
 export interface SessionMetrics extends Record<Metric, number | null> {
-  /** The most reps at `weight`. */
+  /** The most reps at `weight`, or at `assistance`. */
   weightReps: number;
   /** The position on the e1rm graph, where a heaviest set above `MAX_EPLEY_REPS` counts as that many. */
   plottedMax: number | null;
@@ -33,10 +33,16 @@ export function isLowerBetter(metric: Metric): boolean {
   return metric === 'pace' || metric === 'assistance';
 }
 
+/** Reps multiply the rounding error of a converted weight, and a pace is shown in whole seconds. */
+const TOLERANCES: Partial<Record<Metric, number>> = {
+  setVolume: 0.25,
+  sessionVolume: 0.25,
+  pace: 0.5,
+};
+
 export function isImprovement(metric: Metric, value: number, previousValue: number): boolean {
-  return (
-    (isLowerBetter(metric) ? previousValue - value : value - previousValue) > WEIGHT_TOLERANCE_KG
-  );
+  const gain = isLowerBetter(metric) ? previousValue - value : value - previousValue;
+  return gain > (TOLERANCES[metric] ?? WEIGHT_TOLERANCE_KG);
 }
 
 export function getSetValue(
@@ -79,12 +85,18 @@ export function isHighRepSession({ weightReps }: Pick<SessionMetrics, 'weightRep
   return weightReps > MAX_EPLEY_REPS;
 }
 
+/** Returns the heaviest weight of a hold or a carry, which has no PRs. */
+function findHeldWeight(doneSets: readonly SetValues[], trackingType: TrackingType): number | null {
+  if (hasRecords(trackingType) || TRACKING_DEFINITIONS[trackingType].weightRole !== 'load')
+    return null;
+  return Math.max(0, ...doneSets.map(({ weightKg }) => weightKg)) || null;
+}
+
 export function computeSessionMetrics(
   doneSets: readonly SetValues[],
   trackingType: TrackingType,
 ): SessionMetrics {
   const recordValues = getBestRecordValues(doneSets, trackingType);
-  const weightReps = getMaxRepsAtWeight(doneSets, recordValues.weight);
   const sumValues = (getValue: (set: SetValues) => number | null): number | null =>
     doneSets.reduce((sum, set) => sum + (getValue(set) ?? 0), 0) || null;
   const setValues = Object.fromEntries(
@@ -93,14 +105,18 @@ export function computeSessionMetrics(
       findBestSet(metric, doneSets, trackingType)?.value ?? null,
     ]),
   ) as Record<SetMetric, number | null>;
+  const weight = recordValues.weight ?? findHeldWeight(doneSets, trackingType);
+  const weightReps = getMaxRepsAtWeight(doneSets, weight ?? setValues.assistance);
   return {
     ...recordValues,
     ...setValues,
+    weight,
     sessionVolume: sumValues((set) => getSetValue('setVolume', set, trackingType)),
     totalReps: sumValues(({ reps }) => reps),
     weightReps,
-    plottedMax: isHighRepSession({ weightReps })
-      ? estimateOneRepMax(recordValues.weight ?? 0, MAX_EPLEY_REPS)
-      : recordValues.e1rm,
+    plottedMax:
+      recordValues.weight && isHighRepSession({ weightReps })
+        ? estimateOneRepMax(recordValues.weight, MAX_EPLEY_REPS)
+        : recordValues.e1rm,
   };
 }

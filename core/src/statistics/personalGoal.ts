@@ -5,7 +5,7 @@ import { isCountedWorkout } from '../rules/workoutStats';
 
 const DEFAULT_PERSONAL_GOAL = 3;
 
-type GoalChange = Pick<WeeklyGoal, 'weekStart' | 'workoutCount' | 'updatedAt'>;
+export type GoalChange = Pick<WeeklyGoal, 'weekStart' | 'workoutCount' | 'updatedAt'>;
 
 /** Imported workouts count, since a personal goal gives no reward. */
 export function countsTowardPersonalGoal(workout: Workout): boolean {

@@ -18,6 +18,9 @@ export interface Recap {
   /** The e1rm records of the main lifts before and at the end of the period. */
   initialRecords: PersonalRecord[];
   finalRecords: PersonalRecord[];
+  /** The logged bodyweights at the same two times; `null` with an empty log. */
+  initialBodyweightKg: number | null;
+  finalBodyweightKg: number | null;
   favoriteExercise: ExerciseTotals | null;
   /** Most workouts first. */
   partners: { userId: string; workoutCount: number }[];

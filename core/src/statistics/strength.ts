@@ -1,5 +1,6 @@
 import type { Exercise, TrackingType } from '../models/exercises';
 import { DAY_MS } from '../rules/calendar';
+import { WEIGHT_TOLERANCE_KG } from '../rules/workoutStats';
 import { isHighRepSession, isImprovement, isLowerBetter, type SessionMetrics } from './metrics';
 
 /** Strength is the best of this time span, so that a light day or a deload is not a loss. */
@@ -16,21 +17,28 @@ export const STRENGTH_METRICS = [
   'assistance',
   'duration',
   'distance',
+  'pace',
 ] as const;
 type StrengthMetric = (typeof STRENGTH_METRICS)[number];
+const STALL_METRICS = ['weight', 'distance', 'pace'] as const;
 
-/** A lift is measured by the first of these that it has at both ends of the period. */
+/** A lift is measured by the first of these that changed between the ends of the period. */
 const METRICS_BY_TRACKING_TYPE: Record<TrackingType, readonly StrengthMetric[]> = {
   weighted: ['e1rm', 'weight', 'reps'],
   bodyweight: ['weight', 'reps'],
   assisted: ['assistance'],
-  timed: ['duration'],
-  distance: ['distance', 'duration'],
-  weightedDistance: ['distance', 'duration'],
+  timed: ['weight', 'duration'],
+  distance: ['distance', 'pace', 'duration'],
+  weightedDistance: ['weight', 'distance', 'duration'],
 };
 
 export interface LiftSession extends Pick<SessionMetrics, StrengthMetric | 'weightReps'> {
   startedAt: number;
+}
+
+export interface StrengthPeriod {
+  since: number;
+  now: number;
 }
 
 export interface LiftProgress {
@@ -68,7 +76,16 @@ function selectLatestWindow(sessions: readonly LiftSession[]): LiftSession[] {
   return selectSessions(sessions, (sessions.at(-1)?.startedAt ?? 0) - STRENGTH_WINDOW_MS);
 }
 
-/** A heavier top set, or more reps above the e1rm's limit, is progress that `metric` can miss. */
+/** Sets each session's `reps` to those of its top set, or to `null` if that had another load. */
+function selectRepsAtLoad(sessions: readonly LiftSession[], loadKg: number): LiftSession[] {
+  return sessions.map((session) => {
+    const differenceKg = (session.weight ?? session.assistance ?? Infinity) - loadKg;
+    const hasLoad = Math.abs(differenceKg) <= WEIGHT_TOLERANCE_KG;
+    return { ...session, reps: (hasLoad && session.weightReps) || null };
+  });
+}
+
+/** A heavier top set, more reps at its load or a faster pace is progress that `metric` can miss. */
 function hasStalled(
   sessions: readonly LiftSession[],
   metric: StrengthMetric,
@@ -76,19 +93,26 @@ function hasStalled(
 ): boolean {
   const recent = selectSessions(sessions, now - STALL_WINDOW_MS);
   const earlier = selectSessions(sessions, now - 2 * STALL_WINDOW_MS, now - STALL_WINDOW_MS);
-  const value = findBestValue(recent, metric);
-  const previousValue = findBestValue(earlier, metric);
-  if (recent.length < MIN_STALL_SESSION_COUNT || value === null || previousValue === null)
-    return false;
-  const previousWeight = findBestValue(earlier, 'weight') ?? 0;
-  const getTopReps = (candidates: readonly LiftSession[]): number =>
-    Math.max(
-      ...candidates.map(({ weight, weightReps }) => (weight === previousWeight ? weightReps : 0)),
+  const windows = [recent, earlier];
+  if (recent.length < MIN_STALL_SESSION_COUNT) return false;
+  if (windows.some((window) => findBestValue(window, metric) === null)) return false;
+  function hasImproved(candidate: StrengthMetric, comparedWindows: LiftSession[][]): boolean {
+    const [value, previousValue] = comparedWindows.map((window) =>
+      findBestValue(window, candidate),
     );
+    return isImprovement(
+      candidate,
+      value ?? NaN,
+      previousValue ?? (candidate === 'weight' ? 0 : NaN),
+    );
+  }
+  const loadKg = findBestValue(earlier, 'weight') ?? findBestValue(earlier, 'assistance') ?? 0;
   return (
-    !isImprovement(metric, value, previousValue) &&
-    !isImprovement('weight', findBestValue(recent, 'weight') ?? 0, previousWeight) &&
-    getTopReps(recent) <= getTopReps(earlier)
+    ![metric, ...STALL_METRICS].some((candidate) => hasImproved(candidate, windows)) &&
+    !hasImproved(
+      'reps',
+      windows.map((window) => selectRepsAtLoad(window, loadKg)),
+    )
   );
 }
 
@@ -113,35 +137,53 @@ function computeChange(
   return { difference, percent, direction: isBetter ? 1 : -1 };
 }
 
+function measureLift(
+  { id: exerciseId, trackingType }: Pick<Exercise, 'id' | 'trackingType'>,
+  sessions: readonly LiftSession[],
+  { since, now }: StrengthPeriod,
+  metric: StrengthMetric,
+): LiftProgress | null {
+  const periodSessions = selectSessions(sessions, since);
+  const value = findBestValue(selectLatestWindow(periodSessions), metric);
+  if (value === null) return null;
+  const firstWindowEnd = (periodSessions[0]?.startedAt ?? 0) + STRENGTH_WINDOW_MS;
+  const firstSessions = selectSessions(periodSessions.slice(0, -1), since, firstWindowEnd);
+  const baseline =
+    findBestValue(selectSessions(sessions, since - STRENGTH_WINDOW_MS, since), metric) ??
+    firstSessions.flatMap((session) => getValue(session, metric) ?? [])[0];
+  return {
+    exerciseId,
+    metric,
+    isLoad: trackingType === 'weighted' && metric !== 'reps',
+    value,
+    change: baseline === undefined ? null : computeChange(metric, value, baseline),
+    isStalled: hasStalled(sessions, metric, now),
+    sparkline: computeSparkline(periodSessions, metric),
+  };
+}
+
 /**
  * Compares the latest strength with that before `since`, or else with the first session after it.
  * `sessions` are oldest first. Returns `null` when none is in the period.
  */
 export function computeLiftProgress(
-  { id: exerciseId, trackingType }: Pick<Exercise, 'id' | 'trackingType'>,
+  exercise: Pick<Exercise, 'id' | 'trackingType'>,
   sessions: readonly LiftSession[],
-  { since, now }: { since: number; now: number },
+  period: StrengthPeriod,
 ): LiftProgress | null {
-  const periodSessions = selectSessions(sessions, since);
-  const latestSessions = selectLatestWindow(periodSessions);
-  const firstWindowEnd = (periodSessions[0]?.startedAt ?? 0) + STRENGTH_WINDOW_MS;
-  const firstSessions = selectSessions(periodSessions.slice(0, -1), since, firstWindowEnd);
-  const candidates = METRICS_BY_TRACKING_TYPE[trackingType].flatMap((metric) => {
-    const value = findBestValue(latestSessions, metric);
-    if (value === null) return [];
-    const baseline =
-      findBestValue(selectSessions(sessions, since - STRENGTH_WINDOW_MS, since), metric) ??
-      firstSessions.flatMap((session) => getValue(session, metric) ?? [])[0];
-    return {
-      exerciseId,
-      metric,
-      isLoad: trackingType === 'weighted' && metric !== 'reps',
-      value,
-      change: baseline === undefined ? null : computeChange(metric, value, baseline),
-      isStalled: hasStalled(sessions, metric, now),
-      sparkline: computeSparkline(periodSessions, metric),
-    };
-  });
+  const candidates: LiftProgress[] = [];
+  for (const metric of METRICS_BY_TRACKING_TYPE[exercise.trackingType]) {
+    const progress = measureLift(exercise, sessions, period, metric);
+    if (!progress) continue;
+    const { change, value } = progress;
+    // An e1rm already accounts for both the weight and the reps.
+    if (change && (change.direction !== 0 || metric === 'e1rm')) return progress;
+    if (change && (metric === 'weight' || metric === 'assistance')) {
+      const repProgress = measureLift(exercise, selectRepsAtLoad(sessions, value), period, 'reps');
+      if (repProgress?.change?.direction) return repProgress;
+    }
+    candidates.push(progress);
+  }
   return candidates.find(({ change }) => change) ?? candidates[0] ?? null;
 }
 

@@ -1,7 +1,7 @@
 import type { InstructionTable } from './instructionTable';
 
 const LIE_UNDER_BAR =
-  'Lie with your eyes under the bar and grip it a little wider than your shoulders.';
+  'Set the safety bars or get a spotter. Lie with your eyes under the bar and grip it a little wider than your shoulders.';
 const PRESS_UP = 'Press up until your arms are straight.';
 const PRESS_FORWARD = 'Press the handles forward until your arms are straight.';
 const RETURN_TO_CHEST = 'Let them come back slowly until your hands are beside your chest.';

@@ -1,7 +1,7 @@
 import type { InstructionTable } from './instructionTable';
 
 const BAR_ON_BACK =
-  'Rest the bar on your upper back and stand with your feet shoulder-width apart.';
+  "Set the rack's safety bars, rest the bar on your upper back and stand with your feet shoulder-width apart.";
 const SIT_DOWN = 'Bend your hips and knees until your thighs are at least level with the floor.';
 const STAND_UP = 'Push through your whole foot to stand up.';
 const LOWER_KNEE = 'Bend both legs until your back knee nearly touches the floor.';

@@ -24,13 +24,13 @@ const buildRun = (distanceM: number, durationSec: number) => ({
 });
 
 describe('strength over 90 days', () => {
-  /** Each session is `ageDays:weightKg×reps`. */
+  /** Each session is `ageDays:weightKg×reps`, optionally followed by `×distanceM×durationSec`. */
   function computeProgress(log: string, trackingType = 'weighted') {
     const sessions = log.split(' ').map((session) => {
-      const [ageDays, weightKg, reps] = session.split(/[:×]/).map(Number);
+      const [ageDays, weightKg, reps, distanceM, durationSec] = session.split(/[:×]/).map(Number);
       return {
         startedAt: NOW - ageDays * DAY_MS,
-        ...computeSessionMetrics([{ weightKg, reps }], trackingType),
+        ...computeSessionMetrics([{ weightKg, reps, distanceM, durationSec }], trackingType),
       };
     });
     return computeLiftProgress({ id: 'lift', trackingType }, sessions, {
@@ -74,6 +74,27 @@ describe('strength over 90 days', () => {
     expect(computeProgress(`50:100×5 30:100×5 20:100×5 10:100×5 ${lastSession}`).isStalled).toBe(
       expected,
     );
+  });
+
+  test.each([
+    ['a heavier carry', 'weightedDistance', '30×0×20', '40×0×20', 'weight', 10],
+    ['a heavier plank', 'timed', '5×0×0×60', '10×0×0×60', 'weight', 5],
+    ['a longer plank', 'timed', '0×0×0×60', '0×0×0×90', 'duration', 30],
+    ['a faster 5 km', 'distance', '0×0×5000×1500', '0×0×5000×1400', 'pace', -20],
+    ['more reps with the same assistance', 'assisted', '20×5', '20×9', 'reps', 4],
+    ['more reps with the same added weight', 'bodyweight', '10×5', '10×8', 'reps', 3],
+    ['more reps above 12', 'weighted', '10×15', '10×20', 'reps', 5],
+  ])('%s is a gain and no stall', (_, trackingType, usualSet, latestSet, metric, difference) => {
+    const log = [95, 50, 30, 20, 10].map((ageDays) => `${ageDays}:${usualSet}`).join(' ');
+    expect(computeProgress(`${log} 1:${latestSet}`, trackingType)).toMatchObject({
+      metric,
+      change: { difference, direction: 1 },
+      isStalled: false,
+    });
+    expect(computeProgress(`${log} 1:${usualSet}`, trackingType)).toMatchObject({
+      change: { direction: 0 },
+      isStalled: true,
+    });
   });
 
   test('a lift that is rarely trained has not stalled', () => {
@@ -156,6 +177,17 @@ describe('bests', () => {
     ];
     expect(listMarks([{}, {}, {}], { bests })).toEqual(['sessionVolume in set 2']);
     expect(listMarks([{}, {}, {}], {})).toEqual([]);
+  });
+
+  test('135 lb × 10 is no volume best after the same set, imported as 61.23 kg', () => {
+    const bests = ['setVolume', 'sessionVolume'].map((metric) => ({ metric, value: 612.3 }));
+    expect(listMarks([[135 * 0.45359237, 10]], { bests })).toEqual([]);
+  });
+
+  test('a slower run over the same distance is not a longest time', () => {
+    const bests = [{ metric: 'duration', value: 1500, set: buildRun(5000, 1500) }];
+    expect(listMarks([buildRun(5000, 1600)], { bests }, 'distance')).toEqual([]);
+    expect(listMarks([buildRun(5500, 1600)], { bests }, 'distance')).toEqual(['duration in set 1']);
   });
 
   test('pace and assistance improve downwards, time and distance upwards', () => {

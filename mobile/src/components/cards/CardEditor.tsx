@@ -8,7 +8,12 @@ import { spacing } from '../../theme';
 import { getBackdropId } from '../../theme/cardColors';
 import { createPlacedSticker } from '../../utils/cardGeometry';
 import { FinishCelebration, getCelebrationHeight } from '../records/FinishCelebration';
-import { SaveAsSplitDayButton, SplitUpdateOffer } from '../splits/SplitUpdateOffer';
+import {
+  SaveAsSplitDayButton,
+  SPLIT_OFFER_HEIGHT,
+  SplitUpdateOffer,
+  useSplitUpdate,
+} from '../splits/SplitUpdateOffer';
 import { Button, Column, Row, Screen, ScreenHeader, Text } from '../ui';
 import { CaptionField } from './CaptionField';
 import { CardCanvas } from './CardCanvas';
@@ -50,8 +55,11 @@ export function CardEditor({ card }: { card: Card }): ReactElement {
   const { storyImage, shareStory } = useStorySharing();
   const isKeyboardVisible = useIsKeyboardVisible();
   const achievements = useWorkoutAchievements(card.id);
+  const splitUpdate = useSplitUpdate(card.id);
   const cardWidth = useCardWidth(
-    CONTROLS_HEIGHT + (isCelebrating ? getCelebrationHeight(achievements) : 0),
+    CONTROLS_HEIGHT +
+      (splitUpdate ? SPLIT_OFFER_HEIGHT : 0) +
+      (isCelebrating ? getCelebrationHeight(achievements) : 0),
   );
   const isReady = isValid && !editor.isSelfiePending;
 
@@ -109,7 +117,7 @@ export function CardEditor({ card }: { card: Card }): ReactElement {
           </>
         }
       >
-        <SplitUpdateOffer workoutId={card.id} />
+        {splitUpdate && <SplitUpdateOffer {...splitUpdate} />}
         {isCelebrating && <FinishCelebration workoutId={card.id} achievements={achievements} />}
         <CardCanvas
           card={editedCard}

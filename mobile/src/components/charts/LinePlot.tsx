@@ -33,14 +33,18 @@ function SeriesShape(
   const { points, color, variant = 'solid', layout, focusedPoint } = props;
   const { getX, getY } = layout;
   const markedPoints = points.length <= MAX_MARKED_POINT_COUNT ? points : [focusedPoint];
-  const positions = points.map(({ time, value }) => `${getX(time)} ${getY(value)}`);
+  const isOnLine = ({ label }: ChartPoint): boolean => variant !== 'dots' && !label;
+  const formatPosition = ({ time, value }: ChartPoint): string => `${getX(time)} ${getY(value)}`;
+  const linePositions = points.filter(isOnLine).map(formatPosition);
+  const dotPositions = points.filter((point) => !isOnLine(point)).map(formatPosition);
   return (
     <G stroke={color} strokeLinecap="round" strokeLinejoin="round">
-      <Path
-        d={variant === 'dots' ? `M${positions.join('h.01M')}h.01` : `M${positions.join('L')}`}
-        fill="none"
-        {...SERIES_STROKES[variant]}
-      />
+      {linePositions.length > 0 && (
+        <Path d={`M${linePositions.join('L')}`} fill="none" {...SERIES_STROKES[variant]} />
+      )}
+      {dotPositions.length > 0 && (
+        <Path d={`M${dotPositions.join('h.01M')}h.01`} fill="none" {...SERIES_STROKES.dots} />
+      )}
       {markedPoints.map((point, index) => (
         <Circle
           key={index}
@@ -48,7 +52,7 @@ function SeriesShape(
           cy={getY(point.value)}
           r={point === focusedPoint ? 5 : 2.5}
           strokeWidth={2}
-          fill={variant === 'solid' ? color : colors.card}
+          fill={variant === 'solid' && isOnLine(point) ? color : colors.card}
         />
       ))}
     </G>

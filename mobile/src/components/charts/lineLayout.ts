@@ -8,7 +8,7 @@ const MIN_TIME_SPAN_MS = 3 * DAY_MS;
 export interface ChartPoint {
   time: number;
   value: number;
-  /** Drawn beside the point, and read out in place of its value. */
+  /** Drawn beside the point, and read out in place of its value. The line omits such a point. */
   label?: string;
 }
 

@@ -9,8 +9,10 @@ import { useComparison } from './useComparison';
 
 export function ComparePreviewCard({ mate }: { mate: PublicUser }): ReactElement {
   const comparison = useComparison(mate, DEFAULT_TREND_RANGE);
-  const { ownPoints, query } = comparison;
-  const hasPoints = Boolean(ownPoints?.length || query.data?.matePoints.length);
+  const { ownGraph, mateGraph } = comparison;
+  const hasPoints = [ownGraph, mateGraph].some(
+    (graph) => graph?.linePoints.length || graph?.highRepPoints.length,
+  );
   return (
     <Card onPress={() => openScreen('Compare')}>
       <Row>

@@ -1,12 +1,13 @@
 import type { TrendPoint } from '@rackmates/core/models/profiles';
-import { MAX_EPLEY_REPS } from '@rackmates/core/rules/recordValues';
+import type { MetricGraph } from '@rackmates/core/rules/history';
 import { getDisplayWeight } from '@rackmates/core/rules/units';
 import type { ReactElement } from 'react';
 import { useMemberColor } from '../../hooks/crews/useMemberColor';
 import { useUnit } from '../../stores/account/authStore';
 import { usePalette } from '../../theme';
 import { LineChart } from '../charts/LineChart';
-import type { LineSeries } from '../charts/lineLayout';
+import type { ChartPoint, LineSeries } from '../charts/lineLayout';
+import { formatPointSet } from '../records/metricFormats';
 import type { LiftComparison } from './useComparison';
 
 interface ComparisonChartProps extends LiftComparison {
@@ -15,31 +16,36 @@ interface ComparisonChartProps extends LiftComparison {
 
 export function ComparisonChart(props: ComparisonChartProps): ReactElement {
   const colors = usePalette();
-  const { mate, ownPoints, query, isInteractive } = props;
+  const { mate, ownGraph, mateGraph, query, isInteractive } = props;
   const unit = useUnit();
-  const buildLine = (
-    points: readonly TrendPoint[] = [],
-  ): Pick<LineSeries, 'points' | 'emptyText'> => ({
-    points: points.map(({ startedAt, value }) => ({
-      time: startedAt,
-      value: getDisplayWeight(value, unit, 1),
-    })),
-    emptyText: `No sets of up to ${MAX_EPLEY_REPS} reps`,
+  const convertPoint = ({ startedAt, value }: TrendPoint): ChartPoint => ({
+    time: startedAt,
+    value: getDisplayWeight(value, unit, 1),
   });
-  const ownSeries: LineSeries = { label: 'You', color: colors.accent, ...buildLine(ownPoints) };
+  const buildLine = (graph?: MetricGraph): Pick<LineSeries, 'points' | 'emptyText'> => ({
+    points: [
+      ...(graph?.linePoints ?? []).map(convertPoint),
+      ...(graph?.highRepPoints ?? []).map((point) => ({
+        ...convertPoint(point),
+        label: formatPointSet(point, 'weighted', unit),
+      })),
+    ].sort((left, right) => left.time - right.time),
+    emptyText: 'No sets in this period',
+  });
+  const ownSeries: LineSeries = { label: 'You', color: colors.accent, ...buildLine(ownGraph) };
   const mateSeries: LineSeries = {
     label: mate.displayName,
     color: useMemberColor(mate.id),
     variant: 'dashed',
-    ...buildLine(query.data?.matePoints),
+    ...buildLine(mateGraph),
   };
   return (
     <LineChart
       unit={unit}
-      emptyMessage={`A set of up to ${MAX_EPLEY_REPS} reps starts the graph.`}
+      emptyMessage="A set of this lift starts the graph."
       // An unavailable series is left out, because an empty one would read as "No sets".
       series={query.isLoadingError ? [ownSeries] : [ownSeries, mateSeries]}
-      isLoading={query.isPending || !ownPoints}
+      isLoading={query.isPending || !ownGraph}
       isInteractive={isInteractive}
     />
   );

@@ -1,16 +1,14 @@
 import { EXERCISE_IDS_BY_MAIN_LIFT } from '@rackmates/core/catalog/mainLifts';
 import type { MainLift } from '@rackmates/core/models/exercises';
-import {
-  profileRoutes,
-  type Comparison,
-  type TrendPoint,
-  type TrendRange,
-} from '@rackmates/core/models/profiles';
+import { profileRoutes, type Comparison, type TrendRange } from '@rackmates/core/models/profiles';
 import type { PublicUser } from '@rackmates/core/models/users';
+import { getTrendStart, type MetricGraph } from '@rackmates/core/rules/history';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useOwnTrend } from '../../hooks/history/useOwnTrend';
+import { useHistoryQuery } from '../../hooks/history/useHistoryQuery';
 import { useOwnRanks } from '../../hooks/history/useRecords';
 import { useApiQuery } from '../../hooks/sync/useApiQuery';
+import { useLocalDate } from '../../hooks/time/useLocalDate';
+import { getMetricGraph } from '../../services/history/reads/exerciseReads';
 import { useComparisonStore } from '../../stores/compare/comparisonStore';
 import { useCrewMates } from '../../stores/crews/crewsStore';
 import { useBlockedUserIds } from '../../stores/safety/blockedUsersStore';
@@ -18,8 +16,9 @@ import { useBlockedUserIds } from '../../stores/safety/blockedUsersStore';
 export interface LiftComparison {
   mate: PublicUser;
   lift: MainLift;
-  /** `undefined` while they are read. */
-  ownPoints: TrendPoint[] | undefined;
+  /** Each graph is `undefined` while it is read. */
+  ownGraph: MetricGraph | undefined;
+  mateGraph: MetricGraph | undefined;
   query: UseQueryResult<Comparison>;
 }
 
@@ -50,6 +49,14 @@ export function useComparison(mate: PublicUser, range: TrendRange): LiftComparis
     params: { userId: mate.id },
     query: { lift, range },
   });
-  const { data: ownPoints } = useOwnTrend(EXERCISE_IDS_BY_MAIN_LIFT[lift], 'e1rm', range);
-  return { mate, lift, ownPoints, query };
+  const { data: ownGraph } = useHistoryQuery(getMetricGraph, {
+    exerciseIds: EXERCISE_IDS_BY_MAIN_LIFT[lift],
+    type: 'e1rm',
+    since: getTrendStart(range, Date.parse(useLocalDate())),
+  });
+  const mateGraph = query.data && {
+    linePoints: query.data.matePoints,
+    highRepPoints: query.data.mateHighRepPoints ?? [],
+  };
+  return { mate, lift, ownGraph, mateGraph, query };
 }

@@ -1,7 +1,6 @@
 import { getWeekStart, getWeekStartOfDate } from '@rackmates/core/rules/calendar';
 import { countDaysLeft } from '@rackmates/core/rules/weeks';
 import {
-  computePersonalStreak,
   countsTowardPersonalGoal,
   createGoalLookup,
 } from '@rackmates/core/statistics/personalGoal';
@@ -9,7 +8,7 @@ import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { useHistoryQuery } from '../../hooks/history/useHistoryQuery';
 import { useIsHistoryComplete } from '../../hooks/history/useIsHistoryComplete';
 import { useLocalDate } from '../../hooks/time/useLocalDate';
-import { getGoalWorkoutCounts } from '../../services/history/reads/totalsReads';
+import { getPersonalStreak } from '../../services/history/reads/totalsReads';
 import { usePersonalEntities } from '../../stores/sync/personalEntitiesStore';
 import { useWorkoutsStore } from '../../stores/workout/workoutsStore';
 import { formatCount } from '../../utils/format';
@@ -19,12 +18,13 @@ import { GoalRing } from '../weeks/GoalRing';
 
 /** " · 6-week streak", inside a `Text`. */
 export function StreakSuffix({ weekStart }: { weekStart: string }): ReactNode {
-  const { data: workoutCounts = {} } = useHistoryQuery(getGoalWorkoutCounts);
-  const streakWeeks = computePersonalStreak(
-    workoutCounts,
-    usePersonalEntities('weeklyGoal'),
-    weekStart,
-  );
+  // The goals are part of the query's key, which an acknowledgement must not change.
+  const changes = usePersonalEntities('weeklyGoal').map((goal) => ({
+    weekStart: goal.weekStart,
+    workoutCount: goal.workoutCount,
+    updatedAt: goal.updatedAt,
+  }));
+  const { data: streakWeeks = 0 } = useHistoryQuery(getPersonalStreak, changes, weekStart);
   return streakWeeks > 0 && ` · ${formatStreak(streakWeeks)}`;
 }
 

@@ -91,13 +91,19 @@ const buildRecordsPage: BuildPage = ({ prCount, headlineRecords }, { unit }) =>
         }),
       };
 
-const buildRanksPage: BuildPage = ({ initialRecords, finalRecords }, { bodyweightKg }) => {
-  const ranks = computeRanks(finalRecords, bodyweightKg);
-  const rankUps = listRankUps(computeRanks(initialRecords, bodyweightKg), ranks);
+const buildRanksPage: BuildPage = (recap, { bodyweightKg }) => {
+  // A user who removed the weight from their profile is ranked without the log.
+  const selectBodyweightKg = (loggedKg: number | null): number | null =>
+    bodyweightKg === null ? null : (loggedKg ?? bodyweightKg);
+  const ranks = computeRanks(recap.finalRecords, selectBodyweightKg(recap.finalBodyweightKg));
+  const rankUps = listRankUps(
+    computeRanks(recap.initialRecords, selectBodyweightKg(recap.initialBodyweightKg)),
+    ranks,
+  );
   if (ranks.every(({ tier }) => tier === 0)) return null;
   return {
     topic: 'Ranks',
-    headline: rankUps.length > 0 ? formatCount(rankUps.length, 'new rank') : 'Ranks held',
+    headline: rankUps.length > 0 ? formatCount(rankUps.length, 'new rank') : 'Your ranks',
     caption: rankUps.map(({ lift }) => getLiftName(lift)).join(', ') || 'The next one is waiting',
     rows: ranks.map(({ lift, tier }) => ({
       label: getLiftName(lift),

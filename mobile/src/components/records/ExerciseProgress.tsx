@@ -1,5 +1,6 @@
 import { findMainLift } from '@rackmates/core/catalog/mainLifts';
 import type { Exercise, TrackingType } from '@rackmates/core/models/exercises';
+import type { SetValues } from '@rackmates/core/models/workouts';
 import { hasRecords, RECORD_TYPES, type RecordType } from '@rackmates/core/rules/recordValues';
 import type { Metric } from '@rackmates/core/statistics/metrics';
 import type { ReactElement } from 'react';
@@ -18,13 +19,15 @@ import { RecordRow } from './RecordRow';
 function listGraphMetrics(
   trackingType: TrackingType,
   recordTypes: RecordType[],
-  hasDistance: boolean,
+  latestSets: readonly SetValues[],
 ): Metric[] {
   if (trackingType === 'assisted') return ['assistance', 'totalReps'];
   if (recordTypes.includes('weight')) return [...recordTypes, 'sessionVolume', 'totalReps'];
   if (recordTypes.length > 0) return [...recordTypes, 'totalReps'];
-  if (!hasDistance) return ['duration'];
-  return trackingType === 'distance' ? ['distance', 'duration', 'pace'] : ['distance', 'duration'];
+  const hasDistance = latestSets.some(({ distanceM }) => distanceM);
+  const metrics: Metric[] = hasDistance ? ['distance', 'duration'] : ['duration'];
+  if (trackingType === 'distance') return hasDistance ? [...metrics, 'pace'] : metrics;
+  return latestSets.some(({ weightKg }) => weightKg > 0) ? ['weight', ...metrics] : metrics;
 }
 
 function PinButton({ exerciseId }: { exerciseId: string }): ReactElement {
@@ -56,7 +59,7 @@ export function ExerciseProgress({ exercise }: { exercise: Exercise }): ReactEle
   const metrics = listGraphMetrics(
     trackingType,
     records.map(({ type }) => type),
-    latestSets.some(({ distanceM }) => distanceM),
+    latestSets,
   );
   const hasHistory = (hasRecords(trackingType) ? records : latestSets).length > 0;
   return (

@@ -14,8 +14,7 @@ import type { ChartPoint, LineSeries } from '../charts/lineLayout';
 import { TrendRangeChips } from '../charts/TrendRangeChips';
 import { HistoryDownloadNotice } from '../history/HistoryDownloadNotice';
 import { Card, ChipGroup, MAX_UNFILLED_CHIP_COUNT } from '../ui';
-import { getMetricFormat, METRIC_LABELS } from './metricFormats';
-import { formatRecordSet } from './recordLabels';
+import { formatPointSet, getMetricFormat, METRIC_LABELS } from './metricFormats';
 
 interface ExerciseTrendCardProps {
   exercise: Exercise;
@@ -49,11 +48,7 @@ export function ExerciseTrendCard({ exercise, metrics }: ExerciseTrendCardProps)
       variant: 'dots',
       points: highRepPoints.map((point) => ({
         ...convertPoint(point),
-        label: formatRecordSet(
-          { weightKg: point.weight ?? 0, reps: point.weightReps },
-          exercise.trackingType,
-          unit,
-        ),
+        label: formatPointSet(point, exercise.trackingType, unit),
       })),
     },
   ];

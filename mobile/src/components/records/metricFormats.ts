@@ -1,11 +1,12 @@
 import type { TrackingType } from '@rackmates/core/models/exercises';
 import type { Unit } from '@rackmates/core/models/primitives';
+import type { TopSetPoint } from '@rackmates/core/models/profiles';
 import { TRACKING_DEFINITIONS } from '@rackmates/core/rules/tracking';
 import { convertToMeters, getDisplayDistance, getDisplayWeight } from '@rackmates/core/rules/units';
 import type { Metric } from '@rackmates/core/statistics/metrics';
 import { formatCount, formatInteger, formatTimer } from '../../utils/format';
 import type { ValueAxisFormat } from '../charts/ChartAxes';
-import { RECORD_TYPE_LABELS } from './recordLabels';
+import { formatRecordSet, RECORD_TYPE_LABELS } from './recordLabels';
 
 export const METRIC_LABELS: Record<Metric, string> = {
   ...RECORD_TYPE_LABELS,
@@ -96,6 +97,15 @@ export function formatMetric(
 ): string {
   const { convertValue, formatValue } = getMetricFormat(metric, trackingType, unit);
   return formatValue(convertValue(value));
+}
+
+/** "105×13" */
+export function formatPointSet(point: TopSetPoint, trackingType: TrackingType, unit: Unit): string {
+  return formatRecordSet(
+    { weightKg: point.weight ?? 0, reps: point.weightReps },
+    trackingType,
+    unit,
+  );
 }
 
 /** "+2.5 kg", "−0:12" */

@@ -9,13 +9,26 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { updateSplit } from '../../actions/splits/splitActions';
 import { getServices } from '../../services/appServices';
 import { getExercise } from '../../stores/exercises/exercisesStore';
+import { confirmAction } from '../../stores/overlays/dialogStore';
 import { showToast } from '../../stores/overlays/toastStore';
 import { useSplitOfferStore } from '../../stores/splits/splitOfferStore';
 import { useSplits } from '../../stores/splits/splitsStore';
 import { useWorkout } from '../../stores/workout/workoutsStore';
+import { spacing } from '../../theme';
 import { formatCount } from '../../utils/format';
 import { Button, Notice } from '../ui';
 import { SaveAsSplitDaySheet } from './SaveAsSplitDaySheet';
+
+/** The notice with two lines of text and the gap below it, at the default text size. */
+export const SPLIT_OFFER_HEIGHT = 60 + spacing.md;
+/** What fits in those two lines. A longer description is shown in a dialog. */
+const MAX_INLINE_DESCRIPTION_LENGTH = 32;
+
+interface SplitUpdate {
+  dayName: string;
+  changes: DayChange[];
+  applyChanges: () => void;
+}
 
 function describeChange(change: DayChange): string {
   if (change.type === 'order') return 'the new order';
@@ -38,8 +51,8 @@ function compareWorkout(day: SplitDay, workout: Workout): ReturnType<typeof comp
   return compareWithDay(day, workout, { getExercise, generateId: getServices().generateId });
 }
 
-/** Appears once, after finishing a workout that differs from its day. Ignoring it changes nothing. */
-export function SplitUpdateOffer({ workoutId }: { workoutId: string }): ReactElement | null {
+/** Returns an update once, after finishing a workout that differs from its day. */
+export function useSplitUpdate(workoutId: string): SplitUpdate | null {
   const [isOpen, setIsOpen] = useState(() => useSplitOfferStore.getState().workoutId === workoutId);
   useEffect(() => useSplitOfferStore.setState({ workoutId: null }), []);
   const workout = useWorkout(workoutId);
@@ -58,12 +71,31 @@ export function SplitUpdateOffer({ workoutId }: { workoutId: string }): ReactEle
     showToast({ message: `${day.name} updated` });
   };
 
+  return { dayName: day.name, changes, applyChanges };
+}
+
+/** Ignoring it changes nothing. */
+export function SplitUpdateOffer({ dayName, changes, applyChanges }: SplitUpdate): ReactElement {
+  const description = changes.map(describeChange).join(', ');
+  const question = `Keep for next time: ${description}?`;
+  const isInline = description.length <= MAX_INLINE_DESCRIPTION_LENGTH;
+
+  async function confirmChanges(): Promise<void> {
+    const text = { title: `Update ${dayName}`, message: question, confirmLabel: 'Keep changes' };
+    if (await confirmAction(text)) applyChanges();
+  }
+
   return (
     <Notice
       icon="event-note"
-      message={`Keep for next time: ${changes.map(describeChange).join(', ')}?`}
+      message={isInline ? question : `Keep ${formatCount(changes.length, 'change')} for next time?`}
     >
-      <Button label="Update split" variant="link" size="pill" onPress={applyChanges} />
+      <Button
+        label="Update split"
+        variant="link"
+        size="pill"
+        onPress={isInline ? applyChanges : confirmChanges}
+      />
     </Notice>
   );
 }

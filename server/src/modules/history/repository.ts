@@ -3,7 +3,7 @@ import type {
   ActivityEntry,
   HistoryEntry,
   PartnerMonth,
-  TrendPoint,
+  TopSetPoint,
 } from '@rackmates/core/models/profiles';
 import type { WorkoutBlock } from '@rackmates/core/models/workouts';
 import { addDays } from '@rackmates/core/rules/calendar';
@@ -12,7 +12,11 @@ import {
   type HistoryWorkout,
   type TrendFilter,
 } from '@rackmates/core/rules/history';
-import { MAX_EPLEY_REPS } from '@rackmates/core/rules/recordValues';
+import {
+  estimateOneRepMax,
+  MAX_EPLEY_REPS,
+  type RecordType,
+} from '@rackmates/core/rules/recordValues';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import type { Workouts } from '../../infrastructure/database/schema';
@@ -117,19 +121,26 @@ export async function listActivity(
   return rows.map((row) => ({ ...row, startedAt: row.startedAt.getTime() }));
 }
 
+/** The `plottedMax` of `SessionMetrics`. */
+const PLOTTED_MAX = sql`CASE WHEN best_weight_reps > ${sql.lit(MAX_EPLEY_REPS)}
+  THEN best_weight_kg * ${sql.lit(estimateOneRepMax(1, MAX_EPLEY_REPS))} ELSE best_e1rm_kg END`;
+
 /** Reads the points that `TREND_SAMPLING` describes. A workout can occur twice. */
 export async function sampleTrendPoints(
   database: Database,
   userId: string,
-  { exerciseIds, type, since, omitsHighRepSessions }: TrendFilter,
-): Promise<TrendPoint[]> {
+  { exerciseIds, since }: TrendFilter,
+  metric: RecordType | 'plottedMax',
+): Promise<TopSetPoint[]> {
   const { latestCount, bucketCount, samplesPerBucket } = TREND_SAMPLING;
-  const valueColumn = sql.ref(PERFORMANCE_COLUMN_BY_RECORD_TYPE[type]);
+  const value =
+    metric === 'plottedMax' ? PLOTTED_MAX : sql.ref(PERFORMANCE_COLUMN_BY_RECORD_TYPE[metric]);
   const selectPoints = sql`
-    SELECT workout_id, started_at, ${valueColumn} AS value FROM exercise_performances
-    WHERE user_id = ${userId} AND exercise_id = span.id AND ${valueColumn} IS NOT NULL
-      ${omitsHighRepSessions ? sql`AND best_weight_reps <= ${MAX_EPLEY_REPS}` : sql``}`;
-  const { rows } = await sql<Omit<TrendPoint, 'startedAt'> & { startedAt: Date }>`
+    SELECT workout_id, started_at, best_weight_kg AS weight, best_weight_reps AS weight_reps,
+      ${value} AS value
+    FROM exercise_performances
+    WHERE user_id = ${userId} AND exercise_id = span.id AND ${value} IS NOT NULL`;
+  const { rows } = await sql<Omit<TopSetPoint, 'startedAt'> & { startedAt: Date }>`
     WITH span AS MATERIALIZED (
       SELECT exercise.id, first_at, make_interval(
         secs => floor(extract(epoch FROM last_at - first_at) / ${bucketCount}) + 1) AS width

@@ -4,8 +4,10 @@ import type { profileRoutes, TrendPoint } from '@rackmates/core/models/profiles'
 import {
   buildExerciseSession,
   buildHistoryEntry,
+  buildMetricGraph,
   buildTrend,
   getTrendStart,
+  type MetricGraph,
   type TrendFilter,
 } from '@rackmates/core/rules/history';
 import { listExerciseIds } from '@rackmates/core/rules/workoutStats';
@@ -38,9 +40,15 @@ export function createHistoryService(dependencies: HistoryDependencies): History
   const { listRecords, listWorkoutPrs } = dependencies.personalRecords;
 
   async function getTrend(userId: string, filter: TrendFilter): Promise<TrendPoint[]> {
-    const points = await repository.sampleTrendPoints(database, userId, filter);
+    const points = await repository.sampleTrendPoints(database, userId, filter, filter.type);
     const records = await listRecords(database, userId, { exerciseIds: filter.exerciseIds });
     return buildTrend(points, records, filter);
+  }
+
+  async function getEstimateGraph(userId: string, filter: TrendFilter): Promise<MetricGraph> {
+    const points = await repository.sampleTrendPoints(database, userId, filter, 'plottedMax');
+    const records = await listRecords(database, userId, { exerciseIds: filter.exerciseIds });
+    return buildMetricGraph(points, records, filter);
   }
 
   return {
@@ -62,12 +70,14 @@ export function createHistoryService(dependencies: HistoryDependencies): History
       const filter: TrendFilter = {
         exerciseIds: EXERCISE_IDS_BY_MAIN_LIFT[lift],
         type: 'e1rm',
-        omitsHighRepSessions: true,
         since: getTrendStart(range, clock.now()),
       };
+      const ownGraph = await getEstimateGraph(viewerId, filter);
+      const mateGraph = await getEstimateGraph(userId, filter);
       return {
-        ownPoints: await getTrend(viewerId, filter),
-        matePoints: await getTrend(userId, filter),
+        ownPoints: ownGraph.linePoints,
+        matePoints: mateGraph.linePoints,
+        mateHighRepPoints: mateGraph.highRepPoints,
       };
     },
 

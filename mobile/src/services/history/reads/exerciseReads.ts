@@ -1,16 +1,15 @@
 import type { Page } from '@rackmates/core/models/pages';
-import type { ExerciseSession, TrendPoint } from '@rackmates/core/models/profiles';
+import type { ExerciseSession, TopSetPoint } from '@rackmates/core/models/profiles';
 import type { PersonalRecord } from '@rackmates/core/models/records';
 import type { Workout } from '@rackmates/core/models/workouts';
 import {
   buildExerciseSession,
-  buildTrend,
-  mergeTrendPoints,
+  buildMetricGraph,
   TREND_SAMPLING,
+  type MetricGraph,
   type TrendFilter,
 } from '@rackmates/core/rules/history';
 import {
-  isHighRepSession,
   isLowerBetter,
   type Metric,
   type SessionMetrics,
@@ -84,7 +83,6 @@ export async function listRepMaxes(
   return rows;
 }
 
-type SampledPoint = TrendPoint & Pick<SessionMetrics, 'weight' | 'weightReps'>;
 type MetricFilter = Pick<TrendFilter, 'exerciseIds' | 'since'> & { type: Metric };
 
 /** Reads the points that `TREND_SAMPLING` describes. A workout can occur twice. */
@@ -92,13 +90,13 @@ async function sampleTrend(
   { database }: HistoryContext,
   { exerciseIds, type, since }: MetricFilter,
   column: keyof SessionMetrics,
-): Promise<{ points: SampledPoint[]; records: PersonalRecord[] }> {
+): Promise<{ points: TopSetPoint[]; records: PersonalRecord[] }> {
   const { latestCount, bucketCount, samplesPerBucket } = TREND_SAMPLING;
   const value = sql.ref(column);
   const bestFirst = isLowerBetter(type) ? sql`ASC` : sql`DESC`;
   const inRange = sql`performances WHERE exercise_id = exercise.value AND started_at >= ${since}`;
   const withValue = sql`performances WHERE exercise_id = span.id AND ${value} IS NOT NULL`;
-  const { rows: points } = await sql<SampledPoint>`
+  const { rows: points } = await sql<TopSetPoint>`
     WITH RECURSIVE bounds AS MATERIALIZED (
       SELECT exercise.value AS id, (SELECT min(started_at) FROM ${inRange}) AS first_at,
         (SELECT max(started_at) FROM ${inRange}) AS last_at
@@ -135,36 +133,11 @@ async function sampleTrend(
   return { points, records: recordRows.map(parseRecord) };
 }
 
-const omitHighRepSessions = (points: readonly SampledPoint[]): SampledPoint[] =>
-  points.filter((point) => !isHighRepSession(point));
-
-/** The points are oldest first. */
-export async function getTrend(
-  context: HistoryContext,
-  filter: TrendFilter,
-): Promise<TrendPoint[]> {
-  const { points, records } = await sampleTrend(context, filter, filter.type);
-  return buildTrend(
-    filter.omitsHighRepSessions ? omitHighRepSessions(points) : points,
-    records,
-    filter,
-  ).map(({ workoutId, startedAt, value }) => ({ workoutId, startedAt, value }));
-}
-
-/** As `getTrend` for any metric. Only an e1rm graph has `highRepPoints`, which its line omits. */
 export async function getMetricGraph(
   context: HistoryContext,
   filter: MetricFilter,
-): Promise<{ linePoints: TrendPoint[]; highRepPoints: SampledPoint[] }> {
-  const isEstimate = filter.type === 'e1rm';
-  const { points, records } = await sampleTrend(
-    context,
-    filter,
-    isEstimate ? 'plottedMax' : filter.type,
-  );
-  const highRepPoints = isEstimate ? mergeTrendPoints(points.filter(isHighRepSession)) : [];
-  const linePoints = buildTrend(points, records, filter).filter(
-    (point) => !highRepPoints.some(({ workoutId }) => workoutId === point.workoutId),
-  );
-  return { linePoints, highRepPoints };
+): Promise<MetricGraph> {
+  const column = filter.type === 'e1rm' ? 'plottedMax' : filter.type;
+  const { points, records } = await sampleTrend(context, filter, column);
+  return buildMetricGraph(points, records, filter);
 }

@@ -41,6 +41,22 @@ export async function listMeasurementsSince(
   return parseRows(await selectLatest(database, metric, date).execute());
 }
 
+/** Returns the last weigh-in up to `date`, or else the first after it. */
+export async function findBodyweightKg(
+  { database }: HistoryContext,
+  date: string,
+): Promise<number | null> {
+  const weighIns = selectLatest(database, 'bodyweight').limit(1);
+  const { last, first } = await database
+    .selectNoFrom([
+      weighIns.where('id', '<=', getMeasurementId({ metric: 'bodyweight', date })).as('last'),
+      weighIns.clearOrderBy().orderBy('id').as('first'),
+    ])
+    .executeTakeFirstOrThrow();
+  const json = last ?? first;
+  return json ? (JSON.parse(json) as LoggedMeasurement).value : null;
+}
+
 /** Returns the latest value of each metric that has one. */
 export async function listLatestMeasurements({
   database,

@@ -1,5 +1,6 @@
 import { MAIN_LIFT_EXERCISE_IDS } from '@rackmates/core/catalog/mainLifts';
 import type { PersonalRecord } from '@rackmates/core/models/records';
+import { addDays } from '@rackmates/core/rules/calendar';
 import {
   addPeriods,
   EMPTY_TOTALS,
@@ -17,6 +18,7 @@ import { sql } from 'kysely';
 import type { HistoryContext } from '../historyWriter';
 import { parseRecord } from '../indexing/recordIndex';
 import { ALL_EXERCISES } from '../schema';
+import { findBodyweightKg } from './measurementReads';
 import { listExerciseTotals, listTotals } from './totalsReads';
 import { listPrs } from './workoutPages';
 import { listActivity } from './workoutReads';
@@ -65,6 +67,8 @@ export async function getRecap(context: HistoryContext, recapId: string): Promis
     previousTotals: totals.at(-2) ?? EMPTY_TOTALS,
     initialRecords: await listMainLiftRecords(context, Math.min(...startTimes)),
     finalRecords: await listMainLiftRecords(context, Math.max(...startTimes) + 1),
+    initialBodyweightKg: await findBodyweightKg(context, addDays(fromDate, -1)),
+    finalBodyweightKg: await findBodyweightKg(context, range.toDate),
     favoriteExercise: findFavoriteExercise(await listExerciseTotals(context, range)),
     partners,
   };

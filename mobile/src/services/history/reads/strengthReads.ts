@@ -7,6 +7,7 @@ import {
   STRENGTH_WINDOW_MS,
   type LiftProgress,
   type LiftSession,
+  type StrengthPeriod,
 } from '@rackmates/core/statistics/strength';
 import { sql, type RawBuilder } from 'kysely';
 import type { HistoryContext } from '../historyWriter';
@@ -14,11 +15,6 @@ import type { HistoryContext } from '../historyWriter';
 const SAMPLES_PER_BUCKET = 3;
 const FREQUENT_EXERCISE_COUNT = 3;
 const RECENT_WORKOUT_COUNT = 20;
-
-interface StrengthPeriod {
-  since: number;
-  now: number;
-}
 
 /** Reads the windows that `computeLiftProgress` compares, and a sample of the sessions between them. */
 async function readLiftProgress(

@@ -1,14 +1,19 @@
 import { listPeriodStarts, type Period } from '@rackmates/core/rules/totals';
+import { addWeeks } from '@rackmates/core/rules/weeks';
 import {
   computeMuscleSets,
   USUAL_WEEK_COUNT,
   type MuscleSets,
 } from '@rackmates/core/statistics/muscleSets';
+import { computePersonalStreak, type GoalChange } from '@rackmates/core/statistics/personalGoal';
 import type { LifetimeTotals } from '@rackmates/core/statistics/workoutComparison';
 import { sql } from 'kysely';
 import type { HistoryContext } from '../historyWriter';
 import { ALL_EXERCISES, type HistoryTables } from '../schema';
 import type { DateRange } from './workoutReads';
+
+const INITIAL_STREAK_WEEK_COUNT = 52;
+const STREAK_WINDOW_FACTOR = 6;
 
 type PeriodTotals = HistoryTables['totals'];
 
@@ -56,15 +61,30 @@ export async function listMuscleSets(
 }
 
 /** Returns, by week start, the number of workouts that count toward the personal goal. */
-export async function getGoalWorkoutCounts({
-  database,
-}: HistoryContext): Promise<Record<string, number>> {
+async function getGoalWorkoutCounts(
+  { database }: HistoryContext,
+  fromDate: string,
+): Promise<Record<string, number>> {
   const { json } = await database
     .selectFrom('totals')
     .select(sql<string>`json_group_object(start_date, goal_workout_count)`.as('json'))
     .where((builder) => builder.and({ exerciseId: ALL_EXERCISES, period: 'week' }))
+    .where('startDate', '>=', fromDate)
     .executeTakeFirstOrThrow();
   return JSON.parse(json) as Record<string, number>;
+}
+
+/** Reads further back only while the streak fills the weeks that were read. */
+export async function getPersonalStreak(
+  context: HistoryContext,
+  changes: readonly GoalChange[],
+  weekStart: string,
+): Promise<number> {
+  for (let weekCount = INITIAL_STREAK_WEEK_COUNT; ; weekCount *= STREAK_WINDOW_FACTOR) {
+    const workoutCounts = await getGoalWorkoutCounts(context, addWeeks(weekStart, -weekCount));
+    const streakWeeks = computePersonalStreak(workoutCounts, changes, weekStart);
+    if (streakWeeks < weekCount) return streakWeeks;
+  }
 }
 
 /** Returns `null` for a workout that is not stored. */

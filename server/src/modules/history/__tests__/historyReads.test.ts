@@ -150,10 +150,13 @@ test('training partners are the crew-mates of a joined workout, for its host and
   expect(await listPartners(first)).toEqual(buildRows());
 });
 
-test('a comparison omits a workout whose heaviest set is above 12 reps', async () => {
+test('a comparison keeps a workout whose heaviest set is above 12 reps apart from the line', async () => {
   const user = await server.createUser();
   const blocks = [buildBlock('bench-press', [{ weightKg: 40 }, { reps: 13 }])];
   await saveWorkout(user, buildWorkout({ startedAt: TEST_START_TIME - DAY_MS }));
   await saveWorkout(user, buildWorkout({ blocks }));
-  expect((await getComparison(user, user.id)).matePoints).toMatchObject([{ value: 76 }]);
+  expect(await getComparison(user, user.id)).toMatchObject({
+    matePoints: [{ value: 76 }],
+    mateHighRepPoints: [{ value: 84, weight: 60, weightReps: 13 }],
+  });
 });
