@@ -48,6 +48,7 @@ test('Progress and its recaps work offline, and pins and the weekly goal reach a
   const page = await openApp(alex, '/profile');
   await selectOption(page, 'Progress');
   await expect(page.getByText('5 workouts · 5 records · 1 with Maya')).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'History download' })).toBeHidden();
   await setOffline(page, true);
   await page.reload();
   await selectOption(page, 'Progress');
@@ -186,7 +187,7 @@ test("the card stays in view beside a record and the split's offer, and Compare 
   const alex = await server.createUser();
   const maya = await server.createUser({ displayName: 'Maya' });
   await createCrew(alex, [maya]);
-  const day = buildSplitDay('Push', ['bench-press']);
+  const day = buildSplitDay('Push', ['squat']);
   await saveSplit(alex, buildSplit({ days: [day] }));
   for (const [user, ageDays, reps] of [
     [alex, 14, 6],
@@ -215,10 +216,10 @@ test("the card stays in view beside a record and the split's offer, and Compare 
   const page = await openApp(alex, '/workout');
   await finishWorkout(page);
   await expect(page.getByRole('region', { name: 'Achievements' })).toBeVisible();
-  await expectScreenWithText(page, 'finish-split-offer', 'Keep 2 changes for next time?');
+  await expectScreenWithText(page, 'finish-split-offer', 'Keep 4 changes for next time?');
   await expect(getCardCanvas(page)).toBeInViewport({ ratio: 0.99 });
   await getButton(page, 'Update split').click();
-  await expect(page.getByText('Leg Press added, Lat Pulldown added?')).toBeVisible();
+  await expect(page.getByText('Leg Press added, Lat Pulldown added')).toBeVisible();
   await getButton(page, 'Keep changes').click();
   await expect(page.getByText('Push updated')).toBeVisible();
   await getButton(page, 'Post').click();

@@ -50,7 +50,8 @@ export function MeasurementChartCard({
     return visibleValues
       .filter((_, index) => index % stride === 0 || index === visibleValues.length - 1)
       .map(({ date, value }) => ({
-        time: dayjs(date).valueOf(),
+        // The time axis has its ticks at noon.
+        time: dayjs(date).hour(12).valueOf(),
         value: value / metricUnit.factor,
       }));
   }
