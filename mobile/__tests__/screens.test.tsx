@@ -9,7 +9,7 @@ import {
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { runInThisContext } from 'node:vm';
-import { Dimensions, ScrollView, View } from 'react-native';
+import { Dimensions } from 'react-native';
 import { getTestEmail, TEST_PASSWORD } from '../../dev/seed/testLogins';
 import { TEST_START_TIME } from '../../test/factories/time';
 import { buildGym } from '../../test/factories/training';
@@ -91,9 +91,6 @@ const EXPECTED_WARNING = /scrollable node handle|\[Reanimated\] Dependencies/;
 jest.useRealTimers();
 // The preset's fontScale of 2 would select the layouts for large text.
 Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
-// The preset's host components lack the layout methods of the real ones.
-for (const { prototype } of [View, ScrollView])
-  prototype.getBoundingClientRect = () => ({ top: 0, bottom: 0 });
 configure({ asyncUtilTimeout: 60_000 });
 // Responses and socket events update the screens at any time.
 global.IS_REACT_ACT_ENVIRONMENT = false;

@@ -1,4 +1,4 @@
-import { INVITATION_PATH, PAGE_PATHS } from '@rackmates/core/models/accounts';
+import { INVITATION_PATH, PAGE_PATHS } from '@rackmates/core/models/linkPaths';
 import { execFile } from 'node:child_process';
 import { cp, glob, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';

@@ -19,4 +19,8 @@ console.warn = (message, ...details) => {
 };
 
 // The preset's mock lacks the DOM methods of a native view.
-require('react-native').ScrollView.prototype.contains = () => false;
+const { ScrollView, View } = require('react-native');
+for (const { prototype } of [ScrollView, View]) {
+  prototype.contains = () => false;
+  prototype.getBoundingClientRect = () => ({ top: 0, bottom: 0 });
+}

@@ -9,20 +9,6 @@ export const DELETE_CONFIRMATION = 'DELETE';
 /** Leaves room for later revisions in a 32-bit column. */
 const MAX_LOST_REVISION = 1_000_000_000;
 
-/** Followed by a screen's path, it opens the installed app. */
-export const APP_LINK_PREFIX = 'rackmates://';
-
-/** Pages that the server renders for a browser. */
-export const PAGE_PATHS = {
-  terms: '/terms',
-  privacy: '/privacy',
-  contact: '/contact',
-  deleteAccount: '/delete-account',
-  signInLink: '/sign-in-link',
-} as const;
-
-export const INVITATION_PATH = '/invite/:token';
-
 export const newDisplayNameSchema = createSharedTextSchema(userSchema.shape.displayName);
 
 export const profileChangesSchema = userSchema

@@ -12,8 +12,6 @@ export const SESSION_IDLE_LIMIT_DAYS = 180;
 /** A password authorizes a change of address only from this age. */
 export const MIN_PASSWORD_AGE_DAYS = 7;
 export const MAX_DEVICE_NAME_LENGTH = 60;
-/** The path of the app's screen that confirms a sign-in link. Its query is `LinkCredentials`. */
-export const EMAIL_LINK_APP_PATH = 'email-link';
 
 /** RFC 5321. */
 const MAX_EMAIL_LENGTH = 254;

@@ -1,10 +1,10 @@
-import { APP_LINK_PREFIX } from '@rackmates/core/models/accounts';
 import {
   MAX_MESSAGES_PER_MINUTE,
   MAX_PHOTO_STORAGE_BYTES,
   MAX_REQUESTS_PER_MINUTE,
   MAX_WORKOUT_STORAGE_BYTES,
 } from '@rackmates/core/models/limits';
+import { APP_LINK_PREFIX } from '@rackmates/core/models/linkPaths';
 import { z } from 'zod';
 import { isLoopbackUrl } from './loopback';
 

@@ -1,4 +1,4 @@
-import { PAGE_PATHS } from '@rackmates/core/models/accounts';
+import { PAGE_PATHS } from '@rackmates/core/models/linkPaths';
 import { Linking } from 'react-native';
 import { getServices } from '../../services/appServices';
 

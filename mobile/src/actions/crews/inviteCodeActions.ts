@@ -1,5 +1,5 @@
-import { INVITATION_PATH } from '@rackmates/core/models/accounts';
 import type { Crew } from '@rackmates/core/models/crews';
+import { INVITATION_PATH } from '@rackmates/core/models/linkPaths';
 import { setStringAsync } from 'expo-clipboard';
 import { getServices } from '../../services/appServices';
 import { showToast } from '../../stores/overlays/toastStore';

@@ -1,4 +1,4 @@
-import { APP_LINK_PREFIX, INVITATION_PATH, PAGE_PATHS } from '@rackmates/core/models/accounts';
+import { APP_LINK_PREFIX, INVITATION_PATH, PAGE_PATHS } from '@rackmates/core/models/linkPaths';
 import {
   findFocusedRoute,
   getPathFromState,

@@ -1,4 +1,4 @@
-import { EMAIL_LINK_APP_PATH } from '@rackmates/core/models/auth';
+import { EMAIL_LINK_APP_PATH } from '@rackmates/core/models/linkPaths';
 import type { ComponentType } from 'react';
 import { ActiveWorkoutScreen } from '../../screens/ActiveWorkoutScreen';
 import { BlockedUsersScreen } from '../../screens/BlockedUsersScreen';

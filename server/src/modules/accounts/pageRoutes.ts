@@ -1,5 +1,5 @@
 import formBody from '@fastify/formbody';
-import { DELETE_CONFIRMATION, INVITATION_PATH, PAGE_PATHS } from '@rackmates/core/models/accounts';
+import { DELETE_CONFIRMATION } from '@rackmates/core/models/accounts';
 import {
   authRoutes,
   codeCredentialsSchema,
@@ -7,6 +7,7 @@ import {
   type LinkCredentials,
 } from '@rackmates/core/models/auth';
 import type { ErrorCode } from '@rackmates/core/models/errors';
+import { INVITATION_PATH, PAGE_PATHS } from '@rackmates/core/models/linkPaths';
 import { isInviteToken } from '@rackmates/core/rules/crewCodes';
 import type { FastifyInstance, RouteOptions } from 'fastify';
 import { z } from 'zod';

@@ -1,6 +1,6 @@
-import { PAGE_PATHS } from '@rackmates/core/models/accounts';
 import { EMAIL_CODE_LIFETIME_MINUTES, type LinkCredentials } from '@rackmates/core/models/auth';
 import { ApiError } from '@rackmates/core/models/errors';
+import { PAGE_PATHS } from '@rackmates/core/models/linkPaths';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import { isRecipientRejected, type SmtpError } from '../../infrastructure/mailer';
 

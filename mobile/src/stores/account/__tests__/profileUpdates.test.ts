@@ -52,14 +52,13 @@ test('an unsynced change survives sign-out for its own account only', async () =
 
 test('an older list of blocked users is ignored', async () => {
   const { services, user } = await openTestAccount();
-  jest
-    .spyOn(services.apiClient, 'request')
-    .mockResolvedValueOnce({
-      user: { ...user, revision: 3 },
-      blockedUsers: [{ ...user, id: OTHER_USER_ID }],
-    })
-    .mockResolvedValueOnce({ user: { ...user, revision: 2 }, blockedUsers: [] });
+  const requestSpy = jest.spyOn(services.apiClient, 'request');
+  requestSpy.mockResolvedValueOnce({
+    user: { ...user, revision: 3 },
+    blockedUsers: [{ ...user, id: OTHER_USER_ID }],
+  });
   await setUserBlocked(OTHER_USER_ID, true);
+  requestSpy.mockResolvedValueOnce({ user: { ...user, revision: 2 }, blockedUsers: [] });
   await setUserBlocked(OTHER_USER_ID, false);
   expect([...getBlockedUserIds()]).toEqual([OTHER_USER_ID]);
 });

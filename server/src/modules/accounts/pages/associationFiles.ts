@@ -1,4 +1,4 @@
-import { INVITATION_PATH, PAGE_PATHS } from '@rackmates/core/models/accounts';
+import { INVITATION_PATH, PAGE_PATHS } from '@rackmates/core/models/linkPaths';
 import type { Config } from '../../../infrastructure/config';
 
 const APP_PATH_PATTERNS = [INVITATION_PATH.replace(':token', '*'), PAGE_PATHS.signInLink];

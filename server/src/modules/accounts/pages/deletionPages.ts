@@ -1,6 +1,6 @@
-import { PAGE_PATHS } from '@rackmates/core/models/accounts';
 import { EMAIL_CODE_LENGTH, EMAIL_CODE_LIFETIME_MINUTES } from '@rackmates/core/models/auth';
 import type { ErrorCode } from '@rackmates/core/models/errors';
+import { PAGE_PATHS } from '@rackmates/core/models/linkPaths';
 import escapeHtml from 'escape-html';
 import { renderPage } from './layout';
 

@@ -1,10 +1,7 @@
-import { DELETE_CONFIRMATION, PAGE_PATHS } from '@rackmates/core/models/accounts';
-import {
-  EMAIL_CODE_LIFETIME_MINUTES,
-  EMAIL_LINK_APP_PATH,
-  type LinkCredentials,
-} from '@rackmates/core/models/auth';
+import { DELETE_CONFIRMATION } from '@rackmates/core/models/accounts';
+import { EMAIL_CODE_LIFETIME_MINUTES, type LinkCredentials } from '@rackmates/core/models/auth';
 import type { ErrorCode } from '@rackmates/core/models/errors';
+import { EMAIL_LINK_APP_PATH, PAGE_PATHS } from '@rackmates/core/models/linkPaths';
 import escapeHtml from 'escape-html';
 import { DELETION_SUMMARY_HTML, renderError } from './deletionPages';
 import { renderPage } from './layout';

@@ -1,5 +1,5 @@
-import { PAGE_PATHS } from '@rackmates/core/models/accounts';
 import { authRoutes } from '@rackmates/core/models/auth';
+import { PAGE_PATHS } from '@rackmates/core/models/linkPaths';
 import { request as sendHttpRequest } from 'node:http';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import {
