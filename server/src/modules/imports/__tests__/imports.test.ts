@@ -217,7 +217,14 @@ test("the JSON export has a section per table of user data, and no credential or
   const omittedTables = rows
     .map(({ name }) => name)
     .filter((name) => !sectionNames.includes(name.replaceAll('_', '')));
-  expect(omittedTables).toEqual(['field_change_logs', 'history_revisions', 'history_summaries']);
+  expect(omittedTables).toEqual([
+    'field_change_logs',
+    'history_revisions',
+    'history_summaries',
+    'personal_entities',
+  ]);
+  // The last has a section per kind.
+  expect(data).toMatchObject({ gyms: [], goals: [], progressPhotos: [] });
 });
 
 test('the JSON export has each section whole, and orders unsynced workouts among those of several pages', async () => {
