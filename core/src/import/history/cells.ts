@@ -178,7 +178,7 @@ export function createCellReaders(
       : [normalizeName, normalizeNote];
 
   const parseReps = (text: string): number => {
-    const reps = parseFileNumber(text.replace(NUMBER_SUFFIX, ''));
+    const reps = parseFileNumber(text.replace(NUMBER_SUFFIX, '').replace(/\+$/, ''));
     // People write a last rep that stalled as a half.
     if (table.source !== 'other' || reps % 1 !== 0.5) return reps;
     reportIgnoredCell('partial_rep', text);

@@ -1,3 +1,5 @@
+import { listNamedEquipment } from '../../catalog/equipment';
+import { tokenizeName } from '../../catalog/nameTokens';
 import type { ColumnRole } from '../../models/importOptions';
 import { MAX_NAME_LENGTH } from '../../models/limits';
 import { matchExercise } from '../exerciseMatching';
@@ -48,14 +50,64 @@ function listValues(
   });
 }
 
+function isSequence(texts: readonly string[]): boolean {
+  return (
+    texts.length > 2 && texts.every((text, index) => Number(text) === Number(texts[0]) + index)
+  );
+}
+
+function isEquipmentName(text: string): boolean {
+  const tokens = tokenizeName(text.slice(0, MAX_NAME_LENGTH));
+  return tokens.length > 0 && listNamedEquipment(tokens).length === tokens.length;
+}
+
+/** Whether a `Weight` beside another column of loads is the lifter's: it has one value per date. */
+function isBodyweightColumn(
+  index: number,
+  matches: readonly (LabelMatch | undefined)[],
+  rows: readonly TableRow[],
+): boolean {
+  const listIndexes = (role: ColumnRole): number[] =>
+    matches.flatMap((match, otherIndex) =>
+      match?.role === role && !match.isNumbered ? otherIndex : [],
+    );
+  const weightIndexes = listIndexes('weight');
+  const otherIndex = weightIndexes.find((weightIndex) => weightIndex !== index);
+  if (
+    otherIndex === undefined ||
+    !weightIndexes.includes(index) ||
+    listIndexes('reps').length !== 1
+  )
+    return false;
+  const isConstant = (columnIndex: number): boolean =>
+    groupTexts(listValues(columnIndex, matches, rows), ({ date }) => date).every(
+      (texts) => new Set(texts).size === 1,
+    );
+  const [exerciseIndex = -1] = listIndexes('exerciseName');
+  const units = new Set(weightIndexes.flatMap((weightIndex) => matches[weightIndex]?.unit ?? []));
+  const isBeforeExercise = index < exerciseIndex && exerciseIndex < otherIndex;
+  return isConstant(index) && (isBeforeExercise || (units.size < 2 && !isConstant(otherIndex)));
+}
+
 /** `Sets` and `Set` are each used for a count, for a number from 1 up, and for the sets themselves. */
 function decideSetsRole(values: readonly Value[]): ColumnRole {
   if (isMajority(values, ({ text }) => /\d ?[a-z]{0,3} ?[x×*@] ?\d/i.test(text))) return 'reps';
   const groups = groupTexts(values, ({ date, exercise }) => `${date}\n${exercise}`);
   const isNumbered = (texts: string[]): boolean => {
     const numbers = texts.map((text) => Number(/\d+/.exec(text)?.[0] ?? 1));
-    return Math.min(...numbers) <= 1 && Math.max(...numbers) <= new Set(numbers).size;
+    return (
+      isSequence(texts) ||
+      (Math.min(...numbers) <= 1 && Math.max(...numbers) <= new Set(numbers).size)
+    );
   };
+  // The numbers can also continue through the workout.
+  if (
+    isMajority(
+      groupTexts(values, ({ date }) => date),
+      isSequence,
+    )
+  )
+    return 'setOrder';
   const informativeGroups = groups.filter((texts) =>
     texts.some((text) => !/^1(?:[.,]0+)?$/.test(text)),
   );
@@ -109,7 +161,15 @@ export function decideRole(
         : role;
     case 'setCount':
       return decideSetsRole(getValues());
+    case 'weight':
+      return key === 'weight' && isBodyweightColumn(index, matches, rows) ? 'bodyweight' : role;
+    case 'isWarmup':
+      // A number of warm-up sets, or their weight, does not make the row a warm-up.
+      return rows.some(({ cells }) => Number(cells[index]) > 1) ? undefined : role;
+    case 'muscleGroup':
+      return hasMostly(isEquipmentName) ? 'equipment' : role;
     case 'setType':
+      if (key === 'type' && hasMostly(isEquipmentName)) return 'equipment';
       return key !== 'type' || hasMostly((text) => parseRowType(text) !== null) ? role : undefined;
     case 'workoutDuration':
       return /workout|session/.test(key) ? role : decideDurationRole(getNonZeroValues());

@@ -1,7 +1,7 @@
 import type { ColumnRole } from '../../models/importOptions';
 import { decideRole } from './columnValues';
 import type { TableRow } from './csv';
-import { matchLabel, type LabelMatch } from './labels';
+import { findWeightUnit, matchLabel, type LabelMatch } from './labels';
 import type { SourceDefinition } from './sources';
 
 const SAMPLE_COUNT = 3;
@@ -52,7 +52,11 @@ export function assignColumnRole(
   const isRepeatable = role !== null && [...JOINED_ROLES, ...PER_SET_ROLES].includes(role);
   return roles.map((other, otherIndex) => {
     if (otherIndex === index) return role;
-    return other === role && !isRepeatable ? null : other;
+    // Columns of sets between two names show a row with several exercises.
+    const rolesBetween = roles.slice(Math.min(index, otherIndex), Math.max(index, otherIndex));
+    const isOtherExercise =
+      role === 'exerciseName' && rolesBetween.filter((between) => between === 'reps').length > 1;
+    return other === role && !isRepeatable && !isOtherExercise ? null : other;
   });
 }
 
@@ -101,11 +105,16 @@ export function detectColumns(
   labels: readonly string[],
   knownLabels: readonly string[],
   rows: readonly TableRow[],
-  { rolesByKey }: SourceDefinition,
+  { rolesByKey, hasRoundedConversions }: SourceDefinition,
 ): HistoryColumn[] {
   const labelMatches = knownLabels.map(matchLabel);
   const inspectedRows = rows.slice(0, INSPECTED_ROW_COUNT);
+  const bodyweightIndex = labelMatches.findIndex((match) => match?.role === 'bodyweight');
+  const loggedUnit = hasRoundedConversions
+    ? findWeightUnit(rows.at(-1)?.cells[bodyweightIndex] ?? '')
+    : undefined;
   const matches = labelMatches.map((match, index) => {
+    if (loggedUnit && match?.role === 'weight' && match.unit !== loggedUnit) return undefined;
     const role =
       match && (rolesByKey?.[match.key] ?? decideRole(index, labelMatches, inspectedRows));
     // A role that only the values suggest ranks below every label that names it.
@@ -124,7 +133,7 @@ export function detectColumns(
     return {
       label: label.trim().slice(0, MAX_SAMPLE_LENGTH) || `Column ${index + 1}`,
       role: isUsed ? match.role : null,
-      unit: match?.unit ?? /(?<![a-z])(kg|lb)s?(?![a-z])/i.exec(label)?.[1]?.toLowerCase(),
+      unit: match?.unit ?? findWeightUnit(label),
       samples: listSamples(rows, index),
     };
   });

@@ -3,8 +3,11 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../rules/calendar';
 import { rejectCell } from './errors';
 import { normalizeLabel } from './labels';
 
+/** `yearFirst` is for a year of two digits, which only a file's other dates can reveal. */
+type DetectedDateOrder = DateOrder | 'yearFirst';
+
 /** Called only for a date whose order is not evident. */
-export type GetDateOrder = () => DateOrder | undefined;
+export type GetDateOrder = () => DetectedDateOrder | undefined;
 
 interface DateTime {
   /** The date and time as written, encoded as if they were UTC. */
@@ -32,6 +35,7 @@ const MONTH_PATTERNS = [
 const TIME_OF_DAY =
   /(\d{1,2}):(\d{2})(?::(\d{2}(?:[.,]\d+)?))?\s*(?:([ap])\.?\s?m\.?)?\s*(z\b|utc|gmt)?(?:([+-])(\d{1,2}):?(\d{2})?$)?/i;
 const YEAR_LAST_DATE = /^\D*(\d{1,2})([./ -]) ?(\d{1,2})\2 ?\d{2}/;
+const SHORT_YEAR_FIRST_DATE = /^\D*([1-3]\d)[./-](?:0?[1-9]|1[0-2])[./-](\d\d)(?!\d)/;
 const SPREADSHEET_SERIAL = /^\d{5}(?:[.,]\d+)?$/;
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
 const UNIX_TIME = /^\d{10}(\d{3})?(?:\.\d+)?$/;
@@ -53,9 +57,21 @@ export function replaceTimeOfDay(dateText: string, timeText: string): string {
   return `${dateText.replace(TIME_OF_DAY, '').trim()} ${timeText.trim()}`;
 }
 
+/** Whether dates such as `26-03-14` vary more in their last number than a history's years do. */
+function isShortYearFirst(texts: readonly string[]): boolean {
+  const matches = texts.map((text) => SHORT_YEAR_FIRST_DATE.exec(text));
+  if (!matches.every((match) => match !== null)) return false;
+  const getRange = (groupIndex: number): number => {
+    const numbers = new Set(matches.map((match) => Number(match[groupIndex])));
+    return Math.max(...numbers) - Math.min(...numbers);
+  };
+  return getRange(2) > getRange(1) + 1;
+}
+
 /** Returns the order that the dates prove, if any. A date written with dots has the day first. */
-export function detectDateOrder(texts: readonly string[]): DateOrder | undefined {
+export function detectDateOrder(texts: readonly string[]): DetectedDateOrder | undefined {
   const matches = texts.map((text) => YEAR_LAST_DATE.exec(text)).filter((match) => match !== null);
+  if (isShortYearFirst(matches.map(({ input }) => input))) return 'yearFirst';
   const isDayFirst = matches.some((match) => Number(match[1]) > 12);
   const isMonthFirst = matches.some((match) => Number(match[3]) > 12);
   if (isMonthFirst) return isDayFirst ? undefined : 'monthFirst';
@@ -78,6 +94,7 @@ function splitDate(dateText: string, getDateOrder: GetDateOrder): number[] {
   if (numbers.length !== 3) return [];
   if (isYearFirst) return numbers;
   const dateOrder = getDateOrder();
+  if (dateOrder === 'yearFirst') return numbers;
   if (!dateOrder && first !== second) rejectCell({ optionName: 'dateOrder' }, dateText.trim());
   return dateOrder === 'monthFirst' ? [third, first, second] : [third, second, first];
 }

@@ -2,7 +2,7 @@ import { BAR_TYPE_BY_EQUIPMENT, listNamedEquipment } from '../../catalog/equipme
 import { tokenizeName } from '../../catalog/nameTokens';
 import { matchExercise } from '../exerciseMatching';
 
-const NO_EQUIPMENT = /^(?:|-|none|other|default|n\/?a|null)$/i;
+const NO_EQUIPMENT = /^(?:|-|none|other|default|standard|normal|regular|n\/?a|null)$/i;
 
 /** Adds the row's equipment to `name`, unless the name alone already denotes the exercise with it. */
 export function qualifyExerciseName(name: string, equipmentText: string): string {

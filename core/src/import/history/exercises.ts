@@ -81,7 +81,8 @@ function matchLoggedExercise(
   }
   const isUnloaded = sets.length > 0 && sets.every(({ weightKg }) => weightKg === 0);
   const exercise =
-    (isUnloaded ? matchExercise(`${name} bodyweight`) : undefined) ?? matchExercise(name);
+    (isUnloaded ? matchExercise(`${name} bodyweight`) : undefined) ??
+    matchExercise(name.replace(/, Leverage Machine$/, ' machine'));
   return exercise && conflictsWithSets(exercise, sets) ? undefined : exercise;
 }
 

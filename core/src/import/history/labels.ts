@@ -1,4 +1,5 @@
 import type { ColumnRole } from '../../models/importOptions';
+import type { Unit } from '../../models/primitives';
 
 /** Header spellings as `normalizeLabel` returns them. Of two columns with one role, the earlier spelling wins. */
 const ALIASES_BY_ROLE: Record<ColumnRole, string> = {
@@ -20,22 +21,22 @@ const ALIASES_BY_ROLE: Record<ColumnRole, string> = {
   exerciseName:
     'exercise name, exercise title, exercises, excercise, lift name, lift, movement name, movement, name der ubung, ubung, uebung, nom de l exercice, exercice, nombre del ejercicio, ejercicio, exercicio, esercizio, oefening, ovning, øvelse, cwiczenie, egzersiz, hareket, упражнение, 动作, 種目, 운동, exercise type, activity',
   catalogId: 'catalogue id',
-  equipment: 'equipment, implement, gerat, equipo, equipamento, materiel',
+  equipment: 'equipment, implement, gerat, equipo, equipamento, materiel, variation, variant',
   trackingType: 'tracking',
   muscleGroup:
     'muscle group, muscle, body part, category, categories, muskelgruppe, grupo muscular',
   supersetGroup: 'superset, superset id',
   note: 'notes, exercise notes, set notes, comments, set comments, remarks, notizen, notiz, kommentar, notas, comentarios, observaciones, observacoes, commentaires, заметки, 备注, メモ',
   setOrder:
-    'set order, set index, set number, set num, set no, set nr, reihenfolge festlegen, ordre de la serie',
+    'set order, set index, set number, set num, set no, set nr, nr serii, reihenfolge festlegen, ordre de la serie',
   setCount:
     'sets, set count, number of sets, num sets, no of sets, sets completed, satze, satz, series, serier, подходы, подход, 组数, セット数, セット, 세트',
   setType: 'set type, type',
   isWarmup: 'is warmup, is warmup set, warmup',
   weight:
-    'completed weight value, actual weight, weight, weight value, weight used, weight lifted, load, gewicht, poids, charge, peso, carga, carico, vikt, vekt, vægt, ciezar, agırlık, вес, 重量, 每组重量, 무게',
+    'completed weight value, actual weight, weight, weight value, weight used, weight lifted, load, wt, added weight, gewicht, poids, charge, peso, carga, carico, vikt, vekt, vægt, ciezar, agırlık, вес, 重量, 每组重量, 무게',
   weightUnit: 'completed weight unit, weight unit, unit, einheit, unidad, unidade, unite',
-  reps: 'completed reps, actual reps, reps completed, reps done, reps, repetitions, rep count, reps per set, number of reps, sets x reps, sets reps, weight x reps, wiederh, wiederholungen, wdh, repeticiones, repeticoes, ripetizioni, herhalingen, repetitioner, powtorzenia, tekrar, повторения, повторы, 次数, 每组次数, 回数, 횟수',
+  reps: 'completed reps, actual reps, reps completed, reps done, reps, repetitions, rep count, reps per set, number of reps, sets x reps, sets reps, weight x reps, weight reps, reps x weight, reps weight, sets x reps x weight, sets reps weight, weight x reps x sets, wiederh, wiederholungen, wdh, repeticiones, repeticoes, ripetizioni, herhalingen, repetitioner, powtorzenia, tekrar, повторения, повторы, 次数, 每组次数, 回数, 횟수',
   rpe: 'completed rpe, actual rpe, rpe',
   rir: 'rir, reps in reserve',
   distance: 'distance, entfernung, distanz, distancia, distanza',
@@ -123,5 +124,12 @@ export function matchLabel(label: string): LabelMatch | undefined {
   const match = matchWords(text);
   if (match || !text.includes('(')) return match;
   const bareMatch = matchWords(text.replace(/\(.*/, ''));
-  return bareMatch && { ...bareMatch, unit: /\b(kg|lb)s?\b/i.exec(text)?.[1]?.toLowerCase() };
+  return bareMatch && { ...bareMatch, unit: findWeightUnit(text) };
+}
+
+/** Returns the weight unit that any word of `text` names. */
+export function findWeightUnit(text: string): Unit | undefined {
+  const word = /(?<![a-z])(?:kg|kilo(?:gram)?|lb|pound)s?(?![a-z])/i.exec(text)?.[0];
+  if (!word) return undefined;
+  return /^k/i.test(word) ? 'kg' : 'lb';
 }

@@ -40,7 +40,7 @@ export function detectDecimalSeparator(texts: readonly string[]): DecimalSeparat
 
 /** Accepts a decimal point or comma and digit grouping. */
 export function parseNumber(text: string, getDecimalSeparator: GetDecimalSeparator): number {
-  let digits = text.replace(/[\s'’]/g, '').replace('−', '-');
+  let digits = text.replace(/[\s'’](?=\d{3}(?!\d))|(?<!\d)[\s'’]|[\s'’]$/g, '').replace('−', '-');
   if (AMBIGUOUS_NUMBER.test(digits)) {
     const decimalSeparator = getDecimalSeparator();
     if (!decimalSeparator) rejectCell({ optionName: 'decimalSeparator' }, digits);

@@ -23,3 +23,11 @@ export function joinSplitNote(cells: string[], roles: Roles): void {
     cells.push(cells.splice(noteIndex).join(','));
   }
 }
+
+/** Removes blank cells past the header, unless a split cell can have shifted the weight or reps. */
+export function removeTrailingCells(cells: string[], roles: Roles): void {
+  if (cells.length <= roles.length || cells.slice(roles.length).join('').trim()) return;
+  const lastIndex = roles.findLastIndex((role) => role === 'weight' || role === 'reps');
+  if (cells[lastIndex]?.trim() && !/^\s*\d/.test(cells[lastIndex + 1] ?? ''))
+    cells.length = roles.length;
+}

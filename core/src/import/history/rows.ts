@@ -19,7 +19,10 @@ const SOURCES_WITH_EMPTY_SETS: readonly HistorySource[] = [
 ];
 /** Beside a cardio exercise in a sheet, a time without a unit is in minutes up to this value. */
 const MAX_BARE_CARDIO_MINUTES = 180;
+/** Beside a cardio exercise, `m` is minutes below this value. */
+const MIN_CARDIO_METERS = 100;
 
+const METERS_OR_MINUTES = /^\s*(\d{1,5}) ?m\s*$/i;
 const TIME_IN_REPS = /\d(?::\d| ?(?:s|secs?|seconds?|mins?|minutes?)\s*$)/i;
 const DISTANCE_IN_REPS = /\d ?(?:km|mi|yds?|yards|ft|met(?:er|re)s)\s*$/i;
 const DISTANCE_WITH_UNIT = /^\s*([\d.,]{1,20}) ?([a-z]{1,10})\s*$/i;
@@ -73,8 +76,13 @@ function relocateMeasure(
 ): RowTexts {
   if (!SOURCES_WITH_SECONDS_AS_REPS.includes(source)) return texts;
   const trackingType = readers.readTrackingType(exerciseName);
-  if (TIME_IN_REPS.test(texts.reps)) return { ...texts, reps: '', setDuration: texts.reps };
-  if (DISTANCE_IN_REPS.test(texts.reps) && trackingType !== 'timed')
+  const amount = Number(METERS_OR_MINUTES.exec(texts.reps)?.[1] ?? 0);
+  const isMinutes =
+    trackingType === 'timed' || (trackingType === 'distance' && amount < MIN_CARDIO_METERS);
+  if (TIME_IN_REPS.test(texts.reps) || (amount && isMinutes))
+    return { ...texts, reps: '', setDuration: texts.reps };
+  const isMeters = trackingType === 'weightedDistance' || amount >= MIN_CARDIO_METERS;
+  if ((DISTANCE_IN_REPS.test(texts.reps) && trackingType !== 'timed') || (amount && isMeters))
     return { ...texts, reps: '', distance: texts.reps };
   if (trackingType === 'timed' && Number(texts.reps) > 1 && !/[1-9]/.test(texts.setDuration)) {
     return { ...texts, reps: '', setDuration: `${texts.reps.trim()} s` };
@@ -142,7 +150,9 @@ function readRowType(texts: RowTexts, { readers, source }: RowContext): RowType 
 function getAssistedName({ exerciseName, texts }: HistoryRow, readers: CellReaders): string {
   if (tokenizeName(exerciseName).includes('assisted')) return exerciseName;
   const name = `${exerciseName} (Assisted)`;
-  return readers.readTrackingType(name) ? name : rejectCell('weight_out_of_range', texts.weight);
+  const isAssistable =
+    readers.readTrackingType(name) || readers.readTrackingType(exerciseName) !== 'weighted';
+  return isAssistable ? name : rejectCell('weight_out_of_range', texts.weight);
 }
 
 /** Returns `null` for a rest timer row, and throws `CellError` for one that cannot be imported. */

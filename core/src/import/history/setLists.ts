@@ -1,11 +1,10 @@
-import { MAX_SETS_PER_SPLIT_ITEM } from '../../models/limits';
+import { MAX_NAME_LENGTH, MAX_SETS_PER_SPLIT_ITEM } from '../../models/limits';
+import { inferExerciseDraft } from '../exerciseInference';
+import { matchExercise } from '../exerciseMatching';
 import { rejectCell } from './errors';
+import { MAX_SET_COUNT_IN_PRODUCT, MAX_USUAL_REPS, type SetNotation } from './setNotation';
 
 const MAX_LIST_LENGTH = 500;
-/** A larger first factor, as in `60×8`, is a weight. */
-const MAX_SET_COUNT_IN_PRODUCT = 10;
-/** In `8×60`, a second factor above this is the weight if the first is below it. */
-const MAX_USUAL_REPS = 30;
 
 const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
 const WEIGHT = String.raw`(?:bw ?\+ ?|[+-])?${NUMBER} ?(?:kgs?|lbs?)?|bw`;
@@ -24,6 +23,13 @@ const WHOLE_NUMBER = /^\s*(?:\d*|\d+[.,]0+)\s*$/;
 export interface SetTexts {
   reps: string;
   weight?: string;
+}
+
+type ListTexts = Record<'exerciseName' | 'reps' | 'setCount' | 'weight', string>;
+
+function isWeightedExercise(text: string): boolean {
+  const name = text.slice(0, MAX_NAME_LENGTH);
+  return (matchExercise(name) ?? inferExerciseDraft(name)).trackingType === 'weighted';
 }
 
 export function isSingleValue(text: string): boolean {
@@ -45,7 +51,12 @@ function splitList(text: string): string[] {
 }
 
 /** Reads `8`, `60×8`, `8×60kg`, `8@60`, `3×8`, `3×8@60` and `60×8×3`. */
-function parsePart(text: string, mayCountSets: boolean, hasWeight = false): SetTexts[] {
+function parsePart(
+  text: string,
+  mayCountSets: boolean,
+  row: ListTexts,
+  notation: SetNotation,
+): SetTexts[] {
   const [, repsBeforeAt, weightAfterAt] = REPS_AT_WEIGHT.exec(text) ?? [];
   if (repsBeforeAt) return [{ reps: repsBeforeAt, weight: weightAfterAt }];
   const [, first, second = '', third] = PRODUCT.exec(text) ?? [];
@@ -53,36 +64,53 @@ function parsePart(text: string, mayCountSets: boolean, hasWeight = false): SetT
   const isCount =
     /^\d+ ?$/.test(first) && Number(first) >= 1 && Number(first) <= MAX_SET_COUNT_IN_PRODUCT;
   if (third) {
-    return isCount
+    const isCountLast = notation.isCountLast && /[x×*] ?\d$/i.test(text);
+    return isCount && !isCountLast
       ? repeatSet({ reps: second, weight: third }, first)
       : repeatSet({ reps: second, weight: first }, third);
   }
   if (/kg|lb|bw|[.,]/i.test(second)) return [{ reps: first, weight: second }];
-  if (isCount && (mayCountSets || hasWeight)) return repeatSet({ reps: second }, first);
+  const createSet = (isWeightLast: boolean): SetTexts[] => [
+    isWeightLast ? { reps: first, weight: second } : { reps: second, weight: first },
+  ];
+  if (/kg|lb|bw|[.,]/i.test(first)) return createSet(false);
+  if (notation.isWeightStated) return createSet(notation.isWeightLast);
+  const hasWeight = row.weight.trim() !== '';
+  const [isFirstLarge, isSecondLarge] = [
+    Number(first) > MAX_USUAL_REPS,
+    Number(second) > MAX_USUAL_REPS,
+  ];
+  // `5×100` is a set of a squat, and five sets of a plank.
+  const hasLoadFactor =
+    isCount && !hasWeight && isSecondLarge && isWeightedExercise(row.exerciseName);
+  if (isCount && (mayCountSets || hasWeight) && !hasLoadFactor)
+    return repeatSet({ reps: second }, first);
   // Beside a weight, `12×3` is 3 sets of 12.
   if (hasWeight)
     return Number(second) <= MAX_SET_COUNT_IN_PRODUCT
       ? repeatSet({ reps: first }, second)
       : [{ reps: text }];
-  const isWeightLast =
-    Number(first) > 0 && Number(first) < MAX_USUAL_REPS && Number(second) > MAX_USUAL_REPS;
-  return [isWeightLast ? { reps: first, weight: second } : { reps: second, weight: first }];
+  return createSet(
+    Number(first) > 0 && (isFirstLarge === isSecondLarge ? notation.isWeightLast : isSecondLarge),
+  );
 }
 
-/** Reads the cell of a column that holds one set. */
-export function parseSetCell(text: string): SetTexts[] {
-  return isSingleValue(text) ? [{ reps: text }] : parsePart(text.trim(), false);
+/** Reads the reps cell of a column that holds one set. */
+export function parseSetCell(row: ListTexts, notation: SetNotation): SetTexts[] {
+  const { reps } = row;
+  return isSingleValue(reps) ? [{ reps }] : parsePart(reps.trim(), false, row, notation);
 }
 
 /** Reads the sets of a row from its reps cell and its set count. Throws `CellError` when they disagree. */
-export function parseSetList(repsText: string, countText: string, hasWeight: boolean): SetTexts[] {
+export function parseSetList(row: ListTexts, notation: SetNotation): SetTexts[] {
+  const { reps: repsText, setCount: countText } = row;
   const parts = isSingleValue(repsText)
     ? []
-    : splitList(repsText.replace(/ ?\/ ?(?:side|leg|arm)/i, ''));
+    : splitList(repsText.replace(/ ?(?:\/ ?|each |per )(?:side|leg|arm)/gi, ''));
   const sets =
     parts.length === 0
       ? [{ reps: repsText }]
-      : parts.flatMap((part) => parsePart(part, parts.length === 1, hasWeight));
+      : parts.flatMap((part) => parsePart(part, parts.length === 1, row, notation));
   // In `60×8, 7, 6` the weight continues.
   for (const [index, set] of sets.entries()) set.weight ??= sets[index - 1]?.weight;
   const [firstSet] = sets;
@@ -94,13 +122,17 @@ export function parseSetList(repsText: string, countText: string, hasWeight: boo
     : rejectCell('invalid_set_count', `${countText} × ${repsText}`);
 }
 
-/** Returns a weight for each set when `text` lists that many, as `60/70/80` does. */
-export function splitWeightList(text: string, setCount: number): string[] {
-  if (setCount < 2 || isSingleValue(text) || /^\s*\d+,(?:\d|[27]5|50)\s*[a-z]*\s*$/i.test(text))
-    return [];
-  const parts = splitList(text);
+/** `62,5` and `11,25` are fractions that plates give, but `20,25` is two similar weights. */
+function isDecimalWeight(text: string): boolean {
+  const [, integer, fraction] = /^\s*(\d+),(\d|[27]5|[05]0)\s*[a-z]*\s*$/i.exec(text) ?? [];
+  const isPair =
+    Number(integer) % 5 === 0 && Math.abs(Math.log2(Number(integer) / Number(fraction))) < 1;
+  return fraction !== undefined && (fraction.length === 1 || !isPair);
+}
+
+/** Returns the weights that `text` lists, as `60/70/80` does, or an empty array. */
+export function splitWeightList(text: string): string[] {
+  if (isSingleValue(text) || isDecimalWeight(text)) return [];
   const unit = /(?:kg|lb)s?\s*$/i.exec(text)?.[0] ?? '';
-  return parts.length === setCount
-    ? parts.map((part) => (/\d$/.test(part) ? part + unit : part))
-    : [];
+  return splitList(text).map((part) => (/\d$/.test(part) ? part + unit : part));
 }

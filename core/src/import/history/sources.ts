@@ -9,6 +9,10 @@ export interface SourceDefinition {
   /** The labels whose role the values would otherwise have to decide, by `LabelMatch.key`. */
   rolesByKey?: Readonly<Record<string, ColumnRole>>;
   hasUnquotedNames?: boolean;
+  /** Each weight is also given in the other unit, rounded to plates. The bodyweight's cell names the logged unit. */
+  hasRoundedConversions?: boolean;
+  /** For a label, the label of the column that applies where its cell is blank. */
+  fallbackLabels?: Readonly<Record<string, string>>;
 }
 
 const STRONG = {
@@ -34,7 +38,14 @@ const SOURCE_DEFINITIONS: readonly SourceDefinition[] = [
     labels: ['isWarmup', 'Incline', 'Resistance'],
     rolesByKey: { duration: 'setDuration' },
   },
-  { source: 'liftosaur', labels: ['Workout DateTime', 'Completed Reps'] },
+  {
+    source: 'liftosaur',
+    labels: ['Workout DateTime', 'Completed Reps'],
+    fallbackLabels: {
+      'Completed Weight Value': 'Required Weight Value',
+      'Completed Weight Unit': 'Required Weight Unit',
+    },
+  },
   {
     source: 'repcount',
     labels: ['Workout Start', 'Workout End'],
@@ -51,7 +62,7 @@ const SOURCE_DEFINITIONS: readonly SourceDefinition[] = [
     rolesByKey: { time: 'startTime' },
   },
   { ...STRONGLIFTS, labels: ['Program Name', 'Set 1 (Reps)'] },
-  { ...STRONGLIFTS, labels: ['Exercise 1', 'Weight (LB)', 'Set 1'] },
+  { ...STRONGLIFTS, labels: ['Exercise 1', 'Weight (LB)', 'Set 1'], hasRoundedConversions: true },
   { ...STRONG, labels: ['Set Order', 'Exercise Name'] },
   { ...STRONG, labels: ['Reihenfolge festlegen'] },
   { ...STRONG, labels: ['Ordre de la série'] },

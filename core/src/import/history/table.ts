@@ -9,8 +9,8 @@ import { convertGrid } from './converters/grid';
 import { convertJefit } from './converters/jefit';
 import { DELIMITERS, guessDelimiter, splitLine, splitRows, type TableRow } from './csv';
 import { isDateText } from './dates';
-import { matchLabel } from './labels';
-import { joinSplitName, joinSplitNote } from './repairs';
+import { getLabelKey, matchLabel } from './labels';
+import { joinSplitName, joinSplitNote, removeTrailingCells } from './repairs';
 import { findStrongLabels, identifySource } from './sources';
 
 /** A spreadsheet may put a title and blank rows above the header. */
@@ -88,8 +88,15 @@ function buildTable(
   const definition = identifySource(knownLabels);
   const columns = detectColumns(labels.slice(0, MAX_IMPORT_COLUMNS), knownLabels, rows, definition);
   const roles = columns.map(({ role }) => role);
+  const fallbackIndexes = Object.entries(definition.fallbackLabels ?? {}).map((pair) =>
+    pair.map((label) => knownLabels.map(getLabelKey).indexOf(getLabelKey(label))),
+  );
   for (const row of rows) {
+    for (const [index = -1, fallbackIndex = -1] of fallbackIndexes) {
+      if (row.cells[index]?.trim() === '') row.cells[index] = row.cells[fallbackIndex] ?? '';
+    }
     if (definition.hasUnquotedNames) joinSplitName(row.cells, roles);
+    removeTrailingCells(row.cells, roles);
     joinSplitNote(row.cells, roles);
     if (row.cells.length > labels.length) row.defect ??= 'cell_count';
   }

@@ -210,3 +210,61 @@ test("StrongLifts' holds are times, and its negative weights are assistance", ()
     'plank: 45s, 45s',
   ]);
 });
+
+test.each([
+  ['in order', (cells: string[]) => cells],
+  ['reversed', (cells: string[]) => [...cells].reverse()],
+])(
+  "StrongLifts' weights in both units are read in the bodyweight's unit, with columns %s",
+  (_, orderCells) => {
+    const lines = [
+      'Date,Body Weight,Exercise 1,Weight (KG),Weight (LB),Set 1,Set 2,Exercise 2,Weight (KG),Weight (LB),Set 1,Set 2',
+      '03/16/26,183lb,Squat,60,135,5,4,Bench Press,55,120,3,',
+    ];
+    const text = lines.map((line) => orderCells(line.split(',')).join()).join('\n');
+    expect(summarizeHistory(text, 'lb')).toEqual([
+      'Workout 2026-03-16T12:00',
+      'squat: 135x5, 135x4',
+      'bench-press: 120x3',
+      'bodyweight 2026-03-16 183',
+    ]);
+  },
+);
+
+test("Alpha Progression's notes and supersets are kept, and a date in a note or metadata starts no workout", () => {
+  const text = [
+    'Legs',
+    '"2026-03-02 6:00 pm",1:00 hr',
+    '"1. Squats Barbell","Superset 1 · Sore since 1.2.2026"',
+    'Exported,2026-04-01',
+    '#,KG,REPS',
+    '1,100,5+',
+  ].join('\n');
+  expect(summarizeHistory(text)).toEqual([`Legs ${EVENING}`, 'squat: 100x5 (Sore since 1.2.2026)']);
+  expect(parseHistoryCsv(text, { timeZone: 'UTC' }).workouts[0]?.blocks[0]?.supersetGroup).toBe(1);
+});
+
+test("JEFIT's cardio log of whole numbers is a time, and five bodyweight sets are reps", () => {
+  const lines = [
+    '### EXERCISE LOGS ####',
+    'belongSys,logs,_id,mydate,eid,ename',
+    '1,"0x90,0x0,0x0,0x0,0x1200",1,2026-03-02,12,Running',
+    '1,"0x9,0x8,0x7,0x6,0x5",2,2026-03-02,13,Dip',
+  ];
+  expect(summarizeHistory(lines.join('\n')).slice(1)).toEqual([
+    'running: 1200s',
+    'dip: 0x9, 0x8, 0x7, 0x6, 0x5',
+  ]);
+});
+
+test("Liftosaur's completed set without a completed weight has the required one", () => {
+  const lines = [
+    'Workout DateTime,Exercise,Completed Reps,Required Weight Value,Required Weight Unit,Completed Weight Value,Completed Weight Unit',
+    '2026-03-02T18:00:00.000Z,Squat,5,135,lb,,',
+    '2026-03-02T18:00:00.000Z,"Bench Press, Leverage Machine",8,90,lb,100,lb',
+  ];
+  expect(summarizeHistory(lines.join('\n'), 'lb').slice(1)).toEqual([
+    'squat: 135x5',
+    'machine-chest-press: 100x8',
+  ]);
+});

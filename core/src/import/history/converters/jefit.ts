@@ -1,3 +1,4 @@
+import { MAX_REPS } from '../../../models/limits';
 import { DAY_MS, SECOND_MS } from '../../../rules/calendar';
 import { convertFromKg } from '../../../rules/units';
 import { assertWithinLimit } from '../../limits';
@@ -7,7 +8,7 @@ import type { ConvertedCells, ConvertedTable } from './convertedTable';
 /** The relative difference within which two weights are the same. */
 const WEIGHT_TOLERANCE = 0.02;
 /** A cardio log lists the calories, distance, speed, laps and seconds as sets without a weight. */
-const CARDIO_LOG = /^(?=.*\.)0x[\d.]+,0x([\d.]+),0x[\d.]+,0x[\d.]+,0x(\d+)/;
+const CARDIO_LOG = /^0x[\d.]+,0x([\d.]+),0x[\d.]+,0x[\d.]+,0x(\d+)/;
 const LABELS: ConvertedCells = {
   startedAt: 'starttime or mydate',
   endedAt: 'endtime',
@@ -85,6 +86,7 @@ export function convertJefit(rows: readonly TableRow[]): ConvertedTable | undefi
     'set_index',
   );
   const notesByLog = indexRecords(listRecords(rows, 'mynote'), 'mydate', 'eid', 'belongsys');
+  const cardioLogs = indexRecords(listRecords(rows, 'lap'), 'mydate', 'eid', 'duration');
 
   let setCount = 0;
   const setRows = logs.flatMap(({ lineNumber, getField }) => {
@@ -97,7 +99,13 @@ export function convertJefit(rows: readonly TableRow[]): ConvertedTable | undefi
       weightUnit,
     };
     const [, distance, setDuration] = CARDIO_LOG.exec(getField('logs')) ?? [];
-    if (setDuration) return { lineNumber, cells: { ...logCells, distance, setDuration } };
+    // Five sets of a bodyweight exercise have the same shape.
+    const isCardio =
+      setDuration &&
+      (/\.|^(?:0x0,){4}/.test(getField('logs')) ||
+        Number(setDuration) > MAX_REPS ||
+        cardioLogs.has([getField('mydate'), getField('eid'), setDuration].join()));
+    if (isCardio) return { lineNumber, cells: { ...logCells, distance, setDuration } };
     const setTexts = getField('logs').replace(/,$/, '').split(',');
     assertWithinLimit('rows', (setCount += setTexts.length));
     return setTexts.flatMap((setText, index) => {
