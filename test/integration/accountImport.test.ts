@@ -141,22 +141,28 @@ test("version 1.0.0's export imports, and imports again after an undo", async ()
   expect(training.exercisePreferences).toHaveLength(expected.exercisePreferences.length);
 });
 
-test('a custom exercise that the user already has is reused', async () => {
+test('a custom exercise that the user already has is reused, and leaves the archive', async () => {
   const user = await server.createUser();
-  const own = await saveCustomExercise(user, buildCustomExercise({ name: scenario.exercise.name }));
+  const own = await saveCustomExercise(
+    user,
+    buildCustomExercise({ name: scenario.exercise.name, isArchived: true }),
+  );
   await importText(user, exportText);
   const { training } = await getBootstrap(user);
   expect(training.customExercises).toHaveLength(2);
   expect(training.splits.splits[0].days[0].items[0].exerciseId).toBe(own.id);
+  expect(training.customExercises.find(({ id }) => id === own.id).isArchived).toBe(false);
 });
 
-test('workouts that exceed one request are sent in several', async () => {
+test('workouts that exceed one request are sent in several, and a later import adds those that an interruption left out', async () => {
   const workouts = Array.from({ length: 260 }, (_, index) =>
     buildWorkout({ startedAt: TEST_START_TIME - (300 - index) * DAY_MS, note: '💪'.repeat(1000) }),
   );
   const text = JSON.stringify({ ...JSON.parse(firstVersionText), workouts });
   const user = await server.createUser();
-  expect((await importText(user, text)).addedCount).toBe(260);
+  const partialText = JSON.stringify({ ...JSON.parse(text), workouts: workouts.slice(0, 255) });
+  expect((await importText(user, partialText)).addedCount).toBe(255);
+  expect((await importText(user, text)).addedCount).toBe(5);
   expect((await listWorkouts(user))[0].note).toBe(workouts[0].note);
 });
 

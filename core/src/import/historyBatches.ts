@@ -6,10 +6,11 @@ import {
 } from '../models/imports';
 import { MAX_JSON_BODY_BYTES } from '../models/limits';
 
-export type BatchContent = Pick<ImportBatch, 'exercises' | 'workouts'>;
+export type BatchContent = Pick<ImportBatch, 'weighInDates' | 'exercises' | 'workouts'>;
 
 /** Upper bounds on the JSON of each part, apart from its text. */
 const ENVELOPE_BYTES = 1000;
+const DATE_BYTES = 13;
 const WORKOUT_BYTES = 200;
 const BLOCK_BYTES = 70;
 const SET_BYTES = 190;
@@ -39,7 +40,10 @@ interface WorkoutChunk {
   byteCount: number;
 }
 
-function splitWorkouts(workouts: readonly ImportedWorkout[]): WorkoutChunk[] {
+function splitWorkouts(
+  workouts: readonly ImportedWorkout[],
+  envelopeBytes: number,
+): WorkoutChunk[] {
   const chunks: WorkoutChunk[] = [];
   for (const workout of workouts) {
     let chunk = chunks.at(-1);
@@ -48,7 +52,7 @@ function splitWorkouts(workouts: readonly ImportedWorkout[]): WorkoutChunk[] {
       chunk.workouts.length === MAX_WORKOUTS_PER_BATCH ||
       chunk.byteCount + estimateBytes(workout, chunk.exerciseIndexes) > MAX_JSON_BODY_BYTES
     ) {
-      chunk = { workouts: [], exerciseIndexes: new Set(), byteCount: ENVELOPE_BYTES };
+      chunk = { workouts: [], exerciseIndexes: new Set(), byteCount: envelopeBytes };
       chunks.push(chunk);
     }
     chunk.byteCount += estimateBytes(workout, chunk.exerciseIndexes);
@@ -65,10 +69,13 @@ function splitWorkouts(workouts: readonly ImportedWorkout[]): WorkoutChunk[] {
 export function buildImportBatches(
   workouts: readonly ImportedWorkout[],
   exercises: readonly ImportedExercise[],
+  weighInDates: string[] = [],
 ): BatchContent[] {
-  return splitWorkouts(workouts).map((chunk) => {
+  const chunks = splitWorkouts(workouts, ENVELOPE_BYTES + weighInDates.length * DATE_BYTES);
+  return chunks.map((chunk) => {
     const usedIndexes = [...chunk.exerciseIndexes].sort((left, right) => left - right);
     return {
+      ...(weighInDates.length > 0 && chunk === chunks.at(-1) && { weighInDates }),
       exercises: exercises.filter((_, index) => chunk.exerciseIndexes.has(index)),
       workouts: chunk.workouts.map((workout) => ({
         ...workout,

@@ -2,11 +2,18 @@ import { z } from 'zod';
 import { defineRoute, emptyResponseSchema } from './api';
 import { customExerciseDraftSchema, exerciseIdSchema } from './exercises';
 import { MAX_BLOCKS_PER_WORKOUT, MAX_CUSTOM_EXERCISES, MAX_SETS_PER_WORKOUT } from './limits';
-import { createIntegerSchema, idSchema, nameSchema, timestampSchema } from './primitives';
+import {
+  createIntegerSchema,
+  idSchema,
+  localDateSchema,
+  nameSchema,
+  timestampSchema,
+} from './primitives';
 import { withFallback } from './tolerantParsing';
 import { setEntrySchema, workoutBlockSchema, workoutSchema } from './workouts';
 
 export const MAX_WORKOUTS_PER_BATCH = 250;
+const MAX_WEIGH_IN_DATES = 30_000;
 
 const historySourceSchema = withFallback(
   z.enum([
@@ -60,7 +67,12 @@ export type ImportedExercise = z.infer<typeof importedExerciseSchema>;
 
 export const importHeaderSchema = z.object({ fileName: nameSchema, source: historySourceSchema });
 
+/** The dates of the weigh-ins that the client adds with an import, and removes when it undoes it. */
+const weighInDatesSchema = z.array(localDateSchema).max(MAX_WEIGH_IN_DATES).optional();
+
 const importBatchSchema = importHeaderSchema.extend({
+  /** The first list that an import receives is kept. */
+  weighInDates: weighInDatesSchema,
   exercises: z.array(importedExerciseSchema).max(MAX_CUSTOM_EXERCISES),
   workouts: z.array(importedWorkoutSchema).min(1).max(MAX_WORKOUTS_PER_BATCH),
 });
@@ -77,6 +89,7 @@ const historyImportSchema = importHeaderSchema.extend({
   id: idSchema,
   /** The workouts that the import has added, duplicates excluded. */
   workoutCount: z.number().int(),
+  weighInDates: weighInDatesSchema,
   createdAt: timestampSchema,
 });
 export type HistoryImport = z.infer<typeof historyImportSchema>;

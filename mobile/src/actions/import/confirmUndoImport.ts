@@ -5,15 +5,15 @@ import { showToast } from '../../stores/overlays/toastStore';
 import { formatCount } from '../../utils/format';
 import { undoImport } from './importUpload';
 
-export async function confirmUndoImport({ id, workoutCount }: HistoryImport): Promise<void> {
+export async function confirmUndoImport(historyImport: HistoryImport): Promise<void> {
   const isConfirmed = await confirmAction({
     title: 'Undo this import?',
-    message: `This removes the ${formatCount(workoutCount, 'workout')} it added, with any changes you've made since. You can import the file again later.`,
+    message: `This removes the ${formatCount(historyImport.workoutCount, 'workout')} it added, with any changes you've made since. You can import the file again later.`,
     confirmLabel: 'Remove workouts',
     isDestructive: true,
   });
   if (!isConfirmed) return;
-  await undoImport(id);
+  await undoImport(historyImport);
   resetImportFlow();
   showToast({ message: 'Import undone' });
 }

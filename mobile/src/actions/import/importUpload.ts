@@ -2,13 +2,18 @@ import { readHistoryTable } from '@rackmates/core/import/history/table';
 import { buildImportBatches } from '@rackmates/core/import/historyBatches';
 import { parseHistoryTable, type ParsedHistory } from '@rackmates/core/import/historyParser';
 import { listRecentRoutines } from '@rackmates/core/import/routines';
-import { importRoutes } from '@rackmates/core/models/imports';
+import { importRoutes, type HistoryImport } from '@rackmates/core/models/imports';
 import { MINUTE_MS } from '@rackmates/core/rules/calendar';
 import { getServices } from '../../services/appServices';
 import { retryWhileBusy } from '../../services/backoff';
 import { readHistorySheets } from '../../services/importFiles';
+import { getSession } from '../../stores/account/accountSession';
 import { getCurrentUser } from '../../stores/account/authStore';
-import { importWeighIns, undoWeighIns } from '../../stores/import/importedWeighIns';
+import {
+  importWeighIns,
+  listNewWeighIns,
+  undoWeighIns,
+} from '../../stores/import/importedWeighIns';
 import { setImportFlow } from '../../stores/import/importFlowStore';
 import { getMappedId, useImportJobStore, type ImportJob } from '../../stores/import/importJobStore';
 import { showToast } from '../../stores/overlays/toastStore';
@@ -43,7 +48,10 @@ async function uploadBatches(job: ImportJob, history: ParsedHistory): Promise<vo
   const { importId, fileName, mapping, workoutCount } = job;
   const exercises = history.exercises.map((entry) => getMappedId(mapping, entry) ?? entry.draft);
   let { uploadedCount } = job;
-  for (const batch of buildImportBatches(history.workouts.slice(uploadedCount), exercises)) {
+  const weighIns = await listNewWeighIns(history.bodyweights);
+  const weighInDates = weighIns.map(({ date }) => date);
+  const workouts = history.workouts.slice(uploadedCount);
+  for (const batch of buildImportBatches(workouts, exercises, weighInDates)) {
     const input = {
       params: { importId },
       body: { ...batch, fileName, source: history.source },
@@ -57,7 +65,7 @@ async function uploadBatches(job: ImportJob, history: ParsedHistory): Promise<vo
     if (uploadedCount < history.workouts.length) {
       useImportJobStore.setState({ job: { ...job, uploadedCount } });
     } else {
-      await importWeighIns(importId, history.bodyweights);
+      await importWeighIns(weighIns);
       if (!isCurrentJob(job)) return;
       setImportFlow({
         step: 'done',
@@ -111,11 +119,12 @@ export async function resumeImport(job: ImportJob): Promise<void> {
   if (isCurrentJob(job)) await runUpload(job, history);
 }
 
-export async function undoImport(importId: string): Promise<void> {
+export async function undoImport({ id: importId, weighInDates }: HistoryImport): Promise<void> {
+  const session = getSession();
   const input = { params: { importId }, timeoutMs: BATCH_TIMEOUT_MS };
   await retryWhileBusy(() => getServices().apiClient.request(importRoutes.undoImport, input));
   invalidateRoutes(importRoutes.listImports);
-  await undoWeighIns(importId);
+  if (weighInDates && session === getSession()) await undoWeighIns(weighInDates);
   const { job } = useImportJobStore.getState();
   if (job?.importId === importId) await closeImportJob(job);
 }

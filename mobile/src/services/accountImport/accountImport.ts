@@ -10,6 +10,7 @@ import {
   mapContentIds,
   mapWorkoutIds,
 } from '@rackmates/core/import/account/idMapping';
+import type { CustomExercise } from '@rackmates/core/models/exercises';
 import { importRoutes, MAX_WORKOUTS_PER_BATCH } from '@rackmates/core/models/imports';
 import { MAX_JSON_BODY_BYTES } from '@rackmates/core/models/limits';
 import { PERSONAL_ENTITIES, PERSONAL_ENTITY_KINDS } from '@rackmates/core/models/personalEntities';
@@ -75,6 +76,18 @@ async function addEntities(options: AccountImportOptions, contents: ExportConten
   }
 }
 
+/** Undoing a CSV import archives its exercises, which the export's exercises of the same names reuse. */
+function restoreReusedExercises(
+  { customExercises }: TrainingSync,
+  reusedExercises: readonly CustomExercise[],
+): void {
+  for (const { id, isArchived } of reusedExercises) {
+    const own = customExercises.getRecords()[id]?.entity;
+    if (own?.isArchived && !isArchived)
+      customExercises.saveEntity({ ...own, isArchived: false, updatedAt: own.updatedAt + 1 });
+  }
+}
+
 /**
  * Adds the entities, workouts and photos that the account lacks, and replaces none. `entries` reads
  * the file of `contents` again. Resolves the number of workouts that the import has added.
@@ -91,6 +104,12 @@ export async function importAccount(
   const mapId = createIdMapping(contents, userId, ownExercises);
   const copies = mapContentIds(contents, mapId);
   await addEntities(options, copies);
+  const mapCopyId = createIdMapping(contents, userId, []);
+  const copyIds = new Set(contents.customExercises.map(({ id }) => mapCopyId(id)));
+  restoreReusedExercises(
+    training,
+    copies.customExercises.filter(({ id }) => !copyIds.has(id)),
+  );
   const photos = listMissing(
     training.personalEntities.progressPhoto,
     copies.personalEntities.progressPhoto as ProgressPhoto[],

@@ -10,7 +10,8 @@ const MAX_LISTED_IMPORTS = 50;
 
 function mapImportRow(row: Selectable<Imports>): HistoryImport {
   const { id, fileName, source, workoutCount, createdAt } = row;
-  return { id, fileName, source, workoutCount, createdAt: createdAt.getTime() };
+  const weighInDates = row.weighInDates ?? undefined;
+  return { id, fileName, source, workoutCount, weighInDates, createdAt: createdAt.getTime() };
 }
 
 /** Returns the stored row, which can be another user's. */
@@ -35,12 +36,14 @@ export async function addBatchTotals(
   importId: string,
   workoutCount: number,
   addedExerciseIds: readonly string[],
+  weighInDates: readonly string[] | undefined,
 ): Promise<HistoryImport> {
   const row = await database
     .updateTable('imports')
     .set((builder) => ({
       workoutCount: builder('workoutCount', '+', workoutCount),
       addedExerciseIds: sql`added_exercise_ids || ${addedExerciseIds}::text[]`,
+      weighInDates: sql`coalesce(weigh_in_dates, ${weighInDates ?? null}::text[])`,
     }))
     .where('id', '=', importId)
     .returningAll()
@@ -66,7 +69,7 @@ export function markImportUndone(
 export async function resetWorkoutCount(database: Database, importId: string): Promise<void> {
   await database
     .updateTable('imports')
-    .set({ workoutCount: 0 })
+    .set({ workoutCount: 0, weighInDates: null })
     .where('id', '=', importId)
     .execute();
 }

@@ -42,7 +42,7 @@ export function createImportsService(
   function addWorkouts(
     userId: string,
     importId: string,
-    { fileName, source }: Pick<ImportBatch, 'fileName' | 'source'>,
+    { fileName, source, weighInDates }: Pick<ImportBatch, 'fileName' | 'source' | 'weighInDates'>,
     prepareWorkouts: (
       transaction: Transaction,
     ) => Promise<{ newWorkouts: Workout[]; addedIds: string[] }>,
@@ -68,6 +68,7 @@ export function createImportsService(
         importId,
         newWorkouts.length,
         addedIds,
+        weighInDates,
       );
     });
   }

@@ -120,7 +120,8 @@ export function convertJefit(rows: readonly TableRow[]): ConvertedTable | undefi
         setType: set?.getField('set_type'),
       };
       // JEFIT pads a log with the sets that were planned and not done.
-      return reps === '0' && !Number(cells.setDuration) && index > 0 ? [] : { lineNumber, cells };
+      if (reps !== '0' || Number(cells.setDuration)) return { lineNumber, cells };
+      return index > 0 ? [] : { lineNumber, cells: { ...cells, weight: '' } };
     });
   });
   const bodyweightRows = listRecords(rows, 'waist').map(({ lineNumber, getField }) => ({

@@ -7,4 +7,6 @@ ALTER TYPE history_source ADD VALUE 'repcount';
 ALTER TYPE history_source ADD VALUE 'lyfta';
 ALTER TYPE history_source ADD VALUE 'alphaProgression';
 ALTER TYPE history_source ADD VALUE 'progression';
+
+ALTER TABLE imports ADD COLUMN weigh_in_dates text[];
 `;
