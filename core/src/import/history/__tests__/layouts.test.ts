@@ -244,17 +244,19 @@ test("Alpha Progression's notes and supersets are kept, and a date in a note or 
   expect(parseHistoryCsv(text, { timeZone: 'UTC' }).workouts[0]?.blocks[0]?.supersetGroup).toBe(1);
 });
 
-test("JEFIT's cardio log of whole numbers is a time, five bodyweight sets are reps, and 0 reps are no set", () => {
+test("JEFIT's logs of five fields per set are times, five bodyweight sets are reps, and 0 reps are no set", () => {
   const lines = [
     '### EXERCISE LOGS ####',
     'belongSys,logs,_id,mydate,eid,ename',
     '1,"0x90,0x0,0x0,0x0,0x1200",1,2026-03-02,12,Running',
     '1,"0x9,0x8,0x7,0x6,0x5",2,2026-03-02,13,Dip',
+    '1,"0x0,0x0,0x0,0x10,0x45,0x0,0x0,0x0,0x10,0x50",4,2026-03-02,15,Plank',
     '1,"60x0,60x0",3,2026-03-02,14,Barbell Squat',
   ];
   expect(summarizeHistory(lines.join('\n')).slice(1)).toEqual([
     'running: 1200s',
     'dip: 0x9, 0x8, 0x7, 0x6, 0x5',
+    'plank: 45s, 50s',
     'skipped no_set Barbell Squat',
   ]);
 });

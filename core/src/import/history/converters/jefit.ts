@@ -7,8 +7,9 @@ import type { ConvertedCells, ConvertedTable } from './convertedTable';
 
 /** The relative difference within which two weights are the same. */
 const WEIGHT_TOLERANCE = 0.02;
-/** A cardio log lists the calories, distance, speed, laps and seconds as sets without a weight. */
-const CARDIO_LOG = /^0x[\d.]+,0x([\d.]+),0x[\d.]+,0x[\d.]+,0x(\d+)/;
+/** A timed set is logged as five sets without a weight: calories, distance, speed, laps and seconds. */
+const TIMED_SET = /(?:^|,)0x[\d.]+,0x([\d.]+),0x[\d.]+,0x[\d.]+,0x(\d+)/g;
+const TIMED_SET_FIELD_COUNT = 5;
 const LABELS: ConvertedCells = {
   startedAt: 'starttime or mydate',
   endedAt: 'endtime',
@@ -98,16 +99,26 @@ export function convertJefit(rows: readonly TableRow[]): ConvertedTable | undefi
       note: notesByLog.get(['mydate', 'eid', 'belongsys'].map(getField).join())?.getField('mynote'),
       weightUnit,
     };
-    const [, distance, setDuration] = CARDIO_LOG.exec(getField('logs')) ?? [];
-    // Five sets of a bodyweight exercise have the same shape.
-    const isCardio =
-      setDuration &&
-      (/\.|^(?:0x0,){4}/.test(getField('logs')) ||
-        Number(setDuration) > MAX_REPS ||
-        cardioLogs.has([getField('mydate'), getField('eid'), setDuration].join()));
-    if (isCardio) return { lineNumber, cells: { ...logCells, distance, setDuration } };
     const setTexts = getField('logs').replace(/,$/, '').split(',');
     assertWithinLimit('rows', (setCount += setTexts.length));
+    const timedSets = [...getField('logs').matchAll(TIMED_SET)];
+    const [firstText = '', , firstDuration] = timedSets[0] ?? [];
+    const isDurationRecorded =
+      setsByPosition.get(`${getField('_id')},0`)?.getField('duration') === firstDuration ||
+      cardioLogs.has([getField('mydate'), getField('eid'), firstDuration].join());
+    // Five sets of a bodyweight exercise have the same shape.
+    const isTimed =
+      timedSets.length === Math.floor(setTexts.length / TIMED_SET_FIELD_COUNT) &&
+      firstText.startsWith('0') &&
+      (/\.|^(?:0x0,){3}/.test(firstText) ||
+        Number(firstDuration) > MAX_REPS ||
+        (Number(firstDuration) > 0 && isDurationRecorded));
+    if (isTimed) {
+      return timedSets.map(([, distance, setDuration]) => ({
+        lineNumber,
+        cells: { ...logCells, distance, setDuration },
+      }));
+    }
     return setTexts.flatMap((setText, index) => {
       const [weight = '', reps = '', seconds] = setText.split('x');
       const set = setsByPosition.get(`${getField('_id')},${index}`);
