@@ -46,6 +46,7 @@ test('a percentage programme starts from proposed maxes, and its 14 sets take at
   await page.getByRole('button', { name: '5/3/1 with 5×10' }).click();
   await expectFinishedScreen(page, 'programme-preview');
   await getButton(page, 'Start with this split').click();
+  await expect(page.getByLabel('Split name')).toBeInViewport();
   await expectFinishedScreen(page, 'programme-builder');
   await getButton(page, 'Done').click();
   await setOffline(page, true);
@@ -104,6 +105,7 @@ test('a plain split offers an increase and an update, and progresses once it has
 
   await getButton(page, 'Start').click();
   await expectWeight(page, 'Bench Press', 3, '60');
+  await expect(getGroup(page, 'Suggestions').getByRole('button')).toHaveCount(3);
   await expectFinishedScreen(page, 'increase-offer');
   await getButton(page, '+2.5 kg').click();
   await expectWeight(page, 'Bench Press', 3, '62.5');

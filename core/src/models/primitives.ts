@@ -83,7 +83,7 @@ export const revisionSchema = createIntegerSchema(0, 2 ** 31 - 1);
 
 const fieldPathSchema = z
   .string()
-  .regex(/^[\w/-]{1,400}$/, 'must be a path such as days/<id>/name');
+  .regex(/^[\w./-]{1,400}$/, 'must be a path such as days/<id>/name');
 
 /** When the device changed each field since it last synced, by path; see `rules/fieldMerge.ts`. */
 export const editTimesSchema = z.object({

@@ -1,3 +1,4 @@
+import type { PlatePairs } from '../models/gyms';
 import { idSchema, type Edited } from '../models/primitives';
 import { indexById, isEqualJson, reuseIfEqual } from './structure';
 import { deriveId } from './ticks';
@@ -6,7 +7,8 @@ import { getNextUpdatedAt } from './timestamps';
 /**
  * Merges splits, cards, custom exercises and exercise preferences field by field. A list whose
  * elements have UUIDs is merged per element. Its paths are `days` for the order, `days/<id>` for the
- * presence of an element, and `days/<id>/name` for a field. Any other value is replaced as a whole.
+ * presence of an element, and `days/<id>/name` for a field. So are the lists in `KEYED_LISTS`, with
+ * a key in place of the id. Any other value is replaced as a whole.
  */
 
 type Fields = Record<string, unknown>;
@@ -31,6 +33,14 @@ export interface FieldChange {
 type ChooseIncoming = (path: string, storedValue: unknown, incomingValue: unknown) => boolean;
 
 const VERSION_FIELDS = ['id', 'updatedAt', 'revision', 'editTimes'];
+
+/** By field name, the key of an element of each list that has no ids. */
+const KEYED_LISTS = new Map<string, (element: unknown) => string>([
+  ['barWeights', String],
+  ['dumbbellWeights', String],
+  ['equipment', String],
+  ['plates', (plate) => String((plate as PlatePairs).weight)],
+]);
 
 function isElementList(value: unknown): value is Element[] {
   return (
@@ -71,6 +81,24 @@ function mergeElements(
   });
 }
 
+/** Each element is one value at `path/<key>`, which is `null` where the list lacks it. */
+function mergeKeyedList(
+  path: string,
+  lists: [stored: unknown[], incoming: unknown[]],
+  getKey: (element: unknown) => string,
+  chooseIncoming: ChooseIncoming,
+): unknown[] {
+  const indexByKey = (list: unknown[]) =>
+    new Map(list.map((element) => [getKey(element), element]));
+  const [stored, incoming] = [indexByKey(lists[0]), indexByKey(lists[1])];
+  return interleaveIds([...stored.keys()], [...incoming.keys()]).flatMap((key) => {
+    const [storedElement = null, element = null] = [stored.get(key), incoming.get(key)];
+    return (
+      (chooseIncoming(`${path}/${key}`, storedElement, element) ? element : storedElement) ?? []
+    );
+  });
+}
+
 /** A field that `incoming` omits is unchanged. */
 function mergeObjects<Value extends object>(
   pathPrefix: string,
@@ -85,7 +113,10 @@ function mergeObjects<Value extends object>(
     // An absent list is empty, so that two devices can each add its first element.
     const storedList = storedValue ?? [];
     const isList = isElementList(storedList) && isElementList(value);
-    if (isList && storedList.length + value.length > 0) {
+    const getKey = KEYED_LISTS.get(field);
+    if (getKey && Array.isArray(storedList) && Array.isArray(value)) {
+      merged[field] = mergeKeyedList(path, [storedList, value], getKey, chooseIncoming);
+    } else if (isList && storedList.length + value.length > 0) {
       merged[field] = mergeElements(path, storedList, value, chooseIncoming);
     } else if (chooseIncoming(path, storedValue ?? null, value)) {
       merged[field] = value;

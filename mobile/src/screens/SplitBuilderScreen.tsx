@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ImportPlanRow } from '../components/splits/ImportPlanRow';
 import { MissingSplitScreen } from '../components/splits/MissingSplitScreen';
 import { NameField } from '../components/splits/NameField';
@@ -26,13 +26,18 @@ function BuilderFooter({ splitId }: { splitId: string }): ReactElement {
 
 export function SplitBuilderScreen({ params }: ScreenProps<'SplitBuilder'>): ReactElement {
   const { split, updateContent, updateDays } = useSplitBuilder(params?.splitId);
+  const [starterDayId, setStarterDayId] = useState<string>();
   if (!split) return <MissingSplitScreen title="Split builder" />;
 
   const header = <ScreenHeader title="Split builder" subtitle="Changes save as you go" />;
   const hasItems = split.days.some(({ items }) => items.length > 0);
   const isBlank = !hasItems && split.days.length <= 1;
   return (
-    <Screen header={header} footer={hasItems && <BuilderFooter splitId={split.id} />}>
+    <Screen
+      header={header}
+      contentKey={starterDayId}
+      footer={hasItems && <BuilderFooter splitId={split.id} />}
+    >
       <NameField
         label="Split name"
         name={split.name}
@@ -55,6 +60,7 @@ export function SplitBuilderScreen({ params }: ScreenProps<'SplitBuilder'>): Rea
               name === DEFAULT_SPLIT_NAME ? starter : { ...starter, name },
             );
             activateSplit(split.id);
+            setStarterDayId(starter.days[0]?.id);
           }}
         />
       )}

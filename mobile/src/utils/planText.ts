@@ -93,6 +93,12 @@ export function formatPercents(
   return percents.length > 0 ? `${formatRange(percents)}%` : '';
 }
 
+/** "80% of top set", or "" without any. */
+function formatTopSetPercents(targets: readonly SetTarget[]): string {
+  const percents = formatPercents(targets, 'topSet');
+  return percents && `${percents} of top set`;
+}
+
 /** "RPE 7–8", or "" without any. */
 function formatRpes(targets: readonly SetTarget[]): string {
   const rpes = targets.flatMap(({ rpe }) => rpe ?? []);
@@ -104,11 +110,10 @@ export function formatLoads(targets: readonly SetTarget[], unit: Unit): string {
   const weights = targets.flatMap(({ load }) =>
     load?.type === 'fixed' ? getDisplayWeight(load.weightKg, unit) : [],
   );
-  const topSetPercents = formatPercents(targets, 'topSet');
   return joinParts(
     weights.length > 0 && `${formatRange(weights)} ${unit}`,
     formatPercents(targets),
-    topSetPercents && `${topSetPercents} of top set`,
+    formatTopSetPercents(targets),
     formatRpes(targets),
   );
 }
@@ -129,7 +134,11 @@ export function formatBlockTargets(
     percents && plan?.trainingMaxKg
       ? ` at ${percents} of ${formatWeight(plan.trainingMaxKg, unit)}`
       : '';
-  return joinParts(formatTargetList(targets, trackingType, unit) + loadText, formatRpes(targets));
+  return joinParts(
+    formatTargetList(targets, trackingType, unit) + loadText,
+    formatTopSetPercents(targets),
+    formatRpes(targets),
+  );
 }
 
 /** "5 × 10 at 62.5", "87.5×3 · 100×3 · 112.5×3+" */

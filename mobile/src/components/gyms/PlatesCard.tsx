@@ -8,7 +8,8 @@ import { Row, Stepper, Text } from '../ui';
 import { AddWeightButton, EquipmentCard } from './EquipmentCard';
 
 export function PlatesCard({ gym }: { gym: Gym }): ReactElement {
-  const { id, unit, plates } = gym;
+  const { id, unit } = gym;
+  const plates = [...gym.plates].sort((left, right) => right.weight - left.weight);
   const changePairCount = (weight: number, change: number): void =>
     changeEquipment(id, 'plates', addPlatePairs(plates, weight, change));
   return (

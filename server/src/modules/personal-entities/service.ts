@@ -67,7 +67,7 @@ export function createPersonalEntitiesService({
         assertValidTimestamps(copy, clock.now());
         const stored = await repository.findEntity(database, key, copy.id);
         if (stored && isTombstone(stored)) return stored;
-        const { maxCount, hasImage } = PERSONAL_ENTITIES[key.kind];
+        const { schema, maxCount, hasImage } = PERSONAL_ENTITIES[key.kind];
         if (!stored && (await repository.countEntities(database, key)) >= maxCount) {
           throw new ApiError(
             'limit_exceeded',
@@ -76,6 +76,14 @@ export function createPersonalEntitiesService({
         }
         if (!stored && hasImage) await media.attachPrivateMedia(transaction, key.userId, copy.id);
         const merged = await mergeLoggedCopy(database, getLogKey(key, copy.id), stored, copy);
+        // Two devices together can exceed the length of a list.
+        const [issue] = schema.safeParse(merged).error?.issues ?? [];
+        if (issue) {
+          throw new ApiError(
+            'limit_exceeded',
+            `merged ${key.kind}.${issue.path.join('.')}: ${issue.message}`,
+          );
+        }
         return merged === stored ? stored : writeEntity(transaction, key, merged);
       }),
 

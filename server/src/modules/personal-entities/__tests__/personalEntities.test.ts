@@ -4,6 +4,8 @@ import { MAX_GYMS_PER_USER } from '@rackmates/core/models/limits';
 import { PERSONAL_ENTITIES } from '@rackmates/core/models/personalEntities';
 import type { Edited } from '@rackmates/core/models/primitives';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
+import { recordEdits } from '@rackmates/core/rules/fieldMerge';
+import { addPlatePairs } from '@rackmates/core/rules/gyms';
 import { afterAll, expect, test } from 'vitest';
 import { TEST_START_TIME } from '../../../../../test/factories/time';
 import { buildGym } from '../../../../../test/factories/training';
@@ -25,17 +27,36 @@ test.each([
   ['later', [1, 0, 1]],
 ])('a gym keeps the edits of two devices when the %s one arrives first', async (_, order) => {
   const user = await server.createUser();
-  const gym = (await saveGym(user, buildGym())) as Gym;
-  const copies: Edited<Gym>[] = [
-    { ...gym, name: 'Garage', updatedAt: 10, editTimes: { name: 10 } },
-    { ...gym, dumbbellWeights: [], updatedAt: 20, editTimes: { dumbbellWeights: 20 } },
-  ];
+  const gym = (await saveGym(user, buildGym({ dumbbellWeights: [10, 20] }))) as Gym;
+  const copies = [
+    { name: 'Garage', dumbbellWeights: [10, 12.5, 20], plates: addPlatePairs(gym.plates, 25, -5) },
+    { dumbbellWeights: [10], plates: addPlatePairs(gym.plates, 0.5, 1) },
+  ].map((changes, index): Edited<Gym> => {
+    const copy = { ...gym, ...changes, updatedAt: 10 + index };
+    return { ...copy, editTimes: recordEdits(gym, copy, copy.updatedAt) };
+  });
 
   for (const index of order) await saveGym(user, copies[index]!);
 
+  const expectedPlates = [
+    { weight: 25, pairCount: 1 },
+    ...gym.plates.slice(1),
+    { weight: 0.5, pairCount: 1 },
+  ];
   expect(await listGyms(user)).toMatchObject([
-    { name: 'Garage', dumbbellWeights: [], plates: gym.plates },
+    { name: 'Garage', dumbbellWeights: [10, 12.5], plates: expectedPlates },
   ]);
+});
+
+test('bars that two devices add are refused once they exceed the limit together', async () => {
+  const user = await server.createUser();
+  const gym = (await saveGym(user, buildGym({ barWeights: [] }))) as Gym;
+  await saveGym(user, { ...gym, barWeights: [5, 10, 15, 20], updatedAt: 10 });
+
+  await expect(
+    saveGym(user, { ...gym, barWeights: [6, 11, 16, 21], updatedAt: 20 }),
+  ).rejects.toMatchObject({ code: 'limit_exceeded' });
+  expect(await listGyms(user)).toMatchObject([{ barWeights: [5, 10, 15, 20] }]);
 });
 
 test('a deleted gym stays deleted, also when the deletion arrives first', async () => {
