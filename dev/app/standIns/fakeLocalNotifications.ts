@@ -30,6 +30,10 @@ export const fakeLocalNotifications: LocalNotificationGateway = {
   getPermission: () => Promise.resolve('granted'),
   requestPermission: () => Promise.resolve('granted'),
   scheduleNotification: (notification) => replaceNotification(notification.id, notification),
+  async updateNotification(content) {
+    if (useFakeNotifications.getState().some(({ id }) => id === content.id))
+      await replaceNotification(content.id, { ...content, triggerAt: null });
+  },
   cancelNotification: (id) => replaceNotification(id),
   onNotificationOpened: openedPaths.subscribe,
   canScheduleExactly: () => Promise.resolve(true),

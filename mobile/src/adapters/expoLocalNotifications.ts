@@ -76,6 +76,17 @@ export const expoLocalNotifications: LocalNotificationGateway = {
       });
     }),
 
+  updateNotification: ({ id, channel, title, body, path }) =>
+    runInOrder(async () => {
+      const shownNotifications = await Notifications.getPresentedNotificationsAsync();
+      if (!shownNotifications.some(({ request }) => request.identifier === id)) return;
+      await Notifications.scheduleNotificationAsync({
+        identifier: id,
+        content: { title, body, sound: false, interruptionLevel: 'passive', data: { path } },
+        trigger: createTrigger(channel, null),
+      });
+    }),
+
   cancelNotification: (id) =>
     runInOrder(async () => {
       await Notifications.cancelScheduledNotificationAsync(id);

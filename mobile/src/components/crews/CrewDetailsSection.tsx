@@ -39,7 +39,7 @@ export function CrewDetailsSection({ crew }: { crew: Crew }): ReactElement {
       <SwitchRow
         icon="notifications-off"
         title="Mute chat"
-        subtitle="No notifications or tab badge"
+        subtitle="Only mentions and replies notify you"
         isOn={isMuted}
         onChange={(isOn) => getSession().chatClient.setThreadMuted(crew.id, isOn)}
       />

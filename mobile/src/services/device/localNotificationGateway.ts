@@ -20,6 +20,8 @@ export interface LocalNotificationGateway {
   getPermission: () => Promise<NotificationPermission>;
   requestPermission: () => Promise<NotificationPermission>;
   scheduleNotification: (notification: LocalNotification) => Promise<void>;
+  /** Replaces a shown notification without a second alert. A dismissed one stays dismissed. */
+  updateNotification: (notification: Omit<LocalNotification, 'triggerAt'>) => Promise<void>;
   /** Cancels the notification if it is scheduled, and dismisses it if it is shown. */
   cancelNotification: (id: string) => Promise<void>;
   /** Reports the `path` of a tapped notification. */

@@ -8,15 +8,19 @@ import { isAppInBackground } from '../../utils/appState';
 import type { Unsubscribe } from '../../utils/emitter';
 import { getCurrentUser } from '../account/authStore';
 import { findPublicUser, getCrews } from '../crews/crewsStore';
-import { isMessageHandled, markMessagesHandled } from '../notifications/notificationLog';
-import { withdrawNotification } from '../notifications/presentation';
+import {
+  isMessageHandled,
+  listNotifiedMessages,
+  markMessagesHandled,
+  removeNotifiedMessage,
+  saveNotifiedMessage,
+} from '../notifications/notificationLog';
+import { updateNotification, withdrawNotification } from '../notifications/presentation';
 import { getBlockedUserIds } from '../safety/blockedUsersStore';
 import { useNotificationKindsStore } from '../settings/notificationKindsStore';
 import { useChatStore } from './chatStore';
 
 const visibleThreadIds = new Set<string>();
-/** The message that each thread's banner or notification shows. */
-const notifiedSequencesByThreadId = new Map<string, number>();
 
 const getNotificationId = (threadId: string): string => `thread:${threadId}`;
 
@@ -40,11 +44,8 @@ function isSilenced(message: Message, thread: Thread | undefined): boolean {
   );
 }
 
-/** Returns a message's notification at most once. */
-export function createMessageNotification(message: Message): PushNotification | null {
-  const { threadId, senderId, sequence } = message;
-  const thread = useChatStore.getState().threadsById[threadId];
-  if (isSilenced(message, thread)) return null;
+function buildNotification(message: Message, thread: Thread | undefined): PushNotification | null {
+  const { threadId, senderId } = message;
   const crew = getCrews().find(({ id }) => id === threadId);
   const sender = findPublicUser(getCrews(), senderId) ?? thread?.peer;
   const content =
@@ -59,14 +60,21 @@ export function createMessageNotification(message: Message): PushNotification | 
           body: describeMessage(message),
           path: `messages/${sender.id}`,
         };
-  if (!content) return null;
-  markMessagesHandled(threadId, [sequence]);
-  notifiedSequencesByThreadId.set(threadId, sequence);
-  return { ...content, id: getNotificationId(threadId) };
+  return content ? { ...content, id: getNotificationId(threadId) } : null;
+}
+
+/** Returns a message's notification at most once. */
+export function createMessageNotification(message: Message): PushNotification | null {
+  const thread = useChatStore.getState().threadsById[message.threadId];
+  const notification = isSilenced(message, thread) ? null : buildNotification(message, thread);
+  if (!notification) return null;
+  markMessagesHandled(message.threadId, [message.sequence]);
+  saveNotifiedMessage(message);
+  return notification;
 }
 
 function cancelThreadNotifications(threadId: string): void {
-  notifiedSequencesByThreadId.delete(threadId);
+  removeNotifiedMessage(threadId);
   withdrawNotification(getNotificationId(threadId));
 }
 
@@ -77,28 +85,32 @@ function isNoLongerUnread(thread: Thread, sequence: number): boolean {
   return isReceived && !thread.unreadSequences.includes(sequence);
 }
 
-/** Withdraws a notification when its message is deleted, hidden, or read on any device. */
+function applyEdit(thread: Thread, notified: Pick<Message, 'sequence' | 'editedAt'>): void {
+  const message = thread.messages.findLast(({ sequence }) => sequence === notified.sequence);
+  if (!message || message.editedAt === notified.editedAt) return;
+  saveNotifiedMessage(message);
+  const notification = buildNotification(message, thread);
+  if (notification) updateNotification(notification);
+}
+
+/** A notification follows its message's edit, and goes when that is deleted, hidden, or read on any device. */
 export function observeNotifiedMessages(): Unsubscribe {
-  notifiedSequencesByThreadId.clear();
-  // A notification from before this launch shows its thread's newest unread message.
-  for (const { id, unreadSequences } of Object.values(useChatStore.getState().threadsById)) {
-    const sequence = unreadSequences.at(-1);
-    if (sequence !== undefined) notifiedSequencesByThreadId.set(id, sequence);
-  }
   return useChatStore.subscribe(({ threadsById }, previous) => {
-    for (const [threadId, sequence] of notifiedSequencesByThreadId) {
+    for (const [threadId, notified] of listNotifiedMessages()) {
       const thread = threadsById[threadId];
-      const isOutdated = thread
-        ? isNoLongerUnread(thread, sequence)
-        : threadId in previous.threadsById;
-      if (isOutdated) cancelThreadNotifications(threadId);
+      if (thread === previous.threadsById[threadId]) continue;
+      if (!thread || isNoLongerUnread(thread, notified.sequence))
+        cancelThreadNotifications(threadId);
+      else applyEdit(thread, notified);
     }
   });
 }
 
 /** Keeps message text from staying on the lock screen after sign-out. */
 export function cancelMessageNotifications(): void {
-  Object.keys(useChatStore.getState().threadsById).forEach(cancelThreadNotifications);
+  Object.keys(useChatStore.getState().threadsById)
+    .map(getNotificationId)
+    .forEach(withdrawNotification);
 }
 
 /** Dismisses the notifications of a thread that is on screen, and raises no banner for it. */

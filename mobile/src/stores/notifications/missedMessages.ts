@@ -6,6 +6,7 @@ import { ignoreNotFound } from '../../services/requestErrors';
 import type { AccountSession } from '../account/accountSession';
 import { useChatStore } from '../chat/chatStore';
 import { createMessageNotification } from '../chat/messageNotifications';
+import { useNotificationKindsStore } from '../settings/notificationKindsStore';
 import { onBootstrap, refreshBootstrap } from '../sync/bootstrapStore';
 import { isMessageHandled, markMessagesHandled } from './notificationLog';
 
@@ -45,8 +46,10 @@ async function notifyThread(thread: Thread, userId: string): Promise<void> {
   // During the fetch, messages may have been read, deleted or notified, or the user signed out.
   const sequences = listUnhandledSequences(thread.id);
   const missedMessages = messages.filter(({ sequence }) => sequences.includes(sequence));
+  const { mentions: areMentionsEnabled } = useNotificationKindsStore.getState();
   const candidates = missedMessages.filter(
-    (message) => getThreadType(thread.id) === 'dm' || isAddressedTo(message, userId),
+    (message) =>
+      getThreadType(thread.id) === 'dm' || (areMentionsEnabled && isAddressedTo(message, userId)),
   );
   for (const message of candidates.reverse()) {
     const notification = createMessageNotification(message);

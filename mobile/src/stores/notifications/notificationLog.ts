@@ -1,21 +1,27 @@
 /** Records what the socket or the background task has handled, so that each item is notified once. */
-import { MAX_UNREAD_COUNT } from '@rackmates/core/models/messages';
+import { MAX_UNREAD_COUNT, type Message } from '@rackmates/core/models/messages';
 import { z } from 'zod';
 import { getServices } from '../../services/appServices';
 import type { PushNotification } from '../../services/device/pushGateway';
+import { omitKey } from '../../utils/omitKey';
 import { createAccountStore } from '../account/accountStore';
 import { withdrawNotification } from './presentation';
 
 /** Exceeds `MAX_UNREAD_COUNT`, since a deletion brings an older message back among the unread. */
 const MAX_SEQUENCES_PER_THREAD = 2 * MAX_UNREAD_COUNT;
 
+const notifiedMessageSchema = z.object({ sequence: z.number(), editedAt: z.number().optional() });
+type NotifiedMessage = z.infer<typeof notifiedMessageSchema>;
+
 const logSchema = z.object({
+  /** The message that each thread's notification shows, which outlives the process. */
+  notifiedMessagesByThreadId: z.record(z.string(), notifiedMessageSchema),
   sequencesByThreadId: z.record(z.string(), z.array(z.number())),
   idsByGroup: z.record(z.string(), z.array(z.string())),
 });
 
 const logStore = createAccountStore<z.infer<typeof logSchema>>(
-  { sequencesByThreadId: {}, idsByGroup: {} },
+  { notifiedMessagesByThreadId: {}, sequencesByThreadId: {}, idsByGroup: {} },
   { key: 'notificationLog', schema: logSchema },
 );
 
@@ -31,6 +37,23 @@ export function markMessagesHandled(threadId: string, sequences: readonly number
   logStore.setState({
     sequencesByThreadId: { ...sequencesByThreadId, [threadId]: mergedSequences },
   });
+}
+
+export function listNotifiedMessages(): [threadId: string, NotifiedMessage][] {
+  return Object.entries(logStore.getState().notifiedMessagesByThreadId);
+}
+
+export function saveNotifiedMessage({ threadId, sequence, editedAt }: Message): void {
+  const { notifiedMessagesByThreadId: messages } = logStore.getState();
+  logStore.setState({
+    notifiedMessagesByThreadId: { ...messages, [threadId]: { sequence, editedAt } },
+  });
+}
+
+export function removeNotifiedMessage(threadId: string): void {
+  const { notifiedMessagesByThreadId: messages } = logStore.getState();
+  if (threadId in messages)
+    logStore.setState({ notifiedMessagesByThreadId: omitKey(messages, threadId) });
 }
 
 /** Given all current items of `group`, delivers the new ones and withdraws those that are gone. */

@@ -7,7 +7,14 @@ export const useMessageBannerStore = createAccountStore<{ banner: PushNotificati
   banner: null,
 });
 
-const pendingNotifications = new Set<Promise<void>>();
+const pendingOperations = new Set<Promise<void>>();
+
+function trackOperation(operation: Promise<void>): void {
+  const result: Promise<void> = operation
+    .catch(console.warn)
+    .finally(() => pendingOperations.delete(result));
+  pendingOperations.add(result);
+}
 
 /** Shows a banner in the open app, and a system notification otherwise. */
 export function presentNotification({
@@ -17,20 +24,27 @@ export function presentNotification({
   if (!isFromBackgroundTask && !isAppInBackground()) {
     return useMessageBannerStore.setState({ banner: notification });
   }
-  const scheduling: Promise<void> = getServices()
-    .localNotifications.scheduleNotification({
+  trackOperation(
+    getServices().localNotifications.scheduleNotification({
       ...notification,
       channel: 'messages',
       triggerAt: null,
-    })
-    .catch(console.warn)
-    .finally(() => pendingNotifications.delete(scheduling));
-  pendingNotifications.add(scheduling);
+    }),
+  );
 }
 
-/** Resolves once the system has every notification that was presented so far. */
+/** Replaces the content of a banner or notification that is still shown. */
+export function updateNotification(notification: PushNotification): void {
+  if (useMessageBannerStore.getState().banner?.id === notification.id)
+    useMessageBannerStore.setState({ banner: notification });
+  trackOperation(
+    getServices().localNotifications.updateNotification({ ...notification, channel: 'messages' }),
+  );
+}
+
+/** Resolves once the system has applied every presentation, update and withdrawal so far. */
 export async function waitForNotifications(): Promise<void> {
-  await Promise.all(pendingNotifications);
+  await Promise.all(pendingOperations);
 }
 
 export function dismissMessageBanner(): void {
@@ -39,5 +53,5 @@ export function dismissMessageBanner(): void {
 
 export function withdrawNotification(id: string): void {
   if (useMessageBannerStore.getState().banner?.id === id) dismissMessageBanner();
-  getServices().localNotifications.cancelNotification(id).catch(console.warn);
+  trackOperation(getServices().localNotifications.cancelNotification(id));
 }

@@ -21,7 +21,7 @@ export async function publishReplyChange(
   { replyToId }: Message,
 ): Promise<void> {
   const original = replyToId ? await findMessage(transaction.database, replyToId) : undefined;
-  if (original?.kind !== 'card') return;
+  if (original?.post?.kind !== 'card') return;
   const threads = await lockThreads(transaction.database, [original.threadId]);
   await saveChanges(transaction, threads, [{ event: 'message:update', message: original }]);
 }

@@ -1,6 +1,6 @@
+import { postSchema, type Message, type Post } from '@rackmates/core/models/messages';
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { postSchema, type Message, type Post } from '@rackmates/core/models/messages';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import { createRemoval, saveChanges, type MessageChange } from './messageChanges';
@@ -70,12 +70,12 @@ function isFromFormerMember({ kind, senderId }: Message, { memberIds }: LockedTh
   return TRAINING_POST_KINDS.includes(kind) && !memberIds.some((id) => id === senderId);
 }
 
-/** The post keeps its key, so that `createPosts` does not repeat it. */
+/** The post keeps its key, so that `createPosts` does not repeat it, and releases the thread's pin. */
 function createRetraction(message: Message, isRestorable: boolean): MessageChange {
   const reactions = isRestorable ? message.reactions : [];
   return {
     event: 'message:delete',
-    message: { ...message, status: 'retracted', post: null, reactions },
+    message: { ...message, status: 'retracted', post: null, reactions, isPinned: undefined },
     isRestorable,
   };
 }

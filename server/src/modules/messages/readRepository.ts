@@ -39,7 +39,7 @@ const messageJson = sql<Message>`${conversationFields} || jsonb_build_object(
 )`;
 
 const pinnedMessageJson = sql<Message | null>`(
-  SELECT ${messageJson} FROM messages WHERE thread_id = threads.id AND is_pinned AND status = 'visible'
+  SELECT ${messageJson} FROM messages WHERE thread_id = threads.id AND is_pinned
 )`;
 
 const peerJson = sql<PublicUser | null>`(

@@ -161,7 +161,8 @@ export function createSendOperations(dependencies: SendDependencies): SendOperat
         threadId,
       );
       await assertThreadWritable(dependencies, database, threadId, userId);
-      const recipientIds = memberIds.filter((memberId) => memberId !== userId);
+      const excludedIds = [userId, ...(await users.listBlockerIds(database, userId))];
+      const recipientIds = memberIds.filter((memberId) => !excludedIds.includes(memberId));
       realtime.emitEvent(recipientIds, 'typing:update', { threadId, userId });
     },
   };

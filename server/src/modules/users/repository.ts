@@ -120,6 +120,15 @@ export function listBlockedUsers(database: Database, blockerId: string): Promise
     .execute();
 }
 
+export async function listBlockerIds(database: Database, blockedId: string): Promise<string[]> {
+  const blocks = await database
+    .selectFrom('userBlocks')
+    .select('blockerId')
+    .where('blockedId', '=', blockedId)
+    .execute();
+  return blocks.map(({ blockerId }) => blockerId);
+}
+
 export async function hasBlockBetween(
   database: Database,
   userId: string,

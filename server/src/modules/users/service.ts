@@ -48,6 +48,7 @@ export interface UsersService {
   deleteUser: (database: Database, userId: string) => Promise<void>;
   insertBlock: (database: Database, block: UserBlocks) => Promise<void>;
   deleteBlock: (database: Database, block: UserBlocks) => Promise<void>;
+  listBlockerIds: (database: Database, blockedId: string) => Promise<string[]>;
   listPublicUsers: (database: Database, userIds: readonly string[]) => Promise<PublicUser[]>;
   /** Rejects with `not_found` unless the other user is in, or has written in, one of the user's threads. */
   assertContact: (database: Database, userId: string, otherUserId: string) => Promise<void>;
@@ -99,6 +100,7 @@ export function createUsersService({ clock }: Pick<Infrastructure, 'clock'>): Us
     deleteUser: repository.deleteUser,
     insertBlock: repository.insertBlock,
     deleteBlock: repository.deleteBlock,
+    listBlockerIds: repository.listBlockerIds,
     listPublicUsers: repository.listPublicUsers,
 
     async assertContact(database, userId, otherUserId) {

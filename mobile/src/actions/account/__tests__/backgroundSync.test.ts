@@ -8,6 +8,7 @@ import { createTestServices } from '../../../../../test/support/mobile/testServi
 import { encodeStoredValue } from '../../../services/storageFormat';
 import { getSession } from '../../../stores/account/accountSession';
 import { useAuthStore } from '../../../stores/account/authStore';
+import { observeNotifiedMessages } from '../../../stores/chat/messageNotifications';
 import { blockedUsersQuery } from '../../../stores/safety/blockedUsersStore';
 import { useNotificationKindsStore } from '../../../stores/settings/notificationKindsStore';
 import { endAccountSession, restoreAccount } from '../accountLifecycle';
@@ -82,6 +83,31 @@ test('a mention that precedes the newest page is found', async () => {
   serverState.olderMessages = [buildMessage({ ...mention, threadId: crew.id, senderId: maya.id })];
   storeThread(crew.id, [{ sequence: 40 }], { olderCursor: 40, unreadSequences: [1, 40] });
   expect(await runTask()).toEqual(['Maya: @Alex six?']);
+});
+
+test('a mention is not notified when its kind is off', async () => {
+  const { crew, mention, storeThread, runTask } = await createScenario();
+  storeThread(crew.id, [mention]);
+  useNotificationKindsStore.setState({ mentions: false, crewMessages: true });
+  expect(await runTask()).toEqual([]);
+});
+
+test("after a restart, a notification follows its own message's edit and deletion, not a later one's", async () => {
+  const { services, crew, mention, storeThread, runTask } = await createScenario();
+  storeThread(crew.id, [mention, { body: 'Morning all' }]);
+  await runTask();
+  const stopObserving = observeNotifiedMessages();
+  const update = jest.spyOn(services.localNotifications, 'updateNotification');
+  const cancel = jest.spyOn(services.localNotifications, 'cancelNotification').mockClear();
+
+  storeThread(crew.id, [{ ...mention, body: '@Alex seven?', editedAt: 1 }], { lastSequence: 4 });
+  expect(await runTask()).toEqual([]);
+  expect(update.mock.calls).toMatchObject([[{ body: 'Maya: @Alex seven?' }]]);
+  expect(cancel).not.toHaveBeenCalled();
+
+  storeThread(crew.id, [{ sequence: 6 }], { lastSequence: 6 });
+  expect(cancel.mock.calls).toEqual([[`thread:${crew.id}`]]);
+  stopObserving();
 });
 
 test.each(['muted', 'read', 'blocked', 'disabled'])(

@@ -14,6 +14,7 @@ import {
   sendContent,
   sendMessage,
 } from '../../../../../test/support/messages';
+import { recordServerEvents } from '../../../../../test/support/serverEvents';
 import { startTestServer } from '../../../../../test/support/testServer';
 import type { TestUser } from '../../../../../test/support/testUser';
 import { saveWorkout } from '../../../../../test/support/workouts';
@@ -282,4 +283,13 @@ test('a block stops edits, pins and typing signals in a direct thread', async ()
     socket.sendEvent(sendTypingEvent, { threadId: directId }),
   ]);
   expect(results).toMatchObject(Array(3).fill({ reason: { code: 'user_blocked' } }));
+});
+
+test('a typing signal in a crew does not reach a member who blocked its sender', async () => {
+  const { alex, maya, sam, crewId } = await createCrewMates();
+  await blockUser(maya, alex.id);
+  const signals = await recordServerEvents(maya, 'typing:update');
+  for (const user of [alex, sam])
+    await (await user.connectSocket()).sendEvent(sendTypingEvent, { threadId: crewId });
+  await expect.poll(() => signals).toEqual([{ threadId: crewId, userId: sam.id }]);
 });

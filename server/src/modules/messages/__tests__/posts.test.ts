@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { messageRoutes } from '@rackmates/core/models/messages';
+import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { buildStreakPost } from '../../../../../test/factories/messages';
 import { TEST_START_TIME } from '../../../../../test/factories/time';
@@ -10,6 +10,7 @@ import {
   listCrewPosts,
   listMessages,
   recordMessageEvents,
+  sendMessage,
 } from '../../../../../test/support/messages';
 import { startTestServer } from '../../../../../test/support/testServer';
 import { saveWorkout } from '../../../../../test/support/workouts';
@@ -35,6 +36,7 @@ async function createPostFixture() {
       ),
     updatePost: (streakWeeks: number) =>
       runTransaction((transaction) => messages.updatePosts(transaction, buildDrafts(streakWeeks))),
+    retractPost: () => runTransaction((transaction) => messages.retractPosts(transaction, [key])),
     deletePost: () => runTransaction((transaction) => messages.deletePosts(transaction, [key])),
     listStreaksByCrew: () =>
       Promise.all(
@@ -73,6 +75,27 @@ test('deletePosts leaves no placeholder, and the key can be posted again', async
   expect(await listMessages(user, crewIds[0])).toEqual([]);
   await upsertPost(2);
   expect(await listStreaksByCrew()).toEqual([[2], [2]]);
+});
+
+test('a retracted post returns with its reactions after another message took its pin', async () => {
+  const { user, crewIds, upsertPost, retractPost, updatePost } = await createPostFixture();
+  const [threadId] = crewIds;
+  await upsertPost(1);
+  const [{ id: messageId }] = await listCrewPosts(user, threadId);
+  await user.request(messageRoutes.addReaction, {
+    params: { messageId, reactionId: 'reaction-fire' },
+  });
+  await user.request(messageRoutes.pinMessage, { params: { messageId } });
+  await retractPost();
+  const text = await sendMessage(user, threadId, 'Six?');
+  await user.request(messageRoutes.pinMessage, { params: { messageId: text.id } });
+  await updatePost(1);
+
+  expect(await listCrewPosts(user, threadId)).toMatchObject([
+    { id: messageId, reactions: [{ reactionId: 'reaction-fire' }] },
+  ]);
+  const { pinnedMessage } = await user.request(messageRoutes.getThread, { params: { threadId } });
+  expect(pinnedMessage?.id).toBe(text.id);
 });
 
 test('a post that a user deleted stays deleted in that crew', async () => {

@@ -1,0 +1,66 @@
+import { accountRoutes } from '@rackmates/core/models/accounts';
+import { crewRoutes } from '@rackmates/core/models/crews';
+import { exportRoutes } from '@rackmates/core/models/exports';
+import { messageRoutes } from '@rackmates/core/models/messages';
+import { afterAll, expect, test } from 'vitest';
+import { uploadMedia } from '../support/cards';
+import { createCrew, removeMember } from '../support/crews';
+import { sendContent } from '../support/messages';
+import { startTestServer } from '../support/testServer';
+import type { TestUser } from '../support/testUser';
+
+const server = await startTestServer();
+afterAll(server.close);
+
+async function exportUserData(user: TestUser) {
+  const account = await user.request(exportRoutes.exportAccount);
+  const { items } = await user.request(exportRoutes.exportMessages, { query: {} });
+  return { ...account, messages: items };
+}
+
+test("the export has the user's reply as last edited, without the quoted text or photo", async () => {
+  const [user, mate] = [await server.createUser(), await server.createUser()];
+  const { id: crewId } = await createCrew(mate, [user]);
+  const original = await sendContent(mate, crewId, {
+    body: '@you Foreign text',
+    mentions: [{ userId: user.id, offset: 0, length: 4 }],
+    mediaIds: [await uploadMedia(mate)],
+  });
+  const references = { replyToId: original.id, mediaIds: [await uploadMedia(user)] };
+  const reply = await sendContent(user, crewId, { ...references, body: 'Replaced text' });
+  const edit = { body: 'Edited text', editedAt: server.clock.now() };
+  await user.request(messageRoutes.editMessage, { params: { messageId: reply.id }, body: edit });
+
+  const data = await exportUserData(user);
+  expect(data.messages).toMatchObject([{ ...references, ...edit }]);
+  expect(data.sections.messageMentions).toMatchObject([{ messageId: original.id }]);
+  for (const text of ['Foreign text', 'Replaced text', ...original.mediaIds])
+    expect(JSON.stringify(data)).not.toContain(text);
+});
+
+test("the export has the user's pictures and removals, and no invitation", async () => {
+  const [owner, member] = [await server.createUser(), await server.createUser()];
+  const { id: crewId, name } = await createCrew(owner, [member]);
+  const pictureIds = [await uploadMedia(owner), await uploadMedia(owner)];
+  await removeMember(owner, crewId, member.id);
+  await owner.request(accountRoutes.setPicture, { body: { mediaId: pictureIds[0] } });
+  await owner.request(crewRoutes.setCrewPicture, {
+    params: { crewId },
+    body: { mediaId: pictureIds[1] },
+  });
+  const { code, inviteToken } = await server.services.database
+    .selectFrom('crews')
+    .selectAll()
+    .where('id', '=', crewId)
+    .executeTakeFirstOrThrow();
+
+  const [ownerData, memberData] = [await exportUserData(owner), await exportUserData(member)];
+  expect(ownerData.user.pictureId).toBe(pictureIds[0]);
+  expect(ownerData.sections.media.map(({ id }) => id)).toEqual(pictureIds.toSorted());
+  expect(memberData.sections).toMatchObject({
+    media: [],
+    formerMemberships: [{ crewId, removedFromName: name }],
+  });
+  for (const secret of [`"${code}"`, inviteToken])
+    expect(JSON.stringify([ownerData, memberData])).not.toContain(secret);
+});
