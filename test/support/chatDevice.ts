@@ -5,6 +5,8 @@ import { createCredentials } from '@rackmates/mobile/src/services/credentials';
 import type { KeyValueStorage } from '@rackmates/mobile/src/services/device/keyValueStorage';
 import { createOutbox } from '@rackmates/mobile/src/services/outbox/outbox';
 import { createSocketClient, type SocketClient } from '@rackmates/mobile/src/services/socketClient';
+import { randomUUID } from 'node:crypto';
+import { buildPhoto } from '../factories/images';
 import { createMemoryStorage } from '../fakes/memoryStorage';
 
 /** Wraps each request and socket event, to lose or delay it or its response. */
@@ -21,6 +23,7 @@ export interface ChatDevice {
 
 interface ChatDeviceOptions {
   keyValueStorage?: KeyValueStorage;
+  fileNames?: Set<string>;
   intercept?: Interceptor;
 }
 
@@ -30,7 +33,11 @@ const getRetryDelayMs = (): number => 5;
 export async function startChatDevice(
   serverUrl: string,
   user: { id: string; token: string },
-  { keyValueStorage = createMemoryStorage(), intercept = (send) => send() }: ChatDeviceOptions = {},
+  {
+    keyValueStorage = createMemoryStorage(),
+    fileNames = new Set(),
+    intercept = (send) => send(),
+  }: ChatDeviceOptions = {},
 ): Promise<ChatDevice> {
   const credentials = createCredentials();
   credentials.setToken(user.token);
@@ -52,6 +59,17 @@ export async function startChatDevice(
     },
     storage,
     outbox,
+    generateId: randomUUID,
+    fileStore: {
+      saveFile: async (fileName) => void fileNames.add(fileName),
+      deleteFile: async (fileName) => void fileNames.delete(fileName),
+      getFileUri: async (fileName) => fileName,
+      getFileBlob: async (fileName) =>
+        fileNames.has(fileName)
+          ? new Blob([new Uint8Array(await buildPhoto().jpeg().toBuffer())])
+          : null,
+      listFileNames: async () => [...fileNames],
+    },
     getRetryDelayMs,
   });
   socketClient.onConnectionChange((isConnected) => isConnected && void outbox.flushQueues());

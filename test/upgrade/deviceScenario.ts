@@ -4,6 +4,7 @@ import { signOut, verifyEmail } from '../e2e/support/accounts';
 import { chooseProgressPhoto } from '../e2e/support/body';
 import { addSticker, chooseSelfieFile, shareToStory } from '../e2e/support/cards';
 import { getComposer, getMessage, openMessageActions, typeAndSend } from '../e2e/support/chat';
+import { attachPhotos } from '../e2e/support/chatPhotos';
 import { openDeepLink } from '../e2e/support/deepLinks';
 import { createDevice, setOffline } from '../e2e/support/device';
 import { syncDeviceClock } from '../e2e/support/deviceClock';
@@ -44,6 +45,7 @@ const KEY_KINDS = [
   ...['joinedWorkout', 'stopwatch', 'watchRemovals'],
   ...['entity:workout', 'entity:split', 'entity:customExercise', 'entity:exercisePreference'],
   ...['entity:measurements', 'entity:progressPhoto', 'entity:goal'],
+  ...['entity:photoMessage', 'entity:messageDraft', 'entity:messageEdit'],
   ...['entity:card', 'entity:cardDraft', 'entity:storyImage'],
   ...['entity:message', 'entity:messageDeletion', 'entity:profileUpdate', 'entity:gym'],
 ];
@@ -162,6 +164,12 @@ async function editPostedCard(page: Page, { card }: Scenario): Promise<void> {
   await expect(page.getByLabel('Caption')).toBeHidden();
 }
 
+async function sendMessage(page: Page, { crewId }: Scenario): Promise<void> {
+  await page.goto(`/crews/${crewId}`);
+  await typeAndSend(page, 'Sent message');
+  await getMessage(page, 'You: Sent message').waitFor();
+}
+
 async function disconnectAfterSync(page: Page): Promise<void> {
   await waitForSync(page);
   await setOffline(page, true);
@@ -201,9 +209,16 @@ async function queueBodyData(page: Page): Promise<void> {
 
 async function queueMessage(page: Page, { crewId }: Scenario): Promise<void> {
   await page.goto(`/crews/${crewId}`);
+  await openMessageActions(getMessage(page, 'You: Sent message'));
+  await getButton(page, 'Edit message').click();
+  await getComposer(page).fill('Edited message');
+  await getButton(page, 'Save edit').click();
   for (const body of ['Queued message', 'Deleted message']) await typeAndSend(page, body);
   await openMessageActions(getMessage(page, 'You: Deleted message'));
   await getButton(page, 'Delete message').click();
+  await attachPhotos(page, 1);
+  await typeAndSend(page, 'Queued photo');
+  await attachPhotos(page, 1);
   await getComposer(page).fill('Draft message');
 }
 
@@ -250,6 +265,7 @@ const STEPS = [
   pauseHistoryImport,
   draftPastWorkout,
   editPostedCard,
+  sendMessage,
   disconnectAfterSync,
   queueProfileUpdate,
   queueGym,

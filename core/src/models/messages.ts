@@ -85,7 +85,7 @@ const baseMessageSchema = z.object({
 });
 
 /** The current state of the message that a reply refers to. */
-const quoteSchema = baseMessageSchema.pick({
+export const quoteSchema = baseMessageSchema.pick({
   sequence: true,
   revision: true,
   senderId: true,

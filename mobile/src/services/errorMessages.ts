@@ -48,7 +48,7 @@ export const USER_MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string> = {
   invalid_image: "That file isn't a photo we can use. Choose another.",
   image_too_large: 'That photo is too large. The limit is 10 MB and 25 megapixels.',
   photo_storage_full:
-    'Your photos have filled your 10 GB of storage. This one stays on your phone. Delete some cards and try again.',
+    'Your photos have filled your 10 GB of storage. This one stays on your phone. Delete some photos and try again.',
   item_not_owned: "You haven't unlocked this yet.",
   challenge_limit_reached: `A crew can run ${MAX_ACTIVE_CHALLENGES} challenges at a time. Wait for one to finish.`,
   challenge_closed: 'This challenge can no longer be changed.',

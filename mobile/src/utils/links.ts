@@ -1,6 +1,18 @@
-/** The last character excludes the punctuation of the surrounding sentence. */
-const WEB_LINK = /\bhttps?:\/\/\S*[^\s.,;:!?)\]'"]/gi;
+import { find } from 'linkifyjs';
 
-export function findLinks(text: string): string[] {
-  return [...new Set(text.match(WEB_LINK))];
+export interface TextLink {
+  url: string;
+  offset: number;
+  length: number;
+}
+
+/** linkifyjs alone would also link `file:`, and a sentence without a space after its full stop. */
+const WEB_PREFIX = /https?:\/\/|www\./i;
+
+export function findLinks(text: string): TextLink[] {
+  // Most texts have no link, and then the library is not evaluated.
+  if (!WEB_PREFIX.test(text)) return [];
+  return find(text, 'url', { defaultProtocol: 'https' })
+    .filter(({ value }) => value.search(WEB_PREFIX) === 0)
+    .map(({ href, start, end }) => ({ url: href, offset: start, length: end - start }));
 }

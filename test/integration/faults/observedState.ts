@@ -20,6 +20,8 @@ export async function readServerValues(database: Database): Promise<Map<string, 
         FROM cards JOIN media ON media.id = selfie_media_id AND is_stored
       UNION ALL SELECT 'card posts ' || ref_id, count(*)::text
         FROM messages WHERE kind = 'card' AND status = 'visible' GROUP BY ref_id
+      UNION ALL SELECT 'photo ' || messages.id, media.id::text
+        FROM messages JOIN media ON media.id = ANY (media_ids) AND is_stored
       UNION ALL SELECT 'exercise ' || id, name FROM custom_exercises
       UNION ALL SELECT 'split ' || id, name FROM splits WHERE NOT is_deleted
       UNION ALL SELECT 'day ' || (entry ->> 'id'), entry ->> 'name'

@@ -1,10 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { EMPTY_DECORATION } from '@rackmates/core/models/cards';
+import type { Message } from '@rackmates/core/models/messages';
 import { createTombstone } from '@rackmates/core/models/training';
 import {
   resolveCardState,
   selectCardSources,
 } from '@rackmates/mobile/src/services/cards/cardState';
+import { randomUUID } from 'node:crypto';
 import { buildCustomExercise, buildSplit, buildSplitDay } from '../../factories/training';
 import {
   listExercises,
@@ -79,15 +80,31 @@ const deleteSplit: Operation = ({ app, random }) => {
   return [{ key: `split ${split.id}`, value: null }];
 };
 
-const sendMessage: Operation = ({ app, crewId, deviceIndex, now }) => {
-  const message = {
-    id: randomUUID(),
-    threadId: crewId,
-    body: `${deviceIndex} ${now}`,
-    createdAt: now,
-  };
-  app.chat.sendMessage(message);
-  return [{ key: `message ${message.id}`, value: message.body }];
+function pickMessage({ app, crewId, random }: OperationContext): Message | undefined {
+  return pickIfAny(random, app.chat.store.getState().threadsById[crewId]?.messages ?? []);
+}
+
+/** Some messages are replies, and some have a photo. */
+const sendMessage: Operation = async (context) => {
+  const { app, crewId, deviceIndex, now, random } = context;
+  const id = randomUUID();
+  const attachments = app.chat.getAttachments();
+  if (random.nextInt(4) === 0) await attachments.addDraftPhoto(id, 'file:///photo.jpg');
+  const mediaIds = app.chat.store.getState().draftAttachments[id]?.entity.mediaIds;
+  const replyToId = random.nextInt(3) === 0 ? pickMessage(context)?.id : undefined;
+  const body = `${deviceIndex} ${now}`;
+  app.chat.sendMessage({ id, threadId: crewId, body, mediaIds, replyToId, createdAt: now });
+  attachments.removeDraft(id);
+  const photoWrites = (mediaIds ?? []).map((value) => ({ key: `photo ${id}`, value }));
+  return [{ key: `message ${id}`, value: body }, ...photoWrites];
+};
+
+const editMessage: Operation = (context) => {
+  const message = pickMessage(context);
+  if (!message?.body?.startsWith(`${context.deviceIndex} `)) return;
+  const edit = { id: message.id, body: `${message.body} ${context.now}`, editedAt: context.now };
+  context.app.chat.getEditQueue().saveEntity(edit);
+  return [{ key: `message ${edit.id}`, value: edit.body }];
 };
 
 const WEIGHTED_OPERATIONS: [Operation, weight: number][] = [
@@ -99,6 +116,7 @@ const WEIGHTED_OPERATIONS: [Operation, weight: number][] = [
   [deleteSplitDay, 1],
   [deleteSplit, 1],
   [sendMessage, 16],
+  [editMessage, 16],
 ];
 const OPERATIONS = WEIGHTED_OPERATIONS.flatMap(([operation, weight]) =>
   Array<Operation>(weight).fill(operation),

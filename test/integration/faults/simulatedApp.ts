@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { bootstrapRoutes } from '@rackmates/core/models/bootstrap';
 import type { ExercisePerformance } from '@rackmates/core/models/training';
 import { openAccountStorage } from '@rackmates/mobile/src/services/accountStorage';
@@ -13,6 +12,7 @@ import { createOutbox } from '@rackmates/mobile/src/services/outbox/outbox';
 import { createRetryingTask } from '@rackmates/mobile/src/services/retryingTask';
 import { createSocketClient } from '@rackmates/mobile/src/services/socketClient';
 import { createTrainingSync } from '@rackmates/mobile/src/services/training/trainingSync';
+import { randomUUID } from 'node:crypto';
 
 export interface AppOptions {
   serverUrl: string;
@@ -57,7 +57,7 @@ export async function launchApp(options: AppOptions) {
     storePerformances: (stored) => (performances = stored),
     requestBootstrap: bootstrapTask.requestRun,
   });
-  const chat = createChatClient(services);
+  const chat = createChatClient({ ...services, generateId: randomUUID });
   const cards = createCardSync({ ...services, generateId: randomUUID });
 
   socketClient.onConnectionChange((isConnected) => {

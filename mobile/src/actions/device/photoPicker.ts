@@ -35,11 +35,15 @@ export async function encodePhoto(uri: string, maxEdgePx: number): Promise<strin
 async function encodePickerResult(
   { assets }: ImagePicker.ImagePickerResult,
   maxEdgePx: number,
-): Promise<string | null> {
-  if (!assets?.[0]) return null;
-  return encodePhoto(assets[0].uri, maxEdgePx).catch(() => {
+): Promise<string[]> {
+  const uris: string[] = [];
+  try {
+    // One at a time, which bounds the memory of decoded images.
+    for (const { uri } of assets ?? []) uris.push(await encodePhoto(uri, maxEdgePx));
+  } catch {
     throw new ApiError('invalid_image', 'The picked file could not be decoded');
-  });
+  }
+  return uris;
 }
 
 async function requestCameraAccess(purpose: string): Promise<boolean> {
@@ -51,26 +55,35 @@ async function requestCameraAccess(purpose: string): Promise<boolean> {
   return false;
 }
 
-/** Resolves the URI of a temporary, upright JPEG; `null` after a cancel or a denied permission. */
-export async function pickPhoto({
-  source,
-  maxEdgePx,
-  purpose,
-  camera = 'back',
-}: PhotoRequest): Promise<string | null> {
+/** Resolves the URIs of temporary, upright JPEGs; none after a cancel or a denied permission. */
+export async function pickPhotos(
+  { source, maxEdgePx, purpose, camera = 'back' }: PhotoRequest,
+  selectionLimit: number,
+): Promise<string[]> {
   // The system's library picker needs no permission.
-  if (source === 'camera' && !(await requestCameraAccess(purpose))) return null;
+  if (source === 'camera' && !(await requestCameraAccess(purpose))) return [];
   const launchPicker =
     source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
   const result = await launchPicker({
     mediaTypes: 'images',
     cameraType: ImagePicker.CameraType[camera],
+    ...(source === 'library' &&
+      selectionLimit > 1 && {
+        allowsMultipleSelection: true,
+        orderedSelection: true,
+        selectionLimit,
+      }),
   });
   return encodePickerResult(result, maxEdgePx);
+}
+
+export async function pickPhoto(request: PhotoRequest): Promise<string | null> {
+  return (await pickPhotos(request, 1))[0] ?? null;
 }
 
 /** Android can stop the app while the picker is open. Resolves the photo that was picked meanwhile. */
 export async function recoverPickedPhoto(maxEdgePx: number): Promise<string | null> {
   const result = await ImagePicker.getPendingResultAsync();
-  return result && 'assets' in result ? encodePickerResult(result, maxEdgePx) : null;
+  if (!result || !('assets' in result)) return null;
+  return (await encodePickerResult(result, maxEdgePx))[0] ?? null;
 }

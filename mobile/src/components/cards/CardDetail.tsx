@@ -1,10 +1,16 @@
 import type { Card } from '@rackmates/core/models/cards';
+import type { Discussion } from '@rackmates/core/models/messages';
 import { createCardTemplate, isCardAvailable } from '@rackmates/core/rules/cardStats';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { startWorkout } from '../../actions/workout/workoutLifecycle';
 import { useCurrentUserId } from '../../stores/account/authStore';
+import { useChatStore } from '../../stores/chat/chatStore';
+import { useCrew } from '../../stores/crews/crewsStore';
 import { spacing } from '../../theme';
+import { CardDiscussion } from '../chat/CardDiscussion';
+import { Composer } from '../chat/Composer';
+import { useCardDiscussions } from '../chat/useCardDiscussions';
 import {
   Button,
   Column,
@@ -23,7 +29,13 @@ import { CardSyncNotice } from './CardSyncNotice';
 import { useCardWidth } from './useCardWidth';
 import { useStorySharing } from './useStorySharing';
 
-function CardOverview({ card }: { card: Card }): ReactElement {
+function CardOverview({
+  card,
+  discussions,
+}: {
+  card: Card;
+  discussions: Discussion[];
+}): ReactElement {
   const cardWidth = useCardWidth(0);
   const { caption } = card.decoration;
   return (
@@ -45,6 +57,9 @@ function CardOverview({ card }: { card: Card }): ReactElement {
           <Text>{card.note}</Text>
         </Column>
       )}
+      {discussions.map((discussion) => (
+        <CardDiscussion key={discussion.message.id} {...discussion} />
+      ))}
     </Column>
   );
 }
@@ -52,6 +67,12 @@ function CardOverview({ card }: { card: Card }): ReactElement {
 export function CardDetail({ card }: { card: Card }): ReactElement {
   const isAuthor = useCurrentUserId() === card.author.id;
   const { storyImage, shareStory } = useStorySharing();
+  const discussions = useCardDiscussions(card.id, card.status === 'posted');
+  const repliedMessage = useChatStore(
+    ({ draftAttachments }) =>
+      discussions.find(({ message }) => draftAttachments[message.id]?.entity.replyToId)?.message,
+  );
+  const repliedCrew = useCrew(repliedMessage?.threadId);
   return (
     <>
       {storyImage}
@@ -70,11 +91,19 @@ export function CardDetail({ card }: { card: Card }): ReactElement {
           </ScreenHeader>
         }
         footer={
-          <Button
-            label="Do this workout"
-            icon="play-arrow"
-            onPress={() => startWorkout(createCardTemplate(card))}
-          />
+          repliedMessage && repliedCrew ? (
+            <Composer
+              threadId={repliedCrew.id}
+              draftId={repliedMessage.id}
+              recipientName={repliedCrew.name}
+            />
+          ) : (
+            <Button
+              label="Do this workout"
+              icon="play-arrow"
+              onPress={() => startWorkout(createCardTemplate(card))}
+            />
+          )
         }
       >
         <List
@@ -82,7 +111,7 @@ export function CardDetail({ card }: { card: Card }): ReactElement {
           data={card.blocks}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <CardBlockView block={item} />}
-          ListHeaderComponent={<CardOverview card={card} />}
+          ListHeaderComponent={<CardOverview card={card} discussions={discussions} />}
           maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
           contentContainerStyle={styles.content}
         />

@@ -4,21 +4,21 @@ import { DaySeparator, UnreadMarker } from './DividerRows';
 import { OutgoingMessageRow, PlaceholderRow, TextMessageRow } from './MessageRows';
 import { NoticeRow } from './NoticeRow';
 import { PostRow } from './PostRow';
+import type { MessageHandlers } from './useMessageSelection';
 
-interface ChatRowViewProps {
+interface ChatRowViewProps extends MessageHandlers {
   row: ChatRow;
-  onOpenActions: (messageId: string) => void;
 }
 
 /** Rows are rebuilt on each change, but their fields keep their identity for the memoised views. */
-export function ChatRowView({ row, onOpenActions }: ChatRowViewProps): ReactElement {
+export function ChatRowView({ row, onOpenActions, onOpenPhoto }: ChatRowViewProps): ReactElement {
   switch (row.type) {
     case 'day':
       return <DaySeparator timestamp={row.timestamp} />;
     case 'unreadMarker':
       return <UnreadMarker />;
     case 'text':
-      return <TextMessageRow {...row} onOpenActions={onOpenActions} />;
+      return <TextMessageRow {...row} onOpenActions={onOpenActions} onOpenPhoto={onOpenPhoto} />;
     case 'outgoing':
       return <OutgoingMessageRow {...row} onOpenActions={onOpenActions} />;
     case 'deleted':

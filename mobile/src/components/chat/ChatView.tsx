@@ -1,19 +1,21 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { getSession } from '../../stores/account/accountSession';
-import { useThread } from '../../stores/chat/chatStore';
+import { useHasExcerpt, useStoredMessage, useThread } from '../../stores/chat/chatStore';
+import { clearMessageJump, leaveExcerpt, useMessageJump } from '../../stores/chat/messageJumps';
 import { useIsOffline } from '../../stores/sync/connectionStore';
 import { radii, spacing } from '../../theme';
-import { ReportSheet } from '../safety/ReportSheet';
 import { Column, Notice, Screen } from '../ui';
 import { ActiveWorkoutBar } from '../workout/ActiveWorkoutBar';
 import { Composer } from './Composer';
 import { JumpToLatestButton } from './JumpToLatestButton';
 import { JumpToUnreadButton } from './JumpToUnreadButton';
-import { MessageActionsSheet } from './MessageActionsSheet';
 import { MessageList } from './MessageList';
+import { MessageOverlay } from './MessageOverlay';
+import { PinnedMessageBar } from './PinnedMessageBar';
 import { useChatRows } from './useChatRows';
 import { useChatScroll } from './useChatScroll';
+import { useMessageSelection } from './useMessageSelection';
 import { useThreadReading } from './useThreadReading';
 
 interface ChatViewProps {
@@ -21,7 +23,7 @@ interface ChatViewProps {
   recipientName: string;
   header: ReactNode;
   emptyState: ReactNode;
-  /** Replaces the composer, and turns reacting off. */
+  /** Replaces the composer, and turns reactions, replies, edits and pins off. */
   readOnlyNotice?: ReactNode;
 }
 
@@ -33,16 +35,19 @@ export function ChatView({
   emptyState,
   readOnlyNotice,
 }: ChatViewProps): ReactElement {
-  const scroll = useChatScroll();
+  const hasExcerpt = useHasExcerpt(threadId);
+  const scroll = useChatScroll(useMessageJump(threadId), hasExcerpt);
   const { isAtLatest } = scroll;
-  const [selectedMessageId, setSelectedMessageId] = useState<string | null>(null);
-  const [reportedMessageId, setReportedMessageId] = useState<string | null>(null);
+  const { selection, setSelection, handlers } = useMessageSelection();
+  const selectedMessage = useStoredMessage(threadId, selection?.messageId);
   const isOffline = useIsOffline();
   const hasOlderMessages = Boolean(useThread(threadId)?.olderCursor);
   const { markerSequence, isMarkerSkipped, reportVisibleRows } = useThreadReading(threadId, scroll);
   const rows = useChatRows(threadId, markerSequence);
+  useEffect(() => () => clearMessageJump(threadId), [threadId]);
 
   function jumpToLatest(): void {
+    leaveExcerpt(threadId);
     scroll.jumpToLatest();
     getSession().chatClient.markThreadRead(threadId);
   }
@@ -58,6 +63,7 @@ export function ChatView({
 
   return (
     <Screen isScrollable={false} header={header} footer={footer}>
+      <PinnedMessageBar threadId={threadId} onOpenActions={handlers.onOpenActions} />
       <View style={styles.workoutBar}>
         <ActiveWorkoutBar />
       </View>
@@ -67,11 +73,12 @@ export function ChatView({
             key={scroll.listKey}
             threadId={threadId}
             rows={rows}
-            onOpenActions={setSelectedMessageId}
+            handlers={handlers}
+            canReply={!readOnlyNotice}
             onVisibleRowsChange={reportVisibleRows}
             scroll={scroll}
           />
-          {isMarkerSkipped && markerSequence !== undefined && (
+          {isMarkerSkipped && !hasExcerpt && markerSequence !== undefined && (
             <JumpToUnreadButton
               threadId={threadId}
               firstUnreadSequence={markerSequence}
@@ -85,19 +92,13 @@ export function ChatView({
         </ScrollView>
       )}
       {!isAtLatest && <JumpToLatestButton threadId={threadId} onPress={jumpToLatest} />}
-      {selectedMessageId !== null && (
-        <MessageActionsSheet
-          threadId={threadId}
-          messageId={selectedMessageId}
+      {selection && (
+        <MessageOverlay
+          selection={selection}
+          message={selectedMessage}
           canReact={!readOnlyNotice}
-          onReport={setReportedMessageId}
-          onClose={() => setSelectedMessageId(null)}
-        />
-      )}
-      {reportedMessageId !== null && (
-        <ReportSheet
-          target={{ type: 'message', id: reportedMessageId }}
-          onClose={() => setReportedMessageId(null)}
+          canCompose={!readOnlyNotice}
+          onChange={setSelection}
         />
       )}
     </Screen>

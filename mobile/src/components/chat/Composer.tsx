@@ -1,15 +1,24 @@
-import { MAX_MESSAGE_LENGTH } from '@rackmates/core/models/limits';
+import { MAX_MENTIONS_PER_MESSAGE, MAX_MESSAGE_LENGTH } from '@rackmates/core/models/limits';
 import { countCodePoints } from '@rackmates/core/models/primitives';
+import type { PublicUser } from '@rackmates/core/models/users';
+import {
+  findEditEnd,
+  findMentionQuery,
+  insertMention,
+  replaceBody,
+  type MentionQuery,
+} from '@rackmates/core/rules/mentionEditing';
 import { containsSlur } from '@rackmates/core/rules/slurs';
 import { hasVisibleCharacter } from '@rackmates/core/rules/visibleText';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { USER_MESSAGE_BY_ERROR_CODE } from '../../services/errorMessages';
 import {
   sendMessageDraft,
-  setMessageDraft,
+  setDraftText,
   useMessageDraft,
 } from '../../stores/chat/messageDraftsStore';
+import { sendTypingSignal } from '../../stores/chat/typingSignals';
 import {
   defineStyles,
   layoutStyles,
@@ -21,22 +30,60 @@ import {
 } from '../../theme';
 import { formatCount, formatInteger } from '../../utils/format';
 import { Column, FieldError, Icon, MAX_FONT_SCALE, Row, Text, Touchable } from '../ui';
+import { AttachButton } from './AttachButton';
+import { DraftPreview } from './DraftPreview';
+import { MentionPicker } from './MentionPicker';
 
 const MAX_INPUT_HEIGHT = 3 * sizes.touchTarget;
 
 interface ComposerProps {
   threadId: string;
+  /** By default `threadId`. */
+  draftId?: string;
   /** The name of the crew or crew-mate. */
   recipientName: string;
-  onSend: () => void;
+  onSend?: () => void;
 }
 
-export function Composer({ threadId, recipientName, onSend }: ComposerProps): ReactElement {
+export function Composer({
+  threadId,
+  draftId = threadId,
+  recipientName,
+  onSend,
+}: ComposerProps): ReactElement {
   const colors = usePalette();
   const styles = useStyles();
-  const draft = useMessageDraft(threadId);
-  const [refusedDraft, setRefusedDraft] = useState<string | null>(null);
-  const length = countCodePoints(draft.trim());
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const draft = useMessageDraft(draftId);
+  const { body, editedMessage } = draft;
+  const photoCount = (editedMessage ?? draft).mediaIds?.length ?? 0;
+  const [refusedBody, setRefusedBody] = useState<string | null>(null);
+  const [caretOffset, setCaretOffset] = useState(0);
+  const mentionQuery =
+    draft.mentions.length < MAX_MENTIONS_PER_MESSAGE && findMentionQuery(draft, caretOffset);
+
+  const targetId = editedMessage?.id ?? draft.replyToId;
+  useEffect(() => {
+    if (targetId) inputRef.current?.focus();
+  }, [targetId]);
+
+  function changeBody(nextBody: string): void {
+    setCaretOffset(findEditEnd(body, nextBody));
+    setDraftText(draftId, replaceBody(draft, nextBody));
+    if (nextBody !== '' && !editedMessage) sendTypingSignal(threadId);
+  }
+
+  function addMention(query: MentionQuery, user: PublicUser): void {
+    setDraftText(draftId, insertMention(draft, query, user));
+    inputRef.current?.focus();
+  }
+
+  function submitDraft(): void {
+    if (!sendMessageDraft(threadId, draftId)) setRefusedBody(body);
+    else if (!editedMessage) onSend?.();
+  }
+
+  const length = countCodePoints(body.trim());
   const excessLength = length - MAX_MESSAGE_LENGTH;
   return (
     <Column gap="xs">
@@ -45,41 +92,51 @@ export function Composer({ threadId, recipientName, onSend }: ComposerProps): Re
           {`A message holds up to ${formatInteger(MAX_MESSAGE_LENGTH)} characters. Remove ${formatCount(excessLength, 'character')}.`}
         </FieldError>
       )}
-      {draft === refusedDraft && (
+      {body === refusedBody && (
         <FieldError>
-          {USER_MESSAGE_BY_ERROR_CODE[containsSlur(draft) ? 'offensive_text' : 'invalid_input']}
+          {USER_MESSAGE_BY_ERROR_CODE[containsSlur(body) ? 'offensive_text' : 'invalid_input']}
         </FieldError>
       )}
+      {mentionQuery && (
+        <MentionPicker
+          threadId={threadId}
+          text={mentionQuery.text}
+          onSelect={(user) => addMention(mentionQuery, user)}
+        />
+      )}
+      <DraftPreview threadId={threadId} draftId={draftId} draft={draft} />
       <Row gap="sm" align="flex-end">
+        {!editedMessage && <AttachButton draftId={draftId} photoCount={photoCount} />}
         <View style={[layoutStyles.fill, styles.field]}>
           {/* Sizes the field to the draft, and is a placeholder that truncates instead of wrapping. */}
           <Text
             aria-hidden
             color="textSecondary"
-            numberOfLines={draft ? undefined : 1}
-            style={[styles.text, draft !== '' && styles.hidden]}
+            numberOfLines={body ? undefined : 1}
+            style={[styles.text, body !== '' && styles.hidden]}
           >
-            {draft ? `${draft} ` : `Message ${recipientName}`}
+            {body ? `${body} ` : `Message ${recipientName}`}
           </Text>
           <TextInput
+            ref={inputRef}
             aria-label={`Message ${recipientName}`}
             selectionColor={colors.accent}
             keyboardAppearance="dark"
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             multiline
-            value={draft}
-            onChangeText={(text) => setMessageDraft(threadId, text)}
+            value={body}
+            onChangeText={changeBody}
             style={[StyleSheet.absoluteFill, styles.text, styles.input]}
           />
         </View>
         <Touchable
-          aria-label="Send"
-          disabled={!hasVisibleCharacter(draft) || excessLength > 0}
+          aria-label={editedMessage ? 'Save edit' : 'Send'}
+          disabled={(photoCount === 0 && !hasVisibleCharacter(body)) || excessLength > 0}
           isRepeatable
-          onPress={() => (sendMessageDraft(threadId) ? onSend() : setRefusedDraft(draft))}
+          onPress={submitDraft}
           style={[layoutStyles.centered, styles.sendButton]}
         >
-          <Icon name="arrow-upward" color="onAccent" />
+          <Icon name={editedMessage ? 'check' : 'arrow-upward'} color="onAccent" />
         </Touchable>
       </Row>
     </Column>

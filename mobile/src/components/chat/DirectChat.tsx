@@ -4,7 +4,8 @@ import { USER_MESSAGE_BY_ERROR_CODE } from '../../services/errorMessages';
 import { useCrews } from '../../stores/crews/crewsStore';
 import { useBlockedUserIds } from '../../stores/safety/blockedUsersStore';
 import { BlockedUserNotice } from '../safety/BlockedUserNotice';
-import { EmptyState, Notice, ScreenHeader } from '../ui';
+import { EmptyState, Notice } from '../ui';
+import { ChatHeader } from './ChatHeader';
 import { ChatView } from './ChatView';
 import { DirectChatMenu } from './DirectChatMenu';
 
@@ -28,17 +29,19 @@ export function DirectChat({ threadId, peer }: DirectChatProps): ReactElement {
       recipientName={peer.displayName}
       readOnlyNotice={isBlocked || !isCrewMate ? readOnlyNotice : undefined}
       header={
-        <ScreenHeader
+        <ChatHeader
+          threadId={threadId}
           title={peer.displayName}
           subtitle={sharedCrews.map(({ name }) => name).join(', ')}
-        >
-          <DirectChatMenu
-            threadId={threadId}
-            peer={peer}
-            isCrewMate={isCrewMate}
-            isBlocked={isBlocked}
-          />
-        </ScreenHeader>
+          menu={
+            <DirectChatMenu
+              threadId={threadId}
+              peer={peer}
+              isCrewMate={isCrewMate}
+              isBlocked={isBlocked}
+            />
+          }
+        />
       }
       emptyState={
         <EmptyState

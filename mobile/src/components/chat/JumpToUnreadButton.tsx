@@ -1,6 +1,6 @@
-import type { Thread } from '@rackmates/core/models/messages';
 import type { ReactElement } from 'react';
 import { isRowLoaded } from '../../services/chat/chatRows';
+import type { MessageRange } from '../../services/chat/chatState';
 import { getSession } from '../../stores/account/accountSession';
 import { loadOlderPagesUntil } from '../../stores/chat/chatStore';
 import { useBlockedUserIds } from '../../stores/safety/blockedUsersStore';
@@ -21,8 +21,8 @@ export function JumpToUnreadButton({
 }: JumpToUnreadButtonProps): ReactElement {
   const styles = useStyles();
   const blockedUserIds = useBlockedUserIds();
-  const includesMarker = (thread: Thread): boolean =>
-    isRowLoaded(thread, firstUnreadSequence, blockedUserIds);
+  const includesMarker = (range: MessageRange): boolean =>
+    isRowLoaded(range, firstUnreadSequence, blockedUserIds);
   return (
     <Row style={styles.bar}>
       <Button

@@ -2,27 +2,37 @@ import type { Message } from '@rackmates/core/models/messages';
 import type { ReactElement } from 'react';
 import { confirmBlockUser } from '../../actions/safety/blocking';
 import { describeMessage } from '../../services/chat/messagePreviews';
+import { getSession } from '../../stores/account/accountSession';
 import { useCurrentUserId } from '../../stores/account/authStore';
-import { useChatStore, useThread } from '../../stores/chat/chatStore';
+import { useChatStore } from '../../stores/chat/chatStore';
+import { startEdit, startReply } from '../../stores/chat/messageDraftsStore';
 import { useCrew } from '../../stores/crews/crewsStore';
 import { formatTime } from '../../utils/format';
 import { ActionSheet, Text } from '../ui';
 import { confirmDeleteMessage, listOutgoingActions, listTextActions } from './messageActions';
 import { ReactionPicker } from './ReactionPicker';
+import { useEditedMessage } from './useEditedMessage';
 import { useMessageSender } from './useMessageSender';
 
-interface SheetOptions {
+export interface MessagePermissions {
   canReact: boolean;
-  onReport: (messageId: string) => void;
+  /** The thread's composer is on screen. */
+  canCompose: boolean;
+}
+
+interface SheetOptions extends MessagePermissions {
+  onReport: () => void;
   onClose: () => void;
 }
 
 function StoredMessageSheet({
-  message,
+  message: storedMessage,
   canReact,
+  canCompose,
   onReport,
   onClose,
 }: SheetOptions & { message: Message }): ReactElement {
+  const message = useEditedMessage(storedMessage);
   const viewerId = useCurrentUserId();
   const sender = useMessageSender(message);
   const isOwn = message.senderId === viewerId;
@@ -34,8 +44,21 @@ function StoredMessageSheet({
       title={`${senderName} · ${formatTime(message.createdAt)}`}
       onClose={onClose}
       actions={[
-        ...(message.body === null ? [] : listTextActions(message.body)),
-        isFromOtherUser && { icon: 'flag', title: 'Report', onPress: () => onReport(message.id) },
+        canCompose && { icon: 'reply', title: 'Reply', onPress: () => startReply(message) },
+        canCompose &&
+          isOwn &&
+          message.body !== null && {
+            icon: 'edit',
+            title: 'Edit message',
+            onPress: () => startEdit(message),
+          },
+        ...listTextActions(message.body ?? ''),
+        canCompose && {
+          icon: 'push-pin',
+          title: message.isPinned ? 'Unpin' : 'Pin for everyone',
+          onPress: () => getSession().chatClient.setMessagePinned(message.id, !message.isPinned),
+        },
+        isFromOtherUser && { icon: 'flag', title: 'Report', onPress: onReport },
         isFromOtherUser && {
           icon: 'block',
           title: `Block ${sender.displayName}`,
@@ -59,13 +82,13 @@ function StoredMessageSheet({
 
 /** Follows the message while it is open: a queued one gains its actions once it is sent. */
 export function MessageActionsSheet({
-  threadId,
   messageId,
+  message,
   ...options
-}: SheetOptions & { threadId: string; messageId: string }): ReactElement | null {
-  const hasMessageId = ({ id }: { id: string }): boolean => id === messageId;
-  const message = useThread(threadId)?.messages.find(hasMessageId);
-  const outgoing = useChatStore(({ outgoingMessages }) => outgoingMessages.find(hasMessageId));
+}: SheetOptions & { messageId: string; message: Message | undefined }): ReactElement | null {
+  const outgoing = useChatStore(({ outgoingMessages }) =>
+    outgoingMessages.find(({ id }) => id === messageId),
+  );
   if (message?.status === 'visible') return <StoredMessageSheet {...options} message={message} />;
   if (!outgoing) return null;
   return (

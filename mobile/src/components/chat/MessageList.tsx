@@ -1,23 +1,30 @@
 import type { ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
-import type { ChatRow } from '../../services/chat/chatRows';
-import { spacing } from '../../theme';
+import { Keyboard, View } from 'react-native';
+import { findRowIndex, type ChatRow } from '../../services/chat/chatRows';
+import { startReply } from '../../stores/chat/messageDraftsStore';
+import { defineStyles, spacing } from '../../theme';
 import { List } from '../ui';
 import { ChatRowView } from './ChatRowView';
-import { OlderMessagesHeader } from './OlderMessagesHeader';
+import { PagingRow } from './PagingRow';
+import { ReplySwipe } from './ReplySwipe';
 import type { ChatScroll } from './useChatScroll';
+import type { MessageHandlers } from './useMessageSelection';
+import { useNewerMessages } from './useNewerMessages';
 import { useOlderMessages } from './useOlderMessages';
 
 const CHAT_POSITIONING = { startRenderingFromBottom: true };
 /** A row is visible when all of it is on screen, or its visible part covers this share of the list. */
 const VIEWABILITY = { viewAreaCoveragePercentThreshold: 4, minimumViewTime: 0 };
 const ROW_LAYOUT_DELAY_MS = 100;
+const PAGING_THRESHOLD = 0.5;
+const HIGHLIGHT_DURATION_MS = 2500;
 
 interface MessageListProps {
   threadId: string;
   rows: ChatRow[];
-  onOpenActions: (messageId: string) => void;
+  handlers: MessageHandlers;
+  canReply: boolean;
   onVisibleRowsChange: (rows: ChatRow[]) => void;
   scroll: ChatScroll;
 }
@@ -25,19 +32,45 @@ interface MessageListProps {
 const getRowId = ({ id }: ChatRow): string => id;
 const getRowType = (row: ChatRow): string => (row.type === 'post' ? row.post.kind : row.type);
 
-/** Opens at the unread marker, or else at the newest message. */
+/** Returns -1 for the end of the list. */
+function findOpeningIndex(rows: ChatRow[], jump: ChatScroll['openingJump']): number {
+  if (!jump) return rows.findIndex(({ type }) => type === 'unreadMarker');
+  return jump.messageId === null ? -1 : findRowIndex(rows, jump.messageId);
+}
+
+/** Opens at the target of a jump, else at the unread marker, or else at the newest message. */
 export function MessageList({
   threadId,
   rows,
-  onOpenActions,
+  handlers,
+  canReply,
   onVisibleRowsChange,
   scroll,
 }: MessageListProps): ReactElement {
   const olderMessages = useOlderMessages(threadId, rows.length === 0);
-  const [markerIndex] = useState(() => rows.findIndex(({ type }) => type === 'unreadMarker'));
+  const newerMessages = useNewerMessages(threadId);
+  const hasNewerMessages = newerMessages.status !== 'none';
+  const styles = useStyles();
+  const [openingIndex] = useState(() => findOpeningIndex(rows, scroll.openingJump));
+  const [highlightedId, setHighlightedId] = useState(scroll.openingJump && rows[openingIndex]?.id);
+  useEffect(() => {
+    const timer = setTimeout(() => setHighlightedId(undefined), HIGHLIGHT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
   const renderRow = useCallback<ListRenderItem<ChatRow>>(
-    ({ item }) => <ChatRowView row={item} onOpenActions={onOpenActions} />,
-    [onOpenActions],
+    ({ item: row }) => {
+      const content = <ChatRowView row={row} {...handlers} />;
+      return (
+        <View style={[styles.row, row.id === highlightedId && styles.highlightedRow]}>
+          {canReply && (row.type === 'text' || row.type === 'post') ? (
+            <ReplySwipe onReply={() => startReply(row.message)}>{content}</ReplySwipe>
+          ) : (
+            content
+          )}
+        </View>
+      );
+    },
+    [canReply, handlers, highlightedId, styles],
   );
   const { recomputeVisibleRows } = scroll;
   // FlashList reports only changed indices, and misses rows that appear without a scroll.
@@ -54,22 +87,31 @@ export function MessageList({
       renderItem={renderRow}
       keyExtractor={getRowId}
       getItemType={getRowType}
-      initialScrollIndex={markerIndex < 0 ? undefined : markerIndex}
-      onLoad={markerIndex < 0 ? scroll.jumpToLatest : undefined}
+      initialScrollIndex={openingIndex < 0 ? undefined : openingIndex}
+      onLoad={openingIndex < 0 ? scroll.jumpToLatest : undefined}
       maintainVisibleContentPosition={CHAT_POSITIONING}
-      ListHeaderComponent={<OlderMessagesHeader {...olderMessages} />}
+      ListHeaderComponent={<PagingRow direction="earlier" {...olderMessages} />}
+      ListFooterComponent={
+        hasNewerMessages ? <PagingRow direction="later" {...newerMessages} /> : null
+      }
+      {...(hasNewerMessages && {
+        onEndReached: newerMessages.loadPage,
+        onEndReachedThreshold: PAGING_THRESHOLD,
+      })}
       viewabilityConfig={VIEWABILITY}
       onViewableItemsChanged={({ viewableItems }) =>
         onVisibleRowsChange(viewableItems.map(({ item }) => item))
       }
       onStartReached={olderMessages.loadPage}
-      onStartReachedThreshold={0.5}
+      onStartReachedThreshold={PAGING_THRESHOLD}
       // In a browser `keyboardDismissMode` also blurs the composer when a new message scrolls the list.
       onScrollBeginDrag={() => Keyboard.dismiss()}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
     />
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingHorizontal: spacing.lg } });
+const useStyles = defineStyles((colors) => ({
+  row: { paddingHorizontal: spacing.lg },
+  highlightedRow: { backgroundColor: colors.accentTint },
+}));

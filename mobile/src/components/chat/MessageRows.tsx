@@ -5,20 +5,21 @@ import { View } from 'react-native';
 import type { GroupPosition } from '../../services/chat/chatRows';
 import type { OutgoingMessage } from '../../services/chat/chatState';
 import { REMOVED_BY_OWNER_TEXT } from '../../services/chat/messagePreviews';
-import {
-  UNSUPPORTED_CONTENT_MESSAGE,
-  USER_MESSAGE_BY_ERROR_CODE,
-} from '../../services/errorMessages';
+import { UNSUPPORTED_CONTENT_MESSAGE } from '../../services/errorMessages';
 import { getSession } from '../../stores/account/accountSession';
 import { useCurrentUser, useCurrentUserId } from '../../stores/account/authStore';
+import { useChatStore } from '../../stores/chat/chatStore';
 import { editFailedMessage } from '../../stores/chat/messageDraftsStore';
 import { defineStyles, layoutStyles, radii, sizes, spacing } from '../../theme';
 import { formatTime } from '../../utils/format';
 import { DELETED_USER_NAME } from '../../utils/userNames';
-import { Button, Icon, Row, Text } from '../ui';
+import { Icon, Row, Text } from '../ui';
 import { BubbleRow } from './BubbleRow';
 import { ReactionChips } from './ReactionChips';
+import { SendFailure, UploadProgress } from './SendStatus';
 import { TextBubble } from './TextBubble';
+import { useEditedMessage } from './useEditedMessage';
+import type { MessageHandlers } from './useMessageSelection';
 import { useMessageSender } from './useMessageSender';
 
 interface MessageRowProps<RowMessage> extends GroupPosition {
@@ -26,31 +27,62 @@ interface MessageRowProps<RowMessage> extends GroupPosition {
   onOpenActions: (messageId: string) => void;
 }
 
+function QueuedIcon(): ReactElement {
+  return (
+    <View accessible role="img" aria-label="Waiting to send">
+      <Icon name="schedule" size={sizes.iconSmall} color="textSecondary" />
+    </View>
+  );
+}
+
 export const TextMessageRow = memo(function TextMessageRow({
-  message,
+  message: storedMessage,
   isGroupStart,
   isGroupEnd,
   onOpenActions,
-}: MessageRowProps<Message>): ReactElement {
+  onOpenPhoto,
+}: MessageRowProps<Message> & MessageHandlers): ReactElement {
   const styles = useStyles();
+  const message = useEditedMessage(storedMessage);
+  const editSync = useChatStore(({ queuedEdits }) => queuedEdits[message.id]?.sync);
   const isOwn = useCurrentUserId() === message.senderId;
   const sender = useMessageSender(message);
-  const time = isGroupEnd && (
-    <Text variant="small" color="textSecondary">
-      {formatTime(message.createdAt)}
-    </Text>
+  const statusLines = [
+    message.editedAt !== undefined && 'Edited',
+    isGroupEnd && formatTime(message.createdAt),
+  ];
+  const status = statusLines.map(
+    (line) =>
+      line && (
+        <Text key={line} variant="small" color="textSecondary">
+          {line}
+        </Text>
+      ),
   );
   return (
     <View style={isGroupStart && styles.groupStart}>
-      <BubbleRow isOwn={isOwn} avatarUser={isGroupEnd ? (sender ?? null) : undefined} status={time}>
+      <BubbleRow
+        isOwn={isOwn}
+        avatarUser={isGroupEnd ? (sender ?? null) : undefined}
+        status={editSync?.status === 'pending' ? <QueuedIcon /> : status}
+      >
         <TextBubble
-          body={message.body ?? ''}
+          message={message}
           sender={sender}
           isOwn={isOwn}
           showsSender={isGroupStart && !isOwn && getThreadType(message.threadId) === 'crew'}
           onOpenActions={() => onOpenActions(message.id)}
+          onOpenPhoto={(index) => onOpenPhoto(message.id, index)}
         />
       </BubbleRow>
+      {editSync?.status === 'failed' && (
+        <SendFailure
+          summary="Edit not saved."
+          errorCode={editSync.errorCode}
+          actionLabel="Discard"
+          onPress={() => getSession().chatClient.getEditQueue().discardEntity(message.id)}
+        />
+      )}
       <ReactionChips message={message} alignment={isOwn ? 'end' : 'start'} />
     </View>
   );
@@ -62,47 +94,35 @@ export const OutgoingMessageRow = memo(function OutgoingMessageRow({
   onOpenActions,
 }: MessageRowProps<OutgoingMessage>): ReactElement {
   const styles = useStyles();
-  const { id, body, errorCode } = message;
+  const { id, mediaIds, errorCode } = message;
   const isTextRefused = errorCode === 'offensive_text';
   const viewer = useCurrentUser();
   const status = errorCode ? (
     <Icon name="error-outline" size={sizes.iconSmall} color="error" />
   ) : (
-    <View accessible role="img" aria-label="Waiting to send">
-      <Icon name="schedule" size={sizes.iconSmall} color="textSecondary" />
-    </View>
+    <QueuedIcon />
   );
   return (
     <View style={isGroupStart && styles.groupStart}>
       <BubbleRow isOwn status={status}>
         <TextBubble
-          body={body}
+          message={message}
           sender={viewer}
           isOwn
           showsSender={false}
           onOpenActions={() => onOpenActions(id)}
         />
       </BubbleRow>
+      {mediaIds && !errorCode && <UploadProgress message={message} />}
       {errorCode && (
-        <Row justify="flex-end">
-          <Text
-            role="alert"
-            variant="caption"
-            color="error"
-            align="right"
-            style={layoutStyles.shrink}
-          >
-            Not sent. {USER_MESSAGE_BY_ERROR_CODE[errorCode]}
-          </Text>
-          <Button
-            label={isTextRefused ? 'Edit' : 'Retry'}
-            variant="link"
-            size="medium"
-            onPress={() =>
-              isTextRefused ? editFailedMessage(message) : getSession().chatClient.retryMessage(id)
-            }
-          />
-        </Row>
+        <SendFailure
+          summary="Not sent."
+          errorCode={errorCode}
+          actionLabel={isTextRefused ? 'Edit' : 'Retry'}
+          onPress={() =>
+            isTextRefused ? editFailedMessage(message) : getSession().chatClient.retryMessage(id)
+          }
+        />
       )}
     </View>
   );

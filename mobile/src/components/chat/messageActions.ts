@@ -10,15 +10,15 @@ import type { SheetAction } from '../ui';
 const MAX_LINK_ACTIONS = 3;
 
 export function listTextActions(body: string): SheetAction[] {
+  if (body === '') return [];
+  const urls = [...new Set(findLinks(body).map(({ url }) => url))];
   return [
-    ...findLinks(body)
-      .slice(0, MAX_LINK_ACTIONS)
-      .map((url): SheetAction => ({
-        icon: 'open-in-new',
-        title: 'Open link',
-        subtitle: url,
-        onPress: () => Linking.openURL(url),
-      })),
+    ...urls.slice(0, MAX_LINK_ACTIONS).map((url): SheetAction => ({
+      icon: 'open-in-new',
+      title: 'Open link',
+      subtitle: url,
+      onPress: () => Linking.openURL(url),
+    })),
     {
       icon: 'content-copy',
       title: 'Copy text',

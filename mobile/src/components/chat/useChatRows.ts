@@ -3,7 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { buildChatRows, type ChatRow } from '../../services/chat/chatRows';
 import { useCurrentUserId } from '../../stores/account/authStore';
 import { useIsConversationOnly } from '../../stores/chat/chatFilterStore';
-import { useChatStore } from '../../stores/chat/chatStore';
+import { selectShownRange, useChatStore } from '../../stores/chat/chatStore';
 import { useBlockedUserIds } from '../../stores/safety/blockedUsersStore';
 
 export function useChatRows(threadId: string, firstUnreadSequence: number | undefined): ChatRow[] {
@@ -11,13 +11,16 @@ export function useChatRows(threadId: string, firstUnreadSequence: number | unde
   const isConversationOnly = useIsConversationOnly(threadId);
   const blockedUserIds = useBlockedUserIds();
   const thread = useChatStore(
-    useShallow(({ threadsById: { [threadId]: stored } }) =>
-      stored ? { messages: stored.messages, olderCursor: stored.olderCursor } : undefined,
-    ),
+    useShallow((state) => {
+      const range = selectShownRange(state, threadId);
+      return range && { messages: range.messages, olderCursor: range.olderCursor };
+    }),
   );
   const outgoingMessages = useChatStore(
     useShallow((state) =>
-      state.outgoingMessages.filter((message) => message.threadId === threadId),
+      state.outgoingMessages.filter(
+        (message) => message.threadId === threadId && !state.excerptsByThreadId[threadId],
+      ),
     ),
   );
   return useMemo(

@@ -1,7 +1,8 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { useCallback, useRef, useState, type Ref } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState, type Ref } from 'react';
 import type { NativeScrollEvent } from 'react-native';
 import type { ChatRow } from '../../services/chat/chatRows';
+import type { MessageJump } from '../../stores/chat/messageJumps';
 
 /** The list is at its end within this fraction of its height. */
 const END_THRESHOLD = 0.04;
@@ -16,19 +17,38 @@ export interface ChatScroll {
   jumpToUnreadMarker: () => void;
   recomputeVisibleRows: () => void;
   listKey: number;
+  /** Where the list with this `listKey` opens, in place of the unread marker. */
+  openingJump: MessageJump | undefined;
   listProps: Partial<FlashListProps<ChatRow>> & { ref: Ref<FlashListRef<ChatRow>> };
 }
 
 /**
  * Keeps a chat at its end until the user scrolls up. FlashList's own auto-scroll goes by distance,
- * so a burst of messages or one tall post would end it.
+ * so a burst of messages or one tall post would end it. The end of an excerpt is not the chat's.
  */
-export function useChatScroll(): ChatScroll {
+export function useChatScroll(jump?: MessageJump, hasExcerpt = false): ChatScroll {
   const listRef = useRef<FlashListRef<ChatRow>>(null);
   const previousScroll = useRef(INITIAL_SCROLL);
-  const [position, setPosition] = useState<'opening' | 'latest' | 'earlier'>('opening');
+  const [storedPosition, setPosition] = useState<'opening' | 'latest' | 'earlier'>('opening');
+  const position = hasExcerpt ? 'earlier' : storedPosition;
+  if (position !== storedPosition) setPosition(position);
   const [listKey, setListKey] = useState(0);
+  const [appliedJump, setAppliedJump] = useState(jump);
+  const [openingJump, setOpeningJump] = useState(jump);
+  if (jump !== appliedJump) {
+    setAppliedJump(jump);
+    remountList(jump);
+  }
+  useLayoutEffect(() => {
+    previousScroll.current = INITIAL_SCROLL;
+  }, [listKey]);
   const recomputeVisibleRows = useCallback(() => listRef.current?.recomputeViewableItems(), []);
+
+  function remountList(nextJump: MessageJump | undefined): void {
+    setOpeningJump(nextJump);
+    setPosition('opening');
+    setListKey((key) => key + 1);
+  }
 
   function scrollToEnd(): void {
     listRef.current?.scrollToEnd({ animated: false });
@@ -61,13 +81,10 @@ export function useChatScroll(): ChatScroll {
       setPosition('latest');
       scrollToEnd();
     },
-    jumpToUnreadMarker() {
-      previousScroll.current = INITIAL_SCROLL;
-      setPosition('opening');
-      setListKey((key) => key + 1);
-    },
+    jumpToUnreadMarker: () => remountList(undefined),
     recomputeVisibleRows,
     listKey,
+    openingJump,
     listProps: {
       ref: listRef,
       onScroll: ({ nativeEvent }) => updatePosition(nativeEvent),

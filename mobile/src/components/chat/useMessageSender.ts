@@ -4,7 +4,10 @@ import { useChatStore } from '../../stores/chat/chatStore';
 import { usePublicUser } from '../../stores/crews/crewsStore';
 
 /** A direct thread still stores its peer when the two no longer share a crew. */
-export function useMessageSender({ threadId, senderId }: Message): PublicUser | undefined {
+export function useMessageSender({
+  threadId,
+  senderId,
+}: Pick<Message, 'threadId' | 'senderId'>): PublicUser | undefined {
   const member = usePublicUser(senderId);
   const peer = useChatStore(({ threadsById }) => threadsById[threadId]?.peer);
   return member ?? (peer?.id === senderId ? peer : undefined);

@@ -1,16 +1,17 @@
-import { MESSAGE_PAGE_SIZE, type Thread } from '@rackmates/core/models/messages';
+import { MESSAGE_PAGE_SIZE } from '@rackmates/core/models/messages';
 import { isConversationMessage } from '@rackmates/core/rules/notices';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { isMessageShown } from '../../services/chat/chatRows';
+import type { MessageRange } from '../../services/chat/chatState';
 import { getSession } from '../../stores/account/accountSession';
 import { isConversationOnly } from '../../stores/chat/chatFilterStore';
-import { loadOlderPagesUntil, useChatStore } from '../../stores/chat/chatStore';
+import { loadOlderPagesUntil, selectShownRange, useChatStore } from '../../stores/chat/chatStore';
 import { getBlockedUserIds } from '../../stores/safety/blockedUsersStore';
 
 const MIN_NEW_ROW_COUNT = MESSAGE_PAGE_SIZE / 2;
 
-export interface OlderMessages {
+export interface MessagePaging {
   status: 'none' | 'available' | 'loading';
   loadPage: () => void;
 }
@@ -18,20 +19,20 @@ export interface OlderMessages {
 /** A page may hold little but hidden messages, so one load can take several. */
 function loadOlderRows(threadId: string): Promise<void> {
   const blockedUserIds = getBlockedUserIds();
-  const countRows = (thread: Thread | undefined): number =>
+  const countRows = (thread: MessageRange | undefined): number =>
     thread?.messages.filter(
       (message) =>
         isMessageShown(message, blockedUserIds) &&
         (!isConversationOnly(threadId) || isConversationMessage(message)),
     ).length ?? 0;
   const expectedRowCount =
-    countRows(useChatStore.getState().threadsById[threadId]) + MIN_NEW_ROW_COUNT;
+    countRows(selectShownRange(useChatStore.getState(), threadId)) + MIN_NEW_ROW_COUNT;
   return loadOlderPagesUntil(threadId, (thread) => countRows(thread) >= expectedRowCount);
 }
 
 /** An empty list never reaches its start, so `isListEmpty` loads without that signal. */
-export function useOlderMessages(threadId: string, isListEmpty: boolean): OlderMessages {
-  const hasOlder = useChatStore(({ threadsById }) => Boolean(threadsById[threadId]?.olderCursor));
+export function useOlderMessages(threadId: string, isListEmpty: boolean): MessagePaging {
+  const hasOlder = useChatStore((state) => Boolean(selectShownRange(state, threadId)?.olderCursor));
   const { mutate: startLoad, isPending } = useMutation(
     { mutationFn: loadOlderRows },
     getSession().queryClient,

@@ -4,16 +4,29 @@ import { StyleSheet } from 'react-native';
 import { shareInviteCode } from '../../actions/crews/inviteCodeActions';
 import { openScreen } from '../../navigation/routes/navigation';
 import { spacing } from '../../theme';
+import { ChatHeader } from '../chat/ChatHeader';
 import { chatStyles } from '../chat/chatLayout';
 import { LiveStrip } from '../live/LiveStrip';
-import { IconButton, ScreenHeader } from '../ui';
+import { IconButton } from '../ui';
 import { StreakPill } from '../weeks/StreakPill';
 import { useCrewSummary } from './useCrewSummary';
 
 export function CrewChatHeader({ crew }: { crew: Crew }): ReactElement {
   return (
     <>
-      <ScreenHeader title={crew.name} subtitle={useCrewSummary(crew)}>
+      <ChatHeader
+        threadId={crew.id}
+        title={crew.name}
+        subtitle={useCrewSummary(crew)}
+        menu={
+          <IconButton
+            icon="more-vert"
+            label="Crew settings"
+            style={chatStyles.menuButton}
+            onPress={() => openScreen('CrewSettings', { crewId: crew.id })}
+          />
+        }
+      >
         {crew.members.length === 1 ? (
           <IconButton
             icon="person-add"
@@ -24,13 +37,7 @@ export function CrewChatHeader({ crew }: { crew: Crew }): ReactElement {
         ) : (
           <StreakPill crewId={crew.id} />
         )}
-        <IconButton
-          icon="more-vert"
-          label="Crew settings"
-          style={chatStyles.menuButton}
-          onPress={() => openScreen('CrewSettings', { crewId: crew.id })}
-        />
-      </ScreenHeader>
+      </ChatHeader>
       <LiveStrip crewId={crew.id} style={styles.liveStrip} />
     </>
   );

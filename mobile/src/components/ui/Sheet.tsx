@@ -1,12 +1,11 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect, useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBack } from '../../hooks/ui/useAndroidBack';
 import { useFormScroll } from '../../hooks/ui/useFormScroll';
+import { useOverlay } from '../../hooks/ui/useOverlay';
 import { usePressGuard } from '../../hooks/ui/usePressGuard';
-import { removeSheet, setSheet } from '../../stores/overlays/sheetStore';
 import { defineStyles, layoutStyles, spacing } from '../../theme';
 import { KeyboardSafeView } from './KeyboardSafeView';
 import { SheetSurface } from './SheetSurface';
@@ -66,15 +65,7 @@ function SheetFrame({ title, onClose, canDragToClose = true, children }: SheetPr
 
 /** Open while it is rendered. Its children render in `OverlayHost`, outside the screen's contexts. */
 export function Sheet(props: SheetProps): null {
-  const id = useId();
-  const navigation = use(NavigationContext);
-  // A link or notification can cover the screen, whose sheet would otherwise stay on top.
-  useEffect(() => navigation?.addListener('blur', () => props.onClose()));
-  // Runs before the content mounts, so it leaves an `autoFocus` field of the sheet focused.
-  useLayoutEffect(() => Keyboard.dismiss(), []);
-  // A layout effect updates the host before the event ends; any later, a controlled input drops characters.
-  useLayoutEffect(() => setSheet(id, <SheetFrame {...props} />));
-  useLayoutEffect(() => () => removeSheet(id), [id]);
+  useOverlay(<SheetFrame {...props} />, props.onClose);
   return null;
 }
 

@@ -4,6 +4,7 @@ import { logUnexpectedError } from '../../services/requestErrors';
 import {
   blockTapArea,
   DOUBLE_TAP_INTERVAL_MS,
+  isDragActive,
   setLatestTap,
   type TapArea,
 } from '../../stores/overlays/tapStore';
@@ -80,7 +81,7 @@ export function usePressGuard(
     const time = event.timeStamp || performance.now();
     // Touches and screen reader actions can be stamped by different clocks.
     const isDoubleTap = Math.abs(time - latestPress.current.time) < DOUBLE_TAP_INTERVAL_MS;
-    if (isPending || (isDoubleTap && !isRepeatable)) return;
+    if (isPending || isDragActive() || (isDoubleTap && !isRepeatable)) return;
     latestPress.current = { time, area: getTapArea(event) };
     setLatestTap(latestPress.current.area, !isRepeatable);
     const result = onPress?.();

@@ -9,6 +9,7 @@ import { ChallengeDetailScreen } from '../../screens/ChallengeDetailScreen';
 import { ChallengesScreen } from '../../screens/ChallengesScreen';
 import { ChangeEmailScreen } from '../../screens/ChangeEmailScreen';
 import { ChangePasswordScreen } from '../../screens/ChangePasswordScreen';
+import { ChatSearchScreen } from '../../screens/ChatSearchScreen';
 import { CompareScreen } from '../../screens/CompareScreen';
 import { ConsistencyScreen } from '../../screens/ConsistencyScreen';
 import { CreateAccountScreen } from '../../screens/CreateAccountScreen';
@@ -115,6 +116,11 @@ export const screenDefinitions: { [Name in ScreenName]: ScreenDefinition<Name> }
     path: 'messages/:userId',
     placement: 'fullScreen',
     getScreen: () => DirectChatScreen,
+  },
+  ChatSearch: {
+    path: 'chat-search/:threadId',
+    placement: 'fullScreen',
+    getScreen: () => ChatSearchScreen,
   },
 
   Challenges: { path: 'challenges', placement: 'ChallengesTab', getScreen: () => ChallengesScreen },

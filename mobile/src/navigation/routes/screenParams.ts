@@ -26,6 +26,7 @@ export interface ScreenParams {
   CrewChat: { crewId: string };
   CrewSettings: { crewId: string };
   DirectChat: { userId: string };
+  ChatSearch: { threadId: string };
 
   Challenges: undefined;
   CreateChallenge: { crewId?: string; opponentId?: string } | undefined;

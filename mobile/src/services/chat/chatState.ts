@@ -1,14 +1,40 @@
 import type { ErrorCode } from '@rackmates/core/models/errors';
-import type { NewMessage, Thread } from '@rackmates/core/models/messages';
+import type {
+  MessageEdit,
+  NewMessage,
+  NewerPage,
+  Quote,
+  Thread,
+} from '@rackmates/core/models/messages';
 import type { ReactionChange } from '@rackmates/core/rules/reactions';
 import type { StoreApi } from 'zustand/vanilla';
+import type { EntityRecords } from '../outbox/types';
+
+/** The chat's kinds of outbox entity. */
+export const CHAT_KIND_NAMES = {
+  textMessage: 'message',
+  photoMessage: 'photoMessage',
+  draft: 'messageDraft',
+  edit: 'messageEdit',
+};
 
 /** A message in the outbox. */
 export interface OutgoingMessage extends NewMessage {
   createdAt: number;
+  replyTo?: Quote;
   /** `null` while it is queued. */
   errorCode: ErrorCode | null;
 }
+
+export type DraftAttachments = Pick<
+  OutgoingMessage,
+  'mediaIds' | 'mentions' | 'replyToId' | 'replyTo'
+>;
+
+/** Consecutive messages of a thread. */
+export type MessageRange = Pick<Thread, 'messages' | 'olderCursor'>;
+/** A range that a jump loaded, and that does not reach the thread's own pages. */
+export type ThreadExcerpt = MessageRange & Pick<NewerPage, 'newerCursor'>;
 
 export interface PendingReaction extends ReactionChange {
   messageId: string;
@@ -20,6 +46,13 @@ export interface ChatState {
   outgoingMessages: readonly OutgoingMessage[];
   /** Shown on top of the stored reactions until the server answers. */
   pendingReactions: readonly PendingReaction[];
+  excerptsByThreadId: Readonly<Record<string, ThreadExcerpt | undefined>>;
+  /** By the id of the edited message. */
+  queuedEdits: EntityRecords<MessageEdit>;
+  /** By draft id. */
+  draftAttachments: EntityRecords<DraftAttachments>;
+  /** The index of the photo that is being uploaded, by message id. */
+  uploadIndexesById: Readonly<Record<string, number>>;
 }
 
 export type ChatStore = StoreApi<ChatState>;
@@ -28,4 +61,8 @@ export const INITIAL_CHAT_STATE: ChatState = {
   threadsById: {},
   outgoingMessages: [],
   pendingReactions: [],
+  excerptsByThreadId: {},
+  queuedEdits: {},
+  draftAttachments: {},
+  uploadIndexesById: {},
 };

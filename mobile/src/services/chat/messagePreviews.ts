@@ -33,13 +33,16 @@ function describePost(post: Post): string {
 }
 
 /** A queued message has only its content. */
-type PreviewedMessage = Message | Pick<Message, 'body' | 'post'>;
+type PreviewedMessage = Message | Pick<Message, 'body' | 'post' | 'mediaIds'>;
 
 function describeContent(message: PreviewedMessage): string {
   if ('status' in message && isMessageUnsupported(message)) return UNSUPPORTED_CONTENT_MESSAGE;
   if ('status' in message && message.isRemovedByOwner) return REMOVED_BY_OWNER_TEXT;
-  const { body, post } = message;
-  return post ? describePost(post) : (body?.replace(/\s+/g, ' ') ?? 'Message deleted');
+  const { body, post, mediaIds } = message;
+  if (post) return describePost(post);
+  const text = body?.replace(/\s+/g, ' ') ?? 'Message deleted';
+  if (!mediaIds) return text;
+  return `📷 ${text || (mediaIds.length > 1 ? `${mediaIds.length} photos` : 'Photo')}`;
 }
 
 /** One line for a thread list or a notification: "Sam: Save me a rack". */

@@ -1,16 +1,39 @@
-import { newMessageSchema, sendMessageEvent } from '@rackmates/core/models/messages';
+import {
+  newMessageSchema,
+  quoteSchema,
+  sendMessageEvent,
+  type Message,
+} from '@rackmates/core/models/messages';
 import { timestampSchema } from '@rackmates/core/models/primitives';
 import type { z } from 'zod';
 import type { Outbox } from '../outbox/outbox';
-import type { EntityCollection, EntityRecords } from '../outbox/types';
+import type { EntityCollection, EntityKind, EntityReference } from '../outbox/types';
 import type { SocketClient } from '../socketClient';
-import type { ChatStore, OutgoingMessage } from './chatState';
+import { CHAT_KIND_NAMES, type ChatStore, type OutgoingMessage } from './chatState';
+import { describeMessage } from './messagePreviews';
 import type { ThreadSync } from './threadSync';
 
 const DESCRIPTION_LENGTH = 40;
 
-const queuedMessageSchema = newMessageSchema.extend({ createdAt: timestampSchema });
+export const queuedMessageSchema = newMessageSchema.extend({
+  createdAt: timestampSchema,
+  replyTo: quoteSchema.optional(),
+});
 export type QueuedMessage = z.infer<typeof queuedMessageSchema>;
+
+interface MessageKind extends Pick<EntityKind<QueuedMessage>, 'name' | 'queue' | 'listFileNames'> {
+  /** Runs before each attempt. */
+  prepareSend?: (message: QueuedMessage) => Promise<void>;
+}
+
+/** Texts and photos are separate kinds, so an upload delays only the later messages of its own thread. */
+export interface MessageQueue {
+  registerKind: (kind: MessageKind) => EntityCollection<QueuedMessage>;
+  /** False once the user has deleted the message or signed out. */
+  isMessageQueued: (messageId: string) => boolean;
+  retryMessage: (messageId: string) => void;
+  discardMessage: (messageId: string) => void;
+}
 
 interface MessageQueueDependencies {
   outbox: Outbox;
@@ -19,13 +42,17 @@ interface MessageQueueDependencies {
   threadSync: ThreadSync;
 }
 
-function describeQueuedMessage({ body }: QueuedMessage): string {
-  const excerpt = Array.from(body).slice(0, DESCRIPTION_LENGTH).join('');
-  return `Message: ${excerpt}${excerpt === body ? '' : '…'}`;
+function describeQueuedMessage(message: QueuedMessage): string {
+  const text = describeMessage({ ...message, post: null });
+  const excerpt = Array.from(text).slice(0, DESCRIPTION_LENGTH).join('');
+  return `Message: ${excerpt}${excerpt === text ? '' : '…'}`;
 }
 
-function listOutgoingMessages(records: EntityRecords<QueuedMessage>): OutgoingMessage[] {
-  return Object.values(records)
+function listOutgoingMessages(
+  collections: readonly EntityCollection<QueuedMessage>[],
+): OutgoingMessage[] {
+  return collections
+    .flatMap((collection) => Object.values(collection.getRecords()))
     .flatMap(({ entity, sync }) => ('sequence' in sync ? { entity, sync } : []))
     .sort((left, right) => left.sync.sequence - right.sync.sequence)
     .map(({ entity, sync }) => ({
@@ -34,28 +61,85 @@ function listOutgoingMessages(records: EntityRecords<QueuedMessage>): OutgoingMe
     }));
 }
 
+/** Keeps a thread's messages in order across the two queues. That of texts is ordered by itself. */
+function listPredecessors(
+  messages: readonly OutgoingMessage[],
+  { id, threadId, mediaIds }: QueuedMessage,
+): EntityReference[] {
+  const predecessor = messages
+    .slice(
+      0,
+      Math.max(
+        0,
+        messages.findIndex((message) => message.id === id),
+      ),
+    )
+    .findLast(
+      (message) =>
+        message.threadId === threadId && !message.errorCode && (mediaIds ?? message.mediaIds),
+    );
+  if (!predecessor) return [];
+  return [
+    {
+      id: predecessor.id,
+      kind: predecessor.mediaIds ? CHAT_KIND_NAMES.photoMessage : CHAT_KIND_NAMES.textMessage,
+    },
+  ];
+}
+
 /** Registers messages with the outbox, and mirrors its unsent ones in the store. */
 export function createMessageQueue({
   outbox,
   socketClient,
   store,
   threadSync,
-}: MessageQueueDependencies): EntityCollection<QueuedMessage> {
-  const queue = outbox.registerKind({
-    name: 'message',
-    queue: 'messages',
-    schema: queuedMessageSchema,
-    describeEntity: describeQueuedMessage,
-    async sendEntity({ id, threadId, body }) {
-      const message = await socketClient.sendEvent(sendMessageEvent, { id, threadId, body });
-      // The first message of a direct thread stays queued until there is a thread to show it in.
-      if (!store.getState().threadsById[threadId]) await threadSync.catchUpThread(threadId);
-      return message;
+}: MessageQueueDependencies): MessageQueue {
+  const collections: EntityCollection<QueuedMessage>[] = [];
+  const isMessageQueued = (messageId: string): boolean =>
+    store.getState().outgoingMessages.some(({ id }) => id === messageId);
+
+  async function sendMessage({
+    id,
+    threadId,
+    body,
+    mentions,
+    mediaIds,
+    replyToId,
+  }: QueuedMessage): Promise<Message> {
+    const message = await socketClient.sendEvent(sendMessageEvent, {
+      id,
+      threadId,
+      body,
+      mentions,
+      mediaIds,
+      replyToId,
+    });
+    // The first message of a direct thread stays queued until there is a thread to show it in.
+    if (!store.getState().threadsById[threadId]) await threadSync.catchUpThread(threadId);
+    return message;
+  }
+
+  return {
+    isMessageQueued,
+    registerKind({ prepareSend, ...kind }) {
+      const collection = outbox.registerKind({
+        ...kind,
+        schema: queuedMessageSchema,
+        describeEntity: describeQueuedMessage,
+        listDependencies: (message) => listPredecessors(store.getState().outgoingMessages, message),
+        async sendEntity(message) {
+          if (prepareSend) await prepareSend(message);
+          return !prepareSend || isMessageQueued(message.id) ? sendMessage(message) : null;
+        },
+        onAcknowledged: (message) => message && threadSync.receiveMessage(message),
+      });
+      collections.push(collection);
+      collection.observeRecords(() =>
+        store.setState({ outgoingMessages: listOutgoingMessages(collections) }),
+      );
+      return collection;
     },
-    onAcknowledged: threadSync.receiveMessage,
-  });
-  queue.observeRecords((records) =>
-    store.setState({ outgoingMessages: listOutgoingMessages(records) }),
-  );
-  return queue;
+    retryMessage: (id) => collections.forEach((collection) => collection.retryEntity(id)),
+    discardMessage: (id) => collections.forEach((collection) => collection.discardEntity(id)),
+  };
 }

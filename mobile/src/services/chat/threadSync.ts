@@ -1,5 +1,6 @@
 import { messageRoutes, type Message, type Thread } from '@rackmates/core/models/messages';
 import { replaceEqualDeep } from '@tanstack/react-query';
+import { createEmitter, type Subscribe } from '../../utils/emitter';
 import type { ApiClient } from '../apiClient';
 import { isNotFoundError } from '../requestErrors';
 import { createRetryingTask, type GetRetryDelayMs, type RetryingTask } from '../retryingTask';
@@ -22,6 +23,10 @@ export interface ThreadSync {
   /** Takes the threads of a bootstrap. Resolves after the catch-ups that they call for. */
   receiveThreads: (snapshots: readonly Thread[]) => Promise<void>;
   loadOlderMessages: (threadId: string) => Promise<void>;
+  /** Reports changed messages of one thread, also those that precede its loaded pages. */
+  onChanges: Subscribe<readonly Message[]>;
+  /** Reports the id of a thread that was replaced by its newest page, whose changes are then unknown. */
+  onSnapshot: Subscribe<string>;
   stopSync: () => void;
 }
 
@@ -37,11 +42,14 @@ export function createThreadSync(dependencies: ThreadSyncDependencies): ThreadSy
   const catchUpTasks = new Map<string, RetryingTask>();
   /** A bootstrap that was in flight when the user lost one of these threads must not restore it. */
   const inaccessibleThreadIds = new Set<string>();
+  const changeEvents = createEmitter<readonly Message[]>();
+  const snapshotEvents = createEmitter<string>();
   let isStopped = false;
 
   function saveSnapshot(snapshot: Thread): void {
     const thread = cache.getThread(snapshot.id);
     cache.saveThread(replaceEqualDeep(thread, applySnapshot(thread, snapshot, isCountedSender)));
+    snapshotEvents.emit(snapshot.id);
   }
 
   async function fetchChanges(threadId: string): Promise<void> {
@@ -59,6 +67,7 @@ export function createThreadSync(dependencies: ThreadSyncDependencies): ThreadSy
     cache.updateThread(threadId, (thread) =>
       thread.lastSequence < after ? thread : applyChanges(thread, changes, isCountedSender),
     );
+    changeEvents.emit(changes.messages);
   }
 
   async function fetchChangesOrRemove(threadId: string): Promise<void> {
@@ -96,10 +105,13 @@ export function createThreadSync(dependencies: ThreadSyncDependencies): ThreadSy
 
   return {
     catchUpThread,
+    onChanges: changeEvents.subscribe,
+    onSnapshot: snapshotEvents.subscribe,
 
     receiveMessage(message) {
       const { threadId, revision } = message;
       cache.updateThread(threadId, (thread) => applyMessage(thread, message, isCountedSender));
+      changeEvents.emit([message]);
       void catchUpToSequence(threadId, revision);
     },
 

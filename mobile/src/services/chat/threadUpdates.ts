@@ -11,12 +11,13 @@ import {
   type ThreadSettings,
 } from '@rackmates/core/models/messages';
 import { isConversationMessage } from '@rackmates/core/rules/notices';
+import { applyPinChange, refreshQuotes } from './messageReferences';
 
 /** Whether messages from `senderId` count as unread. */
 export type IsCountedSender = (senderId: string | null) => boolean;
 
 /** Keeps the highest revision of each message. */
-function mergeMessages(stored: readonly Message[], received: readonly Message[]): Message[] {
+export function mergeMessages(stored: readonly Message[], received: readonly Message[]): Message[] {
   const messagesById = new Map(stored.map((message) => [message.id, message]));
   for (const message of received) {
     const storedRevision = messagesById.get(message.id)?.revision ?? 0;
@@ -48,7 +49,11 @@ export function applyChanges(
   }
   return {
     ...thread,
-    messages: mergedMessages.filter(({ sequence }) => sequence >= (thread.olderCursor ?? 0)),
+    messages: refreshQuotes(
+      mergedMessages.filter(({ sequence }) => sequence >= (thread.olderCursor ?? 0)),
+      changedMessages,
+    ),
+    pinnedMessage: changedMessages.reduce(applyPinChange, thread.pinnedMessage),
     unreadSequences: [...unreadSequences]
       .sort((left, right) => left - right)
       .slice(-MAX_UNREAD_COUNT),

@@ -26,3 +26,14 @@ export function setLatestTap(area: TapArea | null, isBlocked = false): void {
 export function blockTapArea(area: TapArea | null): void {
   if (area && area === useTapStore.getState().area) setLatestTap(area, true);
 }
+
+let activeDragCount = 0;
+
+/** A control that moves with a drag is still under the pointer at its release, which is no press. */
+export const isDragActive = (): boolean => activeDragCount > 0;
+
+/** Returns a function that ends the drag once the events of its release have been handled. */
+export function startDrag(): () => void {
+  activeDragCount += 1;
+  return () => void setTimeout(() => (activeDragCount -= 1));
+}

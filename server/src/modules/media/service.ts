@@ -19,9 +19,9 @@ import * as repository from './repository';
 import { createThreadMediaOperations, type ThreadMediaOperations } from './threadMedia';
 import { isThreadMember } from './threadMediaRepository';
 
-/** How long an upload is kept while no card refers to it. */
+/** How long an upload is kept while nothing refers to it. */
 const UNATTACHED_MEDIA_TTL_MS = DAY_MS;
-/** Bounds the disk space of one account. The app uploads one card's images at a time. */
+/** Bounds the disk space of one account. The app uploads the images of one card or message at a time. */
 const MAX_UNATTACHED_MEDIA_PER_USER = 20;
 const CLEANUP_BATCH_SIZE = 5000;
 /** Leaves most connections to an object store for other users' requests. */

@@ -7,13 +7,14 @@ import {
   type Thread,
 } from '@rackmates/core/models/messages';
 import type { PublicUser } from '@rackmates/core/models/users';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import {
   convertToEpochMs,
   messageByteCount,
   publicUserFields,
 } from '../../infrastructure/database/expressions';
+import type { DB } from '../../infrastructure/database/schema';
 import { conversationFields, quoteByteCount } from './conversationFields';
 
 /** Identifies a post within a thread. */
@@ -113,7 +114,10 @@ function mapThreadRow({ pinnedMessage, ...row }: ThreadRow): Thread {
   };
 }
 
-export function selectMemberThreads(database: Database, userId: string) {
+export function selectMemberThreads(
+  database: Database,
+  userId: string,
+): SelectQueryBuilder<DB, 'threadMembers' | 'threads', object> {
   return database
     .selectFrom('threadMembers')
     .innerJoin('threads', 'threads.id', 'threadMembers.threadId')
@@ -173,7 +177,9 @@ export async function findMessagePage(
   return row && mapPageRow(row);
 }
 
-export function selectMessages(database: Database) {
+export function selectMessages(
+  database: Database,
+): SelectQueryBuilder<DB, 'messages', { message: Message }> {
   return database.selectFrom('messages').select(messageJson.as('message'));
 }
 

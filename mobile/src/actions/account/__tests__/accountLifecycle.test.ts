@@ -7,7 +7,7 @@ import { createApiClient } from '../../../services/apiClient';
 import { createCredentials } from '../../../services/credentials';
 import { getSession } from '../../../stores/account/accountSession';
 import { useAuthStore } from '../../../stores/account/authStore';
-import { setMessageDraft } from '../../../stores/chat/messageDraftsStore';
+import { setDraftText } from '../../../stores/chat/messageDraftsStore';
 import { useWatchStore } from '../../../stores/watch/watchSync';
 import { useGoalReminderStore } from '../../../stores/weeks/goalReminderStore';
 import { createDraftSource } from '../../../stores/workout/editorSources';
@@ -25,7 +25,7 @@ test.each([
   const keyValueStorage = createMemoryStorage(textsByKey);
   const { services } = await openTestAccount({ keyValueStorage });
   const workout = buildWorkout();
-  setMessageDraft('thread', 'Half a message');
+  setDraftText('thread', { body: 'Half a message', mentions: [] });
   createDraftSource('new', workout).saveWorkout({ ...workout, name: 'Half a workout' });
   const { writeValue } = getSession().storage;
   await writeValue('planText', { text: 'Half a plan' });
@@ -64,7 +64,7 @@ test('repeating deleteAccount after a lost response erases the device and report
     apiClient,
     keyValueStorage: createMemoryStorage(textsByKey),
   });
-  setMessageDraft('thread', 'Half a message');
+  setDraftText('thread', { body: 'Half a message', mentions: [] });
   await expect(deleteAccount()).rejects.toThrow('received no JSON response');
 
   const json = () => Promise.resolve({ code: 'account_deleted', message: 'deleted' });
@@ -78,7 +78,7 @@ test('repeating deleteAccount after a lost response erases the device and report
 test("a restored server removes each chat's cache with its read marker, and keeps a draft", async () => {
   const textsByKey = new Map();
   const { services } = await openTestAccount({ keyValueStorage: createMemoryStorage(textsByKey) });
-  setMessageDraft('thread', 'Half a message');
+  setDraftText('thread', { body: 'Half a message', mentions: [] });
   await getSession().storage.writeValue('thread:crew', { lastReadSequence: 90 });
   services.credentials.setDatabaseEpoch('before');
   services.credentials.reportRejectedEpoch('before');

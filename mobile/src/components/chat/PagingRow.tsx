@@ -2,19 +2,23 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { layoutStyles, sizes, usePalette } from '../../theme';
 import { Button } from '../ui';
-import type { OlderMessages } from './useOlderMessages';
+import type { MessagePaging } from './useOlderMessages';
 
 /** Has one height in every state, so that loading a page moves no message. */
-export function OlderMessagesHeader({ status, loadPage }: OlderMessages): ReactElement {
+export function PagingRow({
+  direction,
+  status,
+  loadPage,
+}: MessagePaging & { direction: 'earlier' | 'later' }): ReactElement {
   const colors = usePalette();
   return (
-    <View style={[layoutStyles.centered, styles.header]}>
+    <View style={[layoutStyles.centered, styles.row]}>
       {status === 'loading' && (
-        <ActivityIndicator aria-label="Loading earlier messages" color={colors.accent} />
+        <ActivityIndicator aria-label={`Loading ${direction} messages`} color={colors.accent} />
       )}
       {status === 'available' && (
         <Button
-          label="Load earlier messages"
+          label={`Load ${direction} messages`}
           icon="refresh"
           variant="link"
           size="medium"
@@ -25,4 +29,4 @@ export function OlderMessagesHeader({ status, loadPage }: OlderMessages): ReactE
   );
 }
 
-const styles = StyleSheet.create({ header: { height: sizes.touchTarget } });
+const styles = StyleSheet.create({ row: { height: sizes.touchTarget } });
