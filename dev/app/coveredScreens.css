@@ -5,4 +5,6 @@
 #root div:is([aria-hidden='true'], [hidden])[style*='display: none'] {
   display: flex !important;
   content-visibility: hidden;
+  /* A preloaded screen comes after the visible one. */
+  z-index: -1;
 }

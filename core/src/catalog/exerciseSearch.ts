@@ -19,6 +19,8 @@ interface SearchDocument {
   categoryTerms: string[];
   /** Distinct. One pass over them rules out most exercises. */
   allTerms: string[];
+  /** `allTerms`, each after a space, so that one substring search finds a prefix of any. */
+  prefixText: string;
 }
 
 type TermMatcher = (term: string, queryWord: string) => boolean;
@@ -35,7 +37,7 @@ function getSearchDocument(exercise: Exercise): SearchDocument {
     });
     const categoryTerms = [equipment.toLowerCase(), ...tokenizeName(exercise.muscleGroup)];
     const allTerms = [...new Set([...names.flatMap(({ terms }) => terms), ...categoryTerms])];
-    document = { names, categoryTerms, allTerms };
+    document = { names, categoryTerms, allTerms, prefixText: ` ${allTerms.join(' ')}` };
     documentsByExercise.set(exercise, document);
   }
   return document;
@@ -72,6 +74,9 @@ function createRanker(query: string, matchesTerm: TermMatcher) {
     terms.some((term) => matchesTerm(term, word));
   const matchesTerms = (terms: readonly string[]): boolean =>
     queryReadings.some((words) => words.every((word) => hasMatch(terms, word)));
+  const prefixReadings = queryReadings.map((words) => words.map((word) => ` ${word}`));
+  const hasPrefixes = (text: string): boolean =>
+    prefixReadings.some((prefixes) => prefixes.every((prefix) => text.includes(prefix)));
   const isExactMatch = ({ tokens }: NameTerms): boolean =>
     tokens.length === queryTokens.length && tokens.every((token) => queryTokens.includes(token));
 
@@ -79,8 +84,10 @@ function createRanker(query: string, matchesTerm: TermMatcher) {
     if (queryReadings.length === 0) {
       return exercise.name.includes(query) ? MATCH_RANKS.name : undefined;
     }
-    const { names, categoryTerms, allTerms } = getSearchDocument(exercise);
-    if (!matchesTerms(allTerms)) return undefined;
+    const { names, categoryTerms, allTerms, prefixText } = getSearchDocument(exercise);
+    const isCandidate =
+      matchesTerm === matchesPrefix ? hasPrefixes(prefixText) : matchesTerms(allTerms);
+    if (!isCandidate) return undefined;
     const nameIndex = names.findIndex(({ terms }) => matchesTerms(terms));
     if (nameIndex >= 0) {
       if (names.some(isExactMatch)) return MATCH_RANKS.exact;

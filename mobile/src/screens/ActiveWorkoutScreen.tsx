@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { startWorkout } from '../actions/workout/workoutLifecycle';
 import { Button, EmptyState, Screen, ScreenHeader } from '../components/ui';
 import { ActiveWorkoutEditor } from '../components/workout/ActiveWorkoutEditor';
+import { NextScreenPreloader } from '../components/workout/NextScreenPreloader';
 import { getWorkout, useWorkoutsStore } from '../stores/workout/workoutsStore';
 
 /** Stays on one workout while it is active, even when one from another device has later activity. */
@@ -17,7 +18,14 @@ function useShownWorkoutId(): string | undefined {
 export function ActiveWorkoutScreen(): ReactElement {
   const workoutId = useShownWorkoutId();
   const workout = workoutId && getWorkout(workoutId);
-  if (workout) return <ActiveWorkoutEditor key={workout.id} initialWorkout={workout} />;
+  if (workout) {
+    return (
+      <>
+        <ActiveWorkoutEditor key={workout.id} initialWorkout={workout} />
+        <NextScreenPreloader workoutId={workout.id} />
+      </>
+    );
+  }
   return (
     <Screen header={<ScreenHeader title="Workout" backButton="close" />}>
       <EmptyState

@@ -1,5 +1,5 @@
 import type { CustomExercise } from '@rackmates/core/models/exercises';
-import { useCallback, useState, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, useReducer, useState, type ReactElement } from 'react';
 import { CustomExerciseSheet } from '../components/exercises/CustomExerciseSheet';
 import { ExerciseFilterBar } from '../components/exercises/ExerciseFilterBar';
 import { ExerciseList } from '../components/exercises/ExerciseList';
@@ -10,9 +10,42 @@ import { formatCount } from '../utils/format';
 
 const EMPTY_FILTER: ExerciseFilter = { query: '', muscleGroup: null, barType: null };
 
+type FilterChanges = Partial<ExerciseFilter>;
+
+const mergeFilterChanges = (earlier: FilterChanges, later: FilterChanges): FilterChanges => ({
+  ...earlier,
+  ...later,
+});
+
+const PickerHeader = memo(function PickerHeader({
+  title,
+  onCreateExercise,
+}: {
+  title: string;
+  onCreateExercise: () => void;
+}) {
+  return (
+    <ScreenHeader title={title} backButton="close">
+      <Button
+        label="New"
+        aria-label="New exercise"
+        icon="add"
+        variant="tonal"
+        size="pill"
+        onPress={onCreateExercise}
+      />
+    </ScreenHeader>
+  );
+});
+
 export function ExercisePickerScreen(): ReactElement {
   const { options, selectedIds, selectExercise, confirmSelection } = useExerciseSelection();
-  const [filter, setFilter] = useState({ ...EMPTY_FILTER, query: options?.initialQuery ?? '' });
+  const { title = 'Add exercises', initialQuery = '' } = options ?? { title: 'Exercises' };
+  const [filterChanges, changeFilter] = useReducer(mergeFilterChanges, {});
+  const filter = useMemo(
+    () => ({ ...EMPTY_FILTER, query: initialQuery, ...filterChanges }),
+    [initialQuery, filterChanges],
+  );
   const [editedExercise, setEditedExercise] = useState<CustomExercise | 'new' | null>(null);
   const openNewExercise = useCallback(() => setEditedExercise('new'), []);
   const selectedCount = selectedIds?.length ?? 0;
@@ -20,21 +53,7 @@ export function ExercisePickerScreen(): ReactElement {
   return (
     <Screen
       isScrollable={false}
-      header={
-        <ScreenHeader
-          title={options ? (options.title ?? 'Add exercises') : 'Exercises'}
-          backButton="close"
-        >
-          <Button
-            label="New"
-            aria-label="New exercise"
-            icon="add"
-            variant="tonal"
-            size="pill"
-            onPress={openNewExercise}
-          />
-        </ScreenHeader>
-      }
+      header={<PickerHeader title={title} onCreateExercise={openNewExercise} />}
       footer={
         selectedCount > 0 && (
           <>
@@ -51,7 +70,7 @@ export function ExercisePickerScreen(): ReactElement {
         )
       }
     >
-      <ExerciseFilterBar filter={filter} onChange={setFilter} />
+      <ExerciseFilterBar filter={filter} onChange={changeFilter} />
 
       <ExerciseList
         filter={filter}
@@ -67,7 +86,7 @@ export function ExercisePickerScreen(): ReactElement {
           filter={filter}
           onClose={() => setEditedExercise(null)}
           onCreated={(exercise) => {
-            setFilter({ ...EMPTY_FILTER, query: exercise.name });
+            changeFilter({ ...EMPTY_FILTER, query: exercise.name });
             if (options) selectExercise(exercise);
           }}
         />

@@ -132,6 +132,18 @@ describe('mergeWorkouts', () => {
     });
   });
 
+  test('returns a tick or the finish of the base unchanged, so a device can skip that merge', () => {
+    checkHistories(({ copies: [first, second] }) => {
+      const base = mergeWorkouts(first, second);
+      const ticks = listPlacedSets(base).map(({ set }) =>
+        completeSet(base, set.id, HOUR_MS, HOUR_MS),
+      );
+      for (const edited of [...ticks, finishWorkout(base, HOUR_MS, HOUR_MS)]) {
+        expect(mergeWorkouts(base, edited)).toEqual(edited);
+      }
+    });
+  });
+
   test('is commutative', () => {
     checkHistories(({ copies: [first, second] }) => {
       expect(mergeWorkouts(first, second)).toEqual(mergeWorkouts(second, first));

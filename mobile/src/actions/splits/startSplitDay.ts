@@ -18,10 +18,10 @@ export function listMissingTrainingMaxes(split: Split, position: SplitPosition):
 }
 
 /** Starts the day at `chosenPosition`, else the next one. A missing training max is asked for first. */
-export async function startSplitDay(
+export function startSplitDay(
   splitId: string,
   chosenPosition?: SplitPosition,
-): Promise<void> {
+): Promise<void> | void {
   const split = getSplit(splitId);
   const position = split && (chosenPosition ?? getNextPosition(split));
   const day = position && findDay(split, position.dayId);
@@ -33,7 +33,7 @@ export async function startSplitDay(
       weekId: position.weekId ?? undefined,
     });
   }
-  await startWorkoutWithBlocks({ name: day.name, splitDayId: day.id }, () =>
+  return startWorkoutWithBlocks({ name: day.name, splitDayId: day.id }, () =>
     prescribeDay(getProgressionContext(), split, position),
   );
 }

@@ -10,7 +10,12 @@ import {
 import { isWorkoutLive } from '@rackmates/core/rules/liveWorkouts';
 import { countSets } from '@rackmates/core/rules/workoutProgress';
 import { countDoneSets } from '@rackmates/core/rules/workoutStats';
-import { goBack, openScreen, replaceScreen } from '../../navigation/routes/navigation';
+import {
+  goBack,
+  openScreen,
+  preloadScreen,
+  replaceScreen,
+} from '../../navigation/routes/navigation';
 import { getNow } from '../../services/appServices';
 import { postCardStats } from '../../stores/cards/cardsStore';
 import { confirmAction, showDialog } from '../../stores/overlays/dialogStore';
@@ -23,8 +28,13 @@ import {
   stopRunningStopwatch,
 } from '../../stores/workout/activeWorkout';
 import { prefillBlocks } from '../../stores/workout/workoutPrefill';
-import { deleteWorkout, saveWorkout } from '../../stores/workout/workoutsStore';
+import {
+  deleteWorkout,
+  saveWorkout,
+  saveWorkoutProgress,
+} from '../../stores/workout/workoutsStore';
 import { formatCount, formatTime } from '../../utils/format';
+import { runAfterPaint } from '../../utils/runAfterPaint';
 import { getDeviceTimeZone } from '../../utils/timeZone';
 import { explainUncountedWorkout, getDefaultWorkoutName } from '../../utils/workoutText';
 
@@ -90,7 +100,7 @@ export async function startWorkoutWithBlocks(
   const context = createEditContext();
   const workout = createWorkout(fields, getDeviceTimeZone(), context);
   const newBlocks = truncateBlocks(buildBlocks(workout));
-  saveWorkout(addBlocks(workout, newBlocks, context));
+  saveWorkoutProgress(addBlocks(workout, newBlocks, context));
   openScreen('ActiveWorkout');
 }
 
@@ -145,12 +155,14 @@ async function confirmIncompleteWorkout(workout: Workout): Promise<boolean> {
     uncountedReason && `${uncountedReason} It will still be saved.`,
   ].filter(Boolean);
   if (warnings.length === 0) return true;
+
+  const cancelPreload = runAfterPaint(() => preloadScreen('CardEditor', { cardId: workout.id }));
   return confirmAction({
     title: 'Finish workout?',
     message: warnings.join('\n\n'),
     confirmLabel: 'Finish workout',
     cancelLabel: 'Keep lifting',
-  });
+  }).finally(cancelPreload);
 }
 
 /** Finishes the workout on screen and replaces the screen with Card Editor. */
@@ -163,7 +175,7 @@ export async function confirmFinishWorkout(workoutId: string): Promise<void> {
   const latestWorkout = findActiveWorkout(workoutId);
   if (!isConfirmed || !latestWorkout) return;
   dismissToast();
-  saveWorkout(finishWorkoutNow(latestWorkout));
+  saveWorkoutProgress(finishWorkoutNow(latestWorkout), latestWorkout);
   useSplitOfferStore.setState({ workoutId });
   replaceScreen('CardEditor', { cardId: workoutId });
 }

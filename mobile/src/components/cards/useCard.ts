@@ -2,19 +2,22 @@ import { cardRoutes, EMPTY_DECORATION, type Card } from '@rackmates/core/models/
 import type { PersonalRecord } from '@rackmates/core/models/records';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { computeCardStats, listCardBlocks } from '@rackmates/core/rules/cardStats';
+import { finishWorkout } from '@rackmates/core/rules/editing/workouts';
 import { listRecordSetIds } from '@rackmates/core/rules/records';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useHistoryQuery } from '../../hooks/history/useHistoryQuery';
 import { useApiQuery } from '../../hooks/sync/useApiQuery';
 import { useIsWorkoutUnsynced } from '../../hooks/sync/useIsWorkoutUnsynced';
+import { getNow } from '../../services/appServices';
 import { resolveCardState, selectCardSources } from '../../services/cards/cardState';
 import { getWorkoutDetail } from '../../services/history/reads/workoutReads';
 import { isNotFoundError } from '../../services/requestErrors';
-import { useCurrentUser } from '../../stores/account/authStore';
+import { getCurrentUser, useCurrentUser } from '../../stores/account/authStore';
 import { useCardsStore } from '../../stores/cards/cardsStore';
 import { getExercise } from '../../stores/exercises/exercisesStore';
 import { getWorkoutPrs } from '../../stores/records/recordsStore';
+import { findActiveWorkout } from '../../stores/workout/activeWorkout';
 import { useWorkout } from '../../stores/workout/workoutsStore';
 
 export interface CardQuery {
@@ -24,6 +27,8 @@ export interface CardQuery {
   error: unknown;
   refetch: () => unknown;
 }
+
+const UNDECORATED_STATE = { decoration: EMPTY_DECORATION, updatedAt: 0, revision: 0 };
 
 function buildCardContent(
   workout: Workout,
@@ -37,6 +42,15 @@ function buildCardContent(
     note: workout.note,
     blocks: listCardBlocks(workout, getExercise, recordSetIds),
   };
+}
+
+/** Returns the card that the active workout `workoutId` would get if it were finished now. */
+export function buildCardPreview(workoutId: string): Card | undefined {
+  const activeWorkout = findActiveWorkout(workoutId);
+  if (!activeWorkout) return undefined;
+  const workout = finishWorkout(activeWorkout, getNow(), getNow());
+  const content = buildCardContent(workout, getCurrentUser(), getWorkoutPrs(workout));
+  return { ...content, ...UNDECORATED_STATE, id: workoutId, status: 'draft' };
 }
 
 /**
@@ -73,9 +87,7 @@ export function useCard(cardId: string, { requiresDecoration = false } = {}): Ca
       ...content,
       id: cardId,
       status,
-      decoration: EMPTY_DECORATION,
-      updatedAt: 0,
-      revision: 0,
+      ...UNDECORATED_STATE,
       ...state,
     };
   }, [cardId, content, requiresDecoration, state, workout]);

@@ -91,7 +91,9 @@ export function useCardEditor(card: Card): CardEditorState {
     captionError:
       captionIssue && getIssueMessage(captionIssue, `Use up to ${MAX_CAPTION_LENGTH} characters.`),
     hasChanges: isChangedDecoration(card, draft),
-    isValid: !captionIssue && (!draft || cardDecorationSchema.safeParse(draft).success),
+    isValid:
+      !captionIssue &&
+      (!isChangedDecoration(card, draft) || cardDecorationSchema.safeParse(draft).success),
     isSelfiePending,
     updateDecoration: useCallback(
       (changes) => getSession().cardSync.updateDraft(card, changes),

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../theme';
 import { Column, IconButton, Row, TextField } from '../ui';
@@ -8,8 +9,31 @@ import type { ExerciseFilter } from './pickerRows';
 
 interface ExerciseFilterBarProps {
   filter: ExerciseFilter;
-  onChange: (filter: ExerciseFilter) => void;
+  onChange: (changes: Partial<ExerciseFilter>) => void;
 }
+
+type FilterButtonsProps = Omit<ExerciseFilter, 'query'> & Pick<ExerciseFilterBarProps, 'onChange'>;
+
+const FilterButtons = memo(function FilterButtons({ onChange, ...filter }: FilterButtonsProps) {
+  return (
+    <Row gap="sm">
+      <FilterButton
+        title="Muscle group"
+        allLabel="All muscles"
+        labels={MUSCLE_GROUP_LABELS}
+        value={filter.muscleGroup}
+        onChange={(muscleGroup) => onChange({ muscleGroup })}
+      />
+      <FilterButton
+        title="Equipment"
+        allLabel="All equipment"
+        labels={BAR_TYPE_LABELS}
+        value={filter.barType}
+        onChange={(barType) => onChange({ barType })}
+      />
+    </Row>
+  );
+});
 
 export function ExerciseFilterBar({ filter, onChange }: ExerciseFilterBarProps): ReactElement {
   return (
@@ -22,7 +46,7 @@ export function ExerciseFilterBar({ filter, onChange }: ExerciseFilterBarProps):
           returnKeyType="search"
           autoCorrect={false}
           value={filter.query}
-          onChangeText={(query) => onChange({ ...filter, query })}
+          onChangeText={(query) => onChange({ query })}
           style={styles.input}
         />
         {filter.query !== '' && (
@@ -30,27 +54,16 @@ export function ExerciseFilterBar({ filter, onChange }: ExerciseFilterBarProps):
             icon="cancel"
             label="Clear search"
             color="textSecondary"
-            onPress={() => onChange({ ...filter, query: '' })}
+            onPress={() => onChange({ query: '' })}
             style={styles.clearButton}
           />
         )}
       </Column>
-      <Row gap="sm">
-        <FilterButton
-          title="Muscle group"
-          allLabel="All muscles"
-          labels={MUSCLE_GROUP_LABELS}
-          value={filter.muscleGroup}
-          onChange={(muscleGroup) => onChange({ ...filter, muscleGroup })}
-        />
-        <FilterButton
-          title="Equipment"
-          allLabel="All equipment"
-          labels={BAR_TYPE_LABELS}
-          value={filter.barType}
-          onChange={(barType) => onChange({ ...filter, barType })}
-        />
-      </Row>
+      <FilterButtons
+        muscleGroup={filter.muscleGroup}
+        barType={filter.barType}
+        onChange={onChange}
+      />
     </Column>
   );
 }

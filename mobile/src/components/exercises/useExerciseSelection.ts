@@ -5,6 +5,7 @@ import {
   useExercisePickerStore,
   type ExercisePickerOptions,
 } from '../../actions/exercises/pickExercises';
+import { useIsPreloaded } from '../../hooks/ui/useIsPreloaded';
 import { goBack, openScreen } from '../../navigation/routes/navigation';
 import { getExercise } from '../../stores/exercises/exercisesStore';
 
@@ -17,34 +18,36 @@ interface ExerciseSelection {
   confirmSelection: () => void;
 }
 
+const DEFAULT_OPTIONS: ExercisePickerOptions = {};
+
+function submitExercises(exercises: Exercise[]): void {
+  const { request } = useExercisePickerStore.getState();
+  goBack();
+  request?.resolveSelection(exercises);
+}
+
 export function useExerciseSelection(): ExerciseSelection {
   const request = useExercisePickerStore((state) => state.request);
   const [selectedIds, setSelectedIds] = useState<readonly string[]>([]);
-  const isMultiple = request !== null && request.maxCount !== 1;
+  // Ahead of its request, the picker renders as it does for the usual one.
+  const options = useIsPreloaded() ? DEFAULT_OPTIONS : request;
+  const isMultiple = options !== null && options.maxCount !== 1;
   useEffect(() => closeExercisePickerRequest, []);
 
-  const submitExercises = useCallback(
-    (exercises: Exercise[]) => {
-      goBack();
-      request?.resolveSelection(exercises);
-    },
-    [request],
-  );
-  const selectExercise = useCallback(
-    (exercise: Exercise) => {
-      if (!request) return openScreen('ExerciseDetail', { exerciseId: exercise.id });
-      if (!isMultiple) return submitExercises([exercise]);
-      setSelectedIds((exerciseIds) =>
-        exerciseIds.includes(exercise.id)
-          ? exerciseIds.filter((exerciseId) => exerciseId !== exercise.id)
-          : [...exerciseIds, exercise.id].slice(0, request.maxCount),
-      );
-    },
-    [isMultiple, request, submitExercises],
-  );
+  // Stable, so that the rows of a preloaded picker do not render again when it opens.
+  const selectExercise = useCallback((exercise: Exercise) => {
+    const { request: latestRequest } = useExercisePickerStore.getState();
+    if (!latestRequest) return openScreen('ExerciseDetail', { exerciseId: exercise.id });
+    if (latestRequest.maxCount === 1) return submitExercises([exercise]);
+    setSelectedIds((exerciseIds) =>
+      exerciseIds.includes(exercise.id)
+        ? exerciseIds.filter((exerciseId) => exerciseId !== exercise.id)
+        : [...exerciseIds, exercise.id].slice(0, latestRequest.maxCount),
+    );
+  }, []);
 
   return {
-    options: request,
+    options,
     selectedIds: isMultiple ? selectedIds : undefined,
     selectExercise,
     confirmSelection: () => submitExercises(selectedIds.map(getExercise)),

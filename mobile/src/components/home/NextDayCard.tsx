@@ -1,7 +1,7 @@
 import type { Split, SplitPosition } from '@rackmates/core/models/splits';
 import { findDay, hasPosition, listPositionItems } from '@rackmates/core/rules/splitRotation';
 import { isEqualJson } from '@rackmates/core/rules/structure';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { startSplitDay } from '../../actions/splits/startSplitDay';
 import { useNextPosition } from '../../hooks/splits/useNextPosition';
 import { openScreen } from '../../navigation/routes/navigation';
@@ -12,7 +12,7 @@ import { DayPickerSheet } from './DayPickerSheet';
 import { HeroCard } from './HeroCard';
 
 /** A day chosen instead of the next one lasts until a workout starts, which unmounts the card. */
-export function NextDayCard({ split }: { split: Split }): ReactElement {
+export const NextDayCard = memo(function NextDayCard({ split }: { split: Split }): ReactElement {
   const [selection, setSelection] = useState<SplitPosition | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const nextPosition = useNextPosition(split);
@@ -68,4 +68,4 @@ export function NextDayCard({ split }: { split: Split }): ReactElement {
       )}
     </>
   );
-}
+});

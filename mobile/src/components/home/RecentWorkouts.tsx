@@ -3,7 +3,8 @@ import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { openWorkout } from '../../actions/workout/openWorkout';
 import { useLocalDate } from '../../hooks/time/useLocalDate';
-import { useWorkoutsStore } from '../../stores/workout/workoutsStore';
+import { useDeferredStore } from '../../hooks/ui/useDeferredStore';
+import { selectFinishedWorkouts, useWorkoutsStore } from '../../stores/workout/workoutsStore';
 import { formatCount, formatDuration, formatRelativeDate } from '../../utils/format';
 import { ListRow, ListSection } from '../ui';
 
@@ -12,7 +13,10 @@ const MAX_ROW_COUNT = 3;
 /** Replaces the crew's week for a user without a crew. */
 export function RecentWorkouts(): ReactElement | null {
   const todayStart = dayjs(useLocalDate()).valueOf();
-  const workouts = useWorkoutsStore((state) => state.finishedWorkouts).slice(0, MAX_ROW_COUNT);
+  const workouts = useDeferredStore(useWorkoutsStore, selectFinishedWorkouts).slice(
+    0,
+    MAX_ROW_COUNT,
+  );
   if (workouts.length === 0) return null;
   return (
     <ListSection title="Recent workouts">

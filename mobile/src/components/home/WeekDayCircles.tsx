@@ -2,12 +2,13 @@ import type { Workout } from '@rackmates/core/models/workouts';
 import { addDays, getLocalDate, getWeekStartOfDate } from '@rackmates/core/rules/calendar';
 import { isCountedWorkout } from '@rackmates/core/rules/workoutStats';
 import { countsTowardPersonalGoal } from '@rackmates/core/statistics/personalGoal';
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { openWorkout } from '../../actions/workout/openWorkout';
 import { useLocalDate } from '../../hooks/time/useLocalDate';
+import { useDeferredStore } from '../../hooks/ui/useDeferredStore';
 import { useCrews } from '../../stores/crews/crewsStore';
-import { useWorkoutsStore } from '../../stores/workout/workoutsStore';
+import { selectFinishedWorkouts, useWorkoutsStore } from '../../stores/workout/workoutsStore';
 import { defineStyles, layoutStyles, radii, sizes, spacing } from '../../theme';
 import { Icon, Row, Text, Touchable } from '../ui';
 
@@ -104,7 +105,7 @@ const DayCircles = memo(function DayCircles({
 
 export function WeekDayCircles(): ReactElement {
   // A finished workout's card is painted before the week changes beneath it.
-  const workouts = useDeferredValue(useWorkoutsStore((state) => state.finishedWorkouts));
+  const workouts = useDeferredStore(useWorkoutsStore, selectFinishedWorkouts);
   return <DayCircles finishedWorkouts={workouts} />;
 }
 

@@ -4,13 +4,14 @@ import {
   countsTowardPersonalGoal,
   createGoalLookup,
 } from '@rackmates/core/statistics/personalGoal';
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { useHistoryQuery } from '../../hooks/history/useHistoryQuery';
 import { useIsHistoryComplete } from '../../hooks/history/useIsHistoryComplete';
 import { useLocalDate } from '../../hooks/time/useLocalDate';
+import { useDeferredStore } from '../../hooks/ui/useDeferredStore';
 import { getPersonalStreak } from '../../services/history/reads/totalsReads';
 import { usePersonalEntities } from '../../stores/sync/personalEntitiesStore';
-import { useWorkoutsStore } from '../../stores/workout/workoutsStore';
+import { selectFinishedWorkouts, useWorkoutsStore } from '../../stores/workout/workoutsStore';
 import { formatCount } from '../../utils/format';
 import { formatDaysLeft, formatStreak } from '../../utils/weekText';
 import { Column, Row, Text } from '../ui';
@@ -33,7 +34,7 @@ export function PersonalGoalSummary(): ReactElement {
   const today = useLocalDate();
   const weekStart = getWeekStartOfDate(today);
   const weeklyGoal = createGoalLookup(usePersonalEntities('weeklyGoal'))(weekStart);
-  const workouts = useDeferredValue(useWorkoutsStore((state) => state.finishedWorkouts));
+  const workouts = useDeferredStore(useWorkoutsStore, selectFinishedWorkouts);
   const workoutCount = workouts.filter(
     (workout) =>
       countsTowardPersonalGoal(workout) &&

@@ -1,4 +1,12 @@
-import { Fragment, useDeferredValue, useMemo, type ReactElement } from 'react';
+import {
+  createContext,
+  Fragment,
+  use,
+  useDeferredValue,
+  useMemo,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { List, type ListProps } from './List';
 
 interface EagerListProps<Item> extends Omit<
@@ -9,9 +17,14 @@ interface EagerListProps<Item> extends Omit<
   renderRow: (item: Item) => ReactElement;
   /** Enough rows to fill the first screen. */
   eagerRowCount: number;
+  ListEmptyComponent?: ReactElement;
 }
 
 const NO_ITEMS: never[] = [];
+
+const EagerRowsContext = createContext<ReactNode>(null);
+
+const EagerRows = (): ReactNode => use(EagerRowsContext);
 
 /**
  * A list whose first screen of rows renders in one pass, where a recycling list takes several to
@@ -25,17 +38,28 @@ export function EagerList<Item>({
   ...props
 }: EagerListProps<Item>): ReactElement {
   const laterItems = useMemo(() => data.slice(eagerRowCount), [data, eagerRowCount]);
-  const deferredItems = useDeferredValue(laterItems, NO_ITEMS);
+  const renderList = (items: Item[]) => ({
+    items,
+    list: (
+      <List
+        {...props}
+        data={items}
+        renderItem={({ item }) => renderRow(item)}
+        ListHeaderComponent={EagerRows}
+      />
+    ),
+  });
+  const current = renderList(laterItems);
+  const deferred = useDeferredValue(current, renderList(NO_ITEMS));
+  // New data reaches the eager rows through the context, and is painted before the list renders.
+  const { list } = laterItems.length > 0 && deferred.items !== laterItems ? deferred : current;
   const eagerRows = data
     .slice(0, eagerRowCount)
     .map((item, index) => <Fragment key={index}>{renderRow(item)}</Fragment>);
+
   return (
-    <List
-      {...props}
-      data={laterItems.length > 0 ? deferredItems : NO_ITEMS}
-      renderItem={({ item }) => renderRow(item)}
-      ListHeaderComponent={<>{eagerRows}</>}
-      ListEmptyComponent={data.length === 0 ? ListEmptyComponent : null}
-    />
+    <EagerRowsContext value={data.length > 0 ? eagerRows : ListEmptyComponent}>
+      {list}
+    </EagerRowsContext>
   );
 }

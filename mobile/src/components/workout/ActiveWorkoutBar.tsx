@@ -1,8 +1,9 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useDeferredStore } from '../../hooks/ui/useDeferredStore';
 import { openScreen } from '../../navigation/routes/navigation';
 import { getActiveWorkout } from '../../stores/workout/activeWorkout';
-import { useRestCountdownStore } from '../../stores/workout/restStore';
+import { selectRestCountdown, useRestCountdownStore } from '../../stores/workout/restStore';
 import { useStopwatchStore } from '../../stores/workout/stopwatchStore';
 import { useWorkoutsStore } from '../../stores/workout/workoutsStore';
 import { defineStyles, radii, sizes, spacing } from '../../theme';
@@ -12,9 +13,7 @@ import { ElapsedTime } from './ElapsedTime';
 import { useElapsedText } from './useElapsedText';
 
 function RestPill(): ReactElement | null {
-  const remainingSec = useDeferredValue(
-    useRestCountdownStore((countdown) => countdown.remainingSec),
-  );
+  const { remainingSec } = useDeferredStore(useRestCountdownStore, selectRestCountdown);
   if (remainingSec === 0) return null;
   return <Pill tone="accent" icon="timer" label={`Rest ${formatTimer(remainingSec)}`} />;
 }
@@ -23,15 +22,17 @@ function StopwatchPill({ startedAt }: { startedAt: number }): ReactElement {
   return <Pill tone="accent" icon="timer" label={`Timing ${useElapsedText(startedAt)}`} />;
 }
 
+const getActiveName = (): string | undefined => getActiveWorkout()?.name;
+const getActiveStartTime = (): number | undefined => getActiveWorkout()?.startedAt;
+
 /** The minimised workout, above the tabs. */
 export function ActiveWorkoutBar(): ReactElement | null {
   const styles = useStyles();
-  const name = useWorkoutsStore(() => getActiveWorkout()?.name);
-  const startedAt = useWorkoutsStore(() => getActiveWorkout()?.startedAt);
-  const stopwatch = useStopwatchStore((state) => state.stopwatch);
   // The new workout is painted before this bar mounts beneath it.
-  const isShown = useDeferredValue(name !== undefined);
-  if (!isShown || name === undefined || startedAt === undefined) return null;
+  const name = useDeferredStore(useWorkoutsStore, getActiveName);
+  const startedAt = useDeferredStore(useWorkoutsStore, getActiveStartTime);
+  const stopwatch = useStopwatchStore((state) => state.stopwatch);
+  if (name === undefined || startedAt === undefined) return null;
   return (
     <Touchable onPress={() => openScreen('ActiveWorkout')} style={styles.bar}>
       <View accessible role="img" aria-label="Open workout in progress">

@@ -1,11 +1,13 @@
-import { memo, useDeferredValue, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDeferredStore } from '../../hooks/ui/useDeferredStore';
 import type { WorkoutEditor } from '../../stores/workout/editor';
 import {
+  selectIsResting,
+  selectRestCountdown,
   shiftRestEnd,
   stopRest,
-  useIsResting,
   useRestCountdownStore,
 } from '../../stores/workout/restStore';
 import { defineStyles, spacing } from '../../theme';
@@ -22,14 +24,13 @@ const ADJUSTMENT_SEC = 15;
 
 function RestProgress(): ReactElement {
   const styles = useStyles();
-  const percent = useRestCountdownStore(({ remainingSec, totalSec }) =>
-    Math.min(100, (100 * remainingSec) / Math.max(1, totalSec)),
-  );
+  const { remainingSec, totalSec } = useDeferredStore(useRestCountdownStore, selectRestCountdown);
+  const percent = Math.min(100, (100 * remainingSec) / Math.max(1, totalSec));
   return <View style={[styles.progress, { width: `${percent}%` }]} />;
 }
 
 function RestCountdown(): ReactElement {
-  const remainingSec = useRestCountdownStore((countdown) => countdown.remainingSec);
+  const { remainingSec } = useDeferredStore(useRestCountdownStore, selectRestCountdown);
   return (
     <Text
       role={remainingSec > 0 ? 'timer' : undefined}
@@ -79,9 +80,8 @@ const RestRow = memo(function RestRow({ isResting }: { isResting: boolean }) {
 export function RestTimerBar({ editor }: { editor: WorkoutEditor }): ReactElement | null {
   const styles = useStyles();
   const { row, applySuggestion } = useSuggestedRow(editor);
-  const isTimerRunning = useIsResting();
   // The tick is painted before the bar mounts.
-  const isResting = useDeferredValue(isTimerRunning) && isTimerRunning;
+  const isResting = useDeferredStore(useRestCountdownStore, selectIsResting);
   // The timer's row stays after a rest, so that the chips above it do not move.
   const [hasRested, setHasRested] = useState(false);
   if (isResting && !hasRested) setHasRested(true);

@@ -5,13 +5,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { LIVE_STATUS_INTERVAL_MS } from '../../hooks/live/useLiveWorkouts';
 import { useNow } from '../../hooks/time/useNow';
+import { useDeferredStore } from '../../hooks/ui/useDeferredStore';
 import { useUnit } from '../../stores/account/authStore';
 import { crewsQuery } from '../../stores/crews/crewsStore';
 import { getExercise } from '../../stores/exercises/exercisesStore';
 import { useSplits } from '../../stores/splits/splitsStore';
 import { useIsOffline } from '../../stores/sync/connectionStore';
 import { useWorkingSet } from '../../stores/sync/workingSetQuery';
-import type { WorkoutEditor } from '../../stores/workout/editor';
+import type { EditorState, WorkoutEditor } from '../../stores/workout/editor';
 import { useRestCountdownStore } from '../../stores/workout/restStore';
 import { formatCount, formatTimer, formatVolume } from '../../utils/format';
 import { formatWeek } from '../../utils/planText';
@@ -38,8 +39,10 @@ function LiveStatus({ editor }: { editor: WorkoutEditor }): ReactNode {
   );
 }
 
+const selectVolumeKg = ({ workout }: EditorState): number => computeVolumeKg(workout, getExercise);
+
 function TotalVolume({ editor }: { editor: WorkoutEditor }): string {
-  const volumeKg = useStore(editor, ({ workout }) => computeVolumeKg(workout, getExercise));
+  const volumeKg = useDeferredStore(editor, selectVolumeKg);
   return formatVolume(volumeKg, useUnit());
 }
 

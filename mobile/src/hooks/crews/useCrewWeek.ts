@@ -6,14 +6,15 @@ import { useCurrentUserId } from '../../stores/account/authStore';
 import { useCrew } from '../../stores/crews/crewsStore';
 import { useWorkingSet } from '../../stores/sync/workingSetQuery';
 import { weeksQuery } from '../../stores/weeks/weeksStore';
-import { useWorkoutsStore } from '../../stores/workout/workoutsStore';
+import { selectFinishedWorkouts, useWorkoutsStore } from '../../stores/workout/workoutsStore';
 import { useLocalDate } from '../time/useLocalDate';
+import { useDeferredStore } from '../ui/useDeferredStore';
 
 /** Works offline. Returns `null` unless the user is in the crew and its status has arrived. */
 export function useCrewWeek(crewId: string | null): CrewWeek | null {
   const crew = useCrew(crewId);
   const status = useWorkingSet(weeksQuery, ({ statuses }) => statuses[crewId ?? '']);
-  const workouts = useWorkoutsStore((state) => state.finishedWorkouts);
+  const workouts = useDeferredStore(useWorkoutsStore, selectFinishedWorkouts);
   const userId = useCurrentUserId();
   const localDate = useLocalDate();
   return useMemo(() => {

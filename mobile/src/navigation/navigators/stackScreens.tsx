@@ -7,7 +7,9 @@ import { createElement, type ReactElement } from 'react';
 import { ErrorBoundary } from '../../components/ui';
 import { ScreenBannerContext } from '../../components/ui/Screen';
 import { RestBanner } from '../../components/workout/RestBanner';
+import { PRELOADED_SCREEN_NAMES } from '../routes/navigation';
 import type { ScreenName, ScreenParams } from '../routes/screenParams';
+import { PreloadBoundary } from './PreloadBoundary';
 import { SCREEN_NAMES, screenDefinitions, type ScreenPlacement } from './screenTable';
 
 type StackParams = Pick<ScreenParams, ScreenName> & { Tabs: undefined };
@@ -41,9 +43,11 @@ const SCREENS_WITH_REST_TIMER: ScreenName[] = ['ActiveWorkout', ...CHAT_SCREENS]
 const REST_BANNER = <RestBanner />;
 
 function ScreenHost({ route }: { route: RouteProp<StackParams, ScreenName> }): ReactElement {
+  const screen = <ErrorBoundary>{renderScreen(route.name, route.params)}</ErrorBoundary>;
+  const canPreload = PRELOADED_SCREEN_NAMES.some((name) => name === route.name);
   return (
     <ScreenBannerContext value={SCREENS_WITH_REST_TIMER.includes(route.name) ? null : REST_BANNER}>
-      <ErrorBoundary>{renderScreen(route.name, route.params)}</ErrorBoundary>
+      {canPreload ? <PreloadBoundary>{screen}</PreloadBoundary> : screen}
     </ScreenBannerContext>
   );
 }

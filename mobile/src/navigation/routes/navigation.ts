@@ -4,11 +4,14 @@ import {
   StackActions,
   type NavigationAction,
   type ParamListBase,
+  type StackNavigationState,
 } from '@react-navigation/native';
 import type { ScreenName, ScreenParams } from './screenParams';
 import { findTabStartingWith } from './tabs';
 
 export const navigationRef = createNavigationContainerRef<ParamListBase>();
+
+export const PRELOADED_SCREEN_NAMES = ['ExercisePicker', 'CardEditor'] as const;
 
 type ParamsArgument<Name extends ScreenName> = undefined extends ScreenParams[Name]
   ? [params?: ScreenParams[Name]]
@@ -31,6 +34,22 @@ export function openScreen<Name extends ScreenName>(
   ...[params]: ParamsArgument<Name>
 ): void {
   navigationRef.dispatch(createOpenAction(name, params));
+}
+
+/** Renders a screen of `PRELOADED_SCREEN_NAMES` in idle time, so that opening it only reveals it. */
+export function preloadScreen<Name extends (typeof PRELOADED_SCREEN_NAMES)[number]>(
+  name: Name,
+  ...[params]: ParamsArgument<Name>
+): void {
+  if (navigationRef.isReady()) navigationRef.dispatch(CommonActions.preload(name, params));
+}
+
+export function discardPreloadedScreens(): void {
+  if (!navigationRef.isReady()) return;
+  const { preloadedRoutes, ...state } =
+    navigationRef.getRootState() as StackNavigationState<ParamListBase>;
+  const nextState = { ...state, preloadedRoutes: [] };
+  if (preloadedRoutes.length > 0) navigationRef.resetRoot(nextState);
 }
 
 /** Replaces the current screen, so that Back skips it. */

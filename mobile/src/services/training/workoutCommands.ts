@@ -14,6 +14,11 @@ import {
 export interface WorkoutCommands {
   /** Merges `workout` into the held copy, so that a late save undoes no edit or deletion. */
   saveWorkout: (workout: Workout) => void;
+  /**
+   * As `saveWorkout`, for the start, a tick or the finish of `previous`. None adds a tombstone or
+   * moves a set, so nothing needs merging while `previous` is the held copy.
+   */
+  saveWorkoutProgress: (workout: Workout, previous?: Workout) => void;
   /** As `saveWorkout`, for a copy with new ticks, which also outlast a discard or a synced deletion. */
   saveUnseenTicks: (workout: Workout) => void;
   /** Discards an active workout or deletes a finished one. `seenCopy` defaults to the held copy. */
@@ -30,11 +35,17 @@ function createRemoval(workout: Workout): WorkoutEntity {
 }
 
 export function createWorkoutCommands(workouts: Replica<WorkoutEntity>): WorkoutCommands {
+  function saveWorkout(workout: Workout): void {
+    const record = workouts.getRecords()[workout.id];
+    const base = record ? getSavedWorkout(record.entity) : workout;
+    if (base) workouts.saveEntity(mergeWorkouts(base, workout));
+  }
+
   return {
-    saveWorkout(workout) {
-      const record = workouts.getRecords()[workout.id];
-      const base = record ? getSavedWorkout(record.entity) : workout;
-      if (base) workouts.saveEntity(mergeWorkouts(base, workout));
+    saveWorkout,
+    saveWorkoutProgress(workout, previous) {
+      if (workouts.getRecords()[workout.id]?.entity === previous) workouts.saveEntity(workout);
+      else saveWorkout(workout);
     },
 
     saveUnseenTicks(workout) {

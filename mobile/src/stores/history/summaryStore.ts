@@ -9,7 +9,6 @@ import { listRecordCandidates, type RecordCandidate } from '@rackmates/core/rule
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { z } from 'zod';
-import { shallow } from 'zustand/shallow';
 import { createAccountStore } from '../account/accountStore';
 import { getExercise, useExercisesStore } from '../exercises/exercisesStore';
 import { useWorkoutsStore } from '../workout/workoutsStore';
@@ -94,7 +93,7 @@ export function getHistorySummary(): HistorySummary {
   const { finishedWorkouts, deletedWorkoutIds } = useWorkoutsStore.getState();
   const { customExercisesById } = useExercisesStore.getState();
   const inputs = [performances, records, finishedWorkouts, deletedWorkoutIds, customExercisesById];
-  if (cache && shallow(cache.inputs, inputs)) return cache.summary;
+  if (cache?.inputs.every((input, index) => input === inputs[index])) return cache.summary;
 
   const heldIds = new Set([...deletedWorkoutIds, ...finishedWorkouts.map(({ id }) => id)]);
   const isOlder = ({ workoutId }: { workoutId: string }): boolean => !heldIds.has(workoutId);

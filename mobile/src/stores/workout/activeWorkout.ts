@@ -13,7 +13,7 @@ import { getExercise, getExercisePreference } from '../exercises/exercisesStore'
 import { findPlannedItem } from '../splits/splitsStore';
 import { startRest, stopRest, useRestStore } from './restStore';
 import { cancelStopwatch, useStopwatchStore } from './stopwatchStore';
-import { getWorkout, saveWorkout, useWorkoutsStore } from './workoutsStore';
+import { getWorkout, saveWorkout, saveWorkoutProgress, useWorkoutsStore } from './workoutsStore';
 
 export function createEditContext(): EditContext {
   return { now: getNow(), generateId: getServices().generateId };
@@ -106,7 +106,7 @@ export function markSetDone(setId: string, reportedAt = getNow()): void {
   // A watch reports the time by its own clock.
   const completedAt = clampValue(Math.round(reportedAt), location.workout.startedAt, now);
   const workout = completeSet(location.workout, setId, completedAt, now);
-  saveWorkout(recordActivity(workout, completedAt));
+  saveWorkoutProgress(recordActivity(workout, completedAt), location.workout);
 
   // A tick that arrives late leaves the rest of a later set running, unless the clock moved back.
   const restStartedAt = useRestStore.getState().timer?.startedAt ?? 0;

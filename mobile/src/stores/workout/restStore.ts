@@ -21,11 +21,23 @@ export const useRestStore = createAccountStore<{ timer: RestTimer | null }>(
   { key: 'restTimer', schema: z.object({ timer: restTimerSchema.nullable() }) },
 );
 
+interface RestCountdown {
+  remainingSec: number;
+  totalSec: number;
+}
+
 /** Changes every second, so it is kept apart from the persisted timer. */
-export const useRestCountdownStore = createAccountStore({ remainingSec: 0, totalSec: 0 });
+export const useRestCountdownStore = createAccountStore<RestCountdown>({
+  remainingSec: 0,
+  totalSec: 0,
+});
+
+export const selectRestCountdown = (countdown: RestCountdown): RestCountdown => countdown;
+
+export const selectIsResting = ({ remainingSec }: RestCountdown): boolean => remainingSec > 0;
 
 export function useIsResting(): boolean {
-  return useRestCountdownStore(({ remainingSec }) => remainingSec > 0);
+  return useRestCountdownStore(selectIsResting);
 }
 
 export function stopRest(): void {

@@ -43,6 +43,9 @@ export const useWorkoutsStore = createAccountStore<WorkoutsState>({
 const workoutChanges = createEmitter<WorkoutChange>();
 export const onWorkoutChange = workoutChanges.subscribe;
 
+export const selectFinishedWorkouts = (state: WorkoutsState): readonly Workout[] =>
+  state.finishedWorkouts;
+
 export function getWorkout(workoutId: string): Workout | undefined {
   return useWorkoutsStore.getState().workoutsById[workoutId];
 }
@@ -54,6 +57,11 @@ export function useWorkout(workoutId: string): Workout | undefined {
 /** Stores the workout at once and queues it. A block or set is removed only through `deletedIds`. */
 export function saveWorkout(workout: Workout): void {
   getSession().training.saveWorkout(workout);
+}
+
+/** As `saveWorkout` and cheaper, for a new workout or for a tick or the finish of `previous`. */
+export function saveWorkoutProgress(workout: Workout, previous?: Workout): void {
+  getSession().training.saveWorkoutProgress(workout, previous);
 }
 
 /** Discards an active workout or deletes a finished one, which the device need not hold. */
