@@ -178,6 +178,25 @@ test("discarding an unsynced edit restores the server's version without a connec
   expect(await device.readHistory(getWorkoutDetail, workout.id)).toMatchObject({ workout });
 });
 
+test("a workout that synced before the first bootstrap follows another device's deletion", async () => {
+  const user = await server.createUser();
+  const device = await startHistoryDevice(server.url, user, undefined, { hasEpoch: false });
+  const [deletedWorkout, laterWorkout] = [buildBenchWorkout(2, 100), buildBenchWorkout(1, 90)];
+  device.training.saveWorkout(deletedWorkout);
+  await device.syncDevice();
+
+  await user.request(trainingRoutes.deleteWorkout, {
+    params: { workoutId: deletedWorkout.id },
+    query: {},
+  });
+  await device.syncDevice();
+  device.network.remainingRequestCount = 0;
+  device.training.saveWorkout(laterWorkout);
+
+  const { items } = await device.readHistory(listHistoryEntries, null);
+  expect(items.map(({ workoutId }) => workoutId)).toEqual([laterWorkout.id]);
+});
+
 test('assistance is no volume, also when the workout arrives before its custom exercise', async () => {
   const user = await server.createUser();
   const exercise = await saveCustomExercise(

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { findCatalogExercise } from '@rackmates/core/catalog/exercises';
 import { bootstrapRoutes } from '@rackmates/core/models/bootstrap';
 import { resetSyncedData } from '@rackmates/mobile/src/services/accountCleanup';
@@ -12,6 +11,7 @@ import type { HistoryContext } from '@rackmates/mobile/src/services/history/hist
 import { createOutbox } from '@rackmates/mobile/src/services/outbox/outbox';
 import { createFallbackExercise } from '@rackmates/mobile/src/services/training/repairs';
 import { createTrainingSync } from '@rackmates/mobile/src/services/training/trainingSync';
+import { randomUUID } from 'node:crypto';
 import { onTestFinished } from 'vitest';
 import { TEST_START_TIME } from '../factories/time';
 import { createMemorySqlite } from '../fakes/memorySqlite';
@@ -28,6 +28,7 @@ export async function startHistoryDevice(
   serverUrl: string,
   user: TestUser,
   disk = createDeviceDisk(),
+  { hasEpoch = true } = {},
 ) {
   const network = { remainingRequestCount: Infinity, requestedUrls: [] as string[] };
   const credentials = createCredentials(user.token);
@@ -56,7 +57,7 @@ export async function startHistoryDevice(
     requestBootstrap: () => undefined,
   };
   const { getEpoch, setEpoch } = createEpochTracker(storage, credentials);
-  setEpoch((await user.request(bootstrapRoutes.getBootstrap)).databaseEpoch);
+  if (hasEpoch) setEpoch((await user.request(bootstrapRoutes.getBootstrap)).databaseEpoch);
   const training = createTrainingSync(services);
   const cards = createCardSync(services);
   const history = createHistorySync({
@@ -94,7 +95,9 @@ export async function startHistoryDevice(
     async syncDevice() {
       await outbox.flushQueues();
       await outbox.flushQueues();
-      training.applyBootstrap((await apiClient.request(bootstrapRoutes.getBootstrap)).training);
+      const bootstrap = await apiClient.request(bootstrapRoutes.getBootstrap);
+      setEpoch(bootstrap.databaseEpoch);
+      training.applyBootstrap(bootstrap.training);
       await history.downloadChanges();
       const { error } = history.statusStore.getState();
       if (error) throw error;

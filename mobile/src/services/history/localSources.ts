@@ -33,13 +33,21 @@ function connectWorkouts(
   { training: { workouts }, getEpoch }: LocalSources,
 ): void {
   // An old workout leaves the working set as soon as its edit is acknowledged.
-  const acknowledgementsById = new Map<string, ServerCopy<WorkoutVersion>>();
+  const acknowledgementsById = new Map<string, WorkoutVersion>();
   const listClosedRecords = () =>
     Object.values(workouts.getRecords()).filter(({ entity }) => isClosed(entity));
   let records = listClosedRecords();
 
   const reportChange = replica.addLocalSource((context) => {
-    const serverCopies = [...acknowledgementsById.values()];
+    const serverCopies = [...acknowledgementsById.values()].map(
+      (entity): ServerCopy<WorkoutVersion> => ({
+        entity,
+        epoch: getEpoch(),
+        isAcknowledgement: true,
+      }),
+    );
+    // An acknowledgement replaces any version of another epoch, so a second write could undo a later change.
+    acknowledgementsById.clear();
     const pendingChanges = new Map<string, ApplyPendingChange<WorkoutVersion>>();
     for (const { entity, sync } of records) {
       if (sync.status === 'synced')
@@ -50,12 +58,7 @@ function connectWorkouts(
   });
 
   workouts.onAcknowledged((entity) => {
-    if (!isClosed(entity)) return;
-    acknowledgementsById.set(entity.id, {
-      entity: getHistoryVersion(entity),
-      epoch: getEpoch(),
-      isAcknowledgement: true,
-    });
+    if (isClosed(entity)) acknowledgementsById.set(entity.id, getHistoryVersion(entity));
   });
   workouts.observeRecords(() => {
     const previousRecords = records;
