@@ -189,7 +189,7 @@ function getBaseRevision(copy: Versioned, log: readonly FieldChange[]): number {
 /**
  * Applies what `copy` changed, and the later edit where two devices changed one field. The changes
  * are those in its `editTimes`, or else its differences from the version at its `revision`. A copy
- * with neither replaces an older stored version as a whole. An edit inside an element outranks an
+ * with neither replaces an older stored version as a whole. An edit inside an element overrides an
  * earlier removal of it. Unchanged results keep their identity.
  */
 export function mergeFields<Entity extends Versioned>(

@@ -43,7 +43,7 @@ const DATE_SHAPE =
   /(?<![\d.,])(?:\d{4}[-/.]\d\d?[-/.]\d|\d\d?([-/.])\d\d?\1\d\d|\d\d?[-. ]{1,2}\p{L}{3,9}[-., ]{1,2}\d\d)|^\p{L}{3,9}\.? \d\d?, \d{4}|^20\d{6}$/u;
 const MAX_DATE_LENGTH = 80;
 
-/** Whether `text` has the shape of a date, which says nothing about its validity. */
+/** Whether `text` has the shape of a date. The date may still be invalid. */
 export function isDateText(text: string): boolean {
   return text.length <= MAX_DATE_LENGTH && DATE_SHAPE.test(text.trim());
 }

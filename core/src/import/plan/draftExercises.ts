@@ -38,7 +38,7 @@ export function createExerciseResolver(
     const { exerciseId, exerciseName, needsReview } = item;
     const name = truncateName(exerciseName.charAt(0).toUpperCase() + exerciseName.slice(1));
     const measure = getMeasure(item);
-    // Reps that need review may be the default, which says nothing about the exercise.
+    // Reps that need review may be the default, which does not indicate the exercise's tracking type.
     const fitsItem = ({ trackingType }: Exercise): boolean =>
       tracksMeasure(trackingType, measure) || (measure === 'reps' && needsReview);
     const knownExercise =

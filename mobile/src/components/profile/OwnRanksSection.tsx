@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useStandingRecords, useOwnRanks, useWorkoutCount } from '../../hooks/history/useRecords';
+import { useCurrentRecords, useOwnRanks, useWorkoutCount } from '../../hooks/history/useRecords';
 import { openScreen } from '../../navigation/routes/navigation';
 import { useCurrentUser } from '../../stores/account/authStore';
 import { getRankedExerciseId } from '../../stores/records/recordsStore';
@@ -61,7 +61,7 @@ function ProfileLinks(): ReactElement {
 
 export function OwnRanksSection(): ReactElement {
   const ranks = useOwnRanks();
-  const records = useStandingRecords();
+  const records = useCurrentRecords();
   const workoutCount = useWorkoutCount();
   return (
     <>

@@ -1,11 +1,11 @@
 import { useMemo, type ReactElement } from 'react';
-import { useStandingRecords } from '../../hooks/history/useRecords';
+import { useCurrentRecords } from '../../hooks/history/useRecords';
 import { openScreen } from '../../navigation/routes/navigation';
 import { getExercise } from '../../stores/exercises/exercisesStore';
 import { RecordList } from '../records/RecordList';
 
 export function OwnRecordsSection(): ReactElement {
-  const records = useStandingRecords();
+  const records = useCurrentRecords();
   const exercises = useMemo(
     () => [...new Set(records.map(({ exerciseId }) => exerciseId))].map(getExercise),
     [records],

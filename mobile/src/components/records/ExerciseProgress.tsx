@@ -5,7 +5,7 @@ import { hasRecords, RECORD_TYPES, type RecordType } from '@rackmates/core/rules
 import type { Metric } from '@rackmates/core/statistics/metrics';
 import type { ReactElement } from 'react';
 import { pinLift } from '../../actions/progress/pinLifts';
-import { useStandingRecords } from '../../hooks/history/useRecords';
+import { useCurrentRecords } from '../../hooks/history/useRecords';
 import { useUnit } from '../../stores/account/authStore';
 import { setLiftPinned, usePinnedExerciseIds } from '../../stores/progress/progressStore';
 import { usePerformances } from '../../stores/workout/lastTimeStore';
@@ -48,13 +48,13 @@ export function ExerciseProgress({ exercise }: { exercise: Exercise }): ReactEle
   const { id, trackingType } = exercise;
   const unit = useUnit();
   const lift = findMainLift(id);
-  const standingRecords = useStandingRecords();
+  const currentRecords = useCurrentRecords();
   const latestSets = usePerformances().flatMap(({ exerciseId, blocks }) =>
     exerciseId === id ? blocks.flat() : [],
   );
   const types = trackingType === 'bodyweight' ? [...RECORD_TYPES].reverse() : RECORD_TYPES;
   const records = types.flatMap((type) =>
-    standingRecords.filter((record) => record.exerciseId === id && record.type === type),
+    currentRecords.filter((record) => record.exerciseId === id && record.type === type),
   );
   const metrics = listGraphMetrics(
     trackingType,

@@ -7,13 +7,13 @@ import { useHistorySummary, useStoredRecordsStore } from '../../stores/history/s
 import { getWorkoutPrs } from '../../stores/records/recordsStore';
 import { getWorkout } from '../../stores/workout/workoutsStore';
 
-export function useStandingRecords(): PersonalRecord[] {
+export function useCurrentRecords(): PersonalRecord[] {
   const candidates = useHistorySummary(({ recordCandidates }) => recordCandidates);
   return useMemo(() => computeRecordProgression(candidates).filter(isCurrentRecord), [candidates]);
 }
 
 export function useOwnRanks(): Rank[] {
-  const records = useStandingRecords();
+  const records = useCurrentRecords();
   const { bodyweightKg } = useCurrentUser();
   return useMemo(() => computeRanks(records, bodyweightKg), [records, bodyweightKg]);
 }

@@ -73,11 +73,11 @@ test('a deleted gym stays deleted, also when the deletion arrives first', async 
 });
 
 test("requests with the id of another user's gym neither read nor change it", async () => {
-  const [owner, stranger] = [await server.createUser(), await server.createUser()];
+  const [owner, otherUser] = [await server.createUser(), await server.createUser()];
   const gym = await saveGym(owner, buildGym({ name: 'Garage', updatedAt: 5 }));
 
-  expect(await saveGym(stranger, buildGym({ id: gym.id }))).toMatchObject({ name: 'My gym' });
-  await deleteGym(stranger, gym.id);
+  expect(await saveGym(otherUser, buildGym({ id: gym.id }))).toMatchObject({ name: 'My gym' });
+  await deleteGym(otherUser, gym.id);
 
   expect(await listGyms(owner)).toEqual([gym]);
 });
