@@ -25,16 +25,22 @@ const SectionContent = memo(function SectionContent({
   return section === 'Ranks' ? <OwnRanksSection /> : <OwnRecordsSection />;
 });
 
+// Constant elements do not render again when the section changes.
+const PROFILE_HEADER = <OwnProfileHeader />;
+const PREFETCHERS = (
+  <AfterPaint>
+    <HistoryPrefetcher />
+    <ProgressPrefetcher />
+  </AfterPaint>
+);
+
 export function ProfileScreen(): ReactElement {
   const [section, setSection] = useState<Section>('Ranks');
   const header = (
     <>
-      <OwnProfileHeader />
+      {PROFILE_HEADER}
       <SectionChips sections={SECTIONS} value={section} onChange={setSection} />
-      <AfterPaint>
-        <HistoryPrefetcher />
-        <ProgressPrefetcher />
-      </AfterPaint>
+      {PREFETCHERS}
     </>
   );
   return (

@@ -26,7 +26,7 @@ const MIN_ROW_HEIGHT = 76;
 const HEIGHT_AROUND_LIST = 240;
 
 interface RecordListProps {
-  /** Standing records. */
+  /** The current records. */
   records: readonly PersonalRecord[];
   /** The exercises of `records`. */
   exercises: readonly Exercise[];

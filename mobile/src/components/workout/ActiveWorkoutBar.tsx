@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useDeferredStore } from '../../hooks/ui/useDeferredStore';
 import { openScreen } from '../../navigation/routes/navigation';
 import { getActiveWorkout } from '../../stores/workout/activeWorkout';
-import { selectRestCountdown, useRestCountdownStore } from '../../stores/workout/restStore';
+import { selectRemainingSec, useRestCountdownStore } from '../../stores/workout/restStore';
 import { useStopwatchStore } from '../../stores/workout/stopwatchStore';
 import { useWorkoutsStore } from '../../stores/workout/workoutsStore';
 import { defineStyles, radii, sizes, spacing } from '../../theme';
@@ -13,7 +13,7 @@ import { ElapsedTime } from './ElapsedTime';
 import { useElapsedText } from './useElapsedText';
 
 function RestPill(): ReactElement | null {
-  const { remainingSec } = useDeferredStore(useRestCountdownStore, selectRestCountdown);
+  const remainingSec = useDeferredStore(useRestCountdownStore, selectRemainingSec);
   if (remainingSec === 0) return null;
   return <Pill tone="accent" icon="timer" label={`Rest ${formatTimer(remainingSec)}`} />;
 }

@@ -5,7 +5,8 @@ import { useDeferredStore } from '../../hooks/ui/useDeferredStore';
 import type { WorkoutEditor } from '../../stores/workout/editor';
 import {
   selectIsResting,
-  selectRestCountdown,
+  selectRemainingPercent,
+  selectRemainingSec,
   shiftRestEnd,
   stopRest,
   useRestCountdownStore,
@@ -24,13 +25,12 @@ const ADJUSTMENT_SEC = 15;
 
 function RestProgress(): ReactElement {
   const styles = useStyles();
-  const { remainingSec, totalSec } = useDeferredStore(useRestCountdownStore, selectRestCountdown);
-  const percent = Math.min(100, (100 * remainingSec) / Math.max(1, totalSec));
+  const percent = useDeferredStore(useRestCountdownStore, selectRemainingPercent);
   return <View style={[styles.progress, { width: `${percent}%` }]} />;
 }
 
 function RestCountdown(): ReactElement {
-  const { remainingSec } = useDeferredStore(useRestCountdownStore, selectRestCountdown);
+  const remainingSec = useDeferredStore(useRestCountdownStore, selectRemainingSec);
   return (
     <Text
       role={remainingSec > 0 ? 'timer' : undefined}

@@ -32,7 +32,10 @@ export const useRestCountdownStore = createAccountStore<RestCountdown>({
   totalSec: 0,
 });
 
-export const selectRestCountdown = (countdown: RestCountdown): RestCountdown => countdown;
+export const selectRemainingSec = ({ remainingSec }: RestCountdown): number => remainingSec;
+
+export const selectRemainingPercent = ({ remainingSec, totalSec }: RestCountdown): number =>
+  Math.min(100, (100 * remainingSec) / Math.max(1, totalSec));
 
 export const selectIsResting = ({ remainingSec }: RestCountdown): boolean => remainingSec > 0;
 
