@@ -17,15 +17,23 @@ type ParamsArgument<Name extends ScreenName> = undefined extends ScreenParams[Na
   ? [params?: ScreenParams[Name]]
   : [params: ScreenParams[Name]];
 
+function getRootStackState(): StackNavigationState<ParamListBase> | undefined {
+  return navigationRef.isReady()
+    ? (navigationRef.getRootState() as StackNavigationState<ParamListBase>)
+    : undefined;
+}
+
 export function createOpenAction(name: string, params?: object): NavigationAction {
   const tab = findTabStartingWith(name);
+  // With `pop`, the stack router does not open a preloaded route.
+  const isPreloaded = getRootStackState()?.preloadedRoutes.some((route) => route.name === name);
   return tab
     ? CommonActions.navigate(
         'Tabs',
         { screen: tab.name, params: { screen: name, params, pop: true } },
         { pop: true },
       )
-    : CommonActions.navigate(name, params, { pop: true });
+    : CommonActions.navigate(name, params, { pop: !isPreloaded });
 }
 
 /** Pushes the screen, or returns to it when it is in the current stack with the same parameters. */
@@ -45,11 +53,10 @@ export function preloadScreen<Name extends (typeof PRELOADED_SCREEN_NAMES)[numbe
 }
 
 export function discardPreloadedScreens(): void {
-  if (!navigationRef.isReady()) return;
-  const { preloadedRoutes, ...state } =
-    navigationRef.getRootState() as StackNavigationState<ParamListBase>;
+  const state = getRootStackState();
+  if (!state?.preloadedRoutes.length) return;
   const nextState = { ...state, preloadedRoutes: [] };
-  if (preloadedRoutes.length > 0) navigationRef.resetRoot(nextState);
+  navigationRef.resetRoot(nextState);
 }
 
 /** Replaces the current screen, so that Back skips it. */
