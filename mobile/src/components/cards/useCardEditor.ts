@@ -16,6 +16,7 @@ import { useCardsStore } from '../../stores/cards/cardsStore';
 import { confirmDiscardChanges } from '../../stores/overlays/dialogStore';
 import { showErrorToast, showToast } from '../../stores/overlays/toastStore';
 import { useConnectionStore } from '../../stores/sync/connectionStore';
+import { runAfterPaint } from '../../utils/runAfterPaint';
 
 const SELFIE_OPTIONS = {
   maxEdgePx: 1600,
@@ -80,7 +81,7 @@ export function useCardEditor(card: Card): CardEditorState {
   const recoverSelfie = useEffectEvent(() =>
     recoverPickedPhoto(SELFIE_OPTIONS.maxEdgePx).then(saveSelfie),
   );
-  useEffect(() => void recoverSelfie().catch(showErrorToast), []);
+  useEffect(() => runAfterPaint(() => void recoverSelfie().catch(showErrorToast)), []);
 
   const captionIssue =
     decoration.caption === ''

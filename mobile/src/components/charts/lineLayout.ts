@@ -40,7 +40,8 @@ export function computeLineLayout(points: readonly ChartPoint[], width: number):
   return {
     ...computeValueScale(points.map(({ value }) => value)),
     width,
-    timeTicks: computeTimeTicks(startTime, endTime),
+    // A chart that is not measured yet draws no axis.
+    timeTicks: width === 0 ? [] : computeTimeTicks(startTime, endTime),
     getX: (time) => plotLeft + (plotWidth * (time - startTime)) / (endTime - startTime),
   };
 }

@@ -1,11 +1,16 @@
 import { NavigationContext } from '@react-navigation/native';
-import { use, useDeferredValue, type ReactElement } from 'react';
+import { memo, use, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { startWorkout } from '../../actions/workout/workoutLifecycle';
 import { useAccountDataStatus } from '../../hooks/sync/useAccountDataStatus';
+import { useDeferredStore } from '../../hooks/ui/useDeferredStore';
 import { openScreen } from '../../navigation/routes/navigation';
 import { useActiveSplit } from '../../stores/splits/splitsStore';
-import { getActiveWorkout, useActiveWorkoutId } from '../../stores/workout/activeWorkout';
+import {
+  getActiveName,
+  getActiveStartTime,
+  useActiveWorkoutId,
+} from '../../stores/workout/activeWorkout';
 import { useWorkoutsStore } from '../../stores/workout/workoutsStore';
 import { spacing } from '../../theme';
 import { formatTime } from '../../utils/format';
@@ -14,9 +19,9 @@ import { HeroCard } from './HeroCard';
 import { NextDayCard } from './NextDayCard';
 
 /** Selects nothing that a tick changes, because Home stays mounted beneath the workout. */
-function ResumeCard(): ReactElement {
-  const name = useWorkoutsStore(() => getActiveWorkout()?.name ?? '');
-  const startedAt = useWorkoutsStore(() => getActiveWorkout()?.startedAt ?? 0);
+const ResumeCard = memo(function ResumeCard() {
+  const name = useDeferredStore(useWorkoutsStore, getActiveName) ?? '';
+  const startedAt = useDeferredStore(useWorkoutsStore, getActiveStartTime) ?? 0;
   return (
     <HeroCard
       overline="In progress"
@@ -25,7 +30,7 @@ function ResumeCard(): ReactElement {
       action={{ label: 'Resume', icon: 'play-arrow', onPress: () => openScreen('ActiveWorkout') }}
     />
   );
-}
+});
 
 /** Pinned to the bottom of Home, so that starting never takes a scroll. */
 export function StartPanel(): ReactElement {

@@ -54,9 +54,9 @@ function compareWorkout(day: SplitDay, workout: Workout): ReturnType<typeof comp
 /** Returns an update once, after finishing a workout that differs from its day. */
 export function useSplitUpdate(workoutId: string): SplitUpdate | null {
   const isOffered = useSplitOfferStore((offer) => offer.workoutId === workoutId);
-const [isOpen, setIsOpen] = useState(isOffered);
-// A preloaded card mounts before the offer is made.
-if (isOffered && !isOpen) setIsOpen(true);
+  const [isOpen, setIsOpen] = useState(isOffered);
+  // A preloaded card mounts before the offer is made.
+  if (isOffered && !isOpen) setIsOpen(true);
   useEffect(() => useSplitOfferStore.setState({ workoutId: null }), []);
   const workout = useWorkout(workoutId);
   const dayId = workout?.splitDayId ?? null;

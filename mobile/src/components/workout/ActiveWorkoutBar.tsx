@@ -2,7 +2,7 @@ import { type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useDeferredStore } from '../../hooks/ui/useDeferredStore';
 import { openScreen } from '../../navigation/routes/navigation';
-import { getActiveWorkout } from '../../stores/workout/activeWorkout';
+import { getActiveName, getActiveStartTime } from '../../stores/workout/activeWorkout';
 import { selectRemainingSec, useRestCountdownStore } from '../../stores/workout/restStore';
 import { useStopwatchStore } from '../../stores/workout/stopwatchStore';
 import { useWorkoutsStore } from '../../stores/workout/workoutsStore';
@@ -21,9 +21,6 @@ function RestPill(): ReactElement | null {
 function StopwatchPill({ startedAt }: { startedAt: number }): ReactElement {
   return <Pill tone="accent" icon="timer" label={`Timing ${useElapsedText(startedAt)}`} />;
 }
-
-const getActiveName = (): string | undefined => getActiveWorkout()?.name;
-const getActiveStartTime = (): number | undefined => getActiveWorkout()?.startedAt;
 
 /** The minimised workout, above the tabs. */
 export function ActiveWorkoutBar(): ReactElement | null {

@@ -1,11 +1,21 @@
+import { prescribeDay } from '@rackmates/core/rules/progression/prescription';
 import { getHistorySummary } from '../../stores/history/summaryStore';
 import { usePreloadStore } from '../../stores/overlays/preloadStore';
+import { getNextPosition, getProgressionContext } from '../../stores/splits/progression';
+import { getActiveSplit } from '../../stores/splits/splitsStore';
 import { runInTimeSlices } from '../../utils/runInTimeSlices';
 
 /** Lets the first screen be painted. */
 const WORKOUT_DELAY_MS = 100;
 /** A tap on Start right after launch needs none of the libraries, and must not wait for one. */
 const LIBRARY_DELAY_MS = 1000;
+
+/** Evaluates the progression rules that the user's next day needs. */
+function prescribeNextDay(): unknown {
+  const split = getActiveSplit();
+  const position = split && getNextPosition(split);
+  return position && prescribeDay(getProgressionContext(), split, position);
+}
 
 const WORKOUT_LOADERS: (() => unknown)[] = [
   (): unknown => getHistorySummary(),
@@ -23,6 +33,12 @@ const WORKOUT_LOADERS: (() => unknown)[] = [
   (): unknown => require('../../components/ui/StepButton'),
   (): unknown => require('../../components/ui/TextButton'),
   (): unknown => require('expo-keep-awake'),
+  (): unknown => require('../../components/workout/BlockFooter'),
+  (): unknown => require('../../components/workout/RestTimerBar'),
+  (): unknown => require('../../components/workout/keypad/KeypadSheet'),
+  (): unknown => require('../../components/guides/ExerciseThumbnail'),
+  (): unknown => require('../../components/live/PartnerSets'),
+  prescribeNextDay,
 ];
 
 /** In the order in which a lifter needs them: the tick, the keypad, the picker, then the rest. */
@@ -36,6 +52,13 @@ const LIBRARY_LOADERS: (() => unknown)[] = [
   (): unknown => require('react-hook-form'),
   (): unknown => require('@hookform/resolvers/zod'),
   (): unknown => require('@rackmates/core/models/auth'),
+  (): unknown => require('../../components/history/HistoryEntryCard'),
+  (): unknown => require('../../components/history/PagedWorkoutList'),
+  (): unknown => require('../../components/history/WeeklyVolumeCard'),
+  (): unknown => require('../../components/ui/MonthCalendar'),
+  (): unknown => require('../../components/charts/LineChart'),
+  (): unknown => require('../../components/charts/LinePlot'),
+  (): unknown => require('../../components/charts/ChartAxes'),
 ];
 
 function* prepareWorkout(): Generator<unknown> {

@@ -13,7 +13,10 @@ import { createAccountStore } from '../account/accountStore';
 export const useSplitsStore = createAccountStore<{ splits: readonly Split[] }>({ splits: [] });
 
 export const useSplits = (): readonly Split[] => useSplitsStore(({ splits }) => splits);
-export const useActiveSplit = (): Split | undefined => useSplitsStore(({ splits }) => splits[0]);
+export const getActiveSplit = ({ splits } = useSplitsStore.getState()): Split | undefined =>
+  splits[0];
+
+export const useActiveSplit = (): Split | undefined => useSplitsStore(getActiveSplit);
 
 export function getSplit(splitId: string): Split | undefined {
   return useSplitsStore.getState().splits.find(({ id }) => id === splitId);

@@ -28,6 +28,9 @@ export function getActiveWorkout(): Workout | undefined {
   return listActiveWorkouts()[0];
 }
 
+export const getActiveName = (): string | undefined => getActiveWorkout()?.name;
+export const getActiveStartTime = (): number | undefined => getActiveWorkout()?.startedAt;
+
 export function findActiveWorkout(workoutId: string): Workout | undefined {
   return listActiveWorkouts().find(({ id }) => id === workoutId);
 }
