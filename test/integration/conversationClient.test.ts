@@ -39,26 +39,28 @@ async function openLongThread() {
   };
 }
 
-test('the quote, the pin and the excerpt of an old message follow its edit and deletion', async () => {
+test('the quote, the pin, the excerpt and a draft reply of an old message follow its edit and deletion', async () => {
   const { chat, getState, getThread, original, threadId, user } = await openLongThread();
   const params = { messageId: original.id };
   await sendContent(user, threadId, { body: 'Yes', replyToId: original.id });
   await user.request(messageRoutes.pinMessage, { params });
   await chat.getExcerpts().loadExcerpt(threadId, original.sequence);
+  chat.getAttachments().updateDraft(threadId, { replyToId: original.id, replyTo: original });
   const listCopies = () => [
+    getState().draftAttachments[threadId].entity.replyTo.body,
     getThread().messages.at(-1).replyTo?.body,
     getThread().pinnedMessage?.body,
     getState().excerptsByThreadId[threadId].messages.find(({ id }) => id === original.id).body,
   ];
-  await expect.poll(listCopies).toEqual(['Six?', 'Six?', 'Six?']);
+  await expect.poll(listCopies).toEqual(Array(4).fill('Six?'));
 
   await user.request(messageRoutes.editMessage, {
     params,
     body: { body: 'Seven?', editedAt: server.clock.now() },
   });
-  await expect.poll(listCopies).toEqual(['Seven?', 'Seven?', 'Seven?']);
+  await expect.poll(listCopies).toEqual(Array(4).fill('Seven?'));
   await user.request(messageRoutes.deleteMessage, { params });
-  await expect.poll(listCopies).toEqual([null, undefined, null]);
+  await expect.poll(listCopies).toEqual([null, null, undefined, null]);
 });
 
 test('an excerpt that is scrolled both ways joins the thread without a gap or a repeat', async () => {

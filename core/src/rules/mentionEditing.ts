@@ -92,6 +92,19 @@ export function insertMention(
   return { body, mentions: mentions.sort((left, right) => left.offset - right.offset) };
 }
 
+/** Puts `second` on a new line after `first`, and keeps the mentions of both. */
+export function joinDraftTexts(first: DraftText, second: DraftText): DraftText {
+  if (second.body === '') return first;
+  const distance = first.body.length + 1;
+  return {
+    body: `${first.body}\n${second.body}`,
+    mentions: [
+      ...first.mentions,
+      ...second.mentions.map((mention) => shiftMention(mention, distance)),
+    ],
+  };
+}
+
 /** Returns the text as it is sent: trimmed, with the mentions that lie within it. */
 export function trimDraftText({ body, mentions }: DraftText): DraftText {
   const trimmedBody = body.trim();

@@ -22,6 +22,10 @@ export async function readServerValues(database: Database): Promise<Map<string, 
         FROM messages WHERE kind = 'card' AND status = 'visible' GROUP BY ref_id
       UNION ALL SELECT 'photo ' || messages.id, media.id::text
         FROM messages JOIN media ON media.id = ANY (media_ids) AND is_stored
+      UNION ALL SELECT 'picture ' || owners.id, media.id::text
+        FROM (SELECT id, picture_id FROM users UNION ALL SELECT id, picture_id FROM crews) owners
+        JOIN media ON media.id = picture_id AND is_stored
+      UNION ALL SELECT 'pin ' || thread_id, id::text FROM messages WHERE is_pinned
       UNION ALL SELECT 'exercise ' || id, name FROM custom_exercises
       UNION ALL SELECT 'split ' || id, name FROM splits WHERE NOT is_deleted
       UNION ALL SELECT 'day ' || (entry ->> 'id'), entry ->> 'name'

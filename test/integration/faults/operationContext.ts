@@ -1,3 +1,4 @@
+import type { Message } from '@rackmates/core/models/messages';
 import { isTombstone } from '@rackmates/core/models/training';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { getSavedWorkout } from '@rackmates/mobile/src/services/training/workoutKind';
@@ -39,4 +40,8 @@ export function pickWorkout({ app, random }: OperationContext, status?: Workout[
     random,
     workouts.filter((workout) => workout.status === (status ?? workout.status)).slice(0, 3),
   );
+}
+
+export function pickMessage({ app, crewId, random }: OperationContext): Message | undefined {
+  return pickIfAny(random, app.chat.store.getState().threadsById[crewId]?.messages ?? []);
 }

@@ -1,5 +1,4 @@
 import { EMPTY_DECORATION } from '@rackmates/core/models/cards';
-import type { Message } from '@rackmates/core/models/messages';
 import { createTombstone } from '@rackmates/core/models/training';
 import {
   resolveCardState,
@@ -12,10 +11,12 @@ import {
   listSplits,
   pickExerciseId,
   pickIfAny,
+  pickMessage,
   pickWorkout,
   type Operation,
   type OperationContext,
 } from './operationContext';
+import { ONLINE_OPERATIONS } from './onlineOperations';
 import type { Write } from './referenceModel';
 import { WORKOUT_OPERATIONS } from './workoutOperations';
 
@@ -80,10 +81,6 @@ const deleteSplit: Operation = ({ app, random }) => {
   return [{ key: `split ${split.id}`, value: null }];
 };
 
-function pickMessage({ app, crewId, random }: OperationContext): Message | undefined {
-  return pickIfAny(random, app.chat.store.getState().threadsById[crewId]?.messages ?? []);
-}
-
 /** Some messages are replies, and some have a photo. */
 const sendMessage: Operation = async (context) => {
   const { app, crewId, deviceIndex, now, random } = context;
@@ -109,6 +106,7 @@ const editMessage: Operation = (context) => {
 
 const WEIGHTED_OPERATIONS: [Operation, weight: number][] = [
   ...WORKOUT_OPERATIONS,
+  ...ONLINE_OPERATIONS,
   [editCard, 6],
   [saveExercise, 3],
   [renameSplit, 4],

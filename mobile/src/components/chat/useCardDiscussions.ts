@@ -13,7 +13,7 @@ export function useCardDiscussions(cardId: string, isEnabled: boolean): Discussi
   const { data } = useApiQuery(
     messageRoutes.listCardDiscussions,
     { params: { cardId } },
-    { isEnabled },
+    { isEnabled, isStored: false },
   );
   const threadsById = useChatStore((state) => state.threadsById);
   const blockedUserIds = useBlockedUserIds();

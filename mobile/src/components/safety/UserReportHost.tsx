@@ -16,7 +16,7 @@ function UserReportSheet({ userId, message }: UserReport): ReactElement {
   const { data } = useApiQuery(
     messageRoutes.listSenderMessages,
     { params: { userId } },
-    { isEnabled },
+    { isEnabled, isStored: false },
   );
   const recentMessages = isEnabled && data ? data.messages : [];
   const messages = message ? [message] : recentMessages;

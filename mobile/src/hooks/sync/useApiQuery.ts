@@ -5,11 +5,17 @@ import { getServices } from '../../services/appServices';
 import { getRouteStorageKey } from '../../services/queryClient';
 import { getSession } from '../../stores/account/accountSession';
 
+interface ApiQueryOptions {
+  isEnabled?: boolean;
+  /** `false` drops the response with its last reader. A stored message would outlive its edit or deletion. */
+  isStored?: boolean;
+}
+
 /** Reads a route under the key `[route.path, input]`. The stored response shows at once, offline too. */
 export function useApiQuery<Route extends RouteDefinition>(
   route: Route,
   input: RouteInput<Route>,
-  { isEnabled = true }: { isEnabled?: boolean } = {},
+  { isEnabled = true, isStored = true }: ApiQueryOptions = {},
 ): UseQueryResult<RouteResponse<Route>> {
   const { queryClient, storage } = getSession();
   const queryKey = [route.path, input];
@@ -22,7 +28,7 @@ export function useApiQuery<Route extends RouteDefinition>(
       initialData: () =>
         storage.readValue(storageKey, route.response as z.ZodType<RouteResponse<Route>>),
       initialDataUpdatedAt: 0,
-      meta: { storageKey },
+      ...(isStored ? { meta: { storageKey } } : { gcTime: 0 }),
     },
     queryClient,
   );

@@ -6,6 +6,8 @@ import { createMediaFiles, type MediaFiles, type MediaFilesOptions } from '../ca
 import type { Outbox } from '../outbox/outbox';
 import { CHAT_KIND_NAMES, type ChatStore, type DraftAttachments } from './chatState';
 import { queuedMessageSchema, type MessageQueue, type QueuedMessage } from './messageQueue';
+import { refreshQuotes } from './messageReferences';
+import type { ThreadSync } from './threadSync';
 
 /** What a draft holds besides its text, and the queue that uploads its photos. */
 export interface Attachments extends Pick<MediaFiles, 'findFileUri'> {
@@ -20,6 +22,7 @@ interface AttachmentDependencies extends MediaFilesOptions {
   outbox: Outbox;
   storage: AccountStorage;
   store: ChatStore;
+  threadSync: Pick<ThreadSync, 'onChanges'>;
 }
 
 const draftSchema = queuedMessageSchema
@@ -27,7 +30,7 @@ const draftSchema = queuedMessageSchema
   .extend({ id: idSchema });
 
 export function createAttachments(dependencies: AttachmentDependencies): Attachments {
-  const { messageQueue, outbox, storage, store } = dependencies;
+  const { messageQueue, outbox, storage, store, threadSync } = dependencies;
   const files = createMediaFiles(dependencies, 'chat');
   const listFileNames = ({ mediaIds = [] }: DraftAttachments): string[] =>
     mediaIds.map(files.getFileName);
@@ -85,6 +88,11 @@ export function createAttachments(dependencies: AttachmentDependencies): Attachm
   drafts.observeRecords((draftAttachments) => store.setState({ draftAttachments }));
   drafts.observeRecords(deleteReleasedFiles);
   photoMessages.observeRecords(deleteReleasedFiles);
+  threadSync.onChanges((changes) => {
+    const storedDrafts = Object.values(drafts.getRecords()).map(({ entity }) => entity);
+    for (const draft of refreshQuotes(storedDrafts, changes))
+      if (!storedDrafts.includes(draft)) drafts.saveDraft(draft);
+  });
 
   const updateDraft: Attachments['updateDraft'] = (id, changes) => {
     const draft = { ...drafts.getRecords()[id]?.entity, ...changes, id };

@@ -101,6 +101,7 @@ export function createChatClient({
       outbox,
       storage,
       store,
+      threadSync,
     }));
   const getEditQueue = (): EditQueue =>
     (editQueue ??= createEditQueue(outbox, apiClient, store, threadSync.receiveMessage));

@@ -1,11 +1,12 @@
 /** Pure updates of the copies that other records hold of a message. Each keeps the highest revision. */
 import type { Discussion, Message } from '@rackmates/core/models/messages';
 import { createQuote } from '@rackmates/core/rules/messageContent';
+import type { DraftAttachments } from './chatState';
 
-export function refreshQuotes(
-  messages: readonly Message[],
+export function refreshQuotes<Reply extends Pick<DraftAttachments, 'replyToId' | 'replyTo'>>(
+  messages: readonly Reply[],
   changes: readonly Message[],
-): Message[] {
+): Reply[] {
   const changesById = new Map(changes.map((change) => [change.id, change]));
   return messages.map((message) => {
     const original = changesById.get(message.replyToId ?? '');

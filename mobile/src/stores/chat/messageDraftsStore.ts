@@ -1,5 +1,9 @@
 import { messageEditSchema, newMessageSchema, type Message } from '@rackmates/core/models/messages';
-import { replaceBody, trimDraftText, type DraftText } from '@rackmates/core/rules/mentionEditing';
+import {
+  joinDraftTexts,
+  trimDraftText,
+  type DraftText,
+} from '@rackmates/core/rules/mentionEditing';
 import { createQuote } from '@rackmates/core/rules/messageContent';
 import { z } from 'zod';
 import { shallow } from 'zustand/shallow';
@@ -60,10 +64,12 @@ export function cancelEdit(draftId: string): void {
   useEditDraftsStore.setState({ [draftId]: undefined });
 }
 
+/** Resumes the message's unsent edit, also one that the server refused. */
 export function startEdit(message: Message): void {
-  const { threadId, body, mentions = [] } = message;
+  const { body, mentions = [] } =
+    useChatStore.getState().queuedEdits[message.id]?.entity ?? message;
   useEditDraftsStore.setState({
-    [threadId]: { body: body ?? '', mentions, editedMessage: message },
+    [message.threadId]: { body: body ?? '', mentions, editedMessage: message },
   });
 }
 
@@ -113,10 +119,7 @@ export function editFailedMessage(message: OutgoingMessage): void {
   const { id, threadId, body, mentions = [], mediaIds = [] } = message;
   cancelEdit(threadId);
   const draft = getMessageDraft(threadId);
-  setDraftText(
-    threadId,
-    replaceBody({ body, mentions }, draft.body ? `${body}\n${draft.body}` : body),
-  );
+  setDraftText(threadId, joinDraftTexts({ body, mentions }, draft));
   const { replyToId, replyTo } = message.replyToId ? message : draft;
   updateDraftAttachments(threadId, {
     replyToId,
