@@ -1,15 +1,18 @@
+import { startJobScheduler } from '@rackmates/server/infrastructure/jobs';
+import { listScheduledJobs } from '@rackmates/server/jobs';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { resolve } from 'node:path';
-import { startJobScheduler } from '@rackmates/server/infrastructure/jobs';
-import { listScheduledJobs } from '@rackmates/server/jobs';
 import { seedDatabase } from '../seed/seedDatabase';
 import { TEST_EMAILS, TEST_PASSWORD } from '../seed/testLogins';
 import { getDevDatabaseName, prepareDatabase } from '../server/databases';
 import { startDevServer } from '../server/devServer';
+
+/** The oldest version that Expo supports. */
+const MIN_NODE_VERSION = '22.13';
 
 const { DEV_HOST = '127.0.0.1', DEV_API_PORT = '3000', DEV_APP_PORT = '8081' } = process.env;
 const appUrl = `http://localhost:${DEV_APP_PORT}`;
@@ -32,6 +35,9 @@ async function exitUnlessPortIsFree(
   });
   await once(probe.close(), 'close');
 }
+
+if (process.versions.node.localeCompare(MIN_NODE_VERSION, 'en', { numeric: true }) < 0)
+  console.warn(`Node 24 is needed, found ${process.version}; continuing, but Expo may fail.`);
 
 await exitUnlessPortIsFree('DEV_API_PORT', DEV_HOST, DEV_API_PORT);
 await exitUnlessPortIsFree('DEV_APP_PORT', 'localhost', DEV_APP_PORT);

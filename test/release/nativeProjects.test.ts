@@ -8,6 +8,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 
 const API_URL = 'https://api.rackmates.example';
 const ANDROID_MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
+const TIME_SENSITIVE_ENTITLEMENT = 'com.apple.developer.usernotifications.time-sensitive';
 
 const runCommand = promisify(execFile);
 const workspaceDirectory = await mkdtemp(join(tmpdir(), 'rackmates-prebuild-'));
@@ -17,13 +18,17 @@ const readProjectFile = (path: string) => readFile(join(projectDirectory, path),
 const listMatches = (text: string, pattern: RegExp) =>
   [...text.matchAll(pattern)].map(([, match]) => match).sort();
 
-async function listAutolinkedPackages(platform: string) {
+async function runAutolinking(command: string, platform: string) {
   const { stdout } = await runCommand(
     'npx',
-    ['expo-modules-autolinking', 'react-native-config', '--json', '--platform', platform],
+    ['expo-modules-autolinking', command, '--json', '--platform', platform],
     { cwd: 'mobile' },
   );
-  return Object.keys(JSON.parse(stdout).dependencies);
+  return JSON.parse(stdout);
+}
+
+async function listAutolinkedPackages(platform: string) {
+  return Object.keys((await runAutolinking('react-native-config', platform)).dependencies);
 }
 
 beforeAll(async () => {
@@ -45,11 +50,12 @@ beforeAll(async () => {
 });
 afterAll(() => rm(workspaceDirectory, { recursive: true, force: true }));
 
-test('the only iOS entitlements are the associated domain and HealthKit', async () => {
+test('the only iOS entitlements are the associated domain, HealthKit and time-sensitive notifications', async () => {
   const entitlements = await readProjectFile('ios/Rackmates/Rackmates.entitlements');
   expect(listMatches(entitlements, /<key>(.+?)<\/key>/g)).toEqual([
     'com.apple.developer.associated-domains',
     'com.apple.developer.healthkit',
+    TIME_SENSITIVE_ENTITLEMENT,
   ]);
   expect(entitlements).toContain('<string>applinks:api.rackmates.example</string>');
 });
@@ -172,9 +178,45 @@ test('Gradle has the minimum SDK of Health Connect and the raised storage limit'
   );
 });
 
-test('react-native-watch-connectivity is autolinked on iOS only', async () => {
+test("the watch's rest alert is time-sensitive, and its target has the entitlement", async () => {
+  const project = await readProjectFile('ios/Rackmates.xcodeproj/project.pbxproj');
+  const entitlementsPath = listMatches(project, /CODE_SIGN_ENTITLEMENTS = "?(.+?)"?;/g).find(
+    (path) => /watch/i.test(path),
+  );
+  expect(await readProjectFile(`ios/${entitlementsPath}`)).toContain(TIME_SENSITIVE_ENTITLEMENT);
+  expect(await readProjectFile('targets/watch/RestAlert.swift')).toContain(
+    'content.interruptionLevel = .timeSensitive',
+  );
+});
+
+test('right-to-left layout is disabled on both platforms', async () => {
+  expect(await readProjectFile(ANDROID_MANIFEST_PATH)).toContain('android:supportsRtl="false"');
+  expect(await readProjectFile('ios/Rackmates/Info.plist')).toMatch(
+    /<key>ExpoLocalization_supportsRTL<\/key>\s*<false\/>/,
+  );
+});
+
+test('OkHttp gets a connect timeout and a ping interval before React Native loads', async () => {
+  expect(
+    await readProjectFile('android/app/src/main/java/app/rackmates/MainApplication.kt'),
+  ).toMatch(
+    /\.connectTimeout\(5, .+\.pingInterval\(20, .+\.setOkHttpClientFactory .+loadReactNative\(this\)/s,
+  );
+});
+
+test('react-native-watch-connectivity is autolinked on iOS only, and ML Kit on Android only', async () => {
   const androidPackages = await listAutolinkedPackages('android');
   expect(androidPackages).toContain('react-native-health-connect');
+  expect(androidPackages).toContain('@react-native-ml-kit/text-recognition');
   expect(androidPackages).not.toContain('react-native-watch-connectivity');
-  expect(await listAutolinkedPackages('ios')).toContain('react-native-watch-connectivity');
+  const iosPackages = await listAutolinkedPackages('ios');
+  expect(iosPackages).toContain('react-native-watch-connectivity');
+  expect(iosPackages).not.toContain('@react-native-ml-kit/text-recognition');
+});
+
+test('the local Vision module is autolinked on iOS', async () => {
+  const { modules } = await runAutolinking('resolve', 'apple');
+  const visionModule = modules.find(({ packageName }) => packageName === 'vision-text-recognizer');
+  expect(visionModule.pods).toMatchObject([{ podName: 'VisionTextRecognizer' }]);
+  expect(JSON.stringify(visionModule.modules)).toContain('"VisionTextRecognizerModule"');
 });

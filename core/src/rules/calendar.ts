@@ -7,6 +7,21 @@ export const DAY_MS = 24 * HOUR_MS;
 
 const TIME_ZONE_NAME = /^[A-Za-z][\w+/-]{0,63}$/;
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
+const supportedNamesByTimeZone = new Map<string, string>();
+
+/** Renamed or recently added zones, each with a name that has the same current rules. */
+const EQUIVALENT_TIME_ZONES = [
+  ['America/Ciudad_Juarez', 'America/Denver'],
+  ['America/Coyhaique', 'America/Punta_Arenas'],
+  ['America/Nuuk', 'America/Godthab'],
+  ['Asia/Ho_Chi_Minh', 'Asia/Saigon'],
+  ['Asia/Kathmandu', 'Asia/Katmandu'],
+  ['Asia/Kolkata', 'Asia/Calcutta'],
+  ['Asia/Qostanay', 'Asia/Aqtobe'],
+  ['Asia/Yangon', 'Asia/Rangoon'],
+  ['Europe/Kyiv', 'Europe/Kiev'],
+  ['Pacific/Kanton', 'Pacific/Enderbury'],
+];
 
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
   // Zone names are case-insensitive; one key per zone bounds the cache.
@@ -38,9 +53,26 @@ export function isValidTimeZone(timeZone: string): boolean {
   }
 }
 
+/**
+ * Hermes knows only the zones of the operating system, so it can reject one that another device
+ * stored. Such a zone is read as its equivalent, or else as UTC.
+ */
+function resolveTimeZone(timeZone: string): string {
+  const cacheKey = timeZone.toLowerCase();
+  let supportedName = supportedNamesByTimeZone.get(cacheKey);
+  if (!supportedName) {
+    const equivalentNames = EQUIVALENT_TIME_ZONES.find((names) => names.includes(timeZone)) ?? [];
+    supportedName = [timeZone, ...equivalentNames].find(isValidTimeZone) ?? 'UTC';
+    supportedNamesByTimeZone.set(cacheKey, supportedName);
+  }
+  return supportedName;
+}
+
 /** Returns the local date and time of `timestamp` in `timeZone`, encoded as if it were UTC. */
 export function convertToLocalTime(timestamp: number, timeZone: string): number {
-  const [month = 1, day, year = 0, hour = 0, minute, second] = getFormatter(timeZone)
+  const [month = 1, day, year = 0, hour = 0, minute, second] = getFormatter(
+    resolveTimeZone(timeZone),
+  )
     .format(timestamp)
     .split(/\D+/)
     .map(Number);

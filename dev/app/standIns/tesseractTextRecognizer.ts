@@ -4,8 +4,6 @@ import { SERVER_URL } from '../devServerClient';
 
 /** Sends the image to the dev server, which reads it with tesseract.js. */
 export const tesseractTextRecognizer: TextRecognizer = {
-  sendsUsageMetrics: false,
-
   async recognizeLines(imageUri) {
     const image = await (await fetch(imageUri)).blob();
     const response = await fetch(`${SERVER_URL}/dev/ocr`, { method: 'POST', body: image });

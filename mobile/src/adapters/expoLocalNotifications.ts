@@ -36,13 +36,17 @@ function mapPermission({
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
+function isRestChannel(channel: NotificationChannel): boolean {
+  return channel === 'rest' || channel === 'silentRest';
+}
+
 function createTrigger(
   channelId: NotificationChannel,
   triggerAt: LocalNotification['triggerAt'],
 ): Notifications.NotificationTriggerInput {
   if (triggerAt === null) return { channelId };
   // Android's battery policies can defer any other kind of alarm by minutes.
-  const delivery = channelId === 'rest' || channelId === 'silentRest' ? 'alarmClock' : 'bestEffort';
+  const delivery = isRestChannel(channelId) ? 'alarmClock' : 'bestEffort';
   return { type: SchedulableTriggerInputTypes.DATE, date: triggerAt, channelId, delivery };
 }
 
@@ -71,7 +75,14 @@ export const expoLocalNotifications: LocalNotificationGateway = {
       await createChannel(channel);
       await Notifications.scheduleNotificationAsync({
         identifier: id,
-        content: { title, body, sound: channel !== 'silentRest', data: { path } },
+        content: {
+          title,
+          body,
+          sound: channel !== 'silentRest',
+          // A Focus mode on iOS withholds notifications of the level `active`.
+          interruptionLevel: isRestChannel(channel) ? 'timeSensitive' : 'active',
+          data: { path },
+        },
         trigger: createTrigger(channel, triggerAt),
       });
     }),

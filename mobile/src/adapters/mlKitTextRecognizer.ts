@@ -1,6 +1,5 @@
 import type { Quadrilateral } from '@rackmates/core/import/plan/pageGeometry';
 import type { TextLine } from '@react-native-ml-kit/text-recognition';
-import { Platform } from 'react-native';
 import type { TextRecognizer } from '../services/device/textRecognizer';
 
 type TextRecognitionModule = typeof import('@react-native-ml-kit/text-recognition');
@@ -18,9 +17,6 @@ function getCorners({ cornerPoints, frame }: TextLine): Quadrilateral | null {
 }
 
 export const mlKitTextRecognizer: TextRecognizer = {
-  // A config plugin removes ML Kit's metrics transport on Android; iOS has no equivalent.
-  sendsUsageMetrics: Platform.OS === 'ios',
-
   async recognizeLines(imageUri) {
     // Evaluating the package creates its native module, which must not happen before a scan.
     const { default: textRecognition } =

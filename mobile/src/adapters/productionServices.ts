@@ -10,7 +10,6 @@ import { expoBackgroundScheduler } from './expoBackgroundScheduler';
 import { expoLocalNotifications } from './expoLocalNotifications';
 import { expoSoundPlayer } from './expoSoundPlayer';
 import { createExpoSqliteDriver } from './expoSqliteDriver';
-import { mlKitTextRecognizer } from './mlKitTextRecognizer';
 import { netInfoNetworkMonitor } from './netInfoNetworkMonitor';
 import { platformAdapters } from './platformAdapters';
 import { secureTokenStore } from './secureTokenStore';
@@ -38,7 +37,6 @@ export function createProductionServices(serverUrl: string | undefined): AppServ
     fileStore: documentFileStore,
     shareGateway: systemShareGateway,
     soundPlayer: expoSoundPlayer,
-    textRecognizer: mlKitTextRecognizer,
     localNotifications: expoLocalNotifications,
     pushGateway: createSocketPushGateway(connection.socketClient),
     backgroundScheduler: expoBackgroundScheduler,

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import {
   addDays,
   convertFromLocalTime,
@@ -70,4 +70,28 @@ test('getLocalDate reads the hour 24 of Hermes on Android as midnight of the sam
   const localDate = getLocalDate(Date.parse('2027-01-03T23:08:00Z'), 'Europe/Berlin');
   formatSpy.mockRestore();
   expect(localDate).toBe('2027-01-04');
+});
+
+test.each([
+  ['Europe/Kyiv', '2027-07-01T15:00:00Z'],
+  ['America/Ciudad_Juarez', '2027-07-01T06:00:00Z'],
+  ['America/Coyhaique', '2027-07-01T09:00:00Z'],
+  ['Asia/Qostanay', '2027-07-01T17:00:00Z'],
+  ['Mars/Olympus', '2027-07-01T12:00:00Z'],
+])('on a system that lacks %s, noon UTC converts to %s', async (missingTimeZone, expectedTime) => {
+  // A new module instance has empty caches.
+  vi.resetModules();
+  const calendar = await import('../calendar');
+  const { DateTimeFormat } = Intl;
+  const constructorSpy = vi.spyOn(Intl, 'DateTimeFormat');
+  onTestFinished(() => constructorSpy.mockRestore());
+  constructorSpy.mockImplementation(function (locale, options) {
+    if (options?.timeZone === missingTimeZone) throw new RangeError('Invalid timeZone');
+    return new DateTimeFormat(locale, options);
+  });
+
+  expect(calendar.convertToLocalTime(Date.parse('2027-07-01T12:00:00Z'), missingTimeZone)).toBe(
+    Date.parse(expectedTime),
+  );
+  expect(calendar.isValidTimeZone(missingTimeZone)).toBe(false);
 });

@@ -4,7 +4,6 @@ import { z } from 'zod';
 import { DEVICE_SETTING_KEYS } from '../../services/accountCleanup';
 import { getServices } from '../../services/appServices';
 import { createAccountStore } from '../../stores/account/accountStore';
-import { showDialog } from '../../stores/overlays/dialogStore';
 import { addPlanPage } from '../../stores/plan-import/planImportStore';
 import { pickPhoto, recoverPickedPhoto, type PhotoSource } from '../device/photoPicker';
 
@@ -17,11 +16,10 @@ export type PlanInputStep = 'idle' | 'typing' | 'scanning' | 'unreadable';
 export const usePlanInputStore = createAccountStore<{ step: PlanInputStep }>({ step: 'idle' });
 
 const useScanStore = createAccountStore(
-  { hasMetricsConsent: false, isPickerOpen: false, replacesLastPage: false },
+  { isPickerOpen: false, replacesLastPage: false },
   {
     key: DEVICE_SETTING_KEYS.planScan,
     schema: z.object({
-      hasMetricsConsent: z.boolean(),
       isPickerOpen: z.boolean(),
       replacesLastPage: z.boolean().default(false),
     }),
@@ -30,23 +28,6 @@ const useScanStore = createAccountStore(
 
 export function setPlanInputStep(step: PlanInputStep): void {
   usePlanInputStore.setState({ step });
-}
-
-async function requestMetricsConsent(): Promise<boolean> {
-  if (!getServices().textRecognizer.sendsUsageMetrics || useScanStore.getState().hasMetricsConsent)
-    return true;
-  const choice = await showDialog({
-    title: 'Before you scan',
-    message:
-      "Scanning uses Google's ML Kit. Your photo and its text stay on this phone, but ML Kit sends Google usage data, such as your phone's model and how long a scan took.",
-    actions: [
-      { label: 'Allow and scan', value: 'scan', variant: 'secondary' },
-      { label: 'Type or paste it instead', value: 'type', variant: 'secondary' },
-    ],
-  });
-  if (choice === 'type') setPlanInputStep('typing');
-  if (choice === 'scan') useScanStore.setState({ hasMetricsConsent: true });
-  return choice === 'scan';
 }
 
 async function scanPhoto(photoUri: string): Promise<void> {
@@ -73,7 +54,6 @@ export function setReplacingLastPage(replacesLastPage: boolean): void {
 }
 
 export async function scanPlanPage(source: PhotoSource): Promise<void> {
-  if (!(await requestMetricsConsent())) return;
   useScanStore.setState({ isPickerOpen: true });
   const photoUri = await pickPhoto({
     source,

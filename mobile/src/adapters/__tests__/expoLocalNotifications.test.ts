@@ -68,6 +68,16 @@ test('scheduling again replaces the notification, on a channel that exists on An
   expect(mockSystem.channelIds.has('rest')).toBe(Platform.OS === 'android');
 });
 
+test.each([
+  ['rest', 'timeSensitive'],
+  ['silentRest', 'timeSensitive'],
+  ['messages', 'active'],
+  ['reminders', 'active'],
+])('a notification on the channel %s has interruptionLevel %s', async (channel, expectedLevel) => {
+  await gateway.scheduleNotification({ ...REST_ALERT, channel });
+  expect(mockSystem.requestsById.get(REST_ALERT.id).content.interruptionLevel).toBe(expectedLevel);
+});
+
 test('the default handler, which shows notifications in the foreground, is removed', () => {
   expect(Notifications.setNotificationHandler.mock.calls).toEqual([[null]]);
 });

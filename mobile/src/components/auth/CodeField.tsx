@@ -6,7 +6,7 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { defineStyles, layoutStyles, radii, sizes } from '../../theme';
 import { Column, FieldError, FieldLabel, Row, Text } from '../ui';
 
@@ -74,10 +74,12 @@ export function CodeField<Values extends FieldValues, Output>({
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           inputMode="numeric"
-          autoComplete="one-time-code"
+          // Android maps `one-time-code` to the autofill hint for SMS codes.
+          autoComplete={Platform.OS === 'android' ? 'email-otp' : 'one-time-code'}
           keyboardAppearance="dark"
           autoFocus={autoFocus}
-          caretHidden
+          // Android offers no Paste in a field whose caret is hidden.
+          caretHidden={Platform.OS === 'ios'}
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>

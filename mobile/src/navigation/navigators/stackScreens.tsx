@@ -15,7 +15,11 @@ import { SCREEN_NAMES, screenDefinitions, type ScreenPlacement } from './screenT
 type StackParams = Pick<ScreenParams, ScreenName> & { Tabs: undefined };
 
 export const Stack = createNativeStackNavigator<StackParams>();
-export const STACK_OPTIONS = { headerShown: false } as const;
+export const STACK_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 the default is `true`, which turns a drag on a graph or a message into Back.
+  fullScreenGestureEnabled: false,
+} as const;
 
 // A native modal presentation would cover the app's sheets, dialogs and toasts.
 const MODAL_OPTIONS: NativeStackNavigationOptions = {

@@ -1,10 +1,9 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
-import { Linking, NativeModules, Platform } from 'react-native';
+import { Linking } from 'react-native';
 import { renderWithProviders } from '../../../../test/support/mobile/renderWithProviders';
 import { openTestAccount } from '../../../../test/support/mobile/testAccount';
-import { mlKitTextRecognizer } from '../../adapters/mlKitTextRecognizer';
 import { PlanImportScreen } from '../PlanImportScreen';
 
 jest.mock('expo-image-picker', () => ({
@@ -25,10 +24,8 @@ jest.mock('expo-image-manipulator', () => {
   };
 });
 
-const PLAN_RESULT = { blocks: [{ lines: [{ text: 'Bench 3x8' }] }] };
-const isIos = Platform.OS === 'ios';
-const recognize = jest.fn<(imageUri: string) => Promise<object>>();
-NativeModules.TextRecognition = { recognize };
+const PLAN_RESULT = [{ text: 'Bench 3x8', corners: null }];
+const recognizeLines = jest.fn<(imageUri: string) => Promise<object>>();
 
 function setCameraPermission(granted: boolean): void {
   jest.mocked(ImagePicker.requestCameraPermissionsAsync).mockResolvedValue({ granted } as never);
@@ -38,43 +35,24 @@ async function pressButton(label: string): Promise<void> {
   await userEvent.press(await screen.findByText(label));
 }
 
-async function takeFirstPhoto(): Promise<void> {
-  await pressButton('Take a photo');
-  if (isIos) await pressButton('Allow and scan');
-}
-
 beforeEach(async () => {
-  recognize.mockReset().mockResolvedValue(PLAN_RESULT);
+  recognizeLines.mockReset().mockResolvedValue(PLAN_RESULT);
   setCameraPermission(true);
-  await openTestAccount({ textRecognizer: mlKitTextRecognizer });
+  await openTestAccount({ textRecognizer: { recognizeLines } });
   await renderWithProviders(<PlanImportScreen />);
 });
 
-if (isIos) {
-  test('declining the usage metrics imports typed text and never calls ML Kit', async () => {
-    await pressButton('Take a photo');
-    await pressButton('Cancel');
-    await pressButton('Choose from library');
-    await pressButton('Type or paste it instead');
-    await userEvent.paste(await screen.findByLabelText('Your plan'), 'Squat 5x5');
-    await pressButton('Read plan');
-
-    expect(await screen.findByLabelText(/^Squat, 5 × 5\. /)).toBeTruthy();
-    expect(recognize).not.toHaveBeenCalled();
-  });
-}
-
-test('a failed scan offers a retake, which needs no second consent', async () => {
+test('a failed scan offers a retake', async () => {
   jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
-  recognize.mockRejectedValueOnce(new Error('Text recognition failed'));
-  await takeFirstPhoto();
+  recognizeLines.mockRejectedValueOnce(new Error('Text recognition failed'));
+  await pressButton('Take a photo');
   await screen.findByText("Couldn't read this plan");
   // Ends the button's double-tap interval.
   await act(() => jest.advanceTimersByTimeAsync(1000));
   await pressButton('Retake photo');
 
   expect(await screen.findByLabelText(/^Bench Press, 3 × 8\. /)).toBeTruthy();
-  expect(recognize.mock.calls.map(([imageUri]) => imageUri)).toEqual([
+  expect(recognizeLines.mock.calls.map(([imageUri]) => imageUri)).toEqual([
     'file:///plan.jpg',
     'file:///plan.jpg',
   ]);
@@ -83,18 +61,18 @@ test('a failed scan offers a retake, which needs no second consent', async () =>
 test('a denied camera permission gives an explanation and a link to the system settings', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   setCameraPermission(false);
-  await takeFirstPhoto();
+  await pressButton('Take a photo');
   await screen.findByText(/needs the camera to photograph your plan/);
   await pressButton('Open settings');
 
   expect(openSettings).toHaveBeenCalledTimes(1);
-  expect(recognize).not.toHaveBeenCalled();
+  expect(recognizeLines).not.toHaveBeenCalled();
 });
 
 test('the result of a cancelled scan is ignored', async () => {
   let resolveScan = (_result: object): void => {};
-  recognize.mockReturnValueOnce(new Promise((resolve) => (resolveScan = resolve)));
-  await takeFirstPhoto();
+  recognizeLines.mockReturnValueOnce(new Promise((resolve) => (resolveScan = resolve)));
+  await pressButton('Take a photo');
   await screen.findByText('Reading your plan…');
   await userEvent.press(screen.getByLabelText('Back'));
   await act(async () => resolveScan(PLAN_RESULT));

@@ -30,9 +30,9 @@ test.each(['/terms', '/privacy', '/contact'])(
   },
 );
 
-test('the privacy page states the ML Kit exception', async () => {
+test('the privacy page states that a scanned plan stays on the phone', async () => {
   expect(await fetchPage('/privacy')).toEqual(
-    buildExpectedPage(200, 'ML Kit sends Google usage metrics'),
+    buildExpectedPage(200, 'not sent to Apple, to Google or to us'),
   );
 });
 

@@ -55,7 +55,7 @@ export function renderPrivacyPage(operator: Operator): string {
   return renderPage(
     'Privacy policy',
     /* html */ `${renderOperator(operator)}
-<p><strong>We collect no tracking or analytics data, show no ads and sell nothing about you.</strong> Scanning a plan on an iPhone has one exception, described below.</p>
+<p><strong>We collect no tracking or analytics data, show no ads and sell nothing about you.</strong></p>
 <h2>What we store</h2>
 <p>We store what you enter, to provide the service, for as long as you have an account:</p>
 <ul>
@@ -72,7 +72,7 @@ export function renderPrivacyPage(operator: Operator): string {
 <p>The app keeps your workouts and recent messages, so that it works offline. Signing out removes them, along with exports and cached photos. It keeps changes that have not synced yet, your drafts and this phone's settings.</p>
 <p>The camera and photo library are used only when you add a picture or a selfie, or scan a plan. If you turn on health sync, finished workouts are written to Apple Health or Health Connect; nothing is read from there or sent to us. A paired watch receives your current set and rest timer directly from the phone.</p>
 <h2>Scanning a plan</h2>
-<p>A photo of a plan is read on your phone by Google ML Kit. The photo and its recognised text are not sent to Google or to us. On iPhone, ML Kit sends Google usage metrics, such as the device model and how long recognition took, and this cannot be turned off. The app asks for your consent before the first scan, and you can type or paste the plan instead. On Android the component that sends these metrics is removed.</p>
+<p>A photo of a plan is read on your phone: by Apple’s Vision on iPhone, and by Google ML Kit on Android. The photo and its recognised text are not sent to Apple, to Google or to us. The component of ML Kit that sends usage metrics is removed.</p>
 <h2>Your rights</h2>
 <p>In Settings you can correct your profile, export all of your data and delete your account. You can also <a href="${PAGE_PATHS.deleteAccount}">delete it on this site</a>. Deletion erases your account, workouts, cards, photos and messages at once; your posts in crew chats remain as empty placeholders from “Deleted user”, and past weeks and challenges keep their results without your name. Phones that are signed in erase their copy when they next connect. Copies in backups, in the queue that relays recent messages between our servers and in reports already e-mailed to us remain until those are cleared.</p>
 <p>For any other request, write to us. You can also complain to your data protection authority.</p>`,

@@ -11,7 +11,7 @@ const FRAME = { left: 200, top: 20, width: 30, height: 22 };
 
 /** Loads the adapter and the real package over `nativeModule`. */
 function loadAdapter(nativeModule: object | undefined) {
-  const { NativeModules, Platform } = require('react-native') as typeof import('react-native');
+  const { NativeModules } = require('react-native') as typeof import('react-native');
   const getNativeModule = jest.fn(() => nativeModule);
   Object.defineProperty(NativeModules, 'TextRecognition', {
     configurable: true,
@@ -19,7 +19,7 @@ function loadAdapter(nativeModule: object | undefined) {
   });
   const { mlKitTextRecognizer } =
     require('../mlKitTextRecognizer') as typeof import('../mlKitTextRecognizer');
-  return { recognizer: mlKitTextRecognizer, getNativeModule, platform: Platform.OS };
+  return { recognizer: mlKitTextRecognizer, getNativeModule };
 }
 
 beforeEach(() => {
@@ -78,9 +78,4 @@ test('recognizeLines rejects, instead of throwing, when the native module is abs
   await expect(
     loadAdapter(undefined).recognizer.recognizeLines('file:///plan.jpg'),
   ).rejects.toThrow("doesn't seem to be linked");
-});
-
-test('sendsUsageMetrics is true on iOS only', () => {
-  const { recognizer, platform } = loadAdapter({});
-  expect(recognizer.sendsUsageMetrics).toBe(platform === 'ios');
 });
