@@ -27,15 +27,6 @@ const MODAL_OPTIONS: NativeStackNavigationOptions = {
   gestureEnabled: false,
 };
 
-const CHAT_SCREENS: ScreenName[] = ['CrewChat', 'DirectChat'];
-// A swipe across a message is a reply, so only one from the screen's edge goes back.
-const CHAT_OPTIONS: NativeStackNavigationOptions = { fullScreenGestureEnabled: false };
-
-function getScreenOptions(name: ScreenName): NativeStackNavigationOptions | undefined {
-  if (screenDefinitions[name].placement === 'modal') return MODAL_OPTIONS;
-  return CHAT_SCREENS.includes(name) ? CHAT_OPTIONS : undefined;
-}
-
 function renderScreen<Name extends ScreenName>(
   name: Name,
   params: ScreenParams[Name],
@@ -43,7 +34,7 @@ function renderScreen<Name extends ScreenName>(
   return createElement(screenDefinitions[name].getScreen(), { params });
 }
 
-const SCREENS_WITH_REST_TIMER: ScreenName[] = ['ActiveWorkout', ...CHAT_SCREENS];
+const SCREENS_WITH_REST_TIMER: ScreenName[] = ['ActiveWorkout', 'CrewChat', 'DirectChat'];
 const REST_BANNER = <RestBanner />;
 
 function ScreenHost({ route }: { route: RouteProp<StackParams, ScreenName> }): ReactElement {
@@ -68,7 +59,7 @@ export function renderStackScreens(
         name={name}
         component={ScreenHost}
         getId={getScreenId}
-        options={getScreenOptions(name)}
+        options={screenDefinitions[name].placement === 'modal' ? MODAL_OPTIONS : undefined}
       />
     ),
   );
