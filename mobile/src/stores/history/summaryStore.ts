@@ -112,7 +112,8 @@ export function getHistorySummary(): HistorySummary {
   return summary;
 }
 
-function subscribeToSummary(listener: () => void): () => void {
+/** `listener` also runs after each change of a workout. */
+export function subscribeToSummary(listener: () => void): () => void {
   const subscriptions = [
     usePerformancesStore,
     useStoredRecordsStore,

@@ -1,4 +1,4 @@
-import { beforeEach, expect, test } from '@jest/globals';
+import { beforeEach, expect, jest, test } from '@jest/globals';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { computeRecordProgression, listRecordCandidates } from '@rackmates/core/rules/records';
 import { act, renderHook } from '@testing-library/react-native';
@@ -40,6 +40,11 @@ async function renderFirstSet(): Promise<boolean[]> {
   return results;
 }
 
+async function applyAndPaint(applyChange: () => void): Promise<void> {
+  await act(applyChange);
+  await act(() => jest.advanceTimersByTimeAsync(50));
+}
+
 beforeEach(async () => {
   await openTestAccount();
   applyServerHistory(2, [buildSession(1, 60)]);
@@ -49,24 +54,24 @@ beforeEach(async () => {
 test('a tick of another set re-renders the caller only when it takes the record', async () => {
   const results = await renderFirstSet();
   const tickedWorkout = editSet(ACTIVE_WORKOUT, { done: true }, { setIndex: 1 });
-  await act(() => saveWorkout(tickedWorkout));
-  await act(() => saveWorkout(editSet(tickedWorkout, { weightKg: 90 }, { setIndex: 1 })));
+  await applyAndPaint(() => saveWorkout(tickedWorkout));
+  await applyAndPaint(() => saveWorkout(editSet(tickedWorkout, { weightKg: 90 }, { setIndex: 1 })));
   expect(results).toEqual([true, false]);
 });
 
 test('an unsynced workout counts until it is deleted', async () => {
   const results = await renderFirstSet();
   const unsyncedWorkout = buildSession(2, 85);
-  await act(() => saveWorkout(unsyncedWorkout));
-  await act(() => deleteWorkout(unsyncedWorkout.id));
+  await applyAndPaint(() => saveWorkout(unsyncedWorkout));
+  await applyAndPaint(() => deleteWorkout(unsyncedWorkout.id));
   expect(results).toEqual([true, false, true]);
 });
 
 test('a late response revives neither older records nor those of a deleted workout', async () => {
   const results = await renderFirstSet();
   const deletedWorkout = buildSession(2, 100);
-  await act(() => applyServerHistory(1, [deletedWorkout]));
-  await act(() => deleteWorkout(deletedWorkout.id));
-  await act(() => applyServerHistory(3, [buildSession(1, 60), deletedWorkout]));
+  await applyAndPaint(() => applyServerHistory(1, [deletedWorkout]));
+  await applyAndPaint(() => deleteWorkout(deletedWorkout.id));
+  await applyAndPaint(() => applyServerHistory(3, [buildSession(1, 60), deletedWorkout]));
   expect(results).toEqual([true]);
 });
