@@ -35,7 +35,7 @@ try {
   await seedDatabase(server, 'UTC');
   server.clock.setTime(now);
 
-  const { user, token } = await createAnonymousClient(server.url).request(authRoutes.signIn, {
+  const { user, token } = await createAnonymousClient(server.url).callRoute(authRoutes.signIn, {
     body: { email: getTestEmail('Alex'), password: TEST_PASSWORD },
   });
   const alex = connectTestUser(server.url, user, token);

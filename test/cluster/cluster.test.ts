@@ -73,7 +73,7 @@ function followThread(user: TestUser, threadId: string): () => (string | null)[]
 }
 
 function signOut({ url }: { url: string }, { token }: TestUser) {
-  return createAnonymousClient(url).request(authRoutes.signOut, {
+  return createAnonymousClient(url).callRoute(authRoutes.signOut, {
     body: { sessionId: getSessionId(token) },
   });
 }
@@ -118,7 +118,7 @@ describe('two nodes', () => {
     const expectedKeys = [`${selfieMediaId}.full.jpg`, `${selfieMediaId}.thumbnail.jpg`];
     expect(await objectStore.listKeys()).toEqual(expectedKeys);
 
-    await createClient(nodes[1], author).request(cardRoutes.deleteCard, { params: { cardId } });
+    await createClient(nodes[1], author).callRoute(cardRoutes.deleteCard, { params: { cardId } });
     await expect.poll(objectStore.listKeys).toEqual([]);
   });
 
@@ -130,7 +130,7 @@ describe('two nodes', () => {
 
   test('share the limit on code requests', async () => {
     const requestCode = (index: number) =>
-      createAnonymousClient(nodes[index % 2].url).request(authRoutes.requestCode, {
+      createAnonymousClient(nodes[index % 2].url).callRoute(authRoutes.requestCode, {
         body: { email: 'maya@rackmates.test' },
       });
     await Promise.all([0, 1, 2, 3, 4].map(requestCode));

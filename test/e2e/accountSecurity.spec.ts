@@ -46,7 +46,7 @@ test('the link signs in when others have spent the budgets, and a lost device is
   for (let index = 0; index < 25; index += 1) {
     if (index % 5 === 0) await requestCodeFromApi(server, email);
     const code = getWrongCode(server.inbox.findLatestCode(email));
-    await getOutcome(lostPhone.request(authRoutes.verifyCode, { body: { email, code } }));
+    await getOutcome(lostPhone.callRoute(authRoutes.verifyCode, { body: { email, code } }));
   }
   const page = await openApp(undefined, '/sign-in');
   await requestCode(page, email);
@@ -67,16 +67,16 @@ test('the link signs in when others have spent the budgets, and a lost device is
   await getButton(page, 'Sign out Unnamed device').click();
   await getButton(page.getByRole('alertdialog'), 'Sign out').click();
   await expect(page.getByText('Unnamed device')).toHaveCount(0);
-  expect(await getOutcome(lostPhone.request(authRoutes.listDevices))).toBe('unauthorized');
+  expect(await getOutcome(lostPhone.callRoute(authRoutes.listDevices))).toBe('unauthorized');
 });
 
 test('Save password can be repeated after a lost response, and Delete my account after a failure', async ({
   server,
   openApp,
 }) => {
-  const { request } = await server.createUser({ email, password });
+  const { callRoute } = await server.createUser({ email, password });
   const signIn = (password: string) =>
-    getOutcome(request(authRoutes.signIn, { body: { email, password } }));
+    getOutcome(callRoute(authRoutes.signIn, { body: { email, password } }));
   const page = await openApp();
   const savePasswordTwice = async (path: string, firstPassword: string, lastPassword: string) => {
     await requestCodeFromApi(server, email);

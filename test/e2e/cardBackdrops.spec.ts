@@ -4,7 +4,7 @@ import { getCard } from '../support/cards';
 import { saveWorkout } from '../support/workouts';
 import { addSticker, getCardCanvas } from './support/cards';
 import { expect, test } from './support/chatFixtures';
-import { expectFinishedScreen, expectFinishedSheet } from './support/screenChecks';
+import { expectAccessibleScreen, expectAccessibleSheet } from './support/screenChecks';
 import { getButton } from './support/workout';
 
 test('the author chooses a backdrop, and the large number is clear of a sticker in both units', async ({
@@ -12,14 +12,14 @@ test('the author chooses a backdrop, and the large number is clear of a sticker 
   maya,
   openApp,
 }) => {
-  await maya.request(accountRoutes.updateProfile, { body: { unit: 'lb' } });
+  await maya.callRoute(accountRoutes.updateProfile, { body: { unit: 'lb' } });
   const { id } = await saveWorkout(alex, buildWorkout());
   const page = await openApp(alex, `/cards/${id}/edit`);
-  await expectFinishedSheet(page, 'backdrops', 'Backdrop');
+  await expectAccessibleSheet(page, 'backdrops', 'Backdrop');
   await getButton(page, 'Backdrop').click();
   await page.getByRole('radio', { name: 'Summit' }).click();
   await addSticker(page, 'Flame');
-  await expectFinishedScreen(page, 'card-backdrop');
+  await expectAccessibleScreen(page, 'card-backdrop');
   await getButton(page, 'Post').click();
   await expect.poll(async () => (await getCard(alex, id)).decoration.backdropId).toBe('summit');
 

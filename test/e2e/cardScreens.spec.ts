@@ -9,8 +9,8 @@ import { addSelfie, getCardCanvas } from './support/cards';
 import { failRequests, setOffline } from './support/device';
 import { expect, test } from './support/fixtures';
 import {
-  expectFinishedScreen,
-  expectFinishedSheet,
+  expectAccessibleScreen,
+  expectAccessibleSheet,
   expectScreenWithText,
 } from './support/screenChecks';
 import { getButton } from './support/workout';
@@ -32,38 +32,38 @@ test('the card screens are finished with 15 exercises and long texts, also offli
   const page = await openApp(user, `/cards/${id}/edit`);
   await expect(getCardCanvas(page)).toContainText(/Bench PressPR225\.97×12.*New record/);
   await expect(page.getByRole('region', { name: 'Achievements' })).toBeVisible();
-  await expectFinishedScreen(page, 'editor');
+  await expectAccessibleScreen(page, 'editor');
 
   await addSelfie(page);
-  await expectFinishedSheet(page, 'editor-selfie-source', 'Selfie');
+  await expectAccessibleSheet(page, 'editor-selfie-source', 'Selfie');
   await getButton(page, 'Song').click();
   await page.getByLabel('Song title').fill(name);
-  await expectFinishedScreen(page, 'editor-song');
+  await expectAccessibleScreen(page, 'editor-song');
   await getButton(page, 'Save song').click();
   await page.getByLabel('Caption').fill('Light weight. '.repeat(20));
   await getButton(page, 'Stickers').click();
   await expect(getButton(page, 'Flame')).toBeVisible();
-  await expectFinishedScreen(page, 'editor-stickers');
+  await expectAccessibleScreen(page, 'editor-stickers');
   await getButton(page, 'Flame').click();
   await expect(getButton(page, 'Flame sticker')).toBeInViewport({ ratio: 0.9 });
-  await expectFinishedScreen(page, 'editor-decorated');
+  await expectAccessibleScreen(page, 'editor-decorated');
 
   await setOffline(page, true);
   await getButton(page, 'Post').click();
   await expect(page.getByText("It posts when you're back online.")).toBeVisible();
   await page.goto(`/cards/${id}`);
   await expect(page.getByText('Saved on this phone.')).toBeVisible();
-  await expectFinishedScreen(page, 'card-unsynced');
+  await expectAccessibleScreen(page, 'card-unsynced');
   await getButton(page, 'Card options').click();
   await expect(getButton(page, 'Edit card')).toBeVisible();
-  await expectFinishedScreen(page, 'card-menu');
+  await expectAccessibleScreen(page, 'card-menu');
 
   await page.goto(`/cards/${randomUUID()}`);
   await expect(getButton(page, 'Try again')).toBeVisible();
-  await expectFinishedScreen(page, 'card-offline');
+  await expectAccessibleScreen(page, 'card-offline');
   await setOffline(page, false);
   await expect(page.getByText("This card isn't available")).toBeVisible();
-  await expectFinishedScreen(page, 'card-removed');
+  await expectAccessibleScreen(page, 'card-removed');
 
   await failRequests(page, '**/v1/cards/*');
   await page.reload();

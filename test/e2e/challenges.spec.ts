@@ -102,7 +102,7 @@ test('the target of a crew goal follows the duration until edited, and it is can
   await getButton(page, 'Create challenge').click();
   await expect(getVisibleText(page, '11 Jan – 17 Jan')).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Challenges' })).toBeVisible();
-  expect((await jo.request(challengeRoutes.listOpenChallenges)).challenges).toMatchObject([
+  expect((await jo.callRoute(challengeRoutes.listOpenChallenges)).challenges).toMatchObject([
     { type: 'crew_goal', target: 7 },
   ]);
 

@@ -71,8 +71,8 @@ test('messages queued offline survive a restart and send in order, once, unless 
   await expect(getMessage(page, 'Maya: Cached')).toBeVisible();
   await expect(getComposer(page)).toHaveValue('A draft');
 
-  await maya.request(messageRoutes.deleteMessage, { params: { messageId: deleted.id } });
-  await maya.request(messageRoutes.addReaction, {
+  await maya.callRoute(messageRoutes.deleteMessage, { params: { messageId: deleted.id } });
+  await maya.callRoute(messageRoutes.addReaction, {
     params: { messageId: cached.id, reactionId: 'reaction-fire' },
   });
   await sendMessage(maya, crew.id, 'Missed');
@@ -112,7 +112,7 @@ test('an unread message raises a banner and a badge, unless the chat is open or 
   await expect(getMessage(page, 'Maya: On screen')).toBeVisible();
   expect(await getBanner(page).count()).toBe(0);
   await expect
-    .poll(() => alex.request(messageRoutes.getThread, { params: { threadId: crew.id } }))
+    .poll(() => alex.callRoute(messageRoutes.getThread, { params: { threadId: crew.id } }))
     .toMatchObject({ unreadSequences: [] });
 
   await page.getByRole('button', { name: 'Crew settings' }).click();
@@ -126,7 +126,7 @@ test('an unread message raises a banner and a badge, unless the chat is open or 
   expect(await getBanner(page).count()).toBe(0);
   await expect(crewsTab).not.toContainText('1');
 
-  await alex.request(messageRoutes.updateThreadSettings, {
+  await alex.callRoute(messageRoutes.updateThreadSettings, {
     params: { threadId: crew.id },
     body: { isMuted: false },
   });

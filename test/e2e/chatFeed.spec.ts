@@ -33,7 +33,7 @@ test('a card is compact and holds its records, and the filter leaves the convers
   const { id: cardId } = await saveWorkout(maya, buildSession(1, 80));
   await postCard(maya, cardId, { caption: 'Finally got the two big plates moving. '.repeat(5) });
   const { id: messageId } = await sendMessage(maya, crew.id, 'Spam');
-  await alex.request(messageRoutes.deleteMessage, { params: { messageId } });
+  await alex.callRoute(messageRoutes.deleteMessage, { params: { messageId } });
   await sendMessage(maya, crew.id, 'Tomorrow at six?');
 
   const page = await openApp(alex, `/crews/${crew.id}`);
@@ -79,7 +79,7 @@ test('the background task notifies what a closed app missed, once', async ({
   const directId = getDirectThreadId(alex.id, maya.id);
   const date = new Date(TEST_START_TIME + DAY_MS).toISOString().slice(0, 10);
   await sendMessage(maya, directId, 'Spot me on Friday?');
-  await maya.request(challengeRoutes.createChallenge, {
+  await maya.callRoute(challengeRoutes.createChallenge, {
     params: { challengeId: randomUUID() },
     body: {
       crewId: crew.id,

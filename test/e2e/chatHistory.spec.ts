@@ -65,8 +65,8 @@ test('a chat opens at its first unread message and reads what it shows, and a se
   await expect(page.getByRole('heading', { name: 'New messages' })).toBeInViewport();
   await expect(getMessage(page, 'Maya: Message 1')).toBeInViewport();
   const countUnread = async () =>
-    (await alex.request(messageRoutes.getThread, { params: { threadId: crew.id } })).unreadSequences
-      .length;
+    (await alex.callRoute(messageRoutes.getThread, { params: { threadId: crew.id } }))
+      .unreadSequences.length;
   await expect.poll(countUnread).toBeLessThan(25);
   const unreadCount = await countUnread();
   await expect(getButton(page, `Jump to latest, ${unreadCount} unread`)).toBeVisible();
@@ -147,7 +147,7 @@ test('history loads past pages that hold only messages of a blocked user', async
 }) => {
   await sendMessage(alex, crew.id, 'Before the flood');
   await sendNumberedMessages(server, maya.id, crew.id, 100);
-  await alex.request(accountRoutes.blockUser, { params: { userId: maya.id } });
+  await alex.callRoute(accountRoutes.blockUser, { params: { userId: maya.id } });
   const page = await openApp(alex, `/crews/${crew.id}`);
   await expect(getMessage(page, 'You: Before the flood')).toBeInViewport();
 });

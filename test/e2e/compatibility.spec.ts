@@ -7,7 +7,7 @@ import { getComposer, getMessage, getMessageList, typeAndSend } from './support/
 import { openDeepLink } from './support/deepLinks';
 import { setOffline, writeDeviceText } from './support/device';
 import { expect, test } from './support/fixtures';
-import { expectFinishedScreen } from './support/screenChecks';
+import { expectAccessibleScreen } from './support/screenChecks';
 import { getButton, startEmptyWorkout, tickSet } from './support/workout';
 import { listDoneSets, saveActiveWorkout } from './support/workoutSetup';
 
@@ -32,7 +32,7 @@ test('a chat shows a message of an unknown kind as a placeholder, and keeps a re
   );
   await page.goto('/challenges');
   await expect(page.getByText('Update Rackmates to see this challenge')).toBeVisible();
-  await expectFinishedScreen(page, 'challenges-unsupported');
+  await expectAccessibleScreen(page, 'challenges-unsupported');
   await openDeepLink(page, '/crews');
   await expect(page.getByText('Ana: Update Rackmates to see this')).toBeVisible();
 
@@ -45,7 +45,7 @@ test('a chat shows a message of an unknown kind as a placeholder, and keeps a re
   await typeAndSend(page, 'so retarded');
   await expect(page.getByText("Slurs aren't allowed")).toBeVisible();
   await expect(getComposer(page)).toHaveValue('so retarded');
-  await expectFinishedScreen(page, 'chat-unsupported');
+  await expectAccessibleScreen(page, 'chat-unsupported');
 });
 
 test('an app that the server finds too old keeps logging, and its sets wait', async ({
@@ -64,7 +64,7 @@ test('an app that the server finds too old keeps logging, and its sets wait', as
   await page.getByRole('button', { name: /^Minimise/ }).click();
   await getButton(page, 'Update Rackmates to sync. You can keep logging.').click();
   await expect(page.getByText('Waiting to sync', { exact: true })).toBeVisible();
-  await expectFinishedScreen(page, 'sync-upgrade-required');
+  await expectAccessibleScreen(page, 'sync-upgrade-required');
 
   await page.unrouteAll();
   await page.reload();
@@ -80,7 +80,7 @@ test('a workout on a phone that is 4 hours behind is live', async ({ server, ope
   await startEmptyWorkout(page);
   await expect
     .poll(async () => {
-      const { liveWorkouts } = await viewer.request(liveWorkoutRoutes.listLiveWorkouts);
+      const { liveWorkouts } = await viewer.callRoute(liveWorkoutRoutes.listLiveWorkouts);
       return liveWorkouts.map(({ startedAt }) =>
         Math.trunc((server.clock.now() - startedAt) / MINUTE_MS),
       );

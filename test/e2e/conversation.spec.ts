@@ -23,7 +23,7 @@ import {
 import { expect, test } from './support/chatFixtures';
 import { attachPhotos } from './support/chatPhotos';
 import { setOffline } from './support/device';
-import { expectFinishedScreen } from './support/screenChecks';
+import { expectAccessibleScreen } from './support/screenChecks';
 import { getButton } from './support/workout';
 
 async function swipeRight(message: Locator): Promise<void> {
@@ -57,7 +57,7 @@ test('a reply by swipe mentions the second of two members with one name, and fol
   );
   await getComposer(page).fill('In. And @s');
   await expect(mayaPage.getByText('Alex is typing…')).toBeVisible();
-  await expectFinishedScreen(page, 'chat-mention-picker');
+  await expectAccessibleScreen(page, 'chat-mention-picker');
   await page.getByRole('group', { name: 'Mention' }).getByText('Sam (2)').click();
   await getButton(page, 'Send').click();
   await expect(getButton(mayaPage, 'You · Tomorrow at six?')).toBeVisible();
@@ -82,7 +82,7 @@ test('a reply by swipe mentions the second of two members with one name, and fol
   await getMessage(page, 'Maya: Seven (www.example.com/gym)').getByText('Maya').click();
   await getButton(page, 'Pin for everyone').click();
   await expect(mayaPage.getByRole('button', { name: 'Pinned: Seven' })).toBeVisible();
-  await expectFinishedScreen(mayaPage, 'chat-reply');
+  await expectAccessibleScreen(mayaPage, 'chat-reply');
 
   await blockUser(alex, maya.id);
   await expect(page.getByText('Message from someone you blocked')).toBeVisible();
@@ -100,13 +100,13 @@ test('photos queued offline in a direct chat send after a restart, and open in a
   await expect(getMessage(page, 'Maya: Show me')).toBeVisible();
   await setOffline(page, true);
   await attachPhotos(page, 4);
-  await expectFinishedScreen(page, 'chat-photo-draft');
+  await expectAccessibleScreen(page, 'chat-photo-draft');
   await getButton(page, 'Remove photo 4').click();
   await typeAndSend(page, 'Deep enough?');
   await expect(getMessage(page, 'You: Deep enough?')).toBeVisible();
   await page.reload();
   await expect(page.getByRole('progressbar', { name: 'Waiting for a connection' })).toBeVisible();
-  await expectFinishedScreen(page, 'chat-photos-queued');
+  await expectAccessibleScreen(page, 'chat-photos-queued');
 
   await setOffline(page, false);
   await expect(getMessageList(page).getByRole('progressbar')).toBeHidden();
@@ -131,9 +131,9 @@ test('photos queued offline in a direct chat send after a restart, and open in a
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await expect.poll(async () => (await photo.boundingBox()).width).toBeGreaterThan(1.5 * width);
-  await expectFinishedScreen(page, 'chat-photo-viewer');
+  await expectAccessibleScreen(page, 'chat-photo-viewer');
 
-  await alex.request(messageRoutes.deleteMessage, { params: { messageId: message.id } });
+  await alex.callRoute(messageRoutes.deleteMessage, { params: { messageId: message.id } });
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
@@ -153,7 +153,7 @@ test('a quote and a search result jump to an old message, and Jump to latest ret
 
   await getButton(page, 'You · The door code is 4711').click();
   await expect(originalRow).toBeInViewport({ ratio: 1 });
-  await expectFinishedScreen(page, 'chat-jump');
+  await expectAccessibleScreen(page, 'chat-jump');
   await page.getByRole('button', { name: 'Jump to latest' }).click();
   await expect(getMessage(page, 'Maya: Still right?')).toBeInViewport();
 
@@ -162,7 +162,7 @@ test('a quote and a search result jump to an old message, and Jump to latest ret
   await expect(page.getByText('No messages found')).toBeVisible();
   await page.getByRole('textbox', { name: 'Search messages' }).fill('DOOR co');
   await expect(page.getByTestId('search-result')).toContainText(['The door code is 4711']);
-  await expectFinishedScreen(page, 'chat-search');
+  await expectAccessibleScreen(page, 'chat-search');
   await page.getByTestId('search-result').click();
   await expect(originalRow).toBeInViewport({ ratio: 1 });
 
@@ -191,7 +191,7 @@ test("a card's screen shows the crew's replies and reactions, and takes new ones
   await discussion.getByRole('button', { name: 'Reply' }).click();
   await typeAndSend(page, 'Looked easy');
   await expect(discussion.getByTestId('text-message')).toContainText(['Felt heavy', 'Looked easy']);
-  await expectFinishedScreen(page, 'card-replies');
+  await expectAccessibleScreen(page, 'card-replies');
 
   await getButton(page, 'Back').click();
   await expect(getButton(page, '2 replies')).toBeVisible();

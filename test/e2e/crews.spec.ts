@@ -5,7 +5,7 @@ import { sendMessage } from '../support/messages';
 import { getMessage } from './support/chat';
 import { openDeepLink } from './support/deepLinks';
 import { expect, test } from './support/fixtures';
-import { expectFinishedScreen, expectScreenWithText } from './support/screenChecks';
+import { expectAccessibleScreen, expectScreenWithText } from './support/screenChecks';
 import { getButton } from './support/workout';
 
 test('acceptance 05: entering the code joins the crew, and a wrong code is not found', async ({
@@ -110,7 +110,7 @@ test("one crew's tab shows pictures, distinct names, messages, the week and what
   await page.goto(`/crews/${crew.id}/settings`);
   await choosePicture('Crew picture');
   await expect(pictures).toHaveCount(2);
-  await expectFinishedScreen(mayaPage, 'one-crew');
+  await expectAccessibleScreen(mayaPage, 'one-crew');
   await expectScreenWithText(page, 'crew-qr-code', 'Friends can scan this');
 
   await getButton(page, 'Crew picture').click();

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-import { expectFinishedScreen } from './support/screenChecks';
+import { expectAccessibleScreen } from './support/screenChecks';
 import {
   addExercises,
   finishWorkout,
@@ -81,7 +81,7 @@ test('a refused health permission is explained and leaves the toggle off', async
   await page.setViewportSize({ width: 390, height: 844 });
   await getSwitch(page, 'Apple Health').click();
   await expect(page.getByRole('alertdialog', { name: 'No access to Apple Health' })).toBeVisible();
-  await expectFinishedScreen(page, 'health-refused');
+  await expectAccessibleScreen(page, 'health-refused');
   await getButton(page, 'Not now').click();
   await expect(getSwitch(page, 'Apple Health')).not.toBeChecked();
 });

@@ -2,7 +2,7 @@ import { buildSplit, buildSplitDay } from '../factories/training';
 import { buildBlock } from '../factories/workouts';
 import { saveSplit } from '../support/workouts';
 import { expect, test } from './support/fixtures';
-import { expectFinishedScreen, expectScreenWithText } from './support/screenChecks';
+import { expectAccessibleScreen, expectScreenWithText } from './support/screenChecks';
 import {
   addExercises,
   finishWorkout,
@@ -36,7 +36,7 @@ test('a rower logs distance and time, and a carry keeps its weight with either',
   await getButton(page, 'Next').click();
   await pressKeys(page, '2500');
   await expect(getKeypad(page)).toContainText('5:00 /km');
-  await expectFinishedScreen(page, 'keypad-pace');
+  await expectAccessibleScreen(page, 'keypad-pace');
   await getButton(page, 'Done').click();
 
   await expect(getSetRow(page, "Farmer's Carry", 1)).toContainText('40 kg 0:30');
@@ -45,7 +45,7 @@ test('a rower logs distance and time, and a carry keeps its weight with either',
   await getButton(page, 'Log distance instead').click();
   await getButton(getSetRow(page, "Farmer's Carry", 2), 'Increase distance').click();
   await tickSet(page, "Farmer's Carry", 2);
-  await expectFinishedScreen(page, 'workout-distance');
+  await expectAccessibleScreen(page, 'workout-distance');
 
   const workoutId = await finishWorkout(page);
   await expectScreenWithText(page, 'card-distance', '5 km · 25:00');
@@ -63,7 +63,7 @@ test('a split gives a carry a distance or a time', async ({ server, openApp }) =
   await page.getByRole('button', { name: '1 day · 1 exercise' }).click();
   await page.getByRole('button', { name: /3 × 20 m/ }).click();
   await getButton(page, 'Increase distance').click();
-  await expectFinishedScreen(page, 'split-item-distance');
+  await expectAccessibleScreen(page, 'split-item-distance');
   await getButton(page.getByRole('dialog'), 'Done').click();
   await page.getByRole('button', { name: /3 × 25 m/ }).click();
   await page.getByRole('radio', { name: 'Time' }).click();

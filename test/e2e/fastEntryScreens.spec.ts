@@ -3,7 +3,7 @@ import { buildBlock } from '../factories/workouts';
 import { getBootstrap } from '../support/accounts';
 import { createCrew } from '../support/crews';
 import { expect, test } from './support/fixtures';
-import { expectFinishedScreen, expectScreenWithText } from './support/screenChecks';
+import { expectAccessibleScreen, expectScreenWithText } from './support/screenChecks';
 import {
   getButton,
   getKeypad,
@@ -52,7 +52,7 @@ test('warm-ups, suggestions and changed reps each take one tap', async ({ server
 
   const chips = page.getByRole('group', { name: 'Suggestions' }).getByRole('button');
   await expect(chips).toHaveText([/^110×\d+PR$/, /^110×\d+PR$/, /^110×\d+PR$/]);
-  await expectFinishedScreen(page, 'entry-suggestions');
+  await expectAccessibleScreen(page, 'entry-suggestions');
   const [expectedTexts, expectedBox] = [
     await chips.allTextContents(),
     await chips.last().boundingBox(),
@@ -63,7 +63,7 @@ test('warm-ups, suggestions and changed reps each take one tap', async ({ server
   await expectColumn(page, 'reps', [5, 3, 2, reps, reps, reps]);
   await expect(chips).toHaveText(expectedTexts);
   expect(await chips.last().boundingBox()).toEqual(expectedBox);
-  await expectFinishedScreen(page, 'entry-rested');
+  await expectAccessibleScreen(page, 'entry-rested');
 });
 
 test('a gym decides the plates, also on another device, until it is deselected', async ({
@@ -77,7 +77,7 @@ test('a gym decides the plates, also on another device, until it is deselected',
   await expectScreenWithText(page, 'gyms-empty', 'Short of a plate or two?');
   await getButton(page, 'Add a gym').click();
   await page.getByLabel('Gym name').fill('Garage');
-  await expectFinishedScreen(page, 'gym-new');
+  await expectAccessibleScreen(page, 'gym-new');
   await getButton(page, 'Save').click();
   await getButton(page, 'Decrease pairs of 25 kg').click({ clickCount: 6 });
   await getButton(page, 'Set range').click();
@@ -96,7 +96,7 @@ test('a gym decides the plates, also on another device, until it is deselected',
     .toMatchObject([
       { name: 'Garage', barWeights: [7.5, 10, 15, 20], dumbbellWeights: [2.5, 5, 10] },
     ]);
-  await expectFinishedScreen(page, 'gym');
+  await expectAccessibleScreen(page, 'gym');
 
   const otherPage = await openApp(user, '/workout');
   const weightField = getSetField(getSetRow(otherPage, 'Squat', 1), 'weight');
@@ -130,14 +130,14 @@ test('the rest timer shows over the keypad, a sheet, the picker and a chat, and 
 
   await getSetField(getSetRow(page, 'Squat', 2), 'weight').click();
   await expect(countdown).toBeInViewport();
-  await expectFinishedScreen(page, 'rest-keypad');
+  await expectAccessibleScreen(page, 'rest-keypad');
   await tickSet(page, 'Squat', 2);
   await getButton(page, 'Options for Squat').click();
   await expect(countdown).toBeInViewport();
-  await expectFinishedScreen(page, 'rest-sheet');
+  await expectAccessibleScreen(page, 'rest-sheet');
   await getButton(page, 'Replace exercise').click();
   await expect(page.getByLabel('Search exercises')).toBeVisible();
-  await expectFinishedScreen(page, 'rest-picker');
+  await expectAccessibleScreen(page, 'rest-picker');
   const expectedBox = await page.getByLabel('Search exercises').boundingBox();
   await advanceTime(90_000);
   await expect(getButton(page, 'Rest is over')).toBeVisible();

@@ -22,7 +22,7 @@ test('after a lost response, Create crew and Create challenge apply corrected in
   await getButton(page, 'Increase weekly goal').click();
   await getButton(page, 'Create crew').click();
   await expect(page.getByRole('heading', { name: 'Dawn Patrol' })).toBeVisible();
-  expect(await alex.request(crewRoutes.listCrews)).toMatchObject([
+  expect(await alex.callRoute(crewRoutes.listCrews)).toMatchObject([
     { name: 'Dawn Patrol', weeklyGoal: 4 },
   ]);
 
@@ -34,7 +34,7 @@ test('after a lost response, Create crew and Create challenge apply corrected in
   await page.getByRole('radio', { name: '2 weeks' }).click();
   await getButton(page, 'Create challenge').click();
   await expect(page.getByRole('heading', { name: 'Leaderboard' })).toBeVisible();
-  expect((await alex.request(challengeRoutes.listOpenChallenges)).challenges).toMatchObject([
+  expect((await alex.callRoute(challengeRoutes.listOpenChallenges)).challenges).toMatchObject([
     { endDate: '2027-01-19' },
   ]);
 

@@ -7,7 +7,7 @@ import { saveCustomExercise, saveSplit } from '../support/workouts';
 import { setOffline } from './support/device';
 import { getExerciseRow } from './support/exercisePicker';
 import { expect, test } from './support/fixtures';
-import { expectFinishedScreen, expectScreenWithText } from './support/screenChecks';
+import { expectAccessibleScreen, expectScreenWithText } from './support/screenChecks';
 import { getButton, getSetRow } from './support/workout';
 import {
   buildPendingBlock,
@@ -23,7 +23,7 @@ test('a thumbnail opens the guide offline, and Back returns to the same place', 
 }) => {
   const user = await server.createUser();
   const gym = buildGym({ name: 'Garage', equipment: ['pullUpBar'] });
-  await user.request(PERSONAL_ENTITIES.gym.saveRoute, { params: { id: gym.id }, body: gym });
+  await user.callRoute(PERSONAL_ENTITIES.gym.saveRoute, { params: { id: gym.id }, body: gym });
   await saveYesterdaysWorkout(user, [buildBlock('romanian-deadlift')]);
   await saveActiveWorkout(user, [buildPendingBlock('romanian-deadlift')]);
   const page = await openApp(user, '/workout', { reducedMotion: 'no-preference' });
@@ -47,7 +47,7 @@ test('a thumbnail opens the guide offline, and Back returns to the same place', 
   await expect
     .poll(async () => (await getBootstrap(user)).training.exercisePreferences)
     .toMatchObject([{ id: 'romanian-deadlift', pinnedNote: 'Straps from 90 kg' }]);
-  await expectFinishedScreen(page, 'guide-workout');
+  await expectAccessibleScreen(page, 'guide-workout');
 
   await getButton(page, 'Add exercise').click();
   await page.getByLabel('Search exercises').fill('pulldown');
@@ -103,7 +103,7 @@ test('an exercise without history opens on its guide, which a custom exercise fi
   ])
     await page.getByRole('group', { name: group }).getByRole('checkbox', { name }).click();
   await page.getByRole('textbox', { name: 'How to do it' }).fill('Short, quick steps');
-  await expectFinishedScreen(page, 'guide-custom-form');
+  await expectAccessibleScreen(page, 'guide-custom-form');
   await getButton(page, 'Save exercise').click();
   await expect(page.getByText('Mainly quads. Also abs.')).toBeVisible();
   await expect

@@ -10,7 +10,7 @@ import { saveWorkout } from '../support/workouts';
 import { getExerciseRow } from './support/exercisePicker';
 import { expect, test } from './support/fixtures';
 import { chooseHistoryFile } from './support/historyImport';
-import { expectFinishedScreen } from './support/screenChecks';
+import { expectAccessibleScreen } from './support/screenChecks';
 import { getGroup, getNextDayButton } from './support/splits';
 import { getButton, getSetField, getSetRow } from './support/workout';
 
@@ -24,7 +24,7 @@ const AMBIGUOUS_CSV = [
 const getHeading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 
 async function listWeighIns(user: TestUser) {
-  const { items } = await user.request(changeFeedRoutes.listMeasurementChanges, {
+  const { items } = await user.callRoute(changeFeedRoutes.listMeasurementChanges, {
     query: { afterRevision: 0 },
   });
   return items.filter(({ date }) => date < '2027').map(({ date, value }) => ({ date, value }));
@@ -134,7 +134,7 @@ test('the columns of an unknown workbook are matched and corrected, and its rout
   await expect(getGroup(page, 'First workout')).toContainText('Squat5 reps');
   await assignColumn('Heavy', 'Weight');
   await expect(getGroup(page, 'First workout')).toContainText('Squat100×5');
-  await expectFinishedScreen(page, 'import-columns');
+  await expectAccessibleScreen(page, 'import-columns');
   await getButton(page, 'Continue').click();
 
   await expect(page.getByText('Columns not used: Rounds, Scale (kg).')).toBeVisible();

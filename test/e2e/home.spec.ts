@@ -7,7 +7,7 @@ import { createCrew } from '../support/crews';
 import { saveSplit, saveWorkout } from '../support/workouts';
 import { createDevice, setOffline } from './support/device';
 import { expect, test } from './support/fixtures';
-import { expectFinishedScreen } from './support/screenChecks';
+import { expectAccessibleScreen } from './support/screenChecks';
 import { getNextDayButton } from './support/splits';
 import { finishWorkout, getButton, getSetRow, tickSet } from './support/workout';
 
@@ -123,7 +123,7 @@ test('a new device shows loading, an error with retry and offline until its firs
   failure.resolve();
   await expect(page.getByRole('heading', { name: "Couldn't load your account" })).toBeVisible();
   await expect(getButton(page, 'Try again')).toBeVisible();
-  await expectFinishedScreen(page, 'home-error');
+  await expectAccessibleScreen(page, 'home-error');
   await setOffline(page, true);
   await expect(page.getByRole('heading', { name: "You're offline" })).toBeVisible();
   await page.unrouteAll();
@@ -151,7 +151,7 @@ test('a split made before the first download can be trained, and outlives the do
   const nextDayButton = getNextDayButton(page, 'Next in Push Pull Legs: Pull day');
   await expect(nextDayButton).toBeVisible();
   await expect(page.getByText('Recent workouts')).toBeVisible();
-  await expectFinishedScreen(page, 'home-before-download');
+  await expectAccessibleScreen(page, 'home-before-download');
 
   await page.unrouteAll();
   await page.reload();

@@ -70,9 +70,9 @@ test('the strip is hidden offline, for a blocked user and after 15 minutes of in
   await setOffline(page, false);
   await expect(strip).toBeVisible();
   const params = { userId: lifter.id };
-  await viewer.request(accountRoutes.blockUser, { params });
+  await viewer.callRoute(accountRoutes.blockUser, { params });
   await expect(strip).toBeHidden();
-  await viewer.request(accountRoutes.unblockUser, { params });
+  await viewer.callRoute(accountRoutes.unblockUser, { params });
   await expect(strip).toBeVisible();
   await advanceTime(15 * MINUTE_MS);
   await expect(strip).toBeHidden();

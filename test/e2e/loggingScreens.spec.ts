@@ -2,7 +2,7 @@ import { buildBlock } from '../factories/workouts';
 import { createCrew } from '../support/crews';
 import { setOffline } from './support/device';
 import { expect, test } from './support/fixtures';
-import { expectFinishedScreen, expectFinishedSheet } from './support/screenChecks';
+import { expectAccessibleScreen, expectAccessibleSheet } from './support/screenChecks';
 import { getButton, getSetField, getSetRow, startEmptyWorkout, tickSet } from './support/workout';
 import { listDoneSets, saveActiveWorkout, saveYesterdaysWorkout } from './support/workoutSetup';
 
@@ -23,30 +23,30 @@ test('the live strip, Active Workout and its sheets are finished screens', async
   const page = await openApp(user);
   const joinButton = getButton(page, `Join ${partner.displayName}`);
   await expect(joinButton).toBeVisible();
-  await expectFinishedScreen(page, 'live-strip');
+  await expectAccessibleScreen(page, 'live-strip');
 
   await joinButton.click();
   const row = getSetRow(page, 'Bench Press', 1);
   await getButton(row, 'Increase weight').click();
   await tickSet(page, 'Bench Press', 1);
   await expect(page.getByRole('timer')).toBeVisible();
-  await expectFinishedScreen(page, 'workout');
+  await expectAccessibleScreen(page, 'workout');
 
   await getSetField(row, 'weight').click();
   await expect(getButton(page, 'Next')).toBeInViewport();
-  await expectFinishedScreen(page, 'keypad-weight');
+  await expectAccessibleScreen(page, 'keypad-weight');
   await getButton(page, 'Next').click();
-  await expectFinishedScreen(page, 'keypad-reps');
+  await expectAccessibleScreen(page, 'keypad-reps');
   await getButton(page, 'Close keypad').click();
 
   const blockMenu = 'Options for Bench Press';
-  await expectFinishedSheet(page, 'set-menu', 'Options for set 1');
-  await expectFinishedSheet(page, 'block-menu', blockMenu);
-  await expectFinishedSheet(page, 'exercise-settings', blockMenu, 'Rest time and weight step');
-  await expectFinishedSheet(page, 'block-note', blockMenu, 'Add note');
-  await expectFinishedSheet(page, 'workout-details', 'Name and note');
+  await expectAccessibleSheet(page, 'set-menu', 'Options for set 1');
+  await expectAccessibleSheet(page, 'block-menu', blockMenu);
+  await expectAccessibleSheet(page, 'exercise-settings', blockMenu, 'Rest time and weight step');
+  await expectAccessibleSheet(page, 'block-note', blockMenu, 'Add note');
+  await expectAccessibleSheet(page, 'workout-details', 'Name and note');
   await getButton(page, 'Finish').click();
-  await expectFinishedScreen(page, 'finish-dialog');
+  await expectAccessibleScreen(page, 'finish-dialog');
 });
 
 test('past and empty workouts in lb are finished screens', async ({ server, openApp }) => {
@@ -54,16 +54,16 @@ test('past and empty workouts in lb are finished screens', async ({ server, open
   const { id } = await saveYesterdaysWorkout(user, buildVariedBlocks());
   const page = await openApp(user, `/past-workout/${id}`);
   await expect(getSetField(getSetRow(page, 'Bench Press', 1), 'weight')).toHaveText('226');
-  await expectFinishedScreen(page, 'past-workout');
-  await expectFinishedSheet(page, 'past-workout-time', 'Duration');
+  await expectAccessibleScreen(page, 'past-workout');
+  await expectAccessibleSheet(page, 'past-workout-time', 'Duration');
 
   await page.goto(`/past-workout/${user.id}`);
   await expect(page.getByText("This isn't available any more.")).toBeVisible();
-  await expectFinishedScreen(page, 'past-workout-error');
+  await expectAccessibleScreen(page, 'past-workout-error');
   await getButton(page, 'Close').click();
   await startEmptyWorkout(page);
   await expect(page.getByText('What are you lifting?')).toBeVisible();
-  await expectFinishedScreen(page, 'workout-empty');
+  await expectAccessibleScreen(page, 'workout-empty');
 });
 
 test('a set that is refused with an unknown code moves no row, and syncs after Retry', async ({
@@ -84,17 +84,17 @@ test('a set that is refused with an unknown code moves no row, and syncs after R
   const notice = getButton(page, "1 change couldn't sync");
   await expect(notice).toBeVisible();
   expect(await row.boundingBox()).toEqual(expectedBox);
-  await expectFinishedScreen(page, 'workout-refused');
+  await expectAccessibleScreen(page, 'workout-refused');
   await notice.click();
-  await expectFinishedScreen(page, 'sync-refused');
+  await expectAccessibleScreen(page, 'sync-refused');
 
   await page.unrouteAll();
   await setOffline(page, true);
   await getButton(page, 'Retry Workout: Push day').click();
   await expect(page.getByText("You're offline")).toBeVisible();
-  await expectFinishedScreen(page, 'sync-offline');
+  await expectAccessibleScreen(page, 'sync-offline');
   await setOffline(page, false);
   await expect(page.getByText('Everything is synced')).toBeVisible();
-  await expectFinishedScreen(page, 'sync-empty');
+  await expectAccessibleScreen(page, 'sync-empty');
   expect(await listDoneSets(user, id)).toEqual(['60×8', '60×8']);
 });

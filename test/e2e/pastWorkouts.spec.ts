@@ -2,7 +2,7 @@ import { trainingRoutes } from '@rackmates/core/models/training';
 import { createCrew } from '../support/crews';
 import { getWorkout } from '../support/workouts';
 import { expect, test } from './support/fixtures';
-import { expectFinishedScreen } from './support/screenChecks';
+import { expectAccessibleScreen } from './support/screenChecks';
 import {
   addExercises,
   getButton,
@@ -68,7 +68,7 @@ test('a past workout is added with its local start and duration, across a restar
   await getButton(page, 'Save').click();
   const set = { weightKg: 100, reps: 5, done: true };
   await expect
-    .poll(async () => (await user.request(trainingRoutes.getHistorySnapshot)).workouts)
+    .poll(async () => (await user.callRoute(trainingRoutes.getHistorySnapshot)).workouts)
     .toMatchObject([
       {
         status: 'finished',
@@ -110,7 +110,7 @@ test('a workout added on a calendar day leaves out its untouched row, and its po
   const page = await openApp(user, '/profile');
   await page.getByRole('radio', { name: 'History' }).click();
   await page.getByRole('button', { name: /\b4 January/ }).click();
-  await expectFinishedScreen(page, 'history-day');
+  await expectAccessibleScreen(page, 'history-day');
   await getButton(page, 'Add past workout').click();
   await addExercises(page, 'Squat', 'Deadlift');
   await getButton(getSetRow(page, 'Squat', 1), 'Increase weight').click();

@@ -2,7 +2,7 @@ import { buildWorkbook } from '../factories/workbooks';
 import { getExerciseRow } from './support/exercisePicker';
 import { expect, test } from './support/fixtures';
 import { choosePlanPhoto, renderPlanPhoto } from './support/planPhotos';
-import { expectFinishedScreen } from './support/screenChecks';
+import { expectAccessibleScreen } from './support/screenChecks';
 import { closeSheet, expectDayItems, getGroup, getNextDayButton, typePlan } from './support/splits';
 import { getButton, getSetField, getSetRow } from './support/workout';
 
@@ -136,7 +136,7 @@ test('a retake from a workbook replaces the plan, and its weeks, loads and notes
   await expectDayItems(page, 'Legs', ['Squat, 3 × 5+', "Farmer's Carry, 4 × 40 m"]);
   await expect(getGroup(page, 'Push')).toBeHidden();
   await expect(page.getByRole('button', { name: 'Weeks Week 1, Week 2' })).toBeVisible();
-  await expectFinishedScreen(page, 'import-plan-preview');
+  await expectAccessibleScreen(page, 'import-plan-preview');
   await getButton(page, 'Save split').click();
   await getButton(page, 'Start').click();
   await expect(getSetField(getSetRow(page, 'Squat', 1), 'weight')).toHaveText('100');

@@ -2,7 +2,7 @@ import { buildStrongCsv } from '../factories/history';
 import { setOffline } from './support/device';
 import { expect, test } from './support/fixtures';
 import { chooseHistoryFile } from './support/historyImport';
-import { expectFinishedScreen } from './support/screenChecks';
+import { expectAccessibleScreen } from './support/screenChecks';
 import { chooseMenuAction, closeSheet, typePlan } from './support/splits';
 import { getButton } from './support/workout';
 
@@ -14,58 +14,58 @@ test('Home, the split builder and the exercise picker are finished screens', asy
 }) => {
   const page = await openApp(await server.createUser({ displayName: 'Maximiliana Featherstone' }));
   await expect(getButton(page, 'Create your split')).toBeVisible();
-  await expectFinishedScreen(page, 'home-empty');
+  await expectAccessibleScreen(page, 'home-empty');
 
   await getButton(page, 'Create your split').click();
-  await expectFinishedScreen(page, 'split-builder-empty');
+  await expectAccessibleScreen(page, 'split-builder-empty');
   await page.getByRole('button', { name: 'Push Pull Legs' }).click();
-  await expectFinishedScreen(page, 'starter-split');
+  await expectAccessibleScreen(page, 'starter-split');
   await getButton(page, 'Start with this split').click();
-  await expectFinishedScreen(page, 'split-builder');
+  await expectAccessibleScreen(page, 'split-builder');
   await page.getByRole('button', { name: /^Bench Press, / }).click();
-  await expectFinishedScreen(page, 'split-item');
+  await expectAccessibleScreen(page, 'split-item');
   await closeSheet(page);
   await chooseMenuAction(page, 'Push day', 'Reorder exercises');
-  await expectFinishedScreen(page, 'split-reorder');
+  await expectAccessibleScreen(page, 'split-reorder');
   await closeSheet(page);
   await getButton(page, 'Done').click();
   await page.getByRole('button', { name: 'Choose another day' }).click();
-  await expectFinishedScreen(page, 'day-chooser');
+  await expectAccessibleScreen(page, 'day-chooser');
   await getButton(page, 'All splits').click();
-  await expectFinishedScreen(page, 'splits');
+  await expectAccessibleScreen(page, 'splits');
 
   await page.getByRole('button', { name: /^Exercises/ }).click();
-  await expectFinishedScreen(page, 'exercise-picker');
+  await expectAccessibleScreen(page, 'exercise-picker');
   await page.getByLabel('Search exercises').fill('Yoke march');
   await getButton(page, 'Create exercise').click();
-  await expectFinishedScreen(page, 'custom-exercise');
+  await expectAccessibleScreen(page, 'custom-exercise');
 });
 
 test('plan import, history import and export are finished screens', async ({ server, openApp }) => {
   const page = await openApp(await server.createUser(), '/import-plan');
   await expect(getButton(page, 'Type or paste it')).toBeVisible();
-  await expectFinishedScreen(page, 'plan-source');
+  await expectAccessibleScreen(page, 'plan-source');
   await typePlan(page, ['Monday', 'Smith 45 row 3x8', 'Dips 3xF', 'the chest squeezy thing']);
-  await expectFinishedScreen(page, 'plan-preview');
+  await expectAccessibleScreen(page, 'plan-preview');
   await getButton(page, 'Assign the chest squeezy thing').click();
-  await expectFinishedScreen(page, 'plan-assign');
+  await expectAccessibleScreen(page, 'plan-assign');
 
   await page.goto('/import-history');
   await chooseHistoryFile(page, '%PDF-1.7');
   await expect(page.getByRole('alert')).toContainText('Choose a CSV, text or Excel');
-  await expectFinishedScreen(page, 'import-refused');
+  await expectAccessibleScreen(page, 'import-refused');
   await page.reload();
   await chooseHistoryFile(page, `${buildStrongCsv({ workoutCount: 3 })}\nTotal`);
   await expect(getButton(page, 'Kilograms')).toBeVisible();
-  await expectFinishedScreen(page, 'import-question');
+  await expectAccessibleScreen(page, 'import-question');
   await getButton(page, 'Kilograms').click();
-  await expectFinishedScreen(page, 'import-preview');
+  await expectAccessibleScreen(page, 'import-preview');
   await getButton(page, 'Import 3 workouts').click();
   await expect(getButton(page, 'See my profile')).toBeVisible();
-  await expectFinishedScreen(page, 'import-result');
+  await expectAccessibleScreen(page, 'import-result');
 
   await page.goto('/export');
   await setOffline(page, true);
   await expect(page.getByText('all your data needs a connection.')).toBeVisible();
-  await expectFinishedScreen(page, 'export-offline');
+  await expectAccessibleScreen(page, 'export-offline');
 });

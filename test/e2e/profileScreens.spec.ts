@@ -10,7 +10,7 @@ import { importHistory } from '../support/history';
 import { saveWorkout } from '../support/workouts';
 import { failRequests, setOffline } from './support/device';
 import { expect, test } from './support/fixtures';
-import { expectFinishedSheet, expectScreenWithText } from './support/screenChecks';
+import { expectAccessibleSheet, expectScreenWithText } from './support/screenChecks';
 import { getButton } from './support/workout';
 
 const PROFILE_URLS = new RegExp(
@@ -68,10 +68,10 @@ test('the profile screens are finished with a long history and long names, also 
   await expectScreenWithText(page, 'member-ranks', 'est. max');
   await selectSection(page, 'Cards');
   await expectScreenWithText(page, 'member-cards', 'Early one');
-  await expectFinishedSheet(page, 'member-menu', 'More options');
+  await expectAccessibleSheet(page, 'member-menu', 'More options');
   await getButton(page, 'Compare').click();
   await expectScreenWithText(page, 'compare', 'Estimated max');
-  await expectFinishedSheet(page, 'compare-crew-mate-picker', mate.displayName);
+  await expectAccessibleSheet(page, 'compare-crew-mate-picker', mate.displayName);
 
   // Only a phone without stored copies reaches these states.
   const newPhone = await openApp(user, '/health/live');

@@ -4,7 +4,7 @@ import { buildBlock, buildWorkout } from '../factories/workouts';
 import { saveSplit, saveWorkout } from '../support/workouts';
 import { setOffline } from './support/device';
 import { expect, test } from './support/fixtures';
-import { expectFinishedScreen } from './support/screenChecks';
+import { expectAccessibleScreen } from './support/screenChecks';
 import { chooseMenuAction, closeSheet, getGroup, getNextDayButton } from './support/splits';
 import { finishWorkout, getButton, getSetField, getSetRow, tickSet } from './support/workout';
 
@@ -44,10 +44,10 @@ test('a percentage programme starts from proposed maxes, and its 14 sets take at
   await getButton(page, 'Create your split').click();
   await getButton(page, 'More programmes').click();
   await page.getByRole('button', { name: '5/3/1 with 5×10' }).click();
-  await expectFinishedScreen(page, 'programme-preview');
+  await expectAccessibleScreen(page, 'programme-preview');
   await getButton(page, 'Start with this split').click();
   await expect(page.getByLabel('Split name')).toBeInViewport();
-  await expectFinishedScreen(page, 'programme-builder');
+  await expectAccessibleScreen(page, 'programme-builder');
   await getButton(page, 'Done').click();
   await setOffline(page, true);
 
@@ -55,7 +55,7 @@ test('a percentage programme starts from proposed maxes, and its 14 sets take at
   await expect(page.getByLabel('Squat (kg)')).toHaveValue('125');
   await getButton(page, 'Start Press day').click();
   await expect(page.getByRole('alert')).toHaveText("Today's sets need this one.");
-  await expectFinishedScreen(page, 'programme-weights');
+  await expectAccessibleScreen(page, 'programme-weights');
   await page.getByLabel('Overhead Press (kg)').fill('57.5');
   await getButton(page, 'Start Press day').click();
   await expectWeight(page, 'Overhead Press', 3, '50');
@@ -74,7 +74,7 @@ test('a percentage programme starts from proposed maxes, and its 14 sets take at
   await expect(getGroup(page, 'Squat day')).toContainText('87.5×3 · 100×3 · 112.5×3+');
   await expect(getGroup(page, 'Squat day')).toContainText('5 × 10 at 62.5');
   await page.getByRole('radio', { name: '✓ Week 1' }).scrollIntoViewIfNeeded();
-  await expectFinishedScreen(page, 'programme-overview');
+  await expectAccessibleScreen(page, 'programme-overview');
   await getButton(page, 'Back').click();
 
   const getTapCount = await startTapCounter(page);
@@ -84,7 +84,7 @@ test('a percentage programme starts from proposed maxes, and its 14 sets take at
   await expect(checkboxes).toHaveCount(14);
   await checkboxes.first().check();
   expect(await getTapCount()).toBe(2);
-  await expectFinishedScreen(page, 'programme-workout');
+  await expectAccessibleScreen(page, 'programme-workout');
   await getButton(getSetRow(page, 'Squat', 3).first(), 'Increase reps').click();
   for (const checkbox of await checkboxes.all()) await checkbox.check();
   await finishWorkout(page);
@@ -106,21 +106,21 @@ test('a plain split offers an increase and an update, and progresses once it has
   await getButton(page, 'Start').click();
   await expectWeight(page, 'Bench Press', 3, '60');
   await expect(getGroup(page, 'Suggestions').getByRole('button')).toHaveCount(3);
-  await expectFinishedScreen(page, 'increase-offer');
+  await expectAccessibleScreen(page, 'increase-offer');
   await getButton(page, '+2.5 kg').click();
   await expectWeight(page, 'Bench Press', 3, '62.5');
   await page.getByRole('button', { name: 'Add set' }).click();
   for (const setNumber of [1, 2, 3, 4]) await tickSet(page, 'Bench Press', setNumber);
   await finishWorkout(page);
   await expect(page.getByText('Keep for next time: 1 more set of Bench Press?')).toBeVisible();
-  await expectFinishedScreen(page, 'split-update-offer');
+  await expectAccessibleScreen(page, 'split-update-offer');
   await getButton(page, 'Update split').click();
 
   const otherPage = await openApp(user, `/split-builder/${split.id}`);
   await otherPage.getByRole('button', { name: /^Weeks/ }).click();
   await getButton(otherPage, 'Add week').click();
   await otherPage.getByLabel('Name of week 2').fill('Easy');
-  await expectFinishedScreen(otherPage, 'split-weeks');
+  await expectAccessibleScreen(otherPage, 'split-weeks');
   await closeSheet(otherPage);
   await getButton(otherPage, 'Bench Press, 4 × 8').click();
   await otherPage.getByRole('button', { name: 'More options' }).click();
@@ -128,7 +128,7 @@ test('a plain split offers an increase and an update, and progresses once it has
   await otherPage.getByRole('switch', { name: 'Own rest time' }).click();
   await getButton(otherPage, 'Increase rest time').click();
   await otherPage.getByLabel('Note', { exact: true }).fill('Pause each rep');
-  await expectFinishedScreen(otherPage, 'item-progression');
+  await expectAccessibleScreen(otherPage, 'item-progression');
   await otherPage.getByRole('radio', { name: 'Week 1' }).click();
   await otherPage.getByRole('switch', { name: 'Different sets this week' }).click();
   await getButton(otherPage, 'Add different sets').click();
@@ -138,7 +138,7 @@ test('a plain split offers an increase and an update, and progresses once it has
   await getButton(otherPage, 'Dismiss').click({ position: { x: 8, y: 8 } });
   await getButton(otherPage, 'Keep editing').click();
   await expect(otherPage.getByLabel('Percentage')).toHaveValue('151');
-  await expectFinishedScreen(otherPage, 'item-set-groups');
+  await expectAccessibleScreen(otherPage, 'item-set-groups');
   await otherPage.getByLabel('Percentage').fill('80');
   await closeSheet(otherPage);
   await getButton(otherPage, 'Done').click();
@@ -148,7 +148,7 @@ test('a plain split offers an increase and an update, and progresses once it has
   await expect(otherPage.getByText('Pause each rep')).toBeVisible();
   await expectWeight(otherPage, 'Bench Press', 1, '65');
   await expectWeight(otherPage, 'Bench Press', 5, '52.5');
-  await expectFinishedScreen(otherPage, 'progression-reason');
+  await expectAccessibleScreen(otherPage, 'progression-reason');
   await chooseMenuAction(otherPage, 'Bench Press', "Keep last time's weight");
   await expectWeight(otherPage, 'Bench Press', 5, '50');
   await getButton(getSetRow(otherPage, 'Bench Press', 1), 'Increase weight').click();
@@ -164,7 +164,7 @@ test('three questions recommend a starter split, whose items take every other ru
   const page = await openApp(await server.createUser(), '/split-builder');
   await page.getByRole('button', { name: 'Help me choose' }).click();
   await page.getByRole('radio', { name: 'Dumbbells' }).click();
-  await expectFinishedScreen(page, 'starter-questions');
+  await expectAccessibleScreen(page, 'starter-questions');
   await getButton(page, 'Show my split').click();
   await getButton(page, 'Start with this split').click();
   await expect(page.getByLabel('Split name')).toHaveValue('Dumbbells Only');
@@ -177,7 +177,7 @@ test('three questions recommend a starter split, whose items take every other ru
   await openRule('Dumbbell Romanian Deadlift', 'Stages');
   await getButton(getGroup(page, 'stage 2'), 'Decrease sets').click();
   await getButton(page, 'Remove stage 3').click();
-  await expectFinishedScreen(page, 'item-stages');
+  await expectAccessibleScreen(page, 'item-stages');
   await closeSheet(page);
   await openRule('Dumbbell Shoulder Press', 'Training max by reps');
   await getGroup(page, 'Set group 1').getByRole('button').click();

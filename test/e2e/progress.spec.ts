@@ -11,7 +11,7 @@ import { getCardCanvas, shareToStory } from './support/cards';
 import { setOffline } from './support/device';
 import { getExerciseRow } from './support/exercisePicker';
 import { expect, test } from './support/fixtures';
-import { expectFinishedSheet, expectScreenWithText } from './support/screenChecks';
+import { expectAccessibleSheet, expectScreenWithText } from './support/screenChecks';
 import { finishWorkout, getButton, getSetRow, tickSet } from './support/workout';
 import { saveActiveWorkout } from './support/workoutSetup';
 
@@ -93,7 +93,7 @@ test('muscles, consistency and a recap are finished screens, and a page is share
   await seedWeeklyWorkouts(alex);
   const page = await openApp(alex, '/progress/muscles');
   await expectScreenWithText(page, 'muscles', 'Quads got the most: 2 sets');
-  await expectFinishedSheet(page, 'muscle-weeks', 'Triceps: 0.5 sets, usually 0.5');
+  await expectAccessibleSheet(page, 'muscle-weeks', 'Triceps: 0.5 sets, usually 0.5');
 
   await page.goto('/progress/consistency');
   await selectOption(page, 'Time');
@@ -134,7 +134,7 @@ test('new bests are marked in the workout and on Finish, and 13 reps do not drop
   await finishWorkout(page);
   await expectScreenWithText(page, 'finish-summary', '25 workouts');
   await expect(getCardCanvas(page)).toBeInViewport({ ratio: 0.99 });
-  await expectFinishedSheet(
+  await expectAccessibleSheet(
     page,
     'finish-details',
     'Bench Press +4 reps on last time · 3 new bests',

@@ -34,7 +34,7 @@ test('a blocked person is listed, and can be reported with a message and unblock
   openApp,
 }) => {
   for (const body of ['Threat', 'Hello', 'Anyone in?']) await sendMessage(maya, crew.id, body);
-  await alex.request(accountRoutes.blockUser, { params: { userId: maya.id } });
+  await alex.callRoute(accountRoutes.blockUser, { params: { userId: maya.id } });
   const page = await openApp(alex, '/settings');
   await page.getByRole('button', { name: 'Blocked people' }).click();
   await expectScreenWithText(page, 'blocked-people-report', 'Tap the flag');
@@ -48,7 +48,7 @@ test('a blocked person is listed, and can be reported with a message and unblock
   await expect.poll(() => server.inbox.mails[0]?.text).toContain('> Threat');
   await getButton(page, 'Unblock Maya').click();
   await expect(page.getByRole('heading', { name: 'Nobody is blocked' })).toBeVisible();
-  expect((await alex.request(accountRoutes.getAccount)).blockedUsers).toEqual([]);
+  expect((await alex.callRoute(accountRoutes.getAccount)).blockedUsers).toEqual([]);
 });
 
 test("blocking from a message hides the sender's messages and offers to report it", async ({
@@ -81,7 +81,7 @@ test("a block removes the user's previews, unread counts, direct thread, banners
   openApp,
 }) => {
   const message = await sendMessage(alex, crew.id, 'Morning');
-  await maya.request(messageRoutes.addReaction, {
+  await maya.callRoute(messageRoutes.addReaction, {
     params: { messageId: message.id, reactionId: 'reaction-fire' },
   });
   await sendMessage(maya, crew.id, 'Rude');
@@ -93,7 +93,7 @@ test("a block removes the user's previews, unread counts, direct thread, banners
   await expect(crewsTab).toContainText('2');
   await expect(directThreadRow).toBeVisible();
 
-  await alex.request(accountRoutes.blockUser, { params: { userId: maya.id } });
+  await alex.callRoute(accountRoutes.blockUser, { params: { userId: maya.id } });
   await expect(crewCard).toHaveAccessibleName(/You: Morning 2 members/);
   await expect(directThreadRow).toBeHidden();
   await sendMessage(maya, crew.id, 'Still rude');
@@ -105,6 +105,6 @@ test("a block removes the user's previews, unread counts, direct thread, banners
   await crewCard.click();
   await expect(getMessage(page, 'You: Morning')).toBeVisible();
   await expect(page.getByRole('checkbox', { name: 'Fire, 1' })).toBeHidden();
-  await alex.request(accountRoutes.unblockUser, { params: { userId: maya.id } });
+  await alex.callRoute(accountRoutes.unblockUser, { params: { userId: maya.id } });
   await expect(page.getByRole('checkbox', { name: 'Fire, 1' })).toBeVisible();
 });

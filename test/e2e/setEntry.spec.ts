@@ -192,14 +192,14 @@ test('100 kg is 220.5 lb and then 100 kg again, with no record', async ({ server
   const day = buildSplitDay('Push', ['bench-press']);
   day.items[0]!.reps = 5;
   await saveSplit(user, buildSplit({ days: [day] }));
-  await user.request(accountRoutes.updateProfile, { body: { unit: 'lb' } });
+  await user.callRoute(accountRoutes.updateProfile, { body: { unit: 'lb' } });
   const page = await openApp(user);
   await getButton(page, 'Start').click();
   const row = getSetRow(page, 'Bench Press', 1);
   await expect(getSetField(row, 'weight')).toHaveText('220.5');
   await logSet(page, 'Bench Press', 1, [220.5, 5]);
 
-  await user.request(accountRoutes.updateProfile, { body: { unit: 'kg' } });
+  await user.callRoute(accountRoutes.updateProfile, { body: { unit: 'kg' } });
   await page.reload();
   await expect(getSetField(row, 'weight')).toHaveText('100');
   await getButton(getSetRow(page, 'Bench Press', 2), 'Increase weight').click();

@@ -7,7 +7,8 @@ import { expect, test } from './support/chatFixtures';
 import { setOffline } from './support/device';
 
 const getButtonContaining = (page: Page, name: string) => page.getByRole('button', { name });
-const fetchUser = async ({ request }: TestUser) => (await request(accountRoutes.getAccount)).user;
+const fetchUser = async ({ callRoute }: TestUser) =>
+  (await callRoute(accountRoutes.getAccount)).user;
 
 async function editSetting(page: Page, name: string, text: string): Promise<void> {
   await getButtonContaining(page, name).click();
@@ -69,7 +70,7 @@ test('a password is set, and changed with a code when the current one is forgott
   await page.getByLabel('New password').press('Enter');
   await expect(page).toHaveURL('/settings');
   const body = { email: alex.email, password: 'battery staple' };
-  expect((await alex.request(authRoutes.signIn, { body })).user.id).toBe(alex.id);
+  expect((await alex.callRoute(authRoutes.signIn, { body })).user.id).toBe(alex.id);
 });
 
 test('an offline sign-out revokes the session once the network is back', async ({

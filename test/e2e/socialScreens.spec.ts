@@ -10,8 +10,8 @@ import { getBanner, getMessage, openMessageActions, typeAndSend } from './suppor
 import { setOffline } from './support/device';
 import { test } from './support/fixtures';
 import {
-  expectFinishedScreen,
-  expectFinishedSheet,
+  expectAccessibleScreen,
+  expectAccessibleSheet,
   expectScreenWithText,
 } from './support/screenChecks';
 import { getButton } from './support/workout';
@@ -43,7 +43,10 @@ test('the sign-in screens and the web pages are finished', async ({ server, open
   await expectScreenWithText(page, 'profile-setup-error', 'Accept the terms to continue.');
 
   for (const pageName of ['privacy', 'deleteAccount'] as const) {
-    await expectFinishedScreen(await openApp(undefined, PAGE_PATHS[pageName]), `${pageName}-page`);
+    await expectAccessibleScreen(
+      await openApp(undefined, PAGE_PATHS[pageName]),
+      `${pageName}-page`,
+    );
   }
 });
 
@@ -57,14 +60,14 @@ test('the settings screens are finished', async ({ server, openApp }) => {
   await createCrew(user, [mate]);
   const page = await openApp(user, '/settings');
   await expectScreenWithText(page, 'settings', 'Bodyweight');
-  await expectFinishedSheet(page, 'bodyweight-sheet', 'Bodyweight');
-  await expectFinishedSheet(page, 'rest-default-sheet', 'Rest timer');
+  await expectAccessibleSheet(page, 'bodyweight-sheet', 'Bodyweight');
+  await expectAccessibleSheet(page, 'rest-default-sheet', 'Rest timer');
   await getButton(page, 'Change password').click();
   await expectScreenWithText(page, 'change-password', 'Current password');
   await getButton(page, 'Back').click();
   await getButton(page, 'Blocked people').click();
   await expectScreenWithText(page, 'blocked-users-empty', 'Nobody is blocked');
-  await user.request(accountRoutes.blockUser, { params: { userId: mate.id } });
+  await user.callRoute(accountRoutes.blockUser, { params: { userId: mate.id } });
   await expectScreenWithText(page, 'blocked-users', 'Unblock');
   await getButton(page, 'Back').click();
   await getButton(page, 'Delete account').click();
@@ -81,7 +84,7 @@ test('the screens of a first crew are finished', async ({ server, openApp }) => 
   await getButton(page, 'Back').click();
   await getButton(page, 'Create a crew').click();
   await page.getByLabel('Crew name').fill(LONG_CREW_NAME);
-  await expectFinishedScreen(page, 'create-crew');
+  await expectAccessibleScreen(page, 'create-crew');
   await getButton(page, 'Create crew').click();
   await expectScreenWithText(page, 'crew-chat-empty', 'Invite your friends');
 });
@@ -95,35 +98,35 @@ test('the screens of a full crew are finished', async ({ server, openApp }) => {
   );
   const crew = await createCrew(user, [mate, ...otherMates], { name: LONG_CREW_NAME });
   const deletedMessage = await sendMessage(otherMates[0], crew.id, 'Wrong chat');
-  await user.request(messageRoutes.deleteMessage, { params: { messageId: deletedMessage.id } });
+  await user.callRoute(messageRoutes.deleteMessage, { params: { messageId: deletedMessage.id } });
   const body = 'Squats at 7 tomorrow, then breakfast. Who is in?';
   const message = await sendMessage(mate, crew.id, body);
-  await user.request(messageRoutes.addReaction, {
+  await user.callRoute(messageRoutes.addReaction, {
     params: { messageId: message.id, reactionId: 'reaction-fire' },
   });
   await sendMessage(user, crew.id, 'Save me a rack');
   await sendMessage(mate, getDirectThreadId(user.id, mate.id), 'Spot me on Friday?');
-  await mate.request(accountRoutes.blockUser, { params: { userId: user.id } });
+  await mate.callRoute(accountRoutes.blockUser, { params: { userId: user.id } });
 
   const page = await openApp(user, '/crews');
   await expectScreenWithText(page, 'crews', 'Spot me on Friday?');
-  await expectFinishedSheet(page, 'crew-mate-picker', 'New message');
+  await expectAccessibleSheet(page, 'crew-mate-picker', 'New message');
   await page.getByRole('button', { name: 'Spot me on Friday?' }).click();
   await typeAndSend(page, 'Sure');
   await expectScreenWithText(page, 'direct-chat-error', 'Not sent.');
-  await expectFinishedSheet(page, 'direct-chat-menu', 'Chat options');
+  await expectAccessibleSheet(page, 'direct-chat-menu', 'Chat options');
 
   await sendMessage(otherMates[0], crew.id, 'In');
   await getBanner(page).getByRole('button', { name: LONG_CREW_NAME }).click();
   await expectScreenWithText(page, 'crew-chat', body);
   await openMessageActions(getMessage(page, `${LONG_NAME}: ${body}`));
-  await expectFinishedScreen(page, 'message-actions');
-  await expectFinishedSheet(page, 'report-sheet', 'Report');
+  await expectAccessibleScreen(page, 'message-actions');
+  await expectAccessibleSheet(page, 'report-sheet', 'Report');
   await setOffline(page, true);
   await typeAndSend(page, 'No signal in the basement');
   await expectScreenWithText(page, 'crew-chat-offline', 'Offline. Messages will send later.');
   await getButton(page, 'Crew settings').click();
   await expectScreenWithText(page, 'crew-settings', 'Lifter 28');
-  await expectFinishedSheet(page, 'rename-crew-sheet', `Name ${LONG_CREW_NAME}`);
-  await expectFinishedSheet(page, 'member-sheet', `Options for ${LONG_NAME}`);
+  await expectAccessibleSheet(page, 'rename-crew-sheet', `Name ${LONG_CREW_NAME}`);
+  await expectAccessibleSheet(page, 'member-sheet', `Options for ${LONG_NAME}`);
 });

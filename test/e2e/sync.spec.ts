@@ -34,7 +34,7 @@ async function createLifter(server: TestServer, options?: TestUserOptions): Prom
 }
 
 async function listNewWorkouts(user: TestUser) {
-  const { workouts } = await user.request(trainingRoutes.getHistorySnapshot);
+  const { workouts } = await user.callRoute(trainingRoutes.getHistorySnapshot);
   return workouts.filter(({ startedAt }) => startedAt >= TEST_START_TIME);
 }
 
@@ -175,7 +175,7 @@ test('refused changes are shown, and can be retried or discarded', async ({ serv
   await page.reload();
   await getButton(page, "2 changes couldn't sync").click();
 
-  await user.request(trainingRoutes.deleteSplit, { params: { splitId: splits[0]!.id } });
+  await user.callRoute(trainingRoutes.deleteSplit, { params: { splitId: splits[0]!.id } });
   await getButton(page, 'Retry Split: Full body').click();
   await getButton(page, 'Discard Split: Bro split').click();
   await getButton(page, 'Discard').click();

@@ -81,7 +81,7 @@ for (const version of listFixtureVersions()) {
     // An unreadable value or a refused item would replace this text.
     await expect(page.getByText('Everything is synced')).toBeVisible();
 
-    const { account, crews, training } = await user.request(bootstrapRoutes.getBootstrap);
+    const { account, crews, training } = await user.callRoute(bootstrapRoutes.getBootstrap);
     const activeWorkout = training.history.workouts.find(({ status }) => status === 'active');
     const cardPosts = await listCrewPosts(user, crews[0]!.id, 'card');
     const cards = await Promise.all(cardPosts.map(({ refId }) => getCard(user, refId!)));

@@ -89,7 +89,7 @@ test('two devices that each started a workout keep their sets, and one is asked 
   }
   await getButton(phone, 'Finish it').click();
   await expect(tablet.getByRole('checkbox', { checked: true })).toHaveCount(2);
-  const { workouts } = await user.request(trainingRoutes.getHistorySnapshot);
+  const { workouts } = await user.callRoute(trainingRoutes.getHistorySnapshot);
   expect(workouts.map((workout) => `${workout.status} ${countDoneSets(workout)}`).sort()).toEqual([
     'active 2',
     'finished 1',

@@ -110,7 +110,7 @@ export function createMemoryServer(getNow: () => number) {
   }));
 
   function createConnection(): MemoryConnection {
-    async function request(route: RouteDefinition, input: { body?: unknown } = {}) {
+    async function callRoute(route: RouteDefinition, input: { body?: unknown } = {}) {
       const handleRequest = handlersByRoute.get(route);
       if (!connection.isOnline || !handleRequest)
         throw new NetworkError(`${route.path} is unreachable`);
@@ -124,7 +124,7 @@ export function createMemoryServer(getNow: () => number) {
       interceptResponse: async () => {},
       requests: [],
       apiClient: {
-        request: request as ApiClient['request'],
+        callRoute: callRoute as ApiClient['callRoute'],
         buildUrl: (path) => path,
         getAuthHeaders: () => ({}),
       },

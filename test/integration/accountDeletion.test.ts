@@ -52,7 +52,7 @@ async function addReferencesFromOthers(): Promise<void> {
   });
   await postCard(member, (await saveWorkout(member, workout)).id, { selfieMediaId: memberMediaId });
   await saveWorkout(owner, buildWorkout());
-  await member.request(messageRoutes.addReaction, {
+  await member.callRoute(messageRoutes.addReaction, {
     params: { messageId: crewMessage.id, reactionId: 'reaction-fire' },
   });
   for (const [user, otherUser] of [
@@ -60,7 +60,7 @@ async function addReferencesFromOthers(): Promise<void> {
     [owner, author],
   ]) {
     await blockUser(user, otherUser.id);
-    await user.request(abuseReportRoutes.createReport, {
+    await user.callRoute(abuseReportRoutes.createReport, {
       params: { reportId: randomUUID() },
       body: {
         target: { type: 'user', id: otherUser.id },
@@ -87,14 +87,14 @@ async function addOutcomes(): Promise<void> {
     (await saveWorkout(author, buildWorkout({ startedAt: server.clock.now() }))).id,
   );
   await sendMessage(author, leftCrew.id, SHARED_TEXT);
-  await author.request(dropRoutes.openDrop, { params: { dropId: scenario.dropId } });
+  await author.callRoute(dropRoutes.openDrop, { params: { dropId: scenario.dropId } });
   server.clock.advanceTime(9 * DAY_MS);
   await server.runJobs();
   await leaveCrew(author, leftCrew.id);
   await acceptChallenge(member, await inviteOpponent(author, crewId, member, '2027-01-15'));
   await inviteOpponent(member, ownedCrew.id, author, '2027-01-16');
   await createChallenge(author, ownedCrew.id, { startDate: '2027-01-15' });
-  await author.request(weekRoutes.updateWeeklyGoal, {
+  await author.callRoute(weekRoutes.updateWeeklyGoal, {
     params: { crewId: ownedCrew.id },
     body: { weeklyGoal: 5 },
   });
@@ -153,7 +153,7 @@ test('each crew post remains as an empty placeholder', async () => {
 });
 
 test('closed weeks and finished challenges keep their outcomes', async () => {
-  const { items: weeks } = await member.request(weekRoutes.listClosedWeeks, {
+  const { items: weeks } = await member.callRoute(weekRoutes.listClosedWeeks, {
     params: { crewId },
     query: {},
   });

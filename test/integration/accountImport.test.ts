@@ -74,7 +74,7 @@ async function importText(user: TestUser, text: string, importId = randomUUID())
 }
 
 const listWorkouts = async (user: TestUser) =>
-  (await user.request(exportRoutes.exportWorkouts, { query: {} })).items;
+  (await user.callRoute(exportRoutes.exportWorkouts, { query: {} })).items;
 
 const describeWorkout = ({ name, note, startedAt, endedAt, blocks }) => ({
   name,
@@ -127,7 +127,7 @@ test("version 1.0.0's export imports, and imports again after an undo", async ()
   const user = await server.createUser();
   const importId = randomUUID();
   await importText(user, firstVersionText, importId);
-  await user.request(importRoutes.undoImport, { params: { importId } });
+  await user.callRoute(importRoutes.undoImport, { params: { importId } });
   const { contents } = await importText(user, firstVersionText);
 
   expect(contents.user).toMatchObject({ unit: 'kg', bodyweightKg: 83.217 });

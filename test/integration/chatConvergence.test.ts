@@ -107,7 +107,7 @@ test.each([1, 2, 3])(
       const client = clients[random.nextInt(CLIENT_COUNT)]!;
       operations.push(runRandomOperation(client, threadId, random).catch(ignoreNetworkError));
       // A round trip paces the operations to the server's speed while leaving them concurrent.
-      await client.user.request(messageRoutes.getThread, { params: { threadId } });
+      await client.user.callRoute(messageRoutes.getThread, { params: { threadId } });
     }
     await Promise.all(operations);
     for (const { chat, socketClient } of clients) {
@@ -124,7 +124,8 @@ test.each([1, 2, 3])(
       );
       expect(ownMessages.map(({ id }) => id)).toEqual(sentIds);
 
-      const getServerThread = () => user.request(messageRoutes.getThread, { params: { threadId } });
+      const getServerThread = () =>
+        user.callRoute(messageRoutes.getThread, { params: { threadId } });
       await expect.poll(getServerThread).toMatchObject({
         lastReadSequence: getThread()?.lastReadSequence,
       });

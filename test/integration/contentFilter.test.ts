@@ -22,19 +22,19 @@ const { id: crewId } = await createCrew(user, []);
 
 const WRITES: Record<string, (text: string) => Promise<unknown>> = {
   'display name': (displayName) =>
-    user.request(accountRoutes.updateProfile, { body: { displayName } }),
+    user.callRoute(accountRoutes.updateProfile, { body: { displayName } }),
   'new crew name': (name) =>
-    user.request(crewRoutes.createCrew, {
+    user.callRoute(crewRoutes.createCrew, {
       params: { crewId: randomUUID() },
       body: { name, weeklyGoal: 3 },
     }),
   'changed crew name': (name) =>
-    user.request(crewRoutes.renameCrew, { params: { crewId }, body: { name } }),
+    user.callRoute(crewRoutes.renameCrew, { params: { crewId }, body: { name } }),
   message: (body) => sendMessage(user, crewId, body),
   'photo caption': async (body) =>
     sendContent(user, crewId, { body, mediaIds: [await uploadMedia(user)] }),
   'message edit': async (body) =>
-    user.request(messageRoutes.editMessage, {
+    user.callRoute(messageRoutes.editMessage, {
       params: { messageId: (await sendMessage(user, crewId, 'Hi')).id },
       body: { body, editedAt: server.clock.now() },
     }),
@@ -52,7 +52,7 @@ test.each(Object.entries(WRITES))(
 test('a slur is refused as the display name of a new account', async () => {
   const body = { ...user, displayName: SLUR_TEXT, signUpToken: 'token', password: null };
   await expect(
-    user.request(authRoutes.signUp, { body: { ...body, hasAcceptedTerms: true } }),
+    user.callRoute(authRoutes.signUp, { body: { ...body, hasAcceptedTerms: true } }),
   ).rejects.toMatchObject({ code: 'offensive_text' });
 });
 

@@ -43,7 +43,7 @@ test('the quote, the pin, the excerpt and a draft reply of an old message follow
   const { chat, getState, getThread, original, threadId, user } = await openLongThread();
   const params = { messageId: original.id };
   await sendContent(user, threadId, { body: 'Yes', replyToId: original.id });
-  await user.request(messageRoutes.pinMessage, { params });
+  await user.callRoute(messageRoutes.pinMessage, { params });
   await chat.getExcerpts().loadExcerpt(threadId, original.sequence);
   chat.getAttachments().updateDraft(threadId, { replyToId: original.id, replyTo: original });
   const listCopies = () => [
@@ -54,12 +54,12 @@ test('the quote, the pin, the excerpt and a draft reply of an old message follow
   ];
   await expect.poll(listCopies).toEqual(Array(4).fill('Six?'));
 
-  await user.request(messageRoutes.editMessage, {
+  await user.callRoute(messageRoutes.editMessage, {
     params,
     body: { body: 'Seven?', editedAt: server.clock.now() },
   });
   await expect.poll(listCopies).toEqual(Array(4).fill('Seven?'));
-  await user.request(messageRoutes.deleteMessage, { params });
+  await user.callRoute(messageRoutes.deleteMessage, { params });
   await expect.poll(listCopies).toEqual([null, null, undefined, null]);
 });
 
@@ -131,7 +131,7 @@ test("an edit made offline does not replace another device's later one", async (
     .getEditQueue()
     .saveEntity({ id, body: 'Six?', editedAt: server.clock.now() - 1000 });
   await offlineDevice.stopDevice();
-  await user.request(messageRoutes.editMessage, {
+  await user.callRoute(messageRoutes.editMessage, {
     params: { messageId: id },
     body: { body: 'Seven?', editedAt: server.clock.now() },
   });

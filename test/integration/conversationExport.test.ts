@@ -13,8 +13,8 @@ const server = await startTestServer();
 afterAll(server.close);
 
 async function exportUserData(user: TestUser) {
-  const account = await user.request(exportRoutes.exportAccount);
-  const { items } = await user.request(exportRoutes.exportMessages, { query: {} });
+  const account = await user.callRoute(exportRoutes.exportAccount);
+  const { items } = await user.callRoute(exportRoutes.exportMessages, { query: {} });
   return { ...account, messages: items };
 }
 
@@ -29,7 +29,7 @@ test("the export has the user's reply as last edited, without the quoted text or
   const references = { replyToId: original.id, mediaIds: [await uploadMedia(user)] };
   const reply = await sendContent(user, crewId, { ...references, body: 'Replaced text' });
   const edit = { body: 'Edited text', editedAt: server.clock.now() };
-  await user.request(messageRoutes.editMessage, { params: { messageId: reply.id }, body: edit });
+  await user.callRoute(messageRoutes.editMessage, { params: { messageId: reply.id }, body: edit });
 
   const data = await exportUserData(user);
   expect(data.messages).toMatchObject([{ ...references, ...edit }]);
@@ -43,8 +43,8 @@ test("the export has the user's pictures and removals, and no invitation", async
   const { id: crewId, name } = await createCrew(owner, [member]);
   const pictureIds = [await uploadMedia(owner), await uploadMedia(owner)];
   await removeMember(owner, crewId, member.id);
-  await owner.request(accountRoutes.setPicture, { body: { mediaId: pictureIds[0] } });
-  await owner.request(crewRoutes.setCrewPicture, {
+  await owner.callRoute(accountRoutes.setPicture, { body: { mediaId: pictureIds[0] } });
+  await owner.callRoute(crewRoutes.setCrewPicture, {
     params: { crewId },
     body: { mediaId: pictureIds[1] },
   });

@@ -58,7 +58,7 @@ describe.each(['earlier', 'later'])('when the %s edit arrives first', (first) =>
     const merged = await sendEdits<Partial<CardDecoration>, unknown>(
       [{ selfieMediaId }, { caption: 'Second' }],
       (edit, updatedAt) =>
-        user.request(cardRoutes.postCard, {
+        user.callRoute(cardRoutes.postCard, {
           params: { cardId: id },
           body: { decoration: { ...decoration, ...edit }, updatedAt, revision },
         }),
@@ -79,7 +79,7 @@ describe.each(['earlier', 'later'])('when the %s edit arrives first', (first) =>
   test("an exercise's first settings keep a rest time and a weight step", async () => {
     const defaults = { restSec: null, weightStepKg: null, barWeightKg: null, revision: 0 };
     const merged = await sendEdits(['restSec', 'weightStepKg'], (field, updatedAt) =>
-      user.request(trainingRoutes.saveExercisePreference, {
+      user.callRoute(trainingRoutes.saveExercisePreference, {
         params: { exerciseId: first === 'later' ? 'dip' : 'squat' },
         body: { ...defaults, [field]: 5, updatedAt, editTimes: { [field]: updatedAt } },
       }),

@@ -45,20 +45,20 @@ function buildBenchWorkout(ageDays: number, weightKg: number, splitDayId: string
 async function readServerHistory(user: TestUser) {
   const params = { exerciseId, userId: user.id };
   const { records, workoutCount } = await getProfile(user);
-  const entries = await user.request(profileRoutes.listHistory, { params, query: {} });
+  const entries = await user.callRoute(profileRoutes.listHistory, { params, query: {} });
   const query = { cursor: entries.nextCursor ?? undefined };
   return {
     workoutCount,
     entries,
-    olderEntries: await user.request(profileRoutes.listHistory, { params, query }),
+    olderEntries: await user.callRoute(profileRoutes.listHistory, { params, query }),
     records: new Set(records),
-    activity: new Set(await user.request(profileRoutes.listActivity, { query: DATE_RANGE })),
-    sessions: await user.request(profileRoutes.listExerciseSessions, { params, query: {} }),
-    trend: await user.request(profileRoutes.getExerciseTrend, {
+    activity: new Set(await user.callRoute(profileRoutes.listActivity, { query: DATE_RANGE })),
+    sessions: await user.callRoute(profileRoutes.listExerciseSessions, { params, query: {} }),
+    trend: await user.callRoute(profileRoutes.getExerciseTrend, {
       params,
       query: { type: 'e1rm', range: 'all' },
     }),
-    performances: new Set((await user.request(trainingRoutes.getHistorySnapshot)).performances),
+    performances: new Set((await user.callRoute(trainingRoutes.getHistorySnapshot)).performances),
   };
 }
 
@@ -114,7 +114,7 @@ test('offline, a device reads what the server gives once its changes have synced
   expect(await readServerHistory(user)).toEqual(offlineHistory);
   expect(await readDeviceHistory(device)).toEqual(offlineHistory);
 
-  await user.request(importRoutes.undoImport, { params: { importId } });
+  await user.callRoute(importRoutes.undoImport, { params: { importId } });
   await device.syncDevice();
   expect(await readDeviceHistory(device)).toEqual({
     ...(await readServerHistory(user)),
@@ -185,7 +185,7 @@ test("a workout that synced before the first bootstrap follows another device's 
   device.training.saveWorkout(deletedWorkout);
   await device.syncDevice();
 
-  await user.request(trainingRoutes.deleteWorkout, {
+  await user.callRoute(trainingRoutes.deleteWorkout, {
     params: { workoutId: deletedWorkout.id },
     query: {},
   });

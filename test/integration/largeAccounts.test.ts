@@ -49,14 +49,14 @@ test.each([
   ['asc', finished.toReversed()],
 ] as const)('workouts of 900 kB are exported one a page with order %s', async (order, expected) => {
   const pages = await listPages((cursor) =>
-    user.request(exportRoutes.exportWorkouts, { query: { cursor, order } }),
+    user.callRoute(exportRoutes.exportWorkouts, { query: { cursor, order } }),
   );
   expect(pages).toEqual(expected.map(({ id }) => [id]));
 });
 
 test('the change feed returns workouts of 900 kB one a page', async () => {
   const pages = await listPages((cursor) =>
-    user.request(changeFeedRoutes.listWorkoutChanges, { query: { cursor, afterRevision: 0 } }),
+    user.callRoute(changeFeedRoutes.listWorkoutChanges, { query: { cursor, afterRevision: 0 } }),
   );
   expect(pages).toEqual(finished.toReversed().map(({ id }) => [id]));
 });
@@ -66,7 +66,7 @@ test('messages of 8 kB shorten chat and export pages, and none is skipped', asyn
   expect(listIds(thread.messages)).toEqual(messageIds.slice(-7));
   expect(listIds(await listMessages(user, threadId))).toEqual(messageIds);
   const pages = await listPages((cursor) =>
-    user.request(exportRoutes.exportMessages, { query: { cursor } }),
+    user.callRoute(exportRoutes.exportMessages, { query: { cursor } }),
   );
   expect(pages).toEqual([messageIds.slice(0, 100), messageIds.slice(100)]);
 });

@@ -17,8 +17,8 @@ async function createCrewWithPictures() {
   const [owner, member, nonMember] = await Promise.all([1, 2, 3].map(() => server.createUser()));
   const { id: crewId } = await createCrew(owner, [member]);
   const pictureIds = { user: await uploadMedia(owner), crew: await uploadMedia(owner) };
-  await owner.request(accountRoutes.setPicture, { body: { mediaId: pictureIds.user } });
-  await owner.request(crewRoutes.setCrewPicture, {
+  await owner.callRoute(accountRoutes.setPicture, { body: { mediaId: pictureIds.user } });
+  await owner.callRoute(crewRoutes.setCrewPicture, {
     params: { crewId },
     body: { mediaId: pictureIds.crew },
   });
@@ -41,8 +41,8 @@ test('a profile picture reaches crew-mates only, and its replacement deletes it'
   const { owner, member, nonMember, pictureIds } = await createCrewWithPictures();
   const updates = await recordServerEvents(member, 'user:update');
   const body = { mediaId: await uploadMedia(owner) };
-  await owner.request(accountRoutes.setPicture, { body });
-  await owner.request(accountRoutes.setPicture, { body });
+  await owner.callRoute(accountRoutes.setPicture, { body });
+  await owner.callRoute(accountRoutes.setPicture, { body });
   await expect.poll(() => updates).toMatchObject([{ id: owner.id, pictureId: body.mediaId }]);
   expect(await listStatuses(body.mediaId, [owner, member, nonMember])).toEqual([200, 200, 404]);
   await expectFileDeleted(pictureIds.user);
@@ -60,7 +60,7 @@ test('a crew picture is readable by current members only, and is deleted with th
 
 test('account deletion deletes the pictures that the user uploaded', async () => {
   const { owner, member, crewId, pictureIds } = await createCrewWithPictures();
-  await owner.request(accountRoutes.deleteAccount, { query: { confirmation: 'DELETE' } });
+  await owner.callRoute(accountRoutes.deleteAccount, { query: { confirmation: 'DELETE' } });
   await Promise.all(Object.values(pictureIds).map(expectFileDeleted));
   expect((await findCrew(member, crewId))?.pictureId).toBeNull();
 });
@@ -71,7 +71,7 @@ test.each(['user', 'crew'] as const)(
     const { owner, member, nonMember, crewId, pictureIds } = await createCrewWithPictures();
     const id = type === 'user' ? owner.id : crewId;
     const sendReport = (reporter: TestUser) =>
-      reporter.request(abuseReportRoutes.createReport, {
+      reporter.callRoute(abuseReportRoutes.createReport, {
         params: { reportId: randomUUID() },
         body: { target: { type, id }, reason: 'sexual', details: '' },
       });

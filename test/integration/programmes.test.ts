@@ -37,7 +37,7 @@ async function createUserWithProgramme() {
 /** Returns the next day as planned from the whole log, the server's snapshot and a phone's replica. */
 async function prescribeFromEachSource(user: TestUser, lifter: SimulatedLifter) {
   const { split } = lifter;
-  const snapshot = await user.request(trainingRoutes.getHistorySnapshot);
+  const snapshot = await user.callRoute(trainingRoutes.getHistorySnapshot);
   const device = await startHistoryDevice(server.url, user);
   await device.syncDevice();
   const position = findNextPosition(split, snapshot.workouts, '2027-01-04')!;

@@ -59,7 +59,7 @@ test('a workout that was started within the quota can be continued and finished 
   const { id } = await saveWorkout(user, buildWorkout({ status: 'active', blocks: [] }));
   await saveWorkout(user, buildLargeWorkout());
   const active = await saveWorkout(user, buildLargeWorkout({ id, status: 'active' }));
-  const { revision } = await user.request(trainingRoutes.saveWorkoutDelta, {
+  const { revision } = await user.callRoute(trainingRoutes.saveWorkoutDelta, {
     params: { workoutId: id },
     body: extractWorkoutDelta(active, editSet(active, { reps: 10 })),
   });

@@ -35,14 +35,14 @@ describe.each(listFixtureVersions())('the migrated database of version %s', (ver
   afterAll(() => server.close());
 
   test('lists the session as a device that was last used at the upgrade', async () => {
-    const [device] = (await user.request(authRoutes.listDevices)).devices;
+    const [device] = (await user.callRoute(authRoutes.listDevices)).devices;
     expect(device).toMatchObject({ name: null, isCurrent: true });
     expect(device.lastUsedAt).toBeGreaterThan(Date.now() - HOUR_MS);
   });
 
   test('has the account, with its password, block, items and report', async () => {
     const body = { email: user.email, password: 'rackmates' };
-    expect(await user.request(authRoutes.signIn, { body })).toMatchObject({
+    expect(await user.callRoute(authRoutes.signIn, { body })).toMatchObject({
       user: { displayName: 'SharedMarker A', bodyweightKg: 83.217, healthSync: true },
     });
     expect(bootstrap.account.blockedUsers).toMatchObject([{ displayName: 'Owner' }]);
@@ -61,7 +61,7 @@ describe.each(listFixtureVersions())('the migrated database of version %s', (ver
     expect(
       bootstrap.training.history.workouts.filter(({ importId }) => importId === null),
     ).toMatchObject([workout, workout, workout]);
-    expect(await user.request(importRoutes.listImports)).toMatchObject([
+    expect(await user.callRoute(importRoutes.listImports)).toMatchObject([
       { source: 'strong', workoutCount: 1 },
     ]);
     expect(await getProfile(user)).toMatchObject({
@@ -94,7 +94,7 @@ describe.each(listFixtureVersions())('the migrated database of version %s', (ver
 
   test('accepts new data, and closes the stored week and challenge', async () => {
     onTestFinished(user.socketClient.disconnect);
-    const [challenge] = (await user.request(challengeRoutes.listOpenChallenges)).challenges;
+    const [challenge] = (await user.callRoute(challengeRoutes.listOpenChallenges)).challenges;
     // The stored workouts of the first day precede the challenge's creation.
     expect(challenge?.entries[0]).toMatchObject({ user: { id: user.id }, score: 2 });
     const blocks = [buildBlock('bench-press', [[80, 5], {}, {}])];

@@ -40,7 +40,7 @@ function importWorkouts(user: TestUser, workoutCount: number, ageDays: number) {
 }
 
 const undoImport = (user: TestUser, { id }: { id: string }) =>
-  user.request(importRoutes.undoImport, { params: { importId: id } });
+  user.callRoute(importRoutes.undoImport, { params: { importId: id } });
 
 const indexContent = (entities: readonly { id: string }[]) =>
   Object.fromEntries(
@@ -48,7 +48,7 @@ const indexContent = (entities: readonly { id: string }[]) =>
   );
 
 async function listWorkouts(user: TestUser, cursor?: string): Promise<{ id: string }[]> {
-  const { items, nextCursor } = await user.request(exportRoutes.exportWorkouts, {
+  const { items, nextCursor } = await user.callRoute(exportRoutes.exportWorkouts, {
     query: { cursor },
   });
   return nextCursor ? [...items, ...(await listWorkouts(user, nextCursor))] : items;
@@ -61,7 +61,7 @@ async function readAccount(user: TestUser) {
     activeWorkouts: indexContent(
       training.history.workouts.filter(({ status }) => status === 'active'),
     ),
-    imports: indexContent(await user.request(importRoutes.listImports)),
+    imports: indexContent(await user.callRoute(importRoutes.listImports)),
     splits: indexContent(training.splits.splits),
     customExercises: indexContent(training.customExercises),
     exercisePreferences: indexContent(training.exercisePreferences),
@@ -93,7 +93,7 @@ test('phones upload what a restored server lacks, after its revisions have overt
   const staleDevice = await startHistoryDevice(server.url, user);
   await staleDevice.syncDevice();
   const exercise = await saveCustomExercise(user, buildCustomExercise());
-  await user.request(trainingRoutes.saveExercisePreference, {
+  await user.callRoute(trainingRoutes.saveExercisePreference, {
     params: { exerciseId: exercise.id },
     body: { restSec: 45, weightStepKg: null, barWeightKg: null, updatedAt: 1, revision: 0 },
   });

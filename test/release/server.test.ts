@@ -114,7 +114,7 @@ test('npm start migrates an empty database, signs a user up by code and logs a w
   expect((await fetch(`${deployment.url}/dev/inbox`)).status).toBe(404);
   const user = await signUp(deployment, 'alex@rackmates.test');
   await saveWorkout(user, buildRecentWorkout());
-  expect((await user.request(recordRoutes.getRecords)).records).toContainEqual(
+  expect((await user.callRoute(recordRoutes.getRecords)).records).toContainEqual(
     expect.objectContaining({ exerciseId: 'bench-press', type: 'e1rm', value: 76 }),
   );
 });

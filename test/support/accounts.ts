@@ -24,7 +24,7 @@ export function createAnonymousClient(serverUrl: string): ApiClient {
 
 /** Requests a code and returns it from the inbox. */
 export async function requestCode({ url, inbox }: MailingServer, email: string): Promise<string> {
-  await createAnonymousClient(url).request(authRoutes.requestCode, { body: { email } });
+  await createAnonymousClient(url).callRoute(authRoutes.requestCode, { body: { email } });
   return inbox.findLatestCode(email)!;
 }
 
@@ -47,7 +47,7 @@ export function getOutcome(response: Promise<object>): Promise<string> {
 
 async function verifyEmail(server: MailingServer, email: string) {
   const body = { email, code: await requestCode(server, email) };
-  return createAnonymousClient(server.url).request(authRoutes.verifyCode, { body });
+  return createAnonymousClient(server.url).callRoute(authRoutes.verifyCode, { body });
 }
 
 /** Verifies an address without an account, and returns a valid sign-up for it. */
@@ -68,7 +68,7 @@ export async function prepareSignUp(server: MailingServer, email: string): Promi
 
 export async function signUp(server: MailingServer, email: string): Promise<TestUser> {
   const body = await prepareSignUp(server, email);
-  const { user, token } = await createAnonymousClient(server.url).request(authRoutes.signUp, {
+  const { user, token } = await createAnonymousClient(server.url).callRoute(authRoutes.signUp, {
     body,
   });
   return connectTestUser(server.url, user, token);
@@ -82,17 +82,19 @@ export async function signInWithCode(server: MailingServer, email: string): Prom
 }
 
 export function getBootstrap(user: TestUser): Promise<Bootstrap> {
-  return user.request(bootstrapRoutes.getBootstrap);
+  return user.callRoute(bootstrapRoutes.getBootstrap);
 }
 
 export function updateProfile(user: TestUser, changes: ProfileChanges): Promise<User> {
-  return user.request(accountRoutes.updateProfile, { body: changes });
+  return user.callRoute(accountRoutes.updateProfile, { body: changes });
 }
 
 export function blockUser(user: TestUser, blockedId: string): Promise<AccountBootstrap> {
-  return user.request(accountRoutes.blockUser, { params: { userId: blockedId } });
+  return user.callRoute(accountRoutes.blockUser, { params: { userId: blockedId } });
 }
 
 export async function deleteAccount(user: TestUser): Promise<void> {
-  await user.request(accountRoutes.deleteAccount, { query: { confirmation: DELETE_CONFIRMATION } });
+  await user.callRoute(accountRoutes.deleteAccount, {
+    query: { confirmation: DELETE_CONFIRMATION },
+  });
 }

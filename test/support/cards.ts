@@ -22,7 +22,7 @@ export async function uploadMedia(
     'file',
     new Blob([new Uint8Array(content ?? (await buildPhoto().jpeg().toBuffer()))]),
   );
-  await user.request(mediaRoutes.uploadMedia, { params: { mediaId }, formData });
+  await user.callRoute(mediaRoutes.uploadMedia, { params: { mediaId }, formData });
   return mediaId;
 }
 
@@ -44,16 +44,16 @@ export function postCard(
   decoration?: Partial<CardDecoration>,
   updatedAt = TEST_START_TIME,
 ): Promise<CardState> {
-  return user.request(cardRoutes.postCard, {
+  return user.callRoute(cardRoutes.postCard, {
     params: { cardId },
     body: { decoration: decoration ? { ...EMPTY_DECORATION, ...decoration } : null, updatedAt },
   });
 }
 
 export function getCard(user: TestUser, cardId: string): Promise<Card> {
-  return user.request(cardRoutes.getCard, { params: { cardId } });
+  return user.callRoute(cardRoutes.getCard, { params: { cardId } });
 }
 
 export function deleteCard(user: TestUser, cardId: string): Promise<CardState> {
-  return user.request(cardRoutes.deleteCard, { params: { cardId } });
+  return user.callRoute(cardRoutes.deleteCard, { params: { cardId } });
 }

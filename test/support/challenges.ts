@@ -33,7 +33,7 @@ export function createChallenge(
   overrides?: Partial<ChallengeInput>,
   challengeId: string = randomUUID(),
 ): Promise<Challenge> {
-  return creator.request(challengeRoutes.createChallenge, {
+  return creator.callRoute(challengeRoutes.createChallenge, {
     params: { challengeId },
     body: buildChallengeInput(crewId, overrides),
   });
@@ -43,7 +43,7 @@ function createRequester(
   routeName: `${'get' | 'accept' | 'decline' | 'join' | 'cancel'}Challenge`,
 ) {
   return (user: TestUser, challengeId: string): Promise<Challenge> =>
-    user.request(challengeRoutes[routeName], { params: { challengeId } });
+    user.callRoute(challengeRoutes[routeName], { params: { challengeId } });
 }
 
 export const getChallenge = createRequester('getChallenge');

@@ -3,7 +3,7 @@ import { crewRoutes, type Crew, type NewCrew } from '@rackmates/core/models/crew
 import type { TestUser } from './testUser';
 
 export function joinCrew(user: TestUser, { code }: Pick<Crew, 'code'>): Promise<Crew> {
-  return user.request(crewRoutes.joinCrew, { body: { code } });
+  return user.callRoute(crewRoutes.joinCrew, { body: { code } });
 }
 
 /** Creates a crew that `members` then join, in order. */
@@ -12,7 +12,7 @@ export async function createCrew(
   members: readonly TestUser[] = [],
   { name = 'Dawn Patrol', weeklyGoal = 3 }: Partial<NewCrew> = {},
 ): Promise<Crew> {
-  let crew = await owner.request(crewRoutes.createCrew, {
+  let crew = await owner.callRoute(crewRoutes.createCrew, {
     params: { crewId: randomUUID() },
     body: { name, weeklyGoal },
   });
@@ -21,13 +21,13 @@ export async function createCrew(
 }
 
 export async function leaveCrew(user: TestUser, crewId: string): Promise<void> {
-  await user.request(crewRoutes.leaveCrew, { params: { crewId } });
+  await user.callRoute(crewRoutes.leaveCrew, { params: { crewId } });
 }
 
 export function removeMember(owner: TestUser, crewId: string, userId: string): Promise<Crew> {
-  return owner.request(crewRoutes.removeMember, { params: { crewId, userId } });
+  return owner.callRoute(crewRoutes.removeMember, { params: { crewId, userId } });
 }
 
 export async function findCrew(user: TestUser, crewId: string): Promise<Crew | undefined> {
-  return (await user.request(crewRoutes.listCrews)).find(({ id }) => id === crewId);
+  return (await user.callRoute(crewRoutes.listCrews)).find(({ id }) => id === crewId);
 }

@@ -23,7 +23,7 @@ export async function importHistory(
 ): Promise<HistoryImport> {
   let result: HistoryImport | undefined;
   for (const body of buildHistoryBatches(csvText, user.timeZone)) {
-    result = await user.request(importRoutes.importBatch, {
+    result = await user.callRoute(importRoutes.importBatch, {
       params: { importId },
       body,
     });
@@ -33,5 +33,5 @@ export async function importHistory(
 }
 
 export function getProfile(viewer: TestUser, userId: string = viewer.id): Promise<Profile> {
-  return viewer.request(profileRoutes.getProfile, { params: { userId } });
+  return viewer.callRoute(profileRoutes.getProfile, { params: { userId } });
 }

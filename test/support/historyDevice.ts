@@ -57,7 +57,7 @@ export async function startHistoryDevice(
     requestBootstrap: () => undefined,
   };
   const { getEpoch, setEpoch } = createEpochTracker(storage, credentials);
-  if (hasEpoch) setEpoch((await user.request(bootstrapRoutes.getBootstrap)).databaseEpoch);
+  if (hasEpoch) setEpoch((await user.callRoute(bootstrapRoutes.getBootstrap)).databaseEpoch);
   const training = createTrainingSync(services);
   const cards = createCardSync(services);
   const history = createHistorySync({
@@ -95,7 +95,7 @@ export async function startHistoryDevice(
     async syncDevice() {
       await outbox.flushQueues();
       await outbox.flushQueues();
-      const bootstrap = await apiClient.request(bootstrapRoutes.getBootstrap);
+      const bootstrap = await apiClient.callRoute(bootstrapRoutes.getBootstrap);
       setEpoch(bootstrap.databaseEpoch);
       training.applyBootstrap(bootstrap.training);
       await history.downloadChanges();

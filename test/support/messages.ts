@@ -47,7 +47,7 @@ export async function listAllMessages(
   threadId: string,
   before?: number,
 ): Promise<Message[]> {
-  const { messages, olderCursor } = await user.request(messageRoutes.listMessages, {
+  const { messages, olderCursor } = await user.callRoute(messageRoutes.listMessages, {
     params: { threadId },
     query: { before },
   });

@@ -11,7 +11,7 @@ export type TestUserOptions = Partial<NewUser> & { password?: string };
 /** A signed-in account that talks to the server through the app's own clients. */
 export interface TestUser extends User {
   token: string;
-  request: ApiClient['request'];
+  callRoute: ApiClient['callRoute'];
   openStream: ApiClient['openStream'];
   socketClient: SocketClient;
   /** Resolves once the socket is connected. */
@@ -25,7 +25,7 @@ export function connectTestUser(serverUrl: string, user: User, token: string): T
   return {
     ...user,
     token,
-    request: apiClient.request,
+    callRoute: apiClient.callRoute,
     openStream: apiClient.openStream,
     socketClient,
     connectSocket: () =>

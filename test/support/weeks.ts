@@ -19,7 +19,7 @@ export function closeWeeksAt(server: TestServer, time: string | number): Promise
 }
 
 export function getWeekStatus(user: TestUser, crewId: string): Promise<WeekStatus> {
-  return user.request(weekRoutes.getWeekStatus, { params: { crewId } });
+  return user.callRoute(weekRoutes.getWeekStatus, { params: { crewId } });
 }
 
 export function updateWeeklyGoal(
@@ -27,7 +27,7 @@ export function updateWeeklyGoal(
   crewId: string,
   weeklyGoal: number,
 ): Promise<WeekStatus> {
-  return user.request(weekRoutes.updateWeeklyGoal, { params: { crewId }, body: { weeklyGoal } });
+  return user.callRoute(weekRoutes.updateWeeklyGoal, { params: { crewId }, body: { weeklyGoal } });
 }
 
 /** Returns every closed week, oldest first. */
@@ -36,7 +36,7 @@ export async function listClosedWeeks(
   crewId: string,
   cursor?: string,
 ): Promise<ClosedWeek[]> {
-  const { items, nextCursor } = await user.request(weekRoutes.listClosedWeeks, {
+  const { items, nextCursor } = await user.callRoute(weekRoutes.listClosedWeeks, {
     params: { crewId },
     query: { cursor },
   });
@@ -45,11 +45,11 @@ export async function listClosedWeeks(
 }
 
 export async function listDrops(user: TestUser): Promise<Drop[]> {
-  return (await user.request(dropRoutes.getInventory)).drops;
+  return (await user.callRoute(dropRoutes.getInventory)).drops;
 }
 
 export function openDrop(user: TestUser, dropId: string): Promise<OpenedDrop> {
-  return user.request(dropRoutes.openDrop, { params: { dropId } });
+  return user.callRoute(dropRoutes.openDrop, { params: { dropId } });
 }
 
 /** Adds items to the user's inventory without a drop. */

@@ -4,40 +4,43 @@ import { trainingRoutes, type Tombstone } from '@rackmates/core/models/training'
 import type { SetEntry, Workout } from '@rackmates/core/models/workouts';
 import type { TestUser } from './testUser';
 
-type Client = Pick<TestUser, 'request'>;
+type Client = Pick<TestUser, 'callRoute'>;
 
 /** Returns the server's merged copy. */
-export function saveWorkout({ request }: Client, workout: Workout): Promise<Workout> {
-  return request(trainingRoutes.saveWorkout, { params: { workoutId: workout.id }, body: workout });
+export function saveWorkout({ callRoute }: Client, workout: Workout): Promise<Workout> {
+  return callRoute(trainingRoutes.saveWorkout, {
+    params: { workoutId: workout.id },
+    body: workout,
+  });
 }
 
-export function autoFinishWorkout({ request }: Client, workout: Workout): Promise<Workout> {
+export function autoFinishWorkout({ callRoute }: Client, workout: Workout): Promise<Workout> {
   const params = { workoutId: workout.id };
-  return request(trainingRoutes.autoFinishWorkout, { params, body: workout });
+  return callRoute(trainingRoutes.autoFinishWorkout, { params, body: workout });
 }
 
-export function getWorkout({ request }: Client, workoutId: string): Promise<Workout> {
-  return request(trainingRoutes.getWorkout, { params: { workoutId } });
+export function getWorkout({ callRoute }: Client, workoutId: string): Promise<Workout> {
+  return callRoute(trainingRoutes.getWorkout, { params: { workoutId } });
 }
 
 export function deleteWorkout(
-  { request }: Client,
+  { callRoute }: Client,
   workoutId: string,
   revision?: number,
 ): Promise<Tombstone | Workout> {
-  return request(trainingRoutes.deleteWorkout, { params: { workoutId }, query: { revision } });
+  return callRoute(trainingRoutes.deleteWorkout, { params: { workoutId }, query: { revision } });
 }
 
-export function saveSplit({ request }: Client, split: Split): Promise<Split | Tombstone> {
-  return request(trainingRoutes.saveSplit, { params: { splitId: split.id }, body: split });
+export function saveSplit({ callRoute }: Client, split: Split): Promise<Split | Tombstone> {
+  return callRoute(trainingRoutes.saveSplit, { params: { splitId: split.id }, body: split });
 }
 
 export function saveCustomExercise(
-  { request }: Client,
+  { callRoute }: Client,
   exercise: CustomExercise,
 ): Promise<CustomExercise> {
   const params = { exerciseId: exercise.id };
-  return request(trainingRoutes.saveCustomExercise, { params, body: exercise });
+  return callRoute(trainingRoutes.saveCustomExercise, { params, body: exercise });
 }
 
 /** Returns `workout` with a newer version of one set, by default the first. */

@@ -14,11 +14,11 @@ export async function createServerData(server: TestServer): Promise<Scenario> {
   const scenario = await createScenario(await createScenarioCrew(server));
   const { author, owner } = scenario.users;
   await openDrop(author, scenario.dropId);
-  await author.request(authRoutes.changePassword, { body: { password: TEST_PASSWORD } });
+  await author.callRoute(authRoutes.changePassword, { body: { password: TEST_PASSWORD } });
   // The stored rest timer must still be running when a slow test reaches it.
-  await author.request(accountRoutes.updateProfile, { body: { restDefaultSec: MAX_REST_SEC } });
-  await author.request(accountRoutes.blockUser, { params: { userId: owner.id } });
-  await author.request(abuseReportRoutes.createReport, {
+  await author.callRoute(accountRoutes.updateProfile, { body: { restDefaultSec: MAX_REST_SEC } });
+  await author.callRoute(accountRoutes.blockUser, { params: { userId: owner.id } });
+  await author.callRoute(abuseReportRoutes.createReport, {
     params: { reportId: randomUUID() },
     body: { target: { type: 'user', id: owner.id }, reason: 'spam', details: 'Sells supplements' },
   });

@@ -22,6 +22,6 @@ test('seedDatabase creates a crew of four with a streak, of which a new account 
 
   const newBootstrap = await (
     await server.createUser({ displayName: 'Kit' })
-  ).request(bootstrapRoutes.getBootstrap);
+  ).callRoute(bootstrapRoutes.getBootstrap);
   expect(JSON.stringify(newBootstrap)).not.toMatch(/Dawn Patrol|Alex|Push day|bench-press/);
 });

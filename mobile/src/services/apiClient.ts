@@ -38,7 +38,7 @@ const getRequestName = ({ method, path }: RouteDefinition): string => `${method}
 
 export interface ApiClient {
   /** Rejects with `ApiError` when the server refuses, and with `NetworkError` when it does not answer. */
-  request: <Route extends RouteDefinition>(
+  callRoute: <Route extends RouteDefinition>(
     route: Route,
     ...input: RequestArguments<Route>
   ) => Promise<RouteResponse<Route>>;
@@ -131,7 +131,7 @@ export function createApiClient(
   return {
     buildUrl,
     getAuthHeaders,
-    async request(route, ...[input]) {
+    async callRoute(route, ...[input]) {
       const json = await sendRequest<unknown>(route, input ?? {}, (response) => response.json());
       return parseResponse<(typeof route)['response']>(getRequestName(route), route.response, json);
     },

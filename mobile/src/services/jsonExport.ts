@@ -9,7 +9,7 @@ import { retryWhileBusy } from './backoff';
 import { NetworkError } from './networkError';
 
 export interface JsonExportContext {
-  apiClient: Pick<ApiClient, 'request' | 'openStream'>;
+  apiClient: Pick<ApiClient, 'callRoute' | 'openStream'>;
   now: number;
   /** Changes that the server has not received yet. */
   unsyncedWorkouts: readonly Workout[];
@@ -34,7 +34,7 @@ async function* fetchWorkouts(context: JsonExportContext): AsyncGenerator<Workou
   const compareStarts = (left: Workout, right: Workout): number => left.startedAt - right.startedAt;
   let laterWorkouts = [...unsyncedWorkouts].sort(compareStarts);
   for await (const page of fetchPages((cursor) =>
-    apiClient.request(exportRoutes.exportWorkouts, { query: { cursor, order: 'asc' } }),
+    apiClient.callRoute(exportRoutes.exportWorkouts, { query: { cursor, order: 'asc' } }),
   )) {
     const lastStart = Math.max(...page.map(({ startedAt }) => startedAt));
     const workouts = [...page.filter(({ id }) => !changedIds.has(id)), ...laterWorkouts];
@@ -84,7 +84,7 @@ export async function* generateJsonExport(context: JsonExportContext): AsyncGene
   yield* generateJsonArray(fetchWorkouts(context), serializeForServer);
   yield ',\n"messages":';
   yield* generateJsonArray(
-    fetchPages((cursor) => apiClient.request(exportRoutes.exportMessages, { query: { cursor } })),
+    fetchPages((cursor) => apiClient.callRoute(exportRoutes.exportMessages, { query: { cursor } })),
   );
   yield '}\n';
 }

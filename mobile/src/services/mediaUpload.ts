@@ -19,7 +19,7 @@ export async function uploadMediaFile(
   if (!file) return;
   const formData = new FormData();
   formData.append('file', file);
-  await apiClient.request(mediaRoutes.uploadMedia, {
+  await apiClient.callRoute(mediaRoutes.uploadMedia, {
     params: { mediaId },
     formData,
     timeoutMs: UPLOAD_TIMEOUT_MS,

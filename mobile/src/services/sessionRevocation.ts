@@ -22,7 +22,7 @@ export async function flushSessionRevocations({
   await Promise.all(
     keys.map(async (key) => {
       const sessionId = key.slice(KEY_PREFIX.length);
-      await apiClient.request(authRoutes.signOut, { body: { sessionId } });
+      await apiClient.callRoute(authRoutes.signOut, { body: { sessionId } });
       await keyValueStorage.removeItem(key);
     }),
   );

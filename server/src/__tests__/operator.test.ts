@@ -78,10 +78,10 @@ test('remove-card deletes the post and the photo permanently', async () => {
 });
 
 test('suspend revokes the sessions and refuses verified sign-ins until reinstate', async () => {
-  const { id, email, request } = await server.createUser({ password: 'correct horse' });
-  const signIn = (password: string) => request(authRoutes.signIn, { body: { email, password } });
+  const { id, email, callRoute } = await server.createUser({ password: 'correct horse' });
+  const signIn = (password: string) => callRoute(authRoutes.signIn, { body: { email, password } });
   await runCommand('suspend', email.toUpperCase());
-  await expect(request(accountRoutes.getAccount)).rejects.toMatchObject({ status: 401 });
+  await expect(callRoute(accountRoutes.getAccount)).rejects.toMatchObject({ status: 401 });
   await expect(signIn('wrong')).rejects.toMatchObject({ code: 'wrong_credentials' });
   await expect(signIn('correct horse')).rejects.toMatchObject({ code: 'account_suspended' });
   await expect(signInWithCode(server, email)).rejects.toMatchObject({ code: 'account_suspended' });

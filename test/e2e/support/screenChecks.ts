@@ -45,7 +45,7 @@ async function saveScreenshot(page: Page, name: string): Promise<void> {
 }
 
 /** Checks the visible screen for accessibility in both themes and for fit at 320 px. `SCREENSHOT_DIRECTORY` also saves it. */
-export async function expectFinishedScreen(page: Page, name: string): Promise<void> {
+export async function expectAccessibleScreen(page: Page, name: string): Promise<void> {
   const viewport = page.viewportSize() ?? NARROW_VIEWPORT;
   await saveScreenshot(page, name);
   await expect.poll(() => listSeriousViolations(page), `accessibility of ${name}`).toEqual([]);
@@ -60,18 +60,18 @@ export async function expectFinishedScreen(page: Page, name: string): Promise<vo
   await page.setViewportSize(viewport);
 }
 
-/** As `expectFinishedScreen`, once `expectedText` is visible. */
+/** As `expectAccessibleScreen`, once `expectedText` is visible. */
 export async function expectScreenWithText(
   page: Page,
   name: string,
   expectedText: string,
 ): Promise<void> {
   await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
-  await expectFinishedScreen(page, name);
+  await expectAccessibleScreen(page, name);
 }
 
 /** Presses the buttons that open a sheet, checks the sheet and dismisses it. */
-export async function expectFinishedSheet(
+export async function expectAccessibleSheet(
   page: Page,
   name: string,
   ...buttonNames: string[]
@@ -80,7 +80,7 @@ export async function expectFinishedSheet(
   for (const buttonName of buttonNames)
     await page.getByRole('button', { name: buttonName }).first().click();
   await expect(sheet.getByRole('heading').first()).toBeInViewport();
-  await expectFinishedScreen(page, name);
+  await expectAccessibleScreen(page, name);
   await getButton(sheet, 'Dismiss').click({ position: { x: 8, y: 8 } });
   await expect(sheet).toBeHidden();
 }

@@ -29,7 +29,7 @@ const WAIT_OPTIONS = { timeout: 90_000, interval: 5 };
 
 /** Repeats the whole code flow, as a user would, until the mail and both requests succeed. */
 function signInByCode(
-  { request }: ApiClient,
+  { callRoute }: ApiClient,
   email: string,
   server: TestServer,
   faults: FaultInjector,
@@ -39,9 +39,9 @@ function signInByCode(
       // Code limits count real minutes, of which few pass between two simulated sign-ins.
       await server.services.database.deleteFrom('rateLimits').execute();
       server.inbox.setFailing(faults.shouldInject('failedMail'));
-      await request(authRoutes.requestCode, { body: { email } });
+      await callRoute(authRoutes.requestCode, { body: { email } });
       const code = server.inbox.findLatestCode(email)!;
-      const result = await request(authRoutes.verifyCode, { body: { email, code } });
+      const result = await callRoute(authRoutes.verifyCode, { body: { email, code } });
       if (!('token' in result)) throw new Error(`verifyCode answered ${result.status}`);
       return result.token;
     },

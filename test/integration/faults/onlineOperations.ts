@@ -21,7 +21,9 @@ function runWithRetries<Result>(
 }
 
 async function fetchCrew(context: OperationContext) {
-  return (await runWithRetries(context, (apiClient) => apiClient.request(crewRoutes.listCrews)))[0];
+  return (
+    await runWithRetries(context, (apiClient) => apiClient.callRoute(crewRoutes.listCrews))
+  )[0];
 }
 
 /** The owner also changes the crew's picture. */
@@ -34,7 +36,7 @@ const setPictures: Operation = async (context) => {
   for (const { id, route } of targets) {
     const mediaId = await runWithRetries(context, uploadMedia);
     await runWithRetries(context, (apiClient) =>
-      apiClient.request(route, { params: { crewId }, body: { mediaId } }),
+      apiClient.callRoute(route, { params: { crewId }, body: { mediaId } }),
     );
     writes.push({ key: `picture ${id}`, value: mediaId });
   }
@@ -46,12 +48,12 @@ const replaceInvitation: Operation = async (context) => {
   const { id: crewId, ownerId, inviteToken: previousToken } = await fetchCrew(context);
   if (ownerId !== context.app.userId) return;
   await runWithRetries(context, (apiClient) =>
-    apiClient.request(crewRoutes.regenerateCode, { params: { crewId } }),
+    apiClient.callRoute(crewRoutes.regenerateCode, { params: { crewId } }),
   );
   await runWithRetries(context, async (apiClient) => {
     const previewCrew = (code: string) =>
-      apiClient.request(crewRoutes.previewCrew, { body: { code } });
-    const [{ code, inviteToken }] = await apiClient.request(crewRoutes.listCrews);
+      apiClient.callRoute(crewRoutes.previewCrew, { body: { code } });
+    const [{ code, inviteToken }] = await apiClient.callRoute(crewRoutes.listCrews);
     expect(await previewCrew(inviteToken)).toMatchObject({ code, memberCount: 2 });
     const page = await fetch(`${context.app.serverUrl}/invite/${previousToken}`);
     expect(await page.text()).toContain('This invitation has expired');
@@ -66,11 +68,11 @@ const pinSearchResult: Operation = async (context) => {
   // The second word is the sending time, which every edit keeps.
   const query = { text: body.split(' ')[1] };
   const { items } = await runWithRetries(context, (apiClient) =>
-    apiClient.request(messageRoutes.searchMessages, { params: { threadId }, query }),
+    apiClient.callRoute(messageRoutes.searchMessages, { params: { threadId }, query }),
   );
   expect(items.map(({ id }) => id)).toEqual([messageId]);
   await runWithRetries(context, (apiClient) =>
-    apiClient.request(messageRoutes.pinMessage, { params: { messageId } }),
+    apiClient.callRoute(messageRoutes.pinMessage, { params: { messageId } }),
   );
   return [{ key: `pin ${threadId}`, value: messageId, isOptional: true }];
 };

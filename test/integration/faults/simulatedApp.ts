@@ -46,7 +46,7 @@ export async function launchApp(options: AppOptions) {
   let performances: ExercisePerformance[] = [];
 
   const bootstrapTask = createRetryingTask(async () => {
-    const bootstrap = await apiClient.request(bootstrapRoutes.getBootstrap);
+    const bootstrap = await apiClient.callRoute(bootstrapRoutes.getBootstrap);
     if (!credentials.getToken()) return;
     training.applyBootstrap(bootstrap.training);
     void chat.applyBootstrap(bootstrap.chat);

@@ -52,7 +52,7 @@ export const ACCOUNT_CASES = [
   })),
   defineCase(authRoutes.changeEmail, SIGNED_IN, async ({ server }, actor) => {
     const email = generateEmail();
-    const { user } = await actor.request(accountRoutes.getAccount);
+    const { user } = await actor.callRoute(accountRoutes.getAccount);
     const [code, currentCode] = await Promise.all(
       [email, user.email].map((address) => requestCode(server, address)),
     );
@@ -62,7 +62,7 @@ export const ACCOUNT_CASES = [
   defineCase(authRoutes.signOutDevice, SIGNED_IN, async ({ server, users }) => {
     const { auth, database } = server.services;
     await auth.createSession(database, users.author.id, PRIVATE_TEXT);
-    const { devices } = await users.author.request(authRoutes.listDevices);
+    const { devices } = await users.author.callRoute(authRoutes.listDevices);
     return { params: { deviceId: devices.find(({ name }) => name === PRIVATE_TEXT)!.id } };
   }),
 
@@ -107,7 +107,7 @@ export const ACCOUNT_CASES = [
     ['member'],
     async ({ crewMessage, users }) => {
       const input = buildReportInput('message', crewMessage.id, crewMessage.id);
-      await users.member.request(createReport, input);
+      await users.member.callRoute(createReport, input);
       return input;
     },
     { variant: "another user's report id" },

@@ -98,7 +98,7 @@ export async function createScenarioCrew(server: TestServer) {
 
 async function addTrainingData(author: TestUser, now: number) {
   const importId = randomUUID();
-  await author.request(importRoutes.importBatch, {
+  await author.callRoute(importRoutes.importBatch, {
     params: { importId },
     body: buildImportBatch(),
   });
@@ -106,7 +106,7 @@ async function addTrainingData(author: TestUser, now: number) {
     author,
     buildCustomExercise({ name: SHARED_TEXT, note: PRIVATE_TEXT, primaryMuscles: ['chest'] }),
   );
-  await author.request(trainingRoutes.saveExercisePreference, {
+  await author.callRoute(trainingRoutes.saveExercisePreference, {
     params: { exerciseId: exercise.id },
     body: EXERCISE_PREFERENCE,
   });
@@ -116,7 +116,7 @@ async function addTrainingData(author: TestUser, now: number) {
   });
   await saveSplit(author, split);
   const gym = buildGym({ name: PRIVATE_TEXT });
-  await author.request(PERSONAL_ENTITIES.gym.saveRoute, { params: { id: gym.id }, body: gym });
+  await author.callRoute(PERSONAL_ENTITIES.gym.saveRoute, { params: { id: gym.id }, body: gym });
   const saveAnnotatedWorkout = (overrides) => {
     const blocks = ['bench-press', exercise.id].map((exerciseId) =>
       buildBlock(exerciseId, undefined, { note: PRIVATE_TEXT }),
@@ -137,7 +137,7 @@ async function addTrainingData(author: TestUser, now: number) {
     }),
     draftCardId: (await saveAnnotatedWorkout({ startedAt: now - HOUR_MS })).id,
     liveWorkout: await saveAnnotatedWorkout({ startedAt: now, status: 'active' }),
-    dropId: (await author.request(dropRoutes.getInventory)).drops[0].id,
+    dropId: (await author.callRoute(dropRoutes.getInventory)).drops[0].id,
   };
 }
 
@@ -159,7 +159,7 @@ async function addCard(author: TestUser, cardId: string) {
     songTitle: SHARED_TEXT,
     songArtist: SHARED_TEXT,
   });
-  await author.request(cardRoutes.saveStoryImage, {
+  await author.callRoute(cardRoutes.saveStoryImage, {
     params: { cardId },
     body: { mediaId: storyMediaId, cardUpdatedAt: card.updatedAt },
   });
@@ -173,7 +173,7 @@ async function addConversations({ crewId, users: { author, member } }: ScenarioC
   });
   const sendPhoto = async (threadId: string) =>
     sendContent(author, threadId, { body: SHARED_TEXT, mediaIds: [await uploadMedia(author)] });
-  await author.request(messageRoutes.addReaction, {
+  await author.callRoute(messageRoutes.addReaction, {
     params: { messageId, reactionId: 'reaction-fire' },
   });
   return {
@@ -191,7 +191,7 @@ export async function createScenario(crew: ScenarioCrew) {
     displayName: `${SHARED_TEXT} A`,
     bodyweightKg: AUTHOR_BODYWEIGHT_KG,
   });
-  await author.request(dropRoutes.equipItems, { body: { color: 'color-amber' } });
+  await author.callRoute(dropRoutes.equipItems, { body: { color: 'color-amber' } });
   const conversations = await addConversations(crew);
   const trainingData = await addTrainingData(author, crew.server.clock.now());
   return {

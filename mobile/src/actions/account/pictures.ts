@@ -23,5 +23,7 @@ export async function pickAndUploadPicture(source: PhotoSource): Promise<string 
 }
 
 export async function setProfilePicture(mediaId: string | null): Promise<void> {
-  applyUser(await getServices().apiClient.request(accountRoutes.setPicture, { body: { mediaId } }));
+  applyUser(
+    await getServices().apiClient.callRoute(accountRoutes.setPicture, { body: { mediaId } }),
+  );
 }

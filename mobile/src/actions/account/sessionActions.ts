@@ -24,12 +24,12 @@ export async function confirmDeviceSignOut(deviceId: string, deviceName: string)
     confirmLabel: 'Sign out',
   });
   if (isConfirmed)
-    await getServices().apiClient.request(authRoutes.signOutDevice, { params: { deviceId } });
+    await getServices().apiClient.callRoute(authRoutes.signOutDevice, { params: { deviceId } });
   return isConfirmed;
 }
 
 export async function sendPasswordChange(body: PasswordChange): Promise<void> {
-  applyUser(await getServices().apiClient.request(authRoutes.changePassword, { body }));
+  applyUser(await getServices().apiClient.callRoute(authRoutes.changePassword, { body }));
 }
 
 export async function changePassword(
@@ -44,13 +44,13 @@ export async function changePassword(
 }
 
 export async function changeEmail(body: EmailChange): Promise<void> {
-  applyUser(await getServices().apiClient.request(authRoutes.changeEmail, { body }));
+  applyUser(await getServices().apiClient.callRoute(authRoutes.changeEmail, { body }));
   showToast({ message: 'E-mail saved' });
 }
 
 /** After a lost response, the next request or socket connection fails with `account_deleted`. */
 export async function deleteAccount(): Promise<void> {
   const query = { confirmation: DELETE_CONFIRMATION } as const;
-  await getServices().apiClient.request(accountRoutes.deleteAccount, { query });
+  await getServices().apiClient.callRoute(accountRoutes.deleteAccount, { query });
   await endAccountSession('accountDeleted');
 }

@@ -24,7 +24,7 @@ async function completeSignIn(response: SignedIn): Promise<void> {
 /** Returns whether a mail was sent. A spent budget is no failure, because an earlier mail is still valid. */
 export async function requestCode(email: string): Promise<boolean> {
   try {
-    await getServices().apiClient.request(authRoutes.requestCode, { body: { email } });
+    await getServices().apiClient.callRoute(authRoutes.requestCode, { body: { email } });
     return true;
   } catch (error) {
     if (!(error instanceof ApiError) || error.code !== 'rate_limited') throw error;
@@ -37,12 +37,12 @@ function sendVerification(
   credentials: EmailCredentials,
   password: string | undefined,
 ): Promise<VerificationResult> {
-  const { request } = getServices().apiClient;
+  const { callRoute } = getServices().apiClient;
   const body = { ...credentials, deviceName: getDeviceName() };
-  if ('linkToken' in body) return request(authRoutes.verifyLink, { body: { ...body, password } });
+  if ('linkToken' in body) return callRoute(authRoutes.verifyLink, { body: { ...body, password } });
   return password === undefined
-    ? request(authRoutes.verifyCode, { body })
-    : request(authRoutes.resetPassword, { body: { ...body, password } });
+    ? callRoute(authRoutes.verifyCode, { body })
+    : callRoute(authRoutes.resetPassword, { body: { ...body, password } });
 }
 
 /** Signs in, or stores the sign-up token of an address that has no account. */
@@ -83,10 +83,10 @@ export async function resetPassword(
 
 export async function signInWithPassword(credentials: PasswordCredentials): Promise<void> {
   const body = { ...credentials, deviceName: getDeviceName() };
-  await completeSignIn(await getServices().apiClient.request(authRoutes.signIn, { body }));
+  await completeSignIn(await getServices().apiClient.callRoute(authRoutes.signIn, { body }));
 }
 
 export async function signUp(values: Omit<SignUp, 'timeZone'>): Promise<void> {
   const body = { ...values, timeZone: getDeviceTimeZone(), deviceName: getDeviceName() };
-  await completeSignIn(await getServices().apiClient.request(authRoutes.signUp, { body }));
+  await completeSignIn(await getServices().apiClient.callRoute(authRoutes.signUp, { body }));
 }

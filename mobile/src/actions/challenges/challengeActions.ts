@@ -13,13 +13,13 @@ function sendCommand(
   challengeId: string,
 ): Promise<Challenge> {
   return getServices()
-    .apiClient.request(challengeRoutes[routeName], { params: { challengeId } })
+    .apiClient.callRoute(challengeRoutes[routeName], { params: { challengeId } })
     .finally(refetchChallenges);
 }
 
 export function createChallenge(challengeId: string, body: ChallengeInput): Promise<Challenge> {
   return getServices()
-    .apiClient.request(challengeRoutes.createChallenge, { params: { challengeId }, body })
+    .apiClient.callRoute(challengeRoutes.createChallenge, { params: { challengeId }, body })
     .finally(refetchChallenges);
 }
 

@@ -89,7 +89,7 @@ function queueWrite({ workoutId, previous, current, origin }: WorkoutChange): vo
 async function checkEvictedWorkout(workout: Workout): Promise<void> {
   const params = { workoutId: workout.id };
   const current = await getServices()
-    .apiClient.request(trainingRoutes.getWorkout, { params })
+    .apiClient.callRoute(trainingRoutes.getWorkout, { params })
     .catch(ignoreNotFound);
   queueWrite({ ...params, previous: workout, current, origin: 'server' });
 }

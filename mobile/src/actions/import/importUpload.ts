@@ -58,7 +58,7 @@ async function uploadBatches(job: ImportJob, history: ParsedHistory): Promise<vo
       timeoutMs: BATCH_TIMEOUT_MS,
     };
     const result = await retryWhileBusy(async () =>
-      isCurrentJob(job) ? getServices().apiClient.request(importRoutes.importBatch, input) : null,
+      isCurrentJob(job) ? getServices().apiClient.callRoute(importRoutes.importBatch, input) : null,
     );
     if (!result || !isCurrentJob(job)) return;
     uploadedCount += batch.workouts.length;
@@ -122,7 +122,7 @@ export async function resumeImport(job: ImportJob): Promise<void> {
 export async function undoImport({ id: importId, weighInDates }: HistoryImport): Promise<void> {
   const session = getSession();
   const input = { params: { importId }, timeoutMs: BATCH_TIMEOUT_MS };
-  await retryWhileBusy(() => getServices().apiClient.request(importRoutes.undoImport, input));
+  await retryWhileBusy(() => getServices().apiClient.callRoute(importRoutes.undoImport, input));
   invalidateRoutes(importRoutes.listImports);
   if (weighInDates && session === getSession()) await undoWeighIns(weighInDates);
   const { job } = useImportJobStore.getState();

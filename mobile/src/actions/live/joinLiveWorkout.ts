@@ -25,7 +25,7 @@ async function startJoinedWorkout(
 
 export async function joinLiveWorkout(workoutId: string): Promise<void> {
   try {
-    const template = await getServices().apiClient.request(
+    const template = await getServices().apiClient.callRoute(
       liveWorkoutRoutes.getLiveWorkoutTemplate,
       { params: { workoutId } },
     );

@@ -44,7 +44,7 @@ interface CardPostProps {
 
 /** A post lists only some exercises and no sets, so the whole card is fetched. */
 async function startCardWorkout(cardId: string): Promise<void> {
-  const card = await getServices().apiClient.request(cardRoutes.getCard, { params: { cardId } });
+  const card = await getServices().apiClient.callRoute(cardRoutes.getCard, { params: { cardId } });
   await startWorkout(createCardTemplate(card));
 }
 

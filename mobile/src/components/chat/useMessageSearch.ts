@@ -25,7 +25,7 @@ export function useMessageSearch(
       queryKey: [messageRoutes.searchMessages.path, { threadId, text }],
       initialPageParam: undefined as string | undefined,
       queryFn: ({ pageParam: cursor }) =>
-        getServices().apiClient.request(messageRoutes.searchMessages, {
+        getServices().apiClient.callRoute(messageRoutes.searchMessages, {
           params: { threadId },
           query: { text, cursor },
         }),

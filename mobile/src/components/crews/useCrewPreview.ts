@@ -16,7 +16,7 @@ export function useCrewPreview(inviteKey: string): CrewPreviewState {
     {
       queryKey: [crewRoutes.previewCrew.path, inviteKey],
       queryFn: () =>
-        getServices().apiClient.request(crewRoutes.previewCrew, { body: { code: inviteKey } }),
+        getServices().apiClient.callRoute(crewRoutes.previewCrew, { body: { code: inviteKey } }),
       enabled: ({ state }) =>
         state.status !== 'error' &&
         (inviteKey.length === CREW_CODE_LENGTH || isInviteToken(inviteKey)),

@@ -57,7 +57,7 @@ export function ReportSheet({ target, onClose, children }: ReportSheetProps): Re
   const submit = useFormSubmit(form, async (values) => {
     const body = { ...values, target };
     const { apiClient } = getServices();
-    await apiClient.request(abuseReportRoutes.createReport, { params: { reportId }, body });
+    await apiClient.callRoute(abuseReportRoutes.createReport, { params: { reportId }, body });
     onClose();
     showToast({ message: "Report sent. We'll take a look." });
   });

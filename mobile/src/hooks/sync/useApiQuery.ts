@@ -23,7 +23,7 @@ export function useApiQuery<Route extends RouteDefinition>(
   return useQuery(
     {
       queryKey,
-      queryFn: () => getServices().apiClient.request(route, ...([input] as never)),
+      queryFn: () => getServices().apiClient.callRoute(route, ...([input] as never)),
       enabled: isEnabled,
       initialData: () =>
         storage.readValue(storageKey, route.response as z.ZodType<RouteResponse<Route>>),

@@ -25,7 +25,7 @@ export function usePagedQuery<Route extends RouteDefinition, Item>(
       initialPageParam: undefined as string | undefined,
       queryFn: ({ pageParam: cursor }) => {
         const pageInput = { ...input, query: { ...input.query, cursor } };
-        return getServices().apiClient.request(route, ...([pageInput] as never));
+        return getServices().apiClient.callRoute(route, ...([pageInput] as never));
       },
       getNextPageParam: ({ nextCursor }: Page<Item>) => nextCursor,
       select: flattenPages,

@@ -25,7 +25,7 @@ async function openDropWith(
   applyInventory({ drops: [readyDrop], ownedItemIds: [...STARTER_ITEM_IDS], revision: 1 });
   useBootstrapStore.setState({ hasLoaded: true });
   await jest.advanceTimersByTimeAsync(0);
-  jest.spyOn(services.apiClient, 'request').mockImplementationOnce(async () => {
+  jest.spyOn(services.apiClient, 'callRoute').mockImplementationOnce(async () => {
     services.emitServerEvent('drop:update', inventory);
     return { drop, inventory, user };
   });

@@ -18,7 +18,7 @@ test('an unknown error code keeps its status and Retry-After', async () => {
   const client = createClient(503, '{"code":"overloaded","message":"Busy"}', {
     'retry-after': '7',
   });
-  await expect(client.request(crewRoutes.listCrews)).rejects.toMatchObject({
+  await expect(client.callRoute(crewRoutes.listCrews)).rejects.toMatchObject({
     code: 'service_unavailable',
     status: 503,
     retryAfterMs: 7000,
@@ -30,14 +30,14 @@ test("a proxy's error page is a network error with its Retry-After date", async 
     date: 'Mon, 04 Jan 2027 09:00:00 GMT',
     'retry-after': 'Mon, 04 Jan 2027 09:02:00 GMT',
   });
-  await expect(client.request(crewRoutes.listCrews)).rejects.toMatchObject({
+  await expect(client.callRoute(crewRoutes.listCrews)).rejects.toMatchObject({
     name: 'NetworkError',
     retryAfterMs: 120_000,
   });
 });
 
 test('a response that is unreadable as a whole asks for an update', async () => {
-  const response = createClient(200, '{"type":"relay"}').request(challengeRoutes.getChallenge, {
+  const response = createClient(200, '{"type":"relay"}').callRoute(challengeRoutes.getChallenge, {
     params: { challengeId: 'id' },
   });
   expect(await response.catch(getErrorMessage)).toBe('Update Rackmates to see this');

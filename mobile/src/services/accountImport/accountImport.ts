@@ -47,11 +47,11 @@ function listMissing<Entity extends Identified>(
 
 function sendRequest<Result>(
   options: AccountImportOptions,
-  request: () => Promise<Result>,
+  callRoute: () => Promise<Result>,
 ): Promise<Result> {
   return retryWhileBusy(() => {
     options.assertActive();
-    return request();
+    return callRoute();
   });
 }
 
@@ -62,7 +62,7 @@ async function addEntities(options: AccountImportOptions, contents: ExportConten
     const input = { params: { exerciseId: id }, body };
     customExercises.applyServerCopies([
       await sendRequest(options, () =>
-        options.apiClient.request(trainingRoutes.saveCustomExercise, input),
+        options.apiClient.callRoute(trainingRoutes.saveCustomExercise, input),
       ),
     ]);
   }
@@ -124,7 +124,7 @@ export async function importAccount(
     const body = { fileName, source: 'rackmates' as const, workouts: batch.splice(0) };
     const input = { params: { importId }, body, timeoutMs: MINUTE_MS };
     const result = await sendRequest(options, () =>
-      apiClient.request(importRoutes.restoreWorkouts, input),
+      apiClient.callRoute(importRoutes.restoreWorkouts, input),
     );
     addedWorkoutCount = result.workoutCount;
     batchByteCount = 0;

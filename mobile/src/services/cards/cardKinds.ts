@@ -42,7 +42,7 @@ export function createCardKind(options: CardKindOptions): EntityKind<CardChange,
   async function postStatsAfterRefusal(cardId: string, error: unknown): Promise<never> {
     if (error instanceof ApiError && error.code === 'offensive_text') {
       const body = { decoration: null, updatedAt: 0 };
-      await apiClient.request(cardRoutes.postCard, { params: { cardId }, body });
+      await apiClient.callRoute(cardRoutes.postCard, { params: { cardId }, body });
     }
     throw error;
   }
@@ -58,12 +58,12 @@ export function createCardKind(options: CardKindOptions): EntityKind<CardChange,
     async sendEntity({ id, decoration, updatedAt, editTimes, isDeletion }) {
       const params = { cardId: id };
       if (isDeletion)
-        return apiClient.request(cardRoutes.deleteCard, { params }).catch(ignoreNotFound);
+        return apiClient.callRoute(cardRoutes.deleteCard, { params }).catch(ignoreNotFound);
       // The upload is part of every attempt, because the server removes one that no card references.
       const hasNewSelfie = !editTimes || 'selfieMediaId' in editTimes;
       if (hasNewSelfie && decoration?.selfieMediaId)
         await mediaFiles.uploadFile(decoration.selfieMediaId);
-      const response = apiClient.request(cardRoutes.postCard, {
+      const response = apiClient.callRoute(cardRoutes.postCard, {
         params,
         body: { decoration, updatedAt, editTimes },
       });
@@ -92,7 +92,7 @@ export function createStoryImageKind(
     async sendEntity({ id, ...body }) {
       await mediaFiles.uploadFile(body.mediaId);
       await apiClient
-        .request(cardRoutes.saveStoryImage, { params: { cardId: id }, body })
+        .callRoute(cardRoutes.saveStoryImage, { params: { cardId: id }, body })
         .catch(ignoreNotFound);
     },
   };

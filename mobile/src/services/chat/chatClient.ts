@@ -144,7 +144,10 @@ export function createChatClient({
     markThreadRead: readMarkers.markThreadRead,
     async setThreadMuted(threadId, isMuted) {
       const input = { params: { threadId }, body: { isMuted } };
-      receiveSettings(threadId, await apiClient.request(messageRoutes.updateThreadSettings, input));
+      receiveSettings(
+        threadId,
+        await apiClient.callRoute(messageRoutes.updateThreadSettings, input),
+      );
     },
     sendMessage: (message) =>
       message.mediaIds
@@ -157,11 +160,11 @@ export function createChatClient({
     },
     deleteMessage: (messageId) =>
       apiClient
-        .request(messageRoutes.deleteMessage, { params: { messageId } })
+        .callRoute(messageRoutes.deleteMessage, { params: { messageId } })
         .then(threadSync.receiveMessage),
     setMessagePinned: (messageId, isPinned) =>
       apiClient
-        .request(isPinned ? messageRoutes.pinMessage : messageRoutes.unpinMessage, {
+        .callRoute(isPinned ? messageRoutes.pinMessage : messageRoutes.unpinMessage, {
           params: { messageId },
         })
         .then(threadSync.receiveMessage),

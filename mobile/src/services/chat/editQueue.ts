@@ -15,7 +15,7 @@ export type EditQueue = EntityCollection<MessageEdit & { id: string }>;
 
 export function createEditQueue(
   outbox: Outbox,
-  apiClient: Pick<ApiClient, 'request'>,
+  apiClient: Pick<ApiClient, 'callRoute'>,
   store: ChatStore,
   receiveMessage: (message: Message) => void,
 ): EditQueue {
@@ -25,7 +25,7 @@ export function createEditQueue(
     schema: messageEditSchema.extend({ id: idSchema }),
     describeEntity: () => 'Edited message',
     sendEntity: ({ id: messageId, ...body }) =>
-      apiClient.request(messageRoutes.editMessage, { params: { messageId }, body }),
+      apiClient.callRoute(messageRoutes.editMessage, { params: { messageId }, body }),
     onAcknowledged: receiveMessage,
   });
   queue.observeRecords((queuedEdits) => store.setState({ queuedEdits }));

@@ -14,7 +14,7 @@ interface MessageDeletionQueue {
 
 export function createMessageDeletionQueue(
   outbox: Outbox,
-  apiClient: Pick<ApiClient, 'request'>,
+  apiClient: Pick<ApiClient, 'callRoute'>,
   receiveMessage: (message: Message) => void,
 ): MessageDeletionQueue {
   const queue = outbox.registerKind({
@@ -24,7 +24,7 @@ export function createMessageDeletionQueue(
     describeEntity: () => 'Deleted message',
     sendEntity: ({ id: messageId }) =>
       apiClient
-        .request(messageRoutes.deleteMessage, { params: { messageId } })
+        .callRoute(messageRoutes.deleteMessage, { params: { messageId } })
         .catch(ignoreNotFound),
     onAcknowledged: (message) => message && receiveMessage(message),
   });

@@ -4,7 +4,7 @@ import type { ChatStore, PendingReaction } from './chatState';
 
 /** Returns a function that shows a reaction at once, and reverts it if the request fails. */
 export function createReactionSender(
-  apiClient: Pick<ApiClient, 'request'>,
+  apiClient: Pick<ApiClient, 'callRoute'>,
   store: ChatStore,
   receiveMessage: (message: Message) => void,
 ): (reaction: PendingReaction) => Promise<void> {
@@ -12,7 +12,7 @@ export function createReactionSender(
 
   async function sendRequest({ messageId, reactionId, isActive }: PendingReaction): Promise<void> {
     const route = isActive ? messageRoutes.addReaction : messageRoutes.removeReaction;
-    receiveMessage(await apiClient.request(route, { params: { messageId, reactionId } }));
+    receiveMessage(await apiClient.callRoute(route, { params: { messageId, reactionId } }));
   }
 
   return (reaction) => {

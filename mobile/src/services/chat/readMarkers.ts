@@ -16,7 +16,7 @@ export interface ReadMarkers {
 }
 
 export function createReadMarkers(
-  apiClient: Pick<ApiClient, 'request'>,
+  apiClient: Pick<ApiClient, 'callRoute'>,
   cache: ThreadCache,
   getRetryDelayMs: GetRetryDelayMs,
 ): ReadMarkers {
@@ -28,7 +28,7 @@ export function createReadMarkers(
     for (const threadId of unsyncedThreadIds) {
       const body = { lastReadSequence: getMarker(threadId) };
       await apiClient
-        .request(messageRoutes.updateThreadSettings, { params: { threadId }, body })
+        .callRoute(messageRoutes.updateThreadSettings, { params: { threadId }, body })
         .catch(ignoreNotFound);
       if (getMarker(threadId) <= body.lastReadSequence) unsyncedThreadIds.delete(threadId);
     }

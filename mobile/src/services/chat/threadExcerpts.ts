@@ -14,7 +14,7 @@ export interface ThreadExcerpts {
 }
 
 interface ThreadExcerptDependencies {
-  apiClient: Pick<ApiClient, 'request'>;
+  apiClient: Pick<ApiClient, 'callRoute'>;
   cache: ThreadCache;
   store: ChatStore;
   threadSync: ThreadSync;
@@ -29,9 +29,12 @@ export function createThreadExcerpts({
   const getExcerpt = (threadId: string): ThreadExcerpt | undefined =>
     store.getState().excerptsByThreadId[threadId];
   const fetchOlderPage = (threadId: string, before: number): Promise<MessagePage> =>
-    apiClient.request(messageRoutes.listMessages, { params: { threadId }, query: { before } });
+    apiClient.callRoute(messageRoutes.listMessages, { params: { threadId }, query: { before } });
   const fetchNewerPage = (threadId: string, after: number): Promise<NewerPage> =>
-    apiClient.request(messageRoutes.listNewerMessages, { params: { threadId }, query: { after } });
+    apiClient.callRoute(messageRoutes.listNewerMessages, {
+      params: { threadId },
+      query: { after },
+    });
 
   function setExcerpt(threadId: string, excerpt: ThreadExcerpt | undefined): void {
     if (excerpt === getExcerpt(threadId)) return;

@@ -31,7 +31,7 @@ export interface ThreadSync {
 }
 
 interface ThreadSyncDependencies {
-  apiClient: Pick<ApiClient, 'request'>;
+  apiClient: Pick<ApiClient, 'callRoute'>;
   cache: ThreadCache;
   isCountedSender: IsCountedSender;
   getRetryDelayMs: GetRetryDelayMs;
@@ -56,9 +56,9 @@ export function createThreadSync(dependencies: ThreadSyncDependencies): ThreadSy
     const params = { threadId };
     const after = cache.getThread(threadId)?.lastSequence;
     if (after === undefined) {
-      return saveSnapshot(await apiClient.request(messageRoutes.getThread, { params }));
+      return saveSnapshot(await apiClient.callRoute(messageRoutes.getThread, { params }));
     }
-    const changes = await apiClient.request(messageRoutes.listChanges, {
+    const changes = await apiClient.callRoute(messageRoutes.listChanges, {
       params,
       query: { after },
     });
@@ -127,7 +127,7 @@ export function createThreadSync(dependencies: ThreadSyncDependencies): ThreadSy
       const before = cache.getThread(threadId)?.olderCursor;
       if (!before) return;
       const input = { params: { threadId }, query: { before } };
-      const page = await apiClient.request(messageRoutes.listMessages, input);
+      const page = await apiClient.callRoute(messageRoutes.listMessages, input);
       const thread = cache.getThread(threadId);
       if (thread?.olderCursor !== before) return;
       cache.saveThread(prependPage(thread, page));

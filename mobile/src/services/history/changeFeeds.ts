@@ -30,8 +30,8 @@ function storeCopies<Kind extends HistoryKind>(
 }
 
 const PAGE_FETCHERS = {
-  async workout({ request }, query, epoch) {
-    const page = await request(changeFeedRoutes.listWorkoutChanges, { query });
+  async workout({ callRoute }, query, epoch) {
+    const page = await callRoute(changeFeedRoutes.listWorkoutChanges, { query });
     // An import changes once, when it is undone.
     const imports = page.imports.map((state) => ({ ...state, revision: Number(state.isUndone) }));
     const isFirstDownloadComplete = query.afterRevision === 0 && !page.nextCursor;
@@ -45,12 +45,12 @@ const PAGE_FETCHERS = {
       },
     };
   },
-  async card({ request }, query, epoch) {
-    const page = await request(changeFeedRoutes.listCardChanges, { query });
+  async card({ callRoute }, query, epoch) {
+    const page = await callRoute(changeFeedRoutes.listCardChanges, { query });
     return { ...page, storeItems: (context) => storeCopies(context, 'card', page.items, epoch) };
   },
-  async measurement({ request }, query, epoch) {
-    const page = await request(changeFeedRoutes.listMeasurementChanges, { query });
+  async measurement({ callRoute }, query, epoch) {
+    const page = await callRoute(changeFeedRoutes.listMeasurementChanges, { query });
     return {
       ...page,
       storeItems: (context) => storeCopies(context, 'measurement', page.items, epoch),

@@ -33,7 +33,7 @@ export async function uploadImportedWorkouts(
     return uploadImportedWorkouts(options, state, workouts.slice(middleIndex));
   }
   await options.apiClient
-    .request(importRoutes.restoreWorkouts, { params: { importId: state.id }, body })
+    .callRoute(importRoutes.restoreWorkouts, { params: { importId: state.id }, body })
     .catch((error: unknown) => {
       if (!(error instanceof ApiError && error.code === 'conflict')) throw error;
     });
@@ -43,11 +43,11 @@ async function sendCard(
   options: UploadOptions,
   { id, status, decoration, updatedAt, revision }: CardState,
 ): Promise<CardState> {
-  const { request } = options.apiClient;
+  const { callRoute } = options.apiClient;
   const params = { cardId: id };
-  if (status === 'deleted') return request(cardRoutes.deleteCard, { params });
+  if (status === 'deleted') return callRoute(cardRoutes.deleteCard, { params });
   const postCard = (selfieMediaId: string | null): Promise<CardState> =>
-    request(cardRoutes.postCard, {
+    callRoute(cardRoutes.postCard, {
       params,
       body: { decoration: { ...decoration, selfieMediaId }, updatedAt, revision },
     });
@@ -70,14 +70,16 @@ export const UPLOADERS: { [Kind in HistoryKind]: UploadEntity<EntitiesByKind[Kin
   async import(options, state) {
     await uploadImportedWorkouts(options, state, []);
     if (state.isUndone) {
-      await options.apiClient.request(importRoutes.undoImport, { params: { importId: state.id } });
+      await options.apiClient.callRoute(importRoutes.undoImport, {
+        params: { importId: state.id },
+      });
     }
     return state;
   },
 
   measurement: ({ apiClient }, measurement) =>
     apiClient
-      .request(measurementRoutes.saveMeasurements, { body: { changes: [measurement] } })
+      .callRoute(measurementRoutes.saveMeasurements, { body: { changes: [measurement] } })
       .then(
         ({ measurements }) => measurements[0] ?? measurement,
         (error: unknown) => keepRefusedVersion(measurement, error),
@@ -92,7 +94,7 @@ export const UPLOADERS: { [Kind in HistoryKind]: UploadEntity<EntitiesByKind[Kin
       training.workouts.saveEntity(version);
       const params = { workoutId: version.id };
       const stored = await apiClient
-        .request(trainingRoutes.getWorkout, { params })
+        .callRoute(trainingRoutes.getWorkout, { params })
         .catch(ignoreNotFound);
       return getHistoryVersion(stored ?? createTombstone({ ...version, revision: 0 }));
     }

@@ -47,7 +47,7 @@ export function createMeasurementQueue(
     describeEntity: ({ changes }) =>
       changes.every(({ metric }) => metric === 'bodyweight') ? 'Bodyweight' : 'Measurements',
     sendEntity: ({ changes }) =>
-      apiClient.request(measurementRoutes.saveMeasurements, { body: { changes } }),
+      apiClient.callRoute(measurementRoutes.saveMeasurements, { body: { changes } }),
     onAcknowledged({ measurements }) {
       for (const entity of measurements)
         acknowledgements.push({ entity, epoch: getEpoch(), isAcknowledgement: true });

@@ -9,7 +9,7 @@ export async function downloadPartners(
   replica: HistoryReplica,
   apiClient: ApiClient,
 ): Promise<void> {
-  const rows = await apiClient.request(profileRoutes.listPartnerMonths);
+  const rows = await apiClient.callRoute(profileRoutes.listPartnerMonths);
   await replica.runWrite(async ({ database }) => {
     const storedRows = await database
       .selectFrom('partnerMonths')

@@ -45,7 +45,7 @@ function addEditTimes<Entity extends Versioned>(
     : entity;
 }
 
-export function createCustomExerciseKind({ request }: ApiClient): ReplicaKind<CustomExercise> {
+export function createCustomExerciseKind({ callRoute }: ApiClient): ReplicaKind<CustomExercise> {
   return {
     name: CUSTOM_EXERCISE_KIND,
     queue: 'training',
@@ -53,11 +53,11 @@ export function createCustomExerciseKind({ request }: ApiClient): ReplicaKind<Cu
     prepareSave: addEditTimes,
     describeEntity: ({ name }) => `Exercise: ${name}`,
     sendEntity: ({ id, ...body }) =>
-      request(trainingRoutes.saveCustomExercise, { params: { exerciseId: id }, body }),
+      callRoute(trainingRoutes.saveCustomExercise, { params: { exerciseId: id }, body }),
   };
 }
 
-export function createPreferenceKind({ request }: ApiClient): ReplicaKind<ExercisePreference> {
+export function createPreferenceKind({ callRoute }: ApiClient): ReplicaKind<ExercisePreference> {
   return {
     name: 'exercisePreference',
     queue: 'training',
@@ -66,11 +66,11 @@ export function createPreferenceKind({ request }: ApiClient): ReplicaKind<Exerci
     describeEntity: () => 'Exercise settings',
     listDependencies: ({ id }) => [getExerciseReference({ exerciseId: id })],
     sendEntity: ({ id, ...body }) =>
-      request(trainingRoutes.saveExercisePreference, { params: { exerciseId: id }, body }),
+      callRoute(trainingRoutes.saveExercisePreference, { params: { exerciseId: id }, body }),
   };
 }
 
-export function createSplitKind({ request }: ApiClient): ReplicaKind<Split | Tombstone> {
+export function createSplitKind({ callRoute }: ApiClient): ReplicaKind<Split | Tombstone> {
   return {
     name: 'split',
     queue: 'training',
@@ -84,14 +84,14 @@ export function createSplitKind({ request }: ApiClient): ReplicaKind<Split | Tom
     sendEntity(split) {
       const params = { splitId: split.id };
       return isTombstone(split)
-        ? request(trainingRoutes.deleteSplit, { params })
-        : request(trainingRoutes.saveSplit, { params, body: split });
+        ? callRoute(trainingRoutes.deleteSplit, { params })
+        : callRoute(trainingRoutes.saveSplit, { params, body: split });
     },
   };
 }
 
 export function createPersonalEntityKind(
-  { request }: ApiClient,
+  { callRoute }: ApiClient,
   kind: PersonalEntityKind,
   photoFiles: MediaFiles,
 ): ReplicaKind<PersonalEntityBase | Tombstone> {
@@ -109,10 +109,10 @@ export function createPersonalEntityKind(
       hasImage && !isTombstone(entity) ? [photoFiles.getFileName(entity.id)] : [],
     async sendEntity(entity) {
       const params = { id: entity.id };
-      if (isTombstone(entity)) return request(deleteRoute, { params });
+      if (isTombstone(entity)) return callRoute(deleteRoute, { params });
       // The upload is part of every attempt, because the server removes one that nothing refers to.
       if (hasImage) await photoFiles.uploadFile(entity.id);
-      return request(saveRoute, { params, body: entity });
+      return callRoute(saveRoute, { params, body: entity });
     },
   };
 }

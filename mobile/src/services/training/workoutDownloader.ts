@@ -47,7 +47,7 @@ export function createWorkoutDownloader(
     if (isStopped || (record && record.sync.status !== 'synced')) return;
     if (revision > (record?.entity.revision ?? 0)) {
       const workout = await apiClient
-        .request(trainingRoutes.getWorkout, { params: { workoutId: id } })
+        .callRoute(trainingRoutes.getWorkout, { params: { workoutId: id } })
         .catch(ignoreNotFound);
       workouts.applyServerCopies([workout ?? createTombstone({ id, revision })]);
     }
@@ -57,7 +57,7 @@ export function createWorkoutDownloader(
   const task = createRetryingTask(async () => {
     for (const [id, revision] of announcedRevisionsById) await downloadWorkout(id, revision);
     if (announcedHistoryRevision > Math.max(0, historyRevision) && !isStopped) {
-      applyHistorySnapshot(await apiClient.request(trainingRoutes.getHistorySnapshot));
+      applyHistorySnapshot(await apiClient.callRoute(trainingRoutes.getHistorySnapshot));
     }
   }, getRetryDelayMs);
 

@@ -56,7 +56,7 @@ export function getSavedWorkout(entity: WorkoutEntity | undefined): Workout | nu
 
 /** Resolves the server's new copy, or `null` when the server needs the whole workout. */
 async function sendDelta(
-  { request }: ApiClient,
+  { callRoute }: ApiClient,
   workout: Workout,
   serverCopy: Workout,
 ): Promise<Workout | null> {
@@ -66,7 +66,7 @@ async function sendDelta(
     ({ block, set }) => findSet(workout, set.id)?.block.id !== block.id,
   );
   if (hasConflict) return null;
-  const response = await request(trainingRoutes.saveWorkoutDelta, {
+  const response = await callRoute(trainingRoutes.saveWorkoutDelta, {
     params: { workoutId: workout.id },
     body: delta,
   }).catch(ignoreNotFound);
@@ -82,21 +82,24 @@ async function sendWorkout(
   const isTick = workout.status === 'active' && serverCopy?.status === 'active';
   const merged = isTick ? await sendDelta(apiClient, workout, serverCopy) : null;
   const params = { workoutId: workout.id };
-  return merged ?? apiClient.request(trainingRoutes.saveWorkout, { params, body: workout });
+  return merged ?? apiClient.callRoute(trainingRoutes.saveWorkout, { params, body: workout });
 }
 
 function sendDeletion(
-  { request }: ApiClient,
+  { callRoute }: ApiClient,
   { id, revision, deletedIds }: Deletion,
 ): Promise<WorkoutEntity> {
   const params = { workoutId: id };
   return deletedIds
-    ? request(trainingRoutes.saveWorkoutDeletion, { params, body: { revision, deletedIds } })
-    : request(trainingRoutes.deleteWorkout, { params, query: { revision: revision || undefined } });
+    ? callRoute(trainingRoutes.saveWorkoutDeletion, { params, body: { revision, deletedIds } })
+    : callRoute(trainingRoutes.deleteWorkout, {
+        params,
+        query: { revision: revision || undefined },
+      });
 }
 
 export function createWorkoutKind(apiClient: ApiClient): ReplicaKind<WorkoutEntity> {
-  const { request } = apiClient;
+  const { callRoute } = apiClient;
   return {
     name: WORKOUT_KIND,
     queue: 'training',
@@ -116,7 +119,7 @@ export function createWorkoutKind(apiClient: ApiClient): ReplicaKind<WorkoutEnti
       const params = { workoutId: entity.id };
       if (isTombstone(entity)) return sendDeletion(apiClient, entity);
       return isAutoFinishRequest(entity)
-        ? request(trainingRoutes.autoFinishWorkout, { params, body: entity.idleWorkout })
+        ? callRoute(trainingRoutes.autoFinishWorkout, { params, body: entity.idleWorkout })
         : sendWorkout(apiClient, entity, getSavedWorkout(serverCopy));
     },
     shareStructure(entity, serverCopy) {

@@ -24,7 +24,7 @@ function getPendingChanges(): ProfileChanges | undefined {
 }
 
 function sendChanges(body: ProfileChanges): Promise<User> {
-  return getServices().apiClient.request(accountRoutes.updateProfile, { body });
+  return getServices().apiClient.callRoute(accountRoutes.updateProfile, { body });
 }
 
 function overlayPendingChanges(): void {

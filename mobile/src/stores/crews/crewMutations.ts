@@ -11,40 +11,42 @@ function storeCrewResponse(response: Promise<Crew>): Promise<Crew> {
 }
 
 export function createCrew(crewId: string, body: NewCrew): Promise<Crew> {
-  const { request } = getServices().apiClient;
-  return storeCrewResponse(request(crewRoutes.createCrew, { params: { crewId }, body }));
+  const { callRoute } = getServices().apiClient;
+  return storeCrewResponse(callRoute(crewRoutes.createCrew, { params: { crewId }, body }));
 }
 
 export function joinCrew(code: string): Promise<Crew> {
-  const { request } = getServices().apiClient;
-  return storeCrewResponse(request(crewRoutes.joinCrew, { body: { code } }));
+  const { callRoute } = getServices().apiClient;
+  return storeCrewResponse(callRoute(crewRoutes.joinCrew, { body: { code } }));
 }
 
 export function renameCrew(crewId: string, name: string): Promise<Crew> {
-  const { request } = getServices().apiClient;
-  return storeCrewResponse(request(crewRoutes.renameCrew, { params: { crewId }, body: { name } }));
+  const { callRoute } = getServices().apiClient;
+  return storeCrewResponse(
+    callRoute(crewRoutes.renameCrew, { params: { crewId }, body: { name } }),
+  );
 }
 
 export function setCrewPicture(crewId: string, mediaId: string | null): Promise<Crew> {
-  const { request } = getServices().apiClient;
+  const { callRoute } = getServices().apiClient;
   return storeCrewResponse(
-    request(crewRoutes.setCrewPicture, { params: { crewId }, body: { mediaId } }),
+    callRoute(crewRoutes.setCrewPicture, { params: { crewId }, body: { mediaId } }),
   );
 }
 
 export function regenerateCode(crewId: string): Promise<Crew> {
-  const { request } = getServices().apiClient;
-  return storeCrewResponse(request(crewRoutes.regenerateCode, { params: { crewId } }));
+  const { callRoute } = getServices().apiClient;
+  return storeCrewResponse(callRoute(crewRoutes.regenerateCode, { params: { crewId } }));
 }
 
 export function removeMember(crewId: string, userId: string): Promise<Crew> {
-  const { request } = getServices().apiClient;
-  return storeCrewResponse(request(crewRoutes.removeMember, { params: { crewId, userId } }));
+  const { callRoute } = getServices().apiClient;
+  return storeCrewResponse(callRoute(crewRoutes.removeMember, { params: { crewId, userId } }));
 }
 
 export async function leaveCrew(crewId: string): Promise<void> {
   await crewsQuery.applyMutation(
-    getServices().apiClient.request(crewRoutes.leaveCrew, { params: { crewId } }),
+    getServices().apiClient.callRoute(crewRoutes.leaveCrew, { params: { crewId } }),
     ({ crews }) => ({ crews: crews.filter(({ id }) => id !== crewId) }),
   );
 }

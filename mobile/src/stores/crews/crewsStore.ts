@@ -13,7 +13,7 @@ export const crewsQuery = defineWorkingSetQuery({
   schema: z.object({ crews: z.array(crewSchema) }),
   emptyData: { crews: [] },
   selectFromBootstrap: ({ crews }) => ({ crews }),
-  fetchData: async () => ({ crews: await getServices().apiClient.request(crewRoutes.listCrews) }),
+  fetchData: async () => ({ crews: await getServices().apiClient.callRoute(crewRoutes.listCrews) }),
 });
 
 const displayedCrewsCache = new WeakMap<Crew[], Crew[]>();

@@ -16,7 +16,7 @@ export const inventoryQuery = defineWorkingSetQuery<Inventory>({
   schema: inventorySchema,
   emptyData: { drops: [], ownedItemIds: [...STARTER_ITEM_IDS], revision: 0 },
   selectFromBootstrap: ({ drops }) => drops.inventory,
-  fetchData: () => getServices().apiClient.request(dropRoutes.getInventory),
+  fetchData: () => getServices().apiClient.callRoute(dropRoutes.getInventory),
 });
 
 export const useReadyDropCount = (): number =>
@@ -36,7 +36,7 @@ export function applyInventory(inventory: Inventory): void {
 
 export async function openDrop(dropId: string): Promise<Drop> {
   const { drop, user } = await inventoryQuery.applyMutation(
-    getServices().apiClient.request(dropRoutes.openDrop, { params: { dropId } }),
+    getServices().apiClient.callRoute(dropRoutes.openDrop, { params: { dropId } }),
     (storedInventory, { inventory }) => selectLatestRevision(storedInventory, inventory),
   );
   applyUser(user);
@@ -44,5 +44,5 @@ export async function openDrop(dropId: string): Promise<Drop> {
 }
 
 export async function equipItems(changes: EquippedChanges): Promise<void> {
-  applyUser(await getServices().apiClient.request(dropRoutes.equipItems, { body: changes }));
+  applyUser(await getServices().apiClient.callRoute(dropRoutes.equipItems, { body: changes }));
 }

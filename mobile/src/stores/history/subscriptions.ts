@@ -43,7 +43,7 @@ function connectSummary(session: AccountSession): () => void {
   }
 
   const downloadTask = createRetryingTask(async () =>
-    applyServerRecords(await getServices().apiClient.request(recordRoutes.getRecords)),
+    applyServerRecords(await getServices().apiClient.callRoute(recordRoutes.getRecords)),
   );
 
   const deriveTask = createRetryingTask(async () => {

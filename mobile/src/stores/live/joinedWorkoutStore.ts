@@ -51,9 +51,12 @@ function hasAddedExercises({ sourceWorkoutId, copiedExerciseIds }: Join): boolea
 export async function copyAddedExercises(): Promise<void> {
   const { join } = useJoinedWorkoutStore.getState();
   if (!join || !findActiveWorkout(join.workoutId) || !hasAddedExercises(join)) return;
-  const template = await getServices().apiClient.request(liveWorkoutRoutes.getLiveWorkoutTemplate, {
-    params: { workoutId: join.sourceWorkoutId },
-  });
+  const template = await getServices().apiClient.callRoute(
+    liveWorkoutRoutes.getLiveWorkoutTemplate,
+    {
+      params: { workoutId: join.sourceWorkoutId },
+    },
+  );
   const workout = findActiveWorkout(join.workoutId);
   if (!workout || useJoinedWorkoutStore.getState().join !== join) return;
 

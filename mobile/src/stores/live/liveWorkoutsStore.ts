@@ -41,7 +41,7 @@ export async function refreshLiveWorkouts(): Promise<void> {
   const { apiClient, credentials } = getServices();
   const token = credentials.getToken();
   const previousWorkouts = useLiveWorkoutsStore.getState().workoutsByUserId;
-  const { liveWorkouts } = await apiClient.request(liveWorkoutRoutes.listLiveWorkouts);
+  const { liveWorkouts } = await apiClient.callRoute(liveWorkoutRoutes.listLiveWorkouts);
   if (token !== credentials.getToken()) return;
   useLiveWorkoutsStore.setState(({ workoutsByUserId, endedWorkoutIds }) => ({
     workoutsByUserId: Object.fromEntries(

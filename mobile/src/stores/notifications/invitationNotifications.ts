@@ -16,7 +16,7 @@ export async function notifyInvitations(
   const { apiClient, credentials } = getServices();
   const token = credentials.getToken();
   const requestNumber = ++requestCount;
-  const { challenges } = await apiClient.request(challengeRoutes.listInvitations);
+  const { challenges } = await apiClient.callRoute(challengeRoutes.listInvitations);
   if (token !== credentials.getToken() || requestNumber < appliedRequestNumber) return;
   appliedRequestNumber = requestNumber;
   const notifications = challenges.flatMap(({ id, creator, ...terms }) =>

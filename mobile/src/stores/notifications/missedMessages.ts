@@ -24,7 +24,7 @@ async function refreshThreads({ chatClient }: AccountSession): Promise<void> {
 async function listMessagesFrom(thread: Thread, minSequence: number): Promise<Message[]> {
   let { messages, olderCursor } = thread;
   while (olderCursor !== null && olderCursor > minSequence) {
-    const page = await getServices().apiClient.request(messageRoutes.listMessages, {
+    const page = await getServices().apiClient.callRoute(messageRoutes.listMessages, {
       params: { threadId: thread.id },
       query: { before: olderCursor },
     });

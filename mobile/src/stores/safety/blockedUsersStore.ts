@@ -24,7 +24,7 @@ export const blockedUsersQuery = defineWorkingSetQuery<BlockedUsersState>({
   emptyData: { blockedUsers: [], revision: 0 },
   selectFromBootstrap: ({ account }) => selectBlockedUsers(account),
   async fetchData() {
-    const account = await getServices().apiClient.request(accountRoutes.getAccount);
+    const account = await getServices().apiClient.callRoute(accountRoutes.getAccount);
     applyUser(account.user);
     return selectBlockedUsers(account);
   },
@@ -33,7 +33,7 @@ export const blockedUsersQuery = defineWorkingSetQuery<BlockedUsersState>({
 export async function setUserBlocked(userId: string, isBlocked: boolean): Promise<void> {
   const route = isBlocked ? accountRoutes.blockUser : accountRoutes.unblockUser;
   await blockedUsersQuery.applyMutation(
-    getServices().apiClient.request(route, { params: { userId } }),
+    getServices().apiClient.callRoute(route, { params: { userId } }),
     (state, account) => selectLatestRevision(state, selectBlockedUsers(account)),
   );
 }

@@ -27,7 +27,7 @@ export const refreshBootstrap = coalesceRuns(async () => {
   if (!token) return;
   requests.emit();
   const bootstrap = await apiClient
-    .request(bootstrapRoutes.getBootstrap)
+    .callRoute(bootstrapRoutes.getBootstrap)
     .catch((error: unknown) => {
       if (token === credentials.getToken()) useBootstrapFailureStore.setState({ hasFailed: true });
       throw error;

@@ -22,7 +22,9 @@ async function fetchWeeks(): Promise<Weeks> {
   const { apiClient } = getServices();
   const statuses = await Promise.all(
     getCrews().map(({ id }) =>
-      apiClient.request(weekRoutes.getWeekStatus, { params: { crewId: id } }).catch(ignoreNotFound),
+      apiClient
+        .callRoute(weekRoutes.getWeekStatus, { params: { crewId: id } })
+        .catch(ignoreNotFound),
     ),
   );
   const weeks = statuses.filter((status) => status !== null).reduce(addStatus, NO_WEEKS);
@@ -63,7 +65,7 @@ export function applyWeekStatus(status: WeekStatus): void {
 export async function updateWeeklyGoal(crewId: string, weeklyGoal: number): Promise<void> {
   const input = { params: { crewId }, body: { weeklyGoal } };
   await weeksQuery.applyMutation(
-    getServices().apiClient.request(weekRoutes.updateWeeklyGoal, input),
+    getServices().apiClient.callRoute(weekRoutes.updateWeeklyGoal, input),
     addStatus,
   );
 }

@@ -56,7 +56,7 @@ test('an outdated app can still delete its account', async () => {
 });
 
 test('a profile write leaves omitted fields unchanged and ignores unknown ones', async () => {
-  const updateProfile = (body) => user.request(accountRoutes.updateProfile, { body });
+  const updateProfile = (body) => user.callRoute(accountRoutes.updateProfile, { body });
   await updateProfile({ bodyweightKg: 82, healthSync: true });
   expect(await updateProfile({ restDefaultSec: 120, heightCm: 180 })).toMatchObject({
     bodyweightKg: 82,

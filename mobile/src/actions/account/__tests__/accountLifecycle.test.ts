@@ -94,7 +94,7 @@ test('the profile is sent again after a sign-in to a restored server that lacks 
   await endAccountSession('sessionExpired');
   const restoredUser = { ...user, displayName: 'Backup', revision: 4 };
   const { services } = await openTestAccount({ keyValueStorage }, restoredUser);
-  const request = jest.spyOn(services.apiClient, 'request');
+  const request = jest.spyOn(services.apiClient, 'callRoute');
   services.credentials.setDatabaseEpoch('before');
   services.credentials.reportRejectedEpoch('before');
   await jest.advanceTimersByTimeAsync(1000);

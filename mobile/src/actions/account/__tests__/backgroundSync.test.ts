@@ -25,7 +25,7 @@ async function createScenario() {
   const scenario = await openTestCrew();
   const { services, user, maya } = scenario;
   const serverState = { challenges: [], olderMessages: [] };
-  services.apiClient.request = async (route) =>
+  services.apiClient.callRoute = async (route) =>
     route === messageRoutes.listMessages
       ? { messages: serverState.olderMessages, olderCursor: null }
       : { challenges: serverState.challenges };
@@ -138,7 +138,7 @@ test('the task sends a queued message before it ends', async () => {
 test('a cold start without React opens one session, which a concurrent launch shares', async () => {
   const user = buildUser();
   const services = createTestServices();
-  services.apiClient.request = async () => ({ challenges: [] });
+  services.apiClient.callRoute = async () => ({ challenges: [] });
   await services.keyValueStorage.setItem('signedInUserId', user.id);
   await services.keyValueStorage.setItem(`${user.id}:user`, encodeStoredValue(user));
   await services.tokenStore.writeToken('token');

@@ -92,7 +92,7 @@ test('of two workouts that leave the device, only the one that the server delete
   [oldWorkout, deletedWorkout].forEach(saveWorkout);
   expect((await readRecorder()).titles).toEqual(['Old', 'Deleted']);
 
-  services.apiClient.request = async (_, { params }) => {
+  services.apiClient.callRoute = async (_, { params }) => {
     if (params.workoutId === oldWorkout.id) return oldWorkout;
     throw new ApiError('not_found', 'workoutId is unknown');
   };

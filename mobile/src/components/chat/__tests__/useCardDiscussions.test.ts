@@ -8,7 +8,7 @@ test("a card's replies are shown but not stored, so none outlives its deletion",
   const { services, crew } = await openTestCrew();
   const message = buildMessage({ threadId: crew.id, refId: 'card', post: { kind: 'card' } });
   const replies = [buildMessage({ threadId: crew.id, sequence: 2, replyToId: message.id })];
-  services.apiClient.request = async () => ({ discussions: [{ message, replies }] });
+  services.apiClient.callRoute = async () => ({ discussions: [{ message, replies }] });
 
   const { result } = await renderHook(() => useCardDiscussions('card', true));
   await waitFor(() => expect(result.current).toEqual([{ message, replies }]));

@@ -21,7 +21,7 @@ test('unsynced changes are sent together, and without the other fields', async (
   const { services, user } = await openTestAccount();
   const body = { unit: 'lb', restDefaultSec: 120 };
   const request = jest
-    .spyOn(services.apiClient, 'request')
+    .spyOn(services.apiClient, 'callRoute')
     .mockResolvedValue({ ...user, ...body, revision: 2 });
   updateProfile({ unit: 'lb' });
   updateProfile({ restDefaultSec: 120 });
@@ -32,7 +32,7 @@ test('unsynced changes are sent together, and without the other fields', async (
 
 test("discarding a change restores the server's value", async () => {
   const { services, user } = await openTestAccount();
-  jest.spyOn(services.apiClient, 'request').mockResolvedValueOnce({ user, blockedUsers: [] });
+  jest.spyOn(services.apiClient, 'callRoute').mockResolvedValueOnce({ user, blockedUsers: [] });
   updateProfile({ unit: 'lb' });
   getSession().outbox.discardItem(useSyncStatusStore.getState().items[0]);
   await jest.advanceTimersByTimeAsync(0);
@@ -52,7 +52,7 @@ test('an unsynced change survives sign-out for its own account only', async () =
 
 test('an older list of blocked users is ignored', async () => {
   const { services, user } = await openTestAccount();
-  const requestSpy = jest.spyOn(services.apiClient, 'request');
+  const requestSpy = jest.spyOn(services.apiClient, 'callRoute');
   requestSpy.mockResolvedValueOnce({
     user: { ...user, revision: 3 },
     blockedUsers: [{ ...user, id: OTHER_USER_ID }],

@@ -8,7 +8,7 @@ import { getCrews } from '../crewsStore';
 
 test('a response that arrives after sign-out reaches no other account', async () => {
   const { services } = await openTestCrew();
-  jest.spyOn(services.apiClient, 'request').mockImplementationOnce(async () => {
+  jest.spyOn(services.apiClient, 'callRoute').mockImplementationOnce(async () => {
     await Promise.resolve();
     await endAccountSession('signOut');
     await startAccountSession({ token: 'other-token', user: buildUser() });
@@ -24,11 +24,11 @@ test('a failed fetch after crew:update is retried', async () => {
   await jest.advanceTimersByTimeAsync(0);
 
   const renamedCrew = { ...crew, name: 'Night Shift' };
-  const { request } = services.apiClient;
+  const { callRoute } = services.apiClient;
   jest
-    .spyOn(services.apiClient, 'request')
+    .spyOn(services.apiClient, 'callRoute')
     .mockImplementation(async (route) =>
-      route === crewRoutes.listCrews ? [renamedCrew] : request(route),
+      route === crewRoutes.listCrews ? [renamedCrew] : callRoute(route),
     );
   await jest.advanceTimersByTimeAsync(500);
   expect(getCrews()).toEqual([renamedCrew]);

@@ -18,7 +18,7 @@ test('a late response neither overwrites a newer update nor revives an ended wor
   const { services } = await openTestAccount();
   const [updated, ended] = [buildLiveWorkout('updated'), buildLiveWorkout('ended')];
   applyLiveWorkout(buildLiveWorkout('endedWhileOffline'));
-  jest.spyOn(services.apiClient, 'request').mockResolvedValue({ liveWorkouts: [updated, ended] });
+  jest.spyOn(services.apiClient, 'callRoute').mockResolvedValue({ liveWorkouts: [updated, ended] });
 
   const refresh = refreshLiveWorkouts();
   applyLiveWorkout({ ...updated, revision: 5 });

@@ -8,7 +8,7 @@ async function openOfflineAccount() {
   const { services } = await openTestAccount({
     networkMonitor: { onNetworkChange: networkChanges.subscribe },
   });
-  const { mock } = jest.spyOn(services.apiClient, 'request');
+  const { mock } = jest.spyOn(services.apiClient, 'callRoute');
   async function countBootstrapsAfter(durationMs: number): Promise<number> {
     await jest.advanceTimersByTimeAsync(durationMs);
     return mock.calls.filter(([route]) => route === bootstrapRoutes.getBootstrap).length;

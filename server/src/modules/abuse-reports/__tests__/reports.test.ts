@@ -23,7 +23,7 @@ beforeEach(async () => {
 });
 
 const sendReport = (type, id, { details = '', reportId = randomUUID() } = {}) =>
-  reporter.request(abuseReportRoutes.createReport, {
+  reporter.callRoute(abuseReportRoutes.createReport, {
     params: { reportId },
     body: { target: { type, id }, reason: 'spam', details },
   });
@@ -32,7 +32,7 @@ test('a report is mailed once, and keeps the text that its author then deletes',
   const { id: messageId } = await sendMessage(author, crewId, 'Buy my pills');
   const options = { reportId: randomUUID(), details: 'Every day' };
   await sendReport('message', messageId, options);
-  await author.request(messageRoutes.deleteMessage, { params: { messageId } });
+  await author.callRoute(messageRoutes.deleteMessage, { params: { messageId } });
   await sendReport('message', messageId, options);
 
   expect(mails).toMatchObject([
@@ -72,7 +72,7 @@ test("a report that was never mailed outlives its reporter's account, without th
   server.inbox.setFailing(true);
   await sendReport('user', author.id, { details: 'This is why I left' });
   server.inbox.setFailing(false);
-  await reporter.request(accountRoutes.deleteAccount, { query: { confirmation: 'DELETE' } });
+  await reporter.callRoute(accountRoutes.deleteAccount, { query: { confirmation: 'DELETE' } });
   server.clock.advanceTime(2 * MINUTE_MS);
   await server.runJobs();
   const { text } = mails.find(({ to }) => to === 'operator@rackmates.test');

@@ -77,7 +77,7 @@ describe('updateProfile', () => {
     const user = await server.createUser({ bodyweightKg: 100 });
     await saveWorkout(user, buildWorkout());
     const listRanks = async () =>
-      (await user.request(profileRoutes.getProfile, { params: { userId: user.id } })).ranks;
+      (await user.callRoute(profileRoutes.getProfile, { params: { userId: user.id } })).ranks;
     expect(await listRanks()).toContainEqual({ lift: 'bench', e1rmKg: 76, tier: 2 });
     await updateProfile(user, { bodyweightKg: 60 });
     expect(await listRanks()).toContainEqual({ lift: 'bench', e1rmKg: 76, tier: 4 });
@@ -86,7 +86,7 @@ describe('updateProfile', () => {
   test("a time zone change moves the close of the crew's week", async () => {
     const { user, mate, crewId } = await createCrewMates();
     await updateProfile(user, { timeZone: 'America/Los_Angeles' });
-    const { closesAt } = await mate.request(weekRoutes.getWeekStatus, { params: { crewId } });
+    const { closesAt } = await mate.callRoute(weekRoutes.getWeekStatus, { params: { crewId } });
     expect(closesAt).toBe(Date.parse('2027-01-11T08:00:00Z'));
   });
 });
@@ -97,13 +97,13 @@ describe('blocks', () => {
     const threadId = getDirectThreadId(user.id, mate.id);
     await blockUser(user, mate.id);
     expect((await blockUser(user, mate.id)).blockedUsers).toMatchObject([{ displayName: 'Maya' }]);
-    await mate.request(accountRoutes.unblockUser, { params: { userId: user.id } });
+    await mate.callRoute(accountRoutes.unblockUser, { params: { userId: user.id } });
     for (const sender of [user, mate]) {
       await expect(sendMessage(sender, threadId, 'Hi')).rejects.toMatchObject({
         code: 'user_blocked',
       });
     }
-    await user.request(accountRoutes.unblockUser, { params: { userId: mate.id } });
+    await user.callRoute(accountRoutes.unblockUser, { params: { userId: mate.id } });
     expect((await sendMessage(mate, threadId, 'Hi')).body).toBe('Hi');
   });
 
@@ -148,9 +148,9 @@ describe('setSuspended', () => {
 
 describe('deleteAccount', () => {
   test('needs the confirmation', async () => {
-    const { request } = await server.createUser();
+    const { callRoute } = await server.createUser();
     const query = { confirmation: 'delete' };
-    await expect(request(accountRoutes.deleteAccount, { query })).rejects.toMatchObject({
+    await expect(callRoute(accountRoutes.deleteAccount, { query })).rejects.toMatchObject({
       code: 'invalid_input',
     });
   });
@@ -160,7 +160,7 @@ describe('deleteAccount', () => {
     await sendMessage(user, crewId, 'Save me a rack');
     await deleteAccount(user);
     await expect.poll(user.socketClient.isConnected).toBe(false);
-    await expect(user.request(accountRoutes.getAccount)).rejects.toMatchObject({
+    await expect(user.callRoute(accountRoutes.getAccount)).rejects.toMatchObject({
       status: 401,
       code: 'account_deleted',
     });

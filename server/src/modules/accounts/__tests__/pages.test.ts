@@ -37,18 +37,18 @@ test('the privacy page states that a scanned plan stays on the phone', async () 
 });
 
 test('the deletion page deletes an account only after the correct code', async () => {
-  const { email, request } = await server.createUser();
+  const { email, callRoute } = await server.createUser();
   await fetchPage('/delete-account', { email });
   const code = server.inbox.findLatestCode(email);
   const wrongCode = getWrongCode(code);
   expect(await fetchPage('/delete-account/confirm', { email, code: wrongCode })).toEqual(
     buildExpectedPage(400, 'Wrong code'),
   );
-  expect((await request(accountRoutes.getAccount)).user.email).toBe(email);
+  expect((await callRoute(accountRoutes.getAccount)).user.email).toBe(email);
   expect(await fetchPage('/delete-account/confirm', { email, code })).toEqual(
     buildExpectedPage(200, 'has been deleted'),
   );
-  await expect(request(accountRoutes.getAccount)).rejects.toMatchObject({ status: 401 });
+  await expect(callRoute(accountRoutes.getAccount)).rejects.toMatchObject({ status: 401 });
 });
 
 test('the deletion page reveals a missing account only after the code', async () => {
@@ -80,7 +80,7 @@ test('the deletion page and the API share the limit on code requests', async () 
 });
 
 test('opening a mailed link starts no session and leaves it valid for a confirmed deletion', async () => {
-  const { email, request } = await server.createUser();
+  const { email, callRoute } = await server.createUser();
   const link = await requestLink(server, email);
   const path = server.inbox.findLatestLink(email).replace(server.url, '');
   const appLink = `rackmates://email-link?email=${encodeURIComponent(email)}&amp;linkToken=${link.linkToken}`;
@@ -90,23 +90,23 @@ test('opening a mailed link starts no session and leaves it valid for a confirme
   expect(await fetchPage('/delete-account/link', { ...link, confirmation: '' })).toEqual(
     buildExpectedPage(400, `value="${link.linkToken}"`),
   );
-  expect((await request(authRoutes.listDevices)).devices).toHaveLength(1);
+  expect((await callRoute(authRoutes.listDevices)).devices).toHaveLength(1);
   expect(await fetchPage('/delete-account/link', { ...link, confirmation: 'DELETE' })).toEqual(
     buildExpectedPage(200, 'has been deleted'),
   );
-  await expect(request(accountRoutes.getAccount)).rejects.toMatchObject({
+  await expect(callRoute(accountRoutes.getAccount)).rejects.toMatchObject({
     code: 'account_deleted',
   });
   expect(await fetchPage(path)).toEqual(buildExpectedPage(400, 'This link has expired'));
 });
 
 test("another address's link deletes nothing, and a truncated link says so", async () => {
-  const { email, request } = await server.createUser();
+  const { email, callRoute } = await server.createUser();
   const { linkToken } = await requestLink(server, 'other@rackmates.test');
   expect(
     await fetchPage('/delete-account/link', { email, linkToken, confirmation: 'DELETE' }),
   ).toEqual(buildExpectedPage(400, 'This link has expired'));
-  expect((await request(accountRoutes.getAccount)).user.email).toBe(email);
+  expect((await callRoute(accountRoutes.getAccount)).user.email).toBe(email);
   expect(await fetchPage(`/sign-in-link?email=${email}`)).toEqual(
     buildExpectedPage(400, 'Part of the link is missing'),
   );

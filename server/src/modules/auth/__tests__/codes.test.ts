@@ -16,19 +16,19 @@ import { startTestServer } from '../../../../../test/support/testServer';
 
 const server = await startTestServer({ config: { logLevel: 'silent' } });
 afterAll(server.close);
-const { request } = createAnonymousClient(server.url);
+const { callRoute } = createAnonymousClient(server.url);
 
-const sendSignUp = (body) => request(authRoutes.signUp, { body });
+const sendSignUp = (body) => callRoute(authRoutes.signUp, { body });
 
 const verifyCode = (email: string, code: string) =>
-  getOutcome(request(authRoutes.verifyCode, { body: { email, code } }));
+  getOutcome(callRoute(authRoutes.verifyCode, { body: { email, code } }));
 
 describe('codes', () => {
   test('an address is trimmed and case-insensitive', async () => {
     const user = await server.createUser({ email: 'maya@rackmates.test' });
-    await request(authRoutes.requestCode, { body: { email: '  Maya@Rackmates.TEST ' } });
+    await callRoute(authRoutes.requestCode, { body: { email: '  Maya@Rackmates.TEST ' } });
     const body = { email: 'MAYA@rackmates.test', code: server.inbox.findLatestCode(user.email) };
-    expect(await request(authRoutes.verifyCode, { body })).toMatchObject({
+    expect(await callRoute(authRoutes.verifyCode, { body })).toMatchObject({
       status: 'signedIn',
       user: { id: user.id },
     });
@@ -150,7 +150,7 @@ describe('sign-up', () => {
       healthSync: false,
       hasPassword: true,
     });
-    const signedIn = await request(authRoutes.signIn, {
+    const signedIn = await callRoute(authRoutes.signIn, {
       body: { email: body.email, password: 'correct horse' },
     });
     expect(signedIn.user).toEqual(user);

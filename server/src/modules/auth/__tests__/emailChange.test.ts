@@ -18,9 +18,9 @@ const server = await startTestServer({ config: { logLevel: 'silent' } });
 afterAll(server.close);
 
 const changeEmail = (user: TestUser, body) =>
-  getOutcome(user.request(authRoutes.changeEmail, { body }));
+  getOutcome(user.callRoute(authRoutes.changeEmail, { body }));
 const getEmail = async (user: TestUser) =>
-  (await user.request(accountRoutes.getAccount)).user.email;
+  (await user.callRoute(accountRoutes.getAccount)).user.email;
 const listNotices = (email: string) =>
   server.inbox.mails.filter(({ to, subject }) => to === email && subject.includes('was changed'));
 
@@ -65,7 +65,7 @@ test('a password replaces the current code once it is 7 days old', async () => {
   const user = await server.createUser();
   server.clock.advanceTime(30 * DAY_MS);
   expect(await changeWithPassword(user)).toBe('wrong_credentials');
-  await user.request(authRoutes.changePassword, { body: { password: PASSWORD } });
+  await user.callRoute(authRoutes.changePassword, { body: { password: PASSWORD } });
   server.clock.advanceTime(7 * DAY_MS - MINUTE_MS);
   expect(await changeWithPassword(user)).toBe('password_too_recent');
   server.clock.advanceTime(MINUTE_MS);
@@ -79,7 +79,7 @@ test("wrong passwords are limited to 10, apart from others' failed sign-ins", as
   const outcomes = [];
   for (let index = 0; index < 11; index += 1) {
     await getOutcome(
-      user.request(authRoutes.signIn, { body: { email: user.email, password: 'wrong' } }),
+      user.callRoute(authRoutes.signIn, { body: { email: user.email, password: 'wrong' } }),
     );
     outcomes.push(await changeWithPassword(user, 'wrong'));
   }

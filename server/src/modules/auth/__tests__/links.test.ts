@@ -20,9 +20,9 @@ const server = await startTestServer({ config: { maxRequestsPerMinute: 100_000 }
 afterAll(server.close);
 const { pool } = server.services;
 beforeEach(() => pool.query('DELETE FROM rate_limits'));
-const { request } = createAnonymousClient(server.url);
+const { callRoute } = createAnonymousClient(server.url);
 
-const sendRequest = (route, body) => getOutcome(request(route, { body }));
+const sendRequest = (route, body) => getOutcome(callRoute(route, { body }));
 const verifyLink = (body) => sendRequest(authRoutes.verifyLink, body);
 const verifyCode = (email: string, code: string) =>
   sendRequest(authRoutes.verifyCode, { email, code });
@@ -81,9 +81,9 @@ describe('a link', () => {
     const thief = await server.createUser();
     const { email } = thief;
     const [link, otherLink] = [await requestLink(server, email), await requestLink(server, email)];
-    await thief.request(authRoutes.changePassword, { body: { password: 'battery staple' } });
+    await thief.callRoute(authRoutes.changePassword, { body: { password: 'battery staple' } });
     expect(await verifyLink({ ...link, password: PASSWORD })).toBe('signedIn');
-    expect(await getOutcome(thief.request(accountRoutes.getAccount))).toBe('unauthorized');
+    expect(await getOutcome(thief.callRoute(accountRoutes.getAccount))).toBe('unauthorized');
     expect(await verifyLink(otherLink)).toBe('expired_code');
     expect(await sendRequest(authRoutes.signIn, { email, password: PASSWORD })).toBe('signedIn');
   });
@@ -92,7 +92,7 @@ describe('a link', () => {
     const user = await server.createUser({ password: PASSWORD });
     const changePassword = ({ linkToken }) =>
       getOutcome(
-        user.request(authRoutes.changePassword, {
+        user.callRoute(authRoutes.changePassword, {
           body: { password: 'battery staple', linkToken },
         }),
       );

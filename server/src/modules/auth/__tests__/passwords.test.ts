@@ -18,12 +18,12 @@ const NEW_PASSWORD = 'battery staple';
 
 const server = await startTestServer();
 afterAll(server.close);
-const { request } = createAnonymousClient(server.url);
+const { callRoute } = createAnonymousClient(server.url);
 
 const signIn = (email: string, password: string) =>
-  request(authRoutes.signIn, { body: { email, password } });
+  callRoute(authRoutes.signIn, { body: { email, password } });
 const changePassword = (user: TestUser, proof = {}) =>
-  user.request(authRoutes.changePassword, { body: { password: NEW_PASSWORD, ...proof } });
+  user.callRoute(authRoutes.changePassword, { body: { password: NEW_PASSWORD, ...proof } });
 
 async function createConnectedUser(): Promise<TestUser> {
   const user = await server.createUser({ password: PASSWORD });
@@ -32,7 +32,7 @@ async function createConnectedUser(): Promise<TestUser> {
 }
 
 async function expectSessionRevoked(user: TestUser): Promise<void> {
-  await expect(user.request(accountRoutes.getAccount)).rejects.toMatchObject({ status: 401 });
+  await expect(user.callRoute(accountRoutes.getAccount)).rejects.toMatchObject({ status: 401 });
   await expect.poll(user.socketClient.isConnected).toBe(false);
 }
 
@@ -112,7 +112,7 @@ test.each(['currentPassword', 'code'])(
       [field]: field === 'code' ? await requestCode(server, user.email) : PASSWORD,
     });
     await expectSessionRevoked(user);
-    expect((await otherDevice.request(accountRoutes.getAccount)).user.id).toBe(user.id);
+    expect((await otherDevice.callRoute(accountRoutes.getAccount)).user.id).toBe(user.id);
     await expect(signIn(user.email, PASSWORD)).rejects.toMatchObject({ code: 'wrong_credentials' });
     expect((await signIn(user.email, NEW_PASSWORD)).user.id).toBe(user.id);
   },
@@ -125,7 +125,7 @@ test('a reset replaces the password, revokes every session and signs in', async 
     code: await requestCode(server, user.email),
     password: NEW_PASSWORD,
   };
-  const { token } = await request(authRoutes.resetPassword, { body });
+  const { token } = await callRoute(authRoutes.resetPassword, { body });
   await expectSessionRevoked(user);
   expect((await server.services.auth.authenticateToken(token)).userId).toBe(user.id);
   expect((await signIn(user.email, NEW_PASSWORD)).user.id).toBe(user.id);
@@ -134,7 +134,7 @@ test('a reset replaces the password, revokes every session and signs in', async 
 test('a reset for an address without an account creates none', async () => {
   const email = 'new@rackmates.test';
   const body = { email, code: await requestCode(server, email), password: NEW_PASSWORD };
-  expect((await request(authRoutes.resetPassword, { body })).status).toBe('noAccount');
+  expect((await callRoute(authRoutes.resetPassword, { body })).status).toBe('noAccount');
   await expect(signIn(email, NEW_PASSWORD)).rejects.toMatchObject({ code: 'wrong_credentials' });
 });
 
@@ -151,10 +151,10 @@ test('sign-out revokes one session and can be repeated', async () => {
   const user = await createConnectedUser();
   const otherDevice = await signInWithCode(server, user.email);
   const body = { sessionId: getSessionId(user.token) };
-  await request(authRoutes.signOut, { body });
-  await request(authRoutes.signOut, { body });
+  await callRoute(authRoutes.signOut, { body });
+  await callRoute(authRoutes.signOut, { body });
   await expectSessionRevoked(user);
-  expect((await otherDevice.request(accountRoutes.getAccount)).user.id).toBe(user.id);
+  expect((await otherDevice.callRoute(accountRoutes.getAccount)).user.id).toBe(user.id);
 });
 
 test('a session id is not accepted as a token', async () => {

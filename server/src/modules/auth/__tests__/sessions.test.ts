@@ -12,14 +12,15 @@ const server = await startTestServer();
 afterAll(server.close);
 
 const advanceDays = (dayCount: number) => server.clock.advanceTime(dayCount * DAY_MS);
-const requestAccount = (user: TestUser) => getOutcome(user.request(accountRoutes.getAccount));
-const listDevices = async (user: TestUser) => (await user.request(authRoutes.listDevices)).devices;
+const requestAccount = (user: TestUser) => getOutcome(user.callRoute(accountRoutes.getAccount));
+const listDevices = async (user: TestUser) =>
+  (await user.callRoute(authRoutes.listDevices)).devices;
 const signOutDevice = (user: TestUser, deviceId: string) =>
-  user.request(authRoutes.signOutDevice, { params: { deviceId } });
+  user.callRoute(authRoutes.signOutDevice, { params: { deviceId } });
 
-async function signInDevice({ email, request }: TestUser, deviceName: string): Promise<TestUser> {
+async function signInDevice({ email, callRoute }: TestUser, deviceName: string): Promise<TestUser> {
   const body = { ...(await requestLink(server, email)), deviceName };
-  const { user, token } = await request(authRoutes.verifyLink, { body });
+  const { user, token } = await callRoute(authRoutes.verifyLink, { body });
   return connectTestUser(server.url, user, token);
 }
 

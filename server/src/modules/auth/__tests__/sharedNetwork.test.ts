@@ -12,9 +12,9 @@ import { startTestServer } from '../../../../../test/support/testServer';
 
 const server = await startTestServer({ config: { maxRequestsPerMinute: 2 } });
 afterAll(server.close);
-const { request } = createAnonymousClient(server.url);
+const { callRoute } = createAnonymousClient(server.url);
 
-const verifyLink = (body) => getOutcome(request(authRoutes.verifyLink, { body }));
+const verifyLink = (body) => getOutcome(callRoute(authRoutes.verifyLink, { body }));
 const getPageStatus = async (link) =>
   (await fetch(`${server.url}${PAGE_PATHS.signInLink}?${new URLSearchParams(link).toString()}`))
     .status;
@@ -30,7 +30,7 @@ test('an owner signs in by link while others on the IP address spend its quotas 
     }).on('error', () => undefined);
     unfinishedRequest.write('{');
     onTestFinished(() => void unfinishedRequest.destroy());
-    await getOutcome(request(authRoutes.requestCode, { body: { email: generateEmail() } }));
+    await getOutcome(callRoute(authRoutes.requestCode, { body: { email: generateEmail() } }));
     await Promise.all([getPageStatus(wrongLink), verifyLink(wrongLink)]);
   }
   expect([await getPageStatus(wrongLink), await verifyLink(wrongLink)]).toEqual([
@@ -44,7 +44,7 @@ test('an owner signs in by link while others on the IP address spend its quotas 
 
 test('a body over 16 kB without a session is refused, with its limit', async () => {
   await expect(
-    request(authRoutes.requestCode, { body: { email: 'a'.repeat(16_384) } }),
+    callRoute(authRoutes.requestCode, { body: { email: 'a'.repeat(16_384) } }),
   ).rejects.toMatchObject({
     code: 'payload_too_large',
     message: 'body must be at most 16384 bytes',

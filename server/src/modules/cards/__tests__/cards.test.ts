@@ -199,7 +199,7 @@ test('a story image is kept for the version it shows and removed by the next edi
   const { updatedAt, revision } = await postCard(author, cardId, { caption: 'First' });
   const mediaId = await uploadMedia(author);
   const saveStoryImage = (cardUpdatedAt: number): Promise<unknown> =>
-    author.request(cardRoutes.saveStoryImage, {
+    author.callRoute(cardRoutes.saveStoryImage, {
       params: { cardId },
       body: { mediaId, cardUpdatedAt },
     });

@@ -72,7 +72,7 @@ test('a repeated create with corrected input replaces the challenge and its post
   const { alex, jo, crew, listPosts } = await createScenario(server);
   const { id } = await createChallenge(alex, crew.id);
   await createChallenge(alex, crew.id, { opponentId: jo.id, endDate: '2027-01-08' }, id);
-  expect((await alex.request(challengeRoutes.listOpenChallenges)).challenges).toMatchObject([
+  expect((await alex.callRoute(challengeRoutes.listOpenChallenges)).challenges).toMatchObject([
     { id, status: 'pending', endDate: '2027-01-08', entries: { length: 2 } },
   ]);
   expect(await listPosts()).toMatchObject([{ phase: 'created', terms: { scope: '1v1' } }]);
@@ -113,11 +113,11 @@ test('a second identical pending 1v1 is refused from either of the two', async (
 test('only the opponent answers an invitation, and only its two users have it in their list', async () => {
   const { alex, jo, sam, crew } = await createScenario(server);
   const { id } = await createChallenge(alex, crew.id, { opponentId: jo.id });
-  expect((await jo.request(challengeRoutes.listInvitations)).challenges).toMatchObject([{ id }]);
-  expect((await alex.request(challengeRoutes.listOpenChallenges)).challenges).toMatchObject([
+  expect((await jo.callRoute(challengeRoutes.listInvitations)).challenges).toMatchObject([{ id }]);
+  expect((await alex.callRoute(challengeRoutes.listOpenChallenges)).challenges).toMatchObject([
     { id },
   ]);
-  expect((await sam.request(challengeRoutes.listOpenChallenges)).challenges).toEqual([]);
+  expect((await sam.callRoute(challengeRoutes.listOpenChallenges)).challenges).toEqual([]);
 
   await expect(acceptChallenge(alex, id)).rejects.toMatchObject({ code: 'forbidden' });
   await expect(declineChallenge(sam, id)).rejects.toMatchObject({ code: 'forbidden' });
@@ -140,7 +140,7 @@ test('an invitation expires after 48 h or at its end date, before any job has ru
 
   server.clock.advanceTime(HOUR_MS);
   await expect(acceptChallenge(jo, week.id)).rejects.toMatchObject({ code: 'challenge_closed' });
-  expect((await jo.request(challengeRoutes.listInvitations)).challenges).toEqual([]);
+  expect((await jo.callRoute(challengeRoutes.listInvitations)).challenges).toEqual([]);
   await advanceDueChallenges();
   expect((await listPosts()).map(({ closeReason }) => closeReason)).toEqual(['expired', 'expired']);
 });
@@ -207,8 +207,8 @@ test('listClosedChallenges pages through equal closing times without a gap or a 
   );
   await leaveCrew(alex, crew.id);
 
-  const firstPage = await jo.request(challengeRoutes.listClosedChallenges, { query: {} });
-  const secondPage = await jo.request(challengeRoutes.listClosedChallenges, {
+  const firstPage = await jo.callRoute(challengeRoutes.listClosedChallenges, { query: {} });
+  const secondPage = await jo.callRoute(challengeRoutes.listClosedChallenges, {
     query: { cursor: firstPage.nextCursor! },
   });
 
@@ -218,7 +218,7 @@ test('listClosedChallenges pages through equal closing times without a gap or a 
     .reverse();
   expect([...firstPage.items, ...secondPage.items].map(({ id }) => id)).toEqual(expectedIds);
   expect(secondPage.nextCursor).toBeNull();
-  expect((await sam.request(challengeRoutes.listClosedChallenges, { query: {} })).items).toEqual(
+  expect((await sam.callRoute(challengeRoutes.listClosedChallenges, { query: {} })).items).toEqual(
     [],
   );
 });

@@ -82,7 +82,7 @@ test('removing the opponent of a pending 1v1 removes the invitation', async () =
   const { alex, jo, crew } = await createScenario(server);
   const { id } = await createChallenge(alex, crew.id, { opponentId: jo.id });
   await removeMember(alex, crew.id, jo.id);
-  expect((await jo.request(challengeRoutes.listInvitations)).challenges).toEqual([]);
+  expect((await jo.callRoute(challengeRoutes.listInvitations)).challenges).toEqual([]);
   expect((await getChallenge(alex, id)).status).toBe('declined');
   await expect(acceptChallenge(jo, id)).rejects.toMatchObject({ code: 'not_found' });
 });

@@ -34,11 +34,11 @@ describe('createCrew', () => {
   test('makes the creator the owner, and a retry returns the same crew', async () => {
     const owner = await server.createUser();
     const input = { params: { crewId: randomUUID() }, body: { name: ' Iron ', weeklyGoal: 4 } };
-    const crew = await owner.request(crewRoutes.createCrew, input);
+    const crew = await owner.callRoute(crewRoutes.createCrew, input);
     expect(crew).toMatchObject({ name: 'Iron', ownerId: owner.id, weeklyGoal: 4, streakWeeks: 0 });
     expect(crew.code).toMatch(/^[2-9A-HJKMNP-Z]{6}$/);
-    expect(await owner.request(crewRoutes.createCrew, input)).toEqual(crew);
-    expect(await owner.request(crewRoutes.listCrews)).toEqual([crew]);
+    expect(await owner.callRoute(crewRoutes.createCrew, input)).toEqual(crew);
+    expect(await owner.callRoute(crewRoutes.listCrews)).toEqual([crew]);
   });
 
   test("refuses the id of another user's crew and the id of a direct thread", async () => {
@@ -48,9 +48,9 @@ describe('createCrew', () => {
     const directThreadId = getDirectThreadId(maya.id, sam.id);
     expect(
       await listErrorCodes([
-        nonMember.request(crewRoutes.createCrew, { params: { crewId: crew.id }, body }),
-        maya.request(crewRoutes.createCrew, { params: { crewId: crew.id }, body }),
-        nonMember.request(crewRoutes.createCrew, { params: { crewId: directThreadId }, body }),
+        nonMember.callRoute(crewRoutes.createCrew, { params: { crewId: crew.id }, body }),
+        maya.callRoute(crewRoutes.createCrew, { params: { crewId: crew.id }, body }),
+        nonMember.callRoute(crewRoutes.createCrew, { params: { crewId: directThreadId }, body }),
       ]),
     ).toEqual(['not_found', 'not_found', 'invalid_input']);
   });
@@ -93,7 +93,7 @@ describe('joinCrew', () => {
       ...Array.from({ length: 3 }, () => createCrew(user)),
     ]);
     expect(errorCodes).toEqual(Array(3).fill('crew_limit_reached'));
-    expect(await user.request(crewRoutes.listCrews)).toHaveLength(5);
+    expect(await user.callRoute(crewRoutes.listCrews)).toHaveLength(5);
   });
 
   test('allows 10 wrong codes in 15 minutes, and does not count correct ones', async () => {
@@ -111,8 +111,8 @@ describe('owner actions', () => {
     const { crew, maya, sam } = await createCrewOfThree();
     const params = { crewId: crew.id };
     const requests = [maya, await server.createUser()].flatMap((user) => [
-      user.request(crewRoutes.renameCrew, { params, body: { name: 'Mine' } }),
-      user.request(crewRoutes.regenerateCode, { params }),
+      user.callRoute(crewRoutes.renameCrew, { params, body: { name: 'Mine' } }),
+      user.callRoute(crewRoutes.regenerateCode, { params }),
       removeMember(user, crew.id, sam.id),
     ]);
     expect(await listErrorCodes(requests)).toEqual([
@@ -124,7 +124,7 @@ describe('owner actions', () => {
   test('regenerateCode expires the previous code', async () => {
     const { crew, owner } = await createCrewOfThree();
     const user = await server.createUser();
-    const { code } = await owner.request(crewRoutes.regenerateCode, {
+    const { code } = await owner.callRoute(crewRoutes.regenerateCode, {
       params: { crewId: crew.id },
     });
     await expect(joinCrew(user, crew)).rejects.toMatchObject({ code: 'crew_code_not_found' });
@@ -173,10 +173,10 @@ test('a repeated create applies corrected input to the same crew', async () => {
   const owner = await server.createUser();
   const params = { crewId: randomUUID() };
   const putCrew = (name: string, weeklyGoal: number) =>
-    owner.request(crewRoutes.createCrew, { params, body: { name, weeklyGoal } });
+    owner.callRoute(crewRoutes.createCrew, { params, body: { name, weeklyGoal } });
   const { code } = await putCrew('Dawn Ptrol', 3);
   await putCrew('Dawn Patrol', 4);
-  expect(await owner.request(crewRoutes.listCrews)).toMatchObject([
+  expect(await owner.callRoute(crewRoutes.listCrews)).toMatchObject([
     { code, name: 'Dawn Patrol', weeklyGoal: 4, pendingGoal: null },
   ]);
 

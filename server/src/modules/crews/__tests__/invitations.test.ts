@@ -17,12 +17,12 @@ afterAll(server.close);
 
 const fetchPage = (token?: string) => fetch(`${server.url}/invite/${token}`);
 const previewCrew = (user: TestUser, code: string) =>
-  user.request(crewRoutes.previewCrew, { body: { code } });
+  user.callRoute(crewRoutes.previewCrew, { body: { code } });
 
 test('the page shows the name as text, the code and the links, and no member', async () => {
   const owner = await server.createUser({ displayName: 'Zebedee' });
   const crew = await createCrew(owner);
-  await owner.request(crewRoutes.renameCrew, {
+  await owner.callRoute(crewRoutes.renameCrew, {
     params: { crewId: crew.id },
     body: { name: '</title><b>"A" & B' },
   });
@@ -49,7 +49,7 @@ test('the page cannot be used to try codes', async () => {
 test('the token is replaced with the code, and only the current one joins', async () => {
   const [owner, member] = await Promise.all([server.createUser(), server.createUser()]);
   const crew = await createCrew(owner, [member]);
-  const regenerated = await owner.request(crewRoutes.regenerateCode, {
+  const regenerated = await owner.callRoute(crewRoutes.regenerateCode, {
     params: { crewId: crew.id },
   });
   const current = await removeMember(owner, crew.id, member.id);

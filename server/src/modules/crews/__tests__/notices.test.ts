@@ -25,7 +25,7 @@ async function createScenario() {
 test('joining, a changed goal, a removal, leaving and a new owner each get one notice', async () => {
   const { alex, maya, sam, crewId } = await createScenario();
   for (const weeklyGoal of [3, 4, 4]) {
-    await alex.request(weekRoutes.updateWeeklyGoal, { params: { crewId }, body: { weeklyGoal } });
+    await alex.callRoute(weekRoutes.updateWeeklyGoal, { params: { crewId }, body: { weeklyGoal } });
   }
   await removeMember(alex, crewId, sam.id);
   await leaveCrew(alex, crewId);
@@ -45,7 +45,7 @@ test('only what people write is unread', async () => {
   const { sequence } = await sendMessage(maya, crewId, 'Tomorrow at six?');
   await postCard(maya, (await saveWorkout(maya, buildWorkout())).id);
   expect(await listCrewPosts(alex, crewId, 'card')).toHaveLength(1);
-  const thread = await alex.request(messageRoutes.getThread, { params: { threadId: crewId } });
+  const thread = await alex.callRoute(messageRoutes.getThread, { params: { threadId: crewId } });
   expect(thread.unreadSequences).toEqual([sequence]);
 });
 
@@ -53,16 +53,16 @@ test('a notice cannot be edited, deleted or found by search, and loses its membe
   const { alex, maya, crewId } = await createScenario();
   const params = { messageId: (await listAllMessages(maya, crewId))[0].id };
   await expect(
-    maya.request(messageRoutes.editMessage, {
+    maya.callRoute(messageRoutes.editMessage, {
       params,
       body: { body: 'is the best', editedAt: server.services.clock.now() },
     }),
   ).rejects.toMatchObject({ code: 'forbidden' });
-  await expect(alex.request(messageRoutes.deleteMessage, { params })).rejects.toMatchObject({
+  await expect(alex.callRoute(messageRoutes.deleteMessage, { params })).rejects.toMatchObject({
     code: 'forbidden',
   });
   expect(
-    await alex.request(messageRoutes.searchMessages, {
+    await alex.callRoute(messageRoutes.searchMessages, {
       params: { threadId: crewId },
       query: { text: 'joined' },
     }),
@@ -83,10 +83,13 @@ test('only a removed member is told, by event and in the bootstrap, until they r
     );
   }
   const listRemovals = async (user: TestUser) =>
-    (await user.request(bootstrapRoutes.getBootstrap)).crewRemovals;
+    (await user.callRoute(bootstrapRoutes.getBootstrap)).crewRemovals;
   await leaveCrew(maya, crewId);
   const crew = await removeMember(alex, crewId, sam.id);
-  await alex.request(crewRoutes.renameCrew, { params: { crewId }, body: { name: 'Secret name' } });
+  await alex.callRoute(crewRoutes.renameCrew, {
+    params: { crewId },
+    body: { name: 'Secret name' },
+  });
 
   const expectedRemoval = { crewId, crewName: 'Dawn Patrol', removedAt: expect.any(Number) };
   await expect.poll(() => events).toEqual([[sam.id, expectedRemoval]]);
@@ -99,7 +102,7 @@ test('only a removed member is told, by event and in the bootstrap, until they r
 test("the owner's own deleted message is not marked as removed", async () => {
   const { alex, crewId } = await createScenario();
   const params = { messageId: (await sendMessage(alex, crewId, 'Oops')).id };
-  expect(await alex.request(messageRoutes.deleteMessage, { params })).not.toHaveProperty(
+  expect(await alex.callRoute(messageRoutes.deleteMessage, { params })).not.toHaveProperty(
     'isRemovedByOwner',
   );
 });

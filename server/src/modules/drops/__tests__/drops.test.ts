@@ -39,7 +39,7 @@ async function createUserWithDrops(
 }
 
 function equipItems(user: TestUser, body: EquippedChanges) {
-  return user.request(dropRoutes.equipItems, { body });
+  return user.callRoute(dropRoutes.equipItems, { body });
 }
 
 test("one drop becomes ready when the user's own count reaches weeklyGoal", async () => {
@@ -117,7 +117,7 @@ test('concurrent opens of one drop return the same item and grant it once', asyn
   const results = await Promise.all(Array.from({ length: 8 }, () => openDrop(user, dropIds[0]!)));
   const itemId = results[0]?.drop.itemId;
   expect(results.map(({ drop }) => drop.itemId)).toEqual(Array(8).fill(itemId));
-  expect((await user.request(dropRoutes.getInventory)).ownedItemIds).toEqual([
+  expect((await user.callRoute(dropRoutes.getInventory)).ownedItemIds).toEqual([
     ...STARTER_ITEM_IDS,
     itemId,
   ]);

@@ -22,7 +22,7 @@ function ensureExercises(user: TestUser, names: string[]) {
 }
 
 function savePreference(user: TestUser, exerciseId: string, restSec: number, updatedAt: number) {
-  return user.request(trainingRoutes.saveExercisePreference, {
+  return user.callRoute(trainingRoutes.saveExercisePreference, {
     params: { exerciseId },
     body: { restSec, weightStepKg: null, barWeightKg: null, updatedAt, revision: 0 },
   });
@@ -143,7 +143,7 @@ test('ensureCustomExercises does not reuse a name whose exercise tracks somethin
 test('a preference without the lb fields keeps the stored ones', async () => {
   const user = await server.createUser();
   const preference = await savePreference(user, 'squat', 60, 1);
-  await user.request(trainingRoutes.saveExercisePreference, {
+  await user.callRoute(trainingRoutes.saveExercisePreference, {
     params: { exerciseId: 'squat' },
     body: { ...preference, barWeightLb: 35, weightStepLb: 2.5, updatedAt: 2 },
   });
@@ -185,7 +185,7 @@ test("a custom exercise's muscles and note survive a copy that omits them, and n
 test("a pinned note survives another device's change of the rest time, until null clears it", async () => {
   const user = await server.createUser();
   const savePinnedNote = (preference: object, pinnedNote: string | null, updatedAt: number) =>
-    user.request(trainingRoutes.saveExercisePreference, {
+    user.callRoute(trainingRoutes.saveExercisePreference, {
       params: { exerciseId: 'squat' },
       body: { ...preference, pinnedNote, updatedAt },
     });

@@ -16,12 +16,12 @@ const server = await startTestServer();
 afterAll(server.close);
 
 function listHistory(viewer: TestUser, userId: string, query = {}) {
-  return viewer.request(profileRoutes.listHistory, { params: { userId }, query });
+  return viewer.callRoute(profileRoutes.listHistory, { params: { userId }, query });
 }
 
 function getComparison(viewer: TestUser, userId: string) {
   const query = { lift: 'bench', range: '3m' } as const;
-  return viewer.request(profileRoutes.getComparison, { params: { userId }, query });
+  return viewer.callRoute(profileRoutes.getComparison, { params: { userId }, query });
 }
 
 test('a crew-mate reads ranks, records and posted cards, nothing private, and nothing after leaving', async () => {
@@ -64,7 +64,7 @@ test('history pages list every workout once, also with equal start times', async
   const params = { exerciseId: 'bench-press' };
   for (const readPage of [
     (query: object) => listHistory(user, user.id, query),
-    (query: object) => user.request(profileRoutes.listExerciseSessions, { params, query }),
+    (query: object) => user.callRoute(profileRoutes.listExerciseSessions, { params, query }),
   ]) {
     const firstPage = await readPage({});
     const secondPage = await readPage({ cursor: firstPage.nextCursor });
@@ -80,7 +80,7 @@ test('a workout belongs to the date in its own time zone', async () => {
   const startedAt = Date.parse('2026-12-31T10:30Z');
   await saveWorkout(user, buildWorkout({ startedAt, timeZone: 'Pacific/Kiritimati' }));
   const listActivity = (fromDate: string, toDate: string) =>
-    user.request(profileRoutes.listActivity, { query: { fromDate, toDate } });
+    user.callRoute(profileRoutes.listActivity, { query: { fromDate, toDate } });
 
   expect(await listActivity('2026-12-01', '2026-12-31')).toEqual([]);
   expect(await listActivity('2027-01-01', '2027-01-31')).toMatchObject([
@@ -95,7 +95,7 @@ test('six recent workouts and one that is 400 days old give seven points', async
   for (const ageDays of [400, 11, 9, 7, 5, 3, 1]) {
     await saveWorkout(user, buildWorkout({ startedAt: TEST_START_TIME - ageDays * DAY_MS }));
   }
-  const points = await user.request(profileRoutes.getExerciseTrend, {
+  const points = await user.callRoute(profileRoutes.getExerciseTrend, {
     params: { exerciseId: 'bench-press' },
     query: { type: 'e1rm', range: 'all' },
   });
@@ -108,7 +108,7 @@ test('a long trend is a bounded sample with its peak and latest workout, and a s
   const blocks = [buildBlock('bench-press', [[150, 6]])];
   await saveWorkout(user, buildWorkout({ startedAt: TEST_START_TIME - 499.5 * DAY_MS, blocks }));
 
-  const points = await user.request(profileRoutes.getExerciseTrend, {
+  const points = await user.callRoute(profileRoutes.getExerciseTrend, {
     params: { exerciseId: 'bench-press' },
     query: { type: 'e1rm', range: 'all' },
   });
@@ -124,7 +124,7 @@ test('a device receives the standing record and the one before its recent workou
     const blocks = [buildBlock('pull-up', [[0, index]])];
     await saveWorkout(user, buildWorkout({ startedAt: index * DAY_MS, blocks }));
   }
-  const { records, ...summary } = await user.request(recordRoutes.getRecords);
+  const { records, ...summary } = await user.callRoute(recordRoutes.getRecords);
   expect(summary).toMatchObject({ workoutCount: 25, recentSince: 6 * DAY_MS });
   expect(summary.recentWorkoutIds).toHaveLength(20);
   expect(new Set(records.map(({ value }) => value))).toEqual(new Set([5, 6, 25]));
@@ -138,7 +138,7 @@ test('training partners are the crew-mates of a joined workout, for its host and
   await saveWorkout(first, buildWorkout({ joinedWorkoutId }));
   await saveWorkout(second, buildWorkout({ joinedWorkoutId, status: 'active' }));
   const listPartners = async (user: TestUser) =>
-    new Set(await user.request(profileRoutes.listPartnerMonths));
+    new Set(await user.callRoute(profileRoutes.listPartnerMonths));
   const buildRows = (...users: TestUser[]) =>
     new Set(users.map(({ id }) => ({ startDate: '2027-01-01', userId: id, workoutCount: 1 })));
 

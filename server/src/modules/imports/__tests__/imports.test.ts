@@ -41,7 +41,7 @@ const listWorkouts = async (user: TestUser) => (await getBootstrap(user)).traini
 const listCustomExercises = async (user: TestUser) =>
   (await getBootstrap(user)).training.customExercises;
 const undoImport = (user: TestUser, importId: string) =>
-  user.request(importRoutes.undoImport, { params: { importId } });
+  user.callRoute(importRoutes.undoImport, { params: { importId } });
 
 async function exportCsv(user: TestUser): Promise<string> {
   const customExercises = await listCustomExercises(user);
@@ -68,7 +68,7 @@ test('an import feeds last-time numbers, records and ranks, and neither posts no
   for (const workout of await listWorkouts(user))
     await saveWorkout(user, editSet(workout, { reps: 12 }));
   expect(await listCrewPosts(user, crew.id)).toEqual([]);
-  expect((await user.request(exportRoutes.exportAccount)).sections.drops).toEqual([]);
+  expect((await user.callRoute(exportRoutes.exportAccount)).sections.drops).toEqual([]);
 });
 
 test('a repeated import adds nothing, in any time zone, except a workout that was deleted', async () => {
@@ -80,7 +80,7 @@ test('a repeated import adds nothing, in any time zone, except a workout that wa
   ]);
   const repeated = await importHistory({ ...user, timeZone: 'Pacific/Auckland' }, CSV_TEXT);
   expect(repeated.workoutCount).toBe(0);
-  expect(await user.request(importRoutes.listImports)).toMatchObject([
+  expect(await user.callRoute(importRoutes.listImports)).toMatchObject([
     { id: importId, workoutCount: 4 },
   ]);
 
@@ -128,11 +128,11 @@ test('an undo that fails after its first batch stays listed, and the job complet
     .mockRejectedValueOnce(new Error('Injected failure'));
   await expect(imports.undoImport(user.id, id)).rejects.toThrow('Injected failure');
   expect((await getProfile(user)).workoutCount).toBe(30);
-  expect(await user.request(importRoutes.listImports)).toMatchObject([{ id }]);
+  expect(await user.callRoute(importRoutes.listImports)).toMatchObject([{ id }]);
 
   await server.runJobs();
   expect(await getProfile(user)).toMatchObject({ workoutCount: 0, records: [] });
-  expect(await user.request(importRoutes.listImports)).toEqual([]);
+  expect(await user.callRoute(importRoutes.listImports)).toEqual([]);
 });
 
 test('undo keeps a custom exercise that a split uses', async () => {
@@ -168,7 +168,7 @@ test.each([
     workouts: [{ name: 'Legs', note: '', startedAt: 0, endedAt, timeZone: 'UTC', blocks }],
   };
   const params = { importId: randomUUID() };
-  await expect(user.request(importRoutes.importBatch, { params, body })).rejects.toMatchObject({
+  await expect(user.callRoute(importRoutes.importBatch, { params, body })).rejects.toMatchObject({
     code,
   });
   expect(await listWorkouts(user)).toEqual([]);
@@ -244,7 +244,7 @@ test('the JSON export has each section whole, and orders unsynced workouts among
     workouts: { startedAt: number }[];
   };
 
-  const account = await user.request(exportRoutes.exportAccount);
+  const account = await user.callRoute(exportRoutes.exportAccount);
   const header = { formatVersion: 1, exportedAt: TEST_START_TIME };
   expect(data).toEqual({ ...header, user: account.user, messages: [], ...account.sections });
   const startTimes = workouts.map(({ startedAt }) => startedAt);

@@ -17,9 +17,9 @@ test('listImports gives every device the weighInDates, which a repeated batch do
   for (const weighInDates of [['2026-03-01', '2026-03-02'], ['2026-03-02'], []]) {
     const [batch] = buildImportBatches(workouts, ['squat'], weighInDates);
     const body = { ...batch!, fileName: 'log.csv', source: 'other' as const };
-    await user.request(importRoutes.importBatch, { params, body });
+    await user.callRoute(importRoutes.importBatch, { params, body });
   }
-  expect(await user.request(importRoutes.listImports)).toMatchObject([
+  expect(await user.callRoute(importRoutes.listImports)).toMatchObject([
     { workoutCount: 1, weighInDates: ['2026-03-01', '2026-03-02'] },
   ]);
 });

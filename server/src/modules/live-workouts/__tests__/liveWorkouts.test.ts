@@ -31,9 +31,9 @@ function buildActiveWorkout(inactiveMin: number, overrides: Partial<Workout> = {
 const recordLiveEvents = (user: TestUser) => recordServerEvents(user, 'live:update', 'live:end');
 
 const listLiveWorkouts = async (user: TestUser) =>
-  (await user.request(liveWorkoutRoutes.listLiveWorkouts)).liveWorkouts;
+  (await user.callRoute(liveWorkoutRoutes.listLiveWorkouts)).liveWorkouts;
 const getTemplate = (user: TestUser, workoutId: string) =>
-  user.request(liveWorkoutRoutes.getLiveWorkoutTemplate, { params: { workoutId } });
+  user.callRoute(liveWorkoutRoutes.getLiveWorkoutTemplate, { params: { workoutId } });
 
 test('a crew-mate receives the start, each tick and the end, and never a note', async () => {
   const { lifter, viewer } = await createCrewMates();

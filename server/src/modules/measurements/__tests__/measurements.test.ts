@@ -23,7 +23,7 @@ afterAll(() => server.close());
 beforeEach(() => server.clock.setTime(TEST_START_TIME));
 
 const getBodyweightKg = async (user: TestUser) =>
-  (await user.request(accountRoutes.getAccount)).user.bodyweightKg;
+  (await user.callRoute(accountRoutes.getAccount)).user.bodyweightKg;
 
 const saveWeighIn = (user: TestUser, date: string, value: number | null) =>
   saveMeasurement(user, { date, value, updatedAt: server.clock.now() });
@@ -117,9 +117,9 @@ test('a crew-mate gets no event, measurement or image', async () => {
   expect(await getImageStatus(mate, photo.id)).toBe(404);
 
   const deletion = { params: { id: photo.id } };
-  await mate.request(PERSONAL_ENTITIES.progressPhoto.deleteRoute, deletion);
+  await mate.callRoute(PERSONAL_ENTITIES.progressPhoto.deleteRoute, deletion);
   expect(await getImageStatus(user, photo.id)).toBe(200);
-  await user.request(PERSONAL_ENTITIES.progressPhoto.deleteRoute, deletion);
+  await user.callRoute(PERSONAL_ENTITIES.progressPhoto.deleteRoute, deletion);
   expect(await getImageStatus(user, photo.id)).toBe(404);
 });
 
@@ -134,6 +134,6 @@ test('one image is never both a progress photo and a selfie', async () => {
   const id = await uploadMedia(user);
   await postCard(user, workout.id, { selfieMediaId: id });
   await expect(
-    user.request(PERSONAL_ENTITIES.progressPhoto.saveRoute, { params: { id }, body: photo }),
+    user.callRoute(PERSONAL_ENTITIES.progressPhoto.saveRoute, { params: { id }, body: photo }),
   ).rejects.toMatchObject(expectedError);
 });

@@ -31,11 +31,11 @@ async function createCrewMates() {
 }
 
 const deleteMessage = (user: TestUser, messageId: string) =>
-  user.request(messageRoutes.deleteMessage, { params: { messageId } });
+  user.callRoute(messageRoutes.deleteMessage, { params: { messageId } });
 const pinMessage = (user: TestUser, messageId: string) =>
-  user.request(messageRoutes.pinMessage, { params: { messageId } });
+  user.callRoute(messageRoutes.pinMessage, { params: { messageId } });
 const editMessage = (user: TestUser, messageId: string, edit: Partial<MessageEdit>) =>
-  user.request(messageRoutes.editMessage, {
+  user.callRoute(messageRoutes.editMessage, {
     params: { messageId },
     body: { body: '', editedAt: server.clock.now(), ...edit },
   });
@@ -90,7 +90,7 @@ describe('replies', () => {
     await replyToCard(sam, otherCrew.id, 'Between us');
     await deleteMessage(sam, (await replyToCard(sam, crewId, 'Oops')).id);
 
-    const { discussions } = await alex.request(messageRoutes.listCardDiscussions, {
+    const { discussions } = await alex.callRoute(messageRoutes.listCardDiscussions, {
       params: { cardId: workout.id },
     });
     expect(discussions).toMatchObject([
@@ -168,7 +168,7 @@ describe('photos', () => {
     const { alex, maya, crewId } = await createCrewMates();
     const mediaId = await uploadMedia(alex);
     const { id } = await sendContent(alex, crewId, { body: 'Look', mediaIds: [mediaId] });
-    await maya.request(abuseReportRoutes.createReport, {
+    await maya.callRoute(abuseReportRoutes.createReport, {
       params: { reportId: randomUUID() },
       body: { target: { type: 'message', id }, reason: 'spam', details: '' },
     });
@@ -246,7 +246,7 @@ describe('editing', () => {
 test('a thread has one pinned message, until it is deleted', async () => {
   const { alex, maya, crewId } = await createCrewMates();
   const getPinnedBody = async () =>
-    (await maya.request(messageRoutes.getThread, { params: { threadId: crewId } })).pinnedMessage
+    (await maya.callRoute(messageRoutes.getThread, { params: { threadId: crewId } })).pinnedMessage
       ?.body;
   const first = await sendMessage(alex, crewId, 'First');
   const second = await sendMessage(alex, crewId, 'Second');

@@ -48,7 +48,7 @@ describe('sendMessage', () => {
     const messageId = randomUUID();
     const retrySend = () => sendMessage(owner, threadId, 'Once', messageId);
     await Promise.all([retrySend(), retrySend(), retrySend()]);
-    await owner.request(messageRoutes.deleteMessage, { params: { messageId } });
+    await owner.callRoute(messageRoutes.deleteMessage, { params: { messageId } });
     expect(await retrySend()).toMatchObject({ status: 'deleted', body: null });
     expect(await listMessages(maya, threadId)).toHaveLength(1);
     await expect(sendMessage(maya, threadId, 'Mine', messageId)).rejects.toMatchObject({
@@ -108,7 +108,7 @@ describe('history', () => {
     const bodies = await sendNumberedMessages(server, owner.id, threadId, 60);
     const newMember = await server.createUser();
     await joinCrew(newMember, crew);
-    expect(await newMember.request(messageRoutes.getThread, { params })).toMatchObject({
+    expect(await newMember.callRoute(messageRoutes.getThread, { params })).toMatchObject({
       olderCursor: 34,
       unreadSequences: [],
     });
@@ -127,15 +127,15 @@ describe('history', () => {
     const first = await sendMessage(owner, threadId, 'First');
     const second = await sendMessage(owner, threadId, 'Second');
     await sendMessage(owner, threadId, 'Unchanged');
-    await owner.request(messageRoutes.deleteMessage, { params: { messageId: second.id } });
+    await owner.callRoute(messageRoutes.deleteMessage, { params: { messageId: second.id } });
     for (const reactionId of ['reaction-flex', 'reaction-clap']) {
-      await maya.request(messageRoutes.addReaction, {
+      await maya.callRoute(messageRoutes.addReaction, {
         params: { messageId: first.id, reactionId },
       });
     }
     await sendMessage(owner, threadId, 'New');
     expect(
-      await maya.request(messageRoutes.listChanges, { params, query: { after: 5 } }),
+      await maya.callRoute(messageRoutes.listChanges, { params, query: { after: 5 } }),
     ).toMatchObject({
       lastSequence: 9,
       messages: [
@@ -153,7 +153,7 @@ describe('history', () => {
     const { owner, maya, params, threadId } = await createChat();
     await sendNumberedMessages(server, owner.id, threadId, MAX_CATCH_UP_CHANGES + 1);
     expect(
-      await maya.request(messageRoutes.listChanges, { params, query: { after: 0 } }),
+      await maya.callRoute(messageRoutes.listChanges, { params, query: { after: 0 } }),
     ).toMatchObject({
       type: 'reload',
       thread: { messages: { length: 30 }, unreadSequences: { length: MAX_UNREAD_COUNT } },
@@ -166,14 +166,16 @@ test('unread messages exclude own and deleted ones, and the read marker only adv
   await sendNumberedMessages(server, owner.id, threadId, 3);
   await sendMessage(maya, threadId, 'Mine');
   const { id: messageId } = await sendMessage(owner, threadId, 'Deleted');
-  await owner.request(messageRoutes.deleteMessage, { params: { messageId } });
+  await owner.callRoute(messageRoutes.deleteMessage, { params: { messageId } });
   const updateSettings = (body: { lastReadSequence?: number; isMuted?: boolean }) =>
-    maya.request(messageRoutes.updateThreadSettings, { params, body });
+    maya.callRoute(messageRoutes.updateThreadSettings, { params, body });
 
   await updateSettings({ lastReadSequence: 3 });
   await updateSettings({ lastReadSequence: 0, isMuted: true });
 
-  expect((await maya.request(messageRoutes.getThread, { params })).unreadSequences).toEqual([4, 5]);
+  expect((await maya.callRoute(messageRoutes.getThread, { params })).unreadSequences).toEqual([
+    4, 5,
+  ]);
   expect(await updateSettings({ lastReadSequence: 999 })).toEqual({
     lastReadSequence: 8,
     isMuted: true,
@@ -185,28 +187,32 @@ test('a reaction is idempotent, removable, and refused unless owned', async () =
   const { owner, maya, threadId } = await createChat();
   const { id: messageId } = await sendMessage(owner, threadId, 'PR day');
   const params = { messageId, reactionId: 'reaction-fire' };
-  await maya.request(messageRoutes.addReaction, { params });
-  expect(await maya.request(messageRoutes.addReaction, { params })).toMatchObject({
+  await maya.callRoute(messageRoutes.addReaction, { params });
+  expect(await maya.callRoute(messageRoutes.addReaction, { params })).toMatchObject({
     revision: 4,
     reactions: [{ userId: maya.id, reactionId: 'reaction-fire' }],
   });
-  expect((await owner.request(messageRoutes.removeReaction, { params })).reactions).toHaveLength(1);
-  expect((await maya.request(messageRoutes.removeReaction, { params })).reactions).toEqual([]);
+  expect((await owner.callRoute(messageRoutes.removeReaction, { params })).reactions).toHaveLength(
+    1,
+  );
+  expect((await maya.callRoute(messageRoutes.removeReaction, { params })).reactions).toEqual([]);
   await expect(
-    maya.request(messageRoutes.addReaction, { params: { messageId, reactionId: 'reaction-goat' } }),
+    maya.callRoute(messageRoutes.addReaction, {
+      params: { messageId, reactionId: 'reaction-goat' },
+    }),
   ).rejects.toMatchObject({ code: 'item_not_owned' });
 });
 
 test("the owner deletes any message with its reactions, and a member not another's", async () => {
   const { owner, maya, sam, threadId } = await createChat();
   const params = { messageId: (await sendMessage(maya, threadId, 'Spam')).id };
-  await sam.request(messageRoutes.addReaction, {
+  await sam.callRoute(messageRoutes.addReaction, {
     params: { ...params, reactionId: 'reaction-fire' },
   });
-  await expect(sam.request(messageRoutes.deleteMessage, { params })).rejects.toMatchObject({
+  await expect(sam.callRoute(messageRoutes.deleteMessage, { params })).rejects.toMatchObject({
     code: 'forbidden',
   });
-  await owner.request(messageRoutes.deleteMessage, { params });
+  await owner.callRoute(messageRoutes.deleteMessage, { params });
   expect(await listMessages(sam, threadId)).toMatchObject([
     { status: 'deleted', body: null, reactions: [], isRemovedByOwner: true },
   ]);
@@ -216,12 +222,12 @@ test("eraseUserMessages empties the user's messages and removes their reactions"
   const { owner, maya, params, threadId } = await createChat();
   const { id: messageId } = await sendMessage(owner, threadId, 'Stays');
   await sendMessage(maya, threadId, 'Goes');
-  await maya.request(messageRoutes.addReaction, {
+  await maya.callRoute(messageRoutes.addReaction, {
     params: { messageId, reactionId: 'reaction-fire' },
   });
   await server.services.messages.eraseUserMessages(maya.id);
   expect(
-    await owner.request(messageRoutes.listChanges, { params, query: { after: 5 } }),
+    await owner.callRoute(messageRoutes.listChanges, { params, query: { after: 5 } }),
   ).toMatchObject({ lastSequence: 8, messages: { length: 3 } });
   expect(await listMessages(owner, threadId)).toMatchObject([
     { body: 'Stays', reactions: [] },

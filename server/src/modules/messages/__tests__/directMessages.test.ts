@@ -38,7 +38,7 @@ test("the crew's owner cannot read, write or delete in the thread of two members
   const results = await Promise.allSettled([
     listMessages(owner, threadId),
     sendMessage(owner, threadId, 'Hello'),
-    owner.request(messageRoutes.deleteMessage, { params: { messageId } }),
+    owner.callRoute(messageRoutes.deleteMessage, { params: { messageId } }),
   ]);
   expect(results).toMatchObject(Array(3).fill({ reason: { code: 'not_found' } }));
 });
@@ -63,7 +63,7 @@ test('a thread is read-only while its users share no crew', async () => {
   const params = { messageId: message.id, reactionId: 'reaction-fire' };
   const results = await Promise.allSettled([
     sendMessage(alex, threadId, 'During'),
-    maya.request(messageRoutes.addReaction, { params }),
+    maya.callRoute(messageRoutes.addReaction, { params }),
   ]);
   expect(results).toMatchObject(Array(2).fill({ reason: { code: 'thread_read_only' } }));
   expect(await sendMessage(alex, threadId, 'Before', message.id)).toEqual(message);
@@ -84,6 +84,6 @@ test("a block stops messages both ways, and the blocked user's posts are not unr
 
   await sendMessage(alex, crew.id, 'Hidden');
   await sendMessage(owner, crew.id, 'Shown');
-  const thread = await maya.request(messageRoutes.getThread, { params: { threadId: crew.id } });
+  const thread = await maya.callRoute(messageRoutes.getThread, { params: { threadId: crew.id } });
   expect(thread.unreadSequences).toEqual([4]);
 });

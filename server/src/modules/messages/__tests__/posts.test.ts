@@ -82,19 +82,19 @@ test('a retracted post returns with its reactions after another message took its
   const [threadId] = crewIds;
   await upsertPost(1);
   const [{ id: messageId }] = await listCrewPosts(user, threadId);
-  await user.request(messageRoutes.addReaction, {
+  await user.callRoute(messageRoutes.addReaction, {
     params: { messageId, reactionId: 'reaction-fire' },
   });
-  await user.request(messageRoutes.pinMessage, { params: { messageId } });
+  await user.callRoute(messageRoutes.pinMessage, { params: { messageId } });
   await retractPost();
   const text = await sendMessage(user, threadId, 'Six?');
-  await user.request(messageRoutes.pinMessage, { params: { messageId: text.id } });
+  await user.callRoute(messageRoutes.pinMessage, { params: { messageId: text.id } });
   await updatePost(1);
 
   expect(await listCrewPosts(user, threadId)).toMatchObject([
     { id: messageId, reactions: [{ reactionId: 'reaction-fire' }] },
   ]);
-  const { pinnedMessage } = await user.request(messageRoutes.getThread, { params: { threadId } });
+  const { pinnedMessage } = await user.callRoute(messageRoutes.getThread, { params: { threadId } });
   expect(pinnedMessage?.id).toBe(text.id);
 });
 
@@ -102,7 +102,7 @@ test('a post that a user deleted stays deleted in that crew', async () => {
   const { user, crewIds, upsertPost, deletePost, listStreaksByCrew } = await createPostFixture();
   await upsertPost(1);
   const [post] = await listCrewPosts(user, crewIds[0]);
-  await user.request(messageRoutes.deleteMessage, { params: { messageId: post!.id } });
+  await user.callRoute(messageRoutes.deleteMessage, { params: { messageId: post!.id } });
   await deletePost();
   await upsertPost(2);
   expect(await listStreaksByCrew()).toEqual([[], [2]]);

@@ -18,7 +18,7 @@ async function searchBodies(
   text: string,
   cursor?: string,
 ): Promise<string[]> {
-  const { items, nextCursor } = await user.request(messageRoutes.searchMessages, {
+  const { items, nextCursor } = await user.callRoute(messageRoutes.searchMessages, {
     params: { threadId },
     query: { text, cursor },
   });
@@ -61,9 +61,9 @@ test('search follows edits, and leaves out deleted messages, blocked senders and
   await sendMessage(blockedUser, id, 'Bench blocked');
   await blockUser(user, blockedUser.id);
   const deleted = await sendMessage(user, id, 'Bench deleted');
-  await user.request(messageRoutes.deleteMessage, { params: { messageId: deleted.id } });
+  await user.callRoute(messageRoutes.deleteMessage, { params: { messageId: deleted.id } });
   const edited = await sendMessage(user, id, 'Squat');
-  await user.request(messageRoutes.editMessage, {
+  await user.callRoute(messageRoutes.editMessage, {
     params: { messageId: edited.id },
     body: { body: 'Bench edited', editedAt: server.clock.now() },
   });

@@ -21,10 +21,10 @@ test("listSenderMessages returns a blocked user's messages from the viewer's thr
   await sendMessage(sender, getDirectThreadId(sender.id, other.id), 'To another user');
   await sendMessage(other, crew.id, 'From another user');
   const { id: messageId } = await sendMessage(sender, crew.id, 'Deleted');
-  await sender.request(messageRoutes.deleteMessage, { params: { messageId } });
+  await sender.callRoute(messageRoutes.deleteMessage, { params: { messageId } });
 
   const params = { userId: sender.id };
-  await viewer.request(accountRoutes.blockUser, { params });
-  const { messages } = await viewer.request(messageRoutes.listSenderMessages, { params });
+  await viewer.callRoute(accountRoutes.blockUser, { params });
+  const { messages } = await viewer.callRoute(messageRoutes.listSenderMessages, { params });
   expect(messages.map(({ body }) => body)).toEqual(['Direct', 'In the crew']);
 });

@@ -20,7 +20,7 @@ test("the last member leaves without the crew's messages being deleted first, an
 
   const body = { name: 'Same id', weeklyGoal: 3 };
   await expect(
-    user.request(crewRoutes.createCrew, { params: { crewId: id }, body }),
+    user.callRoute(crewRoutes.createCrew, { params: { crewId: id }, body }),
   ).rejects.toMatchObject({
     code: 'conflict',
   });

@@ -19,8 +19,8 @@ afterAll(server.close);
 const { saveRoute, deleteRoute } = PERSONAL_ENTITIES.gym;
 const listGyms = async (user: TestUser) => (await getBootstrap(user)).personalEntities.gym.entities;
 const saveGym = (user: TestUser, { id, ...body }: Edited<Gym>) =>
-  user.request(saveRoute, { params: { id }, body });
-const deleteGym = (user: TestUser, id: string) => user.request(deleteRoute, { params: { id } });
+  user.callRoute(saveRoute, { params: { id }, body });
+const deleteGym = (user: TestUser, id: string) => user.callRoute(deleteRoute, { params: { id } });
 
 test.each([
   ['earlier', [0, 1, 0]],
@@ -102,7 +102,7 @@ test('the account export holds each gym that is not deleted', async () => {
   await saveGym(user, gym);
   await deleteGym(user, (await saveGym(user, buildGym())).id);
 
-  expect((await user.request(exportRoutes.exportAccount)).sections.gyms).toMatchObject([
+  expect((await user.callRoute(exportRoutes.exportAccount)).sections.gyms).toMatchObject([
     { id: gym.id, content: { name: 'Garage', unit: 'kg', plates: gym.plates } },
   ]);
 });

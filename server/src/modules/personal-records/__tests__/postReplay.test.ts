@@ -126,7 +126,7 @@ async function createSimulation() {
     } else if (type === 'removePost') {
       const post = (await listCrewPosts(user, crew.id)).find(({ refId }) => refId === workout.id);
       if (!post) return;
-      await user.request(messageRoutes.deleteMessage, { params: { messageId: post.id } });
+      await user.callRoute(messageRoutes.deleteMessage, { params: { messageId: post.id } });
       removedPrefixes.push(`${workout.id} ${post.kind}`);
     } else {
       const edited =

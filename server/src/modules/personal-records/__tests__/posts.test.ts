@@ -84,7 +84,7 @@ describe('PR posts', () => {
     );
     await finishWorkout(4, [80, 5], 'barbell-row');
     const events = await recordMessageEvents(mate);
-    await user.request(importRoutes.undoImport, { params: { importId: id } });
+    await user.callRoute(importRoutes.undoImport, { params: { importId: id } });
     await sendNumberedMessages(server, user.id, crew.id, 1);
     await expect.poll(() => events.map(({ message }) => message.kind)).toEqual(['text']);
   });
@@ -237,7 +237,7 @@ describe('posts that return', () => {
     async (action) => {
       const { user, mate, listPosts, addHeavierWorkout } = await createLifterWithPosts();
       const params = { messageId: (await listPosts())[1]!.id, reactionId: 'reaction-fire' };
-      await mate.request(messageRoutes.addReaction, { params });
+      await mate.callRoute(messageRoutes.addReaction, { params });
       const expectedPosts = await listPosts();
       server.clock.advanceTime(30 * DAY_MS);
       const workout = await addHeavierWorkout();
@@ -261,16 +261,16 @@ describe('posts that return', () => {
     const endTime = server.clock.now() - 30 * DAY_MS;
     const { id } = await importHistory(user, buildStrongCsv({ workoutCount: 1, endTime }));
     expect(await listPosts()).toEqual([]);
-    await user.request(importRoutes.undoImport, { params: { importId: id } });
+    await user.callRoute(importRoutes.undoImport, { params: { importId: id } });
     expect(await listPosts()).toEqual(expectedPosts);
   });
 
   test('exclude those that the owner removed, before or during the retraction', async () => {
     const { user, mate, listPosts, addHeavierWorkout } = await createLifterWithPosts();
     const [first, second, ...expectedPosts] = await listPosts();
-    await mate.request(messageRoutes.deleteMessage, { params: { messageId: first!.id } });
+    await mate.callRoute(messageRoutes.deleteMessage, { params: { messageId: first!.id } });
     const workout = await addHeavierWorkout();
-    await mate.request(messageRoutes.deleteMessage, { params: { messageId: second!.id } });
+    await mate.callRoute(messageRoutes.deleteMessage, { params: { messageId: second!.id } });
     await deleteWorkout(user, workout.id);
     expect(await listPosts()).toEqual(expectedPosts);
   });

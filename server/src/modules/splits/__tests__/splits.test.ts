@@ -14,7 +14,7 @@ afterAll(server.close);
 
 const getSnapshot = async (user: TestUser) => (await getBootstrap(user)).training.splits;
 const deleteSplit = (user: TestUser, splitId: string) =>
-  user.request(trainingRoutes.deleteSplit, { params: { splitId } });
+  user.callRoute(trainingRoutes.deleteSplit, { params: { splitId } });
 
 test('saveSplit keeps the newest version in any arrival order', async () => {
   const user = await server.createUser();

@@ -24,7 +24,7 @@ async function listPages(
   cursor?: string,
 ): Promise<WorkoutChangePage[]> {
   const query = { afterRevision, cursor };
-  const page = await user.request(changeFeedRoutes.listWorkoutChanges, { query });
+  const page = await user.callRoute(changeFeedRoutes.listWorkoutChanges, { query });
   return page.nextCursor
     ? [page, ...(await listPages(user, afterRevision, page.nextCursor))]
     : [page];
@@ -52,7 +52,7 @@ test('an import batch is paged within its revision, and its undo leaves a tombst
   const importedIds = new Set(pages.flatMap(({ items }) => items.map(({ id }) => id)));
   expect(importedIds.size).toBe(130);
 
-  await user.request(importRoutes.undoImport, { params: { importId } });
+  await user.callRoute(importRoutes.undoImport, { params: { importId } });
   const laterPages = await listPages(user, pages[0]?.revision);
   const tombstones = laterPages.flatMap(({ items }) => items).filter(isTombstone);
   expect(new Set(tombstones.map(({ id }) => id))).toEqual(importedIds);
@@ -78,7 +78,7 @@ test('the card feed lists each card that changed after a revision', async () => 
   const first = await saveWorkout(user, buildWorkout());
   const second = await saveWorkout(user, buildWorkout());
   const listCards = (afterRevision: number) =>
-    user.request(changeFeedRoutes.listCardChanges, { query: { afterRevision } });
+    user.callRoute(changeFeedRoutes.listCardChanges, { query: { afterRevision } });
   await postCard(user, first.id);
   await deleteCard(user, first.id);
   const page = await listCards(0);

@@ -37,7 +37,7 @@ const finishWorkout = (workout: Workout): Workout => ({
 });
 
 function sendDelta(base: Workout, workout: Workout, client = user) {
-  return client.request(trainingRoutes.saveWorkoutDelta, {
+  return client.callRoute(trainingRoutes.saveWorkoutDelta, {
     params: { workoutId: base.id },
     body: extractWorkoutDelta(base, workout),
   });

@@ -20,7 +20,7 @@ import {
 const server = await startTestServer();
 afterAll(server.close);
 
-const getSnapshot = (user: TestUser) => user.request(trainingRoutes.getHistorySnapshot);
+const getSnapshot = (user: TestUser) => user.callRoute(trainingRoutes.getHistorySnapshot);
 
 function buildBenchWorkout(dayCount: number, weightKg: number, overrides: Partial<Workout> = {}) {
   return buildWorkout({

@@ -235,7 +235,7 @@ describe('deleting a finished workout', () => {
     const { user, finished } = await createPostedWorkout();
     const copy = tickRow(1, 70)(finished);
     await saveWorkout(user, copy);
-    const result = await user.request(trainingRoutes.saveWorkoutDeletion, {
+    const result = await user.callRoute(trainingRoutes.saveWorkoutDeletion, {
       params: { workoutId: copy.id },
       body: { revision: copy.revision, deletedIds: listTickIds(copy) },
     });
@@ -247,7 +247,7 @@ test('a delta that deletes a done set without naming its tick is not applied', a
   const user = await server.createUser();
   const stored = await saveWorkout(user, applyEdits(buildPlannedWorkout(), tickRow(0, 60)));
   const sendDelta = (body: Workout) =>
-    user.request(trainingRoutes.saveWorkoutDelta, { params: { workoutId: stored.id }, body });
+    user.callRoute(trainingRoutes.saveWorkoutDelta, { params: { workoutId: stored.id }, body });
   const delta = { ...deleteFirstRow(stored), blocks: [] };
 
   expect(await sendDelta(removeTickIds(delta))).toEqual({ revision: null });
