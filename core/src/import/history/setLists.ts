@@ -104,6 +104,9 @@ export function parseSetCell(row: ListTexts, notation: SetNotation): SetTexts[] 
 /** Reads the sets of a row from its reps cell and its set count. Throws `CellError` when they disagree. */
 export function parseSetList(row: ListTexts, notation: SetNotation): SetTexts[] {
   const { reps: repsText, setCount: countText } = row;
+  // A weight per side leaves that of the bar or machine unknown.
+  if (/(?:kg|lb)s? ?(?:\/ ?|each |per )side/i.test(repsText))
+    rejectCell('invalid_number', repsText);
   const parts = isSingleValue(repsText)
     ? []
     : splitList(repsText.replace(/ ?(?:\/ ?|each |per )(?:side|leg|arm)/gi, ''));

@@ -176,3 +176,9 @@ test('assignColumnRole keeps an exercise column that has its own columns of sets
     assignColumnRole(['exerciseName', 'reps', 'weight', null], 3, 'exerciseName')[0],
   ).toBeNull();
 });
+
+test('a weight per side is listed as unread instead of being taken for the whole load', () => {
+  expect(summarizeDay('Exercise;Sets', 'Squat;100x5', 'Barbell Row;4x10x45lb/side')).toBe(
+    'squat: 100x5 | skipped invalid_number 4x10x45lb/side',
+  );
+});
