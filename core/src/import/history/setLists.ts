@@ -1,3 +1,4 @@
+import type { CustomExerciseDraft } from '../../models/exercises';
 import { MAX_NAME_LENGTH, MAX_SETS_PER_SPLIT_ITEM } from '../../models/limits';
 import { inferExerciseDraft } from '../exerciseInference';
 import { matchExercise } from '../exerciseMatching';
@@ -27,9 +28,9 @@ export interface SetTexts {
 
 type ListTexts = Record<'exerciseName' | 'reps' | 'setCount' | 'weight', string>;
 
-function isWeightedExercise(text: string): boolean {
+function resolveExercise(text: string): CustomExerciseDraft {
   const name = text.slice(0, MAX_NAME_LENGTH);
-  return (matchExercise(name) ?? inferExerciseDraft(name)).trackingType === 'weighted';
+  return matchExercise(name) ?? inferExerciseDraft(name);
 }
 
 export function isSingleValue(text: string): boolean {
@@ -82,7 +83,10 @@ function parsePart(
   ];
   // `5×100` is a set of a squat, and five sets of a plank.
   const hasLoadFactor =
-    isCount && !hasWeight && isSecondLarge && isWeightedExercise(row.exerciseName);
+    isCount &&
+    !hasWeight &&
+    isSecondLarge &&
+    resolveExercise(row.exerciseName).trackingType === 'weighted';
   if (isCount && (mayCountSets || hasWeight) && !hasLoadFactor)
     return repeatSet({ reps: second }, first);
   // Beside a weight, `12×3` is 3 sets of 12.
@@ -104,8 +108,11 @@ export function parseSetCell(row: ListTexts, notation: SetNotation): SetTexts[] 
 /** Reads the sets of a row from its reps cell and its set count. Throws `CellError` when they disagree. */
 export function parseSetList(row: ListTexts, notation: SetNotation): SetTexts[] {
   const { reps: repsText, setCount: countText } = row;
-  // A weight per side leaves that of the bar or machine unknown.
-  if (/(?:kg|lb)s? ?(?:\/ ?|each |per )side/i.test(repsText))
+  // A weight per side of a barbell leaves that of the bar unknown.
+  if (
+    /(?:kg|lb)s? ?(?:\/ ?|each |per )side/i.test(repsText) &&
+    resolveExercise(row.exerciseName).barType === 'barbell'
+  )
     rejectCell('invalid_number', repsText);
   const parts = isSingleValue(repsText)
     ? []

@@ -111,7 +111,7 @@ test.each([
   ],
   ['squat: 10x12, 20x40', 'Exercise;Weight x Reps', 'Squat;10x12', 'Squat;20x40'],
   ['squat: 20x12', 'Exercise;Reps x Weight', 'Squat;12x20'],
-  ['squat: 20x8, 20x8', 'Exercise;Sets x Reps x Weight', 'Squat;2x8x20kg each side'],
+  ['hammer-curl: 20x8, 20x8', 'Exercise;Sets x Reps x Weight', 'Hammer Curl;2x8x20kg each side'],
   ['squat: 20x12, 25x10, 35x8', 'Exercise;Sets', 'Squat;12x20, 10x25, 8x35'],
   ['squat: 60x5, 50x5, 10x8, 10x8', 'Exercise;Sets', 'Squat;60x5x1, 50x5x1, 10x8x2'],
   ['squat: 100x5 | plank: 60s, 60s', 'Exercise;Sets', 'Squat;5x100', 'Plank;2x60'],
