@@ -4,6 +4,7 @@ import { DAY_MS, HOUR_MS } from '@rackmates/core/rules/calendar';
 import { buildWorkout } from '../factories/workouts';
 import { createChallenge, getChallenge } from '../support/challenges';
 import { createCrew, joinCrew } from '../support/crews';
+import { sendMessage } from '../support/messages';
 import type { TestServer } from '../support/testServer';
 import { saveWorkout } from '../support/workouts';
 import { getMessageList } from './support/chat';
@@ -68,7 +69,6 @@ test('an accepted 1v1 has a live leaderboard, and its shared win is posted to th
   const page = await openApp(maya);
   await getButton(page, 'Accept').click();
   await expect(getVisibleText(page, 'Jo vs You · 7 days left')).toBeVisible();
-  await expect(page.getByRole('tab', { name: 'Crews' })).toContainText('1');
   await expect(page.getByRole('heading', { name: 'Leaderboard' })).toBeVisible();
 
   await advanceTime(HOUR_MS);
@@ -79,6 +79,9 @@ test('an accepted 1v1 has a live leaderboard, and its shared win is posted to th
   await server.runJobs();
 
   await expect(page.getByRole('img', { name: 'Winner' })).toHaveCount(2);
+  // The challenge's automatic posts do not count as unread.
+  await sendMessage(jo, crew.id, 'Rematch?');
+  await expect(page.getByRole('tab', { name: 'Crews' })).toContainText('1');
   await page.goto(`/crews/${crew.id}`);
   await expect(
     getMessageList(page).getByRole('button', { name: 'You and Jo share the win' }),

@@ -30,7 +30,7 @@ test('an older page loads without moving the messages on screen', async ({
 
   let releasePage = (): void => undefined;
   const pageRelease = new Promise<void>((resolve) => (releasePage = resolve));
-  await page.route(/before=71/, (route) => pageRelease.then(() => route.continue()));
+  await page.route(/before=/, (route) => pageRelease.then(() => route.continue()));
   await scrollUpTo(page, page.getByLabel('Loading earlier messages'));
   const getAnchorY = async () => (await getMessage(page, 'You: Message 75').boundingBox())?.y;
   await getMessage(page, 'You: Message 75').hover();

@@ -58,6 +58,16 @@ export function useChatScroll(jump?: MessageJump, hasExcerpt = false): ChatScrol
     if (position === 'latest') scrollToEnd();
   }
 
+  /**
+   * A list shorter than the screen reaches its end without a scroll event. FlashList also reports
+   * the end of a longer one that is opening, from an offset that it estimated before measuring rows.
+   */
+  function updateShortListPosition(): void {
+    const list = listRef.current;
+    if (list && list.getChildContainerDimensions().height <= list.getWindowSize().height)
+      setPosition('latest');
+  }
+
   function updatePosition({
     contentOffset,
     contentSize,
@@ -88,8 +98,7 @@ export function useChatScroll(jump?: MessageJump, hasExcerpt = false): ChatScrol
     listProps: {
       ref: listRef,
       onScroll: ({ nativeEvent }) => updatePosition(nativeEvent),
-      // A list shorter than the screen reaches its end without a scroll event.
-      onEndReached: () => setPosition('latest'),
+      onEndReached: updateShortListPosition,
       onEndReachedThreshold: END_THRESHOLD,
       onContentSizeChange: maintainScrollAtEnd,
       onLayout: maintainScrollAtEnd,
