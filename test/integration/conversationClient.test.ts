@@ -1,9 +1,9 @@
-import { messageRoutes } from '@rackmates/core/models/messages';
+import { MESSAGE_PAGE_SIZE, messageRoutes, type Message } from '@rackmates/core/models/messages';
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { getBootstrap } from '../support/accounts';
 import { fetchMedia } from '../support/cards';
-import { startChatDevice } from '../support/chatDevice';
+import { startChatDevice, type ChatDevice } from '../support/chatDevice';
 import { createCrew } from '../support/crews';
 import { listMessages, sendContent, sendMessage, sendNumberedMessages } from '../support/messages';
 import { startTestServer } from '../support/testServer';
@@ -62,6 +62,76 @@ test('the quote, the pin, the excerpt and a draft reply of an old message follow
   await user.callRoute(messageRoutes.deleteMessage, { params });
   await expect.poll(listCopies).toEqual([null, null, undefined, null]);
 });
+
+/** Saves a draft reply, and queues one that the server refuses, since its mention is not in its text. */
+async function createUnsentReplies({ chat }: ChatDevice, original: Message) {
+  const { threadId } = original;
+  const quote = { replyToId: original.id, replyTo: original };
+  chat.getAttachments().updateDraft(threadId, quote);
+  chat.sendMessage({
+    ...quote,
+    id: randomUUID(),
+    threadId,
+    body: 'Yes',
+    mentions: [{ userId: original.senderId, offset: 0, length: 3 }],
+    createdAt: server.clock.now(),
+  });
+  await expect
+    .poll(() => chat.store.getState().outgoingMessages)
+    .toMatchObject([{ errorCode: 'invalid_input' }]);
+}
+
+function listUnsentQuotes({ chat }: ChatDevice, threadId: string) {
+  const { draftAttachments, outgoingMessages } = chat.store.getState();
+  return [draftAttachments[threadId].entity, ...outgoingMessages].map(
+    ({ replyTo }) => replyTo.body,
+  );
+}
+
+test('the quote of a refused reply follows an edit and a deletion, and the reply stays refused', async () => {
+  const device = await openLongThread();
+  const { original, threadId, user } = device;
+  const params = { messageId: original.id };
+  await createUnsentReplies(device, original);
+  const errorCodes = new Set();
+  device.chat.store.subscribe(({ outgoingMessages }) =>
+    errorCodes.add(outgoingMessages[0].errorCode),
+  );
+
+  await user.callRoute(messageRoutes.editMessage, {
+    params,
+    body: { body: 'Seven?', editedAt: server.clock.now() },
+  });
+  await expect.poll(() => listUnsentQuotes(device, threadId)).toEqual(['Seven?', 'Seven?']);
+  await user.callRoute(messageRoutes.deleteMessage, { params });
+  await expect.poll(() => listUnsentQuotes(device, threadId)).toEqual([null, null]);
+  expect([...errorCodes]).toEqual(['invalid_input']);
+});
+
+test.each([0, MESSAGE_PAGE_SIZE])(
+  'restored replies lose the text of an original that was deleted while the app was closed, with %i later messages',
+  async (laterMessageCount) => {
+    const user = await server.createUser();
+    const { id: threadId } = await createCrew(user, []);
+    const original = await sendMessage(user, threadId, 'Six?');
+    const device = await startDevice(user);
+    device.socketClient.connect();
+    await device.chat.applyBootstrap((await getBootstrap(user)).chat);
+    await createUnsentReplies(device, original);
+    await device.stopDevice();
+    await sendNumberedMessages(server, user.id, threadId, laterMessageCount);
+    await user.callRoute(messageRoutes.deleteMessage, { params: { messageId: original.id } });
+
+    let requestCount = 0;
+    const restarted = await startDevice(user, {
+      keyValueStorage: device.keyValueStorage,
+      intercept: (send) => (requestCount++ === 0 ? Promise.reject(new Error('Offline')) : send()),
+    });
+    expect(listUnsentQuotes(restarted, threadId)).toEqual(['Six?', 'Six?']);
+    await restarted.chat.applyBootstrap((await getBootstrap(user)).chat);
+    await expect.poll(() => listUnsentQuotes(restarted, threadId)).toEqual([null, null]);
+  },
+);
 
 test('an excerpt that is scrolled both ways joins the thread without a gap or a repeat', async () => {
   const { bodies, chat, getState, getThread, original, threadId } = await openLongThread();

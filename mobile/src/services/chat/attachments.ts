@@ -6,8 +6,7 @@ import { createMediaFiles, type MediaFiles, type MediaFilesOptions } from '../ca
 import type { Outbox } from '../outbox/outbox';
 import { CHAT_KIND_NAMES, type ChatStore, type DraftAttachments } from './chatState';
 import { queuedMessageSchema, type MessageQueue, type QueuedMessage } from './messageQueue';
-import { refreshQuotes } from './messageReferences';
-import type { ThreadSync } from './threadSync';
+import type { QuoteSync } from './quoteSync';
 
 /** What a draft holds besides its text, and the queue that uploads its photos. */
 export interface Attachments extends Pick<MediaFiles, 'findFileUri'> {
@@ -22,7 +21,7 @@ interface AttachmentDependencies extends MediaFilesOptions {
   outbox: Outbox;
   storage: AccountStorage;
   store: ChatStore;
-  threadSync: Pick<ThreadSync, 'onChanges'>;
+  quoteSync: QuoteSync;
 }
 
 const draftSchema = queuedMessageSchema
@@ -30,7 +29,7 @@ const draftSchema = queuedMessageSchema
   .extend({ id: idSchema });
 
 export function createAttachments(dependencies: AttachmentDependencies): Attachments {
-  const { messageQueue, outbox, storage, store, threadSync } = dependencies;
+  const { messageQueue, outbox, storage, store, quoteSync } = dependencies;
   const files = createMediaFiles(dependencies, 'chat');
   const listFileNames = ({ mediaIds = [] }: DraftAttachments): string[] =>
     mediaIds.map(files.getFileName);
@@ -88,11 +87,7 @@ export function createAttachments(dependencies: AttachmentDependencies): Attachm
   drafts.observeRecords((draftAttachments) => store.setState({ draftAttachments }));
   drafts.observeRecords(deleteReleasedFiles);
   photoMessages.observeRecords(deleteReleasedFiles);
-  threadSync.onChanges((changes) => {
-    const storedDrafts = Object.values(drafts.getRecords()).map(({ entity }) => entity);
-    for (const draft of refreshQuotes(storedDrafts, changes))
-      if (!storedDrafts.includes(draft)) drafts.saveDraft(draft);
-  });
+  quoteSync.trackQuotes(drafts);
 
   const updateDraft: Attachments['updateDraft'] = (id, changes) => {
     const draft = { ...drafts.getRecords()[id]?.entity, ...changes, id };

@@ -19,6 +19,7 @@ import { CHAT_KIND_NAMES, INITIAL_CHAT_STATE, type ChatStore } from './chatState
 import { createEditQueue, type EditQueue } from './editQueue';
 import { createMessageDeletionQueue } from './messageDeletionQueue';
 import { createMessageQueue, type QueuedMessage } from './messageQueue';
+import { createQuoteSync } from './quoteSync';
 import { createReactionSender } from './reactionSender';
 import { createReadMarkers } from './readMarkers';
 import { createThreadCache } from './threadCache';
@@ -80,7 +81,8 @@ export function createChatClient({
   const cache = createThreadCache(store, storage);
   const threadSync = createThreadSync({ apiClient, cache, isCountedSender, getRetryDelayMs });
   const readMarkers = createReadMarkers(apiClient, cache, getRetryDelayMs);
-  const messageQueue = createMessageQueue({ outbox, socketClient, store, threadSync });
+  const quoteSync = createQuoteSync({ apiClient, cache, threadSync, getRetryDelayMs });
+  const messageQueue = createMessageQueue({ outbox, quoteSync, socketClient, store, threadSync });
   const textMessages = messageQueue.registerKind({
     name: CHAT_KIND_NAMES.textMessage,
     queue: 'messages',
@@ -101,7 +103,7 @@ export function createChatClient({
       outbox,
       storage,
       store,
-      threadSync,
+      quoteSync,
     }));
   const getEditQueue = (): EditQueue =>
     (editQueue ??= createEditQueue(outbox, apiClient, store, threadSync.receiveMessage));
@@ -177,6 +179,7 @@ export function createChatClient({
     stopClient() {
       for (const unsubscribe of subscriptions) unsubscribe();
       threadSync.stopSync();
+      quoteSync.stopSync();
       readMarkers.stopUploads();
       cache.closeCache();
     },

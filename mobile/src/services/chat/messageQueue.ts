@@ -11,6 +11,7 @@ import type { EntityCollection, EntityKind, EntityReference } from '../outbox/ty
 import type { SocketClient } from '../socketClient';
 import { CHAT_KIND_NAMES, type ChatStore, type OutgoingMessage } from './chatState';
 import { describeMessage } from './messagePreviews';
+import type { QuoteSync } from './quoteSync';
 import type { ThreadSync } from './threadSync';
 
 const DESCRIPTION_LENGTH = 40;
@@ -37,6 +38,7 @@ export interface MessageQueue {
 
 interface MessageQueueDependencies {
   outbox: Outbox;
+  quoteSync: QuoteSync;
   socketClient: Pick<SocketClient, 'sendEvent'>;
   store: ChatStore;
   threadSync: ThreadSync;
@@ -90,6 +92,7 @@ function listPredecessors(
 /** Registers messages with the outbox, and mirrors its unsent ones in the store. */
 export function createMessageQueue({
   outbox,
+  quoteSync,
   socketClient,
   store,
   threadSync,
@@ -134,6 +137,7 @@ export function createMessageQueue({
         onAcknowledged: (message) => message && threadSync.receiveMessage(message),
       });
       collections.push(collection);
+      quoteSync.trackQuotes(collection);
       collection.observeRecords(() =>
         store.setState({ outgoingMessages: listOutgoingMessages(collections) }),
       );

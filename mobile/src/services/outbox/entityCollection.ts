@@ -105,6 +105,10 @@ export function createEntityCollection<Entity extends Identified, Response>(
     },
     saveEntity,
     saveDraft: (entity) => writeRecords([{ entity, sync: { status: 'draft' } }]),
+    replaceEntity(entity) {
+      const record = records[entity.id];
+      if (record) writeRecords([{ ...record, entity }]);
+    },
     storeSyncedEntities,
     removeEntity,
     retryEntity(id) {

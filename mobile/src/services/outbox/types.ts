@@ -60,6 +60,8 @@ export interface EntityCollection<Entity> {
   saveEntity: (entity: Entity) => void;
   /** Stores the entity without queueing it. Sign-out keeps it, like a pending one. */
   saveDraft: (entity: Entity) => void;
+  /** Replaces a stored entity and keeps its sync state, so a failed one is not sent again. */
+  replaceEntity: (entity: Entity) => void;
   /** Stores entities that the server already has, and removes `removedIds`, as one change. */
   storeSyncedEntities: (entities: readonly Entity[], removedIds?: readonly string[]) => void;
   /** Removes the entity from the device and the queue. A request in flight may still arrive. */
