@@ -98,7 +98,7 @@ test("a block removes the user's previews, unread counts, direct thread, banners
   await expect(directThreadRow).toBeHidden();
   await sendMessage(maya, crew.id, 'Still rude');
   await sendMessage(alex, crew.id, 'Quiet here');
-  await expect(crewCard).toHaveAccessibleName(/You: Quiet here 2 members/);
+  await expect(crewCard).toHaveAccessibleName(/You: Quiet here Earlier You: Morning 2 members/);
   await expect(crewsTab).not.toContainText(/\d/);
   expect(await getBanner(page).count()).toBe(0);
 
