@@ -127,7 +127,9 @@ test('a workout finished offline fills the ring at once, and restores the streak
   await setOffline(page, false);
   await expect(getButton(page, 'Open drop')).toBeVisible();
   await expect(sheet.getByRole('progressbar', { name: 'Alex, 2 of 2' })).toBeVisible();
-  await expect(mayaPage.getByText('2-week streak')).toBeVisible();
+  await expect(
+    mayaPage.getByRole('heading', { name: '2-week streak', includeHidden: true }),
+  ).toBeVisible();
 });
 
 test('a past workout added from a missed week is dated in that week and restores the streak', async ({
