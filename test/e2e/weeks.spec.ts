@@ -190,14 +190,15 @@ test('Home invites a user without a crew, then waits for a second member', async
   await saveCountedWorkout(alex, WEEK_START);
   const page = await openApp(alex);
   await expect(getButton(page, 'Join a crew')).toBeVisible();
-  await expect(getGoalRing(page)).toBeHidden();
+  await expect(page.getByText('Your goal', { exact: true })).toBeVisible();
+  await expect(getGoalRing(page)).toHaveText('1/3');
   await expect(page.getByText(/streak/i)).toBeHidden();
 
-  const crew = await createCrew(alex);
-  await expect(getGoalRing(page)).toHaveText('1/3');
+  const crew = await createCrew(alex, [], { weeklyGoal: 4 });
+  await expect(getGoalRing(page)).toHaveText('1/4');
   await expect(page.getByText('Waiting for a second member')).toBeVisible();
   await joinCrew(await server.createUser({ displayName: 'Maya' }), crew);
-  await expect(getMemberCount(page, 'Maya, 0 of 3')).toBeVisible();
+  await expect(getMemberCount(page, 'Maya, 0 of 4')).toBeVisible();
   await expect(page.getByText('Waiting for a second member')).toBeHidden();
 });
 
