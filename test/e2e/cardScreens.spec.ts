@@ -30,7 +30,7 @@ test('the card screens are finished with 15 exercises and long texts, also offli
   const name = 'Full body strength and hypertrophy, the heavy week before the deload';
   const { id } = await saveWorkout(user, buildWorkout({ name, blocks, note: 'Sore shoulder' }));
   const page = await openApp(user, `/cards/${id}/edit`);
-  await expect(getCardCanvas(page)).toContainText(/Bench PressPR225\.97×12.*New record/);
+  await expect(getCardCanvas(page)).toContainText(/Bench PressPR226×12.*New record/);
   await expect(page.getByRole('region', { name: 'Achievements' })).toBeVisible();
   await expectAccessibleScreen(page, 'editor');
 

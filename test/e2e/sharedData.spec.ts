@@ -35,7 +35,7 @@ test('crews, challenges and profiles read offline after a restart, until access 
   await removeMember(maya, crew.id, jo.id);
   await setOffline(page, false);
   await page.goto(`/challenges/${challenge.id}`);
-  await expect(page.getByText('Maya')).toBeHidden();
+  await expect(page.getByText('Maya')).toHaveCount(0);
   await expect
     .poll(() => page.evaluate(() => Object.keys(localStorage).join()))
     .not.toContain(challenge.id);

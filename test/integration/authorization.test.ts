@@ -55,10 +55,12 @@ async function readServerState() {
   };
 }
 
+/** Omits a thread's sequence, which advances when a former member's deletion empties their notices. */
 function listAuthorRows(state: Record<string, string[]>): string[] {
   return Object.values(state)
     .flat()
-    .filter((row) => row.includes(scenario.users.author.id));
+    .filter((row) => row.includes(scenario.users.author.id))
+    .map((row) => row.replace(/"last_sequence": ?\d+/, ''));
 }
 
 function listRefusalStatuses({ refusalStatus }: RequestCase, role: Role): number[] {

@@ -4,6 +4,9 @@ import type { RawInput } from './rawRequests';
 const OVERSIZED_LENGTH = 5001;
 const MAX_TIMESTAMP = Date.UTC(9000, 0, 1);
 
+/** A URL carries these values as ordinary text, which a free-text parameter accepts. */
+const VALID_WHEN_URL_ENCODED = /surrogate|^\{/;
+
 type ValueType = 'string' | 'number' | 'boolean' | 'null' | 'array' | 'object';
 type MutateValue = (value: never) => unknown;
 
@@ -95,7 +98,7 @@ function listValueMutations(value: unknown, path: string[]): Mutation[] {
   return [INVALID_MUTATORS, BOUNDARY_MUTATORS].flatMap((mutators) =>
     Object.entries(mutators[getValueType(value)]).map(([name, mutateValue]) => ({
       description: `${path.join('.')} = ${name}`,
-      isInvalid: mutators === INVALID_MUTATORS,
+      isInvalid: mutators === INVALID_MUTATORS && !(path.join('.') === 'query.text' && VALID_WHEN_URL_ENCODED.test(name)),
       mutateInput: (input) => mutateAtPath(input, path, mutateValue),
     })),
   );
