@@ -98,7 +98,9 @@ function listValueMutations(value: unknown, path: string[]): Mutation[] {
   return [INVALID_MUTATORS, BOUNDARY_MUTATORS].flatMap((mutators) =>
     Object.entries(mutators[getValueType(value)]).map(([name, mutateValue]) => ({
       description: `${path.join('.')} = ${name}`,
-      isInvalid: mutators === INVALID_MUTATORS && !(path.join('.') === 'query.text' && VALID_WHEN_URL_ENCODED.test(name)),
+      isInvalid:
+        mutators === INVALID_MUTATORS &&
+        !(path.join('.') === 'query.text' && VALID_WHEN_URL_ENCODED.test(name)),
       mutateInput: (input) => mutateAtPath(input, path, mutateValue),
     })),
   );

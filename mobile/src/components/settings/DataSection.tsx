@@ -17,7 +17,7 @@ export function DataSection(): ReactElement {
       <ListRow
         icon="file-download"
         title="Import history"
-        subtitle="From Strong, Hevy or FitNotes"
+        subtitle="From another app or a spreadsheet"
         onPress={() => openScreen('HistoryImport')}
       />
       <ListRow
