@@ -17,7 +17,7 @@ const getTraining = async (user: TestUser) => (await getBootstrap(user)).trainin
 function ensureExercises(user: TestUser, names: string[]) {
   const drafts = names.map((name): CustomExerciseDraft => buildCustomExercise({ name }));
   return server.services.runTransaction((transaction) =>
-    server.services.exercises.ensureCustomExercises(transaction, user.id, drafts),
+    server.services.exercises.ensureCustomExercises(transaction, user.id, drafts, false),
   );
 }
 
