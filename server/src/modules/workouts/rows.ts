@@ -31,7 +31,7 @@ export function convertRowToWorkout(row: WorkoutRow): Workout {
     joinedWorkoutId: row.joinedWorkoutId,
     importId: row.importId,
     updatedAt: row.updatedAt.getTime(),
-    ...(row.fieldTimes !== null && { fieldTimes: row.fieldTimes as Workout['fieldTimes'] }),
+    ...(row.fieldTimes !== null && { fieldTimes: row.fieldTimes }),
     blocks: row.blocks as WorkoutBlock[],
     deletedIds: row.deletedIds,
     revision: row.revision,
