@@ -1,5 +1,10 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useRef, type ReactElement, type Ref } from 'react';
+import {
+  FlashList,
+  useFlashListContext,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import { type ReactElement, type Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 /** By default a list keeps its first visible row in view, which hides rows inserted above it. */
@@ -13,16 +18,12 @@ const LIST_OVERRIDES = { initialDrawBatchSize: 20 };
 
 export type ListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
 
-/** A layout event can arrive after its row has moved or gone, and FlashList throws on the stale index. */
-function ListCell({ onLayout, ...props }: ViewProps): ReactElement {
-  const latestOnLayout = useRef<ViewProps['onLayout']>(undefined);
-  useLayoutEffect(() => {
-    latestOnLayout.current = onLayout;
-    return () => {
-      latestOnLayout.current = undefined;
-    };
-  }, [onLayout]);
-  return <View {...props} onLayout={(event) => latestOnLayout.current?.(event)} />;
+/** A layout event can arrive after its row has gone, and FlashList throws on the stale index. */
+function ListCell({ index, onLayout, ...props }: ViewProps & { index: number }): ReactElement {
+  const list = useFlashListContext();
+  return (
+    <View {...props} onLayout={(event) => list?.getRef()?.getLayout(index) && onLayout?.(event)} />
+  );
 }
 
 /** A recycling list that fills its parent. */
