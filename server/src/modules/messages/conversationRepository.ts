@@ -1,7 +1,7 @@
 import { MAX_LISTED_REPLIES, type Mention, type Message } from '@rackmates/core/models/messages';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
-import { selectMemberThreads, selectMessages } from './readRepository';
+import { messageJson, selectMemberThreads, selectMessages } from './readRepository';
 
 export async function findPinnedMessage(
   database: Database,
@@ -20,13 +20,21 @@ export async function listMessagesAfter(
   sequence: number,
   maxCount: number,
 ): Promise<Message[]> {
-  const rows = await selectMessages(database)
+  const page = database
+    .selectFrom('messages')
+    .selectAll()
     .where('threadId', '=', threadId)
     .where('sequence', '>', sequence)
     .where('status', '<>', 'retracted')
     .orderBy('sequence')
     // A subquery as the limit keeps the ordered index scan, whatever the average thread's length.
-    .limit(sql<number>`(SELECT ${sql.lit(maxCount)})`)
+    .limit(sql<number>`(SELECT ${sql.lit(maxCount)})`);
+  // The constant outer limit keeps the estimated cost below the threshold for JIT compilation.
+  const rows = await database
+    .selectFrom(page.as('messages'))
+    .select(messageJson.as('message'))
+    .orderBy('sequence')
+    .limit(sql.lit(maxCount))
     .execute();
   return rows.map((row) => row.message);
 }

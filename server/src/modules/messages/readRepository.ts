@@ -27,7 +27,7 @@ export interface PostKey {
 }
 
 /** The current `messages` row as a `Message`. */
-const messageJson = sql<Message>`${conversationFields} || jsonb_build_object(
+export const messageJson = sql<Message>`${conversationFields} || jsonb_build_object(
   'id', messages.id, 'threadId', messages.thread_id, 'sequence', messages.sequence,
   'revision', messages.revision, 'senderId', messages.sender_id, 'kind', messages.kind,
   'status', messages.status, 'body', messages.body, 'post', messages.post,
