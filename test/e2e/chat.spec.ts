@@ -1,4 +1,4 @@
-import { messageRoutes } from '@rackmates/core/models/messages';
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
 import { buildWorkout } from '../factories/workouts';
 import { postCard } from '../support/cards';
 import { leaveCrew } from '../support/crews';

@@ -1,5 +1,5 @@
 import { challengeRoutes } from '@rackmates/core/models/challenges';
-import { messageRoutes } from '@rackmates/core/models/messages';
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
 import { getDirectThreadId } from '@rackmates/core/rules/threadIds';
 import { randomUUID } from 'node:crypto';

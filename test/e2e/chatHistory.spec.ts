@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { accountRoutes } from '@rackmates/core/models/accounts';
-import { MESSAGE_PAGE_SIZE, messageRoutes } from '@rackmates/core/models/messages';
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
+import { MESSAGE_PAGE_SIZE } from '@rackmates/core/models/messages';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
 import { sendMessage, sendNumberedMessages } from '../support/messages';
 import { getMessage, getMessageList, typeAndSend } from './support/chat';

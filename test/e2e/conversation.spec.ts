@@ -1,5 +1,5 @@
 import type { Locator } from '@playwright/test';
-import { messageRoutes } from '@rackmates/core/models/messages';
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
 import { getDirectThreadId } from '@rackmates/core/rules/threadIds';
 import { buildWorkout } from '../factories/workouts';
 import { blockUser } from '../support/accounts';

@@ -1,7 +1,7 @@
 import { accountRoutes } from '@rackmates/core/models/accounts';
 import { MAX_CREW_MEMBERS } from '@rackmates/core/models/limits';
 import { PAGE_PATHS } from '@rackmates/core/models/linkPaths';
-import { messageRoutes } from '@rackmates/core/models/messages';
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
 import { getDirectThreadId } from '@rackmates/core/rules/threadIds';
 import { createCrew } from '../support/crews';
 import { sendMessage } from '../support/messages';

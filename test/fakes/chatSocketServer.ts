@@ -1,6 +1,6 @@
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
 import {
   MESSAGE_PAGE_SIZE,
-  messageRoutes,
   sendMessageEvent,
   type Message,
   type MessageChangeEvent,

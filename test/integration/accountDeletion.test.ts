@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { abuseReportRoutes } from '@rackmates/core/models/abuseReports';
 import { dropRoutes } from '@rackmates/core/models/drops';
-import { messageRoutes } from '@rackmates/core/models/messages';
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
 import { weekRoutes } from '@rackmates/core/models/weeks';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
 import { hashSecret } from '@rackmates/server/infrastructure/hash';

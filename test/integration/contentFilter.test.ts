@@ -1,7 +1,7 @@
 import { accountRoutes } from '@rackmates/core/models/accounts';
 import { authRoutes } from '@rackmates/core/models/auth';
 import { crewRoutes } from '@rackmates/core/models/crews';
-import { messageRoutes } from '@rackmates/core/models/messages';
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { buildWorkout } from '../factories/workouts';

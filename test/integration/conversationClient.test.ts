@@ -1,4 +1,5 @@
-import { MESSAGE_PAGE_SIZE, messageRoutes, type Message } from '@rackmates/core/models/messages';
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
+import { MESSAGE_PAGE_SIZE, type Message } from '@rackmates/core/models/messages';
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { getBootstrap } from '../support/accounts';

@@ -1,7 +1,7 @@
 import { accountRoutes } from '@rackmates/core/models/accounts';
 import { crewRoutes } from '@rackmates/core/models/crews';
 import { exportRoutes } from '@rackmates/core/models/exports';
-import { messageRoutes } from '@rackmates/core/models/messages';
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
 import { afterAll, expect, test } from 'vitest';
 import { uploadMedia } from '../support/cards';
 import { createCrew, removeMember } from '../support/crews';

@@ -1,6 +1,6 @@
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
 import {
   MESSAGE_CHANGE_EVENTS,
-  messageRoutes,
   sendMessageEvent,
   type Message,
   type MessageChangeEvent,

@@ -1,15 +1,9 @@
 import { z } from 'zod';
 import { hasVisibleCharacter } from '../rules/visibleText';
-import { defineClientEvent, defineRoute, emptyResponseSchema } from './api';
+import { defineClientEvent, emptyResponseSchema } from './api';
 import { cardPostSchema } from './cards';
 import { challengePostSchema } from './challenges';
-import { cosmeticItemIdSchema } from './drops';
-import {
-  MAX_MENTIONS_PER_MESSAGE,
-  MAX_MESSAGE_LENGTH,
-  MAX_PHOTOS_PER_MESSAGE,
-  MAX_SEARCH_TEXT_LENGTH,
-} from './limits';
+import { MAX_MENTIONS_PER_MESSAGE, MAX_MESSAGE_LENGTH, MAX_PHOTOS_PER_MESSAGE } from './limits';
 import { noticeSchema } from './notices';
 import {
   createIntegerSchema,
@@ -22,7 +16,7 @@ import { rankPostSchema, recordPostSchema } from './records';
 import { refuseSlurs } from './sharedText';
 import { withFallback } from './tolerantParsing';
 import { hasUnknownValue } from './unknownValues';
-import { publicUserSchema, userParamsSchema } from './users';
+import { publicUserSchema } from './users';
 import { streakPostSchema } from './weeks';
 
 export const MESSAGE_PAGE_SIZE = 30;
@@ -45,8 +39,7 @@ export const postSchema = z.discriminatedUnion('kind', [
 export type Post = z.infer<typeof postSchema>;
 
 /** Every change to a thread takes its next sequence number, starting at 1. */
-const sequenceSchema = revisionSchema;
-const sequenceQuerySchema = z.coerce.number().pipe(sequenceSchema);
+export const sequenceSchema = revisionSchema;
 
 const reactionSchema = z.object({ userId: idSchema, reactionId: z.string() });
 export type Reaction = z.infer<typeof reactionSchema>;
@@ -97,7 +90,7 @@ export const quoteSchema = baseMessageSchema.pick({
 export type Quote = z.infer<typeof quoteSchema>;
 
 /** Each optional field is absent while it would be empty or false. */
-const messageSchema = baseMessageSchema.extend({
+export const messageSchema = baseMessageSchema.extend({
   mentions: z.array(mentionSchema).optional(),
   replyToId: idSchema.optional(),
   replyTo: quoteSchema.optional(),
@@ -148,7 +141,7 @@ export const newMessageSchema = z.object({
 });
 export type NewMessage = z.infer<typeof newMessageSchema>;
 
-const messagePageSchema = z.object({
+export const messagePageSchema = z.object({
   /** In ascending `sequence`. */
   messages: z.array(messageSchema),
   /** The `before` of the preceding page; `null` at the start of the thread. */
@@ -158,13 +151,13 @@ const messagePageSchema = z.object({
 });
 export type MessagePage = z.infer<typeof messagePageSchema>;
 
-const newerPageSchema = messagePageSchema.omit({ olderCursor: true }).extend({
+export const newerPageSchema = messagePageSchema.omit({ olderCursor: true }).extend({
   /** The `after` of the following page; `null` at the end of the thread. */
   newerCursor: sequenceSchema.nullable(),
 });
 export type NewerPage = z.infer<typeof newerPageSchema>;
 
-const searchPageSchema = z.object({
+export const searchPageSchema = z.object({
   /** Newest first. */
   items: z.array(messageSchema),
   nextCursor: z.string().nullable(),
@@ -172,17 +165,22 @@ const searchPageSchema = z.object({
 export type SearchPage = z.infer<typeof searchPageSchema>;
 
 /** A card's post in one crew, with its latest replies, oldest first. */
-const discussionSchema = z.object({ message: messageSchema, replies: z.array(messageSchema) });
+export const discussionSchema = z.object({
+  message: messageSchema,
+  replies: z.array(messageSchema),
+});
 export type Discussion = z.infer<typeof discussionSchema>;
 
-const threadSettingsSchema = z.object({
+export const threadSettingsSchema = z.object({
   lastReadSequence: sequenceSchema,
   isMuted: z.boolean(),
   settingsRevision: revisionSchema,
 });
 export type ThreadSettings = z.infer<typeof threadSettingsSchema>;
 
-const threadSettingsChangesSchema = threadSettingsSchema.omit({ settingsRevision: true }).partial();
+export const threadSettingsChangesSchema = threadSettingsSchema
+  .omit({ settingsRevision: true })
+  .partial();
 export type ThreadSettingsChanges = z.infer<typeof threadSettingsChangesSchema>;
 
 /** A thread as one member sees it, with its newest messages. */
@@ -199,7 +197,7 @@ export const threadSchema = z.object({
 });
 export type Thread = z.infer<typeof threadSchema>;
 
-const threadChangesSchema = z.discriminatedUnion('type', [
+export const threadChangesSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('changes'),
     messages: z.array(messageSchema),
@@ -212,124 +210,7 @@ export type ThreadChanges = z.infer<typeof threadChangesSchema>;
 export const chatBootstrapSchema = z.object({ threads: z.array(threadSchema) });
 export type ChatBootstrap = z.infer<typeof chatBootstrapSchema>;
 
-const threadParamsSchema = z.object({ threadId: idSchema });
-const messageParamsSchema = z.object({ messageId: idSchema });
-const reactionParamsSchema = messageParamsSchema.extend({
-  reactionId: cosmeticItemIdSchema,
-});
-
-export const messageRoutes = {
-  getThread: defineRoute({
-    method: 'GET',
-    path: '/v1/threads/:threadId',
-    summary: 'Get a thread with its newest page of messages',
-    params: threadParamsSchema,
-    response: threadSchema,
-  }),
-  updateThreadSettings: defineRoute({
-    method: 'PATCH',
-    path: '/v1/threads/:threadId/settings',
-    summary: 'Advance the read marker of a thread, or mute it',
-    params: threadParamsSchema,
-    body: threadSettingsChangesSchema,
-    response: threadSettingsSchema,
-  }),
-  listMessages: defineRoute({
-    method: 'GET',
-    path: '/v1/threads/:threadId/messages',
-    summary: 'Get the page of messages that precedes a sequence number',
-    params: threadParamsSchema,
-    query: z.object({ before: sequenceQuerySchema.optional() }),
-    response: messagePageSchema,
-  }),
-  listNewerMessages: defineRoute({
-    method: 'GET',
-    path: '/v1/threads/:threadId/newer-messages',
-    summary: 'Get the page of messages that follows a sequence number',
-    params: threadParamsSchema,
-    query: z.object({ after: sequenceQuerySchema }),
-    response: newerPageSchema,
-  }),
-  searchMessages: defineRoute({
-    method: 'GET',
-    path: '/v1/threads/:threadId/search',
-    summary: 'List the messages in which each word of a text starts a word, newest first',
-    params: threadParamsSchema,
-    query: z.object({
-      text: createTextSchema(1, MAX_SEARCH_TEXT_LENGTH),
-      cursor: z
-        .string()
-        .regex(/^\d{1,9}$/, 'must be the nextCursor of a page')
-        .optional(),
-    }),
-    response: searchPageSchema,
-  }),
-  listCardDiscussions: defineRoute({
-    method: 'GET',
-    path: '/v1/cards/:cardId/discussions',
-    summary: "List a card's posts in the user's crews, with their reactions and replies",
-    params: z.object({ cardId: idSchema }),
-    response: z.object({ discussions: z.array(discussionSchema) }),
-  }),
-  listChanges: defineRoute({
-    method: 'GET',
-    path: '/v1/threads/:threadId/changes',
-    summary: 'Get the messages that changed after a sequence number',
-    params: threadParamsSchema,
-    query: z.object({ after: sequenceQuerySchema }),
-    response: threadChangesSchema,
-  }),
-  listSenderMessages: defineRoute({
-    method: 'GET',
-    path: '/v1/senders/:userId/messages',
-    summary: "List one sender's latest texts and cards in the user's threads, newest first",
-    params: userParamsSchema,
-    response: z.object({ messages: z.array(messageSchema) }),
-  }),
-  editMessage: defineRoute({
-    method: 'PATCH',
-    path: '/v1/messages/:messageId',
-    summary: 'Edit the text or caption of an own message',
-    params: messageParamsSchema,
-    body: messageEditSchema,
-    response: messageSchema,
-  }),
-  pinMessage: defineRoute({
-    method: 'PUT',
-    path: '/v1/messages/:messageId/pin',
-    summary: "Pin a message in place of its thread's pinned one",
-    params: messageParamsSchema,
-    response: messageSchema,
-  }),
-  unpinMessage: defineRoute({
-    method: 'DELETE',
-    path: '/v1/messages/:messageId/pin',
-    summary: 'Unpin a message',
-    params: messageParamsSchema,
-    response: messageSchema,
-  }),
-  deleteMessage: defineRoute({
-    method: 'DELETE',
-    path: '/v1/messages/:messageId',
-    summary: "Delete a message (its sender or the crew's owner)",
-    params: messageParamsSchema,
-    response: messageSchema,
-  }),
-  addReaction: defineRoute({
-    method: 'PUT',
-    path: '/v1/messages/:messageId/reactions/:reactionId',
-    summary: 'React to a message with an owned reaction',
-    params: reactionParamsSchema,
-    response: messageSchema,
-  }),
-  removeReaction: defineRoute({
-    method: 'DELETE',
-    path: '/v1/messages/:messageId/reactions/:reactionId',
-    summary: "Remove the user's reaction from a message",
-    params: reactionParamsSchema,
-    response: messageSchema,
-  }),
-};
+export const threadParamsSchema = z.object({ threadId: idSchema });
 
 /** Idempotent on the message id. The first message between two crew-mates creates their thread. */
 export const sendMessageEvent = defineClientEvent({

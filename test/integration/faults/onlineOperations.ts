@@ -1,7 +1,8 @@
 /** Actions that bypass the outbox. They need a connection, and the user repeats a failed one. */
 import { accountRoutes } from '@rackmates/core/models/accounts';
 import { crewRoutes } from '@rackmates/core/models/crews';
-import { messageRoutes, sendTypingEvent } from '@rackmates/core/models/messages';
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
+import { sendTypingEvent } from '@rackmates/core/models/messages';
 import { createApiClient, type ApiClient } from '@rackmates/mobile/src/services/apiClient';
 import { createCredentials } from '@rackmates/mobile/src/services/credentials';
 import { expect, vi } from 'vitest';

@@ -1,7 +1,7 @@
 import { cardRoutes } from '@rackmates/core/models/cards';
 import { dropRoutes } from '@rackmates/core/models/drops';
 import { importRoutes, type ImportBatch } from '@rackmates/core/models/imports';
-import { messageRoutes } from '@rackmates/core/models/messages';
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
 import { PERSONAL_ENTITIES } from '@rackmates/core/models/personalEntities';
 import { trainingRoutes } from '@rackmates/core/models/training';
 import { DAY_MS, HOUR_MS } from '@rackmates/core/rules/calendar';

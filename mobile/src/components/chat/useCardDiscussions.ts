@@ -1,4 +1,5 @@
-import { messageRoutes, type Discussion, type Message } from '@rackmates/core/models/messages';
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
+import { type Discussion, type Message } from '@rackmates/core/models/messages';
 import { useEffect, useMemo, useState } from 'react';
 import { useApiQuery } from '../../hooks/sync/useApiQuery';
 import { isMessageShown } from '../../services/chat/chatRows';

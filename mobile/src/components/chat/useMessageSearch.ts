@@ -1,4 +1,5 @@
-import { messageRoutes, type Message, type SearchPage } from '@rackmates/core/models/messages';
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
+import { type Message, type SearchPage } from '@rackmates/core/models/messages';
 import {
   keepPreviousData,
   useInfiniteQuery,

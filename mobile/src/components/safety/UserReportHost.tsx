@@ -1,4 +1,4 @@
-import { messageRoutes } from '@rackmates/core/models/messages';
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
 import { useState, type ReactElement } from 'react';
 import { useApiQuery } from '../../hooks/sync/useApiQuery';
 import { useBlockedUserIds } from '../../stores/safety/blockedUsersStore';

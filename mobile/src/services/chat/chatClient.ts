@@ -1,6 +1,6 @@
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
 import {
   MESSAGE_CHANGE_EVENTS,
-  messageRoutes,
   type ChatBootstrap,
   type ThreadSettings,
 } from '@rackmates/core/models/messages';

@@ -1,9 +1,5 @@
-import {
-  messageEditSchema,
-  messageRoutes,
-  type Message,
-  type MessageEdit,
-} from '@rackmates/core/models/messages';
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
+import { messageEditSchema, type Message, type MessageEdit } from '@rackmates/core/models/messages';
 import { idSchema } from '@rackmates/core/models/primitives';
 import type { ApiClient } from '../apiClient';
 import type { Outbox } from '../outbox/outbox';

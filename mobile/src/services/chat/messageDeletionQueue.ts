@@ -1,4 +1,5 @@
-import { messageRoutes, type Message } from '@rackmates/core/models/messages';
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
+import { type Message } from '@rackmates/core/models/messages';
 import { idSchema } from '@rackmates/core/models/primitives';
 import { z } from 'zod';
 import type { ApiClient } from '../apiClient';

@@ -1,4 +1,5 @@
-import { messageRoutes, type Message } from '@rackmates/core/models/messages';
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
+import { type Message } from '@rackmates/core/models/messages';
 import type { ApiClient } from '../apiClient';
 import type { EntityCollection, Identified } from '../outbox/types';
 import { isNotFoundError } from '../requestErrors';

@@ -1,4 +1,5 @@
-import { messageRoutes, type Thread } from '@rackmates/core/models/messages';
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
+import { type Thread } from '@rackmates/core/models/messages';
 import type { ApiClient } from '../apiClient';
 import { ignoreNotFound } from '../requestErrors';
 import { createRetryingTask, type GetRetryDelayMs } from '../retryingTask';

@@ -1,4 +1,5 @@
-import { messageRoutes, type MessagePage, type NewerPage } from '@rackmates/core/models/messages';
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
+import { type MessagePage, type NewerPage } from '@rackmates/core/models/messages';
 import type { ApiClient } from '../apiClient';
 import type { ChatStore, ThreadExcerpt } from './chatState';
 import { refreshQuotes } from './messageReferences';

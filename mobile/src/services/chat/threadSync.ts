@@ -1,4 +1,5 @@
-import { messageRoutes, type Message, type Thread } from '@rackmates/core/models/messages';
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
+import { type Message, type Thread } from '@rackmates/core/models/messages';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createEmitter, type Subscribe } from '../../utils/emitter';
 import type { ApiClient } from '../apiClient';

@@ -1,4 +1,5 @@
-import { messageRoutes, type Message, type Thread } from '@rackmates/core/models/messages';
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
+import { type Message, type Thread } from '@rackmates/core/models/messages';
 import { isAddressedTo } from '@rackmates/core/rules/mentions';
 import { getThreadType } from '@rackmates/core/rules/threadIds';
 import { getServices } from '../../services/appServices';

@@ -1,4 +1,5 @@
-import { messageRoutes, sendMessageEvent, sendTypingEvent } from '@rackmates/core/models/messages';
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
+import { sendMessageEvent, sendTypingEvent } from '@rackmates/core/models/messages';
 import type { Router } from '../../infrastructure/http/router';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import { createMinuteQuota } from '../../infrastructure/quotas';

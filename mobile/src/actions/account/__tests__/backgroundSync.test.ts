@@ -1,4 +1,4 @@
-import { messageRoutes } from '@rackmates/core/models/messages';
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
 import { getDirectThreadId } from '@rackmates/core/rules/threadIds';
 import { AppState } from 'react-native';
 import { buildMessage, buildThread } from '../../../../../test/factories/messages';

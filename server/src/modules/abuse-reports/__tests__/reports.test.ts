@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { abuseReportRoutes } from '@rackmates/core/models/abuseReports';
 import { accountRoutes } from '@rackmates/core/models/accounts';
-import { messageRoutes } from '@rackmates/core/models/messages';
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
 import { MINUTE_MS } from '@rackmates/core/rules/calendar';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { buildWorkout } from '../../../../../test/factories/workouts';

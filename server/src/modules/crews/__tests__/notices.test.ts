@@ -1,6 +1,6 @@
 import { bootstrapRoutes } from '@rackmates/core/models/bootstrap';
 import { crewRoutes } from '@rackmates/core/models/crews';
-import { messageRoutes } from '@rackmates/core/models/messages';
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
 import { weekRoutes } from '@rackmates/core/models/weeks';
 import { afterAll, expect, test } from 'vitest';
 import { buildWorkout } from '../../../../../test/factories/workouts';

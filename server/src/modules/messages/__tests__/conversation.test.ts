@@ -1,5 +1,6 @@
 import { abuseReportRoutes } from '@rackmates/core/models/abuseReports';
-import { messageRoutes, sendTypingEvent, type MessageEdit } from '@rackmates/core/models/messages';
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
+import { sendTypingEvent, type MessageEdit } from '@rackmates/core/models/messages';
 import { getDirectThreadId } from '@rackmates/core/rules/threadIds';
 import { randomUUID } from 'node:crypto';
 import { afterAll, describe, expect, test, vi } from 'vitest';

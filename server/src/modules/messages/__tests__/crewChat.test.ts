@@ -1,8 +1,5 @@
-import {
-  MAX_CATCH_UP_CHANGES,
-  MAX_UNREAD_COUNT,
-  messageRoutes,
-} from '@rackmates/core/models/messages';
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
+import { MAX_CATCH_UP_CHANGES, MAX_UNREAD_COUNT } from '@rackmates/core/models/messages';
 import { randomUUID } from 'node:crypto';
 import { afterAll, describe, expect, test } from 'vitest';
 import {

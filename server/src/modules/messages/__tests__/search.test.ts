@@ -1,4 +1,4 @@
-import { messageRoutes } from '@rackmates/core/models/messages';
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
 import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 import { blockUser } from '../../../../../test/support/accounts';

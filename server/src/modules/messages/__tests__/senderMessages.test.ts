@@ -1,5 +1,5 @@
 import { accountRoutes } from '@rackmates/core/models/accounts';
-import { messageRoutes } from '@rackmates/core/models/messages';
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
 import { getDirectThreadId } from '@rackmates/core/rules/threadIds';
 import { afterAll, expect, test } from 'vitest';
 import { createCrew } from '../../../../../test/support/crews';

@@ -1,4 +1,4 @@
-import { messageRoutes } from '@rackmates/core/models/messages';
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { HOUR_MS, MINUTE_MS } from '@rackmates/core/rules/calendar';
 import fc from 'fast-check';

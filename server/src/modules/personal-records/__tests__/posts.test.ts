@@ -1,5 +1,5 @@
 import { importRoutes } from '@rackmates/core/models/imports';
-import { messageRoutes } from '@rackmates/core/models/messages';
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
 import { DAY_MS, HOUR_MS } from '@rackmates/core/rules/calendar';
 import { convertToKg } from '@rackmates/core/rules/units';
 import { afterAll, describe, expect, test } from 'vitest';
