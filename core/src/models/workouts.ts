@@ -159,7 +159,7 @@ export const workoutSchema = z.object({
   timeZone: timeZoneSchema,
   splitDayId: idSchema.nullable(),
   sourceCardId: idSchema.nullable(),
-  /** The first workout of the group that this one joined. */
+  /** The group that this one joined: the id of its first workout, or `getOccurrenceGroupId`. */
   joinedWorkoutId: idSchema.nullable(),
   /** Set by the server only. */
   importId: idSchema.nullable(),

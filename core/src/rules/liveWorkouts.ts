@@ -4,6 +4,7 @@ import type { Workout } from '../models/workouts';
 import type { TemplateItem, WorkoutTemplate } from '../models/workoutTemplates';
 import { MINUTE_MS } from './calendar';
 import { createTemplateItem, pickSetValues } from './prefill';
+import { deriveId } from './ticks';
 import { findCurrentSet, findLatestDoneIndex } from './workoutProgress';
 import { groupDoneSetsByExercise, listExerciseIds } from './workoutStats';
 
@@ -25,6 +26,14 @@ export function isWorkoutLive(
 
 export function getWorkoutGroupId(workout: Pick<Workout, 'id' | 'joinedWorkoutId'>): string {
   return workout.joinedWorkoutId ?? workout.id;
+}
+
+/**
+ * Returns the `joinedWorkoutId` of every workout that starts from one occurrence of a planned
+ * workout. Each device computes it alone, so the lifters may start offline or at the same moment.
+ */
+export function getOccurrenceGroupId(planId: string, occurrenceKey: string | number): string {
+  return deriveId('occurrence', planId, occurrenceKey);
 }
 
 function listLiveExercises(
