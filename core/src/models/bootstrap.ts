@@ -4,6 +4,7 @@ import { crewRemovalSchema, crewSchema } from './crews';
 import { dropsBootstrapSchema } from './drops';
 import { chatBootstrapSchema } from './messages';
 import { personalEntitiesBootstrapSchema } from './personalEntities';
+import { plannedWorkoutSchema } from './plannedWorkouts';
 import { recordsBootstrapSchema } from './records';
 import { trainingBootstrapSchema } from './training';
 import { accountBootstrapSchema } from './users';
@@ -20,6 +21,7 @@ const bootstrapSchema = z.object({
   /** Those of the last 30 days, newest first. */
   crewRemovals: z.array(crewRemovalSchema).optional(),
   chat: chatBootstrapSchema,
+  plannedWorkouts: z.array(plannedWorkoutSchema).optional(),
   weeks: weeksBootstrapSchema,
   drops: dropsBootstrapSchema,
 });

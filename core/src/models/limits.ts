@@ -71,6 +71,13 @@ export const MAX_ACTIVE_CHALLENGES = 3;
 export const MAX_CHALLENGE_DAYS = 28;
 export const MAX_DROPS_PER_WEEK = 5;
 
+export const MAX_LOCATION_LENGTH = 60;
+export const MAX_PLANNED_WORKOUTS_PER_THREAD = 14;
+/** Those that one user has proposed, in all threads. */
+export const MAX_PLANNED_WORKOUTS_PER_USER = 20;
+/** How far ahead a workout can be planned, answered or cancelled. */
+export const MAX_PLANNING_DAYS = 365;
+
 export const MAX_CAPTION_LENGTH = 280;
 export const MAX_SONG_TEXT_LENGTH = 100;
 export const MAX_STICKERS_PER_CARD = 20;

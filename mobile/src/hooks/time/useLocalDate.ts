@@ -6,7 +6,7 @@ import { subscribeToAppState } from '../../utils/appState';
 
 const POLL_INTERVAL_MS = 5 * SECOND_MS;
 
-function subscribeToClock(onTick: () => void): () => void {
+export function subscribeToClock(onTick: () => void): () => void {
   const interval = setInterval(onTick, POLL_INTERVAL_MS);
   const unsubscribe = subscribeToAppState(onTick);
   return () => {

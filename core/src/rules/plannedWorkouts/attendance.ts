@@ -1,0 +1,60 @@
+import type { Answer, PlannedWorkout } from '../../models/plannedWorkouts';
+import { listOccurrences, type Occurrence } from './occurrences';
+import type { TimeRange } from './schedule';
+
+/** A total order: at equal times a date's answer outranks the series', and Out outranks In. */
+function compareAnswers(left: Answer, right: Answer): number {
+  return (
+    left.answeredAt - right.answeredAt ||
+    Number(left.date !== null) - Number(right.date !== null) ||
+    Number(right.isIn) - Number(left.isIn)
+  );
+}
+
+/** Keeps the later answer per user and date, in any arrival order. Returns `answers` itself if that is the stored one. */
+export function mergeAnswer(answers: Answer[], answer: Answer): Answer[] {
+  const stored = answers.find(
+    ({ userId, date }) => userId === answer.userId && date === answer.date,
+  );
+  if (stored && compareAnswers(stored, answer) >= 0) return answers;
+  return [...answers.filter((other) => other !== stored), answer];
+}
+
+/** Returns the answer that applies on `date`, or for `null` the user's answer for the series. */
+export function findAnswer(
+  { answers }: Pick<PlannedWorkout, 'answers'>,
+  userId: string,
+  date: string | null,
+): Answer | undefined {
+  return answers
+    .filter((answer) => answer.userId === userId && (answer.date === null || answer.date === date))
+    .sort(compareAnswers)
+    .at(-1);
+}
+
+/** Returns the answer of each user who gave one, earliest first. */
+export function listOccurrenceAnswers({ plannedWorkout, date }: Occurrence): Answer[] {
+  const userIds = new Set(plannedWorkout.answers.map(({ userId }) => userId));
+  return [...userIds]
+    .flatMap((userId) => findAnswer(plannedWorkout, userId, date) ?? [])
+    .sort(compareAnswers);
+}
+
+export function isAttending({ plannedWorkout, date }: Occurrence, userId: string): boolean {
+  return findAnswer(plannedWorkout, userId, date)?.isIn ?? false;
+}
+
+/** Counts, by user id, the occurrences in `range` that the user is in for. Simultaneous ones count once. */
+export function countPlannedWorkouts(
+  plannedWorkouts: readonly PlannedWorkout[],
+  range: TimeRange,
+): Record<string, number> {
+  const startTimesByUserId = new Map<string, Set<number>>();
+  for (const occurrence of listOccurrences(plannedWorkouts, range)) {
+    for (const { userId } of listOccurrenceAnswers(occurrence).filter(({ isIn }) => isIn)) {
+      const startTimes = startTimesByUserId.get(userId) ?? new Set();
+      startTimesByUserId.set(userId, startTimes.add(occurrence.startsAt));
+    }
+  }
+  return Object.fromEntries([...startTimesByUserId].map(([userId, { size }]) => [userId, size]));
+}
