@@ -1,3 +1,4 @@
+import { messageAttachmentSchema } from './messageAttachments';
 import { z } from 'zod';
 import { hasVisibleCharacter } from '../rules/visibleText';
 import { defineClientEvent, emptyResponseSchema } from './api';
@@ -70,6 +71,8 @@ const baseMessageSchema = z.object({
   /** Empty for photos without a caption. */
   body: z.string().nullable(),
   mediaIds: z.array(idSchema).optional(),
+  /** Only on a `text` message. A client that cannot read it shows `body`. */
+  attachment: withFallback(messageAttachmentSchema.optional(), undefined),
   post: withFallback(postSchema.nullable(), null),
   refId: idSchema.nullable(),
   refKey: z.string().nullable(),
@@ -86,6 +89,7 @@ export const quoteSchema = baseMessageSchema.pick({
   body: true,
   post: true,
   mediaIds: true,
+  attachment: true,
 });
 export type Quote = z.infer<typeof quoteSchema>;
 

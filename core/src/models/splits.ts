@@ -113,6 +113,8 @@ export const splitSchema = programmeSchema.extend({
   trainingMaxes: z.array(trainingMaxSchema).max(MAX_TRAINING_MAXES_PER_SPLIT).optional(),
   /** Where the user jumped to. It is next until a workout of the split starts after `setAt`. */
   chosenPosition: splitPositionSchema.extend({ setAt: timestampSchema }).nullish(),
+  /** The share or crew programme whose snapshot this split is a copy of. */
+  sourceId: idSchema.nullish(),
   /** The split with the latest value is the active one, so that switching is a single write. */
   activatedAt: timestampSchema,
   updatedAt: timestampSchema,

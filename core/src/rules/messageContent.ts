@@ -2,8 +2,8 @@ import { ApiError } from '../models/errors';
 import type { MessageText, Quote } from '../models/messages';
 
 export function createQuote(original: Quote): Quote {
-  const { sequence, revision, senderId, status, body, post, mediaIds } = original;
-  return { sequence, revision, senderId, status, body, post, mediaIds };
+  const { sequence, revision, senderId, status, body, post, mediaIds, attachment } = original;
+  return { sequence, revision, senderId, status, body, post, mediaIds, attachment };
 }
 
 /** The rules that span several fields of a new or edited message. */

@@ -5,7 +5,7 @@ import {
   MAX_TOMBSTONES_PER_WORKOUT,
   MERGED_WORKOUT_LIMIT_FACTOR,
 } from '../models/limits';
-import type { Split } from '../models/splits';
+import type { Programme, Split } from '../models/splits';
 import type { Workout } from '../models/workouts';
 import { findExceededLimit } from './editing/workouts';
 import { listItems } from './programmes';
@@ -73,15 +73,19 @@ export function assertWorkoutTimestamps(workout: Workout, now: number): void {
   }
 }
 
+export function assertValidProgramme(programme: Programme): void {
+  const items = listItems(programme);
+  assertUniqueIds('Days and items', [...programme.days, ...items]);
+  assertUniqueIds('Weeks', programme.weeks ?? []);
+  for (const { setGroups = [] } of items) assertUniqueIds('Set groups', setGroups);
+}
+
 export function assertValidSplit(split: Split, now: number): void {
-  const { activatedAt, updatedAt, days, weeks = [], trainingMaxes = [], chosenPosition } = split;
-  const items = listItems(split);
+  const { activatedAt, updatedAt, trainingMaxes = [], chosenPosition } = split;
   assertClientTimestamp('activatedAt', activatedAt, now);
   assertClientTimestamp('updatedAt', updatedAt, now);
-  assertUniqueIds('Days and items', [...days, ...items]);
-  assertUniqueIds('Weeks', weeks);
+  assertValidProgramme(split);
   assertUniqueIds('Training maxes', trainingMaxes);
-  for (const { setGroups = [] } of items) assertUniqueIds('Set groups', setGroups);
   for (const { setAt } of trainingMaxes) assertClientTimestamp('trainingMaxes.setAt', setAt, now);
   assertClientTimestamp('chosenPosition.setAt', chosenPosition?.setAt ?? 0, now);
 }

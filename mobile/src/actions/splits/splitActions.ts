@@ -12,7 +12,7 @@ import { showToast } from '../../stores/overlays/toastStore';
 import { getNextPosition, getProgressionContext } from '../../stores/splits/progression';
 import { deleteSplit, getSplit, saveSplit, useSplitsStore } from '../../stores/splits/splitsStore';
 
-export type SplitContent = Programme & Pick<Split, 'trainingMaxes' | 'chosenPosition'>;
+export type SplitContent = Programme & Pick<Split, 'trainingMaxes' | 'chosenPosition' | 'sourceId'>;
 
 /** Returns `false`, and shows an error toast, when the account already has `MAX_SPLITS_PER_USER` splits. */
 export function checkSplitLimit(): boolean {
@@ -29,12 +29,21 @@ export function checkSplitLimit(): boolean {
 /** Returns `false` at the limit. The split is active only when it is the account's first. */
 export function createSplit(
   splitId: string,
-  { name, weeks, days, trainingMaxes, chosenPosition }: SplitContent,
+  { name, weeks, days, trainingMaxes, chosenPosition, sourceId }: SplitContent,
 ): boolean {
   if (!checkSplitLimit()) return false;
   const [activeSplit] = useSplitsStore.getState().splits;
   const activatedAt = activeSplit ? Math.max(0, activeSplit.activatedAt - 1) : getNow();
-  saveSplit({ id: splitId, name, weeks, days, trainingMaxes, chosenPosition, activatedAt });
+  saveSplit({
+    id: splitId,
+    name,
+    weeks,
+    days,
+    trainingMaxes,
+    chosenPosition,
+    sourceId,
+    activatedAt,
+  });
   return true;
 }
 

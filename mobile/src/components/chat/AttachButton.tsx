@@ -11,30 +11,33 @@ interface AttachButtonProps {
 
 export function AttachButton({ draftId, photoCount }: AttachButtonProps): ReactElement {
   const styles = useStyles();
-  const [isOpen, setIsOpen] = useState(false);
+  const [sheet, setSheet] = useState<'menu' | null>(null);
+  const closeSheet = (): void => setSheet(null);
   const maxCount = MAX_PHOTOS_PER_MESSAGE - photoCount;
+  const addPhotos = (source: Parameters<typeof attachPhotos>[1]): Promise<void> | void =>
+    maxCount > 0 ? attachPhotos(draftId, source, maxCount) : showPhotoLimit();
   return (
     <>
       <IconButton
         icon="add"
         label="Attach"
         style={styles.button}
-        onPress={() => (maxCount > 0 ? setIsOpen(true) : showPhotoLimit())}
+        onPress={() => setSheet('menu')}
       />
-      {isOpen && (
+      {sheet === 'menu' && (
         <ActionSheet
           title="Add to your message"
-          onClose={() => setIsOpen(false)}
+          onClose={closeSheet}
           actions={[
             {
               icon: 'photo-camera',
               title: 'Take a photo',
-              onPress: () => attachPhotos(draftId, 'camera', maxCount),
+              onPress: () => addPhotos('camera'),
             },
             {
               icon: 'photo-library',
               title: 'Choose from library',
-              onPress: () => attachPhotos(draftId, 'library', maxCount),
+              onPress: () => addPhotos('library'),
             },
           ]}
         />

@@ -47,12 +47,13 @@ function StoredMessageSheet({
         canCompose && { icon: 'reply', title: 'Reply', onPress: () => startReply(message) },
         canCompose &&
           isOwn &&
+          !message.attachment &&
           message.body !== null && {
             icon: 'edit',
             title: 'Edit message',
             onPress: () => startEdit(message),
           },
-        ...listTextActions(message.body ?? ''),
+        ...(message.attachment ? [] : listTextActions(message.body ?? '')),
         canCompose && {
           icon: 'push-pin',
           title: message.isPinned ? 'Unpin' : 'Pin for everyone',

@@ -1,7 +1,8 @@
+import { AttachmentView } from './AttachmentView';
 import type { Message } from '@rackmates/core/models/messages';
 import { DEFAULT_EQUIPPED, type PublicUser } from '@rackmates/core/models/users';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { OutgoingMessage } from '../../services/chat/chatState';
 import { layoutStyles, sizes, spacing } from '../../theme';
 import { FORMER_MEMBER_NAME } from '../../utils/userNames';
@@ -30,7 +31,7 @@ export function TextBubble({
   onOpenActions,
   onOpenPhoto,
 }: TextBubbleProps): ReactElement {
-  const { threadId, body, mentions, mediaIds, replyToId, replyTo } = message;
+  const { threadId, body, mentions, mediaIds, replyToId, replyTo, attachment } = message;
   const { displayName = FORMER_MEMBER_NAME, equipped = DEFAULT_EQUIPPED } = sender ?? {};
   const senderName = isOwn ? 'You' : displayName;
   const style = [layoutStyles.shrink, styles.touchArea];
@@ -43,6 +44,21 @@ export function TextBubble({
     isRepeatable: true,
   };
   const header = showsSender && <SenderName sender={sender} />;
+  if (attachment) {
+    return (
+      <View role="group" aria-label={`From ${senderName}`} style={[style, styles.attachment]}>
+        {header}
+        <AttachmentView
+          key={message.id}
+          attachment={attachment}
+          messageId={message.id}
+          threadId={threadId}
+          isOwn={isOwn}
+          onLongPress={onOpenActions}
+        />
+      </View>
+    );
+  }
   const text = (
     <MessageBody body={body ?? ''} mentions={mentions} isOwn={isOwn} onLongPress={onOpenActions} />
   );
@@ -85,6 +101,7 @@ export function TextBubble({
 }
 
 const styles = StyleSheet.create({
+  attachment: { gap: spacing.xs },
   touchArea: {
     justifyContent: 'center',
     minHeight: sizes.touchTarget,

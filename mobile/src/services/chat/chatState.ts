@@ -1,5 +1,6 @@
 import type { ErrorCode } from '@rackmates/core/models/errors';
 import type {
+  Message,
   MessageEdit,
   NewMessage,
   NewerPage,
@@ -19,7 +20,7 @@ export const CHAT_KIND_NAMES = {
 };
 
 /** A message in the outbox. */
-export interface OutgoingMessage extends NewMessage {
+export interface OutgoingMessage extends NewMessage, Pick<Message, 'attachment'> {
   createdAt: number;
   replyTo?: Quote;
   /** `null` while it is queued. */

@@ -1,3 +1,4 @@
+import { describeAttachment } from './attachmentPreviews';
 import { isMessageUnsupported, type Message, type Post } from '@rackmates/core/models/messages';
 import { describeNotice } from '@rackmates/core/rules/notices';
 import { DELETED_USER_NAME, FORMER_MEMBER_NAME } from '../../utils/userNames';
@@ -33,12 +34,13 @@ function describePost(post: Post): string {
 }
 
 /** A queued message has only its content. */
-type PreviewedMessage = Message | Pick<Message, 'body' | 'post' | 'mediaIds'>;
+type PreviewedMessage = Message | Pick<Message, 'body' | 'post' | 'mediaIds' | 'attachment'>;
 
 function describeContent(message: PreviewedMessage): string {
   if ('status' in message && isMessageUnsupported(message)) return UNSUPPORTED_CONTENT_MESSAGE;
   if ('status' in message && message.isRemovedByOwner) return REMOVED_BY_OWNER_TEXT;
-  const { body, post, mediaIds } = message;
+  const { body, post, mediaIds, attachment } = message;
+  if (attachment) return describeAttachment(attachment);
   if (post) return describePost(post);
   const text = body?.replace(/\s+/g, ' ') ?? 'Message deleted';
   if (!mediaIds) return text;

@@ -102,16 +102,23 @@ export function updateCustomExercise(
   getSession().training.customExercises.saveEntity({ ...exercise, ...changes, updatedAt });
 }
 
-/** Returns the user's own version of anyone's exercise: itself, one with the same name and tracking type, or a new copy. */
-export function findOrCreateExercise(exercise: Exercise): Exercise {
+/** Returns the user's own version of anyone's exercise: itself, or one with the same name and tracking type. */
+export function findEquivalentExercise(exercise: Exercise): Exercise | undefined {
   const knownExercise = findExercise(exercise.id);
   if (knownExercise) return knownExercise;
   const nameKey = getExerciseNameKey(exercise.name);
-  const match = listCustomExercises().find(
+  return listCustomExercises().find(
     ({ name, trackingType }) =>
       trackingType === exercise.trackingType && getExerciseNameKey(name) === nameKey,
   );
-  if (match?.isArchived) updateCustomExercise(match.id, { isArchived: false });
+}
+
+/** Returns the equivalent exercise, which is restored if it matched by name, or else a new copy. */
+export function findOrCreateExercise(exercise: Exercise): Exercise {
+  const match = findEquivalentExercise(exercise);
+  if (match && match.id !== exercise.id && findCustomExercise(match.id)?.isArchived) {
+    updateCustomExercise(match.id, { isArchived: false });
+  }
   return match ?? createCustomExercise(exercise);
 }
 

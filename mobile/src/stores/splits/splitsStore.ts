@@ -26,6 +26,15 @@ export function useSplit(splitId: string): Split | undefined {
   return useSplitsStore(() => getSplit(splitId));
 }
 
+/** Returns the user's copy of the snapshot `sourceId`. */
+export function findSplitCopy(sourceId: string): Split | undefined {
+  return useSplitsStore.getState().splits.find((split) => split.sourceId === sourceId);
+}
+
+export function useSplitCopy(sourceId: string): Split | undefined {
+  return useSplitsStore(() => findSplitCopy(sourceId));
+}
+
 export interface PlannedItem {
   split: Split;
   item: SplitItem;

@@ -29,6 +29,7 @@ import measurements from './migrations/0025_measurements';
 import conversation from './migrations/0026_conversation';
 import invitationsAndPictures from './migrations/0027_invitations_and_pictures';
 import notices from './migrations/0028_notices';
+import sharedSplits from './migrations/0031_shared_splits';
 import { runWithoutTimeouts } from './timeouts';
 
 /** A released migration never changes; a schema change adds the next number. */
@@ -61,6 +62,7 @@ const STATEMENTS_BY_MIGRATION_NAME: Record<string, string> = {
   '0026_conversation': conversation,
   '0027_invitations_and_pictures': invitationsAndPictures,
   '0028_notices': notices,
+  '0031_shared_splits': sharedSplits,
 };
 
 const migrations = Object.fromEntries(

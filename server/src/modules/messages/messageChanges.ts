@@ -1,4 +1,4 @@
-import type { Message, MessageChangeEvent } from '@rackmates/core/models/messages';
+import type { Message, MessageChangeEvent, NewMessage } from '@rackmates/core/models/messages';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { LockedThread } from './threadRepository';
 import { deleteAllReactions, upsertMessages } from './writeRepository';
@@ -12,6 +12,7 @@ export interface MessageChange {
 }
 
 const NO_CONVERSATION_FIELDS = {
+  attachment: undefined,
   mediaIds: undefined,
   mentions: undefined,
   replyToId: undefined,
@@ -19,6 +20,26 @@ const NO_CONVERSATION_FIELDS = {
   editedAt: undefined,
   isPinned: undefined,
 } satisfies Partial<Message>;
+
+export function createTextMessage(
+  { id, threadId, body }: NewMessage,
+  senderId: string,
+  createdAt: number,
+): MessageChange['message'] {
+  return {
+    id,
+    threadId,
+    senderId,
+    kind: 'text',
+    status: 'visible',
+    body,
+    post: null,
+    refId: null,
+    refKey: null,
+    reactions: [],
+    createdAt,
+  };
+}
 
 /** A `deleted` post keeps its key, which stops it from being posted again; a `retracted` one frees it. */
 export function createRemoval(message: Message, status: 'deleted' | 'retracted'): MessageChange {

@@ -1,3 +1,4 @@
+import { deleteAttachment } from './attachmentRepository';
 import { ApiError } from '@rackmates/core/models/errors';
 import type { Message } from '@rackmates/core/models/messages';
 import { applyReaction, type ReactionChange } from '@rackmates/core/rules/reactions';
@@ -49,6 +50,7 @@ async function saveDeletion(
   const change =
     message.status === 'visible' ? createRemoval({ ...message, ...attribution }, 'deleted') : null;
   const deletedMessage = await saveChange(transaction, lockedMessage, change);
+  if (message.attachment) await deleteAttachment(transaction.database, message.id);
   await releaseReferences(media, transaction, message);
   return deletedMessage;
 }

@@ -67,9 +67,12 @@ export function createMessageUpdates(
           messageId,
           userId,
         );
-        const { senderId, kind } = lockedMessage.message;
-        if (senderId !== userId || kind !== 'text') {
-          throw new ApiError('forbidden', 'messageId must be a text message of the user');
+        const { senderId, kind, attachment } = lockedMessage.message;
+        if (senderId !== userId || kind !== 'text' || attachment) {
+          throw new ApiError(
+            'forbidden',
+            'messageId must be a text message of the user, without an attachment',
+          );
         }
         // A time in the future would override every later edit.
         const editedAt = Math.min(edit.editedAt, clock.now());

@@ -1,20 +1,21 @@
 import type { Message, NewMessage } from '@rackmates/core/models/messages';
 import { assertValidContent, createQuote } from '@rackmates/core/rules/messageContent';
-import { getDirectPeerId, getThreadType } from '@rackmates/core/rules/threadIds';
+import { getThreadType } from '@rackmates/core/rules/threadIds';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import { createNotFoundError } from '../errors';
 import type { MediaService } from '../media/service';
 import { insertMentions } from './conversationRepository';
-import { saveChanges, type MessageChange } from './messageChanges';
+import { createTextMessage, saveChanges } from './messageChanges';
 import { filterMentions, publishReplyChange } from './messageReferences';
 import { findMessage } from './readRepository';
 import {
   assertThreadWritable,
+  lockWritableThread,
   requireThreadAccess,
   type ThreadAccessDependencies,
 } from './threadAccess';
-import { addThreadMembers, findLastSequence, findMemberIds, lockThreads } from './threadRepository';
+import { findLastSequence, findMemberIds, lockThreads } from './threadRepository';
 import { insertTextMessage } from './writeRepository';
 
 export interface SendOperations {
@@ -28,53 +29,21 @@ export type SendDependencies = ThreadAccessDependencies &
     media: MediaService;
   };
 
-function createTextMessage(
-  { id, threadId, body }: NewMessage,
-  senderId: string,
-  createdAt: number,
-): MessageChange['message'] {
-  return {
-    id,
-    threadId,
-    senderId,
-    kind: 'text',
-    status: 'visible',
-    body,
-    post: null,
-    refId: null,
-    refKey: null,
-    reactions: [],
-    createdAt,
-  };
-}
-
 function hasReferences({ replyToId, mediaIds = [], mentions = [] }: NewMessage): boolean {
   return Boolean(replyToId) || mediaIds.length > 0 || mentions.length > 0;
 }
 
 export function createSendOperations(dependencies: SendDependencies): SendOperations {
-  const { clock, database, media, memberships, pool, realtime, runTransaction, users } =
-    dependencies;
-
-  function createDirectThread(senderId: string, threadId: string): Promise<void> {
-    const peerId = getDirectPeerId(threadId, senderId);
-    return runTransaction(async (transaction) => {
-      await users.lockUser(transaction, senderId);
-      // The lock on the shared crew orders this transaction with the deletion of the peer's account.
-      await memberships.lockUserCrews(transaction, senderId);
-      await memberships.assertSelfOrCrewMate(transaction.database, senderId, peerId);
-      await assertThreadWritable(dependencies, transaction.database, threadId, senderId);
-      const thread = { id: threadId, crewId: null };
-      await addThreadMembers(transaction.database, thread, [senderId, peerId]);
-    });
-  }
+  const { clock, database, media, pool, realtime, runTransaction, users } = dependencies;
 
   async function prepareDirectThread(
     senderId: string,
     { id, threadId }: NewMessage,
   ): Promise<void> {
     if ((await findLastSequence(database, threadId, senderId)) === undefined) {
-      await createDirectThread(senderId, threadId);
+      await runTransaction((transaction) =>
+        lockWritableThread(dependencies, transaction, senderId, threadId),
+      );
     } else if (!(await findMessage(database, id))) {
       // The retry of a stored message succeeds even if the thread has become read-only since.
       await assertThreadWritable(dependencies, database, threadId, senderId);

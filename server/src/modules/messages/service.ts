@@ -1,3 +1,4 @@
+import { createAttachmentOperations, type AttachmentOperations } from './attachments';
 import {
   createMessageOperations,
   type MessageOperationDependencies,
@@ -13,10 +14,12 @@ import { applyMembershipChange } from './threadMembers';
 import { createThreadOperations, type ThreadOperations } from './threads';
 import { createUserErasure, type UserErasure } from './userErasure';
 
+export type { AttachmentContent } from './attachments';
 export type { CrewPostDraft, PostDraft } from './posts';
 
 export interface MessagesService
   extends
+    AttachmentOperations,
     MessageOperations,
     MessageQueries,
     MessageUpdates,
@@ -33,6 +36,7 @@ export function createMessagesService(
   dependencies: MessageOperationDependencies & SendDependencies,
 ): MessagesService {
   return {
+    ...createAttachmentOperations(dependencies),
     ...createMessageOperations(dependencies),
     ...createMessageQueries(dependencies),
     ...createMessageUpdates(dependencies),

@@ -1,3 +1,10 @@
+import type { Transaction } from '../../infrastructure/database/transaction';
+import {
+  addThreadMembers,
+  findLastSequence,
+  lockThreads,
+  type LockedThread,
+} from './threadRepository';
 import { ApiError } from '@rackmates/core/models/errors';
 import { getDirectPeerId, getThreadType } from '@rackmates/core/rules/threadIds';
 import type { Database } from '../../infrastructure/database/database';
@@ -29,4 +36,32 @@ export async function assertThreadWritable(
     throw new ApiError('thread_read_only', `The users of threadId ${threadId} share no crew`);
   }
   await users.assertNotBlocked(database, userId, peerId);
+}
+
+export async function lockWritableThread(
+  dependencies: ThreadAccessDependencies,
+  transaction: Transaction,
+  userId: string,
+  threadId: string,
+): Promise<LockedThread> {
+  const { memberships, users } = dependencies;
+  const { database } = transaction;
+  const peerId = getDirectPeerId(threadId, userId);
+  await users.lockUser(transaction, userId);
+  const isNewThread =
+    getThreadType(threadId) === 'dm' &&
+    (await findLastSequence(database, threadId, userId)) === undefined;
+  if (isNewThread) {
+    // The lock on the shared crew orders this transaction with the deletion of the peer's account.
+    await memberships.lockUserCrews(transaction, userId);
+    await memberships.assertSelfOrCrewMate(database, userId, peerId);
+  }
+  await assertThreadWritable(dependencies, database, threadId, userId);
+  if (isNewThread)
+    await addThreadMembers(database, { id: threadId, crewId: null }, [userId, peerId]);
+  const threads = await lockThreads(database, [threadId]);
+  return requireThreadAccess(
+    threads.find(({ memberIds }) => memberIds.includes(userId)),
+    threadId,
+  );
 }

@@ -174,6 +174,8 @@ export async function anonymizeMessages(
     ), removed_mentions AS (
       DELETE FROM message_mentions USING numbered
       WHERE message_id = numbered.id AND (is_own OR user_id = ${userId})
+    ), removed_attachments AS (
+      DELETE FROM message_attachments USING numbered WHERE message_id = numbered.id AND is_own
     ), saved AS (TABLE emptied UNION ALL TABLE reacted)
     ${advanceThreads}`.execute(database);
 }

@@ -9,14 +9,12 @@ import { jumpToPosition } from '../../../actions/splits/splitActions';
 import { startSplitDay } from '../../../actions/splits/startSplitDay';
 import { sizes, spacing } from '../../../theme';
 import {
-  formatPercents,
   formatPlannedSets,
-  formatRule,
   formatTargetList,
   formatWeekdays,
   listWorkingTargets,
 } from '../../../utils/planText';
-import { ExerciseThumbnail } from '../../guides/ExerciseThumbnail';
+import { ItemSummaryRow } from './ItemSummaryRow';
 import { ActionSheet, Card, Column, IconButton, Pill, Row, Text } from '../../ui';
 
 interface OverviewDayCardProps {
@@ -39,20 +37,17 @@ function OverviewItemRow({
   const targets = listWorkingTargets(sets);
   const hasWeights = !usesTrainingMax(item) || plan.trainingMaxKg !== undefined;
   return (
-    <Row gap="md">
-      <ExerciseThumbnail exercise={exercise} />
-      <Column fill>
-        <Text variant="bodyBold">{exercise.name}</Text>
-        <Text variant="caption" color="textSecondary">
-          {hasWeights
-            ? formatPlannedSets(sets, exercise.trackingType, unit)
-            : formatTargetList(targets, exercise.trackingType, unit)}
-        </Text>
-      </Column>
-      <Text variant="caption" color="textSecondary" align="right" style={styles.rule}>
-        {formatPercents(targets) || (item.rule && formatRule(item.rule, unit))}
-      </Text>
-    </Row>
+    <ItemSummaryRow
+      exercise={exercise}
+      setsText={
+        hasWeights
+          ? formatPlannedSets(sets, exercise.trackingType, unit)
+          : formatTargetList(targets, exercise.trackingType, unit)
+      }
+      targets={targets}
+      rule={item.rule}
+      unit={unit}
+    />
   );
 }
 
@@ -112,5 +107,4 @@ export function OverviewDayCard(props: OverviewDayCardProps): ReactElement {
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.sm },
   header: { minHeight: sizes.touchTarget },
-  rule: { maxWidth: '28%' },
 });

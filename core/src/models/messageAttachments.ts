@@ -1,0 +1,17 @@
+import { z } from 'zod';
+import { splitAttachmentSchema } from './splitSnapshots';
+
+/**
+ * Structured content of a `text` message, which the app draws in place of its `body`. Every page of
+ * a chat and every quote carries it, so a variant is small and holds no display name.
+ */
+export const messageAttachmentSchema = z.discriminatedUnion('type', [
+  // One line per variant.
+  splitAttachmentSchema,
+]);
+export type MessageAttachment = z.infer<typeof messageAttachmentSchema>;
+export type AttachmentType = MessageAttachment['type'];
+export type AttachmentOfType<Type extends AttachmentType> = Extract<
+  MessageAttachment,
+  { type: Type }
+>;

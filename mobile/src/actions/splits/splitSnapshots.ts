@@ -1,0 +1,58 @@
+import { ApiError } from '@rackmates/core/models/errors';
+import { MAX_CUSTOM_EXERCISES } from '@rackmates/core/models/limits';
+import type { Programme } from '@rackmates/core/models/splits';
+import type { SplitSnapshot, SplitSnapshotDraft } from '@rackmates/core/models/splitSnapshots';
+import { listItems } from '@rackmates/core/rules/programmes';
+import { copySplitSnapshot, createSplitSnapshot } from '@rackmates/core/rules/splitSnapshots';
+import { getServices } from '../../services/appServices';
+import {
+  findEquivalentExercise,
+  findOrCreateExercise,
+  getExercise,
+  listCustomExercises,
+} from '../../stores/exercises/exercisesStore';
+import { showToast } from '../../stores/overlays/toastStore';
+import { findSplitCopy } from '../../stores/splits/splitsStore';
+import { checkSplitLimit, createSplit } from './splitActions';
+
+function showRefusal(message: string): undefined {
+  showToast({ message, isError: true });
+}
+
+/** Returns `undefined`, and shows the reason, for a split that the server would refuse to share. */
+export function buildSnapshotDraft(
+  split: Programme,
+  includesNotes: boolean,
+): SplitSnapshotDraft | undefined {
+  if (listItems(split).length === 0) return showRefusal('Add an exercise to this split first.');
+  try {
+    return { ...createSplitSnapshot(split, getExercise, includesNotes), includesNotes };
+  } catch (error) {
+    if (!(error instanceof ApiError) || error.code !== 'offensive_text') throw error;
+    return showRefusal("A name or note in this split has a word that can't be shared.");
+  }
+}
+
+/**
+ * Returns the id of the user's copy of the snapshot `sourceId`, which is created unless they have one.
+ * At a limit it creates nothing, shows the reason and returns `undefined`.
+ */
+export function takeSplitCopy(sourceId: string, snapshot: SplitSnapshot): string | undefined {
+  const existingCopy = findSplitCopy(sourceId);
+  if (existingCopy) return existingCopy.id;
+  if (!checkSplitLimit()) return undefined;
+  const { customExercises } = snapshot;
+  const newExercises = customExercises.filter((exercise) => !findEquivalentExercise(exercise));
+  if (listCustomExercises().length + newExercises.length > MAX_CUSTOM_EXERCISES) {
+    return showRefusal(
+      `This split would take you past the limit of ${MAX_CUSTOM_EXERCISES} custom exercises.`,
+    );
+  }
+  const { generateId } = getServices();
+  const ownIdsById = new Map(
+    customExercises.map((exercise) => [exercise.id, findOrCreateExercise(exercise).id]),
+  );
+  const splitId = generateId();
+  createSplit(splitId, { ...copySplitSnapshot(snapshot, ownIdsById, generateId), sourceId });
+  return splitId;
+}

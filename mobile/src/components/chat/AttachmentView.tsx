@@ -1,0 +1,16 @@
+import type { AttachmentType } from '@rackmates/core/models/messageAttachments';
+import type { ComponentType, ReactElement } from 'react';
+import { SplitBubble } from '../splits/sharing/SplitBubble';
+import type { AttachmentProps } from './attachmentProps';
+
+const ATTACHMENT_BUBBLES: { [Type in AttachmentType]: ComponentType<AttachmentProps<Type>> } = {
+  split: SplitBubble,
+};
+
+export function AttachmentView<Type extends AttachmentType>(
+  props: AttachmentProps<Type>,
+): ReactElement {
+  const type: Type = props.attachment.type;
+  const Bubble: ComponentType<AttachmentProps<Type>> = ATTACHMENT_BUBBLES[type];
+  return <Bubble {...props} />;
+}
