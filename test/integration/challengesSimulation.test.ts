@@ -33,8 +33,8 @@ async function expectOutcome(
 }
 
 function formatTerms(challenge: ChallengeInput & { creatorId: string }): string {
-  const { crewId, type, startDate, endDate, creatorId, opponentId } = challenge;
-  return [crewId, type, startDate, endDate, ...[creatorId, opponentId].sort()].join();
+  const { crewId, type, scoring, startDate, endDate, creatorId, opponentId } = challenge;
+  return [crewId, type, scoring, startDate, endDate, ...[creatorId, opponentId].sort()].join();
 }
 
 function createChallengeActions(
@@ -46,6 +46,7 @@ function createChallengeActions(
     services: { challenges },
   } = server;
 
+  let liftGainCount = 0;
   const getSlotError = (crewId: string): ErrorCode | null =>
     model.hasFreeSlot(crewId) ? null : 'challenge_limit_reached';
   const listMembers = ({ crewId }: ModelChallenge): TestUser[] =>
@@ -72,6 +73,8 @@ function createChallengeActions(
       endDate: addDays(startDate, random.pickItem([0, 2, 6, 6, 13, 27])),
       opponentId: type !== 'crew_goal' && opponent.id !== creatorId ? opponent.id : null,
       exerciseId: type === 'lift_gain' ? 'squat' : null,
+      // Every second lift gain is scored in percent.
+      scoring: type === 'lift_gain' && liftGainCount++ % 2 === 0 ? 'percent' : 'absolute',
       target: type === 'crew_goal' ? 1 + random.nextInt(3) : null,
     });
     const isDuplicate = model.challenges.some(
@@ -141,7 +144,10 @@ function extractResult({ status, entries }: Challenge): ExpectedResult {
   return {
     status,
     scoresByUserId: Object.fromEntries(
-      scoredEntries.map(({ user, score }) => [user!.id, roundScore(score)]),
+      scoredEntries.map(({ user, score, scorePercent }) => [
+        user!.id,
+        scorePercent ?? roundScore(score),
+      ]),
     ),
     winnerIds: entries.flatMap(({ user, isWinner }) => (isWinner ? [user!.id] : [])).sort(),
   };
@@ -168,6 +174,7 @@ test(
     model.advanceTo(server.clock.now());
 
     const closeReasons = new Set<Challenge['closeReason']>();
+    const winningPercents: number[] = [];
     for (const { id: crewId, members } of crews) {
       const member = members[0]!;
       const resultPosts = (await listCrewPosts(member, crewId, 'challenge')).filter(
@@ -187,8 +194,17 @@ test(
           .map(({ post }) => post.winnerIds.sort());
         expect(postedWinnerIds).toEqual(expected.status === 'finished' ? [expected.winnerIds] : []);
         closeReasons.add(challenge.closeReason);
+        if (modelChallenge.scoring === 'percent' && expected.winnerIds.length > 0) {
+          const winningPercent = expected.scoresByUserId[expected.winnerIds[0]!]!;
+          expect(resultPosts.find(({ refId }) => refId === challenge.id)?.post).toMatchObject({
+            winningPercent,
+            winningScore: 0,
+          });
+          winningPercents.push(winningPercent);
+        }
       }
     }
+    expect(winningPercents.length).toBeGreaterThan(0);
     expect(closeReasons).toEqual(
       new Set([
         null,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineRoute, emptyResponseSchema } from './api';
-import { revisionSchema } from './primitives';
+import { revisionSchema, timestampSchema } from './primitives';
 import { createSharedTextSchema } from './sharedText';
 import { accountBootstrapSchema, pictureInputSchema, userParamsSchema, userSchema } from './users';
 
@@ -15,11 +15,16 @@ export const profileChangesSchema = userSchema
   .pick({
     unit: true,
     bodyweightKg: true,
+    rankStandard: true,
     restDefaultSec: true,
     timeZone: true,
     healthSync: true,
   })
-  .extend({ displayName: newDisplayNameSchema })
+  .extend({
+    displayName: newDisplayNameSchema,
+    /** When `rankStandard` was chosen, if that was before the request. */
+    rankStandardChosenAt: timestampSchema,
+  })
   .partial();
 export type ProfileChanges = z.infer<typeof profileChangesSchema>;
 

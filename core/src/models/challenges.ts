@@ -17,6 +17,8 @@ const challengeTermsSchema = z.object({
   type: z.enum(['most_workouts', 'lift_gain', 'crew_goal']),
   scope: z.enum(['crew', '1v1']),
   exerciseId: z.enum(CHALLENGE_EXERCISE_IDS).nullable(),
+  /** Whether a `lift_gain` is ranked by kg or by percent of the baseline. Absent means `absolute`. */
+  scoring: z.enum(['absolute', 'percent']).optional(),
   target: createIntegerSchema(1, MAX_CHALLENGE_TARGET).nullable(),
   startDate: localDateSchema,
   endDate: localDateSchema,
@@ -43,6 +45,10 @@ export const challengeInputSchema = challengeTermsSchema
   .refine(({ type, exerciseId }) => (type === 'lift_gain') === (exerciseId !== null), {
     path: ['exerciseId'],
     error: 'must be set when type is lift_gain, and null otherwise',
+  })
+  .refine(({ type, scoring }) => type === 'lift_gain' || scoring !== 'percent', {
+    path: ['scoring'],
+    error: 'can be percent only when type is lift_gain',
   })
   .refine(({ type, target }) => (type === 'crew_goal') === (target !== null), {
     path: ['target'],
@@ -77,7 +83,10 @@ const challengeEntrySchema = z.object({
 export type ChallengeEntry = z.infer<typeof challengeEntrySchema>;
 
 const rankedEntrySchema = challengeEntrySchema.extend({
+  /** In kg for every `lift_gain`, because an app that does not know `scoring` labels it so. */
   score: z.number(),
+  /** Present when `scoring` is `percent`, and then decides `position` and `isWinner`. */
+  scorePercent: z.number().optional(),
   /** Tied entries share a position. */
   position: z.number().int(),
   isWinner: z.boolean(),
@@ -117,7 +126,9 @@ export const challengePostSchema = z.object({
   phase: z.enum(['created', 'started', 'result']),
   closeReason: closeReasonSchema.nullable(),
   winnerIds: z.array(idSchema.nullable()),
+  /** 0 when `scoring` is `percent`, for which an app that does not know `scoring` shows no score. */
   winningScore: z.number(),
+  winningPercent: z.number().optional(),
 });
 export type ChallengePostContent = z.infer<typeof challengePostSchema>;
 

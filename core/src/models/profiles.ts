@@ -6,7 +6,7 @@ import { exerciseIdSchema, exerciseSchema, mainLiftSchema } from './exercises';
 import { createPageSchema, workoutPageQuerySchema } from './pages';
 import { idSchema, localDateSchema, timestampSchema } from './primitives';
 import { personalRecordSchema, rankSchema, recordTypeSchema } from './records';
-import { publicUserSchema, userParamsSchema } from './users';
+import { publicUserSchema, rankStandardSchema, userParamsSchema } from './users';
 
 const MAX_ACTIVITY_DAYS = 100;
 
@@ -14,6 +14,8 @@ const profileSchema = z.object({
   user: publicUserSchema,
   workoutCount: z.number().int(),
   ranks: z.array(rankSchema),
+  /** The standard of `ranks`. */
+  rankStandard: rankStandardSchema.optional(),
   /** The standing records. */
   records: z.array(personalRecordSchema),
   /** The exercises of `records`. */
@@ -50,7 +52,7 @@ const exerciseSessionSchema = z.object({
 });
 export type ExerciseSession = z.infer<typeof exerciseSessionSchema>;
 
-const trendRangeSchema = z.enum(['3m', '6m', '1y', 'all']);
+export const trendRangeSchema = z.enum(['3m', '6m', '1y', 'all']);
 export type TrendRange = z.infer<typeof trendRangeSchema>;
 
 const trendPointSchema = z.object({

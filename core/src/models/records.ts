@@ -9,6 +9,7 @@ import {
   revisionSchema,
   timestampSchema,
 } from './primitives';
+import { rankStandardSchema } from './users';
 import { repsSchema, weightKgSchema } from './workouts';
 
 export const MAX_RANK_TIER = 7;
@@ -58,6 +59,8 @@ export const rankPostSchema = z.object({
   kind: z.literal('rank'),
   lift: mainLiftSchema,
   tier: rankTierSchema,
+  /** Absent for `default`. */
+  standard: rankStandardSchema.optional(),
 });
 export type RankPost = z.infer<typeof rankPostSchema>;
 

@@ -16,6 +16,7 @@ import {
   timeZoneSchema,
   unitSchema,
 } from './primitives';
+import { withFallback } from './tolerantParsing';
 
 export const DEFAULT_REST_SEC = 90;
 
@@ -32,6 +33,9 @@ export const DEFAULT_EQUIPPED: Equipped = {
   border: 'border-plain',
   badge: null,
 };
+
+export const rankStandardSchema = withFallback(z.enum(['default', 'womens']), 'default');
+export type RankStandard = z.infer<typeof rankStandardSchema>;
 
 /** All that crew-mates receive about a user. */
 export const publicUserSchema = z.object({
@@ -50,6 +54,8 @@ export const userSchema = publicUserSchema.extend({
   email: z.string(),
   unit: unitSchema,
   bodyweightKg: createNumberSchema(MIN_BODYWEIGHT_KG, MAX_BODYWEIGHT_KG).nullable(),
+  /** Absent until the user chooses one, which means `default`. */
+  rankStandard: rankStandardSchema.optional(),
   restDefaultSec: createIntegerSchema(0, MAX_REST_SEC),
   timeZone: timeZoneSchema,
   healthSync: z.boolean(),

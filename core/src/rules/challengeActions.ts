@@ -4,7 +4,7 @@ import { MAX_ACTIVE_CHALLENGES } from '../models/limits';
 import type { User } from '../models/users';
 import { addDays, getLocalDate } from './calendar';
 import { advanceChallenge, closeChallenge } from './challengeLifecycle';
-import { isParticipant } from './challengeScores';
+import { isParticipant, isScoredInPercent } from './challengeScores';
 
 /** A challenge holds a slot until it ends, so its start cannot lie further ahead. */
 export const MAX_START_DELAY_DAYS = 90;
@@ -47,6 +47,7 @@ export function isSameChallenge(
   const rivalIds = input.opponentId === null ? [] : [userId, input.opponentId];
   return (
     INPUT_FIELDS.every((field) => challenge[field] === input[field]) &&
+    isScoredInPercent(challenge) === isScoredInPercent(input) &&
     rivalIds.every((rivalId) => isParticipant(challenge, rivalId))
   );
 }

@@ -1,5 +1,12 @@
-import type { Challenge, ChallengeEntry, ChallengeState, RankedEntry } from '../models/challenges';
+import type {
+  Challenge,
+  ChallengeEntry,
+  ChallengeState,
+  ChallengeTerms,
+  RankedEntry,
+} from '../models/challenges';
 import { unitSchema } from '../models/primitives';
+import { computePercentChange } from './percentChange';
 import { getDisplayWeight } from './units';
 
 /** Whether any user sees the two as the same gain. Different workout counts never are. */
@@ -20,6 +27,23 @@ function getScore(gain: number, ascendingGains: readonly number[]): number {
     (score, other) => (other > score && isDisplayedAsEqual(other, score) ? other : score),
     gain,
   );
+}
+
+/** A participant without a baseline has not done the lift yet. */
+function computeGainPercent({ baseline, current }: ChallengeEntry): number {
+  return baseline > 0 ? Math.max(0, computePercentChange(baseline, current)) : 0;
+}
+
+export function isScoredInPercent({ scoring }: Pick<ChallengeTerms, 'scoring'>): boolean {
+  return scoring === 'percent';
+}
+
+/** Returns the value that decides the entry's position. */
+export function getDecidingScore({
+  score,
+  scorePercent,
+}: Pick<RankedEntry, 'score' | 'scorePercent'>): number {
+  return scorePercent ?? score;
 }
 
 /** Omits deleted accounts. */
@@ -55,11 +79,16 @@ function compareEntries(left: RankedEntry, right: RankedEntry): number {
 /** Sorts the entries best first and marks the winners of a finished challenge. */
 export function rankChallenge(challenge: ChallengeState): Challenge {
   const gains = challenge.entries.map(computeGain).sort((left, right) => left - right);
-  const scores = gains.map((gain) => getScore(gain, gains));
-  const entries = challenge.entries.map((entry): RankedEntry => {
-    const score = getScore(computeGain(entry), gains);
+  const scoredEntries = challenge.entries.map((entry) => ({
+    ...entry,
+    score: getScore(computeGain(entry), gains),
+    ...(isScoredInPercent(challenge) && { scorePercent: computeGainPercent(entry) }),
+  }));
+  const scores = scoredEntries.map(getDecidingScore);
+  const entries = scoredEntries.map((entry): RankedEntry => {
+    const score = getDecidingScore(entry);
     const position = 1 + scores.filter((otherScore) => otherScore > score).length;
-    return { ...entry, score, position, isWinner: isWinningEntry(challenge, score, position) };
+    return { ...entry, position, isWinner: isWinningEntry(challenge, score, position) };
   });
   return { ...challenge, entries: entries.sort(compareEntries) };
 }

@@ -1,5 +1,6 @@
 import { findMainLift, MAIN_LIFTS } from '../catalog/mainLifts';
 import type { MainLift } from '../models/exercises';
+import type { RankStandard } from '../models/users';
 import { getInitialBodyweightKg, type BodyweightEntry } from './bodyweightLog';
 import { getRankTier } from './ranks';
 
@@ -18,49 +19,108 @@ export interface RankStep {
   refId: string;
   lift: MainLift;
   tier: number;
+  standard: RankStandard;
   isFromWorkout: boolean;
   reachedAt: number;
 }
 
-interface RankLog {
+/** A standard that is in force from `changedAt` until the next change. */
+export interface StandardChange {
+  standard: RankStandard;
+  changedAt: number;
+  /** The workouts that had a step by then. They precede the change, however their times are edited. */
+  earlierWorkoutIds: string[];
+}
+
+export interface RankLog {
   /** In the order of their workouts. */
   records: readonly LiftRecord[];
   /** In ascending `measuredAt`. */
   bodyweightEntries: readonly BodyweightEntry[];
+  /** In ascending `changedAt`. */
+  standardChanges: readonly StandardChange[];
   signedUpAt: number;
 }
 
-function computeLiftSteps(lift: MainLift, log: RankLog): RankStep[] {
-  const { records, bodyweightEntries, signedUpAt } = log;
-  // The sort is stable, so an entry precedes a workout that ended at the same time.
-  const events = [
-    ...bodyweightEntries.map((entry) => ({ refId: entry.id, reachedAt: entry.measuredAt, entry })),
+type RankEvent = { time: number } & (
+  { entry: BodyweightEntry } | { change: StandardChange } | { record: LiftRecord }
+);
+
+function listLiftEvents(lift: MainLift, log: RankLog): RankEvent[] {
+  const { records, bodyweightEntries, standardChanges } = log;
+  const getRecordTime = ({ workoutId, endedAt }: LiftRecord): number => {
+    const laterChange = standardChanges.find((change) =>
+      change.earlierWorkoutIds.includes(workoutId),
+    );
+    return Math.min(endedAt, (laterChange?.changedAt ?? Infinity) - 1);
+  };
+  // The sort is stable, so events at the same time stay in this order.
+  return [
+    ...bodyweightEntries.map((entry) => ({ time: entry.measuredAt, entry })),
+    ...standardChanges.map((change) => ({ time: change.changedAt, change })),
     ...records
       .filter(({ exerciseId }) => findMainLift(exerciseId) === lift)
-      .map((record) => ({ refId: record.workoutId, reachedAt: record.endedAt, record })),
-  ].sort((left, right) => left.reachedAt - right.reachedAt);
+      .map((record) => ({ time: getRecordTime(record), record })),
+  ].sort((left, right) => left.time - right.time);
+}
 
+function computeLiftSteps(lift: MainLift, log: RankLog): RankStep[] {
   // Two variants of the lift in one workout give one step.
   const stepsByRefId = new Map<string, RankStep>();
-  let bodyweightKg = getInitialBodyweightKg(bodyweightEntries[0], signedUpAt);
+  const highestTiers: Record<RankStandard, number> = { default: 0, womens: 0 };
+  let bodyweightKg = getInitialBodyweightKg(log.bodyweightEntries[0], log.signedUpAt);
+  let standard: RankStandard = 'default';
   let e1rmKg = 0;
-  let highestTier = 0;
-  for (const event of events) {
-    const { refId, reachedAt } = event;
-    const isFromWorkout = 'record' in event;
-    if (isFromWorkout) e1rmKg = Math.max(e1rmKg, event.record.e1rmKg);
-    else bodyweightKg = event.entry.weightKg;
-    const tier = getRankTier({ lift, e1rmKg, bodyweightKg });
-    if (tier <= highestTier) continue;
-    highestTier = tier;
-    stepsByRefId.set(refId, { refId, lift, tier, isFromWorkout, reachedAt });
+  for (const event of listLiftEvents(lift, log)) {
+    if ('record' in event) e1rmKg = Math.max(e1rmKg, event.record.e1rmKg);
+    else if ('entry' in event) bodyweightKg = event.entry.weightKg;
+    else standard = event.change.standard;
+    const tier = getRankTier({ lift, e1rmKg, bodyweightKg, standard });
+    if (tier <= highestTiers[standard]) continue;
+    highestTiers[standard] = tier;
+    if ('change' in event || [...stepsByRefId.values()].some((step) => step.tier === tier))
+      continue;
+    const source =
+      'record' in event
+        ? { refId: event.record.workoutId, reachedAt: event.record.endedAt, isFromWorkout: true }
+        : { refId: event.entry.id, reachedAt: event.entry.measuredAt, isFromWorkout: false };
+    stepsByRefId.set(source.refId, { ...source, lift, tier, standard });
   }
   return [...stepsByRefId.values()];
 }
 
-/** Replays `log`, oldest step first. A tier that was skipped, or lost and regained, has no step. */
+/**
+ * Replays `log`, oldest step first. A tier has no step if it was skipped, lost and regained, reached
+ * by a change of standard, or already has one under the other standard.
+ */
 export function computeRankProgression(log: RankLog): RankStep[] {
   return MAIN_LIFTS.flatMap((lift) => computeLiftSteps(lift, log)).sort(
     (left, right) => left.reachedAt - right.reachedAt,
   );
+}
+
+/**
+ * Returns the change that records a choice of `standard`. It follows every event of `log`, so it
+ * alters no step. It replaces a latest change that no event followed, which bounds their number.
+ */
+export function planStandardChange(
+  log: RankLog,
+  standard: RankStandard,
+  chosenAt: number,
+): { change: StandardChange; replacedChange: StandardChange | undefined } {
+  const earliestTime = log.records.reduce(
+    (time, { endedAt }) => Math.max(time, endedAt + 1),
+    log.bodyweightEntries.at(-1)?.measuredAt ?? 0,
+  );
+  const latestChange = log.standardChanges.at(-1);
+  const isReplaced = latestChange !== undefined && latestChange.changedAt >= earliestTime;
+  const workoutSteps = computeRankProgression(log).filter(({ isFromWorkout }) => isFromWorkout);
+  return {
+    change: {
+      standard,
+      changedAt: Math.max(chosenAt, earliestTime, latestChange?.changedAt ?? 0),
+      earlierWorkoutIds: [...new Set(workoutSteps.map(({ refId }) => refId))],
+    },
+    replacedChange: isReplaced ? latestChange : undefined,
+  };
 }

@@ -1,10 +1,26 @@
 import { findMainLift, MAIN_LIFTS } from '../catalog/mainLifts';
 import type { MainLift } from '../models/exercises';
 import type { PersonalRecord, Rank } from '../models/records';
+import type { RankStandard } from '../models/users';
 import { WEIGHT_TOLERANCE_KG } from './workoutStats';
 
-/** The default for a missing bodyweight, which turns the ratios into absolute thresholds. */
-export const REFERENCE_BODYWEIGHT_KG = 80;
+interface StandardDefinition {
+  /** The default for a missing bodyweight, which turns the ratios into absolute thresholds. */
+  referenceBodyweightKg: number;
+  /** Multiplies `TIER_RATIOS_BY_LIFT`. */
+  factorsByLift: Record<MainLift, number>;
+}
+
+export const RANK_STANDARDS: Record<RankStandard, StandardDefinition> = {
+  default: {
+    referenceBodyweightKg: 80,
+    factorsByLift: { squat: 1, bench: 1, deadlift: 1, overheadPress: 1 },
+  },
+  womens: {
+    referenceBodyweightKg: 65,
+    factorsByLift: { squat: 0.75, bench: 0.65, deadlift: 0.75, overheadPress: 0.65 },
+  },
+};
 
 /** The ratio of e1rm to bodyweight at which each of the tiers 1 to 7 starts. */
 const TIER_RATIOS_BY_LIFT: Record<MainLift, readonly number[]> = {
@@ -18,6 +34,7 @@ export interface RankInput {
   lift: MainLift;
   e1rmKg: number;
   bodyweightKg: number | null;
+  standard?: RankStandard;
 }
 
 /** Reveals the bodyweight, so it is computed on the owner's device and never transmitted. */
@@ -31,15 +48,20 @@ export interface RankProgress {
 type RecordValue = Pick<PersonalRecord, 'exerciseId' | 'type' | 'value'>;
 
 /** Returns the e1rm at which each of the tiers 1 to 7 starts. */
-export function getTierThresholdsKg(lift: MainLift, bodyweightKg: number | null): number[] {
+export function getTierThresholdsKg(
+  lift: MainLift,
+  bodyweightKg: number | null,
+  standard: RankStandard = 'default',
+): number[] {
+  const { factorsByLift, referenceBodyweightKg } = RANK_STANDARDS[standard];
   return TIER_RATIOS_BY_LIFT[lift].map(
-    (ratio) => ratio * (bodyweightKg ?? REFERENCE_BODYWEIGHT_KG),
+    (ratio) => ratio * factorsByLift[lift] * (bodyweightKg ?? referenceBodyweightKg),
   );
 }
 
 /** Returns a tier from 0 (unranked) to 7. */
-export function getRankTier({ lift, e1rmKg, bodyweightKg }: RankInput): number {
-  return getTierThresholdsKg(lift, bodyweightKg).filter(
+export function getRankTier({ lift, e1rmKg, bodyweightKg, standard }: RankInput): number {
+  return getTierThresholdsKg(lift, bodyweightKg, standard).filter(
     (thresholdKg) => e1rmKg >= thresholdKg - WEIGHT_TOLERANCE_KG,
   ).length;
 }
@@ -47,7 +69,7 @@ export function getRankTier({ lift, e1rmKg, bodyweightKg }: RankInput): number {
 /** Returns `null` at the highest tier. */
 export function getRankProgress(input: RankInput): RankProgress | null {
   const tier = getRankTier(input);
-  const thresholdsKg = getTierThresholdsKg(input.lift, input.bodyweightKg);
+  const thresholdsKg = getTierThresholdsKg(input.lift, input.bodyweightKg, input.standard);
   const lowerKg = thresholdsKg[tier - 1] ?? 0;
   const upperKg = thresholdsKg[tier];
   if (upperKg === undefined) return null;
@@ -69,10 +91,16 @@ export function findLiftRecord(
 }
 
 /** Returns a rank for each main lift that has an e1rm record. */
-export function computeRanks(records: readonly RecordValue[], bodyweightKg: number | null): Rank[] {
+export function computeRanks(
+  records: readonly RecordValue[],
+  bodyweightKg: number | null,
+  standard?: RankStandard,
+): Rank[] {
   return MAIN_LIFTS.flatMap((lift) => {
     const e1rmKg = findLiftRecord(records, lift)?.value ?? 0;
-    return e1rmKg > 0 ? { lift, e1rmKg, tier: getRankTier({ lift, e1rmKg, bodyweightKg }) } : [];
+    return e1rmKg > 0
+      ? { lift, e1rmKg, tier: getRankTier({ lift, e1rmKg, bodyweightKg, standard }) }
+      : [];
   });
 }
 

@@ -9,7 +9,8 @@ import {
 import type { Unit } from '@rackmates/core/models/primitives';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@rackmates/core/rules/calendar';
 import { getChallengeWindow, getInvitationExpiry } from '@rackmates/core/rules/challengeLifecycle';
-import { formatCount, formatOneRepMax, formatShortDate } from './format';
+import { isScoredInPercent } from '@rackmates/core/rules/challengeScores';
+import { formatCount, formatOneRepMax, formatPercentChange, formatShortDate } from './format';
 import { DELETED_USER_NAME } from './userNames';
 
 const MAX_LISTED_NAMES = 3;
@@ -30,9 +31,11 @@ export function getChallengeLiftName(exerciseId: string): string {
   return findCatalogExercise(exerciseId)?.name ?? 'lift';
 }
 
-/** "Most workouts", "Biggest Squat gain", "10 workouts each" */
-export function getChallengeTitle({ exerciseId, target }: ChallengeTerms): string {
-  if (exerciseId !== null) return `Biggest ${getChallengeLiftName(exerciseId)} gain`;
+/** "Most workouts", "Biggest Squat gain", "Biggest Squat % gain", "10 workouts each" */
+export function getChallengeTitle(terms: ChallengeTerms): string {
+  const { exerciseId, target } = terms;
+  if (exerciseId !== null)
+    return `Biggest ${getChallengeLiftName(exerciseId)} ${isScoredInPercent(terms) ? '% gain' : 'gain'}`;
   return target === null ? 'Most workouts' : `${formatCount(target, 'workout')} each`;
 }
 
@@ -54,9 +57,10 @@ export function formatTimeLeft(durationMs: number): string {
   return `${Math.max(1, Math.ceil(durationMs / MINUTE_MS))} min`;
 }
 
-/** "7", "+4.2 kg" */
-export function formatScore(type: ChallengeTerms['type'], score: number, unit: Unit): string {
-  return type === 'lift_gain' ? `+${formatOneRepMax(score, unit)}` : String(score);
+/** "7", "+4.2 kg", "+6.5%" */
+export function formatScore(terms: ChallengeTerms, score: number, unit: Unit): string {
+  if (isScoredInPercent(terms)) return formatPercentChange(score);
+  return terms.type === 'lift_gain' ? `+${formatOneRepMax(score, unit)}` : String(score);
 }
 
 export function getParticipantName(user: Participant, viewerId: string): string {

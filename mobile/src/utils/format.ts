@@ -119,3 +119,8 @@ export function formatRelativeDate(date: number | string, now: number): string {
   if (dayjs(now).isSame(date, 'day')) return 'Today';
   return dayjs(now).subtract(1, 'day').isSame(date, 'day') ? 'Yesterday' : formatDate(date, now);
 }
+
+/** "+6.5%", "−2%" */
+export function formatPercentChange(percent: number): string {
+  return `${percent < 0 ? '−' : '+'}${Math.abs(percent)}%`;
+}

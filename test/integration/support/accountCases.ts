@@ -76,6 +76,8 @@ export const ACCOUNT_CASES = [
       restDefaultSec: 60,
       timeZone: 'Asia/Tokyo',
       healthSync: true,
+      rankStandard: 'womens',
+      rankStandardChosenAt: Date.parse('2027-01-06'),
     },
   })),
   defineCase(accountRoutes.deleteAccount, SIGNED_IN, () => ({ query: { confirmation: 'DELETE' } })),

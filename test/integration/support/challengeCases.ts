@@ -22,7 +22,7 @@ export const CHALLENGE_CASES = [
     CREW,
     ({ crewId }) => ({
       params: { challengeId: randomUUID() },
-      body: buildChallengeInput(crewId, { type: 'crew_goal', target: 3 }),
+      body: buildChallengeInput(crewId, { type: 'crew_goal', target: 3, scoring: 'absolute' }),
     }),
     { isSingleUse: true },
   ),

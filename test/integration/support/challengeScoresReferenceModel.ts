@@ -36,7 +36,10 @@ const listSets = ({ blocks }: Workout) => blocks.flatMap(({ sets }) => sets);
 const getDate = ({ startedAt, timeZone }: Workout): string => formatDate(startedAt, timeZone);
 
 /** Sets ticked before the start or the acceptance form the baseline, and later ones score. */
-function computeLiftGain({ startDate, openedAt }: ScoringTerms, workouts: Workout[]): number {
+function computeLiftGain(
+  { startDate, openedAt, scoring }: ScoringTerms,
+  workouts: Workout[],
+): number {
   const startTimesByTimeZone = new Map(
     [...new Set(workouts.map(({ timeZone }) => timeZone))].map((timeZone) => [
       timeZone,
@@ -56,7 +59,10 @@ function computeLiftGain({ startDate, openedAt }: ScoringTerms, workouts: Workou
   const firstWorkoutLifts = laterLifts.filter(({ workout }) => workout === laterLifts[0]!.workout);
   const getBest = (list: typeof lifts): number => Math.max(0, ...list.map(({ e1rmKg }) => e1rmKg));
   const baseline = getBest(earlierLifts.length > 0 ? earlierLifts : firstWorkoutLifts);
-  return roundScore(Math.max(0, getBest(laterLifts) - baseline));
+  const gainKg = Math.max(0, getBest(laterLifts) - baseline);
+  if (scoring !== 'percent' || gainKg === 0) return roundScore(gainKg);
+  // An exact half, such as 6.25%, rounds up whatever the floating-point error.
+  return Math.floor((1000 * gainKg) / baseline + 0.5 + 1e-7) / 10;
 }
 
 /** A workout belongs to the date on which it started where it was logged. */

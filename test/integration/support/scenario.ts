@@ -190,6 +190,7 @@ export async function createScenario(crew: ScenarioCrew) {
   await updateProfile(author, {
     displayName: `${SHARED_TEXT} A`,
     bodyweightKg: AUTHOR_BODYWEIGHT_KG,
+    rankStandard: 'womens',
   });
   await author.callRoute(dropRoutes.equipItems, { body: { color: 'color-amber' } });
   const conversations = await addConversations(crew);

@@ -45,6 +45,7 @@ const exportedUserSchema = userSchema.pick({
   unit: true,
   restDefaultSec: true,
   bodyweightKg: true,
+  rankStandard: true,
 });
 export const exportedWorkoutSchema = workoutSchema.extend({ status: z.literal('finished') });
 export const exportedImageSchema = z.object({ id: idSchema, jpegBase64: z.string() });

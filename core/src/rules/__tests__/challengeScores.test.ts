@@ -56,3 +56,43 @@ test('a loss or a gain that displays as +0 kg scores 0, and then nobody wins', (
 test('a crew goal without participants is not reached', () => {
   expect(isCrewGoalReached({ ...buildFinishedGain([]), type: 'crew_goal', target: 1 })).toBe(false);
 });
+
+test.each<{ title: string; values: [number, number][]; expected: string[] }>([
+  {
+    title: '+6.5% beats +4.3% with fewer kg',
+    values: [
+      [140, 146],
+      [62, 66],
+    ],
+    expected: ['1 6.5 true', '2 4.3 false'],
+  },
+  {
+    title: 'equal displayed values tie',
+    values: [
+      [100, 105.04],
+      [200, 209.92],
+      [100, 104.94],
+    ],
+    expected: ['1 5 true', '1 5 true', '3 4.9 false'],
+  },
+  {
+    title: 'equal ratios on an exact half tie',
+    values: [1, 2, 4, 5, 7].map((reps) => [80 * (1 + reps / 30), 85 * (1 + reps / 30)]),
+    expected: Array<string>(5).fill('1 6.3 true'),
+  },
+  {
+    title: 'no baseline, no set, a loss and +0.0% win nothing',
+    values: [
+      [0, 0],
+      [100, 0],
+      [100, 90],
+      [300, 300.1],
+    ],
+    expected: Array<string>(4).fill('1 0 false'),
+  },
+])('in percent, $title', ({ values, expected }) => {
+  const { entries } = rankChallenge({ ...buildFinishedGain(values), scoring: 'percent' });
+  expect(
+    entries.map((entry) => `${entry.position} ${entry.scorePercent} ${entry.isWinner}`),
+  ).toEqual(expected);
+});

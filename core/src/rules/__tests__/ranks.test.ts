@@ -42,3 +42,20 @@ test('computeRanks counts sumo deadlift and low-bar squat, and no other variant'
     { lift: 'deadlift', tier: 4, e1rmKg: 160 },
   ]);
 });
+
+test.each([
+  { lift: 'bench', bodyweightKg: 60, goldKg: 39 },
+  { lift: 'overheadPress', bodyweightKg: 60, goldKg: 25.35 },
+  { lift: 'squat', bodyweightKg: 60, goldKg: 63 },
+  { lift: 'deadlift', bodyweightKg: 60, goldKg: 74.25 },
+  { lift: 'bench', bodyweightKg: null, goldKg: 42.25 },
+] as const)(
+  "women's Gold in $lift at bodyweight $bodyweightKg starts at $goldKg kg",
+  ({ goldKg, ...lifter }) => {
+    const input = { ...lifter, standard: 'womens' } as const;
+    expect(getRankTier({ ...input, e1rmKg: goldKg })).toBe(3);
+    const progress = getRankProgress({ ...input, e1rmKg: goldKg - 1 });
+    expect(progress?.nextTier).toBe(3);
+    expect(progress?.remainingKg).toBeCloseTo(1);
+  },
+);

@@ -21,6 +21,7 @@ import {
 import { showToast } from '../../stores/overlays/toastStore';
 import { refreshBootstrap } from '../../stores/sync/bootstrapStore';
 import { invalidateRoutes } from '../../stores/sync/queries';
+import { setRankStandard } from '../account/rankStandard';
 import { encodePhoto } from '../device/photoPicker';
 
 export function isAccountFile({ name, mimeType }: { name: string; mimeType?: string }): boolean {
@@ -90,8 +91,9 @@ export async function startAccountImport(job: AccountImportJob): Promise<void> {
       entries,
     );
     assertActive();
-    const { unit, restDefaultSec, bodyweightKg } = contents.user;
+    const { unit, restDefaultSec, bodyweightKg, rankStandard } = contents.user;
     updateProfile({ unit, restDefaultSec });
+    if (rankStandard) setRankStandard(rankStandard);
     // An account from before the log has a weight but no weigh-in.
     const hasWeighIns = contents.measurements.some(({ metric }) => metric === 'bodyweight');
     if (!hasWeighIns && bodyweightKg !== null && getCurrentUser().bodyweightKg === null)

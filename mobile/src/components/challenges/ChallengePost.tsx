@@ -51,13 +51,13 @@ function useHeadline(post: ChallengePostContent, senderId: string | null): strin
 }
 
 function describePostDetail(
-  { phase, terms, closeReason, winningScore }: ChallengePostContent,
+  { phase, terms, closeReason, winningScore, winningPercent }: ChallengePostContent,
   unit: Unit,
 ): string {
   if (phase === 'created' && closeReason !== null) return describeDecline(closeReason);
-  if (winningScore === 0 || terms.type === 'crew_goal')
-    return formatChallengeDates(terms, getNow());
-  return `Top score ${formatScore(terms.type, winningScore, unit)}`;
+  const score = winningPercent ?? winningScore;
+  if (score === 0 || terms.type === 'crew_goal') return formatChallengeDates(terms, getNow());
+  return `Top score ${formatScore(terms, score, unit)}`;
 }
 
 export function ChallengePost({

@@ -1,6 +1,7 @@
 import type { Challenge } from '@rackmates/core/models/challenges';
 import { DAY_MS, MINUTE_MS } from '@rackmates/core/rules/calendar';
 import { getFinalResultTime } from '@rackmates/core/rules/challengeLifecycle';
+import { isScoredInPercent } from '@rackmates/core/rules/challengeScores';
 import { BASELINE_PERIOD_MS } from '@rackmates/core/rules/liftGain';
 import {
   MIN_COUNTED_DONE_SETS,
@@ -51,6 +52,13 @@ export function ChallengeRules({ challenge }: { challenge: Challenge }): ReactEl
           subtitle={`${formatChallengeDuration(challenge)}, in each lifter's own time zone`}
         />
         <ListRow icon="flag" {...SCORING_TEXTS[challenge.type]} />
+        {isScoredInPercent(challenge) && (
+          <ListRow
+            icon="percent"
+            title="Scored in percent"
+            subtitle="Your gain counts as a share of your own starting max, to one decimal, so a lighter lifter can win."
+          />
+        )}
       </ListSection>
     </>
   );

@@ -5,6 +5,7 @@ import {
 } from '@rackmates/core/models/challenges';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useUnit } from '../../stores/account/authStore';
 import { spacing } from '../../theme';
 import { getChallengeLiftName } from '../../utils/challengeText';
 import { clampValue } from '../../utils/clampValue';
@@ -38,7 +39,8 @@ const TYPE_OPTIONS: {
 ];
 
 export function ChallengeTypeFields({ values, onChange }: ChallengeFieldsProps): ReactElement {
-  const { exerciseId, target } = values;
+  const { exerciseId, scoring = 'absolute', target } = values;
+  const unit = useUnit();
   return (
     <>
       <Column role="radiogroup" aria-label="Type" gap="sm">
@@ -80,6 +82,22 @@ export function ChallengeTypeFields({ values, onChange }: ChallengeFieldsProps):
             value={exerciseId}
             onChange={(value) => onChange({ exerciseId: value })}
           />
+        </FormSection>
+      )}
+      {exerciseId !== null && (
+        <FormSection title="Score by">
+          <ChipGroup
+            label="Score by"
+            options={[
+              { value: 'absolute', label: `Gain in ${unit}` },
+              { value: 'percent', label: 'Gain in percent' },
+            ]}
+            value={scoring}
+            onChange={(value) => onChange({ scoring: value })}
+          />
+          <Text variant="caption" color="textSecondary">
+            Percent is fairer when you lift very different weights.
+          </Text>
         </FormSection>
       )}
       {target !== null && (

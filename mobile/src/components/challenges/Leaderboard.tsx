@@ -1,5 +1,6 @@
 import type { Challenge, RankedEntry } from '@rackmates/core/models/challenges';
 import type { Unit } from '@rackmates/core/models/primitives';
+import { getDecidingScore } from '@rackmates/core/rules/challengeScores';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentUserId, useUnit } from '../../stores/account/authStore';
@@ -29,10 +30,11 @@ function LeaderboardRow({
   isSummary,
 }: LeaderboardProps & { entry: RankedEntry }): ReactElement {
   const { type, target, entries } = challenge;
-  const { user, score, position, isWinner } = entry;
+  const { user, position, isWinner } = entry;
+  const score = getDecidingScore(entry);
   const name = getParticipantName(user, useCurrentUserId());
   const unit = useUnit();
-  const fullScore = target ?? entries[0]?.score ?? score;
+  const fullScore = target ?? getDecidingScore(entries[0] ?? entry);
   return (
     <Row role="listitem" gap="sm">
       <Text variant="captionBold" color="textSecondary" style={styles.position}>
@@ -51,7 +53,7 @@ function LeaderboardRow({
           </View>
         )}
         <Text variant="bodyBold">
-          {target === null ? formatScore(type, score, unit) : `${score}/${target}`}
+          {target === null ? formatScore(challenge, score, unit) : `${score}/${target}`}
         </Text>
       </MemberScoreBar>
     </Row>

@@ -59,6 +59,7 @@ export function getTypeChanges(
     type,
     exerciseId:
       type === 'lift_gain' ? (values.exerciseId ?? EXERCISE_IDS_BY_MAIN_LIFT.bench[0]) : null,
+    scoring: type === 'lift_gain' ? values.scoring : 'absolute',
     target: type === 'crew_goal' ? (values.target ?? getDefaultTarget(values)) : null,
     ...(type === 'crew_goal' && { scope: 'crew', opponentId: null }),
   };
@@ -72,6 +73,7 @@ function createDefaultValues(crewId: string, opponentId: string | null): Challen
     scope: opponentId ? '1v1' : 'crew',
     opponentId,
     exerciseId: null,
+    scoring: 'absolute',
     target: null,
     startDate,
     endDate: addDays(startDate, DAYS_PER_WEEK - 1),

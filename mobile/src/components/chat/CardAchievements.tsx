@@ -3,7 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { defineStyles, layoutStyles, sizes, spacing } from '../../theme';
 import { formatCount } from '../../utils/format';
-import { getTierName } from '../records/recordLabels';
+import { appendStandard, getTierName } from '../records/recordLabels';
 import { Icon, Text, Touchable } from '../ui';
 
 interface CardAchievementsProps {
@@ -18,7 +18,12 @@ function summarizeAchievements(messages: readonly Message[]): string {
     post?.kind === 'pr' ? `${post.exerciseName} record` : [],
   );
   const ranks = messages.flatMap(({ post }) =>
-    post?.kind === 'rank' ? `${records.length > 0 ? 'now' : 'Now'} ${getTierName(post.tier)}` : [],
+    post?.kind === 'rank'
+      ? appendStandard(
+          `${records.length > 0 ? 'now' : 'Now'} ${getTierName(post.tier)}`,
+          post.standard,
+        )
+      : [],
   );
   return [
     ...(records.length > 1 ? [formatCount(records.length, 'record')] : records),

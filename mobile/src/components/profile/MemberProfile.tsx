@@ -45,7 +45,12 @@ export function MemberProfile({ profile }: { profile: Profile }): ReactElement {
     <Screen header={header} isScrollable={section === 'Ranks'}>
       {section === 'Ranks' && (
         <>
-          <RankGrid ranks={profile.ranks} records={profile.records} onSelectLift={compareLift} />
+          <RankGrid
+            ranks={profile.ranks}
+            standard={profile.rankStandard}
+            records={profile.records}
+            onSelectLift={compareLift}
+          />
           <Card>
             <Text variant="overline" color="accent">
               Chat style

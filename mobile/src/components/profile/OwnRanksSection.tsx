@@ -61,6 +61,7 @@ function ProfileLinks(): ReactElement {
 
 export function OwnRanksSection(): ReactElement {
   const ranks = useOwnRanks();
+  const { rankStandard } = useCurrentUser();
   const records = useCurrentRecords();
   const workoutCount = useWorkoutCount();
   return (
@@ -68,6 +69,7 @@ export function OwnRanksSection(): ReactElement {
       {workoutCount === 0 && <ImportOfferCard />}
       <RankGrid
         ranks={ranks}
+        standard={rankStandard}
         records={records}
         renderFooter={(rank) => <NextTierProgress rank={rank} />}
         onSelectLift={(lift) =>

@@ -25,13 +25,14 @@ export function RecapPager({ recapId, recap, onShare }: RecapPagerProps): ReactE
   const styles = useStyles();
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  const { displayName, unit, bodyweightKg } = useCurrentUser();
+  const { displayName, unit, bodyweightKg, rankStandard } = useCurrentUser();
   const isOngoing = useLocalDate().startsWith(recapId);
   const pages = buildRecapPages(recap, {
     recapId,
     isOngoing,
     unit,
     bodyweightKg,
+    rankStandard,
     partners: usePartners(recap),
   });
   const [selectedIndex, setSelectedIndex] = useState(0);

@@ -1,10 +1,11 @@
 import type { Unit } from '@rackmates/core/models/primitives';
+import type { RankStandard } from '@rackmates/core/models/users';
 import { computeRanks, listRankUps } from '@rackmates/core/rules/ranks';
 import type { Recap } from '@rackmates/core/statistics/recap';
 import dayjs from 'dayjs';
 import { getExercise } from '../../stores/exercises/exercisesStore';
 import { formatCount, formatDuration, formatInteger, formatVolume } from '../../utils/format';
-import { formatRecordSet, getLiftName, getTierName } from '../records/recordLabels';
+import { appendStandard, formatRecordSet, getLiftName, getTierName } from '../records/recordLabels';
 
 const MAX_ROW_COUNT = 5;
 
@@ -33,6 +34,7 @@ interface RecapContext {
   isOngoing: boolean;
   unit: Unit;
   bodyweightKg: number | null;
+  rankStandard?: RankStandard;
   partners: readonly Partner[];
 }
 
@@ -91,20 +93,27 @@ const buildRecordsPage: BuildPage = ({ prCount, headlineRecords }, { unit }) =>
         }),
       };
 
-const buildRanksPage: BuildPage = (recap, { bodyweightKg }) => {
+const buildRanksPage: BuildPage = (recap, { bodyweightKg, rankStandard }) => {
   // A user who removed the weight from their profile is ranked without the log.
   const selectBodyweightKg = (loggedKg: number | null): number | null =>
     bodyweightKg === null ? null : (loggedKg ?? bodyweightKg);
-  const ranks = computeRanks(recap.finalRecords, selectBodyweightKg(recap.finalBodyweightKg));
+  const ranks = computeRanks(
+    recap.finalRecords,
+    selectBodyweightKg(recap.finalBodyweightKg),
+    rankStandard,
+  );
   const rankUps = listRankUps(
-    computeRanks(recap.initialRecords, selectBodyweightKg(recap.initialBodyweightKg)),
+    computeRanks(recap.initialRecords, selectBodyweightKg(recap.initialBodyweightKg), rankStandard),
     ranks,
   );
   if (ranks.every(({ tier }) => tier === 0)) return null;
   return {
     topic: 'Ranks',
     headline: rankUps.length > 0 ? formatCount(rankUps.length, 'new rank') : 'Your ranks',
-    caption: rankUps.map(({ lift }) => getLiftName(lift)).join(', ') || 'The next one is waiting',
+    caption: appendStandard(
+      rankUps.map(({ lift }) => getLiftName(lift)).join(', ') || 'The next one is waiting',
+      rankStandard,
+    ),
     rows: ranks.map(({ lift, tier }) => ({
       label: getLiftName(lift),
       value: getTierName(tier),

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { type WorkoutAchievements } from '../../hooks/history/useRecords';
-import { useUnit } from '../../stores/account/authStore';
+import { useCurrentUser, useUnit } from '../../stores/account/authStore';
 import { useExercise } from '../../stores/exercises/exercisesStore';
 import { getWorkout, useWorkoutsStore } from '../../stores/workout/workoutsStore';
 import { layoutStyles, sizes, spacing, useScheme } from '../../theme';
@@ -15,6 +15,7 @@ import { AfterPaint, Card, Column, Icon, Row, Text } from '../ui';
 import { FinishSummary } from './FinishSummary';
 import { RankEmblem } from './RankEmblem';
 import {
+  appendStandard,
   formatRecordSet,
   formatRecordValue,
   getLiftName,
@@ -64,6 +65,7 @@ function RecordGain({ headline, records }: RecordGroup): ReactElement {
 
 function Achievements({ prs, rankUps }: WorkoutAchievements): ReactElement {
   const scheme = useScheme();
+  const { rankStandard } = useCurrentUser();
   const groups = [...groupRecords(prs, ({ exerciseId }) => exerciseId)];
   const titleParts = [
     groups.length > 0 && formatCount(groups.length, 'record'),
@@ -76,7 +78,7 @@ function Achievements({ prs, rankUps }: WorkoutAchievements): ReactElement {
           <RankEmblem tier={tier} size={sizes.avatar} />
         </ZoomingEmblem>
         <Text variant="bodyBold" style={{ color: getTierColor(tier, scheme) }}>
-          {getTierName(tier)} in {getLiftName(lift)}
+          {appendStandard(`${getTierName(tier)} in ${getLiftName(lift)}`, rankStandard)}
         </Text>
       </Row>
     )),

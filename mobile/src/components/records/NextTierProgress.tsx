@@ -15,8 +15,8 @@ const MIN_DISPLAYED_WEIGHT = 0.1;
 /** For the signed-in user's own rank only. */
 export function NextTierProgress({ rank }: { rank: Rank }): ReactElement {
   const scheme = useScheme();
-  const { bodyweightKg, unit } = useCurrentUser();
-  const progress = getRankProgress({ ...rank, bodyweightKg });
+  const { bodyweightKg, rankStandard, unit } = useCurrentUser();
+  const progress = getRankProgress({ ...rank, bodyweightKg, standard: rankStandard });
   const remainingKg = Math.max(progress?.remainingKg ?? 0, convertToKg(MIN_DISPLAYED_WEIGHT, unit));
   return (
     <Column gap="sm">

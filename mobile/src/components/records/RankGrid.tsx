@@ -1,6 +1,7 @@
 import { MAIN_LIFTS } from '@rackmates/core/catalog/mainLifts';
 import type { MainLift } from '@rackmates/core/models/exercises';
 import type { PersonalRecord, Rank } from '@rackmates/core/models/records';
+import type { RankStandard } from '@rackmates/core/models/users';
 import { getLiftRank } from '@rackmates/core/rules/ranks';
 import { getDisplayWeight } from '@rackmates/core/rules/units';
 import type { ReactElement, ReactNode } from 'react';
@@ -10,10 +11,11 @@ import { sizes, spacing, useScheme } from '../../theme';
 import { getTierColor } from '../../theme/rankColors';
 import { Card, Column, Row, Text } from '../ui';
 import { RankEmblem } from './RankEmblem';
-import { explainMissingMax, getLiftName, getTierName } from './recordLabels';
+import { explainMissingMax, getLiftName, getStandardLabel, getTierName } from './recordLabels';
 
 interface RankGridProps {
   ranks: readonly Rank[];
+  standard: RankStandard | undefined;
   /** The current records that `ranks` follow from. */
   records: readonly PersonalRecord[];
   onSelectLift: (lift: MainLift) => void;
@@ -22,6 +24,7 @@ interface RankGridProps {
 
 export function RankGrid({
   ranks,
+  standard,
   records,
   onSelectLift,
   renderFooter,
@@ -60,12 +63,16 @@ export function RankGrid({
           {renderFooter?.(rank)}
         </Card>
       ))}
+      <Text variant="caption" color="textSecondary" align="center" style={styles.standard}>
+        Ranked by {getStandardLabel(standard).toLowerCase()}
+      </Text>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexBasis: '40%', flexGrow: 1, gap: spacing.sm, padding: spacing.md },
+  standard: { width: '100%' },
   title: { flexGrow: 1, alignItems: 'flex-start' },
   value: { columnGap: spacing.xs },
 });

@@ -1,9 +1,5 @@
 import type { MainLift } from '@rackmates/core/models/exercises';
-import {
-  getLiftRank,
-  getTierThresholdsKg,
-  REFERENCE_BODYWEIGHT_KG,
-} from '@rackmates/core/rules/ranks';
+import { getLiftRank, getTierThresholdsKg, RANK_STANDARDS } from '@rackmates/core/rules/ranks';
 import type { ReactElement } from 'react';
 import { useOwnRanks } from '../../hooks/history/useRecords';
 import { useCurrentUser } from '../../stores/account/authStore';
@@ -13,12 +9,13 @@ import { formatOneRepMax } from '../../utils/format';
 import { Card, Column, Row, Text } from '../ui';
 import { NextTierProgress } from './NextTierProgress';
 import { RankEmblem } from './RankEmblem';
+import { RankStandardRow } from './RankStandardRow';
 import { getLiftName, getTierName } from './recordLabels';
 
 /** The user's rank on a lift, and the estimated max at which each tier starts. */
 export function RankLadderCard({ lift }: { lift: MainLift }): ReactElement {
   const scheme = useScheme();
-  const { bodyweightKg, unit } = useCurrentUser();
+  const { bodyweightKg, rankStandard = 'default', unit } = useCurrentUser();
   const rank = getLiftRank(useOwnRanks(), lift);
   return (
     <Card>
@@ -35,7 +32,7 @@ export function RankLadderCard({ lift }: { lift: MainLift }): ReactElement {
       </Row>
       <NextTierProgress rank={rank} />
       <Column gap="sm">
-        {getTierThresholdsKg(lift, bodyweightKg).map((thresholdKg, index) => {
+        {getTierThresholdsKg(lift, bodyweightKg, rankStandard).map((thresholdKg, index) => {
           const tier = index + 1;
           const variant = tier === rank.tier ? 'bodyBold' : 'body';
           const color = tier <= rank.tier ? 'text' : 'textSecondary';
@@ -55,9 +52,10 @@ export function RankLadderCard({ lift }: { lift: MainLift }): ReactElement {
       </Column>
       <Text variant="caption" color="textSecondary">
         {bodyweightKg === null
-          ? `Ranks assume a bodyweight of ${formatOneRepMax(REFERENCE_BODYWEIGHT_KG, unit)} until you add yours in Settings.`
+          ? `Ranks assume a bodyweight of ${formatOneRepMax(RANK_STANDARDS[rankStandard].referenceBodyweightKg, unit)} until you add yours in Settings.`
           : 'Ranks compare your estimated max with your bodyweight. Only you see these targets.'}
       </Text>
+      <RankStandardRow />
     </Card>
   );
 }

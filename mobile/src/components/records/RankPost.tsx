@@ -5,19 +5,25 @@ import { sizes, usePalette, useScheme } from '../../theme';
 import { getTierColor } from '../../theme/rankColors';
 import { AchievementPost, type AchievementPostSource } from './AchievementPost';
 import { RankEmblem } from './RankEmblem';
-import { getLiftName, getTierName } from './recordLabels';
+import { appendStandard, getLiftName, getTierName } from './recordLabels';
 
 interface RankPostProps extends AchievementPostSource {
   post: RankPostContent;
 }
 
-export function RankPost({ post: { lift, tier }, ...source }: RankPostProps): ReactElement {
+export function RankPost({
+  post: { lift, tier, standard },
+  ...source
+}: RankPostProps): ReactElement {
   const scheme = useScheme();
   const colors = usePalette();
   return (
     <AchievementPost
       {...source}
-      achievementText={`reached ${getTierName(tier)} in ${getLiftName(lift)}`}
+      achievementText={appendStandard(
+        `reached ${getTierName(tier)} in ${getLiftName(lift)}`,
+        standard,
+      )}
       getExerciseId={() => getRankedExerciseId(lift)}
       color={getTierColor(tier, scheme)}
       backgroundColor={colors.card}

@@ -2,6 +2,7 @@ import { EXERCISE_IDS_BY_MAIN_LIFT, findMainLift } from '@rackmates/core/catalog
 import type { MainLift, TrackingType } from '@rackmates/core/models/exercises';
 import type { Unit } from '@rackmates/core/models/primitives';
 import type { PersonalRecord } from '@rackmates/core/models/records';
+import type { RankStandard } from '@rackmates/core/models/users';
 import { MAX_EPLEY_REPS, type RecordType } from '@rackmates/core/rules/recordValues';
 import { getExercise } from '../../stores/exercises/exercisesStore';
 import { formatCount, formatOneRepMax, formatSet, formatWeight } from '../../utils/format';
@@ -16,6 +17,23 @@ export const RECORD_TYPE_LABELS: Record<RecordType, string> = {
 
 export function getTierName(tier: number): string {
   return TIER_NAMES[tier - 1] ?? 'Unranked';
+}
+
+export const STANDARD_NAMES: Record<RankStandard, string> = {
+  default: 'Default',
+  womens: "Women's",
+};
+
+/** "Women's standards" */
+export function getStandardLabel(standard: RankStandard = 'default'): string {
+  return `${STANDARD_NAMES[standard]} standards`;
+}
+
+/** "Gold in Squat (women's standards)". A sentence leaves the default standard unnamed. */
+export function appendStandard(rankText: string, standard: RankStandard = 'default'): string {
+  return standard === 'default'
+    ? rankText
+    : `${rankText} (${getStandardLabel(standard).toLowerCase()})`;
 }
 
 export function getLiftName(lift: MainLift): string {

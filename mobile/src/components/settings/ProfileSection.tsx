@@ -3,6 +3,7 @@ import { setProfilePicture } from '../../actions/account/pictures';
 import { useCurrentUser } from '../../stores/account/authStore';
 import { defineStyles, spacing } from '../../theme';
 import { formatWeight } from '../../utils/format';
+import { RankStandardRow } from '../records/RankStandardRow';
 import { Column, ListRow, ListSection, Row, Text } from '../ui';
 import { Avatar } from '../users/Avatar';
 import { PictureRow } from '../users/PictureRow';
@@ -41,6 +42,7 @@ export function ProfileSection(): ReactElement {
         value={user.bodyweightKg === null ? 'Not set' : formatWeight(user.bodyweightKg, user.unit)}
         onPress={() => setEditedField('bodyweight')}
       />
+      <RankStandardRow />
       {editedField === 'displayName' && <DisplayNameSheet onClose={closeSheet} />}
       {editedField === 'bodyweight' && <BodyweightSheet onClose={closeSheet} />}
     </ListSection>

@@ -14,8 +14,11 @@ export function useCurrentRecords(): PersonalRecord[] {
 
 export function useOwnRanks(): Rank[] {
   const records = useCurrentRecords();
-  const { bodyweightKg } = useCurrentUser();
-  return useMemo(() => computeRanks(records, bodyweightKg), [records, bodyweightKg]);
+  const { bodyweightKg, rankStandard } = useCurrentUser();
+  return useMemo(
+    () => computeRanks(records, bodyweightKg, rankStandard),
+    [records, bodyweightKg, rankStandard],
+  );
 }
 
 export function useWorkoutCount(): number {
@@ -29,7 +32,7 @@ export interface WorkoutAchievements {
 
 /** `workoutId` is a finished workout that the device holds. */
 export function useWorkoutAchievements(workoutId: string): WorkoutAchievements {
-  const { bodyweightKg } = useCurrentUser();
+  const { bodyweightKg, rankStandard } = useCurrentUser();
   const candidates = useHistorySummary(({ recordCandidates }) => recordCandidates);
   const prs = useHistorySummary(() => {
     const workout = getWorkout(workoutId);
@@ -38,9 +41,9 @@ export function useWorkoutAchievements(workoutId: string): WorkoutAchievements {
   return useMemo(() => {
     const otherCandidates = candidates.filter((candidate) => candidate.workoutId !== workoutId);
     const rankUps = listRankUps(
-      computeRanks(otherCandidates, bodyweightKg),
-      computeRanks(candidates, bodyweightKg),
+      computeRanks(otherCandidates, bodyweightKg, rankStandard),
+      computeRanks(candidates, bodyweightKg, rankStandard),
     );
     return { prs: prs ?? [], rankUps };
-  }, [bodyweightKg, candidates, prs, workoutId]);
+  }, [bodyweightKg, candidates, prs, rankStandard, workoutId]);
 }

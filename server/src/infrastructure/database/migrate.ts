@@ -30,6 +30,7 @@ import conversation from './migrations/0026_conversation';
 import invitationsAndPictures from './migrations/0027_invitations_and_pictures';
 import notices from './migrations/0028_notices';
 import sharedSplits from './migrations/0031_shared_splits';
+import fairComparison from './migrations/0034_fair_comparison';
 import { runWithoutTimeouts } from './timeouts';
 
 /** A released migration never changes; a schema change adds the next number. */
@@ -63,6 +64,7 @@ const STATEMENTS_BY_MIGRATION_NAME: Record<string, string> = {
   '0027_invitations_and_pictures': invitationsAndPictures,
   '0028_notices': notices,
   '0031_shared_splits': sharedSplits,
+  '0034_fair_comparison': fairComparison,
 };
 
 const migrations = Object.fromEntries(

@@ -101,13 +101,20 @@ export function createAccountsService(dependencies: AccountsDependencies): Accou
     getAccount: async (userId) =>
       users.getBootstrap(database, await users.getUser(database, userId)),
 
-    updateProfile: (userId, { lostRevision, ...changes }) =>
+    updateProfile: (userId, { lostRevision, rankStandardChosenAt, ...changes }) =>
       runTransaction(async (transaction) => {
         const previous = await users.lockUser(transaction, userId);
         const revision = lostRevision ?? previous.revision + 1;
         if (revision <= previous.revision) return previous;
         const crewIds = await memberships.lockUserCrews(transaction, userId);
         const user = await saveUser(transaction, previous, { ...changes, revision });
+        if (user.rankStandard !== previous.rankStandard) {
+          await personalRecords.applyStandardChange(
+            transaction,
+            { user, crewIds },
+            rankStandardChosenAt,
+          );
+        }
         if (user.bodyweightKg !== previous.bodyweightKg) {
           const since = await users.logBodyweight(transaction, user);
           await personalRecords.applyBodyweightChange(transaction, { user, crewIds }, since);

@@ -1,5 +1,5 @@
 import type { ChallengePostContent, Participant } from '@rackmates/core/models/challenges';
-import { rankChallenge } from '@rackmates/core/rules/challengeScores';
+import { isScoredInPercent, rankChallenge } from '@rackmates/core/rules/challengeScores';
 import type { PostDraft } from '../messages/service';
 import type { StoredChallenge } from './repository';
 
@@ -20,7 +20,9 @@ function getRefKey(challenge: StoredChallenge, phase: ChallengePostContent['phas
 function buildPost(
   challenge: StoredChallenge,
   phase: ChallengePostContent['phase'],
-  outcome?: Partial<Pick<ChallengePostContent, 'closeReason' | 'winnerIds' | 'winningScore'>>,
+  outcome?: Partial<
+    Pick<ChallengePostContent, 'closeReason' | 'winnerIds' | 'winningScore' | 'winningPercent'>
+  >,
 ): PostDraft {
   const { id, type, scope, exerciseId, target, startDate, endDate, creator, opponent } = challenge;
   return {
@@ -30,7 +32,15 @@ function buildPost(
     post: {
       kind: 'challenge',
       phase,
-      terms: { type, scope, exerciseId, target, startDate, endDate },
+      terms: {
+        type,
+        scope,
+        exerciseId,
+        target,
+        startDate,
+        endDate,
+        ...(isScoredInPercent(challenge) && { scoring: challenge.scoring }),
+      },
       rivalIds: scope === '1v1' ? [creator?.id ?? null, opponent?.id ?? null] : [],
       closeReason: null,
       winnerIds: [],
@@ -45,7 +55,9 @@ function buildResultPost(challenge: StoredChallenge): PostDraft {
   return buildPost(challenge, 'result', {
     closeReason: challenge.closeReason,
     winnerIds: winners.map(({ user }) => user?.id ?? null),
-    winningScore: winners[0]?.score ?? 0,
+    ...(isScoredInPercent(challenge)
+      ? { winningPercent: winners[0]?.scorePercent ?? 0 }
+      : { winningScore: winners[0]?.score ?? 0 }),
   });
 }
 

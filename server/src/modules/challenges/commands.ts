@@ -71,6 +71,11 @@ export async function getChallengeAsMember(
   throw createNotFoundError('challengeId', challengeId);
 }
 
+/** An omitted `scoring` is unchanged while the type is. */
+function keepScoring(input: ChallengeInput, { type, scoring }: StoredChallenge): ChallengeInput {
+  return input.type === type ? { scoring, ...input } : input;
+}
+
 export function createChallengeCommands(
   { clock, memberships, runTransaction, users }: ChallengeCommandDependencies,
   { advanceCrews, deleteChallenge, saveChallenge, saveParticipants }: ChallengeWriter,
@@ -170,7 +175,7 @@ export function createChallengeCommands(
         const [existing] = await repository.listChallenges(transaction.database, [id]);
         return rankChallenge(
           existing
-            ? await repeatCreation(transaction, user, existing, input)
+            ? await repeatCreation(transaction, user, existing, keepScoring(input, existing))
             : await insertChallenge(transaction, user, { ...input, id, replacementCount: 0 }),
         );
       }),

@@ -22,6 +22,7 @@ const KEY_COLUMNS_BY_TABLE = {
   bodyMeasurements: ['metric', 'date'],
   ranks: ['lift'],
   rankAnnouncements: ['refId', 'lift'],
+  rankStandardChanges: ['changedAt'],
   cards: ['id'],
   media: ['id'],
   formerMemberships: ['crewId'],

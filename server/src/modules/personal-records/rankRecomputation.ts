@@ -1,7 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
-import { computeRankProgression, type RankStep } from '@rackmates/core/rules/rankProgression';
+import {
+  computeRankProgression,
+  planStandardChange,
+  type RankStep,
+} from '@rackmates/core/rules/rankProgression';
 import { computeRanks } from '@rackmates/core/rules/ranks';
 import type { Transaction } from '../../infrastructure/database/transaction';
+import type { LockedUser } from '../changes';
 import type { UsersService } from '../users/service';
 import {
   syncPosts,
@@ -10,14 +15,24 @@ import {
   type SupportedPost,
 } from './postSync';
 import * as repository from './rankRepository';
+import {
+  deleteStandardChange,
+  insertStandardChange,
+  listStandardChanges,
+} from './standardRepository';
 
 export interface RankDependencies extends PostSyncDependencies {
   users: Pick<UsersService, 'listBodyweightEntries'>;
 }
 
 function buildRankPosts(senderId: string, steps: readonly RankStep[]): SupportedPost[] {
-  return steps.map(({ refId, lift, tier, isFromWorkout, reachedAt }) => ({
-    draft: { refId, refKey: lift, senderId, post: { kind: 'rank', lift, tier } },
+  return steps.map(({ refId, lift, tier, standard, isFromWorkout, reachedAt }) => ({
+    draft: {
+      refId,
+      refKey: lift,
+      senderId,
+      post: { kind: 'rank', lift, tier, ...(standard !== 'default' && { standard }) },
+    },
     isFromWorkout,
     achievedAt: reachedAt,
   }));
@@ -36,6 +51,7 @@ export async function recomputeRanks(
   const ranks = computeRanks(
     records.map(({ exerciseId, e1rmKg }) => ({ exerciseId, type: 'e1rm', value: e1rmKg })),
     user.bodyweightKg,
+    user.rankStandard,
   );
   if (!isDeepStrictEqual(ranks, await repository.listRanks(database, user.id))) {
     await repository.replaceRanks(database, user.id, ranks, new Date(clock.now()));
@@ -46,6 +62,7 @@ export async function recomputeRanks(
   const steps = computeRankProgression({
     records,
     bodyweightEntries,
+    standardChanges: await listStandardChanges(database, user),
     signedUpAt: user.createdAt,
   }).filter(({ reachedAt }) => reachedAt >= since);
   if (isDeepStrictEqual(steps, previousSteps)) return;
@@ -53,5 +70,35 @@ export async function recomputeRanks(
   await syncPosts(dependencies, transaction, change, {
     previous: buildRankPosts(user.id, previousSteps),
     current: buildRankPosts(user.id, steps),
+  });
+}
+
+/** Logs the new `rankStandard` of `lockedUser`, and makes the ranks follow it. No post changes. */
+export async function applyStandardChange(
+  dependencies: RankDependencies,
+  transaction: Transaction,
+  lockedUser: LockedUser,
+  chosenAt: number = Infinity,
+): Promise<void> {
+  const { clock, users } = dependencies;
+  const { database } = transaction;
+  const { user } = lockedUser;
+  const log = {
+    records: await repository.listLiftRecords(database, user.id),
+    bodyweightEntries: await users.listBodyweightEntries(database, user.id),
+    standardChanges: await listStandardChanges(database, user),
+    signedUpAt: user.createdAt,
+  };
+  const { change, replacedChange } = planStandardChange(
+    log,
+    user.rankStandard ?? 'default',
+    Math.min(chosenAt, clock.now()),
+  );
+  if (replacedChange) await deleteStandardChange(database, user.id, replacedChange);
+  await insertStandardChange(database, user.id, change);
+  await recomputeRanks(dependencies, transaction, {
+    ...lockedUser,
+    isImport: false,
+    since: change.changedAt,
   });
 }

@@ -54,7 +54,7 @@ export async function listRankSteps(
 ): Promise<RankStep[]> {
   const rows = await database
     .selectFrom('rankAnnouncements')
-    .select(['refId', 'lift', 'tier', 'isFromWorkout', 'reachedAt'])
+    .select(['refId', 'lift', 'tier', 'standard', 'isFromWorkout', 'reachedAt'])
     .where('userId', '=', userId)
     .where('reachedAt', '>=', new Date(since))
     .orderBy('reachedAt')

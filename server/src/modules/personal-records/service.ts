@@ -8,7 +8,7 @@ import { runInSnapshot, type Transaction } from '../../infrastructure/database/t
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { ExerciseRename, HistoryChange, LockedUser } from '../changes';
 import { syncPosts, type SupportedPost } from './postSync';
-import { recomputeRanks, type RankDependencies } from './rankRecomputation';
+import { applyStandardChange, recomputeRanks, type RankDependencies } from './rankRecomputation';
 import { listRanks } from './rankRepository';
 import { buildRecordPosts } from './recordPosts';
 import { recomputeRecords } from './recordRecomputation';
@@ -22,6 +22,12 @@ export interface PersonalRecordsService {
     transaction: Transaction,
     lockedUser: LockedUser & { isImport?: boolean },
     since: number,
+  ) => Promise<void>;
+  /** `lockedUser` has a new `rankStandard`, which was chosen at `chosenAt` or else now. */
+  applyStandardChange: (
+    transaction: Transaction,
+    lockedUser: LockedUser,
+    chosenAt?: number,
   ) => Promise<void>;
   applyExerciseRename: (transaction: Transaction, rename: ExerciseRename) => Promise<void>;
   listWorkoutPrs: (database: Database, workoutIds: readonly string[]) => Promise<PersonalRecord[]>;
@@ -78,6 +84,8 @@ export function createPersonalRecordsService(
 
     applyBodyweightChange: (transaction, lockedUser, since) =>
       recomputeRanks(dependencies, transaction, { isImport: false, ...lockedUser, since }),
+
+    applyStandardChange: (...input) => applyStandardChange(dependencies, ...input),
 
     async applyExerciseRename(transaction, { userId, exercise }) {
       const filter = { since: 0, exerciseIds: [exercise.id] };

@@ -26,10 +26,19 @@ export function createProfilesService(dependencies: ProfilesDependencies): Profi
       if (!user) throw createNotFoundError('userId', userId);
       const { workoutCount } = await personalRecords.getHistorySummary(database, userId);
       const ranks = await personalRecords.listRanks(database, userId);
+      // A return to `default` must look like never having left it.
+      const { rankStandard = 'default' } = await users.getUser(database, userId);
       const records = await personalRecords.listRecords(database, userId);
       const exerciseIds = [...new Set(records.map(({ exerciseId }) => exerciseId))];
       const getExercise = await exercises.loadExerciseLookup(database, userId, exerciseIds);
-      return { user, workoutCount, ranks, records, exercises: exerciseIds.map(getExercise) };
+      return {
+        user,
+        workoutCount,
+        ranks,
+        rankStandard,
+        records,
+        exercises: exerciseIds.map(getExercise),
+      };
     },
   };
 }

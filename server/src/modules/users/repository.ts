@@ -24,6 +24,7 @@ function mapUserRow(row: Selectable<Users>): User {
     email: row.email,
     unit: row.unit,
     bodyweightKg: row.bodyweightKg,
+    ...(row.rankStandard && { rankStandard: row.rankStandard }),
     restDefaultSec: row.restDefaultSec,
     timeZone: row.timeZone,
     healthSync: row.healthSync,
@@ -89,6 +90,7 @@ export async function markUserDeleted(database: Database, userId: string): Promi
     displayName: 'Deleted user',
     pictureId: null,
     bodyweightKg: null,
+    rankStandard: null,
   });
 }
 

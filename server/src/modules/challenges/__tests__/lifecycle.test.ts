@@ -50,6 +50,7 @@ test('createChallenge names the field of each invalid input', async () => {
     ['scope', { type: 'crew_goal', target: 3, opponentId: jo.id }],
     ['target', { type: 'crew_goal' }],
     ['exerciseId', { type: 'lift_gain' }],
+    ['scoring', { scoring: 'percent' }],
     ['opponentId', { scope: '1v1' }],
     ['opponentId', { opponentId: alex.id }],
   ];

@@ -188,3 +188,34 @@ test('a score change emits challenge:update to the crew', async () => {
   await logWorkout(alex);
   await expect.poll(() => updates).toEqual([{ challengeId: id, opponentId: null }]);
 });
+
+test('percent scoring reverses a result in kg, and no field that 1.0.0 labels as kg holds a percentage', async () => {
+  const { alex, jo, crew, logWorkout, listStandings, listPosts } = await createScenario(server);
+  await logWorkout(alex, { ...buildSquatFields(115), startedAt: TEST_START_TIME - DAY_MS });
+  await logWorkout(jo, { ...buildSquatFields(46), startedAt: TEST_START_TIME - DAY_MS });
+  const inKg = await createChallenge(alex, crew.id, SQUAT_GAIN);
+  const inPercent = await createChallenge(alex, crew.id, { ...SQUAT_GAIN, scoring: 'percent' });
+  await logWorkout(alex, buildSquatFields(120));
+  await logWorkout(jo, buildSquatFields(49));
+  server.clock.setTime(END_TIME);
+  await server.runJobs();
+
+  expect(await listStandings(inKg.id)).toEqual(['Alex 6 winner', 'Jo 3.6', 'Sam 0']);
+  expect(await listStandings(inPercent.id)).toEqual(['Jo 3.6 winner', 'Alex 6', 'Sam 0']);
+  const { entries } = await getChallenge(alex, inPercent.id);
+  expect(entries.map(({ scorePercent }) => scorePercent)).toEqual([6.5, 4.3, 0]);
+  expect(
+    (await listPosts()).find(
+      ({ phase, terms }) => phase === 'result' && terms.scoring === 'percent',
+    ),
+  ).toMatchObject({ winnerIds: [jo.id], winningScore: 0, winningPercent: 6.5 });
+});
+
+test('a repeated creation applies another scoring, and keeps an omitted one', async () => {
+  const { alex, crew } = await createScenario(server);
+  const { id, scoring } = await createChallenge(alex, crew.id, SQUAT_GAIN);
+  expect(scoring).toBe('absolute');
+  await createChallenge(alex, crew.id, { ...SQUAT_GAIN, scoring: 'percent' }, id);
+  expect((await createChallenge(alex, crew.id, SQUAT_GAIN, id)).scoring).toBe('percent');
+  expect((await createChallenge(alex, crew.id, {}, id)).scoring).toBe('absolute');
+});
