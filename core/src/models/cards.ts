@@ -89,6 +89,8 @@ const cardStatsSchema = z.object({
   /** A bounded selection; `exerciseCount` counts all of them. */
   exercises: z.array(cardExerciseSchema),
   highlight: cardHighlightSchema.nullable(),
+  /** Present for a workout of a joined group, whose members `listCardPartners` returns. */
+  isJoined: z.boolean().optional(),
 });
 export type CardStats = z.infer<typeof cardStatsSchema>;
 
@@ -176,6 +178,13 @@ export const cardRoutes = {
     summary: "Get the card of an own finished workout, or a crew-mate's posted card",
     params: cardParamsSchema,
     response: cardSchema,
+  }),
+  listCardPartners: defineRoute({
+    method: 'GET',
+    path: '/v1/cards/:cardId/partners',
+    summary: "List who trained with the author of an own workout, or of a crew-mate's posted card",
+    params: cardParamsSchema,
+    response: z.object({ userIds: z.array(idSchema) }),
   }),
   postCard: defineRoute({
     method: 'PUT',

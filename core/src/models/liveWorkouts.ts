@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineRoute } from './api';
+import { cheerSchema } from './cheers';
 import { exerciseSchema } from './exercises';
 import { idSchema, nameSchema, revisionSchema, timestampSchema } from './primitives';
 import { setValuesSchema } from './workouts';
@@ -33,11 +34,13 @@ const liveWorkoutSchema = z.object({
 });
 export type LiveWorkout = z.infer<typeof liveWorkoutSchema>;
 
-/** Sent to the lifter's crew-mates. */
+/** Sent to the lifter's crew-mates, unless either has blocked the other. */
 export const liveWorkoutEventSchemas = {
   'live:update': liveWorkoutSchema,
   /** The workout was finished or discarded. Inactivity sends no event. */
   'live:end': z.object({ workoutId: idSchema, userId: idSchema }),
+  /** The live workouts that the recipient may see have changed. */
+  'live:refresh': z.object({}),
 };
 
 export const liveWorkoutRoutes = {
@@ -45,7 +48,11 @@ export const liveWorkoutRoutes = {
     method: 'GET',
     path: '/v1/live-workouts',
     summary: 'List the live workout of each crew-mate who has one',
-    response: z.object({ liveWorkouts: z.array(liveWorkoutSchema) }),
+    response: z.object({
+      liveWorkouts: z.array(liveWorkoutSchema),
+      /** Those that the user sent or received within `CHEER_INTERVAL_MS`. */
+      cheers: z.array(cheerSchema).optional(),
+    }),
   }),
   getLiveWorkoutTemplate: defineRoute({
     method: 'GET',

@@ -5,7 +5,7 @@ import { withFallback } from './tolerantParsing';
 
 /** PostgreSQL stores neither NUL nor a lone surrogate. With the u flag, a pair does not match. */
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
-const MAX_TIMESTAMP = Date.UTC(9000, 0, 1);
+export const MAX_TIMESTAMP = Date.UTC(9000, 0, 1);
 
 const storableTextCheck = z.refine<string>((text) => !UNSTORABLE_CHARACTER.test(text), {
   error: 'must not contain a NUL character or a lone surrogate',

@@ -2,12 +2,14 @@ import { z } from 'zod';
 import type { EventPayloads } from './api';
 import { cardEventSchemas } from './cards';
 import { challengeEventSchemas } from './challenges';
+import { cheerEventSchemas } from './cheers';
 import { crewEventSchemas } from './crews';
 import { dropEventSchemas } from './drops';
 import { liveWorkoutEventSchemas } from './liveWorkouts';
 import { measurementEventSchemas } from './measurements';
 import { messageEventSchemas } from './messages';
 import { personalEntityEventSchemas } from './personalEntities';
+import { rackEventSchemas } from './racks';
 import { trainingEventSchemas } from './training';
 import { userEventSchemas } from './users';
 import { weekEventSchemas } from './weeks';
@@ -16,12 +18,14 @@ import { weekEventSchemas } from './weeks';
 export const serverEventSchemas = {
   ...cardEventSchemas,
   ...challengeEventSchemas,
+  ...cheerEventSchemas,
   ...crewEventSchemas,
   ...dropEventSchemas,
   ...liveWorkoutEventSchemas,
   ...measurementEventSchemas,
   ...messageEventSchemas,
   ...personalEntityEventSchemas,
+  ...rackEventSchemas,
   ...trainingEventSchemas,
   ...userEventSchemas,
   ...weekEventSchemas,

@@ -24,6 +24,7 @@ import {
   timeZoneSchema,
 } from './primitives';
 import { cycleSchema, optionalReasonSchema } from './progression';
+import { rackSharingSchema } from './rackSharing';
 import { withFallback } from './tolerantParsing';
 
 export const weightKgSchema = createNumberSchema(0, MAX_WEIGHT_KG);
@@ -125,6 +126,7 @@ export const fieldTimesSchema = z
     order: timestampSchema,
     exerciseId: timestampSchema,
     supersetGroup: timestampSchema,
+    rack: timestampSchema,
     others: timestampSchema,
   })
   .partial();
@@ -161,6 +163,8 @@ export const workoutSchema = z.object({
   sourceCardId: idSchema.nullable(),
   /** The group that this one joined: the id of its first workout, or `getOccurrenceGroupId`. */
   joinedWorkoutId: idSchema.nullable(),
+  /** Absent until the lifter first shares a rack. An update that omits it leaves it unchanged. */
+  rack: rackSharingSchema.optional(),
   /** Set by the server only. */
   importId: idSchema.nullable(),
   /** Covers the workout's own fields; each block and set has its own. */

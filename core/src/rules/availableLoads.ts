@@ -110,6 +110,13 @@ export function stepGymLoad(
   return (steppedLoad - adjacentLoad) * direction > 0 ? steppedLoad : adjacentLoad;
 }
 
+/** Returns the load to make in `plateUnit` for a weight that may have been typed in `typedUnit`. */
+export function getPlateTargetWeight(weightKg: number, plateUnit: Unit, typedUnit: Unit): number {
+  // 61.2 kg is how 135 lb is displayed, although it is slightly less.
+  const isRetyped = plateUnit !== typedUnit && !isExactWeight(weightKg, plateUnit);
+  return getDisplayWeight(weightKg + (isRetyped ? convertToKg(0.05, typedUnit) : 0), plateUnit);
+}
+
 /** Returns the plate calculator's input for a set, in the gym's unit if there is a gym. */
 export function buildPlateLoadInput(
   weightKg: number,
@@ -117,11 +124,8 @@ export function buildPlateLoadInput(
 ): PlateLoadInput {
   const { gym } = context;
   const unit = gym?.unit ?? context.unit;
-  // 61.2 kg is how 135 lb is displayed, although it is slightly less.
-  const isRetyped = unit !== context.unit && !isExactWeight(weightKg, unit);
-  const maxWeightKg = weightKg + (isRetyped ? convertToKg(0.05, context.unit) : 0);
   return {
-    targetWeight: getDisplayWeight(maxWeightKg, unit),
+    targetWeight: getPlateTargetWeight(weightKg, unit, context.unit),
     barWeight: getBarWeight(context),
     unit,
     plates: gym && hasEquipment(gym, 'barbell') ? gym.plates : undefined,

@@ -24,9 +24,9 @@ export interface PlateLoad {
 }
 
 /** Integer arithmetic keeps a conversion error from dropping a plate. */
-const convertToHundredths = (weight: number): number => Math.round(weight * 100);
+export const convertToHundredths = (weight: number): number => Math.round(weight * 100);
 
-function getGreatestCommonDivisor(left: number, right: number): number {
+export function getGreatestCommonDivisor(left: number, right: number): number {
   return right === 0 ? left : getGreatestCommonDivisor(right, left % right);
 }
 

@@ -29,6 +29,13 @@ async function buildUploadInput(mediaId: string) {
 }
 
 export const CARD_CASES = [
+  defineCase(cardRoutes.listCardPartners, CREW, ({ card }) => ({ params: { cardId: card.id } })),
+  defineCase(
+    cardRoutes.listCardPartners,
+    AUTHOR,
+    ({ draftCardId }) => ({ params: { cardId: draftCardId } }),
+    { variant: 'a draft' },
+  ),
   defineCase(cardRoutes.getCard, CREW, ({ card }) => ({ params: { cardId: card.id } })),
   defineCase(
     cardRoutes.getCard,

@@ -1,4 +1,5 @@
 import { cardRoutes } from '@rackmates/core/models/cards';
+import { cheerRoutes } from '@rackmates/core/models/cheers';
 import { dropRoutes } from '@rackmates/core/models/drops';
 import { importRoutes, type ImportBatch } from '@rackmates/core/models/imports';
 import { messageRoutes } from '@rackmates/core/models/messageRoutes';
@@ -7,6 +8,7 @@ import { trainingRoutes } from '@rackmates/core/models/training';
 import { DAY_MS, HOUR_MS } from '@rackmates/core/rules/calendar';
 import { getDirectThreadId } from '@rackmates/core/rules/threadIds';
 import { randomUUID } from 'node:crypto';
+import { buildRackSharing } from '../../factories/racks';
 import { TEST_START_TIME } from '../../factories/time';
 import { buildCustomExercise, buildGym, buildSplit, buildSplitDay } from '../../factories/training';
 import { buildBlock, buildWorkout } from '../../factories/workouts';
@@ -136,7 +138,11 @@ async function addTrainingData(author: TestUser, now: number) {
       splitDayId: split.days[0].id,
     }),
     draftCardId: (await saveAnnotatedWorkout({ startedAt: now - HOUR_MS })).id,
-    liveWorkout: await saveAnnotatedWorkout({ startedAt: now, status: 'active' }),
+    liveWorkout: await saveAnnotatedWorkout({
+      startedAt: now,
+      status: 'active',
+      rack: buildRackSharing(),
+    }),
     dropId: (await author.callRoute(dropRoutes.getInventory)).drops[0].id,
   };
 }
@@ -195,6 +201,9 @@ export async function createScenario(crew: ScenarioCrew) {
   await author.callRoute(dropRoutes.equipItems, { body: { color: 'color-amber' } });
   const conversations = await addConversations(crew);
   const trainingData = await addTrainingData(author, crew.server.clock.now());
+  await crew.users.member.callRoute(cheerRoutes.cheerWorkout, {
+    params: { workoutId: trainingData.liveWorkout.id },
+  });
   return {
     ...crew,
     ...conversations,

@@ -1,13 +1,16 @@
 import { changeFeedRoutes } from '@rackmates/core/models/changeFeeds';
+import { cheerRoutes } from '@rackmates/core/models/cheers';
 import { exportRoutes } from '@rackmates/core/models/exports';
 import { importRoutes } from '@rackmates/core/models/imports';
 import { liveWorkoutRoutes } from '@rackmates/core/models/liveWorkouts';
 import { PERSONAL_ENTITIES } from '@rackmates/core/models/personalEntities';
 import { profileRoutes } from '@rackmates/core/models/profiles';
+import { rackRoutes } from '@rackmates/core/models/racks';
 import { recordRoutes } from '@rackmates/core/models/records';
 import { trainingRoutes } from '@rackmates/core/models/training';
 import { MINUTE_MS } from '@rackmates/core/rules/calendar';
 import { randomInt, randomUUID } from 'node:crypto';
+import { buildRackSharing } from '../../factories/racks';
 import { TEST_START_TIME } from '../../factories/time';
 import { buildCustomExercise, buildGym, buildSplit, buildSplitDay } from '../../factories/training';
 import { buildBlock, buildWorkout } from '../../factories/workouts';
@@ -129,6 +132,24 @@ export const TRAINING_CASES = [
   defineCase(liveWorkoutRoutes.getLiveWorkoutTemplate, ['member', 'owner'], ({ liveWorkout }) => ({
     params: { workoutId: liveWorkout.id },
   })),
+  defineCase(cheerRoutes.cheerWorkout, ['member', 'owner'], ({ liveWorkout }) => ({
+    params: { workoutId: liveWorkout.id },
+  })),
+  defineCase(rackRoutes.listRackLifters, SIGNED_IN, ({ liveWorkout }) => ({
+    params: { groupId: liveWorkout.id },
+  })),
+  defineCase(
+    saveWorkout,
+    SIGNED_IN,
+    ({ liveWorkout }) => {
+      const rack = buildRackSharing({
+        turns: [{ setId: randomUUID(), takenAt: TEST_START_TIME, platesPerSide: [20] }],
+        queueEntries: [{ workoutId: liveWorkout.id, queuedAt: TEST_START_TIME }],
+      });
+      return buildWorkoutInput(buildWorkout({ status: 'active', blocks: [], rack }));
+    },
+    { variant: 'a shared rack' },
+  ),
 
   ...(
     [

@@ -65,6 +65,7 @@ export function mapWorkoutIds(workout: Workout, mapId: MapId, importId: string):
     splitDayId: workout.splitDayId && mapId(workout.splitDayId),
     sourceCardId: null,
     joinedWorkoutId: null,
+    ...(workout.rack && { rack: undefined }),
     blocks: workout.blocks.map((block) => ({
       ...block,
       exerciseId: mapId(block.exerciseId),

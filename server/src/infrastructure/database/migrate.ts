@@ -31,6 +31,7 @@ import invitationsAndPictures from './migrations/0027_invitations_and_pictures';
 import notices from './migrations/0028_notices';
 import sharedSplits from './migrations/0031_shared_splits';
 import fairComparison from './migrations/0034_fair_comparison';
+import racksAndCheers from './migrations/0032_racks_and_cheers';
 import { runWithoutTimeouts } from './timeouts';
 
 /** A released migration never changes; a schema change adds the next number. */
@@ -65,6 +66,7 @@ const STATEMENTS_BY_MIGRATION_NAME: Record<string, string> = {
   '0028_notices': notices,
   '0031_shared_splits': sharedSplits,
   '0034_fair_comparison': fairComparison,
+  '0032_racks_and_cheers': racksAndCheers,
 };
 
 const migrations = Object.fromEntries(

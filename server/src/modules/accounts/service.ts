@@ -7,6 +7,7 @@ import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { AuthService } from '../auth/service';
 import type { ChallengesService } from '../challenges/service';
 import type { CrewsService } from '../crews/service';
+import type { LiveWorkoutsService } from '../live-workouts/service';
 import type { MembershipsService } from '../memberships/service';
 import type { PersonalRecordsService } from '../personal-records/service';
 import type { UserChanges, UserKey } from '../users/service';
@@ -33,6 +34,7 @@ interface AccountsDependencies extends ErasureDependencies, Pick<Infrastructure,
   auth: AuthService;
   challenges: ChallengesService;
   crews: CrewsService;
+  liveWorkouts: Pick<LiveWorkoutsService, 'applyBlockChange'>;
   memberships: MembershipsService;
   personalRecords: PersonalRecordsService;
   weeks: WeeksService;
@@ -143,13 +145,15 @@ export function createAccountsService(dependencies: AccountsDependencies): Accou
         await users.assertContact(transaction.database, userId, blockedId);
         await memberships.lockUserCrews(transaction, userId);
         await users.insertBlock(transaction.database, { blockerId: userId, blockedId });
+        await dependencies.liveWorkouts.applyBlockChange(transaction, userId, blockedId);
         await challenges.applyUserBlock(transaction, userId, blockedId);
       }),
 
     unblockUser: (userId, blockedId) =>
-      changeBlocks(userId, ({ database }) =>
-        users.deleteBlock(database, { blockerId: userId, blockedId }),
-      ),
+      changeBlocks(userId, async (transaction) => {
+        await users.deleteBlock(transaction.database, { blockerId: userId, blockedId });
+        await dependencies.liveWorkouts.applyBlockChange(transaction, userId, blockedId);
+      }),
 
     deleteAccount: (userId) =>
       runTransaction(async (transaction) =>

@@ -40,7 +40,10 @@ export async function loadCardContentBuilder(
   return (workout) => {
     const recordSetIds = listRecordSetIds(prs, workout.id);
     return {
-      stats: computeCardStats(workout, getExercise, recordSetIds),
+      stats: {
+        ...computeCardStats(workout, getExercise, recordSetIds),
+        ...(workout.isJoined && { isJoined: true }),
+      },
       blocks: listCardBlocks(workout, getExercise, recordSetIds),
     };
   };

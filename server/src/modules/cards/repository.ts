@@ -19,6 +19,8 @@ export interface FinishedWorkout extends CardWorkout {
   userId: string;
   displayName: string;
   note: string;
+  /** The workout joined a group, or another workout joined it. */
+  isJoined: boolean;
 }
 
 function mapCardRow(row: Selectable<Cards>): StoredCard {
@@ -144,6 +146,9 @@ export async function listFinishedWorkouts(
       'endedAt',
       'workouts.timeZone',
       'blocks',
+      sql<boolean>`joined_workout_id IS NOT NULL OR (
+        SELECT true FROM workouts partner WHERE partner.joined_workout_id = workouts.id LIMIT 1
+      ) IS NOT NULL`.as('isJoined'),
     ])
     .where('workouts.id', '=', matchAnyValue(workoutIds))
     .where('status', '=', 'finished')

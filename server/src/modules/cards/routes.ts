@@ -12,6 +12,10 @@ export function registerCardsRoutes(
   );
   addRoute(cardRoutes.getCard, ({ userId, params }) => cards.getCard(userId, params.cardId));
 
+  addRoute(cardRoutes.listCardPartners, async ({ userId, params }) => ({
+    userIds: await cards.listPartnerIds(userId, params.cardId),
+  }));
+
   addRoute(cardRoutes.postCard, ({ userId, params, body }) =>
     cards.postCard(userId, params.cardId, body),
   );

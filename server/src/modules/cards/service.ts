@@ -7,6 +7,7 @@ import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { WorkoutChange } from '../changes';
 import { createNotFoundError } from '../errors';
 import type { UsersService } from '../users/service';
+import { listCardPartnerIds } from './cardPartners';
 import { readCard } from './cardReader';
 import { createCardWriter, type CardWriterDependencies } from './cardWriter';
 import * as repository from './repository';
@@ -17,6 +18,7 @@ const DRAFT_TIMEOUT_MS = HOUR_MS;
 export interface CardsService {
   listCardChanges: (userId: string, query: ChangeQuery) => Promise<ChangePage<CardState>>;
   getCard: (viewerId: string, cardId: string) => Promise<Card>;
+  listPartnerIds: (viewerId: string, cardId: string) => Promise<string[]>;
   postCard: (userId: string, cardId: string, input: CardInput) => Promise<CardState>;
   deleteCard: (userId: string, cardId: string) => Promise<CardState>;
   saveStoryImage: (userId: string, cardId: string, input: StoryImageInput) => Promise<void>;
@@ -66,6 +68,8 @@ export function createCardsService(dependencies: CardsDependencies): CardsServic
       runInSnapshot(database, (snapshot) => repository.listCardChanges(snapshot, userId, query)),
 
     getCard: (viewerId, cardId) => readCard(dependencies, viewerId, cardId),
+
+    listPartnerIds: (viewerId, cardId) => listCardPartnerIds(dependencies, viewerId, cardId),
 
     postCard,
 

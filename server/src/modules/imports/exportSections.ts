@@ -24,6 +24,7 @@ const KEY_COLUMNS_BY_TABLE = {
   rankAnnouncements: ['refId', 'lift'],
   rankStandardChanges: ['changedAt'],
   cards: ['id'],
+  workoutCheers: ['workoutId'],
   media: ['id'],
   formerMemberships: ['crewId'],
   threadMembers: ['threadId'],

@@ -46,6 +46,18 @@ export async function listCrewMateIds(database: Database, userId: string): Promi
   return rows.map((row) => row.userId);
 }
 
+export async function listUnblockedCrewMateIds(
+  database: Database,
+  userId: string,
+): Promise<string[]> {
+  const blocks = database.selectFrom('userBlocks');
+  const rows = await selectCrewMates(database, userId)
+    .where('mate.userId', 'not in', blocks.select('blockedId').where('blockerId', '=', userId))
+    .where('mate.userId', 'not in', blocks.select('blockerId').where('blockedId', '=', userId))
+    .execute();
+  return rows.map((row) => row.userId);
+}
+
 export async function findRole(
   database: Database,
   crewId: string,

@@ -14,6 +14,8 @@ export interface MembershipsService {
   listMemberIds: (database: Database, crewId: string) => Promise<string[]>;
   /** Returns everyone who shares a crew with the user, without the user. */
   listCrewMateIds: (database: Database, userId: string) => Promise<string[]>;
+  /** As `listCrewMateIds`, without those who have blocked the user or whom the user has blocked. */
+  listUnblockedCrewMateIds: (database: Database, userId: string) => Promise<string[]>;
   /** Returns `undefined` unless the user is a member of the crew. */
   findRole: (
     database: Database,
@@ -44,6 +46,7 @@ export function createMembershipsService(): MembershipsService {
     listCrewIds: repository.listCrewIds,
     listMemberIds: repository.listMemberIds,
     listCrewMateIds: repository.listCrewMateIds,
+    listUnblockedCrewMateIds: repository.listUnblockedCrewMateIds,
     findRole: repository.findRole,
     isSelfOrCrewMate: repository.isSelfOrCrewMate,
 

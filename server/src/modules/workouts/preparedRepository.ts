@@ -21,6 +21,7 @@ const ACCESS_BY_FIELD: Record<keyof WorkoutRow, 'update' | 'select' | 'none'> = 
   splitDayId: 'update',
   sourceCardId: 'update',
   joinedWorkoutId: 'update',
+  rack: 'update',
   blocks: 'update',
   deletedIds: 'update',
   updatedAt: 'update',

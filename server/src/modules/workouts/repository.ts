@@ -18,6 +18,10 @@ export const CREW_MATE_IDS_SQL = `ARRAY(
   SELECT DISTINCT mate.user_id
   FROM memberships own JOIN memberships mate USING (crew_id)
   WHERE own.user_id = workouts.user_id AND mate.user_id <> own.user_id
+    AND mate.user_id <> ALL(ARRAY(
+      SELECT blocked_id FROM user_blocks WHERE blocker_id = workouts.user_id
+      UNION ALL SELECT blocker_id FROM user_blocks WHERE blocked_id = workouts.user_id
+    ))
 )`;
 
 export async function lockWorkout(

@@ -1,4 +1,5 @@
 import type { ExerciseLookup } from '@rackmates/core/models/exercises';
+import type { RackSharing } from '@rackmates/core/models/rackSharing';
 import type { Workout, WorkoutBlock } from '@rackmates/core/models/workouts';
 import { getLocalDate, getWeekStart } from '@rackmates/core/rules/calendar';
 import { listPerformances } from '@rackmates/core/rules/lastTime';
@@ -29,6 +30,7 @@ export function convertRowToWorkout(row: WorkoutRow): Workout {
     splitDayId: row.splitDayId,
     sourceCardId: row.sourceCardId,
     joinedWorkoutId: row.joinedWorkoutId,
+    ...(row.rack !== null && { rack: row.rack as RackSharing }),
     importId: row.importId,
     updatedAt: row.updatedAt.getTime(),
     ...(row.fieldTimes !== null && { fieldTimes: row.fieldTimes }),
@@ -58,6 +60,7 @@ export function buildWorkoutRow(
     lastActivityAt: new Date(workout.lastActivityAt),
     updatedAt: new Date(workout.updatedAt),
     fieldTimes: workout.fieldTimes ? JSON.stringify(workout.fieldTimes) : null,
+    rack: workout.rack ? JSON.stringify(workout.rack) : null,
     blocks: JSON.stringify(workout.blocks),
     tickLog: JSON.stringify(tickLog),
     localDate: getLocalDate(startedAt, timeZone),
