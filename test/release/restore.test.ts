@@ -2,11 +2,13 @@ import { exportRoutes } from '@rackmates/core/models/exports';
 import { importRoutes } from '@rackmates/core/models/imports';
 import { createTombstone, trainingRoutes } from '@rackmates/core/models/training';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
+import { listMeasurements } from '@rackmates/mobile/src/services/history/reads/measurementReads';
 import { listWorkouts as listReplicaWorkouts } from '@rackmates/mobile/src/services/history/reads/workoutPages';
 import { listAllWorkoutIds } from '@rackmates/mobile/src/services/history/reads/workoutReads';
 import { createLogger } from '@rackmates/server/infrastructure/logger';
 import { runOperatorCommand } from '@rackmates/server/operatorCommands';
 import { expect, onTestFinished, test } from 'vitest';
+import { buildMeasurement } from '../factories/body';
 import { buildStrongCsv } from '../factories/history';
 import { TEST_START_TIME } from '../factories/time';
 import { buildCustomExercise, buildSplit, buildSplitDay } from '../factories/training';
@@ -15,7 +17,7 @@ import { deleteAccount, getBootstrap } from '../support/accounts';
 import { deleteCard, getCard, postCard, uploadMedia } from '../support/cards';
 import { createCrew } from '../support/crews';
 import { importHistory } from '../support/history';
-import { startHistoryDevice } from '../support/historyDevice';
+import { startHistoryDevice, type HistoryDevice } from '../support/historyDevice';
 import { listCrewPosts } from '../support/messages';
 import { startRestorableServer } from '../support/restorableServer';
 import type { TestUser } from '../support/testUser';
@@ -143,6 +145,47 @@ test('phones upload what a restored server lacks, after its revisions have overt
   expect(await listPostedIds('pr')).toEqual([posted.id, newWorkout.id].sort());
   expect((await getCard(user, oldWorkout.id)).decoration).toMatchObject({ caption: 'Old' });
   expect((await getCard(user, uncarded.id)).status).toBe('deleted');
+});
+
+test('a restore loses no measurement, and no split edit whether it had synced or not', async () => {
+  const server = await startRestorableServer();
+  onTestFinished(server.close);
+  const user = await server.createUser();
+  const split = await saveSplit(user, buildSplit());
+  const [phone, tablet] = [
+    await startHistoryDevice(server.url, user),
+    await startHistoryDevice(server.url, user),
+  ];
+  for (const { syncDevice } of [phone, tablet]) await syncDevice();
+  await server.createBackup();
+  const editSplit = ({ training: { splits } }: HistoryDevice, changes: object) =>
+    splits.saveEntity({ ...splits.getRecords()[split.id].entity, ...changes });
+
+  tablet.network.remainingRequestCount = 0;
+  editSplit(tablet, { name: 'Renamed', updatedAt: TEST_START_TIME - 3 });
+  const days = [...split.days, buildSplitDay('Arms')];
+  editSplit(phone, { days, updatedAt: TEST_START_TIME - 2 });
+  phone.history.measurements.saveChanges([buildMeasurement({ metric: 'waist', value: 85 })]);
+  await phone.syncDevice();
+  phone.network.remainingRequestCount = 0;
+  editSplit(phone, { activatedAt: 7, updatedAt: TEST_START_TIME - 1 });
+
+  await server.restoreBackup();
+  for (const { prepareRecovery, disk } of [tablet, phone]) {
+    await prepareRecovery();
+    const restarted = await startHistoryDevice(server.url, user, disk);
+    await restarted.syncDevice();
+    await restarted.syncDevice();
+  }
+
+  const newPhone = await startHistoryDevice(server.url, user);
+  await newPhone.syncDevice();
+  expect(newPhone.training.splits.getRecords()[split.id].entity).toMatchObject({
+    name: 'Renamed',
+    days,
+    activatedAt: 7,
+  });
+  expect(await newPhone.readHistory(listMeasurements, 'waist')).toMatchObject([{ value: 85 }]);
 });
 
 test('the log names each deleted account, so that the operator can delete it again', async () => {

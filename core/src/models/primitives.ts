@@ -85,9 +85,13 @@ const fieldPathSchema = z
   .string()
   .regex(/^[\w./-]{1,400}$/, 'must be a path such as days/<id>/name');
 
-/** When the device changed each field since it last synced, by path; see `rules/fieldMerge.ts`. */
+/** What a device changed since its base, the version that it last synced; see `rules/fieldMerge.ts`. */
 export const editTimesSchema = z.object({
+  /** When it changed each field, by path. */
   editTimes: z.record(fieldPathSchema, timestampSchema).optional(),
+  baseUpdatedAt: timestampSchema.optional(),
+  /** The database was restored since the base was synced, and may lack it. */
+  isBaseLost: z.boolean().optional(),
 });
 export type Edited<Entity> = Entity & z.infer<typeof editTimesSchema>;
 

@@ -25,6 +25,8 @@ export interface FieldChange {
   /** The revision that the edit replaced. A copy at or below it has not seen the edit. */
   baseRevision: number;
   editedAt: number;
+  /** The server's time. Absent for a value of a lost base, of which the time of the edit is unknown. */
+  receivedAt?: number;
   /** As `hashTexts` returns it. */
   previousValue?: unknown;
 }
@@ -32,7 +34,7 @@ export interface FieldChange {
 /** Returns whether `path` takes the incoming value. */
 type ChooseIncoming = (path: string, storedValue: unknown, incomingValue: unknown) => boolean;
 
-const VERSION_FIELDS = ['id', 'updatedAt', 'revision', 'editTimes'];
+const VERSION_FIELDS = ['id', 'updatedAt', 'revision', 'editTimes', 'baseUpdatedAt', 'isBaseLost'];
 
 /** By field name, the key of an element of each list that has no ids. */
 const KEYED_LISTS = new Map<string, (element: unknown) => string>([
@@ -171,6 +173,11 @@ export function recordEdits(
   return editTimes;
 }
 
+export function omitEditState<Entity>(copy: Edited<Entity>): Entity {
+  const { editTimes: _, baseUpdatedAt: _time, isBaseLost: _isLost, ...entity } = copy;
+  return entity as Entity;
+}
+
 /** Returns `base` with the values that `edited` has at the paths of `editTimes`. */
 export function applyEdits<Value extends object>(
   base: Value,
@@ -181,27 +188,30 @@ export function applyEdits<Value extends object>(
 }
 
 /** A restored database issues its revisions again, but no copy includes an edit that is later than it. */
-function getBaseRevision(copy: Versioned, log: readonly FieldChange[]): number {
-  const laterChange = log.find(({ editedAt }) => editedAt > copy.updatedAt);
-  return Math.min(copy.revision, laterChange?.baseRevision ?? Infinity);
+function getBaseRevision(revision: number, updatedAt: number, log: readonly FieldChange[]): number {
+  const laterChange = log.find(({ editedAt }) => editedAt > updatedAt);
+  return Math.min(revision, laterChange?.baseRevision ?? Infinity);
 }
 
 /**
  * Applies what `copy` changed, and the later edit where two devices changed one field. The changes
  * are those in its `editTimes`, or else its differences from the version at its `revision`. A copy
  * with neither replaces an older stored version as a whole. An edit inside an element overrides an
- * earlier removal of it. Unchanged results keep their identity.
+ * earlier removal of it. A lost base returns too, but over no edit that arrived after it. Unchanged
+ * results keep their identity.
  */
 export function mergeFields<Entity extends Versioned>(
   stored: Entity,
   log: FieldChange[],
   copy: Edited<Entity>,
+  now: number,
 ): { entity: Entity; log: FieldChange[] } {
   const { editTimes, updatedAt } = copy;
-  const revision = copy.revision > 0 ? getBaseRevision(copy, log) : stored.revision;
-  // A copy that is ahead of the stored version has edits that a restored database lacks.
-  const isAhead = revision > stored.revision && log.length > 0;
-  if (!editTimes && !isAhead && revision >= stored.revision && updatedAt <= stored.updatedAt) {
+  const isBaseLost = copy.isBaseLost === true && copy.revision > 0;
+  const inferredTime = isBaseLost ? (copy.baseUpdatedAt ?? updatedAt) : updatedAt;
+  const revision =
+    copy.revision > 0 ? getBaseRevision(copy.revision, inferredTime, log) : stored.revision;
+  if (!editTimes && !isBaseLost && revision >= stored.revision && updatedAt <= stored.updatedAt) {
     return { entity: stored, log };
   }
   const indexByPath = (changes: FieldChange[]): Map<string, FieldChange> =>
@@ -213,22 +223,26 @@ export function mergeFields<Entity extends Versioned>(
   const isBaseKnown = revision >= (log[0]?.baseRevision ?? stored.revision);
 
   function inferEditTime(path: string, storedValue: unknown, value: unknown): number | undefined {
+    if (editTimes && !isBaseLost) return;
+    if (isBaseLost && (latestChanges.get(path)?.receivedAt ?? 0) > inferredTime) return;
     const unseenChange = firstUnseenChanges.get(path);
     const isUnchanged = unseenChange
       ? isEqualValue(unseenChange.previousValue, hashTexts(value))
       : isEqualValue(storedValue, value);
     if (isUnchanged) return;
-    if (isBaseKnown) return updatedAt;
+    if (isBaseKnown) return inferredTime;
     // The log does not reach back to the copy, which may never have had an element that it lacks.
     const isRemoval = value === false && isElementPath(path);
-    return isRemoval || (value !== true && updatedAt <= stored.updatedAt) ? undefined : updatedAt;
+    return isRemoval || (value !== true && inferredTime <= stored.updatedAt)
+      ? undefined
+      : inferredTime;
   }
 
   const copyInnerTimes = indexInnerEditTimes(Object.entries(editTimes ?? {}));
   const storedInnerTimes = indexInnerEditTimes(log.map(({ path, editedAt }) => [path, editedAt]));
   const changes: FieldChange[] = [];
   const acceptEdit: ChooseIncoming = (path, previousValue, value) => {
-    const editTime = editTimes ? editTimes[path] : inferEditTime(path, previousValue, value);
+    const editTime = editTimes?.[path] ?? inferEditTime(path, previousValue, value);
     const innerEditTime = value === true && !previousValue ? copyInnerTimes.get(path) : undefined;
     const editedAt = Math.min(Math.max(editTime ?? 0, innerEditTime ?? 0), updatedAt);
     if (editedAt <= (latestChanges.get(path)?.editedAt ?? 0)) return false;
@@ -237,6 +251,7 @@ export function mergeFields<Entity extends Versioned>(
       path,
       previousValue: hashTexts(previousValue),
       editedAt,
+      receivedAt: isBaseLost && editTimes?.[path] === undefined ? undefined : now,
       baseRevision: stored.revision,
     };
     changes.push(change);

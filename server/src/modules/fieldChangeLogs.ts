@@ -3,7 +3,12 @@ import {
   type PersonalEntityKind,
 } from '@rackmates/core/models/personalEntities';
 import type { Edited } from '@rackmates/core/models/primitives';
-import { mergeFields, type FieldChange, type Versioned } from '@rackmates/core/rules/fieldMerge';
+import {
+  mergeFields,
+  omitEditState,
+  type FieldChange,
+  type Versioned,
+} from '@rackmates/core/rules/fieldMerge';
 import type { Database } from '../infrastructure/database/database';
 
 /** The caller holds the lock of `userId`. */
@@ -47,13 +52,14 @@ export async function mergeLoggedCopy<Entity extends Versioned>(
   key: LogKey,
   stored: Entity | undefined,
   copy: Edited<Entity>,
+  now: number,
 ): Promise<Entity> {
-  const { editTimes: _, ...fields } = copy;
   const storedLog = stored ? await listFieldChanges(database, key) : [];
   const { entity, log } = mergeFields(
-    stored ?? ({ ...fields, revision: 0 } as Entity),
+    stored ?? { ...omitEditState(copy), revision: 0 },
     storedLog,
     copy,
+    now,
   );
   if (log !== storedLog) {
     const changes = JSON.stringify(truncateLog(log, MAX_LOG_LENGTH_BY_KIND[key.entityKind]));

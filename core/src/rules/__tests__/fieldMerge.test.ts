@@ -9,6 +9,7 @@ import { repairMergedSplit } from '../splitMerge';
 
 type Edit = (split: Split) => Partial<Split>;
 
+const SERVER_TIME = 1000;
 const PUSH_DAY = buildSplitDay('Push', ['bench-press', 'dip']);
 const PULL_DAY = buildSplitDay('Pull', ['pull-up', 'barbell-row']);
 const LEG_DAY = buildSplitDay('Legs');
@@ -42,7 +43,7 @@ function applyEdit(split: Edited<Split>, edit: Edit, updatedAt: number): Edited<
 function receiveCopies(copies: Edited<Split>[], base = BASE): Split {
   let [stored, log]: [Split, FieldChange[]] = [base, []];
   for (const copy of copies) {
-    const result = mergeFields(stored, log, copy);
+    const result = mergeFields(stored, log, copy, SERVER_TIME);
     if (result.entity !== stored) stored = { ...result.entity, revision: stored.revision + 1 };
     log = result.log;
   }
@@ -121,7 +122,7 @@ test.each([
 test('the log holds no text that was replaced', () => {
   const stored = { caption: 'Regretted', song: { title: 'Regretted' }, updatedAt: 1, revision: 1 };
   const copy = { ...stored, caption: '', song: { title: 'Other' }, updatedAt: 2 };
-  const { log } = mergeFields(stored, [], copy);
+  const { log } = mergeFields(stored, [], copy, SERVER_TIME);
   expect(log).toHaveLength(2);
   expect(JSON.stringify(log)).not.toContain('Regretted');
 });
@@ -129,7 +130,7 @@ test('the log holds no text that was replaced', () => {
 test.each([2, 3, 4])(
   'a version that a restore lost at revision %i joins the edits that another device made since',
   (revision) => {
-    const lostCopy = { ...BASE, ...addDay(BASE), updatedAt: 10, revision };
+    const lostCopy = { ...BASE, ...addDay(BASE), updatedAt: 10, revision, isBaseLost: true };
     const renamed = applyEdit(BASE, () => ({ name: 'Renamed' }), 20);
     const activated = applyEdit(renamed, () => ({ activatedAt: 30 }), 30);
     expect(getContent(receiveCopies([renamed, activated, lostCopy]))).toEqual({
@@ -139,6 +140,34 @@ test.each([2, 3, 4])(
     });
   },
 );
+
+describe('after a restore, in every order of arrival', () => {
+  const lostVersion = { ...BASE, ...addDay(BASE), updatedAt: 20, revision: 2, isBaseLost: true };
+  const editOffline = (base: Split, updatedAt: number) => ({
+    ...applyEdit(base, () => ({ name: 'Renamed' }), updatedAt),
+    baseUpdatedAt: base.updatedAt,
+    isBaseLost: true,
+  });
+  const expectedContent = { name: 'Renamed', days: [PUSH_DAY, PULL_DAY, LEG_DAY] };
+
+  test("a lost version keeps another device's older unsynced edit", () => {
+    const copies = [editOffline(BASE, 10), lostVersion];
+    expect(receiveCopies(copies)).toMatchObject(expectedContent);
+    expect(receiveCopies(copies.toReversed())).toMatchObject(expectedContent);
+  });
+
+  test('an unsynced edit brings back the lost version that it started from', () => {
+    expect(receiveCopies([editOffline(lostVersion, 30)])).toMatchObject(expectedContent);
+  });
+
+  test('an edit of an earlier lost version undoes nothing of a later one', () => {
+    const laterVersion = { ...lostVersion, activatedAt: 25, updatedAt: 25, revision: 3 };
+    const copies = [laterVersion, editOffline({ ...lostVersion, activatedAt: 20 }, 30)];
+    for (const order of [copies, copies.toReversed()]) {
+      expect(receiveCopies(order)).toMatchObject({ ...expectedContent, activatedAt: 25 });
+    }
+  });
+});
 
 test('a merge past the limit of days is refused instead of dropping a day', () => {
   const days = Array.from({ length: 32 }, (_, index) => buildSplitDay(`Day ${index}`));

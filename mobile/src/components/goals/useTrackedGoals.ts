@@ -1,3 +1,4 @@
+import { omitEditState } from '@rackmates/core/rules/fieldMerge';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useHistoryQuery } from '../../hooks/history/useHistoryQuery';
 import { useLocalDate } from '../../hooks/time/useLocalDate';
@@ -7,9 +8,8 @@ import { usePersonalEntities } from '../../stores/sync/personalEntitiesStore';
 export function useTrackedGoals(): UseQueryResult<TrackedGoal[]> {
   // The goals are part of the query's key, which an acknowledgement must not change.
   const goals = usePersonalEntities('goal').map((goal) => ({
-    ...goal,
+    ...omitEditState(goal),
     revision: 0,
-    editTimes: undefined,
   }));
   return useHistoryQuery(listTrackedGoals, goals, useLocalDate());
 }

@@ -49,7 +49,7 @@ async function sendCard(
   const postCard = (selfieMediaId: string | null): Promise<CardState> =>
     callRoute(cardRoutes.postCard, {
       params,
-      body: { decoration: { ...decoration, selfieMediaId }, updatedAt, revision },
+      body: { decoration: { ...decoration, selfieMediaId }, updatedAt, revision, isBaseLost: true },
     });
   if (!decoration.selfieMediaId) return postCard(null);
   await createMediaFiles(options).uploadFile(decoration.selfieMediaId);

@@ -21,9 +21,15 @@ const REQUEUED: SyncState = { status: 'pending', sequence: 0 };
  */
 export function requeueSyncedRecords(storage: AccountStorage): void {
   const unsyncedKeys = new Set(listUnsyncedKeys(storage));
-  for (const key of listRecordKeys(storage).filter((key) => !unsyncedKeys.has(key))) {
-    const record = storage.readValue(key, z.object({ entity: z.unknown() }));
-    void storage.writeValue(key, { ...record, sync: REQUEUED });
+  const recordSchema = z.object({ entity: z.record(z.string(), z.unknown()), sync: z.unknown() });
+  for (const key of listRecordKeys(storage)) {
+    const record = storage.readValue(key, recordSchema);
+    if (!record) continue;
+    void storage.writeValue(key, {
+      // Only the kinds that are merged per field read `isBaseLost`.
+      entity: { ...record.entity, isBaseLost: true },
+      sync: unsyncedKeys.has(key) ? record.sync : REQUEUED,
+    });
   }
   const entity = { id: HISTORY_RECOVERY.id };
   void storage.writeValue(getRecordKey(HISTORY_RECOVERY), { entity, sync: REQUEUED });

@@ -35,14 +35,19 @@ export function getExerciseReference({ exerciseId }: { exerciseId: string }): En
 /** Adds the fields that changed since the last sync, so that the server overwrites no other one. */
 function addEditTimes<Entity extends Versioned>(
   entity: Entity,
-  record: EntityRecord<Edited<object>> | undefined,
+  record: EntityRecord<Edited<Partial<Versioned>>> | undefined,
 ): Edited<Entity> {
   const previous = record?.entity ?? {};
+  const { editTimes, isBaseLost } = previous;
   // The server infers the changes of an entity that was queued without them.
-  const isTracked = !record || record.sync.status === 'synced' || previous.editTimes;
-  return isTracked
-    ? { ...entity, editTimes: recordEdits(previous, entity, entity.updatedAt) }
-    : entity;
+  const isTracked = !record || record.sync.status === 'synced' || editTimes || isBaseLost;
+  if (!isTracked) return entity;
+  return {
+    ...entity,
+    editTimes: recordEdits(previous, entity, entity.updatedAt),
+    baseUpdatedAt: editTimes ? previous.baseUpdatedAt : previous.updatedAt,
+    isBaseLost,
+  };
 }
 
 export function createCustomExerciseKind({ callRoute }: ApiClient): ReplicaKind<CustomExercise> {

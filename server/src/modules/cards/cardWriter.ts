@@ -1,6 +1,7 @@
 import { EMPTY_DECORATION, type CardInput } from '@rackmates/core/models/cards';
 import { mapInBatches, WORKOUT_DOCUMENT_BATCH_SIZE } from '../../infrastructure/database/batches';
 import type { Transaction } from '../../infrastructure/database/transaction';
+import type { Infrastructure } from '../../infrastructure/infrastructure';
 import {
   deleteFieldChanges,
   listFieldChanges,
@@ -14,7 +15,8 @@ import * as repository from './repository';
 
 type StoredCard = repository.StoredCard;
 
-export interface CardWriterDependencies extends CardReaderDependencies {
+export interface CardWriterDependencies
+  extends CardReaderDependencies, Pick<Infrastructure, 'clock'> {
   media: MediaService;
   messages: MessagesService;
 }
@@ -56,13 +58,14 @@ async function mergeDecoration(
   transaction: Transaction,
   card: StoredCard,
   { decoration: edited, ...input }: CardInput,
+  now: number,
 ): Promise<Partial<StoredCard> | null> {
   if (!edited) return null;
   const revision =
     input.revision ?? (await findSelfieRevision(transaction, card, edited.selfieMediaId)) ?? 0;
   const stored = { ...card.decoration, updatedAt: card.updatedAt, revision: card.revision };
   const copy = { ...edited, ...input, revision };
-  const merged = await mergeLoggedCopy(transaction.database, getLogKey(card), stored, copy);
+  const merged = await mergeLoggedCopy(transaction.database, getLogKey(card), stored, copy, now);
   if (merged === stored) return null;
   const { updatedAt, revision: _, ...decoration } = merged;
   // A story image shows the old decoration, which the author may have removed on purpose.
@@ -70,7 +73,7 @@ async function mergeDecoration(
 }
 
 export function createCardWriter(dependencies: CardWriterDependencies): CardWriter {
-  const { media, memberships, messages } = dependencies;
+  const { clock, media, memberships, messages } = dependencies;
 
   async function buildPosts(
     { database }: Transaction,
@@ -138,7 +141,7 @@ export function createCardWriter(dependencies: CardWriterDependencies): CardWrit
 
     async postCard(transaction, card, input) {
       if (card.status === 'deleted') return card;
-      const edit = input && (await mergeDecoration(transaction, card, input));
+      const edit = input && (await mergeDecoration(transaction, card, input, clock.now()));
       if (card.status === 'posted' && !edit) return card;
       const postedCard = await saveCard(transaction, card, { ...edit, status: 'posted' });
       // An edit does not send an old card to a crew that the author joined since.

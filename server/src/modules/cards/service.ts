@@ -35,7 +35,7 @@ export interface CardsService {
 }
 
 interface CardsDependencies
-  extends CardWriterDependencies, Pick<Infrastructure, 'clock' | 'logger' | 'runTransaction'> {
+  extends CardWriterDependencies, Pick<Infrastructure, 'logger' | 'runTransaction'> {
   users: UsersService;
 }
 

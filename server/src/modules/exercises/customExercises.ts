@@ -36,11 +36,12 @@ export async function saveCustomExercise(
   transaction: Transaction,
   userId: string,
   copy: Edited<CustomExercise>,
+  now: number,
 ): Promise<CustomExercise> {
   const { database } = transaction;
   const [stored] = await repository.listCustomExercises(database, userId, [copy.id]);
   const logKey = { userId, entityKind: 'customExercise', entityId: copy.id } as const;
-  const exercise = await mergeLoggedCopy(database, logKey, stored, copy);
+  const exercise = await mergeLoggedCopy(database, logKey, stored, copy, now);
   if (exercise === stored) return stored;
   // The tracking type decides what the numbers of past sets mean, so it is fixed once there are any.
   const isPerformed = stored && (await repository.hasDoneSet(database, userId, stored.id));

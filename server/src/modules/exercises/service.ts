@@ -97,7 +97,12 @@ export function createExercisesService({
       const [previous] = await repository.listCustomExercises(transaction.database, userId, [
         copy.id,
       ]);
-      const exercise = await customExercises.saveCustomExercise(transaction, userId, copy);
+      const exercise = await customExercises.saveCustomExercise(
+        transaction,
+        userId,
+        copy,
+        clock.now(),
+      );
       return { exercise, isRenamed: previous !== undefined && previous.name !== exercise.name };
     },
 
@@ -113,7 +118,7 @@ export function createExercisesService({
           entityKind: 'exercisePreference',
           entityId: preference.id,
         } as const;
-        const merged = await mergeLoggedCopy(database, logKey, stored, preference);
+        const merged = await mergeLoggedCopy(database, logKey, stored, preference, clock.now());
         if (merged === stored) return stored;
         const written = { ...merged, revision: (stored?.revision ?? 0) + 1 };
         await repository.upsertPreference(database, userId, written);

@@ -75,7 +75,13 @@ export function createPersonalEntitiesService({
           );
         }
         if (!stored && hasImage) await media.attachPrivateMedia(transaction, key.userId, copy.id);
-        const merged = await mergeLoggedCopy(database, getLogKey(key, copy.id), stored, copy);
+        const merged = await mergeLoggedCopy(
+          database,
+          getLogKey(key, copy.id),
+          stored,
+          copy,
+          clock.now(),
+        );
         // Two devices together can exceed the length of a list.
         const [issue] = schema.safeParse(merged).error?.issues ?? [];
         if (issue) {

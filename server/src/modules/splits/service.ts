@@ -74,7 +74,13 @@ export function createSplitsService(dependencies: SplitsDependencies): SplitsSer
         const stored = await repository.findSplit(transaction.database, userId, split.id);
         if (stored && isTombstone(stored)) return stored;
         const logKey = getLogKey(userId, split.id);
-        const merged = await mergeLoggedCopy(transaction.database, logKey, stored, split);
+        const merged = await mergeLoggedCopy(
+          transaction.database,
+          logKey,
+          stored,
+          split,
+          clock.now(),
+        );
         if (merged === stored) return stored;
         await exercises.loadExerciseLookup(transaction.database, userId, listExerciseIds(merged));
         return writeSplit(
