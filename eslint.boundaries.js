@@ -15,7 +15,16 @@ const APP_LAYERS = [
 const SERVER_LAYERS = [
   ['accounts', 'imports', 'bootstrap', 'abuse-reports'],
   ['workouts', 'crews'],
-  ['weeks', 'challenges', 'cards', 'live-workouts', 'history', 'measurements', 'profiles'],
+  [
+    'weeks',
+    'challenges',
+    'cards',
+    'live-workouts',
+    'history',
+    'measurements',
+    'profiles',
+    'comparisons',
+  ],
   ['personal-records', 'drops', 'splits', 'personal-entities', 'auth'],
   ['messages'],
   ['media'],

@@ -5,6 +5,7 @@ import { registerAuthRoutes } from './modules/auth/routes';
 import { registerBootstrapRoutes } from './modules/bootstrap/routes';
 import { registerCardsRoutes } from './modules/cards/routes';
 import { registerChallengesRoutes } from './modules/challenges/routes';
+import { registerComparisonsRoutes } from './modules/comparisons/routes';
 import { registerCrewsRoutes } from './modules/crews/routes';
 import { registerDropsRoutes } from './modules/drops/routes';
 import { registerExercisesRoutes } from './modules/exercises/routes';
@@ -30,6 +31,7 @@ export function registerApiRoutes(router: Router, services: Services): void {
   registerBootstrapRoutes(router, services);
   registerCardsRoutes(router, services);
   registerChallengesRoutes(router, services);
+  registerComparisonsRoutes(router, services);
   registerCrewsRoutes(router, services);
   registerDropsRoutes(router, services);
   registerExercisesRoutes(router, services);

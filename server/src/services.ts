@@ -8,6 +8,7 @@ import { createAuthService, type AuthService } from './modules/auth/service';
 import { createBootstrapService, type BootstrapService } from './modules/bootstrap/service';
 import { createCardsService, type CardsService } from './modules/cards/service';
 import { createChallengesService, type ChallengesService } from './modules/challenges/service';
+import { createComparisonsService, type ComparisonsService } from './modules/comparisons/service';
 import { createCosmeticsService, type CosmeticsService } from './modules/cosmetics/service';
 import { createCrewsService, type CrewsService } from './modules/crews/service';
 import { createDropsService, type DropsService } from './modules/drops/service';
@@ -50,6 +51,7 @@ export interface Services extends Infrastructure {
   crews: CrewsService;
   drops: DropsService;
   exercises: ExercisesService;
+  comparisons: ComparisonsService;
   history: HistoryService;
   imports: ImportsService;
   liveWorkouts: LiveWorkoutsService;
@@ -94,6 +96,7 @@ export function createServices(infrastructure: Infrastructure): Services {
     challenges: createChallengesService(layer4),
     cards: createCardsService(layer4),
     liveWorkouts: createLiveWorkoutsService(layer4),
+    comparisons: createComparisonsService(layer4),
     history: createHistoryService(layer4),
     measurements: createMeasurementsService(layer4),
     profiles: createProfilesService(layer4),

@@ -91,7 +91,9 @@ test('Compare shows crew-mates with one point and with none', async ({ server, o
   const page = await openApp(alex, '/profile');
   await page.getByRole('button', { name: 'Compare with Jo' }).click();
 
-  await expect(getRadio(page, 'You: 72 kg, Silver Bench Press Jo: 60 kg, Gold')).toBeChecked();
+  await expect(
+    getRadio(page, 'You: 72 kg, Silver, +20% Bench Press 12 kg ahead Jo: 60 kg, Gold'),
+  ).toBeChecked();
   await expect(getGraph(page)).toHaveAccessibleName(
     'Graph. You: from 60 kg · 1 Jan to 72 kg · 5 Jan. Jo: 60 kg · 4 Jan',
   );

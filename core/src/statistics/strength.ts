@@ -19,11 +19,11 @@ export const STRENGTH_METRICS = [
   'distance',
   'pace',
 ] as const;
-type StrengthMetric = (typeof STRENGTH_METRICS)[number];
+export type StrengthMetric = (typeof STRENGTH_METRICS)[number];
 const STALL_METRICS = ['weight', 'distance', 'pace'] as const;
 
 /** A lift is measured by the first of these that changed between the ends of the period. */
-const METRICS_BY_TRACKING_TYPE: Record<TrackingType, readonly StrengthMetric[]> = {
+export const METRICS_BY_TRACKING_TYPE: Record<TrackingType, readonly StrengthMetric[]> = {
   weighted: ['e1rm', 'weight', 'reps'],
   bodyweight: ['weight', 'reps'],
   assisted: ['assistance'],
@@ -54,12 +54,12 @@ export interface LiftProgress {
   sparkline: number[];
 }
 
-function getValue(session: LiftSession, metric: StrengthMetric): number | null {
+export function getSessionValue(session: LiftSession, metric: StrengthMetric): number | null {
   return metric === 'e1rm' && isHighRepSession(session) ? null : session[metric];
 }
 
 function findBestValue(sessions: readonly LiftSession[], metric: StrengthMetric): number | null {
-  const values = sessions.flatMap((session) => getValue(session, metric) ?? []);
+  const values = sessions.flatMap((session) => getSessionValue(session, metric) ?? []);
   if (values.length === 0) return null;
   return isLowerBetter(metric) ? Math.min(...values) : Math.max(...values);
 }
@@ -137,7 +137,8 @@ function computeChange(
   return { difference, percent, direction: isBetter ? 1 : -1 };
 }
 
-function measureLift(
+/** As `computeLiftProgress`, by a given `metric`. */
+export function measureLift(
   { id: exerciseId, trackingType }: Pick<Exercise, 'id' | 'trackingType'>,
   sessions: readonly LiftSession[],
   { since, now }: StrengthPeriod,
@@ -150,7 +151,7 @@ function measureLift(
   const firstSessions = selectSessions(periodSessions.slice(0, -1), since, firstWindowEnd);
   const baseline =
     findBestValue(selectSessions(sessions, since - STRENGTH_WINDOW_MS, since), metric) ??
-    firstSessions.flatMap((session) => getValue(session, metric) ?? [])[0];
+    firstSessions.flatMap((session) => getSessionValue(session, metric) ?? [])[0];
   return {
     exerciseId,
     metric,

@@ -4,6 +4,7 @@ import { exportRoutes } from '@rackmates/core/models/exports';
 import { importRoutes } from '@rackmates/core/models/imports';
 import { liveWorkoutRoutes } from '@rackmates/core/models/liveWorkouts';
 import { PERSONAL_ENTITIES } from '@rackmates/core/models/personalEntities';
+import { comparisonRoutes } from '@rackmates/core/models/comparisons';
 import { profileRoutes } from '@rackmates/core/models/profiles';
 import { rackRoutes } from '@rackmates/core/models/racks';
 import { recordRoutes } from '@rackmates/core/models/records';
@@ -179,6 +180,17 @@ export const TRAINING_CASES = [
   defineCase(profileRoutes.getComparison, CREW, (scenario) => ({
     params: getAuthorParams(scenario),
     query: { lift: 'bench', range: 'all' },
+  })),
+  defineCase(comparisonRoutes.listLiftChanges, CREW, (scenario) => ({
+    params: getAuthorParams(scenario),
+    query: { range: 'all' },
+  })),
+  defineCase(comparisonRoutes.listSharedExercises, CREW, (scenario) => ({
+    params: getAuthorParams(scenario),
+  })),
+  defineCase(comparisonRoutes.getExerciseComparison, CREW, (scenario) => ({
+    params: { ...getAuthorParams(scenario), exerciseId: 'bench-press' },
+    query: { range: 'all' },
   })),
   defineCase(profileRoutes.listPartnerMonths, SIGNED_IN),
   defineCase(profileRoutes.listActivity, SIGNED_IN, () => ({

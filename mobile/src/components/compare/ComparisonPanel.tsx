@@ -1,58 +1,64 @@
-import { MAIN_LIFTS } from '@rackmates/core/catalog/mainLifts';
-import { profileRoutes } from '@rackmates/core/models/profiles';
 import type { PublicUser } from '@rackmates/core/models/users';
-import { getLiftRank } from '@rackmates/core/rules/ranks';
 import { useState, type ReactElement } from 'react';
-import { useOwnRanks } from '../../hooks/history/useRecords';
-import { useApiQuery } from '../../hooks/sync/useApiQuery';
-import { useUnit } from '../../stores/account/authStore';
-import { useComparisonStore } from '../../stores/compare/comparisonStore';
+import { StyleSheet } from 'react-native';
+import { getExercise } from '../../stores/exercises/exercisesStore';
+import { layoutStyles, sizes, spacing } from '../../theme';
 import { DEFAULT_TREND_RANGE, TrendRangeChips } from '../charts/TrendRangeChips';
-import { getLiftName } from '../records/recordLabels';
-import { Card, Column, ErrorState, QueryState, Text } from '../ui';
-import { ComparisonChart } from './ComparisonChart';
-import { LiftComparisonRow } from './LiftComparisonRow';
-import { useComparison } from './useComparison';
+import { Icon, Row, Text, Touchable } from '../ui';
+import { MAIN_LIFTS_TITLE } from './comparisonText';
+import { ExerciseComparisonCard } from './ExerciseComparisonCard';
+import { MainLiftsComparison } from './MainLiftsComparison';
+import { SharedExerciseSheet } from './SharedExerciseSheet';
 
 export function ComparisonPanel({ mate }: { mate: PublicUser }): ReactElement {
-  const unit = useUnit();
   const [range, setRange] = useState(DEFAULT_TREND_RANGE);
-  const ownRanks = useOwnRanks();
-  const profileQuery = useApiQuery(profileRoutes.getProfile, { params: { userId: mate.id } });
-  const comparison = useComparison(mate, range);
-  const { query } = comparison;
+  const [exerciseId, setExerciseId] = useState<string | null>(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
-    <QueryState query={profileQuery}>
-      {({ ranks: mateRanks }) => (
-        <>
-          <Text variant="overline" color="textSecondary" align="center">
-            Estimated max · {unit}
+    <>
+      <Row justify="space-between" wrap style={styles.filters}>
+        <Touchable
+          accessibilityHint="Choose another exercise"
+          onPress={() => setIsSheetOpen(true)}
+          style={styles.selector}
+        >
+          <Text variant="bodyBold" color="accent" numberOfLines={1} style={layoutStyles.shrink}>
+            {exerciseId === null ? MAIN_LIFTS_TITLE : getExercise(exerciseId).name}
           </Text>
-          <Column role="radiogroup" aria-label="Lift" gap="sm">
-            {MAIN_LIFTS.map((lift) => (
-              <LiftComparisonRow
-                key={lift}
-                ownRank={getLiftRank(ownRanks, lift)}
-                mateRank={getLiftRank(mateRanks, lift)}
-                mateName={mate.displayName}
-                isSelected={lift === comparison.lift}
-                onSelect={() => useComparisonStore.setState({ lift })}
-              />
-            ))}
-          </Column>
-          <Card>
-            <Text role="heading" variant="heading">
-              {getLiftName(comparison.lift)}
-            </Text>
-            {query.isLoadingError ? (
-              <ErrorState error={query.error} onRetry={() => query.refetch()} />
-            ) : (
-              <ComparisonChart {...comparison} />
-            )}
-            <TrendRangeChips value={range} onChange={setRange} />
-          </Card>
-        </>
+          <Icon name="expand-more" color="accent" />
+        </Touchable>
+        <TrendRangeChips value={range} onChange={setRange} />
+      </Row>
+      {exerciseId === null ? (
+        <MainLiftsComparison mate={mate} range={range} />
+      ) : (
+        <ExerciseComparisonCard
+          key={exerciseId}
+          mate={mate}
+          exerciseId={exerciseId}
+          range={range}
+        />
       )}
-    </QueryState>
+      {isSheetOpen && (
+        <SharedExerciseSheet
+          mateId={mate.id}
+          onClose={() => setIsSheetOpen(false)}
+          onSelect={(selectedId) => {
+            setIsSheetOpen(false);
+            setExerciseId(selectedId);
+          }}
+        />
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  filters: { columnGap: spacing.sm },
+  selector: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.touchTarget,
+    maxWidth: '100%',
+  },
+});

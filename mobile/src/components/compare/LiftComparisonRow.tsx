@@ -1,3 +1,4 @@
+import type { LiftChange } from '@rackmates/core/models/comparisons';
 import type { Unit } from '@rackmates/core/models/primitives';
 import type { Rank } from '@rackmates/core/models/records';
 import { getDisplayWeight } from '@rackmates/core/rules/units';
@@ -5,14 +6,17 @@ import type { ReactElement } from 'react';
 import { useUnit } from '../../stores/account/authStore';
 import { defineStyles, layoutStyles, radii, spacing, useScheme } from '../../theme';
 import { getTierColor } from '../../theme/rankColors';
-import { formatOneRepMax } from '../../utils/format';
+import { formatOneRepMax, formatPercentChange } from '../../utils/format';
 import { RankEmblem } from '../records/RankEmblem';
 import { getLiftName, getTierName } from '../records/recordLabels';
 import { Column, Row, Text, Touchable } from '../ui';
+import { describeLead, getDifference } from './comparisonText';
+import { PercentChange } from './PercentChange';
 
 interface LiftComparisonRowProps {
   ownRank: Rank;
   mateRank: Rank;
+  change: LiftChange | undefined;
   mateName: string;
   isSelected: boolean;
   onSelect: () => void;
@@ -24,19 +28,21 @@ function describeRank({ e1rmKg, tier }: Rank, unit: Unit): string {
 
 interface RankSummaryProps {
   rank: Rank;
+  percent: number | null | undefined;
   ownerName: string;
   isMirrored?: boolean;
 }
 
-function RankSummary({ rank, ownerName, isMirrored }: RankSummaryProps): ReactElement {
+function RankSummary({ rank, percent, ownerName, isMirrored }: RankSummaryProps): ReactElement {
   const scheme = useScheme();
   const styles = useStyles();
   const unit = useUnit();
+  const changeText = typeof percent === 'number' ? `, ${formatPercentChange(percent)}` : '';
   return (
     <Row
       accessible
       role="img"
-      aria-label={`${ownerName}: ${describeRank(rank, unit)}`}
+      aria-label={`${ownerName}: ${describeRank(rank, unit)}${changeText}`}
       gap="xs"
       style={[styles.side, isMirrored && styles.mirrored]}
     >
@@ -52,6 +58,7 @@ function RankSummary({ rank, ownerName, isMirrored }: RankSummaryProps): ReactEl
         >
           {getTierName(rank.tier)}
         </Text>
+        <PercentChange percent={percent} />
       </Column>
     </Row>
   );
@@ -60,7 +67,10 @@ function RankSummary({ rank, ownerName, isMirrored }: RankSummaryProps): ReactEl
 /** Both users' rank on one lift. Selecting it shows that lift's graph. */
 export function LiftComparisonRow(props: LiftComparisonRowProps): ReactElement {
   const styles = useStyles();
-  const { ownRank, mateRank, mateName, isSelected, onSelect } = props;
+  const { ownRank, mateRank, change, mateName, isSelected, onSelect } = props;
+  const unit = useUnit();
+  const own = getDisplayWeight(ownRank.e1rmKg, unit, 1);
+  const mate = getDisplayWeight(mateRank.e1rmKg, unit, 1);
   return (
     <Touchable
       role="radio"
@@ -69,16 +79,18 @@ export function LiftComparisonRow(props: LiftComparisonRowProps): ReactElement {
       onPress={onSelect}
       style={[styles.row, isSelected && styles.selected]}
     >
-      <RankSummary rank={ownRank} ownerName="You" />
-      <Text
-        variant="captionBold"
-        color={isSelected ? 'accent' : 'textSecondary'}
-        align="center"
-        style={styles.liftName}
-      >
-        {getLiftName(ownRank.lift)}
-      </Text>
-      <RankSummary rank={mateRank} ownerName={mateName} isMirrored />
+      <RankSummary rank={ownRank} percent={change?.ownPercent} ownerName="You" />
+      <Column style={styles.liftName}>
+        <Text variant="captionBold" color={isSelected ? 'accent' : 'textSecondary'} align="center">
+          {getLiftName(ownRank.lift)}
+        </Text>
+        {own > 0 && mate > 0 && (
+          <Text variant="small" color="textSecondary" align="center">
+            {describeLead(getDifference({ own, mate }), (value) => `${value} ${unit}`)}
+          </Text>
+        )}
+      </Column>
+      <RankSummary rank={mateRank} percent={change?.matePercent} ownerName={mateName} isMirrored />
     </Touchable>
   );
 }

@@ -1,0 +1,127 @@
+import {
+  EXERCISE_IDS_BY_MAIN_LIFT,
+  findMainLift,
+  MAIN_LIFT_EXERCISE_IDS,
+  MAIN_LIFTS,
+} from '@rackmates/core/catalog/mainLifts';
+import type { RouteInput, RouteResponse } from '@rackmates/core/models/api';
+import type { comparisonRoutes } from '@rackmates/core/models/comparisons';
+import type { Exercise, MainLift, TrackingType } from '@rackmates/core/models/exercises';
+import { getTrendStart } from '@rackmates/core/rules/history';
+import {
+  compareSessions,
+  computeMetricTrend,
+  getComparisonKey,
+} from '@rackmates/core/statistics/mateComparison';
+import { computeSessionMetrics } from '@rackmates/core/statistics/metrics';
+import type { LiftSession } from '@rackmates/core/statistics/strength';
+import type { Infrastructure } from '../../infrastructure/infrastructure';
+import type { ExercisesService } from '../exercises/service';
+import type { MembershipsService } from '../memberships/service';
+import * as repository from './repository';
+
+/** Bounds the rows read for a user who has many custom exercises of one name. */
+const MAX_MERGED_EXERCISES = 5;
+
+type ComparisonRoutes = typeof comparisonRoutes;
+type ExerciseSession = LiftSession & { exerciseId: string };
+
+/** One function per route. None reads a bodyweight. */
+export type ComparisonsService = {
+  [Name in keyof ComparisonRoutes]: (
+    viewerId: string,
+    input: RouteInput<ComparisonRoutes[Name]>,
+  ) => Promise<RouteResponse<ComparisonRoutes[Name]>>;
+};
+
+interface ComparisonsDependencies extends Pick<Infrastructure, 'clock' | 'database'> {
+  exercises: ExercisesService;
+  memberships: MembershipsService;
+}
+
+function listMatchingIds(candidates: readonly Exercise[], exercise: Exercise): string[] {
+  const key = getComparisonKey(exercise);
+  return candidates
+    .filter((candidate) => getComparisonKey(candidate) === key)
+    .slice(0, MAX_MERGED_EXERCISES)
+    .map(({ id }) => id);
+}
+
+export function createComparisonsService(
+  dependencies: ComparisonsDependencies,
+): ComparisonsService {
+  const { clock, database, exercises, memberships } = dependencies;
+
+  async function listLoggedExercises(userId: string): Promise<Exercise[]> {
+    const exerciseIds = await repository.listLoggedExerciseIds(database, userId);
+    return exerciseIds.map(await exercises.loadExerciseLookup(database, userId, exerciseIds));
+  }
+
+  async function listSessions(
+    userId: string,
+    trackingType: TrackingType,
+    filter: repository.SessionFilter,
+  ): Promise<ExerciseSession[]> {
+    const rows = await repository.sampleSessions(database, userId, filter);
+    return rows.map(({ exerciseId, startedAt, performedBlocks }) => ({
+      ...computeSessionMetrics(performedBlocks.flat(), trackingType),
+      exerciseId,
+      startedAt: startedAt.getTime(),
+    }));
+  }
+
+  return {
+    async listLiftChanges(viewerId, { params: { userId }, query: { range } }) {
+      await memberships.assertSelfOrCrewMate(database, viewerId, userId);
+      const now = clock.now();
+      const since = getTrendStart(range, now);
+      const filter = { exerciseIds: MAIN_LIFT_EXERCISE_IDS, since, includesGraph: false };
+      const ownSessions = await listSessions(viewerId, 'weighted', filter);
+      const mateSessions = await listSessions(userId, 'weighted', filter);
+      const getPercent = (sessions: ExerciseSession[], lift: MainLift): number | null =>
+        computeMetricTrend(
+          { id: EXERCISE_IDS_BY_MAIN_LIFT[lift][0], trackingType: 'weighted' },
+          sessions.filter(({ exerciseId }) => findMainLift(exerciseId) === lift),
+          { since, now },
+          'e1rm',
+        ).percent;
+      return {
+        lifts: MAIN_LIFTS.map((lift) => ({
+          lift,
+          ownPercent: getPercent(ownSessions, lift),
+          matePercent: getPercent(mateSessions, lift),
+        })),
+      };
+    },
+
+    async listSharedExercises(viewerId, { params: { userId } }) {
+      await memberships.assertSelfOrCrewMate(database, viewerId, userId);
+      const mateKeys = new Set((await listLoggedExercises(userId)).map(getComparisonKey));
+      const ownIdsByKey = new Map(
+        (await listLoggedExercises(viewerId)).map((exercise) => [
+          getComparisonKey(exercise),
+          exercise.id,
+        ]),
+      );
+      return {
+        exerciseIds: [...ownIdsByKey].flatMap(([key, id]) => (mateKeys.has(key) ? id : [])),
+      };
+    },
+
+    async getExerciseComparison(viewerId, { params: { userId, exerciseId }, query: { range } }) {
+      await memberships.assertSelfOrCrewMate(database, viewerId, userId);
+      const ownExercises = await listLoggedExercises(viewerId);
+      const exercise = ownExercises.find(({ id }) => id === exerciseId);
+      const mateIds = exercise ? listMatchingIds(await listLoggedExercises(userId), exercise) : [];
+      if (!exercise || mateIds.length === 0) return { metrics: [] };
+
+      const now = clock.now();
+      const since = getTrendStart(range, now);
+      const listGraphSessions = (ownerId: string, exerciseIds: string[]) =>
+        listSessions(ownerId, exercise.trackingType, { exerciseIds, since, includesGraph: true });
+      const own = await listGraphSessions(viewerId, listMatchingIds(ownExercises, exercise));
+      const mate = await listGraphSessions(userId, mateIds);
+      return { metrics: compareSessions(exercise, { own, mate }, { since, now }) };
+    },
+  };
+}
