@@ -29,7 +29,7 @@ const WRITES: Record<string, (text: string) => Promise<unknown>> = {
       body: { name, weeklyGoal: 3 },
     }),
   'changed crew name': (name) =>
-    user.callRoute(crewRoutes.renameCrew, { params: { crewId }, body: { name } }),
+    user.callRoute(crewRoutes.updateCrew, { params: { crewId }, body: { name } }),
   message: (body) => sendMessage(user, crewId, body),
   'photo caption': async (body) =>
     sendContent(user, crewId, { body, mediaIds: [await uploadMedia(user)] }),

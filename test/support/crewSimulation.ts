@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { ApiError } from '@rackmates/core/models/errors';
 import type { SetEntry, Workout } from '@rackmates/core/models/workouts';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@rackmates/core/rules/calendar';
+import { addDays, DAY_MS, getWeekStart, HOUR_MS, MINUTE_MS } from '@rackmates/core/rules/calendar';
 import { createSeededRandom, type SeededRandom } from '../../dev/seed/seededRandom';
 import type { AdjustableClock } from '../../dev/server/adjustableClock';
 import { buildBlock, buildWorkout } from '../factories/workouts';
@@ -27,11 +28,25 @@ interface SimulatedCrew {
   members: TestUser[];
 }
 
-/** An action that the server has just accepted. `workoutSynced` with a known id is an edit. */
+/** An action that the server has just answered. `workoutSynced` with a known id is an edit. */
 export type SimulationEvent =
-  | { type: 'crewCreated'; crewId: string; userId: string; weeklyGoal: number }
+  | {
+      type: 'crewCreated';
+      crewId: string;
+      userId: string;
+      weeklyGoal: number;
+      allowsAwayWeeks: boolean;
+    }
   | { type: 'joined' | 'left'; crewId: string; userId: string }
   | { type: 'goalEdited'; crewId: string; weeklyGoal: number }
+  | { type: 'awayOptionSet'; crewId: string; allowsAwayWeeks: boolean }
+  | {
+      type: 'awayWeekRequested';
+      userId: string;
+      weekStart: string;
+      isAway: boolean;
+      errorCode: string | null;
+    }
   | { type: 'timeZoneChanged'; userId: string; timeZone: string }
   | { type: 'workoutSynced' | 'workoutDeleted'; userId: string; workout: Workout }
   | { type: 'jobsRan' };
@@ -82,12 +97,14 @@ function createCrewActions({ server: { services }, random, users, crews }: CrewS
     async createCrew() {
       const owner = random.pickItem(users);
       const weeklyGoal = pickGoal();
+      const allowsAwayWeeks = crews.length % 2 === 0;
       const { id, code } = await services.crews.createCrew(owner.id, randomUUID(), {
         name: 'Crew',
         weeklyGoal,
+        allowsAwayWeeks,
       });
       crews.push({ id, code, members: [owner] });
-      return { type: 'crewCreated', crewId: id, userId: owner.id, weeklyGoal };
+      return { type: 'crewCreated', crewId: id, userId: owner.id, weeklyGoal, allowsAwayWeeks };
     },
     joinCrew: (crew = random.pickItem(crews)) =>
       addMember(crew, random.pickItem(users.filter((user) => !crew.members.includes(user)))),
@@ -173,6 +190,33 @@ function createUserActions({ server: { services, clock }, random, users }: CrewS
   } satisfies Record<string, Action>;
 }
 
+function createAwayActions({ server: { services, clock }, random, users, crews }: CrewSimulation) {
+  return {
+    async setAwayOption() {
+      const crew = random.pickItem(crews);
+      const allowsAwayWeeks = random.nextInt(3) > 0;
+      await services.crews.updateCrew(crew.members[0]!.id, crew.id, { allowsAwayWeeks });
+      return { type: 'awayOptionSet', crewId: crew.id, allowsAwayWeeks };
+    },
+    async requestAwayWeek() {
+      const { id: userId, timeZone } = random.pickItem(users);
+      const weekStart = addDays(
+        getWeekStart(clock.now(), timeZone),
+        7 * random.pickItem([-1, 0, 0, 0, 1, 13]),
+      );
+      const isAway = random.nextInt(4) > 0;
+      const errorCode = await services.weeks.setWeekAway(userId, weekStart, isAway).then(
+        () => null,
+        (error: unknown) => {
+          if (error instanceof ApiError) return error.code;
+          throw error;
+        },
+      );
+      return { type: 'awayWeekRequested', userId, weekStart, isAway, errorCode };
+    },
+  } satisfies Record<string, Action>;
+}
+
 function createJobActions({ server: { clock, runJobs }, random }: CrewSimulation) {
   let downtimeEnd = 0;
   return {
@@ -201,6 +245,7 @@ export async function runCrewSimulation(
   } = simulation;
   const crewActions = createCrewActions(simulation);
   const userActions = createUserActions(simulation);
+  const awayActions = createAwayActions(simulation);
   const jobActions = createJobActions(simulation);
   const actionWeights: [Action, number][] = [
     [userActions.finishWorkout, 130],
@@ -212,6 +257,8 @@ export async function runCrewSimulation(
     [crewActions.rejoinCrew, 6],
     [crewActions.leaveCrew, 16],
     [crewActions.editGoal, 16],
+    [awayActions.setAwayOption, 12],
+    [awayActions.requestAwayWeek, 36],
     [jobActions.runJobs, 170],
     [jobActions.startDowntime, 1],
   ];

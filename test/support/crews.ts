@@ -10,11 +10,11 @@ export function joinCrew(user: TestUser, { code }: Pick<Crew, 'code'>): Promise<
 export async function createCrew(
   owner: TestUser,
   members: readonly TestUser[] = [],
-  { name = 'Dawn Patrol', weeklyGoal = 3 }: Partial<NewCrew> = {},
+  { name = 'Dawn Patrol', weeklyGoal = 3, allowsAwayWeeks }: Partial<NewCrew> = {},
 ): Promise<Crew> {
   let crew = await owner.callRoute(crewRoutes.createCrew, {
     params: { crewId: randomUUID() },
-    body: { name, weeklyGoal },
+    body: { name, weeklyGoal, allowsAwayWeeks },
   });
   for (const member of members) crew = await joinCrew(member, crew);
   return crew;

@@ -1,5 +1,8 @@
 import { COSMETIC_ITEMS, STARTER_ITEM_IDS } from '@rackmates/core/catalog/cosmetics';
+import { awayWeekRoutes, type AwayWeeks } from '@rackmates/core/models/awayWeeks';
+import { crewRoutes, type Crew } from '@rackmates/core/models/crews';
 import { dropRoutes, type Drop, type OpenedDrop } from '@rackmates/core/models/drops';
+import { nudgeRoutes, type Nudge } from '@rackmates/core/models/nudges';
 import { weekRoutes, type ClosedWeek, type WeekStatus } from '@rackmates/core/models/weeks';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { buildWorkout } from '../factories/workouts';
@@ -28,6 +31,26 @@ export function updateWeeklyGoal(
   weeklyGoal: number,
 ): Promise<WeekStatus> {
   return user.callRoute(weekRoutes.updateWeeklyGoal, { params: { crewId }, body: { weeklyGoal } });
+}
+
+export function setAwayOption(
+  owner: TestUser,
+  crewId: string,
+  allowsAwayWeeks: boolean,
+): Promise<Crew> {
+  return owner.callRoute(crewRoutes.updateCrew, { params: { crewId }, body: { allowsAwayWeeks } });
+}
+
+export function markAwayWeek(user: TestUser, weekStart: string): Promise<AwayWeeks> {
+  return user.callRoute(awayWeekRoutes.markAwayWeek, { params: { weekStart } });
+}
+
+export function unmarkAwayWeek(user: TestUser, weekStart: string): Promise<AwayWeeks> {
+  return user.callRoute(awayWeekRoutes.unmarkAwayWeek, { params: { weekStart } });
+}
+
+export function nudgeMember(sender: TestUser, crewId: string, userId: string): Promise<Nudge> {
+  return sender.callRoute(nudgeRoutes.nudgeMember, { params: { crewId, userId } });
 }
 
 /** Returns every closed week, oldest first. */

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { defineRoute } from './api';
+import { awayWeeksSchema } from './awayWeeks';
 import { crewRemovalSchema, crewSchema } from './crews';
 import { dropsBootstrapSchema } from './drops';
 import { chatBootstrapSchema } from './messages';
+import { recentNudgesSchema } from './nudges';
 import { personalEntitiesBootstrapSchema } from './personalEntities';
 import { plannedWorkoutSchema } from './plannedWorkouts';
 import { recordsBootstrapSchema } from './records';
@@ -23,6 +25,8 @@ const bootstrapSchema = z.object({
   chat: chatBootstrapSchema,
   plannedWorkouts: z.array(plannedWorkoutSchema).optional(),
   weeks: weeksBootstrapSchema,
+  awayWeeks: awayWeeksSchema.optional(),
+  nudges: recentNudgesSchema.optional(),
   drops: dropsBootstrapSchema,
 });
 export type Bootstrap = z.infer<typeof bootstrapSchema>;

@@ -30,6 +30,8 @@ export const crewSchema = z.object({
   weeklyGoal: weeklyGoalSchema,
   pendingGoal: weeklyGoalSchema.nullable(),
   streakWeeks: z.number().int(),
+  /** The owner's setting. A week that began while it was on still allows them. */
+  allowsAwayWeeks: z.boolean().optional(),
   createdAt: timestampSchema,
   /** Longest-standing first. */
   members: z.array(crewMemberSchema),
@@ -41,8 +43,18 @@ export type Crew = z.infer<typeof crewSchema>;
 export const newCrewSchema = z.object({
   name: createSharedTextSchema(crewSchema.shape.name),
   weeklyGoal: weeklyGoalSchema,
+  allowsAwayWeeks: z.boolean().optional(),
 });
 export type NewCrew = z.infer<typeof newCrewSchema>;
+
+const crewChangesSchema = newCrewSchema
+  .pick({ name: true, allowsAwayWeeks: true })
+  .partial()
+  .refine(
+    ({ name, allowsAwayWeeks }) => name !== undefined || allowsAwayWeeks !== undefined,
+    'must have name or allowsAwayWeeks',
+  );
+export type CrewChanges = z.infer<typeof crewChangesSchema>;
 
 /** All that the holder of an invitation learns before joining. */
 const crewPreviewSchema = crewSchema
@@ -101,12 +113,12 @@ export const crewRoutes = {
     body: pictureInputSchema,
     response: crewSchema,
   }),
-  renameCrew: defineRoute({
+  updateCrew: defineRoute({
     method: 'PATCH',
     path: '/v1/crews/:crewId',
-    summary: 'Rename a crew (owner only)',
+    summary: 'Rename a crew, or turn away weeks on or off (owner only)',
     params: crewParamsSchema,
-    body: newCrewSchema.pick({ name: true }),
+    body: crewChangesSchema,
     response: crewSchema,
   }),
   regenerateCode: defineRoute({

@@ -37,6 +37,9 @@ export const ERROR_STATUS_BY_CODE = {
   crew_limit_reached: 409,
   thread_read_only: 403,
   user_blocked: 403,
+  week_ended: 409,
+  away_limit_reached: 409,
+  member_not_behind: 409,
 
   invalid_image: 400,
   image_too_large: 413,

@@ -63,6 +63,10 @@ export const MAX_CREW_MEMBERS = 30;
 export const MAX_CREWS_PER_USER = 5;
 export const MIN_WEEKLY_GOAL = 1;
 export const MAX_WEEKLY_GOAL = 14;
+/** In any `AWAY_WINDOW_WEEKS` consecutive weeks. */
+export const MAX_AWAY_WEEKS = 3;
+export const AWAY_WINDOW_WEEKS = 13;
+export const MAX_AWAY_WEEKS_AHEAD = 52;
 export const MAX_MESSAGE_LENGTH = 2000;
 export const MAX_PHOTOS_PER_MESSAGE = 4;
 export const MAX_MENTIONS_PER_MESSAGE = 50;

@@ -5,5 +5,6 @@ import { weeklyGoalSchema } from './crews';
 export const noticeSchema = z.discriminatedUnion('type', [
   z.object({ type: z.enum(['joined', 'left', 'removed', 'ownerChanged']) }),
   z.object({ type: z.literal('goalChanged'), weeklyGoal: weeklyGoalSchema }),
+  z.object({ type: z.enum(['awayWeeksAllowed', 'awayWeeksDisallowed']) }),
 ]);
 export type CrewNotice = z.infer<typeof noticeSchema>;

@@ -12,6 +12,8 @@ import { personalEntityEventSchemas } from './personalEntities';
 import { rackEventSchemas } from './racks';
 import { trainingEventSchemas } from './training';
 import { userEventSchemas } from './users';
+import { awayWeekEventSchemas } from './awayWeeks';
+import { nudgeEventSchemas } from './nudges';
 import { weekEventSchemas } from './weeks';
 
 /** The payload of each Socket.IO event that the server emits, by event name. */
@@ -29,6 +31,8 @@ export const serverEventSchemas = {
   ...trainingEventSchemas,
   ...userEventSchemas,
   ...weekEventSchemas,
+  ...awayWeekEventSchemas,
+  ...nudgeEventSchemas,
   /** After losing this connection, the client waits a random time of up to `windowMs`. */
   'reconnect:window': z.object({ windowMs: z.number() }),
 };

@@ -21,11 +21,21 @@ const goalScheduleSchema = z.object({
 });
 export type GoalSchedule = z.infer<typeof goalScheduleSchema>;
 
+/** Consecutive weeks in which a crew allows away weeks. */
+const awayPeriodSchema = z.object({
+  firstWeekStart: localDateSchema,
+  /** The first week after the period; `null` while the option is on. */
+  endWeekStart: localDateSchema.nullable(),
+});
+export type AwayPeriod = z.infer<typeof awayPeriodSchema>;
+
 const weekMemberSchema = z.object({
   userId: idSchema,
   firstRequiredWeekStart: localDateSchema,
   /** The weeks with a counted workout, among those that are open or current in any time zone. */
   progress: z.array(z.object({ weekStart: localDateSchema, workoutCount: countSchema })),
+  /** The member's away weeks among the same weeks and all later ones. */
+  awayWeekStarts: z.array(localDateSchema).optional(),
 });
 export type WeekMember = z.infer<typeof weekMemberSchema>;
 
@@ -33,6 +43,8 @@ export type WeekMember = z.infer<typeof weekMemberSchema>;
 export const weekStatusSchema = goalScheduleSchema.extend({
   crewId: idSchema,
   streakWeeks: countSchema,
+  bestStreakWeeks: countSchema.optional(),
+  awayPeriods: z.array(awayPeriodSchema).optional(),
   /** The latest streak and the missed week that ended it; `null` while one runs, and before the first. */
   endedStreak: z
     .object({ streakWeeks: countSchema, missedWeekStart: localDateSchema })
@@ -50,8 +62,8 @@ export const weekStatusSchema = goalScheduleSchema.extend({
 export type WeekStatus = z.infer<typeof weekStatusSchema>;
 
 /**
- * `waiting` leaves the streak unchanged: the week had fewer than two members, and so no `progress`,
- * or it was a first week in which fewer than two reached the goal.
+ * `waiting` leaves the streak unchanged: the week had fewer than two members or only away ones, and
+ * so no `progress`, or it was a first week in which fewer than two reached the goal.
  */
 const weekOutcomeSchema = z.enum(['met', 'missed', 'waiting']);
 export type WeekOutcome = z.infer<typeof weekOutcomeSchema>;
@@ -72,9 +84,24 @@ const closedWeekSchema = z.object({
   /** The streak after this week. */
   streakWeeks: countSchema,
   progress: z.array(weekProgressSchema),
+  /** The members whom an away week excused; `null` for a deleted account. */
+  awayUserIds: z.array(idSchema.nullable()).optional(),
   closedAt: timestampSchema,
 });
 export type ClosedWeek = z.infer<typeof closedWeekSchema>;
+
+/** The crew's totals when the week closed. It identifies no member, so it outlives their accounts. */
+const weekRecapSchema = z.object({
+  workoutCount: countSchema,
+  volumeKg: z.number(),
+  recordCount: countSchema,
+  requiredCount: countSchema,
+  metCount: countSchema,
+  awayCount: countSchema,
+  /** The best streak before this week. */
+  previousBestStreakWeeks: countSchema,
+});
+export type WeekRecap = z.infer<typeof weekRecapSchema>;
 
 export const streakPostSchema = z.object({
   kind: z.literal('streak'),
@@ -83,6 +110,7 @@ export const streakPostSchema = z.object({
   outcome: z.enum(['met', 'missed', 'restored']),
   previousStreakWeeks: countSchema,
   streakWeeks: countSchema,
+  recap: weekRecapSchema.optional(),
 });
 export type StreakPost = z.infer<typeof streakPostSchema>;
 

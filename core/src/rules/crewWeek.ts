@@ -1,5 +1,6 @@
 import type { Crew, CrewMember } from '../models/crews';
 import type { GoalChange, GoalSchedule, WeekOutcome, WeekStatus } from '../models/weeks';
+import { allowsAwayWeek, isMemberAway, partitionRequiredMembers } from './awayWeeks';
 import { getWeekStartOfDate } from './calendar';
 import { getWeekOutcome } from './streaks';
 import {
@@ -8,15 +9,17 @@ import {
   getWorkoutCount,
   isFirstWeek,
   MIN_CREW_MEMBERS,
-  selectRequiredMembers,
 } from './weeks';
 
-interface MemberProgress {
+export interface MemberProgress {
   user: CrewMember;
   workoutCount: number;
   isMet: boolean;
   /** Whether the streak depends on this member in this week. */
   isRequired: boolean;
+  isAway: boolean;
+  /** The member would be required, but is away in a crew that allows it. */
+  isExcused: boolean;
 }
 
 /** A crew's standing in the week of the viewer's local date. */
@@ -29,6 +32,9 @@ export interface CrewWeek {
   goalChanges: GoalChange[];
   pendingGoal: number | null;
   streakWeeks: number;
+  bestStreakWeeks: number;
+  /** Whether being away excuses a member in this week. */
+  allowsAway: boolean;
   endedStreak: WeekStatus['endedStreak'];
   isWaitingForMember: boolean;
   isFirstWeek: boolean;
@@ -67,14 +73,20 @@ export function summarizeCrewWeek(
 ): CrewWeek | null {
   const weekStart = getWeekStartOfDate(localDate);
   const { weeklyGoal, goalChanges } = advanceGoalSchedule(getGoalSchedule(status), weekStart);
-  const requiredMembers = selectRequiredMembers(status.members, weekStart);
+  const { requiredMembers, excusedMembers } = partitionRequiredMembers(status, weekStart);
 
   const members = crew.members.map((user): MemberProgress => {
     const member = status.members.find(({ userId }) => userId === user.id);
     const syncedCount = member ? getWorkoutCount(member, weekStart) : 0;
     const workoutCount = user.id === viewerId ? viewerWorkoutCount : syncedCount;
-    const isRequired = requiredMembers.some(({ userId }) => userId === user.id);
-    return { user, workoutCount, isMet: workoutCount >= weeklyGoal, isRequired };
+    return {
+      user,
+      workoutCount,
+      isMet: workoutCount >= weeklyGoal,
+      isRequired: requiredMembers.some(({ userId }) => userId === user.id),
+      isAway: member !== undefined && isMemberAway(member, weekStart),
+      isExcused: excusedMembers.some(({ userId }) => userId === user.id),
+    };
   });
   const viewer = members.find(({ user }) => user.id === viewerId);
   if (!viewer) return null;
@@ -91,6 +103,8 @@ export function summarizeCrewWeek(
     goalChanges,
     pendingGoal: goalChanges.at(-1)?.weeklyGoal ?? null,
     streakWeeks: status.streakWeeks,
+    bestStreakWeeks: status.bestStreakWeeks ?? status.streakWeeks,
+    allowsAway: allowsAwayWeek(status, weekStart),
     endedStreak: status.endedStreak,
     isWaitingForMember: members.length < MIN_CREW_MEMBERS,
     isFirstWeek: results.isFirstWeek,

@@ -74,7 +74,7 @@ export function getWeekDrop(drops: readonly Drop[], week: CrewWeek): WeekDrop {
   const weekDrops = drops.filter(({ weekStart }) => weekStart === week.weekStart);
   const drop = weekDrops.find(({ crewId }) => crewId === week.crew.id);
   if (drop) return drop;
-  const isSolo = !week.members.some(({ isRequired }) => isRequired);
+  const isSolo = !week.members.some(({ isRequired, isExcused }) => isRequired || isExcused);
   return {
     status: findDropLimit(weekDrops, isSolo) ?? (week.viewer.isMet ? 'unsynced' : 'locked'),
   };

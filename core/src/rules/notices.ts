@@ -1,16 +1,18 @@
 import type { Message } from '../models/messages';
 import type { CrewNotice } from '../models/notices';
 
-const MEMBERSHIP_TEXTS = {
+const TEXTS_BY_TYPE = {
   joined: 'joined the crew',
   left: 'left the crew',
   removed: 'was removed from the crew',
   ownerChanged: 'is now the owner',
+  awayWeeksAllowed: 'allowed away weeks',
+  awayWeeksDisallowed: 'turned away weeks off from next week',
 };
 
 /** The rest of a sentence that starts with the member's name. */
 export function describeNotice(notice: CrewNotice): string {
-  if (notice.type !== 'goalChanged') return MEMBERSHIP_TEXTS[notice.type];
+  if (notice.type !== 'goalChanged') return TEXTS_BY_TYPE[notice.type];
   return `set the weekly goal to ${notice.weeklyGoal} from next week`;
 }
 

@@ -1,8 +1,10 @@
 import { MIN_PASSWORD_AGE_DAYS } from '@rackmates/core/models/auth';
 import { ApiError, OFFENSIVE_TEXT_ISSUE, type ErrorCode } from '@rackmates/core/models/errors';
 import {
+  AWAY_WINDOW_WEEKS,
   MAX_ACTIVE_CHALLENGES,
   MAX_ACTIVE_WORKOUTS,
+  MAX_AWAY_WEEKS,
   MAX_CREW_MEMBERS,
   MAX_CREWS_PER_USER,
 } from '@rackmates/core/models/limits';
@@ -45,6 +47,9 @@ export const USER_MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string> = {
   crew_limit_reached: `You can be in up to ${MAX_CREWS_PER_USER} crews. Leave one first.`,
   thread_read_only: 'You no longer share a crew, so this chat is read-only.',
   user_blocked: "You can't contact this person.",
+  week_ended: 'That week has ended, so it can no longer be changed.',
+  away_limit_reached: `You can be away for up to ${MAX_AWAY_WEEKS} weeks in any ${AWAY_WINDOW_WEEKS}.`,
+  member_not_behind: "They don't need a nudge right now.",
   invalid_image: "That file isn't a photo we can use. Choose another.",
   image_too_large: 'That photo is too large. The limit is 10 MB and 25 megapixels.',
   photo_storage_full:

@@ -1,14 +1,17 @@
 import { accountRoutes } from '@rackmates/core/models/accounts';
+import { awayWeekRoutes } from '@rackmates/core/models/awayWeeks';
 import { crewRoutes } from '@rackmates/core/models/crews';
 import { dropRoutes } from '@rackmates/core/models/drops';
 import { mediaRoutes } from '@rackmates/core/models/media';
 import { messageRoutes } from '@rackmates/core/models/messageRoutes';
 import { sendMessageEvent, sendTypingEvent } from '@rackmates/core/models/messages';
+import { nudgeRoutes } from '@rackmates/core/models/nudges';
 import { weekRoutes } from '@rackmates/core/models/weeks';
 import { randomUUID } from 'node:crypto';
 import { uploadMedia } from '../../support/cards';
 import { createCrew } from '../../support/crews';
 import { AUTHOR, CREW, defineCase, SIGNED_IN, type RequestCase, type Role } from './requestCase';
+import { AWAY_WEEK_START } from './scenario';
 
 function defineThreadCases(
   variant: 'crewMessage' | 'directMessage',
@@ -91,7 +94,7 @@ export const CREW_CASES = [
   defineCase(crewRoutes.listCrews, SIGNED_IN),
   defineCase(crewRoutes.createCrew, SIGNED_IN, () => ({
     params: { crewId: randomUUID() },
-    body: { name: 'Night Shift', weeklyGoal: 3 },
+    body: { name: 'Night Shift', weeklyGoal: 3, allowsAwayWeeks: true },
   })),
   defineCase(
     crewRoutes.createCrew,
@@ -112,9 +115,9 @@ export const CREW_CASES = [
   defineCase(accountRoutes.setPicture, AUTHOR, async ({ users }) => ({
     body: { mediaId: await uploadMedia(users.author) },
   })),
-  defineCase(crewRoutes.renameCrew, ['owner'], ({ crewId }) => ({
+  defineCase(crewRoutes.updateCrew, ['owner'], ({ crewId }) => ({
     params: { crewId },
-    body: { name: 'Night Shift' },
+    body: { name: 'Night Shift', allowsAwayWeeks: true },
   })),
   defineCase(crewRoutes.regenerateCode, ['owner'], ({ crewId }) => ({ params: { crewId } })),
   defineCase(crewRoutes.removeMember, ['owner'], ({ crewId, users }) => ({
@@ -145,6 +148,14 @@ export const CREW_CASES = [
   defineCase(weekRoutes.updateWeeklyGoal, ['owner'], ({ crewId }) => ({
     params: { crewId },
     body: { weeklyGoal: 4 },
+  })),
+  defineCase(awayWeekRoutes.listAwayWeeks, SIGNED_IN),
+  ...[awayWeekRoutes.markAwayWeek, awayWeekRoutes.unmarkAwayWeek].map((route) =>
+    defineCase(route, SIGNED_IN, () => ({ params: { weekStart: AWAY_WEEK_START } })),
+  ),
+  defineCase(nudgeRoutes.listNudges, SIGNED_IN),
+  defineCase(nudgeRoutes.nudgeMember, ['owner', 'author'], ({ crewId, users }) => ({
+    params: { crewId, userId: users.member.id },
   })),
 
   defineCase(dropRoutes.getInventory, SIGNED_IN),

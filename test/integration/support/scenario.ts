@@ -20,6 +20,7 @@ import { createCrew, removeMember } from '../../support/crews';
 import { sendContent } from '../../support/messages';
 import type { TestServer } from '../../support/testServer';
 import type { TestUser } from '../../support/testUser';
+import { markAwayWeek, nudgeMember } from '../../support/weeks';
 import { saveCustomExercise, saveSplit, saveWorkout } from '../../support/workouts';
 
 /** In every text of the author's that crew-mates may read. */
@@ -28,6 +29,8 @@ export const SHARED_TEXT = 'SharedMarker';
 export const PRIVATE_TEXT = 'privatemarker';
 /** Also the value of the author's measurement and goal. */
 export const AUTHOR_BODYWEIGHT_KG = 83.217;
+
+export const AWAY_WEEK_START = '2027-03-01';
 
 export const EXERCISE_PREFERENCE = {
   restSec: 120,
@@ -155,6 +158,13 @@ async function addBodyData(author: TestUser) {
   };
 }
 
+async function addWeekData({ crewId, users: { author, member } }: ScenarioCrew) {
+  await markAwayWeek(author, AWAY_WEEK_START);
+  await nudgeMember(author, crewId, member.id);
+  for (const timeZone of ['Europe/London', author.timeZone])
+    await updateProfile(author, { timeZone });
+}
+
 async function addCard(author: TestUser, cardId: string) {
   const [selfieMediaId, storyMediaId, unusedMediaId] = await Promise.all(
     [1, 2, 3].map(() => uploadMedia(author)),
@@ -199,6 +209,7 @@ export async function createScenario(crew: ScenarioCrew) {
     rankStandard: 'womens',
   });
   await author.callRoute(dropRoutes.equipItems, { body: { color: 'color-amber' } });
+  await addWeekData(crew);
   const conversations = await addConversations(crew);
   const trainingData = await addTrainingData(author, crew.server.clock.now());
   await crew.users.member.callRoute(cheerRoutes.cheerWorkout, {

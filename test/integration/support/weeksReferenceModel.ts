@@ -5,12 +5,15 @@ import type { SimulationEvent } from '../../support/crewSimulation';
 const DAY_MS = 86_400_000;
 const EPOCH_WEEKDAY_INDEX = 3;
 
+type AwayRequest = Extract<SimulationEvent, { type: 'awayWeekRequested' }>;
+
 interface ModelWeek {
   index: number;
   goal: number;
   closedAt: number;
   isFirstWeek: boolean;
   isMetByUserId: Map<string, boolean>;
+  awayUserIds: Set<string>;
 }
 
 interface ModelDrop {
@@ -24,6 +27,8 @@ interface ModelCrew {
   joinWeeksByUserId: Map<string, number>;
   departuresByUserId: Map<string, { joinWeek: number; leftAt: number }>;
   goalEdits: { fromWeek: number; goal: number }[];
+  /** In the order in which they were made. */
+  optionEdits: { fromWeek: number; allowsAwayWeeks: boolean }[];
   openWeek: number;
   closedWeeks: ModelWeek[];
 }
@@ -39,6 +44,18 @@ function formatWeekStart(weekIndex: number): string {
 
 function getGoal(crew: ModelCrew, week: number): number {
   return crew.goalEdits.filter(({ fromWeek }) => fromWeek <= week).at(-1)!.goal;
+}
+
+function allowsAway(crew: ModelCrew, week: number): boolean {
+  return crew.optionEdits.findLast(({ fromWeek }) => fromWeek <= week)!.allowsAwayWeeks;
+}
+
+/** Counts each of the 13 windows that contain `week`. */
+function exceedsAwayLimit(awayWeeks: Set<number>, week: number): boolean {
+  const weeks = [...new Set([...awayWeeks, week])];
+  return Array.from({ length: 13 }, (_, offset) => week - offset).some(
+    (start) => weeks.filter((index) => index >= start && index < start + 13).length > 3,
+  );
 }
 
 /** A first week needs any two at the goal and cannot be missed; any other needs every required member. */
@@ -58,9 +75,22 @@ export class WeeksReferenceModel {
   private readonly crews = new Map<string, ModelCrew>();
   private readonly workouts = new Map<string, { userId: string; week: number }>();
   private readonly timeZones: Map<string, string>;
+  private readonly awayWeeks: Map<string, Set<number>>;
+  /** The latest week that each user has been in, in any of their time zones. */
+  private readonly latestWeeks = new Map<string, number>();
 
   constructor(users: { id: string; timeZone: string }[]) {
     this.timeZones = new Map(users.map(({ id, timeZone }) => [id, timeZone]));
+    this.awayWeeks = new Map(users.map(({ id }) => [id, new Set()]));
+  }
+
+  /** Returns the error code that a request to mark or unmark must get, or `null`. */
+  findAwayRefusal({ userId, weekStart, isAway }: AwayRequest, now: number): string | null {
+    const week = getWeekIndex(Date.parse(weekStart), 'UTC');
+    if (week < this.getLatestWeek(userId, now)) return 'week_ended';
+    return isAway && exceedsAwayLimit(this.awayWeeks.get(userId)!, week)
+      ? 'away_limit_reached'
+      : null;
   }
 
   /** `userId weekStart crewId` */
@@ -73,7 +103,7 @@ export class WeeksReferenceModel {
   listClosedWeeks(crewId: string) {
     let streakWeeks = 0;
     return this.crews.get(crewId)!.closedWeeks.map((week) => {
-      const { index, goal, closedAt, isMetByUserId } = week;
+      const { index, goal, closedAt, isMetByUserId, awayUserIds } = week;
       const outcome = getOutcome(week);
       if (outcome !== 'waiting') streakWeeks = outcome === 'met' ? streakWeeks + 1 : 0;
       return {
@@ -83,6 +113,7 @@ export class WeeksReferenceModel {
         streakWeeks,
         closedAt,
         isMetByUserId,
+        awayUserIds,
       };
     });
   }
@@ -94,6 +125,7 @@ export class WeeksReferenceModel {
           joinWeeksByUserId: new Map(),
           departuresByUserId: new Map(),
           goalEdits: [{ fromWeek: 0, goal: event.weeklyGoal }],
+          optionEdits: [{ fromWeek: 0, allowsAwayWeeks: event.allowsAwayWeeks }],
           openWeek: this.getUserWeek(event.userId, now),
           closedWeeks: [],
         });
@@ -111,7 +143,21 @@ export class WeeksReferenceModel {
         const fromWeek = Math.max(...this.listMemberWeeks(crew, now)) + 1;
         return void crew.goalEdits.push({ fromWeek, goal: event.weeklyGoal });
       }
+      case 'awayOptionSet': {
+        const { allowsAwayWeeks } = event;
+        const crew = this.crews.get(event.crewId)!;
+        const weeks = this.listMemberWeeks(crew, now);
+        const fromWeek = allowsAwayWeeks ? Math.min(...weeks) : Math.max(...weeks) + 1;
+        if (crew.optionEdits.at(-1)!.allowsAwayWeeks === allowsAwayWeeks) return;
+        return void crew.optionEdits.push({ fromWeek, allowsAwayWeeks });
+      }
+      case 'awayWeekRequested': {
+        if (this.findAwayRefusal(event, now)) return;
+        const week = getWeekIndex(Date.parse(event.weekStart), 'UTC');
+        return void this.awayWeeks.get(event.userId)![event.isAway ? 'add' : 'delete'](week);
+      }
       case 'timeZoneChanged':
+        this.latestWeeks.set(event.userId, this.getLatestWeek(event.userId, now));
         return void this.timeZones.set(event.userId, event.timeZone);
       case 'workoutSynced': {
         const { userId, workout } = event;
@@ -132,6 +178,10 @@ export class WeeksReferenceModel {
 
   private getUserWeek(userId: string, now: number): number {
     return getWeekIndex(now, this.timeZones.get(userId)!);
+  }
+
+  private getLatestWeek(userId: string, now: number): number {
+    return Math.max(this.latestWeeks.get(userId) ?? 0, this.getUserWeek(userId, now));
   }
 
   private listMemberWeeks(crew: ModelCrew, now: number): number[] {
@@ -166,12 +216,13 @@ export class WeeksReferenceModel {
       const joinWeek = crew.joinWeeksByUserId.get(userId);
       const closedWeek = crew.closedWeeks.find(({ index }) => index === week);
       const wasRequired = closedWeek?.isMetByUserId.has(userId);
-      if (joinWeek === undefined || (week < joinWeek && !wasRequired)) return [];
+      const wasAway = closedWeek?.awayUserIds.has(userId);
+      if (joinWeek === undefined || (week < joinWeek && !wasRequired && !wasAway)) return [];
       if (closedWeek && now - closedWeek.closedAt > 7 * DAY_MS) return [];
       if (this.countWorkouts(userId, week) < (closedWeek?.goal ?? getGoal(crew, week))) return [];
       if (wasRequired) closedWeek?.isMetByUserId.set(userId, true);
       const isSolo = closedWeek
-        ? closedWeek.isMetByUserId.size === 0
+        ? closedWeek.isMetByUserId.size + closedWeek.awayUserIds.size === 0
         : listWeekMembers(crew, week).length < 2;
       return { userId, week, crewId, isSolo };
     });
@@ -201,10 +252,23 @@ export class WeeksReferenceModel {
       const isFirstWeek = required.length === 0;
       if (isFirstWeek) required = members;
       if (members.length < 2) required = [];
+      const awayUserIds = new Set(
+        required
+          .map(([userId]) => userId)
+          .filter((userId) => allowsAway(crew, index) && this.awayWeeks.get(userId)!.has(index)),
+      );
+      required = required.filter(([userId]) => !awayUserIds.has(userId));
       const isMetByUserId = new Map(
         required.map(([userId]) => [userId, this.countWorkouts(userId, index) >= goal]),
       );
-      crew.closedWeeks.push({ index, goal, closedAt: now, isFirstWeek, isMetByUserId });
+      crew.closedWeeks.push({
+        index,
+        goal,
+        closedAt: now,
+        isFirstWeek,
+        isMetByUserId,
+        awayUserIds,
+      });
     }
   }
 }

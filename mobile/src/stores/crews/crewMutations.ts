@@ -1,4 +1,9 @@
-import { crewRoutes, type Crew, type NewCrew } from '@rackmates/core/models/crews';
+import {
+  crewRoutes,
+  type Crew,
+  type CrewChanges,
+  type NewCrew,
+} from '@rackmates/core/models/crews';
 import { getServices } from '../../services/appServices';
 import { crewsQuery } from './crewsStore';
 
@@ -20,11 +25,9 @@ export function joinCrew(code: string): Promise<Crew> {
   return storeCrewResponse(callRoute(crewRoutes.joinCrew, { body: { code } }));
 }
 
-export function renameCrew(crewId: string, name: string): Promise<Crew> {
+export function updateCrew(crewId: string, body: CrewChanges): Promise<Crew> {
   const { callRoute } = getServices().apiClient;
-  return storeCrewResponse(
-    callRoute(crewRoutes.renameCrew, { params: { crewId }, body: { name } }),
-  );
+  return storeCrewResponse(callRoute(crewRoutes.updateCrew, { params: { crewId }, body }));
 }
 
 export function setCrewPicture(crewId: string, mediaId: string | null): Promise<Crew> {

@@ -32,6 +32,7 @@ import notices from './migrations/0028_notices';
 import sharedSplits from './migrations/0031_shared_splits';
 import fairComparison from './migrations/0034_fair_comparison';
 import racksAndCheers from './migrations/0032_racks_and_cheers';
+import awayWeeks from './migrations/0030_away_weeks';
 import { runWithoutTimeouts } from './timeouts';
 
 /** A released migration never changes; a schema change adds the next number. */
@@ -67,6 +68,7 @@ const STATEMENTS_BY_MIGRATION_NAME: Record<string, string> = {
   '0031_shared_splits': sharedSplits,
   '0034_fair_comparison': fairComparison,
   '0032_racks_and_cheers': racksAndCheers,
+  '0030_away_weeks': awayWeeks,
 };
 
 const migrations = Object.fromEntries(

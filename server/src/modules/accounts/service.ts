@@ -122,7 +122,7 @@ export function createAccountsService(dependencies: AccountsDependencies): Accou
           await personalRecords.applyBodyweightChange(transaction, { user, crewIds }, since);
         }
         if (user.timeZone !== previous.timeZone) {
-          await weeks.applyTimeZoneChange(transaction, { user, crewIds });
+          await weeks.applyTimeZoneChange(transaction, { user, crewIds }, previous.timeZone);
           await challenges.applyTimeZoneChange(transaction, { user, crewIds });
         }
         return user;

@@ -54,6 +54,8 @@ export function createBootstrapService(dependencies: BootstrapDependencies): Boo
           crewRemovals: await crews.listRemovals(snapshot, user.id),
           chat: await messages.getBootstrap(snapshot, user),
           weeks: await weeks.getBootstrap(snapshot, user),
+          awayWeeks: await weeks.listAwayWeeks(snapshot, userId),
+          nudges: await weeks.listNudges(snapshot, userId),
           drops: await drops.getBootstrap(snapshot, user),
         };
       });

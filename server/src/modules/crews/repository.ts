@@ -35,6 +35,7 @@ export async function listCrews(database: Database, userId: string): Promise<Cre
     )
     .select(['crews.id', 'name', 'code', 'crews.createdAt', 'owner.userId as ownerId'])
     .select(['weeklyGoal', 'pendingGoal', 'streakWeeks', 'inviteToken', 'crews.pictureId'])
+    .select('allowsAwayWeeks')
     .select([membersJson.as('members'), formerMembersJson.as('formerMembers')])
     .where('viewer.userId', '=', userId)
     .orderBy('viewer.joinedAt')

@@ -32,8 +32,8 @@ export function registerCrewsRoutes(
   addRoute(crewRoutes.setCrewPicture, ({ userId, params, body }) =>
     crews.setPicture(userId, params.crewId, body.mediaId),
   );
-  addRoute(crewRoutes.renameCrew, ({ userId, params, body }) =>
-    crews.renameCrew(userId, params.crewId, body.name),
+  addRoute(crewRoutes.updateCrew, ({ userId, params, body }) =>
+    crews.updateCrew(userId, params.crewId, body),
   );
   addRoute(crewRoutes.regenerateCode, ({ userId, params }) =>
     crews.regenerateCode(userId, params.crewId),

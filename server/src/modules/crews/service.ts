@@ -1,4 +1,10 @@
-import type { Crew, CrewPreview, CrewRemoval, NewCrew } from '@rackmates/core/models/crews';
+import type {
+  Crew,
+  CrewChanges,
+  CrewPreview,
+  CrewRemoval,
+  NewCrew,
+} from '@rackmates/core/models/crews';
 import { ApiError } from '@rackmates/core/models/errors';
 import type { User } from '@rackmates/core/models/users';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
@@ -16,7 +22,7 @@ import * as repository from './repository';
 
 export interface CrewsService {
   listCrews: (userId: string) => Promise<Crew[]>;
-  /** A repeated `crewId` gives the owner's existing crew the name and goal of `crew`. */
+  /** A repeated `crewId` gives the owner's existing crew the values of `crew`. */
   createCrew: (userId: string, crewId: string, crew: NewCrew) => Promise<Crew>;
   joinCrew: (userId: string, typedCode: string) => Promise<Crew>;
   previewCrew: (typedCode: string) => Promise<CrewPreview>;
@@ -24,7 +30,7 @@ export interface CrewsService {
   setPicture: (ownerId: string, crewId: string, pictureId: string | null) => Promise<Crew>;
   deletePictureAsOperator: (crewId: string) => Promise<void>;
   findPictureUploaderId: (crewId: string) => Promise<string | undefined>;
-  renameCrew: (ownerId: string, crewId: string, name: string) => Promise<Crew>;
+  updateCrew: (ownerId: string, crewId: string, changes: CrewChanges) => Promise<Crew>;
   regenerateCode: (ownerId: string, crewId: string) => Promise<Crew>;
   /** Also regenerates the code, so that the removed member cannot rejoin with it. */
   removeMember: (ownerId: string, crewId: string, memberId: string) => Promise<Crew>;
@@ -58,7 +64,7 @@ async function getCrew(database: Database, crewId: string, userId: string): Prom
 }
 
 export function createCrewsService(dependencies: CrewsDependencies): CrewsService {
-  const { media, memberships, random, runTransaction, users } = dependencies;
+  const { media, memberships, messages, random, runTransaction, users, weeks } = dependencies;
   const { addMember, addOwner, endMembership, replaceOwner } =
     createMembershipOperations(dependencies);
 
@@ -108,7 +114,7 @@ export function createCrewsService(dependencies: CrewsDependencies): CrewsServic
   return {
     listCrews: (userId) => repository.listCrews(dependencies.database, userId),
 
-    createCrew: (userId, crewId, { name, weeklyGoal }) =>
+    createCrew: (userId, crewId, { name, weeklyGoal, allowsAwayWeeks }) =>
       runTransaction(async (transaction) => {
         const { database } = transaction;
         const user = await users.lockUser(transaction, userId);
@@ -119,12 +125,15 @@ export function createCrewsService(dependencies: CrewsDependencies): CrewsServic
         }
         const crew = await getCrew(database, crewId, userId);
         if (crew.ownerId !== userId) throw createNotFoundError('crewId', crewId);
-        const isCorrected = crew.name !== name || crew.weeklyGoal !== weeklyGoal;
-        if (!isCorrected) return crew;
+        const isAwayOptionChanged =
+          allowsAwayWeeks !== undefined && allowsAwayWeeks !== crew.allowsAwayWeeks;
+        if (crew.name === name && crew.weeklyGoal === weeklyGoal && !isAwayOptionChanged)
+          return crew;
         return changeCrewAsOwner(transaction, userId, crewId, async () => {
           await repository.updateCrew(database, crewId, { name });
+          if (isAwayOptionChanged) await weeks.setAwayOption(transaction, crewId, allowsAwayWeeks);
           if (crew.weeklyGoal === weeklyGoal) return;
-          await dependencies.weeks.correctCrewGoal(transaction, crewId, weeklyGoal);
+          await weeks.correctCrewGoal(transaction, crewId, weeklyGoal);
         });
       }),
 
@@ -164,10 +173,15 @@ export function createCrewsService(dependencies: CrewsDependencies): CrewsServic
     findPictureUploaderId: async (crewId) =>
       (await repository.findCrewPicture(dependencies.database, crewId))?.userId,
 
-    renameCrew: (ownerId, crewId, name) =>
-      runAsOwner(ownerId, crewId, ({ database }) =>
-        repository.updateCrew(database, crewId, { name }),
-      ),
+    updateCrew: (ownerId, crewId, { name, allowsAwayWeeks }) =>
+      runAsOwner(ownerId, crewId, async (transaction) => {
+        if (name !== undefined) await repository.updateCrew(transaction.database, crewId, { name });
+        if (allowsAwayWeeks === undefined) return;
+        if (await weeks.setAwayOption(transaction, crewId, allowsAwayWeeks)) {
+          const type = allowsAwayWeeks ? 'awayWeeksAllowed' : 'awayWeeksDisallowed';
+          await messages.postNotice(transaction, { crewId, userId: ownerId }, { type });
+        }
+      }),
 
     regenerateCode: (ownerId, crewId) =>
       runAsOwner(ownerId, crewId, (transaction) => regenerateCode(transaction, crewId)),

@@ -1,6 +1,7 @@
 import type { Message, NewMessage } from '@rackmates/core/models/messages';
 import { assertValidContent, createQuote } from '@rackmates/core/rules/messageContent';
-import { getThreadType } from '@rackmates/core/rules/threadIds';
+import { getDirectThreadId, getThreadType } from '@rackmates/core/rules/threadIds';
+import { randomUUID } from 'node:crypto';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import { createNotFoundError } from '../errors';
@@ -21,6 +22,11 @@ import { insertTextMessage } from './writeRepository';
 export interface SendOperations {
   /** A repeated id returns the stored message in its current state, and emits nothing. */
   sendMessage: (senderId: string, message: NewMessage) => Promise<Message>;
+  /** Sends a text as part of `transaction`. The caller has locked a shared crew and checked blocks. */
+  insertDirectMessage: (
+    transaction: Transaction,
+    message: { senderId: string; recipientId: string; body: string },
+  ) => Promise<void>;
   sendTypingSignal: (userId: string, threadId: string) => Promise<void>;
 }
 
@@ -122,6 +128,17 @@ export function createSendOperations(dependencies: SendDependencies): SendOperat
           )
         : await insertPlainMessage(senderId, newMessage);
       return message ?? getSentMessage(senderId, newMessage);
+    },
+
+    async insertDirectMessage(transaction, { senderId, recipientId, body }) {
+      const threadId = getDirectThreadId(senderId, recipientId);
+      const thread = { id: threadId, crewId: null };
+      await addThreadMembers(transaction.database, thread, [senderId, recipientId]);
+      await insertMessageWithReferences(transaction, senderId, {
+        id: randomUUID(),
+        threadId,
+        body,
+      });
     },
 
     async sendTypingSignal(userId, threadId) {

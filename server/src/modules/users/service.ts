@@ -52,6 +52,7 @@ export interface UsersService {
   listPublicUsers: (database: Database, userIds: readonly string[]) => Promise<PublicUser[]>;
   /** Rejects with `not_found` unless the other user is in, or has written in, one of the user's threads. */
   assertContact: (database: Database, userId: string, otherUserId: string) => Promise<void>;
+  hasBlockBetween: (database: Database, userId: string, otherUserId: string) => Promise<boolean>;
   /** Rejects with `user_blocked` when either user blocks the other. */
   assertNotBlocked: (database: Database, userId: string, otherUserId: string) => Promise<void>;
   getBootstrap: (database: Database, user: User) => Promise<AccountBootstrap>;
@@ -101,6 +102,7 @@ export function createUsersService({ clock }: Pick<Infrastructure, 'clock'>): Us
     insertBlock: repository.insertBlock,
     deleteBlock: repository.deleteBlock,
     listBlockerIds: repository.listBlockerIds,
+    hasBlockBetween: repository.hasBlockBetween,
     listPublicUsers: repository.listPublicUsers,
 
     async assertContact(database, userId, otherUserId) {

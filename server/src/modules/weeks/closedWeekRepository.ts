@@ -3,25 +3,34 @@ import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import { matchAnyValue } from '../../infrastructure/database/expressions';
 
-export interface StoredWeek extends Omit<ClosedWeek, 'outcome' | 'closedAt'> {
+export interface StoredWeek extends Omit<ClosedWeek, 'outcome' | 'closedAt' | 'awayUserIds'> {
   crewId: string;
+  /** The members whom an away week excused. */
+  awayProgress: WeekProgress[];
   isFirstWeek: boolean;
   closedAt: Date;
 }
 
 type WeekKey = Pick<StoredWeek, 'crewId' | 'weekStart'>;
 
-const progressColumn = sql<WeekProgress[]>`(
-  SELECT coalesce(json_agg(
-    json_build_object('userId', user_id, 'workoutCount', workout_count, 'isMet', is_met)
-    ORDER BY workout_count DESC, user_id
-  ), '[]')
-  FROM week_progress
-  WHERE (crew_id, week_start) = (closed_weeks.crew_id, closed_weeks.week_start)
-)`.as('progress');
+function selectProgress({ isAway }: { isAway: boolean }) {
+  return sql<WeekProgress[]>`(
+    SELECT coalesce(json_agg(
+      json_build_object('userId', user_id, 'workoutCount', workout_count, 'isMet', is_met)
+      ORDER BY workout_count DESC, user_id
+    ), '[]')
+    FROM week_progress
+    WHERE (crew_id, week_start) = (closed_weeks.crew_id, closed_weeks.week_start)
+      AND is_away = ${sql.lit(isAway)}
+  )`;
+}
 
 function selectWeeks(database: Database) {
-  return database.selectFrom('closedWeeks').selectAll().select(progressColumn);
+  return database
+    .selectFrom('closedWeeks')
+    .selectAll()
+    .select(selectProgress({ isAway: false }).as('progress'))
+    .select(selectProgress({ isAway: true }).as('awayProgress'));
 }
 
 /** Returns one week of each crew that has closed it. */
@@ -74,9 +83,10 @@ export async function insertWeeks(database: Database, weeks: readonly StoredWeek
       })),
     )
     .execute();
-  const progressRows = weeks.flatMap(({ crewId, weekStart, progress }) =>
-    progress.map((entry) => ({ crewId, weekStart, ...entry })),
-  );
+  const progressRows = weeks.flatMap(({ crewId, weekStart, progress, awayProgress }) => [
+    ...progress.map((entry) => ({ crewId, weekStart, ...entry, isAway: false })),
+    ...awayProgress.map((entry) => ({ crewId, weekStart, ...entry, isAway: true })),
+  ]);
   if (progressRows.length > 0) {
     await database.insertInto('weekProgress').values(progressRows).execute();
   }

@@ -11,6 +11,7 @@ interface GoalMember extends WeekMember {
 
 /** A crew's stored goal state, with its current members and their counts from the open week on. */
 export interface CrewGoal extends Omit<WeekStatus, 'closesAt' | 'members'> {
+  bestStreakWeeks: number;
   members: GoalMember[];
 }
 
@@ -20,6 +21,7 @@ export interface DueCrew {
 }
 
 function selectMembers(now: number) {
+  const firstWeekStart = sql`least(open_week_start, ${getEarliestCurrentWeekStart(now)}::date)`;
   return sql<GoalMember[]>`(
     SELECT coalesce(json_agg(json_build_object(
       'userId', memberships.user_id,
@@ -28,9 +30,13 @@ function selectMembers(now: number) {
       'progress', ARRAY(
         SELECT json_build_object('weekStart', week_start, 'workoutCount', count(*))
         FROM workouts
-        WHERE workouts.user_id = memberships.user_id AND is_counted
-          AND week_start >= least(open_week_start, ${getEarliestCurrentWeekStart(now)}::date)
+        WHERE workouts.user_id = memberships.user_id AND is_counted AND week_start >= ${firstWeekStart}
         GROUP BY week_start ORDER BY week_start
+      ),
+      'awayWeekStarts', ARRAY(
+        SELECT week_start FROM away_weeks
+        WHERE away_weeks.user_id = memberships.user_id AND week_start >= ${firstWeekStart}
+        ORDER BY week_start
       )
     ) ORDER BY joined_at, memberships.user_id), '[]')
     FROM memberships JOIN users ON users.id = memberships.user_id
@@ -52,6 +58,10 @@ const endedStreakColumn = sql<WeekStatus['endedStreak']>`(
   ORDER BY week_start DESC LIMIT 1
 )`.as('endedStreak');
 
+const bestStreakColumn = sql<number>`(
+  SELECT coalesce(max(streak_weeks), 0) FROM closed_weeks WHERE crew_id = crew_goals.crew_id
+)`.as('bestStreakWeeks');
+
 export function listCrewGoals(
   database: Database,
   crewIds: readonly string[],
@@ -60,6 +70,7 @@ export function listCrewGoals(
   return database
     .selectFrom('crewGoals')
     .select(['crewId', 'weeklyGoal', 'goalChanges', 'streakWeeks', 'openWeekStart', 'revision'])
+    .select(['awayPeriods', bestStreakColumn])
     .select([previousWeeklyGoalColumn, endedStreakColumn, selectMembers(now).as('members')])
     .where('crewId', '=', matchAnyValue(crewIds))
     .orderBy('crewId')
@@ -88,6 +99,7 @@ export async function upsertCrewGoals(
         crewId: status.crewId,
         weeklyGoal: status.weeklyGoal,
         goalChanges: JSON.stringify(status.goalChanges),
+        awayPeriods: JSON.stringify(status.awayPeriods ?? []),
         streakWeeks: status.streakWeeks,
         openWeekStart: status.openWeekStart,
         closesAt: new Date(status.closesAt),
@@ -98,6 +110,7 @@ export async function upsertCrewGoals(
       conflict.column('crewId').doUpdateSet((builder) => ({
         weeklyGoal: builder.ref('excluded.weeklyGoal'),
         goalChanges: builder.ref('excluded.goalChanges'),
+        awayPeriods: builder.ref('excluded.awayPeriods'),
         streakWeeks: builder.ref('excluded.streakWeeks'),
         openWeekStart: builder.ref('excluded.openWeekStart'),
         closesAt: builder.ref('excluded.closesAt'),

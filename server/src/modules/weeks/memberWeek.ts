@@ -58,6 +58,11 @@ function isAcceptingWorkouts(
     : weekStart >= addWeeks(goal.openWeekStart, -1);
 }
 
+/** An away member still earns the crew's drop. */
+function listWeekMembers({ progress, awayProgress }: StoredWeek): StoredWeek['progress'] {
+  return [...progress, ...awayProgress];
+}
+
 function hasEarnedDrop(
   { goal, closedWeek }: CrewWeekState,
   { userId, weekStart, workoutCount }: MemberCount,
@@ -68,7 +73,7 @@ function hasEarnedDrop(
       (member) => member.userId === userId && hasJoinedByWeekEnd(member, weekStart),
     ) ||
     // A member who has left and rejoined since has a later join date, but still has their row.
-    (closedWeek?.progress ?? []).some((entry) => entry.userId === userId);
+    (closedWeek ? listWeekMembers(closedWeek) : []).some((entry) => entry.userId === userId);
   return wasMember && workoutCount >= weeklyGoal;
 }
 
@@ -76,7 +81,9 @@ function listDropSources(states: readonly CrewWeekState[], count: MemberCount): 
   return states
     .filter((state) => hasEarnedDrop(state, count))
     .map(({ goal, closedWeek }) => {
-      const members = closedWeek?.progress ?? selectRequiredMembers(goal.members, count.weekStart);
+      const members = closedWeek
+        ? listWeekMembers(closedWeek)
+        : selectRequiredMembers(goal.members, count.weekStart);
       return { crewId: goal.crewId, isSolo: members.length === 0 };
     });
 }

@@ -18,7 +18,8 @@ import type { Database } from '../../infrastructure/database/database';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { LockedUser, MembershipChange, WorkoutChange } from '../changes';
 import { buildPage } from '../pages';
-import type { UsersService } from '../users/service';
+import { advanceReachedWeek } from './awayWeekRepository';
+import { createAwayWeekOperations, type AwayWeekOperations } from './awayWeeks';
 import { listWeeksBefore } from './closedWeekRepository';
 import {
   getCrewGoal,
@@ -28,19 +29,24 @@ import {
   type CrewGoal,
 } from './goalRepository';
 import { evaluateMemberWeek, grantWeekDrops, type MemberWeekDependencies } from './memberWeek';
+import { createNudgeOperations, type NudgeDependencies, type NudgeOperations } from './nudges';
 import { closeDueWeeks, type WeekCloseDependencies } from './weekClose';
 import { convertToWeekStatus, listTimeZones, publishCrewGoals } from './weekStatus';
 
 const PAGE_SIZE = 20;
 
-export interface WeeksService {
+export interface WeeksService extends AwayWeekOperations, NudgeOperations {
   /** Call after the owner's membership is inserted, and before `applyMembershipChange`. */
   createCrewGoal: (transaction: Transaction, crewId: string, weeklyGoal: number) => Promise<void>;
   /** Replaces the goal that a locked crew was created with, at once while nobody else depends on it. */
   correctCrewGoal: (transaction: Transaction, crewId: string, weeklyGoal: number) => Promise<void>;
   applyWorkoutChange: (transaction: Transaction, change: WorkoutChange) => Promise<void>;
   applyMembershipChange: (transaction: Transaction, change: MembershipChange) => Promise<void>;
-  applyTimeZoneChange: (transaction: Transaction, lockedUser: LockedUser) => Promise<void>;
+  applyTimeZoneChange: (
+    transaction: Transaction,
+    lockedUser: LockedUser,
+    previousTimeZone: string,
+  ) => Promise<void>;
   updateWeeklyGoal: (userId: string, crewId: string, weeklyGoal: number) => Promise<WeekStatus>;
   closeDueWeeks: () => Promise<void>;
   getWeekStatus: (userId: string, crewId: string) => Promise<WeekStatus>;
@@ -49,9 +55,7 @@ export interface WeeksService {
   getBootstrap: (database: Database, user: User) => Promise<WeeksBootstrap>;
 }
 
-interface WeeksDependencies extends MemberWeekDependencies, WeekCloseDependencies {
-  users: UsersService;
-}
+type WeeksDependencies = MemberWeekDependencies & NudgeDependencies & WeekCloseDependencies;
 
 export function createWeeksService(dependencies: WeeksDependencies): WeeksService {
   const { clock, memberships, runTransaction, users } = dependencies;
@@ -104,6 +108,9 @@ export function createWeeksService(dependencies: WeeksDependencies): WeeksServic
   }
 
   return {
+    ...createAwayWeekOperations(dependencies),
+    ...createNudgeOperations(dependencies),
+
     async createCrewGoal({ database }, crewId, weeklyGoal) {
       const timeZone = await getOwnerTimeZone(database, crewId);
       const openWeekStart = getWeekStart(clock.now(), timeZone);
@@ -146,7 +153,9 @@ export function createWeeksService(dependencies: WeeksDependencies): WeeksServic
       await creditCurrentWeek(transaction, goal, userId);
     },
 
-    async applyTimeZoneChange(transaction, { crewIds }) {
+    async applyTimeZoneChange(transaction, { user, crewIds }, previousTimeZone) {
+      const weekStart = getWeekStart(clock.now(), previousTimeZone);
+      await advanceReachedWeek(transaction.database, { userId: user.id, weekStart });
       const goals = await listCrewGoals(transaction.database, crewIds, clock.now());
       await publishCrewGoals(transaction, goals);
     },
@@ -182,6 +191,7 @@ export function createWeeksService(dependencies: WeeksDependencies): WeeksServic
       const weeks = storedWeeks.map((week) => ({
         ...week,
         outcome: getWeekOutcome(week),
+        awayUserIds: week.awayProgress.map((entry) => entry.userId),
         closedAt: week.closedAt.getTime(),
       }));
       return buildPage(weeks, PAGE_SIZE, ({ weekStart }) => weekStart);

@@ -1,3 +1,5 @@
+import type { WeekMember, WeekProgress } from '@rackmates/core/models/weeks';
+import { partitionRequiredMembers } from '@rackmates/core/rules/awayWeeks';
 import { LIVE_TIMEOUT_MS } from '@rackmates/core/rules/liveWorkouts';
 import { advanceStreak, getWeekOutcome } from '@rackmates/core/rules/streaks';
 import {
@@ -5,12 +7,11 @@ import {
   advanceGoalSchedule,
   getWorkoutCount,
   isFirstWeek,
-  selectRequiredMembers,
 } from '@rackmates/core/rules/weeks';
 import type { Database } from '../../infrastructure/database/database';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { MembershipsService } from '../memberships/service';
-import type { CrewPostDraft, MessagesService } from '../messages/service';
+import type { MessagesService } from '../messages/service';
 import { insertWeeks, type StoredWeek } from './closedWeekRepository';
 import {
   listCrewGoals,
@@ -19,7 +20,7 @@ import {
   type CrewGoal,
   type DueCrew,
 } from './goalRepository';
-import { createStreakPostDraft } from './streakPosts';
+import { createClosePostDrafts } from './streakPosts';
 import { getCloseTime, publishCrewGoals } from './weekStatus';
 
 /** Crews per transaction. A larger batch holds each crew's lock for longer. */
@@ -36,11 +37,16 @@ export interface WeekCloseDependencies extends Pick<
 function evaluateOpenWeek(goal: CrewGoal, now: number): StoredWeek {
   const { crewId, openWeekStart: weekStart } = goal;
   const { weeklyGoal } = advanceGoalSchedule(goal, weekStart);
-  const progress = selectRequiredMembers(goal.members, weekStart).map((member) => {
+  const { requiredMembers, excusedMembers } = partitionRequiredMembers(goal, weekStart);
+  const getProgress = (member: WeekMember): WeekProgress => {
     const workoutCount = getWorkoutCount(member, weekStart);
     return { userId: member.userId, workoutCount, isMet: workoutCount >= weeklyGoal };
-  });
-  const results = { isFirstWeek: isFirstWeek(goal.members, weekStart), progress };
+  };
+  const results = {
+    isFirstWeek: isFirstWeek(goal.members, weekStart),
+    progress: requiredMembers.map(getProgress),
+    awayProgress: excusedMembers.map(getProgress),
+  };
   const streakWeeks = advanceStreak(goal.streakWeeks, getWeekOutcome(results));
   return { ...results, crewId, weekStart, weeklyGoal, streakWeeks, closedAt: new Date(now) };
 }
@@ -62,23 +68,9 @@ function openNextWeek(goal: CrewGoal, week: StoredWeek): CrewGoal {
     openWeekStart,
     previousWeeklyGoal: weeklyGoal,
     streakWeeks,
+    bestStreakWeeks: Math.max(goal.bestStreakWeeks, streakWeeks),
     endedStreak: getEndedStreak(goal, week),
   };
-}
-
-/** Returns `null` for a waiting week, and for an inactive crew that had no streak to lose. */
-function createClosePostDraft(goal: CrewGoal, week: StoredWeek): CrewPostDraft | null {
-  const { weekStart, streakWeeks, progress } = week;
-  const previousStreakWeeks = goal.streakWeeks;
-  const outcome = getWeekOutcome(week);
-  const hasWorkouts = progress.some(({ workoutCount }) => workoutCount > 0);
-  if (outcome === 'waiting' || (!hasWorkouts && previousStreakWeeks === 0)) return null;
-  return createStreakPostDraft(goal.crewId, {
-    weekStart,
-    outcome,
-    previousStreakWeeks,
-    streakWeeks,
-  });
 }
 
 /** Checks again under the lock: another server may have closed the week, or a member changed zone. */
@@ -107,7 +99,7 @@ function closeOpenWeeks(
     const results = goals.map((goal) => ({ goal, week: evaluateOpenWeek(goal, now) }));
     const closedWeeks = results.map(({ week }) => week);
     const nextGoals = results.map(({ goal, week }) => openNextWeek(goal, week));
-    const posts = results.flatMap(({ goal, week }) => createClosePostDraft(goal, week) ?? []);
+    const posts = await createClosePostDrafts(transaction.database, results);
     await insertWeeks(transaction.database, closedWeeks);
     await publishCrewGoals(transaction, nextGoals);
     await messages.upsertCrewPosts(transaction, posts);

@@ -16,10 +16,11 @@ export function convertToWeekStatus(goal: CrewGoal): WeekStatus {
   return {
     ...goal,
     closesAt: getCloseTime(goal),
-    members: goal.members.map(({ userId, firstRequiredWeekStart, progress }) => ({
+    members: goal.members.map(({ userId, firstRequiredWeekStart, progress, awayWeekStarts }) => ({
       userId,
       firstRequiredWeekStart,
       progress,
+      awayWeekStarts,
     })),
   };
 }

@@ -111,7 +111,7 @@ describe('owner actions', () => {
     const { crew, maya, sam } = await createCrewOfThree();
     const params = { crewId: crew.id };
     const requests = [maya, await server.createUser()].flatMap((user) => [
-      user.callRoute(crewRoutes.renameCrew, { params, body: { name: 'Mine' } }),
+      user.callRoute(crewRoutes.updateCrew, { params, body: { name: 'Mine' } }),
       user.callRoute(crewRoutes.regenerateCode, { params }),
       removeMember(user, crew.id, sam.id),
     ]);

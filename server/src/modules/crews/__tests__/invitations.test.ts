@@ -22,7 +22,7 @@ const previewCrew = (user: TestUser, code: string) =>
 test('the page shows the name as text, the code and the links, and no member', async () => {
   const owner = await server.createUser({ displayName: 'Zebedee' });
   const crew = await createCrew(owner);
-  await owner.callRoute(crewRoutes.renameCrew, {
+  await owner.callRoute(crewRoutes.updateCrew, {
     params: { crewId: crew.id },
     body: { name: '</title><b>"A" & B' },
   });

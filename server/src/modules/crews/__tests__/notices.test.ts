@@ -86,7 +86,7 @@ test('only a removed member is told, by event and in the bootstrap, until they r
     (await user.callRoute(bootstrapRoutes.getBootstrap)).crewRemovals;
   await leaveCrew(maya, crewId);
   const crew = await removeMember(alex, crewId, sam.id);
-  await alex.callRoute(crewRoutes.renameCrew, {
+  await alex.callRoute(crewRoutes.updateCrew, {
     params: { crewId },
     body: { name: 'Secret name' },
   });

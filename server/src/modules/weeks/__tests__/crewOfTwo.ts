@@ -18,11 +18,11 @@ export const [WEEK_1, WEEK_2, WEEK_3, WEEK_4] = [
 
 export async function createCrewOfTwo(
   server: TestServer,
-  { weeklyGoal = 1, timeZones = ['UTC', 'UTC'] } = {},
+  { weeklyGoal = 1, timeZones = ['UTC', 'UTC'], allowsAwayWeeks = false } = {},
 ) {
   const owner = await server.createUser({ timeZone: timeZones[0] });
   const member = await server.createUser({ timeZone: timeZones[1] });
-  const crew = await createCrew(owner, [member], { weeklyGoal });
+  const crew = await createCrew(owner, [member], { weeklyGoal, allowsAwayWeeks });
   return {
     crew,
     owner,
