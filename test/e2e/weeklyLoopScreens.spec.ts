@@ -89,7 +89,7 @@ test('the goal, past weeks and drops are finished screens', async ({ server, ope
   ).toBeVisible();
   await expect(getButton(page, 'Tuesday: trained')).toBeVisible();
   await expect(getButton(page, 'Streak ended')).toBeVisible();
-  await expectScreenWithText(page, 'goal-met', `Waiting on ${LONG_NAME}`);
+  await expectScreenWithText(page, 'goal-met', `On track, if ${LONG_NAME} adds one`);
   await pressButton(page, 'switch crew');
   await expectScreenWithText(page, 'crew-switcher', 'Lunch Lifters');
   await pressButton(page, '3 members');

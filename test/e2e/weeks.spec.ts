@@ -24,7 +24,7 @@ const TIME_TO_MONDAY_MS = 5 * DAY_MS;
 const getGoalRing = (page: Page): Locator => page.getByRole('progressbar', { name: 'Weekly goal' });
 const getReadyDrop = (page: Page): Locator =>
   page.getByRole('button', { name: 'Your drop is ready' });
-const getMemberCount = (page: Page, name: string): Locator => page.getByRole('group', { name });
+const getMemberCount = (page: Page, name: string): Locator => page.getByRole('button', { name });
 
 /** Alex and Maya each have 1 of 2 workouts. With `hasStreak` the crew also met the previous week. */
 async function createCrewAtOneWorkout(server: TestServer, { hasStreak }: { hasStreak: boolean }) {
@@ -162,7 +162,7 @@ test('in en-US, a Sunday and a Monday workout count in separate weeks before and
   const page = await openApp(alex, '/', { locale: 'en-US' });
   await expect(getGoalRing(page)).toHaveText('2/2');
   await expect(page.getByText('Last day')).toBeVisible();
-  await expect(page.getByText('Waiting on Maya')).toBeVisible();
+  await expect(page.getByText('On track, if Maya adds one')).toBeVisible();
 
   await advanceTime(DAY_MS);
   await expect(getGoalRing(page)).toHaveText('0/2');

@@ -18,6 +18,7 @@ export interface MemberProgress {
   /** Whether the streak depends on this member in this week. */
   isRequired: boolean;
   isAway: boolean;
+  awayWeekStarts: string[];
   /** The member would be required, but is away in a crew that allows it. */
   isExcused: boolean;
 }
@@ -46,6 +47,8 @@ export interface CrewWeek {
   /** The viewer comes first. */
   members: MemberProgress[];
   metCount: number;
+  /** The members who are at the goal or not excused. */
+  participantCount: number;
 }
 
 interface Viewer {
@@ -85,6 +88,7 @@ export function summarizeCrewWeek(
       isMet: workoutCount >= weeklyGoal,
       isRequired: requiredMembers.some(({ userId }) => userId === user.id),
       isAway: member !== undefined && isMemberAway(member, weekStart),
+      awayWeekStarts: member?.awayWeekStarts ?? [],
       isExcused: excusedMembers.some(({ userId }) => userId === user.id),
     };
   });
@@ -113,5 +117,6 @@ export function summarizeCrewWeek(
     viewer,
     members: [viewer, ...members.filter((member) => member !== viewer)],
     metCount: members.filter(({ isMet }) => isMet).length,
+    participantCount: members.filter(({ isMet, isExcused }) => isMet || !isExcused).length,
   };
 }

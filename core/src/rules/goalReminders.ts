@@ -1,5 +1,6 @@
-import type { GoalSchedule } from '../models/weeks';
+import type { GoalSchedule, WeekStatus } from '../models/weeks';
 import type { Workout } from '../models/workouts';
+import { isMemberExcused } from './awayWeeks';
 import { addDays, convertFromLocalTime, getWeekStart, HOUR_MS } from './calendar';
 import { addWeeks, advanceGoalSchedule, countWeekWorkouts, DAYS_PER_WEEK } from './weeks';
 
@@ -15,7 +16,8 @@ export interface GoalReminder {
 
 interface ReminderInput {
   /** One per crew. */
-  schedules: readonly GoalSchedule[];
+  schedules: readonly (GoalSchedule & Pick<WeekStatus, 'awayPeriods'>)[];
+  awayWeekStarts?: string[];
   workouts: readonly Workout[];
   now: number;
   timeZone: string;
@@ -23,9 +25,9 @@ interface ReminderInput {
 
 function listWeekReminders(input: ReminderInput, weekStart: string): GoalReminder[] {
   const workoutCount = countWeekWorkouts(input.workouts, weekStart);
-  const goals = input.schedules.map(
-    (schedule) => advanceGoalSchedule(schedule, weekStart).weeklyGoal,
-  );
+  const goals = input.schedules
+    .filter((schedule) => !isMemberExcused(schedule, input, weekStart))
+    .map((schedule) => advanceGoalSchedule(schedule, weekStart).weeklyGoal);
   return Array.from(new Set(goals), (weeklyGoal) => weeklyGoal - workoutCount)
     .filter((remainingCount) => remainingCount >= 1 && remainingCount <= DAYS_PER_WEEK)
     .map((remainingCount) => {

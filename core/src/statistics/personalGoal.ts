@@ -27,16 +27,22 @@ export function createGoalLookup(changes: readonly GoalChange[]): (weekStart: st
   return (weekStart) => findGoal(weekStart) ?? initialGoal;
 }
 
-/** Counts the consecutive weeks that met their goal. The current week can only extend the streak. */
+/** Counts the consecutive weeks that met their goal. The current week and an away week can only extend it. */
 export function computePersonalStreak(
   workoutCountsByWeek: Readonly<Record<string, number>>,
   changes: readonly GoalChange[],
   currentWeekStart: string,
+  awayWeekStarts: readonly string[] = [],
 ): number {
   const getGoal = createGoalLookup(changes);
   const isMet = (weekStart: string): boolean =>
     (workoutCountsByWeek[weekStart] ?? 0) >= getGoal(weekStart);
-  let closedWeekCount = 0;
-  while (isMet(addWeeks(currentWeekStart, -1 - closedWeekCount))) closedWeekCount += 1;
-  return closedWeekCount + Number(isMet(currentWeekStart));
+  const optionalWeekStarts = [currentWeekStart, ...awayWeekStarts];
+  let streakWeeks = 0;
+  let weekStart = currentWeekStart;
+  while (isMet(weekStart) || optionalWeekStarts.includes(weekStart)) {
+    streakWeeks += Number(isMet(weekStart));
+    weekStart = addWeeks(weekStart, -1);
+  }
+  return streakWeeks;
 }

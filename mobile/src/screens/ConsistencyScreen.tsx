@@ -11,6 +11,7 @@ import { PersonalGoalSummary } from '../components/progress/PersonalGoalSummary'
 import { TotalsCard } from '../components/progress/TotalsCard';
 import { YearCard } from '../components/progress/YearCard';
 import { AfterPaint, Card, Screen, ScreenHeader, Text } from '../components/ui';
+import { AwayWeeksRow } from '../components/weeks/AwayWeeksRow';
 import { useLocalDate } from '../hooks/time/useLocalDate';
 import { setPersonalGoal } from '../stores/progress/progressStore';
 import { usePersonalEntities } from '../stores/sync/personalEntitiesStore';
@@ -32,6 +33,7 @@ export function ConsistencyScreen(): ReactElement {
           Only you see this weekly goal. A workout counts from{' '}
           {formatDuration(MIN_COUNTED_DURATION_SEC)} and {MIN_COUNTED_DONE_SETS} sets.
         </Text>
+        <AwayWeeksRow />
       </Card>
       <TotalsCard />
       <AfterPaint>

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { newCrewSchema } from '@rackmates/core/models/crews';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { AwayOptionField } from '../components/crews/AwayOptionField';
 import { CREW_NAME_FIELD } from '../components/crews/crewFields';
 import { useEnterCrew } from '../components/crews/useEnterCrew';
 import { WeeklyGoalField } from '../components/crews/WeeklyGoalField';
@@ -17,7 +18,7 @@ export function CreateCrewScreen(): ReactElement {
   const [crewId] = useState(getServices().generateId);
   const form = useForm({
     resolver: zodResolver(newCrewSchema),
-    defaultValues: { name: '', weeklyGoal: DEFAULT_WEEKLY_GOAL },
+    defaultValues: { name: '', weeklyGoal: DEFAULT_WEEKLY_GOAL, allowsAwayWeeks: false },
   });
   const enterCrew = useEnterCrew();
   const submit = useFormSubmit(form, (values) => createCrew(crewId, values).then(enterCrew));
@@ -28,6 +29,7 @@ export function CreateCrewScreen(): ReactElement {
     >
       <FormTextField {...CREW_NAME_FIELD} control={form.control} autoFocus />
       <WeeklyGoalField control={form.control} />
+      <AwayOptionField control={form.control} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import type { ClosedWeek, StreakPost, WeekStatus } from '@rackmates/core/models/weeks';
+import type { ClosedWeek, StreakPost, WeekRecap, WeekStatus } from '@rackmates/core/models/weeks';
 import type { CrewWeek } from '@rackmates/core/rules/crewWeek';
 import { getWeekEnd } from '@rackmates/core/rules/weeks';
 import dayjs from 'dayjs';
@@ -33,7 +33,10 @@ export function formatWeekRange(weekStart: string, now: number): string {
 /** Says what ended the last streak, if none is running, and what this week needs. */
 export function explainStreak(week: CrewWeek, now: number): string {
   const { streakWeeks, endedStreak, isFirstWeek, members, weeklyGoal } = week;
-  const subject = isFirstWeek && members.length > 2 ? 'two of you log' : 'everyone logs';
+  const everyone = members.some(({ isExcused }) => isExcused)
+    ? "everyone who isn't away"
+    : 'everyone';
+  const subject = isFirstWeek && members.length > 2 ? 'two of you log' : `${everyone} logs`;
   const condition = `when ${subject} ${formatCount(weeklyGoal, 'workout')} by Sunday night.`;
   if (!endedStreak) return `${streakWeeks > 0 ? 'Grows' : 'Starts'} ${condition}`;
   const weekRange = formatWeekRange(endedStreak.missedWeekStart, now);
@@ -51,24 +54,6 @@ export function describeRemainingWorkouts(
   const subject = `${isSingular ? 'One' : remainingCount} ${noun}`;
   if (!isDropAvailable) return `${subject} to meet your goal`;
   return `${subject} ${isSingular ? 'opens' : 'open'} your drop`;
-}
-
-/** Names who the streak depends on. A viewer below the goal is told only when they are the last. */
-export function describeCrewProgress({
-  viewer,
-  members,
-  isWaitingForMember,
-  isFirstWeek,
-  outcome,
-}: CrewWeek): string | null {
-  if (isWaitingForMember) return null;
-  if (outcome === 'met') return viewer.isMet ? 'Streak is safe' : null;
-  const unmetMembers = members.filter(({ isRequired, isMet }) => isRequired && !isMet);
-  const lastMember = unmetMembers.length === 1 ? unmetMembers[0] : undefined;
-  if (!viewer.isMet) return lastMember === viewer ? 'Waiting on you' : null;
-  if (unmetMembers.length === 0) return null;
-  if (isFirstWeek && !lastMember) return 'Waiting on one more';
-  return `Waiting on ${lastMember?.user.displayName ?? `${unmetMembers.length} others`}`;
 }
 
 /** "New goal: 4 workouts from Mon 11 Jan, then 5 workouts from Mon 18 Jan" */
@@ -97,14 +82,31 @@ export function describeStreakPost(post: StreakPost, now: number): string {
   }
 }
 
-/** "Missed · 3 of 4 reached 3 workouts" */
-export function describeClosedWeek({ outcome, progress, weeklyGoal }: ClosedWeek): string {
+/** "4 of 4 hit the goal · 1 away · best streak yet" */
+export function describeRecapMembers(recap: WeekRecap, streakWeeks: number): string {
+  const { metCount, requiredCount, awayCount, previousBestStreakWeeks } = recap;
+  const bestStreak = streakWeeks > previousBestStreakWeeks ? 'yet' : previousBestStreakWeeks;
+  return [
+    `${metCount} of ${requiredCount} hit the goal`,
+    awayCount > 0 && `${awayCount} away`,
+    previousBestStreakWeeks > 0 && `best streak ${bestStreak}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** "Missed · 3 of 4 reached 3 workouts · 1 away" */
+export function describeClosedWeek(week: ClosedWeek): string {
+  const { outcome, progress, weeklyGoal, awayUserIds = [] } = week;
+  if (progress.length === 0)
+    return `Paused · ${awayUserIds.length > 0 ? 'everyone away' : 'only one member'}`;
   const metCount = progress.filter(({ isMet }) => isMet).length;
   const goalText = formatCount(weeklyGoal, 'workout');
   const reachedText = `${metCount} of ${progress.length} reached ${goalText}`;
-  return {
+  const resultText = {
     met: `Met · ${metCount === progress.length ? `${goalText} each` : reachedText}`,
     missed: `Missed · ${reachedText}`,
-    waiting: progress.length > 0 ? `First week · ${reachedText}` : 'Paused · only one member',
+    waiting: `First week · ${reachedText}`,
   }[outcome];
+  return awayUserIds.length > 0 ? `${resultText} · ${awayUserIds.length} away` : resultText;
 }

@@ -7,6 +7,8 @@ import { useThread } from '../../stores/chat/chatStore';
 import { setCrewPicture } from '../../stores/crews/crewMutations';
 import { ListRow, ListSection, SwitchRow } from '../ui';
 import { PictureRow } from '../users/PictureRow';
+import { AwayOptionRow } from '../weeks/AwayOptionRow';
+import { AwayWeeksRow } from '../weeks/AwayWeeksRow';
 import { WeeklyGoalRow } from '../weeks/WeeklyGoalRow';
 import { CrewAvatar } from './CrewAvatar';
 import { RenameCrewSheet } from './RenameCrewSheet';
@@ -29,6 +31,8 @@ export function CrewDetailsSection({ crew }: { crew: Crew }): ReactElement {
         />
       )}
       <WeeklyGoalRow crewId={crew.id} />
+      <AwayOptionRow crewId={crew.id} />
+      <AwayWeeksRow />
       {isOwner && (
         <ListRow
           icon="autorenew"

@@ -19,7 +19,7 @@ export function CrewNextSteps({ week }: { week: CrewWeek }): ReactElement {
   return (
     <>
       <ListSection title="Up next">
-        {!viewer.isMet && (
+        {!viewer.isMet && !viewer.isExcused && (
           <ListRow
             icon="fitness-center"
             title={describeRemainingWorkouts(week, false)}

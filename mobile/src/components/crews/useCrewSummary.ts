@@ -7,7 +7,7 @@ export function useCrewSummary({ id, members }: Crew): string {
   const week = useCrewWeek(id);
   if (members.length === 1) return 'Just you so far';
   const memberCountText = formatCount(members.length, 'member');
-  return week
-    ? `${memberCountText} · ${week.metCount} of ${week.members.length} at goal`
+  return week && week.participantCount > 0
+    ? `${memberCountText} · ${week.metCount} of ${week.participantCount} at goal`
     : memberCountText;
 }

@@ -11,8 +11,9 @@ import { ReadyDropCard } from '../drops/ReadyDropCard';
 import { LiveStrip } from '../live/LiveStrip';
 import { PersonalGoalSummary } from '../progress/PersonalGoalSummary';
 import { FirstDownloadState } from '../sync/FirstDownloadState';
-import { Card, EmptyState } from '../ui';
+import { AfterPaint, Card, EmptyState } from '../ui';
 import { CrewGoalCard } from '../weeks/CrewGoalCard';
+import { LastWorkoutCard } from './LastWorkoutCard';
 import { RecentWorkouts } from './RecentWorkouts';
 
 function WelcomeState(): ReactElement {
@@ -25,7 +26,7 @@ function WelcomeState(): ReactElement {
   );
 }
 
-/** The scrolling part of Home, below the week. */
+/** Home's cards. */
 export function HomeFeed(): ReactElement {
   const dataStatus = useAccountDataStatus();
   const hasCrews = useWorkingSet(crewsQuery, ({ crews }) => crews.length > 0);
@@ -60,7 +61,13 @@ export function HomeFeed(): ReactElement {
       <CrewGoalCard />
       <LiveStrip />
       <PendingInvitations />
-      {!hasCrews && <RecentWorkouts />}
+      {hasCrews ? (
+        <AfterPaint>
+          <LastWorkoutCard />
+        </AfterPaint>
+      ) : (
+        <RecentWorkouts />
+      )}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { memo, use, useDeferredValue, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 import { startWorkout } from '../../actions/workout/workoutLifecycle';
 import { useAccountDataStatus } from '../../hooks/sync/useAccountDataStatus';
 import { useDeferredStore } from '../../hooks/ui/useDeferredStore';
@@ -32,31 +32,52 @@ const ResumeCard = memo(function ResumeCard() {
   );
 });
 
-/** Pinned to the bottom of Home, so that starting never takes a scroll. */
-export function StartPanel(): ReactElement {
+function EmptyWorkoutButton({ style }: Pick<ViewProps, 'style'>): ReactElement {
+  return (
+    <Button
+      label="Start empty workout"
+      variant="plain"
+      size="medium"
+      onPress={() => startWorkout()}
+      style={style}
+    />
+  );
+}
+
+function useCanResume(): boolean {
   const activeWorkoutId = useActiveWorkoutId();
   const navigation = use(NavigationContext);
-  // A new workout, or a finished one's card, is painted before this panel changes beneath it.
-  const canResume =
-    useDeferredValue(activeWorkoutId) && (activeWorkoutId || navigation?.isFocused() === false);
+  // A new workout, or a finished one's card, is painted before Home changes beneath it.
+  return Boolean(
+    useDeferredValue(activeWorkoutId) && (activeWorkoutId || navigation?.isFocused() === false),
+  );
+}
+
+/** Ends Home's content while the pinned panel shows a split day, which keeps that panel to one row. */
+export function SplitDayAlternative(): ReactElement | null {
+  const canResume = useCanResume();
+  return useActiveSplit() && !canResume ? <EmptyWorkoutButton style={styles.alternative} /> : null;
+}
+
+/** Pinned to the bottom of Home, so that starting never takes a scroll. */
+export function StartPanel(): ReactElement {
+  const canResume = useCanResume();
   const split = useActiveSplit();
   const isLoading = useAccountDataStatus() === 'loading';
   if (canResume) return <ResumeCard />;
+  if (split) return <NextDayCard split={split} />;
   return (
     <Column gap="xs" style={styles.panel}>
-      {split && <NextDayCard split={split} />}
-      {!split && !isLoading && (
+      {!isLoading && (
         <Button label="Create your split" icon="add" onPress={() => openScreen('SplitBuilder')} />
       )}
-      <Button
-        label="Start empty workout"
-        variant="plain"
-        size="medium"
-        onPress={() => startWorkout()}
-      />
+      <EmptyWorkoutButton />
     </Column>
   );
 }
 
-// The last button has no surface, so its own height is the space above the tab bar.
-const styles = StyleSheet.create({ panel: { marginBottom: -spacing.sm } });
+// The button has no surface, so its own height is the space below it.
+const styles = StyleSheet.create({
+  panel: { marginBottom: -spacing.sm },
+  alternative: { marginTop: 'auto', marginBottom: -spacing.lg },
+});

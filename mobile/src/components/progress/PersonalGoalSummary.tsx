@@ -11,6 +11,7 @@ import { useLocalDate } from '../../hooks/time/useLocalDate';
 import { useDeferredStore } from '../../hooks/ui/useDeferredStore';
 import { getPersonalStreak } from '../../services/history/reads/totalsReads';
 import { usePersonalEntities } from '../../stores/sync/personalEntitiesStore';
+import { useAwayWeekStarts } from '../../stores/weeks/awayWeeksStore';
 import { selectFinishedWorkouts, useWorkoutsStore } from '../../stores/workout/workoutsStore';
 import { formatCount } from '../../utils/format';
 import { formatDaysLeft, formatStreak } from '../../utils/weekText';
@@ -25,7 +26,12 @@ export function StreakSuffix({ weekStart }: { weekStart: string }): ReactNode {
     workoutCount: goal.workoutCount,
     updatedAt: goal.updatedAt,
   }));
-  const { data: streakWeeks = 0 } = useHistoryQuery(getPersonalStreak, changes, weekStart);
+  const { data: streakWeeks = 0 } = useHistoryQuery(
+    getPersonalStreak,
+    changes,
+    weekStart,
+    useAwayWeekStarts(),
+  );
   return streakWeeks > 0 && ` · ${formatStreak(streakWeeks)}`;
 }
 

@@ -44,6 +44,14 @@ export function ClosedWeekSheet({ week, onClose }: ClosedWeekSheetProps): ReactE
           weeklyGoal={week.weeklyGoal}
         />
       ))}
+      {week.awayUserIds?.map((userId, index) => (
+        <MemberProgressRow
+          key={userId ?? index}
+          userId={userId}
+          workoutCount={null}
+          weeklyGoal={week.weeklyGoal}
+        />
+      ))}
       {isRestorable && (
         <Notice
           icon="history"

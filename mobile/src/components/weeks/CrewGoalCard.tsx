@@ -5,17 +5,16 @@ import { useCrewWeek } from '../../hooks/crews/useCrewWeek';
 import { inventoryQuery } from '../../stores/drops/dropsStore';
 import { useWorkingSet } from '../../stores/sync/workingSetQuery';
 import { useSelectedCrewId } from '../../stores/weeks/weeksStore';
-import {
-  describeCrewProgress,
-  describeRemainingWorkouts,
-  formatDaysLeft,
-} from '../../utils/weekText';
+import { describeForecast } from '../../utils/forecastText';
+import { describeRemainingWorkouts, formatDaysLeft } from '../../utils/weekText';
 import { NoCrewCard } from '../crews/NoCrewCard';
 import { Card, Column, Row, Text } from '../ui';
+import { AwayOptionOffer } from './AwayOptionOffer';
 import { CrewSwitcher } from './CrewSwitcher';
 import { GoalRing } from './GoalRing';
-import { MemberCountStrip } from './MemberCountStrip';
+import { MemberWeekList } from './MemberWeekList';
 import { SecondMemberNotice } from './SecondMemberNotice';
+import { useWeekForecast } from './useWeekForecast';
 
 function CrewWeekCard({ week }: { week: CrewWeek }): ReactElement {
   const { crew, viewer } = week;
@@ -23,32 +22,38 @@ function CrewWeekCard({ week }: { week: CrewWeek }): ReactElement {
     inventoryQuery,
     ({ drops }) => getWeekDrop(drops, week).status === 'locked',
   );
-  const crewProgress = describeCrewProgress(week);
+  const forecast = useWeekForecast(week);
+  const ownProgressText = viewer.isMet
+    ? 'Goal met'
+    : describeRemainingWorkouts(week, isDropAvailable);
+  const hasDropHint = isDropAvailable && !week.isWaitingForMember && !viewer.isExcused;
   return (
     <Card>
       <Row gap="lg">
         <GoalRing workoutCount={viewer.workoutCount} weeklyGoal={week.weeklyGoal} />
-        <Column fill gap="xs">
+        <Column fill>
           <CrewSwitcher crew={crew} />
           <Text variant="heading">
-            {viewer.isMet ? 'Goal met' : describeRemainingWorkouts(week, isDropAvailable)}
+            {week.isWaitingForMember ? ownProgressText : describeForecast(week, forecast)}
           </Text>
-          <Column>
-            {crewProgress && (
-              <Text variant="caption" color="textSecondary" numberOfLines={1}>
-                {crewProgress}
-              </Text>
-            )}
+          <Text variant="caption" color="textSecondary">
+            {formatDaysLeft(week.daysLeft)}
+            {week.bestStreakWeeks > 0 && ` · best streak\u00a0${week.bestStreakWeeks}`}
+          </Text>
+          {hasDropHint && (
             <Text variant="caption" color="textSecondary">
-              {formatDaysLeft(week.daysLeft)}
+              {ownProgressText}
             </Text>
-          </Column>
+          )}
         </Column>
       </Row>
       {week.isWaitingForMember ? (
         <SecondMemberNotice week={week} />
       ) : (
-        <MemberCountStrip key={crew.id} week={week} />
+        <MemberWeekList key={crew.id} week={week} forecast={forecast} />
+      )}
+      {week.endedStreak && !crew.allowsAwayWeeks && viewer.user.role === 'owner' && (
+        <AwayOptionOffer crewId={crew.id} missedWeekStart={week.endedStreak.missedWeekStart} />
       )}
     </Card>
   );

@@ -3,23 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { openScreen } from '../../navigation/routes/navigation';
 import { useCrews } from '../../stores/crews/crewsStore';
-import { useWorkingSet } from '../../stores/sync/workingSetQuery';
-import { selectCrew, weeksQuery } from '../../stores/weeks/weeksStore';
 import { layoutStyles, sizes, spacing } from '../../theme';
-import { formatCount } from '../../utils/format';
-import { describeStreak } from '../../utils/weekText';
-import { ActionSheet, Icon, Text, Touchable } from '../ui';
-
-function CrewSheet({ crewId, onClose }: { crewId: string; onClose: () => void }): ReactElement {
-  const statuses = useWorkingSet(weeksQuery, (state) => state.statuses);
-  const actions = useCrews().map(({ id, name, members }) => ({
-    title: name,
-    subtitle: `${formatCount(members.length, 'member')} · ${describeStreak(statuses[id])}`,
-    isSelected: id === crewId,
-    onPress: () => selectCrew(id),
-  }));
-  return <ActionSheet title="Switch crew" actions={actions} onClose={onClose} />;
-}
+import { Icon, Text, Touchable } from '../ui';
+import { CrewSwitcherSheet } from './CrewSwitcherSheet';
 
 /** The crew's name. It switches between crews, or with only one opens its past weeks. */
 export function CrewSwitcher({ crew }: { crew: Crew }): ReactElement {
@@ -43,7 +29,7 @@ export function CrewSwitcher({ crew }: { crew: Crew }): ReactElement {
           color="accent"
         />
       </Touchable>
-      {isSheetOpen && <CrewSheet crewId={crew.id} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && <CrewSwitcherSheet onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

@@ -3,6 +3,8 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { getNow } from '../../services/appServices';
 import { defineStyles, radii, spacing } from '../../theme';
+import { describeAwayWeeks } from '../../utils/awayText';
+import { formatCount } from '../../utils/format';
 import {
   describeGoalChanges,
   describeStreak,
@@ -10,7 +12,8 @@ import {
   formatDaysLeft,
   formatWeekRange,
 } from '../../utils/weekText';
-import { Card, Column, Icon, Notice, Row, Text } from '../ui';
+import { Card, Column, Icon, ListSection, Notice, Row, Text } from '../ui';
+import { AwayWeeksRow } from './AwayWeeksRow';
 import { MemberProgressRow } from './MemberProgressRow';
 import { SecondMemberNotice } from './SecondMemberNotice';
 
@@ -31,6 +34,11 @@ function StreakCard({ week }: { week: CrewWeek }): ReactElement {
           <Text role="heading" variant="title">
             {describeStreak(week)}
           </Text>
+          {week.bestStreakWeeks > 0 && (
+            <Text variant="captionBold" color="accent">
+              Best streak: {formatCount(week.bestStreakWeeks, 'week')}
+            </Text>
+          )}
           <Text variant="caption" color="textSecondary">
             {explainStreak(week, getNow())}
           </Text>
@@ -56,18 +64,25 @@ export function MemberProgressCard({
           {formatWeekRange(week.weekStart, getNow())} · {formatDaysLeft(week.daysLeft)}
         </Text>
         <Text role="heading" variant="heading">
-          {week.metCount} of {week.members.length} at goal
+          {week.participantCount > 0
+            ? `${week.metCount} of ${week.participantCount} at goal`
+            : 'Everyone is away'}
         </Text>
       </Column>
-      {week.members.slice(0, maxRowCount).map(({ user, workoutCount, isRequired }) => (
-        <MemberProgressRow
-          key={user.id}
-          userId={user.id}
-          workoutCount={workoutCount}
-          weeklyGoal={week.weeklyGoal}
-          note={isRequired || week.isWaitingForMember ? undefined : 'Joins the streak on Monday'}
-        />
-      ))}
+      {week.members
+        .slice(0, maxRowCount)
+        .map(({ user, workoutCount, isRequired, awayWeekStarts }) => (
+          <MemberProgressRow
+            key={user.id}
+            userId={user.id}
+            workoutCount={workoutCount}
+            weeklyGoal={week.weeklyGoal}
+            note={
+              describeAwayWeeks(awayWeekStarts, week.weekStart, getNow()) ??
+              (isRequired || week.isWaitingForMember ? undefined : 'Joins the streak on Monday')
+            }
+          />
+        ))}
       {week.members.length > maxRowCount && (
         <Text variant="caption" color="textSecondary">
           and {week.members.length - maxRowCount} more
@@ -95,6 +110,9 @@ export const CurrentWeekSummary = memo(function CurrentWeekSummary({
       )}
       {goalChanges && <Notice icon="flag" message={goalChanges} />}
       <MemberProgressCard week={week} />
+      <ListSection>
+        <AwayWeeksRow />
+      </ListSection>
     </>
   );
 });

@@ -14,7 +14,7 @@ export function GoalReminderRow(): ReactElement {
     <SwitchRow
       icon="alarm"
       title="Goal reminder"
-      subtitle="A morning nudge when you have no rest days left"
+      subtitle="A morning reminder when you have no rest days left"
       isOn={isEnabled}
       onChange={setReminderEnabled}
     />

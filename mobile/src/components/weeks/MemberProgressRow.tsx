@@ -4,12 +4,14 @@ import { usePublicUser } from '../../stores/crews/crewsStore';
 import { sizes } from '../../theme';
 import { DELETED_USER_NAME, FORMER_MEMBER_NAME } from '../../utils/userNames';
 import { MemberScoreBar } from '../crews/MemberScoreBar';
-import { Icon, Row, Text } from '../ui';
+import { Icon, ListRow, Row, Text } from '../ui';
+import { Avatar } from '../users/Avatar';
 
 interface MemberProgressRowProps {
   /** `null` for a deleted user. */
   userId: string | null;
-  workoutCount: number;
+  /** `null` for a member who was away in a closed week. */
+  workoutCount: number | null;
   weeklyGoal: number;
   note?: string;
 }
@@ -23,6 +25,8 @@ export function MemberProgressRow({
   const user = usePublicUser(userId) ?? null;
   const displayName = user?.displayName ?? (userId ? FORMER_MEMBER_NAME : DELETED_USER_NAME);
   const name = userId === useCurrentUserId() ? 'You' : displayName;
+  if (workoutCount === null)
+    return <ListRow leading={<Avatar user={user} />} title={name} value="Away" />;
   const isMet = workoutCount >= weeklyGoal;
   return (
     <Row gap="md">

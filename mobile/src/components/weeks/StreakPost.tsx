@@ -6,6 +6,7 @@ import { getNow } from '../../services/appServices';
 import { sizes } from '../../theme';
 import { describeStreakPost } from '../../utils/weekText';
 import { Pill, Touchable } from '../ui';
+import { WeekRecapCard } from './WeekRecapCard';
 
 const PILL_PROPS_BY_OUTCOME = {
   met: { icon: 'local-fire-department', tone: 'accent' },
@@ -26,15 +27,19 @@ export function StreakPost({ post, refId, onLongPress }: StreakPostProps): React
       accessibilityHint="Opens the crew's past weeks"
       onPress={() => openScreen('CrewWeeks', { crewId: refId })}
       onLongPress={onLongPress}
-      style={styles.post}
+      style={!post.recap && styles.pill}
     >
-      <Pill {...PILL_PROPS_BY_OUTCOME[post.outcome]} label={describeStreakPost(post, getNow())} />
+      {post.recap ? (
+        <WeekRecapCard post={post} recap={post.recap} />
+      ) : (
+        <Pill {...PILL_PROPS_BY_OUTCOME[post.outcome]} label={describeStreakPost(post, getNow())} />
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  post: {
+  pill: {
     alignSelf: 'center',
     justifyContent: 'center',
     maxWidth: '100%',

@@ -9,6 +9,7 @@ import type { AccountSession } from '../account/accountSession';
 import { createAccountStore } from '../account/accountStore';
 import { crewsQuery, getCrews } from '../crews/crewsStore';
 import { useWorkoutsStore } from '../workout/workoutsStore';
+import { awayWeeksQuery } from './awayWeeksStore';
 import { weeksQuery } from './weeksStore';
 
 /** A setting of this device, like the notification permission that it depends on. */
@@ -23,6 +24,7 @@ function listUpcomingReminders(): GoalReminder[] {
   const { statuses } = weeksQuery.getData();
   return listGoalReminders({
     schedules: getCrews().flatMap(({ id }) => statuses[id] ?? []),
+    awayWeekStarts: awayWeeksQuery.getData().weekStarts,
     workouts: useWorkoutsStore.getState().finishedWorkouts,
     now: getNow(),
     timeZone: getDeviceTimeZone(),
@@ -40,11 +42,12 @@ function rescheduleEnabledReminders(): void {
   if (isReminderEnabled()) void rescheduleReminders();
 }
 
-/** Reschedules the notifications whenever the setting, a goal or the user's workouts change. */
+/** Reschedules the notifications whenever the setting, a goal, an away week or a workout changes. */
 export function startGoalReminders(session: AccountSession): void {
   session.onStop(useGoalReminderStore.subscribe(() => void rescheduleReminders()));
   session.onStop(crewsQuery.subscribe(rescheduleEnabledReminders));
   session.onStop(weeksQuery.subscribe(rescheduleEnabledReminders));
+  session.onStop(awayWeeksQuery.subscribe(rescheduleEnabledReminders));
   session.onStop(
     useWorkoutsStore.subscribe((state, previous) => {
       if (state.finishedWorkouts !== previous.finishedWorkouts) rescheduleEnabledReminders();

@@ -16,7 +16,7 @@ import {
   requireThreadAccess,
   type ThreadAccessDependencies,
 } from './threadAccess';
-import { findLastSequence, findMemberIds, lockThreads } from './threadRepository';
+import { addThreadMembers, findLastSequence, findMemberIds, lockThreads } from './threadRepository';
 import { insertTextMessage } from './writeRepository';
 
 export interface SendOperations {

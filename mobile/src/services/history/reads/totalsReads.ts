@@ -79,11 +79,12 @@ export async function getPersonalStreak(
   context: HistoryContext,
   changes: readonly GoalChange[],
   weekStart: string,
+  awayWeekStarts: readonly string[] = [],
 ): Promise<number> {
   for (let weekCount = INITIAL_STREAK_WEEK_COUNT; ; weekCount *= STREAK_WINDOW_FACTOR) {
     const workoutCounts = await getGoalWorkoutCounts(context, addWeeks(weekStart, -weekCount));
-    const streakWeeks = computePersonalStreak(workoutCounts, changes, weekStart);
-    if (streakWeeks < weekCount) return streakWeeks;
+    const streakWeeks = computePersonalStreak(workoutCounts, changes, weekStart, awayWeekStarts);
+    if (streakWeeks + awayWeekStarts.length < weekCount) return streakWeeks;
   }
 }
 

@@ -1,0 +1,92 @@
+import type { CrewWeek } from '@rackmates/core/rules/crewWeek';
+import { canBeNudged } from '@rackmates/core/rules/nudges';
+import type { MemberForecast } from '@rackmates/core/rules/weekForecast';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { openScreen } from '../../navigation/routes/navigation';
+import { layoutStyles, sizes, spacing } from '../../theme';
+import { describeMemberWeek } from '../../utils/forecastText';
+import { Icon, Row, Text, Touchable } from '../ui';
+import { Avatar } from '../users/Avatar';
+import { NudgeButton } from './NudgeButton';
+import { RowActionButton } from './RowActionButton';
+import { WorkoutSegments } from './WorkoutSegments';
+
+interface MemberWeekRowProps {
+  week: CrewWeek;
+  member: MemberForecast;
+  onOpenAwayWeeks: () => void;
+}
+
+function getStatusText({ isAway, isRequired, plannedCount }: MemberForecast): string | null {
+  if (isAway) return 'Away';
+  if (plannedCount > 0) return `${plannedCount} planned`;
+  return isRequired ? null : 'New';
+}
+
+function MemberStatus({ week, member, onOpenAwayWeeks }: MemberWeekRowProps): ReactElement | null {
+  const isViewer = member.user.id === week.viewer.user.id;
+  if (member.isExcused) return <Icon name="flight" size={sizes.iconMedium} color="textSecondary" />;
+  if (member.isMet) return <Icon name="check" color="success" />;
+  if (member.missingCount > 0 && canBeNudged(member)) {
+    if (!isViewer) return <NudgeButton crewId={week.crew.id} user={member.user} />;
+    if (week.allowsAway) return <RowActionButton label="Away?" onPress={onOpenAwayWeeks} />;
+  }
+  const text = getStatusText(member);
+  return text === null ? null : (
+    <Text variant="caption" color="textSecondary">
+      {text}
+    </Text>
+  );
+}
+
+export function MemberWeekRow(props: MemberWeekRowProps): ReactElement {
+  const { week, member } = props;
+  const { user } = member;
+  const isViewer = user.id === week.viewer.user.id;
+  const name = isViewer ? 'You' : user.displayName;
+  return (
+    <Row>
+      <Touchable
+        aria-label={describeMemberWeek(name, member, week.weeklyGoal)}
+        accessibilityHint="Opens the profile"
+        onPress={() =>
+          isViewer ? openScreen('Profile') : openScreen('MemberProfile', { userId: user.id })
+        }
+        style={[layoutStyles.fill, styles.profile]}
+      >
+        <Avatar user={user} size="small" />
+        <Text variant="bodyBold" numberOfLines={1} style={styles.name}>
+          {name}
+        </Text>
+        {member.isExcused ? (
+          <Text
+            variant="caption"
+            color="textSecondary"
+            style={[layoutStyles.fill, styles.awayText]}
+          >
+            Away this week
+          </Text>
+        ) : (
+          <WorkoutSegments member={member} weeklyGoal={week.weeklyGoal} />
+        )}
+      </Touchable>
+      <View style={styles.status}>
+        <MemberStatus {...props} />
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  profile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+  },
+  name: { width: '38%' },
+  // Extends into the status column, of which the icon needs only the end.
+  awayText: { marginRight: -sizes.touchTarget },
+  status: { alignItems: 'flex-end', minWidth: 78, paddingLeft: spacing.sm },
+});
