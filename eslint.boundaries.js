@@ -18,6 +18,7 @@ const SERVER_LAYERS = [
   [
     'weeks',
     'challenges',
+    'crew-programmes',
     'cards',
     'live-workouts',
     'history',

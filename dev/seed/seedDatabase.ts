@@ -17,6 +17,7 @@ import {
   postSampleCard,
   sendSampleConversation,
 } from './crewActivity';
+import { startSampleProgramme } from './crewProgramme';
 import { createLifter, type Lifter } from './lifters';
 import { generateSampleWorkout } from './sampleWorkouts';
 import { createSeededRandom } from './seededRandom';
@@ -93,6 +94,10 @@ export async function seedDatabase(
     }
     if (weekIndex === WEEK_COUNT - 6)
       await createChallenge(jo, 28, { type: 'lift_gain', exerciseId: 'squat' });
+    if (weekIndex === WEEK_COUNT - 5) {
+      const terms = { crewId: crew.id, startDate: getLocalDate(clock.now(), timeZone) };
+      await startSampleProgramme(services, terms, alex, [maya, jo, sam]);
+    }
     if (weekIndex === WEEK_COUNT - 1) {
       await createChallenge(alex, 21, { type: 'most_workouts' });
       await createChallenge(sam, 28, { type: 'crew_goal', target: 10 });

@@ -54,6 +54,9 @@ const EXPECTED_TEXTS: Record<ScreenName, string | RegExp> = {
   Challenges: 'Most workouts',
   CreateChallenge: 'Biggest lift gain',
   ChallengeDetail: 'Sam',
+  CreateCrewProgramme: 'No crew to run one for',
+  CrewProgramme: 'Week 6 of 8',
+  CrewProgrammeSplit: 'Bench Press',
   Crews: 'Dawn Patrol',
   CreateCrew: 'Weekly goal',
   JoinCrew: 'Join crew',
@@ -177,6 +180,9 @@ describe('signed in', () => {
     await screen.findByText('Start');
     const [crew] = getCrews();
     const [workout] = useWorkoutsStore.getState().finishedWorkouts;
+    await showScreen('Challenges');
+    await pressText(/^Crew programme/);
+    Object.assign(parameterValues, navigationRef.getCurrentRoute().params);
     await showScreen('Challenges');
     await pressText('Most workouts');
     const gym = buildGym({ name: 'Garage', activatedAt: null });

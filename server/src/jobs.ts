@@ -10,6 +10,7 @@ export function listScheduledJobs({
   auth,
   cards,
   challenges,
+  crewProgrammes,
   imports,
   media,
   messages,
@@ -18,6 +19,7 @@ export function listScheduledJobs({
   return [
     { name: 'close-weeks', cron: EVERY_MINUTE, runJob: weeks.closeDueWeeks },
     { name: 'advance-challenges', cron: EVERY_MINUTE, runJob: challenges.advanceDueChallenges },
+    { name: 'end-crew-programmes', cron: EVERY_MINUTE, runJob: crewProgrammes.endDueProgrammes },
     { name: 'post-expired-drafts', cron: EVERY_MINUTE, runJob: cards.postExpiredDrafts },
     { name: 'mail-pending-reports', cron: EVERY_MINUTE, runJob: abuseReports.mailPendingReports },
     { name: 'erase-deleted-accounts', cron: EVERY_MINUTE, runJob: accounts.eraseDeletedAccounts },

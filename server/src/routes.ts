@@ -6,6 +6,7 @@ import { registerBootstrapRoutes } from './modules/bootstrap/routes';
 import { registerCardsRoutes } from './modules/cards/routes';
 import { registerChallengesRoutes } from './modules/challenges/routes';
 import { registerComparisonsRoutes } from './modules/comparisons/routes';
+import { registerCrewProgrammesRoutes } from './modules/crew-programmes/routes';
 import { registerCrewsRoutes } from './modules/crews/routes';
 import { registerDropsRoutes } from './modules/drops/routes';
 import { registerExercisesRoutes } from './modules/exercises/routes';
@@ -32,6 +33,7 @@ export function registerApiRoutes(router: Router, services: Services): void {
   registerCardsRoutes(router, services);
   registerChallengesRoutes(router, services);
   registerComparisonsRoutes(router, services);
+  registerCrewProgrammesRoutes(router, services);
   registerCrewsRoutes(router, services);
   registerDropsRoutes(router, services);
   registerExercisesRoutes(router, services);

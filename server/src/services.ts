@@ -10,6 +10,10 @@ import { createCardsService, type CardsService } from './modules/cards/service';
 import { createChallengesService, type ChallengesService } from './modules/challenges/service';
 import { createComparisonsService, type ComparisonsService } from './modules/comparisons/service';
 import { createCosmeticsService, type CosmeticsService } from './modules/cosmetics/service';
+import {
+  createCrewProgrammesService,
+  type CrewProgrammesService,
+} from './modules/crew-programmes/service';
 import { createCrewsService, type CrewsService } from './modules/crews/service';
 import { createDropsService, type DropsService } from './modules/drops/service';
 import { createExercisesService, type ExercisesService } from './modules/exercises/service';
@@ -48,6 +52,7 @@ export interface Services extends Infrastructure {
   cards: CardsService;
   challenges: ChallengesService;
   cosmetics: CosmeticsService;
+  crewProgrammes: CrewProgrammesService;
   crews: CrewsService;
   drops: DropsService;
   exercises: ExercisesService;
@@ -94,6 +99,7 @@ export function createServices(infrastructure: Infrastructure): Services {
     ...layer4,
     weeks: createWeeksService(layer4),
     challenges: createChallengesService(layer4),
+    crewProgrammes: createCrewProgrammesService(layer4),
     cards: createCardsService(layer4),
     liveWorkouts: createLiveWorkoutsService(layer4),
     comparisons: createComparisonsService(layer4),

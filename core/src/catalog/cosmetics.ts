@@ -81,8 +81,21 @@ export const COSMETIC_ITEMS = [
   { id: 'reaction-dragon', kind: 'reaction', name: 'Dragon', rarity: 'epic', emoji: '🐉' },
 ] as const satisfies readonly ItemDefinition[];
 
+export const FINISHER_BADGE_ID = 'badge-finisher';
+
+/** Earned outside drops: no drop gives one, and a complete collection does not need them. */
+const AWARD_ITEMS = [
+  { id: FINISHER_BADGE_ID, kind: 'badge', name: 'Finisher', rarity: 'epic' },
+] as const satisfies readonly ItemDefinition[];
+
+const ALL_ITEMS = [...COSMETIC_ITEMS, ...AWARD_ITEMS];
+
+export function isAwardItem(itemId: string): boolean {
+  return AWARD_ITEMS.some(({ id }) => id === itemId);
+}
+
 export type CosmeticItem<Kind extends CosmeticKind = CosmeticKind> = Extract<
-  (typeof COSMETIC_ITEMS)[number],
+  (typeof ALL_ITEMS)[number],
   { kind: Kind }
 >;
 
@@ -97,7 +110,7 @@ export const STARTER_ITEM_IDS: readonly string[] = [
   'reaction-love',
 ];
 
-const itemsById = new Map<string, CosmeticItem>(COSMETIC_ITEMS.map((item) => [item.id, item]));
+const itemsById = new Map<string, CosmeticItem>(ALL_ITEMS.map((item) => [item.id, item]));
 
 function hasKind<Kind extends CosmeticKind>(
   item: CosmeticItem,
@@ -116,5 +129,5 @@ export function findCosmeticItem<Kind extends CosmeticKind = CosmeticKind>(
 }
 
 export function listCosmeticItems<Kind extends CosmeticKind>(kind: Kind): CosmeticItem<Kind>[] {
-  return COSMETIC_ITEMS.filter((item): item is CosmeticItem<Kind> => hasKind(item, kind));
+  return ALL_ITEMS.filter((item): item is CosmeticItem<Kind> => hasKind(item, kind));
 }

@@ -27,6 +27,8 @@ export const inventorySchema = z.object({
   drops: z.array(dropSchema),
   /** Includes the starter items. */
   ownedItemIds: z.array(cosmeticItemIdSchema),
+  /** The owned items that no drop gives, which `ownedItemIds` omits. Absent while empty. */
+  awardItemIds: z.array(cosmeticItemIdSchema).optional(),
   revision: revisionSchema,
 });
 export type Inventory = z.infer<typeof inventorySchema>;

@@ -48,6 +48,8 @@ export const ERROR_STATUS_BY_CODE = {
   item_not_owned: 403,
   challenge_limit_reached: 409,
   challenge_closed: 409,
+  programme_running: 409,
+  programme_ended: 409,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS_BY_CODE;

@@ -72,6 +72,8 @@ export const MAX_PHOTOS_PER_MESSAGE = 4;
 export const MAX_MENTIONS_PER_MESSAGE = 50;
 export const MAX_SEARCH_TEXT_LENGTH = 100;
 export const MAX_ACTIVE_CHALLENGES = 3;
+export const MIN_PROGRAMME_WEEKS = 4;
+export const MAX_PROGRAMME_WEEKS = 16;
 export const MAX_CHALLENGE_DAYS = 28;
 export const MAX_DROPS_PER_WEEK = 5;
 

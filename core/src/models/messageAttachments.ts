@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { programmeAttachmentSchema } from './crewProgrammes';
 import { splitAttachmentSchema } from './splitSnapshots';
 
 /**
@@ -8,6 +9,7 @@ import { splitAttachmentSchema } from './splitSnapshots';
 export const messageAttachmentSchema = z.discriminatedUnion('type', [
   // One line per variant.
   splitAttachmentSchema,
+  programmeAttachmentSchema,
 ]);
 export type MessageAttachment = z.infer<typeof messageAttachmentSchema>;
 export type AttachmentType = MessageAttachment['type'];

@@ -4,6 +4,7 @@ import { hasVisibleCharacter } from '../rules/visibleText';
 import { defineClientEvent, emptyResponseSchema } from './api';
 import { cardPostSchema } from './cards';
 import { challengePostSchema } from './challenges';
+import { programmePostSchema } from './crewProgrammes';
 import { MAX_MENTIONS_PER_MESSAGE, MAX_MESSAGE_LENGTH, MAX_PHOTOS_PER_MESSAGE } from './limits';
 import { noticeSchema } from './notices';
 import {
@@ -36,6 +37,7 @@ export const postSchema = z.discriminatedUnion('kind', [
   rankPostSchema,
   streakPostSchema,
   challengePostSchema,
+  programmePostSchema,
 ]);
 export type Post = z.infer<typeof postSchema>;
 
@@ -62,7 +64,10 @@ const baseMessageSchema = z.object({
   revision: sequenceSchema,
   /** `null` for a post about the whole crew, and after the sender deleted their account. */
   senderId: idSchema.nullable(),
-  kind: withFallback(z.enum(['text', 'card', 'pr', 'rank', 'streak', 'challenge']), 'text'),
+  kind: withFallback(
+    z.enum(['text', 'card', 'pr', 'rank', 'streak', 'challenge', 'programme']),
+    'text',
+  ),
   /**
    * Only a `visible` message has content. It is `deleted` by a user, `retracted` by the server while
    * a post is not true, and `anonymized` when its sender deletes their account.

@@ -3,6 +3,7 @@ import type { EventPayloads } from './api';
 import { cardEventSchemas } from './cards';
 import { challengeEventSchemas } from './challenges';
 import { cheerEventSchemas } from './cheers';
+import { crewProgrammeEventSchemas } from './crewProgrammes';
 import { crewEventSchemas } from './crews';
 import { dropEventSchemas } from './drops';
 import { liveWorkoutEventSchemas } from './liveWorkouts';
@@ -22,6 +23,7 @@ export const serverEventSchemas = {
   ...challengeEventSchemas,
   ...cheerEventSchemas,
   ...crewEventSchemas,
+  ...crewProgrammeEventSchemas,
   ...dropEventSchemas,
   ...liveWorkoutEventSchemas,
   ...measurementEventSchemas,

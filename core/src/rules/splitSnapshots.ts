@@ -8,7 +8,7 @@ import {
   type SplitSnapshotDraft,
   type SplitSummary,
 } from '../models/splitSnapshots';
-import { copyProgramme, extractProgramme, listExerciseIds, listItems } from './programmes';
+import { extractProgramme, listExerciseIds, listItems } from './programmes';
 import { containsSlur } from './slurs';
 import { listWeekIds } from './splitRotation';
 import { assertValidProgramme } from './trainingValidation';
@@ -86,14 +86,13 @@ export function summarizeSplit(programme: Programme): SplitSummary {
   };
 }
 
-/** Returns a programme with new day and item ids, in which `ownIdsById` replaces the custom exercise ids. */
-export function copySplitSnapshot(
-  snapshot: SplitSnapshot,
+/** Returns a programme in which `ownIdsById` replaces the custom exercise ids. */
+export function replaceExerciseIds(
+  { name, weeks, days }: SplitSnapshot,
   ownIdsById: ReadonlyMap<string, string>,
-  generateId: () => string,
 ): Programme {
   const getOwnId = (exerciseId: string): string => ownIdsById.get(exerciseId) ?? exerciseId;
-  return mapItems(copyProgramme(snapshot, generateId), (item) => ({
+  return mapItems({ name, weeks, days }, (item) => ({
     ...item,
     exerciseId: getOwnId(item.exerciseId),
     trainingMaxExerciseId: item.trainingMaxExerciseId && getOwnId(item.trainingMaxExerciseId),

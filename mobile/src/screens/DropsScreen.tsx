@@ -12,10 +12,11 @@ import { WeekDrops } from '../components/drops/WeekDrops';
 import { FirstDownloadState } from '../components/sync/FirstDownloadState';
 import { Notice, Screen, ScreenHeader, Text } from '../components/ui';
 import { useAccountDataStatus } from '../hooks/sync/useAccountDataStatus';
+import type { ScreenProps } from '../navigation/routes/screenParams';
 import { useIsOffline } from '../stores/sync/connectionStore';
 
-function LoadedDropsScreen(): ReactElement {
-  const [kind, setKind] = useState<CosmeticKind>('color');
+function LoadedDropsScreen({ params }: ScreenProps<'Drops'>): ReactElement {
+  const [kind, setKind] = useState<CosmeticKind>(params?.section === 'badges' ? 'badge' : 'color');
   const { inventory, openedDrop, isRevealed, startOpening, revealDrop, dismissDrop } =
     useDropOpening(({ itemId }) => setKind(findCosmeticItem(itemId ?? '')?.kind ?? 'badge'));
   const isOffline = useIsOffline();
@@ -48,13 +49,18 @@ function LoadedDropsScreen(): ReactElement {
         />
       )}
       <WeekDrops drops={inventory.drops} showsOpened={!drop} />
-      <InventoryGrid ownedItemIds={inventory.ownedItemIds} kind={kind} onChangeKind={setKind} />
+      <InventoryGrid
+        ownedItemIds={inventory.ownedItemIds}
+        awardItemIds={inventory.awardItemIds}
+        kind={kind}
+        onChangeKind={setKind}
+      />
     </Screen>
   );
 }
 
-export function DropsScreen(): ReactElement {
-  if (useAccountDataStatus() === 'loaded') return <LoadedDropsScreen />;
+export function DropsScreen({ params }: ScreenProps<'Drops'>): ReactElement {
+  if (useAccountDataStatus() === 'loaded') return <LoadedDropsScreen params={params} />;
   return (
     <Screen header={<ScreenHeader title="Drops" />}>
       <FirstDownloadState subject="Your drops" />

@@ -54,6 +54,8 @@ export const USER_MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string> = {
   image_too_large: 'That photo is too large. The limit is 10 MB and 25 megapixels.',
   photo_storage_full:
     'Your photos have filled your 10 GB of storage. This one stays on your phone. Delete some photos and try again.',
+  programme_running: 'This crew already has a programme. End that one first.',
+  programme_ended: 'This programme has ended.',
   item_not_owned: "You haven't unlocked this yet.",
   challenge_limit_reached: `A crew can run ${MAX_ACTIVE_CHALLENGES} challenges at a time. Wait for one to finish.`,
   challenge_closed: 'This challenge can no longer be changed.',

@@ -12,8 +12,14 @@ export interface LockedUser {
   crewIds: string[];
 }
 
+/** The locked crews, and the crew programmes whose board a change to the user's workouts can alter. */
+export interface HistoryScope {
+  crewIds: string[];
+  crewProgrammeIds: string[];
+}
+
 /** A workout that was finished, edited or deleted. Its row and exercise performances are written. */
-export interface WorkoutChange extends LockedUser {
+export interface WorkoutChange extends LockedUser, HistoryScope {
   workoutId: string;
   /** The finished workout before the change; `null` on Finish. */
   previous: Workout | null;
@@ -38,7 +44,7 @@ export interface HistoryExtent {
 }
 
 /** Finished workouts changed. Their rows and exercise performances are written. */
-export interface HistoryChange extends LockedUser, HistoryExtent {
+export interface HistoryChange extends LockedUser, HistoryScope, HistoryExtent {
   /** Resolves `exerciseIds`. */
   getExercise: ExerciseLookup;
 }

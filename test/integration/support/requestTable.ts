@@ -3,6 +3,7 @@ import { BODY_CASES } from './bodyCases';
 import { CARD_CASES } from './cardCases';
 import { CHALLENGE_CASES } from './challengeCases';
 import { CREW_CASES } from './crewCases';
+import { CREW_PROGRAMME_CASES } from './crewProgrammeCases';
 import { TRAINING_CASES } from './trainingCases';
 
 /** At least one valid request for each route and client event. A new one needs an entry. */
@@ -13,4 +14,5 @@ export const REQUEST_CASES = [
   ...BODY_CASES,
   ...CARD_CASES,
   ...CHALLENGE_CASES,
+  ...CREW_PROGRAMME_CASES,
 ];

@@ -16,6 +16,7 @@ import { updateProfile } from '../../support/accounts';
 import { addProgressPhoto, saveGoal, saveMeasurement } from '../../support/body';
 import { postCard, uploadMedia } from '../../support/cards';
 import { createChallenge } from '../../support/challenges';
+import { joinProgramme, startProgramme } from '../../support/crewProgrammes';
 import { createCrew, removeMember } from '../../support/crews';
 import { sendContent } from '../../support/messages';
 import type { TestServer } from '../../support/testServer';
@@ -165,6 +166,12 @@ async function addWeekData({ crewId, users: { author, member } }: ScenarioCrew) 
     await updateProfile(author, { timeZone });
 }
 
+async function addCrewProgramme({ crewId, users: { author, owner } }: ScenarioCrew) {
+  const { id: programmeId } = await startProgramme(owner, crewId);
+  await joinProgramme(author, programmeId);
+  return { programmeId };
+}
+
 async function addCard(author: TestUser, cardId: string) {
   const [selfieMediaId, storyMediaId, unusedMediaId] = await Promise.all(
     [1, 2, 3].map(() => uploadMedia(author)),
@@ -220,6 +227,7 @@ export async function createScenario(crew: ScenarioCrew) {
     ...conversations,
     ...trainingData,
     ...(await addBodyData(author)),
+    ...(await addCrewProgramme(crew)),
     ...(await addCard(author, trainingData.workout.id)),
   };
 }

@@ -4,6 +4,7 @@ import { startProgressPhotos } from '../../stores/body/progressPhotos';
 import { startCards } from '../../stores/cards/subscriptions';
 import { startChallenges } from '../../stores/challenges/subscriptions';
 import { startChat } from '../../stores/chat/subscriptions';
+import { startCrewProgrammes } from '../../stores/crew-programmes/subscriptions';
 import { startCrews } from '../../stores/crews/subscriptions';
 import { startDrops } from '../../stores/drops/subscriptions';
 import { startHistory } from '../../stores/history/subscriptions';
@@ -40,6 +41,7 @@ export function startFeatures(session: AccountSession): void {
   startCards(session);
   reopenCardDraft(session);
   startChallenges(session);
+  startCrewProgrammes(session);
   startHistory(session);
   startDrops(session);
   startNotifications(session);

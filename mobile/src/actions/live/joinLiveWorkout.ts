@@ -1,10 +1,12 @@
 import { liveWorkoutRoutes } from '@rackmates/core/models/liveWorkouts';
 import type { WorkoutTemplate } from '@rackmates/core/models/workoutTemplates';
+import { findPerformedDayId } from '@rackmates/core/rules/crewProgrammes/splits';
 import { getServices } from '../../services/appServices';
 import { isNotFoundError, logUnexpectedError } from '../../services/requestErrors';
 import { copyAddedExercises, recordJoin } from '../../stores/live/joinedWorkoutStore';
 import { refreshLiveWorkouts } from '../../stores/live/liveWorkoutsStore';
 import { showToast } from '../../stores/overlays/toastStore';
+import { getActiveSplit } from '../../stores/splits/splitsStore';
 import { getActiveWorkout } from '../../stores/workout/activeWorkout';
 import { startWorkout } from '../workout/workoutLifecycle';
 
@@ -12,7 +14,8 @@ async function startJoinedWorkout(
   sourceWorkoutId: string,
   template: WorkoutTemplate,
 ): Promise<void> {
-  await startWorkout(template);
+  // Two lifters on one split who train together have both done its day.
+  await startWorkout({ ...template, splitDayId: findPerformedDayId(getActiveSplit(), template) });
   const workout = getActiveWorkout();
   // The user may have kept the workout that was already active.
   if (!workout || workout.joinedWorkoutId !== template.joinedWorkoutId) return;

@@ -2,8 +2,8 @@ import { ApiError } from '@rackmates/core/models/errors';
 import { MAX_CUSTOM_EXERCISES } from '@rackmates/core/models/limits';
 import type { Programme } from '@rackmates/core/models/splits';
 import type { SplitSnapshot, SplitSnapshotDraft } from '@rackmates/core/models/splitSnapshots';
-import { listItems } from '@rackmates/core/rules/programmes';
-import { copySplitSnapshot, createSplitSnapshot } from '@rackmates/core/rules/splitSnapshots';
+import { copyProgramme, listItems } from '@rackmates/core/rules/programmes';
+import { createSplitSnapshot, replaceExerciseIds } from '@rackmates/core/rules/splitSnapshots';
 import { getServices } from '../../services/appServices';
 import {
   findEquivalentExercise,
@@ -34,12 +34,13 @@ export function buildSnapshotDraft(
 }
 
 /**
- * Returns the id of the user's copy of the snapshot `sourceId`, which is created unless they have one.
+ * Returns the id of a new split with the day and item ids of `snapshot`.
  * At a limit it creates nothing, shows the reason and returns `undefined`.
  */
-export function takeSplitCopy(sourceId: string, snapshot: SplitSnapshot): string | undefined {
-  const existingCopy = findSplitCopy(sourceId);
-  if (existingCopy) return existingCopy.id;
+export function createSplitFromSnapshot(
+  sourceId: string,
+  snapshot: SplitSnapshot,
+): string | undefined {
   if (!checkSplitLimit()) return undefined;
   const { customExercises } = snapshot;
   const newExercises = customExercises.filter((exercise) => !findEquivalentExercise(exercise));
@@ -48,11 +49,18 @@ export function takeSplitCopy(sourceId: string, snapshot: SplitSnapshot): string
       `This split would take you past the limit of ${MAX_CUSTOM_EXERCISES} custom exercises.`,
     );
   }
-  const { generateId } = getServices();
   const ownIdsById = new Map(
     customExercises.map((exercise) => [exercise.id, findOrCreateExercise(exercise).id]),
   );
-  const splitId = generateId();
-  createSplit(splitId, { ...copySplitSnapshot(snapshot, ownIdsById, generateId), sourceId });
+  const splitId = getServices().generateId();
+  createSplit(splitId, { ...replaceExerciseIds(snapshot, ownIdsById), sourceId });
   return splitId;
+}
+
+/** Returns the id of the user's copy of the snapshot `sourceId`, which is created unless they have one. */
+export function takeSplitCopy(sourceId: string, snapshot: SplitSnapshot): string | undefined {
+  const existingCopy = findSplitCopy(sourceId);
+  if (existingCopy) return existingCopy.id;
+  const copy = copyProgramme(snapshot, getServices().generateId);
+  return createSplitFromSnapshot(sourceId, { ...snapshot, ...copy });
 }

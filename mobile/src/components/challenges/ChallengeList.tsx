@@ -13,7 +13,7 @@ import { Leaderboard } from './Leaderboard';
 
 interface ChallengeListProps extends Pick<
   FlashListProps<Challenge>,
-  'ListFooterComponent' | 'onEndReached'
+  'ListHeaderComponent' | 'ListFooterComponent' | 'onEndReached'
 > {
   challenges: Challenge[];
 }

@@ -1,10 +1,12 @@
 import type { AttachmentType } from '@rackmates/core/models/messageAttachments';
 import type { ComponentType, ReactElement } from 'react';
+import { ProgrammeBubble } from '../crew-programmes/ProgrammeBubble';
 import { SplitBubble } from '../splits/sharing/SplitBubble';
 import type { AttachmentProps } from './attachmentProps';
 
 const ATTACHMENT_BUBBLES: { [Type in AttachmentType]: ComponentType<AttachmentProps<Type>> } = {
   split: SplitBubble,
+  crewProgramme: ProgrammeBubble,
 };
 
 export function AttachmentView<Type extends AttachmentType>(

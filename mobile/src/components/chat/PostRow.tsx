@@ -6,6 +6,7 @@ import { usePublicUser } from '../../stores/crews/crewsStore';
 import { layoutStyles, spacing } from '../../theme';
 import { CardPost } from '../cards/CardPost';
 import { ChallengePost } from '../challenges/ChallengePost';
+import { ProgrammePost } from '../crew-programmes/ProgrammePost';
 import { RankPost } from '../records/RankPost';
 import { RecordPost } from '../records/RecordPost';
 import { Row } from '../ui';
@@ -58,6 +59,8 @@ function PostContent({ message, post, attachments, onOpenActions }: PostRowProps
       return <RankPost {...props} post={post} />;
     case 'streak':
       return <StreakPost {...props} post={post} />;
+    case 'programme':
+      return <ProgrammePost {...props} />;
     case 'challenge':
       return <ChallengePost {...props} post={post} />;
   }

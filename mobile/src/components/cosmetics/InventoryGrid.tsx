@@ -1,4 +1,5 @@
 import {
+  isAwardItem,
   listCosmeticItems,
   type CosmeticItem,
   type CosmeticKind,
@@ -31,12 +32,19 @@ function OwnBubblePreview(): ReactElement {
 
 interface ItemTilesProps {
   ownedItemIds: readonly string[];
+  /** An award has no locked tile, since no drop can give it. */
+  awardItemIds?: readonly string[];
   kind: CosmeticKind;
 }
 
-const ItemTiles = memo(function ItemTiles({ ownedItemIds, kind }: ItemTilesProps): ReactElement {
-  const isOwned = ({ id }: CosmeticItem): boolean => ownedItemIds.includes(id);
-  const items = listCosmeticItems(kind);
+const ItemTiles = memo(function ItemTiles({
+  ownedItemIds,
+  awardItemIds = [],
+  kind,
+}: ItemTilesProps): ReactElement {
+  const isOwned = ({ id }: CosmeticItem): boolean =>
+    ownedItemIds.includes(id) || awardItemIds.includes(id);
+  const items = listCosmeticItems(kind).filter((item) => isOwned(item) || !isAwardItem(item.id));
   return (
     <Row wrap style={styles.grid}>
       {[...items.filter(isOwned), ...items.filter((item) => !isOwned(item))].map((item) => (
@@ -54,9 +62,9 @@ interface InventoryGridProps extends ItemTilesProps {
 
 /** The items of one kind, owned ones first. */
 export const InventoryGrid = memo(function InventoryGrid({
-  ownedItemIds,
   kind,
   onChangeKind,
+  ...itemIds
 }: InventoryGridProps): ReactElement {
   return (
     <Column gap="sm">
@@ -74,7 +82,7 @@ export const InventoryGrid = memo(function InventoryGrid({
       ) : (
         <OwnBubblePreview />
       )}
-      <ItemTiles ownedItemIds={ownedItemIds} kind={kind} />
+      <ItemTiles {...itemIds} kind={kind} />
     </Column>
   );
 });

@@ -104,6 +104,12 @@ export const BADGE_ARTWORK: Record<BadgeId, BadgeLayer[]> = {
         createCirclePath(21.8, 6.4, 1.7),
     },
   ],
+  'badge-finisher': [
+    { color: 'blue', path: 'M3.5 1h5l5.5 9h-5z' },
+    { color: 'red', path: 'M20.5 1h-5L10 10h5z' },
+    { color: 'gold', path: createCirclePath(12, 15.5, 7.5) },
+    { color: 'ink', path: 'm8.6 15.7 2.4 2.4 4.4-4.9', strokeWidth: 1.9 },
+  ],
   'badge-gem': [
     { color: 'teal', path: 'M6 3h12l5 6.5L12 22.5 1 9.5z' },
     { color: 'blue', path: 'M1 9.5h6.5l4.5 13zM23 9.5h-6.5l-4.5 13z' },

@@ -59,12 +59,15 @@ function StarterPreviewSheet({
   );
 }
 
-export function StarterSplitList({ onSelect }: StarterSplitListProps): ReactElement {
+export function StarterSplitList({
+  title = 'Or use a starter split',
+  onSelect,
+}: StarterSplitListProps & { title?: string }): ReactElement {
   const [sheet, setSheet] = useState<StarterSplit | 'questions' | null>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const closeSheet = (): void => setSheet(null);
   return (
-    <ListSection title="Or use a starter split">
+    <ListSection title={title}>
       <ListRow
         title="Help me choose"
         subtitle="Three quick questions"

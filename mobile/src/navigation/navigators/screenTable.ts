@@ -14,8 +14,11 @@ import { CompareScreen } from '../../screens/CompareScreen';
 import { ConsistencyScreen } from '../../screens/ConsistencyScreen';
 import { CreateAccountScreen } from '../../screens/CreateAccountScreen';
 import { CreateChallengeScreen } from '../../screens/CreateChallengeScreen';
+import { CreateCrewProgrammeScreen } from '../../screens/CreateCrewProgrammeScreen';
 import { CreateCrewScreen } from '../../screens/CreateCrewScreen';
 import { CrewChatScreen } from '../../screens/CrewChatScreen';
+import { CrewProgrammeScreen } from '../../screens/CrewProgrammeScreen';
+import { CrewProgrammeSplitScreen } from '../../screens/CrewProgrammeSplitScreen';
 import { CrewSettingsScreen } from '../../screens/CrewSettingsScreen';
 import { CrewsScreen } from '../../screens/CrewsScreen';
 import { CrewWeeksScreen } from '../../screens/CrewWeeksScreen';
@@ -133,6 +136,21 @@ export const screenDefinitions: { [Name in ScreenName]: ScreenDefinition<Name> }
     path: 'challenges/:challengeId',
     placement: 'ChallengesTab',
     getScreen: () => ChallengeDetailScreen,
+  },
+  CreateCrewProgramme: {
+    path: 'create-programme',
+    placement: 'modal',
+    getScreen: () => CreateCrewProgrammeScreen,
+  },
+  CrewProgramme: {
+    path: 'programmes/:programmeId',
+    placement: 'ChallengesTab',
+    getScreen: () => CrewProgrammeScreen,
+  },
+  CrewProgrammeSplit: {
+    path: 'programmes/:programmeId/split',
+    placement: 'ChallengesTab',
+    getScreen: () => CrewProgrammeSplitScreen,
   },
 
   Profile: { path: 'profile', placement: 'ProfileTab', getScreen: () => ProfileScreen },

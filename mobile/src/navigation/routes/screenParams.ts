@@ -31,6 +31,9 @@ export interface ScreenParams {
   Challenges: undefined;
   CreateChallenge: { crewId?: string; opponentId?: string } | undefined;
   ChallengeDetail: { challengeId: string };
+  CreateCrewProgramme: undefined;
+  CrewProgramme: { programmeId: string };
+  CrewProgrammeSplit: { programmeId: string };
 
   Profile: undefined;
   MemberProfile: { userId: string };
@@ -44,7 +47,7 @@ export interface ScreenParams {
   HistoryImport: undefined;
   DataExport: undefined;
 
-  Drops: undefined;
+  Drops: { section?: 'badges' } | undefined;
   CrewWeeks: { crewId: string };
 
   SyncStatus: undefined;

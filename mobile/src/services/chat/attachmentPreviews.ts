@@ -3,6 +3,7 @@ import type { AttachmentOfType, AttachmentType } from '@rackmates/core/models/me
 const ATTACHMENT_PREVIEWS: {
   [Type in AttachmentType]: (attachment: AttachmentOfType<Type>) => string;
 } = {
+  crewProgramme: ({ name }) => `Crew programme: ${name}`,
   split: ({ name }) => `📋 ${name}`,
 };
 

@@ -28,6 +28,8 @@ function describePost(post: Post): string {
       return 'Ranked up';
     case 'streak':
       return STREAK_PREVIEWS[post.outcome];
+    case 'programme':
+      return 'The crew programme has ended';
     case 'challenge':
       return CHALLENGE_PREVIEWS[post.phase];
   }

@@ -33,6 +33,7 @@ import sharedSplits from './migrations/0031_shared_splits';
 import fairComparison from './migrations/0034_fair_comparison';
 import racksAndCheers from './migrations/0032_racks_and_cheers';
 import awayWeeks from './migrations/0030_away_weeks';
+import crewProgrammes from './migrations/0033_crew_programmes';
 import { runWithoutTimeouts } from './timeouts';
 
 /** A released migration never changes; a schema change adds the next number. */
@@ -69,6 +70,7 @@ const STATEMENTS_BY_MIGRATION_NAME: Record<string, string> = {
   '0034_fair_comparison': fairComparison,
   '0032_racks_and_cheers': racksAndCheers,
   '0030_away_weeks': awayWeeks,
+  '0033_crew_programmes': crewProgrammes,
 };
 
 const migrations = Object.fromEntries(

@@ -6,6 +6,7 @@ import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { AuthService } from '../auth/service';
 import type { ChallengesService } from '../challenges/service';
+import type { CrewProgrammesService } from '../crew-programmes/service';
 import type { CrewsService } from '../crews/service';
 import type { LiveWorkoutsService } from '../live-workouts/service';
 import type { MembershipsService } from '../memberships/service';
@@ -33,6 +34,7 @@ export interface AccountsService extends Pick<AccountErasure, 'eraseDeletedAccou
 interface AccountsDependencies extends ErasureDependencies, Pick<Infrastructure, 'clock'> {
   auth: AuthService;
   challenges: ChallengesService;
+  crewProgrammes: CrewProgrammesService;
   crews: CrewsService;
   liveWorkouts: Pick<LiveWorkoutsService, 'applyBlockChange'>;
   memberships: MembershipsService;
@@ -80,6 +82,7 @@ export function createAccountsService(dependencies: AccountsDependencies): Accou
     await crews.leaveAllCrews(transaction, { user, crewIds });
     await messages.closeDirectThreads(transaction, user.id);
     await challenges.anonymizeUser(transaction, user.id);
+    await dependencies.crewProgrammes.anonymizeUser(transaction, user.id);
     await users.markUserDeleted(transaction.database, user.id);
     // The restore guide finds the deletions that a backup lacks by this line.
     transaction.runAfterCommit(() =>

@@ -14,6 +14,7 @@ export async function insertItem(
   database: Database,
   userId: string,
   itemId: string,
+  revision = 0,
 ): Promise<void> {
-  await database.insertInto('ownedItems').values({ userId, itemId }).execute();
+  await database.insertInto('ownedItems').values({ userId, itemId, revision }).execute();
 }

@@ -11,8 +11,13 @@ import * as repository from './repository';
 export interface CosmeticsService {
   /** Includes the starter items. */
   listOwnedItemIds: (database: Database, userId: string) => Promise<string[]>;
-  /** `itemId` must not be owned yet. */
-  grantItem: (transaction: Transaction, userId: string, itemId: string) => Promise<void>;
+  /** `itemId` must not be owned yet. `revision` is the inventory's, for an item without a drop. */
+  grantItem: (
+    transaction: Transaction,
+    userId: string,
+    itemId: string,
+    revision?: number,
+  ) => Promise<void>;
   /** Rejects with `item_not_owned`. */
   assertOwnsItem: (
     database: Database,
@@ -35,7 +40,7 @@ export function createCosmeticsService(): CosmeticsService {
       return [...STARTER_ITEM_IDS, ...(await repository.listItemIds(database, userId))];
     },
 
-    grantItem: ({ database }, userId, itemId) => repository.insertItem(database, userId, itemId),
+    grantItem: ({ database }, ...item) => repository.insertItem(database, ...item),
 
     async assertOwnsItem(database, userId, kind, itemId) {
       if (!findCosmeticItem(itemId, kind) || !(await isItemOwned(database, userId, itemId))) {

@@ -7,6 +7,7 @@ import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { ChallengesService } from '../challenges/service';
 import type { MembershipChange } from '../changes';
+import type { CrewProgrammesService } from '../crew-programmes/service';
 import { createNotFoundError } from '../errors';
 import type { MediaService } from '../media/service';
 import type { MembershipsService } from '../memberships/service';
@@ -18,6 +19,7 @@ import * as repository from './repository';
 
 export interface MembershipDependencies extends Pick<Infrastructure, 'clock'> {
   challenges: ChallengesService;
+  crewProgrammes: CrewProgrammesService;
   media: MediaService;
   memberships: MembershipsService;
   messages: MessagesService;
@@ -63,6 +65,7 @@ export function createMembershipOperations(
       return repository.deleteCrew(transaction.database, crewId);
     }
     await weeks.applyMembershipChange(transaction, change);
+    await dependencies.crewProgrammes.applyMembershipChange(transaction, change);
     await challenges.applyMembershipChange(transaction, change);
   }
 

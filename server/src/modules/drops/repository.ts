@@ -19,7 +19,9 @@ function selectDrops(database: Database, userId: string) {
 }
 
 function selectRevision(userId: string) {
-  return sql<number>`(SELECT coalesce(max(revision), 0) FROM drops WHERE user_id = ${userId})`;
+  return sql<number>`greatest(0,
+    (SELECT max(revision) FROM drops WHERE user_id = ${userId}),
+    (SELECT max(revision) FROM owned_items WHERE user_id = ${userId}))`;
 }
 
 export async function getRevision(database: Database, userId: string): Promise<number> {

@@ -1,3 +1,4 @@
+import { isAwardItem } from '@rackmates/core/catalog/cosmetics';
 import type {
   Drop,
   DropsBootstrap,
@@ -25,6 +26,8 @@ export interface DropsService {
     weekStart: string,
     sources: readonly DropSource[],
   ) => Promise<void>;
+  /** Gives a locked user an item that no drop holds. Idempotent. */
+  grantAward: (transaction: Transaction, userId: string, itemId: string) => Promise<void>;
   openDrop: (userId: string, dropId: string) => Promise<OpenedDrop>;
   equipItems: (userId: string, changes: EquippedChanges) => Promise<User>;
   getInventory: (userId: string) => Promise<Inventory>;
@@ -45,11 +48,16 @@ export function createDropsService(dependencies: DropsDependencies): DropsServic
 
   async function readInventory(database: Database, userId: string): Promise<Inventory> {
     const fromWeekStart = getEarliestCurrentWeekStart(clock.now());
+    // Read first, so that it is never newer than the content that it labels.
+    const revision = await repository.getRevision(database, userId);
+    const drops = await repository.listCurrentDrops(database, userId, fromWeekStart);
+    const itemIds = await cosmetics.listOwnedItemIds(database, userId);
+    const awardItemIds = itemIds.filter(isAwardItem);
     return {
-      // Read first, so that it is never newer than the content that it labels.
-      revision: await repository.getRevision(database, userId),
-      drops: await repository.listCurrentDrops(database, userId, fromWeekStart),
-      ownedItemIds: await cosmetics.listOwnedItemIds(database, userId),
+      revision,
+      drops,
+      ownedItemIds: itemIds.filter((itemId) => !isAwardItem(itemId)),
+      ...(awardItemIds.length > 0 && { awardItemIds }),
     };
   }
 
@@ -98,6 +106,13 @@ export function createDropsService(dependencies: DropsDependencies): DropsServic
       const grants = selectDropGrants(earnedDrops, sources);
       if (grants.newDrops.length === 0 && grants.grownCrewIds.length === 0) return;
       await repository.saveDropGrants(transaction.database, userId, weekStart, grants);
+      await publishInventory(transaction, userId);
+    },
+
+    async grantAward(transaction, userId, itemId) {
+      const { revision, awardItemIds } = await readInventory(transaction.database, userId);
+      if (awardItemIds?.includes(itemId)) return;
+      await cosmetics.grantItem(transaction, userId, itemId, revision + 1);
       await publishInventory(transaction, userId);
     },
 

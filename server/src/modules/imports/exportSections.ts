@@ -37,6 +37,7 @@ const KEY_COLUMNS_BY_TABLE = {
   drops: ['id'],
   ownedItems: ['itemId'],
   challengeEntries: ['id'],
+  crewProgrammeParticipants: ['programmeId'],
   imports: ['id'],
 } satisfies { [Table in keyof DB]?: (keyof DB[Table])[] };
 type OwnedTable = keyof typeof KEY_COLUMNS_BY_TABLE;
@@ -137,6 +138,11 @@ export function openSections(
     challenges: readBatches(
       database.selectFrom('challenges').selectAll().where('id', 'in', enteredChallengeIds),
       ['id'],
+    ),
+    crewProgrammes: readBatches(
+      database.selectFrom('crewProgrammes').selectAll().where('authorId', '=', userId),
+      ['id'],
+      DOCUMENT_BATCH_SIZE,
     ),
     userBlocks: readBatches(
       database.selectFrom('userBlocks').select('blockedId').where('blockerId', '=', userId),

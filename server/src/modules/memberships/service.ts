@@ -2,6 +2,7 @@ import type { CrewMember } from '@rackmates/core/models/crews';
 import { ApiError } from '@rackmates/core/models/errors';
 import type { Database } from '../../infrastructure/database/database';
 import type { Transaction } from '../../infrastructure/database/transaction';
+import type { HistoryScope } from '../changes';
 import { createNotFoundError } from '../errors';
 import * as repository from './repository';
 
@@ -10,6 +11,12 @@ export interface MembershipsService {
   lockCrews: (transaction: Transaction, crewIds: readonly string[]) => Promise<void>;
   /** Locks every crew of a user who is already locked, and returns their ids. */
   lockUserCrews: (transaction: Transaction, userId: string) => Promise<string[]>;
+  /** As `lockUserCrews`, for a change to the user's workouts that start at `since` or later. */
+  lockHistoryScope: (
+    transaction: Transaction,
+    userId: string,
+    since: number,
+  ) => Promise<HistoryScope>;
   listCrewIds: (database: Database, userId: string) => Promise<string[]>;
   listMemberIds: (database: Database, crewId: string) => Promise<string[]>;
   /** Returns everyone who shares a crew with the user, without the user. */
@@ -31,16 +38,30 @@ export interface MembershipsService {
   assertSelfOrCrewMate: (database: Database, viewerId: string, userId: string) => Promise<void>;
 }
 
+/**
+ * Returns whether the user had a crew. The caller reads the crews again, since an owner may have
+ * removed the user while this transaction waited for the lock.
+ */
+async function lockCrewsOfUser(database: Database, userId: string): Promise<boolean> {
+  const crewIds = await repository.listCrewIds(database, userId);
+  if (crewIds.length > 0) await repository.lockCrews(database, crewIds);
+  return crewIds.length > 0;
+}
+
 export function createMembershipsService(): MembershipsService {
   return {
     lockCrews: ({ database }, crewIds) => repository.lockCrews(database, crewIds),
 
     async lockUserCrews({ database }, userId) {
-      const crewIds = await repository.listCrewIds(database, userId);
-      if (crewIds.length === 0) return crewIds;
-      await repository.lockCrews(database, crewIds);
-      // An owner may have removed the user while this transaction waited for the lock.
-      return repository.listCrewIds(database, userId);
+      return (await lockCrewsOfUser(database, userId))
+        ? repository.listCrewIds(database, userId)
+        : [];
+    },
+
+    async lockHistoryScope({ database }, userId, since) {
+      return (await lockCrewsOfUser(database, userId))
+        ? repository.getHistoryScope(database, userId, since)
+        : { crewIds: [], crewProgrammeIds: [] };
     },
 
     listCrewIds: repository.listCrewIds,

@@ -42,7 +42,7 @@ export interface ImportedWorkouts {
 interface ImportedWorkoutsDependencies
   extends PropagationDependencies, Pick<Infrastructure, 'clock' | 'config'> {
   exercises: Pick<ExercisesService, 'loadExerciseLookup'>;
-  memberships: Pick<MembershipsService, 'lockUserCrews'>;
+  memberships: Pick<MembershipsService, 'lockHistoryScope'>;
 }
 
 async function publishHistoryChange(transaction: Transaction, userId: string): Promise<number> {
@@ -96,7 +96,7 @@ export function createImportedWorkouts(
         ...extent,
         user,
         getExercise: await exercises.loadExerciseLookup(database, user.id, extent.exerciseIds),
-        crewIds: await memberships.lockUserCrews(transaction, user.id),
+        ...(await memberships.lockHistoryScope(transaction, user.id, extent.since)),
       });
     },
   };

@@ -3,6 +3,7 @@ import type { Transaction } from '../../infrastructure/database/transaction';
 import type { CardsService } from '../cards/service';
 import type { ChallengesService } from '../challenges/service';
 import type { ExerciseRename, HistoryChange, WorkoutChange } from '../changes';
+import type { CrewProgrammesService } from '../crew-programmes/service';
 import type { PersonalRecordsService } from '../personal-records/service';
 import type { WeeksService } from '../weeks/service';
 import { insertPerformances } from './performanceRepository';
@@ -12,6 +13,7 @@ import { buildPerformanceRows } from './rows';
 export interface PropagationDependencies {
   cards: Pick<CardsService, 'applyWorkoutChange' | 'refreshCards'>;
   challenges: Pick<ChallengesService, 'applyHistoryChange' | 'applyWorkoutChange'>;
+  crewProgrammes: Pick<CrewProgrammesService, 'applyHistoryChange'>;
   personalRecords: Pick<PersonalRecordsService, 'applyExerciseRename' | 'applyHistoryChange'>;
   weeks: Pick<WeeksService, 'applyWorkoutChange'>;
 }
@@ -21,7 +23,7 @@ export interface PropagationDependencies {
  * An import has no `workoutChange`, because its workouts have no card and count in no week.
  */
 export async function propagateHistoryChange(
-  { cards, challenges, personalRecords, weeks }: PropagationDependencies,
+  { cards, challenges, crewProgrammes, personalRecords, weeks }: PropagationDependencies,
   transaction: Transaction,
   change: HistoryChange,
   workoutChange?: WorkoutChange,
@@ -36,6 +38,7 @@ export async function propagateHistoryChange(
   } else {
     await challenges.applyHistoryChange(transaction, change);
   }
+  await crewProgrammes.applyHistoryChange(transaction, change);
 }
 
 /** Rewrites the performances of a workout that was finished, edited or deleted, and propagates that. */
@@ -54,6 +57,7 @@ export async function propagateWorkoutChange(
   const historyChange: HistoryChange = {
     user,
     crewIds,
+    crewProgrammeIds: change.crewProgrammeIds,
     getExercise,
     exerciseIds: listExerciseIds(versions),
     since: Math.min(...versions.map(({ startedAt }) => startedAt)),

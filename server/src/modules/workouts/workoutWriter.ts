@@ -24,7 +24,7 @@ export interface WorkoutWriterDependencies
     Pick<Infrastructure, 'config' | 'database' | 'pool' | 'realtime' | 'runTransaction'> {
   exercises: Pick<ExercisesService, 'loadExerciseLookup'>;
   liveWorkouts: Pick<LiveWorkoutsService, 'publishWorkout'>;
-  memberships: Pick<MembershipsService, 'lockUserCrews'>;
+  memberships: Pick<MembershipsService, 'lockHistoryScope' | 'lockUserCrews'>;
   users: Pick<UsersService, 'lockUser'>;
 }
 
@@ -74,9 +74,10 @@ export function writeWorkout(
 
     const current = findFinishedVersion(workout);
     if (previous || current) {
-      const crewIds = await memberships.lockUserCrews(transaction, userId);
+      const since = Math.min(previous?.startedAt ?? Infinity, current?.startedAt ?? Infinity);
+      const scope = await memberships.lockHistoryScope(transaction, userId, since);
       const isAutoFinished = isAutoClosed;
-      const change = { user, crewIds, workoutId, previous, current, getExercise, isAutoFinished };
+      const change = { ...scope, user, workoutId, previous, current, getExercise, isAutoFinished };
       await propagateWorkoutChange(dependencies, transaction, { ...change, isDeletion });
       emitEvent([userId], 'history:update', { revision });
     }

@@ -1,0 +1,92 @@
+import type { ProgrammeBoard } from '@rackmates/core/models/crewProgrammes';
+import type { MainLift } from '@rackmates/core/models/exercises';
+import { rankStandings, type RankedStanding } from '@rackmates/core/rules/crewProgrammes/board';
+import { countDueDays } from '@rackmates/core/rules/crewProgrammes/schedule';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useLocalDate } from '../../hooks/time/useLocalDate';
+import { sizes } from '../../theme';
+import { formatGainPercent, getReachedDate, SHORT_LIFT_NAMES } from '../../utils/crewProgrammeText';
+import { formatCount } from '../../utils/format';
+import { MemberScoreBar } from '../crews/MemberScoreBar';
+import { Card, ChipGroup, Column, MAX_UNFILLED_CHIP_COUNT, Row, Text } from '../ui';
+import { useParticipantLookup } from './useParticipantLookup';
+
+interface StandingRowProps {
+  standing: RankedStanding;
+  dueDayCount: number;
+  topGainPercent: number;
+}
+
+function StandingRow({ standing, dueDayCount, topGainPercent }: StandingRowProps): ReactElement {
+  const { userId, position, gainPercent, completedDayCount } = standing;
+  const { user, name } = useParticipantLookup()(userId);
+  return (
+    <Row role="listitem" gap="sm">
+      <Text variant="captionBold" color="textSecondary" style={styles.position}>
+        {position ?? '–'}
+      </Text>
+      <MemberScoreBar
+        user={user}
+        name={name}
+        progress={gainPercent ? gainPercent / topGainPercent : 0}
+        progressLabel={name}
+      >
+        <Text variant="caption" color="textSecondary">
+          {dueDayCount === 0 || completedDayCount > dueDayCount
+            ? formatCount(completedDayCount, 'day')
+            : `${completedDayCount} of ${formatCount(dueDayCount, 'day')}`}
+        </Text>
+      </MemberScoreBar>
+      <Text
+        variant="bodyBold"
+        color={gainPercent ? 'success' : 'textSecondary'}
+        align="right"
+        style={styles.gain}
+      >
+        {formatGainPercent(gainPercent)}
+      </Text>
+    </Row>
+  );
+}
+
+export function ProgrammeStandings({ board }: { board: ProgrammeBoard }): ReactElement {
+  const [lift, setLift] = useState<MainLift | null>(null);
+  const standings = rankStandings(board.standings, lift);
+  const dueDayCount = countDueDays(board, getReachedDate(board, useLocalDate()));
+  const liftOptions = [
+    { value: null, label: 'All lifts' },
+    ...board.lifts.map((value) => ({ value, label: SHORT_LIFT_NAMES[value] })),
+  ];
+  return (
+    <>
+      {board.lifts.length > 1 && (
+        <ChipGroup
+          label="Lift"
+          fill={liftOptions.length > MAX_UNFILLED_CHIP_COUNT}
+          options={liftOptions}
+          value={lift}
+          onChange={setLift}
+        />
+      )}
+      <Card>
+        <Column role="list" aria-label="Standings" gap="lg">
+          {standings.map((standing) => (
+            <StandingRow
+              key={standing.userId}
+              standing={standing}
+              dueDayCount={dueDayCount}
+              topGainPercent={standings[0]?.gainPercent ?? 0}
+            />
+          ))}
+        </Column>
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  position: { minWidth: sizes.iconSmall },
+  // Fits "+10.0%", so that the bars end in one line.
+  gain: { minWidth: 58 },
+});
