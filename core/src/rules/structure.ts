@@ -6,7 +6,9 @@ function isObject(value: unknown): value is Record<string, unknown> {
 export function isEqualJson(left: unknown, right: unknown): boolean {
   if (left === right) return true;
   if (!isObject(left) || !isObject(right)) return false;
-  return Object.keys({ ...left, ...right }).every((key) => isEqualJson(left[key], right[key]));
+  for (const key in left) if (!isEqualJson(left[key], right[key])) return false;
+  for (const key in right) if (left[key] === undefined && right[key] !== undefined) return false;
+  return true;
 }
 
 /** Returns `base` when it equals `candidate`, so that an unchanged value keeps its identity. */

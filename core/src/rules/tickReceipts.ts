@@ -50,18 +50,29 @@ function hasSameTickFields(left: SetEntry, right: SetEntry): boolean {
 
 /** Returns the receipts of `workout`, which replaces `stored` and has its new revision. */
 export function issueReceipts(stored: ReceivedWorkout | undefined, workout: Workout): TickReceipts {
-  const storedRows = indexBySetId(stored ? listPlacedSets(stored.workout) : []);
-  function issueReceipt(set: SetEntry): TickReceipt {
+  const storedBlocks = new Set(stored?.workout.blocks);
+  const blocks = new Set(workout.blocks);
+  const replacedBlocks = [...storedBlocks].filter((block) => !blocks.has(block));
+  const replacedRows = indexBySetId(listPlacedSets({ blocks: replacedBlocks }));
+  function issueReceipt(set: SetEntry, storedSet: SetEntry | undefined): TickReceipt {
     // Every copy of a workout descends from the one that created it.
     if (!stored) return { revision: 0 };
-    const storedSet = storedRows.get(set.id)?.set;
     if (storedSet && hasSameTickFields(storedSet, set) && storedSet.tickId === set.tickId) {
       return getReceipt(stored, set.id);
     }
     const { revision } = workout;
     return storedSet && isAnonymous(set) ? { revision, tickedAt: set.updatedAt } : { revision };
   }
-  return Object.fromEntries(listTicks(workout).map(({ set }) => [set.id, issueReceipt(set)]));
+
+  const receipts: TickReceipts = {};
+  for (const block of blocks) {
+    const isUnchanged = storedBlocks.has(block);
+    for (const set of block.sets) {
+      if (!set.done) continue;
+      receipts[set.id] = issueReceipt(set, isUnchanged ? set : replacedRows.get(set.id)?.set);
+    }
+  }
+  return receipts;
 }
 
 export function listSeenTicks(stored: ReceivedWorkout, revision: number): PlacedSet[] {

@@ -28,6 +28,8 @@ export function deriveId(...parts: (string | number | null)[]): string {
   return digits.replace(/(.{8})(.{4}).(.{3}).(.{3})/, '$1-$2-8$3-8$4-');
 }
 
+export const isDerivedId = (id: string): boolean => id[14] === '8';
+
 /** Every tick merges the whole workout, whose other sets keep their identity. */
 const derivedTickIds = new WeakMap<SetEntry, { exerciseId: string; tickId: string }>();
 

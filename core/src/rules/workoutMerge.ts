@@ -8,7 +8,7 @@ type Entry = SetEntry | WorkoutBlock;
 
 const STATUS_PRECEDENCE: Record<WorkoutStatus, number> = { active: 0, finished: 1, discarded: 2 };
 
-const compareEntries = (left: Entry, right: Entry): number =>
+export const compareEntries = (left: Entry, right: Entry): number =>
   left.order - right.order || (left.id < right.id ? -1 : 1);
 
 /** A copy that deletes a set or block, and still shows its ticks, has seen them. */

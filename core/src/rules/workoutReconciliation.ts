@@ -1,5 +1,6 @@
 import type { Workout } from '../models/workouts';
 import { closeAtLastActivity, finishAtLastActivity, isIdleWorkout } from './autoFinish';
+import { replaceDeltaScope, selectDeltaScope } from './deltaScope';
 import { findExceededLimit } from './editing/workouts';
 import { isEqualJson } from './structure';
 import { addImpliedTombstones, issueReceipts } from './tickReceipts';
@@ -56,11 +57,14 @@ export function applyClientCopy(
 export function applyClientDelta(stored: StoredWorkout, delta: Workout): StoredWorkout | null {
   const { status, importId, revision } = stored.workout;
   if (status !== 'active' || delta.status !== 'active' || revision !== delta.revision) return null;
+  const scope = selectDeltaScope(stored.workout, delta);
   // A client can rebase a delta onto a revision that its user never saw, so that implies no tombstone.
-  if (!isEqualJson(addImpliedTombstones(stored, delta), delta)) return null;
-  const merged = mergeCopy(stored, { ...delta, importId });
+  if (!isEqualJson(addImpliedTombstones({ ...stored, workout: scope }, delta), delta)) return null;
+  const mergedScope = mergeWorkouts(scope, { ...delta, importId });
+  const workout = replaceDeltaScope(stored.workout, scope, mergedScope);
   // Only the whole copy shows whether this device passed a limit alone or together with another.
-  return findExceededLimit(merged.workout) ? null : merged;
+  if (findExceededLimit(workout)) return null;
+  return workout === stored.workout ? stored : { workout, isAutoClosed: false };
 }
 
 export function applyAutoFinish(stored: StoredWorkout, now: number): StoredWorkout {

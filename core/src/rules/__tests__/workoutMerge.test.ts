@@ -3,15 +3,20 @@ import { describe, expect, test } from 'vitest';
 import { buildBlock, buildWorkout } from '../../../../test/factories/workouts';
 import { workoutSchema, type Workout } from '../../models/workouts';
 import { HOUR_MS } from '../calendar';
+import { replaceDeltaScope, selectDeltaScope } from '../deltaScope';
 import { deleteBlock, moveBlock, replaceExercise, updateBlocks } from '../editing/blocks';
 import { deleteSets, restoreSet, updateSets, type EditContext } from '../editing/sets';
 import { completeSet, finishWorkout, untickSet } from '../editing/workouts';
+import { addImpliedTombstones } from '../tickReceipts';
 import { deriveId, listPlacedSets, type PlacedSet } from '../ticks';
 import { extractWorkoutDelta, mergeWorkouts } from '../workoutMerge';
 import { applyAutoFinish, applyClientCopy, assignRevision } from '../workoutReconciliation';
 import type { StoredWorkout } from '../workoutRemoval';
 
 type Edit = (workout: Workout, target: PlacedSet, context: EditContext) => Workout;
+
+/** A repeatable version 4 UUID, as a device generates. */
+const buildId: typeof deriveId = (...parts) => deriveId(...parts).replace(/(?<=^.{14})8/, '4');
 
 const OPTIONS = { seed: 20_270_107, numRuns: 300 };
 const BASE = buildWorkout({
@@ -20,8 +25,8 @@ const BASE = buildWorkout({
   blocks: ['squat', 'dip'].map((exerciseId) =>
     buildBlock(
       exerciseId,
-      [1, 2].map((number) => ({ id: deriveId(exerciseId, number), done: false })),
-      { id: deriveId(exerciseId) },
+      [1, 2].map((number) => ({ id: buildId(exerciseId, number), done: false })),
+      { id: buildId(exerciseId) },
     ),
   ),
 });
@@ -93,7 +98,7 @@ const historyArbitrary = fc.array(stepArbitrary, { maxLength: 30, size: 'max' })
     const targets = listPlacedSets(workout);
     const target = targets[targetIndex % targets.length];
     let idCount = 0;
-    const context = { now: 3 * stepIndex + 4, generateId: () => deriveId(stepIndex, idCount++) };
+    const context = { now: 3 * stepIndex + 4, generateId: () => buildId(stepIndex, idCount++) };
     if (action === 'sync') {
       copies[deviceIndex] = mergeWorkouts(workout, copies[targetIndex % 3]!);
     } else if (target) {
@@ -187,6 +192,30 @@ test('extractWorkoutDelta has the effect of the whole copy and holds only change
     expect(mergeWorkouts(base, delta)).toEqual(mergeWorkouts(base, copy));
     for (const { set } of listPlacedSets(delta)) expect(baseSets).not.toContainEqual(set);
   });
+});
+
+test('a delta has the same effect on the blocks of selectDeltaScope as on the whole workout', () => {
+  let narrowedCount = 0;
+  checkHistories(({ versions }) => {
+    for (const [index, base] of versions.entries()) {
+      const changes = extractWorkoutDelta(base, versions[index + 1] ?? BASE);
+      const outdatedBlocks = versions[index >> 1]!.blocks.slice(0, 1);
+      const movedSets = base.blocks.at(-1)?.sets ?? [];
+      const movedBlocks = outdatedBlocks.map((block) => ({ ...block, sets: movedSets }));
+      for (const blocks of [changes.blocks, outdatedBlocks, movedBlocks]) {
+        const delta = cloneWorkout({ ...changes, blocks });
+        const scope = selectDeltaScope(base, delta);
+        if (scope.blocks.length === base.blocks.length) continue;
+        narrowedCount += 1;
+        const merged = replaceDeltaScope(base, scope, mergeWorkouts(scope, delta));
+        expect(merged).toEqual(mergeWorkouts(base, delta));
+        expect(addImpliedTombstones({ workout: scope }, delta)).toEqual(
+          addImpliedTombstones({ workout: base }, delta),
+        );
+      }
+    }
+  });
+  expect(narrowedCount).toBeGreaterThan(1000);
 });
 
 test('applyClientCopy ends with the same done sets in any order of arrival, with auto-finish', () => {
