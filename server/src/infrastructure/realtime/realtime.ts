@@ -18,6 +18,7 @@ import type { ConsumeQuota } from '../quotas';
 import { HANDSHAKE_TIMEOUT_MS, limitPendingConnections } from './pendingConnections';
 import { announceReconnectWindow } from './reconnectWindow';
 import { getSessionRoom, getUserRoom } from './rooms';
+import { batchSocketWrites } from './writeBatching';
 
 /**
  * A WebSocket frame is buffered and parsed whole before it can be answered. Up to this size an oversized event
@@ -172,6 +173,7 @@ export function createRealtime(logger: Logger): Realtime {
         );
       });
       io.on('connection', (socket) => {
+        batchSocketWrites(socket);
         void socket.join([getUserRoom(socket.data.userId), getSessionRoom(socket.data.sessionId)]);
         // A revocation between the first check and the join above found no socket to disconnect.
         authenticateSocket(socket).catch(() => socket.conn.close());
