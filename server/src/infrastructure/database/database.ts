@@ -1,7 +1,9 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Kysely } from 'kysely';
 import pg from 'pg';
 import { DATABASE_TIMEOUTS, type DatabaseTimeouts } from '../config';
 import type { Logger } from '../logger';
+import { createCamelCaseResultPlugin, SnakeCaseDialect } from './dialect';
+import { createPreparingPool } from './preparedStatements';
 import type { DB } from './schema';
 
 /** A pool or an open transaction. */
@@ -42,7 +44,7 @@ export function createPool(
 
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    dialect: new SnakeCaseDialect({ pool: createPreparingPool(pool) }),
+    plugins: [createCamelCaseResultPlugin()],
   });
 }

@@ -2,9 +2,10 @@ import pg from 'pg';
 import type { Logger } from '../logger';
 import type { EmitEvent } from '../realtime/realtime';
 import type { Database } from './database';
+import { isOutdatedStatement } from './preparedStatements';
 
 const DEADLOCK_DETECTED = '40P01';
-const MAX_ATTEMPT_COUNT = 3;
+const MAX_DEADLOCK_COUNT = 3;
 
 type CommitCallback = () => void | Promise<void>;
 
@@ -22,6 +23,21 @@ export type RunTransaction = <Result>(
   work: (transaction: Transaction) => Promise<Result>,
 ) => Promise<Result>;
 
+async function retryTransaction<Result>(runAttempt: () => Promise<Result>): Promise<Result> {
+  let deadlockCount = 0;
+  for (;;) {
+    try {
+      return await runAttempt();
+    } catch (error) {
+      // Each outdated statement fails once, so these retries are bounded too.
+      if (isOutdatedStatement(error)) continue;
+      if (!(error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED)) throw error;
+      deadlockCount += 1;
+      if (deadlockCount === MAX_DEADLOCK_COUNT) throw error;
+    }
+  }
+}
+
 export function createTransactionRunner(
   database: Database,
   emitEvent: EmitEvent,
@@ -37,25 +53,19 @@ export function createTransactionRunner(
     }
   }
 
-  return async (work) => {
-    for (let attemptCount = 1; ; attemptCount += 1) {
+  return (work) =>
+    retryTransaction(async () => {
       const callbacks: CommitCallback[] = [];
-      try {
-        const result = await database.transaction().execute((connection) =>
-          work({
-            database: connection,
-            emitEvent: (...event) => callbacks.push(() => emitEvent(...event)),
-            runAfterCommit: (callback) => callbacks.push(callback),
-          }),
-        );
-        await runCommitCallbacks(callbacks);
-        return result;
-      } catch (error) {
-        const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED;
-        if (!isDeadlock || attemptCount === MAX_ATTEMPT_COUNT) throw error;
-      }
-    }
-  };
+      const result = await database.transaction().execute((connection) =>
+        work({
+          database: connection,
+          emitEvent: (...event) => callbacks.push(() => emitEvent(...event)),
+          runAfterCommit: (callback) => callbacks.push(callback),
+        }),
+      );
+      await runCommitCallbacks(callbacks);
+      return result;
+    });
 }
 
 /** Runs `read` in a read-only transaction whose queries all see one snapshot. */
@@ -63,9 +73,7 @@ export function runInSnapshot<Result>(
   database: Database,
   read: (snapshot: Database) => Promise<Result>,
 ): Promise<Result> {
-  return database
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .setAccessMode('read only')
-    .execute(read);
+  return retryTransaction(() =>
+    database.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(read),
+  );
 }
