@@ -51,7 +51,11 @@ test.each<[string, (database: Database, read: Read) => Promise<unknown>]>([
   [
     'in a transaction',
     (database, read) =>
-      createTransactionRunner(database, () => undefined, logger)((transaction) => read(transaction.database)),
+      createTransactionRunner(
+        database,
+        () => undefined,
+        logger,
+      )((transaction) => read(transaction.database)),
   ],
 ])('prepared statements %s succeed after a migration added a column', async (_, runRead) => {
   const database = openConnection();

@@ -74,6 +74,10 @@ export function runInSnapshot<Result>(
   read: (snapshot: Database) => Promise<Result>,
 ): Promise<Result> {
   return retryTransaction(() =>
-    database.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(read),
+    database
+      .transaction()
+      .setIsolationLevel('repeatable read')
+      .setAccessMode('read only')
+      .execute(read),
   );
 }

@@ -1,10 +1,10 @@
 import type { StoredWorkout } from '@rackmates/core/rules/workoutRemoval';
 import type { Pool } from 'pg';
+import { convertToSnakeCase } from '../../infrastructure/database/dialect';
 import { CREW_MATE_IDS_SQL, type Recipients } from './repository';
 import { mapStoredWorkoutRow, type WorkoutRow } from './rows';
 
-// Every tick runs these two statements. They are prepared, since building and planning them would
-// cost as much as running them.
+// The statements of a tick are plain text, since building them would cost as much as running them.
 
 /** What a tick does with each column. A new column is a type error until it is listed here. */
 const ACCESS_BY_FIELD: Record<keyof WorkoutRow, 'update' | 'select' | 'none'> = {
@@ -39,19 +39,25 @@ const FIELDS = Object.keys(ACCESS_BY_FIELD) as (keyof WorkoutRow)[];
 const UPDATED_FIELDS = FIELDS.filter((field) => ACCESS_BY_FIELD[field] === 'update');
 const SELECTED_FIELDS = FIELDS.filter((field) => ACCESS_BY_FIELD[field] !== 'none');
 
-const getColumnName = (field: string): string => field.replace(/[A-Z]/g, '_$&').toLowerCase();
+function buildAssignment(field: keyof WorkoutRow, index: number): string {
+  const value = `$${index + 5}`;
+  return field === 'blocks'
+    ? `blocks = CASE WHEN $4::text IS NULL THEN ${value}::jsonb ELSE jsonb_set(blocks, ARRAY[$4], ${value}) END`
+    : `${convertToSnakeCase(field)} = ${value}`;
+}
 
 // With a condition on user_id, a cached plan could scan the user's history instead of the primary key.
 const SELECT_STATEMENT = {
   name: 'select_workout',
-  text: `SELECT ${SELECTED_FIELDS.map((field) => `${getColumnName(field)} AS "${field}"`).join()}
+  text: `SELECT ${SELECTED_FIELDS.map((field) => `${convertToSnakeCase(field)} AS "${field}"`).join()}
     FROM workouts WHERE id = $1`,
 };
 const UPDATE_STATEMENT = {
   name: 'update_active_workout',
   text: `UPDATE workouts
-    SET ${UPDATED_FIELDS.map((field, index) => `${getColumnName(field)} = $${index + 3}`).join()}
-    WHERE id = $1 AND revision = $2 RETURNING ${CREW_MATE_IDS_SQL} AS "crewMateIds"`,
+    SET ${UPDATED_FIELDS.map(buildAssignment).join()}
+    WHERE id = $1 AND revision = $2 AND xmin = coalesce($3, xmin)
+    RETURNING ${CREW_MATE_IDS_SQL} AS "crewMateIds", xmin AS "rowVersion", byte_count AS "byteCount"`,
 };
 
 export async function findWorkout(
@@ -63,12 +69,26 @@ export async function findWorkout(
   return rows.filter((row) => row.userId === userId).map(mapStoredWorkoutRow)[0];
 }
 
-/** Updates an active workout. Returns `undefined` when its revision is not `expectedRevision`. */
+interface UpdateOptions {
+  /** `row.blocks` holds only the block at this index. */
+  blockIndex?: number;
+  /** Unlike a revision, which a restored database can repeat, it identifies one write. */
+  expectedRowVersion?: string;
+}
+
+interface UpdateResult extends Recipients {
+  rowVersion: string;
+  byteCount: number;
+}
+
+/** Updates an active workout. Returns `undefined` when its revision or version is not as expected. */
 export async function updateWorkout(
   pool: Pool,
   row: WorkoutRow,
   expectedRevision: number,
-): Promise<Recipients | undefined> {
-  const values = [row.id, expectedRevision, ...UPDATED_FIELDS.map((field) => row[field])];
-  return (await pool.query<Recipients>({ ...UPDATE_STATEMENT, values })).rows[0];
+  { blockIndex, expectedRowVersion }: UpdateOptions = {},
+): Promise<UpdateResult | undefined> {
+  const fieldValues = UPDATED_FIELDS.map((field) => row[field]);
+  const values = [row.id, expectedRevision, expectedRowVersion, blockIndex, ...fieldValues];
+  return (await pool.query<UpdateResult>({ ...UPDATE_STATEMENT, values })).rows[0];
 }

@@ -1,7 +1,7 @@
 import type { ExerciseLookup } from '@rackmates/core/models/exercises';
 import type { RackSharing } from '@rackmates/core/models/rackSharing';
 import type { Workout, WorkoutBlock } from '@rackmates/core/models/workouts';
-import { getLocalDate, getWeekStart } from '@rackmates/core/rules/calendar';
+import { getLocalDate, getWeekStartOfDate } from '@rackmates/core/rules/calendar';
 import { listPerformances } from '@rackmates/core/rules/lastTime';
 import { getBestRecordValues, getMaxRepsAtWeight } from '@rackmates/core/rules/recordValues';
 import type { StoredWorkout } from '@rackmates/core/rules/workoutRemoval';
@@ -45,12 +45,15 @@ export function mapStoredWorkoutRow(row: WorkoutRow): StoredWorkout {
   return { ...tickLog, workout: convertRowToWorkout(row), isAutoClosed: row.isAutoClosed };
 }
 
+/** With `blockIndex`, the row's `blocks` holds only that block. */
 export function buildWorkoutRow(
   userId: string,
   { workout, isAutoClosed, ...tickLog }: StoredWorkout,
   getExercise: ExerciseLookup,
+  blockIndex?: number,
 ): WorkoutRow {
-  const { startedAt, endedAt, timeZone } = workout;
+  const { startedAt, endedAt, timeZone, blocks } = workout;
+  const localDate = getLocalDate(startedAt, timeZone);
   return {
     ...workout,
     userId,
@@ -61,10 +64,10 @@ export function buildWorkoutRow(
     updatedAt: new Date(workout.updatedAt),
     fieldTimes: workout.fieldTimes ? JSON.stringify(workout.fieldTimes) : null,
     rack: workout.rack ? JSON.stringify(workout.rack) : null,
-    blocks: JSON.stringify(workout.blocks),
+    blocks: JSON.stringify(blockIndex === undefined ? blocks : blocks[blockIndex]),
     tickLog: JSON.stringify(tickLog),
-    localDate: getLocalDate(startedAt, timeZone),
-    weekStart: getWeekStart(startedAt, timeZone),
+    localDate,
+    weekStart: getWeekStartOfDate(localDate),
     isCounted: isCountedWorkout(workout),
     doneSetCount: countDoneSets(workout),
     volumeKg: computeVolumeKg(workout, getExercise),

@@ -22,12 +22,13 @@ import { createNotFoundError } from '../errors';
 import type { ExercisesService } from '../exercises/service';
 import type { SplitsService } from '../splits/service';
 import { writeCustomExercise } from './customExerciseWriter';
+import { createDeltaWriter } from './deltaWriter';
 import { listWorkoutChanges } from './feedRepository';
 import { createImportedWorkouts, type ImportedWorkouts } from './importedWorkouts';
 import { deleteUserWorkouts } from './repository';
 import { readHistorySnapshot } from './snapshot';
 import * as preparedRepository from './preparedRepository';
-import { writeWorkout, writeWorkoutDelta, type WorkoutWriterDependencies } from './workoutWriter';
+import { writeWorkout, type WorkoutWriterDependencies } from './workoutWriter';
 
 export interface WorkoutsService extends ImportedWorkouts {
   /** Rejects with `not_found` unless the workout is the user's, and active or finished. */
@@ -65,6 +66,7 @@ interface WorkoutsDependencies extends WorkoutWriterDependencies, Pick<Infrastru
 
 export function createWorkoutsService(dependencies: WorkoutsDependencies): WorkoutsService {
   const { clock, database, exercises, pool, splits } = dependencies;
+  const writeWorkoutDelta = createDeltaWriter(dependencies);
 
   function mergeValidCopy(stored: StoredWorkout | undefined, copy: Workout): StoredWorkout {
     assertCopyLimits(copy, stored?.workout);
@@ -95,7 +97,7 @@ export function createWorkoutsService(dependencies: WorkoutsDependencies): Worko
 
     async saveWorkoutDelta(userId, delta) {
       assertWorkoutTimestamps(delta, clock.now());
-      return writeWorkoutDelta(dependencies, userId, delta);
+      return writeWorkoutDelta(userId, delta);
     },
 
     autoFinishWorkout: (userId, workout) =>

@@ -2,7 +2,7 @@ import { MERGED_WORKOUT_LIMIT_FACTOR } from '@rackmates/core/models/limits';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { createTombstone } from '@rackmates/core/models/training';
 import { assertWorkoutLimits } from '@rackmates/core/rules/trainingValidation';
-import { applyClientDelta, assignRevision } from '@rackmates/core/rules/workoutReconciliation';
+import { assignRevision } from '@rackmates/core/rules/workoutReconciliation';
 import type { StoredWorkout } from '@rackmates/core/rules/workoutRemoval';
 import { listExerciseIds } from '@rackmates/core/rules/workoutStats';
 import type { Transaction } from '../../infrastructure/database/transaction';
@@ -16,7 +16,6 @@ import { propagateWorkoutChange, type PropagationDependencies } from './propagat
 import { assertWorkoutQuotas } from './quotas';
 import * as repository from './repository';
 import { buildWorkoutRow } from './rows';
-import * as preparedRepository from './preparedRepository';
 
 export interface WorkoutWriterDependencies
   extends
@@ -34,7 +33,11 @@ function findFinishedVersion(workout: Workout | undefined): Workout | null {
   return workout?.status === 'finished' ? workout : null;
 }
 
-function notifyOwner(emitEvent: Transaction['emitEvent'], userId: string, workout: Workout): void {
+export function notifyOwner(
+  emitEvent: Transaction['emitEvent'],
+  userId: string,
+  workout: Workout,
+): void {
   const { id, status, revision } = workout;
   if (status === 'discarded') emitEvent([userId], 'workout:delete', createTombstone(workout));
   else emitEvent([userId], 'workout:update', { id, revision });
@@ -86,34 +89,4 @@ export function writeWorkout(
     }
     return workout;
   });
-}
-
-/**
- * The path of every tick: one read and one write that is conditional on the revision, with no
- * transaction or lock. Returns the new revision, or `null` when `delta` has another base.
- */
-export async function writeWorkoutDelta(
-  { database, exercises, liveWorkouts, pool, realtime }: WorkoutWriterDependencies,
-  userId: string,
-  delta: Workout,
-): Promise<number | null> {
-  const stored = await preparedRepository.findWorkout(pool, userId, delta.id);
-  if (!stored) throw createNotFoundError('workoutId', delta.id);
-  assertWorkoutLimits(delta, MERGED_WORKOUT_LIMIT_FACTOR);
-  const { revision } = stored.workout;
-  const merged = applyClientDelta(stored, delta);
-  if (!merged) return null;
-  if (merged === stored) return revision;
-  assertWorkoutLimits(merged.workout);
-
-  const written = assignRevision(stored, merged, revision + 1);
-  const { workout } = written;
-  const exerciseIds = listExerciseIds([workout]);
-  const getExercise = await exercises.loadExerciseLookup(database, userId, exerciseIds);
-  const row = buildWorkoutRow(userId, written, getExercise);
-  const recipients = await preparedRepository.updateWorkout(pool, row, revision);
-  if (!recipients) return null;
-  notifyOwner(realtime.emitEvent, userId, workout);
-  liveWorkouts.publishWorkout(realtime.emitEvent, { ...recipients, userId, workout, getExercise });
-  return workout.revision;
 }
