@@ -65,6 +65,27 @@ export async function sendSampleConversation(
   });
 }
 
+/** Sends the user's active split to the thread, and shows it on their profile. */
+export async function sendSampleSplit(
+  { clock, database, splits }: Services,
+  userId: string,
+  threadId: string,
+): Promise<void> {
+  const [split] = (await splits.getSnapshot(database, userId)).splits;
+  if (!split) return;
+  await splits.saveSplit(userId, {
+    ...split,
+    profileSharing: 'withoutNotes',
+    updatedAt: clock.now(),
+  });
+  await splits.sendSplit(userId, {
+    id: randomUUID(),
+    threadId,
+    splitId: split.id,
+    split: { ...split, customExercises: [] },
+  });
+}
+
 export async function openAndEquipDrops({ drops }: Services, userId: string): Promise<void> {
   const inventory = await drops.getInventory(userId);
   for (const { id } of inventory.drops) await drops.openDrop(userId, id);

@@ -16,6 +16,7 @@ import {
   openAndEquipDrops,
   postSampleCard,
   sendSampleConversation,
+  sendSampleSplit,
 } from './crewActivity';
 import { startSampleProgramme } from './crewProgramme';
 import { createLifter, type Lifter } from './lifters';
@@ -129,6 +130,7 @@ export async function seedDatabase(
     }
   }
 
+  await sendSampleSplit(services, jo.user.id, getDirectThreadId(alex.user.id, jo.user.id));
   await logWorkout(maya, 2, WEEK_COUNT, now - 12 * MINUTE_MS);
   await sendSampleConversation(services, random, getDirectThreadId(alex.user.id, jo.user.id), [
     alex.user.id,

@@ -1,3 +1,4 @@
+import { splitShareRoutes } from '@rackmates/core/models/splitShares';
 import {
   act,
   configure,
@@ -23,6 +24,7 @@ import { getSession } from '../src/stores/account/accountSession';
 import { useSignInStore } from '../src/stores/account/signInStore';
 import { getCrews } from '../src/stores/crews/crewsStore';
 import { useSheetStore } from '../src/stores/overlays/sheetStore';
+import { getServices } from '../src/services/appServices';
 import { useSplitsStore } from '../src/stores/splits/splitsStore';
 import { createPersonalEntity } from '../src/stores/sync/personalEntitiesStore';
 import { useWorkoutsStore } from '../src/stores/workout/workoutsStore';
@@ -68,6 +70,8 @@ const EXPECTED_TEXTS: Record<ScreenName, string | RegExp> = {
   Splits: 'Push Pull Legs',
   SplitBuilder: 'Bench Press',
   SplitOverview: 'Bench Press',
+  ShareSplit: 'Show on my profile',
+  SharedSplit: 'Use this split',
   SplitWeights: 'Your weights',
   PlanImport: 'Take a photo',
   ExercisePicker: 'Deadlift',
@@ -185,6 +189,9 @@ describe('signed in', () => {
     Object.assign(parameterValues, navigationRef.getCurrentRoute().params);
     await showScreen('Challenges');
     await pressText('Most workouts');
+    const { shares } = await act(() =>
+      getServices().apiClient.callRoute(splitShareRoutes.listShares, { query: {} }),
+    );
     const gym = buildGym({ name: 'Garage', activatedAt: null });
     await act(async () => createPersonalEntity('gym', gym.id, gym));
     Object.assign(parameterValues, navigationRef.getCurrentRoute().params, {
@@ -195,6 +202,7 @@ describe('signed in', () => {
       userId: crew.members.find(({ displayName }) => displayName === 'Jo').id,
       cardId: workout.id,
       workoutId: workout.id,
+      shareId: shares[0].id,
       splitId: useSplitsStore.getState().splits[0].id,
     });
   });

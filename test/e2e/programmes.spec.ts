@@ -2,23 +2,13 @@ import type { Page } from '@playwright/test';
 import { buildSplit, buildSplitDay } from '../factories/training';
 import { buildBlock, buildWorkout } from '../factories/workouts';
 import { saveSplit, saveWorkout } from '../support/workouts';
-import { setOffline } from './support/device';
+import { setOffline, startTapCounter } from './support/device';
 import { expect, test } from './support/fixtures';
 import { expectAccessibleScreen } from './support/screenChecks';
 import { chooseMenuAction, closeSheet, getGroup, getNextDayButton } from './support/splits';
 import { finishWorkout, getButton, getSetField, getSetRow, tickSet } from './support/workout';
 
 test.slow();
-
-/** Returns a function that gives the number of taps since this call. */
-async function startTapCounter(page: Page): Promise<() => Promise<number>> {
-  const counter = await page.evaluateHandle(() => {
-    const state = { tapCount: 0 };
-    addEventListener('pointerdown', () => (state.tapCount += 1), true);
-    return state;
-  });
-  return () => counter.evaluate(({ tapCount }) => tapCount);
-}
 
 async function expectWeight(
   page: Page,

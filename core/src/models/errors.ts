@@ -30,6 +30,7 @@ export const ERROR_STATUS_BY_CODE = {
   exercise_not_found: 400,
   active_workout_limit_reached: 409,
   workout_storage_full: 409,
+  split_share_limit_reached: 409,
 
   crew_code_not_found: 404,
   already_member: 409,

@@ -22,6 +22,7 @@ export const MAX_TOMBSTONES_PER_WORKOUT = 5000;
 /** Copies from two devices can each be within a workout's limits, so their merge may hold this multiple. */
 export const MERGED_WORKOUT_LIMIT_FACTOR = 2;
 export const MAX_SPLITS_PER_USER = 50;
+export const MAX_SENT_SPLITS_PER_USER = 200;
 export const MAX_DAYS_PER_SPLIT = 31;
 export const MAX_ITEMS_PER_SPLIT_DAY = 50;
 export const MAX_SETS_PER_SPLIT_ITEM = 50;
@@ -109,6 +110,7 @@ export const MAX_ACTIVE_WORKOUTS = 50;
 export const MAX_WORKOUT_STORAGE_BYTES = 500 * BYTES_PER_MEGABYTE;
 export const MAX_PHOTO_STORAGE_BYTES = 10 * 1024 * BYTES_PER_MEGABYTE;
 export const MAX_SPLIT_STORAGE_BYTES = 4 * BYTES_PER_MEGABYTE;
+export const MAX_SENT_SPLIT_BYTES = 16 * BYTES_PER_MEGABYTE;
 
 export const MAX_CLIENT_CLOCK_SKEW_HOURS = 24;
 export const MAX_MESSAGES_PER_MINUTE = 60;

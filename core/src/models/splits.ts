@@ -18,6 +18,7 @@ import {
   timestampSchema,
 } from './primitives';
 import { cycleSchema, optionalRuleSchema } from './progression';
+import { withFallback } from './tolerantParsing';
 import {
   repsSchema,
   setDistanceSchema,
@@ -115,6 +116,8 @@ export const splitSchema = programmeSchema.extend({
   chosenPosition: splitPositionSchema.extend({ setAt: timestampSchema }).nullish(),
   /** The share or crew programme whose snapshot this split is a copy of. */
   sourceId: idSchema.nullish(),
+  /** While it is set, crew-mates see a snapshot of the split on its owner's profile. */
+  profileSharing: withFallback(z.enum(['withoutNotes', 'withNotes']).nullish(), null),
   /** The split with the latest value is the active one, so that switching is a single write. */
   activatedAt: timestampSchema,
   updatedAt: timestampSchema,

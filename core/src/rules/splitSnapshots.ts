@@ -1,9 +1,10 @@
 import { findCatalogExercise } from '../catalog/exercises';
 import { ApiError, OFFENSIVE_TEXT_ISSUE } from '../models/errors';
 import type { ExerciseLookup } from '../models/exercises';
-import type { Programme, SplitItem } from '../models/splits';
+import type { Programme, Split, SplitItem } from '../models/splits';
 import {
   splitSnapshotSchema,
+  type SplitAttachment,
   type SplitSnapshot,
   type SplitSnapshotDraft,
   type SplitSummary,
@@ -27,7 +28,11 @@ function removeNote({ note: _, ...item }: SplitItem): SplitItem {
   return item;
 }
 
-function listTexts(snapshot: SplitSnapshot): string[] {
+export function hasItemNotes(programme: Programme): boolean {
+  return listItems(programme).some(({ note }) => note);
+}
+
+export function listSnapshotTexts(snapshot: SplitSnapshot): string[] {
   const { weeks = [], days, customExercises } = snapshot;
   return [
     ...[snapshot, ...weeks, ...days, ...customExercises].map(({ name }) => name),
@@ -67,7 +72,7 @@ export function createSplitSnapshot(
     .map(getExercise);
   // Parsing drops every undeclared field, such as a custom exercise's note.
   const snapshot = splitSnapshotSchema.parse({ ...programme, customExercises });
-  if (listTexts(snapshot).some(containsSlur)) {
+  if (listSnapshotTexts(snapshot).some(containsSlur)) {
     throw new ApiError('offensive_text', `A shared name or note ${OFFENSIVE_TEXT_ISSUE}`);
   }
   return snapshot;
@@ -76,6 +81,30 @@ export function createSplitSnapshot(
 /** The server stores only this result, whatever a client left in `draft`. */
 export function sanitizeSnapshotDraft(draft: SplitSnapshotDraft): SplitSnapshot {
   return createSplitSnapshot(draft, createSnapshotLookup(draft), draft.includesNotes);
+}
+
+/** Returns `null` for a split that is not on its owner's profile, or that cannot be shared as it is. */
+export function createProfileSnapshot(
+  split: Split,
+  getExercise: ExerciseLookup,
+): SplitSnapshot | null {
+  if (!split.profileSharing) return null;
+  try {
+    return createSplitSnapshot(split, getExercise, split.profileSharing === 'withNotes');
+  } catch (error) {
+    if (error instanceof ApiError) return null;
+    throw error;
+  }
+}
+
+export function createSplitMessageContent(
+  summary: SplitSummary,
+  copyOwnerIds: string[] = [],
+): { body: string; attachment: SplitAttachment } {
+  return {
+    body: `Shared a split: ${summary.name}`,
+    attachment: { ...summary, type: 'split', copyOwnerIds },
+  };
 }
 
 export function summarizeSplit(programme: Programme): SplitSummary {

@@ -41,6 +41,8 @@ export const USER_MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string> = {
   active_workout_limit_reached: `Your account has ${MAX_ACTIVE_WORKOUTS} unfinished workouts. This one stays on your phone, and syncs when you finish it.`,
   workout_storage_full:
     'Your workouts have filled your 500 MB of storage. This stays on your phone. Delete some workouts and try again.',
+  split_share_limit_reached:
+    'You have too many splits in chats. Stop sharing an older one and try again.',
   crew_code_not_found: 'Code not found',
   already_member: "You're already in this crew.",
   crew_full: `This crew is full. A crew holds up to ${MAX_CREW_MEMBERS} people.`,

@@ -100,3 +100,13 @@ export async function dropNextResponse(page: Page, url: string | RegExp): Promis
     { times: 1 },
   );
 }
+
+/** Returns a function that gives the number of taps since this call. */
+export async function startTapCounter(page: Page): Promise<() => Promise<number>> {
+  const counter = await page.evaluateHandle(() => {
+    const state = { tapCount: 0 };
+    addEventListener('pointerdown', () => (state.tapCount += 1), true);
+    return state;
+  });
+  return () => counter.evaluate(({ tapCount }) => tapCount);
+}

@@ -28,6 +28,7 @@ export async function readServerValues(database: Database): Promise<Map<string, 
       UNION ALL SELECT 'pin ' || thread_id, id::text FROM messages WHERE is_pinned
       UNION ALL SELECT 'exercise ' || id, name FROM custom_exercises
       UNION ALL SELECT 'split ' || id, name FROM splits WHERE NOT is_deleted
+      UNION ALL SELECT 'share ' || id, snapshot ->> 'name' FROM split_shares
       UNION ALL SELECT 'day ' || (entry ->> 'id'), entry ->> 'name'
         FROM splits, jsonb_array_elements(days) entry
       UNION ALL SELECT 'message ' || id, body FROM messages WHERE kind = 'text' AND notice IS NULL

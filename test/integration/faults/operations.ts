@@ -1,5 +1,6 @@
 import { EMPTY_DECORATION } from '@rackmates/core/models/cards';
 import { createTombstone } from '@rackmates/core/models/training';
+import { createSplitMessageContent, summarizeSplit } from '@rackmates/core/rules/splitSnapshots';
 import {
   resolveCardState,
   selectCardSources,
@@ -96,6 +97,22 @@ const sendMessage: Operation = async (context) => {
   return [{ key: `message ${id}`, value: body }, ...photoWrites];
 };
 
+const sendSplit: Operation = ({ app, crewId, now }) => {
+  const id = randomUUID();
+  const split = { name: `Share ${now}`, days: [buildSplitDay()], customExercises: [] };
+  app.chat.sendMessage({
+    ...createSplitMessageContent(summarizeSplit(split)),
+    id,
+    threadId: crewId,
+    splitShare: { splitId: randomUUID(), split },
+    createdAt: now,
+  });
+  return [
+    { key: `message ${id}`, value: `Shared a split: ${split.name}` },
+    { key: `share ${id}`, value: split.name },
+  ];
+};
+
 const editMessage: Operation = (context) => {
   const message = pickMessage(context);
   if (!message?.body?.startsWith(`${context.deviceIndex} `)) return;
@@ -113,6 +130,7 @@ const WEIGHTED_OPERATIONS: [Operation, weight: number][] = [
   [addSplitDay, 5],
   [deleteSplitDay, 1],
   [deleteSplit, 1],
+  [sendSplit, 2],
   [sendMessage, 16],
   [editMessage, 16],
 ];

@@ -10,7 +10,13 @@ import { getDirectThreadId } from '@rackmates/core/rules/threadIds';
 import { randomUUID } from 'node:crypto';
 import { buildRackSharing } from '../../factories/racks';
 import { TEST_START_TIME } from '../../factories/time';
-import { buildCustomExercise, buildGym, buildSplit, buildSplitDay } from '../../factories/training';
+import {
+  buildCustomExercise,
+  buildGym,
+  buildSplit,
+  buildSplitDay,
+  buildSplitItem,
+} from '../../factories/training';
 import { buildBlock, buildWorkout } from '../../factories/workouts';
 import { updateProfile } from '../../support/accounts';
 import { addProgressPhoto, saveGoal, saveMeasurement } from '../../support/body';
@@ -19,6 +25,7 @@ import { createChallenge } from '../../support/challenges';
 import { joinProgramme, startProgramme } from '../../support/crewProgrammes';
 import { createCrew, removeMember } from '../../support/crews';
 import { sendContent } from '../../support/messages';
+import { listShares, sendSplit } from '../../support/splitShares';
 import type { TestServer } from '../../support/testServer';
 import type { TestUser } from '../../support/testUser';
 import { markAwayWeek, nudgeMember } from '../../support/weeks';
@@ -151,6 +158,26 @@ async function addTrainingData(author: TestUser, now: number) {
   };
 }
 
+async function addSplitShares({ crewId, users: { author, member } }: ScenarioCrew) {
+  const items = [buildSplitItem({ note: PRIVATE_TEXT, startWeightKg: AUTHOR_BODYWEIGHT_KG })];
+  const split = buildSplit({
+    name: SHARED_TEXT,
+    days: [{ ...buildSplitDay(SHARED_TEXT), items }],
+    sourceId: (await sendSplit(member, crewId, buildSplit())).id,
+    profileSharing: 'withoutNotes',
+    activatedAt: 0,
+  });
+  await saveSplit(author, split);
+  const [{ id: profile }] = (await listShares(author)).filter(
+    ({ splitId }) => splitId === split.id,
+  );
+  return {
+    profile,
+    crew: (await sendSplit(author, crewId, split)).id,
+    direct: (await sendSplit(author, getDirectThreadId(author.id, member.id), split)).id,
+  };
+}
+
 async function addBodyData(author: TestUser) {
   await saveMeasurement(author, { metric: 'waist', value: AUTHOR_BODYWEIGHT_KG });
   return {
@@ -226,6 +253,7 @@ export async function createScenario(crew: ScenarioCrew) {
     ...crew,
     ...conversations,
     ...trainingData,
+    shareIds: await addSplitShares(crew),
     ...(await addBodyData(author)),
     ...(await addCrewProgramme(crew)),
     ...(await addCard(author, trainingData.workout.id)),

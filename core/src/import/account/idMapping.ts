@@ -52,6 +52,8 @@ export function mapContentIds(contents: ExportContents, mapId: MapId): ExportCon
   const mapped = mapIdFields(contents, mapId);
   const splits = mapped.splits.map((split) => ({
     ...split,
+    // The importing account has other crew-mates.
+    profileSharing: undefined,
     trainingMaxes: split.trainingMaxes?.map((max) => ({ ...max, id: deriveId(max.exerciseId) })),
   }));
   return { ...mapped, splits };

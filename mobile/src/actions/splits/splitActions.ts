@@ -12,7 +12,8 @@ import { showToast } from '../../stores/overlays/toastStore';
 import { getNextPosition, getProgressionContext } from '../../stores/splits/progression';
 import { deleteSplit, getSplit, saveSplit, useSplitsStore } from '../../stores/splits/splitsStore';
 
-export type SplitContent = Programme & Pick<Split, 'trainingMaxes' | 'chosenPosition' | 'sourceId'>;
+export type SplitContent = Programme &
+  Pick<Split, 'trainingMaxes' | 'chosenPosition' | 'sourceId' | 'profileSharing'>;
 
 /** Returns `false`, and shows an error toast, when the account already has `MAX_SPLITS_PER_USER` splits. */
 export function checkSplitLimit(): boolean {

@@ -1,5 +1,5 @@
 import { ApiError } from '@rackmates/core/models/errors';
-import { MAX_CUSTOM_EXERCISES } from '@rackmates/core/models/limits';
+import { MAX_CUSTOM_EXERCISES, MAX_SPLIT_STORAGE_BYTES } from '@rackmates/core/models/limits';
 import type { Programme } from '@rackmates/core/models/splits';
 import type { SplitSnapshot, SplitSnapshotDraft } from '@rackmates/core/models/splitSnapshots';
 import { copyProgramme, listItems } from '@rackmates/core/rules/programmes';
@@ -12,7 +12,7 @@ import {
   listCustomExercises,
 } from '../../stores/exercises/exercisesStore';
 import { showToast } from '../../stores/overlays/toastStore';
-import { findSplitCopy } from '../../stores/splits/splitsStore';
+import { findSplitCopy, useSplitsStore } from '../../stores/splits/splitsStore';
 import { checkSplitLimit, createSplit } from './splitActions';
 
 function showRefusal(message: string): undefined {
@@ -42,6 +42,11 @@ export function createSplitFromSnapshot(
   snapshot: SplitSnapshot,
 ): string | undefined {
   if (!checkSplitLimit()) return undefined;
+  // A lower bound of the size that the server measures.
+  const splitDays = [snapshot, ...useSplitsStore.getState().splits].map(({ days }) => days);
+  if (JSON.stringify(splitDays).length > MAX_SPLIT_STORAGE_BYTES) {
+    return showRefusal('Your splits have filled their storage. Delete one first.');
+  }
   const { customExercises } = snapshot;
   const newExercises = customExercises.filter((exercise) => !findEquivalentExercise(exercise));
   if (listCustomExercises().length + newExercises.length > MAX_CUSTOM_EXERCISES) {

@@ -2,16 +2,24 @@ import { MAX_PHOTOS_PER_MESSAGE } from '@rackmates/core/models/limits';
 import { useState, type ReactElement } from 'react';
 import { attachPhotos, showPhotoLimit } from '../../actions/chat/messagePhotos';
 import { defineStyles, radii } from '../../theme';
+import { SplitPickerSheet } from '../splits/sharing/SplitPickerSheet';
 import { ActionSheet, IconButton } from '../ui';
 
 interface AttachButtonProps {
+  threadId: string;
   draftId: string;
   photoCount: number;
+  onSend?: () => void;
 }
 
-export function AttachButton({ draftId, photoCount }: AttachButtonProps): ReactElement {
+export function AttachButton({
+  threadId,
+  draftId,
+  photoCount,
+  onSend,
+}: AttachButtonProps): ReactElement {
   const styles = useStyles();
-  const [sheet, setSheet] = useState<'menu' | null>(null);
+  const [sheet, setSheet] = useState<'menu' | 'split' | null>(null);
   const closeSheet = (): void => setSheet(null);
   const maxCount = MAX_PHOTOS_PER_MESSAGE - photoCount;
   const addPhotos = (source: Parameters<typeof attachPhotos>[1]): Promise<void> | void =>
@@ -39,8 +47,12 @@ export function AttachButton({ draftId, photoCount }: AttachButtonProps): ReactE
               title: 'Choose from library',
               onPress: () => addPhotos('library'),
             },
+            { icon: 'assignment', title: 'Send a split', onPress: () => setSheet('split') },
           ]}
         />
+      )}
+      {sheet === 'split' && (
+        <SplitPickerSheet threadId={threadId} onSend={onSend} onClose={closeSheet} />
       )}
     </>
   );

@@ -106,7 +106,14 @@ export function Composer({
       )}
       <DraftPreview threadId={threadId} draftId={draftId} draft={draft} />
       <Row gap="sm" align="flex-end">
-        {!editedMessage && <AttachButton draftId={draftId} photoCount={photoCount} />}
+        {!editedMessage && (
+          <AttachButton
+            threadId={threadId}
+            draftId={draftId}
+            photoCount={photoCount}
+            onSend={onSend}
+          />
+        )}
         <View style={[layoutStyles.fill, styles.field]}>
           {/* Sizes the field to the draft, and is a placeholder that truncates instead of wrapping. */}
           <Text

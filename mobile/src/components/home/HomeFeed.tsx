@@ -10,6 +10,7 @@ import { PendingInvitations } from '../challenges/PendingInvitations';
 import { ReadyDropCard } from '../drops/ReadyDropCard';
 import { LiveStrip } from '../live/LiveStrip';
 import { PersonalGoalSummary } from '../progress/PersonalGoalSummary';
+import { CrewSplitsCard } from '../splits/sharing/CrewSplitsCard';
 import { FirstDownloadState } from '../sync/FirstDownloadState';
 import { AfterPaint, Card, EmptyState } from '../ui';
 import { CrewGoalCard } from '../weeks/CrewGoalCard';
@@ -61,6 +62,7 @@ export function HomeFeed(): ReactElement {
       <CrewGoalCard />
       <LiveStrip />
       <PendingInvitations />
+      {hasCrews && !hasSplits && <CrewSplitsCard />}
       {hasCrews ? (
         <AfterPaint>
           <LastWorkoutCard />

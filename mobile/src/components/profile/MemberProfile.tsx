@@ -11,6 +11,7 @@ import { EquippedPreview } from '../cosmetics/EquippedPreview';
 import { MemberCardList } from '../history/MemberCardList';
 import { RankGrid } from '../records/RankGrid';
 import { RecordList } from '../records/RecordList';
+import { ProfileSplitsCard } from '../splits/sharing/ProfileSplitsCard';
 import { Card, EmptyState, Screen, SectionChips, Text } from '../ui';
 import { MemberActions } from './MemberActions';
 import { MemberMenu } from './MemberMenu';
@@ -51,6 +52,7 @@ export function MemberProfile({ profile }: { profile: Profile }): ReactElement {
             records={profile.records}
             onSelectLift={compareLift}
           />
+          <ProfileSplitsCard userId={user.id} />
           <Card>
             <Text variant="overline" color="accent">
               Chat style

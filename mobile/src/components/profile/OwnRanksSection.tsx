@@ -8,6 +8,7 @@ import { useComparedMate } from '../compare/useComparison';
 import { EquippedPreview } from '../cosmetics/EquippedPreview';
 import { NextTierProgress } from '../records/NextTierProgress';
 import { RankGrid } from '../records/RankGrid';
+import { OwnProfileSplitsCard } from '../splits/sharing/OwnProfileSplitsCard';
 import { Button, Card, Column, Icon, ListRow, ListSection, Row, Text } from '../ui';
 
 function ImportOfferCard(): ReactElement {
@@ -77,6 +78,7 @@ export function OwnRanksSection(): ReactElement {
         }
       />
       <ProfileLinks />
+      <OwnProfileSplitsCard />
     </>
   );
 }

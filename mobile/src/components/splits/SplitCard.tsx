@@ -35,6 +35,7 @@ export const SplitCard = memo(function SplitCard({
         )}
         <Text variant="caption" color="textSecondary">
           {formatSplitTotals(split.days)}
+          {split.profileSharing && ' · on your profile'}
         </Text>
       </Touchable>
       <IconButton
@@ -59,6 +60,11 @@ export const SplitCard = memo(function SplitCard({
               onPress: () => openScreen('SplitOverview', { splitId: split.id }),
             },
             { title: 'Edit split', icon: 'edit', onPress: openBuilder },
+            {
+              title: 'Share split',
+              icon: 'share',
+              onPress: () => openScreen('ShareSplit', { splitId: split.id }),
+            },
             {
               title: 'Duplicate split',
               icon: 'content-copy',

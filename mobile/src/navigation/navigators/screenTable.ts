@@ -47,6 +47,8 @@ import { ProfileSetupScreen } from '../../screens/ProfileSetupScreen';
 import { RecapScreen } from '../../screens/RecapScreen';
 import { ResetPasswordScreen } from '../../screens/ResetPasswordScreen';
 import { SettingsScreen } from '../../screens/SettingsScreen';
+import { SharedSplitScreen } from '../../screens/SharedSplitScreen';
+import { ShareSplitScreen } from '../../screens/ShareSplitScreen';
 import { SignedInDevicesScreen } from '../../screens/SignedInDevicesScreen';
 import { SignedInLinkScreen } from '../../screens/SignedInLinkScreen';
 import { SignInScreen } from '../../screens/SignInScreen';
@@ -92,6 +94,16 @@ export const screenDefinitions: { [Name in ScreenName]: ScreenDefinition<Name> }
     path: 'splits/:splitId/weights',
     placement: 'fullScreen',
     getScreen: () => SplitWeightsScreen,
+  },
+  ShareSplit: {
+    path: 'splits/:splitId/share',
+    placement: 'fullScreen',
+    getScreen: () => ShareSplitScreen,
+  },
+  SharedSplit: {
+    path: 'shared-splits/:shareId',
+    placement: 'fullScreen',
+    getScreen: () => SharedSplitScreen,
   },
   PlanImport: { path: 'import-plan', placement: 'fullScreen', getScreen: () => PlanImportScreen },
   ExercisePicker: { path: 'exercises', placement: 'modal', getScreen: () => ExercisePickerScreen },

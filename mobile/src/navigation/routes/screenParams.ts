@@ -10,6 +10,8 @@ export interface ScreenParams {
   SplitOverview: { splitId: string };
   /** With `dayId`, it goes on to start that day. */
   SplitWeights: { splitId: string; dayId?: string; weekId?: string };
+  ShareSplit: { splitId: string };
+  SharedSplit: { shareId: string };
   PlanImport: undefined;
   ExercisePicker: undefined;
 

@@ -82,7 +82,14 @@ export function createChatClient({
   const threadSync = createThreadSync({ apiClient, cache, isCountedSender, getRetryDelayMs });
   const readMarkers = createReadMarkers(apiClient, cache, getRetryDelayMs);
   const quoteSync = createQuoteSync({ apiClient, cache, threadSync, getRetryDelayMs });
-  const messageQueue = createMessageQueue({ outbox, quoteSync, socketClient, store, threadSync });
+  const messageQueue = createMessageQueue({
+    apiClient,
+    outbox,
+    quoteSync,
+    socketClient,
+    store,
+    threadSync,
+  });
   const textMessages = messageQueue.registerKind({
     name: CHAT_KIND_NAMES.textMessage,
     queue: 'messages',

@@ -7,6 +7,7 @@ import type {
   Quote,
   Thread,
 } from '@rackmates/core/models/messages';
+import type { SplitShareDraft } from '@rackmates/core/models/splitShares';
 import type { ReactionChange } from '@rackmates/core/rules/reactions';
 import type { StoreApi } from 'zustand/vanilla';
 import type { EntityRecords } from '../outbox/types';
@@ -23,6 +24,7 @@ export const CHAT_KIND_NAMES = {
 export interface OutgoingMessage extends NewMessage, Pick<Message, 'attachment'> {
   createdAt: number;
   replyTo?: Quote;
+  splitShare?: SplitShareDraft;
   /** `null` while it is queued. */
   errorCode: ErrorCode | null;
 }

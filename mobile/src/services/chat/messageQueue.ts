@@ -1,11 +1,14 @@
 import {
+  messageSchema,
   newMessageSchema,
   quoteSchema,
   sendMessageEvent,
   type Message,
 } from '@rackmates/core/models/messages';
 import { timestampSchema } from '@rackmates/core/models/primitives';
+import { splitShareDraftSchema, splitShareRoutes } from '@rackmates/core/models/splitShares';
 import type { z } from 'zod';
+import type { ApiClient } from '../apiClient';
 import type { Outbox } from '../outbox/outbox';
 import type { EntityCollection, EntityKind, EntityReference } from '../outbox/types';
 import type { SocketClient } from '../socketClient';
@@ -19,6 +22,9 @@ const DESCRIPTION_LENGTH = 40;
 export const queuedMessageSchema = newMessageSchema.extend({
   createdAt: timestampSchema,
   replyTo: quoteSchema.optional(),
+  /** Shown while the message is queued. The server derives its own. */
+  attachment: messageSchema.shape.attachment,
+  splitShare: splitShareDraftSchema.optional(),
 });
 export type QueuedMessage = z.infer<typeof queuedMessageSchema>;
 
@@ -37,6 +43,7 @@ export interface MessageQueue {
 }
 
 interface MessageQueueDependencies {
+  apiClient: Pick<ApiClient, 'callRoute'>;
   outbox: Outbox;
   quoteSync: QuoteSync;
   socketClient: Pick<SocketClient, 'sendEvent'>;
@@ -91,6 +98,7 @@ function listPredecessors(
 
 /** Registers messages with the outbox, and mirrors its unsent ones in the store. */
 export function createMessageQueue({
+  apiClient,
   outbox,
   quoteSync,
   socketClient,
@@ -101,22 +109,21 @@ export function createMessageQueue({
   const isMessageQueued = (messageId: string): boolean =>
     store.getState().outgoingMessages.some(({ id }) => id === messageId);
 
-  async function sendMessage({
-    id,
-    threadId,
-    body,
-    mentions,
-    mediaIds,
-    replyToId,
-  }: QueuedMessage): Promise<Message> {
-    const message = await socketClient.sendEvent(sendMessageEvent, {
-      id,
-      threadId,
-      body,
-      mentions,
-      mediaIds,
-      replyToId,
-    });
+  async function sendMessage(queued: QueuedMessage): Promise<Message> {
+    const { id, threadId, body, mentions, mediaIds, replyToId, splitShare } = queued;
+    const message = await (splitShare
+      ? apiClient.callRoute(splitShareRoutes.sendSplit, {
+          params: { shareId: id },
+          body: { ...splitShare, threadId },
+        })
+      : socketClient.sendEvent(sendMessageEvent, {
+          id,
+          threadId,
+          body,
+          mentions,
+          mediaIds,
+          replyToId,
+        }));
     // The first message of a direct thread stays queued until there is a thread to show it in.
     if (!store.getState().threadsById[threadId]) await threadSync.catchUpThread(threadId);
     return message;

@@ -6,12 +6,16 @@ import type { CardsService } from '../cards/service';
 import type { CrewsService } from '../crews/service';
 import { createNotFoundError } from '../errors';
 import type { MessagesService } from '../messages/service';
+import type { SplitsService } from '../splits/service';
 import type { UsersService } from '../users/service';
+
+const MAX_REPORTED_SPLIT_TEXTS = 100;
 
 export interface ReportTargetDependencies extends Pick<Infrastructure, 'database'> {
   cards: CardsService;
   crews: CrewsService;
   messages: MessagesService;
+  splits: Pick<SplitsService, 'listSharedTexts'>;
   users: UsersService;
 }
 
@@ -94,5 +98,13 @@ export async function readReportTarget(
 ): Promise<ReportedContent> {
   const content = await findContent(dependencies, reporterId, target);
   if (!content) throw createNotFoundError('target.id', target.id);
-  return content;
+  if (target.type !== 'message' && target.type !== 'user') return content;
+  const splitTexts = await dependencies.splits.listSharedTexts(
+    content.reportedUserId,
+    target.type === 'message' ? target.id : null,
+  );
+  const splitLines = [...new Set(splitTexts)]
+    .slice(0, MAX_REPORTED_SPLIT_TEXTS)
+    .map((text) => `In a shared split: ${text}`);
+  return { ...content, targetText: [content.targetText, ...splitLines].join('\n') };
 }

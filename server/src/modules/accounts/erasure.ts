@@ -3,6 +3,7 @@ import { disableStatementTimeout } from '../../infrastructure/database/timeouts'
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { MediaService } from '../media/service';
 import type { MessagesService } from '../messages/service';
+import type { SplitsService } from '../splits/service';
 import type { UsersService } from '../users/service';
 import type { WorkoutsService } from '../workouts/service';
 
@@ -22,6 +23,7 @@ export interface ErasureDependencies extends Pick<
 > {
   media: MediaService;
   messages: MessagesService;
+  splits: Pick<SplitsService, 'eraseCopyOwner'>;
   users: UsersService;
   workouts: Pick<WorkoutsService, 'deleteUserWorkouts'>;
 }
@@ -32,6 +34,7 @@ export function createAccountErasure(dependencies: ErasureDependencies): Account
   async function eraseAccount(userId: string): Promise<void> {
     // Messages come first, since crew posts are all that other users can still read.
     await messages.eraseUserMessages(userId);
+    await dependencies.splits.eraseCopyOwner(userId);
     await runInBatches(runTransaction, (transaction) =>
       workouts.deleteUserWorkouts(transaction.database, userId, WORKOUT_BATCH_SIZE),
     );

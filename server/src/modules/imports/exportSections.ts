@@ -119,6 +119,19 @@ export function openSections(
       ['id'],
       DOCUMENT_BATCH_SIZE,
     ),
+    splitShares: readBatches(
+      database.selectFrom('splitShares').selectAll().where('userId', '=', userId),
+      ['id'],
+      DOCUMENT_BATCH_SIZE,
+    ),
+    messageAttachments: readBatches(
+      database
+        .selectFrom('messageAttachments')
+        .innerJoin('messages', 'messages.id', 'messageAttachments.messageId')
+        .select(['messageId', 'content'])
+        .where('senderId', '=', userId),
+      ['messageId'],
+    ),
     activeWorkouts: readBatches(
       database
         .selectFrom('workouts')

@@ -35,6 +35,8 @@ export interface AttachmentOperations {
     transaction: Transaction,
     message: AttachmentMessage,
   ) => Promise<{ message: Message; isNew: boolean }>;
+  /** Locks the message's thread, for an update that depends on a read. Authorizes nothing. */
+  lockAttachment: (transaction: Transaction, messageId: string) => Promise<Message>;
   /** Authorizes nothing. A message that is removed or would not change is returned as it is. */
   updateAttachment: (
     transaction: Transaction,
@@ -72,6 +74,8 @@ export function createAttachmentOperations(
       await upsertAttachment(transaction.database, id, attachment);
       return { message, isNew: true };
     },
+
+    lockAttachment: async (...input) => (await lockMessage(...input)).message,
 
     async updateAttachment(transaction, messageId, { body, attachment }) {
       const lockedMessage = await lockMessage(transaction, messageId);

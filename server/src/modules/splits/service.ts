@@ -13,14 +13,20 @@ import { repairMergedSplit } from '@rackmates/core/rules/splitMerge';
 import { assertValidSplit } from '@rackmates/core/rules/trainingValidation';
 import type { Database } from '../../infrastructure/database/database';
 import type { Transaction } from '../../infrastructure/database/transaction';
-import type { Infrastructure } from '../../infrastructure/infrastructure';
 import { createNotFoundError } from '../errors';
 import type { ExercisesService } from '../exercises/service';
 import { deleteFieldChanges, mergeLoggedCopy, type LogKey } from '../fieldChangeLogs';
 import type { UsersService } from '../users/service';
 import * as repository from './repository';
+import {
+  createShareOperations,
+  type ShareDependencies,
+  type ShareOperations,
+} from './shareOperations';
+import { deleteProfileShare } from './shareRepository';
+import { syncCopyOwners, syncProfileShare } from './shareSync';
 
-export interface SplitsService {
+export interface SplitsService extends ShareOperations {
   /** Returns what is stored afterwards: the merged split, or the tombstone. */
   saveSplit: (userId: string, split: Edited<Split>) => Promise<Split | Tombstone>;
   /** Also succeeds for an id that has not arrived yet, whose later arrival it then ignores. */
@@ -28,7 +34,7 @@ export interface SplitsService {
   getSnapshot: (database: Database, userId: string) => Promise<SplitsSnapshot>;
 }
 
-interface SplitsDependencies extends Pick<Infrastructure, 'clock' | 'runTransaction'> {
+interface SplitsDependencies extends ShareDependencies {
   exercises: Pick<ExercisesService, 'loadExerciseLookup'>;
   users: Pick<UsersService, 'lockUser'>;
 }
@@ -65,8 +71,10 @@ async function writeSplit<Entity extends Split | Tombstone>(
 }
 
 export function createSplitsService(dependencies: SplitsDependencies): SplitsService {
-  const { clock, exercises, runTransaction, users } = dependencies;
+  const { clock, exercises, messages, runTransaction, users } = dependencies;
   return {
+    ...createShareOperations(dependencies),
+
     saveSplit: (userId, split) =>
       runTransaction(async (transaction) => {
         await users.lockUser(transaction, userId);
@@ -82,12 +90,22 @@ export function createSplitsService(dependencies: SplitsDependencies): SplitsSer
           clock.now(),
         );
         if (merged === stored) return stored;
-        await exercises.loadExerciseLookup(transaction.database, userId, listExerciseIds(merged));
-        return writeSplit(
-          transaction,
+        const getExercise = await exercises.loadExerciseLookup(
+          transaction.database,
           userId,
-          stored ? repairMergedSplit(merged, [stored, split]) : merged,
+          listExerciseIds(merged),
         );
+        const repaired = stored ? repairMergedSplit(merged, [stored, split]) : merged;
+        const written = await writeSplit(transaction, userId, repaired);
+        if (repaired.profileSharing || stored?.profileSharing) {
+          const change = { userId, split: repaired, now: clock.now() };
+          await syncProfileShare(transaction.database, change, getExercise);
+        }
+        if (repaired.sourceId !== stored?.sourceId) {
+          await syncCopyOwners(messages, transaction, stored?.sourceId);
+          await syncCopyOwners(messages, transaction, repaired.sourceId);
+        }
+        return written;
       }),
 
     deleteSplit: (userId, splitId) =>
@@ -96,7 +114,14 @@ export function createSplitsService(dependencies: SplitsDependencies): SplitsSer
         const stored = await repository.findSplit(transaction.database, userId, splitId);
         if (stored && isTombstone(stored)) return stored;
         await deleteFieldChanges(transaction.database, getLogKey(userId, splitId));
-        return writeSplit(transaction, userId, createTombstone({ id: splitId, revision: 0 }));
+        const tombstone = await writeSplit(
+          transaction,
+          userId,
+          createTombstone({ id: splitId, revision: 0 }),
+        );
+        if (stored?.profileSharing) await deleteProfileShare(transaction.database, splitId);
+        await syncCopyOwners(messages, transaction, stored?.sourceId);
+        return tombstone;
       }),
 
     getSnapshot: async (database, userId) => ({

@@ -68,6 +68,11 @@ export function OverviewMenu({ split, cycle }: OverviewMenuProps): ReactElement 
               icon: 'fitness-center',
               onPress: () => openScreen('SplitWeights', { splitId }),
             },
+            {
+              title: 'Share split',
+              icon: 'share',
+              onPress: () => openScreen('ShareSplit', { splitId }),
+            },
             cycle !== undefined && {
               title: 'Jump to a cycle',
               icon: 'redo',
