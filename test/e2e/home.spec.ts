@@ -103,7 +103,7 @@ test('Start is in view on a small phone below a busy crew', async ({ server, ope
   }
   const page = await openApp(user, '/', { viewport: { width: 320, height: 568 } });
 
-  await expect(page.getByText('Lifting now')).toBeAttached();
+  await expect(page.getByRole('region', { name: 'Lifting now' })).toBeAttached();
   await expect(getButton(page, 'Start')).toBeInViewport({ ratio: 1 });
 });
 

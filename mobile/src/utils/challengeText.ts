@@ -11,9 +11,8 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@rackmates/core/rules/calendar';
 import { getChallengeWindow, getInvitationExpiry } from '@rackmates/core/rules/challengeLifecycle';
 import { isScoredInPercent } from '@rackmates/core/rules/challengeScores';
 import { formatCount, formatOneRepMax, formatPercentChange, formatShortDate } from './format';
-import { DELETED_USER_NAME } from './userNames';
+import { DELETED_USER_NAME, joinNames } from './userNames';
 
-const MAX_LISTED_NAMES = 3;
 
 const DECLINE_TEXTS: Partial<Record<ChallengeCloseReason, string>> = {
   expired: 'The invitation got no answer in time',
@@ -91,14 +90,6 @@ export function describeChallengeStatus(
     case 'finished':
       return `Finished ${formatShortDate(closedAt === endsAt ? challenge.endDate : (closedAt ?? now), now)}`;
   }
-}
-
-function joinNames(names: readonly string[]): string {
-  const listedNames =
-    names.length > MAX_LISTED_NAMES
-      ? [...names.slice(0, MAX_LISTED_NAMES - 1), `${names.length - MAX_LISTED_NAMES + 1} others`]
-      : names;
-  return `${listedNames.slice(0, -1).join(', ')} and ${listedNames.at(-1)}`;
 }
 
 export function describeDecline(closeReason: ChallengeCloseReason): string {

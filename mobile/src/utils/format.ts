@@ -124,3 +124,8 @@ export function formatRelativeDate(date: number | string, now: number): string {
 export function formatPercentChange(percent: number): string {
   return `${percent < 0 ? '−' : '+'}${Math.abs(percent)}%`;
 }
+
+/** "25", "25 and 15", "25, 15 and 5" */
+export function formatList(items: readonly string[]): string {
+  return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
+}

@@ -2,13 +2,13 @@ import { liveWorkoutRoutes } from '@rackmates/core/models/liveWorkouts';
 import type { WorkoutTemplate } from '@rackmates/core/models/workoutTemplates';
 import { findPerformedDayId } from '@rackmates/core/rules/crewProgrammes/splits';
 import { getServices } from '../../services/appServices';
-import { isNotFoundError, logUnexpectedError } from '../../services/requestErrors';
+import { logUnexpectedError } from '../../services/requestErrors';
 import { copyAddedExercises, recordJoin } from '../../stores/live/joinedWorkoutStore';
-import { refreshLiveWorkouts } from '../../stores/live/liveWorkoutsStore';
 import { showToast } from '../../stores/overlays/toastStore';
 import { getActiveSplit } from '../../stores/splits/splitsStore';
 import { getActiveWorkout } from '../../stores/workout/activeWorkout';
 import { startWorkout } from '../workout/workoutLifecycle';
+import { handleEndedWorkout } from './endedWorkout';
 
 async function startJoinedWorkout(
   sourceWorkoutId: string,
@@ -34,8 +34,6 @@ export async function joinLiveWorkout(workoutId: string): Promise<void> {
     );
     await startJoinedWorkout(workoutId, template);
   } catch (error) {
-    if (!isNotFoundError(error)) throw error;
-    showToast({ message: 'That workout has ended' });
-    await refreshLiveWorkouts();
+    await handleEndedWorkout(error);
   }
 }

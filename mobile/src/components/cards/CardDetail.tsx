@@ -26,6 +26,7 @@ import { CardBlockView } from './CardBlockView';
 import { CardCanvas } from './CardCanvas';
 import { CardMenu } from './CardMenu';
 import { CardSyncNotice } from './CardSyncNotice';
+import { useLifterNames } from './useCardPartners';
 import { useCardWidth } from './useCardWidth';
 import { useStorySharing } from './useStorySharing';
 
@@ -37,6 +38,7 @@ function CardOverview({
   discussions: Discussion[];
 }): ReactElement {
   const cardWidth = useCardWidth(0);
+  const lifterNames = useLifterNames(card);
   const { caption } = card.decoration;
   return (
     <Column gap="md">
@@ -47,7 +49,7 @@ function CardOverview({
       {card.status === 'imported' && (
         <Notice icon="lock" message="You imported this workout, so only you can see it." />
       )}
-      <CardCanvas card={card} authorName={card.author.displayName} width={cardWidth} />
+      <CardCanvas card={card} authorName={lifterNames} width={cardWidth} />
       {caption !== '' && <Text>{caption}</Text>}
       {card.note !== '' && (
         <Column gap="xs">

@@ -25,6 +25,7 @@ import {
 } from './stickers/EditableStickerLayer';
 import { StickerToolbar } from './stickers/StickerToolbar';
 import { useCardEditor } from './useCardEditor';
+import { useLifterNames } from './useCardPartners';
 import { useCardWidth } from './useCardWidth';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { useStorySharing } from './useStorySharing';
@@ -55,6 +56,7 @@ export function CardEditor({ card }: { card: Card }): ReactElement {
   const { storyImage, shareStory } = useStorySharing();
   const isKeyboardVisible = useIsKeyboardVisible();
   const achievements = useWorkoutAchievements(card.id);
+  const lifterNames = useLifterNames(card);
   const splitUpdate = useSplitUpdate(card.id);
   const cardWidth = useCardWidth(
     CONTROLS_HEIGHT +
@@ -121,7 +123,7 @@ export function CardEditor({ card }: { card: Card }): ReactElement {
         {isCelebrating && <FinishCelebration workoutId={card.id} achievements={achievements} />}
         <CardCanvas
           card={editedCard}
-          authorName={card.author.displayName}
+          authorName={lifterNames}
           width={cardWidth}
           stickerLayer={
             decoration.stickers.length > 0 && (

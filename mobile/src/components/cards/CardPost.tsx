@@ -23,6 +23,7 @@ import {
 import { FORMER_MEMBER_NAME } from '../../utils/userNames';
 import { SenderName } from '../cosmetics/SenderName';
 import { Card, Column, Row, Text, Touchable } from '../ui';
+import { CardPartners } from './CardPartners';
 import { CardExerciseRow } from './CardStatsView';
 import { CardThumbnail } from './CardThumbnail';
 
@@ -62,9 +63,9 @@ function formatTotals({ durationSec, volumeKg, setCount }: CardStats, unit: Unit
 /** Divides the lines that fit in `MAX_SCREEN_SHARE` between the exercises and the caption. */
 function allocateLines(
   screenHeight: number,
-  { hasCaption, hasFooter }: { hasCaption: boolean; hasFooter: boolean },
+  { hasCaption, hasFooter, hasPartners }: Record<'hasCaption' | 'hasFooter' | 'hasPartners', boolean>,
 ): { exerciseRowCount: number; captionLineCount: number } {
-  const fixedHeight = HEIGHTS.base + (hasFooter ? HEIGHTS.footer : 0);
+  const fixedHeight = HEIGHTS.base + (hasFooter ? HEIGHTS.footer : 0) + (hasPartners ? HEIGHTS.line : 0);
   const lineCount = Math.floor((screenHeight * MAX_SCREEN_SHARE - fixedHeight) / HEIGHTS.line);
   const exerciseRowCount = clampValue(lineCount - Number(hasCaption), 1, MAX_EXERCISE_ROWS);
   return { exerciseRowCount, captionLineCount: Math.max(1, lineCount - exerciseRowCount) };
@@ -86,10 +87,12 @@ export function CardPost({
   const timeText = isPostedSameDay ? formatTime(createdAt) : formatDate(stats.date, getNow());
   // The server gives a former member's whole card and selfie to nobody in this crew.
   const isReadable = useIsSelfOrCrewMate(senderId);
+  const hasPartners = isReadable && stats.isJoined === true;
   const hasCaption = decoration.caption !== '';
   const { exerciseRowCount, captionLineCount } = allocateLines(useSafeAreaFrame().height, {
     hasCaption,
     hasFooter: Boolean(children),
+    hasPartners,
   });
   const exercises = selectCardExercises(stats.exercises, exerciseRowCount);
   const hiddenCount = stats.exerciseCount - exercises.length;
@@ -116,6 +119,7 @@ export function CardPost({
             <Text variant="caption" color="textSecondary" numberOfLines={1}>
               {formatTotals(stats, unit)}
             </Text>
+            {hasPartners && <CardPartners cardId={refId} />}
           </Column>
           {isReadable && <CardThumbnail cardId={refId} decoration={decoration} />}
         </Row>

@@ -2,8 +2,7 @@ import { useDeferredValue, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, type ViewProps } from 'react-native';
 import { useLiveUserIds } from '../../hooks/live/useLiveWorkouts';
 import { spacing } from '../../theme';
-import { Column, Row, Text } from '../ui';
-import { LiveDot } from './LiveDot';
+import { Column } from '../ui';
 import { LiveWorkoutCard } from './LiveWorkoutCard';
 
 /** Leaves the edge of the next card in view. */
@@ -12,7 +11,7 @@ const CARD_INSET = 2 * spacing.lg + spacing.xl;
 const VISIBLE_CARD_COUNT = 2;
 
 interface LiveStripProps extends Pick<ViewProps, 'style'> {
-  /** Without it, the strip covers every crew and has a heading. */
+  /** Without it, the strip covers every crew. */
   crewId?: string;
 }
 
@@ -24,15 +23,7 @@ export function LiveStrip({ crewId, style }: LiveStripProps): ReactElement | nul
   const [firstUserId] = userIds;
   if (!firstUserId) return null;
   return (
-    <Column role="region" aria-label="Lifting now" gap="sm" style={style}>
-      {crewId === undefined && (
-        <Row gap="xs">
-          <LiveDot />
-          <Text role="heading" variant="overline" color="success">
-            Lifting now
-          </Text>
-        </Row>
-      )}
+    <Column role="region" aria-label="Lifting now" style={style}>
       {userIds.length === 1 ? (
         <LiveWorkoutCard userId={firstUserId} />
       ) : (

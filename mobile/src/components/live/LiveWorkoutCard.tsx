@@ -2,7 +2,7 @@ import type { LiveWorkout } from '@rackmates/core/models/liveWorkouts';
 import { MINUTE_MS, SECOND_MS } from '@rackmates/core/rules/calendar';
 import { getWorkoutGroupId } from '@rackmates/core/rules/liveWorkouts';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { joinLiveWorkout } from '../../actions/live/joinLiveWorkout';
 import { LIVE_STATUS_INTERVAL_MS } from '../../hooks/live/useLiveWorkouts';
 import { useNow } from '../../hooks/time/useNow';
@@ -16,6 +16,10 @@ import { formatDuration } from '../../utils/format';
 import { formatSetName } from '../../utils/workoutText';
 import { Button, Card, Column, Text } from '../ui';
 import { Avatar } from '../users/Avatar';
+import { CheerButton } from './CheerButton';
+
+/** A narrower screen needs the avatar's room for the text. */
+const MIN_SCREEN_WIDTH_FOR_AVATAR = 360;
 
 /** "Squat · set 3 of 5 · 32 min", with no-break spaces inside the last two parts. */
 function formatProgress({ name, currentSet, startedAt }: LiveWorkout, now: number): string {
@@ -42,11 +46,12 @@ export function LiveWorkoutCard({ userId, width }: LiveWorkoutCardProps): ReactE
   const isStarter = useWorkoutsStore(({ activeWorkoutIds }) =>
     activeWorkoutIds.some((id) => id === workout?.groupId),
   );
+  const hasAvatar = useWindowDimensions().width >= MIN_SCREEN_WIDTH_FOR_AVATAR;
   if (!user || !workout) return null;
   return (
     <Card style={[styles.card, { width }]}>
-      <Avatar user={user} isLive />
-      <Column fill>
+      {hasAvatar && <Avatar user={user} isLive />}
+      <Column fill style={styles.text}>
         <Text variant="bodyBold" numberOfLines={2}>
           {user.displayName} is lifting
         </Text>
@@ -54,6 +59,7 @@ export function LiveWorkoutCard({ userId, width }: LiveWorkoutCardProps): ReactE
           {formatProgress(workout, now)}
         </Text>
       </Column>
+      <CheerButton workoutId={workout.id} lifterName={user.displayName} now={now} />
       {isInGroup ? (
         <Button
           label={isStarter ? 'With you' : 'Joined'}
@@ -74,5 +80,6 @@ export function LiveWorkoutCard({ userId, width }: LiveWorkoutCardProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
+  text: { paddingLeft: spacing.xs },
 });

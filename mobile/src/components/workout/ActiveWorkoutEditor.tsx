@@ -8,6 +8,7 @@ import {
 } from '../../actions/workout/workoutLifecycle';
 import { closeSheet } from '../../stores/workout/editor';
 import { createActiveWorkoutSource } from '../../stores/workout/editorSources';
+import { RackButtonSlot, RackPanelSlot } from '../rack/RackSlots';
 import { Button, Screen, ScreenHeader } from '../ui';
 import { KeypadSheet } from './keypad/KeypadSheet';
 import { useWorkoutEditor } from './useWorkoutEditor';
@@ -37,10 +38,12 @@ export function ActiveWorkoutEditor({ initialWorkout }: { initialWorkout: Workou
             subtitle={<WorkoutTotals editor={editor} />}
             backButton="minimize"
           >
-            <Button label="Finish" size="pill" onPress={handleFinish} />
+            <RackButtonSlot editor={editor} />
+<Button label="Finish" size="pill" onPress={handleFinish} />
           </ScreenHeader>
         }
       >
+<RackPanelSlot editor={editor} />
         <WorkoutList
           editor={editor}
           removeButton={

@@ -5,6 +5,8 @@ import { resolveOtherWorkouts } from '../../actions/workout/workoutLifecycle';
 import type { WorkoutEditor } from '../../stores/workout/editor';
 import { useWorkoutsStore } from '../../stores/workout/workoutsStore';
 import { spacing } from '../../theme';
+import { CheerNotice } from '../live/CheerNotice';
+import { RackInvitationSlot } from '../rack/RackSlots';
 import { SyncStatusNotice } from '../sync/SyncStatusNotice';
 import { Button, Notice } from '../ui';
 import { RestTimerBar } from './RestTimerBar';
@@ -29,7 +31,9 @@ export function WorkoutStatusOverlay({ editor }: { editor: WorkoutEditor }): Rea
   return (
     <View style={[styles.overlay, { paddingBottom: useSafeAreaInsets().bottom }]}>
       <View style={styles.notices}>
-        <SyncStatusNotice showsErrorsOnly />
+        <CheerNotice workoutId={editor.getState().workout.id} />
+<RackInvitationSlot editor={editor} />
+<SyncStatusNotice showsErrorsOnly />
         <OtherWorkoutNotice workoutId={editor.getState().workout.id} />
       </View>
       <RestTimerBar editor={editor} />
@@ -39,5 +43,5 @@ export function WorkoutStatusOverlay({ editor }: { editor: WorkoutEditor }): Rea
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
-  notices: { gap: spacing.xs, margin: spacing.sm },
+  notices: { gap: spacing.xs, margin: spacing.sm, pointerEvents: 'box-none' },
 });

@@ -17,10 +17,11 @@ import { useRestCountdownStore } from '../../stores/workout/restStore';
 import { formatCount, formatTimer, formatVolume } from '../../utils/format';
 import { formatWeek } from '../../utils/planText';
 import { LiveDot } from '../live/LiveDot';
+import { selectIsSharingRack } from '../rack/RackSlots';
 import { Text } from '../ui';
 import { ElapsedTime } from './ElapsedTime';
 
-function LiveStatus({ editor }: { editor: WorkoutEditor }): ReactNode {
+function LiveStatus({ editor, label }: { editor: WorkoutEditor; label: string }): ReactNode {
   const now = useNow(LIVE_STATUS_INTERVAL_MS);
   const isLive = useStore(editor, ({ workout }) => isWorkoutLive(workout, now));
   const hasCrewMates = useWorkingSet(crewsQuery, ({ crews }) =>
@@ -33,7 +34,7 @@ function LiveStatus({ editor }: { editor: WorkoutEditor }): ReactNode {
       {' · '}
       <LiveDot />
       <Text variant="caption" color="success">
-        {' Live'}
+        {` ${label}`}
       </Text>
     </>
   );
@@ -68,16 +69,18 @@ export function WorkoutTotals({ editor }: { editor: WorkoutEditor }): ReactEleme
   const split = useSplits().find((candidate) =>
     findDay(candidate, editor.getState().workout.splitDayId),
   );
-  const weekText = split && formatWeek(split, weekId);
-  // The line has room for the week or the volume.
+  // The line has room for the rack, the week or the volume.
+  const isSharingRack = useStore(editor, selectIsSharingRack);
+  const weekText = !isSharingRack && split && formatWeek(split, weekId);
+  const hasVolume = !isSharingRack && !weekText;
   return (
     <>
       {editor.isActive && <KeypadRestTime editor={editor} />}
       {weekText && `${weekText} · `}
       {editor.isActive ? <ElapsedTime startedAt={startedAt} /> : <DoneSetCount editor={editor} />}
-      {!weekText && ' · '}
-      {!weekText && <TotalVolume editor={editor} />}
-      {editor.isActive && <LiveStatus editor={editor} />}
+      {hasVolume && ' · '}
+      {hasVolume && <TotalVolume editor={editor} />}
+      {editor.isActive && <LiveStatus editor={editor} label={isSharingRack ? 'Sharing a rack' : 'Live'} />}
     </>
   );
 }

@@ -38,6 +38,10 @@ const WORKOUT_LOADERS: (() => unknown)[] = [
   (): unknown => require('../../components/workout/keypad/KeypadSheet'),
   (): unknown => require('../../components/guides/ExerciseThumbnail'),
   (): unknown => require('../../components/live/PartnerSets'),
+  (): unknown => require('../../components/live/CheerNotice'),
+  (): unknown => require('../../components/rack/RackSlots'),
+  (): unknown => require('../../stores/live/cheersStore'),
+  (): unknown => require('../../stores/rack/rackStore'),
   prescribeNextDay,
 ];
 

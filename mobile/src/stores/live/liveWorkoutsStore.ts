@@ -1,6 +1,7 @@
 import { liveWorkoutRoutes, type LiveWorkout } from '@rackmates/core/models/liveWorkouts';
 import { getServices } from '../../services/appServices';
 import { createAccountStore } from '../account/accountStore';
+import { applyCheer } from './cheersStore';
 
 interface LiveWorkoutsState {
   /** Ended and inactive workouts stay, so that a partner's last sets remain under the exercises. */
@@ -41,7 +42,7 @@ export async function refreshLiveWorkouts(): Promise<void> {
   const { apiClient, credentials } = getServices();
   const token = credentials.getToken();
   const previousWorkouts = useLiveWorkoutsStore.getState().workoutsByUserId;
-  const { liveWorkouts } = await apiClient.callRoute(liveWorkoutRoutes.listLiveWorkouts);
+  const { liveWorkouts, cheers } = await apiClient.callRoute(liveWorkoutRoutes.listLiveWorkouts);
   if (token !== credentials.getToken()) return;
   useLiveWorkoutsStore.setState(({ workoutsByUserId, endedWorkoutIds }) => ({
     workoutsByUserId: Object.fromEntries(
@@ -52,4 +53,5 @@ export async function refreshLiveWorkouts(): Promise<void> {
     ),
   }));
   liveWorkouts.forEach(applyLiveWorkout);
+  cheers?.forEach(applyCheer);
 }

@@ -3,6 +3,9 @@ import { logUnexpectedError } from '../../services/requestErrors';
 import { coalesceRuns } from '../../utils/coalesceRuns';
 import type { AccountSession } from '../account/accountSession';
 import { crewsQuery, getCrews } from '../crews/crewsStore';
+import { applyRackUpdate, endRackLifter, refreshActiveRack } from '../rack/rackSync';
+import { onWorkoutChange } from '../workout/workoutsStore';
+import { applyCheer } from './cheersStore';
 import { copyAddedExercises } from './joinedWorkoutStore';
 import {
   applyLiveWorkout,
@@ -17,17 +20,32 @@ const getMembersKey = (): string =>
     .join();
 
 export function startLiveWorkouts(session: AccountSession): void {
-  const runRefresh = coalesceRuns(refreshLiveWorkouts);
+  const runRefresh = coalesceRuns(async () => {
+ if (membersKey) await refreshLiveWorkouts();
+ await refreshActiveRack();
+ });
   const runCopy = coalesceRuns(copyAddedExercises);
   let membersKey = getMembersKey();
 
   function requestRefresh(): void {
     // After a failure, each lifter appears with their next set.
-    if (membersKey && getServices().socketClient.isConnected()) runRefresh().catch(() => undefined);
+    if (getServices().socketClient.isConnected()) runRefresh().catch(() => undefined);
   }
 
   session.onServerEvent('live:update', applyLiveWorkout);
-  session.onServerEvent('live:end', ({ workoutId }) => endLiveWorkout(workoutId));
+  session.onServerEvent('live:end', ({ userId, workoutId }) => {
+    endLiveWorkout(workoutId);
+    if (endRackLifter(userId, workoutId)) requestRefresh();
+  });
+  session.onServerEvent('live:refresh', requestRefresh);
+  session.onServerEvent('live:cheer', (cheer) => applyCheer(cheer));
+  session.onServerEvent('rack:update', (lifter) => applyRackUpdate(lifter));
+  session.onStop(
+    onWorkoutChange(({ previous, current }) => {
+      const isNew = !previous && current?.status === 'active';
+      if (isNew && (current.joinedWorkoutId ?? current.rack)) requestRefresh();
+    }),
+  );
   session.onConnectionChange(requestRefresh);
   session.onForeground(requestRefresh);
   // After a failure, the joined lifter's next update repeats the copy.

@@ -3,6 +3,7 @@ import type { Workout, WorkoutBlock } from '@rackmates/core/models/workouts';
 import { SECOND_MS } from '@rackmates/core/rules/calendar';
 import { updateSets, type EditContext } from '@rackmates/core/rules/editing/sets';
 import { completeSet, recordActivity, untickSet } from '@rackmates/core/rules/editing/workouts';
+import { recordRackTurn } from '@rackmates/core/rules/rack/rackEditing';
 import { TRACKING_DEFINITIONS } from '@rackmates/core/rules/tracking';
 import { findSet, isRoundComplete, type SetLocation } from '@rackmates/core/rules/workoutProgress';
 import { getDurationSec } from '@rackmates/core/rules/workoutStats';
@@ -10,6 +11,7 @@ import { getNow, getServices } from '../../services/appServices';
 import { clampValue } from '../../utils/clampValue';
 import { getCurrentUser } from '../account/authStore';
 import { getExercise, getExercisePreference } from '../exercises/exercisesStore';
+import { createRackContext } from '../rack/rackStore';
 import { findPlannedItem } from '../splits/splitsStore';
 import { startRest, stopRest, useRestStore } from './restStore';
 import { cancelStopwatch, useStopwatchStore } from './stopwatchStore';
@@ -108,7 +110,10 @@ export function markSetDone(setId: string, reportedAt = getNow()): void {
   const now = getNow();
   // A watch reports the time by its own clock.
   const completedAt = clampValue(Math.round(reportedAt), location.workout.startedAt, now);
-  const workout = completeSet(location.workout, setId, completedAt, now);
+  const untickedWorkout = location.workout.rack?.isSharing
+    ? recordRackTurn(location.workout, setId, createRackContext(location.workout))
+    : location.workout;
+  const workout = completeSet(untickedWorkout, setId, completedAt, now);
   saveWorkoutProgress(recordActivity(workout, completedAt), location.workout);
 
   // A tick that arrives late leaves the rest of a later set running, unless the clock moved back.

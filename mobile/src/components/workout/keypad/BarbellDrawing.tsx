@@ -12,11 +12,11 @@ const BAR_COLOR = palettes.dark.outline;
 const MAX_LABELLED_PLATES = 5;
 
 /** Sizes follow the mass, so that kg and lb plates share one scale. */
-function getPlateStyle(weight: number, unit: Unit): ViewStyle {
+function getPlateStyle(weight: number, unit: Unit, maxHeight: number): ViewStyle {
   const scale = Math.sqrt(convertToKg(weight, unit) / 25);
   return {
     width: 20 + 6 * scale,
-    height: Math.min(BARBELL_DRAWING_HEIGHT, 22 + 74 * scale),
+    height: maxHeight * Math.min(1, (22 + 74 * scale) / BARBELL_DRAWING_HEIGHT),
     backgroundColor: plateColors[unit][weight] ?? BAR_COLOR,
   };
 }
@@ -24,16 +24,17 @@ function getPlateStyle(weight: number, unit: Unit): ViewStyle {
 interface BarbellDrawingProps {
   platesPerSide: readonly number[];
   unit: Unit;
+  height?: number;
 }
 
 /** One sleeve of the bar. A long load shrinks to fit. */
-export function BarbellDrawing({ platesPerSide, unit }: BarbellDrawingProps): ReactElement {
+export function BarbellDrawing({ platesPerSide, unit, height = BARBELL_DRAWING_HEIGHT }: BarbellDrawingProps): ReactElement {
   return (
-    <View style={styles.drawing}>
+    <View style={[styles.drawing, { height }]}>
       <View style={[styles.part, styles.shaft]} />
       <View style={[styles.part, styles.collar]} />
       {platesPerSide.map((weight, index) => (
-        <View key={index} style={[styles.part, styles.plate, getPlateStyle(weight, unit)]}>
+        <View key={index} style={[styles.part, styles.plate, getPlateStyle(weight, unit, height)]}>
           {platesPerSide.length <= MAX_LABELLED_PLATES && (
             <Text
               variant="smallBold"
@@ -53,7 +54,7 @@ export function BarbellDrawing({ platesPerSide, unit }: BarbellDrawingProps): Re
 }
 
 const styles = StyleSheet.create({
-  drawing: { flexDirection: 'row', alignItems: 'center', gap: 2, height: BARBELL_DRAWING_HEIGHT },
+  drawing: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   part: { borderRadius: 4, backgroundColor: BAR_COLOR },
   // The shaft gives up its width before the plates do.
   shaft: { flexShrink: 100, width: 40, height: 10, borderRadius: 0 },
