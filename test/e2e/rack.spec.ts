@@ -19,41 +19,52 @@ async function expectRack(page: Page, ...texts: string[]): Promise<void> {
   for (const text of texts) await expect(getRack(page)).toContainText(text);
 }
 
-test('two lifters share a rack through a skip and a lost connection, and their cards say so', async ({ server, openApp }) => {
+test('two lifters share a rack through a skip and a lost connection, and their cards say so', async ({
+  server,
+  openApp,
+}) => {
   const alex = await server.createUser({ displayName: 'Alex' });
   const maya = await server.createUser({ displayName: 'Maya', unit: 'lb' });
   await createCrew(alex, [maya], { name: 'Dawn Patrol' });
   await saveYesterdaysWorkout(maya, [buildBlock('squat', [[70, 8]])]);
-  await saveActiveWorkout(alex, [buildSets('squat', 110)]);
+  const sets = [100, 110, 110, 110, 110].map((weightKg) => ({ weightKg, done: false }));
+  await saveActiveWorkout(alex, [buildBlock('squat', sets)]);
   const [alexPage, mayaPage] = [await openApp(alex, '/workout'), await openApp(maya)];
   await tickSet(alexPage, 'Squat', 1);
   await expect(getButton(alexPage, 'Share a rack')).toBeHidden();
   await getButton(mayaPage, 'Join Alex').click();
   await getButton(alexPage, 'Share a rack').click();
   await getButton(alexPage, 'Start sharing').click();
-  await expectRack(alexPage, 'Only you for now');
+  await expectRack(alexPage, 'Only you for now', 'On the bar: 100 kg', 'Each side: put on 5');
+  await tickSet(alexPage, 'Squat', 2);
   const getRowBounds = () => getSetRow(alexPage, 'Squat', 4).boundingBox();
   const expectedBounds = await getRowBounds();
   await getButton(mayaPage, 'Work in').click();
 
-  const change = ['Squat 70×8 · set 1 of 4', 'On the bar: 110 kg', 'Each side: take off 5 and 15'];
+  const change = ['Squat 70×8 · set 1 of 5', 'On the bar: 110 kg', 'Each side: take off 5 and 15'];
   await expectRack(alexPage, 'Maya is up', ...change);
   await expectRack(mayaPage, "You're up", ...change);
   await expectAccessibleScreen(alexPage, 'rack');
   await tickSet(mayaPage, 'Squat', 1);
-  await expectRack(alexPage, "You're up", 'Squat 110×8 · set 2 of 4', 'Each side: put on 20');
+  await expectRack(alexPage, "You're up", 'Squat 110×8 · set 3 of 5', 'Each side: put on 20');
 
   await setOffline(mayaPage, true);
   await expectRack(mayaPage, 'Alex is up', 'Offline');
-  await tickSet(alexPage, 'Squat', 2);
+  await tickSet(alexPage, 'Squat', 3);
   await getButton(alexPage, "Skip Maya's turn").click();
   await expectRack(alexPage, "You're up", 'Leave the plates as they are');
   await setOffline(mayaPage, false);
-  await expectRack(mayaPage, 'Alex is up', 'set 3 of 4', 'Leave the plates as they are');
-  await tickSet(alexPage, 'Squat', 3);
+  await expectRack(mayaPage, 'Alex is up', 'set 4 of 5', 'Leave the plates as they are');
+  await tickSet(alexPage, 'Squat', 4);
   await expectRack(alexPage, 'Each side: take off 20');
+  await setOffline(mayaPage, true);
+  await tickSet(mayaPage, 'Squat', 2);
+  await expectRack(mayaPage, 'Alex is up', 'On the bar: 70 kg');
+  await setOffline(mayaPage, false);
+  await expectRack(alexPage, "You're up", 'On the bar: 70 kg');
   expect(await getRowBounds()).toEqual(expectedBounds);
 
+  await tickSet(alexPage, 'Squat', 5);
   await finishWorkout(alexPage);
   await expect(alexPage.getByTestId('card-canvas')).toContainText('Alex with Maya');
   await getButton(alexPage, 'Post').click();
@@ -66,9 +77,14 @@ test('two lifters share a rack through a skip and a lost connection, and their c
   await expectAccessibleScreen(mayaPage, 'rack-card-post');
 });
 
-test('a fifth lifter waits for a space, changes the plates, and loses sight of a blocker', async ({ server, openApp }) => {
+test('a fifth lifter waits for a space, changes the plates, and loses sight of a blocker', async ({
+  server,
+  openApp,
+}) => {
   const [viewer, ...lifters] = await Promise.all(
-    ['Alex', 'Maximiliana Featherstone', 'Jo', 'Ben', 'Sam'].map((displayName) => server.createUser({ displayName })),
+    ['Alex', 'Maximiliana Featherstone', 'Jo', 'Ben', 'Sam'].map((displayName) =>
+      server.createUser({ displayName }),
+    ),
   );
   await createCrew(viewer, lifters);
   const workoutIds: string[] = [];
@@ -107,7 +123,10 @@ test('a fifth lifter waits for a space, changes the plates, and loses sight of a
   await expect(getRack(page)).toBeHidden();
 });
 
-test('cheers from Home and the chat appear in the workout without moving a row', async ({ server, openApp }) => {
+test('cheers from Home and the chat appear in the workout without moving a row', async ({
+  server,
+  openApp,
+}) => {
   const [maya, jo, ben] = await Promise.all(
     ['Maya', 'Jo', 'Ben'].map((displayName) => server.createUser({ displayName })),
   );

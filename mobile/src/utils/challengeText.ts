@@ -13,7 +13,6 @@ import { isScoredInPercent } from '@rackmates/core/rules/challengeScores';
 import { formatCount, formatOneRepMax, formatPercentChange, formatShortDate } from './format';
 import { DELETED_USER_NAME, joinNames } from './userNames';
 
-
 const DECLINE_TEXTS: Partial<Record<ChallengeCloseReason, string>> = {
   expired: 'The invitation got no answer in time',
   cancelled: 'Called off',

@@ -10,7 +10,9 @@ function formatPlateSequence(plates: PlateStack): string {
     if (run?.weight === weight) run.count += 1;
     else runs.push({ weight, count: 1 });
   }
-  return formatList(runs.map(({ weight, count }) => (count > 1 ? `${count}\u00A0×\u00A0${weight}` : `${weight}`)));
+  return formatList(
+    runs.map(({ weight, count }) => (count > 1 ? `${count}\u00A0×\u00A0${weight}` : `${weight}`)),
+  );
 }
 
 /** "Each side: take off 5 and 15, put on 10" */

@@ -63,9 +63,14 @@ function formatTotals({ durationSec, volumeKg, setCount }: CardStats, unit: Unit
 /** Divides the lines that fit in `MAX_SCREEN_SHARE` between the exercises and the caption. */
 function allocateLines(
   screenHeight: number,
-  { hasCaption, hasFooter, hasPartners }: Record<'hasCaption' | 'hasFooter' | 'hasPartners', boolean>,
+  {
+    hasCaption,
+    hasFooter,
+    hasPartners,
+  }: Record<'hasCaption' | 'hasFooter' | 'hasPartners', boolean>,
 ): { exerciseRowCount: number; captionLineCount: number } {
-  const fixedHeight = HEIGHTS.base + (hasFooter ? HEIGHTS.footer : 0) + (hasPartners ? HEIGHTS.line : 0);
+  const fixedHeight =
+    HEIGHTS.base + (hasFooter ? HEIGHTS.footer : 0) + (hasPartners ? HEIGHTS.line : 0);
   const lineCount = Math.floor((screenHeight * MAX_SCREEN_SHARE - fixedHeight) / HEIGHTS.line);
   const exerciseRowCount = clampValue(lineCount - Number(hasCaption), 1, MAX_EXERCISE_ROWS);
   return { exerciseRowCount, captionLineCount: Math.max(1, lineCount - exerciseRowCount) };

@@ -15,7 +15,9 @@ interface CheerButtonProps {
 export function CheerButton({ workoutId, lifterName, now }: CheerButtonProps): ReactElement {
   const styles = useStyles();
   const hasCheered = useCheersStore(({ cheers }) =>
-    cheers.some((cheer) => cheer.workoutId === workoutId && now - cheer.cheeredAt < CHEER_INTERVAL_MS),
+    cheers.some(
+      (cheer) => cheer.workoutId === workoutId && now - cheer.cheeredAt < CHEER_INTERVAL_MS,
+    ),
   );
 
   async function cheerLifter(): Promise<void> {

@@ -16,7 +16,9 @@ function CheerPill({ cheers }: { cheers: readonly Cheer[] }): ReactElement | nul
   const styles = useStyles();
   const names = useDisplayNames([...new Set(cheers.map(({ senderId }) => senderId))]);
   const label =
-    names.length > 0 ? `${joinNames(names)} ${names.length === 1 ? 'is' : 'are'} cheering you on` : undefined;
+    names.length > 0
+      ? `${joinNames(names)} ${names.length === 1 ? 'is' : 'are'} cheering you on`
+      : undefined;
   const shownUntil = Math.max(...cheers.map(({ cheeredAt }) => cheeredAt));
   useAnnouncement(label);
   useEffect(() => {
@@ -24,7 +26,15 @@ function CheerPill({ cheers }: { cheers: readonly Cheer[] }): ReactElement | nul
     return () => clearTimeout(timer);
   }, [shownUntil]);
   if (!label) return null;
-  return <Pill role="status" label={label} tone="accent" icon="local-fire-department" style={styles.pill} />;
+  return (
+    <Pill
+      role="status"
+      label={label}
+      tone="accent"
+      icon="local-fire-department"
+      style={styles.pill}
+    />
+  );
 }
 
 /** Belongs in an overlay. Taps pass through it to the row beneath. */
@@ -38,5 +48,10 @@ export function CheerNotice({ workoutId }: { workoutId: string }): ReactElement 
 }
 
 const useStyles = defineStyles((colors) => ({
-  pill: { alignSelf: 'center', maxWidth: '100%', borderColor: colors.accent, pointerEvents: 'none' },
+  pill: {
+    alignSelf: 'center',
+    maxWidth: '100%',
+    borderColor: colors.accent,
+    pointerEvents: 'none',
+  },
 }));

@@ -7,6 +7,8 @@ import { StyleSheet } from 'react-native';
 import { usePartnerWorkouts } from '../../hooks/live/useLiveWorkouts';
 import { useUnit } from '../../stores/account/authStore';
 import { usePublicUser } from '../../stores/crews/crewsStore';
+import { getActiveWorkout } from '../../stores/workout/activeWorkout';
+import { useWorkoutsStore } from '../../stores/workout/workoutsStore';
 import { layoutStyles, spacing } from '../../theme';
 import { formatCount, formatSet } from '../../utils/format';
 import { Row, Text } from '../ui';
@@ -28,7 +30,9 @@ function PartnerSet({
 }): ReactElement | null {
   const user = usePublicUser(userId);
   const unit = useUnit();
-  if (!user) return null;
+  // The rack panel replaces these lines, which come and go with the connection.
+  const isSharingRack = useWorkoutsStore(() => getActiveWorkout()?.rack?.isSharing);
+  if (!user || isSharingRack) return null;
   const { latestSet, doneSetCount, trackingType } = exercise;
   return (
     <Row

@@ -16,7 +16,10 @@ interface RackEquipmentFieldsProps {
 }
 
 /** Offers the viewer's gyms and the standard plates. None is selected while a partner's gym applies. */
-export function RackEquipmentFields({ workoutId, equipment }: RackEquipmentFieldsProps): ReactElement {
+export function RackEquipmentFields({
+  workoutId,
+  equipment,
+}: RackEquipmentFieldsProps): ReactElement {
   const { unit, barWeight, plates } = equipment;
   const gyms: GymDraft[] = [
     ...usePersonalEntities('gym').filter((gym) => hasEquipment(gym, 'barbell')),
@@ -32,23 +35,27 @@ export function RackEquipmentFields({ workoutId, equipment }: RackEquipmentField
 
   return (
     <>
-<Column>
-<FieldLabel>Plates</FieldLabel>
-      <ChipGroup
-        label="Plates"
-        options={gyms.map(({ name }, index) => ({ value: index, label: name }))}
-        value={gymIndex}
-        onChange={selectGym}
-      />
-</Column><Column>
-<FieldLabel>Bar</FieldLabel>
-      <ChipGroup
-        label="Bar"
-        options={mergeWeights(barWeights, [barWeight]).map((value) => ({ value, label: `${value} ${unit}` }))}
-        value={barWeight}
-        onChange={(value) => saveRackEquipment(workoutId, { ...equipment, barWeight: value })}
-      />
-</Column>
+      <Column>
+        <FieldLabel>Plates</FieldLabel>
+        <ChipGroup
+          label="Plates"
+          options={gyms.map(({ name }, index) => ({ value: index, label: name }))}
+          value={gymIndex}
+          onChange={selectGym}
+        />
+      </Column>
+      <Column>
+        <FieldLabel>Bar</FieldLabel>
+        <ChipGroup
+          label="Bar"
+          options={mergeWeights(barWeights, [barWeight]).map((value) => ({
+            value,
+            label: `${value} ${unit}`,
+          }))}
+          value={barWeight}
+          onChange={(value) => saveRackEquipment(workoutId, { ...equipment, barWeight: value })}
+        />
+      </Column>
       <Text variant="caption" color="textSecondary">
         {formatPlateSizes(equipment)}. A change applies to everyone at the rack.
       </Text>

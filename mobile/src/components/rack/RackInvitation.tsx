@@ -11,12 +11,18 @@ import { useRack } from './useRack';
 export function RackInvitation({ editor }: { editor: WorkoutEditor }): ReactElement | null {
   const { workout, members, isMember, getName } = useRack(editor);
   const [isDismissed, setIsDismissed] = useState(false);
-  if (isDismissed || isMember || members.length === 0 || members.length >= MAX_RACK_LIFTERS) return null;
+  if (isDismissed || isMember || members.length === 0 || members.length >= MAX_RACK_LIFTERS)
+    return null;
   const verb = members.length === 1 ? 'is' : 'are';
   return (
     <Notice icon="group" message={`${joinNames(members.map(getName))} ${verb} sharing a rack`}>
       <Row style={styles.actions}>
-        <Button label="Work in" variant="link" size="medium" onPress={() => startRackSharing(workout.id)} />
+        <Button
+          label="Work in"
+          variant="link"
+          size="medium"
+          onPress={() => startRackSharing(workout.id)}
+        />
         <IconButton icon="close" label="Not at this rack" onPress={() => setIsDismissed(true)} />
       </Row>
     </Notice>

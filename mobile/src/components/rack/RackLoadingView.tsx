@@ -28,7 +28,11 @@ function LoadView({ label, load, unit, hasDrawing, isHighlighted }: LoadViewProp
     <Column fill>
       {hasDrawing && (
         <View aria-hidden>
-          <BarbellDrawing platesPerSide={load.platesPerSide} unit={unit} height={RACK_DRAWING_HEIGHT} />
+          <BarbellDrawing
+            platesPerSide={load.platesPerSide}
+            unit={unit}
+            height={RACK_DRAWING_HEIGHT}
+          />
         </View>
       )}
       <Row>
@@ -45,7 +49,12 @@ interface RackLoadingViewProps extends RackLoading, Pick<LoadViewProps, 'unit' |
   lifterName: string;
 }
 
-export function RackLoadingView({ currentLoad, nextLoad, lifterName, ...props }: RackLoadingViewProps): ReactElement {
+export function RackLoadingView({
+  currentLoad,
+  nextLoad,
+  lifterName,
+  ...props
+}: RackLoadingViewProps): ReactElement {
   const { status } = nextLoad;
   return (
     <Row gap="sm">

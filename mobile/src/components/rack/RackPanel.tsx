@@ -46,7 +46,12 @@ function RackTurn({ rack, lifter, equipment, hasDrawing }: RackTurnProps): React
     <>
       <RackTurnHeader rack={rack} lifter={lifter} unit={unit} />
       {loading ? (
-        <RackLoadingView {...loading} lifterName={getName(lifter)} unit={unit} hasDrawing={hasDrawing} />
+        <RackLoadingView
+          {...loading}
+          lifterName={getName(lifter)}
+          unit={unit}
+          hasDrawing={hasDrawing}
+        />
       ) : (
         <RackText variant="caption" color="textSecondary" align="center">
           This round: {queue.map(getName).join(', then ')}
@@ -114,5 +119,10 @@ const useStyles = defineStyles((colors) => ({
     padding: spacing.md,
     overflow: 'hidden',
   },
-  instruction: { minHeight: 46, paddingHorizontal: spacing.xs, borderRadius: radii.md, backgroundColor: colors.raised },
+  instruction: {
+    minHeight: 46,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.md,
+    backgroundColor: colors.raised,
+  },
 }));

@@ -33,9 +33,13 @@ export function RackSheet({ editor, onClose }: RackSheetProps): ReactElement {
       )}
       {members.length > 0 && <Text>At the rack: {formatList(members.map(getName))}</Text>}
       {isFull && (
-        <Notice message={`This rack is full: it takes ${MAX_RACK_LIFTERS} lifters. You can log your sets as usual, and work in when someone leaves.`} />
+        <Notice
+          message={`This rack is full: it takes ${MAX_RACK_LIFTERS} lifters. You can log your sets as usual, and work in when someone leaves.`}
+        />
       )}
-      {isMember && equipment && <RackEquipmentFields workoutId={workout.id} equipment={equipment} />}
+      {isMember && equipment && (
+        <RackEquipmentFields workoutId={workout.id} equipment={equipment} />
+      )}
       {isSharing ? (
         <Button label="Stop sharing" variant="secondary" onPress={toggleSharing} />
       ) : (

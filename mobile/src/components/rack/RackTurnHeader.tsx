@@ -41,7 +41,8 @@ export function RackTurnHeader({ rack, lifter, unit }: RackTurnHeaderProps): Rea
   const [subject, predicate] =
     workoutId === rack.workout.id ? ["You're", '\u00A0up'] : [rack.getName(lifter), '\u00A0is up'];
   const setText = `\u00A0${formatSet(nextSet, nextSet.trackingType, unit)} · ${formatSetName(nextSet)} of ${nextSet.setCount}`;
-  const variant = (nextSet.exerciseName + setText).length > MAX_HEADING_LENGTH ? 'bodyBold' : 'heading';
+  const variant =
+    (nextSet.exerciseName + setText).length > MAX_HEADING_LENGTH ? 'bodyBold' : 'heading';
   useAnnouncement(subject + predicate);
   return (
     <Row gap="sm">
@@ -54,7 +55,11 @@ export function RackTurnHeader({ rack, lifter, unit }: RackTurnHeaderProps): Rea
           <RackText variant="overline" style={[styles.fixed, nameStyle]}>
             {predicate}
           </RackText>
-          <RackText variant="smallBold" color={isOffline ? 'accent' : 'textSecondary'} style={styles.position}>
+          <RackText
+            variant="smallBold"
+            color={isOffline ? 'accent' : 'textSecondary'}
+            style={styles.position}
+          >
             {isOffline ? 'Offline: last known' : describeOwnPosition(rack)}
           </RackText>
         </Row>

@@ -4,7 +4,11 @@ import type { Workout } from '@rackmates/core/models/workouts';
 import { getWorkoutGroupId } from '@rackmates/core/rules/liveWorkouts';
 import { listRackLifters } from '@rackmates/core/rules/rack/rackEditing';
 import { findRackEquipment } from '@rackmates/core/rules/rack/rackLoading';
-import { listRackMembers, listRackQueue, type QueuedLifter } from '@rackmates/core/rules/rack/rackQueue';
+import {
+  listRackMembers,
+  listRackQueue,
+  type QueuedLifter,
+} from '@rackmates/core/rules/rack/rackQueue';
 import { LIVE_STATUS_INTERVAL_MS } from '../../hooks/live/useLiveWorkouts';
 import { useNow } from '../../hooks/time/useNow';
 import { useDeferredStore } from '../../hooks/ui/useDeferredStore';
@@ -46,6 +50,8 @@ export function useRack(editor: WorkoutEditor): Rack {
     queue: listRackQueue(lifters, now),
     equipment: findRackEquipment(lifters),
     getName: (lifter) =>
-      lifter.userId === userId ? 'you' : (findPublicUser(crews, lifter.userId)?.displayName ?? FORMER_MEMBER_NAME),
+      lifter.userId === userId
+        ? 'you'
+        : (findPublicUser(crews, lifter.userId)?.displayName ?? FORMER_MEMBER_NAME),
   };
 }

@@ -39,11 +39,11 @@ export function ActiveWorkoutEditor({ initialWorkout }: { initialWorkout: Workou
             backButton="minimize"
           >
             <RackButtonSlot editor={editor} />
-<Button label="Finish" size="pill" onPress={handleFinish} />
+            <Button label="Finish" size="pill" onPress={handleFinish} />
           </ScreenHeader>
         }
       >
-<RackPanelSlot editor={editor} />
+        <RackPanelSlot editor={editor} />
         <WorkoutList
           editor={editor}
           removeButton={

@@ -32,8 +32,8 @@ export function WorkoutStatusOverlay({ editor }: { editor: WorkoutEditor }): Rea
     <View style={[styles.overlay, { paddingBottom: useSafeAreaInsets().bottom }]}>
       <View style={styles.notices}>
         <CheerNotice workoutId={editor.getState().workout.id} />
-<RackInvitationSlot editor={editor} />
-<SyncStatusNotice showsErrorsOnly />
+        <RackInvitationSlot editor={editor} />
+        <SyncStatusNotice showsErrorsOnly />
         <OtherWorkoutNotice workoutId={editor.getState().workout.id} />
       </View>
       <RestTimerBar editor={editor} />

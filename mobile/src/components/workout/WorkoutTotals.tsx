@@ -80,7 +80,9 @@ export function WorkoutTotals({ editor }: { editor: WorkoutEditor }): ReactEleme
       {editor.isActive ? <ElapsedTime startedAt={startedAt} /> : <DoneSetCount editor={editor} />}
       {hasVolume && ' · '}
       {hasVolume && <TotalVolume editor={editor} />}
-      {editor.isActive && <LiveStatus editor={editor} label={isSharingRack ? 'Sharing a rack' : 'Live'} />}
+      {editor.isActive && (
+        <LiveStatus editor={editor} label={isSharingRack ? 'Sharing a rack' : 'Live'} />
+      )}
     </>
   );
 }

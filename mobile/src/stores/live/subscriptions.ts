@@ -21,9 +21,9 @@ const getMembersKey = (): string =>
 
 export function startLiveWorkouts(session: AccountSession): void {
   const runRefresh = coalesceRuns(async () => {
- if (membersKey) await refreshLiveWorkouts();
- await refreshActiveRack();
- });
+    if (membersKey) await refreshLiveWorkouts();
+    await refreshActiveRack();
+  });
   const runCopy = coalesceRuns(copyAddedExercises);
   let membersKey = getMembersKey();
 

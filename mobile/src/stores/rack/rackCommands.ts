@@ -14,7 +14,10 @@ import { findActiveWorkout } from '../workout/activeWorkout';
 import { saveWorkout } from '../workout/workoutsStore';
 import { createRackContext } from './rackStore';
 
-function editRack(workoutId: string, applyEdit: (workout: Workout, context: RackContext) => Workout): void {
+function editRack(
+  workoutId: string,
+  applyEdit: (workout: Workout, context: RackContext) => Workout,
+): void {
   const workout = findActiveWorkout(workoutId);
   if (workout) saveWorkout(applyEdit(workout, createRackContext(workout)));
 }

@@ -44,7 +44,9 @@ export async function refreshRack(groupId: string): Promise<void> {
   const { apiClient, credentials } = getServices();
   const token = credentials.getToken();
   const previousLifters = useRackStore.getState().liftersByUserId;
-  const { lifters } = await apiClient.callRoute(rackRoutes.listRackLifters, { params: { groupId } });
+  const { lifters } = await apiClient.callRoute(rackRoutes.listRackLifters, {
+    params: { groupId },
+  });
   if (token !== credentials.getToken()) return;
   const laterLifters = Object.values(useRackStore.getState().liftersByUserId).filter(
     (lifter) => lifter !== previousLifters[lifter.userId],

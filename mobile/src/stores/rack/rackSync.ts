@@ -9,7 +9,9 @@ export async function refreshActiveRack(): Promise<void> {
   const liveWorkouts = Object.values(useLiveWorkoutsStore.getState().workoutsByUserId);
   const workout = listActiveWorkouts().find(
     ({ id, joinedWorkoutId, rack }) =>
-      rack !== undefined || joinedWorkoutId !== null || liveWorkouts.some(({ groupId }) => groupId === id),
+      rack !== undefined ||
+      joinedWorkoutId !== null ||
+      liveWorkouts.some(({ groupId }) => groupId === id),
   );
   if (workout) await refreshRack(getWorkoutGroupId(workout));
 }

@@ -7,7 +7,7 @@ import { buildCursorCondition, getWorkoutCursor, readBoundedPage } from '../page
 
 const WORKOUT_PAGE_SIZE = 200;
 const MESSAGE_PAGE_SIZE = 2000;
-const INTERNAL_COLUMNS = ['byteCount', 'feedRevision', 'fieldTimes', 'tickLog'];
+const INTERNAL_COLUMNS = ['byteCount', 'feedRevision', 'fieldTimes', 'rack', 'tickLog'];
 
 export interface WorkoutExportQuery {
   cursor?: string;

@@ -28,7 +28,11 @@ interface BarbellDrawingProps {
 }
 
 /** One sleeve of the bar. A long load shrinks to fit. */
-export function BarbellDrawing({ platesPerSide, unit, height = BARBELL_DRAWING_HEIGHT }: BarbellDrawingProps): ReactElement {
+export function BarbellDrawing({
+  platesPerSide,
+  unit,
+  height = BARBELL_DRAWING_HEIGHT,
+}: BarbellDrawingProps): ReactElement {
   return (
     <View style={[styles.drawing, { height }]}>
       <View style={[styles.part, styles.shaft]} />
