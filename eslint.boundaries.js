@@ -26,7 +26,7 @@ const SERVER_LAYERS = [
     'profiles',
     'comparisons',
   ],
-  ['personal-records', 'drops', 'splits', 'personal-entities', 'auth'],
+  ['personal-records', 'drops', 'splits', 'personal-entities', 'planned-workouts', 'auth'],
   ['messages'],
   ['media'],
   ['users', 'memberships', 'exercises', 'cosmetics'],

@@ -14,6 +14,7 @@ export function listScheduledJobs({
   imports,
   media,
   messages,
+  plannedWorkouts,
   weeks,
 }: Services): ScheduledJob[] {
   return [
@@ -26,6 +27,11 @@ export function listScheduledJobs({
     { name: 'erase-deleted-threads', cron: EVERY_HOUR, runJob: messages.eraseDeletedThreads },
     { name: 'resume-import-undos', cron: EVERY_MINUTE, runJob: imports.resumeImportUndos },
     { name: 'delete-unreferenced-media', cron: EVERY_HOUR, runJob: media.deleteUnreferencedMedia },
+    {
+      name: 'delete-ended-planned-workouts',
+      cron: EVERY_HOUR,
+      runJob: plannedWorkouts.deleteEndedWorkouts,
+    },
     { name: 'delete-expired-codes', cron: EVERY_HOUR, runJob: auth.deleteExpiredCodes },
     { name: 'delete-expired-sessions', cron: EVERY_HOUR, runJob: auth.deleteExpiredSessions },
   ];

@@ -1,3 +1,4 @@
+import { registerPlannedWorkoutsRoutes } from './modules/planned-workouts/routes';
 import type { Router } from './infrastructure/http/router';
 import { registerAbuseReportsRoutes } from './modules/abuse-reports/routes';
 import { registerAccountsRoutes } from './modules/accounts/routes';
@@ -45,6 +46,7 @@ export function registerApiRoutes(router: Router, services: Services): void {
   registerMessagesRoutes(router, services);
   registerPersonalEntitiesRoutes(router, services);
   registerPersonalRecordsRoutes(router, services);
+  registerPlannedWorkoutsRoutes(router, services);
   registerProfilesRoutes(router, services);
   registerSplitsRoutes(router, services);
   registerWeeksRoutes(router, services);

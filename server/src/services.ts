@@ -1,3 +1,7 @@
+import {
+  createPlannedWorkoutsService,
+  type PlannedWorkoutsService,
+} from './modules/planned-workouts/service';
 import type { Infrastructure } from './infrastructure/infrastructure';
 import {
   createAbuseReportsService,
@@ -66,6 +70,7 @@ export interface Services extends Infrastructure {
   messages: MessagesService;
   personalEntities: PersonalEntitiesService;
   personalRecords: PersonalRecordsService;
+  plannedWorkouts: PlannedWorkoutsService;
   profiles: ProfilesService;
   splits: SplitsService;
   users: UsersService;
@@ -92,6 +97,7 @@ export function createServices(infrastructure: Infrastructure): Services {
     personalRecords: createPersonalRecordsService(layer5),
     drops: createDropsService(layer5),
     splits: createSplitsService(layer5),
+    plannedWorkouts: createPlannedWorkoutsService(layer5),
     personalEntities: createPersonalEntitiesService(layer5),
     auth: createAuthService(layer5),
   };

@@ -82,8 +82,11 @@ export const MAX_LOCATION_LENGTH = 60;
 export const MAX_PLANNED_WORKOUTS_PER_THREAD = 14;
 /** Those that one user has proposed, in all threads. */
 export const MAX_PLANNED_WORKOUTS_PER_USER = 20;
-/** How far ahead a workout can be planned, answered or cancelled. */
+/** How far ahead the first occurrence may be. */
 export const MAX_PLANNING_DAYS = 365;
+/** Of a weekly series, these next occurrences can be answered, cancelled and put in the calendar. */
+export const MAX_UPCOMING_OCCURRENCES = 8;
+export const MAX_PLANNED_DAY_JSON_LENGTH = 20_000;
 
 export const MAX_CAPTION_LENGTH = 280;
 export const MAX_SONG_TEXT_LENGTH = 100;

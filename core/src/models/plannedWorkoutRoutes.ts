@@ -1,7 +1,5 @@
 import { z } from 'zod';
-import { containsSlur } from '../rules/slurs';
 import { defineRoute, emptyResponseSchema } from './api';
-import { OFFENSIVE_TEXT_ISSUE } from './errors';
 import { MAX_LOCATION_LENGTH } from './limits';
 import {
   answerSchema,
@@ -19,13 +17,8 @@ const proposalSchema = z.object({
   threadId: idSchema,
   schedule: scheduleSchema,
   location: locationSchema.nullable(),
-  day: plannedDaySchema
-    .refine(
-      ({ name, items }) =>
-        ![name, ...items.map(({ exercise }) => exercise.name)].some((text) => containsSlur(text)),
-      OFFENSIVE_TEXT_ISSUE,
-    )
-    .nullable(),
+  /** The server removes any load or note. */
+  day: plannedDaySchema.nullable(),
 });
 export type Proposal = z.infer<typeof proposalSchema>;
 

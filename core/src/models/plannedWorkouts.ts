@@ -1,14 +1,12 @@
 import { z } from 'zod';
-import { MAX_ITEMS_PER_SPLIT_DAY } from './limits';
 import {
   idSchema,
   localDateSchema,
-  nameSchema,
   revisionSchema,
   timestampSchema,
   timeZoneSchema,
 } from './primitives';
-import { templateItemSchema } from './workoutTemplates';
+import { splitSnapshotSchema } from './splitSnapshots';
 
 /** A wall-clock time in `timeZone`, which a weekly schedule keeps across DST changes. */
 export const scheduleSchema = z.object({
@@ -20,12 +18,10 @@ export const scheduleSchema = z.object({
 });
 export type Schedule = z.infer<typeof scheduleSchema>;
 
-/** A copy of a split day's exercises and set counts. It has no field for a load or a note. */
-export const plannedDaySchema = z.object({
-  splitDayId: idSchema,
-  name: nameSchema,
-  items: z.array(templateItemSchema.omit({ setTypes: true })).max(MAX_ITEMS_PER_SPLIT_DAY),
-});
+/** The snapshot of a split that has one day, and that day's name. */
+export const plannedDaySchema = splitSnapshotSchema
+  .omit({ weeks: true })
+  .extend({ days: splitSnapshotSchema.shape.days.length(1) });
 export type PlannedDay = z.infer<typeof plannedDaySchema>;
 
 /** Of a user's answer for the series and their answer for a date, the later one applies on that date. */
@@ -50,3 +46,24 @@ export const plannedWorkoutSchema = z.object({
   revision: revisionSchema,
 });
 export type PlannedWorkout = z.infer<typeof plannedWorkoutSchema>;
+
+/** A message about a change to a planned workout, with its state at that time. */
+export const plannedWorkoutAttachmentSchema = z.object({
+  type: z.literal('plannedWorkout'),
+  plannedWorkoutId: idSchema,
+  change: z.enum(['proposed', 'edited', 'cancelled', 'dateCancelled', 'dateRestored']),
+  name: z.string(),
+  location: z.string().nullable(),
+  /** Of the occurrence that the change concerns, or else of the next one. */
+  startsAt: timestampSchema,
+  /** Whether the change concerns a weekly series as a whole. */
+  isWeekly: z.boolean(),
+});
+export type PlannedWorkoutAttachment = z.infer<typeof plannedWorkoutAttachmentSchema>;
+
+/** Sent to the members of the thread. */
+export const plannedWorkoutEventSchemas = {
+  'planned-workout:update': plannedWorkoutSchema,
+  /** It was cancelled, or the user lost access to it. */
+  'planned-workout:delete': z.object({ plannedWorkoutId: idSchema }),
+};

@@ -1,3 +1,4 @@
+import { plannedWorkoutEventSchemas } from './plannedWorkouts';
 import { z } from 'zod';
 import type { EventPayloads } from './api';
 import { cardEventSchemas } from './cards';
@@ -30,6 +31,7 @@ export const serverEventSchemas = {
   ...messageEventSchemas,
   ...personalEntityEventSchemas,
   ...rackEventSchemas,
+  ...plannedWorkoutEventSchemas,
   ...trainingEventSchemas,
   ...userEventSchemas,
   ...weekEventSchemas,

@@ -12,7 +12,7 @@ import {
 
 const setCountSchema = createIntegerSchema(0, MAX_SETS_PER_WORKOUT);
 
-export const templateItemSchema = z.object({
+const templateItemSchema = z.object({
   exercise: exerciseSchema,
   /** Excludes warm-ups and drop sets. An omitted count is taken from last time. */
   setCount: setCountSchema.optional(),

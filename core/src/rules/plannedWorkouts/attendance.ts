@@ -1,6 +1,6 @@
 import type { Answer, PlannedWorkout } from '../../models/plannedWorkouts';
 import { listOccurrences, type Occurrence } from './occurrences';
-import type { TimeRange } from './schedule';
+import { isStartable, type TimeRange } from './schedule';
 
 /** A total order: at equal times a date's answer outranks the series', and Out outranks In. */
 function compareAnswers(left: Answer, right: Answer): number {
@@ -33,7 +33,10 @@ export function findAnswer(
 }
 
 /** Returns the answer of each user who gave one, earliest first. */
-export function listOccurrenceAnswers({ plannedWorkout, date }: Occurrence): Answer[] {
+export function listOccurrenceAnswers({
+  plannedWorkout,
+  date,
+}: Omit<Occurrence, 'startsAt'>): Answer[] {
   const userIds = new Set(plannedWorkout.answers.map(({ userId }) => userId));
   return [...userIds]
     .flatMap((userId) => findAnswer(plannedWorkout, userId, date) ?? [])
@@ -57,4 +60,27 @@ export function countPlannedWorkouts(
     }
   }
   return Object.fromEntries([...startTimesByUserId].map(([userId, { size }]) => [userId, size]));
+}
+
+/** Returns the latest of `occurrences` that the user is in for and can start, or else the first. */
+export function selectFeaturedOccurrence(
+  occurrences: readonly Occurrence[],
+  userId: string,
+  now: number,
+): Occurrence | undefined {
+  const isDue = (occurrence: Occurrence): boolean =>
+    isStartable(occurrence, now) && isAttending(occurrence, userId);
+  return occurrences.findLast(isDue) ?? occurrences[0];
+}
+
+/** Returns the upcoming occurrences that the user is in for, earliest first. */
+export function listAttendedOccurrences(
+  plannedWorkouts: readonly PlannedWorkout[],
+  userId: string,
+  now: number,
+): Occurrence[] {
+  return plannedWorkouts
+    .flatMap((plannedWorkout) => listUpcomingOccurrences(plannedWorkout, now))
+    .filter((occurrence) => !isCancelled(occurrence) && isAttending(occurrence, userId))
+    .sort((left, right) => left.startsAt - right.startsAt);
 }

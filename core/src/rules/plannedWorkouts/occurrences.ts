@@ -1,5 +1,6 @@
+import { MAX_UPCOMING_OCCURRENCES } from '../../models/limits';
 import type { PlannedWorkout } from '../../models/plannedWorkouts';
-import { deriveId } from '../ticks';
+import { getOccurrenceGroupId } from '../liveWorkouts';
 import {
   listScheduledTimes,
   listUpcomingTimes,
@@ -40,18 +41,14 @@ export function listOccurrences(
 export function listUpcomingOccurrences(
   plannedWorkout: PlannedWorkout,
   now: number,
-  maxCount: number,
+  maxCount = MAX_UPCOMING_OCCURRENCES,
 ): Occurrence[] {
   const times = listUpcomingTimes(plannedWorkout.schedule, now, maxCount);
   return times.map((time) => ({ ...time, plannedWorkout }));
 }
 
-/**
- * The `joinedWorkoutId` of every workout that starts the occurrence. Each device computes it, so
- * lifters who start offline or at the same moment are in one group.
- */
-export function getOccurrenceGroupId({ plannedWorkout, date }: Occurrence): string {
-  return deriveId(plannedWorkout.id, date);
+export function getGroupId({ plannedWorkout, date }: Occurrence): string {
+  return getOccurrenceGroupId(plannedWorkout.id, date);
 }
 
 /** Returns each planned workout's next occurrence, earliest first, without those that the viewer finished. */
@@ -61,7 +58,7 @@ export function listNextOccurrences(
   finishedGroupIds: readonly string[] = [],
 ): Occurrence[] {
   const isOpen = (occurrence: Occurrence): boolean =>
-    !isCancelled(occurrence) && !finishedGroupIds.includes(getOccurrenceGroupId(occurrence));
+    !isCancelled(occurrence) && !finishedGroupIds.includes(getGroupId(occurrence));
   return plannedWorkouts
     .flatMap((plannedWorkout) => {
       // At most one of the upcoming occurrences is finished.

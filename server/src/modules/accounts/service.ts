@@ -1,3 +1,4 @@
+import type { PlannedWorkoutsService } from '../planned-workouts/service';
 import type { ProfileUpdate } from '@rackmates/core/models/accounts';
 import type { EmailCredentials } from '@rackmates/core/models/auth';
 import { ApiError } from '@rackmates/core/models/errors';
@@ -39,6 +40,7 @@ interface AccountsDependencies extends ErasureDependencies, Pick<Infrastructure,
   liveWorkouts: Pick<LiveWorkoutsService, 'applyBlockChange'>;
   memberships: MembershipsService;
   personalRecords: PersonalRecordsService;
+  plannedWorkouts: PlannedWorkoutsService;
   weeks: WeeksService;
 }
 
@@ -150,6 +152,7 @@ export function createAccountsService(dependencies: AccountsDependencies): Accou
         await users.insertBlock(transaction.database, { blockerId: userId, blockedId });
         await dependencies.liveWorkouts.applyBlockChange(transaction, userId, blockedId);
         await challenges.applyUserBlock(transaction, userId, blockedId);
+        await dependencies.plannedWorkouts.applyUserBlock(transaction, userId, blockedId);
       }),
 
     unblockUser: (userId, blockedId) =>

@@ -1,3 +1,4 @@
+import type { PlannedWorkoutsService } from '../planned-workouts/service';
 import type { Bootstrap } from '@rackmates/core/models/bootstrap';
 import { runInSnapshot } from '../../infrastructure/database/transaction';
 import { readDatabaseEpoch } from '../../infrastructure/databaseEpoch';
@@ -21,6 +22,7 @@ interface BootstrapDependencies extends Pick<Infrastructure, 'database'> {
   messages: MessagesService;
   personalEntities: PersonalEntitiesService;
   personalRecords: PersonalRecordsService;
+  plannedWorkouts: PlannedWorkoutsService;
   users: UsersService;
   weeks: WeeksService;
   workouts: WorkoutsService;
@@ -53,6 +55,7 @@ export function createBootstrapService(dependencies: BootstrapDependencies): Boo
           crews: await crews.getBootstrap(snapshot, user),
           crewRemovals: await crews.listRemovals(snapshot, user.id),
           chat: await messages.getBootstrap(snapshot, user),
+          plannedWorkouts: await dependencies.plannedWorkouts.listPlannedWorkouts(snapshot, userId),
           weeks: await weeks.getBootstrap(snapshot, user),
           awayWeeks: await weeks.listAwayWeeks(snapshot, userId),
           nudges: await weeks.listNudges(snapshot, userId),

@@ -1,3 +1,4 @@
+import type { PlannedWorkoutsService } from '../planned-workouts/service';
 import type { CrewMember } from '@rackmates/core/models/crews';
 import { ApiError } from '@rackmates/core/models/errors';
 import { MAX_CREW_MEMBERS, MAX_CREWS_PER_USER } from '@rackmates/core/models/limits';
@@ -23,6 +24,7 @@ export interface MembershipDependencies extends Pick<Infrastructure, 'clock'> {
   media: MediaService;
   memberships: MembershipsService;
   messages: MessagesService;
+  plannedWorkouts: PlannedWorkoutsService;
   weeks: WeeksService;
 }
 
@@ -59,6 +61,7 @@ export function createMembershipOperations(
     transaction.emitEvent([userId, ...memberIds], 'crew:update', { crewId });
     // Chat access changes first, so that the posts below reach exactly the current members.
     await messages.applyMembershipChange(transaction, change);
+    await dependencies.plannedWorkouts.applyMembershipChange(transaction, change);
     if (memberIds.length === 0) {
       await messages.deleteCrewThread(transaction, crewId);
       await deleteCrewPicture(dependencies.media, transaction, crewId);

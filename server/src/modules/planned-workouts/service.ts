@@ -1,0 +1,24 @@
+import type { PlannedWorkout } from '@rackmates/core/models/plannedWorkouts';
+import type { Database } from '../../infrastructure/database/database';
+import {
+  createChangeHandlers,
+  type ChangeHandlerDependencies,
+  type ChangeHandlers,
+} from './changeHandlers';
+import { createCommands, type CommandDependencies, type Commands } from './commands';
+import { listVisibleWorkouts } from './repository';
+
+export interface PlannedWorkoutsService extends Commands, ChangeHandlers {
+  listPlannedWorkouts: (database: Database, userId: string) => Promise<PlannedWorkout[]>;
+}
+
+export function createPlannedWorkoutsService(
+  dependencies: CommandDependencies & ChangeHandlerDependencies,
+): PlannedWorkoutsService {
+  return {
+    ...createCommands(dependencies),
+    ...createChangeHandlers(dependencies),
+    listPlannedWorkouts: (database, userId) =>
+      listVisibleWorkouts(database, userId, dependencies.clock.now()),
+  };
+}
