@@ -1,3 +1,4 @@
+import { recordingCalendar } from './standIns/recordingCalendar';
 import { expoSoundPlayer } from '@rackmates/mobile/src/adapters/expoSoundPlayer';
 import type { AppServices } from '@rackmates/mobile/src/services/appServices';
 import { APP_VERSION } from '@rackmates/mobile/src/services/appVersion';
@@ -36,6 +37,7 @@ export const devServices: AppServices = {
   soundPlayer: expoSoundPlayer,
   textRecognizer: tesseractTextRecognizer,
   healthStore: recordingHealthStore,
+  calendarGateway: recordingCalendar,
   watchGateway: onScreenWatchGateway,
   localNotifications: fakeLocalNotifications,
   pushGateway: createFakePushGateway(connection.socketClient),

@@ -75,7 +75,14 @@ test("Android verifies and opens the server's invitation and sign-in links only"
 
 test('Info.plist has the URL scheme, our own text for each permission and the background task', async () => {
   const plist = await readProjectFile('ios/Rackmates/Info.plist');
-  const expectedNames = ['Camera', 'HealthShare', 'HealthUpdate', 'PhotoLibrary'];
+  const expectedNames = [
+    'Calendars',
+    'CalendarsFullAccess',
+    'Camera',
+    'HealthShare',
+    'HealthUpdate',
+    'PhotoLibrary',
+  ];
   expect(listMatches(plist, /<key>NS(\w+)UsageDescription<\/key>\s*<string>Rackmates /g)).toEqual(
     expectedNames,
   );
@@ -123,8 +130,10 @@ test('the Android manifest requests only the permissions in use, and handles the
     'INTERNET',
     'MODIFY_AUDIO_SETTINGS',
     'POST_NOTIFICATIONS',
+    'READ_CALENDAR',
     'SCHEDULE_EXACT_ALARM',
     'VIBRATE',
+    'WRITE_CALENDAR',
     // expo-image-picker needs it for the camera before Android 10.
     'WRITE_EXTERNAL_STORAGE',
     'health.WRITE_EXERCISE',

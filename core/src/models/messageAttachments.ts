@@ -1,3 +1,4 @@
+import { plannedWorkoutAttachmentSchema } from './plannedWorkouts';
 import { z } from 'zod';
 import { programmeAttachmentSchema } from './crewProgrammes';
 import { splitAttachmentSchema } from './splitSnapshots';
@@ -8,6 +9,7 @@ import { splitAttachmentSchema } from './splitSnapshots';
  */
 export const messageAttachmentSchema = z.discriminatedUnion('type', [
   // One line per variant.
+  plannedWorkoutAttachmentSchema,
   splitAttachmentSchema,
   programmeAttachmentSchema,
 ]);

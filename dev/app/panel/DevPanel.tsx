@@ -1,3 +1,4 @@
+import { CalendarSection } from './CalendarSection';
 import { Touchable } from '@rackmates/mobile/src/components/ui';
 import { useAuthStore } from '@rackmates/mobile/src/stores/account/authStore';
 import { defineStyles, radii, spacing } from '@rackmates/mobile/src/theme';
@@ -33,6 +34,7 @@ export function DevPanel({ children }: { children: ReactNode }): ReactElement {
           <WatchSection />
           <HealthSection />
           <NotificationSection />
+          <CalendarSection />
         </ScrollView>
       )}
       {!isDocked && (

@@ -18,6 +18,7 @@ const ANDROID_CHANNELS: Record<NotificationChannel, Notifications.NotificationCh
     sound: null,
   },
   messages: { name: 'Messages', importance: AndroidImportance.HIGH },
+  plannedWorkouts: { name: 'Planned workouts', importance: AndroidImportance.HIGH },
   reminders: { name: 'Goal reminders', importance: AndroidImportance.DEFAULT },
 };
 

@@ -1,3 +1,4 @@
+import { expoCalendarGateway } from './expoCalendarGateway';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { Paths } from 'expo-file-system';
@@ -37,6 +38,7 @@ export function createProductionServices(serverUrl: string | undefined): AppServ
     fileStore: documentFileStore,
     shareGateway: systemShareGateway,
     soundPlayer: expoSoundPlayer,
+    calendarGateway: expoCalendarGateway,
     localNotifications: expoLocalNotifications,
     pushGateway: createSocketPushGateway(connection.socketClient),
     backgroundScheduler: expoBackgroundScheduler,

@@ -18,6 +18,7 @@ export const UNFINISHED_WORK_KEYS = {
 
 /** The user's choices that apply to this phone only. */
 export const DEVICE_SETTING_KEYS = {
+  calendarChoices: 'calendarChoices',
   goalReminder: 'goalReminder',
   notificationKinds: 'notificationKinds',
   notificationPrompt: 'notificationPrompt',

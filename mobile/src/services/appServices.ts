@@ -1,3 +1,4 @@
+import type { CalendarGateway } from './device/calendarGateway';
 import type { BackgroundScheduler } from './device/backgroundScheduler';
 import type { FileStore } from './device/fileStore';
 import type { HealthStore } from './device/healthStore';
@@ -28,6 +29,7 @@ export interface AppServices extends ServerConnection {
   soundPlayer: SoundPlayer;
   textRecognizer: TextRecognizer;
   healthStore: HealthStore;
+  calendarGateway: CalendarGateway;
   watchGateway: WatchGateway;
   localNotifications: LocalNotificationGateway;
   pushGateway: PushGateway;

@@ -1,3 +1,4 @@
+import { createMemoryCalendar } from '../../fakes/memoryCalendar';
 import { jest } from '@jest/globals';
 import { createApiClient } from '@rackmates/mobile/src/services/apiClient';
 import type { AppServices } from '@rackmates/mobile/src/services/appServices';
@@ -73,6 +74,7 @@ export function createTestServices(overrides: Partial<AppServices> = {}) {
     soundPlayer: { playRestSound: jest.fn(async () => {}) },
     textRecognizer: {},
     healthStore: recordingHealthStore,
+    calendarGateway: createMemoryCalendar(),
     watchGateway: onScreenWatchGateway,
     localNotifications: fakeLocalNotifications,
     pushGateway: createFakePushGateway(connection.socketClient),

@@ -1,11 +1,21 @@
 import type { Schedule } from '../../models/plannedWorkouts';
-import { convertFromLocalTime, countDaysBetween, DAY_MS, HOUR_MS, MINUTE_MS } from '../calendar';
+import {
+  addDays,
+  convertToLocalTime,
+  getLocalDate,
+  convertFromLocalTime,
+  countDaysBetween,
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+} from '../calendar';
 import { addWeeks, DAYS_PER_WEEK } from '../weeks';
 
 export const WEEK_MS = DAYS_PER_WEEK * DAY_MS;
 /** An occurrence can be started from this long before its time, and until `LATE_START_MS` after it. */
 export const EARLY_START_MS = 30 * MINUTE_MS;
 export const LATE_START_MS = 2 * HOUR_MS;
+const DEFAULT_LOCAL_TIME = '18:00';
 
 /** Includes `from` and excludes `to`. */
 export interface TimeRange {
@@ -60,4 +70,32 @@ export function isStartable({ startsAt }: ScheduledTime, now: number): boolean {
 /** Returns the last time at which an occurrence can be started; `null` for a weekly schedule. */
 export function getExpiryTime(schedule: Schedule): number | null {
   return schedule.isWeekly ? null : getStartTime(schedule, schedule.startDate) + LATE_START_MS;
+}
+
+/** Returns when the occurrence becomes startable, or its start once that has passed, or else `null`. */
+export function getReminderTime({ startsAt }: ScheduledTime, now: number): number | null {
+  return [startsAt - EARLY_START_MS, startsAt].find((time) => time > now) ?? null;
+}
+
+/** Returns the next 18:00 that is at least an hour away. */
+export function createDefaultSchedule(timeZone: string, now: number): Schedule {
+  const today = getLocalDate(now, timeZone);
+  const schedule = { startDate: today, localTime: DEFAULT_LOCAL_TIME, timeZone, isWeekly: false };
+  const isTooSoon = getStartTime(schedule, today) < now + HOUR_MS;
+  return isTooSoon ? { ...schedule, startDate: addDays(today, 1) } : schedule;
+}
+
+/** Returns the schedule in `timeZone` that begins with the next occurrence of `schedule`. */
+export function convertSchedule(schedule: Schedule, timeZone: string, now: number): Schedule {
+  const startDate = listUpcomingTimes(schedule, now, 1)[0]?.date ?? schedule.startDate;
+  if (timeZone === schedule.timeZone) return { ...schedule, startDate };
+  const isoTime = new Date(
+    convertToLocalTime(getStartTime(schedule, startDate), timeZone),
+  ).toISOString();
+  return {
+    ...schedule,
+    timeZone,
+    startDate: isoTime.slice(0, 10),
+    localTime: isoTime.slice(11, 16),
+  };
 }

@@ -1,3 +1,4 @@
+import { startPlannedWorkouts } from '../../stores/planned-workouts/subscriptions';
 import type { AccountSession } from '../../stores/account/accountSession';
 import { startAccountSync } from '../../stores/account/subscriptions';
 import { startProgressPhotos } from '../../stores/body/progressPhotos';
@@ -38,6 +39,7 @@ export function startFeatures(session: AccountSession): void {
   startWeeks(session);
   startCrews(session);
   startChat(session);
+  startPlannedWorkouts(session);
   startCards(session);
   reopenCardDraft(session);
   startChallenges(session);

@@ -27,7 +27,7 @@ import { StickerToolbar } from './stickers/StickerToolbar';
 import { useCardEditor } from './useCardEditor';
 import { useLifterNames } from './useCardPartners';
 import { useCardWidth } from './useCardWidth';
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+import { useIsKeyboardVisible } from '../../hooks/ui/useIsKeyboardVisible';
 import { useStorySharing } from './useStorySharing';
 
 /** The header, tools and footer, which share the screen with the whole card. */

@@ -1,3 +1,4 @@
+import { openScreen } from '../../navigation/routes/navigation';
 import { MAX_PHOTOS_PER_MESSAGE } from '@rackmates/core/models/limits';
 import { useState, type ReactElement } from 'react';
 import { attachPhotos, showPhotoLimit } from '../../actions/chat/messagePhotos';
@@ -48,6 +49,11 @@ export function AttachButton({
               onPress: () => addPhotos('library'),
             },
             { icon: 'assignment', title: 'Send a split', onPress: () => setSheet('split') },
+            {
+              icon: 'event',
+              title: 'Plan a workout',
+              onPress: () => openScreen('PlannedWorkoutEditor', { threadId }),
+            },
           ]}
         />
       )}

@@ -1,3 +1,4 @@
+import { PlannedWorkoutBubble } from '../planned-workouts/PlannedWorkoutBubble';
 import type { AttachmentType } from '@rackmates/core/models/messageAttachments';
 import type { ComponentType, ReactElement } from 'react';
 import { ProgrammeBubble } from '../crew-programmes/ProgrammeBubble';
@@ -5,6 +6,7 @@ import { SplitBubble } from '../splits/sharing/SplitBubble';
 import type { AttachmentProps } from './attachmentProps';
 
 const ATTACHMENT_BUBBLES: { [Type in AttachmentType]: ComponentType<AttachmentProps<Type>> } = {
+  plannedWorkout: PlannedWorkoutBubble,
   split: SplitBubble,
   crewProgramme: ProgrammeBubble,
 };

@@ -1,3 +1,4 @@
+import { PlannedWorkoutBanner } from '../planned-workouts/PlannedWorkoutBanner';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { getSession } from '../../stores/account/accountSession';
@@ -63,6 +64,7 @@ export function ChatView({
 
   return (
     <Screen isScrollable={false} header={header} footer={footer}>
+      <PlannedWorkoutBanner threadId={threadId} />
       <PinnedMessageBar threadId={threadId} onOpenActions={handlers.onOpenActions} />
       <View style={styles.workoutBar}>
         <ActiveWorkoutBar />

@@ -1,3 +1,4 @@
+import { PlannedWorkoutHomeCard } from '../planned-workouts/PlannedWorkoutHomeCard';
 import type { ReactElement } from 'react';
 import { useAccountDataStatus } from '../../hooks/sync/useAccountDataStatus';
 import { openScreen } from '../../navigation/routes/navigation';
@@ -60,6 +61,7 @@ export function HomeFeed(): ReactElement {
         </Card>
       )}
       <CrewGoalCard />
+      <PlannedWorkoutHomeCard />
       <LiveStrip />
       <PendingInvitations />
       {hasCrews && !hasSplits && <CrewSplitsCard />}

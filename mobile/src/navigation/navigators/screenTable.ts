@@ -1,3 +1,5 @@
+import { PlannedWorkoutEditorScreen } from '../../screens/PlannedWorkoutEditorScreen';
+import { PlannedWorkoutScreen } from '../../screens/PlannedWorkoutScreen';
 import { EMAIL_LINK_APP_PATH } from '@rackmates/core/models/linkPaths';
 import type { ComponentType } from 'react';
 import { ActiveWorkoutScreen } from '../../screens/ActiveWorkoutScreen';
@@ -131,6 +133,16 @@ export const screenDefinitions: { [Name in ScreenName]: ScreenDefinition<Name> }
     path: 'messages/:userId',
     placement: 'fullScreen',
     getScreen: () => DirectChatScreen,
+  },
+  PlannedWorkout: {
+    path: 'planned-workouts/:plannedWorkoutId',
+    placement: 'fullScreen',
+    getScreen: () => PlannedWorkoutScreen,
+  },
+  PlannedWorkoutEditor: {
+    path: 'plan-workout/:threadId',
+    placement: 'modal',
+    getScreen: () => PlannedWorkoutEditorScreen,
   },
   ChatSearch: {
     path: 'chat-search/:threadId',

@@ -28,6 +28,9 @@ export interface ScreenParams {
   CrewChat: { crewId: string };
   CrewSettings: { crewId: string };
   DirectChat: { userId: string };
+  PlannedWorkout: { plannedWorkoutId: string };
+  /** Without `plannedWorkoutId` it proposes a new one. */
+  PlannedWorkoutEditor: { threadId: string; plannedWorkoutId?: string };
   ChatSearch: { threadId: string };
 
   Challenges: undefined;

@@ -1,9 +1,13 @@
+import { CHANGE_LABELS } from '@rackmates/core/rules/plannedWorkouts/announcements';
+import { formatAnnouncedTime } from '../../utils/plannedWorkoutText';
 import type { AttachmentOfType, AttachmentType } from '@rackmates/core/models/messageAttachments';
 
 const ATTACHMENT_PREVIEWS: {
   [Type in AttachmentType]: (attachment: AttachmentOfType<Type>) => string;
 } = {
   crewProgramme: ({ name }) => `Crew programme: ${name}`,
+  plannedWorkout: ({ change, name, ...time }) =>
+    `📅 ${CHANGE_LABELS[change]}: ${name} · ${formatAnnouncedTime(time)}`,
   split: ({ name }) => `📋 ${name}`,
 };
 

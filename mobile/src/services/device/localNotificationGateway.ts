@@ -1,7 +1,8 @@
 import type { Subscribe } from '../../utils/emitter';
 
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
-export type NotificationChannel = 'messages' | 'rest' | 'silentRest' | 'reminders';
+export type NotificationChannel =
+  'messages' | 'rest' | 'silentRest' | 'reminders' | 'plannedWorkouts';
 
 export interface LocalNotification {
   /** A notification replaces an earlier one with the same id. */

@@ -1,3 +1,4 @@
+import type { AnswerQueue } from '../../services/planned-workouts/answerQueue';
 import type { Bootstrap } from '@rackmates/core/models/bootstrap';
 import type { ServerEventName, ServerEvents } from '@rackmates/core/models/serverEvents';
 import type { QueryClient } from '@tanstack/react-query';
@@ -19,6 +20,7 @@ export interface AccountSession {
   /** Caches the reads of `history`, in memory only. */
   historyQueryClient: QueryClient;
   chatClient: ChatClient;
+  plannedWorkoutAnswers: AnswerQueue;
   queryClient: QueryClient;
   onBootstrap: (listener: (bootstrap: Bootstrap) => void) => void;
   onServerEvent: <Name extends ServerEventName>(

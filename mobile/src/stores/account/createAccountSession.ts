@@ -1,3 +1,9 @@
+import { createAnswerQueue } from '../../services/planned-workouts/answerQueue';
+import {
+  plannedWorkoutsQuery,
+  replacePlannedWorkout,
+  useQueuedAnswersStore,
+} from '../planned-workouts/plannedWorkoutsStore';
 import { QueryClient } from '@tanstack/react-query';
 import type { AccountStorage } from '../../services/accountStorage';
 import { getNow, getServices } from '../../services/appServices';
@@ -49,6 +55,12 @@ export function createAccountSession(userId: string, storage: AccountStorage): A
     store: useChatStore,
     isUserBlocked: (id) => getBlockedUserIds().has(id),
   });
+  const plannedWorkoutAnswers = createAnswerQueue({
+    ...dependencies,
+    onAcknowledged: (plannedWorkout) =>
+      plannedWorkoutsQuery.updateData((list) => replacePlannedWorkout(list, plannedWorkout)),
+    onQueueChange: (answers) => useQueuedAnswersStore.setState({ answers }),
+  });
   const { queryClient, stopQueries } = createQueryClient(storage);
 
   const cleanUps = [
@@ -70,6 +82,7 @@ export function createAccountSession(userId: string, storage: AccountStorage): A
     history,
     historyQueryClient,
     chatClient,
+    plannedWorkoutAnswers,
     queryClient,
     onBootstrap: (listener) => onStop(onBootstrap(listener)),
     onServerEvent: (name, listener) => onStop(socketClient.onServerEvent(name, listener)),

@@ -29,6 +29,7 @@ import measurements from './migrations/0025_measurements';
 import conversation from './migrations/0026_conversation';
 import invitationsAndPictures from './migrations/0027_invitations_and_pictures';
 import notices from './migrations/0028_notices';
+import plannedWorkouts from './migrations/0029_planned_workouts';
 import sharedSplits from './migrations/0031_shared_splits';
 import fairComparison from './migrations/0034_fair_comparison';
 import racksAndCheers from './migrations/0032_racks_and_cheers';
@@ -66,6 +67,7 @@ const STATEMENTS_BY_MIGRATION_NAME: Record<string, string> = {
   '0026_conversation': conversation,
   '0027_invitations_and_pictures': invitationsAndPictures,
   '0028_notices': notices,
+  '0029_planned_workouts': plannedWorkouts,
   '0031_shared_splits': sharedSplits,
   '0034_fair_comparison': fairComparison,
   '0032_racks_and_cheers': racksAndCheers,

@@ -30,6 +30,8 @@ const KEY_COLUMNS_BY_TABLE = {
   threadMembers: ['threadId'],
   messageReactions: ['messageId', 'reactionId'],
   messageMentions: ['messageId', 'textOffset'],
+  plannedWorkouts: ['id'],
+  plannedWorkoutAnswers: ['id'],
   weekProgress: ['crewId', 'weekStart'],
   awayWeeks: ['weekStart'],
   reachedWeeks: ['weekStart'],

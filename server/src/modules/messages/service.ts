@@ -1,3 +1,4 @@
+import { lockThreads } from './threadRepository';
 import { createAttachmentOperations, type AttachmentOperations } from './attachments';
 import {
   createMessageOperations,
@@ -30,6 +31,7 @@ export interface MessagesService
     ThreadOperations,
     UserErasure {
   applyMembershipChange: typeof applyMembershipChange;
+  lockThreads: typeof lockThreads;
 }
 
 export function createMessagesService(
@@ -47,5 +49,6 @@ export function createMessagesService(
     ...createThreadOperations(dependencies),
     ...createUserErasure(dependencies),
     applyMembershipChange,
+    lockThreads,
   };
 }

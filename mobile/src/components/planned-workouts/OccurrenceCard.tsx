@@ -1,0 +1,97 @@
+import type { PublicUser } from '@rackmates/core/models/users';
+import { getPlannedWorkoutName } from '@rackmates/core/rules/plannedWorkouts/announcements';
+import type { Occurrence } from '@rackmates/core/rules/plannedWorkouts/occurrences';
+import { isStartable } from '@rackmates/core/rules/plannedWorkouts/schedule';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { promptAnswer } from '../../actions/planned-workouts/plannedWorkoutActions';
+import { openScreen } from '../../navigation/routes/navigation';
+import { layoutStyles, sizes, spacing } from '../../theme';
+import { capitalizeText, formatStartTime } from '../../utils/plannedWorkoutText';
+import { Button, Card, Column, Icon, Row, Text, Touchable } from '../ui';
+import { Avatar } from '../users/Avatar';
+import { StartButton } from './StartButton';
+import { useAttendance } from './useAttendance';
+
+const MAX_AVATAR_COUNT = 3;
+/** In a narrower window, or with larger text, the time takes the icon's space. */
+const MIN_WIDTH_FOR_ICON = 360;
+
+function AvatarStack({ users }: { users: readonly PublicUser[] }): ReactElement {
+  if (users.length === 0) return <Icon name="chevron-right" />;
+  return (
+    <View style={styles.avatars}>
+      {users.slice(0, MAX_AVATAR_COUNT).map((user) => (
+        <View key={user.id} style={styles.avatar}>
+          <Avatar user={user} size="small" />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+interface OccurrenceCardProps extends Pick<ViewProps, 'style'> {
+  occurrence: Occurrence;
+  now: number;
+}
+
+/** Two lines about an occurrence, and the viewer's next step: answer, or start. */
+export function OccurrenceCard({ occurrence, now, style }: OccurrenceCardProps): ReactElement {
+  const { plannedWorkout, startsAt } = occurrence;
+  const { width, fontScale } = useWindowDimensions();
+  const { isViewerIn, usersIn, summary } = useAttendance(occurrence);
+  const name = getPlannedWorkoutName(plannedWorkout);
+  const time = formatStartTime(startsAt, now);
+  const status = isViewerIn === false ? "you're out" : summary;
+  const subtitle = plannedWorkout.location
+    ? `${plannedWorkout.location} · ${status}`
+    : capitalizeText(status);
+  const canStart = isViewerIn && isStartable(occurrence, now);
+  return (
+    <Card role="group" aria-label="Planned workout" style={[styles.card, style]}>
+      <Touchable
+        aria-label={`${name} · ${time}, ${subtitle}`}
+        onPress={() => openScreen('PlannedWorkout', { plannedWorkoutId: plannedWorkout.id })}
+        style={[layoutStyles.fill, styles.summary]}
+      >
+        {width / fontScale >= MIN_WIDTH_FOR_ICON && <Icon name="event" color="accent" />}
+        <Column fill>
+          <Row style={styles.title}>
+            <Text variant="bodyBold" numberOfLines={1} style={layoutStyles.shrink}>
+              {name}
+            </Text>
+            <Text variant="bodyBold" style={styles.time}>{`\u00A0· ${time}`}</Text>
+          </Row>
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        </Column>
+        {isViewerIn !== undefined && !canStart && <AvatarStack users={usersIn} />}
+      </Touchable>
+      {isViewerIn === undefined && (
+        <Button label="I'm in" size="pill" onPress={() => promptAnswer(occurrence, true)} />
+      )}
+      {canStart && <StartButton occurrence={occurrence} size="pill" />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+  },
+  title: { gap: 0 },
+  time: { flexShrink: 0, maxWidth: '80%' },
+  avatars: { flexDirection: 'row', paddingLeft: spacing.xs },
+  avatar: { marginLeft: -spacing.xs },
+});

@@ -1,0 +1,19 @@
+/** `unavailable` means that the phone has no calendar to write to. */
+export type CalendarStatus = 'unavailable' | 'notPermitted' | 'permitted';
+
+export interface CalendarEvent {
+  title: string;
+  location: string;
+  startsAt: number;
+  endsAt: number;
+}
+
+/** The phone's default calendar. The app touches only the events that it created. */
+export interface CalendarGateway {
+  getStatus: () => Promise<CalendarStatus>;
+  requestPermission: () => Promise<CalendarStatus>;
+  /** Updates the event `eventId`, or creates one if there is none. Resolves its id, which can change. */
+  saveEvent: (event: CalendarEvent, eventId?: string) => Promise<string>;
+  /** Also resolves when the event no longer exists. */
+  deleteEvent: (eventId: string) => Promise<void>;
+}
