@@ -1,3 +1,4 @@
+import { planSampleWorkout } from './plannedWorkouts';
 import { randomUUID } from 'node:crypto';
 import type { ChallengeInput } from '@rackmates/core/models/challenges';
 import {
@@ -132,6 +133,7 @@ export async function seedDatabase(
 
   await sendSampleSplit(services, jo.user.id, getDirectThreadId(alex.user.id, jo.user.id));
   await logWorkout(maya, 2, WEEK_COUNT, now - 12 * MINUTE_MS);
+  await planSampleWorkout(services, crew.id, maya, jo);
   await sendSampleConversation(services, random, getDirectThreadId(alex.user.id, jo.user.id), [
     alex.user.id,
     jo.user.id,

@@ -25,6 +25,7 @@ import { useSignInStore } from '../src/stores/account/signInStore';
 import { getCrews } from '../src/stores/crews/crewsStore';
 import { useSheetStore } from '../src/stores/overlays/sheetStore';
 import { getServices } from '../src/services/appServices';
+import { getPlannedWorkouts } from '../src/stores/planned-workouts/plannedWorkoutsStore';
 import { useSplitsStore } from '../src/stores/splits/splitsStore';
 import { createPersonalEntity } from '../src/stores/sync/personalEntitiesStore';
 import { useWorkoutsStore } from '../src/stores/workout/workoutsStore';
@@ -64,6 +65,8 @@ const EXPECTED_TEXTS: Record<ScreenName, string | RegExp> = {
   JoinCrew: 'Join crew',
   CrewChat: 'Do this workout',
   CrewSettings: 'Sam',
+  PlannedWorkout: 'Coming weeks',
+  PlannedWorkoutEditor: 'Send to chat',
   ChatSearch: 'Find a message',
   DirectChat: 'Felt like one more was there',
   Home: '6-week streak',
@@ -197,6 +200,7 @@ describe('signed in', () => {
     Object.assign(parameterValues, navigationRef.getCurrentRoute().params, {
       crewId: crew.id,
       metric: 'waist',
+      plannedWorkoutId: getPlannedWorkouts()[0].id,
       gymId: gym.id,
       threadId: crew.id,
       userId: crew.members.find(({ displayName }) => displayName === 'Jo').id,

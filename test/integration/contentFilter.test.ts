@@ -1,3 +1,4 @@
+import { savePlannedWorkout } from '../support/plannedWorkouts';
 import { accountRoutes } from '@rackmates/core/models/accounts';
 import { authRoutes } from '@rackmates/core/models/auth';
 import { crewRoutes } from '@rackmates/core/models/crews';
@@ -31,6 +32,8 @@ const WRITES: Record<string, (text: string) => Promise<unknown>> = {
   'changed crew name': (name) =>
     user.callRoute(crewRoutes.updateCrew, { params: { crewId }, body: { name } }),
   message: (body) => sendMessage(user, crewId, body),
+  "planned workout's location": (location) =>
+    savePlannedWorkout(user, { threadId: crewId, location }),
   'photo caption': async (body) =>
     sendContent(user, crewId, { body, mediaIds: [await uploadMedia(user)] }),
   'message edit': async (body) =>

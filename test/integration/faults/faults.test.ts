@@ -1,3 +1,5 @@
+import { buildSchedule } from '../../factories/plannedWorkouts';
+import { savePlannedWorkout } from '../../support/plannedWorkouts';
 import { authRoutes } from '@rackmates/core/models/auth';
 import { HOUR_MS, MINUTE_MS } from '@rackmates/core/rules/calendar';
 import type { ApiClient } from '@rackmates/mobile/src/services/apiClient';
@@ -73,6 +75,10 @@ test(
 
     const [owner, member] = [await server.createUser(), await server.createUser()];
     const { id: crewId } = await createCrew(owner, [member]);
+    const { id: plannedWorkoutId } = await savePlannedWorkout(owner, {
+      threadId: crewId,
+      schedule: buildSchedule({ isWeekly: true }),
+    });
     // The devices' time ends more than 3 h before the server's, so the server grants every auto-finish.
     let now = TEST_START_TIME - 4 * HOUR_MS - OPERATION_COUNT * MINUTE_MS;
     const deviceOptions = { serverUrl: faultyServer.url, clock: { now: () => now } };
@@ -85,7 +91,13 @@ test(
     for (let operationNumber = 1; operationNumber <= OPERATION_COUNT; operationNumber += 1) {
       now += MINUTE_MS;
       const device = random.pickItem(devices);
-      const context = { random, crewId, now, deviceIndex: devices.indexOf(device) };
+      const context = {
+        random,
+        crewId,
+        plannedWorkoutId,
+        now,
+        deviceIndex: devices.indexOf(device),
+      };
       let operationWrites: Write[] = [];
       const isStored = await device.runAction(async (app) => {
         operationWrites = await runRandomOperation({ ...context, app });

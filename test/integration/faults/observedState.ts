@@ -26,12 +26,15 @@ export async function readServerValues(database: Database): Promise<Map<string, 
         FROM (SELECT id, picture_id FROM users UNION ALL SELECT id, picture_id FROM crews) owners
         JOIN media ON media.id = picture_id AND is_stored
       UNION ALL SELECT 'pin ' || thread_id, id::text FROM messages WHERE is_pinned
+      UNION ALL SELECT 'answer ' || user_id || ' ' || date, is_in::text
+        FROM planned_workout_answers WHERE date IS NOT NULL
       UNION ALL SELECT 'exercise ' || id, name FROM custom_exercises
       UNION ALL SELECT 'split ' || id, name FROM splits WHERE NOT is_deleted
       UNION ALL SELECT 'share ' || id, snapshot ->> 'name' FROM split_shares
       UNION ALL SELECT 'day ' || (entry ->> 'id'), entry ->> 'name'
         FROM splits, jsonb_array_elements(days) entry
       UNION ALL SELECT 'message ' || id, body FROM messages WHERE kind = 'text' AND notice IS NULL
+        AND id NOT IN (SELECT id FROM planned_workouts)
     ) facts (key, value) GROUP BY key
   `.execute(database);
   return new Map(rows.map(({ key, value }) => [key, value]));

@@ -10,6 +10,8 @@ export interface OperationContext {
   app: SimulatedApp;
   random: SeededRandom;
   crewId: string;
+  /** A weekly series on Thursdays in January. */
+  plannedWorkoutId: string;
   deviceIndex: number;
   /** Rises with each operation, so that the later of two writes is also the newer. */
   now: number;

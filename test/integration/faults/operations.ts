@@ -113,6 +113,13 @@ const sendSplit: Operation = ({ app, crewId, now }) => {
   ];
 };
 
+const answerPlannedWorkout: Operation = ({ app, random, plannedWorkoutId, now }) => {
+  const date = random.pickItem(['2027-01-07', '2027-01-14']);
+  const isIn = random.nextInt(2) === 0;
+  app.answers.queueAnswer({ plannedWorkoutId, date, isIn, answeredAt: now });
+  return [{ key: `answer ${app.userId} ${date}`, value: String(isIn) }];
+};
+
 const editMessage: Operation = (context) => {
   const message = pickMessage(context);
   if (!message?.body?.startsWith(`${context.deviceIndex} `)) return;
@@ -131,6 +138,7 @@ const WEIGHTED_OPERATIONS: [Operation, weight: number][] = [
   [deleteSplitDay, 1],
   [deleteSplit, 1],
   [sendSplit, 2],
+  [answerPlannedWorkout, 6],
   [sendMessage, 16],
   [editMessage, 16],
 ];

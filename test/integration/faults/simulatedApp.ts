@@ -1,3 +1,4 @@
+import { createAnswerQueue } from '@rackmates/mobile/src/services/planned-workouts/answerQueue';
 import { bootstrapRoutes } from '@rackmates/core/models/bootstrap';
 import type { ExercisePerformance } from '@rackmates/core/models/training';
 import { openAccountStorage } from '@rackmates/mobile/src/services/accountStorage';
@@ -58,6 +59,7 @@ export async function launchApp(options: AppOptions) {
     requestBootstrap: bootstrapTask.requestRun,
   });
   const chat = createChatClient({ ...services, generateId: randomUUID });
+  const answers = createAnswerQueue({ ...services, onAcknowledged() {}, onQueueChange() {} });
   const cards = createCardSync({ ...services, generateId: randomUUID });
 
   socketClient.onConnectionChange((isConnected) => {
@@ -69,6 +71,7 @@ export async function launchApp(options: AppOptions) {
     ...services,
     training,
     chat,
+    answers,
     cards,
     getPerformances: () => performances,
     stopApp() {

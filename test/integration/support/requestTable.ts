@@ -1,3 +1,4 @@
+import { PLANNED_WORKOUT_CASES } from './plannedWorkoutCases';
 import { ACCOUNT_CASES } from './accountCases';
 import { BODY_CASES } from './bodyCases';
 import { CARD_CASES } from './cardCases';
@@ -13,6 +14,7 @@ export const REQUEST_CASES = [
   ...TRAINING_CASES,
   ...SPLIT_SHARE_CASES,
   ...CREW_CASES,
+  ...PLANNED_WORKOUT_CASES,
   ...BODY_CASES,
   ...CARD_CASES,
   ...CHALLENGE_CASES,

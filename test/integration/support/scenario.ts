@@ -1,3 +1,5 @@
+import { buildSchedule } from '../../factories/plannedWorkouts';
+import { answerPlannedWorkout, savePlannedWorkout } from '../../support/plannedWorkouts';
 import { cardRoutes } from '@rackmates/core/models/cards';
 import { cheerRoutes } from '@rackmates/core/models/cheers';
 import { dropRoutes } from '@rackmates/core/models/drops';
@@ -216,6 +218,20 @@ async function addCard(author: TestUser, cardId: string) {
   return { card, selfieMediaId, storyMediaId, unusedMediaId };
 }
 
+async function addPlannedWorkouts({ crewId, users: { author, member } }: ScenarioCrew) {
+  const schedule = buildSchedule({ isWeekly: true });
+  const proposeWorkout = (threadId: string) =>
+    savePlannedWorkout(author, { threadId, schedule, location: SHARED_TEXT });
+  await answerPlannedWorkout(
+    author,
+    (await savePlannedWorkout(member, { threadId: crewId, schedule })).id,
+  );
+  return {
+    plannedWorkout: await proposeWorkout(crewId),
+    directPlannedWorkout: await proposeWorkout(getDirectThreadId(author.id, member.id)),
+  };
+}
+
 async function addConversations({ crewId, users: { author, member } }: ScenarioCrew) {
   const { id: messageId } = await sendContent(member, crewId, {
     body: '@you in tonight?',
@@ -252,6 +268,7 @@ export async function createScenario(crew: ScenarioCrew) {
   return {
     ...crew,
     ...conversations,
+    ...(await addPlannedWorkouts(crew)),
     ...trainingData,
     shareIds: await addSplitShares(crew),
     ...(await addBodyData(author)),

@@ -1,5 +1,10 @@
 import type { Answer, PlannedWorkout } from '../../models/plannedWorkouts';
-import { isCancelled, listOccurrences, listUpcomingOccurrences, type Occurrence } from './occurrences';
+import {
+  isCancelled,
+  listOccurrences,
+  listUpcomingOccurrences,
+  type Occurrence,
+} from './occurrences';
 import { isStartable, type TimeRange } from './schedule';
 
 /** A total order: at equal times a date's answer outranks the series', and Out outranks In. */

@@ -1,3 +1,4 @@
+import { requestReconciliation } from '../../stores/planned-workouts/deviceEntries';
 import { installServices, type AppServices } from '../../services/appServices';
 import type { Outbox } from '../../services/outbox/outbox';
 import type { SocketClient } from '../../services/socketClient';
@@ -46,6 +47,7 @@ export async function runBackgroundSync(services: AppServices): Promise<void> {
   ];
   await Promise.allSettled(steps);
   await waitForNotifications();
+  await requestReconciliation();
   await session.storage.flushWrites();
   await Promise.all(steps);
 }
