@@ -1,17 +1,17 @@
 import type { PlannedWorkoutAttachment } from '@rackmates/core/models/plannedWorkouts';
 import { DAYS_PER_WEEK } from '@rackmates/core/rules/weeks';
 import dayjs from 'dayjs';
-import { formatDate, formatTime } from './format';
+import { formatShortDate, formatTime } from './format';
 
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-/** "today 18:00", "tomorrow 18:00", "Mon 18:00" within a week, else "Mon 15 Mar 18:00" */
+/** "today 18:00", "tomorrow 18:00", "Mon 18:00" within a week, else "15 Mar 18:00" */
 export function formatStartTime(startsAt: number, now: number): string {
   const dayCount = dayjs(startsAt).startOf('day').diff(dayjs(now).startOf('day'), 'day');
   const isWithinWeek = dayCount > 0 && dayCount < DAYS_PER_WEEK;
-  const date = isWithinWeek ? dayjs(startsAt).format('ddd') : formatDate(startsAt, now);
+  const date = isWithinWeek ? dayjs(startsAt).format('ddd') : formatShortDate(startsAt, now);
   return `${['today', 'tomorrow'][dayCount] ?? date} ${formatTime(startsAt)}`;
 }
 

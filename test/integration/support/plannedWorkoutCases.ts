@@ -1,6 +1,4 @@
-import { findCatalogExercise } from '@rackmates/core/catalog/exercises';
 import { plannedWorkoutRoutes } from '@rackmates/core/models/plannedWorkoutRoutes';
-import { createPlannedDay } from '@rackmates/core/rules/plannedWorkouts/plannedDays';
 import { randomUUID } from 'node:crypto';
 import { buildSchedule } from '../../factories/plannedWorkouts';
 import { TEST_START_TIME } from '../../factories/time';
@@ -14,7 +12,7 @@ const buildProposal = (threadId: string) => ({
   threadId,
   schedule: buildSchedule({ localTime: '07:30' }),
   location: 'Iron Works',
-  day: createPlannedDay(buildSplitDay(), null, findCatalogExercise),
+  day: { name: 'Push', days: [buildSplitDay()], customExercises: [] },
 });
 
 const buildDateInput = ({ plannedWorkout: { id, schedule } }: Scenario) => ({

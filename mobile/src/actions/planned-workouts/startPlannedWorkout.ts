@@ -9,7 +9,7 @@ import {
 } from '@rackmates/core/rules/plannedWorkouts/plannedDays';
 import { prescribeDay } from '@rackmates/core/rules/progression/prescription';
 import { findDay } from '@rackmates/core/rules/splitRotation';
-import { copySplitSnapshot } from '@rackmates/core/rules/splitSnapshots';
+import { replaceExerciseIds } from '@rackmates/core/rules/splitSnapshots';
 import { openScreen } from '../../navigation/routes/navigation';
 import { getNow, getServices } from '../../services/appServices';
 import { logUnexpectedError } from '../../services/requestErrors';
@@ -49,7 +49,7 @@ function prescribePlannedDay(plannedDay: PlannedDay): NewBlock[] {
   const ownIdsById = new Map(
     plannedDay.customExercises.map((exercise) => [exercise.id, findOrCreateExercise(exercise).id]),
   );
-  const programme = copySplitSnapshot(plannedDay, ownIdsById, getServices().generateId);
+  const programme = replaceExerciseIds(plannedDay, ownIdsById);
   return programme.days
     .flatMap(({ id: dayId }) =>
       prescribeDay(getProgressionContext(), programme, { dayId, weekId: null, cycle: 1 }),

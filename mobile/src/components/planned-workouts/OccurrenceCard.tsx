@@ -50,7 +50,6 @@ export function OccurrenceCard({ occurrence, now, style }: OccurrenceCardProps):
   return (
     <Card role="group" aria-label="Planned workout" style={[styles.card, style]}>
       <Touchable
-        aria-label={`${name} · ${time}, ${subtitle}`}
         onPress={() => openScreen('PlannedWorkout', { plannedWorkoutId: plannedWorkout.id })}
         style={[layoutStyles.fill, styles.summary]}
       >

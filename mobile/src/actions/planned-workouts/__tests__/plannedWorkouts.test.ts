@@ -22,6 +22,8 @@ import { endAccountSession, startAccountSession } from '../../account/accountLif
 import { answerPlannedWorkout, setInCalendar } from '../plannedWorkoutActions';
 import { startPlannedWorkout } from '../startPlannedWorkout';
 
+jest.mock('../../../navigation/routes/navigation');
+
 const WEEKLY = buildSchedule({ isWeekly: true });
 const formatUtc = (time: number) => new Date(time).toISOString().slice(5, 16);
 
