@@ -47,6 +47,7 @@ export async function seedDatabase(
   const crew = await services.crews.createCrew(alex.user.id, randomUUID(), {
     name: 'Dawn Patrol',
     weeklyGoal: 3,
+    allowsAwayWeeks: true,
   });
   for (const { user } of [maya, jo, sam]) await services.crews.joinCrew(user.id, crew.code);
 
@@ -132,6 +133,7 @@ export async function seedDatabase(
   }
 
   await sendSampleSplit(services, jo.user.id, getDirectThreadId(alex.user.id, jo.user.id));
+  await services.weeks.setWeekAway(sam.user.id, addDays(getWeekStart(now, timeZone), 7), true);
   await logWorkout(maya, 2, WEEK_COUNT, now - 12 * MINUTE_MS);
   await planSampleWorkout(services, crew.id, maya, jo);
   await sendSampleConversation(services, random, getDirectThreadId(alex.user.id, jo.user.id), [

@@ -14,7 +14,7 @@ import { getProfile } from '../support/history';
 import { listCrewPosts, listMessages, sendMessage } from '../support/messages';
 import { startTestServer, type TestServer } from '../support/testServer';
 import type { TestUser } from '../support/testUser';
-import { listClosedWeeks } from '../support/weeks';
+import { getWeekStatus, listClosedWeeks } from '../support/weeks';
 import { saveWorkout } from '../support/workouts';
 import { listFixtureVersions } from '../upgrade/fixturePaths';
 import { restoreServerFixture } from '../upgrade/serverFixture';
@@ -72,6 +72,12 @@ describe.each(listFixtureVersions())('the migrated database of version %s', (ver
 
   test('gives the crew an invite token', () => {
     expect(bootstrap.crews[0]?.inviteToken).toMatch(/^[0-9a-f]{32}$/);
+  });
+
+  test('leaves away weeks off, and reads the best streak from the stored weeks', async () => {
+    expect(bootstrap.crews[0]?.allowsAwayWeeks).toBe(false);
+    await server.services.database.updateTable('closedWeeks').set({ streakWeeks: 4 }).execute();
+    expect(await getWeekStatus(user, crewId)).toMatchObject({ streakWeeks: 0, bestStreakWeeks: 4 });
   });
 
   test('has the crew chat, and a card with its selfie', async () => {

@@ -48,28 +48,34 @@ export function MemberWeekRow(props: MemberWeekRowProps): ReactElement {
   return (
     <Row>
       <Touchable
-        aria-label={describeMemberWeek(name, member, week.weeklyGoal)}
         accessibilityHint="Opens the profile"
         onPress={() =>
           isViewer ? openScreen('Profile') : openScreen('MemberProfile', { userId: user.id })
         }
-        style={[layoutStyles.fill, styles.profile]}
+        style={layoutStyles.fill}
       >
-        <Avatar user={user} size="small" />
-        <Text variant="bodyBold" numberOfLines={1} style={styles.name}>
-          {name}
-        </Text>
-        {member.isExcused ? (
-          <Text
-            variant="caption"
-            color="textSecondary"
-            style={[layoutStyles.fill, styles.awayText]}
-          >
-            Away this week
+        <Row
+          role="img"
+          aria-label={describeMemberWeek(name, member, week.weeklyGoal)}
+          gap="sm"
+          style={styles.progress}
+        >
+          <Avatar user={user} size="small" />
+          <Text variant="bodyBold" numberOfLines={1} style={styles.name}>
+            {name}
           </Text>
-        ) : (
-          <WorkoutSegments member={member} weeklyGoal={week.weeklyGoal} />
-        )}
+          {member.isExcused ? (
+            <Text
+              variant="caption"
+              color="textSecondary"
+              style={[layoutStyles.fill, styles.awayText]}
+            >
+              Away this week
+            </Text>
+          ) : (
+            <WorkoutSegments member={member} weeklyGoal={week.weeklyGoal} />
+          )}
+        </Row>
       </Touchable>
       <View style={styles.status}>
         <MemberStatus {...props} />
@@ -79,12 +85,7 @@ export function MemberWeekRow(props: MemberWeekRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  profile: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: sizes.touchTarget,
-  },
+  progress: { minHeight: sizes.touchTarget },
   name: { width: '38%' },
   // Extends into the status column, of which the icon needs only the end.
   awayText: { marginRight: -sizes.touchTarget },
