@@ -8,6 +8,7 @@ import { useSplitsStore } from '../../stores/splits/splitsStore';
 import { useWorkingSet } from '../../stores/sync/workingSetQuery';
 import { useWorkoutsStore } from '../../stores/workout/workoutsStore';
 import { PendingInvitations } from '../challenges/PendingInvitations';
+import { ProgrammeOffer } from '../crew-programmes/ProgrammeOffer';
 import { ReadyDropCard } from '../drops/ReadyDropCard';
 import { LiveStrip } from '../live/LiveStrip';
 import { PersonalGoalSummary } from '../progress/PersonalGoalSummary';
@@ -64,7 +65,11 @@ export function HomeFeed(): ReactElement {
       <PlannedWorkoutHomeCard />
       <LiveStrip />
       <PendingInvitations />
-      {hasCrews && !hasSplits && <CrewSplitsCard />}
+      {hasCrews && !hasSplits && (
+        <ProgrammeOffer>
+          <CrewSplitsCard />
+        </ProgrammeOffer>
+      )}
       {hasCrews ? (
         <AfterPaint>
           <LastWorkoutCard />
