@@ -1,4 +1,4 @@
-/** The crew programme rules as docs/crews.md states them, over whole logs. It imports no rule of core. */
+/** The crew programme rules as docs/crew-programmes.md states them, over whole logs. It imports no rule of core. */
 import type { ProgrammeTerms } from '@rackmates/core/models/crewProgrammes';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { formatDate } from './challengeScoresReferenceModel';

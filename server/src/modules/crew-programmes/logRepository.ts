@@ -89,7 +89,8 @@ export function listPerformances(
   const customExercise = sql`(
     SELECT json_build_object('id', id, 'name', name, 'trackingType', tracking_type)
     FROM custom_exercises
-    WHERE user_id = performance.user_id AND id::text = performance.exercise_id)`;
+    WHERE user_id = performance.user_id
+      AND id = substring(performance.exercise_id FROM '^[0-9a-f-]{36}$')::uuid)`;
   return database
     .selectFrom('exercisePerformances as performance')
     .select(['userId', 'exerciseId', 'performedBlocks', customExercise.as('customExercise')])

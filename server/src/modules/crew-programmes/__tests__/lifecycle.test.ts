@@ -1,6 +1,7 @@
 import { STARTER_ITEM_IDS } from '@rackmates/core/catalog/cosmetics';
 import { crewProgrammeRoutes } from '@rackmates/core/models/crewProgrammes';
 import { dropRoutes } from '@rackmates/core/models/drops';
+import { exportRoutes } from '@rackmates/core/models/exports';
 import { HOUR_MS } from '@rackmates/core/rules/calendar';
 import { afterAll, expect, test } from 'vitest';
 import {
@@ -154,4 +155,16 @@ test("the split has none of the author's loads, and none of their text once they
   });
   await logSquat(jo, 1);
   expect((await findStanding(jo)).completedDayCount).toBe(1);
+});
+
+test("an account export has the user's own programmes and opt-ins only", async () => {
+  const { alex, jo, programme } = await createScenario(server);
+  expect((await alex.callRoute(exportRoutes.exportAccount)).sections).toMatchObject({
+    crewProgrammes: [{ id: programme.id, name: 'Two lifts' }],
+    crewProgrammeParticipants: [],
+  });
+  expect((await jo.callRoute(exportRoutes.exportAccount)).sections).toMatchObject({
+    crewProgrammes: [],
+    crewProgrammeParticipants: [{ programmeId: programme.id, joinDate: '2027-01-06' }],
+  });
 });
