@@ -106,6 +106,9 @@ test('the board ranks by percentage, and ends with a recap and a badge', async (
   await logLift(ben, 16, 'bench-press', 45);
   await logLift(maya, -7, 'squat', 100);
   await logLift(maya, 17, 'squat', 102.5);
+  // Posts the workouts' cards, so that the recap is the chat's last message.
+  server.clock.advanceTime(2 * HOUR_MS);
+  await server.runJobs();
 
   const page = await openApp(alex, '/challenges');
   await expectScreenWithText(page, 'programme-list', "3 lifters · you're in");

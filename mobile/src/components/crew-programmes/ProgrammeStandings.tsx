@@ -3,7 +3,7 @@ import type { MainLift } from '@rackmates/core/models/exercises';
 import { rankStandings, type RankedStanding } from '@rackmates/core/rules/crewProgrammes/board';
 import { countDueDays } from '@rackmates/core/rules/crewProgrammes/schedule';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useLocalDate } from '../../hooks/time/useLocalDate';
 import { sizes } from '../../theme';
 import { formatGainPercent, getReachedDate, SHORT_LIFT_NAMES } from '../../utils/crewProgrammeText';
@@ -11,6 +11,9 @@ import { formatCount } from '../../utils/format';
 import { MemberScoreBar } from '../crews/MemberScoreBar';
 import { Card, ChipGroup, Column, MAX_UNFILLED_CHIP_COUNT, Row, Text } from '../ui';
 import { useParticipantLookup } from './useParticipantLookup';
+
+/** In a narrower window the days would leave no room for the name, so they go below the bar. */
+const MIN_INLINE_DAYS_WIDTH = 360;
 
 interface StandingRowProps {
   standing: RankedStanding;
@@ -21,6 +24,12 @@ interface StandingRowProps {
 function StandingRow({ standing, dueDayCount, topGainPercent }: StandingRowProps): ReactElement {
   const { userId, position, gainPercent, completedDayCount } = standing;
   const { user, name } = useParticipantLookup()(userId);
+  const { width, fontScale } = useWindowDimensions();
+  const hasInlineDays = width / fontScale >= MIN_INLINE_DAYS_WIDTH;
+  const daysText =
+    dueDayCount === 0 || completedDayCount > dueDayCount
+      ? formatCount(completedDayCount, 'day')
+      : `${completedDayCount} of ${formatCount(dueDayCount, 'day')}`;
   return (
     <Row role="listitem" gap="sm">
       <Text variant="captionBold" color="textSecondary" style={styles.position}>
@@ -31,12 +40,13 @@ function StandingRow({ standing, dueDayCount, topGainPercent }: StandingRowProps
         name={name}
         progress={gainPercent ? gainPercent / topGainPercent : 0}
         progressLabel={name}
+        caption={hasInlineDays ? undefined : daysText}
       >
-        <Text variant="caption" color="textSecondary">
-          {dueDayCount === 0 || completedDayCount > dueDayCount
-            ? formatCount(completedDayCount, 'day')
-            : `${completedDayCount} of ${formatCount(dueDayCount, 'day')}`}
-        </Text>
+        {hasInlineDays && (
+          <Text variant="caption" color="textSecondary">
+            {daysText}
+          </Text>
+        )}
       </MemberScoreBar>
       <Text
         variant="bodyBold"
