@@ -46,10 +46,10 @@ type FormValues = z.input<typeof formSchema>;
 type FormOutput = z.output<typeof formSchema>;
 
 /** The form shows the next occurrence in the device's time zone. */
-function getInitialSchedule(stored: PlannedWorkout | undefined): Schedule {
+function getFormSchedule(stored: PlannedWorkout | undefined, now: number): Schedule {
   return stored
-    ? convertSchedule(stored.schedule, getDeviceTimeZone(), getNow())
-    : createDefaultSchedule(getDeviceTimeZone(), getNow());
+    ? convertSchedule(stored.schedule, getDeviceTimeZone(), now)
+    : createDefaultSchedule(getDeviceTimeZone(), now);
 }
 
 export function useProposalForm(
@@ -58,12 +58,12 @@ export function useProposalForm(
 ): { form: UseFormReturn<FormValues, unknown, FormOutput>; submit: FormSubmit } {
   // One id per form, so that submitting again after a lost response corrects the first proposal.
   const [plannedWorkoutId] = useState(() => stored?.id ?? getServices().generateId());
-  const [initialSchedule] = useState(() => getInitialSchedule(stored));
+  const [openedAt] = useState(getNow);
   const isSaved = useRef(false);
   const navigation = useNavigation();
   /** An untouched schedule keeps its own time zone, and may have begun. */
   const findUnchangedSchedule = (schedule: Schedule): Schedule | undefined =>
-    shallow(schedule, initialSchedule) ? stored?.schedule : undefined;
+    shallow(schedule, getFormSchedule(stored, openedAt)) ? stored?.schedule : undefined;
   const form = useForm({
     resolver: zodResolver(
       formSchema.refine(
@@ -72,7 +72,7 @@ export function useProposalForm(
       ),
     ),
     defaultValues: {
-      schedule: initialSchedule,
+      schedule: getFormSchedule(stored, openedAt),
       location: stored?.location ?? '',
       day: stored?.day ?? null,
     },
