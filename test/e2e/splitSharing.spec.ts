@@ -20,6 +20,8 @@ import { expectAccessibleScreen } from './support/screenChecks';
 import { chooseMenuAction, getGroup } from './support/splits';
 import { getButton, getSetField, getSetRow } from './support/workout';
 
+const LONG_SPLIT_NAME = 'Off-season strength and conditioning for the spring meet, second edition';
+
 test.slow();
 
 function buildWaveSplit() {
@@ -83,14 +85,14 @@ test("a new member starts the crew's split within 4 taps, with their own weights
   await expect(getSetField(getSetRow(page, 'Squat', 1).first(), 'weight')).toHaveText('140');
   expect(await getTapCount()).toBeLessThanOrEqual(4);
 
-  const { id: shareId } = await sendSplit(maya, crew.id, { ...split, name: 'Second wave' });
+  const { id: shareId } = await sendSplit(maya, crew.id, { ...split, name: LONG_SPLIT_NAME });
   await page.goto(`/shared-splits/${shareId}`);
   await getButton(page, 'Save for later').dblclick();
   await expect(getButton(page, 'Open your copy')).toBeVisible();
   const getTraining = async () => (await getBootstrap(ben)).training;
   await expect
     .poll(async () => (await getTraining()).splits.splits.map(({ name }) => name))
-    .toEqual(['Four-week wave', 'Second wave']);
+    .toEqual(['Four-week wave', LONG_SPLIT_NAME]);
   expect((await getTraining()).customExercises.map(({ name }) => name).sort()).toEqual([
     'Sandbag shouldering',
     'yoke Walk',

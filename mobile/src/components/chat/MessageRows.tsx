@@ -95,7 +95,7 @@ export const OutgoingMessageRow = memo(function OutgoingMessageRow({
 }: MessageRowProps<OutgoingMessage>): ReactElement {
   const styles = useStyles();
   const { id, mediaIds, errorCode } = message;
-  const isTextRefused = errorCode === 'offensive_text';
+  const isTextRefused = errorCode === 'offensive_text' && !message.attachment;
   const viewer = useCurrentUser();
   const status = errorCode ? (
     <Icon name="error-outline" size={sizes.iconSmall} color="error" />

@@ -43,6 +43,14 @@ export async function listSplits(database: Database, userId: string): Promise<Sp
   return rows.map(mapSplitRow);
 }
 
+export async function listProfileSplits(database: Database, userId: string): Promise<Split[]> {
+  const rows = await selectSplits(database, userId)
+    .selectAll()
+    .where('profileSharing', 'is not', null)
+    .execute();
+  return rows.map(mapSplitRow);
+}
+
 export function measureSplits(
   database: Database,
   userId: string,

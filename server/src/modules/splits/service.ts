@@ -31,6 +31,8 @@ export interface SplitsService extends ShareOperations {
   saveSplit: (userId: string, split: Edited<Split>) => Promise<Split | Tombstone>;
   /** Also succeeds for an id that has not arrived yet, whose later arrival it then ignores. */
   deleteSplit: (userId: string, splitId: string) => Promise<Tombstone>;
+  /** Rebuilds the snapshots on the locked user's profile that hold the exercise. */
+  applyExerciseRename: (database: Database, userId: string, exerciseId: string) => Promise<void>;
   getSnapshot: (database: Database, userId: string) => Promise<SplitsSnapshot>;
 }
 
@@ -123,6 +125,15 @@ export function createSplitsService(dependencies: SplitsDependencies): SplitsSer
         await syncCopyOwners(messages, transaction, stored?.sourceId);
         return tombstone;
       }),
+
+    async applyExerciseRename(database, userId, exerciseId) {
+      for (const split of await repository.listProfileSplits(database, userId)) {
+        const exerciseIds = listExerciseIds(split);
+        if (!exerciseIds.includes(exerciseId)) continue;
+        const getExercise = await exercises.loadExerciseLookup(database, userId, exerciseIds);
+        await syncProfileShare(database, { userId, split, now: clock.now() }, getExercise);
+      }
+    },
 
     getSnapshot: async (database, userId) => ({
       revision: await repository.getLatestRevision(database, userId),

@@ -61,7 +61,7 @@ interface WorkoutsDependencies extends WorkoutWriterDependencies, Pick<Infrastru
     ExercisesService,
     'loadExerciseLookup' | 'listCustomExercises' | 'listPreferences' | 'saveCustomExercise'
   >;
-  splits: Pick<SplitsService, 'getSnapshot'>;
+  splits: Pick<SplitsService, 'applyExerciseRename' | 'getSnapshot'>;
 }
 
 export function createWorkoutsService(dependencies: WorkoutsDependencies): WorkoutsService {

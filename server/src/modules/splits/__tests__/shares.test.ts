@@ -19,7 +19,7 @@ import { listMessages, sendContent } from '../../../../../test/support/messages'
 import { getShare, listShares, sendSplit } from '../../../../../test/support/splitShares';
 import { startTestServer } from '../../../../../test/support/testServer';
 import type { TestUser } from '../../../../../test/support/testUser';
-import { saveSplit } from '../../../../../test/support/workouts';
+import { saveCustomExercise, saveSplit } from '../../../../../test/support/workouts';
 
 const SLUR = 'r3tard';
 
@@ -182,6 +182,21 @@ test('a split on a profile follows its edits, and is hidden by a slur, the switc
   await editSplit({ profileSharing: 'withNotes' });
   await author.callRoute(trainingRoutes.deleteSplit, { params: { splitId: split.id } });
   expect(await listStoredShares(author)).toEqual([]);
+});
+
+test("a split on a profile follows its custom exercise's name, and one in a chat does not", async () => {
+  const { author, mate, crewId } = await createCrewMates();
+  const exercise = await saveCustomExercise(author, buildCustomExercise({ name: 'Old name' }));
+  const split = buildAnnotatedSplit(exercise.id);
+  await saveSplit(author, { ...split, profileSharing: 'withoutNotes' });
+  const [profileShare] = await listShares(mate);
+  const message = await sendSplit(author, crewId, { ...split, customExercises: [exercise] });
+  await saveCustomExercise(author, { ...exercise, name: 'New name', updatedAt: 2 });
+
+  const getExerciseName = async ({ id }) =>
+    (await getShare(mate, id)).snapshot.customExercises[0].name;
+  expect(await getExerciseName(profileShare)).toBe('New name');
+  expect(await getExerciseName(message)).toBe('Old name');
 });
 
 describe('shares in a crew, in a direct thread and on a profile', () => {
