@@ -3,7 +3,7 @@ import { defineRoute } from './api';
 import { cardStateSchema } from './cards';
 import { importHeaderSchema } from './imports';
 import { measurementSchema } from './measurements';
-import { workoutPageQuerySchema } from './pages';
+import { createCursorSchema, WORKOUT_CURSOR_PATTERN, workoutPageQuerySchema } from './pages';
 import { idSchema, revisionSchema } from './primitives';
 import { tombstoneSchema } from './training';
 import { workoutSchema } from './workouts';
@@ -44,7 +44,9 @@ export const changeFeedRoutes = {
     path: '/v1/history/workout-changes',
     summary: "List the user's finished and deleted workouts, latest change first",
     workload: 'sync',
-    query: changeQuerySchema,
+    query: changeQuerySchema.extend({
+      cursor: createCursorSchema(`${WORKOUT_CURSOR_PATTERN}(?:_\\d{1,9})?`),
+    }),
     response: workoutChangePageSchema,
   }),
   listMeasurementChanges: defineRoute({
@@ -53,10 +55,7 @@ export const changeFeedRoutes = {
     summary: "List the user's bodyweights and body measurements, latest change first",
     workload: 'sync',
     query: changeQuerySchema.extend({
-      cursor: z
-        .string()
-        .regex(/^\d{1,9}$/, 'must be a nextCursor value')
-        .optional(),
+      cursor: createCursorSchema('\\d{1,9}'),
     }),
     response: changePageSchema.extend({ items: z.array(measurementSchema) }),
   }),

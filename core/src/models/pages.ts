@@ -1,11 +1,18 @@
 import { z } from 'zod';
 
 /** The sort key and the id of the last item of the previous page, joined by `_`. */
-const workoutCursorSchema = z
-  .string()
-  .regex(/^\d{1,14}_[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, 'must be a nextCursor value');
+export const WORKOUT_CURSOR_PATTERN = '\\d{1,14}_[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}';
 
-export const workoutPageQuerySchema = z.object({ cursor: workoutCursorSchema.optional() });
+export function createCursorSchema(pattern: string): z.ZodOptional<z.ZodString> {
+  return z
+    .string()
+    .regex(new RegExp(`^${pattern}$`), 'must be a nextCursor value')
+    .optional();
+}
+
+export const workoutPageQuerySchema = z.object({
+  cursor: createCursorSchema(WORKOUT_CURSOR_PATTERN),
+});
 
 export interface Page<Item> {
   items: Item[];

@@ -17,11 +17,15 @@ export async function listWorkoutChanges(
     .selectFrom('workouts')
     .where('userId', '=', userId)
     .where(buildChangeCondition('feedRevision', query));
-  const { changeCount } = await changes
-    .select(({ fn }) => fn.countAll<number>().as('changeCount'))
-    .executeTakeFirstOrThrow();
+  const countQuery = changes.select(({ fn }) => fn.countAll<number>().as('changeCount'));
   const latestFirst = changes.selectAll().orderBy('feedRevision', 'desc').orderBy('id', 'desc');
-  const { rows } = await readBoundedRows(snapshot, latestFirst, { maxCount: MAX_CHANGES_PER_PAGE });
+  // The cursor carries the count, since counting for each page is quadratic in the history's length.
+  const cursorCount = query.cursor?.split('_')[2];
+  const [{ changeCount }, { rows, hasMore }, revision] = await Promise.all([
+    cursorCount ? { changeCount: Number(cursorCount) } : countQuery.executeTakeFirstOrThrow(),
+    readBoundedRows(snapshot, latestFirst, { maxCount: MAX_CHANGES_PER_PAGE }),
+    getHistoryRevision(snapshot, userId),
+  ]);
   const items = rows.map((row) =>
     row.status === 'finished'
       ? convertRowToWorkout(row)
@@ -32,6 +36,12 @@ export async function listWorkoutChanges(
     .select(['id', 'fileName', 'source', 'isUndone'])
     .where('id', '=', matchAnyValue(rows.flatMap(({ importId }) => importId ?? [])))
     .execute();
-  const revision = await getHistoryRevision(snapshot, userId);
-  return { ...buildChangePage(items, changeCount, revision), imports };
+  // A workout that changed since the first page has left this download, so the count can be too high.
+  const remainingCount = hasMore ? Math.max(1, changeCount - items.length) : 0;
+  const page = buildChangePage(items, items.length + remainingCount, revision);
+  return {
+    ...page,
+    nextCursor: page.nextCursor && `${page.nextCursor}_${remainingCount}`,
+    imports,
+  };
 }
