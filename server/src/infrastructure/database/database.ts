@@ -1,9 +1,14 @@
-import { Kysely } from 'kysely';
+import { Kysely, type PostgresPool } from 'kysely';
 import pg from 'pg';
 import { DATABASE_TIMEOUTS, type DatabaseTimeouts } from '../config';
 import type { Logger } from '../logger';
 import { createCamelCaseResultPlugin, SnakeCaseDialect } from './dialect';
-import { createPreparingPool } from './preparedStatements';
+import {
+  createPreparingConnector,
+  isOutdatedStatement,
+  type ReserveConnection,
+  type RunStatement,
+} from './preparedStatements';
 import type { DB } from './schema';
 
 /** A pool or an open transaction. */
@@ -32,6 +37,7 @@ export function createPool(
     lock_timeout: lockTimeoutMs,
     statement_timeout: statementTimeoutMs,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    pipeline: true,
     types,
   });
   // Without both listeners, a terminated connection exits the process.
@@ -42,9 +48,59 @@ export function createPool(
   return pool;
 }
 
+interface StatementClient {
+  query: RunStatement;
+  release: (shouldDestroy?: boolean) => void;
+}
+
+const PLUGINS = [createCamelCaseResultPlugin()];
+const connectorsByDatabase = new WeakMap<Database, ReserveConnection>();
+
+function createKysely(connect: () => Promise<StatementClient>, end: () => Promise<void>): Database {
+  // The other overload of `query` takes a cursor, with which this dialect is not configured.
+  const pool = { connect, end, options: {} } as unknown as PostgresPool;
+  return new Kysely<DB>({ dialect: new SnakeCaseDialect({ pool }), plugins: PLUGINS });
+}
+
 export function createDatabase(pool: pg.Pool): Database {
-  return new Kysely<DB>({
-    dialect: new SnakeCaseDialect({ pool: createPreparingPool(pool) }),
-    plugins: [createCamelCaseResultPlugin()],
-  });
+  const connect = createPreparingConnector(pool);
+  const database = createKysely(
+    async () => {
+      const { client, runStatement } = await connect();
+      return {
+        async query(text, values) {
+          try {
+            return await runStatement(text, values);
+          } catch (error) {
+            if (!isOutdatedStatement(error)) throw error;
+            return runStatement(text, values);
+          }
+        },
+        release(shouldDestroy) {
+          client.release(shouldDestroy);
+        },
+      };
+    },
+    () => pool.end(),
+  );
+  connectorsByDatabase.set(database, connect);
+  return database;
+}
+
+export function reserveConnection(database: Database): ReturnType<ReserveConnection> {
+  const connect = connectorsByDatabase.get(database);
+  if (!connect) throw new Error('database must be a pool, received an open connection');
+  return connect();
+}
+
+/** Returns a `Database` that passes each statement to `runStatement`, without waiting for earlier ones. */
+export async function createConnectionDatabase(runStatement: RunStatement): Promise<Database> {
+  const client: StatementClient = { query: runStatement, release: () => undefined };
+  const database = createKysely(
+    () => Promise.resolve(client),
+    () => Promise.resolve(),
+  );
+  // Kysely initializes on first use, during which a later statement could overtake the first.
+  await database.connection().execute(() => Promise.resolve());
+  return database;
 }

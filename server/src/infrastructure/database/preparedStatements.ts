@@ -1,4 +1,3 @@
-import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 
 /** Bounds the memory that each connection spends on plans. Further statements run unprepared. */
@@ -13,13 +12,20 @@ export function isOutdatedStatement(error: unknown): boolean {
   return error instanceof pg.DatabaseError && error.routine === REVALIDATION_ROUTINE;
 }
 
+export type RunStatement = (text: string, values: unknown[]) => Promise<pg.QueryResult>;
+
+/** The caller releases `client`. */
+export type ReserveConnection = () => Promise<{
+  client: pg.PoolClient;
+  runStatement: RunStatement;
+}>;
+
 /**
- * Returns a pool for Kysely that names each statement with parameters, so that a connection parses
- * it once and PostgreSQL can reuse its plan. Planning costs more than running most statements here.
+ * The connections name each statement with parameters, so that they parse it once and PostgreSQL can
+ * reuse its plan. Planning costs more than running most statements here.
  */
-export function createPreparingPool(pool: pg.Pool): PostgresPool {
+export function createPreparingConnector(pool: pg.Pool): ReserveConnection {
   const namesByText = new Map<string, string>();
-  const preparingClients = new WeakMap<pg.PoolClient, PostgresPoolClient>();
   let nameCount = 0;
 
   function getStatementName(text: string): string | undefined {
@@ -32,34 +38,19 @@ export function createPreparingPool(pool: pg.Pool): PostgresPool {
     return name;
   }
 
-  async function runStatement(
-    client: pg.PoolClient,
-    text: string,
-    values: unknown[],
-  ): Promise<pg.QueryResult> {
-    const name = values.length > 0 ? getStatementName(text) : undefined;
-    try {
-      return await client.query({ name, text, values });
-    } catch (error) {
-      if (!isOutdatedStatement(error)) throw error;
-      namesByText.delete(text);
-      // The retry fails inside a transaction, which `retryTransaction` then runs again.
-      return client.query(text, values).catch(() => Promise.reject(error as Error));
-    }
-  }
-
-  return {
-    options: pool.options,
-    end: () => pool.end(),
-    async connect() {
-      const client = await pool.connect();
-      const preparingClient = preparingClients.get(client) ?? {
-        // Kysely's other overload takes a cursor, which this dialect is not configured with.
-        query: runStatement.bind(null, client) as unknown as PostgresPoolClient['query'],
-        release: (shouldDestroy?: boolean) => client.release(shouldDestroy),
-      };
-      preparingClients.set(client, preparingClient);
-      return preparingClient;
-    },
+  return async () => {
+    const client = await pool.connect();
+    return {
+      client,
+      async runStatement(text, values) {
+        const name = values.length > 0 ? getStatementName(text) : undefined;
+        try {
+          return await client.query({ name, text, values });
+        } catch (error) {
+          if (isOutdatedStatement(error)) namesByText.delete(text);
+          throw error;
+        }
+      },
+    };
   };
 }

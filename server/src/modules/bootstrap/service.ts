@@ -1,5 +1,6 @@
 import type { PlannedWorkoutsService } from '../planned-workouts/service';
 import type { Bootstrap } from '@rackmates/core/models/bootstrap';
+import { awaitProperties } from '../../infrastructure/database/pipeline';
 import { runInSnapshot } from '../../infrastructure/database/transaction';
 import { readDatabaseEpoch } from '../../infrastructure/databaseEpoch';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
@@ -46,21 +47,21 @@ export function createBootstrapService(dependencies: BootstrapDependencies): Boo
       // One snapshot, so that the sections agree with each other.
       return runInSnapshot(database, async (snapshot) => {
         const user = await users.getUser(snapshot, userId);
-        return {
-          databaseEpoch,
-          account: await users.getBootstrap(snapshot, user),
-          training: await workouts.getBootstrap(snapshot, user),
-          personalEntities: await personalEntities.getBootstrap(snapshot, userId),
-          records: await personalRecords.getBootstrap(snapshot, user),
-          crews: await crews.getBootstrap(snapshot, user),
-          crewRemovals: await crews.listRemovals(snapshot, user.id),
-          chat: await messages.getBootstrap(snapshot, user),
-          plannedWorkouts: await dependencies.plannedWorkouts.listPlannedWorkouts(snapshot, userId),
-          weeks: await weeks.getBootstrap(snapshot, user),
-          awayWeeks: await weeks.listAwayWeeks(snapshot, userId),
-          nudges: await weeks.listNudges(snapshot, userId),
-          drops: await drops.getBootstrap(snapshot, user),
-        };
+        const sections = await awaitProperties({
+          account: users.getBootstrap(snapshot, user),
+          training: workouts.getBootstrap(snapshot, user),
+          personalEntities: personalEntities.getBootstrap(snapshot, userId),
+          records: personalRecords.getBootstrap(snapshot, user),
+          crews: crews.getBootstrap(snapshot, user),
+          crewRemovals: crews.listRemovals(snapshot, user.id),
+          chat: messages.getBootstrap(snapshot, user),
+          plannedWorkouts: dependencies.plannedWorkouts.listPlannedWorkouts(snapshot, userId),
+          weeks: weeks.getBootstrap(snapshot, user),
+          awayWeeks: weeks.listAwayWeeks(snapshot, userId),
+          nudges: weeks.listNudges(snapshot, userId),
+          drops: drops.getBootstrap(snapshot, user),
+        });
+        return { databaseEpoch, ...sections };
       });
     },
   };

@@ -106,8 +106,10 @@ export function createCardWriter(dependencies: CardWriterDependencies): CardWrit
   }
 
   async function createPosts(transaction: Transaction, card: StoredCard): Promise<void> {
-    const crewIds = await memberships.listCrewIds(transaction.database, card.userId);
-    const posts = await buildPosts(transaction, card.userId, [card]);
+    const [crewIds, posts] = await Promise.all([
+      memberships.listCrewIds(transaction.database, card.userId),
+      buildPosts(transaction, card.userId, [card]),
+    ]);
     await messages.upsertPosts(transaction, crewIds, posts);
     await notifyReaders(transaction, card.userId, [card]);
   }

@@ -48,10 +48,12 @@ export function createCardsService(dependencies: CardsDependencies): CardsServic
     userId: string,
     cardId: string,
   ): Promise<repository.StoredCard> {
-    await users.lockUser(transaction, userId);
-    const [card] = await repository.listCards(transaction.database, [cardId]);
+    const [, [card]] = await Promise.all([
+      users.lockUser(transaction, userId),
+      repository.listCards(transaction.database, [cardId]),
+      memberships.lockUserCrews(transaction, userId),
+    ]);
     if (card?.userId !== userId) throw createNotFoundError('cardId', cardId);
-    await memberships.lockUserCrews(transaction, userId);
     return card;
   }
 
@@ -110,12 +112,13 @@ export function createCardsService(dependencies: CardsDependencies): CardsServic
           ? writer.refreshPosts(transaction, user.id, [card])
           : writer.deleteCard(transaction, card));
       } else if (!previous && current?.importId === null) {
-        const draft = await repository.insertDraft(transaction.database, {
+        const insertion = repository.insertDraft(transaction.database, {
           id: workoutId,
           userId: user.id,
           createdAt: new Date(clock.now()),
         });
-        if (isAutoFinished) await writer.postCard(transaction, draft);
+        if (isAutoFinished) await writer.postCard(transaction, await insertion);
+        else transaction.deferWrite(insertion);
       }
     },
 

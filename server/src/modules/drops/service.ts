@@ -10,7 +10,7 @@ import { equippedSchema, publicUserSchema, type User } from '@rackmates/core/mod
 import { drawItem, selectDropGrants, type DropSource } from '@rackmates/core/rules/drops';
 import { getEarliestCurrentWeekStart } from '@rackmates/core/rules/weeks';
 import type { Database } from '../../infrastructure/database/database';
-import type { Transaction } from '../../infrastructure/database/transaction';
+import { runOnConnection, type Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { CosmeticsService } from '../cosmetics/service';
 import { createNotFoundError } from '../errors';
@@ -46,12 +46,14 @@ interface DropsDependencies extends Pick<
 export function createDropsService(dependencies: DropsDependencies): DropsService {
   const { clock, cosmetics, memberships, random, runTransaction, users } = dependencies;
 
-  async function readInventory(database: Database, userId: string): Promise<Inventory> {
+  async function readInventory(connection: Database, userId: string): Promise<Inventory> {
     const fromWeekStart = getEarliestCurrentWeekStart(clock.now());
-    // Read first, so that it is never newer than the content that it labels.
-    const revision = await repository.getRevision(database, userId);
-    const drops = await repository.listCurrentDrops(database, userId, fromWeekStart);
-    const itemIds = await cosmetics.listOwnedItemIds(database, userId);
+    // The revision is read first, so that it is never newer than the content that it labels.
+    const [revision, drops, itemIds] = await Promise.all([
+      repository.getRevision(connection, userId),
+      repository.listCurrentDrops(connection, userId, fromWeekStart),
+      cosmetics.listOwnedItemIds(connection, userId),
+    ]);
     const awardItemIds = itemIds.filter(isAwardItem);
     return {
       revision,
@@ -139,7 +141,8 @@ export function createDropsService(dependencies: DropsDependencies): DropsServic
         return updatePublicUser(transaction, userId, { equipped: { ...equipped, ...changes } });
       }),
 
-    getInventory: (userId) => readInventory(dependencies.database, userId),
+    getInventory: (userId) =>
+      runOnConnection(dependencies.database, (connection) => readInventory(connection, userId)),
 
     getBootstrap: async (database, user) => ({ inventory: await readInventory(database, user.id) }),
   };

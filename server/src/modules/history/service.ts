@@ -11,6 +11,8 @@ import {
   type TrendFilter,
 } from '@rackmates/core/rules/history';
 import { listExerciseIds } from '@rackmates/core/rules/workoutStats';
+import type { Database } from '../../infrastructure/database/database';
+import { runOnConnection } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { ExercisesService } from '../exercises/service';
 import type { MembershipsService } from '../memberships/service';
@@ -45,9 +47,15 @@ export function createHistoryService(dependencies: HistoryDependencies): History
     return buildTrend(points, records, filter);
   }
 
-  async function getEstimateGraph(userId: string, filter: TrendFilter): Promise<MetricGraph> {
-    const points = await repository.sampleTrendPoints(database, userId, filter, 'plottedMax');
-    const records = await listRecords(database, userId, { exerciseIds: filter.exerciseIds });
+  async function getEstimateGraph(
+    connection: Database,
+    userId: string,
+    filter: TrendFilter,
+  ): Promise<MetricGraph> {
+    const [points, records] = await Promise.all([
+      repository.sampleTrendPoints(connection, userId, filter, 'plottedMax'),
+      listRecords(connection, userId, { exerciseIds: filter.exerciseIds }),
+    ]);
     return buildMetricGraph(points, records, filter);
   }
 
@@ -72,8 +80,12 @@ export function createHistoryService(dependencies: HistoryDependencies): History
         type: 'e1rm',
         since: getTrendStart(range, clock.now()),
       };
-      const ownGraph = await getEstimateGraph(viewerId, filter);
-      const mateGraph = await getEstimateGraph(userId, filter);
+      const [ownGraph, mateGraph] = await runOnConnection(database, (connection) =>
+        Promise.all([
+          getEstimateGraph(connection, viewerId, filter),
+          getEstimateGraph(connection, userId, filter),
+        ]),
+      );
       return {
         ownPoints: ownGraph.linePoints,
         matePoints: mateGraph.linePoints,

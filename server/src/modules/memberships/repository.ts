@@ -24,6 +24,13 @@ export async function lockCrews(database: Database, crewIds: readonly string[]):
     .execute();
 }
 
+export async function lockUserCrews(database: Database, userId: string): Promise<void> {
+  await sql`
+    SELECT FROM crews WHERE id = ANY(ARRAY(SELECT crew_id FROM memberships WHERE user_id = ${userId}))
+    ORDER BY id FOR NO KEY UPDATE
+  `.execute(database);
+}
+
 export async function listCrewIds(database: Database, userId: string): Promise<string[]> {
   const rows = await database
     .selectFrom('memberships')

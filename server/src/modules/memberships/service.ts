@@ -38,31 +38,25 @@ export interface MembershipsService {
   assertSelfOrCrewMate: (database: Database, viewerId: string, userId: string) => Promise<void>;
 }
 
-/**
- * Returns whether the user had a crew. The caller reads the crews again, since an owner may have
- * removed the user while this transaction waited for the lock.
- */
-async function lockCrewsOfUser(database: Database, userId: string): Promise<boolean> {
-  const crewIds = await repository.listCrewIds(database, userId);
-  if (crewIds.length > 0) await repository.lockCrews(database, crewIds);
-  return crewIds.length > 0;
+/** `readCrews` runs after the lock, since an owner can remove the user while that is awaited. */
+async function lockAndReadCrews<Crews>(
+  database: Database,
+  userId: string,
+  readCrews: () => Promise<Crews>,
+): Promise<Crews> {
+  const [, crews] = await Promise.all([repository.lockUserCrews(database, userId), readCrews()]);
+  return crews;
 }
 
 export function createMembershipsService(): MembershipsService {
   return {
     lockCrews: ({ database }, crewIds) => repository.lockCrews(database, crewIds),
 
-    async lockUserCrews({ database }, userId) {
-      return (await lockCrewsOfUser(database, userId))
-        ? repository.listCrewIds(database, userId)
-        : [];
-    },
+    lockUserCrews: ({ database }, userId) =>
+      lockAndReadCrews(database, userId, () => repository.listCrewIds(database, userId)),
 
-    async lockHistoryScope({ database }, userId, since) {
-      return (await lockCrewsOfUser(database, userId))
-        ? repository.getHistoryScope(database, userId, since)
-        : { crewIds: [], crewProgrammeIds: [] };
-    },
+    lockHistoryScope: ({ database }, userId, since) =>
+      lockAndReadCrews(database, userId, () => repository.getHistoryScope(database, userId, since)),
 
     listCrewIds: repository.listCrewIds,
     listMemberIds: repository.listMemberIds,

@@ -105,14 +105,13 @@ export function createPersonalEntitiesService({
       }),
 
     async getBootstrap(snapshot, userId) {
-      const bootstrap = {} as PersonalEntitiesBootstrap;
-      for (const kind of PERSONAL_ENTITY_KINDS) {
+      const entries = PERSONAL_ENTITY_KINDS.map(async (kind) => {
         const revision = await repository.getLatestRevision(snapshot, { userId, kind });
         const entities =
           revision > 0 ? await repository.listEntities(snapshot, { userId, kind }) : [];
-        bootstrap[kind] = { revision, entities };
-      }
-      return bootstrap;
+        return [kind, { revision, entities }];
+      });
+      return Object.fromEntries(await Promise.all(entries)) as PersonalEntitiesBootstrap;
     },
   };
 }

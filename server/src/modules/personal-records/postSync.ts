@@ -16,6 +16,8 @@ export interface SupportedPost {
   achievedAt: number;
 }
 
+export type SupportedPostChange = Record<'previous' | 'current', readonly SupportedPost[]>;
+
 export interface PostSyncContext extends LockedUser {
   /** An import revises, retracts and restores posts, and creates none. */
   isImport: boolean;
@@ -30,7 +32,7 @@ export async function syncPosts(
   { clock, messages }: PostSyncDependencies,
   transaction: Transaction,
   { user, crewIds, isImport }: PostSyncContext,
-  { previous, current }: Record<'previous' | 'current', readonly SupportedPost[]>,
+  { previous, current }: SupportedPostChange,
 ): Promise<string[]> {
   const previousByKey = new Map(previous.map((post) => [getPostKey(post), post]));
   const currentKeys = new Set(current.map(getPostKey));
@@ -40,16 +42,20 @@ export async function syncPosts(
   const changedDrafts = current
     .filter((post) => !isDeepStrictEqual(post.draft, previousByKey.get(getPostKey(post))?.draft))
     .map(({ draft }) => draft);
-  await messages.retractPosts(transaction, removedKeys);
-  await messages.updatePosts(transaction, changedDrafts);
 
   const recentSince = clock.now() - MAX_NEW_POST_AGE_MS;
   const isRecent = (post?: SupportedPost): boolean => !!post && post.achievedAt >= recentSince;
   const addedPosts = current.filter(
     (post) => isRecent(post) && !isRecent(previousByKey.get(getPostKey(post))),
   );
-  if (!isImport && addedPosts.length > 0 && crewIds.length > 0) {
-    const loggedIds = await listLoggedWorkoutIdsSince(transaction.database, user.id, recentSince);
+  const hasNewPosts = !isImport && addedPosts.length > 0 && crewIds.length > 0;
+
+  await messages.retractPosts(transaction, removedKeys);
+  const [loggedIds] = await Promise.all([
+    hasNewPosts ? listLoggedWorkoutIdsSince(transaction.database, user.id, recentSince) : null,
+    messages.updatePosts(transaction, changedDrafts),
+  ]);
+  if (loggedIds) {
     const newDrafts = addedPosts
       .filter(({ draft, isFromWorkout }) => !isFromWorkout || loggedIds.has(draft.refId))
       .map(({ draft }) => draft);

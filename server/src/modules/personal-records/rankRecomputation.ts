@@ -5,6 +5,7 @@ import {
   type RankStep,
 } from '@rackmates/core/rules/rankProgression';
 import { computeRanks } from '@rackmates/core/rules/ranks';
+import { awaitProperties } from '../../infrastructure/database/pipeline';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { LockedUser } from '../changes';
 import type { UsersService } from '../users/service';
@@ -13,6 +14,7 @@ import {
   type PostSyncContext,
   type PostSyncDependencies,
   type SupportedPost,
+  type SupportedPostChange,
 } from './postSync';
 import * as repository from './rankRepository';
 import {
@@ -38,39 +40,47 @@ function buildRankPosts(senderId: string, steps: readonly RankStep[]): Supported
   }));
 }
 
+/** Stores the ranks and their steps from `since` on. Returns `null` when no step changed. */
+export async function storeRanks(
+  { clock, users }: RankDependencies,
+  { database, deferWrite }: Transaction,
+  { user, since }: LockedUser & { since: number },
+): Promise<SupportedPostChange | null> {
+  const { previousRanks, previousSteps, ...log } = await awaitProperties({
+    records: repository.listLiftRecords(database, user.id),
+    bodyweightEntries: users.listBodyweightEntries(database, user.id),
+    standardChanges: listStandardChanges(database, user),
+    previousRanks: repository.listRanks(database, user.id),
+    previousSteps: repository.listRankSteps(database, user.id, since),
+  });
+  const ranks = computeRanks(
+    log.records.map(({ exerciseId, e1rmKg }) => ({ exerciseId, type: 'e1rm', value: e1rmKg })),
+    user.bodyweightKg,
+    user.rankStandard,
+  );
+  if (!isDeepStrictEqual(ranks, previousRanks)) {
+    deferWrite(repository.replaceRanks(database, user.id, ranks, new Date(clock.now())));
+  }
+
+  const steps = computeRankProgression({ ...log, signedUpAt: user.createdAt }).filter(
+    ({ reachedAt }) => reachedAt >= since,
+  );
+  if (isDeepStrictEqual(steps, previousSteps)) return null;
+  await repository.replaceRankSteps(database, user.id, since, steps);
+  return {
+    previous: buildRankPosts(user.id, previousSteps),
+    current: buildRankPosts(user.id, steps),
+  };
+}
+
 /** Makes the ranks and their posts follow a change to the records or bodyweights from `since` on. */
 export async function recomputeRanks(
   dependencies: RankDependencies,
   transaction: Transaction,
   change: PostSyncContext & { since: number },
 ): Promise<void> {
-  const { clock, users } = dependencies;
-  const { database } = transaction;
-  const { user, since } = change;
-  const records = await repository.listLiftRecords(database, user.id);
-  const ranks = computeRanks(
-    records.map(({ exerciseId, e1rmKg }) => ({ exerciseId, type: 'e1rm', value: e1rmKg })),
-    user.bodyweightKg,
-    user.rankStandard,
-  );
-  if (!isDeepStrictEqual(ranks, await repository.listRanks(database, user.id))) {
-    await repository.replaceRanks(database, user.id, ranks, new Date(clock.now()));
-  }
-
-  const bodyweightEntries = await users.listBodyweightEntries(database, user.id);
-  const previousSteps = await repository.listRankSteps(database, user.id, since);
-  const steps = computeRankProgression({
-    records,
-    bodyweightEntries,
-    standardChanges: await listStandardChanges(database, user),
-    signedUpAt: user.createdAt,
-  }).filter(({ reachedAt }) => reachedAt >= since);
-  if (isDeepStrictEqual(steps, previousSteps)) return;
-  await repository.replaceRankSteps(database, user.id, since, steps);
-  await syncPosts(dependencies, transaction, change, {
-    previous: buildRankPosts(user.id, previousSteps),
-    current: buildRankPosts(user.id, steps),
-  });
+  const posts = await storeRanks(dependencies, transaction, change);
+  if (posts) await syncPosts(dependencies, transaction, change, posts);
 }
 
 /** Logs the new `rankStandard` of `lockedUser`, and makes the ranks follow it. No post changes. */

@@ -1,6 +1,7 @@
 import { EXERCISE_IDS_BY_MAIN_LIFT } from '@rackmates/core/catalog/mainLifts';
 import type { Rank } from '@rackmates/core/models/records';
 import type { LiftRecord, RankStep } from '@rackmates/core/rules/rankProgression';
+import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import { matchAnyValue } from '../../infrastructure/database/expressions';
 
@@ -22,12 +23,17 @@ export async function replaceRanks(
   ranks: readonly Rank[],
   updatedAt: Date,
 ): Promise<void> {
-  await database.deleteFrom('ranks').where('userId', '=', userId).execute();
-  if (ranks.length === 0) return;
-  await database
-    .insertInto('ranks')
-    .values(ranks.map((rank) => ({ ...rank, userId, updatedAt })))
-    .execute();
+  await sql`
+    WITH saved AS (
+      INSERT INTO ranks (user_id, lift, tier, e1rm_kg, updated_at)
+      SELECT ${userId}, lift, tier, "e1rmKg", ${updatedAt}
+      FROM json_to_recordset(${JSON.stringify(ranks)}) AS rank(lift main_lift, tier integer, "e1rmKg" float8)
+      ON CONFLICT (user_id, lift) DO UPDATE SET
+        (tier, e1rm_kg, updated_at) = (excluded.tier, excluded.e1rm_kg, excluded.updated_at)
+      RETURNING lift
+    )
+    DELETE FROM ranks WHERE user_id = ${userId} AND lift <> ALL(ARRAY(SELECT lift FROM saved))
+  `.execute(database);
 }
 
 /** Returns every step of the e1rm progressions of the ranked exercises, oldest first. */

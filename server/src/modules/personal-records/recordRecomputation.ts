@@ -9,6 +9,7 @@ import {
 } from '@rackmates/core/rules/records';
 import { mapInBatches, WORKOUT_DOCUMENT_BATCH_SIZE } from '../../infrastructure/database/batches';
 import type { Database } from '../../infrastructure/database/database';
+import type { Transaction } from '../../infrastructure/database/transaction';
 import type { HistoryChange } from '../changes';
 import * as repository from './recordRepository';
 
@@ -58,15 +59,18 @@ async function loadCandidates(
 
 /** Rewrites the progression from `scope.since` on, so the cost is independent of the earlier history. */
 export async function recomputeRecords(
-  database: Database,
+  { database, deferWrite }: Transaction,
   userId: string,
   scope: HistoryChange,
 ): Promise<RecordChange> {
   const isInScope = ({ achievedAt }: CandidateValue): boolean => achievedAt >= scope.since;
-  const storedRecords = await repository.listRecords(database, userId, scope);
+  const [storedRecords, candidateValues] = await Promise.all([
+    repository.listRecords(database, userId, scope),
+    repository.listCandidateValues(database, userId, scope),
+  ]);
   const progression = computeRecordProgression<CandidateValue>([
     ...storedRecords.filter((record) => !isInScope(record)),
-    ...(await repository.listCandidateValues(database, userId, scope)),
+    ...candidateValues,
   ]);
   const candidatesByKey = await loadCandidates(database, scope, progression, storedRecords);
   const records = progression.map(({ previousValue, supersededAt, ...value }): PersonalRecord => {
@@ -80,14 +84,11 @@ export async function recomputeRecords(
 
   const storedByKey = indexRecords(storedRecords);
   const recordsByKey = indexRecords(records);
-  await repository.deleteRecords(
-    database,
-    storedRecords.filter((record) => !recordsByKey.has(getRecordKey(record))),
+  const removedRecords = storedRecords.filter((record) => !recordsByKey.has(getRecordKey(record)));
+  const changedRecords = records.filter(
+    (record) => !isDeepStrictEqual(record, storedByKey.get(getRecordKey(record))),
   );
-  await repository.upsertRecords(
-    database,
-    userId,
-    records.filter((record) => !isDeepStrictEqual(record, storedByKey.get(getRecordKey(record)))),
-  );
+  deferWrite(repository.deleteRecords(database, removedRecords));
+  deferWrite(repository.upsertRecords(database, userId, changedRecords));
   return { previous: storedRecords.filter(isInScope), current: records.filter(isInScope) };
 }

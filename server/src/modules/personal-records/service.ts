@@ -8,7 +8,12 @@ import { runInSnapshot, type Transaction } from '../../infrastructure/database/t
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { ExerciseRename, HistoryChange, LockedUser } from '../changes';
 import { syncPosts, type SupportedPost } from './postSync';
-import { applyStandardChange, recomputeRanks, type RankDependencies } from './rankRecomputation';
+import {
+  applyStandardChange,
+  recomputeRanks,
+  storeRanks,
+  type RankDependencies,
+} from './rankRecomputation';
 import { listRanks } from './rankRepository';
 import { buildRecordPosts } from './recordPosts';
 import { recomputeRecords } from './recordRecomputation';
@@ -42,11 +47,17 @@ type PersonalRecordsDependencies = RankDependencies & Pick<Infrastructure, 'data
 
 /** `snapshot` must come from `runInSnapshot`, so that `workoutCount` matches the ids. */
 async function readRecordsSnapshot(snapshot: Database, userId: string): Promise<RecordsBootstrap> {
-  const since = await repository.getRecentHistoryStart(snapshot, userId, MIN_RECENT_WORKOUTS);
-  const records = await repository.listRecords(snapshot, userId, { since });
+  const [summary, since] = await Promise.all([
+    repository.getHistorySummary(snapshot, userId),
+    repository.getRecentHistoryStart(snapshot, userId, MIN_RECENT_WORKOUTS),
+  ]);
+  const [records, recentWorkoutIds] = await Promise.all([
+    repository.listRecords(snapshot, userId, { since }),
+    repository.listWorkoutIdsSince(snapshot, userId, since),
+  ]);
   return {
-    ...(await repository.getHistorySummary(snapshot, userId)),
-    recentWorkoutIds: await repository.listWorkoutIdsSince(snapshot, userId, since),
+    ...summary,
+    recentWorkoutIds,
     recentSince: since,
     // The device derives the remaining records from the recent workouts that it holds.
     records: records.filter((record) => isCurrentRecord(record) || record.achievedAt <= since),
@@ -58,7 +69,7 @@ export function createPersonalRecordsService(
 ): PersonalRecordsService {
   return {
     async applyHistoryChange(transaction, change) {
-      const { database } = transaction;
+      const { database, deferWrite } = transaction;
       const { user, workouts, workoutCountDelta, getExercise } = change;
       const importedIds = new Set(workouts.flatMap(({ id, importId }) => (importId ? id : [])));
       const context = { ...change, isImport: importedIds.size > 0 && workoutCountDelta > 0 };
@@ -70,15 +81,17 @@ export function createPersonalRecordsService(
           getExercise,
         );
 
-      const { previous, current } = await recomputeRecords(database, user.id, change);
-      const workoutIds = await syncPosts(dependencies, transaction, context, {
-        previous: buildPosts(previous),
-        current: buildPosts(current),
-      });
-      if ([...previous, ...current].some(({ exerciseId }) => findMainLift(exerciseId))) {
-        await recomputeRanks(dependencies, transaction, context);
-      }
-      await repository.updateHistorySummary(database, user.id, workoutCountDelta);
+      deferWrite(repository.updateHistorySummary(database, user.id, workoutCountDelta));
+      const { previous, current } = await recomputeRecords(transaction, user.id, change);
+      const recordPosts = { previous: buildPosts(previous), current: buildPosts(current) };
+      const hasMainLift = [...previous, ...current].some(({ exerciseId }) =>
+        findMainLift(exerciseId),
+      );
+      const [workoutIds, rankPosts] = await Promise.all([
+        syncPosts(dependencies, transaction, context, recordPosts),
+        hasMainLift ? storeRanks(dependencies, transaction, context) : null,
+      ]);
+      if (rankPosts) await syncPosts(dependencies, transaction, context, rankPosts);
       return workoutIds;
     },
 

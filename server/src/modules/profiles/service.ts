@@ -1,4 +1,6 @@
 import type { Profile } from '@rackmates/core/models/profiles';
+import { publicUserSchema } from '@rackmates/core/models/users';
+import { runOnConnection } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import { createNotFoundError } from '../errors';
 import type { ExercisesService } from '../exercises/service';
@@ -22,17 +24,23 @@ export function createProfilesService(dependencies: ProfilesDependencies): Profi
   return {
     async getProfile(viewerId, userId) {
       await memberships.assertSelfOrCrewMate(database, viewerId, userId);
-      const [user] = await users.listPublicUsers(database, [userId]);
-      if (!user) throw createNotFoundError('userId', userId);
-      const { workoutCount } = await personalRecords.getHistorySummary(database, userId);
-      const ranks = await personalRecords.listRanks(database, userId);
+      const [{ workoutCount }, ranks, records, account] = await runOnConnection(
+        database,
+        (connection) =>
+          Promise.all([
+            personalRecords.getHistorySummary(connection, userId),
+            personalRecords.listRanks(connection, userId),
+            personalRecords.listRecords(connection, userId),
+            users.findAccount(connection, { id: userId }),
+          ]),
+      );
+      if (!account) throw createNotFoundError('userId', userId);
       // A return to `default` must look like never having left it.
-      const { rankStandard = 'default' } = await users.getUser(database, userId);
-      const records = await personalRecords.listRecords(database, userId);
+      const { rankStandard = 'default' } = account.user;
       const exerciseIds = [...new Set(records.map(({ exerciseId }) => exerciseId))];
       const getExercise = await exercises.loadExerciseLookup(database, userId, exerciseIds);
       return {
-        user,
+        user: publicUserSchema.parse(account.user),
         workoutCount,
         ranks,
         rankStandard,

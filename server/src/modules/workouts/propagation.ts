@@ -48,10 +48,11 @@ export async function propagateWorkoutChange(
   change: WorkoutChange,
 ): Promise<void> {
   const { user, crewIds, workoutId, previous, current, getExercise } = change;
-  if (previous) await repository.deletePerformances(transaction.database, workoutId);
+  const { database, deferWrite } = transaction;
+  if (previous) deferWrite(repository.deletePerformances(database, workoutId));
   if (current) {
     const rows = buildPerformanceRows(user.id, current, getExercise);
-    await insertPerformances(transaction.database, rows);
+    deferWrite(insertPerformances(database, rows));
   }
   const versions = [previous, current].filter((workout) => workout !== null);
   const historyChange: HistoryChange = {

@@ -4,6 +4,7 @@ import { splitIntoBatches } from '../../infrastructure/database/batches';
 import type { Database } from '../../infrastructure/database/database';
 import { matchAnyValue } from '../../infrastructure/database/expressions';
 import type { DB } from '../../infrastructure/database/schema';
+import { createNotFoundError } from '../errors';
 import { mapStoredWorkoutRow, type WorkoutRow } from './rows';
 
 /** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
@@ -39,19 +40,22 @@ export async function lockWorkout(
   return row && mapStoredWorkoutRow(row);
 }
 
-/** Returns `undefined`, and writes nothing, when another user owns the id. */
-export function upsertWorkout(
-  database: Database,
-  row: WorkoutRow,
-): Promise<Recipients | undefined> {
+/** Rejects with `not_found`, and writes nothing, when another user owns the id. */
+export function upsertWorkout(database: Database, row: WorkoutRow): Promise<Recipients> {
+  // Sorted, because each order of the fields would be another prepared statement.
+  const entries = Object.entries(row).sort(([left], [right]) => (left < right ? -1 : 1));
+  const updates = entries.map(([field]) => [field, sql.ref(`excluded.${field}`)] as const);
   return database
     .insertInto('workouts')
-    .values(row)
+    .values(Object.fromEntries(entries) as WorkoutRow)
     .onConflict((conflict) =>
-      conflict.column('id').doUpdateSet(row).where('workouts.userId', '=', row.userId),
+      conflict
+        .column('id')
+        .doUpdateSet(Object.fromEntries(updates))
+        .where('workouts.userId', '=', row.userId),
     )
     .returning(sql.raw<string[]>(CREW_MATE_IDS_SQL).as('crewMateIds'))
-    .executeTakeFirst();
+    .executeTakeFirstOrThrow(() => createNotFoundError('workoutId', row.id));
 }
 
 export async function insertWorkouts(

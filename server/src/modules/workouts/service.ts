@@ -126,10 +126,13 @@ export function createWorkoutsService(dependencies: WorkoutsDependencies): Worko
         async (snapshot) => (await readTrainingSnapshots(snapshot, userId)).history,
       ),
 
-    getBootstrap: async (snapshot, user) => ({
-      customExercises: await exercises.listCustomExercises(snapshot, user.id),
-      exercisePreferences: await exercises.listPreferences(snapshot, user.id),
-      ...(await readTrainingSnapshots(snapshot, user.id)),
-    }),
+    async getBootstrap(snapshot, user) {
+      const [customExercises, exercisePreferences, snapshots] = await Promise.all([
+        exercises.listCustomExercises(snapshot, user.id),
+        exercises.listPreferences(snapshot, user.id),
+        readTrainingSnapshots(snapshot, user.id),
+      ]);
+      return { customExercises, exercisePreferences, ...snapshots };
+    },
   };
 }

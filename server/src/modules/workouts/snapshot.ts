@@ -24,14 +24,13 @@ export async function readHistorySnapshot(
   splits: readonly Split[],
   now: number,
 ): Promise<HistorySnapshot> {
-  const performances = await snapshotRepository.listLatestPerformances(
-    snapshot,
-    userId,
-    listHistoryDepths(splits),
-  );
+  const [revision, performances] = await Promise.all([
+    snapshotRepository.getHistoryRevision(snapshot, userId),
+    snapshotRepository.listLatestPerformances(snapshot, userId, listHistoryDepths(splits)),
+  ]);
   const latestFirst = performances.toSorted((left, right) => right.startedAt - left.startedAt);
   return {
-    revision: await snapshotRepository.getHistoryRevision(snapshot, userId),
+    revision,
     performances,
     workouts: await snapshotRepository.listSnapshotWorkouts(
       snapshot,

@@ -7,7 +7,6 @@ import type { StoredWorkout } from '@rackmates/core/rules/workoutRemoval';
 import { listExerciseIds } from '@rackmates/core/rules/workoutStats';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
-import { createNotFoundError } from '../errors';
 import type { ExercisesService } from '../exercises/service';
 import type { LiveWorkoutsService } from '../live-workouts/service';
 import type { MembershipsService } from '../memberships/service';
@@ -54,8 +53,10 @@ export function writeWorkout(
   const { config, exercises, liveWorkouts, memberships, runTransaction, users } = dependencies;
   return runTransaction(async (transaction) => {
     const { database, emitEvent } = transaction;
-    const user = await users.lockUser(transaction, userId);
-    const stored = await repository.lockWorkout(database, userId, workoutId);
+    const [user, stored] = await Promise.all([
+      users.lockUser(transaction, userId),
+      repository.lockWorkout(database, userId, workoutId),
+    ]);
     const next = updateWorkout(stored);
     const { workout: updated, isAutoClosed } = next;
     if (next === stored) return updated;
@@ -69,16 +70,17 @@ export function writeWorkout(
     const written = assignRevision(stored, next, revision);
     const { workout } = written;
     const row = buildWorkoutRow(userId, written, getExercise);
-    const recipients = await repository.upsertWorkout(database, row);
-    if (!recipients) throw createNotFoundError('workoutId', workoutId);
     const versions = { previous: stored?.workout, current: workout };
-    await assertWorkoutQuotas(database, userId, versions, config.maxWorkoutStorageBytes);
+    const current = findFinishedVersion(workout);
+    const since = Math.min(previous?.startedAt ?? Infinity, current?.startedAt ?? Infinity);
+    const [recipients, , scope] = await Promise.all([
+      repository.upsertWorkout(database, row),
+      assertWorkoutQuotas(database, userId, versions, config.maxWorkoutStorageBytes),
+      previous || current ? memberships.lockHistoryScope(transaction, userId, since) : null,
+    ]);
     notifyOwner(emitEvent, userId, workout);
 
-    const current = findFinishedVersion(workout);
-    if (previous || current) {
-      const since = Math.min(previous?.startedAt ?? Infinity, current?.startedAt ?? Infinity);
-      const scope = await memberships.lockHistoryScope(transaction, userId, since);
+    if (scope) {
       const isAutoFinished = isAutoClosed;
       const change = { ...scope, user, workoutId, previous, current, getExercise, isAutoFinished };
       await propagateWorkoutChange(dependencies, transaction, { ...change, isDeletion });

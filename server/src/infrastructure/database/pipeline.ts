@@ -1,0 +1,65 @@
+import type { Duplex } from 'node:stream';
+import { createConnectionDatabase, reserveConnection, type Database } from './database';
+import type { RunStatement } from './preparedStatements';
+
+/** Makes the statements that start together one system call. */
+function batchStreamWrites(stream: Duplex): void {
+  if (stream.writableCorked > 0) return;
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+}
+
+/**
+ * Runs `work` on one connection, in a transaction if there is a `beginStatement`. Kysely's own
+ * transaction waits for each result; this one sends each statement at once. Statements that start
+ * together, as in `Promise.all`, run in that order and cost one round trip.
+ */
+export async function runPipeline<Result>(
+  database: Database,
+  beginStatement: string | null,
+  work: (connection: Database) => Promise<Result>,
+): Promise<Result> {
+  const { client, runStatement } = await reserveConnection(database);
+  // Once set, it stops the branches of `work` that are still running, which would outlive a rollback.
+  let closingError: Error | undefined;
+  let isConnectionBroken = false;
+
+  const sendStatement: RunStatement = async (text, values) => {
+    if (closingError) throw closingError;
+    batchStreamWrites(client.connection.stream);
+    try {
+      return await runStatement(text, values);
+    } catch (error) {
+      // The statements that follow a failure in a transaction report only that it is aborted.
+      throw (closingError ??= error as Error);
+    }
+  };
+
+  try {
+    const [, result] = await Promise.all([
+      beginStatement && sendStatement(beginStatement, []),
+      createConnectionDatabase(sendStatement).then(work),
+    ]);
+    if (closingError) throw closingError;
+    closingError = new Error('The connection was used after its work had ended');
+    if (beginStatement && (await client.query('COMMIT')).command !== 'COMMIT') {
+      throw new Error('COMMIT rolled back, because a statement that was not awaited failed');
+    }
+    return result;
+  } catch (error) {
+    closingError ??= error as Error;
+    if (beginStatement) await client.query('ROLLBACK').catch(() => (isConnectionBroken = true));
+    throw error;
+  } finally {
+    client.release(isConnectionBroken);
+  }
+}
+
+/** As `Promise.all`, for an object. */
+export async function awaitProperties<Values extends object>(promises: {
+  [Key in keyof Values]: Promise<Values[Key]>;
+}): Promise<Values> {
+  const values = await Promise.all(Object.values<unknown>(promises));
+  const entries = Object.keys(promises).map((key, index) => [key, values[index]]);
+  return Object.fromEntries(entries) as Values;
+}
