@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { buildSplit } from '../factories/training';
 import { buildBlock } from '../factories/workouts';
-import { getBootstrap } from '../support/accounts';
+import { getBootstrap, updateProfile } from '../support/accounts';
 import { addProgressPhoto, getMeasurementValues, saveGoal, saveMeasurement } from '../support/body';
 import { saveSplit } from '../support/workouts';
 import { expect, test } from './support/fixtures';
@@ -19,6 +19,7 @@ async function downloadExport(page: Page, buttonName: string): Promise<string> {
 
 test('the JSON export moves an account into a new one', async ({ server, openApp }) => {
   const oldUser = await server.createUser({ unit: 'lb', bodyweightKg: 81 });
+  await updateProfile(oldUser, { rankStandard: 'womens' });
   await saveYesterdaysWorkout(oldUser, [buildBlock('squat', [{ weightKg: 100, reps: 5 }])]);
   await saveSplit(oldUser, buildSplit({ name: 'Upper lower' }));
   await saveMeasurement(oldUser, { metric: 'waist', value: 85 });
@@ -49,7 +50,7 @@ test('the JSON export moves an account into a new one', async ({ server, openApp
   await expect
     .poll(() => getBootstrap(user))
     .toMatchObject({
-      account: { user: { unit: 'lb', bodyweightKg: 81 } },
+      account: { user: { unit: 'lb', bodyweightKg: 81, rankStandard: 'womens' } },
       training: { splits: { splits: [{ name: 'Upper lower' }] } },
       personalEntities: {
         goal: { entities: [{ targetValue: 100 }] },
