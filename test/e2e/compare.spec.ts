@@ -87,7 +87,7 @@ test("women's standards are chosen offline after a warning, and a crew-mate sees
   const blocks = [buildBlock('squat', [[53, 6]])];
   await saveWorkout(maya, buildWorkout({ startedAt: server.clock.now(), blocks }));
   await matePage.goto(`/crews/${crew.id}`);
-  await expect(matePage.getByText("now Gold (women's standards)")).toBeVisible();
+  await expect(matePage.getByText("reached Gold in Squat (women's standards)")).toBeVisible();
 });
 
 test('a lift gain is scored in kg unless percent is chosen, where +6.5% leads +4.3%', async ({
@@ -110,5 +110,5 @@ test('a lift gain is scored in kg unless percent is chosen, where +6.5% leads +4
     /^1.*Wolfenberger.*\+6\.5%/,
     /^2.*You.*\+4\.3%/,
   ]);
-  await expectScreenWithText(page, 'challenge-percent', 'Biggest Squat % gain');
+  await expectScreenWithText(page, 'challenge-percent', 'Biggest Squat gain in %');
 });

@@ -141,9 +141,16 @@ function createUserActions({ server: { services, clock }, random, users }: CrewS
     return { startedAt, endedAt, lastActivityAt: endedAt };
   }
 
-  function pickBlocks({ startedAt, lastActivityAt }: WorkoutPeriod): Workout['blocks'] {
+  /** Lifters differ in strength and gain with their workouts, so that kg and percent rank them differently. */
+  function pickBlocks(
+    userId: string,
+    { startedAt, lastActivityAt }: WorkoutPeriod,
+  ): Workout['blocks'] {
+    const workoutCount = syncedWorkouts.filter((synced) => synced.userId === userId).length;
+    const minWeightKg =
+      40 + 20 * users.findIndex(({ id }) => id === userId) + 2.5 * Math.floor(workoutCount / 2);
     const pickSet = (): Partial<SetEntry> => ({
-      weightKg: 60 + 2.5 * random.nextInt(17),
+      weightKg: minWeightKg + 2.5 * random.nextInt(17),
       reps: 5,
       completedAt: startedAt + random.nextInt(lastActivityAt - startedAt),
     });
@@ -161,7 +168,7 @@ function createUserActions({ server: { services, clock }, random, users }: CrewS
   function syncNewWorkout(delayMs: number): Promise<SimulationEvent> {
     const { id, timeZone } = random.pickItem(users);
     const period = pickPeriod(delayMs);
-    return syncWorkout(id, buildWorkout({ ...period, timeZone, blocks: pickBlocks(period) }));
+    return syncWorkout(id, buildWorkout({ ...period, timeZone, blocks: pickBlocks(id, period) }));
   }
 
   const takeRecentWorkout = () => syncedWorkouts.splice(-1 - random.nextInt(20), 1).at(0);

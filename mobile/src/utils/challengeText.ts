@@ -29,11 +29,11 @@ export function getChallengeLiftName(exerciseId: string): string {
   return findCatalogExercise(exerciseId)?.name ?? 'lift';
 }
 
-/** "Most workouts", "Biggest Squat gain", "Biggest Squat % gain", "10 workouts each" */
+/** "Most workouts", "Biggest Squat gain", "Biggest Squat gain in %", "10 workouts each" */
 export function getChallengeTitle(terms: ChallengeTerms): string {
   const { exerciseId, target } = terms;
   if (exerciseId !== null)
-    return `Biggest ${getChallengeLiftName(exerciseId)} ${isScoredInPercent(terms) ? '% gain' : 'gain'}`;
+    return `Biggest ${getChallengeLiftName(exerciseId)} ${isScoredInPercent(terms) ? 'gain in %' : 'gain'}`;
   return target === null ? 'Most workouts' : `${formatCount(target, 'workout')} each`;
 }
 

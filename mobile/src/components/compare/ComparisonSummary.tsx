@@ -7,9 +7,9 @@ import { formatCount, formatPercentChange } from '../../utils/format';
 import { Card, Column, Text } from '../ui';
 import {
   describeImprovement,
-  describeLead,
   describeStanding,
   getDifference,
+  NO_CHANGE_TEXT,
   PERIOD_NAMES,
 } from './comparisonText';
 import { ValuePair } from './ValuePair';
@@ -34,7 +34,7 @@ export function ComparisonSummary({
   const means = changes && computeMeanChanges(changes);
   const lead = getDifference(totals);
   const formatTotal = (value: number): string => `${value} ${unit}`;
-  const missingChangeText = changes ? 'Too few workouts' : 'Not loaded yet';
+  const missingChangeText = changes ? NO_CHANGE_TEXT : 'Not loaded yet';
   return (
     <Card>
       <Column>
@@ -53,7 +53,7 @@ export function ComparisonSummary({
       />
       <ValuePair
         label={`Total of ${formatCount(totals.liftCount, 'lift')}`}
-        detail={describeLead(lead, formatTotal)}
+        detail={describeStanding(lead, formatTotal)}
         own={<Text variant="heading">{totals.own}</Text>}
         mate={<Text variant="heading">{totals.mate}</Text>}
       />

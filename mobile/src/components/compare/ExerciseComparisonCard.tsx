@@ -16,7 +16,7 @@ import { LineChart } from '../charts/LineChart';
 import type { LineSeries } from '../charts/lineLayout';
 import { BEST_LABELS, getMetricFormat, METRIC_LABELS } from '../records/metricFormats';
 import { Card, ChipGroup, EmptyState, QueryState, Text } from '../ui';
-import { describeStanding, getDifference, PERIOD_NAMES } from './comparisonText';
+import { describeStanding, getDifference, NO_CHANGE_TEXT, PERIOD_NAMES } from './comparisonText';
 import { PercentChange } from './PercentChange';
 import { ValuePair } from './ValuePair';
 
@@ -70,7 +70,9 @@ function MetricComparisonView({
       />
       <ValuePair
         label="Change"
-        detail={PERIOD_NAMES[range]}
+        detail={
+          (ownTrend.percent ?? mateTrend.percent) === null ? NO_CHANGE_TEXT : PERIOD_NAMES[range]
+        }
         own={renderChange(ownTrend)}
         mate={renderChange(mateTrend)}
       />

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { formatPercentChange } from '../../utils/format';
 import { Text } from '../ui';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface PercentChangeProps {
   percent: number | null | undefined;
   isLowerBetter?: boolean;
@@ -12,7 +14,7 @@ export function PercentChange({ percent, isLowerBetter }: PercentChangeProps): R
   const gain = (percent ?? 0) * (isLowerBetter ? -1 : 1);
   return (
     <Text variant="captionBold" color={gain > 0 ? 'success' : 'textSecondary'}>
-      {typeof percent === 'number' ? formatPercentChange(percent) : '–'}
+      {typeof percent === 'number' ? formatPercentChange(percent) : NO_BREAK_SPACE}
     </Text>
   );
 }

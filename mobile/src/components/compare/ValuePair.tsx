@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Column, Row, Text } from '../ui';
 
 interface ValuePairProps {
@@ -13,12 +14,12 @@ export function ValuePair({ label, detail, own, mate }: ValuePairProps): ReactEl
   return (
     <Row role="group" aria-label={`${label}, yours first`} gap="xs">
       <Column fill>{own}</Column>
-      <Column align="center">
+      <Column align="center" style={styles.label}>
         <Text variant="captionBold" color="textSecondary">
           {label}
         </Text>
         {detail !== undefined && (
-          <Text variant="small" color="textSecondary">
+          <Text variant="small" color="textSecondary" align="center">
             {detail}
           </Text>
         )}
@@ -29,3 +30,5 @@ export function ValuePair({ label, detail, own, mate }: ValuePairProps): ReactEl
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ label: { maxWidth: '50%' } });

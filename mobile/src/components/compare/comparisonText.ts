@@ -5,6 +5,7 @@ import { roundToDecimals } from '@rackmates/core/rules/units';
 const MAX_DECIMAL_COUNT = 2;
 
 export const MAIN_LIFTS_TITLE = 'Main lifts';
+export const NO_CHANGE_TEXT = 'Too few workouts';
 
 export const PERIOD_NAMES: Record<TrendRange, string> = {
   '3m': 'Last 3 months',

@@ -10,7 +10,7 @@ import { Card, Column, Row, Text } from '../ui';
 import { NextTierProgress } from './NextTierProgress';
 import { RankEmblem } from './RankEmblem';
 import { RankStandardRow } from './RankStandardRow';
-import { getLiftName, getTierName } from './recordLabels';
+import { getLiftName, getStandardLabel, getTierName } from './recordLabels';
 
 /** The user's rank on a lift, and the estimated max at which each tier starts. */
 export function RankLadderCard({ lift }: { lift: MainLift }): ReactElement {
@@ -27,6 +27,9 @@ export function RankLadderCard({ lift }: { lift: MainLift }): ReactElement {
           </Text>
           <Text variant="title" style={{ color: getTierColor(rank.tier, scheme) }}>
             {getTierName(rank.tier)}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            By {getStandardLabel(rankStandard).toLowerCase()}
           </Text>
         </Column>
       </Row>
