@@ -59,16 +59,15 @@ export async function sampleSessions(
       AND started_at BETWEEN ${from} AND ${to}
     ORDER BY started_at ${sql.raw(order)} LIMIT ${sql.lit(limit)}
   ) AS session`;
+  const selectPeriodTimes = sql`SELECT started_at FROM ${sessions} AND started_at >= ${periodStart}`;
   const lastAt = sql`last_at`;
   const latestFrom = includesGraph ? sql`first_at` : sql`last_at - ${window}`;
   const bucketStart = sql`first_at + (last_at - first_at) * bucket / ${sql.lit(bucketCount)}`;
   const { rows } = await sql<SampledSession>`
     WITH span AS MATERIALIZED (
-      SELECT span.id, first_at, last_at FROM unnest(${exerciseIds}::text[]) AS span(id), LATERAL (
-        SELECT min(started_at) AS first_at, max(started_at) AS last_at
-        FROM ${sessions} AND started_at >= ${periodStart}
-      ) AS bounds
-      WHERE last_at IS NOT NULL
+      SELECT span.id, first_at, last_at FROM unnest(${exerciseIds}::text[]) AS span(id),
+        LATERAL (${selectPeriodTimes} ORDER BY started_at LIMIT 1) AS first(first_at),
+        LATERAL (${selectPeriodTimes} ORDER BY started_at DESC LIMIT 1) AS last(last_at)
     )
     SELECT DISTINCT ON (started_at, workout_id, exercise_id) exercise_id, started_at, performed_blocks
     FROM (
