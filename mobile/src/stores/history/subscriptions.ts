@@ -1,3 +1,4 @@
+import { comparisonRoutes } from '@rackmates/core/models/comparisons';
 import { profileRoutes } from '@rackmates/core/models/profiles';
 import { recordRoutes, type RecordsBootstrap } from '@rackmates/core/models/records';
 import { listHistoryDepths } from '@rackmates/core/rules/progression/itemSessions';
@@ -127,7 +128,9 @@ export function startHistory(session: AccountSession): void {
     void queryClient.cancelQueries().then(() => queryClient.invalidateQueries());
   });
 
-  session.onServerEvent('history:update', () => invalidateRoutes(profileRoutes.getProfile));
+  session.onServerEvent('history:update', () =>
+    invalidateRoutes(profileRoutes.getProfile, ...Object.values(comparisonRoutes)),
+  );
 
   function startBackgroundWork(): void {
     cancelStart();
