@@ -1,9 +1,11 @@
 import type { Page } from '@playwright/test';
 import { crewRoutes } from '@rackmates/core/models/crews';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
+import { buildSchedule } from '../factories/plannedWorkouts';
 import { buildSplit, buildSplitDay } from '../factories/training';
 import { buildBlock, buildWorkout } from '../factories/workouts';
 import { createCrew } from '../support/crews';
+import { savePlannedWorkout } from '../support/plannedWorkouts';
 import type { TestServer } from '../support/testServer';
 import { closeWeeksAt, markAwayWeek, saveCountedWorkout } from '../support/weeks';
 import { saveSplit, saveWorkout } from '../support/workouts';
@@ -44,12 +46,15 @@ test('the member who is behind is nudged once a day from any device, and opens t
   openApp,
   advanceTime,
 }) => {
-  const { alex, ben } = await createCrewOnFriday(server);
+  const { alex, ben, crew } = await createCrewOnFriday(server);
+  const schedule = buildSchedule({ startDate: '2027-01-09' });
+  await savePlannedWorkout(alex, { threadId: crew.id, schedule });
   const [page, otherPage] = [await openApp(alex), await openApp(alex)];
   await expect(page.getByText('3 days left · best streak 1')).toBeVisible();
   await expect(page.getByText('1 of 1 lift up on last time')).toBeVisible();
   await expect(getButton(page, 'Sam, 0 of 3, away this week')).toBeVisible();
-  await expectScreenWithText(page, 'home-crew', 'On track, if you and Ben add one each');
+  await expect(getButton(page, 'You, 2 of 3, 1 planned')).toBeVisible();
+  await expectScreenWithText(page, 'home-crew', 'On track, if Ben adds one');
 
   await setOffline(page, true);
   await getButton(page, 'Nudge Ben').click();
@@ -59,7 +64,7 @@ test('the member who is behind is nudged once a day from any device, and opens t
   for (const device of [page, otherPage])
     await expect(device.getByText('Nudged', { exact: true })).toBeVisible();
   const benPage = await openApp(ben);
-  await getButton(benPage, 'Alex, 2 of 3').click();
+  await getButton(benPage, 'Alex, 2 of 3, 1 planned').click();
   await benPage.getByRole('button', { name: 'Message' }).click();
   await expect(getMessageList(benPage).getByText('Friendly nudge: one workout to go')).toHaveCount(
     1,
@@ -88,7 +93,7 @@ test('an away week keeps the streak, stops at the limit, and appears in the reca
   await expect(page.getByText('Streak is safe')).toBeAttached();
 
   await advanceTime(3 * DAY_MS);
-  await server.runJobs();
+  await server.services.weeks.closeDueWeeks();
   await page.goto(`/crews/${crew.id}`);
   const recap = getMessageList(page).getByRole('button', { name: '4 – 10 Jan: 2-week streak' });
   await expect(recap).toHaveAccessibleName(

@@ -24,7 +24,7 @@ function describeMissingWorkouts(week: CrewWeek, members: MemberForecast[]): str
   const [first, second] = members;
   if (!first || members.length > 2) {
     const totalCount = members.reduce((sum, { missingCount }) => sum + missingCount, 0);
-    return `${formatSubjectAndVerb(week, members, 'need')} ${totalCount} more workouts in all`;
+    return `${totalCount} workouts to add between ${members.length} of you`;
   }
   const count = spellNumber(first.missingCount);
   if (second && second.missingCount !== first.missingCount) {

@@ -2,6 +2,7 @@ import type { Split, SplitPosition } from '@rackmates/core/models/splits';
 import { listPositionItems } from '@rackmates/core/rules/splitRotation';
 import { isEqualJson } from '@rackmates/core/rules/structure';
 import { useState, type ReactElement } from 'react';
+import { startWorkout } from '../../actions/workout/workoutLifecycle';
 import { openScreen } from '../../navigation/routes/navigation';
 import { getExercise } from '../../stores/exercises/exercisesStore';
 import { layoutStyles } from '../../theme';
@@ -26,9 +27,9 @@ export function DayPickerSheet({
   onClose,
 }: DayPickerSheetProps): ReactElement {
   const [weekId, setWeekId] = useState(selectedPosition.weekId);
-  const createClosingHandler = (action: () => void) => (): void => {
+  const createClosingHandler = (action: () => unknown) => (): unknown => {
     onClose();
-    action();
+    return action();
   };
   return (
     <Sheet title={split.name} onClose={onClose}>
@@ -72,12 +73,22 @@ export function DayPickerSheet({
           );
         })}
       </Column>
-      <Button
-        label="See the plan"
-        variant="tonal"
-        size="medium"
-        onPress={createClosingHandler(() => openScreen('SplitOverview', { splitId: split.id }))}
-      />
+      <Row gap="sm">
+        <Button
+          label="See the plan"
+          variant="tonal"
+          size="medium"
+          onPress={createClosingHandler(() => openScreen('SplitOverview', { splitId: split.id }))}
+          style={layoutStyles.fill}
+        />
+        <Button
+          label="Empty workout"
+          variant="tonal"
+          size="medium"
+          onPress={createClosingHandler(() => startWorkout())}
+          style={layoutStyles.fill}
+        />
+      </Row>
       <Row gap="sm">
         <Button
           label="Edit split"
