@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ErrorBoundary, ErrorState, OverlayHost } from './src/components/ui';
 import { SheetRestBanner } from './src/components/workout/RestBanner';
 import { useAppLaunch } from './src/hooks/account/useAppLaunch';
+import { preloadLibraries } from './src/navigation/navigators/preloadLibraries';
 import { RootNavigator } from './src/navigation/navigators/RootNavigator';
 import type { AppServices } from './src/services/appServices';
 import { useAppearanceStore } from './src/stores/settings/appearanceStore';
@@ -19,6 +20,7 @@ function useChosenScheme(): Scheme {
 
 export function App({ services }: { services: AppServices }): ReactElement {
   const { status, retryLaunch } = useAppLaunch(services);
+  useEffect(() => (status === 'ready' ? preloadLibraries() : undefined), [status]);
   const scheme = useChosenScheme();
   const backgroundColor = palettes[scheme].screen;
   useEffect(() => void setBackgroundColorAsync(backgroundColor), [backgroundColor]);

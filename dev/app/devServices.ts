@@ -26,8 +26,10 @@ const connection = createServerConnection(SERVER_URL, { appVersion: APP_VERSION,
 /** The app's services for a browser: the real server, and a stand-in for each phone feature. */
 export const devServices: AppServices = {
   ...connection,
+  // An export names its bundle by a hash of the content. The dev server's bundle has no such name.
+  buildId: document.querySelector<HTMLScriptElement>('script[src*="/index-"]')?.src,
   clock,
-  generateId: randomUUID,
+  generateId: () => randomUUID(),
   keyValueStorage: AsyncStorage,
   sqliteDriver: browserSqliteDriver,
   tokenStore: browserTokenStore,

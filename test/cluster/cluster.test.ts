@@ -1,6 +1,6 @@
 import { authRoutes, getSessionId } from '@rackmates/core/models/auth';
 import { cardRoutes } from '@rackmates/core/models/cards';
-import { MESSAGE_CHANGE_EVENTS } from '@rackmates/core/models/messages';
+import { MESSAGE_CHANGE_EVENTS } from '@rackmates/core/models/messageChangeEvents';
 import { DAY_MS, getWeekStart } from '@rackmates/core/rules/calendar';
 import { HEARTBEATS_KEY } from '@rackmates/server/infrastructure/realtime/cluster';
 import { Redis } from 'ioredis';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Crew, CrewMember } from '@rackmates/core/models/crews';
-import { DEFAULT_EQUIPPED } from '@rackmates/core/models/users';
+import { DEFAULT_EQUIPPED } from '@rackmates/core/catalog/cosmetics';
 import { TEST_START_TIME } from './time';
 
 export function buildCrewMember(overrides: Partial<CrewMember> = {}): CrewMember {

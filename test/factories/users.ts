@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { DEFAULT_EQUIPPED, DEFAULT_REST_SEC, type User } from '@rackmates/core/models/users';
+import { DEFAULT_REST_SEC, type User } from '@rackmates/core/models/users';
+import { DEFAULT_EQUIPPED } from '@rackmates/core/catalog/cosmetics';
 import { TEST_START_TIME } from './time';
 
 export function buildUser(overrides: Partial<User> = {}): User {

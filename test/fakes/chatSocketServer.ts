@@ -3,10 +3,10 @@ import {
   MESSAGE_PAGE_SIZE,
   sendMessageEvent,
   type Message,
-  type MessageChangeEvent,
   type NewMessage,
   type Thread,
 } from '@rackmates/core/models/messages';
+import type { MessageChangeEvent } from '@rackmates/core/models/messageChangeEvents';
 import fastify from 'fastify';
 import { Server } from 'socket.io';
 import { buildMessage, buildThread } from '../factories/messages';

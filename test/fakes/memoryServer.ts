@@ -1,12 +1,12 @@
 import type { RouteDefinition, RouteInput, RouteResponse } from '@rackmates/core/models/api';
 import { ApiError } from '@rackmates/core/models/errors';
 import {
-  createTombstone,
   trainingRoutes,
   type HistorySnapshot,
   type TrainingEvents,
   type WorkoutDeletion,
 } from '@rackmates/core/models/training';
+import { createTombstone } from '@rackmates/core/rules/tombstones';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { listPerformances } from '@rackmates/core/rules/lastTime';
 import { assertWorkoutTimestamps } from '@rackmates/core/rules/trainingValidation';

@@ -1,5 +1,5 @@
 import { findCatalogExercise as getExercise } from '@rackmates/core/catalog/exercises';
-import { createTombstone } from '@rackmates/core/models/training';
+import { createTombstone } from '@rackmates/core/rules/tombstones';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
 import { computeRecordProgression, listRecordCandidates } from '@rackmates/core/rules/records';

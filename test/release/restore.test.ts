@@ -1,6 +1,7 @@
 import { exportRoutes } from '@rackmates/core/models/exports';
 import { importRoutes } from '@rackmates/core/models/imports';
-import { createTombstone, trainingRoutes } from '@rackmates/core/models/training';
+import { trainingRoutes } from '@rackmates/core/models/training';
+import { createTombstone } from '@rackmates/core/rules/tombstones';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
 import { listMeasurements } from '@rackmates/mobile/src/services/history/reads/measurementReads';
 import { listWorkouts as listReplicaWorkouts } from '@rackmates/mobile/src/services/history/reads/workoutPages';

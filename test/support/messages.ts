@@ -1,12 +1,14 @@
 import { messageRoutes } from '@rackmates/core/models/messageRoutes';
 import {
-  MESSAGE_CHANGE_EVENTS,
   sendMessageEvent,
   type Message,
-  type MessageChangeEvent,
   type NewMessage,
   type Post,
 } from '@rackmates/core/models/messages';
+import {
+  MESSAGE_CHANGE_EVENTS,
+  type MessageChangeEvent,
+} from '@rackmates/core/models/messageChangeEvents';
 import { randomUUID } from 'node:crypto';
 import type { TestServer } from './testServer';
 import type { TestUser } from './testUser';

@@ -1,7 +1,13 @@
-import { DEFAULT_EQUIPPED } from '../models/users';
+import type { Equipped } from '../models/users';
 
 export type CosmeticKind = 'color' | 'border' | 'badge' | 'reaction';
 export type Rarity = 'common' | 'rare' | 'epic';
+
+export const DEFAULT_EQUIPPED: Equipped = {
+  color: 'color-amber',
+  border: 'border-plain',
+  badge: null,
+};
 
 interface ItemDefinition {
   /** Stored in inventories and reactions, so an id is never renamed or removed. */

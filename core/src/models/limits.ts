@@ -13,6 +13,8 @@ export const MAX_NOTE_LENGTH = 2000;
 export const MAX_PINNED_NOTE_LENGTH = 200;
 export const MAX_WEIGHT_KG = 1000;
 export const MAX_REPS = 100;
+/** Of the sort key of a block or a set. */
+export const MAX_ORDER = 1_000_000;
 export const MAX_SET_DURATION_SEC = 86_400;
 export const MAX_SET_DISTANCE_M = 1_000_000;
 export const MAX_REST_SEC = 3600;
@@ -34,6 +36,7 @@ export const MAX_TRAINING_MAXES_PER_SPLIT = 200;
 export const MAX_INCREMENT = { kg: 50, lb: 100 };
 export const MAX_DELOAD_PERCENT = 50;
 export const MAX_FAILURE_LIMIT = 5;
+export const MAX_CYCLE = 1_000_000;
 export const MAX_PROGRESSION_STAGES = 6;
 export const MAX_REP_TABLE_ROWS = 6;
 export const MAX_CUSTOM_EXERCISES = 2000;

@@ -13,6 +13,11 @@ import {
   MAX_WEEKLY_GOALS_PER_USER,
   MAX_PROGRESS_PHOTOS_PER_USER,
 } from './limits';
+import {
+  mapPersonalEntityKinds,
+  PERSONAL_ENTITY_KINDS,
+  type PersonalEntityKind,
+} from './personalEntityKinds';
 import { editTimesSchema, idSchema, revisionSchema, type Edited } from './primitives';
 import { progressPhotoSchema } from './progressPhotos';
 import { pinnedLiftSchema, weeklyGoalSchema } from './progress';
@@ -71,7 +76,6 @@ function definePersonalEntity<Entity extends PersonalEntityBase>(
   };
 }
 
-/** A key is stored on the server and on devices, so renaming it needs migrations. */
 export const PERSONAL_ENTITIES = {
   goal: definePersonalEntity({
     label: 'Goal',
@@ -104,21 +108,11 @@ export const PERSONAL_ENTITIES = {
     schema: gymSchema,
     maxCount: MAX_GYMS_PER_USER,
   }),
-};
+} satisfies Record<PersonalEntityKind, unknown>;
 
-export type PersonalEntityKind = keyof typeof PERSONAL_ENTITIES;
 export type PersonalEntity<Kind extends PersonalEntityKind> = z.infer<
   (typeof PERSONAL_ENTITIES)[Kind]['schema']
 >;
-
-export const PERSONAL_ENTITY_KINDS = Object.keys(PERSONAL_ENTITIES) as PersonalEntityKind[];
-
-export function mapPersonalEntityKinds<Value>(
-  getValue: (kind: PersonalEntityKind) => Value,
-): Record<PersonalEntityKind, Value> {
-  const entries = PERSONAL_ENTITY_KINDS.map((kind) => [kind, getValue(kind)]);
-  return Object.fromEntries(entries) as Record<PersonalEntityKind, Value>;
-}
 
 /** For each kind, its entities and the latest revision of any of them, deleted ones included. */
 export const personalEntitiesBootstrapSchema = z.object(

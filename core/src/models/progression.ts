@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  MAX_CYCLE,
   MAX_DELOAD_PERCENT,
   MAX_FAILURE_LIMIT,
   MAX_INCREMENT,
@@ -89,8 +90,6 @@ export type LoadReason = z.infer<typeof loadReasonSchema>;
 
 export const optionalRuleSchema = withFallback(progressionRuleSchema.nullish(), null);
 export const optionalReasonSchema = withFallback(loadReasonSchema.nullish(), null);
-
-export const MAX_CYCLE = 1_000_000;
 
 /** Counts the passes through all of a split's weeks, from 1. */
 export const cycleSchema = createIntegerSchema(1, MAX_CYCLE);

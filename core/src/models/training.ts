@@ -33,14 +33,6 @@ export const tombstoneSchema = z.object({
 });
 export type Tombstone = z.infer<typeof tombstoneSchema>;
 
-export function createTombstone({ id, revision }: { id: string; revision: number }): Tombstone {
-  return { id, isDeleted: true, revision };
-}
-
-export function isTombstone(entity: object): entity is Tombstone {
-  return 'isDeleted' in entity;
-}
-
 const performedSetSchema = setValuesSchema.extend({
   type: setTypeSchema,
   target: setTargetSchema.nullish(),

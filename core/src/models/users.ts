@@ -28,12 +28,6 @@ export const equippedSchema = z.object({
 });
 export type Equipped = z.infer<typeof equippedSchema>;
 
-export const DEFAULT_EQUIPPED: Equipped = {
-  color: 'color-amber',
-  border: 'border-plain',
-  badge: null,
-};
-
 export const rankStandardSchema = withFallback(z.enum(['default', 'womens']), 'default');
 export type RankStandard = z.infer<typeof rankStandardSchema>;
 

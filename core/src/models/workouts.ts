@@ -3,6 +3,7 @@ import { exerciseIdSchema } from './exercises';
 import {
   MAX_BLOCKS_PER_WORKOUT,
   MAX_LOAD_PERCENT,
+  MAX_ORDER,
   MAX_PROGRESSION_STAGES,
   MAX_REPS,
   MAX_SET_DISTANCE_M,
@@ -33,7 +34,6 @@ export const setDurationSchema = createIntegerSchema(0, MAX_SET_DURATION_SEC);
 export const setDistanceSchema = createNumberSchema(0, MAX_SET_DISTANCE_M);
 /** Adjacent blocks with the same number form a superset. */
 export const supersetGroupSchema = createIntegerSchema(0, 10_000);
-export const MAX_ORDER = 1_000_000;
 
 /** The sort key among siblings; ties are broken by id. */
 const orderSchema = createIntegerSchema(0, MAX_ORDER);

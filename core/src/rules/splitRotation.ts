@@ -1,4 +1,4 @@
-import { MAX_CYCLE } from '../models/progression';
+import { MAX_CYCLE } from '../models/limits';
 import type { Programme, Split, SplitDay, SplitItem, SplitPosition } from '../models/splits';
 import type { Workout } from '../models/workouts';
 import { getLocalDate, getWeekdayIndex } from './calendar';

@@ -1,5 +1,6 @@
 import { expoCalendarGateway } from './expoCalendarGateway';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { nativeBuildVersion } from 'expo-application';
 import { randomUUID } from 'expo-crypto';
 import { Paths } from 'expo-file-system';
 import type { AppServices } from '../services/appServices';
@@ -28,8 +29,10 @@ export function createProductionServices(serverUrl: string | undefined): AppServ
   return {
     ...connection,
     ...platformAdapters,
+    // A development build reloads its code under the same number.
+    buildId: __DEV__ ? undefined : `${APP_VERSION}+${nativeBuildVersion}`,
     clock,
-    generateId: randomUUID,
+    generateId: () => randomUUID(),
     keyValueStorage: AsyncStorage,
     // The cache directory is the one that iOS leaves out of backups.
     sqliteDriver: createExpoSqliteDriver(() => Paths.cache.uri),

@@ -3,7 +3,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { computeRetryDelayMs } from './backoff';
 import type { KeyValueStorage } from './device/keyValueStorage';
 import type { GetRetryDelayMs } from './retryingTask';
-import { decodeStoredValue, encodeStoredValue } from './storageFormat';
+import {
+  decodeOwnValue,
+  decodeStoredValue,
+  encodeStoredValue,
+  type GetSchema,
+} from './storageFormat';
 import { createStorageWriter, type StorageWriter } from './storageWriter';
 
 export interface StorageStatus {
@@ -11,16 +16,26 @@ export interface StorageStatus {
   unreadableCount: number;
 }
 
-/** One user's stored values. They are loaded once, and each is validated when it is read. */
+/** One user's stored values, loaded once. A read validates any value that this build did not write. */
 export interface AccountStorage extends Omit<StorageWriter, 'writeText'> {
   /** An unreadable value reads as `undefined`. Unless it is a cache, it is reported and kept. */
-  readValue: <Value>(key: string, schema: z.ZodType<Value>) => Value | undefined;
+  readValue: <Value>(key: string, getSchema: GetSchema<Value>) => Value | undefined;
   /** Never rejects: a failed write is reported and retried. */
   writeValue: (key: string, value: unknown) => Promise<void>;
+  /** As `readValue`, with a schema that covers only some fields. The others stay unvalidated. */
+  readPartialValue: AccountStorage['readValue'];
+  /** As `writeValue`, for a value with unvalidated fields. The next `readValue` validates it. */
+  writePartialValue: AccountStorage['writeValue'];
   removeValue: (key: string) => Promise<void>;
   listKeys: (keyPrefix: string) => string[];
   discardUnreadableValues: () => Promise<void>;
   statusStore: StoreApi<StorageStatus>;
+}
+
+interface StorageOptions {
+  /** See `AppServices.buildId`. */
+  buildId?: string;
+  getRetryDelayMs?: GetRetryDelayMs;
 }
 
 interface StoredEntry {
@@ -33,7 +48,7 @@ interface StoredEntry {
 
 /** Copies of server data that the next bootstrap replaces, so an unreadable one is discarded. */
 const CACHE_KEY_PATTERN =
-  /^(thread:.*|query:.*|blockedUsers|crewRemovals|crews|inventory|lastTime|notificationLog|recentCards|records|weeks)$/;
+  /^(thread:.*|query:.*|blockedUsers|crewRemovals|crews|inventory|invitations|lastTime|notificationLog|recentCards|records|weeks)$/;
 
 const getAccountPrefix = (userId: string): string => `${userId}:`;
 
@@ -63,7 +78,7 @@ async function loadEntries(storage: KeyValueStorage, userId: string): Promise<St
 export async function openAccountStorage(
   storage: KeyValueStorage,
   userId: string,
-  getRetryDelayMs: GetRetryDelayMs = computeRetryDelayMs,
+  { buildId, getRetryDelayMs = computeRetryDelayMs }: StorageOptions = {},
 ): Promise<AccountStorage> {
   const accountPrefix = getAccountPrefix(userId);
   const entriesByKey = new Map<string, StoredEntry>();
@@ -88,20 +103,37 @@ export async function openAccountStorage(
     statusStore.setState({ unreadableCount: unreadableDeviceKeys.push(entry.deviceKey) });
   }
 
-  function readValue<Value>(key: string, schema: z.ZodType<Value>): Value | undefined {
-    const text = entriesByKey.get(key)?.text;
-    const value = text ? decodeStoredValue(key, text, schema) : undefined;
-    if (value === undefined) markUnreadable(key);
+  function decodeEntry<Value>(
+    key: string,
+    getSchema: GetSchema<Value>,
+  ): { value: Value | undefined; isOwn: boolean } {
+    const entry = entriesByKey.get(key);
+    let value = entry?.text ? (decodeOwnValue(entry.text, buildId) as Value) : undefined;
+    const isOwn = value !== undefined;
+    if (entry?.text && !isOwn) value = decodeStoredValue(key, entry.text, getSchema());
+    if (entry && value !== undefined) entry.isVerified = true;
+    else markUnreadable(key);
+    return { value, isOwn };
+  }
+
+  function readValue<Value>(key: string, getSchema: GetSchema<Value>): Value | undefined {
+    const { value, isOwn } = decodeEntry(key, getSchema);
+    // The next start need not validate it again.
+    if (buildId && value !== undefined && !isOwn) void writeValue(key, value);
     return value;
   }
 
   function replaceText(key: string, text: string | null): Promise<void> {
-    if (!entriesByKey.get(key)?.isVerified) readValue(key, z.unknown());
+    if (!entriesByKey.get(key)?.isVerified) decodeEntry(key, () => z.unknown());
     const deviceKey =
       entriesByKey.get(key)?.deviceKey ?? nextDeviceKeys.get(key) ?? accountPrefix + key;
     if (text === null) entriesByKey.delete(key);
     else entriesByKey.set(key, { deviceKey, text, isVerified: true });
     return writeText(deviceKey, text);
+  }
+
+  function writeValue(key: string, value: unknown): Promise<void> {
+    return replaceText(key, encodeStoredValue(value, buildId));
   }
 
   for (const entry of await loadEntries(storage, userId)) {
@@ -114,7 +146,9 @@ export async function openAccountStorage(
     ...writerControls,
     statusStore,
     readValue,
-    writeValue: (key, value) => replaceText(key, encodeStoredValue(value)),
+    readPartialValue: (key, getSchema) => decodeEntry(key, getSchema).value,
+    writeValue,
+    writePartialValue: (key, value) => replaceText(key, encodeStoredValue(value)),
     removeValue: (key) => replaceText(key, null),
     listKeys: (keyPrefix) => [...entriesByKey.keys()].filter((key) => key.startsWith(keyPrefix)),
     async discardUnreadableValues() {

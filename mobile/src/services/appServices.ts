@@ -17,6 +17,11 @@ import type { ServerConnection } from './serverConnection';
 
 /** What an entry point hands to `App`. */
 export interface AppServices extends ServerConnection {
+  /**
+   * Changes whenever the app's code does. A stored value that the same build wrote is read without
+   * validation; with no id, every value is validated.
+   */
+  buildId?: string;
   clock: ServerClock;
   /** Returns a random lower-case UUID. */
   generateId: () => string;

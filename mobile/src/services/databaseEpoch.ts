@@ -15,7 +15,7 @@ export function createEpochTracker(
   storage: AccountStorage,
   credentials: Credentials,
 ): EpochTracker {
-  let epoch = storage.readValue(DATABASE_EPOCH_KEY, z.string()) ?? '';
+  let epoch = storage.readValue(DATABASE_EPOCH_KEY, () => z.string()) ?? '';
   credentials.setDatabaseEpoch(epoch);
   return {
     getEpoch: () => epoch,

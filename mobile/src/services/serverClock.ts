@@ -11,7 +11,7 @@ const STORAGE_KEY = 'serverClock';
 const TOLERANCE_MS = 30 * SECOND_MS;
 const SAVE_INTERVAL_MS = MINUTE_MS;
 
-const storedClockSchema = z.object({ offsetMs: z.number(), deviceTime: z.number() });
+const createStoredClockSchema = () => z.object({ offsetMs: z.number(), deviceTime: z.number() });
 
 /** The times that `now` returned from `since` on were `shiftMs` short of the server's. */
 export interface ClockCorrection {
@@ -89,7 +89,7 @@ export function createServerClock(device: DeviceClock, storage: KeyValueStorage)
     onCorrection: corrections.subscribe,
     async restoreOffset() {
       const text = await storage.getItem(STORAGE_KEY);
-      const stored = text && decodeStoredValue(STORAGE_KEY, text, storedClockSchema);
+      const stored = text && decodeStoredValue(STORAGE_KEY, text, createStoredClockSchema());
       if (!stored) return;
       saved = stored;
       reading = readDevice();

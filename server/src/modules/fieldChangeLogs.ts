@@ -1,7 +1,7 @@
 import {
   mapPersonalEntityKinds,
   type PersonalEntityKind,
-} from '@rackmates/core/models/personalEntities';
+} from '@rackmates/core/models/personalEntityKinds';
 import type { Edited } from '@rackmates/core/models/primitives';
 import {
   mergeFields,

@@ -1,6 +1,6 @@
 import type { Bootstrap } from '@rackmates/core/models/bootstrap';
 import type { Thread } from '@rackmates/core/models/messages';
-import { isTombstone } from '@rackmates/core/models/training';
+import { isTombstone } from '@rackmates/core/rules/tombstones';
 import type { Replica } from '@rackmates/mobile/src/services/outbox/replica';
 import type { Identified } from '@rackmates/mobile/src/services/outbox/types';
 import type { Database } from '@rackmates/server/infrastructure/database/database';

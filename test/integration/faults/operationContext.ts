@@ -1,5 +1,5 @@
 import type { Message } from '@rackmates/core/models/messages';
-import { isTombstone } from '@rackmates/core/models/training';
+import { isTombstone } from '@rackmates/core/rules/tombstones';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { getSavedWorkout } from '@rackmates/mobile/src/services/training/workoutKind';
 import type { SeededRandom } from '../../../dev/seed/seededRandom';

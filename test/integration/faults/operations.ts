@@ -1,5 +1,5 @@
 import { EMPTY_DECORATION } from '@rackmates/core/models/cards';
-import { createTombstone } from '@rackmates/core/models/training';
+import { createTombstone } from '@rackmates/core/rules/tombstones';
 import { createSplitMessageContent, summarizeSplit } from '@rackmates/core/rules/splitSnapshots';
 import {
   resolveCardState,

@@ -41,7 +41,10 @@ export async function launchApp(options: AppOptions) {
     timeoutMs: 10_000,
     getRetryDelayMs,
   });
-  const storage = await openAccountStorage(keyValueStorage, userId, getRetryDelayMs);
+  const storage = await openAccountStorage(keyValueStorage, userId, {
+    buildId: 'simulated',
+    getRetryDelayMs,
+  });
   const outbox = createOutbox(storage, getRetryDelayMs);
   const services = { ...options, apiClient, socketClient, storage, outbox, getRetryDelayMs };
   let performances: ExercisePerformance[] = [];

@@ -12,13 +12,12 @@ import {
   measurementChangeSchema,
   type MeasurementChange,
 } from '../../models/measurements';
+import { PERSONAL_ENTITIES, type PersonalEntityBase } from '../../models/personalEntities';
 import {
   mapPersonalEntityKinds,
-  PERSONAL_ENTITIES,
   PERSONAL_ENTITY_KINDS,
-  type PersonalEntityBase,
   type PersonalEntityKind,
-} from '../../models/personalEntities';
+} from '../../models/personalEntityKinds';
 import { idSchema } from '../../models/primitives';
 import { splitSchema, type Split } from '../../models/splits';
 import { userSchema } from '../../models/users';

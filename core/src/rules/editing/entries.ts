@@ -1,4 +1,4 @@
-import { MAX_ORDER } from '../../models/workouts';
+import { MAX_ORDER } from '../../models/limits';
 import { recordFieldTimes } from '../fieldTimes';
 import { getNextUpdatedAt } from '../timestamps';
 

@@ -29,6 +29,11 @@ const USER_KEY = 'user';
 let latestAccount: LocalAccount | null = null;
 let stopOpenSession: (() => void) | null = null;
 
+function openStorage(userId: string): Promise<AccountStorage> {
+  const { keyValueStorage, buildId } = getServices();
+  return openAccountStorage(keyValueStorage, userId, { buildId });
+}
+
 function startAccount(user: User, storage: AccountStorage): void {
   migrateStorageKeys(storage);
   useAuthStore.setState({ user });
@@ -86,8 +91,8 @@ export const restoreAccount = coalesceRuns(async () => {
   // The keychain outlives a reinstall, so a token counts only together with the stored user.
   const userId = await keyValueStorage.getItem(SIGNED_IN_USER_ID_KEY);
   const token = userId && (await tokenStore.readToken());
-  const storage = userId && token ? await openAccountStorage(keyValueStorage, userId) : null;
-  const user = storage?.readValue(USER_KEY, userSchema);
+  const storage = userId && token ? await openStorage(userId) : null;
+  const user = storage?.readValue(USER_KEY, () => userSchema);
   if (!storage || !user) return useAuthStore.setState({ status: 'signedOut' });
   credentials.setToken(token);
   startAccount(user, storage);
@@ -102,8 +107,8 @@ export async function startAccountSession({
   user: User;
 }): Promise<void> {
   const { credentials, keyValueStorage, tokenStore } = getServices();
-  const storage = await openAccountStorage(keyValueStorage, user.id);
-  const previousUser = storage.readValue(USER_KEY, userSchema);
+  const storage = await openStorage(user.id);
+  const previousUser = storage.readValue(USER_KEY, () => userSchema);
   // Only a restore lowers a revision, and it can end the session before the app has noticed it.
   if (previousUser && previousUser.revision > user.revision) requeueProfile(storage, previousUser);
   await storage.writeValue(USER_KEY, user);

@@ -24,26 +24,27 @@ import {
 /** Health Connect reports the deletion of an unknown record as a transient failure. */
 const MAX_DELETION_ATTEMPT_COUNT = 20;
 
-const pendingWriteSchema = z.object({
-  workoutId: z.string(),
-  /** `null` deletes the workout's session. */
-  session: z
-    .object({
-      workoutId: z.string(),
-      title: z.string(),
-      startedAt: z.number(),
-      endedAt: z.number(),
-      version: z.number(),
-    })
-    .nullable(),
-});
-type PendingWrite = z.infer<typeof pendingWriteSchema>;
+const createPendingWriteSchema = () =>
+  z.object({
+    workoutId: z.string(),
+    /** `null` deletes the workout's session. */
+    session: z
+      .object({
+        workoutId: z.string(),
+        title: z.string(),
+        startedAt: z.number(),
+        endedAt: z.number(),
+        version: z.number(),
+      })
+      .nullable(),
+  });
+type PendingWrite = z.infer<ReturnType<typeof createPendingWriteSchema>>;
 
 const usePendingWritesStore = createAccountStore<{ writes: PendingWrite[] }>(
   { writes: [] },
   {
     key: UNFINISHED_WORK_KEYS.healthWrites,
-    schema: z.object({ writes: z.array(pendingWriteSchema) }),
+    getSchema: () => z.object({ writes: z.array(createPendingWriteSchema()) }),
   },
 );
 const attemptCounts = new WeakMap<PendingWrite, number>();

@@ -9,7 +9,7 @@ const usePromptStore = createAccountStore(
   { hasPrompted: false, hasOfferedExactScheduling: false },
   {
     key: DEVICE_SETTING_KEYS.notificationPrompt,
-    schema: z.object({ hasPrompted: z.boolean(), hasOfferedExactScheduling: z.boolean() }),
+    getSchema: () => z.object({ hasPrompted: z.boolean(), hasOfferedExactScheduling: z.boolean() }),
   },
 );
 

@@ -19,10 +19,11 @@ const useScanStore = createAccountStore(
   { isPickerOpen: false, replacesLastPage: false },
   {
     key: DEVICE_SETTING_KEYS.planScan,
-    schema: z.object({
-      isPickerOpen: z.boolean(),
-      replacesLastPage: z.boolean().default(false),
-    }),
+    getSchema: () =>
+      z.object({
+        isPickerOpen: z.boolean(),
+        replacesLastPage: z.boolean().default(false),
+      }),
   },
 );
 

@@ -1,6 +1,7 @@
 import { AttachmentView } from './AttachmentView';
 import type { Message } from '@rackmates/core/models/messages';
-import { DEFAULT_EQUIPPED, type PublicUser } from '@rackmates/core/models/users';
+import type { PublicUser } from '@rackmates/core/models/users';
+import { DEFAULT_EQUIPPED } from '@rackmates/core/catalog/cosmetics';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { OutgoingMessage } from '../../services/chat/chatState';

@@ -1,5 +1,5 @@
 import type { CosmeticItem } from '@rackmates/core/catalog/cosmetics';
-import { DEFAULT_EQUIPPED } from '@rackmates/core/models/users';
+import { DEFAULT_EQUIPPED } from '@rackmates/core/catalog/cosmetics';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCurrentUser } from '../../stores/account/authStore';

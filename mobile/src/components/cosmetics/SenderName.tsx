@@ -1,4 +1,5 @@
-import { DEFAULT_EQUIPPED, type PublicUser } from '@rackmates/core/models/users';
+import type { PublicUser } from '@rackmates/core/models/users';
+import { DEFAULT_EQUIPPED } from '@rackmates/core/catalog/cosmetics';
 import type { ReactElement } from 'react';
 import { layoutStyles, useScheme } from '../../theme';
 import { getChatColor } from '../../theme/cosmeticColors';

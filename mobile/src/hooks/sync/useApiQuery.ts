@@ -26,7 +26,7 @@ export function useApiQuery<Route extends RouteDefinition>(
       queryFn: () => getServices().apiClient.callRoute(route, ...([input] as never)),
       enabled: isEnabled,
       initialData: () =>
-        storage.readValue(storageKey, route.response as z.ZodType<RouteResponse<Route>>),
+        storage.readValue(storageKey, () => route.response as z.ZodType<RouteResponse<Route>>),
       initialDataUpdatedAt: 0,
       ...(isStored ? { meta: { storageKey } } : { gcTime: 0 }),
     },

@@ -30,7 +30,7 @@ export function usePagedQuery<Route extends RouteDefinition, Item>(
       getNextPageParam: ({ nextCursor }: Page<Item>) => nextCursor,
       select: flattenPages,
       initialData: () => {
-        const firstPage = storage.readValue<Page<Item>>(storageKey, route.response);
+        const firstPage = storage.readValue<Page<Item>>(storageKey, () => route.response);
         return firstPage && { pages: [firstPage], pageParams: [undefined] };
       },
       initialDataUpdatedAt: 0,

@@ -8,7 +8,6 @@ import { palettes, useScheme, type Palette } from '../../theme';
 import { navigationRef } from '../routes/navigation';
 import { findTabStartingWith } from '../routes/tabs';
 import { linking, openDeferredLink, openPath } from './linking';
-import { preloadLibraries } from './preloadLibraries';
 import { renderStackScreens, Stack, STACK_OPTIONS } from './stackScreens';
 import { TabNavigator } from './TabNavigator';
 
@@ -30,7 +29,6 @@ export function RootNavigator(): ReactElement {
   const isSignedIn = useAuthStore(({ status }) => status === 'signedIn');
   // Screens hold on to the clients of the session in which they were mounted.
   const restartCount = useAuthStore((state) => state.restartCount);
-  useEffect(() => preloadLibraries(), []);
   useEffect(openDeferredLink, [isSignedIn]);
   useEffect(() => getServices().localNotifications.onNotificationOpened(openPath), []);
 

@@ -78,7 +78,7 @@ export const linking: LinkingOptions<ParamListBase> = {
       name in screenDefinitions
         ? { name, params }
         : { name: TABS.find((tab) => tab.name === name)?.firstScreen ?? 'Home' };
-    return getPathFromState({ routes: [route] }, flatConfig);
+    return route.name === 'Home' ? '/' : getPathFromState({ routes: [route] }, flatConfig);
   },
   getActionFromState(state) {
     const route = findFocusedRoute(state);

@@ -1,9 +1,18 @@
+// A library with a separate CommonJS build is imported, since `require` would bundle that copy too.
+import { zodResolver } from '@hookform/resolvers/zod';
 import { prescribeDay } from '@rackmates/core/rules/progression/prescription';
+import { QueryObserver, useQuery } from '@tanstack/react-query';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { $ZodType } from 'zod/v4/core';
+import { getServices } from '../../services/appServices';
 import { getHistorySummary } from '../../stores/history/summaryStore';
 import { usePreloadStore } from '../../stores/overlays/preloadStore';
 import { getNextPosition, getProgressionContext } from '../../stores/splits/progression';
 import { getActiveSplit } from '../../stores/splits/splitsStore';
+import { runAfterLaunch, useLaunchStore } from '../../stores/sync/launchStore';
 import { runInTimeSlices } from '../../utils/runInTimeSlices';
+import { getDeviceTimeZone } from '../../utils/timeZone';
 
 /** Lets the first screen be painted. */
 const WORKOUT_DELAY_MS = 100;
@@ -43,6 +52,28 @@ const WORKOUT_LOADERS: (() => unknown)[] = [
   (): unknown => require('../../stores/live/cheersStore'),
   (): unknown => require('../../stores/rack/rackStore'),
   prescribeNextDay,
+  (): unknown => getServices().generateId(),
+  (): unknown => getDeviceTimeZone(),
+];
+
+/** What connecting needs, dependencies first, so that no step evaluates more than a few modules. */
+const CONNECTION_LOADERS: (() => unknown)[] = [
+  (): unknown => $ZodType,
+  (): unknown => z,
+  (): unknown => require('@rackmates/core/models/primitives'),
+  (): unknown => require('@rackmates/core/models/exercises'),
+  (): unknown => require('@rackmates/core/models/progression'),
+  (): unknown => require('@rackmates/core/models/workouts'),
+  (): unknown => require('@rackmates/core/models/splits'),
+  (): unknown => require('@rackmates/core/models/training'),
+  (): unknown => require('@rackmates/core/models/users'),
+  (): unknown => require('@rackmates/core/models/cards'),
+  (): unknown => require('@rackmates/core/models/weeks'),
+  (): unknown => require('@rackmates/core/models/challenges'),
+  (): unknown => require('@rackmates/core/models/messages'),
+  (): unknown => require('@rackmates/core/models/personalEntities'),
+  (): unknown => require('@rackmates/core/models/bootstrap'),
+  (): unknown => require('@rackmates/core/models/serverEvents'),
 ];
 
 /** In the order in which a lifter needs them: the tick, the keypad, the picker, then the rest. */
@@ -53,8 +84,9 @@ const LIBRARY_LOADERS: (() => unknown)[] = [
   (): unknown => require('@gorhom/bottom-sheet'),
   (): unknown => require('@shopify/flash-list'),
   (): unknown => require('react-native-svg'),
-  (): unknown => require('react-hook-form'),
-  (): unknown => require('@hookform/resolvers/zod'),
+  (): unknown => useForm,
+  (): unknown => [useQuery, QueryObserver],
+  (): unknown => zodResolver,
   (): unknown => require('@rackmates/core/models/auth'),
   (): unknown => require('../../components/history/HistoryEntryCard'),
   (): unknown => require('../../components/history/PagedWorkoutList'),
@@ -65,8 +97,12 @@ const LIBRARY_LOADERS: (() => unknown)[] = [
   (): unknown => require('../../components/charts/ChartAxes'),
 ];
 
-function* prepareWorkout(): Generator<unknown> {
-  for (const loadPart of WORKOUT_LOADERS) yield loadPart();
+function* completeLaunch(): Generator<unknown> {
+  try {
+    for (const loadPart of [...WORKOUT_LOADERS, ...CONNECTION_LOADERS]) yield loadPart();
+  } finally {
+    useLaunchStore.setState({ isLaunching: false });
+  }
 }
 
 /** With inline requires, a library evaluates the module of an export only when the export is read. */
@@ -80,12 +116,15 @@ function* readExports(): Generator<unknown> {
 }
 
 /**
- * Loads the last-time numbers and modules that Start needs, then the libraries that the first screen
- * does not use, so that neither start-up nor a tap pays for them. Returns a function that cancels it.
+ * Loads the last-time numbers and modules that Start needs, the schemas of the API, and then the
+ * libraries that the first screen does not use, so that neither start-up nor a tap pays for them.
+ * Returns a function that cancels it.
  */
 export function preloadLibraries(): () => void {
-  const cancelPreparation = runInTimeSlices(prepareWorkout(), WORKOUT_DELAY_MS);
-  const cancelEvaluation = runInTimeSlices(readExports(), LIBRARY_DELAY_MS);
+  const cancelPreparation = runInTimeSlices(completeLaunch(), WORKOUT_DELAY_MS);
+  let cancelEvaluation = runAfterLaunch(() => {
+    cancelEvaluation = runInTimeSlices(readExports(), 0);
+  }, LIBRARY_DELAY_MS);
   return () => {
     cancelPreparation();
     cancelEvaluation();

@@ -1,4 +1,4 @@
-import { expect, jest, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
 import { parseTolerantly, withFallback } from '@rackmates/core/models/tolerantParsing';
 import { z } from 'zod';
 import { createMemoryStorage } from '../../../../test/fakes/memoryStorage';
@@ -9,7 +9,7 @@ const countSchema = z.number();
 
 async function readStoredCount(texts: Map<string, string>, userId = 'alex') {
   const storage = await openAccountStorage(createMemoryStorage(texts), userId);
-  return storage.readValue('count', countSchema);
+  return storage.readValue('count', () => countSchema);
 }
 
 test('writeValue reaches device storage in the same tick, for its user only', async () => {
@@ -31,7 +31,7 @@ test.each([
   const texts = new Map([['alex:count', text]]);
   const storage = await openAccountStorage(createMemoryStorage(texts), 'alex');
 
-  expect(storage.readValue('count', countSchema)).toBeUndefined();
+  expect(storage.readValue('count', () => countSchema)).toBeUndefined();
   await storage.removeValue('count');
   await storage.writeValue('count', 4);
   const restarted = await openAccountStorage(createMemoryStorage(texts), 'alex');
@@ -62,7 +62,7 @@ test('one value that the device cannot read leaves the others readable', async (
 
   const storage = await openAccountStorage(device, 'alex');
 
-  expect(['large', 'count'].map((key) => storage.readValue(key, countSchema))).toEqual([
+  expect(['large', 'count'].map((key) => storage.readValue(key, () => countSchema))).toEqual([
     undefined,
     3,
   ]);
@@ -108,7 +108,7 @@ test('the unreadable copies of a cached thread are discarded without a report', 
     ['alex:thread:1', 'alex:thread:1~'].map((key) => [key, encodeStoredValue('poll')]),
   );
   const storage = await openAccountStorage(createMemoryStorage(texts), 'alex');
-  expect(storage.readValue('thread:1', countSchema)).toBeUndefined();
+  expect(storage.readValue('thread:1', () => countSchema)).toBeUndefined();
   await storage.writeValue('thread:1', 3);
   expect([...texts.keys()]).toEqual(['alex:thread:1']);
   expect(storage.statusStore.getState().unreadableCount).toBe(0);
@@ -120,4 +120,46 @@ test('an updated app reads the value that its predecessor stored without knowing
   expect(decodeStoredValue('key', text, oldSchema)).toMatchObject({ kind: 'text' });
   const newSchema = z.object({ kind: z.enum(['text', 'poll']) });
   expect(decodeStoredValue('key', text, newSchema)).toEqual({ kind: 'poll' });
+});
+
+describe('with a build id', () => {
+  const openBuildStorage = (texts: Map<string, string>, buildId: string) =>
+    openAccountStorage(createMemoryStorage(texts), 'alex', { buildId });
+
+  async function restartAndRead(texts: Map<string, string>, buildId: string) {
+    const getSchema = jest.fn(() => countSchema);
+    const value = (await openBuildStorage(texts, buildId)).readValue('count', getSchema);
+    return { value, isValidated: getSchema.mock.calls.length > 0 };
+  }
+
+  test('a value is validated once after an update, and not by the build that wrote it', async () => {
+    const texts = new Map<string, string>();
+    await (await openBuildStorage(texts, 'first')).writeValue('count', 3);
+
+    expect(await restartAndRead(texts, 'first')).toEqual({ value: 3, isValidated: false });
+    expect(await restartAndRead(texts, 'second')).toEqual({ value: 3, isValidated: true });
+    expect(await restartAndRead(texts, 'second')).toEqual({ value: 3, isValidated: false });
+  });
+
+  test.each([
+    ['changed after it was written', encodeStoredValue(3, 'first').replace(':3,', ':null,')],
+    ['lost its start', encodeStoredValue(3, 'first').slice(5)],
+    ['another build wrote in another shape', encodeStoredValue('three', 'other')],
+  ])('a value that %s is reported and kept', async (_, text) => {
+    const texts = new Map([['alex:count', text]]);
+    const storage = await openBuildStorage(texts, 'first');
+
+    expect(storage.readValue('count', () => countSchema)).toBeUndefined();
+    expect(storage.statusStore.getState().unreadableCount).toBe(1);
+    expect(texts.get('alex:count')).toBe(text);
+  });
+
+  test('a partial read and write leave a value to be validated', async () => {
+    const texts = new Map([['alex:count', encodeStoredValue('three', 'other')]]);
+    const storage = await openBuildStorage(texts, 'first');
+
+    await storage.writePartialValue('count', storage.readPartialValue('count', z.unknown));
+
+    expect(await restartAndRead(texts, 'first')).toEqual({ value: undefined, isValidated: true });
+  });
 });

@@ -13,7 +13,8 @@ import {
 import type { CustomExercise } from '@rackmates/core/models/exercises';
 import { importRoutes, MAX_WORKOUTS_PER_BATCH } from '@rackmates/core/models/imports';
 import { MAX_JSON_BODY_BYTES } from '@rackmates/core/models/limits';
-import { PERSONAL_ENTITIES, PERSONAL_ENTITY_KINDS } from '@rackmates/core/models/personalEntities';
+import { PERSONAL_ENTITIES } from '@rackmates/core/models/personalEntities';
+import { PERSONAL_ENTITY_KINDS } from '@rackmates/core/models/personalEntityKinds';
 import type { ProgressPhoto } from '@rackmates/core/models/progressPhotos';
 import { trainingRoutes } from '@rackmates/core/models/training';
 import type { Workout } from '@rackmates/core/models/workouts';

@@ -11,23 +11,25 @@ import type { MediaFiles } from './mediaFiles';
 
 const CARD_KIND = 'card';
 
-const cardChangeSchema = z.object({
-  id: idSchema,
-  /** A draft keeps its caption as typed, also when it is too long to post. */
-  decoration: cardDecorationSchema.extend({ caption: z.string() }).nullable(),
-  updatedAt: timestampSchema,
-  ...editTimesSchema.shape,
-  isDeletion: z.boolean(),
-});
-export type CardChange = z.infer<typeof cardChangeSchema>;
+const createCardChangeSchema = () =>
+  z.object({
+    id: idSchema,
+    /** A draft keeps its caption as typed, also when it is too long to post. */
+    decoration: cardDecorationSchema.extend({ caption: z.string() }).nullable(),
+    updatedAt: timestampSchema,
+    ...editTimesSchema.shape,
+    isDeletion: z.boolean(),
+  });
+export type CardChange = z.infer<ReturnType<typeof createCardChangeSchema>>;
 
 /** `id` is the card's, so that a newer export replaces one that is still queued. */
-const storyImageSchema = z.object({
-  id: idSchema,
-  mediaId: idSchema,
-  cardUpdatedAt: timestampSchema,
-});
-type StoryImage = z.infer<typeof storyImageSchema>;
+const createStoryImageSchema = () =>
+  z.object({
+    id: idSchema,
+    mediaId: idSchema,
+    cardUpdatedAt: timestampSchema,
+  });
+type StoryImage = z.infer<ReturnType<typeof createStoryImageSchema>>;
 
 interface CardKindOptions {
   apiClient: ApiClient;
@@ -50,7 +52,7 @@ export function createCardKind(options: CardKindOptions): EntityKind<CardChange,
   return {
     name: CARD_KIND,
     queue: 'media',
-    schema: cardChangeSchema,
+    getSchema: createCardChangeSchema,
     describeEntity: ({ isDeletion }) => (isDeletion ? 'Deleted card' : 'Workout card'),
     listDependencies: ({ id }) => [getWorkoutReference(id), HISTORY_RECOVERY],
     listFileNames: ({ decoration }) =>
@@ -85,7 +87,7 @@ export function createStoryImageKind(
   return {
     name: 'storyImage',
     queue: 'media',
-    schema: storyImageSchema,
+    getSchema: createStoryImageSchema,
     describeEntity: () => 'Story image',
     listDependencies: ({ id }) => [{ kind: CARD_KIND, id }],
     listFileNames: ({ mediaId }) => [mediaFiles.getFileName(mediaId)],

@@ -62,7 +62,7 @@ export function createCardSync(options: CardSyncOptions): CardSync {
   const store = createStore<CardSyncState>(() => ({
     drafts: {},
     changes: {},
-    recentCards: storage.readValue(RECENT_CARDS_KEY, cardStateSchema.array()) ?? [],
+    recentCards: storage.readValue(RECENT_CARDS_KEY, () => cardStateSchema.array()) ?? [],
   }));
 
   const listRecentSelfieIds = (): string[] =>

@@ -5,7 +5,7 @@ import type { AccountStorage } from '../accountStorage';
 import { createMediaFiles, type MediaFiles, type MediaFilesOptions } from '../cards/mediaFiles';
 import type { Outbox } from '../outbox/outbox';
 import { CHAT_KIND_NAMES, type ChatStore, type DraftAttachments } from './chatState';
-import { queuedMessageSchema, type MessageQueue, type QueuedMessage } from './messageQueue';
+import { createQueuedMessageSchema, type MessageQueue, type QueuedMessage } from './messageQueue';
 import type { QuoteSync } from './quoteSync';
 
 /** What a draft holds besides its text, and the queue that uploads its photos. */
@@ -24,9 +24,10 @@ interface AttachmentDependencies extends MediaFilesOptions {
   quoteSync: QuoteSync;
 }
 
-const draftSchema = queuedMessageSchema
-  .pick({ mediaIds: true, mentions: true, replyToId: true, replyTo: true })
-  .extend({ id: idSchema });
+const createDraftSchema = () =>
+  createQueuedMessageSchema()
+    .pick({ mediaIds: true, mentions: true, replyToId: true, replyTo: true })
+    .extend({ id: idSchema });
 
 export function createAttachments(dependencies: AttachmentDependencies): Attachments {
   const { messageQueue, outbox, storage, store, quoteSync } = dependencies;
@@ -61,7 +62,7 @@ export function createAttachments(dependencies: AttachmentDependencies): Attachm
   const drafts = outbox.registerKind({
     name: CHAT_KIND_NAMES.draft,
     queue: 'media',
-    schema: draftSchema,
+    getSchema: createDraftSchema,
     describeEntity: () => 'Draft message',
     sendEntity: ({ id }) => Promise.reject(new Error(`Draft ${id} must be queued as a message`)),
     listFileNames,

@@ -1,9 +1,6 @@
 import { messageRoutes } from '@rackmates/core/models/messageRoutes';
-import {
-  MESSAGE_CHANGE_EVENTS,
-  type ChatBootstrap,
-  type ThreadSettings,
-} from '@rackmates/core/models/messages';
+import type { ChatBootstrap, ThreadSettings } from '@rackmates/core/models/messages';
+import { MESSAGE_CHANGE_EVENTS } from '@rackmates/core/models/messageChangeEvents';
 import { getDirectThreadId } from '@rackmates/core/rules/threadIds';
 import { createStore } from 'zustand/vanilla';
 import type { Unsubscribe } from '../../utils/emitter';

@@ -18,7 +18,7 @@ export function createEditQueue(
   const queue = outbox.registerKind({
     name: CHAT_KIND_NAMES.edit,
     queue: 'messages',
-    schema: messageEditSchema.extend({ id: idSchema }),
+    getSchema: () => messageEditSchema.extend({ id: idSchema }),
     describeEntity: () => 'Edited message',
     sendEntity: ({ id: messageId, ...body }) =>
       apiClient.callRoute(messageRoutes.editMessage, { params: { messageId }, body }),

@@ -21,7 +21,7 @@ export function createMessageDeletionQueue(
   const queue = outbox.registerKind({
     name: 'messageDeletion',
     queue: 'messages',
-    schema: z.object({ id: idSchema }),
+    getSchema: () => z.object({ id: idSchema }),
     describeEntity: () => 'Deleted message',
     sendEntity: ({ id: messageId }) =>
       apiClient

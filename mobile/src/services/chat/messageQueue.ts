@@ -19,14 +19,15 @@ import type { ThreadSync } from './threadSync';
 
 const DESCRIPTION_LENGTH = 40;
 
-export const queuedMessageSchema = newMessageSchema.extend({
-  createdAt: timestampSchema,
-  replyTo: quoteSchema.optional(),
-  /** Shown while the message is queued. The server derives its own. */
-  attachment: messageSchema.shape.attachment,
-  splitShare: splitShareDraftSchema.optional(),
-});
-export type QueuedMessage = z.infer<typeof queuedMessageSchema>;
+export const createQueuedMessageSchema = () =>
+  newMessageSchema.extend({
+    createdAt: timestampSchema,
+    replyTo: quoteSchema.optional(),
+    /** Shown while the message is queued. The server derives its own. */
+    attachment: messageSchema.shape.attachment,
+    splitShare: splitShareDraftSchema.optional(),
+  });
+export type QueuedMessage = z.infer<ReturnType<typeof createQueuedMessageSchema>>;
 
 interface MessageKind extends Pick<EntityKind<QueuedMessage>, 'name' | 'queue' | 'listFileNames'> {
   /** Runs before each attempt. */
@@ -134,7 +135,7 @@ export function createMessageQueue({
     registerKind({ prepareSend, ...kind }) {
       const collection = outbox.registerKind({
         ...kind,
-        schema: queuedMessageSchema,
+        getSchema: createQueuedMessageSchema,
         describeEntity: describeQueuedMessage,
         listDependencies: (message) => listPredecessors(store.getState().outgoingMessages, message),
         async sendEntity(message) {

@@ -24,7 +24,7 @@ export interface ThreadCache {
 function readThreads(storage: AccountStorage): Record<string, Thread> {
   const threads = storage
     .listKeys(THREAD_KEY_PREFIX)
-    .flatMap((key) => storage.readValue(key, threadSchema) ?? []);
+    .flatMap((key) => storage.readValue(key, () => threadSchema) ?? []);
   return Object.fromEntries(threads.map((thread) => [thread.id, thread]));
 }
 

@@ -1,6 +1,6 @@
 import { cardStateSchema } from '@rackmates/core/models/cards';
 import { parseTolerantly } from '@rackmates/core/models/tolerantParsing';
-import { isTombstone } from '@rackmates/core/models/training';
+import { isTombstone } from '@rackmates/core/rules/tombstones';
 import { mentionsUnknownValues, restoreUnknownValues } from '@rackmates/core/models/unknownValues';
 import { workoutSchema } from '@rackmates/core/models/workouts';
 import { replaceEqualDeep } from '@tanstack/react-query';

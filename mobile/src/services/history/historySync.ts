@@ -106,7 +106,7 @@ export function createHistorySync(options: HistorySyncOptions): HistorySync {
   const recoveries = outbox.registerKind({
     name: HISTORY_RECOVERY.kind,
     queue: 'media',
-    schema: z.object({ id: z.string() }),
+    getSchema: () => z.object({ id: z.string() }),
     describeEntity: () => 'Your workout history',
     listDependencies: () =>
       Object.keys(training.customExercises.getRecords()).map((exerciseId) =>

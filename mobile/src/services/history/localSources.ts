@@ -1,4 +1,4 @@
-import { createTombstone } from '@rackmates/core/models/training';
+import { createTombstone } from '@rackmates/core/rules/tombstones';
 import { shallow } from 'zustand/vanilla/shallow';
 import { resolveCardState, selectCardSources } from '../cards/cardState';
 import type { CardSync } from '../cards/cardSync';

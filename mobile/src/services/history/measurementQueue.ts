@@ -43,7 +43,7 @@ export function createMeasurementQueue(
   const batches = outbox.registerKind({
     name: 'measurements',
     queue: 'training',
-    schema: z.object({ id: idSchema, changes: z.array(measurementChangeSchema) }),
+    getSchema: () => z.object({ id: idSchema, changes: z.array(measurementChangeSchema) }),
     describeEntity: ({ changes }) =>
       changes.every(({ metric }) => metric === 'bodyweight') ? 'Bodyweight' : 'Measurements',
     sendEntity: ({ changes }) =>

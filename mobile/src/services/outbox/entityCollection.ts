@@ -44,7 +44,7 @@ export function createEntityCollection<Entity extends Identified, Response>(
   { storage, getNextSequence, isStopped }: CollectionContext,
 ): EntityCollection<Entity> & { listQueueEntries: () => QueueEntry[] } {
   const changes = createEmitter();
-  let records = readRecords(storage, kind.name, kind.schema);
+  let records = readRecords(storage, kind.name, kind.getSchema);
 
   function writeRecords(written: EntityRecord<Entity>[], removedIds: readonly string[] = []): void {
     if (isStopped() || written.length + removedIds.length === 0) return;

@@ -1,20 +1,22 @@
 import { errorBodySchema } from '@rackmates/core/models/errors';
 import { z } from 'zod';
 import type { AccountStorage } from '../accountStorage';
+import type { GetSchema } from '../storageFormat';
 import type { EntityRecord, EntityRecords, EntityReference, Identified, SyncState } from './types';
 
 const RECORD_KEY_PREFIX = 'entity:';
 
-const syncStateSchema: z.ZodType<SyncState> = z.discriminatedUnion('status', [
-  z.object({ status: z.literal('synced') }),
-  z.object({ status: z.literal('draft') }),
-  z.object({ status: z.literal('pending'), sequence: z.number() }),
-  z.object({
-    status: z.literal('failed'),
-    sequence: z.number(),
-    errorCode: errorBodySchema.shape.code,
-  }),
-]);
+const createSyncStateSchema = (): z.ZodType<SyncState> =>
+  z.discriminatedUnion('status', [
+    z.object({ status: z.literal('synced') }),
+    z.object({ status: z.literal('draft') }),
+    z.object({ status: z.literal('pending'), sequence: z.number() }),
+    z.object({
+      status: z.literal('failed'),
+      sequence: z.number(),
+      errorCode: errorBodySchema.shape.code,
+    }),
+  ]);
 
 export function getRecordKey({ kind, id }: EntityReference): string {
   return `${RECORD_KEY_PREFIX}${kind}:${id}`;
@@ -23,12 +25,14 @@ export function getRecordKey({ kind, id }: EntityReference): string {
 export function readRecords<Entity extends Identified>(
   storage: AccountStorage,
   kind: string,
-  entitySchema: z.ZodType<Entity>,
+  getEntitySchema: GetSchema<Entity>,
 ): EntityRecords<Entity> {
-  const recordSchema = z.object({ entity: entitySchema, sync: syncStateSchema });
+  let recordSchema: z.ZodType<EntityRecord<Entity>> | undefined;
+  const getRecordSchema: GetSchema<EntityRecord<Entity>> = () =>
+    (recordSchema ??= z.object({ entity: getEntitySchema(), sync: createSyncStateSchema() }));
   const records: Record<string, EntityRecord<Entity>> = {};
   for (const key of storage.listKeys(getRecordKey({ kind, id: '' }))) {
-    const record = storage.readValue(key, recordSchema);
+    const record = storage.readValue(key, getRecordSchema);
     if (record) records[record.entity.id] = record;
   }
   return records;
@@ -40,8 +44,8 @@ export function listRecordKeys(storage: AccountStorage): string[] {
 
 /** Returns the keys of the draft, pending and failed entities of every kind, registered or not. */
 export function listUnsyncedKeys(storage: AccountStorage): string[] {
-  const recordSchema = z.object({ sync: syncStateSchema });
+  const recordSchema = z.object({ sync: createSyncStateSchema() });
   return listRecordKeys(storage).filter(
-    (key) => storage.readValue(key, recordSchema)?.sync.status !== 'synced',
+    (key) => storage.readPartialValue(key, () => recordSchema)?.sync.status !== 'synced',
   );
 }

@@ -23,9 +23,9 @@ export function requeueSyncedRecords(storage: AccountStorage): void {
   const unsyncedKeys = new Set(listUnsyncedKeys(storage));
   const recordSchema = z.object({ entity: z.record(z.string(), z.unknown()), sync: z.unknown() });
   for (const key of listRecordKeys(storage)) {
-    const record = storage.readValue(key, recordSchema);
+    const record = storage.readPartialValue(key, () => recordSchema);
     if (!record) continue;
-    void storage.writeValue(key, {
+    void storage.writePartialValue(key, {
       // Only the kinds that are merged per field read `isBaseLost`.
       entity: { ...record.entity, isBaseLost: true },
       sync: unsyncedKeys.has(key) ? record.sync : REQUEUED,

@@ -1,4 +1,4 @@
-import { isTombstone } from '@rackmates/core/models/training';
+import { isTombstone } from '@rackmates/core/rules/tombstones';
 import { createEmitter, type Subscribe } from '../../utils/emitter';
 import type { Outbox } from './outbox';
 import type { EntityCollection, EntityKind, EntityRecord, Identified } from './types';

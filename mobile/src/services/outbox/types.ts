@@ -1,6 +1,6 @@
 import type { ErrorCode } from '@rackmates/core/models/errors';
-import type { z } from 'zod';
 import type { Subscribe } from '../../utils/emitter';
+import type { GetSchema } from '../storageFormat';
 
 /** Each queue sends one entity at a time, oldest first, and has its own backoff. */
 export type QueueName = 'training' | 'messages' | 'media';
@@ -33,7 +33,7 @@ export interface EntityKind<Entity extends Identified, Response = unknown> {
   /** Part of the storage key, so renaming it needs a migration. */
   name: string;
   queue: QueueName;
-  schema: z.ZodType<Entity>;
+  getSchema: GetSchema<Entity>;
   /** The user's name for the entity, such as "Workout: Push day". */
   describeEntity: (entity: Entity) => string;
   /** Must be idempotent. A 4xx `ApiError` fails the entity; any other rejection is retried. */

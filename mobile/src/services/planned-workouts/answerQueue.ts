@@ -29,7 +29,8 @@ export function createAnswerQueue(dependencies: AnswerQueueDependencies): Answer
   const collection = outbox.registerKind({
     name: 'plannedWorkoutAnswer',
     queue: 'training',
-    schema: z.lazy(() => newAnswerSchema.extend({ id: z.string(), plannedWorkoutId: idSchema })),
+    getSchema: () =>
+      z.lazy(() => newAnswerSchema.extend({ id: z.string(), plannedWorkoutId: idSchema })),
     describeEntity: ({ isIn }) => `Planned workout: ${isIn ? 'In' : 'Out'}`,
     sendEntity: ({ plannedWorkoutId, date, isIn, answeredAt }) =>
       apiClient

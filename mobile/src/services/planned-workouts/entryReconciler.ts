@@ -27,19 +27,21 @@ export interface EntryReconciler {
   stopReconciler: () => Promise<void>;
 }
 
-const writtenEntrySchema = z.object({
-  key: z.string(),
-  fingerprint: z.string(),
-  expiresAt: z.number(),
-  systemId: z.string(),
-});
+const createWrittenEntrySchema = () =>
+  z.object({
+    key: z.string(),
+    fingerprint: z.string(),
+    expiresAt: z.number(),
+    systemId: z.string(),
+  });
 
 export function createEntryReconciler(
   { storageKey, listEntries, isPermitted, removeEntry }: EntryTarget,
   storage: Pick<AccountStorage, 'readValue' | 'writeValue' | 'removeValue'>,
   getNow: () => number,
 ): EntryReconciler {
-  const storedEntries = storage.readValue(storageKey, z.array(writtenEntrySchema)) ?? [];
+  const storedEntries =
+    storage.readValue(storageKey, () => z.array(createWrittenEntrySchema())) ?? [];
   const writtenByKey = new Map(storedEntries.map((entry) => [entry.key, entry]));
   let isStopped = false;
 

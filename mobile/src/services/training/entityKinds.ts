@@ -7,16 +7,12 @@ import {
 import {
   PERSONAL_ENTITIES,
   type PersonalEntityBase,
-  type PersonalEntityKind,
 } from '@rackmates/core/models/personalEntities';
+import type { PersonalEntityKind } from '@rackmates/core/models/personalEntityKinds';
 import { editTimesSchema, type Edited } from '@rackmates/core/models/primitives';
 import { splitSchema, type Split } from '@rackmates/core/models/splits';
-import {
-  isTombstone,
-  tombstoneSchema,
-  trainingRoutes,
-  type Tombstone,
-} from '@rackmates/core/models/training';
+import { tombstoneSchema, trainingRoutes, type Tombstone } from '@rackmates/core/models/training';
+import { isTombstone } from '@rackmates/core/rules/tombstones';
 import { recordEdits, type Versioned } from '@rackmates/core/rules/fieldMerge';
 import { listExerciseIds } from '@rackmates/core/rules/programmes';
 import { z } from 'zod';
@@ -54,7 +50,7 @@ export function createCustomExerciseKind({ callRoute }: ApiClient): ReplicaKind<
   return {
     name: CUSTOM_EXERCISE_KIND,
     queue: 'training',
-    schema: customExerciseSchema.extend(editTimesSchema.shape),
+    getSchema: () => customExerciseSchema.extend(editTimesSchema.shape),
     prepareSave: addEditTimes,
     describeEntity: ({ name }) => `Exercise: ${name}`,
     sendEntity: ({ id, ...body }) =>
@@ -66,7 +62,7 @@ export function createPreferenceKind({ callRoute }: ApiClient): ReplicaKind<Exer
   return {
     name: 'exercisePreference',
     queue: 'training',
-    schema: exercisePreferenceSchema.extend(editTimesSchema.shape),
+    getSchema: () => exercisePreferenceSchema.extend(editTimesSchema.shape),
     prepareSave: addEditTimes,
     describeEntity: () => 'Exercise settings',
     listDependencies: ({ id }) => [getExerciseReference({ exerciseId: id })],
@@ -79,7 +75,7 @@ export function createSplitKind({ callRoute }: ApiClient): ReplicaKind<Split | T
   return {
     name: 'split',
     queue: 'training',
-    schema: z.union([splitSchema.extend(editTimesSchema.shape), tombstoneSchema]),
+    getSchema: () => z.union([splitSchema.extend(editTimesSchema.shape), tombstoneSchema]),
     prepareSave: (split, record) => (isTombstone(split) ? split : addEditTimes(split, record)),
     describeEntity: (split) => (isTombstone(split) ? 'Deleted split' : `Split: ${split.name}`),
     listDependencies: (split) =>
@@ -100,19 +96,22 @@ export function createPersonalEntityKind(
   kind: PersonalEntityKind,
   photoFiles: MediaFiles,
 ): ReplicaKind<PersonalEntityBase | Tombstone> {
-  const { label, hasImage, storedSchema, saveRoute, deleteRoute } = PERSONAL_ENTITIES[kind];
+  // Read on use, so that start-up builds no schema.
+  const getDefinition = () => PERSONAL_ENTITIES[kind];
   return {
     name: kind,
     queue: 'training',
-    schema: storedSchema,
+    getSchema: () => getDefinition().storedSchema,
     prepareSave: (entity, record) => (isTombstone(entity) ? entity : addEditTimes(entity, record)),
     describeEntity(entity) {
+      const { label } = getDefinition();
       if (isTombstone(entity)) return `Deleted ${label.toLowerCase()}`;
       return 'name' in entity ? `${label}: ${String(entity.name)}` : label;
     },
     listFileNames: (entity) =>
-      hasImage && !isTombstone(entity) ? [photoFiles.getFileName(entity.id)] : [],
+      getDefinition().hasImage && !isTombstone(entity) ? [photoFiles.getFileName(entity.id)] : [],
     async sendEntity(entity) {
+      const { hasImage, saveRoute, deleteRoute } = getDefinition();
       const params = { id: entity.id };
       if (isTombstone(entity)) return callRoute(deleteRoute, { params });
       // The upload is part of every attempt, because the server removes one that nothing refers to.

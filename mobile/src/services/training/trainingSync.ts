@@ -1,10 +1,10 @@
 import type { CustomExercise, ExercisePreference } from '@rackmates/core/models/exercises';
+import type { PersonalEntityBase } from '@rackmates/core/models/personalEntities';
 import {
   mapPersonalEntityKinds,
   PERSONAL_ENTITY_KINDS,
-  type PersonalEntityBase,
   type PersonalEntityKind,
-} from '@rackmates/core/models/personalEntities';
+} from '@rackmates/core/models/personalEntityKinds';
 import type { Split } from '@rackmates/core/models/splits';
 import type { Tombstone, TrainingBootstrap } from '@rackmates/core/models/training';
 import { createMediaFiles, type MediaFiles, type MediaFilesOptions } from '../cards/mediaFiles';

@@ -1,4 +1,4 @@
-import { createTombstone } from '@rackmates/core/models/training';
+import { createTombstone } from '@rackmates/core/rules/tombstones';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { isIdleWorkout } from '@rackmates/core/rules/autoFinish';
 import { listTickIds } from '@rackmates/core/rules/ticks';

@@ -1,9 +1,9 @@
 import {
-  createTombstone,
   trainingRoutes,
   type HistorySnapshot,
   type TrainingEvents,
 } from '@rackmates/core/models/training';
+import { createTombstone } from '@rackmates/core/rules/tombstones';
 import type { ApiClient } from '../apiClient';
 import type { Replica } from '../outbox/replica';
 import { ignoreNotFound } from '../requestErrors';

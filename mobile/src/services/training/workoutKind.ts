@@ -1,10 +1,6 @@
 import { idSchema } from '@rackmates/core/models/primitives';
-import {
-  createTombstone,
-  isTombstone,
-  tombstoneSchema,
-  trainingRoutes,
-} from '@rackmates/core/models/training';
+import { tombstoneSchema, trainingRoutes } from '@rackmates/core/models/training';
+import { createTombstone, isTombstone } from '@rackmates/core/rules/tombstones';
 import { workoutSchema, type Workout } from '@rackmates/core/models/workouts';
 import { listTicks } from '@rackmates/core/rules/ticks';
 import {
@@ -24,14 +20,14 @@ import { getExerciseReference } from './entityKinds';
 const WORKOUT_KIND = 'workout';
 
 /** An idle workout, unchanged, on which the server has yet to decide. */
-const autoFinishRequestSchema = workoutSchema
-  .pick({ id: true, revision: true })
-  .extend({ idleWorkout: workoutSchema });
-type AutoFinishRequest = z.infer<typeof autoFinishRequestSchema>;
+const createAutoFinishRequestSchema = () =>
+  workoutSchema.pick({ id: true, revision: true }).extend({ idleWorkout: workoutSchema });
+type AutoFinishRequest = z.infer<ReturnType<typeof createAutoFinishRequestSchema>>;
 
 /** A queued deletion names what the device had seen, so that the server spares any other tick. */
-const deletionSchema = tombstoneSchema.extend({ deletedIds: z.array(idSchema).optional() });
-type Deletion = z.infer<typeof deletionSchema>;
+const createDeletionSchema = () =>
+  tombstoneSchema.extend({ deletedIds: z.array(idSchema).optional() });
+type Deletion = z.infer<ReturnType<typeof createDeletionSchema>>;
 
 export type WorkoutEntity = Workout | AutoFinishRequest | Deletion;
 
@@ -103,7 +99,8 @@ export function createWorkoutKind(apiClient: ApiClient): ReplicaKind<WorkoutEnti
   return {
     name: WORKOUT_KIND,
     queue: 'training',
-    schema: z.union([workoutSchema, autoFinishRequestSchema, deletionSchema]),
+    getSchema: () =>
+      z.union([workoutSchema, createAutoFinishRequestSchema(), createDeletionSchema()]),
     describeEntity(entity) {
       const workout = getSavedWorkout(entity);
       return workout ? `Workout: ${workout.name}` : 'Deleted workout';

@@ -1,10 +1,10 @@
-import type { z } from 'zod';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import type { AccountStorage } from '../../services/accountStorage';
+import type { GetSchema } from '../../services/storageFormat';
 
 interface Persistence<State> {
   key: string;
-  schema: z.ZodType<State>;
+  getSchema: GetSchema<State>;
 }
 
 const stateLoaders: (() => void)[] = [];
@@ -22,7 +22,7 @@ export function createAccountStore<State extends object>(
   let loadedState = initialState;
   const loadState = (): void => {
     const storedState =
-      persistence && accountStorage?.readValue(persistence.key, persistence.schema);
+      persistence && accountStorage?.readValue(persistence.key, persistence.getSchema);
     loadedState = { ...(storedState ?? initialState) };
     store.setState(loadedState, true);
   };

@@ -15,9 +15,10 @@ import type { AccountSession } from './accountSession';
 import { getSession } from './accountSession';
 import { applyUser, getCurrentUser, useAuthStore } from './authStore';
 
-const queuedUpdateSchema = z.object({ id: z.string(), changes: profileUpdateSchema });
+const createQueuedUpdateSchema = () => z.object({ id: z.string(), changes: profileUpdateSchema });
 
-let profileUpdates: EntityCollection<z.infer<typeof queuedUpdateSchema>> | undefined;
+let profileUpdates:
+  EntityCollection<z.infer<ReturnType<typeof createQueuedUpdateSchema>>> | undefined;
 
 function getPendingChanges(): ProfileChanges | undefined {
   return profileUpdates?.getRecords()[getCurrentUser().id]?.entity.changes;
@@ -68,7 +69,7 @@ export function startProfileSync(session: AccountSession, refreshUser: () => voi
   profileUpdates = getSession().outbox.registerKind({
     name: PROFILE_UPDATE_KIND,
     queue: 'training',
-    schema: queuedUpdateSchema,
+    getSchema: createQueuedUpdateSchema,
     describeEntity: () => 'Settings',
     sendEntity: ({ changes }) => sendChanges(changes),
     onAcknowledged: applyUser,

@@ -1,8 +1,8 @@
 import type { AccountSession } from '../account/accountSession';
-import { refetchChallenges } from './challengeQueries';
+import { invitationsQuery, refetchChallenges } from './challengeQueries';
 
 export function startChallenges(session: AccountSession): void {
-  // The tab badge keeps the invitations mounted, so they are refetched only when they can have changed.
+  invitationsQuery.followBootstraps(session);
   session.onServerEvent('challenge:update', ({ opponentId }) =>
     refetchChallenges({ includesInvitations: opponentId === session.userId }),
   );

@@ -22,7 +22,7 @@ export interface MessageDraft extends DraftText, Omit<DraftAttachments, 'mention
 
 const useMessageDraftsStore = createAccountStore<Record<string, string | undefined>>(
   {},
-  { key: UNFINISHED_WORK_KEYS.messageDrafts, schema: z.record(z.string(), z.string()) },
+  { key: UNFINISHED_WORK_KEYS.messageDrafts, getSchema: () => z.record(z.string(), z.string()) },
 );
 /** An edit covers the composer's unsent draft, which returns after it. */
 const useEditDraftsStore = createAccountStore<Record<string, MessageDraft | undefined>>({});

@@ -4,16 +4,16 @@ import { createAccountStore } from '../account/accountStore';
 import { syncNotificationGroup } from '../notifications/notificationLog';
 import { useBootstrapStore } from '../sync/bootstrapStore';
 
-const stateSchema = z.object({
-  removals: z.array(crewRemovalSchema),
-  dismissedIds: z.array(z.string()),
-});
+const createStateSchema = () =>
+  z.object({
+    removals: z.array(crewRemovalSchema),
+    dismissedIds: z.array(z.string()),
+  });
 
 /** The crews that recently removed the user. */
-export const useCrewRemovalsStore = createAccountStore<z.infer<typeof stateSchema>>(
-  { removals: [], dismissedIds: [] },
-  { key: 'crewRemovals', schema: stateSchema },
-);
+export const useCrewRemovalsStore = createAccountStore<
+  z.infer<ReturnType<typeof createStateSchema>>
+>({ removals: [], dismissedIds: [] }, { key: 'crewRemovals', getSchema: createStateSchema });
 
 export function getRemovalId({ crewId, removedAt }: CrewRemoval): string {
   return `removal:${crewId}:${removedAt}`;

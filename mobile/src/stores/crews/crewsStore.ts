@@ -10,7 +10,7 @@ import { defineWorkingSetQuery, useWorkingSet } from '../sync/workingSetQuery';
 /** The user's crews, in the order in which they were joined. */
 export const crewsQuery = defineWorkingSetQuery({
   storageKey: 'crews',
-  schema: z.object({ crews: z.array(crewSchema) }),
+  getSchema: () => z.object({ crews: z.array(crewSchema) }),
   emptyData: { crews: [] },
   selectFromBootstrap: ({ crews }) => ({ crews }),
   fetchData: async () => ({ crews: await getServices().apiClient.callRoute(crewRoutes.listCrews) }),

@@ -13,7 +13,7 @@ import { defineWorkingSetQuery, useWorkingSet } from '../sync/workingSetQuery';
 
 export const inventoryQuery = defineWorkingSetQuery<Inventory>({
   storageKey: 'inventory',
-  schema: inventorySchema,
+  getSchema: () => inventorySchema,
   emptyData: { drops: [], ownedItemIds: [...STARTER_ITEM_IDS], revision: 0 },
   selectFromBootstrap: ({ drops }) => drops.inventory,
   fetchData: () => getServices().apiClient.callRoute(dropRoutes.getInventory),

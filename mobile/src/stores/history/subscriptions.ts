@@ -15,6 +15,7 @@ import { createRetryingTask } from '../../services/retryingTask';
 import type { AccountSession } from '../account/accountSession';
 import { getCrews } from '../crews/crewsStore';
 import { useSplitsStore } from '../splits/splitsStore';
+import { runAfterLaunch } from '../sync/launchStore';
 import { invalidateRoutes } from '../sync/queries';
 import {
   storePerformances,
@@ -140,12 +141,12 @@ export function startHistory(session: AccountSession): void {
     downloadChanges();
   }
 
-  const startTimer = setTimeout(startBackgroundWork, BACKGROUND_START_DELAY_MS);
+  const cancelTimer = runAfterLaunch(startBackgroundWork, BACKGROUND_START_DELAY_MS);
   const unsubscribe = queryClient.getQueryCache().subscribe(({ query }) => {
     if (query.state.status === 'success') startBackgroundWork();
   });
   function cancelStart(): void {
-    clearTimeout(startTimer);
+    cancelTimer();
     unsubscribe();
   }
   session.onStop(cancelStart);

@@ -28,12 +28,18 @@ type StoredRecords = Pick<RecordsBootstrap, 'records' | 'workoutCount'>;
 
 const usePerformancesStore = createAccountStore<{ performances: ExercisePerformance[] }>(
   { performances: [] },
-  { key: 'lastTime', schema: z.object({ performances: z.array(exercisePerformanceSchema) }) },
+  {
+    key: 'lastTime',
+    getSchema: () => z.object({ performances: z.array(exercisePerformanceSchema) }),
+  },
 );
 
 export const useStoredRecordsStore = createAccountStore<StoredRecords>(
   { records: [], workoutCount: 0 },
-  { key: 'records', schema: recordsBootstrapSchema.pick({ records: true, workoutCount: true }) },
+  {
+    key: 'records',
+    getSchema: () => recordsBootstrapSchema.pick({ records: true, workoutCount: true }),
+  },
 );
 
 /** In one order, equal lists from the two sources cause no write and no render. */

@@ -5,23 +5,27 @@ import { UNFINISHED_WORK_KEYS } from '../../services/accountCleanup';
 import { createAccountStore } from '../account/accountStore';
 
 /** With the stored file, everything needed to parse it to the same workouts again. */
-const importJobSchema = z.object({
-  importId: z.string(),
-  fileName: z.string(),
-  sheetIndex: z.number().optional(),
-  options: historyOptionsSchema,
-  /** The user's changes to the matches, by `getMappingKey`. `null` keeps a custom exercise. */
-  mapping: z.record(z.string(), z.string().nullable()),
-  workoutCount: z.number(),
-  /** The workouts, oldest first, that the server has acknowledged. */
-  uploadedCount: z.number(),
-});
-export type ImportJob = z.infer<typeof importJobSchema>;
+const createImportJobSchema = () =>
+  z.object({
+    importId: z.string(),
+    fileName: z.string(),
+    sheetIndex: z.number().optional(),
+    options: historyOptionsSchema,
+    /** The user's changes to the matches, by `getMappingKey`. `null` keeps a custom exercise. */
+    mapping: z.record(z.string(), z.string().nullable()),
+    workoutCount: z.number(),
+    /** The workouts, oldest first, that the server has acknowledged. */
+    uploadedCount: z.number(),
+  });
+export type ImportJob = z.infer<ReturnType<typeof createImportJobSchema>>;
 
 /** The upload that is running or was interrupted. */
 export const useImportJobStore = createAccountStore<{ job: ImportJob | null }>(
   { job: null },
-  { key: UNFINISHED_WORK_KEYS.importJob, schema: z.object({ job: importJobSchema.nullable() }) },
+  {
+    key: UNFINISHED_WORK_KEYS.importJob,
+    getSchema: () => z.object({ job: createImportJobSchema().nullable() }),
+  },
 );
 
 export function getMappingKey({ exerciseId, draft }: HistoryExercise): string {

@@ -14,18 +14,19 @@ import { prefillBlocks } from '../workout/workoutPrefill';
 import { saveWorkout } from '../workout/workoutsStore';
 import { useLiveWorkoutsStore } from './liveWorkoutsStore';
 
-const joinSchema = z.object({
-  workoutId: idSchema,
-  sourceWorkoutId: idSchema,
-  /** Each exercise of the source is copied once, so that one which the user deleted stays deleted. */
-  copiedExerciseIds: z.array(z.string()),
-});
-type Join = z.infer<typeof joinSchema>;
+const createJoinSchema = () =>
+  z.object({
+    workoutId: idSchema,
+    sourceWorkoutId: idSchema,
+    /** Each exercise of the source is copied once, so that one which the user deleted stays deleted. */
+    copiedExerciseIds: z.array(z.string()),
+  });
+type Join = z.infer<ReturnType<typeof createJoinSchema>>;
 
 /** Only the device that joined holds this, so that two devices do not both copy an exercise. */
 const useJoinedWorkoutStore = createAccountStore<{ join: Join | null }>(
   { join: null },
-  { key: 'joinedWorkout', schema: z.object({ join: joinSchema.nullable() }) },
+  { key: 'joinedWorkout', getSchema: () => z.object({ join: createJoinSchema().nullable() }) },
 );
 
 const listItemExerciseIds = ({ items }: Pick<WorkoutTemplate, 'items'>): string[] =>

@@ -10,19 +10,21 @@ import { withdrawNotification } from './presentation';
 /** Exceeds `MAX_UNREAD_COUNT`, since a deletion brings an older message back among the unread. */
 const MAX_SEQUENCES_PER_THREAD = 2 * MAX_UNREAD_COUNT;
 
-const notifiedMessageSchema = z.object({ sequence: z.number(), editedAt: z.number().optional() });
-type NotifiedMessage = z.infer<typeof notifiedMessageSchema>;
+const createNotifiedMessageSchema = () =>
+  z.object({ sequence: z.number(), editedAt: z.number().optional() });
+type NotifiedMessage = z.infer<ReturnType<typeof createNotifiedMessageSchema>>;
 
-const logSchema = z.object({
-  /** The message that each thread's notification shows, which outlives the process. */
-  notifiedMessagesByThreadId: z.record(z.string(), notifiedMessageSchema),
-  sequencesByThreadId: z.record(z.string(), z.array(z.number())),
-  idsByGroup: z.record(z.string(), z.array(z.string())),
-});
+const createLogSchema = () =>
+  z.object({
+    /** The message that each thread's notification shows, which outlives the process. */
+    notifiedMessagesByThreadId: z.record(z.string(), createNotifiedMessageSchema()),
+    sequencesByThreadId: z.record(z.string(), z.array(z.number())),
+    idsByGroup: z.record(z.string(), z.array(z.string())),
+  });
 
-const logStore = createAccountStore<z.infer<typeof logSchema>>(
+const logStore = createAccountStore<z.infer<ReturnType<typeof createLogSchema>>>(
   { notifiedMessagesByThreadId: {}, sequencesByThreadId: {}, idsByGroup: {} },
-  { key: 'notificationLog', schema: logSchema },
+  { key: 'notificationLog', getSchema: createLogSchema },
 );
 
 export function isMessageHandled(threadId: string, sequence: number): boolean {

@@ -8,22 +8,22 @@ import { createAccountStore } from '../account/accountStore';
 import { getCurrentUser } from '../account/authStore';
 import { listCustomExercises } from '../exercises/exercisesStore';
 
-const planDraftStateSchema = z.object({
-  draft: planDraftSchema.nullable(),
-  /** The draft as it was before its last page, to which a retake returns. */
-  previousDraft: planDraftSchema.nullish(),
-  /** The user has not changed the draft since its last page. */
-  isUnedited: z.boolean().optional(),
-});
+const createPlanDraftStateSchema = () =>
+  z.object({
+    draft: planDraftSchema.nullable(),
+    /** The draft as it was before its last page, to which a retake returns. */
+    previousDraft: planDraftSchema.nullish(),
+    /** The user has not changed the draft since its last page. */
+    isUnedited: z.boolean().optional(),
+  });
 
 /** Both stores persist, so that a review or typed text survives leaving the screen and a restart. */
-export const usePlanDraftStore = createAccountStore<z.infer<typeof planDraftStateSchema>>(
-  { draft: null },
-  { key: UNFINISHED_WORK_KEYS.planDraft, schema: planDraftStateSchema },
-);
+export const usePlanDraftStore = createAccountStore<
+  z.infer<ReturnType<typeof createPlanDraftStateSchema>>
+>({ draft: null }, { key: UNFINISHED_WORK_KEYS.planDraft, getSchema: createPlanDraftStateSchema });
 export const usePlanTextStore = createAccountStore(
   { text: '' },
-  { key: UNFINISHED_WORK_KEYS.planText, schema: z.object({ text: z.string() }) },
+  { key: UNFINISHED_WORK_KEYS.planText, getSchema: () => z.object({ text: z.string() }) },
 );
 
 export function updatePlanDraft(update: (draft: PlanDraft) => PlanDraft): void {

@@ -19,7 +19,7 @@ const useCalendarChoicesStore = createAccountStore<{ plannedWorkoutIds: string[]
   { plannedWorkoutIds: [] },
   {
     key: DEVICE_SETTING_KEYS.calendarChoices,
-    schema: z.object({ plannedWorkoutIds: z.array(z.string()) }),
+    getSchema: () => z.object({ plannedWorkoutIds: z.array(z.string()) }),
   },
 );
 

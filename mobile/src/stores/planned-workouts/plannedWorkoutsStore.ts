@@ -17,7 +17,7 @@ export interface PlannedWorkoutList {
 /** The server's state. */
 export const plannedWorkoutsQuery = defineWorkingSetQuery<PlannedWorkoutList>({
   storageKey: 'plannedWorkouts',
-  schema: z.object({ plannedWorkouts: z.array(plannedWorkoutSchema) }),
+  getSchema: () => z.object({ plannedWorkouts: z.array(plannedWorkoutSchema) }),
   emptyData: { plannedWorkouts: [] },
   selectFromBootstrap: ({ plannedWorkouts = [] }) => ({ plannedWorkouts }),
   fetchData: () => getServices().apiClient.callRoute(plannedWorkoutRoutes.listPlannedWorkouts),

@@ -9,8 +9,9 @@ import { selectLatestRevision } from '../../utils/revisions';
 import { applyUser } from '../account/authStore';
 import { defineWorkingSetQuery, useWorkingSet } from '../sync/workingSetQuery';
 
-const stateSchema = z.object({ blockedUsers: z.array(publicUserSchema), revision: z.number() });
-type BlockedUsersState = z.infer<typeof stateSchema>;
+const createStateSchema = () =>
+  z.object({ blockedUsers: z.array(publicUserSchema), revision: z.number() });
+type BlockedUsersState = z.infer<ReturnType<typeof createStateSchema>>;
 
 const selectBlockedUsers = ({ user, blockedUsers }: AccountBootstrap): BlockedUsersState => ({
   blockedUsers,
@@ -20,7 +21,7 @@ const selectBlockedUsers = ({ user, blockedUsers }: AccountBootstrap): BlockedUs
 /** Its route also returns the profile, so a refetch refreshes both. */
 export const blockedUsersQuery = defineWorkingSetQuery<BlockedUsersState>({
   storageKey: 'blockedUsers',
-  schema: stateSchema,
+  getSchema: createStateSchema,
   emptyData: { blockedUsers: [], revision: 0 },
   selectFromBootstrap: ({ account }) => selectBlockedUsers(account),
   async fetchData() {

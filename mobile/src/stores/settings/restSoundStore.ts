@@ -4,5 +4,5 @@ import { createAccountStore } from '../account/accountStore';
 
 export const useRestSoundStore = createAccountStore(
   { isEnabled: true },
-  { key: DEVICE_SETTING_KEYS.restSound, schema: z.object({ isEnabled: z.boolean() }) },
+  { key: DEVICE_SETTING_KEYS.restSound, getSchema: () => z.object({ isEnabled: z.boolean() }) },
 );

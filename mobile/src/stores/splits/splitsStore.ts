@@ -1,5 +1,6 @@
 import type { Split, SplitItem } from '@rackmates/core/models/splits';
-import { createTombstone, isTombstone, type Tombstone } from '@rackmates/core/models/training';
+import type { Tombstone } from '@rackmates/core/models/training';
+import { createTombstone, isTombstone } from '@rackmates/core/rules/tombstones';
 import type { WorkoutBlock } from '@rackmates/core/models/workouts';
 import { listItems } from '@rackmates/core/rules/programmes';
 import { getNextUpdatedAt } from '@rackmates/core/rules/timestamps';

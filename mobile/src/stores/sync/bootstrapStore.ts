@@ -8,7 +8,7 @@ import { createAccountStore } from '../account/accountStore';
 /** Until `hasLoaded`, an empty store means "not downloaded yet" rather than "none". */
 export const useBootstrapStore = createAccountStore(
   { hasLoaded: false },
-  { key: 'bootstrap', schema: z.object({ hasLoaded: z.boolean() }) },
+  { key: 'bootstrap', getSchema: () => z.object({ hasLoaded: z.boolean() }) },
 );
 
 /** Not persisted, so that each start of the app begins with the loading state. */

@@ -3,6 +3,7 @@ import { createRetryingTask } from '../../services/retryingTask';
 import type { AccountSession } from '../account/accountSession';
 import { refreshBootstrap } from './bootstrapStore';
 import { useConnectionStore } from './connectionStore';
+import { runAfterLaunch } from './launchStore';
 import { restartQueries } from './queries';
 
 /** Keeps the socket connected, and refreshes server data whenever events may have been missed. */
@@ -24,7 +25,7 @@ export function startConnection(session: AccountSession): void {
   }
 
   // The first screen renders from device storage before any network code runs.
-  const startTimer = setTimeout(() => {
+  const cancelStart = runAfterLaunch(() => {
     connectAndRefresh();
     session.onStop(
       networkMonitor.onNetworkChange((hasNetwork) =>
@@ -33,7 +34,7 @@ export function startConnection(session: AccountSession): void {
     );
   });
   session.onStop(() => {
-    clearTimeout(startTimer);
+    cancelStart();
     bootstrapTask.stopRuns();
     socketClient.disconnect();
   });

@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand';
 import { getServices } from '../../services/appServices';
 import type { AccountSession } from '../account/accountSession';
+import { runAfterLaunch } from './launchStore';
 import { useSyncStatusStore, type SyncStatus } from './syncStatusStore';
 
 function mirrorStatus<Status extends Partial<SyncStatus>>(
@@ -17,14 +18,13 @@ export function startOutbox(session: AccountSession): void {
   const { outbox } = session;
   const flushOutbox = (): void => void outbox.flushQueues();
   // The first screen renders before any request is built.
-  const startTimer = setTimeout(flushOutbox);
+  session.onStop(runAfterLaunch(flushOutbox));
   session.onConnectionChange((isConnected) => isConnected && flushOutbox());
   session.onForeground(flushOutbox);
   // REST can work on a network that blocks WebSockets.
   session.onStop(
     getServices().networkMonitor.onNetworkChange((hasNetwork) => hasNetwork && flushOutbox()),
   );
-  session.onStop(() => clearTimeout(startTimer));
   mirrorStatus(session, getServices().upgradeStatusStore);
   mirrorStatus(session, outbox.statusStore);
   mirrorStatus(session, session.storage.statusStore);

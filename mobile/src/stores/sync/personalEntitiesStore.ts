@@ -1,13 +1,15 @@
 import { ApiError } from '@rackmates/core/models/errors';
 import {
-  mapPersonalEntityKinds,
   PERSONAL_ENTITIES,
-  PERSONAL_ENTITY_KINDS,
   type PersonalEntity,
   type PersonalEntityBase,
-  type PersonalEntityKind,
 } from '@rackmates/core/models/personalEntities';
-import { createTombstone, isTombstone } from '@rackmates/core/models/training';
+import {
+  mapPersonalEntityKinds,
+  PERSONAL_ENTITY_KINDS,
+  type PersonalEntityKind,
+} from '@rackmates/core/models/personalEntityKinds';
+import { createTombstone, isTombstone } from '@rackmates/core/rules/tombstones';
 import { getNextUpdatedAt } from '@rackmates/core/rules/timestamps';
 import { getNow } from '../../services/appServices';
 import { getSession, type AccountSession } from '../account/accountSession';

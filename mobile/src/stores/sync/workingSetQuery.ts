@@ -1,18 +1,19 @@
 import type { Bootstrap } from '@rackmates/core/models/bootstrap';
 import type { Query } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
-import type { z } from 'zod';
 import { computeRetryDelayMs, computeServerDelayMs } from '../../services/backoff';
+import type { GetSchema } from '../../services/storageFormat';
 import type { Unsubscribe } from '../../utils/emitter';
 import { getSession, type AccountSession } from '../account/accountSession';
 import { onBootstrapRequest, useBootstrapStore } from './bootstrapStore';
 
 interface WorkingSetDefinition<Data> {
   storageKey: string;
-  schema: z.ZodType<Data>;
+  getSchema: GetSchema<Data>;
   /** The data until the device's first download. */
   emptyData: Data;
-  selectFromBootstrap: (bootstrap: Bootstrap) => Data;
+  /** Without it, the data is fetched after each bootstrap. */
+  selectFromBootstrap?: (bootstrap: Bootstrap) => Data;
   fetchData: () => Promise<Data>;
 }
 
@@ -34,7 +35,7 @@ export interface WorkingSetQuery<Data> {
 
 export function defineWorkingSetQuery<Data>({
   storageKey,
-  schema,
+  getSchema,
   emptyData,
   selectFromBootstrap,
   fetchData,
@@ -48,7 +49,7 @@ export function defineWorkingSetQuery<Data>({
     query = queryClient.getQueryCache().build<Data>(queryClient, {
       queryKey: [storageKey],
       queryFn: fetchData,
-      initialData: storage.readValue(storageKey, schema) ?? emptyData,
+      initialData: storage.readValue(storageKey, getSchema) ?? emptyData,
       gcTime: Infinity,
       // Sign-out clears the cache, which ends the retries.
       retry: () => queryClient.getQueryState([storageKey]) !== undefined,
@@ -97,6 +98,7 @@ export function defineWorkingSetQuery<Data>({
         });
     },
     followBootstraps(session) {
+      if (!selectFromBootstrap) return session.onBootstrap(() => refetchData());
       let stateAtRequest: unknown;
       session.onStop(onBootstrapRequest(() => (stateAtRequest = getQuery(session).state)));
       session.onBootstrap((bootstrap) => {

@@ -10,16 +10,19 @@ import { getWorkout, type WorkoutChange } from '../workout/workoutsStore';
 const MAX_REMOVAL_COUNT = 10;
 
 /** `workout` is as it was before `setIds` were deleted, discarded or given another exercise. */
-const removalSchema = z.object({
-  workout: workoutSchema,
-  setIds: z.array(idSchema),
-  removedAt: timestampSchema,
-});
+const createRemovalSchema = () =>
+  z.object({
+    workout: workoutSchema,
+    setIds: z.array(idSchema),
+    removedAt: timestampSchema,
+  });
 
 /** A watch that is out of range still shows these sets, and its command names nothing but the set. */
-const useRemovalsStore = createAccountStore<{ removals: z.infer<typeof removalSchema>[] }>(
+const useRemovalsStore = createAccountStore<{
+  removals: z.infer<ReturnType<typeof createRemovalSchema>>[];
+}>(
   { removals: [] },
-  { key: 'watchRemovals', schema: z.object({ removals: z.array(removalSchema) }) },
+  { key: 'watchRemovals', getSchema: () => z.object({ removals: z.array(createRemovalSchema()) }) },
 );
 
 export function retainRemovedSets({ previous, current }: WorkoutChange): void {

@@ -23,15 +23,16 @@ import { applyWatchTick, retainIdleWorkout } from './watchTicks';
 
 const MAX_HANDLED_COMMAND_COUNT = 100;
 
-const watchStateSchema = z.object({
-  isEnabled: z.boolean(),
-  /** Without these, a duplicate command would tick a set again that the lifter has since unticked. */
-  handledCommandIds: z.array(z.string()),
-});
+const createWatchStateSchema = () =>
+  z.object({
+    isEnabled: z.boolean(),
+    /** Without these, a duplicate command would tick a set again that the lifter has since unticked. */
+    handledCommandIds: z.array(z.string()),
+  });
 
-export const useWatchStore = createAccountStore<z.infer<typeof watchStateSchema>>(
+export const useWatchStore = createAccountStore<z.infer<ReturnType<typeof createWatchStateSchema>>>(
   { isEnabled: false, handledCommandIds: [] },
-  { key: DEVICE_SETTING_KEYS.watch, schema: watchStateSchema },
+  { key: DEVICE_SETTING_KEYS.watch, getSchema: createWatchStateSchema },
 );
 
 function sendContext(isEnabled: boolean): void {

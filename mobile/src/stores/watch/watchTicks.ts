@@ -16,7 +16,7 @@ import { findCopyBeforeRemoval } from './removedSets';
 /** Auto-finish runs when the app opens, just before the system delivers the watch's queued ticks. */
 const useIdleCopyStore = createAccountStore<{ idleCopy: Workout | null }>(
   { idleCopy: null },
-  { key: 'watchIdleCopy', schema: z.object({ idleCopy: workoutSchema.nullable() }) },
+  { key: 'watchIdleCopy', getSchema: () => z.object({ idleCopy: workoutSchema.nullable() }) },
 );
 
 /** Keeps the latest idle workout as it was before auto-finish. */

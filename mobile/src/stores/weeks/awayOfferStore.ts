@@ -6,7 +6,7 @@ const stateSchema = z.object({ missedWeekStartsByCrewId: z.record(z.string(), z.
 /** The reset after which the owner declined to allow away weeks. A later reset offers them again. */
 export const useAwayOfferStore = createAccountStore<z.infer<typeof stateSchema>>(
   { missedWeekStartsByCrewId: {} },
-  { key: 'declinedAwayOffers', schema: stateSchema },
+  { key: 'declinedAwayOffers', getSchema: () => stateSchema },
 );
 
 export function declineAwayOffer(crewId: string, missedWeekStart: string): void {

@@ -6,7 +6,7 @@ const NO_AWAY_WEEKS: AwayWeeks = { weekStarts: [] };
 
 export const awayWeeksQuery = defineWorkingSetQuery<AwayWeeks>({
   storageKey: 'awayWeeks',
-  schema: awayWeeksSchema,
+  getSchema: () => awayWeeksSchema,
   emptyData: NO_AWAY_WEEKS,
   selectFromBootstrap: ({ awayWeeks }) => awayWeeks ?? NO_AWAY_WEEKS,
   fetchData: () => getServices().apiClient.callRoute(awayWeekRoutes.listAwayWeeks),

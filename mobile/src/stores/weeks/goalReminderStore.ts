@@ -15,7 +15,7 @@ import { weeksQuery } from './weeksStore';
 /** A setting of this device, like the notification permission that it depends on. */
 export const useGoalReminderStore = createAccountStore(
   { isEnabled: false },
-  { key: DEVICE_SETTING_KEYS.goalReminder, schema: z.object({ isEnabled: z.boolean() }) },
+  { key: DEVICE_SETTING_KEYS.goalReminder, getSchema: () => z.object({ isEnabled: z.boolean() }) },
 );
 
 const isReminderEnabled = (): boolean => useGoalReminderStore.getState().isEnabled;

@@ -11,7 +11,7 @@ const NO_NUDGES: RecentNudges = { nudges: [] };
 
 export const nudgesQuery = defineWorkingSetQuery<RecentNudges>({
   storageKey: 'nudges',
-  schema: recentNudgesSchema,
+  getSchema: () => recentNudgesSchema,
   emptyData: NO_NUDGES,
   selectFromBootstrap: ({ nudges }) => nudges ?? NO_NUDGES,
   fetchData: () => getServices().apiClient.callRoute(nudgeRoutes.listNudges),

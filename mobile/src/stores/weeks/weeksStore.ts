@@ -8,8 +8,8 @@ import { crewsQuery, getCrews } from '../crews/crewsStore';
 import { defineWorkingSetQuery, useWorkingSet } from '../sync/workingSetQuery';
 
 /** `statuses` is keyed by crew id. */
-const weeksSchema = z.object({ statuses: z.record(z.string(), weekStatusSchema) });
-type Weeks = z.infer<typeof weeksSchema>;
+const createWeeksSchema = () => z.object({ statuses: z.record(z.string(), weekStatusSchema) });
+type Weeks = z.infer<ReturnType<typeof createWeeksSchema>>;
 
 const NO_WEEKS: Weeks = { statuses: {} };
 
@@ -34,7 +34,7 @@ async function fetchWeeks(): Promise<Weeks> {
 
 export const weeksQuery = defineWorkingSetQuery<Weeks>({
   storageKey: 'weeks',
-  schema: weeksSchema,
+  getSchema: createWeeksSchema,
   emptyData: NO_WEEKS,
   selectFromBootstrap: ({ weeks }) => weeks.statuses.reduce(addStatus, NO_WEEKS),
   fetchData: fetchWeeks,
@@ -42,7 +42,7 @@ export const weeksQuery = defineWorkingSetQuery<Weeks>({
 
 const useSelectedCrewStore = createAccountStore<{ selectedCrewId: string | null }>(
   { selectedCrewId: null },
-  { key: 'selectedCrew', schema: z.object({ selectedCrewId: z.string().nullable() }) },
+  { key: 'selectedCrew', getSchema: () => z.object({ selectedCrewId: z.string().nullable() }) },
 );
 
 /** Returns the last selected crew while the user is in it, else their first; `null` without a crew. */

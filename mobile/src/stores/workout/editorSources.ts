@@ -25,7 +25,7 @@ export function createActiveWorkoutSource(workoutId: string): WorkoutSource {
  */
 const useWorkoutDraftsStore = createAccountStore<Record<string, Workout>>(
   {},
-  { key: UNFINISHED_WORK_KEYS.workoutDrafts, schema: z.record(z.string(), workoutSchema) },
+  { key: UNFINISHED_WORK_KEYS.workoutDrafts, getSchema: () => z.record(z.string(), workoutSchema) },
 );
 
 export function createDraftSource(draftKey: string, baseWorkout: Workout): WorkoutSource {

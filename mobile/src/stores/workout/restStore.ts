@@ -6,19 +6,20 @@ import { getNow } from '../../services/appServices';
 import { createAccountStore } from '../account/accountStore';
 
 /** Holds the end time instead of a count, so that suspension and restarts lose no time. */
-const restTimerSchema = z.object({
-  workoutId: idSchema,
-  /** The set whose tick started the timer. */
-  setId: idSchema,
-  startedAt: timestampSchema,
-  endsAt: timestampSchema,
-});
-export type RestTimer = z.infer<typeof restTimerSchema>;
+const createRestTimerSchema = () =>
+  z.object({
+    workoutId: idSchema,
+    /** The set whose tick started the timer. */
+    setId: idSchema,
+    startedAt: timestampSchema,
+    endsAt: timestampSchema,
+  });
+export type RestTimer = z.infer<ReturnType<typeof createRestTimerSchema>>;
 
 /** `timer` becomes `null` at zero, on Skip, and when its workout ends. */
 export const useRestStore = createAccountStore<{ timer: RestTimer | null }>(
   { timer: null },
-  { key: 'restTimer', schema: z.object({ timer: restTimerSchema.nullable() }) },
+  { key: 'restTimer', getSchema: () => z.object({ timer: createRestTimerSchema().nullable() }) },
 );
 
 interface RestCountdown {

@@ -4,18 +4,22 @@ import { z } from 'zod';
 import { createAccountStore } from '../account/accountStore';
 
 /** Holds the start time instead of a count, so that it runs on through Minimise and restarts. */
-const stopwatchSchema = z.object({
-  setId: idSchema,
-  startedAt: timestampSchema,
-  /** The set as the stopwatch found it, by which a change from another device is detected. */
-  initialSet: setEntrySchema.pick({ durationSec: true, done: true }),
-});
+const createStopwatchSchema = () =>
+  z.object({
+    setId: idSchema,
+    startedAt: timestampSchema,
+    /** The set as the stopwatch found it, by which a change from another device is detected. */
+    initialSet: setEntrySchema.pick({ durationSec: true, done: true }),
+  });
 
 export const useStopwatchStore = createAccountStore<{
-  stopwatch: z.infer<typeof stopwatchSchema> | null;
+  stopwatch: z.infer<ReturnType<typeof createStopwatchSchema>> | null;
 }>(
   { stopwatch: null },
-  { key: 'stopwatch', schema: z.object({ stopwatch: stopwatchSchema.nullable() }) },
+  {
+    key: 'stopwatch',
+    getSchema: () => z.object({ stopwatch: createStopwatchSchema().nullable() }),
+  },
 );
 
 /** Returns `undefined` unless the stopwatch is timing `setId`. */

@@ -3,7 +3,7 @@ import type { ExportedRow } from '@rackmates/core/models/exports';
 import {
   PERSONAL_ENTITY_KINDS,
   type PersonalEntityKind,
-} from '@rackmates/core/models/personalEntities';
+} from '@rackmates/core/models/personalEntityKinds';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import type { DB } from '../../infrastructure/database/schema';

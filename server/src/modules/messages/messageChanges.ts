@@ -1,4 +1,5 @@
-import type { Message, MessageChangeEvent, NewMessage } from '@rackmates/core/models/messages';
+import type { Message, NewMessage } from '@rackmates/core/models/messages';
+import type { MessageChangeEvent } from '@rackmates/core/models/messageChangeEvents';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { LockedThread } from './threadRepository';
 import { deleteAllReactions, upsertMessages } from './writeRepository';

@@ -1,8 +1,7 @@
-import type {
-  PersonalEntityBase,
-  PersonalEntityKind,
-} from '@rackmates/core/models/personalEntities';
-import { createTombstone, isTombstone, type Tombstone } from '@rackmates/core/models/training';
+import type { PersonalEntityBase } from '@rackmates/core/models/personalEntities';
+import type { PersonalEntityKind } from '@rackmates/core/models/personalEntityKinds';
+import type { Tombstone } from '@rackmates/core/models/training';
+import { createTombstone, isTombstone } from '@rackmates/core/rules/tombstones';
 import type { Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import type { PersonalEntities } from '../../infrastructure/database/schema';

@@ -1,4 +1,5 @@
-import { PERSONAL_ENTITIES, PERSONAL_ENTITY_KINDS } from '@rackmates/core/models/personalEntities';
+import { PERSONAL_ENTITIES } from '@rackmates/core/models/personalEntities';
+import { PERSONAL_ENTITY_KINDS } from '@rackmates/core/models/personalEntityKinds';
 import type { Router } from '../../infrastructure/http/router';
 import type { PersonalEntitiesService } from './service';
 

@@ -1,12 +1,13 @@
 import { ApiError } from '@rackmates/core/models/errors';
 import {
   PERSONAL_ENTITIES,
-  PERSONAL_ENTITY_KINDS,
   type PersonalEntitiesBootstrap,
   type PersonalEntityBase,
 } from '@rackmates/core/models/personalEntities';
+import { PERSONAL_ENTITY_KINDS } from '@rackmates/core/models/personalEntityKinds';
 import type { Edited } from '@rackmates/core/models/primitives';
-import { createTombstone, isTombstone, type Tombstone } from '@rackmates/core/models/training';
+import type { Tombstone } from '@rackmates/core/models/training';
+import { createTombstone, isTombstone } from '@rackmates/core/rules/tombstones';
 import { assertClientTimestamp } from '@rackmates/core/rules/timestamps';
 import type { Database } from '../../infrastructure/database/database';
 import type { Transaction } from '../../infrastructure/database/transaction';

@@ -1,5 +1,6 @@
 import type { Split, SplitDay } from '@rackmates/core/models/splits';
-import { createTombstone, isTombstone, type Tombstone } from '@rackmates/core/models/training';
+import type { Tombstone } from '@rackmates/core/models/training';
+import { createTombstone, isTombstone } from '@rackmates/core/rules/tombstones';
 import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import type { Splits } from '../../infrastructure/database/schema';

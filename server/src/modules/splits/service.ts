@@ -2,12 +2,8 @@ import { ApiError } from '@rackmates/core/models/errors';
 import { MAX_SPLIT_STORAGE_BYTES, MAX_SPLITS_PER_USER } from '@rackmates/core/models/limits';
 import type { Edited } from '@rackmates/core/models/primitives';
 import type { Split } from '@rackmates/core/models/splits';
-import {
-  createTombstone,
-  isTombstone,
-  type SplitsSnapshot,
-  type Tombstone,
-} from '@rackmates/core/models/training';
+import type { SplitsSnapshot, Tombstone } from '@rackmates/core/models/training';
+import { createTombstone, isTombstone } from '@rackmates/core/rules/tombstones';
 import { listExerciseIds } from '@rackmates/core/rules/programmes';
 import { repairMergedSplit } from '@rackmates/core/rules/splitMerge';
 import { assertValidSplit } from '@rackmates/core/rules/trainingValidation';

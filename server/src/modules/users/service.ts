@@ -1,11 +1,11 @@
 import { ApiError } from '@rackmates/core/models/errors';
 import {
-  DEFAULT_EQUIPPED,
   DEFAULT_REST_SEC,
   type AccountBootstrap,
   type PublicUser,
   type User,
 } from '@rackmates/core/models/users';
+import { DEFAULT_EQUIPPED } from '@rackmates/core/catalog/cosmetics';
 import type { Database } from '../../infrastructure/database/database';
 import type { UserBlocks } from '../../infrastructure/database/schema';
 import type { Transaction } from '../../infrastructure/database/transaction';

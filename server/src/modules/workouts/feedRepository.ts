@@ -1,5 +1,5 @@
 import type { ChangeQuery, WorkoutChangePage } from '@rackmates/core/models/changeFeeds';
-import { createTombstone } from '@rackmates/core/models/training';
+import { createTombstone } from '@rackmates/core/rules/tombstones';
 import type { Database } from '../../infrastructure/database/database';
 import { matchAnyValue } from '../../infrastructure/database/expressions';
 import { buildChangeCondition, buildChangePage, MAX_CHANGES_PER_PAGE } from '../changeFeeds';

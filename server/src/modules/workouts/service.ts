@@ -1,12 +1,12 @@
 import type { CustomExercise } from '@rackmates/core/models/exercises';
 import type { ChangeQuery, WorkoutChangePage } from '@rackmates/core/models/changeFeeds';
-import {
-  createTombstone,
-  type HistorySnapshot,
-  type Tombstone,
-  type TrainingBootstrap,
-  type WorkoutDeletion,
+import type {
+  HistorySnapshot,
+  Tombstone,
+  TrainingBootstrap,
+  WorkoutDeletion,
 } from '@rackmates/core/models/training';
+import { createTombstone } from '@rackmates/core/rules/tombstones';
 import type { User } from '@rackmates/core/models/users';
 import type { Workout } from '@rackmates/core/models/workouts';
 import {

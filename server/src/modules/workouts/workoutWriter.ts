@@ -1,6 +1,6 @@
 import { MERGED_WORKOUT_LIMIT_FACTOR } from '@rackmates/core/models/limits';
 import type { Workout } from '@rackmates/core/models/workouts';
-import { createTombstone } from '@rackmates/core/models/training';
+import { createTombstone } from '@rackmates/core/rules/tombstones';
 import { assertWorkoutLimits } from '@rackmates/core/rules/trainingValidation';
 import { assignRevision } from '@rackmates/core/rules/workoutReconciliation';
 import type { StoredWorkout } from '@rackmates/core/rules/workoutRemoval';

@@ -1,6 +1,6 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import { MAX_TOMBSTONES_PER_WORKOUT } from '@rackmates/core/models/limits';
-import { createTombstone } from '@rackmates/core/models/training';
+import { createTombstone } from '@rackmates/core/rules/tombstones';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { getLocalDate } from '@rackmates/core/rules/calendar';
 import { countDoneSets } from '@rackmates/core/rules/workoutStats';

@@ -1,4 +1,4 @@
-import { MAX_CYCLE } from '@rackmates/core/models/progression';
+import { MAX_CYCLE } from '@rackmates/core/models/limits';
 import type { Split, SplitPosition } from '@rackmates/core/models/splits';
 import { findCycleStart } from '@rackmates/core/rules/splitRotation';
 import { clampTarget } from '@rackmates/core/rules/splitTargets';

@@ -1,5 +1,5 @@
 import type { ExerciseLookup } from '@rackmates/core/models/exercises';
-import { isTombstone } from '@rackmates/core/models/training';
+import { isTombstone } from '@rackmates/core/rules/tombstones';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { listRecordCandidates } from '@rackmates/core/rules/records';
 import { listExerciseIds } from '@rackmates/core/rules/workoutStats';

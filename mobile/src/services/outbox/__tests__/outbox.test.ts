@@ -28,7 +28,7 @@ async function startOutbox(device = createMemoryStorage()) {
     outbox.registerKind({
       name: queue,
       queue,
-      schema: entitySchema,
+      getSchema: () => entitySchema,
       describeEntity: ({ id }) => id,
       listDependencies: ({ trainingId }) =>
         trainingId ? [{ kind: 'training', id: trainingId }] : [],

@@ -1,7 +1,6 @@
-import { STARTER_ITEM_IDS } from '@rackmates/core/catalog/cosmetics';
+import { DEFAULT_EQUIPPED, STARTER_ITEM_IDS } from '@rackmates/core/catalog/cosmetics';
 import type { Crew } from '@rackmates/core/models/crews';
 import { dropRoutes, type EquippedChanges } from '@rackmates/core/models/drops';
-import { DEFAULT_EQUIPPED } from '@rackmates/core/models/users';
 import { afterAll, expect, test } from 'vitest';
 import { createSeededRandom } from '../../../../../dev/seed/seededRandom';
 import { buildWorkout } from '../../../../../test/factories/workouts';

@@ -5,7 +5,7 @@ import {
   MAX_NOTE_LENGTH,
   MAX_PAGE_BYTES,
 } from '@rackmates/core/models/limits';
-import { isTombstone } from '@rackmates/core/models/training';
+import { isTombstone } from '@rackmates/core/rules/tombstones';
 import { afterAll, expect, test } from 'vitest';
 import { buildStrongCsv } from '../../../../../test/factories/history';
 import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
