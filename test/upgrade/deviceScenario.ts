@@ -44,6 +44,8 @@ const KEY_KINDS = [
   ],
   ...['appearance', 'serverClock', 'query', 'selectedCrew'],
   ...['joinedWorkout', 'stopwatch', 'watchRemovals'],
+  ...['plannedWorkouts', 'calendarChoices', 'deviceEntries:reminders', 'deviceEntries:calendar'],
+  'entity:plannedWorkoutAnswer',
   ...['entity:workout', 'entity:split', 'entity:customExercise', 'entity:exercisePreference'],
   ...['entity:measurements', 'entity:progressPhoto', 'entity:goal'],
   ...['entity:photoMessage', 'entity:messageDraft', 'entity:messageEdit'],
@@ -184,6 +186,14 @@ async function queueProfileUpdate(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Pending name' }).waitFor();
 }
 
+async function queueAnswer(page: Page, { plannedWorkout }: Scenario): Promise<void> {
+  await page.goto(`/planned-workouts/${plannedWorkout.id}`);
+  await toggleSwitch(page, 'Add to calendar');
+  await page.getByRole('radio', { name: 'Out' }).click();
+  await page.getByRole('button', { name: 'Only' }).click();
+  await page.getByText('Calendar: 7 events').waitFor();
+}
+
 async function queueGym(page: Page): Promise<void> {
   await page.goto('/gyms');
   await getButton(page, 'Add a gym').click();
@@ -269,6 +279,7 @@ const STEPS = [
   sendMessage,
   disconnectAfterSync,
   queueProfileUpdate,
+  queueAnswer,
   queueGym,
   queueBodyData,
   queueMessage,

@@ -2,7 +2,6 @@ import { CHANGE_LABELS } from '@rackmates/core/rules/plannedWorkouts/announcemen
 import type { ReactElement } from 'react';
 import { openScreen } from '../../navigation/routes/navigation';
 import { formatAnnouncedTime } from '../../utils/plannedWorkoutText';
-import { joinParts } from '../../utils/planText';
 import { AttachmentCard } from '../chat/AttachmentCard';
 import type { AttachmentProps } from '../chat/attachmentProps';
 
@@ -16,7 +15,7 @@ export function PlannedWorkoutBubble({
     <AttachmentCard
       icon={change === 'cancelled' || change === 'dateCancelled' ? 'event-busy' : 'event'}
       title={`${CHANGE_LABELS[change]}: ${name}`}
-      subtitle={joinParts(formatAnnouncedTime(attachment), location)}
+      subtitle={[formatAnnouncedTime(attachment), location].filter(Boolean).join('\n')}
       onPress={() => openScreen('PlannedWorkout', { plannedWorkoutId })}
       onLongPress={onLongPress}
     />

@@ -5,6 +5,7 @@ import {
 } from '@rackmates/core/models/plannedWorkoutRoutes';
 import type { PlannedWorkout } from '@rackmates/core/models/plannedWorkouts';
 import { idSchema } from '@rackmates/core/models/primitives';
+import { deriveId } from '@rackmates/core/rules/ticks';
 import { z } from 'zod';
 import type { ApiClient } from '../apiClient';
 import type { Outbox } from '../outbox/outbox';
@@ -53,7 +54,7 @@ export function createAnswerQueue(dependencies: AnswerQueueDependencies): Answer
     queueAnswer: (answer) =>
       collection.saveEntity({
         ...answer,
-        id: `${answer.plannedWorkoutId}.${answer.date ?? 'series'}`,
+        id: deriveId(answer.plannedWorkoutId, answer.date),
       }),
   };
 }
