@@ -14,7 +14,11 @@ interface IconProps {
 
 const stylesBySize: Record<number, TextStyle> = {};
 
-function getGlyphStyle(fontSize: number): TextStyle {
+export function getGlyph(name: IconName): string {
+  return String.fromCodePoint(Number(MaterialIcons.glyphMap[name]));
+}
+
+export function getGlyphStyle(fontSize: number): TextStyle {
   return (stylesBySize[fontSize] ??= StyleSheet.create({
     glyph: { fontFamily: MaterialIcons.getFontFamily(), fontSize, userSelect: 'none' },
   }).glyph);
@@ -28,7 +32,7 @@ export function Icon({ name, size = sizes.icon, color = 'text' }: IconProps): Re
   const colorStyles = useColorStyles();
   return (
     <Text aria-hidden allowFontScaling={false} style={[getGlyphStyle(size), colorStyles[color]]}>
-      {String.fromCodePoint(Number(MaterialIcons.glyphMap[name]))}
+      {getGlyph(name)}
     </Text>
   );
 }

@@ -1,10 +1,10 @@
 import { findSet } from '@rackmates/core/rules/workoutProgress';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
-import { useUnit } from '../../stores/account/authStore';
+import { useDeferredStore } from '../../hooks/ui/useDeferredStore';
+import { getCurrentUser } from '../../stores/account/authStore';
 import { getExercise } from '../../stores/exercises/exercisesStore';
-import type { WorkoutEditor } from '../../stores/workout/editor';
+import type { EditorState, WorkoutEditor } from '../../stores/workout/editor';
 import { layoutStyles } from '../../theme';
 import { formatSet } from '../../utils/format';
 import { formatSetTarget } from '../../utils/planText';
@@ -16,17 +16,19 @@ interface NextSetLineProps {
   hint?: string;
 }
 
+function selectNextSetText({ workout, currentSetId }: EditorState): string {
+  const location = currentSetId === null ? undefined : findSet(workout, currentSetId);
+  if (!location) return 'That was your last set';
+  const { unit } = getCurrentUser();
+  const { name, trackingType } = getExercise(location.block.exerciseId);
+  const { target } = location.set;
+  if (target) return `Next: ${name}, ${formatSetTarget(target, trackingType, unit)}`;
+  return `Next: ${name}, ${formatSet({ ...location.set, weightKg: 0 }, trackingType, unit)}`;
+}
+
 /** "Next: Squat, 5 reps", or "Next: Squat, 3 or more. 7 reps is a record." */
 export function NextSetLine({ editor, hint }: NextSetLineProps): ReactElement {
-  const unit = useUnit();
-  const text = useStore(editor, ({ workout, currentSetId }) => {
-    const location = currentSetId === null ? undefined : findSet(workout, currentSetId);
-    if (!location) return 'That was your last set';
-    const { name, trackingType } = getExercise(location.block.exerciseId);
-    const { target } = location.set;
-    if (target) return `Next: ${name}, ${formatSetTarget(target, trackingType, unit)}`;
-    return `Next: ${name}, ${formatSet({ ...location.set, weightKg: 0 }, trackingType, unit)}`;
-  });
+  const text = useDeferredStore(editor, selectNextSetText);
   return (
     <Row gap="xs">
       <Text

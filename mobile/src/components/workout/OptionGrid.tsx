@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { defineStyles, layoutStyles, radii, sizes, spacing } from '../../theme';
-import { Row, Text, Touchable, type ChipOption } from '../ui';
+import { defineStyles, radii, sizes, spacing } from '../../theme';
+import { Row, TextButton, type ChipOption } from '../ui';
 import { MAX_TABLE_FONT_SCALE } from './setTableLayout';
 
 interface OptionGridProps<Value> {
@@ -22,43 +21,44 @@ export function OptionGrid<Value extends string | number | null>({
   onChange,
 }: OptionGridProps<Value>): ReactElement {
   const styles = useStyles();
+  // With the gaps, one more key than `columnCount` does not fit in a row.
+  const keyWidth = { flexBasis: `${100 / (columnCount + 1)}%` } as const;
   return (
-    <Row role="radiogroup" aria-label={label} wrap style={styles.grid}>
+    <Row role="radiogroup" aria-label={label} wrap gap="xs">
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <View
+          <TextButton
             key={option.label}
-            style={[styles.cell, { width: `${Math.floor(1000 / columnCount) / 10}%` }]}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            variant="captionBold"
+            color={isSelected ? 'accent' : 'text'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
+            style={[styles.option, keyWidth, isSelected && styles.selected]}
           >
-            <Touchable
-              role="radio"
-              aria-checked={isSelected}
-              onPress={() => onChange(option.value)}
-              style={[layoutStyles.centered, styles.option, isSelected && styles.selected]}
-            >
-              <Text
-                variant="captionBold"
-                color={isSelected ? 'accent' : 'text'}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
-              >
-                {option.label}
-              </Text>
-            </Touchable>
-          </View>
+            {option.label}
+          </TextButton>
         );
       })}
     </Row>
   );
 }
 
-const CELL_PADDING = spacing.xs / 2;
+const BORDER_WIDTH = 2;
 
 const useStyles = defineStyles((colors) => ({
-  grid: { margin: -CELL_PADDING },
-  cell: { padding: CELL_PADDING },
-  option: { minHeight: sizes.touchTarget, borderRadius: radii.sm, backgroundColor: colors.raised },
-  selected: { borderWidth: 2, borderColor: colors.accent, backgroundColor: colors.accentTint },
+  option: {
+    flexGrow: 1,
+    lineHeight: sizes.icon,
+    paddingVertical: (sizes.touchTarget - sizes.icon) / 2 - BORDER_WIDTH,
+    borderWidth: BORDER_WIDTH,
+    borderRadius: radii.sm,
+    borderColor: colors.raised,
+    backgroundColor: colors.raised,
+  },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
 }));

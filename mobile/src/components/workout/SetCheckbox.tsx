@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { defineStyles, layoutStyles, radii, sizes, type ColorName } from '../../theme';
-import { Icon, Touchable } from '../ui';
+import { defineStyles, radii, sizes, type ColorName } from '../../theme';
+import { TextButton } from '../ui';
+import { getGlyph, getGlyphStyle } from '../ui/Icon';
 
 export type SetStatus = 'pending' | 'current' | 'done';
 
@@ -19,26 +20,32 @@ interface SetCheckboxProps {
 export function SetCheckbox({ label, status, onPress }: SetCheckboxProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable
+    <TextButton
       role="checkbox"
       aria-label={label}
       aria-checked={status === 'done'}
       onPress={onPress}
-      style={[styles.box, styles[status]]}
+      color={ICON_COLORS[status]}
+      allowFontScaling={false}
+      style={[getGlyphStyle(sizes.icon), styles.box, styles[status]]}
     >
-      <Icon name="check" color={ICON_COLORS[status]} />
-    </Touchable>
+      {getGlyph('check')}
+    </TextButton>
   );
 }
 
+const BORDER_WIDTH = 2;
+
+// The statuses differ only in colour, so that a tick lays out nothing.
 const useStyles = defineStyles((colors) => ({
   box: {
-    ...layoutStyles.centered,
     width: sizes.touchTarget,
     height: sizes.touchTarget,
+    lineHeight: sizes.touchTarget - 2 * BORDER_WIDTH,
+    borderWidth: BORDER_WIDTH,
     borderRadius: radii.md,
   },
-  pending: { backgroundColor: colors.raised },
-  current: { borderWidth: 2, borderColor: colors.accent, backgroundColor: colors.accentTint },
-  done: { backgroundColor: colors.success },
+  pending: { borderColor: colors.raised, backgroundColor: colors.raised },
+  current: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+  done: { borderColor: colors.success, backgroundColor: colors.success },
 }));
