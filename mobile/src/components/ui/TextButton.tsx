@@ -8,6 +8,7 @@ interface TextButtonProps extends Omit<TextProps, 'onPress'>, PressGuardOptions 
   onPress: () => void;
   /** `onPress` repeats while the button is held. */
   repeatsWhileHeld?: boolean;
+  pressedStyle?: TextProps['style'];
 }
 
 const acceptTouch = (): boolean => true;
@@ -20,6 +21,7 @@ export function TextButton({
   onPress,
   isRepeatable,
   repeatsWhileHeld,
+  pressedStyle = styles.pressed,
   style,
   children,
   ...props
@@ -53,7 +55,7 @@ export function TextButton({
       onResponderTerminate={() => changePressed(false)}
       onResponderRelease={() => setIsPressed(false)}
       onPress={completePress}
-      style={[styles.button, style, isPressed && styles.pressed]}
+      style={[styles.button, style, isPressed && pressedStyle]}
     >
       {children}
       {isPressed && repeatsWhileHeld && <PressRepeater onRepeat={repeatPress} />}

@@ -27,6 +27,7 @@ export function SetCheckbox({ label, status, onPress }: SetCheckboxProps): React
       onPress={onPress}
       color={ICON_COLORS[status]}
       allowFontScaling={false}
+      pressedStyle={styles.pressed}
       style={[getGlyphStyle(sizes.icon), styles.box, styles[status]]}
     >
       {getGlyph('check')}
@@ -36,7 +37,7 @@ export function SetCheckbox({ label, status, onPress }: SetCheckboxProps): React
 
 const BORDER_WIDTH = 2;
 
-// The statuses differ only in colour, so that a tick lays out nothing.
+// The states differ only in colour, so that a tick lays out nothing.
 const useStyles = defineStyles((colors) => ({
   box: {
     width: sizes.touchTarget,
@@ -48,4 +49,5 @@ const useStyles = defineStyles((colors) => ({
   pending: { borderColor: colors.raised, backgroundColor: colors.raised },
   current: { borderColor: colors.accent, backgroundColor: colors.accentTint },
   done: { borderColor: colors.success, backgroundColor: colors.success },
+  pressed: { borderColor: colors.text, backgroundColor: colors.outline },
 }));
