@@ -23,6 +23,7 @@ import {
   createScenario,
   createScenarioCrew,
   PRIVATE_TEXT,
+  SHARED_TEXT,
 } from './support/scenario';
 
 /** Small and odd, so that chunks end inside characters and numbers. */
@@ -96,7 +97,7 @@ test('an export is copied into a new account once, while its own account stays w
   const workouts = await listWorkouts(user);
   expect(workouts.map(describeWorkout)).toEqual(originalWorkouts.map(describeWorkout));
   expect(await listWorkouts(author)).toEqual(originalWorkouts);
-  expect((await getBootstrap(author)).training.splits.splits).toHaveLength(1);
+  expect((await getBootstrap(author)).training.splits.splits).toHaveLength(2);
 
   const { training, personalEntities } = await getBootstrap(user);
   expect(training.customExercises).toHaveLength(2);
@@ -108,7 +109,9 @@ test('an export is copied into a new account once, while its own account stays w
   expect(blocks[1].exerciseId).toBe(exerciseId);
   expect(training.splits.splits).toMatchObject([
     { days: [{ id: splitDayId, items: [{ exerciseId }] }] },
+    { name: SHARED_TEXT },
   ]);
+  expect(training.splits.splits.filter(({ profileSharing }) => profileSharing)).toEqual([]);
   expect(personalEntities.gym.entities).toMatchObject([{ name: PRIVATE_TEXT }]);
   expect(personalEntities.goal.entities.map((goal) => goal.exerciseId).sort()).toEqual(
     ['bench-press', exerciseId].sort(),
