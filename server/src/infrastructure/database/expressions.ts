@@ -10,6 +10,11 @@ export function matchAnyValue(values: readonly string[]): RawBuilder<string> {
   return sql`ANY(${values})`;
 }
 
+/** For a few values. PostgreSQL reuses a plan with `unnest` only if it knows the array's length. */
+export function buildTextArray(values: readonly string[]): RawBuilder<string[]> {
+  return values.length > 0 ? sql`ARRAY[${sql.join(values)}]::text[]` : sql`ARRAY[]::text[]`;
+}
+
 /** For a timestamp inside JSON, which the driver does not parse. */
 export function convertToEpochMs(column: string): RawBuilder<number> {
   return sql`(extract(epoch FROM ${sql.ref(column)}) * 1000)::bigint`;

@@ -3,6 +3,7 @@ import { TREND_SAMPLING } from '@rackmates/core/rules/history';
 import { STRENGTH_WINDOW_MS } from '@rackmates/core/statistics/strength';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
+import { buildTextArray } from '../../infrastructure/database/expressions';
 
 /** More than 100 sets of one exercise in one workout. A larger session is left out. */
 const MAX_SESSION_BYTE_COUNT = 32_000;
@@ -65,7 +66,7 @@ export async function sampleSessions(
   const bucketStart = sql`first_at + (last_at - first_at) * bucket / ${sql.lit(bucketCount)}`;
   const { rows } = await sql<SampledSession>`
     WITH span AS MATERIALIZED (
-      SELECT span.id, first_at, last_at FROM unnest(${exerciseIds}::text[]) AS span(id),
+      SELECT span.id, first_at, last_at FROM unnest(${buildTextArray(exerciseIds)}) AS span(id),
         LATERAL (${selectPeriodTimes} ORDER BY started_at LIMIT 1) AS first(first_at),
         LATERAL (${selectPeriodTimes} ORDER BY started_at DESC LIMIT 1) AS last(last_at)
     )

@@ -15,6 +15,8 @@ import {
 } from '@rackmates/core/statistics/mateComparison';
 import { computeSessionMetrics } from '@rackmates/core/statistics/metrics';
 import type { LiftSession } from '@rackmates/core/statistics/strength';
+import type { Database } from '../../infrastructure/database/database';
+import { runOnConnection } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { ExercisesService } from '../exercises/service';
 import type { MembershipsService } from '../memberships/service';
@@ -52,17 +54,27 @@ export function createComparisonsService(
 ): ComparisonsService {
   const { clock, database, exercises, memberships } = dependencies;
 
-  async function listLoggedExercises(userId: string): Promise<Exercise[]> {
-    const exerciseIds = await repository.listLoggedExerciseIds(database, userId);
-    return exerciseIds.map(await exercises.loadExerciseLookup(database, userId, exerciseIds));
+  function readPair<Input, Result>(
+    [ownInput, mateInput]: [Input, Input],
+    read: (connection: Database, input: Input) => Promise<Result>,
+  ): Promise<[Result, Result]> {
+    return runOnConnection(database, (connection) =>
+      Promise.all([read(connection, ownInput), read(connection, mateInput)]),
+    );
+  }
+
+  async function listLoggedExercises(connection: Database, userId: string): Promise<Exercise[]> {
+    const exerciseIds = await repository.listLoggedExerciseIds(connection, userId);
+    return exerciseIds.map(await exercises.loadExerciseLookup(connection, userId, exerciseIds));
   }
 
   async function listSessions(
+    connection: Database,
     userId: string,
     trackingType: TrackingType,
     filter: repository.SessionFilter,
   ): Promise<ExerciseSession[]> {
-    const rows = await repository.sampleSessions(database, userId, filter);
+    const rows = await repository.sampleSessions(connection, userId, filter);
     return rows.map(({ exerciseId, startedAt, performedBlocks }) => ({
       ...computeSessionMetrics(performedBlocks.flat(), trackingType),
       exerciseId,
@@ -76,8 +88,9 @@ export function createComparisonsService(
       const now = clock.now();
       const since = getTrendStart(range, now);
       const filter = { exerciseIds: MAIN_LIFT_EXERCISE_IDS, since, includesGraph: false };
-      const ownSessions = await listSessions(viewerId, 'weighted', filter);
-      const mateSessions = await listSessions(userId, 'weighted', filter);
+      const [ownSessions, mateSessions] = await readPair([viewerId, userId], (connection, id) =>
+        listSessions(connection, id, 'weighted', filter),
+      );
       const getPercent = (sessions: ExerciseSession[], lift: MainLift): number | null =>
         computeMetricTrend(
           { id: EXERCISE_IDS_BY_MAIN_LIFT[lift][0], trackingType: 'weighted' },
@@ -96,13 +109,9 @@ export function createComparisonsService(
 
     async listSharedExercises(viewerId, { params: { userId } }) {
       await memberships.assertSelfOrCrewMate(database, viewerId, userId);
-      const mateKeys = new Set((await listLoggedExercises(userId)).map(getComparisonKey));
-      const ownIdsByKey = new Map(
-        (await listLoggedExercises(viewerId)).map((exercise) => [
-          getComparisonKey(exercise),
-          exercise.id,
-        ]),
-      );
+      const [own, mate] = await readPair([viewerId, userId], listLoggedExercises);
+      const mateKeys = new Set(mate.map(getComparisonKey));
+      const ownIdsByKey = new Map(own.map((exercise) => [getComparisonKey(exercise), exercise.id]));
       return {
         exerciseIds: [...ownIdsByKey].flatMap(([key, id]) => (mateKeys.has(key) ? id : [])),
       };
@@ -110,17 +119,25 @@ export function createComparisonsService(
 
     async getExerciseComparison(viewerId, { params: { userId, exerciseId }, query: { range } }) {
       await memberships.assertSelfOrCrewMate(database, viewerId, userId);
-      const ownExercises = await listLoggedExercises(viewerId);
+      const [ownExercises, mateExercises] = await readPair([viewerId, userId], listLoggedExercises);
       const exercise = ownExercises.find(({ id }) => id === exerciseId);
-      const mateIds = exercise ? listMatchingIds(await listLoggedExercises(userId), exercise) : [];
+      const mateIds = exercise ? listMatchingIds(mateExercises, exercise) : [];
       if (!exercise || mateIds.length === 0) return { metrics: [] };
 
       const now = clock.now();
       const since = getTrendStart(range, now);
-      const listGraphSessions = (ownerId: string, exerciseIds: string[]) =>
-        listSessions(ownerId, exercise.trackingType, { exerciseIds, since, includesGraph: true });
-      const own = await listGraphSessions(viewerId, listMatchingIds(ownExercises, exercise));
-      const mate = await listGraphSessions(userId, mateIds);
+      const [own, mate] = await readPair(
+        [
+          { ownerId: viewerId, exerciseIds: listMatchingIds(ownExercises, exercise) },
+          { ownerId: userId, exerciseIds: mateIds },
+        ],
+        (connection, { ownerId, exerciseIds }) =>
+          listSessions(connection, ownerId, exercise.trackingType, {
+            exerciseIds,
+            since,
+            includesGraph: true,
+          }),
+      );
       return { metrics: compareSessions(exercise, { own, mate }, { since, now }) };
     },
   };

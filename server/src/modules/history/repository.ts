@@ -19,6 +19,7 @@ import {
 } from '@rackmates/core/rules/recordValues';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
+import { buildTextArray } from '../../infrastructure/database/expressions';
 import type { Workouts } from '../../infrastructure/database/schema';
 import { buildCursorCondition, getWorkoutCursor, readBoundedPage } from '../pages';
 import { PERFORMANCE_COLUMN_BY_RECORD_TYPE } from '../performanceColumns';
@@ -143,22 +144,22 @@ export async function sampleTrendPoints(
   const { rows } = await sql<Omit<TopSetPoint, 'startedAt'> & { startedAt: Date }>`
     WITH span AS MATERIALIZED (
       SELECT exercise.id, first_at, make_interval(
-        secs => floor(extract(epoch FROM last_at - first_at) / ${bucketCount}) + 1) AS width
-      FROM unnest(${exerciseIds}::text[]) AS exercise(id), LATERAL (
+        secs => floor(extract(epoch FROM last_at - first_at) / ${sql.lit(bucketCount)}) + 1) AS width
+      FROM unnest(${buildTextArray(exerciseIds)}) AS exercise(id), LATERAL (
         SELECT min(started_at) AS first_at, max(started_at) AS last_at FROM exercise_performances
         WHERE user_id = ${userId} AND exercise_id = exercise.id AND started_at >= ${new Date(since)}
       ) AS bounds
       WHERE last_at IS NOT NULL
     )
     SELECT latest.* FROM span, LATERAL (
-      ${selectPoints} AND started_at >= first_at ORDER BY started_at DESC LIMIT ${latestCount}
+      ${selectPoints} AND started_at >= first_at ORDER BY started_at DESC LIMIT ${sql.lit(latestCount)}
     ) AS latest
     UNION ALL
-    SELECT best.* FROM span, generate_series(1, ${bucketCount}::integer) AS bucket, LATERAL (
+    SELECT best.* FROM span, generate_series(1, ${sql.lit(bucketCount)}) AS bucket, LATERAL (
       SELECT * FROM (
         ${selectPoints}
           AND started_at >= first_at + width * (bucket - 1) AND started_at < first_at + width * bucket
-        ORDER BY started_at DESC LIMIT ${samplesPerBucket}
+        ORDER BY started_at DESC LIMIT ${sql.lit(samplesPerBucket)}
       ) AS sample ORDER BY value DESC, started_at DESC LIMIT 1
     ) AS best
   `.execute(database);

@@ -65,8 +65,12 @@ export function createHistoryService(dependencies: HistoryDependencies): History
       const filter = { ...query, isPostedOnly: viewerId !== userId };
       const { items, nextCursor } = await repository.listHistoryWorkouts(database, userId, filter);
       const exerciseIds = listExerciseIds(items);
-      const getExercise = await exercises.loadExerciseLookup(database, userId, exerciseIds);
-      const prs = await listWorkoutPrs(database, listIds(items));
+      const [getExercise, prs] = await runOnConnection(database, (connection) =>
+        Promise.all([
+          exercises.loadExerciseLookup(connection, userId, exerciseIds),
+          listWorkoutPrs(connection, listIds(items)),
+        ]),
+      );
       return {
         items: items.map((workout) => buildHistoryEntry(workout, getExercise, prs, workout.card)),
         nextCursor,

@@ -61,7 +61,7 @@ export function createRemoval(message: Message, status: 'deleted' | 'retracted')
 
 /** Gives each change the next sequence number of its thread, stores it, and emits it after commit. */
 export async function saveChanges(
-  { database, emitEvent }: Transaction,
+  { database, deferWrite, emitEvent }: Transaction,
   threads: readonly LockedThread[],
   changes: readonly MessageChange[],
 ): Promise<Message[]> {
@@ -79,7 +79,7 @@ export async function saveChanges(
   const removedIds = rows
     .filter(({ status, isRestorable }) => status !== 'visible' && !isRestorable)
     .map(({ id }) => id);
-  if (rows.length > 0) await upsertMessages(database, rows);
+  if (rows.length > 0) deferWrite(upsertMessages(database, rows));
   if (removedIds.length > 0) await deleteAllReactions(database, removedIds);
   return savedChanges.map(({ message }) => message);
 }

@@ -94,6 +94,15 @@ function listPostUpdates(
     : changes;
 }
 
+/** Reads the posts after the lock, since a reaction or a deletion can commit while that is awaited. */
+function lockPosts(
+  { database }: Transaction,
+  threadIds: readonly string[],
+  keys: readonly PostKey[],
+): Promise<[LockedThread[], StoredPost[]]> {
+  return Promise.all([lockThreads(database, threadIds), listPosts(database, keys)]);
+}
+
 async function changeExistingPosts(
   transaction: Transaction,
   keys: readonly PostKey[],
@@ -103,9 +112,7 @@ async function changeExistingPosts(
   const { database } = transaction;
   const threadIds = (await listPosts(database, keys)).map(({ message }) => message.threadId);
   if (threadIds.length === 0) return;
-  const threads = await lockThreads(database, threadIds);
-  // A reaction or a deletion may have committed before the lock was granted.
-  const storedPosts = await listPosts(database, keys);
+  const [threads, storedPosts] = await lockPosts(transaction, threadIds, keys);
   const changes = threads.flatMap((thread) =>
     storedPosts
       .filter(({ message }) => message.threadId === thread.id)
@@ -120,14 +127,10 @@ export function createPostOperations({ clock }: Pick<Infrastructure, 'clock'>): 
     posts: readonly CrewPostDraft[],
   ): Promise<void> {
     if (posts.length === 0) return;
-    const { database } = transaction;
     const entries = posts.map((post) => ({ threadId: post.crewId, draft: parseDraft(post) }));
-    const threads = await lockThreads(
-      database,
+    const [threads, storedPosts] = await lockPosts(
+      transaction,
       entries.map(({ threadId }) => threadId),
-    );
-    const storedPosts = await listPosts(
-      database,
       entries.map(({ draft }) => draft),
     );
     const messagesByKey = new Map(
@@ -155,10 +158,13 @@ export function createPostOperations({ clock }: Pick<Infrastructure, 'clock'>): 
     async createPosts(transaction, crewIds, posts) {
       if (posts.length === 0) return;
       const drafts = posts.map(parseDraft);
-      const storedPosts = await listPosts(transaction.database, drafts);
+      const [threads, storedPosts] = await lockPosts(transaction, crewIds, drafts);
       const storedKeys = new Set(storedPosts.map(({ message }) => formatKey(message)));
       const newDrafts = drafts.filter((draft) => !storedKeys.has(formatKey(draft)));
-      await upsertPosts(transaction, crewIds, newDrafts);
+      const changes = crewIds.flatMap((crewId) =>
+        newDrafts.map((draft) => createInsertion(crewId, draft, clock.now())),
+      );
+      await saveChanges(transaction, threads, changes);
     },
 
     updatePosts(transaction, posts) {

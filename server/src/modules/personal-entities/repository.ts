@@ -1,9 +1,10 @@
 import type { PersonalEntityBase } from '@rackmates/core/models/personalEntities';
-import type { PersonalEntityKind } from '@rackmates/core/models/personalEntityKinds';
+import { PERSONAL_ENTITY_KINDS, type PersonalEntityKind } from '@rackmates/core/models/personalEntityKinds';
 import type { Tombstone } from '@rackmates/core/models/training';
 import { createTombstone, isTombstone } from '@rackmates/core/rules/tombstones';
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
+import { buildTextArray } from '../../infrastructure/database/expressions';
 import type { PersonalEntities } from '../../infrastructure/database/schema';
 
 /** One user's entities of one kind. Ids are unique within it only. */
@@ -48,11 +49,18 @@ export async function findEntity(
   return row && (row.content === null ? createTombstone(row) : mapEntityRow(row));
 }
 
-export async function getLatestRevision(database: Database, key: CollectionKey): Promise<number> {
-  const { revision } = await selectRows(database, key)
-    .select((builder) => builder.fn.max<number | null>('revision').as('revision'))
-    .executeTakeFirstOrThrow();
-  return revision ?? 0;
+export async function getLatestRevisions(
+  database: Database,
+  userId: string,
+): Promise<Record<PersonalEntityKind, number>> {
+  const { rows } = await sql<{ kind: PersonalEntityKind; revision: number | null }>`
+    SELECT kind, (
+      SELECT max(revision) FROM personal_entities WHERE user_id = ${userId} AND kind = kinds.kind
+    ) AS revision
+    FROM unnest(${buildTextArray(PERSONAL_ENTITY_KINDS)}) AS kinds(kind)
+  `.execute(database);
+  const entries = rows.map(({ kind, revision }) => [kind, revision ?? 0]);
+  return Object.fromEntries(entries) as Record<PersonalEntityKind, number>;
 }
 
 export async function upsertEntity(

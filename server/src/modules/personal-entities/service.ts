@@ -48,7 +48,8 @@ async function writeEntity<Entity extends PersonalEntityBase | Tombstone>(
   key: repository.CollectionKey,
   entity: Entity,
 ): Promise<Entity> {
-  const written = { ...entity, revision: (await repository.getLatestRevision(database, key)) + 1 };
+  const revisions = await repository.getLatestRevisions(database, key.userId);
+  const written = { ...entity, revision: revisions[key.kind] + 1 };
   await repository.upsertEntity(database, key, written);
   emitEvent([key.userId], `${key.kind}:update`, written);
   return written;
@@ -106,8 +107,9 @@ export function createPersonalEntitiesService({
       }),
 
     async getBootstrap(snapshot, userId) {
+      const revisions = await repository.getLatestRevisions(snapshot, userId);
       const entries = PERSONAL_ENTITY_KINDS.map(async (kind) => {
-        const revision = await repository.getLatestRevision(snapshot, { userId, kind });
+        const revision = revisions[kind];
         const entities =
           revision > 0 ? await repository.listEntities(snapshot, { userId, kind }) : [];
         return [kind, { revision, entities }];

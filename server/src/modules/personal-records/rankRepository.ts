@@ -1,11 +1,10 @@
-import { EXERCISE_IDS_BY_MAIN_LIFT } from '@rackmates/core/catalog/mainLifts';
+import { MAIN_LIFT_EXERCISE_IDS } from '@rackmates/core/catalog/mainLifts';
 import type { Rank } from '@rackmates/core/models/records';
 import type { LiftRecord, RankStep } from '@rackmates/core/rules/rankProgression';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
-import { matchAnyValue } from '../../infrastructure/database/expressions';
 
-const RANKED_EXERCISE_IDS = Object.values(EXERCISE_IDS_BY_MAIN_LIFT).flat();
+const rankedExerciseIds = sql.join(MAIN_LIFT_EXERCISE_IDS.map((id) => sql.lit(id)));
 
 /** Returns the ranks in the order of `MAIN_LIFTS`, which the `main_lift` enum repeats. */
 export function listRanks(database: Database, userId: string): Promise<Rank[]> {
@@ -38,19 +37,16 @@ export async function replaceRanks(
 
 /** Returns every step of the e1rm progressions of the ranked exercises, oldest first. */
 export async function listLiftRecords(database: Database, userId: string): Promise<LiftRecord[]> {
-  const rows = await database
-    .selectFrom('personalRecords as record')
-    .innerJoin('workouts', 'workouts.id', 'record.workoutId')
-    .select(['workoutId', 'exerciseId', 'value as e1rmKg', 'endedAt'])
-    .where('record.userId', '=', userId)
-    .where('exerciseId', '=', matchAnyValue(RANKED_EXERCISE_IDS))
-    .where('type', '=', 'e1rm')
-    .orderBy('achievedAt')
-    .orderBy('workoutId')
-    .execute();
-  return rows.flatMap(({ endedAt, ...row }) =>
-    endedAt ? { ...row, endedAt: endedAt.getTime() } : [],
-  );
+  // The limit keeps the join a lookup by primary key, whatever the size of the table.
+  const { rows } = await sql<LiftRecord>`
+    SELECT workout_id, exercise_id, value AS e1rm_kg, round(date_part('epoch', ended_at) * 1000) AS ended_at
+    FROM personal_records AS record,
+      LATERAL (SELECT ended_at FROM workouts WHERE id = record.workout_id LIMIT 1) AS workout
+    WHERE user_id = ${userId} AND exercise_id IN (${rankedExerciseIds}) AND type = 'e1rm'
+      AND ended_at IS NOT NULL
+    ORDER BY achieved_at, workout_id
+  `.execute(database);
+  return rows;
 }
 
 export async function listRankSteps(
