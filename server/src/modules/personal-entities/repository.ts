@@ -1,5 +1,8 @@
 import type { PersonalEntityBase } from '@rackmates/core/models/personalEntities';
-import { PERSONAL_ENTITY_KINDS, type PersonalEntityKind } from '@rackmates/core/models/personalEntityKinds';
+import {
+  PERSONAL_ENTITY_KINDS,
+  type PersonalEntityKind,
+} from '@rackmates/core/models/personalEntityKinds';
 import type { Tombstone } from '@rackmates/core/models/training';
 import { createTombstone, isTombstone } from '@rackmates/core/rules/tombstones';
 import { sql, type Selectable } from 'kysely';
