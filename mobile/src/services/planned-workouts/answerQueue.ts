@@ -6,7 +6,6 @@ import {
 import type { PlannedWorkout } from '@rackmates/core/models/plannedWorkouts';
 import { idSchema } from '@rackmates/core/models/primitives';
 import { deriveId } from '@rackmates/core/rules/ticks';
-import { z } from 'zod';
 import type { ApiClient } from '../apiClient';
 import type { Outbox } from '../outbox/outbox';
 import { ignoreNotFound } from '../requestErrors';
@@ -30,8 +29,7 @@ export function createAnswerQueue(dependencies: AnswerQueueDependencies): Answer
   const collection = outbox.registerKind({
     name: 'plannedWorkoutAnswer',
     queue: 'training',
-    getSchema: () =>
-      z.lazy(() => newAnswerSchema.extend({ id: z.string(), plannedWorkoutId: idSchema })),
+    getSchema: () => newAnswerSchema.extend({ id: idSchema, plannedWorkoutId: idSchema }),
     describeEntity: ({ isIn }) => `Planned workout: ${isIn ? 'In' : 'Out'}`,
     sendEntity: ({ plannedWorkoutId, date, isIn, answeredAt }) =>
       apiClient
