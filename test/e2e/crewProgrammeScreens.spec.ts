@@ -44,16 +44,15 @@ test('the owner starts a starter split, and a member joins from Home and does a 
   await expect(page.getByRole('group', { name: 'Push day' })).toContainText('Bench Press');
   await getButton(page, 'Back').click();
   await getButton(page, 'Join the programme').click();
-  const boardPath = new URL(page.url()).pathname;
   await getButton(page, 'Start Push day').click();
   await advanceTime(15 * MINUTE_MS);
   for (const setNumber of [1, 2, 3]) await tickSet(page, 'Bench Press', setNumber);
   await finishWorkout(page);
+  await getButton(page, 'Close').click();
   await expect(getStandings(ownerPage)).toHaveText([/Maya1 of 1 day/, /You0 of 1 day/]);
 
   const { database, splits } = server.services;
   await splits.deleteSplit(maya.id, (await splits.getSnapshot(database, maya.id)).splits[0]!.id);
-  await page.goto(boardPath);
   await getButton(page, 'Get the split again').click();
   await expect(getButton(page, 'Start Pull day')).toBeVisible();
   await getButton(page, 'Programme options').click();
@@ -65,6 +64,8 @@ test('the owner starts a starter split, and a member joins from Home and does a 
   await getButton(ownerPage, 'End it early').click();
   await getButton(ownerPage, 'End it now').click();
   await expect(page.getByText('Programme recap · Ended early')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(getButtonContaining(page, 'Pull day')).toBeVisible();
 });
 
 test('the board ranks by percentage, and ends with a recap and a badge', async ({
