@@ -1,7 +1,7 @@
 import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { JSHandle, Page } from '@playwright/test';
-import { CLOCK_OFFSET_KEY, TOKEN_KEY } from '../../dev/app/storageKeys';
+import { CALENDAR_KEY, CLOCK_OFFSET_KEY, TOKEN_KEY } from '../../dev/app/storageKeys';
 import { getFixturePaths } from './fixturePaths';
 
 interface DeviceState {
@@ -59,7 +59,7 @@ export async function readDeviceStorage(page: Page): Promise<Omit<DeviceState, '
   return {
     token: Object.fromEntries(entries)[TOKEN_KEY]!,
     textByKey: Object.fromEntries(
-      entries.filter(([key]) => key !== TOKEN_KEY && key !== CLOCK_OFFSET_KEY),
+      entries.filter(([key]) => ![TOKEN_KEY, CLOCK_OFFSET_KEY, CALENDAR_KEY].includes(key)),
     ),
   };
 }
