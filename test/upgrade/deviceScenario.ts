@@ -31,7 +31,7 @@ import { readDeviceStorage } from './deviceFixture';
 const KEY_KINDS = [
   ...['signedInUserId', 'signedOutSession', 'user', 'bootstrap', 'databaseEpoch', 'blockedUsers'],
   ...['crews', 'thread', 'messageDrafts', 'weeks', 'inventory', 'goalReminder'],
-  ...['awayWeeks', 'nudges'],
+  ...['awayWeeks', 'declinedAwayOffers', 'nudges'],
   ...['lastTime', 'restTimer', 'workoutDrafts', 'records', 'comparison', 'recentCards'],
   ...['importJob', 'planDraft', 'planScan', 'planText'],
   ...[
@@ -105,13 +105,25 @@ async function measureClockOffset(page: Page, { server }: Scenario): Promise<voi
   await page.waitForFunction(() => localStorage.getItem('serverClock'));
 }
 
-async function switchCrew(page: Page, { users }: Scenario): Promise<void> {
-  const { id } = await createCrew(users.author, [], { name: 'Second crew' });
-  await page.goto('/');
+async function switchCrew(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name: /switch crew$/ }).click();
-  await page.getByRole('dialog').getByText('Dawn Patrol').click();
+  await page.getByRole('dialog').getByText(name).click();
   await expect(page.getByRole('dialog')).toBeHidden();
-  await leaveCrew(users.author, id);
+}
+
+/** Uses a temporary second crew whose streak has ended. */
+async function declineAwayOffer(page: Page, { server, users }: Scenario): Promise<void> {
+  const { id: crewId } = await createCrew(users.author, [], { name: 'Second crew' });
+  const closedAt = new Date('2026-12-28');
+  await server.services.database
+    .insertInto('closedWeeks')
+    .values({ crewId, weekStart: '2026-12-21', weeklyGoal: 3, streakWeeks: 1, closedAt })
+    .execute();
+  await page.goto('/');
+  await switchCrew(page, 'Second crew');
+  await getButton(page, 'Not now').click();
+  await switchCrew(page, 'Dawn Patrol');
+  await leaveCrew(users.author, crewId);
 }
 
 /** Times a set of a joined workout, which another device then discards. */
@@ -269,7 +281,7 @@ const STEPS = [
   enableDeviceSettings,
   reopenNextWeek,
   measureClockOffset,
-  switchCrew,
+  declineAwayOffer,
   joinWorkout,
   chooseComparison,
   draftPlan,

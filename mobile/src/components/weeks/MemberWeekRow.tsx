@@ -55,6 +55,7 @@ export function MemberWeekRow(props: MemberWeekRowProps): ReactElement {
         style={layoutStyles.fill}
       >
         <Row
+          accessible
           role="img"
           aria-label={describeMemberWeek(name, member, week.weeklyGoal)}
           gap="sm"

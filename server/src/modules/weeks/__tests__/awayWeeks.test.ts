@@ -17,7 +17,7 @@ import {
   setAwayOption,
   unmarkAwayWeek,
 } from '../../../../../test/support/weeks';
-import { createCrewOfTwo, WEEK_1, WEEK_2, WEEK_3, WEEK_4 } from './crewOfTwo';
+import { createCrewOfTwo, WEEK_1, WEEK_2, WEEK_3 } from './crewOfTwo';
 
 const server = await startTestServer();
 afterAll(server.close);
