@@ -101,7 +101,8 @@ const removeWorkout: Operation = (context) => {
   const isSynced = context.app.training.workouts.getRecords()[id]?.sync.status === 'synced';
   context.app.training.deleteWorkout(id);
   const removals = listLiftWrites(blocks, []);
-  if (status === 'active') return removals.map((write) => ({ ...write, isOptional: true }));
+  if (status === 'active')
+    return removals.map((write) => ({ ...write, isOptional: true, isDiscard: true }));
   return [
     ...removals,
     { key: `status ${id}`, value: null, isOptional: true },
