@@ -10,7 +10,6 @@ interface ChatRowViewProps extends MessageHandlers {
   row: ChatRow;
 }
 
-/** Rows are rebuilt on each change, but their fields keep their identity for the memoised views. */
 export function ChatRowView({ row, onOpenActions, onOpenPhoto }: ChatRowViewProps): ReactElement {
   switch (row.type) {
     case 'day':

@@ -6,7 +6,7 @@ import { useHasExcerpt, useStoredMessage, useThread } from '../../stores/chat/ch
 import { clearMessageJump, leaveExcerpt, useMessageJump } from '../../stores/chat/messageJumps';
 import { useIsOffline } from '../../stores/sync/connectionStore';
 import { radii, spacing } from '../../theme';
-import { Column, Notice, Screen } from '../ui';
+import { Notice, Screen } from '../ui';
 import { ActiveWorkoutBar } from '../workout/ActiveWorkoutBar';
 import { Composer } from './Composer';
 import { JumpToLatestButton } from './JumpToLatestButton';
@@ -14,6 +14,7 @@ import { JumpToUnreadButton } from './JumpToUnreadButton';
 import { MessageList } from './MessageList';
 import { MessageOverlay } from './MessageOverlay';
 import { PinnedMessageBar } from './PinnedMessageBar';
+import { ReplySwipeArea } from './ReplySwipe';
 import { useChatRows } from './useChatRows';
 import { useChatScroll } from './useChatScroll';
 import { useMessageSelection } from './useMessageSelection';
@@ -70,7 +71,7 @@ export function ChatView({
         <ActiveWorkoutBar />
       </View>
       {rows.length > 0 || hasOlderMessages ? (
-        <Column fill>
+        <ReplySwipeArea>
           <MessageList
             key={scroll.listKey}
             threadId={threadId}
@@ -87,7 +88,7 @@ export function ChatView({
               onMarkerLoaded={scroll.jumpToUnreadMarker}
             />
           )}
-        </Column>
+        </ReplySwipeArea>
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyState}>
           {emptyState}

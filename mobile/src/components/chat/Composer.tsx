@@ -29,12 +29,16 @@ import {
   usePalette,
 } from '../../theme';
 import { formatCount, formatInteger } from '../../utils/format';
+import { runAfterPaint } from '../../utils/runAfterPaint';
 import { Column, FieldError, Icon, MAX_FONT_SCALE, Row, Text, Touchable } from '../ui';
 import { AttachButton } from './AttachButton';
 import { DraftPreview } from './DraftPreview';
 import { MentionPicker } from './MentionPicker';
 
 const MAX_INPUT_HEIGHT = 3 * sizes.touchTarget;
+
+/** Builds the filter while the keyboard opens, so that Send does not wait for it. */
+const preloadSlurFilter = (): void => void runAfterPaint(() => containsSlur('lift'));
 
 interface ComposerProps {
   threadId: string;
@@ -132,6 +136,7 @@ export function Composer({
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             multiline
             value={body}
+            onFocus={preloadSlurFilter}
             onChangeText={changeBody}
             style={[StyleSheet.absoluteFill, styles.text, styles.input]}
           />

@@ -1,13 +1,13 @@
 import type { ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { findRowIndex, type ChatRow } from '../../services/chat/chatRows';
 import { startReply } from '../../stores/chat/messageDraftsStore';
 import { defineStyles, spacing } from '../../theme';
 import { List } from '../ui';
 import { ChatRowView } from './ChatRowView';
 import { PagingRow } from './PagingRow';
-import { ReplySwipe } from './ReplySwipe';
+import { ReplySwipeRow } from './ReplySwipe';
 import type { ChatScroll } from './useChatScroll';
 import type { MessageHandlers } from './useMessageSelection';
 import { useNewerMessages } from './useNewerMessages';
@@ -58,18 +58,18 @@ export function MessageList({
     return () => clearTimeout(timer);
   }, []);
   const renderRow = useCallback<ListRenderItem<ChatRow>>(
-    ({ item: row }) => {
-      const content = <ChatRowView row={row} {...handlers} />;
-      return (
-        <View style={[styles.row, row.id === highlightedId && styles.highlightedRow]}>
-          {canReply && (row.type === 'text' || row.type === 'post') ? (
-            <ReplySwipe onReply={() => startReply(row.message)}>{content}</ReplySwipe>
-          ) : (
-            content
-          )}
-        </View>
-      );
-    },
+    ({ item: row }) => (
+      <ReplySwipeRow
+        onReply={
+          canReply && (row.type === 'text' || row.type === 'post')
+            ? () => startReply(row.message)
+            : undefined
+        }
+        style={[styles.row, row.id === highlightedId && styles.highlightedRow]}
+      >
+        <ChatRowView row={row} {...handlers} />
+      </ReplySwipeRow>
+    ),
     [canReply, handlers, highlightedId, styles],
   );
   const { recomputeVisibleRows } = scroll;

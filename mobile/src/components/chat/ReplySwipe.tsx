@@ -1,11 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
-import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 import { startDrag } from '../../stores/overlays/tapStore';
-import { sizes } from '../../theme';
+import { layoutStyles, sizes } from '../../theme';
 import { Icon } from '../ui';
 
 const ACTIVATION_DISTANCE = 16;
@@ -14,56 +11,81 @@ const MAX_VERTICAL_DISTANCE = 12;
 const REPLY_DISTANCE = 48;
 const MAX_DISTANCE = 72;
 
-interface ReplySwipeProps {
+interface SwipeTarget {
+  setDistance: (distance: number) => void;
   onReply: () => void;
-  children: ReactNode;
 }
 
-/** Calls `onReply` when its row is dragged to the right and released. */
-export function ReplySwipe({ onReply, children }: ReplySwipeProps): ReactElement {
-  const distance = useSharedValue(0);
-  const [isActive, setIsActive] = useState(false);
-  useEffect(() => (isActive ? startDrag() : undefined), [isActive]);
-  const gesture = usePanGesture({
+/** Returns `false`, so that it can observe the start of a touch without claiming it. */
+type SelectTarget = (target?: SwipeTarget) => false;
+
+const SelectTargetContext = createContext<SelectTarget>(() => false);
+
+function createSwipe() {
+  let target: SwipeTarget | undefined;
+  const selectTarget: SelectTarget = (nextTarget) => {
+    target?.setDistance(0);
+    target = nextTarget;
+    return false;
+  };
+  const gestureConfig: Parameters<typeof usePanGesture>[0] = {
+    disableReanimated: true,
     activeOffsetX: ACTIVATION_DISTANCE,
     failOffsetY: [-MAX_VERTICAL_DISTANCE, MAX_VERTICAL_DISTANCE],
-    onActivate: () => {
-      'worklet';
-      scheduleOnRN(setIsActive, true);
+    onUpdate: ({ translationX }) =>
+      target?.setDistance(Math.max(1, Math.min(translationX, MAX_DISTANCE))),
+    onDeactivate: ({ canceled, translationX }) => {
+      if (!canceled && translationX >= REPLY_DISTANCE) target?.onReply();
+      selectTarget();
     },
-    onUpdate: ({ translationX }) => {
-      'worklet';
-      distance.set(Math.max(0, Math.min(translationX, MAX_DISTANCE)));
-    },
-    onDeactivate: ({ canceled }) => {
-      'worklet';
-      if (!canceled && distance.get() >= REPLY_DISTANCE) scheduleOnRN(onReply);
-      distance.set(withTiming(0));
-      scheduleOnRN(setIsActive, false);
-    },
-  });
-  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: distance.get() }] }));
+  };
+  return { selectTarget, gestureConfig };
+}
+
+/** Has the one gesture of all its rows, since a gesture per row doubles the time to open a chat. */
+export function ReplySwipeArea({ children }: { children: ReactNode }): ReactElement {
+  const [{ selectTarget, gestureConfig }] = useState(createSwipe);
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <Animated.View style={[styles.row, animatedStyle]}>
-        {children}
-        {isActive && (
-          <View style={styles.icon}>
-            <Icon name="reply" color="accent" />
-          </View>
-        )}
-      </Animated.View>
+    <GestureDetector gesture={usePanGesture(gestureConfig)} touchAction="pan-y">
+      <View onStartShouldSetResponderCapture={() => selectTarget()} style={layoutStyles.fill}>
+        <SelectTargetContext value={selectTarget}>{children}</SelectTargetContext>
+      </View>
     </GestureDetector>
   );
 }
 
+interface ReplySwipeRowProps extends Pick<ViewProps, 'children' | 'style'> {
+  /** Called when the row is dragged to the right and released. Without it, the row stays still. */
+  onReply: (() => void) | undefined;
+}
+
+export function ReplySwipeRow({ onReply, style, children }: ReplySwipeRowProps): ReactElement {
+  const selectTarget = use(SelectTargetContext);
+  const [distance, setDistance] = useState(0);
+  const isActive = distance > 0;
+  useEffect(() => (isActive ? startDrag() : undefined), [isActive]);
+  return (
+    <View
+      onStartShouldSetResponderCapture={onReply && (() => selectTarget({ setDistance, onReply }))}
+      style={[styles.row, style, isActive && { transform: [{ translateX: distance }] }]}
+    >
+      {children}
+      {isActive && (
+        <View style={styles.icon}>
+          <Icon name="reply" color="accent" />
+        </View>
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  row: { userSelect: 'none' },
+  row: { userSelect: 'none', touchAction: 'pan-y' },
   icon: {
     position: 'absolute',
     top: 0,
     bottom: 0,
-    left: -sizes.touchTarget,
+    left: -sizes.icon,
     justifyContent: 'center',
   },
 });

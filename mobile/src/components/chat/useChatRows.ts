@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import { indexById, reuseIfEqual } from '@rackmates/core/rules/structure';
+import { useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { buildChatRows, type ChatRow } from '../../services/chat/chatRows';
 import { useCurrentUserId } from '../../stores/account/authStore';
@@ -6,7 +7,18 @@ import { useIsConversationOnly } from '../../stores/chat/chatFilterStore';
 import { selectShownRange, useChatStore } from '../../stores/chat/chatStore';
 import { useBlockedUserIds } from '../../stores/safety/blockedUsersStore';
 
+/** Unchanged rows keep their identity, so that the list renders only the others. */
+function createRowBuilder(): typeof buildChatRows {
+  let rows: ChatRow[] = [];
+  return (input) => {
+    const previousRows = indexById(rows);
+    rows = buildChatRows(input).map((row) => reuseIfEqual(previousRows.get(row.id), row));
+    return rows;
+  };
+}
+
 export function useChatRows(threadId: string, firstUnreadSequence: number | undefined): ChatRow[] {
+  const [buildRows] = useState(createRowBuilder);
   const viewerId = useCurrentUserId();
   const isConversationOnly = useIsConversationOnly(threadId);
   const blockedUserIds = useBlockedUserIds();
@@ -25,7 +37,7 @@ export function useChatRows(threadId: string, firstUnreadSequence: number | unde
   );
   return useMemo(
     () =>
-      buildChatRows({
+      buildRows({
         thread,
         outgoingMessages,
         viewerId,
@@ -33,6 +45,14 @@ export function useChatRows(threadId: string, firstUnreadSequence: number | unde
         firstUnreadSequence,
         isConversationOnly,
       }),
-    [thread, outgoingMessages, viewerId, blockedUserIds, firstUnreadSequence, isConversationOnly],
+    [
+      buildRows,
+      thread,
+      outgoingMessages,
+      viewerId,
+      blockedUserIds,
+      firstUnreadSequence,
+      isConversationOnly,
+    ],
   );
 }

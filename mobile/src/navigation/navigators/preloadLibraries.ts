@@ -95,6 +95,15 @@ const LIBRARY_LOADERS: (() => unknown)[] = [
   (): unknown => require('../../components/charts/LineChart'),
   (): unknown => require('../../components/charts/LinePlot'),
   (): unknown => require('../../components/charts/ChartAxes'),
+  (): unknown => require('@rackmates/core/models/messageRoutes'),
+  (): unknown => require('../../components/crews/CrewCard'),
+  (): unknown => require('../../components/chat/ThreadSummary'),
+  (): unknown => require('../../components/chat/DirectThreadList'),
+  (): unknown => require('../../components/chat/ChatView'),
+  (): unknown => require('../../components/chat/MessageList'),
+  (): unknown => require('../../components/chat/MessageRows'),
+  (): unknown => require('../../components/chat/PostRow'),
+  (): unknown => require('../../components/chat/Composer'),
 ];
 
 function* completeLaunch(): Generator<unknown> {
