@@ -66,9 +66,11 @@ export function HomeFeed(): ReactElement {
       <LiveStrip />
       <PendingInvitations />
       {hasCrews && !hasSplits && (
-        <ProgrammeOffer>
-          <CrewSplitsCard />
-        </ProgrammeOffer>
+        <AfterPaint>
+          <ProgrammeOffer>
+            <CrewSplitsCard />
+          </ProgrammeOffer>
+        </AfterPaint>
       )}
       {hasCrews ? (
         <AfterPaint>
