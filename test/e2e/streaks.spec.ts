@@ -52,7 +52,7 @@ test('the member who is behind is nudged once a day from any device, and opens t
   const [page, otherPage] = [await openApp(alex), await openApp(alex)];
   await expect(page.getByText('3 days left · best streak 1')).toBeVisible();
   await expect(page.getByText('1 of 1 lift up on last time')).toBeVisible();
-  await expect(getButton(page, 'Sam, 0 of 3, away this week')).toBeVisible();
+  await expect(getButton(page, 'Sam, away this week, 0 of 3')).toBeVisible();
   await expect(getButton(page, 'You, 2 of 3, 1 planned')).toBeVisible();
   await expectScreenWithText(page, 'home-crew', 'On track, if Ben adds one');
 

@@ -69,9 +69,9 @@ export function describeMemberWeek(
   const { workoutCount, plannedCount, isAway } = member;
   return [
     name,
+    isAway && 'away this week',
     `${workoutCount} of ${weeklyGoal}`,
     plannedCount > 0 && `${plannedCount} planned`,
-    isAway && 'away this week',
   ]
     .filter(Boolean)
     .join(', ');

@@ -47,36 +47,29 @@ export function MemberWeekRow(props: MemberWeekRowProps): ReactElement {
   const name = isViewer ? 'You' : user.displayName;
   return (
     <Row>
+      <Avatar user={user} size="small" />
       <Touchable
+        aria-label={describeMemberWeek(name, member, week.weeklyGoal)}
         accessibilityHint="Opens the profile"
         onPress={() =>
           isViewer ? openScreen('Profile') : openScreen('MemberProfile', { userId: user.id })
         }
-        style={layoutStyles.fill}
+        style={[layoutStyles.fill, styles.profile]}
       >
-        <Row
-          accessible
-          role="img"
-          aria-label={describeMemberWeek(name, member, week.weeklyGoal)}
-          gap="sm"
-          style={styles.progress}
-        >
-          <Avatar user={user} size="small" />
-          <Text variant="bodyBold" numberOfLines={1} style={styles.name}>
-            {name}
+        <Text variant="bodyBold" numberOfLines={1} style={styles.name}>
+          {name}
+        </Text>
+        {member.isExcused ? (
+          <Text
+            variant="caption"
+            color="textSecondary"
+            style={[layoutStyles.fill, styles.awayText]}
+          >
+            Away this week
           </Text>
-          {member.isExcused ? (
-            <Text
-              variant="caption"
-              color="textSecondary"
-              style={[layoutStyles.fill, styles.awayText]}
-            >
-              Away this week
-            </Text>
-          ) : (
-            <WorkoutSegments member={member} weeklyGoal={week.weeklyGoal} />
-          )}
-        </Row>
+        ) : (
+          <WorkoutSegments member={member} weeklyGoal={week.weeklyGoal} />
+        )}
       </Touchable>
       <View style={styles.status}>
         <MemberStatus {...props} />
@@ -86,7 +79,15 @@ export function MemberWeekRow(props: MemberWeekRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  progress: { minHeight: sizes.touchTarget },
+  // Covers the avatar without containing it, since its initial is not part of the button's label.
+  profile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    marginLeft: -sizes.avatarSmall,
+    paddingLeft: sizes.avatarSmall + spacing.sm,
+  },
   name: { width: '38%' },
   // Extends into the status column, of which the icon needs only the end.
   awayText: { marginRight: -sizes.touchTarget },
