@@ -1,7 +1,7 @@
 import type { StickerId } from '@rackmates/core/catalog/stickers';
 import type { BackdropId } from '@rackmates/core/models/cards';
 import { MAX_STICKERS_PER_CARD } from '@rackmates/core/models/limits';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { showToast } from '../../stores/overlays/toastStore';
 import { ActionSheet, Row } from '../ui';
 import { BackdropSheet } from './BackdropSheet';
@@ -19,6 +19,36 @@ const TOOLS = [
 
 type ToolLabel = (typeof TOOLS)[number]['label'];
 
+interface ToolButtonsProps {
+  isSelfiePending: boolean;
+  stickerCount: number;
+  onOpen: (label: ToolLabel) => void;
+}
+
+const ToolButtons = memo(function ToolButtons({
+  isSelfiePending,
+  stickerCount,
+  onOpen,
+}: ToolButtonsProps) {
+  function openTool(label: ToolLabel): void {
+    if (label === 'Stickers' && stickerCount >= MAX_STICKERS_PER_CARD) {
+      return showToast({
+        message: `A card holds up to ${MAX_STICKERS_PER_CARD} stickers. Remove one first.`,
+      });
+    }
+    onOpen(label);
+  }
+
+  return TOOLS.map((tool) => (
+    <ToolButton
+      key={tool.label}
+      {...tool}
+      isLoading={tool.label === 'Selfie' && isSelfiePending}
+      onPress={() => openTool(tool.label)}
+    />
+  ));
+});
+
 interface DecorationToolsProps {
   editor: CardEditorState;
   backdropId: BackdropId;
@@ -34,25 +64,13 @@ export function DecorationTools({
   const [activeTool, setActiveTool] = useState<ToolLabel | null>(null);
   const closeTool = (): void => setActiveTool(null);
 
-  function openTool(label: ToolLabel): void {
-    if (label === 'Stickers' && decoration.stickers.length >= MAX_STICKERS_PER_CARD) {
-      return showToast({
-        message: `A card holds up to ${MAX_STICKERS_PER_CARD} stickers. Remove one first.`,
-      });
-    }
-    setActiveTool(label);
-  }
-
   return (
     <Row gap="sm">
-      {TOOLS.map((tool) => (
-        <ToolButton
-          key={tool.label}
-          {...tool}
-          isLoading={tool.label === 'Selfie' && editor.isSelfiePending}
-          onPress={() => openTool(tool.label)}
-        />
-      ))}
+      <ToolButtons
+        isSelfiePending={editor.isSelfiePending}
+        stickerCount={decoration.stickers.length}
+        onOpen={setActiveTool}
+      />
       {activeTool === 'Selfie' && (
         <ActionSheet
           title="Gym selfie"

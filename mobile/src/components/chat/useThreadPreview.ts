@@ -1,8 +1,9 @@
 import { getThreadType } from '@rackmates/core/rules/threadIds';
+import { useDeferredStore } from '../../hooks/ui/useDeferredStore';
 import { isMessageShown } from '../../services/chat/chatRows';
 import { describeMessage } from '../../services/chat/messagePreviews';
 import { useCurrentUserId } from '../../stores/account/authStore';
-import { useChatStore, useThread } from '../../stores/chat/chatStore';
+import { selectOutgoingMessages, useChatStore, useThread } from '../../stores/chat/chatStore';
 import { usePublicUser } from '../../stores/crews/crewsStore';
 import { useBlockedUserIds } from '../../stores/safety/blockedUsersStore';
 
@@ -18,8 +19,8 @@ export function useThreadPreview(threadId: string): ThreadPreview {
   const message = useThread(threadId)?.messages.findLast((candidate) =>
     isMessageShown(candidate, blockedUserIds),
   );
-  const outgoing = useChatStore(({ outgoingMessages }) =>
-    outgoingMessages.findLast((candidate) => candidate.threadId === threadId),
+  const outgoing = useDeferredStore(useChatStore, selectOutgoingMessages).findLast(
+    (candidate) => candidate.threadId === threadId,
   );
   const sender = usePublicUser(message?.senderId ?? null);
 

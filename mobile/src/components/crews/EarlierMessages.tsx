@@ -1,9 +1,10 @@
 import type { Message } from '@rackmates/core/models/messages';
 import type { ReactElement } from 'react';
+import { useDeferredStore } from '../../hooks/ui/useDeferredStore';
 import { isMessageShown } from '../../services/chat/chatRows';
 import { describeMessage } from '../../services/chat/messagePreviews';
 import { useCurrentUserId } from '../../stores/account/authStore';
-import { useChatStore, useThread } from '../../stores/chat/chatStore';
+import { selectOutgoingMessages, useChatStore, useThread } from '../../stores/chat/chatStore';
 import { usePublicUser } from '../../stores/crews/crewsStore';
 import { useBlockedUserIds } from '../../stores/safety/blockedUsersStore';
 import { Column, Text } from '../ui';
@@ -24,8 +25,8 @@ function MessageLine({ message }: { message: Message }): ReactElement {
 /** The messages before the one that `ThreadSummary` shows, newest first. */
 export function EarlierMessages({ threadId }: { threadId: string }): ReactElement | null {
   const blockedUserIds = useBlockedUserIds();
-  const hasOutgoingMessage = useChatStore(({ outgoingMessages }) =>
-    outgoingMessages.some((message) => message.threadId === threadId),
+  const hasOutgoingMessage = useDeferredStore(useChatStore, selectOutgoingMessages).some(
+    (message) => message.threadId === threadId,
   );
   const messages = (useThread(threadId)?.messages ?? [])
     .filter((message) => isMessageShown(message, blockedUserIds))

@@ -7,6 +7,7 @@ import { findDay } from '@rackmates/core/rules/splitRotation';
 import { compareWithDay, type DayChange } from '@rackmates/core/rules/splitUpdates';
 import { useEffect, useState, type ReactElement } from 'react';
 import { updateSplit } from '../../actions/splits/splitActions';
+import { useIsPreloaded } from '../../hooks/ui/useIsPreloaded';
 import { getServices } from '../../services/appServices';
 import { getExercise } from '../../stores/exercises/exercisesStore';
 import { confirmAction } from '../../stores/overlays/dialogStore';
@@ -55,14 +56,15 @@ function compareWorkout(day: SplitDay, workout: Workout): ReturnType<typeof comp
 export function useSplitUpdate(workoutId: string): SplitUpdate | null {
   const isOffered = useSplitOfferStore((offer) => offer.workoutId === workoutId);
   const [isOpen, setIsOpen] = useState(isOffered);
-  // A preloaded card mounts before the offer is made.
+  // A preloaded card mounts before the offer is made, and is laid out as it will be with it.
+  const isPreloaded = useIsPreloaded();
   if (isOffered && !isOpen) setIsOpen(true);
   useEffect(() => useSplitOfferStore.setState({ workoutId: null }), []);
   const workout = useWorkout(workoutId);
   const dayId = workout?.splitDayId ?? null;
   const split = useSplits().find((candidate) => findDay(candidate, dayId));
   const day = split && findDay(split, dayId);
-  if (!isOpen || !workout || !day) return null;
+  if (!(isOpen || isPreloaded) || !workout || !day) return null;
   const { changes, items } = compareWorkout(day, workout);
   if (changes.length === 0) return null;
 

@@ -12,6 +12,9 @@ const MAX_PAGES_PER_LOAD = 10;
 /** Written by the chat client only. */
 export const useChatStore = createAccountStore(INITIAL_CHAT_STATE);
 
+export const selectOutgoingMessages = (state: ChatState): ChatState['outgoingMessages'] =>
+  state.outgoingMessages;
+
 export function useThread(threadId: string): Thread | undefined {
   return useChatStore(({ threadsById }) => threadsById[threadId]);
 }
