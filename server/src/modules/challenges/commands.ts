@@ -86,8 +86,10 @@ export function createChallengeCommands(
     user: User,
     crewId: string,
   ): Promise<ChallengeActionContext> {
-    await memberships.lockCrews(transaction, [crewId]);
-    const role = await memberships.findRole(transaction.database, crewId, user.id);
+    const [, role] = await Promise.all([
+      memberships.lockCrews(transaction, [crewId]),
+      memberships.findRole(transaction.database, crewId, user.id),
+    ]);
     if (!role) throw createNotFoundError('crewId', crewId);
     const now = clock.now();
     return {
@@ -171,8 +173,10 @@ export function createChallengeCommands(
   return {
     createChallenge: (userId, id, input) =>
       runTransaction(async (transaction) => {
-        const user = await users.lockUser(transaction, userId);
-        const [existing] = await repository.listChallenges(transaction.database, [id]);
+        const [user, [existing]] = await Promise.all([
+          users.lockUser(transaction, userId),
+          repository.listChallenges(transaction.database, [id]),
+        ]);
         return rankChallenge(
           existing
             ? await repeatCreation(transaction, user, existing, keepScoring(input, existing))

@@ -6,6 +6,7 @@ import type {
 } from '@rackmates/core/models/exercises';
 import type { Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
+import { matchAnyValue } from '../../infrastructure/database/expressions';
 import type { CustomExercises, ExercisePreferences } from '../../infrastructure/database/schema';
 
 function convertRowToCustomExercise(row: Selectable<CustomExercises>): CustomExercise {
@@ -53,7 +54,9 @@ export async function listCustomExercises(
 ): Promise<CustomExercise[]> {
   if (exerciseIds?.length === 0) return [];
   const query = database.selectFrom('customExercises').selectAll().where('userId', '=', userId);
-  const rows = await (exerciseIds ? query.where('id', 'in', exerciseIds) : query).execute();
+  const rows = await (
+    exerciseIds ? query.where('id', '=', matchAnyValue(exerciseIds)) : query
+  ).execute();
   return rows.map(convertRowToCustomExercise);
 }
 

@@ -141,15 +141,16 @@ export async function sampleTrendPoints(
       ${value} AS value
     FROM exercise_performances
     WHERE user_id = ${userId} AND exercise_id = span.id AND ${value} IS NOT NULL`;
+  const selectPeriodTimes = sql`
+    SELECT started_at FROM exercise_performances
+    WHERE user_id = ${userId} AND exercise_id = exercise.id AND started_at >= ${new Date(since)}`;
   const { rows } = await sql<Omit<TopSetPoint, 'startedAt'> & { startedAt: Date }>`
     WITH span AS MATERIALIZED (
       SELECT exercise.id, first_at, make_interval(
         secs => floor(extract(epoch FROM last_at - first_at) / ${sql.lit(bucketCount)}) + 1) AS width
-      FROM unnest(${buildTextArray(exerciseIds)}) AS exercise(id), LATERAL (
-        SELECT min(started_at) AS first_at, max(started_at) AS last_at FROM exercise_performances
-        WHERE user_id = ${userId} AND exercise_id = exercise.id AND started_at >= ${new Date(since)}
-      ) AS bounds
-      WHERE last_at IS NOT NULL
+      FROM unnest(${buildTextArray(exerciseIds)}) AS exercise(id),
+        LATERAL (${selectPeriodTimes} ORDER BY started_at LIMIT 1) AS first(first_at),
+        LATERAL (${selectPeriodTimes} ORDER BY started_at DESC LIMIT 1) AS last(last_at)
     )
     SELECT latest.* FROM span, LATERAL (
       ${selectPoints} AND started_at >= first_at ORDER BY started_at DESC LIMIT ${sql.lit(latestCount)}

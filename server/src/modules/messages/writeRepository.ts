@@ -15,11 +15,14 @@ const INSERT_TEXT_MESSAGE = /* sql */ `
   ON CONFLICT (id) DO NOTHING
   RETURNING sequence, (SELECT to_json(member_ids) FROM thread) AS "memberIds"`;
 
-/** Completes a statement whose `saved` expression returns the changed messages. */
+/**
+ * Completes a statement whose `saved` expression returns the changed messages. Without the array,
+ * PostgreSQL expects 100 threads and scans the table.
+ */
 const advanceThreads = sql`
   UPDATE threads SET last_sequence = latest.revision
   FROM (SELECT thread_id, max(revision) AS revision FROM saved GROUP BY thread_id) AS latest
-  WHERE threads.id = latest.thread_id`;
+  WHERE threads.id = latest.thread_id AND threads.id = ANY(ARRAY(SELECT thread_id FROM saved))`;
 
 interface InsertedMessage {
   sequence: number;
