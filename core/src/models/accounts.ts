@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineRoute, emptyResponseSchema } from './api';
-import { revisionSchema, timestampSchema } from './primitives';
+import { revisionSchema } from './primitives';
 import { createSharedTextSchema } from './sharedText';
 import { accountBootstrapSchema, pictureInputSchema, userParamsSchema, userSchema } from './users';
 
@@ -16,15 +16,12 @@ export const profileChangesSchema = userSchema
     unit: true,
     bodyweightKg: true,
     rankStandard: true,
+    rankStandardChosenAt: true,
     restDefaultSec: true,
     timeZone: true,
     healthSync: true,
   })
-  .extend({
-    displayName: newDisplayNameSchema,
-    /** When `rankStandard` was chosen, if that was before the request. */
-    rankStandardChosenAt: timestampSchema,
-  })
+  .extend({ displayName: newDisplayNameSchema })
   .partial();
 export type ProfileChanges = z.infer<typeof profileChangesSchema>;
 

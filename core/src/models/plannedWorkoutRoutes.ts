@@ -22,7 +22,10 @@ const proposalSchema = z.object({
 });
 export type Proposal = z.infer<typeof proposalSchema>;
 
-export const newAnswerSchema = answerSchema.omit({ userId: true });
+export const newAnswerSchema = answerSchema.omit({ userId: true }).extend({
+  /** If the workout has since become weekly, the answer applies to its first date only. */
+  isForSingleWorkout: z.boolean().optional(),
+});
 export type NewAnswer = z.infer<typeof newAnswerSchema>;
 
 const paramsSchema = z.object({ plannedWorkoutId: idSchema });

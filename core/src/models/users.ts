@@ -50,6 +50,8 @@ export const userSchema = publicUserSchema.extend({
   bodyweightKg: createNumberSchema(MIN_BODYWEIGHT_KG, MAX_BODYWEIGHT_KG).nullable(),
   /** Absent until the user chooses one, which means `default`. */
   rankStandard: rankStandardSchema.optional(),
+  /** Orders the choices of several devices. In a request, it defaults to the time of arrival. */
+  rankStandardChosenAt: timestampSchema.optional(),
   restDefaultSec: createIntegerSchema(0, MAX_REST_SEC),
   timeZone: timeZoneSchema,
   healthSync: z.boolean(),

@@ -12,8 +12,11 @@ const TEXTS_BY_TYPE = {
 
 /** The rest of a sentence that starts with the member's name. */
 export function describeNotice(notice: CrewNotice): string {
-  if (notice.type !== 'goalChanged') return TEXTS_BY_TYPE[notice.type];
-  return `set the weekly goal to ${notice.weeklyGoal} from next week`;
+  if (notice.type === 'goalChanged')
+    return `set the weekly goal to ${notice.weeklyGoal} from next week`;
+  const text = TEXTS_BY_TYPE[notice.type];
+  const hasCancelledPlans = 'hasCancelledPlans' in notice && notice.hasCancelledPlans;
+  return hasCancelledPlans ? `${text}, so the workouts they planned are cancelled` : text;
 }
 
 /** Whether a person wrote the message. Only these count as unread or raise a notification. */

@@ -1,7 +1,15 @@
+import { DAY_MS } from '@rackmates/core/rules/calendar';
 import * as Calendar from 'expo-calendar';
 import { Platform } from 'react-native';
-import type { CalendarGateway, CalendarStatus } from '../services/device/calendarGateway';
+import type {
+  CalendarEvent,
+  CalendarGateway,
+  CalendarStatus,
+} from '../services/device/calendarGateway';
 import { getDeviceTimeZone } from '../utils/timeZone';
+
+/** An edit that keeps an occurrence's date moves it by less than this, in any two time zones. */
+const SEARCH_MARGIN_MS = 3 * DAY_MS;
 
 /** Android has no default calendar, and marks one per account as primary. */
 async function findDefaultCalendar(): Promise<Calendar.ExpoCalendar | undefined> {
@@ -29,27 +37,41 @@ async function findEvent(eventId: string): Promise<Calendar.ExpoCalendarEvent | 
   }
 }
 
+/** Finds the copy that another phone, or an earlier installation, added to `calendar`. */
+async function findEventByNotes(
+  calendar: Calendar.ExpoCalendar,
+  { notes, startsAt }: CalendarEvent,
+): Promise<Calendar.ExpoCalendarEvent | undefined> {
+  const events = await calendar.listEvents(
+    new Date(startsAt - SEARCH_MARGIN_MS),
+    new Date(startsAt + SEARCH_MARGIN_MS),
+  );
+  return events.find((event) => event.notes?.includes(notes));
+}
+
 /** Needs full access: iOS's write-only access can neither update nor delete an event. */
 export const expoCalendarGateway: CalendarGateway = {
   getStatus: () => Calendar.getCalendarPermissions().then(mapPermission),
   requestPermission: () => Calendar.requestCalendarPermissions().then(mapPermission),
 
-  async saveEvent({ title, location, startsAt, endsAt }, eventId) {
+  async saveEvent(event, eventId) {
+    const { title, location, notes, startsAt, endsAt } = event;
     const details = {
       title,
       location,
+      notes,
       startDate: new Date(startsAt),
       endDate: new Date(endsAt),
       timeZone: getDeviceTimeZone(),
     };
-    const event = eventId === undefined ? undefined : await findEvent(eventId);
-    if (event) {
-      await event.update(details);
-      return event.id;
-    }
     const calendar = await findDefaultCalendar();
     if (!calendar) throw new Error('saveEvent found no writable calendar');
-    return (await calendar.createEvent(details)).id;
+    const storedEvent =
+      (eventId === undefined ? undefined : await findEvent(eventId)) ??
+      (await findEventByNotes(calendar, event));
+    if (!storedEvent) return (await calendar.createEvent(details)).id;
+    await storedEvent.update(details);
+    return storedEvent.id;
   },
 
   async deleteEvent(eventId) {

@@ -8,7 +8,7 @@ import { listWorkingSets } from '@rackmates/core/rules/progression/itemSessions'
 import { listItemTargets } from '@rackmates/core/rules/progression/itemTargets';
 import { isEqualJson } from '@rackmates/core/rules/structure';
 import { getDisplayWeight } from '@rackmates/core/rules/units';
-import { formatCount, formatDistance, formatWeight } from './format';
+import { capitalizeText, formatCount, formatDistance, formatWeight } from './format';
 import { formatTargetDuration } from './splitText';
 
 export const WEEKDAY_NAMES = [
@@ -218,8 +218,7 @@ function describeCause({ type, changeKg, count = 0 }: LoadReason): string {
 export function formatReason(reason: LoadReason, unit: Unit): string {
   const { type, changeKg } = reason;
   const cause = describeCause(reason);
-  if (changeKg === 0 || type === 'increaseOffered')
-    return cause.charAt(0).toUpperCase() + cause.slice(1);
+  if (changeKg === 0 || type === 'increaseOffered') return capitalizeText(cause);
   return `${changeKg > 0 ? '▲' : '▼'} ${formatWeight(Math.abs(changeKg), unit)}: ${cause}`;
 }
 

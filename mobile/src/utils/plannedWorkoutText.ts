@@ -3,10 +3,6 @@ import { DAYS_PER_WEEK } from '@rackmates/core/rules/weeks';
 import dayjs from 'dayjs';
 import { formatShortDate, formatTime } from './format';
 
-export function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
 /** "today 18:00", "tomorrow 18:00", "Mon 18:00" within a week, else "15 Mar 18:00" */
 export function formatStartTime(startsAt: number, now: number): string {
   const dayCount = dayjs(startsAt).startOf('day').diff(dayjs(now).startOf('day'), 'day');

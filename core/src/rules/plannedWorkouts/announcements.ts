@@ -1,5 +1,6 @@
 import type { PlannedWorkout, PlannedWorkoutAttachment } from '../../models/plannedWorkouts';
-import { listNextOccurrences } from './occurrences';
+import { isAttending } from './attendance';
+import { listNextOccurrences, listUpcomingOccurrences } from './occurrences';
 import { getStartTime } from './schedule';
 
 export type PlannedWorkoutChange = PlannedWorkoutAttachment['change'];
@@ -43,4 +44,18 @@ export function createAnnouncement(
       isWeekly,
     },
   };
+}
+
+/** Whether the user is in for an occurrence of `plannedWorkout` that the announced change concerns. */
+export function isAffectedByChange(
+  plannedWorkout: PlannedWorkout,
+  { change, startsAt }: PlannedWorkoutAttachment,
+  userId: string,
+  now: number,
+): boolean {
+  if (change === 'proposed') return false;
+  const concernsAllDates = change === 'edited' || change === 'cancelled';
+  return listUpcomingOccurrences(plannedWorkout, now)
+    .filter((occurrence) => concernsAllDates || occurrence.startsAt === startsAt)
+    .some((occurrence) => isAttending(occurrence, userId));
 }

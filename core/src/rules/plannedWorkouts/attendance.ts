@@ -1,11 +1,12 @@
-import type { Answer, PlannedWorkout } from '../../models/plannedWorkouts';
+import type { NewAnswer } from '../../models/plannedWorkoutRoutes';
+import type { Answer, PlannedWorkout, Schedule } from '../../models/plannedWorkouts';
 import {
   isCancelled,
   listOccurrences,
   listUpcomingOccurrences,
   type Occurrence,
 } from './occurrences';
-import { isStartable, type TimeRange } from './schedule';
+import { getDateInWeek, isStartable, type TimeRange } from './schedule';
 
 /** A total order: at equal times a date's answer outranks the series', and Out outranks In. */
 function compareAnswers(left: Answer, right: Answer): number {
@@ -14,6 +15,18 @@ function compareAnswers(left: Answer, right: Answer): number {
     Number(left.date !== null) - Number(right.date !== null) ||
     Number(right.isIn) - Number(left.isIn)
   );
+}
+
+/** Fits an answer to `schedule`, which may have been edited since the answer was given. */
+export function resolveAnswer(schedule: Schedule, newAnswer: NewAnswer, userId: string): Answer {
+  const { date, isIn, answeredAt, isForSingleWorkout } = newAnswer;
+  const seriesDate = isForSingleWorkout && schedule.isWeekly ? schedule.startDate : null;
+  return {
+    userId,
+    date: date === null ? seriesDate : getDateInWeek(schedule, date),
+    isIn,
+    answeredAt,
+  };
 }
 
 /** Keeps the later answer per user and date, in any arrival order. Returns `answers` itself if that is the stored one. */

@@ -2,11 +2,11 @@ import type { CrewMember } from '../../models/crews';
 import { ApiError } from '../../models/errors';
 import { MAX_PLANNING_DAYS } from '../../models/limits';
 import type { Proposal } from '../../models/plannedWorkoutRoutes';
-import type { PlannedWorkout, Schedule } from '../../models/plannedWorkouts';
+import type { Answer, PlannedWorkout, Schedule } from '../../models/plannedWorkouts';
 import { addDays, getLocalDate, MINUTE_MS } from '../calendar';
-import { listOccurrenceAnswers } from './attendance';
+import { mergeAnswer } from './attendance';
 import { listUpcomingOccurrences } from './occurrences';
-import { getStartTime, WEEK_MS } from './schedule';
+import { getDateInWeek, getStartTime, WEEK_MS } from './schedule';
 
 /** Allows for a form that was filled in shortly before its time. */
 const MAX_PAST_START_MS = 5 * MINUTE_MS;
@@ -46,23 +46,39 @@ export function createPlannedWorkout(
   return { ...identity, ...proposal, cancelledDates: [], answers, revision: 0 };
 }
 
+/** Returns the date in `schedule` that replaces `date` of `previous`. */
+function moveDate(date: string, previous: Schedule, schedule: Schedule): string {
+  return getDateInWeek(schedule, getLocalDate(getStartTime(previous, date), schedule.timeZone));
+}
+
 /**
- * Answers survive an edit. When a single workout becomes weekly, those of users other than the editor
- * apply to its first date only, since nobody agreed to more.
+ * Answers and cancellations survive an edit, each in its week. When a single workout becomes weekly,
+ * the answers of users other than the editor apply to its first date only, since nobody agreed to more.
  */
 export function applyProposal(
   stored: PlannedWorkout,
   { schedule, location, day }: Proposal,
   editorId: string,
+  now: number,
 ): PlannedWorkout {
-  const edited = { ...stored, schedule, location, day };
-  if (!schedule.isWeekly) return { ...edited, cancelledDates: [] };
-  if (stored.schedule.isWeekly) return edited;
-  const answers = listOccurrenceAnswers({
-    plannedWorkout: stored,
-    date: stored.schedule.startDate,
-  }).map((answer) => ({ ...answer, date: answer.userId === editorId ? null : schedule.startDate }));
-  return { ...edited, answers };
+  const { schedule: previous, answers, cancelledDates } = pruneDates(stored, now);
+  function getAnswerDate({ userId, date }: Answer): string | null {
+    if (previous.isWeekly) return date && moveDate(date, previous, schedule);
+    return schedule.isWeekly && userId !== editorId ? schedule.startDate : null;
+  }
+  const edited = {
+    ...stored,
+    schedule,
+    location,
+    day,
+    answers: answers
+      .map((answer) => ({ ...answer, date: getAnswerDate(answer) }))
+      .reduce(mergeAnswer, []),
+    cancelledDates: schedule.isWeekly
+      ? cancelledDates.map((date) => moveDate(date, previous, schedule))
+      : [],
+  };
+  return pruneDates(edited, now);
 }
 
 export function listUpcomingDates(plannedWorkout: PlannedWorkout, now: number): string[] {

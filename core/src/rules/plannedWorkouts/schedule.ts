@@ -3,8 +3,9 @@ import {
   addDays,
   convertToLocalTime,
   getLocalDate,
+  getWeekdayIndex,
+  getWeekStartOfDate,
   convertFromLocalTime,
-  countDaysBetween,
   DAY_MS,
   HOUR_MS,
   MINUTE_MS,
@@ -33,9 +34,9 @@ export function getStartTime({ localTime, timeZone }: Schedule, date: string): n
   return convertFromLocalTime(Date.parse(`${date}T${localTime}:00Z`), timeZone);
 }
 
-export function isScheduledDate({ startDate, isWeekly }: Schedule, date: string): boolean {
-  const dayCount = countDaysBetween(startDate, date);
-  return isWeekly ? dayCount >= 0 && dayCount % DAYS_PER_WEEK === 0 : dayCount === 0;
+/** Returns the date that has the schedule's weekday, in the week from Monday to Sunday of `date`. */
+export function getDateInWeek({ startDate }: Schedule, date: string): string {
+  return addDays(getWeekStartOfDate(date), getWeekdayIndex(startDate));
 }
 
 export function listScheduledTimes(schedule: Schedule, { from, to }: TimeRange): ScheduledTime[] {

@@ -1,4 +1,5 @@
 import type { RankStandard } from '@rackmates/core/models/users';
+import { getNextUpdatedAt } from '@rackmates/core/rules/timestamps';
 import { getNow } from '../../services/appServices';
 import { getCurrentUser } from '../../stores/account/authStore';
 import { updateProfile } from '../../stores/account/profileUpdates';
@@ -9,13 +10,19 @@ const QUESTIONS: Record<RankStandard, string> = {
   womens: "Use women's standards?",
 };
 
+const WARNING =
+  'Your crew-mates will see which standards you use, next to your ranks. Switching posts nothing, and earlier posts stay as they are.';
+const BODYWEIGHT_WARNING =
+  'They never see your bodyweight, but your ranks before and after could help them guess it.';
+
 function isCurrentStandard(standard: RankStandard): boolean {
   return standard === (getCurrentUser().rankStandard ?? 'default');
 }
 
 export function setRankStandard(rankStandard: RankStandard): void {
-  if (!isCurrentStandard(rankStandard))
-    updateProfile({ rankStandard, rankStandardChosenAt: getNow() });
+  if (isCurrentStandard(rankStandard)) return;
+  const previousTime = getCurrentUser().rankStandardChosenAt ?? 0;
+  updateProfile({ rankStandard, rankStandardChosenAt: getNextUpdatedAt(previousTime, getNow()) });
 }
 
 export async function confirmRankStandard(standard: RankStandard): Promise<void> {
@@ -23,7 +30,7 @@ export async function confirmRankStandard(standard: RankStandard): Promise<void>
   const isConfirmed = await confirmAction({
     title: QUESTIONS[standard],
     message:
-      'Your crew-mates will see which standards you use, next to your ranks. Switching posts nothing, and earlier posts stay as they are.',
+      getCurrentUser().bodyweightKg === null ? WARNING : `${WARNING}\n\n${BODYWEIGHT_WARNING}`,
     confirmLabel: 'Switch standards',
     cancelLabel: 'Not now',
   });

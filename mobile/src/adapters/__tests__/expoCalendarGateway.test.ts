@@ -4,6 +4,7 @@ import { expoCalendarGateway } from '../expoCalendarGateway';
 const EVENT = {
   title: 'Legs with Dawn Patrol',
   location: 'Iron Works',
+  notes: 'first occurrence',
   startsAt: Date.parse('2027-01-07T18:00Z'),
   endsAt: Date.parse('2027-01-07T19:00Z'),
 };
@@ -29,6 +30,11 @@ jest.mock('expo', () => {
   const createEvent = (id) => Object.assign(new ExpoCalendarEvent(), { id });
   let lastEventNumber = 0;
   class ExpoCalendar {
+    async listEvents(from, to) {
+      return [...mockSystem.eventsById]
+        .filter(([, { startDate }]) => startDate >= from && startDate <= to)
+        .map(([id, { notes }]) => Object.assign(createEvent(id), { notes }));
+    }
     async createEvent(details) {
       lastEventNumber += 1;
       mockSystem.eventsById.set(String(lastEventNumber), { ...details, calendarId: this.id });
@@ -94,6 +100,7 @@ test('an event is created in the default calendar, updated under its id and dele
       calendarId: Platform.OS === 'ios' ? 'default' : 'primary',
       title: 'Legs with Dawn Patrol',
       location: '',
+      notes: 'first occurrence',
       startDate: '2027-01-07T18:00:00.000Z',
       endDate: '2027-01-07T19:00:00.000Z',
       timeZone: 'Europe/Berlin',
@@ -107,6 +114,17 @@ test('an event that the user deleted can be deleted again, and is created anew b
   await expoCalendarGateway.deleteEvent('999');
   const eventId = await expoCalendarGateway.saveEvent(EVENT, '999');
   expect([...mockSystem.eventsById.keys()]).toEqual([eventId]);
+});
+
+test("another phone's event for the same occurrence is updated, and an unrelated one is not", async () => {
+  const unrelatedId = await expoCalendarGateway.saveEvent({ ...EVENT, notes: 'unrelated' });
+  const eventId = await expoCalendarGateway.saveEvent(EVENT);
+  const movedEvent = { ...EVENT, startsAt: Date.parse('2027-01-07T06:00Z') };
+  expect(await expoCalendarGateway.saveEvent(movedEvent)).toBe(eventId);
+  expect([...mockSystem.eventsById]).toMatchObject([
+    [unrelatedId, { startDate: '2027-01-07T18:00:00.000Z' }],
+    [eventId, { startDate: '2027-01-07T06:00:00.000Z' }],
+  ]);
 });
 
 test('a failed read rejects, and creates no duplicate', async () => {

@@ -53,9 +53,12 @@ function MetricComparisonView({
   const renderChange = ({ percent }: MetricTrend): ReactElement => (
     <PercentChange percent={percent} isLowerBetter={isLowerBetter(metric)} />
   );
-  const buildLine = ({ points }: MetricTrend): Pick<LineSeries, 'points' | 'emptyText'> => ({
+  const buildLine = ({
+    points,
+    value: bestValue,
+  }: MetricTrend): Pick<LineSeries, 'points' | 'emptyText'> => ({
     points: points.map(({ startedAt, value }) => ({ time: startedAt, value: convertValue(value) })),
-    emptyText: 'No sets in this period',
+    emptyText: bestValue === null ? 'No sets in this period' : 'Imported workouts stay private',
   });
   return (
     <>

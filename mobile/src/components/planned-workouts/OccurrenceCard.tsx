@@ -7,7 +7,8 @@ import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-nat
 import { promptAnswer } from '../../actions/planned-workouts/plannedWorkoutActions';
 import { openScreen } from '../../navigation/routes/navigation';
 import { layoutStyles, sizes, spacing } from '../../theme';
-import { capitalizeText, formatStartTime } from '../../utils/plannedWorkoutText';
+import { capitalizeText } from '../../utils/format';
+import { formatStartTime } from '../../utils/plannedWorkoutText';
 import { Button, Card, Column, Icon, Row, Text, Touchable } from '../ui';
 import { Avatar } from '../users/Avatar';
 import { StartButton } from './StartButton';

@@ -10,7 +10,8 @@ import {
   confirmCancelDate,
 } from '../../actions/planned-workouts/plannedWorkoutActions';
 import { setDateCancelled } from '../../stores/planned-workouts/plannedWorkoutMutations';
-import { capitalizeText, formatAnnouncedTime } from '../../utils/plannedWorkoutText';
+import { capitalizeText } from '../../utils/format';
+import { formatAnnouncedTime } from '../../utils/plannedWorkoutText';
 import { ActionSheet, ListRow, ListSection, Pill, type SheetAction } from '../ui';
 import { useAttendance } from './useAttendance';
 

@@ -39,11 +39,16 @@ export function requeueSyncedRecords(storage: AccountStorage): void {
 export function requeueProfile(storage: AccountStorage, user: User): void {
   const key = getRecordKey(PROFILE_RECOVERY);
   if (listRecordKeys(storage).includes(key)) return;
-  const { displayName, unit, bodyweightKg, rankStandard, restDefaultSec, healthSync, revision } =
-    user;
+  const { displayName, unit, bodyweightKg, restDefaultSec, healthSync, revision } = user;
   // A bodyweight returns with the history's measurements; only its removal is not among them.
   const removal = bodyweightKg === null && { bodyweightKg };
-  const profile = { displayName, unit, rankStandard, restDefaultSec, healthSync, ...removal };
+  const standard = {
+    rankStandard: user.rankStandard,
+    rankStandardChosenAt: user.rankStandardChosenAt,
+  };
+  const profile = { displayName, unit, restDefaultSec, healthSync, ...standard, ...removal };
   const changes: ProfileUpdate = { ...profile, lostRevision: revision };
-  void storage.writeValue(key, { entity: { id: PROFILE_RECOVERY.id, changes }, sync: REQUEUED });
+  // It precedes the requeued workouts, whose rank posts depend on the standard.
+  const sync: SyncState = { status: 'pending', sequence: -1 };
+  void storage.writeValue(key, { entity: { id: PROFILE_RECOVERY.id, changes }, sync });
 }

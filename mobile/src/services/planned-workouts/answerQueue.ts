@@ -31,11 +31,11 @@ export function createAnswerQueue(dependencies: AnswerQueueDependencies): Answer
     queue: 'training',
     getSchema: () => newAnswerSchema.extend({ id: idSchema, plannedWorkoutId: idSchema }),
     describeEntity: ({ isIn }) => `Planned workout: ${isIn ? 'In' : 'Out'}`,
-    sendEntity: ({ plannedWorkoutId, date, isIn, answeredAt }) =>
+    sendEntity: ({ plannedWorkoutId, date, isIn, answeredAt, isForSingleWorkout }) =>
       apiClient
         .callRoute(plannedWorkoutRoutes.answerPlannedWorkout, {
           params: { plannedWorkoutId },
-          body: { date, isIn, answeredAt },
+          body: { date, isIn, answeredAt, isForSingleWorkout },
         })
         // The occurrence has passed or was cancelled, so there is nothing left to answer.
         .catch(ignoreNotFound),

@@ -4,6 +4,7 @@ import {
   type ProfileChanges,
 } from '@rackmates/core/models/accounts';
 import type { User } from '@rackmates/core/models/users';
+import { omitOutdatedStandard } from '@rackmates/core/rules/profileChanges';
 import { z } from 'zod';
 import { shallow } from 'zustand/shallow';
 import { getServices } from '../../services/appServices';
@@ -29,7 +30,9 @@ function sendChanges(body: ProfileChanges): Promise<User> {
 }
 
 function overlayPendingChanges(): void {
-  const user = { ...getCurrentUser(), ...getPendingChanges() };
+  const changes = getPendingChanges();
+  if (!changes) return;
+  const user = { ...getCurrentUser(), ...omitOutdatedStandard(changes, getCurrentUser()) };
   if (!shallow(user, getCurrentUser())) useAuthStore.setState({ user });
 }
 

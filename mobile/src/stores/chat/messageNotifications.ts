@@ -16,6 +16,7 @@ import {
   saveNotifiedMessage,
 } from '../notifications/notificationLog';
 import { updateNotification, withdrawNotification } from '../notifications/presentation';
+import { announcesAttendedChange } from '../planned-workouts/attendedChanges';
 import { getBlockedUserIds } from '../safety/blockedUsersStore';
 import { useNotificationKindsStore } from '../settings/notificationKindsStore';
 import { useChatStore } from './chatStore';
@@ -24,10 +25,18 @@ const visibleThreadIds = new Set<string>();
 
 const getNotificationId = (threadId: string): string => `thread:${threadId}`;
 
-/** A mention or a reply gets through mute. */
+/** Such a message is notified despite mute, and by the background task in a crew too. */
+export function isPriorityMessage(message: Message): boolean {
+  const { id: userId } = getCurrentUser();
+  return (
+    (useNotificationKindsStore.getState().mentions && isAddressedTo(message, userId)) ||
+    announcesAttendedChange(message, userId)
+  );
+}
+
 function isKindEnabled(message: Message, thread: Thread | undefined): boolean {
-  const { directMessages, mentions, crewMessages } = useNotificationKindsStore.getState();
-  if (mentions && isAddressedTo(message, getCurrentUser().id)) return true;
+  const { directMessages, crewMessages } = useNotificationKindsStore.getState();
+  if (isPriorityMessage(message)) return true;
   if (thread?.isMuted) return false;
   return getThreadType(message.threadId) === 'dm' ? directMessages : crewMessages;
 }

@@ -1,13 +1,11 @@
 import { messageRoutes } from '@rackmates/core/models/messageRoutes';
 import { type Message, type Thread } from '@rackmates/core/models/messages';
-import { isAddressedTo } from '@rackmates/core/rules/mentions';
 import { getThreadType } from '@rackmates/core/rules/threadIds';
 import { getServices } from '../../services/appServices';
 import { ignoreNotFound } from '../../services/requestErrors';
 import type { AccountSession } from '../account/accountSession';
 import { useChatStore } from '../chat/chatStore';
-import { createMessageNotification } from '../chat/messageNotifications';
-import { useNotificationKindsStore } from '../settings/notificationKindsStore';
+import { createMessageNotification, isPriorityMessage } from '../chat/messageNotifications';
 import { onBootstrap, refreshBootstrap } from '../sync/bootstrapStore';
 import { isMessageHandled, markMessagesHandled } from './notificationLog';
 
@@ -40,17 +38,15 @@ function listUnhandledSequences(threadId: string): number[] {
   return unreadSequences.filter((sequence) => !isMessageHandled(threadId, sequence));
 }
 
-async function notifyThread(thread: Thread, userId: string): Promise<void> {
+async function notifyThread(thread: Thread): Promise<void> {
   const [firstSequence] = listUnhandledSequences(thread.id);
   if (firstSequence === undefined) return;
   const messages = await listMessagesFrom(thread, firstSequence);
   // During the fetch, messages may have been read, deleted or notified, or the user signed out.
   const sequences = listUnhandledSequences(thread.id);
   const missedMessages = messages.filter(({ sequence }) => sequences.includes(sequence));
-  const { mentions: areMentionsEnabled } = useNotificationKindsStore.getState();
   const candidates = missedMessages.filter(
-    (message) =>
-      getThreadType(thread.id) === 'dm' || (areMentionsEnabled && isAddressedTo(message, userId)),
+    (message) => getThreadType(thread.id) === 'dm' || isPriorityMessage(message),
   );
   for (const message of candidates.reverse()) {
     const notification = createMessageNotification(message);
@@ -64,11 +60,9 @@ async function notifyThread(thread: Thread, userId: string): Promise<void> {
   );
 }
 
-/** Raises one notification for each thread with a new unread direct message, mention or reply. */
+/** Raises one notification for each thread with a new unread direct or priority message. */
 export async function notifyMissedMessages(session: AccountSession): Promise<void> {
   await refreshThreads(session);
   const threads = Object.values(useChatStore.getState().threadsById);
-  await Promise.all(
-    threads.map((thread) => notifyThread(thread, session.userId).catch(ignoreNotFound)),
-  );
+  await Promise.all(threads.map((thread) => notifyThread(thread).catch(ignoreNotFound)));
 }

@@ -1,3 +1,4 @@
+import { APP_LINK_PREFIX } from '@rackmates/core/models/linkPaths';
 import { HOUR_MS } from '@rackmates/core/rules/calendar';
 import { getPlannedWorkoutName } from '@rackmates/core/rules/plannedWorkouts/announcements';
 import { listAttendedOccurrences } from '@rackmates/core/rules/plannedWorkouts/attendance';
@@ -40,7 +41,7 @@ export function storeCalendarChoice(plannedWorkoutId: string, isAdded: boolean):
 
 /** A weekly series is one event per occurrence, so that a skipped week needs no recurrence exception. */
 function createEventEntry(occurrence: Occurrence, userId: string): DeviceEntry {
-  const { plannedWorkout, startsAt } = occurrence;
+  const { plannedWorkout, date, startsAt } = occurrence;
   const names = [
     getPlannedWorkoutName(plannedWorkout),
     findThreadName(getCrews(), plannedWorkout.threadId, userId),
@@ -48,6 +49,7 @@ function createEventEntry(occurrence: Occurrence, userId: string): DeviceEntry {
   const event = {
     title: names.filter(Boolean).join(' with '),
     location: plannedWorkout.location ?? '',
+    notes: `Open in Rackmates: ${APP_LINK_PREFIX}planned-workouts/${plannedWorkout.id} (${date})`,
     startsAt,
     endsAt: startsAt + EVENT_DURATION_MS,
   };

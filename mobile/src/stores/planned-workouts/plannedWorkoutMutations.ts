@@ -45,8 +45,16 @@ export async function setDateCancelled(
 /** Shows the answer at once and queues it. A `date` of `null` answers for every occurrence. */
 export function saveAnswer(plannedWorkoutId: string, date: string | null, isIn: boolean): void {
   const { userId, plannedWorkoutAnswers } = getSession();
-  const answers = findPlannedWorkout(plannedWorkoutId)?.answers ?? [];
+  const plannedWorkout = findPlannedWorkout(plannedWorkoutId);
+  if (!plannedWorkout) return;
+  const { answers, schedule } = plannedWorkout;
   const ownTimes = answers.flatMap((answer) => (answer.userId === userId ? answer.answeredAt : []));
   const answeredAt = getNextUpdatedAt(Math.max(0, ...ownTimes), getNow());
-  plannedWorkoutAnswers.queueAnswer({ plannedWorkoutId, date, isIn, answeredAt });
+  plannedWorkoutAnswers.queueAnswer({
+    plannedWorkoutId,
+    date,
+    isIn,
+    answeredAt,
+    isForSingleWorkout: !schedule.isWeekly,
+  });
 }

@@ -1,6 +1,6 @@
 import { plannedWorkoutRoutes } from '@rackmates/core/models/plannedWorkoutRoutes';
 import { plannedWorkoutSchema, type PlannedWorkout } from '@rackmates/core/models/plannedWorkouts';
-import { mergeAnswer } from '@rackmates/core/rules/plannedWorkouts/attendance';
+import { mergeAnswer, resolveAnswer } from '@rackmates/core/rules/plannedWorkouts/attendance';
 import { z } from 'zod';
 import { shallow } from 'zustand/shallow';
 import { getServices } from '../../services/appServices';
@@ -53,7 +53,7 @@ function applyQueuedAnswers(plannedWorkout: PlannedWorkout, userId: string): Pla
   const answers = useQueuedAnswersStore
     .getState()
     .answers.filter(({ plannedWorkoutId }) => plannedWorkoutId === plannedWorkout.id)
-    .map(({ date, isIn, answeredAt }) => ({ userId, date, isIn, answeredAt }))
+    .map((answer) => resolveAnswer(plannedWorkout.schedule, answer, userId))
     .reduce(mergeAnswer, plannedWorkout.answers);
   return answers === plannedWorkout.answers ? plannedWorkout : { ...plannedWorkout, answers };
 }

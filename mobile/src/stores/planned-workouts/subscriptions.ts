@@ -1,11 +1,13 @@
 import type { AccountSession } from '../account/accountSession';
 import { onBlockedUsersChange } from '../safety/blockedUsersStore';
+import { storeRemovedWorkouts } from './attendedChanges';
 import { startDeviceEntries } from './deviceEntries';
 import {
   plannedWorkoutsQuery,
   refreshVisibleWorkouts,
   removePlannedWorkout,
   upsertPlannedWorkout,
+  usePlannedWorkoutsStore,
   useQueuedAnswersStore,
 } from './plannedWorkoutsStore';
 
@@ -22,5 +24,10 @@ export function startPlannedWorkouts(session: AccountSession): void {
   session.onStop(useQueuedAnswersStore.subscribe(handleChange));
   session.onStop(onBlockedUsersChange(handleChange));
   handleChange();
+  session.onStop(
+    usePlannedWorkoutsStore.subscribe((_, previous) =>
+      storeRemovedWorkouts(previous.plannedWorkouts),
+    ),
+  );
   startDeviceEntries(session);
 }

@@ -3,6 +3,7 @@ import type { ProfileUpdate } from '@rackmates/core/models/accounts';
 import type { EmailCredentials } from '@rackmates/core/models/auth';
 import { ApiError } from '@rackmates/core/models/errors';
 import { publicUserSchema, type AccountBootstrap, type User } from '@rackmates/core/models/users';
+import { omitOutdatedStandard } from '@rackmates/core/rules/profileChanges';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { AuthService } from '../auth/service';
@@ -108,19 +109,22 @@ export function createAccountsService(dependencies: AccountsDependencies): Accou
     getAccount: async (userId) =>
       users.getBootstrap(database, await users.getUser(database, userId)),
 
-    updateProfile: (userId, { lostRevision, rankStandardChosenAt, ...changes }) =>
+    updateProfile: (userId, { lostRevision, ...requestedChanges }) =>
       runTransaction(async (transaction) => {
         const previous = await users.lockUser(transaction, userId);
         const revision = lostRevision ?? previous.revision + 1;
         if (revision <= previous.revision) return previous;
         const crewIds = await memberships.lockUserCrews(transaction, userId);
-        const user = await saveUser(transaction, previous, { ...changes, revision });
+        const { rankStandardChosenAt = Infinity, ...changes } = omitOutdatedStandard(
+          requestedChanges,
+          previous,
+        );
+        const choiceTime = changes.rankStandard && {
+          rankStandardChosenAt: new Date(Math.min(rankStandardChosenAt, clock.now())),
+        };
+        const user = await saveUser(transaction, previous, { ...changes, ...choiceTime, revision });
         if (user.rankStandard !== previous.rankStandard) {
-          await personalRecords.applyStandardChange(
-            transaction,
-            { user, crewIds },
-            rankStandardChosenAt,
-          );
+          await personalRecords.applyStandardChange(transaction, { user, crewIds });
         }
         if (user.bodyweightKg !== previous.bodyweightKg) {
           const since = await users.logBodyweight(transaction, user);

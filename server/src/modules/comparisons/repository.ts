@@ -11,6 +11,8 @@ const MAX_SESSION_BYTE_COUNT = 32_000;
 interface SampledSession {
   exerciseId: string;
   startedAt: Date;
+  /** Read only for `includesGraph`. */
+  isImported: boolean;
   performedBlocks: PerformedSet[][];
 }
 
@@ -64,13 +66,17 @@ export async function sampleSessions(
   const lastAt = sql`last_at`;
   const latestFrom = includesGraph ? sql`first_at` : sql`last_at - ${window}`;
   const bucketStart = sql`first_at + (last_at - first_at) * bucket / ${sql.lit(bucketCount)}`;
+  const isImported = includesGraph
+    ? sql`(SELECT import_id IS NOT NULL FROM workouts WHERE id = workout_id)`
+    : sql`false`;
   const { rows } = await sql<SampledSession>`
     WITH span AS MATERIALIZED (
       SELECT span.id, first_at, last_at FROM unnest(${buildTextArray(exerciseIds)}) AS span(id),
         LATERAL (${selectPeriodTimes} ORDER BY started_at LIMIT 1) AS first(first_at),
         LATERAL (${selectPeriodTimes} ORDER BY started_at DESC LIMIT 1) AS last(last_at)
     )
-    SELECT DISTINCT ON (started_at, workout_id, exercise_id) exercise_id, started_at, performed_blocks
+    SELECT DISTINCT ON (started_at, workout_id, exercise_id) exercise_id, started_at, performed_blocks,
+      ${isImported} AS is_imported
     FROM (
       SELECT session.* FROM span, ${selectRange(sql`${periodStart} - ${window}`, periodStart, 'DESC')}
       UNION ALL

@@ -12,9 +12,9 @@ import {
   compareSessions,
   computeMetricTrend,
   getComparisonKey,
+  type ComparedSession,
 } from '@rackmates/core/statistics/mateComparison';
 import { computeSessionMetrics } from '@rackmates/core/statistics/metrics';
-import type { LiftSession } from '@rackmates/core/statistics/strength';
 import type { Database } from '../../infrastructure/database/database';
 import { runOnConnection } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
@@ -26,7 +26,7 @@ import * as repository from './repository';
 const MAX_MERGED_EXERCISES = 5;
 
 type ComparisonRoutes = typeof comparisonRoutes;
-type ExerciseSession = LiftSession & { exerciseId: string };
+type ExerciseSession = ComparedSession & { exerciseId: string };
 
 /** One function per route. None reads a bodyweight. */
 export type ComparisonsService = {
@@ -75,9 +75,9 @@ export function createComparisonsService(
     filter: repository.SessionFilter,
   ): Promise<ExerciseSession[]> {
     const rows = await repository.sampleSessions(connection, userId, filter);
-    return rows.map(({ exerciseId, startedAt, performedBlocks }) => ({
+    return rows.map(({ startedAt, performedBlocks, ...fields }) => ({
       ...computeSessionMetrics(performedBlocks.flat(), trackingType),
-      exerciseId,
+      ...fields,
       startedAt: startedAt.getTime(),
     }));
   }

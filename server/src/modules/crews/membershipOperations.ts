@@ -131,10 +131,16 @@ export function createMembershipOperations(
       if (!role) throw createNotFoundError('userId', userId);
       const successorId =
         role === 'owner' ? await repository.reassignOwner(database, crewId) : undefined;
+      const hadProposals = await dependencies.plannedWorkouts.hasProposals(
+        database,
+        crewId,
+        userId,
+      );
       await applyMembershipChange(transaction, { type: 'left', crewId, userId });
       const isCrewDeleted = role === 'owner' && successorId === undefined;
       if (isCrewDeleted) return;
-      await messages.postNotice(transaction, { crewId, userId }, { type: reason });
+      const notice = { type: reason, ...(hadProposals && { hasCancelledPlans: true }) };
+      await messages.postNotice(transaction, { crewId, userId }, notice);
       if (successorId) await postOwnerNotice(transaction, crewId, successorId);
       if (reason === 'removed') {
         transaction.emitEvent(

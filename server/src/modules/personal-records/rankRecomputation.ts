@@ -88,7 +88,6 @@ export async function applyStandardChange(
   dependencies: RankDependencies,
   transaction: Transaction,
   lockedUser: LockedUser,
-  chosenAt: number = Infinity,
 ): Promise<void> {
   const { clock, users } = dependencies;
   const { database } = transaction;
@@ -102,7 +101,7 @@ export async function applyStandardChange(
   const { change, replacedChange } = planStandardChange(
     log,
     user.rankStandard ?? 'default',
-    Math.min(chosenAt, clock.now()),
+    user.rankStandardChosenAt ?? clock.now(),
   );
   if (replacedChange) await deleteStandardChange(database, user.id, replacedChange);
   await insertStandardChange(database, user.id, change);

@@ -28,12 +28,8 @@ export interface PersonalRecordsService {
     lockedUser: LockedUser & { isImport?: boolean },
     since: number,
   ) => Promise<void>;
-  /** `lockedUser` has a new `rankStandard`, which was chosen at `chosenAt` or else now. */
-  applyStandardChange: (
-    transaction: Transaction,
-    lockedUser: LockedUser,
-    chosenAt?: number,
-  ) => Promise<void>;
+  /** `lockedUser` has a new `rankStandard`. */
+  applyStandardChange: (transaction: Transaction, lockedUser: LockedUser) => Promise<void>;
   applyExerciseRename: (transaction: Transaction, rename: ExerciseRename) => Promise<void>;
   listWorkoutPrs: (database: Database, workoutIds: readonly string[]) => Promise<PersonalRecord[]>;
   listRecords: typeof repository.listRecords;

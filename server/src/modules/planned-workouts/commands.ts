@@ -10,7 +10,7 @@ import {
   createAnnouncement,
   type PlannedWorkoutChange,
 } from '@rackmates/core/rules/plannedWorkouts/announcements';
-import { mergeAnswer } from '@rackmates/core/rules/plannedWorkouts/attendance';
+import { mergeAnswer, resolveAnswer } from '@rackmates/core/rules/plannedWorkouts/attendance';
 import {
   applyProposal,
   assertValidSchedule,
@@ -170,7 +170,7 @@ export function createCommands(dependencies: CommandDependencies): Commands {
     if (isDeepStrictEqual({ ...stored, ...proposal }, stored)) return stored;
     if (!isDeepStrictEqual(proposal.schedule, stored.schedule))
       assertValidSchedule(proposal.schedule, clock.now());
-    const edited = pruneDates(applyProposal(stored, proposal, userId), clock.now());
+    const edited = applyProposal(stored, proposal, userId, clock.now());
     const plannedWorkout = await writePlannedWorkout(transaction, locked, edited);
     await announceChange(transaction, userId, plannedWorkout, 'edited');
     return plannedWorkout;
@@ -210,13 +210,14 @@ export function createCommands(dependencies: CommandDependencies): Commands {
         return plannedWorkout;
       }),
 
-    saveAnswer: (userId, id, answer) =>
+    saveAnswer: (userId, id, newAnswer) =>
       runTransaction(async (transaction) => {
         const locked = await lockAsMember(transaction, userId, id);
         const stored = locked.plannedWorkout;
+        const answer = resolveAnswer(stored.schedule, newAnswer, userId);
         assertClientTimestamp('answeredAt', answer.answeredAt, clock.now());
         if (answer.date !== null) assertUpcomingDate(stored, answer.date);
-        const answers = mergeAnswer(stored.answers, { ...answer, userId });
+        const answers = mergeAnswer(stored.answers, answer);
         if (answers === stored.answers) return stored;
         return writePlannedWorkout(
           transaction,

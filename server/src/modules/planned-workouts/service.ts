@@ -6,10 +6,11 @@ import {
   type ChangeHandlers,
 } from './changeHandlers';
 import { createCommands, type CommandDependencies, type Commands } from './commands';
-import { listVisibleWorkouts } from './repository';
+import { countCurrentWorkouts, listVisibleWorkouts } from './repository';
 
 export interface PlannedWorkoutsService extends Commands, ChangeHandlers {
   listPlannedWorkouts: (database: Database, userId: string) => Promise<PlannedWorkout[]>;
+  hasProposals: (database: Database, threadId: string, userId: string) => Promise<boolean>;
 }
 
 export function createPlannedWorkoutsService(
@@ -20,5 +21,7 @@ export function createPlannedWorkoutsService(
     ...createChangeHandlers(dependencies),
     listPlannedWorkouts: (database, userId) =>
       listVisibleWorkouts(database, userId, dependencies.clock.now()),
+    hasProposals: async (database, threadId, userId) =>
+      (await countCurrentWorkouts(database, { threadId, userId }, dependencies.clock.now())) > 0,
   };
 }

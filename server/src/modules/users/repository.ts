@@ -24,7 +24,10 @@ function mapUserRow(row: Selectable<Users>): User {
     email: row.email,
     unit: row.unit,
     bodyweightKg: row.bodyweightKg,
-    ...(row.rankStandard && { rankStandard: row.rankStandard }),
+    ...(row.rankStandard && {
+      rankStandard: row.rankStandard,
+      rankStandardChosenAt: row.rankStandardChosenAt?.getTime(),
+    }),
     restDefaultSec: row.restDefaultSec,
     timeZone: row.timeZone,
     healthSync: row.healthSync,
@@ -91,6 +94,7 @@ export async function markUserDeleted(database: Database, userId: string): Promi
     pictureId: null,
     bodyweightKg: null,
     rankStandard: null,
+    rankStandardChosenAt: null,
   });
 }
 

@@ -19,7 +19,8 @@ export type UserAccount = repository.UserAccount;
 export type UserKey = repository.UserKey;
 export type NewUser = Pick<User, 'email' | 'displayName' | 'unit' | 'bodyweightKg' | 'timeZone'>;
 export type UserChanges = Partial<
-  Omit<User, 'id' | 'hasPassword' | 'createdAt'> & {
+  Omit<User, 'id' | 'hasPassword' | 'createdAt' | 'rankStandardChosenAt'> & {
+    rankStandardChosenAt: Date;
     passwordHash: string;
     passwordSetAt: Date;
     suspendedAt: Date | null;

@@ -9,7 +9,7 @@ import {
   mergeAnswer,
   selectFeaturedOccurrence,
 } from '../attendance';
-import { applyProposal, listUpcomingDates, pruneDates } from '../changes';
+import { applyProposal, listUpcomingDates } from '../changes';
 import { listNextOccurrences } from '../occurrences';
 
 const WEEKLY = buildSchedule({ isWeekly: true });
@@ -30,10 +30,8 @@ const listAnswers = (plannedWorkout: PlannedWorkout) =>
     .map((date) => findAnswer(plannedWorkout, 'maya', date)?.isIn);
 
 function editSchedule(stored: PlannedWorkout, changes: Partial<Schedule>): PlannedWorkout {
-  return pruneDates(
-    applyProposal(stored, { ...stored, schedule: { ...stored.schedule, ...changes } }, 'alex'),
-    TEST_START_TIME,
-  );
+  const proposal = { ...stored, schedule: { ...stored.schedule, ...changes } };
+  return applyProposal(stored, proposal, 'alex', TEST_START_TIME);
 }
 
 test.each([
@@ -68,16 +66,40 @@ test('answers give the same attendance in any order and with repeats', () => {
   );
 });
 
-test('a new time keeps every answer, and a new weekday keeps those for the series', () => {
+test.each([
+  ['a new time', { localTime: '19:00' }, '2027-01-21'],
+  ['a new weekday', { startDate: '2027-01-10' }, '2027-01-24'],
+  [
+    'a zone in which it is the next day',
+    { startDate: '2027-01-08', localTime: '05:15', timeZone: 'Australia/Sydney' },
+    '2027-01-22',
+  ],
+])('%s keeps a skipped and a cancelled week', (_, changes, expectedDate) => {
   const stored = buildPlannedWorkout({
     schedule: WEEKLY,
     answers: [buildAnswer(), SKIPPED_WEEK],
     cancelledDates: ['2027-01-21'],
   });
-  const later = editSchedule(stored, { localTime: '19:00' });
-  expect([listAnswers(later), later.cancelledDates]).toEqual([[true, false, true], ['2027-01-21']]);
-  const onFridays = editSchedule(stored, { startDate: '2027-01-08' });
-  expect([listAnswers(onFridays), onFridays.cancelledDates]).toEqual([[true, true, true], []]);
+  const edited = editSchedule(stored, changes);
+  expect([listAnswers(edited), edited.cancelledDates]).toEqual([
+    [true, false, true],
+    [expectedDate],
+  ]);
+});
+
+test("a past occurrence's answer does not move to a later weekday", () => {
+  const stored = buildPlannedWorkout({
+    schedule: { ...WEEKLY, startDate: '2027-01-04' },
+    answers: [buildAnswer({ date: '2027-01-04' }), buildAnswer({ date: '2027-01-11' })],
+  });
+  expect(listAnswers(editSchedule(stored, { startDate: '2027-01-08' }))).toEqual([
+    undefined,
+    true,
+    undefined,
+  ]);
+  expect(listAnswers(editSchedule(stored, { startDate: '2027-01-12', isWeekly: false }))).toEqual([
+    true,
+  ]);
 });
 
 test('a single workout keeps its answers on a new date, and commits only its editor by becoming weekly', () => {

@@ -1,7 +1,9 @@
 import { messageRoutes } from '@rackmates/core/models/messageRoutes';
+import { createAnnouncement } from '@rackmates/core/rules/plannedWorkouts/announcements';
 import { getDirectThreadId } from '@rackmates/core/rules/threadIds';
 import { AppState } from 'react-native';
 import { buildMessage, buildThread } from '../../../../../test/factories/messages';
+import { buildPlannedWorkout } from '../../../../../test/factories/plannedWorkouts';
 import { buildUser } from '../../../../../test/factories/users';
 import { openTestCrew } from '../../../../../test/support/mobile/testCrew';
 import { createTestServices } from '../../../../../test/support/mobile/testServices';
@@ -71,6 +73,28 @@ test('a direct message, a mention in a muted crew and an invitation are each not
   expect(await runTask()).toEqual(['Maya: @Alex six?', 'Most workouts · 7 days', 'Spot me?']);
   expect(await runTask()).toEqual([]);
 });
+
+test.each([
+  ['edited', true, ['Maya: 📅 Changed: Workout · Thu 7 Jan 18:00']],
+  ['cancelled', true, ['Maya: 📅 Cancelled: Workout · Thu 7 Jan 18:00']],
+  ['edited', false, []],
+])(
+  'in a muted crew, a planned workout that is %s notifies only a user who is in (%s)',
+  async (change, isIn, expectedBodies) => {
+    const { services, user, crew, storeThread, runTask } = await createScenario();
+    const answers = [{ userId: user.id, date: null, isIn, answeredAt: 1 }];
+    const plannedWorkout = buildPlannedWorkout({ threadId: crew.id, answers });
+    services.emitServerEvent('planned-workout:update', plannedWorkout);
+    if (change === 'cancelled')
+      services.emitServerEvent('planned-workout:delete', { plannedWorkoutId: plannedWorkout.id });
+    storeThread(
+      crew.id,
+      [createAnnouncement(plannedWorkout, change, Date.now()), { body: 'Morning all' }],
+      { isMuted: true },
+    );
+    expect(await runTask()).toEqual(expectedBodies);
+  },
+);
 
 test('the task does not repeat what the socket notified', async () => {
   const { mention, receiveMessage, runTask } = await createScenario();

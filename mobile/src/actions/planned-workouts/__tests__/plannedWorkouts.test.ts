@@ -85,6 +85,15 @@ test('an offline In gets a reminder and a calendar event, which follow an edit',
   ]);
 });
 
+test('an offline In for a single workout stays one entry when the workout becomes weekly', async () => {
+  const { services, receiveChanges, listEntryTimes } = await createAttendedScenario();
+  receiveChanges({ schedule: WEEKLY });
+  expect(await listEntryTimes()).toEqual(FIRST_ENTRIES);
+  const request = jest.spyOn(services.apiClient, 'callRoute');
+  await getSession().outbox.flushQueues();
+  expect(request.mock.lastCall[1].body).toMatchObject({ isIn: true, isForSingleWorkout: true });
+});
+
 test.each([
   ['Out', ({ id }) => answerPlannedWorkout(id, null, false)],
   [

@@ -1,7 +1,9 @@
 import { accountRoutes } from '@rackmates/core/models/accounts';
+import { buildWorkout } from '../../../../../test/factories/workouts';
 import { openTestAccount } from '../../../../../test/support/mobile/testAccount';
 import { startAccountSession } from '../../../actions/account/accountLifecycle';
 import { signOut } from '../../../actions/account/sessionActions';
+import { getRecordKey } from '../../../services/outbox/recordStorage';
 import { getBlockedUserIds, setUserBlocked } from '../../safety/blockedUsersStore';
 import { useSyncStatusStore } from '../../sync/syncStatusStore';
 import { getSession } from '../accountSession';
@@ -15,6 +17,35 @@ test('an unsynced change stays on top of a newer server copy', async () => {
   updateProfile({ unit: 'lb' });
   applyUser({ ...user, displayName: 'Alexandra', revision: 2 });
   expect(getCurrentUser()).toMatchObject({ unit: 'lb', displayName: 'Alexandra' });
+});
+
+test("an unsynced rank standard yields only to another device's later choice", async () => {
+  const { user } = await openTestAccount();
+  updateProfile({ rankStandard: 'womens', rankStandardChosenAt: 2000 });
+  applyUser({ ...user, rankStandard: 'default', rankStandardChosenAt: 1000, revision: 2 });
+  expect(getCurrentUser().rankStandard).toBe('womens');
+  applyUser({ ...user, rankStandard: 'default', rankStandardChosenAt: 3000, revision: 3 });
+  expect(getCurrentUser().rankStandard).toBe('default');
+});
+
+test('a restored server receives the rank standard and its time before any workout', async () => {
+  const { services, user } = await openTestAccount();
+  const standard = { rankStandard: 'womens', rankStandardChosenAt: Date.now() };
+  applyUser({ ...user, ...standard, revision: 2 });
+  const workout = buildWorkout({ revision: 1 });
+  await getSession().storage.writeValue(getRecordKey({ kind: 'workout', id: workout.id }), {
+    entity: workout,
+    sync: { status: 'synced' },
+  });
+  const request = jest.spyOn(services.apiClient, 'callRoute');
+  services.credentials.setDatabaseEpoch('before');
+  services.credentials.reportRejectedEpoch('before');
+  await jest.advanceTimersByTimeAsync(1000);
+  const kinds = useSyncStatusStore.getState().items.map(({ kind }) => kind);
+  expect(kinds.filter((kind) => kind !== 'historyRecovery')).toEqual(['profileUpdate', 'workout']);
+  expect(request).toHaveBeenCalledWith(accountRoutes.updateProfile, {
+    body: expect.objectContaining(standard),
+  });
 });
 
 test('unsynced changes are sent together, and without the other fields', async () => {

@@ -5,7 +5,7 @@ ALTER TABLE challenges ADD scoring challenge_scoring NOT NULL DEFAULT 'absolute'
 
 CREATE TYPE rank_standard AS ENUM ('default', 'womens');
 -- NULL until the first choice, so that Finish reads rank_standard_changes only for those who made one.
-ALTER TABLE users ADD rank_standard rank_standard;
+ALTER TABLE users ADD rank_standard rank_standard, ADD rank_standard_chosen_at timestamptz;
 ALTER TABLE rank_announcements ADD standard rank_standard NOT NULL DEFAULT 'default';
 
 CREATE TABLE rank_standard_changes (

@@ -1,3 +1,5 @@
+import { findCatalogExercise } from '@rackmates/core/catalog/exercises';
+import { findMainLift } from '@rackmates/core/catalog/mainLifts';
 import { comparisonRoutes } from '@rackmates/core/models/comparisons';
 import type { TrendRange } from '@rackmates/core/models/profiles';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
@@ -122,4 +124,22 @@ test('a long history gives at most 97 points, from its first session on', async 
   expect(points.length).toBeGreaterThan(48);
   expect(points.length).toBeLessThanOrEqual(97);
   expect(points[0]).toEqual({ startedAt: TEST_START_TIME - 3000 * DAY_MS, value: 24 });
+});
+
+test("a crew-mate's imported workouts count toward the best and the change, and are no points of the graph", async () => {
+  const { viewer, mate, compareExercise, listSharedIds } = await createPair();
+  const csv = buildStrongCsv({ workoutCount: 20, endTime: TEST_START_TIME - 5 * DAY_MS });
+  for (const user of [viewer, mate]) await importHistory(user, csv);
+  const exerciseId = (await listSharedIds()).find(
+    (id) => !findMainLift(id) && findCatalogExercise(id)?.trackingType === 'weighted',
+  );
+
+  const [imported] = await compareExercise(exerciseId);
+  expect(imported.own.points).not.toEqual([]);
+  expect(imported.mate).toEqual({ ...imported.own, points: [] });
+
+  await logSets(mate, 1, { [exerciseId]: [20, 6] });
+  expect((await compareExercise(exerciseId))[0].mate.points).toEqual([
+    { startedAt: TEST_START_TIME - DAY_MS, value: 24 },
+  ]);
 });

@@ -103,3 +103,28 @@ test('a choice made offline applies to the workouts after it, except those that 
 
   expect(await listPosts()).toEqual(['1 default', '4 womens']);
 });
+
+test("an offline choice that arrives after another device's later one is dropped, without the other changes", async () => {
+  const { user, mate, setStandard } = await createBencher();
+  const rankStandardChosenAt = clock.now();
+  clock.advanceTime(HOUR_MS);
+  await setStandard('womens');
+  await setStandard('default');
+
+  expect(
+    await updateProfile(user, { unit: 'lb', rankStandard: 'womens', rankStandardChosenAt }),
+  ).toMatchObject({ unit: 'lb', rankStandard: 'default' });
+  expect(await getProfile(mate, user.id)).toMatchObject({ rankStandard: 'default' });
+});
+
+test('after a restore, each workout that is sent again is posted under the standard of its time', async () => {
+  const { user, buildBench, listPosts } = await createBencher();
+  const earlierWorkout = buildBench(35);
+  const rankStandardChosenAt = clock.now();
+  const laterWorkout = buildBench(41);
+
+  await updateProfile(user, { rankStandard: 'womens', rankStandardChosenAt, lostRevision: 50 });
+  for (const workout of [earlierWorkout, laterWorkout]) await saveWorkout(user, workout);
+
+  expect(await listPosts()).toEqual(['1 default', '4 womens']);
+});

@@ -1,4 +1,5 @@
 import { exportRoutes } from '@rackmates/core/models/exports';
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
 import { plannedWorkoutRoutes } from '@rackmates/core/models/plannedWorkoutRoutes';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
 import { getDirectThreadId } from '@rackmates/core/rules/threadIds';
@@ -123,6 +124,24 @@ test('concurrent answers are all kept, and a delayed one does not replace a late
   );
 });
 
+test('an answer that arrives after an edit applies to the one week that it was given for', async () => {
+  const { owner, maya, jo, threadId } = await createScenario();
+  const { id } = await savePlannedWorkout(maya, { threadId });
+  await savePlannedWorkout(maya, { id, threadId, schedule: WEEKLY });
+  await savePlannedWorkout(maya, {
+    id,
+    threadId,
+    schedule: { ...WEEKLY, startDate: '2027-01-08' },
+  });
+  await answerPlannedWorkout(jo, id, { isForSingleWorkout: true });
+  const { answers } = await answerPlannedWorkout(owner, id, { date: '2027-01-14', isIn: false });
+  expect(answers).toMatchObject([
+    { userId: maya.id, date: null },
+    { userId: jo.id, date: '2027-01-08', isIn: true },
+    { userId: owner.id, date: '2027-01-15', isIn: false },
+  ]);
+});
+
 test('one week is cancelled and restored, with one message each', async () => {
   const { owner, maya, threadId } = await createScenario();
   const { id } = await savePlannedWorkout(maya, { threadId, schedule: WEEKLY });
@@ -195,6 +214,11 @@ test.each([
   const deletions = await recordServerEvents(jo, 'planned-workout:delete');
   await endMembership(scenario);
   expect(await listPlannedWorkouts(jo)).toEqual([{ ...answered, revision: 3 }]);
+  const { messages } = await jo.callRoute(messageRoutes.listMessages, {
+    params: { threadId },
+    query: {},
+  });
+  expect(messages.at(-1).notice).toMatchObject({ hasCancelledPlans: true });
   await expect
     .poll(() => deletions)
     .toEqual([{ plannedWorkoutId: proposed.id }, { plannedWorkoutId: direct.id }]);
