@@ -47,6 +47,9 @@ test('Compare says who improved more, totals the shared lifts, and takes any sha
   const page = await openApp(alex, '/compare');
 
   await expectScreenWithText(page, 'compare-answer', 'Maximiliana Wolfenberger improved more');
+  await expect(page.getByRole('heading', { name: 'Bench Press' }).locator('..')).toBeInViewport({
+    ratio: 0.85,
+  });
   await expect(page.getByRole('group', { name: 'Change' })).toHaveText(/^\+4\.3%.*\+6\.5%$/);
   await expect(page.getByRole('group', { name: 'Total of 2 lifts' })).toHaveText(
     /^216.*127\.8 kg ahead88\.2$/,
@@ -74,6 +77,7 @@ test("women's standards are chosen offline after a warning, and a crew-mate sees
   await expectScreenWithText(page, 'rank-standards', '65% of those targets');
   await page.getByRole('button', { name: "Women's standards" }).click();
   await expectScreenWithText(page, 'rank-standards-warning', 'Your crew-mates will see');
+  await expect(page.getByText('could help them guess it')).toBeVisible();
   await getButton(page, 'Switch standards').click();
   // Gold starts at 1.4 × 0.75 × 60 = 63 kg, and the e1rm is 55.2 kg.
   await expect(page.getByText('7.8 kg to Gold').filter({ visible: true })).toBeVisible();

@@ -99,7 +99,8 @@ const useStyles = defineStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    padding: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
     borderRadius: radii.md,
     borderWidth: 1,
     borderColor: colors.raised,

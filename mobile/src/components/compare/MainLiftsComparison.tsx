@@ -35,37 +35,33 @@ export function MainLiftsComparison({
     <QueryState query={profileQuery}>
       {({ ranks: mateRanks, rankStandard: mateStandard }) => (
         <>
-          <ComparisonSummary
-            mateName={mate.displayName}
-            range={range}
-            totals={computeLiftTotals(ownRanks, mateRanks, unit)}
-            changes={changes}
-          />
           <Column gap="xs">
-            <Text variant="overline" color="textSecondary" align="center">
-              Estimated max · {unit}
-            </Text>
-            <Row gap="sm" justify="space-between" wrap>
-              <Text variant="small" color="textSecondary">
-                {getStandardLabel(rankStandard)}
+            <Column>
+              <Text variant="overline" color="textSecondary" align="center">
+                Estimated max · {unit}
               </Text>
-              <Text variant="small" color="textSecondary">
-                {getStandardLabel(mateStandard)}
-              </Text>
-            </Row>
-          </Column>
-          <Column role="radiogroup" aria-label="Lift" gap="sm">
-            {MAIN_LIFTS.map((lift) => (
-              <LiftComparisonRow
-                key={lift}
-                ownRank={getLiftRank(ownRanks, lift)}
-                mateRank={getLiftRank(mateRanks, lift)}
-                change={changes?.find((change) => change.lift === lift)}
-                mateName={mate.displayName}
-                isSelected={lift === comparison.lift}
-                onSelect={() => useComparisonStore.setState({ lift })}
-              />
-            ))}
+              <Row gap="sm" justify="space-between" wrap>
+                <Text variant="small" color="textSecondary">
+                  {getStandardLabel(rankStandard)}
+                </Text>
+                <Text variant="small" color="textSecondary">
+                  {getStandardLabel(mateStandard)}
+                </Text>
+              </Row>
+            </Column>
+            <Column role="radiogroup" aria-label="Lift" gap="xs">
+              {MAIN_LIFTS.map((lift) => (
+                <LiftComparisonRow
+                  key={lift}
+                  ownRank={getLiftRank(ownRanks, lift)}
+                  mateRank={getLiftRank(mateRanks, lift)}
+                  change={changes?.find((change) => change.lift === lift)}
+                  mateName={mate.displayName}
+                  isSelected={lift === comparison.lift}
+                  onSelect={() => useComparisonStore.setState({ lift })}
+                />
+              ))}
+            </Column>
           </Column>
           <Card>
             <Text role="heading" variant="heading">
@@ -77,6 +73,12 @@ export function MainLiftsComparison({
               <ComparisonChart {...comparison} />
             )}
           </Card>
+          <ComparisonSummary
+            mateName={mate.displayName}
+            range={range}
+            totals={computeLiftTotals(ownRanks, mateRanks, unit)}
+            changes={changes}
+          />
         </>
       )}
     </QueryState>
