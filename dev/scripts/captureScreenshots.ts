@@ -1,5 +1,4 @@
 import { chromium, type Page } from '@playwright/test';
-import { authRoutes } from '@rackmates/core/models/auth';
 import { MINUTE_MS } from '@rackmates/core/rules/calendar';
 import { mkdir } from 'node:fs/promises';
 import sharp from 'sharp';
@@ -8,12 +7,9 @@ import { typeAndSend } from '../../test/e2e/support/chat';
 import { createDevice } from '../../test/e2e/support/device';
 import { syncDeviceClock } from '../../test/e2e/support/deviceClock';
 import { serveWebExport } from '../../test/e2e/support/webExport';
-import { getButton, tickSet } from '../../test/e2e/support/workout';
-import { createAnonymousClient } from '../../test/support/accounts';
+import { getButton } from '../../test/e2e/support/workout';
 import { startTestServer } from '../../test/support/testServer';
-import { connectTestUser } from '../../test/support/testUser';
 import { seedDatabase } from '../seed/seedDatabase';
-import { getTestEmail, TEST_PASSWORD } from '../seed/testLogins';
 
 const OUTPUT_DIRECTORY = 'docs/images';
 /** Lets requests, transitions and list layout end. */
@@ -27,6 +23,10 @@ async function saveScreenshot(page: Page, name: string): Promise<void> {
     .toFile(`${OUTPUT_DIRECTORY}/${name}.png`);
 }
 
+async function pressPanelButton(page: Page, label: string): Promise<void> {
+  for (const name of ['Dev panel', label, 'Dev panel']) await getButton(page, name).click();
+}
+
 await mkdir(OUTPUT_DIRECTORY, { recursive: true });
 const browser = await chromium.launch(getLaunchOptions());
 const server = await startTestServer({ extendApp: serveWebExport });
@@ -35,11 +35,10 @@ try {
   await seedDatabase(server, 'UTC');
   server.clock.setTime(now);
 
-  const { user, token } = await createAnonymousClient(server.url).callRoute(authRoutes.signIn, {
-    body: { email: getTestEmail('Alex'), password: TEST_PASSWORD },
-  });
-  const alex = connectTestUser(server.url, user, token);
-  const page = await createDevice(browser, server, alex, { deviceScaleFactor: 1.5 });
+  const page = await createDevice(browser, server, undefined, { deviceScaleFactor: 1.5 });
+  await page.goto('/');
+  await pressPanelButton(page, 'Be Alex');
+  await page.getByRole('tab', { name: 'Home' }).waitFor();
 
   await page.goto('/crews');
   await page.getByRole('button', { name: 'Dawn Patrol' }).first().click();
@@ -56,11 +55,20 @@ try {
   await page.goto('/');
   await saveScreenshot(page, 'home');
 
-  await getButton(page, 'Start').click();
-  for (const setNumber of [1, 2]) {
-    server.clock.advanceTime(3 * MINUTE_MS);
+  await page.goto('/challenges');
+  await page.getByRole('button', { name: '5/3/1' }).click();
+  await saveScreenshot(page, 'crew-programme');
+
+  await page.goto('/');
+  await pressPanelButton(page, 'Lift live');
+  await page.waitForTimeout(SETTLE_MS);
+  await getButton(page, 'Join Maya').click();
+  for (const name of ['Share a rack', 'Start sharing']) await getButton(page, name).click();
+  for (let turnIndex = 0; turnIndex < 2; turnIndex += 1) {
+    await pressPanelButton(page, 'Do a set');
+    server.clock.advanceTime(2 * MINUTE_MS);
     await syncDeviceClock(page, server.clock);
-    await tickSet(page, 'Squat', setNumber);
+    await page.getByRole('checkbox', { checked: false }).first().click();
   }
   await saveScreenshot(page, 'active-workout');
 } finally {

@@ -1,6 +1,7 @@
 import { findCosmeticItem } from '@rackmates/core/catalog/cosmetics';
 import { STICKER_IDS } from '@rackmates/core/catalog/stickers';
 import { EMPTY_DECORATION } from '@rackmates/core/models/cards';
+import type { User } from '@rackmates/core/models/users';
 import type { Services } from '@rackmates/server/services';
 import { randomUUID } from 'node:crypto';
 import type { SeededRandom } from './seededRandom';
@@ -55,9 +56,9 @@ export async function sendSampleConversation(
   [firstUserId, secondUserId]: [string, string],
 ): Promise<void> {
   const [opening, reply] = random.pickItem(CONVERSATIONS);
-  const replyId = randomUUID();
-  await messages.sendMessage(firstUserId, { id: randomUUID(), threadId, body: opening });
-  await messages.sendMessage(secondUserId, { id: replyId, threadId, body: reply });
+  const [replyToId, replyId] = [randomUUID(), randomUUID()];
+  await messages.sendMessage(firstUserId, { id: replyToId, threadId, body: opening });
+  await messages.sendMessage(secondUserId, { id: replyId, threadId, body: reply, replyToId });
   await messages.changeReaction(replyId, {
     userId: firstUserId,
     reactionId: random.pickItem(REACTION_IDS),
@@ -65,13 +66,31 @@ export async function sendSampleConversation(
   });
 }
 
-/** Sends the user's active split to the thread, and shows it on their profile. */
+/** A question, a reply to it, and a mention of `viewer`. */
+export async function sendSampleDiscussion(
+  { messages }: Services,
+  threadId: string,
+  [viewer, asker, answerer]: [User, User, User],
+): Promise<void> {
+  const replyToId = randomUUID();
+  await messages.sendMessage(asker.id, { id: replyToId, threadId, body: "Who's bringing chalk?" });
+  const mention = `@${viewer.displayName}`;
+  await messages.sendMessage(answerer.id, {
+    id: randomUUID(),
+    threadId,
+    replyToId,
+    body: `${mention} has mine. You in tomorrow?`,
+    mentions: [{ userId: viewer.id, offset: 0, length: mention.length }],
+  });
+}
+
+/** Sends one of the user's splits to the thread, and shows it on their profile. */
 export async function sendSampleSplit(
   { clock, database, splits }: Services,
   userId: string,
   threadId: string,
 ): Promise<void> {
-  const [split] = (await splits.getSnapshot(database, userId)).splits;
+  const split = (await splits.getSnapshot(database, userId)).splits.at(-1);
   if (!split) return;
   await splits.saveSplit(userId, {
     ...split,

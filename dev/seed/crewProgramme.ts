@@ -1,35 +1,47 @@
 import type { Services } from '@rackmates/server/services';
 import { randomUUID } from 'node:crypto';
-import type { Lifter } from './lifters';
+import { createSampleProgramme, type Lifter } from './lifters';
+import { estimateMaxKg } from './sampleWorkouts';
 
-/** The owner starts their split for the crew, and each member replaces their own with a copy. */
+const MAIN_LIFT_IDS = ['squat', 'bench-press', 'deadlift', 'overhead-press'];
+const TRAINING_MAX_SHARE = 0.9;
+
+/** The first lifter starts a percentage programme for the crew, and each lifter follows a copy. */
 export async function startSampleProgramme(
-  { clock, crewProgrammes, database, splits }: Services,
+  { clock, crewProgrammes, splits }: Services,
   terms: { crewId: string; startDate: string },
-  owner: Lifter,
-  members: readonly Lifter[],
+  lifters: readonly [Lifter, ...Lifter[]],
 ): Promise<void> {
-  const { id: programmeId } = await crewProgrammes.startProgramme(owner.user.id, randomUUID(), {
-    ...terms,
-    weekCount: 8,
-    daysPerWeek: 3,
-    split: { name: 'Push Pull Legs', days: owner.days, customExercises: [] },
-  });
-  await crewProgrammes.joinProgramme(owner.user.id, programmeId);
-  const { name, days } = await crewProgrammes.getSnapshot(owner.user.id, programmeId);
-  for (const member of members) {
-    const userId = member.user.id;
-    for (const { id } of (await splits.getSnapshot(database, userId)).splits)
-      await splits.deleteSplit(userId, id);
-    await splits.saveSplit(userId, {
+  const { id: programmeId } = await crewProgrammes.startProgramme(
+    lifters[0].user.id,
+    randomUUID(),
+    {
+      ...terms,
+      weekCount: 12,
+      daysPerWeek: 3,
+      split: { ...createSampleProgramme('5/3/1'), customExercises: [] },
+    },
+  );
+  const now = clock.now();
+  for (const { user, strength } of lifters) {
+    const { customExercises: _, ...programme } = await crewProgrammes.getSnapshot(
+      user.id,
+      programmeId,
+    );
+    await splits.saveSplit(user.id, {
+      ...programme,
       id: randomUUID(),
-      name,
-      days,
-      activatedAt: clock.now(),
-      updatedAt: clock.now(),
+      sourceId: programmeId,
+      trainingMaxes: MAIN_LIFT_IDS.map((exerciseId) => ({
+        id: randomUUID(),
+        exerciseId,
+        weightKg: Math.round(estimateMaxKg(exerciseId, strength) * TRAINING_MAX_SHARE),
+        setAt: now,
+      })),
+      activatedAt: now,
+      updatedAt: now,
       revision: 0,
     });
-    member.days = days;
-    await crewProgrammes.joinProgramme(userId, programmeId);
+    await crewProgrammes.joinProgramme(user.id, programmeId);
   }
 }

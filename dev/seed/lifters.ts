@@ -1,5 +1,5 @@
 import { createStarterProgramme, STARTER_SPLITS } from '@rackmates/core/catalog/starterSplits';
-import type { SplitDay } from '@rackmates/core/models/splits';
+import type { Programme, SplitDay } from '@rackmates/core/models/splits';
 import type { User } from '@rackmates/core/models/users';
 import type { Services } from '@rackmates/server/services';
 import { randomUUID } from 'node:crypto';
@@ -7,7 +7,7 @@ import { getTestEmail, TEST_PASSWORD, type TestUserName } from './testLogins';
 
 interface LifterProfile extends Pick<User, 'unit' | 'bodyweightKg'> {
   strength: number;
-  /** 0 is Monday. Entry n trains day n of the split. */
+  /** 0 is Monday. */
   weekdayIndexes: number[];
   startHour: number;
 }
@@ -24,6 +24,12 @@ const PROFILES: Record<TestUserName, LifterProfile> = {
   Sam: { unit: 'lb', bodyweightKg: null, strength: 0.85, weekdayIndexes: [1, 4, 6], startHour: 19 },
 };
 
+export function createSampleProgramme(starterName: string): Programme {
+  const starter = STARTER_SPLITS.find(({ name }) => name === starterName);
+  if (!starter) throw new Error(`STARTER_SPLITS has no split named ${starterName}`);
+  return createStarterProgramme(starter, randomUUID);
+}
+
 export async function createLifter(
   services: Services,
   displayName: TestUserName,
@@ -38,12 +44,10 @@ export async function createLifter(
     TEST_PASSWORD,
   );
 
-  const starter = STARTER_SPLITS.find(({ name }) => name === 'Push Pull Legs');
-  if (!starter) throw new Error('STARTER_SPLITS has no split named Push Pull Legs');
-  const { days } = createStarterProgramme(starter, randomUUID);
+  const { name, days } = createSampleProgramme('Push Pull Legs');
   await splits.saveSplit(user.id, {
     id: randomUUID(),
-    name: starter.name,
+    name,
     days,
     activatedAt: clock.now(),
     updatedAt: clock.now(),

@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto';
-import type { SplitDay, SplitItem } from '@rackmates/core/models/splits';
-import type { User } from '@rackmates/core/models/users';
-import type { Workout } from '@rackmates/core/models/workouts';
+import type { Unit } from '@rackmates/core/models/primitives';
+import type { SetEntry, Workout } from '@rackmates/core/models/workouts';
 import { SECOND_MS } from '@rackmates/core/rules/calendar';
+import { finishWorkout, recordActivity } from '@rackmates/core/rules/editing/workouts';
 import { convertFromKg, convertToKg } from '@rackmates/core/rules/units';
 import type { SeededRandom } from './seededRandom';
 
@@ -23,75 +22,54 @@ const BASE_WEIGHTS_KG: Record<string, number> = {
   'standing-calf-raise': 60,
 };
 const WEIGHT_STEPS = { kg: 2.5, lb: 5 };
+/** A working weight can be lifted about eight times. */
+const MAX_TO_WORKING_RATIO = 1.27;
+const MAX_REPS = 12;
 
-interface SampleWorkoutOptions {
-  user: User;
-  day: SplitDay;
+interface PerformanceOptions {
+  unit: Unit;
   /** Multiplies the base weights. */
   strength: number;
-  startedAt: number;
+  /** Keeps the weights that a percentage programme prescribed. */
+  usesPrescribedWeights: boolean;
   /** A workout that has not ended by then is still active. */
   now: number;
 }
 
-function getWorkingWeightKg(
-  { exerciseId }: SplitItem,
-  { user: { unit }, strength }: SampleWorkoutOptions,
-): number {
-  const weight = convertFromKg((BASE_WEIGHTS_KG[exerciseId] ?? 0) * strength, unit);
-  return convertToKg(Math.round(weight / WEIGHT_STEPS[unit]) * WEIGHT_STEPS[unit], unit);
+export function estimateMaxKg(exerciseId: string, strength: number): number {
+  return (BASE_WEIGHTS_KG[exerciseId] ?? 0) * strength * MAX_TO_WORKING_RATIO;
 }
 
-export function generateSampleWorkout(
-  random: SeededRandom,
-  options: SampleWorkoutOptions,
-): Workout {
-  const { user, day, startedAt, now } = options;
-  let setEndTime = startedAt;
-  const blocks = day.items.map((item, order) => {
-    const firstSetReps = item.reps + random.nextInt((item.maxReps ?? item.reps) - item.reps + 1);
-    const sets = Array.from({ length: item.sets }, (_, setOrder) => {
-      setEndTime += (150 + random.nextInt(120)) * SECOND_MS;
-      return {
-        id: randomUUID(),
-        order: setOrder,
-        type: 'normal' as const,
-        weightKg: getWorkingWeightKg(item, options),
-        reps: Math.max(item.reps, firstSetReps - Math.floor(setOrder / 2)),
-        durationSec: null,
-        rpe: null,
-        done: setEndTime <= now,
-        completedAt: setEndTime <= now ? setEndTime : null,
-        updatedAt: startedAt,
-      };
-    });
-    return {
-      id: randomUUID(),
-      order,
-      exerciseId: item.exerciseId,
-      note: '',
-      supersetGroup: null,
-      updatedAt: startedAt,
-      sets,
-    };
-  });
-  const lastActivityAt = Math.min(setEndTime, now);
+function chooseValues(
+  exerciseId: string,
+  set: SetEntry,
+  { unit, strength, usesPrescribedWeights }: PerformanceOptions,
+): Partial<SetEntry> {
+  const maxKg = estimateMaxKg(exerciseId, strength);
+  if (set.target?.isAmrap)
+    return { reps: Math.min(MAX_REPS, Math.round(30 * (maxKg / set.weightKg - 1))) };
+  if (usesPrescribedWeights && set.weightKg > 0) return {};
+  const weight = convertFromKg(maxKg / MAX_TO_WORKING_RATIO, unit);
   return {
-    id: randomUUID(),
-    name: day.name,
-    note: '',
-    status: setEndTime <= now ? 'finished' : 'active',
-    startedAt,
-    endedAt: setEndTime <= now ? setEndTime : null,
-    lastActivityAt,
-    timeZone: user.timeZone,
-    splitDayId: day.id,
-    sourceCardId: null,
-    joinedWorkoutId: null,
-    importId: null,
-    updatedAt: lastActivityAt,
-    blocks,
-    deletedIds: [],
-    revision: 0,
+    weightKg: convertToKg(Math.round(weight / WEIGHT_STEPS[unit]) * WEIGHT_STEPS[unit], unit),
   };
+}
+
+export function performWorkout(
+  random: SeededRandom,
+  workout: Workout,
+  options: PerformanceOptions,
+): Workout {
+  const { now } = options;
+  let setEndTime = workout.startedAt;
+  const blocks = workout.blocks.map((block) => ({
+    ...block,
+    sets: block.sets.map((set) => {
+      setEndTime += (150 + random.nextInt(120)) * SECOND_MS;
+      const tick = setEndTime <= now && { done: true, completedAt: setEndTime };
+      return { ...set, ...chooseValues(block.exerciseId, set, options), ...tick };
+    }),
+  }));
+  const performed = recordActivity({ ...workout, blocks }, Math.min(setEndTime, now));
+  return setEndTime <= now ? finishWorkout(performed, setEndTime, setEndTime) : performed;
 }

@@ -1,4 +1,3 @@
-import { planSampleWorkout } from './plannedWorkouts';
 import { randomUUID } from 'node:crypto';
 import type { ChallengeInput } from '@rackmates/core/models/challenges';
 import {
@@ -12,21 +11,26 @@ import {
 } from '@rackmates/core/rules/calendar';
 import { getDirectThreadId } from '@rackmates/core/rules/threadIds';
 import type { DevServer } from '../server/devServer';
+import { prescribeNextWorkout } from '../server/prescribedWorkout';
+import { logSampleMeasurements, setSampleGoal } from './bodyData';
 import {
   markThreadRead,
   openAndEquipDrops,
   postSampleCard,
   sendSampleConversation,
+  sendSampleDiscussion,
   sendSampleSplit,
 } from './crewActivity';
 import { startSampleProgramme } from './crewProgramme';
 import { createLifter, type Lifter } from './lifters';
-import { generateSampleWorkout } from './sampleWorkouts';
+import { planSampleWorkout } from './plannedWorkouts';
+import { performWorkout } from './sampleWorkouts';
 import { createSeededRandom } from './seededRandom';
 
 const WEEK_COUNT = 14;
 /** One member misses this week, which leaves a streak of six. */
 const MISSED_WEEK_INDEX = 7;
+const PROGRAMME_WEEK_INDEX = 8;
 const WEEKLY_STRENGTH_GAIN = 0.01;
 
 /** Plays a crew's last months through the services, moving the clock from their start to now. */
@@ -43,7 +47,8 @@ export async function seedDatabase(
   const maya = await createLifter(services, 'Maya', timeZone);
   const jo = await createLifter(services, 'Jo', timeZone);
   const sam = await createLifter(services, 'Sam', timeZone);
-  const lifters = [alex, maya, jo, sam];
+  const lifters = [alex, maya, jo, sam] as const;
+  await setSampleGoal(services, alex);
   const crew = await services.crews.createCrew(alex.user.id, randomUUID(), {
     name: 'Dawn Patrol',
     weeklyGoal: 3,
@@ -69,17 +74,14 @@ export async function seedDatabase(
     });
   }
 
-  async function logWorkout(
-    lifter: Lifter,
-    dayIndex: number,
-    weekIndex: number,
-    startedAt: number,
-  ): Promise<void> {
+  async function logWorkout(lifter: Lifter, weekIndex: number, startedAt: number): Promise<void> {
     const { user } = lifter;
-    const day = lifter.days[dayIndex];
-    if (!day) return;
     const strength = lifter.strength * (1 + weekIndex * WEEKLY_STRENGTH_GAIN);
-    const workout = generateSampleWorkout(random, { user, day, strength, startedAt, now });
+    const workout = performWorkout(
+      random,
+      await prescribeNextWorkout(services, user.id, startedAt),
+      { unit: user.unit, strength, usesPrescribedWeights: weekIndex >= PROGRAMME_WEEK_INDEX, now },
+    );
     clock.setTime(workout.lastActivityAt);
     await services.workouts.saveWorkout(user.id, workout);
     if (workout.status === 'active') return;
@@ -90,16 +92,18 @@ export async function seedDatabase(
   }
 
   async function startWeek(weekIndex: number): Promise<void> {
-    for (const { user } of lifters) {
+    for (const lifter of lifters) {
+      const { user } = lifter;
+      await logSampleMeasurements(services, random, lifter, weekIndex);
       await markThreadRead(services, user.id, crew.id);
       // Last week's drop stays ready to be opened by hand.
       if (weekIndex < WEEK_COUNT) await openAndEquipDrops(services, user.id);
     }
     if (weekIndex === WEEK_COUNT - 6)
       await createChallenge(jo, 28, { type: 'lift_gain', exerciseId: 'squat' });
-    if (weekIndex === WEEK_COUNT - 5) {
+    if (weekIndex === PROGRAMME_WEEK_INDEX) {
       const terms = { crewId: crew.id, startDate: getLocalDate(clock.now(), timeZone) };
-      await startSampleProgramme(services, terms, alex, [maya, jo, sam]);
+      await startSampleProgramme(services, terms, lifters);
     }
     if (weekIndex === WEEK_COUNT - 1) {
       await createChallenge(alex, 21, { type: 'most_workouts' });
@@ -122,20 +126,16 @@ export async function seedDatabase(
       const startedAt = dayStart + lifter.startHour * HOUR_MS + random.nextInt(40) * MINUTE_MS;
       const isSkipped =
         (lifter === sam && weekIndex === MISSED_WEEK_INDEX) || startedAt > now - 2 * HOUR_MS;
-      if (!isSkipped)
-        await logWorkout(
-          lifter,
-          lifter.weekdayIndexes.indexOf(getWeekdayIndex(date)),
-          weekIndex,
-          startedAt,
-        );
+      if (!isSkipped && lifter.weekdayIndexes.includes(getWeekdayIndex(date)))
+        await logWorkout(lifter, weekIndex, startedAt);
     }
   }
 
   await sendSampleSplit(services, jo.user.id, getDirectThreadId(alex.user.id, jo.user.id));
   await services.weeks.setWeekAway(sam.user.id, addDays(getWeekStart(now, timeZone), 7), true);
-  await logWorkout(maya, 2, WEEK_COUNT, now - 12 * MINUTE_MS);
+  await logWorkout(maya, WEEK_COUNT, now - 12 * MINUTE_MS);
   await planSampleWorkout(services, crew.id, maya, jo);
+  await sendSampleDiscussion(services, crew.id, [alex.user, maya.user, jo.user]);
   await sendSampleConversation(services, random, getDirectThreadId(alex.user.id, jo.user.id), [
     alex.user.id,
     jo.user.id,

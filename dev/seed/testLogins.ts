@@ -1,6 +1,6 @@
 export const TEST_PASSWORD = 'rackmates';
 
-const TEST_USER_NAMES = ['Alex', 'Maya', 'Jo', 'Sam'] as const;
+export const TEST_USER_NAMES = ['Alex', 'Maya', 'Jo', 'Sam'] as const;
 export type TestUserName = (typeof TEST_USER_NAMES)[number];
 
 export function getTestEmail(name: TestUserName): string {

@@ -8,6 +8,7 @@ import { runJobsNow } from '@rackmates/server/infrastructure/jobs';
 import type { Mail } from '@rackmates/server/infrastructure/mailer';
 import { listScheduledJobs } from '@rackmates/server/jobs';
 import { createAdjustableClock, type AdjustableClock } from './adjustableClock';
+import { registerCrewMateRoutes } from './crewMateRoutes';
 import { registerDevRoutes } from './devRoutes';
 import { startMailInbox, type MailInbox } from './mailInbox';
 
@@ -60,6 +61,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const app = await buildApp({ ...infrastructure, ...standIns, clock });
   const runJobs = (): Promise<void> => runJobsNow(listScheduledJobs(app.services));
   registerDevRoutes(app.http, { clock, inbox, runJobs });
+  registerCrewMateRoutes(app);
   await options.extendApp?.(app);
   const url = await app.http.listen({ host: config.host, port: config.port });
   // With port 0, the origin is known only after listening.

@@ -1,11 +1,12 @@
-import { CalendarSection } from './CalendarSection';
 import { Touchable } from '@rackmates/mobile/src/components/ui';
 import { useAuthStore } from '@rackmates/mobile/src/stores/account/authStore';
 import { defineStyles, radii, spacing } from '@rackmates/mobile/src/theme';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { AccountSection } from './AccountSection';
+import { CalendarSection } from './CalendarSection';
 import { ClockSection } from './ClockSection';
+import { CrewMateSection } from './CrewMateSection';
 import { HealthSection } from './HealthSection';
 import { NotificationSection } from './NotificationSection';
 import { WatchSection } from './WatchSection';
@@ -17,12 +18,12 @@ const PANEL_WIDTH = 400;
 export function DevPanel({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const isDocked = useWindowDimensions().width >= MAX_APP_WIDTH + PANEL_WIDTH;
-  const hasAppStarted = useAuthStore(({ status }) => status !== 'restoring');
+  const authStatus = useAuthStore(({ status }) => status);
   const [isOpen, setIsOpen] = useState(false);
   return (
     <View style={styles.page}>
       <View style={styles.app}>{children}</View>
-      {hasAppStarted && (isDocked || isOpen) && (
+      {authStatus !== 'restoring' && (isDocked || isOpen) && (
         <ScrollView
           role="complementary"
           aria-label="Dev panel"
@@ -30,6 +31,7 @@ export function DevPanel({ children }: { children: ReactNode }): ReactElement {
           contentContainerStyle={styles.content}
         >
           <AccountSection />
+          {authStatus === 'signedIn' && <CrewMateSection />}
           <ClockSection />
           <WatchSection />
           <HealthSection />
