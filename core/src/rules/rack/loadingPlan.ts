@@ -12,6 +12,8 @@ export interface PlateChange {
 
 /** A move outweighs any number of loaded plates, which only break ties. */
 const MOVE_COST = 10_000;
+/** Every plate inside an added one exceeds this share of its weight: 20 goes over 15, but not over 10. */
+const MIN_INNER_PLATE_RATIO = 0.5;
 /** These bound the work for an unusual plate set, alike on every device. */
 const MAX_TOTAL_STEPS = 2000;
 const MAX_SEARCH_STATES = 2000;
@@ -89,11 +91,36 @@ function getPlateCost({ totals }: Round, first: number, last: number): number {
   return MOVE_COST * (Number(first > 0) + Number(last < totals.length - 1)) + last - first + 1;
 }
 
-function listNextSizes(round: Round, first: number, total: number): PlateSize[] {
-  return first > 0 ? round.sizes : (round.initialSizes.get(total) ?? NO_SIZES);
+/** Returns the pairs that are left and may go on outside `innerPlates`. */
+function listSpareSizes({ sizes }: Round, innerPlates: PlateStack): PlateSize[] {
+  const minWeight = Math.min(...innerPlates);
+  return sizes.flatMap((size) => {
+    const pairCount = size.pairCount - innerPlates.filter((plate) => plate === size.weight).length;
+    const isSpare = pairCount > 0 && minWeight > size.weight * MIN_INNER_PLATE_RATIO;
+    return isSpare ? { ...size, pairCount } : [];
+  });
 }
 
-/** Solves the recurrence of `searchStacks` for unlimited pairs, which bounds each span's cost from below. */
+function listNextSizes(
+  round: Round,
+  first: number,
+  total: number,
+  spareSizes = round.sizes,
+): PlateSize[] {
+  return first > 0 ? spareSizes : (round.initialSizes.get(total) ?? NO_SIZES);
+}
+
+/** Whether `spareSizes` weigh enough for the heaviest stack of a span. Stack 0 needs none of them. */
+function canCompleteSpan(
+  { totals }: Round,
+  { first, last, total }: Span,
+  spareSizes: readonly PlateSize[],
+): boolean {
+  const maxTotal = spareSizes.reduce((sum, size) => sum + size.pairCount * size.stepCount, total);
+  return first === 0 || Math.max(...totals.slice(first, last + 1)) <= maxTotal;
+}
+
+/** Solves the recurrence of `searchStacks` for unlimited pairs in any order, which bounds each span's cost from below. */
 function buildCostBounds(round: Round): (span: Span) => number {
   const { totals } = round;
   const costsBySpan: Float64Array[] = [];
@@ -128,18 +155,15 @@ function searchStacks(round: Round): Solution {
   const getBound = buildCostBounds(round);
   const solutionsByState = new Map<string, Solution>();
 
-  function listOptions(span: Span, innerPlates: PlateStack) {
+  function listOptions(span: Span, spareSizes: PlateSize[]) {
     const { first, last, total } = span;
-    const additions = listNextSizes(round, first, total)
-      .filter(
-        ({ weight, pairCount }) =>
-          innerPlates.filter((plate) => plate === weight).length < pairCount,
-      )
-      .map(({ weight, stepCount }) => ({
+    const additions = listNextSizes(round, first, total, spareSizes).map(
+      ({ weight, stepCount }) => ({
         plates: [weight],
         cost: getPlateCost(round, first, last),
         spans: [{ first, last, total: total + stepCount }],
-      }));
+      }),
+    );
     const divisions = Array.from({ length: last - first }, (_, offset) => ({
       plates: [],
       cost: 0,
@@ -165,8 +189,10 @@ function searchStacks(round: Round): Solution {
     const knownSolution = solutionsByState.get(state);
     if (knownSolution) return knownSolution;
     if (solutionsByState.size >= MAX_SEARCH_STATES) return NO_SOLUTION;
+    const spareSizes = listSpareSizes(round, innerPlates);
+    if (!canCompleteSpan(round, span, spareSizes)) return NO_SOLUTION;
     let best = NO_SOLUTION;
-    for (const { option, bound } of listOptions(span, innerPlates)) {
+    for (const { option, bound } of listOptions(span, spareSizes)) {
       if (bound >= best.cost) break;
       if (best !== NO_SOLUTION && solutionsByState.size >= MAX_EXACT_STATES) break;
       const parts = option.spans.map((part) => solveSpan(part, [...innerPlates, ...option.plates]));
@@ -184,8 +210,8 @@ function searchStacks(round: Round): Solution {
 
 /**
  * Returns stacks with the weights of `defaultStacks` that, loaded in turn after `currentStack`, move
- * the fewest plates. `plates` must suffice for each given stack. Where the work limit is reached, the
- * result is the best found so far, or else `defaultStacks`.
+ * the fewest plates within `MIN_INNER_PLATE_RATIO`. `plates` must suffice for each given stack. Where
+ * the work limit is reached, the result is the best found so far, or else `defaultStacks`.
  */
 export function planLoadings(
   currentStack: PlateStack,

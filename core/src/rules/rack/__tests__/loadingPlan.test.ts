@@ -27,12 +27,29 @@ function listAllStacks(total: number, sparePlates: number[]): PlateStack[] {
   );
 }
 
+/** A plate that is put on never has one of half its weight or less inside it. */
+function isConventionalChange(source: PlateStack, target: PlateStack): boolean {
+  const firstAddedIndex = target.findIndex((weight, index) => weight !== source[index]);
+  return (
+    firstAddedIndex < 0 ||
+    target.every(
+      (weight, index) =>
+        index < firstAddedIndex || target.slice(0, index).every((inner) => 2 * inner > weight),
+    )
+  );
+}
+
+const getChangeCost = (source: PlateStack, target: PlateStack): number =>
+  isConventionalChange(source, target) ? countMoves(source, target) : Infinity;
+
 function findMinMoveCount(currentStack: PlateStack, candidateLists: PlateStack[][]): number {
   let paths = [{ stack: currentStack, moveCount: 0 }];
   for (const candidates of candidateLists) {
     paths = candidates.map((stack) => ({
       stack,
-      moveCount: Math.min(...paths.map((path) => path.moveCount + countMoves(path.stack, stack))),
+      moveCount: Math.min(
+        ...paths.map((path) => path.moveCount + getChangeCost(path.stack, stack)),
+      ),
     }));
   }
   return Math.min(...paths.map(({ moveCount }) => moveCount));
@@ -56,6 +73,12 @@ test('an inner plate is reached only by taking off those outside it', () => {
 test('100 kg is loaded as 20 and 20 when the next lifter needs 60 kg', () => {
   expect(planLoadings([], [[25, 15]], STANDARD_PLATES)).toEqual([[25, 15]]);
   expect(planLoadings([], [[25, 15], [20]], STANDARD_PLATES)).toEqual([[20, 20], [20]]);
+});
+
+test('a small plate comes off before a 20 goes on, and a 15 stays', () => {
+  expect(planLoadings([25, 2.5], [[25, 20, 2.5]], STANDARD_PLATES)).toEqual([[25, 20, 2.5]]);
+  expect(planLoadings([], [[5], [20, 5]], STANDARD_PLATES)).toEqual([[5], [25]]);
+  expect(planLoadings([25, 15], [[25, 25, 10]], STANDARD_PLATES)).toEqual([[25, 15, 20]]);
 });
 
 test('a rack without plates has only the empty bar', () => {
@@ -88,7 +111,7 @@ test('a round of up to four lifters moves as few plates as brute force finds', (
     const stacks = planLoadings(currentStack, defaultStacks, plates);
     candidateLists.forEach((candidates, index) => expect(candidates).toContainEqual(stacks[index]));
     const moveCount = stacks.reduce(
-      (count, stack, index) => count + countMoves(stacks[index - 1] ?? currentStack, stack),
+      (count, stack, index) => count + getChangeCost(stacks[index - 1] ?? currentStack, stack),
       0,
     );
     expect(moveCount).toBe(findMinMoveCount(currentStack, candidateLists));
