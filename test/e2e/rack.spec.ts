@@ -1,4 +1,7 @@
 import type { Page } from '@playwright/test';
+import { accountRoutes } from '@rackmates/core/models/accounts';
+import type { Workout } from '@rackmates/core/models/workouts';
+import { applyChanges } from '@rackmates/core/rules/editing/entries';
 import { buildRackSharing } from '../factories/racks';
 import { TEST_START_TIME } from '../factories/time';
 import { buildBlock, buildWorkout } from '../factories/workouts';
@@ -77,7 +80,7 @@ test('two lifters share a rack through a skip and a lost connection, and their c
   await expectAccessibleScreen(mayaPage, 'rack-card-post');
 });
 
-test('a fifth lifter waits for a space, changes the plates, and loses sight of a blocker', async ({
+test('a fifth lifter waits for a space, changes the plates, and sees no partner during a block', async ({
   server,
   openApp,
 }) => {
@@ -87,16 +90,16 @@ test('a fifth lifter waits for a space, changes the plates, and loses sight of a
     ),
   );
   await createCrew(viewer, lifters);
-  const workoutIds: string[] = [];
+  const workouts: Workout[] = [];
   for (const [index, lifter] of lifters.entries()) {
     const workout = buildWorkout({
       status: 'active',
       startedAt: TEST_START_TIME + index,
-      joinedWorkoutId: workoutIds[0] ?? null,
+      joinedWorkoutId: workouts[0]?.id ?? null,
       blocks: [buildSets('romanian-deadlift', 187.5 - 20 * index)],
       rack: buildRackSharing({ joinedAt: TEST_START_TIME + index }),
     });
-    workoutIds.push((await saveWorkout(lifter, workout)).id);
+    workouts.push(await saveWorkout(lifter, workout));
   }
   const page = await openApp(viewer);
   await getButton(page, 'Join Sam').click();
@@ -105,7 +108,7 @@ test('a fifth lifter waits for a space, changes the plates, and loses sight of a
   await expectRack(page, 'This rack is full');
   await tickSet(page, 'Romanian Deadlift', 1);
 
-  await deleteWorkout(lifters[3], workoutIds[3]);
+  await deleteWorkout(lifters[3], workouts[3].id);
   await expectRack(page, "You're after Ben", 'On the bar: 20 kg', ': 187.5 kg');
   await getButton(page, 'Rack options').click();
   await page.getByRole('radio', { name: 'Standard lb' }).click();
@@ -116,6 +119,9 @@ test('a fifth lifter waits for a space, changes the plates, and loses sight of a
   await expectAccessibleScreen(page, 'rack-long-names');
   await blockUser(lifters[0], viewer.id);
   await expectRack(page, 'Jo is up');
+  await lifters[0].callRoute(accountRoutes.unblockUser, { params: { userId: viewer.id } });
+  await saveWorkout(lifters[0], applyChanges(workouts[0], { name: 'Legs' }, server.clock.now()));
+  await expectRack(page, 'Maximiliana Featherstone is up');
 
   await getButton(page, 'Rack options').click();
   await getButton(page, 'Stop sharing').click();

@@ -39,8 +39,6 @@ export const liveWorkoutEventSchemas = {
   'live:update': liveWorkoutSchema,
   /** The workout was finished or discarded. Inactivity sends no event. */
   'live:end': z.object({ workoutId: idSchema, userId: idSchema }),
-  /** The live workouts that the recipient may see have changed. */
-  'live:refresh': z.object({}),
 };
 
 export const liveWorkoutRoutes = {

@@ -31,6 +31,10 @@ export function applyLiveWorkout(workout: LiveWorkout): void {
   });
 }
 
+export function hasLiveWorkoutEnded(workoutId: string): boolean {
+  return useLiveWorkoutsStore.getState().endedWorkoutIds.includes(workoutId);
+}
+
 export function endLiveWorkout(workoutId: string): void {
   useLiveWorkoutsStore.setState(({ endedWorkoutIds }) => ({
     endedWorkoutIds: [...endedWorkoutIds, workoutId].slice(-MAX_ENDED_WORKOUT_IDS),
@@ -41,15 +45,20 @@ export function endLiveWorkout(workoutId: string): void {
 export async function refreshLiveWorkouts(): Promise<void> {
   const { apiClient, credentials } = getServices();
   const token = credentials.getToken();
-  const previousWorkouts = useLiveWorkoutsStore.getState().workoutsByUserId;
+  const previous = useLiveWorkoutsStore.getState();
   const { liveWorkouts, cheers } = await apiClient.callRoute(liveWorkoutRoutes.listLiveWorkouts);
   if (token !== credentials.getToken()) return;
   useLiveWorkoutsStore.setState(({ workoutsByUserId, endedWorkoutIds }) => ({
     workoutsByUserId: Object.fromEntries(
       Object.entries(workoutsByUserId).filter(
         ([userId, workout]) =>
-          workout !== previousWorkouts[userId] || endedWorkoutIds.includes(workout.id),
+          workout !== previous.workoutsByUserId[userId] || endedWorkoutIds.includes(workout.id),
       ),
+    ),
+    endedWorkoutIds: endedWorkoutIds.filter(
+      (workoutId) =>
+        !previous.endedWorkoutIds.includes(workoutId) ||
+        liveWorkouts.every(({ id }) => id !== workoutId),
     ),
   }));
   liveWorkouts.forEach(applyLiveWorkout);

@@ -4,12 +4,14 @@ import { coalesceRuns } from '../../utils/coalesceRuns';
 import type { AccountSession } from '../account/accountSession';
 import { crewsQuery, getCrews } from '../crews/crewsStore';
 import { applyRackUpdate, endRackLifter, refreshActiveRack } from '../rack/rackSync';
+import { onBlockedUsersChange } from '../safety/blockedUsersStore';
 import { onWorkoutChange } from '../workout/workoutsStore';
 import { applyCheer } from './cheersStore';
 import { copyAddedExercises } from './joinedWorkoutStore';
 import {
   applyLiveWorkout,
   endLiveWorkout,
+  hasLiveWorkoutEnded,
   refreshLiveWorkouts,
   useLiveWorkoutsStore,
 } from './liveWorkoutsStore';
@@ -32,12 +34,15 @@ export function startLiveWorkouts(session: AccountSession): void {
     if (getServices().socketClient.isConnected()) runRefresh().catch(() => undefined);
   }
 
-  session.onServerEvent('live:update', applyLiveWorkout);
+  session.onServerEvent('live:update', (workout) => {
+    // The update is late, or a block that ended the workout for this user has been removed.
+    if (hasLiveWorkoutEnded(workout.id)) requestRefresh();
+    else applyLiveWorkout(workout);
+  });
   session.onServerEvent('live:end', ({ userId, workoutId }) => {
     endLiveWorkout(workoutId);
     if (endRackLifter(userId, workoutId)) requestRefresh();
   });
-  session.onServerEvent('live:refresh', requestRefresh);
   session.onServerEvent('live:cheer', (cheer) => applyCheer(cheer));
   session.onServerEvent('rack:update', (lifter) => applyRackUpdate(lifter));
   session.onStop(
@@ -46,6 +51,7 @@ export function startLiveWorkouts(session: AccountSession): void {
       if (isNew && (current.joinedWorkoutId ?? current.rack)) requestRefresh();
     }),
   );
+  session.onStop(onBlockedUsersChange(requestRefresh));
   session.onConnectionChange(requestRefresh);
   session.onForeground(requestRefresh);
   // After a failure, the joined lifter's next update repeats the copy.

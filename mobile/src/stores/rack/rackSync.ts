@@ -1,6 +1,6 @@
 import type { RackLifter } from '@rackmates/core/models/racks';
 import { getWorkoutGroupId } from '@rackmates/core/rules/liveWorkouts';
-import { useLiveWorkoutsStore } from '../live/liveWorkoutsStore';
+import { hasLiveWorkoutEnded, useLiveWorkoutsStore } from '../live/liveWorkoutsStore';
 import { listActiveWorkouts } from '../workout/activeWorkout';
 import { applyRackLifter, refreshRack, useRackStore } from './rackStore';
 
@@ -19,8 +19,7 @@ export async function refreshActiveRack(): Promise<void> {
 /** Ignores other racks, and an update that arrives after the end of its workout. */
 export function applyRackUpdate(lifter: RackLifter): void {
   const isPartner = listActiveWorkouts().map(getWorkoutGroupId).includes(lifter.groupId);
-  const hasEnded = useLiveWorkoutsStore.getState().endedWorkoutIds.includes(lifter.workoutId);
-  if (isPartner && !hasEnded) applyRackLifter(lifter);
+  if (isPartner && !hasLiveWorkoutEnded(lifter.workoutId)) applyRackLifter(lifter);
 }
 
 /** Returns whether the workout was at the rack. Only a fetch tells if its plates are still on the bar. */

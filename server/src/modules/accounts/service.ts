@@ -38,7 +38,7 @@ interface AccountsDependencies extends ErasureDependencies, Pick<Infrastructure,
   challenges: ChallengesService;
   crewProgrammes: CrewProgrammesService;
   crews: CrewsService;
-  liveWorkouts: Pick<LiveWorkoutsService, 'applyBlockChange'>;
+  liveWorkouts: Pick<LiveWorkoutsService, 'applyUserBlock'>;
   memberships: MembershipsService;
   personalRecords: PersonalRecordsService;
   plannedWorkouts: PlannedWorkoutsService;
@@ -154,16 +154,15 @@ export function createAccountsService(dependencies: AccountsDependencies): Accou
         await users.assertContact(transaction.database, userId, blockedId);
         await memberships.lockUserCrews(transaction, userId);
         await users.insertBlock(transaction.database, { blockerId: userId, blockedId });
-        await dependencies.liveWorkouts.applyBlockChange(transaction, userId, blockedId);
+        await dependencies.liveWorkouts.applyUserBlock(transaction, userId, blockedId);
         await challenges.applyUserBlock(transaction, userId, blockedId);
         await dependencies.plannedWorkouts.applyUserBlock(transaction, userId, blockedId);
       }),
 
     unblockUser: (userId, blockedId) =>
-      changeBlocks(userId, async (transaction) => {
-        await users.deleteBlock(transaction.database, { blockerId: userId, blockedId });
-        await dependencies.liveWorkouts.applyBlockChange(transaction, userId, blockedId);
-      }),
+      changeBlocks(userId, ({ database }) =>
+        users.deleteBlock(database, { blockerId: userId, blockedId }),
+      ),
 
     deleteAccount: (userId) =>
       runTransaction(async (transaction) =>

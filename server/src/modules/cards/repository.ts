@@ -19,7 +19,7 @@ export interface FinishedWorkout extends CardWorkout {
   userId: string;
   displayName: string;
   note: string;
-  /** The workout joined a group, or another workout joined it. */
+  /** The workout joined a group, or one with a done set joined it. */
   isJoined: boolean;
 }
 
@@ -147,7 +147,8 @@ export async function listFinishedWorkouts(
       'workouts.timeZone',
       'blocks',
       sql<boolean>`joined_workout_id IS NOT NULL OR (
-        SELECT true FROM workouts partner WHERE partner.joined_workout_id = workouts.id LIMIT 1
+        SELECT true FROM workouts partner
+        WHERE partner.joined_workout_id = workouts.id AND partner.done_set_count > 0 LIMIT 1
       ) IS NOT NULL`.as('isJoined'),
     ])
     .where('workouts.id', '=', matchAnyValue(workoutIds))

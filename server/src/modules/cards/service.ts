@@ -65,6 +65,17 @@ export function createCardsService(dependencies: CardsDependencies): CardsServic
     });
   }
 
+  /** Locks another user, so it must not run inside the joiner's transaction. */
+  async function refreshStarterPost(cardId: string): Promise<void> {
+    const [card] = await repository.listCards(database, [cardId]);
+    if (card?.status !== 'posted') return;
+    await runTransaction(async (transaction) =>
+      writer.refreshPosts(transaction, card.userId, [
+        await lockOwnCard(transaction, card.userId, cardId),
+      ]),
+    );
+  }
+
   return {
     listCardChanges: (userId, query) =>
       runInSnapshot(database, (snapshot) => repository.listCardChanges(snapshot, userId, query)),
@@ -105,6 +116,9 @@ export function createCardsService(dependencies: CardsDependencies): CardsServic
 
     async applyWorkoutChange(transaction, change) {
       const { user, workoutId, previous, current, isAutoFinished, isDeletion } = change;
+      // The starter can have posted before any set of this workout reached the server.
+      const groupId = !previous && current?.importId === null && current.joinedWorkoutId;
+      if (groupId) transaction.runAfterCommit(() => refreshStarterPost(groupId));
       // A workout that an unseen tick brings back still has its deleted card.
       const [card] = await repository.listCards(transaction.database, [workoutId]);
       if (card) {

@@ -43,8 +43,8 @@ export interface LiveWorkoutsService {
   /** Rejects as `getJoinTemplate`. A repeat within `CHEER_INTERVAL_MS` returns the previous cheer. */
   cheerWorkout: (senderId: string, workoutId: string) => Promise<Cheer>;
   listRackLifters: (viewerId: string, groupId: string) => Promise<RackLifter[]>;
-  /** Has each of two crew-mates fetch the live workouts again, if the other is lifting. */
-  applyBlockChange: (transaction: Transaction, userId: string, otherId: string) => Promise<void>;
+  /** Ends the live workout of each for the other, with the event of a Finish, which reveals no block. */
+  applyUserBlock: (transaction: Transaction, userId: string, otherId: string) => Promise<void>;
 }
 
 interface LiveWorkoutsDependencies extends Pick<
@@ -139,7 +139,7 @@ export function createLiveWorkoutsService({
       );
     },
 
-    async applyBlockChange(transaction, userId, otherId) {
+    async applyUserBlock(transaction, userId, otherId) {
       if (!(await memberships.isSelfOrCrewMate(transaction.database, userId, otherId))) return;
       const userIds = [userId, otherId];
       const workouts = await repository.listLiveWorkouts(
@@ -148,7 +148,11 @@ export function createLiveWorkoutsService({
         clock.now(),
       );
       for (const workout of workouts) {
-        transaction.emitEvent([workout.userId === userId ? otherId : userId], 'live:refresh', {});
+        const viewerId = workout.userId === userId ? otherId : userId;
+        transaction.emitEvent([viewerId], 'live:end', {
+          workoutId: workout.id,
+          userId: workout.userId,
+        });
       }
     },
   };

@@ -111,27 +111,30 @@ describe('rack', () => {
   });
 });
 
-test.each(['lifter', 'viewer'])('a block by the %s ends all live contact', async (role) => {
-  const { alex: lifter, maya: viewer } = await createCrewMates();
-  const [blocker, blocked] = role === 'lifter' ? [lifter, viewer] : [viewer, lifter];
-  const workout = await startWorkout(lifter, { rack: buildRackSharing() });
-  await cheerWorkout(viewer, workout.id);
-  const events = await recordServerEvents(viewer, 'live:refresh', 'live:update', 'rack:update');
-  await blockUser(blocker, blocked.id);
-  await saveRackTick(lifter, workout);
+test.each(['lifter', 'viewer'])(
+  'a block by the %s ends all live contact, as a Finish does',
+  async (role) => {
+    const { alex: lifter, maya: viewer } = await createCrewMates();
+    const [blocker, blocked] = role === 'lifter' ? [lifter, viewer] : [viewer, lifter];
+    const workout = await startWorkout(lifter, { rack: buildRackSharing() });
+    await cheerWorkout(viewer, workout.id);
+    const events = await recordServerEvents(viewer, 'live:end', 'live:update', 'rack:update');
+    await blockUser(blocker, blocked.id);
+    await saveRackTick(lifter, workout);
 
-  expect((await getLiveStatus(viewer)).liveWorkouts).toEqual([]);
-  expect((await getLiveStatus(lifter)).cheers).toEqual([]);
-  expect(await listLifters(viewer, workout.id)).toEqual([]);
-  for (const route of [cheerRoutes.cheerWorkout, liveWorkoutRoutes.getLiveWorkoutTemplate]) {
-    const request = viewer.callRoute(route, { params: { workoutId: workout.id } });
-    await expect(request).rejects.toMatchObject({ code: 'not_found' });
-  }
+    expect((await getLiveStatus(viewer)).liveWorkouts).toEqual([]);
+    expect((await getLiveStatus(lifter)).cheers).toEqual([]);
+    expect(await listLifters(viewer, workout.id)).toEqual([]);
+    for (const route of [cheerRoutes.cheerWorkout, liveWorkoutRoutes.getLiveWorkoutTemplate]) {
+      const request = viewer.callRoute(route, { params: { workoutId: workout.id } });
+      await expect(request).rejects.toMatchObject({ code: 'not_found' });
+    }
 
-  await blocker.callRoute(accountRoutes.unblockUser, { params: { userId: blocked.id } });
-  await expect.poll(() => events).toEqual([{}, {}]);
-  expect(await listLifters(viewer, workout.id)).toHaveLength(1);
-});
+    await blocker.callRoute(accountRoutes.unblockUser, { params: { userId: blocked.id } });
+    await expect.poll(() => events).toEqual([{ workoutId: workout.id, userId: lifter.id }]);
+    expect(await listLifters(viewer, workout.id)).toHaveLength(1);
+  },
+);
 
 test('a cheer arrives once in 5 minutes, also after a reconnect, and only for a live workout', async () => {
   const { alex, maya, jo } = await createCrewMates();
@@ -181,6 +184,21 @@ describe('card partners', () => {
     const posts = await listCrewPosts(ben, crew.id, 'card');
     const joinedPosts = posts.filter(({ post }) => post.stats.isJoined);
     expect(joinedPosts.map(({ refId }) => refId).sort()).toEqual(cardIds.sort());
+  });
+
+  test('a post gains its partner when the joiner syncs after it, and none from a discarded join', async () => {
+    const { alex, maya, jo, ben, crew } = await createCrewMates();
+    const workout = await startWorkout(alex);
+    const joinedWorkoutId = workout.id;
+    await deleteWorkout(jo, (await startWorkout(jo, { joinedWorkoutId })).id);
+    await startWorkout(ben, { joinedWorkoutId, blocks: [] });
+    await postCard(alex, (await saveFinish(alex, workout)).id);
+    const isPostJoined = async () =>
+      (await listCrewPosts(ben, crew.id, 'card'))[0].post.stats.isJoined;
+    expect(await isPostJoined()).toBeUndefined();
+    await saveWorkout(maya, buildWorkout({ joinedWorkoutId, startedAt: workout.startedAt }));
+    expect(await isPostJoined()).toBe(true);
+    expect(await listPartnerIds(ben, workout.id)).toEqual([maya.id]);
   });
 
   test('omits a joiner without a done set, a workout of another day and a non-member', async () => {
