@@ -44,9 +44,9 @@ test('two lifters share a rack through a skip and a lost connection, and their c
   const expectedBounds = await getRowBounds();
   await getButton(mayaPage, 'Work in').click();
 
-  const change = ['Squat 70×8 · set 1 of 5', 'On the bar: 110 kg', 'Each side: take off 5 and 15'];
-  await expectRack(alexPage, 'Maya is up', ...change);
-  await expectRack(mayaPage, "You're up", ...change);
+  const change = ['On the bar: 110 kg', 'Each side: take off 5 and 15'];
+  await expectRack(alexPage, 'Maya is up', 'Squat 70×8 · set 1 of 5', ...change);
+  await expectRack(mayaPage, "You're up", 'Squat 154.3×8', 'For you: 70 kg', ...change);
   await expectAccessibleScreen(alexPage, 'rack');
   await tickSet(mayaPage, 'Squat', 1);
   await expectRack(alexPage, "You're up", 'Squat 110×8 · set 3 of 5', 'Each side: put on 20');

@@ -44,7 +44,7 @@ function RackTurn({ rack, lifter, equipment, hasDrawing }: RackTurnProps): React
     : 'No bar to load';
   return (
     <>
-      <RackTurnHeader rack={rack} lifter={lifter} unit={unit} />
+      <RackTurnHeader rack={rack} lifter={lifter} />
       {loading ? (
         <RackLoadingView
           {...loading}

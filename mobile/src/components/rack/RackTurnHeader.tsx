@@ -1,9 +1,9 @@
-import type { Unit } from '@rackmates/core/models/primitives';
 import type { QueuedLifter } from '@rackmates/core/rules/rack/rackQueue';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMemberColor } from '../../hooks/crews/useMemberColor';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useUnit } from '../../stores/account/authStore';
 import { usePublicUser } from '../../stores/crews/crewsStore';
 import { useIsOffline } from '../../stores/sync/connectionStore';
 import { layoutStyles, spacing } from '../../theme';
@@ -30,13 +30,14 @@ function describeOwnPosition({ workout, members, isMember, queue, getName }: Rac
 interface RackTurnHeaderProps {
   rack: Rack;
   lifter: QueuedLifter;
-  unit: Unit;
 }
 
-export function RackTurnHeader({ rack, lifter, unit }: RackTurnHeaderProps): ReactElement {
+/** The set names no unit, so it is in the viewer's, like the rows below it. */
+export function RackTurnHeader({ rack, lifter }: RackTurnHeaderProps): ReactElement {
   const { userId, workoutId, nextSet } = lifter;
   const user = usePublicUser(userId) ?? null;
   const nameStyle = { color: useMemberColor(userId) };
+  const unit = useUnit();
   const isOffline = useIsOffline();
   const [subject, predicate] =
     workoutId === rack.workout.id ? ["You're", '\u00A0up'] : [rack.getName(lifter), '\u00A0is up'];

@@ -2,6 +2,7 @@ import { isWorkoutLive } from '@rackmates/core/rules/liveWorkouts';
 import { findDay, findWorkoutPosition } from '@rackmates/core/rules/splitRotation';
 import { computeVolumeKg, countDoneSets } from '@rackmates/core/rules/workoutStats';
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { LIVE_STATUS_INTERVAL_MS } from '../../hooks/live/useLiveWorkouts';
 import { useNow } from '../../hooks/time/useNow';
@@ -20,8 +21,13 @@ import { LiveDot } from '../live/LiveDot';
 import { selectIsSharingRack } from '../rack/RackSlots';
 import { Text } from '../ui';
 import { ElapsedTime } from './ElapsedTime';
+import { getSetTableLayout } from './setTableLayout';
 
-function LiveStatus({ editor, label }: { editor: WorkoutEditor; label: string }): ReactNode {
+function RackLabel(): string {
+  return getSetTableLayout(useWindowDimensions().width).isCompact ? 'Sharing' : 'Sharing a rack';
+}
+
+function LiveStatus({ editor, label }: { editor: WorkoutEditor; label: ReactNode }): ReactNode {
   const now = useNow(LIVE_STATUS_INTERVAL_MS);
   const isLive = useStore(editor, ({ workout }) => isWorkoutLive(workout, now));
   const hasCrewMates = useWorkingSet(crewsQuery, ({ crews }) =>
@@ -34,7 +40,8 @@ function LiveStatus({ editor, label }: { editor: WorkoutEditor; label: string })
       {' · '}
       <LiveDot />
       <Text variant="caption" color="success">
-        {` ${label}`}
+        {' '}
+        {label}
       </Text>
     </>
   );
@@ -81,7 +88,7 @@ export function WorkoutTotals({ editor }: { editor: WorkoutEditor }): ReactEleme
       {hasVolume && ' · '}
       {hasVolume && <TotalVolume editor={editor} />}
       {editor.isActive && (
-        <LiveStatus editor={editor} label={isSharingRack ? 'Sharing a rack' : 'Live'} />
+        <LiveStatus editor={editor} label={isSharingRack ? <RackLabel /> : 'Live'} />
       )}
     </>
   );
