@@ -3,7 +3,6 @@ import { findMainLift, MAIN_LIFTS } from '../../catalog/mainLifts';
 import type { MainLift } from '../../models/exercises';
 import type { Programme, SplitItem } from '../../models/splits';
 import type { SplitSnapshot } from '../../models/splitSnapshots';
-import type { WorkoutTemplate } from '../../models/workoutTemplates';
 import { getTrainingMaxExerciseId, listItems } from '../programmes';
 
 export const ANONYMOUS_NAME = 'Crew split';
@@ -19,24 +18,6 @@ export function findProgrammeCopy<Copy extends Programme>(
   dayIds: readonly string[],
 ): Copy | undefined {
   return splits.find(({ days }) => days.some(({ id }) => dayIds.includes(id)));
-}
-
-/** Returns the day of `split` that a crew-mate's workout performs: same name, and all its catalogue exercises. */
-export function findPerformedDayId(
-  split: Programme | undefined,
-  template: Pick<WorkoutTemplate, 'name' | 'items'>,
-): string | undefined {
-  const performedIds = template.items.map(({ exercise }) => exercise.id);
-  return split?.days.find(({ name, items }) => {
-    const requiredItems = items.filter(
-      (item) => usesCatalogOnly(item) && !item.skippedWeekIds?.length,
-    );
-    return (
-      name === template.name &&
-      requiredItems.length > 0 &&
-      requiredItems.every(({ exerciseId }) => performedIds.includes(exerciseId))
-    );
-  })?.id;
 }
 
 /** Returns the main lifts that the split trains, or all of them when it trains none. */

@@ -3,10 +3,7 @@ import type { Split, SplitDay } from '@rackmates/core/models/splits';
 import type { NewBlock } from '@rackmates/core/rules/editing/blocks';
 import { isWorkoutLive } from '@rackmates/core/rules/liveWorkouts';
 import { getGroupId, type Occurrence } from '@rackmates/core/rules/plannedWorkouts/occurrences';
-import {
-  matchesPlannedDay,
-  selectDayWeekId,
-} from '@rackmates/core/rules/plannedWorkouts/plannedDays';
+import { matchesPlannedDay } from '@rackmates/core/rules/plannedWorkouts/plannedDays';
 import { prescribeDay } from '@rackmates/core/rules/progression/prescription';
 import { findDay } from '@rackmates/core/rules/splitRotation';
 import { replaceExerciseIds } from '@rackmates/core/rules/splitSnapshots';
@@ -17,7 +14,7 @@ import { findOrCreateExercise } from '../../stores/exercises/exercisesStore';
 import { useLiveWorkoutsStore } from '../../stores/live/liveWorkoutsStore';
 import { requestReconciliation } from '../../stores/planned-workouts/deviceEntries';
 import { getBlockedUserIds } from '../../stores/safety/blockedUsersStore';
-import { getNextPosition, getProgressionContext } from '../../stores/splits/progression';
+import { findDayPosition, getNextPosition, getProgressionContext } from '../../stores/splits/progression';
 import { getActiveSplit, useSplitsStore } from '../../stores/splits/splitsStore';
 import { getActiveWorkout } from '../../stores/workout/activeWorkout';
 import { getDefaultWorkoutName } from '../../utils/workoutText';
@@ -33,10 +30,8 @@ interface WorkoutSource {
 
 /** Returns the day in the split's current week, unless the user has yet to give a training max for it. */
 function createOwnSource(split: Split, day: SplitDay | undefined): WorkoutSource | undefined {
-  const next = day && getNextPosition(split);
-  if (!next) return undefined;
-  const position = { ...next, dayId: day.id, weekId: selectDayWeekId(split, day, next.weekId) };
-  if (listMissingTrainingMaxes(split, position).length > 0) return undefined;
+  const position = day && findDayPosition(split, day);
+  if (!position || listMissingTrainingMaxes(split, position).length > 0) return undefined;
   return {
     name: day.name,
     splitDayId: day.id,

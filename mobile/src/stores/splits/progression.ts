@@ -1,5 +1,6 @@
-import type { Split, SplitPosition } from '@rackmates/core/models/splits';
+import type { Split, SplitDay, SplitPosition } from '@rackmates/core/models/splits';
 import { getLocalDate } from '@rackmates/core/rules/calendar';
+import { selectDayWeekId } from '@rackmates/core/rules/plannedWorkouts/plannedDays';
 import type { ProgressionContext } from '@rackmates/core/rules/progression/context';
 import { findNextPosition } from '@rackmates/core/rules/splitRotation';
 import { getNow } from '../../services/appServices';
@@ -27,4 +28,10 @@ export function useProgressionContext(): ProgressionContext {
 export function getNextPosition(split: Split): SplitPosition | undefined {
   const localDate = getLocalDate(getNow(), getDeviceTimeZone());
   return findNextPosition(split, useWorkoutsStore.getState().finishedWorkouts, localDate);
+}
+
+/** Returns the position of `day` in the split's current week. */
+export function findDayPosition(split: Split, day: SplitDay): SplitPosition | undefined {
+  const next = getNextPosition(split);
+  return next && { ...next, dayId: day.id, weekId: selectDayWeekId(split, day, next.weekId) };
 }
