@@ -31,7 +31,7 @@ export function getReachedDate(programme: CrewProgramme, today: string): string 
 
 export function formatGainPercent(gainPercent: number | null): string {
   if (gainPercent === null) return '–';
-  return gainPercent > 0 ? formatPercentChange(gainPercent) : '0%';
+  return gainPercent === 0 ? '0%' : formatPercentChange(gainPercent);
 }
 
 /** "Week 6 of 8" */
@@ -54,8 +54,8 @@ export function countCrewDays({ standings }: ProgrammeBoard): number {
 
 export function getProgrammeHeadline(board: ProgrammeBoard): string {
   const isRunning = board.endedAt === null;
-  const gainPercent = computeCrewGainPercent(board.standings);
-  if (gainPercent) return `The crew ${isRunning ? 'is' : 'got'} ${gainPercent}% stronger`;
+  const gainPercent = computeCrewGainPercent(board.standings) ?? 0;
+  if (gainPercent > 0) return `The crew ${isRunning ? 'is' : 'got'} ${gainPercent}% stronger`;
   const dayCount = countCrewDays(board);
   if (dayCount > 0) return `${formatCount(dayCount, 'day')} in the bank`;
   return isRunning ? 'One split, your own weights' : 'Nobody trained on it';

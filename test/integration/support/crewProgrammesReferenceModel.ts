@@ -82,11 +82,13 @@ export function getExpectedStanding(
       ? [best.before, Math.max(best.firstTwoWeeks, best.later)]
       : [best.firstTwoWeeks, best.later];
     if (baseline && current)
-      gainsByLift[lift] = Math.round(Math.max(current / baseline - 1, 0) * 1000 + 1e-8) / 10;
+      gainsByLift[lift] = Math.round((current / baseline - 1) * 1000 + 1e-8) / 10 || 0;
   }
+  const elapsedWeekCount = Math.floor((programme.earlyEndTime - Date.parse(programme.startDate)) / (7 * DAY_MS));
+  const weekCount = Math.min(programme.weekCount, Math.max(4, elapsedWeekCount));
   return {
     completedDayCount: dayIndexes.size,
-    hasBadgeDays: 4 * dayIndexes.size >= 3 * programme.weekCount * programme.daysPerWeek,
+    hasBadgeDays: 4 * dayIndexes.size >= 3 * weekCount * programme.daysPerWeek,
     gainsByLift,
   };
 }

@@ -9,6 +9,8 @@ import { countBadgeDays, getLastDate, type ProgrammeSchedule } from './schedule'
 
 /** Without an earlier e1rm, a lift's baseline is the best of this many dates of the participant. */
 const FALLBACK_BASELINE_DATE_COUNT = 14;
+/** Below every gain, which is at least -100%. */
+const MISSING_GAIN_SORT_KEY = -101;
 
 export type ScoredProgramme = ProgrammeSchedule &
   Pick<CrewProgramme, 'lifts' | 'endedAt' | 'isEndedEarly'>;
@@ -82,8 +84,7 @@ function computeGainPercent(
   const baselineKg = getBestE1rmKg(results.filter(isBaseline));
   const currentKg = getBestE1rmKg(results.filter((result) => !isBaseline(result)));
   if (baselineKg === 0 || currentKg === 0) return null;
-  // Programmes begin below the lifter's maximum on purpose, which is no loss of strength.
-  return Math.max(0, computePercentChange(baselineKg, currentKg));
+  return computePercentChange(baselineKg, currentKg);
 }
 
 function computeMean(values: readonly number[]): number | null {
@@ -139,12 +140,12 @@ export function rankStandings(
     .map((standing) => ({ ...standing, gainPercent: roundPercent(getGainPercent(standing)) }))
     .sort(
       (left, right) =>
-        (right.gainPercent ?? -1) - (left.gainPercent ?? -1) ||
+        (right.gainPercent ?? MISSING_GAIN_SORT_KEY) - (left.gainPercent ?? MISSING_GAIN_SORT_KEY) ||
         right.completedDayCount - left.completedDayCount,
     );
   return sorted.map((standing) => ({
     ...standing,
-    position: standing.gainPercent
+    position: (standing.gainPercent ?? 0) > 0
       ? 1 + sorted.findIndex(({ gainPercent }) => gainPercent === standing.gainPercent)
       : null,
   }));

@@ -1,5 +1,6 @@
 import type { CrewProgramme } from '../../models/crewProgrammes';
-import { addDays, countDaysBetween, getStartOfDay } from '../calendar';
+import { MIN_PROGRAMME_WEEKS } from '../../models/limits';
+import { addDays, countDaysBetween, getLocalDate, getStartOfDay } from '../calendar';
 import { DAYS_PER_WEEK } from '../weeks';
 
 const BADGE_FRACTION = 3 / 4;
@@ -37,10 +38,20 @@ export function countDueDays(schedule: ProgrammeSchedule, localDate: string): nu
   return 1 + Math.floor(((dateCount - 1) * schedule.daysPerWeek) / DAYS_PER_WEEK);
 }
 
-/** The training days that earn the badge. Neither a late opt-in nor an early end lowers them. */
-export function countBadgeDays({
-  weekCount,
-  daysPerWeek,
-}: Omit<ProgrammeSchedule, 'startDate'>): number {
-  return Math.ceil(weekCount * daysPerWeek * BADGE_FRACTION);
+type BadgeTerms = ProgrammeSchedule & Partial<Pick<CrewProgramme, 'endedAt' | 'isEndedEarly'>>;
+
+/**
+ * Counts the training days of all weeks, or after an early end of the whole weeks until then in UTC.
+ * The lower bound keeps an owner from awarding the badge for a single workout.
+ */
+export function countPlannedDays(terms: BadgeTerms): number {
+  const { startDate, weekCount, daysPerWeek, endedAt, isEndedEarly } = terms;
+  if (!isEndedEarly || !endedAt) return weekCount * daysPerWeek;
+  const dateCount = countDaysBetween(startDate, getLocalDate(endedAt, 'UTC'));
+  return Math.max(Math.floor(dateCount / DAYS_PER_WEEK), MIN_PROGRAMME_WEEKS) * daysPerWeek;
+}
+
+/** The training days that earn the badge. A late opt-in does not lower them. */
+export function countBadgeDays(terms: BadgeTerms): number {
+  return Math.ceil(countPlannedDays(terms) * BADGE_FRACTION);
 }

@@ -5,7 +5,7 @@ import {
 } from '@rackmates/core/models/crewProgrammes';
 import { countBadgeDays } from '@rackmates/core/rules/crewProgrammes/schedule';
 import { findProgrammeCopy } from '@rackmates/core/rules/crewProgrammes/splits';
-import { getServices } from '../../services/appServices';
+import { getNow, getServices } from '../../services/appServices';
 import { refetchProgrammes } from '../../stores/crew-programmes/programmeQueries';
 import { confirmAction } from '../../stores/overlays/dialogStore';
 import { showToast } from '../../stores/overlays/toastStore';
@@ -63,9 +63,10 @@ export async function confirmLeaveProgramme({ id }: CrewProgramme): Promise<void
 }
 
 export async function confirmEndProgramme(programme: CrewProgramme): Promise<void> {
+  const dayCount = countBadgeDays({ ...programme, endedAt: getNow(), isEndedEarly: true });
   const isConfirmed = await confirmAction({
     title: 'End it for everyone?',
-    message: `The crew gets its recap now, and only those who have done ${countBadgeDays(programme)} days get the badge.`,
+    message: `The crew gets its recap now, and only those who have done ${dayCount} days get the badge.`,
     confirmLabel: 'End it now',
     cancelLabel: 'Keep going',
     isDestructive: true,

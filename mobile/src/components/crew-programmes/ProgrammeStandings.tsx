@@ -26,6 +26,7 @@ function StandingRow({ standing, dueDayCount, topGainPercent }: StandingRowProps
   const { user, name } = useParticipantLookup()(userId);
   const { width, fontScale } = useWindowDimensions();
   const hasInlineDays = width / fontScale >= MIN_INLINE_DAYS_WIDTH;
+  const isGain = gainPercent !== null && gainPercent > 0;
   const daysText =
     dueDayCount === 0 || completedDayCount > dueDayCount
       ? formatCount(completedDayCount, 'day')
@@ -38,7 +39,7 @@ function StandingRow({ standing, dueDayCount, topGainPercent }: StandingRowProps
       <MemberScoreBar
         user={user}
         name={name}
-        progress={gainPercent ? gainPercent / topGainPercent : 0}
+        progress={isGain ? gainPercent / topGainPercent : 0}
         progressLabel={name}
         caption={hasInlineDays ? undefined : daysText}
       >
@@ -50,7 +51,7 @@ function StandingRow({ standing, dueDayCount, topGainPercent }: StandingRowProps
       </MemberScoreBar>
       <Text
         variant="bodyBold"
-        color={gainPercent ? 'success' : 'textSecondary'}
+        color={isGain ? 'success' : 'textSecondary'}
         align="right"
         style={styles.gain}
       >

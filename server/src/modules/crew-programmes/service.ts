@@ -30,7 +30,7 @@ export interface CrewProgrammesService extends ProgrammeCommands {
 export function createCrewProgrammesService(
   dependencies: ProgrammeDependencies,
 ): CrewProgrammesService {
-  const { clock, database, users } = dependencies;
+  const { clock, database, memberships, users } = dependencies;
   const lifecycle = createProgrammeLifecycle(dependencies);
 
   return {
@@ -54,7 +54,10 @@ export function createCrewProgrammesService(
         const programme = await getProgrammeAsMember(snapshot, userId, programmeId);
         const { timeZone } = await users.getUser(snapshot, userId);
         const viewer = { id: userId, localDate: getLocalDate(clock.now(), timeZone) };
-        return readBoard(snapshot, programme, viewer);
+        const board = await readBoard(snapshot, programme, viewer);
+        const visibleIds = [userId, ...(await memberships.listUnblockedCrewMateIds(snapshot, userId))];
+        const allOutSets = board.allOutSets.filter((set) => visibleIds.includes(set.userId));
+        return { ...board, allOutSets };
       }),
 
     async getSnapshot(userId, programmeId) {

@@ -71,13 +71,23 @@ test('the badge takes three quarters of the days, rounded up, and a date counts 
   expect(computeWith(55)).toMatchObject({ completedDayCount: 24, hasBadgeDays: true });
 });
 
+test.each([
+  [1, 12],
+  [41, 15],
+  [42, 18],
+])('after an early end on day %i, %i days earn the badge', (dayOffset, expectedCount) => {
+  const endedAt = buildTiming(dayOffset).startedAt;
+  expect(countBadgeDays({ ...PROGRAMME, endedAt, isEndedEarly: true })).toBe(expectedCount);
+});
+
 // prettier-ignore
 test.each<[string, ResultRow[], number | null]>([
   ['the best of the 90 days before the opt-in', [[-90.01, 200], [-90, 100], [-1, 80], [3, 110]], 10],
   ['else the best of the first two weeks', [[-91, 200], [0, 60], [13, 80], [14, 100]], 25],
   ['nothing while those two weeks last', [[0, 60], [13, 80]], null],
   ['nothing for a lift first logged after them', [[14, 60], [20, 80]], null],
-  ['0 for lighter training', [[-5, 100], [3, 85]], 0],
+  ['a loss too', [[-5, 100], [3, 85]], -15],
+  ['a loss against a gain', [[-5, 100], [3, 110], [-5, 100, 'bench'], [3, 90, 'bench']], 0],
   ['the mean of the lifts', [[-5, 200], [3, 210], [-5, 40, 'bench'], [3, 46, 'bench']], 10],
   ['no lift that is not trained yet', [[-5, 200], [3, 210], [-5, 40, 'bench']], 5],
   ['no lift outside the split', [[-5, 100, 'deadlift'], [3, 150, 'deadlift']], null],
@@ -96,6 +106,7 @@ test('a lift between the opt-in and a later start is baseline, and one after an 
 test('gains that read alike share a position, and the crew gain omits members without one', () => {
   const standings = [
     buildStanding('new', null, 9),
+    buildStanding('weaker', -15),
     buildStanding('level', 0),
     buildStanding('jo', 3.24, 1),
     buildStanding('sam', 3.16, 2),
@@ -106,6 +117,7 @@ test('gains that read alike share a position, and the crew gain omits members wi
     '2 sam',
     '2 jo',
     'null level',
+    'null weaker',
     'null new',
   ]);
   const gains = [11.8, 6.5, 3.2, 2.9, null];

@@ -6,6 +6,7 @@ import { TEST_START_TIME } from '../../../../../test/factories/time';
 import { buildCustomExercise, buildSplitDay } from '../../../../../test/factories/training';
 import { buildBlock } from '../../../../../test/factories/workouts';
 import { buildImportBatch } from '../../../../../test/integration/support/scenario';
+import { blockUser } from '../../../../../test/support/accounts';
 import {
   getProgrammeBoard,
   joinProgramme,
@@ -125,4 +126,14 @@ test("the all-out sets are each exercise's best of the current week", async () =
     'Sandbag 40×15',
     'Squat 100×9',
   ]);
+});
+
+test("a block in either direction hides a participant's all-out sets, and not their standing", async () => {
+  const { alex, jo, sam, programme, logSquat } = await createScenario(server);
+  await logSquat(jo, 0, 0, { blocks: [buildBlock('squat', [{}, {}, { type: 'failure' }])] });
+  await blockUser(jo, sam.id);
+  await blockUser(alex, jo.id);
+  const boards = await Promise.all([jo, sam, alex].map((user) => getProgrammeBoard(user, programme.id)));
+  expect(boards.map(({ allOutSets }) => allOutSets.length)).toEqual([1, 0, 0]);
+  expect(boards.map(({ standings }) => standings.length)).toEqual([1, 1, 1]);
 });
