@@ -1,4 +1,5 @@
 import { MAX_SPLITS_PER_USER } from '@rackmates/core/models/limits';
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
 import { DEFAULT_RULES } from '@rackmates/core/rules/progression/ruleDefaults';
 import { randomUUID } from 'node:crypto';
 import {
@@ -8,11 +9,12 @@ import {
   buildSplitDay,
   buildSplitItem,
 } from '../factories/training';
+import { buildWorkout } from '../factories/workouts';
 import { getBootstrap } from '../support/accounts';
 import { joinCrew } from '../support/crews';
 import { sendMessage } from '../support/messages';
 import { getShare, listShares, sendSplit } from '../support/splitShares';
-import { saveCustomExercise, saveSplit } from '../support/workouts';
+import { saveCustomExercise, saveSplit, saveWorkout } from '../support/workouts';
 import { getMessage } from './support/chat';
 import { expect, test } from './support/chatFixtures';
 import { setOffline, startTapCounter } from './support/device';
@@ -168,4 +170,27 @@ test('a split on a profile is not copied at the limit of splits, nor are its exe
   await getButton(page, 'Use this split').click();
   await expect(page.getByText('You can keep up to 50 splits. Delete one first.')).toBeVisible();
   expect((await getBootstrap(alex)).training.customExercises).toEqual([]);
+});
+
+test('a late offer moves nothing on Home, and its open preview ends with the share', async ({
+  openApp,
+  alex,
+  maya,
+  crew,
+}) => {
+  await saveWorkout(alex, buildWorkout());
+  const page = await openApp(alex);
+  const lastWorkout = page.getByText('Your last workout');
+  await expect(page.getByRole('button', { name: /^You, / })).toBeVisible();
+  const initialBox = await lastWorkout.boundingBox();
+  const { id: messageId } = await sendSplit(maya, crew.id, buildWaveSplit());
+  const offer = getGroup(page, "Start with your crew's split");
+  await expect(offer).toBeVisible();
+  expect(await lastWorkout.boundingBox()).toEqual(initialBox);
+
+  await offer.getByRole('button').click();
+  await expect(getButton(page, 'Use this split')).toBeVisible();
+  await maya.callRoute(messageRoutes.deleteMessage, { params: { messageId } });
+  await expect(page.getByText('This split is no longer shared')).toBeVisible();
+  await expect(getButton(page, 'Use this split')).toBeHidden();
 });

@@ -11,7 +11,8 @@ export function findPerformedDay(
   const performedIds = template.items.map(({ exercise }) => exercise.id);
   return days.find(({ name, items }) => {
     const requiredItems = items.filter(
-      ({ exerciseId, skippedWeekIds }) => findCatalogExercise(exerciseId) && !skippedWeekIds?.length,
+      ({ exerciseId, skippedWeekIds }) =>
+        findCatalogExercise(exerciseId) && !skippedWeekIds?.length,
     );
     return (
       name === template.name &&

@@ -2,6 +2,7 @@ import { splitShareRoutes, type SplitShare } from '@rackmates/core/models/splitS
 import type { ReactElement } from 'react';
 import { SharedSplitFooter } from '../components/splits/sharing/SharedSplitFooter';
 import { SplitPreview } from '../components/splits/sharing/SplitPreview';
+import { useShareRefresh } from '../components/splits/sharing/useShareRefresh';
 import { EmptyState, QueryState, Screen, ScreenHeader, Text } from '../components/ui';
 import { useApiQuery } from '../hooks/sync/useApiQuery';
 import type { ScreenProps } from '../navigation/routes/screenParams';
@@ -19,7 +20,13 @@ function describeSharing({ splitId, threadId }: SplitShare): string {
 export function SharedSplitScreen({
   params: { shareId },
 }: ScreenProps<'SharedSplit'>): ReactElement {
-  const query = useApiQuery(splitShareRoutes.getShare, { params: { shareId } });
+  // A stored snapshot could be copied after its author has stopped sharing it.
+  const query = useApiQuery(
+    splitShareRoutes.getShare,
+    { params: { shareId } },
+    { isStored: false },
+  );
+  useShareRefresh(splitShareRoutes.getShare);
   const hasEnded = isNotFoundError(query.error);
   const share = hasEnded ? undefined : query.data;
   const author = usePublicUser(share?.authorId ?? null);

@@ -84,7 +84,9 @@ export function getExpectedStanding(
     if (baseline && current)
       gainsByLift[lift] = Math.round((current / baseline - 1) * 1000 + 1e-8) / 10 || 0;
   }
-  const elapsedWeekCount = Math.floor((programme.earlyEndTime - Date.parse(programme.startDate)) / (7 * DAY_MS));
+  const elapsedWeekCount = Math.floor(
+    (programme.earlyEndTime - Date.parse(programme.startDate)) / (7 * DAY_MS),
+  );
   const weekCount = Math.min(programme.weekCount, Math.max(4, elapsedWeekCount));
   return {
     completedDayCount: dayIndexes.size,

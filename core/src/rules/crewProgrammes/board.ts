@@ -140,14 +140,16 @@ export function rankStandings(
     .map((standing) => ({ ...standing, gainPercent: roundPercent(getGainPercent(standing)) }))
     .sort(
       (left, right) =>
-        (right.gainPercent ?? MISSING_GAIN_SORT_KEY) - (left.gainPercent ?? MISSING_GAIN_SORT_KEY) ||
+        (right.gainPercent ?? MISSING_GAIN_SORT_KEY) -
+          (left.gainPercent ?? MISSING_GAIN_SORT_KEY) ||
         right.completedDayCount - left.completedDayCount,
     );
   return sorted.map((standing) => ({
     ...standing,
-    position: (standing.gainPercent ?? 0) > 0
-      ? 1 + sorted.findIndex(({ gainPercent }) => gainPercent === standing.gainPercent)
-      : null,
+    position:
+      (standing.gainPercent ?? 0) > 0
+        ? 1 + sorted.findIndex(({ gainPercent }) => gainPercent === standing.gainPercent)
+        : null,
   }));
 }
 

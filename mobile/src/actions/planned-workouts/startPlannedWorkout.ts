@@ -14,7 +14,11 @@ import { findOrCreateExercise } from '../../stores/exercises/exercisesStore';
 import { useLiveWorkoutsStore } from '../../stores/live/liveWorkoutsStore';
 import { requestReconciliation } from '../../stores/planned-workouts/deviceEntries';
 import { getBlockedUserIds } from '../../stores/safety/blockedUsersStore';
-import { findDayPosition, getNextPosition, getProgressionContext } from '../../stores/splits/progression';
+import {
+  findDayPosition,
+  getNextPosition,
+  getProgressionContext,
+} from '../../stores/splits/progression';
 import { getActiveSplit, useSplitsStore } from '../../stores/splits/splitsStore';
 import { getActiveWorkout } from '../../stores/workout/activeWorkout';
 import { getDefaultWorkoutName } from '../../utils/workoutText';

@@ -1,6 +1,6 @@
 import { MAX_SPLITS_PER_USER } from '@rackmates/core/models/limits';
 import type { Programme, Split, SplitPosition } from '@rackmates/core/models/splits';
-import { copyProgramme } from '@rackmates/core/rules/programmes';
+import { copyProgramme, listTrainingMaxExerciseIds } from '@rackmates/core/rules/programmes';
 import {
   applyStartingWeights,
   listStartingWeights,
@@ -62,15 +62,21 @@ export function jumpToPosition(splitId: string, position: SplitPosition): void {
   updateSplit(splitId, () => ({ chosenPosition: { ...position, setAt: getNow() } }));
 }
 
-/** The copy starts from the training maxes that the original has reached. */
+/** Returns `copy` with those of the training maxes reached in `original` that it uses. */
+export function inheritTrainingMaxes(copy: SplitContent, original: Split): SplitContent {
+  const position = getNextPosition(original) ?? { weekId: null, cycle: 1 };
+  const usedIds = listTrainingMaxExerciseIds(copy);
+  const trainingMaxes = listStartingWeights(getProgressionContext(), original, position).filter(
+    ({ kind, exerciseId, isProposal }) =>
+      kind === 'trainingMax' && !isProposal && usedIds.includes(exerciseId),
+  );
+  return applyStartingWeights(copy, trainingMaxes, getNow());
+}
+
 export function duplicateSplit(split: Split): void {
   const { generateId } = getServices();
   const copy = { ...copyProgramme(split, generateId), name: truncateName(`${split.name} copy`) };
-  const position = getNextPosition(split) ?? { weekId: null, cycle: 1 };
-  const trainingMaxes = listStartingWeights(getProgressionContext(), split, position).filter(
-    ({ kind, isProposal }) => kind === 'trainingMax' && !isProposal,
-  );
-  createSplit(generateId(), applyStartingWeights(copy, trainingMaxes, getNow()));
+  createSplit(generateId(), inheritTrainingMaxes(copy, split));
 }
 
 export async function confirmDeleteSplit({ id, name }: Split): Promise<void> {

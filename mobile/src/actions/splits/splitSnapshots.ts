@@ -1,10 +1,13 @@
 import { ApiError } from '@rackmates/core/models/errors';
+import type { Exercise } from '@rackmates/core/models/exercises';
 import { MAX_CUSTOM_EXERCISES, MAX_SPLIT_STORAGE_BYTES } from '@rackmates/core/models/limits';
 import type { Programme } from '@rackmates/core/models/splits';
 import type { SplitSnapshot, SplitSnapshotDraft } from '@rackmates/core/models/splitSnapshots';
-import { copyProgramme, listItems } from '@rackmates/core/rules/programmes';
+import { listItems } from '@rackmates/core/rules/programmes';
 import { createSplitSnapshot, replaceExerciseIds } from '@rackmates/core/rules/splitSnapshots';
+import { deriveId } from '@rackmates/core/rules/ticks';
 import { getServices } from '../../services/appServices';
+import { getCurrentUser } from '../../stores/account/authStore';
 import {
   findEquivalentExercise,
   findOrCreateExercise,
@@ -12,7 +15,7 @@ import {
   listCustomExercises,
 } from '../../stores/exercises/exercisesStore';
 import { showToast } from '../../stores/overlays/toastStore';
-import { findSplitCopy, useSplitsStore } from '../../stores/splits/splitsStore';
+import { useSplitsStore } from '../../stores/splits/splitsStore';
 import { checkSplitLimit, createSplit } from './splitActions';
 
 function showRefusal(message: string): undefined {
@@ -31,6 +34,13 @@ export function buildSnapshotDraft(
     if (!(error instanceof ApiError) || error.code !== 'offensive_text') throw error;
     return showRefusal("A name or note in this split has a word that can't be shared.");
   }
+}
+
+/** Equal on all of the user's devices, since a duplicate exercise could never be deleted. */
+function deriveCopyId({ id, trackingType }: Exercise): string {
+  const user = getCurrentUser();
+  // Ids are unique across users, and the private `createdAt` keeps others from predicting this one.
+  return deriveId(user.id, user.createdAt, id, trackingType);
 }
 
 /**
@@ -55,17 +65,12 @@ export function createSplitFromSnapshot(
     );
   }
   const ownIdsById = new Map(
-    customExercises.map((exercise) => [exercise.id, findOrCreateExercise(exercise).id]),
+    customExercises.map((exercise) => [
+      exercise.id,
+      findOrCreateExercise(exercise, deriveCopyId(exercise)).id,
+    ]),
   );
   const splitId = getServices().generateId();
   createSplit(splitId, { ...replaceExerciseIds(snapshot, ownIdsById), sourceId });
   return splitId;
-}
-
-/** Returns the id of the user's copy of the snapshot `sourceId`, which is created unless they have one. */
-export function takeSplitCopy(sourceId: string, snapshot: SplitSnapshot): string | undefined {
-  const existingCopy = findSplitCopy(sourceId);
-  if (existingCopy) return existingCopy.id;
-  const copy = copyProgramme(snapshot, getServices().generateId);
-  return createSplitFromSnapshot(sourceId, { ...snapshot, ...copy });
 }

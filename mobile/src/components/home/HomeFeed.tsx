@@ -65,19 +65,20 @@ export function HomeFeed(): ReactElement {
       <PlannedWorkoutHomeCard />
       <LiveStrip />
       <PendingInvitations />
-      {hasCrews && !hasSplits && (
-        <AfterPaint>
-          <ProgrammeOffer>
-            <CrewSplitsCard />
-          </ProgrammeOffer>
-        </AfterPaint>
-      )}
       {hasCrews ? (
         <AfterPaint>
           <LastWorkoutCard />
         </AfterPaint>
       ) : (
         <RecentWorkouts />
+      )}
+      {/* Last, since it appears only with a response and would move any card below it. */}
+      {hasCrews && !hasSplits && (
+        <AfterPaint>
+          <ProgrammeOffer>
+            <CrewSplitsCard />
+          </ProgrammeOffer>
+        </AfterPaint>
       )}
     </>
   );

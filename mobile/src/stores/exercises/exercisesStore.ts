@@ -67,6 +67,7 @@ export function useCustomExercises(): CustomExercise[] {
 /** Throws `limit_exceeded` at `MAX_CUSTOM_EXERCISES`. */
 export function createCustomExercise(
   draft: CustomExerciseDraft & CustomExerciseGuide,
+  id: string = getServices().generateId(),
 ): CustomExercise {
   if (listCustomExercises().length >= MAX_CUSTOM_EXERCISES) {
     throw new ApiError('limit_exceeded', `At most ${MAX_CUSTOM_EXERCISES} custom exercises`);
@@ -74,7 +75,7 @@ export function createCustomExercise(
   const { name, barType, trackingType, muscleGroup, primaryMuscles, secondaryMuscles, note } =
     draft;
   const exercise: CustomExercise = {
-    id: getServices().generateId(),
+    id,
     name,
     barType,
     trackingType,
@@ -113,13 +114,14 @@ export function findEquivalentExercise(exercise: Exercise): Exercise | undefined
   );
 }
 
-/** Returns the equivalent exercise, which is restored if it matched by name, or else a new copy. */
-export function findOrCreateExercise(exercise: Exercise): Exercise {
+/** Returns the equivalent exercise, which is restored if it matched by name, or else a new copy, under `preferredId` if that is unused. */
+export function findOrCreateExercise(exercise: Exercise, preferredId?: string): Exercise {
   const match = findEquivalentExercise(exercise);
   if (match && match.id !== exercise.id && findCustomExercise(match.id)?.isArchived) {
     updateCustomExercise(match.id, { isArchived: false });
   }
-  return match ?? createCustomExercise(exercise);
+  const isIdUsed = preferredId !== undefined && findCustomExercise(preferredId) !== undefined;
+  return match ?? createCustomExercise(exercise, isIdUsed ? undefined : preferredId);
 }
 
 export function getExercisePreference(exerciseId: string): ExerciseSettings {

@@ -55,7 +55,10 @@ export function createCrewProgrammesService(
         const { timeZone } = await users.getUser(snapshot, userId);
         const viewer = { id: userId, localDate: getLocalDate(clock.now(), timeZone) };
         const board = await readBoard(snapshot, programme, viewer);
-        const visibleIds = [userId, ...(await memberships.listUnblockedCrewMateIds(snapshot, userId))];
+        const visibleIds = [
+          userId,
+          ...(await memberships.listUnblockedCrewMateIds(snapshot, userId)),
+        ];
         const allOutSets = board.allOutSets.filter((set) => visibleIds.includes(set.userId));
         return { ...board, allOutSets };
       }),

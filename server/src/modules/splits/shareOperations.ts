@@ -42,9 +42,21 @@ export interface ShareDependencies extends Pick<
   messages: MessagesService;
 }
 
-async function assertShareQuota(database: Database, userId: string): Promise<void> {
+async function exceedsShareQuota(database: Database, userId: string): Promise<boolean> {
   const { shareCount, byteCount } = await shareRepository.measureChatShares(database, userId);
-  if (shareCount > MAX_SENT_SPLITS_PER_USER || byteCount > MAX_SENT_SPLIT_BYTES) {
+  return shareCount > MAX_SENT_SPLITS_PER_USER || byteCount > MAX_SENT_SPLIT_BYTES;
+}
+
+/** Past the quota, first frees the shares that nobody can open and their author cannot stop. */
+async function enforceShareQuota(
+  memberships: MembershipsService,
+  database: Database,
+  userId: string,
+): Promise<void> {
+  if (!(await exceedsShareQuota(database, userId))) return;
+  const mateIds = await memberships.listCrewMateIds(database, userId);
+  await shareRepository.dropUnreachableSnapshots(database, userId, mateIds);
+  if (await exceedsShareQuota(database, userId)) {
     throw new ApiError(
       'split_share_limit_reached',
       `A user can have at most ${MAX_SENT_SPLITS_PER_USER} splits in threads, of ${MAX_SENT_SPLIT_BYTES} bytes in total`,
@@ -83,7 +95,7 @@ export function createShareOperations(dependencies: ShareDependencies): ShareOpe
         if (!(await shareRepository.insertChatShare(transaction.database, share))) {
           throw createNotFoundError('shareId', id);
         }
-        await assertShareQuota(transaction.database, userId);
+        await enforceShareQuota(memberships, transaction.database, userId);
         return message;
       });
     },

@@ -63,7 +63,27 @@ export function measureChatShares(
     .select(sql<number>`coalesce(sum(byte_count), 0)`.as('byteCount'))
     .where('userId', '=', userId)
     .where('messageId', 'is not', null)
+    .where('snapshot', 'is not', null)
     .executeTakeFirstOrThrow();
+}
+
+/**
+ * Drops the user's snapshots in crews that they left, and in direct threads with none of `mateIds`.
+ * The rows stay, since the `copyOwnerIds` of their messages are maintained through them.
+ */
+export async function dropUnreachableSnapshots(
+  database: Database,
+  userId: string,
+  mateIds: readonly string[],
+): Promise<void> {
+  await sql`
+    UPDATE split_shares SET snapshot = NULL
+    FROM messages JOIN threads ON threads.id = messages.thread_id
+    WHERE split_shares.user_id = ${userId} AND messages.id = split_shares.message_id
+      AND snapshot IS NOT NULL
+      AND (${userId}::uuid <> ALL(member_ids)
+        OR (threads.crew_id IS NULL AND NOT member_ids && ${mateIds}::uuid[]))
+  `.execute(database);
 }
 
 export interface ShareViewer {
@@ -80,7 +100,7 @@ function selectReadableShares(database: Database, { viewerId, authorIds }: Share
     .leftJoin('messages', 'messages.id', 'splitShares.messageId')
     .leftJoin('threads', 'threads.id', 'messages.threadId')
     .where(
-      sql<boolean>`users.id = ANY(${authorIds}) AND users.suspended_at IS NULL
+      sql<boolean>`users.id = ANY(${authorIds}) AND users.suspended_at IS NULL AND snapshot IS NOT NULL
         AND (message_id IS NULL OR member_ids @> ARRAY[users.id, ${viewerId}::uuid])
         AND NOT EXISTS (
           SELECT FROM user_blocks
@@ -132,6 +152,7 @@ export async function listSnapshots(
     .select('snapshot')
     .where('userId', '=', authorId)
     .where('messageId', 'is not distinct from', messageId)
+    .where('snapshot', 'is not', null)
     .execute();
   return rows.map(({ snapshot }) => snapshot as SplitSnapshot);
 }

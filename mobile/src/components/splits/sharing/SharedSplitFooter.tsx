@@ -2,6 +2,7 @@ import type { SplitShareDetail } from '@rackmates/core/models/splitShares';
 import type { ReactElement } from 'react';
 import {
   adoptSharedSplit,
+  confirmNewCopy,
   confirmStopSharing,
   saveSharedSplit,
 } from '../../../actions/splits/splitSharing';
@@ -31,10 +32,21 @@ export function SharedSplitFooter({ share }: { share: SplitShareDetail }): React
   }
   if (copy) {
     return (
-      <Button
-        label="Open your copy"
-        onPress={() => replaceScreen('SplitOverview', { splitId: copy.id })}
-      />
+      <Column gap="sm">
+        <Button
+          label="Open your copy"
+          onPress={() => replaceScreen('SplitOverview', { splitId: copy.id })}
+        />
+        {/* Only a profile's split changes after it was shared. */}
+        {threadId === null && (
+          <Button
+            label="Take a new copy"
+            variant="link"
+            size="medium"
+            onPress={() => confirmNewCopy(share, copy)}
+          />
+        )}
+      </Column>
     );
   }
   return (

@@ -51,6 +51,16 @@ test('posts and notices raise no banner and are not unread', async () => {
   expect(useChatStore.getState().threadsById[crew.id].unreadSequences).toEqual([1]);
 });
 
+test.each([
+  ['Maya: 📋 Wave', { type: 'split', name: 'Wave', dayCount: 4, weekCount: 4, copyOwnerIds: [] }],
+  ['Maya: Crew programme: Wave', { type: 'crewProgramme', name: 'Wave', weekCount: 8 }],
+])('an attachment notifies as "%s"', async (expectedBody, attachment) => {
+  const { receiveMessage } = await openTestCrew();
+  AppState.currentState = 'background';
+  receiveMessage({ body: 'Fallback', attachment });
+  expect(useFakeNotifications.getState()).toMatchObject([{ body: expectedBody }]);
+});
+
 test('sign-out cancels the notifications of unread messages', async () => {
   const { receiveMessage } = await openTestCrew();
   AppState.currentState = 'background';

@@ -15,7 +15,8 @@ CREATE TABLE split_shares (
   name text NOT NULL,
   day_count integer NOT NULL,
   week_count integer NOT NULL,
-  snapshot jsonb NOT NULL,
+  -- NULL once it has been dropped to free its author's quota.
+  snapshot jsonb,
   byte_count integer NOT NULL,
   created_at timestamptz NOT NULL
 );

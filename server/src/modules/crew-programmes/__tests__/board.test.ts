@@ -133,7 +133,9 @@ test("a block in either direction hides a participant's all-out sets, and not th
   await logSquat(jo, 0, 0, { blocks: [buildBlock('squat', [{}, {}, { type: 'failure' }])] });
   await blockUser(jo, sam.id);
   await blockUser(alex, jo.id);
-  const boards = await Promise.all([jo, sam, alex].map((user) => getProgrammeBoard(user, programme.id)));
+  const boards = await Promise.all(
+    [jo, sam, alex].map((user) => getProgrammeBoard(user, programme.id)),
+  );
   expect(boards.map(({ allOutSets }) => allOutSets.length)).toEqual([1, 0, 0]);
   expect(boards.map(({ standings }) => standings.length)).toEqual([1, 1, 1]);
 });

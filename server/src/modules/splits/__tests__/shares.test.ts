@@ -45,6 +45,12 @@ function buildAnnotatedSplit(exerciseId = 'squat') {
 
 const listStoredShares = ({ id }: TestUser) =>
   database.selectFrom('splitShares').selectAll().where('userId', '=', id).execute();
+const fillQuota = (shareId: string) =>
+  database
+    .updateTable('splitShares')
+    .set({ byteCount: MAX_SENT_SPLIT_BYTES })
+    .where('id', '=', shareId)
+    .execute();
 const getCopyOwnerIds = async (user: TestUser, threadId: string) =>
   (await listMessages(user, threadId))[0].attachment.copyOwnerIds;
 
@@ -148,16 +154,28 @@ describe('a split in a chat', () => {
   test('is refused past the quota, until another is deleted', async () => {
     const { author, crewId } = await createCrewMates();
     const { id } = await sendSplit(author, crewId, buildSplit());
-    await database
-      .updateTable('splitShares')
-      .set({ byteCount: MAX_SENT_SPLIT_BYTES })
-      .where('id', '=', id)
-      .execute();
+    await fillQuota(id);
     expect(await getOutcome(sendSplit(author, crewId, buildSplit()))).toBe(
       'split_share_limit_reached',
     );
     await author.callRoute(messageRoutes.deleteMessage, { params: { messageId: id } });
     expect(await getOutcome(sendSplit(author, crewId, buildSplit()))).toBe('visible');
+  });
+
+  test('frees its quota once its author has left the crew, or the recipient is no crew-mate', async () => {
+    const { author, mate, crew, crewId } = await createCrewMates();
+    const messages = [
+      await sendSplit(author, crewId, buildSplit()),
+      await sendSplit(author, getDirectThreadId(author.id, mate.id), buildSplit()),
+    ];
+    for (const { id } of messages) await fillQuota(id);
+    await leaveCrew(author, crewId);
+    const otherCrew = await createCrew(author, []);
+    const { id } = await sendSplit(author, otherCrew.id, buildSplit());
+
+    await joinCrew(author, crew);
+    expect(await listShares(author)).toMatchObject([{ id }]);
+    expect(await getOutcome(getShare(mate, messages[0].id))).toBe('not_found');
   });
 });
 
