@@ -11,6 +11,8 @@ import { countBadgeDays, getLastDate, type ProgrammeSchedule } from './schedule'
 const FALLBACK_BASELINE_DATE_COUNT = 14;
 /** Below every gain, which is at least -100%. */
 const MISSING_GAIN_SORT_KEY = -101;
+const MAX_UNCOLLAPSED_STANDING_COUNT = 8;
+const COLLAPSED_STANDING_COUNT = 4;
 
 export type ScoredProgramme = ProgrammeSchedule &
   Pick<CrewProgramme, 'lifts' | 'endedAt' | 'isEndedEarly'>;
@@ -151,6 +153,14 @@ export function rankStandings(
         ? 1 + sorted.findIndex(({ gainPercent }) => gainPercent === standing.gainPercent)
         : null,
   }));
+}
+
+/** Keeps the leaders and the viewer of a long board, so that its all-out sets stay within reach. */
+export function collapseStandings(ranked: RankedStanding[], viewerId: string): RankedStanding[] {
+  if (ranked.length <= MAX_UNCOLLAPSED_STANDING_COUNT) return ranked;
+  return ranked.filter(
+    ({ userId }, index) => index < COLLAPSED_STANDING_COUNT || userId === viewerId,
+  );
 }
 
 /** Returns the heaviest set for as many reps as possible or to failure; of equals, the one with most reps. */

@@ -1,15 +1,20 @@
 import type { ProgrammeBoard } from '@rackmates/core/models/crewProgrammes';
 import type { MainLift } from '@rackmates/core/models/exercises';
-import { rankStandings, type RankedStanding } from '@rackmates/core/rules/crewProgrammes/board';
+import {
+  collapseStandings,
+  rankStandings,
+  type RankedStanding,
+} from '@rackmates/core/rules/crewProgrammes/board';
 import { countDueDays } from '@rackmates/core/rules/crewProgrammes/schedule';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useLocalDate } from '../../hooks/time/useLocalDate';
+import { useCurrentUserId } from '../../stores/account/authStore';
 import { sizes } from '../../theme';
 import { formatGainPercent, getReachedDate, SHORT_LIFT_NAMES } from '../../utils/crewProgrammeText';
 import { formatCount } from '../../utils/format';
 import { MemberScoreBar } from '../crews/MemberScoreBar';
-import { Card, ChipGroup, Column, MAX_UNFILLED_CHIP_COUNT, Row, Text } from '../ui';
+import { Button, Card, ChipGroup, Column, MAX_UNFILLED_CHIP_COUNT, Row, Text } from '../ui';
 import { useParticipantLookup } from './useParticipantLookup';
 
 /** In a narrower window the days would leave no room for the name, so they go below the bar. */
@@ -63,7 +68,10 @@ function StandingRow({ standing, dueDayCount, topGainPercent }: StandingRowProps
 
 export function ProgrammeStandings({ board }: { board: ProgrammeBoard }): ReactElement {
   const [lift, setLift] = useState<MainLift | null>(null);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const viewerId = useCurrentUserId();
   const standings = rankStandings(board.standings, lift);
+  const shownStandings = isExpanded ? standings : collapseStandings(standings, viewerId);
   const dueDayCount = countDueDays(board, getReachedDate(board, useLocalDate()));
   const liftOptions = [
     { value: null, label: 'All lifts' },
@@ -82,7 +90,7 @@ export function ProgrammeStandings({ board }: { board: ProgrammeBoard }): ReactE
       )}
       <Card>
         <Column role="list" aria-label="Standings" gap="lg">
-          {standings.map((standing) => (
+          {shownStandings.map((standing) => (
             <StandingRow
               key={standing.userId}
               standing={standing}
@@ -91,6 +99,14 @@ export function ProgrammeStandings({ board }: { board: ProgrammeBoard }): ReactE
             />
           ))}
         </Column>
+        {shownStandings.length < standings.length && (
+          <Button
+            label={`Show all ${standings.length} lifters`}
+            variant="link"
+            size="medium"
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
       </Card>
     </>
   );

@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
 import { buildSplitDay } from '../../../../../test/factories/training';
 import { buildSet } from '../../../../../test/factories/workouts';
-import { findCatalogExercise } from '../../../catalog/exercises';
 import type { ProgrammeStanding } from '../../../models/crewProgrammes';
 import type { MainLift } from '../../../models/exercises';
 import { DAY_MS } from '../../calendar';
 import {
+  collapseStandings,
   computeCrewGainPercent,
   computeStanding,
   findBestAllOutSet,
@@ -122,6 +122,16 @@ test('gains that read alike share a position, and the crew gain omits members wi
   ]);
   const gains = [11.8, 6.5, 3.2, 2.9, null];
   expect(computeCrewGainPercent(gains.map((gain) => buildStanding('user', gain)))).toBe(6.1);
+});
+
+test('a board of 30 collapses to its four leaders and the viewer, and one of 8 does not', () => {
+  const ranked = rankStandings(
+    Array.from({ length: 30 }, (_, index) => buildStanding(`user${index + 1}`, 30 - index)),
+  );
+  expect(collapseStandings(ranked, 'user22').map(({ position }) => position)).toEqual([
+    1, 2, 3, 4, 22,
+  ]);
+  expect(collapseStandings(ranked.slice(0, 8), 'user1')).toHaveLength(8);
 });
 
 test('an all-out set is one for as many reps as possible, or one to failure', () => {
