@@ -55,6 +55,15 @@ function setZodCompilers(app: FastifyInstance): void {
   });
 }
 
+/** Many clients send a JSON content type with every request. A route that needs a body still refuses. */
+function acceptEmptyJsonBody(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
+    if (body === '') done(null, undefined);
+    else void parseJson(request, body, done);
+  });
+}
+
 /** Creates a Fastify instance with validation, error handling and OpenAPI, and no API route. */
 export async function createHttpServer(
   { corsOrigins, trustedProxies }: Pick<Config, 'corsOrigins' | 'trustedProxies'>,
@@ -69,6 +78,7 @@ export async function createHttpServer(
     frameworkErrors: sendError,
   });
   setZodCompilers(app);
+  acceptEmptyJsonBody(app);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request) => {
     throw new ApiError('not_found', `No ${request.method} route matches the path`);

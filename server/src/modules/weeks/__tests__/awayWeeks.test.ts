@@ -46,6 +46,15 @@ test('allowsAwayWeeks is off by default, and a request without it leaves it unch
   expect(await listAllMessages(owner, crewId)).toMatchObject([{ body: '(allowed away weeks)' }]);
 });
 
+test('a week is marked and unmarked by a client that sends a JSON content type and no body', async () => {
+  const { token } = await server.createUser();
+  const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
+  for (const [method, weekStarts] of Object.entries({ PUT: [WEEK_2], DELETE: [] })) {
+    const response = await fetch(`${server.url}/v1/account/away-weeks/${WEEK_2}`, { method, headers });
+    expect(await response.json()).toEqual({ weekStarts });
+  }
+});
+
 test('every crew sees an away week, and only a crew that allows it excuses the member', async () => {
   const { crew, owner, member, getStreak } = await createCrewOfTwo(server, {
     allowsAwayWeeks: true,
