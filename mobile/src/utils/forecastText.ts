@@ -20,17 +20,20 @@ function formatSubjectAndVerb(week: CrewWeek, members: MemberForecast[], verb: s
   return `${subject} ${verb}${isPlural ? '' : 's'}`;
 }
 
+/** "Ben adds one", "Ben adds two and Jo one", "4 of you add one each", "3 of you add five in all" */
 function describeMissingWorkouts(week: CrewWeek, members: MemberForecast[]): string {
+  const counts = members.map(({ missingCount }) => missingCount);
+  const subjectAndVerb = formatSubjectAndVerb(week, members, 'add');
+  if (new Set(counts).size === 1) {
+    const count = spellNumber(Math.max(...counts));
+    if (members.length > 2 && members.length === week.members.length) return `everyone adds ${count}`;
+    return `${subjectAndVerb} ${count}${members.length > 1 ? ' each' : ''}`;
+  }
   const [first, second] = members;
-  if (!first || members.length > 2) {
-    const totalCount = members.reduce((sum, { missingCount }) => sum + missingCount, 0);
-    return `${totalCount} workouts to add between ${members.length} of you`;
+  if (first && second && members.length === 2) {
+    return `${describeMissingWorkouts(week, [first])} and ${getName(week, second)} ${spellNumber(second.missingCount)}`;
   }
-  const count = spellNumber(first.missingCount);
-  if (second && second.missingCount !== first.missingCount) {
-    return `On track, if ${formatSubjectAndVerb(week, [first], 'add')} ${count} and ${getName(week, second)} ${spellNumber(second.missingCount)}`;
-  }
-  return `On track, if ${formatSubjectAndVerb(week, members, 'add')} ${count}${second ? ' each' : ''}`;
+  return `${subjectAndVerb} ${spellNumber(counts.reduce((sum, count) => sum + count, 0))} in all`;
 }
 
 function describeRisk(week: CrewWeek, members: MemberForecast[]): string {
@@ -54,7 +57,7 @@ export function describeForecast(
     case 'planned':
       return "On track, with what's planned";
     case 'behind':
-      return describeMissingWorkouts(week, decidingMembers);
+      return `On track, if ${describeMissingWorkouts(week, decidingMembers)}`;
     case 'atRisk':
       return describeRisk(week, decidingMembers);
   }

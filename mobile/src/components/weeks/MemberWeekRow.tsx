@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     marginLeft: -sizes.avatarSmall,
     paddingLeft: sizes.avatarSmall + spacing.sm,
   },
-  name: { width: '38%' },
+  name: { width: '46%' },
   // Extends into the status column, of which the icon needs only the end.
   awayText: { marginRight: -sizes.touchTarget },
   status: { alignItems: 'flex-end', minWidth: 78, paddingLeft: spacing.sm },
