@@ -25,7 +25,7 @@ function LoadView({ label, load, unit, hasDrawing, isHighlighted }: LoadViewProp
     ? ({ variant: 'smallBold', color: 'accent' } as const)
     : ({ variant: 'small', color: 'textSecondary' } as const);
   return (
-    <Column fill>
+    <Column style={hasDrawing ? layoutStyles.fill : layoutStyles.shrink}>
       {hasDrawing && (
         <View aria-hidden>
           <BarbellDrawing
@@ -57,7 +57,7 @@ export function RackLoadingView({
 }: RackLoadingViewProps): ReactElement {
   const { status } = nextLoad;
   return (
-    <Row gap="sm">
+    <Row gap="sm" justify="center">
       <LoadView {...props} label="On the bar" load={currentLoad} />
       <Icon name="arrow-forward" size={props.hasDrawing ? sizes.iconMedium : sizes.iconSmall} />
       <LoadView
