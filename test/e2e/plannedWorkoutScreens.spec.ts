@@ -103,6 +103,10 @@ test("a weekly workout is shown in the viewer's time, and its calendar events fo
   await saveWorkout(maya, buildWorkout({ status: 'active', startedAt: server.clock.now() }));
   const joPage = await openApp(jo, `/crews/${crew.id}`);
   await expect(getCard(joPage)).toContainText('8 Mar 18:00');
+  await expect(getCard(joPage).getByText('· Alex is in', { exact: true })).toBeInViewport({
+    ratio: 1,
+  });
+  await expect(getMessageList(joPage)).toContainText('Mondays 18:00 from 8 Mar');
   await expect(getButton(joPage, 'Join Maya')).toBeVisible();
   await expectAccessibleScreen(joPage, 'planned-workout-chat');
 

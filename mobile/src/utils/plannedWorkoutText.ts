@@ -11,12 +11,12 @@ export function formatStartTime(startsAt: number, now: number): string {
   return `${['today', 'tomorrow'][dayCount] ?? date} ${formatTime(startsAt)}`;
 }
 
-/** "Mondays 18:00" or "Mon 15 Mar 18:00": a text that is still true on a later day. */
+/** "Mondays 18:00 from 8 Mar" or "Mon 15 Mar 18:00": a text that is still true on a later day. */
 export function formatAnnouncedTime({
   startsAt,
   isWeekly,
 }: Pick<PlannedWorkoutAttachment, 'startsAt' | 'isWeekly'>): string {
-  return dayjs(startsAt).format(isWeekly ? 'dddd[s] HH:mm' : 'ddd D MMM HH:mm');
+  return dayjs(startsAt).format(isWeekly ? 'dddd[s] HH:mm [from] D MMM' : 'ddd D MMM HH:mm');
 }
 
 /** "you're in", "Maya and Jo are in", "you and 3 others are in" */

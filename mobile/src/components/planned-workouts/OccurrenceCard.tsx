@@ -2,7 +2,7 @@ import type { PublicUser } from '@rackmates/core/models/users';
 import { getPlannedWorkoutName } from '@rackmates/core/rules/plannedWorkouts/announcements';
 import type { Occurrence } from '@rackmates/core/rules/plannedWorkouts/occurrences';
 import { isStartable } from '@rackmates/core/rules/plannedWorkouts/schedule';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { promptAnswer } from '../../actions/planned-workouts/plannedWorkoutActions';
 import { openScreen } from '../../navigation/routes/navigation';
@@ -31,6 +31,26 @@ function AvatarStack({ users }: { users: readonly PublicUser[] }): ReactElement 
   );
 }
 
+interface TwoPartLineProps extends Pick<
+  ComponentProps<typeof Text>,
+  'variant' | 'color' | 'numberOfLines'
+> {
+  prefix: string | null;
+  suffix: string;
+}
+
+/** Truncates `prefix` before `suffix`, so that a long name or place hides neither the time nor the answer. */
+function TwoPartLine({ prefix, suffix, ...textProps }: TwoPartLineProps): ReactElement {
+  return (
+    <Row style={styles.line}>
+      <Text {...textProps} numberOfLines={1} style={layoutStyles.shrink}>
+        {prefix ?? capitalizeText(suffix)}
+      </Text>
+      {prefix !== null && <Text {...textProps} style={styles.suffix}>{`\u00A0· ${suffix}`}</Text>}
+    </Row>
+  );
+}
+
 interface OccurrenceCardProps extends Pick<ViewProps, 'style'> {
   occurrence: Occurrence;
   now: number;
@@ -44,9 +64,6 @@ export function OccurrenceCard({ occurrence, now, style }: OccurrenceCardProps):
   const name = getPlannedWorkoutName(plannedWorkout);
   const time = formatStartTime(startsAt, now);
   const status = isViewerIn === false ? "you're out" : summary;
-  const subtitle = plannedWorkout.location
-    ? `${plannedWorkout.location} · ${status}`
-    : capitalizeText(status);
   const canStart = isViewerIn && isStartable(occurrence, now);
   return (
     <Card role="group" aria-label="Planned workout" style={[styles.card, style]}>
@@ -56,15 +73,14 @@ export function OccurrenceCard({ occurrence, now, style }: OccurrenceCardProps):
       >
         {width / fontScale >= MIN_WIDTH_FOR_ICON && <Icon name="event" color="accent" />}
         <Column fill>
-          <Row style={styles.title}>
-            <Text variant="bodyBold" numberOfLines={1} style={layoutStyles.shrink}>
-              {name}
-            </Text>
-            <Text variant="bodyBold" style={styles.time}>{`\u00A0· ${time}`}</Text>
-          </Row>
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {subtitle}
-          </Text>
+          <TwoPartLine variant="bodyBold" prefix={name} suffix={time} />
+          <TwoPartLine
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            prefix={plannedWorkout.location}
+            suffix={status}
+          />
         </Column>
         {isViewerIn !== undefined && !canStart && <AvatarStack users={usersIn} />}
       </Touchable>
@@ -90,8 +106,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
   },
-  title: { gap: 0 },
-  time: { flexShrink: 0, maxWidth: '80%' },
+  line: { gap: 0 },
+  suffix: { flexShrink: 0, maxWidth: '80%' },
   avatars: { flexDirection: 'row', paddingLeft: spacing.xs },
   avatar: { marginLeft: -spacing.xs },
 });
