@@ -68,7 +68,10 @@ export function getMovedTickId(tick: PlacedSet, exerciseId: string): string {
 }
 
 export function listPlacedSets({ blocks }: Pick<Workout, 'blocks'>): PlacedSet[] {
-  return blocks.flatMap((block) => block.sets.map((set) => ({ block, set })));
+  // `flatMap` is several times as slow, and one merge lists the sets many times.
+  const placedSets: PlacedSet[] = [];
+  for (const block of blocks) for (const set of block.sets) placedSets.push({ block, set });
+  return placedSets;
 }
 
 export function listTicks(workout: Pick<Workout, 'blocks'>): PlacedSet[] {

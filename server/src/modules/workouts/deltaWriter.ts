@@ -17,10 +17,9 @@ type WriteWorkoutDelta = (userId: string, delta: Workout) => Promise<number | nu
 /** Returns `undefined` unless `current` differs from `previous` in exactly one block. */
 function findChangedBlockIndex(previous: Workout, current: Workout): number | undefined {
   if (previous.blocks.length !== current.blocks.length) return undefined;
-  const indexes = [...current.blocks.keys()].filter(
-    (index) => current.blocks[index] !== previous.blocks[index],
-  );
-  return indexes.length === 1 ? indexes[0] : undefined;
+  const changes = current.blocks.map((block, index) => block !== previous.blocks[index]);
+  const index = changes.indexOf(true);
+  return index >= 0 && index === changes.lastIndexOf(true) ? index : undefined;
 }
 
 /**
