@@ -59,6 +59,16 @@ test('an import batch is paged within its revision, and its undo leaves a tombst
   expect(laterPages[0]?.imports).toMatchObject([{ id: importId, isUndone: true }]);
 });
 
+test('a download ends although a workout of a later page changed after the first', async () => {
+  const user = await server.createUser();
+  await importHistory(user, buildStrongCsv({ workoutCount: 130 }));
+  const [firstPage, secondPage] = await listPages(user);
+  await deleteWorkout(user, secondPage!.items[0]!.id);
+  expect(await listPages(user, 0, firstPage!.nextCursor!)).toMatchObject([
+    { items: secondPage!.items.slice(1), remainingCount: 0, nextCursor: null },
+  ]);
+});
+
 test('a page of large workouts ends once it reaches MAX_PAGE_BYTES', async () => {
   const user = await server.createUser();
   const buildLargeBlock = () =>
