@@ -31,7 +31,7 @@ import { readDeviceStorage } from './deviceFixture';
 const KEY_KINDS = [
   ...['signedInUserId', 'signedOutSession', 'user', 'bootstrap', 'databaseEpoch', 'blockedUsers'],
   ...['crews', 'thread', 'messageDrafts', 'weeks', 'inventory', 'goalReminder'],
-  ...['awayWeeks', 'declinedAwayOffers', 'nudges'],
+  ...['awayWeeks', 'declinedAwayOffers', 'nudges', 'invitations'],
   ...['lastTime', 'restTimer', 'workoutDrafts', 'records', 'comparison', 'recentCards'],
   ...['importJob', 'planDraft', 'planScan', 'planText'],
   ...[

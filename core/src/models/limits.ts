@@ -122,3 +122,12 @@ export const MAX_CLIENT_CLOCK_SKEW_HOURS = 24;
 export const MAX_MESSAGES_PER_MINUTE = 60;
 export const MAX_REQUESTS_PER_MINUTE = 600;
 export const MAX_SOCKETS_PER_USER = 16;
+
+/** A history snapshot holds at least this many of the latest finished workouts. */
+export const MIN_RECENT_WORKOUTS = 20;
+
+// These bound the last-time numbers that a device holds in memory.
+export const MAX_PERFORMANCES = 2500;
+export const PERFORMANCES_PER_KEY = 2;
+/** Bounds the search for an item that is skipped while another item of its exercise and day is done. */
+export const MAX_SCANNED_PERFORMANCES = 250;

@@ -16,15 +16,6 @@ import {
   workoutSchema,
 } from './workouts';
 
-/** A history snapshot holds at least this many of the latest finished workouts. */
-export const MIN_RECENT_WORKOUTS = 20;
-
-// These bound the last-time numbers that a device holds in memory.
-export const MAX_PERFORMANCES = 2500;
-export const PERFORMANCES_PER_KEY = 2;
-/** Bounds the search for an item that is skipped while another item of its exercise and day is done. */
-export const MAX_SCANNED_PERFORMANCES = 250;
-
 /** What remains of a deleted split or workout, so that a late retry does not recreate it. */
 export const tombstoneSchema = z.object({
   id: idSchema,

@@ -1,9 +1,6 @@
 import type { Programme, SplitDay, SplitItem } from '../../models/splits';
-import {
-  PERFORMANCES_PER_KEY,
-  type ExercisePerformance,
-  type PerformedSet,
-} from '../../models/training';
+import type { ExercisePerformance, PerformedSet } from '../../models/training';
+import { PERFORMANCES_PER_KEY } from '../../models/limits';
 import type { BlockPlan } from '../../models/workouts';
 import { countOccurrences } from '../prefill';
 import { listItems } from '../programmes';

@@ -65,13 +65,7 @@ export function HomeFeed(): ReactElement {
       <PlannedWorkoutHomeCard />
       <LiveStrip />
       <PendingInvitations />
-      {hasCrews ? (
-        <AfterPaint>
-          <LastWorkoutCard />
-        </AfterPaint>
-      ) : (
-        <RecentWorkouts />
-      )}
+      {hasCrews ? <LastWorkoutCard /> : <RecentWorkouts />}
       {/* Last, since it appears only with a response and would move any card below it. */}
       {hasCrews && !hasSplits && (
         <AfterPaint>

@@ -8,7 +8,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { restoreAccount } from '../../actions/account/accountLifecycle';
 import { installServices, type AppServices } from '../../services/appServices';
 import { restoreAppearance } from '../../stores/settings/appearanceStore';
-import { useLaunchStore } from '../../stores/sync/launchStore';
+import { beginLaunch } from '../../stores/sync/launchStore';
 import { fontFamilies } from '../../theme';
 
 const FONTS = {
@@ -22,7 +22,7 @@ type LaunchStatus = 'loading' | 'ready' | 'failed';
 
 async function launchApp(services: AppServices): Promise<LaunchStatus> {
   installServices(services);
-  useLaunchStore.setState({ isLaunching: true });
+  beginLaunch();
   // Without its fonts or theme the app is still usable.
   const appearance = Promise.allSettled([loadFonts(FONTS), restoreAppearance()]);
   try {

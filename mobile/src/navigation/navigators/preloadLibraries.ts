@@ -10,7 +10,7 @@ import { getHistorySummary } from '../../stores/history/summaryStore';
 import { usePreloadStore } from '../../stores/overlays/preloadStore';
 import { getNextPosition, getProgressionContext } from '../../stores/splits/progression';
 import { getActiveSplit } from '../../stores/splits/splitsStore';
-import { runAfterLaunch, useLaunchStore } from '../../stores/sync/launchStore';
+import { endLaunch, runAfterLaunch } from '../../stores/sync/launchStore';
 import { runInTimeSlices } from '../../utils/runInTimeSlices';
 import { getDeviceTimeZone } from '../../utils/timeZone';
 
@@ -110,7 +110,7 @@ function* completeLaunch(): Generator<unknown> {
   try {
     for (const loadPart of [...WORKOUT_LOADERS, ...CONNECTION_LOADERS]) yield loadPart();
   } finally {
-    useLaunchStore.setState({ isLaunching: false });
+    endLaunch();
   }
 }
 
@@ -137,5 +137,7 @@ export function preloadLibraries(): () => void {
   return () => {
     cancelPreparation();
     cancelEvaluation();
+    // The session outlives Android's activity.
+    endLaunch();
   };
 }

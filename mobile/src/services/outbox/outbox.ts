@@ -37,9 +37,18 @@ function getSequence({ sync }: QueueEntry): number {
   return 'sequence' in sync ? sync.sequence : 0;
 }
 
+/** Runs `task` in a later task, and returns a function that cancels it. */
+type DeferTask = (task: () => void) => () => void;
+
+const deferToNextTask: DeferTask = (task) => {
+  const timeout = setTimeout(task);
+  return () => clearTimeout(timeout);
+};
+
 export function createOutbox(
   storage: AccountStorage,
   getRetryDelayMs: GetRetryDelayMs = computeRetryDelayMs,
+  deferTask = deferToNextTask,
 ): Outbox {
   const actionsByKind = new Map<string, ItemActions>();
   const entriesByKind = new Map<string, QueueEntry[]>();
@@ -48,7 +57,7 @@ export function createOutbox(
   let entriesByKey = new Map<string, QueueEntry>();
   let lastSequence = 0;
   let isStopped = false;
-  let sendTimer: ReturnType<typeof setTimeout> | undefined;
+  let cancelSending: (() => void) | undefined;
 
   const listUnsyncedDependencies = (entry: QueueEntry): QueueEntry[] =>
     entry
@@ -105,8 +114,8 @@ export function createOutbox(
 
   /** Sends in a later task, so that the change is painted before its request is built. */
   function scheduleSending(): void {
-    sendTimer ??= setTimeout(() => {
-      sendTimer = undefined;
+    cancelSending ??= deferTask(() => {
+      cancelSending = undefined;
       for (const queue of Object.values(queues)) queue.requestRun();
     });
   }
@@ -135,7 +144,7 @@ export function createOutbox(
     listFileNames: () => [...entriesByKey.values()].flatMap((entry) => entry.listFileNames()),
     stopQueues() {
       isStopped = true;
-      clearTimeout(sendTimer);
+      cancelSending?.();
       for (const queue of Object.values(queues)) queue.stopRuns();
     },
   };

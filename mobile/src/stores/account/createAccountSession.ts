@@ -21,13 +21,14 @@ import { getExercise } from '../exercises/exercisesStore';
 import { storePerformances } from '../history/summaryStore';
 import { getBlockedUserIds } from '../safety/blockedUsersStore';
 import { onBootstrap, refreshBootstrap } from '../sync/bootstrapStore';
+import { runAfterLaunch } from '../sync/launchStore';
 import type { AccountSession } from './accountSession';
 
 /** Restores the account's entities from `storage`. Nothing is sent until the features start. */
 export function createAccountSession(userId: string, storage: AccountStorage): AccountSession {
   const services = getServices();
   const { socketClient } = services;
-  const outbox = createOutbox(storage);
+  const outbox = createOutbox(storage, computeRetryDelayMs, runAfterLaunch);
   const dependencies = { ...services, userId, storage, outbox };
   const training = createTrainingSync({
     ...dependencies,

@@ -1,6 +1,6 @@
 import { findMainLift } from '@rackmates/core/catalog/mainLifts';
 import type { PersonalRecord, RecordsBootstrap } from '@rackmates/core/models/records';
-import { MIN_RECENT_WORKOUTS } from '@rackmates/core/models/training';
+import { MIN_RECENT_WORKOUTS } from '@rackmates/core/models/limits';
 import type { User } from '@rackmates/core/models/users';
 import { isCurrentRecord } from '@rackmates/core/rules/records';
 import type { Database } from '../../infrastructure/database/database';

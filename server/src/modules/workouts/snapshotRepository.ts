@@ -1,10 +1,10 @@
+import type { ExercisePerformance } from '@rackmates/core/models/training';
 import {
   MAX_PERFORMANCES,
   MAX_SCANNED_PERFORMANCES,
   MIN_RECENT_WORKOUTS,
   PERFORMANCES_PER_KEY,
-  type ExercisePerformance,
-} from '@rackmates/core/models/training';
+} from '@rackmates/core/models/limits';
 import type { Workout, WorkoutStatus } from '@rackmates/core/models/workouts';
 import type { HistoryDepth } from '@rackmates/core/rules/progression/itemSessions';
 import { sql } from 'kysely';

@@ -1,11 +1,11 @@
 import type { PersonalRecord } from '@rackmates/core/models/records';
+import type { ExercisePerformance } from '@rackmates/core/models/training';
 import {
   MAX_PERFORMANCES,
   MAX_SCANNED_PERFORMANCES,
   MIN_RECENT_WORKOUTS,
   PERFORMANCES_PER_KEY,
-  type ExercisePerformance,
-} from '@rackmates/core/models/training';
+} from '@rackmates/core/models/limits';
 import type { HistoryDepth } from '@rackmates/core/rules/progression/itemSessions';
 import { sql } from 'kysely';
 import type { HistoryContext } from '../historyWriter';
