@@ -3,6 +3,7 @@ import type { Services } from './services';
 
 const EVERY_MINUTE = '* * * * *';
 const EVERY_HOUR = '17 * * * *';
+const EVERY_DAY = '43 3 * * *';
 
 export function listScheduledJobs({
   abuseReports,
@@ -16,6 +17,7 @@ export function listScheduledJobs({
   messages,
   plannedWorkouts,
   weeks,
+  workouts,
 }: Services): ScheduledJob[] {
   return [
     { name: 'close-weeks', cron: EVERY_MINUTE, runJob: weeks.closeDueWeeks },
@@ -25,6 +27,7 @@ export function listScheduledJobs({
     { name: 'mail-pending-reports', cron: EVERY_MINUTE, runJob: abuseReports.mailPendingReports },
     { name: 'erase-deleted-accounts', cron: EVERY_MINUTE, runJob: accounts.eraseDeletedAccounts },
     { name: 'erase-deleted-threads', cron: EVERY_HOUR, runJob: messages.eraseDeletedThreads },
+    { name: 'erase-discarded-workouts', cron: EVERY_DAY, runJob: workouts.eraseDiscardedWorkouts },
     { name: 'resume-import-undos', cron: EVERY_MINUTE, runJob: imports.resumeImportUndos },
     { name: 'delete-unreferenced-media', cron: EVERY_HOUR, runJob: media.deleteUnreferencedMedia },
     {

@@ -15,6 +15,8 @@ interface Removal {
   deletedIds: string[];
   /** The ticks that a discard had seen. */
   tickIds: string[];
+  /** The workout as it was discarded, which a void discard restores. The server erases it later. */
+  discardedCopy?: Workout;
 }
 
 /** The server's state of one workout. A function that changes nothing returns the same object. */
@@ -76,6 +78,10 @@ function removePendingSets(workout: Workout): Workout {
   return applyTombstones(workout, pendingIds);
 }
 
+function mergeWithDiscardedCopy({ discardedCopy }: Removal, copy: Workout): Workout {
+  return discardedCopy ? mergeWorkouts(discardedCopy, copy) : copy;
+}
+
 /** Adds what a second removal had seen. A deletion takes precedence over a discard. */
 function extendRemoval(stored: StoredWorkout, addition: Removal): StoredWorkout {
   if (!stored.removal) return stored;
@@ -86,6 +92,8 @@ function extendRemoval(stored: StoredWorkout, addition: Removal): StoredWorkout 
     deletedIds: joinIds(deletedIds, addition.deletedIds).slice(0, MAX_DELETION_IDS),
     tickIds: joinIds(tickIds, addition.tickIds).slice(0, MAX_DELETION_IDS),
   };
+  if (removal.type === 'discard' && addition.discardedCopy)
+    removal.discardedCopy = mergeWithDiscardedCopy(stored.removal, addition.discardedCopy);
   return isEqualJson(removal, stored.removal) ? stored : { ...stored, removal };
 }
 
@@ -117,7 +125,19 @@ export function applyDiscard(stored: StoredWorkout, activeCopy: Workout): Stored
   const merged = mergeWorkouts(stored.workout, activeCopy);
   const tickIds = joinIds(listTicks(activeCopy).flatMap(listTickAliases));
   const { deletedIds } = merged;
-  const removal: Removal = { type: 'discard', wasFinished: false, deletedIds, tickIds };
+  const discardedCopy: Workout = {
+    ...(isEmptied(stored) ? activeCopy : merged),
+    status: 'active',
+    endedAt: null,
+    revision: 0,
+  };
+  const removal: Removal = {
+    type: 'discard',
+    wasFinished: false,
+    deletedIds,
+    tickIds,
+    discardedCopy,
+  };
   if (isEmptied(stored)) return extendRemoval(stored, removal);
   const seenTickIds = new Set(tickIds);
   const isStale =
@@ -135,9 +155,9 @@ export function mergeIntoEmptied(stored: StoredWorkout, copy: Workout): StoredWo
   const unseen = applyTombstones(copy, [...deletedIds, ...tickIds]);
   if (type === 'discard') {
     const isDiscardVoid = hasTick(unseen) || copy.status === 'finished';
-    return isDiscardVoid
-      ? { workout: applyTombstones(copy, deletedIds), isAutoClosed: false }
-      : stored;
+    if (!isDiscardVoid) return stored;
+    const restored = mergeWithDiscardedCopy(stored.removal, copy);
+    return { workout: applyTombstones(restored, deletedIds), isAutoClosed: false };
   }
   if (!hasTick(unseen)) return stored;
   const isAutoClosed = wasFinished && unseen.status === 'active';

@@ -35,6 +35,7 @@ import fairComparison from './migrations/0034_fair_comparison';
 import racksAndCheers from './migrations/0032_racks_and_cheers';
 import awayWeeks from './migrations/0030_away_weeks';
 import crewProgrammes from './migrations/0033_crew_programmes';
+import undoAndLateChanges from './migrations/0036_undo_and_late_changes';
 import { runWithoutTimeouts } from './timeouts';
 
 /** A released migration never changes; a schema change adds the next number. */
@@ -73,6 +74,7 @@ const STATEMENTS_BY_MIGRATION_NAME: Record<string, string> = {
   '0032_racks_and_cheers': racksAndCheers,
   '0030_away_weeks': awayWeeks,
   '0033_crew_programmes': crewProgrammes,
+  '0036_undo_and_late_changes': undoAndLateChanges,
 };
 
 const migrations = Object.fromEntries(

@@ -141,3 +141,12 @@ export async function deleteUserWorkouts(
     .executeTakeFirst();
   return Number(numDeletedRows);
 }
+
+/** Erases each `removal.discardedCopy` whose last activity precedes `endTime`. */
+export async function eraseDiscardedCopies(database: Database, endTime: number): Promise<void> {
+  await sql`
+    UPDATE workouts SET tick_log = tick_log #- '{removal,discardedCopy}'
+    WHERE status = 'discarded' AND import_id IS NULL
+      AND (tick_log #>> '{removal,discardedCopy,lastActivityAt}')::numeric < ${endTime}
+  `.execute(database);
+}

@@ -9,6 +9,7 @@ import type {
 import { createTombstone } from '@rackmates/core/rules/tombstones';
 import type { User } from '@rackmates/core/models/users';
 import type { Workout } from '@rackmates/core/models/workouts';
+import { DAY_MS } from '@rackmates/core/rules/calendar';
 import {
   assertCopyLimits,
   assertWorkoutTimestamps,
@@ -25,10 +26,12 @@ import { writeCustomExercise } from './customExerciseWriter';
 import { createDeltaWriter } from './deltaWriter';
 import { listWorkoutChanges } from './feedRepository';
 import { createImportedWorkouts, type ImportedWorkouts } from './importedWorkouts';
-import { deleteUserWorkouts } from './repository';
+import { deleteUserWorkouts, eraseDiscardedCopies } from './repository';
 import { readHistorySnapshot } from './snapshot';
 import * as preparedRepository from './preparedRepository';
 import { writeWorkout, type WorkoutWriterDependencies } from './workoutWriter';
+
+const DISCARDED_COPY_RETENTION_MS = 30 * DAY_MS;
 
 export interface WorkoutsService extends ImportedWorkouts {
   /** Rejects with `not_found` unless the workout is the user's, and active or finished. */
@@ -52,6 +55,7 @@ export interface WorkoutsService extends ImportedWorkouts {
   saveCustomExercise: (userId: string, exercise: CustomExercise) => Promise<CustomExercise>;
   listWorkoutChanges: (userId: string, query: ChangeQuery) => Promise<WorkoutChangePage>;
   deleteUserWorkouts: typeof deleteUserWorkouts;
+  eraseDiscardedWorkouts: () => Promise<void>;
   getHistorySnapshot: (userId: string) => Promise<HistorySnapshot>;
   getBootstrap: (database: Database, user: User) => Promise<TrainingBootstrap>;
 }
@@ -85,6 +89,8 @@ export function createWorkoutsService(dependencies: WorkoutsDependencies): Worko
   return {
     ...createImportedWorkouts(dependencies),
     deleteUserWorkouts,
+    eraseDiscardedWorkouts: () =>
+      eraseDiscardedCopies(database, clock.now() - DISCARDED_COPY_RETENTION_MS),
 
     async getWorkout(userId, workoutId) {
       const workout = (await preparedRepository.findWorkout(pool, userId, workoutId))?.workout;

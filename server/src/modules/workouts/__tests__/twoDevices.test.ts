@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { trainingRoutes } from '@rackmates/core/models/training';
 import type { Workout } from '@rackmates/core/models/workouts';
-import { HOUR_MS } from '@rackmates/core/rules/calendar';
+import { DAY_MS, HOUR_MS } from '@rackmates/core/rules/calendar';
 import { deleteBlock, replaceExercise } from '@rackmates/core/rules/editing/blocks';
 import { deleteSets, updateSets } from '@rackmates/core/rules/editing/sets';
 import { completeSet, finishWorkout, untickSet } from '@rackmates/core/rules/editing/workouts';
@@ -11,6 +11,7 @@ import { TEST_START_TIME } from '../../../../../test/factories/time';
 import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
 import { postCard } from '../../../../../test/support/cards';
 import { createCrew } from '../../../../../test/support/crews';
+import { listTablesContaining } from '../../../../../test/support/databaseScan';
 import { listCrewPosts } from '../../../../../test/support/messages';
 import { startTestServer } from '../../../../../test/support/testServer';
 import { deleteWorkout, getWorkout, saveWorkout } from '../../../../../test/support/workouts';
@@ -253,4 +254,38 @@ test('a delta that deletes a done set without naming its tick is not applied', a
   expect(await sendDelta(removeTickIds(delta))).toEqual({ revision: null });
   expect(await sendDelta(delta)).toEqual({ revision: stored.revision + 1 });
   expect(listLifts(await getWorkout(user, stored.id))).toEqual([]);
+});
+
+test.each(['before', 'after'])(
+  "a void discard that arrives %s the unseen tick keeps its device's edits and sets",
+  async (order) => {
+    const user = await server.createUser();
+    const shared = await saveWorkout(user, tickRow(0, 100)(buildPlannedWorkout()));
+    const copies = [
+      applyEdits(shared, editRow(0, 100, 8), tickRow(1, 105), discardCopy),
+      tickRow(2, 110)(shared),
+    ];
+    for (const copy of order === 'before' ? copies : copies.reverse())
+      await saveWorkout(user, copy);
+    expect((await getWorkout(user, shared.id)).blocks[0].sets).toMatchObject([
+      { weightKg: 100, reps: 8, done: true },
+      { weightKg: 105, done: true },
+      { weightKg: 110, done: true },
+      { done: false },
+    ]);
+  },
+);
+
+test('the content of a discarded workout is erased after 30 days', async () => {
+  const user = await server.createUser();
+  const note = randomUUID();
+  await saveWorkout(user, discardCopy(await saveWorkout(user, { ...buildPlannedWorkout(), note })));
+  for (const [dayCount, expectedTables] of [
+    [28, ['workouts']],
+    [3, []],
+  ] as const) {
+    server.clock.advanceTime(dayCount * DAY_MS);
+    await server.runJobs();
+    expect(await listTablesContaining(server.services.pool, [note])).toEqual(expectedTables);
+  }
 });
