@@ -8,6 +8,7 @@ import { createSeededRandom } from '../../../dev/seed/seededRandom';
 import { TEST_START_TIME } from '../../factories/time';
 import { getBootstrap } from '../../support/accounts';
 import { fetchMedia } from '../../support/cards';
+import { startProgramme } from '../../support/crewProgrammes';
 import { createCrew } from '../../support/crews';
 import { listCrewPosts, listMessages } from '../../support/messages';
 import { startTestServer, type TestServer } from '../../support/testServer';
@@ -64,7 +65,7 @@ function waitForBacklog(device: SimulatedDevice, maxCount: number): Promise<void
 
 test(
   `${OPERATION_COUNT} operations under faults lose nothing, duplicate nothing and converge`,
-  { timeout: 120_000 + OPERATION_COUNT * 300 },
+  { timeout: 240_000 + OPERATION_COUNT * 600 },
   async ({ annotate }) => {
     const random = createSeededRandom(SEED);
     const faults = createFaultInjector(SEED + 1);
@@ -74,7 +75,8 @@ test(
     onTestFinished(faultyServer.close);
 
     const [owner, member] = [await server.createUser(), await server.createUser()];
-    const { id: crewId } = await createCrew(owner, [member]);
+    const { id: crewId } = await createCrew(owner, [member], { weeklyGoal: 14 });
+    const { id: programmeId } = await startProgramme(owner, crewId);
     const { id: plannedWorkoutId } = await savePlannedWorkout(owner, {
       threadId: crewId,
       schedule: buildSchedule({ isWeekly: true }),
@@ -95,6 +97,10 @@ test(
         random,
         crewId,
         plannedWorkoutId,
+        programmeId,
+        mateId: (device.user === owner ? member : owner).id,
+        isOwner: device.user === owner,
+        getDirectUrl: faultyServer.getDirectUrl,
         now,
         deviceIndex: devices.indexOf(device),
       };
@@ -134,8 +140,16 @@ test(
       const sentBodies = bodies.filter((body) => body.startsWith(`${deviceIndex} `));
       expect(sentBodies).toEqual(sentBodies.toSorted());
       const app = await device.openApp();
-      const bootstrap = await getBootstrap(device.user);
-      await expect.poll(() => getDeviceState(app)).toEqual(getExpectedDeviceState(bootstrap));
+      // A commit whose connection was terminated emits no event. The app repairs that on foreground.
+      await app.refreshBootstrap();
+      // A late request can still change the server's state, so each attempt reads it.
+      await vi.waitFor(
+        async () => {
+          const bootstrap = await getBootstrap(device.user);
+          expect(getDeviceState(app)).toEqual(getExpectedDeviceState(bootstrap));
+        },
+        { ...WAIT_OPTIONS, interval: 500 },
+      );
     }
     for (const { post } of await listCrewPosts(owner, crewId, 'card')) {
       const { selfieMediaId } = post.decoration;

@@ -62,6 +62,8 @@ export async function startFaultyServer(referenceServer: TestServer, faults: Fau
 
   return {
     url: `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`,
+    /** Bypasses the proxy, so that no request to it arrives late. */
+    getDirectUrl: () => restart.then(() => child!.url),
     /** Sends SIGKILL. The next process starts in the background. */
     async crashProcess() {
       await killProcess();

@@ -3,23 +3,12 @@ import { accountRoutes } from '@rackmates/core/models/accounts';
 import { crewRoutes } from '@rackmates/core/models/crews';
 import { messageRoutes } from '@rackmates/core/models/messageRoutes';
 import { sendTypingEvent } from '@rackmates/core/models/messages';
-import { createApiClient, type ApiClient } from '@rackmates/mobile/src/services/apiClient';
-import { createCredentials } from '@rackmates/mobile/src/services/credentials';
-import { expect, vi } from 'vitest';
+import { expect } from 'vitest';
 import { uploadMedia } from '../../support/cards';
+import { CREW_OPERATIONS } from './crewOperations';
 import { pickMessage, type Operation, type OperationContext } from './operationContext';
 import type { Write } from './referenceModel';
-
-const RETRY_OPTIONS = { timeout: 90_000, interval: 20 };
-
-/** Repeats `attempt` until it succeeds, through a client that outlives a crash of the app. */
-function runWithRetries<Result>(
-  { app }: OperationContext,
-  attempt: (apiClient: ApiClient) => Promise<Result>,
-): Promise<Result> {
-  const apiClient = createApiClient(app.serverUrl, createCredentials(app.token));
-  return vi.waitFor(() => attempt(apiClient), RETRY_OPTIONS);
-}
+import { runWithRetries } from './retries';
 
 async function fetchCrew(context: OperationContext) {
   return (
@@ -89,7 +78,8 @@ export const ONLINE_OPERATIONS = [
   replaceInvitation,
   pinSearchResult,
   sendTypingSignal,
+  ...CREW_OPERATIONS,
 ].map((operation): [Operation, weight: number] => [
   (context) => (context.app.isOnline ? operation(context) : undefined),
-  3,
+  2,
 ]);

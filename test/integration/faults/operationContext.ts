@@ -1,6 +1,9 @@
 import type { Message } from '@rackmates/core/models/messages';
+import type { Tombstone } from '@rackmates/core/models/training';
 import { isTombstone } from '@rackmates/core/rules/tombstones';
 import type { Workout } from '@rackmates/core/models/workouts';
+import type { Replica } from '@rackmates/mobile/src/services/outbox/replica';
+import type { Identified } from '@rackmates/mobile/src/services/outbox/types';
 import { getSavedWorkout } from '@rackmates/mobile/src/services/training/workoutKind';
 import type { SeededRandom } from '../../../dev/seed/seededRandom';
 import type { Write } from './referenceModel';
@@ -12,6 +15,11 @@ export interface OperationContext {
   crewId: string;
   /** A weekly series on Thursdays in January. */
   plannedWorkoutId: string;
+  programmeId: string;
+  /** The other member of the crew. */
+  mateId: string;
+  isOwner: boolean;
+  getDirectUrl: () => Promise<string>;
   deviceIndex: number;
   /** Rises with each operation, so that the later of two writes is also the newer. */
   now: number;
@@ -24,12 +32,10 @@ export type Operation = (
 
 export const pickIfAny = <Item>(random: SeededRandom, items: Item[]) =>
   items[random.nextInt(items.length)];
-export const listExercises = (app: SimulatedApp) =>
-  Object.values(app.training.customExercises.getRecords()).map(({ entity }) => entity);
-export const listSplits = (app: SimulatedApp) =>
-  Object.values(app.training.splits.getRecords()).flatMap(({ entity }) =>
-    isTombstone(entity) ? [] : entity,
-  );
+export const listEntities = <Entity extends Identified>(replica: Replica<Entity | Tombstone>) =>
+  Object.values(replica.getRecords()).flatMap(({ entity }) => (isTombstone(entity) ? [] : entity));
+export const listExercises = (app: SimulatedApp) => listEntities(app.training.customExercises);
+export const listSplits = (app: SimulatedApp) => listEntities(app.training.splits);
 export const pickExerciseId = ({ app, random }: OperationContext) =>
   random.pickItem(['bench-press', 'barbell-row', ...listExercises(app).map(({ id }) => id)]);
 

@@ -18,6 +18,7 @@ import {
   type OperationContext,
 } from './operationContext';
 import { ONLINE_OPERATIONS } from './onlineOperations';
+import { PERSONAL_OPERATIONS } from './personalOperations';
 import type { Write } from './referenceModel';
 import { WORKOUT_OPERATIONS } from './workoutOperations';
 
@@ -94,7 +95,8 @@ const sendMessage: Operation = async (context) => {
   app.chat.sendMessage({ id, threadId: crewId, body, mediaIds, replyToId, createdAt: now });
   attachments.removeDraft(id);
   const photoWrites = (mediaIds ?? []).map((value) => ({ key: `photo ${id}`, value }));
-  return [{ key: `message ${id}`, value: body }, ...photoWrites];
+  const replyWrites = replyToId ? [{ key: `reply ${id}`, value: replyToId }] : [];
+  return [{ key: `message ${id}`, value: body }, ...photoWrites, ...replyWrites];
 };
 
 const sendSplit: Operation = ({ app, crewId, now }) => {
@@ -111,6 +113,28 @@ const sendSplit: Operation = ({ app, crewId, now }) => {
     { key: `message ${id}`, value: `Shared a split: ${split.name}` },
     { key: `share ${id}`, value: split.name },
   ];
+};
+
+const copySharedSplit: Operation = ({ app, crewId, now }) => {
+  const { messages = [] } = app.chat.store.getState().threadsById[crewId] ?? {};
+  const share = messages.findLast(({ attachment }) => attachment?.type === 'split');
+  const splits = listSplits(app);
+  if (!share || splits.length > 2 * MAX_SPLIT_COUNT) return;
+  if (splits.some(({ sourceId }) => sourceId === share.id)) return;
+  const copy = buildSplit({ name: `Copy ${now}`, days: [], sourceId: share.id, updatedAt: now });
+  app.training.splits.saveEntity(copy);
+  return [
+    { key: `split ${copy.id}`, value: copy.name },
+    { key: `source ${copy.id}`, value: share.id, parentKey: `split ${copy.id}` },
+  ];
+};
+
+const setProfileSharing: Operation = ({ app, random, now }) => {
+  const split = pickIfAny(random, listSplits(app));
+  if (!split) return;
+  const profileSharing = split.profileSharing === 'withNotes' ? 'withoutNotes' : 'withNotes';
+  app.training.splits.saveEntity({ ...split, profileSharing, updatedAt: now });
+  return [{ key: `sharing ${split.id}`, value: profileSharing, parentKey: `split ${split.id}` }];
 };
 
 const answerPlannedWorkout: Operation = ({ app, random, plannedWorkoutId, now }) => {
@@ -131,6 +155,7 @@ const editMessage: Operation = (context) => {
 const WEIGHTED_OPERATIONS: [Operation, weight: number][] = [
   ...WORKOUT_OPERATIONS,
   ...ONLINE_OPERATIONS,
+  ...PERSONAL_OPERATIONS,
   [editCard, 6],
   [saveExercise, 3],
   [renameSplit, 4],
@@ -138,6 +163,8 @@ const WEIGHTED_OPERATIONS: [Operation, weight: number][] = [
   [deleteSplitDay, 1],
   [deleteSplit, 1],
   [sendSplit, 2],
+  [copySharedSplit, 2],
+  [setProfileSharing, 2],
   [answerPlannedWorkout, 6],
   [sendMessage, 16],
   [editMessage, 16],

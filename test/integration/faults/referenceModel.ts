@@ -8,8 +8,8 @@ export interface Write {
   parentKey?: string;
   /** The write may not take effect: the app crashed before storing it, or the server may decline it. */
   isOptional?: boolean;
-  /** The server erases a discarded value, so the device that voids the discard restores its own, older one. */
-  isDiscard?: boolean;
+  /** A deleted workout that an unseen tick brings back has the fields of the ticking device. */
+  allowsEarlierValues?: boolean;
 }
 
 function getRepsByLift(blocks: readonly WorkoutBlock[]): Map<string, string> {
@@ -58,8 +58,8 @@ export function listViolations(
     if (deletions.some(({ isOptional }) => !isOptional)) return [null];
     const lastRequiredIndex = ownWrites.findLastIndex(({ isOptional }) => !isOptional);
     const mayBeAbsent = lastRequiredIndex < 0 || deletions.length > 0;
-    const isDiscarded = ownWrites.slice(lastRequiredIndex + 1).some(({ isDiscard }) => isDiscard);
-    const firstIndex = isDiscarded ? 0 : Math.max(0, lastRequiredIndex);
+    const allowsEarlierValues = deletions.some((write) => write.allowsEarlierValues);
+    const firstIndex = allowsEarlierValues ? 0 : Math.max(0, lastRequiredIndex);
     const values = ownWrites.slice(firstIndex).map(({ value }) => value);
     return mayBeAbsent ? [...values, null] : values;
   }

@@ -1,5 +1,6 @@
 import { createAnswerQueue } from '@rackmates/mobile/src/services/planned-workouts/answerQueue';
 import { bootstrapRoutes } from '@rackmates/core/models/bootstrap';
+import { PERSONAL_ENTITY_KINDS } from '@rackmates/core/models/personalEntityKinds';
 import type { ExercisePerformance } from '@rackmates/core/models/training';
 import { openAccountStorage } from '@rackmates/mobile/src/services/accountStorage';
 import { createApiClient } from '@rackmates/mobile/src/services/apiClient';
@@ -9,7 +10,9 @@ import { createChatClient } from '@rackmates/mobile/src/services/chat/chatClient
 import { createCredentials } from '@rackmates/mobile/src/services/credentials';
 import type { Clock } from '@rackmates/mobile/src/services/device/clock';
 import type { KeyValueStorage } from '@rackmates/mobile/src/services/device/keyValueStorage';
+import { createMeasurementQueue } from '@rackmates/mobile/src/services/history/measurementQueue';
 import { createOutbox } from '@rackmates/mobile/src/services/outbox/outbox';
+import { createProfileUpdateKind } from '@rackmates/mobile/src/services/profileUpdateKind';
 import { createRetryingTask } from '@rackmates/mobile/src/services/retryingTask';
 import { createSocketClient } from '@rackmates/mobile/src/services/socketClient';
 import { createTrainingSync } from '@rackmates/mobile/src/services/training/trainingSync';
@@ -53,6 +56,10 @@ export async function launchApp(options: AppOptions) {
     const bootstrap = await apiClient.callRoute(bootstrapRoutes.getBootstrap);
     if (!credentials.getToken()) return;
     training.applyBootstrap(bootstrap.training);
+    for (const kind of PERSONAL_ENTITY_KINDS) {
+      const { entities, revision } = bootstrap.personalEntities[kind];
+      training.personalEntities[kind].applySnapshot(entities, revision);
+    }
     void chat.applyBootstrap(bootstrap.chat);
   }, getRetryDelayMs);
   const training = createTrainingSync({
@@ -64,6 +71,12 @@ export async function launchApp(options: AppOptions) {
   const chat = createChatClient({ ...services, generateId: randomUUID });
   const answers = createAnswerQueue({ ...services, onAcknowledged() {}, onQueueChange() {} });
   const cards = createCardSync({ ...services, generateId: randomUUID });
+  const profileUpdates = outbox.registerKind(createProfileUpdateKind(apiClient));
+  // The simulation has no history replica, which only reads this queue.
+  const measurements = createMeasurementQueue(
+    { addLocalSource: () => () => {} },
+    { ...services, generateId: randomUUID, getEpoch: () => '' },
+  );
 
   socketClient.onConnectionChange((isConnected) => {
     if (isConnected) void Promise.all([outbox.flushQueues(), bootstrapTask.runNow()]);
@@ -76,6 +89,9 @@ export async function launchApp(options: AppOptions) {
     chat,
     answers,
     cards,
+    profileUpdates,
+    measurements,
+    refreshBootstrap: bootstrapTask.runNow,
     getPerformances: () => performances,
     stopApp() {
       credentials.setToken(null);

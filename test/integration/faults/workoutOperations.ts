@@ -1,9 +1,18 @@
 import { randomUUID } from 'node:crypto';
+import { findCatalogExercise } from '@rackmates/core/catalog/exercises';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
 import { addBlocks, deleteBlock, replaceExercise } from '@rackmates/core/rules/editing/blocks';
 import { deleteSets, updateSets } from '@rackmates/core/rules/editing/sets';
 import { completeSet, finishWorkout, untickSet } from '@rackmates/core/rules/editing/workouts';
+import {
+  joinRack,
+  leaveRack,
+  recordRackTurn,
+  type RackContext,
+} from '@rackmates/core/rules/rack/rackEditing';
+import { createFallbackExercise } from '@rackmates/mobile/src/services/training/repairs';
+import { buildRackEquipment } from '../../factories/racks';
 import { buildSet, buildWorkout } from '../../factories/workouts';
 import {
   pickExerciseId,
@@ -28,6 +37,11 @@ function pickTarget(context: OperationContext) {
   return workout && block && set && { workout, block, set };
 }
 
+function createRackContext({ app, now }: OperationContext): RackContext {
+  const getExercise = (id: string) => findCatalogExercise(id) ?? createFallbackExercise(id);
+  return { userId: app.userId, partners: [], getExercise, now };
+}
+
 function createEdit(
   edit: (target: Target, context: OperationContext) => Workout | false,
 ): Operation {
@@ -36,7 +50,11 @@ function createEdit(
     const edited = target && edit(target, context);
     if (!edited) return;
     context.app.training.saveWorkout(edited);
-    return listLiftWrites(target.workout.blocks, edited.blocks);
+    const writes = listLiftWrites(target.workout.blocks, edited.blocks);
+    const { id, rack } = edited;
+    if (!rack || rack === target.workout.rack) return writes;
+    const value = `${rack.isSharing} ${rack.turns.at(-1)?.takenAt ?? 0}`;
+    return [...writes, { key: `rack ${id}`, value }];
   };
 }
 
@@ -50,9 +68,20 @@ const addExercise: Operation = (context) => {
   return [];
 };
 
-const tickSet = createEdit(({ workout, set }, { random, now }) => {
-  const edited = updateSets(workout, [set.id], { weightKg: 20 + random.nextFloat() * 200 }, now);
-  return !set.done && completeSet(edited, set.id, workout.status === 'active' ? now : null, now);
+const tickSet = createEdit(({ workout, set }, context) => {
+  const { random, now } = context;
+  const isActive = workout.status === 'active';
+  let edited = updateSets(workout, [set.id], { weightKg: 20 + random.nextFloat() * 200 }, now);
+  if (isActive && edited.rack?.isSharing)
+    edited = recordRackTurn(edited, set.id, createRackContext(context));
+  return !set.done && completeSet(edited, set.id, isActive ? now : null, now);
+});
+
+const toggleRackSharing = createEdit(({ workout }, context) => {
+  if (workout.status !== 'active') return false;
+  return workout.rack?.isSharing
+    ? leaveRack(workout, createRackContext(context))
+    : joinRack(workout, buildRackEquipment(), createRackContext(context));
 });
 
 const editReps = createEdit(({ workout, set }, { random, now }) =>
@@ -101,10 +130,12 @@ const removeWorkout: Operation = (context) => {
   const isSynced = context.app.training.workouts.getRecords()[id]?.sync.status === 'synced';
   context.app.training.deleteWorkout(id);
   const removals = listLiftWrites(blocks, []);
+  const rackRemoval = { key: `rack ${id}`, value: null, isOptional: true };
   if (status === 'active')
-    return removals.map((write) => ({ ...write, isOptional: true, isDiscard: true }));
+    return [...removals.map((write) => ({ ...write, isOptional: true })), rackRemoval];
   return [
     ...removals,
+    { ...rackRemoval, allowsEarlierValues: true },
     { key: `status ${id}`, value: null, isOptional: true },
     // A workout whose Finish never reached the server has no card yet.
     { key: `card ${id}`, value: null, isOptional: !isSynced },
@@ -119,6 +150,7 @@ export const WORKOUT_OPERATIONS: [Operation, weight: number][] = [
   [createEdit(({ workout, set }) => deleteSets(workout, [set.id])), 3],
   [createEdit(({ workout, block }) => deleteBlock(workout, block.id)), 2],
   [replaceBlock, 4],
+  [toggleRackSharing, 4],
   [finishActiveWorkout, 3],
   [autoFinishWorkouts, 1],
   [removeWorkout, 3],

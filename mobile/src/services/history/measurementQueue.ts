@@ -34,7 +34,7 @@ interface MeasurementQueueOptions {
 }
 
 export function createMeasurementQueue(
-  replica: HistoryReplica,
+  replica: Pick<HistoryReplica, 'addLocalSource'>,
   { apiClient, outbox, generateId, getEpoch }: MeasurementQueueOptions,
 ): MeasurementQueue {
   const acknowledgements: ServerCopy<Measurement>[] = [];

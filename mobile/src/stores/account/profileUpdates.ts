@@ -1,32 +1,22 @@
-import {
-  accountRoutes,
-  profileUpdateSchema,
-  type ProfileChanges,
-} from '@rackmates/core/models/accounts';
-import type { User } from '@rackmates/core/models/users';
+import { accountRoutes, type ProfileChanges } from '@rackmates/core/models/accounts';
 import { omitOutdatedStandard } from '@rackmates/core/rules/profileChanges';
-import { z } from 'zod';
 import { shallow } from 'zustand/shallow';
 import { getServices } from '../../services/appServices';
-import { PROFILE_UPDATE_KIND } from '../../services/outbox/recovery';
 import type { EntityCollection } from '../../services/outbox/types';
+import {
+  createProfileUpdateKind,
+  type QueuedProfileUpdate,
+} from '../../services/profileUpdateKind';
 import { omitKey } from '../../utils/omitKey';
 import { getDeviceTimeZone } from '../../utils/timeZone';
 import type { AccountSession } from './accountSession';
 import { getSession } from './accountSession';
 import { applyUser, getCurrentUser, useAuthStore } from './authStore';
 
-const createQueuedUpdateSchema = () => z.object({ id: z.string(), changes: profileUpdateSchema });
-
-let profileUpdates:
-  EntityCollection<z.infer<ReturnType<typeof createQueuedUpdateSchema>>> | undefined;
+let profileUpdates: EntityCollection<QueuedProfileUpdate> | undefined;
 
 function getPendingChanges(): ProfileChanges | undefined {
   return profileUpdates?.getRecords()[getCurrentUser().id]?.entity.changes;
-}
-
-function sendChanges(body: ProfileChanges): Promise<User> {
-  return getServices().apiClient.callRoute(accountRoutes.updateProfile, { body });
 }
 
 function overlayPendingChanges(): void {
@@ -58,7 +48,9 @@ export function applyLoggedBodyweight(bodyweightKg: number | null): void {
 
 export async function syncTimeZone(): Promise<void> {
   const timeZone = getDeviceTimeZone();
-  if (timeZone !== getCurrentUser().timeZone) applyUser(await sendChanges({ timeZone }));
+  if (timeZone === getCurrentUser().timeZone) return;
+  const { callRoute } = getServices().apiClient;
+  applyUser(await callRoute(accountRoutes.updateProfile, { body: { timeZone } }));
 }
 
 /** Keeps the current user equal to the server's copy with the unsynced changes on top. */
@@ -70,11 +62,7 @@ export function startProfileSync(session: AccountSession, refreshUser: () => voi
   }
 
   profileUpdates = getSession().outbox.registerKind({
-    name: PROFILE_UPDATE_KIND,
-    queue: 'training',
-    getSchema: createQueuedUpdateSchema,
-    describeEntity: () => 'Settings',
-    sendEntity: ({ changes }) => sendChanges(changes),
+    ...createProfileUpdateKind(getServices().apiClient),
     onAcknowledged: applyUser,
     onDiscarded: reloadUser,
   });
