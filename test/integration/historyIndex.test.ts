@@ -378,3 +378,28 @@ test("a run's bests come from different workouts, and a set without a time has n
     { metric: 'pace', value: 300, set: { distanceM: 5000 } },
   ]);
 });
+
+test('a sprint hides no pace record of a longer distance, and a slower shorter run is none', async () => {
+  const { storeWorkouts, runRead } = openReplica();
+  const runsByWorkout = [
+    [
+      [100, 15],
+      [5000, 1500],
+    ],
+    [[5000, 1560]],
+    [[2000, 640]],
+    [[10_000, 3300]],
+  ];
+  await storeWorkouts(
+    ...runsByWorkout.map((runs) => {
+      const sets = runs.map(([distanceM, durationSec]) => ({ distanceM, durationSec }));
+      return buildWorkout({ blocks: [buildBlock('running', sets)] });
+    }),
+  );
+  const { bests } = await runRead((context) => getExerciseBests(context, 'running'));
+  expect(bests.filter(({ metric }) => metric === 'pace')).toMatchObject([
+    { value: 150, set: { distanceM: 100 } },
+    { value: 300, set: { distanceM: 5000, durationSec: 1500 } },
+    { value: 330, set: { distanceM: 10_000 } },
+  ]);
+});

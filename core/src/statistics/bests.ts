@@ -2,7 +2,14 @@ import type { ExerciseLookup, TrackingType } from '../models/exercises';
 import type { SetEntry, SetValues } from '../models/workouts';
 import { getRecordValues } from '../rules/recordValues';
 import { groupDoneSetsByExercise, type WorkoutBlocks } from '../rules/workoutStats';
-import { findBestSet, getSetValue, isImprovement, type BestMetric } from './metrics';
+import {
+  findBestSet,
+  getSetValue,
+  isImprovement,
+  listPaceRecords,
+  type BestMetric,
+} from './metrics';
+import { getPaceDistanceM } from './paceDistances';
 
 export const MAX_RECORD_REPS = 20;
 
@@ -21,6 +28,7 @@ interface EarlierBest {
 export interface ExerciseBests {
   /** The heaviest set of each rep count. */
   repMaxes: readonly RepMax[];
+  /** One per metric, except that `pace` has those of `listPaceRecords`. */
   bests: readonly EarlierBest[];
 }
 
@@ -92,6 +100,18 @@ function beatsBest({ set, value }: Pick<NewBest, 'set' | 'value'>, earlier: Earl
   return !isOnlySlower && isImprovement(earlier.metric, value, earlier.value);
 }
 
+/** A longer distance than ever counts only with a faster pace than over the longest earlier one. */
+function beatsPaceRecord(
+  { set, value }: Pick<NewBest, 'set' | 'value'>,
+  bests: readonly EarlierBest[],
+): boolean {
+  const records = bests.filter(({ metric }) => metric === 'pace');
+  const minDistanceM = getPaceDistanceM(set.distanceM);
+  const record =
+    records.find((best) => getPaceDistanceM(best.set?.distanceM) >= minDistanceM) ?? records.at(-1);
+  return record !== undefined && isImprovement('pace', value, record.value);
+}
+
 /** Returns what `workout` improves on `earlierBests`. A first value or a warm-up is not a new best. */
 export function listNewBests(
   workout: WorkoutBlocks,
@@ -108,12 +128,16 @@ export function listNewBests(
       .map((set): NewBest => ({ exerciseId, metric: 'weight', value: set.weightKg, set }));
     const otherBests = bests.flatMap((earlier): NewBest[] => {
       const { metric } = earlier;
+      if (metric === 'pace') return [];
       const best =
         metric === 'sessionVolume'
           ? findSessionVolumeBest(sets, trackingType, earlier.value)
           : findBestSet(metric, sets, trackingType);
       return best && beatsBest(best, earlier) ? [{ exerciseId, metric, ...best }] : [];
     });
-    return [...repBests, ...otherBests].filter(({ set }) => set.type !== 'warmup');
+    const paceBests = listPaceRecords(sets, trackingType)
+      .filter((best) => beatsPaceRecord(best, bests))
+      .map((best): NewBest => ({ exerciseId, metric: 'pace', ...best }));
+    return [...repBests, ...otherBests, ...paceBests].filter(({ set }) => set.type !== 'warmup');
   });
 }

@@ -10,6 +10,7 @@ import {
 } from '../rules/recordValues';
 import { TRACKING_DEFINITIONS, tracksMeasure } from '../rules/tracking';
 import { WEIGHT_TOLERANCE_KG } from '../rules/workoutStats';
+import { getPaceDistanceM } from './paceDistances';
 
 const SET_METRICS = ['setVolume', 'duration', 'distance', 'pace', 'assistance'] as const;
 export type SetMetric = (typeof SET_METRICS)[number];
@@ -23,6 +24,8 @@ export type Metric = RecordType | BestMetric | 'totalReps';
 
 /** One exercise in one workout. A metric that does not apply is `null`. */
 export interface SessionMetrics extends Record<Metric, number | null> {
+  /** Over the session's longest pace distance, so that a sprint does not stand for a long run. */
+  pace: number | null;
   /** The most reps at `weight`, or at `assistance`. */
   weightReps: number;
   /** The position on the e1rm graph, where a heaviest set above `MAX_EPLEY_REPS` counts as that many. */
@@ -80,6 +83,19 @@ export function findBestSet<Set extends SetValues>(
   return best;
 }
 
+/** Returns each fastest set that no set over a longer pace distance matches, shortest first. */
+export function listPaceRecords<Set extends SetValues>(
+  doneSets: readonly Set[],
+  trackingType: TrackingType,
+): { set: Set; value: number }[] {
+  const getDistanceM = ({ distanceM }: SetValues): number => getPaceDistanceM(distanceM);
+  const fastest = findBestSet('pace', doneSets, trackingType);
+  if (!fastest) return [];
+  const longerSets = doneSets.filter((set) => getDistanceM(set) > getDistanceM(fastest.set));
+  const longerRecords = listPaceRecords(longerSets, trackingType);
+  return longerRecords[0]?.value === fastest.value ? longerRecords : [fastest, ...longerRecords];
+}
+
 /** The e1rm of such a session omits its heaviest set, and so understates it. */
 export function isHighRepSession({ weightReps }: Pick<SessionMetrics, 'weightReps'>): boolean {
   return weightReps > MAX_EPLEY_REPS;
@@ -110,6 +126,7 @@ export function computeSessionMetrics(
   return {
     ...recordValues,
     ...setValues,
+    pace: listPaceRecords(doneSets, trackingType).at(-1)?.value ?? null,
     weight,
     sessionVolume: sumValues((set) => getSetValue('setVolume', set, trackingType)),
     totalReps: sumValues(({ reps }) => reps),

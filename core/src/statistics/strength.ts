@@ -2,6 +2,7 @@ import type { Exercise, TrackingType } from '../models/exercises';
 import { DAY_MS } from '../rules/calendar';
 import { WEIGHT_TOLERANCE_KG } from '../rules/workoutStats';
 import { isHighRepSession, isImprovement, isLowerBetter, type SessionMetrics } from './metrics';
+import { getPaceDistanceM, PACE_DISTANCES_M } from './paceDistances';
 
 /** Strength is the best of this time span, so that a light day or a deload is not a loss. */
 export const STRENGTH_WINDOW_MS = 28 * DAY_MS;
@@ -20,7 +21,7 @@ export const STRENGTH_METRICS = [
   'pace',
 ] as const;
 export type StrengthMetric = (typeof STRENGTH_METRICS)[number];
-const STALL_METRICS = ['weight', 'distance', 'pace'] as const;
+const STALL_METRICS = ['weight', 'distance'] as const;
 
 /** A lift is measured by the first of these that changed between the ends of the period. */
 export const METRICS_BY_TRACKING_TYPE: Record<TrackingType, readonly StrengthMetric[]> = {
@@ -85,6 +86,18 @@ function selectRepsAtLoad(sessions: readonly LiftSession[], loadKg: number): Lif
   });
 }
 
+function selectFromDistance(sessions: readonly LiftSession[], minDistanceM: number): LiftSession[] {
+  return sessions.filter(({ distance }) => getPaceDistanceM(distance) >= minDistanceM);
+}
+
+/** Returns the sessions over the period's most frequent pace distance, the longer one on a tie. */
+function selectUsualDistance(sessions: readonly LiftSession[], since: number): LiftSession[] {
+  const countRecent = (group: LiftSession[]): number => selectSessions(group, since).length;
+  return PACE_DISTANCES_M.map((distanceM) =>
+    sessions.filter(({ pace, distance }) => pace && getPaceDistanceM(distance) === distanceM),
+  ).reduce((usual, group) => (countRecent(group) >= countRecent(usual) ? group : usual));
+}
+
 /** A heavier top set, more reps at its load or a faster pace is progress that `metric` can miss. */
 function hasStalled(
   sessions: readonly LiftSession[],
@@ -109,6 +122,12 @@ function hasStalled(
   const loadKg = findBestValue(earlier, 'weight') ?? findBestValue(earlier, 'assistance') ?? 0;
   return (
     ![metric, ...STALL_METRICS].some((candidate) => hasImproved(candidate, windows)) &&
+    !PACE_DISTANCES_M.some((distanceM) =>
+      hasImproved(
+        'pace',
+        windows.map((window) => selectFromDistance(window, distanceM)),
+      ),
+    ) &&
     !hasImproved(
       'reps',
       windows.map((window) => selectRepsAtLoad(window, loadKg)),
@@ -140,10 +159,11 @@ function computeChange(
 /** As `computeLiftProgress`, by a given `metric`. */
 export function measureLift(
   { id: exerciseId, trackingType }: Pick<Exercise, 'id' | 'trackingType'>,
-  sessions: readonly LiftSession[],
+  allSessions: readonly LiftSession[],
   { since, now }: StrengthPeriod,
   metric: StrengthMetric,
 ): LiftProgress | null {
+  const sessions = metric === 'pace' ? selectUsualDistance(allSessions, since) : allSessions;
   const periodSessions = selectSessions(sessions, since);
   const value = findBestValue(selectLatestWindow(periodSessions), metric);
   if (value === null) return null;

@@ -190,6 +190,25 @@ describe('bests', () => {
     expect(listMarks([buildRun(5500, 1600)], { bests }, 'distance')).toEqual(['duration in set 1']);
   });
 
+  test.each([
+    ['a faster 5 km', 5000, 1450, ['pace in set 1']],
+    ['a faster 3.1 miles', 4989, 1450, ['pace in set 1']],
+    ['a slower 5 km', 5000, 1550, []],
+    ['a slower sprint', 100, 16, []],
+    ['a first 10 km at a slower pace', 10_000, 3200, []],
+  ])(
+    'after a sprint and a 5 km, %s is compared with its own distance',
+    (_, distanceM, durationSec, expectedMarks) => {
+      const bests = [
+        { metric: 'pace', value: 150, set: buildRun(100, 15) },
+        { metric: 'pace', value: 300, set: buildRun(5000, 1500) },
+      ];
+      expect(listMarks([buildRun(distanceM, durationSec)], { bests }, 'distance')).toEqual(
+        expectedMarks,
+      );
+    },
+  );
+
   test('pace and assistance improve downwards, time and distance upwards', () => {
     const bests = Object.entries({ duration: 1500, distance: 5000, pace: 300, assistance: 20 }).map(
       ([metric, value]) => ({ metric, value }),
@@ -252,4 +271,17 @@ describe('Finish', () => {
       expect(milestones.map(({ value }) => value)).toEqual(expected);
     },
   );
+});
+
+test('sprints, alone or after a run, do not stand for the pace of the usual distance', () => {
+  const sprint = buildRun(100, 15);
+  const sessions = [[buildRun(5000, 1500)], [sprint], [buildRun(5000, 1400), sprint]].map(
+    (sets, index) => ({ ...computeSessionMetrics(sets, 'distance'), startedAt: NOW - 3 + index }),
+  );
+  const exercise = { id: 'running', trackingType: 'distance' } as const;
+  expect(computeLiftProgress(exercise, sessions, { since: NOW - 3, now: NOW })).toMatchObject({
+    metric: 'pace',
+    value: 280,
+    change: { difference: -20 },
+  });
 });

@@ -10,7 +10,7 @@ import { useUnit } from '../../stores/account/authStore';
 import { layoutStyles, sizes, spacing } from '../../theme';
 import { formatCount, formatSet, formatShortDate, formatWeight } from '../../utils/format';
 import { ListSection, Text, Touchable } from '../ui';
-import { BEST_LABELS, formatMetric } from './metricFormats';
+import { formatMetric, getBestLabel } from './metricFormats';
 import { formatRecordSet } from './recordLabels';
 import { RecordRow } from './RecordRow';
 
@@ -18,8 +18,8 @@ export function BestRows({ exercise: { id, trackingType } }: { exercise: Exercis
   const unit = useUnit();
   return useHistoryQuery(getExerciseBests, id).data?.bests.map((best) => (
     <RecordRow
-      key={best.metric}
-      title={BEST_LABELS[best.metric]}
+      key={`${best.metric} ${best.value}`}
+      title={getBestLabel(best.metric, best.set?.distanceM)}
       valueText={formatMetric(best.metric, best.value, trackingType, unit)}
       setText={best.set && formatSet(best.set, trackingType, unit)}
       workoutId={best.workoutId}

@@ -18,7 +18,7 @@ import { radii, sizes, spacing, type ColorName } from '../../theme';
 import { formatCount, formatSet } from '../../utils/format';
 import { Card, Column, Icon, ListRow, Row, Sheet, Text } from '../ui';
 import { EarlierBestsLoader } from './EarlierBestsLoader';
-import { BEST_LABELS, formatMetric, formatMetricChange } from './metricFormats';
+import { formatMetric, formatMetricChange, getBestLabel } from './metricFormats';
 import { MilestoneTiles } from './MilestoneTiles';
 
 const METRIC_BY_FIELD = {
@@ -63,7 +63,7 @@ function describeComparison(
         const label =
           metric === 'weight'
             ? `Best for ${formatCount(getRecordReps(set), 'rep')}`
-            : BEST_LABELS[metric];
+            : getBestLabel(metric, set.distanceM);
         return `${label}: ${formatMetric(metric, value, trackingType, unit)}`;
       }),
   };

@@ -4,6 +4,7 @@ import type { TopSetPoint } from '@rackmates/core/models/profiles';
 import { TRACKING_DEFINITIONS } from '@rackmates/core/rules/tracking';
 import { convertToMeters, getDisplayDistance, getDisplayWeight } from '@rackmates/core/rules/units';
 import type { Metric } from '@rackmates/core/statistics/metrics';
+import { getPaceDistanceM } from '@rackmates/core/statistics/paceDistances';
 import { formatCount, formatInteger, formatTimer } from '../../utils/format';
 import type { ValueAxisFormat } from '../charts/ChartAxes';
 import { formatRecordSet, RECORD_TYPE_LABELS } from './recordLabels';
@@ -28,6 +29,24 @@ export const BEST_LABELS: Record<Metric, string> = {
   pace: 'Fastest pace',
   assistance: 'Least assistance',
 };
+
+/** Runners know these distances by the same names in either unit. */
+const PACE_DISTANCE_LABELS: Record<number, string> = {
+  400: '400 m',
+  1000: '1 km',
+  1609.344: '1 mile',
+  2000: '2 km',
+  5000: '5 km',
+  10_000: '10 km',
+  21_097.5: '21.1 km',
+  42_195: '42.2 km',
+};
+
+/** "Longest time", "Fastest pace, 5 km+" */
+export function getBestLabel(metric: Metric, distanceM?: number | null): string {
+  const distanceLabel = metric === 'pace' && PACE_DISTANCE_LABELS[getPaceDistanceM(distanceM)];
+  return distanceLabel ? `${BEST_LABELS.pace}, ${distanceLabel}+` : BEST_LABELS[metric];
+}
 
 interface MetricFormat extends ValueAxisFormat {
   /** Converts a stored value to the number that the other functions take. */

@@ -71,6 +71,14 @@ export interface HistoryTables {
     };
   /** The heaviest set per workout, exercise and rep count. */
   repMaxes: WorkoutKey & { exerciseId: string; reps: number; weightKg: number };
+  /** Each workout's `listPaceRecords`. */
+  paces: WorkoutKey & {
+    exerciseId: string;
+    minDistanceM: number;
+    pace: number;
+    distanceM: number;
+    durationSec: number;
+  };
   searchTerms: WorkoutKey & { term: string };
   /** Every step of every record progression; `record` is JSON. */
   records: WorkoutKey & {
@@ -107,7 +115,7 @@ CREATE TABLE feeds (
  * Raise it when an entity gains a field, or when a table below or a rule that fills one changes.
  * Devices then derive the tables again at once, and repeat the download in the background.
  */
-export const INDEX_VERSION = 3;
+export const INDEX_VERSION = 4;
 
 export const INDEX_SCHEMA = /* sql */ `
 CREATE TABLE exercises (id TEXT PRIMARY KEY, tracking_type TEXT NOT NULL) WITHOUT ROWID;
@@ -139,8 +147,6 @@ CREATE INDEX performances_by_duration ON performances (exercise_id, duration DES
   WHERE duration IS NOT NULL;
 CREATE INDEX performances_by_distance ON performances (exercise_id, distance DESC, started_at)
   WHERE distance IS NOT NULL;
-CREATE INDEX performances_by_pace ON performances (exercise_id, pace, started_at)
-  WHERE pace IS NOT NULL;
 CREATE INDEX performances_by_assistance ON performances (exercise_id, assistance, started_at)
   WHERE assistance IS NOT NULL;
 
@@ -150,6 +156,14 @@ CREATE TABLE rep_maxes (
   PRIMARY KEY (workout_id, exercise_id, reps)
 ) WITHOUT ROWID;
 CREATE INDEX rep_maxes_by_weight ON rep_maxes (exercise_id, reps, weight_kg DESC, started_at);
+
+CREATE TABLE paces (
+  workout_id TEXT NOT NULL, exercise_id TEXT NOT NULL, min_distance_m REAL NOT NULL,
+  pace REAL NOT NULL, distance_m REAL NOT NULL, duration_sec INTEGER NOT NULL,
+  started_at INTEGER NOT NULL,
+  PRIMARY KEY (workout_id, exercise_id, min_distance_m)
+);
+CREATE INDEX paces_by_pace ON paces (exercise_id, min_distance_m, pace, started_at);
 
 CREATE TABLE search_terms (
   workout_id TEXT NOT NULL, term TEXT NOT NULL, started_at INTEGER NOT NULL,

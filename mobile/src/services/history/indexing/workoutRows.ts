@@ -6,11 +6,18 @@ import { listPerformances } from '@rackmates/core/rules/lastTime';
 import { listRecordCandidates } from '@rackmates/core/rules/records';
 import { getRecordValues } from '@rackmates/core/rules/recordValues';
 import { computeVolumeKg, groupDoneSetsByExercise } from '@rackmates/core/rules/workoutStats';
-import { computeSessionMetrics } from '@rackmates/core/statistics/metrics';
+import { computeSessionMetrics, listPaceRecords } from '@rackmates/core/statistics/metrics';
+import { getPaceDistanceM } from '@rackmates/core/statistics/paceDistances';
 import type { HistoryTables } from '../schema';
 
 /** The tables in which each row derives from one workout. */
-export const WORKOUT_TABLES = ['workouts', 'performances', 'repMaxes', 'searchTerms'] as const;
+export const WORKOUT_TABLES = [
+  'workouts',
+  'performances',
+  'repMaxes',
+  'paces',
+  'searchTerms',
+] as const;
 type WorkoutRows = { [Table in (typeof WORKOUT_TABLES)[number]]: HistoryTables[Table][] };
 
 /** The fields of a record candidate that its `performances` row has no column for. */
@@ -61,6 +68,16 @@ export function buildWorkoutRows(workout: Workout, getExercise: ExerciseLookup):
         weightKg,
       }));
     }),
+    paces: [...doneSetsByExerciseId].flatMap(([exerciseId, sets]) =>
+      listPaceRecords(sets, getExercise(exerciseId).trackingType).map(({ set, value }) => ({
+        ...key,
+        exerciseId,
+        minDistanceM: getPaceDistanceM(set.distanceM),
+        pace: value,
+        distanceM: set.distanceM ?? 0,
+        durationSec: set.durationSec ?? 0,
+      })),
+    ),
     searchTerms: [...terms].map((term) => ({ ...key, term })),
   };
 }
