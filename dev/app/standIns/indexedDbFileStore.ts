@@ -22,6 +22,8 @@ export const indexedDbFileStore: FileStore = {
     temporaryUris.push(uri);
     return uri;
   },
+  // A page cannot remove an entry from the browser's HTTP cache.
+  deleteCachedImage: () => Promise.resolve(),
   clearTemporaryFiles() {
     for (const uri of temporaryUris.splice(0)) URL.revokeObjectURL(uri);
     return Promise.resolve();

@@ -57,6 +57,10 @@ export const documentFileStore: FileStore = {
     }
     return file.uri;
   },
+  async deleteCachedImage(url) {
+    const path = await Image.getCachePathAsync(url);
+    if (path) new File(`file://${path}`).delete();
+  },
   async clearTemporaryFiles() {
     await Promise.allSettled([Image.clearMemoryCache(), Image.clearDiskCache()]);
     clearDirectory(Paths.cache);

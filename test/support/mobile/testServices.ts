@@ -68,6 +68,7 @@ export function createTestServices(overrides: Partial<AppServices> = {}) {
       listFileNames: async () => [...uriByFileName.keys()],
       readBytes: jest.fn(),
       writeTemporaryText: jest.fn(),
+      deleteCachedImage: jest.fn(async () => {}),
       clearTemporaryFiles: jest.fn(async () => {}),
     },
     shareGateway: { shareFile: jest.fn(async () => {}), shareText: jest.fn(async () => {}) },

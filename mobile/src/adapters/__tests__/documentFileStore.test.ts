@@ -69,3 +69,14 @@ test('clearTemporaryFiles removes exports, picked files and cached images, and k
   expect(clearDiskCache).toHaveBeenCalledTimes(1);
   expect(await documentFileStore.listFileNames()).toEqual(['user-draft.jpg']);
 });
+
+test('deleteCachedImage removes the file that the image cache holds for a URL, if any', async () => {
+  const file = new File(await documentFileStore.writeTemporaryText('cached.jpg', 'pixels'));
+  jest
+    .spyOn(Image, 'getCachePathAsync')
+    .mockImplementation(async (url) => (url === 'cached' ? file.uri.replace('file://', '') : null));
+  await documentFileStore.deleteCachedImage('other');
+  expect(file.exists).toBe(true);
+  await documentFileStore.deleteCachedImage('cached');
+  expect(file.exists).toBe(false);
+});

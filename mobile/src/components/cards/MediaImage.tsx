@@ -3,12 +3,13 @@ import { useQuery } from '@tanstack/react-query';
 import { Image, type ImageProps, type ImageSource } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { getServices } from '../../services/appServices';
+import { buildMediaUrl } from '../../services/mediaUrl';
 import { getSession } from '../../stores/account/accountSession';
 import { useIsOffline } from '../../stores/sync/connectionStore';
 
 interface MediaImageProps extends Pick<
   ImageProps,
-  'accessibilityLabel' | 'contentFit' | 'style' | 'onDisplay' | 'onError'
+  'accessibilityLabel' | 'cachePolicy' | 'contentFit' | 'style' | 'onDisplay' | 'onError'
 > {
   mediaId: string;
   size: MediaSize;
@@ -20,10 +21,9 @@ async function resolveImageSource(mediaId: string, size: MediaSize): Promise<Ima
   const fileUri =
     (await cardSync.findFileUri(mediaId)) ?? (await training.photoFiles.findFileUri(mediaId));
   if (fileUri) return { uri: fileUri };
-  const { buildUrl, getAuthHeaders } = getServices().apiClient;
   return {
-    uri: buildUrl(mediaRoutes.getMedia.path, { params: { mediaId }, query: { size } }),
-    headers: getAuthHeaders(),
+    uri: buildMediaUrl(mediaId, size),
+    headers: getServices().apiClient.getAuthHeaders(),
   };
 }
 

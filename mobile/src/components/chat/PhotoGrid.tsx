@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { defineStyles, radii, spacing } from '../../theme';
-import { MediaImage } from '../cards/MediaImage';
 import { Icon, Row, Touchable } from '../ui';
+import { MessagePhoto } from './MessagePhoto';
 import { QueuedPhoto } from './QueuedPhoto';
 
 const MAX_GRID_WIDTH = 260;
@@ -39,12 +39,7 @@ export function PhotoGrid({
         >
           <Icon name="image" color="textSecondary" />
           {onOpenPhoto ? (
-            <MediaImage
-              accessibilityLabel="Photo"
-              mediaId={mediaId}
-              size="thumbnail"
-              style={StyleSheet.absoluteFill}
-            />
+            <MessagePhoto mediaId={mediaId} size="thumbnail" style={StyleSheet.absoluteFill} />
           ) : (
             <QueuedPhoto mediaId={mediaId} style={StyleSheet.absoluteFill} />
           )}

@@ -5,8 +5,8 @@ import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 import { useAndroidBack } from '../../hooks/ui/useAndroidBack';
 import { useOverlay } from '../../hooks/ui/useOverlay';
 import { defineStyles, layoutStyles, spacing } from '../../theme';
-import { MediaImage } from '../cards/MediaImage';
 import { IconButton, Row, ScreenHeader, Text } from '../ui';
+import { MessagePhoto } from './MessagePhoto';
 import { chatStyles } from './chatLayout';
 
 const MAX_ZOOM_SCALE = 4;
@@ -37,9 +37,8 @@ function ViewerFrame({
   const renderPhoto = (mediaId: string): ReactElement => (
     <View testID="viewer-photo" style={{ width: layout?.width, height: layout?.height }}>
       {(['thumbnail', 'full'] as const).map((size) => (
-        <MediaImage
+        <MessagePhoto
           key={size}
-          accessibilityLabel="Photo"
           mediaId={mediaId}
           size={size}
           contentFit="contain"

@@ -45,6 +45,7 @@ export interface ChatClient {
   setMessagePinned: (messageId: string, isPinned: boolean) => Promise<void>;
   setReaction: (messageId: string, reactionId: string, isActive: boolean) => Promise<void>;
   onMessageChanges: ThreadSync['onChanges'];
+  onThreadSnapshot: ThreadSync['onSnapshot'];
   /** Each part is created on first use, so that start-up does not evaluate it. Do not call them while rendering. */
   getAttachments: () => Attachments;
   getEditQueue: () => EditQueue;
@@ -177,6 +178,7 @@ export function createChatClient({
     setReaction: (messageId, reactionId, isActive) =>
       sendReaction({ messageId, userId, reactionId, isActive }),
     onMessageChanges: threadSync.onChanges,
+    onThreadSnapshot: threadSync.onSnapshot,
     getAttachments,
     getEditQueue,
     getExcerpts,

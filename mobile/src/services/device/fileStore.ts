@@ -17,6 +17,8 @@ export interface FileStore {
   readChunks: (uri: string) => AsyncIterable<Uint8Array>;
   /** Writes a file for `ShareGateway.shareFile`, and returns its URI. */
   writeTemporaryText: (fileName: string, text: string | AsyncIterable<string>) => Promise<string>;
+  /** Removes a downloaded image from the disk cache. Succeeds when it is not there. */
+  deleteCachedImage: (url: string) => Promise<void>;
   /** Deletes exports, picked files, and cached images and responses. Saved files stay. */
   clearTemporaryFiles: () => Promise<void>;
 }

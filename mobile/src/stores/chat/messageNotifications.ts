@@ -1,28 +1,40 @@
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
 import type { Message, Thread } from '@rackmates/core/models/messages';
 import { isAddressedTo } from '@rackmates/core/rules/mentions';
 import { isConversationMessage } from '@rackmates/core/rules/notices';
 import { getThreadType } from '@rackmates/core/rules/threadIds';
+import { getServices } from '../../services/appServices';
 import { describeMessage } from '../../services/chat/messagePreviews';
 import type { PushNotification } from '../../services/device/pushGateway';
 import { isAppInBackground } from '../../utils/appState';
 import type { Unsubscribe } from '../../utils/emitter';
+import { getSession } from '../account/accountSession';
 import { getCurrentUser } from '../account/authStore';
 import { findPublicUser, getCrews } from '../crews/crewsStore';
 import {
+  findNotifiedMessage,
   isMessageHandled,
   listNotifiedMessages,
   markMessagesHandled,
   removeNotifiedMessage,
   saveNotifiedMessage,
 } from '../notifications/notificationLog';
-import { updateNotification, withdrawNotification } from '../notifications/presentation';
+import {
+  trackOperation,
+  updateNotification,
+  withdrawNotification,
+} from '../notifications/presentation';
 import { announcesAttendedChange } from '../planned-workouts/attendedChanges';
 import { getBlockedUserIds } from '../safety/blockedUsersStore';
 import { useNotificationKindsStore } from '../settings/notificationKindsStore';
 import { useChatStore } from './chatStore';
 
 const visibleThreadIds = new Set<string>();
+/** Direct messages that wait for their thread's download, which tells whether it is muted. */
+const deferredMessagesByThreadId = new Map<string, Message[]>();
 
+const getThread = (threadId: string): Thread | undefined =>
+  useChatStore.getState().threadsById[threadId];
 const getNotificationId = (threadId: string): string => `thread:${threadId}`;
 
 /** Such a message is notified despite mute, and by the background task in a crew too. */
@@ -74,10 +86,16 @@ function buildNotification(message: Message, thread: Thread | undefined): PushNo
 
 /** Returns a message's notification at most once. */
 export function createMessageNotification(message: Message): PushNotification | null {
-  const thread = useChatStore.getState().threadsById[message.threadId];
+  const { threadId } = message;
+  const thread = getThread(threadId);
+  if (!thread && getThreadType(threadId) === 'dm') {
+    const earlierMessages = deferredMessagesByThreadId.get(threadId) ?? [];
+    deferredMessagesByThreadId.set(threadId, [...earlierMessages, message]);
+    return null;
+  }
   const notification = isSilenced(message, thread) ? null : buildNotification(message, thread);
   if (!notification) return null;
-  markMessagesHandled(message.threadId, [message.sequence]);
+  markMessagesHandled(threadId, [message.sequence]);
   saveNotifiedMessage(message);
   return notification;
 }
@@ -94,25 +112,65 @@ function isNoLongerUnread(thread: Thread, sequence: number): boolean {
   return isReceived && !thread.unreadSequences.includes(sequence);
 }
 
-function applyEdit(thread: Thread, notified: Pick<Message, 'sequence' | 'editedAt'>): void {
-  const message = thread.messages.findLast(({ sequence }) => sequence === notified.sequence);
-  if (!message || message.editedAt === notified.editedAt) return;
+/** `messages` are current versions of messages of one thread. */
+function applyEdits(messages: readonly Message[]): void {
+  const thread = getThread(messages[0]?.threadId ?? '');
+  const notified = thread && findNotifiedMessage(thread.id);
+  const message = notified && messages.findLast(({ sequence }) => sequence === notified.sequence);
+  if (!message || (message.editedAt ?? 0) <= (notified.editedAt ?? 0)) return;
   saveNotifiedMessage(message);
   const notification = buildNotification(message, thread);
   if (notification) updateNotification(notification);
 }
 
+/** A snapshot holds no change of a message that precedes its page. */
+async function refreshNotifiedMessage(threadId: string): Promise<void> {
+  const sequence = findNotifiedMessage(threadId)?.sequence ?? Infinity;
+  if (sequence >= (getThread(threadId)?.olderCursor ?? 0)) return;
+  const { messages } = await getServices().apiClient.callRoute(messageRoutes.listMessages, {
+    params: { threadId },
+    query: { before: sequence + 1 },
+  });
+  applyEdits(messages);
+}
+
+function notifyDeferredMessages(threadId: string): void {
+  const messages = deferredMessagesByThreadId.get(threadId);
+  const thread = getThread(threadId);
+  if (!messages || !thread) return;
+  deferredMessagesByThreadId.delete(threadId);
+  for (const message of messages) {
+    if (isNoLongerUnread(thread, message.sequence)) continue;
+    const notification = createMessageNotification(
+      thread.messages.find(({ id }) => id === message.id) ?? message,
+    );
+    if (notification) getServices().pushGateway.deliverNotification(notification);
+  }
+}
+
 /** A notification follows its message's edit, and goes when that is deleted, hidden, or read on any device. */
 export function observeNotifiedMessages(): Unsubscribe {
-  return useChatStore.subscribe(({ threadsById }, previous) => {
-    for (const [threadId, notified] of listNotifiedMessages()) {
-      const thread = threadsById[threadId];
-      if (thread === previous.threadsById[threadId]) continue;
-      if (!thread || isNoLongerUnread(thread, notified.sequence))
-        cancelThreadNotifications(threadId);
-      else applyEdit(thread, notified);
-    }
-  });
+  const { onMessageChanges, onThreadSnapshot } = getSession().chatClient;
+  const subscriptions = [
+    useChatStore.subscribe(({ threadsById }, previous) => {
+      for (const [threadId, notified] of listNotifiedMessages()) {
+        const thread = threadsById[threadId];
+        if (thread === previous.threadsById[threadId]) continue;
+        if (!thread || isNoLongerUnread(thread, notified.sequence))
+          cancelThreadNotifications(threadId);
+        else applyEdits(thread.messages);
+      }
+    }),
+    onMessageChanges(applyEdits),
+    onThreadSnapshot((threadId) => {
+      notifyDeferredMessages(threadId);
+      trackOperation(refreshNotifiedMessage(threadId));
+    }),
+  ];
+  return () => {
+    deferredMessagesByThreadId.clear();
+    for (const unsubscribe of subscriptions) unsubscribe();
+  };
 }
 
 /** Keeps message text from staying on the lock screen after sign-out. */

@@ -7,6 +7,7 @@ import {
   createMessageNotification,
   observeNotifiedMessages,
 } from './messageNotifications';
+import { observeStoredPhotos } from './photoCache';
 
 export function startChat(session: AccountSession): void {
   const { pushGateway } = getServices();
@@ -14,6 +15,7 @@ export function startChat(session: AccountSession): void {
   // Unread messages may precede the stored page, so only the server can recount them.
   session.onStop(onBlockedUsersChange(() => void refreshBootstrap().catch(() => undefined)));
   session.onStop(observeNotifiedMessages());
+  session.onStop(observeStoredPhotos());
   session.onStop(cancelMessageNotifications);
   session.onStop(pushGateway.register(createMessageNotification));
 }

@@ -45,6 +45,10 @@ export function listNotifiedMessages(): [threadId: string, NotifiedMessage][] {
   return Object.entries(logStore.getState().notifiedMessagesByThreadId);
 }
 
+export function findNotifiedMessage(threadId: string): NotifiedMessage | undefined {
+  return logStore.getState().notifiedMessagesByThreadId[threadId];
+}
+
 export function saveNotifiedMessage({ threadId, sequence, editedAt }: Message): void {
   const { notifiedMessagesByThreadId: messages } = logStore.getState();
   logStore.setState({

@@ -9,7 +9,8 @@ export const useMessageBannerStore = createAccountStore<{ banner: PushNotificati
 
 const pendingOperations = new Set<Promise<void>>();
 
-function trackOperation(operation: Promise<void>): void {
+/** Makes `waitForNotifications` wait for `operation`. */
+export function trackOperation(operation: Promise<void>): void {
   const result: Promise<void> = operation
     .catch(console.warn)
     .finally(() => pendingOperations.delete(result));
@@ -44,7 +45,7 @@ export function updateNotification(notification: PushNotification): void {
 
 /** Resolves once the system has applied every presentation, update and withdrawal so far. */
 export async function waitForNotifications(): Promise<void> {
-  await Promise.all(pendingOperations);
+  while (pendingOperations.size > 0) await Promise.all(pendingOperations);
 }
 
 export function dismissMessageBanner(): void {
