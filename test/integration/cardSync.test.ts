@@ -7,8 +7,8 @@ import { createCredentials } from '@rackmates/mobile/src/services/credentials';
 import { createOutbox } from '@rackmates/mobile/src/services/outbox/outbox';
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
-import { buildPhoto } from '../factories/images';
 import { buildWorkout } from '../factories/workouts';
+import { createMemoryFileStore } from '../fakes/memoryFileStore';
 import { createMemoryStorage } from '../fakes/memoryStorage';
 import { fetchMedia, getCard, postCard, uploadMedia } from '../support/cards';
 import { startTestServer } from '../support/testServer';
@@ -16,7 +16,6 @@ import { deleteWorkout, saveWorkout } from '../support/workouts';
 
 const server = await startTestServer();
 afterAll(server.close);
-const photo = new Blob([new Uint8Array(await buildPhoto().jpeg().toBuffer())]);
 
 /** A device whose storage and files outlive each `startApp`. */
 async function createDevice() {
@@ -25,14 +24,7 @@ async function createDevice() {
   const card = { id, decoration: EMPTY_DECORATION, updatedAt: 0 };
   const keyValueStorage = createMemoryStorage();
   const files = new Map<string, Blob>();
-  const fileStore = {
-    saveFile: async (fileName: string, uri: string) =>
-      void files.set(fileName, uri === 'photo' ? photo : new Blob([uri])),
-    getFileUri: async (fileName: string) => fileName,
-    getFileBlob: async (fileName: string) => files.get(fileName) ?? null,
-    deleteFile: async (fileName: string) => void files.delete(fileName),
-    listFileNames: async () => [...files.keys()],
-  };
+  const fileStore = createMemoryFileStore(files);
 
   async function startApp(unreachablePath = 'none') {
     const apiClient = createApiClient(server.url, createCredentials(user.token), (url, init) =>
@@ -121,7 +113,12 @@ test('the device keeps the posted selfie, and removes a replaced one and that of
   await cardSync.saveDraftSelfie(card, 'photo');
   const selfieMediaId = await postSelfie(cardSync);
   await outbox.flushQueues();
-  await expect.poll(() => [...files.keys()]).toEqual([expect.stringContaining(selfieMediaId)]);
+  await expect
+    .poll(() => [...files.keys()])
+    .toEqual([
+      expect.stringContaining(`media-${selfieMediaId}`),
+      expect.stringContaining(`selfie-${selfieMediaId}`),
+    ]);
 
   cardSync.deleteCard(card.id);
   await expect.poll(() => files.size).toBe(0);

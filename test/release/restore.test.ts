@@ -1,3 +1,4 @@
+import { EMPTY_DECORATION } from '@rackmates/core/models/cards';
 import { exportRoutes } from '@rackmates/core/models/exports';
 import { importRoutes } from '@rackmates/core/models/imports';
 import { trainingRoutes } from '@rackmates/core/models/training';
@@ -15,7 +16,7 @@ import { TEST_START_TIME } from '../factories/time';
 import { buildCustomExercise, buildSplit, buildSplitDay } from '../factories/training';
 import { buildBlock, buildWorkout } from '../factories/workouts';
 import { deleteAccount, getBootstrap } from '../support/accounts';
-import { deleteCard, getCard, postCard, uploadMedia } from '../support/cards';
+import { deleteCard, fetchMedia, getCard, postCard, uploadMedia } from '../support/cards';
 import { createCrew } from '../support/crews';
 import { importHistory } from '../support/history';
 import { startHistoryDevice, type HistoryDevice } from '../support/historyDevice';
@@ -187,6 +188,56 @@ test('a restore loses no measurement, and no split edit whether it had synced or
     activatedAt: 7,
   });
   expect(await newPhone.readHistory(listMeasurements, 'waist')).toMatchObject([{ value: 85 }]);
+});
+
+test('every selfie and progress photo returns, also after a device without the files went first', async () => {
+  const server = await startRestorableServer();
+  onTestFinished(server.close);
+  const user = await server.createUser();
+  await server.createBackup();
+  const [phone, tablet] = [
+    await startHistoryDevice(server.url, user),
+    await startHistoryDevice(server.url, user),
+  ];
+  const selfieIdsByCardId = new Map<string, string>();
+  for (let ageDays = 1; ageDays <= 12; ageDays += 1) {
+    const { id } = await logWorkout(user, ageDays);
+    const card = { id, decoration: EMPTY_DECORATION, updatedAt: 0 };
+    await phone.cards.saveDraftSelfie(card, 'photo');
+    const { decoration } = phone.cards.store.getState().drafts[id].entity;
+    phone.cards.postCard(card, decoration);
+    await phone.outbox.flushQueues();
+    selfieIdsByCardId.set(id, decoration.selfieMediaId);
+  }
+  const photo = { id: phone.generateId(), date: '2027-01-05', updatedAt: 1 };
+  await phone.training.photoFiles.saveFile('photo', () => undefined, photo.id);
+  phone.training.personalEntities.progressPhoto.saveEntity({ ...photo, revision: 0 });
+  for (const { syncDevice } of [phone, tablet]) await syncDevice();
+
+  await server.restoreBackup();
+  const restartedDevices: HistoryDevice[] = [];
+  for (const { prepareRecovery, disk } of [tablet, phone]) {
+    await prepareRecovery();
+    const restarted = await startHistoryDevice(server.url, user, disk);
+    await restarted.syncDevice();
+    await restarted.syncDevice();
+    restartedDevices.push(restarted);
+  }
+
+  for (const [cardId, selfieMediaId] of selfieIdsByCardId)
+    expect((await getCard(user, cardId)).decoration).toMatchObject({ selfieMediaId });
+  for (const mediaId of [photo.id, ...selfieIdsByCardId.values()])
+    expect((await fetchMedia(server.url, user, mediaId)).status).toBe(200);
+  const [[deletedCardId, deletedSelfieId]] = selfieIdsByCardId;
+  await deleteCard(user, deletedCardId);
+  for (const { syncDevice, outbox, training, fileStore } of restartedDevices) {
+    await syncDevice();
+    expect(outbox.statusStore.getState().items).toEqual([]);
+    expect(training.personalEntities.progressPhoto.getRecords()[photo.id].entity).toMatchObject(
+      photo,
+    );
+    expect((await fileStore.listFileNames()).join()).not.toContain(deletedSelfieId);
+  }
 });
 
 test('the log names each deleted account, so that the operator can delete it again', async () => {

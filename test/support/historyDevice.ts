@@ -14,13 +14,18 @@ import { createTrainingSync } from '@rackmates/mobile/src/services/training/trai
 import { randomUUID } from 'node:crypto';
 import { onTestFinished } from 'vitest';
 import { TEST_START_TIME } from '../factories/time';
+import { createMemoryFileStore } from '../fakes/memoryFileStore';
 import { createMemorySqlite } from '../fakes/memorySqlite';
 import { createMemoryStorage } from '../fakes/memoryStorage';
 import type { TestUser } from './testUser';
 
 /** What survives a restart of the app. */
 export function createDeviceDisk() {
-  return { keyValueStorage: createMemoryStorage(), sqliteDriver: createMemorySqlite() };
+  return {
+    keyValueStorage: createMemoryStorage(),
+    sqliteDriver: createMemorySqlite(),
+    fileStore: createMemoryFileStore(),
+  };
 }
 
 /** Runs the app's sync services without a socket or retries, so that a test controls each download. */
@@ -52,7 +57,6 @@ export async function startHistoryDevice(
     clock: { now: () => TEST_START_TIME },
     getNow: () => TEST_START_TIME,
     generateId: randomUUID,
-    fileStore: { getFileBlob: async () => null, listFileNames: async () => [] },
     storePerformances: () => undefined,
     requestBootstrap: () => undefined,
   };
@@ -98,6 +102,8 @@ export async function startHistoryDevice(
       const bootstrap = await apiClient.callRoute(bootstrapRoutes.getBootstrap);
       setEpoch(bootstrap.databaseEpoch);
       training.applyBootstrap(bootstrap.training);
+      for (const [kind, { entities, revision }] of Object.entries(bootstrap.personalEntities))
+        training.personalEntities[kind].applySnapshot(entities, revision);
       await history.downloadChanges();
       const { error } = history.statusStore.getState();
       if (error) throw error;

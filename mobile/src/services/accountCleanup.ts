@@ -76,9 +76,14 @@ export async function removeSyncedData(
   await Promise.all(listSyncedKeys(storage).map(storage.removeValue));
   // The freed space gives an unsynced entity whose write failed a last chance.
   await closeStorage(account);
-  await deleteFilesExcept(account, [...outbox.listFileNames(), ...draftFileNames]);
-  // Until a recovery has ended, the replica can hold the only copy of a workout.
+  // Until a recovery has ended, the device can hold the only copy of a workout or a selfie.
   const isRecovering = listUnsyncedKeys(storage).includes(getRecordKey(HISTORY_RECOVERY));
+  await deleteFilesExcept(
+    account,
+    isRecovering
+      ? await account.fileStore.listFileNames()
+      : [...outbox.listFileNames(), ...draftFileNames],
+  );
   if (!isRecovering) await account.replica.eraseReplica();
 }
 

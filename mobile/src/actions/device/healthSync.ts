@@ -74,15 +74,19 @@ async function reportMissingPermission({ title }: HealthSession): Promise<void> 
   });
 }
 
+function addPendingWrite(write: PendingWrite): void {
+  usePendingWritesStore.setState(({ writes }) => ({
+    writes: [...writes.filter(({ workoutId }) => workoutId !== write.workoutId), write],
+  }));
+}
+
 function queueWrite({ workoutId, previous, current, origin }: WorkoutChange): void {
   // A workout that is merely downloaded was written by the device that logged it.
   if (!getCurrentUser().healthSync || (origin === 'server' && !previous)) return;
   const session = createHealthSession(current);
   const isUncachedDeletion = !previous && !current;
   if (!isUncachedDeletion && shallow(session, createHealthSession(previous))) return;
-  usePendingWritesStore.setState(({ writes }) => ({
-    writes: [...writes.filter((write) => write.workoutId !== workoutId), { workoutId, session }],
-  }));
+  addPendingWrite({ workoutId, session });
   if (session && origin !== 'server') reportMissingPermission(session).catch(console.warn);
 }
 
@@ -162,7 +166,21 @@ export async function setHealthSyncEnabled(isEnabled: boolean): Promise<void> {
 export function startHealthSync(session: AccountSession): void {
   const flushTask = createRetryingTask(flushWrites, computeRetryDelayMs);
   session.onStop(flushTask.stopRuns);
-  session.onStop(onWorkoutChange(queueWrite));
+  const handledDeletionIds = new Set<string>();
+  session.onStop(
+    onWorkoutChange((change) => {
+      if (!change.current && (change.previous || change.origin === 'device'))
+        handledDeletionIds.add(change.workoutId);
+      queueWrite(change);
+    }),
+  );
+  // The working set does not follow an old workout that another device deletes.
+  session.onStop(
+    session.history.onWorkoutDeleted((workoutId) => {
+      if (getCurrentUser().healthSync && !handledDeletionIds.delete(workoutId))
+        addPendingWrite({ workoutId, session: null });
+    }),
+  );
   session.onStop(
     useWorkoutsStore.subscribe(({ workoutsById, deletedWorkoutIds }, { finishedWorkouts }) => {
       if (!getCurrentUser().healthSync) return;

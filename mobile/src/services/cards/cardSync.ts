@@ -13,6 +13,7 @@ import type { Outbox } from '../outbox/outbox';
 import type { EntityRecords } from '../outbox/types';
 import { createCardKind, createStoryImageKind, type CardChange } from './cardKinds';
 import { createMediaFiles, type MediaFiles, type MediaFilesOptions } from './mediaFiles';
+import { createSelfieArchive } from './selfieArchive';
 
 const RECENT_CARDS_KEY = 'recentCards';
 const MAX_RECENT_CARDS = 10;
@@ -44,6 +45,8 @@ export interface CardSync extends Pick<MediaFiles, 'findFileUri'> {
   /** Drops everything held for the card of a deleted workout. */
   evictCard: (cardId: string) => void;
   saveStoryImage: (card: CardVersion, sourceUri: string) => Promise<void>;
+  /** Deletes the archived selfies that neither a recent card nor one of `usedMediaIds` names. */
+  pruneSelfies: (usedMediaIds: readonly string[]) => Promise<void>;
 }
 
 interface CardSyncOptions extends MediaFilesOptions {
@@ -59,6 +62,7 @@ function setEditTimes(fields: object, editedAt: number): Record<string, number> 
 export function createCardSync(options: CardSyncOptions): CardSync {
   const { apiClient, clock, outbox, storage } = options;
   const mediaFiles = createMediaFiles(options);
+  const selfieArchive = createSelfieArchive(options);
   const store = createStore<CardSyncState>(() => ({
     drafts: {},
     changes: {},
@@ -68,7 +72,16 @@ export function createCardSync(options: CardSyncOptions): CardSync {
   const listRecentSelfieIds = (): string[] =>
     store.getState().recentCards.flatMap(({ decoration }) => decoration.selfieMediaId ?? []);
 
+  async function updateArchive(cardId: string, selfieMediaId?: string | null): Promise<void> {
+    const previousCard = store.getState().recentCards.find(({ id }) => id === cardId);
+    const previousId = previousCard?.decoration.selfieMediaId;
+    if (selfieMediaId === previousId) return;
+    if (selfieMediaId) await selfieArchive.addSelfie(selfieMediaId);
+    if (previousId) await selfieArchive.deleteSelfie(previousId);
+  }
+
   function replaceRecentCard(cardId: string, card: CardState | null): void {
+    updateArchive(cardId, card?.decoration.selfieMediaId).catch(console.warn);
     const otherCards = store.getState().recentCards.filter(({ id }) => id !== cardId);
     const recentCards = card ? [card, ...otherCards].slice(0, MAX_RECENT_CARDS) : otherCards;
     store.setState({ recentCards });
@@ -161,6 +174,8 @@ export function createCardSync(options: CardSyncOptions): CardSync {
       for (const collection of [storyImages, changes, drafts]) collection.removeEntity(cardId);
       replaceRecentCard(cardId, null);
     },
+    pruneSelfies: (usedMediaIds) =>
+      selfieArchive.deleteSelfiesExcept(() => [...usedMediaIds, ...listRecentSelfieIds()]),
     saveStoryImage: ({ id, updatedAt }, sourceUri) =>
       mediaFiles.saveFile(sourceUri, (mediaId) =>
         storyImages.saveEntity({ id, mediaId, cardUpdatedAt: updatedAt }),

@@ -4,6 +4,7 @@ import {
   type ChangeQuery,
 } from '@rackmates/core/models/changeFeeds';
 import { hasUnknownValue } from '@rackmates/core/models/unknownValues';
+import { isTombstone } from '@rackmates/core/rules/tombstones';
 import type { ApiClient } from '../apiClient';
 import { APP_VERSION } from '../appVersion';
 import type { HistoryOperation, HistoryReplica } from './historyReplica';
@@ -16,7 +17,9 @@ type FetchPage = (
   apiClient: ApiClient,
   query: ChangeQuery,
   epoch: string,
-) => Promise<ChangePage<unknown> & { storeItems: HistoryOperation<boolean> }>;
+) => Promise<
+  ChangePage<unknown> & { storeItems: HistoryOperation<boolean>; deletedWorkoutIds?: string[] }
+>;
 
 function storeCopies<Kind extends HistoryKind>(
   context: HistoryContext,
@@ -37,6 +40,9 @@ const PAGE_FETCHERS = {
     const isFirstDownloadComplete = query.afterRevision === 0 && !page.nextCursor;
     return {
       ...page,
+      deletedWorkoutIds: page.items.flatMap((item) =>
+        isTombstone(item) && !item.importId ? item.id : [],
+      ),
       async storeItems(context) {
         await storeCopies(context, 'import', imports, epoch);
         const hasChanges = await storeCopies(context, 'workout', page.items, epoch);
@@ -109,11 +115,13 @@ export async function downloadPage(
   apiClient: ApiClient,
   kind: FeedKind,
   epoch: string,
+  reportDeletion: (workoutId: string) => void,
 ): Promise<boolean> {
   const feed = await replica.runRead((context) => readFeed(context, kind, epoch));
   const query = { afterRevision: feed.revision ?? 0, cursor: feed.cursor ?? undefined };
   const page = await PAGE_FETCHERS[kind](apiClient, query, epoch);
   const nextFeed = advanceFeed(feed, page);
+  if (feed.revision !== null) page.deletedWorkoutIds?.forEach((id) => reportDeletion(id));
   await replica.runWrite(async (context) => {
     const { revision, cursor } = await readFeed(context, kind, epoch);
     // The database was emptied during the request, which also started another download.

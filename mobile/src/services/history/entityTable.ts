@@ -153,3 +153,12 @@ export async function listUnconfirmedIds(
   const rows = await selectRange('<').unionAll(selectRange('>')).orderBy('startedAt').execute();
   return rows.filter((row) => !kind || row.kind === kind).map(({ id }) => id);
 }
+
+export async function listSelfieIds(database: HistoryDatabase): Promise<string[]> {
+  const rows = await database
+    .selectFrom('entities')
+    .select(sql<string | null>`json_extract(synced, '$.decoration.selfieMediaId')`.as('mediaId'))
+    .where('kind', '=', 'card')
+    .execute();
+  return rows.flatMap(({ mediaId }) => mediaId ?? []);
+}

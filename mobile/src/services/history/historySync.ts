@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { coalesceRuns } from '../../utils/coalesceRuns';
+import { createEmitter, type Subscribe } from '../../utils/emitter';
 import type { MediaFilesOptions } from '../cards/mediaFiles';
 import { NetworkError } from '../networkError';
 import type { Outbox } from '../outbox/outbox';
@@ -10,7 +11,7 @@ import type { SocketClient } from '../socketClient';
 import { getExerciseReference } from '../training/entityKinds';
 import { downloadPage, FEED_KINDS, readFeed } from './changeFeeds';
 import type { DatabaseFileOptions } from './databaseFile';
-import { listUnconfirmedIds } from './entityTable';
+import { listSelfieIds, listUnconfirmedIds } from './entityTable';
 import { recoverHistory } from './historyRecovery';
 import { createHistoryReplica, type HistoryReplica } from './historyReplica';
 import type { HistoryContext } from './historyWriter';
@@ -34,6 +35,8 @@ export interface HistorySync {
   statusStore: StoreApi<DownloadStatus>;
   /** Resolves when the replica is up to date or an attempt has failed, which is then retried. */
   downloadChanges: () => Promise<void>;
+  /** Reports each logged workout, of any age, that was deleted since the previous download. */
+  onWorkoutDeleted: Subscribe<string>;
   stopSync: () => Promise<void>;
 }
 
@@ -72,6 +75,7 @@ export function createHistorySync(options: HistorySyncOptions): HistorySync {
   const { userId, apiClient, socketClient, outbox, training, getEpoch, getRetryDelayMs } = options;
   const replica = createHistoryReplica(options);
   const statusStore = createStore(() => INITIAL_DOWNLOAD_STATUS);
+  const deletionEvents = createEmitter<string>();
   connectLocalSources(replica, options);
 
   async function publishProgress(): Promise<void> {
@@ -84,11 +88,21 @@ export function createHistorySync(options: HistorySyncOptions): HistorySync {
       throw new NetworkError('The databaseEpoch is unknown before the first bootstrap');
     for (const kind of FEED_KINDS) {
       for (let hasNextPage = true; hasNextPage;) {
-        hasNextPage = await downloadPage(replica, apiClient, kind, getEpoch());
+        hasNextPage = await downloadPage(replica, apiClient, kind, getEpoch(), deletionEvents.emit);
         statusStore.setState({ error: null });
         await publishProgress();
       }
     }
+  }
+
+  let prunedCardRevision: number | null = null;
+  async function pruneSelfies(): Promise<void> {
+    const { revision } = await replica.runRead((context) => readFeed(context, 'card', getEpoch()));
+    if (revision === prunedCardRevision) return;
+    await options.cards.pruneSelfies(
+      await replica.runRead(({ database }) => listSelfieIds(database)),
+    );
+    prunedCardRevision = revision;
   }
 
   // A download skips unconfirmed entities, so it must not run while an upload confirms one.
@@ -97,7 +111,7 @@ export function createHistorySync(options: HistorySyncOptions): HistorySync {
     await downloadFeeds();
     const epoch = getEpoch();
     const ids = await replica.runRead(({ database }) => listUnconfirmedIds(database, epoch));
-    if (ids.length === 0) return;
+    if (ids.length === 0) return pruneSelfies().catch(console.warn);
     const { id } = HISTORY_RECOVERY;
     if (isRecoveryDue) await recoverHistory({ ...options, replica, epoch, downloadFeeds });
     else if (!recoveries.getRecords()[id]) recoveries.saveEntity({ id });
@@ -141,6 +155,7 @@ export function createHistorySync(options: HistorySyncOptions): HistorySync {
     measurements: createMeasurementQueue(replica, options),
     statusStore,
     downloadChanges: task.runNow,
+    onWorkoutDeleted: deletionEvents.subscribe,
     stopSync() {
       task.stopRuns();
       for (const unsubscribe of subscriptions) unsubscribe();

@@ -6,7 +6,8 @@ import { measurementRoutes } from '@rackmates/core/models/measurements';
 import { trainingRoutes } from '@rackmates/core/models/training';
 import { createTombstone } from '@rackmates/core/rules/tombstones';
 import type { Workout } from '@rackmates/core/models/workouts';
-import { createMediaFiles, type MediaFilesOptions } from '../cards/mediaFiles';
+import type { MediaFilesOptions } from '../cards/mediaFiles';
+import { createSelfieArchive } from '../cards/selfieArchive';
 import { isPermanentError } from '../outbox/entityCollection';
 import { ignoreNotFound } from '../requestErrors';
 import type { TrainingSync } from '../training/trainingSync';
@@ -47,15 +48,21 @@ async function sendCard(
   const { callRoute } = options.apiClient;
   const params = { cardId: id };
   if (status === 'deleted') return callRoute(cardRoutes.deleteCard, { params });
-  const postCard = (selfieMediaId: string | null): Promise<CardState> =>
+  const postCard = (selfieMediaId: string | null, editedAt = updatedAt): Promise<CardState> =>
     callRoute(cardRoutes.postCard, {
       params,
-      body: { decoration: { ...decoration, selfieMediaId }, updatedAt, revision, isBaseLost: true },
+      body: {
+        decoration: { ...decoration, selfieMediaId },
+        updatedAt: editedAt,
+        revision,
+        isBaseLost: true,
+      },
     });
   if (!decoration.selfieMediaId) return postCard(null);
-  await createMediaFiles(options).uploadFile(decoration.selfieMediaId);
-  // The device keeps only its latest selfies, so an older one may exist nowhere.
-  return (await postCard(decoration.selfieMediaId).catch(ignoreNotFound)) ?? postCard(null);
+  await createSelfieArchive(options).uploadFile(decoration.selfieMediaId);
+  const card = await postCard(decoration.selfieMediaId).catch(ignoreNotFound);
+  // Another device may have the selfie. The earlier time lets its copy replace this one.
+  return card ?? postCard(null, Math.max(0, updatedAt - 1));
 }
 
 /** Without a revision, the server's next version replaces it. */

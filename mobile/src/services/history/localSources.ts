@@ -15,7 +15,7 @@ type WorkoutVersion = EntitiesByKind['workout'];
 
 export interface LocalSources {
   training: Pick<TrainingSync, 'customExercises' | 'workouts'>;
-  cards: Pick<CardSync, 'store'>;
+  cards: Pick<CardSync, 'store' | 'pruneSelfies'>;
   /** The server database that the synced entities of `training` and `cards` came from. */
   getEpoch: () => string;
 }

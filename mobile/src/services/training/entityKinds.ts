@@ -12,7 +12,7 @@ import type { PersonalEntityKind } from '@rackmates/core/models/personalEntityKi
 import { editTimesSchema, type Edited } from '@rackmates/core/models/primitives';
 import { splitSchema, type Split } from '@rackmates/core/models/splits';
 import { tombstoneSchema, trainingRoutes, type Tombstone } from '@rackmates/core/models/training';
-import { isTombstone } from '@rackmates/core/rules/tombstones';
+import { createTombstone, isTombstone } from '@rackmates/core/rules/tombstones';
 import { recordEdits, type Versioned } from '@rackmates/core/rules/fieldMerge';
 import { listExerciseIds } from '@rackmates/core/rules/programmes';
 import { z } from 'zod';
@@ -20,6 +20,7 @@ import type { ApiClient } from '../apiClient';
 import type { MediaFiles } from '../cards/mediaFiles';
 import type { ReplicaKind } from '../outbox/replica';
 import type { EntityRecord, EntityReference } from '../outbox/types';
+import { ignoreNotFound } from '../requestErrors';
 
 const CUSTOM_EXERCISE_KIND = 'customExercise';
 
@@ -116,7 +117,13 @@ export function createPersonalEntityKind(
       if (isTombstone(entity)) return callRoute(deleteRoute, { params });
       // The upload is part of every attempt, because the server removes one that nothing refers to.
       if (hasImage) await photoFiles.uploadFile(entity.id);
-      return callRoute(saveRoute, { params, body: entity });
+      const sendCopy = () => callRoute(saveRoute, { params, body: entity });
+      if (!hasImage || entity.revision === 0 || (await photoFiles.findFileUri(entity.id)))
+        return sendCopy();
+      // After a restore only the device with the file can return it. Any revision replaces this tombstone.
+      return (
+        (await sendCopy().catch(ignoreNotFound)) ?? createTombstone({ ...params, revision: 0 })
+      );
     },
   };
 }

@@ -1,3 +1,4 @@
+import { changeFeedRoutes } from '@rackmates/core/models/changeFeeds';
 import { ApiError } from '@rackmates/core/models/errors';
 import { randomUUID } from 'node:crypto';
 import {
@@ -8,6 +9,8 @@ import { buildUser } from '../../../../../test/factories/users';
 import { buildWorkout } from '../../../../../test/factories/workouts';
 import { createMemoryStorage } from '../../../../../test/fakes/memoryStorage';
 import { openTestAccount } from '../../../../../test/support/mobile/testAccount';
+import { encodeStoredValue } from '../../../services/storageFormat';
+import { getSession } from '../../../stores/account/accountSession';
 import { getCurrentUser } from '../../../stores/account/authStore';
 import { closeDialog, useDialogStore } from '../../../stores/overlays/dialogStore';
 import { useToastStore } from '../../../stores/overlays/toastStore';
@@ -110,4 +113,32 @@ test('Finish after the permission was withdrawn shows a notice, whose action wri
   useHealthRecorder.setState({ isPermitted: true });
   action.onPress();
   expect(await readRecorder()).toEqual({ titles: ['Push day'], writeCount: 1 });
+});
+
+test('an old workout that another device deleted loses its record with the next download', async () => {
+  const keyValueStorage = createMemoryStorage();
+  await keyValueStorage.setItem(`${user.id}:databaseEpoch`, encodeStoredValue(randomUUID()));
+  const { services } = await openTestAccount({ keyValueStorage }, user);
+  const workoutId = randomUUID();
+  await recordingHealthStore.saveSession({
+    workoutId,
+    title: 'Old',
+    startedAt: 1,
+    endedAt: 2,
+    version: 1,
+  });
+  const workoutChanges: object[] = [];
+  services.apiClient.callRoute = async (route) => ({
+    items: route === changeFeedRoutes.listWorkoutChanges ? workoutChanges : [],
+    imports: [],
+    revision: 1 + workoutChanges.length,
+    nextCursor: null,
+    remainingCount: 0,
+  });
+  await getSession().history.downloadChanges();
+  expect((await readRecorder()).titles).toEqual(['Old']);
+
+  workoutChanges.push({ id: workoutId, isDeleted: true, importId: null, revision: 2 });
+  await getSession().history.downloadChanges();
+  expect((await readRecorder()).titles).toEqual([]);
 });
