@@ -1,19 +1,22 @@
 import { collectExportContents } from '@rackmates/core/import/account/exportContents';
 import { exportRoutes } from '@rackmates/core/models/exports';
 import { importRoutes } from '@rackmates/core/models/imports';
+import { createTombstone } from '@rackmates/core/rules/tombstones';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
 import { importAccount } from '@rackmates/mobile/src/services/accountImport/accountImport';
 import { readExportEntries } from '@rackmates/mobile/src/services/accountImport/exportReader';
 import { generateJsonExport } from '@rackmates/mobile/src/services/jsonExport';
+import { listUnsyncedRows } from '@rackmates/mobile/src/services/unsyncedRows';
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { afterAll, expect, test } from 'vitest';
+import { buildGoal, buildMeasurement } from '../factories/body';
 import { TEST_START_TIME } from '../factories/time';
-import { buildCustomExercise } from '../factories/training';
+import { buildCustomExercise, buildSplit } from '../factories/training';
 import { buildWorkout } from '../factories/workouts';
 import { getBootstrap } from '../support/accounts';
-import { saveGoal } from '../support/body';
+import { addProgressPhoto, getMeasurementValues, saveGoal, saveMeasurement } from '../support/body';
 import { startHistoryDevice } from '../support/historyDevice';
 import { startTestServer } from '../support/testServer';
 import type { TestUser } from '../support/testUser';
@@ -35,14 +38,13 @@ afterAll(() => server.close());
 const scenario = await createScenario(await createScenarioCrew(server));
 const { author } = scenario.users;
 await saveGoal(author, { exerciseId: scenario.exercise.id, targetValue: 70 });
-let exportText = '';
-for await (const piece of generateJsonExport({
-  apiClient: author,
-  now: TEST_START_TIME,
-  unsyncedWorkouts: [],
-  deletedWorkoutIds: [],
-}))
-  exportText += piece;
+
+async function exportAccount(apiClient: TestUser, unsyncedChanges = {}): Promise<string> {
+  const context = { apiClient, now: TEST_START_TIME, unsyncedWorkouts: [], deletedWorkoutIds: [] };
+  return (await Array.fromAsync(generateJsonExport({ ...context, ...unsyncedChanges }))).join('');
+}
+
+const exportText = await exportAccount(author);
 const firstVersionText = await readFile(
   new URL('../fixtures/exports/1.0.0.json', import.meta.url),
   'utf8',
@@ -66,9 +68,14 @@ async function importText(user: TestUser, text: string, importId = randomUUID())
     importId,
     fileName: 'export.json',
     assertActive: () => undefined,
-    addPhoto: async (_, jpegBase64: string) => void images.push(Buffer.from(jpegBase64, 'base64')),
+    async addPhoto(photo, jpegBase64: string) {
+      images.push(Buffer.from(jpegBase64, 'base64'));
+      await device.training.photoFiles.saveFile('photo', () => undefined, photo.id);
+      device.training.personalEntities.progressPhoto.saveEntity(photo);
+    },
   };
   const addedCount = await importAccount(options, contents, readEntries(text));
+  device.history.measurements.saveChanges(contents.measurements);
   await device.syncDevice();
   expect(device.outbox.statusStore.getState().items).toEqual([]);
   return { addedCount, contents, images };
@@ -142,6 +149,125 @@ test("version 1.0.0's export imports, and imports again after an undo", async ()
   expect(listNames(training.splits.splits)).toEqual(listNames(expected.splits));
   expect(listNames(training.customExercises)).toEqual(listNames(expected.customExercises));
   expect(training.exercisePreferences).toHaveLength(expected.exercisePreferences.length);
+});
+
+test('an undo removes what the import added and nothing else, and the file then imports whole again', async () => {
+  const user = await server.createUser();
+  await saveGoal(user, { targetValue: 333 });
+  // As if from an earlier import, on a date that the file also has.
+  await saveMeasurement(user, { metric: 'waist', value: 99, updatedAt: 0 });
+  async function summarizeAccount() {
+    const { training, personalEntities } = await getBootstrap(user);
+    return {
+      workoutCount: (await listWorkouts(user)).length,
+      splitCount: training.splits.splits.length,
+      exerciseCount: training.customExercises.filter(({ isArchived }) => !isArchived).length,
+      pinnedNotes: training.exercisePreferences.flatMap(({ pinnedNote }) => pinnedNote ?? []),
+      gymCount: personalEntities.gym.entities.length,
+      photoCount: personalEntities.progressPhoto.entities.length,
+      goalTargets: personalEntities.goal.entities.map(({ targetValue }) => targetValue).sort(),
+      measurements: await getMeasurementValues(user),
+    };
+  }
+  const file = JSON.parse(exportText);
+  file.bodyMeasurements.push({ metric: 'neck', date: '2027-01-02', value: 40 });
+  const before = await summarizeAccount();
+
+  for (const importId of [randomUUID(), randomUUID()]) {
+    await importText(user, JSON.stringify(file), importId);
+    await importText(user, JSON.stringify(file));
+    expect(await summarizeAccount()).toMatchObject({
+      workoutCount: 3,
+      splitCount: 2,
+      exerciseCount: 2,
+      pinnedNotes: [PRIVATE_TEXT],
+      gymCount: 1,
+      photoCount: 1,
+      measurements: { 'neck:2027-01-02': 40, 'waist:2027-01-06': 99 },
+    });
+    await user.callRoute(importRoutes.undoImport, { params: { importId } });
+    expect(await summarizeAccount()).toEqual(before);
+    expect(await user.callRoute(importRoutes.listImports)).toEqual([]);
+  }
+});
+
+test("an import without workouts can be undone, which spares another user's entities that it names", async () => {
+  const { training, personalEntities } = await getBootstrap(author);
+  const entities = [
+    { kind: 'split', id: training.splits.splits[0].id },
+    { kind: 'gym', id: personalEntities.gym.entities[0].id },
+  ];
+  const additions = {
+    exerciseIds: [scenario.exercise.id],
+    preferenceIds: [],
+    entities,
+    measurements: [],
+  };
+  const user = await server.createUser();
+  const params = { importId: randomUUID() };
+  const body = { fileName: 'export.json', source: 'rackmates', workouts: [], additions };
+  await user.callRoute(importRoutes.restoreWorkouts, { params, body });
+  expect(await user.callRoute(importRoutes.listImports)).toMatchObject([{ additionCount: 3 }]);
+  await user.callRoute(importRoutes.undoImport, { params });
+  expect(await user.callRoute(importRoutes.listImports)).toEqual([]);
+  expect(await getBootstrap(author)).toMatchObject({ training, personalEntities });
+});
+
+test('an export holds the additions, edits and deletions that have not synced', async () => {
+  const user = await server.createUser({ bodyweightKg: null });
+  const [editedGoal, deletedPhoto] = [await saveGoal(user), await addProgressPhoto(user)];
+  await saveMeasurement(
+    user,
+    { metric: 'waist', value: 80 },
+    { metric: 'neck', value: 40 },
+    { metric: 'hips', value: 95 },
+  );
+  const { training, history, fileStore, network, syncDevice } = await startHistoryDevice(
+    server.url,
+    user,
+  );
+  await syncDevice();
+  network.remainingRequestCount = 0;
+  const { goal, progressPhoto } = training.personalEntities;
+  const updatedAt = TEST_START_TIME + 1;
+  goal.saveEntity({ ...editedGoal, targetValue: 150, updatedAt });
+  goal.saveEntity(buildGoal({ targetValue: 160 }));
+  progressPhoto.saveEntity(createTombstone(deletedPhoto));
+  const photo = { id: randomUUID(), date: '2027-01-05', updatedAt, revision: 0 };
+  await training.photoFiles.saveFile('photo', () => progressPhoto.saveEntity(photo), photo.id);
+  training.splits.saveEntity(buildSplit({ name: 'Unsynced' }));
+  history.measurements.saveChanges(
+    [
+      { metric: 'bodyweight', value: 82 },
+      { metric: 'waist', value: 79, updatedAt },
+      { metric: 'neck', value: null, updatedAt },
+      { metric: 'hips', value: 99, updatedAt: 1 },
+    ].map(buildMeasurement),
+  );
+
+  const unsyncedRows = listUnsyncedRows({
+    training,
+    fileStore,
+    measurements: history.measurements,
+  });
+  const text = await exportAccount(user, { unsyncedRows, unsyncedProfile: { unit: 'lb' } });
+  const { contents, images } = await importText(await server.createUser(), text);
+  expect(contents).toMatchObject({
+    user: { unit: 'lb' },
+    splits: [{ name: 'Unsynced' }],
+    imageCount: 1,
+    personalEntities: {
+      goal: [{ targetValue: 150 }, { targetValue: 160 }],
+      progressPhoto: [photo],
+    },
+    measurements: [
+      { metric: 'bodyweight', value: 82 },
+      { metric: 'hips', value: 95 },
+      { metric: 'waist', value: 79 },
+    ],
+  });
+  const bytes = await fileStore.readBytes(training.photoFiles.getFileName(photo.id));
+  expect(images.map((image) => image.equals(bytes))).toEqual([true]);
 });
 
 test('a custom exercise that the user already has is reused, and leaves the archive', async () => {

@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { defineRoute, emptyResponseSchema } from './api';
 import { customExerciseDraftSchema, exerciseIdSchema } from './exercises';
 import { MAX_BLOCKS_PER_WORKOUT, MAX_CUSTOM_EXERCISES, MAX_SETS_PER_WORKOUT } from './limits';
+import { metricSchema } from './measurements';
+import { PERSONAL_ENTITY_KINDS } from './personalEntityKinds';
 import {
   createIntegerSchema,
   idSchema,
@@ -10,10 +12,12 @@ import {
   timestampSchema,
 } from './primitives';
 import { withFallback } from './tolerantParsing';
+import { userSchema } from './users';
 import { setEntrySchema, workoutBlockSchema, workoutSchema } from './workouts';
 
 export const MAX_WORKOUTS_PER_BATCH = 250;
 const MAX_WEIGH_IN_DATES = 30_000;
+const MAX_ADDED_IDS = 5000;
 
 const historySourceSchema = withFallback(
   z.enum([
@@ -78,7 +82,39 @@ const importBatchSchema = importHeaderSchema.extend({
 });
 export type ImportBatch = z.infer<typeof importBatchSchema>;
 
+const importedSettingsSchema = userSchema.pick({
+  unit: true,
+  restDefaultSec: true,
+  rankStandard: true,
+});
+export type ImportedSettings = z.infer<typeof importedSettingsSchema>;
+
+/** The client applies `imported`, and returns to `previous` when it undoes the import. */
+const settingsChangeSchema = z.object({
+  previous: importedSettingsSchema,
+  imported: importedSettingsSchema,
+});
+
+/** What the client adds with a JSON export's workouts. The server removes it with them. */
+const importAdditionsSchema = z.object({
+  exerciseIds: z.array(idSchema).max(MAX_ADDED_IDS),
+  preferenceIds: z.array(exerciseIdSchema).max(MAX_ADDED_IDS),
+  entities: z
+    .array(z.object({ kind: z.enum(['split', ...PERSONAL_ENTITY_KINDS]), id: idSchema }))
+    .max(MAX_ADDED_IDS),
+  /** The server leaves out the dates that already have a value. */
+  measurements: z
+    .array(
+      z.object({ metric: metricSchema, dates: z.array(localDateSchema).max(MAX_WEIGH_IN_DATES) }),
+    )
+    .max(metricSchema.options.length),
+  settings: settingsChangeSchema.optional(),
+});
+export type ImportAdditions = z.infer<typeof importAdditionsSchema>;
+
 const restoredBatchSchema = importHeaderSchema.extend({
+  /** The first that an import receives is kept. */
+  additions: importAdditionsSchema.optional(),
   workouts: z
     .array(workoutSchema.refine(({ status }) => status === 'finished', 'must be finished'))
     .max(MAX_WORKOUTS_PER_BATCH),
@@ -90,9 +126,15 @@ const historyImportSchema = importHeaderSchema.extend({
   /** The workouts that the import has added, duplicates excluded. */
   workoutCount: z.number().int(),
   weighInDates: weighInDatesSchema,
+  /** The splits, measurements and other items that came with a JSON export. */
+  additionCount: z.number().int().optional(),
+  settings: settingsChangeSchema.optional(),
   createdAt: timestampSchema,
 });
 export type HistoryImport = z.infer<typeof historyImportSchema>;
+
+const undoneEntitiesSchema = z.object({ ids: z.array(idSchema), exerciseIds: z.array(idSchema) });
+export type UndoneEntities = z.infer<typeof undoneEntitiesSchema>;
 
 const importParamsSchema = z.object({ importId: idSchema });
 
@@ -102,6 +144,12 @@ export const importRoutes = {
     path: '/v1/imports',
     summary: 'List the latest history imports that can be undone',
     response: z.array(historyImportSchema),
+  }),
+  listUndoneEntities: defineRoute({
+    method: 'GET',
+    path: '/v1/imports/undone-entities',
+    summary: 'List the entities that undone imports deleted, and the exercises that they archived',
+    response: undoneEntitiesSchema,
   }),
   importBatch: defineRoute({
     method: 'POST',
@@ -124,7 +172,7 @@ export const importRoutes = {
   undoImport: defineRoute({
     method: 'DELETE',
     path: '/v1/imports/:importId',
-    summary: 'Remove the workouts of an import',
+    summary: 'Remove what an import added',
     workload: 'bulk',
     params: importParamsSchema,
     response: emptyResponseSchema,

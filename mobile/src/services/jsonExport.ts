@@ -1,4 +1,9 @@
-import { EXPORT_FORMAT_VERSION, exportRoutes } from '@rackmates/core/models/exports';
+import type { ProfileChanges } from '@rackmates/core/models/accounts';
+import {
+  EXPORT_FORMAT_VERSION,
+  exportRoutes,
+  type ExportedRow,
+} from '@rackmates/core/models/exports';
 import type { Page } from '@rackmates/core/models/pages';
 import { serializeForServer } from '@rackmates/core/models/unknownValues';
 import type { Workout } from '@rackmates/core/models/workouts';
@@ -7,6 +12,7 @@ import { JSONParser } from '@streamparser/json';
 import type { ApiClient } from './apiClient';
 import { retryWhileBusy } from './backoff';
 import { NetworkError } from './networkError';
+import type { UnsyncedRow } from './unsyncedRows';
 
 export interface JsonExportContext {
   apiClient: Pick<ApiClient, 'callRoute' | 'openStream'>;
@@ -14,6 +20,8 @@ export interface JsonExportContext {
   /** Changes that the server has not received yet. */
   unsyncedWorkouts: readonly Workout[];
   deletedWorkoutIds: readonly string[];
+  unsyncedRows?: readonly UnsyncedRow[];
+  unsyncedProfile?: ProfileChanges;
 }
 
 async function* fetchPages<Item>(
@@ -44,35 +52,67 @@ async function* fetchWorkouts(context: JsonExportContext): AsyncGenerator<Workou
   yield laterWorkouts;
 }
 
-/** Rewrites the server's `{ user, sections }` row by row, as members of the file's root object. */
-async function* generateAccountMembers({ apiClient }: JsonExportContext): AsyncGenerator<string> {
+type AccountPart = { user: object } | { section: string; row: ExportedRow | null };
+
+/** Parses the server's `{ user, sections }` as it arrives. A `row` of `null` ends its section. */
+async function* fetchAccountParts({ apiClient }: JsonExportContext): AsyncGenerator<AccountPart[]> {
   const parser = new JSONParser({ paths: ['$.user', '$.sections.*', '$.sections.*.*'] });
-  const pieces: string[] = [];
-  let isInsideSection = false;
-  const openSection = (name: unknown): string => `,\n${JSON.stringify(name)}:[`;
+  const parts: AccountPart[] = [];
   parser.onValue = ({ key, value, parent, stack }) => {
     if (Array.isArray(parent)) {
-      pieces.push(
-        isInsideSection ? ',' : openSection(stack.at(-1)?.key),
-        '\n',
-        JSON.stringify(value),
-      );
-      isInsideSection = true;
+      parts.push({ section: String(stack.at(-1)?.key), row: value as ExportedRow });
       // The parser would keep every row until the section ends.
       parent.pop();
-    } else if (Array.isArray(value)) {
-      pieces.push(isInsideSection ? '' : openSection(key), ']');
-      isInsideSection = false;
     } else {
-      pieces.push(`,\n"user":${JSON.stringify(value)}`);
+      parts.push(
+        Array.isArray(value) ? { section: String(key), row: null } : { user: value as object },
+      );
     }
   };
   const route = exportRoutes.exportAccount;
   for await (const bytes of await retryWhileBusy(() => apiClient.openStream(route))) {
     parser.write(bytes);
-    yield pieces.splice(0).join('');
+    yield parts.splice(0);
   }
   if (!parser.isEnded) throw new NetworkError(`${route.path} ended before its JSON did`);
+}
+
+const formatRow = (row: ExportedRow, index: number): string =>
+  `${index === 0 ? '' : ','}\n${JSON.stringify(row)}`;
+
+/** Yields the account with the unsynced changes on top, as members of the file's root object. */
+async function* generateAccountMembers(context: JsonExportContext): AsyncGenerator<string> {
+  const { unsyncedRows = [], unsyncedProfile } = context;
+  let openSection: { changes: UnsyncedRow[]; rowCount: number } | null = null;
+  for await (const parts of fetchAccountParts(context)) {
+    const pieces: string[] = [];
+    for (const part of parts) {
+      if ('user' in part) {
+        pieces.push(`,\n"user":${JSON.stringify({ ...part.user, ...unsyncedProfile })}`);
+        continue;
+      }
+      if (!openSection) pieces.push(`,\n${JSON.stringify(part.section)}:[`);
+      openSection ??= {
+        changes: unsyncedRows.filter(({ section }) => section === part.section),
+        rowCount: 0,
+      };
+      const stored = part.row ?? undefined;
+      const changes = openSection.changes.filter(
+        ({ key }) => !stored || Object.keys(key).every((column) => stored[column] === key[column]),
+      );
+      if (stored && changes.length === 0) pieces.push(formatRow(stored, openSection.rowCount++));
+      for (const change of changes) {
+        openSection.changes.splice(openSection.changes.indexOf(change), 1);
+        const row = await change.buildRow(stored);
+        // A row can hold an image, so each is written before the next is read.
+        if (row) yield pieces.splice(0).join('') + formatRow(row, openSection.rowCount++);
+      }
+      if (stored) continue;
+      pieces.push(']');
+      openSection = null;
+    }
+    yield pieces.join('');
+  }
 }
 
 /** Yields the text of the file in pieces, so that its size is not limited by the phone's memory. */

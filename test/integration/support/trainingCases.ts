@@ -206,6 +206,7 @@ export const TRAINING_CASES = [
   })),
 
   defineCase(importRoutes.listImports, SIGNED_IN),
+  defineCase(importRoutes.listUndoneEntities, SIGNED_IN),
   defineCase(importRoutes.importBatch, SIGNED_IN, () => ({
     params: { importId: randomUUID() },
     // A new start time keeps the workout from being skipped as a duplicate.

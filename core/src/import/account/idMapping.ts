@@ -13,11 +13,13 @@ export type MapId = (id: string) => string;
 /**
  * XOR with both user ids gives an entity one id per account, through whichever exports it arrives,
  * so a repeated import finds its earlier copies. An exercise that the user already has is reused.
+ * An id in `undoneIds` is a tombstone that an undo left, so the next in a fixed sequence replaces it.
  */
 export function createIdMapping(
   { user, customExercises }: ExportContents,
   userId: string,
   ownExercises: readonly CustomExercise[],
+  undoneIds: ReadonlySet<string> = new Set(),
 ): MapId {
   const mask = xorIds(user.id, userId);
   const getKey = ({ name, trackingType }: CustomExercise): string => `${trackingType} ${name}`;
@@ -31,7 +33,9 @@ export function createIdMapping(
       .filter(({ id }) => !ownIds.has(xorIds(id, mask)))
       .map((exercise) => [exercise.id, ownIdsByKey.get(getKey(exercise))]),
   );
-  return (id) => reusedIds.get(id) ?? (idSchema.safeParse(id).success ? xorIds(id, mask) : id);
+  const skipUndoneIds: MapId = (id) => (undoneIds.has(id) ? skipUndoneIds(deriveId(id)) : id);
+  return (id) =>
+    reusedIds.get(id) ?? (idSchema.safeParse(id).success ? skipUndoneIds(xorIds(id, mask)) : id);
 }
 
 function mapIdFields<Value>(value: Value, mapId: MapId, fieldName = ''): Value {

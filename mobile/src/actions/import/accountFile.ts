@@ -1,16 +1,17 @@
 import {
   AccountFileError,
   collectExportContents,
+  type ExportContents,
 } from '@rackmates/core/import/account/exportContents';
 import { importRoutes } from '@rackmates/core/models/imports';
+import { IMPORTED_UPDATED_AT } from '@rackmates/core/models/measurements';
 import { truncateName } from '@rackmates/core/rules/splitEditing';
 import { importAccount } from '../../services/accountImport/accountImport';
 import { readExportEntries } from '../../services/accountImport/exportReader';
 import { getServices } from '../../services/appServices';
 import { getSession } from '../../stores/account/accountSession';
 import { getCurrentUser } from '../../stores/account/authStore';
-import { updateProfile } from '../../stores/account/profileUpdates';
-import { importMeasurements, saveCurrentBodyweight } from '../../stores/body/measurements';
+import { getToday, importMeasurements } from '../../stores/body/measurements';
 import { addProgressPhoto, PROGRESS_PHOTO_EDGE_PX } from '../../stores/body/progressPhotos';
 import {
   useAccountImportStore,
@@ -21,8 +22,8 @@ import {
 import { showToast } from '../../stores/overlays/toastStore';
 import { refreshBootstrap } from '../../stores/sync/bootstrapStore';
 import { invalidateRoutes } from '../../stores/sync/queries';
-import { setRankStandard } from '../account/rankStandard';
 import { encodePhoto } from '../device/photoPicker';
+import { applySettings, createSettingsChange } from './importedSettings';
 
 export function isAccountFile({ name, mimeType }: { name: string; mimeType?: string }): boolean {
   return /\.json$/i.test(name) || mimeType === 'application/json';
@@ -63,9 +64,20 @@ export async function openAccountFile(file: AccountFile): Promise<void> {
   }
 }
 
+/** An account from before the log has a weight but no weigh-in. */
+function addProfileWeighIn(contents: ExportContents): ExportContents {
+  const { measurements, user } = contents;
+  const hasWeighIns = measurements.some(({ metric }) => metric === 'bodyweight');
+  if (hasWeighIns || user.bodyweightKg === null || getCurrentUser().bodyweightKg !== null)
+    return contents;
+  const weighIn = { date: getToday(), value: user.bodyweightKg, updatedAt: IMPORTED_UPDATED_AT };
+  return { ...contents, measurements: [...measurements, { metric: 'bodyweight', ...weighIn }] };
+}
+
 /** Every part is idempotent, so after a failure the same job runs again. */
 export async function startAccountImport(job: AccountImportJob): Promise<void> {
-  const { importId, file, contents } = job;
+  const { importId, file } = job;
+  const contents = addProfileWeighIn(job.contents);
   const { userId, training } = getSession();
   const { entries, assertActive, isActive, showFlow } = startReading('importing', file);
   try {
@@ -78,6 +90,7 @@ export async function startAccountImport(job: AccountImportJob): Promise<void> {
         assertActive,
         apiClient: getServices().apiClient,
         fileName: truncateName(file.name),
+        settings: createSettingsChange(contents.user),
         async addPhoto({ id, date }, jpegBase64) {
           const uri = await encodePhoto(
             `data:image/jpeg;base64,${jpegBase64}`,
@@ -91,13 +104,7 @@ export async function startAccountImport(job: AccountImportJob): Promise<void> {
       entries,
     );
     assertActive();
-    const { unit, restDefaultSec, bodyweightKg, rankStandard } = contents.user;
-    updateProfile({ unit, restDefaultSec });
-    if (rankStandard) setRankStandard(rankStandard);
-    // An account from before the log has a weight but no weigh-in.
-    const hasWeighIns = contents.measurements.some(({ metric }) => metric === 'bodyweight');
-    if (!hasWeighIns && bodyweightKg !== null && getCurrentUser().bodyweightKg === null)
-      saveCurrentBodyweight(bodyweightKg);
+    applySettings(contents.user);
     await importMeasurements(contents.measurements);
     showFlow({ step: 'done', addedCount, duplicateCount: contents.workoutCount - addedCount });
   } catch (error) {

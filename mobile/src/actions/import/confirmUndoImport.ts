@@ -6,10 +6,14 @@ import { formatCount } from '../../utils/format';
 import { undoImport } from './importUpload';
 
 export async function confirmUndoImport(historyImport: HistoryImport): Promise<void> {
+  const { workoutCount, additionCount } = historyImport;
+  const additionsText = additionCount
+    ? ' Its splits, gyms, goals, measurements, progress photos and settings go too.'
+    : '';
   const isConfirmed = await confirmAction({
     title: 'Undo this import?',
-    message: `This removes the ${formatCount(historyImport.workoutCount, 'workout')} it added, with any changes you've made since. You can import the file again later.`,
-    confirmLabel: 'Remove workouts',
+    message: `This removes the ${formatCount(workoutCount, 'workout')} it added, with any changes you've made since.${additionsText} You can import the file again later.`,
+    confirmLabel: additionCount ? 'Undo import' : 'Remove workouts',
     isDestructive: true,
   });
   if (!isConfirmed) return;

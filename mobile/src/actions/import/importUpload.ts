@@ -19,6 +19,7 @@ import { getMappedId, useImportJobStore, type ImportJob } from '../../stores/imp
 import { showToast } from '../../stores/overlays/toastStore';
 import { invalidateRoutes } from '../../stores/sync/queries';
 import { runInSlices } from '../../utils/runInSlices';
+import { revertSettings } from './importedSettings';
 
 /** A batch can be a megabyte on a slow uplink. */
 const BATCH_TIMEOUT_MS = MINUTE_MS;
@@ -119,11 +120,18 @@ export async function resumeImport(job: ImportJob): Promise<void> {
   if (isCurrentJob(job)) await runUpload(job, history);
 }
 
-export async function undoImport({ id: importId, weighInDates }: HistoryImport): Promise<void> {
+export async function undoImport({
+  id: importId,
+  weighInDates,
+  settings,
+}: HistoryImport): Promise<void> {
   const session = getSession();
+  // An imported measurement that arrived after the undo would stay.
+  if (session.history.measurements.listChanges().length > 0) await session.outbox.flushQueues();
   const input = { params: { importId }, timeoutMs: BATCH_TIMEOUT_MS };
   await retryWhileBusy(() => getServices().apiClient.callRoute(importRoutes.undoImport, input));
   invalidateRoutes(importRoutes.listImports);
+  if (settings && session === getSession()) revertSettings(settings);
   if (weighInDates && session === getSession()) await undoWeighIns(weighInDates);
   const { job } = useImportJobStore.getState();
   if (job?.importId === importId) await closeImportJob(job);

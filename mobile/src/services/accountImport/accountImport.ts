@@ -11,7 +11,12 @@ import {
   mapWorkoutIds,
 } from '@rackmates/core/import/account/idMapping';
 import type { CustomExercise } from '@rackmates/core/models/exercises';
-import { importRoutes, MAX_WORKOUTS_PER_BATCH } from '@rackmates/core/models/imports';
+import {
+  importRoutes,
+  MAX_WORKOUTS_PER_BATCH,
+  type HistoryImport,
+  type ImportAdditions,
+} from '@rackmates/core/models/imports';
 import { MAX_JSON_BODY_BYTES } from '@rackmates/core/models/limits';
 import { PERSONAL_ENTITIES } from '@rackmates/core/models/personalEntities';
 import { PERSONAL_ENTITY_KINDS } from '@rackmates/core/models/personalEntityKinds';
@@ -21,9 +26,8 @@ import type { Workout } from '@rackmates/core/models/workouts';
 import { MINUTE_MS } from '@rackmates/core/rules/calendar';
 import type { ApiClient } from '../apiClient';
 import { retryWhileBusy } from '../backoff';
-import type { Replica } from '../outbox/replica';
-import type { Identified } from '../outbox/types';
 import type { TrainingSync } from '../training/trainingSync';
+import { listAdditions, listMissing, listMissingPreferences } from './importAdditions';
 
 const MAX_BATCH_BYTES = 0.9 * MAX_JSON_BODY_BYTES;
 
@@ -34,16 +38,11 @@ interface AccountImportOptions {
   training: TrainingSync;
   importId: string;
   fileName: string;
+  /** Stored with the import. The caller applies them. */
+  settings?: ImportAdditions['settings'];
   addPhoto: (photo: ProgressPhoto, jpegBase64: string) => Promise<void>;
   /** Throws to end the import before its next request. */
   assertActive: () => void;
-}
-
-function listMissing<Entity extends Identified>(
-  replica: Pick<Replica<unknown>, 'getRecords'>,
-  entities: readonly Entity[],
-): Entity[] {
-  return entities.filter(({ id }) => !replica.getRecords()[id]);
 }
 
 function sendRequest<Result>(
@@ -54,6 +53,17 @@ function sendRequest<Result>(
     options.assertActive();
     return callRoute();
   });
+}
+
+function uploadBatch(
+  options: AccountImportOptions,
+  workouts: Workout[],
+  additions?: ImportAdditions,
+): Promise<HistoryImport> {
+  const { apiClient, importId, fileName } = options;
+  const body = { fileName, source: 'rackmates' as const, workouts, additions };
+  const input = { params: { importId }, body, timeoutMs: MINUTE_MS };
+  return sendRequest(options, () => apiClient.callRoute(importRoutes.restoreWorkouts, input));
 }
 
 /** Exercises bypass the outbox, because the server needs them before the workouts. */
@@ -67,7 +77,7 @@ async function addEntities(options: AccountImportOptions, contents: ExportConten
       ),
     ]);
   }
-  listMissing(exercisePreferences, contents.exercisePreferences).forEach(
+  listMissingPreferences(options.training, contents.exercisePreferences).forEach(
     exercisePreferences.saveEntity,
   );
   listMissing(splits, contents.splits).forEach(splits.saveEntity);
@@ -77,7 +87,7 @@ async function addEntities(options: AccountImportOptions, contents: ExportConten
   }
 }
 
-/** Undoing a CSV import archives its exercises, which the export's exercises of the same names reuse. */
+/** Undoing an import archives its exercises, which this import then reuses. */
 function restoreReusedExercises(
   { customExercises }: TrainingSync,
   reusedExercises: readonly CustomExercise[],
@@ -98,18 +108,22 @@ export async function importAccount(
   contents: ExportContents,
   entries: AsyncIterable<ExportEntry>,
 ): Promise<number> {
-  const { userId, apiClient, training, importId, fileName } = options;
+  const { userId, apiClient, training, importId, settings } = options;
+  const undone = await sendRequest(options, () =>
+    apiClient.callRoute(importRoutes.listUndoneEntities),
+  );
   const ownExercises = Object.values(training.customExercises.getRecords()).map(
     ({ entity }) => entity,
   );
-  const mapId = createIdMapping(contents, userId, ownExercises);
+  const mapId = createIdMapping(contents, userId, ownExercises, new Set(undone.ids));
   const copies = mapContentIds(contents, mapId);
+  await uploadBatch(options, [], { ...listAdditions(training, copies), settings });
   await addEntities(options, copies);
   const mapCopyId = createIdMapping(contents, userId, []);
   const copyIds = new Set(contents.customExercises.map(({ id }) => mapCopyId(id)));
   restoreReusedExercises(
     training,
-    copies.customExercises.filter(({ id }) => !copyIds.has(id)),
+    copies.customExercises.filter(({ id }) => !copyIds.has(id) || undone.exerciseIds.includes(id)),
   );
   const photos = listMissing(
     training.personalEntities.progressPhoto,
@@ -122,12 +136,7 @@ export async function importAccount(
 
   async function sendBatch(): Promise<void> {
     if (batch.length === 0) return;
-    const body = { fileName, source: 'rackmates' as const, workouts: batch.splice(0) };
-    const input = { params: { importId }, body, timeoutMs: MINUTE_MS };
-    const result = await sendRequest(options, () =>
-      apiClient.callRoute(importRoutes.restoreWorkouts, input),
-    );
-    addedWorkoutCount = result.workoutCount;
+    addedWorkoutCount = (await uploadBatch(options, batch.splice(0))).workoutCount;
     batchByteCount = 0;
   }
 

@@ -22,6 +22,8 @@ import { storeEntities } from './historyWriter';
 export interface MeasurementQueue {
   /** Stores the changes at once, shows them in the replica's reads, and queues them. */
   saveChanges: (changes: readonly MeasurementChange[]) => void;
+  /** Returns the winning queued change of each metric and date. */
+  listChanges: () => MeasurementChange[];
   /** Emits when the last queued change was acknowledged or discarded. */
   onEmptied: Subscribe<void>;
 }
@@ -54,10 +56,14 @@ export function createMeasurementQueue(
     },
   });
 
+  const mergeQueuedChanges = (): Map<string, MeasurementChange> =>
+    mergeMeasurementChanges(
+      Object.values(batches.getRecords()).flatMap(({ entity }) => entity.changes),
+    );
+
   const reportChange = replica.addLocalSource((context) => {
-    const changes = Object.values(batches.getRecords()).flatMap(({ entity }) => entity.changes);
     const pendingChanges = new Map<string, ApplyPendingChange<Measurement>>();
-    for (const [id, change] of mergeMeasurementChanges(changes)) {
+    for (const [id, change] of mergeQueuedChanges()) {
       pendingChanges.set(id, (synced) =>
         shouldReplaceMeasurement(synced, change) ? { ...change, id, revision: 0 } : undefined,
       );
@@ -72,6 +78,7 @@ export function createMeasurementQueue(
 
   return {
     onEmptied: emptyEvents.subscribe,
+    listChanges: () => [...mergeQueuedChanges().values()],
     saveChanges(changes) {
       for (let index = 0; index < changes.length; index += MAX_MEASUREMENTS_PER_REQUEST) {
         const batch = changes.slice(index, index + MAX_MEASUREMENTS_PER_REQUEST);

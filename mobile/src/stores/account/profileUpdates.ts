@@ -15,7 +15,7 @@ import { applyUser, getCurrentUser, useAuthStore } from './authStore';
 
 let profileUpdates: EntityCollection<QueuedProfileUpdate> | undefined;
 
-function getPendingChanges(): ProfileChanges | undefined {
+export function getPendingChanges(): ProfileChanges | undefined {
   return profileUpdates?.getRecords()[getCurrentUser().id]?.entity.changes;
 }
 

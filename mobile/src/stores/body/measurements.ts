@@ -15,7 +15,7 @@ import { readHistory } from '../history/historyReads';
 
 export type MeasurementInput = Omit<MeasurementChange, 'updatedAt'>;
 
-const getToday = (): string => getLocalDate(getNow(), getDeviceTimeZone());
+export const getToday = (): string => getLocalDate(getNow(), getDeviceTimeZone());
 
 /** Makes the profile, and so the ranks, follow the log before the server has answered. */
 async function updateCurrentBodyweight(changes: readonly MeasurementChange[]): Promise<void> {

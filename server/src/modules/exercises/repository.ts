@@ -159,10 +159,15 @@ export async function findPreference(
   return row && mapPreferenceRow(row);
 }
 
+type PoundField = 'weightStepLb' | 'barWeightLb';
+
 export async function upsertPreference(
   database: Database,
   userId: string,
-  { id: exerciseId, ...preference }: ExercisePreference,
+  {
+    id: exerciseId,
+    ...preference
+  }: Omit<ExercisePreference, PoundField> & Partial<Record<PoundField, number | null>>,
 ): Promise<void> {
   const values = { ...preference, updatedAt: new Date(preference.updatedAt) };
   await database

@@ -34,6 +34,8 @@ export interface ExercisesService {
   ) => Promise<{ exercise: CustomExercise; isRenamed: boolean }>;
   /** Returns the stored preference, which stays as it is unless `preference` is newer. */
   savePreference: (userId: string, preference: ExercisePreference) => Promise<ExercisePreference>;
+  /** Does nothing for an exercise without a preference. */
+  clearPreference: (userId: string, exerciseId: string) => Promise<void>;
   /** Returns an exercise per draft, reusing and restoring a compatible one with the same name. Lock the user first. */
   ensureCustomExercises: (
     transaction: Transaction,
@@ -124,6 +126,26 @@ export function createExercisesService({
         await repository.upsertPreference(database, userId, written);
         transaction.emitEvent([userId], 'exercise-preference:update', written);
         return written;
+      }),
+
+    clearPreference: (userId, id) =>
+      runTransaction(async (transaction) => {
+        await lockOwner(transaction, userId);
+        const stored = await repository.findPreference(transaction.database, userId, id);
+        if (!stored) return;
+        const values = { restSec: null, weightStepKg: null, barWeightKg: null, pinnedNote: null };
+        const cleared = {
+          id,
+          ...values,
+          updatedAt: stored.updatedAt,
+          revision: stored.revision + 1,
+        };
+        await repository.upsertPreference(transaction.database, userId, {
+          ...cleared,
+          weightStepLb: null,
+          barWeightLb: null,
+        });
+        transaction.emitEvent([userId], 'exercise-preference:update', cleared);
       }),
 
     ensureCustomExercises: (...input) =>

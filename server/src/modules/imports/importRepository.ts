@@ -1,5 +1,5 @@
 import type { WorkoutIdentity } from '@rackmates/core/import/duplicates';
-import type { HistoryImport } from '@rackmates/core/models/imports';
+import type { HistoryImport, ImportAdditions } from '@rackmates/core/models/imports';
 import type { Workout, WorkoutBlock } from '@rackmates/core/models/workouts';
 import { sql, type Insertable, type Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
@@ -7,11 +7,21 @@ import { matchAnyValue } from '../../infrastructure/database/expressions';
 import type { Imports } from '../../infrastructure/database/schema';
 
 const MAX_LISTED_IMPORTS = 50;
+const HAS_CONTENT = sql<boolean>`(workout_count > 0 OR addition_count > 0)`;
 
 function mapImportRow(row: Selectable<Imports>): HistoryImport {
   const { id, fileName, source, workoutCount, createdAt } = row;
   const weighInDates = row.weighInDates ?? undefined;
-  return { id, fileName, source, workoutCount, weighInDates, createdAt: createdAt.getTime() };
+  const additions = row.additions as ImportAdditions | null;
+  return {
+    id,
+    fileName,
+    source,
+    workoutCount,
+    weighInDates,
+    ...(additions && { additionCount: row.additionCount, settings: additions.settings }),
+    createdAt: createdAt.getTime(),
+  };
 }
 
 /** Returns the stored row, which can be another user's. */
@@ -51,25 +61,28 @@ export async function addBatchTotals(
   return mapImportRow(row);
 }
 
-/** Returns `undefined` unless the import is the user's. */
+/** Returns `undefined` unless the import is the user's. `additions` is `null` once they are removed. */
 export function markImportUndone(
   database: Database,
   userId: string,
   importId: string,
-): Promise<{ addedExerciseIds: string[] } | undefined> {
+): Promise<{ addedExerciseIds: string[]; additions: ImportAdditions | null } | undefined> {
   return database
     .updateTable('imports')
     .set({ isUndone: true })
     .where('id', '=', importId)
     .where('userId', '=', userId)
-    .returning('addedExerciseIds')
+    .returning([
+      'addedExerciseIds',
+      sql<ImportAdditions | null>`CASE WHEN addition_count > 0 THEN additions END`.as('additions'),
+    ])
     .executeTakeFirst();
 }
 
-export async function resetWorkoutCount(database: Database, importId: string): Promise<void> {
+export async function resetCounts(database: Database, importId: string): Promise<void> {
   await database
     .updateTable('imports')
-    .set({ workoutCount: 0, weighInDates: null })
+    .set({ workoutCount: 0, additionCount: 0, weighInDates: null })
     .where('id', '=', importId)
     .execute();
 }
@@ -79,7 +92,7 @@ export function listIncompleteUndos(database: Database): Promise<{ id: string; u
     .selectFrom('imports')
     .select(['id', 'userId'])
     .where('isUndone', '=', true)
-    .where('workoutCount', '>', 0)
+    .where(HAS_CONTENT)
     .execute();
 }
 
@@ -120,7 +133,7 @@ export async function listImports(database: Database, userId: string): Promise<H
     .selectFrom('imports')
     .selectAll()
     .where('userId', '=', userId)
-    .where('workoutCount', '>', 0)
+    .where(HAS_CONTENT)
     .orderBy('createdAt', 'desc')
     .limit(MAX_LISTED_IMPORTS)
     .execute();

@@ -2,25 +2,22 @@ import { splitIntoBatches } from '../../infrastructure/database/batches';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import { MAX_NEW_POST_AGE_MS } from '../changes';
 import { createNotFoundError } from '../errors';
-import type { ExercisesService } from '../exercises/service';
 import type { UsersService } from '../users/service';
 import type { WorkoutsService } from '../workouts/service';
+import { removeAdditions, type AdditionsUndoDependencies } from './additionsUndo';
 import * as repository from './importRepository';
 
 const UNDO_BATCH_SIZE = 250;
 
 export interface ImportUndo {
-  /** Idempotent. The import stays listed until its last workout is removed. */
+  /** Idempotent. The import stays listed until everything that it added is removed. */
   undoImport: (userId: string, importId: string) => Promise<void>;
   /** Completes each undo that a failure or a restart interrupted. */
   resumeImportUndos: () => Promise<void>;
 }
 
-export interface ImportUndoDependencies extends Pick<
-  Infrastructure,
-  'clock' | 'database' | 'logger' | 'runTransaction'
-> {
-  exercises: ExercisesService;
+export interface ImportUndoDependencies
+  extends AdditionsUndoDependencies, Pick<Infrastructure, 'clock' | 'logger' | 'runTransaction'> {
   users: UsersService;
   workouts: WorkoutsService;
 }
@@ -60,15 +57,15 @@ export function createImportUndo(dependencies: ImportUndoDependencies): ImportUn
     }
     // Recent posts depend only on these, so no batch announces a PR that a later one retracts.
     if (recordIds.size > 0) await deleteBatch(userId, importId, [...recordIds]);
+    if (undone.additions) await removeAdditions(dependencies, userId, undone.additions);
     await runTransaction(async (transaction) => {
       await users.lockUser(transaction, userId);
-      const unusedIds = await repository.listUnusedExerciseIds(
-        transaction.database,
-        userId,
-        undone.addedExerciseIds,
-      );
+      const unusedIds = await repository.listUnusedExerciseIds(transaction.database, userId, [
+        ...undone.addedExerciseIds,
+        ...(undone.additions?.exerciseIds ?? []),
+      ]);
       await exercises.archiveCustomExercises(transaction, userId, unusedIds);
-      await repository.resetWorkoutCount(transaction.database, importId);
+      await repository.resetCounts(transaction.database, importId);
     });
   }
 

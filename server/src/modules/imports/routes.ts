@@ -8,6 +8,7 @@ export function registerImportsRoutes(
   { imports }: { imports: ImportsService },
 ): void {
   addRoute(importRoutes.listImports, ({ userId }) => imports.listImports(userId));
+  addRoute(importRoutes.listUndoneEntities, ({ userId }) => imports.listUndoneEntities(userId));
   addRoute(importRoutes.importBatch, ({ userId, params, body }) =>
     imports.importBatch(userId, params.importId, body),
   );

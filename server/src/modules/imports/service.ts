@@ -1,6 +1,11 @@
 import { ApiError } from '@rackmates/core/models/errors';
 import type { ExportedRow } from '@rackmates/core/models/exports';
-import type { HistoryImport, ImportBatch, RestoredBatch } from '@rackmates/core/models/imports';
+import type {
+  HistoryImport,
+  ImportBatch,
+  RestoredBatch,
+  UndoneEntities,
+} from '@rackmates/core/models/imports';
 import type { Page } from '@rackmates/core/models/pages';
 import type { Workout } from '@rackmates/core/models/workouts';
 import { listExerciseIds } from '@rackmates/core/rules/workoutStats';
@@ -9,6 +14,7 @@ import type { Transaction } from '../../infrastructure/database/transaction';
 import { createNotFoundError } from '../errors';
 import type { MediaService } from '../media/service';
 import { streamAccountExport } from './accountExport';
+import { listUndoneEntities, saveAdditions } from './additionsRepository';
 import { buildWorkout, resolveExercises, selectLostWorkouts } from './batchWorkouts';
 import { removeDuplicates } from './duplicates';
 import * as exportRepository from './exportRepository';
@@ -17,6 +23,7 @@ import { createImportUndo, type ImportUndo, type ImportUndoDependencies } from '
 
 export interface ImportsService extends ImportUndo {
   listImports: (userId: string) => Promise<HistoryImport[]>;
+  listUndoneEntities: (userId: string) => Promise<UndoneEntities>;
   /** Idempotent: a repeated batch consists of duplicates. Rejects with `conflict` after an undo. */
   importBatch: (userId: string, importId: string, batch: ImportBatch) => Promise<HistoryImport>;
   /** As `importBatch`, for workouts that a device downloaded before the database lost them. */
@@ -77,6 +84,7 @@ export function createImportsService(
     ...createImportUndo(dependencies),
 
     listImports: (userId) => repository.listImports(database, userId),
+    listUndoneEntities: (userId) => listUndoneEntities(database, userId),
 
     importBatch: (userId, importId, batch) =>
       addWorkouts(userId, importId, batch, async (transaction) => {
@@ -94,6 +102,7 @@ export function createImportsService(
 
     restoreWorkouts: (userId, importId, batch) =>
       addWorkouts(userId, importId, batch, async ({ database }) => {
+        if (batch.additions) await saveAdditions(database, { userId, importId }, batch.additions);
         const lostWorkouts = await selectLostWorkouts(database, importId, batch.workouts);
         return {
           newWorkouts: await removeDuplicates(
