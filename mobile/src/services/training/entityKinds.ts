@@ -12,7 +12,7 @@ import type { PersonalEntityKind } from '@rackmates/core/models/personalEntityKi
 import { editTimesSchema, type Edited } from '@rackmates/core/models/primitives';
 import { splitSchema, type Split } from '@rackmates/core/models/splits';
 import { tombstoneSchema, trainingRoutes, type Tombstone } from '@rackmates/core/models/training';
-import { createTombstone, isTombstone } from '@rackmates/core/rules/tombstones';
+import { isTombstone } from '@rackmates/core/rules/tombstones';
 import { recordEdits, type Versioned } from '@rackmates/core/rules/fieldMerge';
 import { listExerciseIds } from '@rackmates/core/rules/programmes';
 import { z } from 'zod';
@@ -120,9 +120,9 @@ export function createPersonalEntityKind(
       const sendCopy = () => callRoute(saveRoute, { params, body: entity });
       if (!hasImage || entity.revision === 0 || (await photoFiles.findFileUri(entity.id)))
         return sendCopy();
-      // After a restore only the device with the file can return it. Any revision replaces this tombstone.
+      // After a restore only the device with the file can return it. The next snapshot replaces this copy.
       return (
-        (await sendCopy().catch(ignoreNotFound)) ?? createTombstone({ ...params, revision: 0 })
+        (await sendCopy().catch(ignoreNotFound)) ?? { ...entity, revision: 0 }
       );
     },
   };
