@@ -12,6 +12,7 @@ import { createCrew } from '../support/crews';
 import { sendContent, sendMessage } from '../support/messages';
 import { startTestServer } from '../support/testServer';
 import { saveWorkout } from '../support/workouts';
+import { sendRawRequest } from './support/rawRequests';
 
 const SLUR_TEXT = 'you r3tard';
 const ZERO_WIDTH_TEXT = '\u200B\u2060\u3164';
@@ -57,6 +58,12 @@ test('a slur is refused as the display name of a new account', async () => {
   await expect(
     user.callRoute(authRoutes.signUp, { body: { ...body, hasAcceptedTerms: true } }),
   ).rejects.toMatchObject({ code: 'offensive_text' });
+});
+
+test('a refusal has a code that a client of version 1.0.0 knows, and so does not retry', async () => {
+  const body = { displayName: SLUR_TEXT };
+  const { text } = await sendRawRequest(server.url, user.token, accountRoutes.updateProfile, { body });
+  expect(JSON.parse(text)).toMatchObject({ code: 'invalid_input', reason: 'offensive_text' });
 });
 
 test('a caption is filtered, and the workout is not', async () => {

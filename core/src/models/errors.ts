@@ -62,8 +62,20 @@ export function isSessionErrorCode(code: string): code is SessionErrorCode {
   return code === 'unauthorized' || code === 'account_deleted';
 }
 
+/**
+ * A released route gains no code, since a client may retry one that it does not know. A more specific
+ * one is sent as the `reason` of its parent.
+ */
+const PARENT_BY_CODE: Partial<Record<ErrorCode, ErrorCode>> = {
+  offensive_text: 'invalid_input',
+  active_workout_limit_reached: 'limit_exceeded',
+  workout_storage_full: 'limit_exceeded',
+  photo_storage_full: 'limit_exceeded',
+};
+
 export const errorBodySchema = z.object({
   code: z.enum(Object.keys(ERROR_STATUS_BY_CODE) as ErrorCode[]),
+  reason: z.enum(Object.keys(PARENT_BY_CODE) as ErrorCode[]).optional(),
   message: z.string(),
 });
 export type ErrorBody = z.infer<typeof errorBodySchema>;
@@ -93,10 +105,16 @@ export class ApiError extends Error {
   }
 }
 
-/** Replaces a code that only a newer server knows with the general code of its `status`. */
-export function classifyErrorCode(code: string, status: number): ErrorCode {
+export function createErrorBody({ code, message }: ApiError): ErrorBody {
+  const parentCode = PARENT_BY_CODE[code];
+  return parentCode ? { code: parentCode, reason: code, message } : { code, message };
+}
+
+/** Returns `reason` or else `code` if this version knows it, and otherwise the general code of `status`. */
+export function classifyErrorCode(code: string, status: number, reason?: string): ErrorCode {
   const knownCodes = errorBodySchema.shape.code.options;
   return (
+    knownCodes.find((knownCode) => knownCode === reason) ??
     knownCodes.find((knownCode) => knownCode === code) ??
     knownCodes.find((knownCode) => ERROR_STATUS_BY_CODE[knownCode] === status) ??
     (status < 500 ? 'invalid_input' : 'internal_error')

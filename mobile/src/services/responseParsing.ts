@@ -4,7 +4,7 @@ import { SECOND_MS } from '@rackmates/core/rules/calendar';
 import { z } from 'zod';
 import { NetworkError } from './networkError';
 
-const anyErrorBodySchema = z.object({ code: z.string(), message: z.string() });
+const anyErrorBodySchema = z.object({ code: z.string(), reason: z.string().optional(), message: z.string() });
 
 /** The server answered with something that only a newer app can read. */
 export class UnsupportedResponseError extends ApiError {
@@ -30,7 +30,7 @@ export function parseErrorResponse(
 ): Error {
   const errorBody = parseTolerantly(anyErrorBodySchema, body)?.value;
   if (!errorBody) return new NetworkError(`${requestName} received no error of the API`, details);
-  const code = classifyErrorCode(errorBody.code, details.status ?? 500);
+  const code = classifyErrorCode(errorBody.code, details.status ?? 500, errorBody.reason);
   return new ApiError(code, errorBody.message, details);
 }
 

@@ -3,7 +3,7 @@ import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import { SERVER_TIME_HEADER } from '@rackmates/core/models/api';
-import { ApiError } from '@rackmates/core/models/errors';
+import { ApiError, createErrorBody } from '@rackmates/core/models/errors';
 import { MAX_IMAGE_BYTES, MAX_JSON_BODY_BYTES } from '@rackmates/core/models/limits';
 import {
   fastify,
@@ -31,16 +31,13 @@ function discardUnreadBody(request: IncomingMessage): void {
 }
 
 function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
-  const { status, code, message, retryAfterMs } = convertToApiError(
-    error,
-    request.log,
-    request.routeOptions.bodyLimit,
-  );
+  const apiError = convertToApiError(error, request.log, request.routeOptions.bodyLimit);
+  const { status, retryAfterMs } = apiError;
   if (status === 429 || status === 503) {
     reply.header('retry-after', Math.ceil((retryAfterMs ?? RETRY_AFTER_MS) / 1000));
   }
   discardUnreadBody(request.raw);
-  void reply.status(status).type('application/json').send({ code, message });
+  void reply.status(status).type('application/json').send(createErrorBody(apiError));
 }
 
 function setZodCompilers(app: FastifyInstance): void {

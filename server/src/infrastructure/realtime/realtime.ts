@@ -4,7 +4,7 @@ import type {
   ClientEventPayload,
   ClientEventResponse,
 } from '@rackmates/core/models/api';
-import { ApiError } from '@rackmates/core/models/errors';
+import { ApiError, createErrorBody } from '@rackmates/core/models/errors';
 import { MAX_JSON_BODY_BYTES, MAX_SOCKETS_PER_USER } from '@rackmates/core/models/limits';
 import type { ServerEventName, ServerEvents } from '@rackmates/core/models/serverEvents';
 import type { Server as HttpServer } from 'node:http';
@@ -106,8 +106,9 @@ export function createRealtime(logger: Logger): Realtime {
         throw createSizeError('payload', MAX_JSON_BODY_BYTES);
       return { data: await handleEvent(payload, session, admission) };
     } catch (error) {
-      const { code, message, status, retryAfterMs } = convertToApiError(error, logger);
-      return { error: { code, message, status, retryAfterMs } };
+      const apiError = convertToApiError(error, logger);
+      const { status, retryAfterMs } = apiError;
+      return { error: { ...createErrorBody(apiError), status, retryAfterMs } };
     }
   }
 
