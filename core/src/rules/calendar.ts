@@ -1,4 +1,5 @@
-/** Calendar arithmetic on `YYYY-MM-DD` strings. No function depends on the process's time zone. */
+/** Calendar arithmetic on `YYYY-MM-DD` strings. Only an unknown zone makes it use the process's own. */
+import { findFixedOffsetHours, listEquivalentTimeZones } from './timeZoneNames';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
@@ -8,20 +9,6 @@ export const DAY_MS = 24 * HOUR_MS;
 const TIME_ZONE_NAME = /^[A-Za-z][\w+/-]{0,63}$/;
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 const supportedNamesByTimeZone = new Map<string, string>();
-
-/** Renamed or recently added zones, each with a name that has the same current rules. */
-const EQUIVALENT_TIME_ZONES = [
-  ['America/Ciudad_Juarez', 'America/Denver'],
-  ['America/Coyhaique', 'America/Punta_Arenas'],
-  ['America/Nuuk', 'America/Godthab'],
-  ['Asia/Ho_Chi_Minh', 'Asia/Saigon'],
-  ['Asia/Kathmandu', 'Asia/Katmandu'],
-  ['Asia/Kolkata', 'Asia/Calcutta'],
-  ['Asia/Qostanay', 'Asia/Aqtobe'],
-  ['Asia/Yangon', 'Asia/Rangoon'],
-  ['Europe/Kyiv', 'Europe/Kiev'],
-  ['Pacific/Kanton', 'Pacific/Enderbury'],
-];
 
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
   // Zone names are case-insensitive; one key per zone bounds the cache.
@@ -53,16 +40,22 @@ export function isValidTimeZone(timeZone: string): boolean {
   }
 }
 
+function getSystemTimeZone(): string {
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  return isValidTimeZone(timeZone) ? timeZone : 'UTC';
+}
+
 /**
  * Hermes knows only the zones of the operating system, so it can reject one that another device
- * stored. Such a zone is read as its equivalent, or else as UTC.
+ * stored. Such a zone is read as its equivalent, or else as the system's own zone: a new zone is
+ * split from an older one, which the phones in that place go on using until they are updated.
  */
 function resolveTimeZone(timeZone: string): string {
   const cacheKey = timeZone.toLowerCase();
   let supportedName = supportedNamesByTimeZone.get(cacheKey);
   if (!supportedName) {
-    const equivalentNames = EQUIVALENT_TIME_ZONES.find((names) => names.includes(timeZone)) ?? [];
-    supportedName = [timeZone, ...equivalentNames].find(isValidTimeZone) ?? 'UTC';
+    supportedName =
+      [timeZone, ...listEquivalentTimeZones(timeZone)].find(isValidTimeZone) ?? getSystemTimeZone();
     supportedNamesByTimeZone.set(cacheKey, supportedName);
   }
   return supportedName;
@@ -70,6 +63,9 @@ function resolveTimeZone(timeZone: string): string {
 
 /** Returns the local date and time of `timestamp` in `timeZone`, encoded as if it were UTC. */
 export function convertToLocalTime(timestamp: number, timeZone: string): number {
+  const offsetHours = findFixedOffsetHours(timeZone);
+  if (offsetHours !== undefined)
+    return Math.floor(timestamp / SECOND_MS) * SECOND_MS + offsetHours * HOUR_MS;
   const [month = 1, day, year = 0, hour = 0, minute, second] = getFormatter(
     resolveTimeZone(timeZone),
   )

@@ -9,6 +9,7 @@ import {
   HOUR_MS,
   isValidTimeZone,
 } from '../calendar';
+import { EQUIVALENT_TIME_ZONES } from '../timeZoneNames';
 
 test.each([
   ['2027-01-10T22:59:59Z', 'Europe/Berlin', '2027-01-04'],
@@ -77,21 +78,36 @@ test.each([
   ['America/Ciudad_Juarez', '2027-07-01T06:00:00Z'],
   ['America/Coyhaique', '2027-07-01T09:00:00Z'],
   ['Asia/Qostanay', '2027-07-01T17:00:00Z'],
-  ['Mars/Olympus', '2027-07-01T12:00:00Z'],
-])('on a system that lacks %s, noon UTC converts to %s', async (missingTimeZone, expectedTime) => {
-  // A new module instance has empty caches.
-  vi.resetModules();
-  const calendar = await import('../calendar');
-  const { DateTimeFormat } = Intl;
-  const constructorSpy = vi.spyOn(Intl, 'DateTimeFormat');
-  onTestFinished(() => constructorSpy.mockRestore());
-  constructorSpy.mockImplementation(function (locale, options) {
-    if (options?.timeZone === missingTimeZone) throw new RangeError('Invalid timeZone');
-    return new DateTimeFormat(locale, options);
-  });
+  ['America/Buenos_Aires', '2027-07-01T09:00:00Z'],
+  ['us/eastern', '2027-07-01T08:00:00Z'],
+  ['Etc/GMT+11', '2027-07-01T01:00:00Z'],
+  ['Etc/UTC', '2027-07-01T12:00:00Z'],
+  ['Asia/Future_Zone', '2027-07-01T21:00:00Z'],
+])(
+  'on a system in Tokyo that lacks %s, noon UTC converts to %s',
+  async (missingTimeZone, expectedTime) => {
+    // A new module instance has empty caches.
+    vi.resetModules();
+    const calendar = await import('../calendar');
+    const { DateTimeFormat } = Intl;
+    const constructorSpy = vi.spyOn(Intl, 'DateTimeFormat');
+    onTestFinished(() => constructorSpy.mockRestore());
+    constructorSpy.mockImplementation(function (locale, options) {
+      if (options?.timeZone === missingTimeZone) throw new RangeError('Invalid timeZone');
+      return new DateTimeFormat(locale, { timeZone: 'Asia/Tokyo', ...options });
+    });
 
-  expect(calendar.convertToLocalTime(Date.parse('2027-07-01T12:00:00Z'), missingTimeZone)).toBe(
-    Date.parse(expectedTime),
+    expect(calendar.convertToLocalTime(Date.parse('2027-07-01T12:00:00Z'), missingTimeZone)).toBe(
+      Date.parse(expectedTime),
+    );
+    expect(calendar.isValidTimeZone(missingTimeZone)).toBe(false);
+  },
+);
+
+test('equivalent time zones begin each day of a year at the same instant', () => {
+  const dates = Array.from({ length: 365 }, (_, dayOffset) => addDays('2027-01-01', dayOffset));
+  const differingGroups = EQUIVALENT_TIME_ZONES.filter((names) =>
+    dates.some((date) => new Set(names.map((name) => getStartOfDay(date, name))).size > 1),
   );
-  expect(calendar.isValidTimeZone(missingTimeZone)).toBe(false);
+  expect(differingGroups).toEqual([]);
 });
