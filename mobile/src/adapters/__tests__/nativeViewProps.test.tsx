@@ -1,10 +1,14 @@
 import { expect, test } from '@jest/globals';
+import { DEFAULT_EQUIPPED } from '@rackmates/core/catalog/cosmetics';
 import { NavigationContainer } from '@react-navigation/native';
 import { render, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { CodeField } from '../../components/auth/CodeField';
+import { ChatBubbleFrame } from '../../components/cosmetics/ChatBubbleFrame';
+import { TextField } from '../../components/ui';
 import { Stack, STACK_OPTIONS } from '../../navigation/navigators/stackScreens';
+import { SchemeContext } from '../../theme';
 
 function CodeFieldForm() {
   const { control } = useForm({ defaultValues: { code: '' } });
@@ -33,3 +37,27 @@ test('a stack screen disables the full-screen back swipe of iOS 26', async () =>
   const nativeScreens = screen.container.queryAll(({ type }) => type === 'RNSScreen');
   expect(nativeScreens.map(({ props }) => props.fullScreenSwipeEnabled)).toEqual(['false']);
 });
+
+test.each(['dark', 'light'])('the keyboard follows the %s scheme', async (scheme) => {
+  await render(
+    <SchemeContext value={scheme}>
+      <CodeFieldForm />
+      <TextField label="Name" />
+    </SchemeContext>,
+  );
+  const inputs = screen.container.queryAll(({ type }) => type === 'TextInput');
+  expect(inputs.map(({ props }) => props.keyboardAppearance)).toEqual([scheme, scheme]);
+});
+
+test.each(['border-neon', 'border-gilded', 'border-prism'])(
+  'the glow of %s is on an outermost plain view, which iOS does not clip',
+  async (border) => {
+    await render(<ChatBubbleFrame isOwn equipped={{ ...DEFAULT_EQUIPPED, border }} />);
+    const { boxShadow, overflow } = StyleSheet.flatten(screen.root.props.style);
+    expect([screen.root.type, boxShadow, overflow]).toEqual([
+      'View',
+      expect.any(String),
+      undefined,
+    ]);
+  },
+);

@@ -7,7 +7,7 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
-import { defineStyles, layoutStyles, radii, sizes } from '../../theme';
+import { defineStyles, layoutStyles, radii, sizes, useScheme } from '../../theme';
 import { Column, FieldError, FieldLabel, Row, Text } from '../ui';
 
 interface CodeFieldProps<Values extends FieldValues, Output> {
@@ -27,6 +27,7 @@ export function CodeField<Values extends FieldValues, Output>({
   autoFocus = true,
   onComplete,
 }: CodeFieldProps<Values, Output>): ReactElement {
+  const scheme = useScheme();
   const styles = useStyles();
   const {
     field: { ref, value, onChange },
@@ -76,7 +77,7 @@ export function CodeField<Values extends FieldValues, Output>({
           inputMode="numeric"
           // Android maps `one-time-code` to the autofill hint for SMS codes.
           autoComplete={Platform.OS === 'android' ? 'email-otp' : 'one-time-code'}
-          keyboardAppearance="dark"
+          keyboardAppearance={scheme}
           autoFocus={autoFocus}
           // Android offers no Paste in a field whose caret is hidden.
           caretHidden={Platform.OS === 'ios'}

@@ -1,7 +1,15 @@
 import { countCodePoints } from '@rackmates/core/models/primitives';
 import { useState, type ComponentRef, type ReactElement, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { defineStyles, radii, sizes, spacing, textVariants, usePalette } from '../../theme';
+import {
+  defineStyles,
+  radii,
+  sizes,
+  spacing,
+  textVariants,
+  usePalette,
+  useScheme,
+} from '../../theme';
 import { FieldError, FieldLabel } from './FieldText';
 import { Column, Row } from './Flex';
 import { MAX_FONT_SCALE, Text } from './Text';
@@ -27,6 +35,7 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactElement {
   const colors = usePalette();
+  const scheme = useScheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = countCodePoints(props.value ?? '');
@@ -38,7 +47,7 @@ export function TextField({
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.accent}
-        keyboardAppearance="dark"
+        keyboardAppearance={scheme}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...props}
         onFocus={(event) => {
