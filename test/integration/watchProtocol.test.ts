@@ -24,6 +24,15 @@ test.each([
   expect(listSwiftMembers(typeName)).toEqual(expectedMembers);
 });
 
+test.each(['mobile/targets/watch/WorkoutView.swift', 'dev/app/panel/WatchSection.tsx'])(
+  '%s shows every text of a set',
+  async (path) => {
+    const source = await readFile(path, 'utf8');
+    const textKeys = Object.keys(watchSetSchema.shape).filter((key) => /(Name|Label)$/.test(key));
+    for (const key of textKeys) expect(source).toContain(`currentSet.${key}`);
+  },
+);
+
 test('Swift and TypeScript have the same protocol version', () => {
   expect(swiftSource).toContain(`let watchProtocolVersion = ${WATCH_PROTOCOL_VERSION}\n`);
 });

@@ -14,6 +14,7 @@ export const watchSetSchema = z.object({
   setId: idSchema,
   exerciseName: z.string(),
   setLabel: z.string(),
+  /** The weight and reps, or any of weight, distance and time. */
   valueLabel: z.string(),
   /** Present for a set that a split planned. */
   targetLabel: z.string().optional(),

@@ -51,7 +51,9 @@ export function WatchSection(): ReactElement {
             <Text variant="caption" color="textSecondary">
               {currentSet.setLabel}
             </Text>
-            <Text variant="heading">{currentSet.valueLabel}</Text>
+            <Text variant="heading" align="center">
+              {currentSet.valueLabel}
+            </Text>
             {currentSet.targetLabel && <Text variant="caption">{currentSet.targetLabel}</Text>}
             {currentSet.paceLabel && <Text variant="caption">{currentSet.paceLabel}</Text>}
             <RestCountdown key={restEndsAt} endsAt={restEndsAt} />
@@ -75,7 +77,7 @@ const styles = StyleSheet.create({
   face: {
     alignSelf: 'center',
     width: 184,
-    height: 208,
+    minHeight: 208,
     marginTop: spacing.md,
     padding: spacing.md,
     borderRadius: 44,

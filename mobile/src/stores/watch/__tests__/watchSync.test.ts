@@ -185,15 +185,18 @@ test('sign-out clears the watch', async () => {
   expect(await getContext()).toMatchObject({ status: 'disabled', remainingSets: [] });
 });
 
-test('the context gives the weight and time of a carry, a drop set, and the pace of a run', async () => {
+test('the context gives the weight, distance and time of a carry, a drop set, and the pace of a run', async () => {
   const effort = { done: false, weightKg: 0, reps: 0 };
   const carry = { ...effort, weightKg: 40, durationSec: 30 };
   const { getContext } = await startWatchedWorkout([
-    buildBlock('farmers-carry', [carry, { ...carry, type: 'dropSet', weightKg: 20 }]),
+    buildBlock('farmers-carry', [
+      { ...carry, distanceM: 45.72 },
+      { ...carry, type: 'dropSet', weightKg: 20 },
+    ]),
     buildBlock('running', [{ ...effort, distanceM: 5000, durationSec: 1500 }]),
   ]);
   expect((await getContext()).remainingSets).toMatchObject([
-    { setLabel: 'Set 1 of 1', valueLabel: '88.2 lb · 0:30' },
+    { setLabel: 'Set 1 of 1', valueLabel: '88.2 lb · 50 yd · 0:30' },
     { setLabel: 'Set 1 of 1, drop 1', valueLabel: '44.1 lb · 0:30' },
     { valueLabel: '3.11 mi · 25:00', paceLabel: '8:03 /mi' },
   ]);
