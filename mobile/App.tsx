@@ -9,6 +9,7 @@ import { useAppLaunch } from './src/hooks/account/useAppLaunch';
 import { preloadLibraries } from './src/navigation/navigators/preloadLibraries';
 import { RootNavigator } from './src/navigation/navigators/RootNavigator';
 import type { AppServices } from './src/services/appServices';
+import { reportAppTouch } from './src/services/device/timeouts';
 import { useAppearanceStore } from './src/stores/settings/appearanceStore';
 import { palettes, SchemeContext, type Scheme } from './src/theme';
 
@@ -28,6 +29,7 @@ export function App({ services }: { services: AppServices }): ReactElement {
     <SchemeContext value={scheme}>
       <SafeAreaProvider
         initialMetrics={initialWindowMetrics}
+        onTouchStart={reportAppTouch}
         style={{ backgroundColor, overflow: 'hidden' }}
       >
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />

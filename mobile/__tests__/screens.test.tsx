@@ -156,6 +156,11 @@ async function expectScreen(name: ScreenName) {
     await waitFor(() => expect(getSession().queryClient.isFetching()).toBe(0));
   expect(navigationRef.getCurrentRoute().name).toBe(name);
   expect(screen.queryByText('Try again')).toBeNull();
+  // From iOS 26 the default turns any horizontal drag into Back.
+  const swipeSettings = screen.container
+    .queryAll(({ type, props }) => type === 'RNSScreen' && 'stackPresentation' in props)
+    .map(({ props }) => props.fullScreenSwipeEnabled);
+  expect(new Set(swipeSettings)).toEqual(new Set(['false']));
 }
 
 beforeAll(async () => {

@@ -6,6 +6,7 @@ import type {
   CalendarGateway,
   CalendarStatus,
 } from '../services/device/calendarGateway';
+import { withPromptTimeout, withTimeout } from '../services/device/timeouts';
 import { getDeviceTimeZone } from '../utils/timeZone';
 
 /** An edit that keeps an occurrence's date moves it by less than this, in any two time zones. */
@@ -13,7 +14,7 @@ const SEARCH_MARGIN_MS = 3 * DAY_MS;
 
 /** Android has no default calendar, and marks one per account as primary. */
 async function findDefaultCalendar(): Promise<Calendar.ExpoCalendar | undefined> {
-  const calendars = (await Calendar.getCalendars(Calendar.EntityTypes.EVENT)).filter(
+  const calendars = (await withTimeout(Calendar.getCalendars(Calendar.EntityTypes.EVENT))).filter(
     ({ allowsModifications, isVisible }) => allowsModifications && isVisible !== false,
   );
   if (Platform.OS === 'ios' && calendars.length > 0) return Calendar.getDefaultCalendarSync();
@@ -27,7 +28,7 @@ async function mapPermission({ granted }: Calendar.PermissionResponse): Promise<
 
 async function findEvent(eventId: string): Promise<Calendar.ExpoCalendarEvent | undefined> {
   try {
-    return await Calendar.ExpoCalendarEvent.get(eventId);
+    return await withTimeout(Calendar.ExpoCalendarEvent.get(eventId));
   } catch (error) {
     // For a missing event, Android's module resolves null, on which the library throws a TypeError.
     const isMissing =
@@ -37,22 +38,25 @@ async function findEvent(eventId: string): Promise<Calendar.ExpoCalendarEvent | 
   }
 }
 
-/** Finds the copy that another phone, or an earlier installation, added to `calendar`. */
+/** Finds the copy that another phone, or a process that was killed before it stored the id, added to `calendar`. */
 async function findEventByNotes(
   calendar: Calendar.ExpoCalendar,
   { notes, startsAt }: CalendarEvent,
 ): Promise<Calendar.ExpoCalendarEvent | undefined> {
-  const events = await calendar.listEvents(
-    new Date(startsAt - SEARCH_MARGIN_MS),
-    new Date(startsAt + SEARCH_MARGIN_MS),
+  const events = await withTimeout(
+    calendar.listEvents(
+      new Date(startsAt - SEARCH_MARGIN_MS),
+      new Date(startsAt + SEARCH_MARGIN_MS),
+    ),
   );
   return events.find((event) => event.notes?.includes(notes));
 }
 
 /** Needs full access: iOS's write-only access can neither update nor delete an event. */
 export const expoCalendarGateway: CalendarGateway = {
-  getStatus: () => Calendar.getCalendarPermissions().then(mapPermission),
-  requestPermission: () => Calendar.requestCalendarPermissions().then(mapPermission),
+  getStatus: () => withTimeout(Calendar.getCalendarPermissions()).then(mapPermission),
+  requestPermission: () =>
+    withPromptTimeout(Calendar.requestCalendarPermissions()).then(mapPermission),
 
   async saveEvent(event, eventId) {
     const { title, location, notes, startsAt, endsAt } = event;
@@ -69,12 +73,13 @@ export const expoCalendarGateway: CalendarGateway = {
     const storedEvent =
       (eventId === undefined ? undefined : await findEvent(eventId)) ??
       (await findEventByNotes(calendar, event));
-    if (!storedEvent) return (await calendar.createEvent(details)).id;
-    await storedEvent.update(details);
+    if (!storedEvent) return (await withTimeout(calendar.createEvent(details))).id;
+    await withTimeout(storedEvent.update(details));
     return storedEvent.id;
   },
 
   async deleteEvent(eventId) {
-    await (await findEvent(eventId))?.delete();
+    const event = await findEvent(eventId);
+    if (event) await withTimeout(event.delete());
   },
 };

@@ -6,6 +6,7 @@ import type {
   NotificationChannel,
   NotificationPermission,
 } from '../services/device/localNotificationGateway';
+import { withPromptTimeout, withTimeout } from '../services/device/timeouts';
 
 const { AndroidImportance, SchedulableTriggerInputTypes } = Notifications;
 
@@ -25,7 +26,9 @@ const ANDROID_CHANNELS: Record<NotificationChannel, Notifications.NotificationCh
 /** Android shows neither a notification nor the permission prompt without a channel. */
 async function createChannel(channel: NotificationChannel): Promise<void> {
   if (Platform.OS === 'android')
-    await Notifications.setNotificationChannelAsync(channel, ANDROID_CHANNELS[channel]);
+    await withTimeout(
+      Notifications.setNotificationChannelAsync(channel, ANDROID_CHANNELS[channel]),
+    );
 }
 
 function mapPermission({
@@ -64,45 +67,49 @@ function runInOrder(operation: () => Promise<void>): Promise<void> {
 Notifications.setNotificationHandler(null);
 
 export const expoLocalNotifications: LocalNotificationGateway = {
-  getPermission: () => Notifications.getPermissionsAsync().then(mapPermission),
+  getPermission: () => withTimeout(Notifications.getPermissionsAsync()).then(mapPermission),
 
   async requestPermission() {
     await createChannel('rest');
-    return mapPermission(await Notifications.requestPermissionsAsync());
+    return mapPermission(await withPromptTimeout(Notifications.requestPermissionsAsync()));
   },
 
   scheduleNotification: ({ id, channel, title, body, path, triggerAt }) =>
     runInOrder(async () => {
       await createChannel(channel);
-      await Notifications.scheduleNotificationAsync({
-        identifier: id,
-        content: {
-          title,
-          body,
-          sound: channel !== 'silentRest',
-          // A Focus mode on iOS withholds notifications of the level `active`.
-          interruptionLevel: isRestChannel(channel) ? 'timeSensitive' : 'active',
-          data: { path },
-        },
-        trigger: createTrigger(channel, triggerAt),
-      });
+      await withTimeout(
+        Notifications.scheduleNotificationAsync({
+          identifier: id,
+          content: {
+            title,
+            body,
+            sound: channel !== 'silentRest',
+            // A Focus mode on iOS withholds notifications of the level `active`.
+            interruptionLevel: isRestChannel(channel) ? 'timeSensitive' : 'active',
+            data: { path },
+          },
+          trigger: createTrigger(channel, triggerAt),
+        }),
+      );
     }),
 
   updateNotification: ({ id, channel, title, body, path }) =>
     runInOrder(async () => {
-      const shownNotifications = await Notifications.getPresentedNotificationsAsync();
+      const shownNotifications = await withTimeout(Notifications.getPresentedNotificationsAsync());
       if (!shownNotifications.some(({ request }) => request.identifier === id)) return;
-      await Notifications.scheduleNotificationAsync({
-        identifier: id,
-        content: { title, body, sound: false, interruptionLevel: 'passive', data: { path } },
-        trigger: createTrigger(channel, null),
-      });
+      await withTimeout(
+        Notifications.scheduleNotificationAsync({
+          identifier: id,
+          content: { title, body, sound: false, interruptionLevel: 'passive', data: { path } },
+          trigger: createTrigger(channel, null),
+        }),
+      );
     }),
 
   cancelNotification: (id) =>
     runInOrder(async () => {
-      await Notifications.cancelScheduledNotificationAsync(id);
-      await Notifications.dismissNotificationAsync(id);
+      await withTimeout(Notifications.cancelScheduledNotificationAsync(id));
+      await withTimeout(Notifications.dismissNotificationAsync(id));
     }),
 
   onNotificationOpened(listener) {
@@ -118,9 +125,10 @@ export const expoLocalNotifications: LocalNotificationGateway = {
     return () => subscription.remove();
   },
 
-  canScheduleExactly: async () => (await Notifications.getExactAlarmPermissionsAsync()).granted,
+  canScheduleExactly: async () =>
+    (await withTimeout(Notifications.getExactAlarmPermissionsAsync())).granted,
 
   async requestExactScheduling() {
-    await Notifications.requestExactAlarmPermissionsAsync();
+    await withPromptTimeout(Notifications.requestExactAlarmPermissionsAsync());
   },
 };

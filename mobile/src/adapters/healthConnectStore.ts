@@ -10,6 +10,7 @@ import {
   SdkAvailabilityStatus,
 } from 'react-native-health-connect';
 import type { HealthStatus, HealthStore } from '../services/device/healthStore';
+import { DeviceTimeoutError, withPromptTimeout, withTimeout } from '../services/device/timeouts';
 
 const RECORD_TYPE = 'ExerciseSession';
 const RETRYABLE_ERROR_CODES: unknown[] = [
@@ -19,9 +20,10 @@ const RETRYABLE_ERROR_CODES: unknown[] = [
 ];
 
 async function getStatus(): Promise<HealthStatus> {
-  if ((await getSdkStatus()) !== SdkAvailabilityStatus.SDK_AVAILABLE) return 'unavailable';
-  await initialize();
-  const isPermitted = (await getGrantedPermissions()).some(
+  if ((await withTimeout(getSdkStatus())) !== SdkAvailabilityStatus.SDK_AVAILABLE)
+    return 'unavailable';
+  await withTimeout(initialize());
+  const isPermitted = (await withTimeout(getGrantedPermissions())).some(
     ({ accessType, recordType }) => accessType === 'write' && recordType === RECORD_TYPE,
   );
   return isPermitted ? 'permitted' : 'notPermitted';
@@ -34,28 +36,34 @@ export const healthConnectStore: HealthStore = {
 
   async requestPermission() {
     if ((await getStatus()) === 'notPermitted')
-      await requestPermission([{ accessType: 'write', recordType: RECORD_TYPE }]);
+      await withPromptTimeout(
+        requestPermission([{ accessType: 'write', recordType: RECORD_TYPE }]),
+      );
     return getStatus();
   },
 
   async saveSession({ workoutId, title, startedAt, endedAt, version }) {
-    await initialize();
-    await insertRecords([
-      {
-        recordType: RECORD_TYPE,
-        exerciseType: ExerciseType.STRENGTH_TRAINING,
-        title,
-        startTime: new Date(startedAt).toISOString(),
-        endTime: new Date(endedAt).toISOString(),
-        metadata: { clientRecordId: workoutId, clientRecordVersion: version },
-      },
-    ]);
+    await withTimeout(initialize());
+    await withTimeout(
+      insertRecords([
+        {
+          recordType: RECORD_TYPE,
+          exerciseType: ExerciseType.STRENGTH_TRAINING,
+          title,
+          startTime: new Date(startedAt).toISOString(),
+          endTime: new Date(endedAt).toISOString(),
+          metadata: { clientRecordId: workoutId, clientRecordVersion: version },
+        },
+      ]),
+    );
   },
 
   async deleteSession(workoutId) {
-    await initialize();
-    await deleteRecordsByUuids(RECORD_TYPE, [], [workoutId]);
+    await withTimeout(initialize());
+    await withTimeout(deleteRecordsByUuids(RECORD_TYPE, [], [workoutId]));
   },
 
-  isRetryable: (error) => RETRYABLE_ERROR_CODES.includes((error as { code?: unknown }).code),
+  isRetryable: (error) =>
+    error instanceof DeviceTimeoutError ||
+    RETRYABLE_ERROR_CODES.includes((error as { code?: unknown }).code),
 };

@@ -10,20 +10,23 @@ import {
 } from '@kingstinct/react-native-healthkit';
 import { Linking } from 'react-native';
 import type { HealthStatus, HealthStore } from '../services/device/healthStore';
+import { withPromptTimeout, withTimeout } from '../services/device/timeouts';
 
 /** The value of `HKMetadataKeyExternalUUID`. */
 const WORKOUT_ID_KEY = 'HKExternalUUID';
 
 async function getStatus(): Promise<HealthStatus> {
-  if (!(await isHealthDataAvailableAsync())) return 'unavailable';
+  if (!(await withTimeout(isHealthDataAvailableAsync()))) return 'unavailable';
   const authorization = authorizationStatusFor(WorkoutTypeIdentifier);
   return authorization === AuthorizationStatus.sharingAuthorized ? 'permitted' : 'notPermitted';
 }
 
 async function deleteSession(workoutId: string): Promise<void> {
-  await deleteObjects(WorkoutTypeIdentifier, {
-    metadata: { withMetadataKey: WORKOUT_ID_KEY, value: workoutId },
-  });
+  await withTimeout(
+    deleteObjects(WorkoutTypeIdentifier, {
+      metadata: { withMetadataKey: WORKOUT_ID_KEY, value: workoutId },
+    }),
+  );
 }
 
 export const healthKitStore: HealthStore = {
@@ -35,20 +38,22 @@ export const healthKitStore: HealthStore = {
   async requestPermission() {
     // The result says only that the prompt ended, not what the user chose.
     if ((await getStatus()) === 'notPermitted')
-      await requestAuthorization({ toShare: [WorkoutTypeIdentifier] });
+      await withPromptTimeout(requestAuthorization({ toShare: [WorkoutTypeIdentifier] }));
     return getStatus();
   },
 
   async saveSession({ workoutId, startedAt, endedAt }) {
     // Samples are immutable, so an edit or a retry replaces the earlier one.
     await deleteSession(workoutId);
-    await saveWorkoutSample(
-      WorkoutActivityType.traditionalStrengthTraining,
-      [],
-      new Date(startedAt),
-      new Date(endedAt),
-      undefined,
-      { [WORKOUT_ID_KEY]: workoutId },
+    await withTimeout(
+      saveWorkoutSample(
+        WorkoutActivityType.traditionalStrengthTraining,
+        [],
+        new Date(startedAt),
+        new Date(endedAt),
+        undefined,
+        { [WORKOUT_ID_KEY]: workoutId },
+      ),
     );
   },
 

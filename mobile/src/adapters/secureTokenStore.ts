@@ -1,4 +1,5 @@
 import * as SecureStore from 'expo-secure-store';
+import { withTimeout } from '../services/device/timeouts';
 import type { TokenStore } from '../services/device/tokenStore';
 
 const TOKEN_KEY = 'sessionToken';
@@ -7,7 +8,7 @@ const TOKEN_KEY = 'sessionToken';
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const secureTokenStore: TokenStore = {
-  readToken: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS),
-  writeToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, OPTIONS),
-  deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS),
+  readToken: () => withTimeout(SecureStore.getItemAsync(TOKEN_KEY, OPTIONS)),
+  writeToken: (token) => withTimeout(SecureStore.setItemAsync(TOKEN_KEY, token, OPTIONS)),
+  deleteToken: () => withTimeout(SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS)),
 };

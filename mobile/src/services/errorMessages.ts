@@ -8,6 +8,7 @@ import {
   MAX_CREW_MEMBERS,
   MAX_CREWS_PER_USER,
 } from '@rackmates/core/models/limits';
+import { DeviceTimeoutError } from './device/timeouts';
 import { NetworkError } from './networkError';
 import { UnsupportedResponseError } from './responseParsing';
 
@@ -66,6 +67,7 @@ export const USER_MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string> = {
 /** Returns the text that the user sees for a failure; never the technical message. */
 export function getErrorMessage(error: unknown): string {
   if (error instanceof UnsupportedResponseError) return UNSUPPORTED_CONTENT_MESSAGE;
+  if (error instanceof DeviceTimeoutError) return "Your phone didn't respond. Try again.";
   if (error instanceof NetworkError)
     return "Can't reach Rackmates. Check your connection and try again.";
   return USER_MESSAGE_BY_ERROR_CODE[error instanceof ApiError ? error.code : 'internal_error'];

@@ -128,7 +128,8 @@ async function endSession(closeReason: CloseReason): Promise<void> {
   useAuthStore.setState({ status: 'signedOut', closeReason });
   resetAccountStores(null);
   await keyValueStorage.removeItem(SIGNED_IN_USER_ID_KEY);
-  await tokenStore.deleteToken();
+  // A token without the stored user is never read, so a keychain fault must not prevent the erasure.
+  tokenStore.deleteToken().catch(console.warn);
 }
 
 /** Ends the session on this device and resets all per-account state. */

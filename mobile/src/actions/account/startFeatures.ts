@@ -22,6 +22,7 @@ import { startTraining } from '../../stores/workout/subscriptions';
 import { reopenCardDraft } from '../cards/reopenCardDraft';
 import { startBackgroundSchedule } from '../device/backgroundSchedule';
 import { startHealthSync } from '../device/healthSync';
+import { resumeInterruptedPick } from '../device/interruptedPicks';
 import { startRestAlert } from '../device/restAlert';
 import { observeConcurrentWorkouts } from '../workout/concurrentWorkouts';
 
@@ -42,6 +43,7 @@ export function startFeatures(session: AccountSession): void {
   startPlannedWorkouts(session);
   startCards(session);
   reopenCardDraft(session);
+  resumeInterruptedPick(session);
   startChallenges(session);
   startCrewProgrammes(session);
   startHistory(session);

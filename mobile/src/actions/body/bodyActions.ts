@@ -1,11 +1,12 @@
 import type { Goal } from '@rackmates/core/models/goals';
 import type { Measurement } from '@rackmates/core/models/measurements';
+import { trackPick } from '../../stores/account/pendingPickStore';
 import { saveMeasurements } from '../../stores/body/measurements';
 import { addProgressPhoto, PROGRESS_PHOTO_EDGE_PX } from '../../stores/body/progressPhotos';
 import { confirmAction } from '../../stores/overlays/dialogStore';
 import { showToast } from '../../stores/overlays/toastStore';
 import { deletePersonalEntity } from '../../stores/sync/personalEntitiesStore';
-import { pickPhoto, type PhotoSource } from '../device/photoPicker';
+import { pickPhoto, recoverPickedPhoto, type PhotoSource } from '../device/photoPicker';
 
 export function deleteMeasurement({ metric, date, value, updatedAt }: Measurement): void {
   saveMeasurements([{ metric, date, value: null }], updatedAt);
@@ -19,12 +20,20 @@ export function deleteMeasurement({ metric, date, value, updatedAt }: Measuremen
 }
 
 export async function pickProgressPhoto(source: PhotoSource, date: string): Promise<void> {
-  const uri = await pickPhoto({
+  const pick = pickPhoto({
     source,
     maxEdgePx: PROGRESS_PHOTO_EDGE_PX,
     purpose: 'take your progress photo',
   });
+  const uri = await trackPick({ kind: 'progressPhoto', id: date }, pick);
   if (uri) await addProgressPhoto(uri, date);
+}
+
+export async function recoverProgressPhoto(date: string): Promise<void> {
+  const uri = await recoverPickedPhoto(PROGRESS_PHOTO_EDGE_PX);
+  if (!uri) return;
+  await addProgressPhoto(uri, date);
+  showToast({ message: 'Progress photo saved' });
 }
 
 function confirmDeletion(title: string, message: string): Promise<boolean> {

@@ -13,21 +13,25 @@ const usePromptStore = createAccountStore(
   },
 );
 
-/** Shows the system prompt on the first call for this account; later calls do nothing. */
-export async function requestNotificationsOnce(): Promise<void> {
-  if (usePromptStore.getState().hasPrompted) return;
+/** Shows the system prompt on the first call for this account; later calls resolve `false`. */
+export async function requestNotificationsOnce(): Promise<boolean> {
+  if (usePromptStore.getState().hasPrompted) return false;
   usePromptStore.setState({ hasPrompted: true });
   await getServices().localNotifications.requestPermission();
+  return true;
 }
 
-/** An inexact rest alert can be minutes late, and the system has no prompt of its own for that. */
-export async function offerExactSchedulingOnce(): Promise<void> {
-  if (usePromptStore.getState().hasOfferedExactScheduling) return;
+/**
+ * An inexact rest alert can be minutes late, and the system has no prompt of its own for that.
+ * Resolves whether the user opened the setting.
+ */
+export async function offerExactSchedulingOnce(): Promise<boolean> {
+  if (usePromptStore.getState().hasOfferedExactScheduling) return false;
   const { getPermission, canScheduleExactly, requestExactScheduling } =
     getServices().localNotifications;
-  if ((await getPermission()) !== 'granted') return;
+  if ((await getPermission()) !== 'granted') return false;
   usePromptStore.setState({ hasOfferedExactScheduling: true });
-  if (await canScheduleExactly()) return;
+  if (await canScheduleExactly()) return false;
   const isConfirmed = await confirmAction({
     title: 'Get rest alerts on time',
     message: 'Android may delay them by minutes unless you allow Alarms & reminders.',
@@ -35,6 +39,7 @@ export async function offerExactSchedulingOnce(): Promise<void> {
     cancelLabel: 'Not now',
   });
   if (isConfirmed) await requestExactScheduling();
+  return isConfirmed;
 }
 
 /** For a setting that needs notifications; explains a refusal with `purpose`, as in "get goal reminders". */

@@ -1,9 +1,12 @@
 import { ApiError } from '@rackmates/core/models/errors';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { withPromptTimeout } from '../../services/device/timeouts';
 import { confirmOpenSystemSettings } from './systemSettings';
 
 const JPEG_QUALITY = 0.85;
+/** After the picker has closed, the system may still be downloading a photo from a cloud library. */
+const PICK_TIMEOUT_MS = 60_000;
 
 export type PhotoSource = 'camera' | 'library';
 
@@ -47,7 +50,7 @@ async function encodePickerResult(
 }
 
 async function requestCameraAccess(purpose: string): Promise<boolean> {
-  if ((await ImagePicker.requestCameraPermissionsAsync()).granted) return true;
+  if ((await withPromptTimeout(ImagePicker.requestCameraPermissionsAsync())).granted) return true;
   await confirmOpenSystemSettings(
     'Camera access is off',
     `Rackmates needs the camera to ${purpose}. Allow it in your phone's settings, or choose a photo from your library instead.`,
@@ -64,7 +67,7 @@ export async function pickPhotos(
   if (source === 'camera' && !(await requestCameraAccess(purpose))) return [];
   const launchPicker =
     source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
-  const result = await launchPicker({
+  const pick = launchPicker({
     mediaTypes: 'images',
     cameraType: ImagePicker.CameraType[camera],
     ...(source === 'library' &&
@@ -74,16 +77,19 @@ export async function pickPhotos(
         selectionLimit,
       }),
   });
-  return encodePickerResult(result, maxEdgePx);
+  return encodePickerResult(await withPromptTimeout(pick, PICK_TIMEOUT_MS), maxEdgePx);
 }
 
 export async function pickPhoto(request: PhotoRequest): Promise<string | null> {
   return (await pickPhotos(request, 1))[0] ?? null;
 }
 
-/** Android can stop the app while the picker is open. Resolves the photo that was picked meanwhile. */
-export async function recoverPickedPhoto(maxEdgePx: number): Promise<string | null> {
+/** Android can stop the app while the picker is open. Resolves the photos that were picked meanwhile. */
+export async function recoverPickedPhotos(maxEdgePx: number): Promise<string[]> {
   const result = await ImagePicker.getPendingResultAsync();
-  if (!result || !('assets' in result)) return null;
-  return (await encodePickerResult(result, maxEdgePx))[0] ?? null;
+  return result && 'assets' in result ? encodePickerResult(result, maxEdgePx) : [];
+}
+
+export async function recoverPickedPhoto(maxEdgePx: number): Promise<string | null> {
+  return (await recoverPickedPhotos(maxEdgePx))[0] ?? null;
 }

@@ -1,4 +1,5 @@
 import { convertToDeviceTime, getNow, getServices } from '../../services/appServices';
+import { createRetryingTask } from '../../services/retryingTask';
 import type { AccountSession } from '../../stores/account/accountSession';
 import { useRestSoundStore } from '../../stores/settings/restSoundStore';
 import { useRestStore } from '../../stores/workout/restStore';
@@ -7,43 +8,57 @@ import { offerExactSchedulingOnce, requestNotificationsOnce } from './notificati
 
 const NOTIFICATION_ID = 'rest-timer';
 
-function cancelRestAlert(): void {
-  getServices().localNotifications.cancelNotification(NOTIFICATION_ID).catch(console.warn);
+function cancelRestAlert(): Promise<void> {
+  return getServices().localNotifications.cancelNotification(NOTIFICATION_ID);
 }
 
-function updateRestAlert(): void {
+async function updateRestAlert(): Promise<void> {
   const { timer } = useRestStore.getState();
   if (!timer || timer.endsAt <= getNow()) return cancelRestAlert();
-  getServices()
-    .localNotifications.scheduleNotification({
+  const { scheduleNotification, getPermission } = getServices().localNotifications;
+  try {
+    await scheduleNotification({
       id: NOTIFICATION_ID,
       channel: useRestSoundStore.getState().isEnabled ? 'rest' : 'silentRest',
       title: 'Rest is over',
       body: 'Time for your next set.',
       path: 'workout',
       triggerAt: convertToDeviceTime(timer.endsAt),
-    })
-    .catch(console.warn);
-}
-
-async function requestPermissions(): Promise<void> {
-  await requestNotificationsOnce();
-  await offerExactSchedulingOnce();
+    });
+  } catch (error) {
+    // iOS rejects every request without the permission, so a retry would not help.
+    if ((await getPermission()) === 'granted') throw error;
+  }
 }
 
 /** Keeps one notification scheduled for the end of the rest timer. */
 export function startRestAlert(session: AccountSession): void {
+  const updateTask = createRetryingTask(updateRestAlert);
+  const requestUpdate = (): void => void updateTask.runNow();
+
+  /** A new permission applies only to alerts that are scheduled after it. */
+  async function requestPermissions(): Promise<void> {
+    if (await requestNotificationsOnce()) requestUpdate();
+    if (await offerExactSchedulingOnce()) requestUpdate();
+  }
+
   session.onStop(
     useRestStore.subscribe(({ timer }, previous) => {
       const isInBackground = isAppInBackground();
       const hasReachedZero = !timer && previous.timer !== null && previous.timer.endsAt <= getNow();
       // Cancelling now would dismiss the alert at the moment at which it appears.
       if (isInBackground && hasReachedZero) return;
-      const permissions = timer && !isInBackground ? requestPermissions() : Promise.resolve();
-      void permissions.catch(console.warn).then(updateRestAlert);
+      // The alert waits for no prompt, since the user can lock the phone without answering.
+      requestUpdate();
+      if (timer && !isInBackground) requestPermissions().catch(console.warn);
     }),
   );
-  session.onStop(useRestSoundStore.subscribe(updateRestAlert));
-  session.onForeground(updateRestAlert);
-  session.onStop(cancelRestAlert);
+  session.onStop(useRestSoundStore.subscribe(requestUpdate));
+  session.onForeground(requestUpdate);
+  session.onStop(() => {
+    updateTask.stopRuns();
+    cancelRestAlert().catch(console.warn);
+  });
+  // Android drops the alarms of a force-stopped app.
+  if (useRestStore.getState().timer) requestUpdate();
 }

@@ -104,5 +104,11 @@ export async function setInCalendar(plannedWorkoutId: string, isAdded: boolean):
     );
   }
   storeCalendarChoice(plannedWorkoutId, isAdded);
-  await reconcileDeviceEntries();
+  await reconcileDeviceEntries().catch((error: unknown) => {
+    console.warn(error);
+    showToast({
+      message: "Your calendar isn't updated yet. Rackmates tries again when you next open it.",
+      isError: true,
+    });
+  });
 }

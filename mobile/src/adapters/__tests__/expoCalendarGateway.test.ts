@@ -1,4 +1,6 @@
+import '../../../../test/support/mobile/native/expoModules';
 import { Platform } from 'react-native';
+import { injectFault, phone, resetPhone } from '../../../../test/support/mobile/native/phone';
 import { expoCalendarGateway } from '../expoCalendarGateway';
 
 const EVENT = {
@@ -9,93 +11,20 @@ const EVENT = {
   endsAt: Date.parse('2027-01-07T19:00Z'),
 };
 
-const mockSystem = {
-  isGranted: true,
-  calendars: [],
-  eventsById: new Map(),
-  readError: null,
-  platform: Platform.OS,
-};
-
-/** Replaces only the native module, so that the library's own JavaScript runs. */
-jest.mock('expo', () => {
-  class ExpoCalendarEvent {
-    async update(details) {
-      mockSystem.eventsById.set(this.id, { ...mockSystem.eventsById.get(this.id), ...details });
-    }
-    async delete() {
-      mockSystem.eventsById.delete(this.id);
-    }
-  }
-  const createEvent = (id) => Object.assign(new ExpoCalendarEvent(), { id });
-  let lastEventNumber = 0;
-  class ExpoCalendar {
-    async listEvents(from, to) {
-      return [...mockSystem.eventsById]
-        .filter(([, { startDate }]) => startDate >= from && startDate <= to)
-        .map(([id, { notes }]) => Object.assign(createEvent(id), { notes }));
-    }
-    async createEvent(details) {
-      lastEventNumber += 1;
-      mockSystem.eventsById.set(String(lastEventNumber), { ...details, calendarId: this.id });
-      return createEvent(String(lastEventNumber));
-    }
-  }
-  const createCalendar = (fields) => Object.assign(new ExpoCalendar(), fields);
-  const getPermissions = async (isWriteOnly) => ({ granted: mockSystem.isGranted && !isWriteOnly });
-  const nativeModule = {
-    ExpoCalendar,
-    ExpoCalendarEvent,
-    ExpoCalendarAttendee: class {},
-    ExpoCalendarReminder: class {},
-    getCalendarPermissions: getPermissions,
-    requestCalendarPermissions: getPermissions,
-    getCalendars: async () => mockSystem.calendars.map(createCalendar),
-    getDefaultCalendarSync: () => createCalendar({ id: 'default' }),
-    async getEventById(id) {
-      if (mockSystem.readError) throw mockSystem.readError;
-      if (mockSystem.eventsById.has(id)) return createEvent(id);
-      if (mockSystem.platform === 'android') return null;
-      throw Object.assign(new Error(`Event with id ${id} could not be found`), {
-        code: 'ERR_EVENT_NOT_FOUND',
-      });
-    },
-  };
-  const expo = jest.requireActual('expo');
-  return {
-    ...expo,
-    isRunningInExpoGo: () => false,
-    requireNativeModule: (name) =>
-      name === 'CalendarNext' ? nativeModule : expo.requireNativeModule(name),
-  };
-});
-jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'Europe/Berlin' }] }));
-
-beforeEach(() => {
-  Object.assign(mockSystem, {
-    isGranted: true,
-    eventsById: new Map(),
-    readError: null,
-    calendars: [
-      { id: 'holidays', allowsModifications: false, isPrimary: true },
-      { id: 'family', allowsModifications: true },
-      { id: 'primary', allowsModifications: true, isPrimary: true },
-    ],
-  });
-});
+beforeEach(() => resetPhone());
 
 test('the status needs full access and a writable calendar', async () => {
   expect(await expoCalendarGateway.requestPermission()).toBe('permitted');
-  mockSystem.calendars.length = 1;
+  phone.calendars.length = 1;
   expect(await expoCalendarGateway.getStatus()).toBe('unavailable');
-  mockSystem.isGranted = false;
+  phone.isGranted = false;
   expect(await expoCalendarGateway.requestPermission()).toBe('notPermitted');
 });
 
 test('an event is created in the default calendar, updated under its id and deleted', async () => {
   const eventId = await expoCalendarGateway.saveEvent(EVENT);
   expect(await expoCalendarGateway.saveEvent({ ...EVENT, location: '' }, eventId)).toBe(eventId);
-  expect([...mockSystem.eventsById.values()]).toEqual([
+  expect([...phone.calendarEventsById.values()]).toEqual([
     {
       calendarId: Platform.OS === 'ios' ? 'default' : 'primary',
       title: 'Legs with Dawn Patrol',
@@ -107,13 +36,13 @@ test('an event is created in the default calendar, updated under its id and dele
     },
   ]);
   await expoCalendarGateway.deleteEvent(eventId);
-  expect(mockSystem.eventsById.size).toBe(0);
+  expect(phone.calendarEventsById.size).toBe(0);
 });
 
 test('an event that the user deleted can be deleted again, and is created anew by a save', async () => {
   await expoCalendarGateway.deleteEvent('999');
   const eventId = await expoCalendarGateway.saveEvent(EVENT, '999');
-  expect([...mockSystem.eventsById.keys()]).toEqual([eventId]);
+  expect([...phone.calendarEventsById.keys()]).toEqual([eventId]);
 });
 
 test("another phone's event for the same occurrence is updated, and an unrelated one is not", async () => {
@@ -121,7 +50,7 @@ test("another phone's event for the same occurrence is updated, and an unrelated
   const eventId = await expoCalendarGateway.saveEvent(EVENT);
   const movedEvent = { ...EVENT, startsAt: Date.parse('2027-01-07T06:00Z') };
   expect(await expoCalendarGateway.saveEvent(movedEvent)).toBe(eventId);
-  expect([...mockSystem.eventsById]).toMatchObject([
+  expect([...phone.calendarEventsById]).toMatchObject([
     [unrelatedId, { startDate: '2027-01-07T18:00:00.000Z' }],
     [eventId, { startDate: '2027-01-07T06:00:00.000Z' }],
   ]);
@@ -129,7 +58,7 @@ test("another phone's event for the same occurrence is updated, and an unrelated
 
 test('a failed read rejects, and creates no duplicate', async () => {
   const eventId = await expoCalendarGateway.saveEvent(EVENT);
-  mockSystem.readError = new Error('The calendar provider is busy');
-  await expect(expoCalendarGateway.saveEvent(EVENT, eventId)).rejects.toBe(mockSystem.readError);
-  expect(mockSystem.eventsById.size).toBe(1);
+  injectFault('getEvent', 'failure');
+  await expect(expoCalendarGateway.saveEvent(EVENT, eventId)).rejects.toThrow('IO_EXCEPTION');
+  expect(phone.calendarEventsById.size).toBe(1);
 });

@@ -1,6 +1,9 @@
 import { NativeModules } from 'react-native';
+import { showHealthPrompt } from '../../../../test/support/mobile/native/health';
+import { injectFault, phone, resetPhone } from '../../../../test/support/mobile/native/phone';
+import { healthConnectStore } from '../healthConnectStore';
 
-const [SDK_UNAVAILABLE, SDK_UPDATE_REQUIRED, SDK_AVAILABLE] = [1, 2, 3];
+const [SDK_UNAVAILABLE, SDK_UPDATE_REQUIRED] = [1, 2];
 const WRITE_PERMISSION = { accessType: 'write', recordType: 'ExerciseSession' };
 const SESSION = {
   workoutId: 'workout-1',
@@ -10,72 +13,32 @@ const SESSION = {
   version: 5,
 };
 
-let state;
-
-const requireClient =
-  (method) =>
-  async (...parameters) => {
-    const code = state.isInitialized ? state.errorCode : 'CLIENT_NOT_INITIALIZED';
-    if (code) throw Object.assign(new Error(code), { code });
-    return method(...parameters);
-  };
-
-NativeModules.HealthConnect = {
-  getSdkStatus: async () => state.sdkStatus,
-  async initialize() {
-    if (state.sdkStatus !== SDK_AVAILABLE) throw new Error('Service not available');
-    return (state.isInitialized = true);
-  },
-  getGrantedPermissions: requireClient(() => state.grantedPermissions),
-  // A refusal resolves, with an empty list.
-  requestPermission: requireClient(
-    (permissions) => (state.grantedPermissions = state.willGrant ? permissions : []),
-  ),
-  insertRecords: requireClient(([record]) => {
-    const { clientRecordId, clientRecordVersion } = record.metadata;
-    const storedVersion = state.records.get(clientRecordId)?.metadata.clientRecordVersion ?? -1;
-    if (clientRecordVersion > storedVersion) state.records.set(clientRecordId, record);
-  }),
-  deleteRecordsByUuids: requireClient((_, __, clientRecordIds) =>
-    clientRecordIds.forEach((id) => state.records.delete(id)),
-  ),
-};
-const { healthConnectStore } = require('../healthConnectStore');
-
-beforeEach(() => {
-  state = {
-    sdkStatus: SDK_AVAILABLE,
-    isInitialized: false,
-    grantedPermissions: [],
-    records: new Map(),
-  };
-});
+beforeEach(() => resetPhone());
 
 test.each([SDK_UNAVAILABLE, SDK_UPDATE_REQUIRED])(
   'SDK status %i is unavailable',
   async (sdkStatus) => {
-    state.sdkStatus = sdkStatus;
+    phone.health.isAvailable = false;
+    NativeModules.HealthConnect.getSdkStatus.mockResolvedValueOnce(sdkStatus);
     expect(await healthConnectStore.requestPermission()).toBe('unavailable');
   },
 );
 
 test.each([
-  [true, 'permitted', [WRITE_PERMISSION]],
-  [false, 'notPermitted', []],
-])(
-  'requestPermission with willGrant %s gives %s',
-  async (willGrant, expectedStatus, expectedPermissions) => {
-    state.willGrant = willGrant;
-    expect(await healthConnectStore.requestPermission()).toBe(expectedStatus);
-    expect(state.grantedPermissions).toEqual(expectedPermissions);
-  },
-);
+  [true, 'permitted'],
+  [false, 'notPermitted'],
+])('requestPermission with willGrant %s gives %s', async (willGrant, expectedStatus) => {
+  phone.isGranted = willGrant;
+  phone.health.hasPrompted = false;
+  expect(await healthConnectStore.requestPermission()).toBe(expectedStatus);
+  expect(showHealthPrompt).toHaveBeenLastCalledWith([WRITE_PERMISSION]);
+});
 
 test('a retry and an edit leave one strength record, and deleteSession removes it', async () => {
   await healthConnectStore.saveSession(SESSION);
   await healthConnectStore.saveSession({ ...SESSION, title: 'Heavy push', version: 6 });
   await healthConnectStore.saveSession(SESSION);
-  expect([...state.records.values()]).toEqual([
+  expect(phone.health.records).toEqual([
     {
       recordType: 'ExerciseSession',
       exerciseType: 70,
@@ -86,7 +49,7 @@ test('a retry and an edit leave one strength record, and deleteSession removes i
     },
   ]);
   await healthConnectStore.deleteSession('workout-1');
-  expect(state.records.size).toBe(0);
+  expect(phone.health.records).toEqual([]);
 });
 
 test.each([
@@ -96,7 +59,7 @@ test.each([
   ['PERMISSION_ERROR', false],
   ['ARGUMENT_VALIDATION_ERROR', false],
 ])('isRetryable for %s is %s', async (errorCode, expected) => {
-  state.errorCode = errorCode;
+  injectFault('saveHealthRecord', 'failure', errorCode);
   expect(await healthConnectStore.saveSession(SESSION).catch(healthConnectStore.isRetryable)).toBe(
     expected,
   );

@@ -1,24 +1,15 @@
-import { DeviceEventEmitter, NativeModules } from 'react-native';
-
-const nativeModule = {
-  addListener: jest.fn(),
-  removeListeners: jest.fn(),
-  getIsPaired: jest.fn(),
-  getIsWatchAppInstalled: jest.fn(),
-  updateApplicationContext: jest.fn(),
-  getQueuedUserInfo: jest.fn(async () => ({})),
-  dequeueUserInfo: jest.fn(),
-};
-NativeModules.WatchConnectivity = nativeModule;
-const { watchConnectivityGateway: gateway } = require('../watchConnectivityGateway');
+import { DeviceEventEmitter } from 'react-native';
+import { phone } from '../../../../test/support/mobile/native/phone';
+import { watchModule } from '../../../../test/support/mobile/native/watch';
+import { watchConnectivityGateway as gateway } from '../watchConnectivityGateway';
 
 test.each([
   [false, false, 'notPaired'],
   [true, false, 'notInstalled'],
   [true, true, 'ready'],
 ])('isPaired %s and isInstalled %s give %s', async (isPaired, isInstalled, expectedStatus) => {
-  nativeModule.getIsPaired.mockResolvedValue(isPaired);
-  nativeModule.getIsWatchAppInstalled.mockResolvedValue(isInstalled);
+  watchModule.getIsPaired.mockResolvedValue(isPaired);
+  watchModule.getIsWatchAppInstalled.mockResolvedValue(isInstalled);
   expect(await gateway.getStatus()).toBe(expectedStatus);
 });
 
@@ -31,14 +22,14 @@ test('sendContext sets the application context', () => {
     handledCommandIds: [],
   };
   gateway.sendContext(context);
-  expect(nativeModule.updateApplicationContext.mock.calls).toEqual([[context]]);
+  expect(phone.watchContext).toEqual(context);
 });
 
 test('user info queued before start-up, later user info and messages each arrive as one command', async () => {
-  nativeModule.getQueuedUserInfo.mockResolvedValueOnce({
+  phone.queuedWatchInfosById = {
     20: { commandId: 'b' },
     10: { commandId: 'a' },
-  });
+  };
   const listener = jest.fn();
   const unsubscribe = gateway.onEvent(listener);
   await jest.runAllTimersAsync();

@@ -12,6 +12,7 @@ import { useLeaveGuard } from '../../hooks/ui/useLeaveGuard';
 import { goBack } from '../../navigation/routes/navigation';
 import { getIssueMessage } from '../../services/errorMessages';
 import { getSession } from '../../stores/account/accountSession';
+import { takeInterruptedPick, trackPick } from '../../stores/account/pendingPickStore';
 import { useCardsStore } from '../../stores/cards/cardsStore';
 import { confirmDiscardChanges } from '../../stores/overlays/dialogStore';
 import { showErrorToast, showToast } from '../../stores/overlays/toastStore';
@@ -78,9 +79,10 @@ export function useCardEditor(card: Card): CardEditorState {
     if (uri && hasDraft) await getSession().cardSync.saveDraftSelfie(card, uri);
   }
 
-  const recoverSelfie = useEffectEvent(() =>
-    recoverPickedPhoto(SELFIE_OPTIONS.maxEdgePx).then(saveSelfie),
-  );
+  const recoverSelfie = useEffectEvent(async () => {
+    if (takeInterruptedPick('selfie') === card.id)
+      await saveSelfie(await recoverPickedPhoto(SELFIE_OPTIONS.maxEdgePx));
+  });
   useEffect(() => runAfterPaint(() => void recoverSelfie().catch(showErrorToast)), []);
 
   const captionIssue =
@@ -105,7 +107,7 @@ export function useCardEditor(card: Card): CardEditorState {
       // A stored draft reopens the editor if Android stops the app while the picker is open.
       getSession().cardSync.updateDraft(card, {});
       setIsSelfiePending(true);
-      await pickPhoto({ source, ...SELFIE_OPTIONS })
+      await trackPick({ kind: 'selfie', id: card.id }, pickPhoto({ source, ...SELFIE_OPTIONS }))
         .then(saveSelfie)
         .finally(() => setIsSelfiePending(false));
     },

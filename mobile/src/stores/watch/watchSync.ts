@@ -61,12 +61,19 @@ function handleCommand(payload: unknown): void {
 export function startWatchSync(session: AccountSession): void {
   let sendTimer: ReturnType<typeof setTimeout> | undefined;
 
+  /** The watch forgets a tick that a context acknowledges, so the tick is stored first. */
+  async function sendStoredContext(): Promise<void> {
+    // The storage reports and retries its own failures.
+    await session.storage.flushWrites().catch(() => undefined);
+    if (useWatchStore.getState().isEnabled) sendContext(true);
+  }
+
   function handleStateChange(): void {
     clearTimeout(sendTimer);
     if (!useWatchStore.getState().isEnabled) return;
     retainIdleWorkout();
     // Deferred, so that a tick paints first and its several store changes give one context.
-    sendTimer = setTimeout(() => sendContext(true));
+    sendTimer = setTimeout(() => void sendStoredContext().catch(console.warn));
   }
 
   for (const store of [

@@ -6,15 +6,19 @@ import { renderWithProviders } from '../../../../../test/support/mobile/renderWi
 import { openTestAccount } from '../../../../../test/support/mobile/testAccount';
 import { CardEditorScreen } from '../../../screens/CardEditorScreen';
 import { getSession } from '../../../stores/account/accountSession';
+import { trackPick, type PickTarget } from '../../../stores/account/pendingPickStore';
 import { useCardsStore } from '../../../stores/cards/cardsStore';
 import { saveWorkout } from '../../../stores/workout/workoutsStore';
 import { createPlacedSticker } from '../../../utils/cardGeometry';
 
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
+jest.mock('../../../actions/device/photoPicker', () => ({
+  recoverPickedPhoto: async () => 'file:///cache/photo.jpeg',
+}));
 
 const pressButton = (name: string): Promise<void> => fireEvent.press(screen.getByText(name));
 
-async function renderEditor(stickerCount = 0) {
+async function renderEditor(stickerCount = 0, interruptedPickKind?: PickTarget['kind']) {
   const { services } = await openTestAccount();
   const workout = buildWorkout();
   saveWorkout({ ...workout, status: 'active', endedAt: null, updatedAt: 1 });
@@ -24,6 +28,8 @@ async function renderEditor(stickerCount = 0) {
     createPlacedSticker('bolt', index),
   );
   getSession().cardSync.updateDraft({ id: workout.id, decoration }, { stickers });
+  if (interruptedPickKind)
+    void trackPick({ kind: interruptedPickKind, id: workout.id }, new Promise(() => {}));
   await renderWithProviders(<CardEditorScreen params={{ cardId: workout.id }} />);
   return { services, cardId: workout.id };
 }
@@ -66,3 +72,15 @@ test('Share to story captures 1080×1920 pixels and shares a file URI', async ()
     height: 1920 / pixelsPerUnit,
   });
 });
+
+test.each([
+  ['selfie', 1],
+  ['progressPhoto', 0],
+] as const)(
+  'from an interrupted pick of a %s the card takes %i photos',
+  async (kind, expectedCount) => {
+    const { services } = await renderEditor(0, kind);
+    await act(() => jest.advanceTimersByTimeAsync(100));
+    expect(await services.fileStore.listFileNames()).toHaveLength(expectedCount);
+  },
+);
