@@ -62,7 +62,9 @@ test('a slur is refused as the display name of a new account', async () => {
 
 test('a refusal has a code that a client of version 1.0.0 knows, and so does not retry', async () => {
   const body = { displayName: SLUR_TEXT };
-  const { text } = await sendRawRequest(server.url, user.token, accountRoutes.updateProfile, { body });
+  const { text } = await sendRawRequest(server.url, user.token, accountRoutes.updateProfile, {
+    body,
+  });
   expect(JSON.parse(text)).toMatchObject({ code: 'invalid_input', reason: 'offensive_text' });
 });
 

@@ -4,7 +4,11 @@ import { SECOND_MS } from '@rackmates/core/rules/calendar';
 import { z } from 'zod';
 import { NetworkError } from './networkError';
 
-const anyErrorBodySchema = z.object({ code: z.string(), reason: z.string().optional(), message: z.string() });
+const anyErrorBodySchema = z.object({
+  code: z.string(),
+  reason: z.string().optional(),
+  message: z.string(),
+});
 
 /** The server answered with something that only a newer app can read. */
 export class UnsupportedResponseError extends ApiError {

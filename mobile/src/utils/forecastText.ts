@@ -26,7 +26,8 @@ function describeMissingWorkouts(week: CrewWeek, members: MemberForecast[]): str
   const subjectAndVerb = formatSubjectAndVerb(week, members, 'add');
   if (new Set(counts).size === 1) {
     const count = spellNumber(Math.max(...counts));
-    if (members.length > 2 && members.length === week.members.length) return `everyone adds ${count}`;
+    if (members.length > 2 && members.length === week.members.length)
+      return `everyone adds ${count}`;
     return `${subjectAndVerb} ${count}${members.length > 1 ? ' each' : ''}`;
   }
   const [first, second] = members;

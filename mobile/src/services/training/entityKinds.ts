@@ -121,9 +121,7 @@ export function createPersonalEntityKind(
       if (!hasImage || entity.revision === 0 || (await photoFiles.findFileUri(entity.id)))
         return sendCopy();
       // After a restore only the device with the file can return it. The next snapshot replaces this copy.
-      return (
-        (await sendCopy().catch(ignoreNotFound)) ?? { ...entity, revision: 0 }
-      );
+      return (await sendCopy().catch(ignoreNotFound)) ?? { ...entity, revision: 0 };
     },
   };
 }

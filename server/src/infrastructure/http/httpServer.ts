@@ -55,10 +55,14 @@ function setZodCompilers(app: FastifyInstance): void {
 /** Many clients send a JSON content type with every request. A route that needs a body still refuses. */
 function acceptEmptyJsonBody(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
-    if (body === '') done(null, undefined);
-    else void parseJson(request, body, done);
-  });
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => {
+      if (body === '') done(null, undefined);
+      else void parseJson(request, body, done);
+    },
+  );
 }
 
 /** Creates a Fastify instance with validation, error handling and OpenAPI, and no API route. */

@@ -50,7 +50,10 @@ test('a week is marked and unmarked by a client that sends a JSON content type a
   const { token } = await server.createUser();
   const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
   for (const [method, weekStarts] of Object.entries({ PUT: [WEEK_2], DELETE: [] })) {
-    const response = await fetch(`${server.url}/v1/account/away-weeks/${WEEK_2}`, { method, headers });
+    const response = await fetch(`${server.url}/v1/account/away-weeks/${WEEK_2}`, {
+      method,
+      headers,
+    });
     expect(await response.json()).toEqual({ weekStarts });
   }
 });
