@@ -376,6 +376,7 @@ test("a run's bests come from different workouts, and a set without a time has n
     { metric: 'duration', value: 3600 },
     { metric: 'distance', value: 12_000 },
     { metric: 'pace', value: 300, set: { distanceM: 5000 } },
+    { metric: 'pace', value: 330, set: { distanceM: 10_000 } },
   ]);
 });
 

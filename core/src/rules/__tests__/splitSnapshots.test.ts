@@ -10,10 +10,10 @@ import {
 } from '../../../../test/factories/training';
 import { createStarterProgramme, STARTER_SPLITS } from '../../catalog/starterSplits';
 import type { SplitShare } from '../../models/splitShares';
-import { listExerciseIds, listItems } from '../programmes';
+import { copyProgramme, listExerciseIds, listItems } from '../programmes';
 import { DEFAULT_RULES } from '../progression/ruleDefaults';
 import { listOfferedShares } from '../splitOffers';
-import { copySplitSnapshot, sanitizeSnapshotDraft } from '../splitSnapshots';
+import { replaceExerciseIds, sanitizeSnapshotDraft } from '../splitSnapshots';
 
 /** Every generated weight has these decimals, and no other number does. */
 const WEIGHT_DECIMALS = '.317';
@@ -98,7 +98,7 @@ test.each(STARTER_SPLITS)(
       customExercises: [],
       includesNotes: true,
     });
-    const copy = copySplitSnapshot(snapshot, new Map(), randomUUID);
+    const copy = copyProgramme(replaceExerciseIds(snapshot, new Map()), randomUUID);
     expect(copy.weeks).toEqual(programme.weeks);
     expect(listItems(copy)).toEqual(
       listItems(programme).map((item) => ({ ...item, id: expect.not.stringContaining(item.id) })),
@@ -118,7 +118,7 @@ test("a copy refers to the recipient's exercises, also for a training max", () =
     [exerciseId, 'own-sled'],
     [trainingMaxExerciseId, 'own-log'],
   ]);
-  expect(listExerciseIds(copySplitSnapshot(snapshot, ownIdsById, randomUUID))).toEqual([
+  expect(listExerciseIds(replaceExerciseIds(snapshot, ownIdsById))).toEqual([
     'own-sled',
     'own-log',
     'bench-press',
