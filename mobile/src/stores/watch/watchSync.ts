@@ -63,13 +63,20 @@ export function startWatchSync(session: AccountSession): void {
 
   /** The watch forgets a tick that a context acknowledges, so the tick is stored first. */
   async function sendStoredContext(): Promise<void> {
+    const ownTimer = sendTimer;
     // The storage reports and retries its own failures.
     await session.storage.flushWrites().catch(() => undefined);
-    if (useWatchStore.getState().isEnabled) sendContext(true);
+    if (sendTimer === ownTimer) sendContext(true);
+  }
+
+  /** Also cancels a context that waits for the storage, whose flush does not cover a later tick. */
+  function cancelContext(): void {
+    clearTimeout(sendTimer);
+    sendTimer = undefined;
   }
 
   function handleStateChange(): void {
-    clearTimeout(sendTimer);
+    cancelContext();
     if (!useWatchStore.getState().isEnabled) return;
     retainIdleWorkout();
     // Deferred, so that a tick paints first and its several store changes give one context.
@@ -97,7 +104,7 @@ export function startWatchSync(session: AccountSession): void {
   );
   session.onForeground(handleStateChange);
   session.onStop(() => {
-    clearTimeout(sendTimer);
+    cancelContext();
     if (useWatchStore.getState().isEnabled) sendContext(false);
   });
   handleStateChange();

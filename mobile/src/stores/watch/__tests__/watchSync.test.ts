@@ -185,6 +185,25 @@ test('sign-out clears the watch', async () => {
   expect(await getContext()).toMatchObject({ status: 'disabled', remainingSets: [] });
 });
 
+test('a context that waits for the storage acknowledges no later tick', async () => {
+  const { buildCommand, deliverCommand, getContext } = await startWatchedWorkout();
+  await getContext();
+  const flushResolvers: (() => void)[] = [];
+  const flushWrites = jest
+    .spyOn(getSession().storage, 'flushWrites')
+    .mockImplementation(() => new Promise((resolve) => flushResolvers.push(resolve)));
+  deliverCommand(buildCommand(0));
+  await getContext();
+  const [resolveFirstFlush, laterCommand] = [flushResolvers.at(-1), buildCommand(1)];
+  deliverCommand(laterCommand);
+  resolveFirstFlush();
+  expect((await getContext()).handledCommandIds).not.toContain(laterCommand.commandId);
+
+  flushResolvers.at(-1)();
+  expect((await getContext()).handledCommandIds).toContain(laterCommand.commandId);
+  flushWrites.mockRestore();
+});
+
 test('the context gives the weight, distance and time of a carry, a drop set, and the pace of a run', async () => {
   const effort = { done: false, weightKg: 0, reps: 0 };
   const carry = { ...effort, weightKg: 40, durationSec: 30 };
