@@ -3,11 +3,14 @@ import { crewRoutes } from '@rackmates/core/models/crews';
 import { exportRoutes } from '@rackmates/core/models/exports';
 import { messageRoutes } from '@rackmates/core/models/messageRoutes';
 import { afterAll, expect, test } from 'vitest';
+import { buildRackEquipment, buildRackSharing } from '../factories/racks';
+import { buildWorkout } from '../factories/workouts';
 import { uploadMedia } from '../support/cards';
 import { createCrew, removeMember } from '../support/crews';
 import { sendContent } from '../support/messages';
 import { startTestServer } from '../support/testServer';
 import type { TestUser } from '../support/testUser';
+import { saveWorkout } from '../support/workouts';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -63,4 +66,22 @@ test("the export has the user's pictures and removals, and no invitation", async
   });
   for (const secret of [`"${code}"`, inviteToken])
     expect(JSON.stringify([ownerData, memberData])).not.toContain(secret);
+});
+
+test("the export has the user's turns at a rack, and nothing of a partner's workout", async () => {
+  const [user, mate] = [await server.createUser(), await server.createUser()];
+  await createCrew(user, [mate]);
+  const mateWorkout = await saveWorkout(mate, buildWorkout({ rack: buildRackSharing() }));
+  await saveWorkout(user, buildWorkout());
+  const workout = buildWorkout();
+  const takenAt = workout.startedAt;
+  const turns = [{ setId: workout.blocks[0].sets[0].id, takenAt, platesPerSide: [25, 15] }];
+  const queueEntries = [{ workoutId: mateWorkout.id, queuedAt: takenAt }];
+  await saveWorkout(user, { ...workout, rack: buildRackSharing({ turns, queueEntries }) });
+
+  const data = await exportUserData(user);
+  expect(data.sections.racks).toMatchObject([
+    { id: workout.id, content: { turns, equipment: buildRackEquipment() } },
+  ]);
+  expect(JSON.stringify(data)).not.toContain(mateWorkout.id);
 });

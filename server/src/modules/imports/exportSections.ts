@@ -142,6 +142,15 @@ export function openSections(
       ['id'],
       DOCUMENT_BATCH_SIZE,
     ),
+    // `queueEntries` is left out, since it names other lifters' workouts.
+    racks: readBatches(
+      database
+        .selectFrom('workouts')
+        .select(['id', sql`rack - 'queueEntries'`.as('content')])
+        .where('userId', '=', userId)
+        .where('rack', 'is not', null),
+      ['id'],
+    ),
     memberships: readBatches(
       database
         .selectFrom('memberships')
