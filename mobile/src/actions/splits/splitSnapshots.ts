@@ -1,13 +1,10 @@
 import { ApiError } from '@rackmates/core/models/errors';
-import type { Exercise } from '@rackmates/core/models/exercises';
 import { MAX_CUSTOM_EXERCISES, MAX_SPLIT_STORAGE_BYTES } from '@rackmates/core/models/limits';
 import type { Programme } from '@rackmates/core/models/splits';
 import type { SplitSnapshot, SplitSnapshotDraft } from '@rackmates/core/models/splitSnapshots';
 import { listItems } from '@rackmates/core/rules/programmes';
 import { createSplitSnapshot, replaceExerciseIds } from '@rackmates/core/rules/splitSnapshots';
-import { deriveId } from '@rackmates/core/rules/ticks';
 import { getServices } from '../../services/appServices';
-import { getCurrentUser } from '../../stores/account/authStore';
 import {
   findEquivalentExercise,
   findOrCreateExercise,
@@ -36,13 +33,6 @@ export function buildSnapshotDraft(
   }
 }
 
-/** Equal on all of the user's devices, since a duplicate exercise could never be deleted. */
-function deriveCopyId({ id, trackingType }: Exercise): string {
-  const user = getCurrentUser();
-  // Ids are unique across users, and the private `createdAt` keeps others from predicting this one.
-  return deriveId(user.id, user.createdAt, id, trackingType);
-}
-
 /**
  * Returns the id of a new split with the day and item ids of `snapshot`.
  * At a limit it creates nothing, shows the reason and returns `undefined`.
@@ -67,7 +57,7 @@ export function createSplitFromSnapshot(
   const ownIdsById = new Map(
     customExercises.map((exercise) => [
       exercise.id,
-      findOrCreateExercise(exercise, deriveCopyId(exercise)).id,
+      findOrCreateExercise(exercise).id,
     ]),
   );
   const splitId = getServices().generateId();

@@ -10,6 +10,7 @@ import type {
 } from '@rackmates/core/models/exercises';
 import { MAX_CUSTOM_EXERCISES } from '@rackmates/core/models/limits';
 import type { Unit } from '@rackmates/core/models/primitives';
+import { deriveId } from '@rackmates/core/rules/ticks';
 import { getNextUpdatedAt } from '@rackmates/core/rules/timestamps';
 import {
   buildWeightSettingChanges,
@@ -114,14 +115,22 @@ export function findEquivalentExercise(exercise: Exercise): Exercise | undefined
   );
 }
 
-/** Returns the equivalent exercise, which is restored if it matched by name, or else a new copy, under `preferredId` if that is unused. */
-export function findOrCreateExercise(exercise: Exercise, preferredId?: string): Exercise {
+/** The copy's id is equal on all of the user's devices, since a duplicate exercise could never be deleted. */
+function copyExercise(exercise: Exercise): CustomExercise {
+  const user = getCurrentUser();
+  // Ids are unique across users, and the private `createdAt` keeps others from predicting this one.
+  const copyId = deriveId(user.id, user.createdAt, exercise.id, exercise.trackingType);
+  // An earlier copy that the user has renamed keeps that id.
+  return createCustomExercise(exercise, findCustomExercise(copyId) ? undefined : copyId);
+}
+
+/** Returns the equivalent exercise, which is restored if it matched by name, or else a new copy. */
+export function findOrCreateExercise(exercise: Exercise): Exercise {
   const match = findEquivalentExercise(exercise);
   if (match && match.id !== exercise.id && findCustomExercise(match.id)?.isArchived) {
     updateCustomExercise(match.id, { isArchived: false });
   }
-  const isIdUsed = preferredId !== undefined && findCustomExercise(preferredId) !== undefined;
-  return match ?? createCustomExercise(exercise, isIdUsed ? undefined : preferredId);
+  return match ?? copyExercise(exercise);
 }
 
 export function getExercisePreference(exerciseId: string): ExerciseSettings {

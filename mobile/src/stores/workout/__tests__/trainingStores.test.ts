@@ -16,6 +16,7 @@ import { editSet, saveWorkout as saveServerWorkout } from '../../../../../test/s
 import { endAccountSession, startAccountSession } from '../../../actions/account/accountLifecycle';
 import { getSession } from '../../account/accountSession';
 import {
+  findEquivalentExercise,
   findOrCreateExercise,
   getExercise,
   updateCustomExercise,
@@ -133,6 +134,17 @@ test("findOrCreateExercise copies another user's exercise once, and restores an 
   expect(findOrCreateExercise(buildCustomExercise({ name: 'keg-toss' })).id).toBe(copy.id);
   expect(getExercise(copy.id)).toMatchObject({ name: 'Keg toss', isArchived: false });
   expect(findOrCreateExercise(getExercise('bench-press')).id).toBe('bench-press');
+});
+
+test("two unsynced devices copy a crew-mate's exercise under one id", async () => {
+  const [foreignExercise, user] = [buildCustomExercise({ name: 'Keg toss' }), buildUser()];
+  await openTestAccount({}, user);
+  const { id } = findOrCreateExercise(foreignExercise);
+  await endAccountSession('accountDeleted');
+
+  await openTestAccount({}, user);
+  expect(findEquivalentExercise(foreignExercise)).toBeUndefined();
+  expect(findOrCreateExercise(foreignExercise).id).toBe(id);
 });
 
 describe('endAccountSession', () => {
