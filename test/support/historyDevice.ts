@@ -20,7 +20,7 @@ import { createMemoryStorage } from '../fakes/memoryStorage';
 import type { TestUser } from './testUser';
 
 /** What survives a restart of the app. */
-export function createDeviceDisk() {
+function createDeviceDisk() {
   return {
     keyValueStorage: createMemoryStorage(),
     sqliteDriver: createMemorySqlite(),

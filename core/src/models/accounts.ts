@@ -11,7 +11,7 @@ const MAX_LOST_REVISION = 1_000_000_000;
 
 export const newDisplayNameSchema = createSharedTextSchema(userSchema.shape.displayName);
 
-export const profileChangesSchema = userSchema
+const profileChangesSchema = userSchema
   .pick({
     unit: true,
     bodyweightKg: true,

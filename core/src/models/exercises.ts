@@ -95,7 +95,7 @@ export type Exercise = z.infer<typeof exerciseSchema>;
 export type ExerciseLookup = (exerciseId: string) => Exercise;
 
 /** Only the owner sees these. An omitted field keeps its stored value, and `null` clears it. */
-export const customExerciseGuideSchema = z.object({
+const customExerciseGuideSchema = z.object({
   /** Without any, the exercise counts for the muscles of its `muscleGroup`. */
   primaryMuscles: muscleListSchema.nullish(),
   secondaryMuscles: muscleListSchema.nullish(),

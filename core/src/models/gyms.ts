@@ -30,7 +30,6 @@ export const optionalEquipmentSchema = z.enum([
   'band',
   'pullUpBar',
 ] satisfies (Equipment | 'pullUpBar')[]);
-export type OptionalEquipment = z.infer<typeof optionalEquipmentSchema>;
 
 export const equipmentWeightSchema = createNumberSchema(MIN_EQUIPMENT_WEIGHT, MAX_EQUIPMENT_WEIGHT);
 

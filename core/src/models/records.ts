@@ -12,7 +12,7 @@ import {
 import { rankStandardSchema } from './users';
 import { repsSchema, weightKgSchema } from './workouts';
 
-export const MAX_RANK_TIER = 7;
+const MAX_RANK_TIER = 7;
 
 export const recordTypeSchema = z.enum(RECORD_TYPES);
 const rankTierSchema = createIntegerSchema(0, MAX_RANK_TIER);

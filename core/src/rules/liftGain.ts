@@ -30,7 +30,7 @@ export function getTickTime(
   return Math.min(Math.max(completedAt ?? startedAt, startedAt), endedAt);
 }
 
-function getBestE1rmKg(lifts: readonly TickedLift[]): number {
+export function getBestE1rmKg(lifts: readonly { e1rmKg: number }[]): number {
   return lifts.reduce((bestKg, { e1rmKg }) => Math.max(bestKg, e1rmKg), 0);
 }
 

@@ -11,7 +11,7 @@ import {
 } from './metrics';
 import { getPaceDistanceM } from './paceDistances';
 
-export const MAX_RECORD_REPS = 20;
+const MAX_RECORD_REPS = 20;
 
 interface RepMax {
   reps: number;
@@ -43,7 +43,7 @@ export interface NewBest {
 }
 
 /** Returns the heaviest set of at least `minReps` reps, and of those the one with the most reps. */
-export function findRepRecord<Set extends RepMax>(
+function findRepRecord<Set extends RepMax>(
   sets: readonly Set[],
   minReps: number,
 ): Set | undefined {

@@ -10,16 +10,7 @@ import { isEqualJson } from '@rackmates/core/rules/structure';
 import { getDisplayWeight } from '@rackmates/core/rules/units';
 import { capitalizeText, formatCount, formatDistance, formatWeight } from './format';
 import { formatTargetDuration } from './splitText';
-
-export const WEEKDAY_NAMES = [
-  'Monday',
-  'Tuesday',
-  'Wednesday',
-  'Thursday',
-  'Friday',
-  'Saturday',
-  'Sunday',
-];
+import { WEEKDAY_NAMES } from './weekdayNames';
 
 export const RULE_LABELS: Record<ProgressionRule['type'], string> = {
   linear: 'Linear',

@@ -14,7 +14,7 @@ interface WorkloadLimits {
 }
 
 /** With the default pool of 10 connections, neither one user nor one bounded workload can take all. */
-export const WORKLOAD_LIMITS: Record<AdmittedWorkload, WorkloadLimits> = {
+const WORKLOAD_LIMITS: Record<AdmittedWorkload, WorkloadLimits> = {
   read: { maxRunningPerKey: 2, maxWaitingPerKey: 100, maxRunningPerNode: Infinity },
   write: { maxRunningPerKey: 2, maxWaitingPerKey: 100, maxRunningPerNode: Infinity },
   sync: { maxRunningPerKey: 1, maxWaitingPerKey: 16, maxRunningPerNode: 2 },

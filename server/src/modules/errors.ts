@@ -4,3 +4,9 @@ import { ApiError } from '@rackmates/core/models/errors';
 export function createNotFoundError(fieldName: string, id: string): ApiError {
   return new ApiError('not_found', `${fieldName} ${id} does not exist or is not accessible`);
 }
+
+/** A rejection handler that turns `not_found` into `null` and rethrows any other error. */
+export function ignoreNotFound(error: unknown): null {
+  if (error instanceof ApiError && error.code === 'not_found') return null;
+  throw error;
+}

@@ -5,7 +5,7 @@ import { isTimeOfDay, replaceTimeOfDay } from './dates';
 import { rejectCell } from './errors';
 import type { RowTexts } from './shapes';
 
-export const DEFAULT_WORKOUT_NAME = 'Workout';
+const DEFAULT_WORKOUT_NAME = 'Workout';
 /** A workout that was finished late has a duration of days, but not of years. */
 const MAX_WORKOUT_DURATION_MS = 3650 * DAY_MS;
 

@@ -131,7 +131,7 @@ function parseSharedScheme(cleanText: string, isMarkedAsHeading: boolean): LineC
   return isHeading ? { ...content, sharedPrescription } : undefined;
 }
 
-export function parseContent(cleanText: string, isMarkedAsHeading = false): LineContent {
+function parseContent(cleanText: string, isMarkedAsHeading = false): LineContent {
   if (isStructuralLine(normalizeNotation(cleanText))) return { kind: 'structure' };
   const supersetMatch = SUPERSET_LABEL.exec(cleanText);
   const unlabelledText = cleanText.replace(supersetMatch ? SUPERSET_LABEL : ITEM_LABEL, '');

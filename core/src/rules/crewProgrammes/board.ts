@@ -2,7 +2,8 @@ import type { CrewProgramme, ProgrammeStanding } from '../../models/crewProgramm
 import type { MainLift } from '../../models/exercises';
 import type { PerformedSet } from '../../models/training';
 import { addDays } from '../calendar';
-import { BASELINE_PERIOD_MS } from '../liftGain';
+import { BASELINE_PERIOD_MS, getBestE1rmKg } from '../liftGain';
+import { computeMean } from '../mean';
 import { computePercentChange } from '../percentChange';
 import { roundToDecimals } from '../units';
 import { countBadgeDays, getLastDate, type ProgrammeSchedule } from './schedule';
@@ -60,10 +61,6 @@ export function selectProgrammeWorkouts<Workout extends WorkoutTiming>(
   );
 }
 
-function getBestE1rmKg(results: readonly LiftResult[]): number {
-  return results.reduce((bestKg, { e1rmKg }) => Math.max(bestKg, e1rmKg), 0);
-}
-
 /** Returns `null` until the lift has both a baseline and a later result. */
 function computeGainPercent(
   programme: ScoredProgramme,
@@ -89,10 +86,6 @@ function computeGainPercent(
   return computePercentChange(baselineKg, currentKg);
 }
 
-function computeMean(values: readonly number[]): number | null {
-  return values.length === 0 ? null : values.reduce((sum, value) => sum + value, 0) / values.length;
-}
-
 /** `dayWorkouts` are the participant's counted workouts of the programme's split days. */
 export function computeStanding(
   programme: ScoredProgramme,
@@ -111,7 +104,7 @@ export function computeStanding(
     userId: participation.userId,
     completedDayCount,
     hasBadgeDays: completedDayCount >= countBadgeDays(programme),
-    gainPercent: computeMean(liftGains.map(({ gainPercent }) => gainPercent)),
+    gainPercent: computeMean(liftGains.map(({ gainPercent }) => gainPercent)) ?? null,
     liftGains,
   };
 }
@@ -119,7 +112,7 @@ export function computeStanding(
 /** The mean over the participants who have a gain. */
 export function computeCrewGainPercent(standings: readonly ProgrammeStanding[]): number | null {
   const meanPercent = computeMean(standings.flatMap(({ gainPercent }) => gainPercent ?? []));
-  return roundPercent(meanPercent);
+  return roundPercent(meanPercent ?? null);
 }
 
 function roundPercent(percent: number | null): number | null {

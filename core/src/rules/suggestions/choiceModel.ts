@@ -47,10 +47,6 @@ export function countVotes<Voter>(
     Math.sqrt((votesByHundredths.get(Math.round(candidate * 100)) ?? 0) / total);
 }
 
-export function computeMean(values: readonly number[]): number | undefined {
-  return values.length > 0 ? values.reduce((sum, value) => sum + value) / values.length : undefined;
-}
-
 export function computeSoftmax(scores: readonly number[]): number[] {
   const maxScore = Math.max(...scores);
   const exponentials = scores.map((score) => Math.exp(score - maxScore));

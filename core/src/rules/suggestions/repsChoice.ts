@@ -1,6 +1,6 @@
 import { MAX_REPS } from '../../models/limits';
+import { computeMean } from '../mean';
 import {
-  computeMean,
   countVotes,
   getRecency,
   matchValue,

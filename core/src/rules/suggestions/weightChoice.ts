@@ -1,5 +1,5 @@
+import { computeMean } from '../mean';
 import {
-  computeMean,
   countVotes,
   getRecency,
   matchValue,

@@ -15,7 +15,7 @@ import {
   type OpenFile,
 } from '../../stores/import/importFlowStore';
 import type { ImportJob } from '../../stores/import/importJobStore';
-import { runInSlices } from '../../utils/runInSlices';
+import { runTaskInTimeSlices } from '../../utils/runInTimeSlices';
 import { getDeviceTimeZone } from '../../utils/timeZone';
 import { waitForPaint } from '../../utils/waitForPaint';
 import { pickDocument } from '../device/documentPicker';
@@ -40,7 +40,7 @@ async function advanceFlow(
   try {
     showFlow(
       await computeFlow((stage, task) =>
-        runInSlices(task, (progress) => showFlow({ step: 'reading', stage, progress })),
+        runTaskInTimeSlices(task, (progress) => showFlow({ step: 'reading', stage, progress })),
       ),
     );
   } catch (error) {

@@ -18,7 +18,7 @@ import { setImportFlow } from '../../stores/import/importFlowStore';
 import { getMappedId, useImportJobStore, type ImportJob } from '../../stores/import/importJobStore';
 import { showToast } from '../../stores/overlays/toastStore';
 import { invalidateRoutes } from '../../stores/sync/queries';
-import { runInSlices } from '../../utils/runInSlices';
+import { runTaskInTimeSlices } from '../../utils/runInTimeSlices';
 import { revertSettings } from './importedSettings';
 
 /** A batch can be a megabyte on a slow uplink. */
@@ -110,8 +110,8 @@ export async function resumeImport(job: ImportJob): Promise<void> {
   const sheets = await readHistorySheets({
     uri: await fileStore.getFileUri(getStoredFileName(job)),
   });
-  const table = await runInSlices(readHistoryTable(sheets[job.sheetIndex ?? 0]?.text ?? ''));
-  const history = await runInSlices(parseHistoryTable(table, job.options));
+  const table = await runTaskInTimeSlices(readHistoryTable(sheets[job.sheetIndex ?? 0]?.text ?? ''));
+  const history = await runTaskInTimeSlices(parseHistoryTable(table, job.options));
   // uploadedCount is an index into the workouts, so it is valid for the same parse result only.
   if (history.workouts.length !== job.workoutCount) {
     setImportFlow({ step: 'start', fileErrorCode: 'not_resumable' });

@@ -34,7 +34,7 @@ import { getLastTimeSets } from '../../stores/workout/workoutPrefill';
 import { applyEdit } from './applyEdit';
 import { updateWarmups } from './warmupActions';
 
-export function getExerciseUnits(exerciseId: string): InputUnits {
+function getExerciseUnits(exerciseId: string): InputUnits {
   return getInputUnits(getExercise(exerciseId).trackingType, getCurrentUser().unit);
 }
 

@@ -1,5 +1,4 @@
 import { cardRoutes, type CardPostContent, type CardStats } from '@rackmates/core/models/cards';
-import type { Unit } from '@rackmates/core/models/primitives';
 import { createCardTemplate, selectCardExercises } from '@rackmates/core/rules/cardStats';
 import dayjs from 'dayjs';
 import type { ReactElement, ReactNode } from 'react';
@@ -13,13 +12,7 @@ import { useUnit } from '../../stores/account/authStore';
 import { usePublicUser } from '../../stores/crews/crewsStore';
 import { layoutStyles, sizes, spacing } from '../../theme';
 import { clampValue } from '../../utils/clampValue';
-import {
-  formatCount,
-  formatDate,
-  formatDuration,
-  formatTime,
-  formatVolume,
-} from '../../utils/format';
+import { formatDate, formatTime, formatTotals } from '../../utils/format';
 import { FORMER_MEMBER_NAME } from '../../utils/userNames';
 import { SenderName } from '../cosmetics/SenderName';
 import { Card, Column, Row, Text, Touchable } from '../ui';
@@ -50,16 +43,6 @@ async function startCardWorkout(cardId: string): Promise<void> {
 }
 
 /** Bodyweight training has no volume, and an import may have no duration. */
-function formatTotals({ durationSec, volumeKg, setCount }: CardStats, unit: Unit): string {
-  return [
-    durationSec > 0 && formatDuration(durationSec),
-    volumeKg > 0 && formatVolume(volumeKg, unit),
-    formatCount(setCount, 'set'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
-}
-
 /** Divides the lines that fit in `MAX_SCREEN_SHARE` between the exercises and the caption. */
 function allocateLines(
   screenHeight: number,

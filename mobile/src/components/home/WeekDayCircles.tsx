@@ -10,17 +10,8 @@ import { useDeferredStore } from '../../hooks/ui/useDeferredStore';
 import { useCrews } from '../../stores/crews/crewsStore';
 import { selectFinishedWorkouts, useWorkoutsStore } from '../../stores/workout/workoutsStore';
 import { defineStyles, layoutStyles, radii, sizes, spacing } from '../../theme';
+import { WEEKDAY_NAMES } from '../../utils/weekdayNames';
 import { Icon, Row, Text, Touchable } from '../ui';
-
-const WEEKDAY_NAMES = [
-  'Monday',
-  'Tuesday',
-  'Wednesday',
-  'Thursday',
-  'Friday',
-  'Saturday',
-  'Sunday',
-];
 
 interface DayCircleProps {
   weekdayName: string;

@@ -15,7 +15,7 @@ import type { ReactElement } from 'react';
 import { getServices } from '../../services/appServices';
 import { confirmAction } from '../../stores/overlays/dialogStore';
 import { formatCount } from '../../utils/format';
-import { WEEKDAY_NAMES } from '../../utils/planText';
+import { WEEKDAY_NAMES } from '../../utils/weekdayNames';
 import { ActionSheet, Button, Column, ReorderSheet, Sheet, SwitchRow, Text } from '../ui';
 import { getItemExercise } from './itemExercise';
 import { NameField } from './NameField';

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { PressHandler } from '../../hooks/ui/usePressGuard';
-import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
+import { SelectionMark } from './SelectionMark';
 import { Sheet } from './Sheet';
 
 export interface SheetAction extends Omit<ListRowProps, 'trailing'> {
@@ -32,11 +32,7 @@ export function ActionSheet({ title, actions, onClose, children }: ActionSheetPr
               key={index}
               {...rowProps}
               trailing={
-                isSelected ? (
-                  <View accessible role="img" aria-label="Selected">
-                    <Icon name="check" color="accent" />
-                  </View>
-                ) : null
+                isSelected ? <SelectionMark /> : null
               }
               onPress={() => {
                 onClose();

@@ -30,6 +30,7 @@ export { SaveFormSheet } from './SaveFormSheet';
 export { Screen } from './Screen';
 export { ScreenHeader } from './ScreenHeader';
 export { SectionChips } from './SectionChips';
+export { SelectionMark } from './SelectionMark';
 export { Sheet } from './Sheet';
 export { StepButton, type StepDirection } from './StepButton';
 export { Stepper } from './Stepper';

@@ -8,7 +8,7 @@ import { describeForecast } from '../../utils/forecastText';
 import { formatCount } from '../../utils/format';
 import { describeStreak } from '../../utils/weekText';
 import { CrewAvatar } from '../crews/CrewAvatar';
-import { Icon, ListRow, Sheet } from '../ui';
+import { ListRow, SelectionMark, Sheet } from '../ui';
 import { useWeekForecast } from './useWeekForecast';
 
 function CrewWeekOption({ week, onClose }: { week: CrewWeek; onClose: () => void }): ReactElement {
@@ -21,11 +21,7 @@ function CrewWeekOption({ week, onClose }: { week: CrewWeek; onClose: () => void
       title={crew.name}
       subtitle={`${forecastText}\n${formatCount(crew.members.length, 'member')} · ${describeStreak(week)}`}
       trailing={
-        isSelected ? (
-          <View accessible role="img" aria-label="Selected">
-            <Icon name="check" color="accent" />
-          </View>
-        ) : null
+        isSelected ? <SelectionMark /> : null
       }
       onPress={() => {
         onClose();

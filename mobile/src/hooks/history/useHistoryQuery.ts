@@ -8,6 +8,7 @@ import {
 } from '@tanstack/react-query';
 import { getSession } from '../../stores/account/accountSession';
 import { readHistory, type HistoryRead } from '../../stores/history/historyReads';
+import { flattenPages } from '../../utils/flattenPages';
 
 /** A function's name is not unique after minification. */
 const idsByRead = new Map<unknown, number>();
@@ -26,10 +27,6 @@ export function useHistoryQuery<Input extends unknown[], Result>(
     { queryKey: getQueryKey(read, input), queryFn: () => readHistory(read, ...input) },
     getSession().historyQueryClient,
   );
-}
-
-function flattenPages<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
-  return pages.flatMap(({ items }) => items);
 }
 
 /** As `useHistoryQuery`, for a read that takes a cursor. `data` holds the items of every loaded page. */

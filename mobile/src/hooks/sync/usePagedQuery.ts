@@ -6,10 +6,7 @@ import type { z } from 'zod';
 import { getServices } from '../../services/appServices';
 import { getRouteStorageKey } from '../../services/queryClient';
 import { getSession } from '../../stores/account/accountSession';
-
-function flattenPages<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
-  return pages.flatMap(({ items }) => items);
-}
+import { flattenPages } from '../../utils/flattenPages';
 
 /** Reads a route that pages by `query.cursor`. `data` holds the items of every loaded page; the first is stored. */
 export function usePagedQuery<Route extends RouteDefinition, Item>(

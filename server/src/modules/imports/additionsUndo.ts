@@ -1,10 +1,10 @@
-import { ApiError } from '@rackmates/core/models/errors';
 import type { ImportAdditions } from '@rackmates/core/models/imports';
 import { MAX_MEASUREMENTS_PER_REQUEST } from '@rackmates/core/models/limits';
 import { IMPORTED_UPDATED_AT } from '@rackmates/core/models/measurements';
 import { getMeasurementId } from '@rackmates/core/rules/measurementMerge';
 import { splitIntoBatches } from '../../infrastructure/database/batches';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
+import { ignoreNotFound } from '../errors';
 import type { ExercisesService } from '../exercises/service';
 import type { MeasurementsService } from '../measurements/service';
 import type { PersonalEntitiesService } from '../personal-entities/service';
@@ -16,11 +16,6 @@ export interface AdditionsUndoDependencies extends Pick<Infrastructure, 'databas
   measurements: Pick<MeasurementsService, 'saveMeasurements'>;
   personalEntities: Pick<PersonalEntitiesService, 'deleteEntity'>;
   splits: Pick<SplitsService, 'deleteSplit'>;
-}
-
-/** The client chose the ids, so one can be another user's. */
-function ignoreNotFound(error: unknown): void {
-  if (!(error instanceof ApiError && error.code === 'not_found')) throw error;
 }
 
 /** Idempotent. A measurement that the user has logged again stays. The caller archives the exercises. */
@@ -35,6 +30,7 @@ export async function removeAdditions(
       kind === 'split'
         ? splits.deleteSplit(userId, id)
         : personalEntities.deleteEntity({ userId, kind }, id);
+    // The client chose the ids, so one can be another user's.
     await deletion.catch(ignoreNotFound);
   }
 

@@ -1,4 +1,3 @@
-import { ApiError } from '@rackmates/core/models/errors';
 import type { ExportedRow } from '@rackmates/core/models/exports';
 import {
   PERSONAL_ENTITY_KINDS,
@@ -7,6 +6,7 @@ import {
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import type { DB } from '../../infrastructure/database/schema';
+import { ignoreNotFound } from '../errors';
 import { mapExportedRow } from './exportRepository';
 
 const ROW_BATCH_SIZE = 1000;
@@ -71,11 +71,8 @@ async function* readImages(
 ): AsyncGenerator<ExportedRow[]> {
   for await (const rows of batches) {
     for (const { id } of rows) {
-      try {
-        yield [{ id, jpegBase64: (await readImage(id as string)).toString('base64') }];
-      } catch (error) {
-        if (!(error instanceof ApiError && error.code === 'not_found')) throw error;
-      }
+      const image = await readImage(id as string).catch(ignoreNotFound);
+      if (image) yield [{ id, jpegBase64: image.toString('base64') }];
     }
   }
 }

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { PersonalRecord } from '@rackmates/core/models/records';
 import {
   computeRecordProgression,
+  getRecordKey,
   listRecordCandidates,
   type CandidateValue,
   type RecordCandidate,
@@ -17,10 +18,6 @@ import * as repository from './recordRepository';
 interface RecordChange {
   previous: PersonalRecord[];
   current: PersonalRecord[];
-}
-
-function getRecordKey({ workoutId, exerciseId, type }: CandidateValue): string {
-  return `${workoutId}:${exerciseId}:${type}`;
 }
 
 function indexRecords<Entry extends CandidateValue>(records: readonly Entry[]): Map<string, Entry> {

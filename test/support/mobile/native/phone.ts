@@ -1,5 +1,5 @@
 /** What outlives the app's process. The mocks of the native modules in this directory act on it. */
-export const createPhoneState = () => ({
+const createPhoneState = () => ({
   /** The user's answer to every permission prompt. */
   isGranted: true,
   storedTextsByKey: new Map<string, string>(),

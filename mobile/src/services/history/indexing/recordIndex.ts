@@ -1,5 +1,5 @@
 import type { PersonalRecord } from '@rackmates/core/models/records';
-import { computeRecordProgression, type RecordCandidate } from '@rackmates/core/rules/records';
+import { computeRecordProgression, getRecordKey, type RecordCandidate } from '@rackmates/core/rules/records';
 import { END_OF_TIME, type HistoryDatabase, type HistoryTables } from '../schema';
 import { buildValueList, replaceRows } from '../statements';
 
@@ -7,10 +7,6 @@ type RecordRow = HistoryTables['records'];
 
 export const parseRecord = ({ record }: Pick<RecordRow, 'record'>): PersonalRecord =>
   JSON.parse(record) as PersonalRecord;
-
-function getRecordKey({ workoutId, exerciseId, type }: RecordCandidate): string {
-  return `${workoutId}:${exerciseId}:${type}`;
-}
 
 function buildRecordRow(record: PersonalRecord): RecordRow {
   const { workoutId, exerciseId, type, achievedAt: startedAt, supersededAt } = record;
