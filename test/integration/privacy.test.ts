@@ -66,8 +66,15 @@ test('events reach only crew-mates, without e-mail, notes or bodyweight', async 
       'live:update',
       'week:update',
       'challenge:update',
+      'planned-workout:update',
+      'crew-programme:update',
+      'rack:update',
     ]),
   );
+  // These go only to the acting user, or to the lifter and the cheer's sender.
+  for (const privateName of ['away:update', 'nudge:sent', 'live:cheer', 'measurements:update']) {
+    expect(ownerEvents.map(({ name }) => name)).not.toContain(privateName);
+  }
   for (const hiddenText of [PRIVATE_TEXT, String(AUTHOR_BODYWEIGHT_KG), directMessage.id]) {
     expect(JSON.stringify(ownerEvents)).not.toContain(hiddenText);
   }
