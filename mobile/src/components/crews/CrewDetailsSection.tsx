@@ -4,7 +4,6 @@ import { confirmRegenerateCode } from '../../actions/crews/crewDialogs';
 import { getSession } from '../../stores/account/accountSession';
 import { useCurrentUserId } from '../../stores/account/authStore';
 import { useThread } from '../../stores/chat/chatStore';
-import { setCrewPicture } from '../../stores/crews/crewMutations';
 import { ListRow, ListSection, SwitchRow } from '../ui';
 import { PictureRow } from '../users/PictureRow';
 import { AwayOptionRow } from '../weeks/AwayOptionRow';
@@ -27,7 +26,7 @@ export function CrewDetailsSection({ crew }: { crew: Crew }): ReactElement {
           title="Crew picture"
           avatar={<CrewAvatar crew={crew} />}
           hasPicture={Boolean(crew.pictureId)}
-          onChange={(mediaId) => setCrewPicture(crew.id, mediaId)}
+          ownerId={crew.id}
         />
       )}
       <WeeklyGoalRow crewId={crew.id} />

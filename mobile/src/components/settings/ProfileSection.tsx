@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { setProfilePicture } from '../../actions/account/pictures';
 import { useCurrentUser } from '../../stores/account/authStore';
 import { defineStyles, spacing } from '../../theme';
 import { formatWeight } from '../../utils/format';
@@ -28,7 +27,7 @@ export function ProfileSection(): ReactElement {
       <PictureRow
         title="Profile picture"
         hasPicture={Boolean(user.pictureId)}
-        onChange={setProfilePicture}
+        ownerId={user.id}
       />
       <ListRow
         icon="badge"

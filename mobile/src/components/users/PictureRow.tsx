@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { pickAndUploadPicture } from '../../actions/account/pictures';
+import { pickPicture, setPicture } from '../../actions/account/pictures';
 import type { PhotoSource } from '../../actions/device/photoPicker';
 import { usePalette } from '../../theme';
 import { ActionSheet, ListRow } from '../ui';
@@ -10,12 +10,12 @@ interface PictureRowProps {
   /** Replaces the chevron. */
   avatar?: ReactElement;
   hasPicture: boolean;
-  /** Receives an upload's id, or `null` to remove the picture. */
-  onChange: (mediaId: string | null) => Promise<unknown>;
+  /** The current user's id, or a crew's. */
+  ownerId: string;
 }
 
 /** The setting for a profile or crew picture. */
-export function PictureRow({ title, avatar, hasPicture, onChange }: PictureRowProps): ReactElement {
+export function PictureRow({ title, avatar, hasPicture, ownerId }: PictureRowProps): ReactElement {
   const colors = usePalette();
   const [isChoosing, setIsChoosing] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
@@ -23,8 +23,7 @@ export function PictureRow({ title, avatar, hasPicture, onChange }: PictureRowPr
   async function replacePicture(source: PhotoSource): Promise<void> {
     setIsSaving(true);
     try {
-      const mediaId = await pickAndUploadPicture(source);
-      if (mediaId) await onChange(mediaId);
+      await pickPicture(ownerId, source);
     } finally {
       setIsSaving(false);
     }
@@ -59,7 +58,7 @@ export function PictureRow({ title, avatar, hasPicture, onChange }: PictureRowPr
               title: 'Remove picture',
               icon: 'delete-outline',
               isDestructive: true,
-              onPress: () => onChange(null),
+              onPress: () => setPicture(ownerId, null),
             },
           ]}
         />

@@ -3,8 +3,8 @@ import { createAccountStore } from './accountStore';
 
 const createTargetSchema = () =>
   z.object({
-    kind: z.enum(['chat', 'progressPhoto', 'selfie']),
-    /** The id of the message draft, the date of the progress photo, or the id of the card. */
+    kind: z.enum(['chat', 'picture', 'progressPhoto', 'selfie']),
+    /** The id of the message draft, the picture's owner or the card, or the progress photo's date. */
     id: z.string(),
   });
 export type PickTarget = z.infer<ReturnType<typeof createTargetSchema>>;

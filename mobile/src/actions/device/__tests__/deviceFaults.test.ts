@@ -3,6 +3,9 @@ import {
   openPhoneApp,
   restartApp,
 } from '../../../../../test/support/mobile/native/phoneApp';
+import { accountRoutes } from '@rackmates/core/models/accounts';
+import { crewRoutes } from '@rackmates/core/models/crews';
+import { mediaRoutes } from '@rackmates/core/models/media';
 import { randomUUID } from 'node:crypto';
 import { AppState, DeviceEventEmitter, Platform } from 'react-native';
 import { buildCrew } from '../../../../../test/factories/crews';
@@ -15,6 +18,7 @@ import {
 } from '../../../../../test/support/mobile/native/phone';
 import { getServices } from '../../../services/appServices';
 import { reportAppTouch } from '../../../services/device/timeouts';
+import { NetworkError } from '../../../services/networkError';
 import { getSession } from '../../../stores/account/accountSession';
 import { getCurrentUser, useAuthStore } from '../../../stores/account/authStore';
 import { useChatStore } from '../../../stores/chat/chatStore';
@@ -34,6 +38,7 @@ import {
   restoreAccount,
   startAccountSession,
 } from '../../account/accountLifecycle';
+import { pickPicture } from '../../account/pictures';
 import { pickProgressPhoto } from '../../body/bodyActions';
 import { attachPhotos } from '../../chat/messagePhotos';
 import { shareInviteCode } from '../../crews/inviteCodeActions';
@@ -207,6 +212,33 @@ test.each([
     await restartApp();
     // On iOS the camera closes with the app.
     expect(countPhotos()).toBe(Platform.OS === 'android' ? 1 : 0);
+  },
+);
+
+test.each(['profile', 'crew'])(
+  'a %s picture taken while Android stopped the app is set once',
+  async (ownerType) => {
+    const { services, user } = await openPhoneApp();
+    const crew = buildCrew();
+    const [ownerId, pictureRoute, response] =
+      ownerType === 'crew'
+        ? [crew.id, crewRoutes.setCrewPicture, crew]
+        : [user.id, accountRoutes.setPicture, user];
+    const callRoute = jest.spyOn(services.apiClient, 'callRoute').mockImplementation(async (route) => {
+      if (route === mediaRoutes.uploadMedia || route === pictureRoute) return response;
+      throw new NetworkError('offline');
+    });
+    injectFault('launchPicker', 'lostResult');
+    pickPicture(ownerId, 'camera').catch(showErrorToast);
+    await advanceSeconds(1);
+    await restartApp();
+    await restartApp();
+
+    const listInputs = (expectedRoute) =>
+      callRoute.mock.calls.filter(([route]) => route === expectedRoute).map(([, input]) => input);
+    const mediaIds = listInputs(mediaRoutes.uploadMedia).map(({ params }) => params.mediaId);
+    expect(mediaIds).toHaveLength(Platform.OS === 'android' ? 1 : 0);
+    expect(listInputs(pictureRoute).map(({ body }) => body.mediaId)).toEqual(mediaIds);
   },
 );
 
