@@ -52,13 +52,13 @@ const EXPECTED_TEXTS: Record<ScreenName, string | RegExp> = {
   Gym: 'Add a plate size',
   BlockedUsers: 'Nobody is blocked',
   DeleteAccount: 'Delete my account',
-  CardEditor: 'Deadlift',
+  CardEditor: 'Romanian Deadlift',
   CardDetail: 'Do this workout',
   Challenges: 'Most workouts',
   CreateChallenge: 'Biggest lift gain',
   ChallengeDetail: 'Sam',
   CreateCrewProgramme: 'No crew to run one for',
-  CrewProgramme: 'Week 6 of 8',
+  CrewProgramme: 'Week 7 of 12',
   CrewProgrammeSplit: 'Bench Press',
   Crews: 'Dawn Patrol',
   CreateCrew: 'Weekly goal',
@@ -68,7 +68,7 @@ const EXPECTED_TEXTS: Record<ScreenName, string | RegExp> = {
   PlannedWorkout: 'Coming weeks',
   PlannedWorkoutEditor: 'Send to chat',
   ChatSearch: 'Find a message',
-  DirectChat: 'Felt like one more was there',
+  DirectChat: 'Only if you re-rack your plates',
   Home: '6-week streak',
   Splits: 'Push Pull Legs',
   SplitBuilder: 'Bench Press',
@@ -81,7 +81,7 @@ const EXPECTED_TEXTS: Record<ScreenName, string | RegExp> = {
   Profile: 'Platinum',
   MemberProfile: 'Platinum',
   Compare: 'Platinum',
-  ExerciseDetail: /kg to Platinum/,
+  ExerciseDetail: /kg to Diamond/,
   HistoryImport: 'Choose CSV or Excel file',
   Muscles: 'Working sets',
   Consistency: /^You trained on/,
@@ -91,7 +91,7 @@ const EXPECTED_TEXTS: Record<ScreenName, string | RegExp> = {
   CrewWeeks: /^28 Dec/,
   SyncStatus: 'Everything is synced',
   ActiveWorkout: 'Start empty workout',
-  PastWorkout: 'Deadlift',
+  PastWorkout: 'Romanian Deadlift',
 };
 
 const QUERY_PARAMETERS = { EmailLink: { email: 'new@example.com', linkToken: 'a'.repeat(43) } };
@@ -225,7 +225,7 @@ describe('signed in', () => {
     ['CreateChallenge', 'Last day'],
     ['CrewSettings', 'Weekly goal'],
     ['CrewWeeks', /^28 Dec/],
-    ['DirectChat', 'Felt like one more was there'],
+    ['DirectChat', 'Only if you re-rack your plates'],
     ['SplitBuilder', 'Bench Press'],
     ['ExercisePicker', 'New'],
   ])('%s opens a sheet from %s, and closes it when another screen opens', async (name, text) => {
@@ -238,7 +238,7 @@ describe('signed in', () => {
 
   test('PastWorkout opens the keypad from a weight, and hides it when another screen opens', async () => {
     await showScreen('PastWorkout');
-    await pressText('147.5');
+    await pressText('97.5');
     await screen.findByLabelText('Close keypad');
     await act(async () => openScreen('ActiveWorkout'));
     await waitFor(() => expect(screen.queryByLabelText('Close keypad')).toBeNull());

@@ -137,6 +137,8 @@ export function groupRecords(
 }
 
 /** A workout has at most one record of each exercise and type. */
-export function getRecordKey(record: Pick<PersonalRecord, 'workoutId' | 'exerciseId' | 'type'>): string {
+export function getRecordKey(
+  record: Pick<PersonalRecord, 'workoutId' | 'exerciseId' | 'type'>,
+): string {
   return `${record.workoutId}:${record.exerciseId}:${record.type}`;
 }

@@ -43,10 +43,7 @@ export interface NewBest {
 }
 
 /** Returns the heaviest set of at least `minReps` reps, and of those the one with the most reps. */
-function findRepRecord<Set extends RepMax>(
-  sets: readonly Set[],
-  minReps: number,
-): Set | undefined {
+function findRepRecord<Set extends RepMax>(sets: readonly Set[], minReps: number): Set | undefined {
   let best: Set | undefined;
   for (const set of sets) {
     if (set.reps < minReps) continue;

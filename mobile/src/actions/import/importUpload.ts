@@ -110,7 +110,9 @@ export async function resumeImport(job: ImportJob): Promise<void> {
   const sheets = await readHistorySheets({
     uri: await fileStore.getFileUri(getStoredFileName(job)),
   });
-  const table = await runTaskInTimeSlices(readHistoryTable(sheets[job.sheetIndex ?? 0]?.text ?? ''));
+  const table = await runTaskInTimeSlices(
+    readHistoryTable(sheets[job.sheetIndex ?? 0]?.text ?? ''),
+  );
   const history = await runTaskInTimeSlices(parseHistoryTable(table, job.options));
   // uploadedCount is an index into the workouts, so it is valid for the same parse result only.
   if (history.workouts.length !== job.workoutCount) {

@@ -55,10 +55,7 @@ export function createSplitFromSnapshot(
     );
   }
   const ownIdsById = new Map(
-    customExercises.map((exercise) => [
-      exercise.id,
-      findOrCreateExercise(exercise).id,
-    ]),
+    customExercises.map((exercise) => [exercise.id, findOrCreateExercise(exercise).id]),
   );
   const splitId = getServices().generateId();
   createSplit(splitId, { ...replaceExerciseIds(snapshot, ownIdsById), sourceId });

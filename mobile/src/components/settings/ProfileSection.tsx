@@ -24,11 +24,7 @@ export function ProfileSection(): ReactElement {
           </Text>
         </Column>
       </Row>
-      <PictureRow
-        title="Profile picture"
-        hasPicture={Boolean(user.pictureId)}
-        ownerId={user.id}
-      />
+      <PictureRow title="Profile picture" hasPicture={Boolean(user.pictureId)} ownerId={user.id} />
       <ListRow
         icon="badge"
         title="Name"

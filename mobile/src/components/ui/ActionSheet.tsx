@@ -31,9 +31,7 @@ export function ActionSheet({ title, actions, onClose, children }: ActionSheetPr
             <ListRow
               key={index}
               {...rowProps}
-              trailing={
-                isSelected ? <SelectionMark /> : null
-              }
+              trailing={isSelected ? <SelectionMark /> : null}
               onPress={() => {
                 onClose();
                 return onPress();

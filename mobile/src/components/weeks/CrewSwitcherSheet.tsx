@@ -20,9 +20,7 @@ function CrewWeekOption({ week, onClose }: { week: CrewWeek; onClose: () => void
       leading={<CrewAvatar crew={crew} />}
       title={crew.name}
       subtitle={`${forecastText}\n${formatCount(crew.members.length, 'member')} · ${describeStreak(week)}`}
-      trailing={
-        isSelected ? <SelectionMark /> : null
-      }
+      trailing={isSelected ? <SelectionMark /> : null}
       onPress={() => {
         onClose();
         selectCrew(crew.id);

@@ -224,10 +224,12 @@ test.each(['profile', 'crew'])(
       ownerType === 'crew'
         ? [crew.id, crewRoutes.setCrewPicture, crew]
         : [user.id, accountRoutes.setPicture, user];
-    const callRoute = jest.spyOn(services.apiClient, 'callRoute').mockImplementation(async (route) => {
-      if (route === mediaRoutes.uploadMedia || route === pictureRoute) return response;
-      throw new NetworkError('offline');
-    });
+    const callRoute = jest
+      .spyOn(services.apiClient, 'callRoute')
+      .mockImplementation(async (route) => {
+        if (route === mediaRoutes.uploadMedia || route === pictureRoute) return response;
+        throw new NetworkError('offline');
+      });
     injectFault('launchPicker', 'lostResult');
     pickPicture(ownerId, 'camera').catch(showErrorToast);
     await advanceSeconds(1);

@@ -1,5 +1,9 @@
 import type { PersonalRecord } from '@rackmates/core/models/records';
-import { computeRecordProgression, getRecordKey, type RecordCandidate } from '@rackmates/core/rules/records';
+import {
+  computeRecordProgression,
+  getRecordKey,
+  type RecordCandidate,
+} from '@rackmates/core/rules/records';
 import { END_OF_TIME, type HistoryDatabase, type HistoryTables } from '../schema';
 import { buildValueList, replaceRows } from '../statements';
 
