@@ -1,5 +1,6 @@
 import { App } from '@rackmates/mobile/App';
 import { runBackgroundSync } from '@rackmates/mobile/src/actions/account/backgroundSync';
+import { loadFonts } from '@rackmates/mobile/src/theme/fonts';
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 import './coveredScreens.css';
@@ -21,6 +22,7 @@ function DevApp(): ReactElement {
 // With DevTools or Playwright attached, Chromium parses the whole bundle again for the first stack
 // trace that includes its top level, and libraries catch errors while they load.
 queueMicrotask(() => {
+  void loadFonts();
   window.addEventListener('focus', refreshClock);
   refreshClock();
   devServices.backgroundScheduler.defineTask(() => runBackgroundSync(devServices));

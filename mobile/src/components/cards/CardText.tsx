@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { TextStyle } from 'react-native';
 import { textVariants } from '../../theme';
 import { Text } from '../ui';
@@ -9,7 +9,7 @@ interface CardTextProps extends TextProps {
   scale: number | undefined;
 }
 
-export function CardText({
+export const CardText = memo(function CardText({
   scale,
   variant = 'body',
   style,
@@ -30,4 +30,4 @@ export function CardText({
       style={[scaledStyle, style]}
     />
   );
-}
+});

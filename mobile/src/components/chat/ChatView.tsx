@@ -1,5 +1,5 @@
 import { PlannedWorkoutBanner } from '../planned-workouts/PlannedWorkoutBanner';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { getSession } from '../../stores/account/accountSession';
 import { useHasExcerpt, useStoredMessage, useThread } from '../../stores/chat/chatStore';
@@ -39,7 +39,7 @@ export function ChatView({
 }: ChatViewProps): ReactElement {
   const hasExcerpt = useHasExcerpt(threadId);
   const scroll = useChatScroll(useMessageJump(threadId), hasExcerpt);
-  const { isAtLatest } = scroll;
+  const { isAtLatest, jumpToLatest: scrollToLatest } = scroll;
   const { selection, setSelection, handlers } = useMessageSelection();
   const selectedMessage = useStoredMessage(threadId, selection?.messageId);
   const isOffline = useIsOffline();
@@ -48,11 +48,11 @@ export function ChatView({
   const rows = useChatRows(threadId, markerSequence);
   useEffect(() => () => clearMessageJump(threadId), [threadId]);
 
-  function jumpToLatest(): void {
+  const jumpToLatest = useCallback(() => {
     leaveExcerpt(threadId);
-    scroll.jumpToLatest();
+    scrollToLatest();
     getSession().chatClient.markThreadRead(threadId);
-  }
+  }, [scrollToLatest, threadId]);
 
   const footer = (
     <>

@@ -10,7 +10,7 @@ import {
 } from '@rackmates/core/rules/mentionEditing';
 import { containsSlur } from '@rackmates/core/rules/slurs';
 import { hasVisibleCharacter } from '@rackmates/core/rules/visibleText';
-import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { USER_MESSAGE_BY_ERROR_CODE } from '../../services/errorMessages';
 import {
@@ -27,6 +27,7 @@ import {
   spacing,
   textVariants,
   usePalette,
+  useScheme,
 } from '../../theme';
 import { formatCount, formatInteger } from '../../utils/format';
 import { runAfterPaint } from '../../utils/runAfterPaint';
@@ -49,13 +50,14 @@ interface ComposerProps {
   onSend?: () => void;
 }
 
-export function Composer({
+export const Composer = memo(function Composer({
   threadId,
   draftId = threadId,
   recipientName,
   onSend,
 }: ComposerProps): ReactElement {
   const colors = usePalette();
+  const scheme = useScheme();
   const styles = useStyles();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const draft = useMessageDraft(draftId);
@@ -132,7 +134,7 @@ export function Composer({
             ref={inputRef}
             aria-label={`Message ${recipientName}`}
             selectionColor={colors.accent}
-            keyboardAppearance="dark"
+            keyboardAppearance={scheme}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             multiline
             value={body}
@@ -153,7 +155,7 @@ export function Composer({
       </Row>
     </Column>
   );
-}
+});
 
 const useStyles = defineStyles((colors) => ({
   field: {

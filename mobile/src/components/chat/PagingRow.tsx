@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { layoutStyles, sizes, usePalette } from '../../theme';
 import { Button } from '../ui';
 import type { MessagePaging } from './useOlderMessages';
 
 /** Has one height in every state, so that loading a page moves no message. */
-export function PagingRow({
+export const PagingRow = memo(function PagingRow({
   direction,
   status,
   loadPage,
@@ -27,6 +27,6 @@ export function PagingRow({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ row: { height: sizes.touchTarget } });

@@ -43,15 +43,16 @@ export function useChatScroll(jump?: MessageJump, hasExcerpt = false): ChatScrol
     previousScroll.current = INITIAL_SCROLL;
   }, [listKey]);
   const recomputeVisibleRows = useCallback(() => listRef.current?.recomputeViewableItems(), []);
+  const scrollToEnd = useCallback(() => void listRef.current?.scrollToEnd({ animated: false }), []);
+  const jumpToLatest = useCallback(() => {
+    setPosition('latest');
+    scrollToEnd();
+  }, [scrollToEnd]);
 
   function remountList(nextJump: MessageJump | undefined): void {
     setOpeningJump(nextJump);
     setPosition('opening');
     setListKey((key) => key + 1);
-  }
-
-  function scrollToEnd(): void {
-    listRef.current?.scrollToEnd({ animated: false });
   }
 
   function maintainScrollAtEnd(): void {
@@ -87,10 +88,7 @@ export function useChatScroll(jump?: MessageJump, hasExcerpt = false): ChatScrol
   return {
     isAtLatest: position !== 'earlier',
     isOpening: position === 'opening',
-    jumpToLatest() {
-      setPosition('latest');
-      scrollToEnd();
-    },
+    jumpToLatest,
     jumpToUnreadMarker: () => remountList(undefined),
     recomputeVisibleRows,
     listKey,

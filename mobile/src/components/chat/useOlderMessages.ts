@@ -1,7 +1,7 @@
 import { MESSAGE_PAGE_SIZE } from '@rackmates/core/models/messages';
 import { isConversationMessage } from '@rackmates/core/rules/notices';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { isMessageShown } from '../../services/chat/chatRows';
 import type { MessageRange } from '../../services/chat/chatState';
 import { getSession } from '../../stores/account/accountSession';
@@ -42,9 +42,9 @@ export function useOlderMessages(threadId: string, isListEmpty: boolean): Messag
     if (isListEmpty) startLoad(threadId);
   }, [isListEmpty, startLoad, threadId]);
 
-  function loadPage(): void {
+  const loadPage = useCallback(() => {
     if (hasOlder && !isPending) startLoad(threadId);
-  }
+  }, [hasOlder, isPending, startLoad, threadId]);
 
   if (!hasOlder) return { status: 'none', loadPage };
   return { status: isPending ? 'loading' : 'available', loadPage };

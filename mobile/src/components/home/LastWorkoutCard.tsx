@@ -5,19 +5,27 @@ import {
   type ExerciseComparison,
 } from '@rackmates/core/statistics/workoutComparison';
 import dayjs from 'dayjs';
-import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { openWorkout } from '../../actions/workout/openWorkout';
 import { useLocalDate } from '../../hooks/time/useLocalDate';
 import { useDeferredStore } from '../../hooks/ui/useDeferredStore';
 import { getExercise } from '../../stores/exercises/exercisesStore';
+import {
+  getHistorySummary,
+  subscribeToSummary,
+  type HistorySummary,
+} from '../../stores/history/summaryStore';
 import { useSplitsStore } from '../../stores/splits/splitsStore';
-import { usePerformances } from '../../stores/workout/lastTimeStore';
 import { selectFinishedWorkouts, useWorkoutsStore } from '../../stores/workout/workoutsStore';
 import { spacing } from '../../theme';
 import { formatCount, formatDuration, formatRelativeDate } from '../../utils/format';
 import { Card, ListRow, Text } from '../ui';
 import { WeekDayCircles } from './WeekDayCircles';
+
+const SUMMARY_STORE = { getState: getHistorySummary, subscribe: subscribeToSummary };
+const selectPerformances = (summary: HistorySummary): HistorySummary['performances'] =>
+  summary.performances;
 
 /** "4 of 5 lifts up on last time", or the totals when none is. */
 function describeWorkout(workout: Workout, comparisons: readonly ExerciseComparison[]): string {
@@ -29,7 +37,7 @@ function describeWorkout(workout: Workout, comparisons: readonly ExerciseCompari
 
 const LastWorkoutRow = memo(function LastWorkoutRow({ workout }: { workout: Workout }) {
   const todayStart = dayjs(useLocalDate()).valueOf();
-  const performances = useDeferredValue(usePerformances());
+  const performances = useDeferredStore(SUMMARY_STORE, selectPerformances);
   const splits = useSplitsStore((state) => state.splits);
   const subtitle = useMemo(
     () => describeWorkout(workout, compareWithLastTime(workout, performances, getExercise, splits)),

@@ -52,19 +52,19 @@ function compareWorkout(day: SplitDay, workout: Workout): ReturnType<typeof comp
   return compareWithDay(day, workout, { getExercise, generateId: getServices().generateId });
 }
 
+const clearOffer = (): void => useSplitOfferStore.setState({ workoutId: null });
+
 /** Returns an update once, after finishing a workout that differs from its day. */
 export function useSplitUpdate(workoutId: string): SplitUpdate | null {
   const isOffered = useSplitOfferStore((offer) => offer.workoutId === workoutId);
-  const [isOpen, setIsOpen] = useState(isOffered);
   // A preloaded card mounts before the offer is made, and is laid out as it will be with it.
   const isPreloaded = useIsPreloaded();
-  if (isOffered && !isOpen) setIsOpen(true);
-  useEffect(() => useSplitOfferStore.setState({ workoutId: null }), []);
+  useEffect(() => clearOffer, []);
   const workout = useWorkout(workoutId);
   const dayId = workout?.splitDayId ?? null;
   const split = useSplits().find((candidate) => findDay(candidate, dayId));
   const day = split && findDay(split, dayId);
-  if (!(isOpen || isPreloaded) || !workout || !day) return null;
+  if (!(isOffered || isPreloaded) || !workout || !day) return null;
   const { changes, items } = compareWorkout(day, workout);
   if (changes.length === 0) return null;
 
@@ -72,7 +72,7 @@ export function useSplitUpdate(workoutId: string): SplitUpdate | null {
     updateSplit(split.id, ({ days }) => ({
       days: updateElement(days, day.id, (storedDay) => ({ ...storedDay, items })),
     }));
-    setIsOpen(false);
+    clearOffer();
     showToast({ message: `${day.name} updated` });
   };
 

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
-const REPEAT_DELAY_MS = 350;
+const REPEAT_DELAY_MS = 300;
 const REPEAT_INTERVAL_MS = 110;
 
 /** Mounted only while a button is held, so that an idle button has no effect to run. */

@@ -11,6 +11,9 @@ interface TextButtonProps extends Omit<TextProps, 'onPress'>, PressGuardOptions 
   pressedStyle?: TextProps['style'];
 }
 
+/** A scroll that starts on the button within this time neither highlights nor renders it. */
+const PRESS_DELAY_MS = 50;
+
 const acceptTouch = (): boolean => true;
 
 /**
@@ -29,10 +32,21 @@ export function TextButton({
   const { handlePress } = usePressGuard(onPress, { isRepeatable });
   const [isPressed, setIsPressed] = useState(false);
   const hasRepeated = useRef(false);
+  const pressTimeout = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  function changePressed(nextIsPressed: boolean): void {
+  function startTouch(): void {
     hasRepeated.current = false;
-    setIsPressed(nextIsPressed);
+    pressTimeout.current = setTimeout(() => setIsPressed(true), PRESS_DELAY_MS);
+  }
+
+  function endTouch(): void {
+    clearTimeout(pressTimeout.current);
+    setIsPressed(false);
+  }
+
+  function cancelTouch(): void {
+    hasRepeated.current = false;
+    endTouch();
   }
 
   function repeatPress(): void {
@@ -51,9 +65,9 @@ export function TextButton({
       suppressHighlighting
       {...props}
       onStartShouldSetResponder={acceptTouch}
-      onResponderGrant={() => changePressed(true)}
-      onResponderTerminate={() => changePressed(false)}
-      onResponderRelease={() => setIsPressed(false)}
+      onResponderGrant={startTouch}
+      onResponderTerminate={cancelTouch}
+      onResponderRelease={endTouch}
       onPress={completePress}
       style={[styles.button, style, isPressed && pressedStyle]}
     >

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDeferredStore } from '../../hooks/ui/useDeferredStore';
 import { openScreen } from '../../navigation/routes/navigation';
 import { useSheetStore } from '../../stores/overlays/sheetStore';
 import { useIsResting, useRestCountdownStore } from '../../stores/workout/restStore';
@@ -36,11 +37,13 @@ export function RestBanner(): ReactElement | null {
   );
 }
 
+const selectHasSheet = (sheets: object): boolean => Object.keys(sheets).length > 0;
+
 /** The rest timer above a sheet, which covers the bars at the bottom. It lies exactly over a `RestBanner`. */
 export function SheetRestBanner(): ReactElement | null {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const hasSheet = useSheetStore((sheets) => Object.keys(sheets).length > 0);
+  const hasSheet = useDeferredStore(useSheetStore, selectHasSheet);
   const isShown = useRestCountdownStore(({ remainingSec }) => hasSheet && remainingSec > 0);
   if (!isShown) return null;
   return (

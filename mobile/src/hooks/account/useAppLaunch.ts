@@ -1,30 +1,18 @@
-import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
-import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
-import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import { loadAsync as loadFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useCallback, useEffect, useState } from 'react';
 import { restoreAccount } from '../../actions/account/accountLifecycle';
 import { installServices, type AppServices } from '../../services/appServices';
 import { restoreAppearance } from '../../stores/settings/appearanceStore';
 import { beginLaunch } from '../../stores/sync/launchStore';
-import { fontFamilies } from '../../theme';
-
-const FONTS = {
-  [fontFamilies.medium]: PlusJakartaSans_500Medium,
-  [fontFamilies.bold]: PlusJakartaSans_700Bold,
-  [fontFamilies.extraBold]: PlusJakartaSans_800ExtraBold,
-  ...MaterialIcons.font,
-};
+import { loadFonts } from '../../theme/fonts';
 
 type LaunchStatus = 'loading' | 'ready' | 'failed';
 
 async function launchApp(services: AppServices): Promise<LaunchStatus> {
   installServices(services);
   beginLaunch();
-  // Without its fonts or theme the app is still usable.
-  const appearance = Promise.allSettled([loadFonts(FONTS), restoreAppearance()]);
+  // Without its stored theme the app is still usable.
+  const appearance = Promise.allSettled([loadFonts(), restoreAppearance()]);
   try {
     await services.clock.restoreOffset();
     await restoreAccount();

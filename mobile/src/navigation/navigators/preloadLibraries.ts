@@ -27,7 +27,7 @@ function prescribeNextDay(): unknown {
 }
 
 const WORKOUT_LOADERS: (() => unknown)[] = [
-  (): unknown => getHistorySummary(),
+  (): unknown => getHistorySummary().recordCandidates,
   (): unknown => require('../../actions/workout/workoutLifecycle'),
   (): unknown => require('../../components/workout/ActiveWorkoutEditor'),
   (): unknown => require('../../components/workout/setTableLayout'),
@@ -103,6 +103,9 @@ const LIBRARY_LOADERS: (() => unknown)[] = [
   (): unknown => require('../../components/chat/MessageList'),
   (): unknown => require('../../components/chat/MessageRows'),
   (): unknown => require('../../components/chat/PostRow'),
+  (): unknown => require('../../components/cards/CardPost'),
+  (): unknown => require('../../components/cards/CardStatsView'),
+  (): unknown => require('../../components/chat/TextBubble'),
   (): unknown => require('../../components/chat/Composer'),
 ];
 

@@ -73,22 +73,25 @@ export function storeServerRecords({ revision, ...records }: RecordsBootstrap): 
   storeRecords(records);
 }
 
-const summariesByWorkout = new WeakMap<Workout, HistorySummary & { exercises: unknown }>();
-
-/** Cached, so that finishing a workout does not summarise the other recent ones again. */
-function summarizeWorkout(workout: Workout): HistorySummary {
-  const exercises = useExercisesStore.getState().customExercisesById;
-  let summary = summariesByWorkout.get(workout);
-  if (summary?.exercises !== exercises) {
-    summary = {
-      exercises,
-      performances: listPerformances(workout),
-      recordCandidates: listRecordCandidates(workout, getExercise),
-    };
-    summariesByWorkout.set(workout, summary);
+/** Cached per workout, so that finishing one does not summarise the other recent ones again. */
+function createSummarizer<Entry>(
+  listEntries: (workout: Workout) => Entry[],
+): (storedEntries: readonly Entry[], workouts: readonly Workout[]) => Entry[] {
+  const resultsByWorkout = new WeakMap<Workout, { exercises: unknown; entries: Entry[] }>();
+  function getEntries(workout: Workout): Entry[] {
+    const exercises = useExercisesStore.getState().customExercisesById;
+    let result = resultsByWorkout.get(workout);
+    if (result?.exercises !== exercises) {
+      result = { exercises, entries: listEntries(workout) };
+      resultsByWorkout.set(workout, result);
+    }
+    return result.entries;
   }
-  return summary;
+  return (storedEntries, workouts) => [...storedEntries, ...workouts.flatMap(getEntries)];
 }
+
+const addPerformances = createSummarizer((workout) => listPerformances(workout));
+const addCandidates = createSummarizer((workout) => listRecordCandidates(workout, getExercise));
 
 let cache: { inputs: unknown[]; summary: HistorySummary } | undefined;
 
@@ -103,16 +106,13 @@ export function getHistorySummary(): HistorySummary {
 
   const heldIds = new Set([...deletedWorkoutIds, ...finishedWorkouts.map(({ id }) => id)]);
   const isOlder = ({ workoutId }: { workoutId: string }): boolean => !heldIds.has(workoutId);
-  const recentSummaries = finishedWorkouts.map(summarizeWorkout);
+  let recordCandidates: RecordCandidate[] | undefined;
   const summary = {
-    performances: [
-      ...performances.filter(isOlder),
-      ...recentSummaries.flatMap((recent) => recent.performances),
-    ],
-    recordCandidates: [
-      ...records.filter(isOlder),
-      ...recentSummaries.flatMap((recent) => recent.recordCandidates),
-    ],
+    performances: addPerformances(performances.filter(isOlder), finishedWorkouts),
+    // Home reads only the performances.
+    get recordCandidates() {
+      return (recordCandidates ??= addCandidates(records.filter(isOlder), finishedWorkouts));
+    },
   };
   cache = { inputs, summary };
   return summary;
