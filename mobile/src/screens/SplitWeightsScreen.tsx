@@ -7,7 +7,7 @@ import {
 import { findDay, listWeekIds } from '@rackmates/core/rules/splitRotation';
 import { useState, type ReactElement } from 'react';
 import { updateSplit } from '../actions/splits/splitActions';
-import { listMissingTrainingMaxes, startSplitDay } from '../actions/splits/startSplitDay';
+import { listMissingTrainingMaxes, resumeSplitDayStart } from '../actions/splits/startSplitDay';
 import { DraftErrorContext, useDraftErrors } from '../components/splits/draftErrors';
 import { MissingSplitScreen } from '../components/splits/MissingSplitScreen';
 import { WeightField } from '../components/splits/NumberField';
@@ -74,7 +74,7 @@ function SplitWeights({
     if (ids.length > 0) return;
     if (proposals.length > 0) saveWeights(proposals);
     goBack();
-    if (position) await startSplitDay(split.id, position);
+    if (position) await resumeSplitDayStart(split.id, position);
   }
 
   const renderField = (weight: StartingWeight): ReactElement => (

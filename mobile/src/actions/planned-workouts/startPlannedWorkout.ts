@@ -1,11 +1,9 @@
 import type { PlannedDay } from '@rackmates/core/models/plannedWorkouts';
-import type { Split, SplitDay } from '@rackmates/core/models/splits';
 import type { NewBlock } from '@rackmates/core/rules/editing/blocks';
 import { isWorkoutLive } from '@rackmates/core/rules/liveWorkouts';
 import { getGroupId, type Occurrence } from '@rackmates/core/rules/plannedWorkouts/occurrences';
 import { matchesPlannedDay } from '@rackmates/core/rules/plannedWorkouts/plannedDays';
 import { prescribeDay } from '@rackmates/core/rules/progression/prescription';
-import { findDay } from '@rackmates/core/rules/splitRotation';
 import { replaceExerciseIds } from '@rackmates/core/rules/splitSnapshots';
 import { openScreen } from '../../navigation/routes/navigation';
 import { getNow, getServices } from '../../services/appServices';
@@ -23,25 +21,8 @@ import { getActiveSplit, useSplitsStore } from '../../stores/splits/splitsStore'
 import { getActiveWorkout } from '../../stores/workout/activeWorkout';
 import { getDefaultWorkoutName } from '../../utils/workoutText';
 import { joinLiveWorkout } from '../live/joinLiveWorkout';
-import { listMissingTrainingMaxes } from '../splits/startSplitDay';
+import { startSplitDay, type StartFromSource } from '../splits/startSplitDay';
 import { startWorkoutWithBlocks } from '../workout/workoutLifecycle';
-
-interface WorkoutSource {
-  name: string;
-  splitDayId?: string;
-  buildBlocks: () => NewBlock[];
-}
-
-/** Returns the day in the split's current week, unless the user has yet to give a training max for it. */
-function createOwnSource(split: Split, day: SplitDay | undefined): WorkoutSource | undefined {
-  const position = day && findDayPosition(split, day);
-  if (!position || listMissingTrainingMaxes(split, position).length > 0) return undefined;
-  return {
-    name: day.name,
-    splitDayId: day.id,
-    buildBlocks: () => prescribeDay(getProgressionContext(), split, position),
-  };
-}
 
 /** The planned sets and reps, with the user's own exercises and last weights. */
 function prescribePlannedDay(plannedDay: PlannedDay): NewBlock[] {
@@ -57,24 +38,26 @@ function prescribePlannedDay(plannedDay: PlannedDay): NewBlock[] {
 }
 
 /** A user who has the day in a split follows it there, so that their rotation and loads progress. */
-function selectDaySource(plannedDay: PlannedDay): WorkoutSource {
-  const ownSource = useSplitsStore
-    .getState()
-    .splits.map((split) =>
-      createOwnSource(
-        split,
-        split.days.find((day) => matchesPlannedDay(day, plannedDay)),
-      ),
-    )
-    .find(Boolean);
-  return ownSource ?? { name: plannedDay.name, buildBlocks: () => prescribePlannedDay(plannedDay) };
+function startPlannedDay(
+  plannedDay: PlannedDay,
+  startFromSource: StartFromSource,
+): Promise<void> | void {
+  for (const split of useSplitsStore.getState().splits) {
+    const day = split.days.find((candidate) => matchesPlannedDay(candidate, plannedDay));
+    const position = day && findDayPosition(split, day);
+    if (position) return startSplitDay(split.id, position, startFromSource);
+  }
+  return startFromSource({
+    name: plannedDay.name,
+    buildBlocks: () => prescribePlannedDay(plannedDay),
+  });
 }
 
-function selectDefaultSource(): WorkoutSource {
+function startNextDay(startFromSource: StartFromSource): Promise<void> | void {
   const split = getActiveSplit();
-  const ownSource =
-    split && createOwnSource(split, findDay(split, getNextPosition(split)?.dayId ?? null));
-  return ownSource ?? { name: getDefaultWorkoutName(getNow()), buildBlocks: () => [] };
+  const position = split && getNextPosition(split);
+  if (position) return startSplitDay(split.id, position, startFromSource);
+  return startFromSource({ name: getDefaultWorkoutName(getNow()), buildBlocks: () => [] });
 }
 
 function findLiveWorkoutId(groupId: string): string | undefined {
@@ -92,17 +75,18 @@ export async function startPlannedWorkout(occurrence: Occurrence): Promise<void>
   const joinedWorkoutId = getGroupId(occurrence);
   if (getActiveWorkout()?.joinedWorkoutId === joinedWorkoutId) return openScreen('ActiveWorkout');
 
-  function startLocally(): Promise<void> {
-    const { buildBlocks, ...fields } = day ? selectDaySource(day) : selectDefaultSource();
-    return startWorkoutWithBlocks({ ...fields, joinedWorkoutId }, buildBlocks);
-  }
+  const startFromSource: StartFromSource = async ({ buildBlocks, ...fields }) => {
+    await startWorkoutWithBlocks({ ...fields, joinedWorkoutId }, buildBlocks);
+    void requestReconciliation();
+  };
+  const startLocally = (): Promise<void> | void =>
+    day ? startPlannedDay(day, startFromSource) : startNextDay(startFromSource);
 
   const liveWorkoutId = day ? undefined : findLiveWorkoutId(joinedWorkoutId);
-  await (liveWorkoutId
-    ? joinLiveWorkout(liveWorkoutId).catch((error: unknown) => {
-        logUnexpectedError(error);
-        return startLocally();
-      })
-    : startLocally());
+  if (!liveWorkoutId) return startLocally();
+  await joinLiveWorkout(liveWorkoutId).catch((error: unknown) => {
+    logUnexpectedError(error);
+    return startLocally();
+  });
   void requestReconciliation();
 }

@@ -2,12 +2,15 @@ import { findCatalogExercise } from '@rackmates/core/catalog/exercises';
 import type { PlannedWorkout } from '@rackmates/core/models/plannedWorkouts';
 import { getGroupId, listNextOccurrences } from '@rackmates/core/rules/plannedWorkouts/occurrences';
 import { createPlannedDay } from '@rackmates/core/rules/plannedWorkouts/plannedDays';
+import { randomUUID } from 'node:crypto';
 import { useFakeNotifications } from '../../../../../dev/app/standIns/fakeLocalNotifications';
 import { buildPlannedWorkout, buildSchedule } from '../../../../../test/factories/plannedWorkouts';
 import {
   buildCustomExercise,
+  buildSetGroup,
   buildSplit,
   buildSplitDay,
+  buildSplitItem,
 } from '../../../../../test/factories/training';
 import { openTestCrew } from '../../../../../test/support/mobile/testCrew';
 import { getSession } from '../../../stores/account/accountSession';
@@ -19,6 +22,7 @@ import { blockedUsersQuery } from '../../../stores/safety/blockedUsersStore';
 import { saveSplit } from '../../../stores/splits/splitsStore';
 import { getActiveWorkout } from '../../../stores/workout/activeWorkout';
 import { endAccountSession, startAccountSession } from '../../account/accountLifecycle';
+import { resumeSplitDayStart } from '../../splits/startSplitDay';
 import { answerPlannedWorkout, setInCalendar } from '../plannedWorkoutActions';
 import { startPlannedWorkout } from '../startPlannedWorkout';
 
@@ -199,3 +203,27 @@ test.each([
   saveSplit(split);
   expect((await startNextOccurrence()).splitDayId).toBe(split.days[expectedDayIndex].id);
 });
+
+test.each([true, false])(
+  'Start asks for a missing training max, and then continues the split in the group (hasDay: %s)',
+  async (hasDay) => {
+    const setGroups = [buildSetGroup({ count: 1, load: { type: 'trainingMax', percent: 80 } })];
+    const items = [buildSplitItem({ exerciseId: 'squat', setGroups })];
+    const day = { ...buildSplitDay('Legs'), items };
+    await createScenario({ day: hasDay ? createPlannedDay(day, null, findCatalogExercise) : null });
+    const split = buildSplit({ days: [day] });
+    saveSplit(split);
+    const [occurrence] = listNextOccurrences(getPlannedWorkouts(), Date.now());
+    await startPlannedWorkout(occurrence);
+    expect(getActiveWorkout()).toBeUndefined();
+
+    const trainingMaxes = [{ id: randomUUID(), exerciseId: 'squat', weightKg: 100, setAt: 1 }];
+    saveSplit({ ...split, trainingMaxes });
+    await resumeSplitDayStart(split.id, { dayId: day.id, weekId: null, cycle: 1 });
+    expect(getActiveWorkout()).toMatchObject({
+      joinedWorkoutId: getGroupId(occurrence),
+      splitDayId: day.id,
+      blocks: [{ sets: [{ weightKg: 80 }] }],
+    });
+  },
+);
