@@ -1,6 +1,7 @@
 import type { NewAnswer } from '../../models/plannedWorkoutRoutes';
 import type { Answer, PlannedWorkout, Schedule } from '../../models/plannedWorkouts';
 import {
+  getGroupId,
   isCancelled,
   listOccurrences,
   listUpcomingOccurrences,
@@ -65,13 +66,22 @@ export function isAttending({ plannedWorkout, date }: Occurrence, userId: string
   return findAnswer(plannedWorkout, userId, date)?.isIn ?? false;
 }
 
-/** Counts, by user id, the occurrences in `range` that the user is in for. Simultaneous ones count once. */
+/**
+ * Counts, by user id, the occurrences in `range` that the user is in for, and their workout in
+ * progress. Simultaneous occurrences count once, and so does one that was started early.
+ */
 export function countPlannedWorkouts(
   plannedWorkouts: readonly PlannedWorkout[],
   range: TimeRange,
+  activeGroupIdsByUserId: Readonly<Record<string, string>>,
 ): Record<string, number> {
+  const occurrences = listOccurrences(plannedWorkouts, range);
   const startTimesByUserId = new Map<string, Set<number>>();
-  for (const occurrence of listOccurrences(plannedWorkouts, range)) {
+  for (const [userId, groupId] of Object.entries(activeGroupIdsByUserId)) {
+    const startedOccurrence = occurrences.find((occurrence) => getGroupId(occurrence) === groupId);
+    startTimesByUserId.set(userId, new Set([startedOccurrence?.startsAt ?? -Infinity]));
+  }
+  for (const occurrence of occurrences) {
     for (const { userId } of listOccurrenceAnswers(occurrence).filter(({ isIn }) => isIn)) {
       const startTimes = startTimesByUserId.get(userId) ?? new Set();
       startTimesByUserId.set(userId, startTimes.add(occurrence.startsAt));

@@ -59,6 +59,9 @@ export function startSplitDay(
 }
 
 /** Continues the `startSplitDay` call that asked for the training maxes. */
-export function resumeSplitDayStart(splitId: string, position: SplitPosition): Promise<void> | void {
+export function resumeSplitDayStart(
+  splitId: string,
+  position: SplitPosition,
+): Promise<void> | void {
   return startSplitDay(splitId, position, usePendingStartStore.getState().startFromSource);
 }

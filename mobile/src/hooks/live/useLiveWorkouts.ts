@@ -3,7 +3,7 @@ import { SECOND_MS } from '@rackmates/core/rules/calendar';
 import { isWorkoutLive } from '@rackmates/core/rules/liveWorkouts';
 import { useShallow } from 'zustand/shallow';
 import { useCrews } from '../../stores/crews/crewsStore';
-import { useLiveWorkoutsStore } from '../../stores/live/liveWorkoutsStore';
+import { useLiveWorkoutsStore, type LiveWorkoutsState } from '../../stores/live/liveWorkoutsStore';
 import { useBlockedUserIds } from '../../stores/safety/blockedUsersStore';
 import { useIsOffline } from '../../stores/sync/connectionStore';
 import { useNow } from '../time/useNow';
@@ -18,6 +18,29 @@ function useVisibilityFilter(): (workout: LiveWorkout) => boolean {
   return ({ userId }) => !isOffline && !blockedUserIds.has(userId);
 }
 
+function listLiveWorkouts(
+  { workoutsByUserId, endedWorkoutIds }: LiveWorkoutsState,
+  now: number,
+): LiveWorkout[] {
+  return Object.values(workoutsByUserId).filter(
+    (workout) => isWorkoutLive(workout, now) && !endedWorkoutIds.includes(workout.id),
+  );
+}
+
+/** Returns, by user id, the group of each crew-mate's workout that is live at `now`. */
+export function useLiveGroupIds(now: number): Record<string, string> {
+  const isVisible = useVisibilityFilter();
+  return useLiveWorkoutsStore(
+    useShallow((state) =>
+      Object.fromEntries(
+        listLiveWorkouts(state, now)
+          .filter(isVisible)
+          .map(({ userId, groupId }) => [userId, groupId]),
+      ),
+    ),
+  );
+}
+
 /** Returns the crew-mates who are lifting now, of one crew or all, latest start first. */
 export function useLiveUserIds(crewId?: string): string[] {
   const now = useNow(LIVE_STATUS_INTERVAL_MS);
@@ -26,10 +49,9 @@ export function useLiveUserIds(crewId?: string): string[] {
     .filter(({ id }) => crewId === undefined || id === crewId)
     .flatMap(({ members }) => members.map(({ id }) => id));
   return useLiveWorkoutsStore(
-    useShallow(({ workoutsByUserId, endedWorkoutIds }) =>
-      Object.values(workoutsByUserId)
+    useShallow((state) =>
+      listLiveWorkouts(state, now)
         .filter(isVisible)
-        .filter((workout) => isWorkoutLive(workout, now) && !endedWorkoutIds.includes(workout.id))
         .sort((left, right) => right.startedAt - left.startedAt)
         .map(({ userId }) => userId)
         .filter((userId) => memberIds.includes(userId)),

@@ -3,7 +3,7 @@ import { getServices } from '../../services/appServices';
 import { createAccountStore } from '../account/accountStore';
 import { applyCheer } from './cheersStore';
 
-interface LiveWorkoutsState {
+export interface LiveWorkoutsState {
   /** Ended and inactive workouts stay, so that a partner's last sets remain under the exercises. */
   workoutsByUserId: Readonly<Record<string, LiveWorkout>>;
   /** An update or a response can arrive after the end of its workout. */

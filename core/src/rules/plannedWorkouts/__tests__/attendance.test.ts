@@ -10,7 +10,7 @@ import {
   selectFeaturedOccurrence,
 } from '../attendance';
 import { applyProposal, listUpcomingDates } from '../changes';
-import { listNextOccurrences } from '../occurrences';
+import { getGroupId, listNextOccurrences } from '../occurrences';
 
 const WEEKLY = buildSchedule({ isWeekly: true });
 
@@ -122,7 +122,19 @@ test('countPlannedWorkouts leaves out skipped, cancelled and later occurrences, 
     buildOnDate('2027-01-09', { cancelledDates: ['2027-01-09'] }),
   ];
   const range = { from: TEST_START_TIME, to: Date.parse('2027-01-11') };
-  expect(countPlannedWorkouts(plannedWorkouts, range)).toEqual({ maya: 1, jo: 2 });
+  expect(countPlannedWorkouts(plannedWorkouts, range, {})).toEqual({ maya: 1, jo: 2 });
+});
+
+test.each([
+  ['before', '2027-01-07T17:45Z', { maya: 1, jo: 2, ben: 1 }],
+  ['after', '2027-01-07T18:15Z', { maya: 1, jo: 1 }],
+])('a workout in progress counts once as planned %s the planned time', (_, time, expected) => {
+  const answers = ['maya', 'jo', 'ben'].map((userId) => buildAnswer({ userId }));
+  const plannedWorkouts = [buildPlannedWorkout({ answers })];
+  const [occurrence] = listNextOccurrences(plannedWorkouts, TEST_START_TIME);
+  const range = { from: Date.parse(time), to: Date.parse('2027-01-11') };
+  const groupIds = { maya: getGroupId(occurrence), jo: 'solo-workout' };
+  expect(countPlannedWorkouts(plannedWorkouts, range, groupIds)).toEqual(expected);
 });
 
 test('an occurrence that the user can start is featured before an earlier one that they ignored', () => {
