@@ -205,8 +205,10 @@ test('an offline draft reopens after a restart, and its failed upload is retried
   );
   await setOffline(page, false);
   await failedUpload;
-  await page.reload();
+  await page.goto('/health/live');
   await page.unroute('**/v1/media/*');
+  await page.goto('/');
+  await expect.poll(() => countStoredImages(server)).toBeGreaterThan(0);
 
   const matePage = await openApp(maya, chatPath);
   await expect(getThumbnail(matePage)).toHaveJSProperty('naturalHeight', 800);

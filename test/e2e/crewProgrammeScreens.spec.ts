@@ -42,6 +42,7 @@ test('the owner starts a starter split, and a member joins from Home and does a 
   await getButton(page, 'See the programme').click();
   await getButtonContaining(page, '3 days a week').click();
   await expect(page.getByRole('group', { name: 'Push day' })).toContainText('Bench Press');
+  await expectAccessibleScreen(page, 'programme-split');
   await getButton(page, 'Back').click();
   await getButton(page, 'Join the programme').click();
   await getButton(page, 'Start Push day').click();

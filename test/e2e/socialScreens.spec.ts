@@ -23,6 +23,9 @@ const LONG_EMAIL = 'maximiliana.wolfenbuettel@weightlifting.rackmates.test';
 test('the sign-in screens and the web pages are finished', async ({ server, openApp }) => {
   const page = await openApp();
   await expectScreenWithText(page, 'welcome', 'Get stronger with your friends');
+  await getButton(page, 'Create account').click();
+  await expectScreenWithText(page, 'create-account', 'Create your account');
+  await getButton(page, 'Back').click();
   await submitPassword(page, LONG_EMAIL, 'forgotten');
   await expectScreenWithText(page, 'sign-in-error', 'Wrong e-mail or password.');
   await getButton(page, 'Forgot your password?').click();

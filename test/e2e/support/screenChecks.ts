@@ -1,15 +1,17 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import axe from 'axe-core';
 import { join } from 'node:path';
 import { getButton } from './workout';
 
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 
 async function listSeriousViolations(page: Page, runOnly?: string[]): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'], runOnly })
-    .analyze();
+  // Once per document, since the source is 1.5 MB.
+  if (await page.evaluate(() => !('axe' in window))) await page.evaluate(axe.source);
+  const violations = await page.evaluate(async (ruleIds) => {
+    const { axe: pageAxe } = window as unknown as { axe: typeof axe };
+    return (await pageAxe.run({ resultTypes: ['violations'], runOnly: ruleIds })).violations;
+  }, runOnly);
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
