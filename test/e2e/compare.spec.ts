@@ -46,6 +46,9 @@ test('Compare says who improved more, totals the shared lifts, and takes any sha
   await saveWorkout(alex, buildWorkout({ blocks: [buildBlock('deadlift', [[150, 6]])] }));
   const page = await openApp(alex, '/compare');
 
+  await expect(page.getByRole('img', { name: /^Graph/ })).toHaveAccessibleName(
+    /You: from 69 kg .* to 72 kg/,
+  );
   await expectScreenWithText(page, 'compare-answer', 'Maximiliana Wolfenberger improved more');
   await expect(page.getByRole('heading', { name: 'Bench Press' }).locator('..')).toBeInViewport({
     ratio: 0.85,

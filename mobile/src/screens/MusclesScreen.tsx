@@ -109,7 +109,7 @@ export function MusclesScreen(): ReactElement {
       </QueryState>
       <Text variant="caption" color="textSecondary">
         A secondary muscle gets half a set. Warm-ups, cardio and stretching are left out. Your usual
-        is the average of the weeks you trained in the {USUAL_WEEK_COUNT} before.
+        is your average over the {USUAL_WEEK_COUNT} weeks before, not counting weeks off.
       </Text>
     </Screen>
   );

@@ -12,4 +12,6 @@ export function UnsupportedChallengeNotice(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ notice: { paddingHorizontal: spacing.lg } });
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

@@ -69,6 +69,12 @@ export function useChatScroll(jump?: MessageJump, hasExcerpt = false): ChatScrol
       setPosition('latest');
   }
 
+  function isOpeningRowAbove(offset: number): boolean {
+    const list = listRef.current;
+    const layout = list?.getLayout(list.props.initialScrollIndex ?? -1);
+    return Boolean(list && layout && list.getFirstItemOffset() + layout.y + layout.height < offset);
+  }
+
   function updatePosition({
     contentOffset,
     contentSize,
@@ -81,7 +87,13 @@ export function useChatScroll(jump?: MessageJump, hasExcerpt = false): ChatScrol
     const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
     // When the content height changes too, the list is correcting its own offset.
     const isUserScrollingUp = contentOffset.y < offset && contentSize.height === contentHeight;
-    if (distanceToEnd <= layoutMeasurement.height * END_THRESHOLD) setPosition('latest');
+    const isAtEnd = distanceToEnd <= layoutMeasurement.height * END_THRESHOLD;
+    // Rows shorter than their estimate clamp an opening list to its end, before it returns to its row.
+    const isClamped =
+      (position === 'opening' || contentOffset.y <= offset) && isOpeningRowAbove(contentOffset.y);
+    if (isAtEnd && isClamped)
+      setPosition((current) => (current === 'latest' ? current : 'earlier'));
+    else if (isAtEnd) setPosition('latest');
     else if (isUserScrollingUp || position === 'opening') setPosition('earlier');
   }
 

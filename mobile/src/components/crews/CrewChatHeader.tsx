@@ -17,7 +17,7 @@ export function CrewChatHeader({ crew }: { crew: Crew }): ReactElement {
       <ChatHeader
         threadId={crew.id}
         title={crew.name}
-        subtitle={useCrewSummary(crew)}
+        subtitle={useCrewSummary(crew, { isCompact: true })}
         menu={
           <IconButton
             icon="more-vert"

@@ -7,9 +7,10 @@ import { Text } from '../ui';
 
 export function GoalTitle({ goal }: { goal: Goal }): ReactElement {
   const { name } = useExercise(goal.exerciseId ?? '');
+  const target = formatGoalTarget(goal, useUnit()).replace(/(\d) /g, '$1\u00A0');
   return (
     <Text variant="heading">
-      {goal.type === 'bodyweight' ? 'Weigh' : name} {formatGoalTarget(goal, useUnit())}
+      {goal.type === 'bodyweight' ? 'Weigh' : name} {target}
     </Text>
   );
 }

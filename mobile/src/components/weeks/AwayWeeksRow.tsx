@@ -16,7 +16,7 @@ export function AwayWeeksRow(): ReactElement {
       <ListRow
         icon="flight"
         title="Your away weeks"
-        subtitle={awayText ?? 'Ill or travelling? Take a week off'}
+        subtitle={awayText ?? 'Unwell or travelling? Take a week off'}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && <AwayWeeksSheet onClose={() => setIsSheetOpen(false)} />}
