@@ -10,6 +10,7 @@ import type { Exercise, ExerciseLookup } from '../models/exercises';
 import type { SetEntry, SetValues, Workout } from '../models/workouts';
 import type { WorkoutTemplate } from '../models/workoutTemplates';
 import { getLocalDate } from './calendar';
+import { getPerformedExercise } from './performedExercise';
 import { createTemplateItem, pickSetValues } from './prefill';
 import {
   computeVolumeKg,
@@ -54,7 +55,8 @@ function findTopSetValues({ sets, trackingType }: ExerciseSets): SetValues | nul
 }
 
 function summarizeExercise(exercise: ExerciseSets): CardExercise {
-  const { id, name, trackingType, isRecord } = exercise;
+  const { id, name, isRecord } = exercise;
+  const { trackingType } = getPerformedExercise(exercise, exercise.sets);
   return { id, name, trackingType, isRecord, topSet: findTopSetValues(exercise) };
 }
 
@@ -67,8 +69,8 @@ function findHighlight(exercises: readonly ExerciseSets[]): CardHighlight | null
   const exercise = candidates.find(({ isMain }) => isMain) ?? candidates[0];
   const set = exercise && findTopSetValues(exercise);
   if (!set) return null;
-  const { name, trackingType, isRecord } = exercise;
-  return { name, trackingType, isRecord, set };
+  const { name, trackingType } = getPerformedExercise(exercise, exercise.sets);
+  return { name, trackingType, isRecord: exercise.isRecord, set };
 }
 
 export function computeCardStats(
@@ -99,13 +101,11 @@ export function listCardBlocks(
   recordSetIds: readonly string[],
 ): CardBlock[] {
   return blocks
-    .map(({ id, exerciseId, note, supersetGroup, sets }) => ({
-      id,
-      exercise: getExercise(exerciseId),
-      note,
-      supersetGroup,
-      sets: listDoneSets(sets, recordSetIds),
-    }))
+    .map(({ id, exerciseId, note, supersetGroup, sets: setEntries }) => {
+      const sets = listDoneSets(setEntries, recordSetIds);
+      const exercise = getPerformedExercise(getExercise(exerciseId), sets);
+      return { id, exercise, note, supersetGroup, sets };
+    })
     .filter(({ sets }) => sets.length > 0);
 }
 

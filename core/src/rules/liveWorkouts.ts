@@ -3,6 +3,7 @@ import type { LiveExercise, LiveWorkout } from '../models/liveWorkouts';
 import type { Workout } from '../models/workouts';
 import type { TemplateItem, WorkoutTemplate } from '../models/workoutTemplates';
 import { MINUTE_MS } from './calendar';
+import { getPerformedExercise } from './performedExercise';
 import { createTemplateItem, pickSetValues } from './prefill';
 import { deriveId } from './ticks';
 import { findCurrentSet, findLatestDoneIndex } from './workoutProgress';
@@ -42,8 +43,8 @@ function listLiveExercises(
 ): LiveExercise[] {
   const doneSetsByExerciseId = groupDoneSetsByExercise(workout);
   return listExerciseIds([workout]).map((id) => {
-    const { name, trackingType } = getExercise(id);
     const doneSets = doneSetsByExerciseId.get(id) ?? [];
+    const { name, trackingType } = getPerformedExercise(getExercise(id), doneSets);
     const latestSet = doneSets[findLatestDoneIndex(doneSets)];
     return {
       id,

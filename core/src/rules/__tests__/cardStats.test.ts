@@ -74,3 +74,20 @@ test('listCardBlocks keeps repeated blocks apart and omits those without a done 
   );
   expect(setCounts).toEqual(['deadlift 2', 'assisted-dip 1', 'deadlift 1']);
 });
+
+test.each([
+  ['running', undefined, 'timed'],
+  ['running', 5000, 'distance'],
+  ['farmers-carry', undefined, 'timed'],
+  ['farmers-carry', 40, 'weightedDistance'],
+])('a card describes %s with the distance %s as %s', (exerciseId, distanceM, trackingType) => {
+  const blocks = [buildBlock(exerciseId, [{ weightKg: 0, reps: 0, durationSec: 90, distanceM }])];
+  const cardWorkout = buildWorkout({ blocks });
+  expect(computeCardStats(cardWorkout, getExercise, [])).toMatchObject({
+    exercises: [{ trackingType }],
+    highlight: { trackingType },
+  });
+  expect(listCardBlocks(cardWorkout, getExercise, [])).toMatchObject([
+    { exercise: { id: exerciseId, trackingType } },
+  ]);
+});
