@@ -21,6 +21,7 @@ import { startHistoryDevice } from '../support/historyDevice';
 import { startTestServer } from '../support/testServer';
 import type { TestUser } from '../support/testUser';
 import { saveCustomExercise } from '../support/workouts';
+import { FIRST_VERSION, getFixturePaths, listFixtureVersions } from '../upgrade/fixturePaths';
 import {
   AUTHOR_BODYWEIGHT_KG,
   createScenario,
@@ -45,10 +46,8 @@ async function exportAccount(apiClient: TestUser, unsyncedChanges = {}): Promise
 }
 
 const exportText = await exportAccount(author);
-const firstVersionText = await readFile(
-  new URL('../fixtures/exports/1.0.0.json', import.meta.url),
-  'utf8',
-);
+const readExportFixture = (version: string) =>
+  readFile(getFixturePaths(version).jsonExport, 'utf8');
 
 async function* splitIntoChunks(text: string): AsyncGenerator<Uint8Array> {
   const bytes = new TextEncoder().encode(text);
@@ -132,24 +131,38 @@ test('an export is copied into a new account once, while its own account stays w
   ]);
 });
 
-test("version 1.0.0's export imports, and imports again after an undo", async () => {
-  const expected = JSON.parse(firstVersionText);
-  const user = await server.createUser();
-  const importId = randomUUID();
-  await importText(user, firstVersionText, importId);
-  await user.callRoute(importRoutes.undoImport, { params: { importId } });
-  const { contents } = await importText(user, firstVersionText);
+test.each(listFixtureVersions())(
+  "%s's export imports, and again after an undo",
+  async (version) => {
+    const text = await readExportFixture(version);
+    const expected = JSON.parse(text);
+    const user = await server.createUser();
+    const importId = randomUUID();
+    await importText(user, text, importId);
+    await user.callRoute(importRoutes.undoImport, { params: { importId } });
+    const { contents, images } = await importText(user, text);
 
-  expect(contents.user).toMatchObject({ unit: 'kg', bodyweightKg: 83.217 });
-  expect((await listWorkouts(user)).reverse().map(describeWorkout)).toMatchObject(
-    expected.workouts.map(describeWorkout),
-  );
-  const { training } = await getBootstrap(user);
-  const listNames = (entities: { name: string }[]) => entities.map(({ name }) => name).sort();
-  expect(listNames(training.splits.splits)).toEqual(listNames(expected.splits));
-  expect(listNames(training.customExercises)).toEqual(listNames(expected.customExercises));
-  expect(training.exercisePreferences).toHaveLength(expected.exercisePreferences.length);
-});
+    expect(contents.user).toMatchObject({ unit: 'kg', bodyweightKg: 83.217 });
+    expect((await listWorkouts(user)).reverse().map(describeWorkout)).toMatchObject(
+      expected.workouts.map(describeWorkout),
+    );
+    const { training, personalEntities } = await getBootstrap(user);
+    const listNames = (entities: { name: string }[]) => entities.map(({ name }) => name).sort();
+    expect(listNames(training.splits.splits)).toEqual(listNames(expected.splits));
+    expect(listNames(training.customExercises)).toEqual(listNames(expected.customExercises));
+    expect(training.exercisePreferences).toHaveLength(expected.exercisePreferences.length);
+    if (version === FIRST_VERSION) return;
+
+    expect(personalEntities).toMatchObject({
+      gym: { entities: [{ name: PRIVATE_TEXT }] },
+      goal: { entities: [{ targetValue: 83.217 }] },
+      pinnedLift: { entities: [{ exerciseId: 'bench-press' }] },
+      weeklyGoal: { entities: [{ workoutCount: 4 }] },
+    });
+    expect(contents.measurements.map(({ metric }) => metric)).toEqual(['bodyweight', 'waist']);
+    expect(images).toHaveLength(1);
+  },
+);
 
 test('an undo removes what the import added and nothing else, and the file then imports whole again', async () => {
   const user = await server.createUser();
@@ -287,7 +300,7 @@ test('workouts that exceed one request are sent in several, and a later import a
   const workouts = Array.from({ length: 260 }, (_, index) =>
     buildWorkout({ startedAt: TEST_START_TIME - (300 - index) * DAY_MS, note: '💪'.repeat(1000) }),
   );
-  const text = JSON.stringify({ ...JSON.parse(firstVersionText), workouts });
+  const text = JSON.stringify({ ...JSON.parse(await readExportFixture('1.0.0')), workouts });
   const user = await server.createUser();
   const partialText = JSON.stringify({ ...JSON.parse(text), workouts: workouts.slice(0, 255) });
   expect((await importText(user, partialText)).addedCount).toBe(255);

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import type { JSHandle, Page } from '@playwright/test';
 import { CALENDAR_KEY, CLOCK_OFFSET_KEY, TOKEN_KEY } from '../../dev/app/storageKeys';
 import { getFixturePaths } from './fixturePaths';
+import { restoreReplicaFixture, saveReplicaFixture } from './replicaFixture';
 
 interface DeviceState {
   /** The time of the device and the server when both were saved. */
@@ -64,17 +65,21 @@ export async function readDeviceStorage(page: Page): Promise<Omit<DeviceState, '
   };
 }
 
+/** Stops the app, which closes its database. */
 export async function saveDeviceFixture(
   page: Page,
   version: string,
   capturedAt: number,
 ): Promise<void> {
   const { deviceState, deviceFileDirectory } = getFixturePaths(version);
+  await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  await page.goto('/blank');
   const state: DeviceState = { capturedAt, ...(await readDeviceStorage(page)) };
   await writeFile(deviceState, `${JSON.stringify(state, null, 2)}\n`);
   await mkdir(deviceFileDirectory);
   for (const { name, content } of await readDeviceFiles(page))
     await writeFile(join(deviceFileDirectory, name), content);
+  await saveReplicaFixture(page, version);
 }
 
 export async function loadDeviceState(version: string): Promise<DeviceState> {
@@ -91,4 +96,5 @@ export async function restoreDeviceFixture(page: Page, version: string): Promise
   const { deviceFileDirectory } = getFixturePaths(version);
   for (const name of await readdir(deviceFileDirectory))
     await writeDeviceFile(page, name, await readFile(join(deviceFileDirectory, name)));
+  await restoreReplicaFixture(page, version);
 }

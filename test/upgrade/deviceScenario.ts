@@ -23,7 +23,8 @@ import { buildPhoto } from '../factories/images';
 import { buildBlock, buildWorkout } from '../factories/workouts';
 import type { Scenario } from '../integration/support/scenario';
 import { getBootstrap } from '../support/accounts';
-import { createCrew, leaveCrew } from '../support/crews';
+import { createChallenge } from '../support/challenges';
+import { createCrew, leaveCrew, removeMember } from '../support/crews';
 import { deleteWorkout, saveWorkout } from '../support/workouts';
 import { readDeviceStorage } from './deviceFixture';
 
@@ -31,9 +32,10 @@ import { readDeviceStorage } from './deviceFixture';
 const KEY_KINDS = [
   ...['signedInUserId', 'signedOutSession', 'user', 'bootstrap', 'databaseEpoch', 'blockedUsers'],
   ...['crews', 'thread', 'messageDrafts', 'weeks', 'inventory', 'goalReminder'],
-  ...['awayWeeks', 'declinedAwayOffers', 'nudges', 'invitations'],
+  ...['awayWeeks', 'declinedAwayOffers', 'nudges'],
+  ...['crewRemovals', 'invitations', 'notificationLog'],
   ...['lastTime', 'restTimer', 'workoutDrafts', 'records', 'comparison', 'recentCards'],
-  ...['importJob', 'planDraft', 'planScan', 'planText'],
+  ...['importJob', 'planDraft', 'planScan', 'planText', 'pendingPick'],
   ...[
     'healthWrites',
     'notificationKinds',
@@ -48,6 +50,7 @@ const KEY_KINDS = [
   'entity:plannedWorkoutAnswer',
   ...['entity:workout', 'entity:split', 'entity:customExercise', 'entity:exercisePreference'],
   ...['entity:measurements', 'entity:progressPhoto', 'entity:goal'],
+  ...['entity:pinnedLift', 'entity:weeklyGoal'],
   ...['entity:photoMessage', 'entity:messageDraft', 'entity:messageEdit'],
   ...['entity:card', 'entity:cardDraft', 'entity:storyImage'],
   ...['entity:message', 'entity:messageDeletion', 'entity:profileUpdate', 'entity:gym'],
@@ -100,9 +103,12 @@ async function reopenNextWeek(page: Page, scenario: Scenario): Promise<void> {
 }
 
 async function measureClockOffset(page: Page, { server }: Scenario): Promise<void> {
+  // On each start, the dev entry point would set the device's clock to the server's.
+  await page.route('/dev/clock', (route) => route.abort());
   server.clock.advanceTime(MINUTE_MS);
   await page.reload();
   await page.waitForFunction(() => localStorage.getItem('serverClock'));
+  await syncDeviceClock(page, server.clock);
 }
 
 async function switchCrew(page: Page, name: string): Promise<void> {
@@ -124,6 +130,23 @@ async function declineAwayOffer(page: Page, { server, users }: Scenario): Promis
   await getButton(page, 'Not now').click();
   await switchCrew(page, 'Dawn Patrol');
   await leaveCrew(users.author, crewId);
+}
+
+async function receiveCrewRemoval(page: Page, { users }: Scenario): Promise<void> {
+  const { id: crewId } = await createCrew(users.nonMember, [users.author], { name: 'Third crew' });
+  await removeMember(users.nonMember, crewId, users.author.id);
+  await page.goto('/crews');
+  await page
+    .getByText(/removed you/)
+    .first()
+    .waitFor();
+}
+
+async function receiveInvitation(page: Page, { crewId, users }: Scenario): Promise<void> {
+  const terms = { opponentId: users.author.id, startDate: '2027-01-13' };
+  await createChallenge(users.member, crewId, terms);
+  await page.goto('/');
+  await getButton(page, 'Accept').waitFor();
 }
 
 /** Times a set of a joined workout, which another device then discards. */
@@ -230,14 +253,23 @@ async function queueBodyData(page: Page): Promise<void> {
   await page.getByText('Side by side', { exact: true }).waitFor();
 }
 
+/** A scroll cancels a long press, so this first waits until the list's layout has ended. */
+async function holdMessage(page: Page, label: string): Promise<void> {
+  const message = getMessage(page, label);
+  await message.hover();
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(() => resolve(null))));
+  await openMessageActions(message);
+}
+
 async function queueMessage(page: Page, { crewId }: Scenario): Promise<void> {
   await page.goto(`/crews/${crewId}`);
-  await openMessageActions(getMessage(page, 'You: Sent message'));
+  await page.getByText('Offline. Messages will send later.').waitFor();
+  await holdMessage(page, 'You: Sent message');
   await getButton(page, 'Edit message').click();
   await getComposer(page).fill('Edited message');
   await getButton(page, 'Save edit').click();
   for (const body of ['Queued message', 'Deleted message']) await typeAndSend(page, body);
-  await openMessageActions(getMessage(page, 'You: Deleted message'));
+  await holdMessage(page, 'You: Deleted message');
   await getButton(page, 'Delete message').click();
   await attachPhotos(page, 1);
   await typeAndSend(page, 'Queued photo');
@@ -264,10 +296,13 @@ async function queueFinishedWorkout(page: Page, scenario: Scenario): Promise<voi
   await shareToStory(page);
 }
 
+/** Also deletes a set, which a watch that is out of reach may still tick. */
 async function startRestCountdown(page: Page): Promise<void> {
   await openDeepLink(page, '/');
   await startEmptyWorkout(page);
   await addExercises(page, 'Bench Press');
+  await page.getByRole('button', { name: 'Options for set 3' }).click();
+  await getButton(page, 'Delete set').click();
   await logSet(page, 'Bench Press', 1, [62.5, 7]);
 }
 
@@ -282,6 +317,8 @@ const STEPS = [
   reopenNextWeek,
   measureClockOffset,
   declineAwayOffer,
+  receiveCrewRemoval,
+  receiveInvitation,
   joinWorkout,
   chooseComparison,
   draftPlan,

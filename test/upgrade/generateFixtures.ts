@@ -7,14 +7,15 @@ import { startTestServer } from '../support/testServer';
 import { saveDeviceFixture } from './deviceFixture';
 import { assertEveryKeyKindIsStored, createDeviceData } from './deviceScenario';
 import { getFixturePaths } from './fixturePaths';
-import { saveServerFixture } from './serverFixture';
+import { saveExportFixture, saveServerFixture } from './serverFixture';
 import { addShortLivedRows, assertEveryTableHasRows, createServerData } from './serverScenario';
 
-const { directory } = getFixturePaths(version);
+const { directory, jsonExport } = getFixturePaths(version);
 const browser = await chromium.launch(getLaunchOptions());
 const server = await startTestServer({ extendApp: serveWebExport });
 try {
-  const page = await createDeviceData(browser, await createServerData(server));
+  const scenario = await createServerData(server);
+  const page = await createDeviceData(browser, scenario);
   await addShortLivedRows(server);
   await assertEveryTableHasRows(server);
   await assertEveryKeyKindIsStored(page);
@@ -23,7 +24,8 @@ try {
   await mkdir(directory, { recursive: true });
   await saveServerFixture(server, version);
   await saveDeviceFixture(page, version, server.clock.now());
-  console.log(`Wrote ${directory}`);
+  await saveExportFixture(scenario.users.author, version, server.clock.now());
+  console.log(`Wrote ${directory} and ${jsonExport}`);
 } finally {
   await browser.close();
   await server.close();

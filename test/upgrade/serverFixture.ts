@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { cp, readFile, writeFile } from 'node:fs/promises';
+import { generateJsonExport } from '@rackmates/mobile/src/services/jsonExport';
 import { migrateDatabase } from '@rackmates/server/infrastructure/database/migrate';
 import type { TestServer } from '../support/testServer';
 import { connectTestUser, type TestUser } from '../support/testUser';
@@ -15,6 +16,17 @@ export async function saveServerFixture({ services }: TestServer, version: strin
   const dump = execFileSync('pg_dump', [...DUMP_OPTIONS, services.config.databaseUrl]).toString();
   await writeFile(databaseDump, dump.replace(OMITTED_DUMP_LINE, ''));
   await cp(services.config.mediaDirectory, mediaDirectory, { recursive: true });
+}
+
+export async function saveExportFixture(
+  user: TestUser,
+  version: string,
+  now: number,
+): Promise<void> {
+  await writeFile(
+    getFixturePaths(version).jsonExport,
+    generateJsonExport({ apiClient: user, now, unsyncedWorkouts: [], deletedWorkoutIds: [] }),
+  );
 }
 
 /**

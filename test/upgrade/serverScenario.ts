@@ -3,16 +3,50 @@ import { abuseReportRoutes } from '@rackmates/core/models/abuseReports';
 import { accountRoutes } from '@rackmates/core/models/accounts';
 import { authRoutes } from '@rackmates/core/models/auth';
 import { MAX_REST_SEC } from '@rackmates/core/models/limits';
+import { messageRoutes } from '@rackmates/core/models/messageRoutes';
+import { PERSONAL_ENTITIES } from '@rackmates/core/models/personalEntities';
 import { TEST_PASSWORD } from '../../dev/seed/testLogins';
 import { createScenario, createScenarioCrew, type Scenario } from '../integration/support/scenario';
 import { prepareSignUp, requestCode } from '../support/accounts';
+import { uploadMedia } from '../support/cards';
 import { readAllRows } from '../support/databaseScan';
+import { sendContent } from '../support/messages';
 import type { TestServer } from '../support/testServer';
 import { openDrop } from '../support/weeks';
+
+async function addPinnedReply({ server, crewId, crewMessage, users }: Scenario): Promise<void> {
+  const reply = await sendContent(users.member, crewId, {
+    body: 'Reply',
+    replyToId: crewMessage.id,
+  });
+  const params = { messageId: reply.id };
+  await users.member.callRoute(messageRoutes.editMessage, {
+    params,
+    body: { body: 'Pinned reply', editedAt: server.clock.now() },
+  });
+  await users.owner.callRoute(messageRoutes.pinMessage, { params });
+}
+
+async function addProfileData({ server, users: { author } }: Scenario): Promise<void> {
+  const entityFields = { updatedAt: server.clock.now(), revision: 0 };
+  await author.callRoute(PERSONAL_ENTITIES.pinnedLift.saveRoute, {
+    params: { id: randomUUID() },
+    body: { ...entityFields, exerciseId: 'bench-press' },
+  });
+  await author.callRoute(PERSONAL_ENTITIES.weeklyGoal.saveRoute, {
+    params: { id: randomUUID() },
+    body: { ...entityFields, weekStart: '2027-01-04', workoutCount: 4 },
+  });
+  await author.callRoute(accountRoutes.setPicture, {
+    body: { mediaId: await uploadMedia(author) },
+  });
+}
 
 export async function createServerData(server: TestServer): Promise<Scenario> {
   const scenario = await createScenario(await createScenarioCrew(server));
   const { author, owner } = scenario.users;
+  await addPinnedReply(scenario);
+  await addProfileData(scenario);
   await openDrop(author, scenario.dropId);
   await author.callRoute(authRoutes.changePassword, { body: { password: TEST_PASSWORD } });
   // The stored rest timer must still be running when a slow test reaches it.

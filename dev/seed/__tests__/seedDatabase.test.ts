@@ -40,7 +40,7 @@ test('a seeded crew-mate lifts live at a shared rack, finishes, and answers a me
 
   await runAction('start');
   await runAction('tick');
-  expect(await workouts.getWorkout(joId, (await findLiveWorkout()).workoutId)).toMatchObject({
+  expect(await workouts.getWorkout(joId, (await findLiveWorkout()).id)).toMatchObject({
     rack: { isSharing: true, turns: { length: 1 } },
   });
   await runAction('finish');
