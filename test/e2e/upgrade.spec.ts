@@ -124,7 +124,9 @@ for (const version of listFixtureVersions()) {
     const cardPosts = await listCrewPosts(user, crews[0]!.id, 'card');
     const cards = await Promise.all(cardPosts.map(({ refId }) => getCard(user, refId!)));
     expect(account.user.displayName).toBe('Pending name');
-    expect(await listDoneSets(user, activeWorkout!.id)).toEqual(['62.5×7', '62.5×8']);
+    // From 2.0.0 the first set's changed reps were carried over to the second.
+    const secondSet = version === FIRST_VERSION ? '62.5×8' : '62.5×7';
+    expect(await listDoneSets(user, activeWorkout!.id)).toEqual(['62.5×7', secondSet]);
     expect(await listMessages(user, crews[0]!.id)).toContainEqual(
       expect.objectContaining({ body: 'Queued message' }),
     );
