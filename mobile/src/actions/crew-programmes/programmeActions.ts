@@ -6,6 +6,7 @@ import {
 import { countBadgeDays } from '@rackmates/core/rules/crewProgrammes/schedule';
 import { findProgrammeCopy } from '@rackmates/core/rules/crewProgrammes/splits';
 import { getNow, getServices } from '../../services/appServices';
+import { isOutcomeUnknown } from '../../services/requestErrors';
 import { refetchProgrammes } from '../../stores/crew-programmes/programmeQueries';
 import { confirmAction } from '../../stores/overlays/dialogStore';
 import { showToast } from '../../stores/overlays/toastStore';
@@ -45,7 +46,11 @@ async function ensureCopy({ id: programmeId, dayIds }: CrewProgramme): Promise<s
 export async function joinProgramme(programme: CrewProgramme): Promise<void> {
   const splitId = await ensureCopy(programme);
   if (!splitId) return;
-  await sendCommand('joinProgramme', programme.id);
+  await sendCommand('joinProgramme', programme.id).catch((error: unknown) => {
+    // If only the response was lost, the board shows a participant and offers no second attempt.
+    if (isOutcomeUnknown(error)) activateSplit(splitId);
+    throw error;
+  });
   activateSplit(splitId);
   showToast({ message: `${programme.name} is now your active split` });
 }
