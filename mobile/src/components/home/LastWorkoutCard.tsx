@@ -1,4 +1,5 @@
 import type { Workout } from '@rackmates/core/models/workouts';
+import { getLocalDate } from '@rackmates/core/rules/calendar';
 import { countDoneSets, getDurationSec } from '@rackmates/core/rules/workoutStats';
 import {
   compareWithLastTime,
@@ -45,7 +46,7 @@ const LastWorkoutRow = memo(function LastWorkoutRow({ workout }: { workout: Work
   );
   return (
     <ListRow
-      title={`${workout.name} · ${formatRelativeDate(workout.startedAt, todayStart)}`}
+      title={`${workout.name} · ${formatRelativeDate(getLocalDate(workout.startedAt, workout.timeZone), todayStart)}`}
       subtitle={subtitle}
       onPress={() => openWorkout(workout)}
     />

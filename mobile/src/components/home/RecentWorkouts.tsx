@@ -1,3 +1,4 @@
+import { getLocalDate } from '@rackmates/core/rules/calendar';
 import { countDoneSets, getDurationSec } from '@rackmates/core/rules/workoutStats';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
@@ -25,7 +26,7 @@ export function RecentWorkouts(): ReactElement | null {
           key={workout.id}
           title={workout.name}
           subtitle={`${formatDuration(getDurationSec(workout))} · ${formatCount(countDoneSets(workout), 'set')}`}
-          value={formatRelativeDate(workout.startedAt, todayStart)}
+          value={formatRelativeDate(getLocalDate(workout.startedAt, workout.timeZone), todayStart)}
           onPress={() => openWorkout(workout)}
         />
       ))}
