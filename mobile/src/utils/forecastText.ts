@@ -20,21 +20,22 @@ function formatSubjectAndVerb(week: CrewWeek, members: MemberForecast[], verb: s
   return `${subject} ${verb}${isPlural ? '' : 's'}`;
 }
 
-/** "Ben adds one", "Ben adds two and Jo one", "4 of you add one each", "3 of you add five in all" */
+/** "Ben adds one", "Ben adds two and Jo one", "4 of you add one each", "3 of you add five in all", "the crew adds 14" */
 function describeMissingWorkouts(week: CrewWeek, members: MemberForecast[]): string {
   const counts = members.map(({ missingCount }) => missingCount);
   const subjectAndVerb = formatSubjectAndVerb(week, members, 'add');
+  const isWholeCrew = members.length > 2 && members.length === week.members.length;
   if (new Set(counts).size === 1) {
     const count = spellNumber(Math.max(...counts));
-    if (members.length > 2 && members.length === week.members.length)
-      return `everyone adds ${count}`;
+    if (isWholeCrew) return `everyone adds ${count}`;
     return `${subjectAndVerb} ${count}${members.length > 1 ? ' each' : ''}`;
   }
   const [first, second] = members;
   if (first && second && members.length === 2) {
     return `${describeMissingWorkouts(week, [first])} and ${getName(week, second)} ${spellNumber(second.missingCount)}`;
   }
-  return `${subjectAndVerb} ${spellNumber(counts.reduce((sum, count) => sum + count, 0))} in all`;
+  const total = spellNumber(counts.reduce((sum, count) => sum + count, 0));
+  return isWholeCrew ? `the crew adds ${total}` : `${subjectAndVerb} ${total} in all`;
 }
 
 function describeRisk(week: CrewWeek, members: MemberForecast[]): string {

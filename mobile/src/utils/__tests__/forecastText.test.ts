@@ -47,7 +47,8 @@ test.each<[string, string, MemberState[]]>([
   ['2027-01-08', 'On track, if Ben adds two and Jo one', [[3, 0], [1, 0], [2, 0]]],
   ['2027-01-08', 'On track, if 3 of you add one each', [[3, 0], [2, 0], [2, 0], [2, 0]]],
   ['2027-01-04', 'On track, if everyone adds three', [[0, 0], [0, 0], [0, 0]]],
-  ['2027-01-04', 'On track, if 3 of you add eight in all', [[0, 0], [0, 1], [0, 0]]],
+  ['2027-01-04', 'On track, if the crew adds eight', [[0, 0], [0, 1], [0, 0]]],
+  ['2027-01-04', 'On track, if 3 of you add eight in all', [[0, 0], [0, 1], [0, 0], [3, 0]]],
   ['2027-01-09', 'At risk: Jo needs three in 2 days', [[2, 0], [3, 0], [0, 0]]],
   ['2027-01-10', 'At risk: you and Ben need up to three today', [[1, 0], [0, 0]]],
 ])('on %s the forecast reads "%s"', (localDate, expectedText, states) => {
