@@ -74,6 +74,15 @@ test('the strip is hidden offline, for a blocked user and after 15 minutes of in
   await expect(strip).toBeHidden();
   await viewer.callRoute(accountRoutes.unblockUser, { params });
   await expect(strip).toBeVisible();
+
+  // The device reads its account only after a second block has been removed.
+  const accountRead = Promise.withResolvers<void>();
+  await page.route('**/v1/account', (route) => accountRead.promise.then(() => route.fallback()));
+  await viewer.callRoute(accountRoutes.blockUser, { params });
+  await expect(strip).toBeHidden();
+  await viewer.callRoute(accountRoutes.unblockUser, { params });
+  accountRead.resolve();
+  await expect(strip).toBeVisible();
   await advanceTime(15 * MINUTE_MS);
   await expect(strip).toBeHidden();
 });

@@ -34,11 +34,12 @@ test('a new phone shows the progress of its download, and then has the whole his
 }) => {
   const alex = await server.createUser();
   const oldWorkout = await seedHistory(alex, 125);
-  const page = await openApp(alex, '/profile');
+  const page = await openApp(alex, '/health/live');
   const secondPage = Promise.withResolvers<void>();
   await page.route(/workout-changes.*cursor/, (route) =>
     secondPage.promise.then(() => route.fallback()),
   );
+  await page.goto('/profile');
   await page.getByRole('radio', { name: 'History' }).click();
   await expectScreenWithText(page, 'history-download', 'Downloading your history · 80%');
   const cardsResponse = page.waitForResponse(/card-changes/);

@@ -4,6 +4,7 @@ import { usePagedHistoryQuery } from '../../hooks/history/useHistoryQuery';
 import { openScreen } from '../../navigation/routes/navigation';
 import { getNow } from '../../services/appServices';
 import { listHistoryEntries } from '../../services/history/reads/workoutReads';
+import { layoutStyles } from '../../theme';
 import { formatDate } from '../../utils/format';
 import { describePeriod } from '../progress/periodLabels';
 import { Button, EmptyState, Row, Text } from '../ui';
@@ -58,7 +59,7 @@ export function HistorySection(): ReactElement {
         <Text role="heading" variant="heading">
           {selection ? describeSelection(selection) : 'Workouts'}
         </Text>
-        <Row gap="sm" wrap>
+        <Row gap="sm" wrap style={layoutStyles.shrink}>
           {selection && (
             <Button
               label="Show all"
@@ -69,7 +70,7 @@ export function HistorySection(): ReactElement {
           )}
           <Button
             label="Add past workout"
-            icon="add"
+            icon={selection ? undefined : 'add'}
             variant="tonal"
             size="pill"
             onPress={() =>

@@ -4,7 +4,7 @@ import { coalesceRuns } from '../../utils/coalesceRuns';
 import type { AccountSession } from '../account/accountSession';
 import { crewsQuery, getCrews } from '../crews/crewsStore';
 import { applyRackUpdate, endRackLifter, refreshActiveRack } from '../rack/rackSync';
-import { onBlockedUsersChange } from '../safety/blockedUsersStore';
+import { blockedUsersQuery, onBlockedUsersChange } from '../safety/blockedUsersStore';
 import { onWorkoutChange } from '../workout/workoutsStore';
 import { applyCheer } from './cheersStore';
 import { copyAddedExercises } from './joinedWorkoutStore';
@@ -52,6 +52,13 @@ export function startLiveWorkouts(session: AccountSession): void {
     }),
   );
   session.onStop(onBlockedUsersChange(requestRefresh));
+  // A block that is removed before this device has read it ends a workout, and changes only the revision.
+  session.onStop(
+    blockedUsersQuery.subscribe(({ revision }, previous) => {
+      const hasEndedWorkout = useLiveWorkoutsStore.getState().endedWorkoutIds.length > 0;
+      if (hasEndedWorkout && revision !== previous.revision) requestRefresh();
+    }),
+  );
   session.onConnectionChange(requestRefresh);
   session.onForeground(requestRefresh);
   // After a failure, the joined lifter's next update repeats the copy.
