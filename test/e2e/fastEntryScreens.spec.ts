@@ -34,7 +34,9 @@ test('warm-ups, suggestions and changed reps each take one tap', async ({ server
   await saveYesterdaysWorkout(user, [buildSquats(true)]);
   await saveActiveWorkout(user, [buildSquats(false)]);
   const page = await openApp(user, '/workout');
-  await expect(page.getByRole('group', { name: 'Suggestions' }).getByRole('button')).not.toHaveCount(0);
+  await expect(
+    page.getByRole('group', { name: 'Suggestions' }).getByRole('button'),
+  ).not.toHaveCount(0);
   await expectScreenWithText(page, 'entry-start', '6 reps is a record.');
 
   await getButton(page, 'Warm up for Squat').click();

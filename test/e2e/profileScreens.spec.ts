@@ -54,6 +54,7 @@ test('the profile screens are finished with a long history and long names, also 
   }
 
   const page = await openApp(user, '/profile');
+  await expect(page.getByText('345.6 lb · 6 Jan')).toHaveCount(2);
   await expectScreenWithText(page, 'ranks', 'Compare with');
   await selectSection(page, 'History');
   await expectScreenWithText(page, 'history', 'Early one');

@@ -109,9 +109,9 @@ test('muscles, consistency and a recap are finished screens, and a page is share
   await page.goto('/recaps/2026');
   await expectScreenWithText(page, 'recap', '23 workouts');
   await getButton(page, 'Next page').click();
-  await expectScreenWithText(page, 'recap-records', 'records');
+  await expectScreenWithText(page, 'recap-records', '22 records');
   await getButton(page, 'Next page').click();
-  await expectScreenWithText(page, 'recap-ranks', 'Your ranks');
+  await expectScreenWithText(page, 'recap-ranks', '2 new ranks');
   const story = sharp(await shareToStory(page));
   expect(await story.metadata()).toMatchObject({ width: 1080, height: 1920 });
 });

@@ -210,7 +210,7 @@ export function formatReason(reason: LoadReason, unit: Unit): string {
   const { type, changeKg } = reason;
   const cause = describeCause(reason);
   if (changeKg === 0 || type === 'increaseOffered') return capitalizeText(cause);
-  return `${changeKg > 0 ? '▲' : '▼'} ${formatWeight(Math.abs(changeKg), unit)}: ${cause}`;
+  return `${changeKg > 0 ? '▲' : '▼'}\u00A0${formatWeight(Math.abs(changeKg), unit)}: ${cause}`;
 }
 
 /** "Week 2 of 4" for a week with its default name, else the name. */

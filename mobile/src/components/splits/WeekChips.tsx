@@ -1,6 +1,6 @@
 import type { SplitWeek } from '@rackmates/core/models/splits';
 import type { ReactElement } from 'react';
-import { ChipGroup } from '../ui';
+import { ChipGroup, MAX_UNFILLED_CHIP_COUNT } from '../ui/ChipGroup';
 
 interface WeekChipsProps {
   weeks: readonly SplitWeek[] | undefined;
@@ -21,5 +21,7 @@ export function WeekChips({
     value: id,
     label: index < nextIndex ? `✓ ${name}` : name,
   }));
-  return <ChipGroup label="Week" options={options} {...props} />;
+  // More chips wrap anyway, and a filled last row would stretch them.
+  const fill = options.length === MAX_UNFILLED_CHIP_COUNT + 1;
+  return <ChipGroup label="Week" options={options} fill={fill} {...props} />;
 }

@@ -35,7 +35,9 @@ export function ToastHost(): ReactElement | null {
       style={[styles.toast, !action && styles.passThrough, { top: insets.top + sizes.header }]}
     >
       {isError && <Icon name="error-outline" color="error" />}
-      <Text style={[layoutStyles.fill, styles.message]}>{message}</Text>
+      <Text variant="bodyBold" style={[layoutStyles.fill, styles.message]}>
+        {message}
+      </Text>
       {action && (
         <Button
           label={action.label}
@@ -61,6 +63,7 @@ const useStyles = defineStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.raised,
+    boxShadow: `0 6px 20px ${colors.scrim}`,
   },
   passThrough: { pointerEvents: 'none' },
   message: { paddingVertical: spacing.md },
