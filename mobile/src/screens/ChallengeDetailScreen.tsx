@@ -9,7 +9,8 @@ import { useIsOffline } from '../stores/sync/connectionStore';
 
 export function ChallengeDetailScreen({ params }: ScreenProps<'ChallengeDetail'>): ReactElement {
   const query = useApiQuery(challengeRoutes.getChallenge, { params });
-  const crew = useCrew(query.data?.crewId);
+  // The summary of any other challenge names its crew.
+  const crew = useCrew(query.data?.scope === '1v1' ? query.data.crewId : undefined);
   const isOffline = useIsOffline();
   return (
     <Screen

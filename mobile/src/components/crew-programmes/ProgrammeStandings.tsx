@@ -115,5 +115,5 @@ export function ProgrammeStandings({ board }: { board: ProgrammeBoard }): ReactE
 const styles = StyleSheet.create({
   position: { minWidth: sizes.iconSmall },
   // Fits "+10.0%", so that the bars end in one line.
-  gain: { minWidth: 58 },
+  gain: { minWidth: 64 },
 });
