@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { unblockUser } from '../actions/safety/blocking';
 import {
   Button,
@@ -16,7 +17,12 @@ import { blockedUsersQuery } from '../stores/safety/blockedUsersStore';
 import { openUserReport } from '../stores/safety/userReportStore';
 import { useWorkingSet } from '../stores/sync/workingSetQuery';
 
+/** In a narrower window an avatar would leave no room for the name. */
+const MIN_AVATAR_WINDOW_WIDTH = 360;
+
 export function BlockedUsersScreen(): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const hasAvatars = width / fontScale >= MIN_AVATAR_WINDOW_WIDTH;
   const blockedUsers = useWorkingSet(blockedUsersQuery, (state) => state.blockedUsers);
   return (
     <Screen header={<ScreenHeader title="Blocked people" />}>
@@ -37,7 +43,7 @@ export function BlockedUsersScreen(): ReactElement {
               <ListRow
                 key={user.id}
                 title={user.displayName}
-                leading={<Avatar user={user} />}
+                leading={hasAvatars && <Avatar user={user} />}
                 trailing={
                   <Row gap="xs">
                     <IconButton

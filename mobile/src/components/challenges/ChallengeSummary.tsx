@@ -73,7 +73,7 @@ export function ChallengeSummary({ challenge, titleVariant }: ChallengeSummaryPr
     <>
       <Column>
         <Text variant="overline" color={challenge.closedAt === null ? 'accent' : 'textSecondary'}>
-          {`${scope === '1v1' ? rivalNames.join(' vs ') : crewName} · ${statusText}`}
+          {`${scope === '1v1' ? rivalNames.join(' vs ') : crewName} · ${statusText.replaceAll(' ', '\u00A0')}`}
         </Text>
         <Row gap="sm">
           <Text variant={titleVariant} style={layoutStyles.fill}>
@@ -83,7 +83,7 @@ export function ChallengeSummary({ challenge, titleVariant }: ChallengeSummaryPr
             <Text
               variant="caption"
               color="textSecondary"
-            >{`${countEntriesAtTarget(challenge)} of ${entries.length} there`}</Text>
+            >{`${countEntriesAtTarget(challenge)} of ${entries.length} made it`}</Text>
           )}
         </Row>
       </Column>

@@ -20,7 +20,7 @@ export function ReactionPicker({ message, onSelect }: ReactionPickerProps): Reac
   const unlockedReactions = useUnlockedReactions();
   return (
     <Column gap="sm">
-      <Row gap="sm" wrap>
+      <Row gap="xs" wrap>
         {unlockedReactions.map(({ id, name, emoji }) => {
           const isActive = groups.some((group) => group.id === id && group.includesViewer);
           return (

@@ -30,6 +30,7 @@ function RestDefaultSheet({ onClose }: { onClose: () => void }): ReactElement {
       <RestTimeStepper restSec={restSec} valueVariant="title" onChange={setRestSec} />
       <ChipGroup
         label="Common rest times"
+        fill
         options={REST_PRESETS}
         value={restSec}
         onChange={setRestSec}
