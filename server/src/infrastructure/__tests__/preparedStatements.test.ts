@@ -32,15 +32,23 @@ test('a statement is prepared once, with the conditions of partial indexes as li
   ]);
 });
 
-test('a list of variable length, and a statement past the limit, run unprepared', async () => {
+test('a list of variable length runs unprepared', async () => {
   const database = openConnection();
   await sql`VALUES (${'first'}), (${'second'})`.execute(database);
   expect(await listPreparedStatements(database)).toEqual([]);
-  for (let index = 0; index <= MAX_PREPARED_STATEMENTS; index += 1) {
-    const { rows } = await sql`SELECT ${sql.lit(index)} + ${1} AS total`.execute(database);
-    expect(rows).toEqual([{ total: index + 1 }]);
-  }
-  expect(await listPreparedStatements(database)).toHaveLength(MAX_PREPARED_STATEMENTS);
+});
+
+test('a connection prepares no statement past the limit, and its replacement does', async () => {
+  const database = openConnection();
+  await runInSnapshot(database, async (snapshot) => {
+    for (let index = 0; index <= MAX_PREPARED_STATEMENTS; index += 1) {
+      const { rows } = await sql`SELECT ${sql.lit(index)} + ${1} AS total`.execute(snapshot);
+      expect(rows).toEqual([{ total: index + 1 }]);
+    }
+    expect(await listPreparedStatements(snapshot)).toHaveLength(MAX_PREPARED_STATEMENTS);
+  });
+  await sql`SELECT ${'next'}`.execute(database);
+  expect(await listPreparedStatements(database)).toEqual(['SELECT $1']);
 });
 
 type Read = (database: Database) => Promise<unknown>;

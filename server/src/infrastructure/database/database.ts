@@ -66,7 +66,7 @@ export function createDatabase(pool: pg.Pool): Database {
   const connect = createPreparingConnector(pool);
   const database = createKysely(
     async () => {
-      const { client, runStatement } = await connect();
+      const { runStatement, release } = await connect();
       return {
         async query(text, values) {
           try {
@@ -76,9 +76,7 @@ export function createDatabase(pool: pg.Pool): Database {
             return runStatement(text, values);
           }
         },
-        release(shouldDestroy) {
-          client.release(shouldDestroy);
-        },
+        release,
       };
     },
     () => pool.end(),

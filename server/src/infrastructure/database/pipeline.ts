@@ -19,7 +19,7 @@ export async function runPipeline<Result>(
   beginStatement: string | null,
   work: (connection: Database) => Promise<Result>,
 ): Promise<Result> {
-  const { client, runStatement } = await reserveConnection(database);
+  const { client, runStatement, release } = await reserveConnection(database);
   // Once set, it stops the branches of `work` that are still running, which would outlive a rollback.
   let closingError: Error | undefined;
   let isConnectionBroken = false;
@@ -51,7 +51,7 @@ export async function runPipeline<Result>(
     if (beginStatement) await client.query('ROLLBACK').catch(() => (isConnectionBroken = true));
     throw error;
   } finally {
-    client.release(isConnectionBroken);
+    release(isConnectionBroken);
   }
 }
 
