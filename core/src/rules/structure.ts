@@ -6,6 +6,11 @@ function isObject(value: unknown): value is Record<string, unknown> {
 export function isEqualJson(left: unknown, right: unknown): boolean {
   if (left === right) return true;
   if (!isObject(left) || !isObject(right)) return false;
+  // `for...in` is several times as slow on an array.
+  if (Array.isArray(left) && Array.isArray(right))
+    return (
+      left.length === right.length && left.every((item, index) => isEqualJson(item, right[index]))
+    );
   for (const key in left) if (!isEqualJson(left[key], right[key])) return false;
   for (const key in right) if (left[key] === undefined && right[key] !== undefined) return false;
   return true;

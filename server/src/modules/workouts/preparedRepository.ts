@@ -1,10 +1,27 @@
 import type { StoredWorkout } from '@rackmates/core/rules/workoutRemoval';
+import { CompiledQuery } from 'kysely';
 import type { Pool } from 'pg';
+import type { Database } from '../../infrastructure/database/database';
 import { convertToSnakeCase } from '../../infrastructure/database/dialect';
-import { CREW_MATE_IDS_SQL, type Recipients } from './repository';
+import { createNotFoundError } from '../errors';
 import { mapStoredWorkoutRow, type WorkoutRow } from './rows';
 
-// The statements of a tick are plain text, since building them would cost as much as running them.
+// These statements are plain text, since building them would cost as much as running them.
+
+/** The recipients of live events, read by the writing statement to save a round trip. */
+interface Recipients {
+  crewMateIds: string[];
+}
+
+const CREW_MATE_IDS_SQL = `ARRAY(
+  SELECT DISTINCT mate.user_id
+  FROM memberships own JOIN memberships mate USING (crew_id)
+  WHERE own.user_id = workouts.user_id AND mate.user_id <> own.user_id
+    AND mate.user_id <> ALL(ARRAY(
+      SELECT blocked_id FROM user_blocks WHERE blocker_id = workouts.user_id
+      UNION ALL SELECT blocker_id FROM user_blocks WHERE blocked_id = workouts.user_id
+    ))
+)`;
 
 /** What a tick does with each column. A new column is a type error until it is listed here. */
 const ACCESS_BY_FIELD: Record<keyof WorkoutRow, 'update' | 'select' | 'none'> = {
@@ -59,6 +76,20 @@ const UPDATE_STATEMENT = {
     WHERE id = $1 AND revision = $2 AND xmin = coalesce($3, xmin)
     RETURNING ${CREW_MATE_IDS_SQL} AS "crewMateIds", xmin AS "rowVersion", byte_count AS "byteCount"`,
 };
+const COLUMNS = FIELDS.map(convertToSnakeCase);
+const UPSERT_SQL = `INSERT INTO workouts (${COLUMNS.join()})
+  VALUES (${COLUMNS.map((_, index) => `$${index + 1}`).join()})
+  ON CONFLICT (id) DO UPDATE SET ${COLUMNS.map((column) => `${column} = excluded.${column}`).join()}
+  WHERE workouts.user_id = excluded.user_id
+  RETURNING ${CREW_MATE_IDS_SQL} AS crew_mate_ids`;
+
+/** Rejects with `not_found`, and writes nothing, when another user owns the id. */
+export async function upsertWorkout(database: Database, row: WorkoutRow): Promise<Recipients> {
+  const values = FIELDS.map((field) => row[field]);
+  const { rows } = await database.executeQuery<Recipients>(CompiledQuery.raw(UPSERT_SQL, values));
+  if (!rows[0]) throw createNotFoundError('workoutId', row.id);
+  return rows[0];
+}
 
 export async function findWorkout(
   pool: Pool,

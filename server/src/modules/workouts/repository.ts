@@ -4,26 +4,10 @@ import { splitIntoBatches } from '../../infrastructure/database/batches';
 import type { Database } from '../../infrastructure/database/database';
 import { matchAnyValue } from '../../infrastructure/database/expressions';
 import type { DB } from '../../infrastructure/database/schema';
-import { createNotFoundError } from '../errors';
 import { mapStoredWorkoutRow, type WorkoutRow } from './rows';
 
 /** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
 const MAX_ROWS_PER_INSERT = 2000;
-
-/** The recipients of live events, read by the writing statement to save a round trip. */
-export interface Recipients {
-  crewMateIds: string[];
-}
-
-export const CREW_MATE_IDS_SQL = `ARRAY(
-  SELECT DISTINCT mate.user_id
-  FROM memberships own JOIN memberships mate USING (crew_id)
-  WHERE own.user_id = workouts.user_id AND mate.user_id <> own.user_id
-    AND mate.user_id <> ALL(ARRAY(
-      SELECT blocked_id FROM user_blocks WHERE blocker_id = workouts.user_id
-      UNION ALL SELECT blocker_id FROM user_blocks WHERE blocked_id = workouts.user_id
-    ))
-)`;
 
 export async function lockWorkout(
   database: Database,
@@ -38,24 +22,6 @@ export async function lockWorkout(
     .forNoKeyUpdate()
     .executeTakeFirst();
   return row && mapStoredWorkoutRow(row);
-}
-
-/** Rejects with `not_found`, and writes nothing, when another user owns the id. */
-export function upsertWorkout(database: Database, row: WorkoutRow): Promise<Recipients> {
-  // Sorted, because each order of the fields would be another prepared statement.
-  const entries = Object.entries(row).sort(([left], [right]) => (left < right ? -1 : 1));
-  const updates = entries.map(([field]) => [field, sql.ref(`excluded.${field}`)] as const);
-  return database
-    .insertInto('workouts')
-    .values(Object.fromEntries(entries) as WorkoutRow)
-    .onConflict((conflict) =>
-      conflict
-        .column('id')
-        .doUpdateSet(Object.fromEntries(updates))
-        .where('workouts.userId', '=', row.userId),
-    )
-    .returning(sql.raw<string[]>(CREW_MATE_IDS_SQL).as('crewMateIds'))
-    .executeTakeFirstOrThrow(() => createNotFoundError('workoutId', row.id));
 }
 
 export async function insertWorkouts(

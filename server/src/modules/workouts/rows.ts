@@ -54,8 +54,19 @@ export function buildWorkoutRow(
 ): WorkoutRow {
   const { startedAt, endedAt, timeZone, blocks } = workout;
   const localDate = getLocalDate(startedAt, timeZone);
+  // Spreading `workout` and replacing the fields whose type differs is several times as slow.
   return {
-    ...workout,
+    id: workout.id,
+    name: workout.name,
+    note: workout.note,
+    status: workout.status,
+    splitDayId: workout.splitDayId,
+    sourceCardId: workout.sourceCardId,
+    joinedWorkoutId: workout.joinedWorkoutId,
+    importId: workout.importId,
+    deletedIds: workout.deletedIds,
+    revision: workout.revision,
+    timeZone,
     userId,
     isAutoClosed,
     startedAt: new Date(startedAt),

@@ -11,6 +11,7 @@ import type { ExercisesService } from '../exercises/service';
 import type { LiveWorkoutsService } from '../live-workouts/service';
 import type { MembershipsService } from '../memberships/service';
 import type { UsersService } from '../users/service';
+import { upsertWorkout } from './preparedRepository';
 import { propagateWorkoutChange, type PropagationDependencies } from './propagation';
 import { assertWorkoutQuotas } from './quotas';
 import * as repository from './repository';
@@ -74,7 +75,7 @@ export function writeWorkout(
     const current = findFinishedVersion(workout);
     const since = Math.min(previous?.startedAt ?? Infinity, current?.startedAt ?? Infinity);
     const [recipients, , scope] = await Promise.all([
-      repository.upsertWorkout(database, row),
+      upsertWorkout(database, row),
       assertWorkoutQuotas(database, userId, versions, config.maxWorkoutStorageBytes),
       previous || current ? memberships.lockHistoryScope(transaction, userId, since) : null,
     ]);
