@@ -100,6 +100,43 @@ export function computeRankProgression(log: RankLog): RankStep[] {
 }
 
 /**
+ * Returns `false` only if the records of `workoutId` alter no step: each has the tier of one that
+ * preceded it, at every bodyweight and standard that can apply. `log` may omit any other record.
+ */
+export function canAlterSteps(log: RankLog, workoutId: string): boolean {
+  const { records, bodyweightEntries, standardChanges } = log;
+  if (standardChanges.some(({ earlierWorkoutIds }) => earlierWorkoutIds.includes(workoutId)))
+    return true;
+  const standards = new Set([
+    'default' as const,
+    ...standardChanges.map(({ standard }) => standard),
+  ]);
+  const bodyweightsKg = [
+    getInitialBodyweightKg(bodyweightEntries[0], log.signedUpAt),
+    ...bodyweightEntries.map(({ weightKg }) => weightKg),
+  ];
+  return records.some(({ workoutId: recordWorkoutId, exerciseId, e1rmKg, endedAt }, index) => {
+    const lift = findMainLift(exerciseId);
+    if (!lift || recordWorkoutId !== workoutId) return false;
+    const previousE1rmKg = records
+      .slice(0, index)
+      .filter((other) => other.workoutId !== workoutId && other.endedAt <= endedAt)
+      .filter((other) => findMainLift(other.exerciseId) === lift)
+      .reduce((max, other) => Math.max(max, other.e1rmKg), 0);
+    const earlierCount = bodyweightEntries.filter(({ measuredAt }) => measuredAt <= endedAt).length;
+    return [...standards].some((standard) =>
+      bodyweightsKg
+        .slice(earlierCount)
+        .some(
+          (bodyweightKg) =>
+            getRankTier({ lift, e1rmKg, bodyweightKg, standard }) >
+            getRankTier({ lift, e1rmKg: previousE1rmKg, bodyweightKg, standard }),
+        ),
+    );
+  });
+}
+
+/**
  * Returns the change that records a choice of `standard`. It follows every event of `log`, so it
  * alters no step. It replaces a latest change that no event followed, which bounds their number.
  */

@@ -1,7 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { DAY_MS } from '../calendar';
-import { computeRankProgression, planStandardChange, type RankLog } from '../rankProgression';
+import {
+  canAlterSteps,
+  computeRankProgression,
+  planStandardChange,
+  type RankLog,
+} from '../rankProgression';
 
 const eventArbitrary = fc.record({
   type: fc.constantFrom('workout', 'weighIn', 'switch'),
@@ -45,5 +50,48 @@ test('a change of standard alters no step whenever it was chosen, and no tier ge
       expect(tiers).toEqual([...new Set(tiers)]);
     }),
     { seed: 1, numRuns: 300 },
+  );
+});
+
+test('a workout that cannot alter a step gives the steps of a log without it', () => {
+  const time = fc.integer({ min: 1, max: 8 }).map((day) => day * DAY_MS);
+  const workoutId = fc.constantFrom('a', 'b', 'c', 'd', 'e', 'new');
+  const sortBy = <Item>(items: Item[], getTime: (item: Item) => number): Item[] =>
+    items.sort((left, right) => getTime(left) - getTime(right));
+  const logArbitrary = fc.record<RankLog>({
+    records: fc.array(
+      fc.record({
+        workoutId,
+        exerciseId: fc.constantFrom('bench-press', 'squat'),
+        e1rmKg: fc.integer({ min: 40, max: 110 }),
+        endedAt: time,
+      }),
+      { minLength: 6 },
+    ),
+    bodyweightEntries: fc
+      .array(
+        fc.record({ id: fc.uuid(), weightKg: fc.integer({ min: 55, max: 95 }), measuredAt: time }),
+        { maxLength: 3 },
+      )
+      .map((entries) => sortBy(entries, ({ measuredAt }) => measuredAt)),
+    standardChanges: fc
+      .array(
+        fc.record({
+          standard: fc.constantFrom('default', 'womens'),
+          changedAt: time,
+          earlierWorkoutIds: fc.array(workoutId, { maxLength: 1 }),
+        }),
+        { maxLength: 2 },
+      )
+      .map((changes) => sortBy(changes, ({ changedAt }) => changedAt)),
+    signedUpAt: time,
+  });
+  fc.assert(
+    fc.property(logArbitrary, (log) => {
+      const records = log.records.filter((record) => record.workoutId !== 'new');
+      fc.pre(records.length < log.records.length && !canAlterSteps(log, 'new'));
+      expect(computeRankProgression(log)).toEqual(computeRankProgression({ ...log, records }));
+    }),
+    { numRuns: 1000 },
   );
 });

@@ -8,7 +8,8 @@ export const publicUserFields = sql`
 /** The operand of `= ANY`. Unlike `IN`, it takes one parameter and accepts an empty list. */
 export function matchAnyValue(values: readonly string[]): RawBuilder<string> {
   // A cached plan assumes 10 elements, so PostgreSQL would plan each list of one value again.
-  return values.length === 1 ? sql`${values[0]}` : sql`ANY(${values})`;
+  const isSingleValue = values.length > 0 && values.every((value) => value === values[0]);
+  return isSingleValue ? sql`${values[0]}` : sql`ANY(${values})`;
 }
 
 /** For a few values. PostgreSQL reuses a plan with `unnest` only if it knows the array's length. */

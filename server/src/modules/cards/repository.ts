@@ -67,13 +67,18 @@ export function listDraftsCreatedBefore(
     .execute();
 }
 
+/** Returns `undefined` when the workout already has a card. */
 export async function insertDraft(
   database: Database,
   values: { id: string; userId: string; createdAt: Date },
-): Promise<StoredCard> {
-  return mapCardRow(
-    await database.insertInto('cards').values(values).returningAll().executeTakeFirstOrThrow(),
-  );
+): Promise<StoredCard | undefined> {
+  const row = await database
+    .insertInto('cards')
+    .values(values)
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  return row && mapCardRow(row);
 }
 
 function selectLatestRevision(database: Database, userId: string) {

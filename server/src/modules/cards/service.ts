@@ -116,24 +116,24 @@ export function createCardsService(dependencies: CardsDependencies): CardsServic
 
     async applyWorkoutChange(transaction, change) {
       const { user, workoutId, previous, current, isAutoFinished, isDeletion } = change;
-      // The starter can have posted before any set of this workout reached the server.
-      const groupId = !previous && current?.importId === null && current.joinedWorkoutId;
-      if (groupId) transaction.runAfterCommit(() => refreshStarterPost(groupId));
-      // A workout that an unseen tick brings back still has its deleted card.
-      const [card] = await repository.listCards(transaction.database, [workoutId]);
-      if (card) {
-        await (current && !isDeletion
-          ? writer.refreshPosts(transaction, user.id, [card])
-          : writer.deleteCard(transaction, card));
-      } else if (!previous && current?.importId === null) {
-        const insertion = repository.insertDraft(transaction.database, {
+      if (!previous && current?.importId === null) {
+        // The starter can have posted before any set of this workout reached the server.
+        const groupId = current.joinedWorkoutId;
+        if (groupId) transaction.runAfterCommit(() => refreshStarterPost(groupId));
+        const draft = await repository.insertDraft(transaction.database, {
           id: workoutId,
           userId: user.id,
           createdAt: new Date(clock.now()),
         });
-        if (isAutoFinished) await writer.postCard(transaction, await insertion);
-        else transaction.deferWrite(insertion);
+        if (draft && isAutoFinished) await writer.postCard(transaction, draft);
+        // A workout that an unseen tick brings back still has its deleted card.
+        if (draft) return;
       }
+      const [card] = await repository.listCards(transaction.database, [workoutId]);
+      if (!card) return;
+      await (current && !isDeletion
+        ? writer.refreshPosts(transaction, user.id, [card])
+        : writer.deleteCard(transaction, card));
     },
 
     async refreshCards(transaction, userId, workoutIds) {

@@ -4,7 +4,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import { createRemoval, saveChanges, type MessageChange } from './messageChanges';
-import { listPosts, type PostKey, type StoredPost } from './readRepository';
+import { listPostKeys, listPosts, type PostKey, type StoredPost } from './readRepository';
 import { lockThreads, type LockedThread } from './threadRepository';
 
 export interface PostDraft extends Omit<PostKey, 'kind'> {
@@ -26,8 +26,12 @@ export interface PostOperations {
     crewIds: readonly string[],
     posts: readonly PostDraft[],
   ) => Promise<void>;
-  /** As `upsertPosts`, for the keys that no thread holds yet, so that a post is announced only once. */
-  createPosts: PostOperations['upsertPosts'];
+  /** Creates and returns the `posts` whose keys no thread holds yet, so that each is announced only once. */
+  createPosts: (
+    transaction: Transaction,
+    crewIds: readonly string[],
+    posts: readonly PostDraft[],
+  ) => Promise<PostDraft[]>;
   /**
    * Replaces the content of existing posts, and reverses `retractPosts`. A changed card, PR or rank
    * is permanently retracted from former crews.
@@ -156,15 +160,24 @@ export function createPostOperations({ clock }: Pick<Infrastructure, 'clock'>): 
     upsertPosts,
 
     async createPosts(transaction, crewIds, posts) {
-      if (posts.length === 0) return;
-      const drafts = posts.map(parseDraft);
-      const [threads, storedPosts] = await lockPosts(transaction, crewIds, drafts);
-      const storedKeys = new Set(storedPosts.map(({ message }) => formatKey(message)));
-      const newDrafts = drafts.filter((draft) => !storedKeys.has(formatKey(draft)));
+      if (posts.length === 0) return [];
+      const [threads, storedPostKeys] = await Promise.all([
+        lockThreads(transaction.database, crewIds),
+        listPostKeys(
+          transaction.database,
+          posts.map(({ refId }) => refId),
+        ),
+      ]);
+      const storedKeys = new Set(storedPostKeys.map(formatKey));
+      const newPosts = posts.filter(
+        (draft) => !storedKeys.has(formatKey({ ...draft, kind: draft.post.kind })),
+      );
+      const newDrafts = newPosts.map(parseDraft);
       const changes = crewIds.flatMap((crewId) =>
         newDrafts.map((draft) => createInsertion(crewId, draft, clock.now())),
       );
       await saveChanges(transaction, threads, changes);
+      return newPosts;
     },
 
     updatePosts(transaction, posts) {

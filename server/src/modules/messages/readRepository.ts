@@ -11,6 +11,7 @@ import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import {
   convertToEpochMs,
+  matchAnyValue,
   messageByteCount,
   publicUserFields,
 } from '../../infrastructure/database/expressions';
@@ -230,17 +231,34 @@ export interface StoredPost {
   isRestorable: boolean;
 }
 
+export function listPostKeys(
+  database: Database,
+  refIds: readonly string[],
+): Promise<Pick<Message, keyof PostKey>[]> {
+  return database
+    .selectFrom('messages')
+    .select(['kind', 'refId', 'refKey'])
+    .where('refId', '=', matchAnyValue(refIds))
+    .execute();
+}
+
+function buildKeyCondition(keys: readonly PostKey[]): RawBuilder<boolean> {
+  const [key, ...otherKeys] = keys;
+  // PostgreSQL would plan the general form again for each single key.
+  if (key && otherKeys.length === 0)
+    return sql`(ref_id, kind, ref_key) = (${key.refId}, ${key.kind}, ${key.refKey})`;
+  return sql`(ref_id, kind, ref_key) IN (SELECT * FROM unnest(
+    ${keys.map(({ refId }) => refId)}::uuid[],
+    ${keys.map(({ kind }) => kind)}::message_kind[],
+    ${keys.map(({ refKey }) => refKey)}::text[]
+  ))`;
+}
+
 /** Returns the posts with one of `keys`, in every thread. */
 export function listPosts(database: Database, keys: readonly PostKey[]): Promise<StoredPost[]> {
   return selectMessages(database)
     .select('isRestorable')
-    .where(
-      sql<boolean>`(ref_id, kind, ref_key) IN (SELECT * FROM unnest(
-        ${keys.map((key) => key.refId)}::uuid[],
-        ${keys.map((key) => key.kind)}::message_kind[],
-        ${keys.map((key) => key.refKey)}::text[]
-      ))`,
-    )
+    .where(buildKeyCondition(keys))
     .orderBy('sequence')
     .execute();
 }

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
+  canAlterSteps,
   computeRankProgression,
   planStandardChange,
   type RankStep,
@@ -40,19 +41,25 @@ function buildRankPosts(senderId: string, steps: readonly RankStep[]): Supported
   }));
 }
 
+interface RankChange extends LockedUser {
+  since: number;
+  /** Set if the only change is that this workout gained records, which rarely needs the whole log. */
+  addedWorkoutId?: string;
+}
+
 /** Stores the ranks and their steps from `since` on. Returns `null` when no step changed. */
 export async function storeRanks(
   { clock, users }: RankDependencies,
   { database, deferWrite }: Transaction,
-  { user, since }: LockedUser & { since: number },
+  { user, since, addedWorkoutId }: RankChange,
 ): Promise<SupportedPostChange | null> {
-  const { previousRanks, previousSteps, ...log } = await awaitProperties({
-    records: repository.listLiftRecords(database, user.id),
+  const { previousRanks, ...logEntries } = await awaitProperties({
+    records: repository.listLiftRecords(database, user.id, addedWorkoutId ? since : 0),
     bodyweightEntries: users.listBodyweightEntries(database, user.id),
     standardChanges: listStandardChanges(database, user),
     previousRanks: repository.listRanks(database, user.id),
-    previousSteps: repository.listRankSteps(database, user.id, since),
   });
+  const log = { ...logEntries, signedUpAt: user.createdAt };
   const ranks = computeRanks(
     log.records.map(({ exerciseId, e1rmKg }) => ({ exerciseId, type: 'e1rm', value: e1rmKg })),
     user.bodyweightKg,
@@ -62,7 +69,12 @@ export async function storeRanks(
     deferWrite(repository.replaceRanks(database, user.id, ranks, new Date(clock.now())));
   }
 
-  const steps = computeRankProgression({ ...log, signedUpAt: user.createdAt }).filter(
+  if (addedWorkoutId && !canAlterSteps(log, addedWorkoutId)) return null;
+  const [records, previousSteps] = await Promise.all([
+    addedWorkoutId ? repository.listLiftRecords(database, user.id) : log.records,
+    repository.listRankSteps(database, user.id, since),
+  ]);
+  const steps = computeRankProgression({ ...log, records }).filter(
     ({ reachedAt }) => reachedAt >= since,
   );
   if (isDeepStrictEqual(steps, previousSteps)) return null;

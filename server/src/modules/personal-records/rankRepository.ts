@@ -3,6 +3,7 @@ import type { Rank } from '@rackmates/core/models/records';
 import type { LiftRecord, RankStep } from '@rackmates/core/rules/rankProgression';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
+import { standingUntil } from './recordRepository';
 
 const rankedExerciseIds = sql.join(MAIN_LIFT_EXERCISE_IDS.map((id) => sql.lit(id)));
 
@@ -35,15 +36,19 @@ export async function replaceRanks(
   `.execute(database);
 }
 
-/** Returns every step of the e1rm progressions of the ranked exercises, oldest first. */
-export async function listLiftRecords(database: Database, userId: string): Promise<LiftRecord[]> {
+/** Returns the e1rm records of the ranked exercises that stand or were beaten from `since` on, oldest first. */
+export async function listLiftRecords(
+  database: Database,
+  userId: string,
+  since = 0,
+): Promise<LiftRecord[]> {
   // The limit keeps the join a lookup by primary key, whatever the size of the table.
   const { rows } = await sql<LiftRecord>`
     SELECT workout_id, exercise_id, value AS e1rm_kg, round(date_part('epoch', ended_at) * 1000) AS ended_at
     FROM personal_records AS record,
       LATERAL (SELECT ended_at FROM workouts WHERE id = record.workout_id LIMIT 1) AS workout
     WHERE user_id = ${userId} AND exercise_id IN (${rankedExerciseIds}) AND type = 'e1rm'
-      AND ended_at IS NOT NULL
+      AND ${standingUntil} >= ${new Date(since)} AND ended_at IS NOT NULL
     ORDER BY achieved_at, workout_id
   `.execute(database);
   return rows;

@@ -1,5 +1,5 @@
 import type { PersonalRecord, RecordsBootstrap } from '@rackmates/core/models/records';
-import type { WorkoutBlock } from '@rackmates/core/models/workouts';
+import type { Workout, WorkoutBlock } from '@rackmates/core/models/workouts';
 import type { CandidateValue, RecordWorkout } from '@rackmates/core/rules/records';
 import { RECORD_TYPES } from '@rackmates/core/rules/recordValues';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
@@ -11,7 +11,7 @@ import { PERFORMANCE_COLUMN_BY_RECORD_TYPE } from '../performanceColumns';
 type HistorySummary = Pick<RecordsBootstrap, 'revision' | 'workoutCount'>;
 
 /** The indexed expression, which makes "standing, or beaten since" a single range. */
-const standingUntil = sql<Date | 'infinity'>`coalesce(superseded_at, 'infinity')`;
+export const standingUntil = sql<Date | 'infinity'>`coalesce(superseded_at, 'infinity')`;
 
 function mapRecordRow(row: Selectable<PersonalRecords>): PersonalRecord {
   return {
@@ -172,34 +172,34 @@ export async function getRecentHistoryStart(
   return row?.startedAt.getTime() ?? 0;
 }
 
-function selectWorkoutIdsSince(database: Database, userId: string, since: number) {
-  return database
-    .selectFrom('workouts')
-    .select('id')
-    .where('userId', '=', userId)
-    .where('status', '=', 'finished')
-    .where('startedAt', '>=', new Date(since));
-}
-
 export async function listWorkoutIdsSince(
   database: Database,
   userId: string,
   since: number,
 ): Promise<string[]> {
-  const rows = await selectWorkoutIdsSince(database, userId, since).execute();
+  const rows = await database
+    .selectFrom('workouts')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('status', '=', 'finished')
+    .where('startedAt', '>=', new Date(since))
+    .execute();
   return rows.map(({ id }) => id);
 }
 
-/** As `listWorkoutIdsSince`, without imported workouts. */
-export async function listLoggedWorkoutIdsSince(
+export type WorkoutOrigin = Pick<Workout, 'id' | 'importId' | 'startedAt'>;
+
+export async function listWorkoutOrigins(
   database: Database,
-  userId: string,
-  since: number,
-): Promise<Set<string>> {
-  const rows = await selectWorkoutIdsSince(database, userId, since)
-    .where('importId', 'is', null)
+  workoutIds: readonly string[],
+): Promise<WorkoutOrigin[]> {
+  if (workoutIds.length === 0) return [];
+  const rows = await database
+    .selectFrom('workouts')
+    .select(['id', 'importId', 'startedAt'])
+    .where('id', '=', matchAnyValue(workoutIds))
     .execute();
-  return new Set(rows.map(({ id }) => id));
+  return rows.map((row) => ({ ...row, startedAt: row.startedAt.getTime() }));
 }
 
 export async function getHistorySummary(

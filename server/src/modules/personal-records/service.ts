@@ -41,6 +41,10 @@ export interface PersonalRecordsService {
 
 type PersonalRecordsDependencies = RankDependencies & Pick<Infrastructure, 'database'>;
 
+function selectRanked(records: readonly PersonalRecord[]): PersonalRecord[] {
+  return records.filter(({ exerciseId, type }) => type === 'e1rm' && findMainLift(exerciseId));
+}
+
 /** `snapshot` must come from `runInSnapshot`, so that `workoutCount` matches the ids. */
 async function readRecordsSnapshot(snapshot: Database, userId: string): Promise<RecordsBootstrap> {
   const [summary, since] = await Promise.all([
@@ -80,12 +84,14 @@ export function createPersonalRecordsService(
       deferWrite(repository.updateHistorySummary(database, user.id, workoutCountDelta));
       const { previous, current } = await recomputeRecords(transaction, user.id, change);
       const recordPosts = { previous: buildPosts(previous), current: buildPosts(current) };
-      const hasMainLift = [...previous, ...current].some(({ exerciseId }) =>
-        findMainLift(exerciseId),
-      );
+      const [previousRanked, currentRanked] = [selectRanked(previous), selectRanked(current)];
+      const rankedIds = new Set(currentRanked.map(({ workoutId }) => workoutId));
+      const [addedWorkoutId] = previousRanked.length === 0 && rankedIds.size === 1 ? rankedIds : [];
       const [workoutIds, rankPosts] = await Promise.all([
         syncPosts(dependencies, transaction, context, recordPosts),
-        hasMainLift ? storeRanks(dependencies, transaction, context) : null,
+        previousRanked.length + currentRanked.length > 0
+          ? storeRanks(dependencies, transaction, { ...context, addedWorkoutId })
+          : null,
       ]);
       if (rankPosts) await syncPosts(dependencies, transaction, context, rankPosts);
       return workoutIds;
