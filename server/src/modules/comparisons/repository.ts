@@ -13,7 +13,12 @@ interface SampledSession {
   startedAt: Date;
   /** Read only for `includesGraph`. */
   isImported: boolean;
-  performedBlocks: PerformedSet[][];
+  e1rm: number | null;
+  weight: number | null;
+  reps: number | null;
+  weightReps: number;
+  /** Read only for `includesSets`. */
+  performedBlocks: PerformedSet[][] | null;
 }
 
 export interface SessionFilter {
@@ -21,6 +26,8 @@ export interface SessionFilter {
   since: number;
   /** Adds the period's latest sessions, and the first of each bucket of `TREND_SAMPLING`. */
   includesGraph: boolean;
+  /** For an exercise whose metrics are not the stored record values. */
+  includesSets: boolean;
 }
 
 /** Skips through the index from one exercise to the next, so it reads one entry per exercise. */
@@ -46,7 +53,7 @@ export async function listLoggedExerciseIds(database: Database, userId: string):
 export async function sampleSessions(
   database: Database,
   userId: string,
-  { exerciseIds, since, includesGraph }: SessionFilter,
+  { exerciseIds, since, includesGraph, includesSets }: SessionFilter,
 ): Promise<SampledSession[]> {
   const { latestCount, bucketCount } = TREND_SAMPLING;
   const periodStart = sql`${new Date(since)}::timestamptz`;
@@ -58,7 +65,9 @@ export async function sampleSessions(
     order: 'ASC' | 'DESC',
     limit = latestCount,
   ) => sql`LATERAL (
-    SELECT started_at, workout_id, exercise_id, byte_count, performed_blocks FROM ${sessions}
+    SELECT started_at, workout_id, exercise_id, byte_count, performed_blocks,
+      best_e1rm_kg, best_weight_kg, best_reps, best_weight_reps
+    FROM ${sessions}
       AND started_at BETWEEN ${from} AND ${to}
     ORDER BY started_at ${sql.raw(order)} LIMIT ${sql.lit(limit)}
   ) AS session`;
@@ -75,8 +84,9 @@ export async function sampleSessions(
         LATERAL (${selectPeriodTimes} ORDER BY started_at LIMIT 1) AS first(first_at),
         LATERAL (${selectPeriodTimes} ORDER BY started_at DESC LIMIT 1) AS last(last_at)
     )
-    SELECT DISTINCT ON (started_at, workout_id, exercise_id) exercise_id, started_at, performed_blocks,
-      ${isImported} AS is_imported
+    SELECT DISTINCT ON (started_at, workout_id, exercise_id) exercise_id, started_at,
+      best_e1rm_kg AS e1rm, best_weight_kg AS weight, best_reps AS reps, best_weight_reps AS weight_reps,
+      ${includesSets ? sql`performed_blocks` : sql`NULL`} AS performed_blocks, ${isImported} AS is_imported
     FROM (
       SELECT session.* FROM span, ${selectRange(sql`${periodStart} - ${window}`, periodStart, 'DESC')}
       UNION ALL

@@ -8,6 +8,7 @@ import type { RouteInput, RouteResponse } from '@rackmates/core/models/api';
 import type { comparisonRoutes } from '@rackmates/core/models/comparisons';
 import type { Exercise, MainLift, TrackingType } from '@rackmates/core/models/exercises';
 import { getTrendStart } from '@rackmates/core/rules/history';
+import { hasRecords } from '@rackmates/core/rules/recordValues';
 import {
   compareSessions,
   computeMetricTrend,
@@ -72,12 +73,17 @@ export function createComparisonsService(
     connection: Database,
     userId: string,
     trackingType: TrackingType,
-    filter: repository.SessionFilter,
+    filter: Omit<repository.SessionFilter, 'includesSets'>,
   ): Promise<ExerciseSession[]> {
-    const rows = await repository.sampleSessions(connection, userId, filter);
+    const includesSets = !hasRecords(trackingType);
+    const rows = await repository.sampleSessions(connection, userId, { ...filter, includesSets });
     return rows.map(({ startedAt, performedBlocks, ...fields }) => ({
-      ...computeSessionMetrics(performedBlocks.flat(), trackingType),
+      assistance: null,
+      duration: null,
+      distance: null,
+      pace: null,
       ...fields,
+      ...(performedBlocks && computeSessionMetrics(performedBlocks.flat(), trackingType)),
       startedAt: startedAt.getTime(),
     }));
   }
