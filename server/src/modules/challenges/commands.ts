@@ -85,7 +85,9 @@ export function createChallengeCommands(
     transaction: Transaction,
     user: User,
     crewId: string,
-  ): Promise<ChallengeActionContext> {
+  ): Promise<
+    { crewChallenges: StoredChallenge[] } & Omit<ChallengeActionContext, 'crewChallenges'>
+  > {
     const [, role] = await Promise.all([
       memberships.lockCrews(transaction, [crewId]),
       memberships.findRole(transaction.database, crewId, user.id),
@@ -154,11 +156,16 @@ export function createChallengeCommands(
     return (userId, challengeId) =>
       runTransaction(async (transaction) => {
         const { database } = transaction;
-        const { crewId } = await getChallengeAsMember(memberships, database, userId, challengeId);
-        const user = await users.lockUser(transaction, userId);
+        const [user, crewId] = await Promise.all([
+          users.lockUser(transaction, userId),
+          repository.findMemberCrewId(database, userId, challengeId),
+        ]);
+        if (!crewId) throw createNotFoundError('challengeId', challengeId);
         const context = await lockCrewChallenges(transaction, user, crewId);
         // The challenge may have changed before the lock was granted.
-        const challenge = await repository.getChallenge(database, challengeId);
+        const challenge =
+          context.crewChallenges.find(({ id }) => id === challengeId) ??
+          (await repository.getChallenge(database, challengeId));
         if (challenge.crewId !== crewId) throw createNotFoundError('challengeId', challengeId);
         return rankChallenge(await applyChange(transaction, challenge, context));
       });

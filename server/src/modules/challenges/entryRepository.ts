@@ -1,4 +1,5 @@
 import type { ChallengeEntry, ChallengeState } from '@rackmates/core/models/challenges';
+import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import { matchAnyValue } from '../../infrastructure/database/expressions';
 
@@ -11,16 +12,12 @@ export async function upsertEntries(
   challengeId: string,
   entries: readonly EntryValues[],
 ): Promise<void> {
-  await database
-    .insertInto('challengeEntries')
-    .values(entries.map((entry) => ({ ...entry, challengeId })))
-    .onConflict((conflict) =>
-      conflict.columns(['challengeId', 'userId']).doUpdateSet((builder) => ({
-        baseline: builder.ref('excluded.baseline'),
-        current: builder.ref('excluded.current'),
-      })),
-    )
-    .execute();
+  await sql`
+    INSERT INTO challenge_entries (challenge_id, user_id, baseline, current)
+    SELECT ${challengeId}, "userId", baseline, current
+    FROM json_to_recordset(${JSON.stringify(entries)}) AS entry("userId" uuid, baseline float8, current float8)
+    ON CONFLICT (challenge_id, user_id) DO UPDATE SET (baseline, current) = (excluded.baseline, excluded.current)
+  `.execute(database);
 }
 
 export async function deleteFormerMemberEntries(

@@ -5,11 +5,9 @@ import {
   getNextTransitionTime,
   REVISION_PERIOD_MS,
 } from '@rackmates/core/rules/challengeLifecycle';
-import { expressionBuilder, type Expression } from 'kysely';
-import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import { matchAnyValue } from '../../infrastructure/database/expressions';
-import type { DB } from '../../infrastructure/database/schema';
 import { createNotFoundError } from '../errors';
 
 /** Time zones lengthen a window by less than two days. */
@@ -22,34 +20,25 @@ export interface StoredChallenge extends ChallengeState {
   reopenCount: number;
 }
 
-function selectParticipant(userId: Expression<string | null>) {
-  return jsonObjectFrom(
-    expressionBuilder<DB>()
-      .selectFrom('users')
-      .select(['users.id', 'users.displayName as name'])
-      .where('users.id', '=', userId),
-  );
-}
+const selectParticipant = (column: string): string =>
+  `(SELECT json_build_object('id', id, 'displayName', display_name) FROM users WHERE id = ${column})`;
+
+const PARTICIPANT_COLUMNS = [
+  sql.raw<ChallengeState['creator']>(selectParticipant('challenges.creator_id')).as('creator'),
+  sql.raw<ChallengeState['opponent']>(selectParticipant('challenges.opponent_id')).as('opponent'),
+  sql
+    .raw<ChallengeState['entries']>(
+      `ARRAY(
+        SELECT json_build_object('baseline', baseline, 'current', current,
+          'user', ${selectParticipant('entry.user_id')})
+        FROM challenge_entries AS entry WHERE entry.challenge_id = challenges.id ORDER BY entry.id
+      )`,
+    )
+    .as('entries'),
+] as const;
 
 function selectChallenges(database: Database) {
-  return database
-    .selectFrom('challenges')
-    .selectAll('challenges')
-    .select((builder) => [
-      selectParticipant(builder.ref('challenges.creatorId')).as('creator'),
-      selectParticipant(builder.ref('challenges.opponentId')).as('opponent'),
-      jsonArrayFrom(
-        builder
-          .selectFrom('challengeEntries as entry')
-          .select((entry) => [
-            'baseline',
-            'current',
-            selectParticipant(entry.ref('entry.userId')).as('user'),
-          ])
-          .whereRef('entry.challengeId', '=', 'challenges.id')
-          .orderBy('entry.id'),
-      ).as('entries'),
-    ]);
+  return database.selectFrom('challenges').selectAll('challenges').select(PARTICIPANT_COLUMNS);
 }
 
 function selectCrewChallenges(database: Database, crewIds: readonly string[]) {
@@ -59,18 +48,11 @@ function selectCrewChallenges(database: Database, crewIds: readonly string[]) {
     .orderBy('createdAt');
 }
 
-function mapParticipant(user: { id: string; name: string } | null): ChallengeState['creator'] {
-  return user && { id: user.id, displayName: user.name };
-}
-
 async function loadChallenges(
   query: ReturnType<typeof selectChallenges>,
 ): Promise<StoredChallenge[]> {
   return (await query.execute()).map((row) => ({
     ...row,
-    creator: mapParticipant(row.creator),
-    opponent: mapParticipant(row.opponent),
-    entries: row.entries.map((entry) => ({ ...entry, user: mapParticipant(entry.user) })),
     createdAt: row.createdAt.getTime(),
     acceptedAt: row.acceptedAt?.getTime() ?? null,
     startsAt: row.startsAt.getTime(),
@@ -93,6 +75,22 @@ export async function getChallenge(
   const [challenge] = await listChallenges(database, [challengeId]);
   if (!challenge) throw createNotFoundError('challengeId', challengeId);
   return challenge;
+}
+
+/** Returns `undefined` unless the user is a member of the challenge's crew. */
+export async function findMemberCrewId(
+  database: Database,
+  userId: string,
+  challengeId: string,
+): Promise<string | undefined> {
+  const row = await database
+    .selectFrom('challenges')
+    .innerJoin('memberships', 'memberships.crewId', 'challenges.crewId')
+    .select('challenges.crewId')
+    .where('challenges.id', '=', challengeId)
+    .where('memberships.userId', '=', userId)
+    .executeTakeFirst();
+  return row?.crewId;
 }
 
 export function listOpenChallenges(

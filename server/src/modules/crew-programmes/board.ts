@@ -79,8 +79,10 @@ export async function readBoard(
   programme: StoredProgramme,
   viewer: { id: string; localDate: string },
 ): Promise<ProgrammeBoard> {
-  const dayWorkouts = await listDayWorkouts(database, programme);
-  const liftResults = await listLiftResults(database, programme);
+  const [dayWorkouts, liftResults] = await Promise.all([
+    listDayWorkouts(database, programme),
+    listLiftResults(database, programme),
+  ]);
   const weekNumber = getWeekNumber(programme, viewer.localDate);
   return {
     ...mapProgramme(programme, viewer.id),

@@ -51,14 +51,14 @@ export function createCrewProgrammesService(
 
     getBoard: (userId, programmeId) =>
       runInSnapshot(database, async (snapshot) => {
-        const programme = await getProgrammeAsMember(snapshot, userId, programmeId);
-        const { timeZone } = await users.getUser(snapshot, userId);
+        const [programme, { timeZone }, mateIds] = await Promise.all([
+          getProgrammeAsMember(snapshot, userId, programmeId),
+          users.getUser(snapshot, userId),
+          memberships.listUnblockedCrewMateIds(snapshot, userId),
+        ]);
         const viewer = { id: userId, localDate: getLocalDate(clock.now(), timeZone) };
         const board = await readBoard(snapshot, programme, viewer);
-        const visibleIds = [
-          userId,
-          ...(await memberships.listUnblockedCrewMateIds(snapshot, userId)),
-        ];
+        const visibleIds = [userId, ...mateIds];
         const allOutSets = board.allOutSets.filter((set) => visibleIds.includes(set.userId));
         return { ...board, allOutSets };
       }),

@@ -120,8 +120,10 @@ export function createLiveWorkoutsService({
 
     cheerWorkout: (senderId, workoutId) =>
       runTransaction(async (transaction) => {
-        await users.lockUser(transaction, senderId);
-        const { userId } = await getVisibleWorkout(transaction.database, senderId, workoutId);
+        const [, { userId }] = await Promise.all([
+          users.lockUser(transaction, senderId),
+          getVisibleWorkout(transaction.database, senderId, workoutId),
+        ]);
         const cheer = { workoutId, senderId, cheeredAt: clock.now() };
         const isStored = await upsertCheer(transaction.database, cheer);
         if (!isStored) return getCheer(transaction.database, cheer);

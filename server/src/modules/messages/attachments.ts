@@ -71,7 +71,7 @@ export function createAttachmentOperations(
         revision: sequence,
       };
       await saveChanges(transaction, [thread], [{ event: 'message:new', message }]);
-      await upsertAttachment(transaction.database, id, attachment);
+      transaction.deferWrite(upsertAttachment(transaction.database, id, attachment));
       return { message, isNew: true };
     },
 

@@ -38,19 +38,17 @@ export async function assertThreadWritable(
   await users.assertNotBlocked(database, userId, peerId);
 }
 
-export async function lockWritableThread(
+/** Creates the thread if it is new. The user must be locked. */
+async function openDirectThread(
   dependencies: ThreadAccessDependencies,
   transaction: Transaction,
   userId: string,
   threadId: string,
-): Promise<LockedThread> {
-  const { memberships, users } = dependencies;
+): Promise<void> {
+  const { memberships } = dependencies;
   const { database } = transaction;
   const peerId = getDirectPeerId(threadId, userId);
-  await users.lockUser(transaction, userId);
-  const isNewThread =
-    getThreadType(threadId) === 'dm' &&
-    (await findLastSequence(database, threadId, userId)) === undefined;
+  const isNewThread = (await findLastSequence(database, threadId, userId)) === undefined;
   if (isNewThread) {
     // The lock on the shared crew orders this transaction with the deletion of the peer's account.
     await memberships.lockUserCrews(transaction, userId);
@@ -59,7 +57,20 @@ export async function lockWritableThread(
   await assertThreadWritable(dependencies, database, threadId, userId);
   if (isNewThread)
     await addThreadMembers(database, { id: threadId, crewId: null }, [userId, peerId]);
-  const threads = await lockThreads(database, [threadId]);
+}
+
+export async function lockWritableThread(
+  dependencies: ThreadAccessDependencies,
+  transaction: Transaction,
+  userId: string,
+  threadId: string,
+): Promise<LockedThread> {
+  const userLock = dependencies.users.lockUser(transaction, userId);
+  if (getThreadType(threadId) === 'dm') {
+    await userLock;
+    await openDirectThread(dependencies, transaction, userId, threadId);
+  }
+  const [, threads] = await Promise.all([userLock, lockThreads(transaction.database, [threadId])]);
   return requireThreadAccess(
     threads.find(({ memberIds }) => memberIds.includes(userId)),
     threadId,

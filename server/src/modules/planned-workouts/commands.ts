@@ -145,8 +145,10 @@ export function createCommands(dependencies: CommandDependencies): Commands {
     await memberships.lockUserCrews(transaction, userId);
     const thread = await messages.lockWritableThread(transaction, userId, threadId);
     assertValidSchedule(proposal.schedule, clock.now());
-    await assertBelowLimit(transaction, { threadId }, MAX_PLANNED_WORKOUTS_PER_THREAD);
-    await assertBelowLimit(transaction, { userId }, MAX_PLANNED_WORKOUTS_PER_USER);
+    await Promise.all([
+      assertBelowLimit(transaction, { threadId }, MAX_PLANNED_WORKOUTS_PER_THREAD),
+      assertBelowLimit(transaction, { userId }, MAX_PLANNED_WORKOUTS_PER_USER),
+    ]);
     const created = createPlannedWorkout({ id, proposerId: userId }, proposal, clock.now());
     const plannedWorkout = await writePlannedWorkout(transaction, thread, created);
     await announceChange(transaction, userId, plannedWorkout, 'proposed');
@@ -180,9 +182,11 @@ export function createCommands(dependencies: CommandDependencies): Commands {
     savePlannedWorkout: (userId, id, { day, ...fields }) =>
       runTransaction(async (transaction) => {
         const proposal = { ...fields, day: day && sanitizePlannedDay(day) };
-        await users.lockUser(transaction, userId);
-        const isNew = !(await repository.findPlannedWorkout(transaction.database, id));
-        return (isNew ? proposeWorkout : editWorkout)(transaction, userId, id, proposal);
+        const [, stored] = await Promise.all([
+          users.lockUser(transaction, userId),
+          repository.findPlannedWorkout(transaction.database, id),
+        ]);
+        return (stored ? editWorkout : proposeWorkout)(transaction, userId, id, proposal);
       }),
 
     cancelPlannedWorkout: (userId, id) =>

@@ -1,6 +1,6 @@
 import type { Answer, PlannedWorkout } from '@rackmates/core/models/plannedWorkouts';
 import { getExpiryTime } from '@rackmates/core/rules/plannedWorkouts/schedule';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import { convertToEpochMs, matchAnyValue } from '../../infrastructure/database/expressions';
 
@@ -118,6 +118,11 @@ export async function countCurrentWorkouts(
   return count;
 }
 
+function selectAnswers(answers: readonly Answer[]): RawBuilder<unknown> {
+  return sql`json_to_recordset(${JSON.stringify(answers)})
+    AS answer("userId" uuid, date date, "isIn" boolean, "answeredAt" numeric)`;
+}
+
 /** Answers are compared with `storedAnswers` by identity, and only the changed ones are written. */
 export async function savePlannedWorkout(
   database: Database,
@@ -131,31 +136,27 @@ export async function savePlannedWorkout(
     day: day && JSON.stringify(day),
     expiresAt: expiryTime === null ? null : new Date(expiryTime),
   };
-  await database
-    .insertInto('plannedWorkouts')
-    .values({ id, threadId, userId: proposerId, ...columns })
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(columns))
-    .execute();
-
   const removedAnswers = storedAnswers.filter((answer) => !answers.includes(answer));
   const addedAnswers = answers.filter((answer) => !storedAnswers.includes(answer));
-  if (removedAnswers.length > 0) {
-    await database
-      .deleteFrom('plannedWorkoutAnswers')
-      .where('plannedWorkoutId', '=', id)
-      .where((builder) =>
-        builder.or(removedAnswers.map(({ userId, date }) => builder.and({ userId, date }))),
-      )
-      .execute();
-  }
-  if (addedAnswers.length > 0) {
-    const rows = addedAnswers.map((answer) => ({
-      ...answer,
-      plannedWorkoutId: id,
-      answeredAt: new Date(answer.answeredAt),
-    }));
-    await database.insertInto('plannedWorkoutAnswers').values(rows).execute();
-  }
+  await Promise.all([
+    database
+      .insertInto('plannedWorkouts')
+      .values({ id, threadId, userId: proposerId, ...columns })
+      .onConflict((conflict) => conflict.column('id').doUpdateSet(columns))
+      .execute(),
+    removedAnswers.length > 0 &&
+      sql`
+        DELETE FROM planned_workout_answers AS stored USING ${selectAnswers(removedAnswers)}
+        WHERE planned_workout_id = ${id} AND user_id = "userId"
+          AND stored.date IS NOT DISTINCT FROM answer.date
+      `.execute(database),
+    addedAnswers.length > 0 &&
+      sql`
+        INSERT INTO planned_workout_answers (planned_workout_id, user_id, date, is_in, answered_at)
+        SELECT ${id}, "userId", date, "isIn", to_timestamp("answeredAt" / 1000)
+        FROM ${selectAnswers(addedAnswers)}
+      `.execute(database),
+  ]);
 }
 
 export async function deletePlannedWorkouts(

@@ -50,10 +50,11 @@ async function writeSplit<Entity extends Split | Tombstone>(
     ...split,
     revision: (await repository.getLatestRevision(database, userId)) + 1,
   };
-  if (!(await repository.upsertSplit(database, userId, written))) {
-    throw createNotFoundError('splitId', split.id);
-  }
-  const { splitCount, byteCount } = await repository.measureSplits(database, userId);
+  const [isWritten, { splitCount, byteCount }] = await Promise.all([
+    repository.upsertSplit(database, userId, written),
+    repository.measureSplits(database, userId),
+  ]);
+  if (!isWritten) throw createNotFoundError('splitId', split.id);
   // The bootstrap holds every split.
   if (byteCount > MAX_SPLIT_STORAGE_BYTES && !isTombstone(split)) {
     throw new ApiError(
@@ -75,9 +76,11 @@ export function createSplitsService(dependencies: SplitsDependencies): SplitsSer
 
     saveSplit: (userId, split) =>
       runTransaction(async (transaction) => {
-        await users.lockUser(transaction, userId);
+        const [, stored] = await Promise.all([
+          users.lockUser(transaction, userId),
+          repository.findSplit(transaction.database, userId, split.id),
+        ]);
         assertValidSplit(split, clock.now());
-        const stored = await repository.findSplit(transaction.database, userId, split.id);
         if (stored && isTombstone(stored)) return stored;
         const logKey = getLogKey(userId, split.id);
         const merged = await mergeLoggedCopy(

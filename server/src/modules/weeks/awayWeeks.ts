@@ -35,14 +35,13 @@ interface AwayWeekDependencies extends Pick<Infrastructure, 'clock' | 'runTransa
 }
 
 /** A week that ended in the user's previous time zone stays ended after a move west. */
-async function assertWeekEditable(
-  database: Database,
+function assertWeekEditable(
   user: User,
+  reachedWeekStart: string | undefined,
   weekStart: string,
   now: number,
-): Promise<void> {
+): void {
   const currentWeekStart = getWeekStart(now, user.timeZone);
-  const reachedWeekStart = await repository.findReachedWeekStart(database, user.id);
   if (weekStart < currentWeekStart || (reachedWeekStart && weekStart < reachedWeekStart)) {
     throw new ApiError('week_ended', `The week of weekStart ${weekStart} has ended`);
   }
@@ -71,10 +70,13 @@ export function createAwayWeekOperations({
       runTransaction(async (transaction) => {
         const { database } = transaction;
         // The user's lock makes the limit exact, and the crews' locks order this with a week's close.
-        const user = await users.lockUser(transaction, userId);
-        const crewIds = await memberships.lockUserCrews(transaction, userId);
-        await assertWeekEditable(database, user, weekStart, clock.now());
-        const { weekStarts } = await listAwayWeeks(database, userId);
+        const [user, crewIds, reachedWeekStart, { weekStarts }] = await Promise.all([
+          users.lockUser(transaction, userId),
+          memberships.lockUserCrews(transaction, userId),
+          repository.findReachedWeekStart(database, userId),
+          listAwayWeeks(database, userId),
+        ]);
+        assertWeekEditable(user, reachedWeekStart, weekStart, clock.now());
         if (weekStarts.includes(weekStart) === isAway) return { weekStarts };
         if (isAway && !isWithinAwayLimit(weekStarts, weekStart)) {
           throw new ApiError(
@@ -83,9 +85,9 @@ export function createAwayWeekOperations({
           );
         }
         const saveChange = isAway ? repository.insertAwayWeek : repository.deleteAwayWeek;
-        await saveChange(database, { userId, weekStart });
+        transaction.deferWrite(saveChange(database, { userId, weekStart }));
         transaction.emitEvent([userId], 'away:update', { weekStart });
-        await publishCrewGoals(transaction, await listCrewGoals(database, crewIds, clock.now()));
+        publishCrewGoals(transaction, await listCrewGoals(database, crewIds, clock.now()));
         return listAwayWeeks(database, userId);
       }),
 
@@ -95,7 +97,7 @@ export function createAwayWeekOperations({
       if (isAwayOptionOn(goal) === isOn) return false;
       const currentWeekStarts = listTimeZones(goal).map((timeZone) => getWeekStart(now, timeZone));
       const awayPeriods = toggleAwayOption(goal, currentWeekStarts);
-      await publishCrewGoals(transaction, [{ ...goal, awayPeriods }]);
+      publishCrewGoals(transaction, [{ ...goal, awayPeriods }]);
       return true;
     },
   };

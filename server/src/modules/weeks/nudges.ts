@@ -56,13 +56,15 @@ export function createNudgeOperations({
       runTransaction(async (transaction) => {
         const { database } = transaction;
         // The sender's lock makes the interval exact; the crew's orders this with the recipient's deletion.
-        await users.lockUser(transaction, senderId);
-        await memberships.lockCrews(transaction, [crewId]);
-        await memberships.assertCrewMember(database, crewId, senderId);
+        const [, , , { nudges }] = await Promise.all([
+          users.lockUser(transaction, senderId),
+          memberships.lockCrews(transaction, [crewId]),
+          memberships.assertCrewMember(database, crewId, senderId),
+          listNudges(database, senderId),
+        ]);
         if (recipientId === senderId) {
           throw new ApiError('forbidden', `userId ${recipientId} must not be the acting user`);
         }
-        const { nudges } = await listNudges(database, senderId);
         const recentNudge = nudges.find((nudge) => nudge.recipientId === recipientId);
         if (recentNudge) return recentNudge;
 
@@ -70,7 +72,7 @@ export function createNudgeOperations({
         const goal = await getCrewGoal(database, crewId, sentAt);
         const body = createNudgeText(requireRemainingCount(goal, recipientId, sentAt));
         const nudge = { recipientId, sentAt };
-        await upsertNudge(database, senderId, nudge);
+        transaction.deferWrite(upsertNudge(database, senderId, nudge));
         transaction.emitEvent([senderId], 'nudge:sent', nudge);
         if (!(await users.hasBlockBetween(database, senderId, recipientId))) {
           await messages.insertDirectMessage(transaction, { senderId, recipientId, body });

@@ -94,17 +94,13 @@ export function createWeeksService(dependencies: WeeksDependencies): WeeksServic
     if (firstMember && laterMembers.length === 0) {
       await grantFirstMemberDrops(transaction, firstMember, weekStart);
     }
-    await publishCrewGoals(transaction, goals);
+    publishCrewGoals(transaction, goals);
   }
 
-  function scheduleGoal(
-    transaction: Transaction,
-    goal: CrewGoal,
-    weeklyGoal: number,
-  ): Promise<void> {
+  function scheduleGoal(transaction: Transaction, goal: CrewGoal, weeklyGoal: number): void {
     const effectiveWeekStart = getEffectiveWeekStart(clock.now(), listTimeZones(goal));
     const schedule = scheduleGoalChange(goal, { effectiveWeekStart, weeklyGoal });
-    return publishCrewGoals(transaction, [{ ...goal, ...schedule }]);
+    publishCrewGoals(transaction, [{ ...goal, ...schedule }]);
   }
 
   return {
@@ -145,7 +141,7 @@ export function createWeeksService(dependencies: WeeksDependencies): WeeksServic
         const memberWeek = { userId: user.id, weekStart };
         goals = await evaluateMemberWeek(dependencies, transaction, goals, memberWeek);
       }
-      await publishCrewGoals(transaction, goals);
+      publishCrewGoals(transaction, goals);
     },
 
     async applyMembershipChange(transaction, { crewId, userId }) {
@@ -157,16 +153,18 @@ export function createWeeksService(dependencies: WeeksDependencies): WeeksServic
       const weekStart = getWeekStart(clock.now(), previousTimeZone);
       await advanceReachedWeek(transaction.database, { userId: user.id, weekStart });
       const goals = await listCrewGoals(transaction.database, crewIds, clock.now());
-      await publishCrewGoals(transaction, goals);
+      publishCrewGoals(transaction, goals);
     },
 
     updateWeeklyGoal: (userId, crewId, weeklyGoal) =>
       runTransaction(async (transaction) => {
-        await users.lockUser(transaction, userId);
-        await memberships.lockCrews(transaction, [crewId]);
-        await memberships.assertCrewOwner(transaction.database, crewId, userId);
+        await Promise.all([
+          users.lockUser(transaction, userId),
+          memberships.lockCrews(transaction, [crewId]),
+          memberships.assertCrewOwner(transaction.database, crewId, userId),
+        ]);
         const goal = await getCrewGoal(transaction.database, crewId, clock.now());
-        await scheduleGoal(transaction, goal, weeklyGoal);
+        scheduleGoal(transaction, goal, weeklyGoal);
         if (weeklyGoal !== (goal.goalChanges.at(-1) ?? goal).weeklyGoal) {
           const notice = { type: 'goalChanged', weeklyGoal } as const;
           await dependencies.messages.postNotice(transaction, { crewId, userId }, notice);

@@ -101,7 +101,7 @@ function closeOpenWeeks(
     const nextGoals = results.map(({ goal, week }) => openNextWeek(goal, week));
     const posts = await createClosePostDrafts(transaction.database, results);
     await insertWeeks(transaction.database, closedWeeks);
-    await publishCrewGoals(transaction, nextGoals);
+    publishCrewGoals(transaction, nextGoals);
     await messages.upsertCrewPosts(transaction, posts);
     return nextGoals.filter((goal) => getCloseTime(goal) <= now).map(({ crewId }) => crewId);
   });

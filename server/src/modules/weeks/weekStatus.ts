@@ -26,16 +26,13 @@ export function convertToWeekStatus(goal: CrewGoal): WeekStatus {
 }
 
 /** Stores the goals of locked crews with their close time and next revision, and sends them to the members. */
-export async function publishCrewGoals(
-  transaction: Transaction,
-  goals: readonly CrewGoal[],
-): Promise<void> {
+export function publishCrewGoals(transaction: Transaction, goals: readonly CrewGoal[]): void {
   // A crew without members is deleted later in the same transaction.
   const statuses = goals
     .filter(({ members }) => members.length > 0)
     .map((goal) => convertToWeekStatus({ ...goal, revision: goal.revision + 1 }));
   if (statuses.length === 0) return;
-  await upsertCrewGoals(transaction.database, statuses);
+  transaction.deferWrite(upsertCrewGoals(transaction.database, statuses));
   for (const status of statuses) {
     const memberIds = status.members.map(({ userId }) => userId);
     transaction.emitEvent(memberIds, 'week:update', status);
