@@ -96,6 +96,7 @@ export function applyWorkoutRecords(
   records: EntityRecords<WorkoutEntity>,
   previousRecords: EntityRecords<WorkoutEntity>,
 ): void {
+  const { activeWorkoutIds } = useWorkoutsStore.getState();
   useWorkoutsStore.setState((state) => deriveState(records, state));
   for (const [workoutId, { entity, sync }] of Object.entries(records)) {
     const previousRecord = previousRecords[workoutId];
@@ -104,5 +105,10 @@ export function applyWorkoutRecords(
     if (previousRecord && previous === current) continue;
     const origin = sync.status === 'synced' ? 'server' : 'device';
     workoutChanges.emit({ workoutId, previous, current, origin });
+  }
+  // A snapshot holds every active workout, so an evicted one has ended on another device.
+  for (const workoutId of activeWorkoutIds.filter((id) => !records[id])) {
+    const previous = getSavedWorkout(previousRecords[workoutId]?.entity);
+    workoutChanges.emit({ workoutId, previous, current: null, origin: 'server' });
   }
 }

@@ -1,3 +1,4 @@
+import { trainingRoutes } from '@rackmates/core/models/training';
 import { HOUR_MS, MINUTE_MS } from '@rackmates/core/rules/calendar';
 import { deleteBlock, updateBlocks } from '@rackmates/core/rules/editing/blocks';
 import { listTicks } from '@rackmates/core/rules/ticks';
@@ -165,6 +166,22 @@ describe.each([
       'squat 100',
     ]);
   });
+});
+
+test('a tick is kept although the phone learns first that another device discarded the workout', async () => {
+  const { server, workoutId, buildCommand, deliverCommand } = await startWatchedWorkout();
+  const { outbox, training } = getSession();
+  await outbox.flushQueues();
+  const { revision } = await server.createConnection().apiClient.callRoute(trainingRoutes.saveWorkout, {
+    params: { workoutId },
+    body: { ...getWorkout(workoutId), status: 'discarded' },
+  });
+  training.workouts.applySnapshot([], revision);
+  expect(getWorkout(workoutId)).toBeUndefined();
+
+  deliverCommand(buildCommand(0));
+  await outbox.flushQueues();
+  expect(server.listWorkouts().flatMap(listTicks)).toMatchObject([{ set: { weightKg: 100 } }]);
 });
 
 test('malformed commands, other protocol versions and commands while disabled change nothing', async () => {
