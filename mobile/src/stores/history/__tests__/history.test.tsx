@@ -69,9 +69,9 @@ test('a restored server queues synced entities again, and sign-out then keeps th
   credentials.reportRejectedEpoch('before');
   expect(credentials.getDatabaseEpoch()).toBe('');
   expect(getSession().outbox.statusStore.getState().items).toMatchObject([
+    { kind: 'profileUpdate', status: 'pending' },
     { kind: 'split', status: 'pending' },
     { kind: 'historyRecovery', status: 'pending' },
-    { kind: 'profileUpdate', status: 'pending' },
   ]);
 
   await endAccountSession('signOut');

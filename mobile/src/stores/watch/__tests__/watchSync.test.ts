@@ -172,10 +172,12 @@ test('a tick is kept although the phone learns first that another device discard
   const { server, workoutId, buildCommand, deliverCommand } = await startWatchedWorkout();
   const { outbox, training } = getSession();
   await outbox.flushQueues();
-  const { revision } = await server.createConnection().apiClient.callRoute(trainingRoutes.saveWorkout, {
-    params: { workoutId },
-    body: { ...getWorkout(workoutId), status: 'discarded' },
-  });
+  const { revision } = await server
+    .createConnection()
+    .apiClient.callRoute(trainingRoutes.saveWorkout, {
+      params: { workoutId },
+      body: { ...getWorkout(workoutId), status: 'discarded' },
+    });
   training.workouts.applySnapshot([], revision);
   expect(getWorkout(workoutId)).toBeUndefined();
 
