@@ -111,9 +111,15 @@ export function createProgrammeCommands(
     return runTransaction(async (transaction) => {
       const readProgramme = (): Promise<StoredProgramme> =>
         getProgrammeAsMember(transaction.database, userId, programmeId);
-      const user = await users.lockUser(transaction, userId);
-      await memberships.lockCrews(transaction, [(await readProgramme()).crewId]);
-      await applyChange(transaction, await readProgramme(), user);
+      const [user, { crewId }] = await Promise.all([
+        users.lockUser(transaction, userId),
+        readProgramme(),
+      ]);
+      const [, programme] = await Promise.all([
+        memberships.lockCrews(transaction, [crewId]),
+        readProgramme(),
+      ]);
+      await applyChange(transaction, programme, user);
       return mapProgramme(await readProgramme(), userId);
     });
   }
@@ -142,10 +148,12 @@ export function createProgrammeCommands(
       runTransaction(async (transaction) => {
         const { database } = transaction;
         const { crewId } = input;
-        const user = await users.lockUser(transaction, userId);
-        await memberships.lockCrews(transaction, [crewId]);
-        await memberships.assertCrewOwner(database, crewId, userId);
-        const stored = await repository.findUserProgramme(database, userId, programmeId);
+        const [user, , , stored] = await Promise.all([
+          users.lockUser(transaction, userId),
+          memberships.lockCrews(transaction, [crewId]),
+          memberships.assertCrewOwner(database, crewId, userId),
+          repository.findUserProgramme(database, userId, programmeId),
+        ]);
         if (stored) {
           if (hasSameTerms(stored, input)) return mapProgramme(stored, userId);
           throw new ApiError('conflict', `programmeId ${programmeId} exists with other terms`);
