@@ -1,4 +1,4 @@
-import { cardRoutes, type CardPostContent, type CardStats } from '@rackmates/core/models/cards';
+import { cardRoutes, type CardPostContent } from '@rackmates/core/models/cards';
 import { createCardTemplate, selectCardExercises } from '@rackmates/core/rules/cardStats';
 import dayjs from 'dayjs';
 import type { ReactElement, ReactNode } from 'react';

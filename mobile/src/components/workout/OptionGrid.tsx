@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { defineStyles, radii, sizes, spacing } from '../../theme';
+import { defineStyles, radii, sizes } from '../../theme';
 import { Row, TextButton, type ChipOption } from '../ui';
 import { MAX_TABLE_FONT_SCALE } from './setTableLayout';
 

@@ -19,7 +19,14 @@ import type { ThreadSync } from './threadSync';
 
 const DESCRIPTION_LENGTH = 40;
 
-export const createQueuedMessageSchema = () =>
+type QueuedMessageShape = typeof newMessageSchema.shape & {
+  createdAt: typeof timestampSchema;
+  replyTo: z.ZodOptional<typeof quoteSchema>;
+  attachment: typeof messageSchema.shape.attachment;
+  splitShare: z.ZodOptional<typeof splitShareDraftSchema>;
+};
+
+export const createQueuedMessageSchema = (): z.ZodObject<QueuedMessageShape> =>
   newMessageSchema.extend({
     createdAt: timestampSchema,
     replyTo: quoteSchema.optional(),

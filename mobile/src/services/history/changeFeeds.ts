@@ -119,8 +119,8 @@ export async function downloadPage(
 ): Promise<boolean> {
   const feed = await replica.runRead((context) => readFeed(context, kind, epoch));
   const query = { afterRevision: feed.revision ?? 0, cursor: feed.cursor ?? undefined };
-  const fetchPage: FetchPage = PAGE_FETCHERS[kind];
-  const page = await fetchPage(apiClient, query, epoch);
+  const fetchersByKind: Record<FeedKind, FetchPage> = PAGE_FETCHERS;
+  const page = await fetchersByKind[kind](apiClient, query, epoch);
   const nextFeed = advanceFeed(feed, page);
   if (feed.revision !== null) page.deletedWorkoutIds?.forEach((id) => reportDeletion(id));
   await replica.runWrite(async (context) => {

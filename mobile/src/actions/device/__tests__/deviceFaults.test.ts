@@ -19,7 +19,6 @@ import {
 import { getServices } from '../../../services/appServices';
 import { reportAppTouch } from '../../../services/device/timeouts';
 import { NetworkError } from '../../../services/networkError';
-import { getSession } from '../../../stores/account/accountSession';
 import { getCurrentUser, useAuthStore } from '../../../stores/account/authStore';
 import { useChatStore } from '../../../stores/chat/chatStore';
 import { closeDialog, useDialogStore } from '../../../stores/overlays/dialogStore';
