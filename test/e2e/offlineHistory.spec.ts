@@ -19,7 +19,7 @@ async function seedHistory(user: TestUser, workoutCount: number) {
   const startedAt = TEST_START_TIME - 400 * DAY_MS;
   const oldWorkout = await saveWorkout(user, buildWorkout({ name: 'Meet day', startedAt, blocks }));
   await postCard(user, oldWorkout.id, { caption: 'Best day ever' });
-  await importHistory(user, buildStrongCsv({ workoutCount: workoutCount - 1 }));
+  await importHistory(user, buildStrongCsv({ workoutCount: workoutCount - 1, exerciseCount: 1 }));
   return oldWorkout;
 }
 

@@ -49,6 +49,8 @@ interface StrongCsvOptions {
   /** The time of the latest workout. */
   endTime?: number;
   intervalMs?: number;
+  /** Keeps only each day's first exercises. */
+  exerciseCount?: number;
 }
 
 /** A Strong export without a unit: 24 sets per workout, with weights that rise in waves. */
@@ -57,6 +59,7 @@ export function buildStrongCsv({
   strengthFactor = 1,
   endTime = TEST_START_TIME - DAY_MS,
   intervalMs = 2 * DAY_MS,
+  exerciseCount,
 }: StrongCsvOptions): string {
   const rows = Array.from({ length: workoutCount }, (_, workoutIndex) => {
     const remainingCount = workoutCount - 1 - workoutIndex;
@@ -64,7 +67,8 @@ export function buildStrongCsv({
     const startTime = new Date(endTime - remainingCount * intervalMs).toISOString();
     const date = startTime.slice(0, 19).replace('T', ' ');
     const progress = 1 - (0.35 * remainingCount) / workoutCount + Math.sin(workoutIndex / 5) / 60;
-    return Object.entries(exercises).flatMap(([exerciseName, finalWeight]) => {
+    const exerciseEntries = Object.entries(exercises).slice(0, exerciseCount);
+    return exerciseEntries.flatMap(([exerciseName, finalWeight]) => {
       const weight = Math.round((finalWeight * progress * strengthFactor) / 2.5) * 2.5;
       return Array.from(
         { length: SETS_PER_EXERCISE },

@@ -83,7 +83,7 @@ export function ChallengeSummary({ challenge, titleVariant }: ChallengeSummaryPr
             <Text
               variant="caption"
               color="textSecondary"
-            >{`${countEntriesAtTarget(challenge)} of ${entries.length} made it`}</Text>
+            >{`${countEntriesAtTarget(challenge)} of ${entries.length} done`}</Text>
           )}
         </Row>
       </Column>
