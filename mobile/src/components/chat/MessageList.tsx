@@ -12,6 +12,7 @@ import type { ChatScroll } from './useChatScroll';
 import type { MessageHandlers } from './useMessageSelection';
 import { useNewerMessages } from './useNewerMessages';
 import { useOlderMessages } from './useOlderMessages';
+import { useVisibleRowReports } from './useVisibleRowReports';
 
 const CHAT_POSITIONING = { startRenderingFromBottom: true };
 /** A row is visible when all of it is on screen, or its visible part covers this share of the list. */
@@ -52,7 +53,9 @@ export function MessageList({
   const hasNewerMessages = newerMessages.status !== 'none';
   const styles = useStyles();
   const [openingIndex] = useState(() => findOpeningIndex(rows, scroll.openingJump));
-  const [highlightedId, setHighlightedId] = useState(scroll.openingJump && rows[openingIndex]?.id);
+  const [openingRowId] = useState(rows[openingIndex]?.id);
+  const reportVisibleRows = useVisibleRowReports(openingRowId, onVisibleRowsChange);
+  const [highlightedId, setHighlightedId] = useState(scroll.openingJump && openingRowId);
   useEffect(() => {
     const timer = setTimeout(() => setHighlightedId(undefined), HIGHLIGHT_DURATION_MS);
     return () => clearTimeout(timer);
@@ -100,7 +103,7 @@ export function MessageList({
       })}
       viewabilityConfig={VIEWABILITY}
       onViewableItemsChanged={({ viewableItems }) =>
-        onVisibleRowsChange(viewableItems.map(({ item }) => item))
+        reportVisibleRows(viewableItems.map(({ item }) => item))
       }
       onStartReached={olderMessages.loadPage}
       onStartReachedThreshold={PAGING_THRESHOLD}
