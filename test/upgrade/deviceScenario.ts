@@ -180,6 +180,12 @@ async function draftPlan(page: Page): Promise<void> {
   await page.getByLabel('Your plan').fill('Deadlift 1x5');
 }
 
+/** The export waits for every change feed, which the reloads of the other steps can interrupt. */
+async function downloadHistory(page: Page): Promise<void> {
+  await page.goto('/export');
+  await Promise.all([page.waitForEvent('download'), getButton(page, 'Export CSV').click()]);
+}
+
 async function pauseHistoryImport(page: Page): Promise<void> {
   await page.route('**/batches', (route) => route.abort());
   await page.goto('/import-history');
@@ -326,6 +332,7 @@ const STEPS = [
   draftPastWorkout,
   editPostedCard,
   sendMessage,
+  downloadHistory,
   disconnectAfterSync,
   queueProfileUpdate,
   queueAnswer,
