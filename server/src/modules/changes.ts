@@ -61,3 +61,9 @@ export interface MembershipChange {
   crewId: string;
   userId: string;
 }
+
+/**
+ * The rest of a module's reaction to a change, after its first reads. Modules prepare together, to
+ * share round trips, and complete in turn, because two that post at once would take the same sequence number.
+ */
+export type PreparedChange = () => Promise<void>;

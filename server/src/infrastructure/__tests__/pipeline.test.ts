@@ -48,6 +48,20 @@ test.each([true, false])(
   },
 );
 
+test('a write that is deferred last is committed', async () => {
+  await runTransaction(async ({ database, deferWrite }) => deferWrite(insertItem(database, 1)));
+  expect(await listItemIds(pool)).toEqual([1]);
+});
+
+test('a deferred write that fails before it is sent rolls the transaction back', async () => {
+  const result = runTransaction(async ({ database, deferWrite }) => {
+    await insertItem(database, 1);
+    deferWrite(Promise.resolve().then(() => Promise.reject(new Error('refused'))));
+  });
+  await expect(result).rejects.toThrow('refused');
+  expect(await listItemIds(pool)).toEqual([]);
+});
+
 test('a branch that outlives its failed transaction writes nothing', async () => {
   let branch: Promise<unknown> | undefined;
   const result = runTransaction(({ database }) => {

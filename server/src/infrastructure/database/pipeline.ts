@@ -2,6 +2,12 @@ import type { Duplex } from 'node:stream';
 import { createConnectionDatabase, reserveConnection, type Database } from './database';
 import type { RunStatement } from './preparedStatements';
 
+/**
+ * Saves the round trip of one statement whose result is not needed. Later statements run after it,
+ * and its failure rolls the transaction back.
+ */
+export type DeferWrite = (write: Promise<unknown>) => void;
+
 /** Makes the statements that start together one system call. */
 function batchStreamWrites(stream: Duplex): void {
   if (stream.writableCorked > 0) return;
@@ -17,15 +23,21 @@ function batchStreamWrites(stream: Duplex): void {
 export async function runPipeline<Result>(
   database: Database,
   beginStatement: string | null,
-  work: (connection: Database) => Promise<Result>,
+  work: (connection: Database, deferWrite: DeferWrite) => Promise<Result>,
 ): Promise<Result> {
   const { client, runStatement, release } = await reserveConnection(database);
   // Once set, it stops the branches of `work` that are still running, which would outlive a rollback.
   let closingError: Error | undefined;
+  let hasEnded = false;
   let isConnectionBroken = false;
+  const deferredWrites: Promise<unknown>[] = [];
+
+  const deferWrite: DeferWrite = (write) =>
+    void deferredWrites.push(write.catch((error: unknown) => (closingError ??= error as Error)));
 
   const sendStatement: RunStatement = async (text, values) => {
     if (closingError) throw closingError;
+    if (hasEnded) throw new Error('The connection was used after its work had ended');
     batchStreamWrites(client.connection.stream);
     try {
       return await runStatement(text, values);
@@ -38,12 +50,18 @@ export async function runPipeline<Result>(
   try {
     const [, result] = await Promise.all([
       beginStatement && sendStatement(beginStatement, []),
-      createConnectionDatabase(sendStatement).then(work),
+      createConnectionDatabase(sendStatement).then((connection) => work(connection, deferWrite)),
     ]);
+    // Kysely sends a statement in a later microtask, and COMMIT must follow every deferred write.
+    if (deferredWrites.length > 0) await new Promise((resolve) => process.nextTick(resolve));
     if (closingError) throw closingError;
-    closingError = new Error('The connection was used after its work had ended');
-    if (beginStatement && (await client.query('COMMIT')).command !== 'COMMIT') {
-      throw new Error('COMMIT rolled back, because a statement that was not awaited failed');
+    hasEnded = true;
+    const [commit] = await Promise.all([
+      beginStatement === null ? null : client.query('COMMIT'),
+      Promise.all(deferredWrites),
+    ]);
+    if (commit && commit.command !== 'COMMIT') {
+      throw closingError ?? new Error('COMMIT rolled back, because a statement failed');
     }
     return result;
   } catch (error) {

@@ -2,7 +2,7 @@ import pg from 'pg';
 import type { Logger } from '../logger';
 import type { EmitEvent } from '../realtime/realtime';
 import type { Database } from './database';
-import { runPipeline } from './pipeline';
+import { runPipeline, type DeferWrite } from './pipeline';
 import { isOutdatedStatement } from './preparedStatements';
 
 const DEADLOCK_DETECTED = '40P01';
@@ -13,11 +13,7 @@ type CommitCallback = () => void | Promise<void>;
 export interface Transaction {
   /** Use this for every query of the transaction; a second pool connection can exhaust the pool. */
   database: Database;
-  /**
-   * Saves the round trip of a write whose result is not needed. Later statements run after it, and
-   * the commit waits for it. `write` must have started all its statements.
-   */
-  deferWrite: (write: Promise<unknown>) => void;
+  deferWrite: DeferWrite;
   /** Emits after commit, and not at all after a rollback. */
   emitEvent: EmitEvent;
   /** The callback's failure is logged and does not fail the request. */
@@ -62,21 +58,14 @@ export function createTransactionRunner(
   return (work) =>
     retryTransaction(async () => {
       const callbacks: CommitCallback[] = [];
-      const result = await runPipeline(database, 'BEGIN', async (connection) => {
-        const writes: Promise<unknown>[] = [];
-        const workResult = await work({
+      const result = await runPipeline(database, 'BEGIN', (connection, deferWrite) =>
+        work({
           database: connection,
-          deferWrite(write) {
-            // Its rejection can precede the `await` below, or follow another one.
-            write.catch(() => undefined);
-            writes.push(write);
-          },
+          deferWrite,
           emitEvent: (...event) => callbacks.push(() => emitEvent(...event)),
           runAfterCommit: (callback) => callbacks.push(callback),
-        });
-        await Promise.all(writes);
-        return workResult;
-      });
+        }),
+      );
       await runCommitCallbacks(callbacks);
       return result;
     });

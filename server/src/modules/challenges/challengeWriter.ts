@@ -34,6 +34,12 @@ export interface ChallengeWriter {
   ) => Promise<StoredChallenge>;
   /** Deletes the challenge with its posts. */
   deleteChallenge: (transaction: Transaction, challenge: StoredChallenge) => Promise<void>;
+  /** As `advanceCrews`, for the result of `listCurrentChallenges`. */
+  advanceChallenges: (
+    transaction: Transaction,
+    storedChallenges: readonly StoredChallenge[],
+    now: number,
+  ) => Promise<StoredChallenge[]>;
   /**
    * Applies the due transitions and returns the crews' current challenges. Every change starts
    * with this, so that it acts on the same state whether or not the job has run.
@@ -93,8 +99,21 @@ export function createChallengeWriter({
     return current;
   };
 
+  const advanceChallenges: ChallengeWriter['advanceChallenges'] = async (
+    transaction,
+    storedChallenges,
+    now,
+  ) => {
+    const challenges: StoredChallenge[] = [];
+    for (const stored of storedChallenges) {
+      challenges.push(await saveChallenge(transaction, stored, advanceChallenge(stored, now)));
+    }
+    return challenges;
+  };
+
   return {
     saveChallenge,
+    advanceChallenges,
 
     async saveParticipants(transaction, previous, now, current = previous) {
       const stored = await repository.getChallenge(transaction.database, current.id);
@@ -113,16 +132,8 @@ export function createChallengeWriter({
     },
 
     async advanceCrews(transaction, crewIds, now) {
-      if (crewIds.length === 0) return [];
-      const challenges: StoredChallenge[] = [];
-      for (const stored of await repository.listCurrentChallenges(
-        transaction.database,
-        crewIds,
-        now,
-      )) {
-        challenges.push(await saveChallenge(transaction, stored, advanceChallenge(stored, now)));
-      }
-      return challenges;
+      const stored = await repository.listCurrentChallenges(transaction.database, crewIds, now);
+      return advanceChallenges(transaction, stored, now);
     },
   };
 }

@@ -9,17 +9,24 @@ import {
 import { isParticipant } from '@rackmates/core/rules/challengeScores';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
-import type { HistoryChange, LockedUser, MembershipChange, WorkoutChange } from '../changes';
+import type { LockedUser, MembershipChange, PreparedChange } from '../changes';
 import type { MembershipsService } from '../memberships/service';
 import type { ChallengeWriter } from './challengeWriter';
 import { deleteFormerMemberEntries } from './entryRepository';
 import { scoreEntries } from './entryScoring';
-import { getChallenge, listOpenChallenges, type StoredChallenge } from './repository';
+import {
+  getChallenge,
+  listCurrentChallenges,
+  listOpenChallenges,
+  type StoredChallenge,
+} from './repository';
 
 /** Updates challenges in the transaction of another module's change. */
 export interface ChallengeChangeHandlers {
-  applyWorkoutChange: (transaction: Transaction, change: WorkoutChange) => Promise<void>;
-  applyHistoryChange: (transaction: Transaction, change: HistoryChange) => Promise<void>;
+  prepareHistoryChange: (
+    transaction: Transaction,
+    lockedUser: LockedUser,
+  ) => Promise<PreparedChange>;
   applyMembershipChange: (transaction: Transaction, change: MembershipChange) => Promise<void>;
   applyTimeZoneChange: (transaction: Transaction, lockedUser: LockedUser) => Promise<void>;
   /** The blocker must be locked. */
@@ -30,20 +37,28 @@ interface ChangeHandlerDependencies extends Pick<Infrastructure, 'clock'> {
   memberships: MembershipsService;
 }
 
+/** Returns the challenges in which the user takes part, unless their result is final. */
+function selectEntered(
+  challenges: readonly StoredChallenge[],
+  userId: string,
+  now: number,
+): StoredChallenge[] {
+  return challenges.filter(
+    (challenge) => isParticipant(challenge, userId) && now < getFinalResultTime(challenge),
+  );
+}
+
 export function createChangeHandlers(
   { clock, memberships }: ChangeHandlerDependencies,
-  { advanceCrews, saveChallenge, saveParticipants }: ChallengeWriter,
+  { advanceChallenges, advanceCrews, saveChallenge, saveParticipants }: ChallengeWriter,
 ): ChallengeChangeHandlers {
-  /** Returns the challenges of the crews in which the user takes part, unless their result is final. */
   async function listEnteredChallenges(
     transaction: Transaction,
     crewIds: readonly string[],
     userId: string,
     now: number,
   ): Promise<StoredChallenge[]> {
-    return (await advanceCrews(transaction, crewIds, now)).filter(
-      (challenge) => isParticipant(challenge, userId) && now < getFinalResultTime(challenge),
-    );
+    return selectEntered(await advanceCrews(transaction, crewIds, now), userId, now);
   }
 
   /** Reopens the crew goal, or ends it as not reached when its slot has been taken. */
@@ -64,12 +79,14 @@ export function createChangeHandlers(
 
   async function rescoreParticipant(
     transaction: Transaction,
-    { user, crewIds }: LockedUser,
+    storedChallenges: readonly StoredChallenge[],
+    userId: string,
+    now: number,
   ): Promise<void> {
-    const now = clock.now();
+    const challenges = await advanceChallenges(transaction, storedChallenges, now);
     const undoneGoals: [previous: StoredChallenge, rescored: StoredChallenge][] = [];
-    for (const previous of await listEnteredChallenges(transaction, crewIds, user.id, now)) {
-      await scoreEntries(transaction.database, previous, [user.id]);
+    for (const previous of selectEntered(challenges, userId, now)) {
+      await scoreEntries(transaction.database, previous, [userId]);
       const rescored = await getChallenge(transaction.database, previous.id);
       if (isCrewGoalUndone(rescored)) undoneGoals.push([previous, rescored]);
       else await saveChallenge(transaction, previous, advanceChallenge(rescored, now));
@@ -113,8 +130,11 @@ export function createChangeHandlers(
   }
 
   return {
-    applyWorkoutChange: rescoreParticipant,
-    applyHistoryChange: rescoreParticipant,
+    async prepareHistoryChange(transaction, { user, crewIds }) {
+      const now = clock.now();
+      const challenges = await listCurrentChallenges(transaction.database, crewIds, now);
+      return () => rescoreParticipant(transaction, challenges, user.id, now);
+    },
 
     applyMembershipChange: (transaction, change) =>
       change.type === 'joined'

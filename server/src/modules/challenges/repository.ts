@@ -115,11 +115,12 @@ export function listInvitations(
 }
 
 /** Returns the open challenges, and those whose result is not final. */
-export function listCurrentChallenges(
+export async function listCurrentChallenges(
   database: Database,
   crewIds: readonly string[],
   now: number,
 ): Promise<StoredChallenge[]> {
+  if (crewIds.length === 0) return [];
   return loadChallenges(
     selectCrewChallenges(database, crewIds).where((builder) =>
       builder.or([

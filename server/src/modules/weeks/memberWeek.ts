@@ -137,21 +137,11 @@ async function restoreStreak(
   return { ...(await getCrewGoal(transaction.database, goal.crewId, clock.now())), streakWeeks };
 }
 
-async function readMemberWeek(
+export async function countMemberWeek(
   database: Database,
-  goals: readonly CrewGoal[],
   { userId, weekStart }: MemberWeek,
-  now: number,
-): Promise<MemberWeekState> {
-  const workoutCount = await countWeekWorkouts(database, userId, weekStart);
-  const crewIds = goals.map(({ crewId }) => crewId);
-  const closedWeeks = goals.some(({ openWeekStart }) => weekStart < openWeekStart)
-    ? await listWeeksOfCrews(database, crewIds, weekStart)
-    : [];
-  const states = goals
-    .map((goal) => ({ goal, closedWeek: closedWeeks.find(({ crewId }) => crewId === goal.crewId) }))
-    .filter((state) => isAcceptingWorkouts(state, weekStart, now));
-  return { count: { userId, weekStart, workoutCount }, states };
+): Promise<MemberCount> {
+  return { userId, weekStart, workoutCount: await countWeekWorkouts(database, userId, weekStart) };
 }
 
 /** Grants the drops that a locked user has earned in one week. Their crews need not be locked. */
@@ -159,34 +149,27 @@ export async function grantWeekDrops(
   { clock, drops }: MemberWeekDependencies,
   transaction: Transaction,
   goals: readonly CrewGoal[],
-  memberWeek: MemberWeek,
+  count: MemberCount,
 ): Promise<MemberWeekState> {
-  const { count, states } = await readMemberWeek(
-    transaction.database,
-    goals,
-    memberWeek,
-    clock.now(),
-  );
-  await drops.grantDrops(
-    transaction,
-    count.userId,
-    count.weekStart,
-    listDropSources(states, count),
-  );
+  const { userId, weekStart } = count;
+  const crewIds = goals.map(({ crewId }) => crewId);
+  const closedWeeks = goals.some(({ openWeekStart }) => weekStart < openWeekStart)
+    ? await listWeeksOfCrews(transaction.database, crewIds, weekStart)
+    : [];
+  const states = goals
+    .map((goal) => ({ goal, closedWeek: closedWeeks.find(({ crewId }) => crewId === goal.crewId) }))
+    .filter((state) => isAcceptingWorkouts(state, weekStart, clock.now()));
+  await drops.grantDrops(transaction, userId, weekStart, listDropSources(states, count));
   return { count, states };
 }
 
-/**
- * Credits a locked user's workouts of one week to their locked crews: grants the drops earned and
- * revises a recently closed week. Returns `goals` with any restored streak.
- */
-export async function evaluateMemberWeek(
+/** Credits a member's week to the recently closed weeks of locked crews. Returns `goals` with any restored streak. */
+export async function reviseClosedWeeks(
   dependencies: MemberWeekDependencies,
   transaction: Transaction,
   goals: readonly CrewGoal[],
-  memberWeek: MemberWeek,
+  { count, states }: MemberWeekState,
 ): Promise<CrewGoal[]> {
-  const { count, states } = await grantWeekDrops(dependencies, transaction, goals, memberWeek);
   const goalsByCrewId = new Map(goals.map((goal) => [goal.crewId, goal]));
   for (const { goal, closedWeek } of states) {
     if (closedWeek && (await reviseClosedWeek(transaction.database, closedWeek, count))) {

@@ -16,7 +16,7 @@ import {
 } from '@rackmates/core/rules/weeks';
 import type { Database } from '../../infrastructure/database/database';
 import type { Transaction } from '../../infrastructure/database/transaction';
-import type { LockedUser, MembershipChange, WorkoutChange } from '../changes';
+import type { LockedUser, MembershipChange, PreparedChange, WorkoutChange } from '../changes';
 import { buildPage } from '../pages';
 import { advanceReachedWeek } from './awayWeekRepository';
 import { createAwayWeekOperations, type AwayWeekOperations } from './awayWeeks';
@@ -28,7 +28,12 @@ import {
   upsertCrewGoals,
   type CrewGoal,
 } from './goalRepository';
-import { evaluateMemberWeek, grantWeekDrops, type MemberWeekDependencies } from './memberWeek';
+import {
+  countMemberWeek,
+  grantWeekDrops,
+  reviseClosedWeeks,
+  type MemberWeekDependencies,
+} from './memberWeek';
 import { createNudgeOperations, type NudgeDependencies, type NudgeOperations } from './nudges';
 import { closeDueWeeks, type WeekCloseDependencies } from './weekClose';
 import { convertToWeekStatus, listTimeZones, publishCrewGoals } from './weekStatus';
@@ -40,7 +45,10 @@ export interface WeeksService extends AwayWeekOperations, NudgeOperations {
   createCrewGoal: (transaction: Transaction, crewId: string, weeklyGoal: number) => Promise<void>;
   /** Replaces the goal that a locked crew was created with, at once while nobody else depends on it. */
   correctCrewGoal: (transaction: Transaction, crewId: string, weeklyGoal: number) => Promise<void>;
-  applyWorkoutChange: (transaction: Transaction, change: WorkoutChange) => Promise<void>;
+  prepareWorkoutChange: (
+    transaction: Transaction,
+    change: WorkoutChange,
+  ) => Promise<PreparedChange>;
   applyMembershipChange: (transaction: Transaction, change: MembershipChange) => Promise<void>;
   applyTimeZoneChange: (
     transaction: Transaction,
@@ -73,7 +81,8 @@ export function createWeeksService(dependencies: WeeksDependencies): WeeksServic
     const crewIds = await memberships.listCrewIds(transaction.database, userId);
     const goals = await listCrewGoals(transaction.database, crewIds, clock.now());
     for (const { weekStart } of sharedWeeks) {
-      await grantWeekDrops(dependencies, transaction, goals, { userId, weekStart });
+      const count = await countMemberWeek(transaction.database, { userId, weekStart });
+      await grantWeekDrops(dependencies, transaction, goals, count);
     }
   }
 
@@ -86,10 +95,9 @@ export function createWeeksService(dependencies: WeeksDependencies): WeeksServic
     const member = goal.members.find((candidate) => candidate.userId === userId);
     if (!member) return publishCrewGoals(transaction, [goal]);
     const weekStart = getWeekStart(clock.now(), member.timeZone);
-    const goals = await evaluateMemberWeek(dependencies, transaction, [goal], {
-      userId,
-      weekStart,
-    });
+    const count = await countMemberWeek(transaction.database, { userId, weekStart });
+    const week = await grantWeekDrops(dependencies, transaction, [goal], count);
+    const goals = await reviseClosedWeeks(dependencies, transaction, [goal], week);
     const [firstMember, ...laterMembers] = goal.members.filter((other) => other !== member);
     if (firstMember && laterMembers.length === 0) {
       await grantFirstMemberDrops(transaction, firstMember, weekStart);
@@ -132,16 +140,20 @@ export function createWeeksService(dependencies: WeeksDependencies): WeeksServic
       await creditCurrentWeek(transaction, { ...goal, weeklyGoal, goalChanges: [] }, owner.userId);
     },
 
-    async applyWorkoutChange(transaction, { user, crewIds, previous, current }) {
+    async prepareWorkoutChange(transaction, { user, crewIds, previous, current }) {
       const weekStart = current && getCountedWeekStart(current);
       const previousWeekStart = previous && getCountedWeekStart(previous);
-      if (crewIds.length === 0 || weekStart === previousWeekStart) return;
-      let goals = await listCrewGoals(transaction.database, crewIds, clock.now());
-      if (weekStart) {
-        const memberWeek = { userId: user.id, weekStart };
-        goals = await evaluateMemberWeek(dependencies, transaction, goals, memberWeek);
-      }
-      publishCrewGoals(transaction, goals);
+      if (crewIds.length === 0 || weekStart === previousWeekStart) return () => Promise.resolve();
+      const [goals, count] = await Promise.all([
+        listCrewGoals(transaction.database, crewIds, clock.now()),
+        weekStart ? countMemberWeek(transaction.database, { userId: user.id, weekStart }) : null,
+      ]);
+      const week = count && (await grantWeekDrops(dependencies, transaction, goals, count));
+      return async () =>
+        publishCrewGoals(
+          transaction,
+          week ? await reviseClosedWeeks(dependencies, transaction, goals, week) : goals,
+        );
     },
 
     async applyMembershipChange(transaction, { crewId, userId }) {

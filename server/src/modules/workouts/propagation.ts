@@ -12,10 +12,10 @@ import { buildPerformanceRows } from './rows';
 
 export interface PropagationDependencies {
   cards: Pick<CardsService, 'applyWorkoutChange' | 'refreshCards'>;
-  challenges: Pick<ChallengesService, 'applyHistoryChange' | 'applyWorkoutChange'>;
+  challenges: Pick<ChallengesService, 'prepareHistoryChange'>;
   crewProgrammes: Pick<CrewProgrammesService, 'applyHistoryChange'>;
   personalRecords: Pick<PersonalRecordsService, 'applyExerciseRename' | 'applyHistoryChange'>;
-  weeks: Pick<WeeksService, 'applyWorkoutChange'>;
+  weeks: Pick<WeeksService, 'prepareWorkoutChange'>;
 }
 
 /**
@@ -28,16 +28,16 @@ export async function propagateHistoryChange(
   change: HistoryChange,
   workoutChange?: WorkoutChange,
 ): Promise<void> {
-  const changedIds = await personalRecords.applyHistoryChange(transaction, change);
+  const [changedIds, updateWeeks, updateChallenges] = await Promise.all([
+    personalRecords.applyHistoryChange(transaction, change),
+    workoutChange && weeks.prepareWorkoutChange(transaction, workoutChange),
+    challenges.prepareHistoryChange(transaction, change),
+  ]);
   const otherIds = changedIds.filter((workoutId) => workoutId !== workoutChange?.workoutId);
   await cards.refreshCards(transaction, change.user.id, otherIds);
-  if (workoutChange) {
-    await cards.applyWorkoutChange(transaction, workoutChange);
-    await weeks.applyWorkoutChange(transaction, workoutChange);
-    await challenges.applyWorkoutChange(transaction, workoutChange);
-  } else {
-    await challenges.applyHistoryChange(transaction, change);
-  }
+  if (workoutChange) await cards.applyWorkoutChange(transaction, workoutChange);
+  await updateWeeks?.();
+  await updateChallenges();
   await crewProgrammes.applyHistoryChange(transaction, change);
 }
 
