@@ -62,13 +62,17 @@ export function mergeByFieldTimes<Value extends Version>(
   const isBaseLater = (field: string): boolean =>
     (readTime(baseTimes, field) - readTime(incomingTimes, field) ||
       baseUpdatedAt - incoming.updatedAt) > 0;
-  const baseFields = Object.entries(base).filter(([field]) => isBaseLater(field));
+  const entryNames = Object.keys({ ...baseTimes, ...incomingTimes });
+  const hasLaterField = isBaseLater('others') || entryNames.some(isBaseLater);
+  const baseFields = hasLaterField
+    ? Object.entries(base).filter(([field]) => isBaseLater(field))
+    : [];
   const { fieldTimes: _, ...fields } = { ...base, ...incoming, ...Object.fromEntries(baseFields) };
 
   const getMergedTime = (field: string): number =>
     Math.max(readTime(baseTimes, field), readTime(incomingTimes, field));
   const others = getMergedTime('others');
-  const entries = Object.keys({ ...baseTimes, ...incomingTimes })
+  const entries = entryNames
     .map((field) => [field, getMergedTime(field)] as const)
     .filter(([, time]) => time !== others);
   return {

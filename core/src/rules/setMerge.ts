@@ -1,5 +1,5 @@
 import type { SetEntry, WorkoutBlock } from '../models/workouts';
-import { isEqualJson } from './structure';
+import { concatLists, isEqualJson } from './structure';
 import {
   deriveId,
   getDisplacedSetId,
@@ -137,7 +137,7 @@ function combineEqualTicks(ticks: readonly Tick[], { deletedIds }: MergeState): 
     const otherTicks = rowTicks.filter(({ tickId }) => tickId !== combined?.tickId);
     ticksByRow.set(rowKey, [...otherTicks, combined ?? tick]);
   }
-  return [...ticksByRow.values()].flat();
+  return concatLists([...ticksByRow.values()]);
 }
 
 /** Returns `block`, or a copy of it when another device deleted it or replaced its exercise. */

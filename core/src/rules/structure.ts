@@ -24,3 +24,10 @@ export function reuseIfEqual<Value>(base: Value | undefined, candidate: Value): 
 export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
   return new Map(items.map((item) => [item.id, item]));
 }
+
+/** `flat` and `flatMap` are several times as slow, which matters on the path of a tick. */
+export function concatLists<Item>(lists: readonly (readonly Item[])[]): Item[] {
+  const items: Item[] = [];
+  for (const list of lists) for (const item of list) items.push(item);
+  return items;
+}

@@ -17,15 +17,15 @@ const HASH_MULTIPLIERS = [0x9e3779b1, 0x85ebca77, 0xc2b2ae3d, 0x27d4eb2f];
 /** A version 8 UUID that every device computes alike. It has to be unique within one workout only. */
 export function deriveId(...parts: (string | number | null)[]): string {
   const text = parts.join();
-  const digits = HASH_MULTIPLIERS.map((multiplier) => {
+  const [first, second, third, fourth] = HASH_MULTIPLIERS.map((multiplier) => {
     let hash = multiplier;
     for (let index = 0; index < text.length; index += 1) {
       hash = Math.imul(hash ^ text.charCodeAt(index), multiplier);
       hash ^= hash >>> 15;
     }
     return (hash >>> 0).toString(16).padStart(8, '0');
-  }).join('');
-  return digits.replace(/(.{8})(.{4}).(.{3}).(.{3})/, '$1-$2-8$3-8$4-');
+  }) as [string, string, string, string];
+  return `${first}-${second.slice(0, 4)}-8${second.slice(5)}-8${third.slice(1, 4)}-${third.slice(4)}${fourth}`;
 }
 
 export const isDerivedId = (id: string): boolean => id[14] === '8';

@@ -10,6 +10,7 @@ import type { Workout } from '../models/workouts';
 import { findExceededLimit } from './editing/workouts';
 import { listItems } from './programmes';
 import { assertClientTimestamp } from './timestamps';
+import { listSets } from './workoutStats';
 
 function assertUniqueIds(subject: string, entries: readonly { id: string }[]): void {
   const seenIds = new Set<string>();
@@ -32,7 +33,7 @@ function assertCount(subject: string, count: number, maxCount: number): void {
 
 /** Checks the rules that span a whole workout. `limitFactor` multiplies each limit. */
 export function assertWorkoutLimits({ blocks, deletedIds }: Workout, limitFactor = 1): void {
-  const sets = blocks.flatMap((block) => block.sets);
+  const sets = listSets({ blocks });
   assertCount('blocks', blocks.length, limitFactor * MAX_BLOCKS_PER_WORKOUT);
   assertCount('sets', sets.length, limitFactor * MAX_SETS_PER_WORKOUT);
   assertCount('deletedIds', deletedIds.length, limitFactor * MAX_TOMBSTONES_PER_WORKOUT);

@@ -3,6 +3,7 @@ import { getFieldTimes, mergeByFieldTimes } from './fieldTimes';
 import { mergeSets } from './setMerge';
 import { indexById, reuseIfEqual } from './structure';
 import { getTickId, listPlacedSets, listTicks } from './ticks';
+import { listSets } from './workoutStats';
 
 type Entry = SetEntry | WorkoutBlock;
 
@@ -13,6 +14,7 @@ export const compareEntries = (left: Entry, right: Entry): number =>
 
 /** A copy that deletes a set or block, and still shows its ticks, has seen them. */
 function listTombstones(copy: Workout): string[] {
+  if (copy.deletedIds.length === 0) return [];
   const deletedIds = new Set(copy.deletedIds);
   const deletedTicks = listTicks(copy).filter(
     ({ block, set }) => deletedIds.has(set.id) || deletedIds.has(block.id),
@@ -23,7 +25,7 @@ function listTombstones(copy: Workout): string[] {
 /** Returns a value equal to `blocks` in which each unchanged block and set is the one in `baseBlocks`. */
 export function shareBlocks(baseBlocks: WorkoutBlock[], blocks: WorkoutBlock[]): WorkoutBlock[] {
   const baseBlocksById = indexById(baseBlocks);
-  const baseSetsById = indexById(baseBlocks.flatMap(({ sets }) => sets));
+  const baseSetsById = indexById(listSets({ blocks: baseBlocks }));
   const sharedBlocks = blocks.map((block) => {
     const baseBlock = baseBlocksById.get(block.id);
     const sets = block.sets.map((set) => reuseIfEqual(baseSetsById.get(set.id), set));
@@ -47,13 +49,15 @@ function mergeOwnFields(base: Workout, incoming: Workout): Workout {
  * only with the tombstone of its tick. Whatever is unchanged keeps its identity in `base`.
  */
 export function mergeWorkouts(base: Workout, incoming: Workout): Workout {
-  const copies = [base, incoming];
-  const deletedIds = new Set(copies.flatMap(listTombstones));
+  const deletedIds = new Set([...listTombstones(base), ...listTombstones(incoming)]);
+  const versions = {
+    blocks: base === incoming ? base.blocks : [...base.blocks, ...incoming.blocks],
+  };
   const blocksById = new Map<string, WorkoutBlock>();
-  for (const block of copies.flatMap(({ blocks }) => blocks)) {
+  for (const block of versions.blocks) {
     blocksById.set(block.id, mergeByFieldTimes(blocksById.get(block.id) ?? block, block));
   }
-  const placedSets = mergeSets(copies.flatMap(listPlacedSets), { blocksById, deletedIds });
+  const placedSets = mergeSets(listPlacedSets(versions), { blocksById, deletedIds });
   const blocks = [...blocksById.values()]
     .filter(({ id }) => !deletedIds.has(id))
     .map((block) => {

@@ -1,4 +1,5 @@
 import type { SetEntry, SetType, WorkoutBlock } from '../models/workouts';
+import { concatLists } from './structure';
 import { groupBySuperset } from './supersets';
 import type { WorkoutBlocks } from './workoutStats';
 
@@ -90,7 +91,7 @@ function listGroupRounds(group: readonly WorkoutBlock[]): SetLocation[][] {
 
 /** Returns every set in the order of performance. The sets of one round have no rest between them. */
 export function listRounds(workout: WorkoutBlocks): SetLocation[][] {
-  return groupBySuperset(workout.blocks).flatMap(listGroupRounds);
+  return concatLists(groupBySuperset(workout.blocks).map(listGroupRounds));
 }
 
 /** Whether every set in the round of `setId` is done, which is when rest begins. */
@@ -107,7 +108,7 @@ export function findLatestDoneIndex(sets: readonly SetEntry[]): number {
 
 /** Returns the set to do next: the first after the latest tick, else the first that was skipped. */
 export function findCurrentSet(workout: WorkoutBlocks): (SetLocation & SetPosition) | null {
-  const sequence = listRounds(workout).flat();
+  const sequence = concatLists(listRounds(workout));
   const latestIndex = findLatestDoneIndex(sequence.map(({ set }) => set));
   const location =
     sequence.find(({ set }, index) => index > latestIndex && !set.done) ??

@@ -1,6 +1,7 @@
 import type { ExerciseLookup, TrackingType } from '../models/exercises';
 import type { SetEntry, SetValues, Workout } from '../models/workouts';
 import { SECOND_MS } from './calendar';
+import { concatLists } from './structure';
 import { getSetMeasure, getSignedWeightKg, TRACKING_DEFINITIONS, type SetField } from './tracking';
 
 export const MIN_COUNTED_DURATION_SEC = 600;
@@ -10,20 +11,29 @@ export const WEIGHT_TOLERANCE_KG = 0.005;
 
 export type WorkoutBlocks = Pick<Workout, 'blocks'>;
 
+export function listSets({ blocks }: WorkoutBlocks): SetEntry[] {
+  return concatLists(blocks.map(({ sets }) => sets));
+}
+
 /** Merges the blocks of each exercise, in order of first appearance. Omits exercises with no done set. */
 export function groupDoneSetsByExercise({ blocks }: WorkoutBlocks): Map<string, SetEntry[]> {
   const setsByExerciseId = new Map<string, SetEntry[]>();
   for (const { exerciseId, sets } of blocks) {
     const doneSets = sets.filter((set) => set.done);
     if (doneSets.length === 0) continue;
-    setsByExerciseId.set(exerciseId, [...(setsByExerciseId.get(exerciseId) ?? []), ...doneSets]);
+    setsByExerciseId.set(
+      exerciseId,
+      setsByExerciseId.get(exerciseId)?.concat(doneSets) ?? doneSets,
+    );
   }
   return setsByExerciseId;
 }
 
 /** Returns the distinct exercise ids of `workouts`, in order of first appearance. */
 export function listExerciseIds(workouts: readonly WorkoutBlocks[]): string[] {
-  return [...new Set(workouts.flatMap(({ blocks }) => blocks.map(({ exerciseId }) => exerciseId)))];
+  const exerciseIds = new Set<string>();
+  for (const { blocks } of workouts) for (const block of blocks) exerciseIds.add(block.exerciseId);
+  return [...exerciseIds];
 }
 
 export function countDoneSets({ blocks }: WorkoutBlocks): number {

@@ -194,7 +194,7 @@ test('extractWorkoutDelta has the effect of the whole copy and holds only change
   });
 });
 
-test('a delta has the same effect on the blocks of selectDeltaScope as on the whole workout', () => {
+test('a delta has the same effect on the sets of selectDeltaScope as on the whole workout', () => {
   let narrowedCount = 0;
   checkHistories(({ versions }) => {
     for (const [index, base] of versions.entries()) {
@@ -205,7 +205,7 @@ test('a delta has the same effect on the blocks of selectDeltaScope as on the wh
       for (const blocks of [changes.blocks, outdatedBlocks, movedBlocks]) {
         const delta = cloneWorkout({ ...changes, blocks });
         const scope = selectDeltaScope(base, delta);
-        if (scope.blocks.length === base.blocks.length) continue;
+        if (scope === base) continue;
         narrowedCount += 1;
         const merged = replaceDeltaScope(base, scope, mergeWorkouts(scope, delta));
         expect(merged).toEqual(mergeWorkouts(base, delta));
