@@ -23,11 +23,21 @@ export async function buildApp(infrastructure: Infrastructure): Promise<App> {
   const { clock, config, logger, pool, realtime } = infrastructure;
   const services = createServices(infrastructure);
   const authenticateToken = addEpochCheck(services.auth.authenticateToken, infrastructure);
+  const authenticateBySocket = addEpochCheck(
+    async (token) => realtime.findSocketSession(token) ?? services.auth.authenticateToken(token),
+    infrastructure,
+  );
   const consumeRequestQuota = createMinuteQuota(config.maxRequestsPerMinute, 'requests');
   const admission = createAdmission(config.admissionTimeoutMs);
 
   const http = await createHttpServer(config, logger);
-  const router = createRouter(http, authenticateToken, consumeRequestQuota, admission);
+  const router = createRouter(
+    http,
+    authenticateToken,
+    consumeRequestQuota,
+    admission,
+    authenticateBySocket,
+  );
   addDefaultHeaders(http, clock);
   if (config.minAppVersion) requireAppVersion(http, realtime.io, config.minAppVersion);
   registerHealthRoutes(http, infrastructure);

@@ -27,6 +27,8 @@ export interface RouteDefinition {
   isPublic?: true;
   /** By default `read` for GET and `write` otherwise. Public routes are limited per IP address. */
   workload?: Workload;
+  /** A socket that is connected with the request's token stands in for the session lookup. */
+  acceptsSocketSession?: true;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

@@ -115,6 +115,7 @@ export const trainingRoutes = {
     method: 'PUT',
     path: '/v1/workouts/:workoutId/delta',
     summary: 'Merge the blocks and sets of an active workout that changed since `revision`',
+    acceptsSocketSession: true,
     params: workoutParamsSchema,
     body: workoutBodySchema,
     /** `null` when the delta does not apply, so that the client has to send the whole workout. */

@@ -38,15 +38,20 @@ export function createRouter(
   authenticateToken: AuthenticateToken,
   consumeRequestQuota: ConsumeQuota,
   { acquirePermit, runWithPermit }: Admission,
+  authenticateBySocket = authenticateToken,
 ): Router {
   const routes: RouteDefinition[] = [];
   app.decorateRequest('session', null);
 
-  function createUserOptions({ method, workload }: RouteDefinition): RouteShorthandOptions {
+  function createUserOptions(route: RouteDefinition): RouteShorthandOptions {
+    const { method, workload } = route;
+    const authenticateRequest = route.acceptsSocketSession
+      ? authenticateBySocket
+      : authenticateToken;
     const { admitRequest, ...hooks } = createAdmissionHooks(async (request) => {
       const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
       const session = await runWithPermit('authentication', token, () =>
-        authenticateToken(token, request.headers[DATABASE_EPOCH_HEADER]),
+        authenticateRequest(token, request.headers[DATABASE_EPOCH_HEADER]),
       );
       await consumeRequestQuota(session.userId);
       request.setDecorator('session', session);

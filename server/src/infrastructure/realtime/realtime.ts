@@ -45,6 +45,8 @@ export interface Realtime {
   /** Every client event added so far. */
   clientEvents: readonly ClientEventDefinition[];
   disconnectSessions: (sessionIds: readonly string[]) => void;
+  /** Returns the session of a socket on this node, which a revocation would have disconnected. */
+  findSocketSession: (token: string) => AuthenticatedSession | undefined;
   attachServer: (
     httpServer: HttpServer,
     authenticateToken: AuthenticateToken,
@@ -88,7 +90,16 @@ export function createRealtime(logger: Logger): Realtime {
     },
   );
   const clientEvents: ClientEventDefinition[] = [];
+  const socketsByToken = new Map<string, SessionSocket>();
   const handlersByName = new Map<unknown, EventHandler>();
+
+  function indexSocket(socket: SessionSocket): void {
+    const token = getToken(socket);
+    socketsByToken.set(token, socket);
+    socket.on('disconnect', () => {
+      if (socketsByToken.get(token) === socket) socketsByToken.delete(token);
+    });
+  }
 
   async function dispatchEvent(
     getSession: () => Promise<Session>,
@@ -123,6 +134,11 @@ export function createRealtime(logger: Logger): Realtime {
 
     disconnectSessions(sessionIds) {
       if (sessionIds.length > 0) io.in(sessionIds.map(getSessionRoom)).disconnectSockets(true);
+    },
+
+    findSocketSession(token) {
+      const session = socketsByToken.get(token)?.data;
+      return session?.isStale() ? undefined : session;
     },
 
     addClientEvent(event, handleEvent) {
@@ -175,6 +191,7 @@ export function createRealtime(logger: Logger): Realtime {
       });
       io.on('connection', (socket) => {
         batchSocketWrites(socket);
+        indexSocket(socket);
         void socket.join([getUserRoom(socket.data.userId), getSessionRoom(socket.data.sessionId)]);
         // A revocation between the first check and the join above found no socket to disconnect.
         authenticateSocket(socket).catch(() => socket.conn.close());
