@@ -1,7 +1,9 @@
 import { sql } from 'kysely';
-import { afterAll, beforeEach, expect, test, vi } from 'vitest';
+import { afterAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { createTestDatabase } from '../../../../test/support/templateDatabase';
 import { createDatabase, createPool, type Database } from '../database/database';
+import { matchAnyValue } from '../database/expressions';
+import { precompileQuery } from '../database/precompiledQuery';
 import { createTransactionRunner } from '../database/transaction';
 import { createLogger } from '../logger';
 
@@ -31,6 +33,39 @@ test('statements that start together run in that order', async () => {
     return Promise.all([listItemIds(database), insertItem(database, 2), listItemIds(database)]);
   });
   expect([firstIds, secondIds, await listItemIds(pool)]).toEqual([[1], [1, 2], [1, 2]]);
+});
+
+describe('a precompiled query', () => {
+  const listMatches = precompileQuery((database, ids: string[], minId: number) =>
+    database
+      .selectFrom('items')
+      .select('id')
+      .where('id', '=', matchAnyValue(ids))
+      .where('id', '>=', minId)
+      .orderBy('id'),
+  );
+
+  test('binds the arguments of each call, with lists of any length', async () => {
+    for (const id of [1, 2, 3]) await insertItem(pool, id);
+    const listIds = async (ids: string[], minId: number) =>
+      (await listMatches(pool, ids, minId)).map(({ id }) => id);
+    expect(await listIds(['1'], 0)).toEqual([1]);
+    expect(await listIds(['2', '2'], 0)).toEqual([2]);
+    expect(await listIds(['1', '3'], 0)).toEqual([1, 3]);
+    expect(await listIds(['1', '2', '3'], 2)).toEqual([2, 3]);
+    expect(await listIds([], 0)).toEqual([]);
+  });
+
+  test('keeps its position among statements that start together', async () => {
+    const [, rows] = await runTransaction(({ database }) =>
+      Promise.all([
+        insertItem(database, 1),
+        listMatches(database, ['1', '2'], 0),
+        insertItem(database, 2),
+      ]),
+    );
+    expect(rows).toEqual([{ id: 1 }]);
+  });
 });
 
 test.each([true, false])(

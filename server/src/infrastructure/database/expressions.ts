@@ -5,11 +5,14 @@ export const publicUserFields = sql`
   'id', users.id, 'displayName', display_name, 'equipped', equipped, 'badgeTier', badge_tier,
   'pictureId', users.picture_id`;
 
+export function hasSingleValue(values: readonly unknown[]): boolean {
+  return values.length > 0 && values.every((value) => value === values[0]);
+}
+
 /** The operand of `= ANY`. Unlike `IN`, it takes one parameter and accepts an empty list. */
 export function matchAnyValue(values: readonly string[]): RawBuilder<string> {
   // A cached plan assumes 10 elements, so PostgreSQL would plan each list of one value again.
-  const isSingleValue = values.length > 0 && values.every((value) => value === values[0]);
-  return isSingleValue ? sql`${values[0]}` : sql`ANY(${values})`;
+  return hasSingleValue(values) ? sql`${values[0]}` : sql`ANY(${values})`;
 }
 
 /** For a few values. PostgreSQL reuses a plan with `unnest` only if it knows the array's length. */

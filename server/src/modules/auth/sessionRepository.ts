@@ -1,6 +1,7 @@
 import type { SignedInDevice } from '@rackmates/core/models/auth';
 import type { Insertable, Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
+import { precompileQuery } from '../../infrastructure/database/precompiledQuery';
 import type { Sessions } from '../../infrastructure/database/schema';
 
 const MAX_LISTED_DEVICES = 100;
@@ -14,15 +15,18 @@ export async function insertSession(
   await database.insertInto('sessions').values(values).execute();
 }
 
-export function findSession(
+const listSessionRows = precompileQuery((database, tokenHash: string) =>
+  database
+    .selectFrom('sessions')
+    .select(['id', 'userId', 'lastUsedAt'])
+    .where('tokenHash', '=', tokenHash),
+);
+
+export async function findSession(
   database: Database,
   tokenHash: string,
 ): Promise<Pick<Selectable<Sessions>, 'id' | 'userId' | 'lastUsedAt'> | undefined> {
-  return database
-    .selectFrom('sessions')
-    .select(['id', 'userId', 'lastUsedAt'])
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+  return (await listSessionRows(database, tokenHash))[0];
 }
 
 export async function recordSessionUse(

@@ -5,6 +5,7 @@ import type { CardWorkout } from '@rackmates/core/rules/cardStats';
 import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import { matchAnyValue } from '../../infrastructure/database/expressions';
+import { precompileQuery } from '../../infrastructure/database/precompiledQuery';
 import type { Cards, CardStatus } from '../../infrastructure/database/schema';
 import { buildChangeCondition, buildChangePage, MAX_CHANGES_PER_PAGE } from '../changeFeeds';
 
@@ -67,17 +68,20 @@ export function listDraftsCreatedBefore(
     .execute();
 }
 
+const insertDraftRow = precompileQuery((database, id: string, userId: string, createdAt: Date) =>
+  database
+    .insertInto('cards')
+    .values({ id, userId, createdAt })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returningAll(),
+);
+
 /** Returns `undefined` when the workout already has a card. */
 export async function insertDraft(
   database: Database,
   values: { id: string; userId: string; createdAt: Date },
 ): Promise<StoredCard | undefined> {
-  const row = await database
-    .insertInto('cards')
-    .values(values)
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .returningAll()
-    .executeTakeFirst();
+  const [row] = await insertDraftRow(database, values.id, values.userId, values.createdAt);
   return row && mapCardRow(row);
 }
 

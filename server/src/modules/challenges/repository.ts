@@ -5,9 +5,10 @@ import {
   getNextTransitionTime,
   REVISION_PERIOD_MS,
 } from '@rackmates/core/rules/challengeLifecycle';
-import { sql } from 'kysely';
+import { sql, type InferResult } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import { matchAnyValue } from '../../infrastructure/database/expressions';
+import { precompileQuery } from '../../infrastructure/database/precompiledQuery';
 import { createNotFoundError } from '../errors';
 
 /** Time zones lengthen a window by less than two days. */
@@ -48,17 +49,21 @@ function selectCrewChallenges(database: Database, crewIds: readonly string[]) {
     .orderBy('createdAt');
 }
 
-async function loadChallenges(
-  query: ReturnType<typeof selectChallenges>,
-): Promise<StoredChallenge[]> {
-  return (await query.execute()).map((row) => ({
+type ChallengeQuery = ReturnType<typeof selectChallenges>;
+
+function mapChallengeRow(row: InferResult<ChallengeQuery>[number]): StoredChallenge {
+  return {
     ...row,
     createdAt: row.createdAt.getTime(),
     acceptedAt: row.acceptedAt?.getTime() ?? null,
     startsAt: row.startsAt.getTime(),
     endsAt: row.endsAt.getTime(),
     closedAt: row.closedAt?.getTime() ?? null,
-  }));
+  };
+}
+
+async function loadChallenges(query: ChallengeQuery): Promise<StoredChallenge[]> {
+  return (await query.execute()).map(mapChallengeRow);
 }
 
 export function listChallenges(
@@ -114,6 +119,20 @@ export function listInvitations(
   );
 }
 
+const listCurrentRows = precompileQuery(
+  (database, crewIds: readonly string[], now: Date, revisableSince: Date, reachedSince: Date) =>
+    selectCrewChallenges(database, crewIds).where((builder) =>
+      builder.or([
+        builder('closedAt', 'is', null),
+        builder('closeReason', '=', 'window_ended').and('closedAt', '>', revisableSince),
+        // The bound on closedAt lets the index skip the crew's older results.
+        builder('closeReason', '=', 'goal_reached')
+          .and('closedAt', '>', reachedSince)
+          .and('endsAt', '>', now),
+      ]),
+    ),
+);
+
 /** Returns the open challenges, and those whose result is not final. */
 export async function listCurrentChallenges(
   database: Database,
@@ -121,22 +140,14 @@ export async function listCurrentChallenges(
   now: number,
 ): Promise<StoredChallenge[]> {
   if (crewIds.length === 0) return [];
-  return loadChallenges(
-    selectCrewChallenges(database, crewIds).where((builder) =>
-      builder.or([
-        builder('closedAt', 'is', null),
-        builder('closeReason', '=', 'window_ended').and(
-          'closedAt',
-          '>',
-          new Date(now - REVISION_PERIOD_MS),
-        ),
-        // The bound on closedAt lets the index skip the crew's older results.
-        builder('closeReason', '=', 'goal_reached')
-          .and('closedAt', '>', new Date(now - MAX_WINDOW_MS))
-          .and('endsAt', '>', new Date(now)),
-      ]),
-    ),
+  const rows = await listCurrentRows(
+    database,
+    crewIds,
+    new Date(now),
+    new Date(now - REVISION_PERIOD_MS),
+    new Date(now - MAX_WINDOW_MS),
   );
+  return rows.map(mapChallengeRow);
 }
 
 /** Newest first. Each crew contributes at most `limit` index entries, however long its history is. */

@@ -2,6 +2,7 @@ import type { Drop } from '@rackmates/core/models/drops';
 import type { DropGrants } from '@rackmates/core/rules/drops';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
+import { precompileQuery } from '../../infrastructure/database/precompiledQuery';
 
 /** Older ready drops are listed as newer ones are opened. */
 const MAX_LISTED_READY_DROPS = 99;
@@ -39,13 +40,9 @@ export function findDrop(
   return selectDrops(database, userId).where('id', '=', dropId).executeTakeFirst();
 }
 
-export function listWeekDrops(
-  database: Database,
-  userId: string,
-  weekStart: string,
-): Promise<Drop[]> {
-  return selectDrops(database, userId).where('weekStart', '=', weekStart).execute();
-}
+export const listWeekDrops = precompileQuery((database, userId: string, weekStart: string) =>
+  selectDrops(database, userId).where('weekStart', '=', weekStart),
+);
 
 /** Returns the ready drops of any week and the opened drops from `fromWeekStart` on. */
 export function listCurrentDrops(

@@ -2,6 +2,7 @@ import type { CrewMember } from '@rackmates/core/models/crews';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import { matchAnyValue } from '../../infrastructure/database/expressions';
+import { precompileQuery } from '../../infrastructure/database/precompiledQuery';
 import type { HistoryScope } from '../changes';
 
 function selectCrewMates(database: Database, userId: string) {
@@ -41,25 +42,28 @@ export async function listCrewIds(database: Database, userId: string): Promise<s
   return rows.map((row) => row.crewId);
 }
 
-/** One statement, so that Finish costs a user outside any crew programme nothing more. */
-export async function getHistoryScope(
-  database: Database,
-  userId: string,
-  since: number,
-): Promise<HistoryScope> {
+const listScopeRows = precompileQuery((database, userId: string, since: Date) => {
   // A workout on a programme's last date can start up to 26 hours after it has ended elsewhere.
   const programmeIds = sql<string[]>`ARRAY(
     SELECT programme.id::text FROM crew_programme_participants AS participant
     JOIN crew_programmes AS programme ON programme.id = participant.programme_id
     WHERE participant.user_id = memberships.user_id AND participant.is_active
       AND programme.crew_id = memberships.crew_id
-      AND coalesce(programme.ended_at + interval '26 hours' > ${new Date(since)}, true))`;
-  const rows = await database
+      AND coalesce(programme.ended_at + interval '26 hours' > ${since}, true))`;
+  return database
     .selectFrom('memberships')
     .select(['crewId', programmeIds.as('programmeIds')])
     .where('userId', '=', userId)
-    .orderBy('crewId')
-    .execute();
+    .orderBy('crewId');
+});
+
+/** One statement, so that Finish costs a user outside any crew programme nothing more. */
+export async function getHistoryScope(
+  database: Database,
+  userId: string,
+  since: number,
+): Promise<HistoryScope> {
+  const rows = await listScopeRows(database, userId, new Date(since));
   return {
     crewIds: rows.map((row) => row.crewId),
     crewProgrammeIds: rows.flatMap((row) => row.programmeIds),

@@ -15,6 +15,7 @@ import {
   messageByteCount,
   publicUserFields,
 } from '../../infrastructure/database/expressions';
+import { precompileQuery } from '../../infrastructure/database/precompiledQuery';
 import type { DB } from '../../infrastructure/database/schema';
 import { conversationFields, quoteByteCount } from './conversationFields';
 
@@ -231,16 +232,12 @@ export interface StoredPost {
   isRestorable: boolean;
 }
 
-export function listPostKeys(
-  database: Database,
-  refIds: readonly string[],
-): Promise<Pick<Message, keyof PostKey>[]> {
-  return database
+export const listPostKeys = precompileQuery((database, refIds: readonly string[]) =>
+  database
     .selectFrom('messages')
     .select(['kind', 'refId', 'refKey'])
-    .where('refId', '=', matchAnyValue(refIds))
-    .execute();
-}
+    .where('refId', '=', matchAnyValue(refIds)),
+);
 
 function buildKeyCondition(keys: readonly PostKey[]): RawBuilder<boolean> {
   const [key, ...otherKeys] = keys;

@@ -3,6 +3,7 @@ import type { ThreadSettings, ThreadSettingsChanges } from '@rackmates/core/mode
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import { matchAnyValue } from '../../infrastructure/database/expressions';
+import { precompileQuery } from '../../infrastructure/database/precompiledQuery';
 
 export interface LockedThread {
   id: string;
@@ -11,18 +12,15 @@ export interface LockedThread {
 }
 
 /** Locks in id order. Threads are the last locks of a transaction, after the user and the crews. */
-export function lockThreads(
-  database: Database,
-  threadIds: readonly string[],
-): Promise<LockedThread[]> {
-  return database
-    .selectFrom('threads')
-    .select(['id', 'memberIds', 'lastSequence'])
-    .where('id', '=', matchAnyValue(threadIds))
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-}
+export const lockThreads = precompileQuery<[threadIds: readonly string[]], LockedThread>(
+  (database, threadIds) =>
+    database
+      .selectFrom('threads')
+      .select(['id', 'memberIds', 'lastSequence'])
+      .where('id', '=', matchAnyValue(threadIds))
+      .orderBy('id')
+      .forNoKeyUpdate(),
+);
 
 function findMemberThread(
   database: Database,

@@ -3,19 +3,20 @@ import type { Rank } from '@rackmates/core/models/records';
 import type { LiftRecord, RankStep } from '@rackmates/core/rules/rankProgression';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
+import { precompileQuery } from '../../infrastructure/database/precompiledQuery';
 import { standingUntil } from './recordRepository';
 
 const rankedExerciseIds = sql.join(MAIN_LIFT_EXERCISE_IDS.map((id) => sql.lit(id)));
 
 /** Returns the ranks in the order of `MAIN_LIFTS`, which the `main_lift` enum repeats. */
-export function listRanks(database: Database, userId: string): Promise<Rank[]> {
-  return database
-    .selectFrom('ranks')
-    .select(['lift', 'tier', 'e1rmKg'])
-    .where('userId', '=', userId)
-    .orderBy('lift')
-    .execute();
-}
+export const listRanks: (database: Database, userId: string) => Promise<Rank[]> = precompileQuery(
+  (database, userId) =>
+    database
+      .selectFrom('ranks')
+      .select(['lift', 'tier', 'e1rmKg'])
+      .where('userId', '=', userId)
+      .orderBy('lift'),
+);
 
 export async function replaceRanks(
   database: Database,

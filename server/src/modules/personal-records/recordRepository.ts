@@ -5,6 +5,7 @@ import { RECORD_TYPES } from '@rackmates/core/rules/recordValues';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import { matchAnyValue } from '../../infrastructure/database/expressions';
+import { precompileQuery } from '../../infrastructure/database/precompiledQuery';
 import type { PersonalRecords } from '../../infrastructure/database/schema';
 import { PERFORMANCE_COLUMN_BY_RECORD_TYPE } from '../performanceColumns';
 
@@ -34,20 +35,28 @@ interface RecordFilter {
   exerciseIds?: readonly string[];
 }
 
+const selectRecords = (database: Database, userId: string, since: Date | 'infinity') =>
+  database
+    .selectFrom('personalRecords')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where(standingUntil, '>=', since);
+
+const listExerciseRecordRows = precompileQuery(
+  (database, userId: string, since: Date | 'infinity', exerciseIds: readonly string[]) =>
+    selectRecords(database, userId, since).where('exerciseId', '=', matchAnyValue(exerciseIds)),
+);
+
 /** Returns the user's standing records. */
 export async function listRecords(
   database: Database,
   userId: string,
   { since, exerciseIds }: RecordFilter = {},
 ): Promise<PersonalRecord[]> {
-  const query = database
-    .selectFrom('personalRecords')
-    .selectAll()
-    .where('userId', '=', userId)
-    .where(standingUntil, '>=', since === undefined ? 'infinity' : new Date(since));
-  const rows = await (
-    exerciseIds ? query.where('exerciseId', '=', matchAnyValue(exerciseIds)) : query
-  ).execute();
+  const sinceDate = since === undefined ? 'infinity' : new Date(since);
+  const rows = await (exerciseIds
+    ? listExerciseRecordRows(database, userId, sinceDate, exerciseIds)
+    : selectRecords(database, userId, sinceDate).execute());
   return rows.map(mapRecordRow);
 }
 
@@ -110,27 +119,32 @@ function selectEarlierBest(column: string): RawBuilder<number> {
   ), '-infinity')`;
 }
 
+const listCandidateRows = precompileQuery(
+  (database, userId: string, since: Date, exerciseIds: readonly string[]) => {
+    const isCandidate = sql<boolean>`${sql.ref('bestE1rmKg')} > ${selectEarlierBest('bestE1rmKg')}
+    OR best_reps > ${selectEarlierBest('bestReps')}
+    OR best_weight_kg + ${CANDIDATE_WEIGHT_MARGIN_KG} > ${selectEarlierBest('bestWeightKg')}`;
+    const performances = database
+      .selectFrom('exercisePerformances')
+      .select(['exerciseId', 'workoutId', 'startedAt', 'bestE1rmKg', 'bestWeightKg', 'bestReps'])
+      .select(['bestWeightReps as reps', isCandidate.as('isCandidate')])
+      .where('userId', '=', userId)
+      .where('exerciseId', '=', matchAnyValue(exerciseIds))
+      .where('startedAt', '>=', since);
+    return database
+      .selectFrom(performances.as('performance'))
+      .selectAll()
+      .where('isCandidate', '=', true);
+  },
+);
+
 /** Returns the best values of the exercises in each workout since `since` that can hold a record. */
 export async function listCandidateValues(
   database: Database,
   userId: string,
   { since, exerciseIds }: Required<RecordFilter>,
 ): Promise<CandidateValue[]> {
-  const isCandidate = sql<boolean>`${sql.ref('bestE1rmKg')} > ${selectEarlierBest('bestE1rmKg')}
-    OR best_reps > ${selectEarlierBest('bestReps')}
-    OR best_weight_kg + ${CANDIDATE_WEIGHT_MARGIN_KG} > ${selectEarlierBest('bestWeightKg')}`;
-  const performances = database
-    .selectFrom('exercisePerformances')
-    .select(['exerciseId', 'workoutId', 'startedAt', 'bestE1rmKg', 'bestWeightKg', 'bestReps'])
-    .select(['bestWeightReps as reps', isCandidate.as('isCandidate')])
-    .where('userId', '=', userId)
-    .where('exerciseId', '=', matchAnyValue(exerciseIds))
-    .where('startedAt', '>=', new Date(since));
-  const rows = await database
-    .selectFrom(performances.as('performance'))
-    .selectAll()
-    .where('isCandidate', '=', true)
-    .execute();
+  const rows = await listCandidateRows(database, userId, new Date(since), exerciseIds);
   return rows.flatMap(({ exerciseId, workoutId, startedAt, reps, ...values }) =>
     RECORD_TYPES.flatMap((type) => {
       const value = values[PERFORMANCE_COLUMN_BY_RECORD_TYPE[type]];
@@ -215,19 +229,15 @@ export async function getHistorySummary(
 }
 
 /** Adds `workoutCountDelta` to the count and increments the revision. */
-export async function updateHistorySummary(
-  database: Database,
-  userId: string,
-  workoutCountDelta: number,
-): Promise<void> {
-  await database
-    .insertInto('historySummaries')
-    .values({ userId, workoutCount: workoutCountDelta })
-    .onConflict((conflict) =>
-      conflict.column('userId').doUpdateSet((builder) => ({
-        workoutCount: builder('historySummaries.workoutCount', '+', workoutCountDelta),
-        revision: builder('historySummaries.revision', '+', 1),
-      })),
-    )
-    .execute();
-}
+export const updateHistorySummary = precompileQuery(
+  (database, userId: string, workoutCountDelta: number) =>
+    database
+      .insertInto('historySummaries')
+      .values({ userId, workoutCount: workoutCountDelta })
+      .onConflict((conflict) =>
+        conflict.column('userId').doUpdateSet((builder) => ({
+          workoutCount: builder('historySummaries.workoutCount', '+', workoutCountDelta),
+          revision: builder('historySummaries.revision', '+', 1),
+        })),
+      ),
+);

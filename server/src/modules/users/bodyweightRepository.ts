@@ -8,6 +8,7 @@ import {
 import { getLocalDate } from '@rackmates/core/rules/calendar';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
+import { precompileQuery } from '../../infrastructure/database/precompiledQuery';
 import { getMeasurementRevision } from '../measurementRevisions';
 
 function selectEntries(database: Database, userId: string, direction: 'asc' | 'desc') {
@@ -18,14 +19,16 @@ function selectEntries(database: Database, userId: string, direction: 'asc' | 'd
     .orderBy('id', direction);
 }
 
+const listEntryRows = precompileQuery((database, userId: string) =>
+  selectEntries(database, userId, 'asc').select(['id', 'weightKg', 'measuredAt']),
+);
+
 /** Returns the log in ascending `measuredAt`. */
 export async function listBodyweightEntries(
   database: Database,
   userId: string,
 ): Promise<BodyweightEntry[]> {
-  const rows = await selectEntries(database, userId, 'asc')
-    .select(['id', 'weightKg', 'measuredAt'])
-    .execute();
+  const rows = await listEntryRows(database, userId);
   return rows.map((row) => ({ ...row, measuredAt: row.measuredAt.getTime() }));
 }
 

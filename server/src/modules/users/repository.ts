@@ -2,6 +2,7 @@ import type { Equipped, PublicUser, User } from '@rackmates/core/models/users';
 import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import { matchAnyValue } from '../../infrastructure/database/expressions';
+import { precompileQuery } from '../../infrastructure/database/precompiledQuery';
 import type { UserBlocks, Users } from '../../infrastructure/database/schema';
 
 /** A user with the columns that decide whether they can sign in. */
@@ -62,6 +63,19 @@ export async function updateUser(
     .returningAll()
     .executeTakeFirstOrThrow();
   return mapUserRow(row);
+}
+
+const lockUserRows = precompileQuery((database, id: string) =>
+  database
+    .selectFrom('users')
+    .selectAll()
+    .where((builder) => builder.and({ id, isDeleted: false }))
+    .forNoKeyUpdate(),
+);
+
+/** The first statement of nearly every write. */
+export async function lockUser(database: Database, userId: string): Promise<User | undefined> {
+  return (await lockUserRows(database, userId)).map(mapUserRow)[0];
 }
 
 export async function findAccount(

@@ -59,9 +59,9 @@ export interface UsersService {
   getBootstrap: (database: Database, user: User) => Promise<AccountBootstrap>;
 }
 
-function requireUser(account: UserAccount | undefined): User {
-  if (!account) throw createAccountDeletedError();
-  return account.user;
+function requireUser(user: User | undefined): User {
+  if (!user) throw createAccountDeletedError();
+  return user;
 }
 
 export function createUsersService({ clock }: Pick<Infrastructure, 'clock'>): UsersService {
@@ -81,11 +81,12 @@ export function createUsersService({ clock }: Pick<Infrastructure, 'clock'>): Us
       return user;
     },
 
-    getUser: (database, userId) =>
-      repository.findAccount(database, { id: userId }, { shouldLock: false }).then(requireUser),
+    getUser: async (database, userId) =>
+      requireUser(
+        (await repository.findAccount(database, { id: userId }, { shouldLock: false }))?.user,
+      ),
 
-    lockUser: ({ database }, userId) =>
-      repository.findAccount(database, { id: userId }, { shouldLock: true }).then(requireUser),
+    lockUser: ({ database }, userId) => repository.lockUser(database, userId).then(requireUser),
 
     findAccount: (database, key) => repository.findAccount(database, key, { shouldLock: false }),
 

@@ -3,6 +3,7 @@ import { getEarliestCurrentWeekStart } from '@rackmates/core/rules/weeks';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import { matchAnyValue } from '../../infrastructure/database/expressions';
+import { precompileQuery } from '../../infrastructure/database/precompiledQuery';
 import { createNotFoundError } from '../errors';
 
 interface GoalMember extends WeekMember {
@@ -20,8 +21,8 @@ export interface DueCrew {
   closesAt: Date;
 }
 
-function selectMembers(now: number) {
-  const firstWeekStart = sql`least(open_week_start, ${getEarliestCurrentWeekStart(now)}::date)`;
+function selectMembers(currentWeekStart: string) {
+  const firstWeekStart = sql`least(open_week_start, ${currentWeekStart}::date)`;
   return sql<GoalMember[]>`(
     SELECT coalesce(json_agg(json_build_object(
       'userId', memberships.user_id,
@@ -62,20 +63,28 @@ const bestStreakColumn = sql<number>`(
   SELECT coalesce(max(streak_weeks), 0) FROM closed_weeks WHERE crew_id = crew_goals.crew_id
 )`.as('bestStreakWeeks');
 
+const listGoalRows = precompileQuery(
+  (database, crewIds: readonly string[], currentWeekStart: string) =>
+    database
+      .selectFrom('crewGoals')
+      .select(['crewId', 'weeklyGoal', 'goalChanges', 'streakWeeks', 'openWeekStart', 'revision'])
+      .select(['awayPeriods', bestStreakColumn])
+      .select([
+        previousWeeklyGoalColumn,
+        endedStreakColumn,
+        selectMembers(currentWeekStart).as('members'),
+      ])
+      .where('crewId', '=', matchAnyValue(crewIds))
+      .orderBy('crewId')
+      .$castTo<CrewGoal>(),
+);
+
 export function listCrewGoals(
   database: Database,
   crewIds: readonly string[],
   now: number,
 ): Promise<CrewGoal[]> {
-  return database
-    .selectFrom('crewGoals')
-    .select(['crewId', 'weeklyGoal', 'goalChanges', 'streakWeeks', 'openWeekStart', 'revision'])
-    .select(['awayPeriods', bestStreakColumn])
-    .select([previousWeeklyGoalColumn, endedStreakColumn, selectMembers(now).as('members')])
-    .where('crewId', '=', matchAnyValue(crewIds))
-    .orderBy('crewId')
-    .$castTo<CrewGoal>()
-    .execute();
+  return listGoalRows(database, crewIds, getEarliestCurrentWeekStart(now));
 }
 
 export async function getCrewGoal(
@@ -92,32 +101,20 @@ export async function upsertCrewGoals(
   database: Database,
   statuses: readonly Omit<WeekStatus, 'members' | 'previousWeeklyGoal' | 'endedStreak'>[],
 ): Promise<void> {
-  await database
-    .insertInto('crewGoals')
-    .values(
-      statuses.map((status) => ({
-        crewId: status.crewId,
-        weeklyGoal: status.weeklyGoal,
-        goalChanges: JSON.stringify(status.goalChanges),
-        awayPeriods: JSON.stringify(status.awayPeriods ?? []),
-        streakWeeks: status.streakWeeks,
-        openWeekStart: status.openWeekStart,
-        closesAt: new Date(status.closesAt),
-        revision: status.revision,
-      })),
-    )
-    .onConflict((conflict) =>
-      conflict.column('crewId').doUpdateSet((builder) => ({
-        weeklyGoal: builder.ref('excluded.weeklyGoal'),
-        goalChanges: builder.ref('excluded.goalChanges'),
-        awayPeriods: builder.ref('excluded.awayPeriods'),
-        streakWeeks: builder.ref('excluded.streakWeeks'),
-        openWeekStart: builder.ref('excluded.openWeekStart'),
-        closesAt: builder.ref('excluded.closesAt'),
-        revision: builder.ref('excluded.revision'),
-      })),
-    )
-    .execute();
+  const rows = statuses.map((status) => ({ ...status, members: undefined }));
+  await sql`
+    INSERT INTO crew_goals (crew_id, weekly_goal, goal_changes, away_periods, streak_weeks,
+      open_week_start, closes_at, revision)
+    SELECT "crewId", "weeklyGoal", "goalChanges", coalesce("awayPeriods", '[]'), "streakWeeks",
+      "openWeekStart", to_timestamp("closesAt" / 1000), revision
+    FROM jsonb_to_recordset(${JSON.stringify(rows)}) AS goal("crewId" uuid,
+      "weeklyGoal" integer, "goalChanges" jsonb, "awayPeriods" jsonb, "streakWeeks" integer,
+      "openWeekStart" date, "closesAt" numeric, revision integer)
+    ON CONFLICT (crew_id) DO UPDATE SET
+      (weekly_goal, goal_changes, away_periods, streak_weeks, open_week_start, closes_at, revision) =
+      (excluded.weekly_goal, excluded.goal_changes, excluded.away_periods, excluded.streak_weeks,
+        excluded.open_week_start, excluded.closes_at, excluded.revision)
+  `.execute(database);
 }
 
 export async function getOwnerTimeZone(database: Database, crewId: string): Promise<string> {
@@ -170,17 +167,20 @@ export async function listCrewIdsWithLiveWorkout(
   return rows.map((row) => row.crewId);
 }
 
+const listWorkoutCounts = precompileQuery((database, userId: string, weekStart: string) =>
+  database
+    .selectFrom('workouts')
+    .select((builder) => builder.fn.countAll<number>().as('workoutCount'))
+    .where('userId', '=', userId)
+    .where('weekStart', '=', weekStart)
+    .where('isCounted', '=', true),
+);
+
 export async function countWeekWorkouts(
   database: Database,
   userId: string,
   weekStart: string,
 ): Promise<number> {
-  const row = await database
-    .selectFrom('workouts')
-    .select((builder) => builder.fn.countAll<number>().as('workoutCount'))
-    .where('userId', '=', userId)
-    .where('weekStart', '=', weekStart)
-    .where('isCounted', '=', true)
-    .executeTakeFirstOrThrow();
-  return row.workoutCount;
+  const [row] = await listWorkoutCounts(database, userId, weekStart);
+  return row?.workoutCount ?? 0;
 }

@@ -1,12 +1,29 @@
 import { ApiError } from '@rackmates/core/models/errors';
 import { MAX_ACTIVE_WORKOUTS } from '@rackmates/core/models/limits';
 import type { Workout } from '@rackmates/core/models/workouts';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
+import { matchAnyValue } from '../../infrastructure/database/expressions';
+import { precompileQuery } from '../../infrastructure/database/precompiledQuery';
 
 function measureContentBytes({ blocks = [], note = '' }: Partial<Workout> = {}): number {
   return Buffer.byteLength(JSON.stringify([blocks, note]));
 }
+
+const updateByteCount = (database: Database, userId: string, byteCount: RawBuilder<number>) =>
+  database
+    .updateTable('historyRevisions')
+    .set({ chargedByteCount: byteCount })
+    .where('userId', '=', userId)
+    .returning('chargedByteCount');
+
+const addByteCounts = precompileQuery((database, userId: string, workoutIds: string[]) =>
+  updateByteCount(
+    database,
+    userId,
+    sql`charged_byte_count + (SELECT sum(byte_count) FROM workouts WHERE id = ${matchAnyValue(workoutIds)})`,
+  ),
+);
 
 /**
  * Adds the size of `workouts`, which are already written, to an upper bound, and measures the history
@@ -18,21 +35,18 @@ async function chargeWorkoutBytes(
   workouts: readonly Workout[],
   maxBytes: number,
 ): Promise<number> {
-  const update = database
-    .updateTable('historyRevisions')
-    .where('userId', '=', userId)
-    .returning('chargedByteCount');
-  const workoutIds = workouts.map(({ id }) => id);
-  const addedByteCount = sql<number>`(SELECT sum(byte_count) FROM workouts WHERE id = ANY(${workoutIds}))`;
-  const { chargedByteCount } = await update
-    .set((builder) => ({ chargedByteCount: builder('chargedByteCount', '+', addedByteCount) }))
-    .executeTakeFirstOrThrow();
-  if (chargedByteCount !== null && chargedByteCount <= maxBytes) return chargedByteCount;
-  const measured = await update
-    .set({
-      chargedByteCount: sql`(SELECT sum(byte_count) FROM workouts WHERE user_id = ${userId})`,
-    })
-    .executeTakeFirstOrThrow();
+  const [charged] = await addByteCounts(
+    database,
+    userId,
+    workouts.map(({ id }) => id),
+  );
+  const chargedByteCount = charged?.chargedByteCount ?? Infinity;
+  if (chargedByteCount <= maxBytes) return chargedByteCount;
+  const measured = await updateByteCount(
+    database,
+    userId,
+    sql`(SELECT sum(byte_count) FROM workouts WHERE user_id = ${userId})`,
+  ).executeTakeFirstOrThrow();
   return measured.chargedByteCount ?? 0;
 }
 

@@ -3,24 +3,28 @@ import { sql, type InsertObject } from 'kysely';
 import { splitIntoBatches } from '../../infrastructure/database/batches';
 import type { Database } from '../../infrastructure/database/database';
 import { matchAnyValue } from '../../infrastructure/database/expressions';
+import { precompileQuery } from '../../infrastructure/database/precompiledQuery';
 import type { DB } from '../../infrastructure/database/schema';
 import { mapStoredWorkoutRow, type WorkoutRow } from './rows';
 
 /** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
 const MAX_ROWS_PER_INSERT = 2000;
 
+const lockWorkoutRows = precompileQuery((database, userId: string, workoutId: string) =>
+  database
+    .selectFrom('workouts')
+    .selectAll()
+    .where('id', '=', workoutId)
+    .where('userId', '=', userId)
+    .forNoKeyUpdate(),
+);
+
 export async function lockWorkout(
   database: Database,
   userId: string,
   workoutId: string,
 ): Promise<StoredWorkout | undefined> {
-  const row = await database
-    .selectFrom('workouts')
-    .selectAll()
-    .where('id', '=', workoutId)
-    .where('userId', '=', userId)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
+  const [row] = await lockWorkoutRows(database, userId, workoutId);
   return row && mapStoredWorkoutRow(row);
 }
 
@@ -75,23 +79,27 @@ export async function replaceImportedWorkouts(
     .execute();
 }
 
+const upsertHistoryRevision = precompileQuery((database, userId: string, revision: number) =>
+  database
+    .insertInto('historyRevisions')
+    .values({ userId, revision })
+    .onConflict((conflict) =>
+      conflict.column('userId').doUpdateSet({
+        revision: sql`greatest(history_revisions.revision + 1, excluded.revision)`,
+      }),
+    )
+    .returning('revision'),
+);
+
 /** Returns a revision above both the user's history revision and `workoutRevision`. */
 export async function advanceHistoryRevision(
   database: Database,
   userId: string,
   workoutRevision = 0,
 ): Promise<number> {
-  const { revision } = await database
-    .insertInto('historyRevisions')
-    .values({ userId, revision: workoutRevision + 1 })
-    .onConflict((conflict) =>
-      conflict.column('userId').doUpdateSet({
-        revision: sql`greatest(history_revisions.revision + 1, excluded.revision)`,
-      }),
-    )
-    .returning('revision')
-    .executeTakeFirstOrThrow();
-  return revision;
+  const [row] = await upsertHistoryRevision(database, userId, workoutRevision + 1);
+  if (!row) throw new Error(`The history revision of userId ${userId} was not written`);
+  return row.revision;
 }
 
 /** Leaves no tombstones. Returns the number of deleted workouts. */

@@ -144,11 +144,9 @@ test('imported workouts set the baseline of a lift_gain and score in no challeng
   const { challenges, runTransaction, workouts } = server.services;
   await runTransaction(async (transaction) => {
     await workouts.insertImportedWorkouts(transaction, alex.id, importedWorkouts);
-    await challenges.applyHistoryChange(transaction, {
-      user: alex,
-      crewIds: [crew.id],
-      exerciseIds: ['squat'],
-    });
+    const lockedUser = { user: alex, crewIds: [crew.id] };
+    const updateChallenges = await challenges.prepareHistoryChange(transaction, lockedUser);
+    await updateChallenges();
   });
 
   expect(await listStandings(gain.id)).toContain('Alex 12');

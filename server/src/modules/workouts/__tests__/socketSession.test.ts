@@ -33,7 +33,7 @@ test('a delta from a connected device needs no session lookup', async () => {
 
 test('a delta is refused as soon as its connected session is revoked', async () => {
   const { user, sendDelta } = await createConnectedLifter();
-  await user.callRoute(authRoutes.signOut, { body: {} });
+  await user.callRoute(authRoutes.signOut, { body: { sessionId: user.token.split('.')[0]! } });
   await expect(sendDelta()).rejects.toMatchObject({ code: 'unauthorized' });
 });
 
