@@ -2,11 +2,14 @@ import {
   createContext,
   Fragment,
   use,
-  useDeferredValue,
+  useEffect,
+  useEffectEvent,
   useMemo,
+  useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
+import { runAfterPaint } from '../../utils/runAfterPaint';
 import { List, type ListProps } from './List';
 
 interface EagerListProps<Item> extends Omit<
@@ -49,10 +52,12 @@ export function EagerList<Item>({
       />
     ),
   });
-  const current = renderList(laterItems);
-  const deferred = useDeferredValue(current, renderList(NO_ITEMS));
   // New data reaches the eager rows through the context, and is painted before the list renders.
-  const { list } = laterItems.length > 0 && deferred.items !== laterItems ? deferred : current;
+  const [earlier, setEarlier] = useState(() => renderList(NO_ITEMS));
+  const updateList = useEffectEvent(() => setEarlier(renderList(laterItems)));
+  useEffect(() => runAfterPaint(() => updateList()), [laterItems]);
+  const { list } =
+    laterItems.length > 0 && earlier.items !== laterItems ? earlier : renderList(laterItems);
   const eagerRows = data
     .slice(0, eagerRowCount)
     .map((item, index) => <Fragment key={index}>{renderRow(item)}</Fragment>);

@@ -26,7 +26,10 @@ function ListCell({ index, onLayout, ...props }: ViewProps & { index: number }):
   );
 }
 
-/** A recycling list that fills its parent. */
+/**
+ * A recycling list that fills its parent. `data` must not change in a transition or deferred render:
+ * FlashList stores it while rendering, and reads past its end when React discards that render.
+ */
 export function List<Item>(props: ListProps<Item>): ReactElement {
   return (
     <FlashList
