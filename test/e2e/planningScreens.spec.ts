@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { buildStrongCsv } from '../factories/history';
 import { setOffline } from './support/device';
 import { expect, test } from './support/fixtures';
@@ -68,4 +69,33 @@ test('plan import, history import and export are finished screens', async ({ ser
   await setOffline(page, true);
   await expect(page.getByText('all your data needs a connection.')).toBeVisible();
   await expectAccessibleScreen(page, 'export-offline');
+});
+
+test('the exercise list stays usable when it is searched while a slow phone renders it', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(await server.createUser(), '/exercises');
+  await page.getByLabel('Search exercises').click();
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 4 });
+  const resizeWindow = (width: number, height: number) =>
+    session.send('Emulation.setDeviceMetricsOverride', {
+      width,
+      height,
+      deviceScaleFactor: 1,
+      mobile: false,
+    });
+  // Each delay interrupts the list's render at another point.
+  for (let delayMs = 0; delayMs < 160; delayMs += 10) {
+    await resizeWindow(320, 640);
+    await sleep(delayMs);
+    await resizeWindow(390, 844);
+    await sleep(delayMs);
+    await page.keyboard.insertText('+');
+    await sleep(100);
+    await page.keyboard.press('Backspace');
+  }
+  await page.keyboard.insertText('kettlebell swing');
+  await expect(page.getByRole('button', { name: /^Kettlebell Swing, / })).toBeVisible();
 });
