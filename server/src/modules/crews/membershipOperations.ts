@@ -78,14 +78,17 @@ export function createMembershipOperations(
     user: User,
     role: CrewMember['role'],
   ): Promise<void> {
-    const crewIds = await memberships.listCrewIds(database, user.id);
+    const [crewIds, memberIds] = await Promise.all([
+      memberships.listCrewIds(database, user.id),
+      memberships.listMemberIds(database, crewId),
+    ]);
     if (crewIds.includes(crewId)) {
       throw new ApiError('already_member', `The user is a member of crewId ${crewId}`);
     }
     if (crewIds.length >= MAX_CREWS_PER_USER) {
       throw new ApiError('crew_limit_reached', `A user has at most ${MAX_CREWS_PER_USER} crews`);
     }
-    if ((await memberships.listMemberIds(database, crewId)).length >= MAX_CREW_MEMBERS) {
+    if (memberIds.length >= MAX_CREW_MEMBERS) {
       throw new ApiError('crew_full', `A crew has at most ${MAX_CREW_MEMBERS} members`);
     }
     const now = clock.now();

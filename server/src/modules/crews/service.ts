@@ -95,9 +95,11 @@ export function createCrewsService(dependencies: CrewsDependencies): CrewsServic
     crewId: string,
     changeCrew: CrewChange,
   ): Promise<Crew> {
-    await users.lockUser(transaction, ownerId);
-    await memberships.lockCrews(transaction, [crewId]);
-    await memberships.assertCrewOwner(transaction.database, crewId, ownerId);
+    await Promise.all([
+      users.lockUser(transaction, ownerId),
+      memberships.lockCrews(transaction, [crewId]),
+      memberships.assertCrewOwner(transaction.database, crewId, ownerId),
+    ]);
     await changeCrew(transaction);
     const crew = await getCrew(transaction.database, crewId, ownerId);
     const memberIds = crew.members.map(({ id }) => id);
@@ -197,9 +199,11 @@ export function createCrewsService(dependencies: CrewsDependencies): CrewsServic
 
     leaveCrew: (userId, crewId) =>
       runTransaction(async (transaction) => {
-        await users.lockUser(transaction, userId);
-        await memberships.lockCrews(transaction, [crewId]);
-        await memberships.assertCrewMember(transaction.database, crewId, userId);
+        await Promise.all([
+          users.lockUser(transaction, userId),
+          memberships.lockCrews(transaction, [crewId]),
+          memberships.assertCrewMember(transaction.database, crewId, userId),
+        ]);
         await endMembership(transaction, crewId, userId);
       }),
 
