@@ -68,6 +68,29 @@ test('a new phone shows the progress of its download, and then has the whole his
   await expect(page.getByText('124 workouts')).toBeVisible();
 });
 
+test('a new phone reports no empty result before its download has ended', async ({
+  server,
+  openApp,
+}) => {
+  const alex = await server.createUser();
+  await seedHistory(alex, 125);
+  const page = await openApp(alex, '/health/live');
+  const secondPage = Promise.withResolvers<void>();
+  await page.route(/workout-changes.*cursor/, (route) =>
+    secondPage.promise.then(() => route.fallback()),
+  );
+  await page.goto('/profile');
+  await page.getByRole('radio', { name: 'History' }).click();
+  await expect(page.getByText('Downloading your history · 80%')).toBeVisible();
+  await getButton(page, 'Search history').click();
+  await page.getByRole('textbox', { name: 'Search history' }).fill('Meet day');
+  await expectScreenWithText(page, 'history-search-downloading', 'Nothing here so far');
+  secondPage.resolve();
+  await expect(page.getByRole('button', { name: /Meet day/ })).toBeVisible();
+  await page.getByRole('textbox', { name: 'Search history' }).fill('Strongman');
+  await expect(page.getByText('No workout matches')).toBeVisible();
+});
+
 test('a second tab, which cannot open the database files, has the whole history too', async ({
   server,
   openApp,

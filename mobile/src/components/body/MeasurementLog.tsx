@@ -11,16 +11,8 @@ import { useUnit } from '../../stores/account/authStore';
 import { formatRelativeDate } from '../../utils/format';
 import { BODY_METRIC_LABELS, formatMeasurement } from '../../utils/measurementText';
 import { HistoryDownloadNotice } from '../history/HistoryDownloadNotice';
-import {
-  Button,
-  Column,
-  EmptyState,
-  List,
-  ListRow,
-  NO_SCROLL_ANCHORING,
-  QueryState,
-  Screen,
-} from '../ui';
+import { HistoryEmptyState } from '../history/HistoryEmptyState';
+import { Button, Column, List, ListRow, NO_SCROLL_ANCHORING, QueryState, Screen } from '../ui';
 import { listStyles } from './listStyles';
 import { MeasurementChartCard } from './MeasurementChartCard';
 import { MeasurementSheet } from './MeasurementSheet';
@@ -63,7 +55,7 @@ export function MeasurementLog({
               </Column>
             }
             ListEmptyComponent={
-              <EmptyState
+              <HistoryEmptyState
                 icon={metric === 'bodyweight' ? 'monitor-weight' : 'straighten'}
                 title="Nothing logged yet"
                 message="Measure at the same time of day each time, and watch the trend rather than any one number."

@@ -5,9 +5,10 @@ import { openScreen } from '../../navigation/routes/navigation';
 import { getNow } from '../../services/appServices';
 import { listExerciseSessions } from '../../services/history/reads/exerciseReads';
 import { formatRelativeDate } from '../../utils/format';
-import { Card, Column, EmptyState, Text } from '../ui';
+import { Card, Column, Text } from '../ui';
 import { DoneSetRow } from './DoneSetRow';
 import { HistoryDownloadNotice } from './HistoryDownloadNotice';
+import { HistoryEmptyState } from './HistoryEmptyState';
 import { PagedWorkoutList } from './PagedWorkoutList';
 
 export function ExerciseSessionList({ exercise }: { exercise: Exercise }): ReactElement {
@@ -16,7 +17,7 @@ export function ExerciseSessionList({ exercise }: { exercise: Exercise }): React
       query={usePagedHistoryQuery(listExerciseSessions, exercise.id)}
       footer={<HistoryDownloadNotice />}
       emptyState={
-        <EmptyState
+        <HistoryEmptyState
           icon="history"
           title="No sets yet"
           message="Finish a workout with this exercise and its sets show up here."

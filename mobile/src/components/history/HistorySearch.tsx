@@ -5,6 +5,7 @@ import { searchHistoryEntries } from '../../services/history/reads/workoutReads'
 import { spacing } from '../../theme';
 import { Column, EmptyState, IconButton, Row, TextField } from '../ui';
 import { HistoryDownloadNotice } from './HistoryDownloadNotice';
+import { HistoryEmptyState } from './HistoryEmptyState';
 import { HistoryEntryCard } from './HistoryEntryCard';
 import { PagedWorkoutList } from './PagedWorkoutList';
 
@@ -16,7 +17,7 @@ function SearchResults({ text }: { text: string }): ReactElement {
       query={usePagedHistoryQuery(searchHistoryEntries, text)}
       footer={<HistoryDownloadNotice />}
       emptyState={
-        <EmptyState
+        <HistoryEmptyState
           icon="search-off"
           title="No workout matches"
           message="Try fewer or shorter words."
