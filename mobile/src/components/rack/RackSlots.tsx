@@ -18,15 +18,22 @@ interface RackSlotProps {
 export const selectIsSharingRack = ({ workout }: EditorState): boolean =>
   workout.status === 'active' && workout.rack?.isSharing === true;
 
-export function RackButtonSlot({ editor }: RackSlotProps): ReactElement | null {
+export function useHasRackButton(editor: WorkoutEditor): boolean {
   const groupId = getWorkoutGroupId(editor.getState().workout);
   const isSharing = useStore(editor, selectIsSharingRack);
   const hasJoiner = useLiveWorkoutsStore(({ workoutsByUserId }) =>
     Object.values(workoutsByUserId).some((workout) => workout.groupId === groupId),
   );
+  return (
+    editor.isActive &&
+    (isSharing || hasJoiner || editor.getState().workout.joinedWorkoutId !== null)
+  );
+}
+
+export function RackButtonSlot({ editor }: RackSlotProps): ReactElement | null {
+  const isSharing = useStore(editor, selectIsSharingRack);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const isJoined = hasJoiner || editor.getState().workout.joinedWorkoutId !== null;
-  if (!isJoined && !isSharing) return null;
+  if (!useHasRackButton(editor)) return null;
   return (
     <>
       <IconButton

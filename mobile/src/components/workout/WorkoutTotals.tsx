@@ -18,16 +18,12 @@ import { useRestCountdownStore } from '../../stores/workout/restStore';
 import { formatCount, formatTimer, formatVolume } from '../../utils/format';
 import { formatWeek } from '../../utils/planText';
 import { LiveDot } from '../live/LiveDot';
-import { selectIsSharingRack } from '../rack/RackSlots';
+import { selectIsSharingRack, useHasRackButton } from '../rack/RackSlots';
 import { Text } from '../ui';
 import { ElapsedTime } from './ElapsedTime';
 import { getSetTableLayout } from './setTableLayout';
 
-function RackLabel(): string {
-  return getSetTableLayout(useWindowDimensions().width).isCompact ? 'Sharing' : 'Sharing a rack';
-}
-
-function LiveStatus({ editor, label }: { editor: WorkoutEditor; label: ReactNode }): ReactNode {
+function LiveStatus({ editor, label }: { editor: WorkoutEditor; label: string }): ReactNode {
   const now = useNow(LIVE_STATUS_INTERVAL_MS);
   const isLive = useStore(editor, ({ workout }) => isWorkoutLive(workout, now));
   const hasCrewMates = useWorkingSet(crewsQuery, ({ crews }) =>
@@ -76,10 +72,13 @@ export function WorkoutTotals({ editor }: { editor: WorkoutEditor }): ReactEleme
   const split = useSplits().find((candidate) =>
     findDay(candidate, editor.getState().workout.splitDayId),
   );
-  // The line has room for the rack, the week or the volume.
   const isSharingRack = useStore(editor, selectIsSharingRack);
-  const weekText = !isSharingRack && split && formatWeek(split, weekId);
-  const hasVolume = !isSharingRack && !weekText;
+  const { isCompact } = getSetTableLayout(useWindowDimensions().width);
+  const rackLabel = isCompact ? 'Sharing' : 'Sharing a rack';
+  // The line has room for the rack, the week or the volume; on a narrow phone, not beside the rack's button.
+  const hasRoom = !(useHasRackButton(editor) && isCompact) && !isSharingRack;
+  const weekText = hasRoom && split && formatWeek(split, weekId);
+  const hasVolume = hasRoom && !weekText;
   return (
     <>
       {editor.isActive && <KeypadRestTime editor={editor} />}
@@ -87,9 +86,7 @@ export function WorkoutTotals({ editor }: { editor: WorkoutEditor }): ReactEleme
       {editor.isActive ? <ElapsedTime startedAt={startedAt} /> : <DoneSetCount editor={editor} />}
       {hasVolume && ' · '}
       {hasVolume && <TotalVolume editor={editor} />}
-      {editor.isActive && (
-        <LiveStatus editor={editor} label={isSharingRack ? <RackLabel /> : 'Live'} />
-      )}
+      {editor.isActive && <LiveStatus editor={editor} label={isSharingRack ? rackLabel : 'Live'} />}
     </>
   );
 }
