@@ -24,7 +24,8 @@ export function addEpochCheck(
 ): AuthenticateToken {
   let cachedEpoch: string | undefined;
   // The epoch cannot change while a connection stays open.
-  pool.on('connect', () => (cachedEpoch = undefined));
+  const clearEpoch = (): void => void (cachedEpoch = undefined);
+  pool.on('connect', clearEpoch).on('remove', clearEpoch);
   return async (token, clientEpoch) => {
     const session = await authenticateToken(token);
     if (!clientEpoch || clientEpoch === cachedEpoch) return session;

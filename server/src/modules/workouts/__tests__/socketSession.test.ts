@@ -3,11 +3,13 @@ import { authRoutes, SESSION_IDLE_LIMIT_DAYS } from '@rackmates/core/models/auth
 import { trainingRoutes } from '@rackmates/core/models/training';
 import { DAY_MS } from '@rackmates/core/rules/calendar';
 import { extractWorkoutDelta } from '@rackmates/core/rules/workoutMerge';
+import { once } from 'node:events';
 import { afterAll, expect, test, vi } from 'vitest';
 import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
 import { startTestServer } from '../../../../../test/support/testServer';
 import { connectTestUser, type TestUser } from '../../../../../test/support/testUser';
 import { editSet, saveWorkout } from '../../../../../test/support/workouts';
+import { readDatabaseEpoch } from '../../../infrastructure/databaseEpoch';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -43,15 +45,29 @@ test("a connected socket does not authenticate another token's delta", async () 
   await expect(sendDelta(sender)).rejects.toMatchObject({ code: 'unauthorized' });
 });
 
-test('a delta from a connected device is refused after a database restore', async () => {
+test('a delta from a connected device is refused as the first request after a failover', async () => {
+  const { database, pool } = server.services;
   const { user, body } = await createConnectedLifter();
-  const response = await server.http.inject({
-    method: 'PUT',
-    url: `/v1/workouts/${body.id}/delta`,
-    headers: { authorization: `Bearer ${user.token}`, [DATABASE_EPOCH_HEADER]: 'earlier' },
-    body,
-  });
-  expect(response.json()).toMatchObject({ code: 'database_restored' });
+  const epoch = await readDatabaseEpoch(database);
+  const sendDelta = () =>
+    fetch(`${server.url}/v1/workouts/${body.id}/delta`, {
+      method: 'PUT',
+      headers: {
+        authorization: `Bearer ${user.token}`,
+        'content-type': 'application/json',
+        [DATABASE_EPOCH_HEADER]: epoch,
+      },
+      body: JSON.stringify(body),
+    });
+  // The second request opens no connection, so the epoch stays cached.
+  await sendDelta();
+  expect((await sendDelta()).status).toBe(200);
+
+  await database.deleteFrom('databaseEpochs').execute();
+  const closedConnection = once(pool, 'remove');
+  (await pool.connect()).release(true);
+  await closedConnection;
+  expect(await (await sendDelta()).json()).toMatchObject({ code: 'database_restored' });
 });
 
 test('a delta is refused once its connected session has expired', async () => {
