@@ -7,9 +7,10 @@ import { listHistoryEntries } from '../../services/history/reads/workoutReads';
 import { layoutStyles } from '../../theme';
 import { formatDate } from '../../utils/format';
 import { describePeriod } from '../progress/periodLabels';
-import { Button, EmptyState, Row, Text } from '../ui';
+import { Button, Row, Text } from '../ui';
 import { ActivityOverview } from './ActivityOverview';
 import { HistoryDownloadNotice } from './HistoryDownloadNotice';
+import { HistoryEmptyState } from './HistoryEmptyState';
 import { HistoryEntryCard } from './HistoryEntryCard';
 import { HistorySearch } from './HistorySearch';
 import { PagedWorkoutList } from './PagedWorkoutList';
@@ -85,7 +86,7 @@ export function HistorySection(): ReactElement {
     <PagedWorkoutList
       query={query}
       header={header}
-      emptyState={<EmptyState {...EMPTY_STATES[selection?.period ?? 'all']} />}
+      emptyState={<HistoryEmptyState {...EMPTY_STATES[selection?.period ?? 'all']} />}
       renderItem={(entry) => <HistoryEntryCard {...entry} />}
     />
   );
