@@ -15,6 +15,7 @@ import { computeCardStats, listDoneSets, type CardWorkout } from './cardStats';
 import { listRecordSetIds, type CandidateValue } from './records';
 import type { RecordType } from './recordValues';
 import { addWeeks, getWeekEnd } from './weeks';
+import { listSets } from './workoutStats';
 
 export type HistoryWorkout = CardWorkout & Pick<Workout, 'id'>;
 
@@ -117,10 +118,7 @@ export function buildExerciseSession(
     date: getLocalDate(workout.startedAt, workout.timeZone),
     workoutName: workout.name,
     note: blocks.flatMap(({ note }) => note || []).join('\n'),
-    sets: listDoneSets(
-      blocks.flatMap(({ sets }) => sets),
-      listRecordSetIds(prs, workout.id),
-    ),
+    sets: listDoneSets(listSets({ blocks }), listRecordSetIds(prs, workout.id)),
   };
 }
 

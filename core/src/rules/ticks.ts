@@ -30,7 +30,7 @@ export function deriveId(...parts: (string | number | null)[]): string {
 
 export const isDerivedId = (id: string): boolean => id[14] === '8';
 
-/** Every tick merges the whole workout, whose other sets keep their identity. */
+/** A set keeps its identity through the merges that leave it unchanged. */
 const derivedTickIds = new WeakMap<SetEntry, { exerciseId: string; tickId: string }>();
 
 export function getTickId({ block: { exerciseId }, set }: PlacedSet): string {

@@ -5,8 +5,8 @@ export const publicUserFields = sql`
   'id', users.id, 'displayName', display_name, 'equipped', equipped, 'badgeTier', badge_tier,
   'pictureId', users.picture_id`;
 
-export function hasSingleValue(values: readonly unknown[]): boolean {
-  return values.length > 0 && values.every((value) => value === values[0]);
+export function hasSingleValue(values: unknown): boolean {
+  return Array.isArray(values) && values.length > 0 && values.every((value) => value === values[0]);
 }
 
 /** The operand of `= ANY`. Unlike `IN`, it takes one parameter and accepts an empty list. */

@@ -7,11 +7,8 @@ class Placeholder {
   constructor(readonly readValue: (values: readonly unknown[]) => unknown) {}
 }
 
-const isSingleValueList = (value: unknown): boolean =>
-  Array.isArray(value) && hasSingleValue(value);
-
 function createPlaceholder(value: unknown, index: number): unknown {
-  return isSingleValueList(value)
+  return hasSingleValue(value)
     ? [new Placeholder((values) => (values[index] as unknown[])[0])]
     : new Placeholder((values) => values[index]);
 }
@@ -25,7 +22,7 @@ export function precompileQuery<Values extends unknown[], Row>(
 ): (database: Database, ...values: Values) => Promise<Row[]> {
   const queriesByVariant = new Map<string, CompiledQuery<Row>>();
   return async (database, ...values) => {
-    const variant = values.map(isSingleValueList).join();
+    const variant = values.map(hasSingleValue).join();
     const query =
       queriesByVariant.get(variant) ??
       buildQuery(database, ...(values.map(createPlaceholder) as Values)).compile();

@@ -38,7 +38,7 @@ interface ChangeHandlerDependencies extends Pick<Infrastructure, 'clock'> {
 }
 
 /** Returns the challenges in which the user takes part, unless their result is final. */
-function selectEntered(
+function selectEnteredChallenges(
   challenges: readonly StoredChallenge[],
   userId: string,
   now: number,
@@ -58,7 +58,7 @@ export function createChangeHandlers(
     userId: string,
     now: number,
   ): Promise<StoredChallenge[]> {
-    return selectEntered(await advanceCrews(transaction, crewIds, now), userId, now);
+    return selectEnteredChallenges(await advanceCrews(transaction, crewIds, now), userId, now);
   }
 
   /** Reopens the crew goal, or ends it as not reached when its slot has been taken. */
@@ -85,7 +85,7 @@ export function createChangeHandlers(
   ): Promise<void> {
     const challenges = await advanceChallenges(transaction, storedChallenges, now);
     const undoneGoals: [previous: StoredChallenge, rescored: StoredChallenge][] = [];
-    for (const previous of selectEntered(challenges, userId, now)) {
+    for (const previous of selectEnteredChallenges(challenges, userId, now)) {
       await scoreEntries(transaction.database, previous, [userId]);
       const rescored = await getChallenge(transaction.database, previous.id);
       if (isCrewGoalUndone(rescored)) undoneGoals.push([previous, rescored]);

@@ -19,7 +19,8 @@ export interface PropagationDependencies {
 }
 
 /**
- * Everything that follows from a change to the finished workouts. Each step reads the earlier ones.
+ * Everything that follows from a change to the finished workouts, in the order of its posts. Weeks
+ * and challenges read beside the records, so records and cards must write none of their tables.
  * An import has no `workoutChange`, because its workouts have no card and count in no week.
  */
 export async function propagateHistoryChange(
