@@ -81,3 +81,12 @@ export async function awaitProperties<Values extends object>(promises: {
   const entries = Object.keys(promises).map((key, index) => [key, values[index]]);
   return Object.fromEntries(entries) as Values;
 }
+
+/** As `Promise.all`, but rejects with the error of the first in the list, which can cause the later ones. */
+export async function awaitInOrder<const Promises extends readonly unknown[]>(
+  promises: Promises,
+): Promise<{ [Index in keyof Promises]: Awaited<Promises[Index]> }> {
+  void Promise.allSettled(promises);
+  for (const promise of promises) await promise;
+  return Promise.all(promises);
+}

@@ -4,7 +4,7 @@ import { HOUR_MS } from '@rackmates/core/rules/calendar';
 import { assertClientTimestamp } from '@rackmates/core/rules/timestamps';
 import { runInSnapshot, type Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
-import type { WorkoutChange } from '../changes';
+import type { PreparedChange, WorkoutChange } from '../changes';
 import { createNotFoundError } from '../errors';
 import type { UsersService } from '../users/service';
 import { listCardPartnerIds } from './cardPartners';
@@ -25,7 +25,10 @@ export interface CardsService {
   /** Deletes any user's card, for the operator. */
   deleteCardAsOperator: (transaction: Transaction, cardId: string) => Promise<void>;
   postExpiredDrafts: () => Promise<void>;
-  applyWorkoutChange: (transaction: Transaction, change: WorkoutChange) => Promise<void>;
+  prepareWorkoutChange: (
+    transaction: Transaction,
+    change: WorkoutChange,
+  ) => Promise<PreparedChange>;
   /** Recomputes the cards of workouts whose PRs changed. */
   refreshCards: (
     transaction: Transaction,
@@ -114,7 +117,7 @@ export function createCardsService(dependencies: CardsDependencies): CardsServic
       }
     },
 
-    async applyWorkoutChange(transaction, change) {
+    async prepareWorkoutChange(transaction, change) {
       const { user, workoutId, previous, current, isAutoFinished, isDeletion } = change;
       if (!previous && current?.importId === null) {
         // The starter can have posted before any set of this workout reached the server.
@@ -125,15 +128,20 @@ export function createCardsService(dependencies: CardsDependencies): CardsServic
           userId: user.id,
           createdAt: new Date(clock.now()),
         });
-        if (draft && isAutoFinished) await writer.postCard(transaction, draft);
         // A workout that an unseen tick brings back still has its deleted card.
-        if (draft) return;
+        if (draft) {
+          return async () => {
+            if (isAutoFinished) await writer.postCard(transaction, draft);
+          };
+        }
       }
-      const [card] = await repository.listCards(transaction.database, [workoutId]);
-      if (!card) return;
-      await (current && !isDeletion
-        ? writer.refreshPosts(transaction, user.id, [card])
-        : writer.deleteCard(transaction, card));
+      return async () => {
+        const [card] = await repository.listCards(transaction.database, [workoutId]);
+        if (!card) return;
+        await (current && !isDeletion
+          ? writer.refreshPosts(transaction, user.id, [card])
+          : writer.deleteCard(transaction, card));
+      };
     },
 
     async refreshCards(transaction, userId, workoutIds) {

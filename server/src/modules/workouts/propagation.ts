@@ -11,7 +11,7 @@ import * as repository from './repository';
 import { buildPerformanceRows } from './rows';
 
 export interface PropagationDependencies {
-  cards: Pick<CardsService, 'applyWorkoutChange' | 'refreshCards'>;
+  cards: Pick<CardsService, 'prepareWorkoutChange' | 'refreshCards'>;
   challenges: Pick<ChallengesService, 'prepareHistoryChange'>;
   crewProgrammes: Pick<CrewProgrammesService, 'applyHistoryChange'>;
   personalRecords: Pick<PersonalRecordsService, 'applyExerciseRename' | 'applyHistoryChange'>;
@@ -29,14 +29,15 @@ export async function propagateHistoryChange(
   change: HistoryChange,
   workoutChange?: WorkoutChange,
 ): Promise<void> {
-  const [changedIds, updateWeeks, updateChallenges] = await Promise.all([
+  const [changedIds, updateCard, updateWeeks, updateChallenges] = await Promise.all([
     personalRecords.applyHistoryChange(transaction, change),
+    workoutChange && cards.prepareWorkoutChange(transaction, workoutChange),
     workoutChange && weeks.prepareWorkoutChange(transaction, workoutChange),
     challenges.prepareHistoryChange(transaction, change),
   ]);
   const otherIds = changedIds.filter((workoutId) => workoutId !== workoutChange?.workoutId);
   await cards.refreshCards(transaction, change.user.id, otherIds);
-  if (workoutChange) await cards.applyWorkoutChange(transaction, workoutChange);
+  await updateCard?.();
   await updateWeeks?.();
   await updateChallenges();
   await crewProgrammes.applyHistoryChange(transaction, change);

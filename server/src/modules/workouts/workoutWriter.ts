@@ -5,6 +5,7 @@ import { assertWorkoutLimits } from '@rackmates/core/rules/trainingValidation';
 import { assignRevision } from '@rackmates/core/rules/workoutReconciliation';
 import type { StoredWorkout } from '@rackmates/core/rules/workoutRemoval';
 import { listExerciseIds } from '@rackmates/core/rules/workoutStats';
+import { awaitInOrder } from '../../infrastructure/database/pipeline';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { ExercisesService } from '../exercises/service';
@@ -66,27 +67,33 @@ export function writeWorkout(
     const previous = findFinishedVersion(stored?.workout);
     const exerciseIds = listExerciseIds(previous ? [previous, updated] : [updated]);
     const getExercise = await exercises.loadExerciseLookup(database, userId, exerciseIds);
-    const storedRevision = stored?.workout.revision;
-    const revision = await repository.advanceHistoryRevision(database, userId, storedRevision);
-    const written = assignRevision(stored, next, revision);
-    const { workout } = written;
-    const row = buildWorkoutRow(userId, written, getExercise);
-    const versions = { previous: stored?.workout, current: workout };
-    const current = findFinishedVersion(workout);
+    const current = findFinishedVersion(updated);
     const since = Math.min(previous?.startedAt ?? Infinity, current?.startedAt ?? Infinity);
-    const [recipients, , scope] = await Promise.all([
-      upsertWorkout(database, row),
-      assertWorkoutQuotas(database, userId, versions, config.maxWorkoutStorageBytes),
+    const [revision, scope] = await Promise.all([
+      repository.advanceHistoryRevision(database, userId, stored?.workout.revision),
       previous || current ? memberships.lockHistoryScope(transaction, userId, since) : null,
     ]);
+    const written = assignRevision(stored, next, revision);
+    const { workout } = written;
+    const versions = { previous: stored?.workout, current: workout };
     notifyOwner(emitEvent, userId, workout);
 
-    if (scope) {
-      const isAutoFinished = isAutoClosed;
-      const change = { ...scope, user, workoutId, previous, current, getExercise, isAutoFinished };
-      await propagateWorkoutChange(dependencies, transaction, { ...change, isDeletion });
-      emitEvent([userId], 'history:update', { revision });
-    }
+    const [recipients] = await awaitInOrder([
+      upsertWorkout(database, buildWorkoutRow(userId, written, getExercise)),
+      assertWorkoutQuotas(database, userId, versions, config.maxWorkoutStorageBytes),
+      scope &&
+        propagateWorkoutChange(dependencies, transaction, {
+          ...scope,
+          user,
+          workoutId,
+          previous,
+          current: current && workout,
+          getExercise,
+          isAutoFinished: isAutoClosed,
+          isDeletion,
+        }),
+    ]);
+    if (scope) emitEvent([userId], 'history:update', { revision });
     if (workout.status === 'active' || stored?.workout.status === 'active') {
       liveWorkouts.publishWorkout(emitEvent, { ...recipients, userId, workout, getExercise });
     }
