@@ -15,6 +15,11 @@ function batchStreamWrites(stream: Duplex): void {
   process.nextTick(() => stream.uncork());
 }
 
+/** Resolves once the statements that have been started are sent, which Kysely does in later microtasks. */
+export function waitUntilSent(): Promise<void> {
+  return new Promise((resolve) => process.nextTick(resolve));
+}
+
 /**
  * Runs `work` on one connection, in a transaction if there is a `beginStatement`. Kysely's own
  * transaction waits for each result; this one sends each statement at once. Statements that start
@@ -52,8 +57,7 @@ export async function runPipeline<Result>(
       beginStatement && sendStatement(beginStatement, []),
       createConnectionDatabase(sendStatement).then((connection) => work(connection, deferWrite)),
     ]);
-    // Kysely sends a statement in a later microtask, and COMMIT must follow every deferred write.
-    if (deferredWrites.length > 0) await new Promise((resolve) => process.nextTick(resolve));
+    if (deferredWrites.length > 0) await waitUntilSent();
     if (closingError) throw closingError;
     hasEnded = true;
     const [commit] = await Promise.all([

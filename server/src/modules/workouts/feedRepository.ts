@@ -5,7 +5,7 @@ import { matchAnyValue } from '../../infrastructure/database/expressions';
 import { buildChangeCondition, buildChangePage, MAX_CHANGES_PER_PAGE } from '../changeFeeds';
 import { readBoundedRows } from '../pages';
 import { convertRowToWorkout } from './rows';
-import { getHistoryRevision } from './snapshotRepository';
+import { getHistoryRevision } from './repository';
 
 /** `snapshot` must come from `runInSnapshot`, so that the revision and the count match the rows. */
 export async function listWorkoutChanges(

@@ -46,7 +46,8 @@ interface ImportedWorkoutsDependencies
 }
 
 async function publishHistoryChange(transaction: Transaction, userId: string): Promise<number> {
-  const revision = await repository.advanceHistoryRevision(transaction.database, userId);
+  const revision = (await repository.getHistoryRevision(transaction.database, userId)) + 1;
+  transaction.deferWrite(repository.saveHistoryRevision(transaction.database, userId, revision));
   transaction.emitEvent([userId], 'history:update', { revision });
   return revision;
 }

@@ -79,28 +79,21 @@ export async function replaceImportedWorkouts(
     .execute();
 }
 
-const upsertHistoryRevision = precompileQuery((database, userId: string, revision: number) =>
+const listRevisionRows = precompileQuery((database, userId: string) =>
+  database.selectFrom('historyRevisions').select('revision').where('userId', '=', userId),
+);
+
+export async function getHistoryRevision(database: Database, userId: string): Promise<number> {
+  return (await listRevisionRows(database, userId))[0]?.revision ?? 0;
+}
+
+/** Call it under the user's lock, with a revision above the stored one. */
+export const saveHistoryRevision = precompileQuery((database, userId: string, revision: number) =>
   database
     .insertInto('historyRevisions')
     .values({ userId, revision })
-    .onConflict((conflict) =>
-      conflict.column('userId').doUpdateSet({
-        revision: sql`greatest(history_revisions.revision + 1, excluded.revision)`,
-      }),
-    )
-    .returning('revision'),
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet({ revision })),
 );
-
-/** Returns a revision above both the user's history revision and `workoutRevision`. */
-export async function advanceHistoryRevision(
-  database: Database,
-  userId: string,
-  workoutRevision = 0,
-): Promise<number> {
-  const [row] = await upsertHistoryRevision(database, userId, workoutRevision + 1);
-  if (!row) throw new Error(`The history revision of userId ${userId} was not written`);
-  return row.revision;
-}
 
 /** Leaves no tombstones. Returns the number of deleted workouts. */
 export async function deleteUserWorkouts(

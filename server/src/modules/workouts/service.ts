@@ -99,7 +99,9 @@ export function createWorkoutsService(dependencies: WorkoutsDependencies): Worko
     },
 
     saveWorkout: (userId, workout) =>
-      writeWorkout(dependencies, userId, workout.id, (stored) => mergeValidCopy(stored, workout)),
+      writeWorkout(dependencies, userId, workout.id, (stored) => mergeValidCopy(stored, workout), {
+        copy: workout,
+      }),
 
     async saveWorkoutDelta(userId, delta) {
       assertWorkoutTimestamps(delta, clock.now());

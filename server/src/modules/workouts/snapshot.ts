@@ -3,6 +3,7 @@ import type { ExercisePerformance, HistorySnapshot } from '@rackmates/core/model
 import { DAY_MS } from '@rackmates/core/rules/calendar';
 import { listHistoryDepths } from '@rackmates/core/rules/progression/itemSessions';
 import type { Database } from '../../infrastructure/database/database';
+import { getHistoryRevision } from './repository';
 import * as snapshotRepository from './snapshotRepository';
 
 /** Covers the current week in every time zone. */
@@ -25,7 +26,7 @@ export async function readHistorySnapshot(
   now: number,
 ): Promise<HistorySnapshot> {
   const [revision, performances] = await Promise.all([
-    snapshotRepository.getHistoryRevision(snapshot, userId),
+    getHistoryRevision(snapshot, userId),
     snapshotRepository.listLatestPerformances(snapshot, userId, listHistoryDepths(splits)),
   ]);
   const latestFirst = performances.toSorted((left, right) => right.startedAt - left.startedAt);

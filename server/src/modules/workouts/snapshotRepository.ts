@@ -18,15 +18,6 @@ const MAX_RECENT_WORKOUTS = 60;
 const MAX_WORKOUT_BYTES = 2_000_000;
 const MAX_PERFORMANCE_BYTES = 1_500_000;
 
-export async function getHistoryRevision(database: Database, userId: string): Promise<number> {
-  const row = await database
-    .selectFrom('historyRevisions')
-    .select('revision')
-    .where('userId', '=', userId)
-    .executeTakeFirst();
-  return row?.revision ?? 0;
-}
-
 /**
  * Returns the active workouts, the latest ones, those since `recentSince`, and `includedIds`.
  * Past `MAX_WORKOUT_BYTES`, finished and older workouts are left out first.

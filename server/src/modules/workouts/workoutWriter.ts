@@ -5,7 +5,7 @@ import { assertWorkoutLimits } from '@rackmates/core/rules/trainingValidation';
 import { assignRevision } from '@rackmates/core/rules/workoutReconciliation';
 import type { StoredWorkout } from '@rackmates/core/rules/workoutRemoval';
 import { listExerciseIds } from '@rackmates/core/rules/workoutStats';
-import { awaitInOrder } from '../../infrastructure/database/pipeline';
+import { awaitInOrder, waitUntilSent } from '../../infrastructure/database/pipeline';
 import type { Transaction } from '../../infrastructure/database/transaction';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { ExercisesService } from '../exercises/service';
@@ -30,6 +30,12 @@ export interface WorkoutWriterDependencies
 
 type UpdateWorkout = (stored: StoredWorkout | undefined) => StoredWorkout;
 
+interface WriteOptions {
+  isDeletion?: boolean;
+  /** The device's copy. If it is finished, the crews are locked in the first round trip. */
+  copy?: Workout;
+}
+
 function findFinishedVersion(workout: Workout | undefined): Workout | null {
   return workout?.status === 'finished' ? workout : null;
 }
@@ -50,14 +56,18 @@ export function writeWorkout(
   userId: string,
   workoutId: string,
   updateWorkout: UpdateWorkout,
-  { isDeletion = false } = {},
+  { isDeletion = false, copy }: WriteOptions = {},
 ): Promise<Workout> {
   const { config, exercises, liveWorkouts, memberships, runTransaction, users } = dependencies;
   return runTransaction(async (transaction) => {
     const { database, emitEvent } = transaction;
-    const [user, stored] = await Promise.all([
+    const lockScope = (since: number) => memberships.lockHistoryScope(transaction, userId, since);
+    const copyStart = findFinishedVersion(copy)?.startedAt;
+    const [user, stored, historyRevision, copyScope] = await Promise.all([
       users.lockUser(transaction, userId),
       repository.lockWorkout(database, userId, workoutId),
+      repository.getHistoryRevision(database, userId),
+      copyStart === undefined ? null : lockScope(copyStart),
     ]);
     const next = updateWorkout(stored);
     const { workout: updated, isAutoClosed } = next;
@@ -69,10 +79,10 @@ export function writeWorkout(
     const getExercise = await exercises.loadExerciseLookup(database, userId, exerciseIds);
     const current = findFinishedVersion(updated);
     const since = Math.min(previous?.startedAt ?? Infinity, current?.startedAt ?? Infinity);
-    const [revision, scope] = await Promise.all([
-      repository.advanceHistoryRevision(database, userId, stored?.workout.revision),
-      previous || current ? memberships.lockHistoryScope(transaction, userId, since) : null,
-    ]);
+    const scope =
+      previous || current ? (since === copyStart ? copyScope : await lockScope(since)) : null;
+    const revision = Math.max(historyRevision, stored?.workout.revision ?? 0) + 1;
+    transaction.deferWrite(repository.saveHistoryRevision(database, userId, revision));
     const written = assignRevision(stored, next, revision);
     const { workout } = written;
     const versions = { previous: stored?.workout, current: workout };
@@ -81,17 +91,20 @@ export function writeWorkout(
     const [recipients] = await awaitInOrder([
       upsertWorkout(database, buildWorkoutRow(userId, written, getExercise)),
       assertWorkoutQuotas(database, userId, versions, config.maxWorkoutStorageBytes),
+      // The database stores the workout while the next statements are built.
       scope &&
-        propagateWorkoutChange(dependencies, transaction, {
-          ...scope,
-          user,
-          workoutId,
-          previous,
-          current: current && workout,
-          getExercise,
-          isAutoFinished: isAutoClosed,
-          isDeletion,
-        }),
+        waitUntilSent().then(() =>
+          propagateWorkoutChange(dependencies, transaction, {
+            ...scope,
+            user,
+            workoutId,
+            previous,
+            current: current && workout,
+            getExercise,
+            isAutoFinished: isAutoClosed,
+            isDeletion,
+          }),
+        ),
     ]);
     if (scope) emitEvent([userId], 'history:update', { revision });
     if (workout.status === 'active' || stored?.workout.status === 'active') {
