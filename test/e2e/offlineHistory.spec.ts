@@ -23,6 +23,17 @@ async function seedHistory(user: TestUser, workoutCount: number) {
   return oldWorkout;
 }
 
+/** Opens History on a new phone, and returns a function that lets the download's second page arrive. */
+async function openPartialHistory(page: Page): Promise<() => void> {
+  const secondPage = Promise.withResolvers<void>();
+  await page.route(/workout-changes.*cursor/, (route) =>
+    secondPage.promise.then(() => route.fallback()),
+  );
+  await page.goto('/profile');
+  await page.getByRole('radio', { name: 'History' }).click();
+  return secondPage.resolve;
+}
+
 async function expectWholeGraph(page: Page): Promise<void> {
   await page.goto('/exercises/bench-press');
   await expect(page.getByRole('img', { name: /^Graph.* from 180 kg/ })).toBeVisible();
@@ -35,15 +46,10 @@ test('a new phone shows the progress of its download, and then has the whole his
   const alex = await server.createUser();
   const oldWorkout = await seedHistory(alex, 125);
   const page = await openApp(alex, '/health/live');
-  const secondPage = Promise.withResolvers<void>();
-  await page.route(/workout-changes.*cursor/, (route) =>
-    secondPage.promise.then(() => route.fallback()),
-  );
-  await page.goto('/profile');
-  await page.getByRole('radio', { name: 'History' }).click();
+  const resumeDownload = await openPartialHistory(page);
   await expectScreenWithText(page, 'history-download', 'Downloading your history · 80%');
   const cardsResponse = page.waitForResponse(/card-changes/);
-  secondPage.resolve();
+  resumeDownload();
   await (await cardsResponse).finished();
   await expect(page.getByRole('progressbar', { name: 'History download' })).toBeHidden();
   await expectWholeGraph(page);
@@ -75,17 +81,12 @@ test('a new phone reports no empty result before its download has ended', async 
   const alex = await server.createUser();
   await seedHistory(alex, 125);
   const page = await openApp(alex, '/health/live');
-  const secondPage = Promise.withResolvers<void>();
-  await page.route(/workout-changes.*cursor/, (route) =>
-    secondPage.promise.then(() => route.fallback()),
-  );
-  await page.goto('/profile');
-  await page.getByRole('radio', { name: 'History' }).click();
+  const resumeDownload = await openPartialHistory(page);
   await expect(page.getByText('Downloading your history · 80%')).toBeVisible();
   await getButton(page, 'Search history').click();
   await page.getByRole('textbox', { name: 'Search history' }).fill('Meet day');
   await expectScreenWithText(page, 'history-search-downloading', 'Nothing here so far');
-  secondPage.resolve();
+  resumeDownload();
   await expect(page.getByRole('button', { name: /Meet day/ })).toBeVisible();
   await page.getByRole('textbox', { name: 'Search history' }).fill('Strongman');
   await expect(page.getByText('No workout matches')).toBeVisible();
