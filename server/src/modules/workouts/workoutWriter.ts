@@ -50,7 +50,7 @@ export function notifyOwner(
   else emitEvent([userId], 'workout:update', { id, revision });
 }
 
-/** Stores the result of `updateWorkout` under the user's lock. Crews are locked only if it is or was finished. */
+/** Stores the result of `updateWorkout` under the user's lock. Crews are locked only if a version of it is finished. */
 export function writeWorkout(
   dependencies: WorkoutWriterDependencies,
   userId: string,
