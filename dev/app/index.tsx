@@ -1,20 +1,17 @@
 import { App } from '@rackmates/mobile/App';
 import { runBackgroundSync } from '@rackmates/mobile/src/actions/account/backgroundSync';
-import { runAfterLaunch } from '@rackmates/mobile/src/stores/sync/launchStore';
 import { loadFonts } from '@rackmates/mobile/src/theme/fonts';
 import { registerRootComponent } from 'expo';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import './coveredScreens.css';
 import { devServices } from './devServices';
 import { DevPanel } from './panel/DevPanel';
-import { preloadSqliteEngine } from './standIns/browserSqliteDriver';
 import { syncClockOffset } from './standIns/offsetClock';
 
 // Another window may have advanced the clock. Without the server, the stored offset still applies.
 const refreshClock = (): void => void syncClockOffset().catch(() => undefined);
 
 function DevApp(): ReactElement {
-  useEffect(() => runAfterLaunch(preloadSqliteEngine), []);
   return (
     <DevPanel>
       <App services={devServices} />

@@ -3,6 +3,8 @@ import type {
   SqliteConnection,
   SqliteDriver,
 } from '@rackmates/mobile/src/services/device/sqliteDriver';
+// Starts the download of the engine, which a phone has installed, before the tab can go offline.
+import 'expo-sqlite';
 import { createMemorySqliteDriver } from './memorySqliteDriver';
 
 const MAX_ATTEMPT_COUNT = 8;
@@ -15,9 +17,6 @@ const memoryDriver = createMemorySqliteDriver(async () => {
   const { default: wasmUrl } = await import('sql.js/dist/sql-wasm-browser.wasm');
   return loadEngine({ locateFile: () => wasmUrl });
 });
-
-/** Starts the download of the engine, which a phone has installed, before the tab can go offline. */
-export const preloadSqliteEngine = (): unknown => require('expo-sqlite');
 
 /** After a reload, the previous page's worker can hold the files a little longer. */
 async function openWithRetry(fileName: string, attemptCount = 1): Promise<SqliteConnection> {
