@@ -7,23 +7,32 @@ const MIN_TYPO_WORD_LENGTH = 4;
 /** Lower sorts first. */
 const MATCH_RANKS = { exact: 0, name: 1, alias: 2, category: 3 } as const;
 
-interface NameTerms {
-  tokens: string[];
-  /** The canonical tokens and the words as written, which a partly typed word may begin. */
+interface TermSet {
   terms: string[];
+  /** `terms`, each after a space, so that one substring search finds a prefix of any. */
+  prefixText: string;
+}
+
+/** Its terms are the canonical tokens and the words as written, which a partly typed word may begin. */
+interface NameTerms extends TermSet {
+  tokens: string[];
 }
 
 interface SearchDocument {
   /** The display name, then the aliases. */
   names: NameTerms[];
   categoryTerms: string[];
-  /** Distinct. One pass over them rules out most exercises. */
-  allTerms: string[];
-  /** `allTerms`, each after a space, so that one substring search finds a prefix of any. */
-  prefixText: string;
+  /** One pass over them rules out most exercises. */
+  allTerms: TermSet;
 }
 
-type TermMatcher = (term: string, queryWord: string) => boolean;
+type TermSetTest = (termSet: TermSet) => boolean;
+type CreateWordTest = (queryWord: string) => TermSetTest;
+
+function createTermSet(terms: readonly string[]): TermSet {
+  const distinctTerms = [...new Set(terms)];
+  return { terms: distinctTerms, prefixText: ` ${distinctTerms.join(' ')}` };
+}
 
 const documentsByExercise = new WeakMap<Exercise, SearchDocument>();
 
@@ -33,11 +42,11 @@ function getSearchDocument(exercise: Exercise): SearchDocument {
     const { aliases = [], equipment = exercise.barType } = findCatalogExercise(exercise.id) ?? {};
     const names = [exercise.name, ...aliases].map((name) => {
       const tokens = tokenizeName(name);
-      return { tokens, terms: [...tokens, ...splitNameWords(name)] };
+      return { tokens, ...createTermSet([...tokens, ...splitNameWords(name)]) };
     });
     const categoryTerms = [equipment.toLowerCase(), ...tokenizeName(exercise.muscleGroup)];
-    const allTerms = [...new Set([...names.flatMap(({ terms }) => terms), ...categoryTerms])];
-    document = { names, categoryTerms, allTerms, prefixText: ` ${allTerms.join(' ')}` };
+    const allTerms = createTermSet([...names.flatMap(({ terms }) => terms), ...categoryTerms]);
+    document = { names, categoryTerms, allTerms };
     documentsByExercise.set(exercise, document);
   }
   return document;
@@ -48,10 +57,8 @@ export function* buildSearchIndex(exercises: readonly Exercise[]): Generator<unk
   for (const exercise of exercises) yield getSearchDocument(exercise);
 }
 
-const matchesPrefix: TermMatcher = (term, queryWord) => term.startsWith(queryWord);
-
 /** Allows one wrong, extra, missing or transposed character in `queryWord`. */
-const matchesWithTypo: TermMatcher = (term, queryWord) => {
+function startsWithTypo(term: string, queryWord: string): boolean {
   if (term.startsWith(queryWord)) return true;
   if (queryWord.length < MIN_TYPO_WORD_LENGTH) return false;
   let index = 0;
@@ -64,19 +71,28 @@ const matchesWithTypo: TermMatcher = (term, queryWord) => {
     termSuffix.startsWith(querySuffix, 1) ||
     termSuffix.startsWith(querySuffix.charAt(1) + querySuffix.charAt(0) + querySuffix.slice(2))
   );
+}
+
+const createPrefixTest: CreateWordTest = (queryWord) => {
+  const prefix = ` ${queryWord}`;
+  return ({ prefixText }) => prefixText.includes(prefix);
 };
 
-function createRanker(query: string, matchesTerm: TermMatcher) {
+const createTypoTest: CreateWordTest =
+  (queryWord) =>
+  ({ terms }) =>
+    terms.some((term) => startsWithTypo(term, queryWord));
+
+function createRanker(query: string, createWordTest: CreateWordTest) {
   const queryTokens = tokenizeName(query);
   // A partly typed word can look like an abbreviation or a stop word, so both readings are tried.
-  const queryReadings = [queryTokens, splitNameWords(query)].filter((words) => words.length > 0);
-  const hasMatch = (terms: readonly string[], word: string): boolean =>
-    terms.some((term) => matchesTerm(term, word));
-  const matchesTerms = (terms: readonly string[]): boolean =>
-    queryReadings.some((words) => words.every((word) => hasMatch(terms, word)));
-  const prefixReadings = queryReadings.map((words) => words.map((word) => ` ${word}`));
-  const hasPrefixes = (text: string): boolean =>
-    prefixReadings.some((prefixes) => prefixes.every((prefix) => text.includes(prefix)));
+  const queryWords = splitNameWords(query);
+  const queryReadings = (
+    queryWords.join() === queryTokens.join() ? [queryWords] : [queryTokens, queryWords]
+  ).filter((words) => words.length > 0);
+  const testsByReading = queryReadings.map((words) => words.map(createWordTest));
+  const matchesTerms: TermSetTest = (termSet) =>
+    testsByReading.some((tests) => tests.every((test) => test(termSet)));
   const isExactMatch = ({ tokens }: NameTerms): boolean =>
     tokens.length === queryTokens.length && tokens.every((token) => queryTokens.includes(token));
 
@@ -84,16 +100,16 @@ function createRanker(query: string, matchesTerm: TermMatcher) {
     if (queryReadings.length === 0) {
       return exercise.name.includes(query) ? MATCH_RANKS.name : undefined;
     }
-    const { names, categoryTerms, allTerms, prefixText } = getSearchDocument(exercise);
-    const isCandidate =
-      matchesTerm === matchesPrefix ? hasPrefixes(prefixText) : matchesTerms(allTerms);
-    if (!isCandidate) return undefined;
-    const nameIndex = names.findIndex(({ terms }) => matchesTerms(terms));
+    const { names, categoryTerms, allTerms } = getSearchDocument(exercise);
+    if (!matchesTerms(allTerms)) return undefined;
+    const nameIndex = names.findIndex(matchesTerms);
     if (nameIndex >= 0) {
       if (names.some(isExactMatch)) return MATCH_RANKS.exact;
       return nameIndex === 0 ? MATCH_RANKS.name : MATCH_RANKS.alias;
     }
-    const matchesCategory = names.some(({ terms }) => matchesTerms([...terms, ...categoryTerms]));
+    const matchesCategory = names.some(({ terms }) =>
+      matchesTerms(createTermSet([...terms, ...categoryTerms])),
+    );
     return matchesCategory ? MATCH_RANKS.category : undefined;
   };
 }
@@ -107,15 +123,16 @@ export function searchExercises<Item extends Exercise>(
   query: string,
   recentIds: readonly string[] = [],
 ): Item[] {
-  const findMatches = (matchesTerm: TermMatcher): Item[] => {
-    const getRank = createRanker(query.trim(), matchesTerm);
-    return exercises
-      .flatMap((exercise) => {
-        const rank = getRank(exercise);
-        if (rank === undefined) return [];
-        const recency = Number(recentIds.includes(exercise.id));
-        return [{ exercise, rank, recency, wordCount: exercise.name.split(' ').length }];
-      })
+  const findMatches = (createWordTest: CreateWordTest): Item[] => {
+    const getRank = createRanker(query.trim(), createWordTest);
+    const matches = [];
+    for (const exercise of exercises) {
+      const rank = getRank(exercise);
+      if (rank === undefined) continue;
+      const recency = Number(recentIds.includes(exercise.id));
+      matches.push({ exercise, rank, recency, wordCount: exercise.name.split(' ').length });
+    }
+    return matches
       .sort(
         (left, right) =>
           left.rank - right.rank ||
@@ -124,6 +141,6 @@ export function searchExercises<Item extends Exercise>(
       )
       .map(({ exercise }) => exercise);
   };
-  const prefixMatches = findMatches(matchesPrefix);
-  return prefixMatches.length > 0 ? prefixMatches : findMatches(matchesWithTypo);
+  const prefixMatches = findMatches(createPrefixTest);
+  return prefixMatches.length > 0 ? prefixMatches : findMatches(createTypoTest);
 }
