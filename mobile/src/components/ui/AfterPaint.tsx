@@ -4,12 +4,17 @@ import { runAfterPaint } from '../../utils/runAfterPaint';
 interface AfterPaintProps {
   /** Mounts `children` at once. */
   isNeeded?: boolean;
+  /** Mounts them ahead of other deferred parts, in a render that a tap cannot interrupt. */
+  isUrgent?: boolean;
   children: ReactNode;
 }
 
-/** Mounts `children` once the screen has been painted. Only for parts that are not visible at first. */
-export function AfterPaint({ isNeeded, children }: AfterPaintProps): ReactNode {
+/** Mounts `children` once the screen has been painted. Not for the content that the user waits for. */
+export function AfterPaint({ isNeeded, isUrgent, children }: AfterPaintProps): ReactNode {
   const [isPainted, setIsPainted] = useState(false);
-  useEffect(() => runAfterPaint(() => startTransition(() => setIsPainted(true))), []);
+  useEffect(() => {
+    const mountChildren = (): void => setIsPainted(true);
+    return runAfterPaint(isUrgent ? mountChildren : () => startTransition(mountChildren));
+  }, [isUrgent]);
   return isPainted || isNeeded ? children : null;
 }

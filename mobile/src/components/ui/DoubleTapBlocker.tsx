@@ -8,7 +8,7 @@ import { runAfterPaint } from '../../utils/runAfterPaint';
  * that the first revealed: no control, text field or backdrop. A tap anywhere else acts at once.
  */
 export function DoubleTapBlocker(): ReactElement {
-  const { area, isBlocked } = useTapStore();
+  const area = useTapStore((tap) => (tap.isBlocked ? tap.area : null));
   const hostRef = useRef<ComponentRef<typeof View>>(null);
   const [origin, setOrigin] = useState({ left: 0, top: 0 });
 
@@ -30,7 +30,7 @@ export function DoubleTapBlocker(): ReactElement {
 
   return (
     <View ref={hostRef} aria-hidden style={[StyleSheet.absoluteFill, styles.host]}>
-      {area && isBlocked && (
+      {area && (
         <View
           testID="double-tap-blocker"
           collapsable={false}

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsVoiceOverOn } from '../../hooks/ui/useIsVoiceOverOn';
 import { useDialogStore } from '../../stores/overlays/dialogStore';
 import { useSheetStore } from '../../stores/overlays/sheetStore';
 import { layoutStyles } from '../../theme';
@@ -7,6 +8,7 @@ import { DialogHost } from './DialogHost';
 import { DoubleTapBlocker } from './DoubleTapBlocker';
 import { ErrorBoundary } from './ErrorBoundary';
 import { ToastHost } from './ToastHost';
+import { IsVoiceOverOnContext } from './VoiceOverButton';
 
 function SheetHost(): ReactNode {
   return Object.entries(useSheetStore()).map(([id, content]) => (
@@ -14,19 +16,25 @@ function SheetHost(): ReactNode {
   ));
 }
 
-/** Draws sheets, the dialog and the toast above `children`, which a sheet or dialog hides from screen readers. */
-export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
+function CoveredContent({ children }: { children: ReactNode }): ReactElement {
   const hasSheet = useSheetStore((sheets) => Object.keys(sheets).length > 0);
   const hasDialog = useDialogStore(({ dialog }) => dialog !== null);
   return (
-    <>
-      <View aria-hidden={hasSheet || hasDialog} collapsable={false} style={layoutStyles.fill}>
-        {children}
-      </View>
+    <View aria-hidden={hasSheet || hasDialog} collapsable={false} style={layoutStyles.fill}>
+      {children}
+    </View>
+  );
+}
+
+/** Draws sheets, the dialog and the toast above `children`, which a sheet or dialog hides from screen readers. */
+export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <IsVoiceOverOnContext value={useIsVoiceOverOn()}>
+      <CoveredContent>{children}</CoveredContent>
       <SheetHost />
       <DialogHost />
       <ToastHost />
       <DoubleTapBlocker />
-    </>
+    </IsVoiceOverOnContext>
   );
 }

@@ -32,7 +32,7 @@ export function Text({
   );
 }
 
-const variantStyles = StyleSheet.create(textVariants);
+export const variantStyles = StyleSheet.create(textVariants);
 export const useColorStyles = defineStyles((colors) =>
   Object.fromEntries(
     Object.entries(colors).map(([name, color]): [string, TextStyle] => [name, { color }]),

@@ -1,10 +1,11 @@
-import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, type GestureResponderEvent } from 'react-native';
-import { usePressGuard, type PressGuardOptions } from '../../hooks/ui/usePressGuard';
+import { use, useRef, useState, type ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type GestureResponderEvent } from 'react-native';
+import { acceptPress, type Press, type PressGuardOptions } from '../../hooks/ui/usePressGuard';
 import { PressRepeater } from './PressRepeater';
-import { Text, type TextProps } from './Text';
+import { MAX_FONT_SCALE, useColorStyles, variantStyles, type TextProps } from './Text';
+import { IsVoiceOverOnContext, VoiceOverButton } from './VoiceOverButton';
 
-interface TextButtonProps extends Omit<TextProps, 'onPress'>, PressGuardOptions {
+interface TextButtonProps extends Omit<TextProps, 'onPress' | 'align'>, PressGuardOptions {
   onPress: () => void;
   /** `onPress` repeats while the button is held. */
   repeatsWhileHeld?: boolean;
@@ -18,18 +19,24 @@ const acceptTouch = (): boolean => true;
 
 /**
  * A button that is a single text view, for tables of many controls: it is much cheaper to mount
- * than a `Touchable` around a `Text`. Its line height and padding must centre the text.
+ * than a `Touchable` around a `Text`. Its line height and padding must centre the text. Unlike a
+ * `Touchable`, it tracks no promise, and with `isRepeatable` its own tap must not remove it.
  */
 export function TextButton({
   onPress,
   isRepeatable,
+  skipsTapBlocker,
   repeatsWhileHeld,
+  variant = 'body',
+  color = 'text',
   pressedStyle = styles.pressed,
   style,
   children,
   ...props
 }: TextButtonProps): ReactElement {
-  const { handlePress } = usePressGuard(onPress, { isRepeatable });
+  const colorStyles = useColorStyles();
+  const isVoiceOverOn = use(IsVoiceOverOnContext);
+  const latestPress = useRef<Press>(null);
   const [isPressed, setIsPressed] = useState(false);
   const hasRepeated = useRef(false);
   const pressTimeout = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -55,13 +62,34 @@ export function TextButton({
   }
 
   function completePress(event: GestureResponderEvent): void {
-    if (!hasRepeated.current) handlePress(event);
+    if (!hasRepeated.current && acceptPress(latestPress, event, { isRepeatable, skipsTapBlocker }))
+      onPress();
     hasRepeated.current = false;
   }
 
+  const textStyle = [
+    variantStyles[variant],
+    colorStyles[color],
+    styles.button,
+    style,
+    isPressed && pressedStyle,
+  ];
+  if (isVoiceOverOn) {
+    return (
+      <VoiceOverButton
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        {...props}
+        onPress={completePress}
+        style={textStyle}
+      >
+        {children}
+      </VoiceOverButton>
+    );
+  }
   return (
-    <Text
+    <NativeText
       role="button"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       suppressHighlighting
       {...props}
       onStartShouldSetResponder={acceptTouch}
@@ -69,11 +97,11 @@ export function TextButton({
       onResponderTerminate={cancelTouch}
       onResponderRelease={endTouch}
       onPress={completePress}
-      style={[styles.button, style, isPressed && pressedStyle]}
+      style={textStyle}
     >
       {children}
       {isPressed && repeatsWhileHeld && <PressRepeater onRepeat={repeatPress} />}
-    </Text>
+    </NativeText>
   );
 }
 

@@ -13,14 +13,16 @@ import {
 } from '../../hooks/ui/usePressGuard';
 
 export interface TouchableProps
-  extends Omit<PressableProps, 'children' | 'onPress' | 'style'>, PressGuardOptions {
+  extends
+    Omit<PressableProps, 'children' | 'onPress' | 'style'>,
+    Pick<PressGuardOptions, 'isRepeatable'> {
   onPress?: PressHandler;
   style?: StyleProp<ViewStyle>;
   /** A function receives whether the promise of `onPress` is pending. */
   children?: ReactNode | ((isPending: boolean) => ReactNode);
 }
 
-/** The base of every control: a role, pressed feedback and the double-tap guard. */
+/** The base of a control: a role, pressed feedback and the double-tap guard. */
 export function Touchable({
   onPress,
   isRepeatable,

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 import { logUnexpectedError } from '../../services/requestErrors';
 import {
@@ -11,7 +11,8 @@ import {
 import { showErrorToast } from '../../stores/overlays/toastStore';
 
 const DOUBLE_TAP_RADIUS = 32;
-const UNSETTLED = Symbol('unsettled');
+/** An action that settles sooner causes no render of its control. */
+const PENDING_DELAY_MS = 100;
 
 /** A returned promise keeps the control busy, and its rejection is shown as a toast. */
 export type PressHandler = () => unknown;
@@ -19,6 +20,8 @@ export type PressHandler = () => unknown;
 export interface PressGuardOptions {
   /** Every tap acts, as on a keypad or stepper. */
   isRepeatable?: boolean;
+  /** The tap's render puts nothing new under the finger, so it mounts no `DoubleTapBlocker`. */
+  skipsTapBlocker?: boolean;
 }
 
 interface PressGuard {
@@ -26,7 +29,7 @@ interface PressGuard {
   isPending: boolean;
 }
 
-interface Press {
+export interface Press {
   time: number;
   area: TapArea | null;
 }
@@ -48,44 +51,55 @@ function getTapArea({
   };
 }
 
-/** An async handler that had nothing to wait for is never pending, which spares two renders. */
-async function trackResult(
-  result: Promise<unknown>,
-  setIsPending: (isPending: boolean) => void,
-): Promise<void> {
-  try {
-    if ((await Promise.race([result, Promise.resolve(UNSETTLED)])) !== UNSETTLED) return;
-    setIsPending(true);
-    await result.finally(() => setIsPending(false));
-  } catch (error) {
-    logUnexpectedError(error);
-    showErrorToast(error);
-  }
+/**
+ * Records the press and returns whether it acts. The second tap of a double tap reaches nothing that
+ * the first revealed, and reaches the control itself only if `isRepeatable`.
+ */
+export function acceptPress(
+  latestPress: RefObject<Press | null>,
+  event: Partial<GestureResponderEvent> = {},
+  { isRepeatable, skipsTapBlocker }: PressGuardOptions,
+): boolean {
+  // The time of the touch itself, since the first tap's work can delay the handling of the second.
+  const time = event.timeStamp || performance.now();
+  // Touches and screen reader actions can be stamped by different clocks.
+  const intervalMs = Math.abs(time - (latestPress.current?.time ?? Infinity));
+  if (isDragActive() || (intervalMs < DOUBLE_TAP_INTERVAL_MS && !isRepeatable)) return false;
+  latestPress.current = { time, area: getTapArea(event) };
+  setLatestTap(latestPress.current.area, !isRepeatable && !skipsTapBlocker);
+  return true;
 }
 
-/**
- * Ignores any tap while `onPress` is pending. The second tap of a double tap reaches nothing that the
- * first revealed, and reaches the control itself only if `isRepeatable`.
- */
+/** Applies `acceptPress`, and ignores any tap while `onPress` is pending. */
 export function usePressGuard(
   onPress: PressHandler | undefined,
-  { isRepeatable }: PressGuardOptions = {},
+  options: PressGuardOptions = {},
 ): PressGuard {
-  const latestPress = useRef<Press>({ time: Infinity, area: null });
+  const latestPress = useRef<Press>(null);
+  const isPendingRef = useRef(false);
   const [isPending, setIsPending] = useState(false);
   // A repeatable control can be removed by its own tap.
-  useLayoutEffect(() => () => blockTapArea(latestPress.current.area), []);
+  useLayoutEffect(() => () => blockTapArea(latestPress.current?.area ?? null), []);
 
-  function handlePress(event: Partial<GestureResponderEvent> = {}): void {
-    // The time of the touch itself, since the first tap's work can delay the handling of the second.
-    const time = event.timeStamp || performance.now();
-    // Touches and screen reader actions can be stamped by different clocks.
-    const isDoubleTap = Math.abs(time - latestPress.current.time) < DOUBLE_TAP_INTERVAL_MS;
-    if (isPending || isDragActive() || (isDoubleTap && !isRepeatable)) return;
-    latestPress.current = { time, area: getTapArea(event) };
-    setLatestTap(latestPress.current.area, !isRepeatable);
+  async function trackResult(result: Promise<unknown>): Promise<void> {
+    isPendingRef.current = true;
+    const timeout = setTimeout(() => setIsPending(true), PENDING_DELAY_MS);
+    try {
+      await result;
+    } catch (error) {
+      logUnexpectedError(error);
+      showErrorToast(error);
+    } finally {
+      clearTimeout(timeout);
+      isPendingRef.current = false;
+      setIsPending(false);
+    }
+  }
+
+  function handlePress(event: GestureResponderEvent): void {
+    if (isPendingRef.current || !acceptPress(latestPress, event, options)) return;
     const result = onPress?.();
-    if (result instanceof Promise) void trackResult(result, setIsPending);
+    if (result instanceof Promise) void trackResult(result);
   }
 
   return { handlePress, isPending };

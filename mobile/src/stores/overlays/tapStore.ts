@@ -18,13 +18,24 @@ interface TapState {
 
 export const useTapStore = create<TapState>(() => ({ area: null, isBlocked: false }));
 
+let expiryTimeout: ReturnType<typeof setTimeout> | undefined;
+
+/** A blocked area lasts until `DoubleTapBlocker` clears it. */
 export function setLatestTap(area: TapArea | null, isBlocked = false): void {
+  clearTimeout(expiryTimeout);
   useTapStore.setState({ area, isBlocked });
+  if (area && !isBlocked)
+    expiryTimeout = setTimeout(() => setLatestTap(null), DOUBLE_TAP_INTERVAL_MS);
 }
 
 /** Has no effect once another tap has followed, or `DOUBLE_TAP_INTERVAL_MS` has passed. */
 export function blockTapArea(area: TapArea | null): void {
   if (area && area === useTapStore.getState().area) setLatestTap(area, true);
+}
+
+/** For a view that can appear under the finger after the tap's own render. */
+export function blockLatestTap(): void {
+  blockTapArea(useTapStore.getState().area);
 }
 
 let activeDragCount = 0;
