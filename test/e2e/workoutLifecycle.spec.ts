@@ -54,6 +54,27 @@ test('Finish asks nothing when every set is done and the workout counts', async 
   await expect.poll(() => getWorkout(user, id)).toMatchObject({ status: 'finished' });
 });
 
+for (const leavesWorkout of [false, true]) {
+  test(`closing the card of a finished workout leads Home${leavesWorkout ? ', also when the workout was left under the dialog' : ''}`, async ({
+    server,
+    openApp,
+  }) => {
+    const user = await server.createUser();
+    await saveSplit(user, buildSplit());
+    const page = await openApp(user);
+    await getButton(page, 'Start').click();
+    await tickSet(page, 'Bench Press', 1);
+    await getButton(page, 'Finish').click();
+    await expect(page.getByRole('alertdialog')).toBeVisible();
+    if (leavesWorkout) await page.goBack();
+    await getButton(page, 'Finish workout').click();
+    await expect(page.getByTestId('card-canvas')).toBeVisible();
+    await expect(page.getByLabel('Bench Press set 1 done')).toHaveCount(0);
+    await getButton(page, 'Close').click();
+    await expect(page.getByRole('heading', { name: 'This week' })).toBeVisible();
+  });
+}
+
 test('Finish with no done set offers Discard', async ({ server, openApp }) => {
   const user = await server.createUser();
   const { id } = await saveActiveWorkout(user);

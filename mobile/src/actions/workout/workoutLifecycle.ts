@@ -14,7 +14,7 @@ import {
   goBack,
   openScreen,
   preloadScreen,
-  replaceScreen,
+  removeCoveredScreen,
 } from '../../navigation/routes/navigation';
 import { getNow } from '../../services/appServices';
 import { postCardStats } from '../../stores/cards/cardsStore';
@@ -177,5 +177,7 @@ export async function confirmFinishWorkout(workoutId: string): Promise<void> {
   dismissToast();
   saveWorkoutProgress(finishWorkoutNow(latestWorkout), latestWorkout);
   useSplitOfferStore.setState({ workoutId });
-  replaceScreen('CardEditor', { cardId: workoutId });
+  openScreen('CardEditor', { cardId: workoutId });
+  // Unmounting the workout in the same render would delay the card.
+  runAfterPaint(() => removeCoveredScreen('ActiveWorkout'));
 }

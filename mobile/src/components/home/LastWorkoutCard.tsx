@@ -9,24 +9,16 @@ import dayjs from 'dayjs';
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { openWorkout } from '../../actions/workout/openWorkout';
+import { useDeferredPerformances } from '../../hooks/history/useDeferredPerformances';
 import { useLocalDate } from '../../hooks/time/useLocalDate';
 import { useDeferredStore } from '../../hooks/ui/useDeferredStore';
 import { getExercise } from '../../stores/exercises/exercisesStore';
-import {
-  getHistorySummary,
-  subscribeToSummary,
-  type HistorySummary,
-} from '../../stores/history/summaryStore';
 import { useSplitsStore } from '../../stores/splits/splitsStore';
 import { selectFinishedWorkouts, useWorkoutsStore } from '../../stores/workout/workoutsStore';
 import { spacing } from '../../theme';
 import { formatCount, formatDuration, formatRelativeDate } from '../../utils/format';
 import { Card, ListRow, Text } from '../ui';
 import { WeekDayCircles } from './WeekDayCircles';
-
-const SUMMARY_STORE = { getState: getHistorySummary, subscribe: subscribeToSummary };
-const selectPerformances = (summary: HistorySummary): HistorySummary['performances'] =>
-  summary.performances;
 
 /** "4 of 5 lifts up on last time", or the totals when none is. */
 function describeWorkout(workout: Workout, comparisons: readonly ExerciseComparison[]): string {
@@ -38,7 +30,7 @@ function describeWorkout(workout: Workout, comparisons: readonly ExerciseCompari
 
 const LastWorkoutRow = memo(function LastWorkoutRow({ workout }: { workout: Workout }) {
   const todayStart = dayjs(useLocalDate()).valueOf();
-  const performances = useDeferredStore(SUMMARY_STORE, selectPerformances);
+  const performances = useDeferredPerformances();
   const splits = useSplitsStore((state) => state.splits);
   const subtitle = useMemo(
     () => describeWorkout(workout, compareWithLastTime(workout, performances, getExercise, splits)),

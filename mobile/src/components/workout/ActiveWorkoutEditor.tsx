@@ -1,6 +1,6 @@
 import type { Workout } from '@rackmates/core/models/workouts';
 import { useKeepAwake } from 'expo-keep-awake';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import {
   confirmDiscardWorkout,
@@ -8,20 +8,26 @@ import {
 } from '../../actions/workout/workoutLifecycle';
 import { closeSheet } from '../../stores/workout/editor';
 import { createActiveWorkoutSource } from '../../stores/workout/editorSources';
+import { useRestStore } from '../../stores/workout/restStore';
 import { RackButtonSlot, RackPanelSlot } from '../rack/RackSlots';
-import { Button, Screen, ScreenHeader } from '../ui';
+import { AfterPaint, Button, Screen, ScreenHeader } from '../ui';
 import { KeypadSheet } from './keypad/KeypadSheet';
 import { useWorkoutEditor } from './useWorkoutEditor';
 import { WorkoutList } from './WorkoutList';
 import { WorkoutStatusOverlay } from './WorkoutStatusOverlay';
 import { WorkoutTotals } from './WorkoutTotals';
 
+function WakeLock(): null {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
 /** `initialWorkout` is read once; the editor follows the store from there. */
 export function ActiveWorkoutEditor({ initialWorkout }: { initialWorkout: Workout }): ReactElement {
   const workoutId = initialWorkout.id;
   const editor = useWorkoutEditor(initialWorkout, () => createActiveWorkoutSource(workoutId));
   const name = useStore(editor, ({ workout }) => workout.name);
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const [opensDuringRest] = useState(() => useRestStore.getState().timer !== null);
 
   function handleFinish(): Promise<void> {
     closeSheet(editor);
@@ -57,7 +63,10 @@ export function ActiveWorkoutEditor({ initialWorkout }: { initialWorkout: Workou
         />
       </Screen>
 
-      <WorkoutStatusOverlay editor={editor} />
+      <AfterPaint isUrgent isNeeded={opensDuringRest}>
+        <WorkoutStatusOverlay editor={editor} />
+        <WakeLock />
+      </AfterPaint>
       <KeypadSheet editor={editor} />
     </>
   );

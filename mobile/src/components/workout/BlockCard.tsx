@@ -8,10 +8,10 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useUnit } from '../../stores/account/authStore';
 import { useExercise } from '../../stores/exercises/exercisesStore';
+import type { HistorySummary } from '../../stores/history/summaryStore';
 import type { WorkoutEditor } from '../../stores/workout/editor';
 import { useLastTimeBlocks } from '../../stores/workout/lastTimeStore';
 import { defineStyles, radii, spacing } from '../../theme';
-import { formatSet } from '../../utils/format';
 import { formatBlockTargets } from '../../utils/planText';
 import { formatSetName } from '../../utils/workoutText';
 import { BlockFooter } from './BlockFooter';
@@ -29,6 +29,7 @@ interface BlockCardProps {
   /** From 1; `null` outside a superset. */
   supersetNumber: number | null;
   recordMarks: ReadonlyMap<string, RecordMark>;
+  performances: HistorySummary['performances'];
   /** Fewer than the block has while the list is still mounting. */
   mountedSetCount: number;
 }
@@ -40,6 +41,7 @@ export const BlockCard = memo(function BlockCard({
   occurrenceIndex,
   supersetNumber,
   recordMarks,
+  performances,
   mountedSetCount,
 }: BlockCardProps) {
   const styles = useStyles();
@@ -53,7 +55,11 @@ export const BlockCard = memo(function BlockCard({
   const keypadTarget = useStore(editor, ({ sheet }) =>
     sheet?.type === 'keypad' && hasSet(sheet.setId) ? sheet : null,
   );
-  const lastTimeBlocks = useLastTimeBlocks(exercise.id, editor.getState().workout.splitDayId);
+  const lastTimeBlocks = useLastTimeBlocks(
+    exercise.id,
+    editor.getState().workout.splitDayId,
+    performances,
+  );
   // A past workout has none, since the latest numbers may be its own or later ones.
   const lastTimeSets = editor.isActive ? selectLastTimeSets(lastTimeBlocks, occurrenceIndex) : [];
   // The last row has the block's current measure, where earlier ones were done with another.
@@ -78,24 +84,21 @@ export const BlockCard = memo(function BlockCard({
         secondField={secondField}
         showsLastTime={lastTimeSets.length > 0}
       />
-      {assignSetSlots(block.sets.slice(0, mountedSetCount)).map(({ set, ...slot }) => {
-        const lastTimeSet = findLastTimeSet(lastTimeSets, slot);
-        return (
-          <SetEntryRow
-            key={set.id}
-            editor={editor}
-            exercise={exercise}
-            unit={unit}
-            set={set}
-            setNumber={slot.setNumber}
-            setName={formatSetName(slot)}
-            lastTimeText={lastTimeSet && formatSet(lastTimeSet, exercise.trackingType, unit)}
-            isCurrent={set.id === currentSetId}
-            recordMark={editor.isActive ? recordMarks.get(set.id) : undefined}
-            focusedField={set.id === keypadTarget?.setId ? keypadTarget.field : undefined}
-          />
-        );
-      })}
+      {assignSetSlots(block.sets.slice(0, mountedSetCount)).map((slot) => (
+        <SetEntryRow
+          key={slot.set.id}
+          editor={editor}
+          exercise={exercise}
+          unit={unit}
+          set={slot.set}
+          setNumber={slot.setNumber}
+          setName={formatSetName(slot)}
+          lastTimeSet={findLastTimeSet(lastTimeSets, slot)}
+          isCurrent={slot.set.id === currentSetId}
+          recordMark={editor.isActive ? recordMarks.get(slot.set.id) : undefined}
+          focusedField={slot.set.id === keypadTarget?.setId ? keypadTarget.field : undefined}
+        />
+      ))}
       <BlockFooter
         canAddWarmups={editor.isActive && canAddWarmupRamp(block, exercise)}
         editor={editor}

@@ -2,6 +2,7 @@ import { countOccurrences } from '@rackmates/core/rules/prefill';
 import { countSets, listSupersets } from '@rackmates/core/rules/workoutProgress';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { useDeferredPerformances } from '../../hooks/history/useDeferredPerformances';
 import type { WorkoutEditor } from '../../stores/workout/editor';
 import { EarlierBestsLoader } from '../records/EarlierBestsLoader';
 import { BlockCard } from './BlockCard';
@@ -16,6 +17,7 @@ interface BlockCardsProps {
 export function BlockCards({ editor, mountedSetCount }: BlockCardsProps): ReactNode {
   const workout = useStore(editor, (state) => state.workout);
   const recordMarks = useRecordMarks(workout.id);
+  const performances = useDeferredPerformances();
   const supersets = listSupersets(workout);
   const cards = workout.blocks.map((block, blockIndex) => {
     const earlierBlocks = workout.blocks.slice(0, blockIndex);
@@ -29,6 +31,7 @@ export function BlockCards({ editor, mountedSetCount }: BlockCardsProps): ReactN
           occurrenceIndex={countOccurrences(earlierBlocks, block.exerciseId)}
           supersetNumber={supersets.findIndex((blocks) => blocks.includes(block)) + 1 || null}
           recordMarks={recordMarks}
+          performances={performances}
           mountedSetCount={Math.min(remainingSetCount, block.sets.length)}
         />
       )

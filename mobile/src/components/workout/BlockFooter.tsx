@@ -5,9 +5,9 @@ import { StyleSheet } from 'react-native';
 import { addSetToBlock } from '../../actions/workout/setActions';
 import { addWarmupsToBlock } from '../../actions/workout/warmupActions';
 import type { WorkoutEditor } from '../../stores/workout/editor';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { PartnerSets } from '../live/PartnerSets';
-import { Button } from '../ui';
+import { TextButton } from '../ui';
 
 interface BlockFooterProps {
   editor: WorkoutEditor;
@@ -27,28 +27,34 @@ export const BlockFooter = memo(function BlockFooter({
       {editor.isActive && (
         <PartnerSets groupId={getWorkoutGroupId(editor.getState().workout)} exercise={exercise} />
       )}
-      <Button
-        label="+ Add set"
+      <TextButton
         aria-label={`Add set to ${exercise.name}`}
-        variant="link"
-        size="medium"
+        variant="bodyBold"
+        color="accent"
         onPress={() => addSetToBlock(editor, blockId)}
-      />
+        style={styles.button}
+      >
+        + Add set
+      </TextButton>
       {canAddWarmups && (
-        <Button
-          label="Warm up"
+        <TextButton
           aria-label={`Warm up for ${exercise.name}`}
-          variant="plain"
-          size="medium"
+          variant="bodyBold"
+          color="textSecondary"
+          numberOfLines={1}
+          adjustsFontSizeToFit
           onPress={() => addWarmupsToBlock(editor, blockId, exercise.id)}
-          style={styles.warmupButton}
-        />
+          style={[styles.button, styles.warmupButton]}
+        >
+          Warm up
+        </TextButton>
       )}
     </>
   );
 });
 
 const styles = StyleSheet.create({
+  button: { lineHeight: sizes.icon, paddingVertical: (sizes.touchTarget - sizes.icon) / 2 },
   // Outside the layout, so that its removal after a tick moves nothing.
   warmupButton: {
     position: 'absolute',

@@ -1,7 +1,7 @@
 import type { Exercise } from '@rackmates/core/models/exercises';
 import type { WorkoutBlock } from '@rackmates/core/models/workouts';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { toggleWeightChange } from '../../actions/workout/planOverrides';
 import { openScreen } from '../../navigation/routes/navigation';
 import { useUnit } from '../../stores/account/authStore';
@@ -12,7 +12,8 @@ import { layoutStyles, sizes, spacing } from '../../theme';
 import { formatTimer, formatWeight } from '../../utils/format';
 import { formatReason, joinParts } from '../../utils/planText';
 import { ExerciseThumbnail } from '../guides/ExerciseThumbnail';
-import { Button, IconButton, Row, Text, Touchable } from '../ui';
+import { Button, Row, Text, TextButton, Touchable } from '../ui';
+import { getGlyph, getGlyphStyle } from '../ui/Icon';
 import { NoteButton } from './NoteButton';
 
 interface BlockHeaderProps {
@@ -48,29 +49,27 @@ export const BlockHeader = memo(function BlockHeader(props: BlockHeaderProps) {
           onPress={() => openScreen('ExerciseDetail', { exerciseId: exercise.id })}
           style={styles.titleButton}
         >
-          <View style={layoutStyles.fill}>
-            <Text role="heading" variant="heading" numberOfLines={2}>
-              {exercise.name}
+          <Text role="heading" variant="heading" numberOfLines={2}>
+            {exercise.name}
+          </Text>
+          {(supersetNumber !== null || targets !== '') && (
+            <Text variant="caption" color="textSecondary">
+              {supersetNumber !== null && (
+                <Text variant="captionBold" color="reward">
+                  Superset {supersetNumber}
+                  {targets && ' · '}
+                </Text>
+              )}
+              {targets}
+              {reason && ' · '}
+              {reason && (
+                <Text variant="caption" color={reason.changeKg > 0 ? 'success' : 'textSecondary'}>
+                  {formatReason(reason, unit)}
+                </Text>
+              )}
             </Text>
-            {(supersetNumber !== null || targets !== '') && (
-              <Text variant="caption" color="textSecondary">
-                {supersetNumber !== null && (
-                  <Text variant="captionBold" color="reward">
-                    Superset {supersetNumber}
-                    {targets && ' · '}
-                  </Text>
-                )}
-                {targets}
-                {reason && ' · '}
-                {reason && (
-                  <Text variant="caption" color={reason.changeKg > 0 ? 'success' : 'textSecondary'}>
-                    {formatReason(reason, unit)}
-                  </Text>
-                )}
-              </Text>
-            )}
-            {item?.note ? <Text variant="caption">{item.note}</Text> : null}
-          </View>
+          )}
+          {item?.note ? <Text variant="caption">{item.note}</Text> : null}
         </Touchable>
         {reason?.type === 'increaseOffered' && (
           <Button
@@ -81,11 +80,14 @@ export const BlockHeader = memo(function BlockHeader(props: BlockHeaderProps) {
             onPress={() => toggleWeightChange(editor, blockId)}
           />
         )}
-        <IconButton
-          icon="more-horiz"
-          label={`Options for ${exercise.name}`}
+        <TextButton
+          aria-label={`Options for ${exercise.name}`}
+          allowFontScaling={false}
           onPress={() => openSheet(editor, { type: 'blockMenu', blockId })}
-        />
+          style={[getGlyphStyle(sizes.icon), styles.menuButton]}
+        >
+          {getGlyph('more-horiz')}
+        </TextButton>
       </Row>
       {preference.pinnedNote ? (
         <NoteButton
@@ -103,11 +105,10 @@ export const BlockHeader = memo(function BlockHeader(props: BlockHeaderProps) {
 
 const styles = StyleSheet.create({
   thumbnail: { marginLeft: spacing.sm },
+  menuButton: { width: sizes.touchTarget, lineHeight: sizes.touchTarget },
   titleButton: {
     ...layoutStyles.fill,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'center',
     minHeight: sizes.header,
     paddingLeft: spacing.sm,
     paddingVertical: spacing.sm,

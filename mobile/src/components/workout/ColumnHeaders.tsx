@@ -31,13 +31,13 @@ export const ColumnHeaders = memo(function ColumnHeaders({
       align={column === 'label' ? undefined : 'center'}
       numberOfLines={1}
       allowFontScaling={false}
-      style={[styles.header, columnStyles[column]]}
+      style={[styles.header, columnStyles[column], column !== 'label' && columnStyles.fieldHeader]}
     >
       {text}
     </Text>
   );
   return (
-    <View style={[columnStyles.row, styles.row]}>
+    <View style={styles.row}>
       {renderHeader(showsLastTime ? 'Set·Last' : 'Set', 'label')}
       {renderHeader(formatFieldUnit(firstField, exercise, unit), firstField)}
       {renderHeader(formatFieldUnit(secondField, exercise, unit), secondField)}
@@ -50,8 +50,9 @@ const ROW_INSET = 3;
 
 const styles = StyleSheet.create({
   row: {
+    flexDirection: 'row',
     paddingLeft: ROW_INSET,
-    paddingRight: ROW_INSET + sizes.touchTarget + 2,
+    paddingRight: ROW_INSET + sizes.touchTarget,
     paddingBottom: spacing.xs,
   },
   header: { textTransform: 'uppercase' },

@@ -1,7 +1,8 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useLayoutEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDeferredStore } from '../../hooks/ui/useDeferredStore';
+import { blockLatestTap } from '../../stores/overlays/tapStore';
 import type { WorkoutEditor } from '../../stores/workout/editor';
 import {
   selectIsResting,
@@ -76,6 +77,13 @@ const RestRow = memo(function RestRow({ isResting }: { isResting: boolean }) {
   );
 });
 
+/** The bar can grow over the checkbox that was just tapped, which mounts no blocker itself. */
+function useTapBlockOnReveal(isShown: boolean): void {
+  useLayoutEffect(() => {
+    if (isShown) blockLatestTap();
+  }, [isShown]);
+}
+
 /** The next set, its suggestions and the rest timer. A set is entered after the rest, so suggestions outlast it. */
 export function RestTimerBar({ editor }: { editor: WorkoutEditor }): ReactElement | null {
   const styles = useStyles();
@@ -86,6 +94,8 @@ export function RestTimerBar({ editor }: { editor: WorkoutEditor }): ReactElemen
   const [hasRested, setHasRested] = useState(false);
   if (isResting && !hasRested) setHasRested(true);
   const { bottom } = useSafeAreaInsets();
+  useTapBlockOnReveal(isResting);
+  useTapBlockOnReveal(row !== null);
   if (!isResting && !row) return null;
   return (
     <View

@@ -24,6 +24,7 @@ export function SetCheckbox({ label, status, onPress }: SetCheckboxProps): React
       role="checkbox"
       aria-label={label}
       aria-checked={status === 'done'}
+      skipsTapBlocker
       onPress={onPress}
       color={ICON_COLORS[status]}
       allowFontScaling={false}

@@ -1,18 +1,20 @@
 import type { Exercise } from '@rackmates/core/models/exercises';
 import type { Unit } from '@rackmates/core/models/primitives';
+import type { PerformedSet } from '@rackmates/core/models/training';
 import type { SetEntry } from '@rackmates/core/models/workouts';
 import { getInputUnits } from '@rackmates/core/rules/editing/setInput';
 import { getSetFields, type SetField } from '@rackmates/core/rules/tracking';
-import { memo, use } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { changeSetDone } from '../../actions/workout/setActions';
 import type { WorkoutEditor } from '../../stores/workout/editor';
-import { defineStyles, radii, sizes } from '../../theme';
+import { defineStyles, radii } from '../../theme';
+import { formatSet } from '../../utils/format';
 import { formatFieldValue } from '../../utils/setFields';
 import { SetCheckbox, type SetStatus } from './SetCheckbox';
 import { SetFieldStepper } from './SetFieldStepper';
 import { SetLabel } from './SetLabel';
-import { SetTableLayoutContext } from './setTableLayout';
+import { SET_ROW_PADDING } from './setTableLayout';
 import type { RecordMark } from './useRecordMarks';
 import { useScrollTargetRef } from './useWorkoutListScroll';
 
@@ -24,7 +26,7 @@ interface SetEntryRowProps {
   setNumber: number;
   /** "set 2", "warm-up 1" */
   setName: string;
-  lastTimeText: string | undefined;
+  lastTimeSet: PerformedSet | undefined;
   isCurrent: boolean;
   recordMark: RecordMark | undefined;
   /** The field that the keypad is editing. */
@@ -39,13 +41,12 @@ export const SetEntryRow = memo(function SetEntryRow({
   set,
   setNumber,
   setName,
-  lastTimeText,
+  lastTimeSet,
   isCurrent,
   recordMark,
   focusedField,
 }: SetEntryRowProps) {
   const styles = useStyles();
-  const { columnStyles } = use(SetTableLayoutContext);
   const rowRef = useScrollTargetRef(set.id);
   const units = getInputUnits(exercise.trackingType, unit);
   const fields = getSetFields(exercise.trackingType, set);
@@ -53,12 +54,7 @@ export const SetEntryRow = memo(function SetEntryRow({
   const undoneStatus: SetStatus = isCurrent ? 'current' : 'pending';
   const status = set.done ? 'done' : undoneStatus;
   return (
-    <View
-      ref={rowRef}
-      role="group"
-      aria-label={label}
-      style={[columnStyles.row, styles.row, styles[status]]}
-    >
+    <View ref={rowRef} role="group" aria-label={label} style={[styles.row, styles[status]]}>
       <SetLabel
         editor={editor}
         setId={set.id}
@@ -67,23 +63,19 @@ export const SetEntryRow = memo(function SetEntryRow({
         type={set.type}
         rpe={set.rpe}
         isAmrap={set.target?.isAmrap ?? false}
-        lastTimeText={lastTimeText}
+        lastTimeText={lastTimeSet && formatSet(lastTimeSet, exercise.trackingType, unit)}
         recordMark={recordMark}
       />
       {fields.map((field) => (
-        <View
+        <SetFieldStepper
           key={field}
-          style={[columnStyles[field], styles.field, isCurrent && styles.currentField]}
-        >
-          <SetFieldStepper
-            editor={editor}
-            setId={set.id}
-            field={field}
-            valueText={formatFieldValue(set, field, units)}
-            isNarrow={fields[1] !== 'reps'}
-            isFocused={field === focusedField}
-          />
-        </View>
+          editor={editor}
+          setId={set.id}
+          field={field}
+          valueText={formatFieldValue(set, field, units)}
+          isNarrow={fields[1] !== 'reps'}
+          isFocused={field === focusedField}
+        />
       ))}
       <SetCheckbox
         label={`${label} done`}
@@ -95,10 +87,15 @@ export const SetEntryRow = memo(function SetEntryRow({
 });
 
 const useStyles = defineStyles((colors) => ({
-  row: { marginBottom: 2, padding: 2, borderWidth: 1, borderRadius: radii.md + 2 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: 2,
+    padding: SET_ROW_PADDING,
+    borderWidth: 1,
+    borderRadius: radii.md + 2,
+  },
   pending: { borderColor: colors.card },
   current: { borderColor: colors.accent, backgroundColor: colors.raised },
   done: { borderColor: colors.successTint, backgroundColor: colors.successTint },
-  field: { flexDirection: 'row', minHeight: sizes.touchTarget, borderRadius: radii.sm },
-  currentField: { backgroundColor: colors.card },
 }));

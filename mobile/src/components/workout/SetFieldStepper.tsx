@@ -3,7 +3,7 @@ import { memo, use, type ReactElement } from 'react';
 import { stepSetField } from '../../actions/workout/setActions';
 import { openSheet, type WorkoutEditor } from '../../stores/workout/editor';
 import { useStopwatchStart } from '../../stores/workout/stopwatchStore';
-import { defineStyles, layoutStyles, radii, sizes, type TextVariant } from '../../theme';
+import { defineStyles, radii, sizes, type TextVariant } from '../../theme';
 import { SET_FIELD_LABELS } from '../../utils/setFields';
 import { StepButton, TextButton, type StepDirection } from '../ui';
 import { ElapsedTime } from './ElapsedTime';
@@ -36,13 +36,13 @@ function getValueVariant(
 function ValueButton(props: SetFieldProps & { stopwatchStartedAt?: number }): ReactElement {
   const { editor, setId, field, valueText, isFocused, stopwatchStartedAt } = props;
   const styles = useStyles();
-  const { isCompact } = use(SetTableLayoutContext);
+  const { isCompact, columnStyles } = use(SetTableLayoutContext);
   const isTiming = stopwatchStartedAt !== undefined;
   return (
     <TextButton
       aria-label={`Edit ${SET_FIELD_LABELS[field]}, ${isTiming ? 'stopwatch running' : valueText}`}
       onPress={() => openSheet(editor, { type: 'keypad', setId, field })}
-      style={[styles.value, isFocused && styles.focused]}
+      style={[columnStyles[field], styles.value, isFocused && styles.focused]}
       variant={getValueVariant(props, isCompact)}
       color={isTiming ? 'accent' : 'text'}
       numberOfLines={1}
@@ -58,25 +58,24 @@ function DurationButton(props: SetFieldProps): ReactElement {
   return <ValueButton {...props} stopwatchStartedAt={useStopwatchStart(props.setId)} />;
 }
 
-/** The row draws the surface, so that a tick, which changes it, does not re-render these controls. */
+/** Three children of the row, without a view of their own. A tick does not re-render them. */
 export const SetFieldStepper = memo(function SetFieldStepper(props: SetFieldProps) {
   const { editor, setId, field } = props;
-  const { stepButton } = use(SetTableLayoutContext).columnStyles;
+  const { decreaseButton, increaseButton } = use(SetTableLayoutContext).columnStyles;
   const label = SET_FIELD_LABELS[field];
   const stepValue = (direction: StepDirection): void =>
     stepSetField(editor, setId, field, direction);
   return (
     <>
-      <StepButton label={label} direction={-1} onStep={stepValue} style={stepButton} />
+      <StepButton label={label} direction={-1} onStep={stepValue} style={decreaseButton} />
       {field === 'durationSec' ? <DurationButton {...props} /> : <ValueButton {...props} />}
-      <StepButton label={label} direction={1} onStep={stepValue} style={stepButton} />
+      <StepButton label={label} direction={1} onStep={stepValue} style={increaseButton} />
     </>
   );
 });
 
 const useStyles = defineStyles((colors) => ({
   value: {
-    ...layoutStyles.fill,
     lineHeight: sizes.icon,
     paddingVertical: (sizes.touchTarget - sizes.icon) / 2,
   },

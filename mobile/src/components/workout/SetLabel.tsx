@@ -1,11 +1,10 @@
 import type { SetType } from '@rackmates/core/models/workouts';
 import { memo, use } from 'react';
-import { StyleSheet } from 'react-native';
 import { openSheet, type WorkoutEditor } from '../../stores/workout/editor';
-import { sizes } from '../../theme';
+import { defineStyles, radii, sizes } from '../../theme';
 import { SET_VALUE_SEPARATOR } from '../../utils/format';
-import { Icon, Text, Touchable } from '../ui';
-import { MAX_TABLE_FONT_SCALE, SetTableLayoutContext } from './setTableLayout';
+import { Icon, Text, TextButton } from '../ui';
+import { MAX_TABLE_FONT_SCALE, SET_ROW_PADDING, SetTableLayoutContext } from './setTableLayout';
 import { SET_TYPES } from './setTypes';
 import type { RecordMark } from './useRecordMarks';
 
@@ -29,7 +28,10 @@ interface SetLabelProps {
   recordMark: RecordMark | undefined;
 }
 
-/** The set's number or type and its marks, above last time's numbers. It opens the set's menu. */
+/**
+ * The set's number or type and its marks, above last time's numbers. It opens the set's menu.
+ * The button is the second line, padded to cover the first, which spares a view in every row.
+ */
 export const SetLabel = memo(function SetLabel({
   editor,
   setId,
@@ -41,8 +43,9 @@ export const SetLabel = memo(function SetLabel({
   lastTimeText,
   recordMark,
 }: SetLabelProps) {
+  const styles = useStyles();
   const { columnStyles } = use(SetTableLayoutContext);
-  const lastTimeLines = lastTimeText?.replaceAll(SET_VALUE_SEPARATOR, '\n');
+  const lastTimeLines = lastTimeText?.replaceAll(SET_VALUE_SEPARATOR, '\n') ?? '';
   const { label, letter, color } = SET_TYPES[type];
   // Contains the visible text in order, which voice control requires.
   const description = [
@@ -54,17 +57,14 @@ export const SetLabel = memo(function SetLabel({
     recordMark && RECORD_MARKS[recordMark].label,
   ];
   return (
-    <Touchable
-      aria-label={description.filter(Boolean).join(', ')}
-      onPress={() => openSheet(editor, { type: 'setMenu', setId })}
-      style={[columnStyles.label, styles.button]}
-    >
+    <>
       <Text
+        aria-hidden
         variant="bodyBold"
         color={color}
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
-        style={styles.number}
+        style={[columnStyles.label, styles.number, !lastTimeLines && styles.centeredNumber]}
       >
         {recordMark ? (
           <Icon name={RECORD_MARKS[recordMark].icon} size={sizes.iconSmall} color="accent" />
@@ -82,24 +82,31 @@ export const SetLabel = memo(function SetLabel({
           </Text>
         )}
       </Text>
-      {lastTimeLines !== undefined && (
-        <Text
-          variant={lastTimeLines.length > MAX_CAPTION_LENGTH ? 'small' : 'caption'}
-          color="textSecondary"
-          allowFontScaling={lastTimeLines.length < MAX_CAPTION_LENGTH}
-          maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
-          style={styles.lastTime}
-        >
-          {lastTimeLines}
-        </Text>
-      )}
-    </Touchable>
+      <TextButton
+        aria-label={description.filter(Boolean).join(', ')}
+        onPress={() => openSheet(editor, { type: 'setMenu', setId })}
+        variant={lastTimeLines.length > MAX_CAPTION_LENGTH ? 'small' : 'caption'}
+        color="textSecondary"
+        allowFontScaling={lastTimeLines.length < MAX_CAPTION_LENGTH}
+        maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
+        pressedStyle={styles.pressed}
+        style={[columnStyles.label, styles.button]}
+      >
+        {lastTimeLines}
+      </TextButton>
+    </>
   );
 });
 
-const styles = StyleSheet.create({
-  button: { justifyContent: 'center', minHeight: sizes.touchTarget },
-  // Fixed, so that the record mark moves nothing when it appears.
-  number: { height: sizes.icon },
-  lastTime: { fontVariant: ['proportional-nums'] },
-});
+const useStyles = defineStyles((colors) => ({
+  // Outside the layout, so that the record mark moves nothing when it appears.
+  number: { position: 'absolute', top: SET_ROW_PADDING + 1, left: SET_ROW_PADDING },
+  centeredNumber: { top: SET_ROW_PADDING + (sizes.touchTarget - sizes.icon) / 2 },
+  button: {
+    minHeight: sizes.touchTarget,
+    paddingTop: sizes.icon,
+    textAlign: 'left',
+    fontVariant: ['proportional-nums'],
+  },
+  pressed: { opacity: 0.5, borderRadius: radii.sm, backgroundColor: colors.raised },
+}));

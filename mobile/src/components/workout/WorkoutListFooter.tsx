@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { addPickedExercises } from '../../actions/workout/blockActions';
+import { showErrorToast } from '../../stores/overlays/toastStore';
 import { openSheet, type WorkoutEditor } from '../../stores/workout/editor';
 import { layoutStyles, sizes, spacing } from '../../theme';
 import { explainUncountedWorkout } from '../../utils/workoutText';
@@ -41,7 +42,8 @@ export function WorkoutListFooter({ editor, children }: WorkoutListFooterProps):
         variant={isEmpty ? 'primary' : 'secondary'}
         size={isEmpty ? 'large' : 'medium'}
         disabled={blockCount >= MAX_BLOCKS_PER_WORKOUT}
-        onPress={() => addPickedExercises(editor)}
+        // The promise lasts until the picker closes, which is no reason for a spinner.
+        onPress={() => void addPickedExercises(editor).catch(showErrorToast)}
       />
       {uncountedReason && !isEmpty ? <Notice message={uncountedReason} /> : null}
       {note ? <NoteButton note={note} onPress={openDetails} /> : null}

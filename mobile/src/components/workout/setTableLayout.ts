@@ -8,6 +8,9 @@ export const MAX_TABLE_FONT_SCALE = 1.15;
 /** With the gap below it. Wrapped last-time text makes a row taller. */
 export const MIN_SET_ROW_HEIGHT = 52;
 
+export const SET_ROW_PADDING = 2;
+const COLUMN_GAP = 2;
+
 interface ColumnWidths {
   screenPadding: number;
   label: number;
@@ -17,7 +20,7 @@ interface ColumnWidths {
 function createSetTableLayout(widths: ColumnWidths, isCompact: boolean) {
   const createFieldStyle = (flexGrow: number): ViewStyle => ({
     flexGrow,
-    flexBasis: 2 * widths.stepButton,
+    flexBasis: 0,
     minWidth: 0,
   });
   return {
@@ -26,13 +29,19 @@ function createSetTableLayout(widths: ColumnWidths, isCompact: boolean) {
     /** Shared by the column headers and the rows. */
     columnStyles: StyleSheet.create({
       table: { paddingTop: spacing.xs, paddingHorizontal: widths.screenPadding },
-      row: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-      label: { width: widths.label, paddingLeft: widths.screenPadding - 2 },
+      label: {
+        width: widths.label,
+        marginRight: COLUMN_GAP,
+        paddingLeft: widths.screenPadding - 2,
+      },
       weightKg: createFieldStyle(1.6),
       durationSec: createFieldStyle(1.6),
       distanceM: createFieldStyle(1.6),
       reps: createFieldStyle(1),
-      stepButton: { width: widths.stepButton },
+      decreaseButton: { width: widths.stepButton },
+      increaseButton: { width: widths.stepButton, marginRight: COLUMN_GAP },
+      /** Spans a value and both of its buttons. */
+      fieldHeader: { flexBasis: 2 * widths.stepButton, marginRight: COLUMN_GAP },
     }),
   };
 }

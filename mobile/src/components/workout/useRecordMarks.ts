@@ -1,3 +1,4 @@
+import { countDoneSets } from '@rackmates/core/rules/workoutStats';
 import { useEffect, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 import { subscribeToSummary } from '../../stores/history/summaryStore';
@@ -12,7 +13,7 @@ export type RecordMark = 'pr' | 'best';
 function computeRecordMarks(workoutId: string): ReadonlyMap<string, RecordMark> {
   const workout = getWorkout(workoutId);
   const marks = new Map<string, RecordMark>();
-  if (!workout) return marks;
+  if (!workout || countDoneSets(workout) === 0) return marks;
   for (const { set } of getNewBests(workout)) marks.set(set.id, 'best');
   for (const { setId } of getWorkoutPrs(workout)) marks.set(setId, 'pr');
   return marks;

@@ -74,6 +74,17 @@ export function replaceScreen<Name extends ScreenName>(
   }
 }
 
+/** Removes `name` from beneath the root stack's current screen. Has no effect where it is not there. */
+export function removeCoveredScreen(name: ScreenName): void {
+  const state = getRootStackState();
+  if (!state) return;
+  const routes = state.routes.filter(
+    (route, index) => route.name !== name || index === state.index,
+  );
+  if (routes.length < state.routes.length)
+    navigationRef.resetRoot({ ...state, routes, index: routes.length - 1 });
+}
+
 export function goBack(): void {
   if (navigationRef.isReady() && navigationRef.canGoBack()) navigationRef.goBack();
 }

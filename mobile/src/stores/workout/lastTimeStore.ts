@@ -18,8 +18,11 @@ export function getLastTimeBlocks(
   return findLastPerformance(performances, exerciseId, dayIds)?.blocks ?? NO_BLOCKS;
 }
 
-export function useLastTimeBlocks(exerciseId: string, splitDayId: string | null): PerformedSet[][] {
-  const performances = usePerformances();
+export function useLastTimeBlocks(
+  exerciseId: string,
+  splitDayId: string | null,
+  performances: HistorySummary['performances'],
+): PerformedSet[][] {
   const splits = useSplitsStore((state) => state.splits);
   return useMemo(
     () => getLastTimeBlocks(exerciseId, splitDayId, performances, splits),

@@ -1,5 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { TEST_START_TIME } from '../../../../../test/factories/time';
 import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
 import { renderWithProviders } from '../../../../../test/support/mobile/renderWithProviders';
@@ -32,7 +33,7 @@ async function listRenderedAreas(performAction: () => Promise<void>): Promise<st
   return [...new Set(renderedElements.map(getAreaName))];
 }
 
-async function renderRestingWorkout(): Promise<void> {
+async function renderWorkout(): Promise<void> {
   await openTestAccount();
   const sets = Array(3).fill({ done: false });
   const blocks = [buildBlock('bench-press', sets), buildBlock('squat', sets)];
@@ -40,6 +41,10 @@ async function renderRestingWorkout(): Promise<void> {
   saveWorkout(workout);
   await renderWithProviders(<ActiveWorkoutEditor initialWorkout={workout} />);
   await advanceTime(1000);
+}
+
+async function renderRestingWorkout(): Promise<void> {
+  await renderWorkout();
   await tickSet('Bench Press set 1 done');
 }
 
@@ -59,4 +64,28 @@ test('a second of rest re-renders only the progress bar and the countdown', asyn
   await renderRestingWorkout();
   expect(await listRenderedAreas(() => advanceTime(1000))).toEqual(['Rest timer', 'timer']);
   expect(screen.getByRole('timer')).toHaveTextContent('1:29');
+});
+
+test('the rest bar that a tick reveals is out of reach of the second tap of a double tap', async () => {
+  await renderWorkout();
+  const findBlocker = () =>
+    screen.queryByTestId('double-tap-blocker', { includeHiddenElements: true });
+  await fireEvent.press(screen.getByRole('checkbox', { name: 'Squat set 3 done' }), {
+    nativeEvent: { pageX: 350, pageY: 780 },
+    currentTarget: {
+      getBoundingClientRect: () => ({ left: 330, top: 760, right: 374, bottom: 804 }),
+    },
+  });
+  expect(screen.getByRole('button', { name: 'Skip' })).toBeOnTheScreen();
+  expect(findBlocker()).toHaveStyle({ left: 330, top: 760, width: 44, height: 44 });
+  await advanceTime(300);
+  expect(findBlocker()).toBeNull();
+});
+
+test('with VoiceOver, a tick box is a view, which can announce its state, of the same size', async () => {
+  jest.spyOn(AccessibilityInfo, 'isScreenReaderEnabled').mockResolvedValueOnce(true);
+  await renderRestingWorkout();
+  const checkbox = screen.getByRole('checkbox', { name: 'Bench Press set 1 done', checked: true });
+  expect(checkbox.type).toBe('View');
+  expect(checkbox).toHaveStyle({ width: 44, height: 44 });
 });
