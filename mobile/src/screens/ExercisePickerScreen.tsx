@@ -1,21 +1,8 @@
-import type { CustomExercise } from '@rackmates/core/models/exercises';
-import { memo, useCallback, useMemo, useReducer, useState, type ReactElement } from 'react';
-import { CustomExerciseSheet } from '../components/exercises/CustomExerciseSheet';
-import { ExerciseFilterBar } from '../components/exercises/ExerciseFilterBar';
-import { ExerciseList } from '../components/exercises/ExerciseList';
-import type { ExerciseFilter } from '../components/exercises/pickerRows';
+import { memo, useCallback, useState, type ReactElement } from 'react';
+import { ExerciseBrowser, type EditedExercise } from '../components/exercises/ExerciseBrowser';
 import { useExerciseSelection } from '../components/exercises/useExerciseSelection';
 import { Button, Notice, Screen, ScreenHeader } from '../components/ui';
 import { formatCount } from '../utils/format';
-
-const EMPTY_FILTER: ExerciseFilter = { query: '', muscleGroup: null, barType: null };
-
-type FilterChanges = Partial<ExerciseFilter>;
-
-const mergeFilterChanges = (earlier: FilterChanges, later: FilterChanges): FilterChanges => ({
-  ...earlier,
-  ...later,
-});
 
 const PickerHeader = memo(function PickerHeader({
   title,
@@ -41,12 +28,7 @@ const PickerHeader = memo(function PickerHeader({
 export function ExercisePickerScreen(): ReactElement {
   const { options, selectedIds, selectExercise, confirmSelection } = useExerciseSelection();
   const { title = 'Add exercises', initialQuery = '' } = options ?? { title: 'Exercises' };
-  const [filterChanges, changeFilter] = useReducer(mergeFilterChanges, {});
-  const filter = useMemo(
-    () => ({ ...EMPTY_FILTER, query: initialQuery, ...filterChanges }),
-    [initialQuery, filterChanges],
-  );
-  const [editedExercise, setEditedExercise] = useState<CustomExercise | 'new' | null>(null);
+  const [editedExercise, setEditedExercise] = useState<EditedExercise>(null);
   const openNewExercise = useCallback(() => setEditedExercise('new'), []);
   const selectedCount = selectedIds?.length ?? 0;
 
@@ -70,27 +52,16 @@ export function ExercisePickerScreen(): ReactElement {
         )
       }
     >
-      <ExerciseFilterBar filter={filter} onChange={changeFilter} />
-
-      <ExerciseList
-        filter={filter}
+      <ExerciseBrowser
+        initialQuery={initialQuery}
         replacedExerciseId={options?.replacedExerciseId}
         selectedIds={selectedIds}
+        editedExercise={editedExercise}
         onPressExercise={selectExercise}
-        onEditExercise={setEditedExercise}
         onCreateExercise={openNewExercise}
+        onEditExercise={setEditedExercise}
+        onExerciseCreated={options ? selectExercise : undefined}
       />
-      {editedExercise && (
-        <CustomExerciseSheet
-          exercise={editedExercise === 'new' ? undefined : editedExercise}
-          filter={filter}
-          onClose={() => setEditedExercise(null)}
-          onCreated={(exercise) => {
-            changeFilter({ ...EMPTY_FILTER, query: exercise.name });
-            if (options) selectExercise(exercise);
-          }}
-        />
-      )}
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import type { ReactElement } from 'react';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../theme';
@@ -35,7 +34,10 @@ const FilterButtons = memo(function FilterButtons({ onChange, ...filter }: Filte
   );
 });
 
-export function ExerciseFilterBar({ filter, onChange }: ExerciseFilterBarProps): ReactElement {
+export const ExerciseFilterBar = memo(function ExerciseFilterBar({
+  filter,
+  onChange,
+}: ExerciseFilterBarProps) {
   return (
     <Column gap="xs" style={styles.bar}>
       <Column justify="center">
@@ -66,7 +68,7 @@ export function ExerciseFilterBar({ filter, onChange }: ExerciseFilterBarProps):
       />
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: spacing.lg },

@@ -13,13 +13,14 @@ import { ExerciseRow } from './ExerciseRow';
 import { buildPickerRows, type ExerciseFilter, type PickerRow } from './pickerRows';
 import { useRecentExerciseIds } from './useRecentExerciseIds';
 
+/** Below the 58 of an exercise's row, to allow for headings. */
 const MIN_ROW_HEIGHT = 55;
 /** The header and the filter bar. */
 const HEIGHT_ABOVE_LIST = 160;
 /** Lets the list be painted first. */
 const INDEXING_DELAY_MS = 100;
 
-interface ExerciseListProps {
+export interface ExerciseListProps {
   filter: ExerciseFilter;
   replacedExerciseId: string | undefined;
   /** `undefined` when a tap acts at once instead of selecting. */

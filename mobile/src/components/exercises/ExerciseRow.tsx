@@ -1,9 +1,9 @@
 import type { CustomExercise, Exercise } from '@rackmates/core/models/exercises';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { defineStyles, layoutStyles, radii, sizes, spacing } from '../../theme';
+import { defineStyles, layoutStyles, radii, sizes, spacing, textVariants } from '../../theme';
 import { ExerciseThumbnail } from '../guides/ExerciseThumbnail';
-import { Icon, IconButton, Row, Text, Touchable } from '../ui';
+import { Icon, IconButton, Text, TextButton } from '../ui';
 import { describeExercise } from './exerciseLabels';
 
 interface ExerciseRowProps {
@@ -13,6 +13,15 @@ interface ExerciseRowProps {
   onPress: (exercise: Exercise) => void;
   onEdit: (exercise: CustomExercise) => void;
 }
+
+const SelectionCircle = memo(function SelectionCircle({ isSelected }: { isSelected: boolean }) {
+  const styles = useStyles();
+  return (
+    <View style={[layoutStyles.centered, styles.checkbox, isSelected && styles.checked]}>
+      {isSelected && <Icon name="check" size={sizes.iconSmall} color="onAccent" />}
+    </View>
+  );
+});
 
 export const ExerciseRow = memo(function ExerciseRow({
   exercise,
@@ -25,29 +34,23 @@ export const ExerciseRow = memo(function ExerciseRow({
   const isCustom = 'isArchived' in exercise;
   const description = describeExercise(exercise);
   return (
-    <Row style={[styles.row, isSelected && styles.selected]}>
+    <View style={[styles.row, isSelected && styles.selected]}>
       <ExerciseThumbnail exercise={exercise} />
-      <Touchable
+      <TextButton
+        variant="caption"
+        color="textSecondary"
         role={isSelectable ? 'checkbox' : 'button'}
         aria-label={`${exercise.name}, ${description}`}
         aria-checked={isSelected}
         // The list recycles this row for other exercises, whose first tap must not count as a second.
         isRepeatable={isSelectable}
         onPress={() => onPress(exercise)}
-        style={styles.button}
+        style={[styles.button, isSelectable && styles.selectableButton]}
       >
-        <View style={layoutStyles.fill}>
-          <Text variant="bodyBold">{exercise.name}</Text>
-          <Text variant="caption" color="textSecondary">
-            {description}
-          </Text>
-        </View>
-        {isSelectable && (
-          <View style={[layoutStyles.centered, styles.checkbox, isSelected && styles.checked]}>
-            {isSelected && <Icon name="check" size={sizes.iconSmall} color="onAccent" />}
-          </View>
-        )}
-      </Touchable>
+        <Text variant="bodyBold">{exercise.name}</Text>
+        {`\n${description}`}
+      </TextButton>
+      {isSelectable && <SelectionCircle isSelected={isSelected} />}
       {isCustom && (
         <IconButton
           icon="edit"
@@ -57,24 +60,28 @@ export const ExerciseRow = memo(function ExerciseRow({
           style={styles.editButton}
         />
       )}
-    </Row>
+    </View>
   );
 });
 
 const useStyles = defineStyles((colors) => ({
-  row: { paddingLeft: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg },
   button: {
     ...layoutStyles.fill,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.button,
+    textAlign: 'left',
+    // One `lineHeight` for both lines, since each platform lays out mixed ones differently.
+    lineHeight: textVariants.bodyBold.lineHeight,
     paddingLeft: spacing.md,
     paddingRight: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  selectableButton: { paddingRight: spacing.md + sizes.icon + spacing.lg },
   selected: { backgroundColor: colors.card },
   checkbox: {
+    // Lies over the end of the row's button.
+    marginLeft: -(sizes.icon + spacing.lg),
+    marginRight: spacing.lg,
+    pointerEvents: 'none',
     width: sizes.icon,
     height: sizes.icon,
     borderRadius: radii.pill,

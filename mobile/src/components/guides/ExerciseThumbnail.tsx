@@ -1,11 +1,12 @@
 import { getThumbnail } from '@rackmates/core/drawing/thumbnails';
 import { getExerciseMuscles } from '@rackmates/core/guides/muscles';
 import type { Exercise } from '@rackmates/core/models/exercises';
-import { memo, type ReactElement } from 'react';
+import { memo, startTransition, useEffect, useState } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { openScreen } from '../../navigation/routes/navigation';
 import { defineStyles, radii, sizes } from '../../theme';
-import { AfterPaint, Touchable } from '../ui';
+import { runAfterPaint } from '../../utils/runAfterPaint';
+import { Touchable } from '../ui';
 import { PictureView } from './PictureView';
 
 interface ExerciseThumbnailProps {
@@ -13,7 +14,7 @@ interface ExerciseThumbnailProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function ThumbnailButton({ exercise }: { exercise: Exercise }): ReactElement {
+const ThumbnailButton = memo(function ThumbnailButton({ exercise }: { exercise: Exercise }) {
   const styles = useStyles();
   return (
     <Touchable
@@ -24,7 +25,7 @@ function ThumbnailButton({ exercise }: { exercise: Exercise }): ReactElement {
       <PictureView picture={getThumbnail(exercise.id, getExerciseMuscles(exercise))} />
     </Touchable>
   );
-}
+});
 
 /** Opens the guide over the current screen. Until its screen has painted, it is one empty view. */
 export const ExerciseThumbnail = memo(function ExerciseThumbnail({
@@ -32,12 +33,16 @@ export const ExerciseThumbnail = memo(function ExerciseThumbnail({
   style,
 }: ExerciseThumbnailProps) {
   const styles = useStyles();
+  const [drawnExercise, setDrawnExercise] = useState<Exercise>();
+  useEffect(
+    () => runAfterPaint(() => startTransition(() => setDrawnExercise(exercise))),
+    [exercise],
+  );
+  // A recycled row hides the tile until it is redrawn, which costs less than unmounting the drawing.
+  const isStale = drawnExercise !== undefined && drawnExercise.id !== exercise.id;
   return (
-    <View style={[styles.tile, style]}>
-      {/* The key defers the drawing again when a list recycles the row. */}
-      <AfterPaint key={exercise.id}>
-        <ThumbnailButton exercise={exercise} />
-      </AfterPaint>
+    <View style={[styles.tile, style, isStale && styles.stale]}>
+      {drawnExercise && <ThumbnailButton exercise={drawnExercise} />}
     </View>
   );
 });
@@ -49,5 +54,6 @@ const useStyles = defineStyles((colors) => ({
     borderRadius: radii.sm,
     backgroundColor: colors.screen,
   },
+  stale: { transform: [{ scale: 0 }] },
   button: { overflow: 'hidden', borderWidth: 1, borderColor: colors.raised },
 }));

@@ -1,9 +1,9 @@
 import {
   createContext,
   Fragment,
+  memo,
   use,
   useEffect,
-  useEffectEvent,
   useMemo,
   useState,
   type ReactElement,
@@ -29,6 +29,14 @@ const EagerRowsContext = createContext<ReactNode>(null);
 
 const EagerRows = (): ReactNode => use(EagerRowsContext);
 
+/** Renders `children`, and keeps the earlier ones while `isFrozen`. */
+const Freezer = memo(
+  function Freezer({ children }: { isFrozen: boolean; children: ReactNode }) {
+    return children;
+  },
+  (_, { isFrozen }) => isFrozen,
+);
+
 /**
  * A list whose first screen of rows renders in one pass, where a recycling list takes several to
  * measure them. The later rows are recycled. No row may keep state of its own.
@@ -41,30 +49,25 @@ export function EagerList<Item>({
   ...props
 }: EagerListProps<Item>): ReactElement {
   const laterItems = useMemo(() => data.slice(eagerRowCount), [data, eagerRowCount]);
-  const renderList = (items: Item[]) => ({
-    items,
-    list: (
-      <List
-        {...props}
-        data={items}
-        renderItem={({ item }) => renderRow(item)}
-        ListHeaderComponent={EagerRows}
-      />
-    ),
-  });
   // New data reaches the eager rows through the context, and is painted before the list renders.
-  const [earlier, setEarlier] = useState(() => renderList(NO_ITEMS));
-  const updateList = useEffectEvent(() => setEarlier(renderList(laterItems)));
-  useEffect(() => runAfterPaint(() => updateList()), [laterItems]);
-  const { list } =
-    laterItems.length > 0 && earlier.items !== laterItems ? earlier : renderList(laterItems);
+  const [paintedItems, setPaintedItems] = useState<Item[]>(NO_ITEMS);
+  useEffect(() => runAfterPaint(() => setPaintedItems(laterItems)), [laterItems]);
+  const isFrozen = laterItems.length > 0 && paintedItems !== laterItems;
   const eagerRows = data
     .slice(0, eagerRowCount)
     .map((item, index) => <Fragment key={index}>{renderRow(item)}</Fragment>);
 
   return (
     <EagerRowsContext value={data.length > 0 ? eagerRows : ListEmptyComponent}>
-      {list}
+      <Freezer isFrozen={isFrozen}>
+        <List
+          {...props}
+          // A frozen list renders only when it mounts.
+          data={isFrozen ? NO_ITEMS : laterItems}
+          renderItem={({ item }) => renderRow(item)}
+          ListHeaderComponent={EagerRows}
+        />
+      </Freezer>
     </EagerRowsContext>
   );
 }
