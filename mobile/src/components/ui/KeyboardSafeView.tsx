@@ -22,6 +22,9 @@ Keyboard.addListener(`keyboard${EVENT_PHASE}Hide`, (event) =>
   setKeyboardTop(HIDDEN_KEYBOARD_TOP, event),
 );
 
+/** Returns `Infinity` while the keyboard is hidden. */
+export const useKeyboardTop = (): number => useKeyboardStore(({ top }) => top);
+
 /**
  * Fills a parent that starts at the top of the window, and keeps its children above the keyboard.
  * `KeyboardAvoidingView` misses a keyboard that is still open from the previous screen.

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PressHandler } from '../../hooks/ui/usePressGuard';
-import { sizes, spacing } from '../../theme';
+import { layoutStyles, sizes, spacing } from '../../theme';
 import { Column } from './Flex';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
 export interface ListRowProps {
   title: string;
@@ -18,6 +18,8 @@ export interface ListRowProps {
   trailing?: ReactNode;
   isDestructive?: boolean;
   onPress?: PressHandler;
+  /** The role and state of a pressable row that is not a plain button. */
+  controlProps?: Pick<TouchableProps, 'role' | 'aria-checked' | 'disabled'>;
 }
 
 export function ListRow({
@@ -29,21 +31,27 @@ export function ListRow({
   trailing,
   isDestructive,
   onPress,
+  controlProps,
 }: ListRowProps): ReactElement {
+  const titleColor = isDestructive ? 'error' : 'text';
   const content = (
     <>
       {icon && <Icon name={icon} color={isDestructive ? 'error' : 'textSecondary'} />}
       {leading}
-      <Column fill>
-        <Text variant="bodyBold" color={isDestructive ? 'error' : 'text'}>
-          {title}
-        </Text>
-        {subtitle ? (
+      {subtitle ? (
+        <Column fill>
+          <Text variant="bodyBold" color={titleColor}>
+            {title}
+          </Text>
           <Text variant="caption" color="textSecondary">
             {subtitle}
           </Text>
-        ) : null}
-      </Column>
+        </Column>
+      ) : (
+        <Text variant="bodyBold" color={titleColor} style={layoutStyles.fill}>
+          {title}
+        </Text>
+      )}
       {value ? (
         <Text color="textSecondary" numberOfLines={1} style={styles.value}>
           {value}
@@ -57,7 +65,7 @@ export function ListRow({
     </>
   );
   return onPress ? (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable {...controlProps} onPress={onPress} style={styles.row}>
       {content}
     </Touchable>
   ) : (

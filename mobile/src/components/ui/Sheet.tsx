@@ -1,14 +1,14 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetView } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBack } from '../../hooks/ui/useAndroidBack';
 import { useFormScroll } from '../../hooks/ui/useFormScroll';
 import { useOverlay } from '../../hooks/ui/useOverlay';
 import { usePressGuard } from '../../hooks/ui/usePressGuard';
 import { defineStyles, layoutStyles, spacing } from '../../theme';
-import { KeyboardSafeView } from './KeyboardSafeView';
-import { SheetSurface } from './SheetSurface';
+import { KeyboardSafeView, useKeyboardTop } from './KeyboardSafeView';
+import { SHEET_HANDLE_HEIGHT, SheetSurface } from './SheetSurface';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -20,9 +20,12 @@ interface SheetProps {
   children: ReactNode;
 }
 
+/** Only the handle drags the sheet, so it needs no `BottomSheetScrollView` and its worklets. */
 function SheetFrame({ title, onClose, canDragToClose = true, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const topInset = insets.top + spacing.xl;
+  const visibleHeight = Math.min(useWindowDimensions().height, useKeyboardTop());
   const scrollViewRef = useFormScroll();
   const backdropGuard = usePressGuard(onClose);
   useAndroidBack(onClose);
@@ -43,19 +46,23 @@ function SheetFrame({ title, onClose, canDragToClose = true, children }: SheetPr
       />
       <KeyboardSafeView style={styles.passThrough}>
         <View style={[layoutStyles.fill, styles.passThrough]}>
-          <SheetSurface
-            topInset={insets.top + spacing.xl}
-            enablePanDownToClose={canDragToClose}
-            onClose={onClose}
-          >
-            <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
-              <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+          <SheetSurface topInset={topInset} enablePanDownToClose={canDragToClose} onClose={onClose}>
+            <BottomSheetView>
+              <ScrollView
+                style={{ maxHeight: visibleHeight - topInset - SHEET_HANDLE_HEIGHT }}
+                ref={scrollViewRef}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[
+                  styles.content,
+                  { paddingBottom: insets.bottom + spacing.lg },
+                ]}
+              >
                 <Text role="heading" variant="heading">
                   {title}
                 </Text>
                 {children}
-              </View>
-            </BottomSheetScrollView>
+              </ScrollView>
+            </BottomSheetView>
           </SheetSurface>
         </View>
       </KeyboardSafeView>

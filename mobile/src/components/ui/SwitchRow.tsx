@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { defineStyles, radii, sizes, spacing } from '../../theme';
 import { ListRow, type ListRowProps } from './ListRow';
-import { Touchable } from './Touchable';
 
 interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
   isOn: boolean;
@@ -14,21 +13,16 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
 export function SwitchRow({ isOn, onChange, disabled, ...rowProps }: SwitchRowProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable
-      role="switch"
-      aria-checked={isOn}
-      disabled={disabled}
+    <ListRow
+      {...rowProps}
+      controlProps={{ role: 'switch', 'aria-checked': isOn, disabled }}
       onPress={() => onChange(!isOn)}
-    >
-      <ListRow
-        {...rowProps}
-        trailing={
-          <View style={[styles.track, isOn && styles.trackOn]}>
-            <View style={[styles.thumb, isOn && styles.thumbOn]} />
-          </View>
-        }
-      />
-    </Touchable>
+      trailing={
+        <View style={[styles.track, isOn && styles.trackOn]}>
+          <View style={[styles.thumb, isOn && styles.thumbOn]} />
+        </View>
+      }
+    />
   );
 }
 

@@ -1,7 +1,7 @@
 import { findInitial } from '@rackmates/core/rules/visibleText';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layoutStyles, sizes } from '../../theme';
+import { sizes } from '../../theme';
 import { MediaImage } from '../cards/MediaImage';
 import { Text } from '../ui/Text';
 
@@ -28,18 +28,24 @@ export function AvatarFrame(props: AvatarFrameProps): ReactElement {
   const { name, pictureId, backgroundColor, shape, size = 'medium', children } = props;
   const { diameter, textVariant } = SIZES[size];
   const borderRadius = diameter * RADIUS_FRACTIONS[shape];
-  return (
-    <View
+  const shapeStyle = { width: diameter, height: diameter, borderRadius, backgroundColor };
+  const initial = (
+    <Text
       aria-hidden
-      style={[
-        layoutStyles.centered,
-        { width: diameter, height: diameter, borderRadius, backgroundColor },
-      ]}
+      variant={textVariant}
+      color="onAccent"
+      align="center"
+      allowFontScaling={false}
+      style={[styles.initial, shapeStyle, { lineHeight: diameter }]}
     >
+      {findInitial(name) ?? '?'}
+    </Text>
+  );
+  if (!pictureId && !children) return initial;
+  return (
+    <View aria-hidden style={{ width: diameter, height: diameter }}>
       {children}
-      <Text variant={textVariant} color="onAccent" allowFontScaling={false}>
-        {findInitial(name) ?? '?'}
-      </Text>
+      {initial}
       {pictureId ? (
         <MediaImage
           key={pictureId}
@@ -51,3 +57,5 @@ export function AvatarFrame(props: AvatarFrameProps): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ initial: { flexShrink: 0, overflow: 'hidden' } });
