@@ -1,9 +1,8 @@
-import { liveWorkoutRoutes } from '@rackmates/core/models/liveWorkouts';
 import type { WorkoutTemplate } from '@rackmates/core/models/workoutTemplates';
 import { findPerformedDay, mergePlannedBlocks } from '@rackmates/core/rules/joinedDays';
-import { getServices } from '../../services/appServices';
 import { logUnexpectedError } from '../../services/requestErrors';
 import { copyAddedExercises, recordJoin } from '../../stores/live/joinedWorkoutStore';
+import { takeJoinTemplate } from '../../stores/live/joinTemplate';
 import { showToast } from '../../stores/overlays/toastStore';
 import { findDayPosition } from '../../stores/splits/progression';
 import { getActiveSplit } from '../../stores/splits/splitsStore';
@@ -46,10 +45,7 @@ async function startJoinedWorkout(
 
 export async function joinLiveWorkout(workoutId: string): Promise<void> {
   try {
-    const template = await getServices().apiClient.callRoute(
-      liveWorkoutRoutes.getLiveWorkoutTemplate,
-      { params: { workoutId } },
-    );
+    const template = await takeJoinTemplate(workoutId);
     await startJoinedWorkout(workoutId, template);
   } catch (error) {
     await handleEndedWorkout(error);

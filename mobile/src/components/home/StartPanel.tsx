@@ -32,7 +32,7 @@ const ResumeCard = memo(function ResumeCard() {
   );
 });
 
-function EmptyWorkoutButton({ style }: Pick<ViewProps, 'style'>): ReactElement {
+const EmptyWorkoutButton = memo(function EmptyWorkoutButton({ style }: Pick<ViewProps, 'style'>) {
   return (
     <Button
       label="Start empty workout"
@@ -42,7 +42,7 @@ function EmptyWorkoutButton({ style }: Pick<ViewProps, 'style'>): ReactElement {
       style={style}
     />
   );
-}
+});
 
 function useCanResume(): boolean {
   const activeWorkoutId = useActiveWorkoutId();

@@ -1,13 +1,15 @@
 import type { LiveWorkout } from '@rackmates/core/models/liveWorkouts';
 import { MINUTE_MS, SECOND_MS } from '@rackmates/core/rules/calendar';
 import { getWorkoutGroupId } from '@rackmates/core/rules/liveWorkouts';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { joinLiveWorkout } from '../../actions/live/joinLiveWorkout';
 import { LIVE_STATUS_INTERVAL_MS } from '../../hooks/live/useLiveWorkouts';
 import { useNow } from '../../hooks/time/useNow';
+import { useDeferredStore } from '../../hooks/ui/useDeferredStore';
 import { openScreen } from '../../navigation/routes/navigation';
 import { usePublicUser } from '../../stores/crews/crewsStore';
+import { prefetchJoinTemplate } from '../../stores/live/joinTemplate';
 import { useLiveWorkoutsStore } from '../../stores/live/liveWorkoutsStore';
 import { listActiveWorkouts } from '../../stores/workout/activeWorkout';
 import { useWorkoutsStore } from '../../stores/workout/workoutsStore';
@@ -31,21 +33,27 @@ function formatProgress({ name, currentSet, startedAt }: LiveWorkout, now: numbe
   return [currentSet?.exerciseName ?? name, ...details].join(' · ');
 }
 
+/** Joined into one string, which stays equal across ticks. */
+const getActiveGroupIds = (): string => listActiveWorkouts().map(getWorkoutGroupId).join();
+const selectActiveWorkoutIds = (state: {
+  activeWorkoutIds: readonly string[];
+}): readonly string[] => state.activeWorkoutIds;
+
 interface LiveWorkoutCardProps {
   userId: string;
   width?: number;
 }
 
-export function LiveWorkoutCard({ userId, width }: LiveWorkoutCardProps): ReactElement | null {
+export const LiveWorkoutCard = memo(function LiveWorkoutCard({
+  userId,
+  width,
+}: LiveWorkoutCardProps) {
   const now = useNow(LIVE_STATUS_INTERVAL_MS);
   const user = usePublicUser(userId);
   const workout = useLiveWorkoutsStore(({ workoutsByUserId }) => workoutsByUserId[userId]);
-  const isInGroup = useWorkoutsStore(() =>
-    listActiveWorkouts().some((ownWorkout) => getWorkoutGroupId(ownWorkout) === workout?.groupId),
-  );
-  const isStarter = useWorkoutsStore(({ activeWorkoutIds }) =>
-    activeWorkoutIds.some((id) => id === workout?.groupId),
-  );
+  // A workout that Join opens is painted before the card changes beneath it.
+  const groupIds = useDeferredStore(useWorkoutsStore, getActiveGroupIds);
+  const activeWorkoutIds = useDeferredStore(useWorkoutsStore, selectActiveWorkoutIds);
   const hasAvatar = useWindowDimensions().width >= MIN_SCREEN_WIDTH_FOR_AVATAR;
   if (!user || !workout) return null;
   return (
@@ -60,9 +68,9 @@ export function LiveWorkoutCard({ userId, width }: LiveWorkoutCardProps): ReactE
         </Text>
       </Column>
       <CheerButton workoutId={workout.id} lifterName={user.displayName} now={now} />
-      {isInGroup ? (
+      {groupIds.includes(workout.groupId) ? (
         <Button
-          label={isStarter ? 'With you' : 'Joined'}
+          label={activeWorkoutIds.includes(workout.groupId) ? 'With you' : 'Joined'}
           variant="tonal"
           size="pill"
           onPress={() => openScreen('ActiveWorkout')}
@@ -72,12 +80,13 @@ export function LiveWorkoutCard({ userId, width }: LiveWorkoutCardProps): ReactE
           label="Join"
           aria-label={`Join ${user.displayName}`}
           size="pill"
+          onTouchStart={() => prefetchJoinTemplate(workout.id)}
           onPress={() => joinLiveWorkout(workout.id)}
         />
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.md },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { defineStyles, layoutStyles, usePalette } from '../../theme';
 import { formatCount } from '../../utils/format';
@@ -43,7 +43,7 @@ interface GoalRingProps {
   weeklyGoal: number;
 }
 
-export function GoalRing({ workoutCount, weeklyGoal }: GoalRingProps): ReactElement {
+export const GoalRing = memo(function GoalRing({ workoutCount, weeklyGoal }: GoalRingProps) {
   const colors = usePalette();
   const styles = useStyles();
   const cappedCount = Math.min(workoutCount, weeklyGoal);
@@ -74,7 +74,7 @@ export function GoalRing({ workoutCount, weeklyGoal }: GoalRingProps): ReactElem
       </Text>
     </View>
   );
-}
+});
 
 const useStyles = defineStyles((colors) => ({
   ring: { width: DIAMETER, height: DIAMETER },

@@ -1,6 +1,6 @@
 import type { CrewWeek } from '@rackmates/core/rules/crewWeek';
 import { countCollapsedRows, type WeekForecast } from '@rackmates/core/rules/weekForecast';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme';
 import { Text, Touchable } from '../ui';
@@ -16,6 +16,7 @@ interface MemberWeekListProps {
 export function MemberWeekList({ week, forecast }: MemberWeekListProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const [isAwaySheetOpen, setIsAwaySheetOpen] = useState(false);
+  const openAwaySheet = useCallback(() => setIsAwaySheetOpen(true), []);
   const { members } = forecast;
   const collapsedRowCount = countCollapsedRows(forecast);
   const rowCount = isExpanded ? members.length : collapsedRowCount;
@@ -29,7 +30,7 @@ export function MemberWeekList({ week, forecast }: MemberWeekListProps): ReactEl
           key={member.user.id}
           week={week}
           member={member}
-          onOpenAwayWeeks={() => setIsAwaySheetOpen(true)}
+          onOpenAwayWeeks={openAwaySheet}
         />
       ))}
       {behindNames.length > 0 && (

@@ -1,8 +1,9 @@
 import type { CrewWeek } from '@rackmates/core/rules/crewWeek';
 import { canBeNudged } from '@rackmates/core/rules/nudges';
 import type { MemberForecast } from '@rackmates/core/rules/weekForecast';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { openScreen } from '../../navigation/routes/navigation';
 import { layoutStyles, sizes, spacing } from '../../theme';
 import { describeMemberWeek } from '../../utils/forecastText';
@@ -40,43 +41,47 @@ function MemberStatus({ week, member, onOpenAwayWeeks }: MemberWeekRowProps): Re
   );
 }
 
-export function MemberWeekRow(props: MemberWeekRowProps): ReactElement {
-  const { week, member } = props;
-  const { user } = member;
-  const isViewer = user.id === week.viewer.user.id;
-  const name = isViewer ? 'You' : user.displayName;
-  return (
-    <Row>
-      <Avatar user={user} size="small" />
-      <Touchable
-        aria-label={describeMemberWeek(name, member, week.weeklyGoal)}
-        accessibilityHint="Opens the profile"
-        onPress={() =>
-          isViewer ? openScreen('Profile') : openScreen('MemberProfile', { userId: user.id })
-        }
-        style={[layoutStyles.fill, styles.profile]}
-      >
-        <Text variant="bodyBold" numberOfLines={1} style={styles.name}>
-          {name}
-        </Text>
-        {member.isExcused ? (
-          <Text
-            variant="caption"
-            color="textSecondary"
-            style={[layoutStyles.fill, styles.awayText]}
-          >
-            Away this week
+/** Each live update gives a new forecast, in which most members are unchanged. */
+export const MemberWeekRow = memo(
+  function MemberWeekRow(props: MemberWeekRowProps) {
+    const { week, member } = props;
+    const { user } = member;
+    const isViewer = user.id === week.viewer.user.id;
+    const name = isViewer ? 'You' : user.displayName;
+    return (
+      <Row>
+        <Avatar user={user} size="small" />
+        <Touchable
+          aria-label={describeMemberWeek(name, member, week.weeklyGoal)}
+          accessibilityHint="Opens the profile"
+          onPress={() =>
+            isViewer ? openScreen('Profile') : openScreen('MemberProfile', { userId: user.id })
+          }
+          style={[layoutStyles.fill, styles.profile]}
+        >
+          <Text variant="bodyBold" numberOfLines={1} style={styles.name}>
+            {name}
           </Text>
-        ) : (
-          <WorkoutSegments member={member} weeklyGoal={week.weeklyGoal} />
-        )}
-      </Touchable>
-      <View style={styles.status}>
-        <MemberStatus {...props} />
-      </View>
-    </Row>
-  );
-}
+          {member.isExcused ? (
+            <Text
+              variant="caption"
+              color="textSecondary"
+              style={[layoutStyles.fill, styles.awayText]}
+            >
+              Away this week
+            </Text>
+          ) : (
+            <WorkoutSegments member={member} weeklyGoal={week.weeklyGoal} />
+          )}
+        </Touchable>
+        <View style={styles.status}>
+          <MemberStatus {...props} />
+        </View>
+      </Row>
+    );
+  },
+  (previous, next) => previous.week === next.week && shallow(previous.member, next.member),
+);
 
 const styles = StyleSheet.create({
   // Covers the avatar without containing it, since its initial is not part of the button's label.
