@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { DirectThreadList } from '../components/chat/DirectThreadList';
+import { ReplySwipePreloader } from '../components/chat/ReplySwipe';
 import { CrewCard } from '../components/crews/CrewCard';
 import { CrewOutlook } from '../components/crews/CrewOutlook';
 import { CrewRemovalNotices } from '../components/crews/CrewRemovalNotices';
 import { EarlierMessages } from '../components/crews/EarlierMessages';
 import { AccountEmptyState } from '../components/sync/AccountEmptyState';
-import { Button, Notice, Row, Screen, ScreenHeader } from '../components/ui';
+import { AfterPaint, Button, Notice, Row, Screen, ScreenHeader } from '../components/ui';
 import { openScreen } from '../navigation/routes/navigation';
 import { useCrews } from '../stores/crews/crewsStore';
 import { useIsOffline } from '../stores/sync/connectionStore';
@@ -60,6 +61,11 @@ export function CrewsScreen(): ReactElement {
       )}
       <DirectThreadList />
       {onlyCrew && <CrewOutlook crewId={onlyCrew.id} />}
+      {hasCrews && (
+        <AfterPaint>
+          <ReplySwipePreloader />
+        </AfterPaint>
+      )}
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { cardRoutes, type CardPostContent } from '@rackmates/core/models/cards';
 import { createCardTemplate, selectCardExercises } from '@rackmates/core/rules/cardStats';
 import dayjs from 'dayjs';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { startWorkout } from '../../actions/workout/workoutLifecycle';
 import { useIsSelfOrCrewMate } from '../../hooks/crews/useIsSelfOrCrewMate';
@@ -42,7 +42,6 @@ async function startCardWorkout(cardId: string): Promise<void> {
   await startWorkout(createCardTemplate(card));
 }
 
-/** Bodyweight training has no volume, and an import may have no duration. */
 /** Divides the lines that fit in `MAX_SCREEN_SHARE` between the exercises and the caption. */
 function allocateLines(
   screenHeight: number,
@@ -59,7 +58,7 @@ function allocateLines(
   return { exerciseRowCount, captionLineCount: Math.max(1, lineCount - exerciseRowCount) };
 }
 
-/** The summary of a card in a chat. */
+/** The summary of a card in a chat. It fills the rest of its row. */
 export function CardPost({
   post,
   refId,
@@ -94,9 +93,7 @@ export function CardPost({
         <Row gap="sm" align="flex-start" style={styles.header}>
           <Column fill>
             <Row gap="sm">
-              <View style={layoutStyles.shrink}>
-                <SenderName sender={author} />
-              </View>
+              <SenderName sender={author} />
               <Text variant="small" color="textSecondary">
                 {timeText}
               </Text>
@@ -120,10 +117,12 @@ export function CardPost({
           </Text>
         )}
       </Touchable>
-      <Row gap="sm" justify="space-between" style={styles.action}>
-        <Text variant="captionBold" color="textSecondary">
-          {hiddenCount > 0 && `${hiddenCount} more`}
-        </Text>
+      <Row gap="sm" justify={hiddenCount > 0 ? 'space-between' : 'flex-end'} style={styles.action}>
+        {hiddenCount > 0 && (
+          <Text variant="captionBold" color="textSecondary">
+            {hiddenCount} more
+          </Text>
+        )}
         {isReadable ? (
           <Touchable
             onPress={() => startCardWorkout(refId)}
@@ -145,7 +144,13 @@ export function CardPost({
 }
 
 const styles = StyleSheet.create({
-  post: { maxWidth: MAX_POST_WIDTH, gap: 0, paddingVertical: 0, paddingHorizontal: spacing.md },
+  post: {
+    ...layoutStyles.fill,
+    maxWidth: MAX_POST_WIDTH,
+    gap: 0,
+    paddingVertical: 0,
+    paddingHorizontal: spacing.md,
+  },
   header: { paddingTop: spacing.md, paddingBottom: spacing.xs },
   action: { minHeight: sizes.touchTarget },
 });

@@ -1,6 +1,6 @@
 import { openScreen } from '../../navigation/routes/navigation';
 import { MAX_PHOTOS_PER_MESSAGE } from '@rackmates/core/models/limits';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { attachPhotos, showPhotoLimit } from '../../actions/chat/messagePhotos';
 import { defineStyles, radii } from '../../theme';
 import { SplitPickerSheet } from '../splits/sharing/SplitPickerSheet';
@@ -13,7 +13,7 @@ interface AttachButtonProps {
   onSend?: () => void;
 }
 
-export function AttachButton({
+export const AttachButton = memo(function AttachButton({
   threadId,
   draftId,
   photoCount,
@@ -62,7 +62,7 @@ export function AttachButton({
       )}
     </>
   );
-}
+});
 
 const useStyles = defineStyles((colors) => ({
   button: { borderRadius: radii.pill, backgroundColor: colors.raised },

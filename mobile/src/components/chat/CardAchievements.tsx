@@ -1,6 +1,5 @@
 import type { Message } from '@rackmates/core/models/messages';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { defineStyles, layoutStyles, sizes, spacing } from '../../theme';
 import { formatCount } from '../../utils/format';
 import { appendStandard, getTierName } from '../records/recordLabels';
@@ -42,7 +41,7 @@ export function CardAchievements({
   const [expandedId, setExpandedId] = useState<string | null>(null);
   const isExpanded = expandedId === cardMessageId;
   return (
-    <View style={styles.section}>
+    <>
       <Touchable
         aria-expanded={isExpanded}
         onPress={() => setExpandedId(isExpanded ? null : cardMessageId)}
@@ -59,16 +58,17 @@ export function CardAchievements({
         />
       </Touchable>
       {messages.filter(({ reactions }) => isExpanded || reactions.length > 0).map(renderMessage)}
-    </View>
+    </>
   );
 }
 
 const useStyles = defineStyles((colors) => ({
-  section: { borderTopWidth: 1, borderColor: colors.raised },
   summary: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    minHeight: sizes.touchTarget,
+    minHeight: sizes.touchTarget + 1,
+    borderTopWidth: 1,
+    borderColor: colors.raised,
   },
 }));

@@ -1,24 +1,17 @@
 import { PlannedWorkoutBanner } from '../planned-workouts/PlannedWorkoutBanner';
-import { useCallback, useEffect, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { getSession } from '../../stores/account/accountSession';
-import { useHasExcerpt, useStoredMessage, useThread } from '../../stores/chat/chatStore';
-import { clearMessageJump, leaveExcerpt, useMessageJump } from '../../stores/chat/messageJumps';
+import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStoredMessage } from '../../stores/chat/chatStore';
 import { useIsOffline } from '../../stores/sync/connectionStore';
 import { radii, spacing } from '../../theme';
 import { Notice, Screen } from '../ui';
 import { ActiveWorkoutBar } from '../workout/ActiveWorkoutBar';
 import { Composer } from './Composer';
-import { JumpToLatestButton } from './JumpToLatestButton';
-import { JumpToUnreadButton } from './JumpToUnreadButton';
-import { MessageList } from './MessageList';
 import { MessageOverlay } from './MessageOverlay';
 import { PinnedMessageBar } from './PinnedMessageBar';
 import { ReplySwipeArea } from './ReplySwipe';
-import { useChatRows } from './useChatRows';
-import { useChatScroll } from './useChatScroll';
+import { ThreadMessages, type ThreadMessagesHandle } from './ThreadMessages';
 import { useMessageSelection } from './useMessageSelection';
-import { useThreadReading } from './useThreadReading';
 
 interface ChatViewProps {
   threadId: string;
@@ -37,22 +30,11 @@ export function ChatView({
   emptyState,
   readOnlyNotice,
 }: ChatViewProps): ReactElement {
-  const hasExcerpt = useHasExcerpt(threadId);
-  const scroll = useChatScroll(useMessageJump(threadId), hasExcerpt);
-  const { isAtLatest, jumpToLatest: scrollToLatest } = scroll;
+  const messagesRef = useRef<ThreadMessagesHandle>(null);
   const { selection, setSelection, handlers } = useMessageSelection();
   const selectedMessage = useStoredMessage(threadId, selection?.messageId);
   const isOffline = useIsOffline();
-  const hasOlderMessages = Boolean(useThread(threadId)?.olderCursor);
-  const { markerSequence, isMarkerSkipped, reportVisibleRows } = useThreadReading(threadId, scroll);
-  const rows = useChatRows(threadId, markerSequence);
-  useEffect(() => () => clearMessageJump(threadId), [threadId]);
-
-  const jumpToLatest = useCallback(() => {
-    leaveExcerpt(threadId);
-    scrollToLatest();
-    getSession().chatClient.markThreadRead(threadId);
-  }, [scrollToLatest, threadId]);
+  const jumpToLatest = useCallback(() => messagesRef.current?.jumpToLatest(), []);
 
   const footer = (
     <>
@@ -70,31 +52,15 @@ export function ChatView({
       <View style={styles.workoutBar}>
         <ActiveWorkoutBar />
       </View>
-      {rows.length > 0 || hasOlderMessages ? (
-        <ReplySwipeArea>
-          <MessageList
-            key={scroll.listKey}
-            threadId={threadId}
-            rows={rows}
-            handlers={handlers}
-            canReply={!readOnlyNotice}
-            onVisibleRowsChange={reportVisibleRows}
-            scroll={scroll}
-          />
-          {isMarkerSkipped && !hasExcerpt && markerSequence !== undefined && (
-            <JumpToUnreadButton
-              threadId={threadId}
-              firstUnreadSequence={markerSequence}
-              onMarkerLoaded={scroll.jumpToUnreadMarker}
-            />
-          )}
-        </ReplySwipeArea>
-      ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyState}>
-          {emptyState}
-        </ScrollView>
-      )}
-      {!isAtLatest && <JumpToLatestButton threadId={threadId} onPress={jumpToLatest} />}
+      <ReplySwipeArea>
+        <ThreadMessages
+          ref={messagesRef}
+          threadId={threadId}
+          handlers={handlers}
+          canReply={!readOnlyNotice}
+          emptyState={emptyState}
+        />
+      </ReplySwipeArea>
       {selection && (
         <MessageOverlay
           selection={selection}
@@ -110,5 +76,4 @@ export function ChatView({
 
 const styles = StyleSheet.create({
   workoutBar: { marginHorizontal: spacing.lg, overflow: 'hidden', borderRadius: radii.lg },
-  emptyState: { flexGrow: 1 },
 });

@@ -14,6 +14,7 @@ import { memo, useEffect, useRef, useState, type ComponentRef, type ReactElement
 import { StyleSheet, TextInput, View } from 'react-native';
 import { USER_MESSAGE_BY_ERROR_CODE } from '../../services/errorMessages';
 import {
+  preloadMessageValidation,
   sendMessageDraft,
   setDraftText,
   useMessageDraft,
@@ -37,9 +38,6 @@ import { DraftPreview } from './DraftPreview';
 import { MentionPicker } from './MentionPicker';
 
 const MAX_INPUT_HEIGHT = 3 * sizes.touchTarget;
-
-/** Builds the filter while the keyboard opens, so that Send does not wait for it. */
-const preloadSlurFilter = (): void => void runAfterPaint(() => containsSlur('lift'));
 
 interface ComposerProps {
   threadId: string;
@@ -138,7 +136,7 @@ export const Composer = memo(function Composer({
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             multiline
             value={body}
-            onFocus={preloadSlurFilter}
+            onFocus={() => runAfterPaint(() => preloadMessageValidation(threadId))}
             onChangeText={changeBody}
             style={[StyleSheet.absoluteFill, styles.text, styles.input]}
           />

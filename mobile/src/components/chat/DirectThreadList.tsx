@@ -20,9 +20,7 @@ function DirectThreadRow({ peer }: { peer: PublicUser }): ReactElement {
   return (
     <Touchable onPress={() => openDirectChat(peer)} style={styles.row}>
       <Avatar user={peer} />
-      <View style={layoutStyles.fill}>
-        <ThreadSummary threadId={threadId} title={peer.displayName} titleVariant="bodyBold" />
-      </View>
+      <ThreadSummary threadId={threadId} title={peer.displayName} titleVariant="bodyBold" />
     </Touchable>
   );
 }

@@ -20,6 +20,8 @@ const VIEWABILITY = { viewAreaCoveragePercentThreshold: 4, minimumViewTime: 0 };
 const ROW_LAYOUT_DELAY_MS = 100;
 const PAGING_THRESHOLD = 0.5;
 const HIGHLIGHT_DURATION_MS = 2500;
+/** Outlasts the screen transition, during which nobody scrolls. */
+const OFFSCREEN_ROW_DELAY_MS = 400;
 
 interface MessageListProps {
   threadId: string;
@@ -31,7 +33,12 @@ interface MessageListProps {
 }
 
 const getRowId = ({ id }: ChatRow): string => id;
-const getRowType = (row: ChatRow): string => (row.type === 'post' ? row.post.kind : row.type);
+
+/** The list estimates a new row's height from the others of its type, so a queued message counts as text. */
+function getRowType(row: ChatRow): string {
+  if (row.type === 'post') return row.post.kind;
+  return row.type === 'outgoing' ? 'text' : row.type;
+}
 
 /** Returns -1 for the end of the list. */
 function findOpeningIndex(rows: ChatRow[], jump: ChatScroll['openingJump']): number {
@@ -58,6 +65,11 @@ export function MessageList({
   const [highlightedId, setHighlightedId] = useState(scroll.openingJump && openingRowId);
   useEffect(() => {
     const timer = setTimeout(() => setHighlightedId(undefined), HIGHLIGHT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  const [isViewportOnly, setIsViewportOnly] = useState(openingIndex < 0);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsViewportOnly(false), OFFSCREEN_ROW_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
   const renderRow = useCallback<ListRenderItem<ChatRow>>(
@@ -87,6 +99,7 @@ export function MessageList({
       role="log"
       aria-label="Messages"
       data={rows}
+      {...(isViewportOnly && { drawDistance: 0 })}
       renderItem={renderRow}
       keyExtractor={getRowId}
       getItemType={getRowType}

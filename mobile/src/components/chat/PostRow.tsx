@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { usePublicUser } from '../../stores/crews/crewsStore';
-import { layoutStyles, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { CardPost } from '../cards/CardPost';
 import { ChallengePost } from '../challenges/ChallengePost';
 import { ProgrammePost } from '../crew-programmes/ProgrammePost';
@@ -29,28 +29,26 @@ function PostContent({ message, post, attachments, onOpenActions }: PostRowProps
   switch (post.kind) {
     case 'card':
       return (
-        <Row gap="sm" align="flex-end">
+        <Row gap="sm" align="flex-end" style={styles.post}>
           <Avatar user={sender ?? null} />
-          <View style={layoutStyles.fill}>
-            <CardPost {...props} post={post}>
-              {attachments && (
-                <CardAchievements
-                  cardMessageId={id}
-                  messages={attachments}
-                  renderMessage={(attachment) =>
-                    attachment.post && (
-                      <PostRow
-                        key={attachment.id}
-                        message={attachment}
-                        post={attachment.post}
-                        onOpenActions={onOpenActions}
-                      />
-                    )
-                  }
-                />
-              )}
-            </CardPost>
-          </View>
+          <CardPost {...props} post={post}>
+            {attachments && (
+              <CardAchievements
+                cardMessageId={id}
+                messages={attachments}
+                renderMessage={(attachment) =>
+                  attachment.post && (
+                    <PostRow
+                      key={attachment.id}
+                      message={attachment}
+                      post={attachment.post}
+                      onOpenActions={onOpenActions}
+                    />
+                  )
+                }
+              />
+            )}
+          </CardPost>
         </Row>
       );
     case 'pr':
@@ -76,13 +74,13 @@ function arePropsEqual(
 
 export const PostRow = memo(function PostRow(props: PostRowProps): ReactElement {
   const { message, post } = props;
+  const isCard = post.kind === 'card';
+  const content = <PostContent {...props} />;
   return (
-    <View>
-      <View style={styles.post}>
-        <PostContent {...props} />
-      </View>
-      <ReactionChips message={message} alignment={post.kind === 'card' ? 'start' : 'center'} />
-    </View>
+    <>
+      {isCard ? content : <View style={styles.post}>{content}</View>}
+      <ReactionChips message={message} alignment={isCard ? 'start' : 'center'} />
+    </>
   );
 }, arePropsEqual);
 

@@ -54,6 +54,15 @@ export function ReplySwipeArea({ children }: { children: ReactNode }): ReactElem
   );
 }
 
+/** Loads the gesture library's modules, which it evaluates only once a gesture is mounted. */
+export function ReplySwipePreloader(): ReactElement {
+  return (
+    <View style={styles.preloader}>
+      <ReplySwipeArea>{null}</ReplySwipeArea>
+    </View>
+  );
+}
+
 interface ReplySwipeRowProps extends Pick<ViewProps, 'children' | 'style'> {
   /** Called when the row is dragged to the right and released. Without it, the row stays still. */
   onReply: (() => void) | undefined;
@@ -81,6 +90,7 @@ export function ReplySwipeRow({ onReply, style, children }: ReplySwipeRowProps):
 
 const styles = StyleSheet.create({
   row: { userSelect: 'none', touchAction: 'pan-y' },
+  preloader: { display: 'none' },
   icon: {
     position: 'absolute',
     top: 0,

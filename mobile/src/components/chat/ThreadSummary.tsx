@@ -20,14 +20,14 @@ function formatMessageTime(timestamp: number, today: string): string {
     : formatRelativeDate(timestamp, dayjs(today).valueOf());
 }
 
-/** A thread's name, last message and unread count. */
+/** A thread's name, last message and unread count. It fills the rest of its row. */
 export function ThreadSummary({ threadId, title, titleVariant }: ThreadSummaryProps): ReactElement {
   const today = useLocalDate();
   const { text, timestamp } = useThreadPreview(threadId);
   const thread = useThread(threadId);
   const unreadCount = thread?.unreadSequences.length ?? 0;
   return (
-    <Column gap="xs">
+    <Column fill gap="xs">
       <Row gap="sm">
         <Text variant={titleVariant} numberOfLines={1} style={layoutStyles.fill}>
           {title}

@@ -12,7 +12,7 @@ export function SenderName({ sender }: { sender: PublicUser | undefined }): Reac
   const scheme = useScheme();
   const { displayName = FORMER_MEMBER_NAME, equipped = DEFAULT_EQUIPPED } = sender ?? {};
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={layoutStyles.shrink}>
       <Text
         variant="captionBold"
         numberOfLines={1}

@@ -7,7 +7,7 @@ import { defineStyles, layoutStyles, radii, spacing } from '../../theme';
 import { formatCount } from '../../utils/format';
 import { ThreadSummary } from '../chat/ThreadSummary';
 import { LiveDot } from '../live/LiveDot';
-import { Card, Column, Row, Text } from '../ui';
+import { Card, Row, Text } from '../ui';
 import { Avatar } from '../users/Avatar';
 import { CrewAvatar } from './CrewAvatar';
 import { useCrewSummary } from './useCrewSummary';
@@ -37,9 +37,7 @@ export function CrewCard({ crew, children }: CrewCardProps): ReactElement {
     <Card onPress={() => openScreen('CrewChat', { crewId: crew.id })}>
       <Row gap="md">
         <CrewAvatar crew={crew} size="large" />
-        <Column fill>
-          <ThreadSummary threadId={crew.id} title={crew.name} titleVariant="heading" />
-        </Column>
+        <ThreadSummary threadId={crew.id} title={crew.name} titleVariant="heading" />
       </Row>
       {children}
       <Row gap="lg" style={styles.footer}>

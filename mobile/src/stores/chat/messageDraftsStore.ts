@@ -90,6 +90,11 @@ function queueEdit(draftId: string, message: Message, text: DraftText): boolean 
   return true;
 }
 
+/** Builds the schema and the slur filter, so that Send does not wait for them. */
+export function preloadMessageValidation(threadId: string): void {
+  newMessageSchema.safeParse({ id: threadId, threadId, body: 'lift' });
+}
+
 /** Queues the draft and clears it. Keeps it and returns `false` when it is not a valid message. */
 export function sendMessageDraft(threadId: string, draftId: string): boolean {
   const draft = getMessageDraft(draftId);
