@@ -78,7 +78,9 @@ export const linking: LinkingOptions<ParamListBase> = {
       name in screenDefinitions
         ? { name, params }
         : { name: TABS.find((tab) => tab.name === name)?.firstScreen ?? 'Home' };
-    return route.name === 'Home' ? '/' : getPathFromState({ routes: [route] }, flatConfig);
+    // The whole configuration would be parsed, and only this screen's is needed.
+    const screens = { [route.name]: flatConfig.screens[route.name] };
+    return route.name === 'Home' ? '/' : getPathFromState({ routes: [route] }, { screens });
   },
   getActionFromState(state) {
     const route = findFocusedRoute(state);

@@ -1,59 +1,68 @@
 // A library with a separate CommonJS build is imported, since `require` would bundle that copy too.
 import { zodResolver } from '@hookform/resolvers/zod';
+import { addBlocks } from '@rackmates/core/rules/editing/blocks';
+import { createWorkout } from '@rackmates/core/rules/editing/workouts';
 import { prescribeDay } from '@rackmates/core/rules/progression/prescription';
-import { QueryObserver, useQuery } from '@tanstack/react-query';
+import { findCurrentSet } from '@rackmates/core/rules/workoutProgress';
+import { MutationObserver, QueryObserver, useMutation, useQuery } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { $ZodType } from 'zod/v4/core';
-import { getServices } from '../../services/appServices';
 import { getHistorySummary } from '../../stores/history/summaryStore';
 import { usePreloadStore } from '../../stores/overlays/preloadStore';
 import { getNextPosition, getProgressionContext } from '../../stores/splits/progression';
 import { getActiveSplit } from '../../stores/splits/splitsStore';
 import { endLaunch, runAfterLaunch } from '../../stores/sync/launchStore';
 import { runInTimeSlices } from '../../utils/runInTimeSlices';
+import { createEditContext } from '../../stores/workout/activeWorkout';
 import { getDeviceTimeZone } from '../../utils/timeZone';
 
 /** Lets the first screen be painted. */
-const WORKOUT_DELAY_MS = 100;
+const WORKOUT_DELAY_MS = 30;
 /** A tap on Start right after launch needs none of the libraries, and must not wait for one. */
 const LIBRARY_DELAY_MS = 1000;
 
-/** Evaluates the progression rules that the user's next day needs. */
-function prescribeNextDay(): unknown {
+/** Builds the user's next workout without saving it, which evaluates the rules that Start needs. */
+function buildNextWorkout(): unknown {
   const split = getActiveSplit();
   const position = split && getNextPosition(split);
-  return position && prescribeDay(getProgressionContext(), split, position);
+  const blocks = position ? prescribeDay(getProgressionContext(), split, position) : [];
+  const context = createEditContext();
+  const workout = createWorkout({ name: '' }, getDeviceTimeZone(), context);
+  return findCurrentSet(addBlocks(workout, blocks.slice(0, 1), context));
 }
 
 const WORKOUT_LOADERS: (() => unknown)[] = [
   (): unknown => getHistorySummary().recordCandidates,
   (): unknown => require('../../actions/workout/workoutLifecycle'),
+  (): unknown => require('../../actions/splits/startSplitDay'),
+  (): unknown => require('../../screens/ActiveWorkoutScreen'),
+  (): unknown => require('../../stores/workout/editor'),
+  (): unknown => require('../../stores/workout/editorSources'),
   (): unknown => require('../../components/workout/ActiveWorkoutEditor'),
+  (): unknown => require('../../components/workout/WorkoutTotals'),
   (): unknown => require('../../components/workout/setTableLayout'),
   (): unknown => require('../../components/workout/WorkoutList'),
-  (): unknown => require('../../components/workout/WorkoutStatusOverlay'),
+  (): unknown => require('../../components/workout/useWorkoutListScroll'),
+  (): unknown => require('../../components/workout/sheets/EditorSheetHost'),
+  (): unknown => require('../../components/workout/BlockCards'),
   (): unknown => require('../../components/workout/BlockCard'),
   (): unknown => require('../../components/workout/BlockHeader'),
   (): unknown => require('../../components/workout/ColumnHeaders'),
   (): unknown => require('../../components/workout/SetEntryRow'),
   (): unknown => require('../../components/workout/SetLabel'),
+  (): unknown => require('../../components/workout/SetCheckbox'),
   (): unknown => require('../../components/workout/SetFieldStepper'),
   (): unknown => require('../../components/ui/StepButton'),
   (): unknown => require('../../components/ui/TextButton'),
-  (): unknown => require('expo-keep-awake'),
   (): unknown => require('../../components/workout/BlockFooter'),
-  (): unknown => require('../../components/workout/RestTimerBar'),
   (): unknown => require('../../components/workout/keypad/KeypadSheet'),
   (): unknown => require('../../components/guides/ExerciseThumbnail'),
   (): unknown => require('../../components/live/PartnerSets'),
-  (): unknown => require('../../components/live/CheerNotice'),
+  (): unknown => require('../../components/live/LiveDot'),
   (): unknown => require('../../components/rack/RackSlots'),
-  (): unknown => require('../../stores/live/cheersStore'),
-  (): unknown => require('../../stores/rack/rackStore'),
-  prescribeNextDay,
-  (): unknown => getServices().generateId(),
-  (): unknown => getDeviceTimeZone(),
+  (): unknown => require('@rackmates/core/rules/editing/setInput'),
+  buildNextWorkout,
 ];
 
 /** What connecting needs, dependencies first, so that no step evaluates more than a few modules. */
@@ -79,13 +88,17 @@ const CONNECTION_LOADERS: (() => unknown)[] = [
 /** In the order in which a lifter needs them: the tick, the keypad, the picker, then the rest. */
 const LIBRARY_LOADERS: (() => unknown)[] = [
   (): unknown => require('expo-haptics'),
+  (): unknown => require('../../components/workout/RestTimerBar'),
   (): unknown => require('react-native-reanimated'),
   (): unknown => require('react-native-gesture-handler'),
   (): unknown => require('@gorhom/bottom-sheet'),
   (): unknown => require('@shopify/flash-list'),
   (): unknown => require('react-native-svg'),
+  (): unknown => require('../../components/ui/Sheet'),
+  (): unknown => require('../../components/workout/sheets/SetMenuSheet'),
+  (): unknown => require('../../components/workout/OptionGrid'),
   (): unknown => useForm,
-  (): unknown => [useQuery, QueryObserver],
+  (): unknown => [useQuery, QueryObserver, useMutation, MutationObserver],
   (): unknown => zodResolver,
   (): unknown => require('@rackmates/core/models/auth'),
   (): unknown => require('../../components/history/HistoryEntryCard'),
@@ -100,13 +113,24 @@ const LIBRARY_LOADERS: (() => unknown)[] = [
   (): unknown => require('../../components/chat/ThreadSummary'),
   (): unknown => require('../../components/chat/DirectThreadList'),
   (): unknown => require('../../components/chat/ChatView'),
+  (): unknown => require('../../components/chat/ThreadMessages'),
   (): unknown => require('../../components/chat/MessageList'),
   (): unknown => require('../../components/chat/MessageRows'),
   (): unknown => require('../../components/chat/PostRow'),
   (): unknown => require('../../components/cards/CardPost'),
   (): unknown => require('../../components/cards/CardStatsView'),
   (): unknown => require('../../components/chat/TextBubble'),
+  (): unknown => require('../../components/chat/MessageBody'),
+  (): unknown => require('../../components/cosmetics/ChatBubbleFrame'),
   (): unknown => require('../../components/chat/Composer'),
+  (): unknown => require('../../components/chat/BubbleRow'),
+  (): unknown => require('../../components/chat/ReactionChips'),
+  (): unknown => require('../../components/chat/CardAchievements'),
+  (): unknown => require('../../components/crews/CrewChatHeader'),
+  (): unknown => require('../../components/ui/ChipGroup'),
+  (): unknown => require('../../components/ui/SwitchRow'),
+  (): unknown => require('../../components/settings/ProfileSection'),
+  (): unknown => require('../../components/settings/DeviceSettingsRows'),
 ];
 
 function* completeLaunch(): Generator<unknown> {
