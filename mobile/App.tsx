@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary, ErrorState, OverlayHost } from './src/components/ui';
@@ -11,7 +11,7 @@ import { RootNavigator } from './src/navigation/navigators/RootNavigator';
 import type { AppServices } from './src/services/appServices';
 import { reportAppTouch } from './src/services/device/timeouts';
 import { useAppearanceStore } from './src/stores/settings/appearanceStore';
-import { palettes, SchemeContext, type Scheme } from './src/theme';
+import { palettes, SchemeContext, setAppScheme, type Scheme } from './src/theme';
 
 function useChosenScheme(): Scheme {
   const { appearance } = useAppearanceStore();
@@ -23,6 +23,7 @@ export function App({ services }: { services: AppServices }): ReactElement {
   const { status, retryLaunch } = useAppLaunch(services);
   useEffect(() => (status === 'ready' ? preloadLibraries() : undefined), [status]);
   const scheme = useChosenScheme();
+  useLayoutEffect(() => setAppScheme(scheme), [scheme]);
   const backgroundColor = palettes[scheme].screen;
   useEffect(() => void setBackgroundColorAsync(backgroundColor), [backgroundColor]);
   return (

@@ -8,5 +8,5 @@ export {
   type Scheme,
   type Tone,
 } from './palettes';
-export { SchemeContext, defineStyles, usePalette, useScheme } from './scheme';
+export { SchemeContext, setAppScheme, defineStyles, usePalette, useScheme } from './scheme';
 export { fontFamilies, textVariants, type TextVariant } from './typography';

@@ -8,24 +8,25 @@ export const SchemeContext = createContext<Scheme>('dark');
 export const useScheme = (): Scheme => use(SchemeContext);
 export const usePalette = (): Palette => palettes[useScheme()];
 
-/** The scheme whose sheet was last created on demand, which predicts the one that the next module needs. */
-let latestScheme: Scheme = 'dark';
+let appScheme: Scheme = 'dark';
+
+/** Tells `defineStyles` the scheme of the root provider. */
+export function setAppScheme(scheme: Scheme): void {
+  appScheme = scheme;
+}
 
 /**
  * Returns a hook for styles that depend on the palette. Each scheme's sheet is created once: the
- * likely one at once, so that preloading a module covers its styles, and the other on first use.
+ * app's at once, so that preloading a module covers its styles, and the other on first use.
  */
 export function defineStyles<Styles extends Record<string, ViewStyle | TextStyle>>(
   getStyles: (colors: Palette) => Styles,
 ): () => Styles {
   const sheets: Partial<Record<Scheme, Styles>> = {};
-  function createSheet(scheme: Scheme): Styles {
-    latestScheme = scheme;
-    return (sheets[scheme] = StyleSheet.create(getStyles(palettes[scheme])));
-  }
-  createSheet(latestScheme);
+  const getSheet = (scheme: Scheme): Styles =>
+    (sheets[scheme] ??= StyleSheet.create(getStyles(palettes[scheme])));
+  getSheet(appScheme);
   return function useStyles() {
-    const scheme = useScheme();
-    return sheets[scheme] ?? createSheet(scheme);
+    return getSheet(useScheme());
   };
 }

@@ -20,7 +20,7 @@ const VIEWABILITY = { viewAreaCoveragePercentThreshold: 4, minimumViewTime: 0 };
 const ROW_LAYOUT_DELAY_MS = 100;
 const PAGING_THRESHOLD = 0.5;
 const HIGHLIGHT_DURATION_MS = 2500;
-/** Outlasts the screen transition, during which nobody scrolls. */
+/** A list that opens at its end mounts only the rows in its viewport for this long. */
 const OFFSCREEN_ROW_DELAY_MS = 400;
 
 interface MessageListProps {

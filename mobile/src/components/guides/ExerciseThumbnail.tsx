@@ -41,7 +41,7 @@ export const ExerciseThumbnail = memo(function ExerciseThumbnail({
   // A recycled row hides the tile until it is redrawn, which costs less than unmounting the drawing.
   const isStale = drawnExercise !== undefined && drawnExercise.id !== exercise.id;
   return (
-    <View style={[styles.tile, style, isStale && styles.stale]}>
+    <View aria-hidden={isStale} style={[styles.tile, style, isStale && styles.stale]}>
       {drawnExercise && <ThumbnailButton exercise={drawnExercise} />}
     </View>
   );

@@ -33,8 +33,8 @@ function formatProgress({ name, currentSet, startedAt }: LiveWorkout, now: numbe
   return [currentSet?.exerciseName ?? name, ...details].join(' · ');
 }
 
-/** Joined into one string, which stays equal across ticks. */
-const getActiveGroupIds = (): string => listActiveWorkouts().map(getWorkoutGroupId).join();
+/** Unlike an array, the string stays equal across ticks. */
+const joinActiveGroupIds = (): string => listActiveWorkouts().map(getWorkoutGroupId).join();
 const selectActiveWorkoutIds = (state: {
   activeWorkoutIds: readonly string[];
 }): readonly string[] => state.activeWorkoutIds;
@@ -52,7 +52,7 @@ export const LiveWorkoutCard = memo(function LiveWorkoutCard({
   const user = usePublicUser(userId);
   const workout = useLiveWorkoutsStore(({ workoutsByUserId }) => workoutsByUserId[userId]);
   // A workout that Join opens is painted before the card changes beneath it.
-  const groupIds = useDeferredStore(useWorkoutsStore, getActiveGroupIds);
+  const groupIds = useDeferredStore(useWorkoutsStore, joinActiveGroupIds).split(',');
   const activeWorkoutIds = useDeferredStore(useWorkoutsStore, selectActiveWorkoutIds);
   const hasAvatar = useWindowDimensions().width >= MIN_SCREEN_WIDTH_FOR_AVATAR;
   if (!user || !workout) return null;

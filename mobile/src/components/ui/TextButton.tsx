@@ -74,15 +74,19 @@ export function TextButton({
     style,
     isPressed && pressedStyle,
   ];
+  const repeater = isPressed && repeatsWhileHeld && <PressRepeater onRepeat={repeatPress} />;
   if (isVoiceOverOn) {
     return (
       <VoiceOverButton
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...props}
+        onPressIn={startTouch}
+        onPressOut={endTouch}
         onPress={completePress}
         style={textStyle}
       >
         {children}
+        {repeater}
       </VoiceOverButton>
     );
   }
@@ -100,7 +104,7 @@ export function TextButton({
       style={textStyle}
     >
       {children}
-      {isPressed && repeatsWhileHeld && <PressRepeater onRepeat={repeatPress} />}
+      {repeater}
     </NativeText>
   );
 }

@@ -13,6 +13,8 @@ export function VoiceOverButton({
   'aria-checked': isChecked,
   accessibilityHint,
   onPress,
+  onPressIn,
+  onPressOut,
   style,
   ...textProps
 }: TextProps): ReactElement {
@@ -25,6 +27,8 @@ export function VoiceOverButton({
       aria-checked={isChecked}
       accessibilityHint={accessibilityHint}
       onPress={onPress}
+      onPressIn={onPressIn}
+      onPressOut={onPressOut}
       style={viewStyle}
     >
       <Text

@@ -9,6 +9,7 @@ import {
 import { closeSheet } from '../../stores/workout/editor';
 import { createActiveWorkoutSource } from '../../stores/workout/editorSources';
 import { useRestStore } from '../../stores/workout/restStore';
+import { useWorkoutsStore } from '../../stores/workout/workoutsStore';
 import { RackButtonSlot, RackPanelSlot } from '../rack/RackSlots';
 import { AfterPaint, Button, Screen, ScreenHeader } from '../ui';
 import { KeypadSheet } from './keypad/KeypadSheet';
@@ -20,6 +21,12 @@ import { WorkoutTotals } from './WorkoutTotals';
 function WakeLock(): null {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return null;
+}
+
+/** A covered screen outlasts a workout that another device ends. */
+function ActiveWakeLock({ workoutId }: { workoutId: string }): ReactElement | null {
+  const isActive = useWorkoutsStore(({ activeWorkoutIds }) => activeWorkoutIds.includes(workoutId));
+  return isActive ? <WakeLock /> : null;
 }
 
 /** `initialWorkout` is read once; the editor follows the store from there. */
@@ -65,7 +72,7 @@ export function ActiveWorkoutEditor({ initialWorkout }: { initialWorkout: Workou
 
       <AfterPaint isUrgent isNeeded={opensDuringRest}>
         <WorkoutStatusOverlay editor={editor} />
-        <WakeLock />
+        <ActiveWakeLock workoutId={workoutId} />
       </AfterPaint>
       <KeypadSheet editor={editor} />
     </>

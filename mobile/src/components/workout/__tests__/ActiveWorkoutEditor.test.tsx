@@ -5,8 +5,18 @@ import { TEST_START_TIME } from '../../../../../test/factories/time';
 import { buildBlock, buildWorkout } from '../../../../../test/factories/workouts';
 import { renderWithProviders } from '../../../../../test/support/mobile/renderWithProviders';
 import { openTestAccount } from '../../../../../test/support/mobile/testAccount';
-import { saveWorkout } from '../../../stores/workout/workoutsStore';
+import { getActiveWorkout } from '../../../stores/workout/activeWorkout';
+import { deleteWorkout, saveWorkout } from '../../../stores/workout/workoutsStore';
 import { ActiveWorkoutEditor } from '../ActiveWorkoutEditor';
+
+let mockWakeLockCount = 0;
+jest.mock('expo-keep-awake', () => ({
+  useKeepAwake: () =>
+    jest.requireActual<typeof import('react')>('react').useEffect(() => {
+      mockWakeLockCount += 1;
+      return () => void (mockWakeLockCount -= 1);
+    }, []),
+}));
 
 type HostElement = typeof screen.container;
 
@@ -88,4 +98,11 @@ test('with VoiceOver, a tick box is a view, which can announce its state, of the
   const checkbox = screen.getByRole('checkbox', { name: 'Bench Press set 1 done', checked: true });
   expect(checkbox.type).toBe('View');
   expect(checkbox).toHaveStyle({ width: 44, height: 44 });
+});
+
+test('the phone stays awake only until the workout ends, even if its editor stays mounted', async () => {
+  await renderWorkout();
+  expect(mockWakeLockCount).toBe(1);
+  await act(async () => deleteWorkout(getActiveWorkout()!.id));
+  expect(mockWakeLockCount).toBe(0);
 });
