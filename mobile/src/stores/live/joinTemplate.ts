@@ -8,7 +8,7 @@ const MAX_PREFETCH_AGE_MS = 1000;
 let prefetch:
   { workoutId: string; startedAt: number; template: Promise<WorkoutTemplate> } | undefined;
 
-function fetchJoinTemplate(workoutId: string): Promise<WorkoutTemplate> {
+export function fetchJoinTemplate(workoutId: string): Promise<WorkoutTemplate> {
   return getServices().apiClient.callRoute(liveWorkoutRoutes.getLiveWorkoutTemplate, {
     params: { workoutId },
   });

@@ -1,17 +1,16 @@
-import { liveWorkoutRoutes } from '@rackmates/core/models/liveWorkouts';
 import { idSchema } from '@rackmates/core/models/primitives';
 import type { WorkoutTemplate } from '@rackmates/core/models/workoutTemplates';
 import { addBlocks } from '@rackmates/core/rules/editing/blocks';
 import { findExceededLimit } from '@rackmates/core/rules/editing/workouts';
 import { listMissingItems } from '@rackmates/core/rules/liveWorkouts';
 import { z } from 'zod';
-import { getServices } from '../../services/appServices';
 import { createAccountStore } from '../account/accountStore';
 import { findOrCreateExercise } from '../exercises/exercisesStore';
 import { getBlockedUserIds } from '../safety/blockedUsersStore';
 import { createEditContext, findActiveWorkout } from '../workout/activeWorkout';
 import { prefillBlocks } from '../workout/workoutPrefill';
 import { saveWorkout } from '../workout/workoutsStore';
+import { fetchJoinTemplate } from './joinTemplate';
 import { useLiveWorkoutsStore } from './liveWorkoutsStore';
 
 const createJoinSchema = () =>
@@ -52,12 +51,7 @@ function hasAddedExercises({ sourceWorkoutId, copiedExerciseIds }: Join): boolea
 export async function copyAddedExercises(): Promise<void> {
   const { join } = useJoinedWorkoutStore.getState();
   if (!join || !findActiveWorkout(join.workoutId) || !hasAddedExercises(join)) return;
-  const template = await getServices().apiClient.callRoute(
-    liveWorkoutRoutes.getLiveWorkoutTemplate,
-    {
-      params: { workoutId: join.sourceWorkoutId },
-    },
-  );
+  const template = await fetchJoinTemplate(join.sourceWorkoutId);
   const workout = findActiveWorkout(join.workoutId);
   if (!workout || useJoinedWorkoutStore.getState().join !== join) return;
 
