@@ -1,3 +1,4 @@
+import type { Locator, Page } from '@playwright/test';
 import { trainingRoutes } from '@rackmates/core/models/training';
 import { countDoneSets } from '@rackmates/core/rules/workoutStats';
 import { buildSplit } from '../factories/training';
@@ -7,6 +8,14 @@ import { setOffline } from './support/device';
 import { expect, test } from './support/fixtures';
 import { getButton, getSetRow, tickSet } from './support/workout';
 import { saveActiveWorkout } from './support/workoutSetup';
+
+/** Starts the next split day, ticks its first set and taps Finish. */
+async function openFinishDialog(page: Page): Promise<Locator> {
+  await getButton(page, 'Start').click();
+  await tickSet(page, 'Bench Press', 1);
+  await getButton(page, 'Finish').click();
+  return page.getByRole('alertdialog');
+}
 
 test('a minimised workout continues and resumes from every tab', async ({ server, openApp }) => {
   const user = await server.createUser();
@@ -30,10 +39,7 @@ test('Finish says how many sets are not done and why the workout does not count'
   const user = await server.createUser();
   await saveSplit(user, buildSplit());
   const page = await openApp(user);
-  await getButton(page, 'Start').click();
-  await tickSet(page, 'Bench Press', 1);
-  await getButton(page, 'Finish').click();
-  const dialog = page.getByRole('alertdialog');
+  const dialog = await openFinishDialog(page);
   await expect(dialog).toContainText('2 sets are not done');
   await expect(dialog).toContainText(
     /at least 10 min \(this one is .+\) and 3 sets \(this one has 1\)/,
@@ -62,10 +68,7 @@ for (const leavesWorkout of [false, true]) {
     const user = await server.createUser();
     await saveSplit(user, buildSplit());
     const page = await openApp(user);
-    await getButton(page, 'Start').click();
-    await tickSet(page, 'Bench Press', 1);
-    await getButton(page, 'Finish').click();
-    await expect(page.getByRole('alertdialog')).toBeVisible();
+    await expect(await openFinishDialog(page)).toBeVisible();
     if (leavesWorkout) await page.goBack();
     await getButton(page, 'Finish workout').click();
     await expect(page.getByTestId('card-canvas')).toBeVisible();
