@@ -5,7 +5,7 @@ import { buildBlock } from '../factories/workouts';
 import { createCrew } from '../support/crews';
 import { listCrewPosts } from '../support/messages';
 import { saveCustomExercise } from '../support/workouts';
-import { setOffline } from './support/device';
+import { failRequests, setOffline } from './support/device';
 import { expect, test } from './support/fixtures';
 import { expectScreenWithText } from './support/screenChecks';
 import {
@@ -52,6 +52,27 @@ test("acceptance 07: Join gives B a workout with A's exercises", async ({ server
   await expect(getButton(strip, 'Joined')).toBeVisible();
   await finishWorkout(mayaPage);
   await expect(strip).toBeHidden();
+});
+
+test('a touch on Join whose request fails starts nothing, and the next touch joins', async ({
+  server,
+  openApp,
+}) => {
+  const maya = await server.createUser({ displayName: 'Maya' });
+  const sam = await server.createUser();
+  await createCrew(maya, [sam]);
+  await saveActiveWorkout(maya);
+  const page = await openApp(sam);
+  const joinButton = getButton(page, 'Join Maya');
+  await expect(joinButton).toBeVisible();
+  await failRequests(page, /\/template$/);
+  await joinButton.tap();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(page).toHaveURL('/');
+
+  await page.unrouteAll();
+  await joinButton.tap();
+  await expect(getSetRow(page, 'Bench Press', 1)).toBeVisible();
 });
 
 test('the strip is hidden offline, for a blocked user and after 15 minutes of inactivity', async ({
